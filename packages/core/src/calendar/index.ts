@@ -1,0 +1,3 @@
+export * from './localDate';
+export * from './period';
+export * from './timeZone';

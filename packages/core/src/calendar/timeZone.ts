@@ -1,0 +1,59 @@
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+
+import { DAY_MS, MINUTE_MS, type LocalDate } from './localDate';
+
+/** Milliseconds since the Unix epoch. */
+export type Instant = number;
+
+const offsetByZoneAndDay = new Map<string, number>();
+
+function lookUpOffsetMs(instant: Instant, timeZone: string): number {
+  try {
+    return -Date.parse(`1970-01-01T00:00:00${formatInTimeZone(instant, timeZone, 'xxx')}`);
+  } catch (error) {
+    // Hermes rejects some valid zone names; the device's own offset is the nearest substitute.
+    if (error instanceof RangeError) return -new Date(instant).getTimezoneOffset() * MINUTE_MS;
+    throw error;
+  }
+}
+
+function getDayStartOffsetMs(dayIndex: number, timeZone: string): number {
+  const key = `${timeZone} ${dayIndex}`;
+  const offsetMs = offsetByZoneAndDay.get(key) ?? lookUpOffsetMs(dayIndex * DAY_MS, timeZone);
+  offsetByZoneAndDay.set(key, offsetMs);
+  return offsetMs;
+}
+
+/** `Intl` is slow on Hermes, so it is asked once per day, and per instant only on a day when the offset changes. */
+function getOffsetMs(instant: Instant, timeZone: string): number {
+  const dayIndex = Math.floor(instant / DAY_MS);
+  const offsetMs = getDayStartOffsetMs(dayIndex, timeZone);
+  return offsetMs === getDayStartOffsetMs(dayIndex + 1, timeZone) ? offsetMs : lookUpOffsetMs(instant, timeZone);
+}
+
+function formatLocalDateTime(instant: Instant, timeZone: string): string {
+  return new Date(instant + getOffsetMs(instant, timeZone)).toISOString();
+}
+
+export function getLocalDate(instant: Instant, timeZone: string): LocalDate {
+  return formatLocalDateTime(instant, timeZone).slice(0, 10);
+}
+
+/** Returns `HH:mm`. */
+export function getLocalTime(instant: Instant, timeZone: string): string {
+  return formatLocalDateTime(instant, timeZone).slice(11, 16);
+}
+
+/**
+ * Returns the instant of `time` (`HH:mm` or `HH:mm:ss`) on `date` in `timeZone`.
+ * A time that daylight saving skips moves forward; a time that it repeats is the first one.
+ */
+export function getInstant(date: LocalDate, time: string, timeZone: string): Instant {
+  const wallClockMs = Date.parse(`${date}T${time}Z`);
+  const offsetBeforeMs = getOffsetMs(wallClockMs - DAY_MS, timeZone);
+  const offsetAfterMs = getOffsetMs(wallClockMs + DAY_MS, timeZone);
+  const offsetMs = [offsetBeforeMs, offsetAfterMs].find(
+    (candidateMs) => getOffsetMs(wallClockMs - candidateMs, timeZone) === candidateMs,
+  );
+  return wallClockMs - (offsetMs ?? offsetBeforeMs);
+}

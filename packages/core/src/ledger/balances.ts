@@ -1,0 +1,72 @@
+import type { Instant } from '../calendar';
+import { sumBy } from '../lists';
+import {
+  memoizeByPartition,
+  type AccountData,
+  type Draft,
+  type MonthPartition,
+  type Transaction,
+  type Wallet,
+} from '../records';
+import { getWalletAmount } from './spending';
+
+/** Returns the signed change of one wallet's balance, fee included, in that wallet's currency. */
+export function getBalanceChange(transaction: Draft<Transaction>, walletId: string): number {
+  const sign = transaction.direction === 'credit' ? 1 : -1;
+  let changeMinor = 0;
+  if (transaction.walletId === walletId) {
+    // The payments of an installment plan debit the wallet, and the purchase does not.
+    const amountMinor = transaction.installmentPlanId === undefined ? (getWalletAmount(transaction) ?? 0) : 0;
+    changeMinor += sign * amountMinor - (transaction.feeMinor ?? 0);
+  }
+  if (transaction.counterpartWalletId === walletId) changeMinor -= sign * (transaction.counterpartAmountMinor ?? 0);
+  return changeMinor;
+}
+
+const getChangesByWallet = memoizeByPartition(({ records }: MonthPartition<Transaction>) => {
+  const changesByWallet = new Map<string, number>();
+  function addChange(transaction: Transaction, walletId: string): void {
+    changesByWallet.set(walletId, (changesByWallet.get(walletId) ?? 0) + getBalanceChange(transaction, walletId));
+  }
+  for (const transaction of records) {
+    const { walletId, counterpartWalletId } = transaction;
+    addChange(transaction, walletId);
+    if (counterpartWalletId !== undefined && counterpartWalletId !== walletId)
+      addChange(transaction, counterpartWalletId);
+  }
+  return changesByWallet;
+});
+
+/** Sums the changes with `startAt <= occurredAt < endAt`. */
+function sumChanges(
+  partition: MonthPartition<Transaction>,
+  walletId: string,
+  startAt: Instant,
+  endAt: Instant,
+): number {
+  const newest = partition.records[0];
+  const oldest = partition.records.at(-1);
+  if (!newest || !oldest || newest.occurredAt < startAt || oldest.occurredAt >= endAt) return 0;
+  if (oldest.occurredAt >= startAt && newest.occurredAt < endAt)
+    return getChangesByWallet(partition).get(walletId) ?? 0;
+  const transactions = partition.records.filter(({ occurredAt }) => occurredAt >= startAt && occurredAt < endAt);
+  return sumBy(transactions, (transaction) => getBalanceChange(transaction, walletId));
+}
+
+/** Returns the balance in the wallet's currency, after every transaction up to and including `instant`. */
+export function getWalletBalance(
+  data: Pick<AccountData, 'transactions'>,
+  wallet: Draft<Wallet>,
+  instant: Instant = Infinity,
+): number {
+  const { id, openingBalanceAt, openingBalanceMinor } = wallet;
+  const endAt = instant + 1;
+  if (endAt < openingBalanceAt) {
+    return (
+      openingBalanceMinor - sumBy(data.transactions, (partition) => sumChanges(partition, id, endAt, openingBalanceAt))
+    );
+  }
+  return (
+    openingBalanceMinor + sumBy(data.transactions, (partition) => sumChanges(partition, id, openingBalanceAt, endAt))
+  );
+}

@@ -1,0 +1,8 @@
+import { getLocalDate, type Instant } from '../calendar';
+import type { AccountData, RecordChange } from '../records';
+
+/** Returns the change that counts the day of `now` toward the streak, or none when it already counts. */
+export function planActiveDay(data: Pick<AccountData, 'ledger' | 'activeDays'>, now: Instant): RecordChange[] {
+  const today = getLocalDate(now, data.ledger.timeZone);
+  return data.activeDays.some(({ id }) => id === today) ? [] : [{ collection: 'activeDays', record: { id: today } }];
+}

@@ -1,0 +1,43 @@
+import type { Instant } from '../calendar';
+import { getPersonalLedgerId, type Ledger, type Profile, type RecordChange } from '../records';
+
+const DEFAULT_BRIEF_TIME = '08:30';
+
+export interface NewAccount
+  extends
+    Pick<Profile, 'email' | 'displayName' | 'language' | 'country'>,
+    Pick<Ledger, 'currency' | 'timeZone' | 'monthStartDay'> {
+  userId: string;
+}
+
+/** Returns the changes that create the profile and the personal ledger. */
+export function planNewAccount(account: NewAccount, now: Instant): RecordChange[] {
+  const { userId, currency, timeZone, monthStartDay, ...profileFields } = account;
+  return [
+    {
+      collection: 'users',
+      record: {
+        ...profileFields,
+        id: userId,
+        createdAt: now,
+        autoPost: false,
+        biometricLock: false,
+        isBriefEnabled: true,
+        briefTime: DEFAULT_BRIEF_TIME,
+      },
+    },
+    {
+      collection: 'ledgers',
+      record: {
+        id: getPersonalLedgerId(userId),
+        ownerId: userId,
+        memberIds: [userId],
+        isShared: false,
+        name: '',
+        currency,
+        timeZone,
+        monthStartDay,
+      },
+    },
+  ];
+}

@@ -1,0 +1,84 @@
+import { getMonth, isDateInRange, type DateRange, type LocalDate } from '../calendar';
+import { memoizeByPartition, type AccountData, type MonthPartition, type Transaction } from '../records';
+import { getTransactionEffect } from './spending';
+
+/** In the ledger's currency. */
+export interface Totals {
+  spentMinor: number;
+  incomeMinor: number;
+  spentByCategory: Map<string, number>;
+  /** The count of transactions with an amount that is left out for lack of an exchange rate. */
+  missingRateCount: number;
+}
+
+/** `budget` leaves out the transactions that the user excluded from budgets. */
+export type TotalsScope = 'all' | 'budget';
+
+type LedgerTransactions = Pick<AccountData, 'ledger' | 'transactions'>;
+
+function createTotals(): Totals {
+  return { spentMinor: 0, incomeMinor: 0, spentByCategory: new Map(), missingRateCount: 0 };
+}
+
+function addSpending(totals: Totals, categoryId: string, amountMinor: number): void {
+  totals.spentMinor += amountMinor;
+  totals.spentByCategory.set(categoryId, (totals.spentByCategory.get(categoryId) ?? 0) + amountMinor);
+}
+
+export function calculateTotals(transactions: readonly Transaction[], ledgerCurrency: string): Totals {
+  const totals = createTotals();
+  for (const transaction of transactions) {
+    const { spending, incomeMinor, isRateMissing } = getTransactionEffect(transaction, ledgerCurrency);
+    for (const { categoryId, amountMinor } of spending) addSpending(totals, categoryId, amountMinor);
+    totals.incomeMinor += incomeMinor;
+    if (isRateMissing) totals.missingRateCount += 1;
+  }
+  return totals;
+}
+
+const getPartitionTotals = memoizeByPartition(
+  (
+    { records }: MonthPartition<Transaction>,
+    currency: string,
+    scope: TotalsScope,
+    startDate: LocalDate,
+    endDate: LocalDate,
+  ) => {
+    const range = { startDate, endDate };
+    const transactions = records.filter(
+      ({ localDate, isExcludedFromBudget }) =>
+        isDateInRange(localDate, range) && (scope === 'all' || !isExcludedFromBudget),
+    );
+    return calculateTotals(transactions, currency);
+  },
+);
+
+export function getPartitionsInRange(
+  data: Pick<AccountData, 'transactions'>,
+  range: DateRange,
+): MonthPartition<Transaction>[] {
+  const startMonth = getMonth(range.startDate);
+  const endMonth = getMonth(range.endDate);
+  return data.transactions.filter(({ month }) => month >= startMonth && month <= endMonth);
+}
+
+/** Newest first. */
+export function getTransactionsInRange(data: Pick<AccountData, 'transactions'>, range: DateRange): Transaction[] {
+  return getPartitionsInRange(data, range).flatMap(({ records }) =>
+    records.filter(({ localDate }) => isDateInRange(localDate, range)),
+  );
+}
+
+export function getRangeTotals(data: LedgerTransactions, range: DateRange, scope: TotalsScope = 'all'): Totals {
+  const totals = createTotals();
+  for (const partition of getPartitionsInRange(data, range)) {
+    // Clipping the range to the month gives every range that covers the month the same cache key.
+    const startDate = getMonth(range.startDate) === partition.month ? range.startDate : `${partition.month}-01`;
+    const endDate = getMonth(range.endDate) === partition.month ? range.endDate : `${partition.month}-31`;
+    const monthTotals = getPartitionTotals(partition, data.ledger.currency, scope, startDate, endDate);
+    monthTotals.spentByCategory.forEach((amountMinor, categoryId) => addSpending(totals, categoryId, amountMinor));
+    totals.incomeMinor += monthTotals.incomeMinor;
+    totals.missingRateCount += monthTotals.missingRateCount;
+  }
+  return totals;
+}

@@ -1,0 +1,47 @@
+import { normalizeDigits } from '../text';
+import { getCurrencyExponent } from './currency';
+import { MAX_AMOUNT_MINOR } from './money';
+
+export type DecimalSeparator = '.' | ',';
+export type AmountError = 'empty' | 'malformed' | 'tooPrecise' | 'tooLarge';
+export type AmountResult = { isValid: true; amountMinor: number } | { isValid: false; reason: AmountError };
+
+const BIDI_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+const SIGN = /^[-+\u2212]\s*/;
+const UNGROUPED_DIGITS = /^\d*$/;
+// Two-digit groups before the last are the South Asian form: 1,25,000.
+const GROUPED_DIGITS = /^[1-9]\d{0,2}([.,'’\s])(?:\d{2,3}\1)*\d{3}$/;
+
+/** Returns the separator that starts the fraction, or undefined when every separator groups thousands. */
+function inferDecimalSeparator(number: string, exponent: number): DecimalSeparator | undefined {
+  const lastIndex = Math.max(number.lastIndexOf('.'), number.lastIndexOf(','));
+  if (lastIndex < 0) return undefined;
+  const separator = number[lastIndex] === '.' ? '.' : ',';
+  if (!GROUPED_DIGITS.test(number)) return separator;
+  const isSinglePoint = separator === '.' && number.indexOf('.') === lastIndex;
+  return isSinglePoint && exponent > 0 ? '.' : undefined;
+}
+
+/**
+ * Reads a signed amount in any digit script and grouping, and never rounds.
+ * Without `decimalSeparator`, "1,250" is 1250 and "1.250" is 1.25.
+ */
+export function parseAmount(text: string, currency: string, decimalSeparator?: DecimalSeparator): AmountResult {
+  const signedNumber = normalizeDigits(text).replace(BIDI_MARKS, '').trim();
+  if (signedNumber === '') return { isValid: false, reason: 'empty' };
+
+  const number = signedNumber.replace(SIGN, '');
+  const exponent = getCurrencyExponent(currency);
+  const separator = decimalSeparator ?? inferDecimalSeparator(number, exponent);
+  const [whole = '', fraction = '', ...extraParts] = separator ? number.split(separator) : [number];
+  const isWholeValid = UNGROUPED_DIGITS.test(whole) || GROUPED_DIGITS.test(whole);
+  if (!isWholeValid || !UNGROUPED_DIGITS.test(fraction) || extraParts.length > 0 || whole + fraction === '') {
+    return { isValid: false, reason: 'malformed' };
+  }
+  if (/[1-9]/.test(fraction.slice(exponent))) return { isValid: false, reason: 'tooPrecise' };
+
+  const magnitude = Number(whole.replace(/\D/g, '') + fraction.slice(0, exponent).padEnd(exponent, '0'));
+  if (magnitude > MAX_AMOUNT_MINOR) return { isValid: false, reason: 'tooLarge' };
+  const isNegative = magnitude > 0 && /^[-\u2212]/.test(signedNumber);
+  return { isValid: true, amountMinor: isNegative ? -magnitude : magnitude };
+}

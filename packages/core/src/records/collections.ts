@@ -1,0 +1,53 @@
+import type { z } from 'zod';
+
+import { budgetSchema } from './schemas/budget';
+import { captureSchema } from './schemas/capture';
+import { categorySchema } from './schemas/category';
+import { entitlementSchema } from './schemas/entitlement';
+import { intakeStatusSchema } from './schemas/intakeStatus';
+import { merchantRuleSchema, senderFormatSchema } from './schemas/learning';
+import { ledgerSchema } from './schemas/ledger';
+import { activeDaySchema, profileSchema } from './schemas/profile';
+import { transactionSchema } from './schemas/transaction';
+import { rateSchema, walletSchema } from './schemas/wallet';
+
+export interface CollectionDefinition {
+  schema: z.ZodObject;
+  /**
+   * - `root`: `{collection}/{id}`, with access rules of its own.
+   * - `server`: `{collection}/{userId}`; only the server writes.
+   * - `user`: `users/{userId}/{collection}/{id}`.
+   * - `ledger`: `ledgers/{ledgerId}/{collection}/{id}`.
+   */
+  scope: 'root' | 'server' | 'user' | 'ledger';
+  /** Creating a record needs the Pro entitlement. */
+  requiresPro?: boolean;
+}
+
+/** Every synced collection. Storage, sync and the Firestore rules are all driven by this table. */
+export const COLLECTIONS = {
+  users: { schema: profileSchema, scope: 'root' },
+  ledgers: { schema: ledgerSchema, scope: 'root' },
+
+  entitlements: { schema: entitlementSchema, scope: 'server' },
+  intakeStatuses: { schema: intakeStatusSchema, scope: 'server' },
+
+  captures: { schema: captureSchema, scope: 'user' },
+  merchantRules: { schema: merchantRuleSchema, scope: 'user' },
+  senderFormats: { schema: senderFormatSchema, scope: 'user' },
+  activeDays: { schema: activeDaySchema, scope: 'user' },
+
+  wallets: { schema: walletSchema, scope: 'ledger' },
+  transactions: { schema: transactionSchema, scope: 'ledger' },
+  categories: { schema: categorySchema, scope: 'ledger' },
+  budgets: { schema: budgetSchema, scope: 'ledger' },
+  rates: { schema: rateSchema, scope: 'ledger' },
+} as const satisfies Record<string, CollectionDefinition>;
+
+export type CollectionName = keyof typeof COLLECTIONS;
+export type RecordOf<Name extends CollectionName> = z.infer<(typeof COLLECTIONS)[Name]['schema']>;
+
+export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];
+
+/** A record with the name of its collection. */
+export type StoredRecord = { [Name in CollectionName]: { collection: Name; record: RecordOf<Name> } }[CollectionName];

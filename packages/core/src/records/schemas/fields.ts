@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { isCurrencyCode, MAX_AMOUNT_MINOR } from '../../money';
+
+export const MAX_NAME_LENGTH = 120;
+export const MAX_NOTE_LENGTH = 1000;
+
+export const idSchema = z.string().min(1).max(200);
+export const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
+export const noteSchema = z.string().max(MAX_NOTE_LENGTH);
+export const instantSchema = z.int().min(0);
+export const localDateSchema = z.string().regex(/^\d{4}-\d{2}-\d{2}$/);
+export const countrySchema = z.string().regex(/^[A-Z]{2}$/);
+export const currencySchema = z
+  .string()
+  .regex(/^[A-Z]{3}$/)
+  .refine(isCurrencyCode);
+export const decimalSchema = z.string().regex(/^\d{1,15}(\.\d{1,24})?$/);
+export const signedMinorSchema = z.int().min(-MAX_AMOUNT_MINOR).max(MAX_AMOUNT_MINOR);
+export const nonNegativeMinorSchema = z.int().min(0).max(MAX_AMOUNT_MINOR);
+export const positiveMinorSchema = z.int().min(1).max(MAX_AMOUNT_MINOR);
+/** Some banks show only the last two or three digits. */
+export const last4Schema = z.string().regex(/^\d{2,4}$/);
+
+/** The server copy also has `syncedAt`, which only the pull cursor reads. */
+export const syncedRecordSchema = z.object({
+  id: idSchema,
+  createdBy: idSchema,
+  updatedAt: instantSchema,
+  deviceId: idSchema,
+  deleted: z.boolean(),
+});
+export type SyncedRecord = z.infer<typeof syncedRecordSchema>;
+
+export const ledgerRecordSchema = syncedRecordSchema.extend({ ledgerId: idSchema });

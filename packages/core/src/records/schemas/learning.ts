@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+import { idSchema, MAX_NAME_LENGTH, nameSchema, syncedRecordSchema } from './fields';
+import { directionSchema, transactionTypeSchema } from './transaction';
+
+/** The user's correction for one merchant, which later captures follow. */
+export const merchantRuleSchema = syncedRecordSchema.extend({
+  merchantKey: nameSchema,
+  displayName: nameSchema.optional(),
+  categoryId: idSchema.optional(),
+  walletId: idSchema.optional(),
+});
+export type MerchantRule = z.infer<typeof merchantRuleSchema>;
+
+/** A format that the user taught for one sender: the word before each field. */
+export const senderFormatSchema = syncedRecordSchema.extend({
+  sender: z.string().max(MAX_NAME_LENGTH),
+  amountPrefix: z.string().max(MAX_NAME_LENGTH),
+  merchantPrefix: z.string().max(MAX_NAME_LENGTH).optional(),
+  type: transactionTypeSchema.exclude(['adjustment']),
+  direction: directionSchema,
+});
+export type SenderFormat = z.infer<typeof senderFormatSchema>;

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+import { currencySchema, idSchema, MAX_NAME_LENGTH, syncedRecordSchema } from './fields';
+
+export const MAX_MONTH_START_DAY = 28;
+export const MAX_MEMBER_COUNT = 10;
+
+export const ledgerSchema = syncedRecordSchema.extend({
+  ownerId: idSchema,
+  /** Includes the owner. */
+  memberIds: z.array(idSchema).min(1).max(MAX_MEMBER_COUNT),
+  isShared: z.boolean(),
+  /** Empty for the personal ledger, whose name is translated. */
+  name: z.string().max(MAX_NAME_LENGTH),
+  currency: currencySchema,
+  timeZone: z.string().min(1).max(64),
+  monthStartDay: z.int().min(1).max(MAX_MONTH_START_DAY),
+});
+export type Ledger = z.infer<typeof ledgerSchema>;

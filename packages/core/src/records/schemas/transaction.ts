@@ -1,0 +1,86 @@
+import { z } from 'zod';
+
+import {
+  currencySchema,
+  decimalSchema,
+  idSchema,
+  instantSchema,
+  ledgerRecordSchema,
+  localDateSchema,
+  nameSchema,
+  nonNegativeMinorSchema,
+  noteSchema,
+  positiveMinorSchema,
+} from './fields';
+
+export const MAX_SPLIT_COUNT = 10;
+
+export const directionSchema = z.enum(['debit', 'credit']);
+export type Direction = z.infer<typeof directionSchema>;
+
+export const transactionTypeSchema = z.enum(['expense', 'income', 'transfer', 'topup', 'atm', 'adjustment']);
+export type TransactionType = z.infer<typeof transactionTypeSchema>;
+
+/** The plan or rule that a transaction settles. `dueDate` identifies the occurrence of a scheduled one. */
+const transactionLinkSchema = z.object({
+  kind: z.enum(['rule', 'installment', 'circle', 'circlePayout', 'goal', 'debt']),
+  id: idSchema,
+  dueDate: localDateSchema.optional(),
+});
+export type TransactionLink = z.infer<typeof transactionLinkSchema>;
+
+export const transactionSchema = ledgerRecordSchema.extend({
+  walletId: idSchema,
+  type: transactionTypeSchema,
+  /** Debit or credit of `walletId`. */
+  direction: directionSchema,
+  /** The original amount, in `currency`, without the fee. */
+  amountMinor: positiveMinorSchema,
+  currency: currencySchema,
+  categoryId: idSchema,
+  occurredAt: instantSchema,
+  /** The date of `occurredAt` in the ledger's time zone. */
+  localDate: localDateSchema,
+  source: z.enum(['sms', 'notification', 'share', 'import', 'manual', 'voice', 'recurring']),
+
+  /** The wallet's currency, where it differs from `currency`. */
+  billedCurrency: currencySchema.optional(),
+  /** The amount in `billedCurrency`. Absent while no rate is known. */
+  billedMinor: nonNegativeMinorSchema.optional(),
+  /** In the wallet's currency. */
+  feeMinor: positiveMinorSchema.optional(),
+  /** The price of one unit of `currency` in `fxCurrency`, the ledger's currency at posting. */
+  fxRate: decimalSchema.optional(),
+  fxCurrency: currencySchema.optional(),
+
+  /** The other own wallet of a movement. It changes in the opposite direction. */
+  counterpartWalletId: idSchema.optional(),
+  /** In the counterpart wallet's currency. Absent while no rate is known. */
+  counterpartAmountMinor: nonNegativeMinorSchema.optional(),
+  /** Marks a transfer between own wallets whose other side is unknown or not tracked. */
+  isOwnTransfer: z.boolean().optional(),
+
+  merchant: nameSchema.optional(),
+  note: noteSchema.optional(),
+  reference: nameSchema.optional(),
+  isRefund: z.boolean().optional(),
+  refundOfId: idSchema.optional(),
+  isExcludedFromBudget: z.boolean().optional(),
+  /** Parts of `amountMinor` by category. They replace `categoryId` in totals. */
+  splits: z
+    .array(z.object({ categoryId: idSchema, amountMinor: positiveMinorSchema }))
+    .min(2)
+    .max(MAX_SPLIT_COUNT)
+    .optional(),
+
+  /** The capture that created it, and the captures that were matched to it later. */
+  captureId: idSchema.optional(),
+  matchedCaptureIds: z.array(idSchema).max(10).optional(),
+  link: transactionLinkSchema.optional(),
+  /** Set on a purchase that was converted to installments. Its payments carry `link` instead. */
+  installmentPlanId: idSchema.optional(),
+  tripId: idSchema.optional(),
+  receiptPath: z.string().min(1).max(300).optional(),
+  warrantyUntil: localDateSchema.optional(),
+});
+export type Transaction = z.infer<typeof transactionSchema>;

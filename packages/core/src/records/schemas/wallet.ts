@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+import {
+  countrySchema,
+  currencySchema,
+  decimalSchema,
+  idSchema,
+  instantSchema,
+  last4Schema,
+  ledgerRecordSchema,
+  localDateSchema,
+  nameSchema,
+  signedMinorSchema,
+} from './fields';
+
+export const walletSchema = ledgerRecordSchema.extend({
+  name: nameSchema,
+  type: z.enum(['cash', 'bank', 'card', 'mobile', 'gold', 'silver', 'shares', 'fund']),
+  currency: currencySchema,
+  openingBalanceMinor: signedMinorSchema,
+  /** Transactions before this instant shape the trend and leave today's balance alone. */
+  openingBalanceAt: instantSchema,
+  senderPatterns: z.array(nameSchema).max(20),
+  last4: z.array(last4Schema).max(20),
+  archived: z.boolean(),
+  country: countrySchema.optional(),
+  institutionId: idSchema.optional(),
+  /** Grams of metal, or shares or fund units. */
+  units: decimalSchema.optional(),
+  karat: z.int().min(1).max(24).optional(),
+});
+export type Wallet = z.infer<typeof walletSchema>;
+
+/** The price of one unit of `asset` in `currency` on `date`. */
+export const rateSchema = ledgerRecordSchema.extend({
+  /** A currency code, `gold` (a gram of 24 karat), `silver` (a gram), or the id of a shares or fund wallet. */
+  asset: idSchema,
+  currency: currencySchema,
+  price: decimalSchema,
+  date: localDateSchema,
+  source: z.enum(['user', 'alert']),
+});
+export type Rate = z.infer<typeof rateSchema>;

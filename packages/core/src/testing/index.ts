@@ -1,0 +1,88 @@
+import { DAY_MS, getLocalDate } from '../calendar';
+import { planNewAccount, type NewAccount } from '../ledger';
+import {
+  createMemoryAccount,
+  getPersonalLedgerId,
+  type AccountData,
+  type CollectionName,
+  type Draft,
+  type MemoryAccount,
+  type RecordChange,
+  type RecordOf,
+  type Transaction,
+  type Wallet,
+} from '../records';
+
+export const TEST_USER_ID = 'user1';
+export const TEST_LEDGER_ID = getPersonalLedgerId(TEST_USER_ID);
+export const TEST_TIME_ZONE = 'Africa/Cairo';
+/** 12:00 on 15 January 2027 in Cairo. */
+export const TEST_NOW = Date.parse('2027-01-15T10:00:00Z');
+export const TEST_PRO_ENTITLEMENT = { id: TEST_USER_ID, plan: 'pro', proExpiresAt: TEST_NOW + 365 * DAY_MS } as const;
+
+export type TestRecords = { [Name in CollectionName]?: readonly Draft<RecordOf<Name>>[] };
+
+let transactionCount = 0;
+
+/** An EGP bank wallet with the id `bank`, opened at the epoch with a balance of 0. */
+export function buildTestWallet(overrides: Partial<Wallet> = {}): Draft<Wallet> {
+  return {
+    id: 'bank',
+    ledgerId: TEST_LEDGER_ID,
+    name: 'Bank',
+    type: 'bank',
+    currency: 'EGP',
+    openingBalanceMinor: 0,
+    openingBalanceAt: 0,
+    senderPatterns: [],
+    last4: [],
+    archived: false,
+    ...overrides,
+  };
+}
+
+/** An EGP 100 food expense from the wallet `bank`. `occurredAt` and `localDate` each default from the other. */
+export function buildTestTransaction(overrides: Partial<Transaction> = {}): Draft<Transaction> {
+  transactionCount += 1;
+  const occurredAt =
+    overrides.occurredAt ?? (overrides.localDate ? Date.parse(`${overrides.localDate}T10:00:00Z`) : TEST_NOW);
+  return {
+    id: `transaction${transactionCount}`,
+    ledgerId: TEST_LEDGER_ID,
+    walletId: 'bank',
+    type: 'expense',
+    direction: 'debit',
+    amountMinor: 10_000,
+    currency: 'EGP',
+    categoryId: 'food',
+    occurredAt,
+    localDate: getLocalDate(occurredAt, TEST_TIME_ZONE),
+    source: 'manual',
+    ...overrides,
+  };
+}
+
+/** A free Egyptian account, created at the epoch, that holds `records`. */
+export function createTestAccount(records: TestRecords = {}, overrides: Partial<NewAccount> = {}): MemoryAccount {
+  const newAccount: NewAccount = {
+    userId: TEST_USER_ID,
+    email: 'mona@example.com',
+    displayName: 'Mona',
+    language: 'en',
+    country: 'EG',
+    currency: 'EGP',
+    timeZone: TEST_TIME_ZONE,
+    monthStartDay: 1,
+    ...overrides,
+  };
+  const changes = Object.entries(records).flatMap(([collection, drafts]) =>
+    drafts.map((record) => ({ collection, record }) as RecordChange),
+  );
+  const account = createMemoryAccount(newAccount.userId);
+  account.commitChanges([...planNewAccount(newAccount, 0), ...changes], TEST_NOW);
+  return account;
+}
+
+export function buildTestData(records: TestRecords = {}, overrides: Partial<NewAccount> = {}): AccountData {
+  return createTestAccount(records, overrides).getData();
+}

@@ -1,0 +1,3 @@
+export * from './normalizeDigits';
+export * from './normalizeForSearch';
+export * from './textSpan';

@@ -1,0 +1,5 @@
+import type { Instant } from '@safi/core/calendar';
+
+export interface Clock {
+  getNow: () => Instant;
+}
