@@ -1,5 +1,8 @@
+import type { Subscribe } from './subscription';
+
 export interface Connectivity {
+  /** Whether the phone has a network connection. The server may still be unreachable. */
   isOnline: () => boolean;
-  /** Returns the function that unsubscribes. */
-  subscribe: (listener: (isOnline: boolean) => void) => () => void;
+  /** Reports each change of `isOnline`. */
+  subscribe: Subscribe<boolean>;
 }

@@ -1,0 +1,50 @@
+import type { Analytics } from './analytics';
+import type { AppLifecycle } from './appLifecycle';
+import type { BarcodeScanner } from './barcodeScanner';
+import type { Biometrics } from './biometrics';
+import type { Clipboard } from './clipboard';
+import type { Clock } from './clock';
+import type { Connectivity } from './connectivity';
+import type { DatePicker } from './datePicker';
+import type { DeviceInfo } from './deviceInfo';
+import type { Files } from './files';
+import type { Haptics } from './haptics';
+import type { IdGenerator } from './idGenerator';
+import type { KeyValueStorage } from './keyValueStorage';
+import type { Links } from './links';
+import type { LocationService } from './location';
+import type { MediaStore } from './mediaStore';
+import type { Photos } from './photos';
+import type { PushService } from './pushService';
+import type { ScreenPrivacy } from './screenPrivacy';
+import type { SecureStorage } from './secureStorage';
+import type { SocialSignIn } from './socialSignIn';
+import type { SpeechRecognizer } from './speechRecognizer';
+import type { SystemUi } from './systemUi';
+
+/** Everything that the app needs from the phone. */
+export interface DeviceServices {
+  analytics: Analytics;
+  appLifecycle: AppLifecycle;
+  barcodeScanner: BarcodeScanner;
+  biometrics: Biometrics;
+  clipboard: Clipboard;
+  clock: Clock;
+  connectivity: Connectivity;
+  datePicker: DatePicker;
+  deviceInfo: DeviceInfo;
+  files: Files;
+  haptics: Haptics;
+  idGenerator: IdGenerator;
+  links: Links;
+  location: LocationService;
+  mediaStore: MediaStore;
+  photos: Photos;
+  push: PushService;
+  screenPrivacy: ScreenPrivacy;
+  secureStorage: SecureStorage;
+  socialSignIn: SocialSignIn;
+  speech: SpeechRecognizer;
+  storage: KeyValueStorage;
+  systemUi: SystemUi;
+}

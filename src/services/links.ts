@@ -1,0 +1,15 @@
+import type { Coordinates } from './location';
+import type { Subscribe } from './subscription';
+
+export interface Links {
+  /** Resolves to false when no installed app handles `url`. */
+  openUrl: (url: string) => Promise<boolean>;
+  /** Opens the phone's maps app. Resolves to false when there is none. */
+  openDirections: (destination: Coordinates) => Promise<boolean>;
+  /** Opens this app's page in the system settings. */
+  openAppSettings: () => Promise<void>;
+  /** The deep link that launched the app. */
+  getInitialUrl: () => Promise<string | undefined>;
+  /** Reports deep links that arrive while the app runs. */
+  subscribeToUrls: Subscribe<string>;
+}
