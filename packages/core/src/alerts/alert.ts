@@ -1,0 +1,28 @@
+import type { Instant } from '../calendar';
+import type { Capture, ParsedAlert } from '../records';
+import type { BankPattern } from './bankPattern';
+
+export interface Alert {
+  /** A notification's text is `title\nbody`. */
+  text: string;
+  /** A sender id or an Android package. May be empty. */
+  sender: string;
+  channel: Capture['channel'];
+  receivedAt: Instant;
+}
+
+export interface AlertContext {
+  /** The user's country, which need not be the bank's. */
+  country: string;
+  /** The zone of the times in the text. Defaults to that of the country. */
+  timeZone?: string;
+  /** Server-written patterns. `parseAlert` merges them with the bundled ones. */
+  bankPatterns?: readonly BankPattern[];
+}
+
+/** Only an `unparseable` text is kept for the user. */
+export type RejectionReason =
+  'otp' | 'declined' | 'promotion' | 'reminder' | 'balance' | 'request' | 'notice' | 'unparseable';
+
+export type AlertResult =
+  { isTransaction: true; parsed: ParsedAlert; confidence: number } | { isTransaction: false; reason: RejectionReason };
