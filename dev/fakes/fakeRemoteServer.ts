@@ -1,0 +1,129 @@
+import {
+  COLLECTIONS,
+  getCollectionPath,
+  isNewerRecord,
+  type Ledger,
+  type RecordAddress,
+  type StoredRecord,
+} from '@safi/core/records';
+
+import type { Clock } from '../../src/services/clock';
+import {
+  compareSyncPositions,
+  isPagedCollection,
+  RemoteStoreError,
+  type RemoteDocument,
+  type RemoteQuery,
+} from '../../src/services/remoteStore';
+
+const MICROSECONDS_PER_MILLISECOND = 1000;
+
+interface ServerDocument extends RemoteDocument {
+  collection: StoredRecord['collection'];
+  data: StoredRecord['record'];
+}
+
+interface WriteOptions {
+  /** The owner of `user`-scope records. Defaults to each record's `createdBy`. */
+  userId?: string;
+  /** Dates the write this long ago, like a request that commits after later ones. */
+  commitDelayMs?: number;
+}
+
+/** An in-memory Firestore with the main access rules. Each `createFakeRemoteStore(server)` is one client. */
+export interface FakeRemoteServer {
+  /** Writes as a Cloud Function does, with no rules. */
+  writeRecords: (records: readonly StoredRecord[], options?: WriteOptions) => void;
+  /** Throws `denied`, and writes nothing, when the rules refuse one of `records`. */
+  writeRecordsAsUser: (records: readonly StoredRecord[], userId: string) => void;
+  /** Throws `denied` when the user is not a member of the queried ledger. */
+  queryDocuments: (query: RemoteQuery) => RemoteDocument[];
+  getRecords: () => StoredRecord[];
+  /** Refuses the client writes for which `isRefused` returns true, in addition to the rules. */
+  setRefusal: (isRefused: (storedRecord: StoredRecord) => boolean) => void;
+  /** Calls `listener` after each write. Returns the function that unsubscribes. */
+  subscribe: (listener: () => void) => () => void;
+}
+
+export function createFakeRemoteServer(
+  seedRecords: readonly StoredRecord[] = [],
+  clock: Clock = { getNow: Date.now },
+): FakeRemoteServer {
+  const collectionsByPath = new Map<string, Map<string, ServerDocument>>();
+  const listeners = new Set<() => void>();
+  let isRefused: (storedRecord: StoredRecord) => boolean = () => false;
+  let lastSyncedAt = 0;
+
+  function getDocumentsById({ collection, userId, ledgerId }: RemoteQuery): Map<string, ServerDocument> {
+    const path = getCollectionPath(collection, userId, ledgerId);
+    const documentsById = collectionsByPath.get(path) ?? new Map<string, ServerDocument>();
+    collectionsByPath.set(path, documentsById);
+    return documentsById;
+  }
+
+  function getSiblingDocuments({ collection, record }: RecordAddress, userId: string): Map<string, ServerDocument> {
+    return getDocumentsById({ collection, userId, ledgerId: record.ledgerId });
+  }
+
+  function findMemberLedger(ledgerId: string, userId: string): Ledger | undefined {
+    const ledger = getDocumentsById({ collection: 'ledgers', userId }).get(ledgerId)?.data as Ledger | undefined;
+    return ledger?.memberIds.includes(userId) ? ledger : undefined;
+  }
+
+  function isWriteAllowed(storedRecord: StoredRecord, userId: string): boolean {
+    const { collection, record } = storedRecord;
+    const existingRecord = getSiblingDocuments(storedRecord, userId).get(record.id)?.data;
+    if (COLLECTIONS[collection].scope === 'server' || isRefused(storedRecord)) return false;
+    if (existingRecord && (existingRecord.createdBy !== userId || isNewerRecord(existingRecord, record))) return false;
+    if (collection === 'ledgers' && existingRecord) {
+      return record.memberIds.join() === (existingRecord as Ledger).memberIds.join();
+    }
+    if (COLLECTIONS[collection].scope !== 'ledger') return true;
+    const ledger = findMemberLedger((record as RecordAddress['record']).ledgerId ?? '', userId);
+    return ledger !== undefined && (collection === 'transactions' || ledger.ownerId === userId);
+  }
+
+  function writeRecords(records: readonly StoredRecord[], { userId, commitDelayMs = 0 }: WriteOptions = {}): void {
+    lastSyncedAt = Math.max(lastSyncedAt + 1, clock.getNow() * MICROSECONDS_PER_MILLISECOND);
+    const syncedAt = lastSyncedAt - commitDelayMs * MICROSECONDS_PER_MILLISECOND;
+    for (const storedRecord of records) {
+      const { collection, record } = storedRecord;
+      const documentsById = getSiblingDocuments(storedRecord, userId ?? record.createdBy);
+      documentsById.set(record.id, { id: record.id, syncedAt, collection, data: record });
+    }
+    for (const listener of listeners) listener();
+  }
+
+  function queryDocuments(query: RemoteQuery): RemoteDocument[] {
+    const { collection, userId, ledgerId, after } = query;
+    const documents = [...getDocumentsById(query).values()];
+    if (collection === 'ledgers') return documents.filter(({ id }) => findMemberLedger(id, userId));
+    if (!isPagedCollection(collection)) return documents.filter(({ id }) => id === userId);
+    if (ledgerId !== undefined && !findMemberLedger(ledgerId, userId)) throw new RemoteStoreError('denied');
+    return documents
+      .filter((position) => !after || compareSyncPositions(position, after) > 0)
+      .sort(compareSyncPositions);
+  }
+
+  writeRecords(seedRecords);
+
+  return {
+    writeRecords,
+    queryDocuments,
+    writeRecordsAsUser(records, userId) {
+      if (!records.every((storedRecord) => isWriteAllowed(storedRecord, userId))) throw new RemoteStoreError('denied');
+      writeRecords(records, { userId });
+    },
+    getRecords: () =>
+      [...collectionsByPath.values()]
+        .flatMap((documentsById) => [...documentsById.values()])
+        .map(({ collection, data }) => ({ collection, record: data }) as StoredRecord),
+    setRefusal(predicate) {
+      isRefused = predicate;
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
