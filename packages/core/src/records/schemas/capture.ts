@@ -2,20 +2,66 @@ import { z } from 'zod';
 
 import { idSchema, instantSchema, MAX_NAME_LENGTH, syncedRecordSchema } from './fields';
 import { parsedAlertSchema } from './parsedAlert';
+import { transactionSchema } from './transaction';
 
 export const MAX_ALERT_LENGTH = 4000;
+
+/** The fields of a transaction that a matched capture can change. */
+export const movementSchema = transactionSchema.pick({
+  walletId: true,
+  type: true,
+  direction: true,
+  amountMinor: true,
+  currency: true,
+  occurredAt: true,
+  localDate: true,
+  billedCurrency: true,
+  billedMinor: true,
+  feeMinor: true,
+  fxRate: true,
+  fxCurrency: true,
+  counterpartWalletId: true,
+  counterpartAmountMinor: true,
+  isOwnTransfer: true,
+  isRefund: true,
+  refundOfId: true,
+  merchant: true,
+});
+export type Movement = z.infer<typeof movementSchema>;
 
 export const captureSchema = syncedRecordSchema.extend({
   channel: z.enum(['sms', 'notification', 'share', 'import']),
   rawText: z.string().min(1).max(MAX_ALERT_LENGTH),
   /** A sender id or an Android package. May be empty. */
   sender: z.string().max(MAX_NAME_LENGTH),
+  /** For a statement row, an instant on the row's date. */
   receivedAt: instantSchema,
+  /** Where the phone read the text. Absent for the intake URL, a paste and a statement. */
+  deviceSource: z.enum(['queue', 'history']).optional(),
+  importId: idSchema.optional(),
   /** Absent when the text could not be read. */
   parsed: parsedAlertSchema.optional(),
   confidence: z.number().min(0).max(1),
-  state: z.enum(['pending', 'posted', 'discarded', 'failed']),
+
+  /** A `merged` capture repeats the capture `duplicateOfId`, and is posted, undone or discarded through it. */
+  state: z.enum(['pending', 'posted', 'discarded', 'failed', 'merged']),
+  duplicateOfId: idSchema.optional(),
+  /** The wallet that it was posted or imported to. */
+  walletId: idSchema.optional(),
+  /** The transaction that it created or was matched to. */
   transactionId: idSchema.optional(),
+  /** The matched transaction's fields before this capture changed them. */
+  previousMovement: movementSchema.optional(),
+  /** Set by Undo: only the user posts it again. */
+  isAutoPostBlocked: z.boolean().optional(),
+  /** The user said that it is a payment of its own. */
+  isMatchRejected: z.boolean().optional(),
+
   countsTowardQuota: z.boolean(),
+  /** The calendar month whose slot it uses, where that is not the month of `receivedAt`. */
+  quotaMonth: z
+    .string()
+    .regex(/^\d{4}-\d{2}$/)
+    .optional(),
 });
 export type Capture = z.infer<typeof captureSchema>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, MAX_NAME_LENGTH, nameSchema, syncedRecordSchema } from './fields';
+import { currencySchema, idSchema, MAX_NAME_LENGTH, nameSchema, syncedRecordSchema } from './fields';
 import { directionSchema, transactionTypeSchema } from './transaction';
 
 /** The user's correction for one merchant, which later captures follow. */
@@ -17,6 +17,11 @@ export const senderFormatSchema = syncedRecordSchema.extend({
   sender: z.string().max(MAX_NAME_LENGTH),
   amountPrefix: z.string().max(MAX_NAME_LENGTH),
   merchantPrefix: z.string().max(MAX_NAME_LENGTH).optional(),
+  /** The word after the merchant. Absent when punctuation or a line end follows it. */
+  merchantSuffix: z.string().max(MAX_NAME_LENGTH).optional(),
+  /** A hash of the sample's fixed words, which tells a sender's formats apart when their prefixes are equal. */
+  wordingHash: idSchema,
+  currency: currencySchema,
   type: transactionTypeSchema.exclude(['adjustment']),
   direction: directionSchema,
 });

@@ -1,0 +1,26 @@
+import { parseAlert, type Alert, type AlertContext, type RejectionReason } from '../alerts';
+import { deriveId, MAX_ALERT_LENGTH, MAX_NAME_LENGTH, type Capture, type Draft } from '../records';
+
+export type CaptureRejection = Exclude<RejectionReason, 'unparseable'> | 'empty' | 'tooLong';
+export type CaptureResult = { isKept: true; capture: Draft<Capture> } | { isKept: false; reason: CaptureRejection };
+
+/** Returns a pending capture, a failed one for a financial text that cannot be read, or the reason to keep nothing. */
+export function createCapture(alert: Alert, context: AlertContext): CaptureResult {
+  const { channel, receivedAt } = alert;
+  const text = alert.text.trim();
+  if (text === '') return { isKept: false, reason: 'empty' };
+  if (text.length > MAX_ALERT_LENGTH) return { isKept: false, reason: 'tooLong' };
+
+  const sender = alert.sender.trim().slice(0, MAX_NAME_LENGTH);
+  const result = parseAlert({ text, sender, channel, receivedAt }, context);
+  if (!result.isTransaction && result.reason !== 'unparseable') return { isKept: false, reason: result.reason };
+
+  const id = deriveId(channel, sender, text, receivedAt);
+  const fields = { id, channel, rawText: text, sender, receivedAt, countsTowardQuota: false };
+  return {
+    isKept: true,
+    capture: result.isTransaction
+      ? { ...fields, state: 'pending', parsed: result.parsed, confidence: result.confidence }
+      : { ...fields, state: 'failed', confidence: 0 },
+  };
+}
