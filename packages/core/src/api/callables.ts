@@ -1,0 +1,16 @@
+import type { z } from 'zod';
+
+import { INTAKE_CALLABLES } from './intake';
+
+export const FUNCTIONS_REGION = 'us-central1';
+
+/** Every callable function. The app, the server and the fakes are all typed and validated by this table. */
+export const CALLABLES = {
+  ...INTAKE_CALLABLES,
+};
+
+export type CallableName = keyof typeof CALLABLES;
+export type RequestOf<Name extends CallableName> = z.infer<(typeof CALLABLES)[Name]['request']>;
+export type ResponseOf<Name extends CallableName> = z.infer<(typeof CALLABLES)[Name]['response']>;
+
+export const CALLABLE_NAMES = Object.keys(CALLABLES) as CallableName[];
