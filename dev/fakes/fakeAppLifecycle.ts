@@ -1,0 +1,19 @@
+import type { AppLifecycle, AppLifecycleState } from '../../src/services/appLifecycle';
+import { createEmitter } from '../../src/services/subscription';
+
+export interface FakeAppLifecycle extends AppLifecycle {
+  setState: (state: AppLifecycleState) => void;
+}
+
+export function createFakeAppLifecycle(): FakeAppLifecycle {
+  const changes = createEmitter<AppLifecycleState>();
+  let state: AppLifecycleState = 'active';
+  return {
+    getState: () => state,
+    subscribe: changes.subscribe,
+    setState: (nextState) => {
+      state = nextState;
+      changes.emit(state);
+    },
+  };
+}

@@ -1,0 +1,12 @@
+import type { Clipboard } from '../../src/services/clipboard';
+
+export function createFakeClipboard(): Clipboard {
+  let clipboardText = '';
+  return {
+    readText: () => Promise.resolve(clipboardText),
+    writeText: (text) => {
+      clipboardText = text;
+      return Promise.resolve();
+    },
+  };
+}

@@ -1,0 +1,90 @@
+import type { Instant } from '@safi/core/calendar';
+import { TEST_NOW } from '@safi/core/testing';
+
+import { createConnectivityState, type ConnectivityState } from '../../src/services/connectivity';
+import type { DeviceServices } from '../../src/services/deviceServices';
+import { createFakeAppLifecycle, type FakeAppLifecycle } from './fakeAppLifecycle';
+import { createFakeBarcodeScanner, type FakeBarcodeScanner } from './fakeBarcodeScanner';
+import { createFakeBiometrics, type FakeBiometrics } from './fakeBiometrics';
+import { createFakeClipboard } from './fakeClipboard';
+import { createFakeClock, type FakeClock } from './fakeClock';
+import { createFakeDatePicker, type FakeDatePicker } from './fakeDatePicker';
+import { createFakeDeviceInfo, type FakeDeviceInfoOptions } from './fakeDeviceInfo';
+import { createFakeFiles, type FakeFiles } from './fakeFiles';
+import { createFakeLinks, type FakeLinks } from './fakeLinks';
+import { createFakeLocation, type FakeLocation } from './fakeLocation';
+import { createFakeMediaStore, type FakeMediaStore } from './fakeMediaStore';
+import { createFakePhotos, type FakePhotos } from './fakePhotos';
+import { createFakePushService, type FakePushService } from './fakePushService';
+import {
+  createFakeAnalytics,
+  createFakeHaptics,
+  createFakeScreenPrivacy,
+  createFakeSystemUi,
+  type FakeAnalytics,
+  type FakeHaptics,
+  type FakeScreenPrivacy,
+  type FakeSystemUi,
+} from './fakeRecorders';
+import { createFakeSecureStorage } from './fakeSecureStorage';
+import { createFakeSocialSignIn, type FakeSocialSignIn } from './fakeSocialSignIn';
+import { createFakeSpeechRecognizer, type FakeSpeechRecognizer } from './fakeSpeechRecognizer';
+import { createFakeStorage, type FakeStorage } from './fakeStorage';
+
+export interface FakeDeviceOptions extends FakeDeviceInfoOptions {
+  now?: Instant;
+}
+
+/** Each member implements its interface and adds the controls and recordings that tests use. */
+export interface FakeDeviceServices extends DeviceServices {
+  analytics: FakeAnalytics;
+  appLifecycle: FakeAppLifecycle;
+  barcodeScanner: FakeBarcodeScanner;
+  biometrics: FakeBiometrics;
+  clock: FakeClock;
+  connectivity: ConnectivityState;
+  datePicker: FakeDatePicker;
+  files: FakeFiles;
+  haptics: FakeHaptics;
+  links: FakeLinks;
+  location: FakeLocation;
+  mediaStore: FakeMediaStore;
+  photos: FakePhotos;
+  push: FakePushService;
+  screenPrivacy: FakeScreenPrivacy;
+  socialSignIn: FakeSocialSignIn;
+  speech: FakeSpeechRecognizer;
+  storage: FakeStorage;
+  systemUi: FakeSystemUi;
+}
+
+/** By default: an online iPhone in Cairo, in English, with its clock stopped at `TEST_NOW`. */
+export function createFakeDeviceServices(options: FakeDeviceOptions = {}): FakeDeviceServices {
+  const deviceInfo = createFakeDeviceInfo(options);
+  const files = createFakeFiles();
+  return {
+    analytics: createFakeAnalytics(),
+    appLifecycle: createFakeAppLifecycle(),
+    barcodeScanner: createFakeBarcodeScanner(),
+    biometrics: createFakeBiometrics(),
+    clipboard: createFakeClipboard(),
+    clock: createFakeClock(() => options.now ?? TEST_NOW),
+    connectivity: createConnectivityState(),
+    datePicker: createFakeDatePicker(),
+    deviceInfo,
+    files,
+    haptics: createFakeHaptics(),
+    idGenerator: { createId: () => crypto.randomUUID() },
+    links: createFakeLinks(),
+    location: createFakeLocation(),
+    mediaStore: createFakeMediaStore(),
+    photos: createFakePhotos(files),
+    push: createFakePushService(),
+    screenPrivacy: createFakeScreenPrivacy(),
+    secureStorage: createFakeSecureStorage(createFakeStorage()),
+    socialSignIn: createFakeSocialSignIn(deviceInfo.platform),
+    speech: createFakeSpeechRecognizer(),
+    storage: createFakeStorage(),
+    systemUi: createFakeSystemUi(),
+  };
+}

@@ -1,0 +1,52 @@
+import type { Files, LocalFile, OutgoingFile, OutgoingPdf } from '../../src/services/files';
+
+export interface FakeFiles extends Files {
+  sharedFiles: OutgoingFile[];
+  sharedPdfs: OutgoingPdf[];
+  /** Makes a file readable, as when another app hands one over. */
+  addFile: (name: string, content: string | Uint8Array) => LocalFile;
+  /** Sets what the user picks next. With nothing queued, the user cancels. */
+  queueDocument: (name: string, content: string | Uint8Array) => void;
+}
+
+export function createFakeFiles(): FakeFiles {
+  const entriesByUri = new Map<string, { file: LocalFile; bytes: Uint8Array }>();
+  const queuedDocuments: LocalFile[] = [];
+  const sharedFiles: OutgoingFile[] = [];
+  const sharedPdfs: OutgoingPdf[] = [];
+
+  function addFile(name: string, content: string | Uint8Array): LocalFile {
+    const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+    const file = { uri: `file:///cache/${entriesByUri.size}/${name}`, name, sizeBytes: bytes.length };
+    entriesByUri.set(file.uri, { file, bytes });
+    return file;
+  }
+
+  function getEntry(uri: string): Promise<{ file: LocalFile; bytes: Uint8Array }> {
+    const entry = entriesByUri.get(uri);
+    return entry ? Promise.resolve(entry) : Promise.reject(new Error(`No file exists at "${uri}".`));
+  }
+
+  return {
+    pickDocument: () => Promise.resolve(queuedDocuments.shift()),
+    getFileInfo: async (uri) => (await getEntry(uri)).file,
+    readBytes: async (uri) => (await getEntry(uri)).bytes,
+    shareFile: (file) => {
+      sharedFiles.push(file);
+      return Promise.resolve();
+    },
+    sharePdf: (pdf) => {
+      sharedPdfs.push(pdf);
+      return Promise.resolve();
+    },
+    deleteTemporaryFiles: () => {
+      entriesByUri.clear();
+      return Promise.resolve();
+    },
+
+    sharedFiles,
+    sharedPdfs,
+    addFile,
+    queueDocument: (name, content) => void queuedDocuments.push(addFile(name, content)),
+  };
+}

@@ -1,0 +1,48 @@
+import type { Links } from '../../src/services/links';
+import type { Coordinates } from '../../src/services/location';
+import { createEmitter } from '../../src/services/subscription';
+
+export interface FakeLinks extends Links {
+  openedUrls: string[];
+  openedDestinations: Coordinates[];
+  settingsOpenCount: number;
+  /** With false, `openUrl` and `openDirections` find no app. */
+  setHandlerInstalled: (isInstalled: boolean) => void;
+  /** Call it before the app starts. */
+  setInitialUrl: (url: string) => void;
+  receiveUrl: (url: string) => void;
+}
+
+export function createFakeLinks(): FakeLinks {
+  const incomingUrls = createEmitter<string>();
+  let initialUrl: string | undefined;
+  let isHandlerInstalled = true;
+
+  const links: FakeLinks = {
+    openedUrls: [],
+    openedDestinations: [],
+    settingsOpenCount: 0,
+    openUrl: (url) => {
+      if (isHandlerInstalled) links.openedUrls.push(url);
+      return Promise.resolve(isHandlerInstalled);
+    },
+    openDirections: (destination) => {
+      if (isHandlerInstalled) links.openedDestinations.push(destination);
+      return Promise.resolve(isHandlerInstalled);
+    },
+    openAppSettings: () => {
+      links.settingsOpenCount += 1;
+      return Promise.resolve();
+    },
+    getInitialUrl: () => Promise.resolve(initialUrl),
+    subscribeToUrls: incomingUrls.subscribe,
+    setHandlerInstalled: (isInstalled) => {
+      isHandlerInstalled = isInstalled;
+    },
+    setInitialUrl: (url) => {
+      initialUrl = url;
+    },
+    receiveUrl: incomingUrls.emit,
+  };
+  return links;
+}

@@ -1,0 +1,50 @@
+import type { DevicePlatform } from '../../src/services/deviceInfo';
+import type { SocialProvider, SocialSignIn } from '../../src/services/socialSignIn';
+
+interface SocialAccount {
+  email: string;
+  name: string;
+}
+
+type PromptOutcome = 'success' | 'cancelled' | 'failed';
+
+export interface FakeSocialSignIn extends SocialSignIn {
+  shownPrompts: SocialProvider[];
+  setAccount: (account: SocialAccount) => void;
+  setOutcome: (outcome: PromptOutcome) => void;
+}
+
+export function createFakeSocialSignIn(platform: DevicePlatform): FakeSocialSignIn {
+  const shownPrompts: SocialProvider[] = [];
+  let account: SocialAccount = { email: 'mona@example.com', name: 'Mona Adel' };
+  let promptOutcome: PromptOutcome = 'success';
+
+  /** The Auth emulator accepts plain JSON claims in place of a signed token. */
+  function requestToken(provider: SocialProvider): Promise<string | undefined> {
+    shownPrompts.push(provider);
+    if (promptOutcome === 'failed') return Promise.reject(new Error(`The ${provider} sign-in prompt failed.`));
+    if (promptOutcome === 'cancelled') return Promise.resolve(undefined);
+    return Promise.resolve(JSON.stringify({ ...account, sub: `${provider}-${account.email}`, email_verified: true }));
+  }
+
+  return {
+    getAvailableProviders: () => Promise.resolve(platform === 'ios' ? ['apple', 'google'] : ['google']),
+    requestGoogleIdentity: async () => {
+      const idToken = await requestToken('google');
+      return idToken ? { idToken } : undefined;
+    },
+    requestAppleIdentity: async () => {
+      const identityToken = await requestToken('apple');
+      if (!identityToken) return undefined;
+      return { identityToken, rawNonce: 'fake-nonce', authorizationCode: 'fake-code', fullName: account.name };
+    },
+
+    shownPrompts,
+    setAccount: (nextAccount) => {
+      account = nextAccount;
+    },
+    setOutcome: (outcome) => {
+      promptOutcome = outcome;
+    },
+  };
+}
