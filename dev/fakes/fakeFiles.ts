@@ -9,8 +9,13 @@ export interface FakeFiles extends Files {
   queueDocument: (name: string, content: string | Uint8Array) => void;
 }
 
+interface FileEntry {
+  file: LocalFile;
+  bytes: Uint8Array;
+}
+
 export function createFakeFiles(): FakeFiles {
-  const entriesByUri = new Map<string, { file: LocalFile; bytes: Uint8Array }>();
+  const entriesByUri = new Map<string, FileEntry>();
   const queuedDocuments: LocalFile[] = [];
   const sharedFiles: OutgoingFile[] = [];
   const sharedPdfs: OutgoingPdf[] = [];
@@ -22,15 +27,16 @@ export function createFakeFiles(): FakeFiles {
     return file;
   }
 
-  function getEntry(uri: string): Promise<{ file: LocalFile; bytes: Uint8Array }> {
+  function getEntry(uri: string): FileEntry {
     const entry = entriesByUri.get(uri);
-    return entry ? Promise.resolve(entry) : Promise.reject(new Error(`No file exists at "${uri}".`));
+    if (!entry) throw new Error(`No file exists at "${uri}".`);
+    return entry;
   }
 
   return {
     pickDocument: () => Promise.resolve(queuedDocuments.shift()),
-    getFileInfo: async (uri) => (await getEntry(uri)).file,
-    readBytes: async (uri) => (await getEntry(uri)).bytes,
+    getFileInfo: (uri) => getEntry(uri).file,
+    readBytes: (uri) => new Promise((resolve) => resolve(getEntry(uri).bytes)),
     shareFile: (file) => {
       sharedFiles.push(file);
       return Promise.resolve();
@@ -39,10 +45,7 @@ export function createFakeFiles(): FakeFiles {
       sharedPdfs.push(pdf);
       return Promise.resolve();
     },
-    deleteTemporaryFiles: () => {
-      entriesByUri.clear();
-      return Promise.resolve();
-    },
+    deleteTemporaryFiles: () => entriesByUri.clear(),
 
     sharedFiles,
     sharedPdfs,

@@ -20,13 +20,13 @@ export interface OutgoingPdf {
 export interface Files {
   /** Offers every file type, because providers label CSV files inconsistently. Resolves to undefined on cancel. */
   pickDocument: () => Promise<LocalFile | undefined>;
-  /** Describes a file that another app handed over. Rejects when it does not exist. */
-  getFileInfo: (uri: string) => Promise<LocalFile>;
+  /** Describes a file that another app handed over. Throws when it does not exist. */
+  getFileInfo: (uri: string) => LocalFile;
   readBytes: (uri: string) => Promise<Uint8Array>;
   /** Resolves when the share sheet closes. Neither platform reports whether the user saved the file. */
   shareFile: (file: OutgoingFile) => Promise<void>;
-  /** Prints `html` on A4 pages and shares the result. */
+  /** Prints `html` on A4 pages and shares the result. `html` must declare `@page { margin: 36pt }` for Android. */
   sharePdf: (pdf: OutgoingPdf) => Promise<void>;
   /** Deletes the cached copies of picked documents, picked photos and shared files. */
-  deleteTemporaryFiles: () => Promise<void>;
+  deleteTemporaryFiles: () => void;
 }

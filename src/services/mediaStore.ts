@@ -1,4 +1,4 @@
-/** Private, durable files. A path is relative, such as `user1/receipts/a1.jpg`; see `splitMediaPath`. */
+/** Private, durable files. A path is relative, such as `user1/receipts/a1.jpg`; see `validateMediaPath`. */
 export interface MediaStore {
   /** Replaces any file at `path`. */
   putFile: (path: string, bytes: Uint8Array) => Promise<void>;
@@ -13,11 +13,9 @@ export interface MediaStore {
 
 const PATH_SEGMENT_PATTERN = /^[\w-][\w.-]*$/;
 
-/** Paths arrive in synced records and backup files, so one that could leave the store's directory throws. */
-export function splitMediaPath(path: string): string[] {
-  const segments = path.split('/');
-  if (!segments.every((segment) => PATH_SEGMENT_PATTERN.test(segment))) {
-    throw new Error(`Each segment of a media path must match ${PATH_SEGMENT_PATTERN.source}.`);
-  }
-  return segments;
+/** Paths arrive in synced records and backup files, so one that could leave the store's directory rejects. */
+export function validateMediaPath(path: string): Promise<void> {
+  return path.split('/').every((segment) => PATH_SEGMENT_PATTERN.test(segment))
+    ? Promise.resolve()
+    : Promise.reject(new Error(`Each segment of a media path must match ${PATH_SEGMENT_PATTERN.source}.`));
 }

@@ -1,0 +1,53 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import type { DeviceServices } from '../deviceServices';
+import { deviceAppLifecycle } from './deviceAppLifecycle';
+import { deviceBarcodeScanner } from './deviceBarcodeScanner';
+import { deviceBiometrics } from './deviceBiometrics';
+import { deviceClipboard } from './deviceClipboard';
+import { createDeviceConnectivity } from './deviceConnectivity';
+import { deviceDatePicker } from './deviceDatePicker';
+import { deviceFiles } from './deviceFiles';
+import { deviceHaptics } from './deviceHaptics';
+import { deviceLinks } from './deviceLinks';
+import { deviceLocation } from './deviceLocation';
+import { deviceMediaStore } from './deviceMediaStore';
+import { devicePhotos } from './devicePhotos';
+import { createDevicePushService } from './devicePushService';
+import { deviceScreenPrivacy } from './deviceScreenPrivacy';
+import { deviceSecureStorage } from './deviceSecureStorage';
+import { deviceSocialSignIn } from './deviceSocialSignIn';
+import { createDeviceSpeechRecognizer } from './deviceSpeechRecognizer';
+import { createDeviceSystemUi } from './deviceSystemUi';
+import { createLocalAnalytics } from './localAnalytics';
+import { nativeDeviceInfo } from './nativeDeviceInfo';
+
+/** Call it once, before the first render: it holds the splash screen and registers process-wide listeners. */
+export function createDeviceServices(): DeviceServices {
+  return {
+    analytics: createLocalAnalytics(AsyncStorage),
+    appLifecycle: deviceAppLifecycle,
+    barcodeScanner: deviceBarcodeScanner,
+    biometrics: deviceBiometrics,
+    clipboard: deviceClipboard,
+    clock: { getNow: Date.now },
+    connectivity: createDeviceConnectivity(),
+    datePicker: deviceDatePicker,
+    deviceInfo: nativeDeviceInfo,
+    files: deviceFiles,
+    haptics: deviceHaptics,
+    idGenerator: { createId: randomUUID },
+    links: deviceLinks,
+    location: deviceLocation,
+    mediaStore: deviceMediaStore,
+    photos: devicePhotos,
+    push: createDevicePushService(),
+    screenPrivacy: deviceScreenPrivacy,
+    secureStorage: deviceSecureStorage,
+    socialSignIn: deviceSocialSignIn,
+    speech: createDeviceSpeechRecognizer(),
+    storage: AsyncStorage,
+    systemUi: createDeviceSystemUi(),
+  };
+}

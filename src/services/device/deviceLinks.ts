@@ -1,0 +1,21 @@
+import * as Linking from 'expo-linking';
+
+import type { Links } from '../links';
+import { buildDirectionsUrl } from './directionsUrl';
+import { nativeDeviceInfo } from './nativeDeviceInfo';
+
+// `canOpenURL` needs every scheme declared at build time; `openURL` rejects when there is no handler.
+function openUrl(url: string): Promise<boolean> {
+  return Linking.openURL(url).catch(() => false);
+}
+
+export const deviceLinks: Links = {
+  openUrl,
+  openDirections: (destination) => openUrl(buildDirectionsUrl(nativeDeviceInfo.platform, destination)),
+  openAppSettings: Linking.openSettings,
+  getInitialUrl: async () => (await Linking.getInitialURL()) ?? undefined,
+  subscribeToUrls: (listener) => {
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
+};

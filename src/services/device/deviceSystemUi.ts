@@ -1,0 +1,14 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+
+import type { SystemUi } from '../systemUi';
+import { ignoreRejection } from './ignoreRejection';
+
+/** Must run before the first render, which would otherwise hide the splash screen. */
+export function createDeviceSystemUi(): SystemUi {
+  ignoreRejection(SplashScreen.preventAutoHideAsync());
+  return {
+    hideSplash: SplashScreen.hide,
+    setRootBackground: (color) => ignoreRejection(setBackgroundColorAsync(color)),
+  };
+}

@@ -1,0 +1,20 @@
+import { Mutex } from 'async-mutex';
+
+import type { Analytics } from '../analytics';
+import type { KeyValueStorage } from '../keyValueStorage';
+import { ignoreRejection } from './ignoreRejection';
+
+/** Counts the views of each screen in `storage`. Nothing leaves the phone. */
+export function createLocalAnalytics(storage: KeyValueStorage): Analytics {
+  const mutex = new Mutex();
+
+  async function incrementViewCount(screenName: string): Promise<void> {
+    const key = `screenViewCount/${screenName}`;
+    const viewCount = Number(await storage.getItem(key));
+    await storage.setItem(key, String(viewCount + 1));
+  }
+
+  return {
+    trackScreenView: (screenName) => ignoreRejection(mutex.runExclusive(() => incrementViewCount(screenName))),
+  };
+}

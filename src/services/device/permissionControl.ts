@@ -1,0 +1,15 @@
+import type { PermissionControl } from '../permission';
+
+type PermissionCall = () => Promise<{ granted: boolean; canAskAgain: boolean }>;
+
+/** Adapts an Expo module's permission calls. It ignores their `status`, which Android can set to `denied` before any prompt. */
+export function createPermissionControl(getResponse: PermissionCall, showPrompt: PermissionCall): PermissionControl {
+  return {
+    getPermission: async () => {
+      const { granted, canAskAgain } = await getResponse();
+      if (granted) return 'granted';
+      return canAskAgain ? 'undetermined' : 'denied';
+    },
+    requestPermission: async () => (await showPrompt()).granted,
+  };
+}
