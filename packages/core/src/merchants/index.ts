@@ -1,0 +1,4 @@
+export * from './cleanMerchantName';
+export * from './findCategoryId';
+export * from './getMerchantKey';
+export * from './splitIntoTokens';

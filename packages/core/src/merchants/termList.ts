@@ -1,0 +1,22 @@
+import type { BuiltInCategoryId } from '../ledger';
+import { splitIntoTokens } from './splitIntoTokens';
+
+/** Words and phrases separated by commas or line breaks. Case, accents and the Arabic article are ignored. */
+export type TermList = string;
+export type TermsByCategory = Partial<Record<BuiltInCategoryId, TermList>>;
+
+export function parseTermList(termList: TermList): string[] {
+  return termList
+    .split(/[,\n]/)
+    .map((term) => term.trim())
+    .filter((term) => term !== '');
+}
+
+/** The key has no spaces, so "Uber Eats" and "UBEREATS" have the same one. */
+export function getTermKey(term: string): string {
+  return splitIntoTokens(term).join('');
+}
+
+export function createKeySet(termList: TermList): Set<string> {
+  return new Set(parseTermList(termList).map(getTermKey));
+}
