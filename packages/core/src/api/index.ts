@@ -1,3 +1,5 @@
 export * from './apiError';
 export * from './callables';
+export * from './hashSecret';
 export * from './intake';
+export * from './omitUndefined';

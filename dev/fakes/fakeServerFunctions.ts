@@ -1,0 +1,34 @@
+import { ApiError, FUNCTIONS_REGION } from '@safi/core/api';
+
+import type { AlertReceiver } from '../../functions/src/intake/receiveAlert';
+import { runCallable } from '../../functions/src/runCallable';
+import type { ServerServices } from '../../functions/src/serverServices';
+import type { ServerFunctions } from '../../src/services/serverFunctions';
+import { PROJECT_ID } from '../emulators/emulatorConfig';
+import type { FakeAuth } from './fakeAuth';
+
+interface FakeServerFunctionsOptions {
+  services: ServerServices;
+  alertReceiver: AlertReceiver;
+  auth: FakeAuth;
+  isOnline: () => boolean;
+}
+
+/** Runs the real handlers in this process. The signed-in user always counts as just authenticated. */
+export function createFakeServerFunctions(options: FakeServerFunctionsOptions): ServerFunctions {
+  const { services, alertReceiver, auth, isOnline } = options;
+
+  return {
+    intakeUrl: `https://${FUNCTIONS_REGION}-${PROJECT_ID}.cloudfunctions.net/receiveAlert`,
+    async call(name, request) {
+      if (!isOnline()) throw new ApiError('network');
+      const user = auth.getUser();
+      const caller = user && { userId: user.id, email: user.email, authenticatedAt: services.getNow() };
+      return runCallable(name, request, caller, services);
+    },
+    async postToIntake(token, request) {
+      if (!isOnline()) throw new ApiError('network');
+      return alertReceiver.receiveRequest({ method: 'POST', authorization: `Bearer ${token}`, body: request });
+    },
+  };
+}

@@ -1,0 +1,7 @@
+import { createFunctions } from '../../functions/src/createFunctions';
+import { createPlatformServices } from '../../functions/src/platform/createPlatformServices';
+
+// The emulator's environment points the Admin SDK at the other emulators. Stand-ins for outside services go here.
+export default createFunctions({
+  ...createPlatformServices(),
+});

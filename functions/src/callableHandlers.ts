@@ -1,0 +1,9 @@
+import type { CallableName } from '@safi/core/api';
+
+import { createIntakeToken } from './intake/createIntakeToken';
+import type { CallableHandler } from './shared/callableHandler';
+
+/** One handler for each entry of `CALLABLES`. */
+export const CALLABLE_HANDLERS: { [Name in CallableName]: CallableHandler<Name> } = {
+  createIntakeToken,
+};

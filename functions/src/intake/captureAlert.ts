@@ -1,0 +1,29 @@
+import type { Alert, AlertContext } from '@safi/core/alerts';
+import { createCapture } from '@safi/core/captures';
+import { deriveId } from '@safi/core/records';
+
+import type { ServerServices } from '../serverServices';
+import { createRecordIfAbsent } from '../shared/serverRecords';
+import type { IntakeOutcome } from './intakeOutcomes';
+
+/** Stores the capture of `alert`, unless it is no transaction or the user already has it in any state. */
+export async function captureAlert(
+  { database, getNow }: ServerServices,
+  userId: string,
+  alert: Alert,
+  context: AlertContext,
+): Promise<IntakeOutcome> {
+  const now = getNow();
+  const result = createCapture({ ...alert, receivedAt: Math.min(alert.receivedAt, now) }, context);
+  if (!result.isKept) return 'ignored';
+
+  // The id uses the unclamped `receivedAt`, so that a retry from a phone with a fast clock is a redelivery.
+  const record = {
+    ...result.capture,
+    id: deriveId(alert.channel, result.capture.sender, result.capture.rawText, alert.receivedAt),
+  };
+  const change = { collection: 'captures', record, isGenerated: true } as const;
+  const isCreated = await createRecordIfAbsent(database, change, { userId, now });
+  if (!isCreated) return 'redelivered';
+  return record.state === 'failed' ? 'unreadable' : 'captured';
+}

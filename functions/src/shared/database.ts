@@ -1,0 +1,34 @@
+export type DocumentData = Record<string, unknown>;
+
+export interface DatabaseDocument {
+  id: string;
+  data: DocumentData;
+}
+
+export interface DocumentFilter {
+  field: string;
+  operator: '==' | 'array-contains';
+  value: string | number | boolean;
+}
+
+/** Every read must precede the first write. */
+export interface DatabaseTransaction {
+  getDocument: (path: string) => Promise<DocumentData | undefined>;
+  setDocument: (path: string, data: DocumentData) => void;
+  deleteDocument: (path: string) => void;
+}
+
+/** The part of Firestore that handlers use. Every write sets `syncedAt`, and every read omits it. */
+export interface Database {
+  getDocument: (path: string) => Promise<DocumentData | undefined>;
+  listDocuments: (collectionPath: string, filter?: DocumentFilter) => Promise<DatabaseDocument[]>;
+  setDocument: (path: string, data: DocumentData) => Promise<void>;
+  /** Returns false, and changes nothing, when the document exists. */
+  createDocument: (path: string, data: DocumentData) => Promise<boolean>;
+  /** Adds 1 to `counterField` and merges `data` in one write. It reads nothing, so concurrent calls do not abort. */
+  incrementField: (path: string, counterField: string, data: DocumentData) => Promise<void>;
+  /** Deletes the document and its subcollections. */
+  deleteRecursively: (path: string) => Promise<void>;
+  /** `update` runs again after a conflict, so it must have no other side effect. */
+  runTransaction: <Result>(update: (transaction: DatabaseTransaction) => Promise<Result>) => Promise<Result>;
+}

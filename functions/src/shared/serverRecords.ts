@@ -1,0 +1,64 @@
+import type { Instant } from '@safi/core/calendar';
+import {
+  applyChange,
+  COLLECTIONS,
+  getRecordPath,
+  syncedRecordSchema,
+  type CollectionName,
+  type RecordAddress,
+  type RecordChange,
+  type RecordOf,
+} from '@safi/core/records';
+
+import type { Database, DatabaseTransaction } from './database';
+
+export const SERVER_DEVICE_ID = 'server';
+
+interface ServerAuthor {
+  /** The user on whose behalf the server writes: the `createdBy` of a new record. */
+  userId: string;
+  now: Instant;
+}
+
+/** Returns undefined for a missing or deleted record. `reader` is the database or a transaction. */
+export async function getRecord<Name extends CollectionName>(
+  reader: Pick<Database, 'getDocument'>,
+  collection: Name,
+  key: RecordAddress['record'],
+  userId: string,
+): Promise<RecordOf<Name> | undefined> {
+  const data = await reader.getDocument(getRecordPath({ collection, record: key }, userId));
+  if (!data || data.deleted) return undefined;
+  return COLLECTIONS[collection].schema.parse(data) as RecordOf<Name>;
+}
+
+/**
+ * Writes `changes` as validated synced records that replace the stored copies on every device.
+ * It reads before it writes: call it once in a transaction, after the other reads and before the other writes.
+ */
+export async function commitServerChanges(
+  transaction: DatabaseTransaction,
+  changes: readonly RecordChange[],
+  author: ServerAuthor,
+): Promise<void> {
+  const writes = await Promise.all(
+    changes.map(async (change) => {
+      const path = getRecordPath(change, author.userId);
+      const existingRecord = syncedRecordSchema.optional().parse(await transaction.getDocument(path));
+      return { path, stored: applyChange(change, existingRecord, { ...author, deviceId: SERVER_DEVICE_ID }) };
+    }),
+  );
+  for (const { path, stored } of writes) {
+    if (stored) transaction.setDocument(path, stored.record);
+  }
+}
+
+/** Returns false, and changes nothing, when a record with the same id exists or was deleted. */
+export async function createRecordIfAbsent(
+  database: Database,
+  change: RecordChange,
+  author: ServerAuthor,
+): Promise<boolean> {
+  const stored = applyChange(change, undefined, { ...author, deviceId: SERVER_DEVICE_ID });
+  return stored !== undefined && database.createDocument(getRecordPath(change, author.userId), stored.record);
+}

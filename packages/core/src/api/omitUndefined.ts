@@ -1,0 +1,4 @@
+/** The callable protocol encodes `undefined` as `null`, which an optional field of a contract refuses. */
+export function omitUndefined(payload: object): unknown {
+  return JSON.parse(JSON.stringify(payload));
+}

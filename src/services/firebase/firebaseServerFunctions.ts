@@ -1,0 +1,60 @@
+import {
+  ApiError,
+  CALLABLES,
+  isApiErrorCode,
+  omitUndefined,
+  type CallableName,
+  type IntakeRequest,
+  type IntakeResponse,
+  type RequestOf,
+  type ResponseOf,
+} from '@safi/core/api';
+import { FunctionsError, httpsCallableFromURL, type Functions } from 'firebase/functions';
+import { z } from 'zod';
+
+import type { ServerFunctions } from '../serverFunctions';
+
+const INTAKE_TIMEOUT_MS = 30_000;
+
+const intakeBodySchema = z.object({ message: z.string() });
+
+/** The server puts a code in the details of every error, so an SDK error without one never reached a handler. */
+function toApiError(error: unknown): ApiError {
+  if (!(error instanceof FunctionsError)) return new ApiError('internal');
+  if (isApiErrorCode(error.details)) return new ApiError(error.details, error.message);
+  return new ApiError(error.code === 'functions/unauthenticated' ? 'unauthenticated' : 'network');
+}
+
+async function postToIntake(intakeUrl: string, token: string, request: IntakeRequest): Promise<IntakeResponse> {
+  const abortController = new AbortController();
+  const timeoutId = setTimeout(() => abortController.abort(), INTAKE_TIMEOUT_MS);
+  try {
+    const response = await fetch(intakeUrl, {
+      method: 'POST',
+      headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
+      body: JSON.stringify(request),
+      signal: abortController.signal,
+    });
+    return { status: response.status, message: intakeBodySchema.parse(await response.json()).message };
+  } catch {
+    // A body of another shape comes from a proxy or a captive portal, not from the intake.
+    throw new ApiError('network');
+  } finally {
+    clearTimeout(timeoutId);
+  }
+}
+
+export function createFirebaseServerFunctions(functions: Functions, functionsUrl: string): ServerFunctions {
+  const intakeUrl = `${functionsUrl}/receiveAlert`;
+
+  async function call<Name extends CallableName>(name: Name, request: RequestOf<Name>): Promise<ResponseOf<Name>> {
+    try {
+      const { data } = await httpsCallableFromURL(functions, `${functionsUrl}/${name}`)(omitUndefined(request));
+      return CALLABLES[name].response.parse(data) as ResponseOf<Name>;
+    } catch (error) {
+      throw toApiError(error);
+    }
+  }
+
+  return { call, intakeUrl, postToIntake: (token, request) => postToIntake(intakeUrl, token, request) };
+}
