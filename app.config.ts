@@ -1,0 +1,104 @@
+import type { ExpoConfig } from 'expo/config';
+
+import englishStrings from './plugins/locales/en.json';
+
+type Plugins = NonNullable<ExpoConfig['plugins']>;
+
+const DEFAULT_APPLICATION_ID = 'app.safi.mobile';
+const BRAND_COLOR = '#0066FF';
+const LIGHT_BACKGROUND_COLOR = '#F7F4EF';
+const DARK_BACKGROUND_COLOR = '#15130F';
+
+/** `.env.example` lists the settings. An empty value counts as unset. */
+function readSetting(name: string): string | undefined {
+  const environment = process.env;
+  return environment[name] || undefined;
+}
+
+/** Google redirects to the reversed iOS client id. Without one, the iOS app does not offer Google sign-in. */
+function getGoogleSignInPlugins(iosClientId: string | undefined): Plugins {
+  if (!iosClientId) return [];
+  const iosUrlScheme = iosClientId.split('.').reverse().join('.');
+  return [['@react-native-google-signin/google-signin', { iosUrlScheme }]];
+}
+
+const googleClientIds = {
+  webClientId: readSetting('GOOGLE_WEB_CLIENT_ID'),
+  iosClientId: readSetting('GOOGLE_IOS_CLIENT_ID'),
+};
+
+const plugins: Plugins = [
+  ['./plugins/withAsyncStorageSize.ts', { sizeMegabytes: 256 }],
+  './plugins/withoutPushEntitlement.ts',
+  'expo-apple-authentication',
+  'expo-camera',
+  'expo-image-picker',
+  'expo-local-authentication',
+  // The layout direction follows the language chosen in the app, not the phone's.
+  ['expo-localization', { supportsRTL: false, supportedLocales: { ios: ['en', 'ar'] } }],
+  [
+    'expo-location',
+    { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false, motionUsagePermission: false },
+  ],
+  ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+  'expo-secure-store',
+  'expo-speech-recognition',
+  [
+    'expo-splash-screen',
+    {
+      image: './assets/splash-icon.png',
+      imageWidth: 120,
+      backgroundColor: LIGHT_BACKGROUND_COLOR,
+      dark: { image: './assets/splash-icon.png', backgroundColor: DARK_BACKGROUND_COLOR },
+    },
+  ],
+  ...getGoogleSignInPlugins(googleClientIds.iosClientId),
+];
+
+const config: ExpoConfig = {
+  name: 'Safi',
+  slug: 'safi',
+  scheme: 'safi',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  primaryColor: BRAND_COLOR,
+  icon: './assets/icon.png',
+  locales: { en: './plugins/locales/en.json', ar: './plugins/locales/ar.json' },
+  ios: {
+    bundleIdentifier: readSetting('IOS_BUNDLE_IDENTIFIER') ?? DEFAULT_APPLICATION_ID,
+    usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { ...englishStrings.ios },
+  },
+  android: {
+    package: readSetting('ANDROID_PACKAGE') ?? DEFAULT_APPLICATION_ID,
+    // A system backup would upload the ledger to Google Drive and restore this phone's device id on another phone.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    // Libraries declare these for unused features. WRITE_EXTERNAL_STORAGE stays: the camera needs it before Android 10.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins,
+  extra: {
+    firebase: {
+      apiKey: readSetting('FIREBASE_API_KEY'),
+      authDomain: readSetting('FIREBASE_AUTH_DOMAIN'),
+      projectId: readSetting('FIREBASE_PROJECT_ID'),
+      appId: readSetting('FIREBASE_APP_ID'),
+      functionsRegion: readSetting('FIREBASE_FUNCTIONS_REGION') ?? 'us-central1',
+    },
+    google: googleClientIds,
+  },
+};
+
+export default config;
