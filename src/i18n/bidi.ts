@@ -1,0 +1,29 @@
+import type { Language } from '@safi/core/records';
+
+export type Direction = 'ltr' | 'rtl';
+
+export const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+export const POP_ISOLATE = '\u2069';
+const FIRST_STRONG_ISOLATE = '\u2068';
+
+const ARABIC_LETTER = /[\u0620-\u064a\u066e-\u06d3\ufb50-\ufdff\ufe70-\ufefc]/;
+const LATIN_LETTER = /[a-z]/i;
+
+export function getLanguageDirection(language: Language): Direction {
+  return language === 'ar' ? 'rtl' : 'ltr';
+}
+
+export function hasArabicLetter(text: string): boolean {
+  return ARABIC_LETTER.test(text);
+}
+
+/** Keeps the sign, digits and symbol of `number` in order inside right-to-left text. */
+export function isolateNumber(number: string, language: Language): string {
+  return language === 'ar' ? LEFT_TO_RIGHT_ISOLATE + number + POP_ISOLATE : number;
+}
+
+/** Stops `text` from reordering its neighbours when it has letters of the direction opposite to `language`. */
+export function isolateText(text: string, language: Language): string {
+  const oppositeLetter = language === 'ar' ? LATIN_LETTER : ARABIC_LETTER;
+  return oppositeLetter.test(text) ? FIRST_STRONG_ISOLATE + text + POP_ISOLATE : text;
+}

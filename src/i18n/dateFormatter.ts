@@ -1,0 +1,74 @@
+import {
+  countDaysBetween,
+  getLocalDate,
+  getLocalTime,
+  getMonth,
+  type DateRange,
+  type Instant,
+  type LocalDate,
+  type Month,
+} from '@safi/core/calendar';
+import type { Language } from '@safi/core/records';
+import { format } from 'date-fns/format';
+import { ar } from 'date-fns/locale/ar';
+import { parseISO } from 'date-fns/parseISO';
+
+import { createTranslator } from './translator';
+
+const DATE_PATTERNS = { short: 'd MMM', long: 'd MMMM', full: 'EEEE d MMMM' };
+const MONTH_PATTERNS = { short: 'MMM', long: 'MMMM', full: 'MMMM yyyy' };
+const RELATIVE_DAY_BY_OFFSET = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
+  [-1, 'yesterday'],
+  [0, 'today'],
+  [1, 'tomorrow'],
+]);
+
+export interface DateFormatter {
+  /** "6 Jan" (`short`), "6 January" (`long`, the default) or "Wednesday 6 January". Any other year is stated. */
+  formatDate: (date: LocalDate, length?: keyof typeof DATE_PATTERNS) => string;
+  /** "Yesterday", "Today", "Tomorrow", or else `formatDate` with `length` (default: `full`). */
+  formatDay: (date: LocalDate, length?: keyof typeof DATE_PATTERNS) => string;
+  /** "Sunday", or "Sun" when `short`. */
+  formatWeekday: (date: LocalDate, length?: 'short' | 'long') => string;
+  /** "25 Dec – 24 Jan". The years are stated unless the range is under a year long and touches this year. */
+  formatDateRange: (range: DateRange) => string;
+  /** "Aug" (`short`), "August" (`long`) or "August 2027" (`full`, the default). */
+  formatMonth: (month: Month, length?: keyof typeof MONTH_PATTERNS) => string;
+  /** "09:12". */
+  formatTime: (instant: Instant) => string;
+  /** "today at 09:12", "6 Jan at 09:12". */
+  formatInstant: (instant: Instant) => string;
+}
+
+export function createDateFormatter(language: Language, timeZone: string, getNow: () => Instant): DateFormatter {
+  const t = createTranslator(language);
+  const getToday = (): LocalDate => getLocalDate(getNow(), timeZone);
+  const isInCurrentYear = (date: LocalDate): boolean => date.slice(0, 4) === getToday().slice(0, 4);
+  const applyPattern = (date: LocalDate, pattern: string): string =>
+    format(parseISO(date), pattern, { locale: language === 'ar' ? ar : undefined });
+  const formatDate: DateFormatter['formatDate'] = (date, length = 'long') =>
+    applyPattern(date, isInCurrentYear(date) ? DATE_PATTERNS[length] : `${DATE_PATTERNS[length]} yyyy`);
+
+  return {
+    formatDate,
+    formatDay: (date, length = 'full') => {
+      const relativeDay = RELATIVE_DAY_BY_OFFSET.get(countDaysBetween(getToday(), date));
+      return relativeDay ? t(`common.dates.${relativeDay}`) : formatDate(date, length);
+    },
+    formatWeekday: (date, length = 'long') => applyPattern(date, length === 'short' ? 'EEE' : 'EEEE'),
+    formatDateRange: ({ startDate, endDate }) => {
+      const dates = startDate === endDate ? [startDate] : [startDate, endDate];
+      const isYearImplied = dates.some(isInCurrentYear) && countDaysBetween(startDate, endDate) < 360;
+      const pattern = isYearImplied ? DATE_PATTERNS.short : `${DATE_PATTERNS.short} yyyy`;
+      return dates.map((date) => applyPattern(date, pattern)).join(' – ');
+    },
+    formatMonth: (month, length = 'full') => applyPattern(`${getMonth(month)}-01`, MONTH_PATTERNS[length]),
+    formatTime: (instant) => getLocalTime(instant, timeZone),
+    formatInstant: (instant) => {
+      const date = getLocalDate(instant, timeZone);
+      const relativeDay = RELATIVE_DAY_BY_OFFSET.get(countDaysBetween(getToday(), date));
+      const day = relativeDay ? t(`common.dates.${relativeDay}`).toLowerCase() : formatDate(date, 'short');
+      return t('common.dates.dayAtTime', { day, time: getLocalTime(instant, timeZone) });
+    },
+  };
+}

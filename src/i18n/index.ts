@@ -1,0 +1,4 @@
+export * from './formatter';
+export * from './translator';
+export * from './useFormatter';
+export * from './useTranslation';

@@ -1,0 +1,53 @@
+import type { Language } from '@safi/core/records';
+import { I18n } from 'i18n-js';
+
+import * as arabicMessages from './ar';
+import { isolateText } from './bidi';
+import * as englishMessages from './en';
+import type { ArabicPluralForm, MessageEntry } from './messageTypes';
+
+type ParameterNameByKey = { [Entry in MessageEntry<typeof englishMessages> as Entry['key']]: Entry['parameterName'] };
+
+export type TranslationKey = keyof ParameterNameByKey;
+
+/** The key of a message that takes no parameters. */
+export type PlainTranslationKey = {
+  [Key in TranslationKey]: [ParameterNameByKey[Key]] extends [never] ? Key : never;
+}[TranslationKey];
+
+type TranslationArguments<Name extends string> = [Name] extends [never]
+  ? []
+  : [parameters: { [Key in Name]: Key extends 'count' ? number : string | number }];
+
+export type Translator = <Key extends TranslationKey>(
+  key: Key,
+  ...parameters: TranslationArguments<ParameterNameByKey[Key]>
+) => string;
+
+/** The CLDR cardinal rule. Hermes has no `Intl.PluralRules`. */
+function getArabicPluralForm(count: number): ArabicPluralForm {
+  if (count === 0) return 'zero';
+  if (count === 1) return 'one';
+  if (count === 2) return 'two';
+  const remainder = count % 100;
+  if (!Number.isInteger(count) || remainder < 3) return 'other';
+  return remainder <= 10 ? 'few' : 'many';
+}
+
+const i18n = new I18n({ en: { ...englishMessages }, ar: { ...arabicMessages } });
+i18n.pluralization.register('ar', (_i18n, count) => [getArabicPluralForm(count)]);
+
+export function createTranslator(language: Language): Translator {
+  return (key: string, parameters: Record<string, string | number> = {}) => {
+    const options: Record<string, string | number> = { locale: language };
+    for (const [name, value] of Object.entries(parameters)) {
+      options[name] = typeof value === 'string' ? isolateText(value, language) : value;
+    }
+    return i18n.t(key, options);
+  };
+}
+
+/** Translates `message` when it is a translation key; any other text is returned unchanged. */
+export function resolveMessage(message: string, language: Language): string {
+  return i18n.t(message, { locale: language, defaultValue: message });
+}

@@ -1,0 +1,39 @@
+import { languageSchema } from '@safi/core/records';
+import { z } from 'zod';
+import { create } from 'zustand';
+
+import type { KeyValueStorage } from '../services/keyValueStorage';
+import { readStoredJson } from './readStoredJson';
+
+const STORAGE_KEY = 'preferences';
+
+const preferencesSchema = z.object({
+  language: languageSchema,
+  theme: z.enum(['system', 'light', 'dark']),
+  areAmountsHidden: z.boolean(),
+});
+
+/** Settings of the device. They apply before sign-in and never sync. */
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+const DEFAULT_PREFERENCES: Preferences = { language: 'en', theme: 'system', areAmountsHidden: false };
+
+export const usePreferences = create<Preferences>(() => DEFAULT_PREFERENCES);
+
+/** Fills the store from `storage`. Never rejects: unreadable preferences must not stop the app from starting. */
+export async function loadPreferences(storage: KeyValueStorage, deviceLanguageCode?: string): Promise<Preferences> {
+  const storedValue = await readStoredJson(storage, STORAGE_KEY).catch(() => undefined);
+  const preferences: Preferences = {
+    ...DEFAULT_PREFERENCES,
+    language: languageSchema.catch(DEFAULT_PREFERENCES.language).parse(deviceLanguageCode),
+    ...preferencesSchema.partial().safeParse(storedValue).data,
+  };
+  usePreferences.setState(preferences);
+  return preferences;
+}
+
+/** Applies `changes` at once, then writes them. Rejects when the write fails. */
+export async function savePreferences(storage: KeyValueStorage, changes: Partial<Preferences>): Promise<void> {
+  usePreferences.setState(changes);
+  await storage.setItem(STORAGE_KEY, JSON.stringify(usePreferences.getState()));
+}

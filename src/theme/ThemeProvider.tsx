@@ -1,0 +1,46 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { vars } from 'nativewind';
+import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { useColorScheme, View } from 'react-native';
+
+import { usePreferences } from '../preferences';
+import { useServices } from '../services/services';
+import { FONT_SOURCES } from './fonts';
+import type { Colors } from './tokens';
+import { createTheme, ThemeContext } from './useTheme';
+
+function createColorVariables(colors: Colors): ReturnType<typeof vars> {
+  return vars(Object.fromEntries(Object.entries(colors).map(([role, color]) => [`--color-${role}`, color])));
+}
+
+/** Applies the colour scheme and the direction of the app language. Renders `children` once the fonts have loaded. */
+export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
+  const { systemUi } = useServices();
+  const language = usePreferences((preferences) => preferences.language);
+  const themePreference = usePreferences((preferences) => preferences.theme);
+  const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+
+  const colorScheme = themePreference === 'system' ? systemColorScheme : themePreference;
+  const theme = useMemo(() => createTheme(colorScheme, language), [colorScheme, language]);
+  const colorVariables = useMemo(() => createColorVariables(theme.colors), [theme.colors]);
+
+  useEffect(() => {
+    systemUi.setRootBackground(theme.colors.background);
+  }, [systemUi, theme.colors.background]);
+
+  // After `fontError`, text falls back to the system font.
+  if (!areFontsLoaded && !fontError) return null;
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      <View className="flex-1" style={colorVariables}>
+        <View className="flex-1 bg-background" style={{ direction: theme.direction }}>
+          {children}
+        </View>
+      </View>
+    </ThemeContext>
+  );
+}
