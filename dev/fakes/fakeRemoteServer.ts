@@ -11,12 +11,11 @@ import type { Clock } from '../../src/services/clock';
 import {
   compareSyncPositions,
   isPagedCollection,
+  MICROSECONDS_PER_MILLISECOND,
   RemoteStoreError,
   type RemoteDocument,
   type RemoteQuery,
 } from '../../src/services/remoteStore';
-
-const MICROSECONDS_PER_MILLISECOND = 1000;
 
 interface ServerDocument extends RemoteDocument {
   collection: StoredRecord['collection'];

@@ -1,5 +1,7 @@
 import { COLLECTIONS, type CollectionName, type RecordAddress, type StoredRecord } from '@safi/core/records';
 
+export const MICROSECONDS_PER_MILLISECOND = 1000;
+
 /** A position in the order in which the server stored the documents of one collection. */
 export interface SyncPosition {
   /** Server time in microseconds. Every write of one batch has the same value. */

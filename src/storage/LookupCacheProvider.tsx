@@ -1,0 +1,45 @@
+import { DAY_MS } from '@safi/core/calendar';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient, type Query } from '@tanstack/react-query';
+import { PersistQueryClientProvider, type PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import type { KeyValueStorage } from '../services/keyValueStorage';
+import { useServices } from '../services/services';
+import { createAccountStorage } from './accountStorage';
+
+const MAX_LOOKUP_AGE_MS = 30 * DAY_MS;
+
+interface LookupCacheProviderProps {
+  userId: string;
+  children: ReactNode;
+}
+
+/** A lookup whose refresh failed offline keeps its last result. */
+function hasRecentData({ state }: Query): boolean {
+  return state.data !== undefined && Date.now() - state.dataUpdatedAt < MAX_LOOKUP_AGE_MS;
+}
+
+function createLookupCache(storage: KeyValueStorage): PersistQueryClientProviderProps {
+  return {
+    // Offline, a lookup fails at once instead of pausing, so that its screen can say "Needs connection".
+    client: new QueryClient({
+      defaultOptions: {
+        queries: { gcTime: Infinity, networkMode: 'always', retry: false },
+        mutations: { gcTime: 0, networkMode: 'always' },
+      },
+    }),
+    persistOptions: {
+      persister: createAsyncStoragePersister({ storage, key: 'lookups' }),
+      maxAge: MAX_LOOKUP_AGE_MS,
+      dehydrateOptions: { shouldDehydrateQuery: hasRecentData },
+    },
+  };
+}
+
+/** Provides the query client behind `useQuery`, for results that can be fetched again: prices, ATMs, bank patterns. */
+export function LookupCacheProvider({ userId, children }: LookupCacheProviderProps): ReactElement {
+  const { storage } = useServices();
+  const [lookupCache] = useState(() => createLookupCache(createAccountStorage(storage, userId)));
+  return <PersistQueryClientProvider {...lookupCache}>{children}</PersistQueryClientProvider>;
+}

@@ -1,0 +1,4 @@
+export { createAccountStorage } from './accountStorage';
+export type { RecordStore } from './recordStore';
+export * from './RecordStoreProvider';
+export { useOpenRecordStore } from './useOpenRecordStore';

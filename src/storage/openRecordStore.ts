@@ -1,0 +1,141 @@
+import { getPersonalLedgerId, type AccountData, type RecordChange, type StoredRecord } from '@safi/core/records';
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+
+import type { DeviceServices } from '../services/deviceServices';
+import { METADATA_KEY, readMetadata, type AccountMetadata, type PullCursor } from './accountMetadata';
+import { assertSupportedFormat, createAccountStorage } from './accountStorage';
+import { buildCommitRecords } from './buildCommitRecords';
+import { loadDeviceId } from './deviceId';
+import { eraseStoredAccount } from './eraseStoredAccount';
+import { openLocalDatabase } from './localDatabase';
+import { findLedgerId } from './partition';
+import type { CommitInput, RecordStore, RecordStoreState } from './recordStore';
+
+export type RecordStoreServices = Pick<DeviceServices, 'storage' | 'clock' | 'idGenerator'>;
+
+function resolveChanges(input: CommitInput, data: AccountData | undefined): readonly RecordChange[] {
+  if (typeof input !== 'function') return input;
+  if (!data) throw new Error('commitChanges received a function before the profile and the ledger exist');
+  return input(data);
+}
+
+/** Rejects with `NewerFormatError` when a newer version of the app wrote the data of `userId`. */
+export async function openRecordStore(services: RecordStoreServices, userId: string): Promise<RecordStore> {
+  const { storage, clock, idGenerator } = services;
+  await assertSupportedFormat(storage, userId);
+  const deviceId = await loadDeviceId(storage, idGenerator);
+  const accountStorage = createAccountStorage(storage, userId);
+  let metadata = await readMetadata(accountStorage);
+  const database = await openLocalDatabase(accountStorage, { userId, deviceId, recoveredKeys: metadata.recoveredKeys });
+  const state = createStore<RecordStoreState>(() => ({ ...deriveState(), commitCount: 0, hasWriteError: false }));
+  const mutex = new Mutex();
+  let isClosed = false;
+
+  function deriveState(): Omit<RecordStoreState, 'commitCount' | 'hasWriteError'> {
+    const personalLedgerId = getPersonalLedgerId(userId);
+    const personalData = database.cache.getAccountData(personalLedgerId);
+    const hasUnreadableValues = database.unreadableKeys.some((key) => !metadata.recoveredKeys.includes(key));
+    const isAccountUnreadable = hasUnreadableValues && !personalData;
+    return {
+      data:
+        personalData && (database.cache.getAccountData(metadata.activeLedgerId ?? personalLedgerId) ?? personalData),
+      personalData,
+      hasCompletedFirstPull: metadata.hasCompletedFirstPull && !isAccountUnreadable,
+      unsyncedCount: database.outbox.getSize(),
+      hasUnreadableValues,
+    };
+  }
+
+  function enqueueWrite(write: () => Promise<void>): Promise<void> {
+    if (isClosed) return Promise.reject(new Error('the record store is closed'));
+    return mutex.runExclusive(() => write().finally(() => state.setState(deriveState())));
+  }
+
+  /** A failure loses nothing: the logs or the server hold the changes, and every later write flushes again. */
+  async function tryFlushChanges(): Promise<void> {
+    try {
+      await database.flushChanges();
+      state.setState({ hasWriteError: false });
+    } catch {
+      state.setState({ hasWriteError: true });
+    }
+  }
+
+  async function updateMetadata(changes: Partial<AccountMetadata>): Promise<void> {
+    const nextMetadata = { ...metadata, ...changes };
+    const value = JSON.stringify(nextMetadata);
+    if (value !== JSON.stringify(metadata)) await accountStorage.setItem(METADATA_KEY, value);
+    metadata = nextMetadata;
+  }
+
+  async function commitChanges(input: CommitInput, data: AccountData | undefined): Promise<void> {
+    const author = { userId, deviceId, now: clock.getNow() };
+    const records = buildCommitRecords(resolveChanges(input, data), database.cache.findRecord, author);
+    if (records.length === 0) return;
+    await database.putLocalRecords(records);
+    state.setState(({ commitCount }) => ({ ...deriveState(), commitCount: commitCount + 1 }));
+    await tryFlushChanges();
+  }
+
+  async function applyRemoteRecords(records: readonly StoredRecord[]): Promise<void> {
+    if (records.length === 0) return;
+    await database.putRemoteRecords(records);
+    await tryFlushChanges();
+  }
+
+  async function saveCursor(collectionPath: string, cursor: PullCursor): Promise<void> {
+    await database.flushChanges();
+    await updateMetadata({ cursorsByPath: { ...metadata.cursorsByPath, [collectionPath]: cursor } });
+  }
+
+  async function markPullComplete(): Promise<void> {
+    await database.flushChanges();
+    await updateMetadata({ hasCompletedFirstPull: true, recoveredKeys: database.unreadableKeys });
+    state.setState({ hasWriteError: false });
+  }
+
+  async function eraseLedger(ledgerId: string): Promise<void> {
+    const otherCursors = Object.entries(metadata.cursorsByPath).filter(([path]) => findLedgerId(path) !== ledgerId);
+    await updateMetadata({
+      activeLedgerId: metadata.activeLedgerId === ledgerId ? undefined : metadata.activeLedgerId,
+      cursorsByPath: Object.fromEntries(otherCursors),
+    });
+    await database.eraseLedger(ledgerId);
+  }
+
+  function close(): Promise<void> {
+    isClosed = true;
+    return mutex.runExclusive(() => undefined);
+  }
+
+  async function eraseAccount(): Promise<void> {
+    await close();
+    await eraseStoredAccount(storage, userId);
+  }
+
+  // With no cursors, the next pull fetches again whatever the unreadable values held.
+  if (state.getState().hasUnreadableValues) metadata = { ...metadata, cursorsByPath: {} };
+  await tryFlushChanges();
+
+  return {
+    userId,
+    deviceId,
+    state,
+    commitChanges: (input) => enqueueWrite(() => commitChanges(input, state.getState().data)),
+    commitPersonalChanges: (input) => enqueueWrite(() => commitChanges(input, state.getState().personalData)),
+    isRecordUnsynced: database.outbox.hasRecord,
+    setActiveLedger: (activeLedgerId) => enqueueWrite(() => updateMetadata({ activeLedgerId })),
+    eraseLedger: (ledgerId) => enqueueWrite(() => eraseLedger(ledgerId)),
+    eraseAccount,
+    close,
+    replica: {
+      listUnsyncedRecords: database.outbox.listRecords,
+      listLedgerIds: database.cache.listLedgerIds,
+      applyRemoteRecords: (records) => enqueueWrite(() => applyRemoteRecords(records)),
+      getCursor: (collectionPath) => metadata.cursorsByPath[collectionPath],
+      saveCursor: (collectionPath, cursor) => enqueueWrite(() => saveCursor(collectionPath, cursor)),
+      markPullComplete: () => enqueueWrite(markPullComplete),
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import type { AccountData, RecordAddress, RecordChange, StoredRecord } from '@safi/core/records';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { PullCursor } from './accountMetadata';
+
+/** The changes themselves, or a function that plans them from the latest data once earlier commits have finished. */
+export type CommitInput = readonly RecordChange[] | ((data: AccountData) => readonly RecordChange[]);
+
+export type ReadonlyStore<State> = Omit<StoreApi<State>, 'setState'>;
+
+export interface RecordStoreState {
+  /** The active ledger. Undefined until the profile and the personal ledger exist. */
+  data: AccountData | undefined;
+  personalData: AccountData | undefined;
+  /** Until this is true, missing data means "not restored yet" and must not start onboarding. */
+  hasCompletedFirstPull: boolean;
+  /** The number of records that the server does not have yet. */
+  unsyncedCount: number;
+  /** The number of commits since the store was opened. */
+  commitCount: number;
+  /** A stored value is unreadable, so records may be missing until the next full pull. */
+  hasUnreadableValues: boolean;
+  /** The last save failed, usually on a full disk. Every resolved commit is still safe in the outbox. */
+  hasWriteError: boolean;
+}
+
+/** The part of the store that only sync uses. */
+export interface Replica {
+  listUnsyncedRecords: () => StoredRecord[];
+  listLedgerIds: () => string[];
+  /** Stores the records that the server holds, and dequeues the local writes that they confirm or supersede. */
+  applyRemoteRecords: (records: readonly StoredRecord[]) => Promise<void>;
+  getCursor: (collectionPath: string) => PullCursor | undefined;
+  /** Rejects unless every applied record is saved, so that a cursor never passes a record that a restart loses. */
+  saveCursor: (collectionPath: string, cursor: PullCursor) => Promise<void>;
+  /** Records that every collection has been pulled to its end. */
+  markPullComplete: () => Promise<void>;
+}
+
+/** The records of one account on this device. Writes run one at a time, in the order of the calls. */
+export interface RecordStore {
+  userId: string;
+  deviceId: string;
+  state: ReadonlyStore<RecordStoreState>;
+  replica: Replica;
+  /** Atomic. When it resolves, the changes survive a kill; when it rejects, nothing has changed. */
+  commitChanges: (input: CommitInput) => Promise<void>;
+  /** Like `commitChanges`, but a function receives the personal ledger whichever ledger is active. */
+  commitPersonalChanges: (input: CommitInput) => Promise<void>;
+  isRecordUnsynced: (address: RecordAddress) => boolean;
+  /** The personal ledger is shown for as long as this device has no ledger with `ledgerId`. */
+  setActiveLedger: (ledgerId: string) => Promise<void>;
+  /** Removes the local copy of a ledger, unsynced writes included. */
+  eraseLedger: (ledgerId: string) => Promise<void>;
+  /** Closes the store and removes everything that it stored, unsynced writes included. */
+  eraseAccount: () => Promise<void>;
+  /** Waits for the queued writes. Later ones reject. */
+  close: () => Promise<void>;
+}

@@ -1,0 +1,36 @@
+import { createContext, useContext, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../services/services';
+import { useRecordStore } from '../storage';
+import type { SyncStatus } from './syncContext';
+import { createSyncEngine, type SyncEngine } from './syncEngine';
+
+const SyncEngineContext = createContext<SyncEngine | undefined>(undefined);
+
+/** Syncs the store of the enclosing `RecordStoreProvider` while it is mounted. */
+export function SyncProvider({ children }: { children: ReactNode }): ReactElement {
+  const { remoteStore, connectivity, clock } = useServices();
+  const store = useRecordStore();
+  const engine = useMemo(
+    () => createSyncEngine({ remoteStore, connectivity, clock }, store),
+    [remoteStore, connectivity, clock, store],
+  );
+  useEffect(() => engine.start(), [engine]);
+  return <SyncEngineContext.Provider value={engine}>{children}</SyncEngineContext.Provider>;
+}
+
+function useSyncEngine(): SyncEngine {
+  const engine = useContext(SyncEngineContext);
+  if (!engine) throw new Error('useSyncEngine requires a SyncProvider');
+  return engine;
+}
+
+export function useSyncStatus(): SyncStatus {
+  return useStore(useSyncEngine().status);
+}
+
+/** Returns the action behind pull-to-refresh and Retry. */
+export function useSyncNow(): SyncEngine['syncNow'] {
+  return useSyncEngine().syncNow;
+}

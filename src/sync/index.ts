@@ -1,0 +1,2 @@
+export type { SyncStatus } from './syncContext';
+export * from './SyncProvider';

@@ -1,0 +1,51 @@
+import { getCollectionPath } from '@safi/core/records';
+
+import type { RemoteDocument, RemoteQuery } from '../services/remoteStore';
+import { advanceCursor } from './advanceCursor';
+import { applyDocuments } from './applyDocuments';
+import type { SyncContext } from './syncContext';
+
+export const PAGE_SIZE = 500;
+
+function getQueryPath({ collection, userId, ledgerId }: RemoteQuery): string {
+  return getCollectionPath(collection, userId, ledgerId);
+}
+
+function addRestoreProgress({ status }: SyncContext, documentCount: number): void {
+  const { restoreProgress } = status.getState();
+  if (!restoreProgress) return;
+  const { pulledCount, totalCount } = restoreProgress;
+  status.setState({ restoreProgress: { pulledCount: Math.min(pulledCount + documentCount, totalCount), totalCount } });
+}
+
+/** Returns the number of documents that `pullCollection` would read. */
+export function countUnpulledDocuments({ store, remoteStore }: SyncContext, query: RemoteQuery): Promise<number> {
+  return remoteStore.countDocuments({ ...query, after: store.replica.getCursor(getQueryPath(query))?.settled });
+}
+
+/** Pulls a paged collection from its cursor to its end. Returns the query for the documents after that end. */
+export async function pullCollection(context: SyncContext, query: RemoteQuery): Promise<RemoteQuery> {
+  const { store, remoteStore, clock } = context;
+  const collectionPath = getQueryPath(query);
+  const initialCursor = store.replica.getCursor(collectionPath);
+  const startedAt = clock.getNow();
+  let position = initialCursor?.settled;
+  let hasInvalidDocuments = false;
+  let page: RemoteDocument[];
+
+  do {
+    page = await remoteStore.readDocuments({ ...query, after: position }, PAGE_SIZE);
+    const lastDocument = page.at(-1);
+    if (!lastDocument) break;
+    position = { syncedAt: lastDocument.syncedAt, id: lastDocument.id };
+    if (!(await applyDocuments(context, query, page))) hasInvalidDocuments = true;
+    // The cursor stays before an invalid document, so that an updated app still receives it.
+    if (!hasInvalidDocuments) {
+      const cursor = advanceCursor(initialCursor, { position, startedAt, now: clock.getNow() });
+      await store.replica.saveCursor(collectionPath, cursor);
+    }
+    addRestoreProgress(context, page.length);
+  } while (page.length === PAGE_SIZE);
+
+  return { ...query, after: position };
+}

@@ -1,0 +1,130 @@
+import { MINUTE_MS } from '@safi/core/calendar';
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+
+import type { Clock } from '../services/clock';
+import type { Connectivity } from '../services/connectivity';
+import { hasRemoteErrorCode, type RemoteStore } from '../services/remoteStore';
+import type { ReadonlyStore, RecordStore, RecordStoreState } from '../storage/recordStore';
+import { isActiveDevice } from './activeDevice';
+import { listenForChanges } from './listenForChanges';
+import { pullAccount } from './pullAccount';
+import { pruneRefusedRecords, pushOutbox } from './pushOutbox';
+import { addRequestTimeouts } from './requestTimeouts';
+import type { SyncContext, SyncStatus } from './syncContext';
+
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = MINUTE_MS;
+
+interface SyncServices {
+  remoteStore: RemoteStore;
+  connectivity: Connectivity;
+  clock: Clock;
+}
+
+export interface SyncEngine {
+  status: ReadonlyStore<SyncStatus>;
+  /** Syncs now, after each commit and on each reconnection. Returns the function that stops it. */
+  start: () => () => void;
+  /** Pushes the outbox, refused records included, and pulls. Never rejects: `status` holds the outcome. */
+  syncNow: () => Promise<void>;
+}
+
+export function createSyncEngine({ remoteStore, connectivity, clock }: SyncServices, store: RecordStore): SyncEngine {
+  const status = createStore<SyncStatus>(() => ({
+    phase: connectivity.isOnline() ? 'syncing' : 'offline',
+    isActiveDevice: isActiveDevice({ store, clock }),
+    refusedRecords: [],
+    hasInvalidRecords: false,
+    restoreProgress: undefined,
+    lastSyncedAt: undefined,
+  }));
+  const context: SyncContext = { store, remoteStore: addRequestTimeouts(remoteStore), clock, status };
+  const mutex = new Mutex();
+  let isStarted = false;
+  let isPullRequested = false;
+  let queuedRun: Promise<void> | undefined;
+  let unsubscribeFromServer: (() => void) | undefined;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryDelayMs = FIRST_RETRY_DELAY_MS;
+
+  /** Ends the subscriptions and the wait for a retry. The next run pulls and subscribes again. */
+  function disconnect(): void {
+    clearTimeout(retryTimer);
+    unsubscribeFromServer?.();
+    unsubscribeFromServer = undefined;
+    isPullRequested = true;
+  }
+
+  function handleFailure(error: unknown): void {
+    disconnect();
+    if (!isStarted || !connectivity.isOnline()) return;
+    status.setState({ phase: hasRemoteErrorCode(error, 'unauthenticated') ? 'signInExpired' : 'failed' });
+    retryTimer = setTimeout(() => void requestRun(), retryDelayMs);
+    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+
+  async function pullAndListen(): Promise<void> {
+    disconnect();
+    isPullRequested = false;
+    const queries = await pullAccount(context);
+    if (!isStarted) return;
+    unsubscribeFromServer = listenForChanges(context, queries, {
+      onAccessChange: () => void syncNow(),
+      onError: handleFailure,
+    });
+  }
+
+  async function runSync(): Promise<void> {
+    queuedRun = undefined;
+    if (!isStarted || !connectivity.isOnline()) return;
+    // A failure stays on show during the automatic retries.
+    if (status.getState().phase === 'idle') status.setState({ phase: 'syncing' });
+    try {
+      await pushOutbox(context);
+      if (isPullRequested) await pullAndListen();
+      retryDelayMs = FIRST_RETRY_DELAY_MS;
+      if (!isPullRequested) status.setState({ phase: 'idle', lastSyncedAt: clock.getNow() });
+    } catch (error) {
+      handleFailure(error);
+    }
+  }
+
+  /** Runs one at a time. All the requests made during a run share the next one. */
+  function requestRun(): Promise<void> {
+    queuedRun ??= mutex.runExclusive(runSync);
+    return queuedRun;
+  }
+
+  function syncNow(): Promise<void> {
+    disconnect();
+    if (!connectivity.isOnline()) {
+      status.setState({ phase: 'offline' });
+      return Promise.resolve();
+    }
+    status.setState({ phase: 'syncing', refusedRecords: [] });
+    return requestRun();
+  }
+
+  function handleStoreChange(state: RecordStoreState, previousState: RecordStoreState): void {
+    pruneRefusedRecords(context);
+    const isActive = isActiveDevice(context);
+    if (isActive !== status.getState().isActiveDevice) status.setState({ isActiveDevice: isActive });
+    if (state.commitCount > previousState.commitCount) void requestRun();
+  }
+
+  function start(): () => void {
+    const unsubscribeFromStore = store.state.subscribe(handleStoreChange);
+    const unsubscribeFromConnectivity = connectivity.subscribe(() => void syncNow());
+    isStarted = true;
+    void syncNow();
+    return () => {
+      isStarted = false;
+      unsubscribeFromStore();
+      unsubscribeFromConnectivity();
+      disconnect();
+    };
+  }
+
+  return { status, start, syncNow };
+}
