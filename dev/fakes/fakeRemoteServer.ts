@@ -37,11 +37,17 @@ export interface FakeRemoteServer {
   writeRecordsAsUser: (records: readonly StoredRecord[], userId: string) => void;
   /** Throws `denied` when the user is not a member of the queried ledger. */
   queryDocuments: (query: RemoteQuery) => RemoteDocument[];
+  /** Deletes as a Cloud Function does, leaving no tombstone. */
+  removeRecords: (isRemoved: (storedRecord: StoredRecord) => boolean) => void;
   getRecords: () => StoredRecord[];
   /** Refuses the client writes for which `isRefused` returns true, in addition to the rules. */
   setRefusal: (isRefused: (storedRecord: StoredRecord) => boolean) => void;
   /** Calls `listener` after each write. Returns the function that unsubscribes. */
   subscribe: (listener: () => void) => () => void;
+}
+
+function convertDocument({ collection, data }: ServerDocument): StoredRecord {
+  return { collection, record: data } as StoredRecord;
 }
 
 export function createFakeRemoteServer(
@@ -93,6 +99,15 @@ export function createFakeRemoteServer(
     for (const listener of listeners) listener();
   }
 
+  function removeRecords(isRemoved: (storedRecord: StoredRecord) => boolean): void {
+    for (const documentsById of collectionsByPath.values()) {
+      for (const [id, serverDocument] of documentsById) {
+        if (isRemoved(convertDocument(serverDocument))) documentsById.delete(id);
+      }
+    }
+    for (const listener of listeners) listener();
+  }
+
   function queryDocuments(query: RemoteQuery): RemoteDocument[] {
     const { collection, userId, ledgerId, after } = query;
     const documents = [...getDocumentsById(query).values()];
@@ -108,15 +123,14 @@ export function createFakeRemoteServer(
 
   return {
     writeRecords,
+    removeRecords,
     queryDocuments,
     writeRecordsAsUser(records, userId) {
       if (!records.every((storedRecord) => isWriteAllowed(storedRecord, userId))) throw new RemoteStoreError('denied');
       writeRecords(records, { userId });
     },
     getRecords: () =>
-      [...collectionsByPath.values()]
-        .flatMap((documentsById) => [...documentsById.values()])
-        .map(({ collection, data }) => ({ collection, record: data }) as StoredRecord),
+      [...collectionsByPath.values()].flatMap((documentsById) => [...documentsById.values()]).map(convertDocument),
     setRefusal(predicate) {
       isRefused = predicate;
     },
