@@ -92,10 +92,8 @@ const config: ExpoConfig = {
   extra: {
     firebase: {
       apiKey: readSetting('FIREBASE_API_KEY'),
-      authDomain: readSetting('FIREBASE_AUTH_DOMAIN'),
       projectId: readSetting('FIREBASE_PROJECT_ID'),
       appId: readSetting('FIREBASE_APP_ID'),
-      functionsRegion: readSetting('FIREBASE_FUNCTIONS_REGION') ?? 'us-central1',
     },
     google: googleClientIds,
   },

@@ -6,7 +6,7 @@ import type { DatePicker, DatePickerProps } from '../datePicker';
 import { ignoreRejection } from './ignoreRejection';
 import { formatPickerValue, parsePickerValues } from './pickerValue';
 
-function IosInlinePicker(props: DatePickerProps): ReactElement {
+export function IosInlinePicker(props: DatePickerProps): ReactElement {
   const { mode, language, colorScheme, accentColor, onChange } = props;
   return (
     <DateTimePicker
@@ -23,7 +23,7 @@ function IosInlinePicker(props: DatePickerProps): ReactElement {
 }
 
 /** Uses the imperative API: the library's component resets the user's selection whenever a callback prop changes. */
-function AndroidDialogPicker(props: DatePickerProps): null {
+export function AndroidDialogPicker(props: DatePickerProps): null {
   const { mode, onChange, onDismiss } = props;
 
   const handleClose = useEffectEvent((selectedDate?: Date) => {

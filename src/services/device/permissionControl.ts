@@ -2,7 +2,7 @@ import type { PermissionControl } from '../permission';
 
 type PermissionCall = () => Promise<{ granted: boolean; canAskAgain: boolean }>;
 
-/** Adapts an Expo module's permission calls. It ignores their `status`, which Android can set to `denied` before any prompt. */
+/** Ignores the `status` of Expo's response, which Android can set to `denied` before any prompt. */
 export function createPermissionControl(getResponse: PermissionCall, showPrompt: PermissionCall): PermissionControl {
   return {
     getPermission: async () => {

@@ -30,6 +30,7 @@ export function startSpeechSession(
   pendingLocale: Promise<string>,
 ): SpeechSession {
   let phase: 'starting' | 'listening' | 'stopping' | 'ended' = 'starting';
+  let isMicrophoneOpen = false;
   let isCancelled = false;
   let finalizedText = '';
   let transcript = '';
@@ -54,10 +55,21 @@ export function startSpeechSession(
     resolveResult(buildResult());
   }
 
+  /** Waits for the `start` event: iOS drops an earlier stop and then leaves the microphone open. */
+  function stopEngineWhenReady(): void {
+    if (phase !== 'stopping' || !isMicrophoneOpen) return;
+    if (isCancelled) engine.abort();
+    else engine.stop();
+  }
+
   function startEngine(locale: string): void {
     if (phase !== 'starting') return;
     phase = 'listening';
     subscriptions = [
+      engine.addListener('start', () => {
+        isMicrophoneOpen = true;
+        stopEngineWhenReady();
+      }),
       // After a final result, later results cover only the speech that follows it.
       engine.addListener('result', ({ results, isFinal }) => {
         const segment = results[0]?.transcript.trim();
@@ -84,8 +96,7 @@ export function startSpeechSession(
       endSession();
       engine.abort();
     }, END_EVENT_TIMEOUT_MS);
-    if (isCancelled) engine.abort();
-    else engine.stop();
+    stopEngineWhenReady();
   }
 
   function cancelListening(): void {
