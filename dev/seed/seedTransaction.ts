@@ -4,6 +4,7 @@ import type { AccountData, Draft, RecordChange, Transaction } from '@safi/core/r
 import { YEARLY_PURCHASES } from './data/purchases';
 import { WALLET_IDS } from './data/wallets';
 import type { Random } from './random';
+import { roundDown } from './rounding';
 import { translateText, type SeedText } from './seedText';
 
 const CASH_STEP_MINOR = 5_00;
@@ -17,7 +18,7 @@ export interface TransactionTemplate extends Partial<Omit<Draft<Transaction>, 'm
 }
 
 export type SeedTransaction = TransactionTemplate & Pick<Transaction, 'id' | 'occurredAt'>;
-export type TransactionChange = Extract<RecordChange, { collection: 'transactions' }>;
+type TransactionChange = Extract<RecordChange, { collection: 'transactions' }>;
 
 export function planSeedTransaction(data: AccountData, transaction: SeedTransaction): TransactionChange {
   const { walletId, counterpartWalletId, merchant, ...fields } = transaction;
@@ -41,5 +42,5 @@ export function generatePurchase(random: Random): TransactionTemplate {
   const { minPounds, maxPounds, ...purchase } = random.pickValue(YEARLY_PURCHASES);
   const stepMinor = purchase.walletId === WALLET_IDS.cash ? CASH_STEP_MINOR : CARD_STEP_MINOR;
   const amountMinor = random.nextInteger(minPounds * 100, maxPounds * 100);
-  return { ...purchase, amountMinor: amountMinor - (amountMinor % stepMinor) };
+  return { ...purchase, amountMinor: roundDown(amountMinor, stepMinor) };
 }

@@ -15,6 +15,13 @@ export const MONTHLY_TRANSACTIONS: Record<string, TransactionTemplate & { dayOfM
     type: 'income',
     direction: 'credit',
   },
+  metroPass: {
+    dayOfMonth: PAYDAY,
+    merchant: 'Cairo Metro',
+    categoryId: 'transport',
+    walletId: card,
+    amountMinor: 310_00,
+  },
   rent: {
     dayOfMonth: 1,
     merchant: { en: 'Rent', ar: 'الإيجار' },

@@ -26,7 +26,6 @@ const PURCHASE_ROWS: PurchaseRow[] = [
   [{ en: 'Fruit and vegetables', ar: 'خضار وفاكهة' }, 'groceries', cash, 70, 160, 30],
   ['Uber', 'transport', bank, 70, 180, 96],
   [{ en: 'Taxi', ar: 'تاكسي' }, 'transport', cash, 50, 95, 24],
-  [{ en: 'Metro', ar: 'مترو' }, 'transport', cash, 10, 20, 36],
   ['Amazon', 'shopping', card, 220, 780, 12],
   ['Zara', 'shopping', card, 790, 1600, 4],
   ['El Ezaby Pharmacy', 'health', bank, 90, 380, 16],

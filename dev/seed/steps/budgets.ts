@@ -1,0 +1,53 @@
+import { addDays, countDaysBetween, getDayOfMonth, getPeriod, type LocalDate } from '@safi/core/calendar';
+import { getRangeTotals } from '@safi/core/ledger';
+import { sumBy } from '@safi/core/lists';
+import type { AccountData, RecordChange } from '@safi/core/records';
+
+import { MONTHLY_TRANSACTIONS, PAYDAY } from '../data/monthlyTransactions';
+import { roundDown, roundUp } from '../rounding';
+import type { SeedContext } from '../seedContext';
+
+/** Limits by category id. `target` is the monthly target. */
+type Limits = Record<string, number>;
+
+const INITIAL_LIMITS: Limits = { target: 18_000_00, food: 2_500_00, transport: 1_800_00, groceries: 7_000_00 };
+const MIN_SAFE_TO_SPEND_MINOR = 480_00;
+const WARNING_RATIO = 0.82;
+
+function planLimits({ ledger }: AccountData, startDate: LocalDate, limits: Limits): RecordChange[] {
+  return Object.entries(limits).map(([key, monthlyLimitMinor]) => ({
+    collection: 'budgets',
+    record: {
+      id: `${key}_${startDate}`,
+      ledgerId: ledger.id,
+      categoryId: key === 'target' ? undefined : key,
+      monthlyLimitMinor,
+      currency: ledger.currency,
+      startDate,
+    },
+  }));
+}
+
+function sumUpcomingBills(today: LocalDate, futureDayCount: number): number {
+  const daysOfMonth = Array.from({ length: futureDayCount }, (_, index) => getDayOfMonth(addDays(today, index + 1)));
+  const bills = Object.values(MONTHLY_TRANSACTIONS).filter(
+    ({ type, dayOfMonth }) => type !== 'income' && daysOfMonth.includes(dayOfMonth),
+  );
+  return sumBy(bills, ({ amountMinor }) => amountMinor);
+}
+
+/** The current limits follow the spending so far, so that on any day food is over, transport warns and groceries is ok. */
+export function seedBudgets({ data, periods, today }: SeedContext): RecordChange[] {
+  const period = getPeriod(today, PAYDAY);
+  const { spentMinor, spentByCategory } = getRangeTotals(data, period, 'budget');
+  const futureDayCount = countDaysBetween(today, period.endDate);
+  const remainingMinor = sumUpcomingBills(today, futureDayCount) + (futureDayCount + 1) * MIN_SAFE_TO_SPEND_MINOR;
+  return [
+    ...planLimits(data, periods[0]?.startDate ?? today, INITIAL_LIMITS),
+    ...planLimits(data, period.startDate, {
+      target: roundUp(spentMinor + remainingMinor, 500_00),
+      food: roundDown((spentByCategory.get('food') ?? 0) - 50_00, 100_00),
+      transport: roundDown((spentByCategory.get('transport') ?? 0) / WARNING_RATIO, 50_00),
+    }),
+  ];
+}

@@ -1,0 +1,29 @@
+import type { SeedStep } from '../seedContext';
+import { seedAssets } from './assets';
+import { seedBudgets } from './budgets';
+import { seedEntitlement } from './entitlement';
+import { seedMonthlyTransactions } from './monthlyTransactions';
+import { seedOneOffTransactions } from './oneOffTransactions';
+import { seedOwnTransfers } from './ownTransfers';
+import { seedPendingTexts } from './pendingTexts';
+import { seedPriceRise } from './priceRise';
+import { seedPurchases } from './purchases';
+import { seedStreak } from './streak';
+import { seedWallets } from './wallets';
+
+/** Each step is committed before the next one runs. */
+export const SEED_STEPS: readonly SeedStep[] = [
+  seedEntitlement,
+  seedWallets,
+  seedAssets,
+  seedMonthlyTransactions,
+  seedPriceRise,
+  seedPurchases,
+  seedOneOffTransactions,
+
+  // The steps below read balances and totals, so a step that adds transactions belongs above.
+  seedOwnTransfers,
+  seedPendingTexts,
+  seedBudgets,
+  seedStreak,
+];
