@@ -1,0 +1,42 @@
+import type { ParsedAlert } from '../records';
+import { hasNameAt, type AlertAnalysis } from './analyzeAlert';
+import { isCardRepayment, isRefund } from './findDirection';
+import { hasAnyCue } from './readSentences';
+
+type Classification = Pick<ParsedAlert, 'type' | 'categoryId' | 'isRefund' | 'isCardRepayment' | 'isCashDeposit'>;
+
+function classifyCredit(analysis: AlertAnalysis): Classification {
+  const { cues, allCues } = analysis;
+  if (isRefund(analysis)) return { type: 'income', isRefund: true };
+  if (cues.has('salary')) return { type: 'income', categoryId: 'salary' };
+  if (cues.has('earning')) return { type: 'income' };
+  if (cues.has('topup')) return { type: 'topup' };
+  if (cues.has('transfer')) return { type: 'transfer' };
+  if (cues.has('deposit') && cues.has('wallet')) return { type: 'topup' };
+  if (allCues.has('atm')) return { type: 'income', isCashDeposit: true };
+  const hasPayer = hasNameAt(analysis, 'from', 'subject', 'object');
+  // Only a merchant credits a card.
+  if (cues.has('card') && !cues.has('receive') && (hasPayer || hasNameAt(analysis, 'at')))
+    return { type: 'income', isRefund: true };
+  const isFromPerson = hasPayer && hasAnyCue(cues, ['completed', 'deposit', 'payment', 'account']);
+  return cues.has('receive') || isFromPerson || !cues.has('movement') ? { type: 'transfer' } : { type: 'income' };
+}
+
+function classifyDebit(analysis: AlertAnalysis): Classification {
+  const { cues, allCues, selection } = analysis;
+  if (selection?.amount.role === 'fee') return { type: 'expense', categoryId: 'fees' };
+  const hasMerchant = hasNameAt(analysis, 'at', 'nameLabel');
+  if (cues.has('atm') && !cues.has('transfer')) return { type: 'atm' };
+  // Some banks call a card purchase a withdrawal.
+  if (cues.has('withdrawal') && !cues.has('purchase') && !cues.has('transfer')) {
+    return { type: allCues.has('atm') || !(hasMerchant || hasNameAt(analysis, 'to')) ? 'atm' : 'expense' };
+  }
+  if (hasAnyCue(cues, ['airtime', 'bill'])) return { type: 'expense', categoryId: 'bills' };
+  const isPurchase = cues.has('purchase') || hasNameAt(analysis, 'at');
+  return { type: cues.has('transfer') && !isPurchase ? 'transfer' : 'expense' };
+}
+
+export function classifyTransaction(analysis: AlertAnalysis, direction: ParsedAlert['direction']): Classification {
+  if (isCardRepayment(analysis)) return { type: 'transfer', isCardRepayment: true };
+  return direction === 'credit' ? classifyCredit(analysis) : classifyDebit(analysis);
+}

@@ -1,0 +1,29 @@
+import type { Money } from '../money';
+import type { TextSpan } from '../text';
+import { findAmounts, type AmountMention } from './findAmounts';
+import { resolveMoney } from './resolveMoney';
+import { tagPhrases } from './tagPhrases';
+import { getRangeSpan } from './token';
+import { tokenizeAlert } from './tokenizeAlert';
+
+export type AmountCandidate = Money & TextSpan;
+
+/** Returns every positive number of `text` that a user could mark as the amount. A span includes a stated currency. */
+export function findAmountCandidates(text: string, defaultCurrency: string): AmountCandidate[] {
+  const tokens = tagPhrases(tokenizeAlert(text));
+  const amounts = findAmounts(tokens);
+  const otherNumbers = tokens.flatMap((token, index): AmountMention[] => {
+    const isOther =
+      token.kind === 'number' &&
+      !amounts.some(({ firstIndex, lastIndex }) => index >= firstIndex && index <= lastIndex);
+    return isOther
+      ? [{ firstIndex: index, lastIndex: index, digits: token.text, currencies: [], sign: undefined }]
+      : [];
+  });
+  return [...amounts, ...otherNumbers]
+    .sort((first, second) => first.firstIndex - second.firstIndex)
+    .flatMap((amount) => {
+      const money = resolveMoney(amount, [defaultCurrency])?.money;
+      return money?.amountMinor ? { ...money, ...getRangeSpan(tokens, amount) } : [];
+    });
+}

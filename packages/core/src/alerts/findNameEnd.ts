@@ -1,0 +1,114 @@
+import { hasAnyTag, hasTag, isPhoneNumber, type AlertToken } from './token';
+import { MOVEMENT_TAGS, type Tag } from './vocabulary/tags';
+
+interface NameSearch {
+  tokens: readonly AlertToken[];
+  amountIndexes: ReadonlySet<number>;
+  /** The whole text is in capitals, so capitals do not mark a name. */
+  isAllCapitals: boolean;
+  firstIndex: number;
+  /** The name follows "at" or "merchant", where even a vocabulary word starts a name. */
+  isMerchantSlot: boolean;
+}
+
+const MAX_NAME_TOKEN_COUNT = 16;
+const NAME_SYMBOLS = /^([-&'./#_+@]|\*+|\.+)$/;
+const NAME_PARTICLES = new Set(['and', 'of', 'the', 'for', 'de', 'du', 'la', 'el', 'al', 'bin', 'n']);
+
+/** These end a name in any letter case. */
+const STATUS_TAGS: readonly Tag[] = [
+  'past',
+  'declined',
+  'cancelled',
+  'reversal',
+  'refund',
+  'otp',
+  'reference',
+  'card',
+  'account',
+  'own',
+];
+/** These end a name unless they are in capitals among words that are not. */
+const GRAMMAR_TAGS: readonly Tag[] = [
+  'at',
+  'from',
+  'to',
+  'on',
+  'with',
+  'via',
+  'dateLabel',
+  'boundary',
+  'disclaimer',
+  'future',
+  'success',
+  'amount',
+  'balance',
+  'limit',
+  'fee',
+  'transaction',
+];
+/** Arabic has no capitals, so any other vocabulary word ends an Arabic name. */
+const ARABIC_NAME_TAGS: readonly Tag[] = ['promotion', 'chat', 'identifier', 'unit', 'bill'];
+
+function isArabicNameWord(token: AlertToken, next: AlertToken | undefined): boolean {
+  // The name علي and the preposition على have the same normalized form.
+  if (token.text === 'علي')
+    return next?.kind !== 'number' && !hasAnyTag(next, ['account', 'card', 'digitsLink', 'atm']);
+  return (
+    token.tags.every((tag) => ARABIC_NAME_TAGS.includes(tag)) ||
+    (next?.text.startsWith('*') === true && token.text.length === 1)
+  );
+}
+
+function isLatinNameWord(search: NameSearch, token: AlertToken, index: number): boolean {
+  const { tokens, firstIndex, isMerchantSlot, isAllCapitals, amountIndexes } = search;
+  const next = tokens[index + 1];
+  const isFirst = index === firstIndex;
+  if (token.letterCase === 'lower' && !isFirst) {
+    if (token.isAttached) return true;
+    if (NAME_PARTICLES.has(token.text))
+      return next?.letterCase === 'title' && next.tags.length === 0 && !next.currencies;
+    return token.tags.length === 0 && tokens[firstIndex]?.letterCase === 'lower';
+  }
+  if (token.currencies && (isFirst ? !isMerchantSlot : hasTag(next, 'balance'))) return false;
+  if (token.tags.length === 0) return true;
+  if (token.letterCase === 'lower' || next?.text === ':' || hasAnyTag(token, STATUS_TAGS)) return false;
+  if (isFirst)
+    return (
+      isMerchantSlot ||
+      (next?.letterCase === token.letterCase &&
+        next.tags.length === 0 &&
+        !next.currencies &&
+        !hasAnyTag(token, GRAMMAR_TAGS) &&
+        !hasAnyTag(token, MOVEMENT_TAGS))
+    );
+  if (!hasAnyTag(token, GRAMMAR_TAGS)) return !(isAllCapitals && hasAnyTag(token, ['link', 'for', 'in', 'by']));
+  const isLabel =
+    amountIndexes.has(index + 1) || hasTag(next, 'balance') || hasTag(next, 'limit') || next?.kind === 'date';
+  return token.letterCase === 'upper' && !isAllCapitals && !isLabel;
+}
+
+function isNamePart(search: NameSearch, token: AlertToken, index: number): boolean {
+  if (search.amountIndexes.has(index)) return false;
+  if (token.kind === 'symbol') return NAME_SYMBOLS.test(token.text);
+  if (token.kind === 'number') return token.text.length < 8;
+  if (token.kind === 'mask') return token.isAttached;
+  if (token.kind !== 'word') return token.kind === 'code';
+  if (token.letterCase !== 'none') return isLatinNameWord(search, token, index);
+  const isAfterLatinName = index > search.firstIndex && search.tokens[search.firstIndex]?.letterCase !== 'none';
+  return !isAfterLatinName && isArabicNameWord(token, search.tokens[index + 1]);
+}
+
+/** Returns the index of the last token of the name or phone number that starts at `firstIndex`, if one does. */
+export function findNameEnd(search: NameSearch): number | undefined {
+  const { tokens, firstIndex } = search;
+  if (isPhoneNumber(tokens[firstIndex])) return firstIndex;
+  let lastIndex: number | undefined;
+  for (let index = firstIndex; index < firstIndex + MAX_NAME_TOKEN_COUNT; index++) {
+    const token = tokens[index];
+    if (!token || !isNamePart(search, token, index)) break;
+    const isSuffix = token.kind !== 'symbol' || token.text.startsWith('*');
+    if (token.kind === 'word' || (lastIndex !== undefined && isSuffix)) lastIndex = index;
+  }
+  return lastIndex;
+}

@@ -1,0 +1,66 @@
+import type { RoledAmount } from './assignRoles';
+import { hasAnyCue, isAdvertisement, type Sentence } from './readSentences';
+import { findLabel, hasTag, type AlertToken } from './token';
+
+/** The amount that the text is about. */
+export interface AmountSelection {
+  amount: RoledAmount;
+  sentence: Sentence;
+  /** Other unlabelled amounts with as good a claim: a repetition, a conversion or a second transaction. */
+  alternatives: RoledAmount[];
+}
+
+interface Candidate {
+  amount: RoledAmount;
+  sentence: Sentence;
+}
+
+/** Narrows `candidates` to those that pass `isPreferred`, unless none does. */
+function preferCandidates(candidates: Candidate[], isPreferred: (candidate: Candidate) => boolean): Candidate[] {
+  if (candidates.length < 2) return candidates;
+  const preferred = candidates.filter(isPreferred);
+  return preferred.length > 0 ? preferred : candidates;
+}
+
+function listCandidates(amounts: readonly RoledAmount[], sentences: readonly Sentence[]): Candidate[] {
+  // A fee is the transaction itself when the text states no other.
+  const role = amounts.some((amount) => amount.role === 'transaction') ? 'transaction' : 'fee';
+  let sentenceIndex = 0;
+  return amounts.flatMap((amount) => {
+    while ((sentences[sentenceIndex]?.lastIndex ?? Infinity) < amount.lastIndex) sentenceIndex++;
+    const sentence = sentences[sentenceIndex];
+    return sentence && amount.role === role ? [{ amount, sentence }] : [];
+  });
+}
+
+export function selectAmount(
+  tokens: readonly AlertToken[],
+  amounts: readonly RoledAmount[],
+  sentences: readonly Sentence[],
+): AmountSelection | undefined {
+  let candidates = listCandidates(amounts, sentences);
+  const firstCandidate = candidates[0];
+  candidates = preferCandidates(candidates, ({ sentence }) => !isAdvertisement(sentence));
+  candidates = preferCandidates(
+    candidates,
+    ({ amount }) => amount.currencies.length > 0 || hasTag(findLabel(tokens, amount.firstIndex), 'amount'),
+  );
+  // "You've spent £20 today" after a purchase is a running total.
+  candidates = preferCandidates(
+    candidates,
+    (candidate) => candidate === firstCandidate || !candidate.sentence.cues.has('period'),
+  );
+  // A recharge states the net airtime and then the debit, which includes tax.
+  if (sentences.some(({ cues }) => hasAnyCue(cues, ['airtime', 'topup']))) {
+    candidates = preferCandidates(candidates, ({ amount }) => hasTag(findLabel(tokens, amount.firstIndex), 'debit'));
+  }
+  const [selected, ...others] = candidates;
+  if (!selected) return undefined;
+  const alternatives = others.filter(
+    ({ sentence, amount }) =>
+      sentence === selected.sentence ||
+      hasAnyCue(sentence.cues, ['completed', 'amount']) ||
+      amount.firstIndex === sentence.firstIndex,
+  );
+  return { ...selected, alternatives: alternatives.map(({ amount }) => amount) };
+}

@@ -1,0 +1,89 @@
+import { isCurrencyCode } from '../money';
+import { analyzeArabicWord, splitArabicCompound, type ArabicWord } from './analyzeArabicWord';
+import type { AlertToken } from './token';
+import { CURRENCY_BY_UPPERCASE_NAME } from './vocabulary/currencies';
+import { getLexicon, type PhraseNode } from './vocabulary/lexicon';
+import type { Tag } from './vocabulary/tags';
+
+interface PhraseMatch {
+  node: PhraseNode;
+  lastIndex: number;
+}
+
+const WORD_JOINERS = new Set(['.', '-', '/', "'", '&']);
+const MAX_CACHED_WORD_COUNT = 5000;
+const NO_PARTS: readonly ArabicWord[] = [];
+const partsByWord = new Map<string, readonly ArabicWord[]>();
+
+/** Returns the known words that an Arabic token consists of: none, one, or the two of a compound. */
+function getArabicParts(token: AlertToken): readonly ArabicWord[] {
+  if (token.kind !== 'word' || token.letterCase !== 'none') return NO_PARTS;
+  let parts = partsByWord.get(token.text);
+  if (!parts) {
+    const { firstWords, words } = getLexicon();
+    const word = analyzeArabicWord(token.text, firstWords) ?? analyzeArabicWord(token.text, words);
+    parts = word ? [word] : splitArabicCompound(token.text, words);
+    if (partsByWord.size >= MAX_CACHED_WORD_COUNT) partsByWord.clear();
+    partsByWord.set(token.text, parts);
+  }
+  return parts;
+}
+
+function findChild(node: PhraseNode, token: AlertToken): PhraseNode | undefined {
+  const exactChild = node.children?.get(token.text);
+  if (exactChild) return exactChild;
+  const parts = getArabicParts(token);
+  if (parts.length < 2) return parts[0] && node.children?.get(parts[0].stem);
+  return { tags: parts.flatMap(({ stem }) => node.children?.get(stem)?.tags ?? []) };
+}
+
+function matchLongestPhrase(tokens: readonly AlertToken[], firstIndex: number): PhraseMatch | undefined {
+  let match: PhraseMatch | undefined;
+  let node: PhraseNode | undefined = getLexicon().root;
+  for (let index = firstIndex; node?.children; index++) {
+    if (index > firstIndex && isJoiner(tokens[index])) index++;
+    const token = tokens[index];
+    if (!token || (index > firstIndex && getArabicParts(token).length > 1)) break;
+    node = findChild(node, token);
+    if (node?.tags) match = { node, lastIndex: index };
+  }
+  return match;
+}
+
+function isJoiner(token: AlertToken | undefined): boolean {
+  return token?.kind === 'symbol' && token.isAttached && WORD_JOINERS.has(token.text);
+}
+
+/** Adds what the clitics of an account noun say: لحسابك is "to your account". */
+function addCliticTags(token: AlertToken, tags: readonly Tag[]): readonly Tag[] {
+  const word = getArabicParts(token).at(-1);
+  if (!word || !(tags.includes('account') || tags.includes('card'))) return tags;
+  const cliticTags: Tag[] = [];
+  if (word.hasToPrefix) cliticTags.push('to');
+  if (word.hasOwnSuffix) cliticTags.push('own');
+  return [...tags, ...cliticTags];
+}
+
+function findUppercaseCurrency(token: AlertToken): string[] | undefined {
+  if (token.letterCase !== 'upper' || token.text.length > 3 || token.text === 'xxx') return undefined;
+  const name = token.text.toUpperCase();
+  const code = CURRENCY_BY_UPPERCASE_NAME.get(name) ?? name;
+  return isCurrencyCode(code) ? [code] : undefined;
+}
+
+/** Merges the words of each vocabulary phrase into one token that carries the phrase's tags and currencies. */
+export function tagPhrases(tokens: readonly AlertToken[]): AlertToken[] {
+  const taggedTokens: AlertToken[] = [];
+  let nextIndex = 0;
+  tokens.forEach((token, index) => {
+    if (index < nextIndex) return;
+    const match = matchLongestPhrase(tokens, index);
+    nextIndex = (match?.lastIndex ?? index) + 1;
+    const currencies = match?.node.currencies ?? findUppercaseCurrency(token);
+    const tags = match?.node.tags ? addCliticTags(token, match.node.tags) : token.tags;
+    taggedTokens.push(
+      match || currencies ? { ...token, end: tokens[nextIndex - 1]?.end ?? token.end, tags, currencies } : token,
+    );
+  });
+  return taggedTokens;
+}

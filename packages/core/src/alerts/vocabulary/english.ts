@@ -1,0 +1,184 @@
+import type { Vocabulary } from './tags';
+
+export const ENGLISH: Vocabulary = [
+  [
+    ['debit', 'past'],
+    `debited, deducted, charged, spent, taken from|out, was|been taken, came|gone|went out, left your, has left, auto debited, autodebited`,
+  ],
+  [['debit'], `debit, dr transaction|txn|trx|amount|amt, deduction, outgoing, outward, outbound, money out`],
+  [
+    ['credit', 'past'],
+    `credited, added to|into, been|was added, you|money|funds added, landed, arrived, paid in|into, lodged, came|gone|went into, hit your, is in your`,
+  ],
+  [['credit'], `credit, cr transaction|txn|trx|amount|amt, incoming, inward, inbound, money in`],
+  [['send', 'past'], `paid, settled, donated`],
+  [['send', 'transfer', 'past'], `sent, transferred, transfered, remitted, wired, moved`],
+  [['receive', 'past'], `received, recieved, rcvd, you got`],
+  [['sentToUser', 'transfer', 'past'], `sent|paid|transferred|tipped you, sent|paid|transferred to you`],
+  [['credit', 'past'], `you got|were paid, you ve|have been paid`],
+  [['receivedFromUser', 'past'], `received|got|accepted|claimed your, received the money you`],
+  [['transaction'], `transaction, trx, txn, trxn, trans, tran`],
+  [
+    ['purchase'],
+    `purchase, pos, point of sale, charge, chrge, spend, card|contactless|online payment, card transaction|txn|trx|usage, authorization, authorisation, pre auth|authorization|authorisation, hold, e commerce, ecommerce, ecom, eftpos, pay to merchant, merchant payment, subscription, check no, cheque no, donation`,
+  ],
+  [['purchase', 'past'], `purchased, bought, was|been|is used, used for|at|on, you used, for using, swiped`],
+  [['payment'], `payment, payments, pmt, pymt, repayment, settlement, autopay`],
+  [['bill'], `bill, invoice, sadad, efawateercom, installment, instalment, emi, loan, mortgage, utility`],
+  [['bill', 'debit'], `direct|auto|ach debit`],
+  [['airtime'], `airtime, recharge, mobile|phone top up, mobile|phone topup, bundle`],
+  [['airtime', 'past'], `recharged`],
+  [
+    ['transfer'],
+    `transfer, transfers, trf, xfer, remittance, wire, zelle, ipn, instapay, cliq, wamd, fawri, fawran, aani, sarie, iburaq, swift, sepa, p2p, faster|instant payment, send money`,
+  ],
+  [['transfer', 'send'], `standing order|instruction, automatic payment`],
+  [['withdrawal'], `withdrawal, withdraw, wdl, withdrawl`],
+  [['withdrawal', 'debit', 'past'], `withdrawn, withdrew, took out`],
+  [['atm'], `atm, cdm, ccdm, itm, cash machine, cashpoint`],
+  [['atm', 'withdrawal'], `cash withdrawal|advance|out|wdl, cashout`],
+  [['atm', 'deposit'], `cash deposit|lodgement|in`],
+  [['deposit'], `deposit, lodgement, lodgment`],
+  [['deposit', 'credit', 'past'], `deposited`],
+  [['topup'], `top up, topup, funding, reload, load, add|adding money`],
+  [['topup', 'past'], `topped up, loaded, reloaded, funded, you|money added`],
+  [['salary'], `salary, salry, payroll, wages, wage, paycheck, pension, payday`],
+  [['earning'], `cashback, cash back, dividend, dividends, interest, profit, allowance, direct deposit|credit, payout`],
+  [['earning', 'past'], `earned`],
+  [['refund'], `refund, chargeback, merchant|statement credit`],
+  [['refund', 'past'], `refunded, credited|paid back, returned to, reimbursed`],
+  [['reversal'], `reversal, reverse, void, purchase cancellation|return`],
+  [['reversal', 'past'], `reversed, voided, reverted`],
+  [
+    ['cardRepayment', 'payment', 'card', 'creditCard'],
+    `credit card payment|repayment|settlement, card repayment|settlement`,
+  ],
+  [['receivedFromUser', 'payment', 'past'], `for your payment, for sending|making your|a payment`],
+
+  [['amount'], `amount, amt, value, sum, total, amounting, totaling, totalling`],
+  [['billed'], `equivalent, equiv, billed|billing|converted|local amount, billed as, approx, approximately`],
+  [['fee'], `fee, fees, charges, commission, vat, tax, service|transfer|bank|monthly charge, stamp duty, markup`],
+  [['balance'], `balance, bal, available, avl, avail, avbl, avlbl, left, available|avl|avail amount|funds`],
+  [
+    ['limit'],
+    `limit, lmt, credit|cr limit|line|available, available|avl|avail credit, available to spend, open to buy, otb`,
+  ],
+  [
+    ['due', 'reminder'],
+    `due, overdue, outstanding, minimum|min payment|amount|amt, statement balance, payable, owe, owing, arrears`,
+  ],
+  [
+    ['threshold'],
+    `more|less|greater|higher|lower than, over, above, below, under, exceeds, exceeded, exceeding, threshold, at least`,
+  ],
+  [
+    ['incidental'],
+    `rate, fx, remaining amount|loan|installments, loan|points|reward|rewards balance, saved, discount, round|rounded up, daily|monthly|international limit, tip, left to spend, left in|of your budget, total spent|spend|spending, so far`,
+  ],
+  [['period'], `today, this|last week|month|year, so far`],
+  [
+    ['unit'],
+    `points, pts, miles, days, day, hours, hrs, minutes, mins, months, years, seconds, gb, mb, units, shares, business|working days`,
+  ],
+  [
+    ['reference'],
+    `ref, reference, rrn, transaction|txn|trx|trans|transfer id|no|number|ref|code, approval|auth code, receipt no|number, confirmation number|no, conf`,
+  ],
+  [
+    ['identifier'],
+    `call, tel, contact, dial, phone, mobile number|no, sms, text, whatsapp, help, hotline, id, order, invoice, cheque, check, cheque|check no, branch, store, terminal, meter, promo|sort|zip|merchant|branch|swift|biller|discount code`,
+  ],
+  [['digitsLink'], `no, number, num, ending, ends, ended, ending|ends|ended in|with|by, last 4|four digits`],
+
+  [['account'], `account, acct, acc, a c, ac, iban, checking, savings, chequing`],
+  [
+    ['card'],
+    `card, visa, mastercard, mada, meeza, knet, debit|prepaid|atm|dr|eftpos|payroll|salary|cashback card, visa|mastercard debit, debit mastercard`,
+  ],
+  [
+    ['card', 'creditCard'],
+    `credit|cr|covered|charge card, cc, creditcard, visa|mastercard credit, cashback credit card`,
+  ],
+  [['account', 'wallet'], `wallet, e wallet, ewallet`],
+  [['own'], `your, ur, left your, hit your, is in your`],
+  [['otherParty'], `beneficiary, recipient, payee, receiver`],
+
+  [['at'], `at`],
+  [['from'], `from, frm, sender, remitter, payer, taken from, out of, left your`],
+  [
+    ['to'],
+    `to, into, towards, toward, against, beneficiary, recipient, payee, receiver, added to|into, paid into, returned to, in favour|favor of`,
+  ],
+  [['in'], `in`],
+  [['on'], `on, used on`],
+  [['with'], `with`],
+  [['for'], `for, used for`],
+  [['at'], `used at`],
+  [['by'], `by`],
+  [['via'], `via, through, using, thru`],
+  [
+    ['nameLabel'],
+    `merchant, merch, merchant name, provider, biller, vendor, retailer, point of sale, description, desc, location`,
+  ],
+  [['dateLabel'], `on, date, time, dated, value|transaction|txn date`],
+  [['link'], `is, of, now, was, are, has, have, been, be, a, an, the, ve, s, just`],
+  [
+    ['boundary'],
+    `you, we, it, this, and your, please, pls, thank, thanks, dear, tap, country, current, new balance, remaining, linked, details, being, as, customer, name`,
+  ],
+  [['balance'], `new balance`],
+  [['negation'], `not, wasn t, hasn t, haven t, isn t, didn t, couldn t, can t, cannot, won t, never`],
+  [['future'], `will, ll, shall, should, would, to be, about to, going to, due to be, expected, may take, once`],
+  [
+    ['disclaimer'],
+    `if, in case, not you, wasn t you, to dispute|report|block|avoid|stop|unsubscribe|opt|view|know|convert, for more|details|help|assistance|inquiries|enquiry|enquiries|queries|any|further, don t recognize|recognise, didn t make|do, not recognized|recognised, carrier, data rates, beware, subject to, view, visit, log in to, learn more`,
+  ],
+
+  [
+    ['success'],
+    `successful, successfully, success, completed, approved, processed, posted, made, done, executed, confirmed, accepted, cleared, placed, occurred, authorized, authorised, collected, renewed`,
+  ],
+  [
+    ['declined'],
+    `declined, decline, rejected, failed, failure, unsuccessful, denied, refused, insufficient, not enough|sufficient, have enough, unable to, returned unpaid, was|been|cheque|check|payment returned, bounced, dishonoured, dishonored, didn t go through, not go through, incorrect|wrong|invalid pin|cvv|otp, we blocked|stopped, was blocked, timed out`,
+  ],
+  [['refund', 'past', 'to'], `was|been returned to`],
+  [['cancelled'], `cancelled, canceled`],
+  [
+    ['acknowledged'],
+    `request received|submitted|registered, received your request, request has been received|submitted|registered, under process|review, being processed, in progress, pre approved, converted to|into, been set up, been created`,
+  ],
+  [
+    ['request'],
+    `requested, requesting, requests, is asking, asked you, payment|money request, request to pay, to verify|approve|authorize|authorise|authenticate, verify|approve|confirm|authorize|authorise a|your|this|the, awaiting|needs|requires|pending your, waiting for your, pending approval, did you, was this you, do you recognize|recognise, reply yes|y`,
+  ],
+  [
+    ['reminder'],
+    `reminder, remember to, statement, stmt, scheduled, upcoming, tomorrow, coming up, please|kindly pay|settle|ensure, pay by|before|now, don t forget, is ready, renews, bill is, been issued|generated, billing alert, late fee|fees|payment`,
+  ],
+  [
+    ['promotion'],
+    `offer, offers, win, chance, enjoy, get, earn, save, up to, upto, apply now|today|for, t c|cs, terms, promo, promo code, discount, free, eligible, exclusive, limited time, pre approved, invite, refer a|friends, prize, voucher, starting from|at, as low as, off on|your|at, shop now, upgrade, hurry, congratulations, you won, claim, when you, unlock, don t miss, receive, per month|year|annum`,
+  ],
+  [
+    ['notice'],
+    `activated, blocked, frozen, locked, updated, changed, increased, decreased, reduced, raised, expires, expired, expiring, login, logged|signed in, maintenance, dispatched, delivered, shipped, registered, opened, new device|payee|beneficiary, added to apple|google|samsung, added as, effective, summary, is set, been set`,
+  ],
+  [
+    ['otp'],
+    `otp, one time password|passcode|pin|code, onetime password, verification|security|activation|authentication|confirmation|login|access|secure|secret|authorization|authorisation|temporary|validation|identification|safekey code|pin|password, verification number, passcode, 2fa, tac, mtan`,
+  ],
+  [['code'], `code, pin, password, token, key`],
+  [
+    ['codeInstruction'],
+    `not|never share|disclose|give|tell|reveal, don t share|disclose|give|tell, dont share, valid for, expires|expire in|after, enter, use, to confirm|complete|verify|approve|authorize|authorise|authenticate|proceed|continue, to log|sign in, confidential, keep it|this secret|private|safe`,
+  ],
+  [
+    ['chat'],
+    `i, me, my, im, lol, haha, bro, dude, mate, babe, hun, mum, mom, dad, u, ya, gonna, wanna, ok, okay, btw, can|could you, let s, he, she, cheers, thx, xx, love you, bucks, quid`,
+  ],
+  [
+    [],
+    `not present, was not present, paid off, apple|google|samsung|garmin pay|wallet, credit money|union|agricole|libanais|suisse|score, cash app, can be used, no fee|fees, fee|interest|toll|duty free, refer stmt|statement, my account|card, due to, phone|mobile|internet|online banking, received a|an notification|message|alert, received a new notification|message`,
+  ],
+];

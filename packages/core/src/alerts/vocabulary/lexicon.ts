@@ -1,0 +1,72 @@
+import { normalizeForSearch } from '../../text';
+import { ARABIC } from './arabic';
+import { CURRENCY_NAMES } from './currencies';
+import { ENGLISH } from './english';
+import { FRENCH } from './french';
+import type { Tag, Vocabulary } from './tags';
+
+/** A trie of words. A node with `tags` ends a phrase. */
+export interface PhraseNode {
+  children?: Map<string, PhraseNode>;
+  tags?: readonly Tag[];
+  currencies?: readonly string[];
+}
+
+interface Lexicon {
+  root: PhraseNode;
+  words: Set<string>;
+  /** The words that start a phrase. */
+  firstWords: Set<string>;
+}
+
+const VOCABULARY: Vocabulary = [...ENGLISH, ...ARABIC, ...FRENCH];
+
+let cachedLexicon: Lexicon | undefined;
+
+/** Returns the normalized words of each phrase, with `a|b` alternatives expanded. */
+function expandPhrases(phrases: string): string[][] {
+  return normalizeForSearch(phrases)
+    .split(',')
+    .flatMap((phrase) =>
+      phrase
+        .trim()
+        .split(/\s+/)
+        .reduce<string[][]>(
+          (prefixes, words) => prefixes.flatMap((prefix) => words.split('|').map((word) => [...prefix, word])),
+          [[]],
+        ),
+    );
+}
+
+function insertPhrase(lexicon: Lexicon, words: readonly string[], tags: readonly Tag[]): PhraseNode {
+  let node = lexicon.root;
+  for (const word of words) {
+    lexicon.words.add(word);
+    if (node === lexicon.root) lexicon.firstWords.add(word);
+    node.children ??= new Map();
+    const child = node.children.get(word) ?? {};
+    node.children.set(word, child);
+    node = child;
+  }
+  node.tags = node.tags ? [...node.tags, ...tags] : tags;
+  return node;
+}
+
+function buildLexicon(): Lexicon {
+  const lexicon: Lexicon = { root: {}, words: new Set(), firstWords: new Set() };
+  for (const [tags, phrases] of VOCABULARY) {
+    for (const words of expandPhrases(phrases)) insertPhrase(lexicon, words, tags);
+  }
+  for (const [codes, phrases] of CURRENCY_NAMES) {
+    for (const words of expandPhrases(phrases)) {
+      const node = insertPhrase(lexicon, words, []);
+      node.currencies = [...(node.currencies ?? []), ...codes.split(' ')];
+    }
+  }
+  return lexicon;
+}
+
+/** Built on first use, so that it adds nothing to the app's start-up. */
+export function getLexicon(): Lexicon {
+  return (cachedLexicon ??= buildLexicon());
+}

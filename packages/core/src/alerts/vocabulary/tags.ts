@@ -1,0 +1,102 @@
+/** Which way money moved. `past` marks a verb form that reports a finished event. */
+type VerbTag = 'debit' | 'credit' | 'send' | 'receive' | 'sentToUser' | 'receivedFromUser' | 'past';
+
+/** What the movement was for. `transaction` says nothing about the kind. */
+type KindTag =
+  | 'transaction'
+  | 'purchase'
+  | 'payment'
+  | 'bill'
+  | 'airtime'
+  | 'transfer'
+  | 'withdrawal'
+  | 'atm'
+  | 'deposit'
+  | 'topup'
+  | 'salary'
+  | 'earning'
+  | 'refund'
+  | 'reversal'
+  | 'cardRepayment';
+
+/** What the neighbouring number is. */
+type NumberTag =
+  | 'amount'
+  | 'billed'
+  | 'fee'
+  | 'balance'
+  | 'limit'
+  | 'due'
+  | 'threshold'
+  | 'incidental'
+  | 'period'
+  | 'unit'
+  | 'reference'
+  | 'identifier'
+  | 'digitsLink';
+
+type AccountTag = 'account' | 'card' | 'creditCard' | 'wallet' | 'own' | 'otherParty';
+
+/** Prepositions and labels. `link` joins a label to its value; `boundary` only ends a name. */
+type GrammarTag =
+  | 'at'
+  | 'from'
+  | 'to'
+  | 'in'
+  | 'on'
+  | 'with'
+  | 'for'
+  | 'by'
+  | 'via'
+  | 'nameLabel'
+  | 'dateLabel'
+  | 'link'
+  | 'boundary'
+  | 'negation'
+  | 'future'
+  | 'disclaimer';
+
+/** What kind of text this is. */
+type StatusTag =
+  | 'success'
+  | 'declined'
+  | 'cancelled'
+  | 'acknowledged'
+  | 'request'
+  | 'reminder'
+  | 'promotion'
+  | 'notice'
+  | 'otp'
+  | 'code'
+  | 'codeInstruction'
+  | 'chat';
+
+export type Tag = VerbTag | KindTag | NumberTag | AccountTag | GrammarTag | StatusTag;
+
+/**
+ * Tags and their comma-separated phrases. `a|b c` stands for "a c" and "b c". The longest phrase wins, so a phrase
+ * with other tags, or none, overrides the words in it.
+ */
+export type Vocabulary = readonly (readonly [tags: readonly Tag[], phrases: string])[];
+
+export const MOVEMENT_TAGS: readonly Tag[] = [
+  'debit',
+  'credit',
+  'send',
+  'receive',
+  'sentToUser',
+  'receivedFromUser',
+  'transaction',
+  'purchase',
+  'payment',
+  'airtime',
+  'transfer',
+  'withdrawal',
+  'deposit',
+  'topup',
+  'salary',
+  'earning',
+  'refund',
+  'reversal',
+  'cardRepayment',
+];
