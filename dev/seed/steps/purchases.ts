@@ -12,7 +12,7 @@ const PURCHASE_TIMES = ['18:00', '12:00'];
 /** The date is the seed, so a past day keeps its purchases as `now` advances. */
 function generateDayPurchases(date: LocalDate): SeedTransaction[] {
   const random = createRandom(date);
-  const purchases = PURCHASE_TIMES.slice(0, random.pickValue([1, 1, 2])).map((time, index) => ({
+  const purchases = PURCHASE_TIMES.slice(0, random.nextInteger(1, 2)).map((time, index) => ({
     ...generatePurchase(random),
     id: `purchase_${date}_${index}`,
     occurredAt: getInstant(date, time, SEED_TIME_ZONE) + random.nextInteger(-150, 150) * MINUTE_MS,
