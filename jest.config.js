@@ -1,5 +1,6 @@
 const GENERATED_DIRECTORIES = ['<rootDir>/dev/dist/', '<rootDir>/dist/', '<rootDir>/android/', '<rootDir>/ios/'];
 const ES_MODULE_PACKAGES = ['lucide-react-native', 'firebase', '@firebase', 'd3-', '@exodus', 'unpdf'].join('|');
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
 
 function createNodeProject(displayName, testMatch) {
   return {
@@ -14,14 +15,18 @@ function createNodeProject(displayName, testMatch) {
 
 function createComponentProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [, babelOptions] = preset.transform[SCRIPT_PATTERN];
+  const transformer = ['<rootDir>/test/components/babelTransformer.js', babelOptions];
   return {
     displayName: platform,
+    // Names the transform cache's directory. The default is a hash of the absolute path of the clone.
+    id: `safi-${platform}`,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
-    testMatch: ['<rootDir>/src/**/*.test.tsx'],
+    testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
     modulePathIgnorePatterns: GENERATED_DIRECTORIES,
     setupFilesAfterEnv: ['<rootDir>/test/components/setup.js'],
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { [SCRIPT_PATTERN]: transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
     ),
