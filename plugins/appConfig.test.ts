@@ -1,6 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
+import { COLORS } from '../src/theme/tokens';
+
 const SETTINGS = {
   FIREBASE_API_KEY: 'api-key',
   FIREBASE_PROJECT_ID: 'example',
@@ -45,6 +47,15 @@ test.each(['en', 'ar'])('has a %s text for every iOS permission', (language) => 
   const localizedKeys = Object.keys(jest.requireActual(`./locales/${language}.json`).ios);
 
   expect(localizedKeys.sort()).toEqual(['CFBundleDisplayName', ...releaseKeys.sort()]);
+});
+
+test('gives the splash screen the background colours of the theme', () => {
+  const [, splashOptions] = config.plugins.find(([pluginName]: string[]) => pluginName === 'expo-splash-screen');
+
+  expect(splashOptions).toMatchObject({
+    backgroundColor: COLORS.light.background,
+    dark: { backgroundColor: COLORS.dark.background },
+  });
 });
 
 test('registers the reversed Google client id as a URL scheme', () => {

@@ -11,7 +11,7 @@ import { createIndexedDbStorage } from './indexedDbStorage';
 export type BrowserDeviceServices = DeviceServices & Omit<FakeDeviceServices, 'storage' | 'datePicker'>;
 
 function forwardBrowserEvents({ connectivity, appLifecycle }: FakeDeviceServices): void {
-  connectivity.setOnline(navigator.onLine);
+  // The initial `navigator.onLine` is ignored: it is false on a loopback-only host, where the emulators are reachable.
   window.addEventListener('online', () => connectivity.setOnline(true));
   window.addEventListener('offline', () => connectivity.setOnline(false));
   document.addEventListener('visibilitychange', () => appLifecycle.setState(document.hidden ? 'background' : 'active'));

@@ -33,6 +33,7 @@ import { createFakeStorage, type FakeStorage } from './fakeStorage';
 
 export interface FakeDeviceOptions extends FakeDeviceInfoOptions {
   now?: Instant;
+  isOnline?: boolean;
 }
 
 /** Each member implements its interface and adds the controls and recordings that tests use. */
@@ -62,6 +63,8 @@ export interface FakeDeviceServices extends DeviceServices {
 export function createFakeDeviceServices(options: FakeDeviceOptions = {}): FakeDeviceServices {
   const deviceInfo = createFakeDeviceInfo(options);
   const files = createFakeFiles();
+  const connectivity = createConnectivityState();
+  connectivity.setOnline(options.isOnline ?? true);
   return {
     analytics: createFakeAnalytics(),
     appLifecycle: createFakeAppLifecycle(),
@@ -69,7 +72,7 @@ export function createFakeDeviceServices(options: FakeDeviceOptions = {}): FakeD
     biometrics: createFakeBiometrics(),
     clipboard: createFakeClipboard(),
     clock: createFakeClock(() => options.now ?? TEST_NOW),
-    connectivity: createConnectivityState(),
+    connectivity,
     datePicker: createFakeDatePicker(),
     deviceInfo,
     files,

@@ -1,6 +1,8 @@
 import type { CSSProperties, ReactElement } from 'react';
 
 import type { DatePickerProps } from '../../../src/services/datePicker';
+import { FONT_FAMILIES } from '../../../src/theme/fonts';
+import { COLORS } from '../../../src/theme/tokens';
 import { MonthCalendar } from './MonthCalendar';
 import { TimeStepper } from './TimeStepper';
 
@@ -11,8 +13,8 @@ export function InlinePicker(props: DatePickerProps): ReactElement {
     width: '100%',
     maxWidth: 340,
     margin: '0 auto',
-    color: props.colorScheme === 'dark' ? '#F2EFE8' : '#26231D',
-    fontFamily: isArabic ? 'IBMPlexSansArabic_600SemiBold' : 'Manrope_600SemiBold',
+    color: COLORS[props.colorScheme].foreground,
+    fontFamily: FONT_FAMILIES[isArabic ? 'arabic' : 'latin'].semibold,
     fontSize: 15,
   };
   return (
