@@ -8,6 +8,7 @@ const FIRST_STRONG_ISOLATE = '\u2068';
 
 const ARABIC_LETTER = /[\u0620-\u064a\u066e-\u06d3\ufb50-\ufdff\ufe70-\ufefc]/;
 const LATIN_LETTER = /[a-z]/i;
+const DIRECTION_SAMPLE_LENGTH = 24;
 
 export function getLanguageDirection(language: Language): Direction {
   return language === 'ar' ? 'rtl' : 'ltr';
@@ -26,4 +27,9 @@ export function isolateNumber(number: string, language: Language): string {
 export function isolateText(text: string, language: Language): string {
   const oppositeLetter = language === 'ar' ? LATIN_LETTER : ARABIC_LETTER;
   return oppositeLetter.test(text) ? FIRST_STRONG_ISOLATE + text + POP_ISOLATE : text;
+}
+
+/** Returns the direction of a bank text. An Arabic one may open with a Latin bank name, so its first letter is not enough. */
+export function detectTextDirection(text: string): Direction {
+  return hasArabicLetter(text.slice(0, DIRECTION_SAMPLE_LENGTH)) ? 'rtl' : 'ltr';
 }

@@ -75,6 +75,8 @@ export const common: ArabicMessages<typeof english> = {
     clearField: 'مسح {{label}}',
     showPassword: 'إظهار كلمة المرور',
     hidePassword: 'إخفاء كلمة المرور',
+    switchSign: 'التبديل بين الموجب والسالب',
+    amountReadAs: 'سيُحسب {{amount}}',
     monthStartDay: 'يوم {{day}}',
     calendarMonth: 'مع بداية الشهر الميلادي',
   },

@@ -58,6 +58,8 @@ export const common = {
     clearField: 'Clear {{label}}',
     showPassword: 'Show password',
     hidePassword: 'Hide password',
+    switchSign: 'Switch between plus and minus',
+    amountReadAs: 'Read as {{amount}}',
     monthStartDay: 'Day {{day}}',
     calendarMonth: 'Same as the calendar month',
   },

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '../text/Text';
+
+interface KeyValueRowProps {
+  label: string;
+  /** A string, or an element such as `MoneyText`. */
+  value: ReactNode;
+  /** Emphasizes the result line of a breakdown. */
+  isTotal?: boolean;
+}
+
+export function KeyValueRow({ label, value, isTotal }: KeyValueRowProps): ReactNode {
+  const variant = isTotal ? 'bodyStrong' : 'callout';
+  return (
+    <View accessible className="flex-row items-center justify-between gap-4 py-0.5">
+      <Text variant={variant} color={isTotal ? 'foreground' : 'secondary'} className="shrink">
+        {label}
+      </Text>
+      <View className="max-w-[65%]">
+        {typeof value === 'string' || typeof value === 'number' ? (
+          <Text variant={variant} align="end">
+            {value}
+          </Text>
+        ) : (
+          value
+        )}
+      </View>
+    </View>
+  );
+}

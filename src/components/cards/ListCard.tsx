@@ -1,0 +1,42 @@
+import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { joinClasses } from '../joinClasses';
+
+export function Divider({ className }: { className?: string }): ReactNode {
+  return <View className={joinClasses('h-px bg-border', className)} />;
+}
+
+/** Groups its direct children in one card, with a divider between them. */
+export function ListCard({ children, className }: PropsWithChildren<{ className?: string }>): ReactNode {
+  return (
+    <View className={joinClasses('overflow-hidden rounded-card border border-border bg-card', className)}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={isValidElement(row) ? row.key : index}>
+          {index > 0 && <Divider className="mx-3.5" />}
+          {row}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+/** One row of a virtualized list. Consecutive items look like one `ListCard`. */
+export function ListCardItem({
+  isFirst,
+  isLast,
+  children,
+}: PropsWithChildren<{ isFirst: boolean; isLast: boolean }>): ReactNode {
+  return (
+    <View
+      className={joinClasses(
+        'overflow-hidden border-x border-border bg-card',
+        isFirst && 'rounded-t-card border-t',
+        isLast && 'rounded-b-card border-b',
+      )}
+    >
+      {!isFirst && <Divider className="mx-3.5" />}
+      {children}
+    </View>
+  );
+}

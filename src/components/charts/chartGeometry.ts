@@ -1,0 +1,20 @@
+export type Point = [x: number, y: number];
+
+/** Limits `ratio` to 0–1. NaN, the result of 0 ÷ 0, becomes 0. */
+export function clampRatio(ratio: number): number {
+  return Number.isNaN(ratio) ? 0 : Math.min(1, Math.max(0, ratio));
+}
+
+/** Maps the largest of `values` to `top` and the smallest to `bottom`. Equal values sit at `bottom` if 0, else midway. */
+export function createValueScale(values: readonly number[], top: number, bottom: number): (value: number) => number {
+  const minimum = Math.min(...values);
+  const range = Math.max(...values) - minimum;
+  if (range <= 0) return (value) => (value === 0 ? bottom : (top + bottom) / 2);
+  return (value) => bottom - ((value - minimum) / range) * (bottom - top);
+}
+
+/** Returns the index of the entry of `positions` nearest to `position`, or -1 when there is none. */
+export function findNearestIndex(positions: readonly number[], position: number): number {
+  const distances = positions.map((candidate) => Math.abs(candidate - position));
+  return distances.indexOf(Math.min(...distances));
+}

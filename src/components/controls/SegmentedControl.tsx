@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useServices } from '../../services/services';
+import { joinClasses } from '../joinClasses';
+import { Text } from '../text/Text';
+import { Touchable } from './Touchable';
+
+export interface SegmentedControlProps<Value> {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => unknown;
+  accessibilityLabel: string;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  accessibilityLabel,
+}: SegmentedControlProps<Value>): ReactNode {
+  const { haptics } = useServices();
+
+  function selectValue(nextValue: Value): unknown {
+    haptics.playFeedback('selection');
+    return onChange(nextValue);
+  }
+
+  return (
+    <View role="radiogroup" accessibilityLabel={accessibilityLabel} className="flex-row rounded-sheet bg-tonal px-1">
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => selectValue(option.value)}
+            className="min-h-11 flex-auto py-1"
+          >
+            <View className={joinClasses('grow justify-center rounded-hero px-2.5 py-1', isSelected && 'bg-inverse')}>
+              <Text variant="label" align="center" color={isSelected ? 'onInverse' : 'foreground'}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

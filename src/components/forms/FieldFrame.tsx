@@ -1,0 +1,65 @@
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { useTranslation } from '../../i18n';
+import type { Action } from '../controls/Button';
+import { LinkButton } from '../controls/LinkButton';
+import { joinClasses } from '../joinClasses';
+import { Text } from '../text/Text';
+
+export interface FieldFrameProps {
+  label: string;
+  /** Shown under the field while it has no error. */
+  hint?: string;
+  error?: string;
+  isOptional?: boolean;
+  /** A link opposite the label. */
+  labelAction?: Action;
+  className?: string;
+}
+
+/** Returns the classes of the box around a field's value. The padding offsets the thicker focus border. */
+export function getFieldBoxClasses(isFocused: boolean, hasError: boolean): string {
+  const validBorderClass = isFocused ? 'border-primary' : 'border-outline';
+  return joinClasses(
+    'min-h-[50px] flex-row items-center gap-2 rounded-field bg-card',
+    isFocused ? 'border-2 px-[13px]' : 'border px-3.5',
+    hasError ? 'border-danger' : validBorderClass,
+  );
+}
+
+/** Puts a label above `children` and the error or hint under them. */
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  isOptional,
+  labelAction,
+  className,
+  children,
+}: PropsWithChildren<FieldFrameProps>): ReactNode {
+  const { t } = useTranslation();
+
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(`${label}: ${error}`);
+  }, [label, error]);
+
+  return (
+    <View className={joinClasses('gap-1.5', className)}>
+      <View className="flex-row items-center gap-3">
+        <Text variant="label" className="flex-1">
+          {label}
+        </Text>
+        {isOptional && <Text variant="caption">{t('common.fields.optional')}</Text>}
+        {labelAction && <LinkButton {...labelAction} className="-my-3" />}
+      </View>
+      {children}
+      {Boolean(error) && (
+        <Text role="alert" variant="caption" color="danger">
+          {error}
+        </Text>
+      )}
+      {!error && Boolean(hint) && <Text variant="caption">{hint}</Text>}
+    </View>
+  );
+}

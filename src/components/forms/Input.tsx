@@ -1,0 +1,88 @@
+import { startTransition, useContext, useRef, useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { FONT_FAMILIES, TEXT_SIZES, useTheme } from '../../theme';
+import { joinClasses } from '../joinClasses';
+import { FocusedFieldContext } from '../layout/FormScrollView';
+import { MAX_FONT_SCALE } from '../text/Text';
+import { getFieldBoxClasses } from './FieldFrame';
+
+export interface InputProps extends Omit<TextInputProps, 'style' | 'className'> {
+  value: string;
+  onChangeText: (text: string) => void;
+  accessibilityLabel: string;
+  hasError?: boolean;
+  /** For the main figure of a form. */
+  isLarge?: boolean;
+  leading?: ReactNode;
+  /** An `IconButton` of variant `plain`. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+/** A text box with no label, for use outside a form. */
+export function Input({
+  value,
+  onChangeText,
+  onFocus,
+  onBlur,
+  hasError = false,
+  isLarge,
+  leading,
+  trailing,
+  ...inputProps
+}: InputProps): ReactNode {
+  const { colors, colorScheme, isRtl } = useTheme();
+  const setFocusedField = useContext(FocusedFieldContext);
+  const box = useRef<View>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const [typedText, setTypedText] = useState<string>();
+
+  // State held outside a sheet reaches `value` one render late, and a stale `value` would move the caret.
+  function changeText(text: string): void {
+    setTypedText(text);
+    onChangeText(text);
+    startTransition(() => setTypedText(undefined));
+  }
+
+  return (
+    <View ref={box} className={getFieldBoxClasses(isFocused, hasError)}>
+      {leading}
+      <TextInput
+        value={typedText ?? value}
+        onChangeText={changeText}
+        onFocus={(event) => {
+          setIsFocused(true);
+          setFocusedField?.(box.current);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          setFocusedField?.(null);
+          onBlur?.(event);
+        }}
+        keyboardAppearance={colorScheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors.secondary}
+        cursorColor={colors.link}
+        textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+        className={joinClasses(
+          'min-w-0 flex-1 px-0 py-3',
+          inputProps.multiline && 'max-h-48 min-h-24',
+          inputProps.editable === false ? 'text-secondary' : 'text-foreground',
+        )}
+        style={{
+          fontFamily: FONT_FAMILIES[isRtl ? 'arabic' : 'latin'][isLarge ? 'semibold' : 'regular'],
+          fontSize: TEXT_SIZES[isLarge ? 'display' : 'body'][0],
+          // Unlike Text, TextInput takes a physical side.
+          textAlign: isRtl ? 'right' : 'left',
+          // The box draws the focus ring.
+          outlineStyle: 'solid',
+          outlineWidth: 0,
+        }}
+        {...inputProps}
+      />
+      {Boolean(trailing) && <View className="-me-3 flex-row">{trailing}</View>}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export function joinClasses(...classNames: (string | false | undefined)[]): string {
+  return classNames.filter(Boolean).join(' ');
+}

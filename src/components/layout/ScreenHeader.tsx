@@ -1,0 +1,70 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useTranslation } from '../../i18n';
+import { IconButton } from '../controls/IconButton';
+import type { AsyncHandler } from '../controls/useAsyncHandler';
+import { Text } from '../text/Text';
+
+const MAX_TITLE_FONT_SCALE = 1.4;
+const MAX_LARGE_TITLE_LENGTH = 18;
+
+export interface ScreenHeaderProps {
+  title?: string;
+  /** A small line above the title. */
+  overline?: string;
+  /** `back` is an arrow at the start, `close` a cross at the end. */
+  backButton?: 'back' | 'close' | 'none';
+  onBack?: AsyncHandler;
+  /** Icon buttons, chips or pills at the end. */
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({
+  title = '',
+  overline,
+  backButton = 'back',
+  onBack,
+  actions,
+}: ScreenHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const hasBackButton = onBack !== undefined && backButton !== 'none';
+  if (!title && !hasBackButton && !actions) return null;
+  const isTitleLarge = overline === undefined && title.length <= MAX_LARGE_TITLE_LENGTH;
+
+  return (
+    <View className="min-h-[62px] flex-row items-center gap-2 px-gutter pb-3 pt-1.5">
+      {hasBackButton && backButton === 'back' && (
+        <IconButton
+          icon={ArrowLeft}
+          accessibilityLabel={t('common.actions.back')}
+          onPress={onBack}
+          className="me-0.5"
+        />
+      )}
+      <View className="flex-1">
+        {overline !== undefined && (
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+            {overline}
+          </Text>
+        )}
+        {title !== '' && (
+          <Text
+            role="heading"
+            variant={isTitleLarge ? 'title' : 'heading'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
+            {title}
+          </Text>
+        )}
+      </View>
+      {actions}
+      {hasBackButton && backButton === 'close' && (
+        <IconButton icon={X} accessibilityLabel={t('common.actions.close')} onPress={onBack} />
+      )}
+    </View>
+  );
+}

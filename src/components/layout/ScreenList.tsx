@@ -1,0 +1,31 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useContext, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { SCREEN_MARGIN } from '../../theme';
+import type { AsyncHandler } from '../controls/useAsyncHandler';
+import { ContentPaddingContext } from './Screen';
+import { useRefreshControl } from './useRefreshControl';
+
+interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'contentContainerStyle'> {
+  onRefresh?: AsyncHandler;
+}
+
+/** A virtualized list, as the last child of a `Screen` or `Sheet` with `isScrollable={false}`. */
+export function ScreenList<Item>({ onRefresh, ...listProps }: ScreenListProps<Item>): ReactNode {
+  const paddingBottom = useContext(ContentPaddingContext);
+  const refreshControl = useRefreshControl(onRefresh);
+
+  // The parent's padding moves inside the list, so that rows scroll under the tab bar.
+  return (
+    <View className="-mx-gutter flex-1" style={{ marginBottom: -paddingBottom }}>
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
+        {...listProps}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import type { CategoryDefinition } from '@safi/core/ledger';
+import type { Wallet } from '@safi/core/records';
+
+import { useFormatter, useTranslation } from '../../i18n';
+import { getCategoryIcon } from '../icons/categoryIcons';
+import { WALLET_ICONS } from '../icons/walletIcons';
+import type { PickerOption } from './pickerOptions';
+
+/** The last day that every month has. */
+const MAX_MONTH_START_DAY = 28;
+
+/** Offers the unarchived `categories`, and `currentId` even when it is archived. */
+export function useCategoryOptions(categories: readonly CategoryDefinition[], currentId?: string): PickerOption[] {
+  const { formatName } = useFormatter();
+  return categories
+    .filter((category) => !category.archived || category.id === currentId)
+    .map((category) => ({
+      value: category.id,
+      label: formatName(category),
+      icon: getCategoryIcon(category.icon),
+      tint: category.tint,
+      keywords: [category.name, category.nameAr].join(),
+    }));
+}
+
+/** Offers the unarchived `wallets`, and `currentId` even when it is archived. */
+export function useWalletOptions(wallets: readonly Wallet[], currentId?: string): PickerOption[] {
+  const { t } = useTranslation();
+  const { formatDetails, formatLast4 } = useFormatter();
+  return wallets
+    .filter((wallet) => !wallet.archived || wallet.id === currentId)
+    .map(({ id, name, type, currency, last4 }) => ({
+      value: id,
+      label: name,
+      description: formatDetails(t(`common.walletTypes.${type}`), last4[0] && formatLast4(last4[0]), currency),
+      ...WALLET_ICONS[type],
+    }));
+}
+
+export function useMonthStartDayOptions(): PickerOption<number>[] {
+  const { t } = useTranslation();
+  return Array.from({ length: MAX_MONTH_START_DAY }, (_, index) => ({
+    value: index + 1,
+    label: t('common.fields.monthStartDay', { day: index + 1 }),
+    description: index === 0 ? t('common.fields.calendarMonth') : undefined,
+  }));
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button, type Action } from '../controls/Button';
+import type { ButtonVariant } from '../controls/buttonVariants';
+import { Text } from '../text/Text';
+import { Illustration, type IllustrationProps } from './Illustration';
+
+export interface EmptyStateProps extends IllustrationProps {
+  title: string;
+  message: string;
+  action?: Action & { variant?: ButtonVariant };
+  secondaryAction?: Action;
+}
+
+/** Centres itself in the free height of its parent. */
+export function EmptyState({
+  title,
+  message,
+  action,
+  secondaryAction,
+  ...illustrationProps
+}: EmptyStateProps): ReactNode {
+  return (
+    <View className="grow items-center justify-center px-4 py-6">
+      <Illustration {...illustrationProps} />
+      <Text role="heading" variant="heading" align="center" className="mt-4">
+        {title}
+      </Text>
+      <Text variant="callout" color="secondary" align="center" className="mt-1.5 max-w-[300px]">
+        {message}
+      </Text>
+      {action && <Button variant="tonal" size="small" className="mt-5" {...action} />}
+      {secondaryAction && <Button variant="plain" size="small" className="mt-1" {...secondaryAction} />}
+    </View>
+  );
+}

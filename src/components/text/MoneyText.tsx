@@ -1,0 +1,82 @@
+import { getCurrencyLabel } from '@safi/core/countries';
+import type { ReactNode } from 'react';
+import { Text as NativeText, useWindowDimensions } from 'react-native';
+
+import { useTranslation } from '../../i18n';
+import { LEFT_TO_RIGHT_ISOLATE, POP_ISOLATE } from '../../i18n/bidi';
+import { formatSignedDigits, HIDDEN_AMOUNT, NO_BREAK_SPACE, type AmountFormat } from '../../i18n/numberFormatter';
+import { usePreferences } from '../../preferences';
+import { FONT_FAMILIES, useTheme, type ColorRole } from '../../theme';
+import { useAnimatedNumber } from '../motion/useAnimatedNumber';
+import { fitMoneyFontSizes, type MoneySize } from './moneySizes';
+import { Text, type TextProps } from './Text';
+
+const LINE_HEIGHT_RATIO = 1.3;
+
+export interface MoneyTextProps extends AmountFormat, Pick<TextProps, 'align' | 'className' | 'testID'> {
+  amountMinor: number;
+  currency: string;
+  size?: MoneySize;
+  color?: ColorRole;
+  hasCurrencyLabel?: boolean;
+  /** Counts up on mount and after each change. */
+  isAnimated?: boolean;
+}
+
+export function MoneyText({
+  amountMinor,
+  currency,
+  size = 'body',
+  fraction: fractionFormat = 'always',
+  sign,
+  hasCurrencyLabel = false,
+  isAnimated = false,
+  ...textProps
+}: MoneyTextProps): ReactNode {
+  const { t, language } = useTranslation();
+  const { isRtl } = useTheme();
+  const { width: windowWidth } = useWindowDimensions();
+  const isHidden = usePreferences((preferences) => preferences.areAmountsHidden);
+  const displayedMinor = Math.round(useAnimatedNumber(amountMinor, isAnimated));
+
+  const formatDigits = (minorUnits: number): string =>
+    isHidden ? HIDDEN_AMOUNT : formatSignedDigits(minorUnits, currency, { fraction: fractionFormat, sign });
+  const finalDigits = formatDigits(amountMinor);
+  const [finalWhole = '', finalFraction = ''] = finalDigits.split(/(?=\.)/);
+  const [whole, fraction] = formatDigits(displayedMinor).split(/(?=\.)/);
+
+  const currencyLabel = getCurrencyLabel(currency, language);
+  const spacedLabel = isRtl ? NO_BREAK_SPACE + currencyLabel : currencyLabel + NO_BREAK_SPACE;
+  const label = hasCurrencyLabel ? spacedLabel : '';
+  const fontSizes = fitMoneyFontSizes({ whole: finalWhole, fraction: finalFraction, label }, size, windowWidth);
+  const labelRun = hasCurrencyLabel && (
+    <NativeText style={{ fontSize: fontSizes.label, fontFamily: FONT_FAMILIES[isRtl ? 'arabic' : 'latin'].regular }}>
+      {label}
+    </NativeText>
+  );
+
+  return (
+    <Text
+      accessibilityLabel={isHidden ? t('common.states.amountHidden') : `${finalDigits} ${currencyLabel}`}
+      adjustsFontSizeToFit
+      numberOfLines={1}
+      style={{
+        fontFamily: FONT_FAMILIES.latin[size === 'small' ? 'regular' : 'semibold'],
+        fontSize: fontSizes.whole,
+        fontVariant: ['tabular-nums'],
+        lineHeight: Math.ceil(fontSizes.whole * LINE_HEIGHT_RATIO),
+      }}
+      {...textProps}
+    >
+      {isRtl ? LEFT_TO_RIGHT_ISOLATE : labelRun}
+      {whole}
+      {finalFraction !== '' && (
+        <NativeText style={{ fontSize: fontSizes.fraction, fontFamily: FONT_FAMILIES.latin.regular }}>
+          {fraction}
+        </NativeText>
+      )}
+      {isRtl && POP_ISOLATE}
+      {isRtl && labelRun}
+    </Text>
+  );
+}
