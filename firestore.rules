@@ -319,13 +319,14 @@ service cloud.firestore {
     }
 
     function isValidMerchantRules(value) {
-      return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","merchantKey","displayName","categoryId","walletId","syncedAt"])
+      return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","merchantKey","merchant","displayName","categoryId","walletId","syncedAt"])
         && value.id.matches("(?s).{1,200}")
         && value.createdBy.matches("(?s).{1,200}")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 9007199254740991
         && value.deviceId.matches("(?s).{1,200}")
         && value.deleted is bool
         && value.merchantKey.matches("(?s).{1,120}")
+        && (!("merchant" in value) || value.merchant.matches("(?s).{1,120}"))
         && (!("displayName" in value) || value.displayName.matches("(?s).{1,120}"))
         && (!("categoryId" in value) || value.categoryId.matches("(?s).{1,200}"))
         && (!("walletId" in value) || value.walletId.matches("(?s).{1,200}"));
@@ -338,7 +339,7 @@ service cloud.firestore {
     }
 
     function isValidSenderFormats(value) {
-      return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","sender","amountPrefix","merchantPrefix","merchantSuffix","wordingHash","currency","type","direction","syncedAt"])
+      return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","sender","amountPrefix","amountIndex","merchantPrefix","merchantIndex","merchantSuffix","wordingHash","currency","type","direction","syncedAt"])
         && value.id.matches("(?s).{1,200}")
         && value.createdBy.matches("(?s).{1,200}")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 9007199254740991
@@ -346,7 +347,9 @@ service cloud.firestore {
         && value.deleted is bool
         && value.sender.matches("(?s).{0,120}")
         && value.amountPrefix.matches("(?s).{0,120}")
+        && value.amountIndex is int && value.amountIndex >= 0 && value.amountIndex <= 9007199254740991
         && (!("merchantPrefix" in value) || value.merchantPrefix.matches("(?s).{0,120}"))
+        && (!("merchantIndex" in value) || value.merchantIndex is int && value.merchantIndex >= 0 && value.merchantIndex <= 9007199254740991)
         && (!("merchantSuffix" in value) || value.merchantSuffix.matches("(?s).{0,120}"))
         && value.wordingHash.matches("(?s).{1,200}")
         && value.currency.matches("^[A-Z]{3}$")

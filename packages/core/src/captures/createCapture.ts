@@ -4,6 +4,10 @@ import { deriveId, MAX_ALERT_LENGTH, MAX_NAME_LENGTH, type Capture, type Draft }
 export type CaptureRejection = Exclude<RejectionReason, 'unparseable'> | 'empty' | 'tooLong';
 export type CaptureResult = { isKept: true; capture: Draft<Capture> } | { isKept: false; reason: CaptureRejection };
 
+export function deriveCaptureId({ channel, sender, text, receivedAt }: Alert): string {
+  return deriveId(channel, sender.trim(), text.trim(), receivedAt);
+}
+
 /** Returns a pending capture, a failed one for a financial text that cannot be read, or the reason to keep nothing. */
 export function createCapture(alert: Alert, context: AlertContext): CaptureResult {
   const { channel, receivedAt } = alert;
@@ -15,7 +19,7 @@ export function createCapture(alert: Alert, context: AlertContext): CaptureResul
   const result = parseAlert({ text, sender, channel, receivedAt }, context);
   if (!result.isTransaction && result.reason !== 'unparseable') return { isKept: false, reason: result.reason };
 
-  const id = deriveId(channel, sender, text, receivedAt);
+  const id = deriveCaptureId(alert);
   const fields = { id, channel, rawText: text, sender, receivedAt, countsTowardQuota: false };
   return {
     isKept: true,

@@ -58,7 +58,7 @@ export const captureSchema = syncedRecordSchema.extend({
   isMatchRejected: z.boolean().optional(),
 
   countsTowardQuota: z.boolean(),
-  /** The calendar month whose slot it uses, where that is not the month of `receivedAt`. */
+  /** The calendar month whose slot it uses. Defaults to the month of `receivedAt`. */
   quotaMonth: z
     .string()
     .regex(/^\d{4}-\d{2}$/)

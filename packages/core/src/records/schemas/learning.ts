@@ -6,6 +6,8 @@ import { directionSchema, transactionTypeSchema } from './transaction';
 /** The user's correction for one merchant, which later captures follow. */
 export const merchantRuleSchema = syncedRecordSchema.extend({
   merchantKey: nameSchema,
+  /** The name as the bank states it. */
+  merchant: nameSchema.optional(),
   displayName: nameSchema.optional(),
   categoryId: idSchema.optional(),
   walletId: idSchema.optional(),
@@ -16,8 +18,11 @@ export type MerchantRule = z.infer<typeof merchantRuleSchema>;
 export const senderFormatSchema = syncedRecordSchema.extend({
   sender: z.string().max(MAX_NAME_LENGTH),
   amountPrefix: z.string().max(MAX_NAME_LENGTH),
+  /** Selects the field where several tokens follow the same word. */
+  amountIndex: z.int().min(0),
   merchantPrefix: z.string().max(MAX_NAME_LENGTH).optional(),
-  /** The word after the merchant. Absent when punctuation or a line end follows it. */
+  merchantIndex: z.int().min(0).optional(),
+  /** The word after the merchant. Absent when no word follows it directly. */
   merchantSuffix: z.string().max(MAX_NAME_LENGTH).optional(),
   /** A hash of the sample's fixed words, which tells a sender's formats apart when their prefixes are equal. */
   wordingHash: idSchema,

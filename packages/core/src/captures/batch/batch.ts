@@ -1,0 +1,108 @@
+import type { Instant, Month } from '../../calendar';
+import { hasPro } from '../../pro';
+import {
+  applyChange,
+  type AccountData,
+  type Capture,
+  type Draft,
+  type RecordChange,
+  type Transaction,
+} from '../../records';
+import { compareArrival, isParsedCapture, type ParsedCapture } from '../captureFields';
+import { countUsedSlots, FREE_CAPTURE_LIMIT, getCalendarMonth, getQuotaMonth } from '../quota';
+import { listCaptureAmounts, listTransactionKeys } from './indexKeys';
+import { createRecordIndex, getRangeAround, type RecordIndex } from './recordIndex';
+
+/** The working state of one planner call. Each step sees the changes of the steps before it. */
+export interface Batch {
+  /** Has the batch's wallets, rates and rules. Read captures and transactions through the indexes. */
+  data: AccountData;
+  readonly now: Instant;
+  readonly month: Month;
+  readonly captures: RecordIndex<Draft<Capture>>;
+  readonly transactions: RecordIndex<Draft<Transaction>>;
+  /** The slots of `month` that the batch took, less those that it returned. */
+  addedSlotCount: number;
+  readonly changedCaptures: Map<string, Draft<Capture>>;
+  readonly otherChanges: RecordChange[];
+}
+
+export function createBatch(data: AccountData, now: Instant): Batch {
+  return {
+    data,
+    now,
+    month: getCalendarMonth(now, data.ledger.timeZone),
+    captures: createRecordIndex<Draft<Capture>>(data.captures, ({ receivedAt }) => receivedAt, listCaptureAmounts),
+    transactions: createRecordIndex<Draft<Transaction>>(
+      data.transactions,
+      ({ occurredAt }) => occurredAt,
+      listTransactionKeys,
+    ),
+    addedSlotCount: 0,
+    changedCaptures: new Map(),
+    otherChanges: [],
+  };
+}
+
+export function saveCapture(batch: Batch, capture: Draft<Capture>): void {
+  const { timeZone } = batch.data.ledger;
+  if (getQuotaMonth(batch.captures.findById(capture.id), timeZone) === batch.month) batch.addedSlotCount -= 1;
+  if (getQuotaMonth(capture, timeZone) === batch.month) batch.addedSlotCount += 1;
+  batch.captures.putRecord(capture);
+  batch.changedCaptures.set(capture.id, capture);
+}
+
+/**
+ * Every version is a change of its own, and each raises a generated `updatedAt` by 1. A paired transaction therefore
+ * outranks the unpaired version from a device that has seen only one text.
+ */
+export function saveTransaction(batch: Batch, transaction: Draft<Transaction>): void {
+  batch.transactions.putRecord(transaction);
+  batch.otherChanges.push({ collection: 'transactions', record: transaction });
+}
+
+/** Adds changes to collections other than captures and transactions. */
+export function addChanges(batch: Batch, changes: readonly RecordChange[]): void {
+  for (const change of changes) {
+    batch.otherChanges.push(change);
+    const { collection } = change;
+    if (collection !== 'wallets' && collection !== 'rates' && collection !== 'senderFormats') continue;
+    const author = { userId: batch.data.profile.id, deviceId: 'batch', now: batch.now };
+    const otherRecords = batch.data[collection].filter(({ id }) => id !== change.record.id);
+    batch.data = { ...batch.data, [collection]: [...otherRecords, applyChange(change, undefined, author)?.record] };
+  }
+}
+
+export function listChanges(batch: Batch): RecordChange[] {
+  const captures = [...batch.changedCaptures.values()];
+  return [...batch.otherChanges, ...captures.map((record): RecordChange => ({ collection: 'captures', record }))];
+}
+
+export function listGeneratedChanges(batch: Batch): RecordChange[] {
+  return listChanges(batch).map((change) => ({ ...change, isGenerated: true }));
+}
+
+export function hasFreeSlot({ data, now, month, addedSlotCount }: Batch): boolean {
+  return hasPro(data, now) || countUsedSlots(data, month) + addedSlotCount < FREE_CAPTURE_LIMIT;
+}
+
+export function findLiveTransaction(batch: Batch, transactionId: string | undefined): Draft<Transaction> | undefined {
+  const transaction = batch.transactions.findById(transactionId);
+  return transaction?.deleted ? undefined : transaction;
+}
+
+/** Returns the other captures that state an amount of `capture`, in order of arrival. */
+export function listEqualAmountCaptures(batch: Batch, capture: Draft<Capture>, toleranceMs: number): ParsedCapture[] {
+  return batch.captures
+    .listByKeys(listCaptureAmounts(capture), getRangeAround(capture.receivedAt, toleranceMs))
+    .filter(isParsedCapture)
+    .filter(({ id }) => id !== capture.id)
+    .sort(compareArrival);
+}
+
+/** Returns the capture that created `transaction`, then those matched to it. */
+export function listSourceCaptures(batch: Batch, transaction: Draft<Transaction>): ParsedCapture[] {
+  return [transaction.captureId, ...(transaction.matchedCaptureIds ?? [])]
+    .map(batch.captures.findById)
+    .filter(isParsedCapture);
+}

@@ -1,0 +1,33 @@
+import { getWalletAmount } from '../../ledger';
+import type { Capture, Draft, Transaction } from '../../records';
+import { getNamePrefix } from '../names';
+import type { IndexKey } from './recordIndex';
+
+export const FOREIGN_CURRENCY_KEY = 'foreignCurrency';
+export const REFUND_KEY = 'refund';
+
+export function getPurchaseKey(merchant: string | undefined): IndexKey {
+  return `purchase ${getNamePrefix(merchant)}`;
+}
+
+export function listCaptureAmounts({ parsed }: Pick<Capture, 'parsed'>): number[] {
+  return [parsed?.amountMinor, parsed?.billed?.amountMinor].filter((amountMinor) => amountMinor !== undefined);
+}
+
+/** Returns every amount that a text or a statement row could state for `transaction`. */
+export function listTransactionAmounts(transaction: Draft<Transaction>): number[] {
+  const { amountMinor, billedMinor, counterpartAmountMinor, feeMinor } = transaction;
+  const amounts = [amountMinor];
+  if (billedMinor) amounts.push(billedMinor);
+  if (counterpartAmountMinor) amounts.push(counterpartAmountMinor);
+  if (feeMinor) amounts.push(feeMinor, (getWalletAmount(transaction) ?? 0) + feeMinor);
+  return amounts;
+}
+
+export function listTransactionKeys(transaction: Draft<Transaction>): IndexKey[] {
+  const keys: IndexKey[] = listTransactionAmounts(transaction);
+  if (transaction.billedCurrency !== undefined) keys.push(FOREIGN_CURRENCY_KEY);
+  if (transaction.isRefund) keys.push(REFUND_KEY);
+  if (transaction.direction === 'debit' && transaction.merchant) keys.push(getPurchaseKey(transaction.merchant));
+  return keys;
+}

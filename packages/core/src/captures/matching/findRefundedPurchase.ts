@@ -1,0 +1,70 @@
+import { DAY_MS, MINUTE_MS } from '../../calendar';
+import { sumBy } from '../../lists';
+import type { Draft, Transaction } from '../../records';
+import type { Batch } from '../batch/batch';
+import { getPurchaseKey, REFUND_KEY } from '../batch/indexKeys';
+import { areNamesSimilar, hasNameConflict, includesName } from '../names';
+import { getGapMs, hasEqualAmount, selectBestMatch, type TransactionMatch } from './match';
+
+export const REFUND_WINDOW_MS = 120 * DAY_MS;
+/** The text of an instant reversal can arrive before that of its purchase. */
+const REORDER_TOLERANCE_MS = 10 * MINUTE_MS;
+
+/** Returns the refunds in the period in which `purchase` can be refunded. */
+export function listLaterRefunds(batch: Batch, { occurredAt }: Draft<Transaction>): Draft<Transaction>[] {
+  const range = { startAt: occurredAt - REORDER_TOLERANCE_MS, endAt: occurredAt + REFUND_WINDOW_MS };
+  return batch.transactions.listByKeys([REFUND_KEY], range);
+}
+
+function getAmountIn(transaction: Draft<Transaction>, currency: string): number {
+  if (transaction.currency === currency) return transaction.amountMinor;
+  return transaction.billedCurrency === currency ? (transaction.billedMinor ?? 0) : 0;
+}
+
+function fitsUnrefundedAmount(batch: Batch, refund: Draft<Transaction>, purchase: Draft<Transaction>): boolean {
+  const otherRefunds = listLaterRefunds(batch, purchase).filter(
+    ({ id, refundOfId }) => refundOfId === purchase.id && id !== refund.id,
+  );
+  const refundedMinor = sumBy(otherRefunds, (otherRefund) => getAmountIn(otherRefund, refund.currency));
+  return refundedMinor + refund.amountMinor <= getAmountIn(purchase, refund.currency);
+}
+
+function canRefund(credit: Draft<Transaction>, purchase: Draft<Transaction>): boolean {
+  if (purchase.direction !== 'debit' || purchase.type === 'adjustment') return false;
+  if (purchase.occurredAt > credit.occurredAt + REORDER_TOLERANCE_MS) return false;
+  if (!credit.isRefund) {
+    // Income that is not worded as a refund must repeat both the amount and the merchant of a purchase.
+    const isSameMerchant =
+      includesName(credit.merchant, purchase.merchant) || includesName(purchase.merchant, credit.merchant);
+    return purchase.type === 'expense' && isSameMerchant && hasEqualAmount(credit, purchase);
+  }
+  if (areNamesSimilar(credit.merchant, purchase.merchant)) return true;
+  return (
+    credit.walletId === purchase.walletId &&
+    hasEqualAmount(credit, purchase) &&
+    !hasNameConflict(credit.merchant, purchase.merchant)
+  );
+}
+
+/** Orders by reference, then wallet, then amount, then time. */
+function getMatchCost(credit: Draft<Transaction>, purchase: Draft<Transaction>): number {
+  const referenceCost = credit.reference !== undefined && credit.reference === purchase.reference ? 0 : 4;
+  const walletCost = credit.walletId === purchase.walletId ? 0 : 2;
+  const amountCost = hasEqualAmount(credit, purchase) ? 0 : 1;
+  return referenceCost + walletCost + amountCost + getGapMs(credit, purchase) / REFUND_WINDOW_MS;
+}
+
+/** Returns the payment that `credit` returns in whole or in part, from the ledger or from `pendingPurchases`. */
+export function findRefundedPurchase(
+  batch: Batch,
+  credit: Draft<Transaction>,
+  pendingPurchases: readonly Draft<Transaction>[] = [],
+): TransactionMatch | undefined {
+  if (credit.direction !== 'credit' || credit.categoryId === 'salary' || credit.type === 'topup') return undefined;
+  const range = { startAt: credit.occurredAt - REFUND_WINDOW_MS, endAt: credit.occurredAt + REORDER_TOLERANCE_MS };
+  const keys = credit.isRefund ? [credit.amountMinor, getPurchaseKey(credit.merchant)] : [credit.amountMinor];
+  const matches = [...batch.transactions.listByKeys(keys, range), ...pendingPurchases]
+    .filter((purchase) => canRefund(credit, purchase) && fitsUnrefundedAmount(batch, credit, purchase))
+    .map((transaction): TransactionMatch => ({ kind: 'refund', isCertain: true, transaction }));
+  return selectBestMatch(matches, (purchase) => getMatchCost(credit, purchase));
+}

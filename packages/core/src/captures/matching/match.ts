@@ -1,0 +1,50 @@
+import type { Draft, Transaction } from '../../records';
+import type { ParsedCapture } from '../captureFields';
+
+/** Another text or notification states the same payment. */
+export interface DuplicateMatch {
+  kind: 'duplicate';
+  isCertain: boolean;
+  capture: ParsedCapture;
+}
+
+export interface TransactionMatch {
+  /**
+   * - `recorded`: the ledger already has this payment, from a manual entry, a statement or a text.
+   * - `counterpart`: the other side of a movement between own wallets.
+   * - `refund`: the payment that this one returns.
+   */
+  kind: 'recorded' | 'counterpart' | 'refund';
+  isCertain: boolean;
+  transaction: Draft<Transaction>;
+}
+
+export type CaptureMatch = DuplicateMatch | TransactionMatch;
+
+export function getGapMs(first: Draft<Transaction>, second: Draft<Transaction>): number {
+  return Math.abs(first.occurredAt - second.occurredAt);
+}
+
+/** Prefers a certain match, then the lowest cost. The id breaks a tie, so that every device selects the same. */
+export function selectBestMatch(
+  matches: readonly (TransactionMatch | undefined)[],
+  getCost: (transaction: Draft<Transaction>) => number,
+): TransactionMatch | undefined {
+  return matches
+    .filter((match) => match !== undefined)
+    .sort(
+      (first, second) =>
+        Number(second.isCertain) - Number(first.isCertain) ||
+        getCost(first.transaction) - getCost(second.transaction) ||
+        (first.transaction.id < second.transaction.id ? -1 : 1),
+    )[0];
+}
+
+/** Compares the original amounts, or the original amount of one with the billed amount of the other. */
+export function hasEqualAmount(first: Draft<Transaction>, second: Draft<Transaction>): boolean {
+  if (first.currency === second.currency) return first.amountMinor === second.amountMinor;
+  return (
+    (first.billedCurrency === second.currency && first.billedMinor === second.amountMinor) ||
+    (second.billedCurrency === first.currency && second.billedMinor === first.amountMinor)
+  );
+}

@@ -1,0 +1,52 @@
+import type { Draft, Transaction } from '../../records';
+import { listEqualAmountCaptures, type Batch } from '../batch/batch';
+import { preparePosting, type Posting } from '../posting/preparePosting';
+import { isCreditFromPersonalNumber } from '../routing/walletIdentity';
+import { findDuplicate } from './findDuplicate';
+import { findRecordedTransaction } from './findRecordedTransaction';
+import { findRefundedPurchase, REFUND_WINDOW_MS } from './findRefundedPurchase';
+import { findTransferCounterpart } from './findTransferCounterpart';
+import type { CaptureMatch, TransactionMatch } from './match';
+
+export interface MatchResult {
+  /** Posting applies it. */
+  match?: CaptureMatch;
+  /** Posting applies it only when the user confirms it. */
+  suggestion?: CaptureMatch;
+}
+
+/** Returns the transactions that the pending captures of an equal amount and the opposite direction would create. */
+export function listPendingOpposites(batch: Batch, { capture }: Posting, toleranceMs: number): Draft<Transaction>[] {
+  return listEqualAmountCaptures(batch, capture, toleranceMs)
+    .filter(({ state, parsed }) => state === 'pending' && parsed.direction !== capture.parsed.direction)
+    .filter((other) => !isCreditFromPersonalNumber(batch.data, other))
+    .map((other) => preparePosting(batch, other).transaction)
+    .filter((transaction) => transaction !== undefined);
+}
+
+/** In order of precedence. */
+function listTransactionMatches(batch: Batch, posting: Posting): (TransactionMatch | undefined)[] {
+  const { capture, transaction } = posting;
+  if (!transaction) return [];
+  if (capture.isMatchRejected) return transaction.isRefund ? [findRefundedPurchase(batch, transaction)] : [];
+  const isNamedCredit = transaction.direction === 'credit' && transaction.merchant !== undefined;
+  return [
+    findRecordedTransaction(batch, capture, transaction),
+    findTransferCounterpart(batch, transaction),
+    findRefundedPurchase(
+      batch,
+      transaction,
+      isNamedCredit ? listPendingOpposites(batch, posting, REFUND_WINDOW_MS) : [],
+    ),
+  ];
+}
+
+export function matchCapture(batch: Batch, posting: Posting): MatchResult {
+  const duplicate = posting.capture.isMatchRejected ? undefined : findDuplicate(batch, posting.capture);
+  if (duplicate?.isCertain) return { match: duplicate };
+  const matches = listTransactionMatches(batch, posting).filter((match) => match !== undefined);
+  const match = matches.find(({ isCertain }) => isCertain);
+  // A refund creates a transaction, so it can still repeat one that the user typed.
+  const canSuggest = match === undefined || match.kind === 'refund';
+  return { match, suggestion: duplicate ?? (canSuggest ? matches.find(({ isCertain }) => !isCertain) : undefined) };
+}

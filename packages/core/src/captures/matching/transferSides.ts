@@ -1,0 +1,41 @@
+import type { Instant } from '../../calendar';
+import { findWallet, isOwnMovement } from '../../ledger';
+import type { AccountData, Draft, Transaction } from '../../records';
+import type { Batch } from '../batch/batch';
+import { includesName, listNameWords } from '../names';
+import { contradictsLast4, hasLast4, namesWallet } from '../routing/walletIdentity';
+
+/** A first name alone is shared by too many people. */
+function namesUser({ profile }: AccountData, name: string): boolean {
+  return listNameWords(profile.displayName).length > 1 && includesName(name, profile.displayName);
+}
+
+/** True when nothing in `side` points to a shop, an employer or a third party instead of the wallet of `otherSide`. */
+export function canBeOwnTransferSide(batch: Batch, side: Draft<Transaction>, otherSide: Draft<Transaction>): boolean {
+  const { data } = batch;
+  const otherWallet = findWallet(data, otherSide.walletId);
+  if (!otherWallet || side.categoryId === 'salary' || side.isRefund) return false;
+  const namesOtherWallet = namesWallet(side.merchant, otherWallet, data.profile.country);
+  // A bank words a top-up by card as a purchase from the wallet's operator.
+  if (side.type === 'expense') return namesOtherWallet && isOwnMovement(otherSide);
+
+  const counterpartLast4 = batch.captures.findById(side.captureId)?.parsed?.counterpartLast4;
+  if (hasLast4(otherWallet, counterpartLast4)) return true;
+  if (contradictsLast4(otherWallet, counterpartLast4)) return false;
+  return side.merchant === undefined || isOwnMovement(side) || namesOtherWallet || namesUser(data, side.merchant);
+}
+
+/**
+ * Returns the time for the one movement that replaces two sides, or undefined when either time would move a side
+ * across its wallet's `openingBalanceAt` and so change that balance.
+ */
+export function findSharedInstant(data: AccountData, sides: readonly Draft<Transaction>[]): Instant | undefined {
+  const keepsBalance = (side: Draft<Transaction>, instant: Instant): boolean => {
+    const openingBalanceAt = findWallet(data, side.walletId)?.openingBalanceAt ?? 0;
+    return instant < openingBalanceAt === side.occurredAt < openingBalanceAt;
+  };
+  return sides
+    .map(({ occurredAt }) => occurredAt)
+    .sort((first, second) => first - second)
+    .find((instant) => sides.every((side) => keepsBalance(side, instant)));
+}

@@ -1,0 +1,111 @@
+import type { Instant } from '../../calendar';
+import { planActiveDay } from '../../ledger';
+import type { AccountData, Capture, Draft, RecordChange, Transaction } from '../../records';
+import {
+  addChanges,
+  createBatch,
+  findLiveTransaction,
+  hasFreeSlot,
+  listChanges,
+  saveCapture,
+  saveTransaction,
+  type Batch,
+} from '../batch/batch';
+import { compareArrival, isWaitingCapture, type ParsedCapture } from '../captureFields';
+import { UNSURE_CONFIDENCE } from '../confidence';
+import { planMerchantRule } from '../learning/merchantRules';
+import { applyEdits, type CaptureEdits } from '../posting/captureEdits';
+import { CaptureError } from '../posting/captureError';
+import { evaluateCapture } from '../posting/evaluateCapture';
+import { needsQuotaSlot, planPosting } from '../posting/planPosting';
+import { preparePosting } from '../posting/preparePosting';
+import { findPendingCapture, listRelatedPendingCaptures } from '../posting/processCaptures';
+import { listWaitingCaptures } from '../review/waitingCaptures';
+
+function learnFromEdits(batch: Batch, capture: ParsedCapture, { merchant, categoryId, walletId }: CaptureEdits): void {
+  const { route, parsed } = preparePosting(batch, capture);
+  const correction = {
+    displayName: merchant === route.merchant ? undefined : merchant,
+    categoryId: categoryId === route.categoryId ? undefined : categoryId,
+    walletId: walletId === route.wallet?.id ? undefined : walletId,
+  };
+  addChanges(batch, planMerchantRule(batch.data, parsed.merchant, correction));
+}
+
+/** The user's labels outrank those of a matched transaction. */
+function applyLabels(batch: Batch, transaction: Draft<Transaction>, edits: CaptureEdits): void {
+  const { merchant = transaction.merchant, categoryId = transaction.categoryId, note = transaction.note } = edits;
+  if (merchant === transaction.merchant && categoryId === transaction.categoryId && note === transaction.note) return;
+  saveTransaction(batch, { ...transaction, merchant, categoryId, note });
+}
+
+/** Posts the waiting other side, and the waiting statement row or text, of the same transaction. */
+function postRelatedCaptures(batch: Batch, capture: ParsedCapture, transactionId: string): void {
+  for (const related of listRelatedPendingCaptures(batch, capture)) {
+    const { posting, match, isFromPersonalNumber } = evaluateCapture(batch, related);
+    const isSameMovement = match?.kind === 'counterpart' || match?.kind === 'recorded';
+    if (isSameMovement && match.transaction.id === transactionId && !isFromPersonalNumber)
+      planPosting(batch, posting, match);
+  }
+}
+
+function acceptCapture(batch: Batch, capture: ParsedCapture, edits: CaptureEdits): void {
+  const evaluation = evaluateCapture(batch, capture, edits);
+  const match = edits.matchDecision === 'confirm' ? (evaluation.suggestion ?? evaluation.match) : evaluation.match;
+  if (needsQuotaSlot(batch, capture, match) && !hasFreeSlot(batch)) throw new CaptureError('overLimit', capture.id);
+  planPosting(batch, evaluation.posting, match);
+
+  const pendingOriginal = match?.kind === 'duplicate' && match.isCertain && findPendingCapture(batch, match.capture.id);
+  if (pendingOriginal) return acceptCapture(batch, pendingOriginal, edits);
+  const transaction = findLiveTransaction(batch, batch.captures.findById(capture.id)?.transactionId);
+  if (!transaction) return;
+  applyLabels(batch, transaction, edits);
+  postRelatedCaptures(batch, capture, transaction.id);
+}
+
+/**
+ * Posts one waiting capture and learns a merchant rule from `edits`. Returns no change when it no longer waits.
+ * Throws a `CaptureError` when it lacks an amount, a wallet or a quota slot.
+ */
+export function planAcceptCapture(
+  data: AccountData,
+  captureId: string,
+  now: Instant,
+  edits: CaptureEdits = {},
+): RecordChange[] {
+  const batch = createBatch(data, now);
+  const stored = batch.captures.findById(captureId);
+  if (!stored || stored.deleted || !isWaitingCapture(stored)) return [];
+  const parsed = stored.parsed ?? applyEdits(undefined, edits);
+  if (!parsed) throw new CaptureError('missingAmount', captureId);
+
+  const capture = { ...stored, parsed, isMatchRejected: edits.matchDecision === 'reject' || stored.isMatchRejected };
+  learnFromEdits(batch, capture, edits);
+  acceptCapture(batch, capture, edits);
+  return [...listChanges(batch), ...planActiveDay(data, now)];
+}
+
+/** Posts each of `captures` that looks right, oldest first, while slots last. Returns how many it posted. */
+export function postConfidentCaptures(batch: Batch, captures: readonly Draft<Capture>[]): number {
+  let postedCount = 0;
+  for (const { id } of [...captures].sort(compareArrival)) {
+    const capture = findPendingCapture(batch, id);
+    if (!capture) continue;
+    const { posting, match, looksRight, isOverLimit } = evaluateCapture(batch, capture);
+    if (looksRight && !isOverLimit) {
+      planPosting(batch, posting, match);
+      postedCount += 1;
+    } else if (capture.channel === 'import' && capture.confidence > UNSURE_CONFIDENCE) {
+      // Statement rows are counted by their stored confidence.
+      saveCapture(batch, { ...capture, confidence: UNSURE_CONFIDENCE });
+    }
+  }
+  return postedCount;
+}
+
+/** "Add all that look right". */
+export function planAcceptAll(data: AccountData, now: Instant): RecordChange[] {
+  const batch = createBatch(data, now);
+  if (postConfidentCaptures(batch, listWaitingCaptures(data)) > 0) addChanges(batch, planActiveDay(data, now));
+  return listChanges(batch);
+}

@@ -1,0 +1,115 @@
+import type { Instant } from '../../calendar';
+import { getInstitution, type Institution } from '../../institutions';
+import { findWallet, getBalanceChange } from '../../ledger';
+import {
+  deriveId,
+  findInPartitions,
+  MAX_NAME_LENGTH,
+  type AccountData,
+  type Draft,
+  type RecordChange,
+  type Wallet,
+} from '../../records';
+import { addChanges, createBatch, listChanges } from '../batch/batch';
+import { getOccurredAt, isParsedCapture, type ParsedCapture } from '../captureFields';
+import { preparePosting } from '../posting/preparePosting';
+import { processCaptures } from '../posting/processCaptures';
+import { listWaitingAlerts } from '../review/waitingCaptures';
+import { routeWallet } from '../routing/routeWallet';
+import { getSenderInstitutionId, hasSenderPattern, isCreditFromPersonalNumber } from '../routing/walletIdentity';
+
+function findSenderInstitution(data: AccountData, capture: ParsedCapture): Institution | undefined {
+  const institutionId = getSenderInstitutionId(capture, data.profile.country);
+  return institutionId === undefined ? undefined : getInstitution(institutionId);
+}
+
+/** Returns a name such as "CIB ••4417". */
+export function getNewWalletName(data: AccountData, capture: ParsedCapture): string {
+  const bankName = findSenderInstitution(data, capture)?.shortName ?? (capture.channel === 'sms' ? capture.sender : '');
+  const { last4, currency } = capture.parsed;
+  return `${bankName} ${last4 ? `••${last4}` : ''}`.trim().slice(-MAX_NAME_LENGTH) || currency;
+}
+
+function addIdentifiers(data: AccountData, wallet: Draft<Wallet>, capture: ParsedCapture): Draft<Wallet> {
+  const { sender, parsed } = capture;
+  const isNewSender = sender !== '' && !hasSenderPattern(wallet, sender) && !isCreditFromPersonalNumber(data, capture);
+  return {
+    ...wallet,
+    last4: parsed.last4 && !wallet.last4.includes(parsed.last4) ? [...wallet.last4, parsed.last4] : wallet.last4,
+    senderPatterns: isNewSender ? [...wallet.senderPatterns, sender] : wallet.senderPatterns,
+    institutionId: wallet.institutionId ?? getSenderInstitutionId(capture, data.profile.country),
+  };
+}
+
+function buildWallet(data: AccountData, capture: ParsedCapture): Draft<Wallet> {
+  const { isCreditCard, availableLimit, balance, billed, type, currency } = capture.parsed;
+  const institutionKind = findSenderInstitution(data, capture)?.kind ?? 'bank';
+  const accountType = institutionKind === 'bank' ? 'bank' : 'mobile';
+  const wallet: Draft<Wallet> = {
+    id: deriveId('wallet', capture.id),
+    ledgerId: data.ledger.id,
+    name: getNewWalletName(data, capture),
+    type: isCreditCard || availableLimit ? 'card' : accountType,
+    // The currency of a purchase may be that of the shop.
+    currency: (balance ?? availableLimit ?? billed)?.currency ?? (type === 'expense' ? data.ledger.currency : currency),
+    openingBalanceMinor: 0,
+    openingBalanceAt: getOccurredAt(capture, data.ledger.timeZone),
+    senderPatterns: [],
+    last4: [],
+    archived: false,
+  };
+  return addIdentifiers(data, wallet, capture);
+}
+
+/** Opens `wallet` at its oldest waiting text, with the balance that the bank had before that payment. */
+function addOpeningBalance(data: AccountData, wallet: Draft<Wallet>, now: Instant): Draft<Wallet> {
+  const batch = createBatch(data, now);
+  addChanges(batch, [{ collection: 'wallets', record: wallet }]);
+  const { timeZone } = data.ledger;
+  const [oldestCapture] = listWaitingAlerts(data)
+    .filter(isParsedCapture)
+    .filter((capture) => routeWallet(batch.data, capture).wallet?.id === wallet.id)
+    .sort((first, second) => getOccurredAt(first, timeZone) - getOccurredAt(second, timeZone));
+  if (!oldestCapture) return wallet;
+  const { parsed, transaction } = preparePosting(batch, oldestCapture);
+  const balance = wallet.type !== 'card' && parsed.balance?.currency === wallet.currency ? parsed.balance : undefined;
+  return {
+    ...wallet,
+    openingBalanceAt: getOccurredAt(oldestCapture, timeZone),
+    openingBalanceMinor: balance && transaction ? balance.amountMinor - getBalanceChange(transaction, wallet.id) : 0,
+  };
+}
+
+function planWalletChange(data: AccountData, wallet: Draft<Wallet>, now: Instant): RecordChange[] {
+  const batch = createBatch(data, now);
+  addChanges(batch, [{ collection: 'wallets', record: wallet }]);
+  processCaptures(batch, listWaitingAlerts(data));
+  return listChanges(batch);
+}
+
+/** Returns the capture with the digits that a text merged into it may have added. */
+function findCombinedCapture(data: AccountData, captureId: string, now: Instant): ParsedCapture | undefined {
+  const capture = findInPartitions(data.captures, captureId);
+  return isParsedCapture(capture)
+    ? { ...capture, parsed: preparePosting(createBatch(data, now), capture).parsed }
+    : undefined;
+}
+
+/** Creates the wallet of a capture's unknown card or account. The other waiting captures follow. */
+export function planAddWalletForCapture(data: AccountData, captureId: string, now: Instant): RecordChange[] {
+  const capture = findCombinedCapture(data, captureId, now);
+  if (!capture || routeWallet(data, capture).wallet) return [];
+  return planWalletChange(data, addOpeningBalance(data, buildWallet(data, capture), now), now);
+}
+
+/** Adds a capture's digits and sender to an existing wallet. The other waiting captures follow. */
+export function planLinkWalletToCapture(
+  data: AccountData,
+  captureId: string,
+  walletId: string,
+  now: Instant,
+): RecordChange[] {
+  const capture = findCombinedCapture(data, captureId, now);
+  const wallet = findWallet(data, walletId);
+  return capture && wallet ? planWalletChange(data, addIdentifiers(data, wallet, capture), now) : [];
+}

@@ -1,0 +1,34 @@
+import { hasFreeSlot, type Batch } from '../batch/batch';
+import type { ParsedCapture } from '../captureFields';
+import { AUTO_POST_CONFIDENCE } from '../confidence';
+import { matchCapture, type MatchResult } from '../matching/matchCapture';
+import { isCreditFromPersonalNumber } from '../routing/walletIdentity';
+import type { CaptureEdits } from './captureEdits';
+import { needsQuotaSlot } from './planPosting';
+import { preparePosting, type Posting } from './preparePosting';
+
+export interface Evaluation extends MatchResult {
+  posting: Posting;
+  isPossibleDuplicate: boolean;
+  isFromPersonalNumber: boolean;
+  isOverLimit: boolean;
+  /** It is confident and has no warning. The quota is a separate condition. */
+  looksRight: boolean;
+}
+
+/** Routes and matches one capture. The review card, auto-post and accept all act on this one result. */
+export function evaluateCapture(batch: Batch, capture: ParsedCapture, edits?: CaptureEdits): Evaluation {
+  const posting = preparePosting(batch, capture, edits);
+  const { match, suggestion } = matchCapture(batch, posting);
+  const isPossibleDuplicate = suggestion?.kind === 'duplicate' || suggestion?.kind === 'recorded';
+  const isFromPersonalNumber = isCreditFromPersonalNumber(batch.data, capture);
+  return {
+    posting,
+    match,
+    suggestion,
+    isPossibleDuplicate,
+    isFromPersonalNumber,
+    isOverLimit: needsQuotaSlot(batch, capture, match) && !hasFreeSlot(batch),
+    looksRight: posting.confidence >= AUTO_POST_CONFIDENCE && !isPossibleDuplicate && !isFromPersonalNumber,
+  };
+}

@@ -1,0 +1,71 @@
+import { DAY_MS } from '../../calendar';
+import { hasPro } from '../../pro';
+import type { Capture, Draft } from '../../records';
+import { listEqualAmountCaptures, saveCapture, type Batch } from '../batch/batch';
+import { compareArrival, getTransactionId, isParsedCapture, type ParsedCapture } from '../captureFields';
+import { applySenderFormats } from '../learning/senderFormats';
+import { BOOKING_DAY_COUNT } from '../matching/findRecordedTransaction';
+import { countUsedSlots, FREE_CAPTURE_LIMIT, getCalendarMonth } from '../quota';
+import { evaluateCapture, type Evaluation } from './evaluateCapture';
+import { markPosted, needsQuotaSlot, planPosting } from './planPosting';
+
+/** Returns the batch's version of a capture while it is still pending. */
+export function findPendingCapture(batch: Batch, captureId: string): ParsedCapture | undefined {
+  const capture = batch.captures.findById(captureId);
+  return isParsedCapture(capture) && capture.state === 'pending' ? capture : undefined;
+}
+
+/** Returns the pending captures whose match can change when `capture` arrives or posts. */
+export function listRelatedPendingCaptures(batch: Batch, capture: Draft<Capture>): ParsedCapture[] {
+  return listEqualAmountCaptures(batch, capture, (BOOKING_DAY_COUNT + 1) * DAY_MS).filter(
+    ({ state }) => state === 'pending',
+  );
+}
+
+/** A capture left over from a full month waits for the user, so that it never takes the new month's slots unasked. */
+function isLeftFromFullMonth(batch: Batch, { posting: { capture }, match }: Evaluation): boolean {
+  if (hasPro(batch.data, batch.now) || !needsQuotaSlot(batch, capture, match)) return false;
+  const month = getCalendarMonth(capture.receivedAt, batch.data.ledger.timeZone);
+  return month < batch.month && countUsedSlots(batch.data, month) >= FREE_CAPTURE_LIMIT;
+}
+
+function canPostUnasked(batch: Batch, evaluation: Evaluation): boolean {
+  const { posting, match, looksRight, isOverLimit } = evaluation;
+  const isBlocked = [posting.capture, ...posting.mergedCaptures].some(({ isAutoPostBlocked }) => isAutoPostBlocked);
+  if (isBlocked || !looksRight) return false;
+  // A text for a payment that the ledger already has adds no transaction, so it needs neither auto-post nor a slot.
+  if (match?.kind === 'recorded') return true;
+  return batch.data.profile.autoPost && !isOverLimit && !isLeftFromFullMonth(batch, evaluation);
+}
+
+function processPendingCapture(batch: Batch, captureId: string): void {
+  const capture = findPendingCapture(batch, captureId);
+  if (!capture || capture.channel === 'import') return;
+
+  // Another device's transaction can sync before its capture does, and the user may have edited it since.
+  const syncedTransaction = batch.transactions.findById(getTransactionId(capture));
+  if (syncedTransaction && !capture.isAutoPostBlocked) {
+    const { id: transactionId, walletId, deleted } = syncedTransaction;
+    if (!deleted) markPosted(batch, { ...capture, transactionId, walletId });
+    return;
+  }
+
+  const evaluation = evaluateCapture(batch, capture);
+  const { posting, match, isFromPersonalNumber } = evaluation;
+  if (match?.kind === 'duplicate' && !isFromPersonalNumber) {
+    planPosting(batch, posting, match);
+    // The duplicate may state the wallet that the original lacked.
+    processPendingCapture(batch, match.capture.id);
+  } else if (canPostUnasked(batch, evaluation)) {
+    planPosting(batch, posting, match);
+  }
+}
+
+/** Does what needs no user action: reads taught formats, merges duplicates and auto-posts, oldest capture first. */
+export function processCaptures(batch: Batch, captures: readonly Draft<Capture>[]): void {
+  for (const capture of [...new Set(captures)].sort(compareArrival)) {
+    const parsedCapture = capture.state === 'failed' && applySenderFormats(capture, batch.data.senderFormats);
+    if (parsedCapture) saveCapture(batch, parsedCapture);
+    processPendingCapture(batch, capture.id);
+  }
+}

@@ -1,0 +1,71 @@
+import type { Capture, Draft, Transaction } from '../../records';
+import { findLiveTransaction, listSourceCaptures, saveCapture, saveTransaction, type Batch } from '../batch/batch';
+import { isParsedCapture, type ParsedCapture } from '../captureFields';
+import { listMergedCaptures } from '../matching/findDuplicate';
+import { pickMovement } from './combineTransactions';
+import { evaluateCapture } from './evaluateCapture';
+import { planPosting } from './planPosting';
+import { preparePosting } from './preparePosting';
+
+const PENDING_FIELDS = {
+  state: 'pending',
+  isAutoPostBlocked: true,
+  countsTowardQuota: false,
+  quotaMonth: undefined,
+  transactionId: undefined,
+  duplicateOfId: undefined,
+  previousMovement: undefined,
+} as const satisfies Partial<Capture>;
+
+/** Posts a capture that lost its transaction. It stays pending when it lacks a wallet or a slot. */
+export function repostCapture(batch: Batch, capture: ParsedCapture): void {
+  const pendingCapture = { ...capture, ...PENDING_FIELDS };
+  saveCapture(batch, pendingCapture);
+  const { posting, match, isOverLimit } = evaluateCapture(batch, pendingCapture);
+  if (posting.transaction && !isOverLimit) planPosting(batch, posting, match);
+}
+
+/** Applies a posted or merged capture to the current version of a transaction. */
+export function reattachCapture(batch: Batch, capture: ParsedCapture, transactionId: string): void {
+  const original = batch.captures.findById(capture.duplicateOfId);
+  const transaction = findLiveTransaction(batch, transactionId);
+  const posting = preparePosting(batch, capture);
+  if (isParsedCapture(original)) planPosting(batch, posting, { kind: 'duplicate', isCertain: true, capture: original });
+  else if (transaction) planPosting(batch, posting, { kind: 'recorded', isCertain: true, transaction });
+}
+
+/** Restores `transaction` to its state before `removedSources`, the last of its source captures. */
+function rollBackTransaction(batch: Batch, transaction: Draft<Transaction>, removedSources: ParsedCapture[]): void {
+  const previousMovement = removedSources.find((source) => source.previousMovement)?.previousMovement;
+  const remainingIds = transaction.matchedCaptureIds?.filter(
+    (id) => !removedSources.some((source) => source.id === id),
+  );
+  saveTransaction(batch, {
+    ...transaction,
+    ...(previousMovement && pickMovement(previousMovement)),
+    matchedCaptureIds: remainingIds?.length ? remainingIds : undefined,
+  });
+}
+
+/** Returns a capture to pending and removes its part of the transaction. What other captures state stays posted. */
+export function unpostCapture(batch: Batch, capture: ParsedCapture): void {
+  const { transactionId } = batch.captures.findById(capture.duplicateOfId) ?? capture;
+  const transaction = findLiveTransaction(batch, transactionId);
+  const sources = transaction ? listSourceCaptures(batch, transaction) : [];
+
+  saveCapture(batch, { ...capture, ...PENDING_FIELDS });
+  for (const merged of listMergedCaptures(batch, capture)) {
+    if (merged.previousMovement) saveCapture(batch, { ...merged, previousMovement: undefined });
+  }
+
+  const sourceIndex = sources.findIndex(({ id }) => id === capture.id);
+  if (!transaction || sourceIndex < 0) return;
+  const laterSources = sources.slice(sourceIndex + 1).filter(({ duplicateOfId }) => duplicateOfId !== capture.id);
+  if (transaction.captureId === capture.id) {
+    saveTransaction(batch, { ...transaction, deleted: true });
+    for (const source of laterSources) if (source.state === 'posted') repostCapture(batch, source);
+  } else {
+    rollBackTransaction(batch, transaction, sources.slice(sourceIndex));
+    for (const source of laterSources) reattachCapture(batch, source, transaction.id);
+  }
+}

@@ -1,0 +1,145 @@
+import { getInstant, getLocalDate, type Instant, type LocalDate } from '../../calendar';
+import { findWallet } from '../../ledger';
+import { groupBy, sumBy } from '../../lists';
+import {
+  deriveId,
+  MAX_ALERT_LENGTH,
+  type AccountData,
+  type Capture,
+  type Draft,
+  type RecordChange,
+  type Wallet,
+} from '../../records';
+import { createBatch, listChanges, saveCapture, type Batch } from '../batch/batch';
+import { isParsedCapture, type ParsedCapture } from '../captureFields';
+import { UNSURE_CONFIDENCE } from '../confidence';
+import { findRecordedTransaction, getMatchCost, listRecordedCandidates } from '../matching/findRecordedTransaction';
+import { planPosting } from '../posting/planPosting';
+import { preparePosting } from '../posting/preparePosting';
+import { unpostCapture } from '../posting/unpostCapture';
+import { parseStatementRow, type ImportRow } from './parseStatementRow';
+
+/**
+ * - `new` and `possibleDuplicate` rows go to the inbox.
+ * - `imported`: an earlier import had the row.
+ * - `matched`: the ledger has the payment from a text or a manual entry.
+ */
+export type ImportRowStatus = 'new' | 'possibleDuplicate' | 'imported' | 'matched';
+
+export interface ImportPlan {
+  importId: string;
+  changes: RecordChange[];
+  /** One per row, in the order of the rows. */
+  rowStatuses: ImportRowStatus[];
+}
+
+const ROW_CONFIDENCE = 0.95;
+
+/** Hashes a digest of the file, because hashing every row would take longer than the rest of the import. */
+function deriveImportId(wallet: Wallet, rows: readonly ImportRow[]): string {
+  const totalMinor = sumBy(rows, ({ amountMinor }) => amountMinor);
+  return deriveId(wallet.id, rows.length, totalMinor, JSON.stringify([rows[0], rows.at(-1)]));
+}
+
+/** Returns noon. On the wallet's opening date it returns an earlier time: the opening balance includes that day's rows. */
+function getRowInstant(date: LocalDate, wallet: Wallet, timeZone: string): Instant {
+  const isOpeningDate = getLocalDate(wallet.openingBalanceAt, timeZone) === date;
+  return getInstant(date, isOpeningDate ? '00:00' : '12:00', timeZone);
+}
+
+function createRowCaptures(
+  data: AccountData,
+  wallet: Wallet,
+  rows: readonly ImportRow[],
+  importId: string,
+): ParsedCapture[] {
+  const instantByDate = new Map<LocalDate, Instant>();
+  return rows.map((row, rowIndex) => {
+    const receivedAt = instantByDate.get(row.date) ?? getRowInstant(row.date, wallet, data.ledger.timeZone);
+    instantByDate.set(row.date, receivedAt);
+    return {
+      id: `${importId}_${row.date}_${rowIndex}`,
+      channel: 'import',
+      rawText: row.description.trim().slice(0, MAX_ALERT_LENGTH) || row.date,
+      sender: '',
+      receivedAt,
+      importId,
+      walletId: wallet.id,
+      parsed: parseStatementRow(row, wallet),
+      confidence: ROW_CONFIDENCE,
+      state: 'pending',
+      countsTowardQuota: false,
+    };
+  });
+}
+
+function listImportedRows(data: AccountData, predicate: (capture: Capture) => boolean): Capture[] {
+  return data.captures.flatMap(({ records }) =>
+    records.filter((capture) => capture.channel === 'import' && predicate(capture)),
+  );
+}
+
+/** Each stored row accounts for one equal row of the file, so equal rows within one file all stay. */
+function removeImportedRows(data: AccountData, wallet: Wallet, captures: ParsedCapture[]): ParsedCapture[] {
+  const storedRows = listImportedRows(data, ({ walletId }) => walletId === wallet.id);
+  if (storedRows.length === 0) return captures;
+  const getRowKey = ({ receivedAt, parsed, rawText }: Draft<Capture>): string =>
+    [getLocalDate(receivedAt, data.ledger.timeZone), parsed?.direction, parsed?.amountMinor, rawText].join('\n');
+  const storedRowsByKey = groupBy(storedRows, getRowKey);
+  return captures.filter((capture) => storedRowsByKey.get(getRowKey(capture))?.pop() === undefined);
+}
+
+/** Matches the closest row first, so that a run of equal fares pairs each text with the row of its own date. */
+function matchRows(batch: Batch, captures: ParsedCapture[]): void {
+  const candidates = captures.flatMap((capture) => {
+    if (listRecordedCandidates(batch, [capture.parsed.amountMinor], capture.receivedAt).length === 0) return [];
+    const posting = preparePosting(batch, capture);
+    const stated = posting.transaction;
+    const match = stated && findRecordedTransaction(batch, capture, stated);
+    return match ? [{ posting, stated, cost: getMatchCost(stated, match.transaction) }] : [];
+  });
+  for (const { posting, stated } of candidates.sort((first, second) => first.cost - second.cost)) {
+    const match = findRecordedTransaction(batch, posting.capture, stated);
+    if (match?.isCertain) planPosting(batch, posting, match);
+    else if (match) saveCapture(batch, { ...posting.capture, confidence: UNSURE_CONFIDENCE });
+  }
+}
+
+function getRowStatus(savedCapture: Draft<Capture> | undefined): ImportRowStatus {
+  if (!savedCapture) return 'imported';
+  if (savedCapture.state === 'posted') return 'matched';
+  return savedCapture.confidence === ROW_CONFIDENCE ? 'new' : 'possibleDuplicate';
+}
+
+/** Files the rows of one statement. They use no quota, and no row creates a transaction until the user accepts it. */
+export function planImportRows(
+  data: AccountData,
+  walletId: string,
+  rows: readonly ImportRow[],
+  now: Instant,
+): ImportPlan {
+  const wallet = findWallet(data, walletId);
+  if (!wallet) throw new RangeError(`walletId "${walletId}" is not a wallet of the ledger`);
+  const batch = createBatch(data, now);
+  const importId = deriveImportId(wallet, rows);
+  const captures = createRowCaptures(data, wallet, rows, importId);
+  const newCaptures = removeImportedRows(data, wallet, captures).filter(
+    ({ id }) => !isParsedCapture(batch.captures.findById(id)),
+  );
+  for (const capture of newCaptures) saveCapture(batch, capture);
+  matchRows(batch, newCaptures);
+  const rowStatuses = captures.map(({ id }) => getRowStatus(batch.changedCaptures.get(id)));
+  return { importId, changes: listChanges(batch), rowStatuses };
+}
+
+/** Removes the rows of one import and the transactions that they created. The file can then be imported again. */
+export function planUndoImport(data: AccountData, importId: string, now: Instant): RecordChange[] {
+  const batch = createBatch(data, now);
+  for (const { id } of listImportedRows(data, (capture) => capture.importId === importId)) {
+    const capture = batch.captures.findById(id);
+    if (!isParsedCapture(capture)) continue;
+    if (capture.state === 'posted') unpostCapture(batch, capture);
+    saveCapture(batch, { ...capture, state: 'discarded', deleted: true });
+  }
+  return listChanges(batch);
+}
