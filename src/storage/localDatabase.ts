@@ -34,6 +34,10 @@ interface LocalDatabaseOptions {
   recoveredKeys: readonly string[];
 }
 
+function getLedgerId({ collection, record }: RecordAddress): string | undefined {
+  return collection === 'ledgers' ? record.id : record.ledgerId;
+}
+
 export async function openLocalDatabase(
   storage: KeyValueStorage,
   { userId, deviceId, recoveredKeys }: LocalDatabaseOptions,
@@ -86,7 +90,7 @@ export async function openLocalDatabase(
   }
 
   async function eraseLedger(ledgerId: string): Promise<void> {
-    outbox.releaseRecords(outbox.listRecords().filter(({ record }: RecordAddress) => record.ledgerId === ledgerId));
+    outbox.releaseRecords(outbox.listRecords().filter((queued) => getLedgerId(queued) === ledgerId));
     await flushChanges();
     await cache.eraseLedger(ledgerId);
   }

@@ -36,12 +36,12 @@ export async function openRecordStore(services: RecordStoreServices, userId: str
     const personalLedgerId = getPersonalLedgerId(userId);
     const personalData = database.cache.getAccountData(personalLedgerId);
     const hasUnreadableValues = database.unreadableKeys.some((key) => !metadata.recoveredKeys.includes(key));
-    const isAccountUnreadable = hasUnreadableValues && !personalData;
     return {
       data:
         personalData && (database.cache.getAccountData(metadata.activeLedgerId ?? personalLedgerId) ?? personalData),
       personalData,
-      hasCompletedFirstPull: metadata.hasCompletedFirstPull && !isAccountUnreadable,
+      // A pull stores the personal ledger last, so its presence proves as much as the flag.
+      hasCompletedFirstPull: personalData !== undefined || (metadata.hasCompletedFirstPull && !hasUnreadableValues),
       unsyncedCount: database.outbox.getSize(),
       hasUnreadableValues,
     };

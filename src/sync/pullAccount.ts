@@ -24,14 +24,6 @@ async function applyResults(context: SyncContext, results: QueryResult[]): Promi
   for (const { query, documents } of results) await applyDocuments(context, query, documents);
 }
 
-/** Returns the local ledgers whose absence on the server means that the user is no longer a member. */
-function listErasableLedgerIds({ store }: SyncContext): string[] {
-  return store.replica
-    .listLedgerIds()
-    .filter((id) => id !== getPersonalLedgerId(store.userId))
-    .filter((id) => !store.isRecordUnsynced({ collection: 'ledgers', record: { id } }));
-}
-
 async function startRestoreProgress(context: SyncContext, queries: RemoteQuery[]): Promise<void> {
   const counts = await Promise.all(queries.map((query) => countUnpulledDocuments(context, query)));
   context.status.setState({ restoreProgress: { pulledCount: 0, totalCount: sumBy(counts, (count) => count) } });
@@ -46,13 +38,13 @@ async function pullCollections(context: SyncContext, queries: RemoteQuery[]): Pr
 
 async function pullRecords(context: SyncContext, isRestore: boolean): Promise<RemoteQuery[]> {
   const { store, status } = context;
-  const erasableLedgerIds = listErasableLedgerIds(context);
+  const localSharedLedgerIds = store.replica.listLedgerIds().filter((id) => id !== getPersonalLedgerId(store.userId));
   const rootQueries = listQueries('root', store.userId);
   const rootResults = await readResults(context, rootQueries);
   const ledgerIds = rootResults
     .filter(({ query }) => query.collection === 'ledgers')
     .flatMap(({ documents }) => documents.map(({ id }) => id));
-  for (const ledgerId of erasableLedgerIds) {
+  for (const ledgerId of localSharedLedgerIds) {
     if (!ledgerIds.includes(ledgerId)) await store.eraseLedger(ledgerId);
   }
 
