@@ -55,6 +55,7 @@ export function createFakeRemoteServer(
   clock: Clock = { getNow: Date.now },
 ): FakeRemoteServer {
   const collectionsByPath = new Map<string, Map<string, ServerDocument>>();
+  const sortedDocumentCache = new Map<Map<string, ServerDocument>, ServerDocument[]>();
   const listeners = new Set<() => void>();
   let isRefused: (storedRecord: StoredRecord) => boolean = () => false;
   let lastSyncedAt = 0;
@@ -88,6 +89,11 @@ export function createFakeRemoteServer(
     return ledger !== undefined && (collection === 'transactions' || ledger.ownerId === userId);
   }
 
+  function notifyChange(): void {
+    sortedDocumentCache.clear();
+    for (const listener of listeners) listener();
+  }
+
   function writeRecords(records: readonly StoredRecord[], { userId, commitDelayMs = 0 }: WriteOptions = {}): void {
     lastSyncedAt = Math.max(lastSyncedAt + 1, clock.getNow() * MICROSECONDS_PER_MILLISECOND);
     const syncedAt = lastSyncedAt - commitDelayMs * MICROSECONDS_PER_MILLISECOND;
@@ -96,7 +102,7 @@ export function createFakeRemoteServer(
       const documentsById = getSiblingDocuments(storedRecord, userId ?? record.createdBy);
       documentsById.set(record.id, { id: record.id, syncedAt, collection, data: record });
     }
-    for (const listener of listeners) listener();
+    notifyChange();
   }
 
   function removeRecords(isRemoved: (storedRecord: StoredRecord) => boolean): void {
@@ -105,18 +111,24 @@ export function createFakeRemoteServer(
         if (isRemoved(convertDocument(serverDocument))) documentsById.delete(id);
       }
     }
-    for (const listener of listeners) listener();
+    notifyChange();
+  }
+
+  function listSortedDocuments(query: RemoteQuery): ServerDocument[] {
+    const documentsById = getDocumentsById(query);
+    const documents = sortedDocumentCache.get(documentsById) ?? [...documentsById.values()].sort(compareSyncPositions);
+    sortedDocumentCache.set(documentsById, documents);
+    return documents;
   }
 
   function queryDocuments(query: RemoteQuery): RemoteDocument[] {
     const { collection, userId, ledgerId, after } = query;
-    const documents = [...getDocumentsById(query).values()];
+    const documents = listSortedDocuments(query);
     if (collection === 'ledgers') return documents.filter(({ id }) => findMemberLedger(id, userId));
     if (!isPagedCollection(collection)) return documents.filter(({ id }) => id === userId);
     if (ledgerId !== undefined && !findMemberLedger(ledgerId, userId)) throw new RemoteStoreError('denied');
-    return documents
-      .filter((position) => !after || compareSyncPositions(position, after) > 0)
-      .sort(compareSyncPositions);
+    const startIndex = documents.findIndex((position) => !after || compareSyncPositions(position, after) > 0);
+    return startIndex === -1 ? [] : documents.slice(startIndex);
   }
 
   writeRecords(seedRecords);

@@ -33,9 +33,11 @@ describe('a restore', () => {
   const records = buildTransactionChanges(1200).map((change) => buildServerRecord(change));
 
   test('reads every page of records that share one syncedAt', async () => {
-    const phone = await startTestPhone(createTestServer(records));
+    const server = createTestServer(buildTransactionChanges(5700).map((change) => buildServerRecord(change)));
 
-    expect(listTransactions(phone.store)).toHaveLength(1200);
+    const phone = await startTestPhone(server);
+
+    expect(listTransactions(phone.store)).toHaveLength(5700);
   });
 
   test('reports its progress after each page', async () => {

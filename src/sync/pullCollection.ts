@@ -6,6 +6,8 @@ import { applyDocuments } from './applyDocuments';
 import type { SyncContext } from './syncContext';
 
 export const PAGE_SIZE = 500;
+/** One page can touch every month, so saving after each page would rewrite every partition each time. */
+const DOCUMENTS_PER_SAVE = 10 * PAGE_SIZE;
 
 function getQueryPath({ collection, userId, ledgerId }: RemoteQuery): string {
   return getCollectionPath(collection, userId, ledgerId);
@@ -18,6 +20,21 @@ function addRestoreProgress({ status }: SyncContext, documentCount: number): voi
   status.setState({ restoreProgress: { pulledCount: Math.min(pulledCount + documentCount, totalCount), totalCount } });
 }
 
+/** Reads until the collection ends or `DOCUMENTS_PER_SAVE` is reached. */
+async function readPages(context: SyncContext, query: RemoteQuery): Promise<RemoteDocument[]> {
+  const documents: RemoteDocument[] = [];
+  while (documents.length < DOCUMENTS_PER_SAVE) {
+    const page = await context.remoteStore.readDocuments(
+      { ...query, after: documents.at(-1) ?? query.after },
+      PAGE_SIZE,
+    );
+    documents.push(...page);
+    addRestoreProgress(context, page.length);
+    if (page.length < PAGE_SIZE) break;
+  }
+  return documents;
+}
+
 /** Returns the number of documents that `pullCollection` would read. */
 export function countUnpulledDocuments({ store, remoteStore }: SyncContext, query: RemoteQuery): Promise<number> {
   return remoteStore.countDocuments({ ...query, after: store.replica.getCursor(getQueryPath(query))?.settled });
@@ -25,27 +42,26 @@ export function countUnpulledDocuments({ store, remoteStore }: SyncContext, quer
 
 /** Pulls a paged collection from its cursor to its end. Returns the query for the documents after that end. */
 export async function pullCollection(context: SyncContext, query: RemoteQuery): Promise<RemoteQuery> {
-  const { store, remoteStore, clock } = context;
+  const { store, clock } = context;
   const collectionPath = getQueryPath(query);
   const initialCursor = store.replica.getCursor(collectionPath);
   const startedAt = clock.getNow();
   let position = initialCursor?.settled;
   let hasInvalidDocuments = false;
-  let page: RemoteDocument[];
+  let documents: RemoteDocument[];
 
   do {
-    page = await remoteStore.readDocuments({ ...query, after: position }, PAGE_SIZE);
-    const lastDocument = page.at(-1);
+    documents = await readPages(context, { ...query, after: position });
+    const lastDocument = documents.at(-1);
     if (!lastDocument) break;
     position = { syncedAt: lastDocument.syncedAt, id: lastDocument.id };
-    if (!(await applyDocuments(context, query, page))) hasInvalidDocuments = true;
+    if (!(await applyDocuments(context, query, documents))) hasInvalidDocuments = true;
     // The cursor stays before an invalid document, so that an updated app still receives it.
     if (!hasInvalidDocuments) {
       const cursor = advanceCursor(initialCursor, { position, startedAt, now: clock.getNow() });
       await store.replica.saveCursor(collectionPath, cursor);
     }
-    addRestoreProgress(context, page.length);
-  } while (page.length === PAGE_SIZE);
+  } while (documents.length === DOCUMENTS_PER_SAVE);
 
   return { ...query, after: position };
 }
