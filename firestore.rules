@@ -125,27 +125,27 @@ service cloud.firestore {
     function isValidUsersPinnedTools(value) {
       let size = value.size();
       return value is list && size >= 0 && size <= 7
-        && (size <= 0 || value[0].matches("(?s).{1,200}"))
-        && (size <= 1 || value[1].matches("(?s).{1,200}"))
-        && (size <= 2 || value[2].matches("(?s).{1,200}"))
-        && (size <= 3 || value[3].matches("(?s).{1,200}"))
-        && (size <= 4 || value[4].matches("(?s).{1,200}"))
-        && (size <= 5 || value[5].matches("(?s).{1,200}"))
-        && (size <= 6 || value[6].matches("(?s).{1,200}"));
+        && (size <= 0 || value[0].matches("^[^/]{1,200}$"))
+        && (size <= 1 || value[1].matches("^[^/]{1,200}$"))
+        && (size <= 2 || value[2].matches("^[^/]{1,200}$"))
+        && (size <= 3 || value[3].matches("^[^/]{1,200}$"))
+        && (size <= 4 || value[4].matches("^[^/]{1,200}$"))
+        && (size <= 5 || value[5].matches("^[^/]{1,200}$"))
+        && (size <= 6 || value[6].matches("^[^/]{1,200}$"));
     }
 
     function isValidUsers(value) {
       return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","email","displayName","language","country","createdAt","autoPost","biometricLock","isBriefEnabled","briefTime","pinnedTools","syncedAt"])
-        && value.id.matches("(?s).{1,200}")
-        && value.createdBy.matches("(?s).{1,200}")
-        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 9007199254740991
-        && value.deviceId.matches("(?s).{1,200}")
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
         && value.email.matches("(?s).{0,320}")
         && value.displayName.matches("(?s).{0,120}")
         && value.language in ["en","ar"]
         && value.country.matches("^[A-Z]{2}$")
-        && value.createdAt is int && value.createdAt >= 0 && value.createdAt <= 9007199254740991
+        && value.createdAt is int && value.createdAt >= 0 && value.createdAt <= 253370764800000
         && value.autoPost is bool
         && value.biometricLock is bool
         && value.isBriefEnabled is bool
@@ -156,26 +156,26 @@ service cloud.firestore {
     function isValidLedgersMemberIds(value) {
       let size = value.size();
       return value is list && size >= 1 && size <= 10
-        && (size <= 0 || value[0].matches("(?s).{1,200}"))
-        && (size <= 1 || value[1].matches("(?s).{1,200}"))
-        && (size <= 2 || value[2].matches("(?s).{1,200}"))
-        && (size <= 3 || value[3].matches("(?s).{1,200}"))
-        && (size <= 4 || value[4].matches("(?s).{1,200}"))
-        && (size <= 5 || value[5].matches("(?s).{1,200}"))
-        && (size <= 6 || value[6].matches("(?s).{1,200}"))
-        && (size <= 7 || value[7].matches("(?s).{1,200}"))
-        && (size <= 8 || value[8].matches("(?s).{1,200}"))
-        && (size <= 9 || value[9].matches("(?s).{1,200}"));
+        && (size <= 0 || value[0].matches("^[^/]{1,200}$"))
+        && (size <= 1 || value[1].matches("^[^/]{1,200}$"))
+        && (size <= 2 || value[2].matches("^[^/]{1,200}$"))
+        && (size <= 3 || value[3].matches("^[^/]{1,200}$"))
+        && (size <= 4 || value[4].matches("^[^/]{1,200}$"))
+        && (size <= 5 || value[5].matches("^[^/]{1,200}$"))
+        && (size <= 6 || value[6].matches("^[^/]{1,200}$"))
+        && (size <= 7 || value[7].matches("^[^/]{1,200}$"))
+        && (size <= 8 || value[8].matches("^[^/]{1,200}$"))
+        && (size <= 9 || value[9].matches("^[^/]{1,200}$"));
     }
 
     function isValidLedgers(value) {
       return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","ownerId","memberIds","isShared","name","currency","timeZone","monthStartDay","syncedAt"])
-        && value.id.matches("(?s).{1,200}")
-        && value.createdBy.matches("(?s).{1,200}")
-        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 9007199254740991
-        && value.deviceId.matches("(?s).{1,200}")
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
-        && value.ownerId.matches("(?s).{1,200}")
+        && value.ownerId.matches("^[^/]{1,200}$")
         && isValidLedgersMemberIds(value.memberIds)
         && value.isShared is bool
         && value.name.matches("(?s).{0,120}")
@@ -254,9 +254,9 @@ service cloud.firestore {
         && (!("balance" in value) || isValidCapturesParsedBalance(value.balance))
         && (!("availableLimit" in value) || isValidCapturesParsedAvailableLimit(value.availableLimit))
         && (!("reference" in value) || value.reference.matches("(?s).{1,120}"))
-        && (!("occurredAt" in value) || value.occurredAt is int && value.occurredAt >= 0 && value.occurredAt <= 9007199254740991)
-        && (!("institutionId" in value) || value.institutionId.matches("(?s).{1,200}"))
-        && (!("categoryId" in value) || value.categoryId.matches("(?s).{1,200}"))
+        && (!("occurredAt" in value) || value.occurredAt is int && value.occurredAt >= 0 && value.occurredAt <= 253370764800000)
+        && (!("institutionId" in value) || value.institutionId.matches("^[^/]{1,200}$"))
+        && (!("categoryId" in value) || value.categoryId.matches("^[^/]{1,200}$"))
         && (!("isRefund" in value) || value.isRefund is bool)
         && (!("isCardRepayment" in value) || value.isCardRepayment is bool)
         && (!("isCashDeposit" in value) || value.isCashDeposit is bool)
@@ -266,45 +266,45 @@ service cloud.firestore {
 
     function isValidCapturesPreviousMovement(value) {
       return value.keys().hasOnly(["walletId","type","direction","amountMinor","currency","occurredAt","localDate","billedCurrency","billedMinor","feeMinor","fxRate","fxCurrency","counterpartWalletId","counterpartAmountMinor","isOwnTransfer","isRefund","refundOfId","merchant"])
-        && value.walletId.matches("(?s).{1,200}")
+        && value.walletId.matches("^[^/]{1,200}$")
         && value.type in ["expense","income","transfer","topup","atm","adjustment"]
         && value.direction in ["debit","credit"]
         && value.amountMinor is int && value.amountMinor >= 1 && value.amountMinor <= 99999999999999
         && value.currency.matches("^[A-Z]{3}$")
-        && value.occurredAt is int && value.occurredAt >= 0 && value.occurredAt <= 9007199254740991
+        && value.occurredAt is int && value.occurredAt >= 0 && value.occurredAt <= 253370764800000
         && value.localDate.matches("^\\d{4}-\\d{2}-\\d{2}$")
         && (!("billedCurrency" in value) || value.billedCurrency.matches("^[A-Z]{3}$"))
         && (!("billedMinor" in value) || value.billedMinor is int && value.billedMinor >= 0 && value.billedMinor <= 99999999999999)
         && (!("feeMinor" in value) || value.feeMinor is int && value.feeMinor >= 1 && value.feeMinor <= 99999999999999)
         && (!("fxRate" in value) || value.fxRate.matches("^\\d{1,15}(\\.\\d{1,24})?$"))
         && (!("fxCurrency" in value) || value.fxCurrency.matches("^[A-Z]{3}$"))
-        && (!("counterpartWalletId" in value) || value.counterpartWalletId.matches("(?s).{1,200}"))
+        && (!("counterpartWalletId" in value) || value.counterpartWalletId.matches("^[^/]{1,200}$"))
         && (!("counterpartAmountMinor" in value) || value.counterpartAmountMinor is int && value.counterpartAmountMinor >= 0 && value.counterpartAmountMinor <= 99999999999999)
         && (!("isOwnTransfer" in value) || value.isOwnTransfer is bool)
         && (!("isRefund" in value) || value.isRefund is bool)
-        && (!("refundOfId" in value) || value.refundOfId.matches("(?s).{1,200}"))
+        && (!("refundOfId" in value) || value.refundOfId.matches("^[^/]{1,200}$"))
         && (!("merchant" in value) || value.merchant.matches("(?s).{1,120}"));
     }
 
     function isValidCaptures(value) {
       return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","channel","rawText","sender","receivedAt","deviceSource","importId","parsed","confidence","state","duplicateOfId","walletId","transactionId","previousMovement","isAutoPostBlocked","isMatchRejected","countsTowardQuota","quotaMonth","syncedAt"])
-        && value.id.matches("(?s).{1,200}")
-        && value.createdBy.matches("(?s).{1,200}")
-        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 9007199254740991
-        && value.deviceId.matches("(?s).{1,200}")
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
         && value.channel in ["sms","notification","share","import"]
         && value.rawText is string && value.rawText.size() >= 1 && value.rawText.size() <= 4000
         && value.sender.matches("(?s).{0,120}")
-        && value.receivedAt is int && value.receivedAt >= 0 && value.receivedAt <= 9007199254740991
+        && value.receivedAt is int && value.receivedAt >= 0 && value.receivedAt <= 253370764800000
         && (!("deviceSource" in value) || value.deviceSource in ["queue","history"])
-        && (!("importId" in value) || value.importId.matches("(?s).{1,200}"))
+        && (!("importId" in value) || value.importId.matches("^[^/]{1,200}$"))
         && (!("parsed" in value) || isValidCapturesParsed(value.parsed))
         && value.confidence is number && value.confidence >= 0 && value.confidence <= 1
         && value.state in ["pending","posted","discarded","failed","merged"]
-        && (!("duplicateOfId" in value) || value.duplicateOfId.matches("(?s).{1,200}"))
-        && (!("walletId" in value) || value.walletId.matches("(?s).{1,200}"))
-        && (!("transactionId" in value) || value.transactionId.matches("(?s).{1,200}"))
+        && (!("duplicateOfId" in value) || value.duplicateOfId.matches("^[^/]{1,200}$"))
+        && (!("walletId" in value) || value.walletId.matches("^[^/]{1,200}$"))
+        && (!("transactionId" in value) || value.transactionId.matches("^[^/]{1,200}$"))
         && (!("previousMovement" in value) || isValidCapturesPreviousMovement(value.previousMovement))
         && (!("isAutoPostBlocked" in value) || value.isAutoPostBlocked is bool)
         && (!("isMatchRejected" in value) || value.isMatchRejected is bool)
@@ -320,16 +320,16 @@ service cloud.firestore {
 
     function isValidMerchantRules(value) {
       return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","merchantKey","merchant","displayName","categoryId","walletId","syncedAt"])
-        && value.id.matches("(?s).{1,200}")
-        && value.createdBy.matches("(?s).{1,200}")
-        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 9007199254740991
-        && value.deviceId.matches("(?s).{1,200}")
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
         && value.merchantKey.matches("(?s).{1,120}")
         && (!("merchant" in value) || value.merchant.matches("(?s).{1,120}"))
         && (!("displayName" in value) || value.displayName.matches("(?s).{1,120}"))
-        && (!("categoryId" in value) || value.categoryId.matches("(?s).{1,200}"))
-        && (!("walletId" in value) || value.walletId.matches("(?s).{1,200}"));
+        && (!("categoryId" in value) || value.categoryId.matches("^[^/]{1,200}$"))
+        && (!("walletId" in value) || value.walletId.matches("^[^/]{1,200}$"));
     }
 
     match /users/{userId}/merchantRules/{recordId} {
@@ -340,10 +340,10 @@ service cloud.firestore {
 
     function isValidSenderFormats(value) {
       return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","sender","amountPrefix","amountIndex","merchantPrefix","merchantIndex","merchantSuffix","wordingHash","currency","type","direction","syncedAt"])
-        && value.id.matches("(?s).{1,200}")
-        && value.createdBy.matches("(?s).{1,200}")
-        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 9007199254740991
-        && value.deviceId.matches("(?s).{1,200}")
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
         && value.sender.matches("(?s).{0,120}")
         && value.amountPrefix.matches("(?s).{0,120}")
@@ -351,7 +351,7 @@ service cloud.firestore {
         && (!("merchantPrefix" in value) || value.merchantPrefix.matches("(?s).{0,120}"))
         && (!("merchantIndex" in value) || value.merchantIndex is int && value.merchantIndex >= 0 && value.merchantIndex <= 9007199254740991)
         && (!("merchantSuffix" in value) || value.merchantSuffix.matches("(?s).{0,120}"))
-        && value.wordingHash.matches("(?s).{1,200}")
+        && value.wordingHash.matches("^[^/]{1,200}$")
         && value.currency.matches("^[A-Z]{3}$")
         && value.type in ["expense","income","transfer","topup","atm"]
         && value.direction in ["debit","credit"];
@@ -365,10 +365,10 @@ service cloud.firestore {
 
     function isValidActiveDays(value) {
       return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","syncedAt"])
-        && value.id.matches("(?s).{1,200}")
-        && value.createdBy.matches("(?s).{1,200}")
-        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 9007199254740991
-        && value.deviceId.matches("(?s).{1,200}")
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool;
     }
 
@@ -430,22 +430,22 @@ service cloud.firestore {
 
     function isValidWallets(value) {
       return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","ledgerId","name","type","currency","openingBalanceMinor","openingBalanceAt","senderPatterns","last4","archived","country","institutionId","units","karat","syncedAt"])
-        && value.id.matches("(?s).{1,200}")
-        && value.createdBy.matches("(?s).{1,200}")
-        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 9007199254740991
-        && value.deviceId.matches("(?s).{1,200}")
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
-        && value.ledgerId.matches("(?s).{1,200}")
+        && value.ledgerId.matches("^[^/]{1,200}$")
         && value.name.matches("(?s).{1,120}")
         && value.type in ["cash","bank","card","mobile","gold","silver","shares","fund"]
         && value.currency.matches("^[A-Z]{3}$")
         && value.openingBalanceMinor is int && value.openingBalanceMinor >= -99999999999999 && value.openingBalanceMinor <= 99999999999999
-        && value.openingBalanceAt is int && value.openingBalanceAt >= 0 && value.openingBalanceAt <= 9007199254740991
+        && value.openingBalanceAt is int && value.openingBalanceAt >= 0 && value.openingBalanceAt <= 253370764800000
         && isValidWalletsSenderPatterns(value.senderPatterns)
         && isValidWalletsLast4(value.last4)
         && value.archived is bool
         && (!("country" in value) || value.country.matches("^[A-Z]{2}$"))
-        && (!("institutionId" in value) || value.institutionId.matches("(?s).{1,200}"))
+        && (!("institutionId" in value) || value.institutionId.matches("^[^/]{1,200}$"))
         && (!("units" in value) || value.units.matches("^\\d{1,15}(\\.\\d{1,24})?$"))
         && (!("karat" in value) || value.karat is int && value.karat >= 1 && value.karat <= 24);
     }
@@ -458,7 +458,7 @@ service cloud.firestore {
 
     function isValidTransactionsSplitsItem(value) {
       return value.keys().hasOnly(["categoryId","amountMinor"])
-        && value.categoryId.matches("(?s).{1,200}")
+        && value.categoryId.matches("^[^/]{1,200}$")
         && value.amountMinor is int && value.amountMinor >= 1 && value.amountMinor <= 99999999999999;
     }
 
@@ -480,40 +480,40 @@ service cloud.firestore {
     function isValidTransactionsMatchedCaptureIds(value) {
       let size = value.size();
       return value is list && size >= 0 && size <= 10
-        && (size <= 0 || value[0].matches("(?s).{1,200}"))
-        && (size <= 1 || value[1].matches("(?s).{1,200}"))
-        && (size <= 2 || value[2].matches("(?s).{1,200}"))
-        && (size <= 3 || value[3].matches("(?s).{1,200}"))
-        && (size <= 4 || value[4].matches("(?s).{1,200}"))
-        && (size <= 5 || value[5].matches("(?s).{1,200}"))
-        && (size <= 6 || value[6].matches("(?s).{1,200}"))
-        && (size <= 7 || value[7].matches("(?s).{1,200}"))
-        && (size <= 8 || value[8].matches("(?s).{1,200}"))
-        && (size <= 9 || value[9].matches("(?s).{1,200}"));
+        && (size <= 0 || value[0].matches("^[^/]{1,200}$"))
+        && (size <= 1 || value[1].matches("^[^/]{1,200}$"))
+        && (size <= 2 || value[2].matches("^[^/]{1,200}$"))
+        && (size <= 3 || value[3].matches("^[^/]{1,200}$"))
+        && (size <= 4 || value[4].matches("^[^/]{1,200}$"))
+        && (size <= 5 || value[5].matches("^[^/]{1,200}$"))
+        && (size <= 6 || value[6].matches("^[^/]{1,200}$"))
+        && (size <= 7 || value[7].matches("^[^/]{1,200}$"))
+        && (size <= 8 || value[8].matches("^[^/]{1,200}$"))
+        && (size <= 9 || value[9].matches("^[^/]{1,200}$"));
     }
 
     function isValidTransactionsLink(value) {
       return value.keys().hasOnly(["kind","id","dueDate"])
         && value.kind in ["rule","installment","circle","circlePayout","goal","debt"]
-        && value.id.matches("(?s).{1,200}")
+        && value.id.matches("^[^/]{1,200}$")
         && (!("dueDate" in value) || value.dueDate.matches("^\\d{4}-\\d{2}-\\d{2}$"));
     }
 
     function isValidTransactions(value) {
       return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","ledgerId","walletId","type","direction","amountMinor","currency","categoryId","occurredAt","localDate","source","billedCurrency","billedMinor","feeMinor","fxRate","fxCurrency","counterpartWalletId","counterpartAmountMinor","isOwnTransfer","merchant","note","reference","isRefund","refundOfId","isExcludedFromBudget","splits","captureId","matchedCaptureIds","link","installmentPlanId","tripId","receiptPath","warrantyUntil","syncedAt"])
-        && value.id.matches("(?s).{1,200}")
-        && value.createdBy.matches("(?s).{1,200}")
-        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 9007199254740991
-        && value.deviceId.matches("(?s).{1,200}")
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
-        && value.ledgerId.matches("(?s).{1,200}")
-        && value.walletId.matches("(?s).{1,200}")
+        && value.ledgerId.matches("^[^/]{1,200}$")
+        && value.walletId.matches("^[^/]{1,200}$")
         && value.type in ["expense","income","transfer","topup","atm","adjustment"]
         && value.direction in ["debit","credit"]
         && value.amountMinor is int && value.amountMinor >= 1 && value.amountMinor <= 99999999999999
         && value.currency.matches("^[A-Z]{3}$")
-        && value.categoryId.matches("(?s).{1,200}")
-        && value.occurredAt is int && value.occurredAt >= 0 && value.occurredAt <= 9007199254740991
+        && value.categoryId.matches("^[^/]{1,200}$")
+        && value.occurredAt is int && value.occurredAt >= 0 && value.occurredAt <= 253370764800000
         && value.localDate.matches("^\\d{4}-\\d{2}-\\d{2}$")
         && value.source in ["sms","notification","share","import","manual","voice","recurring"]
         && (!("billedCurrency" in value) || value.billedCurrency.matches("^[A-Z]{3}$"))
@@ -521,21 +521,21 @@ service cloud.firestore {
         && (!("feeMinor" in value) || value.feeMinor is int && value.feeMinor >= 1 && value.feeMinor <= 99999999999999)
         && (!("fxRate" in value) || value.fxRate.matches("^\\d{1,15}(\\.\\d{1,24})?$"))
         && (!("fxCurrency" in value) || value.fxCurrency.matches("^[A-Z]{3}$"))
-        && (!("counterpartWalletId" in value) || value.counterpartWalletId.matches("(?s).{1,200}"))
+        && (!("counterpartWalletId" in value) || value.counterpartWalletId.matches("^[^/]{1,200}$"))
         && (!("counterpartAmountMinor" in value) || value.counterpartAmountMinor is int && value.counterpartAmountMinor >= 0 && value.counterpartAmountMinor <= 99999999999999)
         && (!("isOwnTransfer" in value) || value.isOwnTransfer is bool)
         && (!("merchant" in value) || value.merchant.matches("(?s).{1,120}"))
         && (!("note" in value) || value.note.matches("(?s).{0,1000}"))
         && (!("reference" in value) || value.reference.matches("(?s).{1,120}"))
         && (!("isRefund" in value) || value.isRefund is bool)
-        && (!("refundOfId" in value) || value.refundOfId.matches("(?s).{1,200}"))
+        && (!("refundOfId" in value) || value.refundOfId.matches("^[^/]{1,200}$"))
         && (!("isExcludedFromBudget" in value) || value.isExcludedFromBudget is bool)
         && (!("splits" in value) || isValidTransactionsSplits(value.splits))
-        && (!("captureId" in value) || value.captureId.matches("(?s).{1,200}"))
+        && (!("captureId" in value) || value.captureId.matches("^[^/]{1,200}$"))
         && (!("matchedCaptureIds" in value) || isValidTransactionsMatchedCaptureIds(value.matchedCaptureIds))
         && (!("link" in value) || isValidTransactionsLink(value.link))
-        && (!("installmentPlanId" in value) || value.installmentPlanId.matches("(?s).{1,200}"))
-        && (!("tripId" in value) || value.tripId.matches("(?s).{1,200}"))
+        && (!("installmentPlanId" in value) || value.installmentPlanId.matches("^[^/]{1,200}$"))
+        && (!("tripId" in value) || value.tripId.matches("^[^/]{1,200}$"))
         && (!("receiptPath" in value) || value.receiptPath.matches("(?s).{1,300}"))
         && (!("warrantyUntil" in value) || value.warrantyUntil.matches("^\\d{4}-\\d{2}-\\d{2}$"));
     }
@@ -548,15 +548,15 @@ service cloud.firestore {
 
     function isValidCategories(value) {
       return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","ledgerId","name","nameAr","icon","tint","kind","archived","syncedAt"])
-        && value.id.matches("(?s).{1,200}")
-        && value.createdBy.matches("(?s).{1,200}")
-        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 9007199254740991
-        && value.deviceId.matches("(?s).{1,200}")
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
-        && value.ledgerId.matches("(?s).{1,200}")
+        && value.ledgerId.matches("^[^/]{1,200}$")
         && value.name.matches("(?s).{1,120}")
         && value.nameAr.matches("(?s).{1,120}")
-        && value.icon.matches("(?s).{1,200}")
+        && value.icon.matches("^[^/]{1,200}$")
         && value.tint in ["blue","green","amber","orange","purple","teal","rose","neutral"]
         && value.kind in ["expense","income"]
         && (!("archived" in value) || value.archived is bool);
@@ -570,13 +570,13 @@ service cloud.firestore {
 
     function isValidBudgets(value) {
       return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","ledgerId","categoryId","monthlyLimitMinor","currency","startDate","syncedAt"])
-        && value.id.matches("(?s).{1,200}")
-        && value.createdBy.matches("(?s).{1,200}")
-        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 9007199254740991
-        && value.deviceId.matches("(?s).{1,200}")
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
-        && value.ledgerId.matches("(?s).{1,200}")
-        && (!("categoryId" in value) || value.categoryId.matches("(?s).{1,200}"))
+        && value.ledgerId.matches("^[^/]{1,200}$")
+        && (!("categoryId" in value) || value.categoryId.matches("^[^/]{1,200}$"))
         && value.monthlyLimitMinor is int && value.monthlyLimitMinor >= 0 && value.monthlyLimitMinor <= 99999999999999
         && value.currency.matches("^[A-Z]{3}$")
         && value.startDate.matches("^\\d{4}-\\d{2}-\\d{2}$");
@@ -590,13 +590,13 @@ service cloud.firestore {
 
     function isValidRates(value) {
       return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","ledgerId","asset","currency","price","date","source","syncedAt"])
-        && value.id.matches("(?s).{1,200}")
-        && value.createdBy.matches("(?s).{1,200}")
-        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 9007199254740991
-        && value.deviceId.matches("(?s).{1,200}")
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
-        && value.ledgerId.matches("(?s).{1,200}")
-        && value.asset.matches("(?s).{1,200}")
+        && value.ledgerId.matches("^[^/]{1,200}$")
+        && value.asset.matches("^[^/]{1,200}$")
         && value.currency.matches("^[A-Z]{3}$")
         && value.price.matches("^\\d{1,15}(\\.\\d{1,24})?$")
         && value.date.matches("^\\d{4}-\\d{2}-\\d{2}$")

@@ -1,1 +1,16 @@
+export { account } from './account';
+export { auth } from './auth';
+export { budgets } from './budgets';
+export { captureSetup } from './captureSetup';
+export { categories } from './categories';
 export { common } from './common';
+export { home } from './home';
+export { inbox } from './inbox';
+export { lock } from './lock';
+export { onboarding } from './onboarding';
+export { pro } from './pro';
+export { quickAdd } from './quickAdd';
+export { reminders } from './reminders';
+export { settings } from './settings';
+export { transactions } from './transactions';
+export { wallets } from './wallets';

@@ -5,10 +5,11 @@ import { isCurrencyCode, MAX_AMOUNT_MINOR } from '../../money';
 export const MAX_NAME_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 1000;
 
-export const idSchema = z.string().min(1).max(200);
+/** An id is one segment of a Firestore path. */
+export const idSchema = z.string().regex(/^[^/]{1,200}$/);
 export const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
 export const noteSchema = z.string().max(MAX_NOTE_LENGTH);
-export const instantSchema = z.int().min(0);
+export const instantSchema = z.int().min(0).max(Date.UTC(9999, 0));
 export const localDateSchema = z.string().regex(/^\d{4}-\d{2}-\d{2}$/);
 export const countrySchema = z.string().regex(/^[A-Z]{2}$/);
 export const currencySchema = z

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+import type { Services } from './src/services/services';
+import { AppProviders } from './src/session/AppProviders';
+import { SessionProvider } from './src/session/SessionProvider';
+import { SessionGate } from './src/shell/SessionGate';
+
+export function App({ services }: { services: Services }): ReactNode {
+  return (
+    <AppProviders services={services}>
+      <SessionProvider>
+        <SessionGate />
+      </SessionProvider>
+    </AppProviders>
+  );
+}

@@ -1,0 +1,7 @@
+export type AccountParamList = {
+  SyncStatus: undefined;
+  Privacy: undefined;
+  DeleteAccount: undefined;
+};
+
+export const accountScreens = {};

@@ -1,0 +1,5 @@
+export type BudgetsParamList = {
+  BudgetLimits: undefined;
+};
+
+export const budgetsScreens = {};

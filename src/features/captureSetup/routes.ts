@@ -1,0 +1,5 @@
+export type CaptureSetupParamList = {
+  CaptureSetup: undefined;
+};
+
+export const captureSetupScreens = {};

@@ -1,0 +1,5 @@
+export type CategoriesParamList = {
+  Categories: undefined;
+};
+
+export const categoriesScreens = {};

@@ -1,0 +1,6 @@
+export type HomeParamList = {
+  AllTools: undefined;
+  PinnedTools: undefined;
+};
+
+export const homeScreens = {};

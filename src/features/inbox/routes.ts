@@ -1,0 +1,6 @@
+export type InboxParamList = {
+  ReviewInbox: undefined;
+  LearnedRules: undefined;
+};
+
+export const inboxScreens = {};

@@ -1,0 +1,5 @@
+export type ProParamList = {
+  Pro: { feature: import('@safi/core/pro').ProFeature } | undefined;
+};
+
+export const proScreens = {};

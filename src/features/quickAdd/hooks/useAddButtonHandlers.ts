@@ -1,0 +1,3 @@
+export function useAddButtonHandlers(): { onAdd: () => void } {
+  return { onAdd: () => undefined };
+}

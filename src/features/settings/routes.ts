@@ -1,0 +1,5 @@
+export type SettingsParamList = {
+  Settings: undefined;
+};
+
+export const settingsScreens = {};

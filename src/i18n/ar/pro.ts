@@ -1,0 +1,4 @@
+import type { pro as english } from '../en/pro';
+import type { ArabicMessages } from '../messageTypes';
+
+export const pro: ArabicMessages<typeof english> = {};

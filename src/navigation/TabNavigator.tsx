@@ -1,0 +1,46 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import House from 'lucide-react-native/icons/house';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
+
+import { TabBar } from '../components';
+import { BudgetsScreen } from '../features/budgets/screens/BudgetsScreen';
+import { HomeScreen } from '../features/home/screens/HomeScreen';
+import { useAddButtonHandlers } from '../features/quickAdd/hooks/useAddButtonHandlers';
+import { ActivityScreen } from '../features/transactions/screens/ActivityScreen';
+import { WalletsScreen } from '../features/wallets/screens/WalletsScreen';
+import { useTranslation } from '../i18n';
+import type { TabParamList } from './routes';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function ConnectedTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const addButtonHandlers = useAddButtonHandlers();
+  return (
+    <TabBar
+      tabs={[
+        { key: 'Home', label: t('common.tabs.home'), icon: House },
+        { key: 'Activity', label: t('common.tabs.activity'), icon: ReceiptText },
+        { key: 'Budgets', label: t('common.tabs.budgets'), icon: ChartPie },
+        { key: 'Wallets', label: t('common.tabs.wallets'), icon: Wallet },
+      ]}
+      activeKey={state.routeNames[state.index] ?? 'Home'}
+      onSelect={(name) => navigation.navigate(name)}
+      {...addButtonHandlers}
+    />
+  );
+}
+
+export function TabNavigator(): ReactNode {
+  return (
+    <Tab.Navigator tabBar={(props) => <ConnectedTabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Activity" component={ActivityScreen} />
+      <Tab.Screen name="Budgets" component={BudgetsScreen} />
+      <Tab.Screen name="Wallets" component={WalletsScreen} />
+    </Tab.Navigator>
+  );
+}

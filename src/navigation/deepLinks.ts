@@ -1,0 +1,5 @@
+export type DeepLink = { target: 'home' | 'budgets' | 'inbox' };
+
+export function createDeepLinkUrl(link: DeepLink): string {
+  return `safi://${link.target}`;
+}

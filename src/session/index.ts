@@ -1,0 +1,2 @@
+export { useSession } from './SessionProvider';
+export * from './useNow';

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { OverlayProvider } from '../components';
+import { AccountTasks } from '../features/account/components/AccountTasks';
+import { InboxTasks } from '../features/inbox/components/InboxTasks';
+import { AppLock } from '../features/lock/components/AppLock';
+import { QuickAddHost } from '../features/quickAdd/components/QuickAddHost';
+import { ReminderTasks } from '../features/reminders/components/ReminderTasks';
+import { TimeZoneContext } from '../i18n';
+import { NavigationRoot } from '../navigation/NavigationRoot';
+import { StackNavigator } from '../navigation/StackNavigator';
+import { useRecordStoreState } from '../storage';
+
+/** The app of an onboarded account. Each `…Tasks` component runs a feature's work that belongs to no screen. */
+export function AccountApp({ isNewAccount }: { isNewAccount: boolean }): ReactNode {
+  const timeZone = useRecordStoreState(({ data }) => data?.ledger.timeZone);
+  return (
+    <TimeZoneContext value={timeZone}>
+      <NavigationRoot startsWithCaptureSetup={isNewAccount}>
+        <AppLock>
+          {(isLocked) => (
+            <OverlayProvider isHidden={isLocked}>
+              <StackNavigator />
+              <QuickAddHost />
+              <AccountTasks />
+              <InboxTasks />
+              <ReminderTasks />
+            </OverlayProvider>
+          )}
+        </AppLock>
+      </NavigationRoot>
+    </TimeZoneContext>
+  );
+}
