@@ -1,7 +1,10 @@
-import { countDaysBetween, getLocalDate, getPeriod } from '@safi/core/calendar';
-import { getRangeTotals, getWalletBalance } from '@safi/core/ledger';
+import { addDays, countDaysBetween, getLocalDate, getPeriod } from '@safi/core/calendar';
+import { checkBalance, getQuotaUsage, listWaitingCaptures } from '@safi/core/captures';
+import { getRangeTotals, getTransactionsInRange, getWalletBalance } from '@safi/core/ledger';
 
 import { buildSeedAccount, buildSeedRecords } from './buildSeedRecords';
+import { WALLET_IDS } from './data/wallets';
+import { getSeedWallet } from './seedWallet';
 
 const NOW = Date.parse('2027-01-08T09:41:00+02:00');
 
@@ -46,6 +49,29 @@ describe.each([
 
   test('overdraws no wallet but the credit card', () => {
     expect(data.wallets.filter((wallet) => wallet.type !== 'card' && getWalletBalance(data, wallet) < 0)).toEqual([]);
+  });
+
+  test('leaves three texts pending', () => {
+    expect(listWaitingCaptures(data).map(({ state }) => state)).toEqual(['pending', 'pending', 'pending']);
+  });
+
+  test('uses 18 quota slots', () => {
+    expect(getQuotaUsage(data, now).usedCount).toBe(18);
+  });
+
+  test.each([WALLET_IDS.bank, WALLET_IDS.mobile])('states the balance of %s in its texts', (walletId) => {
+    expect(checkBalance(data, getSeedWallet(data, walletId))?.status).toBe('matches');
+  });
+
+  test("posts yesterday's texts as a double charge, a linked refund and one top-up", () => {
+    const yesterday = addDays(today, -1);
+
+    expect(getTransactionsInRange(data, { startDate: yesterday, endDate: yesterday })).toMatchObject([
+      { merchant: 'Talabat' },
+      { merchant: 'Talabat' },
+      { merchant: 'Amazon', refundOfId: expect.any(String) },
+      { amountMinor: 1_000_00, counterpartWalletId: expect.any(String) },
+    ]);
   });
 
   test.each([

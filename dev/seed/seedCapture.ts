@@ -4,10 +4,8 @@ import type { RecordChange } from '@safi/core/records';
 
 import { SEED_TIME_ZONE } from './seedContext';
 
-type CaptureChange = Extract<RecordChange, { collection: 'captures' }>;
-
 /** Reads `text` with the app's parser and returns its capture, not yet posted. */
-export function planSeedCapture(sender: string, text: string, receivedAt: Instant): CaptureChange {
+export function planSeedCapture(sender: string, text: string, receivedAt: Instant): RecordChange {
   const result = createCapture(
     { text, sender, channel: 'sms', receivedAt },
     { country: 'EG', timeZone: SEED_TIME_ZONE },

@@ -6,6 +6,7 @@ import { WALLET_IDS } from './data/wallets';
 import type { Random } from './random';
 import { roundDown } from './rounding';
 import { translateText, type SeedText } from './seedText';
+import { getSeedWallet } from './seedWallet';
 
 const CASH_STEP_MINOR = 5_00;
 const CARD_STEP_MINOR = 50;
@@ -18,12 +19,10 @@ export interface TransactionTemplate extends Partial<Omit<Draft<Transaction>, 'm
 }
 
 export type SeedTransaction = TransactionTemplate & Pick<Transaction, 'id' | 'occurredAt'>;
-type TransactionChange = Extract<RecordChange, { collection: 'transactions' }>;
 
-export function planSeedTransaction(data: AccountData, transaction: SeedTransaction): TransactionChange {
+export function planSeedTransaction(data: AccountData, transaction: SeedTransaction): RecordChange {
   const { walletId, counterpartWalletId, merchant, ...fields } = transaction;
-  const wallet = findWallet(data, walletId);
-  if (!wallet) throw new Error(`walletId "${walletId}" must be seeded before transaction "${transaction.id}"`);
+  const wallet = getSeedWallet(data, walletId);
   const record = buildTransaction(data, {
     type: 'expense',
     direction: 'debit',

@@ -7,17 +7,16 @@ import { listHistoryDates, SEED_TIME_ZONE, type SeedContext } from '../seedConte
 import { generatePurchase, planSeedTransaction, type SeedTransaction } from '../seedTransaction';
 
 const CAPTURED_PURCHASE_COUNT = 12;
-const PURCHASE_TIMES = ['18:00', '12:00'];
+const PURCHASE_TIMES = ['12:00', '18:00'];
 
 /** The date is the seed, so a past day keeps its purchases as `now` advances. */
 function generateDayPurchases(date: LocalDate): SeedTransaction[] {
   const random = createRandom(date);
-  const purchases = PURCHASE_TIMES.slice(0, random.nextInteger(1, 2)).map((time, index) => ({
+  return PURCHASE_TIMES.slice(-random.nextInteger(1, 2)).map((time, index) => ({
     ...generatePurchase(random),
     id: `purchase_${date}_${index}`,
     occurredAt: getInstant(date, time, SEED_TIME_ZONE) + random.nextInteger(-150, 150) * MINUTE_MS,
   }));
-  return purchases.reverse();
 }
 
 /** Returns the purchases before yesterday, split into the newest debit card ones, which arrive as texts, and the rest. */
