@@ -20,7 +20,7 @@ const PURCHASE_ROWS: PurchaseRow[] = [
   ['Talabat', 'food', bank, 170, 340, 40],
   ['Cilantro', 'food', bank, 85, 170, 24],
   ['Zooba', 'food', card, 190, 380, 12],
-  ['Seoudi Market', 'groceries', bank, 280, 720, 36],
+  ['Seoudi Market', 'groceries', bank, 120, 380, 20],
   ['Carrefour', 'groceries', card, 520, 1100, 14],
   ['Breadfast', 'groceries', bank, 110, 290, 36],
   [{ en: 'Fruit and vegetables', ar: 'خضار وفاكهة' }, 'groceries', cash, 70, 160, 30],

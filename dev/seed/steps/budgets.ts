@@ -10,9 +10,10 @@ import type { SeedContext } from '../seedContext';
 /** Limits by category id. `target` is the monthly target. */
 type Limits = Record<string, number>;
 
-const INITIAL_LIMITS: Limits = { target: 18_000_00, food: 2_500_00, transport: 1_800_00, groceries: 7_000_00 };
+const INITIAL_LIMITS = { target: 18_000_00, food: 2_500_00, transport: 1_800_00, groceries: 5_000_00 };
 const MIN_SAFE_TO_SPEND_MINOR = 480_00;
 const WARNING_RATIO = 0.82;
+const OK_RATIO = 0.75;
 
 function planLimits({ ledger }: AccountData, startDate: LocalDate, limits: Limits): RecordChange[] {
   return Object.entries(limits).map(([key, monthlyLimitMinor]) => ({
@@ -48,6 +49,10 @@ export function seedBudgets({ data, periods, today }: SeedContext): RecordChange
       target: roundUp(spentMinor + remainingMinor, 500_00),
       food: roundDown((spentByCategory.get('food') ?? 0) - 50_00, 100_00),
       transport: roundDown((spentByCategory.get('transport') ?? 0) / WARNING_RATIO, 50_00),
+      groceries: Math.max(
+        INITIAL_LIMITS.groceries,
+        roundUp((spentByCategory.get('groceries') ?? 0) / OK_RATIO, 500_00),
+      ),
     }),
   ];
 }

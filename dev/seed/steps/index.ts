@@ -6,7 +6,7 @@ import { seedMonthlyTransactions } from './monthlyTransactions';
 import { seedOneOffTransactions } from './oneOffTransactions';
 import { seedOwnTransfers } from './ownTransfers';
 import { seedPendingTexts } from './pendingTexts';
-import { acceptReceivedTexts, seedReceivedTexts } from './postedTexts';
+import { acceptConfidentTexts, acceptFlaggedTexts, seedReceivedTexts } from './postedTexts';
 import { seedPriceRise } from './priceRise';
 import { seedPurchases } from './purchases';
 import { seedStreak } from './streak';
@@ -25,7 +25,8 @@ export const SEED_STEPS: readonly SeedStep[] = [
   // The steps below read balances and totals, so a step that adds transactions belongs above.
   seedOwnTransfers,
   seedReceivedTexts,
-  acceptReceivedTexts,
+  acceptConfidentTexts,
+  acceptFlaggedTexts,
   seedPendingTexts,
   seedBudgets,
   seedStreak,

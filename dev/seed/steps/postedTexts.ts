@@ -1,5 +1,5 @@
 import type { Instant } from '@safi/core/calendar';
-import { planAcceptAll } from '@safi/core/captures';
+import { listWaitingCaptures, planAcceptAll, planAcceptCapture } from '@safi/core/captures';
 import { getWalletBalance } from '@safi/core/ledger';
 import { sumBy } from '@safi/core/lists';
 import { formatMoney } from '@safi/core/money';
@@ -78,6 +78,11 @@ export function seedReceivedTexts(context: SeedContext): RecordChange[] {
   });
 }
 
-export function acceptReceivedTexts({ data, now }: SeedContext): RecordChange[] {
+export function acceptConfidentTexts({ data, now }: SeedContext): RecordChange[] {
   return planAcceptAll(data, now);
+}
+
+/** A generated purchase can equal a nearby one by chance, and is then flagged as a possible duplicate. */
+export function acceptFlaggedTexts({ data, now }: SeedContext): RecordChange[] {
+  return listWaitingCaptures(data).flatMap(({ id }) => planAcceptCapture(data, id, now, { matchDecision: 'reject' }));
 }

@@ -1,4 +1,4 @@
-import { addDays, getInstant, MINUTE_MS, type LocalDate } from '@safi/core/calendar';
+import { addDays, getInstant, getWeekday, HOUR_MS, MINUTE_MS, type LocalDate } from '@safi/core/calendar';
 import type { RecordChange } from '@safi/core/records';
 
 import { WALLET_IDS } from '../data/wallets';
@@ -6,16 +6,21 @@ import { createRandom } from '../random';
 import { listHistoryDates, SEED_TIME_ZONE, type SeedContext } from '../seedContext';
 import { generatePurchase, planSeedTransaction, type SeedTransaction } from '../seedTransaction';
 
-const CAPTURED_PURCHASE_COUNT = 12;
-const PURCHASE_TIMES = ['12:00', '18:00'];
+const CAPTURED_PURCHASE_COUNT = 13;
+const FRIDAY = 5;
+const WEEKLY_GROCERIES = { merchant: 'Seoudi Market', categoryId: 'groceries', walletId: WALLET_IDS.bank };
 
 /** The date is the seed, so a past day keeps its purchases as `now` advances. */
 function generateDayPurchases(date: LocalDate): SeedTransaction[] {
   const random = createRandom(date);
-  return PURCHASE_TIMES.slice(-random.nextInteger(1, 2)).map((time, index) => ({
-    ...generatePurchase(random),
+  const purchases = Array.from({ length: random.pickValue([1, 1, 2]) }, () => generatePurchase(random));
+  if (getWeekday(date) === FRIDAY)
+    purchases[0] = { ...WEEKLY_GROCERIES, amountMinor: random.nextInteger(520, 860) * 100 };
+  const noonAt = getInstant(date, '12:00', SEED_TIME_ZONE);
+  return purchases.map((purchase, index) => ({
+    ...purchase,
     id: `purchase_${date}_${index}`,
-    occurredAt: getInstant(date, time, SEED_TIME_ZONE) + random.nextInteger(-150, 150) * MINUTE_MS,
+    occurredAt: noonAt + index * 5 * HOUR_MS + random.nextInteger(0, 240) * MINUTE_MS,
   }));
 }
 

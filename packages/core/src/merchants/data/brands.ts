@@ -12,11 +12,11 @@ export const BRANDS: TermsByCategory = {
     AlBaik, Kudu, Herfy, Al Tazaj, Shawarmer, Maestro Pizza, Al Romansiah, Americana, Zaatar w Zeit, Buffalo Burger
     Cook Door, Mo'men, Gad, Zooba, Abou Tarek, Bazooka, El Abd, B.Laban, Etoile
     طلبات, هنقرستيشن, هنجرستيشن, جاهز, مرسول, كيتا, ماكدونالدز, ماك, كنتاكي, هارديز, ستاربكس, كوستا, دانكن, البيك, كودو
-    هرفي, الطازج, شاورمر, بارنز, بلبن, دومينوز`,
+    هرفي, الطازج, شاورمر, شركة جاهز, بارنز, بلبن, دومينوز`,
   groceries: `
     Carrefour, CRF, Spinneys, Seoudi, Metro Market, Kheir Zaman, Kazyon, Hyper One, Gourmet Egypt, Fathalla, Oscar
     Awlad Ragab, BIM, Breadfast, Rabbit, InstaShop, Talabat Mart, Careem Quik, Noon Minutes, Nana, Ninja, LuLu, Panda
-    HyperPanda, Panda Retail, Othaim, AlOthaim, Tamimi, Danube, BinDawood, Nesto, Choithrams, Union Coop, Viva
+    HyperPanda, Panda Retail, Othaim, Al Othaim, Tamimi, Danube, BinDawood, Nesto, Choithrams, Union Coop, Viva
     West Zone, Al Maya, Al Meera, Sultan Center, Ramez, Cozmo, Sameh Mall, Marjane, Aswak Assalam, Label'Vie, Monoprix, Geant
     Aziza, Ardis, Auchan, Leclerc, Tesco, Sainsbury's, Asda, Morrisons, Aldi, Lidl, Waitrose, Co-op, Iceland, Ocado, SPAR
     M&S Simply Food, Dunnes, SuperValu, Centra, Londis, Walmart, WM Supercenter, Costco, Kroger, Safeway, Publix, Albertsons
@@ -43,7 +43,7 @@ export const BRANDS: TermsByCategory = {
     Marks & Spencer, B&Q, B&M, Kmart, The Warehouse, Bunnings, Mitre 10, Noel Leeming, JB Hi-Fi, Briscoes
     امازون, نون, جوميا, نمشي, شي ان, تيمو, علي اكسبرس, ايكيا, زارا, جرير, مكتبة جرير, اكسترا, بي تك, ساكو`,
   bills: `
-    Vodafone, Orange, Etisalat, e&, WE, Telecom Egypt, TE Data, du, stc, Mobily, Zain, Ooredoo, Omantel, Batelco, Umniah
+    Vodafone, Orange, Etisalat, e&, WE, WE-FBB, Telecom Egypt, TE Data, du, stc, Mobily, Zain, Ooredoo, Omantel, Batelco, Umniah
     Asiacell, Korek, Ogero, Syriatel, MTN, Sudani, Libyana, Almadar, Djezzy, Mobilis, inwi, Jawwal, Paltel, Yemen Mobile
     Sabafon, Virgin Mobile, Lebara, DEWA, SEWA, ADDC, Kahramaa, Sonelgaz, STEG, Lydec, Redal, Fawry, SADAD, eFAWATEERcom
     Tawuniya, BT, EE, O2, giffgaff, Sky, Virgin Media, British Gas, Octopus Energy, EDF, OVO, Thames Water, eir, Bord Gais
@@ -54,7 +54,7 @@ export const BRANDS: TermsByCategory = {
     سبافون, فوري, ديوا`,
   housing: `Ejar, Ejari, Emaar, Foxtons, OpenRent`,
   health: `
-    El Ezaby, Ezaby, Seif, Roshdy, Vezeeta, Chefaa, Al Borg, Al Mokhtabar, Nahdi, AlNahdi, Al-Dawaa, Aster, Mediclinic, NMC
+    El Ezaby, Ezaby, Seif, Roshdy, Vezeeta, Chefaa, Al Borg, Al Mokhtabar, Nahdi, Al Nahdi, Al-Dawaa, Aster, Mediclinic, NMC
     BinSina, Sulaiman Al Habib, Magrabi, Bupa, Boots, Superdrug, Specsavers, NHS, Holland & Barrett, Vhi, CVS, Walgreens
     Rite Aid, Chemist Warehouse, Unichem, iHerb, PureGym, GymNation
     العزبي, النهدي, فيزيتا, بوبا`,
@@ -81,11 +81,11 @@ export const BRANDS: TermsByCategory = {
 export const LEADING_ONLY_BRANDS: TermList = `
   Shell, BP, Mobil, Noon, Target, Boots, Bolt, Spark, Iceland, Countdown, New World, Four Square, Caribou, Cilantro, TBS
   Panda, Danube, Chili's, Barn's, Lush, Vue, VOX, AMC, BT, EE, O2, OVO, eir, MTN, MTA, NCP, nol, BIM, CRF, SPAR, Centra, Gull
-  Aster, Puma, 2B, M&S, B&Q, B&M, H&M, H-E-B, AT&T, PG&E, AT HOP, Naft, Emarat, Wataniya, Paramount, Spectrum, Lowe's, ibis
+  Aster, Puma, 2B, M&S, B&Q, B&M, H&M, H-E-B, AT&T, PG&E, AT HOP, Naft, Emarat, Paramount, Spectrum, Lowe's, ibis
   One NZ, WATCH IT, Nice One, Wego, beIN, inDrive, Parkin, T-Mobile, McDonald, Half Million, طلبات, نون, شل, نمشي, شي ان`;
 
 /** Brands that are also people's names or very common words. They count only as the whole text. */
 export const STANDALONE_ONLY_BRANDS: TermList = `
   Total, Orange, Apple, Mango, Lime, Next, Gap, Max, eXtra, Sky, Steam, WE, du, e&, Zain, Paul, Gad, Mo'men, Costa, Oscar
   Rabbit, Nana, Ninja, Viva, Aziza, Raya, Seif, Roshdy, Shahid, Tamimi, Sudani, El Abd, Etoile, Souq, TOD, ToYou, Darb, Baly
-  Emirates, Etihad, Fawry, SADAD, كريم, زين, وي, فوري, شاهد, جاهز, ماك, لولو, مرجان, اكسترا, سالك, المسافر, توتال`;
+  Emirates, Etihad, Wataniya, Fawry, SADAD, كريم, زين, وي, فوري, شاهد, جاهز, ماك, لولو, مرجان, اكسترا, سالك, المسافر, توتال`;

@@ -22,12 +22,12 @@ export const REGION_CODES: TermList = `
   EG, EGY, AE, ARE, UAE, SA, SAU, KSA, KW, KWT, QA, QAT, BH, BHR, OM, OMN, JOR, LB, LBN, IQ, IRQ, TN, TUN, DZ, DZA, GB, GBR, UK
   IE, IRL, NZ, NZL, US, USA, NL, NLD, FR, FRA, SE, SWE, LUX, SG, SGP, TR, CA, NY, TX, FL, WA, IL, NJ, GA, NC, VA, AZ, NV, DC`;
 
-export const LEGAL_SUFFIXES: TermList = `LLC, Ltd, Limited, Inc, PLC, WLL, SPC, FZE, FZCO, FZ LLC, DMCC, PJSC, SAE, SARL, BV, GmbH, Pty`;
+export const LEGAL_SUFFIXES: TermList = `LLC, Ltd, Limited, Inc, PLC, WLL, SPC, FZE, FZCO, FZ LLC, DMCC, PJSC, SAE, SARL, BV, GmbH, Pty, Br`;
 
 /** A location after one of these words is part of the name: "Taste of Beirut". */
 export const LOCATION_CONNECTORS: TermList = `of, for, in, to, the, de, du, el, al, r, air, fly, bank, banque, new, old, little`;
 
-export const ACRONYMS: TermList = `ATM, POS, UAE, KSA, USA, UK, US, EU, AUC, GUC, MOI, MAF, IPN, CIB, NBE, ADCB, ADIB, ENBD, AIB, ANZ, ASB, IRS, II, III`;
+export const ACRONYMS: TermList = `ATM, POS, UAE, KSA, USA, UK, EU, AUC, GUC, MOI, MAF, IPN, CIB, NBE, ADCB, ADIB, ENBD, AIB, ANZ, ASB, IRS, II, III`;
 
 /** Abbreviations that have no vowel and are not acronyms. */
 export const TITLE_CASE_ABBREVIATIONS: TermList = `Mr, Mrs, Ms, Dr, St, Rd, Jr, Sr, Mt, Ltd, Ctr, Mkt, Mhd`;
