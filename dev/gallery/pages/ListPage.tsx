@@ -1,0 +1,88 @@
+import { BUILT_IN_CATEGORIES } from '@safi/core/ledger';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import {
+  CategoryIcon,
+  Chip,
+  ChipRow,
+  ListCardItem,
+  ListRow,
+  MoneyText,
+  Screen,
+  ScreenList,
+  SectionHeader,
+  showToast,
+  StatTile,
+  SwipeableRow,
+} from '../../../src/components';
+import { useFormatter, useTranslation } from '../../../src/i18n';
+import { SampleTabs } from '../SampleTabs';
+import { ignorePress, useSampleText } from '../useSampleText';
+
+const LONG_ROW = { title: 'Carrefour Hypermarket City Centre Almaza Branch 204', amountMinor: -123_456_789_050 };
+
+export function ListPage(): ReactNode {
+  const { t } = useTranslation();
+  const { formatName, formatTransfer } = useFormatter();
+  const selectText = useSampleText();
+  const rows = BUILT_IN_CATEGORIES.map((category, index) => ({
+    category,
+    ...(index === 2 ? LONG_ROW : { title: formatName(category), amountMinor: (index + 1) * 14_025 }),
+  }));
+
+  return (
+    <SampleTabs activeKey="activity">
+      <Screen title={t('common.tabs.activity')} isScrollable={false}>
+        <ChipRow isScrollable>
+          <Chip label={selectText('This month', 'هذا الشهر')} isSelected onPress={ignorePress} />
+          {[selectText('Wallet', 'المحفظة'), selectText('Category', 'الفئة'), selectText('Type', 'النوع')].map(
+            (label) => (
+              <Chip key={label} label={label} trailingIcon={ChevronDown} onPress={ignorePress} />
+            ),
+          )}
+        </ChipRow>
+        <View className="flex-row gap-3">
+          <StatTile
+            label={selectText('Money in', 'الوارد')}
+            value={<MoneyText amountMinor={93_000_000_000} currency="EGP" size="medium" color="income" />}
+          />
+          <StatTile
+            label={selectText('Spent', 'المصروف')}
+            value={<MoneyText amountMinor={742_050} currency="EGP" size="medium" />}
+          />
+        </View>
+        <ScreenList
+          data={rows}
+          onRefresh={ignorePress}
+          ListHeaderComponent={
+            <SectionHeader
+              isListItem
+              title={t('common.dates.today')}
+              trailing={<MoneyText amountMinor={18_500} currency="EGP" size="small" color="secondary" />}
+            />
+          }
+          renderItem={({ item, index }) => (
+            <ListCardItem isFirst={index === 0} isLast={index === rows.length - 1}>
+              <SwipeableRow
+                key={item.category.id}
+                actions={[{ label: t('common.actions.delete'), icon: Trash, tint: 'red', onPress: ignorePress }]}
+              >
+                <ListRow
+                  testID={item.category.id}
+                  leading={<CategoryIcon category={item.category} hasCaptureBadge={index % 2 === 0} />}
+                  title={item.title}
+                  subtitle={formatTransfer('CIB', t('common.walletTypes.cash'))}
+                  trailing={<MoneyText amountMinor={item.amountMinor} currency="EGP" />}
+                  onPress={() => showToast({ message: item.title })}
+                />
+              </SwipeableRow>
+            </ListCardItem>
+          )}
+        />
+      </Screen>
+    </SampleTabs>
+  );
+}
