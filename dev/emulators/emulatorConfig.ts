@@ -13,3 +13,7 @@ export const EMULATOR_NAMES = Object.keys(EMULATOR_PORTS) as EmulatorName[];
 export function getFunctionsUrl(host = LOOPBACK_HOST): string {
   return `http://${host}:${EMULATOR_PORTS.functions}/${PROJECT_ID}/us-central1`;
 }
+
+export function getIntakeUrl(host = LOOPBACK_HOST): string {
+  return `${getFunctionsUrl(host)}/receiveAlert`;
+}

@@ -1,0 +1,26 @@
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { App } from '../../App';
+import { createDeviceServices } from '../../src/services/device/createDeviceServices';
+import { createAuthPersistence } from '../../src/services/firebase/authPersistence';
+import { LOOPBACK_HOST } from '../emulators/emulatorConfig';
+import { createEmulatorServices } from '../firebase/emulatorServices';
+
+// The emulators run on the machine that serves this bundle.
+const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST;
+const device = createDeviceServices();
+const services = {
+  ...device,
+  ...createEmulatorServices({ host, authPersistence: createAuthPersistence(device.secureStorage) }),
+};
+
+/** The app with the real device adapters, connected to the emulators. */
+export default function PhoneRoot(): ReactElement {
+  return (
+    <SafeAreaProvider>
+      <App services={services} />
+    </SafeAreaProvider>
+  );
+}
