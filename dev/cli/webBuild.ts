@@ -45,7 +45,12 @@ async function exportWebBuild(): Promise<void> {
 /** Builds the dev entry unless the last build is current, serves it until this process exits, and returns its URL. */
 export async function serveWebBuild(): Promise<string> {
   await exportWebBuild();
-  const server = createServer(sirv(OUTPUT_DIRECTORY, { single: true, maxAge: 3600, immutable: true }));
+  const serveFile = sirv(OUTPUT_DIRECTORY, { maxAge: 3600, immutable: true });
+  const server = createServer((request, response) => {
+    // Chromium logs a missing favicon as a console error, which fails a scenario.
+    if (request.url === '/favicon.ico') response.writeHead(204).end();
+    else serveFile(request, response);
+  });
   await once(server.listen(0, LOOPBACK_HOST), 'listening');
   return `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`;
 }
