@@ -1,0 +1,3 @@
+export * from './createAccount';
+export * from './openPhone';
+export * from './waitUntil';
