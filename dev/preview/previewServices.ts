@@ -39,7 +39,7 @@ export function createPreviewServices({
   const accountNames = account === 'signedOut' ? (Object.keys(SEED_ACCOUNTS) as SeedAccountName[]) : [account];
   const accounts = accountNames.map((name) => buildPreviewAccount(name, startTime, language));
   const backend = createFakeBackend({ accounts, clock });
-  const signedInUserId = account === 'signedOut' ? undefined : SEED_ACCOUNTS[account].userId;
+  const signedInUserId = account === 'signedOut' ? undefined : accounts[0]?.userId;
   const client = backend.createClient({ signedInUserId, connectivity });
   // A reload resets the backend, so device storage must not outlive it.
   const storage = createFakeStorage();
