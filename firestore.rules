@@ -123,53 +123,37 @@ service cloud.firestore {
     }
 
     function isValidUsersPinnedTools(value) {
-      let size = value.size();
-      return value is list && size >= 0 && size <= 7
-        && (size <= 0 || value[0].matches("^[^/]{1,200}$"))
-        && (size <= 1 || value[1].matches("^[^/]{1,200}$"))
-        && (size <= 2 || value[2].matches("^[^/]{1,200}$"))
-        && (size <= 3 || value[3].matches("^[^/]{1,200}$"))
-        && (size <= 4 || value[4].matches("^[^/]{1,200}$"))
-        && (size <= 5 || value[5].matches("^[^/]{1,200}$"))
-        && (size <= 6 || value[6].matches("^[^/]{1,200}$"));
+      return value is list && value.size() <= 7
+        && value.concat([""]).join("/").matches("(([^/]{1,200})/)*");
     }
 
     function isValidUsers(value) {
-      return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","email","displayName","language","country","createdAt","autoPost","biometricLock","isBriefEnabled","briefTime","pinnedTools","syncedAt"])
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted email displayName language country createdAt autoPost biometricLock isBriefEnabled briefTime pinnedTools syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
-        && value.email.matches("(?s).{0,320}")
-        && value.displayName.matches("(?s).{0,120}")
-        && value.language in ["en","ar"]
+        && value.email.matches("(?s:.){0,320}")
+        && value.displayName.matches("(?s:.){0,120}")
+        && value.language.matches("en|ar")
         && value.country.matches("^[A-Z]{2}$")
         && value.createdAt is int && value.createdAt >= 0 && value.createdAt <= 253370764800000
         && value.autoPost is bool
         && value.biometricLock is bool
         && value.isBriefEnabled is bool
         && value.briefTime.matches("^([01]\\d|2[0-3]):[0-5]\\d$")
-        && (!("pinnedTools" in value) || isValidUsersPinnedTools(value.pinnedTools));
+        && ("pinnedTools" in value ? isValidUsersPinnedTools(value.pinnedTools) : true);
     }
 
     function isValidLedgersMemberIds(value) {
-      let size = value.size();
-      return value is list && size >= 1 && size <= 10
-        && (size <= 0 || value[0].matches("^[^/]{1,200}$"))
-        && (size <= 1 || value[1].matches("^[^/]{1,200}$"))
-        && (size <= 2 || value[2].matches("^[^/]{1,200}$"))
-        && (size <= 3 || value[3].matches("^[^/]{1,200}$"))
-        && (size <= 4 || value[4].matches("^[^/]{1,200}$"))
-        && (size <= 5 || value[5].matches("^[^/]{1,200}$"))
-        && (size <= 6 || value[6].matches("^[^/]{1,200}$"))
-        && (size <= 7 || value[7].matches("^[^/]{1,200}$"))
-        && (size <= 8 || value[8].matches("^[^/]{1,200}$"))
-        && (size <= 9 || value[9].matches("^[^/]{1,200}$"));
+      return value is list && value.size() <= 10
+        && value.size() >= 1
+        && value.concat([""]).join("/").matches("(([^/]{1,200})/)*");
     }
 
     function isValidLedgers(value) {
-      return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","ownerId","memberIds","isShared","name","currency","timeZone","monthStartDay","syncedAt"])
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ownerId memberIds isShared name currency timeZone monthStartDay syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -178,9 +162,9 @@ service cloud.firestore {
         && value.ownerId.matches("^[^/]{1,200}$")
         && isValidLedgersMemberIds(value.memberIds)
         && value.isShared is bool
-        && value.name.matches("(?s).{0,120}")
+        && value.name.matches("(?s:.){0,120}")
         && value.currency.matches("^[A-Z]{3}$")
-        && value.timeZone.matches("(?s).{1,64}")
+        && value.timeZone.matches("(?s:.){1,64}")
         && value.monthStartDay is int && value.monthStartDay >= 1 && value.monthStartDay <= 28;
     }
 
@@ -193,123 +177,112 @@ service cloud.firestore {
     }
 
     function isValidCapturesParsedBilled(value) {
-      return value.keys().hasOnly(["amountMinor","currency"])
+      return value.keys().hasOnly("amountMinor currency".split(" "))
         && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
         && value.currency.matches("^[A-Z]{3}$");
     }
 
     function isValidCapturesParsedFee(value) {
-      return value.keys().hasOnly(["amountMinor","currency"])
+      return value.keys().hasOnly("amountMinor currency".split(" "))
         && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
         && value.currency.matches("^[A-Z]{3}$");
     }
 
     function isValidCapturesParsedBalance(value) {
-      return value.keys().hasOnly(["amountMinor","currency"])
+      return value.keys().hasOnly("amountMinor currency".split(" "))
         && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
         && value.currency.matches("^[A-Z]{3}$");
     }
 
     function isValidCapturesParsedAvailableLimit(value) {
-      return value.keys().hasOnly(["amountMinor","currency"])
+      return value.keys().hasOnly("amountMinor currency".split(" "))
         && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
         && value.currency.matches("^[A-Z]{3}$");
     }
 
     function isValidCapturesParsedSpansItem(value) {
-      return value.keys().hasOnly(["field","start","end"])
-        && value.field in ["amount","billed","fee","last4","merchant","balance","availableLimit","reference","time"]
-        && value.start is int && value.start >= 0 && value.start <= 9007199254740991
-        && value.end is int && value.end >= 0 && value.end <= 9007199254740991;
+      return value.keys().hasOnly("field start end".split(" "))
+        && value.field.matches("amount|billed|fee|last4|merchant|balance|availableLimit|reference|time")
+        && value.start is int && value.start >= 0
+        && value.end is int && value.end >= 0;
     }
 
     function isValidCapturesParsedSpans(value) {
-      let size = value.size();
-      return value is list && size >= 0 && size <= 12
-        && (size <= 0 || isValidCapturesParsedSpansItem(value[0]))
-        && (size <= 1 || isValidCapturesParsedSpansItem(value[1]))
-        && (size <= 2 || isValidCapturesParsedSpansItem(value[2]))
-        && (size <= 3 || isValidCapturesParsedSpansItem(value[3]))
-        && (size <= 4 || isValidCapturesParsedSpansItem(value[4]))
-        && (size <= 5 || isValidCapturesParsedSpansItem(value[5]))
-        && (size <= 6 || isValidCapturesParsedSpansItem(value[6]))
-        && (size <= 7 || isValidCapturesParsedSpansItem(value[7]))
-        && (size <= 8 || isValidCapturesParsedSpansItem(value[8]))
-        && (size <= 9 || isValidCapturesParsedSpansItem(value[9]))
-        && (size <= 10 || isValidCapturesParsedSpansItem(value[10]))
-        && (size <= 11 || isValidCapturesParsedSpansItem(value[11]));
+      return value is list && value.size() <= 12
+        && (value.size() <= 0 || isValidCapturesParsedSpansItem(value[0]))
+        && (value.size() <= 1 || isValidCapturesParsedSpansItem(value[1]));
     }
 
     function isValidCapturesParsed(value) {
-      return value.keys().hasOnly(["direction","type","amountMinor","currency","billed","fee","last4","counterpartLast4","merchant","balance","availableLimit","reference","occurredAt","institutionId","categoryId","isRefund","isCardRepayment","isCashDeposit","isCreditCard","spans"])
-        && value.direction in ["debit","credit"]
-        && value.type in ["expense","income","transfer","topup","atm"]
+      return value.keys().hasOnly("direction type amountMinor currency billed fee last4 counterpartLast4 merchant balance availableLimit reference occurredAt institutionId categoryId isRefund isCardRepayment isCashDeposit isCreditCard spans".split(" "))
+        && value.direction.matches("debit|credit")
+        && value.type.matches("expense|income|transfer|topup|atm")
         && value.amountMinor is int && value.amountMinor >= 1 && value.amountMinor <= 99999999999999
         && value.currency.matches("^[A-Z]{3}$")
-        && (!("billed" in value) || isValidCapturesParsedBilled(value.billed))
-        && (!("fee" in value) || isValidCapturesParsedFee(value.fee))
-        && (!("last4" in value) || value.last4.matches("^\\d{2,4}$"))
-        && (!("counterpartLast4" in value) || value.counterpartLast4.matches("^\\d{2,4}$"))
-        && (!("merchant" in value) || value.merchant.matches("(?s).{1,120}"))
-        && (!("balance" in value) || isValidCapturesParsedBalance(value.balance))
-        && (!("availableLimit" in value) || isValidCapturesParsedAvailableLimit(value.availableLimit))
-        && (!("reference" in value) || value.reference.matches("(?s).{1,120}"))
-        && (!("occurredAt" in value) || value.occurredAt is int && value.occurredAt >= 0 && value.occurredAt <= 253370764800000)
-        && (!("institutionId" in value) || value.institutionId.matches("^[^/]{1,200}$"))
-        && (!("categoryId" in value) || value.categoryId.matches("^[^/]{1,200}$"))
-        && (!("isRefund" in value) || value.isRefund is bool)
-        && (!("isCardRepayment" in value) || value.isCardRepayment is bool)
-        && (!("isCashDeposit" in value) || value.isCashDeposit is bool)
-        && (!("isCreditCard" in value) || value.isCreditCard is bool)
+        && ("billed" in value ? isValidCapturesParsedBilled(value.billed) : true)
+        && ("fee" in value ? isValidCapturesParsedFee(value.fee) : true)
+        && ("last4" in value ? value.last4.matches("^\\d{2,4}$") : true)
+        && ("counterpartLast4" in value ? value.counterpartLast4.matches("^\\d{2,4}$") : true)
+        && value.get("merchant", "x").matches("(?s:.){1,120}")
+        && ("balance" in value ? isValidCapturesParsedBalance(value.balance) : true)
+        && ("availableLimit" in value ? isValidCapturesParsedAvailableLimit(value.availableLimit) : true)
+        && value.get("reference", "x").matches("(?s:.){1,120}")
+        && ("occurredAt" in value ? value.occurredAt is int && value.occurredAt >= 0 && value.occurredAt <= 253370764800000 : true)
+        && ("institutionId" in value ? value.institutionId.matches("^[^/]{1,200}$") : true)
+        && ("categoryId" in value ? value.categoryId.matches("^[^/]{1,200}$") : true)
+        && value.get("isRefund", false) is bool
+        && value.get("isCardRepayment", false) is bool
+        && value.get("isCashDeposit", false) is bool
+        && value.get("isCreditCard", false) is bool
         && isValidCapturesParsedSpans(value.spans);
     }
 
     function isValidCapturesPreviousMovement(value) {
-      return value.keys().hasOnly(["walletId","type","direction","amountMinor","currency","occurredAt","localDate","billedCurrency","billedMinor","feeMinor","fxRate","fxCurrency","counterpartWalletId","counterpartAmountMinor","isOwnTransfer","isRefund","refundOfId","merchant"])
+      return value.keys().hasOnly("walletId type direction amountMinor currency occurredAt localDate billedCurrency billedMinor feeMinor fxRate fxCurrency counterpartWalletId counterpartAmountMinor isOwnTransfer isRefund refundOfId merchant".split(" "))
         && value.walletId.matches("^[^/]{1,200}$")
-        && value.type in ["expense","income","transfer","topup","atm","adjustment"]
-        && value.direction in ["debit","credit"]
+        && value.type.matches("expense|income|transfer|topup|atm|adjustment")
+        && value.direction.matches("debit|credit")
         && value.amountMinor is int && value.amountMinor >= 1 && value.amountMinor <= 99999999999999
         && value.currency.matches("^[A-Z]{3}$")
         && value.occurredAt is int && value.occurredAt >= 0 && value.occurredAt <= 253370764800000
         && value.localDate.matches("^\\d{4}-\\d{2}-\\d{2}$")
-        && (!("billedCurrency" in value) || value.billedCurrency.matches("^[A-Z]{3}$"))
-        && (!("billedMinor" in value) || value.billedMinor is int && value.billedMinor >= 0 && value.billedMinor <= 99999999999999)
-        && (!("feeMinor" in value) || value.feeMinor is int && value.feeMinor >= 1 && value.feeMinor <= 99999999999999)
-        && (!("fxRate" in value) || value.fxRate.matches("^\\d{1,15}(\\.\\d{1,24})?$"))
-        && (!("fxCurrency" in value) || value.fxCurrency.matches("^[A-Z]{3}$"))
-        && (!("counterpartWalletId" in value) || value.counterpartWalletId.matches("^[^/]{1,200}$"))
-        && (!("counterpartAmountMinor" in value) || value.counterpartAmountMinor is int && value.counterpartAmountMinor >= 0 && value.counterpartAmountMinor <= 99999999999999)
-        && (!("isOwnTransfer" in value) || value.isOwnTransfer is bool)
-        && (!("isRefund" in value) || value.isRefund is bool)
-        && (!("refundOfId" in value) || value.refundOfId.matches("^[^/]{1,200}$"))
-        && (!("merchant" in value) || value.merchant.matches("(?s).{1,120}"));
+        && ("billedCurrency" in value ? value.billedCurrency.matches("^[A-Z]{3}$") : true)
+        && ("billedMinor" in value ? value.billedMinor is int && value.billedMinor >= 0 && value.billedMinor <= 99999999999999 : true)
+        && ("feeMinor" in value ? value.feeMinor is int && value.feeMinor >= 1 && value.feeMinor <= 99999999999999 : true)
+        && ("fxRate" in value ? value.fxRate.matches("^\\d{1,15}(\\.\\d{1,24})?$") : true)
+        && ("fxCurrency" in value ? value.fxCurrency.matches("^[A-Z]{3}$") : true)
+        && ("counterpartWalletId" in value ? value.counterpartWalletId.matches("^[^/]{1,200}$") : true)
+        && ("counterpartAmountMinor" in value ? value.counterpartAmountMinor is int && value.counterpartAmountMinor >= 0 && value.counterpartAmountMinor <= 99999999999999 : true)
+        && value.get("isOwnTransfer", false) is bool
+        && value.get("isRefund", false) is bool
+        && ("refundOfId" in value ? value.refundOfId.matches("^[^/]{1,200}$") : true)
+        && value.get("merchant", "x").matches("(?s:.){1,120}");
     }
 
     function isValidCaptures(value) {
-      return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","channel","rawText","sender","receivedAt","deviceSource","importId","parsed","confidence","state","duplicateOfId","walletId","transactionId","previousMovement","isAutoPostBlocked","isMatchRejected","countsTowardQuota","quotaMonth","syncedAt"])
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted channel rawText sender receivedAt deviceSource importId parsed confidence state duplicateOfId walletId transactionId previousMovement isAutoPostBlocked isMatchRejected countsTowardQuota quotaMonth syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
-        && value.channel in ["sms","notification","share","import"]
-        && value.rawText is string && value.rawText.size() >= 1 && value.rawText.size() <= 4000
-        && value.sender.matches("(?s).{0,120}")
+        && value.channel.matches("sms|notification|share|import")
+        && value.rawText is string && value.rawText.size() >= 1 && value.rawText.size() <= 8000
+        && value.sender.matches("(?s:.){0,120}")
         && value.receivedAt is int && value.receivedAt >= 0 && value.receivedAt <= 253370764800000
-        && (!("deviceSource" in value) || value.deviceSource in ["queue","history"])
-        && (!("importId" in value) || value.importId.matches("^[^/]{1,200}$"))
-        && (!("parsed" in value) || isValidCapturesParsed(value.parsed))
+        && value.get("deviceSource", "queue").matches("queue|history")
+        && ("importId" in value ? value.importId.matches("^[^/]{1,200}$") : true)
+        && ("parsed" in value ? isValidCapturesParsed(value.parsed) : true)
         && value.confidence is number && value.confidence >= 0 && value.confidence <= 1
-        && value.state in ["pending","posted","discarded","failed","merged"]
-        && (!("duplicateOfId" in value) || value.duplicateOfId.matches("^[^/]{1,200}$"))
-        && (!("walletId" in value) || value.walletId.matches("^[^/]{1,200}$"))
-        && (!("transactionId" in value) || value.transactionId.matches("^[^/]{1,200}$"))
-        && (!("previousMovement" in value) || isValidCapturesPreviousMovement(value.previousMovement))
-        && (!("isAutoPostBlocked" in value) || value.isAutoPostBlocked is bool)
-        && (!("isMatchRejected" in value) || value.isMatchRejected is bool)
+        && value.state.matches("pending|posted|discarded|failed|merged")
+        && ("duplicateOfId" in value ? value.duplicateOfId.matches("^[^/]{1,200}$") : true)
+        && ("walletId" in value ? value.walletId.matches("^[^/]{1,200}$") : true)
+        && ("transactionId" in value ? value.transactionId.matches("^[^/]{1,200}$") : true)
+        && ("previousMovement" in value ? isValidCapturesPreviousMovement(value.previousMovement) : true)
+        && value.get("isAutoPostBlocked", false) is bool
+        && value.get("isMatchRejected", false) is bool
         && value.countsTowardQuota is bool
-        && (!("quotaMonth" in value) || value.quotaMonth.matches("^\\d{4}-\\d{2}$"));
+        && ("quotaMonth" in value ? value.quotaMonth.matches("^\\d{4}-\\d{2}$") : true);
     }
 
     match /users/{userId}/captures/{recordId} {
@@ -319,17 +292,17 @@ service cloud.firestore {
     }
 
     function isValidMerchantRules(value) {
-      return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","merchantKey","merchant","displayName","categoryId","walletId","syncedAt"])
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted merchantKey merchant displayName categoryId walletId syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
-        && value.merchantKey.matches("(?s).{1,120}")
-        && (!("merchant" in value) || value.merchant.matches("(?s).{1,120}"))
-        && (!("displayName" in value) || value.displayName.matches("(?s).{1,120}"))
-        && (!("categoryId" in value) || value.categoryId.matches("^[^/]{1,200}$"))
-        && (!("walletId" in value) || value.walletId.matches("^[^/]{1,200}$"));
+        && value.merchantKey.matches("(?s:.){1,120}")
+        && value.get("merchant", "x").matches("(?s:.){1,120}")
+        && value.get("displayName", "x").matches("(?s:.){1,120}")
+        && ("categoryId" in value ? value.categoryId.matches("^[^/]{1,200}$") : true)
+        && ("walletId" in value ? value.walletId.matches("^[^/]{1,200}$") : true);
     }
 
     match /users/{userId}/merchantRules/{recordId} {
@@ -339,22 +312,22 @@ service cloud.firestore {
     }
 
     function isValidSenderFormats(value) {
-      return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","sender","amountPrefix","amountIndex","merchantPrefix","merchantIndex","merchantSuffix","wordingHash","currency","type","direction","syncedAt"])
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted sender amountPrefix amountIndex merchantPrefix merchantIndex merchantSuffix wordingHash currency type direction syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
-        && value.sender.matches("(?s).{0,120}")
-        && value.amountPrefix.matches("(?s).{0,120}")
-        && value.amountIndex is int && value.amountIndex >= 0 && value.amountIndex <= 9007199254740991
-        && (!("merchantPrefix" in value) || value.merchantPrefix.matches("(?s).{0,120}"))
-        && (!("merchantIndex" in value) || value.merchantIndex is int && value.merchantIndex >= 0 && value.merchantIndex <= 9007199254740991)
-        && (!("merchantSuffix" in value) || value.merchantSuffix.matches("(?s).{0,120}"))
+        && value.sender.matches("(?s:.){0,120}")
+        && value.amountPrefix.matches("(?s:.){0,120}")
+        && value.amountIndex is int && value.amountIndex >= 0
+        && value.get("merchantPrefix", "").matches("(?s:.){0,120}")
+        && ("merchantIndex" in value ? value.merchantIndex is int && value.merchantIndex >= 0 : true)
+        && value.get("merchantSuffix", "").matches("(?s:.){0,120}")
         && value.wordingHash.matches("^[^/]{1,200}$")
         && value.currency.matches("^[A-Z]{3}$")
-        && value.type in ["expense","income","transfer","topup","atm"]
-        && value.direction in ["debit","credit"];
+        && value.type.matches("expense|income|transfer|topup|atm")
+        && value.direction.matches("debit|credit");
     }
 
     match /users/{userId}/senderFormats/{recordId} {
@@ -364,7 +337,7 @@ service cloud.firestore {
     }
 
     function isValidActiveDays(value) {
-      return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","syncedAt"])
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -379,75 +352,35 @@ service cloud.firestore {
     }
 
     function isValidWalletsSenderPatterns(value) {
-      let size = value.size();
-      return value is list && size >= 0 && size <= 20
-        && (size <= 0 || value[0].matches("(?s).{1,120}"))
-        && (size <= 1 || value[1].matches("(?s).{1,120}"))
-        && (size <= 2 || value[2].matches("(?s).{1,120}"))
-        && (size <= 3 || value[3].matches("(?s).{1,120}"))
-        && (size <= 4 || value[4].matches("(?s).{1,120}"))
-        && (size <= 5 || value[5].matches("(?s).{1,120}"))
-        && (size <= 6 || value[6].matches("(?s).{1,120}"))
-        && (size <= 7 || value[7].matches("(?s).{1,120}"))
-        && (size <= 8 || value[8].matches("(?s).{1,120}"))
-        && (size <= 9 || value[9].matches("(?s).{1,120}"))
-        && (size <= 10 || value[10].matches("(?s).{1,120}"))
-        && (size <= 11 || value[11].matches("(?s).{1,120}"))
-        && (size <= 12 || value[12].matches("(?s).{1,120}"))
-        && (size <= 13 || value[13].matches("(?s).{1,120}"))
-        && (size <= 14 || value[14].matches("(?s).{1,120}"))
-        && (size <= 15 || value[15].matches("(?s).{1,120}"))
-        && (size <= 16 || value[16].matches("(?s).{1,120}"))
-        && (size <= 17 || value[17].matches("(?s).{1,120}"))
-        && (size <= 18 || value[18].matches("(?s).{1,120}"))
-        && (size <= 19 || value[19].matches("(?s).{1,120}"));
+      return value is list && value.size() <= 20
+        && value.concat([""]).join("\u001f").matches("(([^\u001f]{1,120})\u001f)*");
     }
 
     function isValidWalletsLast4(value) {
-      let size = value.size();
-      return value is list && size >= 0 && size <= 20
-        && (size <= 0 || value[0].matches("^\\d{2,4}$"))
-        && (size <= 1 || value[1].matches("^\\d{2,4}$"))
-        && (size <= 2 || value[2].matches("^\\d{2,4}$"))
-        && (size <= 3 || value[3].matches("^\\d{2,4}$"))
-        && (size <= 4 || value[4].matches("^\\d{2,4}$"))
-        && (size <= 5 || value[5].matches("^\\d{2,4}$"))
-        && (size <= 6 || value[6].matches("^\\d{2,4}$"))
-        && (size <= 7 || value[7].matches("^\\d{2,4}$"))
-        && (size <= 8 || value[8].matches("^\\d{2,4}$"))
-        && (size <= 9 || value[9].matches("^\\d{2,4}$"))
-        && (size <= 10 || value[10].matches("^\\d{2,4}$"))
-        && (size <= 11 || value[11].matches("^\\d{2,4}$"))
-        && (size <= 12 || value[12].matches("^\\d{2,4}$"))
-        && (size <= 13 || value[13].matches("^\\d{2,4}$"))
-        && (size <= 14 || value[14].matches("^\\d{2,4}$"))
-        && (size <= 15 || value[15].matches("^\\d{2,4}$"))
-        && (size <= 16 || value[16].matches("^\\d{2,4}$"))
-        && (size <= 17 || value[17].matches("^\\d{2,4}$"))
-        && (size <= 18 || value[18].matches("^\\d{2,4}$"))
-        && (size <= 19 || value[19].matches("^\\d{2,4}$"));
+      return value is list && value.size() <= 20
+        && value.concat([""]).join("/").matches("((\\d{2,4})/)*");
     }
 
     function isValidWallets(value) {
-      return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","ledgerId","name","type","currency","openingBalanceMinor","openingBalanceAt","senderPatterns","last4","archived","country","institutionId","units","karat","syncedAt"])
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId name type currency openingBalanceMinor openingBalanceAt senderPatterns last4 archived country institutionId units karat syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
         && value.ledgerId.matches("^[^/]{1,200}$")
-        && value.name.matches("(?s).{1,120}")
-        && value.type in ["cash","bank","card","mobile","gold","silver","shares","fund"]
+        && value.name.matches("(?s:.){1,120}")
+        && value.type.matches("cash|bank|card|mobile|gold|silver|shares|fund")
         && value.currency.matches("^[A-Z]{3}$")
         && value.openingBalanceMinor is int && value.openingBalanceMinor >= -99999999999999 && value.openingBalanceMinor <= 99999999999999
         && value.openingBalanceAt is int && value.openingBalanceAt >= 0 && value.openingBalanceAt <= 253370764800000
         && isValidWalletsSenderPatterns(value.senderPatterns)
         && isValidWalletsLast4(value.last4)
         && value.archived is bool
-        && (!("country" in value) || value.country.matches("^[A-Z]{2}$"))
-        && (!("institutionId" in value) || value.institutionId.matches("^[^/]{1,200}$"))
-        && (!("units" in value) || value.units.matches("^\\d{1,15}(\\.\\d{1,24})?$"))
-        && (!("karat" in value) || value.karat is int && value.karat >= 1 && value.karat <= 24);
+        && ("country" in value ? value.country.matches("^[A-Z]{2}$") : true)
+        && ("institutionId" in value ? value.institutionId.matches("^[^/]{1,200}$") : true)
+        && ("units" in value ? value.units.matches("^\\d{1,15}(\\.\\d{1,24})?$") : true)
+        && ("karat" in value ? value.karat is int && value.karat >= 1 && value.karat <= 24 : true);
     }
 
     match /ledgers/{ledgerId}/wallets/{recordId} {
@@ -457,50 +390,32 @@ service cloud.firestore {
     }
 
     function isValidTransactionsSplitsItem(value) {
-      return value.keys().hasOnly(["categoryId","amountMinor"])
+      return value.keys().hasOnly("categoryId amountMinor".split(" "))
         && value.categoryId.matches("^[^/]{1,200}$")
         && value.amountMinor is int && value.amountMinor >= 1 && value.amountMinor <= 99999999999999;
     }
 
     function isValidTransactionsSplits(value) {
-      let size = value.size();
-      return value is list && size >= 2 && size <= 10
-        && (size <= 0 || isValidTransactionsSplitsItem(value[0]))
-        && (size <= 1 || isValidTransactionsSplitsItem(value[1]))
-        && (size <= 2 || isValidTransactionsSplitsItem(value[2]))
-        && (size <= 3 || isValidTransactionsSplitsItem(value[3]))
-        && (size <= 4 || isValidTransactionsSplitsItem(value[4]))
-        && (size <= 5 || isValidTransactionsSplitsItem(value[5]))
-        && (size <= 6 || isValidTransactionsSplitsItem(value[6]))
-        && (size <= 7 || isValidTransactionsSplitsItem(value[7]))
-        && (size <= 8 || isValidTransactionsSplitsItem(value[8]))
-        && (size <= 9 || isValidTransactionsSplitsItem(value[9]));
+      return value is list && value.size() <= 10
+        && value.size() >= 2
+        && isValidTransactionsSplitsItem(value[0])
+        && isValidTransactionsSplitsItem(value[1]);
     }
 
     function isValidTransactionsMatchedCaptureIds(value) {
-      let size = value.size();
-      return value is list && size >= 0 && size <= 10
-        && (size <= 0 || value[0].matches("^[^/]{1,200}$"))
-        && (size <= 1 || value[1].matches("^[^/]{1,200}$"))
-        && (size <= 2 || value[2].matches("^[^/]{1,200}$"))
-        && (size <= 3 || value[3].matches("^[^/]{1,200}$"))
-        && (size <= 4 || value[4].matches("^[^/]{1,200}$"))
-        && (size <= 5 || value[5].matches("^[^/]{1,200}$"))
-        && (size <= 6 || value[6].matches("^[^/]{1,200}$"))
-        && (size <= 7 || value[7].matches("^[^/]{1,200}$"))
-        && (size <= 8 || value[8].matches("^[^/]{1,200}$"))
-        && (size <= 9 || value[9].matches("^[^/]{1,200}$"));
+      return value is list && value.size() <= 10
+        && value.concat([""]).join("/").matches("(([^/]{1,200})/)*");
     }
 
     function isValidTransactionsLink(value) {
-      return value.keys().hasOnly(["kind","id","dueDate"])
-        && value.kind in ["rule","installment","circle","circlePayout","goal","debt"]
+      return value.keys().hasOnly("kind id dueDate".split(" "))
+        && value.kind.matches("rule|installment|circle|circlePayout|goal|debt")
         && value.id.matches("^[^/]{1,200}$")
-        && (!("dueDate" in value) || value.dueDate.matches("^\\d{4}-\\d{2}-\\d{2}$"));
+        && ("dueDate" in value ? value.dueDate.matches("^\\d{4}-\\d{2}-\\d{2}$") : true);
     }
 
     function isValidTransactions(value) {
-      return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","ledgerId","walletId","type","direction","amountMinor","currency","categoryId","occurredAt","localDate","source","billedCurrency","billedMinor","feeMinor","fxRate","fxCurrency","counterpartWalletId","counterpartAmountMinor","isOwnTransfer","merchant","note","reference","isRefund","refundOfId","isExcludedFromBudget","splits","captureId","matchedCaptureIds","link","installmentPlanId","tripId","receiptPath","warrantyUntil","syncedAt"])
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor feeMinor fxRate fxCurrency counterpartWalletId counterpartAmountMinor isOwnTransfer merchant note reference isRefund refundOfId isExcludedFromBudget splits captureId matchedCaptureIds link installmentPlanId tripId receiptPath warrantyUntil syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -508,36 +423,36 @@ service cloud.firestore {
         && value.deleted is bool
         && value.ledgerId.matches("^[^/]{1,200}$")
         && value.walletId.matches("^[^/]{1,200}$")
-        && value.type in ["expense","income","transfer","topup","atm","adjustment"]
-        && value.direction in ["debit","credit"]
+        && value.type.matches("expense|income|transfer|topup|atm|adjustment")
+        && value.direction.matches("debit|credit")
         && value.amountMinor is int && value.amountMinor >= 1 && value.amountMinor <= 99999999999999
         && value.currency.matches("^[A-Z]{3}$")
         && value.categoryId.matches("^[^/]{1,200}$")
         && value.occurredAt is int && value.occurredAt >= 0 && value.occurredAt <= 253370764800000
         && value.localDate.matches("^\\d{4}-\\d{2}-\\d{2}$")
-        && value.source in ["sms","notification","share","import","manual","voice","recurring"]
-        && (!("billedCurrency" in value) || value.billedCurrency.matches("^[A-Z]{3}$"))
-        && (!("billedMinor" in value) || value.billedMinor is int && value.billedMinor >= 0 && value.billedMinor <= 99999999999999)
-        && (!("feeMinor" in value) || value.feeMinor is int && value.feeMinor >= 1 && value.feeMinor <= 99999999999999)
-        && (!("fxRate" in value) || value.fxRate.matches("^\\d{1,15}(\\.\\d{1,24})?$"))
-        && (!("fxCurrency" in value) || value.fxCurrency.matches("^[A-Z]{3}$"))
-        && (!("counterpartWalletId" in value) || value.counterpartWalletId.matches("^[^/]{1,200}$"))
-        && (!("counterpartAmountMinor" in value) || value.counterpartAmountMinor is int && value.counterpartAmountMinor >= 0 && value.counterpartAmountMinor <= 99999999999999)
-        && (!("isOwnTransfer" in value) || value.isOwnTransfer is bool)
-        && (!("merchant" in value) || value.merchant.matches("(?s).{1,120}"))
-        && (!("note" in value) || value.note.matches("(?s).{0,1000}"))
-        && (!("reference" in value) || value.reference.matches("(?s).{1,120}"))
-        && (!("isRefund" in value) || value.isRefund is bool)
-        && (!("refundOfId" in value) || value.refundOfId.matches("^[^/]{1,200}$"))
-        && (!("isExcludedFromBudget" in value) || value.isExcludedFromBudget is bool)
-        && (!("splits" in value) || isValidTransactionsSplits(value.splits))
-        && (!("captureId" in value) || value.captureId.matches("^[^/]{1,200}$"))
-        && (!("matchedCaptureIds" in value) || isValidTransactionsMatchedCaptureIds(value.matchedCaptureIds))
-        && (!("link" in value) || isValidTransactionsLink(value.link))
-        && (!("installmentPlanId" in value) || value.installmentPlanId.matches("^[^/]{1,200}$"))
-        && (!("tripId" in value) || value.tripId.matches("^[^/]{1,200}$"))
-        && (!("receiptPath" in value) || value.receiptPath.matches("(?s).{1,300}"))
-        && (!("warrantyUntil" in value) || value.warrantyUntil.matches("^\\d{4}-\\d{2}-\\d{2}$"));
+        && value.source.matches("sms|notification|share|import|manual|voice|recurring")
+        && ("billedCurrency" in value ? value.billedCurrency.matches("^[A-Z]{3}$") : true)
+        && ("billedMinor" in value ? value.billedMinor is int && value.billedMinor >= 0 && value.billedMinor <= 99999999999999 : true)
+        && ("feeMinor" in value ? value.feeMinor is int && value.feeMinor >= 1 && value.feeMinor <= 99999999999999 : true)
+        && ("fxRate" in value ? value.fxRate.matches("^\\d{1,15}(\\.\\d{1,24})?$") : true)
+        && ("fxCurrency" in value ? value.fxCurrency.matches("^[A-Z]{3}$") : true)
+        && ("counterpartWalletId" in value ? value.counterpartWalletId.matches("^[^/]{1,200}$") : true)
+        && ("counterpartAmountMinor" in value ? value.counterpartAmountMinor is int && value.counterpartAmountMinor >= 0 && value.counterpartAmountMinor <= 99999999999999 : true)
+        && value.get("isOwnTransfer", false) is bool
+        && value.get("merchant", "x").matches("(?s:.){1,120}")
+        && value.get("note", "").matches("(?s:.){0,1000}")
+        && value.get("reference", "x").matches("(?s:.){1,120}")
+        && value.get("isRefund", false) is bool
+        && ("refundOfId" in value ? value.refundOfId.matches("^[^/]{1,200}$") : true)
+        && value.get("isExcludedFromBudget", false) is bool
+        && ("splits" in value ? isValidTransactionsSplits(value.splits) : true)
+        && ("captureId" in value ? value.captureId.matches("^[^/]{1,200}$") : true)
+        && ("matchedCaptureIds" in value ? isValidTransactionsMatchedCaptureIds(value.matchedCaptureIds) : true)
+        && ("link" in value ? isValidTransactionsLink(value.link) : true)
+        && ("installmentPlanId" in value ? value.installmentPlanId.matches("^[^/]{1,200}$") : true)
+        && ("tripId" in value ? value.tripId.matches("^[^/]{1,200}$") : true)
+        && value.get("receiptPath", "x").matches("(?s:.){1,300}")
+        && ("warrantyUntil" in value ? value.warrantyUntil.matches("^\\d{4}-\\d{2}-\\d{2}$") : true);
     }
 
     match /ledgers/{ledgerId}/transactions/{recordId} {
@@ -547,19 +462,19 @@ service cloud.firestore {
     }
 
     function isValidCategories(value) {
-      return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","ledgerId","name","nameAr","icon","tint","kind","archived","syncedAt"])
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId name nameAr icon tint kind archived syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
         && value.ledgerId.matches("^[^/]{1,200}$")
-        && value.name.matches("(?s).{1,120}")
-        && value.nameAr.matches("(?s).{1,120}")
+        && value.name.matches("(?s:.){1,120}")
+        && value.nameAr.matches("(?s:.){1,120}")
         && value.icon.matches("^[^/]{1,200}$")
-        && value.tint in ["blue","green","amber","orange","purple","teal","rose","neutral"]
-        && value.kind in ["expense","income"]
-        && (!("archived" in value) || value.archived is bool);
+        && value.tint.matches("blue|green|amber|orange|purple|teal|rose|neutral")
+        && value.kind.matches("expense|income")
+        && value.get("archived", false) is bool;
     }
 
     match /ledgers/{ledgerId}/categories/{recordId} {
@@ -569,14 +484,14 @@ service cloud.firestore {
     }
 
     function isValidBudgets(value) {
-      return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","ledgerId","categoryId","monthlyLimitMinor","currency","startDate","syncedAt"])
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId categoryId monthlyLimitMinor currency startDate syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
         && value.ledgerId.matches("^[^/]{1,200}$")
-        && (!("categoryId" in value) || value.categoryId.matches("^[^/]{1,200}$"))
+        && ("categoryId" in value ? value.categoryId.matches("^[^/]{1,200}$") : true)
         && value.monthlyLimitMinor is int && value.monthlyLimitMinor >= 0 && value.monthlyLimitMinor <= 99999999999999
         && value.currency.matches("^[A-Z]{3}$")
         && value.startDate.matches("^\\d{4}-\\d{2}-\\d{2}$");
@@ -589,7 +504,7 @@ service cloud.firestore {
     }
 
     function isValidRates(value) {
-      return value.keys().hasOnly(["id","createdBy","updatedAt","deviceId","deleted","ledgerId","asset","currency","price","date","source","syncedAt"])
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId asset currency price date source syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -600,7 +515,7 @@ service cloud.firestore {
         && value.currency.matches("^[A-Z]{3}$")
         && value.price.matches("^\\d{1,15}(\\.\\d{1,24})?$")
         && value.date.matches("^\\d{4}-\\d{2}-\\d{2}$")
-        && value.source in ["user","alert"];
+        && value.source.matches("user|alert");
     }
 
     match /ledgers/{ledgerId}/rates/{recordId} {

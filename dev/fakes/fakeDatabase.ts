@@ -35,8 +35,7 @@ export function createFakeDatabase(server: FakeRemoteServer): Database {
 
   function removeDocuments(isRemoved: (path: string) => boolean): void {
     for (const path of [...serverOnlyDocuments.keys()].filter(isRemoved)) serverOnlyDocuments.delete(path);
-    for (const [path, data] of getDocumentsByPath())
-      if (isRemoved(path)) writeDocument(path, { ...data, deleted: true });
+    server.removeRecords((storedRecord) => isRemoved(getStoredRecordPath(storedRecord)));
   }
 
   async function runTransaction<Result>(

@@ -1,6 +1,15 @@
+// Firestore evaluates at most 1,000 expressions for one write, and counts every operator, name and literal.
+// Each check therefore takes its cheapest form. test/rules writes the largest record of every collection.
+
 import { z } from 'zod';
 
-import { generateScalarCheck, type JsonSchema } from './generateScalarCheck';
+import {
+  findValidDefault,
+  generateMatch,
+  generateScalarCheck,
+  getStringPattern,
+  type JsonSchema,
+} from './generateScalarCheck';
 
 /** A rules expression, with the source of the functions that it calls. */
 interface Condition {
@@ -8,32 +17,66 @@ interface Condition {
   functions?: string[];
 }
 
+/** Rules have no loops, and ten maps would exceed the limit. The app validates every item that it pulls. */
+const MAX_CHECKED_ITEM_COUNT = 2;
+const UNIT_SEPARATOR = '\u001f';
+
 function toPascalCase(name: string): string {
   return name.charAt(0).toUpperCase() + name.slice(1);
 }
 
-/** Rules have no loops, so each index up to `maxItems` has its own condition. */
+/** Joins a list of strings, so that one pattern checks every item. Returns undefined for other items. */
+function generateJoinedItemsCheck(itemSchema: JsonSchema): string | undefined {
+  // The check is exact when no item can contain the terminator. Ids, codes and dates contain no slash.
+  const terminator = itemSchema.pattern === undefined ? UNIT_SEPARATOR : '/';
+  const itemPattern = getStringPattern(itemSchema, `[^${terminator}]`)?.replace(/^\^|\$$/g, '');
+  if (itemPattern === undefined) return undefined;
+  return generateMatch(`value.concat([""]).join(${JSON.stringify(terminator)})`, `((${itemPattern})${terminator})*`);
+}
+
 function generateListConditions({ items, minItems = 0, maxItems }: JsonSchema, name: string): Condition[] {
   if (maxItems === undefined) throw new Error(`${name}: an array needs max()`);
+  const itemSchema = items as JsonSchema;
+  const listConditions = [
+    { expression: `value is list && value.size() <= ${maxItems}` },
+    ...(minItems > 0 ? [{ expression: `value.size() >= ${minItems}` }] : []),
+  ];
 
-  const itemConditions = Array.from({ length: maxItems }, (_, index) => {
-    const { expression, functions } = generateCondition(items as JsonSchema, `value[${index}]`, `${name}Item`);
-    return { expression: `(size <= ${index} || ${expression})`, functions };
+  const joinedCheck = generateJoinedItemsCheck(itemSchema);
+  if (joinedCheck !== undefined) return [...listConditions, { expression: joinedCheck }];
+
+  const itemConditions = Array.from({ length: Math.min(maxItems, MAX_CHECKED_ITEM_COUNT) }, (_, index) => {
+    const condition = generateCondition(itemSchema, `value[${index}]`, `${name}Item`);
+    if (index < minItems) return condition;
+    return { ...condition, expression: `(value.size() <= ${index} || ${condition.expression})` };
   });
-  return [{ expression: `value is list && size >= ${minItems} && size <= ${maxItems}` }, ...itemConditions];
+  return [...listConditions, ...itemConditions];
+}
+
+function generateOptionalFieldCondition(schema: JsonSchema, field: string, name: string): Condition {
+  const validDefault = findValidDefault(schema);
+  if (validDefault !== undefined) {
+    return generateCondition(schema, `value.get("${field}", ${JSON.stringify(validDefault)})`, name);
+  }
+  const condition = generateCondition(schema, `value.${field}`, name);
+  return { ...condition, expression: `("${field}" in value ? ${condition.expression} : true)` };
 }
 
 function generateMapConditions({ properties, required = [] }: JsonSchema, name: string): Condition[] {
   if (!properties) throw new Error(`${name}: an object needs fixed keys`);
+  const fields = Object.keys(properties);
 
-  const checkedFields = Object.keys(properties).filter((field) => field !== 'syncedAt');
-  const fieldConditions = checkedFields.map((field) => {
-    const condition = generateCondition(properties[field] as JsonSchema, `value.${field}`, name + toPascalCase(field));
-    // Reading a missing field fails, so a required field needs no presence check.
-    if (required.includes(field)) return condition;
-    return { ...condition, expression: `(!("${field}" in value) || ${condition.expression})` };
-  });
-  return [{ expression: `value.keys().hasOnly(${JSON.stringify(Object.keys(properties))})` }, ...fieldConditions];
+  const fieldConditions = fields
+    .filter((field) => field !== 'syncedAt')
+    .map((field) => {
+      const fieldSchema = properties[field] as JsonSchema;
+      const fieldName = name + toPascalCase(field);
+      // Reading a missing field fails, so a required field needs no presence check.
+      return required.includes(field)
+        ? generateCondition(fieldSchema, `value.${field}`, fieldName)
+        : generateOptionalFieldCondition(fieldSchema, field, fieldName);
+    });
+  return [{ expression: `value.keys().hasOnly("${fields.join(' ')}".split(" "))` }, ...fieldConditions];
 }
 
 /** `value` is the expression to check, and `name` is the name of its function when it is a list or a map. */
@@ -42,14 +85,12 @@ function generateCondition(schema: JsonSchema, value: string, name: string): Con
   if (!isList && schema.type !== 'object') return { expression: generateScalarCheck(schema, value, name) };
 
   const conditions = isList ? generateListConditions(schema, name) : generateMapConditions(schema, name);
-  const source = [
-    `function ${name}(value) {`,
-    ...(isList ? ['  let size = value.size();'] : []),
-    `  return ${conditions.map(({ expression }) => expression).join('\n    && ')};`,
-    '}',
-  ].join('\n');
+  const body = conditions.map(({ expression }) => expression).join('\n    && ');
   const calledFunctions = conditions.flatMap(({ functions = [] }) => functions);
-  return { expression: `${name}(${value})`, functions: [...calledFunctions, source] };
+  return {
+    expression: `${name}(${value})`,
+    functions: [...calledFunctions, `function ${name}(value) {\n  return ${body};\n}`],
+  };
 }
 
 export function getValidatorName(collection: string): string {

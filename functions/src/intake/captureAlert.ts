@@ -1,6 +1,5 @@
 import type { Alert, AlertContext } from '@safi/core/alerts';
-import { createCapture } from '@safi/core/captures';
-import { deriveId } from '@safi/core/records';
+import { createCapture, deriveCaptureId } from '@safi/core/captures';
 
 import type { ServerServices } from '../serverServices';
 import { createRecordIfAbsent } from '../shared/serverRecords';
@@ -15,12 +14,12 @@ export async function captureAlert(
 ): Promise<IntakeOutcome> {
   const now = getNow();
   const result = createCapture({ ...alert, receivedAt: Math.min(alert.receivedAt, now) }, context);
-  if (!result.isKept) return 'ignored';
+  if (!result.isKept) return result.reason === 'tooLong' ? 'textTooLong' : 'ignored';
 
   // The id uses the unclamped `receivedAt`, so that a retry from a phone with a fast clock is a redelivery.
   const record = {
     ...result.capture,
-    id: deriveId(alert.channel, result.capture.sender, result.capture.rawText, alert.receivedAt),
+    id: deriveCaptureId(alert),
   };
   const change = { collection: 'captures', record, isGenerated: true } as const;
   const isCreated = await createRecordIfAbsent(database, change, { userId, now });

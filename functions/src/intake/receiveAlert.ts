@@ -1,7 +1,6 @@
 import { bankPatternSchema, type Alert } from '@safi/core/alerts';
 import { INTAKE_TEST_TEXT, intakeRequestSchema, type IntakeResponse } from '@safi/core/api';
 import { HOUR_MS, MINUTE_MS } from '@safi/core/calendar';
-import { getCollectionPath, senderFormatSchema } from '@safi/core/records';
 
 import type { ServerServices } from '../serverServices';
 import { cacheResult } from '../shared/cacheResult';
@@ -16,7 +15,6 @@ import { updateIntakeStatus } from './updateIntakeStatus';
 const INTAKE_RATE_LIMIT: RateLimit = { name: 'receiveAlert', maxRequestCount: 600, windowMs: HOUR_MS };
 const BANK_PATTERNS_MAX_AGE_MS = 5 * MINUTE_MS;
 const BEARER_TOKEN_PATTERN = /^Bearer +(\S+)$/i;
-const NOT_DELETED = { field: 'deleted', operator: '==', value: false } as const;
 
 interface IntakeHttpRequest {
   method: string;
@@ -46,11 +44,7 @@ export function createAlertReceiver(services: ServerServices): AlertReceiver {
       return 'tested';
     }
 
-    const [bankPatterns, senderFormats] = await Promise.all([
-      getBankPatterns(),
-      listValidDocuments(database, senderFormatSchema, getCollectionPath('senderFormats', userId), NOT_DELETED),
-    ]);
-    const context = { country, timeZone, bankPatterns, senderFormats };
+    const context = { country, timeZone, bankPatterns: await getBankPatterns() };
     const outcome = await captureAlert(services, userId, alert, context);
     await updateIntakeStatus(database, userId, { lastReceivedAt: getNow() });
     return outcome;

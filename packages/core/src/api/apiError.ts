@@ -10,7 +10,7 @@ const COMMON_ERROR_CODES = [
   'internal',
 ] as const;
 
-export type ApiErrorCode = (typeof COMMON_ERROR_CODES)[number] | (typeof CALLABLES)[CallableName]['errorCodes'][number];
+export type ApiErrorCode = (typeof COMMON_ERROR_CODES | (typeof CALLABLES)[CallableName]['errorCodes'])[number];
 
 const API_ERROR_CODES: readonly unknown[] = [
   ...COMMON_ERROR_CODES,

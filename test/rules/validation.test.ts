@@ -1,0 +1,66 @@
+import { COLLECTION_NAMES, COLLECTIONS } from '@safi/core/records';
+
+import { buildDocument, setUpRulesEnvironment } from './rulesEnvironment';
+
+const { seedDocuments, canWrite } = setUpRulesEnvironment('demo-rules-validation');
+
+describe.each(COLLECTION_NAMES.filter((name) => COLLECTIONS[name].scope !== 'server'))('%s', (name) => {
+  test('a retry of the largest record stays within the expression limit', async () => {
+    await seedDocuments(buildDocument(name));
+
+    expect(await canWrite('owner', buildDocument(name))).toBe(true);
+  });
+
+  test('allows a record without its optional fields', async () => {
+    const optionalFields = Object.entries(COLLECTIONS[name].schema.shape)
+      .filter(([, schema]) => schema.safeParse(undefined).success)
+      .map(([field]) => [field, undefined]);
+    const document = buildDocument(name, { ...Object.fromEntries(optionalFields), updatedAt: 2000 });
+
+    expect(await canWrite('owner', document)).toBe(true);
+  });
+
+  test('denies an unknown field', async () => {
+    expect(await canWrite('owner', buildDocument(name, { updatedAt: 2000, unknownField: true }))).toBe(false);
+  });
+});
+
+const split = { categoryId: 'food', amountMinor: 1 };
+
+test.each([
+  ['a missing required field', { walletId: undefined }],
+  ['a fractional amount', { amountMinor: 12.5 }],
+  ['an amount of 0', { amountMinor: 0 }],
+  ['an amount as a string', { amountMinor: '100' }],
+  ['an amount over the maximum', { amountMinor: Number.MAX_SAFE_INTEGER }],
+  ['an unknown type', { type: 'gift' }],
+  ['a malformed date', { localDate: '15/01/2027' }],
+  ['an empty merchant', { merchant: '' }],
+  ['a null merchant', { merchant: null }],
+  ['a list as a note', { note: ['text'] }],
+  ['a note of 1,001 characters', { note: 'a'.repeat(1001) }],
+  ['a string as a flag', { isRefund: 'true' }],
+  ['one split', { splits: [split] }],
+  ['eleven splits', { splits: Array(11).fill(split) }],
+  ['an invalid second split', { splits: [split, { ...split, amountMinor: -1 }] }],
+  ['an empty id in a list', { matchedCaptureIds: ['a', 'b', ''] }],
+  ['an oversized id in a list', { matchedCaptureIds: ['a', 'b', 'c'.repeat(201)] }],
+  ['an unknown nested field', { link: { kind: 'goal', id: 'goal1', unknownField: 1 } }],
+])('denies a transaction with %s', async (_, overrides) => {
+  expect(await canWrite('owner', buildDocument('transactions', overrides))).toBe(false);
+});
+
+test.each([
+  ['transactions', 'note', 'line breaks', 'first\r\nsecond\n'],
+  ['transactions', 'note', '1,000 emoji', '💳'.repeat(1000)],
+  ['captures', 'rawText', '4,000 emoji', '💳'.repeat(4000)],
+  ['captures', 'rawText', '4,001 emoji', '💳'.repeat(4001)],
+] as const)('agrees with the schema on a %s %s of %s', async (name, field, _, text) => {
+  const document = buildDocument(name, { [field]: text });
+
+  expect(await canWrite('owner', document)).toBe(COLLECTIONS[name].schema.safeParse(document.record).success);
+});
+
+test('allows a wallet with empty lists', async () => {
+  expect(await canWrite('owner', buildDocument('wallets', { last4: [], senderPatterns: [] }))).toBe(true);
+});
