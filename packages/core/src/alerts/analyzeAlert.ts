@@ -1,12 +1,13 @@
 import { assignRoles, type RoledAmount } from './assignRoles';
 import { findAccounts, type AccountMention } from './findAccounts';
 import { findAmounts } from './findAmounts';
-import { findNames, untagNames, type NameMention, type NamePosition } from './findNames';
+import { findNames, type NameMention } from './findNames';
 import { isAdvertisement, mergeCues, readSentences, type Cue, type Sentence } from './readSentences';
 import { selectAmount, type AmountSelection } from './selectAmount';
 import { tagPhrases } from './tagPhrases';
 import type { AlertToken } from './token';
 import { tokenizeAlert } from './tokenizeAlert';
+import { untagNames } from './untagNames';
 
 /** What a text states, before any decision about it. It depends on neither the sender nor the user. */
 export interface AlertAnalysis {
@@ -28,15 +29,15 @@ function selectMainSentences(sentences: readonly Sentence[], selection: AmountSe
   return relevant.slice(0, Math.max(movementIndex, relevant.indexOf(selection.sentence)) + 1);
 }
 
-/** True for a name in a disclaimer or an advertisement, which is not the counterparty. */
-function isInRemark(
-  name: NameMention,
-  sentences: readonly Sentence[],
-  selection: AmountSelection | undefined,
-): boolean {
-  const sentence = sentences.find(({ lastIndex }) => name.firstIndex <= lastIndex);
-  if (!sentence || name.position === 'line') return false;
-  return name.firstIndex > sentence.disclaimerIndex || (sentence !== selection?.sentence && isAdvertisement(sentence));
+/** Returns the token indexes of disclaimers and advertisements, whose names and fees are not the transaction's. */
+function findRemarkIndexes(sentences: readonly Sentence[], selection: AmountSelection | undefined): Set<number> {
+  const indexes = new Set<number>();
+  for (const sentence of sentences) {
+    const isRemark = sentence !== selection?.sentence && isAdvertisement(sentence);
+    for (let index = isRemark ? sentence.firstIndex : sentence.disclaimerIndex; index <= sentence.lastIndex; index++)
+      indexes.add(index);
+  }
+  return indexes;
 }
 
 export function analyzeAlert(text: string): AlertAnalysis {
@@ -48,25 +49,14 @@ export function analyzeAlert(text: string): AlertAnalysis {
   const sentences = readSentences(tokens);
   const selection = selectAmount(tokens, amounts, sentences);
   const allCues = mergeCues(sentences);
+  const remarkIndexes = findRemarkIndexes(sentences, selection);
   return {
     tokens,
-    amounts,
+    amounts: amounts.filter(({ role, firstIndex }) => role !== 'fee' || !remarkIndexes.has(firstIndex)),
     selection,
     accounts: findAccounts(tokens, amounts),
-    names: names.filter((name) => !isInRemark(name, sentences, selection)),
+    names: names.filter((name) => name.position === 'line' || !remarkIndexes.has(name.firstIndex)),
     allCues,
     cues: selection ? mergeCues(selectMainSentences(sentences, selection)) : allCues,
   };
-}
-
-export function hasNameAt({ names }: AlertAnalysis, ...positions: NamePosition[]): boolean {
-  return names.some(({ position }) => positions.includes(position));
-}
-
-export function hasBalance({ amounts }: AlertAnalysis): boolean {
-  return amounts.some(({ role }) => role === 'balance' || role === 'limit');
-}
-
-export function hasAccountDigits({ accounts }: AlertAnalysis): boolean {
-  return accounts.some(({ last4 }) => last4 !== undefined);
 }

@@ -7,7 +7,7 @@ export interface ArabicWord {
   hasOwnSuffix: boolean;
 }
 
-const PREFIXES = ['', 'ال', 'و', 'ب', 'ل', 'لل', 'بال', 'وال', 'ف', 'وب', 'ول', 'ولل'];
+const PREFIXES = ['', 'ال', 'و', 'ب', 'ل', 'لل', 'بال', 'وال', 'وب', 'ول', 'ولل'];
 const OWN_SUFFIXES = ['ك', 'كم'];
 const SUFFIXES = ['', ...OWN_SUFFIXES, 'ها', 'ه'];
 const MIN_STEM_LENGTH = 2;

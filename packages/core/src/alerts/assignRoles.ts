@@ -12,6 +12,7 @@ export interface RoledAmount extends AmountMention {
 }
 
 const MAX_LABEL_DISTANCE = 12;
+const MAX_THRESHOLD_DISTANCE = 3;
 const VERB_TAGS: readonly Tag[] = ['past', 'success', 'debit', 'credit'];
 
 function getRole(token: AlertToken | undefined): AmountRole | undefined {
@@ -30,6 +31,14 @@ function isLabelLineEnd(tokens: readonly AlertToken[], index: number, amount: Am
   return index === amount.firstIndex - 1 && (previous?.text === ':' || getRole(previous) !== undefined);
 }
 
+/** In "Charge over your limit: $90", the words say why the alert was sent and do not label the amount. */
+function isAlertHeading(tokens: readonly AlertToken[], index: number, amount: AmountMention): boolean {
+  const isAfterColon = tokens[amount.firstIndex - 1]?.text === ':';
+  if (hasTag(tokens[index], 'threshold')) return isAfterColon || amount.firstIndex - index > MAX_THRESHOLD_DISTANCE;
+  if (!isAfterColon || !hasTag(tokens[index], 'limit')) return false;
+  return tokens.slice(Math.max(0, index - MAX_THRESHOLD_DISTANCE), index).some((token) => hasTag(token, 'threshold'));
+}
+
 function findRoleBefore(
   tokens: readonly AlertToken[],
   amount: AmountMention,
@@ -43,7 +52,7 @@ function findRoleBefore(
     const tokenRole = isSourceOfFunds(tokens, index) ? undefined : getRole(token);
     // The word before "balance" can change its meaning: "outstanding balance", "limit available".
     if (role) return tokenRole === 'due' || tokenRole === 'limit' || tokenRole === 'incidental' ? tokenRole : role;
-    if (tokenRole === 'threshold' && amount.firstIndex - index > 3) continue;
+    if (isAlertHeading(tokens, index, amount)) continue;
     if (tokenRole && tokenRole !== 'balance') return tokenRole;
     role = tokenRole;
     if (!role && hasAnyTag(token, MOVEMENT_TAGS)) return findRoleOfMovement(tokens, index, minIndex);
@@ -63,19 +72,19 @@ function findRoleOfMovement(tokens: readonly AlertToken[], index: number, minInd
   return 'transaction';
 }
 
-/** Returns the index of a label that follows its amount, as in "$230.16 bal", and has no amount of its own. */
-function findTrailingLabel(
+/** Reads a label that follows its amount, as in "$230.16 bal", and has no amount of its own. */
+function findRoleAfter(
   tokens: readonly AlertToken[],
   amount: AmountMention,
   next: AmountMention | undefined,
-): number | undefined {
+): AmountRole | undefined {
   const labelIndex = amount.lastIndex + 1;
   const role = getRole(tokens[labelIndex]);
   if (!role || role === 'threshold') return undefined;
   const gap = tokens.slice(labelIndex + 1, next?.firstIndex ?? labelIndex);
   return !next ||
     gap.some((token) => token.kind === 'break' || (hasAnyTag(token, MOVEMENT_TAGS) && token.letterCase !== 'none'))
-    ? labelIndex
+    ? role
     : undefined;
 }
 
@@ -84,8 +93,9 @@ export function assignRoles(tokens: readonly AlertToken[], amounts: readonly Amo
   let minIndex = 0;
   return amounts.map((amount, index) => {
     const roleBefore = findRoleBefore(tokens, amount, minIndex);
-    const labelIndex = roleBefore ? undefined : findTrailingLabel(tokens, amount, amounts[index + 1]);
-    minIndex = (labelIndex ?? amount.lastIndex) + 1;
-    return { ...amount, role: roleBefore ?? getRole(tokens[labelIndex ?? -1]) ?? 'transaction' };
+    const roleAfter = findRoleAfter(tokens, amount, amounts[index + 1]);
+    const isLabelledAfter = roleAfter && (!roleBefore || (roleBefore === 'transaction' && roleAfter === 'fee'));
+    minIndex = amount.lastIndex + (isLabelledAfter ? 2 : 1);
+    return { ...amount, role: isLabelledAfter ? roleAfter : (roleBefore ?? 'transaction') };
   });
 }

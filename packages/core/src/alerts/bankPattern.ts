@@ -23,6 +23,8 @@ export const bankPatternSchema = z.object({
     last4: groupNumberSchema.optional(),
     merchant: groupNumberSchema.optional(),
     balance: groupNumberSchema.optional(),
+    isRefund: z.boolean().optional(),
+    isCardRepayment: z.boolean().optional(),
   }),
   version: z.int().min(1),
 });

@@ -2,14 +2,16 @@ import { cleanMerchantName } from '../merchants';
 import { MAX_NAME_LENGTH, type AlertField, type ParsedAlert } from '../records';
 import { normalizeDigits, type TextSpan } from '../text';
 
-type FieldValues = Omit<ParsedAlert, 'spans' | 'merchant' | 'reference'>;
-type FieldSpans = Partial<Record<AlertField, TextSpan>>;
+export interface AlertFields {
+  values: Omit<ParsedAlert, 'spans' | 'merchant' | 'reference'>;
+  spans: Partial<Record<AlertField, TextSpan>>;
+}
 
 /** A card network pads the merchant's name with spaces before the city. */
 const PADDING_AND_REST = /\s{3}[^]*/;
 
-function readText(text: string, span: TextSpan): string {
-  return normalizeDigits(text.slice(span.start, span.end))
+function readText(text: string, { start, end }: TextSpan): string {
+  return normalizeDigits(text.slice(start, end))
     .replace(/\p{Cf}/gu, '')
     .replace(PADDING_AND_REST, '')
     .replace(/\s+/g, ' ')
@@ -17,13 +19,13 @@ function readText(text: string, span: TextSpan): string {
 }
 
 /** Reads the merchant and the reference from `text`, and omits absent fields, since Firestore refuses `undefined`. */
-export function buildParsedAlert(text: string, values: FieldValues, spanByField: FieldSpans): ParsedAlert {
+export function buildParsedAlert(text: string, { values, spans }: AlertFields): ParsedAlert {
   const parsed: ParsedAlert = {
     ...values,
-    merchant: spanByField.merchant && (cleanMerchantName(readText(text, spanByField.merchant)) || undefined),
-    reference: spanByField.reference && readText(text, spanByField.reference),
-    spans: (Object.keys(spanByField) as AlertField[]).flatMap((field) => {
-      const span = spanByField[field];
+    merchant: spans.merchant && (cleanMerchantName(readText(text, spans.merchant)) || undefined),
+    reference: spans.reference && readText(text, spans.reference),
+    spans: (Object.keys(spans) as AlertField[]).flatMap((field) => {
+      const span = spans[field];
       return span ? { field, start: span.start, end: span.end } : [];
     }),
   };

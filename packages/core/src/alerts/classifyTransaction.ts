@@ -1,6 +1,8 @@
 import type { ParsedAlert } from '../records';
-import { hasNameAt, type AlertAnalysis } from './analyzeAlert';
-import { isCardRepayment, isRefund } from './findDirection';
+import type { AlertAnalysis } from './analyzeAlert';
+import { hasNameAt } from './evidence';
+import { isCardRepayment } from './isCardRepayment';
+import { isRefund } from './isRefund';
 import { hasAnyCue } from './readSentences';
 
 type Classification = Pick<ParsedAlert, 'type' | 'categoryId' | 'isRefund' | 'isCardRepayment' | 'isCashDeposit'>;
@@ -14,7 +16,7 @@ function classifyCredit(analysis: AlertAnalysis): Classification {
   if (cues.has('transfer')) return { type: 'transfer' };
   if (cues.has('deposit') && cues.has('wallet')) return { type: 'topup' };
   if (allCues.has('atm')) return { type: 'income', isCashDeposit: true };
-  const hasPayer = hasNameAt(analysis, 'from', 'subject', 'object');
+  const hasPayer = hasNameAt(analysis, 'from', 'by', 'subject', 'object');
   // Only a merchant credits a card.
   if (cues.has('card') && !cues.has('receive') && (hasPayer || hasNameAt(analysis, 'at')))
     return { type: 'income', isRefund: true };
@@ -25,11 +27,11 @@ function classifyCredit(analysis: AlertAnalysis): Classification {
 function classifyDebit(analysis: AlertAnalysis): Classification {
   const { cues, allCues, selection } = analysis;
   if (selection?.amount.role === 'fee') return { type: 'expense', categoryId: 'fees' };
-  const hasMerchant = hasNameAt(analysis, 'at', 'nameLabel');
   if (cues.has('atm') && !cues.has('transfer')) return { type: 'atm' };
   // Some banks call a card purchase a withdrawal.
   if (cues.has('withdrawal') && !cues.has('purchase') && !cues.has('transfer')) {
-    return { type: allCues.has('atm') || !(hasMerchant || hasNameAt(analysis, 'to')) ? 'atm' : 'expense' };
+    const hasMerchant = hasNameAt(analysis, 'at', 'nameLabel', 'to', 'from', 'in');
+    return { type: hasMerchant && !hasAnyCue(allCues, ['atm', 'branch']) ? 'expense' : 'atm' };
   }
   if (hasAnyCue(cues, ['airtime', 'bill'])) return { type: 'expense', categoryId: 'bills' };
   const isPurchase = cues.has('purchase') || hasNameAt(analysis, 'at');

@@ -1,6 +1,6 @@
 import type { TextSpan } from '../text';
 import type { AmountMention } from './findAmounts';
-import { findLabel, hasAnyTag, hasTag, isPhoneNumber, type AlertToken } from './token';
+import { findLabel, hasAnyTag, hasTag, type AlertToken } from './token';
 import type { Tag } from './vocabulary/tags';
 
 /** A card, account or wallet that the text names, with or without digits. */
@@ -16,6 +16,7 @@ export interface AccountMention {
 }
 
 const NOUN_TAGS: readonly Tag[] = ['account', 'card'];
+const PARTY_TAGS: readonly Tag[] = ['payer', 'otherParty'];
 const PREPOSITION_TAGS: readonly Tag[] = ['from', 'to', 'via', 'by', 'on'];
 const PHRASE_END_TAGS: readonly Tag[] = [
   ...PREPOSITION_TAGS,
@@ -43,7 +44,7 @@ function isAccountNumber(tokens: readonly AlertToken[], index: number, hasNoun: 
     return hasNoun || hasAnyTag(label, PREPOSITION_TAGS) || !(isInMerchantName || IBAN_START.test(token.text));
   }
   if (!/^\d{2,}$/.test(token.text)) return false;
-  if (hasAnyTag(label, NOUN_TAGS)) return !(hasTag(label, 'wallet') && isPhoneNumber(token));
+  if (hasAnyTag(label, NOUN_TAGS) || (hasNoun && hasAnyTag(label, PARTY_TAGS))) return true;
   const isShort = token.text.length === 3 || token.text.length === 4;
   if (hasNoun) return isShort || hasTag(previous, 'digitsLink');
   return (
@@ -53,8 +54,13 @@ function isAccountNumber(tokens: readonly AlertToken[], index: number, hasNoun: 
   );
 }
 
+/** Returns the last two to four visible digits of a card or account number. */
+export function readLastDigits(accountNumber: string): string | undefined {
+  return LAST_DIGITS.exec(accountNumber)?.[1];
+}
+
 function readLast4(token: AlertToken): AccountMention['last4'] {
-  const digits = LAST_DIGITS.exec(token.text.slice(-24))?.[1];
+  const digits = readLastDigits(token.text);
   return digits === undefined ? undefined : { digits, start: token.start, end: token.end };
 }
 
@@ -78,7 +84,9 @@ export function findAccounts(tokens: readonly AlertToken[], amounts: readonly Am
       if (hasTag(token, 'own')) mention.isOwn = true;
       if (hasTag(token, 'card')) mention.isCard = true;
       if (hasTag(token, 'creditCard')) mention.isCreditCard = true;
-      if (hasAnyTag(token, NOUN_TAGS)) mentions.add(mention);
+      // Arabic names the party after the noun: حساب المرسل.
+      const noun = hasAnyTag(token, PARTY_TAGS) ? tokens[index - 1] : token;
+      if (hasAnyTag(noun, NOUN_TAGS)) mentions.add(mention);
     } else if (isAccountNumber(tokens, index, mentions.has(mention))) {
       mention.last4 = readLast4(token);
       mentions.add(mention);

@@ -3,7 +3,7 @@ import type { TextSpan } from '../text';
 import { findAmounts, type AmountMention } from './findAmounts';
 import { resolveMoney } from './resolveMoney';
 import { tagPhrases } from './tagPhrases';
-import { getRangeSpan } from './token';
+import { getRangeSpan, isInRange } from './token';
 import { tokenizeAlert } from './tokenizeAlert';
 
 export type AmountCandidate = Money & TextSpan;
@@ -13,9 +13,7 @@ export function findAmountCandidates(text: string, defaultCurrency: string): Amo
   const tokens = tagPhrases(tokenizeAlert(text));
   const amounts = findAmounts(tokens);
   const otherNumbers = tokens.flatMap((token, index): AmountMention[] => {
-    const isOther =
-      token.kind === 'number' &&
-      !amounts.some(({ firstIndex, lastIndex }) => index >= firstIndex && index <= lastIndex);
+    const isOther = token.kind === 'number' && !amounts.some((amount) => isInRange(amount, index));
     return isOther
       ? [{ firstIndex: index, lastIndex: index, digits: token.text, currencies: [], sign: undefined }]
       : [];

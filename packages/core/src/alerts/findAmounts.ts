@@ -1,4 +1,4 @@
-import { findLabel, hasAnyTag, hasTag, type AlertToken, type TokenRange } from './token';
+import { findLabel, hasAnyTag, hasTag, isProperNoun, joinTokens, type AlertToken, type TokenRange } from './token';
 import { WORD_LIKE_CURRENCY_CODES } from './vocabulary/currencies';
 import { MOVEMENT_TAGS, type Tag } from './vocabulary/tags';
 
@@ -37,10 +37,12 @@ function findNumberEnd(tokens: readonly AlertToken[], firstIndex: number): numbe
 
 /** In "at TOP 10 MARKET" and "at CAFE 24 ALL DAY", the ISO code is part of the name. */
 function isWordInName(tokens: readonly AlertToken[], currencyIndex: number, numberIndex: number): boolean {
-  if (!WORD_LIKE_CURRENCY_CODES.has(tokens[currencyIndex]?.text.toUpperCase() ?? '')) return false;
   if (DECIMAL_ENDING.test(tokens[numberIndex]?.text ?? '')) return false;
   const previous = tokens[Math.min(currencyIndex, numberIndex) - 1];
-  return hasTag(previous, 'at') || (previous?.letterCase === 'upper' && previous.tags.length === 0);
+  const next = tokens[Math.max(currencyIndex, numberIndex) + 1];
+  if (hasAnyTag(previous, ['at', 'from']) && !hasTag(previous, 'link') && isProperNoun(next)) return true;
+  const isWordLike = WORD_LIKE_CURRENCY_CODES.has(tokens[currencyIndex]?.text.toUpperCase() ?? '');
+  return isWordLike && (hasTag(previous, 'at') || isProperNoun(previous));
 }
 
 function findCurrencyBefore(tokens: readonly AlertToken[], numberIndex: number, minIndex: number): number | undefined {
@@ -53,7 +55,10 @@ function findCurrencyBefore(tokens: readonly AlertToken[], numberIndex: number, 
 /** The "$" of "NZD $5" adds nothing to the code before it. */
 function isCurrencySeparator(tokens: readonly AlertToken[], index: number): boolean {
   const text = tokens[index]?.text ?? '';
-  return CURRENCY_SEPARATORS.has(text) && (text !== '$' || tokens[index - 1]?.currencies !== undefined);
+  return (
+    CURRENCY_SEPARATORS.has(text) &&
+    (text !== '$' || (tokens[index - 1]?.text.length === 3 && tokens[index - 1]?.currencies !== undefined))
+  );
 }
 
 /** A currency between two numbers belongs to the second, unless only the first looks like money. */
@@ -66,9 +71,16 @@ function belongsToNextNumber(tokens: readonly AlertToken[], number: TokenRange):
   return !hasTag(findLabel(tokens, number.firstIndex), 'amount');
 }
 
-function findCurrencyAfter(tokens: readonly AlertToken[], number: TokenRange): number | undefined {
+function findCurrencyAfter(
+  tokens: readonly AlertToken[],
+  number: TokenRange,
+  currenciesBefore: readonly string[] | undefined,
+): number | undefined {
   const index = number.lastIndex + 1;
-  if (!tokens[index]?.currencies) return undefined;
+  const currency = tokens[index]?.currencies?.[0];
+  if (!currency) return undefined;
+  // A second currency can only narrow the first: "$12.00 CAD".
+  if (currenciesBefore && (currenciesBefore.length === 1 || !currenciesBefore.includes(currency))) return undefined;
   return belongsToNextNumber(tokens, number) || isWordInName(tokens, index, number.lastIndex) ? undefined : index;
 }
 
@@ -89,10 +101,21 @@ function readSign(token: AlertToken | undefined): AmountMention['sign'] {
   return token?.text === '-' || token?.text === '+' ? token.text : undefined;
 }
 
+/** Reads the "Cr" or "Dr" beside an amount, but not the title in "AED 50 Dr Smith". */
+function findLedgerSign(tokens: readonly AlertToken[], amount: TokenRange): AmountMention['sign'] {
+  const following = tokens[amount.lastIndex + 2];
+  const isTitle = following?.text === '.' || (following?.kind === 'word' && following.tags.length === 0);
+  const neighbours = [tokens[amount.firstIndex - 1], isTitle ? undefined : tokens[amount.lastIndex + 1]];
+  const mark = neighbours.find((token) => token?.tags.length === 0 && (token.text === 'cr' || token.text === 'dr'));
+  return mark && (mark.text === 'cr' ? '+' : '-');
+}
+
 /** A sign touches the amount and nothing else: the hyphens of "Tesco - £5" and "50-Cairo" are punctuation. */
 function findSign(tokens: readonly AlertToken[], amount: TokenRange, number: TokenRange): AmountMention['sign'] {
   const innerSign = amount.firstIndex < number.firstIndex ? readSign(tokens[number.firstIndex - 1]) : undefined;
   if (innerSign) return innerSign;
+  const ledgerSign = findLedgerSign(tokens, amount);
+  if (ledgerSign) return ledgerSign;
   const before = tokens[amount.firstIndex - 1];
   const isBeforeFree = !before?.isAttached || tokens[amount.firstIndex - 2]?.kind === 'symbol';
   if (readSign(before) && tokens[amount.firstIndex]?.isAttached && isBeforeFree) return readSign(before);
@@ -111,16 +134,12 @@ function isPartOfCode(tokens: readonly AlertToken[], range: TokenRange, digits: 
 }
 
 function readAmount(tokens: readonly AlertToken[], number: TokenRange, minIndex: number): AmountMention | undefined {
-  const digits = tokens
-    .slice(number.firstIndex, number.lastIndex + 1)
-    .map(({ text }) => text)
-    .join('');
+  const digits = joinTokens(tokens, number);
   const beforeIndex = findCurrencyBefore(tokens, number.firstIndex, minIndex);
   const currenciesBefore = tokens[beforeIndex ?? -1]?.currencies;
   const hasTrailingSign = readSign(tokens[number.lastIndex + 1]) && tokens[number.lastIndex + 1]?.isAttached;
   const signedNumber = hasTrailingSign ? { ...number, lastIndex: number.lastIndex + 1 } : number;
-  // The code in "$12.00 CAD" says which dollar it is.
-  const afterIndex = currenciesBefore?.length === 1 ? undefined : findCurrencyAfter(tokens, signedNumber);
+  const afterIndex = findCurrencyAfter(tokens, signedNumber, currenciesBefore);
   const currencies = tokens[afterIndex ?? -1]?.currencies ?? currenciesBefore ?? [];
   if (currencies.length === 0 && !isAmountWithoutCurrency(tokens, number, digits)) return undefined;
   const range = { firstIndex: beforeIndex ?? number.firstIndex, lastIndex: afterIndex ?? number.lastIndex };

@@ -1,4 +1,4 @@
-import { hasAnyTag, hasTag, isPhoneNumber, type AlertToken } from './token';
+import { findLabel, hasAnyTag, hasTag, isPhoneNumber, isProperNoun, type AlertToken } from './token';
 import { MOVEMENT_TAGS, type Tag } from './vocabulary/tags';
 
 interface NameSearch {
@@ -12,7 +12,7 @@ interface NameSearch {
 }
 
 const MAX_NAME_TOKEN_COUNT = 16;
-const NAME_SYMBOLS = /^([-&'./#_+@]|\*+|\.+)$/;
+const NAME_SYMBOLS = /^([-&'./#_+@%]|\*+|\.+)$/;
 const NAME_PARTICLES = new Set(['and', 'of', 'the', 'for', 'de', 'du', 'la', 'el', 'al', 'bin', 'n']);
 
 /** These end a name in any letter case. */
@@ -40,6 +40,7 @@ const GRAMMAR_TAGS: readonly Tag[] = [
   'boundary',
   'disclaimer',
   'future',
+  'toUser',
   'success',
   'amount',
   'balance',
@@ -48,7 +49,7 @@ const GRAMMAR_TAGS: readonly Tag[] = [
   'transaction',
 ];
 /** Arabic has no capitals, so any other vocabulary word ends an Arabic name. */
-const ARABIC_NAME_TAGS: readonly Tag[] = ['promotion', 'chat', 'identifier', 'unit', 'bill'];
+const ARABIC_NAME_TAGS: readonly Tag[] = ['promotion', 'chat', 'identifier', 'unit', 'bill', 'branch'];
 
 function isArabicNameWord(token: AlertToken, next: AlertToken | undefined): boolean {
   // The name علي and the preposition على have the same normalized form.
@@ -60,32 +61,54 @@ function isArabicNameWord(token: AlertToken, next: AlertToken | undefined): bool
   );
 }
 
-function isLatinNameWord(search: NameSearch, token: AlertToken, index: number): boolean {
-  const { tokens, firstIndex, isMerchantSlot, isAllCapitals, amountIndexes } = search;
+/** A vocabulary word starts a name in the merchant's slot, or when the next word continues it: "to Credit Karma". */
+function canStartName({ tokens, firstIndex, isMerchantSlot, isAllCapitals }: NameSearch, token: AlertToken): boolean {
+  if (isMerchantSlot) return true;
+  const next = tokens[firstIndex + 1];
+  if (isAllCapitals || next?.letterCase !== token.letterCase) return false;
+  if (!isProperNoun(next) && !NAME_PARTICLES.has(next.text)) return false;
+  const isAfterPreposition = hasAnyTag(findLabel(tokens, firstIndex), ['from', 'to', 'with']);
+  return isAfterPreposition || !(hasAnyTag(token, GRAMMAR_TAGS) || hasAnyTag(token, MOVEMENT_TAGS));
+}
+
+function canContinueName(
+  { tokens, amountIndexes, isMerchantSlot, isAllCapitals }: NameSearch,
+  token: AlertToken,
+  index: number,
+): boolean {
   const next = tokens[index + 1];
-  const isFirst = index === firstIndex;
-  if (token.letterCase === 'lower' && !isFirst) {
-    if (token.isAttached) return true;
-    if (NAME_PARTICLES.has(token.text))
-      return next?.letterCase === 'title' && next.tags.length === 0 && !next.currencies;
-    return token.tags.length === 0 && tokens[firstIndex]?.letterCase === 'lower';
-  }
-  if (token.currencies && (isFirst ? !isMerchantSlot : hasTag(next, 'balance'))) return false;
-  if (token.tags.length === 0) return true;
-  if (token.letterCase === 'lower' || next?.text === ':' || hasAnyTag(token, STATUS_TAGS)) return false;
-  if (isFirst)
-    return (
-      isMerchantSlot ||
-      (next?.letterCase === token.letterCase &&
-        next.tags.length === 0 &&
-        !next.currencies &&
-        !hasAnyTag(token, GRAMMAR_TAGS) &&
-        !hasAnyTag(token, MOVEMENT_TAGS))
-    );
+  // "Acme Payment of …" names the merchant and then the kind of transaction.
+  if (!isMerchantSlot && hasAnyTag(token, ['purchase', 'payment', 'transfer']) && next?.letterCase === 'lower')
+    return false;
   if (!hasAnyTag(token, GRAMMAR_TAGS)) return !(isAllCapitals && hasAnyTag(token, ['link', 'for', 'in', 'by']));
-  const isLabel =
-    amountIndexes.has(index + 1) || hasTag(next, 'balance') || hasTag(next, 'limit') || next?.kind === 'date';
+  const isLabel = amountIndexes.has(index + 1) || hasAnyTag(next, ['balance', 'limit']) || next?.kind === 'date';
   return token.letterCase === 'upper' && !isAllCapitals && !isLabel;
+}
+
+function isLowercaseNameWord({ tokens, firstIndex }: NameSearch, token: AlertToken, index: number): boolean {
+  if (index === firstIndex) return token.tags.length === 0 && !token.currencies;
+  if (token.isAttached) return true;
+  if (NAME_PARTICLES.has(token.text))
+    return isProperNoun(tokens[index + 1]) && tokens[index + 1]?.letterCase === 'title';
+  return token.tags.length === 0 && tokens[firstIndex]?.letterCase === 'lower';
+}
+
+function isLatinNameWord(search: NameSearch, token: AlertToken, index: number): boolean {
+  if (token.letterCase === 'lower') return isLowercaseNameWord(search, token, index);
+  const next = search.tokens[index + 1];
+  const isFirst = index === search.firstIndex;
+  if (token.currencies) return isFirst ? canStartName(search, token) : !hasTag(next, 'balance');
+  // A word before a colon is the label of the next field.
+  if (token.tags.length === 0) return isFirst || next?.text !== ':' || token.letterCase === 'upper';
+  if (next?.text === ':' || hasAnyTag(token, STATUS_TAGS)) return false;
+  // "Will Smith", "Sea View Hotel".
+  if (
+    hasAnyTag(token, isFirst ? ['future'] : ['future', 'disclaimer']) &&
+    next?.letterCase === 'title' &&
+    isProperNoun(next)
+  )
+    return true;
+  return isFirst ? canStartName(search, token) : canContinueName(search, token, index);
 }
 
 function isNamePart(search: NameSearch, token: AlertToken, index: number): boolean {

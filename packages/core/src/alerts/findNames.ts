@@ -1,19 +1,20 @@
 import type { AmountMention } from './findAmounts';
-import { hasAnyTag, hasTag, isPhoneNumber, type AlertToken, type TokenRange } from './token';
+import { findLabel, hasAnyTag, hasTag, isPhoneNumber, type AlertToken, type TokenRange } from './token';
 import { findNameEnd } from './findNameEnd';
 import type { Tag } from './vocabulary/tags';
 
 const INTRODUCER_TAGS = ['nameLabel', 'at', 'from', 'to', 'with', 'by', 'for', 'in', 'on'] as const satisfies Tag[];
 
 /** What marks the words as a name: the preposition before them, or their position. */
-export type NamePosition = (typeof INTRODUCER_TAGS)[number] | 'subject' | 'object' | 'afterAmount' | 'line';
+export type NamePosition =
+  (typeof INTRODUCER_TAGS)[number] | 'subject' | 'object' | 'afterAmount' | 'afterCard' | 'beforeKind' | 'line';
 
 export interface NameMention extends TokenRange {
   position: NamePosition;
 }
 
 const MAX_PREFIX_LENGTH = 5;
-const SUBJECT_VERB_TAGS: readonly Tag[] = ['sentToUser', 'receivedFromUser', 'send', 'refund'];
+const SUBJECT_VERB_TAGS: readonly Tag[] = ['sentToUser', 'receivedFromUser', 'send', 'receive', 'refund'];
 
 function getPosition(
   tokens: readonly AlertToken[],
@@ -21,19 +22,23 @@ function getPosition(
   amountIndexes: ReadonlySet<number>,
 ): NamePosition | undefined {
   const token = tokens[index];
-  if (!token || token.kind === 'break') return 'line';
+  if (!token || token.kind === 'break' || token.kind === 'date' || token.text === '·') return 'line';
   if (amountIndexes.has(index)) return amountIndexes.has(index + 1) ? undefined : 'afterAmount';
-  if (token.text === '@') return 'at';
+  if (token.text === '@') return token.isAttached ? undefined : 'at';
+  if (token.kind === 'number' || token.kind === 'mask')
+    return hasTag(findLabel(tokens, index), 'card') ? 'afterCard' : undefined;
   // French "à" is normalized to the English article.
   if (token.text === 'a' && amountIndexes.has(index - 1)) return 'to';
   if (token.tags.length === 0 || hasTag(token, 'own')) return undefined;
+  if (hasTag(token, 'purchase') && /^[-:/]$/.test(tokens[index + 1]?.text ?? '')) return 'for';
   const introducer = INTRODUCER_TAGS.find((tag) => token.tags.includes(tag));
   return introducer ?? (hasTag(token, 'past') && hasAnyTag(token, ['send', 'deposit']) ? 'object' : undefined);
 }
 
 /** True for what stands between a preposition and the name: "From: 7785; NAME", "to account NAME". */
 function isNamePrefix(token: AlertToken | undefined, next: AlertToken | undefined, position: NamePosition): boolean {
-  if (token?.kind === 'symbol') return !token.currencies && (position !== 'afterAmount' || token.text !== '(');
+  if (token?.kind === 'symbol')
+    return !token.currencies && token.text !== '%' && (position !== 'afterAmount' || token.text !== '(');
   if (position !== 'from' && position !== 'to') return false;
   if (token?.kind === 'mask') return true;
   if (token?.kind === 'number')
@@ -47,7 +52,10 @@ function refineLinePosition(tokens: readonly AlertToken[], lastIndex: number): N
   const [next, second] = tokens
     .slice(lastIndex + 1, lastIndex + 6)
     .filter((token) => token.kind !== 'symbol' && !hasTag(token, 'link'));
-  if (hasTag(next, 'past') && hasAnyTag(next, SUBJECT_VERB_TAGS)) return 'subject';
+  if (hasTag(next, 'sentToUser')) return 'subject';
+  const isHeading = tokens[lastIndex + 1]?.kind === 'symbol';
+  if (!isHeading && hasTag(next, 'past') && hasAnyTag(next, SUBJECT_VERB_TAGS)) return 'subject';
+  if (hasAnyTag(tokens[lastIndex + 1], ['purchase', 'payment']) && !hasTag(next, 'past')) return 'beforeKind';
   if (next && next.text !== '\n') return undefined;
   return hasTag(second, 'sentToUser') ? 'subject' : 'line';
 }
@@ -55,7 +63,8 @@ function refineLinePosition(tokens: readonly AlertToken[], lastIndex: number): N
 /** In "to Gold Rewards Card", the words name the user's own account. */
 function isAccountName(tokens: readonly AlertToken[], lastIndex: number, position: NamePosition): boolean {
   const next = tokens[lastIndex + 1];
-  if (position === 'at' || position === 'nameLabel' || next?.letterCase === 'none') return false;
+  if (position === 'at' || position === 'nameLabel' || position === 'afterAmount' || next?.letterCase === 'none')
+    return false;
   return hasAnyTag(next, ['account', 'card']) && tokens[lastIndex + 2]?.text !== ':';
 }
 
@@ -81,21 +90,12 @@ export function findNames(tokens: readonly AlertToken[], amounts: readonly Amoun
     const isMerchantSlot = start === 'at' || start === 'nameLabel';
     const lastIndex = findNameEnd({ tokens, amountIndexes, isAllCapitals, firstIndex, isMerchantSlot });
     if (lastIndex === undefined || isAccountName(tokens, lastIndex, start)) continue;
+    // "From ACME BANK:" is the sender's signature.
+    if (index === 0 && tokens[lastIndex + 1]?.text === ':') continue;
     const position = start === 'line' ? refineLinePosition(tokens, lastIndex) : start;
-    if (position) names.push({ position, firstIndex, lastIndex });
+    if (!position) continue;
+    names.push({ position, firstIndex, lastIndex });
+    index = lastIndex - 1;
   }
   return names;
-}
-
-/** Returns `tokens` without the tags of words inside names, so that "at FREE ZONE CAFE" is not a promotion. */
-export function untagNames(tokens: readonly AlertToken[], names: readonly NameMention[]): AlertToken[] {
-  const untaggedTokens = [...tokens];
-  for (const { firstIndex, lastIndex, position } of names) {
-    if (position === 'line' || position === 'for' || position === 'afterAmount') continue;
-    for (let index = firstIndex; index <= lastIndex; index++) {
-      const token = tokens[index];
-      if (token?.tags.length && !hasAnyTag(token, ['atm', 'salary'])) untaggedTokens[index] = { ...token, tags: [] };
-    }
-  }
-  return untaggedTokens;
 }

@@ -1,5 +1,5 @@
 import type { TextSpan } from '../text';
-import { findLabel, getRangeSpan, hasTag, type AlertToken } from './token';
+import { findLabel, getRangeSpan, hasTag, joinTokens, type AlertToken } from './token';
 
 const MAX_REFERENCE_TOKEN_COUNT = 6;
 const REFERENCE = /^(?=.*\d)[a-z\d-]{4,40}$/;
@@ -20,11 +20,8 @@ export function findReference(tokens: readonly AlertToken[]): TextSpan | undefin
       isReferencePart(tokens[lastIndex + 1])
     )
       lastIndex++;
-    const text = tokens
-      .slice(firstIndex, lastIndex + 1)
-      .map((token) => token.text)
-      .join('');
-    if (REFERENCE.test(text)) return getRangeSpan(tokens, { firstIndex, lastIndex });
+    const range = { firstIndex, lastIndex };
+    if (REFERENCE.test(joinTokens(tokens, range))) return getRangeSpan(tokens, range);
   }
   return undefined;
 }

@@ -1,21 +1,49 @@
 import type { RejectionReason } from './alert';
-import { hasAccountDigits, hasBalance, hasNameAt, type AlertAnalysis } from './analyzeAlert';
+import type { AlertAnalysis } from './analyzeAlert';
+import { hasAccountDigits, hasBalance, hasNameAt, hasToken, isConversational } from './evidence';
+import type { SenderKind } from './identifySender';
 import { isOneTimeCode } from './isOneTimeCode';
 import { hasAnyCue } from './readSentences';
 
 function isDeclined({ cues, allCues }: AlertAnalysis): boolean {
-  const hasFailed = allCues.has('declined') || allCues.has('negated') || cues.has('cancelled');
   // A failed payment whose money came back is a refund.
-  const isReturned =
-    hasAnyCue(allCues, ['refund', 'reversal']) &&
-    (allCues.has('completed') || !hasAnyCue(allCues, ['declined', 'negated']));
-  const isCancelledAndCredited = cues.has('cancelled') && allCues.has('credit') && !allCues.has('transfer');
-  return hasFailed && !isReturned && !isCancelledAndCredited;
+  if (allCues.has('returned')) return false;
+  // A cancelled card purchase returns money; a cancelled transfer or order moves none.
+  if (cues.has('cancelled') && !hasAnyCue(allCues, ['credit', 'refund', 'reversal', 'card', 'purchase'])) return true;
+  // A receipt can warn of failures in its closing remarks, or charge a fee for one.
+  if (cues.has('posted')) return cues.has('declined') && !cues.has('fee');
+  return allCues.has('declined') || (cues.has('negated') && !cues.has('past'));
+}
+
+function isPersonalMessage(analysis: AlertAnalysis, senderKind: SenderKind): boolean {
+  if (senderKind === 'institution' || senderKind === 'app' || !isConversational(analysis)) return false;
+  // A payment alert can quote the payer's note.
+  return !hasAnyCue(
+    analysis.cues,
+    senderKind === 'person' ? ['success', 'amount', 'reference'] : ['completed', 'amount', 'card', 'at'],
+  );
+}
+
+/** "You spent £400 last month" repeats what other alerts have reported. */
+function isSpendingSummary(analysis: AlertAnalysis): boolean {
+  const { cues } = analysis;
+  return (
+    cues.has('spend') &&
+    hasAnyCue(cues, ['period', 'today']) &&
+    !hasNameAt(analysis, 'at', 'with') &&
+    !hasAccountDigits(analysis)
+  );
+}
+
+/** True for a refund or a reward that is promised but has not arrived. */
+function isAwaitedCredit({ cues, allCues }: AlertAnalysis): boolean {
+  if (cues.has('inTransit')) return !hasAnyCue(cues, ['send', 'transfer', 'payment']);
+  return hasAnyCue(cues, ['refund', 'earning']) && cues.has('completed') && allCues.has('future');
 }
 
 /** Classifies a text that has no amount that could be a transaction's. */
 function classifyWithoutAmount(analysis: AlertAnalysis): RejectionReason {
-  const { allCues, amounts, tokens } = analysis;
+  const { allCues, amounts } = analysis;
   if (allCues.has('request')) return 'request';
   const isAnnouncement = hasAnyCue(allCues, ['notice', 'acknowledged', 'chat', 'unit']);
   const isFinancial =
@@ -24,13 +52,7 @@ function classifyWithoutAmount(analysis: AlertAnalysis): RejectionReason {
   if (allCues.has('completed') && isFinancial && !isAnnouncement) return 'unparseable';
   if (hasAnyCue(allCues, ['reminder', 'planned'])) return 'reminder';
   if (allCues.has('promotion')) return 'promotion';
-  if (
-    allCues.has('movement') &&
-    !isAnnouncement &&
-    hasAccountDigits(analysis) &&
-    tokens.some(({ kind }) => kind === 'number')
-  )
-    return 'unparseable';
+  if (allCues.has('movement') && !isAnnouncement && hasAccountDigits(analysis)) return 'unparseable';
   return allCues.has('balance') && amounts.length > 0 ? 'balance' : 'notice';
 }
 
@@ -39,33 +61,42 @@ function hasCounterpartyBesideAmount({ names, selection }: AlertAnalysis): boole
   return names.some(({ position, firstIndex }) => firstIndex <= lastIndex && ['at', 'from', 'to'].includes(position));
 }
 
+/** A receipt in the form of a list has no verb, and can run on into a due date or an advertisement. */
+function isListReceipt(analysis: AlertAnalysis): boolean {
+  const { cues } = analysis;
+  if (!cues.has('movement') || !hasAccountDigits(analysis)) return false;
+  if (hasToken(analysis, 'time')) return true;
+  return (
+    !cues.has('due') && (hasBalance(analysis) || (hasNameAt(analysis, 'at', 'nameLabel') && !cues.has('promotion')))
+  );
+}
+
 /** Classifies a text that has an amount but no verb that reports a finished movement. */
 function classifyWithoutCompletion(analysis: AlertAnalysis): RejectionReason | undefined {
   const { cues, allCues } = analysis;
-  if (allCues.has('request')) return 'request';
+  if (allCues.has('request') && !hasBalance(analysis)) return 'request';
   if (cues.has('planned')) return allCues.has('promotion') ? 'promotion' : 'reminder';
-  // A receipt in the form of a list has no verb, and can end with a due date or an advertisement.
-  const hasReceiptFields =
-    hasAccountDigits(analysis) && (hasBalance(analysis) || hasNameAt(analysis, 'at', 'nameLabel'));
-  if (hasReceiptFields && cues.has('movement') && !cues.has('promotion')) return undefined;
-  const isReceiptLike = (cues.has('movement') && hasAccountDigits(analysis)) || hasBalance(analysis);
-  const relevantCues = isReceiptLike ? cues : allCues;
+  if (isListReceipt(analysis)) return undefined;
+  const isReceiptLike =
+    hasBalance(analysis) || (cues.has('movement') && (hasAccountDigits(analysis) || hasToken(analysis, 'time')));
+  const relevantCues = isReceiptLike || hasCounterpartyBesideAmount(analysis) ? cues : allCues;
   if (relevantCues.has('reminder')) return 'reminder';
-  if (cues.has('promotion')) return 'promotion';
+  if (relevantCues.has('promotion')) return 'promotion';
+  if (isReceiptLike) return undefined;
   if (cues.has('notice')) return 'notice';
-  return relevantCues.has('promotion') && !hasCounterpartyBesideAmount(analysis) ? 'promotion' : undefined;
+  return cues.has('bill') && cues.has('own') && !allCues.has('movement') ? 'reminder' : undefined;
 }
 
 /** Returns why the text is not a transaction, or undefined when it may be one. */
-export function findRejection(analysis: AlertAnalysis): RejectionReason | undefined {
-  const { cues, allCues, selection } = analysis;
+export function findRejection(analysis: AlertAnalysis, senderKind: SenderKind): RejectionReason | undefined {
+  const { cues, selection } = analysis;
   if (isOneTimeCode(analysis)) return 'otp';
   if (isDeclined(analysis)) return 'declined';
+  if (isPersonalMessage(analysis, senderKind)) return 'notice';
   if (!selection) return classifyWithoutAmount(analysis);
-  const hasPostedVerb = cues.has('completed') && hasAnyCue(cues, ['debit', 'credit']);
-  if (cues.has('acknowledged') && !hasPostedVerb) return 'notice';
-  if (cues.has('request') && !hasPostedVerb) return 'request';
-  if (!cues.has('completed')) return classifyWithoutCompletion(analysis);
-  const isAwaitedCredit = hasAnyCue(cues, ['refund', 'earning']) && allCues.has('future') && !cues.has('past');
-  return isAwaitedCredit && !hasPostedVerb ? 'notice' : undefined;
+  if (isSpendingSummary(analysis)) return 'notice';
+  if (hasAnyCue(cues, ['posted', 'past'])) return undefined;
+  if (cues.has('acknowledged') || isAwaitedCredit(analysis)) return 'notice';
+  if (cues.has('request')) return 'request';
+  return cues.has('completed') ? undefined : classifyWithoutCompletion(analysis);
 }

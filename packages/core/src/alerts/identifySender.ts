@@ -12,8 +12,10 @@ export interface SenderIdentity {
   /** The currency of the institution's country, then that of the user's. */
   localCurrencies: string[];
   timeZone: string;
+  userCountry: string;
 }
 
+const INTERNATIONAL_BANKS = /^(Revolut|Wise|N26|bunq)\b/;
 const PHONE_NUMBER = /^\+?[\d ()-]{10,20}$/;
 const ANDROID_PACKAGE = /^[a-z]{2,3}(\.\w+)+$/;
 
@@ -26,12 +28,16 @@ export function identifySender(sender: string, context: AlertContext): SenderIde
   const institution = findInstitution(sender, context.country);
   const userCountry = getCountry(context.country);
   // An app such as Revolut serves many countries, and in each writes the local currency.
-  const isInternational = institution?.kind === 'paymentApp' || institution?.kind === 'bnpl';
+  const isInternational =
+    institution?.kind === 'paymentApp' ||
+    institution?.kind === 'bnpl' ||
+    INTERNATIONAL_BANKS.test(institution?.name ?? '');
   const institutionCountry = institution && !isInternational ? getCountry(institution.country) : undefined;
   return {
     kind: institution ? 'institution' : classifyUnlistedSender(sender),
     institutionId: institution?.id,
     localCurrencies: [institutionCountry, userCountry].flatMap((country) => country?.currency ?? []),
+    userCountry: context.country,
     timeZone: context.timeZone ?? userCountry?.timeZone ?? 'UTC',
   };
 }

@@ -5,3 +5,4 @@ export * from './normalizeAlertText';
 export * from './parseAlert';
 export type { AlertToken } from './token';
 export * from './tokenizeAlert';
+export * from './vocabulary/keywords';

@@ -1,19 +1,48 @@
-import { hasBalance, type AlertAnalysis } from './analyzeAlert';
-import { findLabel, hasAnyTag, hasTag, type AlertToken } from './token';
+import type { AlertAnalysis } from './analyzeAlert';
+import { hasBalance } from './evidence';
+import { findLabel, hasAnyTag, hasTag, isInRange, type AlertToken } from './token';
 import type { Tag } from './vocabulary/tags';
 
 const CODE_TAGS: readonly Tag[] = ['otp', 'code'];
-const OTHER_NUMBER_LABELS: readonly Tag[] = ['account', 'card', 'reference', 'identifier', 'dateLabel', 'at', 'to'];
+const FIGURE_LABELS: readonly Tag[] = ['reference', 'balance', 'limit', 'amount'];
+const IDENTIFIER_LABELS: readonly Tag[] = [
+  'account',
+  'card',
+  'identifier',
+  'dateLabel',
+  'at',
+  'from',
+  'to',
+  'via',
+  'by',
+];
 const CODE_DIGITS = /^\d{4,8}$/;
 const CODE_HALF = /^\d{3}$/;
+const USUAL_CODE_LENGTH = 6;
+const MAX_CODE_LENGTH = 8;
 
 /** Matches "482913", "482 913", "482-913" and "A7K2Q9". */
 function hasCodeShape(tokens: readonly AlertToken[], index: number): boolean {
   const token = tokens[index];
-  if (token?.kind === 'code') return token.text.length <= 8;
+  if (token?.kind === 'code') return token.text.length <= MAX_CODE_LENGTH;
   if (token?.kind !== 'number') return false;
   const secondHalf = tokens[tokens[index + 1]?.text === '-' ? index + 2 : index + 1];
   return CODE_DIGITS.test(token.text) || (CODE_HALF.test(token.text) && CODE_HALF.test(secondHalf?.text ?? ''));
+}
+
+/** True for a number that is neither an amount nor part of another field. */
+function isUnexplained({ tokens, amounts, names }: AlertAnalysis, index: number): boolean {
+  const label = findLabel(tokens, index);
+  if (
+    hasAnyTag(label, FIGURE_LABELS) ||
+    amounts.some((amount) => amount.currencies.length > 0 && isInRange(amount, index))
+  )
+    return false;
+  // In "the OTP for your card is 1234", the noun before "is" labels nothing.
+  if (hasAnyTag(label, CODE_TAGS) || hasTag(tokens[tokens[index - 1]?.text === ':' ? index - 2 : index - 1], 'link'))
+    return true;
+  const isInName = tokens[index]?.text.length !== USUAL_CODE_LENGTH && names.some((name) => isInRange(name, index));
+  return !isInName && !hasAnyTag(label, IDENTIFIER_LABELS);
 }
 
 /** Matches "code: 1234" and "1234 is your Acme code". */
@@ -24,35 +53,43 @@ function isCalledCode(tokens: readonly AlertToken[], index: number): boolean {
   );
 }
 
-function isUnexplainedNumber({ tokens, amounts, accounts }: AlertAnalysis, index: number): boolean {
-  const isPredicate =
-    hasTag(tokens[index - 1], 'link') || (hasTag(tokens[index - 2], 'link') && tokens[index - 1]?.text === ':');
-  if (amounts.some((amount) => amount.currencies.length > 0 && index >= amount.firstIndex && index <= amount.lastIndex))
-    return false;
-  if (isPredicate) return !hasAnyTag(findLabel(tokens, index), ['reference', 'balance', 'limit', 'amount']);
-  if (accounts.some(({ last4 }) => last4?.start === tokens[index]?.start && tokens[index]?.text.length === 4))
-    return false;
-  return !hasAnyTag(findLabel(tokens, index), [...OTHER_NUMBER_LABELS, 'balance', 'limit', 'amount']);
+/** Matches "enter 1234", "1234 to confirm" and an opening "1234 is …", whatever the code is called. */
+function isUsedAsCode(tokens: readonly AlertToken[], index: number): boolean {
+  const next = tokens[index + 1];
+  return (
+    hasTag(findLabel(tokens, index), 'codeInstruction') ||
+    hasTag(next, 'codeInstruction') ||
+    (index === 0 && hasTag(next, 'link'))
+  );
+}
+
+/** True when a word with `tag` stands outside a warning such as "never share your PIN or OTP". */
+function isMentionedOutsideWarning(tokens: readonly AlertToken[], tag: Tag): boolean {
+  let isInWarning = false;
+  return tokens.some((token) => {
+    isInWarning = token.kind !== 'break' && (isInWarning || hasAnyTag(token, ['secrecy', 'disclaimer', 'negation']));
+    return !isInWarning && hasTag(token, tag);
+  });
 }
 
 /** True when the text delivers a secret code. A receipt that only warns "never share your OTP" does not. */
 export function isOneTimeCode(analysis: AlertAnalysis): boolean {
-  const { tokens, selection, cues } = analysis;
-  // The tokens are read instead of the cues because a code can follow a disclaimer.
-  const hasOtpPhrase = tokens.some((token) => hasTag(token, 'otp'));
-  const hasCodeWord = tokens.some((token) => hasTag(token, 'code'));
-  const hasInstruction = tokens.some((token) => hasTag(token, 'codeInstruction'));
-  if (!hasOtpPhrase && !hasCodeWord && !hasInstruction) return false;
-
+  const { tokens, selection, cues, allCues } = analysis;
   const isReceipt = selection !== undefined && (cues.has('completed') || hasBalance(analysis));
-  const codeIndexes = tokens.flatMap((_token, index) => (hasCodeShape(tokens, index) ? [index] : []));
-  if (codeIndexes.some((index) => isCalledCode(tokens, index))) {
-    return !isReceipt || (!hasBalance(analysis) && (hasOtpPhrase || hasInstruction));
-  }
-  const isAboutCode = cues.has('otp') || cues.has('code');
-  if (isReceipt && !isAboutCode) return false;
-  if (codeIndexes.some((index) => isUnexplainedNumber(analysis, index))) {
-    return hasOtpPhrase || (!isReceipt && !cues.has('promotion')) || (hasCodeWord && hasInstruction);
-  }
-  return !isReceipt && cues.has('otp') && !cues.has('declined');
+  const isAboutOtp = allCues.has('otp') && isMentionedOutsideWarning(tokens, 'otp');
+  if (isAboutOtp && !isReceipt && !allCues.has('declined')) return true;
+
+  const hasWord = (tag: Tag): boolean => tokens.some((token) => hasTag(token, tag));
+  return tokens.some((token, index) => {
+    if (!hasCodeShape(tokens, index) || !isUnexplained(analysis, index)) return false;
+    // A receipt can state a voucher's or a terminal's code.
+    if (isReceipt)
+      return (
+        isAboutOtp ||
+        (isCalledCode(tokens, index) && !hasBalance(analysis) && (hasWord('secrecy') || hasWord('codeInstruction')))
+      );
+    if (isCalledCode(tokens, index) || isUsedAsCode(tokens, index) || isMentionedOutsideWarning(tokens, 'code'))
+      return true;
+    return hasWord('secrecy') && (token.text.length === USUAL_CODE_LENGTH || !selection);
+  });
 }

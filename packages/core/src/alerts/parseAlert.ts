@@ -1,65 +1,35 @@
 import { MAX_ALERT_LENGTH } from '../records';
 import type { Alert, AlertContext, AlertResult } from './alert';
-import { analyzeAlert, type AlertAnalysis } from './analyzeAlert';
+import { analyzeAlert } from './analyzeAlert';
 import { buildParsedAlert } from './buildParsedAlert';
-import { classifyTransaction } from './classifyTransaction';
-import { findDirection } from './findDirection';
 import { findReference } from './findReference';
 import { findRejection } from './findRejection';
-import { identifySender, type SenderIdentity } from './identifySender';
-import { readMoneyFields } from './readMoneyFields';
+import { identifySender } from './identifySender';
+import { matchBankPatterns } from './matchBankPatterns';
+import { readTransaction } from './readTransaction';
 import { resolveTime } from './resolveTime';
-import { scoreConfidence } from './scoreConfidence';
-import { selectAccounts } from './selectAccounts';
-import { selectCounterparty } from './selectCounterparty';
 
-const UNPARSEABLE: AlertResult = { isTransaction: false, reason: 'unparseable' };
+const PATTERN_CONFIDENCE = 0.95;
 
-function readTransaction(alert: Alert, analysis: AlertAnalysis, sender: SenderIdentity): AlertResult {
-  const money = readMoneyFields(analysis, sender.localCurrencies);
-  const direction = findDirection(analysis);
-  if (!money || !direction) return UNPARSEABLE;
-
-  const movement = { direction: direction.direction, ...classifyTransaction(analysis, direction.direction) };
-  const { own, counterpart } = selectAccounts(analysis.accounts, movement);
-  const time = resolveTime(analysis.tokens, alert.receivedAt, sender.timeZone);
-  const values = {
-    ...movement,
-    ...money.amount.money,
-    billed: money.billed?.money,
-    fee: money.fee?.money,
-    balance: money.balance?.money,
-    availableLimit: money.availableLimit?.money,
-    last4: own?.last4?.digits,
-    counterpartLast4: counterpart?.last4?.digits,
-    isCreditCard: (own?.isCard && analysis.cues.has('creditCard') && !counterpart) || own?.isCreditCard,
-    occurredAt: time?.occurredAt,
-    institutionId: sender.institutionId,
-  };
-  const parsed = buildParsedAlert(alert.text, values, {
-    amount: money.amount.span,
-    billed: money.billed?.span,
-    fee: money.fee?.span,
-    balance: money.balance?.span,
-    availableLimit: money.availableLimit?.span,
-    last4: own?.last4,
-    merchant: selectCounterparty(analysis, movement),
-    reference: findReference(analysis.tokens),
-    time,
-  });
-  return {
-    isTransaction: true,
-    parsed,
-    confidence: scoreConfidence({ analysis, money, direction, senderKind: sender.kind }),
-  };
-}
-
-/** Reads a bank's SMS or notification. Any text gives a result, in time linear in its length. */
+/** Reads a bank's SMS or notification. Any text gives a result; one over `MAX_ALERT_LENGTH` is `unparseable`. */
 export function parseAlert(alert: Alert, context: AlertContext): AlertResult {
-  if (alert.text.length > MAX_ALERT_LENGTH) return UNPARSEABLE;
+  if (alert.text.length > MAX_ALERT_LENGTH) return { isTransaction: false, reason: 'unparseable' };
   const analysis = analyzeAlert(alert.text);
-  const reason = findRejection(analysis);
-  return reason
-    ? { isTransaction: false, reason }
-    : readTransaction(alert, analysis, identifySender(alert.sender, context));
+  const sender = identifySender(alert.sender, context);
+  const reason = findRejection(analysis, sender.kind);
+
+  // A bank pattern overrules the general parser, except that it can never keep a one-time code.
+  const patternFields = reason === 'otp' ? undefined : matchBankPatterns(alert, context.bankPatterns);
+  if (reason && !patternFields) return { isTransaction: false, reason };
+  const reading = patternFields
+    ? { ...patternFields, confidence: PATTERN_CONFIDENCE }
+    : readTransaction(alert.text, analysis, sender);
+  if (!reading) return { isTransaction: false, reason: 'unparseable' };
+
+  const time = resolveTime(analysis.tokens, alert.receivedAt, sender.timeZone);
+  const parsed = buildParsedAlert(alert.text, {
+    values: { ...reading.values, occurredAt: time?.occurredAt, institutionId: sender.institutionId },
+    spans: { ...reading.spans, time, reference: findReference(analysis.tokens) },
+  });
+  return { isTransaction: true, parsed, confidence: reading.confidence };
 }

@@ -1,11 +1,17 @@
 import { hasAnyTag, hasTag, type AlertToken, type TokenRange } from './token';
 import { MOVEMENT_TAGS, type Tag } from './vocabulary/tags';
 
-/**
- * A tag that a sentence asserts, or what its verbs amount to: a movement is `completed` ("was debited", تم خصم),
- * `planned` ("will be debited") or `negated` ("was not debited").
- */
-export type Cue = Tag | 'movement' | 'completed' | 'planned' | 'negated';
+/** What the verbs of a sentence amount to. */
+type VerbCue =
+  | 'movement' // Any word for moving money.
+  | 'completed' // "Your purchase was approved".
+  | 'posted' // The verb itself moves the money: "was debited", تم خصم.
+  | 'returned' // Posted, and back to the user: "was refunded", تم رد.
+  | 'planned' // "Will be debited".
+  | 'negated'; // "Was not debited".
+
+/** A tag that a sentence asserts, or what its verbs amount to. */
+export type Cue = Tag | VerbCue;
 
 export interface Sentence extends TokenRange {
   cues: Set<Cue>;
@@ -15,6 +21,9 @@ export interface Sentence extends TokenRange {
 
 /** How many tokens after "not" or "will" the verb may stand. */
 const MAX_MODIFIER_DISTANCE = 3;
+
+const RETURNING_TAGS: readonly Tag[] = ['credit', 'refund', 'reversal'];
+const POSTING_TAGS: readonly Tag[] = [...RETURNING_TAGS, 'debit', 'send', 'receive', 'transfer', 'withdrawal'];
 
 function collectCues(tokens: readonly AlertToken[]): Set<Cue> {
   const cues = new Set<Cue>();
@@ -33,9 +42,13 @@ function collectCues(tokens: readonly AlertToken[]): Set<Cue> {
       continue;
     }
     if (isMovement) cues.add('movement');
+    if (hasTag(token, 'past') || hasTag(tokens[index - 1], 'success')) {
+      if (hasAnyTag(token, POSTING_TAGS)) cues.add('posted');
+      if (hasAnyTag(token, RETURNING_TAGS) && !hasTag(token, 'deposit')) cues.add('returned');
+    }
     token.tags.forEach((tag) => cues.add(tag));
   }
-  if (cues.has('past') || (cues.has('success') && cues.has('movement'))) cues.add('completed');
+  if (cues.has('past') || (cues.has('success') && hasAnyCue(cues, ['movement', 'fee']))) cues.add('completed');
   return cues;
 }
 

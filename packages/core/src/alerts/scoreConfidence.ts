@@ -1,7 +1,8 @@
-import { hasAccountDigits, hasBalance, type AlertAnalysis } from './analyzeAlert';
+import type { AlertAnalysis } from './analyzeAlert';
+import { hasAccountDigits, hasBalance, hasNameAt, hasToken, isConversational } from './evidence';
 import type { DirectionReading } from './findDirection';
 import type { MoneyFields } from './readMoneyFields';
-import { hasAnyCue } from './readSentences';
+import { hasAnyCue, type Cue } from './readSentences';
 import type { SenderKind } from './identifySender';
 
 interface Evidence {
@@ -11,6 +12,7 @@ interface Evidence {
   senderKind: SenderKind;
 }
 
+const OTHER_PURPOSE_CUES: readonly Cue[] = ['promotion', 'notice', 'reminder'];
 const UNAMBIGUOUS_PERCENT = 87;
 const PERCENT_PER_BANK_SIGNAL = 3;
 const ONE_DOUBT_PERCENT = 70;
@@ -41,18 +43,27 @@ function countBankSignals({ analysis, senderKind }: Evidence): number {
 }
 
 function isPossiblyPersonal({ analysis, senderKind }: Evidence): boolean {
-  if (senderKind === 'person') return true;
-  return (
-    senderKind !== 'institution' && analysis.allCues.has('chat') && !hasAccountDigits(analysis) && !hasBalance(analysis)
-  );
+  return senderKind === 'person' || (senderKind !== 'institution' && isConversational(analysis));
 }
 
 /** True when the wording also fits a text that moves no money. */
 function isPossiblyNotPosted({ analysis }: Evidence): boolean {
   const { cues, allCues } = analysis;
-  if (hasAnyCue(cues, ['request', 'acknowledged']) || (cues.has('planned') && !cues.has('past'))) return true;
-  if (hasAccountDigits(analysis) || hasBalance(analysis)) return false;
-  return hasAnyCue(cues.has('completed') ? cues : allCues, ['promotion', 'notice', 'reminder']);
+  if (hasAnyCue(cues, ['request', 'acknowledged']) || (cues.has('planned') && !cues.has('posted'))) return true;
+  const hasFailure = allCues.has('declined') || (cues.has('posted') ? cues : allCues).has('negated');
+  if (hasFailure && !allCues.has('returned')) return true;
+  if (cues.has('spend') && cues.has('period')) return true;
+  const hasAccountDetails = hasAccountDigits(analysis) || hasBalance(analysis);
+  const hasOtherPurpose = hasAnyCue(cues, OTHER_PURPOSE_CUES);
+  if (cues.has('completed'))
+    return hasOtherPurpose && !(hasBalance(analysis) || (hasAccountDetails && hasToken(analysis, 'date')));
+  if (hasAccountDetails) return hasOtherPurpose && !(hasBalance(analysis) && hasToken(analysis, 'time'));
+  const hasReceiptField =
+    analysis.selection?.amount.sign !== undefined ||
+    hasToken(analysis, 'time') ||
+    hasAnyCue(allCues, ['amount', 'reference']) ||
+    hasNameAt(analysis, 'at', 'from', 'to', 'with');
+  return !hasReceiptField || hasAnyCue(allCues, OTHER_PURPOSE_CUES);
 }
 
 /** Returns 0.85 or more only when nothing about the amount, the currency or the direction is in doubt. */

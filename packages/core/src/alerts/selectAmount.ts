@@ -22,14 +22,20 @@ function preferCandidates(candidates: Candidate[], isPreferred: (candidate: Cand
   return preferred.length > 0 ? preferred : candidates;
 }
 
+/** When the text states no other amount, a fee or an amount due that "was debited" is the transaction itself. */
+function canBeTransaction({ role }: RoledAmount, { cues }: Sentence): boolean {
+  return role === 'fee' || role === 'billed' || (role === 'due' && cues.has('completed'));
+}
+
 function listCandidates(amounts: readonly RoledAmount[], sentences: readonly Sentence[]): Candidate[] {
-  // A fee is the transaction itself when the text states no other.
-  const role = amounts.some((amount) => amount.role === 'transaction') ? 'transaction' : 'fee';
+  const hasUnlabelledAmount = amounts.some(({ role }) => role === 'transaction');
   let sentenceIndex = 0;
   return amounts.flatMap((amount) => {
     while ((sentences[sentenceIndex]?.lastIndex ?? Infinity) < amount.lastIndex) sentenceIndex++;
     const sentence = sentences[sentenceIndex];
-    return sentence && amount.role === role ? [{ amount, sentence }] : [];
+    const isCandidate =
+      sentence && (hasUnlabelledAmount ? amount.role === 'transaction' : canBeTransaction(amount, sentence));
+    return isCandidate ? [{ amount, sentence }] : [];
   });
 }
 
@@ -48,7 +54,12 @@ export function selectAmount(
   // "You've spent £20 today" after a purchase is a running total.
   candidates = preferCandidates(
     candidates,
-    (candidate) => candidate === firstCandidate || !candidate.sentence.cues.has('period'),
+    (candidate) => candidate === firstCandidate || !hasAnyCue(candidate.sentence.cues, ['period', 'today']),
+  );
+  // Cashback that follows a purchase is a remark on it.
+  candidates = preferCandidates(
+    candidates,
+    (candidate) => candidate.sentence === candidates[0]?.sentence || !candidate.sentence.cues.has('earning'),
   );
   // A recharge states the net airtime and then the debit, which includes tax.
   if (sentences.some(({ cues }) => hasAnyCue(cues, ['airtime', 'topup']))) {

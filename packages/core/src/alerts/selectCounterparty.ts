@@ -2,7 +2,7 @@ import type { ParsedAlert } from '../records';
 import type { TextSpan } from '../text';
 import type { AlertAnalysis } from './analyzeAlert';
 import type { NamePosition } from './findNames';
-import { getRangeSpan, isPhoneNumber } from './token';
+import { getRangeSpan, isCapitalized, isPhoneNumber, type AlertToken, type TokenRange } from './token';
 
 type Movement = Pick<ParsedAlert, 'direction' | 'type' | 'isRefund'>;
 
@@ -16,14 +16,23 @@ const MERCHANT_POSITIONS: readonly NamePosition[] = [
   'object',
   'afterAmount',
   'in',
-  'line',
   'by',
+  'afterCard',
+  'line',
   'on',
   'for',
+  'beforeKind',
   'subject',
 ];
 const PAYEE_POSITIONS: readonly NamePosition[] = ['to', 'nameLabel', 'object', 'subject', 'line'];
 const PAYER_POSITIONS: readonly NamePosition[] = ['subject', 'from', 'nameLabel', 'object', 'by', 'at', 'line'];
+
+/** Elsewhere, only capitals tell a name from the rest of the sentence. */
+const EXPLICIT_POSITIONS: readonly NamePosition[] = ['at', 'nameLabel', 'to', 'from', 'in', 'object', 'subject'];
+
+function hasCapitalizedWord(tokens: readonly AlertToken[], { firstIndex, lastIndex }: TokenRange): boolean {
+  return tokens.slice(firstIndex, lastIndex + 1).some((token) => token.text.length > 2 && isCapitalized(token));
+}
 
 function getPositions({ direction, type, isRefund }: Movement): readonly NamePosition[] {
   if (type === 'atm') return [];
@@ -32,8 +41,16 @@ function getPositions({ direction, type, isRefund }: Movement): readonly NamePos
 }
 
 /** Returns the span of the merchant or the other person. A phone number stands in for a missing name. */
-export function selectCounterparty({ names, tokens }: AlertAnalysis, movement: Movement): TextSpan | undefined {
-  const candidates = getPositions(movement).flatMap((position) => names.filter((name) => name.position === position));
+export function selectCounterparty(
+  { names, tokens }: AlertAnalysis,
+  movement: Movement,
+  isBankName: (span: TextSpan) => boolean,
+): TextSpan | undefined {
+  const candidates = getPositions(movement)
+    .flatMap((position) => names.filter((name) => name.position === position))
+    .filter((name) => EXPLICIT_POSITIONS.includes(name.position) || hasCapitalizedWord(tokens, name))
+    // A notification's title is either the merchant or the app's own name.
+    .filter((name) => name.position !== 'line' || !isBankName(getRangeSpan(tokens, name)));
   const [best] = candidates;
   if (!best) return undefined;
   if (!isPhoneNumber(tokens[best.firstIndex])) return getRangeSpan(tokens, best);

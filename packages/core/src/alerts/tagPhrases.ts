@@ -11,6 +11,8 @@ interface PhraseMatch {
 }
 
 const WORD_JOINERS = new Set(['.', '-', '/', "'", '&']);
+const NOUN_TAGS: readonly Tag[] = ['account', 'card', 'bill', 'digitsLink'];
+const COINED_CODE_NAME = /^(?!post|bar|promo|zip)[a-z]{1,10}(code|pin|otp|pass)$/;
 const MAX_CACHED_WORD_COUNT = 5000;
 const NO_PARTS: readonly ArabicWord[] = [];
 const partsByWord = new Map<string, readonly ArabicWord[]>();
@@ -57,11 +59,16 @@ function isJoiner(token: AlertToken | undefined): boolean {
 /** Adds what the clitics of an account noun say: لحسابك is "to your account". */
 function addCliticTags(token: AlertToken, tags: readonly Tag[]): readonly Tag[] {
   const word = getArabicParts(token).at(-1);
-  if (!word || !(tags.includes('account') || tags.includes('card'))) return tags;
+  if (!word || !tags.some((tag) => NOUN_TAGS.includes(tag))) return tags;
   const cliticTags: Tag[] = [];
   if (word.hasToPrefix) cliticTags.push('to');
   if (word.hasOwnSuffix) cliticTags.push('own');
   return [...tags, ...cliticTags];
+}
+
+/** Banks coin their own names for a one-time code: "Netcode", "SecurePIN". */
+function tagUnlistedWord(token: AlertToken): readonly Tag[] {
+  return token.letterCase !== 'none' && COINED_CODE_NAME.test(token.text) ? ['code'] : token.tags;
 }
 
 function findUppercaseCurrency(token: AlertToken): string[] | undefined {
@@ -80,9 +87,11 @@ export function tagPhrases(tokens: readonly AlertToken[]): AlertToken[] {
     const match = matchLongestPhrase(tokens, index);
     nextIndex = (match?.lastIndex ?? index) + 1;
     const currencies = match?.node.currencies ?? findUppercaseCurrency(token);
-    const tags = match?.node.tags ? addCliticTags(token, match.node.tags) : token.tags;
+    const tags = match?.node.tags ? addCliticTags(token, match.node.tags) : tagUnlistedWord(token);
     taggedTokens.push(
-      match || currencies ? { ...token, end: tokens[nextIndex - 1]?.end ?? token.end, tags, currencies } : token,
+      tags !== token.tags || currencies
+        ? { ...token, end: tokens[nextIndex - 1]?.end ?? token.end, tags, currencies }
+        : token,
     );
   });
   return taggedTokens;

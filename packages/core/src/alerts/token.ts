@@ -40,13 +40,33 @@ function isFiller(token: AlertToken | undefined): boolean {
 
 /** Returns the token that labels the value at `index`: the one before it, past fillers such as ":", "is" and "no.". */
 export function findLabel(tokens: readonly AlertToken[], index: number): AlertToken | undefined {
-  let labelIndex = index - 1;
+  const isAloneOnLine = tokens[index - 1]?.text === '\n' && (tokens[index + 1]?.text ?? '\n') === '\n';
+  let labelIndex = isAloneOnLine ? index - 2 : index - 1;
   while (index - labelIndex <= MAX_FILLER_COUNT && isFiller(tokens[labelIndex])) labelIndex--;
   return tokens[labelIndex];
 }
 
 export function getRangeSpan(tokens: readonly AlertToken[], range: TokenRange): TextSpan {
   return { start: tokens[range.firstIndex]?.start ?? 0, end: tokens[range.lastIndex]?.end ?? 0 };
+}
+
+export function isInRange({ firstIndex, lastIndex }: TokenRange, index: number): boolean {
+  return index >= firstIndex && index <= lastIndex;
+}
+
+export function joinTokens(tokens: readonly AlertToken[], { firstIndex, lastIndex }: TokenRange): string {
+  let text = '';
+  for (let index = firstIndex; index <= lastIndex; index++) text += tokens[index]?.text ?? '';
+  return text;
+}
+
+export function isCapitalized(token: AlertToken | undefined): boolean {
+  return token?.letterCase === 'upper' || token?.letterCase === 'title';
+}
+
+/** True for a capitalized word that the vocabulary does not know. */
+export function isProperNoun(token: AlertToken | undefined): boolean {
+  return isCapitalized(token) && token?.tags.length === 0 && !token.currencies;
 }
 
 export function isPhoneNumber(token: AlertToken | undefined): boolean {

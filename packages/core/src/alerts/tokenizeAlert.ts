@@ -22,16 +22,19 @@ const YEARLESS_DATE = `\\d{1,2}[-/]\\d{1,2}${NUMBER_END}`;
 const DAY_AND_MONTH_NAME = `${DAY}[-/ ]?${MONTH}(?:,?[-/ ]?(?:20)?\\d\\d${NUMBER_END})?`;
 const MONTH_NAME_AND_DAY = `${MONTH}\\.?[- ]${DAY}(?:,? ?20\\d\\d)?${NUMBER_END}`;
 const TIME = `[0-2]?\\d[:h][0-5]\\d(?:[:m][0-5]\\ds?)?(?!\\d)(?: ?(?:am|pm|ص|م|صباحا|مساء)${WORD_END})?`;
+const WHOLE_HOUR = `1?\\d[ap]m${WORD_END}`;
 
 const MASK_CHARACTER = '[x*•●·]';
 const HIDDEN_PREFIX_MASK = `(?:${MASK_CHARACTER}{2,16}[- ]?){0,4}(?:${MASK_CHARACTER}|\\+{2,8}|\\.{2,8})?`;
 const MASK_TAIL = `(?:-?${MASK_CHARACTER}{1,16}(?:-?\\d{1,12})?){1,4}`;
 const MASK_WITH_HIDDEN_START = `(?=\\D)${HIDDEN_PREFIX_MASK}\\d{2,12}(?!\\d|[.,]\\d)(?:${MASK_TAIL})?`;
 const MASK_WITH_VISIBLE_START = `\\d{1,12}(?:-\\d{1,8}){0,2}${MASK_TAIL}`;
+const NEW_ZEALAND_ACCOUNT = '\\d\\d-\\d{4}-\\d{7}-\\d{2,3}';
 const IBAN = '[a-z]{2}\\d\\d[a-z\\d*]{12,28}\\d\\d';
 
 const NUMBER = "\\d+(?:[.,']\\d+)*";
 const CODE = '(?:[a-z]{1,12}\\d{1,20}[a-z]{1,12}\\d|\\d{1,20}[a-z]{1,2}\\d)[a-z\\d]*';
+const USSD_CODE = '\\*\\d[\\d*]{0,20}#';
 const URL = 'https?://[!-~]+';
 
 function createRule(kind: TokenKind, ...alternatives: string[]): TokenRule {
@@ -40,8 +43,8 @@ function createRule(kind: TokenKind, ...alternatives: string[]): TokenRule {
 
 const DIGIT_RULES = [
   createRule('date', YEAR_FIRST_DATE, YEAR_LAST_DATE, YEARLESS_DATE, DAY_AND_MONTH_NAME),
-  createRule('time', TIME),
-  createRule('mask', MASK_WITH_VISIBLE_START),
+  createRule('time', TIME, WHOLE_HOUR),
+  createRule('mask', MASK_WITH_VISIBLE_START, NEW_ZEALAND_ACCOUNT),
   createRule('code', CODE),
   createRule('number', NUMBER),
 ];
@@ -55,6 +58,7 @@ const LATIN_RULES = [
 ];
 const ARABIC_RULES = [createRule('word', `[${ARABIC}]+`)];
 const PUNCTUATION_RULES = [
+  createRule('url', USSD_CODE),
   createRule('mask', MASK_WITH_HIDDEN_START),
   createRule('symbol', '\\.{2,}', '\\*+', '[\\ud800-\\udfff]+'),
   createRule('break', '[\\n!?|]'),

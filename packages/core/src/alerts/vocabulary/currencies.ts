@@ -30,7 +30,7 @@ export const CURRENCY_NAMES: readonly (readonly [codes: string, phrases: string]
   ['LBP SYP TRY', 'ليرة, lira'],
   ['ILS', 'ils, nis, ₪, شيكل, شيقل, شواكل, shekel, shekels'],
   ['USD', 'usd, us $, $ us, دولار, دولارا, دولارات, دولار أمريكي, us dollar|dollars'],
-  ['USD NZD AUD CAD SGD HKD MXN', '$, dollar, dollars'],
+  ['USD NZD AUD CAD SGD HKD MXN FJD TWD ARS CLP COP JMD BBD BSD XCD', '$, dollar, dollars'],
   ['NZD', 'nzd, nz $'],
   ['AUD', 'aud, au $'],
   ['CAD', 'cad, ca $'],

@@ -1,3 +1,6 @@
+import { getCurrencyName } from '../../countries';
+import { createLazyGetter } from '../../lazy';
+import { CURRENCY_CODES } from '../../money';
 import { normalizeForSearch } from '../../text';
 import { ARABIC } from './arabic';
 import { CURRENCY_NAMES } from './currencies';
@@ -20,8 +23,6 @@ interface Lexicon {
 }
 
 const VOCABULARY: Vocabulary = [...ENGLISH, ...ARABIC, ...FRENCH];
-
-let cachedLexicon: Lexicon | undefined;
 
 /** Returns the normalized words of each phrase, with `a|b` alternatives expanded. */
 function expandPhrases(phrases: string): string[][] {
@@ -52,21 +53,24 @@ function insertPhrase(lexicon: Lexicon, words: readonly string[], tags: readonly
   return node;
 }
 
+function listFullArabicCurrencyNames(): typeof CURRENCY_NAMES {
+  return CURRENCY_CODES.map((code) => [code, getCurrencyName(code, 'ar')] as const).filter(([, name]) =>
+    name.includes(' '),
+  );
+}
+
 function buildLexicon(): Lexicon {
   const lexicon: Lexicon = { root: {}, words: new Set(), firstWords: new Set() };
   for (const [tags, phrases] of VOCABULARY) {
     for (const words of expandPhrases(phrases)) insertPhrase(lexicon, words, tags);
   }
-  for (const [codes, phrases] of CURRENCY_NAMES) {
+  for (const [codes, phrases] of [...CURRENCY_NAMES, ...listFullArabicCurrencyNames()]) {
     for (const words of expandPhrases(phrases)) {
       const node = insertPhrase(lexicon, words, []);
-      node.currencies = [...(node.currencies ?? []), ...codes.split(' ')];
+      node.currencies ??= codes.split(' ');
     }
   }
   return lexicon;
 }
 
-/** Built on first use, so that it adds nothing to the app's start-up. */
-export function getLexicon(): Lexicon {
-  return (cachedLexicon ??= buildLexicon());
-}
+export const getLexicon = createLazyGetter(buildLexicon);

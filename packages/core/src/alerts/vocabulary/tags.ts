@@ -1,11 +1,22 @@
 /** Which way money moved. `past` marks a verb form that reports a finished event. */
-type VerbTag = 'debit' | 'credit' | 'send' | 'receive' | 'sentToUser' | 'receivedFromUser' | 'past';
+type VerbTag =
+  | 'debit'
+  | 'credit'
+  | 'spend'
+  | 'send'
+  | 'receive'
+  | 'toUser'
+  | 'thirdPerson'
+  | 'sentToUser'
+  | 'receivedFromUser'
+  | 'past';
 
 /** What the movement was for. `transaction` says nothing about the kind. */
 type KindTag =
   | 'transaction'
   | 'purchase'
   | 'payment'
+  | 'settlement'
   | 'bill'
   | 'airtime'
   | 'transfer'
@@ -30,12 +41,15 @@ type NumberTag =
   | 'threshold'
   | 'incidental'
   | 'period'
+  | 'today'
   | 'unit'
+  | 'foreign'
   | 'reference'
   | 'identifier'
   | 'digitsLink';
 
-type AccountTag = 'account' | 'card' | 'creditCard' | 'wallet' | 'own' | 'otherParty';
+type AccountTag =
+  'account' | 'card' | 'creditCard' | 'debitCard' | 'wallet' | 'own' | 'payer' | 'otherParty' | 'branch';
 
 /** Prepositions and labels. `link` joins a label to its value; `boundary` only ends a name. */
 type GrammarTag =
@@ -62,6 +76,7 @@ type StatusTag =
   | 'declined'
   | 'cancelled'
   | 'acknowledged'
+  | 'inTransit'
   | 'request'
   | 'reminder'
   | 'promotion'
@@ -69,6 +84,7 @@ type StatusTag =
   | 'otp'
   | 'code'
   | 'codeInstruction'
+  | 'secrecy'
   | 'chat';
 
 export type Tag = VerbTag | KindTag | NumberTag | AccountTag | GrammarTag | StatusTag;

@@ -1,0 +1,28 @@
+import { getLexicon, type PhraseNode } from './lexicon';
+import { MOVEMENT_TAGS, type Tag } from './tags';
+
+const FINANCIAL_TAGS: readonly Tag[] = [...MOVEMENT_TAGS, 'amount', 'balance', 'fee', 'card', 'account'];
+/** One or two letters would occur inside almost any text. */
+const SHORT_WORD = /^[a-zء-ي]{1,2}( |$)/;
+
+/** Returns the shortest phrases that pass `isIncluded`: a longer one that starts with the same words adds nothing. */
+function listPhrases(node: PhraseNode, isIncluded: (node: PhraseNode) => boolean): string[] {
+  return [...(node.children ?? [])].flatMap(([word, child]) =>
+    isIncluded(child) ? [word] : listPhrases(child, isIncluded).map((rest) => `${word} ${rest}`),
+  );
+}
+
+/** Returns substrings of which a transaction's text, after `normalizeForSearch`, holds at least one. */
+export function listFinancialKeywords(): string[] {
+  const isFinancial = ({ tags, currencies }: PhraseNode): boolean =>
+    currencies !== undefined || FINANCIAL_TAGS.some((tag) => tags?.includes(tag));
+  return listPhrases(getLexicon().root, isFinancial).filter((phrase) => phrase.length > 4 || !SHORT_WORD.test(phrase));
+}
+
+/**
+ * Returns normalized substrings that name a one-time code. A receipt can hold one too ("never share your OTP"), so
+ * only `parseAlert` may discard a text that also has a financial keyword.
+ */
+export function listOneTimeCodeKeywords(): string[] {
+  return listPhrases(getLexicon().root, ({ tags }) => tags?.includes('otp') === true);
+}
