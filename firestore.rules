@@ -214,7 +214,7 @@ service cloud.firestore {
     }
 
     function isValidCapturesParsed(value) {
-      return value.keys().hasOnly("direction type amountMinor currency billed fee last4 counterpartLast4 merchant balance availableLimit reference occurredAt institutionId categoryId isRefund isCardRepayment isCashDeposit isCreditCard spans".split(" "))
+      return value.keys().hasOnly("direction type amountMinor currency billed fee last4 counterpartLast4 merchant balance availableLimit reference occurredAt institutionId categoryId isRefund isCardRepayment isCashDeposit isBareDebit isCreditCard spans".split(" "))
         && value.direction.matches("debit|credit")
         && value.type.matches("expense|income|transfer|topup|atm")
         && value.amountMinor is int && value.amountMinor >= 1 && value.amountMinor <= 99999999999999
@@ -233,6 +233,7 @@ service cloud.firestore {
         && value.get("isRefund", false) is bool
         && value.get("isCardRepayment", false) is bool
         && value.get("isCashDeposit", false) is bool
+        && value.get("isBareDebit", false) is bool
         && value.get("isCreditCard", false) is bool
         && isValidCapturesParsedSpans(value.spans);
     }

@@ -5,7 +5,10 @@ import { isCardRepayment } from './isCardRepayment';
 import { isRefund } from './isRefund';
 import { hasAnyCue } from './readSentences';
 
-type Classification = Pick<ParsedAlert, 'type' | 'categoryId' | 'isRefund' | 'isCardRepayment' | 'isCashDeposit'>;
+type Classification = Pick<
+  ParsedAlert,
+  'type' | 'categoryId' | 'isRefund' | 'isCardRepayment' | 'isCashDeposit' | 'isBareDebit'
+>;
 
 function classifyCredit(analysis: AlertAnalysis): Classification {
   const { cues, allCues } = analysis;
@@ -34,8 +37,14 @@ function classifyDebit(analysis: AlertAnalysis): Classification {
     return { type: hasMerchant && !hasAnyCue(allCues, ['atm', 'branch']) ? 'expense' : 'atm' };
   }
   if (hasAnyCue(cues, ['airtime', 'bill'])) return { type: 'expense', categoryId: 'bills' };
-  const isPurchase = cues.has('purchase') || hasNameAt(analysis, 'at');
-  return { type: cues.has('transfer') && !isPurchase ? 'transfer' : 'expense' };
+  if (cues.has('purchase') || hasNameAt(analysis, 'at')) return { type: 'expense' };
+  if (cues.has('transfer')) return { type: 'transfer' };
+  const hasPurpose =
+    hasAnyCue(cues, ['card', 'payment', 'topup', 'fee']) ||
+    hasNameAt(analysis, 'nameLabel', 'from', 'to', 'with', 'for', 'in');
+  return cues.has('debit') && allCues.has('account') && !hasPurpose
+    ? { type: 'expense', isBareDebit: true }
+    : { type: 'expense' };
 }
 
 export function classifyTransaction(analysis: AlertAnalysis, direction: ParsedAlert['direction']): Classification {

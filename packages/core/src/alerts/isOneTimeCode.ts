@@ -4,18 +4,9 @@ import { findLabel, hasAnyTag, hasTag, isInRange, type AlertToken } from './toke
 import type { Tag } from './vocabulary/tags';
 
 const CODE_TAGS: readonly Tag[] = ['otp', 'code'];
+const ADVICE_TAGS: readonly Tag[] = ['secrecy', 'codeInstruction'];
 const FIGURE_LABELS: readonly Tag[] = ['reference', 'balance', 'limit', 'amount'];
-const IDENTIFIER_LABELS: readonly Tag[] = [
-  'account',
-  'card',
-  'identifier',
-  'dateLabel',
-  'at',
-  'from',
-  'to',
-  'via',
-  'by',
-];
+const IDENTIFIER_LABELS: readonly Tag[] = ['account', 'card', 'identifier', 'dateLabel'];
 const CODE_DIGITS = /^\d{4,8}$/;
 const CODE_HALF = /^\d{3}$/;
 const USUAL_CODE_LENGTH = 6;
@@ -41,8 +32,9 @@ function isUnexplained({ tokens, amounts, names }: AlertAnalysis, index: number)
   // In "the OTP for your card is 1234", the noun before "is" labels nothing.
   if (hasAnyTag(label, CODE_TAGS) || hasTag(tokens[tokens[index - 1]?.text === ':' ? index - 2 : index - 1], 'link'))
     return true;
-  const isInName = tokens[index]?.text.length !== USUAL_CODE_LENGTH && names.some((name) => isInRange(name, index));
-  return !isInName && !hasAnyTag(label, IDENTIFIER_LABELS);
+  if (hasAnyTag(label, IDENTIFIER_LABELS)) return false;
+  if (tokens[index]?.text.length === USUAL_CODE_LENGTH) return true;
+  return !hasAnyTag(label, ['at', 'from', 'to', 'via', 'by']) && !names.some((name) => isInRange(name, index));
 }
 
 /** Matches "code: 1234" and "1234 is your Acme code". */
@@ -79,17 +71,17 @@ export function isOneTimeCode(analysis: AlertAnalysis): boolean {
   const isAboutOtp = allCues.has('otp') && isMentionedOutsideWarning(tokens, 'otp');
   if (isAboutOtp && !isReceipt && !allCues.has('declined')) return true;
 
-  const hasWord = (tag: Tag): boolean => tokens.some((token) => hasTag(token, tag));
+  const isAboutCode = allCues.has('code') && isMentionedOutsideWarning(tokens, 'code');
+  // The tokens are read instead of the cues because advice often follows a disclaimer.
+  const hasAdvice = tokens.some((token) => hasAnyTag(token, ADVICE_TAGS));
+  const hasCodeWord = tokens.some((token) => hasAnyTag(token, CODE_TAGS));
+  if (!hasAdvice && !hasCodeWord) return !isReceipt && hasCodeShape(tokens, 0) && isUsedAsCode(tokens, 0);
+
   return tokens.some((token, index) => {
     if (!hasCodeShape(tokens, index) || !isUnexplained(analysis, index)) return false;
     // A receipt can state a voucher's or a terminal's code.
-    if (isReceipt)
-      return (
-        isAboutOtp ||
-        (isCalledCode(tokens, index) && !hasBalance(analysis) && (hasWord('secrecy') || hasWord('codeInstruction')))
-      );
-    if (isCalledCode(tokens, index) || isUsedAsCode(tokens, index) || isMentionedOutsideWarning(tokens, 'code'))
-      return true;
-    return hasWord('secrecy') && (token.text.length === USUAL_CODE_LENGTH || !selection);
+    if (isReceipt) return isAboutOtp || (isCalledCode(tokens, index) && !hasBalance(analysis) && hasAdvice);
+    if (isCalledCode(tokens, index) || isUsedAsCode(tokens, index) || isAboutCode) return true;
+    return hasAdvice && (token.text.length === USUAL_CODE_LENGTH || !selection) && !allCues.has('promotion');
   });
 }

@@ -1,8 +1,10 @@
 import { findInstitution } from '../institutions';
+import type { ParsedAlert } from '../records';
 import type { TextSpan } from '../text';
 import type { AlertAnalysis } from './analyzeAlert';
 import type { AlertFields } from './buildParsedAlert';
 import { classifyTransaction } from './classifyTransaction';
+import type { AccountMention } from './findAccounts';
 import { findDirection } from './findDirection';
 import type { SenderIdentity } from './identifySender';
 import { readMoneyFields } from './readMoneyFields';
@@ -12,6 +14,17 @@ import { selectCounterparty } from './selectCounterparty';
 
 export interface TransactionReading extends AlertFields {
   confidence: number;
+}
+
+function isOnCreditCard(
+  { cues }: AlertAnalysis,
+  own: AccountMention | undefined,
+  { direction, type }: Pick<ParsedAlert, 'direction' | 'type'>,
+): boolean {
+  if (own?.isCreditCard) return true;
+  // The credit card of an outgoing transfer is its destination.
+  if (direction === 'debit' && type === 'transfer') return false;
+  return cues.has('creditCard') && (own === undefined || own.isCard === true);
 }
 
 /** Returns undefined when the amount or the direction cannot be read. */
@@ -39,7 +52,7 @@ export function readTransaction(
       availableLimit: availableLimit?.money,
       last4: own?.last4?.digits,
       counterpartLast4: counterpart?.last4?.digits,
-      isCreditCard: (own?.isCard && analysis.cues.has('creditCard') && !counterpart) || own?.isCreditCard,
+      isCreditCard: isOnCreditCard(analysis, own, movement) || undefined,
     },
     spans: {
       amount: amount.span,

@@ -57,6 +57,7 @@ function isPossiblyNotPosted({ analysis }: Evidence): boolean {
   const hasOtherPurpose = hasAnyCue(cues, OTHER_PURPOSE_CUES);
   if (cues.has('completed'))
     return hasOtherPurpose && !(hasBalance(analysis) || (hasAccountDetails && hasToken(analysis, 'date')));
+  if (hasAnyCue(allCues, ['code', 'otp', 'codeInstruction']) && !hasBalance(analysis)) return true;
   if (hasAccountDetails) return hasOtherPurpose && !(hasBalance(analysis) && hasToken(analysis, 'time'));
   const hasReceiptField =
     analysis.selection?.amount.sign !== undefined ||

@@ -67,7 +67,7 @@ function buildLexicon(): Lexicon {
   for (const [codes, phrases] of [...CURRENCY_NAMES, ...listFullArabicCurrencyNames()]) {
     for (const words of expandPhrases(phrases)) {
       const node = insertPhrase(lexicon, words, []);
-      node.currencies ??= codes.split(' ');
+      node.currencies = [...new Set([...(node.currencies ?? []), ...codes.split(' ')])];
     }
   }
   return lexicon;

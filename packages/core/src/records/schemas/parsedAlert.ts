@@ -52,7 +52,9 @@ export const parsedAlertSchema = z.object({
   isRefund: z.boolean().optional(),
   isCardRepayment: z.boolean().optional(),
   isCashDeposit: z.boolean().optional(),
-  /** The text calls `last4` a credit card. */
+  /** The text says that an account was debited, and not what for. */
+  isBareDebit: z.boolean().optional(),
+  /** The text calls the user's card a credit card. */
   isCreditCard: z.boolean().optional(),
   /** Where each field is in the original text. */
   spans: z.array(z.object({ field: alertFieldSchema, start: z.int().min(0), end: z.int().min(0) })).max(12),
