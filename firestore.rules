@@ -416,7 +416,7 @@ service cloud.firestore {
     }
 
     function isValidTransactions(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor feeMinor fxRate fxCurrency counterpartWalletId counterpartAmountMinor isOwnTransfer merchant note reference isRefund refundOfId isExcludedFromBudget splits captureId matchedCaptureIds link installmentPlanId tripId receiptPath warrantyUntil syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor feeMinor fxRate fxCurrency counterpartWalletId counterpartAmountMinor isOwnTransfer merchant note reference isRefund refundOfId isExcludedFromBudget isDoubleChargeDismissed splits captureId matchedCaptureIds link installmentPlanId tripId receiptPath warrantyUntil syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -446,6 +446,7 @@ service cloud.firestore {
         && value.get("isRefund", false) is bool
         && ("refundOfId" in value ? value.refundOfId.matches("^[^/]{1,200}$") : true)
         && value.get("isExcludedFromBudget", false) is bool
+        && value.get("isDoubleChargeDismissed", false) is bool
         && ("splits" in value ? isValidTransactionsSplits(value.splits) : true)
         && ("captureId" in value ? value.captureId.matches("^[^/]{1,200}$") : true)
         && ("matchedCaptureIds" in value ? isValidTransactionsMatchedCaptureIds(value.matchedCaptureIds) : true)

@@ -66,6 +66,8 @@ export const transactionSchema = ledgerRecordSchema.extend({
   isRefund: z.boolean().optional(),
   refundOfId: idSchema.optional(),
   isExcludedFromBudget: z.boolean().optional(),
+  /** The user confirmed that this repeat of an earlier charge is intended. */
+  isDoubleChargeDismissed: z.boolean().optional(),
   /** Parts of `amountMinor` by category. They replace `categoryId` in totals. */
   splits: z
     .array(z.object({ categoryId: idSchema, amountMinor: positiveMinorSchema }))
