@@ -13,14 +13,15 @@ interface DevelopmentServer {
 }
 
 export function formatInstructions({ host, metroPort, intakeToken }: DevelopmentServer): string {
-  const appUrl = `http://${host}:${metroPort}`;
+  // The browser preview needs a secure context, which a LAN address is not.
+  const appUrl = `http://${LOOPBACK_HOST}:${metroPort}`;
   const logins = Object.entries(SEED_ACCOUNTS).map(
     ([name, { email, password }]) => `  ${name.padEnd(5)} ${email.padEnd(22)} ${password}`,
   );
   const phoneInstruction =
     host === LOOPBACK_HOST
       ? 'To use a phone on this network, run: npm run dev -- --lan'
-      : `On a phone, enter ${appUrl} in the development build. Anyone on this network can reach the emulators.`;
+      : `On a phone, enter http://${host}:${metroPort} in the development build. Anyone on this network can reach the emulators.`;
 
   return `
 Safi is running at ${appUrl}
