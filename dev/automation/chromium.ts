@@ -12,6 +12,8 @@ export function launchChromium(): Promise<Browser> {
       // Software compositing takes less CPU than an emulated GPU.
       '--disable-gpu',
       '--disable-software-rasterizer',
+      // Phones do not hint glyphs, and hinting changes the width of text.
+      '--font-render-hinting=none',
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}`,
     ],
   });
