@@ -1,5 +1,7 @@
 require('react-native-gesture-handler/jestSetup');
 require('react-native-reanimated').setUpTests();
+// The default of 1 s is too short for `findBy` queries on a busy machine.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 5000 });
 
 // With reduced motion, sheets and dialogs open and close without waiting for an animation.
 jest.mock('react-native-reanimated', () => ({
