@@ -47,7 +47,7 @@ export function createFakeBackend(options: FakeBackendOptions = {}): FakeBackend
   const clock = options.clock ?? { getNow: Date.now };
   const accounts: FakeAccount[] = [];
   const server = createFakeRemoteServer([], clock);
-  const services = createFakeServerServices(server, clock);
+  const services = createFakeServerServices(server, clock, accounts);
   const alertReceiver = createAlertReceiver(services);
 
   function addAccount({ records = [], ...account }: SeededAccount): void {

@@ -1,14 +1,29 @@
 import type { ServerServices } from '../../functions/src/serverServices';
 import type { Clock } from '../../src/services/clock';
+import { createFakeAppleSignInApi } from './fakeAppleSignInApi';
+import type { FakeAccount } from './fakeAuth';
 import { createFakeDatabase } from './fakeDatabase';
 import type { FakeRemoteServer } from './fakeRemoteServer';
 
 /** Returns the services on which the real function handlers run in memory. */
-export function createFakeServerServices(server: FakeRemoteServer, clock: Clock): ServerServices {
+export function createFakeServerServices(
+  server: FakeRemoteServer,
+  clock: Clock,
+  accounts: FakeAccount[],
+): ServerServices {
   let secretCount = 0;
 
   return {
     database: createFakeDatabase(server),
+    authAdmin: {
+      deleteUser(userId) {
+        const index = accounts.findIndex((account) => account.userId === userId);
+        if (index !== -1) accounts.splice(index, 1);
+        return Promise.resolve();
+      },
+    },
+    appleSignIn: createFakeAppleSignInApi(),
+    logFailure: (operationName, error) => console.error(`${operationName} failed`, error),
     getNow: clock.getNow,
     generateSecret() {
       secretCount += 1;

@@ -1,18 +1,23 @@
 import { CALLABLE_NAMES, FUNCTIONS_REGION } from '@safi/core/api';
-import { setGlobalOptions } from 'firebase-functions/options';
+import { setGlobalOptions, type GlobalOptions } from 'firebase-functions/options';
 
 import { defineCallable } from './platform/defineCallable';
+import { defineDeletionFunctions } from './platform/defineDeletionFunctions';
 import { defineReceiveAlert } from './platform/defineReceiveAlert';
 import { redactBodyParserErrors } from './platform/logging';
 import type { ServerServices } from './serverServices';
 
+/** A function can read only the secrets that are listed under its name. */
+type SecretsByFunction = Record<string, GlobalOptions['secrets']>;
+
 /** Returns every Cloud Function by its deployed name. */
-export function createFunctions(services: ServerServices): Record<string, unknown> {
+export function createFunctions(services: ServerServices, secrets: SecretsByFunction = {}): Record<string, unknown> {
   setGlobalOptions({ region: FUNCTIONS_REGION });
   redactBodyParserErrors();
 
   return {
-    ...Object.fromEntries(CALLABLE_NAMES.map((name) => [name, defineCallable(name, services)])),
+    ...Object.fromEntries(CALLABLE_NAMES.map((name) => [name, defineCallable(name, services, secrets[name])])),
+    ...defineDeletionFunctions(services),
     receiveAlert: defineReceiveAlert(services),
   };
 }

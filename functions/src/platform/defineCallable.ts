@@ -2,6 +2,7 @@ import { ApiError, omitUndefined, type ApiErrorCode, type CallableName } from '@
 import {
   HttpsError,
   onCall,
+  type CallableOptions,
   type CallableRequest,
   type FunctionsErrorCode,
   type HttpsFunction,
@@ -29,8 +30,12 @@ function toHttpsError({ code, message }: ApiError): HttpsError {
 }
 
 /** Exposes the handler of `name` as a callable function. The details of every error are its `ApiErrorCode`. */
-export function defineCallable(name: CallableName, services: ServerServices): HttpsFunction {
-  return onCall<unknown>(async (request) => {
+export function defineCallable(
+  name: CallableName,
+  services: ServerServices,
+  secrets: CallableOptions['secrets'] = [],
+): HttpsFunction {
+  return onCall<unknown>({ secrets }, async (request) => {
     try {
       return omitUndefined(await runCallable(name, request.data, getCaller(request), services));
     } catch (error) {

@@ -15,6 +15,10 @@ function readSnapshot(snapshot: DocumentSnapshot): DocumentData | undefined {
   return data && omitSyncedAt(data);
 }
 
+function isDocumentPath(path: string): boolean {
+  return path.split('/').length % 2 === 0;
+}
+
 function isAlreadyExistsError(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === GrpcStatus.ALREADY_EXISTS;
 }
@@ -46,7 +50,8 @@ export function createFirestoreDatabase(firestore: Firestore): Database {
     async incrementField(path, counterField, data) {
       await firestore.doc(path).set(addSyncedAt({ ...data, [counterField]: FieldValue.increment(1) }), { merge: true });
     },
-    deleteRecursively: (path) => firestore.recursiveDelete(firestore.doc(path)),
+    deleteRecursively: (path) =>
+      firestore.recursiveDelete(isDocumentPath(path) ? firestore.doc(path) : firestore.collection(path)),
     runTransaction: (update) =>
       firestore.runTransaction((transaction) =>
         update({

@@ -27,7 +27,7 @@ export interface Database {
   createDocument: (path: string, data: DocumentData) => Promise<boolean>;
   /** Adds 1 to `counterField` and merges `data` in one write. It reads nothing, so concurrent calls do not abort. */
   incrementField: (path: string, counterField: string, data: DocumentData) => Promise<void>;
-  /** Deletes the document and its subcollections. */
+  /** Deletes the document or collection at `path` and everything below it. A failure can leave any part. */
   deleteRecursively: (path: string) => Promise<void>;
   /** `update` runs again after a conflict, so it must have no other side effect. */
   runTransaction: <Result>(update: (transaction: DatabaseTransaction) => Promise<Result>) => Promise<Result>;

@@ -1,11 +1,13 @@
 import type { z } from 'zod';
 
+import { ACCOUNT_CALLABLES } from './account';
 import { INTAKE_CALLABLES } from './intake';
 
 export const FUNCTIONS_REGION = 'us-central1';
 
 /** Every callable function. The app, the server and the fakes are all typed and validated by this table. */
 export const CALLABLES = {
+  ...ACCOUNT_CALLABLES,
   ...INTAKE_CALLABLES,
 };
 
