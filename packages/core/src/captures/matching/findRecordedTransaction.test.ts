@@ -1,0 +1,59 @@
+import { DAY_MS, HOUR_MS } from '../../calendar';
+import type { Transaction } from '../../records';
+import { buildTestTransaction, TEST_NOW } from '../../testing';
+import { buildTestAlert, replayTestAlerts } from '../../testing/testInbox';
+import { deriveCaptureId, planAcceptCapture } from '../index';
+
+const PURCHASE = buildTestAlert('Your card 7713 was charged EGP 100.00 at STARBUCKS');
+
+function buildEntries(overrides: Partial<Transaction> = {}) {
+  return { transactions: [buildTestTransaction({ note: 'coffee', occurredAt: TEST_NOW - HOUR_MS, ...overrides })] };
+}
+
+test.each([true, false])('a text for a typed entry is not counted twice (autoPost: %s)', (autoPost) => {
+  const inbox = replayTestAlerts([PURCHASE], { ...buildEntries(), autoPost });
+
+  expect(inbox.listTransactions()).toMatchObject([{ note: 'coffee', matchedCaptureIds: [deriveCaptureId(PURCHASE)] }]);
+});
+
+test('a typed entry takes only one text', () => {
+  const inbox = replayTestAlerts([PURCHASE, buildTestAlert(PURCHASE.text, 60)], buildEntries());
+
+  expect(inbox.getTotals()).toEqual({ spent: 200, bank: -200 });
+});
+
+test.each([
+  ['another category', { categoryId: 'fuel' }],
+  ['another wallet', { walletId: 'mobile' }],
+  ['the day before', { occurredAt: TEST_NOW - DAY_MS }],
+])('a typed entry of %s is only suggested', (_name, overrides) => {
+  expect(replayTestAlerts([PURCHASE], buildEntries(overrides)).listReviews()).toMatchObject([
+    { question: { kind: 'possibleDuplicate' }, suggestion: { kind: 'recorded' } },
+  ]);
+});
+
+test("confirming moves a typed entry to the text's wallet", () => {
+  const inbox = replayTestAlerts([PURCHASE], buildEntries({ walletId: 'mobile' }));
+
+  inbox.commitPlan((data, now) =>
+    planAcceptCapture(data, deriveCaptureId(PURCHASE), now, { matchDecision: 'confirm' }),
+  );
+
+  expect(inbox.getTotals()).toEqual({ spent: 100, bank: -100 });
+});
+
+test('a typed transfer takes the texts of both sides', () => {
+  const alerts = [
+    buildTestAlert('You received EGP 100.00 in your wallet', 0, 'VF-Cash'),
+    buildTestAlert('Transfer of EGP 100.00 was sent from your account 2046. Fee EGP 1.00', 1),
+  ];
+  const entries = buildEntries({ type: 'transfer', counterpartWalletId: 'mobile', counterpartAmountMinor: 10_000 });
+
+  expect(replayTestAlerts(alerts, entries).getTotals()).toEqual({ spent: 1, bank: -101, mobile: 100 });
+});
+
+test('a typed amount that includes the fee gets no second fee', () => {
+  const alert = buildTestAlert('Transfer of EGP 99.00 sent from your account 2046 to KARIM AZIZ. Fee EGP 1.00');
+
+  expect(replayTestAlerts([alert], buildEntries()).getTotals()).toEqual({ spent: 100, bank: -100 });
+});

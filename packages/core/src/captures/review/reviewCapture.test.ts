@@ -1,0 +1,54 @@
+import { TEST_NOW } from '../../testing';
+import { buildTestAlert, replayTestAlerts } from '../../testing/testInbox';
+import { getWaitingSummary, listTransactionCaptures } from '../index';
+
+const FOREIGN_PURCHASE = buildTestAlert('Your card 7713 was charged USD 10.00 at STEAM');
+
+test('money received from a personal number gets a warning and is not posted', () => {
+  const alert = buildTestAlert('EGP 5,000.00 was credited to your account 2046', 0, '+20 100 555 0142');
+
+  expect(replayTestAlerts([alert]).listReviews()).toMatchObject([{ isFromPersonalNumber: true, looksRight: false }]);
+});
+
+test('flags a missing exchange rate', () => {
+  expect(replayTestAlerts([FOREIGN_PURCHASE], { autoPost: false }).listReviews()).toMatchObject([
+    { isRateMissing: true },
+  ]);
+});
+
+test('the uncounted total is the spending that waits', () => {
+  const texts = [
+    'Your card 7713 was charged EGP 120.50 at GOURMET',
+    'ATM withdrawal of EGP 800.00 with your card 7713',
+    'Transfer of EGP 300.00 sent to KARIM AZIZ',
+    'Your salary of EGP 9,000.00 was credited to your account 2046',
+  ];
+  const inbox = replayTestAlerts(
+    texts.map((text) => buildTestAlert(text)),
+    { autoPost: false },
+  );
+
+  expect(getWaitingSummary(inbox.getData(), TEST_NOW)).toEqual({
+    waitingCount: 4,
+    uncountedMinor: 42_050,
+    isRateMissing: false,
+  });
+});
+
+test('the uncounted total never takes a missing rate as 1', () => {
+  const data = replayTestAlerts([FOREIGN_PURCHASE], { autoPost: false }).getData();
+
+  expect(getWaitingSummary(data, TEST_NOW)).toEqual({ waitingCount: 1, uncountedMinor: 0, isRateMissing: true });
+});
+
+test('lists the texts behind a transaction', () => {
+  const inbox = replayTestAlerts([
+    buildTestAlert('Transfer of EGP 900.00 was sent from your account 2046'),
+    buildTestAlert('You received EGP 900.00 in your wallet', 1, 'VF-Cash'),
+  ]);
+
+  expect(listTransactionCaptures(inbox.getData(), inbox.listTransactions()[0]!)).toMatchObject([
+    { sender: 'CIB' },
+    { sender: 'VF-Cash' },
+  ]);
+});
