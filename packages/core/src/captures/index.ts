@@ -5,6 +5,7 @@ export * from './createCapture';
 export type { MerchantCorrection } from './learning/merchantRules';
 export * from './learning/planLearnMerchant';
 export type { FormatSample } from './learning/senderFormats';
+export * from './matching/findCapturedDuplicate';
 export type { CaptureMatch } from './matching/match';
 export { planAcceptAll, planAcceptCapture } from './planners/planAcceptCapture';
 export { planAddWalletForCapture, planLinkWalletToCapture } from './planners/planCaptureWallet';

@@ -1,5 +1,6 @@
 import { tokenizeAlert, type AlertToken } from '../../alerts';
 import { normalizeSender } from '../../institutions';
+import { cleanMerchantName } from '../../merchants';
 import { parseAmount } from '../../money';
 import {
   deriveId,
@@ -98,8 +99,8 @@ function applyFormat(capture: Draft<Capture>, format: Draft<SenderFormat>): Pars
   const merchantSpan = findMerchantSpan(tokens, format);
   const spans: ParsedAlert['spans'] = [{ field: 'amount', start: amountToken.start, end: amountToken.end }];
   if (merchantSpan) spans.push({ field: 'merchant', ...merchantSpan });
-  const merchant =
-    merchantSpan && capture.rawText.slice(merchantSpan.start, merchantSpan.end).slice(0, MAX_NAME_LENGTH);
+  const merchantText = merchantSpan ? capture.rawText.slice(merchantSpan.start, merchantSpan.end) : '';
+  const merchant = cleanMerchantName(merchantText).slice(0, MAX_NAME_LENGTH) || undefined;
   return {
     ...capture,
     state: 'pending',

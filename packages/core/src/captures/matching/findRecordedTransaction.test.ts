@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS } from '../../calendar';
 import type { Transaction } from '../../records';
 import { buildTestTransaction, TEST_NOW } from '../../testing';
 import { buildTestAlert, replayTestAlerts } from '../../testing/testInbox';
-import { deriveCaptureId, planAcceptCapture } from '../index';
+import { deriveCaptureId, findCapturedDuplicate, planAcceptCapture } from '../index';
 
 const PURCHASE = buildTestAlert('Your card 7713 was charged EGP 100.00 at STARBUCKS');
 
@@ -56,4 +56,13 @@ test('a typed amount that includes the fee gets no second fee', () => {
   const alert = buildTestAlert('Transfer of EGP 99.00 sent from your account 2046 to KARIM AZIZ. Fee EGP 1.00');
 
   expect(replayTestAlerts([alert], buildEntries()).getTotals()).toEqual({ spent: 100, bank: -100 });
+});
+
+test.each([
+  ['on the same day repeats it', TEST_NOW + HOUR_MS, deriveCaptureId(PURCHASE)],
+  ['on the next day does not', TEST_NOW + DAY_MS, undefined],
+])('an entry typed after a text %s', (_name, occurredAt, expectedCaptureId) => {
+  const data = replayTestAlerts([PURCHASE]).getData();
+
+  expect(findCapturedDuplicate(data, buildTestTransaction({ occurredAt }))?.captureId).toBe(expectedCaptureId);
 });

@@ -87,7 +87,7 @@ function compareCounterpartSide(batch: Batch, stated: Draft<Transaction>, record
   return stated.source === 'import' || stated.merchant === undefined ? 'suspected' : 'none';
 }
 
-function compareSameSide(stated: Draft<Transaction>, recorded: Draft<Transaction>): Certainty {
+export function compareSameSide(stated: Draft<Transaction>, recorded: Draft<Transaction>): Certainty {
   const isSameDay = stated.localDate === recorded.localDate || getGapMs(stated, recorded) <= MANUAL_ENTRY_WINDOW_MS;
   if (stated.walletId !== recorded.walletId) {
     // A typed entry often keeps the default wallet.
@@ -124,19 +124,24 @@ function compareRecorded(
   return isSameSide ? compareSameSide(stated, recorded) : compareCounterpartSide(batch, stated, recorded);
 }
 
-/** Returns the transaction that already records `stated`, the transaction that `capture` would create. */
+/** Returns the transactions that may already record `stated`, the transaction that `capture` would create. */
+export function listRecordedMatches(
+  batch: Batch,
+  capture: ParsedCapture,
+  stated: Draft<Transaction>,
+): TransactionMatch[] {
+  return listRecordedCandidates(batch, listTransactionAmounts(stated), stated.occurredAt).flatMap((transaction) => {
+    const certainty = compareRecorded(batch, capture, stated, transaction);
+    return certainty === 'none' ? [] : { kind: 'recorded', isCertain: certainty === 'certain', transaction };
+  });
+}
+
 export function findRecordedTransaction(
   batch: Batch,
   capture: ParsedCapture,
   stated: Draft<Transaction>,
 ): TransactionMatch | undefined {
-  const matches = listRecordedCandidates(batch, listTransactionAmounts(stated), stated.occurredAt).map(
-    (transaction): TransactionMatch | undefined => {
-      const certainty = compareRecorded(batch, capture, stated, transaction);
-      return certainty === 'none' ? undefined : { kind: 'recorded', isCertain: certainty === 'certain', transaction };
-    },
-  );
-  return selectBestMatch(matches, (recorded) => getMatchCost(stated, recorded));
+  return selectBestMatch(listRecordedMatches(batch, capture, stated), (recorded) => getMatchCost(stated, recorded));
 }
 
 /** A similar name outweighs any difference in time. */

@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '../../calendar';
 import { findWallet } from '../../ledger';
 import type { Draft, Transaction } from '../../records';
-import type { Batch } from '../batch/batch';
+import { listSourceCaptures, type Batch } from '../batch/batch';
 import { listTransactionAmounts } from '../batch/indexKeys';
 import { getRangeAround } from '../batch/recordIndex';
 import { hasNameConflict } from '../names';
@@ -12,23 +12,47 @@ const PAIR_WINDOW_MS = 10 * MINUTE_MS;
 /** A card repayment pairs within this window. Any other pair is only suggested. */
 export const LATE_PAIR_WINDOW_MS = 3 * DAY_MS;
 
-function isUnpairedSide(batch: Batch, side: Draft<Transaction>): boolean {
-  const { counterpartWalletId, link, splits, installmentPlanId, isRefund, type, categoryId } = side;
-  if (counterpartWalletId || link || splits || installmentPlanId || isRefund) return false;
-  return type !== 'adjustment' && categoryId !== 'salary' && !batch.captures.findById(side.captureId)?.isMatchRejected;
+/** A side may already name the wallet of `otherSide`, as long as no capture of that wallet has confirmed it. */
+function isOpenSide(batch: Batch, side: Draft<Transaction>, otherSide: Draft<Transaction>): boolean {
+  const { counterpartWalletId, captureId, link, splits, installmentPlanId, isRefund, type, categoryId } = side;
+  if (link || splits || installmentPlanId || isRefund || type === 'adjustment' || categoryId === 'salary') return false;
+  if (counterpartWalletId === undefined) return true;
+  const isConfirmed = listSourceCaptures(batch, side).some(({ walletId }) => walletId === counterpartWalletId);
+  return counterpartWalletId === otherSide.walletId && captureId !== undefined && !isConfirmed;
+}
+
+/** Returns the transactions of an equal amount and the opposite direction in other wallets, within three days. */
+export function listOppositeSides(
+  batch: Batch,
+  stated: Draft<Transaction>,
+  candidates = batch.transactions.listByKeys(
+    listTransactionAmounts(stated),
+    getRangeAround(stated.occurredAt, LATE_PAIR_WINDOW_MS),
+  ),
+): Draft<Transaction>[] {
+  return candidates.filter(
+    (candidate) =>
+      candidate.direction !== stated.direction &&
+      candidate.walletId !== stated.walletId &&
+      getGapMs(stated, candidate) <= LATE_PAIR_WINDOW_MS &&
+      hasEqualAmount(stated, candidate) &&
+      isOpenSide(batch, stated, candidate) &&
+      isOpenSide(batch, candidate, stated) &&
+      findSharedInstant(batch.data, [stated, candidate]) !== undefined,
+  );
 }
 
 function isCertainPair(batch: Batch, debit: Draft<Transaction>, credit: Draft<Transaction>): boolean {
+  // A typed entry stays what the user meant it to be.
+  if (debit.captureId === undefined || credit.captureId === undefined) return false;
+  if (debit.counterpartWalletId !== undefined || credit.counterpartWalletId !== undefined) return true;
   const isCardCredited = findWallet(batch.data, credit.walletId)?.type === 'card';
   const [isRepaymentSent, isRepaymentReceived] = [debit, credit].map(
     ({ captureId }) => batch.captures.findById(captureId)?.parsed?.isCardRepayment,
   );
   if (isRepaymentReceived || isRepaymentSent) return isRepaymentReceived === true || isCardCredited;
-  // A statement row has no time of day, and a typed entry is what the user meant it to be.
-  const areBothAlerts = [debit, credit].every(
-    ({ captureId, source }) => captureId !== undefined && source !== 'import',
-  );
-  return areBothAlerts && getGapMs(debit, credit) <= PAIR_WINDOW_MS;
+  // A statement row has no time of day.
+  return debit.source !== 'import' && credit.source !== 'import' && getGapMs(debit, credit) <= PAIR_WINDOW_MS;
 }
 
 /** The bank may spell the user's own name in another script, or state a transfer as a bare debit. */
@@ -42,11 +66,8 @@ function matchSides(
   stated: Draft<Transaction>,
   transaction: Draft<Transaction>,
 ): TransactionMatch | undefined {
-  if (stated.direction === transaction.direction || stated.walletId === transaction.walletId) return undefined;
-  if (!hasEqualAmount(stated, transaction)) return undefined;
-  if (!isUnpairedSide(batch, stated) || !isUnpairedSide(batch, transaction)) return undefined;
-  if (findSharedInstant(batch.data, [stated, transaction]) === undefined) return undefined;
-
+  if ([stated, transaction].some(({ captureId }) => batch.captures.findById(captureId)?.isMatchRejected))
+    return undefined;
   const [debit, credit] = stated.direction === 'debit' ? [stated, transaction] : [transaction, stated];
   if (canBeOwnTransferSide(batch, debit, credit) && canBeOwnTransferSide(batch, credit, debit)) {
     return { kind: 'counterpart', isCertain: isCertainPair(batch, debit, credit), transaction };
@@ -58,13 +79,8 @@ function matchSides(
 export function findTransferCounterpart(
   batch: Batch,
   stated: Draft<Transaction>,
-  candidates = batch.transactions.listByKeys(
-    listTransactionAmounts(stated),
-    getRangeAround(stated.occurredAt, LATE_PAIR_WINDOW_MS),
-  ),
+  candidates?: Draft<Transaction>[],
 ): TransactionMatch | undefined {
-  const matches = candidates
-    .filter((candidate) => getGapMs(stated, candidate) <= LATE_PAIR_WINDOW_MS)
-    .map((candidate) => matchSides(batch, stated, candidate));
+  const matches = listOppositeSides(batch, stated, candidates).map((candidate) => matchSides(batch, stated, candidate));
   return selectBestMatch(matches, (candidate) => getGapMs(stated, candidate));
 }

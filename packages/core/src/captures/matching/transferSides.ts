@@ -16,12 +16,21 @@ export function canBeOwnTransferSide(batch: Batch, side: Draft<Transaction>, oth
   const otherWallet = findWallet(data, otherSide.walletId);
   if (!otherWallet || side.categoryId === 'salary' || side.isRefund) return false;
   const namesOtherWallet = namesWallet(side.merchant, otherWallet, data.profile.country);
-  // A bank words a top-up by card as a purchase from the wallet's operator.
-  if (side.type === 'expense') return namesOtherWallet && isOwnMovement(otherSide);
+  const parsed = batch.captures.findById(side.captureId)?.parsed;
+  if (side.type === 'expense') {
+    // A bank words a top-up by card as a purchase from the wallet's operator.
+    const isFundingCard = side.merchant === undefined && otherSide.counterpartWalletId === side.walletId;
+    return (
+      (parsed?.isBareDebit === true && side.merchant === undefined) ||
+      isFundingCard ||
+      (namesOtherWallet && isOwnMovement(otherSide))
+    );
+  }
 
-  const counterpartLast4 = batch.captures.findById(side.captureId)?.parsed?.counterpartLast4;
-  if (hasLast4(otherWallet, counterpartLast4)) return true;
-  if (contradictsLast4(otherWallet, counterpartLast4)) return false;
+  if (hasLast4(otherWallet, parsed?.counterpartLast4)) return true;
+  if (contradictsLast4(otherWallet, parsed?.counterpartLast4)) return false;
+  // The description of a transfer in a statement is not a person's name.
+  if (side.source === 'import' && side.type === 'transfer') return true;
   return side.merchant === undefined || isOwnMovement(side) || namesOtherWallet || namesUser(data, side.merchant);
 }
 

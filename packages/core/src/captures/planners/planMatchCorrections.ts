@@ -1,9 +1,18 @@
 import { addDays, getLocalDate, type Instant } from '../../calendar';
 import { getTransactionsInRange } from '../../ledger';
 import { findInPartitions, type AccountData, type Draft, type RecordChange, type Transaction } from '../../records';
-import { createBatch, findLiveTransaction, listChanges, listSourceCaptures, saveTransaction } from '../batch/batch';
+import {
+  createBatch,
+  findLiveTransaction,
+  listChanges,
+  listSourceCaptures,
+  saveTransaction,
+  type Batch,
+} from '../batch/batch';
 import { isParsedCapture } from '../captureFields';
-import { findTransferCounterpart } from '../matching/findTransferCounterpart';
+import { findTransferCounterpart, listOppositeSides } from '../matching/findTransferCounterpart';
+import { getGapMs } from '../matching/match';
+import { canBeOwnTransferSide } from '../matching/transferSides';
 import { rebuildTransaction } from '../posting/combineTransactions';
 import { isGenericType } from '../posting/preparePosting';
 import { reattachCapture, repostCapture, unpostCapture } from '../posting/unpostCapture';
@@ -42,16 +51,25 @@ export function listPairSuggestions(data: AccountData, now: Instant): PairSugges
   return suggestions;
 }
 
+/** Moves the captures of `removed` to `kept`, which becomes the one movement. */
+function joinTransactions(batch: Batch, kept: Draft<Transaction>, removed: Draft<Transaction>): void {
+  saveTransaction(batch, { ...removed, deleted: true });
+  saveTransaction(batch, {
+    ...kept,
+    note: kept.note ?? removed.note,
+    receiptPath: kept.receiptPath ?? removed.receiptPath,
+  });
+  for (const source of listSourceCaptures(batch, removed))
+    reattachCapture(batch, { ...source, walletId: removed.walletId }, kept.id);
+}
+
 /** Joins the two sides in the debit's transaction. `planSeparateCapture` with the credit's `captureId` reverses it. */
 export function planAcceptPair(data: AccountData, suggestion: PairSuggestion, now: Instant): RecordChange[] {
   const batch = createBatch(data, now);
   const debit = findLiveTransaction(batch, suggestion.debit.id);
   const credit = findLiveTransaction(batch, suggestion.credit.id);
-  const sources = credit ? listSourceCaptures(batch, credit) : [];
-  if (!debit || !credit || sources.length === 0 || !findTransferCounterpart(batch, credit, [debit])) return [];
-  saveTransaction(batch, { ...credit, deleted: true });
-  saveTransaction(batch, { ...debit, note: debit.note ?? credit.note });
-  for (const source of sources) reattachCapture(batch, { ...source, walletId: credit.walletId }, debit.id);
+  if (debit && credit?.captureId && findTransferCounterpart(batch, credit, [debit]))
+    joinTransactions(batch, debit, credit);
   return listChanges(batch);
 }
 
@@ -60,16 +78,33 @@ export function planDismissPair(data: AccountData, { credit }: PairSuggestion): 
   return capture ? [{ collection: 'captures', record: { ...capture, isMatchRejected: true } }] : [];
 }
 
-/** Stops counting a transaction as spending or income. Leave out `counterpartWalletId` for an untracked account. */
+/**
+ * Stops counting a transaction as spending or income. Leave out `counterpartWalletId` for an untracked account.
+ * Where that wallet's side was captured too, the two are joined, so that its balance does not change twice.
+ */
 export function planMarkOwnTransfer(
   data: AccountData,
   transactionId: string,
+  now: Instant,
   counterpartWalletId?: string,
 ): RecordChange[] {
-  const transaction = findInPartitions(data.transactions, transactionId);
+  const batch = createBatch(data, now);
+  const transaction = findLiveTransaction(batch, transactionId);
   if (!transaction) return [];
   if (counterpartWalletId === transaction.walletId)
     throw new RangeError('counterpartWalletId must differ from walletId');
+
+  const [otherSide] = listOppositeSides(batch, transaction)
+    .filter(({ walletId, captureId }) => walletId === counterpartWalletId && captureId !== undefined)
+    .filter(
+      (side) => side.type !== 'expense' || canBeOwnTransferSide(batch, side, { ...transaction, counterpartWalletId }),
+    )
+    .sort((first, second) => getGapMs(transaction, first) - getGapMs(transaction, second));
+  if (otherSide) {
+    joinTransactions(batch, transaction, otherSide);
+    return listChanges(batch);
+  }
+
   const record = rebuildTransaction(data, {
     ...transaction,
     type: isGenericType(transaction.type) ? 'transfer' : transaction.type,

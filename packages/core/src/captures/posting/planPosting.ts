@@ -3,6 +3,7 @@ import { calculateRate } from '../../money';
 import type { Draft, Movement, Transaction } from '../../records';
 import { addChanges, findLiveTransaction, saveCapture, saveTransaction, type Batch } from '../batch/batch';
 import type { ParsedCapture } from '../captureFields';
+import { AUTO_POST_CONFIDENCE } from '../confidence';
 import { hasSameText } from '../matching/compareAlerts';
 import { isFeeRow } from '../matching/findRecordedTransaction';
 import { findRefundedPurchase, listLaterRefunds } from '../matching/findRefundedPurchase';
@@ -63,8 +64,8 @@ function mergeDuplicate(batch: Batch, { capture, mergedCaptures }: Posting, orig
     const merged: ParsedCapture = { ...duplicate, state: 'merged', duplicateOfId: original.id };
     const recorded = findLiveTransaction(batch, original.transactionId);
     const posting = { ...preparePosting(batch, merged, { walletId: original.walletId }), mergedCaptures: [] };
-    // A copy of the same text states nothing new, and must not revert what the user corrected.
-    if (hasSameText(merged, original)) posting.transaction = undefined;
+    // Neither a copy of the same text nor a doubtful reading may change what is posted.
+    if (hasSameText(merged, original) || merged.confidence < AUTO_POST_CONFIDENCE) posting.transaction = undefined;
     saveCapture(batch, { ...merged, previousMovement: recorded && addToTransaction(batch, recorded, posting) });
   }
 }

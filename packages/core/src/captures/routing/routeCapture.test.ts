@@ -71,3 +71,11 @@ test('never routes to an archived wallet', () => {
 test('takes the category from the merchant', () => {
   expect(reviewText(PURCHASE_WITHOUT_DIGITS, 'CIB')?.categoryId).toBe('transport');
 });
+
+test("never routes an untracked credit card to the same bank's account", () => {
+  const wallets = [buildTestWallet({ senderPatterns: ['CIB'] })];
+
+  expect(reviewText('Your credit card 4417 was charged EGP 90.00 at UBER', 'CIB', wallets)?.question?.kind).toBe(
+    'unknownLast4',
+  );
+});

@@ -71,7 +71,13 @@ function listCandidates(data: RoutingData, capture: ParsedCapture, ruleWalletId:
 
   const last4Wallets = wallets.filter((wallet) => hasLast4(wallet, last4));
   if (last4Wallets.length > 0) return narrowWallets(last4Wallets, (wallet) => senderWallets.includes(wallet));
-  if (senderWallets.length > 0) return senderWallets.filter((wallet) => !contradictsLast4(wallet, last4));
+  if (senderWallets.length > 0) {
+    // The texts of an untracked credit card must not move the balance of the same bank's account.
+    const isCardText = parsed.isCreditCard || parsed.isCardRepayment;
+    return senderWallets.filter(
+      (wallet) => !contradictsLast4(wallet, last4) && (!isCardText || fitsWalletType(parsed, wallet)),
+    );
+  }
 
   const ruleWallet = wallets.find((wallet) => wallet.id === ruleWalletId && !contradictsLast4(wallet, last4));
   if (ruleWallet) return [ruleWallet];

@@ -10,13 +10,10 @@ import {
   type RecordChange,
   type Wallet,
 } from '../../records';
-import { createBatch, listChanges, saveCapture, type Batch } from '../batch/batch';
+import { createBatch, listChanges, saveCapture } from '../batch/batch';
 import { isParsedCapture, type ParsedCapture } from '../captureFields';
-import { UNSURE_CONFIDENCE } from '../confidence';
-import { findRecordedTransaction, getMatchCost, listRecordedCandidates } from '../matching/findRecordedTransaction';
-import { planPosting } from '../posting/planPosting';
-import { preparePosting } from '../posting/preparePosting';
 import { unpostCapture } from '../posting/unpostCapture';
+import { matchRows } from './matchRows';
 import { parseStatementRow, type ImportRow } from './parseStatementRow';
 
 /**
@@ -87,22 +84,6 @@ function removeImportedRows(data: AccountData, wallet: Wallet, captures: ParsedC
     [getLocalDate(receivedAt, data.ledger.timeZone), parsed?.direction, parsed?.amountMinor, rawText].join('\n');
   const storedRowsByKey = groupBy(storedRows, getRowKey);
   return captures.filter((capture) => storedRowsByKey.get(getRowKey(capture))?.pop() === undefined);
-}
-
-/** Matches the closest row first, so that a run of equal fares pairs each text with the row of its own date. */
-function matchRows(batch: Batch, captures: ParsedCapture[]): void {
-  const candidates = captures.flatMap((capture) => {
-    if (listRecordedCandidates(batch, [capture.parsed.amountMinor], capture.receivedAt).length === 0) return [];
-    const posting = preparePosting(batch, capture);
-    const stated = posting.transaction;
-    const match = stated && findRecordedTransaction(batch, capture, stated);
-    return match ? [{ posting, stated, cost: getMatchCost(stated, match.transaction) }] : [];
-  });
-  for (const { posting, stated } of candidates.sort((first, second) => first.cost - second.cost)) {
-    const match = findRecordedTransaction(batch, posting.capture, stated);
-    if (match?.isCertain) planPosting(batch, posting, match);
-    else if (match) saveCapture(batch, { ...posting.capture, confidence: UNSURE_CONFIDENCE });
-  }
 }
 
 function getRowStatus(savedCapture: Draft<Capture> | undefined): ImportRowStatus {

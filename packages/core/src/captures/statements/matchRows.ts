@@ -1,0 +1,51 @@
+import { findLiveTransaction, saveCapture, type Batch } from '../batch/batch';
+import type { ParsedCapture } from '../captureFields';
+import { UNSURE_CONFIDENCE } from '../confidence';
+import {
+  findRecordedTransaction,
+  getMatchCost,
+  isFeeRow,
+  listRecordedCandidates,
+  listRecordedMatches,
+} from '../matching/findRecordedTransaction';
+import { planPosting } from '../posting/planPosting';
+import { preparePosting, type Posting } from '../posting/preparePosting';
+import { findPendingCapture } from '../posting/processCaptures';
+import { findMaximumMatching, type Edge } from './findMaximumMatching';
+
+interface RowEdge extends Edge {
+  posting: Posting;
+  transactionId: string;
+  isCertain: boolean;
+}
+
+function listEdges(batch: Batch, capture: ParsedCapture): RowEdge[] {
+  if (listRecordedCandidates(batch, [capture.parsed.amountMinor], capture.receivedAt).length === 0) return [];
+  const posting = preparePosting(batch, capture);
+  const stated = posting.transaction;
+  if (!stated) return [];
+  return listRecordedMatches(batch, capture, stated).map(({ transaction, isCertain }) => ({
+    rowId: capture.id,
+    targetId: isFeeRow(capture, transaction) ? `${transaction.id} fee` : transaction.id,
+    cost: getMatchCost(stated, transaction),
+    posting,
+    transactionId: transaction.id,
+    isCertain,
+  }));
+}
+
+/** Joins each row to the transaction that records it, and lowers the confidence of a row that only may repeat one. */
+export function matchRows(batch: Batch, captures: readonly ParsedCapture[]): void {
+  const edges = captures.flatMap((capture) => listEdges(batch, capture));
+  for (const { posting, transactionId } of findMaximumMatching(edges.filter(({ isCertain }) => isCertain))) {
+    const transaction = findLiveTransaction(batch, transactionId);
+    if (transaction) planPosting(batch, posting, { kind: 'recorded', isCertain: true, transaction });
+  }
+
+  const suspectedPostings = new Set(edges.filter(({ isCertain }) => !isCertain).map(({ posting }) => posting));
+  for (const { capture, transaction: stated } of suspectedPostings) {
+    const isStillSuspected =
+      stated && findPendingCapture(batch, capture.id) && findRecordedTransaction(batch, capture, stated);
+    if (isStillSuspected) saveCapture(batch, { ...capture, confidence: UNSURE_CONFIDENCE });
+  }
+}
