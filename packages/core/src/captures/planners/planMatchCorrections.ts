@@ -1,21 +1,15 @@
 import { addDays, getLocalDate, type Instant } from '../../calendar';
 import { getTransactionsInRange } from '../../ledger';
 import { findInPartitions, type AccountData, type Draft, type RecordChange, type Transaction } from '../../records';
-import {
-  createBatch,
-  findLiveTransaction,
-  listChanges,
-  listSourceCaptures,
-  saveTransaction,
-  type Batch,
-} from '../batch/batch';
+import { createBatch, findLiveTransaction, listChanges } from '../batch/batch';
 import { isParsedCapture } from '../captureFields';
 import { findTransferCounterpart, listOppositeSides } from '../matching/findTransferCounterpart';
 import { getGapMs } from '../matching/match';
 import { canBeOwnTransferSide } from '../matching/transferSides';
 import { rebuildTransaction } from '../posting/combineTransactions';
+import { joinTransactions } from '../posting/joinTransactions';
 import { isGenericType } from '../posting/preparePosting';
-import { reattachCapture, repostCapture, unpostCapture } from '../posting/unpostCapture';
+import { repostCapture, unpostCapture } from '../posting/unpostCapture';
 
 /** Two posted transactions that may be the sides of one own transfer. */
 export interface PairSuggestion {
@@ -49,18 +43,6 @@ export function listPairSuggestions(data: AccountData, now: Instant): PairSugges
     batch.transactions.putRecord({ ...debit, counterpartWalletId: credit.walletId });
   }
   return suggestions;
-}
-
-/** Moves the captures of `removed` to `kept`, which becomes the one movement. */
-function joinTransactions(batch: Batch, kept: Draft<Transaction>, removed: Draft<Transaction>): void {
-  saveTransaction(batch, { ...removed, deleted: true });
-  saveTransaction(batch, {
-    ...kept,
-    note: kept.note ?? removed.note,
-    receiptPath: kept.receiptPath ?? removed.receiptPath,
-  });
-  for (const source of listSourceCaptures(batch, removed))
-    reattachCapture(batch, { ...source, walletId: removed.walletId }, kept.id);
 }
 
 /** Joins the two sides in the debit's transaction. `planSeparateCapture` with the credit's `captureId` reverses it. */

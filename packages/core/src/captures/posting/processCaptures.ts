@@ -1,12 +1,14 @@
 import { DAY_MS } from '../../calendar';
 import { hasPro } from '../../pro';
 import type { Capture, Draft } from '../../records';
-import { listEqualAmountCaptures, saveCapture, type Batch } from '../batch/batch';
+import { findLiveTransaction, listEqualAmountCaptures, saveCapture, type Batch } from '../batch/batch';
 import { compareArrival, getTransactionId, isParsedCapture, type ParsedCapture } from '../captureFields';
 import { applySenderFormats } from '../learning/senderFormats';
 import { BOOKING_DAY_COUNT } from '../matching/findRecordedTransaction';
+import { findTransferCounterpart } from '../matching/findTransferCounterpart';
 import { countUsedSlots, FREE_CAPTURE_LIMIT, getCalendarMonth } from '../quota';
 import { evaluateCapture, type Evaluation } from './evaluateCapture';
+import { joinTransactions } from './joinTransactions';
 import { markPosted, needsQuotaSlot, planPosting } from './planPosting';
 
 /** Returns the batch's version of a capture while it is still pending. */
@@ -38,6 +40,14 @@ function canPostUnasked(batch: Batch, evaluation: Evaluation): boolean {
   return batch.data.profile.autoPost && !isOverLimit && !isLeftFromFullMonth(batch, evaluation);
 }
 
+/** A text can reveal that the transaction of its notification is one side of an own transfer. */
+function pairRevisedTransaction(batch: Batch, duplicateId: string, transactionId: string | undefined): void {
+  const transaction = findLiveTransaction(batch, transactionId);
+  if (!transaction || !batch.captures.findById(duplicateId)?.previousMovement) return;
+  const counterpart = findTransferCounterpart(batch, transaction);
+  if (counterpart?.isCertain) joinTransactions(batch, transaction, counterpart.transaction);
+}
+
 function processPendingCapture(batch: Batch, captureId: string): void {
   const capture = findPendingCapture(batch, captureId);
   if (!capture || capture.channel === 'import') return;
@@ -54,6 +64,7 @@ function processPendingCapture(batch: Batch, captureId: string): void {
   const { posting, match, isFromPersonalNumber } = evaluation;
   if (match?.kind === 'duplicate' && !isFromPersonalNumber) {
     planPosting(batch, posting, match);
+    pairRevisedTransaction(batch, capture.id, match.capture.transactionId);
     // The duplicate may state the wallet that the original lacked.
     processPendingCapture(batch, match.capture.id);
   } else if (canPostUnasked(batch, evaluation)) {

@@ -1,0 +1,15 @@
+import type { Draft, Transaction } from '../../records';
+import { listSourceCaptures, saveTransaction, type Batch } from '../batch/batch';
+import { reattachCapture } from './unpostCapture';
+
+/** Moves the captures of `removed` to `kept`, which becomes the one movement. */
+export function joinTransactions(batch: Batch, kept: Draft<Transaction>, removed: Draft<Transaction>): void {
+  saveTransaction(batch, { ...removed, deleted: true });
+  saveTransaction(batch, {
+    ...kept,
+    note: kept.note ?? removed.note,
+    receiptPath: kept.receiptPath ?? removed.receiptPath,
+  });
+  for (const source of listSourceCaptures(batch, removed))
+    reattachCapture(batch, { ...source, walletId: removed.walletId }, kept.id);
+}
