@@ -3,11 +3,14 @@ import type { Capture, Draft, Transaction } from '../../records';
 import { getNamePrefix } from '../names';
 import type { IndexKey } from './recordIndex';
 
-export const FOREIGN_CURRENCY_KEY = 'foreignCurrency';
 export const REFUND_KEY = 'refund';
 
 export function getPurchaseKey(merchant: string | undefined): IndexKey {
   return `purchase ${getNamePrefix(merchant)}`;
+}
+
+export function getForeignPaymentKey(merchant: string | undefined): IndexKey {
+  return `foreign ${getNamePrefix(merchant)}`;
 }
 
 export function listCaptureAmounts({ parsed }: Pick<Capture, 'parsed'>): number[] {
@@ -26,7 +29,7 @@ export function listTransactionAmounts(transaction: Draft<Transaction>): number[
 
 export function listTransactionKeys(transaction: Draft<Transaction>): IndexKey[] {
   const keys: IndexKey[] = listTransactionAmounts(transaction);
-  if (transaction.billedCurrency !== undefined) keys.push(FOREIGN_CURRENCY_KEY);
+  if (transaction.billedCurrency !== undefined) keys.push(getForeignPaymentKey(transaction.merchant));
   if (transaction.isRefund) keys.push(REFUND_KEY);
   if (transaction.direction === 'debit' && transaction.merchant) keys.push(getPurchaseKey(transaction.merchant));
   return keys;

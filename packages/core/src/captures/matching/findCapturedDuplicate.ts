@@ -6,11 +6,7 @@ import { hasEqualAmount } from './match';
 
 /** Returns the captured transaction of the same day that a typed entry may repeat, so that its form can warn. */
 export function findCapturedDuplicate(data: AccountData, entry: Draft<Transaction>): Draft<Transaction> | undefined {
-  return listRecordedCandidates(
-    createBatch(data, entry.occurredAt),
-    listTransactionAmounts(entry),
-    entry.occurredAt,
-  ).find(
+  return listRecordedCandidates(createBatch(data, entry.occurredAt), listTransactionAmounts(entry), entry).find(
     (captured) =>
       captured.captureId !== undefined &&
       captured.id !== entry.id &&

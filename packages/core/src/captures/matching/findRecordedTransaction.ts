@@ -2,7 +2,7 @@ import { countDaysBetween, DAY_MS, HOUR_MS, type Instant } from '../../calendar'
 import { getBalanceChange, isOwnMovement } from '../../ledger';
 import type { Draft, Transaction } from '../../records';
 import { listSourceCaptures, type Batch } from '../batch/batch';
-import { FOREIGN_CURRENCY_KEY, listTransactionAmounts } from '../batch/indexKeys';
+import { getForeignPaymentKey, listTransactionAmounts } from '../batch/indexKeys';
 import { getRangeAround } from '../batch/recordIndex';
 import type { ParsedCapture } from '../captureFields';
 import { areNamesSimilar } from '../names';
@@ -18,10 +18,14 @@ const UNKNOWN_CATEGORY_IDS = ['other', 'otherIncome'];
 
 type Certainty = 'certain' | 'suspected' | 'none';
 
-/** Returns the transactions that could record a payment of one of `amounts` at `occurredAt`. */
-export function listRecordedCandidates(batch: Batch, amounts: number[], occurredAt: Instant): Draft<Transaction>[] {
+/** Returns the transactions near `occurredAt` that have one of `amounts` or are foreign payments to `merchant`. */
+export function listRecordedCandidates(
+  batch: Batch,
+  amounts: number[],
+  { occurredAt, merchant }: Pick<Transaction, 'occurredAt' | 'merchant'>,
+): Draft<Transaction>[] {
   const range = getRangeAround(occurredAt, (BOOKING_DAY_COUNT + 1) * DAY_MS);
-  return batch.transactions.listByKeys([...amounts, FOREIGN_CURRENCY_KEY], range);
+  return batch.transactions.listByKeys([...amounts, getForeignPaymentKey(merchant)], range);
 }
 
 function hasSimilarName(stated: Draft<Transaction>, recorded: Draft<Transaction>): boolean {
@@ -130,7 +134,7 @@ export function listRecordedMatches(
   capture: ParsedCapture,
   stated: Draft<Transaction>,
 ): TransactionMatch[] {
-  return listRecordedCandidates(batch, listTransactionAmounts(stated), stated.occurredAt).flatMap((transaction) => {
+  return listRecordedCandidates(batch, listTransactionAmounts(stated), stated).flatMap((transaction) => {
     const certainty = compareRecorded(batch, capture, stated, transaction);
     return certainty === 'none' ? [] : { kind: 'recorded', isCertain: certainty === 'certain', transaction };
   });

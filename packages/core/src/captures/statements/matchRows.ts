@@ -20,7 +20,9 @@ interface RowEdge extends Edge {
 }
 
 function listEdges(batch: Batch, capture: ParsedCapture): RowEdge[] {
-  if (listRecordedCandidates(batch, [capture.parsed.amountMinor], capture.receivedAt).length === 0) return [];
+  const { amountMinor, merchant } = capture.parsed;
+  if (listRecordedCandidates(batch, [amountMinor], { occurredAt: capture.receivedAt, merchant }).length === 0)
+    return [];
   const posting = preparePosting(batch, capture);
   const stated = posting.transaction;
   if (!stated) return [];
