@@ -362,8 +362,20 @@ service cloud.firestore {
         && value.concat([""]).join("/").matches("((\\d{2,4})/)*");
     }
 
+    function isValidWalletsUnitHistoryItem(value) {
+      return value.keys().hasOnly("units endedAt".split(" "))
+        && value.units.matches("^\\d{1,15}(\\.\\d{1,24})?$")
+        && value.endedAt is int && value.endedAt >= 0 && value.endedAt <= 253370764800000;
+    }
+
+    function isValidWalletsUnitHistory(value) {
+      return value is list && value.size() <= 120
+        && (value.size() <= 0 || isValidWalletsUnitHistoryItem(value[0]))
+        && (value.size() <= 1 || isValidWalletsUnitHistoryItem(value[1]));
+    }
+
     function isValidWallets(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId name type currency openingBalanceMinor openingBalanceAt senderPatterns last4 archived country institutionId units karat syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId name type currency openingBalanceMinor openingBalanceAt senderPatterns last4 archived country institutionId units unitHistory karat syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -381,6 +393,7 @@ service cloud.firestore {
         && ("country" in value ? value.country.matches("^[A-Z]{2}$") : true)
         && ("institutionId" in value ? value.institutionId.matches("^[^/]{1,200}$") : true)
         && ("units" in value ? value.units.matches("^\\d{1,15}(\\.\\d{1,24})?$") : true)
+        && ("unitHistory" in value ? isValidWalletsUnitHistory(value.unitHistory) : true)
         && ("karat" in value ? value.karat is int && value.karat >= 1 && value.karat <= 24 : true);
     }
 

@@ -10,6 +10,7 @@ export { lock } from './lock';
 export { onboarding } from './onboarding';
 export { pro } from './pro';
 export { quickAdd } from './quickAdd';
+export { rates } from './rates';
 export { reminders } from './reminders';
 export { settings } from './settings';
 export { transactions } from './transactions';

@@ -1,3 +1,5 @@
+import Big from 'big.js';
+
 import { normalizeDigits } from '../text';
 import { getCurrencyExponent } from './currency';
 import { MAX_AMOUNT_MINOR } from './money';
@@ -22,25 +24,41 @@ function inferDecimalSeparator(number: string, exponent: number): DecimalSeparat
   return isSinglePoint && exponent > 0 ? '.' : undefined;
 }
 
+function cleanNumberText(text: string): string {
+  return normalizeDigits(text).replace(BIDI_MARKS, '').trim();
+}
+
+/** Returns the digits on each side of the decimal separator, or undefined when the unsigned `number` is malformed. */
+function splitDigits(number: string, separator?: DecimalSeparator): { whole: string; fraction: string } | undefined {
+  const [whole = '', fraction = '', ...extraParts] = separator ? number.split(separator) : [number];
+  const isWholeValid = UNGROUPED_DIGITS.test(whole) || GROUPED_DIGITS.test(whole);
+  const isValid = isWholeValid && UNGROUPED_DIGITS.test(fraction) && extraParts.length === 0 && whole + fraction !== '';
+  return isValid ? { whole: whole.replace(/\D/g, ''), fraction } : undefined;
+}
+
+/** Reads an unsigned rate or quantity as a decimal string without padding zeros. Returns undefined when malformed. */
+export function parseDecimal(text: string): string | undefined {
+  const number = cleanNumberText(text);
+  const digits = splitDigits(number, inferDecimalSeparator(number, Infinity));
+  return digits && new Big(`0${digits.whole}.${digits.fraction}0`).toFixed();
+}
+
 /**
  * Reads a signed amount in any digit script and grouping, and never rounds.
  * Without `decimalSeparator`, "1,250" is 1250 and "1.250" is 1.25.
  */
 export function parseAmount(text: string, currency: string, decimalSeparator?: DecimalSeparator): AmountResult {
-  const signedNumber = normalizeDigits(text).replace(BIDI_MARKS, '').trim();
+  const signedNumber = cleanNumberText(text);
   if (signedNumber === '') return { isValid: false, reason: 'empty' };
 
   const number = signedNumber.replace(SIGN, '');
   const exponent = getCurrencyExponent(currency);
-  const separator = decimalSeparator ?? inferDecimalSeparator(number, exponent);
-  const [whole = '', fraction = '', ...extraParts] = separator ? number.split(separator) : [number];
-  const isWholeValid = UNGROUPED_DIGITS.test(whole) || GROUPED_DIGITS.test(whole);
-  if (!isWholeValid || !UNGROUPED_DIGITS.test(fraction) || extraParts.length > 0 || whole + fraction === '') {
-    return { isValid: false, reason: 'malformed' };
-  }
+  const digits = splitDigits(number, decimalSeparator ?? inferDecimalSeparator(number, exponent));
+  if (!digits) return { isValid: false, reason: 'malformed' };
+  const { whole, fraction } = digits;
   if (/[1-9]/.test(fraction.slice(exponent))) return { isValid: false, reason: 'tooPrecise' };
 
-  const magnitude = Number(whole.replace(/\D/g, '') + fraction.slice(0, exponent).padEnd(exponent, '0'));
+  const magnitude = Number(whole + fraction.slice(0, exponent).padEnd(exponent, '0'));
   if (magnitude > MAX_AMOUNT_MINOR) return { isValid: false, reason: 'tooLarge' };
   const isNegative = magnitude > 0 && /^[-\u2212]/.test(signedNumber);
   return { isValid: true, amountMinor: isNegative ? -magnitude : magnitude };

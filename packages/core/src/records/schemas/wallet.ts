@@ -13,6 +13,9 @@ import {
   signedMinorSchema,
 } from './fields';
 
+export const MAX_WALLET_IDENTIFIER_COUNT = 20;
+export const MAX_UNIT_HISTORY_LENGTH = 120;
+
 export const walletSchema = ledgerRecordSchema.extend({
   name: nameSchema,
   type: z.enum(['cash', 'bank', 'card', 'mobile', 'gold', 'silver', 'shares', 'fund']),
@@ -20,13 +23,18 @@ export const walletSchema = ledgerRecordSchema.extend({
   openingBalanceMinor: signedMinorSchema,
   /** Transactions before this instant shape the trend and leave today's balance alone. */
   openingBalanceAt: instantSchema,
-  senderPatterns: z.array(nameSchema).max(20),
-  last4: z.array(last4Schema).max(20),
+  senderPatterns: z.array(nameSchema).max(MAX_WALLET_IDENTIFIER_COUNT),
+  last4: z.array(last4Schema).max(MAX_WALLET_IDENTIFIER_COUNT),
   archived: z.boolean(),
   country: countrySchema.optional(),
   institutionId: idSchema.optional(),
   /** Grams of metal, or shares or fund units. */
   units: decimalSchema.optional(),
+  /** The earlier values of `units`, oldest first, so that buying or selling leaves past net worth unchanged. */
+  unitHistory: z
+    .array(z.object({ units: decimalSchema, endedAt: instantSchema }))
+    .max(MAX_UNIT_HISTORY_LENGTH)
+    .optional(),
   karat: z.int().min(1).max(24).optional(),
 });
 export type Wallet = z.infer<typeof walletSchema>;

@@ -1,0 +1,83 @@
+import type { Wallet } from '@safi/core/records';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { GradientCard, Icon, MoneyText, Text, WALLET_ICONS } from '../../../components';
+import { joinClasses } from '../../../components/joinClasses';
+import { useFormatter, useTranslation } from '../../../i18n';
+import type { Tint } from '../../../theme';
+
+export interface PaymentCardProps extends Pick<Wallet, 'name' | 'type' | 'currency'> {
+  /** Undefined for an asset without a price. A card's negative balance is shown as money owed. */
+  balanceMinor: number | undefined;
+  last4?: string;
+  /** The bottom line. Default: the wallet's type. */
+  status?: { icon: LucideIcon; label: string };
+  tint?: Tint;
+  className?: string;
+  onPress?: () => void;
+}
+
+export function PaymentCard({
+  name,
+  type,
+  currency,
+  balanceMinor,
+  last4,
+  status,
+  tint,
+  className,
+  onPress,
+}: PaymentCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatLast4 } = useFormatter();
+  const typeLabel = t(`common.walletTypes.${type}`);
+  const isOwed = type === 'card' && balanceMinor !== undefined && balanceMinor < 0;
+
+  return (
+    <GradientCard
+      tint={tint ?? WALLET_ICONS[type].tint}
+      onPress={onPress}
+      className={joinClasses('min-h-[156px] justify-between gap-2', className)}
+    >
+      <View className="flex-row items-center gap-3">
+        <Text variant="bodyStrong" color="onPrimary" numberOfLines={1} className="flex-1">
+          {name.trim() || typeLabel}
+        </Text>
+        {last4 ? (
+          <Text variant="bodyStrong" color="onPrimary">
+            {formatLast4(last4)}
+          </Text>
+        ) : null}
+      </View>
+      <View>
+        {isOwed && (
+          <Text variant="caption" color="onPrimary">
+            {t('wallets.youOwe')}
+          </Text>
+        )}
+        {balanceMinor === undefined ? (
+          <Text variant="heading" color="onPrimary">
+            {t('wallets.needsPrice')}
+          </Text>
+        ) : (
+          <MoneyText
+            amountMinor={balanceMinor}
+            currency={currency}
+            size="large"
+            color="onPrimary"
+            sign={isOwed ? 'never' : 'negative'}
+            hasCurrencyLabel
+          />
+        )}
+      </View>
+      <View className="flex-row items-center gap-1.5">
+        <Icon icon={status?.icon ?? WALLET_ICONS[type].icon} size={15} color="onPrimary" />
+        <Text variant="caption" color="onPrimary" className="flex-1">
+          {status?.label ?? typeLabel}
+        </Text>
+      </View>
+    </GradientCard>
+  );
+}

@@ -1,0 +1,89 @@
+import { isAssetWallet } from '@safi/core/ledger';
+import { last4Schema, MAX_NAME_LENGTH, walletSchema, type Wallet } from '@safi/core/records';
+import { normalizeDigits } from '@safi/core/text';
+import type { UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+
+import { createOptionalAmountSchema } from '../../../components/forms/amountSchema';
+import { toErrorMessage } from '../../../components/forms/toErrorMessage';
+import { createDecimalSchema } from '../../rates/decimalSchema';
+
+/** A card's balance is typed without a sign: `owed` stores it as negative, `held` as positive. */
+export const cardBalanceKindSchema = z.enum(['owed', 'held']);
+
+export interface WalletFormValues {
+  type: Wallet['type'];
+  name: string;
+  country: string;
+  currency: string;
+  institutionId: string;
+  last4: string[];
+  senderPatterns: string[];
+  cardBalanceKind: z.infer<typeof cardBalanceKindSchema>;
+  balance: string;
+  units: string;
+  karat: number;
+  price: string;
+}
+
+export interface WalletFormOutput extends Omit<WalletFormValues, 'balance' | 'units' | 'price'> {
+  /** In minor units, as typed. */
+  balance?: number;
+  units?: string;
+  price?: string;
+}
+
+export type WalletForm = UseFormReturn<WalletFormValues, unknown, WalletFormOutput>;
+
+/** A field that the selected type hides must not block saving. */
+const hiddenFieldSchema = z.string().transform(() => undefined);
+const hiddenListSchema = z.array(z.string()).transform((): string[] => []);
+
+function listDistinctEntries(entries: string[]): string[] {
+  return [...new Set(entries.map((entry) => entry.trim()).filter(Boolean))];
+}
+
+const last4ListSchema = z
+  .array(z.string())
+  .transform((entries) => listDistinctEntries(entries.map(normalizeDigits)))
+  .refine(
+    (entries) => entries.every((digits) => last4Schema.safeParse(digits).success),
+    toErrorMessage('wallets.form.errors.last4'),
+  );
+
+const optionalPriceSchema = z
+  .string()
+  .transform((text) => text.trim() || undefined)
+  .pipe(createDecimalSchema().optional());
+
+/** True for the types that a bank or provider sends texts about. */
+export function hasInstitution(type: Wallet['type']): boolean {
+  return type === 'bank' || type === 'card' || type === 'mobile';
+}
+
+export function isOwedBalance({ type, cardBalanceKind }: Pick<WalletFormValues, 'type' | 'cardBalanceKind'>): boolean {
+  return type === 'card' && cardBalanceKind === 'owed';
+}
+
+export function createWalletFormSchema({
+  type,
+  currency,
+}: Pick<WalletFormValues, 'type' | 'currency'>): z.ZodType<WalletFormOutput, WalletFormValues> {
+  const isAsset = isAssetWallet({ type });
+  return z.object({
+    type: walletSchema.shape.type,
+    name: z.string().trim().min(1, toErrorMessage('wallets.form.errors.name')).max(MAX_NAME_LENGTH),
+    country: z.string(),
+    currency: z.string(),
+    institutionId: z.string(),
+    last4: hasInstitution(type) ? last4ListSchema : hiddenListSchema,
+    senderPatterns: hasInstitution(type) ? z.array(z.string()).transform(listDistinctEntries) : hiddenListSchema,
+    cardBalanceKind: cardBalanceKindSchema,
+    balance: isAsset
+      ? hiddenFieldSchema
+      : createOptionalAmountSchema(currency, { canBeZero: true, canBeNegative: type !== 'card' }),
+    units: isAsset ? createDecimalSchema({ canBeZero: true }) : hiddenFieldSchema,
+    karat: z.number(),
+    price: isAsset ? optionalPriceSchema : hiddenFieldSchema,
+  });
+}

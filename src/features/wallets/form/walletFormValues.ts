@@ -1,0 +1,62 @@
+import { formatDecimal, parseAmount } from '@safi/core/money';
+import type { Draft, Wallet } from '@safi/core/records';
+
+import { hasInstitution, isOwedBalance, type WalletFormOutput, type WalletFormValues } from './walletFormSchema';
+
+const DEFAULT_KARAT = 21;
+
+/** Returns the values that edit `wallet`. For a new wallet, pass only its `currency` and `country`. */
+export function getWalletFormDefaults(
+  wallet: Partial<Wallet> & { currency: string; country: string },
+): WalletFormValues {
+  const { type = 'bank', currency, country, openingBalanceMinor = 0 } = wallet;
+  const typedMinor = type === 'card' ? Math.abs(openingBalanceMinor) : openingBalanceMinor;
+  return {
+    type,
+    currency,
+    country,
+    name: wallet.name ?? '',
+    institutionId: wallet.institutionId ?? '',
+    last4: wallet.last4 ?? [],
+    senderPatterns: wallet.senderPatterns ?? [],
+    cardBalanceKind: openingBalanceMinor > 0 ? 'held' : 'owed',
+    balance: typedMinor === 0 ? '' : formatDecimal(typedMinor, currency),
+    units: wallet.units ?? '',
+    karat: wallet.karat ?? DEFAULT_KARAT,
+    price: '',
+  };
+}
+
+/** Returns the signed balance that the typed amount stands for. */
+export function getSignedBalance(output: Pick<WalletFormOutput, 'type' | 'cardBalanceKind' | 'balance'>): number {
+  if (!output.balance) return 0;
+  return isOwedBalance(output) ? -output.balance : output.balance;
+}
+
+/** Returns the signed balance for a live preview: 0 while the text is not an amount. */
+export function getPreviewBalance(values: WalletFormValues): number {
+  const result = parseAmount(values.balance, values.currency);
+  return getSignedBalance({ ...values, balance: result.isValid ? result.amountMinor : 0 });
+}
+
+/** Applies the form's output to `base`: an existing wallet, or the identity of a new one. */
+export function buildWallet(
+  output: WalletFormOutput,
+  base: Pick<Wallet, 'id' | 'ledgerId' | 'openingBalanceAt'>,
+): Draft<Wallet> {
+  const { type, name, currency, last4, senderPatterns, units } = output;
+  return {
+    archived: false,
+    ...base,
+    type,
+    name,
+    currency,
+    last4,
+    senderPatterns,
+    units,
+    country: output.country || undefined,
+    institutionId: (hasInstitution(type) && output.institutionId) || undefined,
+    openingBalanceMinor: getSignedBalance(output),
+    karat: type === 'gold' ? output.karat : undefined,
+  };
+}
