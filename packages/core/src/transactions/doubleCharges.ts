@@ -1,0 +1,54 @@
+import { addDays, DAY_MS, type DateRange } from '../calendar';
+import { getMovementKind, getPartitionsInRange, getTransactionsInRange } from '../ledger';
+import { groupBy } from '../lists';
+import { getMerchantKey } from '../merchants';
+import { memoizeByPartition, type AccountData, type MonthPartition, type Transaction } from '../records';
+import { getUnrefundedAmount } from './refunds';
+
+const DOUBLE_CHARGE_WINDOW_MS = DAY_MS;
+/** 24 hours reach back two dates across a day that daylight saving shortens. */
+const LOOKBACK_DAY_COUNT = 2;
+
+type TransactionData = Pick<AccountData, 'transactions'>;
+
+export interface DoubleCharge {
+  original: Transaction;
+  duplicate: Transaction;
+}
+
+const groupByAmount = memoizeByPartition(({ records }: MonthPartition<Transaction>) =>
+  groupBy(records, ({ amountMinor }) => amountMinor),
+);
+
+/** Of two transactions at one instant, the one with the greater id is the earlier, as in a partition. */
+function occursWithinWindow({ original, duplicate }: DoubleCharge): boolean {
+  const gapMs = duplicate.occurredAt - original.occurredAt;
+  return gapMs === 0 ? original.id > duplicate.id : gapMs > 0 && gapMs <= DOUBLE_CHARGE_WINDOW_MS;
+}
+
+/** Returns undefined for a transaction that is not a payment to a named merchant. */
+function getChargeKey(transaction: Transaction): string | undefined {
+  const merchantKey = getMerchantKey(transaction.merchant ?? '');
+  if (merchantKey === '' || getMovementKind(transaction) !== 'spending') return undefined;
+  return `${transaction.currency} ${merchantKey}`;
+}
+
+/**
+ * Returns the pair in which `duplicate` repeats the merchant and amount of a charge from the 24 hours before it.
+ * A pair is left out once it is dismissed or either charge is refunded, and when both settle a plan or rule.
+ */
+export function findDoubleCharge(data: TransactionData, duplicate: Transaction): DoubleCharge | undefined {
+  if (duplicate.isDoubleChargeDismissed) return undefined;
+  const range = { startDate: addDays(duplicate.localDate, -LOOKBACK_DAY_COUNT), endDate: duplicate.localDate };
+  const original = getPartitionsInRange(data, range)
+    .flatMap((partition) => groupByAmount(partition).get(duplicate.amountMinor) ?? [])
+    .filter((candidate) => occursWithinWindow({ original: candidate, duplicate }))
+    .filter((candidate) => getChargeKey(candidate) !== undefined && getChargeKey(candidate) === getChargeKey(duplicate))
+    .find((candidate) => !(candidate.link && duplicate.link) && getUnrefundedAmount(data, candidate) > 0);
+  return original && getUnrefundedAmount(data, duplicate) > 0 ? { original, duplicate } : undefined;
+}
+
+/** Returns the pairs whose `duplicate` is in `range`, newest first. */
+export function listDoubleCharges(data: TransactionData, range: DateRange): DoubleCharge[] {
+  return getTransactionsInRange(data, range).flatMap((transaction) => findDoubleCharge(data, transaction) ?? []);
+}

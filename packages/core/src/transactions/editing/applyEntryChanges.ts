@@ -1,0 +1,72 @@
+import type { Instant } from '../../calendar';
+import { findWallet } from '../../ledger';
+import { scaleAmount } from '../../money';
+import type { AccountData, Draft, Transaction } from '../../records';
+import { buildEntryTransaction } from './buildEntryTransaction';
+import { getEntryInstant, toTransactionEntry, type TransactionEntry } from './entry';
+import { rescaleSplits } from './splits';
+
+/** Returns the converted amounts of `original` that still hold for `entry`, scaled at their own rates. */
+function carryOverAmounts(
+  data: AccountData,
+  original: Transaction,
+  entry: TransactionEntry,
+): Pick<Transaction, 'billedMinor' | 'counterpartAmountMinor'> {
+  function carryOverAmount(
+    convertedMinor: number | undefined,
+    side: 'walletId' | 'counterpartWalletId',
+  ): number | undefined {
+    const isSamePair =
+      entry.currency === original.currency &&
+      findWallet(data, entry[side])?.currency === findWallet(data, original[side])?.currency;
+    if (convertedMinor === undefined || !isSamePair) return undefined;
+    return scaleAmount(convertedMinor, entry.amountMinor, original.amountMinor);
+  }
+  return {
+    billedMinor: carryOverAmount(original.billedMinor, 'walletId'),
+    counterpartAmountMinor: carryOverAmount(original.counterpartAmountMinor, 'counterpartWalletId'),
+  };
+}
+
+/**
+ * Returns `original` with `changes`. A new amount scales the converted amounts and the splits.
+ * `fxRate` changes only with the currency, the wallet's currency or a billed amount that the user states.
+ */
+export function applyEntryChanges(
+  data: AccountData,
+  original: Transaction,
+  changes: Partial<TransactionEntry>,
+  now: Instant,
+): Draft<Transaction> {
+  const { timeZone } = data.ledger;
+  const current = toTransactionEntry(original, timeZone);
+  const carriedAmounts = carryOverAmounts(data, original, { ...current, ...changes });
+  const entry = {
+    ...current,
+    ...changes,
+    billedMinor: changes.billedMinor ?? carriedAmounts.billedMinor,
+    counterpartAmountMinor: changes.counterpartAmountMinor ?? carriedAmounts.counterpartAmountMinor,
+  };
+
+  const isSameTime = entry.date === current.date && entry.time === current.time;
+  const occurredAt = isSameTime ? original.occurredAt : getEntryInstant(entry, timeZone, now);
+  const rebuilt = buildEntryTransaction(data, entry, { ...original, occurredAt, fxRate: undefined });
+
+  const keepsRate =
+    original.fxRate !== undefined &&
+    rebuilt.currency === original.currency &&
+    rebuilt.billedCurrency === original.billedCurrency &&
+    entry.billedMinor === carriedAmounts.billedMinor;
+  const keepsSplits = entry.categoryId === current.categoryId && (entry.kind === 'expense' || entry.kind === 'refund');
+  const isSameKind = entry.kind === current.kind;
+  const isSameCounterpart = isSameKind && entry.counterpartWalletId === current.counterpartWalletId;
+
+  return {
+    ...rebuilt,
+    ...(isSameTime && { localDate: original.localDate }),
+    ...(keepsRate && { fxRate: original.fxRate, fxCurrency: original.fxCurrency }),
+    ...(keepsSplits ? rescaleSplits(original, entry.amountMinor) : { splits: undefined }),
+    ...(isSameKind ? { type: original.type, isRefund: original.isRefund } : { refundOfId: undefined }),
+    ...(isSameCounterpart && { isOwnTransfer: original.isOwnTransfer }),
+  };
+}

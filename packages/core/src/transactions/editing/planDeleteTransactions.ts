@@ -1,0 +1,39 @@
+import {
+  findInPartitions,
+  type AccountData,
+  type Capture,
+  type MonthPartitions,
+  type RecordChange,
+  type Transaction,
+} from '../../records';
+import { canChangeTransaction, listChangeableTransactions } from './planUpdateTransaction';
+
+function findDeletedRecord<Value extends Transaction | Capture>(
+  partitions: MonthPartitions<Value>,
+  recordId: string,
+): Value | undefined {
+  return partitions.flatMap(({ deletedRecords }) => deletedRecords.filter(({ id }) => id === recordId))[0];
+}
+
+/** False once the capture is back in the inbox or joined to another transaction: restoring would count it twice. */
+function ownsCapture(data: AccountData, { id, captureId }: Transaction): boolean {
+  if (captureId === undefined) return true;
+  const capture = findInPartitions(data.captures, captureId) ?? findDeletedRecord(data.captures, captureId);
+  return capture === undefined || (capture.state === 'posted' && capture.transactionId === id);
+}
+
+/** Its captures stay posted, so a redelivered text does not add it again, and its refunds stay linked for a restore. */
+export function planDeleteTransactions(data: AccountData, transactionIds: readonly string[]): RecordChange[] {
+  return listChangeableTransactions(data, transactionIds).map((transaction) => ({
+    collection: 'transactions',
+    record: { ...transaction, deleted: true },
+  }));
+}
+
+/** Returns no change for an id that cannot be restored. */
+export function planRestoreTransactions(data: AccountData, transactionIds: readonly string[]): RecordChange[] {
+  return transactionIds
+    .flatMap((id) => findDeletedRecord(data.transactions, id) ?? [])
+    .filter((transaction) => canChangeTransaction(data, transaction) && ownsCapture(data, transaction))
+    .map((transaction) => ({ collection: 'transactions', record: { ...transaction, deleted: false } }));
+}

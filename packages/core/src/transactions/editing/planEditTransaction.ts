@@ -1,0 +1,77 @@
+import { getMonth, type Instant } from '../../calendar';
+import {
+  getMerchantCorrection,
+  planApplyToEarlier,
+  planLearnMerchant,
+  planMarkOwnTransfer,
+  type MerchantCorrection,
+} from '../../captures';
+import { createMonthPartition, type AccountData, type Draft, type RecordChange, type Transaction } from '../../records';
+import { applyEntryChanges } from './applyEntryChanges';
+import type { TransactionEntry } from './entry';
+import { getChangeableTransaction, planReplaceTransaction } from './planUpdateTransaction';
+
+/** Returns a snapshot in which `transaction` replaces the record with its id, for a planner that runs after an edit. */
+function replaceTransaction(data: AccountData, original: Transaction, transaction: Transaction): AccountData {
+  const partitionByMonth = new Map(data.transactions.map((partition) => [partition.month, partition]));
+  for (const month of [getMonth(original.localDate), getMonth(transaction.localDate)]) {
+    const { records = [], deletedRecords = [] } = partitionByMonth.get(month) ?? {};
+    const monthRecords = [...records, ...deletedRecords].filter(({ id }) => id !== transaction.id);
+    if (month === getMonth(transaction.localDate)) monthRecords.push(transaction);
+    partitionByMonth.set(month, createMonthPartition(month, monthRecords));
+  }
+  const transactions = [...partitionByMonth.values()].sort((first, second) => (first.month < second.month ? 1 : -1));
+  return { ...data, transactions };
+}
+
+/** Joins the captured other side of a transaction that gained a counterpart, so that wallet does not change twice. */
+function planJoinOtherSide(
+  data: AccountData,
+  original: Transaction,
+  edited: Draft<Transaction>,
+  now: Instant,
+): RecordChange[] {
+  const { id, counterpartWalletId } = edited;
+  if (counterpartWalletId === undefined || counterpartWalletId === original.counterpartWalletId) return [];
+  const singleSide = { ...original, ...edited, counterpartWalletId: undefined, counterpartAmountMinor: undefined };
+  const changes = planMarkOwnTransfer(replaceTransaction(data, original, singleSide), id, now, counterpartWalletId);
+  const hasOtherSide = changes.some(({ record }) => record.deleted);
+  return hasOtherSide ? changes : [];
+}
+
+/** Saves `changes`, and teaches the merchant rule when they correct a captured transaction. */
+export function planEditTransaction(
+  data: AccountData,
+  transactionId: string,
+  changes: Partial<TransactionEntry>,
+  now: Instant,
+): RecordChange[] {
+  const original = getChangeableTransaction(data, transactionId);
+  if (Object.keys(changes).length === 0) return [];
+  const edited = applyEntryChanges(data, original, changes, now);
+  const correction = getMerchantCorrection(original, edited);
+  return [
+    ...planReplaceTransaction(data, original, edited),
+    ...planJoinOtherSide(data, original, edited, now),
+    ...(correction ? planLearnMerchant(data, original, correction) : []),
+  ];
+}
+
+/** Applies `correction` to the merchant's other captured transactions and to their refunds. */
+export function planCorrectEarlier(
+  data: AccountData,
+  corrected: Draft<Transaction>,
+  correction: MerchantCorrection,
+  now: Instant,
+): RecordChange[] {
+  const changes = planApplyToEarlier(data, corrected, correction, now);
+  const correctedIds = new Set([corrected.id, ...changes.map(({ record }) => record.id)]);
+  const refundChanges = changes
+    .flatMap(({ collection, record }) =>
+      collection === 'transactions'
+        ? planReplaceTransaction(data, getChangeableTransaction(data, record.id), record)
+        : [],
+    )
+    .filter(({ record }) => !correctedIds.has(record.id));
+  return [...changes, ...refundChanges];
+}

@@ -1,0 +1,47 @@
+import type { CategoryAmount } from '../../ledger';
+import { sumBy } from '../../lists';
+import { scaleAmount } from '../../money';
+import type { AccountData, RecordChange, Transaction } from '../../records';
+import { getChangeableTransaction, planReplaceTransaction } from './planUpdateTransaction';
+
+type CategoryFields = Pick<Transaction, 'categoryId' | 'splits'>;
+
+/** Keeps `categoryId` while it is one of `parts`. A single part is stored as a plain category. */
+function toCategoryFields(categoryId: string, parts: CategoryAmount[]): CategoryFields {
+  const mainPart = parts.find((part) => part.categoryId === categoryId) ?? parts[0];
+  return { categoryId: mainPart?.categoryId ?? categoryId, splits: parts.length > 1 ? parts : undefined };
+}
+
+/** Scales the splits to sum to exactly `amountMinor`. A split that rounds to 0 is dropped. */
+export function rescaleSplits({ categoryId, splits }: CategoryFields, amountMinor: number): CategoryFields {
+  let remainingWeight = sumBy(splits ?? [], (split) => split.amountMinor);
+  if (!splits || remainingWeight === amountMinor) return { categoryId, splits };
+
+  const parts: CategoryAmount[] = [];
+  let remainingMinor = amountMinor;
+  for (const split of splits) {
+    const partMinor = scaleAmount(remainingMinor, split.amountMinor, remainingWeight);
+    if (partMinor > 0) parts.push({ ...split, amountMinor: partMinor });
+    remainingMinor -= partMinor;
+    remainingWeight -= split.amountMinor;
+  }
+  return toCategoryFields(categoryId, parts);
+}
+
+/** Negative when `parts` exceed `totalMinor`. */
+export function getUnassignedAmount(totalMinor: number, parts: readonly CategoryAmount[]): number {
+  return totalMinor - sumBy(parts, ({ amountMinor }) => amountMinor);
+}
+
+/** A single part removes the split. Throws when `parts` do not sum to the transaction's amount. */
+export function planSplitTransaction(
+  data: AccountData,
+  transactionId: string,
+  parts: CategoryAmount[],
+): RecordChange[] {
+  const original = getChangeableTransaction(data, transactionId);
+  if (getUnassignedAmount(original.amountMinor, parts) !== 0) {
+    throw new RangeError(`parts must sum to the amountMinor of transaction "${transactionId}"`);
+  }
+  return planReplaceTransaction(data, original, { ...original, ...toCategoryFields(original.categoryId, parts) });
+}

@@ -1,0 +1,15 @@
+export * from './doubleCharges';
+export * from './editing/entry';
+export * from './editing/planCreateTransaction';
+export * from './editing/planDeleteTransactions';
+export * from './editing/planEditTransaction';
+export * from './editing/planRecategorize';
+export { canChangeTransaction, planUpdateTransaction } from './editing/planUpdateTransaction';
+export { getUnassignedAmount, planSplitTransaction } from './editing/splits';
+export * from './editing/suggestCategory';
+export * from './list/datePresets';
+export type { TransactionFilter } from './list/filter';
+export * from './list/selectTransactions';
+export * from './missingRate';
+export * from './refunds';
+export * from './sources';

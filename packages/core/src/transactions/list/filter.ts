@@ -1,0 +1,42 @@
+import type { DateRange } from '../../calendar';
+import { getMovementKind, getTransactionEffect, type MovementKind, type TotalsScope } from '../../ledger';
+import { hasCategory } from './hasCategory';
+import { createSearchPredicates, type SearchData, type TransactionPredicate } from './search';
+
+/** A transaction must meet every field that is set. */
+export interface TransactionFilter {
+  range?: DateRange;
+  /** Matches both sides of a movement between own wallets. */
+  walletId?: string;
+  /** Matches splits and fees too. Totals then hold only this category's part of each transaction. */
+  categoryId?: string;
+  kind?: MovementKind;
+  query?: string;
+  transactionIds?: readonly string[];
+  scope?: TotalsScope;
+  isRateMissing?: true;
+}
+
+/** Returns a predicate for each field of `filter` except `range`, cheapest first. */
+export function createFilterPredicates(data: SearchData, filter: TransactionFilter): TransactionPredicate[] {
+  const { walletId, categoryId, kind, query = '', transactionIds, scope, isRateMissing } = filter;
+  const predicates: TransactionPredicate[] = [];
+  if (transactionIds) {
+    const ids = new Set(transactionIds);
+    predicates.push(({ id }) => ids.has(id));
+  }
+  if (walletId !== undefined) {
+    predicates.push((transaction) => transaction.walletId === walletId || transaction.counterpartWalletId === walletId);
+  }
+  if (categoryId !== undefined) {
+    const categoryIds = new Set([categoryId]);
+    predicates.push((transaction) => hasCategory(transaction, categoryIds));
+  }
+  if (scope === 'budget') predicates.push(({ isExcludedFromBudget }) => !isExcludedFromBudget);
+  predicates.push(...createSearchPredicates(data, query));
+  if (kind) predicates.push((transaction) => getMovementKind(transaction) === kind);
+  if (isRateMissing) {
+    predicates.push((transaction) => getTransactionEffect(transaction, data.ledger.currency).isRateMissing);
+  }
+  return predicates;
+}

@@ -1,0 +1,69 @@
+import { listCategories } from '../../ledger';
+import { getCurrencyExponent, parseAmount } from '../../money';
+import { memoizeByPartition, type AccountData, type Ledger, type Transaction } from '../../records';
+import { normalizeForSearch } from '../../text';
+import { hasCategory } from './hasCategory';
+
+export type SearchData = Pick<AccountData, 'ledger' | 'categories'>;
+export type TransactionPredicate = (transaction: Transaction) => boolean;
+
+type TextFunction<Result> = (text: string) => Result;
+
+function memoizeByText<Result extends NonNullable<unknown>>(compute: TextFunction<Result>): TextFunction<Result> {
+  const resultByText = new Map<string, Result>();
+  return (text) => {
+    let result = resultByText.get(text);
+    if (result === undefined) {
+      result = compute(text);
+      resultByText.set(text, result);
+    }
+    return result;
+  };
+}
+
+/** Each distinct merchant and note is normalized once, and the cache is released with the ledger record. */
+const getNormalizer = memoizeByPartition<Ledger, [], TextFunction<string>>(() => memoizeByText(normalizeForSearch));
+
+/** "280" matches 280.00 to 280.99, and "280.5" matches 280.50 only. `endMinor` is exclusive. */
+function getAmountRange(term: string, currency: string): { startMinor: number; endMinor: number } {
+  const result = parseAmount(term, currency);
+  if (!result.isValid) return { startMinor: 0, endMinor: 0 };
+  const unitMinor = 10 ** getCurrencyExponent(currency);
+  const hasFraction = result.amountMinor % unitMinor !== 0 || /\.\d+$/.test(term);
+  return { startMinor: result.amountMinor, endMinor: result.amountMinor + (hasFraction ? 1 : unitMinor) };
+}
+
+function createAmountPredicate(term: string): TransactionPredicate {
+  const getRange = memoizeByText((currency) => getAmountRange(term, currency));
+  function isInRange(amountMinor: number, currency: string): boolean {
+    const { startMinor, endMinor } = getRange(currency);
+    return amountMinor >= startMinor && amountMinor < endMinor;
+  }
+  return ({ amountMinor, currency, billedMinor, billedCurrency }) =>
+    isInRange(amountMinor, currency) ||
+    (billedMinor !== undefined && billedCurrency !== undefined && isInRange(billedMinor, billedCurrency));
+}
+
+function createTermPredicate(data: SearchData, term: string): TransactionPredicate {
+  const normalizeText = getNormalizer(data.ledger);
+  const includesTerm = memoizeByText((text) => normalizeText(text).includes(term));
+  const categories = listCategories(data).filter(({ name, nameAr }) => includesTerm(name) || includesTerm(nameAr));
+  const categoryIds = categories.length > 0 ? new Set(categories.map(({ id }) => id)) : undefined;
+  const matchesAmount = /\d/.test(term) ? createAmountPredicate(term) : undefined;
+
+  return (transaction) => {
+    const { merchant, note } = transaction;
+    return (
+      (merchant !== undefined && includesTerm(merchant)) ||
+      (note !== undefined && includesTerm(note)) ||
+      (categoryIds !== undefined && hasCategory(transaction, categoryIds)) ||
+      (matchesAmount !== undefined && matchesAmount(transaction))
+    );
+  };
+}
+
+/** Returns a predicate for each word of `query`. It matches merchant, note, amount, or category in either language. */
+export function createSearchPredicates(data: SearchData, query: string): TransactionPredicate[] {
+  const terms = new Set(normalizeForSearch(query).match(/\S+/g));
+  return [...terms].map((term) => createTermPredicate(data, term));
+}

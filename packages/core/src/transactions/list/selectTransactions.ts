@@ -1,0 +1,99 @@
+import { isDateInRange, type LocalDate } from '../../calendar';
+import { getPartitionsInRange, getTransactionEffect, type Totals } from '../../ledger';
+import { groupBy, sumBy } from '../../lists';
+import { memoizeByPartition, type MonthPartition, type MonthPartitions, type Transaction } from '../../records';
+import { createFilterPredicates, type TransactionFilter } from './filter';
+import type { SearchData } from './search';
+
+export type FilteredTotals = Omit<Totals, 'spentByCategory'>;
+
+export interface TransactionDay extends FilteredTotals {
+  date: LocalDate;
+  /** Newest first. */
+  transactions: Transaction[];
+}
+
+export interface FilterResult {
+  transactionCount: number;
+  /** Returns the newest whole days that hold at least `rowCount` transactions, or every day. */
+  listDays: (rowCount: number) => TransactionDay[];
+  /** Visits every match, so on a long history it costs more than the rows do. */
+  getTotals: () => FilteredTotals;
+}
+
+/** Sums the parts of `transactions` that belong to the category and the wallet of `filter`. */
+export function calculateFilteredTotals(
+  transactions: readonly Transaction[],
+  { categoryId, walletId }: TransactionFilter,
+  ledgerCurrency: string,
+): FilteredTotals {
+  const totals = { spentMinor: 0, incomeMinor: 0, missingRateCount: 0 };
+  for (const transaction of transactions) {
+    // The counterpart wallet of a movement does not pay its fee.
+    if (walletId !== undefined && transaction.walletId !== walletId) continue;
+    const { spending, incomeMinor, isRateMissing } = getTransactionEffect(transaction, ledgerCurrency);
+    for (const part of spending) {
+      if (categoryId === undefined || part.categoryId === categoryId) totals.spentMinor += part.amountMinor;
+    }
+    if (categoryId === undefined || transaction.categoryId === categoryId) totals.incomeMinor += incomeMinor;
+    if (isRateMissing) totals.missingRateCount += 1;
+  }
+  return totals;
+}
+
+/** Returns a function that applies `filter`. It caches per month, so after an edit it filters one month again. */
+export function createTransactionSelector(
+  data: SearchData,
+  filter: TransactionFilter,
+): (transactions: MonthPartitions<Transaction>) => FilterResult {
+  const { range } = filter;
+  const { currency } = data.ledger;
+  const predicates = createFilterPredicates(data, filter);
+  if (range) predicates.push(({ localDate }) => isDateInRange(localDate, range));
+
+  const getMatches = memoizeByPartition(({ records }: MonthPartition<Transaction>) =>
+    predicates.reduce((matches, predicate) => matches.filter(predicate), records),
+  );
+  const getMonthTotals = memoizeByPartition((matches: readonly Transaction[]) =>
+    calculateFilteredTotals(matches, filter, currency),
+  );
+  const getMonthDays = memoizeByPartition((matches: readonly Transaction[]): TransactionDay[] =>
+    [...groupBy(matches, ({ localDate }) => localDate)].map(([date, transactions]) => ({
+      date,
+      transactions,
+      ...calculateFilteredTotals(transactions, filter, currency),
+    })),
+  );
+
+  function listDays(months: (readonly Transaction[])[], rowCount: number): TransactionDay[] {
+    const days: TransactionDay[] = [];
+    let listedCount = 0;
+    for (const matches of months) {
+      for (const day of getMonthDays(matches)) {
+        days.push(day);
+        listedCount += day.transactions.length;
+        if (listedCount >= rowCount) return days;
+      }
+    }
+    return days;
+  }
+
+  function getTotals(months: (readonly Transaction[])[]): FilteredTotals {
+    const monthTotals = months.map((matches) => getMonthTotals(matches));
+    return {
+      spentMinor: sumBy(monthTotals, ({ spentMinor }) => spentMinor),
+      incomeMinor: sumBy(monthTotals, ({ incomeMinor }) => incomeMinor),
+      missingRateCount: sumBy(monthTotals, ({ missingRateCount }) => missingRateCount),
+    };
+  }
+
+  return (transactions) => {
+    const partitions = range ? getPartitionsInRange({ transactions }, range) : transactions;
+    const months = partitions.map((partition) => getMatches(partition));
+    return {
+      transactionCount: sumBy(months, (matches) => matches.length),
+      listDays: (rowCount) => listDays(months, rowCount),
+      getTotals: () => getTotals(months),
+    };
+  };
+}
