@@ -1,13 +1,25 @@
+import type { EntryKind, TransactionFilter } from '@safi/core/transactions';
+
+import { TransactionDetailScreen } from './screens/TransactionDetailScreen';
+import { TransactionFormScreen } from './screens/TransactionFormScreen';
+import { TransactionListScreen } from './screens/TransactionListScreen';
+
+/** `transactionId` edits that transaction. The other fields prefill a new one. */
+interface TransactionFormParams {
+  transactionId?: string;
+  type?: EntryKind;
+  walletId?: string;
+  refundOfId?: string;
+}
+
 export type TransactionsParamList = {
-  TransactionList: {
-    title?: string;
-    range?: import('@safi/core/calendar').DateRange;
-    categoryId?: string;
-    walletId?: string;
-    transactionIds?: string[];
-  };
+  TransactionList: TransactionFilter & { title?: string };
   TransactionDetail: { transactionId: string };
-  TransactionForm: { transactionId?: string; type?: 'expense' | 'income' | 'transfer'; walletId?: string } | undefined;
+  TransactionForm: TransactionFormParams | undefined;
 };
 
-export const transactionsScreens = {};
+export const transactionsScreens = {
+  TransactionList: TransactionListScreen,
+  TransactionDetail: TransactionDetailScreen,
+  TransactionForm: TransactionFormScreen,
+};

@@ -1,0 +1,146 @@
+import { HOUR_MS } from '@safi/core/calendar';
+import { getCategory } from '@safi/core/ledger';
+import type { Transaction } from '@safi/core/records';
+import { buildTestTransaction, buildTestWallet, TEST_NOW, type TestRecords } from '@safi/core/testing';
+import { findDoubleCharge } from '@safi/core/transactions';
+
+import type { Scenario, ScenarioContext } from '../automation/scenario';
+import type { AppRoute } from '../preview/appRoute';
+import { WALLET_IDS } from '../seed/data/wallets';
+
+const ACTIVITY: AppRoute = ['Tabs', { screen: 'Activity' }];
+
+const UNUSUAL_TRANSACTIONS: Partial<Transaction>[] = [
+  {
+    id: 'foreign',
+    merchant: 'Booking.com',
+    categoryId: 'travel',
+    currency: 'USD',
+    amountMinor: 184_50,
+    billedCurrency: 'EGP',
+    billedMinor: 9_317_25,
+    fxRate: '50.5',
+    fxCurrency: 'EGP',
+    feeMinor: 279_52,
+    note: 'Two nights in Aqaba. The office pays half back.',
+    isExcludedFromBudget: true,
+  },
+  {
+    id: 'unrated',
+    merchant: 'Spotify',
+    categoryId: 'entertainment',
+    currency: 'SEK',
+    amountMinor: 119_00,
+    billedCurrency: 'EGP',
+  },
+  {
+    id: 'split',
+    merchant: 'Carrefour',
+    categoryId: 'groceries',
+    amountMinor: 1_840_00,
+    splits: [
+      { categoryId: 'groceries', amountMinor: 1_120_00 },
+      { categoryId: 'shopping', amountMinor: 480_00 },
+      { categoryId: 'personal', amountMinor: 240_00 },
+    ],
+  },
+  {
+    id: 'withdrawal',
+    type: 'atm',
+    amountMinor: 2_000_00,
+    feeMinor: 5_00,
+    counterpartWalletId: WALLET_IDS.cash,
+    counterpartAmountMinor: 2_000_00,
+  },
+  {
+    id: 'long',
+    merchant: 'Madinet Nasr for Housing and Development Company',
+    categoryId: 'housing',
+    amountMinor: 12_345_678_90,
+  },
+];
+
+const records: TestRecords = {
+  transactions: UNUSUAL_TRANSACTIONS.map((overrides, index) =>
+    buildTestTransaction({ walletId: WALLET_IDS.bank, occurredAt: TEST_NOW - (index * HOUR_MS) / 4, ...overrides }),
+  ),
+};
+
+function getDetailRoute({ data }: ScenarioContext, isMatch: (transaction: Transaction) => unknown): AppRoute {
+  const transaction = data.transactions.flatMap((partition) => partition.records).find(isMatch);
+  if (!transaction) throw new Error('no seed transaction satisfies isMatch');
+  return ['TransactionDetail', { transactionId: transaction.id }];
+}
+
+function getDoubleChargeRoute(context: ScenarioContext): AppRoute {
+  return getDetailRoute(context, (transaction) => findDoubleCharge(context.data, transaction));
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'list', route: ACTIVITY },
+  { name: 'listUnusual', route: ACTIVITY, records },
+  { name: 'listEmpty', route: ACTIVITY, account: 'empty', records: { wallets: [buildTestWallet()] } },
+  {
+    name: 'listCategory',
+    records,
+    route: ['TransactionList', { categoryId: 'shopping', range: { startDate: '2026-12-25', endDate: '2027-01-24' } }],
+  },
+  { name: 'listDates', route: ACTIVITY, steps: ({ press, t }) => press(t('transactions.filters.presets.thisMonth')) },
+  ...['talabat', 'zzz'].map((query, index): Scenario => ({
+    name: index === 0 ? 'search' : 'searchEmpty',
+    route: ACTIVITY,
+    steps: async ({ fill, press, t }) => {
+      await press(t('common.actions.search'));
+      await fill(t('transactions.list.searchPlaceholder'), query);
+    },
+  })),
+  {
+    name: 'selection',
+    route: ACTIVITY,
+    records,
+    steps: async ({ press, t }) => {
+      await press(t('common.actions.more'));
+      await press(t('transactions.selection.start'));
+      await press('Booking.com');
+      await press('Carrefour');
+    },
+  },
+  { name: 'detailDouble', route: getDoubleChargeRoute, height: 1150 },
+  { name: 'detailForeign', route: ['TransactionDetail', { transactionId: 'foreign' }], records, height: 1150 },
+  { name: 'detailUnrated', route: ['TransactionDetail', { transactionId: 'unrated' }], records },
+  { name: 'detailRefund', route: (context) => getDetailRoute(context, ({ refundOfId }) => refundOfId), height: 1150 },
+  { name: 'detailTransfer', route: (context) => getDetailRoute(context, ({ matchedCaptureIds }) => matchedCaptureIds) },
+  { name: 'detailUnknown', route: ['TransactionDetail', { transactionId: 'unknown' }] },
+  {
+    name: 'detailUnsynced',
+    route: ['TransactionDetail', { transactionId: 'split' }],
+    records,
+    height: 1150,
+    steps: async ({ page, press, t }) => {
+      await page.evaluate(() => window.safi.services.connectivity.setOnline(false));
+      await press(t('transactions.detail.exclude'));
+    },
+  },
+  {
+    name: 'detailCorrection',
+    route: getDoubleChargeRoute,
+    steps: async ({ press, t, waitForText }, { data, language }) => {
+      await press(t('transactions.form.category'));
+      await press(getCategory(data, 'groceries')[language === 'ar' ? 'nameAr' : 'name']);
+      await waitForText(t('transactions.learning.confirm'));
+    },
+  },
+  {
+    name: 'split',
+    route: ['TransactionDetail', { transactionId: 'split' }],
+    records,
+    steps: ({ press, t }) => press(t('common.actions.edit')),
+  },
+  { name: 'formNew', route: 'TransactionForm' },
+  { name: 'formForeign', route: ['TransactionForm', { transactionId: 'foreign' }], records, height: 1150 },
+  {
+    name: 'formTransferErrors',
+    route: ['TransactionForm', { type: 'transfer' }],
+    steps: ({ press, t }) => press(t('common.actions.save')),
+  },
+];

@@ -1,0 +1,85 @@
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, type AccountData } from '@safi/core/records';
+import { ENTRY_KINDS, getEntryCategoryKind } from '@safi/core/transactions';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { DateTimeField, SegmentedControl, SelectField, TextField } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useToday } from '../../../session';
+import { useCategoryKindOptions } from '../hooks/useCategoryKindOptions';
+import type { TransactionForm } from '../hooks/useTransactionForm';
+import { FeeField } from './form/FeeField';
+import { MoneyField } from './form/MoneyField';
+import { WalletFields } from './form/WalletFields';
+
+/** An instant cannot be negative, so a date before the epoch could not be saved. */
+const MIN_DATE = '1971-01-01';
+
+export interface TransactionFieldsProps {
+  /** From `useTransactionForm`, with the same `data`. */
+  form: TransactionForm;
+  data: AccountData;
+  hiddenFields?: readonly ('kind' | 'categoryId' | 'merchant' | 'fee' | 'counterpartAmount')[];
+  categoryHint?: string;
+}
+
+/** The fields of a transaction, as children of a `Screen` or a `Sheet`. */
+export function TransactionFields({ form, data, hiddenFields = [], categoryHint }: TransactionFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { control } = form;
+  const [kind, categoryId] = useWatch({ control, name: ['kind', 'categoryId'] });
+  const categoryOptions = useCategoryKindOptions(data, [getEntryCategoryKind(kind)], categoryId);
+
+  return (
+    <>
+      {!hiddenFields.includes('kind') && (
+        <SegmentedControl
+          accessibilityLabel={t('transactions.form.kind')}
+          options={ENTRY_KINDS.map((value) => ({ value, label: t(`transactions.kinds.${value}`) }))}
+          value={kind}
+          onChange={(value) => form.setValue('kind', value, { shouldDirty: true })}
+        />
+      )}
+      <MoneyField form={form} data={data} />
+      <WalletFields form={form} data={data} hasCounterpartAmount={!hiddenFields.includes('counterpartAmount')} />
+      {kind !== 'transfer' && !hiddenFields.includes('merchant') && (
+        <TextField
+          control={control}
+          name="merchant"
+          label={t(kind === 'income' ? 'transactions.form.payer' : 'transactions.form.merchant')}
+          autoCapitalize="words"
+          maxLength={MAX_NAME_LENGTH}
+          isOptional
+        />
+      )}
+      {kind !== 'transfer' && !hiddenFields.includes('categoryId') && (
+        <SelectField
+          control={control}
+          name="categoryId"
+          label={t('transactions.form.category')}
+          hint={categoryHint}
+          options={categoryOptions}
+        />
+      )}
+      <DateTimeField
+        control={control}
+        name="date"
+        mode="date"
+        label={t('transactions.form.date')}
+        minimumDate={MIN_DATE}
+        maximumDate={today}
+      />
+      <DateTimeField control={control} name="time" mode="time" label={t('transactions.form.time')} />
+      {!hiddenFields.includes('fee') && <FeeField form={form} data={data} />}
+      <TextField
+        control={control}
+        name="note"
+        label={t('transactions.form.note')}
+        maxLength={MAX_NOTE_LENGTH}
+        multiline
+        isOptional
+      />
+    </>
+  );
+}

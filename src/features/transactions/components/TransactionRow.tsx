@@ -1,0 +1,90 @@
+import { findDoubleCharge, findMissingRate, isCaptured } from '@safi/core/transactions';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, IconCircle, ListRow, SelectionMark, Span } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAccountData, useIsRecordUnsynced } from '../../../storage';
+import { useTransactionDisplay } from '../hooks/useTransactionDisplay';
+import { TransactionRowAmount, type TransactionRowAmountProps } from './TransactionRowAmount';
+
+interface TransactionRowProps extends TransactionRowAmountProps {
+  /** For a list that has no day headers. The date replaces the wallet. */
+  hasDate?: boolean;
+  /** When defined, the row is a checkbox. */
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  /** Default: opens the transaction. */
+  onPress?: () => unknown;
+  onLongPress?: () => void;
+}
+
+/** A transaction of the active ledger, for a `ListCard` or a `ListCardItem`. */
+export function TransactionRow({
+  transaction,
+  walletId,
+  categoryId,
+  hasDate,
+  isSelected,
+  onPress,
+  ...rowProps
+}: TransactionRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDay, formatDetails } = useFormatter();
+  const navigation = useAppNavigation();
+  const data = useAccountData();
+  const isUnsynced = useIsRecordUnsynced({ collection: 'transactions', record: transaction });
+  const { title, icon, tint, description, walletName } = useTransactionDisplay(data, transaction);
+
+  function getWarning(): string | undefined {
+    if (findMissingRate(data, transaction)) return t('transactions.row.rateMissing');
+    return findDoubleCharge(data, transaction) && t('transactions.row.chargedTwice');
+  }
+
+  const warning = getWarning();
+  const details = formatDetails(
+    warning === undefined && description,
+    hasDate ? formatDay(transaction.localDate, 'short') : walletId === undefined && walletName,
+    transaction.isExcludedFromBudget && t('transactions.row.excluded'),
+  );
+  const warningSubtitle = warning && (
+    <>
+      <Span color="warning" weight="semibold">
+        {warning}
+      </Span>
+      {details && ` · ${details}`}
+    </>
+  );
+
+  return (
+    <ListRow
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      title={title}
+      subtitle={warningSubtitle ?? details}
+      leading={
+        isSelected === undefined ? (
+          <IconCircle icon={icon} tint={tint} hasCaptureBadge={isCaptured(transaction)} />
+        ) : (
+          <View className="w-[38px] items-center">
+            <SelectionMark isSelected={isSelected} />
+          </View>
+        )
+      }
+      trailing={
+        <View className="flex-row items-center gap-2">
+          {isUnsynced && (
+            <View role="img" accessibilityLabel={t('common.states.unsynced')}>
+              <Icon icon={CloudOff} size={14} color="secondary" />
+            </View>
+          )}
+          <TransactionRowAmount transaction={transaction} walletId={walletId} categoryId={categoryId} />
+        </View>
+      }
+      onPress={onPress ?? (() => navigation.push('TransactionDetail', { transactionId: transaction.id }))}
+      {...rowProps}
+    />
+  );
+}

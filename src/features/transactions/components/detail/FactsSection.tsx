@@ -1,0 +1,45 @@
+import { findWallet, isOwnMovement } from '@safi/core/ledger';
+import { getCategoryKind } from '@safi/core/transactions';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import type { ReactNode } from 'react';
+
+import { ListCard, ListRow, WALLET_ICONS } from '../../../../components';
+import { useFormatter, useTranslation } from '../../../../i18n';
+import { useAppNavigation } from '../../../../navigation/useAppNavigation';
+import { useAccountData } from '../../../../storage';
+import { CategoryRow } from './CategoryRow';
+import type { SectionProps } from './sectionProps';
+
+/** The category, the wallets in the order that the money moved, and the note. */
+export function FactsSection({ transaction }: SectionProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDetails, formatLast4 } = useFormatter();
+  const navigation = useAppNavigation();
+  const data = useAccountData();
+  const { direction, walletId, counterpartWalletId, splits, note } = transaction;
+  const isMovement = isOwnMovement(transaction);
+
+  function renderWallet(id: string | undefined, labelKey: 'wallet' | 'from' | 'to'): ReactNode {
+    const wallet = findWallet(data, id);
+    if (!wallet) return null;
+    return (
+      <ListRow
+        {...WALLET_ICONS[wallet.type]}
+        title={wallet.name}
+        subtitle={formatDetails(t(`transactions.form.${labelKey}`), wallet.last4[0] && formatLast4(wallet.last4[0]))}
+        hasChevron
+        onPress={() => navigation.navigate('WalletDetail', { walletId: wallet.id })}
+      />
+    );
+  }
+
+  return (
+    <ListCard>
+      {getCategoryKind(transaction) && !splits && <CategoryRow transaction={transaction} />}
+      {!isMovement && renderWallet(walletId, 'wallet')}
+      {isMovement && renderWallet(direction === 'debit' ? walletId : counterpartWalletId, 'from')}
+      {isMovement && renderWallet(direction === 'debit' ? counterpartWalletId : walletId, 'to')}
+      {Boolean(note) && <ListRow icon={StickyNote} title={t('transactions.form.note')} subtitle={note} />}
+    </ListCard>
+  );
+}

@@ -1,0 +1,72 @@
+import { getMovementKind } from '@safi/core/ledger';
+import {
+  canChangeTransaction,
+  getCategoryKind,
+  getUnrefundedAmount,
+  planUpdateTransaction,
+} from '@safi/core/transactions';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Lock from 'lucide-react-native/icons/lock';
+import Split from 'lucide-react-native/icons/split';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactNode } from 'react';
+
+import { ListCard, ListRow, Notice, SwitchRow } from '../../../../components';
+import { useTranslation } from '../../../../i18n';
+import { useAppNavigation } from '../../../../navigation/useAppNavigation';
+import { useAccountData, useRecordStore } from '../../../../storage';
+import type { SectionProps } from './sectionProps';
+import { SplitSheet } from './SplitSheet';
+
+export function OptionsSection({ transaction }: SectionProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { commitChanges } = useRecordStore();
+  const data = useAccountData();
+  const [isSplitOpen, setIsSplitOpen] = useState(false);
+  const { id, splits, feeMinor, isExcludedFromBudget = false } = transaction;
+  const isExpense = getCategoryKind(transaction) === 'expense';
+
+  if (!canChangeTransaction(data, transaction))
+    return <Notice icon={Lock} message={t('transactions.detail.readOnly')} />;
+  if (!isExpense && !feeMinor && !isExcludedFromBudget) return null;
+
+  function setExcluded(isExcluded: boolean): Promise<void> {
+    return commitChanges((latestData) => planUpdateTransaction(latestData, id, { isExcludedFromBudget: isExcluded }));
+  }
+
+  return (
+    <>
+      <ListCard>
+        {isExpense && !splits && (
+          <ListRow
+            icon={Split}
+            tint="purple"
+            title={t('transactions.split.action')}
+            subtitle={t('transactions.split.actionHint')}
+            hasChevron
+            onPress={() => setIsSplitOpen(true)}
+          />
+        )}
+        {getMovementKind(transaction) === 'spending' && getUnrefundedAmount(data, transaction) > 0 && (
+          <ListRow
+            icon={Undo2}
+            tint="green"
+            title={t('transactions.refunds.add')}
+            subtitle={t('transactions.refunds.addHint')}
+            hasChevron
+            onPress={() => navigation.navigate('TransactionForm', { refundOfId: id })}
+          />
+        )}
+        <SwitchRow
+          icon={EyeOff}
+          title={t('transactions.detail.exclude')}
+          subtitle={t('transactions.detail.excludeHint')}
+          value={isExcludedFromBudget}
+          onChange={setExcluded}
+        />
+      </ListCard>
+      {isSplitOpen && <SplitSheet transaction={transaction} onClose={() => setIsSplitOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import type { Transaction } from '@safi/core/records';
+
+export interface SectionProps {
+  transaction: Transaction;
+}

@@ -1,0 +1,33 @@
+import type { Transaction } from '@safi/core/records';
+import { getEntryChanges, toTransactionEntry } from '@safi/core/transactions';
+import { useState, type ReactNode } from 'react';
+
+import { useTranslation } from '../../../../i18n';
+import { useAccountData } from '../../../../storage';
+import { toFormValues } from '../../form/formValues';
+import { useEditTransaction } from '../../hooks/useEditTransaction';
+import type { TransactionFieldsProps } from '../TransactionFields';
+import { TransactionFormLayout } from './TransactionFormLayout';
+
+/** The kind of a transaction that belongs to a plan is the plan's to decide. */
+function getHiddenFields({ type, link, installmentPlanId }: Transaction): TransactionFieldsProps['hiddenFields'] {
+  if (type === 'adjustment') return ['kind', 'categoryId', 'merchant', 'fee'];
+  const belongsToPlan = installmentPlanId !== undefined || (link !== undefined && link.kind !== 'rule');
+  return belongsToPlan ? ['kind'] : [];
+}
+
+export function EditTransactionForm({ transaction }: { transaction: Transaction }): ReactNode {
+  const { t } = useTranslation();
+  const data = useAccountData();
+  const editTransaction = useEditTransaction(transaction);
+  const [initialEntry] = useState(() => toTransactionEntry(transaction, data.ledger.timeZone));
+  return (
+    <TransactionFormLayout
+      title={t('transactions.form.editTitle')}
+      initialValues={toFormValues(data, transaction)}
+      hiddenFields={getHiddenFields(transaction)}
+      categoryHint={transaction.splits && t('transactions.form.splitHint')}
+      onSave={(entry, closeForm) => editTransaction(getEntryChanges(initialEntry, entry), closeForm)}
+    />
+  );
+}

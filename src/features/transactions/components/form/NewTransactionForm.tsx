@@ -1,0 +1,68 @@
+import { findCapturedDuplicate } from '@safi/core/captures';
+import { findInPartitions } from '@safi/core/records';
+import {
+  buildNewTransaction,
+  planCreateTransaction,
+  type EntryKind,
+  type NewTransaction,
+  type TransactionEntry,
+} from '@safi/core/transactions';
+import { useState, type ReactNode } from 'react';
+
+import { requestConfirmation, showToast } from '../../../../components';
+import { useFormatter, useTranslation } from '../../../../i18n';
+import { useServices } from '../../../../services/services';
+import { useNow } from '../../../../session';
+import { useAccountData, useRecordStore } from '../../../../storage';
+import { getBlankFormValues, getRefundFormValues } from '../../form/formValues';
+import { TransactionFormLayout } from './TransactionFormLayout';
+
+interface NewTransactionFormProps {
+  kind?: EntryKind;
+  walletId?: string;
+  refundOfId?: string;
+}
+
+export function NewTransactionForm({ kind, walletId, refundOfId }: NewTransactionFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatInstant, formatMoney } = useFormatter();
+  const { clock, idGenerator } = useServices();
+  const { commitChanges } = useRecordStore();
+  const data = useAccountData();
+  const now = useNow();
+  // One id per form, so that a second tap on Save during the closing transition adds nothing.
+  const [id] = useState(() => idGenerator.createId());
+  const purchase = refundOfId === undefined ? undefined : findInPartitions(data.transactions, refundOfId);
+
+  async function confirmNotDuplicate(newTransaction: NewTransaction): Promise<boolean> {
+    const duplicate = findCapturedDuplicate(data, buildNewTransaction(data, newTransaction, clock.getNow()));
+    if (!duplicate) return true;
+    return requestConfirmation({
+      title: t('transactions.form.duplicateTitle'),
+      message: t('transactions.form.duplicateMessage', {
+        amount: formatMoney(duplicate.amountMinor, duplicate.currency),
+        time: formatInstant(duplicate.occurredAt),
+      }),
+      confirmLabel: t('transactions.form.addAnyway'),
+    });
+  }
+
+  async function saveEntry(entry: TransactionEntry, closeForm: () => void): Promise<void> {
+    const newTransaction = { id, entry, refundOfId };
+    if (!(await confirmNotDuplicate(newTransaction))) return;
+    await commitChanges((latestData) => planCreateTransaction(latestData, newTransaction, clock.getNow()));
+    closeForm();
+    showToast({ message: t('transactions.form.added', { amount: formatMoney(entry.amountMinor, entry.currency) }) });
+  }
+
+  return (
+    <TransactionFormLayout
+      title={t(purchase ? 'transactions.refunds.add' : 'transactions.form.newTitle')}
+      initialValues={
+        purchase ? getRefundFormValues(data, now, purchase) : getBlankFormValues(data, now, kind, walletId)
+      }
+      hiddenFields={purchase ? ['kind'] : []}
+      onSave={saveEntry}
+    />
+  );
+}

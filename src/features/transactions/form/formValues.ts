@@ -1,0 +1,88 @@
+import { getLocalDate, getLocalTime, type Instant } from '@safi/core/calendar';
+import { findWallet, listPaymentWallets } from '@safi/core/ledger';
+import { formatDecimal } from '@safi/core/money';
+import type { AccountData, Draft, Transaction, Wallet } from '@safi/core/records';
+import {
+  getUnrefundedAmount,
+  suggestCategoryId,
+  toTransactionEntry,
+  type EntryKind,
+  type TransactionEntry,
+} from '@safi/core/transactions';
+
+/** The counterpart of a transfer to an account that has no wallet. No record id contains a slash. */
+export const UNTRACKED_WALLET_ID = '/untracked';
+
+/** Amounts are the typed text, and the empty string stands for no value. */
+export interface TransactionFormValues extends Pick<
+  TransactionEntry,
+  'kind' | 'transferDirection' | 'currency' | 'walletId' | 'categoryId' | 'date' | 'time'
+> {
+  amount: string;
+  billedAmount: string;
+  fee: string;
+  counterpartWalletId: string;
+  counterpartAmount: string;
+  merchant: string;
+  note: string;
+}
+
+/** Prefers the wallet of the latest typed transaction in the newest month. */
+function findDefaultWallet(data: AccountData): Wallet | undefined {
+  const wallets = listPaymentWallets(data);
+  const lastTyped = data.transactions[0]?.records.find(({ source, type }) => source === 'manual' && type === 'expense');
+  return wallets.find(({ id }) => id === lastTyped?.walletId) ?? wallets[0];
+}
+
+export function getBlankFormValues(
+  data: AccountData,
+  now: Instant,
+  kind: EntryKind = 'expense',
+  walletId?: string,
+): TransactionFormValues {
+  const wallet = findWallet(data, walletId) ?? findDefaultWallet(data);
+  return {
+    kind,
+    transferDirection: 'debit',
+    amount: '',
+    currency: wallet?.currency ?? data.ledger.currency,
+    walletId: wallet?.id ?? '',
+    billedAmount: '',
+    fee: '',
+    counterpartWalletId: '',
+    counterpartAmount: '',
+    categoryId: suggestCategoryId(data, kind, ''),
+    merchant: '',
+    note: '',
+    date: getLocalDate(now, data.ledger.timeZone),
+    time: getLocalTime(now, data.ledger.timeZone),
+  };
+}
+
+export function getRefundFormValues(data: AccountData, now: Instant, purchase: Transaction): TransactionFormValues {
+  const { currency, categoryId, merchant = '', walletId } = purchase;
+  const amount = formatDecimal(getUnrefundedAmount(data, purchase), currency);
+  return { ...getBlankFormValues(data, now, 'refund', walletId), amount, currency, categoryId, merchant };
+}
+
+function formatOptionalAmount(amountMinor: number | undefined, currency: string | undefined): string {
+  return amountMinor && currency ? formatDecimal(amountMinor, currency) : '';
+}
+
+export function toFormValues(data: AccountData, transaction: Draft<Transaction>): TransactionFormValues {
+  const { amountMinor, billedMinor, feeMinor, counterpartAmountMinor, ...entry } = toTransactionEntry(
+    transaction,
+    data.ledger.timeZone,
+  );
+  const counterpartWallet = findWallet(data, entry.counterpartWalletId);
+  return {
+    ...entry,
+    amount: formatDecimal(amountMinor, entry.currency),
+    billedAmount: formatOptionalAmount(billedMinor, transaction.billedCurrency),
+    fee: formatOptionalAmount(feeMinor, transaction.billedCurrency ?? entry.currency),
+    counterpartWalletId: counterpartWallet?.id ?? (entry.kind === 'transfer' ? UNTRACKED_WALLET_ID : ''),
+    counterpartAmount: formatOptionalAmount(counterpartAmountMinor, counterpartWallet?.currency),
+    merchant: entry.merchant ?? '',
+    note: entry.note ?? '',
+  };
+}

@@ -1,0 +1,14 @@
+import { createTransactionSelector, type FilterResult, type TransactionFilter } from '@safi/core/transactions';
+import { useMemo } from 'react';
+
+import { useAccountData } from '../../../storage';
+
+/** `filter` must keep its identity between renders, or every render filters the whole history again. */
+export function useFilteredTransactions(filter: TransactionFilter): FilterResult {
+  const { ledger, categories, transactions } = useAccountData();
+  const selectTransactions = useMemo(
+    () => createTransactionSelector({ ledger, categories }, filter),
+    [ledger, categories, filter],
+  );
+  return useMemo(() => selectTransactions(transactions), [selectTransactions, transactions]);
+}

@@ -1,0 +1,66 @@
+import { findWallet, getCategory, getMovementKind, isOwnMovement } from '@safi/core/ledger';
+import type { AccountData, Draft, Tint, Transaction } from '@safi/core/records';
+import { countSourceCaptures } from '@safi/core/transactions';
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Scale from 'lucide-react-native/icons/scale';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+
+import { getCategoryIcon } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+
+export interface TransactionDisplay {
+  title: string;
+  icon: LucideIcon;
+  tint: Tint;
+  /** What it is: "Food", "Refund · Shopping", "Top-up · matched from 2 texts". Empty when `title` says it all. */
+  description: string;
+  /** Undefined when `title` or `description` leaves no need or room for it. */
+  walletName?: string;
+}
+
+export function useTransactionDisplay(
+  data: Pick<AccountData, 'wallets' | 'categories'>,
+  transaction: Draft<Transaction>,
+): TransactionDisplay {
+  const { t } = useTranslation();
+  const { formatDetails, formatName, formatTransfer } = useFormatter();
+  const { type, direction, merchant, note, splits } = transaction;
+  const walletName = findWallet(data, transaction.walletId)?.name ?? t('transactions.row.otherAccount');
+  const neutralLabel = t(direction === 'debit' ? 'transactions.row.notSpending' : 'transactions.row.notIncome');
+
+  if (isOwnMovement(transaction)) {
+    const fallbackName = t(type === 'atm' ? 'common.walletTypes.cash' : 'transactions.row.otherAccount');
+    const otherName = findWallet(data, transaction.counterpartWalletId)?.name ?? fallbackName;
+    const sourceCount = countSourceCaptures(transaction);
+    return {
+      title: direction === 'debit' ? formatTransfer(walletName, otherName) : formatTransfer(otherName, walletName),
+      icon: type === 'atm' ? Banknote : ArrowLeftRight,
+      tint: 'neutral',
+      description: formatDetails(
+        t(`transactions.movements.${type === 'atm' || type === 'topup' ? type : 'transfer'}`),
+        sourceCount > 1 ? t('transactions.row.matched', { count: sourceCount }) : neutralLabel,
+      ),
+    };
+  }
+
+  const ownTitle = merchant ?? (note?.split('\n')[0] || undefined);
+  if (type === 'adjustment') {
+    const title = t('transactions.movements.adjustment');
+    return { title, icon: Scale, tint: 'neutral', description: neutralLabel, walletName };
+  }
+
+  const category = getCategory(data, transaction.categoryId);
+  const categoryLabel = splits ? t('transactions.row.split', { count: splits.length }) : formatName(category);
+  const title = ownTitle ?? formatName(category);
+  const kind = getMovementKind(transaction);
+  if (kind === 'refund') {
+    const description = formatDetails(t('transactions.kinds.refund'), categoryLabel !== title && categoryLabel);
+    return { title, icon: Undo2, tint: 'green', description };
+  }
+
+  const description = kind === 'neutral' ? neutralLabel : categoryLabel;
+  const icon = getCategoryIcon(category.icon);
+  return { title, icon, tint: category.tint, description: description === title ? '' : description, walletName };
+}

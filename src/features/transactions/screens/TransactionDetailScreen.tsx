@@ -1,0 +1,63 @@
+import { findInPartitions } from '@safi/core/records';
+import { canChangeTransaction } from '@safi/core/transactions';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+
+import { IconButton, Screen } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useAccountData } from '../../../storage';
+import { AmountsSection } from '../components/detail/AmountsSection';
+import { DoubleChargeSection } from '../components/detail/DoubleChargeSection';
+import { FactsSection } from '../components/detail/FactsSection';
+import { MissingRateSection } from '../components/detail/MissingRateSection';
+import { OptionsSection } from '../components/detail/OptionsSection';
+import { PurchaseSection } from '../components/detail/PurchaseSection';
+import { RefundsSection } from '../components/detail/RefundsSection';
+import { SourceSection } from '../components/detail/SourceSection';
+import { SplitSection } from '../components/detail/SplitSection';
+import { SummarySection } from '../components/detail/SummarySection';
+import { MissingTransaction } from '../components/MissingTransaction';
+import { useTransactionActions } from '../hooks/useTransactionActions';
+
+/** Each section takes the transaction and returns null when it has nothing to show for it. */
+export function TransactionDetailScreen({ route, navigation }: ScreenProps<'TransactionDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const data = useAccountData();
+  const { deleteTransactions } = useTransactionActions();
+  const { transactionId } = route.params;
+  const transaction = findInPartitions(data.transactions, transactionId);
+  if (!transaction) return <MissingTransaction transactionId={transactionId} />;
+
+  async function deleteTransaction(): Promise<void> {
+    await deleteTransactions([transactionId]);
+    navigation.goBack();
+  }
+
+  const actions = canChangeTransaction(data, transaction) && (
+    <>
+      <IconButton
+        icon={Pencil}
+        accessibilityLabel={t('common.actions.edit')}
+        onPress={() => navigation.navigate('TransactionForm', { transactionId })}
+      />
+      <IconButton icon={Trash2} accessibilityLabel={t('common.actions.delete')} onPress={deleteTransaction} />
+    </>
+  );
+
+  return (
+    <Screen title={t('transactions.detail.title')} actions={actions}>
+      <SummarySection transaction={transaction} />
+      <MissingRateSection transaction={transaction} />
+      <DoubleChargeSection transaction={transaction} />
+      <FactsSection transaction={transaction} />
+      <AmountsSection transaction={transaction} />
+      <SplitSection transaction={transaction} />
+      <PurchaseSection transaction={transaction} />
+      <RefundsSection transaction={transaction} />
+      <OptionsSection transaction={transaction} />
+      <SourceSection transaction={transaction} />
+    </Screen>
+  );
+}
