@@ -1,0 +1,198 @@
+import { randomUUID } from 'node:crypto';
+
+import { DAY_MS } from '@safi/core/calendar';
+import { getPersonalLedgerId, type StoredRecord, type Transaction } from '@safi/core/records';
+import { createTestAccount } from '@safi/core/testing';
+import { deleteApp, getApp } from 'firebase/app';
+import { inMemoryPersistence } from 'firebase/auth';
+import { disableNetwork, enableNetwork, getFirestore, setLogLevel } from 'firebase/firestore';
+
+import { createEmulatorAccount, writeEmulatorRecords, type Login } from '../../dev/emulators/emulatorAdmin';
+import { LOOPBACK_HOST } from '../../dev/emulators/emulatorConfig';
+import { createFakeStorage } from '../../dev/fakes/fakeStorage';
+import { createEmulatorServices } from '../../dev/firebase/emulatorServices';
+import { createConnectivityState } from '../../src/services/connectivity';
+import { openRecordStore } from '../../src/storage/openRecordStore';
+import { createSyncEngine } from '../../src/sync/syncEngine';
+import { waitUntil } from '../browser/waitUntil';
+import {
+  buildServerRecord,
+  buildSharedLedger,
+  buildTransactionChange,
+  buildTransactionChanges,
+  getData,
+  listTransactionIds,
+  listTransactions,
+} from './testPhone';
+
+const cleanups: (() => Promise<void>)[] = [];
+
+function buildProEntitlement({ userId }: Login) {
+  const record = { id: userId, plan: 'pro', proExpiresAt: Date.now() + DAY_MS } as const;
+  return buildServerRecord({ collection: 'entitlements', record });
+}
+
+function buildAccountRecords({ userId }: Login) {
+  return createTestAccount({}, { userId }).getRecords();
+}
+
+function buildEntry({ userId }: Login, overrides: Partial<Transaction>) {
+  return buildTransactionChange({ ledgerId: getPersonalLedgerId(userId), ...overrides });
+}
+
+async function createAccount(buildRecords: (login: Login) => StoredRecord[] = buildAccountRecords) {
+  const userId = randomUUID();
+  const login = { userId, email: `${userId}@example.com`, password: randomUUID() };
+  await createEmulatorAccount(login, buildRecords(login));
+  return login;
+}
+
+function createProAccount() {
+  return createAccount((login) => [...buildAccountRecords(login), buildProEntitlement(login)]);
+}
+
+/** Returns a signed-in phone on the real Firebase SDK, whose sync has not started. */
+async function signInPhone({ userId, email, password }: Login) {
+  const appName = randomUUID();
+  const services = {
+    ...createEmulatorServices({ host: LOOPBACK_HOST, authPersistence: inMemoryPersistence, appName }),
+    storage: createFakeStorage(),
+    connectivity: createConnectivityState(),
+    clock: { getNow: Date.now },
+    idGenerator: { createId: randomUUID },
+  };
+  await services.auth.signIn({ provider: 'password', email, password });
+  const store = await openRecordStore(services, userId);
+  const engine = createSyncEngine(services, store);
+  const firestore = getFirestore(getApp(appName));
+
+  async function startSync() {
+    const stopSync = engine.start();
+    cleanups.push(() => {
+      stopSync();
+      return deleteApp(getApp(appName));
+    });
+    await engine.syncNow();
+  }
+
+  async function setOnline(isOnline: boolean) {
+    await (isOnline ? enableNetwork(firestore) : disableNetwork(firestore));
+    services.connectivity.setOnline(isOnline);
+  }
+
+  return { ...services, store, firestore, startSync, setOnline, getStatus: engine.status.getState };
+}
+
+async function startPhone(login: Login) {
+  const phone = await signInPhone(login);
+  await phone.startSync();
+  return phone;
+}
+
+beforeAll(() => setLogLevel('silent'));
+afterEach(() => Promise.all(cleanups.splice(0).map((cleanUp) => cleanUp())));
+
+test('a transaction added offline appears on a second Pro phone after reconnecting', async () => {
+  const login = await createProAccount();
+  const [first, second] = await Promise.all([startPhone(login), startPhone(login)]);
+  await first.setOnline(false);
+  await first.store.commitChanges([buildEntry(login, { id: 'coffee', note: undefined })]);
+
+  await first.setOnline(true);
+
+  await waitUntil(() => expect(listTransactionIds(second.store)).toEqual(['coffee']));
+});
+
+test('a stale offline edit gives way to the newer one', async () => {
+  const login = await createProAccount();
+  const [first, second] = await Promise.all([startPhone(login), startPhone(login)]);
+  await first.setOnline(false);
+  await first.store.commitChanges([{ ...buildEntry(login, { id: 'rent', amountMinor: 100 }), isGenerated: true }]);
+  await second.store.commitChanges([buildEntry(login, { id: 'rent', amountMinor: 200 })]);
+  await waitUntil(() => expect(second.store.state.getState().unsyncedCount).toBe(0));
+
+  await first.setOnline(true);
+
+  await waitUntil(() => expect(first.store.state.getState().unsyncedCount).toBe(0));
+  expect(listTransactions(first.store)).toMatchObject([{ amountMinor: 200 }]);
+});
+
+test('a new phone restores an import that spans several batches and pages', async () => {
+  const login = await createAccount();
+  const first = await startPhone(login);
+  await first.store.commitChanges(buildTransactionChanges(600, { ledgerId: getPersonalLedgerId(login.userId) }));
+  await waitUntil(() => expect(first.store.state.getState().unsyncedCount).toBe(0), 50_000);
+
+  const second = await startPhone(login);
+
+  expect(listTransactions(second.store)).toHaveLength(600);
+});
+
+test('onboarding on one phone reaches another phone that found the account empty', async () => {
+  const login = await createAccount(() => []);
+  const [first, second] = await Promise.all([startPhone(login), startPhone(login)]);
+  expect(second.store.state.getState()).toMatchObject({ hasCompletedFirstPull: true, data: undefined });
+
+  await first.store.commitChanges([...buildAccountRecords(login), buildEntry(login, { id: 'coffee' })]);
+
+  await waitUntil(() => expect(listTransactionIds(second.store)).toEqual(['coffee']));
+});
+
+test('the phone that onboards follows its new ledger', async () => {
+  const login = await createAccount(() => []);
+  const phone = await startPhone(login);
+  await phone.store.commitChanges(buildAccountRecords(login));
+
+  await writeEmulatorRecords(login.userId, [buildServerRecord(buildEntry(login, { id: 'rent' }))]);
+
+  await waitUntil(() => expect(listTransactionIds(phone.store)).toEqual(['rent']));
+});
+
+test('an unreachable server does not look like an empty account', async () => {
+  const phone = await signInPhone(await createAccount());
+  await disableNetwork(phone.firestore);
+
+  await phone.startSync();
+
+  expect(phone.store.state.getState().hasCompletedFirstPull).toBe(false);
+});
+
+test('a Pro-only record is refused alone, and is sent once the entitlement arrives', async () => {
+  const login = await createAccount();
+  const phone = await startPhone(login);
+  await phone.store.commitChanges([buildEntry(login, { id: 'hotel', tripId: 'dubai' }), buildEntry(login, {})]);
+  await waitUntil(() => expect(phone.store.state.getState().unsyncedCount).toBe(1));
+  expect(phone.getStatus().refusedRecords).toMatchObject([{ record: { id: 'hotel' } }]);
+
+  await writeEmulatorRecords(login.userId, [buildProEntitlement(login)]);
+
+  await waitUntil(() => expect(phone.store.state.getState().unsyncedCount).toBe(0));
+});
+
+test('a shared ledger arrives when the user joins and is erased on removal', async () => {
+  const login = await createAccount();
+  const phone = await startPhone(login);
+  await writeEmulatorRecords('owner', [buildSharedLedger(['owner', login.userId], 1)]);
+  await waitUntil(() => expect(getData(phone.store).ledgers).toHaveLength(2));
+
+  await writeEmulatorRecords('owner', [buildSharedLedger(['owner'], 2)]);
+
+  await waitUntil(() => expect(getData(phone.store).ledgers).toHaveLength(1));
+});
+
+test('a lost sign-in is reported and keeps the outbox', async () => {
+  const login = await createAccount();
+  const phone = await startPhone(login);
+  await phone.auth.signOut();
+
+  await phone.store.commitChanges([buildEntry(login, {})]);
+
+  await waitUntil(() => expect(phone.getStatus()).toMatchObject({ phase: 'signInExpired', refusedRecords: [] }));
+  expect(phone.store.state.getState().unsyncedCount).toBe(1);
+});
+
+test('a signed-in user may query the bank patterns', async () => {
+  const phone = await startPhone(await createAccount());
+
+  expect(await phone.remoteStore.readBankPatterns('AQ')).toEqual([]);
+});
