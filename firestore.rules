@@ -61,6 +61,7 @@ service cloud.firestore {
 
     match /users/{userId} {
       allow get: if isUser(userId);
+      allow list: if isUser(resource.data.id);
       allow create, update: if isUser(userId) && isSyncWrite(userId) && isValidUsers(request.resource.data);
     }
 
@@ -170,10 +171,12 @@ service cloud.firestore {
 
     match /entitlements/{userId} {
       allow get: if isUser(userId);
+      allow list: if isUser(resource.data.id);
     }
 
     match /intakeStatuses/{userId} {
       allow get: if isUser(userId);
+      allow list: if isUser(resource.data.id);
     }
 
     function isValidCapturesParsedBilled(value) {

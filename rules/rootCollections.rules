@@ -2,6 +2,7 @@
 
 match /users/{userId} {
   allow get: if isUser(userId);
+  allow list: if isUser(resource.data.id);
   allow create, update: if isUser(userId) && isSyncWrite(userId) && isValidUsers(request.resource.data);
 }
 

@@ -24,7 +24,12 @@ function generateMatchBlock(collection: string, { scope, requiresPro = false }: 
       // Its block is in rules/rootCollections.rules.
       return [];
     case 'server':
-      return [`match /${collection}/{userId} {`, '  allow get: if isUser(userId);', '}'];
+      return [
+        `match /${collection}/{userId} {`,
+        '  allow get: if isUser(userId);',
+        '  allow list: if isUser(resource.data.id);',
+        '}',
+      ];
     case 'user':
       return [
         `match /users/{userId}/${collection}/{recordId} {`,

@@ -1,5 +1,5 @@
 import { COLLECTION_NAMES, COLLECTIONS, type CollectionName } from '@safi/core/records';
-import { collection, collectionGroup, deleteDoc, doc, getDoc, getDocs } from 'firebase/firestore';
+import { collection, collectionGroup, deleteDoc, doc, getDoc, getDocs, query, where } from 'firebase/firestore';
 
 import { ACTORS, buildDocument, isAllowed, setUpRulesEnvironment, type Actor } from './rulesEnvironment';
 
@@ -84,6 +84,13 @@ describe.each([
   test('write is denied', async () => {
     expect(await listAllowedActors((actor) => canWrite(actor, { ...buildDocument('activeDays'), path }))).toEqual([]);
   });
+});
+
+test.each(['users', 'entitlements', 'intakeStatuses'])('only its user queries a document of %s by id', async (name) => {
+  const canQuery = (actor: Actor) =>
+    isAllowed(getDocs(query(collection(getClient(actor), name), where('id', '==', 'owner'))));
+
+  expect(await listAllowedActors(canQuery)).toEqual(['owner']);
 });
 
 test('every signed-in user lists bank patterns', async () => {

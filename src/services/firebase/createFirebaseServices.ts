@@ -1,7 +1,7 @@
 import { FUNCTIONS_REGION } from '@safi/core/api';
 import { initializeApp } from 'firebase/app';
 import { initializeAuth, type Persistence } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
+import { initializeFirestore, memoryEagerGarbageCollector, memoryLocalCache } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
 import type { BackendServices } from '../backendServices';
@@ -18,11 +18,14 @@ export function createFirebaseServices(
 ): BackendServices {
   const { apiKey, projectId, appId } = settings;
   const app = initializeApp({ apiKey, projectId, appId }, appName);
+  // The record store is the cache. By default the SDK would keep a second copy of every pulled record in memory.
+  const localCache = memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() });
+  const firestore = initializeFirestore(app, { localCache });
   const functionsUrl = settings.functionsUrl ?? `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`;
 
   return {
     auth: createFirebaseAuth(initializeAuth(app, { persistence: authPersistence })),
-    remoteStore: createFirestoreRemoteStore(getFirestore(app)),
+    remoteStore: createFirestoreRemoteStore(firestore),
     serverFunctions: createFirebaseServerFunctions(getFunctions(app), functionsUrl),
   };
 }

@@ -3,7 +3,6 @@ import {
   collection,
   doc,
   documentId,
-  DocumentReference,
   getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
@@ -16,6 +15,7 @@ import {
   Timestamp,
   where,
   writeBatch,
+  type DocumentChange,
   type DocumentData,
   type DocumentSnapshot,
   type Firestore,
@@ -26,6 +26,7 @@ import {
 import {
   isPagedCollection,
   RemoteStoreError,
+  type RemoteChanges,
   type RemoteDocument,
   type RemoteListener,
   type RemoteQuery,
@@ -67,18 +68,21 @@ function convertSnapshot(snapshot: DocumentSnapshot): RemoteDocument {
   return { id: snapshot.id, syncedAt: syncedAt instanceof Timestamp ? convertToMicroseconds(syncedAt) : 0, data };
 }
 
-function buildPagedQuery(firestore: Firestore, { collection: name, userId, ledgerId, after }: RemoteQuery): Query {
-  const reference = collection(firestore, getCollectionPath(name, userId, ledgerId));
-  const orderedQuery = query(reference, orderBy('syncedAt'), orderBy(documentId()));
-  return after ? query(orderedQuery, startAfter(convertToTimestamp(after.syncedAt), after.id)) : orderedQuery;
+function convertChanges(changes: DocumentChange[]): RemoteChanges {
+  const storedChanges = changes.filter((change) => change.type !== 'removed' && !change.doc.metadata.hasPendingWrites);
+  return {
+    documents: storedChanges.map((change) => convertSnapshot(change.doc)),
+    removedIds: changes.filter((change) => change.type === 'removed').map((change) => change.doc.id),
+  };
 }
 
-/** Rules are not filters, so each target mirrors the read rule of its collection. */
-function buildTarget(firestore: Firestore, remoteQuery: RemoteQuery): Query | DocumentReference {
-  const { collection: name, userId } = remoteQuery;
-  if (isPagedCollection(name)) return buildPagedQuery(firestore, remoteQuery);
-  if (name === 'ledgers') return query(collection(firestore, name), where('memberIds', 'array-contains', userId));
-  return doc(firestore, name, userId);
+/** Rules are not filters, so each query mirrors the list rule of its collection. */
+function buildQuery(firestore: Firestore, { collection: name, userId, ledgerId, after }: RemoteQuery): Query {
+  const reference = collection(firestore, getCollectionPath(name, userId, ledgerId));
+  if (name === 'ledgers') return query(reference, where('memberIds', 'array-contains', userId));
+  if (!isPagedCollection(name)) return query(reference, where('id', '==', userId));
+  const orderedQuery = query(reference, orderBy('syncedAt'), orderBy(documentId()));
+  return after ? query(orderedQuery, startAfter(convertToTimestamp(after.syncedAt), after.id)) : orderedQuery;
 }
 
 export function createFirestoreRemoteStore(firestore: Firestore): RemoteStore {
@@ -98,17 +102,13 @@ export function createFirestoreRemoteStore(firestore: Firestore): RemoteStore {
   }
 
   async function readDocuments(remoteQuery: RemoteQuery, pageSize: number): Promise<RemoteDocument[]> {
-    const target = buildTarget(firestore, remoteQuery);
-    if (target instanceof DocumentReference) {
-      const remoteDocument = await readDocument(target.path);
-      return remoteDocument ? [remoteDocument] : [];
-    }
-    const pageQuery = isPagedCollection(remoteQuery.collection) ? query(target, limit(pageSize)) : target;
+    const fullQuery = buildQuery(firestore, remoteQuery);
+    const pageQuery = isPagedCollection(remoteQuery.collection) ? query(fullQuery, limit(pageSize)) : fullQuery;
     return (await getDocsFromServer(pageQuery)).docs.map(convertSnapshot);
   }
 
   async function countDocuments(remoteQuery: RemoteQuery): Promise<number> {
-    return (await getCountFromServer(buildPagedQuery(firestore, remoteQuery))).data().count;
+    return (await getCountFromServer(buildQuery(firestore, remoteQuery))).data().count;
   }
 
   async function readBankPatterns(country: string): Promise<unknown[]> {
@@ -117,29 +117,10 @@ export function createFirestoreRemoteStore(firestore: Firestore): RemoteStore {
   }
 
   function subscribe(remoteQuery: RemoteQuery, listener: RemoteListener): () => void {
-    function reportChanges(snapshots: DocumentSnapshot[], removedIds: string[]): void {
-      const storedSnapshots = snapshots.filter((snapshot) => snapshot.exists() && !snapshot.metadata.hasPendingWrites);
-      listener.onChange({ documents: storedSnapshots.map(convertSnapshot), removedIds });
-    }
-
-    function reportError(error: FirestoreError): void {
-      listener.onError(convertError(error));
-    }
-
-    const target = buildTarget(firestore, remoteQuery);
-    if (target instanceof DocumentReference) {
-      return onSnapshot(target, (snapshot) => reportChanges([snapshot], []), reportError);
-    }
     return onSnapshot(
-      target,
-      (snapshot) => {
-        const changes = snapshot.docChanges();
-        reportChanges(
-          changes.filter(({ type }) => type !== 'removed').map((change) => change.doc),
-          changes.filter(({ type }) => type === 'removed').map((change) => change.doc.id),
-        );
-      },
-      reportError,
+      buildQuery(firestore, remoteQuery),
+      (snapshot) => listener.onChange(convertChanges(snapshot.docChanges())),
+      (error) => listener.onError(convertError(error)),
     );
   }
 
