@@ -17,7 +17,7 @@ const FINGERPRINT_PATH = path.join(OUTPUT_DIRECTORY, 'fingerprint.txt');
 /** Paths that cannot affect the bundle. A change to any other file causes a new build. */
 const UNBUNDLED_PATH_PATTERNS = [
   /(^|\/)(node_modules|dist|\.git|\.expo)$/,
-  /^(android|ios|bench|coverage|docs|functions|screenshots|scripts|test)$/,
+  /^(android|ios|bench|coverage|docs|functions\/lib|screenshots|scripts|test)$/,
   /^dev\/(automation|cli|functions|scenarios)$/,
   /\.(test\.tsx?|md|log|tsbuildinfo|eslintcache)$/,
 ];
