@@ -8,7 +8,7 @@ function exitWithError(message: string): never {
   process.exit(USAGE_EXIT_CODE);
 }
 
-function readJsonLines<Input>(inputPath: string, schema: z.ZodType<Input>): Input[] {
+export function readJsonLines<Input>(inputPath: string, schema: z.ZodType<Input>): Input[] {
   return readFileSync(inputPath, 'utf8')
     .split('\n')
     .flatMap((line, index) => {

@@ -1,6 +1,6 @@
 import type { Instant } from '../calendar';
 import type { Capture, ParsedAlert } from '../records';
-import type { BankPattern } from './bankPattern';
+import type { BankPattern } from './patterns/bankPattern';
 
 export interface Alert {
   /** A notification's text is `title\nbody`. */

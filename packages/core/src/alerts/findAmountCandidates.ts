@@ -1,10 +1,10 @@
 import type { Money } from '../money';
 import type { TextSpan } from '../text';
-import { findAmounts, type AmountMention } from './findAmounts';
-import { resolveMoney } from './resolveMoney';
-import { tagPhrases } from './tagPhrases';
-import { getRangeSpan, isInRange } from './token';
-import { tokenizeAlert } from './tokenizeAlert';
+import { findAmounts, type AmountMention } from './analysis/findAmounts';
+import { resolveMoney } from './fields/resolveMoney';
+import { tagPhrases } from './tokens/tagPhrases';
+import { collectIndexes, getRangeSpan } from './tokens/token';
+import { tokenizeAlert } from './tokens/tokenizeAlert';
 
 export type AmountCandidate = Money & TextSpan;
 
@@ -12,8 +12,9 @@ export type AmountCandidate = Money & TextSpan;
 export function findAmountCandidates(text: string, defaultCurrency: string): AmountCandidate[] {
   const tokens = tagPhrases(tokenizeAlert(text));
   const amounts = findAmounts(tokens);
+  const amountIndexes = collectIndexes(amounts);
   const otherNumbers = tokens.flatMap((token, index): AmountMention[] => {
-    const isOther = token.kind === 'number' && !amounts.some((amount) => isInRange(amount, index));
+    const isOther = token.kind === 'number' && !amountIndexes.has(index);
     return isOther
       ? [{ firstIndex: index, lastIndex: index, digits: token.text, currencies: [], sign: undefined }]
       : [];

@@ -1,8 +1,8 @@
 export * from './alert';
-export * from './bankPattern';
+export * from './patterns/bankPattern';
 export * from './findAmountCandidates';
-export * from './normalizeAlertText';
+export * from './tokens/normalizeAlertText';
 export * from './parseAlert';
-export type { AlertToken } from './token';
-export * from './tokenizeAlert';
+export type { AlertToken } from './tokens/token';
+export * from './tokens/tokenizeAlert';
 export * from './vocabulary/keywords';

@@ -1,13 +1,11 @@
 import { MAX_ALERT_LENGTH } from '../records';
 import type { Alert, AlertContext, AlertResult } from './alert';
-import { analyzeAlert } from './analyzeAlert';
-import { buildParsedAlert } from './buildParsedAlert';
-import { findReference } from './findReference';
-import { findRejection } from './findRejection';
-import { identifySender } from './identifySender';
-import { matchBankPatterns } from './matchBankPatterns';
+import { analyzeAlert } from './analysis/analyzeAlert';
+import { findRejection } from './classification/findRejection';
+import { identifySender } from './classification/identifySender';
+import { buildParsedAlert } from './fields/buildParsedAlert';
+import { matchBankPatterns } from './patterns/matchBankPatterns';
 import { readTransaction } from './readTransaction';
-import { resolveTime } from './resolveTime';
 
 const PATTERN_CONFIDENCE = 0.95;
 
@@ -25,11 +23,9 @@ export function parseAlert(alert: Alert, context: AlertContext): AlertResult {
     ? { ...patternFields, confidence: PATTERN_CONFIDENCE }
     : readTransaction(alert.text, analysis, sender);
   if (!reading) return { isTransaction: false, reason: 'unparseable' };
-
-  const time = resolveTime(analysis.tokens, alert.receivedAt, sender.timeZone);
-  const parsed = buildParsedAlert(alert.text, {
-    values: { ...reading.values, occurredAt: time?.occurredAt, institutionId: sender.institutionId },
-    spans: { ...reading.spans, time, reference: findReference(analysis.tokens) },
-  });
-  return { isTransaction: true, parsed, confidence: reading.confidence };
+  return {
+    isTransaction: true,
+    parsed: buildParsedAlert(alert, analysis.tokens, sender, reading),
+    confidence: reading.confidence,
+  };
 }

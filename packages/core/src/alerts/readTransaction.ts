@@ -1,16 +1,16 @@
 import { findInstitution } from '../institutions';
 import type { ParsedAlert } from '../records';
 import type { TextSpan } from '../text';
-import type { AlertAnalysis } from './analyzeAlert';
-import type { AlertFields } from './buildParsedAlert';
-import { classifyTransaction } from './classifyTransaction';
-import type { AccountMention } from './findAccounts';
-import { findDirection } from './findDirection';
-import type { SenderIdentity } from './identifySender';
-import { readMoneyFields } from './readMoneyFields';
-import { scoreConfidence } from './scoreConfidence';
-import { selectAccounts } from './selectAccounts';
-import { selectCounterparty } from './selectCounterparty';
+import type { AlertAnalysis } from './analysis/analyzeAlert';
+import type { AccountMention } from './analysis/findAccounts';
+import { classifyTransaction } from './classification/classifyTransaction';
+import { findDirection } from './classification/findDirection';
+import type { SenderIdentity } from './classification/identifySender';
+import { scoreConfidence } from './classification/scoreConfidence';
+import type { AlertFields } from './fields/buildParsedAlert';
+import { readMoneyFields } from './fields/readMoneyFields';
+import { selectAccounts } from './fields/selectAccounts';
+import { selectCounterparty } from './fields/selectCounterparty';
 
 export interface TransactionReading extends AlertFields {
   confidence: number;
@@ -44,8 +44,8 @@ export function readTransaction(
     findInstitution(text.slice(start, end), sender.userCountry) !== undefined;
   return {
     values: {
-      ...movement,
-      ...amount.money,
+      amountMinor: amount.money.amountMinor,
+      currency: amount.money.currency,
       billed: billed?.money,
       fee: fee?.money,
       balance: balance?.money,
@@ -53,6 +53,7 @@ export function readTransaction(
       last4: own?.last4?.digits,
       counterpartLast4: counterpart?.last4?.digits,
       isCreditCard: isOnCreditCard(analysis, own, movement) || undefined,
+      ...movement,
     },
     spans: {
       amount: amount.span,

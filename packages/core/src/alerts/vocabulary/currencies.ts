@@ -23,7 +23,7 @@ export const CURRENCY_NAMES: readonly (readonly [codes: string, phrases: string]
   ['LYD', 'lyd, ld, د ل, دل, دينار ليبي'],
   ['DZD', 'dzd, da, د ج, دج, دينار جزائري'],
   ['TND', 'tnd, dt, د ت, دينار تونسي'],
-  ['KWD BHD JOD IQD LYD DZD TND', 'دينار, دينارا, دنانير, dinar, dinars'],
+  ['JOD KWD BHD IQD LYD DZD TND', 'دينار, دينارا, دنانير, dinar, dinars'],
   ['LBP', 'lbp, l l, ل ل, ليرة لبنانية'],
   ['SYP', 'syp, ل س, ليرة سورية'],
   ['TRY', '₺, tl, ليرة تركية'],

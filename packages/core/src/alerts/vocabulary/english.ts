@@ -8,7 +8,7 @@ export const ENGLISH: Vocabulary = [
   [['debit'], `debit, dr transaction|txn|trx|amount|amt, deduction, outgoing, outward, outbound, money out`],
   [
     ['credit', 'past'],
-    `credited, added to|into, been|was added, you|money|funds added, landed, arrived, paid in|into, lodged, came|gone|went into, hit your, is in your`,
+    `credited, added to|into, been|was added, you|money|funds added, landed, arrived, paid in|into, lodged, came|gone|went into, hit your, is in your, disbursed`,
   ],
   [['credit'], `credit, cr transaction|txn|trx|amount|amt, incoming, inward, inbound, money in, income`],
   [['send', 'past'], `paid, settled, donated`],
@@ -26,10 +26,10 @@ export const ENGLISH: Vocabulary = [
   [['transaction'], `transaction, trx, txn, trxn, trans, tran, cheque, cheque|check no, check #`],
   [
     ['purchase'],
-    `purchase, pos, point of sale, charge, chrge, spend, card|contactless|online payment, card transaction|txn|trx|usage, authorization, authorisation, pre auth|authorization|authorisation, hold, e commerce, ecommerce, ecom, eftpos, pay to merchant, merchant payment, subscription, donation`,
+    `purchase, pos, point of sale, charge, chrge, spend, card|contactless|online payment, card transaction|txn|trx|usage, authorization, authorisation, pre auth|authorization|authorisation, hold, e commerce, ecommerce, ecom, eftpos, pay to merchant, merchant payment, subscription, donation, pin purchase|transaction|debit`,
   ],
   [['purchase', 'past'], `purchased, bought, was|been|is used, used for|at|on, you used, for using, swiped`],
-  [['payment'], `payment, payments, pmt, pymt, autopay`],
+  [['payment'], `payment, payments, pmt, pymt, autopay, paying`],
   [['payment', 'settlement'], `repayment, settlement`],
   [['bill'], `bill, invoice, sadad, efawateercom, installment, instalment, emi, loan, mortgage, utility`],
   [['bill', 'debit'], `direct|auto|ach debit`],
@@ -53,9 +53,12 @@ export const ENGLISH: Vocabulary = [
   [['salary'], `salary, salry, payroll, wages, wage, paycheck, pension, payday`],
   [['earning'], `cashback, cash back, dividend, dividends, interest, profit, allowance, direct deposit|credit, payout`],
   [['earning', 'past'], `earned`],
-  [['refund'], `refund, chargeback, merchant|statement credit, purchase|pos credit, a|your|merchandise return`],
-  [['refund', 'past'], `refunded, credited|paid back, returned to, reimbursed`],
-  [['reversal'], `reversal, reverse, void, purchase cancellation|return`],
+  [
+    ['refund'],
+    `refund, chargeback, merchant|statement credit, purchase|pos credit, a|your|merchandise return, pos return, return of|purchase|transaction`,
+  ],
+  [['refund', 'past'], `refunded, credited back, returned to, reimbursed`],
+  [['reversal'], `reversal, reverse, void, purchase cancellation|return, correction, rev, rvsl`],
   [['reversal', 'past'], `reversed, voided, reverted, was|been released`],
   [
     ['cardRepayment', 'payment', 'card', 'creditCard'],
@@ -137,7 +140,7 @@ export const ENGLISH: Vocabulary = [
   [['link'], `is, of, now, was, are, has, have, been, be, a, an, the, ve, s, just`],
   [
     ['boundary'],
-    `you, we, it, this, and your, please, pls, thank, thanks, dear, tap, country, current, new balance, remaining, linked, details, being, as, customer, name, apple|google|samsung|garmin pay|wallet, applepay, samsungpay, as requested, request`,
+    `you, we, it, this, and your, please, pls, thank, thanks, dear, tap, country, current, new balance, remaining, linked, details, being, as, customer, name, apple|google|samsung|garmin pay|wallet, applepay, samsungpay, as requested, request, money, funds, qr code, chip and|& pin, pin|signature based`,
   ],
   [['balance'], `new balance`],
   [['negation'], `not, wasn t, hasn t, haven t, isn t, didn t, couldn t, can t, cannot, won t`],
@@ -153,7 +156,7 @@ export const ENGLISH: Vocabulary = [
   ],
   [
     ['declined'],
-    `declined, decline, rejected, failed, failure, unsuccessful, denied, refused, insufficient, not enough|sufficient, have enough, unable to, returned unpaid, was|been|cheque|check|payment returned, bounced, dishonoured, dishonored, didn t go through, not go through, incorrect|wrong|invalid pin|cvv|otp, we blocked|stopped, was blocked, timed out, attempt, attempted, couldn|can|didn t pay|send|process|make|take|collect, could|did not pay|send|process|make|take|collect, was|been stopped, unpaid due`,
+    `declined, decline, rejected, failed, failure, unsuccessful, denied, refused, insufficient, not enough|sufficient, have enough, unable to, returned unpaid, was|been|cheque|check|payment returned, bounced, dishonoured, dishonored, didn t go through, not go through, incorrect|wrong|invalid pin|cvv|otp, we blocked|stopped, was blocked, timed out, attempt, attempted, couldn|can|didn t pay|send|process|make|take|collect, could|did not pay|send|process|make|take|collect, was|been stopped, unpaid due, sorry, unfortunately, regret, limit exceeded|reached, inactive, not allowed|permitted`,
   ],
   [['refund', 'past', 'to'], `was|been returned to`],
   [['cancelled'], `cancelled, canceled`],
@@ -171,11 +174,11 @@ export const ENGLISH: Vocabulary = [
   ],
   [
     ['promotion'],
-    `offer, offers, win, chance, enjoy, get, earn, save, up to, upto, apply now|today|for, t c|cs, terms, promo, promo code, discount, free, eligible, exclusive, limited time, pre approved, invite, refer a|friends, prize, voucher, starting from|at, as low as, off on|your|at, shop now, upgrade, hurry, congratulations, you won, claim, when you, unlock, don t miss, receive, per month|year|annum, %, convert, easy installments|instalments, valid until|till, redeem now, rewards waiting`,
+    `offer, offers, win, chance, enjoy, get, earn, save, up to, upto, apply now|today|for, t c|cs, terms, promo, promo code, discount, free, eligible, exclusive, limited time, pre approved, invite, refer a|friends, prize, voucher, starting from|at, as low as, off on|your|at, shop now, upgrade, hurry, congratulations, you won, claim, when you, unlock, don t miss, receive, per month|year|annum, %, convert, easy installments|instalments, valid until|till, redeem now, rewards waiting, split your, spread the cost`,
   ],
   [
     ['notice'],
-    `activated, blocked, frozen, locked, updated, changed, increased, decreased, reduced, raised, expires, expired, expiring, login, logged|signed in, maintenance, dispatched, delivered, shipped, registered, opened, new device|payee|beneficiary, added to apple|google|samsung, added as, effective, summary, is set, been set, suspicious, unusual, went up|down, price`,
+    `activated, blocked, frozen, locked, updated, changed, increased, decreased, reduced, raised, expires, expired, expiring, login, logged|signed in, maintenance, dispatched, shipped, registered, opened, new device|payee|beneficiary, added to apple|google|samsung, added as, effective, summary, is set, been set, suspicious, unusual, went up|down, price, duplicate, budget`,
   ],
   [
     ['otp'],
@@ -188,11 +191,11 @@ export const ENGLISH: Vocabulary = [
   ],
   [
     ['chat'],
-    `i, me, my, im, lol, haha, bro, dude, mate, babe, hun, mum, mom, dad, u, ya, gonna, wanna, ok, okay, btw, can|could you, let s, he, she, cheers, thx, xx, love you, bucks, quid, that s, so that, each, sorry mate, tonight, last night, hey`,
+    `i, me, my, im, lol, haha, bro, dude, mate, babe, hun, mum, mom, dad, u, ya, gonna, wanna, ok, okay, btw, can|could you, let s, he, she, cheers, thx, xx, love you, bucks, quid, that s, so that, each, sorry mate, tonight, last night, hey, pls, plz`,
   ],
   [
     [],
-    `not present, was not present, paid off, credit money|union|agricole|libanais|suisse|score, cash app, can be used, no fee|fees, fee|interest|toll|duty free, refer stmt|statement, my account|card, due to, phone|mobile|internet|online banking, received a|an notification|message|alert, received a new notification|message`,
+    `not present, was not present, paid off, credit money|union|agricole|libanais|suisse|score, cash app, can be used, no fee|fees, fee|interest|toll|duty free, refer stmt|statement, my account|card, due to, received a|an notification|message|alert, received a new notification|message`,
   ],
   [['branch'], `br, branch, bank, agent`],
   [['today'], `today, yesterday`],
@@ -204,4 +207,6 @@ export const ENGLISH: Vocabulary = [
     `not|never share|disclose|give|tell|reveal, don t share|disclose|give|tell, dont share, confidential, keep it|this secret|private|safe`,
   ],
   [['foreign'], `international, foreign, overseas, abroad`],
+  [['channel'], `phone|mobile|internet|online banking, mobile|banking app`],
+  [['savingsPot'], `pot, vault, pocket, space, jar`],
 ];

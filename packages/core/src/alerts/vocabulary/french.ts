@@ -5,7 +5,7 @@ export const FRENCH: Vocabulary = [
   [['debit'], `émis, sortant`],
   [['debit', 'bill'], `prélèvement`],
   [['credit', 'past'], `crédité, créditée, crédités, ajouté, en votre faveur`],
-  [['credit'], `entrant`],
+  [['credit'], `entrant, au crédit`],
   [['send', 'past'], `payé, payée, réglé, réglée`],
   [['send', 'transfer', 'past'], `envoyé, transféré, viré`],
   [['receive', 'past'], `reçu, reçue, réception`],
@@ -69,7 +69,10 @@ export const FRENCH: Vocabulary = [
     ['success'],
     `effectué, effectuée, exécuté, réalisé, réalisée, réalisation, succès, accepté, acceptée, réussi, réussie, confirmé`,
   ],
-  [['declined'], `refusé, refusée, rejeté, rejetée, rejet, échoué, échec, insuffisant, insuffisante, pas abouti`],
+  [
+    ['declined'],
+    `refusé, refusée, rejeté, rejetée, rejet, échoué, échec, insuffisant, insuffisante, pas abouti, tentative, désolé`,
+  ],
   [['cancelled'], `annulé, annulée, annulation`],
   [['acknowledged'], `en cours, votre demande`],
   [['request'], `vous demande, demande de paiement, validez, confirmez, veuillez valider|confirmer`],
@@ -86,4 +89,5 @@ export const FRENCH: Vocabulary = [
   [['branch'], `agence, banque`],
   [['secrecy'], `communiquez, communiquer, partagez, partager`],
   [['foreign'], `étranger`],
+  [['channel'], `application`],
 ];

@@ -5,10 +5,15 @@ const FINANCIAL_TAGS: readonly Tag[] = [...MOVEMENT_TAGS, 'amount', 'balance', '
 /** One or two letters would occur inside almost any text. */
 const SHORT_WORD = /^[a-zء-ي]{1,2}( |$)/;
 
+/** The vocabulary omits the Arabic article, which a text may have. */
+function joinWords(word: string, rest: string): string[] {
+  return /^[ء-ي]/.test(rest) ? [`${word} ${rest}`, `${word} ال${rest}`] : [`${word} ${rest}`];
+}
+
 /** Returns the shortest phrases that pass `isIncluded`: a longer one that starts with the same words adds nothing. */
 function listPhrases(node: PhraseNode, isIncluded: (node: PhraseNode) => boolean): string[] {
   return [...(node.children ?? [])].flatMap(([word, child]) =>
-    isIncluded(child) ? [word] : listPhrases(child, isIncluded).map((rest) => `${word} ${rest}`),
+    isIncluded(child) ? [word] : listPhrases(child, isIncluded).flatMap((rest) => joinWords(word, rest)),
   );
 }
 

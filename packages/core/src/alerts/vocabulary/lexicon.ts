@@ -24,6 +24,10 @@ interface Lexicon {
 
 const VOCABULARY: Vocabulary = [...ENGLISH, ...ARABIC, ...FRENCH];
 
+function createNode(): PhraseNode {
+  return { children: undefined, tags: undefined, currencies: undefined };
+}
+
 /** Returns the normalized words of each phrase, with `a|b` alternatives expanded. */
 function expandPhrases(phrases: string): string[][] {
   return normalizeForSearch(phrases)
@@ -45,7 +49,7 @@ function insertPhrase(lexicon: Lexicon, words: readonly string[], tags: readonly
     lexicon.words.add(word);
     if (node === lexicon.root) lexicon.firstWords.add(word);
     node.children ??= new Map();
-    const child = node.children.get(word) ?? {};
+    const child = node.children.get(word) ?? createNode();
     node.children.set(word, child);
     node = child;
   }
@@ -60,7 +64,7 @@ function listFullArabicCurrencyNames(): typeof CURRENCY_NAMES {
 }
 
 function buildLexicon(): Lexicon {
-  const lexicon: Lexicon = { root: {}, words: new Set(), firstWords: new Set() };
+  const lexicon: Lexicon = { root: createNode(), words: new Set(), firstWords: new Set() };
   for (const [tags, phrases] of VOCABULARY) {
     for (const words of expandPhrases(phrases)) insertPhrase(lexicon, words, tags);
   }

@@ -49,7 +49,17 @@ type NumberTag =
   | 'digitsLink';
 
 type AccountTag =
-  'account' | 'card' | 'creditCard' | 'debitCard' | 'wallet' | 'own' | 'payer' | 'otherParty' | 'branch';
+  | 'account'
+  | 'card'
+  | 'creditCard'
+  | 'debitCard'
+  | 'wallet'
+  | 'own'
+  | 'payer'
+  | 'otherParty'
+  | 'branch'
+  | 'channel'
+  | 'savingsPot';
 
 /** Prepositions and labels. `link` joins a label to its value; `boundary` only ends a name. */
 type GrammarTag =

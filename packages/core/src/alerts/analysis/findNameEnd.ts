@@ -1,0 +1,138 @@
+import { findLabel, hasAnyTag, hasTag, isPhoneNumber, isProperNoun, type AlertToken } from '../tokens/token';
+import { MOVEMENT_TAGS, type Tag } from '../vocabulary/tags';
+
+interface NameSearch {
+  tokens: readonly AlertToken[];
+  amountIndexes: ReadonlySet<number>;
+  /** The whole text is in capitals, so capitals do not mark a name. */
+  isAllCapitals: boolean;
+  firstIndex: number;
+  /** The name follows "at" or "merchant", where even a vocabulary word starts a name. */
+  isMerchantSlot: boolean;
+}
+
+const MAX_NAME_TOKEN_COUNT = 16;
+const NAME_SYMBOLS = /^([-&'./#_+@%]|\*+|\.+)$/;
+const NAME_PARTICLES = new Set(['and', 'of', 'the', 'for', 'de', 'du', 'la', 'el', 'al', 'bin', 'n']);
+
+/** These end a name in any letter case. */
+const STATUS_TAGS: readonly Tag[] = [
+  'past',
+  'declined',
+  'cancelled',
+  'reversal',
+  'refund',
+  'otp',
+  'reference',
+  'card',
+  'account',
+  'channel',
+  'own',
+];
+/** These end a name unless they are in capitals among words that are not. */
+const GRAMMAR_TAGS: readonly Tag[] = [
+  'at',
+  'from',
+  'to',
+  'on',
+  'with',
+  'via',
+  'dateLabel',
+  'boundary',
+  'disclaimer',
+  'future',
+  'toUser',
+  'success',
+  'amount',
+  'balance',
+  'limit',
+  'fee',
+  'transaction',
+];
+/** Arabic has no capitals, so any other vocabulary word ends an Arabic name. */
+const ARABIC_NAME_TAGS: readonly Tag[] = ['promotion', 'chat', 'identifier', 'unit', 'bill', 'branch'];
+
+function isArabicNameWord(token: AlertToken, next: AlertToken | undefined): boolean {
+  // The name علي and the preposition على have the same normalized form.
+  if (token.text === 'علي')
+    return next?.kind !== 'number' && !hasAnyTag(next, ['account', 'card', 'digitsLink', 'atm']);
+  return (
+    token.tags.every((tag) => ARABIC_NAME_TAGS.includes(tag)) ||
+    (next?.text.startsWith('*') === true && token.text.length === 1)
+  );
+}
+
+/** A vocabulary word starts a name in the merchant's slot, or when the next word continues it: "to Credit Karma". */
+function canStartName({ tokens, firstIndex, isMerchantSlot, isAllCapitals }: NameSearch, token: AlertToken): boolean {
+  if (isMerchantSlot) return true;
+  const next = tokens[firstIndex + 1];
+  if (isAllCapitals || next?.letterCase !== token.letterCase) return false;
+  if (!isProperNoun(next) && !NAME_PARTICLES.has(next.text)) return false;
+  const isAfterPreposition = hasAnyTag(findLabel(tokens, firstIndex), ['from', 'to', 'with']);
+  return isAfterPreposition || !(hasAnyTag(token, GRAMMAR_TAGS) || hasAnyTag(token, MOVEMENT_TAGS));
+}
+
+function canContinueName(
+  { tokens, amountIndexes, isMerchantSlot, isAllCapitals }: NameSearch,
+  token: AlertToken,
+  index: number,
+): boolean {
+  const next = tokens[index + 1];
+  // "Acme Payment of …" names the merchant and then the kind of transaction.
+  if (!isMerchantSlot && hasAnyTag(token, ['purchase', 'payment', 'transfer']) && next?.letterCase === 'lower')
+    return false;
+  if (!hasAnyTag(token, GRAMMAR_TAGS)) return !(isAllCapitals && hasAnyTag(token, ['link', 'for', 'in', 'by']));
+  const isLabel = amountIndexes.has(index + 1) || hasAnyTag(next, ['balance', 'limit']) || next?.kind === 'date';
+  return token.letterCase === 'upper' && !isAllCapitals && !isLabel;
+}
+
+function isLowercaseNameWord({ tokens, firstIndex }: NameSearch, token: AlertToken, index: number): boolean {
+  if (index === firstIndex) return token.tags.length === 0 && !token.currencies;
+  if (token.isAttached) return true;
+  if (NAME_PARTICLES.has(token.text))
+    return isProperNoun(tokens[index + 1]) && tokens[index + 1]?.letterCase === 'title';
+  return token.tags.length === 0 && tokens[firstIndex]?.letterCase === 'lower';
+}
+
+function isLatinNameWord(search: NameSearch, token: AlertToken, index: number): boolean {
+  if (token.letterCase === 'lower') return isLowercaseNameWord(search, token, index);
+  const next = search.tokens[index + 1];
+  const isFirst = index === search.firstIndex;
+  if (token.currencies) return isFirst ? canStartName(search, token) : !hasTag(next, 'balance');
+  // A word before a colon is the label of the next field.
+  if (token.tags.length === 0) return isFirst || next?.text !== ':' || token.letterCase === 'upper';
+  if (next?.text === ':' || hasAnyTag(token, STATUS_TAGS)) return false;
+  // "Will Smith", "Sea View Hotel".
+  if (
+    hasAnyTag(token, isFirst ? ['future'] : ['future', 'disclaimer']) &&
+    next?.letterCase === 'title' &&
+    isProperNoun(next)
+  )
+    return true;
+  return isFirst ? canStartName(search, token) : canContinueName(search, token, index);
+}
+
+function isNamePart(search: NameSearch, token: AlertToken, index: number): boolean {
+  if (search.amountIndexes.has(index)) return false;
+  if (token.kind === 'symbol') return NAME_SYMBOLS.test(token.text);
+  if (token.kind === 'number') return token.text.length < 8;
+  if (token.kind === 'mask') return token.isAttached;
+  if (token.kind !== 'word') return token.kind === 'code';
+  if (token.letterCase !== 'none') return isLatinNameWord(search, token, index);
+  const isAfterLatinName = index > search.firstIndex && search.tokens[search.firstIndex]?.letterCase !== 'none';
+  return !isAfterLatinName && isArabicNameWord(token, search.tokens[index + 1]);
+}
+
+/** Returns the index of the last token of the name or phone number that starts at `firstIndex`, if one does. */
+export function findNameEnd(search: NameSearch): number | undefined {
+  const { tokens, firstIndex } = search;
+  if (isPhoneNumber(tokens[firstIndex])) return firstIndex;
+  let lastIndex: number | undefined;
+  for (let index = firstIndex; index < firstIndex + MAX_NAME_TOKEN_COUNT; index++) {
+    const token = tokens[index];
+    if (!token || !isNamePart(search, token, index)) break;
+    const isSuffix = token.kind !== 'symbol' || token.text.startsWith('*');
+    if (token.kind === 'word' || (lastIndex !== undefined && isSuffix)) lastIndex = index;
+  }
+  return lastIndex;
+}

@@ -1,0 +1,106 @@
+import {
+  collectIndexes,
+  findLabel,
+  hasAnyTag,
+  hasTag,
+  isPhoneNumber,
+  type AlertToken,
+  type TokenRange,
+} from '../tokens/token';
+import type { Tag } from '../vocabulary/tags';
+import type { AmountMention } from './findAmounts';
+import { findNameEnd } from './findNameEnd';
+
+const INTRODUCER_TAGS = ['nameLabel', 'at', 'from', 'to', 'with', 'by', 'for', 'in', 'on'] as const satisfies Tag[];
+
+/** What marks the words as a name: the preposition before them, or their position. */
+export type NamePosition =
+  (typeof INTRODUCER_TAGS)[number] | 'subject' | 'object' | 'afterAmount' | 'afterCard' | 'beforeKind' | 'line';
+
+export interface NameMention extends TokenRange {
+  position: NamePosition;
+}
+
+const MAX_PREFIX_LENGTH = 5;
+const SUBJECT_VERB_TAGS: readonly Tag[] = ['sentToUser', 'receivedFromUser', 'send', 'receive', 'refund'];
+
+function getPosition(
+  tokens: readonly AlertToken[],
+  index: number,
+  amountIndexes: ReadonlySet<number>,
+): NamePosition | undefined {
+  const token = tokens[index];
+  if (!token || token.kind === 'break' || token.kind === 'date' || token.text === '·') return 'line';
+  if (amountIndexes.has(index)) return amountIndexes.has(index + 1) ? undefined : 'afterAmount';
+  if (token.text === '@') return token.isAttached ? undefined : 'at';
+  if (token.kind === 'number' || token.kind === 'mask')
+    return hasTag(findLabel(tokens, index), 'card') ? 'afterCard' : undefined;
+  // French "à" is normalized to the English article.
+  if (token.text === 'a' && amountIndexes.has(index - 1)) return 'to';
+  if (token.tags.length === 0 || hasTag(token, 'own')) return undefined;
+  if (hasTag(token, 'purchase') && /^[-:/]$/.test(tokens[index + 1]?.text ?? '')) return 'for';
+  const introducer = INTRODUCER_TAGS.find((tag) => token.tags.includes(tag));
+  return introducer ?? (hasTag(token, 'past') && hasAnyTag(token, ['send', 'deposit']) ? 'object' : undefined);
+}
+
+/** True for what stands between a preposition and the name: "From: 7785; NAME", "to account NAME". */
+function isNamePrefix(token: AlertToken | undefined, next: AlertToken | undefined, position: NamePosition): boolean {
+  if (token?.kind === 'symbol')
+    return !token.currencies && token.text !== '%' && (position !== 'afterAmount' || token.text !== '(');
+  if (position !== 'from' && position !== 'to') return false;
+  if (token?.kind === 'mask') return true;
+  if (token?.kind === 'number')
+    return token.text.length > 2 && !isPhoneNumber(token) && !(next?.isAttached && next.kind === 'word');
+  if (token?.text === 'customer' || token?.text === 'name') return true;
+  return hasAnyTag(token, ['digitsLink', 'wallet', 'identifier']) && !hasTag(token, 'own') && isPhoneNumber(next);
+}
+
+/** A line is a name only if it holds nothing else, or if a verb such as "sent you" follows. */
+function refineLinePosition(tokens: readonly AlertToken[], lastIndex: number): NamePosition | undefined {
+  const [next, second] = tokens
+    .slice(lastIndex + 1, lastIndex + 6)
+    .filter((token) => token.kind !== 'symbol' && !hasTag(token, 'link'));
+  if (hasTag(next, 'sentToUser')) return 'subject';
+  const isHeading = tokens[lastIndex + 1]?.kind === 'symbol';
+  if (!isHeading && hasTag(next, 'past') && hasAnyTag(next, SUBJECT_VERB_TAGS)) return 'subject';
+  if (hasAnyTag(tokens[lastIndex + 1], ['purchase', 'payment']) && !hasTag(next, 'past')) return 'beforeKind';
+  if (next && next.text !== '\n') return undefined;
+  return hasTag(second, 'sentToUser') ? 'subject' : 'line';
+}
+
+/** In "to Gold Rewards Card", the words name the user's own account. */
+function isAccountName(tokens: readonly AlertToken[], lastIndex: number, position: NamePosition): boolean {
+  const next = tokens[lastIndex + 1];
+  if (position === 'at' || position === 'nameLabel' || position === 'afterAmount' || next?.letterCase === 'none')
+    return false;
+  return hasAnyTag(next, ['account', 'card']) && tokens[lastIndex + 2]?.text !== ':';
+}
+
+/** Returns every run of words that can be a merchant or a person. */
+export function findNames(tokens: readonly AlertToken[], amounts: readonly AmountMention[]): NameMention[] {
+  const amountIndexes = collectIndexes(amounts);
+  const isAllCapitals = tokens.every(({ kind, letterCase }) => kind !== 'word' || letterCase === 'upper');
+  const names: NameMention[] = [];
+  for (let index = -1; index < tokens.length; index++) {
+    const isAfterHeading = tokens[index]?.text === ':' && tokens[index - 1]?.tags.length === 0;
+    const start = isAfterHeading ? 'line' : getPosition(tokens, index, amountIndexes);
+    if (!start) continue;
+    let firstIndex = index + 1;
+    while (
+      firstIndex - index <= MAX_PREFIX_LENGTH &&
+      !amountIndexes.has(firstIndex) &&
+      isNamePrefix(tokens[firstIndex], tokens[firstIndex + 1], start)
+    )
+      firstIndex++;
+    const isMerchantSlot = start === 'at' || start === 'nameLabel';
+    const lastIndex = findNameEnd({ tokens, amountIndexes, isAllCapitals, firstIndex, isMerchantSlot });
+    if (lastIndex === undefined || isAccountName(tokens, lastIndex, start)) continue;
+    // "From ACME BANK:" is the sender's signature.
+    if (index === 0 && tokens[lastIndex + 1]?.text === ':') continue;
+    const position = start === 'line' ? refineLinePosition(tokens, lastIndex) : start;
+    if (!position) continue;
+    names.push({ position, firstIndex, lastIndex });
+    index = lastIndex - 1;
+  }
+  return names;
+}

@@ -1,0 +1,86 @@
+import { hasAnyTag, hasTag, type AlertToken, type TokenRange } from '../tokens/token';
+import { MOVEMENT_TAGS, type Tag } from '../vocabulary/tags';
+
+/** What the verbs of a sentence amount to. */
+type VerbCue =
+  | 'movement' // Any word for moving money.
+  | 'completed' // "Your purchase was approved".
+  | 'posted' // The verb itself moves the money: "was debited", تم خصم.
+  | 'returned' // Posted, and back to the user: "was refunded", تم رد.
+  | 'planned' // "Will be debited".
+  | 'negated'; // "Was not debited".
+
+/** A tag that a sentence asserts, or what its verbs amount to. */
+export type Cue = Tag | VerbCue;
+
+export interface Sentence extends TokenRange {
+  cues: Set<Cue>;
+  /** What follows "if" or "for more details" reports no event. `lastIndex + 1` when the sentence has no such part. */
+  disclaimerIndex: number;
+}
+
+/** How many tokens after "not" or "will" the verb may stand. */
+const MAX_MODIFIER_DISTANCE = 3;
+
+const RETURNING_TAGS: readonly Tag[] = ['credit', 'refund', 'reversal'];
+const POSTING_TAGS: readonly Tag[] = [...RETURNING_TAGS, 'debit', 'send', 'receive', 'transfer', 'withdrawal'];
+
+function collectCues(tokens: readonly AlertToken[]): Set<Cue> {
+  const cues = new Set<Cue>();
+  let modifier: 'planned' | 'negated' | undefined;
+  let modifierEndIndex = -1;
+  for (let index = 0; index < tokens.length; index++) {
+    const token = tokens[index];
+    if (!token?.tags.length) continue;
+    if (hasTag(token, 'future') || hasTag(token, 'negation')) {
+      modifier = hasTag(token, 'future') ? 'planned' : 'negated';
+      modifierEndIndex = index + MAX_MODIFIER_DISTANCE;
+    }
+    const isMovement = hasAnyTag(token, MOVEMENT_TAGS);
+    if (modifier && index <= modifierEndIndex && (isMovement || hasTag(token, 'success'))) {
+      cues.add(modifier);
+      continue;
+    }
+    if (isMovement) cues.add('movement');
+    if (hasTag(token, 'past') || hasTag(tokens[index - 1], 'success')) {
+      if (hasAnyTag(token, POSTING_TAGS)) cues.add('posted');
+      if (hasAnyTag(token, RETURNING_TAGS) && !hasTag(token, 'deposit')) cues.add('returned');
+    }
+    token.tags.forEach((tag) => cues.add(tag));
+  }
+  if (cues.has('past') || (cues.has('success') && hasAnyCue(cues, ['movement', 'fee']))) cues.add('completed');
+  return cues;
+}
+
+/** Splits `tokens` into sentences and lines, each with its cues. */
+export function readSentences(tokens: readonly AlertToken[]): Sentence[] {
+  const sentences: Sentence[] = [];
+  let firstIndex = 0;
+  tokens.forEach((token, lastIndex) => {
+    if (token.kind !== 'break' && lastIndex < tokens.length - 1) return;
+    let disclaimerIndex = firstIndex;
+    while (disclaimerIndex <= lastIndex && !hasTag(tokens[disclaimerIndex], 'disclaimer')) disclaimerIndex++;
+    sentences.push({
+      firstIndex,
+      lastIndex,
+      disclaimerIndex,
+      cues: collectCues(tokens.slice(firstIndex, disclaimerIndex)),
+    });
+    firstIndex = lastIndex + 1;
+  });
+  return sentences;
+}
+
+export function mergeCues(sentences: readonly Sentence[]): Set<Cue> {
+  const cues = new Set<Cue>();
+  for (const sentence of sentences) sentence.cues.forEach((cue) => cues.add(cue));
+  return cues;
+}
+
+export function hasAnyCue(cues: ReadonlySet<Cue>, candidates: readonly Cue[]): boolean {
+  return candidates.some((cue) => cues.has(cue));
+}
+
+export function isAdvertisement({ cues }: Sentence): boolean {
+  return cues.has('promotion') && !cues.has('completed');
+}

@@ -1,0 +1,46 @@
+import type { AlertAnalysis } from '../analysis/analyzeAlert';
+import {
+  readContext,
+  readOwnAccountSide,
+  readPaymentParties,
+  readSign,
+  readTransferParties,
+} from './directionFromParties';
+import {
+  readCardRepayment,
+  readIncome,
+  readOtherPersonsAction,
+  readPostingVerb,
+  readRefund,
+  readSpending,
+  readTopUp,
+} from './directionFromVerbs';
+import type { DirectionReading } from './directionReading';
+
+/** Ordered from the strongest evidence to the weakest. */
+const DIRECTION_RULES = [
+  readRefund,
+  readCardRepayment,
+  readOtherPersonsAction,
+  readPostingVerb,
+  readIncome,
+  readSpending,
+  readTopUp,
+  readOwnAccountSide,
+  readSign,
+  readTransferParties,
+  readPaymentParties,
+  readContext,
+];
+
+export function findDirection(analysis: AlertAnalysis): DirectionReading | undefined {
+  const sign = readSign(analysis);
+  for (const readDirection of DIRECTION_RULES) {
+    const reading = readDirection(analysis);
+    if (!reading) continue;
+    if (!sign) return reading;
+    // A sign settles uncertain wording, and puts contrary wording in doubt.
+    return reading.isCertain ? { ...reading, isCertain: reading.direction === sign.direction } : sign;
+  }
+  return undefined;
+}

@@ -1,0 +1,27 @@
+import { analyzeAlert } from '../analysis/analyzeAlert';
+import { findRejection } from './findRejection';
+
+test.each([
+  ['لم يتم خصم 50 جم من حسابك', 'declined'],
+  ['Spend AED 500 and get AED 50 back', 'promotion'],
+  ['$50 will be debited on Friday', 'reminder'],
+  ['رصيدك الحالي 50 ريال', 'balance'],
+  ['Dalia requested £50', 'request'],
+  ['Your refund of £50 is on its way', 'notice'],
+  ['Your account 4410 was debited with fifty pounds', 'unparseable'],
+])('rejects %j as %s', (text, reason) => {
+  expect(findRejection(analyzeAlert(text), 'unknown')).toBe(reason);
+});
+
+test.each([
+  'Your transfer of AED 50 failed and was refunded',
+  '£50 at Tomorrow Bakery',
+  'Will Smith sent you $50',
+  'AED 50 was debited. Keep funds in your account to avoid declined payments',
+])('does not reject %j', (text) => {
+  expect(findRejection(analyzeAlert(text), 'unknown')).toBeUndefined();
+});
+
+test("rejects a person's chat about money", () => {
+  expect(findRejection(analyzeAlert('I sent you £20 mate'), 'person')).toBe('notice');
+});

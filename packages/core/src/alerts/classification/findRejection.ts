@@ -1,0 +1,109 @@
+import type { RejectionReason } from '../alert';
+import type { AlertAnalysis } from '../analysis/analyzeAlert';
+import { hasAccountDigits, hasBalance, hasNameAt, hasToken, isConversational } from '../analysis/evidence';
+import { hasAnyCue } from '../analysis/readSentences';
+import type { SenderKind } from './identifySender';
+import { isOneTimeCode } from './isOneTimeCode';
+
+function isDeclined(analysis: AlertAnalysis): boolean {
+  const { cues, allCues } = analysis;
+  // A failed payment whose money came back is a refund.
+  if (allCues.has('returned')) return false;
+  // A cancelled card purchase returns money; a cancelled transfer or order moves none.
+  if (cues.has('cancelled') && !hasAnyCue(allCues, ['credit', 'refund', 'reversal', 'card', 'purchase'])) return true;
+  // A receipt can warn of failures in its closing remarks, or charge a fee for one.
+  if (cues.has('posted')) return cues.has('declined') && !cues.has('fee');
+  if (cues.has('past') && hasBalance(analysis)) return cues.has('declined');
+  return allCues.has('declined') || (cues.has('negated') && !cues.has('past'));
+}
+
+function isPersonalMessage(analysis: AlertAnalysis, senderKind: SenderKind): boolean {
+  if (senderKind === 'institution' || senderKind === 'app' || !isConversational(analysis)) return false;
+  // A payment alert can quote the payer's note.
+  return !hasAnyCue(
+    analysis.cues,
+    senderKind === 'person' ? ['success', 'amount', 'reference'] : ['completed', 'amount', 'card', 'at'],
+  );
+}
+
+/** "You spent £400 last month" repeats what other alerts have reported. */
+function isSpendingSummary(analysis: AlertAnalysis): boolean {
+  const { cues } = analysis;
+  return (
+    cues.has('spend') &&
+    hasAnyCue(cues, ['period', 'today']) &&
+    !hasAnyCue(cues, ['at', 'with']) &&
+    !hasAccountDigits(analysis)
+  );
+}
+
+/** True for a refund or a reward that is promised but has not arrived. */
+function isAwaitedCredit({ cues, allCues }: AlertAnalysis): boolean {
+  if (cues.has('inTransit')) return !hasAnyCue(cues, ['send', 'transfer', 'payment']);
+  return hasAnyCue(cues, ['refund', 'earning']) && cues.has('completed') && allCues.has('future');
+}
+
+/** Classifies a text that has no amount that could be a transaction's. */
+function classifyWithoutAmount(analysis: AlertAnalysis): RejectionReason {
+  const { allCues, amounts } = analysis;
+  if (allCues.has('request')) return 'request';
+  const isAnnouncement = hasAnyCue(allCues, ['notice', 'acknowledged', 'chat', 'unit']);
+  const isFinancial =
+    amounts.length > 0 ||
+    hasAnyCue(allCues, ['account', 'card', 'amount', 'transaction', 'payment', 'salary', 'refund', 'transfer']);
+  if (allCues.has('completed') && isFinancial && !isAnnouncement) return 'unparseable';
+  if (hasAnyCue(allCues, ['reminder', 'planned'])) return 'reminder';
+  if (allCues.has('promotion')) return 'promotion';
+  const hasOtherAmount = amounts.length > 0 && !allCues.has('balance');
+  if (allCues.has('movement') && !isAnnouncement && (hasAccountDigits(analysis) || hasOtherAmount))
+    return 'unparseable';
+  return allCues.has('balance') && amounts.length > 0 ? 'balance' : 'notice';
+}
+
+function hasCounterpartyBesideAmount({ names, selection }: AlertAnalysis): boolean {
+  const lastIndex = selection?.sentence.lastIndex ?? -1;
+  return names.some(({ position, firstIndex }) => firstIndex <= lastIndex && ['at', 'from', 'to'].includes(position));
+}
+
+/** A receipt in the form of a list has no verb, and can run on into a due date or an advertisement. */
+function isListReceipt(analysis: AlertAnalysis): boolean {
+  const { cues } = analysis;
+  if (!cues.has('movement') || !hasAccountDigits(analysis)) return false;
+  if (hasToken(analysis, 'time')) return true;
+  return (
+    !cues.has('due') && (hasBalance(analysis) || (hasNameAt(analysis, 'at', 'nameLabel') && !cues.has('promotion')))
+  );
+}
+
+/** Classifies a text that has an amount but no verb that reports a finished movement. */
+function classifyWithoutCompletion(analysis: AlertAnalysis): RejectionReason | undefined {
+  const { cues, allCues } = analysis;
+  if (allCues.has('request') && !hasBalance(analysis)) return 'request';
+  if (cues.has('planned')) return allCues.has('promotion') ? 'promotion' : 'reminder';
+  if (isListReceipt(analysis)) return undefined;
+  const isReceiptLike =
+    hasBalance(analysis) || (cues.has('movement') && (hasAccountDigits(analysis) || hasToken(analysis, 'time')));
+  const relevantCues = isReceiptLike || hasCounterpartyBesideAmount(analysis) ? cues : allCues;
+  // With account digits, one stray word is too little to discard a text on.
+  const isDisputed = isReceiptLike && hasAccountDigits(analysis) && cues.has('movement') && !cues.has('due');
+  if (isDisputed && hasAnyCue(cues, ['reminder', 'promotion'])) return 'unparseable';
+  if (relevantCues.has('reminder')) return 'reminder';
+  if (relevantCues.has('promotion')) return 'promotion';
+  if (isReceiptLike) return undefined;
+  if (cues.has('notice')) return 'notice';
+  return cues.has('bill') && cues.has('own') && !allCues.has('movement') ? 'reminder' : undefined;
+}
+
+/** Returns why the text is not a transaction, or undefined when it may be one. */
+export function findRejection(analysis: AlertAnalysis, senderKind: SenderKind): RejectionReason | undefined {
+  const { cues, selection } = analysis;
+  if (isOneTimeCode(analysis)) return 'otp';
+  if (isDeclined(analysis)) return 'declined';
+  if (isPersonalMessage(analysis, senderKind)) return 'notice';
+  if (!selection) return classifyWithoutAmount(analysis);
+  if (isSpendingSummary(analysis)) return 'notice';
+  if (hasAnyCue(cues, ['posted', 'past'])) return undefined;
+  if (cues.has('acknowledged') || isAwaitedCredit(analysis)) return 'notice';
+  if (cues.has('request')) return analysis.allCues.has('completed') ? 'unparseable' : 'request';
+  return cues.has('completed') ? undefined : classifyWithoutCompletion(analysis);
+}

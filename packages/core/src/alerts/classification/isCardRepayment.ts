@@ -1,0 +1,34 @@
+import type { AlertAnalysis } from '../analysis/analyzeAlert';
+import { hasNameAt } from '../analysis/evidence';
+import { hasAnyCue } from '../analysis/readSentences';
+import { hasTag } from '../tokens/token';
+import { isRefund } from './isRefund';
+
+function hasCard({ accounts }: AlertAnalysis, side: 'from' | 'to'): boolean {
+  return accounts.some((account) => account.isCard && account.side === side);
+}
+
+/** Money that reaches a credit card from no merchant or person repays it. */
+function isCreditToCard(analysis: AlertAnalysis): boolean {
+  const { cues } = analysis;
+  const isUnspecifiedCard = hasCard(analysis, 'to') && !hasAnyCue(cues, ['debitCard', 'transfer', 'topup', 'deposit']);
+  return cues.has('credit') && (cues.has('creditCard') || isUnspecifiedCard);
+}
+
+function isPaymentToCard(analysis: AlertAnalysis): boolean {
+  const { cues, allCues, tokens } = analysis;
+  if (!cues.has('payment') || hasCard(analysis, 'from')) return false;
+  if (hasCard(analysis, 'to')) return true;
+  if (hasAnyCue(cues, ['receivedFromUser', 'receive'])) return hasAnyCue(allCues, ['card', 'limit']);
+  if (hasTag(tokens[0], 'creditCard')) return true;
+  if (cues.has('settlement')) return hasTag(tokens[0], 'card') || (cues.has('creditCard') && !cues.has('via'));
+  return cues.has('own') && allCues.has('limit') && !cues.has('card');
+}
+
+export function isCardRepayment(analysis: AlertAnalysis): boolean {
+  const { cues, allCues } = analysis;
+  if (isRefund(analysis) || hasAnyCue(cues, ['earning', 'salary', 'purchase'])) return false;
+  if (cues.has('creditCard') && cues.has('deposit') && hasCard(analysis, 'to')) return true;
+  if (cues.has('bill') || hasNameAt(analysis, 'at', 'nameLabel', 'from', 'to', 'subject', 'afterAmount')) return false;
+  return allCues.has('cardRepayment') || isCreditToCard(analysis) || isPaymentToCard(analysis);
+}

@@ -1,0 +1,107 @@
+import { sumBy } from '../../lists';
+import { MAX_AMOUNT_MINOR, type Money } from '../../money';
+import type { TextSpan } from '../../text';
+import type { AlertAnalysis } from '../analysis/analyzeAlert';
+import type { AmountRole, RoledAmount } from '../analysis/assignRoles';
+import { collectIndexes, getRangeSpan } from '../tokens/token';
+import { WORD_LIKE_CURRENCY_CODES } from '../vocabulary/currencies';
+import { resolveMoney, type ResolvedMoney } from './resolveMoney';
+
+interface MoneyField extends ResolvedMoney {
+  span: TextSpan;
+}
+
+export interface MoneyFields {
+  amount: MoneyField;
+  billed?: MoneyField;
+  fee?: MoneyField;
+  balance?: MoneyField;
+  availableLimit?: MoneyField;
+  /** The text has another amount that could be the transaction's. */
+  hasCompetingAmount: boolean;
+}
+
+const MULTIPLIER = /^(k|m|bn|thousand|million|الف|الاف|مليون)$/;
+const ARABIC_NATIONALITY = /يه?$/;
+
+/** Returns the currencies that can settle a missing or ambiguous one: first those of the text, then the local ones. */
+function listLikelyCurrencies({ tokens, names }: AlertAnalysis, localCurrencies: readonly string[]): string[] {
+  const nameIndexes = collectIndexes(names);
+  const stated = tokens
+    .filter(({ currencies }, index) => currencies?.length === 1 && !nameIndexes.has(index))
+    .flatMap(({ currencies }) => currencies ?? []);
+  return [...new Set(stated.filter((code) => !WORD_LIKE_CURRENCY_CODES.has(code))), ...localCurrencies];
+}
+
+/** True when the text may hold a currency or a multiplier for `amount` that the vocabulary lacks. */
+function hasUnreadQualifier({ tokens, cues }: AlertAnalysis, amount: RoledAmount): boolean {
+  const next = tokens[amount.lastIndex + 1];
+  const unknownWord = next?.kind === 'word' && next.tags.length === 0 ? next.text : '';
+  if (amount.currencies.length === 0) return unknownWord !== '' || cues.has('foreign');
+  return MULTIPLIER.test(unknownWord) || (amount.currencies.length > 1 && ARABIC_NATIONALITY.test(unknownWord));
+}
+
+function isSameMoney(first: Money, second: Money | undefined): boolean {
+  return first.currency === second?.currency && first.amountMinor === second.amountMinor;
+}
+
+/** Adds a fee and its tax. The span is that of the first. */
+function sumFees(fees: readonly MoneyField[]): MoneyField | undefined {
+  const [firstFee] = fees;
+  if (!firstFee) return undefined;
+  const { currency } = firstFee.money;
+  const amountMinor = sumBy(fees, ({ money }) => (money.currency === currency ? money.amountMinor : 0));
+  return amountMinor <= MAX_AMOUNT_MINOR ? { ...firstFee, money: { amountMinor, currency } } : undefined;
+}
+
+/** Returns undefined when the selected amount is zero or malformed. */
+export function readMoneyFields(analysis: AlertAnalysis, localCurrencies: readonly string[]): MoneyFields | undefined {
+  const { tokens, amounts, selection } = analysis;
+  const hasOpenCurrency = amounts.some(({ currencies }) => currencies.length !== 1);
+  const likelyCurrencies = hasOpenCurrency ? listLikelyCurrencies(analysis, localCurrencies) : localCurrencies;
+
+  function readField(mention: RoledAmount | undefined): MoneyField | undefined {
+    if (!mention) return undefined;
+    const isAccountFigure = mention.role === 'balance' || mention.role === 'limit';
+    // The balance after a foreign card purchase is in the card's currency.
+    const isLocal = isAccountFigure && mention.currencies.length === 0 && analysis.allCues.has('card');
+    const resolved = resolveMoney(mention, isLocal ? localCurrencies : likelyCurrencies);
+    if (!resolved) return undefined;
+    const { amountMinor, currency } = resolved.money;
+    const money = isAccountFigure && mention.sign === '-' ? { amountMinor: 0 - amountMinor, currency } : resolved.money;
+    return {
+      money,
+      isCertain: resolved.isCertain && !hasUnreadQualifier(analysis, mention),
+      span: getRangeSpan(tokens, mention),
+    };
+  }
+  const readRole = (role: AmountRole): MoneyField[] =>
+    amounts
+      .filter((mention) => mention.role === role && mention !== selection?.amount)
+      .map(readField)
+      .filter((field) => field !== undefined);
+
+  const selected = readField(selection?.amount);
+  if (!selection || !selected?.money.amountMinor) return undefined;
+  const alternatives = selection.alternatives.map(readField).filter((field) => field !== undefined);
+  const converted = [...readRole('billed'), ...alternatives].find(
+    (field) => field.money.amountMinor > 0 && field.money.currency !== selected.money.currency,
+  );
+  // Of two currencies, the foreign one is the original amount. Stated second, it may instead be what a payee receives.
+  const isLocalFirst = converted !== undefined && selected.money.currency === localCurrencies[0];
+  const [amount, billed] = isLocalFirst ? [{ ...converted, isCertain: false }, selected] : [selected, converted];
+  const fee = sumFees(readRole('fee'));
+  const charged = (billed ?? amount).money;
+  const total = { ...charged, amountMinor: charged.amountMinor + (fee?.money.amountMinor ?? 0) };
+  const hasCompetingAmount = alternatives.some(
+    ({ money }) => ![amount.money, billed?.money, total].some((known) => isSameMoney(money, known)),
+  );
+  return {
+    amount,
+    billed,
+    fee,
+    balance: readRole('balance')[0],
+    availableLimit: readRole('limit')[0],
+    hasCompetingAmount,
+  };
+}

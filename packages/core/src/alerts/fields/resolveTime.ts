@@ -1,0 +1,113 @@
+import { DAY_MS, getInstant, getLocalDate, getLocalTime, HOUR_MS, type Instant, type LocalDate } from '../../calendar';
+import type { TextSpan } from '../../text';
+import { findLabel, hasTag, type AlertToken } from '../tokens/token';
+import { MONTH_NAMES } from '../vocabulary/months';
+
+interface ResolvedTime extends TextSpan {
+  occurredAt: Instant;
+}
+
+type DateParts = readonly [year: number, month: number, day: number];
+
+const COMPACT_DATE = /^\d{8}$/;
+const YEARLESS_DATE = /^\d+[-/]\d+$/;
+const MONTH_PATTERNS = MONTH_NAMES.map((names) => new RegExp(names));
+/** The bank's clock or zone can be ahead of the phone's. */
+const MAX_CLOCK_SKEW_MS = 3 * HOUR_MS;
+const MAX_AGE_MS = 2 * 366 * DAY_MS;
+const MAX_TIME_DISTANCE = 4;
+
+function padNumber(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** Returns each order in which the numbers of `text` can be read. */
+function listDateParts(text: string, currentYear: number): DateParts[] {
+  if (COMPACT_DATE.test(text)) {
+    const separated = [text.replace(/(....)(..)(..)/, '$1-$2-$3'), text.replace(/(..)(..)(....)/, '$1-$2-$3')];
+    return separated.flatMap((date) => listDateParts(date, currentYear));
+  }
+  const [first = 0, second, third] = (text.match(/\d+/g) ?? []).map(Number);
+  const recentYears = [currentYear, currentYear - 1];
+  const namedMonth = /[^\d\s/.\\-]/.test(text) ? MONTH_PATTERNS.findIndex((pattern) => pattern.test(text)) + 1 : 0;
+  if (namedMonth > 0 || second === undefined) {
+    return (second === undefined ? recentYears : [second]).map((year) => [year, namedMonth, first]);
+  }
+  if (third === undefined)
+    return recentYears.flatMap((year): DateParts[] => [
+      [year, second, first],
+      [year, first, second],
+    ]);
+  return [
+    [third, second, first],
+    [third, first, second],
+    [first, second, third],
+  ];
+}
+
+function formatDate([year, month, day]: DateParts): LocalDate | undefined {
+  const fullYear = year < 100 ? 2000 + year : year;
+  const isValid =
+    fullYear >= 2000 && month >= 1 && month <= 12 && new Date(Date.UTC(fullYear, month - 1, day)).getUTCDate() === day;
+  return isValid ? `${fullYear}-${padNumber(month)}-${padNumber(day)}` : undefined;
+}
+
+/** Returns the `HH:mm:ss` readings of `text`: two for a 12-hour clock with no AM or PM. */
+function listTimes(text: string): string[] {
+  const [hour = 0, minute = 0, second = 0] = (text.match(/\d+/g) ?? []).map(Number);
+  const formatTime = (fullHour: number): string => [fullHour, minute, second].map(padNumber).join(':');
+  if (hour > 23) return [];
+  if (hour > 12 || hour === 0) return [formatTime(hour)];
+  if (/am|ص/.test(text)) return [formatTime(hour % 12)];
+  if (/pm|م/.test(text)) return [formatTime((hour % 12) + 12)];
+  return [formatTime(hour), formatTime((hour + 12) % 24)];
+}
+
+function isDateToken(token: AlertToken, index: number, tokens: readonly AlertToken[]): boolean {
+  if (token.kind !== 'date' && !(token.kind === 'number' && COMPACT_DATE.test(token.text))) return false;
+  if (tokens.slice(Math.max(0, index - 3), index).some((previous) => hasTag(previous, 'reminder'))) return false;
+  if (token.kind === 'date' && !YEARLESS_DATE.test(token.text)) return true;
+  // "24/7" and "20261204" are dates only after a word such as "on" or beside a time.
+  return (
+    hasTag(findLabel(tokens, index), 'dateLabel') ||
+    tokens[index + 1]?.kind === 'time' ||
+    tokens[index - 1]?.kind === 'time'
+  );
+}
+
+function resolveInstant(date: LocalDate, times: readonly string[], receivedAt: Instant, timeZone: string): Instant {
+  const [statedTime = getLocalTime(receivedAt, timeZone), otherTime] = times;
+  // The other half of the day is taken only when it is the time of arrival.
+  const otherInstant = otherTime === undefined ? Infinity : getInstant(date, otherTime, timeZone);
+  return Math.abs(receivedAt - otherInstant) <= HOUR_MS ? otherInstant : getInstant(date, statedTime, timeZone);
+}
+
+/** Reads the first date of the text as the instant nearest before `receivedAt`. The result is never after it. */
+export function resolveTime(
+  tokens: readonly AlertToken[],
+  receivedAt: Instant,
+  timeZone: string,
+): ResolvedTime | undefined {
+  const dateIndex = tokens.findIndex(isDateToken);
+  const dateToken = tokens[dateIndex];
+  if (!dateToken) return undefined;
+  const latestDate = getLocalDate(receivedAt + MAX_CLOCK_SKEW_MS, timeZone);
+  const date = listDateParts(dateToken.text, Number(latestDate.slice(0, 4)))
+    .map(formatDate)
+    .filter((candidate) => candidate !== undefined && candidate <= latestDate)
+    .sort()
+    .at(-1);
+  if (!date) return undefined;
+
+  const timeToken = tokens
+    .slice(Math.max(0, dateIndex - MAX_TIME_DISTANCE), dateIndex + MAX_TIME_DISTANCE + 1)
+    .find(({ kind }) => kind === 'time');
+  const instant = resolveInstant(date, timeToken ? listTimes(timeToken.text) : [], receivedAt, timeZone);
+  if (receivedAt - instant > MAX_AGE_MS) return undefined;
+  const { start, end } = timeToken ?? dateToken;
+  return {
+    occurredAt: Math.min(instant, receivedAt),
+    start: Math.min(start, dateToken.start),
+    end: Math.max(end, dateToken.end),
+  };
+}

@@ -1,0 +1,97 @@
+import { isCurrencyCode } from '../../money';
+import { CURRENCY_BY_UPPERCASE_NAME } from '../vocabulary/currencies';
+import { getLexicon, type PhraseNode } from '../vocabulary/lexicon';
+import type { Tag } from '../vocabulary/tags';
+import { analyzeArabicWord, splitArabicCompound, type ArabicWord } from './analyzeArabicWord';
+import type { AlertToken } from './token';
+
+interface PhraseMatch {
+  node: PhraseNode;
+  lastIndex: number;
+}
+
+const WORD_JOINERS = new Set(['.', '-', '/', "'", '&']);
+const NOUN_TAGS: readonly Tag[] = ['account', 'card', 'bill', 'digitsLink'];
+const COINED_CODE_NAME = /^(?!post|bar|promo|zip)[a-z]{1,10}(code|pin|otp|pass)$/;
+const MAX_CACHED_WORD_COUNT = 5000;
+const NO_PARTS: readonly ArabicWord[] = [];
+const partsByWord = new Map<string, readonly ArabicWord[]>();
+
+/** Returns the known words that an Arabic token consists of: none, one, or the two of a compound. */
+function getArabicParts(token: AlertToken): readonly ArabicWord[] {
+  if (token.kind !== 'word' || token.letterCase !== 'none') return NO_PARTS;
+  let parts = partsByWord.get(token.text);
+  if (!parts) {
+    const { firstWords, words } = getLexicon();
+    const word = analyzeArabicWord(token.text, firstWords) ?? analyzeArabicWord(token.text, words);
+    parts = word ? [word] : splitArabicCompound(token.text, words);
+    if (partsByWord.size >= MAX_CACHED_WORD_COUNT) partsByWord.clear();
+    partsByWord.set(token.text, parts);
+  }
+  return parts;
+}
+
+function findChild(node: PhraseNode, token: AlertToken): PhraseNode | undefined {
+  const exactChild = node.children?.get(token.text);
+  if (exactChild) return exactChild;
+  const parts = getArabicParts(token);
+  if (parts.length < 2) return parts[0] && node.children?.get(parts[0].stem);
+  return { tags: parts.flatMap(({ stem }) => node.children?.get(stem)?.tags ?? []) };
+}
+
+function matchLongestPhrase(tokens: readonly AlertToken[], firstIndex: number): PhraseMatch | undefined {
+  let match: PhraseMatch | undefined;
+  let node: PhraseNode | undefined = getLexicon().root;
+  for (let index = firstIndex; node?.children; index++) {
+    if (index > firstIndex && isJoiner(tokens[index])) index++;
+    const token = tokens[index];
+    if (!token || (index > firstIndex && getArabicParts(token).length > 1)) break;
+    node = findChild(node, token);
+    if (node?.tags) match = { node, lastIndex: index };
+  }
+  return match;
+}
+
+function isJoiner(token: AlertToken | undefined): boolean {
+  return token?.kind === 'symbol' && token.isAttached && WORD_JOINERS.has(token.text);
+}
+
+/** Adds what the clitics of an account noun say: لحسابك is "to your account". */
+function addCliticTags(token: AlertToken, tags: readonly Tag[]): readonly Tag[] {
+  const word = getArabicParts(token).at(-1);
+  if (!word || !tags.some((tag) => NOUN_TAGS.includes(tag))) return tags;
+  const cliticTags: Tag[] = [];
+  if (word.hasToPrefix) cliticTags.push('to');
+  if (word.hasOwnSuffix) cliticTags.push('own');
+  return [...tags, ...cliticTags];
+}
+
+/** Banks coin their own names for a one-time code: "Netcode", "SecurePIN". */
+function tagUnlistedWord(token: AlertToken): readonly Tag[] {
+  return token.letterCase !== 'none' && COINED_CODE_NAME.test(token.text) ? ['code'] : token.tags;
+}
+
+function findUppercaseCurrency(token: AlertToken): string[] | undefined {
+  if (token.letterCase !== 'upper' || token.text.length > 3 || token.text === 'xxx') return undefined;
+  const name = token.text.toUpperCase();
+  const code = CURRENCY_BY_UPPERCASE_NAME.get(name) ?? name;
+  return isCurrencyCode(code) ? [code] : undefined;
+}
+
+/** Merges the words of each vocabulary phrase into one token that carries the phrase's tags and currencies. */
+export function tagPhrases(tokens: readonly AlertToken[]): AlertToken[] {
+  const taggedTokens: AlertToken[] = [];
+  let nextIndex = 0;
+  tokens.forEach((token, index) => {
+    if (index < nextIndex) return;
+    const match = token.kind === 'word' || token.kind === 'symbol' ? matchLongestPhrase(tokens, index) : undefined;
+    nextIndex = (match?.lastIndex ?? index) + 1;
+    const currencies = match?.node.currencies ?? findUppercaseCurrency(token);
+    const tags = match?.node.tags ? addCliticTags(token, match.node.tags) : tagUnlistedWord(token);
+    const { kind, text, start, isAttached, letterCase } = token;
+    const { end } = tokens[nextIndex - 1] ?? token;
+    // An object literal is several times faster than a spread, and this runs for every token.
+    taggedTokens.push({ kind, text, start, end, isAttached, letterCase, tags, currencies });
+  });
+  return taggedTokens;
+}

@@ -1,0 +1,78 @@
+import type { TextSpan } from '../../text';
+import type { Tag } from '../vocabulary/tags';
+
+/** A `mask` is a partly hidden number or an IBAN, a `code` mixes letters and digits, a `break` ends a sentence or line. */
+export type TokenKind = 'word' | 'number' | 'mask' | 'code' | 'date' | 'time' | 'url' | 'symbol' | 'break';
+
+/** `start` and `end` refer to the original text. */
+export interface AlertToken extends TextSpan {
+  kind: TokenKind;
+  /** Normalized. */
+  text: string;
+  /** No space separates it from the previous token. */
+  isAttached: boolean;
+  /** `none` for anything but a Latin word. */
+  letterCase: 'upper' | 'title' | 'lower' | 'none';
+  tags: readonly Tag[];
+  /** The ISO codes that the token can stand for. */
+  currencies: readonly string[] | undefined;
+}
+
+/** A range of token indexes. Both ends are inclusive. */
+export interface TokenRange {
+  firstIndex: number;
+  lastIndex: number;
+}
+
+export function hasTag(token: AlertToken | undefined, tag: Tag): boolean {
+  return token !== undefined && token.tags.includes(tag);
+}
+
+export function hasAnyTag(token: AlertToken | undefined, tags: readonly Tag[]): boolean {
+  return token !== undefined && token.tags.length > 0 && token.tags.some((tag) => tags.includes(tag));
+}
+
+const MAX_FILLER_COUNT = 5;
+
+function isFiller(token: AlertToken | undefined): boolean {
+  return token?.kind === 'symbol' || hasTag(token, 'link') || hasTag(token, 'digitsLink');
+}
+
+/** Returns the token that labels the value at `index`: the one before it, past fillers such as ":", "is" and "no.". */
+export function findLabel(tokens: readonly AlertToken[], index: number): AlertToken | undefined {
+  const isAloneOnLine = tokens[index - 1]?.text === '\n' && (tokens[index + 1]?.text ?? '\n') === '\n';
+  let labelIndex = isAloneOnLine ? index - 2 : index - 1;
+  while (index - labelIndex <= MAX_FILLER_COUNT && isFiller(tokens[labelIndex])) labelIndex--;
+  return tokens[labelIndex];
+}
+
+export function getRangeSpan(tokens: readonly AlertToken[], range: TokenRange): TextSpan {
+  return { start: tokens[range.firstIndex]?.start ?? 0, end: tokens[range.lastIndex]?.end ?? 0 };
+}
+
+export function collectIndexes(ranges: readonly TokenRange[]): Set<number> {
+  const indexes = new Set<number>();
+  for (const { firstIndex, lastIndex } of ranges) {
+    for (let index = firstIndex; index <= lastIndex; index++) indexes.add(index);
+  }
+  return indexes;
+}
+
+export function joinTokens(tokens: readonly AlertToken[], { firstIndex, lastIndex }: TokenRange): string {
+  let text = '';
+  for (let index = firstIndex; index <= lastIndex; index++) text += tokens[index]?.text ?? '';
+  return text;
+}
+
+export function isCapitalized(token: AlertToken | undefined): boolean {
+  return token?.letterCase === 'upper' || token?.letterCase === 'title';
+}
+
+/** True for a capitalized word that the vocabulary does not know. */
+export function isProperNoun(token: AlertToken | undefined): boolean {
+  return isCapitalized(token) && token?.tags.length === 0 && !token.currencies;
+}
+
+export function isPhoneNumber(token: AlertToken | undefined): boolean {
+  return token?.kind === 'number' && /^(0\d{8,14}|(2[01]|9[67]|7)\d{8,11})$/.test(token.text);
+}
