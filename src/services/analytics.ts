@@ -1,4 +1,8 @@
+import type { RootStackParamList, StandaloneScreenName, TabParamList } from '../navigation/routes';
+
+type ScreenName = keyof RootStackParamList | keyof TabParamList | StandaloneScreenName;
+
 export interface Analytics {
-  /** `screenName` is a route name. There is no parameter for properties, so no amount or text can be reported. */
-  trackScreenView: (screenName: string) => void;
+  /** Accepts only a route name and has no parameter for properties, so no amount or text can be reported. */
+  trackScreenView: (screenName: ScreenName) => void;
 }

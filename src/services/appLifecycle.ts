@@ -10,3 +10,13 @@ export interface AppLifecycle {
   getState: () => AppLifecycleState;
   subscribe: Subscribe<AppLifecycleState>;
 }
+
+/** Calls `listener` when the app returns from the background, but not after `inactive` alone. */
+export function subscribeToForeground(appLifecycle: AppLifecycle, listener: () => void): () => void {
+  let wasInBackground = appLifecycle.getState() === 'background';
+  return appLifecycle.subscribe((state) => {
+    if (state === 'inactive') return;
+    if (state === 'active' && wasInBackground) listener();
+    wasInBackground = state === 'background';
+  });
+}

@@ -1,2 +1,3 @@
-export { useSession } from './SessionProvider';
+export { createAccountStore } from './accountStores';
 export * from './useNow';
+export { useSession } from './useSession';

@@ -7,17 +7,27 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import type { KeyValueStorage } from '../services/keyValueStorage';
 import { useServices } from '../services/services';
 import { createAccountStorage } from './accountStorage';
+import type { RecordStore } from './recordStore';
 
 const MAX_LOOKUP_AGE_MS = 30 * DAY_MS;
 
 interface LookupCacheProviderProps {
-  userId: string;
+  store: RecordStore;
   children: ReactNode;
 }
 
 /** A lookup whose refresh failed offline keeps its last result. */
 function hasRecentData({ state }: Query): boolean {
   return state.data !== undefined && Date.now() - state.dataUpdatedAt < MAX_LOOKUP_AGE_MS;
+}
+
+/** The persister throttles its writes, so one can come due after sign-out has erased the account. */
+function createLookupStorage(storage: KeyValueStorage, store: RecordStore): KeyValueStorage {
+  const accountStorage = createAccountStorage(storage, store.userId);
+  return {
+    ...accountStorage,
+    setItem: (key, value) => (store.isClosed() ? Promise.resolve() : accountStorage.setItem(key, value)),
+  };
 }
 
 function createLookupCache(storage: KeyValueStorage): PersistQueryClientProviderProps {
@@ -38,8 +48,8 @@ function createLookupCache(storage: KeyValueStorage): PersistQueryClientProvider
 }
 
 /** Provides the query client behind `useQuery`, for results that can be fetched again: prices, ATMs, bank patterns. */
-export function LookupCacheProvider({ userId, children }: LookupCacheProviderProps): ReactElement {
+export function LookupCacheProvider({ store, children }: LookupCacheProviderProps): ReactElement {
   const { storage } = useServices();
-  const [lookupCache] = useState(() => createLookupCache(createAccountStorage(storage, userId)));
+  const [lookupCache] = useState(() => createLookupCache(createLookupStorage(storage, store)));
   return <PersistQueryClientProvider {...lookupCache}>{children}</PersistQueryClientProvider>;
 }

@@ -56,6 +56,18 @@ test('a lookup result is available offline after a restart', async () => {
   await waitFor(() => expect(result.current).toBe('Tahrir'));
 });
 
+test('no lookup is stored after the store has closed', async () => {
+  const { storage, store } = await openTestStore();
+  await store.close();
+
+  const { result } = renderHook(() => useQuery({ queryKey: ['atms'], queryFn: () => 'Tahrir' }).data, {
+    wrapper: createWrapper(storage, store),
+  });
+
+  await waitFor(() => expect(result.current).toBe('Tahrir'));
+  expect(Object.keys(storage.getEntries()).join()).not.toContain('lookups');
+});
+
 describe('useOpenRecordStore', () => {
   function renderOpenStore(storage: FakeStorage) {
     return renderHook(useOpenRecordStore, { initialProps: TEST_USER_ID, wrapper: createWrapper(storage) });

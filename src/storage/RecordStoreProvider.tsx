@@ -15,7 +15,7 @@ interface RecordStoreProviderProps {
 export function RecordStoreProvider({ store, children }: RecordStoreProviderProps): ReactElement {
   return (
     <RecordStoreContext.Provider value={store}>
-      <LookupCacheProvider key={store.userId} userId={store.userId}>
+      <LookupCacheProvider key={store.userId} store={store}>
         {children}
       </LookupCacheProvider>
     </RecordStoreContext.Provider>

@@ -7,7 +7,6 @@ import { METADATA_KEY, readMetadata, type AccountMetadata, type PullCursor } fro
 import { assertSupportedFormat, createAccountStorage } from './accountStorage';
 import { buildCommitRecords } from './buildCommitRecords';
 import { loadDeviceId } from './deviceId';
-import { eraseStoredAccount } from './eraseStoredAccount';
 import { openLocalDatabase } from './localDatabase';
 import { findLedgerId } from './partition';
 import type { CommitInput, RecordStore, RecordStoreState } from './recordStore';
@@ -109,11 +108,6 @@ export async function openRecordStore(services: RecordStoreServices, userId: str
     return mutex.runExclusive(() => undefined);
   }
 
-  async function eraseAccount(): Promise<void> {
-    await close();
-    await eraseStoredAccount(storage, userId);
-  }
-
   // With no cursors, the next pull fetches again whatever the unreadable values held.
   if (state.getState().hasUnreadableValues) metadata = { ...metadata, cursorsByPath: {} };
   await tryFlushChanges();
@@ -127,8 +121,8 @@ export async function openRecordStore(services: RecordStoreServices, userId: str
     isRecordUnsynced: database.outbox.hasRecord,
     setActiveLedger: (activeLedgerId) => enqueueWrite(() => updateMetadata({ activeLedgerId })),
     eraseLedger: (ledgerId) => enqueueWrite(() => eraseLedger(ledgerId)),
-    eraseAccount,
     close,
+    isClosed: () => isClosed,
     replica: {
       listUnsyncedRecords: database.outbox.listRecords,
       listLedgerIds: database.cache.listLedgerIds,

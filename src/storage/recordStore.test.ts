@@ -15,6 +15,7 @@ import {
   openTestStore,
   reopenStore,
 } from '../../test/sync/testPhone';
+import { eraseStoredAccount } from './eraseStoredAccount';
 import { loadDeviceId } from './deviceId';
 
 const coffee = buildTransactionChange({ id: 'coffee' });
@@ -215,14 +216,17 @@ describe('accounts', () => {
     const { storage, store } = await openTestStore();
     await (await reopenStore(storage, { userId: 'user10' })).replica.markPullComplete();
 
-    await Promise.all([store.commitChanges([coffee]), store.eraseAccount()]);
+    await Promise.all([
+      store.commitChanges([coffee]),
+      store.close().then(() => eraseStoredAccount(storage, store.userId)),
+    ]);
 
     expect(Object.keys(storage.getEntries())).toEqual(['deviceId', 'account/user10/v1/metadata']);
   });
 
-  test('an erased account accepts no commit', async () => {
+  test('a closed store accepts no commit', async () => {
     const { store } = await openTestStore();
-    await store.eraseAccount();
+    await store.close();
 
     await expect(store.commitChanges([coffee])).rejects.toThrow('closed');
   });

@@ -52,8 +52,7 @@ export interface RecordStore {
   setActiveLedger: (ledgerId: string) => Promise<void>;
   /** Removes the local copy of a ledger, unsynced writes included. */
   eraseLedger: (ledgerId: string) => Promise<void>;
-  /** Closes the store and removes everything that it stored, unsynced writes included. */
-  eraseAccount: () => Promise<void>;
   /** Waits for the queued writes. Later ones reject. */
   close: () => Promise<void>;
+  isClosed: () => boolean;
 }

@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { subscribeToForeground } from '../services/appLifecycle';
 import { useServices } from '../services/services';
 import { useRecordStore } from '../storage';
 import type { SyncStatus } from './syncContext';
@@ -10,13 +11,15 @@ const SyncEngineContext = createContext<SyncEngine | undefined>(undefined);
 
 /** Syncs the store of the enclosing `RecordStoreProvider` while it is mounted. */
 export function SyncProvider({ children }: { children: ReactNode }): ReactElement {
-  const { remoteStore, connectivity, clock } = useServices();
+  const { remoteStore, connectivity, clock, appLifecycle } = useServices();
   const store = useRecordStore();
   const engine = useMemo(
     () => createSyncEngine({ remoteStore, connectivity, clock }, store),
     [remoteStore, connectivity, clock, store],
   );
   useEffect(() => engine.start(), [engine]);
+  // The system closes the connections of a suspended app without an event.
+  useEffect(() => subscribeToForeground(appLifecycle, () => void engine.syncNow()), [appLifecycle, engine]);
   return <SyncEngineContext.Provider value={engine}>{children}</SyncEngineContext.Provider>;
 }
 

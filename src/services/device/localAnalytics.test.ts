@@ -7,7 +7,7 @@ test('counts concurrent views of one screen', async () => {
   const storage = createFakeStorage();
   const analytics = createLocalAnalytics(storage);
 
-  for (const screenName of ['Home', 'Budgets', 'Home']) analytics.trackScreenView(screenName);
+  for (const screenName of ['Home', 'Budgets', 'Home'] as const) analytics.trackScreenView(screenName);
   await setImmediate();
 
   expect(await storage.getItem('screenViewCount/Home')).toBe('2');
