@@ -2,6 +2,7 @@ import type { DeviceServices } from '../../src/services/deviceServices';
 import { createFakeClock } from '../fakes/fakeClock';
 import { createFakeDeviceServices, type FakeDeviceOptions, type FakeDeviceServices } from '../fakes/fakeDeviceServices';
 import { createFakeSecureStorage } from '../fakes/fakeSecureStorage';
+import { BrowserAppleButton } from './BrowserAppleButton';
 import { createBrowserClipboard } from './browserClipboard';
 import { createBrowserFiles, createBrowserMediaStore, createBrowserPhotos } from './browserFiles';
 import { InlinePicker } from './datePicker/InlinePicker';
@@ -34,6 +35,7 @@ export function createBrowserDeviceServices(options: FakeDeviceOptions = {}): Br
     mediaStore: createBrowserMediaStore(fakes.mediaStore),
     photos: createBrowserPhotos(fakes.photos, fakes.files),
     secureStorage: createFakeSecureStorage(createIndexedDbStorage('safi-secure-storage')),
+    socialSignIn: { ...fakes.socialSignIn, AppleButton: BrowserAppleButton },
     storage: createIndexedDbStorage('safi-storage'),
   };
 }

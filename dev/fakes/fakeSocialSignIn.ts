@@ -1,5 +1,6 @@
 import type { DevicePlatform } from '../../src/services/deviceInfo';
-import type { SocialProvider, SocialSignIn } from '../../src/services/socialSignIn';
+import type { AppleButtonProps, SocialProvider, SocialSignIn } from '../../src/services/socialSignIn';
+import { createFakeComponent } from './fakeComponent';
 
 interface SocialAccount {
   email: string;
@@ -10,12 +11,14 @@ type PromptOutcome = 'success' | 'cancelled' | 'failed';
 
 export interface FakeSocialSignIn extends SocialSignIn {
   shownPrompts: SocialProvider[];
+  pressAppleButton: () => void;
   setAccount: (account: SocialAccount) => void;
   setOutcome: (outcome: PromptOutcome) => void;
 }
 
 export function createFakeSocialSignIn(platform: DevicePlatform): FakeSocialSignIn {
   const shownPrompts: SocialProvider[] = [];
+  const appleButton = createFakeComponent<AppleButtonProps>('socialSignIn.AppleButton');
   let account: SocialAccount = { email: 'mona@example.com', name: 'Mona Adel' };
   let promptOutcome: PromptOutcome = 'success';
 
@@ -38,8 +41,10 @@ export function createFakeSocialSignIn(platform: DevicePlatform): FakeSocialSign
       if (!identityToken) return undefined;
       return { identityToken, rawNonce: 'fake-nonce', authorizationCode: 'fake-code', fullName: account.name };
     },
+    AppleButton: appleButton.Component,
 
     shownPrompts,
+    pressAppleButton: () => appleButton.getMountedProps().onPress(),
     setAccount: (nextAccount) => {
       account = nextAccount;
     },

@@ -1,9 +1,10 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { NavigationContainer } from '@react-navigation/native';
+import { type PropsWithChildren, type ReactNode } from 'react';
 
 import { useServices } from '../services/services';
 import { useTheme } from '../theme';
 import { navigationRef } from './navigationRef';
+import { useNavigationTheme } from './useNavigationTheme';
 
 const CAPTURE_SETUP_STATE = { routes: [{ name: 'Tabs' }, { name: 'CaptureSetup' }] };
 
@@ -13,11 +14,8 @@ interface NavigationRootProps extends PropsWithChildren {
 
 export function NavigationRoot({ startsWithCaptureSetup, children }: NavigationRootProps): ReactNode {
   const { analytics, systemUi } = useServices();
-  const { colorScheme, colors, direction } = useTheme();
-  const theme = useMemo(() => {
-    const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
-    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
-  }, [colorScheme, colors.background]);
+  const { direction } = useTheme();
+  const theme = useNavigationTheme();
 
   function trackCurrentScreen(): void {
     const route = navigationRef.getCurrentRoute();

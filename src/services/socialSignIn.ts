@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 export type SocialProvider = 'google' | 'apple';
 
 export interface GoogleIdentity {
@@ -14,9 +16,16 @@ export interface AppleIdentity {
   fullName?: string;
 }
 
+export interface AppleButtonProps {
+  colorScheme: 'light' | 'dark';
+  onPress: () => void;
+}
+
 /** Each prompt resolves to undefined when the user cancels, and rejects on any other failure. */
 export interface SocialSignIn {
   getAvailableProviders: () => Promise<SocialProvider[]>;
   requestGoogleIdentity: () => Promise<GoogleIdentity | undefined>;
   requestAppleIdentity: () => Promise<AppleIdentity | undefined>;
+  /** The system's button, which Apple's guidelines ask for. iOS draws its logo and label. */
+  AppleButton: ComponentType<AppleButtonProps>;
 }

@@ -23,7 +23,7 @@ function rebaseLedger({ store }: SyncContext, serverLedger: Ledger): Promise<voi
   );
 }
 
-async function readServerCopy(context: SyncContext, address: RecordAddress): Promise<StoredRecord | undefined> {
+export async function readServerCopy(context: SyncContext, address: RecordAddress): Promise<StoredRecord | undefined> {
   try {
     const remoteDocument = await context.remoteStore.readDocument(address, context.store.userId);
     const source = { collection: address.collection, ledgerId: address.record.ledgerId };

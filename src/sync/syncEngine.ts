@@ -7,6 +7,7 @@ import type { Connectivity } from '../services/connectivity';
 import { hasRemoteErrorCode, type RemoteStore } from '../services/remoteStore';
 import type { ReadonlyStore, RecordStore, RecordStoreState } from '../storage/recordStore';
 import { isActiveDevice } from './activeDevice';
+import { adoptOnboardedAccount } from './adoptOnboardedAccount';
 import { listenForChanges } from './listenForChanges';
 import { pullAccount } from './pullAccount';
 import { pruneRefusedRecords, pushOutbox } from './pushOutbox';
@@ -81,6 +82,7 @@ export function createSyncEngine({ remoteStore, connectivity, clock }: SyncServi
     // A failure stays on show during the automatic retries.
     if (status.getState().phase === 'idle') status.setState({ phase: 'syncing' });
     try {
+      await adoptOnboardedAccount(context);
       await pushOutbox(context);
       if (isPullRequested) await pullAndListen();
       retryDelayMs = FIRST_RETRY_DELAY_MS;

@@ -1,4 +1,48 @@
 import type { auth as english } from '../en/auth';
 import type { ArabicMessages } from '../messageTypes';
 
-export const auth: ArabicMessages<typeof english> = {};
+export const auth: ArabicMessages<typeof english> = {
+  headline: 'رسائل بنكك،\nمحسوبة أولًا بأول.',
+  languageNames: { en: 'English', ar: 'العربية' },
+  example: {
+    text: 'تم خصم {{amount}} من بطاقتك 4417 لدى {{merchant}}',
+    amount: '140\u00A0ج.م',
+    merchant: 'أوبر',
+    title: 'أوبر',
+    category: 'المواصلات',
+  },
+  email: 'البريد الإلكتروني',
+  password: 'كلمة المرور',
+  newPassword: 'اختر كلمة مرور',
+  passwordHint: '8 أحرف على الأقل، وغير كلمة مرور البنك.',
+  forgotPassword: 'نسيتها؟',
+  signIn: 'تسجيل الدخول',
+  signUp: 'إنشاء الحساب',
+  continueWithGoogle: 'المتابعة باستخدام Google',
+  hasNoAccount: 'أول مرة في صافي؟',
+  switchToSignUp: 'أنشئ حسابًا مجانيًا',
+  hasAccount: 'لديك حساب؟',
+  switchToSignIn: 'سجّل الدخول',
+  reset: {
+    title: 'إعادة تعيين كلمة المرور',
+    hint: 'سنرسل إليك رابطًا لاختيار كلمة مرور جديدة.',
+    send: 'إرسال الرابط',
+    sentTitle: 'تفقّد بريدك',
+    sentMessage: 'إن كان للبريد {{email}} حساب في صافي فالرابط في طريقه إليك. تفقّد الرسائل غير المرغوب فيها أيضًا.',
+  },
+  errors: {
+    emptyPassword: 'أدخل كلمة المرور.',
+    wrongPassword: 'هذه ليست كلمة مرور هذا الحساب.',
+    invalidEmail: 'أدخل بريدًا مثل name@example.com',
+    wrongCredentials: 'البريد الإلكتروني أو كلمة المرور غير صحيحة.',
+    emailInUse: 'لهذا البريد حساب بالفعل. سجّل الدخول به.',
+    weakPassword: 'اختر كلمة مرور أقوى، من 8 أحرف على الأقل.',
+    differentProvider: 'هذا البريد مسجّل بطريقة أخرى. استخدم الطريقة التي أنشأت بها حسابك.',
+    userMismatch: 'هذا حساب آخر. اختر الحساب الذي تستخدمه مع صافي على هذا الهاتف.',
+    userDisabled: 'هذا الحساب موقوف، فلا يمكن تسجيل الدخول به.',
+    signedOut: 'انتهت جلستك. حاول مرة أخرى.',
+    tooManyAttempts: 'محاولات كثيرة. انتظر بضع دقائق أو أعد تعيين كلمة المرور.',
+    network: 'تعذّر الوصول إلى صافي. تحقّق من اتصالك وحاول مرة أخرى.',
+    unknown: 'لم تنجح المحاولة. حاول مرة أخرى.',
+  },
+};

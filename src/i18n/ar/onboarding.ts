@@ -1,4 +1,29 @@
 import type { onboarding as english } from '../en/onboarding';
 import type { ArabicMessages } from '../messageTypes';
 
-export const onboarding: ArabicMessages<typeof english> = {};
+export const onboarding: ArabicMessages<typeof english> = {
+  progress: 'الخطوة {{stepNumber}} من {{stepCount}}',
+  profile: {
+    title: 'عرّفنا بنفسك',
+    message: 'يستغرق الإعداد نحو دقيقة.',
+    welcome: 'أهلًا بك في صافي',
+    namedWelcome: 'أهلًا يا {{name}}',
+    name: 'اسمك',
+    language: 'اللغة',
+    country: 'البلد',
+    currency: 'العملة الرئيسية',
+    currencyHint: 'تُحسب مجاميعك وميزانياتك بهذه العملة.',
+  },
+  monthStart: {
+    title: 'متى تتسلّم راتبك؟',
+    message: 'يبدأ شهرك في هذا اليوم، فتمتد الميزانيات والمتاح للصرف حتى راتبك التالي.',
+    currentPeriod: 'شهرك الحالي',
+    hint: 'ليس لراتبك يوم ثابت؟ اترك 1. تتسلّمه آخر الشهر؟ اختر 28.',
+  },
+  wallet: {
+    title: 'أضف محفظتك الأولى',
+    message: 'ابدأ بالحساب الذي تستخدمه أكثر.',
+    unnamed: 'محفظتك',
+    finish: 'إنهاء الإعداد',
+  },
+};

@@ -1,1 +1,169 @@
-export const account = {} as const;
+export const account = {
+  restore: {
+    checking: { title: 'Getting Safi ready', message: 'Looking for anything you’ve saved before.' },
+    restoring: {
+      title: 'Bringing everything back',
+      message: 'Your wallets, budgets and history are on their way. Keep Safi open.',
+    },
+    failed: {
+      title: 'We couldn’t finish loading',
+      message: 'Anything you’ve backed up is safe. Safi will keep trying.',
+    },
+    signInExpired: { title: 'Your sign-in has ended', message: 'Sign in again to bring your records to this phone.' },
+    offline: 'Connect once to bring your account to this phone. After that, Safi works offline.',
+  },
+  storageError: {
+    title: 'Safi can’t open your records',
+    message: 'Nothing was deleted. Free up some space or restart your phone, then try again.',
+    newerFormat:
+      'A newer version of Safi saved the records on this phone. They’re safe, and will open once you update.',
+  },
+  diskFull: {
+    title: 'Your phone is out of space',
+    message: 'Safi couldn’t save to this phone. Free up some space, then try again.',
+  },
+  unreadable: {
+    title: 'Some records couldn’t be read',
+    message: 'Totals may be incomplete until Safi gets them again from your backup.',
+  },
+  outdated: {
+    title: 'Update Safi',
+    message: 'This version can’t read some of your records. Update to see them all.',
+  },
+  replaced: {
+    title: 'Safi is now on another phone',
+    message: 'The free plan keeps one phone up to date, so totals here may be out of date.',
+    activate: 'Use this phone',
+    seePro: 'Use both with Pro',
+    done: 'Safi is back on this phone',
+  },
+  signInAgain: {
+    action: 'Sign in again',
+    message: 'Everything you added on this phone is still here, and is backed up as soon as you’re in.',
+    done: 'Signed in. Backup is on again.',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out of Safi?',
+    message: 'Your records are removed from this phone, and come back when you sign in.',
+    unsyncedTitle: { one: '1 change isn’t backed up', other: '{{count}} changes aren’t backed up' },
+    unsyncedMessage:
+      'Signing out now deletes what isn’t backed up, for good. To keep it, stay signed in until the backup finishes.',
+    discard: 'Delete and sign out',
+    stay: 'Stay signed in',
+  },
+  sync: {
+    title: 'Backup and sync',
+    states: {
+      synced: { title: 'Your records are backed up', message: 'Sign in on a new phone and they’ll be there.' },
+      syncing: { title: 'Backing up', message: 'Keep using Safi while this finishes.' },
+      offline: {
+        title: 'Waiting for a connection',
+        message: 'Changes are saved on this phone, and backed up when you’re online.',
+      },
+      failed: {
+        title: 'The backup didn’t finish',
+        message: 'Your changes are safe on this phone. Safi will keep trying.',
+      },
+      refused: {
+        title: 'Some changes aren’t backed up',
+        message: 'They’re safe on this phone, and the rest is backed up.',
+      },
+      signInExpired: {
+        title: 'Backup is paused',
+        message: 'Your sign-in has ended. Your changes are safe on this phone.',
+      },
+      replaced: {
+        title: 'Backing up only',
+        message: 'What you add here is backed up, but changes from your other phone don’t arrive.',
+      },
+    },
+    waiting: 'Waiting to upload',
+    noChanges: 'Nothing',
+    changeCount: { one: '1 change', other: '{{count}} changes' },
+    lastSync: 'Last sync',
+    devices: 'Sync across phones',
+    devicesFree: 'The free plan keeps one phone up to date',
+    devicesPro: 'On for every phone you sign in to',
+    syncNow: 'Sync now',
+    retry: 'Retry',
+    refusedCount: { one: '1 change couldn’t be backed up.', other: '{{count}} changes couldn’t be backed up.' },
+    seeRefused: 'See details',
+    refusedTitle: 'Only on this phone',
+    otherRefused: 'Other changes',
+    refusedHelp:
+      'This can happen when Pro has ended or a shared ledger has changed. Renew Pro or edit the item, then retry.',
+  },
+  records: {
+    transaction: 'Transaction',
+    capture: 'Bank text',
+    budget: 'Budget',
+    activeDay: 'A day of your streak',
+    settings: 'Your settings',
+    other: 'A change you made',
+    deleted: 'Deleted',
+  },
+  deletion: {
+    title: 'Delete account',
+    intro: 'This removes your Safi account and everything in it. It can’t be undone.',
+    offline: 'You’re offline. Connect to delete your account.',
+    subscription: {
+      title: 'Have Pro? Cancel it first',
+      ios: 'Deleting your account doesn’t cancel it. The App Store keeps billing until you do.',
+      android: 'Deleting your account doesn’t cancel it. Google Play keeps billing until you do.',
+      manage: 'Manage subscriptions',
+    },
+    consequences: 'What happens',
+    device: {
+      title: 'This phone is cleared now',
+      message: 'Records, receipt photos, widgets and reminders. On any other phone, sign out to clear it.',
+    },
+    cloud: {
+      title: 'Your backup is erased',
+      message: 'Wallets, transactions, budgets and bank texts: usually within hours, always within 30 days.',
+    },
+    ownedLedger: { title: '“{{name}}” is deleted', message: 'You own this shared ledger, so its members lose it too.' },
+    joinedLedger: {
+      title: 'You leave “{{name}}”',
+      message: 'What you added stays in this shared ledger, without your name.',
+    },
+    start: 'Delete my account',
+    confirmTitle: 'Confirm it’s you',
+    confirmMessage: 'Your account is deleted as soon as you confirm.',
+    confirm: 'Delete forever',
+    done: 'Your account was deleted',
+  },
+  privacy: {
+    title: 'Privacy',
+    headline: 'Your money is your business',
+    summary: 'No ads and no data selling. Safi never asks for your banking password.',
+    sections: { device: 'Stays on this phone', account: 'Saved to your account', request: 'Sent only when you ask' },
+    topics: {
+      receipts: { title: 'Receipt photos', message: 'They leave only in a backup file that you save.' },
+      statements: { title: 'Statement files', message: 'Read on the phone. Only the rows you import are saved.' },
+      analytics: { title: 'Usage counts', message: 'Screen names only. Never an amount, a shop or a text.' },
+      records: {
+        title: 'Your profile and ledger',
+        message: 'Backed up with Google Firebase. No other user can read them.',
+      },
+      texts: {
+        title: 'Bank texts',
+        message:
+          'Only those about money. One-time codes and other messages are dropped, even if your automation forwards them.',
+      },
+      sharing: {
+        title: 'Shared ledgers',
+        message: 'Members see that ledger, never your personal one or your bank texts.',
+      },
+      ai: { title: 'AI reading', message: 'The one text you choose goes to an AI service. Never your ledger.' },
+      location: {
+        title: 'Prices and ATMs',
+        message: 'Your location or city, and the barcode, go to Safi for that search.',
+      },
+      voice: {
+        title: 'Voice entry',
+        message: 'Your phone’s speech service may send the audio to Apple or Google. Safi keeps only the words.',
+      },
+    },
+  },
+} as const;

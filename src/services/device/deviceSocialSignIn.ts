@@ -3,6 +3,7 @@ import { isAvailableAsync as isAppleSignInAvailable } from 'expo-apple-authentic
 import type { SocialProvider, SocialSignIn } from '../socialSignIn';
 import { requestAppleIdentity } from './appleSignIn';
 import { isGoogleSignInConfigured, requestGoogleIdentity } from './googleSignIn';
+import { SystemAppleButton } from './SystemAppleButton';
 
 export const deviceSocialSignIn: SocialSignIn = {
   getAvailableProviders: async () => {
@@ -13,4 +14,5 @@ export const deviceSocialSignIn: SocialSignIn = {
   },
   requestGoogleIdentity,
   requestAppleIdentity,
+  AppleButton: SystemAppleButton,
 };

@@ -1,5 +1,37 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+
+import { Screen, Span, Text, Touchable } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useServices } from '../../../services/services';
+import { EmailSignInForm } from '../components/EmailSignInForm';
+import { SignInHero } from '../components/SignInHero';
+import { SocialButtons } from '../components/SocialButtons';
+import { useSocialProviders } from '../hooks/useSocialProviders';
+import type { Identity } from '../identity';
+import { useProviderNameStore } from '../providerNameStore';
 
 export function SignInScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { auth } = useServices();
+  const providers = useSocialProviders() ?? [];
+  const [isSignUp, setIsSignUp] = useState(false);
+
+  async function signIn({ credential, fullName }: Identity): Promise<void> {
+    await auth.signIn(credential);
+    useProviderNameStore.setState({ fullName });
+  }
+
+  return (
+    <Screen hasOfflineBanner={false}>
+      <SignInHero />
+      <EmailSignInForm isSignUp={isSignUp} />
+      <SocialButtons providers={providers} onSubmit={signIn} />
+      <Touchable onPress={() => setIsSignUp(!isSignUp)} className="-my-2 min-h-11 justify-center">
+        <Text variant="callout" color="secondary" align="center">
+          {t(isSignUp ? 'auth.hasAccount' : 'auth.hasNoAccount')}{' '}
+          <Span color="link">{t(isSignUp ? 'auth.switchToSignIn' : 'auth.switchToSignUp')}</Span>
+        </Text>
+      </Touchable>
+    </Screen>
+  );
 }

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '../../src/components';
+import { useTranslation } from '../../src/i18n';
+import type { AppleButtonProps } from '../../src/services/socialSignIn';
+
+const LABELS = { en: 'Continue with Apple', ar: 'المتابعة باستخدام Apple' };
+
+/** Stands in for the system button, which also draws Apple's logo. */
+export function BrowserAppleButton({ onPress }: AppleButtonProps): ReactNode {
+  const { language } = useTranslation();
+  return <Button variant="inverse" label={LABELS[language]} onPress={onPress} />;
+}

@@ -1,0 +1,87 @@
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import FileText from 'lucide-react-native/icons/file-text';
+import Image from 'lucide-react-native/icons/image';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Mic from 'lucide-react-native/icons/mic';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { Fragment, type ReactNode } from 'react';
+
+import { IconCircle, ListCard, ListRow, Screen, SectionHeader } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import type { ScreenProps } from '../../../navigation/routes';
+import { SummaryCard } from '../components/SummaryCard';
+
+/** `docs/privacy.md` states the same facts. */
+const SECTIONS = [
+  {
+    name: 'device',
+    tint: 'green',
+    topics: [
+      { name: 'receipts', icon: Image },
+      { name: 'statements', icon: FileText },
+      { name: 'analytics', icon: ChartNoAxesColumn },
+    ],
+  },
+  {
+    name: 'account',
+    tint: 'blue',
+    topics: [
+      { name: 'records', icon: Wallet },
+      { name: 'texts', icon: MessageSquareText },
+    ],
+  },
+  {
+    name: 'request',
+    tint: 'purple',
+    topics: [
+      { name: 'sharing', icon: Users },
+      { name: 'ai', icon: Sparkles },
+      { name: 'location', icon: MapPin },
+      { name: 'voice', icon: Mic },
+    ],
+  },
+] as const;
+
+export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('account.privacy.title')} hasOfflineBanner={false}>
+      <SummaryCard
+        illustration={<IconCircle icon={ShieldCheck} tint="green" size="large" />}
+        title={t('account.privacy.headline')}
+        message={t('account.privacy.summary')}
+      />
+      {SECTIONS.map((section) => (
+        <Fragment key={section.name}>
+          <SectionHeader title={t(`account.privacy.sections.${section.name}`)} />
+          <ListCard>
+            {section.topics.map(({ name, icon }) => (
+              <ListRow
+                key={name}
+                icon={icon}
+                tint={section.tint}
+                title={t(`account.privacy.topics.${name}.title`)}
+                subtitle={t(`account.privacy.topics.${name}.message`)}
+              />
+            ))}
+          </ListCard>
+        </Fragment>
+      ))}
+      <ListCard>
+        <ListRow
+          icon={Trash}
+          tint="red"
+          title={t('account.deletion.title')}
+          titleColor="danger"
+          hasChevron
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </ListCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { Button } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { PaymentCard } from '../../wallets/components/PaymentCard';
+import { getPreviewBalance, WalletFields, type WalletForm } from '../../wallets/form';
+import { StepScreen } from './StepScreen';
+
+export function WalletStep({ form, onFinish }: { form: WalletForm; onFinish: () => Promise<void> }): ReactNode {
+  const { t } = useTranslation();
+  const values = { ...form.getValues(), ...useWatch({ control: form.control }) };
+
+  return (
+    <StepScreen step="wallet" footer={<Button label={t('onboarding.wallet.finish')} onPress={onFinish} />}>
+      <PaymentCard
+        name={values.name.trim() || t('onboarding.wallet.unnamed')}
+        type={values.type}
+        currency={values.currency}
+        last4={values.type === 'cash' ? undefined : values.last4[0]}
+        balanceMinor={getPreviewBalance(values)}
+      />
+      <WalletFields form={form} />
+    </StepScreen>
+  );
+}

@@ -1,0 +1,74 @@
+import { COUNTRIES, getCountry } from '@safi/core/countries';
+import { planOnboarding } from '@safi/core/onboarding';
+import { getPersonalLedgerId, ledgerSchema, nameSchema, profileSchema } from '@safi/core/records';
+import type { UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+
+import { useZodForm } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import type { DeviceInfo } from '../../../services/deviceInfo';
+import { useServices } from '../../../services/services';
+import { useSession } from '../../../session';
+import { useRecordStore } from '../../../storage';
+import { useProviderNameStore } from '../../auth/providerNameStore';
+import {
+  buildWallet,
+  createWalletFormSchema,
+  getWalletFormDefaults,
+  type WalletForm,
+  type WalletFormOutput,
+} from '../../wallets/form';
+
+const profileFormSchema = z.object({
+  displayName: z.string().trim().pipe(nameSchema),
+  country: profileSchema.shape.country,
+  currency: ledgerSchema.shape.currency,
+  monthStartDay: ledgerSchema.shape.monthStartDay,
+});
+type ProfileValues = z.infer<typeof profileFormSchema>;
+export type ProfileForm = UseFormReturn<ProfileValues, unknown, ProfileValues>;
+
+interface OnboardingForms {
+  profileForm: ProfileForm;
+  walletForm: WalletForm;
+  /** Passes the chosen country and currency on to `walletForm`. */
+  prepareWalletForm: () => void;
+  /** Validates `walletForm`, then saves both forms in one commit. */
+  finishOnboarding: () => Promise<void>;
+}
+
+/** Returns empty values when neither the region nor the time zone of the phone names a country. */
+function detectRegion(deviceInfo: DeviceInfo): Pick<ProfileValues, 'country' | 'currency'> {
+  const deviceTimeZone = deviceInfo.getTimeZone();
+  const country =
+    getCountry(deviceInfo.getRegionCode() ?? '') ?? COUNTRIES.find(({ timeZone }) => timeZone === deviceTimeZone);
+  return { country: country?.code ?? '', currency: country?.currency ?? '' };
+}
+
+export function useOnboardingForms(): OnboardingForms {
+  const { language } = useTranslation();
+  const { clock, deviceInfo, haptics } = useServices();
+  const { user } = useSession();
+  const { userId, commitChanges } = useRecordStore();
+  const providerName = useProviderNameStore(({ fullName }) => fullName) ?? user?.displayName ?? '';
+  const region = detectRegion(deviceInfo);
+  const profileForm = useZodForm(profileFormSchema, { ...region, displayName: providerName, monthStartDay: 1 });
+  const walletForm = useZodForm(createWalletFormSchema, getWalletFormDefaults(region));
+
+  function prepareWalletForm(): void {
+    walletForm.setValue('country', profileForm.getValues('country'));
+    walletForm.setValue('currency', profileForm.getValues('currency'));
+  }
+
+  async function saveAccount(walletOutput: WalletFormOutput): Promise<void> {
+    const now = clock.getNow();
+    const profile = profileFormSchema.parse(profileForm.getValues());
+    const account = { ...profile, userId, language, email: user?.email ?? '', timeZone: deviceInfo.getTimeZone() };
+    // `planOnboarding` derives the id.
+    const wallet = buildWallet(walletOutput, { id: '', ledgerId: getPersonalLedgerId(userId), openingBalanceAt: now });
+    await commitChanges(planOnboarding(account, wallet, now));
+    haptics.playFeedback('success');
+  }
+
+  return { profileForm, walletForm, prepareWalletForm, finishOnboarding: walletForm.handleSubmit(saveAccount) };
+}

@@ -1,0 +1,21 @@
+import { COLLECTIONS, GENERATED_UPDATED_AT, isNewerRecord, type StoredRecord } from '@safi/core/records';
+
+import { readServerCopy } from './resolveDenial';
+import type { SyncContext } from './syncContext';
+
+function isOnboardingRecord({ collection, record }: StoredRecord): boolean {
+  return COLLECTIONS[collection].scope === 'root' && record.updatedAt === GENERATED_UPDATED_AT;
+}
+
+/**
+ * When two phones onboard one account, their profiles and ledgers tie on `updatedAt`. The server's copy may already be
+ * in use, so a queued one that would win the tie takes over the server's fields before it is sent.
+ */
+export async function adoptOnboardedAccount(context: SyncContext): Promise<void> {
+  for (const queued of context.store.replica.listUnsyncedRecords().filter(isOnboardingRecord)) {
+    const serverCopy = await readServerCopy(context, queued);
+    if (serverCopy && isNewerRecord(queued.record, serverCopy.record)) {
+      await context.store.commitChanges([{ ...serverCopy, isGenerated: true }]);
+    }
+  }
+}
