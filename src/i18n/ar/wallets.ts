@@ -13,6 +13,7 @@ export const wallets: ArabicMessages<typeof english> = {
   needsPrice: 'ينقصها سعر',
   atRate: '{{amount}} بسعر {{rate}}',
   priceFrom: 'بسعر {{date}}',
+  lastUsed: 'آخر استخدام {{date}}',
   grams: '{{units}} جم',
   karat: 'عيار {{karat}}',
   shareCount: 'الأسهم: {{units}}',
@@ -33,7 +34,7 @@ export const wallets: ArabicMessages<typeof english> = {
     leftOut: 'خارج هذا المجموع: {{names}}',
     parts: {
       money: 'النقد والحسابات',
-      cardDebt: 'مستحقات البطاقات',
+      cards: 'البطاقات',
       foreignMoney: 'عملات أخرى',
       assets: 'الذهب والفضة والاستثمارات',
     },

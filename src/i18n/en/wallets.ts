@@ -10,6 +10,7 @@ export const wallets = {
   needsPrice: 'Needs a price',
   atRate: '{{amount}} at {{rate}}',
   priceFrom: 'price from {{date}}',
+  lastUsed: 'Last used {{date}}',
   grams: '{{units}} g',
   karat: '{{karat}} karat',
   shareCount: 'Shares: {{units}}',
@@ -30,7 +31,7 @@ export const wallets = {
     leftOut: 'Not in this total: {{names}}',
     parts: {
       money: 'Cash and accounts',
-      cardDebt: 'Owed on cards',
+      cards: 'Cards',
       foreignMoney: 'Other currencies',
       assets: 'Gold, silver and investments',
     },

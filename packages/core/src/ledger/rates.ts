@@ -8,10 +8,12 @@ export interface DatedPrice {
   date: LocalDate;
 }
 
+export type RatePair = Pick<Rate, 'asset' | 'currency'>;
+
 type RateData = Pick<AccountData, 'rates'>;
 
 /** Both directions of a pair have the same key. */
-function getPairKey(asset: string, currency: string): string {
+export function getPairKey(asset: string, currency: string): string {
   return asset < currency ? `${asset} ${currency}` : `${currency} ${asset}`;
 }
 
@@ -23,11 +25,21 @@ const indexNewestFirst = memoizeByPartition((rates: readonly Rate[]) => {
   return groupBy(usableRates, ({ asset, currency }) => getPairKey(asset, currency));
 });
 
+function getDatedPrice(rate: Rate, asset: string): DatedPrice {
+  return { price: rate.asset === asset ? rate.price : invertRate(rate.price), date: rate.date };
+}
+
+/** Returns every price of `asset` in `currency` with its record, newest first. */
+export function listPrices(data: RateData, { asset, currency }: RatePair): (DatedPrice & { rate: Rate })[] {
+  const rates = indexNewestFirst(data.rates).get(getPairKey(asset, currency)) ?? [];
+  return rates.map((rate) => ({ ...getDatedPrice(rate, asset), rate }));
+}
+
 /** Returns the latest price of `asset` in `currency` on or before `date`, else the earliest one after it. */
 export function findPrice(data: RateData, asset: string, currency: string, date: LocalDate): DatedPrice | undefined {
   const rates = indexNewestFirst(data.rates).get(getPairKey(asset, currency)) ?? [];
   const rate = rates.find((candidate) => candidate.date <= date) ?? rates.at(-1);
-  return rate && { price: rate.asset === asset ? rate.price : invertRate(rate.price), date: rate.date };
+  return rate && getDatedPrice(rate, asset);
 }
 
 /** Returns minor units of `targetCurrency`, or undefined when no rate is known. A missing rate is never taken as 1. */

@@ -4,6 +4,11 @@ export const AUTOMATIC_CASH_WALLET_ID = 'cash';
 
 const CASH_WALLET_NAMES = { en: 'Cash', ar: 'نقدي' };
 
+/** Only the owner changes a ledger's wallets, rates, categories and budgets. */
+export function isLedgerOwner({ ledger, profile }: Pick<AccountData, 'ledger' | 'profile'>): boolean {
+  return ledger.ownerId === profile.id;
+}
+
 /** An asset wallet holds units at a price and has no transactions. */
 export function isAssetWallet({ type }: Pick<Wallet, 'type'>): boolean {
   return type === 'gold' || type === 'silver' || type === 'shares' || type === 'fund';

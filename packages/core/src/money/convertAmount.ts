@@ -30,3 +30,8 @@ export function calculateRate(source: Money, target: Money): string {
 export function invertRate(rate: string): string {
   return new Big(1).div(rate).prec(RATE_SIGNIFICANT_DIGITS).toFixed();
 }
+
+/** Returns the rate from A to C, given the rates from A to B and from B to C. */
+export function multiplyRates(firstRate: string, secondRate: string): string {
+  return new Big(firstRate).times(secondRate).prec(RATE_SIGNIFICANT_DIGITS).toFixed();
+}

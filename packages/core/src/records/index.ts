@@ -3,6 +3,7 @@ export * from './collections';
 export * from './deriveId';
 export * from './memoryAccount';
 export * from './monthPartition';
+export * from './planUndoChanges';
 export * from './recordChange';
 export * from './recordPath';
 export * from './schemas/budget';

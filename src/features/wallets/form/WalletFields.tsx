@@ -2,6 +2,7 @@ import type { Instant } from '@safi/core/calendar';
 import { getInstitution } from '@safi/core/institutions';
 import { isAssetWallet } from '@safi/core/ledger';
 import { MAX_NAME_LENGTH, type Wallet } from '@safi/core/records';
+import { hasInstitution } from '@safi/core/wallets';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -9,7 +10,7 @@ import { SelectField, TextField, useBankOptions } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { OpeningBalanceFields } from './OpeningBalanceFields';
 import { TextListField } from './TextListField';
-import { hasInstitution, type WalletForm } from './walletFormSchema';
+import type { WalletForm } from './walletFormSchema';
 import { PAYMENT_TYPES, WalletTypeGrid, type WalletTypeGridProps } from './WalletTypeGrid';
 
 interface WalletFieldsProps extends Partial<Pick<WalletTypeGridProps, 'types' | 'lock'>> {

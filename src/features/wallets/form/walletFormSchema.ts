@@ -1,6 +1,7 @@
 import { isAssetWallet } from '@safi/core/ledger';
 import { last4Schema, MAX_NAME_LENGTH, walletSchema, type Wallet } from '@safi/core/records';
 import { normalizeDigits } from '@safi/core/text';
+import { hasInstitution } from '@safi/core/wallets';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -55,11 +56,6 @@ const optionalPriceSchema = z
   .string()
   .transform((text) => text.trim() || undefined)
   .pipe(createDecimalSchema().optional());
-
-/** True for the types that a bank or provider sends texts about. */
-export function hasInstitution(type: Wallet['type']): boolean {
-  return type === 'bank' || type === 'card' || type === 'mobile';
-}
 
 export function isOwedBalance({ type, cardBalanceKind }: Pick<WalletFormValues, 'type' | 'cardBalanceKind'>): boolean {
   return type === 'card' && cardBalanceKind === 'owed';

@@ -1,7 +1,8 @@
 import { formatDecimal, parseAmount } from '@safi/core/money';
 import type { Draft, Wallet } from '@safi/core/records';
+import { hasInstitution } from '@safi/core/wallets';
 
-import { hasInstitution, isOwedBalance, type WalletFormOutput, type WalletFormValues } from './walletFormSchema';
+import { isOwedBalance, type WalletFormOutput, type WalletFormValues } from './walletFormSchema';
 
 const DEFAULT_KARAT = 21;
 

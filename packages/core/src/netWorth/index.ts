@@ -1,0 +1,2 @@
+export * from './netWorth';
+export { isProWallet } from './walletParts';

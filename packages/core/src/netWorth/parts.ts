@@ -1,0 +1,12 @@
+import type { NetWorthPart } from './holding';
+import { createWalletPart } from './walletParts';
+
+/** Net worth is the sum of these parts. The breakdown shows them in this order. */
+export const NET_WORTH_PARTS = [
+  { name: 'money', listHoldings: createWalletPart('money') },
+  { name: 'foreignMoney', listHoldings: createWalletPart('foreignMoney') },
+  { name: 'assets', listHoldings: createWalletPart('assets') },
+  { name: 'cards', listHoldings: createWalletPart('cards') },
+] as const satisfies readonly { name: string; listHoldings: NetWorthPart }[];
+
+export type NetWorthPartName = (typeof NET_WORTH_PARTS)[number]['name'];

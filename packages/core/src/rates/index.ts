@@ -1,0 +1,4 @@
+export { listMissingRates, type MissingRate } from './missingRates';
+export * from './planChangeLedgerCurrency';
+export { planCompleteTransactions, planSaveRate } from './planSaveRate';
+export * from './ratePairs';

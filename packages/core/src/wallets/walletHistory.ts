@@ -1,0 +1,67 @@
+import { addDays, addMonths, type DateRange, type LocalDate } from '../calendar';
+import { getBalanceChange, getTransactionsInRange, isAssetWallet } from '../ledger';
+import { sumBy } from '../lists';
+import { memoizeByPartition, type AccountData, type MonthPartition, type Transaction, type Wallet } from '../records';
+import { getCurrentCutoff, getEndOfDayCutoff, getWalletValuation, type Cutoff } from './valuation';
+
+const TREND_MONTH_COUNT = 6;
+const TREND_DAY_COUNT = 30;
+const LAST_DAY_OF_MONTH = 31;
+
+export interface TrendPoint {
+  date: LocalDate;
+  amountMinor: number;
+}
+
+/** Returns the end of each of the last five months, then today. */
+export function listMonthlyCutoffs(today: LocalDate, timeZone: string): Cutoff[] {
+  const monthEnds = Array.from({ length: TREND_MONTH_COUNT - 1 }, (_, index) =>
+    getEndOfDayCutoff(addMonths(today, index + 1 - TREND_MONTH_COUNT, LAST_DAY_OF_MONTH), timeZone),
+  );
+  return [...monthEnds, getCurrentCutoff(today)];
+}
+
+/** Starts with the end of the day before the 30 days, so the trend's change equals the flows of `getRecentFlows`. */
+function listDailyCutoffs(today: LocalDate, timeZone: string): Cutoff[] {
+  const dayEnds = Array.from({ length: TREND_DAY_COUNT }, (_, index) =>
+    getEndOfDayCutoff(addDays(today, index - TREND_DAY_COUNT), timeZone),
+  );
+  return [...dayEnds, getCurrentCutoff(today)];
+}
+
+/** In the wallet's currency, oldest first: six months for an asset, else 30 days. Empty without a price. */
+export function getWalletTrend(data: AccountData, wallet: Wallet, today: LocalDate): TrendPoint[] {
+  const listCutoffs = isAssetWallet(wallet) ? listMonthlyCutoffs : listDailyCutoffs;
+  return listCutoffs(today, data.ledger.timeZone).flatMap((cutoff) => {
+    const { amountMinor } = getWalletValuation(data, wallet, cutoff);
+    return amountMinor === undefined ? [] : { date: cutoff.date, amountMinor };
+  });
+}
+
+/** Sums what entered and left the wallet in the last 30 days, transfers and fees included. */
+export function getRecentFlows(
+  data: AccountData,
+  walletId: string,
+  today: LocalDate,
+): { inflowMinor: number; outflowMinor: number } {
+  const range: DateRange = { startDate: addDays(today, 1 - TREND_DAY_COUNT), endDate: today };
+  const changes = getTransactionsInRange(data, range).map((transaction) => getBalanceChange(transaction, walletId));
+  return {
+    inflowMinor: sumBy(changes, (changeMinor) => Math.max(changeMinor, 0)),
+    outflowMinor: sumBy(changes, (changeMinor) => Math.max(-changeMinor, 0)),
+  };
+}
+
+const filterByWallet = memoizeByPartition(({ records }: MonthPartition<Transaction>, id: string) =>
+  records.filter(({ walletId, counterpartWalletId }) => walletId === id || counterpartWalletId === id),
+);
+
+/** Returns the newest `maxCount` transactions on either side of which the wallet stands. */
+export function listRecentTransactions(data: AccountData, walletId: string, maxCount: number): Transaction[] {
+  const transactions: Transaction[] = [];
+  for (const partition of data.transactions) {
+    transactions.push(...filterByWallet(partition, walletId).slice(0, maxCount - transactions.length));
+    if (transactions.length === maxCount) break;
+  }
+  return transactions;
+}

@@ -1,0 +1,23 @@
+import { AUTOMATIC_CASH_WALLET_ID } from '../ledger';
+import type { AccountData } from '../records';
+import { listRecentTransactions } from './walletHistory';
+
+/** Why a wallet can be neither deleted nor moved to another currency. */
+export type WalletRestriction = 'automaticCash' | 'referenced';
+
+/** Covers every collection whose records name a wallet in a `walletId` field. */
+function isWalletReferenced(data: AccountData, walletId: string): boolean {
+  const lists: (readonly object[])[] = [
+    ...Object.values(data).filter(Array.isArray),
+    ...data.captures.map(({ records }) => records),
+  ];
+  return (
+    listRecentTransactions(data, walletId, 1).length > 0 ||
+    lists.some((records) => records.some((record) => 'walletId' in record && record.walletId === walletId))
+  );
+}
+
+export function getWalletRestriction(data: AccountData, walletId: string): WalletRestriction | undefined {
+  if (walletId.startsWith(`${AUTOMATIC_CASH_WALLET_ID}_`)) return 'automaticCash';
+  return isWalletReferenced(data, walletId) ? 'referenced' : undefined;
+}

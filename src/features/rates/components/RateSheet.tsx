@@ -1,0 +1,24 @@
+import { isLedgerOwner, type RatePair } from '@safi/core/ledger';
+import type { LocalDate } from '@safi/core/calendar';
+import { orientPair } from '@safi/core/rates';
+import type { ReactNode } from 'react';
+
+import { useAccountData } from '../../../storage';
+import { MemberRateSheet } from './MemberRateSheet';
+import { RateFormSheet } from './RateFormSheet';
+
+interface RateSheetProps extends RatePair {
+  /** Default: true. */
+  isOpen?: boolean;
+  /** The date that the form starts with. Default: today. */
+  date?: LocalDate;
+  onClose: () => void;
+}
+
+/** Asks for the price of `asset` in `currency`. Saving completes the transactions that waited for it. */
+export function RateSheet({ isOpen = true, date, onClose, ...pair }: RateSheetProps): ReactNode {
+  const data = useAccountData();
+  if (!isOpen) return null;
+  if (!isLedgerOwner(data)) return <MemberRateSheet onClose={onClose} />;
+  return <RateFormSheet initialPair={orientPair(data, pair)} initialDate={date} onClose={onClose} />;
+}

@@ -1,0 +1,53 @@
+import { getCurrencyLabel, getCurrencyName } from '@safi/core/countries';
+import { findWallet } from '@safi/core/ledger';
+import { getRateKind } from '@safi/core/rates';
+
+import { useTranslation } from '../../../i18n';
+import { isolateNumber } from '../../../i18n/bidi';
+import { NO_BREAK_SPACE } from '../../../i18n/numberFormatter';
+import { useAccountData } from '../../../storage';
+
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 4 });
+const SMALL_NUMBER_FORMAT = new Intl.NumberFormat('en-US', { maximumSignificantDigits: 4 });
+
+interface RateFormatter {
+  /** "5,320", "0.02041". */
+  formatNumber: (decimal: string) => string;
+  /** "EGP 49.55". A price is public, so it shows while amounts are hidden. */
+  formatPrice: (price: string, currency: string) => string;
+  /** "US Dollar", "Gold", or the name of a shares or fund wallet. */
+  formatAssetName: (asset: string) => string;
+  /** What one price buys: "1 USD", "1 share". */
+  formatUnit: (asset: string) => string;
+}
+
+export function useRateFormatter(): RateFormatter {
+  const { t, language } = useTranslation();
+  const data = useAccountData();
+
+  function formatNumber(decimal: string): string {
+    const value = Number(decimal);
+    return isolateNumber((value < 1 ? SMALL_NUMBER_FORMAT : NUMBER_FORMAT).format(value), language);
+  }
+
+  return {
+    formatNumber,
+    formatPrice: (price, currency) => {
+      const parts = [getCurrencyLabel(currency, language), formatNumber(price)];
+      return (language === 'ar' ? parts.reverse() : parts).join(NO_BREAK_SPACE);
+    },
+    formatAssetName: (asset) => {
+      const kind = getRateKind(data, asset) ?? 'fund';
+      if (kind === 'currency') return getCurrencyName(asset, language);
+      return kind === 'gold' || kind === 'silver'
+        ? t(`common.walletTypes.${kind}`)
+        : (findWallet(data, asset)?.name ?? '');
+    },
+    formatUnit: (asset) => {
+      const kind = getRateKind(data, asset) ?? 'fund';
+      return kind === 'currency'
+        ? `1${NO_BREAK_SPACE}${getCurrencyLabel(asset, language)}`
+        : t(`rates.unitNames.${kind}`);
+    },
+  };
+}

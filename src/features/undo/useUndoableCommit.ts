@@ -1,0 +1,27 @@
+import { planUndoChanges, type AccountData, type RecordChange } from '@safi/core/records';
+
+import { showToast } from '../../components';
+import { useRecordStore } from '../../storage';
+
+type UndoableCommit = (
+  planChanges: (data: AccountData) => RecordChange[],
+  message: string | ((changes: RecordChange[]) => string),
+) => Promise<void>;
+
+/** Returns a function that commits to the active ledger, then shows `message` with Undo. */
+export function useUndoableCommit(): UndoableCommit {
+  const { commitChanges } = useRecordStore();
+  return async (planChanges, message) => {
+    let changes: RecordChange[] = [];
+    let undoChanges: RecordChange[] = [];
+    await commitChanges((data) => {
+      changes = planChanges(data);
+      undoChanges = planUndoChanges(data, changes);
+      return changes;
+    });
+    showToast({
+      message: typeof message === 'string' ? message : message(changes),
+      onUndo: changes.length > 0 ? () => commitChanges(undoChanges) : undefined,
+    });
+  };
+}
