@@ -1,0 +1,3 @@
+export * from './bill';
+export * from './listUnpaidBills';
+export * from './sumBillPayments';

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { getPeriod, isDateInRange, type LocalDate } from '../calendar';
+import { localDateSchema, type AccountData } from '../records';
+import { listBudgetProgress, type BudgetProgress } from './budgetProgress';
+import { getBudgetKey } from './limits';
+
+/** The last alert of each budget. It holds a date, not a period, so a change of `monthStartDay` repeats no alert. */
+export const budgetAlertLogSchema = z.record(
+  z.string(),
+  z.object({ state: z.enum(['warning', 'over']), date: localDateSchema }),
+);
+export type BudgetAlertLog = z.infer<typeof budgetAlertLogSchema>;
+
+/** Returns the budgets that reached a higher state than `log` has for this period, and `log` with them added. */
+export function planBudgetAlerts(
+  data: AccountData,
+  today: LocalDate,
+  log: BudgetAlertLog,
+): { alerts: BudgetProgress[]; nextLog: BudgetAlertLog } {
+  const period = getPeriod(today, data.ledger.monthStartDay);
+  const alerts: BudgetProgress[] = [];
+  const nextLog = { ...log };
+  for (const budget of listBudgetProgress(data, period)) {
+    const key = getBudgetKey(budget.categoryId);
+    const entry = log[key];
+    const loggedState = entry && isDateInRange(entry.date, period) ? entry.state : undefined;
+    if (budget.state === 'ok' || budget.state === loggedState || loggedState === 'over') continue;
+    alerts.push(budget);
+    nextLog[key] = { state: budget.state, date: today };
+  }
+  return { alerts, nextLog };
+}

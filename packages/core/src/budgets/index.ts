@@ -1,0 +1,7 @@
+export * from './budgetAlerts';
+export * from './budgetOverview';
+export * from './budgetProgress';
+export * from './limits';
+export * from './periods';
+export * from './safeToSpend';
+export * from './suggestLimit';

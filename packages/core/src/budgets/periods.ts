@@ -1,0 +1,25 @@
+import { countDaysBetween, getPeriod, shiftPeriod, type DateRange, type LocalDate } from '../calendar';
+import type { AccountData } from '../records';
+
+/** Both ends count. */
+export function countDaysInRange({ startDate, endDate }: DateRange): number {
+  return countDaysBetween(startDate, endDate) + 1;
+}
+
+export function findFirstTransactionDate(data: AccountData): LocalDate | undefined {
+  const oldestPartition = data.transactions.filter(({ records }) => records.length > 0).at(-1);
+  return oldestPartition?.records.at(-1)?.localDate;
+}
+
+/** Returns the periods from that of `today` back to that of the first transaction or limit. */
+export function listBudgetPeriods(data: AccountData, today: LocalDate): DateRange[] {
+  const budgetDates = data.budgets.map(({ startDate }) => startDate);
+  const [firstDate = today] = [today, findFirstTransactionDate(data) ?? today, ...budgetDates].sort();
+  const periods: DateRange[] = [];
+  let period = getPeriod(today, data.ledger.monthStartDay);
+  while (period.endDate >= firstDate) {
+    periods.push(period);
+    period = shiftPeriod(period, -1);
+  }
+  return periods;
+}

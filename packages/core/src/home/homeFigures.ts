@@ -1,0 +1,54 @@
+import { listUnpaidBills, type Bill } from '../bills';
+import { getDayProgress, getSafeToSpend, type DayProgress, type SafeToSpend } from '../budgets';
+import { addDays, getPeriod, shiftPeriod, type LocalDate } from '../calendar';
+import type { AccountData, Transaction } from '../records';
+import { DUE_SOON_DAY_COUNT } from './dayForecasts';
+import { countStreakDays } from './streak';
+
+const RECENT_TRANSACTION_COUNT = 5;
+
+export interface HomeFigures {
+  safeToSpend: SafeToSpend;
+  dayProgress: DayProgress;
+  /** Tomorrow's safe-to-spend if nothing more is spent today. */
+  tomorrowMinor: number;
+  streakDayCount: number;
+  /** The open bills that are overdue or due in the next `DUE_SOON_DAY_COUNT` days, earliest first. */
+  dueBills: Bill[];
+  /** Newest first. */
+  recentTransactions: Transaction[];
+}
+
+/** Returns the unpaid bills of the previous, current and next period, earliest first. */
+export function listOpenBills(data: AccountData, today: LocalDate): Bill[] {
+  const period = getPeriod(today, data.ledger.monthStartDay);
+  return listUnpaidBills(data, {
+    startDate: shiftPeriod(period, -1).startDate,
+    endDate: shiftPeriod(period, 1).endDate,
+  });
+}
+
+function listLatestTransactions(data: AccountData, today: LocalDate): Transaction[] {
+  const transactions: Transaction[] = [];
+  for (const { records } of data.transactions) {
+    for (const transaction of records) {
+      if (transaction.localDate <= today) transactions.push(transaction);
+      if (transactions.length === RECENT_TRANSACTION_COUNT) return transactions;
+    }
+  }
+  return transactions;
+}
+
+export function getHomeFigures(data: AccountData, today: LocalDate): HomeFigures {
+  const bills = listOpenBills(data, today);
+  const safeToSpend = getSafeToSpend(data, today, bills);
+  const lastDueDate = addDays(today, DUE_SOON_DAY_COUNT);
+  return {
+    safeToSpend,
+    dayProgress: getDayProgress(data, safeToSpend),
+    tomorrowMinor: getSafeToSpend(data, addDays(today, 1), bills).amountMinor,
+    streakDayCount: countStreakDays(data.activeDays, today),
+    dueBills: bills.filter(({ dueDate }) => dueDate <= lastDueDate),
+    recentTransactions: listLatestTransactions(data, today),
+  };
+}

@@ -1,0 +1,3 @@
+export * from './dayForecasts';
+export * from './homeFigures';
+export * from './pinnedTools';
