@@ -10,7 +10,7 @@ import {
 } from '../../records';
 import { compareArrival, isParsedCapture, type ParsedCapture } from '../captureFields';
 import { countUsedSlots, FREE_CAPTURE_LIMIT, getCalendarMonth, getQuotaMonth } from '../quota';
-import { listCaptureAmounts, listTransactionKeys } from './indexKeys';
+import { listCaptureAmounts, listCaptureKeys, listTransactionKeys } from './indexKeys';
 import { createRecordIndex, getRangeAround, type RecordIndex } from './recordIndex';
 
 /** The working state of one planner call. Each step sees the changes of the steps before it. */
@@ -32,7 +32,7 @@ export function createBatch(data: AccountData, now: Instant): Batch {
     data,
     now,
     month: getCalendarMonth(now, data.ledger.timeZone),
-    captures: createRecordIndex<Draft<Capture>>(data.captures, ({ receivedAt }) => receivedAt, listCaptureAmounts),
+    captures: createRecordIndex<Draft<Capture>>(data.captures, ({ receivedAt }) => receivedAt, listCaptureKeys),
     transactions: createRecordIndex<Draft<Transaction>>(
       data.transactions,
       ({ occurredAt }) => occurredAt,
@@ -91,12 +91,16 @@ export function findLiveTransaction(batch: Batch, transactionId: string | undefi
   return transaction?.deleted ? undefined : transaction;
 }
 
-/** Returns the other captures that state an amount of `capture`, in order of arrival. */
-export function listEqualAmountCaptures(batch: Batch, capture: Draft<Capture>, toleranceMs: number): ParsedCapture[] {
+/** Returns the other captures that state an amount of `capture` and satisfy `predicate`, in order of arrival. */
+export function listEqualAmountCaptures(
+  batch: Batch,
+  capture: Draft<Capture>,
+  toleranceMs: number,
+  predicate: (other: ParsedCapture) => boolean,
+): ParsedCapture[] {
   return batch.captures
     .listByKeys(listCaptureAmounts(capture), getRangeAround(capture.receivedAt, toleranceMs))
-    .filter(isParsedCapture)
-    .filter(({ id }) => id !== capture.id)
+    .filter((other): other is ParsedCapture => isParsedCapture(other) && other.id !== capture.id && predicate(other))
     .sort(compareArrival);
 }
 

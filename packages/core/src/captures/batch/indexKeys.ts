@@ -3,7 +3,17 @@ import type { Capture, Draft, Transaction } from '../../records';
 import { getNamePrefix } from '../names';
 import type { IndexKey } from './recordIndex';
 
-export const REFUND_KEY = 'refund';
+export function getUnlinkedRefundKey(merchant: string | undefined): IndexKey {
+  return `refund ${getNamePrefix(merchant)}`;
+}
+
+export function getLinkedRefundKey(purchaseId: string): IndexKey {
+  return `refundOf ${purchaseId}`;
+}
+
+export function getMergedCaptureKey(originalId: string): IndexKey {
+  return `duplicateOf ${originalId}`;
+}
 
 export function getPurchaseKey(merchant: string | undefined): IndexKey {
   return `purchase ${getNamePrefix(merchant)}`;
@@ -15,6 +25,12 @@ export function getForeignPaymentKey(merchant: string | undefined): IndexKey {
 
 export function listCaptureAmounts({ parsed }: Pick<Capture, 'parsed'>): number[] {
   return [parsed?.amountMinor, parsed?.billed?.amountMinor].filter((amountMinor) => amountMinor !== undefined);
+}
+
+export function listCaptureKeys(capture: Draft<Capture>): IndexKey[] {
+  const keys: IndexKey[] = listCaptureAmounts(capture);
+  if (capture.duplicateOfId) keys.push(getMergedCaptureKey(capture.duplicateOfId));
+  return keys;
 }
 
 /** Returns every amount that a text or a statement row could state for `transaction`. */
@@ -30,7 +46,8 @@ export function listTransactionAmounts(transaction: Draft<Transaction>): number[
 export function listTransactionKeys(transaction: Draft<Transaction>): IndexKey[] {
   const keys: IndexKey[] = listTransactionAmounts(transaction);
   if (transaction.billedCurrency !== undefined) keys.push(getForeignPaymentKey(transaction.merchant));
-  if (transaction.isRefund) keys.push(REFUND_KEY);
+  if (transaction.refundOfId) keys.push(getLinkedRefundKey(transaction.refundOfId));
+  else if (transaction.isRefund) keys.push(getUnlinkedRefundKey(transaction.merchant));
   if (transaction.direction === 'debit' && transaction.merchant) keys.push(getPurchaseKey(transaction.merchant));
   return keys;
 }

@@ -1,5 +1,5 @@
 import { DAY_MS, type Instant } from '../../calendar';
-import type { MonthPartitions } from '../../records';
+import { memoizeByPartition, type MonthPartition, type MonthPartitions } from '../../records';
 
 export type IndexKey = string | number;
 
@@ -28,6 +28,11 @@ function getBucketIndex(instant: Instant): number {
   return Math.floor(instant / BUCKET_MS);
 }
 
+const indexAllById = memoizeByPartition(
+  ({ records, deletedRecords }: MonthPartition<{ id: string }>) =>
+    new Map([...records, ...deletedRecords].map((record) => [record.id, record])),
+);
+
 /** Indexes a time bucket on first use, so that a lookup costs the same for any length of history. */
 export function createRecordIndex<Value extends { id: string; deleted?: boolean }>(
   partitions: MonthPartitions<Value>,
@@ -37,8 +42,7 @@ export function createRecordIndex<Value extends { id: string; deleted?: boolean 
   type Bucket = Map<IndexKey, Value[]>;
   const buckets = new Map<number, Bucket>();
   const changedById = new Map<string, Value>();
-  const storedById = new Map<string, Value>();
-  const unreadPartitions = [...partitions];
+  const idIndexes: Map<string, unknown>[] = [];
 
   function addToBucket(bucket: Bucket, record: Value): void {
     for (const key of listKeys(record)) {
@@ -67,12 +71,10 @@ export function createRecordIndex<Value extends { id: string; deleted?: boolean 
   }
 
   function findStoredRecord(id: string): Value | undefined {
-    while (!storedById.has(id)) {
-      const partition = unreadPartitions.shift();
-      if (!partition) return undefined;
-      for (const record of [...partition.records, ...partition.deletedRecords]) storedById.set(record.id, record);
-    }
-    return storedById.get(id);
+    const partitionIndex = partitions.findIndex((partition, index) =>
+      (idIndexes[index] ??= indexAllById(partition)).has(id),
+    );
+    return idIndexes[partitionIndex]?.get(id) as Value | undefined;
   }
 
   function findById(id: string | undefined): Value | undefined {

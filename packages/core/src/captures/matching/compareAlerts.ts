@@ -38,7 +38,7 @@ export function hasSameText(first: ParsedCapture, second: ParsedCapture): boolea
 }
 
 function hasSameSender(first: ParsedCapture, second: ParsedCapture): boolean {
-  return normalizeSender(first.sender) === normalizeSender(second.sender);
+  return first.sender === second.sender || normalizeSender(first.sender) === normalizeSender(second.sender);
 }
 
 /** One source sends one alert per payment. The intake URL and the phone are two sources only for the same text. */
@@ -88,6 +88,7 @@ function compareEqualTexts({ first, second, gapMs }: AlertPair, timeZone: string
   if (isEitherPasted(first, second)) return 'suspected';
   const getDate = (instant: number): string => getLocalDate(instant, timeZone);
   const isLateForStatedDate =
+    occurredAt !== undefined &&
     getDate(first.receivedAt) !== getDate(second.receivedAt) &&
     getDate(getOccurredAt(first, timeZone)) === getDate(getOccurredAt(second, timeZone));
   return isLateForStatedDate || (statesBalance && gapMs <= REFERENCE_WINDOW_MS) ? 'suspected' : 'distinct';
@@ -102,6 +103,15 @@ function compareSources(pair: AlertPair): AlertRelation {
   return isSameMerchant || isSameWallet || gapMs <= DOUBLE_WINDOW_MS ? 'otherSource' : 'suspected';
 }
 
+/** A cheap test that rules out most captures of a recurring amount, such as a daily fare. */
+export function isComparable(capture: ParsedCapture, other: ParsedCapture): boolean {
+  if (other.channel === 'import') return false;
+  const gapMs = Math.abs(
+    (capture.parsed.occurredAt ?? capture.receivedAt) - (other.parsed.occurredAt ?? other.receivedAt),
+  );
+  return gapMs <= REFERENCE_WINDOW_MS || isEitherPasted(capture, other) || hasSameReference(capture, other);
+}
+
 /** Decides whether two texts or notifications state one payment. */
 export function compareAlerts(data: AccountData, first: ParsedCapture, second: ParsedCapture): AlertRelation {
   const { direction, billed, last4 } = first.parsed;
@@ -113,16 +123,15 @@ export function compareAlerts(data: AccountData, first: ParsedCapture, second: P
   const { timeZone } = data.ledger;
   const gapMs = Math.abs(getOccurredAt(first, timeZone) - getOccurredAt(second, timeZone));
   const isSameReference = hasSameReference(first, second);
-  if (gapMs > REFERENCE_WINDOW_MS && !isSameReference && !isEitherPasted(first, second)) return 'distinct';
   const isSameText = hasSameText(first, second);
   if (gapMs > SUSPECTED_SOURCE_WINDOW_MS && !isSameReference && !isSameText) return 'distinct';
 
-  const [firstWallet, secondWallet] = [first, second].map((capture) => routeWallet(data, capture).wallet);
-  const isSameWallet = firstWallet !== undefined && firstWallet === secondWallet;
-  const hasLast4Conflict = last4 !== undefined && other.last4 !== undefined && !isSameLast4(last4, other.last4);
   // The user may have posted one copy of a text to another wallet than the one that it routes to.
   const isCopy = isSameText && (first.sender === '' || second.sender === '' || hasSameSender(first, second));
-  if (!isCopy && !isSameWallet && (hasLast4Conflict || (firstWallet && secondWallet))) return 'distinct';
+  const [firstWallet, secondWallet] = isCopy ? [] : [first, second].map((capture) => routeWallet(data, capture).wallet);
+  const isSameWallet = isCopy || (firstWallet !== undefined && firstWallet === secondWallet);
+  const hasLast4Conflict = last4 !== undefined && other.last4 !== undefined && !isSameLast4(last4, other.last4);
+  if (!isSameWallet && (hasLast4Conflict || (firstWallet && secondWallet))) return 'distinct';
 
   const pair = { first, second, gapMs, isSameWallet };
   if (isSameReference) return compareEqualReferences(pair);

@@ -1,9 +1,11 @@
 import { DAY_MS } from '../../calendar';
 import { groupBy } from '../../lists';
 import { listEqualAmountCaptures, type Batch } from '../batch/batch';
+import { getMergedCaptureKey } from '../batch/indexKeys';
+import { getRangeAround } from '../batch/recordIndex';
 import { compareArrival, hasClockTime, isParsedCapture, type ParsedCapture } from '../captureFields';
 import { routeWallet } from '../routing/routeWallet';
-import { compareAlerts, hasSameSource } from './compareAlerts';
+import { compareAlerts, hasSameSource, isComparable } from './compareAlerts';
 import type { DuplicateMatch } from './match';
 
 /** A text can be pasted long after the phone captured it. */
@@ -11,9 +13,11 @@ const DUPLICATE_WINDOW_MS = 90 * DAY_MS;
 
 /** Returns the captures that were merged into `capture`. */
 export function listMergedCaptures(batch: Batch, capture: ParsedCapture): ParsedCapture[] {
-  return listEqualAmountCaptures(batch, capture, DUPLICATE_WINDOW_MS).filter(
-    ({ duplicateOfId }) => duplicateOfId === capture.id,
-  );
+  const range = getRangeAround(capture.receivedAt, DUPLICATE_WINDOW_MS);
+  return batch.captures
+    .listByKeys([getMergedCaptureKey(capture.id)], range)
+    .filter(isParsedCapture)
+    .sort(compareArrival);
 }
 
 /** True when the amount returned to the wallet between the two texts, and no time or reference ties them together. */
@@ -55,9 +59,7 @@ function matchGroup(
 /** Returns the text or notification that `capture` repeats. Of two pending captures, the later one is the duplicate. */
 export function findDuplicate(batch: Batch, capture: ParsedCapture): DuplicateMatch | undefined {
   if (capture.channel === 'import') return undefined;
-  const others = listEqualAmountCaptures(batch, capture, DUPLICATE_WINDOW_MS).filter(
-    ({ channel }) => channel !== 'import',
-  );
+  const others = listEqualAmountCaptures(batch, capture, DUPLICATE_WINDOW_MS, (other) => isComparable(capture, other));
   const matches: DuplicateMatch[] = [];
   for (const [originalId, group] of groupBy(others, ({ id, duplicateOfId }) => duplicateOfId ?? id)) {
     const original = batch.captures.findById(originalId);

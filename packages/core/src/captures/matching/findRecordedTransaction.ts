@@ -1,4 +1,4 @@
-import { countDaysBetween, DAY_MS, HOUR_MS, type Instant } from '../../calendar';
+import { countDaysBetween, DAY_MS, HOUR_MS } from '../../calendar';
 import { getBalanceChange, isOwnMovement } from '../../ledger';
 import type { Draft, Transaction } from '../../records';
 import { listSourceCaptures, type Batch } from '../batch/batch';

@@ -2,18 +2,23 @@ import { DAY_MS, MINUTE_MS } from '../../calendar';
 import { sumBy } from '../../lists';
 import type { Draft, Transaction } from '../../records';
 import type { Batch } from '../batch/batch';
-import { getPurchaseKey, REFUND_KEY } from '../batch/indexKeys';
+import { getLinkedRefundKey, getPurchaseKey } from '../batch/indexKeys';
+import type { IndexKey } from '../batch/recordIndex';
 import { areNamesSimilar, hasNameConflict, includesName } from '../names';
-import { getGapMs, hasEqualAmount, selectBestMatch, type TransactionMatch } from './match';
+import { getGapMs, hasEqualAmount, type TransactionMatch } from './match';
 
 export const REFUND_WINDOW_MS = 120 * DAY_MS;
 /** The text of an instant reversal can arrive before that of its purchase. */
 const REORDER_TOLERANCE_MS = 10 * MINUTE_MS;
 
-/** Returns the refunds in the period in which `purchase` can be refunded. */
-export function listLaterRefunds(batch: Batch, { occurredAt }: Draft<Transaction>): Draft<Transaction>[] {
+/** Returns the refunds with `key` in the period in which `purchase` can be refunded. */
+export function listLaterRefunds(
+  batch: Batch,
+  { occurredAt }: Draft<Transaction>,
+  key: IndexKey,
+): Draft<Transaction>[] {
   const range = { startAt: occurredAt - REORDER_TOLERANCE_MS, endAt: occurredAt + REFUND_WINDOW_MS };
-  return batch.transactions.listByKeys([REFUND_KEY], range);
+  return batch.transactions.listByKeys([key], range);
 }
 
 function getAmountIn(transaction: Draft<Transaction>, currency: string): number {
@@ -22,8 +27,8 @@ function getAmountIn(transaction: Draft<Transaction>, currency: string): number 
 }
 
 function fitsUnrefundedAmount(batch: Batch, refund: Draft<Transaction>, purchase: Draft<Transaction>): boolean {
-  const otherRefunds = listLaterRefunds(batch, purchase).filter(
-    ({ id, refundOfId }) => refundOfId === purchase.id && id !== refund.id,
+  const otherRefunds = listLaterRefunds(batch, purchase, getLinkedRefundKey(purchase.id)).filter(
+    ({ id }) => id !== refund.id,
   );
   const refundedMinor = sumBy(otherRefunds, (otherRefund) => getAmountIn(otherRefund, refund.currency));
   return refundedMinor + refund.amountMinor <= getAmountIn(purchase, refund.currency);
@@ -63,8 +68,10 @@ export function findRefundedPurchase(
   if (credit.direction !== 'credit' || credit.categoryId === 'salary' || credit.type === 'topup') return undefined;
   const range = { startAt: credit.occurredAt - REFUND_WINDOW_MS, endAt: credit.occurredAt + REORDER_TOLERANCE_MS };
   const keys = credit.isRefund ? [credit.amountMinor, getPurchaseKey(credit.merchant)] : [credit.amountMinor];
-  const matches = [...batch.transactions.listByKeys(keys, range), ...pendingPurchases]
-    .filter((purchase) => canRefund(credit, purchase) && fitsUnrefundedAmount(batch, credit, purchase))
-    .map((transaction): TransactionMatch => ({ kind: 'refund', isCertain: true, transaction }));
-  return selectBestMatch(matches, (purchase) => getMatchCost(credit, purchase));
+  const best = [...batch.transactions.listByKeys(keys, range), ...pendingPurchases]
+    .filter((purchase) => canRefund(credit, purchase))
+    .map((purchase) => ({ purchase, cost: getMatchCost(credit, purchase) }))
+    .sort((first, second) => first.cost - second.cost || (first.purchase.id < second.purchase.id ? -1 : 1))
+    .find(({ purchase }) => fitsUnrefundedAmount(batch, credit, purchase));
+  return best && { kind: 'refund', isCertain: true, transaction: best.purchase };
 }

@@ -1,5 +1,6 @@
 import type { Draft, Transaction } from '../../records';
 import { listEqualAmountCaptures, type Batch } from '../batch/batch';
+import type { ParsedCapture } from '../captureFields';
 import { preparePosting, type Posting } from '../posting/preparePosting';
 import { isCreditFromPersonalNumber } from '../routing/walletIdentity';
 import { findDuplicate } from './findDuplicate';
@@ -17,8 +18,9 @@ export interface MatchResult {
 
 /** Returns the transactions that the pending captures of an equal amount and the opposite direction would create. */
 export function listPendingOpposites(batch: Batch, { capture }: Posting, toleranceMs: number): Draft<Transaction>[] {
-  return listEqualAmountCaptures(batch, capture, toleranceMs)
-    .filter(({ state, parsed }) => state === 'pending' && parsed.direction !== capture.parsed.direction)
+  const isPendingOpposite = ({ state, parsed }: ParsedCapture): boolean =>
+    state === 'pending' && parsed.direction !== capture.parsed.direction;
+  return listEqualAmountCaptures(batch, capture, toleranceMs, isPendingOpposite)
     .filter((other) => !isCreditFromPersonalNumber(batch.data, other))
     .map((other) => preparePosting(batch, other).transaction)
     .filter((transaction) => transaction !== undefined);

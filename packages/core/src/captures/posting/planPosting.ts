@@ -2,13 +2,13 @@ import { listPaymentWallets, planCashWallet, planRate } from '../../ledger';
 import { calculateRate } from '../../money';
 import type { Draft, Movement, Transaction } from '../../records';
 import { addChanges, findLiveTransaction, saveCapture, saveTransaction, type Batch } from '../batch/batch';
+import { getUnlinkedRefundKey } from '../batch/indexKeys';
 import type { ParsedCapture } from '../captureFields';
 import { AUTO_POST_CONFIDENCE } from '../confidence';
 import { hasSameText } from '../matching/compareAlerts';
 import { isFeeRow } from '../matching/findRecordedTransaction';
 import { findRefundedPurchase, listLaterRefunds } from '../matching/findRefundedPurchase';
 import type { CaptureMatch } from '../matching/match';
-import { areNamesSimilar } from '../names';
 import { isQuotaExempt } from '../quota';
 import { CaptureError } from './captureError';
 import { completeTransaction, isSameMovement, joinSides, linkRefund, pickMovement } from './combineTransactions';
@@ -70,11 +70,10 @@ function mergeDuplicate(batch: Batch, { capture, mergedCaptures }: Posting, orig
   }
 }
 
-/** Links the refunds that were posted before their purchase. */
+/** Links the captured refunds that were posted before their purchase. */
 function linkLaterRefunds(batch: Batch, purchase: Draft<Transaction>): void {
-  for (const refund of listLaterRefunds(batch, purchase)) {
-    if (refund.refundOfId !== undefined || !areNamesSimilar(refund.merchant, purchase.merchant)) continue;
-    if (findRefundedPurchase(batch, refund)?.transaction.id !== purchase.id) continue;
+  for (const refund of listLaterRefunds(batch, purchase, getUnlinkedRefundKey(purchase.merchant))) {
+    if (refund.captureId === undefined || findRefundedPurchase(batch, refund)?.transaction.id !== purchase.id) continue;
     saveTransaction(batch, { ...refund, refundOfId: purchase.id });
   }
 }

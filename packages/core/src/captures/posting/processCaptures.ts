@@ -19,9 +19,7 @@ export function findPendingCapture(batch: Batch, captureId: string): ParsedCaptu
 
 /** Returns the pending captures whose match can change when `capture` arrives or posts. */
 export function listRelatedPendingCaptures(batch: Batch, capture: Draft<Capture>): ParsedCapture[] {
-  return listEqualAmountCaptures(batch, capture, (BOOKING_DAY_COUNT + 1) * DAY_MS).filter(
-    ({ state }) => state === 'pending',
-  );
+  return listEqualAmountCaptures(batch, capture, (BOOKING_DAY_COUNT + 1) * DAY_MS, ({ state }) => state === 'pending');
 }
 
 /** A capture left over from a full month waits for the user, so that it never takes the new month's slots unasked. */
