@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { createContext, useContext, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
@@ -47,6 +47,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
   const isTabScreen = useContext(BottomTabBarHeightContext) !== undefined;
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
@@ -54,8 +55,8 @@ export function Screen({
   const isKeyboardVisible = useIsKeyboardVisible();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
-  // Read once: `canGoBack` describes the whole stack, so it turns true for a root screen that another one covers.
-  const [canGoBack] = useState(() => !isTabScreen && navigation?.canGoBack());
+  // `navigation.canGoBack()` describes the whole stack, so it is true even for a covered first screen.
+  const canGoBack = !isTabScreen && navigation?.getState().routes[0]?.key !== route?.key;
 
   const bottomInset = useBottomPadding() + (isTabScreen && !isKeyboardVisible ? TAB_BAR_HEIGHT : 0);
   const paddingBottom = CONTENT_END_GAP + (footer ? 0 : bottomInset);
