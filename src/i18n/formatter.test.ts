@@ -65,3 +65,7 @@ test('formatPercent rounds to maxDecimalCount', () => {
 test('formatDetails skips empty parts and isolates the other script', () => {
   expect(english.formatDetails('قهوة', undefined, '', 'Cash')).toBe('\u2068قهوة\u2069 · Cash');
 });
+
+test('formatTransfer keeps two Latin names right to left in Arabic', () => {
+  expect(arabic.formatTransfer('CIB', 'QNB')).toBe('\u200f\u2068CIB\u2069 ← \u2068QNB\u2069');
+});

@@ -1,7 +1,7 @@
 import type { Instant } from '@safi/core/calendar';
 import type { Language } from '@safi/core/records';
 
-import { isolateNumber, isolateText } from './bidi';
+import { isolateNumber, joinIsolatedParts } from './bidi';
 import { createDateFormatter, type DateFormatter } from './dateFormatter';
 import { createNumberFormatter, type NumberFormatter } from './numberFormatter';
 
@@ -25,7 +25,11 @@ export interface Formatter extends DateFormatter, NumberFormatter {
 
 export function createFormatter({ language, areAmountsHidden, timeZone, getNow }: FormatterSettings): Formatter {
   const joinParts = (parts: (string | false | undefined)[], separator: string): string =>
-    parts.flatMap((part) => (part ? [isolateText(part, language)] : [])).join(separator);
+    joinIsolatedParts(
+      parts.flatMap((part) => part || []),
+      separator,
+      language,
+    );
 
   return {
     ...createDateFormatter(language, timeZone, getNow),

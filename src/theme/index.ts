@@ -1,4 +1,4 @@
-export { FONT_FAMILIES, type FontWeight } from './fonts';
+export { FONT_FAMILIES, getFontFamily, type FontWeight } from './fonts';
 export { ThemeProvider } from './ThemeProvider';
 export * from './tokens';
 export { useTheme } from './useTheme';

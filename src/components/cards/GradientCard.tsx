@@ -14,7 +14,7 @@ export function GradientCard({
   ...frameProps
 }: CardProps & { tint?: Tint }): ReactNode {
   return (
-    <CardFrame className={joinClasses('rounded-hero p-gutter', className)} {...frameProps}>
+    <CardFrame className={joinClasses('rounded-hero px-gutter py-4', className)} {...frameProps}>
       <View className="absolute inset-0 overflow-hidden rounded-hero">
         <LinearGradient
           colors={GRADIENTS[tint]}

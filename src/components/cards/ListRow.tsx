@@ -56,7 +56,7 @@ export function ListRow({
   const contentClasses = joinClasses(
     'flex-1 flex-row gap-3',
     children ? 'items-start' : 'items-center',
-    isFlush ? 'min-h-11' : 'min-h-[60px] py-2.5',
+    isFlush ? onPress && 'min-h-11' : 'min-h-[60px] py-2.5',
   );
 
   const content = (

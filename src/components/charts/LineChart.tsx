@@ -6,12 +6,13 @@ import { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg
 import { useTheme, type Tint } from '../../theme';
 import { Text } from '../text/Text';
 import { ChartAnnotation, ChartFrame, MAX_CHART_FONT_SCALE, type ChartDatum } from './ChartFrame';
-import { createValueScale, type Point } from './chartGeometry';
+import { clampRatio, createValueScale, type Point } from './chartGeometry';
 import { ChartAxis, ChartLegend } from './ChartLabels';
 
 /** Keeps the marker inside the plot. */
 const INSET = 7;
 const END_LABEL_HEIGHT = 28;
+const END_LABEL_OFFSET_RATIO = 0.12;
 
 const generateLine = line().curve(curveMonotoneX);
 
@@ -52,6 +53,7 @@ export function LineChart({
   const lastIndex = Math.max(positionCount, values.length, comparisonValues.length) - 1;
   const getPosition = (index: number): number => (lastIndex > 0 ? index / lastIndex : 0.5);
   const getY = createValueScale([...values, ...comparisonValues], INSET, height - INSET);
+  const pointLabels = Array.from({ length: lastIndex + 1 }, (_, index) => points[index]?.label ?? '');
   const lastPoint = points.at(-1);
 
   function renderShapes(width: number, selectedIndex: number): ReactNode {
@@ -105,7 +107,10 @@ export function LineChart({
         renderShapes={renderShapes}
       >
         {hasEndLabel && lastPoint && (
-          <ChartAnnotation position={getPosition(points.length - 1)} top={getEndLabelTop(lastPoint.value)}>
+          <ChartAnnotation
+            position={clampRatio(getPosition(points.length - 1) + END_LABEL_OFFSET_RATIO)}
+            top={getEndLabelTop(lastPoint.value)}
+          >
             <Text
               variant="caption"
               weight="bold"
@@ -117,7 +122,7 @@ export function LineChart({
           </ChartAnnotation>
         )}
       </ChartFrame>
-      <ChartAxis labels={axisLabels ?? points.map((point) => point.label)} />
+      <ChartAxis labels={axisLabels ?? pointLabels} />
       {comparison && <ChartLegend entries={[{ name: comparison.name, color: colors.secondary, isDashed: true }]} />}
     </View>
   );

@@ -1,7 +1,7 @@
 import { startTransition, useContext, useRef, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { FONT_FAMILIES, TEXT_SIZES, useTheme } from '../../theme';
+import { getFontFamily, TEXT_SIZES, useTheme } from '../../theme';
 import { joinClasses } from '../joinClasses';
 import { FocusedFieldContext } from '../layout/FormScrollView';
 import { MAX_FONT_SCALE } from '../text/Text';
@@ -32,7 +32,7 @@ export function Input({
   trailing,
   ...inputProps
 }: InputProps): ReactNode {
-  const { colors, colorScheme, isRtl } = useTheme();
+  const { colors, colorScheme, direction, isRtl } = useTheme();
   const setFocusedField = useContext(FocusedFieldContext);
   const box = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -72,7 +72,7 @@ export function Input({
           inputProps.editable === false ? 'text-secondary' : 'text-foreground',
         )}
         style={{
-          fontFamily: FONT_FAMILIES[isRtl ? 'arabic' : 'latin'][isLarge ? 'semibold' : 'regular'],
+          fontFamily: getFontFamily(direction, isLarge ? 'semibold' : 'regular'),
           fontSize: TEXT_SIZES[isLarge ? 'display' : 'body'][0],
           // Unlike Text, TextInput takes a physical side.
           textAlign: isRtl ? 'right' : 'left',

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { detectTextDirection } from '../../i18n/bidi';
 import { HIDDEN_AMOUNT } from '../../i18n/numberFormatter';
 import { usePreferences } from '../../preferences';
-import { FONT_FAMILIES } from '../../theme';
+import { getFontFamily } from '../../theme';
 import { joinClasses } from '../joinClasses';
 import { splitBySpans } from './splitBySpans';
 import { Span, Text } from './Text';
@@ -32,7 +32,7 @@ export function HighlightedText({
 }: HighlightedTextProps): ReactNode {
   const areAmountsHidden = usePreferences((preferences) => preferences.areAmountsHidden);
   const direction = detectTextDirection(text);
-  const fontFamily = FONT_FAMILIES[direction === 'rtl' ? 'arabic' : 'latin'].regular;
+  const fontFamily = getFontFamily(direction, 'regular');
 
   return (
     <View className={joinClasses('rounded-inset px-3 py-2.5', SURFACE_CLASSES[surface], className)}>

@@ -6,7 +6,7 @@ import { useTranslation } from '../../i18n';
 import { LEFT_TO_RIGHT_ISOLATE, POP_ISOLATE } from '../../i18n/bidi';
 import { formatSignedDigits, HIDDEN_AMOUNT, NO_BREAK_SPACE, type AmountFormat } from '../../i18n/numberFormatter';
 import { usePreferences } from '../../preferences';
-import { FONT_FAMILIES, useTheme, type ColorRole } from '../../theme';
+import { FONT_FAMILIES, getFontFamily, useTheme, type ColorRole } from '../../theme';
 import { useAnimatedNumber } from '../motion/useAnimatedNumber';
 import { fitMoneyFontSizes, type MoneySize } from './moneySizes';
 import { Text, type TextProps } from './Text';
@@ -34,7 +34,7 @@ export function MoneyText({
   ...textProps
 }: MoneyTextProps): ReactNode {
   const { t, language } = useTranslation();
-  const { isRtl } = useTheme();
+  const { direction, isRtl } = useTheme();
   const { width: windowWidth } = useWindowDimensions();
   const isHidden = usePreferences((preferences) => preferences.areAmountsHidden);
   const displayedMinor = Math.round(useAnimatedNumber(amountMinor, isAnimated));
@@ -46,11 +46,11 @@ export function MoneyText({
   const [whole, fraction] = formatDigits(displayedMinor).split(/(?=\.)/);
 
   const currencyLabel = getCurrencyLabel(currency, language);
-  const spacedLabel = isRtl ? NO_BREAK_SPACE + currencyLabel : currencyLabel + NO_BREAK_SPACE;
-  const label = hasCurrencyLabel ? spacedLabel : '';
+  const label = hasCurrencyLabel ? currencyLabel : '';
+  const labelGap = hasCurrencyLabel && NO_BREAK_SPACE;
   const fontSizes = fitMoneyFontSizes({ whole: finalWhole, fraction: finalFraction, label }, size, windowWidth);
   const labelRun = hasCurrencyLabel && (
-    <NativeText style={{ fontSize: fontSizes.label, fontFamily: FONT_FAMILIES[isRtl ? 'arabic' : 'latin'].regular }}>
+    <NativeText style={{ fontSize: fontSizes.label, fontFamily: getFontFamily(direction, 'regular') }}>
       {label}
     </NativeText>
   );
@@ -68,7 +68,8 @@ export function MoneyText({
       }}
       {...textProps}
     >
-      {isRtl ? LEFT_TO_RIGHT_ISOLATE : labelRun}
+      {!isRtl && labelRun}
+      {isRtl ? LEFT_TO_RIGHT_ISOLATE : labelGap}
       {whole}
       {finalFraction !== '' && (
         <NativeText style={{ fontSize: fontSizes.fraction, fontFamily: FONT_FAMILIES.latin.regular }}>
@@ -76,6 +77,7 @@ export function MoneyText({
         </NativeText>
       )}
       {isRtl && POP_ISOLATE}
+      {isRtl && labelGap}
       {isRtl && labelRun}
     </Text>
   );

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { hasArabicLetter } from '../../i18n/bidi';
-import { FONT_FAMILIES, TEXT_SIZES, useTheme, type ColorRole, type FontWeight } from '../../theme';
+import { getScriptDirection, type Direction } from '../../i18n/bidi';
+import { getFontFamily, TEXT_SIZES, useTheme, type ColorRole, type FontWeight } from '../../theme';
 import { joinClasses } from '../joinClasses';
 
 export const MAX_FONT_SCALE = 2;
@@ -21,11 +21,12 @@ const VARIANTS = {
   micro: { size: 'micro', className: 'text-micro', weight: 'semibold' },
 } as const;
 
-// React Native has no `start` or `end` alignment: it swaps `left` and `right` in a right-to-left layout.
+// `text-start` follows the direction of the text, so text written against the layout takes the opposite class.
+// React Native has no such value: its `left` and `right` follow the direction of the layout.
 const ALIGNMENT_CLASSES = {
-  start: 'text-start native:text-left',
-  center: 'text-center',
-  end: 'text-end native:text-right',
+  start: { withLayout: 'text-start native:text-left', againstLayout: 'text-end native:text-left' },
+  center: { withLayout: 'text-center', againstLayout: 'text-center' },
+  end: { withLayout: 'text-end native:text-right', againstLayout: 'text-start native:text-right' },
 };
 
 export interface TextProps extends NativeTextProps {
@@ -36,9 +37,10 @@ export interface TextProps extends NativeTextProps {
   align?: keyof typeof ALIGNMENT_CLASSES;
 }
 
-function useFontScript(children: ReactNode): keyof typeof FONT_FAMILIES {
-  const { isRtl } = useTheme();
-  return isRtl || (typeof children === 'string' && hasArabicLetter(children)) ? 'arabic' : 'latin';
+/** A string in one script, such as a merchant name, keeps its own direction and typeface in either language. */
+function useWritingDirection(children: ReactNode): Direction {
+  const { direction } = useTheme();
+  return (typeof children === 'string' && getScriptDirection(children)) || direction;
 }
 
 export function Text({
@@ -51,16 +53,17 @@ export function Text({
   ...textProps
 }: TextProps): ReactNode {
   const { colors, direction } = useTheme();
-  const script = useFontScript(textProps.children);
+  const writingDirection = useWritingDirection(textProps.children);
   const [fontSize] = TEXT_SIZES[VARIANTS[variant].size];
+  const alignmentClasses = ALIGNMENT_CLASSES[align][writingDirection === direction ? 'withLayout' : 'againstLayout'];
 
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={joinClasses(VARIANTS[variant].className, ALIGNMENT_CLASSES[align], className)}
+      className={joinClasses(VARIANTS[variant].className, alignmentClasses, className)}
       style={[
-        { color: colors[color], fontFamily: FONT_FAMILIES[script][weight], writingDirection: direction },
-        script === 'arabic' && { lineHeight: Math.round(fontSize * ARABIC_LINE_HEIGHT_RATIO) },
+        { color: colors[color], fontFamily: getFontFamily(writingDirection, weight), writingDirection },
+        writingDirection === 'rtl' && { lineHeight: Math.round(fontSize * ARABIC_LINE_HEIGHT_RATIO) },
         style,
       ]}
       {...textProps}
@@ -73,11 +76,11 @@ type SpanProps = Pick<TextProps, 'children' | 'className' | 'color' | 'weight' |
 /** A run inside `Text` that keeps its size. */
 export function Span({ color = 'foreground', weight = 'semibold', ...textProps }: SpanProps): ReactNode {
   const { colors } = useTheme();
-  const script = useFontScript(textProps.children);
+  const writingDirection = useWritingDirection(textProps.children);
   return (
     <NativeText
       role={textProps.onPress && 'link'}
-      style={{ color: colors[color], fontFamily: FONT_FAMILIES[script][weight] }}
+      style={{ color: colors[color], fontFamily: getFontFamily(writingDirection, weight) }}
       {...textProps}
     />
   );
