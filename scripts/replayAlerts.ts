@@ -16,6 +16,7 @@ import { z } from 'zod';
 import { transformJsonLines } from './jsonLines';
 
 const USER_ID = 'replay';
+const PRO_EXPIRES_AT = Date.parse('2999-01-01');
 
 const sequenceSchema = z.object({
   country: countrySchema,
@@ -63,7 +64,7 @@ function createAccount({ country, mainCurrency: currency, wallets }: Sequence): 
   account.commitChanges(
     [
       { collection: 'users', record: { ...account.getData().profile, autoPost: true } },
-      { collection: 'entitlements', record: { id: USER_ID, plan: 'pro', proExpiresAt: Number.MAX_SAFE_INTEGER } },
+      { collection: 'entitlements', record: { id: USER_ID, plan: 'pro', proExpiresAt: PRO_EXPIRES_AT } },
       ...wallets.map(planWallet),
     ],
     0,
