@@ -33,6 +33,7 @@ export const rates: ArabicMessages<typeof english> = {
   latest: 'آخر سعر: {{price}} في {{date}}',
   update: 'تحديث السعر',
   chart: 'السعر من {{start}} إلى {{end}}',
+  noPrice: 'لا سعر بعد',
   history: 'السجلّ',
   fromAlert: 'من رسالة بنكية',
   remove: 'إزالة سعر {{date}}',

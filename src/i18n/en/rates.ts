@@ -16,6 +16,7 @@ export const rates = {
   latest: 'Latest: {{price}} on {{date}}',
   update: 'Update price',
   chart: 'Price from {{start}} to {{end}}',
+  noPrice: 'No price yet',
   history: 'History',
   fromAlert: 'From a bank text',
   remove: 'Remove the price from {{date}}',

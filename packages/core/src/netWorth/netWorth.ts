@@ -11,8 +11,8 @@ export interface NetWorth {
   totalMinor: number;
   /** The total if `lockedHoldings` were counted. */
   proTotalMinor: number;
-  /** The parts that have a counted holding. They add up to `totalMinor`. */
-  parts: { name: NetWorthPartName; amountMinor: number }[];
+  /** The counted parts, which add up to `totalMinor`. `share` compares their magnitudes, from 0 to 1. */
+  parts: { name: NetWorthPartName; amountMinor: number; share: number }[];
   /** Left out because the plan is free. */
   lockedHoldings: Holding[];
   /** Left out only because a rate or price is missing. */
@@ -48,10 +48,11 @@ export function getNetWorth(data: AccountData, now: Instant, date?: LocalDate): 
     const countedHoldings = holdings.filter((holding) => !isLocked(holding) && !holding.missingRate);
     return countedHoldings.length === 0 ? [] : { name, amountMinor: sumHoldings(countedHoldings) };
   });
+  const grossMinor = sumBy(parts, ({ amountMinor }) => Math.abs(amountMinor));
   return {
     totalMinor: sumBy(parts, ({ amountMinor }) => amountMinor),
     proTotalMinor: sumHoldings(allHoldings),
-    parts,
+    parts: parts.map((part) => ({ ...part, share: grossMinor === 0 ? 0 : Math.abs(part.amountMinor) / grossMinor })),
     lockedHoldings: allHoldings.filter(isLocked),
     unpricedHoldings: allHoldings.filter((holding) => !isLocked(holding) && holding.missingRate),
   };

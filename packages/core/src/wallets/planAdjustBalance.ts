@@ -21,8 +21,10 @@ export function planAdjustBalance(data: AccountData, adjustment: BalanceAdjustme
   const changeMinor = balanceMinor - getWalletBalance(data, wallet);
   if (changeMinor === 0) return [];
 
-  const check = checkBalance(data, wallet);
-  const fixChanges = planBalanceFix(data, { kind: 'adjustment', transactionId: `${transactionId}_bank`, walletId });
+  // Bank texts describe only the wallets of the personal ledger.
+  const check = data.ledger.isShared ? undefined : checkBalance(data, wallet);
+  const fix = { kind: 'adjustment', transactionId: `${transactionId}_bank`, walletId } as const;
+  const fixChanges = check ? planBalanceFix(data, fix) : [];
   const remainderMinor = changeMinor - (check?.status === 'differs' ? check.differenceMinor : 0);
   if (remainderMinor === 0) return fixChanges;
 

@@ -8,7 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 
 import { Button, DateTimeField, Notice, Sheet, Text, useZodForm } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { useNow, useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
 import { createDecimalSchema } from '../decimalSchema';
@@ -26,8 +26,7 @@ interface RateFormSheetProps {
 
 export function RateFormSheet({ initialPair, initialDate, onClose }: RateFormSheetProps): ReactNode {
   const { t, language } = useTranslation();
-  const { formatDate } = useFormatter();
-  const { formatAssetName, formatPrice } = useRateFormatter();
+  const { formatAssetName, formatLatestPrice } = useRateFormatter();
   const data = useAccountData();
   const today = useToday();
   const commitRates = useCommitRates();
@@ -64,10 +63,7 @@ export function RateFormSheet({ initialPair, initialDate, onClose }: RateFormShe
             : t(`rates.priceLabels.${kind}`)
         }
         labelAction={kind === 'currency' ? swapAction : undefined}
-        hint={
-          latest &&
-          t('rates.latest', { price: formatPrice(latest.price, pair.currency), date: formatDate(latest.date) })
-        }
+        hint={latest && formatLatestPrice(latest, pair.currency)}
         isLarge
         autoFocus
       />

@@ -8,17 +8,14 @@ import { MemberRateSheet } from './MemberRateSheet';
 import { RateFormSheet } from './RateFormSheet';
 
 interface RateSheetProps extends RatePair {
-  /** Default: true. */
-  isOpen?: boolean;
   /** The date that the form starts with. Default: today. */
   date?: LocalDate;
   onClose: () => void;
 }
 
 /** Asks for the price of `asset` in `currency`. Saving completes the transactions that waited for it. */
-export function RateSheet({ isOpen = true, date, onClose, ...pair }: RateSheetProps): ReactNode {
+export function RateSheet({ date, onClose, ...pair }: RateSheetProps): ReactNode {
   const data = useAccountData();
-  if (!isOpen) return null;
   if (!isLedgerOwner(data)) return <MemberRateSheet onClose={onClose} />;
   return <RateFormSheet initialPair={orientPair(data, pair)} initialDate={date} onClose={onClose} />;
 }

@@ -1,8 +1,8 @@
 import { getCurrencyLabel, getCurrencyName } from '@safi/core/countries';
-import { findWallet } from '@safi/core/ledger';
+import { findWallet, type DatedPrice } from '@safi/core/ledger';
 import { getRateKind } from '@safi/core/rates';
 
-import { useTranslation } from '../../../i18n';
+import { useFormatter, useTranslation } from '../../../i18n';
 import { isolateNumber } from '../../../i18n/bidi';
 import { NO_BREAK_SPACE } from '../../../i18n/numberFormatter';
 import { useAccountData } from '../../../storage';
@@ -15,6 +15,8 @@ interface RateFormatter {
   formatNumber: (decimal: string) => string;
   /** "EGP 49.55". A price is public, so it shows while amounts are hidden. */
   formatPrice: (price: string, currency: string) => string;
+  /** "Latest: EGP 49.55 on 6 January". */
+  formatLatestPrice: (latest: DatedPrice, currency: string) => string;
   /** "US Dollar", "Gold", or the name of a shares or fund wallet. */
   formatAssetName: (asset: string) => string;
   /** What one price buys: "1 USD", "1 share". */
@@ -23,6 +25,7 @@ interface RateFormatter {
 
 export function useRateFormatter(): RateFormatter {
   const { t, language } = useTranslation();
+  const { formatDate } = useFormatter();
   const data = useAccountData();
 
   function formatNumber(decimal: string): string {
@@ -30,12 +33,16 @@ export function useRateFormatter(): RateFormatter {
     return isolateNumber((value < 1 ? SMALL_NUMBER_FORMAT : NUMBER_FORMAT).format(value), language);
   }
 
+  function formatPrice(price: string, currency: string): string {
+    const parts = [getCurrencyLabel(currency, language), formatNumber(price)];
+    return (language === 'ar' ? parts.reverse() : parts).join(NO_BREAK_SPACE);
+  }
+
   return {
     formatNumber,
-    formatPrice: (price, currency) => {
-      const parts = [getCurrencyLabel(currency, language), formatNumber(price)];
-      return (language === 'ar' ? parts.reverse() : parts).join(NO_BREAK_SPACE);
-    },
+    formatPrice,
+    formatLatestPrice: ({ price, date }, currency) =>
+      t('rates.latest', { price: formatPrice(price, currency), date: formatDate(date) }),
     formatAssetName: (asset) => {
       const kind = getRateKind(data, asset) ?? 'fund';
       if (kind === 'currency') return getCurrencyName(asset, language);

@@ -1,6 +1,6 @@
-import { formatDecimal, parseAmount } from '@safi/core/money';
+import { formatDecimal, parseAmount, parseDecimal } from '@safi/core/money';
 import type { Draft, Wallet } from '@safi/core/records';
-import { hasInstitution } from '@safi/core/wallets';
+import { calculateAssetValue, hasInstitution } from '@safi/core/wallets';
 
 import { isOwedBalance, type WalletFormOutput, type WalletFormValues } from './walletFormSchema';
 
@@ -38,6 +38,14 @@ export function getSignedBalance(output: Pick<WalletFormOutput, 'type' | 'cardBa
 export function getPreviewBalance(values: WalletFormValues): number {
   const result = parseAmount(values.balance, values.currency);
   return getSignedBalance({ ...values, balance: result.isValid ? result.amountMinor : 0 });
+}
+
+/** Returns an asset's value for a live preview, at the typed price or else `knownPrice`. Undefined without either. */
+export function getPreviewAssetValue(values: WalletFormValues, knownPrice: string | undefined): number | undefined {
+  const price = parseDecimal(values.price) ?? knownPrice;
+  const karat = values.type === 'gold' ? values.karat : undefined;
+  const asset = { currency: values.currency, units: parseDecimal(values.units), karat };
+  return price === undefined ? undefined : calculateAssetValue(asset, price);
 }
 
 /** Applies the form's output to `base`: an existing wallet, or the identity of a new one. */

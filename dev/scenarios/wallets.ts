@@ -1,0 +1,134 @@
+import { HOUR_MS } from '@safi/core/calendar';
+import {
+  buildTestTransaction,
+  buildTestWallet,
+  TEST_LEDGER_ID,
+  TEST_NOW,
+  TEST_PRO_ENTITLEMENT,
+} from '@safi/core/testing';
+
+import type { Scenario } from '../automation/scenario';
+import { buildBankTextRecords } from '../fixtures/bankTextRecords';
+import { WALLET_IDS } from '../seed/data/wallets';
+
+const WALLETS_TAB: Scenario['route'] = ['Tabs', { screen: 'Wallets' }];
+const getDetailRoute = (walletId: string): Scenario['route'] => ['WalletDetail', { walletId }];
+
+const euroWallet = buildTestWallet({
+  id: 'euros',
+  name: 'Trip money',
+  type: 'cash',
+  currency: 'EUR',
+  openingBalanceMinor: 340_00,
+});
+const euroRate = {
+  id: 'euroRate',
+  ledgerId: TEST_LEDGER_ID,
+  asset: 'EUR',
+  currency: 'EGP',
+  price: '54.2',
+  date: '2027-01-10',
+  source: 'user',
+} as const;
+const archivedWallets = [
+  buildTestWallet({ id: 'oldBank', name: 'NBE Savings', last4: ['2208'], openingBalanceMinor: 312_40, archived: true }),
+  buildTestWallet({ id: 'oldCard', name: 'Student card', type: 'card', archived: true }),
+];
+const unpricedRecords = {
+  wallets: [
+    euroWallet,
+    buildTestWallet({ id: 'shares', name: 'Telecom Egypt', type: 'shares', units: '150' }),
+    ...archivedWallets,
+  ],
+  transactions: [
+    buildTestTransaction({ walletId: 'euros', currency: 'EUR', amountMinor: 18_50, occurredAt: TEST_NOW - HOUR_MS }),
+  ],
+};
+const LONG_NAME = 'Commercial International Bank joint savings account';
+
+export const scenarios: Scenario[] = [
+  { name: 'overview', route: WALLETS_TAB },
+  { name: 'breakdown', route: WALLETS_TAB, steps: ({ press, t }) => press(t('wallets.netWorth.title')) },
+  { name: 'hidden', route: WALLETS_TAB, steps: ({ press, t }) => press(t('wallets.hideAmounts')) },
+  { name: 'empty', route: WALLETS_TAB, account: 'empty' },
+  {
+    name: 'freePlan',
+    route: WALLETS_TAB,
+    account: 'free',
+    records: { wallets: [euroWallet], rates: [euroRate] },
+    height: 1080,
+  },
+  { name: 'missingRates', route: WALLETS_TAB, records: unpricedRecords, height: 1080 },
+  {
+    name: 'largeAmounts',
+    route: WALLETS_TAB,
+    account: 'empty',
+    records: {
+      entitlements: [TEST_PRO_ENTITLEMENT],
+      wallets: [
+        buildTestWallet({ name: LONG_NAME, last4: ['4417'], openingBalanceMinor: 98_765_432_100_50 }),
+        { ...euroWallet, name: LONG_NAME, openingBalanceMinor: 12_345_678_90 },
+      ],
+      transactions: [buildTestTransaction({ amountMinor: 1_234_567_890_25 })],
+      rates: [euroRate],
+    },
+  },
+  { name: 'bank', route: getDetailRoute(WALLET_IDS.bank), height: 1080 },
+  {
+    name: 'bankDiffers',
+    route: getDetailRoute('bank'),
+    account: 'empty',
+    records: buildBankTextRecords('4,550.00'),
+    height: 1080,
+  },
+  { name: 'creditCard', route: getDetailRoute(WALLET_IDS.card) },
+  { name: 'gold', route: getDetailRoute(WALLET_IDS.gold) },
+  { name: 'foreignCash', route: getDetailRoute(WALLET_IDS.dollars) },
+  {
+    name: 'adjustBalance',
+    route: getDetailRoute(WALLET_IDS.card),
+    steps: ({ press, t }) => press(t('wallets.detail.adjust')),
+  },
+  {
+    name: 'archiveWithBalance',
+    route: getDetailRoute(WALLET_IDS.mobile),
+    steps: async ({ press, t }) => {
+      await press(t('common.actions.more'));
+      await press(t('wallets.archive.action'));
+    },
+  },
+  { name: 'archivedList', route: 'ArchivedWallets', account: 'empty', records: { wallets: archivedWallets } },
+  { name: 'archivedWallet', route: getDetailRoute('oldBank'), account: 'empty', records: { wallets: archivedWallets } },
+  {
+    name: 'formCard',
+    route: 'WalletForm',
+    account: 'empty',
+    height: 1340,
+    steps: async ({ press, fill, t }) => {
+      await press(t('common.walletTypes.card'));
+      await fill(t('wallets.form.owed'), '3250');
+      await fill(t('wallets.form.last4'), '9');
+      await press(t('common.actions.save'));
+    },
+  },
+  { name: 'formEdit', route: ['WalletForm', { walletId: WALLET_IDS.bank }], height: 1340 },
+  {
+    name: 'formGold',
+    route: 'WalletForm',
+    height: 1080,
+    steps: async ({ press, fill, t }) => {
+      await press(t('common.walletTypes.gold'));
+      await fill(t('wallets.form.units.gold'), '12.5');
+    },
+  },
+  { name: 'rates', route: 'Rates', records: unpricedRecords },
+  { name: 'ratesEmpty', route: 'Rates', account: 'empty' },
+  {
+    name: 'rateSheet',
+    route: 'Rates',
+    account: 'empty',
+    records: unpricedRecords,
+    steps: ({ press, t }) => press(t('rates.enter')),
+  },
+  { name: 'rateHistory', route: ['RateHistory', { asset: 'USD', currency: 'EGP' }] },
+];

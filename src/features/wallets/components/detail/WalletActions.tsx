@@ -1,0 +1,69 @@
+import { isAssetWallet, isLedgerOwner } from '@safi/core/ledger';
+import type { Wallet } from '@safi/core/records';
+import { getAssetPair } from '@safi/core/wallets';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Plus from 'lucide-react-native/icons/plus';
+import Scale from 'lucide-react-native/icons/scale';
+import Tag from 'lucide-react-native/icons/tag';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, Text, Touchable, type Action } from '../../../../components';
+import { useTranslation } from '../../../../i18n';
+import { useAppNavigation } from '../../../../navigation/useAppNavigation';
+import { useAccountData } from '../../../../storage';
+import { RateSheet } from '../../../rates/components/RateSheet';
+import { useTransferAction } from '../../hooks/useTransferAction';
+import { AdjustBalanceSheet } from './AdjustBalanceSheet';
+
+function ActionTile({ icon, label, onPress }: Required<Action>): ReactNode {
+  return (
+    <Touchable
+      onPress={onPress}
+      className="flex-1 items-center gap-1 rounded-card border border-border bg-card px-1.5 py-3"
+    >
+      <Icon icon={icon} size={20} color="link" />
+      <Text variant="caption" weight="semibold" color="foreground" align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function WalletActions({ wallet }: { wallet: Wallet }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canEdit = isLedgerOwner(useAccountData());
+  const transferAction = useTransferAction(wallet);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = (): void => setIsSheetOpen(true);
+  const closeSheet = (): void => setIsSheetOpen(false);
+  const walletId = wallet.id;
+
+  if (!isAssetWallet(wallet)) {
+    return (
+      <View className="flex-row gap-2">
+        <ActionTile
+          icon={Plus}
+          label={t('wallets.detail.addTransaction')}
+          onPress={() => navigation.push('TransactionForm', { walletId })}
+        />
+        <ActionTile icon={ArrowLeftRight} {...transferAction} />
+        <ActionTile icon={Scale} label={t('wallets.detail.adjust')} onPress={openSheet} />
+        {isSheetOpen && <AdjustBalanceSheet wallet={wallet} onClose={closeSheet} />}
+      </View>
+    );
+  }
+  if (!canEdit) return null;
+  return (
+    <View className="flex-row gap-2">
+      <ActionTile icon={Tag} label={t('rates.update')} onPress={openSheet} />
+      <ActionTile
+        icon={Scale}
+        label={t('wallets.detail.changeUnits')}
+        onPress={() => navigation.navigate('WalletForm', { walletId })}
+      />
+      {isSheetOpen && <RateSheet {...getAssetPair(wallet)} onClose={closeSheet} />}
+    </View>
+  );
+}

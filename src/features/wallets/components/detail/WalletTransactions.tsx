@@ -1,0 +1,42 @@
+import type { Wallet } from '@safi/core/records';
+import { listRecentTransactions } from '@safi/core/wallets';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactNode } from 'react';
+
+import { EmptyState, ListCard, SectionHeader } from '../../../../components';
+import { useTranslation } from '../../../../i18n';
+import { useAppNavigation } from '../../../../navigation/useAppNavigation';
+import { useAccountData } from '../../../../storage';
+import { TransactionRow } from '../../../transactions/components/TransactionRow';
+
+const MAX_ROW_COUNT = 10;
+
+export function WalletTransactions({ wallet }: { wallet: Wallet }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const transactions = listRecentTransactions(useAccountData(), wallet.id, MAX_ROW_COUNT);
+  if (transactions.length === 0)
+    return (
+      <EmptyState
+        icon={ReceiptText}
+        scene="list"
+        title={t('wallets.detail.emptyTitle')}
+        message={t('wallets.detail.emptyMessage')}
+      />
+    );
+
+  const openList = (): void => navigation.push('TransactionList', { title: wallet.name, walletId: wallet.id });
+  return (
+    <>
+      <SectionHeader
+        title={t('wallets.detail.transactions')}
+        action={{ label: t('common.actions.seeAll'), onPress: openList }}
+      />
+      <ListCard>
+        {transactions.map((transaction) => (
+          <TransactionRow key={transaction.id} transaction={transaction} walletId={wallet.id} hasDate />
+        ))}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import type { NetWorth, NetWorthTrend } from '@safi/core/netWorth';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card, Divider, KeyValueRow, MoneyText, Notice, ProgressBar, Sheet } from '../../../../components';
+import { useFormatter, useTranslation } from '../../../../i18n';
+
+export interface NetWorthFigures {
+  netWorth: NetWorth;
+  trend: NetWorthTrend;
+  currency: string;
+}
+
+export function NetWorthSheet({
+  netWorth,
+  trend,
+  currency,
+  onClose,
+}: NetWorthFigures & { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDetails } = useFormatter();
+  const uncountedNames = [...netWorth.lockedHoldings, ...netWorth.unpricedHoldings].map(({ name }) => name);
+
+  return (
+    <Sheet isOpen onClose={onClose} title={t('wallets.netWorth.title')} subtitle={t('wallets.netWorth.subtitle')}>
+      <Card className="gap-3">
+        {netWorth.parts.map(({ name, amountMinor, share }) => (
+          <View key={name} className="gap-1">
+            <KeyValueRow
+              label={t(`wallets.netWorth.parts.${name}`)}
+              value={<MoneyText amountMinor={amountMinor} currency={currency} />}
+            />
+            <ProgressBar
+              ratio={share}
+              tint={amountMinor < 0 ? 'purple' : 'blue'}
+              accessibilityLabel={t(`wallets.netWorth.parts.${name}`)}
+            />
+          </View>
+        ))}
+        {netWorth.parts.length > 0 && <Divider />}
+        <View>
+          <KeyValueRow
+            isTotal
+            label={t('wallets.netWorth.total')}
+            value={<MoneyText amountMinor={netWorth.totalMinor} currency={currency} size="medium" hasCurrencyLabel />}
+          />
+          <KeyValueRow
+            label={t('wallets.netWorth.monthChange')}
+            value={
+              <MoneyText
+                amountMinor={trend.changeMinor}
+                currency={currency}
+                size="small"
+                sign="always"
+                color={trend.changeMinor > 0 ? 'income' : 'secondary'}
+              />
+            }
+          />
+        </View>
+      </Card>
+      {uncountedNames.length > 0 && (
+        <Notice tint="amber" message={t('wallets.netWorth.leftOut', { names: formatDetails(...uncountedNames) })} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,36 @@
+import type { NetWorth } from '@safi/core/netWorth';
+import Crown from 'lucide-react-native/icons/crown';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button, Card, KeyValueRow, ListRow, MoneyText } from '../../../../components';
+import { useTranslation } from '../../../../i18n';
+import { useProFeature } from '../../../pro/hooks/useProFeature';
+
+/** Shows a free account what its net worth would be with the wallets that only Pro counts. */
+export function ProPreviewCard({ netWorth, currency }: { netWorth: NetWorth; currency: string }): ReactNode {
+  const { t } = useTranslation();
+  const { openPro } = useProFeature('assetWallets');
+  const { lockedHoldings, proTotalMinor } = netWorth;
+
+  return (
+    <Card className="gap-3">
+      <ListRow
+        isFlush
+        icon={Crown}
+        tint="amber"
+        title={t('wallets.pro.title', { count: lockedHoldings.length })}
+        subtitle={t('wallets.pro.message')}
+      />
+      {lockedHoldings.every(({ missingRate }) => !missingRate) && (
+        <View className="rounded-inset bg-background px-3 py-2">
+          <KeyValueRow
+            label={t('wallets.pro.preview')}
+            value={<MoneyText amountMinor={proTotalMinor} currency={currency} hasCurrencyLabel />}
+          />
+        </View>
+      )}
+      <Button label={t('common.actions.seePro')} variant="tonal" size="small" onPress={openPro} />
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import { findWallet } from '@safi/core/ledger';
+import { planSaveRate } from '@safi/core/rates';
+import type { Wallet } from '@safi/core/records';
+import { getAssetPair, planSaveWallet } from '@safi/core/wallets';
+import { useState } from 'react';
+
+import { showToast, useDiscardGuard, useZodForm } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useServices } from '../../../services/services';
+import { useToday } from '../../../session';
+import { useAccountData, useRecordStore } from '../../../storage';
+import {
+  buildWallet,
+  createWalletFormSchema,
+  getWalletFormDefaults,
+  type WalletForm,
+  type WalletFormOutput,
+} from '../form';
+
+/** Edits `wallet`, or creates one without it. `submitForm` saves and leaves the screen. */
+export function useWalletForm(wallet: Wallet | undefined): { form: WalletForm; submitForm: () => Promise<void> } {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { clock, idGenerator } = useServices();
+  const { commitChanges } = useRecordStore();
+  const { ledger, profile } = useAccountData();
+  const today = useToday();
+  const [id] = useState(() => wallet?.id ?? idGenerator.createId());
+  const form = useZodForm(
+    createWalletFormSchema,
+    getWalletFormDefaults({ currency: ledger.currency, ...wallet, country: wallet?.country ?? profile.country }),
+  );
+  const { disableGuard } = useDiscardGuard(form.formState.isDirty);
+
+  async function saveWallet(output: WalletFormOutput): Promise<void> {
+    const { name, price } = output;
+    const now = clock.getNow();
+    await commitChanges((data) => {
+      const draft = buildWallet(
+        output,
+        findWallet(data, id) ?? { id, ledgerId: data.ledger.id, openingBalanceAt: now },
+      );
+      const priceChanges =
+        price === undefined ? [] : planSaveRate(data, { ...getAssetPair(draft), price, date: today });
+      return [...planSaveWallet(data, draft, now), ...priceChanges];
+    });
+    showToast({ message: wallet ? t('common.states.saved') : t('wallets.form.added', { name }) });
+    disableGuard();
+    navigation.goBack();
+  }
+
+  return { form, submitForm: form.handleSubmit(saveWallet) };
+}
