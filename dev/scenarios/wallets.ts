@@ -1,8 +1,8 @@
 import { HOUR_MS } from '@safi/core/calendar';
 import {
+  buildTestRate,
   buildTestTransaction,
   buildTestWallet,
-  TEST_LEDGER_ID,
   TEST_NOW,
   TEST_PRO_ENTITLEMENT,
 } from '@safi/core/testing';
@@ -21,15 +21,7 @@ const euroWallet = buildTestWallet({
   currency: 'EUR',
   openingBalanceMinor: 340_00,
 });
-const euroRate = {
-  id: 'euroRate',
-  ledgerId: TEST_LEDGER_ID,
-  asset: 'EUR',
-  currency: 'EGP',
-  price: '54.2',
-  date: '2027-01-10',
-  source: 'user',
-} as const;
+const euroRate = buildTestRate({ asset: 'EUR', price: '54.2' });
 const archivedWallets = [
   buildTestWallet({ id: 'oldBank', name: 'NBE Savings', last4: ['2208'], openingBalanceMinor: 312_40, archived: true }),
   buildTestWallet({ id: 'oldCard', name: 'Student card', type: 'card', archived: true }),

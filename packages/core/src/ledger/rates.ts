@@ -38,7 +38,8 @@ export function listPrices(data: RateData, { asset, currency }: RatePair): (Date
 /** Returns the latest price of `asset` in `currency` on or before `date`, else the earliest one after it. */
 export function findPrice(data: RateData, asset: string, currency: string, date: LocalDate): DatedPrice | undefined {
   const rates = indexNewestFirst(data.rates).get(getPairKey(asset, currency)) ?? [];
-  const rate = rates.find((candidate) => candidate.date <= date) ?? rates.at(-1);
+  const earliestDate = rates.at(-1)?.date;
+  const rate = rates.find((candidate) => candidate.date <= date || candidate.date === earliestDate);
   return rate && getDatedPrice(rate, asset);
 }
 

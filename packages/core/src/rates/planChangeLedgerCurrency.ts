@@ -31,7 +31,9 @@ export function canChangeLedgerCurrency(data: AccountData): boolean {
 /** Converts the amount that was counted. A transaction that was not counted stays marked as lacking a rate. */
 function planConvertTransaction({ data, currency, getPrice }: Conversion, transaction: Transaction): RecordChange[] {
   const countedMinor = getLedgerAmount(transaction, data.ledger.currency);
-  if (countedMinor === undefined || getLedgerAmount(transaction, currency) !== undefined) return [];
+  // A rate left by an earlier currency change is ignored, because it may be the mistake that the user is correcting.
+  const hasOriginalAmount = getLedgerAmount({ ...transaction, fxRate: undefined }, currency) !== undefined;
+  if (countedMinor === undefined || hasOriginalAmount) return [];
   const price = getPrice(transaction.localDate);
   const counted = { amountMinor: countedMinor, currency: data.ledger.currency };
   const fxRate =

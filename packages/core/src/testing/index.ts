@@ -7,6 +7,7 @@ import {
   type CollectionName,
   type Draft,
   type MemoryAccount,
+  type Rate,
   type RecordChange,
   type RecordOf,
   type Transaction,
@@ -60,6 +61,12 @@ export function buildTestTransaction(overrides: Partial<Transaction> = {}): Draf
     source: 'manual',
     ...overrides,
   };
+}
+
+/** The user's rate of EGP 50 for one USD on 1 January 2027. */
+export function buildTestRate(overrides: Partial<Rate> = {}): Draft<Rate> {
+  const rate = { asset: 'USD', currency: 'EGP', price: '50', date: '2027-01-01', ...overrides };
+  return { id: [rate.asset, rate.currency, rate.date].join('_'), ledgerId: TEST_LEDGER_ID, source: 'user', ...rate };
 }
 
 /** A free Egyptian account, created at the epoch, that holds `records`. */

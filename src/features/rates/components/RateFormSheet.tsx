@@ -16,7 +16,9 @@ import { useCommitRates } from '../hooks/useCommitRates';
 import { useRateFormatter } from '../hooks/useRateFormatter';
 import { DecimalField } from './DecimalField';
 
-const rateFormSchema = z.object({ price: createDecimalSchema(), date: localDateSchema });
+const assetPriceSchema = z.object({ price: createDecimalSchema(), date: localDateSchema });
+/** No unit of one currency is worth ten million of another. */
+const exchangeRateSchema = assetPriceSchema.extend({ price: createDecimalSchema({ maxWholeDigitCount: 7 }) });
 
 interface RateFormSheetProps {
   initialPair: RatePair;
@@ -31,9 +33,12 @@ export function RateFormSheet({ initialPair, initialDate, onClose }: RateFormShe
   const today = useToday();
   const commitRates = useCommitRates();
   const [pair, setPair] = useState(initialPair);
-  const form = useZodForm(rateFormSchema, { price: '', date: initialDate ?? today });
-
   const kind = getRateKind(data, pair.asset) ?? 'fund';
+  const form = useZodForm(kind === 'currency' ? exchangeRateSchema : assetPriceSchema, {
+    price: '',
+    date: initialDate ?? today,
+  });
+
   const latest = findPrice(data, pair.asset, pair.currency, today);
   const waitingCount = listMissingRates(data, useNow()).find(
     ({ asset, currency }) => getPairKey(asset, currency) === getPairKey(pair.asset, pair.currency),

@@ -1,0 +1,117 @@
+import { getRangeTotals, getWalletBalance } from '../ledger';
+import { getNetWorth } from '../netWorth';
+import {
+  buildTestData,
+  buildTestRate,
+  buildTestTransaction,
+  buildTestWallet,
+  createTestAccount,
+  TEST_NOW,
+  TEST_PRO_ENTITLEMENT,
+} from '../testing';
+import {
+  getRecentFlows,
+  getWalletRestriction,
+  getWalletTrend,
+  planAdjustBalance,
+  planCloseWallet,
+  planDeleteWallet,
+  planSaveWallet,
+} from '.';
+
+const TODAY = '2027-01-15';
+const bank = buildTestWallet({ openingBalanceMinor: 1_000_00 });
+const ids = { walletId: 'bank', transactionId: 'adjustment' };
+
+describe('planAdjustBalance', () => {
+  test.each([1_250_00, 0, -40_00])('brings the balance to %i', (balanceMinor) => {
+    const account = createTestAccount({ wallets: [bank], transactions: [buildTestTransaction()] });
+
+    account.commitChanges(planAdjustBalance(account.getData(), { ...ids, balanceMinor }, TEST_NOW), TEST_NOW);
+
+    expect(getWalletBalance(account.getData(), bank)).toBe(balanceMinor);
+  });
+
+  test('adds no spending', () => {
+    const account = createTestAccount({ wallets: [bank] });
+
+    account.commitChanges(planAdjustBalance(account.getData(), { ...ids, balanceMinor: 0 }, TEST_NOW), TEST_NOW);
+
+    expect(getRangeTotals(account.getData(), { startDate: TODAY, endDate: TODAY }).spentMinor).toBe(0);
+  });
+
+  test('changes nothing when the balance is already right', () => {
+    expect(planAdjustBalance(buildTestData({ wallets: [bank] }), { ...ids, balanceMinor: 1_000_00 }, TEST_NOW)).toEqual(
+      [],
+    );
+  });
+});
+
+describe('past net worth', () => {
+  const silver = buildTestWallet({ id: 'coins', type: 'silver', units: '100' });
+  const records = { entitlements: [TEST_PRO_ENTITLEMENT], rates: [buildTestRate({ asset: 'silver', price: '10' })] };
+
+  test.each([bank, silver])('is unchanged by closing a $type wallet', (wallet) => {
+    const account = createTestAccount({ ...records, wallets: [wallet] });
+
+    account.commitChanges(planCloseWallet(account.getData(), { ...ids, walletId: wallet.id }, TEST_NOW), TEST_NOW);
+
+    expect(getNetWorth(account.getData(), TEST_NOW, '2027-01-14').totalMinor).toBe(1_000_00);
+    expect(getNetWorth(account.getData(), TEST_NOW).totalMinor).toBe(0);
+  });
+
+  test('is unchanged by buying more units', () => {
+    const account = createTestAccount({ ...records, wallets: [silver] });
+
+    account.commitChanges(planSaveWallet(account.getData(), { ...silver, units: '150' }, TEST_NOW), TEST_NOW);
+
+    expect(getNetWorth(account.getData(), TEST_NOW, '2027-01-14').totalMinor).toBe(1_000_00);
+    expect(getNetWorth(account.getData(), TEST_NOW).totalMinor).toBe(1_500_00);
+  });
+});
+
+describe('restrictions', () => {
+  const transfer = buildTestTransaction({ walletId: 'other', type: 'transfer', counterpartWalletId: 'bank' });
+  const usedData = buildTestData({ wallets: [bank], transactions: [transfer] });
+
+  test('deletes a wallet that nothing refers to', () => {
+    expect(planDeleteWallet(buildTestData({ wallets: [bank] }), 'bank')).toMatchObject([{ record: { deleted: true } }]);
+  });
+
+  test('refuses to delete the counterpart of a transfer', () => {
+    expect(() => planDeleteWallet(usedData, 'bank')).toThrow('referenced');
+  });
+
+  test('refuses to delete the automatic cash wallet', () => {
+    const data = buildTestData({ wallets: [buildTestWallet({ id: 'cash_EGP', type: 'cash' })] });
+
+    expect(() => planDeleteWallet(data, 'cash_EGP')).toThrow('automaticCash');
+  });
+
+  test('refuses to change the currency of a wallet with transactions', () => {
+    expect(() => planSaveWallet(usedData, { ...bank, currency: 'USD' }, TEST_NOW)).toThrow('referenced');
+  });
+
+  test('counts a merchant rule as a reference', () => {
+    const data = buildTestData({
+      wallets: [bank],
+      merchantRules: [{ id: 'uber', merchantKey: 'uber', walletId: 'bank' }],
+    });
+
+    expect(getWalletRestriction(data, 'bank')).toBe('referenced');
+  });
+});
+
+test('the flows of the last 30 days explain the change in the wallet trend', () => {
+  const transactions = [
+    buildTestTransaction({ localDate: '2026-12-16' }),
+    buildTestTransaction({ localDate: '2026-12-17', amountMinor: 40_00, feeMinor: 2_00 }),
+    buildTestTransaction({ type: 'income', direction: 'credit', amountMinor: 500_00 }),
+  ];
+  const data = buildTestData({ wallets: [bank], transactions });
+
+  const points = data.wallets.flatMap((wallet) => getWalletTrend(data, wallet, TODAY));
+
+  expect([points[0]?.amountMinor, points.at(-1)?.amountMinor]).toEqual([900_00, 1_358_00]);
+  expect(getRecentFlows(data, 'bank', TODAY)).toEqual({ inflowMinor: 500_00, outflowMinor: 42_00 });
+});

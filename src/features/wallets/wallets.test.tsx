@@ -1,0 +1,207 @@
+import { getWalletBalance } from '@safi/core/ledger';
+import {
+  buildTestRate,
+  buildTestTransaction,
+  buildTestWallet,
+  TEST_PRO_ENTITLEMENT,
+  type TestRecords,
+} from '@safi/core/testing';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildBankTextRecords } from '../../../dev/fixtures/bankTextRecords';
+import { flushUpdates } from '../../../test/components/flushUpdates';
+import { renderApp } from '../../../test/components/renderApp';
+
+const entitlements = [TEST_PRO_ENTITLEMENT];
+const bank = buildTestWallet({ openingBalanceMinor: 1_000_00 });
+const dollars = buildTestWallet({
+  id: 'dollars',
+  name: 'Dollars',
+  type: 'cash',
+  currency: 'USD',
+  openingBalanceMinor: 100_00,
+});
+
+const renderTab = (records: TestRecords) => renderApp({ records, route: ['Tabs', { screen: 'Wallets' }] });
+const renderDetail = (records: TestRecords) => renderApp({ records, route: ['WalletDetail', { walletId: 'bank' }] });
+
+async function press(name: string, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await flushUpdates();
+}
+
+async function fillField(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await flushUpdates();
+}
+
+describe('Wallets tab', () => {
+  test('adds a first wallet from the empty state', async () => {
+    const { t } = await renderTab({});
+
+    await press(t('wallets.add'));
+    await press(t('common.walletTypes.cash'), 'radio');
+    await fillField(t('wallets.form.balance'), '860');
+    await press(t('common.actions.save'));
+
+    expect(screen.getByTestId('netWorth')).toHaveAccessibleName('860.00 EGP');
+  });
+
+  test('shows a free account what Pro would add', async () => {
+    const { t } = await renderTab({ wallets: [bank, dollars], rates: [buildTestRate()] });
+
+    expect(screen.getByTestId('netWorth')).toHaveAccessibleName('1,000.00 EGP');
+    expect(screen.getByText(t('wallets.notCounted'))).toBeOnTheScreen();
+    expect(screen.getByLabelText('6,000.00 EGP')).toBeOnTheScreen();
+  });
+
+  test('hides balances and asset units', async () => {
+    const { t } = await renderTab({ wallets: [bank, buildTestWallet({ id: 'ring', type: 'gold', units: '37' })] });
+    expect(screen.queryAllByText(/1,000|37/)).not.toHaveLength(0);
+
+    await press(t('wallets.hideAmounts'));
+
+    expect(screen.queryAllByText(/1,000|37/)).toHaveLength(0);
+  });
+});
+
+describe('Wallet form', () => {
+  test('names the wrong field and keeps what was typed', async () => {
+    const { t } = await renderApp({ route: 'WalletForm' });
+
+    await fillField(t('wallets.form.balance'), '250');
+    await press(t('common.actions.save'));
+
+    expect(screen.getByText(t('wallets.form.errors.name'))).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('250')).toBeOnTheScreen();
+  });
+
+  test('saves a second set of last digits', async () => {
+    const { t, getServerData } = await renderDetail({ wallets: [{ ...bank, last4: ['4417'] }] });
+
+    await press(t('wallets.edit'));
+    await press(t('wallets.form.addAnother'));
+    await fillField(`${t('wallets.form.last4')} (2)`, '9032');
+    await press(t('common.actions.save'));
+
+    expect((await getServerData()).wallets).toMatchObject([{ last4: ['4417', '9032'], openingBalanceMinor: 1_000_00 }]);
+  });
+
+  test('disables the currency of a wallet with transactions', async () => {
+    const { t } = await renderDetail({ wallets: [bank], transactions: [buildTestTransaction()] });
+
+    await press(t('wallets.edit'));
+
+    expect(screen.getByRole('button', { name: /^Currency/ })).toBeDisabled();
+  });
+
+  test('marks asset types as Pro on the free plan', async () => {
+    const { t } = await renderApp({ route: 'WalletForm' });
+
+    expect(screen.getByLabelText(t('wallets.form.lockedType', { type: 'Gold' }))).toBeOnTheScreen();
+  });
+
+  test('values new gold at the entered price', async () => {
+    const { t } = await renderTab({ entitlements });
+
+    await press(t('wallets.add'));
+    await press(t('common.walletTypes.gold'), 'radio');
+    await fillField(t('wallets.form.units.gold'), '8');
+    await fillField(t('rates.priceLabels.gold'), '5000');
+    await press(t('common.actions.save'));
+
+    expect(screen.getByTestId('netWorth')).toHaveAccessibleName('35,000.00 EGP');
+  });
+});
+
+describe('Wallet detail', () => {
+  test('adds the missing expense with one tap', async () => {
+    const { t, getServerData } = await renderDetail(buildBankTextRecords('4,550.00'));
+
+    await press(t('wallets.check.addExpense'));
+
+    expect(screen.getByText(t('wallets.check.matches'))).toBeOnTheScreen();
+    expect((await getServerData()).transactions[0]?.records).toContainEqual(
+      expect.objectContaining({ type: 'expense', amountMinor: 250_00 }),
+    );
+  });
+
+  test('stops offering the missing expense after a manual adjustment', async () => {
+    const { t } = await renderDetail(buildBankTextRecords('4,550.00'));
+
+    await press(t('wallets.detail.adjust'));
+    await fillField(t('wallets.adjust.actual'), '4500');
+    await press(t('common.actions.save'));
+
+    expect(screen.getByText(t('wallets.check.matches'))).toBeOnTheScreen();
+    expect(screen.getByLabelText('4,500.00 EGP')).toBeOnTheScreen();
+  });
+
+  test('adjusts a credit card by the amount owed', async () => {
+    const card = buildTestWallet({ type: 'card', openingBalanceMinor: -100_00 });
+    const { t, getServerData } = await renderDetail({ wallets: [card] });
+
+    await press(t('wallets.detail.adjust'));
+    await fillField(t('wallets.form.owed'), '340');
+    await press(t('common.actions.save'));
+
+    expect(getWalletBalance(await getServerData(), card)).toBe(-340_00);
+  });
+
+  test('asks about the remaining balance before archiving', async () => {
+    const { t, getServerData } = await renderDetail({ wallets: [bank] });
+
+    await press(t('common.actions.more'));
+    await press(t('wallets.archive.action'));
+    await press(t('wallets.archive.clear'));
+
+    const data = await getServerData();
+    expect(data.wallets).toMatchObject([{ archived: true }]);
+    expect(getWalletBalance(data, bank)).toBe(0);
+  });
+
+  test('restores an archived wallet', async () => {
+    const { t, getServerData } = await renderApp({
+      records: { wallets: [{ ...bank, archived: true }] },
+      route: 'ArchivedWallets',
+    });
+
+    await press(bank.name);
+    await press(t('wallets.archive.restore'));
+
+    expect((await getServerData()).wallets).toMatchObject([{ archived: false }]);
+  });
+
+  test('undoes the deletion of an unused wallet', async () => {
+    const { t, getServerData } = await renderDetail({ wallets: [bank] });
+    await press(t('common.actions.more'));
+    await press(t('wallets.remove.action'));
+    expect((await getServerData()).wallets).toHaveLength(0);
+
+    await press(t('common.actions.undo'));
+
+    expect((await getServerData()).wallets).toHaveLength(1);
+  });
+});
+
+describe('Rates', () => {
+  test('completes a transaction when its missing rate is entered', async () => {
+    const transactions = [buildTestTransaction({ walletId: 'dollars', currency: 'USD' })];
+    const { t, getServerData } = await renderApp({ records: { wallets: [dollars], transactions }, route: 'Rates' });
+
+    await press(t('rates.enter'));
+    await fillField(t('rates.priceLabels.currency', { currency: 'USD' }), '٤٩٫٥');
+    await press(t('common.actions.save'));
+
+    expect((await getServerData()).transactions[0]?.records).toMatchObject([{ fxRate: '49.5', fxCurrency: 'EGP' }]);
+  });
+
+  test('removes a price from the history', async () => {
+    const { t, getServerData } = await renderApp({ records: { rates: [buildTestRate()] }, route: 'Rates' });
+
+    await press('US Dollar');
+    await press(t('rates.remove', { date: '1 January' }));
+
+    expect((await getServerData()).rates).toEqual([]);
+  });
+});
