@@ -6,7 +6,7 @@ import { tagPhrases } from './tokens/tagPhrases';
 import { collectIndexes, getRangeSpan } from './tokens/token';
 import { tokenizeAlert } from './tokens/tokenizeAlert';
 
-export type AmountCandidate = Money & TextSpan;
+type AmountCandidate = Money & TextSpan;
 
 /** Returns every positive number of `text` that a user could mark as the amount. A span includes a stated currency. */
 export function findAmountCandidates(text: string, defaultCurrency: string): AmountCandidate[] {

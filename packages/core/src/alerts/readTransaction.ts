@@ -12,7 +12,7 @@ import { readMoneyFields } from './fields/readMoneyFields';
 import { selectAccounts } from './fields/selectAccounts';
 import { selectCounterparty } from './fields/selectCounterparty';
 
-export interface TransactionReading extends AlertFields {
+interface TransactionReading extends AlertFields {
   confidence: number;
 }
 

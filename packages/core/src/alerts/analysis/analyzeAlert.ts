@@ -58,6 +58,7 @@ export function analyzeAlert(text: string): AlertAnalysis {
   const sentences = readSentences(tokens);
   const selection = selectAmount(tokens, amounts, sentences);
   const allCues = mergeCues(sentences);
+  const mainSentences = selection ? selectMainSentences(sentences, selection) : sentences;
   const remarkIndexes = findRemarkIndexes(sentences, selection);
   return {
     tokens,
@@ -66,6 +67,6 @@ export function analyzeAlert(text: string): AlertAnalysis {
     accounts: findAccounts(tokens, amounts),
     names: names.filter((name) => name.position === 'line' || !remarkIndexes.has(name.firstIndex)),
     allCues,
-    cues: selection ? mergeCues(selectMainSentences(sentences, selection)) : allCues,
+    cues: mainSentences.length < sentences.length ? mergeCues(mainSentences) : allCues,
   };
 }

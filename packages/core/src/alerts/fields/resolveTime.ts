@@ -77,9 +77,12 @@ function isDateToken(token: AlertToken, index: number, tokens: readonly AlertTok
 
 function resolveInstant(date: LocalDate, times: readonly string[], receivedAt: Instant, timeZone: string): Instant {
   const [statedTime = getLocalTime(receivedAt, timeZone), otherTime] = times;
+  const statedInstant = getInstant(date, statedTime, timeZone);
   // The other half of the day is taken only when it is the time of arrival.
-  const otherInstant = otherTime === undefined ? Infinity : getInstant(date, otherTime, timeZone);
-  return Math.abs(receivedAt - otherInstant) <= HOUR_MS ? otherInstant : getInstant(date, statedTime, timeZone);
+  const isHalfDayOff = Math.abs(Math.abs(receivedAt - statedInstant) - DAY_MS / 2) <= HOUR_MS;
+  if (otherTime === undefined || !isHalfDayOff) return statedInstant;
+  const otherInstant = getInstant(date, otherTime, timeZone);
+  return Math.abs(receivedAt - otherInstant) <= HOUR_MS ? otherInstant : statedInstant;
 }
 
 /** Reads the first date of the text as the instant nearest before `receivedAt`. The result is never after it. */

@@ -25,7 +25,7 @@ export interface TokenRange {
 }
 
 export function hasTag(token: AlertToken | undefined, tag: Tag): boolean {
-  return token !== undefined && token.tags.includes(tag);
+  return token !== undefined && token.tags.length > 0 && token.tags.includes(tag);
 }
 
 export function hasAnyTag(token: AlertToken | undefined, tags: readonly Tag[]): boolean {
