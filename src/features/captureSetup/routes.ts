@@ -1,5 +1,9 @@
+import { CaptureSetupScreen } from './screens/CaptureSetupScreen';
+
 export type CaptureSetupParamList = {
   CaptureSetup: undefined;
 };
 
-export const captureSetupScreens = {};
+export const captureSetupScreens = {
+  CaptureSetup: CaptureSetupScreen,
+};

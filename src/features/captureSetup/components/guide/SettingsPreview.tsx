@@ -1,0 +1,58 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { Fragment, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Divider, Icon, Text } from '../../../../components';
+import { CopyButton } from '../CopyButton';
+
+export interface PreviewRow {
+  label: string;
+  icon?: LucideIcon;
+  /** What the user enters or chooses. */
+  value?: string;
+  isChecked?: boolean;
+  copyText?: string;
+}
+
+function SettingRow({ label, icon, value, isChecked, copyText }: PreviewRow): ReactNode {
+  return (
+    <View className="min-h-[42px] flex-row items-center gap-2">
+      {icon && <Icon icon={icon} size={18} color="link" />}
+      <Text variant="callout" className="max-w-[75%] grow py-1.5">
+        {label}
+      </Text>
+      {value !== undefined && (
+        <View className="shrink rounded-md bg-primarySoft px-1.5">
+          <Text variant="callout" weight="semibold" color="link" numberOfLines={1}>
+            {value}
+          </Text>
+        </View>
+      )}
+      {isChecked && (
+        <View className="ms-auto">
+          <Icon icon={CircleCheck} size={20} color="link" />
+        </View>
+      )}
+      {copyText !== undefined && (
+        <View className="-ms-2">
+          <CopyButton name={label} text={copyText} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** A drawing of the settings that the user sees in the other app. */
+export function SettingsPreview({ rows }: { rows: PreviewRow[] }): ReactNode {
+  return (
+    <View className="rounded-inset bg-background px-3">
+      {rows.map((row, index) => (
+        <Fragment key={row.label}>
+          {index > 0 && <Divider />}
+          <SettingRow {...row} />
+        </Fragment>
+      ))}
+    </View>
+  );
+}
