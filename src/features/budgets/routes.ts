@@ -1,5 +1,7 @@
+import { BudgetLimitsScreen } from './screens/BudgetLimitsScreen';
+
 export type BudgetsParamList = {
   BudgetLimits: undefined;
 };
 
-export const budgetsScreens = {};
+export const budgetsScreens = { BudgetLimits: BudgetLimitsScreen };

@@ -1,1 +1,38 @@
-export const reminders = {} as const;
+export const reminders = {
+  channels: {
+    captures: 'Bank texts',
+    brief: 'Morning brief',
+    budgets: 'Budget warnings',
+    reminders: 'Reminders',
+  },
+  brief: {
+    title: 'Your morning brief',
+    safeToSpend: '{{amount}} is safe to spend today',
+    morningAmount: 'Today started with {{amount}} safe to spend.',
+    hiddenAmount: 'Open Safi to see what’s safe to spend today.',
+    noTarget: 'Set a monthly target to see what’s safe to spend.',
+    noBills: 'No bills due in the next 7 days.',
+    billToday: 'Due today: {{name}}.',
+    billsToday: { one: '1 bill due today.', other: '{{count}} bills due today.' },
+    laterBills: { one: '1 bill due in the next 7 days.', other: '{{count}} bills due in the next 7 days.' },
+    billTotal: '{{amount}} in all.',
+    asOf: 'As of {{date}}.',
+    enable: 'Send it to me at {{time}}',
+  },
+  budget: {
+    warningTitle: '{{name}}: almost used up',
+    overTitle: '{{name}}: you’ve gone over',
+    warningBody: 'You’ve spent {{spent}} of {{limit}}. {{difference}} is left this month.',
+    overBody: 'You’ve spent {{spent}} of {{limit}}, which is {{difference}} over.',
+    hiddenBody: 'Open Safi to see where this month stands.',
+  },
+  settings: {
+    title: 'Notifications',
+    brief: 'Morning brief',
+    briefHint: 'What’s safe to spend and the bills due',
+    time: 'Brief time',
+    denied: 'Notifications are off for Safi, so your brief shows on Home and budget warnings aren’t sent.',
+    undetermined: 'Allow notifications to get your brief and budget warnings.',
+    allow: 'Allow notifications',
+  },
+} as const;

@@ -4,7 +4,6 @@ import { getRangeTotals, type CategoryAmount } from '../ledger';
 import { sumBy } from '../lists';
 import type { AccountData } from '../records';
 import { listBudgetProgress, type BudgetProgress } from './budgetProgress';
-import { findUnconvertedLimitCurrency } from './limits';
 import { countDaysInRange } from './periods';
 import { getSafeToSpend, type SafeToSpend } from './safeToSpend';
 
@@ -21,8 +20,6 @@ export interface BudgetOverview {
   /** The categories with spending and no limit, largest first. */
   unlimitedCategories: CategoryAmount[];
   missingRateCount: number;
-  /** The currency of limits that are left out for lack of an exchange rate. */
-  unconvertedLimitCurrency: string | undefined;
   /** Undefined unless `period` holds today. */
   current: CurrentPeriodFigures | undefined;
 }
@@ -72,7 +69,6 @@ export function getBudgetOverview(
     categoryLimitTotalMinor: sumBy(categories, ({ limitMinor }) => limitMinor),
     unlimitedCategories,
     missingRateCount,
-    unconvertedLimitCurrency: findUnconvertedLimitCurrency(data, period),
     current: isDateInRange(today, period) ? getCurrentFigures(data, today, listUnpaidBills(data, period)) : undefined,
   };
 }

@@ -1,3 +1,4 @@
 export * from './dayForecasts';
+export * from './givenName';
 export * from './homeFigures';
 export * from './pinnedTools';

@@ -1,5 +1,51 @@
-import type { ReactNode } from 'react';
+import { getBudgetOverview } from '@safi/core/budgets';
+import { getPeriod, shiftPeriod } from '@safi/core/calendar';
+import { isLedgerOwner } from '@safi/core/ledger';
+import { useState, type ReactNode } from 'react';
+
+import { Screen } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useToday } from '../../../session';
+import { useAccountData } from '../../../storage';
+import { useSyncNow } from '../../../sync';
+import { AddLimitButton } from '../components/AddLimitButton';
+import { CategoryBudgets } from '../components/CategoryBudgets';
+import { LimitSheet } from '../components/LimitSheet';
+import { MissingRateNotices } from '../components/MissingRateNotices';
+import { PeriodSummary } from '../components/PeriodSummary';
+import { PeriodSwitcher } from '../components/PeriodSwitcher';
 
 export function BudgetsScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const syncNow = useSyncNow();
+  const data = useAccountData();
+  const today = useToday();
+  const [periodIndex, setPeriodIndex] = useState(0);
+  const [isTargetOpen, setIsTargetOpen] = useState(false);
+
+  const period = shiftPeriod(getPeriod(today, data.ledger.monthStartDay), -periodIndex);
+  const overview = getBudgetOverview(data, today, period);
+  const canEdit = isLedgerOwner(data) && periodIndex === 0;
+
+  return (
+    <Screen
+      title={t('common.tabs.budgets')}
+      onRefresh={syncNow}
+      actions={
+        <>
+          <PeriodSwitcher period={period} periodIndex={periodIndex} onSelect={setPeriodIndex} />
+          {canEdit && <AddLimitButton />}
+        </>
+      }
+    >
+      <PeriodSummary overview={overview} onSetTarget={() => setIsTargetOpen(true)} />
+      <MissingRateNotices
+        period={period}
+        transactionCount={overview.missingRateCount}
+        bills={overview.current?.safeToSpend.missingRateBills}
+      />
+      <CategoryBudgets overview={overview} canEdit={canEdit} />
+      {isTargetOpen && <LimitSheet onClose={() => setIsTargetOpen(false)} />}
+    </Screen>
+  );
 }

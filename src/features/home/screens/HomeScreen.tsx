@@ -1,5 +1,45 @@
-import type { ReactNode } from 'react';
+import { getHomeFigures } from '@safi/core/home';
+import { useMemo, type ReactNode } from 'react';
+
+import { Screen } from '../../../components';
+import { useFormatter } from '../../../i18n';
+import { useToday } from '../../../session';
+import { useAccountData } from '../../../storage';
+import { useSyncNow } from '../../../sync';
+import { AccountNotices } from '../../account/components/AccountNotices';
+import { MissingRateNotices } from '../../budgets/components/MissingRateNotices';
+import { InAppBrief } from '../../reminders/components/InAppBrief';
+import { HeaderActions } from '../components/HeaderActions';
+import { DueBillsSection, RecentActivitySection, WalletsSection } from '../components/HomeSections';
+import { PinnedToolGrid } from '../components/PinnedToolGrid';
+import { SafeToSpendCard } from '../components/SafeToSpendCard';
+import { useGreeting } from '../hooks/useGreeting';
 
 export function HomeScreen(): ReactNode {
-  return null;
+  const { formatDate } = useFormatter();
+  const greeting = useGreeting();
+  const syncNow = useSyncNow();
+  const data = useAccountData();
+  const today = useToday();
+  const figures = useMemo(() => getHomeFigures(data, today), [data, today]);
+  const { period, missingRateCount, missingRateBills } = figures.safeToSpend;
+
+  return (
+    <Screen
+      testID="home"
+      overline={formatDate(today, 'full')}
+      title={greeting}
+      actions={<HeaderActions displayName={data.profile.displayName} streakDayCount={figures.streakDayCount} />}
+      onRefresh={syncNow}
+    >
+      <AccountNotices />
+      <SafeToSpendCard figures={figures} />
+      <MissingRateNotices period={period} transactionCount={missingRateCount} bills={missingRateBills} />
+      <PinnedToolGrid />
+      <InAppBrief figures={figures} />
+      <DueBillsSection bills={figures.dueBills} />
+      <WalletsSection />
+      <RecentActivitySection transactions={figures.recentTransactions} />
+    </Screen>
+  );
 }

@@ -1,0 +1,58 @@
+import type { CategoryProgress } from '@safi/core/budgets';
+import { getCategory } from '@safi/core/ledger';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { CategoryIcon, Icon, ListRow, ProgressBar, Text } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useAccountData } from '../../../storage';
+import { BUDGET_STATE_STYLES } from '../budgetStateStyles';
+
+interface CategoryBudgetRowProps {
+  budget: CategoryProgress;
+  paceRatio: number | undefined;
+  onPress: () => void;
+}
+
+export function CategoryBudgetRow({ budget, paceRatio, onPress }: CategoryBudgetRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatAmount, formatName, formatPercent } = useFormatter();
+  const data = useAccountData();
+  const { currency } = data.ledger;
+  const { state, remainingMinor, spentRatio } = budget;
+  const category = getCategory(data, budget.categoryId);
+  const { tint, color, icon } = BUDGET_STATE_STYLES[state];
+  const status =
+    remainingMinor === 0
+      ? t('budgets.categories.exhausted')
+      : t(`budgets.categories.${state}`, { amount: formatAmount(remainingMinor, currency, { sign: 'never' }) });
+
+  return (
+    <ListRow
+      leading={<CategoryIcon category={category} />}
+      title={formatName(category)}
+      onPress={onPress}
+      trailing={
+        <View className="max-w-[60%] flex-row items-center gap-1">
+          {state !== 'ok' && <Icon icon={icon} size={14} color={color} />}
+          <Text variant="label" color={color} align="end" className="shrink">
+            {status}
+          </Text>
+        </View>
+      }
+    >
+      <ProgressBar
+        ratio={spentRatio}
+        paceRatio={paceRatio}
+        tint={tint}
+        accessibilityLabel={formatPercent(spentRatio)}
+      />
+      <Text variant="caption">
+        {t('budgets.categories.spentOfLimit', {
+          spent: formatAmount(budget.spentMinor, currency),
+          limit: formatAmount(budget.limitMinor, currency),
+        })}
+      </Text>
+    </ListRow>
+  );
+}

@@ -1,0 +1,92 @@
+import { findLimit, getSpentAmount, planBudget, suggestLimit } from '@safi/core/budgets';
+import { getPeriod } from '@safi/core/calendar';
+import { getCategory, getRangeTotals } from '@safi/core/ledger';
+import { formatDecimal } from '@safi/core/money';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+
+import { AmountField, Button, createAmountSchema, Sheet, useZodForm } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useToday } from '../../../session';
+import { useAccountData } from '../../../storage';
+import { useNotificationPermission } from '../../reminders/hooks/useNotificationPermission';
+import { useUndoableCommit } from '../../undo/useUndoableCommit';
+import { SuggestionCard } from './SuggestionCard';
+
+interface LimitSheetProps {
+  /** Undefined edits the monthly target. */
+  categoryId?: string;
+  onClose: () => void;
+}
+
+export function LimitSheet({ categoryId, onClose }: LimitSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney, formatName } = useFormatter();
+  const { requestPermission } = useNotificationPermission();
+  const commitWithUndo = useUndoableCommit();
+  const data = useAccountData();
+  const today = useToday();
+
+  const { currency, monthStartDay } = data.ledger;
+  const kind = categoryId === undefined ? 'target' : 'limit';
+  const name = categoryId === undefined ? t('budgets.target') : formatName(getCategory(data, categoryId));
+  const period = getPeriod(today, monthStartDay);
+  const currentMinor = findLimit(data, period, categoryId);
+  const spentMinor = getSpentAmount(getRangeTotals(data, period, 'budget'), categoryId);
+  const suggestion = suggestLimit(data, today, categoryId);
+  const form = useZodForm(z.object({ limit: createAmountSchema(currency) }), {
+    limit: currentMinor === undefined ? '' : formatDecimal(currentMinor, currency),
+  });
+
+  async function commitLimit(limitMinor: number, message: string): Promise<void> {
+    await commitWithUndo((latestData) => planBudget(latestData, { categoryId, limitMinor }, today), message);
+    onClose();
+  }
+
+  async function saveLimit({ limit }: { limit: number }): Promise<void> {
+    await commitLimit(limit, t('budgets.editor.saved', { name, amount: formatMoney(limit, currency) }));
+    // A saved limit is the first moment at which the brief and the budget warnings have something to report.
+    await requestPermission();
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title={name}
+      subtitle={t('budgets.editor.effectivePeriod')}
+      hasUnsavedChanges={form.formState.isDirty}
+      onClose={onClose}
+      footer={<Button label={t('common.actions.save')} onPress={form.handleSubmit(saveLimit)} />}
+    >
+      <AmountField
+        control={form.control}
+        name="limit"
+        label={t(`budgets.editor.${kind}.field`)}
+        hint={t(`budgets.editor.${kind}.hint`, { amount: formatMoney(spentMinor, currency) })}
+        currency={currency}
+        isLarge
+        autoFocus={!suggestion}
+      />
+      {suggestion && (
+        <SuggestionCard
+          suggestion={suggestion}
+          currency={currency}
+          onApply={() =>
+            form.setValue('limit', formatDecimal(suggestion.limitMinor, currency), {
+              shouldDirty: true,
+              shouldValidate: true,
+            })
+          }
+        />
+      )}
+      {currentMinor !== undefined && (
+        <Button
+          variant="plain"
+          size="small"
+          label={t(`budgets.editor.${kind}.remove`)}
+          onPress={() => commitLimit(0, t(`budgets.editor.${kind}.removed`))}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Bill } from '@safi/core/bills';
+import { findUnconvertedLimitCurrency } from '@safi/core/budgets';
+import type { DateRange } from '@safi/core/calendar';
+import { getCurrencyName } from '@safi/core/countries';
+import { useState, type ReactNode } from 'react';
+
+import { Notice } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAccountData } from '../../../storage';
+import { RateSheet } from '../../rates/components/RateSheet';
+
+interface MissingRateNoticesProps {
+  period: DateRange;
+  transactionCount: number;
+  bills?: readonly Bill[];
+}
+
+/** States what the figures of `period` leave out for lack of an exchange rate, each with a way to enter it. */
+export function MissingRateNotices({ period, transactionCount, bills = [] }: MissingRateNoticesProps): ReactNode {
+  const { t, language } = useTranslation();
+  const navigation = useAppNavigation();
+  const data = useAccountData();
+  const [editedCurrency, setEditedCurrency] = useState<string>();
+  const limitCurrency = findUnconvertedLimitCurrency(data, period);
+  const [bill] = bills;
+
+  return (
+    <>
+      {transactionCount > 0 && (
+        <Notice
+          tint="amber"
+          message={t('budgets.missingRate.transactions', { count: transactionCount })}
+          action={{
+            label: t('budgets.missingRate.showTransactions'),
+            onPress: () =>
+              navigation.navigate('TransactionList', { range: period, scope: 'budget', isRateMissing: true }),
+          }}
+        />
+      )}
+      {bill && (
+        <Notice
+          tint="amber"
+          message={t('budgets.missingRate.bill', {
+            name: bill.name,
+            currency: getCurrencyName(bill.currency, language),
+          })}
+          action={{ label: t('budgets.missingRate.addRate'), onPress: () => setEditedCurrency(bill.currency) }}
+        />
+      )}
+      {limitCurrency !== undefined && (
+        <Notice
+          tint="amber"
+          message={t('budgets.missingRate.limits', { currency: getCurrencyName(limitCurrency, language) })}
+          action={{ label: t('budgets.missingRate.addRate'), onPress: () => setEditedCurrency(limitCurrency) }}
+        />
+      )}
+      {editedCurrency !== undefined && (
+        <RateSheet
+          asset={editedCurrency}
+          currency={data.ledger.currency}
+          onClose={() => setEditedCurrency(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import type { BudgetOverview } from '@safi/core/budgets';
+import { isLedgerOwner } from '@safi/core/ledger';
+import Target from 'lucide-react-native/icons/target';
+import type { ReactNode } from 'react';
+
+import { Card, EmptyState, KeyValueRow, MoneyText } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useAccountData } from '../../../storage';
+import { SafeToSpendBreakdown } from './SafeToSpendBreakdown';
+import { TargetGauge } from './TargetGauge';
+
+interface PeriodSummaryProps {
+  overview: BudgetOverview;
+  onSetTarget: () => void;
+}
+
+export function PeriodSummary({ overview, onSetTarget }: PeriodSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const data = useAccountData();
+  const { currency } = data.ledger;
+  const { target, current } = overview;
+
+  if (current && !target) {
+    const canEdit = isLedgerOwner(data);
+    return (
+      <EmptyState
+        icon={Target}
+        tint="blue"
+        scene="progress"
+        title={t('budgets.empty.title')}
+        message={t(canEdit ? 'budgets.empty.message' : 'budgets.ownerSetsTarget')}
+        action={canEdit ? { label: t('budgets.setTarget'), onPress: onSetTarget, variant: 'primary' } : undefined}
+      />
+    );
+  }
+
+  return (
+    <>
+      <TargetGauge overview={overview} currency={currency} />
+      {current && <SafeToSpendBreakdown safeToSpend={current.safeToSpend} currency={currency} />}
+      {!current && target && (
+        <Card>
+          <KeyValueRow
+            isTotal
+            label={t(target.state === 'over' ? 'budgets.breakdown.overspent' : 'budgets.breakdown.unspent')}
+            value={<MoneyText amountMinor={target.remainingMinor} currency={currency} sign="never" />}
+          />
+        </Card>
+      )}
+    </>
+  );
+}

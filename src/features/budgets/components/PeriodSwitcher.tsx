@@ -1,0 +1,58 @@
+import { findLimit, listBudgetPeriods } from '@safi/core/budgets';
+import type { DateRange } from '@safi/core/calendar';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Chip, PickerSheet } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useToday } from '../../../session';
+import { useAccountData } from '../../../storage';
+
+interface PeriodSwitcherProps {
+  period: DateRange;
+  /** 0 is the current period, 1 the one before it. */
+  periodIndex: number;
+  onSelect: (periodIndex: number) => void;
+}
+
+export function PeriodSwitcher({ period, periodIndex, onSelect }: PeriodSwitcherProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateRange, formatDetails, formatMoney } = useFormatter();
+  const data = useAccountData();
+  const today = useToday();
+  const [isOpen, setIsOpen] = useState(false);
+  const label = formatDateRange(period);
+
+  function formatTarget(range: DateRange): string {
+    const targetMinor = findLimit(data, range);
+    if (targetMinor === undefined) return t('budgets.gauge.noTarget');
+    return t('budgets.period.target', { amount: formatMoney(targetMinor, data.ledger.currency) });
+  }
+
+  return (
+    <View className={periodIndex === 0 ? 'max-w-[48%]' : 'max-w-[62%]'}>
+      <Chip
+        label={label}
+        accessibilityLabel={t('budgets.period.label', { range: label })}
+        trailingIcon={ChevronDown}
+        isSelected={periodIndex > 0}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <PickerSheet
+          isOpen
+          title={t('budgets.period.choose')}
+          options={listBudgetPeriods(data, today).map((range, index) => ({
+            value: index,
+            label: formatDateRange(range),
+            description: formatDetails(index === 0 && t('budgets.period.current'), formatTarget(range)),
+          }))}
+          value={periodIndex}
+          onSelect={onSelect}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import { getBudgetOverview, listCategoryLimits, planSuggestedLimits } from '@safi/core/budgets';
+import { isLedgerOwner } from '@safi/core/ledger';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState, type ReactNode } from 'react';
+
+import {
+  CategoryIcon,
+  ListCard,
+  ListRow,
+  MoneyText,
+  Notice,
+  Screen,
+  SectionHeader,
+  type Action,
+} from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useToday } from '../../../session';
+import { useAccountData } from '../../../storage';
+import { useUndoableCommit } from '../../undo/useUndoableCommit';
+import { LimitSheet } from '../components/LimitSheet';
+import { TargetCard } from '../components/TargetCard';
+
+export function BudgetLimitsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatAmount, formatName } = useFormatter();
+  const commitWithUndo = useUndoableCommit();
+  const data = useAccountData();
+  const today = useToday();
+  const [editedLimit, setEditedLimit] = useState<{ categoryId?: string }>();
+
+  const { currency } = data.ledger;
+  const canEdit = isLedgerOwner(data);
+  const rows = listCategoryLimits(data, today);
+  const canSuggest = canEdit && rows.some(({ limitMinor, suggestedMinor }) => !limitMinor && suggestedMinor);
+  const suggestAction: Action = {
+    icon: Sparkles,
+    label: t('budgets.editor.applySuggestions'),
+    onPress: () =>
+      commitWithUndo(
+        (latestData) => planSuggestedLimits(latestData, today),
+        (changes) => t('budgets.editor.suggestionsApplied', { count: changes.length }),
+      ),
+  };
+
+  return (
+    <Screen title={t('budgets.editor.title')}>
+      {!canEdit && <Notice message={t('budgets.editor.readOnly')} />}
+      <TargetCard
+        overview={getBudgetOverview(data, today)}
+        currency={currency}
+        onPress={canEdit ? () => setEditedLimit({}) : undefined}
+      />
+      <SectionHeader title={t('budgets.editor.categories')} action={canSuggest ? suggestAction : undefined} />
+      <ListCard>
+        {rows.map(({ category, limitMinor, suggestedMinor }) => (
+          <ListRow
+            key={category.id}
+            leading={<CategoryIcon category={category} />}
+            title={formatName(category)}
+            subtitle={
+              suggestedMinor !== undefined &&
+              t('budgets.editor.usualAmount', { amount: formatAmount(suggestedMinor, currency) })
+            }
+            value={limitMinor === undefined ? t('budgets.editor.notSet') : undefined}
+            trailing={
+              limitMinor !== undefined && <MoneyText amountMinor={limitMinor} currency={currency} fraction="auto" />
+            }
+            hasChevron={canEdit}
+            onPress={canEdit ? () => setEditedLimit({ categoryId: category.id }) : undefined}
+          />
+        ))}
+      </ListCard>
+      {editedLimit && <LimitSheet categoryId={editedLimit.categoryId} onClose={() => setEditedLimit(undefined)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import type { Bill } from '@safi/core/bills';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Users from 'lucide-react-native/icons/users';
+
+import type { StackRoute } from './stackRoute';
+import type { Tool } from './tools';
+
+/** A kind with no `icon` shows the icon of the bill's category. */
+interface BillKindDisplay extends Partial<Pick<Tool, 'icon' | 'tint'>> {
+  /** Returns the screen that a tap on the bill opens. */
+  getRoute?: (bill: Bill) => StackRoute;
+}
+
+export const BILL_KIND_DISPLAYS: Record<Bill['kind'], BillKindDisplay> = {
+  rule: {},
+  installment: { icon: CalendarClock, tint: 'orange' },
+  circle: { icon: Users, tint: 'purple' },
+};

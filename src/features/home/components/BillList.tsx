@@ -1,0 +1,71 @@
+import type { Bill } from '@safi/core/bills';
+import { countDaysBetween } from '@safi/core/calendar';
+import { getCategory } from '@safi/core/ledger';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { CategoryIcon, ListCard, ListRow, MoneyText, Span, Text } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useToday } from '../../../session';
+import { useAccountData } from '../../../storage';
+import { BILL_KIND_DISPLAYS } from '../billKinds';
+import { openRoute } from '../stackRoute';
+
+const WEEK_DAY_COUNT = 7;
+
+function BillRow({ bill }: { bill: Bill }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatDay, formatDetails, formatWeekday } = useFormatter();
+  const navigation = useAppNavigation();
+  const data = useAccountData();
+  const { kind, dueDate, sequence, currency } = bill;
+  const { icon, tint, getRoute } = BILL_KIND_DISPLAYS[kind];
+  const dayOffset = countDaysBetween(useToday(), dueDate);
+
+  function formatDueDate(): string {
+    if (dayOffset < 0) return t('home.bills.overdueSince', { date: formatDate(dueDate, 'short') });
+    return dayOffset > 1 && dayOffset < WEEK_DAY_COUNT ? formatWeekday(dueDate) : formatDay(dueDate, 'long');
+  }
+
+  const sequenceKey = kind === 'circle' ? 'home.bills.circleSequence' : 'home.bills.installmentSequence';
+  const details = formatDetails(
+    formatDueDate(),
+    sequence && t(sequenceKey, { number: sequence.number, total: sequence.count }),
+  );
+
+  return (
+    <ListRow
+      icon={icon}
+      tint={tint}
+      leading={<CategoryIcon category={getCategory(data, bill.categoryId)} />}
+      title={bill.name}
+      subtitle={dayOffset < 0 ? <Span color="warning">{details}</Span> : details}
+      onPress={getRoute && (() => openRoute(navigation, getRoute(bill)))}
+      trailing={
+        <View className="items-end">
+          <MoneyText
+            amountMinor={bill.amountMinor}
+            currency={currency}
+            hasCurrencyLabel={currency !== data.ledger.currency}
+          />
+          {bill.ledgerMinor === undefined && (
+            <Text variant="caption" weight="semibold" color="warning">
+              {t('home.bills.notCounted')}
+            </Text>
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+export function BillList({ bills }: { bills: readonly Bill[] }): ReactNode {
+  return (
+    <ListCard>
+      {bills.map((bill) => (
+        <BillRow key={`${bill.kind} ${bill.sourceId} ${bill.dueDate}`} bill={bill} />
+      ))}
+    </ListCard>
+  );
+}

@@ -1,0 +1,47 @@
+import type { HomeFigures } from '@safi/core/home';
+import { isLedgerOwner } from '@safi/core/ledger';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button, MoneyText, Sheet, StatTile } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useAccountData } from '../../../storage';
+import { SafeToSpendBreakdown } from '../../budgets/components/SafeToSpendBreakdown';
+
+interface BreakdownSheetProps {
+  figures: HomeFigures;
+  onEditTarget: () => void;
+  onClose: () => void;
+}
+
+export function BreakdownSheet({ figures, onEditTarget, onClose }: BreakdownSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const data = useAccountData();
+  const { currency } = data.ledger;
+  const { safeToSpend, dayProgress } = figures;
+
+  return (
+    <Sheet
+      isOpen
+      title={t('home.breakdown.title')}
+      subtitle={t('home.breakdown.subtitle', { date: formatDate(safeToSpend.period.endDate) })}
+      onClose={onClose}
+      footer={
+        isLedgerOwner(data) && <Button variant="tonal" label={t('home.breakdown.editTarget')} onPress={onEditTarget} />
+      }
+    >
+      <SafeToSpendBreakdown safeToSpend={safeToSpend} currency={currency} isExpanded />
+      <View className="flex-row gap-2.5">
+        <StatTile
+          label={t('home.breakdown.morning')}
+          value={<MoneyText amountMinor={dayProgress.morningMinor} currency={currency} size="medium" />}
+        />
+        <StatTile
+          label={t('home.breakdown.spentToday')}
+          value={<MoneyText amountMinor={dayProgress.spentMinor} currency={currency} size="medium" />}
+        />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,82 @@
+import type { Bill } from '@safi/core/bills';
+import type { Transaction } from '@safi/core/records';
+import { groupWallets } from '@safi/core/wallets';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { PropsWithChildren, ReactNode } from 'react';
+
+import { EmptyState, ListCard, SectionHeader } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAccountData } from '../../../storage';
+import { TransactionRow } from '../../transactions/components/TransactionRow';
+import { WalletRow } from '../../wallets/components/WalletRow';
+import { openRoute, type StackRoute } from '../stackRoute';
+import { BillList } from './BillList';
+
+const MAX_WALLET_COUNT = 4;
+
+function Section({ title, route, children }: PropsWithChildren<{ title: string; route: StackRoute }>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <SectionHeader
+        title={title}
+        action={{ label: t('common.actions.seeAll'), onPress: () => openRoute(navigation, route) }}
+      />
+      {children}
+    </>
+  );
+}
+
+export function DueBillsSection({ bills }: { bills: readonly Bill[] }): ReactNode {
+  const { t } = useTranslation();
+  if (bills.length === 0) return null;
+  return (
+    <Section title={t('home.bills.dueSoon')} route={['Bills']}>
+      <BillList bills={bills} />
+    </Section>
+  );
+}
+
+export function WalletsSection(): ReactNode {
+  const { t } = useTranslation();
+  const { accounts, cashAndAssets } = groupWallets(useAccountData());
+  const wallets = [...accounts, ...cashAndAssets].slice(0, MAX_WALLET_COUNT);
+  if (wallets.length === 0) return null;
+  return (
+    <Section title={t('common.tabs.wallets')} route={['Tabs', { screen: 'Wallets' }]}>
+      <ListCard>
+        {wallets.map((wallet) => (
+          <WalletRow key={wallet.id} wallet={wallet} />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+export function RecentActivitySection({ transactions }: { transactions: readonly Transaction[] }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  if (transactions.length === 0) {
+    return (
+      <EmptyState
+        icon={ReceiptText}
+        tint="blue"
+        scene="list"
+        title={t('home.firstUse.title')}
+        message={t('home.firstUse.message')}
+        action={{ label: t('home.firstUse.action'), onPress: () => navigation.navigate('TransactionForm') }}
+      />
+    );
+  }
+  return (
+    <Section title={t('home.recentActivity')} route={['Tabs', { screen: 'Activity' }]}>
+      <ListCard>
+        {transactions.map((transaction) => (
+          <TransactionRow key={transaction.id} transaction={transaction} hasDate />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,49 @@
+import type { HomeFigures } from '@safi/core/home';
+import { isLedgerOwner } from '@safi/core/ledger';
+import Info from 'lucide-react-native/icons/info';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { GradientCard, Icon, MoneyText, Text } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useAccountData } from '../../../storage';
+import { LimitSheet } from '../../budgets/components/LimitSheet';
+import { SetTargetPrompt } from '../../budgets/components/SetTargetPrompt';
+import { BreakdownSheet } from './BreakdownSheet';
+import { DayProgressSummary } from './DayProgressSummary';
+
+export function SafeToSpendCard({ figures }: { figures: HomeFigures }): ReactNode {
+  const { t } = useTranslation();
+  const data = useAccountData();
+  const [openSheet, setOpenSheet] = useState<'breakdown' | 'target'>();
+  const { hasTarget, amountMinor } = figures.safeToSpend;
+  const isPressable = hasTarget || isLedgerOwner(data);
+  const closeSheet = (): void => setOpenSheet(undefined);
+
+  return (
+    <>
+      <GradientCard onPress={isPressable ? () => setOpenSheet(hasTarget ? 'breakdown' : 'target') : undefined}>
+        <View className="flex-row items-center justify-between gap-2">
+          <Text color="onPrimary" className="shrink">
+            {t('budgets.safeToSpend')}
+          </Text>
+          {hasTarget && <Icon icon={Info} size={18} color="onPrimary" />}
+        </View>
+        <MoneyText
+          testID="safeToSpend"
+          amountMinor={amountMinor}
+          currency={data.ledger.currency}
+          size="hero"
+          color="onPrimary"
+          hasCurrencyLabel
+          isAnimated
+        />
+        {hasTarget ? <DayProgressSummary figures={figures} /> : <SetTargetPrompt />}
+      </GradientCard>
+      {openSheet === 'breakdown' && (
+        <BreakdownSheet figures={figures} onEditTarget={() => setOpenSheet('target')} onClose={closeSheet} />
+      )}
+      {openSheet === 'target' && <LimitSheet onClose={closeSheet} />}
+    </>
+  );
+}

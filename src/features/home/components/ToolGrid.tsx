@@ -1,0 +1,52 @@
+import Pin from 'lucide-react-native/icons/pin';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Icon, IconCircle, Text, Touchable } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import type { Tool } from '../tools';
+
+/** From this font scale, the grid has two columns instead of four. */
+const TWO_COLUMN_FONT_SCALE = 1.4;
+const MIN_CAPTION_WINDOW_WIDTH = 360;
+
+interface ToolTileProps {
+  tool: Pick<Tool, 'icon' | 'tint' | 'label'>;
+  hasPinBadge?: boolean;
+  onPress: () => void;
+}
+
+export function ToolTile({ tool, hasPinBadge, onPress }: ToolTileProps): ReactNode {
+  const { t } = useTranslation();
+  const { fontScale, width } = useWindowDimensions();
+  const name = t(tool.label);
+  return (
+    <Touchable
+      accessibilityLabel={hasPinBadge ? t('home.tools.pinnedLabel', { name }) : name}
+      onPress={onPress}
+      className="items-center gap-1 py-1"
+      style={{ width: fontScale >= TWO_COLUMN_FONT_SCALE ? '50%' : '25%' }}
+    >
+      <View>
+        <IconCircle icon={tool.icon} tint={tool.tint} size="tile" />
+        {hasPinBadge && (
+          <View className="absolute -end-1.5 -top-1.5 h-5 w-5 items-center justify-center rounded-full border-2 border-card bg-inverse">
+            <Icon icon={Pin} size={10} color="onInverse" />
+          </View>
+        )}
+      </View>
+      <Text
+        variant={width < MIN_CAPTION_WINDOW_WIDTH ? 'micro' : 'caption'}
+        color="foreground"
+        align="center"
+        numberOfLines={2}
+      >
+        {name}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function ToolGrid({ children }: PropsWithChildren): ReactNode {
+  return <View className="flex-row flex-wrap">{children}</View>;
+}

@@ -1,0 +1,56 @@
+import { sumBills, type Bill } from '@safi/core/bills';
+import { getPeriod } from '@safi/core/calendar';
+import { listOpenBills } from '@safi/core/home';
+import { groupBy } from '@safi/core/lists';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { Fragment, type ReactNode } from 'react';
+
+import { EmptyState, MoneyText, Screen, SectionHeader } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useToday } from '../../../session';
+import { useAccountData } from '../../../storage';
+import { BillList } from '../components/BillList';
+
+export function BillsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const data = useAccountData();
+  const today = useToday();
+  const { currency, monthStartDay } = data.ledger;
+  const bills = listOpenBills(data, today);
+
+  function getSection({ dueDate }: Bill): 'overdue' | 'currentPeriod' | 'nextPeriod' {
+    if (dueDate < today) return 'overdue';
+    return dueDate <= getPeriod(today, monthStartDay).endDate ? 'currentPeriod' : 'nextPeriod';
+  }
+
+  return (
+    <Screen title={t('home.bills.title')}>
+      {bills.length === 0 && (
+        <EmptyState
+          icon={CalendarCheck}
+          tint="green"
+          scene="calendar"
+          title={t('home.bills.emptyTitle')}
+          message={t('home.bills.emptyMessage')}
+        />
+      )}
+      {[...groupBy(bills, getSection)].map(([section, sectionBills]) => (
+        <Fragment key={section}>
+          <SectionHeader
+            title={t(`home.bills.${section}`)}
+            trailing={
+              <MoneyText
+                amountMinor={sumBills(sectionBills)}
+                currency={currency}
+                size="small"
+                color="secondary"
+                hasCurrencyLabel
+              />
+            }
+          />
+          <BillList bills={sectionBills} />
+        </Fragment>
+      ))}
+    </Screen>
+  );
+}

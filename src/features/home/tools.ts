@@ -1,0 +1,98 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Coins from 'lucide-react-native/icons/coins';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Inbox from 'lucide-react-native/icons/inbox';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Shapes from 'lucide-react-native/icons/shapes';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import WalletCards from 'lucide-react-native/icons/wallet-cards';
+
+import type { PlainTranslationKey } from '../../i18n';
+import type { Tint } from '../../theme';
+import type { StackRoute } from './stackRoute';
+
+export const TOOL_GROUPS = ['track', 'plan', 'explore', 'manage'] as const;
+
+export interface Tool {
+  /** Stored in `profile.pinnedTools`, so it never changes. */
+  id: string;
+  icon: LucideIcon;
+  tint: Tint;
+  label: PlainTranslationKey;
+  route: StackRoute;
+  group: (typeof TOOL_GROUPS)[number];
+  /** Hidden from the members of a shared ledger. */
+  isOwnerOnly?: boolean;
+}
+
+/** The first seven are pinned to Home until usage or the user selects others. */
+export const TOOLS: readonly Tool[] = [
+  {
+    id: 'review',
+    icon: Inbox,
+    tint: 'blue',
+    label: 'home.tools.labels.review',
+    route: ['ReviewInbox'],
+    group: 'track',
+  },
+  {
+    id: 'bankTexts',
+    icon: MessageSquareText,
+    tint: 'purple',
+    label: 'home.tools.labels.bankTexts',
+    route: ['CaptureSetup'],
+    group: 'track',
+  },
+  {
+    id: 'transfer',
+    icon: ArrowLeftRight,
+    tint: 'teal',
+    label: 'home.tools.labels.transfer',
+    route: ['TransactionForm', { type: 'transfer' }],
+    group: 'track',
+  },
+  {
+    id: 'income',
+    icon: HandCoins,
+    tint: 'green',
+    label: 'home.tools.labels.income',
+    route: ['TransactionForm', { type: 'income' }],
+    group: 'track',
+  },
+  {
+    id: 'bills',
+    icon: CalendarDays,
+    tint: 'orange',
+    label: 'home.tools.labels.bills',
+    route: ['Bills'],
+    group: 'plan',
+  },
+  {
+    id: 'limits',
+    icon: SlidersHorizontal,
+    tint: 'amber',
+    label: 'home.tools.labels.limits',
+    route: ['BudgetLimits'],
+    group: 'plan',
+  },
+  {
+    id: 'categories',
+    icon: Shapes,
+    tint: 'rose',
+    label: 'home.tools.labels.categories',
+    route: ['Categories'],
+    group: 'manage',
+  },
+  { id: 'rates', icon: Coins, tint: 'amber', label: 'home.tools.labels.rates', route: ['Rates'], group: 'manage' },
+  {
+    id: 'newWallet',
+    icon: WalletCards,
+    tint: 'blue',
+    label: 'home.tools.labels.newWallet',
+    route: ['WalletForm'],
+    group: 'manage',
+    isOwnerOnly: true,
+  },
+];

@@ -1,0 +1,71 @@
+import type { Profile } from '@safi/core/records';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { DateTimeInput, ListCard, Notice, SectionHeader, SwitchRow } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useServices } from '../../../services/services';
+import { useAccountData, useRecordStore } from '../../../storage';
+import { useNotificationPermission } from '../hooks/useNotificationPermission';
+
+/** A group of Settings, with its header. Each part is a direct child of the parent's column. */
+export function BriefSettings(): ReactNode {
+  const { t } = useTranslation();
+  const { links } = useServices();
+  const { commitChanges } = useRecordStore();
+  const { isBriefEnabled, briefTime } = useAccountData().profile;
+  const { permission, requestPermission } = useNotificationPermission();
+
+  function saveSettings(changes: Partial<Profile>): Promise<void> {
+    return commitChanges(({ profile }) => [{ collection: 'users', record: { ...profile, ...changes } }]);
+  }
+
+  async function setBriefEnabled(isEnabled: boolean): Promise<void> {
+    await saveSettings({ isBriefEnabled: isEnabled });
+    if (isEnabled) await requestPermission();
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('reminders.settings.title')} />
+      <ListCard>
+        <SwitchRow
+          icon={Sunrise}
+          tint="amber"
+          title={t('reminders.settings.brief')}
+          subtitle={t('reminders.settings.briefHint')}
+          value={isBriefEnabled}
+          onChange={setBriefEnabled}
+        />
+        {isBriefEnabled && (
+          <View className="p-3.5">
+            <DateTimeInput
+              mode="time"
+              label={t('reminders.settings.time')}
+              value={briefTime}
+              onChange={(time) => saveSettings({ briefTime: time })}
+            />
+          </View>
+        )}
+      </ListCard>
+      {permission === 'undetermined' && (
+        <Notice
+          tint="blue"
+          icon={BellRing}
+          message={t('reminders.settings.undetermined')}
+          action={{ label: t('reminders.settings.allow'), onPress: requestPermission }}
+        />
+      )}
+      {permission === 'denied' && (
+        <Notice
+          icon={BellOff}
+          message={t('reminders.settings.denied')}
+          action={{ label: t('common.actions.openSettings'), onPress: links.openAppSettings }}
+        />
+      )}
+    </>
+  );
+}

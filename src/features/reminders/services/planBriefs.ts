@@ -1,0 +1,46 @@
+import { addDays, getInstant, getLocalDate } from '@safi/core/calendar';
+import { listDayForecasts, type DayForecast } from '@safi/core/home';
+
+import { createDeepLinkUrl } from '../../../navigation/deepLinks';
+import type { ScheduledNotification } from '../../../services/pushService';
+import { describeDueBills } from './describeDueBills';
+import type { ReminderContext } from './reminder';
+
+const BRIEF_COUNT = 14;
+
+function formatBrief(
+  forecast: DayForecast,
+  asOfText: string,
+  context: ReminderContext,
+): { title: string; body: string } {
+  const { t, formatter, data, areAmountsHidden } = context;
+  const { hasTarget, amountMinor } = forecast.safeToSpend;
+  const billSentences = describeDueBills(forecast, data.ledger.currency, context);
+  if (!hasTarget || areAmountsHidden) {
+    const prompt = t(hasTarget ? 'reminders.brief.hiddenAmount' : 'reminders.brief.noTarget');
+    return { title: t('reminders.brief.title'), body: [prompt, ...billSentences].join(' ') };
+  }
+  return {
+    title: t('reminders.brief.safeToSpend', { amount: formatter.formatMoney(amountMinor, data.ledger.currency) }),
+    body: [...billSentences, asOfText].join(' '),
+  };
+}
+
+/** The text of a notification is fixed when it is scheduled, so each day gets a notification of its own. */
+export function planBriefs(context: ReminderContext): ScheduledNotification[] {
+  const { data, now, t, formatter } = context;
+  const { isBriefEnabled, briefTime } = data.profile;
+  const { timeZone } = data.ledger;
+  if (!isBriefEnabled) return [];
+
+  const today = getLocalDate(now, timeZone);
+  const startDate = getInstant(today, briefTime, timeZone) > now ? today : addDays(today, 1);
+  const asOfText = t('reminders.brief.asOf', { date: formatter.formatDate(today, 'short') });
+  return listDayForecasts(data, startDate, BRIEF_COUNT).map((forecast) => ({
+    ...formatBrief(forecast, asOfText, context),
+    id: `brief_${forecast.safeToSpend.date}`,
+    channelId: 'brief',
+    url: createDeepLinkUrl({ target: 'home' }),
+    deliverAt: getInstant(forecast.safeToSpend.date, briefTime, timeZone),
+  }));
+}
