@@ -1,3 +1,4 @@
+import { planBudget } from '@safi/core/budgets';
 import { addDays, countDaysBetween, getDayOfMonth, getPeriod, type LocalDate } from '@safi/core/calendar';
 import { getRangeTotals } from '@safi/core/ledger';
 import { sumBy } from '@safi/core/lists';
@@ -15,18 +16,10 @@ const MIN_SAFE_TO_SPEND_MINOR = 480_00;
 const WARNING_RATIO = 0.82;
 const OK_RATIO = 0.75;
 
-function planLimits({ ledger }: AccountData, startDate: LocalDate, limits: Limits): RecordChange[] {
-  return Object.entries(limits).map(([key, monthlyLimitMinor]) => ({
-    collection: 'budgets',
-    record: {
-      id: `${key}_${startDate}`,
-      ledgerId: ledger.id,
-      categoryId: key === 'target' ? undefined : key,
-      monthlyLimitMinor,
-      currency: ledger.currency,
-      startDate,
-    },
-  }));
+function planLimits(data: AccountData, startDate: LocalDate, limits: Limits): RecordChange[] {
+  return Object.entries(limits).flatMap(([key, limitMinor]) =>
+    planBudget(data, { categoryId: key === 'target' ? undefined : key, limitMinor }, startDate),
+  );
 }
 
 function sumUpcomingBills(today: LocalDate, futureDayCount: number): number {

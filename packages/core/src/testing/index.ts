@@ -1,9 +1,11 @@
+import type { Bill } from '../bills';
 import { DAY_MS, getLocalDate } from '../calendar';
 import { planNewAccount, type NewAccount } from '../ledger';
 import {
   createMemoryAccount,
   getPersonalLedgerId,
   type AccountData,
+  type Budget,
   type CollectionName,
   type Draft,
   type MemoryAccount,
@@ -67,6 +69,35 @@ export function buildTestTransaction(overrides: Partial<Transaction> = {}): Draf
 export function buildTestRate(overrides: Partial<Rate> = {}): Draft<Rate> {
   const rate = { asset: 'USD', currency: 'EGP', price: '50', date: '2027-01-01', ...overrides };
   return { id: [rate.asset, rate.currency, rate.date].join('_'), ledgerId: TEST_LEDGER_ID, source: 'user', ...rate };
+}
+
+/** An EGP 3,000 monthly target from 1 January 2027. With a `categoryId` it is that category's limit. */
+export function buildTestBudget(overrides: Partial<Budget> = {}): Draft<Budget> {
+  const { categoryId = 'target', startDate = '2027-01-01' } = overrides;
+  return {
+    id: `${categoryId}_${startDate}`,
+    ledgerId: TEST_LEDGER_ID,
+    monthlyLimitMinor: 300_000,
+    currency: 'EGP',
+    startDate,
+    ...overrides,
+  };
+}
+
+/** An EGP 500 recurring bill that is due on 20 January 2027. */
+export function buildTestBill(overrides: Partial<Bill> = {}): Bill {
+  const { amountMinor = 50_000 } = overrides;
+  return {
+    kind: 'rule',
+    sourceId: 'internet',
+    name: 'Internet',
+    categoryId: 'bills',
+    dueDate: '2027-01-20',
+    amountMinor,
+    currency: 'EGP',
+    ledgerMinor: amountMinor,
+    ...overrides,
+  };
 }
 
 /** A free Egyptian account, created at the epoch, that holds `records`. */

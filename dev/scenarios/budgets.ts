@@ -1,0 +1,43 @@
+import { buildTestBudget, buildTestTransaction, buildTestWallet } from '@safi/core/testing';
+
+import type { Scenario } from '../automation/scenario';
+
+const route: Scenario['route'] = ['Tabs', { screen: 'Budgets' }];
+
+export const scenarios: Scenario[] = [
+  { name: 'filled', route },
+  { name: 'periods', route, steps: ({ press }) => press(/25 .+ – 24/) },
+  {
+    name: 'earlierPeriod',
+    route,
+    steps: async ({ press, page }) => {
+      await press(/25 .+ – 24/);
+      await page.getByRole('radio').nth(1).click();
+    },
+  },
+  { name: 'firstUse', account: 'empty', route },
+  {
+    name: 'largeAmounts',
+    account: 'empty',
+    route,
+    records: {
+      wallets: [buildTestWallet()],
+      budgets: [
+        buildTestBudget({ monthlyLimitMinor: 95_000_000_00 }),
+        buildTestBudget({ categoryId: 'entertainment', monthlyLimitMinor: 20_000_000_00 }),
+      ],
+      transactions: [buildTestTransaction({ categoryId: 'entertainment', amountMinor: 123_456_789_50 })],
+    },
+  },
+  { name: 'limits', route: 'BudgetLimits' },
+  { name: 'editTarget', route: 'BudgetLimits', steps: ({ press, t }) => press(t('budgets.target')) },
+  {
+    name: 'invalidTarget',
+    account: 'empty',
+    route: 'BudgetLimits',
+    steps: async ({ press, t }) => {
+      await press(t('budgets.setTarget'));
+      await press(t('common.actions.save'));
+    },
+  },
+];
