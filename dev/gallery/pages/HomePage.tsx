@@ -46,6 +46,11 @@ const TOOLS = [
   { name: 'All tools', nameAr: 'كل الأدوات', icon: LayoutGrid, tint: 'neutral' },
 ] as const;
 
+const BILLS = [
+  { name: 'Home internet', nameAr: 'إنترنت المنزل', icon: Wifi, tint: 'teal', date: '2027-01-10', amountMinor: 64_900 },
+  { name: 'Gam’eya', nameAr: 'الجمعية', icon: Users, tint: 'purple', date: '2027-01-14', amountMinor: 150_000 },
+] as const;
+
 function HeroCard(): ReactNode {
   const selectText = useSampleText();
   return (
@@ -119,20 +124,16 @@ export function HomePage(): ReactNode {
         </View>
         <SectionHeader title={selectText('Due in 7 days', 'مستحق خلال 7 أيام')} action={seeAll} />
         <ListCard>
-          <ListRow
-            icon={Wifi}
-            tint="teal"
-            title={selectText('Home internet', 'إنترنت المنزل')}
-            subtitle={formatWeekday('2027-01-10')}
-            trailing={<MoneyText amountMinor={64_900} currency="EGP" />}
-          />
-          <ListRow
-            icon={Users}
-            tint="purple"
-            title={selectText('Family gam’eya', 'جمعية العائلة')}
-            subtitle={formatWeekday('2027-01-14')}
-            trailing={<MoneyText amountMinor={150_000} currency="EGP" />}
-          />
+          {BILLS.map((bill) => (
+            <ListRow
+              key={bill.name}
+              icon={bill.icon}
+              tint={bill.tint}
+              title={formatName(bill)}
+              subtitle={formatWeekday(bill.date)}
+              trailing={<MoneyText amountMinor={bill.amountMinor} currency="EGP" />}
+            />
+          ))}
         </ListCard>
         <SectionHeader title={t('common.tabs.wallets')} action={seeAll} />
         <ListCard>

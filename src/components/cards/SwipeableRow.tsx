@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -16,7 +16,6 @@ interface SwipeableRowProps extends PropsWithChildren {
 /** Reveals `actions` at the end edge. In a recycling list, give it the item's id as `key`. */
 export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactNode {
   const { tints, direction, isRtl } = useTheme();
-  const [isSwiped, setIsSwiped] = useState(false);
 
   const renderActions = (_progress: unknown, _translation: unknown, swipeable: SwipeableMethods): ReactNode => (
     <View aria-hidden className="flex-row" style={{ direction }}>
@@ -43,14 +42,12 @@ export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactNod
   return (
     <View style={{ direction: 'ltr' }}>
       <Swipeable
-        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-        onSwipeableWillClose={() => setIsSwiped(false)}
         overshootLeft={false}
         overshootRight={false}
         renderLeftActions={isRtl ? renderActions : undefined}
         renderRightActions={isRtl ? undefined : renderActions}
       >
-        <View pointerEvents={isSwiped ? 'none' : 'auto'} className="bg-card" style={{ direction }}>
+        <View className="bg-card" style={{ direction }}>
           {children}
         </View>
       </Swipeable>

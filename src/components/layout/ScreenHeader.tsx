@@ -1,7 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useTranslation } from '../../i18n';
 import { IconButton } from '../controls/IconButton';
@@ -10,6 +10,7 @@ import { Text } from '../text/Text';
 
 const MAX_TITLE_FONT_SCALE = 1.4;
 const MAX_LARGE_TITLE_LENGTH = 18;
+const NARROW_WINDOW_WIDTH = 350;
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -30,6 +31,7 @@ export function ScreenHeader({
   actions,
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const smallVariant = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 'bodyStrong' : 'heading';
   const hasBackButton = onBack !== undefined && backButton !== 'none';
   if (!title && !hasBackButton && !actions) return null;
   const isTitleLarge = overline === undefined && title.length <= MAX_LARGE_TITLE_LENGTH;
@@ -53,7 +55,7 @@ export function ScreenHeader({
         {title !== '' && (
           <Text
             role="heading"
-            variant={isTitleLarge ? 'title' : 'heading'}
+            variant={isTitleLarge ? 'title' : smallVariant}
             numberOfLines={2}
             maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           >

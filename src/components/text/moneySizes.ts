@@ -1,13 +1,13 @@
 /** Font sizes in points. `widthRatio` is the share of the window width that the amount may take. */
 const MONEY_SIZES = {
-  hero: { whole: 46, fraction: 26, label: 20, widthRatio: 0.76 },
+  hero: { whole: 46, fraction: 26, label: 20, widthRatio: 0.72 },
   large: { whole: 32, fraction: 18, label: 15, widthRatio: 0.56 },
-  medium: { whole: 20, fraction: 12, label: 12.5, widthRatio: 0.34 },
+  medium: { whole: 20, fraction: 12, label: 12.5, widthRatio: 0.32 },
   body: { whole: 15, fraction: 11.5, label: 11.5, widthRatio: 0.38 },
   small: { whole: 13, fraction: 13, label: 13, widthRatio: 0.45 },
 };
 
-const DIGIT_WIDTH_EM = 0.62;
+const DIGIT_WIDTH_EM = 0.64;
 const SEPARATOR_WIDTH_EM = 0.3;
 
 export type MoneySize = keyof typeof MONEY_SIZES;
