@@ -8,9 +8,10 @@ type UndoableCommit = (
   message: string | ((changes: RecordChange[]) => string),
 ) => Promise<void>;
 
-/** Returns a function that commits to the active ledger, then shows `message` with Undo. */
-export function useUndoableCommit(): UndoableCommit {
-  const { commitChanges } = useRecordStore();
+/** Returns a function that commits to the ledger that `target` names, then shows `message` with Undo. */
+export function useUndoableCommit(target: 'active' | 'personal' = 'active'): UndoableCommit {
+  const store = useRecordStore();
+  const commitChanges = target === 'personal' ? store.commitPersonalChanges : store.commitChanges;
   return async (planChanges, message) => {
     let changes: RecordChange[] = [];
     let undoChanges: RecordChange[] = [];

@@ -23,6 +23,11 @@ export function getTransactionId(capture: Pick<Capture, 'id'>): string {
   return `capture_${capture.id}`;
 }
 
+/** True for a posted capture that joined an existing transaction instead of creating one. */
+export function isMatchedCapture(capture: Draft<Capture>): boolean {
+  return capture.state === 'posted' && capture.transactionId !== getTransactionId(capture);
+}
+
 export function hasClockTime(capture: ParsedCapture): boolean {
   return capture.parsed.occurredAt !== undefined && CLOCK_TIME.test(capture.rawText);
 }

@@ -1,8 +1,9 @@
 export { checkBalance, type BalanceCheck } from './balanceCheck/checkBalance';
 export { planBalanceFix, type BalanceFix } from './balanceCheck/planBalanceFix';
+export { isMatchedCapture, isWaitingCapture } from './captureFields';
 export { AUTO_POST_CONFIDENCE } from './confidence';
 export * from './createCapture';
-export type { MerchantCorrection } from './learning/merchantRules';
+export { findMerchantRule, type MerchantCorrection } from './learning/merchantRules';
 export * from './learning/planLearnMerchant';
 export type { FormatSample } from './learning/senderFormats';
 export * from './matching/findCapturedDuplicate';
@@ -16,6 +17,7 @@ export * from './planners/planUndoCaptures';
 export type { CaptureEdits } from './posting/captureEdits';
 export * from './posting/captureError';
 export { FREE_CAPTURE_LIMIT, getQuotaUsage, type QuotaUsage } from './quota';
+export * from './review/captureHistory';
 export * from './review/reviewCapture';
 export { getWaitingSummary, listWaitingCaptures, type WaitingSummary } from './review/waitingCaptures';
 export * from './splitPastedText';

@@ -2,7 +2,7 @@ import type { Alert, AlertContext } from '../../alerts';
 import type { Instant } from '../../calendar';
 import type { AccountData, Capture, Draft, RecordChange } from '../../records';
 import { createBatch, listGeneratedChanges, saveCapture, type Batch } from '../batch/batch';
-import { getTransactionId } from '../captureFields';
+import { isMatchedCapture } from '../captureFields';
 import { createCapture, type CaptureRejection, type CaptureResult } from '../createCapture';
 import { listRelatedPendingCaptures, processCaptures } from '../posting/processCaptures';
 import { listWaitingAlerts } from '../review/waitingCaptures';
@@ -26,11 +26,11 @@ export interface IngestPlan {
 
 function getOutcome(batch: Batch, result: CaptureResult, newCaptures: ReadonlySet<Draft<Capture>>): AlertOutcome {
   if (!result.isKept) return { status: 'ignored', reason: result.reason };
-  const { id: captureId, state, transactionId } = batch.captures.findById(result.capture.id) ?? result.capture;
+  const capture = batch.captures.findById(result.capture.id) ?? result.capture;
+  const { id: captureId, state } = capture;
   if (!newCaptures.has(result.capture) || state === 'merged' || state === 'discarded')
     return { status: 'duplicate', captureId };
-  const isMatched = state === 'posted' && transactionId !== getTransactionId(result.capture);
-  return { status: isMatched ? 'matched' : state, captureId };
+  return { status: isMatchedCapture(capture) ? 'matched' : state, captureId };
 }
 
 /** Files a batch of texts and notifications. An alert that was filed before changes nothing. */

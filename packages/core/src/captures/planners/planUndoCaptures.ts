@@ -21,14 +21,14 @@ export function planDiscardCaptures(data: AccountData, captureIds: readonly stri
   return listChanges(batch);
 }
 
-/** Returns posted or discarded captures to the inbox, frees their slots and blocks them from auto-posting. */
+/** Returns posted, merged or discarded captures to the inbox, frees their slots and blocks them from auto-posting. */
 export function planUndoCaptures(data: AccountData, captureIds: readonly string[], now: Instant): RecordChange[] {
   const batch = createBatch(data, now);
   for (const captureId of captureIds) {
     const capture = batch.captures.findById(captureId);
     if (capture?.state === 'discarded') {
       saveCapture(batch, { ...capture, state: capture.parsed ? 'pending' : 'failed', isAutoPostBlocked: true });
-    } else if (isParsedCapture(capture) && capture.state === 'posted') {
+    } else if (isParsedCapture(capture) && (capture.state === 'posted' || capture.state === 'merged')) {
       unpostCapture(batch, capture);
     }
   }

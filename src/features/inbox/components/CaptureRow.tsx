@@ -1,0 +1,40 @@
+import type { Capture, ParsedAlert, Tint } from '@safi/core/records';
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import type { ReactNode } from 'react';
+
+import { ListRow, MoneyText } from '../../../components';
+import { usePersonalAccountData } from '../../../storage';
+import { useCaptureLabels } from '../../captureSource/useCaptureLabels';
+
+const DIRECTION_ICONS = { debit: ArrowUpRight, credit: ArrowDownLeft };
+
+function StatedAmount({ parsed: { amountMinor, currency, direction } }: { parsed: ParsedAlert }): ReactNode {
+  const { ledger } = usePersonalAccountData();
+  return (
+    <MoneyText
+      amountMinor={amountMinor}
+      currency={currency}
+      size="medium"
+      hasCurrencyLabel={currency !== ledger.currency}
+      color={direction === 'credit' ? 'income' : 'foreground'}
+      sign={direction === 'credit' ? 'always' : 'never'}
+    />
+  );
+}
+
+/** The first row of a card, from what `capture` itself states. */
+export function CaptureRow({ capture, ...rowProps }: { capture: Capture; subtitle: string; tint: Tint }): ReactNode {
+  const { formatTitle } = useCaptureLabels();
+  const { parsed } = capture;
+  return (
+    <ListRow
+      isFlush
+      icon={parsed ? DIRECTION_ICONS[parsed.direction] : MessageSquareText}
+      title={formatTitle(capture)}
+      trailing={parsed && <StatedAmount parsed={parsed} />}
+      {...rowProps}
+    />
+  );
+}

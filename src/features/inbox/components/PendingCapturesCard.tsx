@@ -1,0 +1,55 @@
+import { getWaitingSummary, listPairSuggestions } from '@safi/core/captures';
+import Inbox from 'lucide-react-native/icons/inbox';
+import { useMemo, type ReactNode } from 'react';
+
+import { CountBadge, ListCard, ListRow } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useNow } from '../../../session';
+import { usePersonalAccountData } from '../../../storage';
+
+function InboxLink({ count, ...rowProps }: { title: string; subtitle: string; count: number }): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <ListCard>
+      <ListRow
+        icon={Inbox}
+        tint="blue"
+        trailing={<CountBadge count={count} />}
+        hasChevron
+        onPress={() => navigation.navigate('ReviewInbox')}
+        {...rowProps}
+      />
+    </ListCard>
+  );
+}
+
+function PairSuggestionsLink(): ReactNode {
+  const { t } = useTranslation();
+  const data = usePersonalAccountData();
+  const now = useNow();
+  const count = useMemo(() => listPairSuggestions(data, now).length, [data, now]);
+  if (count === 0) return null;
+  return (
+    <InboxLink title={t('inbox.summary.pairs', { count })} subtitle={t('inbox.summary.pairsHint')} count={count} />
+  );
+}
+
+/** Links to the Review Inbox. Renders nothing when the inbox is empty. */
+export function PendingCapturesCard(): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const data = usePersonalAccountData();
+  const { waitingCount, uncountedMinor, isRateMissing } = getWaitingSummary(data, useNow());
+  if (waitingCount === 0) return <PairSuggestionsLink />;
+
+  const amount = formatMoney(uncountedMinor, data.ledger.currency);
+  const uncountedLabel = t(isRateMissing ? 'inbox.summary.uncountedAtLeast' : 'inbox.summary.uncounted', { amount });
+  return (
+    <InboxLink
+      title={t('inbox.summary.waiting', { count: waitingCount })}
+      subtitle={uncountedMinor > 0 ? uncountedLabel : t('inbox.summary.notCounted')}
+      count={waitingCount}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { planAddWalletForCapture, planLinkWalletToCapture, type CaptureQuestion } from '@safi/core/captures';
+import type { Wallet } from '@safi/core/records';
+import Link2 from 'lucide-react-native/icons/link-2';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+
+import { Chip, ChipRow } from '../../../../components';
+import { useFormatter, useTranslation } from '../../../../i18n';
+import { useAppNavigation } from '../../../../navigation/useAppNavigation';
+import { useServices } from '../../../../services/services';
+import { useUndoableCommit } from '../../../undo/useUndoableCommit';
+import type { AcceptingSectionProps } from './cardProps';
+
+interface UnknownLast4ChipsProps {
+  captureId: string;
+  question: Extract<CaptureQuestion, { kind: 'unknownLast4' }>;
+}
+
+function UnknownLast4Chips({
+  captureId,
+  question: { last4, newWalletName, walletOptions },
+}: UnknownLast4ChipsProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatLast4 } = useFormatter();
+  const { clock } = useServices();
+  const commitWithUndo = useUndoableCommit('personal');
+
+  function addWallet(): Promise<void> {
+    return commitWithUndo(
+      (data) => planAddWalletForCapture(data, captureId, clock.getNow()),
+      t('inbox.wallet.added', { name: newWalletName }),
+    );
+  }
+
+  function linkWallet({ id, name }: Wallet): Promise<void> {
+    return commitWithUndo(
+      (data) => planLinkWalletToCapture(data, captureId, id, clock.getNow()),
+      t('inbox.wallet.linked', { name, digits: formatLast4(last4) }),
+    );
+  }
+
+  return (
+    <ChipRow>
+      <Chip icon={Plus} label={t('inbox.wallet.add', { name: newWalletName })} onPress={addWallet} />
+      {walletOptions.map((wallet) => (
+        <Chip
+          key={wallet.id}
+          icon={Link2}
+          label={t('inbox.wallet.link', { name: wallet.name })}
+          onPress={() => linkWallet(wallet)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+/** The one-tap answers to the review's question. */
+export function CardQuestion({
+  capture,
+  review: { question, isOverLimit },
+  onAccept,
+}: AcceptingSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+
+  if (question?.kind === 'unknownLast4') return <UnknownLast4Chips captureId={capture.id} question={question} />;
+  if (question?.kind === 'possibleDuplicate') {
+    return (
+      <ChipRow>
+        <Chip
+          icon={Link2}
+          label={t('inbox.suggestion.samePayment')}
+          onPress={() => onAccept({ matchDecision: 'confirm' })}
+        />
+        {!isOverLimit && <Chip icon={Plus} label={t('inbox.suggestion.addToo')} onPress={onAccept} />}
+      </ChipRow>
+    );
+  }
+  if (question?.kind !== 'wallet' || isOverLimit) return null;
+  return (
+    <ChipRow>
+      {question.walletOptions.map(({ id, name }) => (
+        <Chip key={id} label={name} onPress={() => onAccept({ walletId: id })} />
+      ))}
+      {question.walletOptions.length === 0 && (
+        <Chip icon={Plus} label={t('transactions.form.addWallet')} onPress={() => navigation.navigate('WalletForm')} />
+      )}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,63 @@
+import {
+  CaptureError,
+  planAcceptAll,
+  planAcceptCapture,
+  planDiscardCaptures,
+  planUndoCaptures,
+  type CaptureEdits,
+} from '@safi/core/captures';
+
+import { showToast } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useServices } from '../../../services/services';
+import { useRecordStore } from '../../../storage';
+import { commitCapturePlan } from '../commitCapturePlan';
+import { usePostedToast } from './usePostedToast';
+
+interface CaptureActions {
+  /** Resolves to false after showing why the capture was refused. */
+  acceptCapture: (captureId: string, edits?: CaptureEdits) => Promise<boolean>;
+  acceptConfidentCaptures: () => Promise<void>;
+  discardCapture: (captureId: string) => Promise<void>;
+  /** Returns a posted or discarded capture to the inbox. */
+  restoreCapture: (captureId: string) => Promise<void>;
+}
+
+export function useCaptureActions(): CaptureActions {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const store = useRecordStore();
+  const showPostedToast = usePostedToast();
+
+  function restoreCapture(captureId: string): Promise<void> {
+    return store.commitPersonalChanges((data) => planUndoCaptures(data, [captureId], clock.getNow()));
+  }
+
+  async function acceptCapture(captureId: string, edits?: CaptureEdits): Promise<boolean> {
+    try {
+      const posted = await commitCapturePlan(store, (data) =>
+        planAcceptCapture(data, captureId, clock.getNow(), edits),
+      );
+      if (posted.length > 0) showPostedToast(posted);
+      else showToast({ message: t('inbox.toast.merged'), onUndo: () => restoreCapture(captureId) });
+      return true;
+    } catch (error) {
+      if (!(error instanceof CaptureError)) throw error;
+      showToast({ message: t(`inbox.errors.${error.reason}`), kind: 'error' });
+      return false;
+    }
+  }
+
+  async function acceptConfidentCaptures(): Promise<void> {
+    const posted = await commitCapturePlan(store, (data) => planAcceptAll(data, clock.getNow()));
+    if (posted.length > 0) showPostedToast(posted);
+    else showToast({ message: t('inbox.toast.nothingAdded'), kind: 'info' });
+  }
+
+  async function discardCapture(captureId: string): Promise<void> {
+    await store.commitPersonalChanges((data) => planDiscardCaptures(data, [captureId], clock.getNow()));
+    showToast({ message: t('inbox.toast.discarded'), onUndo: () => restoreCapture(captureId) });
+  }
+
+  return { acceptCapture, acceptConfidentCaptures, discardCapture, restoreCapture };
+}

@@ -1,0 +1,31 @@
+import { planIngestAlerts, splitPastedText, type AlertOutcome } from '@safi/core/captures';
+
+import { useServices } from '../../../services/services';
+import { useRecordStore } from '../../../storage';
+import { commitCapturePlan } from '../commitCapturePlan';
+import { usePostedToast } from './usePostedToast';
+
+export type PastedMessage = AlertOutcome & { text: string };
+
+/** Returns a function that files the messages of a pasted text, and resolves to the outcome of each. */
+export function useIngestPaste(): (pastedText: string) => Promise<PastedMessage[]> {
+  const { clock } = useServices();
+  const store = useRecordStore();
+  const showPostedToast = usePostedToast();
+
+  return async (pastedText) => {
+    const now = clock.getNow();
+    let messages: PastedMessage[] = [];
+    const posted = await commitCapturePlan(store, (data) => {
+      const alerts = splitPastedText(pastedText, now, {
+        country: data.profile.country,
+        timeZone: data.ledger.timeZone,
+      });
+      const { changes, outcomes } = planIngestAlerts(data, alerts, now);
+      messages = outcomes.map((outcome, index) => ({ ...outcome, text: alerts[index]?.text ?? '' }));
+      return changes;
+    });
+    if (posted.length > 0) showPostedToast(posted);
+    return messages;
+  };
+}

@@ -1,0 +1,37 @@
+import { isMatchedCapture, planUndoCaptures } from '@safi/core/captures';
+import { findInPartitions, type Capture } from '@safi/core/records';
+
+import { showToast } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useServices } from '../../../services/services';
+import { useRecordStore } from '../../../storage';
+import { useCaptureLabels } from '../../captureSource/useCaptureLabels';
+
+/** Returns a function that reports posted captures, with an Undo that returns them to pending. */
+export function usePostedToast(): (captures: readonly Capture[], waitingCount?: number) => void {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const { formatTitle } = useCaptureLabels();
+  const { clock } = useServices();
+  const { state, commitPersonalChanges } = useRecordStore();
+
+  function describeCapture(capture: Capture): string {
+    const partitions = state.getState().personalData?.transactions ?? [];
+    const transaction = capture.transactionId && findInPartitions(partitions, capture.transactionId);
+    if (!transaction) return t('inbox.toast.added', { count: 1 });
+    return t(isMatchedCapture(capture) ? 'inbox.toast.matchedOne' : 'inbox.toast.addedOne', {
+      name: formatTitle(capture),
+      amount: formatMoney(transaction.amountMinor, transaction.currency, { fraction: 'auto' }),
+    });
+  }
+
+  return (captures, waitingCount = 0) => {
+    const onlyCapture = captures.length === 1 ? captures[0] : undefined;
+    const added = onlyCapture ? describeCapture(onlyCapture) : t('inbox.toast.added', { count: captures.length });
+    const captureIds = captures.map(({ id }) => id);
+    showToast({
+      message: waitingCount > 0 ? t('inbox.toast.addedAndWaiting', { added, total: waitingCount }) : added,
+      onUndo: () => commitPersonalChanges((data) => planUndoCaptures(data, captureIds, clock.getNow())),
+    });
+  };
+}
