@@ -8,6 +8,7 @@ import { Gallery } from '../gallery/Gallery';
 import { DocumentDirection } from './DocumentDirection';
 import { PhoneFrame } from './PhoneFrame';
 import { PhoneSafeArea } from './PhoneSafeArea';
+import { PhoneSwitchStyle } from './PhoneSwitchStyle';
 import { createPreviewHandle } from './previewHandle';
 import { parsePreviewOptions } from './previewOptions';
 import { createPreviewServices } from './previewServices';
@@ -44,6 +45,7 @@ export function createBrowserRoot(): ComponentType {
     const isStarted = useIsStarted();
     return (
       <DocumentDirection>
+        <PhoneSwitchStyle />
         <PhoneSafeArea>{isStarted && content}</PhoneSafeArea>
       </DocumentDirection>
     );
