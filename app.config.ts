@@ -8,6 +8,17 @@ const DEFAULT_APPLICATION_ID = 'app.safi.mobile';
 const BRAND_COLOR = '#0066FF';
 const LIGHT_BACKGROUND_COLOR = '#F7F4EF';
 const DARK_BACKGROUND_COLOR = '#15130F';
+const SMS_PERMISSIONS = ['android.permission.READ_SMS', 'android.permission.RECEIVE_SMS'];
+/** A bank text, or a statement. Apps label CSV files inconsistently. */
+const SHARED_MIME_TYPES = [
+  'text/plain',
+  'text/csv',
+  'text/comma-separated-values',
+  'application/csv',
+  'application/pdf',
+  'application/vnd.ms-excel',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+];
 
 /** `.env.example` lists the settings. An empty value counts as unset. */
 function readSetting(name: string): string | undefined {
@@ -27,7 +38,12 @@ const googleClientIds = {
   iosClientId: readSetting('GOOGLE_IOS_CLIENT_ID'),
 };
 
+const bundleIdentifier = readSetting('IOS_BUNDLE_IDENTIFIER') ?? DEFAULT_APPLICATION_ID;
+const appGroupId = `group.${bundleIdentifier}`;
+const hasSmsPermissions = readSetting('ANDROID_SMS_PERMISSIONS') !== 'false';
+
 const plugins: Plugins = [
+  ['./plugins/withAppIntents.ts', { directory: 'app-intents' }],
   ['./plugins/withAsyncStorageSize.ts', { sizeMegabytes: 256 }],
   './plugins/withoutPushEntitlement.ts',
   'expo-apple-authentication',
@@ -42,6 +58,13 @@ const plugins: Plugins = [
   ],
   ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
   'expo-secure-store',
+  [
+    'expo-sharing',
+    {
+      ios: { enabled: true, appGroupId, activationRule: { supportsText: true, supportsFileWithMaxCount: 1 } },
+      android: { enabled: true, singleShareMimeTypes: SHARED_MIME_TYPES },
+    },
+  ],
   'expo-speech-recognition',
   [
     'expo-splash-screen',
@@ -67,7 +90,8 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   locales: { en: './plugins/locales/en.json', ar: './plugins/locales/ar.json' },
   ios: {
-    bundleIdentifier: readSetting('IOS_BUNDLE_IDENTIFIER') ?? DEFAULT_APPLICATION_ID,
+    bundleIdentifier,
+    entitlements: { 'com.apple.security.application-groups': [appGroupId] },
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { ...englishStrings.ios },
@@ -81,6 +105,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: BRAND_COLOR,
     },
+    permissions: hasSmsPermissions ? SMS_PERMISSIONS : [],
     // Libraries declare these for unused features. WRITE_EXTERNAL_STORAGE stays: the camera needs it before Android 10.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -96,6 +121,7 @@ const config: ExpoConfig = {
       appId: readSetting('FIREBASE_APP_ID'),
     },
     google: googleClientIds,
+    capture: { hasSmsPermissions, shortcutUrl: readSetting('IOS_SHORTCUT_URL') },
   },
 };
 

@@ -1,4 +1,5 @@
 import type { DeviceServices } from '../../src/services/deviceServices';
+import { createFakeBankCapture } from '../fakes/fakeBankCapture';
 import { createFakeClock } from '../fakes/fakeClock';
 import { createFakeDeviceServices, type FakeDeviceOptions, type FakeDeviceServices } from '../fakes/fakeDeviceServices';
 import { createFakeSecureStorage } from '../fakes/fakeSecureStorage';
@@ -28,6 +29,7 @@ export function createBrowserDeviceServices(options: FakeDeviceOptions = {}): Br
 
   return {
     ...fakes,
+    bankCapture: createFakeBankCapture(fakes.deviceInfo.platform, clock),
     clipboard: createBrowserClipboard(fakes.clipboard),
     clock,
     datePicker: { presentation: 'inline', Picker: InlinePicker },

@@ -4,6 +4,7 @@ import { TEST_NOW } from '@safi/core/testing';
 import { createConnectivityState, type ConnectivityState } from '../../src/services/connectivity';
 import type { DeviceServices } from '../../src/services/deviceServices';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './fakeAppLifecycle';
+import { createFakeBankCapture, type FakeBankCapture } from './fakeBankCapture';
 import { createFakeBarcodeScanner, type FakeBarcodeScanner } from './fakeBarcodeScanner';
 import { createFakeBiometrics, type FakeBiometrics } from './fakeBiometrics';
 import { createFakeClipboard } from './fakeClipboard';
@@ -11,6 +12,7 @@ import { createFakeClock, type FakeClock } from './fakeClock';
 import { createFakeDatePicker, type FakeDatePicker } from './fakeDatePicker';
 import { createFakeDeviceInfo, type FakeDeviceInfoOptions } from './fakeDeviceInfo';
 import { createFakeFiles, type FakeFiles } from './fakeFiles';
+import { createFakeIncomingShares, type FakeIncomingShares } from './fakeIncomingShares';
 import { createFakeLinks, type FakeLinks } from './fakeLinks';
 import { createFakeLocation, type FakeLocation } from './fakeLocation';
 import { createFakeMediaStore, type FakeMediaStore } from './fakeMediaStore';
@@ -40,6 +42,7 @@ export interface FakeDeviceOptions extends FakeDeviceInfoOptions {
 export interface FakeDeviceServices extends DeviceServices {
   analytics: FakeAnalytics;
   appLifecycle: FakeAppLifecycle;
+  bankCapture: FakeBankCapture;
   barcodeScanner: FakeBarcodeScanner;
   biometrics: FakeBiometrics;
   clock: FakeClock;
@@ -47,6 +50,7 @@ export interface FakeDeviceServices extends DeviceServices {
   datePicker: FakeDatePicker;
   files: FakeFiles;
   haptics: FakeHaptics;
+  incomingShares: FakeIncomingShares;
   links: FakeLinks;
   location: FakeLocation;
   mediaStore: FakeMediaStore;
@@ -62,22 +66,25 @@ export interface FakeDeviceServices extends DeviceServices {
 /** By default: an online iPhone in Cairo, in English, with its clock stopped at `TEST_NOW`. */
 export function createFakeDeviceServices(options: FakeDeviceOptions = {}): FakeDeviceServices {
   const deviceInfo = createFakeDeviceInfo(options);
+  const clock = createFakeClock(() => options.now ?? TEST_NOW);
   const files = createFakeFiles();
   const connectivity = createConnectivityState();
   connectivity.setOnline(options.isOnline ?? true);
   return {
     analytics: createFakeAnalytics(),
     appLifecycle: createFakeAppLifecycle(),
+    bankCapture: createFakeBankCapture(deviceInfo.platform, clock),
     barcodeScanner: createFakeBarcodeScanner(),
     biometrics: createFakeBiometrics(),
     clipboard: createFakeClipboard(),
-    clock: createFakeClock(() => options.now ?? TEST_NOW),
+    clock,
     connectivity,
     datePicker: createFakeDatePicker(),
     deviceInfo,
     files,
     haptics: createFakeHaptics(),
     idGenerator: { createId: () => crypto.randomUUID() },
+    incomingShares: createFakeIncomingShares(),
     links: createFakeLinks(),
     location: createFakeLocation(),
     mediaStore: createFakeMediaStore(),

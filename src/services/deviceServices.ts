@@ -1,5 +1,6 @@
 import type { Analytics } from './analytics';
 import type { AppLifecycle } from './appLifecycle';
+import type { BankCapture } from './bankCapture';
 import type { BarcodeScanner } from './barcodeScanner';
 import type { Biometrics } from './biometrics';
 import type { Clipboard } from './clipboard';
@@ -10,6 +11,7 @@ import type { DeviceInfo } from './deviceInfo';
 import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { IdGenerator } from './idGenerator';
+import type { IncomingShares } from './incomingShares';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { Links } from './links';
 import type { LocationService } from './location';
@@ -26,6 +28,7 @@ import type { SystemUi } from './systemUi';
 export interface DeviceServices {
   analytics: Analytics;
   appLifecycle: AppLifecycle;
+  bankCapture: BankCapture;
   barcodeScanner: BarcodeScanner;
   biometrics: Biometrics;
   clipboard: Clipboard;
@@ -36,6 +39,7 @@ export interface DeviceServices {
   files: Files;
   haptics: Haptics;
   idGenerator: IdGenerator;
+  incomingShares: IncomingShares;
   links: Links;
   location: LocationService;
   mediaStore: MediaStore;

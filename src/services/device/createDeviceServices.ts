@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { DeviceServices } from '../deviceServices';
 import { deviceAppLifecycle } from './deviceAppLifecycle';
+import { createDeviceBankCapture } from './deviceBankCapture';
 import { deviceBarcodeScanner } from './deviceBarcodeScanner';
 import { deviceBiometrics } from './deviceBiometrics';
 import { deviceClipboard } from './deviceClipboard';
@@ -10,6 +11,7 @@ import { createDeviceConnectivity } from './deviceConnectivity';
 import { deviceDatePicker } from './deviceDatePicker';
 import { deviceFiles } from './deviceFiles';
 import { deviceHaptics } from './deviceHaptics';
+import { deviceIncomingShares } from './deviceIncomingShares';
 import { deviceLinks } from './deviceLinks';
 import { deviceLocation } from './deviceLocation';
 import { deviceMediaStore } from './deviceMediaStore';
@@ -28,6 +30,7 @@ export function createDeviceServices(): DeviceServices {
   return {
     analytics: createLocalAnalytics(AsyncStorage),
     appLifecycle: deviceAppLifecycle,
+    bankCapture: createDeviceBankCapture(),
     barcodeScanner: deviceBarcodeScanner,
     biometrics: deviceBiometrics,
     clipboard: deviceClipboard,
@@ -38,6 +41,7 @@ export function createDeviceServices(): DeviceServices {
     files: deviceFiles,
     haptics: deviceHaptics,
     idGenerator: { createId: randomUUID },
+    incomingShares: deviceIncomingShares,
     links: deviceLinks,
     location: deviceLocation,
     mediaStore: deviceMediaStore,

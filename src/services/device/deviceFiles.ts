@@ -6,7 +6,7 @@ import { shareAsync } from 'expo-sharing';
 import type { Files, LocalFile, OutgoingFile } from '../files';
 import { sanitizeFileName } from './fileName';
 
-const SHARED_DIRECTORY_NAME = 'Shared';
+export const SHARED_DIRECTORY_NAME = 'Shared';
 /** The others are the cache directories of expo-document-picker, expo-image-picker and expo-print. */
 const TEMPORARY_DIRECTORY_NAMES = [SHARED_DIRECTORY_NAME, 'DocumentPicker', 'ImagePicker', 'Print'];
 

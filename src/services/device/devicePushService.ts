@@ -21,7 +21,9 @@ async function configureChannels(channelNames: NotificationChannelNames): Promis
   for (const channelId of NOTIFICATION_CHANNEL_IDS) {
     await Notifications.setNotificationChannelAsync(channelId, {
       name: channelNames[channelId],
-      importance: Notifications.AndroidImportance.DEFAULT,
+      // Android shows a heads-up banner only for a channel of high importance.
+      importance:
+        channelId === 'captures' ? Notifications.AndroidImportance.HIGH : Notifications.AndroidImportance.DEFAULT,
     });
   }
 }

@@ -1,0 +1,115 @@
+import type { Instant } from '@safi/core/calendar';
+
+import type {
+  BankCapture,
+  CaptureQueue,
+  CaptureSettings,
+  InboxPage,
+  InstalledApp,
+  NativeMessage,
+} from '../../src/services/bankCapture';
+import type { Clock } from '../../src/services/clock';
+import type { DevicePlatform } from '../../src/services/deviceInfo';
+import { createEmitter } from '../../src/services/subscription';
+import { createFakeCaptureQueue, type FakeCaptureQueue } from './fakeCaptureQueue';
+import { classifyMessage, type FilterResult } from './fakeMessageFilter';
+import { createFakePermission, type FakePermission } from './fakePermission';
+
+/** By default, an SMS that arrives now. */
+type TestMessage = Pick<NativeMessage, 'sender' | 'text'> & Partial<NativeMessage>;
+
+export interface FakeBankCapture extends BankCapture {
+  queue: CaptureQueue & FakeCaptureQueue;
+  smsPermission: FakePermission;
+  installedApps: InstalledApp[];
+  /** Opening the notification access settings sets it. */
+  hasNotificationAccess: boolean;
+  shownBannerTitles: string[];
+  /** Acts as the SMS receiver, the notification listener and the App Intent do. */
+  receiveMessage: (message: TestMessage) => void;
+  /** Adds to the phone's SMS inbox with no broadcast, as for a past text or a force-stopped app. */
+  addInboxMessages: (messages: TestMessage[]) => void;
+}
+
+export function createFakeBankCapture(platform: DevicePlatform, clock: Clock): FakeBankCapture {
+  const queue = createFakeCaptureQueue();
+  const arrivals = createEmitter<void>();
+  const smsPermission = createFakePermission();
+  let inbox: NativeMessage[] = [];
+  let settings: CaptureSettings | undefined;
+
+  function completeMessage(message: TestMessage): NativeMessage {
+    return { channel: 'sms', receivedAt: clock.getNow(), ...message };
+  }
+
+  function applyFilter({ channel, sender, text }: NativeMessage): FilterResult {
+    if (!settings) return 'reject';
+    return classifyMessage(channel === 'sms' ? settings.smsFilter : settings.notificationFilter, sender, text);
+  }
+
+  function receiveMessage(testMessage: TestMessage): void {
+    const message = completeMessage(testMessage);
+    if (message.channel === 'sms') inbox.push(message);
+    const result = applyFilter(message);
+    if (!settings || result === 'reject') return;
+    queue.addEntry(settings.accountId, JSON.stringify(message));
+    if (result === 'enqueueWithBanner') fake.shownBannerTitles.push(settings.banner.title);
+    arrivals.emit();
+  }
+
+  function enqueueTest(bannerTitle: string): Promise<string> {
+    if (!settings) return Promise.reject(new Error('saveSettings must be called before enqueueTest'));
+    fake.shownBannerTitles.push(bannerTitle);
+    const message = completeMessage({ channel: 'test', sender: '', text: '' });
+    return Promise.resolve(queue.addEntry(settings.accountId, JSON.stringify(message)));
+  }
+
+  /** A message's id is its index plus 1. */
+  function readPage(since: Instant, afterId: number, limit: number): Promise<InboxPage> {
+    if (!smsPermission.isGranted()) return Promise.reject(new Error('readPage requires the SMS permission'));
+    const messages = inbox.slice(afterId).filter(({ receivedAt }) => receivedAt >= since);
+    const scanned = messages.slice(0, limit);
+    const lastMessage = scanned.at(-1);
+    return Promise.resolve({
+      entries: scanned.filter((message) => applyFilter(message) !== 'reject').map((message) => JSON.stringify(message)),
+      lastId: lastMessage ? inbox.indexOf(lastMessage, afterId) + 1 : afterId,
+      scannedCount: scanned.length,
+      remainingCount: messages.length - scanned.length,
+    });
+  }
+
+  const androidServices: Pick<BankCapture, 'sms' | 'notificationAccess'> = {
+    sms: { ...smsPermission, readPage },
+    notificationAccess: {
+      isGranted: () => Promise.resolve(fake.hasNotificationAccess),
+      openSettings: () => {
+        fake.hasNotificationAccess = true;
+        return Promise.resolve();
+      },
+      listInstalledApps: () => Promise.resolve(fake.installedApps),
+    },
+  };
+
+  const fake: FakeBankCapture = {
+    ...(platform === 'android' && androidServices),
+    queue: { ...queue, enqueueTest },
+    saveSettings: (nextSettings) => {
+      settings = nextSettings;
+      return Promise.resolve();
+    },
+    deleteSettings: () => {
+      settings = undefined;
+      return Promise.resolve();
+    },
+    subscribeToArrivals: arrivals.subscribe,
+    smsPermission,
+    installedApps: [],
+    hasNotificationAccess: false,
+    shownBannerTitles: [],
+    receiveMessage,
+    addInboxMessages: (messages) => {
+      inbox = inbox.concat(messages.map(completeMessage));
+    },
+  };
+  return fake;
+}

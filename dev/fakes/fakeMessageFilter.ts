@@ -1,0 +1,19 @@
+import { normalizeSender } from '@safi/core/institutions';
+import { normalizeForSearch } from '@safi/core/text';
+
+import type { MessageFilter } from '../../src/services/bankCapture';
+
+export type FilterResult = 'reject' | 'enqueue' | 'enqueueWithBanner';
+
+/** Mirrors MessageFilter.kt and MessageFilter.swift. */
+export function classifyMessage(filter: MessageFilter, sender: string, text: string): FilterResult {
+  const normalizedSender = normalizeSender(sender);
+  const isListedSender = filter.senders.includes(normalizedSender);
+  const matchesPattern = filter.senderPatterns.some((pattern) => new RegExp(pattern, 'u').test(normalizedSender));
+  if (!isListedSender && !matchesPattern) return 'reject';
+
+  const normalizedText = normalizeForSearch(text);
+  const containsAny = (keywords: string[]): boolean => keywords.some((keyword) => normalizedText.includes(keyword));
+  if (!containsAny(filter.keywords)) return 'reject';
+  return isListedSender && !containsAny(filter.silentKeywords) ? 'enqueueWithBanner' : 'enqueue';
+}
