@@ -5,7 +5,16 @@ import { DAY_MS, MINUTE_MS, type LocalDate } from './localDate';
 /** Milliseconds since the Unix epoch. */
 export type Instant = number;
 
-const offsetByZoneAndDay = new Map<string, number>();
+const dayOffsetsByZone = new Map<string, Map<number, number>>();
+const dateByDayIndex = new Map<number, LocalDate>();
+
+function getOrCompute<Key, Value>(cache: Map<Key, Value>, key: Key, computeValue: () => Value): Value {
+  const cachedValue = cache.get(key);
+  if (cachedValue !== undefined) return cachedValue;
+  const value = computeValue();
+  cache.set(key, value);
+  return value;
+}
 
 function lookUpOffsetMs(instant: Instant, timeZone: string): number {
   try {
@@ -18,10 +27,8 @@ function lookUpOffsetMs(instant: Instant, timeZone: string): number {
 }
 
 function getDayStartOffsetMs(dayIndex: number, timeZone: string): number {
-  const key = `${timeZone} ${dayIndex}`;
-  const offsetMs = offsetByZoneAndDay.get(key) ?? lookUpOffsetMs(dayIndex * DAY_MS, timeZone);
-  offsetByZoneAndDay.set(key, offsetMs);
-  return offsetMs;
+  const offsetByDayIndex = getOrCompute(dayOffsetsByZone, timeZone, () => new Map<number, number>());
+  return getOrCompute(offsetByDayIndex, dayIndex, () => lookUpOffsetMs(dayIndex * DAY_MS, timeZone));
 }
 
 /** `Intl` is slow on Hermes, so it is asked once per day, and per instant only on a day when the offset changes. */
@@ -36,7 +43,8 @@ function formatLocalDateTime(instant: Instant, timeZone: string): string {
 }
 
 export function getLocalDate(instant: Instant, timeZone: string): LocalDate {
-  return formatLocalDateTime(instant, timeZone).slice(0, 10);
+  const dayIndex = Math.floor((instant + getOffsetMs(instant, timeZone)) / DAY_MS);
+  return getOrCompute(dateByDayIndex, dayIndex, () => formatLocalDateTime(instant, timeZone).slice(0, 10));
 }
 
 /** Returns `HH:mm`. */

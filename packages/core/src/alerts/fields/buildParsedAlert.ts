@@ -14,9 +14,12 @@ export interface AlertFields {
 
 /** A card network pads the merchant's name with spaces before the city. */
 const PADDING_AND_REST = /\s{3}[^]*/;
+const PLAIN_WORDS = /^[!-~]+( [!-~]+)*$/;
 
 function readText(text: string, { start, end }: TextSpan): string {
-  return normalizeDigits(text.slice(start, end))
+  const value = text.slice(start, end);
+  if (PLAIN_WORDS.test(value)) return value.slice(0, MAX_NAME_LENGTH);
+  return normalizeDigits(value)
     .replace(/\p{Cf}/gu, '')
     .replace(PADDING_AND_REST, '')
     .replace(/\s+/g, ' ')

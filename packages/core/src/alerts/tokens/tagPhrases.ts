@@ -36,6 +36,8 @@ function findChild(node: PhraseNode, token: AlertToken): PhraseNode | undefined 
   if (exactChild) return exactChild;
   const parts = getArabicParts(token);
   if (parts.length < 2) return parts[0] && node.children?.get(parts[0].stem);
+  // A compound carries the tags of both of its words, and continues no phrase.
+  if (node !== getLexicon().root) return undefined;
   return { tags: parts.flatMap(({ stem }) => node.children?.get(stem)?.tags ?? []) };
 }
 
@@ -45,7 +47,7 @@ function matchLongestPhrase(tokens: readonly AlertToken[], firstIndex: number): 
   for (let index = firstIndex; node?.children; index++) {
     if (index > firstIndex && isJoiner(tokens[index])) index++;
     const token = tokens[index];
-    if (!token || (index > firstIndex && getArabicParts(token).length > 1)) break;
+    if (token?.kind !== 'word' && token?.kind !== 'symbol' && token?.text.length !== 1) break;
     node = findChild(node, token);
     if (node?.tags) match = { node, lastIndex: index };
   }

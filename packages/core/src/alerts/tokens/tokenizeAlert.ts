@@ -81,8 +81,8 @@ function selectRules(character: string, previous: AlertToken | undefined, isAtta
 }
 
 function getLetterCase(sourceWord: string): AlertToken['letterCase'] {
-  if (sourceWord === sourceWord.toLowerCase()) return 'lower';
-  return sourceWord === sourceWord.toUpperCase() ? 'upper' : 'title';
+  if (!/[A-ZÀ-Þ]/.test(sourceWord)) return 'lower';
+  return /[a-zß-ÿ]/.test(sourceWord) ? 'title' : 'upper';
 }
 
 /** A full stop ends a sentence unless it follows an abbreviation or joins two words, as in "amazon.com". */
