@@ -1,0 +1,75 @@
+import { buildTestWallet, TEST_USER_ID } from '@safi/core/testing';
+
+import type { AppDriver } from '../automation/appDriver';
+import { fillOnboarding } from '../automation/onboardingSteps';
+import type { Scenario } from '../automation/scenario';
+
+const setOffline = (): void => window.safi.services.connectivity.setOnline(false);
+
+function expireSignIn({ page }: AppDriver): Promise<void> {
+  return page.evaluate(() => window.safi.services.auth.signOut());
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'restoring',
+    prepare() {
+      const { remoteStore } = window.safi.services;
+      const { readDocuments } = remoteStore;
+      remoteStore.readDocuments = (query, pageSize) =>
+        query.collection === 'captures' ? new Promise(() => undefined) : readDocuments(query, pageSize);
+    },
+  },
+  { name: 'restoreOffline', account: 'empty', prepare: setOffline },
+  {
+    name: 'storageError',
+    account: 'empty',
+    prepare: () => window.safi.getMemoryFakes().storage.failReads('deviceId'),
+  },
+  { name: 'synced', account: 'empty', route: 'SyncStatus' },
+  {
+    name: 'refused',
+    account: 'new',
+    prepare: () => window.safi.getMemoryFakes().backend.server.setRefusal(({ collection }) => collection === 'wallets'),
+    async steps(driver) {
+      await fillOnboarding(driver);
+      await driver.press(driver.t('onboarding.wallet.finish'));
+      await driver.navigate('SyncStatus');
+    },
+  },
+  {
+    name: 'notices',
+    account: 'empty',
+    records: { wallets: [buildTestWallet()] },
+    route: 'Tabs',
+    async steps(driver) {
+      const { page, waitForText, t } = driver;
+      await page.waitForFunction(() => window.safi.getMemoryFakes().backend.server.getRecords().some(({ collection }) => collection === 'entitlements'));
+      await page.evaluate(() => window.safi.services.serverFunctions.call('claimDevice', { deviceId: 'otherPhone' }));
+      await waitForText(t('account.replaced.title'));
+      await expireSignIn(driver);
+    },
+  },
+  {
+    name: 'signInAgain',
+    account: 'empty',
+    route: 'SyncStatus',
+    async steps(driver) {
+      await expireSignIn(driver);
+      await driver.press(driver.t('account.signInAgain.action'));
+    },
+  },
+  { name: 'privacy', account: 'empty', route: 'Privacy', height: 1320 },
+  {
+    name: 'deletion',
+    account: 'empty',
+    route: 'DeleteAccount',
+    records: ({ data: { ledger }, language }) => ({
+      ledgers: [
+        { ...ledger, id: 'home', isShared: true, name: language === 'ar' ? 'البيت' : 'Home' },
+        { ...ledger, id: 'office', isShared: true, name: language === 'ar' ? 'المكتب' : 'Office', ownerId: 'user2', memberIds: ['user2', TEST_USER_ID] },
+      ],
+    }),
+  },
+  { name: 'deletionConfirm', account: 'empty', route: 'DeleteAccount', steps: ({ press, t }) => press(t('account.deletion.start')) },
+];
