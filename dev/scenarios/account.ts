@@ -44,7 +44,12 @@ export const scenarios: Scenario[] = [
     route: 'Tabs',
     async steps(driver) {
       const { page, waitForText, t } = driver;
-      await page.waitForFunction(() => window.safi.getMemoryFakes().backend.server.getRecords().some(({ collection }) => collection === 'entitlements'));
+      await page.waitForFunction(() =>
+        window.safi
+          .getMemoryFakes()
+          .backend.server.getRecords()
+          .some(({ collection }) => collection === 'entitlements'),
+      );
       await page.evaluate(() => window.safi.services.serverFunctions.call('claimDevice', { deviceId: 'otherPhone' }));
       await waitForText(t('account.replaced.title'));
       await expireSignIn(driver);
@@ -67,9 +72,21 @@ export const scenarios: Scenario[] = [
     records: ({ data: { ledger }, language }) => ({
       ledgers: [
         { ...ledger, id: 'home', isShared: true, name: language === 'ar' ? 'البيت' : 'Home' },
-        { ...ledger, id: 'office', isShared: true, name: language === 'ar' ? 'المكتب' : 'Office', ownerId: 'user2', memberIds: ['user2', TEST_USER_ID] },
+        {
+          ...ledger,
+          id: 'office',
+          isShared: true,
+          name: language === 'ar' ? 'المكتب' : 'Office',
+          ownerId: 'user2',
+          memberIds: ['user2', TEST_USER_ID],
+        },
       ],
     }),
   },
-  { name: 'deletionConfirm', account: 'empty', route: 'DeleteAccount', steps: ({ press, t }) => press(t('account.deletion.start')) },
+  {
+    name: 'deletionConfirm',
+    account: 'empty',
+    route: 'DeleteAccount',
+    steps: ({ press, t }) => press(t('account.deletion.start')),
+  },
 ];

@@ -17,7 +17,12 @@ export const scenarios: Scenario[] = [
       await waitForText(t('auth.errors.wrongCredentials'));
     },
   },
-  { name: 'signUp', account: 'signedOut', platform: 'android', steps: ({ press, t }) => press(t('auth.switchToSignUp')) },
+  {
+    name: 'signUp',
+    account: 'signedOut',
+    platform: 'android',
+    steps: ({ press, t }) => press(t('auth.switchToSignUp')),
+  },
   { name: 'reset', account: 'signedOut', steps: openPasswordReset },
   {
     name: 'resetSent',

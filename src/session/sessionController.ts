@@ -11,6 +11,8 @@ export interface SessionState {
   user: AuthUser | undefined;
   /** The auth service no longer knows `user`. Local data stays usable, and syncs after the next sign-in. */
   isSignInExpired: boolean;
+  /** The previous session ended with the deletion of its account. */
+  wasAccountDeleted?: boolean;
 }
 
 export interface SessionController {
@@ -53,7 +55,7 @@ export function createSessionController(services: DeviceServices & { auth: AuthS
     await writeCachedSession(storage, { pendingCleanup: cleanup });
     const [isSignedOut, isCleared] = await Promise.all([trySignOut(), clearDeviceData(services, cleanup)]);
     if (isSignedOut && isCleared) await writeCachedSession(storage, {});
-    state.setState({ phase: 'ready' });
+    state.setState({ phase: 'ready', wasAccountDeleted: cleanup.scope === 'account' });
   }
 
   /** Starts from the cached user, because the auth service can take a minute to answer on a stalled network. */

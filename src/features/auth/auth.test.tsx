@@ -2,15 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { TEST_LOGIN } from '../../../dev/preview/previewAccounts';
 import { flushUpdates } from '../../../test/components/flushUpdates';
+import { pressText } from '../../../test/components/pressText';
 import { renderApp } from '../../../test/components/renderApp';
 import { createTranslator } from '../../i18n';
 
 const t = createTranslator('en');
-
-async function pressText(text: string) {
-  fireEvent.press(screen.getByText(text));
-  await flushUpdates();
-}
 
 async function submitCredentials(email: string, password: string, buttonLabel = t('auth.signIn')) {
   fireEvent.changeText(screen.getByLabelText(t('auth.email')), email);

@@ -1,8 +1,6 @@
 import { ApiError } from '@safi/core/api';
 import { useRef } from 'react';
 
-import { showToast } from '../../../components';
-import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import { useSession } from '../../../session';
 import { useRecordStore } from '../../../storage';
@@ -11,7 +9,6 @@ import type { Identity } from '../../auth/identity';
 
 /** Returns the function that deletes the account. It clears the phone only after the server has accepted. */
 export function useDeleteAccount(): (identity: Identity) => Promise<void> {
-  const { t } = useTranslation();
   const { serverFunctions } = useServices();
   const { endSession } = useSession();
   const store = useRecordStore();
@@ -29,6 +26,5 @@ export function useDeleteAccount(): (identity: Identity) => Promise<void> {
     }
     await store.close();
     await endSession('account');
-    showToast({ message: t('account.deletion.done') });
   };
 }

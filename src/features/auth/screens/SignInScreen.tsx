@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
-import { Screen, Span, Text, Touchable } from '../../../components';
+import { Notice, Screen, Span, Text, Touchable } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
+import { useSession } from '../../../session';
 import { EmailSignInForm } from '../components/EmailSignInForm';
 import { SignInHero } from '../components/SignInHero';
 import { SocialButtons } from '../components/SocialButtons';
@@ -13,6 +14,7 @@ import { useProviderNameStore } from '../providerNameStore';
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const { auth } = useServices();
+  const { wasAccountDeleted } = useSession();
   const providers = useSocialProviders() ?? [];
   const [isSignUp, setIsSignUp] = useState(false);
 
@@ -24,6 +26,7 @@ export function SignInScreen(): ReactNode {
   return (
     <Screen hasOfflineBanner={false}>
       <SignInHero />
+      {wasAccountDeleted && <Notice tint="green" message={t('account.deletion.done')} />}
       <EmailSignInForm isSignUp={isSignUp} />
       <SocialButtons providers={providers} onSubmit={signIn} />
       <Touchable onPress={() => setIsSignUp(!isSignUp)} className="-my-2 min-h-11 justify-center">

@@ -1,0 +1,264 @@
+import { ApiError } from '@safi/core/api';
+import { buildTestTransaction, buildTestWallet, TEST_PRO_ENTITLEMENT, TEST_USER_ID } from '@safi/core/testing';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { TEST_LOGIN } from '../../../dev/preview/previewAccounts';
+import { DELETION_JOBS_PATH } from '../../../functions/src/account/deletionJob';
+import { flushUpdates } from '../../../test/components/flushUpdates';
+import { pressText } from '../../../test/components/pressText';
+import { renderApp, type RenderedApp } from '../../../test/components/renderApp';
+import type { TestServices } from '../../../test/components/testServices';
+import {
+  ACCOUNT_RECORDS,
+  buildSharedLedger,
+  buildTransactionChange,
+  findStorageKeys,
+  listServerTransactions,
+  reopenStore,
+} from '../../../test/sync/testPhone';
+import { createTranslator } from '../../i18n';
+
+const t = createTranslator('en');
+
+/** Leaves the phone with a restored account and one transaction in its outbox. */
+async function queueTransaction({ services }: TestServices) {
+  const store = await reopenStore(services.storage);
+  await store.replica.applyRemoteRecords(ACCOUNT_RECORDS);
+  await store.commitChanges([buildTransactionChange({ merchant: 'Corner Bakery' })]);
+  await store.close();
+}
+
+async function queueRefusedTransaction(testServices: TestServices) {
+  await queueTransaction(testServices);
+  testServices.backend.server.setRefusal(({ collection }) => collection === 'transactions');
+}
+
+async function submitPassword(password: string, buttonLabel: string) {
+  fireEvent.changeText(screen.getByLabelText(t('auth.password')), password);
+  await pressText(buttonLabel);
+}
+
+describe('start-up', () => {
+  test('an offline first start waits instead of onboarding', async () => {
+    const { services, setOnline } = await renderApp({ isOnline: false });
+    expect(screen.getByText(t('account.restore.offline'))).toBeOnTheScreen();
+
+    await setOnline(true);
+
+    expect(services.analytics.screenViews.slice(-2)).toEqual(['Restore', 'Home']);
+  });
+
+  test('a failed restore can be retried', async () => {
+    const { services } = await renderApp({
+      prepare: ({ services }) =>
+        void jest.spyOn(services.remoteStore, 'readDocuments').mockRejectedValue(new Error('unavailable')),
+    });
+    jest.mocked(services.remoteStore.readDocuments).mockRestore();
+
+    await pressText(t('common.actions.retry'));
+
+    expect(screen.getByTestId('home')).toBeOnTheScreen();
+  });
+
+  test('a storage error can be retried', async () => {
+    const { services } = await renderApp({ prepare: ({ services }) => services.storage.failReads('deviceId') });
+    services.storage.clearFailures();
+
+    await pressText(t('common.actions.retry'));
+
+    expect(screen.getByTestId('home')).toBeOnTheScreen();
+  });
+
+  test('signing out of a store in a newer format keeps it', async () => {
+    const newerKey = `account/${TEST_USER_ID}/v2/outbox`;
+    const { services } = await renderApp({ prepare: ({ services }) => services.storage.setItem(newerKey, '[]') });
+
+    await pressText(t('account.signOut.action'));
+
+    expect(services.auth.getUser()).toBeUndefined();
+    expect(findStorageKeys(services.storage, TEST_USER_ID)).toEqual([newerKey]);
+  });
+});
+
+describe('sync status', () => {
+  test('Home leads to a refused record, shown by its merchant', async () => {
+    await renderApp({ prepare: queueRefusedTransaction });
+
+    await pressText(t('account.sync.seeRefused'));
+
+    expect(screen.getByText(t('account.sync.refusedTitle'))).toBeOnTheScreen();
+    expect(screen.getByText('Corner Bakery')).toBeOnTheScreen();
+  });
+
+  test('Retry uploads a refused record', async () => {
+    const { backend } = await renderApp({ prepare: queueRefusedTransaction, route: 'SyncStatus' });
+    backend.server.setRefusal(() => false);
+
+    await pressText(t('account.sync.retry'));
+
+    expect(listServerTransactions(backend.server)).toHaveLength(1);
+    expect(screen.getByText(t('account.sync.states.synced.title'))).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['background', 1],
+    ['inactive', 0],
+  ] as const)('a return from "%s" uploads %i refused records', async (state, uploadedCount) => {
+    const { backend, services } = await renderApp({ prepare: queueRefusedTransaction });
+    backend.server.setRefusal(() => false);
+
+    act(() => services.appLifecycle.setState(state));
+    act(() => services.appLifecycle.setState('active'));
+    await flushUpdates();
+
+    expect(listServerTransactions(backend.server)).toHaveLength(uploadedCount);
+  });
+
+  test('signing in again after an expiry uploads the outbox', async () => {
+    const { backend, services } = await renderApp({ prepare: queueRefusedTransaction });
+    await act(() => services.auth.signOut());
+    backend.server.setRefusal(() => false);
+
+    await pressText(t('account.signInAgain.action'));
+    await submitPassword(TEST_LOGIN.password, t('auth.signIn'));
+
+    expect(listServerTransactions(backend.server)).toHaveLength(1);
+    expect(screen.queryByText(t('account.sync.states.signInExpired.title'))).toBeNull();
+  });
+
+  test('Home reports a full disk', async () => {
+    const { services, sendAlert } = await renderApp();
+    services.storage.setCapacityBytes(0);
+
+    await sendAlert({ sender: 'CIB', text: 'Your card ending 4821 was charged EGP 75.00 at CORNER BAKERY' });
+
+    expect(screen.getByText(t('account.diskFull.title'))).toBeOnTheScreen();
+  });
+
+  test('Home reports an unreadable value', async () => {
+    const records = { wallets: [buildTestWallet()], transactions: [buildTestTransaction()] };
+    const { services, setOnline, restart } = await renderApp({ records });
+    findStorageKeys(services.storage, 'transactions').forEach(services.storage.failReads);
+    await setOnline(false);
+
+    await restart();
+
+    expect(screen.getByText(t('account.unreadable.title'))).toBeOnTheScreen();
+  });
+});
+
+describe('the active phone', () => {
+  async function claimFromOtherPhone({ services }: TestServices) {
+    await services.serverFunctions.call('claimDevice', { deviceId: 'otherPhone' });
+  }
+
+  async function renderReplacedPhone(options?: Parameters<typeof renderApp>[0]) {
+    const app = await renderApp(options);
+    await act(() => claimFromOtherPhone(app));
+    await flushUpdates();
+    return app;
+  }
+
+  async function isActivePhone({ getServerData, services }: RenderedApp) {
+    return (await getServerData()).entitlement?.activeDeviceId === services.storage.getEntries().deviceId;
+  }
+
+  test('a new phone takes over', async () => {
+    const app = await renderApp({ prepare: claimFromOtherPhone });
+
+    expect(await isActivePhone(app)).toBe(true);
+  });
+
+  test('the old phone does not take over again after a restart', async () => {
+    const app = await renderReplacedPhone();
+
+    await app.restart();
+
+    expect(await isActivePhone(app)).toBe(false);
+  });
+
+  test('"Use this phone" takes over again', async () => {
+    const app = await renderReplacedPhone();
+
+    await pressText(t('account.replaced.activate'));
+
+    expect(await isActivePhone(app)).toBe(true);
+    expect(screen.queryByText(t('account.replaced.title'))).toBeNull();
+  });
+
+  test('a Pro phone is never replaced', async () => {
+    await renderReplacedPhone({ records: { entitlements: [TEST_PRO_ENTITLEMENT] } });
+
+    expect(screen.queryByText(t('account.replaced.title'))).toBeNull();
+  });
+});
+
+describe('account deletion', () => {
+  async function confirmDeletion(password: string) {
+    await pressText(t('account.deletion.start'));
+    await submitPassword(password, t('account.deletion.confirm'));
+  }
+
+  function listDeletionJobs({ backend }: TestServices) {
+    return backend.serverServices.database.listDocuments(DELETION_JOBS_PATH);
+  }
+
+  test.each([
+    ['ownedLedger', buildSharedLedger([TEST_USER_ID, 'user2'])],
+    ['joinedLedger', buildSharedLedger(['user2', TEST_USER_ID])],
+  ] as const)('first says what happens to the %s', async (role, ledger) => {
+    await renderApp({ route: 'DeleteAccount', prepare: ({ backend }) => backend.server.writeRecords([ledger]) });
+
+    expect(screen.getByText(t(`account.deletion.${role}.message`))).toBeOnTheScreen();
+  });
+
+  test('a wrong password deletes nothing', async () => {
+    const app = await renderApp({ route: 'DeleteAccount' });
+
+    await confirmDeletion('wrong');
+
+    expect(screen.getByText(t('auth.errors.wrongPassword'))).toBeOnTheScreen();
+    expect(await listDeletionJobs(app)).toEqual([]);
+  });
+
+  test('starts the job and leaves nothing of the account on the phone', async () => {
+    const app = await renderApp({ route: 'DeleteAccount', prepare: queueRefusedTransaction });
+
+    await confirmDeletion(TEST_LOGIN.password);
+
+    expect(await listDeletionJobs(app)).toHaveLength(1);
+    expect(JSON.stringify(app.services.storage.getEntries())).not.toContain(TEST_USER_ID);
+    expect(screen.getByText(t('account.deletion.done'))).toBeOnTheScreen();
+  });
+
+  test('a second attempt completes a deletion whose response was lost', async () => {
+    const { services } = await renderApp({ route: 'DeleteAccount' });
+    const { call } = services.serverFunctions;
+    jest.spyOn(services.serverFunctions, 'call').mockImplementationOnce(async (name, request) => {
+      await call(name, request);
+      throw new ApiError('network');
+    });
+    await confirmDeletion(TEST_LOGIN.password);
+
+    await pressText(t('account.deletion.confirm'));
+
+    expect(findStorageKeys(services.storage, TEST_USER_ID)).toEqual([]);
+  });
+});
+
+describe('analytics', () => {
+  test('receives route names without their parameters', async () => {
+    const { services, navigate } = await renderApp({ route: 'Privacy' });
+
+    await navigate(['TransactionList', { title: 'Corner Bakery' }]);
+
+    expect(services.analytics.screenViews.slice(-3)).toEqual(['Home', 'Privacy', 'TransactionList']);
+  });
+
+  test('has a type that refuses any other string', () => {
+    type ScreenName = Parameters<TestServices['services']['analytics']['trackScreenView']>[0];
+    const acceptsMerchant: 'Corner Bakery' extends ScreenName ? true : false = false;
+
+    expect(acceptsMerchant).toBe(false);
+  });
+});
