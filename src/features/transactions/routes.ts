@@ -9,6 +9,7 @@ interface TransactionFormParams {
   transactionId?: string;
   type?: EntryKind;
   walletId?: string;
+  destinationWalletId?: string;
   refundOfId?: string;
 }
 

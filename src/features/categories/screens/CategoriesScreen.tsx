@@ -1,4 +1,4 @@
-import { listCategories } from '@safi/core/ledger';
+import { isLedgerOwner, listCategories } from '@safi/core/ledger';
 import type { Category } from '@safi/core/records';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
@@ -16,7 +16,7 @@ export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>): Rea
   const data = useAccountData();
   const kindOptions = useKindOptions();
   const [kind, setKind] = useState<Category['kind']>('expense');
-  const canEdit = data.ledger.ownerId === data.profile.id;
+  const canEdit = isLedgerOwner(data);
   const categories = listCategories(data).filter((category) => category.kind === kind);
 
   function renderRows(isArchived: boolean): ReactNode {

@@ -1,13 +1,13 @@
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, type AccountData } from '@safi/core/records';
-import { ENTRY_KINDS, getEntryCategoryKind } from '@safi/core/transactions';
+import { ENTRY_KINDS } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { DateTimeField, SegmentedControl, SelectField, TextField } from '../../../components';
+import { DateTimeField, SegmentedControl, TextField } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useToday } from '../../../session';
-import { useCategoryKindOptions } from '../hooks/useCategoryKindOptions';
 import type { TransactionForm } from '../hooks/useTransactionForm';
+import { CategoryField } from './form/CategoryField';
 import { FeeField } from './form/FeeField';
 import { MoneyField } from './form/MoneyField';
 import { WalletFields } from './form/WalletFields';
@@ -28,8 +28,7 @@ export function TransactionFields({ form, data, hiddenFields = [], categoryHint 
   const { t } = useTranslation();
   const today = useToday();
   const { control } = form;
-  const [kind, categoryId] = useWatch({ control, name: ['kind', 'categoryId'] });
-  const categoryOptions = useCategoryKindOptions(data, [getEntryCategoryKind(kind)], categoryId);
+  const kind = useWatch({ control, name: 'kind' });
 
   return (
     <>
@@ -54,13 +53,7 @@ export function TransactionFields({ form, data, hiddenFields = [], categoryHint 
         />
       )}
       {kind !== 'transfer' && !hiddenFields.includes('categoryId') && (
-        <SelectField
-          control={control}
-          name="categoryId"
-          label={t('transactions.form.category')}
-          hint={categoryHint}
-          options={categoryOptions}
-        />
+        <CategoryField form={form} data={data} hint={categoryHint} />
       )}
       <DateTimeField
         control={control}

@@ -38,15 +38,16 @@ export function TransactionRow({
   const isUnsynced = useIsRecordUnsynced({ collection: 'transactions', record: transaction });
   const { title, icon, tint, description, walletName } = useTransactionDisplay(data, transaction);
 
-  function getWarning(): string | undefined {
-    if (findMissingRate(data, transaction)) return t('transactions.row.rateMissing');
-    return findDoubleCharge(data, transaction) && t('transactions.row.chargedTwice');
-  }
-
-  const warning = getWarning();
+  const isRateMissing = findMissingRate(data, transaction) !== undefined;
+  const warning = isRateMissing
+    ? t('transactions.row.rateMissing')
+    : findDoubleCharge(data, transaction) && t('transactions.row.chargedTwice');
+  // The wallet gives way to anything more specific, so that the subtitle stays on one line.
+  const hasWalletName = walletId === undefined && !hasDate && !isRateMissing && !transaction.isExcludedFromBudget;
   const details = formatDetails(
     warning === undefined && description,
-    hasDate ? formatDay(transaction.localDate, 'short') : walletId === undefined && walletName,
+    hasWalletName && walletName,
+    hasDate && formatDay(transaction.localDate, 'short'),
     transaction.isExcludedFromBudget && t('transactions.row.excluded'),
   );
   const warningSubtitle = warning && (

@@ -27,20 +27,30 @@ export interface TransactionFormValues extends Pick<
   note: string;
 }
 
-/** Prefers the wallet of the latest typed transaction in the newest month. */
-function findDefaultWallet(data: AccountData): Wallet | undefined {
-  const wallets = listPaymentWallets(data);
+export interface FormDefaults {
+  kind?: EntryKind;
+  walletId?: string;
+  /** The wallet that a transfer credits. */
+  destinationWalletId?: string;
+}
+
+/** A transfer starts from a bank account, and anything else from the wallet of the latest typed expense. */
+function findDefaultWallet(data: AccountData, { kind, destinationWalletId }: FormDefaults): Wallet | undefined {
+  const wallets = listPaymentWallets(data).filter(({ id }) => id !== destinationWalletId);
   const lastTyped = data.transactions[0]?.records.find(({ source, type }) => source === 'manual' && type === 'expense');
-  return wallets.find(({ id }) => id === lastTyped?.walletId) ?? wallets[0];
+  const preferredWallet = wallets.find(({ id, type }) =>
+    kind === 'transfer' ? type === 'bank' : id === lastTyped?.walletId,
+  );
+  return preferredWallet ?? wallets[0];
 }
 
 export function getBlankFormValues(
   data: AccountData,
   now: Instant,
-  kind: EntryKind = 'expense',
-  walletId?: string,
+  defaults: FormDefaults = {},
 ): TransactionFormValues {
-  const wallet = findWallet(data, walletId) ?? findDefaultWallet(data);
+  const { kind = 'expense', walletId, destinationWalletId = '' } = defaults;
+  const wallet = findWallet(data, walletId) ?? findDefaultWallet(data, defaults);
   return {
     kind,
     transferDirection: 'debit',
@@ -49,7 +59,7 @@ export function getBlankFormValues(
     walletId: wallet?.id ?? '',
     billedAmount: '',
     fee: '',
-    counterpartWalletId: '',
+    counterpartWalletId: destinationWalletId,
     counterpartAmount: '',
     categoryId: suggestCategoryId(data, kind, ''),
     merchant: '',
@@ -62,7 +72,7 @@ export function getBlankFormValues(
 export function getRefundFormValues(data: AccountData, now: Instant, purchase: Transaction): TransactionFormValues {
   const { currency, categoryId, merchant = '', walletId } = purchase;
   const amount = formatDecimal(getUnrefundedAmount(data, purchase), currency);
-  return { ...getBlankFormValues(data, now, 'refund', walletId), amount, currency, categoryId, merchant };
+  return { ...getBlankFormValues(data, now, { kind: 'refund', walletId }), amount, currency, categoryId, merchant };
 }
 
 function formatOptionalAmount(amountMinor: number | undefined, currency: string | undefined): string {

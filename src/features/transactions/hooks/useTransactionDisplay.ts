@@ -45,7 +45,6 @@ export function useTransactionDisplay(
     };
   }
 
-  const ownTitle = merchant ?? (note?.split('\n')[0] || undefined);
   if (type === 'adjustment') {
     const title = t('transactions.movements.adjustment');
     return { title, icon: Scale, tint: 'neutral', description: neutralLabel, walletName };
@@ -53,7 +52,7 @@ export function useTransactionDisplay(
 
   const category = getCategory(data, transaction.categoryId);
   const categoryLabel = splits ? t('transactions.row.split', { count: splits.length }) : formatName(category);
-  const title = ownTitle ?? formatName(category);
+  const title = merchant ?? (note?.split('\n')[0] || formatName(category));
   const kind = getMovementKind(transaction);
   if (kind === 'refund') {
     const description = formatDetails(t('transactions.kinds.refund'), categoryLabel !== title && categoryLabel);

@@ -1,4 +1,4 @@
-import { listPaymentWallets } from '@safi/core/ledger';
+import { isLedgerOwner, listPaymentWallets } from '@safi/core/ledger';
 import { findInPartitions } from '@safi/core/records';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
@@ -14,7 +14,7 @@ import { MissingTransaction } from '../components/MissingTransaction';
 export function TransactionFormScreen({ route, navigation }: ScreenProps<'TransactionForm'>): ReactNode {
   const { t } = useTranslation();
   const data = useAccountData();
-  const { transactionId, type, walletId, refundOfId } = route.params ?? {};
+  const { transactionId, type, ...defaults } = route.params ?? {};
 
   if (transactionId !== undefined) {
     const transaction = findInPartitions(data.transactions, transactionId);
@@ -23,7 +23,7 @@ export function TransactionFormScreen({ route, navigation }: ScreenProps<'Transa
   }
 
   if (listPaymentWallets(data).length > 0) {
-    return <NewTransactionForm kind={type} walletId={walletId} refundOfId={refundOfId} />;
+    return <NewTransactionForm kind={type} {...defaults} />;
   }
 
   const addWalletAction = { label: t('transactions.form.addWallet'), onPress: () => navigation.navigate('WalletForm') };
@@ -34,7 +34,7 @@ export function TransactionFormScreen({ route, navigation }: ScreenProps<'Transa
         scene="card"
         title={t('transactions.form.noWalletTitle')}
         message={t('transactions.form.noWalletMessage')}
-        action={data.ledger.ownerId === data.profile.id ? addWalletAction : undefined}
+        action={isLedgerOwner(data) ? addWalletAction : undefined}
       />
     </Screen>
   );

@@ -1,7 +1,10 @@
-import { getCategory } from '../../ledger';
+import { getCategory, getMovementKind, listCategories, type CategoryDefinition } from '../../ledger';
+import { groupBy } from '../../lists';
 import { findCategoryId } from '../../merchants';
 import type { AccountData, Category } from '../../records';
 import type { EntryKind } from './entry';
+
+const RECENT_MONTH_COUNT = 3;
 
 export function getEntryCategoryKind(kind: EntryKind): Category['kind'] {
   return kind === 'income' ? 'income' : 'expense';
@@ -13,4 +16,19 @@ export function suggestCategoryId(data: Pick<AccountData, 'categories'>, kind: E
   if (merchant === '') return fallbackId;
   const category = getCategory(data, findCategoryId(merchant) ?? fallbackId);
   return category.kind === getEntryCategoryKind(kind) && !category.archived ? category.id : fallbackId;
+}
+
+/** Returns the unarchived categories of `kind`, ordered by their count of recent transactions. */
+export function listFrequentCategories(
+  data: Pick<AccountData, 'categories' | 'transactions'>,
+  kind: Category['kind'],
+): CategoryDefinition[] {
+  const recentTransactions = data.transactions
+    .slice(0, RECENT_MONTH_COUNT)
+    .flatMap(({ records }) => records.filter((transaction) => getMovementKind(transaction) !== 'neutral'));
+  const transactionsByCategory = groupBy(recentTransactions, ({ categoryId }) => categoryId);
+  const countUses = ({ id }: CategoryDefinition): number => transactionsByCategory.get(id)?.length ?? 0;
+  return listCategories(data)
+    .filter((category) => category.kind === kind && !category.archived)
+    .sort((first, second) => countUses(second) - countUses(first));
 }

@@ -26,7 +26,8 @@ export function FactsSection({ transaction }: SectionProps): ReactNode {
       <ListRow
         {...WALLET_ICONS[wallet.type]}
         title={wallet.name}
-        subtitle={formatDetails(t(`transactions.form.${labelKey}`), wallet.last4[0] && formatLast4(wallet.last4[0]))}
+        subtitle={t(`transactions.form.${labelKey}`)}
+        value={wallet.last4[0] && formatLast4(wallet.last4[0])}
         hasChevron
         onPress={() => navigation.navigate('WalletDetail', { walletId: wallet.id })}
       />
@@ -39,7 +40,9 @@ export function FactsSection({ transaction }: SectionProps): ReactNode {
       {!isMovement && renderWallet(walletId, 'wallet')}
       {isMovement && renderWallet(direction === 'debit' ? walletId : counterpartWalletId, 'from')}
       {isMovement && renderWallet(direction === 'debit' ? counterpartWalletId : walletId, 'to')}
-      {Boolean(note) && <ListRow icon={StickyNote} title={t('transactions.form.note')} subtitle={note} />}
+      {Boolean(note) && (
+        <ListRow icon={StickyNote} title={t('transactions.form.note')} subtitle={formatDetails(note)} />
+      )}
     </ListCard>
   );
 }

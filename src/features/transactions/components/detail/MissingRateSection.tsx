@@ -1,32 +1,35 @@
 import { getCurrencyLabel } from '@safi/core/countries';
-import { findMissingRate } from '@safi/core/transactions';
+import { canChangeTransaction, findMissingRate } from '@safi/core/transactions';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Notice } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../../storage';
+import { RateSheet } from '../../../rates/components/RateSheet';
 import type { SectionProps } from './sectionProps';
 
 export function MissingRateSection({ transaction }: SectionProps): ReactNode {
   const { t, language } = useTranslation();
-  const navigation = useAppNavigation();
-  const missingRate = findMissingRate(useAccountData(), transaction);
+  const data = useAccountData();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const missingRate = findMissingRate(data, transaction);
   if (!missingRate) return null;
+
+  const enterRateAction = { label: t('transactions.detail.enterRate'), onPress: () => setIsSheetOpen(true) };
   return (
-    <Notice
-      tint="amber"
-      icon={CircleAlert}
-      title={t('transactions.detail.rateMissingTitle')}
-      message={t('transactions.detail.rateMissingMessage', {
-        asset: getCurrencyLabel(missingRate.asset, language),
-        currency: getCurrencyLabel(missingRate.currency, language),
-      })}
-      action={{
-        label: t('transactions.detail.enterRate'),
-        onPress: () => navigation.navigate('TransactionForm', { transactionId: transaction.id }),
-      }}
-    />
+    <>
+      <Notice
+        tint="amber"
+        icon={CircleAlert}
+        title={t('transactions.detail.rateMissingTitle')}
+        message={t('transactions.detail.rateMissingMessage', {
+          asset: getCurrencyLabel(missingRate.asset, language),
+          currency: getCurrencyLabel(missingRate.currency, language),
+        })}
+        action={canChangeTransaction(data, transaction) ? enterRateAction : undefined}
+      />
+      {isSheetOpen && <RateSheet {...missingRate} date={transaction.localDate} onClose={() => setIsSheetOpen(false)} />}
+    </>
   );
 }

@@ -5,7 +5,7 @@ import {
   getUnrefundedAmount,
   planUpdateTransaction,
 } from '@safi/core/transactions';
-import EyeOff from 'lucide-react-native/icons/eye-off';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Lock from 'lucide-react-native/icons/lock';
 import Split from 'lucide-react-native/icons/split';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -59,7 +59,7 @@ export function OptionsSection({ transaction }: SectionProps): ReactNode {
           />
         )}
         <SwitchRow
-          icon={EyeOff}
+          icon={CircleMinus}
           title={t('transactions.detail.exclude')}
           subtitle={t('transactions.detail.excludeHint')}
           value={isExcludedFromBudget}

@@ -4,6 +4,7 @@ import { planSplitTransaction } from '@safi/core/transactions';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
 import {
   AmountField,
@@ -85,7 +86,11 @@ export function SplitSheet({ transaction, onClose }: SectionProps & { onClose: (
           label={formatName(getCategory(data, categoryId))}
           labelAction={{ label: t('common.actions.remove'), onPress: () => remove(index) }}
           currency={currency}
-          trailing={<CategoryIcon category={getCategory(data, categoryId)} size="small" />}
+          trailing={
+            <View className="pe-2">
+              <CategoryIcon category={getCategory(data, categoryId)} size="small" />
+            </View>
+          }
         />
       ))}
       {parts.length < MAX_SPLIT_COUNT && unusedOptions.length > 0 && (

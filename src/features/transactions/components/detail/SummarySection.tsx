@@ -1,7 +1,7 @@
 import { getMovementKind } from '@safi/core/ledger';
 import { isCaptured } from '@safi/core/transactions';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -36,7 +36,9 @@ export function SummarySection({ transaction }: SectionProps): ReactNode {
             label={t(`transactions.detail.${transaction.direction === 'debit' ? 'notSpending' : 'notIncome'}`)}
           />
         )}
-        {transaction.isExcludedFromBudget && <StatusPill icon={EyeOff} label={t('transactions.detail.excluded')} />}
+        {transaction.isExcludedFromBudget && (
+          <StatusPill icon={CircleMinus} label={t('transactions.detail.excluded')} />
+        )}
         {isUnsynced && <StatusPill icon={CloudOff} tint="amber" label={t('common.states.unsynced')} />}
       </View>
     </View>

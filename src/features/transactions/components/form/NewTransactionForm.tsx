@@ -3,7 +3,6 @@ import { findInPartitions } from '@safi/core/records';
 import {
   buildNewTransaction,
   planCreateTransaction,
-  type EntryKind,
   type NewTransaction,
   type TransactionEntry,
 } from '@safi/core/transactions';
@@ -14,16 +13,14 @@ import { useFormatter, useTranslation } from '../../../../i18n';
 import { useServices } from '../../../../services/services';
 import { useNow } from '../../../../session';
 import { useAccountData, useRecordStore } from '../../../../storage';
-import { getBlankFormValues, getRefundFormValues } from '../../form/formValues';
+import { getBlankFormValues, getRefundFormValues, type FormDefaults } from '../../form/formValues';
 import { TransactionFormLayout } from './TransactionFormLayout';
 
-interface NewTransactionFormProps {
-  kind?: EntryKind;
-  walletId?: string;
+interface NewTransactionFormProps extends FormDefaults {
   refundOfId?: string;
 }
 
-export function NewTransactionForm({ kind, walletId, refundOfId }: NewTransactionFormProps): ReactNode {
+export function NewTransactionForm({ refundOfId, ...defaults }: NewTransactionFormProps): ReactNode {
   const { t } = useTranslation();
   const { formatInstant, formatMoney } = useFormatter();
   const { clock, idGenerator } = useServices();
@@ -58,9 +55,7 @@ export function NewTransactionForm({ kind, walletId, refundOfId }: NewTransactio
   return (
     <TransactionFormLayout
       title={t(purchase ? 'transactions.refunds.add' : 'transactions.form.newTitle')}
-      initialValues={
-        purchase ? getRefundFormValues(data, now, purchase) : getBlankFormValues(data, now, kind, walletId)
-      }
+      initialValues={purchase ? getRefundFormValues(data, now, purchase) : getBlankFormValues(data, now, defaults)}
       hiddenFields={purchase ? ['kind'] : []}
       onSave={saveEntry}
     />

@@ -1,6 +1,7 @@
 import type { Transaction } from '@safi/core/records';
 import { canChangeTransaction, type FilterResult, type TransactionDay } from '@safi/core/transactions';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, ListCardItem, ScreenList, Text } from '../../../../components';
@@ -42,6 +43,11 @@ export function DayList({ result, filter, updateFilter, selection }: DayListProp
   const syncNow = useSyncNow();
   const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
   const items = useMemo(() => result.listDays(rowCount).flatMap(toListItems), [result, rowCount]);
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     if (item.type === 'header') return <DayHeader day={item.day} currency={data.ledger.currency} />;
@@ -85,6 +91,7 @@ export function DayList({ result, filter, updateFilter, selection }: DayListProp
 
   return (
     <ScreenList
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       getItemType={({ type }) => type}
