@@ -3,6 +3,7 @@ import { getCurrencyExponent, parseAmount } from '../../money';
 import { memoizeByPartition, type AccountData, type Ledger, type Transaction } from '../../records';
 import { normalizeForSearch } from '../../text';
 import { hasCategory } from './hasCategory';
+import { createTransliterationPredicate } from './transliteration';
 
 export type SearchData = Pick<AccountData, 'ledger' | 'categories'>;
 export type TransactionPredicate = (transaction: Transaction) => boolean;
@@ -49,12 +50,17 @@ function createTermPredicate(data: SearchData, term: string): TransactionPredica
   const includesTerm = memoizeByText((text) => normalizeText(text).includes(term));
   const categories = listCategories(data).filter(({ name, nameAr }) => includesTerm(name) || includesTerm(nameAr));
   const categoryIds = categories.length > 0 ? new Set(categories.map(({ id }) => id)) : undefined;
+  // A term that names a category is not transliterated, so that unrelated merchants stay out of its total.
+  const hasTransliteration = categoryIds ? undefined : createTransliterationPredicate(term);
+  const matchesMerchant = memoizeByText(
+    (name) => includesTerm(name) || hasTransliteration?.(normalizeText(name)) === true,
+  );
   const matchesAmount = /\d/.test(term) ? createAmountPredicate(term) : undefined;
 
   return (transaction) => {
     const { merchant, note } = transaction;
     return (
-      (merchant !== undefined && includesTerm(merchant)) ||
+      (merchant !== undefined && matchesMerchant(merchant)) ||
       (note !== undefined && includesTerm(note)) ||
       (categoryIds !== undefined && hasCategory(transaction, categoryIds)) ||
       (matchesAmount !== undefined && matchesAmount(transaction))

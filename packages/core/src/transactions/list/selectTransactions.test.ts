@@ -16,6 +16,7 @@ const data = buildTestData({
     buildTestTransaction({ id: 'refund', localDate: '2027-01-09', ...CREDIT, isRefund: true, amountMinor: 5_000 }),
     buildTestTransaction({
       id: 'split',
+      merchant: 'Carrefour',
       localDate: '2027-01-08',
       categoryId: 'groceries',
       amountMinor: 125_000,
@@ -91,6 +92,7 @@ test.each([
   ['ادويه', ['excluded']],
   ['grocer', ['split']],
   ['بقالة', ['split']],
+  ['كارفور', ['split']],
   ['280', ['lunch']],
   ['٢٨٠٫٥', ['lunch']],
   ['280.00', []],
