@@ -86,7 +86,15 @@ export const scenarios: Scenario[] = [
     route: ['TransactionList', { categoryId: 'shopping', range: { startDate: '2026-12-25', endDate: '2027-01-24' } }],
   },
   { name: 'listDates', route: ACTIVITY, steps: ({ press, t }) => press(t('transactions.filters.presets.thisMonth')) },
-  ...['talabat', 'zzz'].map((query, index): Scenario => ({
+  {
+    name: 'listCustomDates',
+    route: ACTIVITY,
+    steps: async ({ press, t }) => {
+      await press(t('transactions.filters.presets.thisMonth'));
+      await press(t('transactions.filters.customRange'));
+    },
+  },
+  ...['طلبات', 'zzz'].map((query, index): Scenario => ({
     name: index === 0 ? 'search' : 'searchEmpty',
     route: ACTIVITY,
     steps: async ({ fill, press, t }) => {
@@ -108,6 +116,12 @@ export const scenarios: Scenario[] = [
   { name: 'detailDouble', route: getDoubleChargeRoute, height: 1150 },
   { name: 'detailForeign', route: ['TransactionDetail', { transactionId: 'foreign' }], records, height: 1150 },
   { name: 'detailUnrated', route: ['TransactionDetail', { transactionId: 'unrated' }], records },
+  {
+    name: 'detailEnterRate',
+    route: ['TransactionDetail', { transactionId: 'unrated' }],
+    records,
+    steps: ({ press, t }) => press(t('transactions.detail.enterRate')),
+  },
   { name: 'detailRefund', route: (context) => getDetailRoute(context, ({ refundOfId }) => refundOfId), height: 1150 },
   { name: 'detailTransfer', route: (context) => getDetailRoute(context, ({ matchedCaptureIds }) => matchedCaptureIds) },
   { name: 'detailUnknown', route: ['TransactionDetail', { transactionId: 'unknown' }] },

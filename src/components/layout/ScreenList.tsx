@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useContext, type ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useContext, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { SCREEN_MARGIN } from '../../theme';
@@ -9,6 +9,7 @@ import { useRefreshControl } from './useRefreshControl';
 
 interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'contentContainerStyle'> {
   onRefresh?: AsyncHandler;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A virtualized list, as the last child of a `Screen` or `Sheet` with `isScrollable={false}`. */

@@ -1,12 +1,14 @@
-import { getMerchantCorrection, type MerchantCorrection } from '@safi/core/captures';
-import { findInPartitions, type AccountData, type Transaction } from '@safi/core/records';
-import { planCorrectEarlier, planEditTransaction, type TransactionEntry } from '@safi/core/transactions';
+import { getMerchantCorrection } from '@safi/core/captures';
+import { findInPartitions, type Transaction } from '@safi/core/records';
+import { planEditTransaction, type TransactionEntry } from '@safi/core/transactions';
 
-import { requestConfirmation, showToast } from '../../../components';
+import { showToast } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import { useRecordStore } from '../../../storage';
+import { useOfferCorrection } from './useOfferCorrection';
 
+/** `onSaved` runs after the commit and before any question or toast. */
 type EditTransaction = (changes: Partial<TransactionEntry>, onSaved?: () => void) => Promise<void>;
 
 /** Returns a function that saves an edit and, when it taught a merchant rule, offers to correct earlier transactions. */
@@ -14,35 +16,15 @@ export function useEditTransaction(transaction: Transaction): EditTransaction {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { commitChanges, state } = useRecordStore();
-
-  async function offerCorrection(
-    data: AccountData,
-    edited: Transaction,
-    correction: MerchantCorrection,
-  ): Promise<void> {
-    const merchant = edited.merchant ?? transaction.merchant ?? '';
-    const count = planCorrectEarlier(data, edited, correction, clock.getNow()).length;
-    if (count === 0) return showToast({ message: t('transactions.learning.remembered', { merchant }) });
-
-    const isConfirmed = await requestConfirmation({
-      title: t('transactions.learning.title', { count }),
-      message: t('transactions.learning.message', { merchant }),
-      confirmLabel: t('transactions.learning.confirm'),
-      cancelLabel: t('transactions.learning.cancel'),
-    });
-    if (!isConfirmed) return;
-    await commitChanges((latestData) => planCorrectEarlier(latestData, edited, correction, clock.getNow()));
-    showToast({ message: t('transactions.learning.applied', { count }) });
-  }
+  const offerCorrection = useOfferCorrection();
 
   return async (changes, onSaved) => {
-    await commitChanges((latestData) => planEditTransaction(latestData, transaction.id, changes, clock.getNow()));
+    await commitChanges((data) => planEditTransaction(data, transaction.id, changes, clock.getNow()));
     onSaved?.();
 
-    const { data } = state.getState();
-    const edited = data && findInPartitions(data.transactions, transaction.id);
-    const correction = edited && getMerchantCorrection(transaction, edited);
-    if (data && edited && correction) await offerCorrection(data, edited, correction);
-    else showToast({ message: t('common.states.saved') });
+    const edited = findInPartitions(state.getState().data?.transactions ?? [], transaction.id) ?? transaction;
+    if (await offerCorrection(transaction, edited)) return;
+    const merchant = getMerchantCorrection(transaction, edited) && edited.merchant;
+    showToast({ message: merchant ? t('transactions.learning.remembered', { merchant }) : t('common.states.saved') });
   };
 }

@@ -8,6 +8,7 @@ import { IconButton, Screen } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAccountData } from '../../../storage';
+import { CaptureSourceCard } from '../../captureSource/CaptureSourceCard';
 import { AmountsSection } from '../components/detail/AmountsSection';
 import { DoubleChargeSection } from '../components/detail/DoubleChargeSection';
 import { FactsSection } from '../components/detail/FactsSection';
@@ -57,6 +58,7 @@ export function TransactionDetailScreen({ route, navigation }: ScreenProps<'Tran
       <PurchaseSection transaction={transaction} />
       <RefundsSection transaction={transaction} />
       <OptionsSection transaction={transaction} />
+      <CaptureSourceCard transaction={transaction} />
       <SourceSection transaction={transaction} />
     </Screen>
   );
