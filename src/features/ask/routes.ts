@@ -1,0 +1,5 @@
+export type AskParamList = {
+  Ask: undefined;
+};
+
+export const askScreens = {};

@@ -1,0 +1,5 @@
+export type BackupParamList = {
+  Backup: undefined;
+};
+
+export const backupScreens = {};

@@ -1,0 +1,5 @@
+export type CirclesParamList = {
+  Circles: undefined;
+};
+
+export const circlesScreens = {};

@@ -1,0 +1,5 @@
+export type DataExportParamList = {
+  Export: undefined;
+};
+
+export const dataExportScreens = {};

@@ -1,0 +1,5 @@
+export type DebtsParamList = {
+  Debts: undefined;
+};
+
+export const debtsScreens = {};

@@ -1,0 +1,5 @@
+export type GoalsParamList = {
+  Goals: undefined;
+};
+
+export const goalsScreens = {};

@@ -1,0 +1,5 @@
+export type IncomeSplitParamList = {
+  IncomeSplit: undefined;
+};
+
+export const incomeSplitScreens = {};

@@ -1,0 +1,5 @@
+export type InsightsParamList = {
+  Insights: undefined;
+};
+
+export const insightsScreens = {};

@@ -1,0 +1,5 @@
+export type InstallmentsParamList = {
+  Installments: undefined;
+};
+
+export const installmentsScreens = {};

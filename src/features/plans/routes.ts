@@ -1,0 +1,5 @@
+export type PlansParamList = {
+  Plans: undefined;
+};
+
+export const plansScreens = {};

@@ -1,0 +1,5 @@
+export type PricesParamList = {
+  PriceCompare: undefined;
+};
+
+export const pricesScreens = {};

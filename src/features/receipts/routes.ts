@@ -1,0 +1,5 @@
+export type ReceiptsParamList = {
+  Warranties: undefined;
+};
+
+export const receiptsScreens = {};

@@ -1,0 +1,5 @@
+export type RecurringParamList = {
+  Recurring: undefined;
+};
+
+export const recurringScreens = {};

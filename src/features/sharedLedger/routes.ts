@@ -1,0 +1,6 @@
+export type SharedLedgerParamList = {
+  SharedLedgers: undefined;
+  JoinLedger: { code?: string } | undefined;
+};
+
+export const sharedLedgerScreens = {};

@@ -1,0 +1,5 @@
+export type StatementImportParamList = {
+  Import: undefined;
+};
+
+export const statementImportScreens = {};

@@ -1,0 +1,5 @@
+export type TripsParamList = {
+  Trips: undefined;
+};
+
+export const tripsScreens = {};

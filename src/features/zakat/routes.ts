@@ -1,0 +1,5 @@
+export type ZakatParamList = {
+  Zakat: undefined;
+};
+
+export const zakatScreens = {};

@@ -1,0 +1,4 @@
+import type { aiParsing as english } from '../en/aiParsing';
+import type { ArabicMessages } from '../messageTypes';
+
+export const aiParsing: ArabicMessages<typeof english> = {};

@@ -1,0 +1,4 @@
+import type { atms as english } from '../en/atms';
+import type { ArabicMessages } from '../messageTypes';
+
+export const atms: ArabicMessages<typeof english> = {};

@@ -1,0 +1,4 @@
+import type { debts as english } from '../en/debts';
+import type { ArabicMessages } from '../messageTypes';
+
+export const debts: ArabicMessages<typeof english> = {};

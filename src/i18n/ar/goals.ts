@@ -1,0 +1,4 @@
+import type { goals as english } from '../en/goals';
+import type { ArabicMessages } from '../messageTypes';
+
+export const goals: ArabicMessages<typeof english> = {};

@@ -1,0 +1,1 @@
+export const aiParsing = {} as const;

@@ -1,0 +1,1 @@
+export const incomeSplit = {} as const;
