@@ -24,7 +24,7 @@ export const rates: ArabicMessages<typeof english> = {
     many: '{{count}} معاملة غير محسوبة',
     other: '{{count}} معاملة غير محسوبة',
   },
-  neededFor: 'مطلوب لحساب {{names}}',
+  neededForNetWorth: 'مطلوب لحساب صافي ثروتك',
   exchangeRates: 'أسعار الصرف',
   assetPrices: 'الذهب والفضة والاستثمارات',
   pastUnchanged: 'السعر الجديد لا يغيّر إنفاقًا سبق حسابه.',

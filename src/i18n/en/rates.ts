@@ -7,7 +7,7 @@ export const rates = {
   missingCount: { one: '1 rate or price is missing', other: '{{count}} rates or prices are missing' },
   missingMessage: 'Safi never guesses, so some amounts aren’t counted yet.',
   uncountedCount: { one: '1 transaction not counted', other: '{{count}} transactions not counted' },
-  neededFor: 'Needed for {{names}}',
+  neededForNetWorth: 'Needed for your net worth',
   exchangeRates: 'Exchange rates',
   assetPrices: 'Gold, silver and investments',
   pastUnchanged: 'A new rate never changes spending that is already counted.',

@@ -7,8 +7,7 @@ import { orientPair } from './ratePairs';
 
 export interface MissingRate extends RatePair {
   transactionCount: number;
-  /** The holdings that net worth leaves out for lack of this rate. */
-  holdingNames: string[];
+  affectsNetWorth: boolean;
 }
 
 /** A cheap superset of the transactions for which `findMissingRate` returns a pair. */
@@ -35,14 +34,14 @@ export function listMissingRates(data: AccountData, now: Instant): MissingRate[]
   const entriesByPair = new Map<string, MissingRate>();
   function getEntry(pair: RatePair): MissingRate {
     const key = getPairKey(pair.asset, pair.currency);
-    const entry = entriesByPair.get(key) ?? { ...orientPair(data, pair), transactionCount: 0, holdingNames: [] };
+    const entry = entriesByPair.get(key) ?? { ...orientPair(data, pair), transactionCount: 0, affectsNetWorth: false };
     entriesByPair.set(key, entry);
     return entry;
   }
 
   for (const { pair } of listIncompleteTransactions(data)) getEntry(pair).transactionCount += 1;
-  for (const { missingRate, name } of getNetWorth(data, now).unpricedHoldings) {
-    if (missingRate) getEntry(missingRate).holdingNames.push(name);
+  for (const { missingRate } of getNetWorth(data, now).unpricedHoldings) {
+    if (missingRate) getEntry(missingRate).affectsNetWorth = true;
   }
   return [...entriesByPair.values()];
 }

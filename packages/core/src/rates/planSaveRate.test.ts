@@ -96,6 +96,6 @@ test('lists both directions of a missing pair as one entry, quoted in the ledger
   });
 
   expect(listMissingRates(data, TEST_NOW)).toEqual([
-    { asset: 'USD', currency: 'EGP', transactionCount: 2, holdingNames: ['Dollars'] },
+    { asset: 'USD', currency: 'EGP', transactionCount: 2, affectsNetWorth: true },
   ]);
 });

@@ -30,11 +30,11 @@ function RateSection({
 export function RateSections({ pairs, missingRates }: { pairs: RatePair[]; missingRates: MissingRate[] }): ReactNode {
   const { t } = useTranslation();
   const { formatDetails } = useFormatter();
-  const missingRows = missingRates.map(({ transactionCount, holdingNames, ...pair }) => ({
+  const missingRows = missingRates.map(({ transactionCount, affectsNetWorth, ...pair }) => ({
     ...pair,
     missingReason: formatDetails(
       transactionCount > 0 && t('rates.uncountedCount', { count: transactionCount }),
-      holdingNames.length > 0 && t('rates.neededFor', { names: formatDetails(...holdingNames) }),
+      affectsNetWorth && t('rates.neededForNetWorth'),
     ),
   }));
 

@@ -7,12 +7,12 @@ import { isolateNumber } from '../../../i18n/bidi';
 import { NO_BREAK_SPACE } from '../../../i18n/numberFormatter';
 import { useAccountData } from '../../../storage';
 
-const NUMBER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 4 });
-const SMALL_NUMBER_FORMAT = new Intl.NumberFormat('en-US', { maximumSignificantDigits: 4 });
+const RATE_FORMAT = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2, maximumFractionDigits: 4 });
+const SMALL_RATE_FORMAT = new Intl.NumberFormat('en-US', { maximumSignificantDigits: 4 });
 
 interface RateFormatter {
-  /** "5,320", "0.02041". */
-  formatNumber: (decimal: string) => string;
+  /** "5,320.00", "0.02041". */
+  formatRate: (decimal: string) => string;
   /** "EGP 49.55". A price is public, so it shows while amounts are hidden. */
   formatPrice: (price: string, currency: string) => string;
   /** "Latest: EGP 49.55 on 6 January". */
@@ -28,18 +28,18 @@ export function useRateFormatter(): RateFormatter {
   const { formatDate } = useFormatter();
   const data = useAccountData();
 
-  function formatNumber(decimal: string): string {
+  function formatRate(decimal: string): string {
     const value = Number(decimal);
-    return isolateNumber((value < 1 ? SMALL_NUMBER_FORMAT : NUMBER_FORMAT).format(value), language);
+    return isolateNumber((value < 1 ? SMALL_RATE_FORMAT : RATE_FORMAT).format(value), language);
   }
 
   function formatPrice(price: string, currency: string): string {
-    const parts = [getCurrencyLabel(currency, language), formatNumber(price)];
+    const parts = [getCurrencyLabel(currency, language), formatRate(price)];
     return (language === 'ar' ? parts.reverse() : parts).join(NO_BREAK_SPACE);
   }
 
   return {
-    formatNumber,
+    formatRate,
     formatPrice,
     formatLatestPrice: ({ price, date }, currency) =>
       t('rates.latest', { price: formatPrice(price, currency), date: formatDate(date) }),

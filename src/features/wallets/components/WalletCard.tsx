@@ -1,4 +1,5 @@
 import { getLocalDate } from '@safi/core/calendar';
+import { getInstitution } from '@safi/core/institutions';
 import { isAssetWallet } from '@safi/core/ledger';
 import type { Wallet } from '@safi/core/records';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
@@ -21,7 +22,7 @@ export function WalletCard({
   ...cardProps
 }: { wallet: Wallet } & Pick<PaymentCardProps, 'className' | 'onPress'>): ReactNode {
   const { t } = useTranslation();
-  const { formatAmount, formatDay, formatDetails, formatTime } = useFormatter();
+  const { formatAmount, formatDay, formatDetails, formatName, formatTime } = useFormatter();
   const formatQuantity = useFormatQuantity();
   const timeZone = useTimeZone();
   const today = useToday();
@@ -32,7 +33,10 @@ export function WalletCard({
 
   function getStatus(): PaymentCardProps['status'] {
     if (isAssetWallet(wallet)) return { icon: WALLET_ICONS[type].icon, label: formatQuantity(wallet) };
-    if (!check) return undefined;
+    if (!check) {
+      const institution = getInstitution(wallet.institutionId ?? '');
+      return institution && { icon: WALLET_ICONS[type].icon, label: formatName(institution) };
+    }
     if (check.status === 'waiting') return { icon: Inbox, label: t('wallets.check.waitingShort') };
     if (check.status === 'differs') {
       const amount = formatAmount(check.differenceMinor, currency, { sign: 'never' });

@@ -17,7 +17,7 @@ import { useWalletValuation } from '../hooks/useWalletValuation';
 export function WalletRow({ wallet }: { wallet: Wallet }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatDetails, formatLast4, formatMoney } = useFormatter();
-  const { formatNumber } = useRateFormatter();
+  const { formatRate } = useRateFormatter();
   const formatQuantity = useFormatQuantity();
   const navigation = useAppNavigation();
   const data = useAccountData();
@@ -37,7 +37,7 @@ export function WalletRow({ wallet }: { wallet: Wallet }): ReactNode {
     if (isConverted && amountMinor !== undefined)
       return t('wallets.atRate', {
         amount: formatMoney(amountMinor, wallet.currency, { sign: 'never' }),
-        rate: formatNumber(exchangeRate.price),
+        rate: formatRate(exchangeRate.price),
       });
     if (wallet.type !== 'cash')
       return formatDetails(t(`common.walletTypes.${wallet.type}`), wallet.last4[0] && formatLast4(wallet.last4[0]));
