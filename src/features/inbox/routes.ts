@@ -1,4 +1,8 @@
+import { CaptureEditScreen } from './screens/CaptureEditScreen';
+import { CaptureHistoryScreen } from './screens/CaptureHistoryScreen';
+import { LearnedRulesScreen } from './screens/LearnedRulesScreen';
 import { ReviewInboxScreen } from './screens/ReviewInboxScreen';
+import { TeachFormatScreen } from './screens/TeachFormatScreen';
 
 export type InboxParamList = {
   ReviewInbox: undefined;
@@ -10,4 +14,8 @@ export type InboxParamList = {
 
 export const inboxScreens = {
   ReviewInbox: ReviewInboxScreen,
+  CaptureEdit: CaptureEditScreen,
+  TeachFormat: TeachFormatScreen,
+  CaptureHistory: CaptureHistoryScreen,
+  LearnedRules: LearnedRulesScreen,
 };

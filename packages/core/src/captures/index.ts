@@ -5,7 +5,7 @@ export { AUTO_POST_CONFIDENCE } from './confidence';
 export * from './createCapture';
 export { findMerchantRule, type MerchantCorrection } from './learning/merchantRules';
 export * from './learning/planLearnMerchant';
-export type { FormatSample } from './learning/senderFormats';
+export { previewFormat, type FormatSample } from './learning/senderFormats';
 export * from './matching/findCapturedDuplicate';
 export type { CaptureMatch } from './matching/match';
 export { planAcceptAll, planAcceptCapture } from './planners/planAcceptCapture';

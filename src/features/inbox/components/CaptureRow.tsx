@@ -1,4 +1,4 @@
-import type { Capture, ParsedAlert, Tint } from '@safi/core/records';
+import type { Capture, Draft, ParsedAlert, Tint } from '@safi/core/records';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -25,7 +25,14 @@ function StatedAmount({ parsed: { amountMinor, currency, direction } }: { parsed
 }
 
 /** The first row of a card, from what `capture` itself states. */
-export function CaptureRow({ capture, ...rowProps }: { capture: Capture; subtitle: string; tint: Tint }): ReactNode {
+export function CaptureRow({
+  capture,
+  ...rowProps
+}: {
+  capture: Draft<Capture>;
+  subtitle: string;
+  tint: Tint;
+}): ReactNode {
   const { formatTitle } = useCaptureLabels();
   const { parsed } = capture;
   return (

@@ -1,5 +1,6 @@
 import {
   CaptureError,
+  isWaitingCapture,
   planAcceptAll,
   planAcceptCapture,
   planDiscardCaptures,
@@ -11,7 +12,7 @@ import { showToast } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import { useRecordStore } from '../../../storage';
-import { commitCapturePlan } from '../commitCapturePlan';
+import { commitCapturePlan, findCaptures } from '../storedCaptures';
 import { usePostedToast } from './usePostedToast';
 
 interface CaptureActions {
@@ -34,6 +35,10 @@ export function useCaptureActions(): CaptureActions {
   }
 
   async function acceptCapture(captureId: string, edits?: CaptureEdits): Promise<boolean> {
+    if (!findCaptures(store, [captureId]).some(isWaitingCapture)) {
+      showToast({ message: t('inbox.edit.handledMessage'), kind: 'error' });
+      return false;
+    }
     try {
       const posted = await commitCapturePlan(store, (data) =>
         planAcceptCapture(data, captureId, clock.getNow(), edits),

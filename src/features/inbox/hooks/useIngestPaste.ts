@@ -2,7 +2,7 @@ import { planIngestAlerts, splitPastedText, type AlertOutcome } from '@safi/core
 
 import { useServices } from '../../../services/services';
 import { useRecordStore } from '../../../storage';
-import { commitCapturePlan } from '../commitCapturePlan';
+import { commitCapturePlan } from '../storedCaptures';
 import { usePostedToast } from './usePostedToast';
 
 export type PastedMessage = AlertOutcome & { text: string };

@@ -1,11 +1,12 @@
 import { isMatchedCapture, planUndoCaptures } from '@safi/core/captures';
-import { findInPartitions, type Capture } from '@safi/core/records';
+import type { Capture } from '@safi/core/records';
 
 import { showToast } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import { useRecordStore } from '../../../storage';
 import { useCaptureLabels } from '../../captureSource/useCaptureLabels';
+import { findCaptureTransaction } from '../storedCaptures';
 
 /** Returns a function that reports posted captures, with an Undo that returns them to pending. */
 export function usePostedToast(): (captures: readonly Capture[], waitingCount?: number) => void {
@@ -13,11 +14,10 @@ export function usePostedToast(): (captures: readonly Capture[], waitingCount?: 
   const { formatMoney } = useFormatter();
   const { formatTitle } = useCaptureLabels();
   const { clock } = useServices();
-  const { state, commitPersonalChanges } = useRecordStore();
+  const store = useRecordStore();
 
   function describeCapture(capture: Capture): string {
-    const partitions = state.getState().personalData?.transactions ?? [];
-    const transaction = capture.transactionId && findInPartitions(partitions, capture.transactionId);
+    const transaction = findCaptureTransaction(store, capture.id);
     if (!transaction) return t('inbox.toast.added', { count: 1 });
     return t(isMatchedCapture(capture) ? 'inbox.toast.matchedOne' : 'inbox.toast.addedOne', {
       name: formatTitle(capture),
@@ -31,7 +31,7 @@ export function usePostedToast(): (captures: readonly Capture[], waitingCount?: 
     const captureIds = captures.map(({ id }) => id);
     showToast({
       message: waitingCount > 0 ? t('inbox.toast.addedAndWaiting', { added, total: waitingCount }) : added,
-      onUndo: () => commitPersonalChanges((data) => planUndoCaptures(data, captureIds, clock.getNow())),
+      onUndo: () => store.commitPersonalChanges((data) => planUndoCaptures(data, captureIds, clock.getNow())),
     });
   };
 }

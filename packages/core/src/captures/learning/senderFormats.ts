@@ -121,3 +121,8 @@ export function applySenderFormats(
     .filter(isParsedCapture)
     .sort((first, second) => second.confidence - first.confidence)[0];
 }
+
+/** Returns `capture` as the format of `sample` reads it, or undefined when `sample.amountSpan` is not an amount. */
+export function previewFormat(capture: Draft<Capture>, sample: FormatSample): ParsedCapture | undefined {
+  return applyFormat(capture, buildSenderFormat(capture, sample));
+}

@@ -14,6 +14,8 @@ import {
 import { compareArrival, isWaitingCapture, type ParsedCapture } from '../captureFields';
 import { UNSURE_CONFIDENCE } from '../confidence';
 import { planMerchantRule } from '../learning/merchantRules';
+import type { CaptureMatch } from '../matching/match';
+import type { MatchResult } from '../matching/matchCapture';
 import { applyEdits, type CaptureEdits } from '../posting/captureEdits';
 import { CaptureError } from '../posting/captureError';
 import { evaluateCapture } from '../posting/evaluateCapture';
@@ -49,9 +51,14 @@ function postRelatedCaptures(batch: Batch, capture: ParsedCapture, transactionId
   }
 }
 
+function selectMatch({ match, suggestion }: MatchResult, { matchDecision }: CaptureEdits): CaptureMatch | undefined {
+  if (matchDecision === 'reject') return undefined;
+  return matchDecision === 'confirm' ? (suggestion ?? match) : match;
+}
+
 function acceptCapture(batch: Batch, capture: ParsedCapture, edits: CaptureEdits): void {
   const evaluation = evaluateCapture(batch, capture, edits);
-  const match = edits.matchDecision === 'confirm' ? (evaluation.suggestion ?? evaluation.match) : evaluation.match;
+  const match = selectMatch(evaluation, edits);
   if (needsQuotaSlot(batch, capture, match) && !hasFreeSlot(batch)) throw new CaptureError('overLimit', capture.id);
   planPosting(batch, evaluation.posting, match);
 
@@ -60,7 +67,7 @@ function acceptCapture(batch: Batch, capture: ParsedCapture, edits: CaptureEdits
   const transaction = findLiveTransaction(batch, batch.captures.findById(capture.id)?.transactionId);
   if (!transaction) return;
   applyLabels(batch, transaction, edits);
-  postRelatedCaptures(batch, capture, transaction.id);
+  if (edits.matchDecision !== 'reject') postRelatedCaptures(batch, capture, transaction.id);
 }
 
 /**

@@ -61,7 +61,9 @@ export function buildCaptureTransaction(
   const { parsed } = capture;
   const { wallet } = route;
   const occurredAt = edits.occurredAt ?? getOccurredAt(capture, data.ledger.timeZone);
-  const counterpartWallet = findWallet(data, edits.counterpartWalletId) ?? findCounterpartWallet(data, parsed, wallet);
+  // The user's `isOwnTransfer` outranks the account that the text names.
+  const impliedWallet = edits.isOwnTransfer === undefined ? findCounterpartWallet(data, parsed, wallet) : undefined;
+  const counterpartWallet = findWallet(data, edits.counterpartWalletId) ?? impliedWallet;
   return buildTransaction(data, {
     id: getTransactionId(capture),
     captureId: capture.id,

@@ -18,6 +18,7 @@ import { postConfidentCaptures } from '../planners/planAcceptCapture';
 import { getNewWalletName } from '../planners/planCaptureWallet';
 import { joinSides, linkRefund } from '../posting/combineTransactions';
 import { evaluateCapture, type Evaluation } from '../posting/evaluateCapture';
+import { preparePosting } from '../posting/preparePosting';
 import { getCalendarMonth } from '../quota';
 import { countConfidentRows, listWaitingAlerts } from './waitingCaptures';
 
@@ -109,6 +110,15 @@ export function reviewCapture(data: AccountData, capture: Draft<Capture>, now: I
       (getWalletAmount(transaction) === undefined ||
         getTransactionEffect(transaction, data.ledger.currency).isRateMissing),
   };
+}
+
+/** Returns the transaction that `capture` states before any match, or undefined while it lacks an amount or a wallet. */
+export function getStatedTransaction(
+  data: AccountData,
+  capture: Draft<Capture>,
+  walletId?: string,
+): Draft<Transaction> | undefined {
+  return isParsedCapture(capture) ? preparePosting(getSharedBatch(data), capture, { walletId }).transaction : undefined;
 }
 
 /** Returns the count for "Add all that look right". Statement rows are counted without matching. */

@@ -1,14 +1,27 @@
 import { listPostedCaptureIds } from '@safi/core/captures';
-import { findInPartitions, type AccountData, type Capture, type RecordChange } from '@safi/core/records';
+import {
+  findInPartitions,
+  type AccountData,
+  type Capture,
+  type RecordChange,
+  type Transaction,
+} from '@safi/core/records';
 
 import type { RecordStore } from '../../storage/recordStore';
 
-export type CapturePlanner = (data: AccountData) => RecordChange[];
+type CapturePlanner = (data: AccountData) => RecordChange[];
 
 /** Returns the current versions of the captures with `captureIds`. */
 export function findCaptures(store: RecordStore, captureIds: readonly string[]): Capture[] {
   const partitions = store.state.getState().personalData?.captures ?? [];
   return captureIds.flatMap((captureId) => findInPartitions(partitions, captureId) ?? []);
+}
+
+/** Returns the current version of the transaction that a posted capture created or joined. */
+export function findCaptureTransaction(store: RecordStore, captureId: string): Transaction | undefined {
+  const transactionId = findCaptures(store, [captureId])[0]?.transactionId;
+  const partitions = store.state.getState().personalData?.transactions ?? [];
+  return transactionId === undefined ? undefined : findInPartitions(partitions, transactionId);
 }
 
 /** Commits to the personal ledger. Returns the captures whose state changed to `posted`. */

@@ -1,0 +1,142 @@
+import { listWaitingCaptures } from '@safi/core/captures';
+
+import type { Scenario } from '../automation/scenario';
+import {
+  buildInboxRecords,
+  buildQuotaCaptures,
+  buildTestAlert,
+  INBOX_WALLETS,
+  UNREADABLE_CAPTURE,
+} from '../fixtures/inboxRecords';
+
+const PURCHASE = buildTestAlert('Your card 2046 was charged EGP 349.00 at AMAZON EG', -300);
+const TRANSFER_OUT = buildTestAlert('Transfer of EGP 1,000 was sent from your account 2046', -200);
+const TRANSFER_IN_TEXT = 'You received EGP 1,000 in your wallet';
+const OTP_TEXT = 'Your OTP is 482913. Do not share it with anyone.';
+
+const WAITING_PURCHASE = buildInboxRecords({ waiting: [PURCHASE] });
+const UNREADABLE_RECORDS = { wallets: INBOX_WALLETS, captures: [UNREADABLE_CAPTURE] };
+
+export const scenarios: Scenario[] = [
+  { name: 'list', route: 'ReviewInbox' },
+  {
+    name: 'undo',
+    route: 'ReviewInbox',
+    steps: async ({ press, waitForText, t }) => {
+      await press(t('inbox.accept'));
+      await waitForText(t('common.actions.undo'));
+    },
+  },
+  {
+    name: 'empty',
+    account: 'empty',
+    route: 'ReviewInbox',
+    records: { captures: buildQuotaCaptures(18) },
+    steps: ({ page }) => page.evaluate(() => window.safi.services.connectivity.setOnline(false)),
+  },
+  {
+    name: 'overLimit',
+    account: 'empty',
+    route: 'ReviewInbox',
+    records: {
+      ...WAITING_PURCHASE,
+      captures: [...buildQuotaCaptures(25), ...(WAITING_PURCHASE.captures ?? []), UNREADABLE_CAPTURE],
+    },
+  },
+  {
+    name: 'questions',
+    account: 'empty',
+    route: 'ReviewInbox',
+    height: 1400,
+    records: buildInboxRecords({
+      posted: [PURCHASE],
+      waiting: [
+        buildTestAlert('Your card 4417 was charged EGP 1,264,400.50 at MISR ITALIA PROPERTIES NEW CAIRO', -1),
+        buildTestAlert('You received EGP 5,000 from AHMED SAMIR', -2, '+201001234567'),
+        buildTestAlert('Your card 5590 was charged USD 15.99 at NETFLIX', -3),
+        buildTestAlert(PURCHASE.text, -299),
+      ],
+    }),
+  },
+  {
+    name: 'matches',
+    account: 'empty',
+    route: 'ReviewInbox',
+    height: 1400,
+    records: buildInboxRecords({
+      posted: [
+        PURCHASE,
+        TRANSFER_OUT,
+        buildTestAlert(TRANSFER_IN_TEXT, -100, 'VF-Cash'),
+        buildTestAlert('Transfer of EGP 600 was sent from your account 2046', -9),
+      ],
+      waiting: [
+        buildTestAlert('You received EGP 600 in your wallet', -8, 'VF-Cash'),
+        buildTestAlert('A refund of EGP 349.00 from AMAZON EG was credited to your card 2046', -5),
+        buildTestAlert('Your card 2046 was charged EGP 140.00 at UBER', -3),
+        buildTestAlert('You spent EGP 140.00 at UBER', -2, 'CIB', 'notification'),
+      ],
+    }),
+  },
+  { name: 'options', route: 'ReviewInbox', steps: ({ press, t }) => press(t('common.actions.more')) },
+  { name: 'paste', route: 'ReviewInbox', steps: ({ press, t }) => press(t('inbox.paste.title')) },
+  {
+    name: 'pasteResult',
+    route: 'ReviewInbox',
+    steps: async ({ press, fill, waitForText, t }) => {
+      await press(t('inbox.paste.title'));
+      await fill(t('inbox.paste.label'), [PURCHASE.text, OTP_TEXT, TRANSFER_OUT.text].join('\n\n'));
+      await press(t('inbox.paste.submit'));
+      await waitForText(t('inbox.paste.skipped'));
+    },
+  },
+  { name: 'edit', route: ({ data }) => ['CaptureEdit', { captureId: listWaitingCaptures(data)[0]!.id }] },
+  {
+    name: 'teach',
+    account: 'empty',
+    route: ['TeachFormat', { captureId: UNREADABLE_CAPTURE.id }],
+    records: UNREADABLE_RECORDS,
+    steps: async ({ press }) => {
+      for (const label of ['75.50', 'CORNER', 'SHOP']) await press(label);
+    },
+  },
+  { name: 'history', route: 'CaptureHistory' },
+  {
+    name: 'rules',
+    account: 'empty',
+    route: 'LearnedRules',
+    records: {
+      wallets: INBOX_WALLETS,
+      merchantRules: [
+        {
+          id: 'renamed',
+          merchantKey: 'qx trading',
+          merchant: 'QX Trading',
+          displayName: 'Corner Café',
+          categoryId: 'food',
+        },
+        { id: 'routed', merchantKey: 'uber', merchant: 'Uber', walletId: 'card' },
+      ],
+      senderFormats: [
+        {
+          id: 'format',
+          sender: 'NBE',
+          amountPrefix: 'out',
+          amountIndex: 0,
+          merchantPrefix: 'ctp',
+          wordingHash: 'hash',
+          currency: 'EGP',
+          type: 'expense',
+          direction: 'debit',
+        },
+      ],
+    },
+  },
+  { name: 'rulesEmpty', account: 'empty', route: 'LearnedRules' },
+  {
+    name: 'source',
+    account: 'empty',
+    records: buildInboxRecords({ posted: [TRANSFER_OUT, buildTestAlert(TRANSFER_IN_TEXT, -199, 'VF-Cash')] }),
+    route: ({ data }) => ['TransactionDetail', { transactionId: data.transactions[0]!.records[0]!.id }],
+  },
+];

@@ -1,0 +1,90 @@
+import { getCurrencyLabel } from '@safi/core/countries';
+import { findWallet, getCategory } from '@safi/core/ledger';
+import type { MerchantRule, RecordChange, SenderFormat } from '@safi/core/records';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Store from 'lucide-react-native/icons/store';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { CategoryIcon, HighlightedText, IconButton, IconCircle, ListRow } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { usePersonalAccountData } from '../../../storage';
+import { useCaptureLabels } from '../../captureSource/useCaptureLabels';
+import { useUndoableCommit } from '../../undo/useUndoableCommit';
+
+function RemoveButton({ name, deletion }: { name: string; deletion: RecordChange }): ReactNode {
+  const { t } = useTranslation();
+  const commitWithUndo = useUndoableCommit('personal');
+  return (
+    <IconButton
+      icon={Trash2}
+      variant="plain"
+      color="secondary"
+      accessibilityLabel={t('inbox.rules.remove', { name })}
+      onPress={() => commitWithUndo(() => [deletion], t('inbox.rules.removed', { name }))}
+    />
+  );
+}
+
+export function MerchantRuleRow({ rule }: { rule: MerchantRule }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDetails, formatName } = useFormatter();
+  const data = usePersonalAccountData();
+  const name = rule.merchant ?? rule.merchantKey;
+  const category = rule.categoryId === undefined ? undefined : getCategory(data, rule.categoryId);
+  return (
+    <ListRow
+      leading={category ? <CategoryIcon category={category} /> : <IconCircle icon={Store} />}
+      title={name}
+      subtitle={formatDetails(
+        rule.displayName && t('inbox.rules.name', { name: rule.displayName }),
+        category && formatName(category),
+        findWallet(data, rule.walletId)?.name,
+      )}
+      control={
+        <RemoveButton name={name} deletion={{ collection: 'merchantRules', record: { ...rule, deleted: true } }} />
+      }
+    />
+  );
+}
+
+/** Shows each stored prefix, followed by the name of its field. */
+function FormatPattern({ format }: { format: SenderFormat }): ReactNode {
+  const { t } = useTranslation();
+  const fields = [
+    { prefix: format.amountPrefix, label: t('inbox.rules.amount') },
+    { prefix: format.merchantPrefix, label: t('inbox.rules.merchant') },
+  ].filter(({ prefix }) => prefix !== undefined);
+  return (
+    <View className="flex-row flex-wrap gap-2 px-3.5 pb-3.5">
+      {fields.map(({ prefix, label }) => {
+        const text = `${prefix} ${label}`.trim();
+        return (
+          <HighlightedText key={label} text={text} spans={[{ start: text.length - label.length, end: text.length }]} />
+        );
+      })}
+    </View>
+  );
+}
+
+export function SenderFormatRow({ format }: { format: SenderFormat }): ReactNode {
+  const { t, language } = useTranslation();
+  const { formatDetails } = useFormatter();
+  const { formatSender } = useCaptureLabels();
+  const name = formatSender(format.sender) || t('inbox.rules.pastedTexts');
+  return (
+    <>
+      <ListRow
+        icon={MessageSquareText}
+        tint="purple"
+        title={name}
+        subtitle={formatDetails(t(`inbox.teach.types.${format.type}`), getCurrencyLabel(format.currency, language))}
+        control={
+          <RemoveButton name={name} deletion={{ collection: 'senderFormats', record: { ...format, deleted: true } }} />
+        }
+      />
+      <FormatPattern format={format} />
+    </>
+  );
+}
