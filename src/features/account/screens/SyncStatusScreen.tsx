@@ -28,12 +28,12 @@ function SyncDetails(): ReactNode {
       <ListRow
         icon={Upload}
         title={t('account.sync.waiting')}
-        value={
+        subtitle={
           unsyncedCount > 0 ? t('account.sync.changeCount', { count: unsyncedCount }) : t('account.sync.noChanges')
         }
       />
       {lastSyncedAt !== undefined && (
-        <ListRow icon={Clock} title={t('account.sync.lastSync')} value={formatInstant(lastSyncedAt)} />
+        <ListRow icon={Clock} title={t('account.sync.lastSync')} subtitle={formatInstant(lastSyncedAt)} />
       )}
       <ListRow
         icon={TabletSmartphone}

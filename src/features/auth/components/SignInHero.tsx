@@ -1,7 +1,7 @@
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Chip, HighlightedText, IconCircle, ListRow, Logo, MoneyText, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
@@ -11,6 +11,8 @@ import { SHADOWS } from '../../../theme';
 /** Equals the `auth.example.amount` message. */
 const EXAMPLE_AMOUNT = { amountMinor: 14_000, currency: 'EGP' };
 const MAX_HEADLINE_FONT_SCALE = 1.3;
+/** In a shorter window, the illustration would push the link to sign-up out of view. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 760;
 
 /** A bank text and the transaction that it becomes. */
 function CaptureIllustration(): ReactNode {
@@ -44,6 +46,7 @@ function CaptureIllustration(): ReactNode {
 export function SignInHero(): ReactNode {
   const { t, language } = useTranslation();
   const savePreferences = useSavePreferences();
+  const { height } = useWindowDimensions();
   const otherLanguage = language === 'en' ? 'ar' : 'en';
   return (
     <View className="gap-4 pb-2 pt-3">
@@ -58,7 +61,7 @@ export function SignInHero(): ReactNode {
       <Text role="heading" variant="display" maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}>
         {t('auth.headline')}
       </Text>
-      <CaptureIllustration />
+      {height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <CaptureIllustration />}
     </View>
   );
 }
