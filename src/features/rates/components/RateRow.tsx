@@ -38,7 +38,6 @@ export function RateRow({ pair: { asset, currency }, missingReason }: RateRowPro
           title={name}
           subtitle={formatDetails(formatUnit(asset), formatDay(latest.date, 'short'))}
           trailing={<Text variant="bodyStrong">{formatPrice(latest.price, currency)}</Text>}
-          hasChevron
           onPress={() => navigation.navigate('RateHistory', { asset, currency })}
         />
       ) : (
