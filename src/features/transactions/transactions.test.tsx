@@ -191,6 +191,16 @@ describe('Transaction detail', () => {
     expect(screen.getByRole('heading', { name: 'Zooba' })).toBeOnTheScreen();
   });
 
+  test('counts a foreign purchase once its rate is entered', async () => {
+    const { findSaved, t } = await renderRoute(DETAIL, [FOREIGN_LUNCH]);
+    await pressControl('Enter rate');
+    await fillField(t('rates.priceLabels.currency', { currency: 'USD' }), '50');
+
+    await pressControl('Save');
+
+    expect((await findSaved('lunch'))?.billedMinor).toBe(50_000);
+  });
+
   test('reports an unknown id', async () => {
     await renderRoute(DETAIL, []);
 
@@ -231,6 +241,14 @@ describe('Transaction form', () => {
     await pressControl('Save');
 
     expect(await findSaved('lunch')).toMatchObject({ amountMinor: 2_000, billedMinor: 102_000, fxRate: '51' });
+  });
+
+  test('says that a transaction before the opening balance leaves the balance alone', async () => {
+    const { t } = await renderRoute(EDIT_FORM, [{ ...LUNCH, localDate: '2027-01-02' }], {
+      wallets: [buildTestWallet({ openingBalanceAt: TEST_NOW })],
+    });
+
+    expect(screen.getByText(t('transactions.form.openingBalanceHint'))).toBeOnTheScreen();
   });
 
   test('keeps the typed text when the amount is missing', async () => {

@@ -176,6 +176,7 @@ export const transactions: ArabicMessages<typeof english> = {
     merchant: 'التاجر',
     payer: 'المرسِل',
     date: 'التاريخ',
+    openingBalanceHint: 'هذا قبل إضافتك للمحفظة، لذا لن يتغيّر رصيدها الحالي.',
     time: 'الوقت',
     note: 'ملاحظة',
     added: 'تمت إضافة {{amount}}',

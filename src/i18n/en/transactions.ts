@@ -113,6 +113,7 @@ export const transactions = {
     merchant: 'Merchant',
     payer: 'Received from',
     date: 'Date',
+    openingBalanceHint: 'This is before you added the wallet, so its balance today won’t change.',
     time: 'Time',
     note: 'Note',
     added: 'Added {{amount}}',

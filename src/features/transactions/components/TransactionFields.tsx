@@ -3,17 +3,14 @@ import { ENTRY_KINDS } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { DateTimeField, SegmentedControl, TextField } from '../../../components';
+import { SegmentedControl, TextField } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { useToday } from '../../../session';
 import type { TransactionForm } from '../hooks/useTransactionForm';
 import { CategoryField } from './form/CategoryField';
+import { DateTimeFields } from './form/DateTimeFields';
 import { FeeField } from './form/FeeField';
 import { MoneyField } from './form/MoneyField';
 import { WalletFields } from './form/WalletFields';
-
-/** An instant cannot be negative, so a date before the epoch could not be saved. */
-const MIN_DATE = '1971-01-01';
 
 export interface TransactionFieldsProps {
   /** From `useTransactionForm`, with the same `data`. */
@@ -26,7 +23,6 @@ export interface TransactionFieldsProps {
 /** The fields of a transaction, as children of a `Screen` or a `Sheet`. */
 export function TransactionFields({ form, data, hiddenFields = [], categoryHint }: TransactionFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const today = useToday();
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
 
@@ -55,15 +51,7 @@ export function TransactionFields({ form, data, hiddenFields = [], categoryHint 
       {kind !== 'transfer' && !hiddenFields.includes('categoryId') && (
         <CategoryField form={form} data={data} hint={categoryHint} />
       )}
-      <DateTimeField
-        control={control}
-        name="date"
-        mode="date"
-        label={t('transactions.form.date')}
-        minimumDate={MIN_DATE}
-        maximumDate={today}
-      />
-      <DateTimeField control={control} name="time" mode="time" label={t('transactions.form.time')} />
+      <DateTimeFields form={form} data={data} />
       {!hiddenFields.includes('fee') && <FeeField form={form} data={data} />}
       <TextField
         control={control}

@@ -72,6 +72,10 @@ test.each([{ date: '2026-12-20' }, { walletId: 'cash' }])(
   },
 );
 
+test('moves the local date with a new date', () => {
+  expect(editTransaction({}, { date: '2026-12-31', time: '23:59' }).edited.localDate).toBe('2026-12-31');
+});
+
 test('scales the billed amount with a new amount and keeps the rate', () => {
   expect(editTransaction(BILLED_PURCHASE, { amountMinor: 100 }).edited).toMatchObject({
     billedMinor: 5_033,

@@ -73,7 +73,11 @@ export function classifyEntry({ kind, transferDirection }: TransactionEntry): Cl
 }
 
 /** Returns the last elapsed instant of the entry's minute, so that it follows an opening balance set in that minute. */
-export function getEntryInstant({ date, time }: TransactionEntry, timeZone: string, now: Instant): Instant {
+export function getEntryInstant(
+  { date, time }: Pick<TransactionEntry, 'date' | 'time'>,
+  timeZone: string,
+  now: Instant,
+): Instant {
   const startAt = getInstant(date, time, timeZone);
   return Math.max(startAt, Math.min(now, startAt + MINUTE_MS - 1));
 }
