@@ -28,6 +28,7 @@ export const budgets: ArabicMessages<typeof english> = {
     remaining: 'المتبقي هذا الشهر',
     unpaidBills: 'فواتير لم تُدفع',
     remainingDays: 'الأيام المتبقية مع اليوم',
+    period: 'الشهر',
     unspent: 'ما لم يُصرف',
     overspent: 'مقدار التجاوز',
   },
@@ -44,7 +45,7 @@ export const budgets: ArabicMessages<typeof english> = {
   },
   empty: {
     title: 'اعرف المتاح لك كل يوم',
-    message: 'حدّد ما تريد صرفه في الشهر، وسيحسب صافي نصيب كل يوم.',
+    message: 'حدّد ما تريد صرفه في الشهر، وسيحسب لك صافي نصيب كل يوم بعد خصم الفواتير.',
   },
   missingRate: {
     transactions: {

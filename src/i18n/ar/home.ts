@@ -6,6 +6,7 @@ export const home: ArabicMessages<typeof english> = {
     morning: 'صباح الخير',
     afternoon: 'مساء الخير',
     evening: 'مساء الخير',
+    short: 'أهلًا',
     withName: '{{greeting}} يا {{name}}',
   },
   streak: 'أيام التسجيل المتتالية: {{days}}',

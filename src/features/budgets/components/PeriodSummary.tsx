@@ -4,7 +4,7 @@ import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 
 import { Card, EmptyState, KeyValueRow, MoneyText } from '../../../components';
-import { useTranslation } from '../../../i18n';
+import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import { SafeToSpendBreakdown } from './SafeToSpendBreakdown';
 import { TargetGauge } from './TargetGauge';
@@ -16,6 +16,7 @@ interface PeriodSummaryProps {
 
 export function PeriodSummary({ overview, onSetTarget }: PeriodSummaryProps): ReactNode {
   const { t } = useTranslation();
+  const { formatDateRange } = useFormatter();
   const data = useAccountData();
   const { currency } = data.ledger;
   const { target, current } = overview;
@@ -38,13 +39,16 @@ export function PeriodSummary({ overview, onSetTarget }: PeriodSummaryProps): Re
     <>
       <TargetGauge overview={overview} currency={currency} />
       {current && <SafeToSpendBreakdown safeToSpend={current.safeToSpend} currency={currency} />}
-      {!current && target && (
-        <Card>
-          <KeyValueRow
-            isTotal
-            label={t(target.state === 'over' ? 'budgets.breakdown.overspent' : 'budgets.breakdown.unspent')}
-            value={<MoneyText amountMinor={target.remainingMinor} currency={currency} sign="never" />}
-          />
+      {!current && (
+        <Card className="gap-1">
+          <KeyValueRow label={t('budgets.breakdown.period')} value={formatDateRange(overview.period)} />
+          {target && (
+            <KeyValueRow
+              isTotal
+              label={t(target.state === 'over' ? 'budgets.breakdown.overspent' : 'budgets.breakdown.unspent')}
+              value={<MoneyText amountMinor={target.remainingMinor} currency={currency} sign="never" />}
+            />
+          )}
         </Card>
       )}
     </>

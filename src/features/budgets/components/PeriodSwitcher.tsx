@@ -1,5 +1,5 @@
 import { findLimit, listBudgetPeriods } from '@safi/core/budgets';
-import type { DateRange } from '@safi/core/calendar';
+import { getDayOfMonth, type DateRange } from '@safi/core/calendar';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -18,11 +18,14 @@ interface PeriodSwitcherProps {
 
 export function PeriodSwitcher({ period, periodIndex, onSelect }: PeriodSwitcherProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDateRange, formatDetails, formatMoney } = useFormatter();
+  const { formatDateRange, formatDetails, formatMoney, formatMonth } = useFormatter();
   const data = useAccountData();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
-  const label = formatDateRange(period);
+  // The years that `formatDateRange` can add do not fit beside the screen title.
+  const label = [period.startDate, period.endDate]
+    .map((date) => `${getDayOfMonth(date)} ${formatMonth(date, 'short')}`)
+    .join(' – ');
 
   function formatTarget(range: DateRange): string {
     const targetMinor = findLimit(data, range);
@@ -31,10 +34,10 @@ export function PeriodSwitcher({ period, periodIndex, onSelect }: PeriodSwitcher
   }
 
   return (
-    <View className={periodIndex === 0 ? 'max-w-[48%]' : 'max-w-[62%]'}>
+    <View className={periodIndex === 0 ? 'max-w-[44%]' : 'max-w-[62%]'}>
       <Chip
         label={label}
-        accessibilityLabel={t('budgets.period.label', { range: label })}
+        accessibilityLabel={t('budgets.period.label', { range: formatDateRange(period) })}
         trailingIcon={ChevronDown}
         isSelected={periodIndex > 0}
         onPress={() => setIsOpen(true)}

@@ -7,6 +7,8 @@ import { BUDGET_STATE_STYLES } from '../budgetStateStyles';
 
 /** A greater amount does not fit inside the arc at the large size. */
 const MAX_LARGE_AMOUNT_MINOR = 99_999_999;
+/** The share of the target by which spending can pass the pace mark and still be on track. */
+const PACE_TOLERANCE = 0.05;
 
 function getStatus(
   target: BudgetProgress,
@@ -15,7 +17,7 @@ function getStatus(
   if (target.state === 'over') return { labelKey: 'budgets.gauge.over', state: 'over' };
   if (paceRatio === undefined) return { labelKey: 'budgets.gauge.withinTarget', state: 'ok' };
   if (target.state === 'warning') return { labelKey: 'budgets.gauge.warning', state: 'warning' };
-  if (target.spentRatio > paceRatio) return { labelKey: 'budgets.gauge.abovePace', state: 'warning' };
+  if (target.spentRatio > paceRatio + PACE_TOLERANCE) return { labelKey: 'budgets.gauge.abovePace', state: 'warning' };
   return { labelKey: 'budgets.gauge.onTrack', state: 'ok' };
 }
 

@@ -39,13 +39,15 @@ export function BillsScreen(): ReactNode {
           <SectionHeader
             title={t(`home.bills.${section}`)}
             trailing={
-              <MoneyText
-                amountMinor={sumBills(sectionBills)}
-                currency={currency}
-                size="small"
-                color="secondary"
-                hasCurrencyLabel
-              />
+              sectionBills.every(({ ledgerMinor }) => ledgerMinor !== undefined) && (
+                <MoneyText
+                  amountMinor={sumBills(sectionBills)}
+                  currency={currency}
+                  size="small"
+                  color="secondary"
+                  hasCurrencyLabel
+                />
+              )
             }
           />
           <BillList bills={sectionBills} />

@@ -5,7 +5,7 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { DateTimeInput, ListCard, Notice, SectionHeader, SwitchRow } from '../../../components';
+import { DateTimeInput, ListCard, Notice, SectionHeader, showToast, SwitchRow } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import { useAccountData, useRecordStore } from '../../../storage';
@@ -28,6 +28,12 @@ export function BriefSettings(): ReactNode {
     if (isEnabled) await requestPermission();
   }
 
+  function setBriefTime(time: string): void {
+    saveSettings({ briefTime: time }).catch(() =>
+      showToast({ message: t('common.errors.actionFailed'), kind: 'error' }),
+    );
+  }
+
   return (
     <>
       <SectionHeader title={t('reminders.settings.title')} />
@@ -42,12 +48,7 @@ export function BriefSettings(): ReactNode {
         />
         {isBriefEnabled && (
           <View className="p-3.5">
-            <DateTimeInput
-              mode="time"
-              label={t('reminders.settings.time')}
-              value={briefTime}
-              onChange={(time) => saveSettings({ briefTime: time })}
-            />
+            <DateTimeInput mode="time" label={t('reminders.settings.time')} value={briefTime} onChange={setBriefTime} />
           </View>
         )}
       </ListCard>

@@ -11,6 +11,8 @@ import type { DeviceServices } from '../../../services/deviceServices';
 import type { LocalNotification } from '../../../services/pushService';
 import type { MessageContext } from './reminder';
 
+type BudgetServices = Pick<DeviceServices, 'push' | 'storage' | 'clock'>;
+
 const alertLogByLedger = defineLocalValue('budgetAlertLogs', z.record(z.string(), budgetAlertLogSchema), {});
 const mutex = new Mutex();
 
@@ -34,24 +36,36 @@ function buildNotification(data: AccountData, budget: BudgetProgress, context: M
   };
 }
 
-/**
- * Shows one notification for each budget of `data` that reached a new state.
- * The first call for a ledger on this phone only logs the states: they were restored, not reached.
- */
+/** Logs the states of `data` and returns the new ones. The first log of a ledger has none: its states were restored. */
+async function logBudgetStates({ storage, clock }: BudgetServices, data: AccountData): Promise<BudgetProgress[]> {
+  const { ledger, profile } = data;
+  const log = (await alertLogByLedger.read(storage, profile.id))[ledger.id];
+  const { alerts, nextLog } = planBudgetAlerts(data, getLocalDate(clock.getNow(), ledger.timeZone), log ?? {});
+  if (!log || alerts.length > 0)
+    await alertLogByLedger.update(storage, profile.id, (logs) => ({ ...logs, [ledger.id]: nextLog }));
+  return log ? alerts : [];
+}
+
+/** Shows one notification for each budget of `data` that reached a new state. */
 export function notifyBudgetChanges(
-  { push, storage, clock }: Pick<DeviceServices, 'push' | 'storage' | 'clock'>,
+  services: BudgetServices,
   data: AccountData,
   context: MessageContext,
   signal: AbortSignal,
 ): Promise<void> {
-  const { ledger, profile } = data;
   return mutex.runExclusive(async () => {
-    const log = (await alertLogByLedger.read(storage, profile.id))[ledger.id];
-    const { alerts, nextLog } = planBudgetAlerts(data, getLocalDate(clock.getNow(), ledger.timeZone), log ?? {});
-    if (signal.aborted || (log && alerts.length === 0)) return;
+    if (signal.aborted) return;
+    const alerts = await logBudgetStates(services, data);
+    await Promise.all(alerts.map((budget) => services.push.showNotification(buildNotification(data, budget, context))));
+  });
+}
 
-    // Logging comes first, so that a failed write cannot repeat the notification after every change.
-    await alertLogByLedger.update(storage, profile.id, (logs) => ({ ...logs, [ledger.id]: nextLog }));
-    if (log) await Promise.all(alerts.map((budget) => push.showNotification(buildNotification(data, budget, context))));
+/** Runs `restoreRecords`, such as the commit of a backup file, and sends no notification for the states it brings. */
+export function restoreWithoutBudgetNotifications(
+  services: BudgetServices,
+  restoreRecords: () => Promise<AccountData>,
+): Promise<void> {
+  return mutex.runExclusive(async () => {
+    await logBudgetStates(services, await restoreRecords());
   });
 }

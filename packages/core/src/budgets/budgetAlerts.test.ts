@@ -1,0 +1,38 @@
+import { buildTestBudget, buildTestData, buildTestTransaction } from '../testing';
+import { planBudgetAlerts, type BudgetAlertLog } from './budgetAlerts';
+
+const TODAY = '2027-01-15';
+
+function buildData(amountMinor: number, monthStartDay = 1) {
+  const budgets = [buildTestBudget({ categoryId: 'food', monthlyLimitMinor: 1_000_00 })];
+  return buildTestData({ budgets, transactions: [buildTestTransaction({ amountMinor })] }, { monthStartDay });
+}
+
+test.each([
+  ['alerts once per state', [700_00, 800_00, 900_00, 1_050_00, 1_100_00], ['warning', 'over']],
+  ['alerts only "over" when both thresholds are crossed at once', [100_00, 1_050_00], ['over']],
+  ['does not warn after "over"', [1_050_00, 900_00], ['over']],
+  ['does not repeat a state that is reached again', [800_00, 100_00, 800_00], ['warning']],
+])('%s', (_name, spentAmounts, expectedStates) => {
+  let log: BudgetAlertLog = {};
+
+  const states = spentAmounts.flatMap((spentMinor) => {
+    const { alerts, nextLog } = planBudgetAlerts(buildData(spentMinor), TODAY, log);
+    log = nextLog;
+    return alerts.map(({ state }) => state);
+  });
+
+  expect(states).toEqual(expectedStates);
+});
+
+test('alerts again in a new period', () => {
+  const log = { food: { state: 'over', date: '2026-12-31' } } as const;
+
+  expect(planBudgetAlerts(buildData(800_00), TODAY, log).alerts).toMatchObject([{ state: 'warning' }]);
+});
+
+test('does not alert again after a change of monthStartDay', () => {
+  const { nextLog } = planBudgetAlerts(buildData(800_00), TODAY, {});
+
+  expect(planBudgetAlerts(buildData(800_00, 25), TODAY, nextLog).alerts).toEqual([]);
+});

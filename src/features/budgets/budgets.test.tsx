@@ -1,0 +1,107 @@
+import { buildTestBudget, buildTestTransaction, buildTestWallet } from '@safi/core/testing';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { flushUpdates } from '../../../test/components/flushUpdates';
+import { renderApp } from '../../../test/components/renderApp';
+
+/** The food limit was 500 in December and is 1,000 now. */
+function renderBudgets(spentMinor = 100_00) {
+  return renderApp({
+    route: ['Tabs', { screen: 'Budgets' }],
+    prepare: ({ services }) => services.push.setPermission('granted'),
+    records: {
+      wallets: [buildTestWallet()],
+      budgets: [
+        buildTestBudget({ categoryId: 'food', monthlyLimitMinor: 500_00, startDate: '2026-12-01' }),
+        buildTestBudget({ categoryId: 'food', monthlyLimitMinor: 1_000_00 }),
+      ],
+      transactions: [
+        buildTestTransaction({ merchant: 'Zooba', amountMinor: 434_00, localDate: '2026-12-02' }),
+        buildTestTransaction({ merchant: 'Talabat', amountMinor: spentMinor }),
+      ],
+    },
+  });
+}
+
+async function pressTexts(...texts: string[]) {
+  for (const text of texts) {
+    fireEvent.press(screen.getByText(text));
+    await flushUpdates();
+  }
+}
+
+async function saveFoodLimit(text: string) {
+  await pressTexts('Edit', 'Food');
+  fireEvent.changeText(screen.getByLabelText('Monthly limit'), text);
+  await pressTexts('Save');
+}
+
+test.each([
+  [100_00, '900 left'],
+  [800_00, 'Only 200 left'],
+  [1_000_00, 'Nothing left'],
+  [1_050_00, '50 over'],
+])('a category with %i spent says "%s"', async (spentMinor, expectedStatus) => {
+  await renderBudgets(spentMinor);
+
+  expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
+});
+
+test('a category opens its transactions of the period', async () => {
+  await renderBudgets();
+
+  await pressTexts('900 left');
+
+  expect(screen.getByText('Talabat')).toBeOnTheScreen();
+  expect(screen.queryByText('Zooba')).toBeNull();
+});
+
+test('an earlier period shows the limit that it had', async () => {
+  await renderBudgets();
+
+  await pressTexts('1 Jan – 31 Jan', '1 Dec 2026 – 31 Dec 2026');
+
+  expect(screen.getByText('434 of 500')).toBeOnTheScreen();
+});
+
+test('saves the suggested target', async () => {
+  await renderBudgets();
+
+  await pressTexts('Set a monthly target', 'Use EGP 440', 'Save');
+
+  expect(await screen.findByText('of EGP 440')).toBeOnTheScreen();
+});
+
+test('an invalid limit shows its error and keeps the text', async () => {
+  const { t } = await renderBudgets();
+
+  await saveFoodLimit('12x');
+
+  expect(screen.getByText(t('common.errors.amount.malformed'))).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('12x')).toBeOnTheScreen();
+});
+
+test('Undo restores a removed limit', async () => {
+  await renderBudgets();
+  await pressTexts('Edit', 'Food', 'Remove limit');
+  expect(screen.queryByLabelText('1,000 EGP')).toBeNull();
+
+  await pressTexts('Undo');
+
+  expect(await screen.findByLabelText('1,000 EGP')).toBeOnTheScreen();
+});
+
+test('a limit that is lowered below the spending notifies once, also after a restart', async () => {
+  const { services, restart } = await renderBudgets();
+
+  await saveFoodLimit('50');
+  await restart();
+
+  expect(services.push.shownNotifications).toMatchObject([{ title: 'Food: you’ve gone over' }]);
+});
+
+test('restoring an account that is over a limit sends no notification', async () => {
+  const { services } = await renderBudgets(1_050_00);
+
+  expect(services.push.shownNotifications).toEqual([]);
+});

@@ -1,0 +1,174 @@
+import type { Bill } from '@safi/core/bills';
+import { DAY_MS } from '@safi/core/calendar';
+import {
+  buildTestBill,
+  buildTestBudget,
+  buildTestData,
+  buildTestTransaction,
+  buildTestWallet,
+  type TestRecords,
+} from '@safi/core/testing';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+import { flushUpdates } from '../../../test/components/flushUpdates';
+import { renderApp } from '../../../test/components/renderApp';
+import type { PermissionStatus } from '../../services/permission';
+
+let mockBills: Bill[] = [];
+jest.mock('../../../packages/core/src/bills/billSources', () => ({ BILL_SOURCES: [() => mockBills] }));
+
+/** The target allows 200 on each of the 17 remaining days. */
+function renderHome(records: TestRecords = {}, permission: PermissionStatus = 'granted') {
+  return renderApp({
+    records: { wallets: [buildTestWallet()], budgets: [buildTestBudget({ monthlyLimitMinor: 3_400_00 })], ...records },
+    prepare: ({ services }) => services.push.setPermission(permission),
+  });
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await flushUpdates();
+}
+
+beforeEach(() => {
+  mockBills = [];
+});
+
+describe('safe to spend', () => {
+  test('is 0 with a prompt until a target is set', async () => {
+    await renderHome({ budgets: [] });
+
+    expect(screen.getByTestId('safeToSpend')).toHaveAccessibleName('0.00 EGP');
+    expect(screen.getByText('Set a monthly target')).toBeOnTheScreen();
+  });
+
+  test('opens a breakdown that subtracts the bills', async () => {
+    mockBills = [buildTestBill({ amountMinor: 1_700_00 })];
+    await renderHome();
+
+    await pressButton(/Safe to spend today/);
+
+    expect(screen.getByText('−1,700.00')).toBeOnTheScreen();
+  });
+
+  test('says when the figure of the day is used up', async () => {
+    await renderHome({ transactions: [buildTestTransaction({ amountMinor: 360_00 })] });
+
+    expect(screen.getByText('Today’s EGP 200 is used up. Stop here and tomorrow starts at EGP 190.')).toBeOnTheScreen();
+  });
+
+  test('says how far spending is over the target', async () => {
+    await renderHome({ transactions: [buildTestTransaction({ amountMinor: 3_500_00 })] });
+
+    expect(screen.getByText('You’re EGP 100 over this month’s target.')).toBeOnTheScreen();
+  });
+
+  test('says that a transaction with no exchange rate is not counted', async () => {
+    const { t } = await renderHome({
+      transactions: [buildTestTransaction({ currency: 'USD', billedCurrency: 'EGP' })],
+    });
+
+    expect(screen.getByText(t('budgets.missingRate.transactions', { count: 1 }))).toBeOnTheScreen();
+  });
+});
+
+describe('bills', () => {
+  test('Home lists a bill with its day and position', async () => {
+    mockBills = [buildTestBill({ kind: 'circle', dueDate: '2027-01-21', sequence: { number: 4, count: 10 } })];
+    await renderHome();
+
+    expect(screen.getByText('Thursday · month 4 of 10')).toBeOnTheScreen();
+  });
+
+  test('the Bills screen separates overdue bills', async () => {
+    mockBills = [buildTestBill({ dueDate: '2027-01-12' })];
+    const { navigate } = await renderHome();
+
+    await navigate('Bills');
+
+    expect(screen.getByText('Overdue')).toBeOnTheScreen();
+  });
+});
+
+describe('tools', () => {
+  test('a tool that is opened from All tools is pinned', async () => {
+    const { restart } = await renderHome();
+
+    await pressButton('All tools');
+    await pressButton('Rates');
+    await restart();
+
+    expect(within(screen.getByTestId('pinnedTools')).getByText('Rates')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Pin Rates', ['bills', 'limits', 'rates']],
+    ['Unpin Bills', ['limits']],
+    ['Move Limits up', ['limits', 'bills']],
+  ])('"%s" saves the pins %j', async (buttonName, expectedIds) => {
+    const { profile } = buildTestData();
+    const { navigate, getServerData } = await renderHome({ users: [{ ...profile, pinnedTools: ['bills', 'limits'] }] });
+    await navigate('PinnedTools');
+
+    await pressButton(buttonName);
+
+    expect((await getServerData()).profile.pinnedTools).toEqual(expectedIds);
+  });
+
+  test('the switch returns edited pins to automatic', async () => {
+    const { navigate, getServerData } = await renderHome({ users: [{ ...buildTestData().profile, pinnedTools: [] }] });
+    await navigate('PinnedTools');
+
+    fireEvent.press(screen.getByText('Pin my most used'));
+
+    expect((await getServerData()).profile.pinnedTools).toBeUndefined();
+  });
+});
+
+describe('morning brief', () => {
+  test('saving the first target asks for the permission and schedules the briefs', async () => {
+    const { t, services } = await renderHome({ budgets: [] }, 'undetermined');
+    expect(await services.push.getPermission()).toBe('undetermined');
+
+    await pressButton(/Set a monthly target/);
+    fireEvent.changeText(screen.getByLabelText(t('budgets.editor.target.field')), '1600');
+    await pressButton('Save');
+
+    expect(services.push.getScheduledNotifications()[0]?.title).toBe('EGP\u00a0100 is safe to spend today');
+  });
+
+  test('is not shown on Home when notifications are allowed', async () => {
+    await renderHome();
+
+    expect(screen.queryByText('Your morning brief')).toBeNull();
+  });
+
+  test('is shown only on Home when notifications are denied', async () => {
+    const { services } = await renderHome({}, 'denied');
+
+    expect(screen.getByText(/Today started with EGP 200 safe to spend/)).toBeOnTheScreen();
+    expect(services.push.getScheduledNotifications()).toEqual([]);
+  });
+
+  test('stays dismissed until the next day', async () => {
+    const { services, restart } = await renderHome({}, 'denied');
+
+    await pressButton('Close');
+    expect(screen.queryByText('Your morning brief')).toBeNull();
+    services.clock.advanceTime(DAY_MS);
+    await restart();
+
+    expect(screen.getByText('Your morning brief')).toBeOnTheScreen();
+  });
+
+  test('is scheduled after the permission is granted in the phone settings', async () => {
+    const { services } = await renderHome({}, 'denied');
+
+    act(() => services.appLifecycle.setState('background'));
+    services.push.setPermission('granted');
+    act(() => services.appLifecycle.setState('active'));
+    await flushUpdates();
+
+    expect(services.push.getScheduledNotifications()).toHaveLength(14);
+  });
+});

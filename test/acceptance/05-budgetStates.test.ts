@@ -1,0 +1,34 @@
+import { buildTestWallet, TEST_NOW } from '@safi/core/testing';
+
+import { createAccount, openPhone, waitUntil } from '../browser';
+
+test('a food budget of 1000 warns at 800 and is over at 1050, with one notification for each state', async () => {
+  const account = await createAccount({ records: { wallets: [buildTestWallet()] } });
+  const phone = await openPhone(account, { route: ['Tabs', { screen: 'Budgets' }], now: TEST_NOW });
+
+  async function spendOnFood(amount: string) {
+    await phone.navigate('TransactionForm');
+    await phone.fill('Amount', amount);
+    await phone.fill(/Merchant/, 'Talabat');
+    await phone.press('Save');
+  }
+  const getNotificationTitles = () =>
+    phone.page.evaluate(() => window.safi.services.push.shownNotifications.map(({ title }) => title));
+
+  await phone.press('Add a limit');
+  await phone.press('Food');
+  await phone.fill('Monthly limit', '1000');
+  await phone.press('Save');
+  await phone.waitForText('1,000 left');
+
+  await spendOnFood('800');
+  await phone.waitForText('Only 200 left');
+  await spendOnFood('250');
+  await phone.waitForText('50 over');
+  await spendOnFood('10');
+  await phone.waitForText('60 over');
+
+  await waitUntil(async () =>
+    expect(await getNotificationTitles()).toEqual(['Food: almost used up', 'Food: you’ve gone over']),
+  );
+});
