@@ -8,6 +8,7 @@ import { useAccountData } from '../../../storage';
 import { useSyncNow } from '../../../sync';
 import { AccountNotices } from '../../account/components/AccountNotices';
 import { MissingRateNotices } from '../../budgets/components/MissingRateNotices';
+import { PendingCapturesCard } from '../../inbox/components/PendingCapturesCard';
 import { InAppBrief } from '../../reminders/components/InAppBrief';
 import { HeaderActions } from '../components/HeaderActions';
 import { DueBillsSection, RecentActivitySection, WalletsSection } from '../components/HomeSections';
@@ -34,6 +35,7 @@ export function HomeScreen(): ReactNode {
     >
       <AccountNotices />
       <SafeToSpendCard figures={figures} />
+      <PendingCapturesCard />
       <MissingRateNotices period={period} transactionCount={missingRateCount} bills={missingRateBills} />
       <PinnedToolGrid />
       <InAppBrief figures={figures} />
