@@ -68,3 +68,14 @@ test('"Add all" leaves unsure and flagged captures waiting', () => {
 
   expect([inbox.getTotals(), inbox.listReviews().length]).toEqual([{ spent: 120, bank: -120 }, 2]);
 });
+
+test('a rejected refund match stays unlinked', () => {
+  const refund = buildTestAlert('A refund of EGP 120.00 from GOURMET was credited to your card 7713', 60);
+  const inbox = replayTestAlerts([PURCHASE, refund], { autoPost: false });
+  inbox.commitPlan((data, now) => planAcceptCapture(data, deriveCaptureId(PURCHASE), now));
+
+  inbox.commitPlan((data, now) => planAcceptCapture(data, deriveCaptureId(refund), now, { matchDecision: 'reject' }));
+
+  expect(inbox.listTransactions()[0]).toMatchObject({ isRefund: true });
+  expect(inbox.listTransactions()[0]?.refundOfId).toBeUndefined();
+});

@@ -64,3 +64,15 @@ test('a discarded capture returns to the inbox', () => {
 
   expect(inbox.listReviews()).toHaveLength(1);
 });
+
+test('undoing a confirmed duplicate returns only the duplicate', () => {
+  const duplicate = buildTestAlert(PURCHASE.text, 1);
+  const duplicateId = deriveCaptureId(duplicate);
+  const inbox = replayTestAlerts([PURCHASE, duplicate]);
+  inbox.commitPlan((data, now) => planAcceptCapture(data, duplicateId, now, { matchDecision: 'confirm' }));
+
+  inbox.commitPlan((data, now) => planUndoCaptures(data, [duplicateId], now));
+
+  expect(inbox.listReviews()).toMatchObject([{ isPossibleDuplicate: true }]);
+  expect(inbox.getTotals()).toEqual({ spent: 120, bank: -120 });
+});

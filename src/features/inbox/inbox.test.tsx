@@ -1,0 +1,270 @@
+import { listWaitingCaptures } from '@safi/core/captures';
+import type { TestRecords } from '@safi/core/testing';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildInboxRecords,
+  buildQuotaCaptures,
+  buildTestAlert,
+  INBOX_WALLETS,
+  UNREADABLE_CAPTURE,
+} from '../../../dev/fixtures/inboxRecords';
+import { flushUpdates } from '../../../test/components/flushUpdates';
+import { renderApp } from '../../../test/components/renderApp';
+
+const PURCHASE = buildTestAlert('Your card 2046 was charged EGP 140.00 at UBER', -300);
+const LATER_PURCHASE = buildTestAlert('Your card 2046 was charged EGP 95.00 at UBER', -10);
+const REPEATED_PURCHASE = buildTestAlert(PURCHASE.text, -299);
+const TRANSFER_OUT = buildTestAlert('Transfer of EGP 1,000 was sent from your account 2046', -200);
+const TRANSFER_IN = buildTestAlert('You received EGP 1,000 in your wallet', -199, 'VF-Cash');
+const UNROUTED_TRANSFER = buildTestAlert('Transfer of EGP 450 sent to KARIM A', -5, '');
+const INTAKE_REQUEST = { sender: 'CIB', text: PURCHASE.text };
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
+  await flushUpdates();
+}
+
+async function renderInbox(records: TestRecords = { wallets: INBOX_WALLETS }) {
+  const app = await renderApp({ records, route: 'ReviewInbox' });
+  return {
+    ...app,
+    listTransactions: async () => (await app.getServerData()).transactions.flatMap((partition) => partition.records),
+    listWaiting: async () => listWaitingCaptures(await app.getServerData()),
+    async enableAutoPost() {
+      await pressButton(app.t('common.actions.more'));
+      fireEvent.press(screen.getByRole('switch'));
+      await flushUpdates();
+      await pressButton(app.t('common.actions.close'));
+    },
+    async pasteText(text: string) {
+      await pressButton(app.t('inbox.paste.title'));
+      fireEvent.changeText(screen.getByLabelText(app.t('inbox.paste.label')), text);
+      await pressButton(app.t('inbox.paste.submit'));
+    },
+  };
+}
+
+describe('a card', () => {
+  test('Add posts its transaction', async () => {
+    const { t, listTransactions } = await renderInbox(buildInboxRecords({ waiting: [PURCHASE] }));
+
+    await pressButton(t('inbox.accept'));
+
+    expect(await listTransactions()).toMatchObject([{ amountMinor: 140_00, walletId: 'bank' }]);
+    expect(screen.getByText(t('inbox.empty.title'))).toBeOnTheScreen();
+  });
+
+  test.each(['inbox.accept', 'common.actions.discard'] as const)('Undo after %s returns it', async (labelKey) => {
+    const { t, listTransactions, listWaiting } = await renderInbox(buildInboxRecords({ waiting: [PURCHASE] }));
+    await pressButton(t(labelKey));
+
+    await pressButton(t('common.actions.undo'));
+
+    expect(await listWaiting()).toHaveLength(1);
+    expect(await listTransactions()).toEqual([]);
+  });
+
+  test('a wallet chip posts it to that wallet', async () => {
+    const { listTransactions } = await renderInbox(buildInboxRecords({ waiting: [UNROUTED_TRANSFER] }));
+
+    await pressButton('Savings');
+
+    expect(await listTransactions()).toMatchObject([{ walletId: 'savings' }]);
+  });
+
+  test('adding the wallet of unknown digits routes the other captures too', async () => {
+    const waiting = [PURCHASE, LATER_PURCHASE].map((alert) => ({ ...alert, text: alert.text.replace('2046', '4417') }));
+    const { t } = await renderInbox(buildInboxRecords({ waiting }));
+
+    await pressButton(t('inbox.wallet.add', { name: 'CIB ••4417' }));
+
+    expect(screen.getByText(t('inbox.acceptAll', { total: 2 }))).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['samePayment', 1],
+    ['addToo', 2],
+  ] as const)('the answer %s to a possible duplicate leaves %i transactions', async (answer, expectedCount) => {
+    const { t, listTransactions, listWaiting } = await renderInbox(
+      buildInboxRecords({ posted: [PURCHASE], waiting: [REPEATED_PURCHASE] }),
+    );
+
+    await pressButton(t(`inbox.suggestion.${answer}`));
+
+    expect(await listTransactions()).toHaveLength(expectedCount);
+    expect(await listWaiting()).toEqual([]);
+  });
+
+  test('a rejected counterpart posts as its own transaction', async () => {
+    const { t, listTransactions } = await renderInbox(
+      buildInboxRecords({ posted: [TRANSFER_OUT], waiting: [TRANSFER_IN] }),
+    );
+
+    await pressButton(t('inbox.match.reject'));
+
+    expect(await listTransactions()).toHaveLength(2);
+  });
+
+  test('a credit from a personal number has a warning', async () => {
+    const alert = buildTestAlert('You received EGP 5,000 from AHMED SAMIR', -2, '+201001234567');
+    const { t } = await renderInbox(buildInboxRecords({ waiting: [alert] }));
+
+    expect(await screen.findByText(t('inbox.card.personalNumberTitle'))).toBeOnTheScreen();
+  });
+
+  test('over the limit it has no Add button', async () => {
+    const records = buildInboxRecords({ waiting: [PURCHASE] });
+    const { t } = await renderInbox({ ...records, captures: [...records.captures!, ...buildQuotaCaptures(25)] });
+
+    expect(await screen.findByText(t('inbox.status.overLimit'))).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: t('inbox.accept') })).toBeNull();
+  });
+});
+
+test('"Add all" leaves the unsure captures', async () => {
+  const { t, listWaiting } = await renderInbox(
+    buildInboxRecords({ waiting: [PURCHASE, LATER_PURCHASE, UNROUTED_TRANSFER] }),
+  );
+
+  await pressButton(t('inbox.acceptAll', { total: 2 }));
+
+  expect(await listWaiting()).toMatchObject([{ rawText: UNROUTED_TRANSFER.text }]);
+});
+
+test('an accepted late pair becomes one movement', async () => {
+  const posted = [TRANSFER_OUT, buildTestAlert(TRANSFER_IN.text, -100, 'VF-Cash')];
+  const { t, listTransactions } = await renderInbox(buildInboxRecords({ posted }));
+
+  await pressButton(t('inbox.pair.accept'));
+
+  expect(await listTransactions()).toMatchObject([{ walletId: 'bank', counterpartWalletId: 'mobile' }]);
+});
+
+test('a matched text can be separated from its transaction', async () => {
+  const { t, navigate, listTransactions } = await renderInbox(
+    buildInboxRecords({ posted: [TRANSFER_OUT, TRANSFER_IN] }),
+  );
+  await navigate(['TransactionDetail', { transactionId: (await listTransactions())[0]!.id }]);
+
+  await pressButton(t('inbox.source.separate'));
+
+  expect(await listTransactions()).toHaveLength(2);
+});
+
+test('the history returns an added text to the inbox', async () => {
+  const { t, navigate, listWaiting } = await renderInbox(buildInboxRecords({ posted: [PURCHASE] }));
+  await navigate('CaptureHistory');
+
+  await pressButton(t('inbox.history.restore'));
+  await pressButton(t('inbox.history.confirm'));
+
+  expect(await listWaiting()).toHaveLength(1);
+});
+
+test('a paste keeps the payment and says why it skipped a one-time code', async () => {
+  const { t, pasteText, listWaiting } = await renderInbox();
+
+  await pasteText(`${PURCHASE.text}\n\nYour OTP is 482913. Do not share it with anyone.`);
+
+  expect(screen.getByText(t('inbox.paste.reasons.otp'))).toBeOnTheScreen();
+  expect(await listWaiting()).toMatchObject([{ rawText: PURCHASE.text }]);
+});
+
+describe('learning', () => {
+  const UNREADABLE_RECORDS = { wallets: INBOX_WALLETS, captures: [UNREADABLE_CAPTURE] };
+
+  test('a corrected merchant can be applied to earlier transactions', async () => {
+    const { t, listTransactions } = await renderInbox(
+      buildInboxRecords({ posted: [PURCHASE], waiting: [LATER_PURCHASE] }),
+    );
+    await pressButton(t('common.actions.edit'));
+
+    fireEvent.changeText(screen.getByLabelText(t('transactions.form.merchant')), 'Rides');
+    await pressButton(t('inbox.accept'));
+    await pressButton(t('transactions.learning.confirm'));
+
+    expect(await listTransactions()).toMatchObject([{ merchant: 'Rides' }, { merchant: 'Rides' }]);
+  });
+
+  test('tapping the amount and the merchant parses an unreadable text', async () => {
+    const { t, listWaiting } = await renderInbox(UNREADABLE_RECORDS);
+
+    for (const name of [t('inbox.card.teach'), '75.50', 'CORNER', 'SHOP', t('inbox.teach.save')])
+      await pressButton(name);
+
+    expect(await listWaiting()).toMatchObject([{ parsed: { amountMinor: 75_50, merchant: 'Corner Shop' } }]);
+  });
+
+  test('an unreadable text can be entered manually', async () => {
+    const { t, listTransactions } = await renderInbox(UNREADABLE_RECORDS);
+    await pressButton(t('inbox.card.enterManually'));
+
+    fireEvent.changeText(screen.getByLabelText(t('transactions.form.amount')), '75.50');
+    await pressButton(new RegExp(`^${t('transactions.form.wallet')}`));
+    fireEvent.press(screen.getByRole('radio', { name: /Savings/ }));
+    await pressButton(t('inbox.accept'));
+
+    expect(await listTransactions()).toMatchObject([{ amountMinor: 75_50, type: 'expense', walletId: 'savings' }]);
+  });
+
+  test('a merchant rule can be removed', async () => {
+    const merchantRules = [{ id: 'rule', merchantKey: 'uber', merchant: 'Uber', categoryId: 'food' }];
+    const { t, getServerData } = await renderApp({ records: { merchantRules }, route: 'LearnedRules' });
+
+    await pressButton(t('inbox.rules.remove', { name: 'Uber' }));
+
+    expect((await getServerData()).merchantRules).toEqual([]);
+  });
+});
+
+describe('an arrival', () => {
+  test('outside the inbox shows a banner that opens it', async () => {
+    const { t, sendAlert } = await renderApp({ records: { wallets: INBOX_WALLETS }, route: 'LearnedRules' });
+
+    await sendAlert(INTAKE_REQUEST);
+    await pressButton(t('inbox.toast.review'));
+
+    expect(await screen.findByTestId('captureCard')).toBeOnTheScreen();
+  });
+
+  test('is not announced for a restored capture', async () => {
+    await renderApp({ records: buildInboxRecords({ waiting: [PURCHASE] }), route: 'LearnedRules' });
+    await flushUpdates();
+
+    expect(screen.queryByTestId('toast')).toBeNull();
+  });
+
+  test('is not auto-posted again after Undo', async () => {
+    const { t, enableAutoPost, sendAlert, listTransactions } = await renderInbox();
+    await enableAutoPost();
+    await sendAlert(INTAKE_REQUEST);
+
+    await pressButton(t('common.actions.undo'));
+
+    expect(await listTransactions()).toEqual([]);
+  });
+
+  test('in the background offers Undo only when the app is active again', async () => {
+    const { t, services, enableAutoPost, sendAlert } = await renderInbox();
+    await enableAutoPost();
+    act(() => services.appLifecycle.setState('background'));
+    await sendAlert(INTAKE_REQUEST);
+    expect(screen.queryByTestId('toast')).toBeNull();
+
+    act(() => services.appLifecycle.setState('active'));
+    await flushUpdates();
+
+    expect(screen.getByRole('button', { name: t('common.actions.undo') })).toBeOnTheScreen();
+  });
+
+  test('does not replace an open Undo', async () => {
+    const { t, enableAutoPost, sendAlert } = await renderInbox(buildInboxRecords({ waiting: [UNROUTED_TRANSFER] }));
+    await enableAutoPost();
+    await pressButton(t('common.actions.discard'));
+
+    await sendAlert(INTAKE_REQUEST);
+
+    expect(screen.getByText(t('inbox.toast.discarded'))).toBeOnTheScreen();
+  });
+});
