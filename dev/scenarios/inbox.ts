@@ -15,6 +15,7 @@ const TRANSFER_IN_TEXT = 'You received EGP 1,000 in your wallet';
 const OTP_TEXT = 'Your OTP is 482913. Do not share it with anyone.';
 
 const WAITING_PURCHASE = buildInboxRecords({ waiting: [PURCHASE] });
+const POSTED_PAIR = buildInboxRecords({ posted: [TRANSFER_OUT, buildTestAlert(TRANSFER_IN_TEXT, -199, 'VF-Cash')] });
 const UNREADABLE_RECORDS = { wallets: INBOX_WALLETS, captures: [UNREADABLE_CAPTURE] };
 
 export const scenarios: Scenario[] = [
@@ -100,6 +101,35 @@ export const scenarios: Scenario[] = [
       for (const label of ['75.50', 'CORNER', 'SHOP']) await press(label);
     },
   },
+  {
+    name: 'teachArabic',
+    account: 'empty',
+    route: ['TeachFormat', { captureId: UNREADABLE_CAPTURE.id }],
+    records: {
+      captures: [{ ...UNREADABLE_CAPTURE, rawText: 'حركة رقم 12 بقيمة 75.50 جم طرف CORNER SHOP يوم 15/01.' }],
+    },
+    steps: ({ press }) => press(/75\.50/),
+  },
+  {
+    name: 'firstWithdrawal',
+    account: 'empty',
+    route: 'ReviewInbox',
+    records: buildInboxRecords({
+      waiting: [buildTestAlert('ATM withdrawal of EGP 2,000.00 with your card 2046. Fee EGP 5.00', -1500)],
+    }),
+  },
+  {
+    name: 'swipe',
+    route: 'ReviewInbox',
+    steps: async ({ page, waitForText, t }) => {
+      await waitForText(t('inbox.accept'));
+      const isRtl = await page.evaluate(() => document.dir === 'rtl');
+      await page.mouse.move(isRtl ? 60 : 290, 145);
+      await page.mouse.down();
+      await page.mouse.move(isRtl ? 260 : 90, 145, { steps: 10 });
+      await page.mouse.up();
+    },
+  },
   { name: 'history', route: 'CaptureHistory' },
   {
     name: 'rules',
@@ -136,7 +166,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'source',
     account: 'empty',
-    records: buildInboxRecords({ posted: [TRANSFER_OUT, buildTestAlert(TRANSFER_IN_TEXT, -199, 'VF-Cash')] }),
-    route: ({ data }) => ['TransactionDetail', { transactionId: data.transactions[0]!.records[0]!.id }],
+    records: POSTED_PAIR,
+    route: ['TransactionDetail', { transactionId: POSTED_PAIR.transactions![0]!.id }],
   },
 ];

@@ -1,4 +1,4 @@
-import { listPostedCaptureIds } from '@safi/core/captures';
+import { createCaptureLookup, listPostedCaptureIds } from '@safi/core/captures';
 import {
   findInPartitions,
   type AccountData,
@@ -13,8 +13,8 @@ type CapturePlanner = (data: AccountData) => RecordChange[];
 
 /** Returns the current versions of the captures with `captureIds`. */
 export function findCaptures(store: RecordStore, captureIds: readonly string[]): Capture[] {
-  const partitions = store.state.getState().personalData?.captures ?? [];
-  return captureIds.flatMap((captureId) => findInPartitions(partitions, captureId) ?? []);
+  const findCapture = createCaptureLookup({ captures: store.state.getState().personalData?.captures ?? [] });
+  return captureIds.flatMap((captureId) => findCapture(captureId) ?? []);
 }
 
 /** Returns the current version of the transaction that a posted capture created or joined. */
@@ -29,7 +29,8 @@ export async function commitCapturePlan(store: RecordStore, planChanges: Capture
   let postedIds: string[] = [];
   await store.commitPersonalChanges((data) => {
     const changes = planChanges(data);
-    postedIds = listPostedCaptureIds(changes).filter((id) => findInPartitions(data.captures, id)?.state !== 'posted');
+    const findPreviousCapture = createCaptureLookup(data);
+    postedIds = listPostedCaptureIds(changes).filter((id) => findPreviousCapture(id)?.state !== 'posted');
     return changes;
   });
   return findCaptures(store, postedIds);

@@ -45,6 +45,7 @@ export const inbox = {
     askCredit: 'Which wallet did this go to?',
     unknownLast4: '{{digits}} isn’t in Safi yet',
     add: 'Add {{name}}',
+    orLink: 'Or link it to',
     link: 'Link to {{name}}',
     added: 'Added {{name}}. Its texts will go there.',
     linked: 'Texts for {{digits}} will go to {{name}}.',
@@ -150,9 +151,8 @@ export const inbox = {
     amountStep: 'Tap the amount',
     merchantStep: 'Now tap the merchant’s name, if there is one',
     typeStep: 'What kind of text is it?',
-    message: 'Show Safi once, and it reads texts like this from then on.',
+    message: 'Show Safi once, and it will read the next ones.',
     noAmount: 'There’s no amount in this text to tap, but you can enter it by hand.',
-    notSelected: 'Not picked',
     save: 'Save and read it',
     types: {
       expense: 'Purchase',

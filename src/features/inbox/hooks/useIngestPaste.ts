@@ -1,3 +1,4 @@
+import type { Instant } from '@safi/core/calendar';
 import { planIngestAlerts, splitPastedText, type AlertOutcome } from '@safi/core/captures';
 
 import { useServices } from '../../../services/services';
@@ -8,20 +9,19 @@ import { usePostedToast } from './usePostedToast';
 export type PastedMessage = AlertOutcome & { text: string };
 
 /** Returns a function that files the messages of a pasted text, and resolves to the outcome of each. */
-export function useIngestPaste(): (pastedText: string) => Promise<PastedMessage[]> {
+export function useIngestPaste(): (pastedText: string, receivedAt?: Instant) => Promise<PastedMessage[]> {
   const { clock } = useServices();
   const store = useRecordStore();
   const showPostedToast = usePostedToast();
 
-  return async (pastedText) => {
-    const now = clock.getNow();
+  return async (pastedText, receivedAt = clock.getNow()) => {
     let messages: PastedMessage[] = [];
     const posted = await commitCapturePlan(store, (data) => {
-      const alerts = splitPastedText(pastedText, now, {
+      const alerts = splitPastedText(pastedText, receivedAt, {
         country: data.profile.country,
         timeZone: data.ledger.timeZone,
       });
-      const { changes, outcomes } = planIngestAlerts(data, alerts, now);
+      const { changes, outcomes } = planIngestAlerts(data, alerts, clock.getNow());
       messages = outcomes.map((outcome, index) => ({ ...outcome, text: alerts[index]?.text ?? '' }));
       return changes;
     });

@@ -19,6 +19,8 @@ export interface RecordIndex<Value> {
 }
 
 const BUCKET_MS = 14 * DAY_MS;
+/** After this many lookups by id, one index of all the partitions costs less than a search of each. */
+const MAX_PARTITION_SEARCH_COUNT = 1000;
 
 export function getRangeAround(instant: Instant, toleranceMs: number): TimeRange {
   return { startAt: instant - toleranceMs, endAt: instant + toleranceMs };
@@ -43,6 +45,8 @@ export function createRecordIndex<Value extends { id: string; deleted?: boolean 
   const buckets = new Map<number, Bucket>();
   const changedById = new Map<string, Value>();
   const idIndexes: Map<string, unknown>[] = [];
+  let lookupCount = 0;
+  let storedById: Map<string, Value> | undefined;
 
   function addToBucket(bucket: Bucket, record: Value): void {
     for (const key of listKeys(record)) {
@@ -70,7 +74,14 @@ export function createRecordIndex<Value extends { id: string; deleted?: boolean 
     return buckets.get(bucketIndex) ?? loadBucket(bucketIndex);
   }
 
+  function indexStoredRecords(): Map<string, Value> {
+    const storedRecords = partitions.flatMap(({ records, deletedRecords }) => [...records, ...deletedRecords]);
+    return new Map(storedRecords.map((record) => [record.id, record]));
+  }
+
   function findStoredRecord(id: string): Value | undefined {
+    lookupCount += 1;
+    if (lookupCount > MAX_PARTITION_SEARCH_COUNT) return (storedById ??= indexStoredRecords()).get(id);
     const partitionIndex = partitions.findIndex((partition, index) =>
       (idIndexes[index] ??= indexAllById(partition)).has(id),
     );

@@ -41,7 +41,7 @@ function addIdentifiers(data: AccountData, wallet: Draft<Wallet>, capture: Parse
   };
 }
 
-function buildWallet(data: AccountData, capture: ParsedCapture): Draft<Wallet> {
+export function buildWallet(data: AccountData, capture: ParsedCapture): Draft<Wallet> {
   const { isCreditCard, availableLimit, balance, billed, type, currency } = capture.parsed;
   const institutionKind = findSenderInstitution(data, capture)?.kind ?? 'bank';
   const accountType = institutionKind === 'bank' ? 'bank' : 'mobile';

@@ -1,11 +1,7 @@
 import type { Instant } from '../../calendar';
-import {
-  findInPartitions,
-  memoizeByPartition,
-  type AccountData,
-  type Capture,
-  type MonthPartition,
-} from '../../records';
+import { memoizeByPartition, type AccountData, type Capture, type MonthPartition } from '../../records';
+import { listCaptureKeys } from '../batch/indexKeys';
+import { createRecordIndex } from '../batch/recordIndex';
 
 export type HandledState = Extract<Capture['state'], 'posted' | 'discarded'>;
 
@@ -40,14 +36,24 @@ export function findLatestAlert(data: CaptureData): Capture | undefined {
   return undefined;
 }
 
+/** Returns a function that finds a live capture by id. Unlike `findInPartitions`, it suits thousands of lookups. */
+export function createCaptureLookup({ captures }: CaptureData): (captureId: string) => Capture | undefined {
+  const { findById } = createRecordIndex(captures, ({ receivedAt }) => receivedAt, listCaptureKeys);
+  return (captureId) => {
+    const capture = findById(captureId);
+    return capture?.deleted ? undefined : capture;
+  };
+}
+
 function isAutomaticArrival({ channel, deviceSource }: Capture): boolean {
   return (channel === 'sms' || channel === 'notification') && deviceSource !== 'history';
 }
 
 /** Returns the texts and notifications that `previousData` lacks, without those that the user pasted or imported. */
 export function listArrivedCaptures(previousData: CaptureData, data: CaptureData): Capture[] {
+  const findPreviousCapture = createCaptureLookup(previousData);
   return data.captures
     .filter((partition) => !previousData.captures.includes(partition))
     .flatMap(({ records }) => records)
-    .filter((capture) => isAutomaticArrival(capture) && !findInPartitions(previousData.captures, capture.id));
+    .filter((capture) => isAutomaticArrival(capture) && !findPreviousCapture(capture.id));
 }

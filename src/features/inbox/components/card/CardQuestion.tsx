@@ -4,7 +4,7 @@ import Link2 from 'lucide-react-native/icons/link-2';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-import { Chip, ChipRow } from '../../../../components';
+import { Button, Chip, ChipRow, Text } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useServices } from '../../../../services/services';
@@ -40,17 +40,30 @@ function UnknownLast4Chips({
   }
 
   return (
-    <ChipRow>
-      <Chip icon={Plus} label={t('inbox.wallet.add', { name: newWalletName })} onPress={addWallet} />
-      {walletOptions.map((wallet) => (
-        <Chip
-          key={wallet.id}
-          icon={Link2}
-          label={t('inbox.wallet.link', { name: wallet.name })}
-          onPress={() => linkWallet(wallet)}
-        />
-      ))}
-    </ChipRow>
+    <>
+      <Button
+        variant="tonal"
+        size="small"
+        icon={Plus}
+        label={t('inbox.wallet.add', { name: newWalletName })}
+        onPress={addWallet}
+      />
+      {walletOptions.length > 0 && (
+        <ChipRow>
+          <Text variant="caption" className="self-center">
+            {t('inbox.wallet.orLink')}
+          </Text>
+          {walletOptions.map((wallet) => (
+            <Chip
+              key={wallet.id}
+              label={wallet.name}
+              accessibilityLabel={t('inbox.wallet.link', { name: wallet.name })}
+              onPress={() => linkWallet(wallet)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </>
   );
 }
 

@@ -7,7 +7,7 @@ import { Button, Sheet, TextField, toErrorMessage, useZodForm } from '../../../.
 import { useTranslation } from '../../../../i18n';
 import { useServices } from '../../../../services/services';
 import { useIngestPaste, type PastedMessage } from '../../hooks/useIngestPaste';
-import { PasteResult } from './PasteResult';
+import { PasteResultSheet } from './PasteResultSheet';
 
 const pasteSchema = z.object({
   text: z
@@ -40,18 +40,7 @@ export function PasteSheet({ onClose }: { onClose: () => void }): ReactNode {
     else setMessages(pastedMessages);
   }
 
-  if (messages) {
-    return (
-      <Sheet
-        isOpen
-        onClose={onClose}
-        title={t('inbox.paste.resultTitle', { count: messages.length })}
-        footer={<Button label={t('common.actions.done')} onPress={onClose} />}
-      >
-        <PasteResult messages={messages} />
-      </Sheet>
-    );
-  }
+  if (messages) return <PasteResultSheet messages={messages} onClose={onClose} />;
 
   return (
     <Sheet
