@@ -1,0 +1,75 @@
+import { hasRole, isDescription, isNumber, isVerb, readCount, type Token } from './token';
+
+const MAX_QUANTITY = 12;
+const MAX_LEADING_QUANTITY = 50;
+const MAX_MODEL_NUMBER = 365;
+const ENGLISH_PLURAL = /[a-rtv-z]s$/;
+const LATIN_LETTER = /[a-z]/;
+
+/** "2 kg", "3 nights" and the 2 of "x2". */
+function isMeasure(clause: readonly Token[], index: number): boolean {
+  const [token, nextToken] = clause.slice(index, index + 2);
+  if (token?.currencies || nextToken?.hasConjunction) return false;
+  return hasRole(nextToken, 'unit', 'period');
+}
+
+/** "iPhone 15", or a word such as مية that is a number only where nothing else is. */
+function isUnlikelyAmount(clause: readonly Token[], token: Token): boolean {
+  const previousToken = clause[clause.indexOf(token) - 1];
+  if (hasRole(previousToken, 'label')) return readCount(token, MAX_MODEL_NUMBER) !== undefined;
+  return token.isDoubtful === true && !hasRole(previousToken, 'priceMarker') && !isVerb(previousToken);
+}
+
+/** Whether `number` counts the things that `nextNumber` pays for. `item` starts after the previous amount. */
+function isQuantity(item: readonly Token[], number: Token, nextNumber: Token | undefined): boolean {
+  const index = item.indexOf(number);
+  const noun = item[index + 1];
+  if (!noun || !(isDescription(noun) || noun.role === 'times') || hasRole(item[index - 1], 'priceMarker')) return false;
+  if (!nextNumber) return false;
+
+  const nextIndex = item.indexOf(nextNumber);
+  if (noun.hasConjunction || item.slice(index, nextIndex).some(isVerb) || nextNumber.hasConjunction) return false;
+  const isPlural = item.slice(index + 1, nextIndex).some(({ text }) => ENGLISH_PLURAL.test(text));
+  const isNextMarked = hasRole(item[nextIndex - 1], 'priceMarker', 'purpose');
+  if (item.slice(0, index).some(isDescription)) {
+    const canBeCounted = isPlural || !LATIN_LETTER.test(noun.text);
+    return readCount(number, MAX_QUANTITY) !== undefined && isNextMarked && canBeCounted;
+  }
+  if (isNextMarked) return readCount(number, MAX_MODEL_NUMBER) !== undefined;
+  // In "5 coffee 10 taxi", each number comes before its own description.
+  const wordAfterNext = item[nextIndex + 1];
+  const isAmountFirst = isDescription(wordAfterNext) && !wordAfterNext?.hasConjunction && !isNumber(item.at(-1));
+  if (isAmountFirst) return isPlural && readCount(number, MAX_QUANTITY) !== undefined;
+  return readCount(number, isVerb(item[index - 1]) ? MAX_QUANTITY : MAX_LEADING_QUANTITY) !== undefined;
+}
+
+/** Ranks the numbers of one item. A small whole number is more often a count than a price. */
+function scoreAmount(clause: readonly Token[], token: Token): number {
+  if (token.currencies) return 3;
+  if (hasRole(clause[clause.indexOf(token) - 1], 'priceMarker')) return 2;
+  return readCount(token, MAX_QUANTITY) === undefined ? 1 : 0;
+}
+
+function startsNewItem(tokensSinceAmount: readonly Token[]): boolean {
+  return tokensSinceAmount.some((token) => isDescription(token) || isVerb(token) || token.hasConjunction);
+}
+
+/** Returns one number per item of `clause`: its price. Speech has no commas, so a clause can hold several items. */
+export function findAmounts(clause: readonly Token[]): Token[] {
+  const numbers = clause.filter((token, index) => isNumber(token) && !isMeasure(clause, index));
+  const likelyNumbers = numbers.filter((token) => !isUnlikelyAmount(clause, token) || token === clause.at(-1));
+  const candidates =
+    likelyNumbers.length > 0
+      ? likelyNumbers
+      : numbers.filter((token) => !token.isDoubtful || !isDescription(clause[clause.indexOf(token) + 1]));
+
+  const amounts: Token[] = [];
+  for (const [candidateIndex, number] of candidates.entries()) {
+    const previousAmount = amounts.at(-1);
+    const item = previousAmount ? clause.slice(clause.indexOf(previousAmount) + 1) : clause;
+    if (isQuantity(item, number, candidates[candidateIndex + 1])) continue;
+    if (!previousAmount || startsNewItem(item.slice(0, item.indexOf(number) + 1))) amounts.push(number);
+    else if (scoreAmount(clause, number) >= scoreAmount(clause, previousAmount)) amounts.splice(-1, 1, number);
+  }
+  return amounts;
+}

@@ -1,0 +1,71 @@
+import type { LocalDate } from '../../calendar';
+import { listPaymentWallets } from '../../ledger';
+import type { AccountData } from '../../records';
+import type { TextSpan } from '../../text';
+import { createLexicon } from '../vocabulary/lexicon';
+import { readCurrencies } from './readCurrencies';
+import { readDates } from './readDates';
+import { readDescription } from './readDescription';
+import { readKind, type KindReading } from './readKind';
+import { readLastDigits } from './readLastDigits';
+import { readNumbers } from './readNumbers';
+import { readTotal, type ItemAmount } from './readTotal';
+import { attachModifierClauses, splitClauses } from './splitClauses';
+import { splitItems, type ItemTokens } from './splitItems';
+import { splitWords } from './splitWords';
+import { tagWords } from './tagWords';
+import { isLinkingWord, isVerb, type Token } from './token';
+
+export const MAX_QUICK_ADD_LENGTH = 1000;
+
+/** What the text states about one entry. */
+export interface QuickAddItem extends KindReading {
+  span: TextSpan;
+  description: string;
+  amount?: ItemAmount;
+  /** Its span lies in an earlier item when that item opens with the date. */
+  date?: { value: LocalDate; span: TextSpan };
+  /** `HH:mm`. */
+  time?: string;
+}
+
+/** A date that opens an item also holds for the items after it: "yesterday coffee 45, taxi 80". */
+function findOpeningDate({ tokens }: ItemTokens): Token | undefined {
+  const firstToken = tokens.find((token) => !isLinkingWord(token) && !isVerb(token));
+  return firstToken?.role === 'date' ? firstToken : undefined;
+}
+
+function readItem(text: string, item: ItemTokens, openingDate: Token | undefined): QuickAddItem {
+  const { tokens } = item;
+  const date = tokens.find(({ role }) => role === 'date') ?? openingDate;
+  return {
+    span: { start: tokens[0]?.start ?? 0, end: tokens.at(-1)?.end ?? 0 },
+    description: readDescription(text, item),
+    amount: readTotal(item),
+    date: date && { value: date.text, span: { start: date.start, end: date.end } },
+    time: tokens.find(({ role }) => role === 'time')?.text,
+    ...readKind(item),
+  };
+}
+
+/** Reads typed or dictated `text` as items. Throws a `RangeError` above `MAX_QUICK_ADD_LENGTH`. */
+export function parseQuickAdd(
+  data: Pick<AccountData, 'wallets' | 'ledger' | 'profile'>,
+  text: string,
+  today: LocalDate,
+): QuickAddItem[] {
+  if (text.length > MAX_QUICK_ADD_LENGTH) throw new RangeError(`text.length must be at most ${MAX_QUICK_ADD_LENGTH}`);
+  const { currency } = data.ledger;
+  const words = tagWords(splitWords(text), createLexicon(data.wallets, currency));
+  const clauses = splitClauses(readCurrencies(readNumbers(words, currency)))
+    .map((clause) => readDates(clause, { today, isMonthFirst: data.profile.country === 'US' }))
+    .map((clause) => readLastDigits(clause, listPaymentWallets(data)));
+
+  let openingDate: Token | undefined;
+  return attachModifierClauses(clauses)
+    .flatMap(splitItems)
+    .map((item) => {
+      openingDate = findOpeningDate(item) ?? openingDate;
+      return readItem(text, item, openingDate);
+    });
+}

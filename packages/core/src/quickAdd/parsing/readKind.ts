@@ -1,0 +1,57 @@
+import type { EntryKind } from '../../transactions';
+import { SOLD_OR_SENT_WORD } from '../vocabulary/grammar';
+import type { WalletHint } from '../vocabulary/meaning';
+import type { ItemTokens } from './splitItems';
+import { hasRole, type Role, type Token } from './token';
+
+/** A word with the preposition ل, but not لابتوب, لعبة or لبس. */
+const RECIPIENT = /^ل(?!اب ?توب|اب$|عب|بس)/;
+
+export interface KindReading {
+  /** Undefined when the wording leaves it to the category. */
+  kind?: EntryKind;
+  wallet?: WalletHint;
+  /** The wallet that a `transfer` credits. */
+  destinationWallet?: WalletHint;
+}
+
+/** A wallet's name or last digits say more than its type. */
+function selectWalletHint(tokens: readonly Token[]): WalletHint | undefined {
+  const hints = tokens.flatMap(({ wallet }) => wallet ?? []);
+  return hints.filter(({ id }) => id !== undefined).at(-1) ?? hints[0];
+}
+
+function readOwnMovement(tokens: readonly Token[]): KindReading | undefined {
+  if (tokens.some(({ role }) => role === 'withdrawalVerb')) {
+    const wallet = selectWalletHint(tokens.filter((token) => token.wallet?.type !== 'cash')) ?? { type: 'bank' };
+    return { kind: 'transfer', wallet, destinationWallet: { type: 'cash' } };
+  }
+  const words = tokens.filter(({ role }) => role !== 'filler');
+  const destination = words.find((token, index) => token.wallet && hasRole(words[index - 1], 'destination'));
+  const wallet = selectWalletHint(tokens.filter((token) => token !== destination));
+  return destination && wallet ? { kind: 'transfer', wallet, destinationWallet: destination.wallet } : undefined;
+}
+
+function isSentToRecipient(tokens: readonly Token[], amount: Token | undefined): boolean {
+  const [verb, recipient] = tokens.filter((token) => token !== amount && !hasRole(token, 'filler', 'date'));
+  return verb?.text === SOLD_OR_SENT_WORD && RECIPIENT.test(recipient?.text ?? '');
+}
+
+function readStatedKind({ tokens, amount }: ItemTokens): EntryKind | undefined {
+  const includesRole = (...roles: Role[]): boolean => tokens.some((token) => hasRole(token, ...roles));
+  if (includesRole('refundWord')) return 'refund';
+  if (isSentToRecipient(tokens, amount)) return 'expense';
+
+  const verb = tokens.find((token) => hasRole(token, 'expenseVerb', 'incomeVerb', 'incomeWord'));
+  if (verb) return verb.role === 'expenseVerb' ? 'expense' : 'income';
+  const tokenBeforeAmount = amount && tokens[tokens.indexOf(amount) - 1];
+  const hasPlusSign = tokenBeforeAmount?.text === '+' && tokenBeforeAmount.end === amount?.start;
+  if (hasPlusSign || hasRole(tokenBeforeAmount, 'receiveVerb')) return 'income';
+  const hasPayer = tokens.some((token, index) => token.role === 'origin' && hasRole(tokens[index + 1], 'word'));
+  if (includesRole('transferVerb')) return hasPayer && !includesRole('destination') ? 'income' : 'expense';
+  return includesRole('expenseWord') ? 'expense' : undefined;
+}
+
+export function readKind(item: ItemTokens): KindReading {
+  return readOwnMovement(item.tokens) ?? { kind: readStatedKind(item), wallet: selectWalletHint(item.tokens) };
+}

@@ -1,0 +1,73 @@
+import { createLazyGetter } from '../../lazy';
+import { parseTermList } from '../../merchants/termList';
+import { normalizeForSearch } from '../../text';
+import { WAW_INITIAL_WORDS } from '../vocabulary/grammar';
+import type { Lexicon } from '../vocabulary/lexicon';
+import type { Meaning } from '../vocabulary/meaning';
+import { mergeTokens, type Role, type Token, type TokenMatch } from './token';
+
+const MAX_PHRASE_WORD_COUNT = 5;
+const MIN_STEM_LENGTH = 2;
+const ARTICLE = /^ال/;
+/** The roles that can follow the article, or an attached ب or ل. */
+const ROLES_AFTER_ARTICLE: readonly Role[] = ['wallet', 'relativeDay', 'expenseWord', 'refundWord', 'label', 'word'];
+const ROLES_AFTER_BA: readonly Role[] = ['numberWord', 'scale', 'fraction', 'currency', 'wallet', 'relativeDay'];
+
+const getWawInitialWords = createLazyGetter(() => new Set(parseTermList(WAW_INITIAL_WORDS).map(normalizeForSearch)));
+
+function findMeaning(phraseKey: string, lexicon: Lexicon): Meaning | undefined {
+  const exactMeaning = lexicon(phraseKey);
+  if (exactMeaning || !ARTICLE.test(phraseKey)) return exactMeaning;
+  const meaning = lexicon(phraseKey.replace(ARTICLE, ''));
+  return meaning && ROLES_AFTER_ARTICLE.includes(meaning.role) ? meaning : undefined;
+}
+
+/** Returns the longest phrase that `tokens` start with. */
+function matchPhrase(tokens: readonly Token[], lexicon: Lexicon): TokenMatch | undefined {
+  let match: TokenMatch | undefined;
+  let text = '';
+  for (const [index, token] of tokens.entries()) {
+    text = index === 0 ? token.text : `${text} ${token.text}`;
+    const meaning = findMeaning(text, lexicon);
+    if (meaning) match = { ...meaning, text, tokenCount: index + 1 };
+  }
+  return match;
+}
+
+/** Reads "3asha" as one word, and leaves "5k" and "2kg" as a number and its suffix. */
+function matchArabiziWord([digit, word]: readonly Token[], lexicon: Lexicon): TokenMatch | undefined {
+  if (!digit || digit.end !== word?.start || !/^[235-9][a-z]/.test(digit.text + word.text)) return undefined;
+  const text = digit.text + word.text;
+  return lexicon(text) || !lexicon(word.text) ? { role: 'word', text, tokenCount: 2 } : undefined;
+}
+
+function removeFirstLetter(token: Token): Token {
+  return { ...token, text: token.text.slice(1), start: token.start + 1, hasConjunction: false };
+}
+
+/** Separates an attached و from any word, and an attached ب or ل from a word of the vocabulary. */
+function splitPrefixes(token: Token, nextTokens: readonly Token[], lexicon: Lexicon): Token[] {
+  const [prefix = ''] = token.text;
+  if (!'وبل'.includes(prefix) || getWawInitialWords().has(token.text)) return [token];
+  if (matchPhrase([token, ...nextTokens], lexicon)) return [token];
+
+  const stem = removeFirstLetter(token);
+  if (prefix === 'و') {
+    const isStem = stem.text.length >= MIN_STEM_LENGTH || lexicon(stem.text);
+    return isStem ? splitPrefixes({ ...stem, hasConjunction: true }, nextTokens, lexicon) : [token];
+  }
+  // ل absorbs the first letter of the article: للبنك.
+  const word = prefix === 'ل' ? { ...stem, text: stem.text.replace(/^ل/, 'ال') } : stem;
+  const role = matchPhrase([word, ...nextTokens], lexicon)?.role ?? 'word';
+  const isPrefixed = prefix === 'ب' ? ROLES_AFTER_BA.includes(role) : role === 'wallet';
+  return isPrefixed ? [{ ...token, text: prefix, end: word.start }, word] : [token];
+}
+
+/** Gives each phrase of the vocabulary one token with its meaning. */
+export function tagWords(tokens: readonly Token[], lexicon: Lexicon): Token[] {
+  const words = mergeTokens(tokens, (index) => matchArabiziWord(tokens.slice(index, index + 2), lexicon));
+  const stems = words.flatMap((word, index) =>
+    splitPrefixes(word, words.slice(index + 1, index + MAX_PHRASE_WORD_COUNT), lexicon),
+  );
+  return mergeTokens(stems, (index) => matchPhrase(stems.slice(index, index + MAX_PHRASE_WORD_COUNT), lexicon));
+}

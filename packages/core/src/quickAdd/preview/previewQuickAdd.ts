@@ -1,0 +1,54 @@
+import { getLocalDate, type Instant } from '../../calendar';
+import { findWallet } from '../../ledger';
+import { sumBy } from '../../lists';
+import { MAX_AMOUNT_MINOR, type Money } from '../../money';
+import type { AccountData, Draft, Transaction } from '../../records';
+import { buildNewTransaction, type TransactionEntry } from '../../transactions';
+import type { QuickAddDraft } from '../draft';
+import { parseQuickAdd, type QuickAddItem } from '../parsing/parseQuickAdd';
+import { buildItemEntry, type QuickAddError } from './buildItemEntry';
+import { getEditedFields } from './rowEdits';
+import { includeCashWallet } from './selectWallet';
+
+export interface EntryRow {
+  item: QuickAddItem;
+  /** Its wallet is in `includeCashWallet(data)`. Saving replaces its id. */
+  transaction: Draft<Transaction>;
+  error?: undefined;
+}
+
+export interface ErrorRow {
+  item: QuickAddItem;
+  transaction?: undefined;
+  error: QuickAddError;
+}
+
+export type QuickAddRow = EntryRow | ErrorRow;
+
+/** An edit can name a wallet that has since been deleted, or that belongs to another ledger. */
+function hasValidWallets(data: AccountData, { walletId, counterpartWalletId }: TransactionEntry): boolean {
+  return findWallet(data, walletId) !== undefined && walletId !== counterpartWalletId;
+}
+
+/** Returns one row per item of `draft.text`, with the user's edits applied. */
+export function previewQuickAdd(data: AccountData, draft: QuickAddDraft, now: Instant): QuickAddRow[] {
+  const previewData = includeCashWallet(data);
+  return parseQuickAdd(data, draft.text, getLocalDate(now, data.ledger.timeZone)).map((item, index) => {
+    const parsedEntry = buildItemEntry(data, item, now);
+    if (typeof parsedEntry === 'string') return { item, error: parsedEntry };
+    const editedEntry = { ...parsedEntry, ...getEditedFields(draft.edits, item) };
+    const entry = hasValidWallets(previewData, editedEntry) ? editedEntry : parsedEntry;
+    const transaction = buildNewTransaction(previewData, { id: `row${index}`, entry }, now);
+    return { item, transaction: { ...transaction, source: draft.source } };
+  });
+}
+
+/** Returns undefined where a sum would mislead: for mixed currencies, or for spending together with income. */
+export function sumRows(rows: readonly QuickAddRow[]): Money | undefined {
+  const transactions = rows.flatMap(({ transaction }) => transaction ?? []);
+  const [first] = transactions;
+  if (!first || transactions.some(({ currency, type }) => currency !== first.currency || type !== first.type))
+    return undefined;
+  const amountMinor = sumBy(transactions, (transaction) => transaction.amountMinor);
+  return amountMinor <= MAX_AMOUNT_MINOR ? { amountMinor, currency: first.currency } : undefined;
+}

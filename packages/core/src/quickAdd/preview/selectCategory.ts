@@ -1,0 +1,42 @@
+import { findMerchantRule } from '../../captures';
+import { getCategory, listCategories, type CategoryDefinition } from '../../ledger';
+import { findCategoryId, splitIntoTokens } from '../../merchants';
+import { memoizeByPartition, type AccountData, type Category } from '../../records';
+import { getEntryCategoryKind, suggestCategoryId, type TransactionEntry } from '../../transactions';
+import type { QuickAddItem } from '../parsing/parseQuickAdd';
+import { listPastEntries } from './pastChoices';
+
+/** The spaces at both ends make a substring search match whole words. */
+function joinWords(text: string): string {
+  return ` ${splitIntoTokens(text).join(' ')} `;
+}
+
+const listCategoryNames = memoizeByPartition((categories: readonly Category[]) =>
+  listCategories({ categories })
+    .flatMap(({ id, name, nameAr }) => [name, nameAr].map((text) => ({ id, words: joinWords(text) })))
+    .filter(({ words }) => words.trim() !== '')
+    .sort((first, second) => second.words.length - first.words.length),
+);
+
+/** Returns the categories that fit `description`, from the user's own choices down to the built-in words. */
+function listCandidates(data: AccountData, description: string): CategoryDefinition[] {
+  const words = joinWords(description);
+  const namedIds = listCategoryNames(data.categories).flatMap((name) => (words.includes(name.words) ? name.id : []));
+  return [
+    listPastEntries(data, description).find(({ categoryId }) => categoryId !== 'other')?.categoryId,
+    findMerchantRule(data, description)?.categoryId,
+    ...namedIds.filter((id) => data.categories.some((category) => category.id === id)),
+    findCategoryId(description),
+    ...namedIds,
+  ]
+    .flatMap((id) => (id === undefined ? [] : getCategory(data, id)))
+    .filter(({ id, archived }) => !archived && id !== 'other');
+}
+
+/** Where the wording states no kind, an income category such as Salary makes the item income. */
+export function selectCategory(data: AccountData, item: QuickAddItem): Pick<TransactionEntry, 'kind' | 'categoryId'> {
+  const candidates = item.kind === 'transfer' ? [] : listCandidates(data, item.description);
+  const kind = item.kind ?? candidates[0]?.kind ?? 'expense';
+  const category = candidates.find((candidate) => candidate.kind === getEntryCategoryKind(kind));
+  return { kind, categoryId: category?.id ?? suggestCategoryId(data, kind, '') };
+}
