@@ -1,0 +1,9 @@
+import type { Profile } from '@safi/core/records';
+
+import { useRecordStore } from '../../../storage';
+
+export function useSaveProfile(): (changes: Partial<Profile>) => Promise<void> {
+  const { commitPersonalChanges } = useRecordStore();
+  return (changes) =>
+    commitPersonalChanges(({ profile }) => [{ collection: 'users', record: { ...profile, ...changes } }]);
+}
