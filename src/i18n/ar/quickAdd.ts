@@ -1,4 +1,61 @@
 import type { quickAdd as english } from '../en/quickAdd';
 import type { ArabicMessages } from '../messageTypes';
 
-export const quickAdd: ArabicMessages<typeof english> = {};
+export const quickAdd: ArabicMessages<typeof english> = {
+  title: 'إضافة سريعة',
+  field: 'ماذا أنفقت أو استلمت؟',
+  placeholder: 'قهوة 45، تاكسي 80',
+  hint: 'اكتب كما تتكلم، بالعربية أو بالإنجليزية.',
+  examples: { date: 'غداء 120 أمس', wallet: 'بنزين 300 بالبطاقة', income: 'راتب 15 ألف' },
+  fullForm: 'النموذج الكامل',
+  transfer: 'تحويل بين المحافظ',
+  save: {
+    zero: 'حفظ',
+    one: 'حفظ معاملة واحدة',
+    two: 'حفظ معاملتين',
+    few: 'حفظ {{count}} معاملات',
+    many: 'حفظ {{count}} معاملة',
+    other: 'حفظ {{count}} معاملة',
+  },
+  added: {
+    zero: 'لم تُضف أي معاملة',
+    one: 'أُضيفت معاملة واحدة',
+    two: 'أُضيفت معاملتان',
+    few: 'أُضيفت {{count}} معاملات',
+    many: 'أُضيفت {{count}} معاملة',
+    other: 'أُضيفت {{count}} معاملة',
+  },
+  tooLong: 'النص أطول من أن يُقرأ دفعة واحدة. اختصره، ثم أضف الباقي بعد الحفظ.',
+  untitled: 'معاملة جديدة',
+  editTitle: 'تعديل المعاملة',
+  amount: 'المبلغ',
+  join: 'هذا جزء من المعاملة التالية',
+  errors: {
+    missingAmount: 'كم كان المبلغ؟',
+    invalidAmount: 'راجع المبلغ',
+    missingWallet: 'اطلب من مالك الدفتر إضافة محفظة أولًا.',
+  },
+  fixes: { missingAmount: 'أضف المبلغ', invalidAmount: 'صحّح المبلغ' },
+  warnings: {
+    duplicate: 'أضافت رسالة بنكية المبلغ نفسه في اليوم نفسه.',
+    missingRate: 'تحتاج إلى سعر صرف لتُحسب بالكامل.',
+  },
+  voice: {
+    speak: 'تحدّث',
+    language: 'لغة الإدخال الصوتي',
+    listening: 'جارٍ الاستماع…',
+    example: '«قهوة بخمسة وأربعين وتاكسي بثمانين»',
+    releaseToPreview: 'ارفع إصبعك للمعاينة',
+    slideToCancel: 'اسحب للإلغاء',
+    releaseToCancel: 'ارفع إصبعك للإلغاء',
+    openSettings: 'الإعدادات',
+    failures: {
+      permissionDenied: 'اسمح بالميكروفون والتعرّف على الكلام لتضيف بصوتك.',
+      noSpeech: 'لم يسمع صافي شيئًا. حاول مرة أخرى.',
+      network: 'الإدخال الصوتي يحتاج إلى اتصال الآن. يمكنك الكتابة.',
+      languageUnsupported: 'هذا الهاتف لا يتعرّف على هذه اللغة. يمكنك الكتابة.',
+      interrupted: 'انقطع الاستماع.',
+      unavailable: 'الإدخال الصوتي غير متاح الآن. يمكنك الكتابة.',
+    },
+  },
+};

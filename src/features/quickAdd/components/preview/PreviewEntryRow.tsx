@@ -1,0 +1,51 @@
+import { findCapturedDuplicate } from '@safi/core/captures';
+import { findWallet, isOwnMovement } from '@safi/core/ledger';
+import { includeCashWallet } from '@safi/core/quickAdd';
+import type { Draft, Transaction } from '@safi/core/records';
+import { findMissingRate } from '@safi/core/transactions';
+import type { ReactNode } from 'react';
+
+import { ListRow, Text } from '../../../../components';
+import { useFormatter, useTranslation } from '../../../../i18n';
+import { useAccountData } from '../../../../storage';
+import { TransactionAmount } from '../../../transactions/components/TransactionAmount';
+import { useTransactionDisplay } from '../../../transactions/hooks/useTransactionDisplay';
+
+interface PreviewEntryRowProps {
+  transaction: Draft<Transaction>;
+  onPress: () => void;
+}
+
+export function PreviewEntryRow({ transaction, onPress }: PreviewEntryRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDay, formatDetails } = useFormatter();
+  const data = includeCashWallet(useAccountData());
+  const { title, icon, tint, description } = useTransactionDisplay(data, transaction);
+  const walletName = !isOwnMovement(transaction) && findWallet(data, transaction.walletId)?.name;
+
+  function getWarning(): string | undefined {
+    if (findCapturedDuplicate(data, transaction)) return t('quickAdd.warnings.duplicate');
+    return findMissingRate(data, transaction) && t('quickAdd.warnings.missingRate');
+  }
+  const warning = getWarning();
+
+  return (
+    <ListRow
+      icon={icon}
+      tint={tint}
+      title={title}
+      subtitle={formatDetails(description, walletName, formatDay(transaction.localDate))}
+      trailing={
+        <TransactionAmount transaction={transaction} hasCurrencyLabel={transaction.currency !== data.ledger.currency} />
+      }
+      accessibilityHint={t('quickAdd.editTitle')}
+      onPress={onPress}
+    >
+      {warning !== undefined && (
+        <Text variant="caption" color="warning">
+          {warning}
+        </Text>
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,45 @@
+import { keepItems, type QuickAddDraft, type QuickAddRow } from '@safi/core/quickAdd';
+import { useState, type ReactNode } from 'react';
+
+import { ListCard } from '../../../../components';
+import { updateDraft } from '../../quickAddStore';
+import { EditRowSheet } from './EditRowSheet';
+import { FixRowSheet } from './FixRowSheet';
+import { PreviewEntryRow } from './PreviewEntryRow';
+import { PreviewErrorRow } from './PreviewErrorRow';
+import type { RowSheetProps } from './rowSheetProps';
+
+export function PreviewList({ draft, rows }: { draft: QuickAddDraft; rows: readonly QuickAddRow[] }): ReactNode {
+  const [openIndex, setOpenIndex] = useState<number>();
+  const [openRow, nextRow] = openIndex === undefined ? [] : rows.slice(openIndex);
+
+  // Each change derives from the rendered `draft`, so a second tap on a closing sheet repeats it harmlessly.
+  function applyDraft(nextDraft: QuickAddDraft): void {
+    setOpenIndex(undefined);
+    updateDraft(() => nextDraft);
+  }
+
+  const otherItems = rows.filter((row) => row !== openRow).map(({ item }) => item);
+  const sheetProps: RowSheetProps = {
+    draft,
+    onApply: applyDraft,
+    onRemove: () => applyDraft(keepItems(draft, otherItems)),
+    onClose: () => setOpenIndex(undefined),
+  };
+
+  return (
+    <>
+      <ListCard>
+        {rows.map((row, index) =>
+          row.error ? (
+            <PreviewErrorRow key={index} row={row} onPress={() => setOpenIndex(index)} />
+          ) : (
+            <PreviewEntryRow key={index} transaction={row.transaction} onPress={() => setOpenIndex(index)} />
+          ),
+        )}
+      </ListCard>
+      {openRow?.transaction && <EditRowSheet row={openRow} {...sheetProps} />}
+      {openRow?.error && <FixRowSheet row={openRow} nextRow={nextRow} {...sheetProps} />}
+    </>
+  );
+}
