@@ -1,8 +1,12 @@
-import { buildTestBudget, buildTestTransaction, buildTestWallet } from '@safi/core/testing';
+import { buildTestBudget, buildTestTransaction, buildTestWallet, TEST_USER_ID } from '@safi/core/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { flushUpdates } from '../../../test/components/flushUpdates';
 import { renderApp } from '../../../test/components/renderApp';
+import { renderComponent } from '../../../test/components/renderComponent';
+import { buildSharedLedger, openTestStore } from '../../../test/sync/testPhone';
+import { RecordStoreProvider } from '../../storage';
+import { BudgetLimitsScreen } from './screens/BudgetLimitsScreen';
 
 /** The food limit was 500 in December and is 1,000 now. */
 function renderBudgets(spentMinor = 100_00) {
@@ -104,4 +108,19 @@ test('restoring an account that is over a limit sends no notification', async ()
   const { services } = await renderBudgets(1_050_00);
 
   expect(services.push.shownNotifications).toEqual([]);
+});
+
+test('a member of a shared ledger gets no control that changes a limit', async () => {
+  const ledger = buildSharedLedger(['owner', TEST_USER_ID]);
+  const { store } = await openTestStore([ledger]);
+  await store.setActiveLedger(ledger.record.id);
+
+  const { t } = await renderComponent(
+    <RecordStoreProvider store={store}>
+      <BudgetLimitsScreen />
+    </RecordStoreProvider>,
+  );
+
+  expect(screen.getByText(t('budgets.editor.readOnly'))).toBeOnTheScreen();
+  expect(screen.queryAllByRole('button')).toEqual([]);
 });
