@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { IncomingShareReceiver } from './src/features/incomingShare/components/IncomingShareReceiver';
 import type { Services } from './src/services/services';
 import { AppProviders } from './src/session/AppProviders';
 import { SessionProvider } from './src/session/SessionProvider';
@@ -8,6 +9,7 @@ import { SessionGate } from './src/shell/SessionGate';
 export function App({ services }: { services: Services }): ReactNode {
   return (
     <AppProviders services={services}>
+      <IncomingShareReceiver />
       <SessionProvider>
         <SessionGate />
       </SessionProvider>

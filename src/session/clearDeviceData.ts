@@ -3,11 +3,15 @@ import type { DeviceServices } from '../services/deviceServices';
 import { eraseStoredAccount } from '../storage/eraseStoredAccount';
 import { resetAccountStores } from './accountStores';
 import type { Cleanup } from './cachedSession';
+import { getIntakeTokenKey } from './intakeTokenKey';
+import { NEXT_USER_ID } from './nextUserId';
 
 /** Must be idempotent: an interrupted cleanup runs again at the next start. */
 type CleanupStep = (services: DeviceServices, userId: string) => Promise<unknown> | void;
 
 const SESSION_STEPS: CleanupStep[] = [
+  ({ bankCapture }) => bankCapture.deleteSettings(),
+  ({ storage }) => clearLocalValues(storage, NEXT_USER_ID),
   ({ push }) => push.clearNotifications(),
   ({ files }) => files.deleteTemporaryFiles(),
 ];
@@ -15,6 +19,8 @@ const SESSION_STEPS: CleanupStep[] = [
 const RECORD_STEPS: CleanupStep[] = [
   ({ storage }, userId) => eraseStoredAccount(storage, userId),
   ({ storage }, userId) => clearLocalValues(storage, userId),
+  ({ bankCapture }, userId) => bankCapture.queue.deleteQueue(userId),
+  ({ secureStorage }, userId) => secureStorage.removeItem(getIntakeTokenKey(userId)),
 ];
 
 const ACCOUNT_STEPS: CleanupStep[] = [({ mediaStore }, userId) => mediaStore.deleteDirectory(userId)];

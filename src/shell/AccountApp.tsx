@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { OverlayProvider } from '../components';
 import { AccountTasks } from '../features/account/components/AccountTasks';
 import { InboxTasks } from '../features/inbox/components/InboxTasks';
+import { IncomingShareTasks } from '../features/incomingShare/components/IncomingShareTasks';
 import { AppLock } from '../features/lock/components/AppLock';
+import { NativeCaptureTasks } from '../features/nativeCapture/components/NativeCaptureTasks';
 import { QuickAddHost } from '../features/quickAdd/components/QuickAddHost';
 import { ReminderTasks } from '../features/reminders/components/ReminderTasks';
 import { TimeZoneContext } from '../i18n';
@@ -24,6 +26,8 @@ export function AccountApp({ isNewAccount }: { isNewAccount: boolean }): ReactNo
               <QuickAddHost />
               <AccountTasks />
               <InboxTasks />
+              <IncomingShareTasks isLocked={isLocked} />
+              <NativeCaptureTasks />
               <ReminderTasks />
             </OverlayProvider>
           )}

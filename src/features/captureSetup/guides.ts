@@ -11,6 +11,13 @@ const FIRST_IOS_WITH_UNATTENDED_TRIGGERS = 17;
 /** This version moves triggers into the shortcut editor, and adds the Notification trigger. */
 const FIRST_IOS_WITH_EDITOR_TRIGGERS = 27;
 
+export const IOS_NOTIFICATION_STEPS: AutomationStepId[] = [
+  'newShortcut',
+  'chooseNotification',
+  'addIntent',
+  'passNotification',
+];
+
 function isIosAtLeast({ platform, osVersion }: OperatingSystem, majorVersion: number): boolean {
   return platform === 'ios' && Number.parseInt(osVersion, 10) >= majorVersion;
 }
@@ -29,5 +36,5 @@ export function listAutomationSteps(system: OperatingSystem, method: CaptureMeth
   const firstStep = hasEditorTriggers(system) ? 'newShortcut' : 'openAutomation';
   return method === 'phone'
     ? [firstStep, 'chooseMessage', 'addIntent', 'passMessage']
-    : [firstStep, 'chooseMessage', 'addUrlAction', 'fillBody'];
+    : [firstStep, 'chooseMessage', 'addUrlAction', 'fillBody', 'showResponse'];
 }

@@ -1,19 +1,19 @@
 import type { Instant } from '@safi/core/calendar';
 import { memoizeByPartition, type AccountData, type Capture, type MonthPartition } from '@safi/core/records';
 
-function isAutomaticArrival({ channel, deviceSource }: Capture): boolean {
-  return (channel === 'sms' || channel === 'notification') && deviceSource !== 'history';
+function isAutomaticArrival({ channel, deviceSource, receivedAt }: Capture, accountCreatedAt: Instant): boolean {
+  const isPastText = deviceSource === 'history' && receivedAt < accountCreatedAt;
+  return (channel === 'sms' || channel === 'notification') && !isPastText;
 }
 
 const findPartitionArrival = memoizeByPartition(
-  ({ records }: MonthPartition<Capture>) => records.find(isAutomaticArrival)?.receivedAt,
+  ({ records }: MonthPartition<Capture>, accountCreatedAt: Instant) =>
+    records.find((capture) => isAutomaticArrival(capture, accountCreatedAt))?.receivedAt,
 );
 
-/** Returns when a text last arrived by itself. Tests, pastes, statements and past texts do not count. */
-export function findLastArrival(data: Pick<AccountData, 'captures' | 'intakeStatus'>): Instant | undefined {
-  const instants = [
-    data.intakeStatus?.lastReceivedAt,
-    ...data.captures.map((partition) => findPartitionArrival(partition)),
-  ].filter((instant) => instant !== undefined);
+/** Returns when a text last arrived by itself. Tests, pastes, statements and texts older than the account don't count. */
+export function findLastArrival({ captures, intakeStatus, profile }: AccountData): Instant | undefined {
+  const captureInstants = captures.map((partition) => findPartitionArrival(partition, profile.createdAt));
+  const instants = [intakeStatus?.lastReceivedAt, ...captureInstants].filter((instant) => instant !== undefined);
   return instants.length > 0 ? Math.max(...instants) : undefined;
 }

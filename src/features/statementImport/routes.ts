@@ -1,5 +1,8 @@
+import type { LocalFile } from '../../services/files';
+
 export type StatementImportParamList = {
-  Import: undefined;
+  /** `file` is a statement that another app shared. */
+  Import: { file?: LocalFile } | undefined;
 };
 
 export const statementImportScreens = {};

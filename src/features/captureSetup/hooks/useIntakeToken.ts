@@ -5,7 +5,7 @@ import { requestConfirmation, showToast } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import { usePersonalAccountData } from '../../../storage';
-import { getIntakeTokenKey } from '../intakeToken';
+import { getIntakeTokenKey } from '../../../session/intakeTokenKey';
 import type { TestOutcome } from '../testResult';
 
 const OUTCOME_BY_HTTP_STATUS: Record<number, TestOutcome> = { 200: 'passed', 401: 'revokedToken' };

@@ -1,22 +1,35 @@
+import Bell from 'lucide-react-native/icons/bell';
 import { useState, type ReactNode } from 'react';
 
-import { Button, Notice, Screen, SegmentedControl, Text } from '../../../components';
+import { Button, ListCard, ListRow, Notice, Screen, SegmentedControl, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useServices } from '../../../services/services';
 import { AutomationGuide } from '../components/guide/AutomationGuide';
 import { IntakeCard } from '../components/IntakeCard';
+import { ShortcutGuide } from '../components/ShortcutGuide';
+import { SmsGuide } from '../components/sms/SmsGuide';
 import { StatusCard } from '../components/StatusCard';
-import { listAutomationSteps, needsConfirmationPerText, type CaptureMethod } from '../guides';
+import { hasEditorTriggers, listAutomationSteps, needsConfirmationPerText, type CaptureMethod } from '../guides';
+import { useCaptureHealth } from '../hooks/useCaptureHealth';
 import { useIntakeToken } from '../hooks/useIntakeToken';
 import { useOpenShortcuts } from '../hooks/useOpenShortcuts';
+import { useQueueTest } from '../hooks/useQueueTest';
+
+const METHODS: CaptureMethod[] = ['phone', 'url'];
 
 export function CaptureSetupScreen({ navigation }: ScreenProps<'CaptureSetup'>): ReactNode {
   const { t } = useTranslation();
-  const { deviceInfo } = useServices();
+  const { deviceInfo, bankCapture } = useServices();
   const intakeToken = useIntakeToken();
+  const sendQueueTest = useQueueTest();
   const openShortcuts = useOpenShortcuts();
-  const [method, setMethod] = useState<CaptureMethod>('url');
+  const exitLabel = t(useCaptureHealth() === 'working' ? 'common.actions.done' : 'captureSetup.later');
+
+  const isIos = deviceInfo.platform === 'ios';
+  const hasPhoneMethod = isIos || bankCapture.sms !== undefined;
+  const canCaptureNotifications = bankCapture.notificationAccess !== undefined || hasEditorTriggers(deviceInfo);
+  const [method, setMethod] = useState<CaptureMethod>(hasPhoneMethod ? 'phone' : 'url');
 
   return (
     <Screen
@@ -24,24 +37,43 @@ export function CaptureSetupScreen({ navigation }: ScreenProps<'CaptureSetup'>):
       hasOfflineBanner={false}
       footer={
         <>
-          {deviceInfo.platform === 'ios' && <Button {...openShortcuts} />}
-          <Button label={t('captureSetup.later')} variant="plain" size="small" onPress={() => navigation.goBack()} />
+          {isIos && <Button {...openShortcuts} />}
+          <Button label={exitLabel} variant="plain" size="small" onPress={() => navigation.goBack()} />
         </>
       }
     >
       <Text variant="callout" color="secondary">
         {t('captureSetup.intro')}
       </Text>
-      <StatusCard sendTest={intakeToken.sendTest} />
-      <SegmentedControl
-        accessibilityLabel={t('captureSetup.methods.label')}
-        options={[{ value: 'url', label: t('captureSetup.methods.url') }]}
-        value={method}
-        onChange={setMethod}
-      />
+      <StatusCard key={method} sendTest={method === 'url' ? intakeToken.sendTest : sendQueueTest} />
+      {hasPhoneMethod && (
+        <SegmentedControl
+          accessibilityLabel={t('captureSetup.methods.label')}
+          options={METHODS.map((value) => ({ value, label: t(`captureSetup.methods.${value}`) }))}
+          value={method}
+          onChange={setMethod}
+        />
+      )}
       {needsConfirmationPerText(deviceInfo) && <Notice tint="amber" message={t('captureSetup.guide.oldIos')} />}
-      <IntakeCard {...intakeToken} />
-      <AutomationGuide stepIds={listAutomationSteps(deviceInfo, method)} token={intakeToken.token} />
+      {method === 'phone' && (isIos ? <ShortcutGuide /> : <SmsGuide />)}
+      {method === 'url' && (
+        <>
+          <IntakeCard {...intakeToken} />
+          <AutomationGuide stepIds={listAutomationSteps(deviceInfo, 'url')} token={intakeToken.token} />
+        </>
+      )}
+      {canCaptureNotifications && (
+        <ListCard>
+          <ListRow
+            icon={Bell}
+            tint="purple"
+            title={t('captureSetup.notifications.title')}
+            subtitle={t('common.fields.optional')}
+            hasChevron
+            onPress={() => navigation.navigate('NotificationCapture')}
+          />
+        </ListCard>
+      )}
     </Screen>
   );
 }

@@ -11,23 +11,29 @@ export interface PreviewRow {
   icon?: LucideIcon;
   /** What the user enters or chooses. */
   value?: string;
+  note?: string;
   isChecked?: boolean;
   copyText?: string;
 }
 
-function SettingRow({ label, icon, value, isChecked, copyText }: PreviewRow): ReactNode {
+function SettingRow({ label, icon, value, note, isChecked, copyText }: PreviewRow): ReactNode {
   return (
     <View className="min-h-[42px] flex-row items-center gap-2">
       {icon && <Icon icon={icon} size={18} color="link" />}
-      <Text variant="callout" className="max-w-[75%] grow py-1.5">
+      <Text variant="callout" className="max-w-[75%] py-1.5">
         {label}
       </Text>
       {value !== undefined && (
-        <View className="shrink rounded-md bg-primarySoft px-1.5">
+        <View className="ms-auto shrink rounded-md bg-primarySoft px-1.5">
           <Text variant="callout" weight="semibold" color="link" numberOfLines={1}>
             {value}
           </Text>
         </View>
+      )}
+      {note !== undefined && (
+        <Text variant="caption" className="ms-auto">
+          {note}
+        </Text>
       )}
       {isChecked && (
         <View className="ms-auto">

@@ -18,6 +18,7 @@ export interface PreviewValues {
 
 export function buildPreviewRows(t: Translator, values: PreviewValues): Record<AutomationStepId, PreviewRow[]> {
   const { triggerWord, messageVariable, intakeUrl, token } = values;
+  const senderVariable = t('captureSetup.labels.sender');
   const automationRow = { label: t('captureSetup.labels.automation'), icon: Clock };
   const newAutomationRow = { label: t('captureSetup.labels.newAutomation'), icon: CirclePlus };
   const triggerRow = { label: t('captureSetup.labels.messageContains'), value: triggerWord };
@@ -40,12 +41,16 @@ export function buildPreviewRows(t: Translator, values: PreviewValues): Record<A
       { label: t('captureSetup.labels.searchActions'), icon: Search, value: t('common.appName') },
       { label: t('captureSetup.labels.saveBankText'), icon: MessageSquareText, isChecked: true },
     ],
-    passMessage: [textRow],
+    passMessage: [textRow, { label: senderVariable, value: senderVariable }],
     addUrlAction: requestRows,
     fillBody: [
       { label: t('captureSetup.labels.requestBody'), value: 'JSON' },
-      { label: t('captureSetup.labels.fieldName'), value: 'text', copyText: 'text' },
-      { label: t('captureSetup.labels.value'), value: messageVariable },
+      { label: 'text', value: messageVariable },
+      { label: 'sender', value: senderVariable },
+    ],
+    showResponse: [
+      { label: t('captureSetup.labels.dictionaryValue'), value: 'message' },
+      { label: t('captureSetup.labels.showNotification'), isChecked: true },
     ],
     openAutomationApp: [newAutomationRow],
     chooseSmsTrigger: [{ label: t('captureSetup.labels.smsReceived'), isChecked: true }, triggerRow],

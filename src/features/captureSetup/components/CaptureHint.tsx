@@ -1,0 +1,36 @@
+import { DAY_MS } from '@safi/core/calendar';
+import Radio from 'lucide-react-native/icons/radio';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactNode } from 'react';
+
+import { Notice } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useServices } from '../../../services/services';
+import { useClockValue } from '../../../session';
+import { useCaptureChoices } from '../../nativeCapture/hooks/useCaptureChoices';
+import { useCaptureHealth } from '../hooks/useCaptureHealth';
+
+const DISMISSAL_DURATION_MS = 30 * DAY_MS;
+
+/** Leads to Capture Setup when it was skipped, when a permission is gone, or when texts stop arriving. */
+export function CaptureHint(): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const navigation = useAppNavigation();
+  const health = useCaptureHealth();
+  const { choices, saveChoices } = useCaptureChoices();
+  const isDismissed = useClockValue((now) => now - (choices.hintDismissedAt ?? 0) < DISMISSAL_DURATION_MS);
+  if (health === undefined || health === 'working' || isDismissed) return null;
+
+  return (
+    <Notice
+      tint={health === 'notSetUp' ? 'blue' : 'amber'}
+      icon={health === 'notSetUp' ? Zap : Radio}
+      title={t(`captureSetup.hints.${health}.title`)}
+      message={t(`captureSetup.hints.${health}.message`)}
+      action={{ label: t(`captureSetup.hints.${health}.action`), onPress: () => navigation.navigate('CaptureSetup') }}
+      onDismiss={() => saveChoices({ hintDismissedAt: clock.getNow() })}
+    />
+  );
+}
