@@ -44,6 +44,10 @@ module.exports = {
     createComponentProject('ios'),
     createComponentProject('android'),
     // `npm run test:integration` starts the emulators and the web build that this project needs.
-    createNodeProject('integration', ['<rootDir>/test/**/*.test.ts']),
+    createNodeProject('integration', ['<rootDir>/test/!(native)/**/*.test.ts']),
+    {
+      ...createNodeProject('native', ['<rootDir>/test/native/*.test.ts']),
+      globalSetup: '<rootDir>/test/native/createProject.ts',
+    },
   ],
 };

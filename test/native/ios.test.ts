@@ -1,0 +1,79 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { createTranslator } from '../../src/i18n/translator';
+import {
+  APPLICATION_ID,
+  getProjectPath,
+  listRepositoryFiles,
+  readProjectFile,
+  readXcodeTargets,
+} from './nativeProject';
+
+const targets = readXcodeTargets();
+const intentFiles = listRepositoryFiles().filter((filePath) => filePath.startsWith('app-intents/'));
+
+function listIntentFileNames(extension: string) {
+  return [
+    ...new Set(
+      intentFiles.filter((filePath) => filePath.endsWith(extension)).map((filePath) => path.basename(filePath)),
+    ),
+  ];
+}
+
+function readStrings(filePath: string) {
+  const entries = readProjectFile(filePath).matchAll(/^"?(.+?)"? = "(.+)";$/gm);
+  return Object.fromEntries([...entries].map(([, key, value]) => [key, value]));
+}
+
+test.each(listIntentFileNames('.swift'))('compiles %s into the app target', (fileName) => {
+  expect(targets.Safi?.Sources).toContain(fileName);
+});
+
+test.each(listIntentFileNames('.strings'))('copies %s into the app once', (fileName) => {
+  expect(targets.Safi?.Resources?.filter((name) => name === fileName)).toHaveLength(1);
+});
+
+test('refers to every intent file by a path that exists', () => {
+  const references = readProjectFile('ios/Safi.xcodeproj/project.pbxproj').match(/\.\.\/app-intents\/[\w./]+/g) ?? [];
+
+  expect(new Set(references.filter((reference) => existsSync(getProjectPath('ios', reference)))).size).toBe(
+    intentFiles.length,
+  );
+});
+
+test.each(listIntentFileNames('.strings'))('%s has the same keys in English and Arabic', (fileName) => {
+  const listKeys = (language: string) => Object.keys(readStrings(`app-intents/${language}.lproj/${fileName}`));
+
+  expect(listKeys('ar')).toEqual(listKeys('en'));
+});
+
+test('builds the share extension from its own source only', () => {
+  expect(targets['expo-sharing-extension']?.Sources).toEqual(['ShareIntoViewController.swift']);
+});
+
+test.each(['Safi', 'expo-sharing-extension'])('%s belongs to the App Group', (targetName) => {
+  expect(readProjectFile(`ios/${targetName}/${targetName}.entitlements`)).toContain(
+    `<string>group.${APPLICATION_ID}</string>`,
+  );
+});
+
+describe.each(['en', 'ar'] as const)('in %s', (language) => {
+  test('every permission text of a release build is localized', () => {
+    const permissionKeys = readProjectFile('ios/Safi/Info.plist').match(/NS(?!LocalNetwork)\w+UsageDescription/g)!;
+    const strings = readStrings(`ios/Safi/Supporting/${language}.lproj/InfoPlist.strings`);
+
+    expect(Object.keys(strings)).toEqual(expect.arrayContaining(permissionKeys));
+  });
+
+  test('the intent has the labels that Capture Setup shows', () => {
+    const t = createTranslator(language);
+
+    expect(readStrings(`app-intents/${language}.lproj/Localizable.strings`)).toMatchObject({
+      'Save bank text': t('captureSetup.labels.saveBankText'),
+      Text: t('captureSetup.labels.text'),
+      Sender: t('captureSetup.labels.sender'),
+      'From an app': t('captureSetup.labels.fromApp'),
+    });
+  });
+});
