@@ -47,10 +47,10 @@ const UNUSUAL_TRANSACTIONS: Partial<Transaction>[] = [
   {
     id: 'withdrawal',
     type: 'atm',
-    amountMinor: 2_000_00,
+    amountMinor: 1_500_00,
     feeMinor: 5_00,
     counterpartWalletId: WALLET_IDS.cash,
-    counterpartAmountMinor: 2_000_00,
+    counterpartAmountMinor: 1_500_00,
   },
   {
     id: 'long',

@@ -57,8 +57,8 @@ export function TransactionDetailScreen({ route, navigation }: ScreenProps<'Tran
       <SplitSection transaction={transaction} />
       <PurchaseSection transaction={transaction} />
       <RefundsSection transaction={transaction} />
-      <OptionsSection transaction={transaction} />
       <CaptureSourceCard transaction={transaction} />
+      <OptionsSection transaction={transaction} />
       <SourceSection transaction={transaction} />
     </Screen>
   );
