@@ -1,5 +1,7 @@
+import { SettingsScreen } from './screens/SettingsScreen';
+
 export type SettingsParamList = {
   Settings: undefined;
 };
 
-export const settingsScreens = {};
+export const settingsScreens = { Settings: SettingsScreen };

@@ -1,0 +1,8 @@
+import type { Scenario } from '../automation/scenario';
+
+const records: Scenario['records'] = ({ data }) => ({ users: [{ ...data.profile, biometricLock: true }] });
+
+export const scenarios: Scenario[] = [
+  { name: 'locked', records, prepare: () => window.safi.services.biometrics.setOutcome('cancelled') },
+  { name: 'locked-out', records, prepare: () => window.safi.services.biometrics.setOutcome('lockedOut') },
+];

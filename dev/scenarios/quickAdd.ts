@@ -1,0 +1,94 @@
+import type { AppDriver } from '../automation/appDriver';
+import type { Scenario } from '../automation/scenario';
+
+const HOLD_MS = 600;
+const LINES = {
+  preview: { en: 'coffee 45, taxi 80 yesterday, pharmacy', ar: 'قهوة ٤٥ وتاكسي ٨٠ امبارح، صيدلية' },
+  mixed: {
+    en: 'salary 1,250,000 and uber 140 by card, a very long weekend at the Red Sea hotel €180, withdrew 2k, tea 0',
+    ar: 'قبضت المرتب مليون وربع واوبر ١٤٠ بالفيزا، فندق على البحر الأحمر في إجازة طويلة ١٨٠ يورو، سحبت ألفين، شاي ٠',
+  },
+  split: { en: 'fish and chips 120', ar: 'فول و طعمية ٣٠' },
+  spoken: { en: 'coffee forty five and taxi eighty', ar: 'قهوة بخمسة وأربعين وتاكسي بتمانين' },
+};
+
+async function typeLine({ press, fill, t }: AppDriver, line: string): Promise<void> {
+  await press(t('common.tabs.add'));
+  await fill(t('quickAdd.field'), line);
+}
+
+async function speakLine({ page }: AppDriver, line: string): Promise<void> {
+  await page.waitForFunction(() => window.safi.services.speech.getActiveRequest());
+  await page.evaluate((transcript) => {
+    const { speech } = window.safi.services;
+    for (const level of [0.4, 0.8, 0.3, 0.6, 1, 0.5, 0.3, 0.8, 1, 0.6, 0.4, 0.9, 1])
+      speech.getActiveRequest()?.onVolume(level);
+    speech.speakText(transcript);
+  }, line);
+}
+
+async function holdAndSpeak(driver: AppDriver, line: string): Promise<void> {
+  await driver.locate(driver.t('common.tabs.add')).hover();
+  await driver.page.mouse.down();
+  await driver.page.waitForTimeout(HOLD_MS);
+  await speakLine(driver, line);
+}
+
+async function pressMicrophone({ press, t }: AppDriver): Promise<void> {
+  await press(t('common.tabs.add'));
+  await press(t('quickAdd.voice.speak'));
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'empty', steps: ({ press, t }) => press(t('common.tabs.add')) },
+  { name: 'preview', steps: (driver, { language }) => typeLine(driver, LINES.preview[language]) },
+  { name: 'mixed', steps: (driver, { language }) => typeLine(driver, LINES.mixed[language]) },
+  {
+    name: 'other-language',
+    steps: (driver, { language }) => typeLine(driver, LINES.preview[language === 'en' ? 'ar' : 'en']),
+  },
+  {
+    name: 'fix-row',
+    steps: async (driver, { language }) => {
+      await typeLine(driver, LINES.split[language]);
+      await driver.press(driver.t('quickAdd.fixes.missingAmount'));
+    },
+  },
+  {
+    name: 'edit-row',
+    steps: async (driver) => {
+      await typeLine(driver, 'Zooba 210');
+      await driver.press('Zooba');
+    },
+  },
+  {
+    name: 'partly-saved',
+    steps: async (driver, { language }) => {
+      await typeLine(driver, LINES.preview[language]);
+      await driver.press(new RegExp(driver.t('quickAdd.save', { count: 2 })));
+    },
+  },
+  { name: 'listening', steps: pressMicrophone },
+  {
+    name: 'microphone-denied',
+    prepare: () => window.safi.services.speech.setPermission('denied'),
+    steps: pressMicrophone,
+  },
+  { name: 'hold', steps: (driver, { language }) => holdAndSpeak(driver, LINES.spoken[language]) },
+  {
+    name: 'hold-cancelling',
+    steps: async (driver, { language }) => {
+      await holdAndSpeak(driver, LINES.spoken[language]);
+      await driver.page.mouse.move(160, 500, { steps: 8 });
+      await driver.waitForText(driver.t('quickAdd.voice.releaseToCancel'));
+    },
+  },
+  {
+    name: 'hold-released',
+    steps: async (driver, { language }) => {
+      await holdAndSpeak(driver, LINES.spoken[language]);
+      await driver.page.mouse.up();
+      await driver.waitForText(new RegExp(driver.t('quickAdd.save', { count: 2 })));
+    },
+  },
+];

@@ -1,0 +1,47 @@
+import { useState, type ReactNode } from 'react';
+
+import { ListRow, PickerSheet, type PickerOption } from '../../../components';
+import type { ListRowProps } from '../../../components/cards/ListRow';
+
+interface PickerRowProps<Value extends string | number> extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'tint'
+> {
+  options: readonly PickerOption<Value>[];
+  value: Value;
+  onSelect: (value: Value) => unknown;
+  /** Shown under the title of the sheet. */
+  hint?: string;
+  isReadOnly?: boolean;
+}
+
+/** A row that shows the current choice and opens a sheet to change it. */
+export function PickerRow<Value extends string | number>({
+  options,
+  value,
+  onSelect,
+  hint,
+  isReadOnly,
+  ...rowProps
+}: PickerRowProps<Value>): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        value={options.find((option) => option.value === value)?.label}
+        hasChevron={!isReadOnly}
+        onPress={isReadOnly ? undefined : () => setIsOpen(true)}
+        {...rowProps}
+      />
+      <PickerSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={rowProps.title}
+        subtitle={hint}
+        options={options}
+        value={value}
+        onSelect={onSelect}
+      />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import type { ReactNode } from 'react';
+
+import { ListRow } from '../../../../components';
+import { useTranslation } from '../../../../i18n';
+import { useAppNavigation } from '../../../../navigation/useAppNavigation';
+import { AutoPostRow } from '../../../inbox/components/AutoPostRow';
+import { SettingsGroup } from '../SettingsGroup';
+
+export function CaptureGroup(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+
+  return (
+    <SettingsGroup title={t('settings.capture.title')}>
+      <ListRow
+        icon={MessageSquareText}
+        tint="green"
+        title={t('captureSetup.title')}
+        subtitle={t('settings.capture.setupHint')}
+        hasChevron
+        onPress={() => navigation.navigate('CaptureSetup')}
+      />
+      <AutoPostRow />
+      <ListRow
+        icon={GraduationCap}
+        tint="purple"
+        title={t('inbox.rules.title')}
+        subtitle={t('settings.capture.rulesHint')}
+        hasChevron
+        onPress={() => navigation.navigate('LearnedRules')}
+      />
+    </SettingsGroup>
+  );
+}

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { useTranslation } from '../../../../i18n';
+import { SyncStatusRow } from '../../../account/components/SyncStatusRow';
+import { SettingsGroup } from '../SettingsGroup';
+
+export function DataGroup(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SettingsGroup title={t('settings.data')}>
+      <SyncStatusRow />
+    </SettingsGroup>
+  );
+}

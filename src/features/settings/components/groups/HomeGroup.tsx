@@ -1,0 +1,25 @@
+import Pin from 'lucide-react-native/icons/pin';
+import type { ReactNode } from 'react';
+
+import { ListRow } from '../../../../components';
+import { useTranslation } from '../../../../i18n';
+import { useAppNavigation } from '../../../../navigation/useAppNavigation';
+import { SettingsGroup } from '../SettingsGroup';
+
+export function HomeGroup(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+
+  return (
+    <SettingsGroup title={t('settings.home.title')}>
+      <ListRow
+        icon={Pin}
+        tint="blue"
+        title={t('home.tools.pinned')}
+        subtitle={t('settings.home.pinnedHint')}
+        hasChevron
+        onPress={() => navigation.navigate('PinnedTools')}
+      />
+    </SettingsGroup>
+  );
+}

@@ -1,0 +1,39 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+
+import { ListRow, SwitchRow } from '../../../../components';
+import { useTranslation } from '../../../../i18n';
+import { useAppNavigation } from '../../../../navigation/useAppNavigation';
+import { usePreferences, useSavePreferences } from '../../../../preferences';
+import { LockRow } from '../../../lock/components/LockRow';
+import { SettingsGroup } from '../SettingsGroup';
+
+export function PrivacyGroup(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const areAmountsHidden = usePreferences((preferences) => preferences.areAmountsHidden);
+  const savePreferences = useSavePreferences();
+
+  return (
+    <SettingsGroup title={t('settings.privacy.title')}>
+      <LockRow />
+      <SwitchRow
+        icon={EyeOff}
+        tint="purple"
+        title={t('settings.privacy.hideAmounts')}
+        subtitle={t('settings.privacy.hideAmountsHint')}
+        value={areAmountsHidden}
+        onChange={(isHidden) => savePreferences({ areAmountsHidden: isHidden })}
+      />
+      <ListRow
+        icon={ShieldCheck}
+        tint="blue"
+        title={t('account.privacy.title')}
+        subtitle={t('settings.privacy.privacyHint')}
+        hasChevron
+        onPress={() => navigation.navigate('Privacy')}
+      />
+    </SettingsGroup>
+  );
+}

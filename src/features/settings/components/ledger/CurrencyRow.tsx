@@ -1,0 +1,37 @@
+import { canChangeLedgerCurrency } from '@safi/core/rates';
+import Coins from 'lucide-react-native/icons/coins';
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { useCurrencyOptions } from '../../../../components';
+import { useTranslation } from '../../../../i18n';
+import { useAccountData } from '../../../../storage';
+import { PickerRow } from '../PickerRow';
+import { CurrencyChangeSheet } from './CurrencyChangeSheet';
+
+export function CurrencyRow(): ReactNode {
+  const { t } = useTranslation();
+  const data = useAccountData();
+  const { currency } = data.ledger;
+  const options = useCurrencyOptions(currency);
+  const canChange = useMemo(() => !data.ledger.isShared || canChangeLedgerCurrency(data), [data]);
+  const [nextCurrency, setNextCurrency] = useState<string>();
+
+  return (
+    <>
+      <PickerRow
+        icon={Coins}
+        tint="green"
+        title={t('settings.currency.title')}
+        subtitle={!canChange && t('settings.currency.fixed')}
+        hint={t('settings.currency.hint')}
+        options={options}
+        value={currency}
+        onSelect={setNextCurrency}
+        isReadOnly={!canChange}
+      />
+      {nextCurrency !== undefined && nextCurrency !== currency && (
+        <CurrencyChangeSheet currency={nextCurrency} onClose={() => setNextCurrency(undefined)} />
+      )}
+    </>
+  );
+}
