@@ -153,7 +153,8 @@ describe('morning brief', () => {
   test('stays dismissed until the next day', async () => {
     const { services, restart } = await renderHome({}, 'denied');
 
-    await pressButton('Close');
+    fireEvent.press(within(screen.getByTestId('inAppBrief')).getByRole('button', { name: 'Close' }));
+    await flushUpdates();
     expect(screen.queryByText('Your morning brief')).toBeNull();
     services.clock.advanceTime(DAY_MS);
     await restart();

@@ -25,7 +25,6 @@ export const budgets = {
     remaining: 'Left this month',
     unpaidBills: 'Bills still to pay',
     remainingDays: 'Days left, with today',
-    period: 'Month',
     unspent: 'Left unspent',
     overspent: 'Over by',
   },

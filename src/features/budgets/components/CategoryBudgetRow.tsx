@@ -7,6 +7,7 @@ import { CategoryIcon, Icon, ListRow, ProgressBar, Text } from '../../../compone
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import { BUDGET_STATE_STYLES } from '../budgetStateStyles';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 
 interface CategoryBudgetRowProps {
   budget: CategoryProgress;
@@ -17,6 +18,7 @@ interface CategoryBudgetRowProps {
 export function CategoryBudgetRow({ budget, paceRatio, onPress }: CategoryBudgetRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatName, formatPercent } = useFormatter();
+  const isNarrow = useIsNarrowWindow();
   const data = useAccountData();
   const { currency } = data.ledger;
   const { state, remainingMinor, spentRatio } = budget;
@@ -26,20 +28,21 @@ export function CategoryBudgetRow({ budget, paceRatio, onPress }: CategoryBudget
     remainingMinor === 0
       ? t('budgets.categories.exhausted')
       : t(`budgets.categories.${state}`, { amount: formatAmount(remainingMinor, currency, { sign: 'never' }) });
+  const statusLabel = (
+    <View className="flex-row items-center gap-1">
+      {state !== 'ok' && <Icon icon={icon} size={14} color={color} />}
+      <Text variant="label" color={color} className="shrink">
+        {status}
+      </Text>
+    </View>
+  );
 
   return (
     <ListRow
       leading={<CategoryIcon category={category} />}
       title={formatName(category)}
       onPress={onPress}
-      trailing={
-        <View className="max-w-[60%] flex-row items-center gap-1">
-          {state !== 'ok' && <Icon icon={icon} size={14} color={color} />}
-          <Text variant="label" color={color} align="end" className="shrink">
-            {status}
-          </Text>
-        </View>
-      }
+      trailing={!isNarrow && statusLabel}
     >
       <ProgressBar
         ratio={spentRatio}
@@ -47,12 +50,15 @@ export function CategoryBudgetRow({ budget, paceRatio, onPress }: CategoryBudget
         tint={tint}
         accessibilityLabel={formatPercent(spentRatio)}
       />
-      <Text variant="caption">
-        {t('budgets.categories.spentOfLimit', {
-          spent: formatAmount(budget.spentMinor, currency),
-          limit: formatAmount(budget.limitMinor, currency),
-        })}
-      </Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="caption">
+          {t('budgets.categories.spentOfLimit', {
+            spent: formatAmount(budget.spentMinor, currency),
+            limit: formatAmount(budget.limitMinor, currency),
+          })}
+        </Text>
+        {isNarrow && statusLabel}
+      </View>
     </ListRow>
   );
 }

@@ -3,7 +3,7 @@ import { isLedgerOwner } from '@safi/core/ledger';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 
-import { Card, EmptyState, KeyValueRow, MoneyText } from '../../../components';
+import { Card, EmptyState, KeyValueRow, MoneyText, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import { SafeToSpendBreakdown } from './SafeToSpendBreakdown';
@@ -41,7 +41,7 @@ export function PeriodSummary({ overview, onSetTarget }: PeriodSummaryProps): Re
       {current && <SafeToSpendBreakdown safeToSpend={current.safeToSpend} currency={currency} />}
       {!current && (
         <Card className="gap-1">
-          <KeyValueRow label={t('budgets.breakdown.period')} value={formatDateRange(overview.period)} />
+          <Text variant="caption">{formatDateRange(overview.period)}</Text>
           {target && (
             <KeyValueRow
               isTotal

@@ -1,5 +1,5 @@
 import { findLimit, listBudgetPeriods } from '@safi/core/budgets';
-import { getDayOfMonth, type DateRange } from '@safi/core/calendar';
+import type { DateRange } from '@safi/core/calendar';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,6 +8,8 @@ import { Chip, PickerSheet } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
+import { useFormatPeriod } from '../hooks/useFormatPeriod';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 
 interface PeriodSwitcherProps {
   period: DateRange;
@@ -18,14 +20,13 @@ interface PeriodSwitcherProps {
 
 export function PeriodSwitcher({ period, periodIndex, onSelect }: PeriodSwitcherProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDateRange, formatDetails, formatMoney, formatMonth } = useFormatter();
+  const { formatDateRange, formatDetails, formatMoney } = useFormatter();
   const data = useAccountData();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
-  // The years that `formatDateRange` can add do not fit beside the screen title.
-  const label = [period.startDate, period.endDate]
-    .map((date) => `${getDayOfMonth(date)} ${formatMonth(date, 'short')}`)
-    .join(' – ');
+  const formatPeriod = useFormatPeriod();
+  const isNarrow = useIsNarrowWindow();
+  const label = isNarrow && periodIndex === 0 ? t('budgets.period.current') : formatPeriod(period);
 
   function formatTarget(range: DateRange): string {
     const targetMinor = findLimit(data, range);
@@ -34,7 +35,7 @@ export function PeriodSwitcher({ period, periodIndex, onSelect }: PeriodSwitcher
   }
 
   return (
-    <View className={periodIndex === 0 ? 'max-w-[44%]' : 'max-w-[62%]'}>
+    <View className={periodIndex === 0 ? 'max-w-[48%]' : 'max-w-[62%]'}>
       <Chip
         label={label}
         accessibilityLabel={t('budgets.period.label', { range: formatDateRange(period) })}

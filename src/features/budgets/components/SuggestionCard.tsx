@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Card, Chip, KeyValueRow, MoneyText, ProgressBar, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
+import { useFormatPeriod } from '../hooks/useFormatPeriod';
 
 interface SuggestionCardProps {
   suggestion: LimitSuggestion;
@@ -15,7 +16,8 @@ interface SuggestionCardProps {
 /** The suggested limit, with the periods that it is the average of. */
 export function SuggestionCard({ suggestion, currency, onApply }: SuggestionCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDateRange, formatMoney } = useFormatter();
+  const { formatMoney } = useFormatter();
+  const formatPeriod = useFormatPeriod();
   const { limitMinor, history } = suggestion;
   const scaleMinor = Math.max(limitMinor, ...history.map(({ spentMinor }) => spentMinor));
 
@@ -32,10 +34,10 @@ export function SuggestionCard({ suggestion, currency, onApply }: SuggestionCard
       {history.map(({ period, spentMinor }) => (
         <View key={period.startDate} className="gap-0.5">
           <KeyValueRow
-            label={formatDateRange(period)}
+            label={formatPeriod(period)}
             value={<MoneyText amountMinor={spentMinor} currency={currency} size="small" />}
           />
-          <ProgressBar ratio={spentMinor / scaleMinor} accessibilityLabel={formatDateRange(period)} />
+          <ProgressBar ratio={spentMinor / scaleMinor} accessibilityLabel={formatPeriod(period)} />
         </View>
       ))}
     </Card>

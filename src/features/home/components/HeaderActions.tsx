@@ -1,14 +1,12 @@
 import Flame from 'lucide-react-native/icons/flame';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, StatusPill, Text, Touchable } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-
-/** Below this width in text units, the streak shows only its number and leaves the room to the greeting. */
-const MIN_STREAK_LABEL_WIDTH = 360;
+import { useIsNarrowWindow } from '../../budgets/hooks/useIsNarrowWindow';
 
 interface HeaderActionsProps {
   displayName: string;
@@ -18,16 +16,15 @@ interface HeaderActionsProps {
 export function HeaderActions({ displayName, streakDayCount }: HeaderActionsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const [initial] = displayName.trim().toUpperCase();
   const days = t('common.dates.dayCount', { count: streakDayCount });
-  const isCompact = width / fontScale < MIN_STREAK_LABEL_WIDTH;
 
   return (
     <>
       {streakDayCount > 0 && (
         <View accessible accessibilityLabel={t('home.streak', { days })}>
-          <StatusPill label={isCompact ? String(streakDayCount) : days} tint="amber" icon={Flame} />
+          <StatusPill label={isNarrow ? String(streakDayCount) : days} tint="amber" icon={Flame} />
         </View>
       )}
       <Touchable

@@ -4,11 +4,11 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, IconCircle, Text, Touchable } from '../../../components';
 import { useTranslation } from '../../../i18n';
+import { useIsNarrowWindow } from '../../budgets/hooks/useIsNarrowWindow';
 import type { Tool } from '../tools';
 
 /** From this font scale, the grid has two columns instead of four. */
 const TWO_COLUMN_FONT_SCALE = 1.4;
-const MIN_CAPTION_WINDOW_WIDTH = 360;
 
 interface ToolTileProps {
   tool: Pick<Tool, 'icon' | 'tint' | 'label'>;
@@ -18,7 +18,8 @@ interface ToolTileProps {
 
 export function ToolTile({ tool, hasPinBadge, onPress }: ToolTileProps): ReactNode {
   const { t } = useTranslation();
-  const { fontScale, width } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const name = t(tool.label);
   return (
     <Touchable
@@ -35,12 +36,7 @@ export function ToolTile({ tool, hasPinBadge, onPress }: ToolTileProps): ReactNo
           </View>
         )}
       </View>
-      <Text
-        variant={width < MIN_CAPTION_WINDOW_WIDTH ? 'micro' : 'caption'}
-        color="foreground"
-        align="center"
-        numberOfLines={2}
-      >
+      <Text variant={isNarrow ? 'micro' : 'caption'} color="foreground" align="center" numberOfLines={2}>
         {name}
       </Text>
     </Touchable>

@@ -8,6 +8,7 @@ import { useAccountData } from '../../../storage';
 import { useSyncNow } from '../../../sync';
 import { AccountNotices } from '../../account/components/AccountNotices';
 import { MissingRateNotices } from '../../budgets/components/MissingRateNotices';
+import { CaptureHint } from '../../captureSetup/components/CaptureHint';
 import { PendingCapturesCard } from '../../inbox/components/PendingCapturesCard';
 import { InAppBrief } from '../../reminders/components/InAppBrief';
 import { HeaderActions } from '../components/HeaderActions';
@@ -37,6 +38,7 @@ export function HomeScreen(): ReactNode {
       <SafeToSpendCard figures={figures} />
       <PendingCapturesCard />
       <MissingRateNotices period={period} transactionCount={missingRateCount} bills={missingRateBills} />
+      <CaptureHint />
       <PinnedToolGrid />
       <InAppBrief figures={figures} />
       <DueBillsSection bills={figures.dueBills} />

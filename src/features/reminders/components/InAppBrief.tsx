@@ -2,6 +2,7 @@ import { getLocalTime } from '@safi/core/calendar';
 import type { HomeFigures } from '@safi/core/home';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { z } from 'zod';
 
 import { Notice } from '../../../components';
@@ -38,13 +39,15 @@ export function InAppBrief({ figures }: { figures: HomeFigures }): ReactNode {
   const enableAction = { label: t('reminders.brief.enable', { time: profile.briefTime }), onPress: requestPermission };
 
   return (
-    <Notice
-      tint="blue"
-      icon={Sunrise}
-      title={t('reminders.brief.title')}
-      message={sentences.join(' ')}
-      action={permission === 'undetermined' ? enableAction : undefined}
-      onDismiss={() => dismissal.updateValue(() => safeToSpend.date)}
-    />
+    <View testID="inAppBrief">
+      <Notice
+        tint="blue"
+        icon={Sunrise}
+        title={t('reminders.brief.title')}
+        message={sentences.join(' ')}
+        action={permission === 'undetermined' ? enableAction : undefined}
+        onDismiss={() => dismissal.updateValue(() => safeToSpend.date)}
+      />
+    </View>
   );
 }
