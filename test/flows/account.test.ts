@@ -1,0 +1,29 @@
+import { buildTestWallet } from '@safi/core/testing';
+
+import { createAccount, openPhone, waitUntil } from '../browser';
+
+const records = { wallets: [buildTestWallet({ name: 'Salary account' })] };
+
+test('a new phone restores a free account and takes over from the old one', async () => {
+  const account = await createAccount({ records });
+  const oldPhone = await openPhone(account);
+  await waitUntil(async () => expect(await account.readRecords('entitlements')).toHaveLength(1));
+
+  const newPhone = await openPhone(account);
+
+  await newPhone.waitForText('Salary account');
+  await oldPhone.waitForText(oldPhone.t('account.replaced.activate'));
+  expect(await newPhone.locate(newPhone.t('account.replaced.activate')).count()).toBe(0);
+});
+
+test('deleting the account signs out and erases the backup', async () => {
+  const account = await createAccount({ records });
+  const { t, fill, press, waitForText } = await openPhone(account, { route: 'DeleteAccount' });
+
+  await press(t('account.deletion.start'));
+  await fill(t('auth.password'), account.password);
+  await press(t('account.deletion.confirm'));
+
+  await waitForText(t('account.deletion.done'));
+  await waitUntil(async () => expect(await account.readRecords('wallets')).toEqual([]));
+});
