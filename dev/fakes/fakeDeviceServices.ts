@@ -6,6 +6,7 @@ import type { DeviceServices } from '../../src/services/deviceServices';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './fakeAppLifecycle';
 import { createFakeBankCapture, type FakeBankCapture } from './fakeBankCapture';
 import { createFakeBarcodeScanner, type FakeBarcodeScanner } from './fakeBarcodeScanner';
+import { createFakeBilling, type FakeBilling } from './fakeBilling';
 import { createFakeBiometrics, type FakeBiometrics } from './fakeBiometrics';
 import { createFakeClipboard } from './fakeClipboard';
 import { createFakeClock, type FakeClock } from './fakeClock';
@@ -44,6 +45,7 @@ export interface FakeDeviceServices extends DeviceServices {
   appLifecycle: FakeAppLifecycle;
   bankCapture: FakeBankCapture;
   barcodeScanner: FakeBarcodeScanner;
+  billing: FakeBilling;
   biometrics: FakeBiometrics;
   clock: FakeClock;
   connectivity: ConnectivityState;
@@ -75,6 +77,7 @@ export function createFakeDeviceServices(options: FakeDeviceOptions = {}): FakeD
     appLifecycle: createFakeAppLifecycle(),
     bankCapture: createFakeBankCapture(deviceInfo.platform, clock),
     barcodeScanner: createFakeBarcodeScanner(),
+    billing: createFakeBilling(deviceInfo),
     biometrics: createFakeBiometrics(),
     clipboard: createFakeClipboard(),
     clock,

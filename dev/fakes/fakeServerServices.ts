@@ -4,6 +4,7 @@ import { createFakeAppleSignInApi } from './fakeAppleSignInApi';
 import type { FakeAccount } from './fakeAuth';
 import { createFakeDatabase } from './fakeDatabase';
 import type { FakeRemoteServer } from './fakeRemoteServer';
+import { createFakeStoreApis } from './fakeStoreApis';
 
 /** Returns the services on which the real function handlers run in memory. */
 export function createFakeServerServices(
@@ -23,6 +24,7 @@ export function createFakeServerServices(
       },
     },
     appleSignIn: createFakeAppleSignInApi(),
+    stores: createFakeStoreApis(clock.getNow),
     logFailure: (operationName, error) => console.error(`${operationName} failed`, error),
     getNow: clock.getNow,
     generateSecret() {

@@ -6,6 +6,7 @@ import { App } from '../../App';
 import { createDeviceServices } from '../../src/services/device/createDeviceServices';
 import { createAuthPersistence } from '../../src/services/firebase/authPersistence';
 import { LOOPBACK_HOST } from '../emulators/emulatorConfig';
+import { createFakeBilling } from '../fakes/fakeBilling';
 import { createEmulatorServices } from '../firebase/emulatorServices';
 
 // The emulators run on the machine that serves this bundle.
@@ -13,10 +14,11 @@ const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST;
 const device = createDeviceServices();
 const services = {
   ...device,
+  billing: createFakeBilling(device.deviceInfo),
   ...createEmulatorServices({ host, authPersistence: createAuthPersistence(device.secureStorage) }),
 };
 
-/** The app with the real device adapters, connected to the emulators. */
+/** The app with the real device adapters and a fake store, connected to the emulators. */
 export default function PhoneRoot(): ReactElement {
   return (
     <SafeAreaProvider>

@@ -2,6 +2,8 @@ import type { CallableName } from '@safi/core/api';
 
 import { claimDevice } from './account/claimDevice';
 import { deleteAccount } from './account/deleteAccount';
+import { getAccountToken } from './billing/getAccountToken';
+import { verifyPurchase } from './billing/verifyPurchase';
 import { createIntakeToken } from './intake/createIntakeToken';
 import type { CallableHandler } from './shared/callableHandler';
 
@@ -10,4 +12,6 @@ export const CALLABLE_HANDLERS: { [Name in CallableName]: CallableHandler<Name> 
   claimDevice,
   createIntakeToken,
   deleteAccount,
+  getAccountToken,
+  verifyPurchase,
 };

@@ -1,6 +1,7 @@
 import { CALLABLE_NAMES, FUNCTIONS_REGION } from '@safi/core/api';
 import { setGlobalOptions, type GlobalOptions } from 'firebase-functions/options';
 
+import { defineBillingFunctions } from './platform/defineBillingFunctions';
 import { defineCallable } from './platform/defineCallable';
 import { defineDeletionFunctions } from './platform/defineDeletionFunctions';
 import { defineReceiveAlert } from './platform/defineReceiveAlert';
@@ -17,6 +18,7 @@ export function createFunctions(services: ServerServices, secrets: SecretsByFunc
 
   return {
     ...Object.fromEntries(CALLABLE_NAMES.map((name) => [name, defineCallable(name, services, secrets[name])])),
+    ...defineBillingFunctions(services, secrets),
     ...defineDeletionFunctions(services),
     receiveAlert: defineReceiveAlert(services),
   };

@@ -1,5 +1,7 @@
 import type { Instant } from '@safi/core/calendar';
+import type { StoreName } from '@safi/core/records';
 
+import type { StoreApi } from './billing/storeApi';
 import type { Database } from './shared/database';
 
 export interface AuthAdmin {
@@ -17,6 +19,7 @@ export interface ServerServices {
   database: Database;
   authAdmin: AuthAdmin;
   appleSignIn: AppleSignInApi;
+  stores: Record<StoreName, StoreApi>;
   getNow: () => Instant;
   /** Returns an unguessable URL-safe string. */
   generateSecret: () => string;

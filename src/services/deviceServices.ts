@@ -2,6 +2,7 @@ import type { Analytics } from './analytics';
 import type { AppLifecycle } from './appLifecycle';
 import type { BankCapture } from './bankCapture';
 import type { BarcodeScanner } from './barcodeScanner';
+import type { Billing } from './billing';
 import type { Biometrics } from './biometrics';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
@@ -30,6 +31,7 @@ export interface DeviceServices {
   appLifecycle: AppLifecycle;
   bankCapture: BankCapture;
   barcodeScanner: BarcodeScanner;
+  billing: Billing;
   biometrics: Biometrics;
   clipboard: Clipboard;
   clock: Clock;

@@ -6,6 +6,7 @@ import { InboxTasks } from '../features/inbox/components/InboxTasks';
 import { IncomingShareTasks } from '../features/incomingShare/components/IncomingShareTasks';
 import { AppLock } from '../features/lock/components/AppLock';
 import { NativeCaptureTasks } from '../features/nativeCapture/components/NativeCaptureTasks';
+import { PurchaseProvider } from '../features/pro/components/PurchaseProvider';
 import { QuickAddHost } from '../features/quickAdd/components/QuickAddHost';
 import { ReminderTasks } from '../features/reminders/components/ReminderTasks';
 import { TimeZoneContext } from '../i18n';
@@ -22,7 +23,9 @@ export function AccountApp({ isNewAccount }: { isNewAccount: boolean }): ReactNo
         <AppLock>
           {(isLocked) => (
             <OverlayProvider isHidden={isLocked}>
-              <StackNavigator />
+              <PurchaseProvider>
+                <StackNavigator />
+              </PurchaseProvider>
               <QuickAddHost />
               <AccountTasks />
               <InboxTasks />

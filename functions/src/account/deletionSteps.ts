@@ -1,5 +1,6 @@
 import { COLLECTION_NAMES, COLLECTIONS, getPersonalLedgerId } from '@safi/core/records';
 
+import { deleteBillingData } from '../billing/deleteBillingData';
 import type { ServerServices } from '../serverServices';
 import { commitServerChanges, getRecord } from '../shared/serverRecords';
 
@@ -53,5 +54,7 @@ export const DELETION_STEPS: readonly DeletionStep[] = [
   // Before `deleteOwnedLedgers`, so that no member writes to a ledger during its deletion.
   removeMemberships,
   deleteOwnedLedgers,
+  // Before `deleteUserRecords`, so that no store notification writes the entitlement again.
+  deleteBillingData,
   deleteUserRecords,
 ];

@@ -1,5 +1,11 @@
+import type { ProFeature } from '@safi/core/pro';
+
+import { ProScreen } from './screens/ProScreen';
+
 export type ProParamList = {
-  Pro: { feature: import('@safi/core/pro').ProFeature } | undefined;
+  Pro: { feature: ProFeature } | undefined;
 };
 
-export const proScreens = {};
+export const proScreens = {
+  Pro: ProScreen,
+};

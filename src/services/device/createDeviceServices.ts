@@ -5,6 +5,7 @@ import type { DeviceServices } from '../deviceServices';
 import { deviceAppLifecycle } from './deviceAppLifecycle';
 import { createDeviceBankCapture } from './deviceBankCapture';
 import { deviceBarcodeScanner } from './deviceBarcodeScanner';
+import { createDeviceBilling } from './deviceBilling';
 import { deviceBiometrics } from './deviceBiometrics';
 import { deviceClipboard } from './deviceClipboard';
 import { createDeviceConnectivity } from './deviceConnectivity';
@@ -32,6 +33,7 @@ export function createDeviceServices(): DeviceServices {
     appLifecycle: deviceAppLifecycle,
     bankCapture: createDeviceBankCapture(),
     barcodeScanner: deviceBarcodeScanner,
+    billing: createDeviceBilling(),
     biometrics: deviceBiometrics,
     clipboard: deviceClipboard,
     clock: { getNow: Date.now },

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { ACCOUNT_CALLABLES } from './account';
+import { BILLING_CALLABLES } from './billing';
 import { INTAKE_CALLABLES } from './intake';
 
 export const FUNCTIONS_REGION = 'us-central1';
@@ -8,6 +9,7 @@ export const FUNCTIONS_REGION = 'us-central1';
 /** Every callable function. The app, the server and the fakes are all typed and validated by this table. */
 export const CALLABLES = {
   ...ACCOUNT_CALLABLES,
+  ...BILLING_CALLABLES,
   ...INTAKE_CALLABLES,
 };
 

@@ -1,1 +1,3 @@
+export * from './planStatus';
 export * from './proFeatures';
+export * from './yearlySaving';

@@ -1,29 +1,20 @@
-import type { Instant } from '../calendar';
-import type { AccountData } from '../records';
+/** Every paid feature, under the benefit that the purchase screen lists for it. Each gate names one feature. */
+const FEATURES_BY_BENEFIT = {
+  capture: ['unlimitedCapture', 'aiParsing'],
+  assets: ['assetWallets'],
+  insights: ['advancedInsights', 'askChat', 'coach', 'incomeSplit', 'proWidgets'],
+  sharing: ['sharedLedger', 'multiDeviceSync'],
+  records: ['receipts', 'warrantyReminders', 'trips', 'driveBackup', 'csvExport', 'pdfStatements'],
+} as const;
 
-/** Every paid feature. Each gate names one of them. */
-export const PRO_FEATURES = [
-  'unlimitedCapture',
-  'assetWallets',
-  'advancedInsights',
-  'askChat',
-  'coach',
-  'aiParsing',
-  'incomeSplit',
-  'proWidgets',
-  'sharedLedger',
-  'multiDeviceSync',
-  'receipts',
-  'warrantyReminders',
-  'trips',
-  'driveBackup',
-  'csvExport',
-  'pdfStatements',
-] as const;
+export type ProBenefit = keyof typeof FEATURES_BY_BENEFIT;
+export type ProFeature = (typeof FEATURES_BY_BENEFIT)[ProBenefit][number];
 
-export type ProFeature = (typeof PRO_FEATURES)[number];
+const PRO_BENEFITS = Object.keys(FEATURES_BY_BENEFIT) as ProBenefit[];
 
-/** True while the server-written entitlement is Pro and unexpired. */
-export function hasPro({ entitlement }: Pick<AccountData, 'entitlement'>, now: Instant): boolean {
-  return entitlement?.plan === 'pro' && (entitlement.proExpiresAt ?? 0) > now;
+/** Returns every benefit, starting with the one that contains `leadingFeature`. */
+export function listProBenefits(leadingFeature?: ProFeature): ProBenefit[] {
+  const isLeading = (benefit: ProBenefit): boolean =>
+    FEATURES_BY_BENEFIT[benefit].some((feature) => feature === leadingFeature);
+  return [...PRO_BENEFITS.filter(isLeading), ...PRO_BENEFITS.filter((benefit) => !isLeading(benefit))];
 }

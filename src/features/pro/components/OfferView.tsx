@@ -1,0 +1,47 @@
+import type { ProFeature } from '@safi/core/pro';
+import type { BillingPeriod } from '@safi/core/records';
+import { useState, type ReactNode } from 'react';
+
+import { Screen } from '../../../components';
+import { useServices } from '../../../services/services';
+import { usePlan } from '../hooks/usePlan';
+import { usePurchases } from '../hooks/usePurchases';
+import { useStoreProducts } from '../hooks/useStoreProducts';
+import { BenefitList } from './BenefitList';
+import { ManageButton } from './ManageButton';
+import { MissingPrices } from './MissingPrices';
+import { OfferFooter } from './OfferFooter';
+import { OfferHeader } from './OfferHeader';
+import { ProductOptions } from './ProductOptions';
+
+export function OfferView({ feature }: { feature?: ProFeature }): ReactNode {
+  const { billing } = useServices();
+  const { kind } = usePlan();
+  const { operation } = usePurchases();
+  const storeProducts = useStoreProducts();
+  const [preferredPeriod, setPreferredPeriod] = useState<BillingPeriod>('yearly');
+  const { status, products } = storeProducts;
+  const selectedProduct = products.find(({ period }) => period === preferredPeriod) ?? products[0];
+
+  return (
+    <Screen
+      backButton="close"
+      hasOfflineBanner={false}
+      footer={<OfferFooter storeProducts={storeProducts} selectedProduct={selectedProduct} />}
+    >
+      <OfferHeader feature={feature} />
+      <BenefitList leadingFeature={feature} />
+      {status !== 'ready' && <MissingPrices status={status} />}
+      {selectedProduct && (
+        <ProductOptions
+          products={products}
+          selectedPeriod={selectedProduct.period}
+          isDisabled={operation !== undefined}
+          onSelect={setPreferredPeriod}
+        />
+      )}
+      {/* A subscription that is paused or on hold resumes in the store. */}
+      {kind === 'lapsed' && <ManageButton store={billing.store} variant="plain" />}
+    </Screen>
+  );
+}
