@@ -3,6 +3,7 @@ import { planIngestAlerts, splitPastedText, type AlertOutcome } from '@safi/core
 
 import { useServices } from '../../../services/services';
 import { useRecordStore } from '../../../storage';
+import { useBankPatterns } from '../../bankPatterns/useBankPatterns';
 import { commitCapturePlan } from '../storedCaptures';
 import { usePostedToast } from './usePostedToast';
 
@@ -12,6 +13,7 @@ export type PastedMessage = AlertOutcome & { text: string };
 export function useIngestPaste(): (pastedText: string, receivedAt?: Instant) => Promise<PastedMessage[]> {
   const { clock } = useServices();
   const store = useRecordStore();
+  const bankPatterns = useBankPatterns();
   const showPostedToast = usePostedToast();
 
   return async (pastedText, receivedAt = clock.getNow()) => {
@@ -20,8 +22,9 @@ export function useIngestPaste(): (pastedText: string, receivedAt?: Instant) => 
       const alerts = splitPastedText(pastedText, receivedAt, {
         country: data.profile.country,
         timeZone: data.ledger.timeZone,
+        bankPatterns,
       });
-      const { changes, outcomes } = planIngestAlerts(data, alerts, clock.getNow());
+      const { changes, outcomes } = planIngestAlerts(data, alerts, clock.getNow(), { bankPatterns });
       messages = outcomes.map((outcome, index) => ({ ...outcome, text: alerts[index]?.text ?? '' }));
       return changes;
     });
