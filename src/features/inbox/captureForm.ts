@@ -39,9 +39,14 @@ export function getCaptureFormValues(data: AccountData, capture: Capture): Trans
   return { ...values, walletId: '', billedAmount: '', fee: '', counterpartAmount: '' };
 }
 
+/** The form of an unreadable capture starts blank, so its defaults are the user's input too. */
+function isBlankForm({ amount }: TransactionFormValues): boolean {
+  return amount === '';
+}
+
 function getClassificationEdits(initial: TransactionFormValues, entry: TransactionEntry): CaptureEdits {
   const { kind, counterpartWalletId } = entry;
-  if (kind !== initial.kind) {
+  if (kind !== initial.kind || isBlankForm(initial)) {
     return {
       type: kind === 'refund' ? 'income' : kind,
       direction: classifyEntry(entry).direction,
@@ -71,7 +76,7 @@ export function getCaptureEdits(
     walletId,
     billedMinor,
     note,
-    categoryId: categoryId === initial.categoryId && initial.amount !== '' ? undefined : categoryId,
+    categoryId: categoryId === initial.categoryId && !isBlankForm(initial) ? undefined : categoryId,
     merchant: merchant === initial.merchant ? undefined : merchant,
     occurredAt: isTimeChanged ? getEntryInstant(entry, timeZone, now) : undefined,
   };
