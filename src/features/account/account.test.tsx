@@ -193,6 +193,49 @@ describe('the active phone', () => {
   });
 });
 
+describe('sign-out', () => {
+  test('uploads the outbox before it asks', async () => {
+    const { backend } = await renderApp({ route: 'Settings', prepare: queueRefusedTransaction });
+    backend.server.setRefusal(() => false);
+
+    await pressText(t('account.signOut.action'));
+
+    expect(listServerTransactions(backend.server)).toHaveLength(1);
+    expect(screen.getByText(t('account.signOut.title'))).toBeOnTheScreen();
+  });
+
+  test('warns of an unsynced change', async () => {
+    await renderApp({ route: 'Settings', prepare: queueTransaction, isOnline: false });
+
+    await pressText(t('account.signOut.action'));
+
+    expect(screen.getByText(t('account.signOut.unsyncedTitle', { count: 1 }))).toBeOnTheScreen();
+  });
+
+  test('keeps the outbox when the user stays', async () => {
+    const { backend, setOnline } = await renderApp({ route: 'Settings', prepare: queueTransaction, isOnline: false });
+    await pressText(t('account.signOut.action'));
+
+    await pressText(t('account.signOut.stay'));
+    await setOnline(true);
+
+    expect(listServerTransactions(backend.server)).toHaveLength(1);
+  });
+
+  test('leaves nothing of the account for the next user', async () => {
+    const records = { wallets: [buildTestWallet({ name: 'Salary account' })] };
+    const { services } = await renderApp({ route: 'Settings', records });
+
+    await pressText(t('account.signOut.action'));
+    await pressText(t('account.signOut.action'));
+    await act(() => services.auth.signUp('omar@example.com', 'long-enough'));
+    await flushUpdates();
+
+    expect(screen.getByLabelText(t('onboarding.profile.name'))).toHaveDisplayValue('');
+    expect(JSON.stringify(services.storage.getEntries())).not.toMatch(/user1|mona|Salary account/);
+  });
+});
+
 describe('account deletion', () => {
   async function confirmDeletion(password: string) {
     await pressText(t('account.deletion.start'));
