@@ -30,7 +30,6 @@ function fillSmsInbox(): void {
       .slice(0, 1 + (index % 3))
       .map(([sender = '', text = '']) => ({ sender, text, receivedAt }));
   });
-  bankCapture.smsPermission.setPermission('granted');
   bankCapture.addInboxMessages(messages.flat());
 }
 
@@ -42,7 +41,15 @@ function installApps(): void {
   );
 }
 
-const findPastTexts = ({ press, t }: AppDriver): Promise<void> => press(t('captureSetup.pastTexts.find'));
+async function openPastTexts(driver: AppDriver): Promise<void> {
+  await agreeToSmsCapture(driver);
+  await driver.navigate('PastTexts');
+}
+
+async function findPastTexts(driver: AppDriver): Promise<void> {
+  await openPastTexts(driver);
+  await driver.press(driver.t('captureSetup.pastTexts.find'));
+}
 
 export const scenarios: Scenario[] = [
   { ...IPHONE, name: 'ios', steps: ({ press, t }) => press(t('common.actions.next')) },
@@ -86,15 +93,13 @@ export const scenarios: Scenario[] = [
   },
   { ...ANDROID, name: 'bank-apps', route: 'NotificationCapture', prepare: installApps },
   { ...ANDROID, name: 'bank-apps-empty', route: 'NotificationCapture' },
-  { ...ANDROID, name: 'past-texts', route: 'PastTexts', prepare: fillSmsInbox },
+  { ...ANDROID, name: 'past-texts', steps: openPastTexts },
   {
     ...ANDROID,
     name: 'past-texts-reading',
-    route: 'PastTexts',
     prepare: () => {
-      const { smsPermission, sms } = window.safi.services.bankCapture;
+      const { sms } = window.safi.services.bankCapture;
       const firstPage = { entries: [], lastId: 200, scannedCount: 200, remainingCount: 300 };
-      smsPermission.setPermission('granted');
       if (sms) sms.readPage = (_since, afterId) => new Promise((resolve) => afterId === 0 && resolve(firstPage));
     },
     steps: findPastTexts,
@@ -102,7 +107,6 @@ export const scenarios: Scenario[] = [
   {
     ...ANDROID,
     name: 'past-texts-wallets',
-    route: 'PastTexts',
     records: { wallets: [buildTestWallet({ name: 'Main account' })] },
     prepare: fillSmsInbox,
     steps: findPastTexts,

@@ -1,5 +1,5 @@
 import { listWaitingCaptures, MAX_PASTE_LENGTH } from '@safi/core/captures';
-import { TEST_NOW } from '@safi/core/testing';
+import { buildTestData, TEST_NOW } from '@safi/core/testing';
 import { act, screen } from '@testing-library/react-native';
 
 import { TEST_LOGIN } from '../../../dev/preview/previewAccounts';
@@ -46,6 +46,19 @@ test('holds a text across a restart until sign-in', async () => {
 
   await act(() => app.services.auth.signIn({ provider: 'password', ...TEST_LOGIN }));
   await flushUpdates();
+
+  expect(await listWaitingTexts(app)).toEqual([BANK_TEXT.text]);
+});
+
+test('holds a text until the app is unlocked', async () => {
+  const app = await renderApp({
+    records: { users: [{ ...buildTestData().profile, biometricLock: true }] },
+    prepare: ({ services }) => services.biometrics.setOutcome('pending'),
+  });
+  await returnToApp(app, [BANK_TEXT]);
+  expect(await listWaitingTexts(app)).toEqual([]);
+
+  act(() => app.services.biometrics.completePrompt('success'));
 
   expect(await listWaitingTexts(app)).toEqual([BANK_TEXT.text]);
 });

@@ -8,7 +8,7 @@ const captureChoicesSchema = z.object({
   /** The Android apps whose notifications are read. */
   packageNames: z.array(z.string()),
   hasReadPastTexts: z.boolean().optional(),
-  hintDismissedAt: z.int().optional(),
+  dismissedHint: z.object({ health: z.string(), expiresAt: z.int() }).optional(),
 });
 export type CaptureChoices = z.infer<typeof captureChoicesSchema>;
 

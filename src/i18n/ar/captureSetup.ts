@@ -209,8 +209,8 @@ export const captureSetup: ArabicMessages<typeof english> = {
     },
     accessLost: {
       title: 'لا يستطيع صافي التقاط رسائل البنك',
-      message: 'أُوقف أحد الأذونات من إعدادات هاتفك.',
-      action: 'أعد تفعيله',
+      message: 'يحتاج إلى إذن غير مفعّل على هذا الهاتف.',
+      action: 'فعّل الإذن',
     },
     silent: {
       title: 'لا رسائل بنكية منذ أكثر من أسبوع',

@@ -188,8 +188,8 @@ export const captureSetup = {
     },
     accessLost: {
       title: 'Safi can’t catch bank texts',
-      message: 'A permission was turned off in your phone’s settings.',
-      action: 'Turn it back on',
+      message: 'It needs a permission that is off on this phone.',
+      action: 'Turn it on',
     },
     silent: {
       title: 'No bank texts for over a week',

@@ -20,7 +20,10 @@ export function CaptureHint(): ReactNode {
   const navigation = useAppNavigation();
   const health = useCaptureHealth();
   const { choices, saveChoices } = useCaptureChoices();
-  const isDismissed = useClockValue((now) => now - (choices.hintDismissedAt ?? 0) < DISMISSAL_DURATION_MS);
+  const { dismissedHint } = choices;
+  const isDismissed = useClockValue(
+    (now) => dismissedHint !== undefined && dismissedHint.health === health && now < dismissedHint.expiresAt,
+  );
   if (health === undefined || health === 'working' || isDismissed) return null;
 
   return (
@@ -30,7 +33,7 @@ export function CaptureHint(): ReactNode {
       title={t(`captureSetup.hints.${health}.title`)}
       message={t(`captureSetup.hints.${health}.message`)}
       action={{ label: t(`captureSetup.hints.${health}.action`), onPress: () => navigation.navigate('CaptureSetup') }}
-      onDismiss={() => saveChoices({ hintDismissedAt: clock.getNow() })}
+      onDismiss={() => saveChoices({ dismissedHint: { health, expiresAt: clock.getNow() + DISMISSAL_DURATION_MS } })}
     />
   );
 }

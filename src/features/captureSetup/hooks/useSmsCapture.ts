@@ -4,7 +4,7 @@ import { useCaptureChoices } from '../../nativeCapture/hooks/useCaptureChoices';
 
 interface SmsCapture {
   /** `blocked`: the user agreed, and only the system settings can grant the permission. */
-  status: 'off' | 'on' | 'blocked';
+  status: 'loading' | 'off' | 'on' | 'blocked';
   /** Call it only after the user has agreed to the disclosure. */
   enableCapture: () => Promise<void>;
   disableCapture: () => Promise<void>;
@@ -12,10 +12,11 @@ interface SmsCapture {
 
 export function useSmsCapture(): SmsCapture {
   const { bankCapture, clock } = useServices();
-  const { choices, saveChoices } = useCaptureChoices();
+  const { choices, isLoaded, saveChoices } = useCaptureChoices();
   const { smsPermission } = useCaptureAccess();
 
   function getStatus(): SmsCapture['status'] {
+    if (!isLoaded) return 'loading';
     if (choices.smsEnabledAt === undefined) return 'off';
     if (smsPermission === 'granted') return 'on';
     return smsPermission === 'denied' ? 'blocked' : 'off';
@@ -25,7 +26,7 @@ export function useSmsCapture(): SmsCapture {
     // An earlier consent stays, so that the next scan covers the time without the permission.
     await saveChoices(({ smsEnabledAt }) => ({
       smsEnabledAt: smsEnabledAt ?? clock.getNow(),
-      hintDismissedAt: undefined,
+      dismissedHint: undefined,
     }));
     await bankCapture.sms?.requestPermission();
     await refreshCaptureAccess(bankCapture);

@@ -1,12 +1,12 @@
-import Bell from 'lucide-react-native/icons/bell';
 import { useState, type ReactNode } from 'react';
 
-import { Button, ListCard, ListRow, Notice, Screen, SegmentedControl, Text } from '../../../components';
+import { Button, Notice, Screen, SegmentedControl, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useServices } from '../../../services/services';
 import { AutomationGuide } from '../components/guide/AutomationGuide';
 import { IntakeCard } from '../components/IntakeCard';
+import { NotificationCaptureLink } from '../components/notifications/NotificationCaptureLink';
 import { ShortcutGuide } from '../components/ShortcutGuide';
 import { SmsGuide } from '../components/sms/SmsGuide';
 import { StatusCard } from '../components/StatusCard';
@@ -62,18 +62,7 @@ export function CaptureSetupScreen({ navigation }: ScreenProps<'CaptureSetup'>):
           <AutomationGuide stepIds={listAutomationSteps(deviceInfo, 'url')} token={intakeToken.token} />
         </>
       )}
-      {canCaptureNotifications && (
-        <ListCard>
-          <ListRow
-            icon={Bell}
-            tint="purple"
-            title={t('captureSetup.notifications.title')}
-            subtitle={t('common.fields.optional')}
-            hasChevron
-            onPress={() => navigation.navigate('NotificationCapture')}
-          />
-        </ListCard>
-      )}
+      {canCaptureNotifications && <NotificationCaptureLink />}
     </Screen>
   );
 }

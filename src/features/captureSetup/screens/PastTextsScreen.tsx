@@ -10,8 +10,8 @@ import { useServices } from '../../../services/services';
 import { PastTextsLayout } from '../components/pastTexts/PastTextsLayout';
 import { ReviewStage } from '../components/pastTexts/ReviewStage';
 import { SearchStage } from '../components/pastTexts/SearchStage';
-import { useCaptureAccess } from '../../nativeCapture/hooks/useCaptureAccess';
 import { usePastTexts } from '../hooks/usePastTexts';
+import { useSmsCapture } from '../hooks/useSmsCapture';
 
 function PastTextsFlow({ sms }: { sms: SmsInbox }): ReactNode {
   const { t } = useTranslation();
@@ -38,8 +38,9 @@ function PastTextsFlow({ sms }: { sms: SmsInbox }): ReactNode {
 export function PastTextsScreen(): ReactNode {
   const { t } = useTranslation();
   const { sms } = useServices().bankCapture;
-  const { smsPermission } = useCaptureAccess();
-  if (sms && smsPermission === 'granted') return <PastTextsFlow sms={sms} />;
+  const { status } = useSmsCapture();
+  if (status === 'loading') return <PastTextsLayout />;
+  if (sms && status === 'on') return <PastTextsFlow sms={sms} />;
   return (
     <PastTextsLayout>
       <PermissionDeniedState

@@ -18,6 +18,7 @@ export function SmsPermissionStep(): ReactNode {
     showToast({ message: t('captureSetup.sms.stopped') });
   }
 
+  if (status === 'loading') return null;
   if (status === 'blocked') {
     return (
       <Notice

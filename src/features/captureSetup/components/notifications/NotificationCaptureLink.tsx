@@ -1,0 +1,28 @@
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactNode } from 'react';
+
+import { ListCard, ListRow, StatusPill } from '../../../../components';
+import { useTranslation } from '../../../../i18n';
+import { useAppNavigation } from '../../../../navigation/useAppNavigation';
+import { useCaptureAccess } from '../../../nativeCapture/hooks/useCaptureAccess';
+import { useCaptureChoices } from '../../../nativeCapture/hooks/useCaptureChoices';
+
+export function NotificationCaptureLink(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { hasNotificationAccess } = useCaptureAccess();
+  const isAccessMissing = useCaptureChoices().choices.packageNames.length > 0 && !hasNotificationAccess;
+  return (
+    <ListCard>
+      <ListRow
+        icon={Bell}
+        tint="purple"
+        title={t('captureSetup.notifications.title')}
+        subtitle={t('common.fields.optional')}
+        trailing={isAccessMissing && <StatusPill tint="amber" label={t('captureSetup.notifications.accessOff')} />}
+        hasChevron
+        onPress={() => navigation.navigate('NotificationCapture')}
+      />
+    </ListCard>
+  );
+}
