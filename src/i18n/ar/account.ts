@@ -156,6 +156,7 @@ export const account: ArabicMessages<typeof english> = {
         title: 'الأسعار وأجهزة الصراف',
         message: 'يُرسل موقعك أو مدينتك، مع الباركود، إلى صافي لإجراء ذلك البحث.',
       },
+      purchase: { title: 'شراء برو', message: 'يتم الدفع عبر Apple أو Google، ولا يرى صافي بطاقتك أبدًا.' },
       voice: {
         title: 'الإدخال الصوتي',
         message: 'قد ترسل خدمة الكلام في هاتفك الصوت إلى Apple أو Google، ولا يحتفظ صافي إلا بالكلمات.',

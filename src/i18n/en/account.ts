@@ -160,6 +160,7 @@ export const account = {
         title: 'Prices and ATMs',
         message: 'Your location or city, and the barcode, go to Safi for that search.',
       },
+      purchase: { title: 'Buying Pro', message: 'Apple or Google takes the payment. Safi never sees your card.' },
       voice: {
         title: 'Voice entry',
         message: 'Your phone’s speech service may send the audio to Apple or Google. Safi keeps only the words.',

@@ -19,15 +19,11 @@ import {
   useIsOnline,
 } from '../../../components';
 import { useTranslation } from '../../../i18n';
+import { SUBSCRIPTIONS_URLS } from '../../../services/billing';
 import { useServices } from '../../../services/services';
 import { useAccountData } from '../../../storage';
 import { IdentityForm } from '../../auth/components/IdentityForm';
 import { useDeleteAccount } from '../hooks/useDeleteAccount';
-
-const SUBSCRIPTIONS_URLS = {
-  ios: 'https://apps.apple.com/account/subscriptions',
-  android: 'https://play.google.com/store/account/subscriptions',
-};
 
 function SharedLedgerRow({ ledger, userId }: { ledger: Ledger; userId: string }): ReactNode {
   const { t } = useTranslation();
@@ -45,7 +41,7 @@ function SharedLedgerRow({ ledger, userId }: { ledger: Ledger; userId: string })
 /** Shown on the free plan too: a subscription in billing retry grants no Pro and can still renew. */
 function SubscriptionRow(): ReactNode {
   const { t } = useTranslation();
-  const { deviceInfo, links } = useServices();
+  const { billing, deviceInfo, links } = useServices();
   return (
     <ListRow
       icon={Crown}
@@ -56,7 +52,7 @@ function SubscriptionRow(): ReactNode {
       <LinkButton
         icon={ExternalLink}
         label={t('account.deletion.subscription.manage')}
-        onPress={() => links.openUrl(SUBSCRIPTIONS_URLS[deviceInfo.platform])}
+        onPress={() => links.openUrl(SUBSCRIPTIONS_URLS[billing.store])}
         className="-my-2 self-start"
       />
     </ListRow>

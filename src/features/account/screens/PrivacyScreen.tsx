@@ -1,4 +1,5 @@
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import Crown from 'lucide-react-native/icons/crown';
 import FileText from 'lucide-react-native/icons/file-text';
 import Image from 'lucide-react-native/icons/image';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -43,6 +44,7 @@ const SECTIONS = [
       { name: 'ai', icon: Sparkles },
       { name: 'location', icon: MapPin },
       { name: 'voice', icon: Mic },
+      { name: 'purchase', icon: Crown },
     ],
   },
 ] as const;
