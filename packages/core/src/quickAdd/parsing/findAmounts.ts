@@ -13,11 +13,14 @@ function isMeasure(clause: readonly Token[], index: number): boolean {
   return hasRole(nextToken, 'unit', 'period');
 }
 
-/** "iPhone 15", or a word such as مية that is a number only where nothing else is. */
+/** The 15 of "iPhone 15 case", or a word such as مية where the other amounts are written differently. */
 function isUnlikelyAmount(clause: readonly Token[], token: Token): boolean {
   const previousToken = clause[clause.indexOf(token) - 1];
+  if (token === clause.at(-1) || hasRole(previousToken, 'priceMarker')) return false;
   if (hasRole(previousToken, 'label')) return readCount(token, MAX_MODEL_NUMBER) !== undefined;
-  return token.isDoubtful === true && !hasRole(previousToken, 'priceMarker') && !isVerb(previousToken);
+  if (!token.isDoubtful) return false;
+  const isPlainSpeech = clause.every((other) => other.role !== 'priceMarker' && (!isNumber(other) || other.isSpelled));
+  return !isPlainSpeech || Number(token.text) <= MAX_QUANTITY;
 }
 
 /** Whether `number` counts the things that `nextNumber` pays for. `item` starts after the previous amount. */
@@ -46,29 +49,37 @@ function isQuantity(item: readonly Token[], number: Token, nextNumber: Token | u
 /** Ranks the numbers of one item. A small whole number is more often a count than a price. */
 function scoreAmount(clause: readonly Token[], token: Token): number {
   if (token.currencies) return 3;
-  if (hasRole(clause[clause.indexOf(token) - 1], 'priceMarker')) return 2;
+  const index = clause.indexOf(token);
+  if (hasRole(clause[index - 1], 'priceMarker') || hasRole(clause[index + 1], 'each')) return 2;
   return readCount(token, MAX_QUANTITY) === undefined ? 1 : 0;
 }
 
-function startsNewItem(tokensSinceAmount: readonly Token[]): boolean {
-  return tokensSinceAmount.some((token) => isDescription(token) || isVerb(token) || token.hasConjunction);
+/** Two numbers belong to different items only when each can have a description, or a verb or "و" lies between them. */
+function startsNewItem(clause: readonly Token[], previousAmount: Token, number: Token): boolean {
+  const startIndex = clause.indexOf(previousAmount) + 1;
+  const endIndex = clause.indexOf(number) + 1;
+  const gap = clause.slice(startIndex, endIndex);
+  if (gap.some((token) => isVerb(token) || token.hasConjunction)) return true;
+  return gap.some(isDescription) && [...clause.slice(0, startIndex), ...clause.slice(endIndex)].some(isDescription);
+}
+
+function listCandidates(clause: readonly Token[]): Token[] {
+  const numbers = clause.filter((token, index) => isNumber(token) && !isMeasure(clause, index));
+  const likelyNumbers = numbers.filter((token) => !isUnlikelyAmount(clause, token));
+  if (likelyNumbers.length > 0) return likelyNumbers;
+  // "one coffee" has no amount.
+  return numbers.filter((token) => !token.isDoubtful || !isDescription(clause[clause.indexOf(token) + 1]));
 }
 
 /** Returns one number per item of `clause`: its price. Speech has no commas, so a clause can hold several items. */
 export function findAmounts(clause: readonly Token[]): Token[] {
-  const numbers = clause.filter((token, index) => isNumber(token) && !isMeasure(clause, index));
-  const likelyNumbers = numbers.filter((token) => !isUnlikelyAmount(clause, token) || token === clause.at(-1));
-  const candidates =
-    likelyNumbers.length > 0
-      ? likelyNumbers
-      : numbers.filter((token) => !token.isDoubtful || !isDescription(clause[clause.indexOf(token) + 1]));
-
+  const candidates = listCandidates(clause);
   const amounts: Token[] = [];
   for (const [candidateIndex, number] of candidates.entries()) {
     const previousAmount = amounts.at(-1);
     const item = previousAmount ? clause.slice(clause.indexOf(previousAmount) + 1) : clause;
     if (isQuantity(item, number, candidates[candidateIndex + 1])) continue;
-    if (!previousAmount || startsNewItem(item.slice(0, item.indexOf(number) + 1))) amounts.push(number);
+    if (!previousAmount || startsNewItem(clause, previousAmount, number)) amounts.push(number);
     else if (scoreAmount(clause, number) >= scoreAmount(clause, previousAmount)) amounts.splice(-1, 1, number);
   }
   return amounts;

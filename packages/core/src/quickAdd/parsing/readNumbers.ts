@@ -109,6 +109,12 @@ function readNumber(tokens: readonly Token[], index: number, currency: string): 
   const whole = readWholeNumber(tokens, index);
   if (!whole) return undefined;
   const nextToken = tokens[whole.endIndex];
+  if (nextToken?.text === '+') {
+    // "lunch 120+15" is a sum, but "lunch 120 + 2 coffees 90" starts another item.
+    const addend = readNumber(tokens, whole.endIndex + 1, currency);
+    if (!addend || isDescription(tokens[addend.endIndex])) return whole;
+    return { value: whole.value.plus(addend.value), endIndex: addend.endIndex };
+  }
   if (hasRole(nextToken, 'decimalPoint')) {
     const { digits, endIndex } = readDecimals(tokens, whole.endIndex + 1);
     return digits === '' ? whole : { value: whole.value.plus(`0.${digits}`), endIndex };
@@ -139,7 +145,7 @@ function matchNumber(tokens: readonly Token[], index: number, currency: string):
   }
   if (!token || !number) return undefined;
   const isDoubtful = tokenCount === 1 && (token.role === 'fraction' || getAmbiguousWords().has(token.text));
-  return { role: 'number', text: formatValue(number.value), tokenCount, isDoubtful };
+  return { role: 'number', text: formatValue(number.value), tokenCount, isDoubtful, isSpelled: token.role !== 'digits' };
 }
 
 /** Turns digits, number words and mixtures such as "2.5k" into `number` tokens. */

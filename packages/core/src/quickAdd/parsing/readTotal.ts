@@ -1,7 +1,7 @@
 import type { TextSpan } from '../../text';
 import { formatValue, readValue } from './readNumbers';
 import type { ItemTokens } from './splitItems';
-import { hasRole, readCount, type Token } from './token';
+import { hasRole, isNumber, readCount, type Token } from './token';
 
 const MAX_QUANTITY = 999;
 
@@ -14,17 +14,18 @@ export interface ItemAmount {
 }
 
 /** Returns the count that multiplies a unit price: "3 x 50" and "3 coffees 45 each", but not "3 coffees 135". */
-function findQuantity(tokens: readonly Token[], amount: Token): number | undefined {
+function findQuantity(tokens: readonly Token[], amount: Token): Token | undefined {
   const index = tokens.indexOf(amount);
-  if (hasRole(tokens[index - 1], 'times')) return readCount(tokens[index - 2], MAX_QUANTITY);
-  if (hasRole(tokens[index + 1], 'times')) return readCount(tokens[index + 2], MAX_QUANTITY);
-  if (!tokens.some((token) => token.role === 'each' || token.text === '@')) return undefined;
-  return tokens.slice(0, index).flatMap((token) => readCount(token, MAX_QUANTITY) ?? [])[0];
+  if (hasRole(tokens[index + 1], 'times')) return tokens[index + 2];
+  if (hasRole(tokens[index - 1], 'times') && isNumber(tokens[index - 2])) return tokens[index - 2];
+  const isUnitPrice = hasRole(tokens[index - 1], 'times') || tokens.some(({ role, text }) => role === 'each' || text === '@');
+  if (!isUnitPrice) return undefined;
+  return tokens.find((token, tokenIndex) => token !== amount && !hasRole(tokens[tokenIndex - 1], 'label') && readCount(token, MAX_QUANTITY));
 }
 
 export function readTotal({ tokens, amount }: ItemTokens): ItemAmount | undefined {
   if (!amount) return undefined;
-  const quantity = findQuantity(tokens, amount);
+  const quantity = readValue(findQuantity(tokens, amount));
   const total = quantity === undefined ? undefined : readValue(amount)?.times(quantity);
   return {
     digits: total ? formatValue(total) : amount.text,

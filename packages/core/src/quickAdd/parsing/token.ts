@@ -11,6 +11,8 @@ export interface Token extends TextSpan, Omit<Meaning, 'role'> {
   text: string;
   /** A `number` that may be an ordinary word or a part of one. */
   isDoubtful?: boolean;
+  /** A `number` that starts with a word. */
+  isSpelled?: boolean;
   /** The conjunction و is attached to its front, outside the span. */
   hasConjunction?: boolean;
 }
