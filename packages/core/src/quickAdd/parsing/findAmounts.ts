@@ -1,7 +1,7 @@
 import { hasRole, isDescription, isNumber, isVerb, readCount, type Token } from './token';
 
 const MAX_QUANTITY = 12;
-const MAX_LEADING_QUANTITY = 50;
+const MAX_BULK_QUANTITY = 500;
 const MAX_MODEL_NUMBER = 365;
 const ENGLISH_PLURAL = /[a-rtv-z]s$/;
 const LATIN_LETTER = /[a-z]/;
@@ -38,12 +38,12 @@ function isQuantity(item: readonly Token[], number: Token, nextNumber: Token | u
     const canBeCounted = isPlural || !LATIN_LETTER.test(noun.text);
     return readCount(number, MAX_QUANTITY) !== undefined && isNextMarked && canBeCounted;
   }
-  if (isNextMarked) return readCount(number, MAX_MODEL_NUMBER) !== undefined;
+  if (isNextMarked) return readCount(number, MAX_QUANTITY) !== undefined;
   // In "5 coffee 10 taxi", each number comes before its own description.
   const wordAfterNext = item[nextIndex + 1];
   const isAmountFirst = isDescription(wordAfterNext) && !wordAfterNext?.hasConjunction && !isNumber(item.at(-1));
   if (isAmountFirst) return isPlural && readCount(number, MAX_QUANTITY) !== undefined;
-  return readCount(number, isVerb(item[index - 1]) ? MAX_QUANTITY : MAX_LEADING_QUANTITY) !== undefined;
+  return readCount(number, isPlural && !isVerb(item[index - 1]) ? MAX_BULK_QUANTITY : MAX_QUANTITY) !== undefined;
 }
 
 /** Ranks the numbers of one item. A small whole number is more often a count than a price. */

@@ -6,6 +6,10 @@ import { hasRole, type Role, type Token } from './token';
 
 /** A word with the preposition ل, but not لابتوب, لعبة or لبس. */
 const RECIPIENT = /^ل(?!اب ?توب|اب$|عب|بس)/;
+const IMPLIED_DESTINATION_TYPES: Partial<Record<Role, WalletHint['type']>> = {
+  withdrawalVerb: 'cash',
+  cardRepayment: 'card',
+};
 
 export interface KindReading {
   /** Undefined when the wording leaves it to the category. */
@@ -22,9 +26,11 @@ function selectWalletHint(tokens: readonly Token[]): WalletHint | undefined {
 }
 
 function readOwnMovement(tokens: readonly Token[]): KindReading | undefined {
-  if (tokens.some(({ role }) => role === 'withdrawalVerb')) {
-    const wallet = selectWalletHint(tokens.filter((token) => token.wallet?.type !== 'cash')) ?? { type: 'bank' };
-    return { kind: 'transfer', wallet, destinationWallet: { type: 'cash' } };
+  const [type] = tokens.flatMap(({ role }) => IMPLIED_DESTINATION_TYPES[role] ?? []);
+  if (type) {
+    const wallet = selectWalletHint(tokens.filter((token) => token.wallet?.type !== type)) ?? { type: 'bank' };
+    const destinationWallet = selectWalletHint(tokens.filter((token) => token.wallet?.type === type)) ?? { type };
+    return { kind: 'transfer', wallet, destinationWallet };
   }
   const words = tokens.filter(({ role }) => role !== 'filler');
   const destination = words.find((token, index) => token.wallet && hasRole(words[index - 1], 'destination'));
@@ -43,6 +49,7 @@ function readStatedKind({ tokens, amount }: ItemTokens): EntryKind | undefined {
   if (isSentToRecipient(tokens, amount)) return 'expense';
 
   const verb = tokens.find((token) => hasRole(token, 'expenseVerb', 'incomeVerb', 'incomeWord'));
+  if (verb?.role === 'incomeVerb' && includesRole('billWord')) return 'expense';
   if (verb) return verb.role === 'expenseVerb' ? 'expense' : 'income';
   const tokenBeforeAmount = amount && tokens[tokens.indexOf(amount) - 1];
   const hasPlusSign = tokenBeforeAmount?.text === '+' && tokenBeforeAmount.end === amount?.start;

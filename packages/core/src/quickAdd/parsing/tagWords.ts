@@ -10,7 +10,15 @@ const MAX_PHRASE_WORD_COUNT = 5;
 const MIN_STEM_LENGTH = 2;
 const ARTICLE = /^ال/;
 /** The roles that can follow the article, or an attached ب or ل. */
-const ROLES_AFTER_ARTICLE: readonly Role[] = ['wallet', 'relativeDay', 'expenseWord', 'refundWord', 'label', 'word'];
+const ROLES_AFTER_ARTICLE: readonly Role[] = [
+  'wallet',
+  'relativeDay',
+  'billWord',
+  'expenseWord',
+  'refundWord',
+  'label',
+  'word',
+];
 const ROLES_AFTER_BA: readonly Role[] = ['numberWord', 'scale', 'fraction', 'currency', 'wallet', 'relativeDay'];
 
 const getWawInitialWords = createLazyGetter(() => new Set(parseTermList(WAW_INITIAL_WORDS).map(normalizeForSearch)));
@@ -63,11 +71,24 @@ function splitPrefixes(token: Token, nextTokens: readonly Token[], lexicon: Lexi
   return isPrefixed ? [{ ...token, text: prefix, end: word.start }, word] : [token];
 }
 
+/** "k" is a scale only after a number, and "m" only when it touches one: "vitamin K" and "20 M&S" have none. */
+function isOrdinaryLetter(tokens: readonly Token[], index: number, lexicon: Lexicon): boolean {
+  const [previousToken, token] = [tokens[index - 1], tokens[index]];
+  if (token?.text === 'm') return previousToken?.role !== 'digits' || previousToken.end !== token.start;
+  return (
+    token?.text === 'k' && previousToken?.role !== 'digits' && lexicon(previousToken?.text ?? '')?.role !== 'numberWord'
+  );
+}
+
 /** Gives each phrase of the vocabulary one token with its meaning. */
 export function tagWords(tokens: readonly Token[], lexicon: Lexicon): Token[] {
   const words = mergeTokens(tokens, (index) => matchArabiziWord(tokens.slice(index, index + 2), lexicon));
   const stems = words.flatMap((word, index) =>
     splitPrefixes(word, words.slice(index + 1, index + MAX_PHRASE_WORD_COUNT), lexicon),
   );
-  return mergeTokens(stems, (index) => matchPhrase(stems.slice(index, index + MAX_PHRASE_WORD_COUNT), lexicon));
+  return mergeTokens(stems, (index) =>
+    isOrdinaryLetter(stems, index, lexicon)
+      ? undefined
+      : matchPhrase(stems.slice(index, index + MAX_PHRASE_WORD_COUNT), lexicon),
+  );
 }

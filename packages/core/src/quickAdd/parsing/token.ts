@@ -22,7 +22,15 @@ export interface TokenMatch extends Partial<Token> {
   tokenCount: number;
 }
 
-const DESCRIPTION_ROLES: readonly Role[] = ['word', 'label', 'expenseWord', 'incomeWord', 'refundWord'];
+const DESCRIPTION_ROLES: readonly Role[] = [
+  'word',
+  'label',
+  'cardRepayment',
+  'billWord',
+  'expenseWord',
+  'incomeWord',
+  'refundWord',
+];
 const VERB_ROLES: readonly Role[] = ['expenseVerb', 'incomeVerb', 'receiveVerb', 'transferVerb', 'withdrawalVerb'];
 const LINKING_ROLES: readonly Role[] = [
   'filler',

@@ -32,8 +32,10 @@ const STATED_PARTS: readonly StatedPart[] = [
   { readPart: ({ time }) => time, fields: ['time'] },
 ];
 
+/** When typing splits an edited row in two, the edit stays with the part that has its last character. */
 export function isEditOfItem(edit: RowEdit, { span }: QuickAddItem): boolean {
-  return edit.span.start < span.end && span.start < edit.span.end;
+  // Deleting a row's last word leaves a space at the end of the edit's span.
+  return span.start < edit.span.end && edit.span.end <= span.end + 1;
 }
 
 /** Returns the edited fields of `item`, except those whose words the user has retyped since. */

@@ -36,7 +36,9 @@ export type GrammarRole =
   /** Means income only with a payer: "transfer from Sara". */
   | 'transferVerb'
   | 'withdrawalVerb'
-  /** Unlike a verb, these three stay in the description. */
+  | 'cardRepayment'
+  /** Means an expense even when it is "received". Unlike a verb, it and the next three stay in the description. */
+  | 'billWord'
   | 'expenseWord'
   | 'incomeWord'
   | 'refundWord';

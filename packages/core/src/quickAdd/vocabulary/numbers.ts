@@ -44,7 +44,7 @@ export const NUMBER_WORDS: Record<number, TermList> = {
 export const SCALE_WORDS: Record<number, TermList> = {
   100: `hundred, مائة, مئة, مية, ميت, ميات, meya, miya, mya, meet`,
   1000: `thousand, grand, k, ألف, ألفا, آلاف, تلاف, تالاف, alf, alaf, talaf, mille`,
-  1_000_000: `million, millions, مليون, ملايين, ملاين, melyon, malyon`,
+  1_000_000: `million, millions, m, مليون, ملايين, ملاين, melyon, malyon`,
 };
 
 export const FRACTION_WORDS: Record<number, TermList> = {
@@ -54,4 +54,4 @@ export const FRACTION_WORDS: Record<number, TermList> = {
 
 /** Number words that also mean "water", "lady", "pair", "price" or "a". */
 export const AMBIGUOUS_NUMBER_WORDS: TermList = `
-  one, grand, k, مية, ميت, ست, زوج, تمن, ثلث, واحد, واحدة, وحدة, meya, meet, mille`;
+  one, grand, مية, ميت, ست, زوج, تمن, ثلث, واحد, واحدة, وحدة, meya, meet, mille`;

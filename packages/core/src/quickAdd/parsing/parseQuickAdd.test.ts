@@ -1,0 +1,199 @@
+import fc from 'fast-check';
+
+import { buildTestData } from '../../testing';
+import { MAX_QUICK_ADD_LENGTH, parseQuickAdd } from './parseQuickAdd';
+
+/** A Friday. */
+const TODAY = '2027-01-15';
+const data = buildTestData();
+
+function parseItems(text: string) {
+  return parseQuickAdd(data, text, TODAY);
+}
+
+function summarizeItems(text: string) {
+  return parseItems(text).map(({ description, amount }) => `${description}=${amount?.digits ?? '?'}`);
+}
+
+describe('items', () => {
+  test.each([
+    ['tea 15, bus 9', ['Tea=15', 'Bus=9']],
+    ['tea15,bus90', ['Tea=15', 'Bus=90']],
+    ['tea 15 and bus 9', ['Tea=15', 'Bus=9']],
+    ['tea 15\nbus 9', ['Tea=15', 'Bus=9']],
+    ['شاي ١٥، باص ٩', ['شاي=15', 'باص=9']],
+    ['shay 15 w otobis 9', ['Shay=15', 'Otobis=9']],
+    ['shay 15,3aseer 40', ['Shay=15', '3aseer=40']],
+  ])('a separator splits %j', (text, expected) => {
+    expect(summarizeItems(text)).toEqual(expected);
+  });
+
+  test.each([
+    ['sofa 7,400', ['Sofa=7,400']],
+    ['sandals three hundred and ten', ['Sandals=310']],
+    ['marks and spencer 900', ['Marks and spencer=900']],
+    ['ورد ١٠٠', ['ورد=100']],
+    ['عيش وجبنة ٥٠', ['عيش وجبنة=50']],
+  ])('a separator inside a number, word or name does not split %j', (text, expected) => {
+    expect(summarizeItems(text)).toEqual(expected);
+  });
+
+  test.each([
+    ['بيض ٦٠ وبصل ٢٠ ولبن ٤٥', ['بيض=60', 'بصل=20', 'لبن=45']],
+    ['ورد ١٠٠ وورق ٥٠', ['ورد=100', 'ورق=50']],
+    ['٥٠ شاي وباص ٨٠', ['شاي=50', 'باص=80']],
+    ['شاي ١٥ وباص', ['شاي=15', 'باص=?']],
+    ['دفعت خمسين جنيه شاي وتمانين باص', ['شاي=50', 'باص=80']],
+  ])('an attached و after an amount splits %j', (text, expected) => {
+    expect(summarizeItems(text)).toEqual(expected);
+  });
+
+  test.each([
+    ['tea fifteen bus ninety five', ['Tea=15', 'Bus=95']],
+    ['5 tea 10 bus', ['Tea=5', 'Bus=10']],
+    ['I spent 45 on tea 80 on a bus', ['Tea=45', 'Bus=80']],
+    ['tea 15 at Costa bus 9', ['Tea at Costa=15', 'Bus=9']],
+    ['tea 15 2 cakes 60', ['Tea=15', '2 cakes=60']],
+    ['باص مية شاي خمسين', ['باص=100', 'شاي=50']],
+  ])('speech without commas splits %j', (text, expected) => {
+    expect(summarizeItems(text)).toEqual(expected);
+  });
+
+  test.each([
+    ['4 juices 120', '4 juices=120'],
+    ['4 juices 120 at Costa', '4 juices at Costa=120'],
+    ['bought 30 eggs for 150', '30 eggs=150'],
+    ['dinner 640 for 4', 'Dinner for 4=640'],
+    ['iPhone 15 case 350', 'iPhone 15 case=350'],
+    ['vitamin d3 drops 90', 'Vitamin d3 drops=90'],
+    ['نص كيلو لحمة ٢٢٠', 'نص كيلو لحمة=220'],
+    ['ازازة مية كبيرة ١٠', 'ازازة مية كبيرة=10'],
+    ['بنزين ٩٥ ب٧', 'بنزين ٩٥=7'],
+    ['dafa3t 200 lel 7alla2', '7alla2=200'],
+    ['socks 200 H&M', 'Socks H&M=200'],
+  ])('a quantity or a part of a name is not the amount of %j', (text, expected) => {
+    expect(summarizeItems(text)).toEqual([expected]);
+  });
+
+  test.each(['pharmacy', 'one coffee', 'hotel 3 nights', 'vitamin k'])('%j has no amount', (text) => {
+    expect(parseItems(text).map(({ amount }) => amount)).toEqual([undefined]);
+  });
+
+  test('a clause with only a date or wallet joins its neighbour', () => {
+    expect(parseItems('yesterday, tea 15, by card')).toMatchObject([
+      { description: 'Tea', date: { value: '2027-01-14' }, wallet: { type: 'card' } },
+    ]);
+  });
+});
+
+describe('amounts', () => {
+  test.each([
+    ['3.2k', '3200'],
+    ['1.5m', '1500000'],
+    ['fifteen hundred', '1500'],
+    ['two and a half thousand', '2500'],
+    ['six point two five', '6.25'],
+    ['nine dollars and five cents', '9.05'],
+    ['3 pounds 50', '3.5'],
+    ['120+15', '135'],
+    ['3 x 40', '120'],
+    ['3 at 40 each', '120'],
+    ['بسبعة وتلاتين', '37'],
+    ['خمسة عشر', '15'],
+    ['ألفين ونص', '2500'],
+    ['مية وعشرين ألف', '120000'],
+    ['١٢ ألف و٥٠٠', '12500'],
+    ['عشرة إلا ربع', '9.75'],
+    ['دينار ونص', '1.5'],
+    ['٥ دنانير و٢٥٠ فلس', '5.25'],
+    ['بدرهمين', '2'],
+    ['b khamseen', '50'],
+  ])('reads %j as %s', (amountText, expected) => {
+    expect(parseItems(`gift ${amountText}`)).toMatchObject([{ amount: { digits: expected } }]);
+  });
+
+  test.each([
+    ['EGP', '450'],
+    ['USD', '4.5'],
+  ])('reads "four fifty" in %s as %s', (currency, expected) => {
+    const [item] = parseQuickAdd(buildTestData({}, { currency }), 'tea four fifty', TODAY);
+
+    expect(item?.amount?.digits).toBe(expected);
+  });
+
+  test('the span of an amount indexes the text as typed', () => {
+    const text = '  شايٌ   بـ ١٥ جنيه';
+    const span = parseItems(text)[0]?.amount?.span;
+
+    expect(text.slice(span?.start, span?.end)).toBe('١٥ جنيه');
+  });
+});
+
+describe('dates', () => {
+  test.each([
+    ['last night', '2027-01-14'],
+    ['البارح', '2027-01-14'],
+    ['awel embare7', '2027-01-13'],
+    ['three days ago', '2027-01-12'],
+    ['من ٤ أيام', '2027-01-11'],
+    ['on Monday', '2027-01-11'],
+    ['يوم الاتنين', '2027-01-11'],
+    ['on Friday', '2027-01-15'],
+    ['last Friday', '2027-01-08'],
+    ['on the 20th', '2026-12-20'],
+    ['on 28 Dec', '2026-12-28'],
+    ['3/1', '2027-01-03'],
+  ])('reads %j as %s', (dateText, value) => {
+    expect(parseItems(`tea 45 ${dateText}`)).toMatchObject([
+      { description: 'Tea', amount: { digits: '45' }, date: { value } },
+    ]);
+  });
+
+  test.each(['tea 45 31/2', 'gym march 15', 'black friday tv 9000', 'غدا ١٥٠'])('finds no date in %j', (text) => {
+    expect(parseItems(text)[0]?.date).toBeUndefined();
+  });
+
+  test('an opening date holds for the later items', () => {
+    expect(parseItems('yesterday tea 15, bus 9')[1]?.date?.value).toBe('2027-01-14');
+  });
+
+  test('a closing date holds only for its own item', () => {
+    expect(parseItems('tea 15 yesterday, bus 9')[1]?.date).toBeUndefined();
+  });
+
+  test('a time of day is not the amount', () => {
+    expect(parseItems('bus 9 at 10pm')).toMatchObject([{ amount: { digits: '9' }, time: '22:00' }]);
+  });
+});
+
+test.each([
+  ['got 200 from dad', 'income'],
+  ['got groceries 200', undefined],
+  ['+200 tutoring', 'income'],
+  ['بعت الموبايل ٣٠٠٠', 'income'],
+  ['بعت لماما ٥٠٠', 'expense'],
+  ['جالي فاتورة الغاز ٩٠', 'expense'],
+  ['راتب السواق ٢٠٠٠', 'expense'],
+  ['noon refund 300', 'refund'],
+  ['سحبت ٢٠٠٠', 'transfer'],
+  ['credit card payment 900', 'transfer'],
+  ['moved 900 from bank to cash', 'transfer'],
+])('the wording of %j states the kind %s', (text, expected) => {
+  expect(parseItems(text).map(({ kind }) => kind)).toEqual([expected]);
+});
+
+test('refuses a text above the length limit', () => {
+  expect(() => parseItems('a'.repeat(MAX_QUICK_ADD_LENGTH + 1))).toThrow(RangeError);
+});
+
+test('the items of any text are in order and do not overlap', () => {
+  const words = 'tea,2,45,1.5,k,x,+,and,و,وشاي,بمية,نص,إلا,دينار,$,at,each,yesterday,cash,point,five,،,paid'.split(',');
+  fc.assert(
+    fc.property(fc.array(fc.constantFrom(...words), { maxLength: 12 }), (parts) => {
+      const offsets = parseItems(parts.join(' ')).flatMap(({ span }) => [span.start, span.end]);
+
+      expect(offsets).toEqual([...offsets].sort((first, second) => first - second));
+    }),
+    { numRuns: 3000, seed: 1 },
+  );
+});
