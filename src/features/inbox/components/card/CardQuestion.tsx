@@ -8,6 +8,7 @@ import { Button, Chip, ChipRow, Text } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useServices } from '../../../../services/services';
+import { usePersonalAccountData, useRecordStore } from '../../../../storage';
 import { useUndoableCommit } from '../../../undo/useUndoableCommit';
 import type { AcceptingSectionProps } from './cardProps';
 
@@ -67,6 +68,21 @@ function UnknownLast4Chips({
   );
 }
 
+function AddWalletChip(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { setActiveLedger } = useRecordStore();
+  const { ledger } = usePersonalAccountData();
+
+  // WalletForm writes to the active ledger, and a capture posts only to the personal one.
+  async function openWalletForm(): Promise<void> {
+    await setActiveLedger(ledger.id);
+    navigation.navigate('WalletForm');
+  }
+
+  return <Chip icon={Plus} label={t('transactions.form.addWallet')} onPress={openWalletForm} />;
+}
+
 /** The one-tap answers to the review's question. */
 export function CardQuestion({
   capture,
@@ -74,7 +90,6 @@ export function CardQuestion({
   onAccept,
 }: AcceptingSectionProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
 
   if (question?.kind === 'unknownLast4') return <UnknownLast4Chips captureId={capture.id} question={question} />;
   if (question?.kind === 'possibleDuplicate') {
@@ -95,9 +110,7 @@ export function CardQuestion({
       {question.walletOptions.map(({ id, name }) => (
         <Chip key={id} label={name} onPress={() => onAccept({ walletId: id })} />
       ))}
-      {question.walletOptions.length === 0 && (
-        <Chip icon={Plus} label={t('transactions.form.addWallet')} onPress={() => navigation.navigate('WalletForm')} />
-      )}
+      {question.walletOptions.length === 0 && <AddWalletChip />}
     </ChipRow>
   );
 }
