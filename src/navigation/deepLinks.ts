@@ -1,5 +1,61 @@
-export type DeepLink = { target: 'home' | 'budgets' | 'inbox' };
+import { PRO_FEATURES } from '@safi/core/pro';
+import { z } from 'zod';
 
-export function createDeepLinkUrl(link: DeepLink): string {
-  return `safi://${link.target}`;
+import type { StackRoute } from '../features/home/stackRoute';
+
+export const MAX_URL_LENGTH = 8192;
+export const MAX_LINK_TEXT_LENGTH = 500;
+/** Captures the target and the query string. */
+const URL_PATTERN = /^safi:\/\/(\w+)\/?(?:\?([^#]*))?$/;
+
+/** Any app or web page can send a link, so a destination only displays something and never writes a record. */
+export type LinkDestination = { route: StackRoute } | { quickAdd: { text?: string; isVoice?: boolean } };
+
+function defineLink<Shape extends z.ZodRawShape>(
+  parameters: Shape,
+  getDestination: (parameters: z.output<z.ZodObject<Shape>>) => LinkDestination,
+): z.ZodType<LinkDestination, z.input<z.ZodObject<Shape>>> {
+  return z.object(parameters).transform(getDestination);
+}
+
+function defineStaticLink(destination: LinkDestination): z.ZodType<LinkDestination, object> {
+  return defineLink({}, () => destination);
+}
+
+/** `safi://<target>?<parameters>`. Native code and users' shortcuts contain the targets, so none may be renamed. */
+const DEEP_LINKS = {
+  home: defineStaticLink({ route: ['Tabs', { screen: 'Home' }] }),
+  activity: defineStaticLink({ route: ['Tabs', { screen: 'Activity' }] }),
+  budgets: defineStaticLink({ route: ['Tabs', { screen: 'Budgets' }] }),
+  inbox: defineStaticLink({ route: ['ReviewInbox'] }),
+  goals: defineStaticLink({ route: ['Goals'] }),
+  income: defineStaticLink({ route: ['TransactionForm', { type: 'income' }] }),
+  speak: defineStaticLink({ quickAdd: { isVoice: true } }),
+  add: defineLink({ text: z.string().max(MAX_LINK_TEXT_LENGTH).optional() }, (quickAdd) => ({ quickAdd })),
+  pro: defineLink({ feature: z.enum(PRO_FEATURES) }, (parameters) => ({ route: ['Pro', parameters] })),
+};
+
+type LinkTarget = keyof typeof DEEP_LINKS;
+
+export type DeepLink = {
+  [Target in LinkTarget]: { target: Target } & z.input<(typeof DEEP_LINKS)[Target]>;
+}[LinkTarget];
+
+function isLinkTarget(name: string): name is LinkTarget {
+  return Object.keys(DEEP_LINKS).includes(name);
+}
+
+export function createDeepLinkUrl({ target, ...parameters }: DeepLink): string {
+  const query = Object.entries<string | undefined>(parameters)
+    .flatMap(([name, value]) => (value === undefined ? [] : `${name}=${encodeURIComponent(value)}`))
+    .join('&');
+  return query ? `safi://${target}?${query}` : `safi://${target}`;
+}
+
+/** Returns undefined for an unknown target, an invalid parameter, or a `url` longer than `MAX_URL_LENGTH`. */
+export function parseDeepLinkUrl(url: string): LinkDestination | undefined {
+  if (url.length > MAX_URL_LENGTH) return undefined;
+  const [, target = '', query = ''] = URL_PATTERN.exec(url) ?? [];
+  if (!isLinkTarget(target)) return undefined;
+  return DEEP_LINKS[target].safeParse(Object.fromEntries(new URLSearchParams(query))).data;
 }

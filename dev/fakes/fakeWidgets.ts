@@ -1,0 +1,27 @@
+import type { Widgets } from '../../src/services/widgets';
+import type { WidgetName, WidgetSnapshot } from '../../src/services/widgetSnapshot';
+
+export interface FakeWidgets extends Widgets {
+  publishCount: number;
+  latestSnapshot?: WidgetSnapshot;
+  pinnedNames: WidgetName[];
+  isPinSupported: boolean;
+}
+
+export function createFakeWidgets(): FakeWidgets {
+  const widgets: FakeWidgets = {
+    publishCount: 0,
+    pinnedNames: [],
+    isPinSupported: true,
+    publishSnapshot: (snapshot) => {
+      widgets.publishCount += 1;
+      widgets.latestSnapshot = snapshot;
+      return Promise.resolve();
+    },
+    requestPin: (widgetName) => {
+      if (widgets.isPinSupported) widgets.pinnedNames.push(widgetName);
+      return Promise.resolve(widgets.isPinSupported);
+    },
+  };
+  return widgets;
+}

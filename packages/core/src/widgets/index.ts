@@ -1,0 +1,2 @@
+export * from './widgetGoals';
+export * from './widgetTimeline';

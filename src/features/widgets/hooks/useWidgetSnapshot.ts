@@ -1,0 +1,20 @@
+import { listWidgetGoals } from '@safi/core/widgets';
+import { useDeferredValue, useMemo } from 'react';
+
+import { usePreferences } from '../../../preferences';
+import type { WidgetSnapshot } from '../../../services/widgetSnapshot';
+import { useToday } from '../../../session';
+import { useAccountData } from '../../../storage';
+import { buildSnapshot } from '../snapshot/buildSnapshot';
+
+/** The snapshot of the active ledger, which is the one that Home shows. */
+export function useWidgetSnapshot(): WidgetSnapshot {
+  // The screen that made a change renders before the snapshot is rebuilt.
+  const data = useDeferredValue(useAccountData());
+  const preferences = usePreferences((state) => state);
+  const today = useToday();
+  return useMemo(
+    () => buildSnapshot({ data, goals: listWidgetGoals(data), preferences, today }),
+    [data, preferences, today],
+  );
+}

@@ -1,0 +1,45 @@
+import type { AccountData, Language } from '@safi/core/records';
+import type { WidgetFigures } from '@safi/core/widgets';
+
+import type { Formatter } from '../../../i18n/formatter';
+import type { Translator } from '../../../i18n/translator';
+import { createDeepLinkUrl, type DeepLink } from '../../../navigation/deepLinks';
+import type { WidgetContent, WidgetIconName, WidgetName } from '../../../services/widgetSnapshot';
+
+export interface ContentContext {
+  data: AccountData;
+  language: Language;
+  areAmountsHidden: boolean;
+  t: Translator;
+  formatter: Formatter;
+}
+
+const MESSAGES = {
+  signedOut: { icon: 'lock', link: { target: 'home' } },
+  expired: { icon: 'refresh', link: { target: 'home' } },
+  locked: { icon: 'lock', link: { target: 'pro', feature: 'proWidgets' } },
+  noTarget: { icon: 'target', link: { target: 'budgets' } },
+  noBudget: { icon: 'add', link: { target: 'budgets' } },
+  noGoal: { icon: 'target', link: { target: 'goals' } },
+} satisfies Record<string, { icon: WidgetIconName; link: DeepLink }>;
+
+export type MessageName = keyof typeof MESSAGES;
+
+export function buildMessageContent(t: Translator, widgetName: WidgetName, messageName: MessageName): WidgetContent {
+  const { icon, link } = MESSAGES[messageName];
+  const text = t(`widgets.messages.${messageName}`);
+  return {
+    title: t(`widgets.titles.${widgetName}`),
+    summary: text,
+    url: createDeepLinkUrl(link),
+    isHero: widgetName === 'SafeToSpend',
+    message: { icon, text },
+  };
+}
+
+/** Returns the days left in the period, or a warning when its totals lack an exchange rate. */
+export function describePeriod({ t, data }: ContentContext, { safeToSpend }: WidgetFigures): string {
+  if (safeToSpend.missingRateCount > 0) return t('widgets.rateMissing');
+  const key = data.ledger.monthStartDay === 1 ? 'home.hero.daysLeft' : 'home.hero.daysToPayday';
+  return t(key, { count: safeToSpend.remainingDayCount });
+}

@@ -1,0 +1,66 @@
+import { getCurrencyLabel } from '@safi/core/countries';
+import type { WidgetFigures } from '@safi/core/widgets';
+
+import { clampRatio } from '../../../components/charts/chartGeometry';
+import { createDeepLinkUrl } from '../../../navigation/deepLinks';
+import type { WidgetContent } from '../../../services/widgetSnapshot';
+import { buildMessageContent, describePeriod, type ContentContext } from './content';
+
+function buildFigureHeader(
+  { data, formatter, language }: ContentContext,
+  title: string,
+  amountMinor: number,
+): Pick<WidgetContent, 'title' | 'subtitle' | 'summary'> {
+  const { currency } = data.ledger;
+  return {
+    title,
+    subtitle: getCurrencyLabel(currency, language),
+    summary: formatter.formatDetails(formatter.formatMoney(amountMinor, currency), title),
+  };
+}
+
+export function buildSafeToSpendContent(context: ContentContext, figures: WidgetFigures): WidgetContent {
+  const { t, formatter, data } = context;
+  const { safeToSpend, dayProgress } = figures;
+  const { currency } = data.ledger;
+  if (!safeToSpend.hasTarget) return buildMessageContent(t, 'SafeToSpend', 'noTarget');
+  return {
+    ...buildFigureHeader(context, t('widgets.titles.SafeToSpend'), safeToSpend.amountMinor),
+    url: createDeepLinkUrl({ target: 'home' }),
+    isHero: true,
+    figure: {
+      amount: formatter.formatAmount(safeToSpend.amountMinor, currency),
+      caption: t('home.hero.spentToday', { amount: formatter.formatAmount(dayProgress.spentMinor, currency) }),
+      detail: describePeriod(context, figures),
+      ratio: clampRatio(dayProgress.spentRatio),
+    },
+  };
+}
+
+export function buildSpentTodayContent(context: ContentContext, figures: WidgetFigures): WidgetContent {
+  const { t, formatter, data } = context;
+  const { safeToSpend, dayProgress, dailySpentMinor } = figures;
+  const { currency } = data.ledger;
+  const maxSpentMinor = Math.max(1, ...dailySpentMinor);
+  return {
+    ...buildFigureHeader(context, t('widgets.titles.SpentToday'), dayProgress.spentMinor),
+    url: createDeepLinkUrl({ target: 'activity' }),
+    figure: {
+      amount: formatter.formatAmount(dayProgress.spentMinor, currency),
+      caption: t('widgets.spentInPeriod', { amount: formatter.formatAmount(safeToSpend.spentMinor, currency) }),
+      detail: describePeriod(context, figures),
+      ratio: clampRatio(dayProgress.spentRatio),
+      columnRatios: dailySpentMinor.map((spentMinor) => clampRatio(spentMinor / maxSpentMinor)),
+    },
+  };
+}
+
+export function buildSpokenAnswer(context: ContentContext, { safeToSpend, dayProgress }: WidgetFigures): string {
+  const { t, formatter, data, areAmountsHidden } = context;
+  if (areAmountsHidden) return t('widgets.answers.hidden');
+  if (!safeToSpend.hasTarget) return t('widgets.answers.noTarget');
+  return t('widgets.answers.safeToSpend', {
+    amount: formatter.formatMoney(safeToSpend.amountMinor, data.ledger.currency),
+    spent: formatter.formatMoney(dayProgress.spentMinor, data.ledger.currency),
+  });
+}

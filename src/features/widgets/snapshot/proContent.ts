@@ -1,0 +1,69 @@
+import type { BudgetProgress } from '@safi/core/budgets';
+import { getCategory } from '@safi/core/ledger';
+import type { WidgetFigures, WidgetGoal } from '@safi/core/widgets';
+
+import { clampRatio } from '../../../components/charts/chartGeometry';
+import { createDeepLinkUrl } from '../../../navigation/deepLinks';
+import type { WidgetContent, WidgetRow } from '../../../services/widgetSnapshot';
+import { listQuickActions } from '../../shortcuts/listQuickActions';
+import { buildMessageContent, describePeriod, type ContentContext } from './content';
+
+const MAX_ROW_COUNT = 12;
+const SUMMARY_ROW_COUNT = 3;
+
+function summarizeRows({ formatter }: ContentContext, rows: WidgetRow[]): string {
+  return formatter.formatDetails(...rows.slice(0, SUMMARY_ROW_COUNT).flatMap(({ name, value }) => [name, value]));
+}
+
+function buildBudgetRow({ t, formatter, data }: ContentContext, budget: BudgetProgress): WidgetRow {
+  const { categoryId, remainingMinor, spentRatio, state } = budget;
+  const amount = formatter.formatMoney(remainingMinor, data.ledger.currency, { sign: 'never' });
+  return {
+    name: categoryId === undefined ? t('widgets.monthlyTarget') : formatter.formatName(getCategory(data, categoryId)),
+    value: remainingMinor === 0 ? t('budgets.STATUS.exhausted') : t(`budgets.STATUS.${state}`, { amount }),
+    ratio: clampRatio(spentRatio),
+    tone: state,
+  };
+}
+
+export function buildBudgetsContent(context: ContentContext, figures: WidgetFigures): WidgetContent {
+  if (figures.budgets.length === 0) return buildMessageContent(context.t, 'Budgets', 'noBudget');
+  const rows = figures.budgets.slice(0, MAX_ROW_COUNT).map((budget) => buildBudgetRow(context, budget));
+  return {
+    title: context.t('widgets.titles.Budgets'),
+    subtitle: describePeriod(context, figures),
+    summary: summarizeRows(context, rows),
+    url: createDeepLinkUrl({ target: 'budgets' }),
+    rows,
+  };
+}
+
+function buildGoalRow({ t, formatter }: ContentContext, goal: WidgetGoal): WidgetRow {
+  const { name, savedMinor, targetMinor, currency } = goal;
+  if (savedMinor >= targetMinor) return { name, value: t('widgets.goalReached'), ratio: 1, tone: 'ok' };
+  const value = t('widgets.goalProgress', {
+    saved: formatter.formatAmount(savedMinor, currency),
+    target: formatter.formatMoney(targetMinor, currency),
+  });
+  return { name, value, ratio: clampRatio(savedMinor / targetMinor), tone: 'accent' };
+}
+
+export function buildGoalsContent(context: ContentContext, goals: readonly WidgetGoal[]): WidgetContent {
+  if (goals.length === 0) return buildMessageContent(context.t, 'Goals', 'noGoal');
+  const rows = goals.slice(0, MAX_ROW_COUNT).map((goal) => buildGoalRow(context, goal));
+  return {
+    title: context.t('widgets.titles.Goals'),
+    summary: summarizeRows(context, rows),
+    url: createDeepLinkUrl({ target: 'goals' }),
+    rows,
+  };
+}
+
+export function buildQuickLogContent({ t }: ContentContext): WidgetContent {
+  return {
+    title: t('widgets.titles.QuickLog'),
+    summary: t('widgets.actions.add.title'),
+    url: createDeepLinkUrl({ target: 'add' }),
+    actions: listQuickActions(t),
+  };
+}

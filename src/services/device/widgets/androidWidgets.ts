@@ -1,0 +1,45 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Instant } from '@safi/core/calendar';
+import { requireNativeModule } from 'expo';
+import { registerWidgetTaskHandler, requestPinWidget, requestWidgetUpdate } from 'react-native-android-widget';
+
+import { readStoredJson } from '../../../preferences/readStoredJson';
+import type { Widgets } from '../../widgets';
+import { WIDGET_NAMES, WIDGET_SNAPSHOT_KEY, type WidgetSnapshot } from '../../widgetSnapshot';
+import { renderAndroidWidget } from './renderAndroidWidget';
+
+interface LauncherModule {
+  /** Replaces the previous alarm. */
+  scheduleWidgetRefresh: (refreshAt: Instant) => void;
+}
+
+function scheduleNextRefresh({ entries }: WidgetSnapshot, now: Instant): void {
+  const nextEntry = entries.find(({ startsAt }) => startsAt > now);
+  if (nextEntry) requireNativeModule<LauncherModule>('Launcher').scheduleWidgetRefresh(nextEntry.startsAt);
+}
+
+export const androidWidgets: Widgets = {
+  publishSnapshot: async (snapshot) => {
+    await AsyncStorage.setItem(WIDGET_SNAPSHOT_KEY, JSON.stringify(snapshot));
+    const now = Date.now();
+    scheduleNextRefresh(snapshot, now);
+    await Promise.all(
+      WIDGET_NAMES.map((widgetName) =>
+        requestWidgetUpdate({ widgetName, renderWidget: (info) => renderAndroidWidget(snapshot, info, now) }),
+      ),
+    );
+  },
+  requestPin: (widgetName) => requestPinWidget({ widgetName }),
+};
+
+/** Draws a widget when it is added or resized, after a reboot and at each alarm. The app may be closed. */
+export function registerAndroidWidgetTask(getDefaultSnapshot: () => WidgetSnapshot): void {
+  registerWidgetTaskHandler(async ({ widgetAction, widgetInfo, renderWidget }) => {
+    if (widgetAction === 'WIDGET_DELETED') return;
+    const storedSnapshot = (await readStoredJson(AsyncStorage, WIDGET_SNAPSHOT_KEY)) as WidgetSnapshot | undefined;
+    const snapshot = storedSnapshot ?? getDefaultSnapshot();
+    const now = Date.now();
+    renderWidget(renderAndroidWidget(snapshot, widgetInfo, now));
+    scheduleNextRefresh(snapshot, now);
+  });
+}

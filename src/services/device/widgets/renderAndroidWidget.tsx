@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { FlexWidget, type WidgetInfo } from 'react-native-android-widget';
+
+import { RADII, type ColorScheme } from '../../../theme/tokens';
+import { getCurrentEntry, type WidgetContent, type WidgetName, type WidgetSnapshot } from '../../widgetSnapshot';
+import { ActionsBody, FigureBody, MessageBody, RowsBody } from './widgetBodies';
+import { Label, LabelPair, LINE_HEIGHT, type LayoutProps, type WidgetLayout } from './widgetPrimitives';
+
+const PADDING = 14;
+
+function Body({ content, layout }: LayoutProps & { content: WidgetContent }): ReactElement {
+  if ('figure' in content) return <FigureBody figure={content.figure} layout={layout} />;
+  if ('rows' in content) return <RowsBody rows={content.rows} layout={layout} />;
+  if ('actions' in content) return <ActionsBody actions={content.actions} layout={layout} />;
+  return <MessageBody message={content.message} layout={layout} />;
+}
+
+function Frame({ content, layout }: LayoutProps & { content: WidgetContent }): ReactElement {
+  const { backgroundStart, backgroundEnd } = layout.palette;
+  return (
+    <FlexWidget
+      clickAction="OPEN_URI"
+      clickActionData={{ uri: content.url }}
+      accessibilityLabel={content.summary}
+      style={{
+        width: 'match_parent',
+        height: 'match_parent',
+        padding: PADDING,
+        borderRadius: RADII.sheet,
+        backgroundGradient: { from: backgroundStart, to: backgroundEnd, orientation: 'TL_BR' },
+      }}
+    >
+      <LabelPair layout={layout} trailingText={content.subtitle}>
+        <Label layout={layout} text={content.title} isStrong />
+      </LabelPair>
+      <Body content={content} layout={layout} />
+    </FlexWidget>
+  );
+}
+
+/** The library calls these components as plain functions: they can use no hook, context or fragment. */
+export function renderAndroidWidget(
+  snapshot: WidgetSnapshot,
+  { widgetName, width, height }: Pick<WidgetInfo, 'widgetName' | 'width' | 'height'>,
+  now: number,
+): Record<ColorScheme, ReactElement> {
+  const content = getCurrentEntry(snapshot, now).widgets[widgetName as WidgetName];
+  const getLayout = (colorScheme: ColorScheme): WidgetLayout => ({
+    palette: snapshot.palettes[content.isHero ? 'hero' : colorScheme],
+    direction: snapshot.direction,
+    bodyWidth: width - 2 * PADDING,
+    bodyHeight: height - 2 * PADDING - LINE_HEIGHT,
+  });
+  return {
+    light: <Frame content={content} layout={getLayout('light')} />,
+    dark: <Frame content={content} layout={getLayout('dark')} />,
+  };
+}
