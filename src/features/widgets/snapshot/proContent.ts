@@ -20,7 +20,7 @@ function buildBudgetRow({ t, formatter, data }: ContentContext, budget: BudgetPr
   const amount = formatter.formatMoney(remainingMinor, data.ledger.currency, { sign: 'never' });
   return {
     name: categoryId === undefined ? t('widgets.monthlyTarget') : formatter.formatName(getCategory(data, categoryId)),
-    value: remainingMinor === 0 ? t('budgets.STATUS.exhausted') : t(`budgets.STATUS.${state}`, { amount }),
+    value: remainingMinor === 0 ? t('budgets.categories.exhausted') : t(`budgets.categories.${state}`, { amount }),
     ratio: clampRatio(spentRatio),
     tone: state,
   };

@@ -1,0 +1,98 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, IconCircle, joinClasses, ProgressBar, Text } from '../../../components';
+import type { WidgetBody, WidgetFigure, WidgetRow, WidgetTone } from '../../../services/widgetSnapshot';
+import { getFontFamily, type Tint } from '../../../theme';
+import { WIDGET_ICONS } from '../widgetIcons';
+
+const TONE_TINTS: Record<WidgetTone, Tint> = { accent: 'blue', ok: 'green', warning: 'amber', over: 'red' };
+const MAX_AMOUNT_FONT_SIZE = 32;
+/** The width of a digit as a share of the font size. */
+const DIGIT_WIDTH_RATIO = 0.6;
+const BIDI_ISOLATES = /[\u2066-\u2069]/g;
+
+function FigurePreview({ figure, isHero }: { figure: WidgetFigure; isHero: boolean }): ReactNode {
+  const { amount, caption, ratio, columnRatios } = figure;
+  const [width, setWidth] = useState(0);
+  const fittedFontSize = width / (amount.replace(BIDI_ISOLATES, '').length * DIGIT_WIDTH_RATIO);
+  const fontSize = width > 0 ? Math.min(MAX_AMOUNT_FONT_SIZE, fittedFontSize) : MAX_AMOUNT_FONT_SIZE;
+
+  return (
+    <View className="grow justify-end gap-1.5" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <Text
+        variant="display"
+        color={isHero ? 'onPrimary' : 'foreground'}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: 40, fontFamily: getFontFamily('ltr', 'semibold') }}
+      >
+        {amount}
+      </Text>
+      {columnRatios ? (
+        <View className="h-6 flex-row items-end gap-1">
+          {columnRatios.map((columnRatio, index) => (
+            <View
+              key={index}
+              className={joinClasses('min-h-1 flex-1 rounded-[3px]', index === columnRatios.length - 1 ? 'bg-primary' : 'bg-track')}
+              style={{ height: `${columnRatio * 100}%` }}
+            />
+          ))}
+        </View>
+      ) : (
+        <ProgressBar ratio={ratio} tint={isHero ? 'onPrimary' : 'blue'} accessibilityLabel={caption} />
+      )}
+      <Text variant="micro" weight="regular" color={isHero ? 'onPrimary' : 'secondary'}>
+        {caption}
+      </Text>
+    </View>
+  );
+}
+
+function RowPreview({ name, value, ratio, tone }: WidgetRow): ReactNode {
+  return (
+    <View className="gap-1">
+      <View className="flex-row items-center gap-2">
+        <Text variant="label" weight="regular" numberOfLines={1} className="flex-1">
+          {name}
+        </Text>
+        <Text variant="caption" className="max-w-[70%]">
+          {value}
+        </Text>
+      </View>
+      <ProgressBar ratio={ratio} tint={TONE_TINTS[tone]} accessibilityLabel={name} />
+    </View>
+  );
+}
+
+/** The row count of a medium widget. */
+const PREVIEW_ROW_COUNT = 3;
+
+export function PreviewBody({ body, isHero }: { body: WidgetBody; isHero: boolean }): ReactNode {
+  if ('figure' in body) return <FigurePreview figure={body.figure} isHero={isHero} />;
+  if ('rows' in body) return body.rows.slice(0, PREVIEW_ROW_COUNT).map((row, index) => <RowPreview key={index} {...row} />);
+  if ('actions' in body) {
+    return (
+      <View className="grow flex-row items-center">
+        {body.actions.map(({ name, shortTitle }) => (
+          <View key={name} className="flex-1 items-center gap-1.5">
+            <IconCircle icon={WIDGET_ICONS[name]} tint="blue" size="large" />
+            <Text variant="caption" color="foreground" align="center">
+              {shortTitle}
+            </Text>
+          </View>
+        ))}
+      </View>
+    );
+  }
+  return (
+    <View className="grow items-center justify-center gap-1.5">
+      <View className={joinClasses('rounded-full p-2.5', isHero ? 'bg-onPrimaryTrack' : 'bg-primarySoft')}>
+        <Icon icon={WIDGET_ICONS[body.message.icon]} size={20} color={isHero ? 'onPrimary' : 'link'} />
+      </View>
+      <Text variant="caption" color={isHero ? 'onPrimary' : 'secondary'} align="center">
+        {body.message.text}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button, ListCard, ProPill, SectionHeader, showToast, SwitchRow, Text } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { usePreferences, useSavePreferences } from '../../../preferences';
+import { useServices } from '../../../services/services';
+import type { WidgetEntry, WidgetName } from '../../../services/widgetSnapshot';
+import { useProFeature } from '../../pro/hooks/useProFeature';
+import { getSampleBody } from "../sampleBodies";
+import { GuideCard } from './GuideCard';
+import { WidgetPreview } from './WidgetPreview';
+
+export function WidgetGallery({ contents }: { contents: WidgetEntry['widgets'] }): ReactNode {
+  const { t } = useTranslation();
+  const { deviceInfo, widgets } = useServices();
+  const { isUnlocked, openPro } = useProFeature('proWidgets');
+  const areAmountsHidden = usePreferences((preferences) => preferences.areAmountsHidden);
+  const savePreferences = useSavePreferences();
+  const isAndroid = deviceInfo.platform === 'android';
+
+  async function pinWidget(name: WidgetName): Promise<void> {
+    if (!(await widgets.requestPin(name))) showToast({ message: t('widgets.gallery.pinUnsupported'), kind: 'info' });
+  }
+
+  function renderPreview(name: WidgetName, isAvailable: boolean): ReactNode {
+    return (
+      <View>
+        <WidgetPreview content={contents[name]} sample={isAvailable ? undefined : getSampleBody(t, name)} />
+        {isAndroid && isAvailable && (
+          <View className="-mb-2 items-center">
+            <Button variant="plain" size="small" icon={Plus} label={t('widgets.gallery.pin')} onPress={() => pinWidget(name)} />
+          </View>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('widgets.gallery.free')} />
+      <View className="flex-row gap-3">
+        <View className="flex-1">{renderPreview('SafeToSpend', true)}</View>
+        <View className="flex-1">{renderPreview('SpentToday', true)}</View>
+      </View>
+      <Text variant="caption">{t('widgets.gallery.freshness')}</Text>
+
+      <SectionHeader title={t('widgets.gallery.pro')} trailing={<ProPill />} />
+      {renderPreview('Budgets', isUnlocked)}
+      {renderPreview('Goals', isUnlocked)}
+      {renderPreview('QuickLog', isUnlocked)}
+      {!isUnlocked && <Button label={t('common.actions.seePro')} onPress={openPro} />}
+
+      <SectionHeader title={t('widgets.gallery.setUp')} />
+      <GuideCard name={isAndroid ? 'androidHome' : 'iosHome'} />
+      {!isAndroid && <GuideCard name="iosLock" />}
+      <ListCard>
+        <SwitchRow
+          icon={EyeOff}
+          tint="neutral"
+          title={t('widgets.gallery.hideAmounts')}
+          subtitle={t('widgets.gallery.hideAmountsHint')}
+          value={areAmountsHidden}
+          onChange={(value) => savePreferences({ areAmountsHidden: value })}
+        />
+      </ListCard>
+    </>
+  );
+}
