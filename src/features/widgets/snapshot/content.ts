@@ -37,9 +37,11 @@ export function buildMessageContent(t: Translator, widgetName: WidgetName, messa
   };
 }
 
-/** Returns the days left in the period, or a warning when its totals lack an exchange rate. */
-export function describePeriod({ t, data }: ContentContext, { safeToSpend }: WidgetFigures): string {
-  if (safeToSpend.missingRateCount > 0) return t('widgets.rateMissing');
+export function findRateWarning({ t }: ContentContext, { safeToSpend }: WidgetFigures): string | undefined {
+  return safeToSpend.missingRateCount > 0 ? t('widgets.rateMissing') : undefined;
+}
+
+export function describeRemainingDays({ t, data }: ContentContext, { safeToSpend }: WidgetFigures): string {
   const key = data.ledger.monthStartDay === 1 ? 'home.hero.daysLeft' : 'home.hero.daysToPayday';
   return t(key, { count: safeToSpend.remainingDayCount });
 }

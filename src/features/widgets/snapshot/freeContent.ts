@@ -4,7 +4,7 @@ import type { WidgetFigures } from '@safi/core/widgets';
 import { clampRatio } from '../../../components/charts/chartGeometry';
 import { createDeepLinkUrl } from '../../../navigation/deepLinks';
 import type { WidgetContent } from '../../../services/widgetSnapshot';
-import { buildMessageContent, describePeriod, type ContentContext } from './content';
+import { buildMessageContent, describeRemainingDays, findRateWarning, type ContentContext } from './content';
 
 function buildFigureHeader(
   { data, formatter, language }: ContentContext,
@@ -30,8 +30,8 @@ export function buildSafeToSpendContent(context: ContentContext, figures: Widget
     isHero: true,
     figure: {
       amount: formatter.formatAmount(safeToSpend.amountMinor, currency),
-      caption: t('home.hero.spentToday', { amount: formatter.formatAmount(dayProgress.spentMinor, currency) }),
-      detail: describePeriod(context, figures),
+      caption: findRateWarning(context, figures) ?? t('home.hero.spentToday', { amount: formatter.formatAmount(dayProgress.spentMinor, currency) }),
+      detail: describeRemainingDays(context, figures),
       ratio: clampRatio(dayProgress.spentRatio),
     },
   };
@@ -47,8 +47,8 @@ export function buildSpentTodayContent(context: ContentContext, figures: WidgetF
     url: createDeepLinkUrl({ target: 'activity' }),
     figure: {
       amount: formatter.formatAmount(dayProgress.spentMinor, currency),
-      caption: t('widgets.spentInPeriod', { amount: formatter.formatAmount(safeToSpend.spentMinor, currency) }),
-      detail: describePeriod(context, figures),
+      caption: findRateWarning(context, figures) ?? t('widgets.spentInPeriod', { amount: formatter.formatAmount(safeToSpend.spentMinor, currency) }),
+      detail: describeRemainingDays(context, figures),
       ratio: clampRatio(dayProgress.spentRatio),
       columnRatios: dailySpentMinor.map((spentMinor) => clampRatio(spentMinor / maxSpentMinor)),
     },

@@ -6,7 +6,7 @@ import { clampRatio } from '../../../components/charts/chartGeometry';
 import { createDeepLinkUrl } from '../../../navigation/deepLinks';
 import type { WidgetContent, WidgetRow } from '../../../services/widgetSnapshot';
 import { listQuickActions } from '../../shortcuts/listQuickActions';
-import { buildMessageContent, describePeriod, type ContentContext } from './content';
+import { buildMessageContent, describeRemainingDays, findRateWarning, type ContentContext } from './content';
 
 const MAX_ROW_COUNT = 12;
 const SUMMARY_ROW_COUNT = 3;
@@ -31,7 +31,7 @@ export function buildBudgetsContent(context: ContentContext, figures: WidgetFigu
   const rows = figures.budgets.slice(0, MAX_ROW_COUNT).map((budget) => buildBudgetRow(context, budget));
   return {
     title: context.t('widgets.titles.Budgets'),
-    subtitle: describePeriod(context, figures),
+    subtitle: findRateWarning(context, figures) ?? describeRemainingDays(context, figures),
     summary: summarizeRows(context, rows),
     url: createDeepLinkUrl({ target: 'budgets' }),
     rows,

@@ -1,0 +1,108 @@
+import { DAY_MS } from '@safi/core/calendar';
+import { buildTestBudget, buildTestData, buildTestTransaction, TEST_NOW, TEST_PRO_ENTITLEMENT, type TestRecords } from '@safi/core/testing';
+
+import { parseDeepLinkUrl } from '../../../navigation/deepLinks';
+import type { Preferences } from '../../../preferences/preferences';
+import { getCurrentEntry } from '../../../services/widgetSnapshot';
+import { COLORS } from '../../../theme/tokens';
+import { buildSnapshot } from './buildSnapshot';
+
+const RECORDS: TestRecords = {
+  entitlements: [TEST_PRO_ENTITLEMENT],
+  budgets: [buildTestBudget(), buildTestBudget({ categoryId: 'food', monthlyLimitMinor: 100_000 })],
+  transactions: [buildTestTransaction({ amountMinor: 130_000 })],
+};
+const GOAL = { name: 'Laptop', savedMinor: 250_000, targetMinor: 1_000_000, currency: 'EGP' };
+
+function buildTestSnapshot({ records = {} as TestRecords, preferences = {} as Partial<Preferences>, goals = [GOAL] } = {}) {
+  return buildSnapshot({
+    data: buildTestData({ ...RECORDS, ...records }),
+    preferences: { language: 'en', theme: 'system', areAmountsHidden: false, ...preferences },
+    goals,
+    today: '2027-01-15',
+  });
+}
+
+function getWidgets(options?: Parameters<typeof buildTestSnapshot>[0], now = TEST_NOW) {
+  return getCurrentEntry(buildTestSnapshot(options), now).widgets;
+}
+
+test('gives a free account safe-to-spend and the spending of today', () => {
+  expect(getWidgets({ records: { entitlements: [] } })).toMatchObject({
+    SafeToSpend: { figure: { amount: '100' } },
+    SpentToday: { figure: { amount: '1,300' } },
+  });
+});
+
+test.each(['Budgets', 'Goals', 'QuickLog'] as const)('locks %s for a free account', (name) => {
+  expect(getWidgets({ records: { entitlements: [] } })[name]).toMatchObject({
+    message: { text: 'Unlock with Safi Pro' },
+    url: 'safi://pro?feature=proWidgets',
+  });
+});
+
+test('states an exceeded limit in words and clamps its bar', () => {
+  expect(getWidgets().Budgets).toHaveProperty('rows.1', { name: 'Food', value: 'EGP\u00a0300 over', ratio: 1, tone: 'over' });
+});
+
+test('lists the progress of a goal', () => {
+  expect(getWidgets().Goals).toMatchObject({ rows: [{ name: 'Laptop', value: '2,500 of EGP\u00a010,000', ratio: 0.25 }] });
+});
+
+test('marks a goal that is reached', () => {
+  const goals = [{ ...GOAL, savedMinor: 1_200_000 }];
+
+  expect(getWidgets({ goals }).Goals).toMatchObject({ rows: [{ value: 'Reached', ratio: 1 }] });
+});
+
+test.each([
+  ['SafeToSpend', 'Set a monthly target'],
+  ['Budgets', 'Set your first budget'],
+  ['Goals', 'Add a savings goal'],
+] as const)('prompts for the missing data of %s', (name, expectedText) => {
+  expect(getWidgets({ records: { budgets: [] }, goals: [] })[name]).toHaveProperty('message.text', expectedText);
+});
+
+test('warns in the caption when an exchange rate is missing', () => {
+  const transactions = [buildTestTransaction({ currency: 'USD' })];
+
+  expect(getWidgets({ records: { transactions } }).SafeToSpend).toHaveProperty('figure.caption', 'Some not counted');
+});
+
+test.each([
+  ['after the last day', TEST_NOW + 7 * DAY_MS],
+  ['before the first day', TEST_NOW - DAY_MS],
+])('shows no figure %s', (_description, now) => {
+  expect(getWidgets({}, now).SafeToSpend).toHaveProperty('message.text', 'Open Safi to update');
+});
+
+test('stores no amount while amounts are hidden', () => {
+  const amountPattern = /\b(100|300|1,700|2,500|10,000)\b/;
+
+  expect(JSON.stringify(buildTestSnapshot())).toMatch(amountPattern);
+  expect(JSON.stringify(buildTestSnapshot({ preferences: { areAmountsHidden: true } }))).not.toMatch(amountPattern);
+});
+
+test('gives Siri the figures of the day', () => {
+  expect(getCurrentEntry(buildTestSnapshot(), TEST_NOW).spokenAnswer).toBe(
+    'You can safely spend EGP\u00a0100 today. So far you’ve spent EGP\u00a01,300.',
+  );
+});
+
+test('uses Arabic text and direction', () => {
+  const { direction, entries } = buildTestSnapshot({ preferences: { language: 'ar' } });
+
+  expect(direction).toBe('rtl');
+  expect(entries[0]?.widgets.Budgets).toHaveProperty('rows.1.name', 'طعام');
+});
+
+test.each([
+  ['system', COLORS.light.card],
+  ['dark', COLORS.dark.card],
+] as const)('selects the palette of a light phone for the theme %s', (theme, expectedColor) => {
+  expect(buildTestSnapshot({ preferences: { theme } }).palettes.light.backgroundStart).toBe(expectedColor);
+});
+
+test('links every widget to a valid destination', () => {
+  expect(Object.values(getWidgets()).map(({ url }) => parseDeepLinkUrl(url))).not.toContain(undefined);
+});
