@@ -1,19 +1,46 @@
 import path from 'node:path';
 
-import { AndroidConfig, withAndroidManifest, withDangerousMod, withPlugins, XML, type ConfigPlugin } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  withPlugins,
+  XML,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
 const WIDGETS = [
   {
- name: 'SafeToSpend', cellWidth: 2, en: { label: 'Safe to spend', description: 'What you can spend today and stay on target.' }, ar: { label: 'المتاح اليوم', description: 'ما يمكنك إنفاقه اليوم دون تجاوز ميزانيتك.' } },
+    name: 'SafeToSpend',
+    cellWidth: 2,
+    en: { label: 'Safe to spend', description: 'What you can spend today and stay on target.' },
+    ar: { label: 'المتاح اليوم', description: 'ما يمكنك إنفاقه اليوم دون تجاوز ميزانيتك.' },
+  },
   {
- name: 'SpentToday', cellWidth: 2, en: { label: 'Spent today', description: 'Today’s spending beside the rest of your week.' }, ar: { label: 'مصروف اليوم', description: 'مصروف اليوم مقارنةً ببقية أسبوعك.' } },
+    name: 'SpentToday',
+    cellWidth: 2,
+    en: { label: 'Spent today', description: 'Today’s spending beside the rest of your week.' },
+    ar: { label: 'مصروف اليوم', description: 'مصروف اليوم مقارنةً ببقية أسبوعك.' },
+  },
   {
- name: 'Budgets', cellWidth: 4, en: { label: 'Budgets', description: 'What’s left in each budget. Needs Safi Pro.' }, ar: { label: 'الميزانيات', description: 'المتبقي في كل ميزانية. يتطلب صافي برو.' } },
+    name: 'Budgets',
+    cellWidth: 4,
+    en: { label: 'Budgets', description: 'What’s left in each budget. Needs Safi Pro.' },
+    ar: { label: 'الميزانيات', description: 'المتبقي في كل ميزانية. يتطلب صافي برو.' },
+  },
   {
- name: 'Goals', cellWidth: 4, en: { label: 'Goals', description: 'How close you are to each goal. Needs Safi Pro.' }, ar: { label: 'الأهداف', description: 'تقدّمك نحو كل هدف. يتطلب صافي برو.' } },
+    name: 'Goals',
+    cellWidth: 4,
+    en: { label: 'Goals', description: 'How close you are to each goal. Needs Safi Pro.' },
+    ar: { label: 'الأهداف', description: 'تقدّمك نحو كل هدف. يتطلب صافي برو.' },
+  },
   {
- name: 'QuickLog', cellWidth: 4, en: { label: 'Quick log', description: 'Type or say an expense in one tap. Needs Safi Pro.' }, ar: { label: 'تسجيل سريع', description: 'اكتب مصروفك أو قُله بلمسة واحدة. يتطلب صافي برو.' } },
+    name: 'QuickLog',
+    cellWidth: 4,
+    en: { label: 'Quick log', description: 'Type or say an expense in one tap. Needs Safi Pro.' },
+    ar: { label: 'تسجيل سريع', description: 'اكتب مصروفك أو قُله بلمسة واحدة. يتطلب صافي برو.' },
+  },
 ];
 
 const LIBRARY_IMAGE_PROVIDER = 'com.reactnativeandroidwidget.RNWidgetImageProvider';
@@ -75,12 +102,22 @@ const withoutLibraryImageProvider: ConfigPlugin = (config) =>
       AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
     application.provider = [
       ...(application.provider ?? []).filter(({ $ }) => $['android:name'] !== LIBRARY_IMAGE_PROVIDER),
-      { $: { 'android:name': LIBRARY_IMAGE_PROVIDER, 'android:authorities': '${applicationId}.rnwidget.imageprovider', 'tools:node': 'remove' } },
+      {
+        $: {
+          'android:name': LIBRARY_IMAGE_PROVIDER,
+          'android:authorities': '${applicationId}.rnwidget.imageprovider',
+          'tools:node': 'remove',
+        },
+      },
     ];
     return modConfig;
   });
 
 const withAndroidWidgets: ConfigPlugin = (config) =>
-  withPlugins(config, [['react-native-android-widget', LIBRARY_OPTIONS], withPickerStrings, withoutLibraryImageProvider]);
+  withPlugins(config, [
+    ['react-native-android-widget', LIBRARY_OPTIONS],
+    withPickerStrings,
+    withoutLibraryImageProvider,
+  ]);
 
 export default withAndroidWidgets;

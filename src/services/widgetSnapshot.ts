@@ -43,10 +43,7 @@ export interface WidgetMessage {
 }
 
 export type WidgetBody =
-  | { figure: WidgetFigure }
-  | { rows: WidgetRow[] }
-  | { actions: QuickAction[] }
-  | { message: WidgetMessage };
+  { figure: WidgetFigure } | { rows: WidgetRow[] } | { actions: QuickAction[] } | { message: WidgetMessage };
 
 /** Every string is translated and formatted. */
 export type WidgetContent = WidgetBody & {

@@ -65,7 +65,10 @@ test('lists the monthly target first and then the most used limit', () => {
     buildTestBudget(),
   ];
 
-  const { entries } = getWidgetTimeline(buildTestData({ budgets, transactions: [buildTestTransaction()] }), '2027-01-15');
+  const { entries } = getWidgetTimeline(
+    buildTestData({ budgets, transactions: [buildTestTransaction()] }),
+    '2027-01-15',
+  );
 
   expect(entries[0]?.budgets.map(({ categoryId }) => categoryId)).toEqual([undefined, 'food', 'bills']);
 });

@@ -34,7 +34,10 @@ function FigurePreview({ figure, isHero }: { figure: WidgetFigure; isHero: boole
           {columnRatios.map((columnRatio, index) => (
             <View
               key={index}
-              className={joinClasses('min-h-1 flex-1 rounded-[3px]', index === columnRatios.length - 1 ? 'bg-primary' : 'bg-track')}
+              className={joinClasses(
+                'min-h-1 flex-1 rounded-[3px]',
+                index === columnRatios.length - 1 ? 'bg-primary' : 'bg-track',
+              )}
               style={{ height: `${columnRatio * 100}%` }}
             />
           ))}
@@ -70,7 +73,8 @@ const PREVIEW_ROW_COUNT = 3;
 
 export function PreviewBody({ body, isHero }: { body: WidgetBody; isHero: boolean }): ReactNode {
   if ('figure' in body) return <FigurePreview figure={body.figure} isHero={isHero} />;
-  if ('rows' in body) return body.rows.slice(0, PREVIEW_ROW_COUNT).map((row, index) => <RowPreview key={index} {...row} />);
+  if ('rows' in body)
+    return body.rows.slice(0, PREVIEW_ROW_COUNT).map((row, index) => <RowPreview key={index} {...row} />);
   if ('actions' in body) {
     return (
       <View className="grow flex-row items-center">

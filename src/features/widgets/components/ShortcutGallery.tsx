@@ -29,7 +29,12 @@ function IconMenuCard(): ReactNode {
   const { t } = useTranslation();
   return (
     <Card className="gap-2.5">
-      <ListRow isFlush leading={<Logo size={38} />} title={t('widgets.iconMenu.title')} subtitle={t('widgets.iconMenu.hint')} />
+      <ListRow
+        isFlush
+        leading={<Logo size={38} />}
+        title={t('widgets.iconMenu.title')}
+        subtitle={t('widgets.iconMenu.hint')}
+      />
       <View className="gap-3.5 rounded-inset bg-background p-3.5">
         {listQuickActions(t).map(({ name, title }) => (
           <View key={name} className="flex-row items-center gap-4">
@@ -52,7 +57,13 @@ export function ShortcutGallery({ spokenAnswer }: { spokenAnswer: string }): Rea
     <>
       {isIos && (
         <Card className="gap-3">
-          <ListRow isFlush icon={AudioLines} tint="purple" title={t('widgets.siri.title')} subtitle={t('widgets.siri.hint')} />
+          <ListRow
+            isFlush
+            icon={AudioLines}
+            tint="purple"
+            title={t('widgets.siri.title')}
+            subtitle={t('widgets.siri.hint')}
+          />
           <SiriExchange phrase={t('widgets.siri.askPhrase')} reply={spokenAnswer} />
           <SiriExchange phrase={t('widgets.siri.logPhrase')} reply={t('widgets.siri.logReply')} />
           <Text variant="caption">{t('widgets.siri.privacy')}</Text>

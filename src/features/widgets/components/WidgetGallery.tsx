@@ -9,7 +9,7 @@ import { usePreferences, useSavePreferences } from '../../../preferences';
 import { useServices } from '../../../services/services';
 import type { WidgetEntry, WidgetName } from '../../../services/widgetSnapshot';
 import { useProFeature } from '../../pro/hooks/useProFeature';
-import { getSampleBody } from "../sampleBodies";
+import { getSampleBody } from '../sampleBodies';
 import { GuideCard } from './GuideCard';
 import { WidgetPreview } from './WidgetPreview';
 
@@ -31,7 +31,13 @@ export function WidgetGallery({ contents }: { contents: WidgetEntry['widgets'] }
         <WidgetPreview content={contents[name]} sample={isAvailable ? undefined : getSampleBody(t, name)} />
         {isAndroid && isAvailable && (
           <View className="-mb-2 items-center">
-            <Button variant="plain" size="small" icon={Plus} label={t('widgets.gallery.pin')} onPress={() => pinWidget(name)} />
+            <Button
+              variant="plain"
+              size="small"
+              icon={Plus}
+              label={t('widgets.gallery.pin')}
+              onPress={() => pinWidget(name)}
+            />
           </View>
         )}
       </View>

@@ -21,7 +21,11 @@ export function WidgetPreview({ content, sample }: WidgetPreviewProps): ReactNod
   const Surface = isHero ? GradientCard : Card;
 
   return (
-    <Surface onPress={() => receiveLinkUrl(url)} accessibilityLabel={t('widgets.gallery.previewLabel', { name: title, summary })} className="grow !rounded-hero !p-3.5">
+    <Surface
+      onPress={() => receiveLinkUrl(url)}
+      accessibilityLabel={t('widgets.gallery.previewLabel', { name: title, summary })}
+      className="grow !rounded-hero !p-3.5"
+    >
       <View className={joinClasses('grow gap-2', !sample && 'min-h-[124px]')}>
         <View className="flex-row flex-wrap items-center justify-between gap-x-1">
           <Text variant="label" color={isHero ? 'onPrimary' : 'foreground'}>

@@ -23,7 +23,11 @@ export function WidgetsScreen(): ReactNode {
         onChange={setTab}
         accessibilityLabel={t('widgets.title')}
       />
-      {tab === 'widgets' ? <WidgetGallery contents={entry.widgets} /> : <ShortcutGallery spokenAnswer={entry.spokenAnswer} />}
+      {tab === 'widgets' ? (
+        <WidgetGallery contents={entry.widgets} />
+      ) : (
+        <ShortcutGallery spokenAnswer={entry.spokenAnswer} />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,12 @@
 import { DAY_MS } from '@safi/core/calendar';
-import { buildTestBudget, buildTestData, buildTestTransaction, TEST_NOW, TEST_PRO_ENTITLEMENT, type TestRecords } from '@safi/core/testing';
+import {
+  buildTestBudget,
+  buildTestData,
+  buildTestTransaction,
+  TEST_NOW,
+  TEST_PRO_ENTITLEMENT,
+  type TestRecords,
+} from '@safi/core/testing';
 
 import { parseDeepLinkUrl } from '../../../navigation/deepLinks';
 import type { Preferences } from '../../../preferences/preferences';
@@ -14,7 +21,11 @@ const RECORDS: TestRecords = {
 };
 const GOAL = { name: 'Laptop', savedMinor: 250_000, targetMinor: 1_000_000, currency: 'EGP' };
 
-function buildTestSnapshot({ records = {} as TestRecords, preferences = {} as Partial<Preferences>, goals = [GOAL] } = {}) {
+function buildTestSnapshot({
+  records = {} as TestRecords,
+  preferences = {} as Partial<Preferences>,
+  goals = [GOAL],
+} = {}) {
   return buildSnapshot({
     data: buildTestData({ ...RECORDS, ...records }),
     preferences: { language: 'en', theme: 'system', areAmountsHidden: false, ...preferences },
@@ -42,11 +53,18 @@ test.each(['Budgets', 'Goals', 'QuickLog'] as const)('locks %s for a free accoun
 });
 
 test('states an exceeded limit in words and clamps its bar', () => {
-  expect(getWidgets().Budgets).toHaveProperty('rows.1', { name: 'Food', value: 'EGP\u00a0300 over', ratio: 1, tone: 'over' });
+  expect(getWidgets().Budgets).toHaveProperty('rows.1', {
+    name: 'Food',
+    value: 'EGP\u00a0300 over',
+    ratio: 1,
+    tone: 'over',
+  });
 });
 
 test('lists the progress of a goal', () => {
-  expect(getWidgets().Goals).toMatchObject({ rows: [{ name: 'Laptop', value: '2,500 of EGP\u00a010,000', ratio: 0.25 }] });
+  expect(getWidgets().Goals).toMatchObject({
+    rows: [{ name: 'Laptop', value: '2,500 of EGP\u00a010,000', ratio: 0.25 }],
+  });
 });
 
 test('marks a goal that is reached', () => {

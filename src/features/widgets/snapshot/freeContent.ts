@@ -30,7 +30,9 @@ export function buildSafeToSpendContent(context: ContentContext, figures: Widget
     isHero: true,
     figure: {
       amount: formatter.formatAmount(safeToSpend.amountMinor, currency),
-      caption: findRateWarning(context, figures) ?? t('home.hero.spentToday', { amount: formatter.formatAmount(dayProgress.spentMinor, currency) }),
+      caption:
+        findRateWarning(context, figures) ??
+        t('home.hero.spentToday', { amount: formatter.formatAmount(dayProgress.spentMinor, currency) }),
       detail: describeRemainingDays(context, figures),
       ratio: clampRatio(dayProgress.spentRatio),
     },
@@ -47,7 +49,9 @@ export function buildSpentTodayContent(context: ContentContext, figures: WidgetF
     url: createDeepLinkUrl({ target: 'activity' }),
     figure: {
       amount: formatter.formatAmount(dayProgress.spentMinor, currency),
-      caption: findRateWarning(context, figures) ?? t('widgets.spentInPeriod', { amount: formatter.formatAmount(safeToSpend.spentMinor, currency) }),
+      caption:
+        findRateWarning(context, figures) ??
+        t('widgets.spentInPeriod', { amount: formatter.formatAmount(safeToSpend.spentMinor, currency) }),
       detail: describeRemainingDays(context, figures),
       ratio: clampRatio(dayProgress.spentRatio),
       columnRatios: dailySpentMinor.map((spentMinor) => clampRatio(spentMinor / maxSpentMinor)),

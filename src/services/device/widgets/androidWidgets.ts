@@ -33,11 +33,11 @@ export const androidWidgets: Widgets = {
 };
 
 /** Draws a widget when it is added or resized, after a reboot and at each alarm. The app may be closed. */
-export function registerAndroidWidgetTask(getDefaultSnapshot: () => WidgetSnapshot): void {
+export function registerAndroidWidgetTask(loadDefaultSnapshot: () => Promise<WidgetSnapshot>): void {
   registerWidgetTaskHandler(async ({ widgetAction, widgetInfo, renderWidget }) => {
     if (widgetAction === 'WIDGET_DELETED') return;
     const storedSnapshot = (await readStoredJson(AsyncStorage, WIDGET_SNAPSHOT_KEY)) as WidgetSnapshot | undefined;
-    const snapshot = storedSnapshot ?? getDefaultSnapshot();
+    const snapshot = storedSnapshot ?? (await loadDefaultSnapshot());
     const now = Date.now();
     renderWidget(renderAndroidWidget(snapshot, widgetInfo, now));
     scheduleNextRefresh(snapshot, now);

@@ -7,6 +7,9 @@ import { ActionsBody, FigureBody, MessageBody, RowsBody } from './widgetBodies';
 import { Label, LabelPair, LINE_HEIGHT, type LayoutProps, type WidgetLayout } from './widgetPrimitives';
 
 const PADDING = 14;
+/** A narrower widget has less padding and no subtitle, so that its title fits. */
+const MIN_REGULAR_WIDTH = 148;
+const NARROW_PADDING = 10;
 
 function Body({ content, layout }: LayoutProps & { content: WidgetContent }): ReactElement {
   if ('figure' in content) return <FigureBody figure={content.figure} layout={layout} />;
@@ -25,12 +28,12 @@ function Frame({ content, layout }: LayoutProps & { content: WidgetContent }): R
       style={{
         width: 'match_parent',
         height: 'match_parent',
-        padding: PADDING,
+        padding: layout.isNarrow ? NARROW_PADDING : PADDING,
         borderRadius: RADII.sheet,
         backgroundGradient: { from: backgroundStart, to: backgroundEnd, orientation: 'TL_BR' },
       }}
     >
-      <LabelPair layout={layout} trailingText={content.subtitle}>
+      <LabelPair layout={layout} trailingText={layout.isNarrow ? undefined : content.subtitle}>
         <Label layout={layout} text={content.title} isStrong />
       </LabelPair>
       <Body content={content} layout={layout} />
@@ -45,11 +48,14 @@ export function renderAndroidWidget(
   now: number,
 ): Record<ColorScheme, ReactElement> {
   const content = getCurrentEntry(snapshot, now).widgets[widgetName as WidgetName];
+  const isNarrow = width < MIN_REGULAR_WIDTH;
+  const padding = isNarrow ? NARROW_PADDING : PADDING;
   const getLayout = (colorScheme: ColorScheme): WidgetLayout => ({
     palette: snapshot.palettes[content.isHero ? 'hero' : colorScheme],
     direction: snapshot.direction,
-    bodyWidth: width - 2 * PADDING,
-    bodyHeight: height - 2 * PADDING - LINE_HEIGHT,
+    isNarrow,
+    bodyWidth: width - 2 * padding,
+    bodyHeight: height - 2 * padding - LINE_HEIGHT,
   });
   return {
     light: <Frame content={content} layout={getLayout('light')} />,

@@ -4,13 +4,24 @@ import { FlexWidget, type FlexWidgetStyle } from 'react-native-android-widget';
 import { getFontFamily } from '../../../theme/fonts';
 import type { QuickAction } from '../../quickActions';
 import type { WidgetFigure, WidgetMessage, WidgetRow } from '../../widgetSnapshot';
-import { Bar, BAR_HEIGHT, IconCircle, Label, LabelPair, LINE_HEIGHT, Row, type LayoutProps, type WidgetLayout } from './widgetPrimitives';
+import {
+  Bar,
+  BAR_HEIGHT,
+  IconCircle,
+  Label,
+  LabelPair,
+  LINE_HEIGHT,
+  Row,
+  type LayoutProps,
+  type WidgetLayout,
+} from './widgetPrimitives';
 
 const ROW_GAP = 8;
 const ROW_HEIGHT = ROW_GAP + LINE_HEIGHT + BAR_HEIGHT;
 const COLUMN_HEIGHT = 24;
 const MIN_COLUMN_HEIGHT = 4;
 const MAX_AMOUNT_HEIGHT = 50;
+const CAPTION_HEIGHT = 18;
 const MIN_WIDE_BODY_WIDTH = 240;
 const MIN_TALL_BODY_HEIGHT = 92;
 
@@ -38,6 +49,7 @@ function Columns({ layout, ratios }: LayoutProps & { ratios: number[] }): ReactE
 
 export function FigureBody({ layout, figure }: LayoutProps & { figure: WidgetFigure }): ReactElement {
   const { bodyWidth, bodyHeight } = layout;
+  const isWide = bodyWidth >= MIN_WIDE_BODY_WIDTH;
   return (
     <FlexWidget style={{ ...getBodyStyle(layout), justifyContent: 'flex-end', flexGap: ROW_GAP / 2 }}>
       <Label
@@ -57,11 +69,11 @@ export function FigureBody({ layout, figure }: LayoutProps & { figure: WidgetFig
       ) : (
         <Bar layout={layout} ratio={figure.ratio} tone="accent" />
       )}
-      <LabelPair layout={layout} trailingText={bodyWidth >= MIN_WIDE_BODY_WIDTH ? figure.detail : undefined}>
+      <LabelPair layout={layout} trailingText={isWide ? figure.detail : undefined}>
         <Label
           layout={layout}
           text={figure.caption}
-          style={{ width: 'match_parent', height: LINE_HEIGHT, adjustsFontSizeToFit: true }}
+          style={isWide ? undefined : { width: 'match_parent', height: CAPTION_HEIGHT, adjustsFontSizeToFit: true }}
         />
       </LabelPair>
     </FlexWidget>
@@ -93,7 +105,7 @@ export function RowsBody({ layout, rows }: LayoutProps & { rows: WidgetRow[] }):
 }
 
 export function ActionsBody({ layout, actions }: LayoutProps & { actions: QuickAction[] }): ReactElement {
-  const iconSize = Math.min(52, layout.bodyHeight - LINE_HEIGHT);
+  const iconSize = Math.min(52, layout.bodyHeight - LINE_HEIGHT - ROW_GAP);
   return (
     <Row layout={layout} style={getBodyStyle(layout)}>
       {actions.map(({ name, title, shortTitle, url }) => (

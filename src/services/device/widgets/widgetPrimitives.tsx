@@ -19,6 +19,7 @@ export const BAR_HEIGHT = 6;
 export interface WidgetLayout {
   palette: WidgetPalette;
   direction: Direction;
+  isNarrow: boolean;
   bodyWidth: number;
   bodyHeight: number;
 }
