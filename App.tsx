@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { IncomingShareReceiver } from './src/features/incomingShare/components/IncomingShareReceiver';
+import { DeepLinkListener } from './src/features/shortcuts/components/DeepLinkListener';
 import type { Services } from './src/services/services';
 import { AppProviders } from './src/session/AppProviders';
 import { SessionProvider } from './src/session/SessionProvider';
@@ -10,6 +11,7 @@ export function App({ services }: { services: Services }): ReactNode {
   return (
     <AppProviders services={services}>
       <IncomingShareReceiver />
+      <DeepLinkListener />
       <SessionProvider>
         <SessionGate />
       </SessionProvider>

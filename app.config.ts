@@ -43,9 +43,11 @@ const appGroupId = `group.${bundleIdentifier}`;
 const hasSmsPermissions = readSetting('ANDROID_SMS_PERMISSIONS') !== 'false';
 
 const plugins: Plugins = [
+  './plugins/withAndroidWidgets.ts',
   ['./plugins/withAppIntents.ts', { directory: 'app-intents' }],
   ['./plugins/withAsyncStorageSize.ts', { sizeMegabytes: 256 }],
   './plugins/withoutPushEntitlement.ts',
+  '@bacons/apple-targets',
   'expo-apple-authentication',
   'expo-camera',
   'expo-image-picker',
@@ -91,6 +93,7 @@ const config: ExpoConfig = {
   locales: { en: './plugins/locales/en.json', ar: './plugins/locales/ar.json' },
   ios: {
     bundleIdentifier,
+    appleTeamId: readSetting('APPLE_TEAM_ID'),
     entitlements: { 'com.apple.security.application-groups': [appGroupId] },
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },

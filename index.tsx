@@ -3,7 +3,10 @@ import type { ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from './App';
+import { buildSignedOutSnapshot } from './src/features/widgets/snapshot/buildSnapshot';
+import { loadPreferences } from './src/preferences';
 import { createDeviceServices } from './src/services/device/createDeviceServices';
+import { registerAndroidWidgetTask } from './src/services/device/widgets/androidWidgets';
 import { createAuthPersistence } from './src/services/firebase/authPersistence';
 import { createFirebaseServices } from './src/services/firebase/createFirebaseServices';
 import { readFirebaseSettings } from './src/services/firebase/readFirebaseSettings';
@@ -24,3 +27,8 @@ function Root(): ReactNode {
 }
 
 registerRootComponent(Root);
+
+if (services.deviceInfo.platform === 'android') {
+  const { storage, deviceInfo } = services;
+  registerAndroidWidgetTask(() => loadPreferences(storage, deviceInfo.getLanguageCode()).then(buildSignedOutSnapshot));
+}

@@ -19,6 +19,7 @@ import { createFakeLocation, type FakeLocation } from './fakeLocation';
 import { createFakeMediaStore, type FakeMediaStore } from './fakeMediaStore';
 import { createFakePhotos, type FakePhotos } from './fakePhotos';
 import { createFakePushService, type FakePushService } from './fakePushService';
+import { createFakeQuickActions, type FakeQuickActions } from './fakeQuickActions';
 import {
   createFakeAnalytics,
   createFakeHaptics,
@@ -33,6 +34,7 @@ import { createFakeSecureStorage } from './fakeSecureStorage';
 import { createFakeSocialSignIn, type FakeSocialSignIn } from './fakeSocialSignIn';
 import { createFakeSpeechRecognizer, type FakeSpeechRecognizer } from './fakeSpeechRecognizer';
 import { createFakeStorage, type FakeStorage } from './fakeStorage';
+import { createFakeWidgets, type FakeWidgets } from './fakeWidgets';
 
 export interface FakeDeviceOptions extends FakeDeviceInfoOptions {
   now?: Instant;
@@ -58,11 +60,13 @@ export interface FakeDeviceServices extends DeviceServices {
   mediaStore: FakeMediaStore;
   photos: FakePhotos;
   push: FakePushService;
+  quickActions: FakeQuickActions;
   screenPrivacy: FakeScreenPrivacy;
   socialSignIn: FakeSocialSignIn;
   speech: FakeSpeechRecognizer;
   storage: FakeStorage;
   systemUi: FakeSystemUi;
+  widgets: FakeWidgets;
 }
 
 /** By default: an online iPhone in Cairo, in English, with its clock stopped at `TEST_NOW`. */
@@ -93,11 +97,13 @@ export function createFakeDeviceServices(options: FakeDeviceOptions = {}): FakeD
     mediaStore: createFakeMediaStore(),
     photos: createFakePhotos(files),
     push: createFakePushService(),
+    quickActions: createFakeQuickActions(),
     screenPrivacy: createFakeScreenPrivacy(),
     secureStorage: createFakeSecureStorage(createFakeStorage()),
     socialSignIn: createFakeSocialSignIn(deviceInfo.platform),
     speech: createFakeSpeechRecognizer(),
     storage: createFakeStorage(),
     systemUi: createFakeSystemUi(),
+    widgets: createFakeWidgets(),
   };
 }

@@ -1,15 +1,21 @@
-import { PRO_FEATURES } from '@safi/core/pro';
 import { z } from 'zod';
 
 import type { StackRoute } from '../features/home/stackRoute';
 
 export const MAX_URL_LENGTH = 8192;
 export const MAX_LINK_TEXT_LENGTH = 500;
+const MAX_ID_LENGTH = 200;
 /** Captures the target and the query string. */
 const URL_PATTERN = /^safi:\/\/(\w+)\/?(?:\?([^#]*))?$/;
 
 /** Any app or web page can send a link, so a destination only displays something and never writes a record. */
-export type LinkDestination = { route: StackRoute } | { quickAdd: { text?: string; isVoice?: boolean } };
+export type LinkDestination =
+  | {
+      route: StackRoute;
+      /** The ledger to activate first, if the account has it. */
+      ledgerId?: string;
+    }
+  | { quickAdd: { text?: string; isVoice?: boolean } };
 
 function defineLink<Shape extends z.ZodRawShape>(
   parameters: Shape,
@@ -26,13 +32,16 @@ function defineStaticLink(destination: LinkDestination): z.ZodType<LinkDestinati
 const DEEP_LINKS = {
   home: defineStaticLink({ route: ['Tabs', { screen: 'Home' }] }),
   activity: defineStaticLink({ route: ['Tabs', { screen: 'Activity' }] }),
-  budgets: defineStaticLink({ route: ['Tabs', { screen: 'Budgets' }] }),
+  budgets: defineLink({ ledgerId: z.string().max(MAX_ID_LENGTH).optional() }, ({ ledgerId }) => ({
+    route: ['Tabs', { screen: 'Budgets' }],
+    ledgerId,
+  })),
   inbox: defineStaticLink({ route: ['ReviewInbox'] }),
   goals: defineStaticLink({ route: ['Goals'] }),
   income: defineStaticLink({ route: ['TransactionForm', { type: 'income' }] }),
   speak: defineStaticLink({ quickAdd: { isVoice: true } }),
   add: defineLink({ text: z.string().max(MAX_LINK_TEXT_LENGTH).optional() }, (quickAdd) => ({ quickAdd })),
-  pro: defineLink({ feature: z.enum(PRO_FEATURES) }, (parameters) => ({ route: ['Pro', parameters] })),
+  proWidgets: defineStaticLink({ route: ['Pro', { feature: 'proWidgets' }] }),
 };
 
 type LinkTarget = keyof typeof DEEP_LINKS;

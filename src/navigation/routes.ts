@@ -27,6 +27,7 @@ import type { StatementImportParamList } from '../features/statementImport/route
 import type { TransactionsParamList } from '../features/transactions/routes';
 import type { TripsParamList } from '../features/trips/routes';
 import type { WalletsParamList } from '../features/wallets/routes';
+import type { WidgetsParamList } from '../features/widgets/routes';
 import type { ZakatParamList } from '../features/zakat/routes';
 
 export type TabParamList = { Home: undefined; Activity: undefined; Budgets: undefined; Wallets: undefined };
@@ -42,6 +43,7 @@ export type RootStackParamList = { Tabs: NavigatorScreenParams<TabParamList> | u
   SettingsParamList &
   TransactionsParamList &
   WalletsParamList &
+  WidgetsParamList &
   SharedLedgerParamList &
   StatementImportParamList &
   DataExportParamList &

@@ -26,6 +26,7 @@ import { statementImportScreens } from '../features/statementImport/routes';
 import { transactionsScreens } from '../features/transactions/routes';
 import { tripsScreens } from '../features/trips/routes';
 import { walletsScreens } from '../features/wallets/routes';
+import { widgetsScreens } from '../features/widgets/routes';
 import { zakatScreens } from '../features/zakat/routes';
 import type { RootStackParamList, ScreenProps } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -42,6 +43,7 @@ export const SCREENS: { [Name in keyof RootStackParamList]?: ComponentType<Scree
   ...settingsScreens,
   ...transactionsScreens,
   ...walletsScreens,
+  ...widgetsScreens,
   ...sharedLedgerScreens,
   ...statementImportScreens,
   ...dataExportScreens,

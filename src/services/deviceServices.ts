@@ -19,11 +19,13 @@ import type { LocationService } from './location';
 import type { MediaStore } from './mediaStore';
 import type { Photos } from './photos';
 import type { PushService } from './pushService';
+import type { QuickActions } from './quickActions';
 import type { ScreenPrivacy } from './screenPrivacy';
 import type { SecureStorage } from './secureStorage';
 import type { SocialSignIn } from './socialSignIn';
 import type { SpeechRecognizer } from './speechRecognizer';
 import type { SystemUi } from './systemUi';
+import type { Widgets } from './widgets';
 
 /** Everything that the app needs from the phone. */
 export interface DeviceServices {
@@ -47,10 +49,12 @@ export interface DeviceServices {
   mediaStore: MediaStore;
   photos: Photos;
   push: PushService;
+  quickActions: QuickActions;
   screenPrivacy: ScreenPrivacy;
   secureStorage: SecureStorage;
   socialSignIn: SocialSignIn;
   speech: SpeechRecognizer;
   storage: KeyValueStorage;
   systemUi: SystemUi;
+  widgets: Widgets;
 }

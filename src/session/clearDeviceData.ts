@@ -1,4 +1,6 @@
+import { buildSignedOutSnapshot } from '../features/widgets/snapshot/buildSnapshot';
 import { clearLocalValues } from '../preferences/localValue';
+import { usePreferences } from '../preferences/preferences';
 import type { DeviceServices } from '../services/deviceServices';
 import { eraseStoredAccount } from '../storage/eraseStoredAccount';
 import { resetAccountStores } from './accountStores';
@@ -14,6 +16,7 @@ const SESSION_STEPS: CleanupStep[] = [
   ({ storage }) => clearLocalValues(storage, NEXT_USER_ID),
   ({ push }) => push.clearNotifications(),
   ({ files }) => files.deleteTemporaryFiles(),
+  ({ widgets }) => widgets.publishSnapshot(buildSignedOutSnapshot(usePreferences.getState())),
 ];
 
 const RECORD_STEPS: CleanupStep[] = [

@@ -9,6 +9,8 @@ import { NativeCaptureTasks } from '../features/nativeCapture/components/NativeC
 import { PurchaseProvider } from '../features/pro/components/PurchaseProvider';
 import { QuickAddHost } from '../features/quickAdd/components/QuickAddHost';
 import { ReminderTasks } from '../features/reminders/components/ReminderTasks';
+import { ShortcutTasks } from '../features/shortcuts/components/ShortcutTasks';
+import { WidgetTasks } from '../features/widgets/components/WidgetTasks';
 import { TimeZoneContext } from '../i18n';
 import { NavigationRoot } from '../navigation/NavigationRoot';
 import { StackNavigator } from '../navigation/StackNavigator';
@@ -32,6 +34,8 @@ export function AccountApp({ isNewAccount }: { isNewAccount: boolean }): ReactNo
               <IncomingShareTasks isLocked={isLocked} />
               <NativeCaptureTasks />
               <ReminderTasks />
+              <WidgetTasks />
+              <ShortcutTasks isLocked={isLocked} />
             </OverlayProvider>
           )}
         </AppLock>

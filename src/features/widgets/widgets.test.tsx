@@ -1,4 +1,4 @@
-import { buildTestBudget, buildTestWallet, TEST_NOW, TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
+import { buildTestBudget, buildTestData, buildTestWallet, TEST_NOW, TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeDeviceServices } from '../../../dev/fakes/fakeDeviceServices';
@@ -83,9 +83,21 @@ describe('deep links', () => {
     expect(listStackRoutes()).toEqual(['Tabs', 'ReviewInbox']);
   });
 
+  test('a link waits for onboarding', async () => {
+    await renderApp({ account: 'new', prepare: ({ services }) => services.links.setInitialUrl('safi://inbox') });
+
+    fireEvent.changeText(screen.getByLabelText(t('onboarding.profile.name')), 'Omar');
+    await pressText(t('common.actions.continue'));
+    await pressText(t('common.actions.continue'));
+    fireEvent.changeText(screen.getByLabelText(t('wallets.form.name')), 'Bank');
+    await pressText(t('onboarding.wallet.finish'));
+
+    expect(listStackRoutes()).toEqual(['Tabs', 'CaptureSetup', 'ReviewInbox']);
+  });
+
   test('a link waits for the unlock', async () => {
     const { services } = await renderApp({
-      profile: { biometricLock: true },
+      records: { users: [{ ...buildTestData().profile, biometricLock: true }] },
       prepare: ({ services }) => services.biometrics.setOutcome('pending'),
     });
 
@@ -109,7 +121,9 @@ describe('publishing', () => {
   });
 
   test('a change that alters no widget publishes nothing', async () => {
-    const { services, sendAlert } = await renderApp({ records, profile: { autoPost: false } });
+    const { services, sendAlert } = await renderApp({
+      records: { ...records, users: [{ ...buildTestData().profile, autoPost: false }] },
+    });
     const { publishCount } = services.widgets;
 
     await sendAlert({ sender: 'CIB', text: 'Your card 4417 was charged EGP 80.00 at UBER' });

@@ -18,6 +18,7 @@ import { deviceLocation } from './deviceLocation';
 import { deviceMediaStore } from './deviceMediaStore';
 import { devicePhotos } from './devicePhotos';
 import { createDevicePushService } from './devicePushService';
+import { createDeviceQuickActions } from './deviceQuickActions';
 import { deviceScreenPrivacy } from './deviceScreenPrivacy';
 import { deviceSecureStorage } from './deviceSecureStorage';
 import { deviceSocialSignIn } from './deviceSocialSignIn';
@@ -25,6 +26,8 @@ import { createDeviceSpeechRecognizer } from './deviceSpeechRecognizer';
 import { createDeviceSystemUi } from './deviceSystemUi';
 import { createLocalAnalytics } from './localAnalytics';
 import { nativeDeviceInfo } from './nativeDeviceInfo';
+import { androidWidgets } from './widgets/androidWidgets';
+import { iosWidgets } from './widgets/iosWidgets';
 
 /** Call it once, before the first render: it holds the splash screen and registers process-wide listeners. */
 export function createDeviceServices(): DeviceServices {
@@ -49,11 +52,13 @@ export function createDeviceServices(): DeviceServices {
     mediaStore: deviceMediaStore,
     photos: devicePhotos,
     push: createDevicePushService(),
+    quickActions: createDeviceQuickActions(),
     screenPrivacy: deviceScreenPrivacy,
     secureStorage: deviceSecureStorage,
     socialSignIn: deviceSocialSignIn,
     speech: createDeviceSpeechRecognizer(),
     storage: AsyncStorage,
     systemUi: createDeviceSystemUi(),
+    widgets: nativeDeviceInfo.platform === 'ios' ? iosWidgets : androidWidgets,
   };
 }

@@ -9,11 +9,17 @@ function openUrl(url: string): Promise<boolean> {
   return Linking.openURL(url).catch(() => false);
 }
 
+// An App Intent opens its URL just after the launch, so on iOS it is missing from `getInitialURL`.
+async function getInitialUrl(): Promise<string | undefined> {
+  const latestUrl = nativeDeviceInfo.platform === 'ios' ? Linking.getLinkingURL() : null;
+  return latestUrl ?? (await Linking.getInitialURL()) ?? undefined;
+}
+
 export const deviceLinks: Links = {
   openUrl,
   openDirections: (destination) => openUrl(buildDirectionsUrl(nativeDeviceInfo.platform, destination)),
   openAppSettings: Linking.openSettings,
-  getInitialUrl: async () => (await Linking.getInitialURL()) ?? undefined,
+  getInitialUrl,
   subscribeToUrls: (listener) => {
     const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
     return () => subscription.remove();

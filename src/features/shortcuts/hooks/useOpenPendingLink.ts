@@ -1,13 +1,20 @@
 import { CommonActions, StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { showToast } from '../../../components';
+import { useTranslation } from '../../../i18n';
 import type { LinkDestination } from '../../../navigation/deepLinks';
 import { navigationRef } from '../../../navigation/navigationRef';
+import { useRecordStore } from '../../../storage';
+import type { RecordStore } from '../../../storage/recordStore';
 import { openQuickAdd } from '../../quickAdd/quickAddStore';
 import { usePendingLink } from '../pendingLink';
 
-function openDestination(destination: LinkDestination): void {
+async function openDestination(store: RecordStore, destination: LinkDestination): Promise<void> {
   if ('quickAdd' in destination) return openQuickAdd(destination.quickAdd);
+  const ledger = store.state.getState().data?.ledgers.find(({ id }) => id === destination.ledgerId);
+  if (ledger) await store.setActiveLedger(ledger.id);
+
   const [name, params] = destination.route;
   if (name === 'Tabs') return navigationRef.dispatch(StackActions.popTo(name, params));
   // `navigate` would replace the parameters of an open screen of the same name, such as a form in mid-edit.
@@ -15,11 +22,15 @@ function openDestination(destination: LinkDestination): void {
 }
 
 export function useOpenPendingLink(isLocked: boolean): void {
+  const { t } = useTranslation();
+  const store = useRecordStore();
   const destination = usePendingLink((state) => state.destination);
 
   useEffect(() => {
     if (!destination || isLocked) return;
     usePendingLink.setState({ destination: undefined });
-    openDestination(destination);
-  }, [destination, isLocked]);
+    openDestination(store, destination).catch(() =>
+      showToast({ message: t('common.errors.actionFailed'), kind: 'error' }),
+    );
+  }, [store, t, destination, isLocked]);
 }

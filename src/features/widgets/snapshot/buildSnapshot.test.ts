@@ -25,9 +25,11 @@ function buildTestSnapshot({
   records = {} as TestRecords,
   preferences = {} as Partial<Preferences>,
   goals = [GOAL],
+  ledger = {},
 } = {}) {
+  const data = buildTestData({ ...RECORDS, ...records });
   return buildSnapshot({
-    data: buildTestData({ ...RECORDS, ...records }),
+    data: { ...data, ledger: { ...data.ledger, ...ledger } },
     preferences: { language: 'en', theme: 'system', areAmountsHidden: false, ...preferences },
     goals,
     today: '2027-01-15',
@@ -48,7 +50,7 @@ test('gives a free account safe-to-spend and the spending of today', () => {
 test.each(['Budgets', 'Goals', 'QuickLog'] as const)('locks %s for a free account', (name) => {
   expect(getWidgets({ records: { entitlements: [] } })[name]).toMatchObject({
     message: { text: 'Unlock with Safi Pro' },
-    url: 'safi://pro?feature=proWidgets',
+    url: 'safi://proWidgets',
   });
 });
 
@@ -105,6 +107,10 @@ test('gives Siri the figures of the day', () => {
   expect(getCurrentEntry(buildTestSnapshot(), TEST_NOW).spokenAnswer).toBe(
     'You can safely spend EGP\u00a0100 today. So far you’ve spent EGP\u00a01,300.',
   );
+});
+
+test('names a shared ledger', () => {
+  expect(getWidgets({ ledger: { isShared: true, name: 'Family' } }).Budgets.title).toBe('Family · Budgets');
 });
 
 test('uses Arabic text and direction', () => {

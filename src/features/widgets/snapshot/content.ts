@@ -17,7 +17,7 @@ export interface ContentContext {
 const MESSAGES = {
   signedOut: { icon: 'lock', link: { target: 'home' } },
   expired: { icon: 'refresh', link: { target: 'home' } },
-  locked: { icon: 'lock', link: { target: 'pro', feature: 'proWidgets' } },
+  locked: { icon: 'lock', link: { target: 'proWidgets' } },
   noTarget: { icon: 'target', link: { target: 'budgets' } },
   noBudget: { icon: 'add', link: { target: 'budgets' } },
   noGoal: { icon: 'target', link: { target: 'goals' } },
@@ -35,6 +35,11 @@ export function buildMessageContent(t: Translator, widgetName: WidgetName, messa
     isHero: widgetName === 'SafeToSpend',
     message: { icon, text },
   };
+}
+
+/** Prefixes `text` with the name of a shared ledger, so that its figures are not taken for personal ones. */
+export function addLedgerName({ data, formatter }: ContentContext, text: string): string {
+  return data.ledger.isShared ? formatter.formatDetails(data.ledger.name, text) : text;
 }
 
 export function findRateWarning({ t }: ContentContext, { safeToSpend }: WidgetFigures): string | undefined {

@@ -4,16 +4,23 @@ import type { WidgetFigures } from '@safi/core/widgets';
 import { clampRatio } from '../../../components/charts/chartGeometry';
 import { createDeepLinkUrl } from '../../../navigation/deepLinks';
 import type { WidgetContent } from '../../../services/widgetSnapshot';
-import { buildMessageContent, describeRemainingDays, findRateWarning, type ContentContext } from './content';
+import {
+  addLedgerName,
+  buildMessageContent,
+  describeRemainingDays,
+  findRateWarning,
+  type ContentContext,
+} from './content';
 
 function buildFigureHeader(
-  { data, formatter, language }: ContentContext,
+  context: ContentContext,
   title: string,
   amountMinor: number,
 ): Pick<WidgetContent, 'title' | 'subtitle' | 'summary'> {
+  const { data, formatter, language } = context;
   const { currency } = data.ledger;
   return {
-    title,
+    title: addLedgerName(context, title),
     subtitle: getCurrencyLabel(currency, language),
     summary: formatter.formatDetails(formatter.formatMoney(amountMinor, currency), title),
   };
@@ -63,8 +70,9 @@ export function buildSpokenAnswer(context: ContentContext, { safeToSpend, dayPro
   const { t, formatter, data, areAmountsHidden } = context;
   if (areAmountsHidden) return t('widgets.answers.hidden');
   if (!safeToSpend.hasTarget) return t('widgets.answers.noTarget');
-  return t('widgets.answers.safeToSpend', {
+  const answer = t('widgets.answers.safeToSpend', {
     amount: formatter.formatMoney(safeToSpend.amountMinor, data.ledger.currency),
     spent: formatter.formatMoney(dayProgress.spentMinor, data.ledger.currency),
   });
+  return addLedgerName(context, answer);
 }

@@ -6,7 +6,13 @@ import { clampRatio } from '../../../components/charts/chartGeometry';
 import { createDeepLinkUrl } from '../../../navigation/deepLinks';
 import type { WidgetContent, WidgetRow } from '../../../services/widgetSnapshot';
 import { listQuickActions } from '../../shortcuts/listQuickActions';
-import { buildMessageContent, describeRemainingDays, findRateWarning, type ContentContext } from './content';
+import {
+  addLedgerName,
+  buildMessageContent,
+  describeRemainingDays,
+  findRateWarning,
+  type ContentContext,
+} from './content';
 
 const MAX_ROW_COUNT = 12;
 const SUMMARY_ROW_COUNT = 3;
@@ -30,7 +36,7 @@ export function buildBudgetsContent(context: ContentContext, figures: WidgetFigu
   if (figures.budgets.length === 0) return buildMessageContent(context.t, 'Budgets', 'noBudget');
   const rows = figures.budgets.slice(0, MAX_ROW_COUNT).map((budget) => buildBudgetRow(context, budget));
   return {
-    title: context.t('widgets.titles.Budgets'),
+    title: addLedgerName(context, context.t('widgets.titles.Budgets')),
     subtitle: findRateWarning(context, figures) ?? describeRemainingDays(context, figures),
     summary: summarizeRows(context, rows),
     url: createDeepLinkUrl({ target: 'budgets' }),
@@ -52,7 +58,7 @@ export function buildGoalsContent(context: ContentContext, goals: readonly Widge
   if (goals.length === 0) return buildMessageContent(context.t, 'Goals', 'noGoal');
   const rows = goals.slice(0, MAX_ROW_COUNT).map((goal) => buildGoalRow(context, goal));
   return {
-    title: context.t('widgets.titles.Goals'),
+    title: addLedgerName(context, context.t('widgets.titles.Goals')),
     summary: summarizeRows(context, rows),
     url: createDeepLinkUrl({ target: 'goals' }),
     rows,
