@@ -59,7 +59,7 @@ describe('iOS', () => {
 
   test("compiles the control's intent into the app too", () => {
     expect(readProjectFile('ios/Safi.xcodeproj/project.pbxproj')).toMatch(
-      /_shared\/OpenQuickAddIntent\.swift[^}]+target = \w+ \/\* Safi \*\//,
+      /target = \w+ \/\* Safi \*\/[^}]+_shared\/OpenQuickAddIntent\.swift/,
     );
   });
 
