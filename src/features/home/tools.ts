@@ -4,6 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Coins from 'lucide-react-native/icons/coins';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Inbox from 'lucide-react-native/icons/inbox';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Shapes from 'lucide-react-native/icons/shapes';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -94,5 +95,13 @@ export const TOOLS: readonly Tool[] = [
     route: ['WalletForm'],
     group: 'manage',
     isOwnerOnly: true,
+  },
+  {
+    id: 'widgets',
+    icon: LayoutDashboard,
+    tint: 'purple',
+    label: 'widgets.tabs.widgets',
+    route: ['Widgets'],
+    group: 'manage',
   },
 ];

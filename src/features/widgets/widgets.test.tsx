@@ -149,11 +149,11 @@ describe('publishing', () => {
     expect(getPublishedWidgets(services).SafeToSpend).toHaveProperty('figure.amount', '••••');
   });
 
-  test('ending the session clears the widgets', async () => {
-    const { services } = await renderApp({ records });
-    await act(() => services.auth.signOut());
+  test('signing out clears the widgets', async () => {
+    const { services } = await renderApp({ records, route: 'Settings' });
 
-    await pressText(t('account.signInAgain.action'));
+    await pressText(t('account.signOut.action'));
+    await pressText(t('account.signOut.action'));
 
     expect(services.widgets.latestSnapshot?.entries).toMatchObject([{ spokenAnswer: t('widgets.messages.signedOut') }]);
   });

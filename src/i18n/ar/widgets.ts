@@ -3,6 +3,7 @@ import type { ArabicMessages } from '../messageTypes';
 
 export const widgets: ArabicMessages<typeof english> = {
   title: 'الودجت والاختصارات',
+  settingsHint: 'أرقامك دون فتح صافي',
   tabs: { widgets: 'الودجت', shortcuts: 'الاختصارات' },
   titles: {
     SafeToSpend: 'المتاح اليوم',

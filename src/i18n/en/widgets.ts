@@ -1,5 +1,6 @@
 export const widgets = {
   title: 'Widgets and shortcuts',
+  settingsHint: 'Your figures without opening Safi',
   tabs: { widgets: 'Widgets', shortcuts: 'Shortcuts' },
   titles: {
     SafeToSpend: 'Safe to spend',

@@ -1,3 +1,4 @@
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Pin from 'lucide-react-native/icons/pin';
 import type { ReactNode } from 'react';
 
@@ -19,6 +20,14 @@ export function HomeGroup(): ReactNode {
         subtitle={t('settings.home.pinnedHint')}
         hasChevron
         onPress={() => navigation.navigate('PinnedTools')}
+      />
+      <ListRow
+        icon={LayoutDashboard}
+        tint="purple"
+        title={t('widgets.title')}
+        subtitle={t('widgets.settingsHint')}
+        hasChevron
+        onPress={() => navigation.navigate('Widgets')}
       />
     </SettingsGroup>
   );
