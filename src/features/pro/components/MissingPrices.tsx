@@ -3,10 +3,11 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, IconCircle, Skeleton, Text } from '../../../components';
+import { Skeleton } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import type { StoreProducts } from '../hooks/useStoreProducts';
+import { StatusCard } from './StatusCard';
 
 /** Replaces the product options while the store has supplied no prices. */
 export function MissingPrices({ status }: { status: Exclude<StoreProducts['status'], 'ready'> }): ReactNode {
@@ -21,14 +22,11 @@ export function MissingPrices({ status }: { status: Exclude<StoreProducts['statu
     );
   }
   return (
-    <Card className="mt-2 items-center gap-1">
-      <IconCircle icon={status === 'offline' ? CloudOff : Store} tint="neutral" />
-      <Text variant="bodyStrong" align="center" className="mt-1">
-        {t(`pro.missingPrices.${status}.title`)}
-      </Text>
-      <Text variant="caption" align="center">
-        {t(`pro.missingPrices.${status}.message`, { store: t(`pro.stores.${billing.store}`) })}
-      </Text>
-    </Card>
+    <StatusCard
+      icon={status === 'offline' ? CloudOff : Store}
+      tint="neutral"
+      title={t(`pro.missingPrices.${status}.title`)}
+      message={t(`pro.missingPrices.${status}.message`, { store: t(`pro.stores.${billing.store}`) })}
+    />
   );
 }

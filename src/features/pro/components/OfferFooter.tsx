@@ -6,8 +6,8 @@ import type { StoreProduct } from '../../../services/billing';
 import { useServices } from '../../../services/services';
 import { usePurchases } from '../hooks/usePurchases';
 import type { StoreProducts } from '../hooks/useStoreProducts';
+import { isInProgress } from '../services/purchaseController';
 import { LegalLinks } from './LegalLinks';
-import { OutcomeNotice } from './OutcomeNotice';
 
 interface OfferFooterProps {
   storeProducts: StoreProducts;
@@ -17,7 +17,7 @@ interface OfferFooterProps {
 function MainButton({ storeProducts, selectedProduct }: OfferFooterProps): ReactNode {
   const { t } = useTranslation();
   const { operation, outcome, buyProduct, submitUnfinishedPurchases } = usePurchases();
-  if (outcome === 'unverified' || outcome === 'pending') {
+  if (isInProgress(outcome)) {
     return <Button label={t('pro.checkAgain')} onPress={submitUnfinishedPurchases} />;
   }
   if (!selectedProduct) {
@@ -38,10 +38,9 @@ function MainButton({ storeProducts, selectedProduct }: OfferFooterProps): React
 export function OfferFooter(props: OfferFooterProps): ReactNode {
   const { t } = useTranslation();
   const { billing } = useServices();
-  const { operation, outcome, restorePurchases } = usePurchases();
+  const { operation, restorePurchases } = usePurchases();
   return (
     <>
-      <OutcomeNotice outcome={outcome} />
       <MainButton {...props} />
       <Text variant="caption" align="center">
         {t('pro.renewalTerms', { store: t(`pro.stores.${billing.store}`) })}

@@ -7,21 +7,24 @@ import { useServices } from '../../../services/services';
 import { usePlan } from '../hooks/usePlan';
 import { usePurchases } from '../hooks/usePurchases';
 import { useStoreProducts } from '../hooks/useStoreProducts';
+import { isInProgress } from '../services/purchaseController';
 import { BenefitList } from './BenefitList';
 import { ManageButton } from './ManageButton';
 import { MissingPrices } from './MissingPrices';
 import { OfferFooter } from './OfferFooter';
 import { OfferHeader } from './OfferHeader';
+import { OutcomeCard } from './OutcomeCard';
 import { ProductOptions } from './ProductOptions';
 
 export function OfferView({ feature }: { feature?: ProFeature }): ReactNode {
   const { billing } = useServices();
   const { kind } = usePlan();
-  const { operation } = usePurchases();
+  const { operation, outcome } = usePurchases();
   const storeProducts = useStoreProducts();
   const [preferredPeriod, setPreferredPeriod] = useState<BillingPeriod>('yearly');
   const { status, products } = storeProducts;
   const selectedProduct = products.find(({ period }) => period === preferredPeriod) ?? products[0];
+  const canBuy = !isInProgress(outcome);
 
   return (
     <Screen
@@ -30,9 +33,11 @@ export function OfferView({ feature }: { feature?: ProFeature }): ReactNode {
       footer={<OfferFooter storeProducts={storeProducts} selectedProduct={selectedProduct} />}
     >
       <OfferHeader feature={feature} />
-      <BenefitList leadingFeature={feature} />
-      {status !== 'ready' && <MissingPrices status={status} />}
-      {selectedProduct && (
+      {outcome && outcome !== 'succeeded' && <OutcomeCard outcome={outcome} />}
+      {/* The screen has room for two of the outcome, the benefits and the prices. */}
+      {(!outcome || !canBuy) && <BenefitList leadingFeature={feature} />}
+      {canBuy && status !== 'ready' && <MissingPrices status={status} />}
+      {canBuy && selectedProduct && (
         <ProductOptions
           products={products}
           selectedPeriod={selectedProduct.period}

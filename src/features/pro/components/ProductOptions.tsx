@@ -49,7 +49,7 @@ function ProductOption({
         <StatusPill
           label={t('pro.saving', { percent: formatPercent(savingRatio) })}
           tint="green"
-          className="absolute -top-3.5 end-3"
+          className="absolute -top-3.5 end-3 rounded-full bg-background"
         />
       )}
     </Touchable>

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import type { ScreenProps } from '../../../navigation/routes';
 import { ActivePlanView } from '../components/ActivePlanView';
@@ -9,12 +9,14 @@ import { usePurchases } from '../hooks/usePurchases';
 
 export function ProScreen({ route, navigation }: ScreenProps<'Pro'>): ReactNode {
   const { isPro } = usePlan();
-  const { operation, outcome, dismissOutcome } = usePurchases();
+  const [wasProWhenOpened] = useState(isPro);
+  const { outcome, dismissOutcome } = usePurchases();
   const feature = route.params?.feature;
 
   useEffect(() => () => dismissOutcome(), [dismissOutcome]);
 
-  if (outcome === 'succeeded') return <WelcomeView feature={feature} onContinue={() => navigation.goBack()} />;
-  // The entitlement can arrive before the operation ends.
-  return isPro && !operation ? <ActivePlanView /> : <OfferView feature={feature} />;
+  if (isPro && wasProWhenOpened) return <ActivePlanView />;
+  // The server's answer and the synced entitlement arrive in either order.
+  if (isPro || outcome === 'succeeded') return <WelcomeView feature={feature} onContinue={() => navigation.goBack()} />;
+  return <OfferView feature={feature} />;
 }

@@ -25,7 +25,7 @@ export interface PurchaseController {
   dismissOutcome: () => void;
 }
 
-function isInProgress(outcome: PurchaseOutcome | undefined): boolean {
+export function isInProgress(outcome: PurchaseOutcome | undefined): boolean {
   return outcome === 'unverified' || outcome === 'pending';
 }
 
@@ -76,7 +76,8 @@ export function createPurchaseController(
     // A store notification can complete the purchase in progress, which the store then lists as finished.
     const isWaiting = isInProgress(state.getState().outcome);
     const outcome = await submitAndPull(purchases.filter((purchase) => isWaiting || purchase.state !== 'finished'));
-    if (isWaiting || isInProgress(outcome)) state.setState({ outcome: outcome === 'noPurchase' ? undefined : outcome });
+    const needsNotice = outcome !== 'succeeded' && outcome !== 'noPurchase';
+    if (isWaiting || isInProgress(outcome)) state.setState({ outcome: needsNotice ? outcome : undefined });
   }
 
   async function runOperation(

@@ -1,0 +1,56 @@
+import type { Scenario } from '../automation/scenario';
+import { buildOverLimitRecords, buildSubscriberRecords, LAPSED_RECORDS } from '../fixtures/proRecords';
+
+const PRO_SCREEN = { account: 'empty', route: 'Pro' } as const;
+const SUBSCRIBE_LABEL = /Subscribe for|اشترك مقابل/;
+
+function buildOutcomeScenario(
+  outcome: 'pending' | 'cancelled' | 'failed' | 'unverified' | 'otherAccount',
+  prepare: Scenario['prepare'],
+): Scenario {
+  return {
+    ...PRO_SCREEN,
+    name: outcome,
+    prepare,
+    steps: async ({ press, waitForText, t }) => {
+      await press(SUBSCRIBE_LABEL);
+      await waitForText(t(`pro.outcomes.${outcome}.title`));
+    },
+  };
+}
+
+export const scenarios: Scenario[] = [
+  { ...PRO_SCREEN, name: 'offer', route: ['Pro', { feature: 'unlimitedCapture' }], records: buildOverLimitRecords() },
+  { ...PRO_SCREEN, name: 'feature', route: ['Pro', { feature: 'sharedLedger' }], platform: 'android' },
+  { ...PRO_SCREEN, name: 'loading', prepare: () => window.safi.services.billing.setAvailability('unresponsive') },
+  { ...PRO_SCREEN, name: 'unavailable', prepare: () => window.safi.services.billing.setAvailability('unavailable') },
+  {
+    ...PRO_SCREEN,
+    name: 'offline',
+    steps: ({ page }) => page.evaluate(() => window.safi.services.connectivity.setOnline(false)),
+  },
+  buildOutcomeScenario('pending', () => window.safi.services.billing.setOutcome('pending')),
+  buildOutcomeScenario('cancelled', () => window.safi.services.billing.setOutcome('cancelled')),
+  buildOutcomeScenario('failed', () => window.safi.services.billing.setOutcome('failed')),
+  buildOutcomeScenario('unverified', () => {
+    const { appStore } = window.safi.getMemoryFakes().backend.serverServices.stores;
+    appStore.fetchSubscription = () => Promise.reject(new Error('the store returned status 500'));
+  }),
+  buildOutcomeScenario('otherAccount', () => {
+    const { database } = window.safi.getMemoryFakes().backend.serverServices;
+    void database.setDocument('billingAccounts/otherUser', { accountToken: 'other' });
+    window.safi.services.billing.addPurchase('finished', 'other');
+  }),
+  {
+    ...PRO_SCREEN,
+    name: 'success',
+    steps: async ({ press, waitForText, t }) => {
+      await press(SUBSCRIBE_LABEL);
+      await waitForText(t('pro.welcome.title'));
+    },
+  },
+  { ...PRO_SCREEN, name: 'active', records: buildSubscriberRecords() },
+  { ...PRO_SCREEN, name: 'gracePeriod', records: buildSubscriberRecords({ status: 'gracePeriod', period: 'monthly' }) },
+  { ...PRO_SCREEN, name: 'bothStores', records: buildSubscriberRecords({ store: 'playStore', isBilledTwice: true }) },
+  { ...PRO_SCREEN, name: 'lapsed', records: LAPSED_RECORDS },
+];
