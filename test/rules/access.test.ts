@@ -73,6 +73,7 @@ describe.each([
   'rateLimits/owner',
   'invites/owner',
   'purchases/owner',
+  'billingAccounts/owner',
   'priceReports/owner',
   'users/owner/unknown/record1',
   'ledgers/household/unknown/record1',
