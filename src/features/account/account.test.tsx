@@ -212,6 +212,26 @@ describe('sign-out', () => {
     expect(screen.getByText(t('account.signOut.unsyncedTitle', { count: 1 }))).toBeOnTheScreen();
   });
 
+  test('warns of a text that is still in the native queue', async () => {
+    const { services, userId } = await renderApp({ route: 'Settings' });
+    services.bankCapture.queue.addEntry(userId, '');
+
+    await pressText(t('account.signOut.action'));
+
+    expect(screen.getByText(t('account.signOut.unsyncedTitle', { count: 1 }))).toBeOnTheScreen();
+  });
+
+  test('keeps a text that is queued while the dialog is open', async () => {
+    const { services, userId } = await renderApp({ route: 'Settings' });
+    await pressText(t('account.signOut.action'));
+    const entryId = services.bankCapture.queue.addEntry(userId, '');
+
+    await pressText(t('account.signOut.action'));
+
+    expect(screen.queryByText(t('account.signOut.action'))).toBeNull();
+    expect(await services.bankCapture.queue.listEntryIds(userId)).toEqual([entryId]);
+  });
+
   test('keeps the outbox when the user stays', async () => {
     const { backend, setOnline } = await renderApp({ route: 'Settings', prepare: queueTransaction, isOnline: false });
     await pressText(t('account.signOut.action'));

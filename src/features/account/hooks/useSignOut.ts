@@ -1,5 +1,6 @@
 import { requestConfirmation } from '../../../components';
 import { useTranslation, type Translator } from '../../../i18n';
+import { useServices } from '../../../services/services';
 import { useSession } from '../../../session';
 import { useRecordStore } from '../../../storage';
 import { useSyncNow } from '../../../sync';
@@ -35,17 +36,24 @@ function confirmSignOut(t: Translator, unsyncedCount: number): Promise<boolean> 
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const { endSession } = useSession();
+  const { queue } = useServices().bankCapture;
   const store = useRecordStore();
   const syncNow = useSyncNow();
 
+  /** A text in the native queue is not backed up either. A queue that cannot be listed must not block sign-out. */
+  async function countUnsavedChanges(): Promise<number> {
+    const entryIds = await queue.listEntryIds(store.userId).catch(() => []);
+    return store.state.getState().unsyncedCount + entryIds.length;
+  }
+
   return async () => {
     if (store.state.getState().unsyncedCount > 0) await waitWithTimeout(syncNow(), UPLOAD_TIMEOUT_MS);
-    const disclosedCount = store.state.getState().unsyncedCount;
+    const disclosedCount = await countUnsavedChanges();
     if (!(await confirmSignOut(t, disclosedCount))) return;
 
     await store.close();
-    // A bank text can be filed while the dialog is open. The records then stay until the user's next sign-in.
-    const hasUndisclosedChanges = store.state.getState().unsyncedCount > disclosedCount;
+    // A bank text can arrive while the dialog is open. The records then stay until the user's next sign-in.
+    const hasUndisclosedChanges = (await countUnsavedChanges()) > disclosedCount;
     await endSession(hasUndisclosedChanges ? 'session' : 'records');
   };
 }
