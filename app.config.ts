@@ -114,6 +114,7 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      ...(hasSmsPermissions ? [] : SMS_PERMISSIONS),
     ],
   },
   plugins,

@@ -10,7 +10,8 @@ function readManifest(directory = 'android/app/src/main') {
 }
 
 function listSmsPermissions(manifest: AndroidConfig.Manifest.AndroidManifest) {
-  return AndroidConfig.Permissions.getPermissions(manifest).filter((permission) => permission.endsWith('_SMS'));
+  const permissions = (manifest.manifest['uses-permission'] ?? []).filter(({ $ }) => $['tools:node'] !== 'remove');
+  return permissions.map(({ $ }) => $['android:name']).filter((name) => name.endsWith('_SMS'));
 }
 
 test('requests no SMS permission beyond reading and receiving', async () => {

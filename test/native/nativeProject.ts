@@ -52,8 +52,9 @@ export function readXcodeTargets(): Record<string, Record<string, string[]>> {
   return Object.fromEntries(
     targetIds.map((targetId) => {
       const { name, buildPhases } = objectsById[targetId];
-      const phases = buildPhases.map((phase: Reference) => [phase.comment, listFileNames(phase)]);
-      return [IOSConfig.XcodeUtils.unquote(name), Object.fromEntries(phases)];
+      const fileNamesByPhase: Record<string, string[]> = {};
+      for (const phase of buildPhases) (fileNamesByPhase[phase.comment] ??= []).push(...listFileNames(phase));
+      return [IOSConfig.XcodeUtils.unquote(name), fileNamesByPhase];
     }),
   );
 }
