@@ -1,0 +1,2 @@
+export * from './inviteCode';
+export * from './members';
