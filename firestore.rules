@@ -70,7 +70,7 @@ service cloud.firestore {
     }
 
     function changesServerField(ledger, stored) {
-      return ledger.diff(stored).affectedKeys().hasAny(['ownerId', 'memberIds', 'isShared', 'deleted']);
+      return ledger.diff(stored).affectedKeys().hasAny(['ownerId', 'memberIds', 'memberNames', 'isShared', 'deleted']);
     }
 
     // Only the server creates or deletes a shared ledger, or changes who belongs to one.
@@ -153,8 +153,20 @@ service cloud.firestore {
         && value.concat([""]).join("/").matches("(([^/]{1,200})/)*");
     }
 
+    function isValidLedgersMemberNamesItem(value) {
+      return value.keys().hasOnly("userId displayName".split(" "))
+        && value.userId.matches("^[^/]{1,200}$")
+        && value.displayName.matches("(?s:.){1,120}");
+    }
+
+    function isValidLedgersMemberNames(value) {
+      return value is list && value.size() <= 50
+        && (value.size() <= 0 || isValidLedgersMemberNamesItem(value[0]))
+        && (value.size() <= 1 || isValidLedgersMemberNamesItem(value[1]));
+    }
+
     function isValidLedgers(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ownerId memberIds isShared name currency timeZone monthStartDay syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ownerId memberIds memberNames isShared name currency timeZone monthStartDay syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -162,6 +174,7 @@ service cloud.firestore {
         && value.deleted is bool
         && value.ownerId.matches("^[^/]{1,200}$")
         && isValidLedgersMemberIds(value.memberIds)
+        && ("memberNames" in value ? isValidLedgersMemberNames(value.memberNames) : true)
         && value.isShared is bool
         && value.name.matches("(?s:.){0,120}")
         && value.currency.matches("^[A-Z]{3}$")

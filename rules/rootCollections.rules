@@ -11,7 +11,7 @@ function isUnsharedLedger(ledger) {
 }
 
 function changesServerField(ledger, stored) {
-  return ledger.diff(stored).affectedKeys().hasAny(['ownerId', 'memberIds', 'isShared', 'deleted']);
+  return ledger.diff(stored).affectedKeys().hasAny(['ownerId', 'memberIds', 'memberNames', 'isShared', 'deleted']);
 }
 
 // Only the server creates or deletes a shared ledger, or changes who belongs to one.

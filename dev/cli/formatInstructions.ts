@@ -36,6 +36,7 @@ Send a bank text to the pro account (a new token in Capture Setup revokes this o
     -d '${JSON.stringify(SAMPLE_ALERT)}'
 
 Signed in, with an in-memory backend: ${appUrl}/?account=pro&language=ar&theme=dark&platform=android
+Invite mails go to a local SMTP server and are printed here.
 Emulator logs and password reset links are in firebase-debug.log. Ctrl-C stops everything and discards the data.
 `;
 }

@@ -4,11 +4,13 @@ import { parseArgs } from 'node:util';
 import { EMULATOR_NAMES, LOOPBACK_HOST } from '../emulators/emulatorConfig';
 import { createIntakeToken } from '../emulators/emulatorIntake';
 import { seedEmulators } from '../emulators/seedEmulators';
+import { printMail, startSmtpServer } from '../mail/smtpServer';
+import { LOCAL_SMTP_SETTINGS } from '../mail/smtpSettings';
 import { SEED_ACCOUNTS } from '../seed';
 import { startProcess, waitUntilReady, type RunningProcess } from './childProcess';
 import { formatInstructions } from './formatInstructions';
 import { DEV_DIRECTORY } from './paths';
-import { runCli } from './runCli';
+import { addCleanup, runCli } from './runCli';
 import { startEmulators } from './startEmulators';
 
 const METRO_PORT = 8081;
@@ -49,6 +51,9 @@ async function startMetro(host: string): Promise<RunningProcess> {
 async function startDevelopment(): Promise<number> {
   const isLan = parseArgs({ options: { lan: { type: 'boolean' } } }).values.lan;
   const host = isLan ? getLanAddress() : LOOPBACK_HOST;
+
+  const smtpServer = await startSmtpServer(LOCAL_SMTP_SETTINGS.port, printMail);
+  addCleanup(smtpServer.close);
 
   console.log('Starting the Firebase emulators…');
   const emulators = await startEmulators(EMULATOR_NAMES, { isLan });

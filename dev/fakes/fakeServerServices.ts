@@ -25,6 +25,7 @@ export function createFakeServerServices(
     },
     appleSignIn: createFakeAppleSignInApi(),
     stores: createFakeStoreApis(clock.getNow),
+    mailer: { sendMail: () => Promise.resolve(true) },
     logFailure: (operationName, error) => console.error(`${operationName} failed`, error),
     getNow: clock.getNow,
     generateSecret() {

@@ -3,6 +3,7 @@ import type { StoreName } from '@safi/core/records';
 
 import type { StoreApi } from './billing/storeApi';
 import type { Database } from './shared/database';
+import type { Mailer } from './shared/mailer';
 
 export interface AuthAdmin {
   /** Deletes the sign-in of `userId`. Resolves when there is none. */
@@ -19,6 +20,7 @@ export interface ServerServices {
   database: Database;
   authAdmin: AuthAdmin;
   appleSignIn: AppleSignInApi;
+  mailer: Mailer;
   stores: Record<StoreName, StoreApi>;
   getNow: () => Instant;
   /** Returns an unguessable URL-safe string. */

@@ -1,25 +1,22 @@
 import {
   applyChange,
-  COLLECTIONS,
   getRecordPath,
   type ChangeAuthor,
-  type RecordAddress,
   type RecordChange,
   type StoredRecord,
-  type SyncedRecord,
 } from '@safi/core/records';
 
-/** Returns the final version of each record that `changes` touch. Throws when one of the changes is invalid. */
+import { assertChangeAllowed, type RecordFinder } from './assertChangeAllowed';
+
+/** Returns the final version of each record that `changes` touch. Throws when a change is invalid or forbidden. */
 export function buildCommitRecords(
   changes: readonly RecordChange[],
-  findRecord: (address: RecordAddress) => SyncedRecord | undefined,
+  findRecord: RecordFinder,
   author: ChangeAuthor,
 ): StoredRecord[] {
   const recordsByPath = new Map<string, StoredRecord>();
   for (const change of changes) {
-    if (COLLECTIONS[change.collection].scope === 'server') {
-      throw new TypeError(`collection "${change.collection}" is written only by the server`);
-    }
+    assertChangeAllowed(change, findRecord, author.userId);
     const path = getRecordPath(change, author.userId);
     const storedRecord = applyChange(change, recordsByPath.get(path)?.record ?? findRecord(change), author);
     if (storedRecord) recordsByPath.set(path, storedRecord);

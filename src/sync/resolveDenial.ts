@@ -4,10 +4,10 @@ import { hasRemoteErrorCode } from '../services/remoteStore';
 import { parseDocument } from './applyDocuments';
 import type { SyncContext } from './syncContext';
 
-type Membership = Pick<Ledger, 'ownerId' | 'memberIds' | 'isShared'>;
+type Membership = Pick<Ledger, 'ownerId' | 'memberIds' | 'memberNames' | 'isShared'>;
 
-function getMembership({ ownerId, memberIds, isShared }: Ledger): Membership {
-  return { ownerId, memberIds, isShared };
+function getMembership({ ownerId, memberIds, memberNames, isShared }: Ledger): Membership {
+  return { ownerId, memberIds, memberNames, isShared };
 }
 
 function hasSameMembership(ledger: Ledger, otherLedger: Ledger): boolean {

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { ACCOUNT_CALLABLES } from './account';
 import { BILLING_CALLABLES } from './billing';
 import { INTAKE_CALLABLES } from './intake';
+import { LEDGER_CALLABLES } from './ledgers';
 
 export const FUNCTIONS_REGION = 'us-central1';
 
@@ -11,6 +12,7 @@ export const CALLABLES = {
   ...ACCOUNT_CALLABLES,
   ...BILLING_CALLABLES,
   ...INTAKE_CALLABLES,
+  ...LEDGER_CALLABLES,
 };
 
 export type CallableName = keyof typeof CALLABLES;

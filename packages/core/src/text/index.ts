@@ -1,3 +1,4 @@
+export * from './escapeHtml';
 export * from './normalizeDigits';
 export * from './normalizeForSearch';
 export * from './textSpan';

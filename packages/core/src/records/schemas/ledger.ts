@@ -1,14 +1,20 @@
 import { z } from 'zod';
 
-import { currencySchema, idSchema, MAX_NAME_LENGTH, syncedRecordSchema } from './fields';
+import { currencySchema, idSchema, MAX_NAME_LENGTH, nameSchema, syncedRecordSchema } from './fields';
 
 export const MAX_MONTH_START_DAY = 28;
 export const MAX_MEMBER_COUNT = 10;
+export const MAX_MEMBER_NAME_COUNT = 50;
 
 export const ledgerSchema = syncedRecordSchema.extend({
   ownerId: idSchema,
   /** Includes the owner. */
   memberIds: z.array(idSchema).min(1).max(MAX_MEMBER_COUNT),
+  /** Shared ledgers only, in order of joining. Includes former members, whose transactions stay. */
+  memberNames: z
+    .array(z.object({ userId: idSchema, displayName: nameSchema }))
+    .max(MAX_MEMBER_NAME_COUNT)
+    .optional(),
   isShared: z.boolean(),
   /** Empty for the personal ledger, whose name is translated. */
   name: z.string().max(MAX_NAME_LENGTH),
