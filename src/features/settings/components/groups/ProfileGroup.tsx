@@ -8,6 +8,7 @@ import { LANGUAGE_OPTIONS } from '../../../../i18n/languageNames';
 import { useSavePreferences } from '../../../../preferences';
 import { useAccountData } from '../../../../storage';
 import { useSaveProfile } from '../../../account/hooks/useSaveProfile';
+import { PlanRow } from '../../../pro/components/PlanRow';
 import { PickerRow } from '../PickerRow';
 import { ProfileCard } from '../ProfileCard';
 
@@ -22,6 +23,7 @@ export function ProfileGroup(): ReactNode {
     <>
       <ProfileCard profile={profile} />
       <ListCard>
+        <PlanRow />
         <PickerRow
           icon={Languages}
           tint="purple"

@@ -1,0 +1,33 @@
+import { buildTestWallet } from '@safi/core/testing';
+
+import { createAccount, openPhone } from '../browser';
+
+test('with the lock on, a reopened app hides its screen and its open sheet until authentication succeeds', async () => {
+  const account = await createAccount({ records: { wallets: [buildTestWallet({ name: 'Payroll' })] } });
+  const { page, t, press, fill, locate, waitForText, waitForNoText } = await openPhone(account);
+  await press(t('home.openSettings'));
+  await press(t('lock.setting'));
+  await page.waitForFunction(() => window.safi.services.screenPrivacy.isAppSwitcherProtected);
+  await press(t('common.actions.back'));
+  await press(t('common.tabs.add'));
+  await fill(t('quickAdd.field'), 'ring 9000');
+
+  await page.evaluate(() => {
+    const { appLifecycle, biometrics } = window.safi.services;
+    biometrics.setOutcome('pending');
+    appLifecycle.setState('background');
+    appLifecycle.setState('active');
+  });
+
+  await waitForText(t('lock.title'));
+  expect(await page.locator('body').ariaSnapshot()).not.toMatch(/Payroll|9,?000/);
+  expect(await page.locator('textarea').evaluate((field) => field.checkVisibility({ opacityProperty: true }))).toBe(
+    false,
+  );
+
+  await page.evaluate(() => window.safi.services.biometrics.completePrompt('success'));
+
+  await waitForNoText(t('lock.title'));
+  expect(await page.locator('body').ariaSnapshot()).toMatch(/Payroll/);
+  expect(await locate(t('quickAdd.field')).inputValue()).toBe('ring 9000');
+});
