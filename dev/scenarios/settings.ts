@@ -3,7 +3,7 @@ import { getCurrencyName } from '@safi/core/countries';
 import type { Scenario } from '../automation/scenario';
 
 export const scenarios: Scenario[] = [
-  { name: 'all', route: 'Settings', height: 2200 },
+  { name: 'all', route: 'Settings', height: 2400 },
   { name: 'name', route: 'Settings', steps: ({ press }) => press('pro@example.com') },
   { name: 'month-start', route: 'Settings', steps: ({ press, t }) => press(t('settings.money.monthStart')) },
   {

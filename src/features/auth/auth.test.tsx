@@ -72,7 +72,7 @@ describe('sign-in', () => {
   test('switches to Arabic', async () => {
     await renderApp({ isSignedIn: false });
 
-    await pressText(t('auth.languageNames.ar'));
+    await pressText('العربية');
 
     expect(screen.getByText(createTranslator('ar')('auth.signIn'))).toBeOnTheScreen();
   });

@@ -53,6 +53,7 @@ test('saves the month start on the ledger', async () => {
 
   await pressText(t('settings.money.monthStart'));
   await pressText(t('common.fields.monthStartDay', { day: 5 }));
+  await pressText(t('common.actions.save'));
 
   expect((await getServerData()).ledger.monthStartDay).toBe(5);
 });

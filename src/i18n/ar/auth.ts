@@ -3,7 +3,6 @@ import type { ArabicMessages } from '../messageTypes';
 
 export const auth: ArabicMessages<typeof english> = {
   headline: 'رسائل بنكك،\nمحسوبة أولًا بأول.',
-  languageNames: { en: 'English', ar: 'العربية' },
   example: {
     text: 'تم خصم {{amount}} من بطاقتك 4417 لدى {{merchant}}',
     amount: '140\u00A0ج.م',

@@ -37,8 +37,8 @@ export const quickAdd: ArabicMessages<typeof english> = {
   },
   fixes: { missingAmount: 'أضف المبلغ', invalidAmount: 'صحّح المبلغ' },
   warnings: {
-    duplicate: 'أضافت رسالة بنكية المبلغ نفسه في اليوم نفسه.',
-    missingRate: 'تحتاج إلى سعر صرف لتُحسب بالكامل.',
+    duplicate: 'ربما أضافتها رسالة بنكية من قبل',
+    missingRate: 'تحتاج إلى سعر صرف لتُحسب',
   },
   voice: {
     speak: 'تحدّث',

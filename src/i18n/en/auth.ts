@@ -1,6 +1,5 @@
 export const auth = {
   headline: 'Your bank texts,\nalready added up.',
-  languageNames: { en: 'English', ar: 'العربية' },
   example: {
     text: 'Card 4417 was charged {{amount}} at {{merchant}}',
     amount: 'EGP\u00A0140',

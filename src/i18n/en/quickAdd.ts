@@ -20,8 +20,8 @@ export const quickAdd = {
   },
   fixes: { missingAmount: 'Add amount', invalidAmount: 'Fix amount' },
   warnings: {
-    duplicate: 'A bank text already added this amount that day.',
-    missingRate: 'Needs an exchange rate before it’s fully counted.',
+    duplicate: 'A bank text may have added this already',
+    missingRate: 'Needs an exchange rate to be counted',
   },
   voice: {
     speak: 'Speak',

@@ -29,6 +29,7 @@ function replaceRange(draft: QuickAddDraft, range: TextSpan, replacement: string
 
 /** Takes `text` as one replacement between the start and the end that it shares with `draft.text`. */
 export function changeDraftText(draft: QuickAddDraft, text: string): QuickAddDraft {
+  if (text === '') return EMPTY_DRAFT;
   const sharedLength = Math.min(draft.text.length, text.length);
   let start = 0;
   while (start < sharedLength && draft.text[start] === text[start]) start += 1;

@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Chip, HighlightedText, IconCircle, ListRow, Logo, MoneyText, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
+import { LANGUAGE_NAMES } from '../../../i18n/languageNames';
 import { useSavePreferences } from '../../../preferences';
 import { SHADOWS } from '../../../theme';
 
@@ -54,7 +55,7 @@ export function SignInHero(): ReactNode {
         <Logo size={52} />
         <Chip
           icon={Languages}
-          label={t(`auth.languageNames.${otherLanguage}`)}
+          label={LANGUAGE_NAMES[otherLanguage]}
           onPress={() => savePreferences({ language: otherLanguage })}
         />
       </View>

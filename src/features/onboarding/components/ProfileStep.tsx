@@ -1,5 +1,5 @@
 import { getCountry, getCurrencyName } from '@safi/core/countries';
-import { languageSchema, MAX_NAME_LENGTH } from '@safi/core/records';
+import { MAX_NAME_LENGTH } from '@safi/core/records';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -15,6 +15,7 @@ import {
   useCurrencyOptions,
 } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
+import { LANGUAGE_OPTIONS } from '../../../i18n/languageNames';
 import { useSavePreferences } from '../../../preferences';
 import { SignOutLink } from '../../account/components/SignOutLink';
 import { useSignOut } from '../../account/hooks/useSignOut';
@@ -48,7 +49,7 @@ function LanguageField(): ReactNode {
     <FieldFrame label={label}>
       <SegmentedControl
         accessibilityLabel={label}
-        options={languageSchema.options.map((value) => ({ value, label: t(`auth.languageNames.${value}`) }))}
+        options={LANGUAGE_OPTIONS}
         value={language}
         onChange={(value) => savePreferences({ language: value })}
       />

@@ -10,10 +10,10 @@ import { splitBySpans } from '../../../components/text/splitBySpans';
 import { MAX_FONT_SCALE } from '../../../components/text/Text';
 import { useTranslation } from '../../../i18n';
 import { getScriptDirection } from '../../../i18n/bidi';
-import { getFontFamily, useTheme } from '../../../theme';
+import { getFontFamily, TEXT_SIZES, useTheme } from '../../../theme';
 import { startDictation, updateDraft, useQuickAddStore } from '../quickAddStore';
 
-const FONT_SIZE = 16;
+const [FONT_SIZE] = TEXT_SIZES.body;
 const LINE_HEIGHT = 26;
 const FIRST_LETTER = /\p{L}/u;
 
@@ -48,7 +48,7 @@ export function DraftInput({ amountSpans, hasError }: DraftInputProps): ReactNod
           style={[textStyle, { color: 'transparent', minHeight: LINE_HEIGHT }]}
         >
           {splitBySpans(`${text || t('quickAdd.placeholder')} `, amountSpans).map((segment, index) => (
-            <NativeText key={index} className={segment.isInSpan ? 'rounded bg-primarySoft' : ''}>
+            <NativeText key={index} className={segment.isInSpan ? '-mx-0.5 rounded-md bg-primarySoft px-0.5' : ''}>
               {segment.text}
             </NativeText>
           ))}

@@ -1,4 +1,3 @@
-import type { Profile } from '@safi/core/records';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Sunrise from 'lucide-react-native/icons/sunrise';
@@ -8,28 +7,25 @@ import { View } from 'react-native';
 import { DateTimeInput, ListCard, Notice, SectionHeader, showToast, SwitchRow } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
-import { useAccountData, useRecordStore } from '../../../storage';
+import { useAccountData } from '../../../storage';
+import { useSaveProfile } from '../../account/hooks/useSaveProfile';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
 
 /** A group of Settings, with its header. Each part is a direct child of the parent's column. */
 export function BriefSettings(): ReactNode {
   const { t } = useTranslation();
   const { links } = useServices();
-  const { commitChanges } = useRecordStore();
+  const saveProfile = useSaveProfile();
   const { isBriefEnabled, briefTime } = useAccountData().profile;
   const { permission, requestPermission } = useNotificationPermission();
 
-  function saveSettings(changes: Partial<Profile>): Promise<void> {
-    return commitChanges(({ profile }) => [{ collection: 'users', record: { ...profile, ...changes } }]);
-  }
-
   async function setBriefEnabled(isEnabled: boolean): Promise<void> {
-    await saveSettings({ isBriefEnabled: isEnabled });
+    await saveProfile({ isBriefEnabled: isEnabled });
     if (isEnabled) await requestPermission();
   }
 
   function setBriefTime(time: string): void {
-    saveSettings({ briefTime: time }).catch(() =>
+    saveProfile({ briefTime: time }).catch(() =>
       showToast({ message: t('common.errors.actionFailed'), kind: 'error' }),
     );
   }

@@ -1,12 +1,9 @@
+import { isQuantity, isSmallCount } from './isQuantity';
 import { hasRole, isDescription, isNumber, isVerb, readCount, type Token } from './token';
 
-const MAX_QUANTITY = 12;
-const MAX_BULK_QUANTITY = 500;
 const MAX_MODEL_NUMBER = 365;
-const ENGLISH_PLURAL = /[a-rtv-z]s$/;
-const LATIN_LETTER = /[a-z]/;
 
-/** "2 kg", "3 nights" and the 2 of "x2". */
+/** "2 kg" and "3 nights". */
 function isMeasure(clause: readonly Token[], index: number): boolean {
   const [token, nextToken] = clause.slice(index, index + 2);
   if (token?.currencies || nextToken?.hasConjunction) return false;
@@ -20,30 +17,7 @@ function isUnlikelyAmount(clause: readonly Token[], token: Token): boolean {
   if (hasRole(previousToken, 'label')) return readCount(token, MAX_MODEL_NUMBER) !== undefined;
   if (!token.isDoubtful) return false;
   const isPlainSpeech = clause.every((other) => other.role !== 'priceMarker' && (!isNumber(other) || other.isSpelled));
-  return !isPlainSpeech || Number(token.text) <= MAX_QUANTITY;
-}
-
-/** Whether `number` counts the things that `nextNumber` pays for. `item` starts after the previous amount. */
-function isQuantity(item: readonly Token[], number: Token, nextNumber: Token | undefined): boolean {
-  const index = item.indexOf(number);
-  const noun = item[index + 1];
-  if (!noun || !(isDescription(noun) || noun.role === 'times') || hasRole(item[index - 1], 'priceMarker')) return false;
-  if (!nextNumber) return false;
-
-  const nextIndex = item.indexOf(nextNumber);
-  if (noun.hasConjunction || item.slice(index, nextIndex).some(isVerb) || nextNumber.hasConjunction) return false;
-  const isPlural = item.slice(index + 1, nextIndex).some(({ text }) => ENGLISH_PLURAL.test(text));
-  const isNextMarked = hasRole(item[nextIndex - 1], 'priceMarker', 'purpose');
-  if (item.slice(0, index).some(isDescription)) {
-    const canBeCounted = isPlural || !LATIN_LETTER.test(noun.text);
-    return readCount(number, MAX_QUANTITY) !== undefined && isNextMarked && canBeCounted;
-  }
-  if (isNextMarked) return readCount(number, MAX_QUANTITY) !== undefined;
-  // In "5 coffee 10 taxi", each number comes before its own description.
-  const wordAfterNext = item[nextIndex + 1];
-  const isAmountFirst = isDescription(wordAfterNext) && !wordAfterNext?.hasConjunction && !isNumber(item.at(-1));
-  if (isAmountFirst) return isPlural && readCount(number, MAX_QUANTITY) !== undefined;
-  return readCount(number, isPlural && !isVerb(item[index - 1]) ? MAX_BULK_QUANTITY : MAX_QUANTITY) !== undefined;
+  return !isPlainSpeech || Number(token.text) < 100;
 }
 
 /** Ranks the numbers of one item. A small whole number is more often a count than a price. */
@@ -51,7 +25,7 @@ function scoreAmount(clause: readonly Token[], token: Token): number {
   if (token.currencies) return 3;
   const index = clause.indexOf(token);
   if (hasRole(clause[index - 1], 'priceMarker') || hasRole(clause[index + 1], 'each')) return 2;
-  return readCount(token, MAX_QUANTITY) === undefined ? 1 : 0;
+  return isSmallCount(token) ? 0 : 1;
 }
 
 /** Two numbers belong to different items only when each can have a description, or a verb or "و" lies between them. */

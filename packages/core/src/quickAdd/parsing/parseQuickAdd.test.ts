@@ -54,6 +54,7 @@ describe('items', () => {
     ['I spent 45 on tea 80 on a bus', ['Tea=45', 'Bus=80']],
     ['tea 15 at Costa bus 9', ['Tea at Costa=15', 'Bus=9']],
     ['tea 15 2 cakes 60', ['Tea=15', '2 cakes=60']],
+    ['غدا ٥ شاي بدينارين', ['غدا=5', 'شاي=2']],
     ['باص مية شاي خمسين', ['باص=100', 'شاي=50']],
   ])('speech without commas splits %j', (text, expected) => {
     expect(summarizeItems(text)).toEqual(expected);
@@ -68,6 +69,7 @@ describe('items', () => {
     ['vitamin d3 drops 90', 'Vitamin d3 drops=90'],
     ['نص كيلو لحمة ٢٢٠', 'نص كيلو لحمة=220'],
     ['ازازة مية كبيرة ١٠', 'ازازة مية كبيرة=10'],
+    ['اتنين شاي وتلاتة قهوة ب١٢٠', 'اتنين شاي وتلاتة قهوة=120'],
     ['بنزين ٩٥ ب٧', 'بنزين ٩٥=7'],
     ['dafa3t 200 lel 7alla2', '7alla2=200'],
     ['socks 200 H&M', 'Socks H&M=200'],
@@ -79,8 +81,8 @@ describe('items', () => {
     expect(parseItems(text).map(({ amount }) => amount)).toEqual([undefined]);
   });
 
-  test('a clause with only a date or wallet joins its neighbour', () => {
-    expect(parseItems('yesterday, tea 15, by card')).toMatchObject([
+  test('a clause with only a date, amount or wallet joins its neighbour', () => {
+    expect(parseItems('yesterday, tea, 15, by card')).toMatchObject([
       { description: 'Tea', date: { value: '2027-01-14' }, wallet: { type: 'card' } },
     ]);
   });

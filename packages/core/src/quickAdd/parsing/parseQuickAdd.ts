@@ -10,7 +10,7 @@ import { readKind, type KindReading } from './readKind';
 import { readLastDigits } from './readLastDigits';
 import { readNumbers } from './readNumbers';
 import { readTotal, type ItemAmount } from './readTotal';
-import { attachModifierClauses, splitClauses } from './splitClauses';
+import { joinFragments, splitClauses } from './splitClauses';
 import { splitItems, type ItemTokens } from './splitItems';
 import { splitWords } from './splitWords';
 import { tagWords } from './tagWords';
@@ -62,7 +62,7 @@ export function parseQuickAdd(
     .map((clause) => readLastDigits(clause, listPaymentWallets(data)));
 
   let openingDate: Token | undefined;
-  return attachModifierClauses(clauses)
+  return joinFragments(clauses)
     .flatMap(splitItems)
     .map((item) => {
       openingDate = findOpeningDate(item) ?? openingDate;

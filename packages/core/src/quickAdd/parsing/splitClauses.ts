@@ -1,4 +1,4 @@
-import { hasRole, isLinkingWord, isModifier, type Token } from './token';
+import { hasRole, isLinkingWord, isModifier, isNumber, type Token } from './token';
 
 /** Splits at commas, line breaks and a free-standing "and" or "و". */
 export function splitClauses(tokens: readonly Token[]): Token[][] {
@@ -14,13 +14,17 @@ function hasOnlyModifiers(clause: readonly Token[]): boolean {
   return clause.every((token) => isModifier(token) || isLinkingWord(token) || token.role === 'expenseVerb');
 }
 
-/** Joins a clause such as "yesterday" or "paid by card" to the one before it, or at the start to the one after it. */
-export function attachModifierClauses(clauses: readonly Token[][]): Token[][] {
+function isContinuation(previousClause: readonly Token[], clause: readonly Token[]): boolean {
+  if (hasOnlyModifiers(previousClause) || hasOnlyModifiers(clause)) return true;
+  return !previousClause.some(isNumber) && hasOnlyModifiers(clause.filter((token) => !isNumber(token)));
+}
+
+/** Joins a clause that is no item by itself to its neighbour: "yesterday, tea, 15, by card". */
+export function joinFragments(clauses: readonly Token[][]): Token[][] {
   const joinedClauses: Token[][] = [];
   for (const clause of clauses) {
     const previousClause = joinedClauses.at(-1);
-    if (previousClause && (hasOnlyModifiers(clause) || hasOnlyModifiers(previousClause)))
-      previousClause.push(...clause);
+    if (previousClause && isContinuation(previousClause, clause)) previousClause.push(...clause);
     else joinedClauses.push([...clause]);
   }
   return joinedClauses;

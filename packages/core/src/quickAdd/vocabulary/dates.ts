@@ -5,11 +5,13 @@ export const RELATIVE_DAYS: Record<number, TermList> = {
   0: `today, tonight, this morning, this afternoon, this evening, earlier today, just now, aujourd'hui
     اليوم, النهاردة, النهاردا, انهاردة, انهاردا, الليلة, دلوقتي, الحين, هلأ, هلق, دابا, هسا
     naharda, elnaharda, ennaharda, enaharda, elyom, alyom, lyom, lyoum`,
-  1: `yesterday, yesterday's, yday, last night, yesterday morning, yesterday afternoon, yesterday evening, hier, hier soir
+  1: `yesterday, yesterday's, yday, last night, yesterday morning, yesterday afternoon, yesterday evening, hier
+    hier soir
     أمس, ليلة أمس, امبارح, مبارح, مبارحة, امبارحة, البارح, البارحة, لبارح
     embare7, embareh, embar7, imbare7, imbarih, imbareh, mbare7, mbareh, mbere7, ams, lbare7, lbareh, elbareh, albar7a`,
   2: `day before yesterday, the day before yesterday, night before last, a couple of days ago, avant hier
-    أول أمس, أول من أمس, أمس الأول, قبل أمس, أول امبارح, أول مبارح, أول مبارحة, أول البارح, أول البارحة, قبل البارح, قبل البارحة
+    أول أمس, أول من أمس, أمس الأول, قبل أمس, أول امبارح, أول مبارح, أول مبارحة, أول البارح, أول البارحة, قبل البارح
+    قبل البارحة
     ول البارح, ولبارح, من يومين, قبل يومين, منذ يومين, هادي يومين
     awel embare7, awel embareh, awal embare7, awwel embare7, awel mbare7, awal ams, men yomen, mn yomen, men yomeen`,
   7: `last week, a week ago, الأسبوع الماضي, الأسبوع اللي فات, من أسبوع, قبل أسبوع, منذ أسبوع`,

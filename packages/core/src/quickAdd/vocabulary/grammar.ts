@@ -3,56 +3,74 @@ import type { GrammarRole } from './meaning';
 
 export const GRAMMAR_PHRASES: Record<GrammarRole, TermList> = {
   word: `7 eleven, seven eleven, 7 up, 7up, five guys, forever 21, circle k, o2, marks and spencer, pull and bear
-    bath and body works, black friday, ruby tuesday, tgi friday, sunday roast, day care, day pass, pound shop, quarter pounder
-    gift card, sim card, metro card, travel card, birthday card, memory card, phone credit, mobile credit, visa fee, visa fees
+    bath and body works, black friday, ruby tuesday, tgi friday, sunday roast, day care, day pass, pound shop
+    quarter pounder
+    gift card, sim card, metro card, travel card, birthday card, memory card, phone credit, mobile credit, visa fee
+    visa fees
     bank fee, bank fees, bank charge, bank charges, card fee, atm fee, atm fees, withdrawal fee
     power bank, food bank, cash and carry
-    كارت شحن, كرت شحن, بطاقة شحن, كارت فكة, كارت الكهربا, كارت كهربا, كارت المترو, بطاقة هدية, رسوم البنك, باور بنك, سفن اب
+    كارت شحن, كرت شحن, بطاقة شحن, كارت فكة, كارت الكهربا, كارت كهربا, كارت المترو, بطاقة هدية, رسوم البنك, باور بنك
+    سفن اب
     رسوم سحب, الجمعة البيضاء`,
-  separator: `then, and then, also, plus, after that, puis, ثم, بعدين, بعدها, بعد كده, كمان, أيضا, ba3den, ba3deen, kaman`,
+  separator: `then, and then, also, plus, after that, puis, ثم, بعدين, بعدها, بعد كده, كمان, أيضا, ba3den, ba3deen
+    kaman`,
   conjunction: `and, et, و, w, wa, wi, ou`,
-  filler: `i, i've, i just, we've, a, an, the, my, some, of, was, is, it, it was, just, about, around, roughly, only, um, uh
+  filler: `i, i've, i just, we've, a, an, the, my, some, of, was, is, it, it was, just, about, around, roughly, only
+    um, uh
     add, please, came in, had, another, &, +, el, al
     أنا, كان, كانت, حوالي, تقريبا, بس, يعني, سجل, ضيف, أضف`,
   preposition: `at, with, in, by, via, using, chez, avec, par, fel, fi, ma3, bel, في, ف, مع, عند, عن طريق`,
   purpose: `for, on, pour, 3ala, 3al, على, ع, عال, حق, عشان, ديال, تاع, بتاع`,
   origin: `from, men, mn, min, من`,
   destination: `to, into, l, lel, إلى, ل`,
-  priceMarker: `cost, costs, cost me, total, came to, worth, =, @, b, be, bi, ب, بسعر, بمبلغ, بقيمة, مبلغ, كلفني, كلفتني, بحوالي`,
+  priceMarker: `cost, costs, cost me, total, came to, worth, =, @, b, be, bi, ب, بسعر, بمبلغ, بقيمة, مبلغ, كلفني
+    كلفتني, بحوالي`,
   decimalPoint: `point, فاصلة, فاصل`,
   minus: `إلا, ella`,
   times: `x, ×, *`,
   each: `each, apiece, per person, الواحد, الواحدة, للواحد, للواحدة, الحبة, للحبة, للفرد`,
-  unit: `kg, kgs, kilo, kilos, g, gm, gram, grams, lb, lbs, oz, litre, litres, liter, liters, ml, gallon, gallons, km, miles
-    gb, mb, inch, pcs, pieces, pack, packs, bottles, boxes, cups, slices, items, people, persons, friends, guests, %, percent
+  unit: `kg, kgs, kilo, kilos, g, gm, gram, grams, lb, lbs, oz, litre, litres, liter, liters, ml, gallon, gallons
+    km, miles
+    gb, mb, inch, pcs, pieces, pack, packs, bottles, boxes, cups, slices, items, people, persons, friends, guests, %
+    percent
     night, nights, hour, hours, hrs, minutes, mins, month, months, year, years, st, nd, rd, th, dozen
     كيلو, كجم, جرام, غرام, لتر, لترات, متر, جيجا, قيقا, ميجا, بوصة, حبة, حبات, قطعة, قطع, علب, أكياس, كراتين, أرغفة
     أشخاص, أفراد, أنفار, نفر, ليالي, ليال, ساعات, دقيقة, دقايق, شهور, أشهر, سنين, سنوات, حصص`,
-  label: `iphone, ipad, galaxy, pixel, playstation, ps, fifa, windows, office, microsoft, size, grade, level, number, no, route, line
+  label: `iphone, ipad, galaxy, pixel, playstation, ps, fifa, windows, office, microsoft, size, grade, level, number
+    no, route, line
     gate, terminal, term, #, ايفون, جالكسي, بلايستيشن, بلاي ستيشن, فيفا, مقاس, رقم, نمرة, صف, ترم, شهر`,
-  lastDigitsMarker: `ending, ending in, ending with, ends in, ends with, •, آخرها, آخره, المنتهية, المنتهي, تنتهي, ينتهي`,
+  lastDigitsMarker: `ending, ending in, ending with, ends in, ends with, •, آخرها, آخره, المنتهية, المنتهي, تنتهي
+    ينتهي`,
   ago: `ago, قبل, منذ`,
   past: `last, dernier, الماضي, الماضية, اللي فات, اللي فاتت, الفايت, elly fat`,
   hourMarker: `الساعة, el sa3a`,
-  expenseVerb: `paid, pay, spent, spend, bought, buy, purchased, ordered, gave, we paid, we spent, we bought, we had, achete, paye
+  expenseVerb: `paid, pay, spent, spend, bought, buy, purchased, ordered, gave, we paid, we spent, we bought, we had
+    achete, paye
     دفعت, دفعنا, صرفت, صرفنا, اشتريت, اشترينا, شريت, جبت, جبنا, سددت, حاسبت, خلصت, طلبت, ركبت, اديت, عطيت, أعطيت
     dafa3t, dafaat, saraft, eshtaret, eshtareet, ishtareet, gebt, chrit, khalast`,
   incomeVerb: `received, earned, collected, recu
-    قبضت, استلمت, جالي, جاني, جاتني, جاتلي, جتني, اجاني, اجتني, وصلني, وصلتني, وصلي, نزل, نزلي, دخلي, دخلني, كسبت, ربحت, حصلت
+    قبضت, استلمت, جالي, جاني, جاتني, جاتلي, جتني, اجاني, اجتني, وصلني, وصلتني, وصلي, نزل, نزلي, دخلي, دخلني, كسبت
+    ربحت, حصلت
     2abadt, 2abadet, abadt, 2abatt, qabadt, gali, galy, estalamt, kesebt`,
   receiveVerb: `got, made, won, took, أخدت, خدت, أخذت, خذيت, akhadt, 5adt, khadt`,
   transferVerb: `transfer, transferred, moved, sent, حولت, تحويل, نقلت, بعثت, أرسلت, 7awelt, 7awalt`,
   withdrawalVerb: `withdrew, withdraw, withdrawal, atm, retrait, سحبت, سحب, sa7abt`,
-  cardRepayment: `credit card payment, credit card bill, card repayment, paid off card, paid off my card, paid off credit card
+  cardRepayment: `credit card payment, credit card bill, card repayment, paid off card, paid off my card
+    paid off credit card
     سداد البطاقة, سداد الفيزا, سددت البطاقة, سددت الفيزا, سددت الكريدت`,
   billWord: `bill, fine, فاتورة, مخالفة, غرامة, fatora, fatoret`,
-  expenseWord: `income tax, pension contribution, maid, maid's, cleaner, cleaner's, nanny, nanny's, driver, driver's, gardener
+  expenseWord: `income tax, pension contribution, maid, maid's, cleaner, cleaner's, nanny, nanny's, driver, driver's
+    gardener
     سواق, سائق, شغالة, خادمة, خدامة, عاملة, عامل, بواب, حارس, مربية, دادة`,
-  incomeWord: `got paid, was paid, get paid, paid me, gave me, sent me, transferred me, sold, cash back, tax refund, profit
-    gift from, reimbursed, reimbursement, overtime, payday, interest earned, borrowed
-    بعت, بعنا, دخل, إيراد, ربح, اداني, ادتني, عطاني, عطتني, أعطاني, حولي, حوللي, حول لي, حولتلي, حولولي, بعتلي, بعتتلي, بعثلي, هدية من, عيدية من
-    استلفت, اقترضت, تسلفت, be3t, edani, 7aweli`,
-  refundWord: `refund, refunded, returned, money back, remboursement, استرداد, استرجاع, استرجعت, مرتجع, رجعولي, رجعلي, استرديت`,
+  incomeWord: `got paid, was paid, get paid, paid me, gave me, sent me, transferred me, sold, cash back, tax refund
+    profit
+    gift from, reimbursed, reimbursement, overtime, payday, interest earned, borrowed, money from, client paid
+    customer paid
+    بعت, بعنا, دخل, إيراد, ربح, اداني, ادتني, عطاني, عطتني, أعطاني, حولي, حوللي, حول لي, حولتلي, حولولي, بعتلي
+    بعتتلي, بعثلي, هدية من, عيدية من
+    كاش باك, إيداع, استلفت, اقترضت, تسلفت, be3t, edani, 7aweli`,
+  refundWord: `refund, refunded, returned, money back, remboursement, استرداد, استرجاع, استرجعت, مرتجع, رجعولي
+    رجعلي, استرديت`,
 };
 
 /** Egyptian بعت is "sold", but "sent" before a recipient. */
@@ -60,6 +78,8 @@ export const SOLD_OR_SENT_WORD = 'بعت';
 
 /** Words whose first letter is و and not the conjunction. */
 export const WAW_INITIAL_WORDS: TermList = `
-  وجبة, وجبات, وجبتين, ورد, وردة, ورود, ورق, ورقة, وقود, ورشة, ولاعة, وصل, وصلة, وصفة, وسادة, وايت, واي, وايفاي, وافل, واتساب
-  وليمة, ولادة, ولد, ولدي, ولاد, ولادي, والد, والدي, والدة, والدتي, وكالة, وكيل, وزارة, وثيقة, وديعة, ونش, وسط, وقت, واقي, وشاح
+  وجبة, وجبات, وجبتين, ورد, وردة, ورود, ورق, ورقة, وقود, ورشة, ولاعة, وصل, وصلة, وصفة, وسادة, وايت, واي, وايفاي
+    وافل, واتساب
+  وليمة, ولادة, ولد, ولدي, ولاد, ولادي, والد, والدي, والدة, والدتي, وكالة, وكيل, وزارة, وثيقة, وديعة, ونش, وسط, وقت
+    واقي, وشاح
   وي, ويفر, ويندوز, وول, وولمارت, ورنيش, وطنية, وطني, وادي, واحة, ويكند, وقف, وقوف`;

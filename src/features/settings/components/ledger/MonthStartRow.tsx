@@ -1,35 +1,53 @@
 import { getPeriod } from '@safi/core/calendar';
 import { isLedgerOwner } from '@safi/core/ledger';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import { useMonthStartDayOptions } from '../../../../components';
+import { Button, ListRow, Sheet } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useToday } from '../../../../session';
 import { useAccountData } from '../../../../storage';
+import { MonthStartPicker } from '../../../onboarding/components/MonthStartPicker';
 import { useSaveLedger } from '../../hooks/useSaveLedger';
-import { PickerRow } from '../PickerRow';
+
+function MonthStartSheet({ initialDay, onClose }: { initialDay: number; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const saveLedger = useSaveLedger();
+  const [monthStartDay, setMonthStartDay] = useState(initialDay);
+  return (
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={t('settings.money.monthStart')}
+      subtitle={t('settings.money.monthStartHint')}
+      footer={<Button label={t('common.actions.save')} onPress={() => saveLedger({ monthStartDay }).then(onClose)} />}
+    >
+      <MonthStartPicker selectedDay={monthStartDay} onSelect={setMonthStartDay} />
+    </Sheet>
+  );
+}
 
 export function MonthStartRow(): ReactNode {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatter();
   const data = useAccountData();
-  const today = useToday();
-  const saveLedger = useSaveLedger();
-  const formatPeriod = (startDay: number): string => formatDateRange(getPeriod(today, startDay));
-  const options = useMonthStartDayOptions().map((option) => ({ ...option, description: formatPeriod(option.value) }));
+  const day = data.ledger.monthStartDay;
+  const period = getPeriod(useToday(), day);
+  const canChange = isLedgerOwner(data);
+  const [isOpen, setIsOpen] = useState(false);
 
   return (
-    <PickerRow
-      icon={CalendarRange}
-      tint="orange"
-      title={t('settings.money.monthStart')}
-      subtitle={formatPeriod(data.ledger.monthStartDay)}
-      hint={t('settings.money.monthStartHint')}
-      options={options}
-      value={data.ledger.monthStartDay}
-      onSelect={(monthStartDay) => saveLedger({ monthStartDay })}
-      isReadOnly={!isLedgerOwner(data)}
-    />
+    <>
+      <ListRow
+        icon={CalendarRange}
+        tint="orange"
+        title={t('settings.money.monthStart')}
+        subtitle={formatDateRange(period)}
+        value={t('common.fields.monthStartDay', { day })}
+        hasChevron={canChange}
+        onPress={canChange ? () => setIsOpen(true) : undefined}
+      />
+      {isOpen && <MonthStartSheet initialDay={day} onClose={() => setIsOpen(false)} />}
+    </>
   );
 }
