@@ -44,7 +44,7 @@ export const previewInvite: CallableHandler<'previewInvite'> = async ({ code }, 
   await enforceRateLimit(services, CODE_ATTEMPT_LIMIT, userId);
   const { ledger, isMember } = await resolveInvite(services.database, code, userId, services.getNow());
   const ownerName = findMemberName(ledger, ledger.ownerId) ?? '';
-  return { name: ledger.name, ownerName, memberCount: ledger.memberIds.length, isMember };
+  return { ledgerId: ledger.id, name: ledger.name, ownerName, memberCount: ledger.memberIds.length, isMember };
 };
 
 export const acceptInvite: CallableHandler<'acceptInvite'> = async ({ code, displayName }, { userId }, services) => {

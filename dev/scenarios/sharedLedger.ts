@@ -1,0 +1,96 @@
+import { TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
+
+import type { AppDriver } from '../automation/appDriver';
+import type { Scenario } from '../automation/scenario';
+import type { AppRoute } from '../preview/appRoute';
+import { HOUSEHOLD_LEDGER_ID, HOUSEHOLD_MEMBERS, HOUSEHOLD_NAME } from '../seed/data/household';
+
+const DETAIL: AppRoute = ['SharedLedgerDetail', { ledgerId: HOUSEHOLD_LEDGER_ID }];
+
+/** Switches to the shared ledger, and waits until the toast has gone. */
+async function activateHousehold({ press, waitForText, page, t }: AppDriver): Promise<void> {
+  await press(t('sharedLedger.detail.open'));
+  await waitForText(t('sharedLedger.switcher.shared'));
+  await page.getByTestId('toast').waitFor({ state: 'hidden' });
+}
+
+function defineActiveScenario(name: string, steps?: Scenario['steps'], prepare?: Scenario['prepare']): Scenario {
+  return {
+    name,
+    prepare,
+    route: DETAIL,
+    async steps(driver, context) {
+      await activateHousehold(driver);
+      await steps?.(driver, context);
+    },
+  };
+}
+
+/** Runs in the page. */
+async function transferOwnership(): Promise<void> {
+  const { database } = window.safi.getMemoryFakes().backend.serverServices;
+  const ledger = await database.getDocument('ledgers/shared_household');
+  await database.setDocument('ledgers/shared_household', { ...ledger, ownerId: 'seedOmar', createdBy: 'seedOmar' });
+}
+
+/** Runs in the page. Gives the ledger to another owner, removes the user, and returns an open invite's code. */
+async function removeUser(): Promise<string> {
+  const { backend, serverFunctions } = window.safi.getMemoryFakes();
+  const { database } = backend.serverServices;
+  const { code } = await serverFunctions.call('createInvite', { ledgerId: 'shared_household', language: 'en' });
+  const ledger = await database.getDocument('ledgers/shared_household');
+  const entitlement = await database.getDocument('entitlements/seedPro');
+  await database.setDocument('entitlements/seedOmar', { ...entitlement, id: 'seedOmar' });
+  await database.setDocument('ledgers/shared_household', { ...ledger, ownerId: 'seedOmar', memberIds: ['seedOmar', 'seedLaila'] });
+  return code;
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'list', route: 'SharedLedgers' },
+  { name: 'locked', account: 'free', route: 'SharedLedgers' },
+  { name: 'empty', account: 'empty', records: { entitlements: [TEST_PRO_ENTITLEMENT] }, route: 'SharedLedgers' },
+  { name: 'create', route: 'SharedLedgers', steps: ({ press, t }) => press(t('sharedLedger.list.create')) },
+  { name: 'invite', route: DETAIL, steps: ({ press, t }) => press(t('sharedLedger.invite.action')) },
+  {
+    name: 'inviteSent',
+    route: DETAIL,
+    async steps({ press, fill, waitForText, t }) {
+      await press(t('sharedLedger.invite.action'));
+      await fill(t('sharedLedger.invite.email'), 'nour@example.com');
+      await press(t('sharedLedger.invite.send'));
+      await waitForText(t('sharedLedger.invite.shownOnce'));
+    },
+  },
+  {
+    name: 'owner',
+    route: DETAIL,
+    height: 1200,
+    async prepare() {
+      const request = { ledgerId: 'shared_household', language: 'en', email: 'nour@example.com' } as const;
+      await window.safi.getMemoryFakes().serverFunctions.call('createInvite', request);
+    },
+  },
+  {
+    name: 'lapsedOffline',
+    route: DETAIL,
+    height: 1200,
+    records: ({ data }) => ({ entitlements: [{ id: data.profile.id, plan: 'free' }] }),
+    steps: ({ page }) => page.evaluate(() => window.safi.services.connectivity.setOnline(false)),
+  },
+  { name: 'member', route: DETAIL, prepare: transferOwnership },
+  { name: 'memberMenu', route: DETAIL, steps: ({ press }, { language }) => press(HOUSEHOLD_MEMBERS.seedOmar[language]) },
+  { name: 'joinInvalid', account: 'free', route: ['JoinLedger', { code: 'ABCD2345EFGH' }] },
+  {
+    name: 'joinPreview',
+    async steps({ page, navigate, waitForText, t }) {
+      await navigate(['JoinLedger', { code: await page.evaluate(removeUser) }]);
+      await waitForText(t('sharedLedger.join.submit'));
+    },
+  },
+  defineActiveScenario('home', undefined, transferOwnership),
+  defineActiveScenario('activity', ({ navigate }) => navigate(['Tabs', { screen: 'Activity' }])),
+  defineActiveScenario('budgets', ({ navigate }) => navigate(['Tabs', { screen: 'Budgets' }]), transferOwnership),
+  defineActiveScenario('transaction', ({ navigate }) => navigate(['TransactionDetail', { transactionId: 'household_0_0' }])),
+  defineActiveScenario('quickAdd', ({ press, t }) => press(t('common.tabs.add'))),
+  defineActiveScenario('switcher', ({ press }, { language }) => press(HOUSEHOLD_NAME[language])),
+];

@@ -1,0 +1,27 @@
+import { StackActions } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+
+import { dismissToast } from '../../../components/overlays/toastStore';
+import { navigationRef } from '../../../navigation/navigationRef';
+import { useAccountData, useRecordStore } from '../../../storage';
+import { useSaveJoinedLedgerNames } from '../hooks/useJoinedLedgerNames';
+
+/** Closes whatever belongs to the previous ledger when the active one changes. */
+export function SharedLedgerTasks(): ReactNode {
+  const { state, getLedgerData } = useRecordStore();
+  useSaveJoinedLedgerNames(useAccountData().ledgers);
+
+  useEffect(
+    () =>
+      state.subscribe(({ data }, { data: previousData }) => {
+        if (!data || !previousData || data.ledger.id === previousData.ledger.id) return;
+        // An Undo would plan against the new ledger.
+        dismissToast();
+        if (getLedgerData(previousData.ledger.id)) return;
+        // An open form would otherwise save to the personal ledger.
+        if (navigationRef.isReady()) navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
+      }),
+    [state, getLedgerData],
+  );
+  return null;
+}

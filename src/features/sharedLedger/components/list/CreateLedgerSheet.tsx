@@ -1,0 +1,72 @@
+import { trimmedNameSchema } from '@safi/core/api';
+import { getGivenName } from '@safi/core/home';
+import { currencySchema, MAX_NAME_LENGTH } from '@safi/core/records';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { z } from 'zod';
+
+import { Button, SelectField, Sheet, TextField, useCurrencyOptions, useZodForm } from '../../../../components';
+import { useTranslation } from '../../../../i18n';
+import { useAppNavigation } from '../../../../navigation/useAppNavigation';
+import { useServices } from '../../../../services/services';
+import { usePersonalAccountData } from '../../../../storage';
+import { useSyncNow } from '../../../../sync';
+import { DisplayNameField } from '../DisplayNameField';
+import { ErrorNotice } from '../ErrorNotice';
+
+const formSchema = z.object({ name: trimmedNameSchema, displayName: trimmedNameSchema, currency: currencySchema });
+
+export function CreateLedgerSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { serverFunctions, idGenerator } = useServices();
+  const syncNow = useSyncNow();
+  const { profile, ledger } = usePersonalAccountData();
+  const { currency, timeZone, monthStartDay } = ledger;
+  const currencyOptions = useCurrencyOptions(currency);
+  const [requestId] = useState(() => idGenerator.createId());
+  const form = useZodForm(formSchema, { name: '', displayName: getGivenName(profile.displayName), currency });
+
+  const creation = useMutation({
+    async mutationFn(values: z.output<typeof formSchema>) {
+      const request = { ...values, requestId, timeZone, monthStartDay, walletName: t('sharedLedger.create.walletName') };
+      const { ledgerId } = await serverFunctions.call('createLedger', request);
+      await syncNow();
+      return ledgerId;
+    },
+  });
+
+  function showLedger(ledgerId: string): void {
+    onClose();
+    navigation.navigate('SharedLedgerDetail', { ledgerId });
+  }
+
+  return (
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={t('sharedLedger.list.create')}
+      subtitle={t('sharedLedger.create.subtitle')}
+      hasUnsavedChanges={form.formState.isDirty}
+      footer={
+        <Button
+          label={t('sharedLedger.create.submit')}
+          isBusy={creation.isPending}
+          onPress={form.handleSubmit((values) => creation.mutate(values, { onSuccess: showLedger }))}
+        />
+      }
+    >
+      <ErrorNotice error={creation.error} />
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('sharedLedger.fields.name')}
+        placeholder={t('sharedLedger.fields.namePlaceholder')}
+        maxLength={MAX_NAME_LENGTH}
+        autoFocus
+      />
+      <DisplayNameField control={form.control} name="displayName" />
+      <SelectField control={form.control} name="currency" label={t('sharedLedger.fields.currency')} options={currencyOptions} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,9 @@
+import { showToast } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { getErrorMessageKey } from '../errorMessages';
+
+/** Returns a rejection handler that says why the server refused. */
+export function useErrorToast(): (error: unknown) => void {
+  const { t } = useTranslation();
+  return (error) => showToast({ message: t(getErrorMessageKey(error)), kind: 'error' });
+}

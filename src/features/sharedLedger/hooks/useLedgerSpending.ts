@@ -1,0 +1,15 @@
+import { getLocalDate, getPeriod, shiftPeriod, type DateRange } from '@safi/core/calendar';
+import type { AccountData } from '@safi/core/records';
+import { getSpendingByMember, type LedgerSpending } from '@safi/core/sharedLedgers';
+import { useMemo } from 'react';
+
+import { useClockValue } from '../../../session';
+
+/** `periodOffset` is 0 for the ledger's current period and -1 for the previous one. */
+export function useLedgerSpending(data: AccountData, periodOffset: number): LedgerSpending & { period: DateRange } {
+  const today = useClockValue((now) => getLocalDate(now, data.ledger.timeZone));
+  return useMemo(() => {
+    const period = shiftPeriod(getPeriod(today, data.ledger.monthStartDay), periodOffset);
+    return { period, ...getSpendingByMember(data, period) };
+  }, [data, today, periodOffset]);
+}

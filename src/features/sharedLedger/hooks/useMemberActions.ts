@@ -1,0 +1,56 @@
+import type { Ledger } from '@safi/core/records';
+import type { MemberSpending } from '@safi/core/sharedLedgers';
+
+import { requestConfirmation, showToast } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useServices } from '../../../services/services';
+import { useAccountData, useRecordStore } from '../../../storage';
+import { useSyncNow } from '../../../sync';
+import { useErrorToast } from './useErrorToast';
+
+interface MemberActions {
+  showTransactions: () => Promise<void>;
+  renameSelf: (displayName: string) => Promise<void>;
+  removeMember: () => Promise<void>;
+}
+
+export function useMemberActions(ledger: Ledger, member: MemberSpending, name: string): MemberActions {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { serverFunctions } = useServices();
+  const { setActiveLedger } = useRecordStore();
+  const ledgerId = ledger.id;
+  const isActive = useAccountData().ledger.id === ledgerId;
+  const syncNow = useSyncNow();
+  const showError = useErrorToast();
+
+  /** The list shows only the active ledger. */
+  async function showTransactions(): Promise<void> {
+    if (!isActive) {
+      await setActiveLedger(ledgerId);
+      showToast({ message: t('sharedLedger.switcher.switched', { name: ledger.name }), kind: 'info' });
+    }
+    navigation.navigate('TransactionList', { title: name, transactionIds: member.transactionIds });
+  }
+
+  async function renameSelf(displayName: string): Promise<void> {
+    await serverFunctions.call('renameMember', { ledgerId, displayName });
+    await syncNow();
+  }
+
+  async function removeMember(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('sharedLedger.member.removeTitle', { name }),
+      message: t('sharedLedger.member.removeMessage'),
+      confirmLabel: t('common.actions.remove'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await serverFunctions.call('removeMember', { ledgerId, memberId: member.userId });
+    await syncNow();
+    showToast({ message: t('sharedLedger.member.removed', { name }) });
+  }
+
+  return { showTransactions, renameSelf, removeMember: () => removeMember().catch(showError) };
+}

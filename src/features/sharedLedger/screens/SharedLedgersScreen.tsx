@@ -1,0 +1,57 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Plus from 'lucide-react-native/icons/plus';
+import Ticket from 'lucide-react-native/icons/ticket';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+
+import { Button, EmptyState, ListCard, ListRow, Notice, ProLockedState, ProPill, Screen } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import type { ScreenProps } from '../../../navigation/routes';
+import { usePersonalAccountData } from '../../../storage';
+import { useSyncNow } from '../../../sync';
+import { useProFeature } from '../../pro/hooks/useProFeature';
+import { CreateLedgerSheet } from '../components/list/CreateLedgerSheet';
+import { LedgerListItem } from '../components/list/LedgerListItem';
+import { SampleLedgerCard } from '../components/list/SampleLedgerCard';
+
+export function SharedLedgersScreen({ navigation }: ScreenProps<'SharedLedgers'>): ReactNode {
+  const { t } = useTranslation();
+  const syncNow = useSyncNow();
+  const { ledgers, ledger: personalLedger } = usePersonalAccountData();
+  const { isUnlocked, openPro } = useProFeature('sharedLedger');
+  const [isCreating, setIsCreating] = useState(false);
+  const sharedLedgers = ledgers.filter(({ isShared }) => isShared);
+  const isEmpty = sharedLedgers.length === 0;
+  const introduction = { title: t('sharedLedger.list.emptyTitle'), message: t('sharedLedger.list.emptyMessage') };
+
+  return (
+    <Screen
+      title={t('sharedLedger.title')}
+      onRefresh={syncNow}
+      footer={isUnlocked && <Button icon={Plus} label={t('sharedLedger.list.create')} onPress={() => setIsCreating(true)} />}
+    >
+      {sharedLedgers.map(({ id }) => (
+        <LedgerListItem key={id} ledgerId={id} />
+      ))}
+      {isEmpty && isUnlocked && <EmptyState icon={Users} tint="purple" scene="list" {...introduction} />}
+      {isEmpty && !isUnlocked && (
+        <ProLockedState {...introduction} preview={<SampleLedgerCard currency={personalLedger.currency} />} onSeePro={openPro} />
+      )}
+      <ListCard>
+        <ListRow
+          icon={Ticket}
+          tint="teal"
+          title={t('sharedLedger.list.join')}
+          subtitle={t('sharedLedger.list.joinHint')}
+          hasChevron
+          onPress={() => navigation.navigate('JoinLedger')}
+        />
+        {!isEmpty && !isUnlocked && (
+          <ListRow icon={Plus} tint="purple" title={t('sharedLedger.list.create')} trailing={<ProPill />} onPress={openPro} />
+        )}
+      </ListCard>
+      <Notice icon={Lock} message={t('sharedLedger.list.privacy')} />
+      {isCreating && <CreateLedgerSheet onClose={() => setIsCreating(false)} />}
+    </Screen>
+  );
+}
