@@ -6,6 +6,7 @@ export interface FakeLinks extends Links {
   openedUrls: string[];
   openedDestinations: Coordinates[];
   settingsOpenCount: number;
+  sharedTexts: string[];
   /** With false, `openUrl` and `openDirections` find no app. */
   setHandlerInstalled: (isInstalled: boolean) => void;
   /** Call it before the app starts. */
@@ -22,6 +23,7 @@ export function createFakeLinks(): FakeLinks {
     openedUrls: [],
     openedDestinations: [],
     settingsOpenCount: 0,
+    sharedTexts: [],
     openUrl: (url) => {
       if (isHandlerInstalled) links.openedUrls.push(url);
       return Promise.resolve(isHandlerInstalled);
@@ -32,6 +34,10 @@ export function createFakeLinks(): FakeLinks {
     },
     openAppSettings: () => {
       links.settingsOpenCount += 1;
+      return Promise.resolve();
+    },
+    shareText: (text) => {
+      links.sharedTexts.push(text);
       return Promise.resolve();
     },
     getInitialUrl: () => Promise.resolve(initialUrl),

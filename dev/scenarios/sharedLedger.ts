@@ -41,7 +41,11 @@ async function removeUser(): Promise<string> {
   const ledger = await database.getDocument('ledgers/shared_household');
   const entitlement = await database.getDocument('entitlements/seedPro');
   await database.setDocument('entitlements/seedOmar', { ...entitlement, id: 'seedOmar' });
-  await database.setDocument('ledgers/shared_household', { ...ledger, ownerId: 'seedOmar', memberIds: ['seedOmar', 'seedLaila'] });
+  await database.setDocument('ledgers/shared_household', {
+    ...ledger,
+    ownerId: 'seedOmar',
+    memberIds: ['seedOmar', 'seedLaila'],
+  });
   return code;
 }
 
@@ -78,7 +82,11 @@ export const scenarios: Scenario[] = [
     steps: ({ page }) => page.evaluate(() => window.safi.services.connectivity.setOnline(false)),
   },
   { name: 'member', route: DETAIL, prepare: transferOwnership },
-  { name: 'memberMenu', route: DETAIL, steps: ({ press }, { language }) => press(HOUSEHOLD_MEMBERS.seedOmar[language]) },
+  {
+    name: 'memberMenu',
+    route: DETAIL,
+    steps: ({ press }, { language }) => press(HOUSEHOLD_MEMBERS.seedOmar[language]),
+  },
   { name: 'joinInvalid', account: 'free', route: ['JoinLedger', { code: 'ABCD2345EFGH' }] },
   {
     name: 'joinPreview',
@@ -90,7 +98,9 @@ export const scenarios: Scenario[] = [
   defineActiveScenario('home', undefined, transferOwnership),
   defineActiveScenario('activity', ({ navigate }) => navigate(['Tabs', { screen: 'Activity' }])),
   defineActiveScenario('budgets', ({ navigate }) => navigate(['Tabs', { screen: 'Budgets' }]), transferOwnership),
-  defineActiveScenario('transaction', ({ navigate }) => navigate(['TransactionDetail', { transactionId: 'household_0_0' }])),
+  defineActiveScenario('transaction', ({ navigate }) =>
+    navigate(['TransactionDetail', { transactionId: 'household_0_0' }]),
+  ),
   defineActiveScenario('quickAdd', ({ press, t }) => press(t('common.tabs.add'))),
   defineActiveScenario('switcher', ({ press }, { language }) => press(HOUSEHOLD_NAME[language])),
 ];

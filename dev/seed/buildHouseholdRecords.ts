@@ -2,7 +2,13 @@ import { planBudget } from '@safi/core/budgets';
 import { addDays, DAY_MS, getLocalDate, HOUR_MS, type Instant } from '@safi/core/calendar';
 import { applyChange, createMemoryAccount, type AccountData, type Ledger, type StoredRecord } from '@safi/core/records';
 
-import { HOUSEHOLD_LEDGER_ID, HOUSEHOLD_MEMBERS, HOUSEHOLD_NAME, HOUSEHOLD_PURCHASES, HOUSEHOLD_WALLET_NAME } from './data/household';
+import {
+  HOUSEHOLD_LEDGER_ID,
+  HOUSEHOLD_MEMBERS,
+  HOUSEHOLD_NAME,
+  HOUSEHOLD_PURCHASES,
+  HOUSEHOLD_WALLET_NAME,
+} from './data/household';
 import { planSeedTransaction } from './seedTransaction';
 import { planSeedWallet } from './seedWallet';
 
@@ -17,7 +23,14 @@ function buildLedger({ ledger, profile }: AccountData): Ledger {
     ...Object.entries(HOUSEHOLD_MEMBERS).map(([userId, names]) => ({ userId, displayName: names[profile.language] })),
   ];
   const memberIds = memberNames.map(({ userId }) => userId);
-  return { ...ledger, id: HOUSEHOLD_LEDGER_ID, name: HOUSEHOLD_NAME[profile.language], isShared: true, memberIds, memberNames };
+  return {
+    ...ledger,
+    id: HOUSEHOLD_LEDGER_ID,
+    name: HOUSEHOLD_NAME[profile.language],
+    isShared: true,
+    memberIds,
+    memberNames,
+  };
 }
 
 function buildPurchases(data: AccountData, offsetDays: number, now: Instant): StoredRecord[] {
@@ -38,7 +51,11 @@ export function buildHouseholdRecords(personalData: AccountData, now: Instant): 
   const ledger = buildLedger(personalData);
   const account = createMemoryAccount(profile.id, 'seed');
   account.commitChanges(
-    [{ collection: 'users', record: profile }, { collection: 'ledgers', record: ledger }, planSeedWallet({ ...personalData, ledger }, WALLET)],
+    [
+      { collection: 'users', record: profile },
+      { collection: 'ledgers', record: ledger },
+      planSeedWallet({ ...personalData, ledger }, WALLET),
+    ],
     now,
   );
   const data = account.getData(ledger.id);

@@ -3,6 +3,7 @@ import { planNewAccount } from '@safi/core/ledger';
 import { createMemoryAccount, type Language, type MemoryAccount, type StoredRecord } from '@safi/core/records';
 
 import { SEED_ACCOUNTS, type SeedAccountName } from './accounts';
+import { buildHouseholdRecords } from './buildHouseholdRecords';
 import { PAYDAY } from './data/monthlyTransactions';
 import { SEED_TIME_ZONE } from './seedContext';
 import { SEED_STEPS } from './steps';
@@ -32,5 +33,7 @@ export function buildSeedAccount(accountName: 'free' | 'pro', now: Instant, lang
 
 /** The `new` account has no records, so it opens on onboarding. */
 export function buildSeedRecords(accountName: SeedAccountName, now: Instant, language?: Language): StoredRecord[] {
-  return accountName === 'new' ? [] : buildSeedAccount(accountName, now, language).getRecords();
+  if (accountName === 'new') return [];
+  const account = buildSeedAccount(accountName, now, language);
+  return [...account.getRecords(), ...(accountName === 'pro' ? buildHouseholdRecords(account.getData(), now) : [])];
 }

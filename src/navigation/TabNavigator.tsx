@@ -9,6 +9,7 @@ import { TabBar } from '../components';
 import { BudgetsScreen } from '../features/budgets/screens/BudgetsScreen';
 import { HomeScreen } from '../features/home/screens/HomeScreen';
 import { useAddButtonHandlers } from '../features/quickAdd/hooks/useAddButtonHandlers';
+import { LedgerTabLayout } from '../features/sharedLedger/components/switcher/LedgerTabLayout';
 import { ActivityScreen } from '../features/transactions/screens/ActivityScreen';
 import { WalletsScreen } from '../features/wallets/screens/WalletsScreen';
 import { useTranslation } from '../i18n';
@@ -36,7 +37,11 @@ function ConnectedTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
 export function TabNavigator(): ReactNode {
   return (
-    <Tab.Navigator tabBar={(props) => <ConnectedTabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <ConnectedTabBar {...props} />}
+      screenLayout={({ children }) => <LedgerTabLayout>{children}</LedgerTabLayout>}
+      screenOptions={{ headerShown: false }}
+    >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Activity" component={ActivityScreen} />
       <Tab.Screen name="Budgets" component={BudgetsScreen} />

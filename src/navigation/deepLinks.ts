@@ -37,6 +37,7 @@ const DEEP_LINKS = {
     ledgerId,
   })),
   inbox: defineStaticLink({ route: ['ReviewInbox'] }),
+  join: defineLink({ code: z.string().max(MAX_ID_LENGTH) }, (parameters) => ({ route: ['JoinLedger', parameters] })),
   goals: defineStaticLink({ route: ['Goals'] }),
   income: defineStaticLink({ route: ['TransactionForm', { type: 'income' }] }),
   speak: defineStaticLink({ quickAdd: { isVoice: true } }),

@@ -8,6 +8,8 @@ export interface Links {
   openDirections: (destination: Coordinates) => Promise<boolean>;
   /** Opens this app's page in the system settings. */
   openAppSettings: () => Promise<void>;
+  /** Opens the share sheet with `text`, such as an invite link. */
+  shareText: (text: string) => Promise<void>;
   /** The deep link that launched the app. */
   getInitialUrl: () => Promise<string | undefined>;
   /** Reports deep links that arrive while the app runs. */

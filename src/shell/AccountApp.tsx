@@ -9,6 +9,7 @@ import { NativeCaptureTasks } from '../features/nativeCapture/components/NativeC
 import { PurchaseProvider } from '../features/pro/components/PurchaseProvider';
 import { QuickAddHost } from '../features/quickAdd/components/QuickAddHost';
 import { ReminderTasks } from '../features/reminders/components/ReminderTasks';
+import { SharedLedgerTasks } from '../features/sharedLedger/components/SharedLedgerTasks';
 import { ShortcutTasks } from '../features/shortcuts/components/ShortcutTasks';
 import { WidgetTasks } from '../features/widgets/components/WidgetTasks';
 import { TimeZoneContext } from '../i18n';
@@ -34,6 +35,7 @@ export function AccountApp({ isNewAccount }: { isNewAccount: boolean }): ReactNo
               <IncomingShareTasks isLocked={isLocked} />
               <NativeCaptureTasks />
               <ReminderTasks />
+              <SharedLedgerTasks />
               <WidgetTasks />
               <ShortcutTasks isLocked={isLocked} />
             </OverlayProvider>

@@ -52,6 +52,12 @@ export function usePersonalAccountData(): AccountData {
   return requireAccountData(useRecordStoreState(({ personalData }) => personalData));
 }
 
+/** Returns undefined when this device has no ledger with `ledgerId`. */
+export function useLedgerData(ledgerId: string): AccountData | undefined {
+  const { getLedgerData } = useRecordStore();
+  return useRecordStoreState(() => getLedgerData(ledgerId));
+}
+
 /** True while the server does not have this device's version of the record. */
 export function useIsRecordUnsynced(address: RecordAddress): boolean {
   const { isRecordUnsynced } = useRecordStore();

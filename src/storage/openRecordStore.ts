@@ -119,6 +119,9 @@ export async function openRecordStore(services: RecordStoreServices, userId: str
     commitChanges: (input) => enqueueWrite(() => commitChanges(input, state.getState().data)),
     commitPersonalChanges: (input) => enqueueWrite(() => commitChanges(input, state.getState().personalData)),
     isRecordUnsynced: database.outbox.hasRecord,
+    hasUnsyncedRecords: (ledgerId) =>
+      database.outbox.listRecords().some(({ record }) => 'ledgerId' in record && record.ledgerId === ledgerId),
+    getLedgerData: database.cache.getAccountData,
     setActiveLedger: (activeLedgerId) => enqueueWrite(() => updateMetadata({ activeLedgerId })),
     eraseLedger: (ledgerId) => enqueueWrite(() => eraseLedger(ledgerId)),
     close,

@@ -48,6 +48,9 @@ export interface RecordStore {
   /** Like `commitChanges`, but a function receives the personal ledger whichever ledger is active. */
   commitPersonalChanges: (input: CommitInput) => Promise<void>;
   isRecordUnsynced: (address: RecordAddress) => boolean;
+  hasUnsyncedRecords: (ledgerId: string) => boolean;
+  /** Reads a ledger without activating it. The result keeps its identity until the ledger changes. */
+  getLedgerData: (ledgerId: string) => AccountData | undefined;
   /** The personal ledger is shown for as long as this device has no ledger with `ledgerId`. */
   setActiveLedger: (ledgerId: string) => Promise<void>;
   /** Removes the local copy of a ledger, unsynced writes included. */

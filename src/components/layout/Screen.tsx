@@ -23,6 +23,9 @@ const CONTENT_END_GAP = 14;
 /** The padding that keeps the end of a screen's content clear of the tab bar and the home bar. */
 export const ContentPaddingContext = createContext(0);
 
+/** Content that a navigator puts under the header of each of its screens. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
+
 interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
   /** Set it to false when `children` include a `ScreenList`. */
   isScrollable?: boolean;
@@ -49,6 +52,7 @@ export function Screen({
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   const isTabScreen = useContext(BottomTabBarHeightContext) !== undefined;
+  const banner = useContext(ScreenBannerContext);
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const isFocused = useIsScreenFocused();
@@ -70,6 +74,7 @@ export function Screen({
     <View testID={testID} className="flex-1 bg-background">
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top }}>
         <ScreenHeader onBack={onBack ?? (canGoBack ? () => navigation?.goBack() : undefined)} {...headerProps} />
+        {Boolean(banner) && <View className="px-gutter pb-3">{banner}</View>}
         {hasOfflineBanner && !isOnline && (
           <View className="px-gutter pb-3">
             <Notice icon={CloudOff} message={t('common.states.offline')} />

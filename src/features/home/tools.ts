@@ -8,6 +8,7 @@ import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Shapes from 'lucide-react-native/icons/shapes';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Users from 'lucide-react-native/icons/users';
 import WalletCards from 'lucide-react-native/icons/wallet-cards';
 
 import type { PlainTranslationKey } from '../../i18n';
@@ -104,4 +105,5 @@ export const TOOLS: readonly Tool[] = [
     route: ['Widgets'],
     group: 'manage',
   },
+  { id: 'sharing', icon: Users, tint: 'purple', label: 'sharedLedger.tool', route: ['SharedLedgers'], group: 'manage' },
 ];

@@ -110,7 +110,8 @@ export const sharedLedger = {
   leave: {
     action: 'Leave ledger',
     title: 'Leave “{{name}}”?',
-    message: 'It’s erased from your phone. What you added stays, with your name. To come back you’ll need a new invite.',
+    message:
+      'It’s erased from your phone. What you added stays, with your name. To come back you’ll need a new invite.',
     unsynced: 'Some of your changes haven’t reached this ledger yet. If you leave now, they’re lost.',
     confirm: 'Leave',
     done: 'You left “{{name}}”',

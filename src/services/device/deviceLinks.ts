@@ -1,4 +1,5 @@
 import * as Linking from 'expo-linking';
+import { Share } from 'react-native';
 
 import type { Links } from '../links';
 import { buildDirectionsUrl } from './directionsUrl';
@@ -20,6 +21,9 @@ export const deviceLinks: Links = {
   openDirections: (destination) => openUrl(buildDirectionsUrl(nativeDeviceInfo.platform, destination)),
   openAppSettings: Linking.openSettings,
   getInitialUrl,
+  shareText: async (message) => {
+    await Share.share({ message });
+  },
   subscribeToUrls: (listener) => {
     const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
     return () => subscription.remove();

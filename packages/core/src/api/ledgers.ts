@@ -52,7 +52,12 @@ export const LEDGER_CALLABLES = {
   },
   previewInvite: {
     request: z.object({ code: codeSchema }),
-    response: ledgerKeySchema.extend({ name: z.string(), ownerName: z.string(), memberCount: z.int(), isMember: z.boolean() }),
+    response: ledgerKeySchema.extend({
+      name: z.string(),
+      ownerName: z.string(),
+      memberCount: z.int(),
+      isMember: z.boolean(),
+    }),
     errorCodes: INVITE_ERROR_CODES,
   },
   /** For a caller who is already a member it changes nothing, so a retry is harmless. */

@@ -11,6 +11,7 @@ import { MissingRateNotices } from '../../budgets/components/MissingRateNotices'
 import { CaptureHint } from '../../captureSetup/components/CaptureHint';
 import { PendingCapturesCard } from '../../inbox/components/PendingCapturesCard';
 import { InAppBrief } from '../../reminders/components/InAppBrief';
+import { RemovalNotices } from '../../sharedLedger/components/RemovalNotices';
 import { HeaderActions } from '../components/HeaderActions';
 import { DueBillsSection, RecentActivitySection, WalletsSection } from '../components/HomeSections';
 import { PinnedToolGrid } from '../components/PinnedToolGrid';
@@ -35,6 +36,7 @@ export function HomeScreen(): ReactNode {
       onRefresh={syncNow}
     >
       <AccountNotices />
+      <RemovalNotices />
       <SafeToSpendCard figures={figures} />
       <PendingCapturesCard />
       <MissingRateNotices period={period} transactionCount={missingRateCount} bills={missingRateBills} />

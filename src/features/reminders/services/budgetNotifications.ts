@@ -18,7 +18,9 @@ const mutex = new Mutex();
 
 function buildNotification(data: AccountData, budget: BudgetProgress, context: MessageContext): LocalNotification {
   const { t, formatter, areAmountsHidden } = context;
-  const { id: ledgerId, name: ledgerName, currency } = data.ledger;
+  const { id: ledgerId, isShared, currency } = data.ledger;
+  const hasOtherLedgers = data.ledgers.length > 1;
+  const ledgerName = isShared ? data.ledger.name : hasOtherLedgers && t('sharedLedger.personal');
   const { categoryId } = budget;
   const state = budget.state === 'over' ? 'over' : 'warning';
   const name = categoryId === undefined ? t('budgets.target') : formatter.formatName(getCategory(data, categoryId));
@@ -32,7 +34,7 @@ function buildNotification(data: AccountData, budget: BudgetProgress, context: M
     channelId: 'budgets',
     title: formatter.formatDetails(t(`reminders.budget.${state}Title`, { name }), ledgerName),
     body: areAmountsHidden ? t('reminders.budget.hiddenBody') : t(`reminders.budget.${state}Body`, amounts),
-    url: createDeepLinkUrl({ target: 'budgets' }),
+    url: createDeepLinkUrl({ target: 'budgets', ledgerId: hasOtherLedgers ? ledgerId : undefined }),
   };
 }
 

@@ -18,10 +18,14 @@ function formatBrief(
   const billSentences = describeDueBills(forecast, data.ledger.currency, context);
   if (!hasTarget || areAmountsHidden) {
     const prompt = t(hasTarget ? 'reminders.brief.hiddenAmount' : 'reminders.brief.noTarget');
-    return { title: t('reminders.brief.title'), body: [prompt, ...billSentences].join(' ') };
+    return {
+      title: formatter.formatDetails(t('reminders.brief.title'), data.ledger.name),
+      body: [prompt, ...billSentences].join(' '),
+    };
   }
+  const amount = formatter.formatMoney(amountMinor, data.ledger.currency);
   return {
-    title: t('reminders.brief.safeToSpend', { amount: formatter.formatMoney(amountMinor, data.ledger.currency) }),
+    title: formatter.formatDetails(t('reminders.brief.safeToSpend', { amount }), data.ledger.name),
     body: [...billSentences, asOfText].join(' '),
   };
 }

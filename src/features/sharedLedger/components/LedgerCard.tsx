@@ -37,7 +37,13 @@ export function LedgerCard({ ledger, spentMinor, periodLabel, isActive, onPress 
         <Text variant="caption" color="onPrimary">
           {formatDetails(t('sharedLedger.detail.spent'), periodLabel)}
         </Text>
-        <MoneyText amountMinor={spentMinor} currency={ledger.currency} size="large" color="onPrimary" hasCurrencyLabel />
+        <MoneyText
+          amountMinor={spentMinor}
+          currency={ledger.currency}
+          size="large"
+          color="onPrimary"
+          hasCurrencyLabel
+        />
       </View>
       <View className="flex-row items-center gap-2">
         <MemberAvatarStack ledger={ledger} />

@@ -29,6 +29,7 @@ export function useSaveJoinedLedgerNames(ledgers: readonly Ledger[]): void {
   useEffect(() => {
     const entries = ledgers.filter(({ ownerId }) => ownerId !== userId).map(({ id, name }) => [id, name] as const);
     // A failed write costs only the notice, and the next start repeats it.
-    if (entries.length > 0) updateValue((names) => ({ ...names, ...Object.fromEntries(entries) })).catch(() => undefined);
+    if (entries.length > 0)
+      updateValue((names) => ({ ...names, ...Object.fromEntries(entries) })).catch(() => undefined);
   }, [ledgers, userId, updateValue]);
 }

@@ -18,8 +18,15 @@ export function JoinLedgerScreen({ route }: ScreenProps<'JoinLedger'>): ReactNod
     if (linkedCode) previewCode(linkedCode);
   }, [linkedCode, previewCode]);
 
-  if (preview.isSuccess) return <ConfirmationStep code={preview.variables} invite={preview.data} onCancel={preview.reset} />;
+  if (preview.isSuccess)
+    return <ConfirmationStep code={preview.variables} invite={preview.data} onCancel={preview.reset} />;
   return (
-    <CodeStep key={linkedCode} initialCode={linkedCode} isBusy={preview.isPending} error={preview.error} onSubmit={previewCode} />
+    <CodeStep
+      key={linkedCode}
+      initialCode={linkedCode}
+      isBusy={preview.isPending}
+      error={preview.error}
+      onSubmit={previewCode}
+    />
   );
 }

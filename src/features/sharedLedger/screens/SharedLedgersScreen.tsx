@@ -28,14 +28,20 @@ export function SharedLedgersScreen({ navigation }: ScreenProps<'SharedLedgers'>
     <Screen
       title={t('sharedLedger.title')}
       onRefresh={syncNow}
-      footer={isUnlocked && <Button icon={Plus} label={t('sharedLedger.list.create')} onPress={() => setIsCreating(true)} />}
+      footer={
+        isUnlocked && <Button icon={Plus} label={t('sharedLedger.list.create')} onPress={() => setIsCreating(true)} />
+      }
     >
       {sharedLedgers.map(({ id }) => (
         <LedgerListItem key={id} ledgerId={id} />
       ))}
       {isEmpty && isUnlocked && <EmptyState icon={Users} tint="purple" scene="list" {...introduction} />}
       {isEmpty && !isUnlocked && (
-        <ProLockedState {...introduction} preview={<SampleLedgerCard currency={personalLedger.currency} />} onSeePro={openPro} />
+        <ProLockedState
+          {...introduction}
+          preview={<SampleLedgerCard currency={personalLedger.currency} />}
+          onSeePro={openPro}
+        />
       )}
       <ListCard>
         <ListRow
@@ -47,7 +53,13 @@ export function SharedLedgersScreen({ navigation }: ScreenProps<'SharedLedgers'>
           onPress={() => navigation.navigate('JoinLedger')}
         />
         {!isEmpty && !isUnlocked && (
-          <ListRow icon={Plus} tint="purple" title={t('sharedLedger.list.create')} trailing={<ProPill />} onPress={openPro} />
+          <ListRow
+            icon={Plus}
+            tint="purple"
+            title={t('sharedLedger.list.create')}
+            trailing={<ProPill />}
+            onPress={openPro}
+          />
         )}
       </ListCard>
       <Notice icon={Lock} message={t('sharedLedger.list.privacy')} />

@@ -7,6 +7,7 @@ import { Icon, IconCircle, ListRow, SelectionMark, Span } from '../../../compone
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData, useIsRecordUnsynced } from '../../../storage';
+import { useAuthorLabel } from '../../sharedLedger/hooks/useMemberName';
 import { useTransactionDisplay } from '../hooks/useTransactionDisplay';
 import { TransactionRowAmount, type TransactionRowAmountProps } from './TransactionRowAmount';
 
@@ -37,6 +38,7 @@ export function TransactionRow({
   const data = useAccountData();
   const isUnsynced = useIsRecordUnsynced({ collection: 'transactions', record: transaction });
   const { title, icon, tint, description, walletName } = useTransactionDisplay(data, transaction);
+  const authorLabel = useAuthorLabel(data, transaction.createdBy);
 
   const isRateMissing = findMissingRate(data, transaction) !== undefined;
   const warning = isRateMissing
@@ -46,7 +48,7 @@ export function TransactionRow({
   const hasWalletName = walletId === undefined && !hasDate && !isRateMissing && !transaction.isExcludedFromBudget;
   const details = formatDetails(
     warning === undefined && description,
-    hasWalletName && walletName,
+    authorLabel ?? (hasWalletName && walletName),
     hasDate && formatDay(transaction.localDate, 'short'),
     transaction.isExcludedFromBudget && t('transactions.row.excluded'),
   );

@@ -34,7 +34,12 @@ export function ExitButton({ data }: { data: AccountData }): ReactNode {
 
   function confirmExit(message: string): Promise<boolean> {
     const title = t(`sharedLedger.${kind}.title`, { name });
-    return requestConfirmation({ title, message, confirmLabel: t(`sharedLedger.${kind}.confirm`), isDestructive: true });
+    return requestConfirmation({
+      title,
+      message,
+      confirmLabel: t(`sharedLedger.${kind}.confirm`),
+      isDestructive: true,
+    });
   }
 
   async function exitLedger(): Promise<void> {

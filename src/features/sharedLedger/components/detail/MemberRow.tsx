@@ -28,9 +28,18 @@ export function MemberRow({ data, member }: { data: AccountData; member: MemberS
   const canRemove = isLedgerOwner(data) && isMember && !isSelf;
 
   const actions = [
-    transactionIds.length > 0 && { label: t('sharedLedger.member.seeTransactions'), icon: ReceiptText, onPress: showTransactions },
+    transactionIds.length > 0 && {
+      label: t('sharedLedger.member.seeTransactions'),
+      icon: ReceiptText,
+      onPress: showTransactions,
+    },
     isSelf && { label: t('sharedLedger.member.rename'), icon: Pencil, onPress: () => setIsRenaming(true) },
-    canRemove && { label: t('sharedLedger.member.remove'), icon: UserMinus, isDestructive: true, onPress: removeMember },
+    canRemove && {
+      label: t('sharedLedger.member.remove'),
+      icon: UserMinus,
+      isDestructive: true,
+      onPress: removeMember,
+    },
   ].filter((action) => action !== false);
 
   return (

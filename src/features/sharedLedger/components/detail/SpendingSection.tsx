@@ -17,7 +17,12 @@ export function SpendingSection({ data, isActive }: { data: AccountData; isActiv
 
   return (
     <>
-      <LedgerCard ledger={data.ledger} spentMinor={spentMinor} periodLabel={formatDateRange(period)} isActive={isActive} />
+      <LedgerCard
+        ledger={data.ledger}
+        spentMinor={spentMinor}
+        periodLabel={formatDateRange(period)}
+        isActive={isActive}
+      />
       <SegmentedControl
         accessibilityLabel={t('sharedLedger.detail.spent')}
         options={MONTHS.map((value) => ({ value, label: t(`sharedLedger.detail.${value}`) }))}

@@ -49,7 +49,13 @@ export function ConfirmationStep({ code, invite, onCancel }: ConfirmationStepPro
         <>
           <ErrorNotice error={error} />
           <Button {...mainAction} isBusy={isPending} />
-          <Button variant="plain" size="small" label={t('sharedLedger.join.otherCode')} isDisabled={isPending} onPress={onCancel} />
+          <Button
+            variant="plain"
+            size="small"
+            label={t('sharedLedger.join.otherCode')}
+            isDisabled={isPending}
+            onPress={onCancel}
+          />
         </>
       }
     >
@@ -69,8 +75,18 @@ export function ConfirmationStep({ code, invite, onCancel }: ConfirmationStepPro
       ) : (
         <>
           <ListCard>
-            <ListRow icon={ReceiptText} tint="purple" title={t('sharedLedger.join.canAdd')} subtitle={t('sharedLedger.join.canAddHint')} />
-            <ListRow icon={Lock} tint="green" title={t('sharedLedger.join.staysPrivate')} subtitle={t('sharedLedger.list.privacy')} />
+            <ListRow
+              icon={ReceiptText}
+              tint="purple"
+              title={t('sharedLedger.join.canAdd')}
+              subtitle={t('sharedLedger.join.canAddHint')}
+            />
+            <ListRow
+              icon={Lock}
+              tint="green"
+              title={t('sharedLedger.join.staysPrivate')}
+              subtitle={t('sharedLedger.list.privacy')}
+            />
           </ListCard>
           <DisplayNameField control={form.control} name="displayName" />
         </>

@@ -29,7 +29,13 @@ export function CreateLedgerSheet({ onClose }: { onClose: () => void }): ReactNo
 
   const creation = useMutation({
     async mutationFn(values: z.output<typeof formSchema>) {
-      const request = { ...values, requestId, timeZone, monthStartDay, walletName: t('sharedLedger.create.walletName') };
+      const request = {
+        ...values,
+        requestId,
+        timeZone,
+        monthStartDay,
+        walletName: t('sharedLedger.create.walletName'),
+      };
       const { ledgerId } = await serverFunctions.call('createLedger', request);
       await syncNow();
       return ledgerId;
@@ -66,7 +72,12 @@ export function CreateLedgerSheet({ onClose }: { onClose: () => void }): ReactNo
         autoFocus
       />
       <DisplayNameField control={form.control} name="displayName" />
-      <SelectField control={form.control} name="currency" label={t('sharedLedger.fields.currency')} options={currencyOptions} />
+      <SelectField
+        control={form.control}
+        name="currency"
+        label={t('sharedLedger.fields.currency')}
+        options={currencyOptions}
+      />
     </Sheet>
   );
 }

@@ -15,5 +15,7 @@ export function SampleLedgerCard({ currency }: { currency: string }): ReactNode 
     memberIds: [...SAMPLE_MEMBER_IDS],
     memberNames: SAMPLE_MEMBER_IDS.map((userId) => ({ userId, displayName: t(`sharedLedger.sample.${userId}`) })),
   };
-  return <LedgerCard ledger={ledger} spentMinor={SAMPLE_SPENT_MINOR} periodLabel={t('sharedLedger.detail.thisMonth')} />;
+  return (
+    <LedgerCard ledger={ledger} spentMinor={SAMPLE_SPENT_MINOR} periodLabel={t('sharedLedger.detail.thisMonth')} />
+  );
 }

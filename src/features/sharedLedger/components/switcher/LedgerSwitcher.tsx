@@ -24,10 +24,7 @@ export function LedgerSwitcher(sheetProps: Omit<LedgerSheetProps, 'onClose'>): R
 
   return (
     <>
-      <Touchable
-        accessibilityLabel={t('sharedLedger.switcher.label', { name })}
-        onPress={() => setIsOpen(true)}
-      >
+      <Touchable accessibilityLabel={t('sharedLedger.switcher.label', { name })} onPress={() => setIsOpen(true)}>
         <View
           className="min-h-11 flex-row items-center gap-2 rounded-full pe-3.5 ps-1.5"
           style={{ backgroundColor: tints[tint].background }}
@@ -42,7 +39,12 @@ export function LedgerSwitcher(sheetProps: Omit<LedgerSheetProps, 'onClose'>): R
           <Text variant="label" weight="bold" numberOfLines={1} className="flex-1">
             {name}
           </Text>
-          <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1.3} style={{ color: tints[tint].foreground }}>
+          <Text
+            variant="caption"
+            weight="semibold"
+            maxFontSizeMultiplier={1.3}
+            style={{ color: tints[tint].foreground }}
+          >
             {t(ledger.isShared ? 'sharedLedger.switcher.shared' : 'sharedLedger.personalHint')}
           </Text>
           <Icon icon={ChevronsUpDown} size={16} tint={tint} />

@@ -7,6 +7,7 @@ import { ListCard, ListRow, WALLET_ICONS } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../../storage';
+import { AuthorRow } from '../../../sharedLedger/components/AuthorRow';
 import { CategoryRow } from './CategoryRow';
 import type { SectionProps } from './sectionProps';
 
@@ -40,6 +41,7 @@ export function FactsSection({ transaction }: SectionProps): ReactNode {
       {!isMovement && renderWallet(walletId, 'wallet')}
       {isMovement && renderWallet(direction === 'debit' ? walletId : counterpartWalletId, 'from')}
       {isMovement && renderWallet(direction === 'debit' ? counterpartWalletId : walletId, 'to')}
+      {data.ledger.isShared && <AuthorRow createdBy={transaction.createdBy} />}
       {Boolean(note) && (
         <ListRow icon={StickyNote} title={t('transactions.form.note')} subtitle={formatDetails(note)} />
       )}

@@ -35,7 +35,11 @@ export function TransactionFormLayout({
 
   const submitForm = form.handleSubmit((entry) => onSave(entry, closeForm));
   return (
-    <Screen title={title} footer={<Button label={t('common.actions.save')} onPress={submitForm} />}>
+    <Screen
+      title={title}
+      overline={data.ledger.isShared ? data.ledger.name : undefined}
+      footer={<Button label={t('common.actions.save')} onPress={submitForm} />}
+    >
       <TransactionFields form={form} data={data} {...fieldsProps} />
     </Screen>
   );
