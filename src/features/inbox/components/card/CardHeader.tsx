@@ -22,7 +22,7 @@ function TransactionPreview({ transaction }: { transaction: Draft<Transaction> }
   const labels = isOwnMovement(transaction)
     ? {
         title: t(`transactions.movements.${type === 'atm' || type === 'topup' ? type : 'transfer'}`),
-        details: [title, t('transactions.row.notSpending')],
+        details: [title, !feeMinor && t('transactions.row.notSpending')],
       }
     : { title, details: [description, walletName] };
   const feeLabel = feeMinor ? t('transactions.row.fee', { amount: formatMoney(feeMinor, billedCurrency) }) : undefined;
