@@ -6,6 +6,7 @@ import { App } from '../../App';
 import { loadAccount } from '../../dev/automation/testRecords';
 import { tryNavigate, type AppRoute } from '../../dev/preview/appRoute';
 import { createTranslator, type Translator } from '../../src/i18n';
+import { resetAccountStores } from '../../src/session/accountStores';
 import { flushUpdates } from './flushUpdates';
 import { createTestServices, type TestServices, type TestServicesOptions } from './testServices';
 
@@ -40,6 +41,8 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<Rendere
   const { services, backend, userId } = testServices;
 
   async function startApp(): Promise<void> {
+    // A new process starts with empty module-level stores.
+    resetAccountStores();
     render(<App services={services} />);
     await flushUpdates();
   }
