@@ -445,7 +445,7 @@ service cloud.firestore {
     }
 
     function isValidTransactions(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor feeMinor fxRate fxCurrency counterpartWalletId counterpartAmountMinor isOwnTransfer merchant note reference isRefund refundOfId isExcludedFromBudget isDoubleChargeDismissed splits captureId matchedCaptureIds link installmentPlanId tripId receiptPath warrantyUntil syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor feeMinor fxRate fxCurrency counterpartWalletId counterpartAmountMinor isOwnTransfer merchant note reference isRefund refundOfId isExcludedFromBudget isDoubleChargeDismissed splits captureId matchedCaptureIds link ruleEditedAt installmentPlanId tripId receiptPath warrantyUntil syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -480,6 +480,7 @@ service cloud.firestore {
         && ("captureId" in value ? value.captureId.matches("^[^/]{1,200}$") : true)
         && ("matchedCaptureIds" in value ? isValidTransactionsMatchedCaptureIds(value.matchedCaptureIds) : true)
         && ("link" in value ? isValidTransactionsLink(value.link) : true)
+        && ("ruleEditedAt" in value ? value.ruleEditedAt is int && value.ruleEditedAt >= 0 && value.ruleEditedAt <= 253370764800000 : true)
         && ("installmentPlanId" in value ? value.installmentPlanId.matches("^[^/]{1,200}$") : true)
         && ("tripId" in value ? value.tripId.matches("^[^/]{1,200}$") : true)
         && value.get("receiptPath", "x").matches("(?s:.){1,300}")
@@ -553,6 +554,93 @@ service cloud.firestore {
       allow read: if isLedgerMember(ledgerId);
       allow create, update: if canWriteLedgerRecord(ledgerId, 'rates', recordId, false)
         && isValidRates(request.resource.data);
+    }
+
+    function isValidRecurringRulesTemplate(value) {
+      return value.keys().hasOnly("kind amountMinor currency categoryId walletId counterpartWalletId merchant isExcludedFromBudget".split(" "))
+        && value.kind.matches("expense|income|transfer")
+        && value.amountMinor is int && value.amountMinor >= 1 && value.amountMinor <= 99999999999999
+        && value.currency.matches("^[A-Z]{3}$")
+        && value.categoryId.matches("^[^/]{1,200}$")
+        && value.walletId.matches("^[^/]{1,200}$")
+        && ("counterpartWalletId" in value ? value.counterpartWalletId.matches("^[^/]{1,200}$") : true)
+        && value.get("merchant", "x").matches("(?s:.){1,120}")
+        && value.get("isExcludedFromBudget", false) is bool;
+    }
+
+    function isValidRecurringRulesSkippedDates(value) {
+      return value is list && value.size() <= 12
+        && value.concat([""]).join("/").matches("((\\d{4}-\\d{2}-\\d{2})/)*");
+    }
+
+    function isValidRecurringRules(value) {
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId name template frequency interval startDate anchorDay nextDate skippedDates status editedAt syncedAt".split(" "))
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
+        && value.deleted is bool
+        && value.ledgerId.matches("^[^/]{1,200}$")
+        && value.name.matches("(?s:.){1,120}")
+        && isValidRecurringRulesTemplate(value.template)
+        && value.frequency.matches("weekly|monthly|yearly")
+        && value.interval is int && value.interval >= 1 && value.interval <= 12
+        && value.startDate.matches("^\\d{4}-\\d{2}-\\d{2}$")
+        && value.anchorDay is int && value.anchorDay >= 1 && value.anchorDay <= 31
+        && value.nextDate.matches("^\\d{4}-\\d{2}-\\d{2}$")
+        && isValidRecurringRulesSkippedDates(value.skippedDates)
+        && value.status.matches("active|paused|removed")
+        && value.editedAt is int && value.editedAt >= 0 && value.editedAt <= 253370764800000;
+    }
+
+    match /ledgers/{ledgerId}/recurringRules/{recordId} {
+      allow read: if isLedgerMember(ledgerId);
+      allow create, update: if canWriteLedgerRecord(ledgerId, 'recurringRules', recordId, false)
+        && isValidRecurringRules(request.resource.data);
+    }
+
+    function isValidSubscriptionDismissals(value) {
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId dismissedAt syncedAt".split(" "))
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
+        && value.deleted is bool
+        && value.ledgerId.matches("^[^/]{1,200}$")
+        && value.dismissedAt is int && value.dismissedAt >= 0 && value.dismissedAt <= 253370764800000;
+    }
+
+    match /ledgers/{ledgerId}/subscriptionDismissals/{recordId} {
+      allow read: if isLedgerMember(ledgerId);
+      allow create, update: if canWriteLedgerRecord(ledgerId, 'subscriptionDismissals', recordId, false)
+        && isValidSubscriptionDismissals(request.resource.data);
+    }
+
+    function isValidInstallmentPlans(value) {
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId name purchaseId principalMinor currency categoryId feeMinor walletId paymentCount priorPaymentCount startDate anchorDay syncedAt".split(" "))
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
+        && value.deleted is bool
+        && value.ledgerId.matches("^[^/]{1,200}$")
+        && value.name.matches("(?s:.){1,120}")
+        && ("purchaseId" in value ? value.purchaseId.matches("^[^/]{1,200}$") : true)
+        && value.principalMinor is int && value.principalMinor >= 1 && value.principalMinor <= 99999999999999
+        && value.currency.matches("^[A-Z]{3}$")
+        && value.categoryId.matches("^[^/]{1,200}$")
+        && value.feeMinor is int && value.feeMinor >= 0 && value.feeMinor <= 99999999999999
+        && value.walletId.matches("^[^/]{1,200}$")
+        && value.paymentCount is int && value.paymentCount >= 2 && value.paymentCount <= 360
+        && value.priorPaymentCount is int && value.priorPaymentCount >= 0 && value.priorPaymentCount <= 360
+        && value.startDate.matches("^\\d{4}-\\d{2}-\\d{2}$")
+        && value.anchorDay is int && value.anchorDay >= 1 && value.anchorDay <= 31;
+    }
+
+    match /ledgers/{ledgerId}/installmentPlans/{recordId} {
+      allow read: if isLedgerMember(ledgerId);
+      allow create, update: if canWriteLedgerRecord(ledgerId, 'installmentPlans', recordId, false)
+        && isValidInstallmentPlans(request.resource.data);
     }
   }
 }

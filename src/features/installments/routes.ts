@@ -1,5 +1,8 @@
 export type InstallmentsParamList = {
   Installments: undefined;
+  InstallmentDetail: { planId: string };
+  /** With no parameter, the form creates a plan that has no purchase in the ledger. */
+  InstallmentForm: { planId?: string; purchaseId?: string } | undefined;
 };
 
 export const installmentsScreens = {};

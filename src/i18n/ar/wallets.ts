@@ -39,6 +39,7 @@ export const wallets: ArabicMessages<typeof english> = {
       cards: 'البطاقات',
       foreignMoney: 'عملات أخرى',
       assets: 'الذهب والفضة والاستثمارات',
+      installments: 'الأقساط المتبقية',
     },
   },
   pro: {

@@ -36,6 +36,7 @@ export const wallets = {
       cards: 'Cards',
       foreignMoney: 'Other currencies',
       assets: 'Gold, silver and investments',
+      installments: 'Installments left to pay',
     },
   },
   pro: {

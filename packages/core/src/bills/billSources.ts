@@ -1,4 +1,13 @@
-import type { BillSource } from './bill';
+import type { DateRange } from '../calendar';
+import type { AccountData } from '../records';
+import type { BillOccurrence, BillSource } from './bill';
+import { listOccurrences } from './listOccurrences';
 
-/** One source per kind of bill. A source imports only types from this directory. */
-export const BILL_SOURCES: readonly BillSource[] = [];
+/** Income and transfers between own wallets are not bills. */
+function listOpenExpenses(data: AccountData, range: DateRange): BillOccurrence[] {
+  return listOccurrences(data, range).filter(
+    ({ isOpen, direction, isOwnTransfer }) => isOpen && direction === 'debit' && !isOwnTransfer,
+  );
+}
+
+export const BILL_SOURCES: readonly BillSource[] = [listOpenExpenses];

@@ -1,3 +1,4 @@
 export * from './bill';
+export * from './listOccurrences';
 export * from './listUnpaidBills';
 export * from './sumBillPayments';

@@ -12,6 +12,7 @@ export { planAcceptAll, planAcceptCapture } from './planners/planAcceptCapture';
 export { planAddWalletForCapture, planLinkWalletToCapture } from './planners/planCaptureWallet';
 export * from './planners/planIngestAlerts';
 export * from './planners/planMatchCorrections';
+export * from './planners/planMergeOccurrences';
 export * from './planners/planTeachFormat';
 export * from './planners/planUndoCaptures';
 export * from './planners/planWalletDecisions';

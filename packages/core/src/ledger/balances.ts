@@ -53,13 +53,27 @@ function sumChanges(
   return sumBy(transactions, (transaction) => getBalanceChange(transaction, walletId));
 }
 
+const listConvertedPurchases = memoizeByPartition(({ records }: MonthPartition<Transaction>) =>
+  records.filter(({ installmentPlanId }) => installmentPlanId !== undefined),
+);
+
+/** The stated opening balance includes the debit of every earlier purchase, also of one that is now paid in installments. */
+function getOpeningBalance(data: Pick<AccountData, 'transactions'>, wallet: Draft<Wallet>): number {
+  const earlierPurchases = data.transactions
+    .filter(({ records }) => (records.at(-1)?.occurredAt ?? Infinity) < wallet.openingBalanceAt)
+    .flatMap((partition) => listConvertedPurchases(partition))
+    .filter(({ walletId, occurredAt }) => walletId === wallet.id && occurredAt < wallet.openingBalanceAt);
+  return wallet.openingBalanceMinor + sumBy(earlierPurchases, (purchase) => getWalletAmount(purchase) ?? 0);
+}
+
 /** Returns the balance in the wallet's currency, after every transaction up to and including `instant`. */
 export function getWalletBalance(
   data: Pick<AccountData, 'transactions'>,
   wallet: Draft<Wallet>,
   instant: Instant = Infinity,
 ): number {
-  const { id, openingBalanceAt, openingBalanceMinor } = wallet;
+  const { id, openingBalanceAt } = wallet;
+  const openingBalanceMinor = getOpeningBalance(data, wallet);
   const endAt = instant + 1;
   if (endAt < openingBalanceAt) {
     return (

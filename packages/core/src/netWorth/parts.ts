@@ -1,3 +1,4 @@
+import { listInstallmentHoldings } from '../installments';
 import type { NetWorthPart } from './holding';
 import { createWalletPart } from './walletParts';
 
@@ -7,6 +8,7 @@ export const NET_WORTH_PARTS = [
   { name: 'foreignMoney', listHoldings: createWalletPart('foreignMoney') },
   { name: 'assets', listHoldings: createWalletPart('assets') },
   { name: 'cards', listHoldings: createWalletPart('cards') },
+  { name: 'installments', listHoldings: listInstallmentHoldings },
 ] as const satisfies readonly { name: string; listHoldings: NetWorthPart }[];
 
 export type NetWorthPartName = (typeof NET_WORTH_PARTS)[number]['name'];

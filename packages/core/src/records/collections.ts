@@ -4,10 +4,12 @@ import { budgetSchema } from './schemas/budget';
 import { captureSchema } from './schemas/capture';
 import { categorySchema } from './schemas/category';
 import { entitlementSchema } from './schemas/entitlement';
+import { installmentPlanSchema } from './schemas/installmentPlan';
 import { intakeStatusSchema } from './schemas/intakeStatus';
 import { merchantRuleSchema, senderFormatSchema } from './schemas/learning';
 import { ledgerSchema } from './schemas/ledger';
 import { activeDaySchema, profileSchema } from './schemas/profile';
+import { recurringRuleSchema, subscriptionDismissalSchema } from './schemas/recurring';
 import { transactionSchema } from './schemas/transaction';
 import { rateSchema, walletSchema } from './schemas/wallet';
 
@@ -42,6 +44,9 @@ export const COLLECTIONS = {
   categories: { schema: categorySchema, scope: 'ledger' },
   budgets: { schema: budgetSchema, scope: 'ledger' },
   rates: { schema: rateSchema, scope: 'ledger' },
+  recurringRules: { schema: recurringRuleSchema, scope: 'ledger' },
+  subscriptionDismissals: { schema: subscriptionDismissalSchema, scope: 'ledger' },
+  installmentPlans: { schema: installmentPlanSchema, scope: 'ledger' },
 } as const satisfies Record<string, CollectionDefinition>;
 
 export type CollectionName = keyof typeof COLLECTIONS;

@@ -1,4 +1,4 @@
-import type { Instant } from '../calendar';
+import { DAY_MS, type Instant } from '../calendar';
 import { COLLECTIONS, type CollectionName, type RecordOf, type StoredRecord } from './collections';
 import type { SyncedRecord } from './schemas/fields';
 
@@ -45,6 +45,11 @@ export function applyChange(
     deleted: change.record.deleted ?? false,
   });
   return { collection: change.collection, record } as StoredRecord;
+}
+
+/** True while no user action has changed the record. Each generated change raises `updatedAt` by only 1. */
+export function isGeneratedRecord({ updatedAt }: SyncedRecord): boolean {
+  return updatedAt < GENERATED_UPDATED_AT + DAY_MS;
 }
 
 /** Last write wins; `deviceId` breaks a tie. */

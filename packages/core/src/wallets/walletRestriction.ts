@@ -1,11 +1,12 @@
 import { AUTOMATIC_CASH_WALLET_ID } from '../ledger';
 import type { AccountData } from '../records';
+import { listRules } from '../recurring';
 import { listRecentTransactions } from './walletHistory';
 
 /** Why a wallet can be neither deleted nor moved to another currency. */
 export type WalletRestriction = 'automaticCash' | 'referenced';
 
-/** Covers every collection whose records name a wallet in a `walletId` field. */
+/** Covers recurring rules and every collection whose records name a wallet in a `walletId` field. */
 function isWalletReferenced(data: AccountData, walletId: string): boolean {
   const lists: (readonly object[])[] = [
     ...Object.values(data).filter(Array.isArray),
@@ -13,6 +14,7 @@ function isWalletReferenced(data: AccountData, walletId: string): boolean {
   ];
   return (
     listRecentTransactions(data, walletId, 1).length > 0 ||
+    listRules(data).some(({ template }) => [template.walletId, template.counterpartWalletId].includes(walletId)) ||
     lists.some((records) => records.some((record) => 'walletId' in record && record.walletId === walletId))
   );
 }

@@ -15,7 +15,8 @@ export function useAutoPost(onProcessed: (postedCaptures: Capture[]) => void): v
   const { t } = useTranslation();
   const { clock } = useServices();
   const store = useRecordStore();
-  const { captures, wallets, merchantRules, senderFormats, entitlement, profile } = usePersonalAccountData();
+  const { captures, wallets, merchantRules, senderFormats, recurringRules, entitlement, profile } =
+    usePersonalAccountData();
   const isSyncing = useSyncStatus().phase === 'syncing';
   const processedInputs = useRef<unknown[]>([]);
 
@@ -28,9 +29,9 @@ export function useAutoPost(onProcessed: (postedCaptures: Capture[]) => void): v
   });
 
   useEffect(() => {
-    const inputs = [captures, wallets, merchantRules, senderFormats, entitlement, profile.autoPost];
+    const inputs = [captures, wallets, merchantRules, senderFormats, recurringRules, entitlement, profile.autoPost];
     if (isSyncing || shallow(inputs, processedInputs.current)) return;
     processedInputs.current = inputs;
     void processCaptures();
-  }, [isSyncing, captures, wallets, merchantRules, senderFormats, entitlement, profile.autoPost]);
+  }, [isSyncing, captures, wallets, merchantRules, senderFormats, recurringRules, entitlement, profile.autoPost]);
 }

@@ -1,5 +1,6 @@
 import { getWalletAmount } from '../../ledger';
 import type { Capture, Draft, Transaction } from '../../records';
+import { getLinkKey } from '../../schedule';
 import { getNamePrefix } from '../names';
 import type { IndexKey } from './recordIndex';
 
@@ -46,6 +47,7 @@ export function listTransactionAmounts(transaction: Draft<Transaction>): number[
 export function listTransactionKeys(transaction: Draft<Transaction>): IndexKey[] {
   const keys: IndexKey[] = listTransactionAmounts(transaction);
   if (transaction.billedCurrency !== undefined) keys.push(getForeignPaymentKey(transaction.merchant));
+  if (transaction.link) keys.push(getLinkKey(transaction.link));
   if (transaction.refundOfId) keys.push(getLinkedRefundKey(transaction.refundOfId));
   else if (transaction.isRefund) keys.push(getUnlinkedRefundKey(transaction.merchant));
   if (transaction.direction === 'debit' && transaction.merchant) keys.push(getPurchaseKey(transaction.merchant));

@@ -16,7 +16,7 @@ const MANUAL_ENTRY_WINDOW_MS = 3 * HOUR_MS;
 const MAX_RATE_DEVIATION = 0.1;
 const UNKNOWN_CATEGORY_IDS = ['other', 'otherIncome'];
 
-type Certainty = 'certain' | 'suspected' | 'none';
+export type Certainty = 'certain' | 'suspected' | 'none';
 
 /** Returns the transactions near `occurredAt` that have one of `amounts` or are foreign payments to `merchant`. */
 export function listRecordedCandidates(
@@ -32,7 +32,7 @@ function hasSimilarName(stated: Draft<Transaction>, recorded: Draft<Transaction>
   return areNamesSimilar(stated.merchant, recorded.merchant ?? recorded.note);
 }
 
-function hasKnownCategory({ categoryId }: Draft<Transaction>): boolean {
+export function hasKnownCategory({ categoryId }: Draft<Transaction>): boolean {
   return !UNKNOWN_CATEGORY_IDS.includes(categoryId);
 }
 
@@ -69,7 +69,7 @@ function hasMatchingAmount(capture: ParsedCapture, stated: Draft<Transaction>, r
 }
 
 /** Each side of a transaction takes one text and one statement row, which keeps matching one-to-one. */
-function findCompetingCapture(
+export function findCompetingCapture(
   batch: Batch,
   capture: ParsedCapture,
   stated: Draft<Transaction>,

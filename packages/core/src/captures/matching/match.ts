@@ -1,4 +1,5 @@
 import type { Draft, Transaction } from '../../records';
+import type { Occurrence } from '../../schedule';
 import type { ParsedCapture } from '../captureFields';
 
 /** Another text or notification states the same payment. */
@@ -19,7 +20,21 @@ export interface TransactionMatch {
   transaction: Draft<Transaction>;
 }
 
-export type CaptureMatch = DuplicateMatch | TransactionMatch;
+/** The capture pays an occurrence of a rule, plan or circle that has no transaction yet. */
+export interface ScheduledMatch {
+  kind: 'scheduled';
+  isCertain: boolean;
+  occurrence: Occurrence;
+  /** The capture's own transaction, linked to `occurrence`. */
+  transaction: Draft<Transaction>;
+}
+
+export type CaptureMatch = DuplicateMatch | TransactionMatch | ScheduledMatch;
+
+/** True when posting with `match` adds a transaction instead of joining one. */
+export function createsTransaction(match: CaptureMatch | undefined): boolean {
+  return match === undefined || match.kind === 'refund' || match.kind === 'scheduled';
+}
 
 export function getGapMs(first: Draft<Transaction>, second: Draft<Transaction>): number {
   return Math.abs(first.occurredAt - second.occurredAt);

@@ -6,8 +6,9 @@ import { isCreditFromPersonalNumber } from '../routing/walletIdentity';
 import { findDuplicate } from './findDuplicate';
 import { findRecordedTransaction } from './findRecordedTransaction';
 import { findRefundedPurchase, REFUND_WINDOW_MS } from './findRefundedPurchase';
+import { findScheduledOccurrence } from './findScheduledOccurrence';
 import { findTransferCounterpart } from './findTransferCounterpart';
-import type { CaptureMatch, TransactionMatch } from './match';
+import { createsTransaction, type CaptureMatch } from './match';
 
 export interface MatchResult {
   /** Posting applies it. */
@@ -27,7 +28,7 @@ export function listPendingOpposites(batch: Batch, { capture }: Posting, toleran
 }
 
 /** In order of precedence. */
-function listTransactionMatches(batch: Batch, posting: Posting): (TransactionMatch | undefined)[] {
+function listTransactionMatches(batch: Batch, posting: Posting): (CaptureMatch | undefined)[] {
   const { capture, transaction } = posting;
   if (!transaction) return [];
   if (capture.isMatchRejected) return transaction.isRefund ? [findRefundedPurchase(batch, transaction)] : [];
@@ -40,6 +41,7 @@ function listTransactionMatches(batch: Batch, posting: Posting): (TransactionMat
       transaction,
       isNamedCredit ? listPendingOpposites(batch, posting, REFUND_WINDOW_MS) : [],
     ),
+    findScheduledOccurrence(batch, capture, transaction),
   ];
 }
 
@@ -48,7 +50,7 @@ export function matchCapture(batch: Batch, posting: Posting): MatchResult {
   if (duplicate?.isCertain) return { match: duplicate };
   const matches = listTransactionMatches(batch, posting).filter((match) => match !== undefined);
   const match = matches.find(({ isCertain }) => isCertain);
-  // A refund creates a transaction, so it can still repeat one that the user typed.
-  const canSuggest = match === undefined || match.kind === 'refund';
+  // A match that creates a transaction can still repeat one that the user typed.
+  const canSuggest = createsTransaction(match);
   return { match, suggestion: duplicate ?? (canSuggest ? matches.find(({ isCertain }) => !isCertain) : undefined) };
 }

@@ -37,6 +37,32 @@ function chooseBilledMinor(
   return stated.currency === recorded.billedCurrency && !isAlreadyEqual ? stated.amountMinor : recorded.billedMinor;
 }
 
+/** Replaces the scheduled amount, wallet and date of `payment` with those that the bank states. */
+export function confirmPayment(
+  data: AccountData,
+  payment: Draft<Transaction>,
+  stated: Draft<Transaction>,
+): Draft<Transaction> {
+  const { walletId, amountMinor, currency, billedCurrency, billedMinor, feeMinor, fxRate, fxCurrency, occurredAt } =
+    stated;
+  const statedFields = {
+    walletId,
+    amountMinor,
+    currency,
+    billedCurrency,
+    billedMinor,
+    feeMinor,
+    fxRate,
+    fxCurrency,
+    occurredAt,
+  };
+  return rebuildTransaction(data, {
+    ...payment,
+    ...statedFields,
+    counterpartAmountMinor: hasEqualAmount(payment, stated) ? payment.counterpartAmountMinor : undefined,
+  });
+}
+
 /** Adds to `recorded` what another source states about the same side. A typed entry keeps its type. */
 export function completeTransaction(
   data: AccountData,

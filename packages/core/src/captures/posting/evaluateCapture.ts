@@ -22,6 +22,8 @@ export function evaluateCapture(batch: Batch, capture: ParsedCapture, edits?: Ca
   const { match, suggestion } = matchCapture(batch, posting);
   const isPossibleDuplicate = suggestion?.kind === 'duplicate' || suggestion?.kind === 'recorded';
   const isFromPersonalNumber = isCreditFromPersonalNumber(batch.data, capture);
+  // Posted with no link, the payment of a bill would count again when its rule posts.
+  const needsAnswer = isPossibleDuplicate || suggestion?.kind === 'scheduled';
   return {
     posting,
     match,
@@ -29,6 +31,6 @@ export function evaluateCapture(batch: Batch, capture: ParsedCapture, edits?: Ca
     isPossibleDuplicate,
     isFromPersonalNumber,
     isOverLimit: needsQuotaSlot(batch, capture, match) && !hasFreeSlot(batch),
-    looksRight: posting.confidence >= AUTO_POST_CONFIDENCE && !isPossibleDuplicate && !isFromPersonalNumber,
+    looksRight: posting.confidence >= AUTO_POST_CONFIDENCE && !needsAnswer && !isFromPersonalNumber,
   };
 }

@@ -1,6 +1,7 @@
 import { listPaymentWallets, planCashWallet, planRate } from '../../ledger';
 import { calculateRate } from '../../money';
 import type { Draft, Movement, Transaction } from '../../records';
+import { isUnconfirmedPayment } from '../../schedule';
 import { addChanges, findLiveTransaction, saveCapture, saveTransaction, type Batch } from '../batch/batch';
 import { getUnlinkedRefundKey } from '../batch/indexKeys';
 import type { ParsedCapture } from '../captureFields';
@@ -8,10 +9,17 @@ import { AUTO_POST_CONFIDENCE } from '../confidence';
 import { hasSameText } from '../matching/compareAlerts';
 import { isFeeRow } from '../matching/findRecordedTransaction';
 import { findRefundedPurchase, listLaterRefunds } from '../matching/findRefundedPurchase';
-import type { CaptureMatch } from '../matching/match';
+import { createsTransaction, type CaptureMatch } from '../matching/match';
 import { isQuotaExempt } from '../quota';
 import { CaptureError } from './captureError';
-import { completeTransaction, isSameMovement, joinSides, linkRefund, pickMovement } from './combineTransactions';
+import {
+  completeTransaction,
+  confirmPayment,
+  isSameMovement,
+  joinSides,
+  linkRefund,
+  pickMovement,
+} from './combineTransactions';
 import { preparePosting, type Posting } from './preparePosting';
 
 /** Leaves room in `matchedCaptureIds` for the other side's text and for the statement rows of both sides. */
@@ -48,6 +56,7 @@ function combineWithRecorded(batch: Batch, recorded: Draft<Transaction>, posting
   if (stated.direction !== recorded.direction) {
     return stated.walletId === recorded.walletId ? recorded : joinSides(batch.data, recorded, stated);
   }
+  if (isUnconfirmedPayment(recorded)) return confirmPayment(batch.data, recorded, stated);
   return completeTransaction(batch.data, recorded, stated, posting);
 }
 
@@ -80,7 +89,7 @@ function linkLaterRefunds(batch: Batch, purchase: Draft<Transaction>): void {
 
 /** Only a capture that creates a transaction uses a slot. */
 export function needsQuotaSlot(batch: Batch, capture: ParsedCapture, match: CaptureMatch | undefined): boolean {
-  return (match === undefined || match.kind === 'refund') && !isQuotaExempt(batch.data, capture);
+  return createsTransaction(match) && !isQuotaExempt(batch.data, capture);
 }
 
 export function markPosted(batch: Batch, capture: ParsedCapture, match?: CaptureMatch): void {
@@ -100,12 +109,13 @@ export function planPosting(batch: Batch, posting: Posting, match: CaptureMatch 
   if (!stated) throw new CaptureError('missingWallet', capture.id);
   const { walletId } = stated;
 
-  if (match && match.kind !== 'refund') {
+  if (match?.kind === 'recorded' || match?.kind === 'counterpart') {
     const previousMovement = addToTransaction(batch, match.transaction, posting);
     return markPosted(batch, { ...capture, walletId, transactionId: match.transaction.id, previousMovement }, match);
   }
   addSupportingRecords(batch, posting);
-  const transaction = match ? linkRefund(batch.data, stated, match.transaction) : stated;
+  const transaction =
+    match?.kind === 'refund' ? linkRefund(batch.data, stated, match.transaction) : (match?.transaction ?? stated);
   saveTransaction(batch, addMatchedIds(transaction, posting.mergedCaptures));
   markPosted(batch, { ...capture, walletId, transactionId: transaction.id });
   if (transaction.type === 'expense') linkLaterRefunds(batch, transaction);

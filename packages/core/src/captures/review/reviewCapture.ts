@@ -84,7 +84,7 @@ function previewTransaction(
 ): Draft<Transaction> {
   if (match?.kind === 'counterpart') return joinSides(data, match.transaction, stated);
   if (match?.kind === 'refund') return linkRefund(data, stated, match.transaction);
-  return match?.kind === 'recorded' ? match.transaction : stated;
+  return match?.kind === 'recorded' || match?.kind === 'scheduled' ? match.transaction : stated;
 }
 
 /** Call it for the visible cards only. */

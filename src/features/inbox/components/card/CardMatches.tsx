@@ -1,6 +1,7 @@
 import type { CaptureMatch } from '@safi/core/captures';
 import { findWallet } from '@safi/core/ledger';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Link2 from 'lucide-react-native/icons/link-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -13,12 +14,18 @@ import { useCaptureLabels } from '../../../captureSource/useCaptureLabels';
 import { useSeparateCapture } from '../../../captureSource/useSeparateCapture';
 import type { AcceptingSectionProps } from './cardProps';
 
-const MATCH_ICONS = { duplicate: Copy, recorded: Link2, counterpart: ArrowLeftRight, refund: Undo2 };
+const MATCH_ICONS = {
+  duplicate: Copy,
+  recorded: Link2,
+  counterpart: ArrowLeftRight,
+  refund: Undo2,
+  scheduled: CalendarCheck,
+};
 
 /** Shows what the capture is, or may be, matched with, and the action that overrides each match. */
 export function CardMatches({ review, onAccept }: AcceptingSectionProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDetails, formatInstant, formatMoney } = useFormatter();
+  const { formatDay, formatDetails, formatInstant, formatMoney } = useFormatter();
   const { formatOrigin, formatTitle } = useCaptureLabels();
   const data = usePersonalAccountData();
   const separateCapture = useSeparateCapture();
@@ -27,6 +34,14 @@ export function CardMatches({ review, onAccept }: AcceptingSectionProps): ReactN
   function describeMatch(described: CaptureMatch): string {
     if (described.kind === 'duplicate')
       return formatDetails(formatTitle(described.capture), formatOrigin(described.capture));
+    if (described.kind === 'scheduled') {
+      const { occurrence } = described;
+      return formatDetails(
+        occurrence.name,
+        formatMoney(occurrence.amountMinor, occurrence.currency),
+        formatDay(occurrence.dueDate),
+      );
+    }
     const { merchant, walletId, amountMinor, currency, occurredAt } = described.transaction;
     return formatDetails(
       merchant ?? findWallet(data, walletId)?.name,

@@ -1,0 +1,109 @@
+import { listOccurrences } from '../../bills';
+import { addDays, DAY_MS, type LocalDate } from '../../calendar';
+import { memoizeByPartition, type AccountData, type Draft, type Transaction } from '../../records';
+import {
+  canSettleOccurrence,
+  findPayment,
+  getAmountDeviation,
+  getLinkKey,
+  getOccurrenceLink,
+  isUnconfirmedPayment,
+  linkToOccurrence,
+  listPayments,
+  MAX_TOLERANCE_DAY_COUNT,
+  type Occurrence,
+} from '../../schedule';
+import { findLiveTransaction, listSourceCaptures, type Batch } from '../batch/batch';
+import { getRangeAround } from '../batch/recordIndex';
+import type { ParsedCapture } from '../captureFields';
+import { hasNameConflict } from '../names';
+import { compareOccurrence, getGapDayCount, MAX_DEVIATION } from './compareOccurrence';
+import { findCompetingCapture } from './findRecordedTransaction';
+import { hasEqualAmount, type ScheduledMatch, type TransactionMatch } from './match';
+
+/** The count of a source's latest payments whose payees are recognized. */
+const KNOWN_PAYEE_COUNT = 3;
+
+export interface OccurrenceCandidate {
+  occurrence: Occurrence;
+  isCertain: boolean;
+  deviation: number;
+  /** The transaction that settles `occurrence` so far. */
+  payment?: Draft<Transaction>;
+}
+
+const listOccurrencesAround = memoizeByPartition((data: AccountData, date: LocalDate) =>
+  listOccurrences(data, {
+    startDate: addDays(date, -MAX_TOLERANCE_DAY_COUNT),
+    endDate: addDays(date, MAX_TOLERANCE_DAY_COUNT),
+  }),
+);
+
+/** Sees the payments that the batch has added or removed. */
+function findBatchPayment(batch: Batch, occurrence: Occurrence): Draft<Transaction> | undefined {
+  const range = getRangeAround(Date.parse(occurrence.dueDate), 2 * MAX_TOLERANCE_DAY_COUNT * DAY_MS);
+  const [payment] = batch.transactions.listByKeys([getLinkKey(getOccurrenceLink(occurrence))], range);
+  return payment ?? findLiveTransaction(batch, findPayment(batch.data, occurrence)?.id);
+}
+
+function isKnownPayee(batch: Batch, { merchant }: Draft<Transaction>, occurrence: Occurrence): boolean {
+  if (merchant === undefined) return false;
+  const earlierPayees = listPayments(batch.data, occurrence)
+    .slice(0, KNOWN_PAYEE_COUNT)
+    .flatMap((payment) => listSourceCaptures(batch, payment))
+    .map(({ parsed }) => parsed.merchant);
+  return [occurrence.name, occurrence.merchant, ...earlierPayees].some(
+    (name) => name !== undefined && !hasNameConflict(merchant, name),
+  );
+}
+
+/** Returns the occurrences that `stated` may pay: the certain ones first, then by amount, then by date. */
+export function listOccurrenceCandidates(batch: Batch, stated: Draft<Transaction>): OccurrenceCandidate[] {
+  if (!canSettleOccurrence(stated)) return [];
+  return listOccurrencesAround(batch.data, stated.localDate)
+    .flatMap((occurrence) => {
+      const deviation = getAmountDeviation(batch.data, stated, occurrence);
+      if (deviation > MAX_DEVIATION) return [];
+      const certainty = compareOccurrence(stated, occurrence, {
+        deviation,
+        isSamePayee: isKnownPayee(batch, stated, occurrence),
+      });
+      if (certainty === 'none') return [];
+      return {
+        occurrence,
+        deviation,
+        isCertain: certainty === 'certain',
+        payment: findBatchPayment(batch, occurrence),
+      };
+    })
+    .sort(
+      (first, second) =>
+        Number(second.isCertain) - Number(first.isCertain) ||
+        first.deviation - second.deviation ||
+        getGapDayCount(stated, first.occurrence) - getGapDayCount(stated, second.occurrence),
+    );
+}
+
+/**
+ * Matches `stated`, the transaction that `capture` would create, with an occurrence of a rule, plan or circle.
+ * The match is `scheduled` while the occurrence has no transaction, and `recorded` once it has one.
+ */
+export function findScheduledOccurrence(
+  batch: Batch,
+  capture: ParsedCapture,
+  stated: Draft<Transaction>,
+): ScheduledMatch | TransactionMatch | undefined {
+  for (const { occurrence, isCertain, payment } of listOccurrenceCandidates(batch, stated)) {
+    if (!payment)
+      return {
+        kind: 'scheduled',
+        isCertain,
+        occurrence,
+        transaction: linkToOccurrence(batch.data, stated, occurrence),
+      };
+    if (payment.id === stated.id || findCompetingCapture(batch, capture, stated, payment)) continue;
+    const isAmountAccepted = isUnconfirmedPayment(payment) || hasEqualAmount(stated, payment);
+    return { kind: 'recorded', isCertain: isCertain && isAmountAccepted, transaction: payment };
+  }
+  return undefined;
+}

@@ -1,0 +1,93 @@
+import { addDays, getLocalDate, type Instant } from '../../calendar';
+import { getTransactionsInRange, isLedgerOwner } from '../../ledger';
+import { groupBy } from '../../lists';
+import {
+  isGeneratedRecord,
+  isNewerRecord,
+  type AccountData,
+  type Draft,
+  type RecordChange,
+  type Transaction,
+} from '../../records';
+import {
+  getLinkKey,
+  isBuiltFromOccurrence,
+  isUnconfirmedPayment,
+  linkToOccurrence,
+  listAllPayments,
+  type Occurrence,
+} from '../../schedule';
+import { createBatch, listGeneratedChanges, listSourceCaptures, saveTransaction, type Batch } from '../batch/batch';
+import { listOccurrenceCandidates, type OccurrenceCandidate } from '../matching/findScheduledOccurrence';
+import { joinTransactions } from '../posting/joinTransactions';
+
+const LATE_LINK_DAY_COUNT = 14;
+
+/** Leaves one of `built`, which was built from the occurrence, and `stated`, which came from the bank or the user. */
+function mergePayments(batch: Batch, built: Transaction, stated: Transaction): void {
+  const sharedCapture = listSourceCaptures(batch, stated).find(({ id }) => built.matchedCaptureIds?.includes(id));
+  if (sharedCapture) {
+    // Two phones posted one text differently. The version of the capture that won decides.
+    saveTransaction(batch, { ...(sharedCapture.transactionId === built.id ? stated : built), deleted: true });
+  } else if (!isGeneratedRecord(built) && isNewerRecord(built, stated)) {
+    joinTransactions(batch, built, stated);
+  } else {
+    joinTransactions(batch, stated, built);
+  }
+}
+
+function mergeDuplicatePayments(batch: Batch): void {
+  const ownPayments = listAllPayments(batch.data).filter(({ createdBy }) => createdBy === batch.data.profile.id);
+  for (const payments of groupBy(ownPayments, ({ link }) => link && getLinkKey(link)).values()) {
+    if (payments.length < 2) continue;
+    const built = payments.find(isBuiltFromOccurrence);
+    const stated = payments.find((payment) => !isBuiltFromOccurrence(payment));
+    if (built && stated) mergePayments(batch, built, stated);
+  }
+}
+
+function findLinkableCandidate(batch: Batch, transaction: Draft<Transaction>): OccurrenceCandidate | undefined {
+  const candidate = listOccurrenceCandidates(batch, transaction).find(({ occurrence, payment }) =>
+    payment ? isUnconfirmedPayment(payment) : occurrence.isOpen,
+  );
+  return candidate && listSourceCaptures(batch, transaction).some(({ isMatchRejected }) => isMatchRejected)
+    ? undefined
+    : candidate;
+}
+
+/** Links the captures that posted with no link: before the rule existed, or by joining a typed entry. */
+function linkRecentCaptures(batch: Batch): void {
+  const { data, now } = batch;
+  const endDate = getLocalDate(now, data.ledger.timeZone);
+  const generatedIds = new Set(
+    listAllPayments(data)
+      .filter(isGeneratedRecord)
+      .map(({ id }) => id),
+  );
+  for (const transaction of getTransactionsInRange(data, {
+    startDate: addDays(endDate, -LATE_LINK_DAY_COUNT),
+    endDate,
+  })) {
+    if (transaction.captureId === undefined && transaction.matchedCaptureIds === undefined) continue;
+    const candidate = findLinkableCandidate(batch, transaction);
+    if (!candidate?.isCertain || candidate.occurrence.kind !== 'rule') continue;
+    const { occurrence, payment } = candidate;
+    if (payment && !generatedIds.has(payment.id)) continue;
+    if (payment) saveTransaction(batch, { ...payment, deleted: true });
+    saveTransaction(batch, { ...linkToOccurrence(data, transaction, occurrence), categoryId: transaction.categoryId });
+  }
+}
+
+/** Restores one transaction per occurrence after devices and the server acted without seeing each other. Idempotent. */
+export function planMergeOccurrences(data: AccountData, now: Instant): RecordChange[] {
+  if (!isLedgerOwner(data)) return [];
+  const batch = createBatch(data, now);
+  mergeDuplicatePayments(batch);
+  if (data.recurringRules.length > 0) linkRecentCaptures(batch);
+  return listGeneratedChanges(batch);
+}
+
+/** Returns the occurrence that an unlinked transaction appears to pay, so that its screen can offer the link. */
+export function suggestOccurrence(data: AccountData, transaction: Draft<Transaction>): Occurrence | undefined {
+  return findLinkableCandidate(createBatch(data, transaction.occurredAt), transaction)?.occurrence;
+}

@@ -1,0 +1,5 @@
+export * from './commitment';
+export * from './installmentHoldings';
+export * from './installmentProgress';
+export * from './planInstallments';
+export * from './splitIntoPayments';

@@ -1,0 +1,23 @@
+import { sumBy } from '../lists';
+import type { Holding } from '../netWorth/holding';
+import type { AccountData } from '../records';
+import { getMoneyValuation, type Cutoff } from '../wallets';
+import { listInstallmentProgress, type Installment } from './installmentProgress';
+
+function isOwedAt({ isPaid, payment }: Installment, { instant }: Cutoff): boolean {
+  return payment ? payment.occurredAt > instant : !isPaid;
+}
+
+/** Returns what each plan owed at `cutoff`. A foreign plan needs Pro, like the wallet whose debit it replaces. */
+export function listInstallmentHoldings(data: AccountData, cutoff: Cutoff): Holding[] {
+  return listInstallmentProgress(data).flatMap(({ plan, purchase, status, installments }) => {
+    if (status === 'cancelled' || (purchase && purchase.occurredAt > cutoff.instant)) return [];
+    const owedMinor = sumBy(installments, (installment) =>
+      isOwedAt(installment, cutoff) ? installment.amountMinor : 0,
+    );
+    if (owedMinor === 0) return [];
+    const { name, currency } = plan;
+    const valuation = getMoneyValuation(data, { amountMinor: -owedMinor, currency }, cutoff.date);
+    return { ...valuation, name, requiresPro: currency !== data.ledger.currency };
+  });
+}

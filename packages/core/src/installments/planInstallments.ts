@@ -1,0 +1,113 @@
+import { addMonths, getDayOfMonth, getInstant, type Instant, type LocalDate } from '../calendar';
+import { getMovementKind, getWalletAmount } from '../ledger';
+import {
+  deriveId,
+  findInPartitions,
+  type AccountData,
+  type Draft,
+  type InstallmentPlan,
+  type RecordChange,
+  type Transaction,
+} from '../records';
+import { isUnconfirmedPayment, planPayOccurrence } from '../schedule';
+import {
+  findInstallmentProgress,
+  getInstallmentDate,
+  getInstallmentOccurrence,
+  getPurchaseTerms,
+  type InstallmentProgress,
+} from './installmentProgress';
+
+export function canConvertToInstallments(transaction: Transaction): boolean {
+  return getMovementKind(transaction) === 'spending' && !transaction.link && Boolean(getWalletAmount(transaction));
+}
+
+/** Returns the plan with no fee that starts a month after `purchase`. Its id is derived, so a purchase has one plan. */
+export function proposeInstallmentPlan(
+  purchase: Transaction,
+  paymentCount: number,
+  name: string,
+): Draft<InstallmentPlan> {
+  return {
+    ...getPurchaseTerms(purchase),
+    id: deriveId('installmentPlan', purchase.id),
+    ledgerId: purchase.ledgerId,
+    purchaseId: purchase.id,
+    walletId: purchase.walletId,
+    name,
+    feeMinor: 0,
+    paymentCount,
+    priorPaymentCount: 0,
+    startDate: addMonths(purchase.localDate, 1),
+    anchorDay: getDayOfMonth(purchase.localDate),
+  };
+}
+
+/** Returns the number of the last installment that has a transaction, or 0. `paymentCount` cannot go below it. */
+export function getLastRecordedNumber(progress: InstallmentProgress | undefined): number {
+  return progress?.installments.filter(({ payment }) => payment).at(-1)?.number ?? 0;
+}
+
+function planConversion(data: AccountData, { id, purchaseId }: Draft<InstallmentPlan>): RecordChange[] {
+  if (purchaseId === undefined) return [];
+  const purchase = findInPartitions(data.transactions, purchaseId);
+  if (purchase?.installmentPlanId === id) return [];
+  if (!purchase || !canConvertToInstallments(purchase))
+    throw new RangeError(`purchaseId "${purchaseId}" cannot be converted`);
+  return [{ collection: 'transactions', record: { ...purchase, installmentPlanId: id } }];
+}
+
+/** Creates or edits a plan and converts its purchase. Each payment keeps its number when the due dates change. */
+export function planSaveInstallmentPlan(data: AccountData, plan: Draft<InstallmentPlan>): RecordChange[] {
+  const progress = findInstallmentProgress(data, plan.id);
+  if (plan.paymentCount < getLastRecordedNumber(progress)) {
+    throw new RangeError(`paymentCount ${plan.paymentCount} is below the number of a recorded payment`);
+  }
+  const movedPayments = (progress?.installments ?? []).flatMap(({ number, payment }): RecordChange[] => {
+    const dueDate = getInstallmentDate(plan, number - 1);
+    if (!payment?.link || payment.link.dueDate === dueDate) return [];
+    return [{ collection: 'transactions', record: { ...payment, link: { ...payment.link, dueDate } } }];
+  });
+  return [{ collection: 'installmentPlans', record: plan }, ...planConversion(data, plan), ...movedPayments];
+}
+
+/**
+ * Deletes a plan. A converted purchase counts in full again, so the payments that were only marked as paid go with it.
+ * Every other payment stays as an ordinary expense.
+ */
+export function planDeleteInstallmentPlan(data: AccountData, planId: string): RecordChange[] {
+  const progress = findInstallmentProgress(data, planId);
+  if (!progress) return [];
+  const { plan, purchase, installments } = progress;
+  const transactions: Draft<Transaction>[] = installments.flatMap(({ payment }) => {
+    if (!payment) return [];
+    return purchase && isUnconfirmedPayment(payment) ? { ...payment, deleted: true } : { ...payment, link: undefined };
+  });
+  if (purchase) transactions.push({ ...purchase, installmentPlanId: undefined });
+  return [
+    { collection: 'installmentPlans', record: { ...plan, deleted: true } },
+    ...transactions.map((record): RecordChange => ({ collection: 'transactions', record })),
+  ];
+}
+
+/** Marks one installment as paid: on its due date when that has passed, else at `now`. */
+export function planPayInstallment(
+  data: AccountData,
+  planId: string,
+  dueDate: LocalDate,
+  now: Instant,
+): RecordChange[] {
+  const progress = findInstallmentProgress(data, planId);
+  const installment = progress?.installments.find((candidate) => candidate.dueDate === dueDate);
+  if (!progress || !installment || installment.isPaid) return [];
+  const occurredAt = Math.min(now, getInstant(dueDate, '23:59', data.ledger.timeZone));
+  return planPayOccurrence(data, getInstallmentOccurrence(progress, installment), now, occurredAt);
+}
+
+/** Records one payment of everything that is left. */
+export function planPayOffInstallments(data: AccountData, planId: string, now: Instant): RecordChange[] {
+  const progress = findInstallmentProgress(data, planId);
+  if (!progress?.nextInstallment) return [];
+  const payoff = { ...progress.nextInstallment, amountMinor: progress.remainingMinor };
+  return planPayOccurrence(data, getInstallmentOccurrence(progress, payoff), now);
+}

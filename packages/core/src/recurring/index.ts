@@ -1,0 +1,5 @@
+export * from './planPostings';
+export * from './planRule';
+export * from './proposeRule';
+export * from './ruleOccurrences';
+export * from './ruleSummary';

@@ -1,0 +1,50 @@
+import type { DateRange, LocalDate } from '../calendar';
+import type { AccountData, RecurringRule } from '../records';
+import { getOccurrenceId, listDueDates, listLinkedTransactions, type Occurrence } from '../schedule';
+
+const WEEKLY_TOLERANCE_DAY_COUNT = 3;
+
+type RuleData = Pick<AccountData, 'recurringRules'>;
+type TransactionData = Pick<AccountData, 'transactions'>;
+
+/** Returns the active and the paused rules. */
+export function listRules(data: RuleData): RecurringRule[] {
+  return data.recurringRules.filter(({ status }) => status !== 'removed');
+}
+
+export function findRule(data: RuleData, ruleId: string | undefined): RecurringRule | undefined {
+  return listRules(data).find(({ id }) => id === ruleId);
+}
+
+/** True when a transaction settles `dueDate`, or when the one that the rule posted was deleted. */
+function isRecorded(data: TransactionData, rule: RecurringRule, dueDate: LocalDate): boolean {
+  const postedId = getOccurrenceId({ sourceId: rule.id, dueDate });
+  return listLinkedTransactions(data, rule.id).some(
+    ({ id, link, deleted }) => id === postedId || (!deleted && link?.dueDate === dueDate),
+  );
+}
+
+export function getRuleOccurrence(data: TransactionData, rule: RecurringRule, dueDate: LocalDate): Occurrence {
+  const { kind, ...template } = rule.template;
+  const isExpected = rule.status === 'active' && dueDate >= rule.nextDate && !rule.skippedDates.includes(dueDate);
+  return {
+    ...template,
+    kind: 'rule',
+    sourceId: rule.id,
+    name: rule.name,
+    dueDate,
+    direction: kind === 'income' ? 'credit' : 'debit',
+    isOwnTransfer: kind === 'transfer' || undefined,
+    isOpen: isExpected && !isRecorded(data, rule, dueDate),
+    toleranceDayCount: rule.frequency === 'weekly' ? WEEKLY_TOLERANCE_DAY_COUNT : undefined,
+  };
+}
+
+/** A paused rule keeps its processed occurrences, because their bank texts can still arrive. */
+export function listRuleOccurrences(data: AccountData, range: DateRange): Occurrence[] {
+  return listRules(data).flatMap((rule) =>
+    listDueDates(rule, range)
+      .filter((dueDate) => rule.status === 'active' || dueDate < rule.nextDate)
+      .map((dueDate) => getRuleOccurrence(data, rule, dueDate)),
+  );
+}

@@ -1,0 +1,57 @@
+import { addDays, countDaysBetween, type LocalDate } from '../calendar';
+import { convertOnDate } from '../ledger';
+import { sumBy } from '../lists';
+import { scaleAmount } from '../money';
+import type { AccountData, Frequency, RecurringRule, RuleTemplate } from '../records';
+import { getNextDueDate } from '../schedule';
+import { getRuleOccurrence, listRules } from './ruleOccurrences';
+
+const YEARLY_COUNTS: Record<Frequency, number> = { weekly: 52, monthly: 12, yearly: 1 };
+
+/** The average month of the active rules, in the ledger's currency. */
+export interface MonthlyRuleTotals {
+  incomeMinor: number;
+  expenseMinor: number;
+  /** `expenseMinor ÷ incomeMinor`; undefined without income. */
+  expenseRatio: number | undefined;
+  isRateMissing: boolean;
+}
+
+/** Returns the first due date that is neither skipped nor paid early, or undefined for a paused rule. */
+export function findNextOpenDate(data: AccountData, rule: RecurringRule): LocalDate | undefined {
+  if (rule.status !== 'active') return undefined;
+  let dueDate = getNextDueDate(rule, rule.nextDate);
+  while (!getRuleOccurrence(data, rule, dueDate).isOpen) dueDate = getNextDueDate(rule, addDays(dueDate, 1));
+  return dueDate;
+}
+
+export function listRulesByNextDate(data: AccountData): RecurringRule[] {
+  return listRules(data)
+    .map((rule) => ({ rule, date: findNextOpenDate(data, rule) ?? rule.nextDate }))
+    .sort((first, second) => countDaysBetween(second.date, first.date))
+    .map(({ rule }) => rule);
+}
+
+/** In the rule's currency. */
+export function getYearlyAmount({ template, frequency, interval }: RecurringRule): number {
+  return scaleAmount(template.amountMinor, YEARLY_COUNTS[frequency], interval);
+}
+
+export function getMonthlyRuleTotals(data: AccountData, today: LocalDate): MonthlyRuleTotals {
+  function listMonthlyAmounts(kind: RuleTemplate['kind']): (number | undefined)[] {
+    return data.recurringRules
+      .filter(({ status, template }) => status === 'active' && template.kind === kind)
+      .map((rule) => ({ amountMinor: scaleAmount(getYearlyAmount(rule), 1, 12), currency: rule.template.currency }))
+      .map((money) => convertOnDate(data, money, data.ledger.currency, today));
+  }
+  const incomes = listMonthlyAmounts('income');
+  const expenses = listMonthlyAmounts('expense');
+  const incomeMinor = sumBy(incomes, (amountMinor) => amountMinor ?? 0);
+  const expenseMinor = sumBy(expenses, (amountMinor) => amountMinor ?? 0);
+  return {
+    incomeMinor,
+    expenseMinor,
+    expenseRatio: incomeMinor > 0 ? expenseMinor / incomeMinor : undefined,
+    isRateMissing: [...incomes, ...expenses].includes(undefined),
+  };
+}

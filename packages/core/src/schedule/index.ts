@@ -1,0 +1,5 @@
+export * from './dueDates';
+export * from './linkCandidates';
+export * from './occurrence';
+export * from './payments';
+export * from './planPayments';

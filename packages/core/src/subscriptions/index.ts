@@ -1,0 +1,2 @@
+export * from './detectSubscriptions';
+export * from './subscriptionSummary';
