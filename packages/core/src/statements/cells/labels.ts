@@ -1,0 +1,64 @@
+import type { Direction } from '../../records';
+import type { Section } from '../statement';
+import * as vocabulary from '../vocabulary/rowWords';
+import { createContainsMatcher, createEqualsMatcher, normalizeWords } from './phrases';
+
+const isDebitMark = createEqualsMatcher(vocabulary.DEBIT_MARKS);
+const isCreditMark = createEqualsMatcher(vocabulary.CREDIT_MARKS);
+const isDebitType = createEqualsMatcher(vocabulary.DEBIT_TYPES);
+const isCreditType = createEqualsMatcher(vocabulary.CREDIT_TYPES);
+const hasPendingStatus = createContainsMatcher(vocabulary.PENDING_STATUSES);
+const hasCancelledStatus = createContainsMatcher(vocabulary.CANCELLED_STATUSES);
+// A bilingual statement follows one label with its translation.
+const equalsBalanceLabel = createEqualsMatcher(
+  vocabulary.BALANCE_LABELS,
+  `${vocabulary.BALANCE_LABEL_SUFFIXES}, ${vocabulary.BALANCE_LABELS}`,
+);
+const hasSummaryWord = createContainsMatcher(vocabulary.SUMMARY_WORDS);
+const isDebitSectionWord = createEqualsMatcher(vocabulary.DEBIT_SECTION_WORDS);
+const isCreditSectionWord = createEqualsMatcher(vocabulary.CREDIT_SECTION_WORDS);
+const isNeutralSectionWord = createEqualsMatcher(vocabulary.NEUTRAL_SECTION_WORDS);
+const isPendingSection = createEqualsMatcher(vocabulary.PENDING_SECTIONS);
+const isSummarySection = createEqualsMatcher(vocabulary.SUMMARY_SECTIONS);
+
+/** Reads the "DR" or "CR" beside an amount. */
+export function parseDirectionMark(text: string): Direction | undefined {
+  const words = normalizeWords(text);
+  if (isDebitMark(words)) return 'debit';
+  return isCreditMark(words) ? 'credit' : undefined;
+}
+
+/** Reads a cell of a direction or type column. */
+export function parseDirectionType(text: string): Direction | undefined {
+  const words = normalizeWords(text);
+  if (isDebitType(words)) return 'debit';
+  return isCreditType(words) ? 'credit' : undefined;
+}
+
+/** Returns undefined for the status of a completed transaction. */
+export function parseStatus(text: string): 'pending' | 'cancelled' | undefined {
+  const words = normalizeWords(text);
+  if (hasPendingStatus(words)) return 'pending';
+  return hasCancelledStatus(words) ? 'cancelled' : undefined;
+}
+
+export function isBalanceLabel(text: string): boolean {
+  return equalsBalanceLabel(normalizeWords(text));
+}
+
+/** Applies only to a row without a date. */
+export function isSummaryLabel(text: string): boolean {
+  return hasSummaryWord(normalizeWords(text));
+}
+
+export function parseSectionHeading(text: string): Section | undefined {
+  const heading = normalizeWords(text);
+  if (heading === '' || /\d/.test(text)) return undefined;
+  if (isPendingSection(heading)) return 'pending';
+  if (isSummarySection(heading)) return 'summary';
+  const words = heading.split(' ').filter((word) => !isNeutralSectionWord(word));
+  if (!words.every((word) => isDebitSectionWord(word) || isCreditSectionWord(word))) return undefined;
+  const hasDebitWord = words.some(isDebitSectionWord);
+  if (hasDebitWord === words.some(isCreditSectionWord)) return 'transactions';
+  return hasDebitWord ? 'debit' : 'credit';
+}

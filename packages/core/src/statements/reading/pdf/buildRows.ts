@@ -1,0 +1,63 @@
+import { hasDateAndAmount, isHeaderRow } from '../../table/rowKinds';
+import { listTexts, type Line, type Phrase } from './buildLines';
+import { buildTableRows } from './buildTableRows';
+import { findHeader } from './findHeader';
+import { splitTextLine, TEXT_LINE_HEADERS } from './splitTextLine';
+
+interface Block {
+  /** Empty for the lines above the first header. */
+  headers: Phrase[];
+  lines: Line[];
+}
+
+function splitBlocks(lines: readonly Line[]): Block[] {
+  const blocks: Block[] = [{ headers: [], lines: [] }];
+  let nextIndex = 0;
+  lines.forEach((line, index) => {
+    if (index < nextIndex) return;
+    const header = findHeader(lines, index);
+    if (header) blocks.push({ headers: header.headers, lines: [] });
+    else blocks.at(-1)?.lines.push(line);
+    nextIndex = index + (header?.lineCount ?? 1);
+  });
+  return blocks;
+}
+
+function buildProseRow({ phrases }: Line): string[] {
+  return [listTexts(phrases).join(' ')];
+}
+
+function buildColumnRows(allLines: readonly Line[]): string[][] {
+  const rows: string[][] = [];
+  for (const { headers, lines } of splitBlocks(allLines)) {
+    const previousRow = rows.findLast((cells) => cells.length === headers.length && hasDateAndAmount(cells));
+    const blockRows =
+      headers.length === 0
+        ? lines.map(buildProseRow)
+        : [listTexts(headers), ...buildTableRows(lines, headers, previousRow)];
+    for (const row of blockRows) rows.push(row);
+  }
+  return rows;
+}
+
+function buildTextRows(lines: readonly Line[]): string[][] {
+  // Where the header is one run of text, a dated line above it belongs to the account summary.
+  const headerIndex = lines.findIndex(({ phrases }) => {
+    const words = listTexts(phrases).join(' ').split(' ');
+    return (
+      words.length <= TEXT_LINE_HEADERS.length * 2 && /description|details/i.test(words.join()) && isHeaderRow(words)
+    );
+  });
+  const rows = lines.map(
+    (line, index) => (index > headerIndex && splitTextLine(listTexts(line.phrases))) || buildProseRow(line),
+  );
+  const firstIndex = rows.findIndex(({ length }) => length > 1);
+  if (firstIndex >= 0) rows.splice(firstIndex, 0, TEXT_LINE_HEADERS);
+  return rows;
+}
+
+/** Turns the lines of a PDF into rows: by the positions of the column headers, or by word order where there are none. */
+export function buildRows(lines: readonly Line[]): string[][] {
+  const rows = buildColumnRows(lines);
+  return rows.some(hasDateAndAmount) ? rows : buildTextRows(lines);
+}

@@ -1,0 +1,144 @@
+import type { Direction } from '../../records';
+import { isBlankAmount, parseAmountCell, type AmountCell } from '../cells/amountCell';
+import { findHeaderCurrencies, parseCurrencyName } from '../cells/currencyNames';
+import { parseDateColumnCell, type DateReadings } from '../cells/dateCell';
+import { isBalanceLabel, isSummaryLabel, parseStatus } from '../cells/labels';
+import { findStatementCurrencies } from '../decisions/statementFacts';
+import { isAmountRole, type ColumnRole } from '../settings';
+import { isFilledCell, joinCells, type Cell, type SkipReason, type Table, type TableRow } from '../statement';
+import { hasDateAndAmount } from '../table/rowKinds';
+
+/** A transaction whose date order, decimal separator and sign are still undecided. */
+export interface RowFields {
+  row: TableRow;
+  dateText: string;
+  /** The same object for rows with the same `dateText`. */
+  dateReadings: DateReadings;
+  description: string;
+  amount: AmountCell;
+  /** Set when the amount is in a debit or credit column. */
+  columnDirection?: Direction;
+  directionText: string;
+  fee?: AmountCell;
+  balance?: AmountCell;
+}
+
+/** A row that is no transaction. A balance line keeps its `balance` for the running-balance check. */
+export interface RejectedRow {
+  row: TableRow;
+  reason: SkipReason;
+  balance?: AmountCell;
+}
+
+const ZERO_AMOUNT: AmountCell = { digits: '0' };
+const CSV_DELIMITERS = /[,;|]/;
+
+function isZeroAmount(amount: AmountCell | undefined): boolean {
+  return amount !== undefined && !/[1-9]/.test(amount.digits);
+}
+
+/** Returns undefined for a heading or a footer. */
+function explainUndatedRow({ cells }: TableRow, dateText: string, hasAmount: boolean): SkipReason | undefined {
+  const text = joinCells(cells);
+  if (!hasAmount) {
+    const isSingleCell = cells.filter(isFilledCell).length === 1;
+    const hasTransaction = hasDateAndAmount(
+      isSingleCell ? text.split(CSV_DELIMITERS).filter((part) => !part.startsWith(' ')) : cells,
+    );
+    return hasTransaction && !isSummaryLabel(text) ? 'misaligned' : undefined;
+  }
+  const isSummary = /^\d/.test(dateText) ? false : isSummaryLabel(text) || !/\p{L}/u.test(text);
+  return parseStatus(dateText) ?? (isSummary ? 'summary' : 'unreadableDate');
+}
+
+/** Returns a function that extracts the fields of one row, or undefined for a row without data. */
+export function createRowReader(
+  table: Table,
+  columns: readonly ColumnRole[],
+  { currency, sourceWallet }: { currency: string; sourceWallet: string },
+): (row: TableRow) => RowFields | RejectedRow | undefined {
+  const listIndexes = (predicate: (role: ColumnRole) => boolean): number[] =>
+    columns.flatMap((role, index) => (predicate(role) ? [index] : []));
+  const indexByRole = new Map(columns.map((role, index) => [role, index]));
+  const amountIndexes = listIndexes(isAmountRole);
+  const descriptionIndexes = listIndexes((role) => role === 'description');
+  const fallbackIndexes = listIndexes((role) => role === 'fallbackDescription');
+  const headerCurrencies = table.headers.map(findHeaderCurrencies);
+  const statementCurrencies = findStatementCurrencies(table);
+  const readingsByText = new Map<string, DateReadings | undefined>();
+
+  function getCell({ cells }: TableRow, role: ColumnRole): Cell {
+    const index = indexByRole.get(role);
+    return index === undefined ? '' : (cells[index] ?? '');
+  }
+
+  function getDescription({ cells }: TableRow): string {
+    return (
+      joinCells(descriptionIndexes.map((index) => cells[index])) ||
+      joinCells(fallbackIndexes.map((index) => cells[index]))
+    );
+  }
+
+  function findExclusion(row: TableRow): SkipReason | undefined {
+    if (row.section === 'pending' || row.section === 'summary') return row.section;
+    if (sourceWallet && String(getCell(row, 'wallet')) !== sourceWallet) return 'otherWallet';
+    const status = getCell(row, 'status');
+    return status ? parseStatus(String(status)) : undefined;
+  }
+
+  function isInWalletCurrency(row: TableRow, amount: AmountCell, columnIndex: number): boolean {
+    const currencyName = String(getCell(row, 'currency'));
+    const rowCurrencies = currencyName ? (parseCurrencyName(currencyName) ?? []) : undefined;
+    const statedCurrencies = rowCurrencies ?? headerCurrencies[columnIndex] ?? statementCurrencies;
+    return (amount.currencies?.includes(currency) ?? true) && (statedCurrencies?.includes(currency) ?? true);
+  }
+
+  return (row) => {
+    const dateText = String(getCell(row, 'date'));
+    if (!readingsByText.has(dateText)) readingsByText.set(dateText, parseDateColumnCell(dateText));
+    const dateReadings = readingsByText.get(dateText);
+    const description = getDescription(row);
+    const balance = parseAmountCell(getCell(row, 'balance'));
+    const amounts = amountIndexes
+      .filter((index) => !isBlankAmount(row.cells[index]))
+      .map((index) => ({ index, amount: parseAmountCell(row.cells[index]) }))
+      .filter(({ amount }) => !isZeroAmount(amount));
+
+    if (isBalanceLabel(description)) return { row, reason: 'summary', balance };
+    const exclusion = findExclusion(row);
+    if (!dateReadings) {
+      const reason = explainUndatedRow(
+        row,
+        dateText,
+        amounts.some(({ amount }) => amount),
+      );
+      return reason && { row, reason: exclusion ?? reason };
+    }
+    if (exclusion) return { row, reason: exclusion };
+    if (row.isMisaligned || amountIndexes.every((index) => index >= row.cells.length))
+      return { row, reason: 'misaligned' };
+
+    const feeCell = getCell(row, 'fee');
+    const fee = isBlankAmount(feeCell) ? ZERO_AMOUNT : parseAmountCell(feeCell);
+    const hasFee = !isZeroAmount(fee);
+    if (amounts.length === 0 && !hasFee) return { row, reason: 'noAmount', balance };
+    const { index, amount } = amounts[0] ?? { index: columns.indexOf('fee'), amount: ZERO_AMOUNT };
+    if (!amount || !fee || amounts.length > 1) return { row, reason: 'unreadableAmount' };
+    if (!isInWalletCurrency(row, amount, index)) return { row, reason: 'otherCurrency' };
+
+    const role = columns[index];
+    const columnDirection = role === 'debit' || role === 'credit' ? role : undefined;
+    const directionText = String(getCell(row, 'direction'));
+    return {
+      row,
+      dateText,
+      dateReadings,
+      description,
+      amount,
+      columnDirection,
+      directionText,
+      fee: hasFee ? fee : undefined,
+      balance,
+    };
+  };
+}

@@ -1,0 +1,83 @@
+import { groupBy } from '../../lists';
+import { parseDirectionMark, parseSectionHeading } from '../cells/labels';
+import { isFilledCell, joinCells, type Cell, type Section, type TableRow } from '../statement';
+import { hasDateAndAmount, hasNumericCell, isHeaderRow, parseHeader } from './rowKinds';
+
+/** A header and the rows up to the next header. */
+export interface Segment {
+  headers: string[];
+  rows: TableRow[];
+}
+
+export interface SegmentedSheet {
+  segments: Segment[];
+  surroundingLines: string[];
+  hasKnownHeader: boolean;
+}
+
+const SPLIT_NUMBER = /(?:^|\t)\D?\d{1,3}\t\d{3}(?:\.\d+)?(?:\t|$)/;
+const SECTION_TOTAL = /^total\b/i;
+
+/** Flags the rows that have more cells than the table has columns. */
+function flagMisalignedRows({ headers, rows }: Segment): void {
+  const rowsByLength = [...groupBy(rows, ({ cells }) => cells.length)];
+  const [usualLength = 0] =
+    rowsByLength.sort((first, second) => second[1].length - first[1].length || first[0] - second[0])[0] ?? [];
+  const columnCount = headers.length || usualLength;
+  for (const row of rows) {
+    if (row.cells.length <= columnCount) continue;
+    const extraText = joinCells(row.cells.slice(columnCount));
+    row.isMisaligned = extraText
+      ? /\d/.test(extraText) || !parseDirectionMark(extraText)
+      : SPLIT_NUMBER.test(row.cells.join('\t'));
+  }
+}
+
+/** Joins a header of two rows: a translation, or "Debit" and "Credit" under "Amount". */
+function joinHeaderRows(upperCells: readonly Cell[], lowerCells: readonly Cell[]): string[] {
+  const length = Math.max(upperCells.length, lowerCells.length);
+  return Array.from({ length }, (_, index) => joinCells([...new Set([upperCells[index], lowerCells[index]])]));
+}
+
+function isHeaderContinuation(cells: readonly Cell[]): boolean {
+  return !hasNumericCell(cells) && !/\d/.test(joinCells(cells)) && cells.filter(parseHeader).length >= 2;
+}
+
+/** Without a known header, the table starts at the first transaction, and a row of words above it names the columns. */
+function findUnknownHeader(rows: readonly Cell[][]): { startIndex: number; headers: string[] } {
+  const startIndex = rows.findIndex(hasDateAndAmount);
+  const previousCells = rows.slice(0, Math.max(0, startIndex)).findLast((cells) => cells.some(isFilledCell)) ?? [];
+  const isFullRow = previousCells.filter(isFilledCell).length >= (rows[startIndex]?.filter(isFilledCell).length ?? 0);
+  if (!isFullRow) return { startIndex, headers: [] };
+  // A full row with numbers is a transaction that cannot be read, and must be reported.
+  if (hasNumericCell(previousCells)) return { startIndex: rows.indexOf(previousCells), headers: [] };
+  return { startIndex, headers: previousCells.map(String) };
+}
+
+export function splitSegments(rows: readonly Cell[][]): SegmentedSheet {
+  const unknownHeader = rows.some(isHeaderRow) ? undefined : findUnknownHeader(rows);
+  const segments: Segment[] = [];
+  const surroundingLines: string[] = [];
+  let section: Section | undefined;
+
+  rows.forEach((cells, index) => {
+    const filledCells = cells.filter(isFilledCell);
+    if (filledCells.length === 0) return;
+    if (index === unknownHeader?.startIndex) segments.push({ headers: unknownHeader.headers, rows: [] });
+    const segment = segments.at(-1);
+
+    if (segment?.rows.length === 0 && isHeaderContinuation(cells)) {
+      segment.headers = joinHeaderRows(segment.headers, cells);
+    } else if (isHeaderRow(cells)) {
+      segments.push({ headers: cells.map(String), rows: [] });
+    } else {
+      if (!segment || filledCells.length === 1) surroundingLines.push(joinCells(cells));
+      if (filledCells.length === 1) section = parseSectionHeading(joinCells(cells)) ?? section;
+      if (section && SECTION_TOTAL.test(String(filledCells[0])) && !hasDateAndAmount(cells)) section = undefined;
+      segment?.rows.push({ rowNumber: index + 1, cells, section });
+    }
+  });
+
+  segments.forEach(flagMisalignedRows);
+  return { segments, surroundingLines, hasKnownHeader: !unknownHeader };
+}

@@ -1,0 +1,46 @@
+// Comma-separated phrases. Matching ignores case, accents, punctuation, digits and the Arabic article.
+
+export const DEBIT_MARKS = 'dr, db, d, debit, مدين';
+export const CREDIT_MARKS = 'cr, c, credit, دائن';
+
+/** Values of a type column. "Payment" and "transfer" are absent, because they go both ways. */
+export const DEBIT_TYPES = `${DEBIT_MARKS}, dbit, out, money out, outgoing, withdrawal, expense, purchase, sale, fee, charge,
+  retrait, achat, depense, خصم, سحب, شراء, مصروف, صادر, af, soll`;
+export const CREDIT_TYPES = `${CREDIT_MARKS}, crdt, in, money in, incoming, deposit, income, refund, return, versement,
+  remboursement, revenu, إيداع, إضافة, دخل, استرداد, وارد, bij, haben`;
+
+export const PENDING_STATUSES = `pending, processing, on hold, hold, uncleared, scheduled, en attente, en cours, معلق, معلقة,
+  قيد الانتظار, قيد التنفيذ, قيد المعالجة`;
+export const CANCELLED_STATUSES = `declined, denied, failed, rejected, reverted, cancelled, canceled, void, voided, refuse, refusee,
+  annule, annulee, مرفوض, مرفوضة, ملغي, ملغاة, ملغية, فشل, فشلت, فاشلة`;
+
+/** A dated row is a balance line only when its description is one of these: Total and New Balance are also shops. */
+export const BALANCE_LABELS = `opening balance, closing balance, beginning balance, ending balance, starting balance,
+  start balance, end balance, previous balance, statement balance, balance forward, balance brought forward,
+  balance carried forward, brought forward, carried forward, balance b f, balance c f, b f, c f, ancien solde, nouveau solde,
+  solde, solde initial, solde final, solde precedent, الرصيد الافتتاحي, الرصيد الختامي, الرصيد السابق, الرصيد المرحل,
+  رصيد منقول, رصيد أول المدة, رصيد آخر المدة, رصيد الإغلاق, رصيد بداية الفترة, رصيد نهاية الفترة`;
+export const BALANCE_LABEL_SUFFIXES = 'as, on, at, from, au, crediteur, debiteur, في, بتاريخ';
+
+/** One of these marks a row without a date as a summary. */
+export const SUMMARY_WORDS = `total, totals, subtotal, sum, balance, forward, turnover, limit, count, totaux, solde, الإجمالي,
+  المجموع, الرصيد, عدد`;
+
+export const DEBIT_SECTION_WORDS =
+  'withdrawals, debits, subtractions, purchases, purchase, fees, charges, checks, cheques, advances, retraits, prelevements, السحوبات, المشتريات';
+export const CREDIT_SECTION_WORDS = 'deposits, credits, additions, refunds, depots, versements, الإيداعات';
+/** The other words that a heading of a section may have. */
+export const NEUTRAL_SECTION_WORDS = `and, other, electronic, atm, debit, card, cash, bank, service, paid, charged, new, payments, transfers,
+  adjustments, interest, transactions, posted, account, activity, history, continued, et, autres, operations, العمليات`;
+export const PENDING_SECTIONS =
+  'pending, pending transactions, upcoming transactions, scheduled payments, operations a venir, العمليات المعلقة';
+export const SUMMARY_SECTIONS =
+  'daily balance, daily balances, daily ending balance, daily ledger balances, daily balance summary';
+
+/** Only a credit card's statement prints these. */
+export const CARD_STATEMENT_PHRASES = `minimum payment, minimum due, minimum amount due, credit card statement, paiement minimum,
+  الحد الأدنى للسداد, الحد الأدنى للدفع`;
+/** How a card's statement describes a repayment, which is money in. */
+export const CARD_REPAYMENT_PHRASES = 'thank you, thankyou, payment thank, payment received';
+
+export const CURRENCY_LABELS = 'currency, account currency, devise, devise du compte, العملة, عملة الحساب';
