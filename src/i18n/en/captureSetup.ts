@@ -173,7 +173,8 @@ export const captureSetup = {
     noneTitle: 'No bank texts found',
     noneMessage: 'Try going further back. New texts are still caught as they arrive.',
     wallets: 'Wallets in these texts',
-    walletsHint: 'Balances are the last ones your bank stated. Tap a wallet to change what happens to it.',
+    walletsHint:
+      'A new wallet starts from the last balance your bank stated, or from zero. Tap a wallet to change what happens to it.',
     textCount: { one: '1 text', other: '{{count}} texts' },
     newWallet: 'New wallet',
     sameAs: 'Same as {{name}}',

@@ -51,7 +51,8 @@ export function ProposalRow({ proposal, targetWalletId, onChange }: ProposalRowP
           ...otherDigits.map(formatLast4),
         )}
         trailing={
-          hasStatedBalance && (
+          hasStatedBalance &&
+          targetWalletId === wallet.id && (
             <MoneyText amountMinor={wallet.openingBalanceMinor} currency={wallet.currency} hasCurrencyLabel />
           )
         }
