@@ -17,7 +17,7 @@ export function ActivePlanView(): ReactNode {
   const { billing } = useServices();
   const syncNow = useSyncNow();
   const { kind, subscription, summary } = usePlan();
-  const isManagedHere = subscription?.store === billing.store;
+  const isManagedHere = subscription?.store === billing.store || subscription?.isBilledTwice;
   const activeLabel = t('pro.active.label');
 
   const footer = (

@@ -1,6 +1,7 @@
 import type { ProFeature } from '@safi/core/pro';
 import type { BillingPeriod } from '@safi/core/records';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Screen } from '../../../components';
 import { useServices } from '../../../services/services';
@@ -16,6 +17,9 @@ import { OfferHeader } from './OfferHeader';
 import { OutcomeCard } from './OutcomeCard';
 import { ProductOptions } from './ProductOptions';
 
+/** In a shorter window the prices precede the benefits, so that both periods are visible without scrolling. */
+const MIN_TALL_WINDOW_HEIGHT = 800;
+
 export function OfferView({ feature }: { feature?: ProFeature }): ReactNode {
   const { billing } = useServices();
   const { kind } = usePlan();
@@ -25,6 +29,9 @@ export function OfferView({ feature }: { feature?: ProFeature }): ReactNode {
   const { status, products } = storeProducts;
   const selectedProduct = products.find(({ period }) => period === preferredPeriod) ?? products[0];
   const canBuy = !isInProgress(outcome);
+  const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  // The screen has room for two of the outcome, the benefits and the prices.
+  const benefits = (!outcome || !canBuy) && <BenefitList leadingFeature={feature} />;
 
   return (
     <Screen
@@ -34,8 +41,7 @@ export function OfferView({ feature }: { feature?: ProFeature }): ReactNode {
     >
       <OfferHeader feature={feature} />
       {outcome && outcome !== 'succeeded' && <OutcomeCard outcome={outcome} />}
-      {/* The screen has room for two of the outcome, the benefits and the prices. */}
-      {(!outcome || !canBuy) && <BenefitList leadingFeature={feature} />}
+      {isWindowTall && benefits}
       {canBuy && status !== 'ready' && <MissingPrices status={status} />}
       {canBuy && selectedProduct && (
         <ProductOptions
@@ -45,6 +51,7 @@ export function OfferView({ feature }: { feature?: ProFeature }): ReactNode {
           onSelect={setPreferredPeriod}
         />
       )}
+      {!isWindowTall && benefits}
       {/* A subscription that is paused or on hold resumes in the store. */}
       {kind === 'lapsed' && <ManageButton store={billing.store} variant="plain" />}
     </Screen>
