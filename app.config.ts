@@ -125,6 +125,11 @@ const config: ExpoConfig = {
       appId: readSetting('FIREBASE_APP_ID'),
     },
     google: googleClientIds,
+    billing: {
+      productIds: { monthly: readSetting('PRO_MONTHLY_PRODUCT_ID'), yearly: readSetting('PRO_YEARLY_PRODUCT_ID') },
+      termsUrl: readSetting('TERMS_URL'),
+      privacyUrl: readSetting('PRIVACY_POLICY_URL'),
+    },
     capture: { hasSmsPermissions, shortcutUrl: readSetting('IOS_SHORTCUT_URL') },
   },
 };
