@@ -1,5 +1,5 @@
 import { listWaitingCaptures } from '@safi/core/captures';
-import type { TestRecords } from '@safi/core/testing';
+import { buildTestData, type TestRecords } from '@safi/core/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
@@ -253,6 +253,20 @@ describe('an arrival', () => {
     expect(screen.queryByTestId('toast')).toBeNull();
 
     act(() => services.appLifecycle.setState('active'));
+    await flushUpdates();
+
+    expect(screen.getByRole('button', { name: t('common.actions.undo') })).toBeOnTheScreen();
+  });
+
+  test('behind the lock offers Undo only after the unlock', async () => {
+    const { t, services, sendAlert } = await renderApp({
+      records: { wallets: INBOX_WALLETS, users: [{ ...buildTestData().profile, autoPost: true, biometricLock: true }] },
+      prepare: (app) => app.services.biometrics.setOutcome('pending'),
+    });
+    await sendAlert(INTAKE_REQUEST);
+    expect(screen.queryByTestId('toast', { includeHiddenElements: true })).toBeNull();
+
+    act(() => services.biometrics.completePrompt('success'));
     await flushUpdates();
 
     expect(screen.getByRole('button', { name: t('common.actions.undo') })).toBeOnTheScreen();
