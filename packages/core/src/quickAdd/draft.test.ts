@@ -83,6 +83,12 @@ test.each([
   ]);
 });
 
+test('an edit from another ledger keeps its amount and drops its wallet and category', () => {
+  const draft = editRow('tea 15', 0, { amountMinor: 20_00, walletId: 'household', categoryId: 'guests' });
+
+  expect(getRow(draft, 0).transaction).toMatchObject({ amountMinor: 20_00, walletId: 'bank', categoryId: 'food' });
+});
+
 test('keepItems keeps the edits of the kept rows', () => {
   const draft = editRow('bus 9, tea 15', 1, { categoryId: 'gifts' });
 

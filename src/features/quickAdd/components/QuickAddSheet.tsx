@@ -5,6 +5,7 @@ import { Notice, Sheet } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useNow } from '../../../session';
 import { useAccountData } from '../../../storage';
+import { LedgerSwitcher } from '../../sharedLedger/components/switcher/LedgerSwitcher';
 import { resetQuickAdd, useQuickAddStore } from '../quickAddStore';
 import { DraftInput } from './DraftInput';
 import { Examples } from './Examples';
@@ -28,7 +29,7 @@ export function QuickAddSheet(): ReactNode {
       isOpen
       onClose={resetQuickAdd}
       title={t('quickAdd.title')}
-      subtitle={data.ledger.isShared ? data.ledger.name : undefined}
+
       hasUnsavedChanges={!isEmpty}
       footer={isDictating ? <DictationButtons /> : <SaveButton draft={draft} rows={rows} />}
     >
@@ -36,6 +37,7 @@ export function QuickAddSheet(): ReactNode {
         <DictationPanel />
       ) : (
         <>
+          <LedgerSwitcher />
           <DraftInput amountSpans={rows.flatMap(({ item }) => item.amount?.span ?? [])} hasError={isTooLong} />
           {isTooLong && <Notice tint="red" message={t('quickAdd.tooLong')} />}
           {isEmpty && <Examples />}

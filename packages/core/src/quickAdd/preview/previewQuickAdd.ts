@@ -1,9 +1,9 @@
 import { getLocalDate, type Instant } from '../../calendar';
-import { findWallet } from '../../ledger';
+import { findWallet, getCategory } from '../../ledger';
 import { sumBy } from '../../lists';
 import { MAX_AMOUNT_MINOR, type Money } from '../../money';
 import type { AccountData, Draft, Transaction } from '../../records';
-import { buildNewTransaction, type TransactionEntry } from '../../transactions';
+import { buildNewTransaction, suggestCategoryId, type TransactionEntry } from '../../transactions';
 import type { QuickAddDraft } from '../draft';
 import { parseQuickAdd, type QuickAddItem } from '../parsing/parseQuickAdd';
 import { buildItemEntry, type QuickAddError } from './buildItemEntry';
@@ -25,9 +25,22 @@ export interface ErrorRow {
 
 export type QuickAddRow = EntryRow | ErrorRow;
 
-/** An edit can name a wallet that has since been deleted, or that belongs to another ledger. */
 function hasValidWallets(data: AccountData, { walletId, counterpartWalletId }: TransactionEntry): boolean {
-  return findWallet(data, walletId) !== undefined && walletId !== counterpartWalletId;
+  const areKnown = [walletId, counterpartWalletId].every((id) => id === undefined || findWallet(data, id));
+  return areKnown && walletId !== counterpartWalletId;
+}
+
+/** Skips an edited wallet or category that `data` lacks, because the ledger can change under a draft. */
+function applyEditedFields(
+  data: AccountData,
+  entry: TransactionEntry,
+  fields: Partial<TransactionEntry>,
+): TransactionEntry {
+  const { walletId, counterpartWalletId, billedMinor, feeMinor, counterpartAmountMinor, ...otherFields } = fields;
+  const editedEntry = { ...entry, ...(hasValidWallets(data, { ...entry, ...fields }) ? fields : otherFields) };
+  const { kind, categoryId, merchant = '' } = editedEntry;
+  if (getCategory(data, categoryId).id === categoryId) return editedEntry;
+  return { ...editedEntry, categoryId: suggestCategoryId(data, kind, merchant) };
 }
 
 /** Returns one row per item of `draft.text`, with the user's edits applied. */
@@ -36,8 +49,7 @@ export function previewQuickAdd(data: AccountData, draft: QuickAddDraft, now: In
   return parseQuickAdd(data, draft.text, getLocalDate(now, data.ledger.timeZone)).map((item, index) => {
     const parsedEntry = buildItemEntry(data, item, now);
     if (typeof parsedEntry === 'string') return { item, error: parsedEntry };
-    const editedEntry = { ...parsedEntry, ...getEditedFields(draft.edits, item) };
-    const entry = hasValidWallets(previewData, editedEntry) ? editedEntry : parsedEntry;
+    const entry = applyEditedFields(previewData, parsedEntry, getEditedFields(draft.edits, item));
     const transaction = buildNewTransaction(previewData, { id: `row${index}`, entry }, now);
     return { item, transaction: { ...transaction, source: draft.source } };
   });

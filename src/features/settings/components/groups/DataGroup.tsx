@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from '../../../../i18n';
 import { SyncStatusRow } from '../../../account/components/SyncStatusRow';
+import { SharedLedgersRow } from '../../../sharedLedger/components/SharedLedgersRow';
 import { SettingsGroup } from '../SettingsGroup';
 
 export function DataGroup(): ReactNode {
@@ -9,6 +10,7 @@ export function DataGroup(): ReactNode {
   return (
     <SettingsGroup title={t('settings.data')}>
       <SyncStatusRow />
+      <SharedLedgersRow />
     </SettingsGroup>
   );
 }
