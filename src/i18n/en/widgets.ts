@@ -51,7 +51,7 @@ export const widgets = {
     iosHome: {
       title: 'Add to your Home Screen',
       step1: 'Touch and hold an empty spot on the Home Screen.',
-      step2: 'Tap Edit, then Add Widget. On iOS 17, tap +.',
+      step2: 'Tap +, or Edit and then Add Widget.',
       step3: 'Search for Safi and pick a size.',
     },
     iosLock: {

@@ -1,5 +1,4 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -27,17 +26,11 @@ export function WidgetGallery({ contents }: { contents: WidgetEntry['widgets'] }
 
   function renderPreview(name: WidgetName, isAvailable: boolean): ReactNode {
     return (
-      <View>
+      <View className="grow">
         <WidgetPreview content={contents[name]} sample={isAvailable ? undefined : getSampleBody(t, name)} />
         {isAndroid && isAvailable && (
           <View className="-mb-2 items-center">
-            <Button
-              variant="plain"
-              size="small"
-              icon={Plus}
-              label={t('widgets.gallery.pin')}
-              onPress={() => pinWidget(name)}
-            />
+            <Button variant="plain" size="small" label={t('widgets.gallery.pin')} onPress={() => pinWidget(name)} />
           </View>
         )}
       </View>
