@@ -1,7 +1,14 @@
 import { COLLECTIONS, getRecordPath, type StoredRecord } from '@safi/core/records';
 import { Mutex } from 'async-mutex';
 
-import type { Database, DatabaseTransaction, DocumentData, DocumentFilter } from '../../functions/src/shared/database';
+import type {
+  Database,
+  DatabaseTransaction,
+  DocumentData,
+  DocumentFilter,
+  GroupDocument,
+  GroupQuery,
+} from '../../functions/src/shared/database';
 import type { FakeRemoteServer } from './fakeRemoteServer';
 
 function getStoredRecordPath(storedRecord: StoredRecord): string {
@@ -9,8 +16,21 @@ function getStoredRecordPath(storedRecord: StoredRecord): string {
 }
 
 function matchesFilter(data: DocumentData, { field, operator, value }: DocumentFilter): boolean {
-  const fieldValue = data[field];
+  const fieldValue = field
+    .split('.')
+    .reduce<unknown>((parent, name) => (parent as DocumentData | undefined)?.[name], data);
   return operator === '==' ? fieldValue === value : Array.isArray(fieldValue) && fieldValue.includes(value);
+}
+
+function selectGroupPage(documents: GroupDocument[], query: GroupQuery): GroupDocument[] {
+  const { collectionId, filters, orderField, maxValue, startAfter, limit } = query;
+  const getSortKey = ({ path, data }: GroupDocument): string => `${String(data[orderField])} ${path}`;
+  return documents
+    .filter(({ path, data }) => path.split('/').at(-2) === collectionId && String(data[orderField]) <= maxValue)
+    .filter(({ data }) => filters.every((filter) => matchesFilter(data, filter)))
+    .filter((document) => !startAfter || getSortKey(document) > getSortKey(startAfter))
+    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1))
+    .slice(0, limit);
 }
 
 /** The functions' view of `server`, plus the documents that no client can read. */
@@ -61,6 +81,10 @@ export function createFakeDatabase(server: FakeRemoteServer): Database {
         .filter(([path]) => path.slice(0, path.lastIndexOf('/')) === collectionPath)
         .map(([path, data]) => ({ id: path.slice(collectionPath.length + 1), data }));
       return Promise.resolve(documents.filter(({ data }) => !filter || matchesFilter(data, filter)));
+    },
+    listGroupPage(query) {
+      const documents = [...getDocumentsByPath()].map(([path, data]) => ({ path, data }));
+      return Promise.resolve(selectGroupPage(documents, query));
     },
     setDocument: (path, data) => Promise.resolve(writeDocument(path, data)),
     createDocument(path, data) {

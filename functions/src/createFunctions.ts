@@ -5,6 +5,7 @@ import { defineBillingFunctions } from './platform/defineBillingFunctions';
 import { defineCallable } from './platform/defineCallable';
 import { defineDeletionFunctions } from './platform/defineDeletionFunctions';
 import { defineReceiveAlert } from './platform/defineReceiveAlert';
+import { defineRecurringFunctions } from './platform/defineRecurringFunctions';
 import { redactBodyParserErrors } from './platform/logging';
 import type { ServerServices } from './serverServices';
 
@@ -20,6 +21,7 @@ export function createFunctions(services: ServerServices, secrets: SecretsByFunc
     ...Object.fromEntries(CALLABLE_NAMES.map((name) => [name, defineCallable(name, services, secrets[name])])),
     ...defineBillingFunctions(services, secrets),
     ...defineDeletionFunctions(services),
+    ...defineRecurringFunctions(services),
     receiveAlert: defineReceiveAlert(services),
   };
 }

@@ -8,6 +8,7 @@ import { AppLock } from '../features/lock/components/AppLock';
 import { NativeCaptureTasks } from '../features/nativeCapture/components/NativeCaptureTasks';
 import { PurchaseProvider } from '../features/pro/components/PurchaseProvider';
 import { QuickAddHost } from '../features/quickAdd/components/QuickAddHost';
+import { RecurringTasks } from '../features/recurring/components/RecurringTasks';
 import { ReminderTasks } from '../features/reminders/components/ReminderTasks';
 import { SharedLedgerTasks } from '../features/sharedLedger/components/SharedLedgerTasks';
 import { ShortcutTasks } from '../features/shortcuts/components/ShortcutTasks';
@@ -34,6 +35,7 @@ export function AccountApp({ isNewAccount }: { isNewAccount: boolean }): ReactNo
               <InboxTasks />
               <IncomingShareTasks isLocked={isLocked} />
               <NativeCaptureTasks />
+              <RecurringTasks />
               <ReminderTasks />
               <SharedLedgerTasks />
               <WidgetTasks />

@@ -42,6 +42,26 @@ describe.each([
     expect(documents).toEqual([{ id: 'second', data: { tags: ['b'] } }]);
   });
 
+  test('listDocuments filters by a nested field', async () => {
+    await database.setDocument(`${collectionPath}/second`, { link: { id: 'rent' } });
+
+    const documents = await database.listDocuments(collectionPath, { field: 'link.id', operator: '==', value: 'rent' });
+
+    expect(documents.map(({ id }) => id)).toEqual(['second']);
+  });
+
+  test('listGroupPage continues after an equal value and stops at maxValue', async () => {
+    const getPath = (parentId: string) => `parents/${parentId}/${collectionPath}-group/child`;
+    for (const [parentId, day] of Object.entries({ a: '2', b: '1', c: '2', d: '3' }))
+      await database.setDocument(getPath(parentId), { day });
+    const query = { collectionId: `${collectionPath}-group`, filters: [], orderField: 'day', maxValue: '2', limit: 2 };
+
+    const firstPage = await database.listGroupPage(query);
+    const secondPage = await database.listGroupPage({ ...query, startAfter: firstPage.at(-1) });
+
+    expect([...firstPage, ...secondPage].map((document) => document.path)).toEqual(['b', 'a', 'c'].map(getPath));
+  });
+
   test('deleteRecursively deletes subcollections', async () => {
     await database.setDocument(`${path}/children/child`, {});
 

@@ -1,4 +1,4 @@
-import { FieldValue, GrpcStatus, type DocumentSnapshot, type Firestore } from 'firebase-admin/firestore';
+import { FieldPath, FieldValue, GrpcStatus, type DocumentSnapshot, type Firestore } from 'firebase-admin/firestore';
 
 import type { Database, DocumentData } from '../shared/database';
 
@@ -34,6 +34,14 @@ export function createFirestoreDatabase(firestore: Firestore): Database {
       const query = filter ? collection.where(filter.field, filter.operator, filter.value) : collection;
       const { docs } = await query.get();
       return docs.map((snapshot) => ({ id: snapshot.id, data: omitSyncedAt(snapshot.data()) }));
+    },
+    async listGroupPage({ collectionId, filters, orderField, maxValue, startAfter, limit }) {
+      let query = firestore.collectionGroup(collectionId).where(orderField, '<=', maxValue);
+      for (const { field, operator, value } of filters) query = query.where(field, operator, value);
+      query = query.orderBy(orderField).orderBy(FieldPath.documentId());
+      if (startAfter) query = query.startAfter(startAfter.data[orderField], firestore.doc(startAfter.path));
+      const { docs } = await query.limit(limit).get();
+      return docs.map((snapshot) => ({ path: snapshot.ref.path, data: omitSyncedAt(snapshot.data()) }));
     },
     async setDocument(path, data) {
       await firestore.doc(path).set(addSyncedAt(data));

@@ -6,9 +6,27 @@ export interface DatabaseDocument {
 }
 
 export interface DocumentFilter {
+  /** Dots separate the names of nested fields. */
   field: string;
   operator: '==' | 'array-contains';
   value: string | number | boolean;
+}
+
+export interface GroupDocument {
+  path: string;
+  data: DocumentData;
+}
+
+/** One page of the documents in every collection named `collectionId`, ordered by `orderField` and then by path. */
+export interface GroupQuery {
+  collectionId: string;
+  filters: readonly DocumentFilter[];
+  orderField: string;
+  /** The inclusive upper bound of `orderField`. */
+  maxValue: string;
+  /** The last document of the previous page. */
+  startAfter?: GroupDocument;
+  limit: number;
 }
 
 /** Every read must precede the first write. */
@@ -22,6 +40,8 @@ export interface DatabaseTransaction {
 export interface Database {
   getDocument: (path: string) => Promise<DocumentData | undefined>;
   listDocuments: (collectionPath: string, filter?: DocumentFilter) => Promise<DatabaseDocument[]>;
+  /** Needs a collection group index in `firestore.indexes.json`. */
+  listGroupPage: (query: GroupQuery) => Promise<GroupDocument[]>;
   setDocument: (path: string, data: DocumentData) => Promise<void>;
   /** Returns false, and changes nothing, when the document exists. */
   createDocument: (path: string, data: DocumentData) => Promise<boolean>;

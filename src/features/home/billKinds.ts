@@ -12,7 +12,11 @@ interface BillKindDisplay extends Partial<Pick<Tool, 'icon' | 'tint'>> {
 }
 
 export const BILL_KIND_DISPLAYS: Record<Bill['kind'], BillKindDisplay> = {
-  rule: {},
-  installment: { icon: CalendarClock, tint: 'orange' },
+  rule: { getRoute: ({ sourceId }) => ['RuleDetail', { ruleId: sourceId }] },
+  installment: {
+    icon: CalendarClock,
+    tint: 'orange',
+    getRoute: ({ sourceId }) => ['InstallmentDetail', { planId: sourceId }],
+  },
   circle: { icon: Users, tint: 'purple' },
 };

@@ -1,14 +1,17 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Coins from 'lucide-react-native/icons/coins';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Inbox from 'lucide-react-native/icons/inbox';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Shapes from 'lucide-react-native/icons/shapes';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Users from 'lucide-react-native/icons/users';
+import TvMinimalPlay from 'lucide-react-native/icons/tv-minimal-play';
 import WalletCards from 'lucide-react-native/icons/wallet-cards';
 
 import type { PlainTranslationKey } from '../../i18n';
@@ -31,6 +34,15 @@ export interface Tool {
 
 /** The first seven are pinned to Home until usage or the user selects others. */
 export const TOOLS: readonly Tool[] = [
+  { id: 'recurring', icon: Repeat, tint: 'purple', label: 'recurring.title', route: ['Recurring'], group: 'plan' },
+  {
+    id: 'installments',
+    icon: CalendarClock,
+    tint: 'orange',
+    label: 'installments.title',
+    route: ['Installments'],
+    group: 'plan',
+  },
   {
     id: 'review',
     icon: Inbox,
@@ -106,4 +118,12 @@ export const TOOLS: readonly Tool[] = [
     group: 'manage',
   },
   { id: 'sharing', icon: Users, tint: 'purple', label: 'sharedLedger.tool', route: ['SharedLedgers'], group: 'manage' },
+  {
+    id: 'subscriptions',
+    icon: TvMinimalPlay,
+    tint: 'rose',
+    label: 'recurring.subscriptions.title',
+    route: ['Recurring', { tab: 'subscriptions' }],
+    group: 'plan',
+  },
 ];

@@ -1,3 +1,7 @@
+import { InstallmentDetailScreen } from './screens/InstallmentDetailScreen';
+import { InstallmentFormScreen } from './screens/InstallmentFormScreen';
+import { InstallmentsScreen } from './screens/InstallmentsScreen';
+
 export type InstallmentsParamList = {
   Installments: undefined;
   InstallmentDetail: { planId: string };
@@ -5,4 +9,8 @@ export type InstallmentsParamList = {
   InstallmentForm: { planId?: string; purchaseId?: string } | undefined;
 };
 
-export const installmentsScreens = {};
+export const installmentsScreens = {
+  Installments: InstallmentsScreen,
+  InstallmentDetail: InstallmentDetailScreen,
+  InstallmentForm: InstallmentFormScreen,
+};

@@ -1,3 +1,8 @@
+import { RecurringScreen } from './screens/RecurringScreen';
+import { RuleDetailScreen } from './screens/RuleDetailScreen';
+import { RuleFormScreen } from './screens/RuleFormScreen';
+import { SubscriptionDetailScreen } from './screens/SubscriptionDetailScreen';
+
 export type RecurringParamList = {
   Recurring: { tab?: 'rules' | 'subscriptions' } | undefined;
   RuleDetail: { ruleId: string };
@@ -6,4 +11,9 @@ export type RecurringParamList = {
   SubscriptionDetail: { subscriptionId: string };
 };
 
-export const recurringScreens = {};
+export const recurringScreens = {
+  Recurring: RecurringScreen,
+  RuleDetail: RuleDetailScreen,
+  RuleForm: RuleFormScreen,
+  SubscriptionDetail: SubscriptionDetailScreen,
+};

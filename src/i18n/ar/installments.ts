@@ -34,8 +34,6 @@ export const installments: ArabicMessages<typeof english> = {
     ends: 'ينتهي في {{month}}',
   },
   detail: {
-    missingTitle: 'حُذفت هذه الخطة',
-    missingMessage: 'تجد خططك الأخرى في الأقساط.',
     price: 'السعر',
     fee: 'الفوائد والرسوم',
     total: 'الإجمالي',
@@ -52,7 +50,7 @@ export const installments: ArabicMessages<typeof english> = {
     payOff: 'سداد المتبقي',
     payOffHint: 'تسجيل دفعة واحدة بقيمة {{amount}} اليوم',
     paidOff: 'سُدّدت الخطة بالكامل',
-    refundedTitle: 'استُردّ مبلغ {{amount}}',
+    refundedTitle: 'لهذا الشراء مبلغ مسترد',
     refundedMessage: 'المبلغ المسترد في محفظتك والأقساط مستمرة. إن أغلق البنك الخطة فسدّد المتبقي.',
     cancelledTitle: 'حُذفت عملية الشراء',
     cancelledMessage: 'لم يعد عليك شيء. ما دفعته من أقساط يبقى ضمن مصروفاتك.',
@@ -91,7 +89,8 @@ export const installments: ArabicMessages<typeof english> = {
     firstDate: 'موعد القسط الأول',
     nextDate: 'موعد القسط الذي يليها',
     monthly: 'كل شهر',
-    last: 'القسط الأخير',
+    last: 'الأخير في {{date}}',
+    feeHint: 'الإجمالي على مدة الخطة كلها.',
   },
   errors: {
     paymentCount: 'أدخل عددًا من 2 إلى 360.',

@@ -24,8 +24,6 @@ export const installments = {
     ends: 'ends in {{month}}',
   },
   detail: {
-    missingTitle: 'This plan was deleted',
-    missingMessage: 'Your other plans are in Installments.',
     price: 'Price',
     fee: 'Interest and fees',
     total: 'Total',
@@ -42,7 +40,7 @@ export const installments = {
     payOff: 'Pay off the rest',
     payOffHint: 'Record one payment of {{amount}} today',
     paidOff: 'Plan paid off',
-    refundedTitle: '{{amount}} was refunded',
+    refundedTitle: 'This purchase has a refund',
     refundedMessage:
       'The refund is in your wallet and the payments go on. If your bank closed the plan, pay off the rest.',
     cancelledTitle: 'The purchase was deleted',
@@ -75,7 +73,8 @@ export const installments = {
     firstDate: 'First payment',
     nextDate: 'Next payment after those',
     monthly: 'Each month',
-    last: 'Last payment',
+    last: 'Last, on {{date}}',
+    feeHint: 'The total over the whole plan.',
   },
   errors: {
     paymentCount: 'Enter a number from 2 to 360.',

@@ -1,5 +1,5 @@
-import { addMonths, getDayOfMonth, getInstant, type Instant, type LocalDate } from '../calendar';
-import { getMovementKind, getWalletAmount } from '../ledger';
+import { addMonths, getDayOfMonth, type Instant } from '../calendar';
+import { getCategory, getMovementKind, getWalletAmount } from '../ledger';
 import {
   deriveId,
   findInPartitions,
@@ -24,17 +24,18 @@ export function canConvertToInstallments(transaction: Transaction): boolean {
 
 /** Returns the plan with no fee that starts a month after `purchase`. Its id is derived, so a purchase has one plan. */
 export function proposeInstallmentPlan(
+  data: AccountData,
   purchase: Transaction,
   paymentCount: number,
-  name: string,
 ): Draft<InstallmentPlan> {
+  const { name, nameAr = name } = getCategory(data, purchase.categoryId);
   return {
     ...getPurchaseTerms(purchase),
     id: deriveId('installmentPlan', purchase.id),
     ledgerId: purchase.ledgerId,
     purchaseId: purchase.id,
     walletId: purchase.walletId,
-    name,
+    name: purchase.merchant ?? (data.profile.language === 'ar' ? nameAr : name),
     feeMinor: 0,
     paymentCount,
     priorPaymentCount: 0,
@@ -83,25 +84,17 @@ export function planDeleteInstallmentPlan(data: AccountData, planId: string): Re
     if (!payment) return [];
     return purchase && isUnconfirmedPayment(payment) ? { ...payment, deleted: true } : { ...payment, link: undefined };
   });
-  if (purchase) transactions.push({ ...purchase, installmentPlanId: undefined });
+  // A deleted purchase is released too, so that restoring it counts it.
+  const converted =
+    purchase ??
+    data.transactions
+      .flatMap(({ deletedRecords }) => deletedRecords)
+      .find(({ installmentPlanId }) => installmentPlanId === planId);
+  if (converted) transactions.push({ ...converted, installmentPlanId: undefined });
   return [
     { collection: 'installmentPlans', record: { ...plan, deleted: true } },
     ...transactions.map((record): RecordChange => ({ collection: 'transactions', record })),
   ];
-}
-
-/** Marks one installment as paid: on its due date when that has passed, else at `now`. */
-export function planPayInstallment(
-  data: AccountData,
-  planId: string,
-  dueDate: LocalDate,
-  now: Instant,
-): RecordChange[] {
-  const progress = findInstallmentProgress(data, planId);
-  const installment = progress?.installments.find((candidate) => candidate.dueDate === dueDate);
-  if (!progress || !installment || installment.isPaid) return [];
-  const occurredAt = Math.min(now, getInstant(dueDate, '23:59', data.ledger.timeZone));
-  return planPayOccurrence(data, getInstallmentOccurrence(progress, installment), now, occurredAt);
 }
 
 /** Records one payment of everything that is left. */

@@ -2,7 +2,7 @@ import type { Instant } from '../calendar';
 import { groupBy } from '../lists';
 import { createAccountData, isPartitionedCollection, type AccountData, type CollectionData } from './accountData';
 import { COLLECTION_NAMES, type CollectionName, type StoredRecord } from './collections';
-import { createMonthPartition, getPartitionMonth } from './monthPartition';
+import { createMonthPartitions } from './monthPartition';
 import { applyChange, type RecordChange } from './recordChange';
 import { getPersonalLedgerId, getRecordPath } from './recordPath';
 import type { Capture } from './schemas/capture';
@@ -18,9 +18,7 @@ export interface MemoryAccount {
 
 function arrangeRecords(collection: CollectionName, records: readonly SyncedRecord[]): readonly unknown[] {
   if (!isPartitionedCollection(collection)) return records.filter((record) => !record.deleted);
-  return [...groupBy(records as (Transaction | Capture)[], getPartitionMonth)]
-    .map(([month, monthRecords]) => createMonthPartition(month, monthRecords))
-    .sort((first, second) => (first.month < second.month ? 1 : -1));
+  return createMonthPartitions(records as (Transaction | Capture)[]);
 }
 
 export function createMemoryAccount(userId: string, deviceId = 'memory'): MemoryAccount {

@@ -1,4 +1,5 @@
 import { getMonth, type Instant, type Month } from '../calendar';
+import { groupBy } from '../lists';
 import type { Capture } from './schemas/capture';
 import type { Transaction } from './schemas/transaction';
 
@@ -37,6 +38,14 @@ export function createMonthPartition<Value extends PartitionedRecord>(
     records: records.filter((record) => !record.deleted).sort(compareNewestFirst),
     deletedRecords: records.filter((record) => record.deleted),
   };
+}
+
+export function createMonthPartitions<Value extends PartitionedRecord>(
+  records: readonly Value[],
+): MonthPartitions<Value> {
+  return [...groupBy(records, getPartitionMonth)]
+    .map(([month, monthRecords]) => createMonthPartition(month, monthRecords))
+    .sort((first, second) => (first.month < second.month ? 1 : -1));
 }
 
 /** Caches `compute` per partition and arguments, so that an edit recomputes only the month that it changed. */

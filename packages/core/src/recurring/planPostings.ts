@@ -16,7 +16,7 @@ import {
   listPayments,
   type PostingData,
 } from '../schedule';
-import { getRuleOccurrence } from './ruleOccurrences';
+import { getRuleOccurrence, isScheduledDate } from './ruleOccurrences';
 
 /** Bounds one commit. A rule with a longer backlog stays due, and the next call continues it. */
 export const MAX_POSTING_COUNT = 200;
@@ -70,8 +70,7 @@ function planStaleCorrections(data: PostingData, rule: RecurringRule): RecordCha
     .filter((payment) => isStalePosting(payment, rule))
     .map((payment) => {
       const dueDate = payment.link?.dueDate ?? payment.localDate;
-      const isStillDue =
-        rule.status === 'active' && getNextDueDate(rule, dueDate) === dueDate && !rule.skippedDates.includes(dueDate);
+      const isStillDue = rule.status === 'active' && isScheduledDate(rule, dueDate);
       const record = isStillDue ? buildRuleTransaction(data, rule, dueDate) : { ...payment, deleted: true };
       return { collection: 'transactions', record, isGenerated: true };
     });

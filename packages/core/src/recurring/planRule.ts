@@ -8,12 +8,9 @@ import {
 } from '../records';
 import { getNextDueDate } from '../schedule';
 import { buildRuleTransaction } from './planPostings';
-import { findRule } from './ruleOccurrences';
-
-/** What the user states about a rule. `anchorDay` defaults to the day of `nextDate`. */
-export interface RuleInput extends Pick<RecurringRule, 'name' | 'template' | 'frequency' | 'interval' | 'nextDate'> {
-  anchorDay?: number;
-}
+import { canMakeRecurring, type RuleInput } from './proposeRule';
+import { findRule, isScheduledDate } from './ruleOccurrences';
+import { findNextOpenDate } from './ruleSummary';
 
 function getRule(data: AccountData, ruleId: string): RecurringRule {
   const rule = findRule(data, ruleId);
@@ -25,25 +22,43 @@ function planEdit(rule: RecurringRule, fields: Partial<RecurringRule>, now: Inst
   return [{ collection: 'recurringRules', record: { ...rule, ...fields, editedAt: Math.max(now, rule.editedAt + 1) } }];
 }
 
+/** Returns the fields with which the form of an existing rule starts. */
+export function toRuleInput(data: AccountData, rule: RecurringRule, today: LocalDate): RuleInput {
+  const { name, template, frequency, interval, anchorDay } = rule;
+  const nextDate = findNextOpenDate(data, rule) ?? getNextDueDate(rule, rule.nextDate < today ? today : rule.nextDate);
+  return { name, template, frequency, interval, anchorDay, nextDate };
+}
+
 /** Creates or edits a rule. Transactions that are already posted stay as they are. */
 export function planSaveRule(data: AccountData, ruleId: string, input: RuleInput, now: Instant): RecordChange[] {
-  const { template, nextDate, anchorDay = getDayOfMonth(nextDate) } = input;
+  const { name, template, frequency, interval, nextDate, anchorDay = getDayOfMonth(nextDate) } = input;
   if (template.counterpartWalletId === template.walletId)
     throw new RangeError('counterpartWalletId must differ from walletId');
-  const fields = { ...input, startDate: nextDate, anchorDay, skippedDates: [] };
   const rule = findRule(data, ruleId);
+  const skippedDates = rule?.skippedDates.filter((date) => date > nextDate) ?? [];
+  const fields = { ...input, startDate: nextDate, anchorDay, skippedDates };
   if (!rule) {
     const record = { ...fields, id: ruleId, ledgerId: data.ledger.id, status: 'active' as const, editedAt: now };
     return [{ collection: 'recurringRules', record }];
   }
   const isSameSchedule =
-    input.frequency === rule.frequency &&
-    input.interval === rule.interval &&
-    getNextDueDate(rule, nextDate) === nextDate;
-  return planEdit(rule, isSameSchedule ? { name: input.name, template, nextDate } : fields, now);
+    frequency === rule.frequency && interval === rule.interval && nextDate === findNextOpenDate(data, rule);
+  return planEdit(rule, isSameSchedule ? { name, template } : fields, now);
 }
 
-/** Pauses, resumes or removes a rule. Resuming continues from today, so nothing posts for the paused time. */
+/** Makes the transaction that a new rule repeats the first entry of that rule's history. */
+export function planLinkRuleOrigin(data: AccountData, ruleId: string, transactionId: string): RecordChange[] {
+  const origin = findInPartitions(data.transactions, transactionId);
+  if (origin?.createdBy !== data.profile.id || !canMakeRecurring(data, origin)) return [];
+  return [
+    {
+      collection: 'transactions',
+      record: { ...origin, link: { kind: 'rule', id: ruleId, dueDate: origin.localDate } },
+    },
+  ];
+}
+
+/** Pauses, resumes or removes a rule. Resuming restarts the schedule from today, so the paused time has no occurrence. */
 export function planSetRuleStatus(
   data: AccountData,
   ruleId: string,
@@ -53,8 +68,9 @@ export function planSetRuleStatus(
   const rule = getRule(data, ruleId);
   if (rule.status === status) return [];
   const today = getLocalDate(now, data.ledger.timeZone);
-  const nextDate = status === 'active' && rule.nextDate < today ? getNextDueDate(rule, today) : rule.nextDate;
-  return planEdit(rule, { status, nextDate }, now);
+  if (status !== 'active' || rule.nextDate >= today) return planEdit(rule, { status }, now);
+  const nextDate = getNextDueDate(rule, today);
+  return planEdit(rule, { status, startDate: nextDate, nextDate }, now);
 }
 
 export function planSetSkipped(
@@ -84,7 +100,7 @@ export function planUnlinkPayment(data: AccountData, transactionId: string): Rec
 
   const { id: ruleId, dueDate } = payment.link;
   const rule = findRule(data, ruleId);
-  if (rule && dueDate < rule.nextDate && !rule.skippedDates.includes(dueDate)) {
+  if (rule && dueDate < rule.nextDate && isScheduledDate(rule, dueDate)) {
     changes.push({ collection: 'transactions', record: buildRuleTransaction(data, rule, dueDate) });
   }
   return changes;

@@ -1,12 +1,19 @@
 import { addDays, getDayOfMonth, type LocalDate } from '../calendar';
 import { getMovementKind, isOwnMovement } from '../ledger';
-import type { Draft, RuleTemplate, Transaction } from '../records';
+import type { AccountData, Draft, RecurringRule, RuleTemplate, Transaction } from '../records';
 import { getNextDueDate } from '../schedule';
-import type { RuleInput } from './planRule';
+import { findRule } from './ruleOccurrences';
+
+/** What the user states about a rule. `anchorDay` defaults to the day of `nextDate`. */
+export interface RuleInput extends Pick<RecurringRule, 'name' | 'template' | 'frequency' | 'interval' | 'nextDate'> {
+  anchorDay?: number;
+}
 
 /** A transfer rule debits a tracked wallet, so a credit from an untracked account cannot become one. */
-export function canMakeRecurring(transaction: Draft<Transaction>): boolean {
-  if (transaction.link || transaction.isRefund) return false;
+export function canMakeRecurring(data: AccountData, transaction: Draft<Transaction>): boolean {
+  const { link, isRefund } = transaction;
+  const isLinked = link !== undefined && (link.kind !== 'rule' || findRule(data, link.id) !== undefined);
+  if (isLinked || isRefund) return false;
   if (isOwnMovement(transaction))
     return transaction.direction === 'debit' || transaction.counterpartWalletId !== undefined;
   return getMovementKind(transaction) !== 'neutral';

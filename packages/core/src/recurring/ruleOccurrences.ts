@@ -1,6 +1,6 @@
 import type { DateRange, LocalDate } from '../calendar';
 import type { AccountData, RecurringRule } from '../records';
-import { getOccurrenceId, listDueDates, listLinkedTransactions, type Occurrence } from '../schedule';
+import { getNextDueDate, getOccurrenceId, listDueDates, listLinkedTransactions, type Occurrence } from '../schedule';
 
 const WEEKLY_TOLERANCE_DAY_COUNT = 3;
 
@@ -14,6 +14,11 @@ export function listRules(data: RuleData): RecurringRule[] {
 
 export function findRule(data: RuleData, ruleId: string | undefined): RecurringRule | undefined {
   return listRules(data).find(({ id }) => id === ruleId);
+}
+
+/** True when `date` is a due date of `rule` and is not skipped. */
+export function isScheduledDate(rule: RecurringRule, date: LocalDate): boolean {
+  return getNextDueDate(rule, date) === date && !rule.skippedDates.includes(date);
 }
 
 /** True when a transaction settles `dueDate`, or when the one that the rule posted was deleted. */

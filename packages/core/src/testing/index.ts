@@ -1,5 +1,5 @@
 import type { Bill } from '../bills';
-import { DAY_MS, getLocalDate } from '../calendar';
+import { DAY_MS, getDayOfMonth, getLocalDate } from '../calendar';
 import { planNewAccount, type NewAccount } from '../ledger';
 import {
   createMemoryAccount,
@@ -8,10 +8,13 @@ import {
   type Budget,
   type CollectionName,
   type Draft,
+  type InstallmentPlan,
   type MemoryAccount,
   type Rate,
   type RecordChange,
   type RecordOf,
+  type RecurringRule,
+  type RuleTemplate,
   type Transaction,
   type Wallet,
 } from '../records';
@@ -96,6 +99,56 @@ export function buildTestBill(overrides: Partial<Bill> = {}): Bill {
     amountMinor,
     currency: 'EGP',
     ledgerMinor: amountMinor,
+    ...overrides,
+  };
+}
+
+/** Rent of EGP 4,500 from the wallet `bank`, monthly from 1 February 2027. */
+export function buildTestRule(
+  overrides: Partial<RecurringRule> = {},
+  template: Partial<RuleTemplate> = {},
+): Draft<RecurringRule> {
+  const { startDate = '2027-02-01' } = overrides;
+  return {
+    id: 'rent',
+    ledgerId: TEST_LEDGER_ID,
+    name: 'Rent',
+    template: {
+      kind: 'expense',
+      amountMinor: 450_000,
+      currency: 'EGP',
+      categoryId: 'housing',
+      walletId: 'bank',
+      ...template,
+    },
+    frequency: 'monthly',
+    interval: 1,
+    startDate,
+    anchorDay: getDayOfMonth(startDate),
+    nextDate: startDate,
+    skippedDates: [],
+    status: 'active',
+    editedAt: 0,
+    ...overrides,
+  };
+}
+
+/** An EGP 1,000 phone with no purchase, in 12 payments from the wallet `bank` from 1 February 2027. */
+export function buildTestInstallmentPlan(overrides: Partial<InstallmentPlan> = {}): Draft<InstallmentPlan> {
+  const { startDate = '2027-02-01' } = overrides;
+  return {
+    id: 'phonePlan',
+    ledgerId: TEST_LEDGER_ID,
+    name: 'Phone',
+    principalMinor: 100_000,
+    currency: 'EGP',
+    categoryId: 'shopping',
+    feeMinor: 0,
+    walletId: 'bank',
+    paymentCount: 12,
+    priorPaymentCount: 0,
+    startDate,
+    anchorDay: getDayOfMonth(startDate),
     ...overrides,
   };
 }

@@ -1,22 +1,25 @@
 import { sumBills, type Bill } from '@safi/core/bills';
 import { getPeriod } from '@safi/core/calendar';
 import { listOpenBills } from '@safi/core/home';
+import { isLedgerOwner } from '@safi/core/ledger';
 import { groupBy } from '@safi/core/lists';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { Fragment, type ReactNode } from 'react';
 
 import { EmptyState, MoneyText, Screen, SectionHeader } from '../../../components';
 import { useTranslation } from '../../../i18n';
+import type { ScreenProps } from '../../../navigation/routes';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
 import { BillList } from '../components/BillList';
 
-export function BillsScreen(): ReactNode {
+export function BillsScreen({ navigation }: ScreenProps<'Bills'>): ReactNode {
   const { t } = useTranslation();
   const data = useAccountData();
   const today = useToday();
   const { currency, monthStartDay } = data.ledger;
   const bills = listOpenBills(data, today);
+  const addAction = { label: t('recurring.rules.add'), onPress: () => navigation.navigate('RuleForm') };
 
   function getSection({ dueDate }: Bill): 'overdue' | 'currentPeriod' | 'nextPeriod' {
     if (dueDate < today) return 'overdue';
@@ -32,6 +35,7 @@ export function BillsScreen(): ReactNode {
           scene="calendar"
           title={t('home.bills.emptyTitle')}
           message={t('home.bills.emptyMessage')}
+          action={isLedgerOwner(data) ? addAction : undefined}
         />
       )}
       {[...groupBy(bills, getSection)].map(([section, sectionBills]) => (

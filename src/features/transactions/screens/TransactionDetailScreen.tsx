@@ -9,6 +9,9 @@ import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAccountData } from '../../../storage';
 import { CaptureSourceCard } from '../../captureSource/CaptureSourceCard';
+import { InstallmentsSection } from '../../installments/components/InstallmentsSection';
+import { PaymentLinkSection } from '../../occurrences/components/PaymentLinkSection';
+import { MakeRecurringSection } from '../../recurring/components/MakeRecurringSection';
 import { AmountsSection } from '../components/detail/AmountsSection';
 import { DoubleChargeSection } from '../components/detail/DoubleChargeSection';
 import { FactsSection } from '../components/detail/FactsSection';
@@ -52,12 +55,15 @@ export function TransactionDetailScreen({ route, navigation }: ScreenProps<'Tran
       <SummarySection transaction={transaction} />
       <MissingRateSection transaction={transaction} />
       <DoubleChargeSection transaction={transaction} />
+      <PaymentLinkSection transaction={transaction} />
       <FactsSection transaction={transaction} />
       <AmountsSection transaction={transaction} />
       <SplitSection transaction={transaction} />
       <PurchaseSection transaction={transaction} />
       <RefundsSection transaction={transaction} />
       <CaptureSourceCard transaction={transaction} />
+      <InstallmentsSection transaction={transaction} />
+      <MakeRecurringSection transaction={transaction} />
       <OptionsSection transaction={transaction} />
       <SourceSection transaction={transaction} />
     </Screen>

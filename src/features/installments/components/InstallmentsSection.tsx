@@ -1,0 +1,74 @@
+import {
+  canConvertToInstallments,
+  findInstallmentProgress,
+  planSaveInstallmentPlan,
+  proposeInstallmentPlan,
+} from '@safi/core/installments';
+import { isLedgerOwner } from '@safi/core/ledger';
+import type { Transaction } from '@safi/core/records';
+import { canChangeTransaction } from '@safi/core/transactions';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import type { ReactNode } from 'react';
+
+import { Card, Chip, ChipRow, ListRow, SectionHeader, Text } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAccountData } from '../../../storage';
+import { useUndoableCommit } from '../../undo/useUndoableCommit';
+import { InstallmentCard } from './InstallmentCard';
+
+const COMMON_PAYMENT_COUNTS = [6, 12, 24, 36];
+
+/** Shows the plan of a converted purchase, or converts a purchase in one tap. */
+export function InstallmentsSection({ transaction }: { transaction: Transaction }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const data = useAccountData();
+  const commitUndoably = useUndoableCommit();
+
+  const progress = findInstallmentProgress(data, transaction.installmentPlanId);
+  if (progress) {
+    return (
+      <>
+        <SectionHeader title={t('installments.title')} />
+        <InstallmentCard progress={progress} />
+        <Text variant="caption">{t('installments.convert.purchaseNote')}</Text>
+      </>
+    );
+  }
+  if (!isLedgerOwner(data) || !canChangeTransaction(data, transaction) || !canConvertToInstallments(transaction))
+    return null;
+
+  function convertPurchase(count: number): Promise<void> {
+    return commitUndoably(
+      (latestData) => planSaveInstallmentPlan(latestData, proposeInstallmentPlan(latestData, transaction, count)),
+      t('installments.convert.done', { count }),
+    );
+  }
+
+  return (
+    <Card className="gap-1.5 pb-2.5">
+      <ListRow
+        isFlush
+        icon={CalendarClock}
+        tint="orange"
+        title={t('installments.convert.title')}
+        subtitle={t('installments.convert.hint')}
+      />
+      <ChipRow>
+        {COMMON_PAYMENT_COUNTS.map((count) => (
+          <Chip
+            key={count}
+            label={String(count)}
+            accessibilityLabel={t('installments.paymentCount', { count })}
+            onPress={() => convertPurchase(count)}
+          />
+        ))}
+        <Chip
+          label={t('installments.convert.other')}
+          onPress={() => navigation.navigate('InstallmentForm', { purchaseId: transaction.id })}
+        />
+      </ChipRow>
+    </Card>
+  );
+}

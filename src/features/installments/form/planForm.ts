@@ -1,0 +1,121 @@
+import { addMonths, getDayOfMonth, type LocalDate } from '@safi/core/calendar';
+import { getInstallmentDate } from '@safi/core/installments';
+import { listPaymentWallets } from '@safi/core/ledger';
+import { formatDecimal } from '@safi/core/money';
+import {
+  idSchema,
+  localDateSchema,
+  MAX_PAYMENT_COUNT,
+  MIN_PAYMENT_COUNT,
+  nameSchema,
+  type AccountData,
+  type Draft,
+  type InstallmentPlan,
+} from '@safi/core/records';
+import { normalizeDigits } from '@safi/core/text';
+import type { Control } from 'react-hook-form';
+import { z } from 'zod';
+
+import { createAmountSchema, createOptionalAmountSchema, toErrorMessage } from '../../../components';
+import type { PlainTranslationKey } from '../../../i18n';
+
+export const DEFAULT_PAYMENT_COUNT = 12;
+
+/** Amounts and counts are the typed text. */
+export interface PlanFormValues extends Pick<InstallmentPlan, 'name' | 'currency' | 'categoryId' | 'walletId'> {
+  principal: string;
+  fee: string;
+  paymentCount: string;
+  priorPaymentCount: string;
+  /** The due date of the first payment after the prior ones. */
+  dueDate: LocalDate;
+}
+
+export type PlanInput = Omit<Draft<InstallmentPlan>, 'id' | 'ledgerId'>;
+export type PlanFormControl = Control<PlanFormValues, unknown, PlanInput>;
+
+export function getBlankPlanValues(data: AccountData, today: LocalDate): PlanFormValues {
+  const wallets = listPaymentWallets(data);
+  const wallet = wallets.find(({ type }) => type === 'card') ?? wallets[0];
+  return {
+    name: '',
+    principal: '',
+    fee: '',
+    currency: wallet?.currency ?? data.ledger.currency,
+    categoryId: 'shopping',
+    walletId: wallet?.id ?? '',
+    paymentCount: String(DEFAULT_PAYMENT_COUNT),
+    priorPaymentCount: '',
+    dueDate: addMonths(today, 1),
+  };
+}
+
+export function toPlanValues(plan: PlanInput): PlanFormValues {
+  const { name, currency, categoryId, walletId, feeMinor, priorPaymentCount } = plan;
+  return {
+    name,
+    currency,
+    categoryId,
+    walletId,
+    principal: formatDecimal(plan.principalMinor, currency),
+    fee: feeMinor > 0 ? formatDecimal(feeMinor, currency) : '',
+    paymentCount: String(plan.paymentCount),
+    priorPaymentCount: priorPaymentCount > 0 ? String(priorPaymentCount) : '',
+    dueDate: getInstallmentDate(plan, priorPaymentCount),
+  };
+}
+
+/** Blank text is 0. */
+function createCountSchema(minCount: number, errorKey: PlainTranslationKey): z.ZodType<number, string> {
+  return z
+    .string()
+    .transform((text) => Number(normalizeDigits(text)))
+    .refine(
+      (count) => Number.isInteger(count) && count >= minCount && count <= MAX_PAYMENT_COUNT,
+      toErrorMessage(errorKey),
+    );
+}
+
+/** `minPaymentCount` is the number of the last payment that has a transaction. */
+export function createPlanFormSchema(
+  currency: string,
+  minPaymentCount = 0,
+  initial?: PlanInput,
+): z.ZodType<PlanInput, PlanFormValues> {
+  return z
+    .object({
+      name: z.string().trim().pipe(nameSchema),
+      principal: createAmountSchema(currency),
+      fee: createOptionalAmountSchema(currency, { canBeZero: true }),
+      currency: z.string(),
+      categoryId: idSchema,
+      walletId: idSchema,
+      paymentCount: createCountSchema(MIN_PAYMENT_COUNT, 'installments.errors.paymentCount').refine(
+        (count) => count >= minPaymentCount,
+        toErrorMessage('installments.errors.belowRecorded'),
+      ),
+      priorPaymentCount: createCountSchema(0, 'installments.errors.priorPaymentCount'),
+      dueDate: localDateSchema,
+    })
+    .refine(({ principal, paymentCount }) => paymentCount <= principal, {
+      path: ['paymentCount'],
+      message: toErrorMessage('installments.errors.tooManyPayments'),
+    })
+    .refine(({ priorPaymentCount, paymentCount }) => priorPaymentCount === 0 || priorPaymentCount < paymentCount, {
+      path: ['priorPaymentCount'],
+      message: toErrorMessage('installments.errors.priorPaymentCount'),
+    })
+    .transform(({ principal, fee = 0, dueDate, ...fields }) => {
+      const anchorDay =
+        initial && dueDate === toPlanValues(initial).dueDate ? initial.anchorDay : getDayOfMonth(dueDate);
+      const startDate = addMonths(dueDate, -fields.priorPaymentCount, anchorDay);
+      return {
+        ...fields,
+        purchaseId: initial?.purchaseId,
+        principalMinor: principal,
+        feeMinor: fee,
+        startDate,
+        anchorDay,
+      };
+    });
+}

@@ -1,0 +1,67 @@
+import { findInstallmentProgress, getInstallmentOccurrence, type Installment } from '@safi/core/installments';
+import { isLedgerOwner } from '@safi/core/ledger';
+import { useState, type ReactNode } from 'react';
+
+import { Button, ListCard, Screen, SectionHeader } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useAccountData } from '../../../storage';
+import { MissingSource } from '../../occurrences/components/MissingSource';
+import { PaymentSheet } from '../../occurrences/components/PaymentSheet';
+import { TransactionRow } from '../../transactions/components/TransactionRow';
+import { InstallmentRow } from '../components/detail/InstallmentRow';
+import { PlanActions } from '../components/detail/PlanActions';
+import { PlanSummary } from '../components/detail/PlanSummary';
+
+export function InstallmentDetailScreen({ route }: ScreenProps<'InstallmentDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const data = useAccountData();
+  const [selectedInstallment, setSelectedInstallment] = useState<Installment>();
+  const progress = findInstallmentProgress(data, route.params.planId);
+  if (!progress) return <MissingSource title={t('installments.title')} />;
+
+  const { plan, purchase, installments, nextInstallment } = progress;
+  const isOwner = isLedgerOwner(data);
+  const payButton = isOwner && nextInstallment && (
+    <Button
+      label={t('installments.detail.payNext', { number: nextInstallment.number })}
+      onPress={() => setSelectedInstallment(nextInstallment)}
+    />
+  );
+
+  return (
+    <Screen title={plan.name} actions={isOwner && <PlanActions progress={progress} />} footer={payButton}>
+      <PlanSummary progress={progress} />
+      {installments.length > 0 && (
+        <>
+          <SectionHeader title={t('installments.detail.schedule')} />
+          <ListCard>
+            {installments.map((installment) => (
+              <InstallmentRow
+                key={installment.number}
+                progress={progress}
+                installment={installment}
+                onPay={isOwner ? () => setSelectedInstallment(installment) : undefined}
+              />
+            ))}
+          </ListCard>
+        </>
+      )}
+      {purchase && (
+        <>
+          <SectionHeader title={t('installments.detail.purchase')} />
+          <ListCard>
+            <TransactionRow transaction={purchase} hasDate />
+          </ListCard>
+        </>
+      )}
+      {selectedInstallment && (
+        <PaymentSheet
+          occurrence={getInstallmentOccurrence(progress, selectedInstallment)}
+          title={t('installments.detail.payment', { number: selectedInstallment.number, total: plan.paymentCount })}
+          onClose={() => setSelectedInstallment(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

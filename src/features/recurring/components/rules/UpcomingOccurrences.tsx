@@ -1,0 +1,103 @@
+import type { LocalDate } from '@safi/core/calendar';
+import { isLedgerOwner } from '@safi/core/ledger';
+import type { RecurringRule } from '@safi/core/records';
+import { findNextOpenDate, getRuleOccurrence, planSetSkipped } from '@safi/core/recurring';
+import { findPayment, listNextDueDates } from '@safi/core/schedule';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import { useState, type ReactNode } from 'react';
+
+import { Button, ListCard, ListRow, SectionHeader } from '../../../../components';
+import { useFormatter, useTranslation } from '../../../../i18n';
+import { useAppNavigation } from '../../../../navigation/useAppNavigation';
+import { useServices } from '../../../../services/services';
+import { useAccountData } from '../../../../storage';
+import { OccurrenceRow } from '../../../occurrences/components/OccurrenceRow';
+import { PaymentSheet } from '../../../occurrences/components/PaymentSheet';
+import { useUndoableCommit } from '../../../undo/useUndoableCommit';
+
+const VISIBLE_DATE_COUNT = 3;
+
+export function UpcomingOccurrences({ rule }: { rule: RecurringRule }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatWeekday } = useFormatter();
+  const navigation = useAppNavigation();
+  const { clock } = useServices();
+  const data = useAccountData();
+  const commitUndoably = useUndoableCommit();
+  const [selectedDate, setSelectedDate] = useState<LocalDate>();
+  const isOwner = isLedgerOwner(data);
+
+  async function setSkipped(dueDate: LocalDate, isSkipped: boolean): Promise<void> {
+    await commitUndoably(
+      (latestData) => planSetSkipped(latestData, { ruleId: rule.id, dueDate, isSkipped }, clock.getNow()),
+      t(isSkipped ? 'recurring.detail.skippedToast' : 'recurring.detail.unskippedToast', { date: formatDate(dueDate) }),
+    );
+    setSelectedDate(undefined);
+  }
+
+  function renderOccurrence(dueDate: LocalDate): ReactNode {
+    const occurrence = getRuleOccurrence(data, rule, dueDate);
+    const payment = findPayment(data, occurrence);
+    if (payment) {
+      return (
+        <OccurrenceRow
+          key={dueDate}
+          occurrence={{ ...payment, dueDate }}
+          state="paid"
+          subtitle={t('recurring.detail.settledOn', { date: formatDate(payment.localDate) })}
+          onPress={() => navigation.push('TransactionDetail', { transactionId: payment.id })}
+        />
+      );
+    }
+    if (!occurrence.isOpen) {
+      const restoreButton = isOwner && (
+        <Button
+          variant="tonal"
+          size="small"
+          label={t('recurring.detail.unskip')}
+          onPress={() => setSkipped(dueDate, false)}
+        />
+      );
+      return (
+        <OccurrenceRow
+          key={dueDate}
+          occurrence={occurrence}
+          state="skipped"
+          subtitle={t('recurring.detail.skipped')}
+          control={restoreButton}
+        />
+      );
+    }
+    return (
+      <OccurrenceRow
+        key={dueDate}
+        occurrence={occurrence}
+        state={dueDate === findNextOpenDate(data, rule) ? 'next' : 'upcoming'}
+        subtitle={formatWeekday(dueDate)}
+        hasChevron={isOwner}
+        onPress={isOwner ? () => setSelectedDate(dueDate) : undefined}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('recurring.detail.upcoming')} />
+      <ListCard>{listNextDueDates(rule, rule.nextDate, VISIBLE_DATE_COUNT).map(renderOccurrence)}</ListCard>
+      {selectedDate !== undefined && (
+        <PaymentSheet
+          occurrence={getRuleOccurrence(data, rule, selectedDate)}
+          title={rule.name}
+          onClose={() => setSelectedDate(undefined)}
+        >
+          <ListRow
+            icon={SkipForward}
+            title={t('recurring.detail.skip')}
+            subtitle={t('recurring.detail.skipHint')}
+            onPress={() => setSkipped(selectedDate, true)}
+          />
+        </PaymentSheet>
+      )}
+    </>
+  );
+}
