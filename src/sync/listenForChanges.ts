@@ -1,5 +1,5 @@
 import type { RemoteChanges, RemoteQuery } from '../services/remoteStore';
-import { isActiveDevice } from './activeDevice';
+import { filterJoinedLedgers, isActiveDevice } from './activeDevice';
 import { applyDocuments } from './applyDocuments';
 import type { SyncContext } from './syncContext';
 
@@ -30,7 +30,13 @@ export function listenForChanges(
     return collection === 'ledgers' && (removedIds.length > 0 || documents.some(({ id }) => !ledgerIds.has(id)));
   }
 
-  async function handleChanges(query: RemoteQuery, changes: RemoteChanges): Promise<void> {
+  function selectSyncedChanges({ collection }: RemoteQuery, changes: RemoteChanges): RemoteChanges {
+    if (collection !== 'ledgers' || isActiveDevice(context)) return changes;
+    return { ...changes, documents: filterJoinedLedgers(changes.documents, store.userId) };
+  }
+
+  async function handleChanges(query: RemoteQuery, reportedChanges: RemoteChanges): Promise<void> {
+    const changes = selectSyncedChanges(query, reportedChanges);
     if (hasMembershipChange(query, changes)) return onAccessChange();
     await applyDocuments(context, query, changes.documents);
     if (getAccessKey() !== initialAccess) onAccessChange();

@@ -2,7 +2,7 @@ import { sumBy } from '@safi/core/lists';
 import { getPersonalLedgerId } from '@safi/core/records';
 
 import { hasRemoteErrorCode, type RemoteDocument, type RemoteQuery } from '../services/remoteStore';
-import { isActiveDevice } from './activeDevice';
+import { filterJoinedLedgers, isActiveDevice } from './activeDevice';
 import { applyDocuments } from './applyDocuments';
 import { assertSignedIn } from './assertSignedIn';
 import { countUnpulledDocuments, PAGE_SIZE, pullCollection } from './pullCollection';
@@ -36,17 +36,35 @@ async function pullCollections(context: SyncContext, queries: RemoteQuery[]): Pr
   return Promise.all(pulls);
 }
 
+async function eraseInaccessibleLedgers({ store }: SyncContext, accessibleIds: readonly string[]): Promise<void> {
+  const keptIds = [getPersonalLedgerId(store.userId), ...accessibleIds];
+  for (const ledgerId of store.replica.listLedgerIds()) {
+    if (!keptIds.includes(ledgerId)) await store.eraseLedger(ledgerId);
+  }
+}
+
+async function pullJoinedLedgers(context: SyncContext): Promise<RemoteQuery[]> {
+  const { userId } = context.store;
+  const ledgerQuery: RemoteQuery = { collection: 'ledgers', userId };
+  const ledgers = await context.remoteStore.readDocuments(ledgerQuery, PAGE_SIZE);
+  const ledgerIds = ledgers.map(({ id }) => id);
+  await eraseInaccessibleLedgers(context, ledgerIds);
+
+  const joinedLedgers = filterJoinedLedgers(ledgers, userId);
+  const pagedQueries = joinedLedgers.flatMap(({ id }) => listQueries('ledger', userId, id));
+  const followingQueries = await pullCollections(context, pagedQueries);
+  await applyDocuments(context, ledgerQuery, joinedLedgers);
+  return [ledgerQuery, ...followingQueries];
+}
+
 async function pullRecords(context: SyncContext, isRestore: boolean): Promise<RemoteQuery[]> {
   const { store, status } = context;
-  const localSharedLedgerIds = store.replica.listLedgerIds().filter((id) => id !== getPersonalLedgerId(store.userId));
   const rootQueries = listQueries('root', store.userId);
   const rootResults = await readResults(context, rootQueries);
   const ledgerIds = rootResults
     .filter(({ query }) => query.collection === 'ledgers')
     .flatMap(({ documents }) => documents.map(({ id }) => id));
-  for (const ledgerId of localSharedLedgerIds) {
-    if (!ledgerIds.includes(ledgerId)) await store.eraseLedger(ledgerId);
-  }
+  await eraseInaccessibleLedgers(context, ledgerIds);
 
   const pagedQueries = [
     ...listQueries('user', store.userId),
@@ -77,7 +95,7 @@ export async function pullAccount(context: SyncContext): Promise<RemoteQuery[]> 
     await applyResults(context, serverResults);
     // A new phone restores the account before it takes over as the active one.
     const recordQueries = isRestore || isActiveDevice(context) ? await pullRecords(context, isRestore) : [];
-    return isActiveDevice(context) ? [...serverQueries, ...recordQueries] : serverQueries;
+    return [...serverQueries, ...(isActiveDevice(context) ? recordQueries : await pullJoinedLedgers(context))];
   } catch (error) {
     if (hasRemoteErrorCode(error, 'denied')) await assertSignedIn(context);
     throw error;

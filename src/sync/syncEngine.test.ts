@@ -4,6 +4,7 @@ import { TEST_NOW, TEST_PRO_ENTITLEMENT, TEST_USER_ID } from '@safi/core/testing
 
 import {
   buildServerRecord,
+  buildSharedLedger,
   buildTransactionChange,
   createTestPhone,
   createTestServer,
@@ -131,6 +132,30 @@ describe('a free account whose active phone is another one', () => {
 
     expect(listTransactionIds(phone.store)).toEqual(['coffee']);
     expect(phone.getStatus().isActiveDevice).toBe(false);
+  });
+
+  test.each<[string, [string, string], string[]]>([
+    ['receives the transactions of a joined ledger', ['user2', TEST_USER_ID], ['rent']],
+    ['does not receive the transactions of its own shared ledger', [TEST_USER_ID, 'user2'], []],
+  ])('%s', async (_, memberIds, expectedIds) => {
+    const server = createTestServer([buildEntitlement(), buildSharedLedger(memberIds)]);
+    const phone = await startTestPhone(server, 'phoneA');
+    await phone.store.setActiveLedger('household');
+
+    server.writeRecords([buildServerRecord(buildTransactionChange({ id: 'rent', ledgerId: 'household' }))]);
+    await flushPromises();
+
+    expect(listTransactionIds(phone.store)).toEqual(expectedIds);
+  });
+
+  test('erases a joined ledger on removal', async () => {
+    const server = createTestServer([buildEntitlement(), buildSharedLedger(['user2', TEST_USER_ID])]);
+    const phone = await startTestPhone(server, 'phoneA');
+
+    server.writeRecords([buildSharedLedger(['user2'])]);
+    await flushPromises();
+
+    expect(phone.store.replica.listLedgerIds()).not.toContain('household');
   });
 
   test('still uploads its outbox', async () => {

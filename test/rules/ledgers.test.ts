@@ -26,6 +26,7 @@ describe('membership', () => {
   test.each([
     { memberIds: ['owner', 'member', 'otherUser'] },
     { memberIds: ['owner'] },
+    { memberNames: [{ userId: 'member', displayName: 'Omar' }] },
     { ownerId: 'member' },
     { isShared: false },
     { deleted: true },

@@ -1,6 +1,6 @@
 import type { RecordChange } from '@safi/core/records';
 import { createInviteUrl, parseInviteCode } from '@safi/core/sharedLedgers';
-import { buildTestBudget, buildTestWallet, TEST_USER_ID } from '@safi/core/testing';
+import { buildTestBudget, buildTestRate, buildTestWallet, TEST_USER_ID } from '@safi/core/testing';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createSharedLedger } from '../../../dev/fixtures/sharedLedger';
@@ -148,6 +148,15 @@ describe('a member', () => {
     await writeOnServer(buildTransactionChange({ ledgerId, createdBy: 'salma' }));
 
     expect(screen.getByText(/By Salma/)).toBeOnTheScreen();
+  });
+
+  test("applies the owner's new rate to their own transaction", async () => {
+    const { writeOnServer, getServerData, ledgerId } = await renderLedger('member');
+    await writeOnServer(buildTransactionChange({ ledgerId, currency: 'USD' }));
+
+    await writeOnServer({ collection: 'rates', record: buildTestRate({ ledgerId, createdBy: 'salma' }) });
+
+    expect((await getServerData(ledgerId)).transactions).toMatchObject([{ records: [{ fxRate: '50' }] }]);
   });
 
   test('is taken from an open form to a notice on removal', async () => {

@@ -6,6 +6,7 @@ export const sharedLedger: ArabicMessages<typeof english> = {
   tool: 'المشاركة',
   settingsHint: 'تابع المصروفات مع العائلة أو الأصدقاء',
   personal: 'الدفتر الشخصي',
+  personalOnly: 'لدفترك الشخصي فقط',
   personalHint: 'لك وحدك',
   memberCount: {
     zero: 'لا أعضاء',

@@ -6,19 +6,22 @@ import { CountBadge, ListCard, ListRow } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useNow } from '../../../session';
-import { usePersonalAccountData } from '../../../storage';
+import { useAccountData, usePersonalAccountData } from '../../../storage';
 
-function InboxLink({ count, ...rowProps }: { title: string; subtitle: string; count: number }): ReactNode {
+function InboxLink({ title, subtitle, count }: { title: string; subtitle: string; count: number }): ReactNode {
+  const { t } = useTranslation();
+  const { isShared } = useAccountData().ledger;
   const navigation = useAppNavigation();
   return (
     <ListCard>
       <ListRow
         icon={Inbox}
         tint="blue"
+        title={title}
+        subtitle={isShared ? t('sharedLedger.personalOnly') : subtitle}
         trailing={<CountBadge count={count} />}
         hasChevron
         onPress={() => navigation.navigate('ReviewInbox')}
-        {...rowProps}
       />
     </ListCard>
   );

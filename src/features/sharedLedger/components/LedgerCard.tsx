@@ -1,4 +1,5 @@
 import type { Ledger } from '@safi/core/records';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -50,6 +51,7 @@ export function LedgerCard({ ledger, spentMinor, periodLabel, isActive, onPress 
         <Text variant="caption" color="onPrimary" className="flex-1">
           {t('sharedLedger.memberCount', { count: ledger.memberIds.length })}
         </Text>
+        {onPress && <Icon icon={ChevronRight} color="onPrimary" />}
       </View>
     </GradientCard>
   );

@@ -1,15 +1,15 @@
 import { StackActions } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 
 import { dismissToast } from '../../../components/overlays/toastStore';
 import { navigationRef } from '../../../navigation/navigationRef';
 import { useAccountData, useRecordStore } from '../../../storage';
 import { useSaveJoinedLedgerNames } from '../hooks/useJoinedLedgerNames';
+import { RateCompletionTask } from './RateCompletionTask';
 
 /** Closes whatever belongs to the previous ledger when the active one changes. */
-export function SharedLedgerTasks(): ReactNode {
+function useLedgerChangeCleanup(): void {
   const { state, getLedgerData } = useRecordStore();
-  useSaveJoinedLedgerNames(useAccountData().ledgers);
 
   useEffect(
     () =>
@@ -23,5 +23,12 @@ export function SharedLedgerTasks(): ReactNode {
       }),
     [state, getLedgerData],
   );
-  return null;
+}
+
+export function SharedLedgerTasks(): ReactNode {
+  const { ledgers, profile } = useAccountData();
+  const joinedLedgers = useMemo(() => ledgers.filter(({ ownerId }) => ownerId !== profile.id), [ledgers, profile.id]);
+  useSaveJoinedLedgerNames(joinedLedgers);
+  useLedgerChangeCleanup();
+  return joinedLedgers.map(({ id }) => <RateCompletionTask key={id} ledgerId={id} />);
 }

@@ -22,14 +22,13 @@ export function useJoinedLedgerNames(): JoinedLedgerNames {
   };
 }
 
-export function useSaveJoinedLedgerNames(ledgers: readonly Ledger[]): void {
-  const { userId } = useRecordStore();
-  const { updateValue } = useLocalValue(joinedLedgerNames, userId);
+export function useSaveJoinedLedgerNames(joinedLedgers: readonly Ledger[]): void {
+  const { updateValue } = useLocalValue(joinedLedgerNames, useRecordStore().userId);
 
   useEffect(() => {
-    const entries = ledgers.filter(({ ownerId }) => ownerId !== userId).map(({ id, name }) => [id, name] as const);
+    if (joinedLedgers.length === 0) return;
+    const currentNames = Object.fromEntries(joinedLedgers.map(({ id, name }) => [id, name]));
     // A failed write costs only the notice, and the next start repeats it.
-    if (entries.length > 0)
-      updateValue((names) => ({ ...names, ...Object.fromEntries(entries) })).catch(() => undefined);
-  }, [ledgers, userId, updateValue]);
+    updateValue((names) => ({ ...names, ...currentNames })).catch(() => undefined);
+  }, [joinedLedgers, updateValue]);
 }

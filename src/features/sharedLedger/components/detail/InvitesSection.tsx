@@ -22,6 +22,7 @@ export function InvitesSection({ ledger }: { ledger: Ledger }): ReactNode {
   const { data, isLoading, isError, refetch } = useInvites(ledger, isOnline);
   const [isInviting, setIsInviting] = useState(false);
   const disabledReason = findDisabledReason(ledger, isOnline);
+  const startInvite = isUnlocked ? () => setIsInviting(true) : openPro;
   const reloadInvites = (): Promise<unknown> => refetch();
 
   return (
@@ -42,9 +43,8 @@ export function InvitesSection({ ledger }: { ledger: Ledger }): ReactNode {
           title={t('sharedLedger.invite.action')}
           subtitle={t(disabledReason ?? 'sharedLedger.invite.actionHint')}
           trailing={!isUnlocked && <ProPill />}
-          hasChevron
-          isDisabled={disabledReason !== undefined}
-          onPress={isUnlocked ? () => setIsInviting(true) : openPro}
+          hasChevron={!disabledReason}
+          onPress={disabledReason ? undefined : startInvite}
         />
         {isLoading && <Skeleton className="m-3.5 h-8" />}
         {data?.invites.map((invite) => (
