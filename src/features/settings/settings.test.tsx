@@ -52,7 +52,7 @@ test('saves the month start on the ledger', async () => {
   const { getServerData } = await renderApp({ route });
 
   await pressText(t('settings.money.monthStart'));
-  await pressText(t('common.fields.monthStartDay', { day: 5 }));
+  await pressText('5');
   await pressText(t('common.actions.save'));
 
   expect((await getServerData()).ledger.monthStartDay).toBe(5);
