@@ -1,10 +1,10 @@
+import { listUnpaidBills, sumBills } from '@safi/core/bills';
 import { planBudget } from '@safi/core/budgets';
-import { addDays, countDaysBetween, getDayOfMonth, getPeriod, type LocalDate } from '@safi/core/calendar';
+import { countDaysBetween, getPeriod, type LocalDate } from '@safi/core/calendar';
 import { getRangeTotals } from '@safi/core/ledger';
-import { sumBy } from '@safi/core/lists';
 import type { AccountData, RecordChange } from '@safi/core/records';
 
-import { MONTHLY_TRANSACTIONS, PAYDAY } from '../data/monthlyTransactions';
+import { PAYDAY } from '../data/monthlyTransactions';
 import { roundDown, roundUp } from '../rounding';
 import type { SeedContext } from '../seedContext';
 
@@ -22,20 +22,12 @@ function planLimits(data: AccountData, startDate: LocalDate, limits: Limits): Re
   );
 }
 
-function sumUpcomingBills(today: LocalDate, futureDayCount: number): number {
-  const daysOfMonth = Array.from({ length: futureDayCount }, (_, index) => getDayOfMonth(addDays(today, index + 1)));
-  const bills = Object.values(MONTHLY_TRANSACTIONS).filter(
-    ({ type, dayOfMonth }) => type !== 'income' && daysOfMonth.includes(dayOfMonth),
-  );
-  return sumBy(bills, ({ amountMinor }) => amountMinor);
-}
-
 /** The current limits follow the spending so far, so that on any day food is over, transport warns and groceries is ok. */
 export function seedBudgets({ data, periods, today }: SeedContext): RecordChange[] {
   const period = getPeriod(today, PAYDAY);
   const { spentMinor, spentByCategory } = getRangeTotals(data, period, 'budget');
   const futureDayCount = countDaysBetween(today, period.endDate);
-  const remainingMinor = sumUpcomingBills(today, futureDayCount) + (futureDayCount + 1) * MIN_SAFE_TO_SPEND_MINOR;
+  const remainingMinor = sumBills(listUnpaidBills(data, period)) + (futureDayCount + 1) * MIN_SAFE_TO_SPEND_MINOR;
   return [
     ...planLimits(data, periods[0]?.startDate ?? today, INITIAL_LIMITS),
     ...planLimits(data, period.startDate, {

@@ -9,6 +9,7 @@ import { seedPendingTexts } from './pendingTexts';
 import { acceptConfidentTexts, acceptFlaggedTexts, seedReceivedTexts } from './postedTexts';
 import { seedPriceRise } from './priceRise';
 import { seedPurchases } from './purchases';
+import { seedInstallmentPayments, seedInstallmentPlan, seedRecurringRules } from './recurring';
 import { seedStreak } from './streak';
 import { seedWallets } from './wallets';
 
@@ -18,6 +19,9 @@ export const SEED_STEPS: readonly SeedStep[] = [
   seedWallets,
   seedAssets,
   seedMonthlyTransactions,
+  seedRecurringRules,
+  seedInstallmentPlan,
+  seedInstallmentPayments,
   seedPriceRise,
   seedPurchases,
   seedOneOffTransactions,
