@@ -2,16 +2,16 @@ import { useState, type ReactNode } from 'react';
 
 import { ListRow, PickerSheet, type PickerOption } from '../../../components';
 import type { ListRowProps } from '../../../components/cards/ListRow';
+import { useFormatter } from '../../../i18n';
 
-interface PickerRowProps<Value extends string | number> extends Pick<
-  ListRowProps,
-  'title' | 'subtitle' | 'icon' | 'tint'
-> {
+interface PickerRowProps<Value extends string | number> extends Pick<ListRowProps, 'title' | 'icon' | 'tint'> {
   options: readonly PickerOption<Value>[];
   value: Value;
   onSelect: (value: Value) => unknown;
   /** Shown under the title of the sheet. */
   hint?: string;
+  /** Shown in the row, after the current choice. */
+  note?: string;
   isReadOnly?: boolean;
 }
 
@@ -21,14 +21,16 @@ export function PickerRow<Value extends string | number>({
   value,
   onSelect,
   hint,
+  note,
   isReadOnly,
   ...rowProps
 }: PickerRowProps<Value>): ReactNode {
+  const { formatDetails } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <ListRow
-        value={options.find((option) => option.value === value)?.label}
+        subtitle={formatDetails(options.find((option) => option.value === value)?.label, note)}
         hasChevron={!isReadOnly}
         onPress={isReadOnly ? undefined : () => setIsOpen(true)}
         {...rowProps}

@@ -22,7 +22,7 @@ export function CurrencyRow(): ReactNode {
         icon={Coins}
         tint="green"
         title={t('settings.currency.title')}
-        subtitle={!canChange && t('settings.currency.fixed')}
+        note={canChange ? undefined : t('settings.currency.fixed')}
         hint={t('settings.currency.hint')}
         options={options}
         value={currency}
