@@ -21,7 +21,7 @@ test('a generated change does not restore a deleted record', () => {
 });
 
 test('an invalid record is refused', () => {
-  expect(() => applyChange({ ...change, record: { id: '' } }, undefined, author)).toThrow('too_small');
+  expect(() => applyChange({ ...change, record: { id: '' } }, undefined, author)).toThrow('invalid_format');
 });
 
 test('deviceId breaks a tie in updatedAt', () => {
