@@ -5,9 +5,10 @@ import { listOccurrences } from './listOccurrences';
 
 /** Income and transfers between own wallets are not bills. */
 function listOpenExpenses(data: AccountData, range: DateRange): BillOccurrence[] {
-  return listOccurrences(data, range).filter(
-    ({ isOpen, direction, isOwnTransfer }) => isOpen && direction === 'debit' && !isOwnTransfer,
-  );
+  return listOccurrences(data, range).flatMap((occurrence) => {
+    const { kind, isOpen, direction, isOwnTransfer } = occurrence;
+    return isOpen && direction === 'debit' && !isOwnTransfer && kind !== 'circlePayout' ? { ...occurrence, kind } : [];
+  });
 }
 
 export const BILL_SOURCES: readonly BillSource[] = [listOpenExpenses];

@@ -1,5 +1,4 @@
 export * from './commitment';
-export * from './installmentHoldings';
 export * from './installmentProgress';
 export * from './planInstallments';
 export * from './splitIntoPayments';

@@ -1,5 +1,5 @@
-import { listInstallmentHoldings } from '../installments';
 import type { NetWorthPart } from './holding';
+import { listInstallmentHoldings } from './installmentHoldings';
 import { createWalletPart } from './walletParts';
 
 /** Net worth is the sum of these parts. The breakdown shows them in this order. */

@@ -1,4 +1,4 @@
-import { getDayOfMonth, getLocalDate, type Instant, type LocalDate } from '../calendar';
+import { getLocalDate, type Instant, type LocalDate } from '../calendar';
 import {
   findInPartitions,
   MAX_SKIPPED_DATE_COUNT,
@@ -6,7 +6,7 @@ import {
   type RecordChange,
   type RecurringRule,
 } from '../records';
-import { getNextDueDate } from '../schedule';
+import { getNextDueDate, resolveAnchorDay } from '../schedule';
 import { buildRuleTransaction } from './planPostings';
 import { canMakeRecurring, type RuleInput } from './proposeRule';
 import { findRule, isScheduledDate } from './ruleOccurrences';
@@ -31,12 +31,17 @@ export function toRuleInput(data: AccountData, rule: RecurringRule, today: Local
 
 /** Creates or edits a rule. Transactions that are already posted stay as they are. */
 export function planSaveRule(data: AccountData, ruleId: string, input: RuleInput, now: Instant): RecordChange[] {
-  const { name, template, frequency, interval, nextDate, anchorDay = getDayOfMonth(nextDate) } = input;
+  const { name, template, frequency, interval, nextDate } = input;
   if (template.counterpartWalletId === template.walletId)
     throw new RangeError('counterpartWalletId must differ from walletId');
   const rule = findRule(data, ruleId);
   const skippedDates = rule?.skippedDates.filter((date) => date > nextDate) ?? [];
-  const fields = { ...input, startDate: nextDate, anchorDay, skippedDates };
+  const fields = {
+    ...input,
+    startDate: nextDate,
+    anchorDay: resolveAnchorDay(nextDate, input.anchorDay),
+    skippedDates,
+  };
   if (!rule) {
     const record = { ...fields, id: ruleId, ledgerId: data.ledger.id, status: 'active' as const, editedAt: now };
     return [{ collection: 'recurringRules', record }];

@@ -1,4 +1,4 @@
-import { addDays, addMonths, countDaysBetween, type DateRange, type LocalDate } from '../calendar';
+import { addDays, addMonths, countDaysBetween, getDayOfMonth, type DateRange, type LocalDate } from '../calendar';
 import type { Frequency } from '../records';
 
 export interface Schedule {
@@ -12,6 +12,11 @@ export interface Schedule {
 }
 
 const MAX_DAY_COUNTS: Record<Frequency, number> = { weekly: 7, monthly: 31, yearly: 366 };
+
+/** Returns `anchorDay` where it gives `date`, as 31 gives 28 February, and otherwise the day of `date`. */
+export function resolveAnchorDay(date: LocalDate, anchorDay = getDayOfMonth(date)): number {
+  return addMonths(date, 0, anchorDay) === date ? anchorDay : getDayOfMonth(date);
+}
 
 /** `index` 0 is `startDate`. Each date is computed from `startDate`, so a short month does not shift later ones. */
 export function getDueDate({ frequency, interval, startDate, anchorDay }: Schedule, index: number): LocalDate {

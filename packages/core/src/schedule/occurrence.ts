@@ -7,7 +7,10 @@ export const MAX_TOLERANCE_DAY_COUNT = 7;
 
 /** One due date of a rule, an installment plan or a circle, with the payment that is expected on it. */
 export interface Occurrence
-  extends BillOccurrence, Pick<Transaction, 'direction' | 'counterpartWalletId' | 'isOwnTransfer' | 'merchant'> {
+  extends
+    Omit<BillOccurrence, 'kind'>,
+    Pick<Transaction, 'direction' | 'counterpartWalletId' | 'isOwnTransfer' | 'merchant'> {
+  kind: BillOccurrence['kind'] | 'circlePayout';
   /** Absent when any wallet can pay it. */
   walletId?: string;
   /** False once it is paid, or when no payment is expected any more. */

@@ -1,5 +1,5 @@
 import type { Bill } from '../bills';
-import { DAY_MS, getDayOfMonth, getLocalDate } from '../calendar';
+import { addMonths, DAY_MS, getDayOfMonth, getLocalDate } from '../calendar';
 import { planNewAccount, type NewAccount } from '../ledger';
 import {
   createMemoryAccount,
@@ -66,6 +66,17 @@ export function buildTestTransaction(overrides: Partial<Transaction> = {}): Draf
     source: 'manual',
     ...overrides,
   };
+}
+
+/** One charge a month by Shahid for each of `amountsMinor`. The last is on 10 January 2027. */
+export function buildMonthlyCharges(
+  amountsMinor: readonly number[],
+  overrides: Partial<Transaction> = {},
+): Draft<Transaction>[] {
+  return amountsMinor.map((amountMinor, index) => {
+    const localDate = addMonths('2027-01-10', index + 1 - amountsMinor.length);
+    return buildTestTransaction({ merchant: 'Shahid', amountMinor, localDate, ...overrides });
+  });
 }
 
 /** The user's rate of EGP 50 for one USD on 1 January 2027. */

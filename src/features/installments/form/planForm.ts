@@ -1,4 +1,4 @@
-import { addMonths, getDayOfMonth, type LocalDate } from '@safi/core/calendar';
+import { addMonths, type LocalDate } from '@safi/core/calendar';
 import { getInstallmentDate } from '@safi/core/installments';
 import { listPaymentWallets } from '@safi/core/ledger';
 import { formatDecimal } from '@safi/core/money';
@@ -12,6 +12,7 @@ import {
   type Draft,
   type InstallmentPlan,
 } from '@safi/core/records';
+import { resolveAnchorDay } from '@safi/core/schedule';
 import { normalizeDigits } from '@safi/core/text';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
@@ -106,8 +107,7 @@ export function createPlanFormSchema(
       message: toErrorMessage('installments.errors.priorPaymentCount'),
     })
     .transform(({ principal, fee = 0, dueDate, ...fields }) => {
-      const anchorDay =
-        initial && dueDate === toPlanValues(initial).dueDate ? initial.anchorDay : getDayOfMonth(dueDate);
+      const anchorDay = resolveAnchorDay(dueDate, initial?.anchorDay);
       const startDate = addMonths(dueDate, -fields.priorPaymentCount, anchorDay);
       return {
         ...fields,

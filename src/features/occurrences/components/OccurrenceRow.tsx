@@ -49,7 +49,12 @@ export function OccurrenceRow({ occurrence, state, ...rowProps }: OccurrenceRowP
       title={formatDay(dueDate, 'long')}
       trailing={
         state !== 'skipped' && (
-          <MoneyText amountMinor={amountMinor} currency={currency} color={isSettled ? 'secondary' : 'foreground'} />
+          <MoneyText
+            testID="occurrenceAmount"
+            amountMinor={amountMinor}
+            currency={currency}
+            color={isSettled ? 'secondary' : 'foreground'}
+          />
         )
       }
       {...rowProps}

@@ -1,14 +1,14 @@
 import { addDays } from '@safi/core/calendar';
 import { frequencySchema, MAX_RULE_INTERVAL } from '@safi/core/records';
 import type { RuleInput } from '@safi/core/recurring';
-import { listNextDueDates } from '@safi/core/schedule';
+import { listNextDueDates, resolveAnchorDay } from '@safi/core/schedule';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { DateTimeField, SegmentedField, SelectField } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useToday } from '../../../session';
-import { getAnchorDay, type RuleForm } from './ruleForm';
+import type { RuleForm } from './ruleForm';
 
 const PREVIEW_DATE_COUNT = 3;
 const INTERVALS = Array.from({ length: MAX_RULE_INTERVAL }, (_, index) => index + 1);
@@ -20,7 +20,12 @@ export function ScheduleFields({ form: { control }, initial }: { form: RuleForm;
   const [frequency, interval, nextDate] = useWatch({ control, name: ['frequency', 'interval', 'nextDate'] });
 
   function formatLaterDates(): string {
-    const schedule = { frequency, interval, startDate: nextDate, anchorDay: getAnchorDay(initial, nextDate) };
+    const schedule = {
+      frequency,
+      interval,
+      startDate: nextDate,
+      anchorDay: resolveAnchorDay(nextDate, initial?.anchorDay),
+    };
     const dates = listNextDueDates(schedule, addDays(nextDate, 1), PREVIEW_DATE_COUNT);
     return t('recurring.form.laterDates', { dates: formatDetails(...dates.map((date) => formatDate(date, 'short'))) });
   }

@@ -58,11 +58,6 @@ export function toRuleValues({ name, template, frequency, interval, nextDate }: 
   return { kind, name, amount, currency, categoryId, walletId, counterpartWalletId, frequency, interval, nextDate };
 }
 
-/** An unchanged date keeps its anchor day, so a rule for the 31st stays so when it is edited in February. */
-export function getAnchorDay(initial: RuleInput | undefined, nextDate: LocalDate): number | undefined {
-  return nextDate === initial?.nextDate ? initial.anchorDay : undefined;
-}
-
 /** The output keeps the fields of `initial` that the form does not show. */
 export function createRuleFormSchema(
   currency: string,
@@ -94,7 +89,7 @@ export function createRuleFormSchema(
       frequency,
       interval,
       nextDate,
-      anchorDay: getAnchorDay(initial, nextDate),
+      anchorDay: initial?.anchorDay,
       template: {
         ...initial?.template,
         ...fields,

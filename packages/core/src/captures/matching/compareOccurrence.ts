@@ -5,7 +5,12 @@ import { MAX_TOLERANCE_DAY_COUNT, type Occurrence } from '../../schedule';
 import { hasKnownCategory, type Certainty } from './findRecordedTransaction';
 
 /** A bill or a salary varies; an installment or a contribution differs only by rounding or a small charge. */
-const NEAR_DEVIATIONS: Record<Occurrence['kind'], number> = { rule: 0.1, installment: 0.02, circle: 0.02 };
+const NEAR_DEVIATIONS: Record<Occurrence['kind'], number> = {
+  rule: 0.1,
+  installment: 0.02,
+  circle: 0.02,
+  circlePayout: 0.02,
+};
 /** Up to this deviation, a rule's payment to its own payee is suggested. */
 export const MAX_DEVIATION = 0.5;
 /** A text with no name or category must be this close to the due date to be certain. */
@@ -45,6 +50,7 @@ function compareOwnTransfer(
 /** Without a payee or a distinctive category, an equal amount is the only evidence. */
 function compareEqualAmount(stated: Draft<Transaction>, occurrence: Occurrence): Certainty {
   if (hasKnownCategory(stated) && stated.categoryId !== occurrence.categoryId) return 'none';
+  if (occurrence.kind === 'circlePayout') return 'certain';
   const isPaidToPerson = occurrence.kind === 'circle' || occurrence.categoryId === 'housing';
   const isTransfer = stated.type === 'transfer';
   const isUnnamedAndTimely =

@@ -1,8 +1,8 @@
+import { listInstallmentProgress, type Installment } from '../installments';
 import { sumBy } from '../lists';
-import type { Holding } from '../netWorth/holding';
 import type { AccountData } from '../records';
 import { getMoneyValuation, type Cutoff } from '../wallets';
-import { listInstallmentProgress, type Installment } from './installmentProgress';
+import type { Holding } from './holding';
 
 function isOwedAt({ isPaid, payment }: Installment, { instant }: Cutoff): boolean {
   return payment ? payment.occurredAt > instant : !isPaid;
