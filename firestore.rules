@@ -642,5 +642,25 @@ service cloud.firestore {
       allow create, update: if canWriteLedgerRecord(ledgerId, 'installmentPlans', recordId, false)
         && isValidInstallmentPlans(request.resource.data);
     }
+
+    function isValidTrips(value) {
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId name startDate endDate currency syncedAt".split(" "))
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
+        && value.deleted is bool
+        && value.ledgerId.matches("^[^/]{1,200}$")
+        && value.name.matches("(?s:.){1,120}")
+        && value.startDate.matches("^\\d{4}-\\d{2}-\\d{2}$")
+        && value.endDate.matches("^\\d{4}-\\d{2}-\\d{2}$")
+        && value.currency.matches("^[A-Z]{3}$");
+    }
+
+    match /ledgers/{ledgerId}/trips/{recordId} {
+      allow read: if isLedgerMember(ledgerId);
+      allow create, update: if canWriteLedgerRecord(ledgerId, 'trips', recordId, true)
+        && isValidTrips(request.resource.data);
+    }
   }
 }

@@ -15,7 +15,7 @@ const JOURNAL_PREFIX = 'journal/';
  * Calls must not overlap.
  */
 export interface LocalDatabase {
-  cache: Pick<RecordCache, 'findRecord' | 'getAccountData' | 'listLedgerIds'>;
+  cache: Pick<RecordCache, 'findRecord' | 'getAccountData' | 'listLedgerIds' | 'listRecords'>;
   outbox: Pick<RecordQueue, 'getSize' | 'hasRecord' | 'listRecords'>;
   unreadableKeys: readonly string[];
   /** Atomic, and durable once it resolves. */

@@ -118,6 +118,7 @@ export async function openRecordStore(services: RecordStoreServices, userId: str
     state,
     commitChanges: (input) => enqueueWrite(() => commitChanges(input, state.getState().data)),
     commitPersonalChanges: (input) => enqueueWrite(() => commitChanges(input, state.getState().personalData)),
+    listRecords: database.cache.listRecords,
     isRecordUnsynced: database.outbox.hasRecord,
     hasUnsyncedRecords: (ledgerId) =>
       database.outbox.listRecords().some(({ record }) => 'ledgerId' in record && record.ledgerId === ledgerId),

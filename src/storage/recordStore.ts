@@ -47,6 +47,8 @@ export interface RecordStore {
   commitChanges: (input: CommitInput) => Promise<void>;
   /** Like `commitChanges`, but a function receives the personal ledger whichever ledger is active. */
   commitPersonalChanges: (input: CommitInput) => Promise<void>;
+  /** Every record of every ledger on this device, deleted ones included. */
+  listRecords: () => StoredRecord[];
   isRecordUnsynced: (address: RecordAddress) => boolean;
   hasUnsyncedRecords: (ledgerId: string) => boolean;
   /** Reads a ledger without activating it. The result keeps its identity until the ledger changes. */

@@ -11,6 +11,7 @@ import { ledgerSchema } from './schemas/ledger';
 import { activeDaySchema, profileSchema } from './schemas/profile';
 import { recurringRuleSchema, subscriptionDismissalSchema } from './schemas/recurring';
 import { transactionSchema } from './schemas/transaction';
+import { tripSchema } from './schemas/trip';
 import { rateSchema, walletSchema } from './schemas/wallet';
 
 export interface CollectionDefinition {
@@ -47,6 +48,7 @@ export const COLLECTIONS = {
   recurringRules: { schema: recurringRuleSchema, scope: 'ledger' },
   subscriptionDismissals: { schema: subscriptionDismissalSchema, scope: 'ledger' },
   installmentPlans: { schema: installmentPlanSchema, scope: 'ledger' },
+  trips: { schema: tripSchema, scope: 'ledger', requiresPro: true },
 } as const satisfies Record<string, CollectionDefinition>;
 
 export type CollectionName = keyof typeof COLLECTIONS;

@@ -19,4 +19,5 @@ export * from './schemas/parsedAlert';
 export * from './schemas/profile';
 export * from './schemas/recurring';
 export * from './schemas/transaction';
+export * from './schemas/trip';
 export * from './schemas/wallet';

@@ -16,6 +16,8 @@ export type RecordChange = {
     record: Draft<RecordOf<Name>>;
     /** No user action caused it: it gets the lowest possible `updatedAt` and never restores a deleted record. */
     isGenerated?: boolean;
+    /** The time of an earlier edit that this change repeats, as from a backup. Default: the time of the commit. */
+    updatedAt?: Instant;
   };
 }[CollectionName];
 
@@ -40,7 +42,7 @@ export function applyChange(
   const record = COLLECTIONS[change.collection].schema.parse({
     ...change.record,
     createdBy: existingRecord?.createdBy ?? author.userId,
-    updatedAt: change.isGenerated ? minimumUpdatedAt : Math.max(author.now, minimumUpdatedAt),
+    updatedAt: change.isGenerated ? minimumUpdatedAt : Math.max(change.updatedAt ?? author.now, minimumUpdatedAt),
     deviceId: author.deviceId,
     deleted: change.record.deleted ?? false,
   });
