@@ -353,6 +353,23 @@ service cloud.firestore {
         && isValidSenderFormats(request.resource.data);
     }
 
+    function isValidNormalMerchants(value) {
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted merchantKey name syncedAt".split(" "))
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
+        && value.deleted is bool
+        && value.merchantKey.matches("(?s:.){1,120}")
+        && value.name.matches("(?s:.){1,120}");
+    }
+
+    match /users/{userId}/normalMerchants/{recordId} {
+      allow read: if isUser(userId);
+      allow create, update: if canWriteUserRecord(userId, recordId, false)
+        && isValidNormalMerchants(request.resource.data);
+    }
+
     function isValidActiveDays(value) {
       return value.keys().hasOnly("id createdBy updatedAt deviceId deleted syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")

@@ -6,7 +6,7 @@ import { categorySchema } from './schemas/category';
 import { entitlementSchema } from './schemas/entitlement';
 import { installmentPlanSchema } from './schemas/installmentPlan';
 import { intakeStatusSchema } from './schemas/intakeStatus';
-import { merchantRuleSchema, senderFormatSchema } from './schemas/learning';
+import { merchantRuleSchema, normalMerchantSchema, senderFormatSchema } from './schemas/learning';
 import { ledgerSchema } from './schemas/ledger';
 import { activeDaySchema, profileSchema } from './schemas/profile';
 import { recurringRuleSchema, subscriptionDismissalSchema } from './schemas/recurring';
@@ -38,6 +38,7 @@ export const COLLECTIONS = {
   captures: { schema: captureSchema, scope: 'user' },
   merchantRules: { schema: merchantRuleSchema, scope: 'user' },
   senderFormats: { schema: senderFormatSchema, scope: 'user' },
+  normalMerchants: { schema: normalMerchantSchema, scope: 'user' },
   activeDays: { schema: activeDaySchema, scope: 'user' },
 
   wallets: { schema: walletSchema, scope: 'ledger' },

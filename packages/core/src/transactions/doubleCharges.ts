@@ -3,20 +3,21 @@ import { getMovementKind, getPartitionsInRange, getTransactionsInRange } from '.
 import { groupBy } from '../lists';
 import { getMerchantKey } from '../merchants';
 import { memoizeByPartition, type AccountData, type MonthPartition, type Transaction } from '../records';
+import { isNormalMerchant } from './normalMerchants';
 import { getUnrefundedAmount } from './refunds';
 
 const DOUBLE_CHARGE_WINDOW_MS = DAY_MS;
 /** 24 hours reach back two dates across a day that daylight saving shortens. */
 const LOOKBACK_DAY_COUNT = 2;
 
-type TransactionData = Pick<AccountData, 'transactions'>;
+type TransactionData = Pick<AccountData, 'transactions' | 'normalMerchants'>;
 
 export interface DoubleCharge {
   original: Transaction;
   duplicate: Transaction;
 }
 
-const groupByAmount = memoizeByPartition(({ records }: MonthPartition<Transaction>) =>
+export const groupByAmount = memoizeByPartition(({ records }: MonthPartition<Transaction>) =>
   groupBy(records, ({ amountMinor }) => amountMinor),
 );
 
@@ -27,7 +28,7 @@ function occursWithinWindow({ original, duplicate }: DoubleCharge): boolean {
 }
 
 /** Returns undefined for a transaction that is not a payment to a named merchant. */
-function getChargeKey(transaction: Transaction): string | undefined {
+export function getChargeKey(transaction: Transaction): string | undefined {
   const merchantKey = getMerchantKey(transaction.merchant ?? '');
   if (merchantKey === '' || getMovementKind(transaction) !== 'spending') return undefined;
   return `${transaction.currency} ${merchantKey}`;
@@ -35,10 +36,11 @@ function getChargeKey(transaction: Transaction): string | undefined {
 
 /**
  * Returns the pair in which `duplicate` repeats the merchant and amount of a charge from the 24 hours before it.
- * A pair is left out once it is dismissed or either charge is refunded, and when both settle a plan or rule.
+ * A pair is left out once it is dismissed, its merchant is marked as normal or either charge is refunded,
+ * and when both settle a plan or rule.
  */
 export function findDoubleCharge(data: TransactionData, duplicate: Transaction): DoubleCharge | undefined {
-  if (duplicate.isDoubleChargeDismissed) return undefined;
+  if (duplicate.isDoubleChargeDismissed || isNormalMerchant(data, duplicate.merchant)) return undefined;
   const range = { startDate: addDays(duplicate.localDate, -LOOKBACK_DAY_COUNT), endDate: duplicate.localDate };
   const original = getPartitionsInRange(data, range)
     .flatMap((partition) => groupByAmount(partition).get(duplicate.amountMinor) ?? [])

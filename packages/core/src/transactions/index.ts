@@ -11,5 +11,7 @@ export * from './list/datePresets';
 export type { TransactionFilter } from './list/filter';
 export * from './list/selectTransactions';
 export * from './missingRate';
+export * from './normalMerchants';
+export * from './possibleRefunds';
 export * from './refunds';
 export * from './sources';

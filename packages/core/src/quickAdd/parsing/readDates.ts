@@ -106,9 +106,12 @@ function matchDate(tokens: readonly Token[], context: DateContext, hasOtherNumbe
   );
 }
 
-/** Produces the `date` and `time` tokens of one clause. Its only number stays an amount: "Netflix March 15". */
-export function readDates(clause: readonly Token[], context: DateContext): Token[] {
-  const hasOtherNumber = clause.filter(isNumber).length > 1;
+/**
+ * Produces the `date` and `time` tokens of one clause.
+ * With `needsAmount`, its only number stays an amount: "Netflix March 15".
+ */
+export function readDates(clause: readonly Token[], context: DateContext, needsAmount = true): Token[] {
+  const hasOtherNumber = !needsAmount || clause.filter(isNumber).length > 1;
   return mergeTokens(clause, (index) => {
     const tokens = clause.slice(index, index + 5);
     // After "to", a date is the name of a district or street: "taxi to 6 October".

@@ -31,3 +31,6 @@ export const senderFormatSchema = syncedRecordSchema.extend({
   direction: directionSchema,
 });
 export type SenderFormat = z.infer<typeof senderFormatSchema>;
+
+/** A merchant whose transactions the user does not want flagged. */
+export const normalMerchantSchema = syncedRecordSchema.extend({ merchantKey: nameSchema, name: nameSchema });

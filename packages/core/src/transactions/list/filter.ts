@@ -1,5 +1,6 @@
 import type { DateRange } from '../../calendar';
 import { getMovementKind, getTransactionEffect, type MovementKind, type TotalsScope } from '../../ledger';
+import { getMerchantKey } from '../../merchants';
 import { hasCategory } from './hasCategory';
 import { createSearchPredicates, type SearchData, type TransactionPredicate } from './search';
 
@@ -10,6 +11,8 @@ export interface TransactionFilter {
   walletId?: string;
   /** Matches splits and fees too. Totals then hold only this category's part of each transaction. */
   categoryId?: string;
+  /** Results of `getMerchantKey`, of which one must match. */
+  merchantKeys?: readonly string[];
   kind?: MovementKind;
   query?: string;
   transactionIds?: readonly string[];
@@ -19,7 +22,7 @@ export interface TransactionFilter {
 
 /** Returns a predicate for each field of `filter` except `range`, cheapest first. */
 export function createFilterPredicates(data: SearchData, filter: TransactionFilter): TransactionPredicate[] {
-  const { walletId, categoryId, kind, query = '', transactionIds, scope, isRateMissing } = filter;
+  const { walletId, categoryId, merchantKeys, kind, query = '', transactionIds, scope, isRateMissing } = filter;
   const predicates: TransactionPredicate[] = [];
   if (transactionIds) {
     const ids = new Set(transactionIds);
@@ -32,6 +35,7 @@ export function createFilterPredicates(data: SearchData, filter: TransactionFilt
     const categoryIds = new Set([categoryId]);
     predicates.push((transaction) => hasCategory(transaction, categoryIds));
   }
+  if (merchantKeys) predicates.push(({ merchant = '' }) => merchantKeys.includes(getMerchantKey(merchant)));
   if (scope === 'budget') predicates.push(({ isExcludedFromBudget }) => !isExcludedFromBudget);
   predicates.push(...createSearchPredicates(data, query));
   if (kind) predicates.push((transaction) => getMovementKind(transaction) === kind);

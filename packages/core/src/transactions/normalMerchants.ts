@@ -1,0 +1,15 @@
+import { getMerchantKey } from '../merchants';
+import { deriveId, type AccountData, type RecordChange } from '../records';
+
+export function isNormalMerchant(data: Pick<AccountData, 'normalMerchants'>, name = ''): boolean {
+  return data.normalMerchants.some(({ merchantKey }) => merchantKey === getMerchantKey(name));
+}
+
+/** Applies to every spelling of `name`. A name without a merchant key is never flagged, so it gives no change. */
+export function planSetMerchantNormal(name: string, isNormal: boolean): RecordChange[] {
+  const merchantKey = getMerchantKey(name);
+  if (merchantKey === '') return [];
+  return [
+    { collection: 'normalMerchants', record: { id: deriveId(merchantKey), merchantKey, name, deleted: !isNormal } },
+  ];
+}
