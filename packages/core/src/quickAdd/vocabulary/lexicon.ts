@@ -33,7 +33,7 @@ const NUMERIC_PHRASES: Record<NumericRole, Record<number, TermList>> = {
 /** "saudi riyal|riyals" in the vocabulary of bank texts. */
 const LAST_WORD_ALTERNATIVE = /(\w+) (\w+)\|(\w+)/g;
 
-function getPhraseKey(phrase: string): string {
+export function getPhraseKey(phrase: string): string {
   return splitWords(phrase)
     .map(({ text }) => text)
     .join(' ');

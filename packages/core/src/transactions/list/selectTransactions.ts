@@ -17,6 +17,8 @@ export interface FilterResult {
   transactionCount: number;
   /** Returns the newest whole days that hold at least `rowCount` transactions, or every day. */
   listDays: (rowCount: number) => TransactionDay[];
+  /** Newest first. */
+  listTransactions: () => Transaction[];
   /** Visits every match, so on a long history it costs more than the rows do. */
   getTotals: () => FilteredTotals;
 }
@@ -95,6 +97,7 @@ export function createTransactionSelector(
     return {
       transactionCount: sumBy(months, (matches) => matches.length),
       listDays: (rowCount) => listDays(months, rowCount),
+      listTransactions: () => months.flat(),
       getTotals: () => getTotals(months),
     };
   };
