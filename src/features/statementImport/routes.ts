@@ -1,8 +1,9 @@
 import type { LocalFile } from '../../services/files';
+import { ImportScreen } from './screens/ImportScreen';
 
 export type StatementImportParamList = {
-  /** `file` is a statement that another app shared. */
+  /** `file` is a statement that the user picked, or that another app shared. */
   Import: { file?: LocalFile } | undefined;
 };
 
-export const statementImportScreens = {};
+export const statementImportScreens = { Import: ImportScreen };

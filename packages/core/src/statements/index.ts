@@ -1,7 +1,9 @@
 export * from './errors';
+export * from './listImports';
 export * from './parseTable';
+export * from './previewImport';
 export * from './reading/readStatementFile';
 export * from './settings';
 export { isUnreadableRow } from './statement';
-export type { Sheet, SkippedRow, Statement, StatementRow, Table } from './statement';
+export type { Sheet, SkippedRow, Statement, Table } from './statement';
 export * from './table/findTable';

@@ -1,11 +1,12 @@
 import type { LocalDate } from '../calendar';
 import { mapWithProgress, scaleProgress, type ProgressListener } from '../progress';
+import { isCardStatementText } from './cells/labels';
 import { decideDecimalSeparator } from './decisions/decideDecimalSeparator';
 import { decideDirections } from './decisions/decideDirections';
 import { decideSourceWallet } from './decisions/decideSourceWallet';
 import { resolveDates } from './decisions/resolveDates';
 import type { DirectionByEntry } from './decisions/statedDirections';
-import { isCardStatement } from './decisions/statementFacts';
+
 import { MAX_STATEMENT_ROW_COUNT, StatementError } from './errors';
 import { createRowReader, type RowFields } from './rows/createRowReader';
 import { buildBalanceStep, buildEntry, type Entry } from './rows/entry';
@@ -20,6 +21,12 @@ import {
   type Table,
 } from './statement';
 import { mapColumns } from './table/mapColumns';
+
+function listChronologies(entries: Entry[], dates: readonly (LocalDate | undefined)[]): Entry[][] {
+  const [firstDate = '', lastDate = ''] = [dates.find(Boolean), dates.findLast(Boolean)];
+  if (firstDate === lastDate) return [entries, entries.toReversed()];
+  return [firstDate < lastDate ? entries : entries.toReversed()];
+}
 
 /** Returns one step per entry. A fee is charged on top of the amount, unless the running balance shows that it is included. */
 function listBalanceSteps(entries: readonly Entry[], directions: DirectionByEntry): BalanceStep[] {
@@ -77,17 +84,19 @@ export async function parseTable(
     scaleProgress(onProgress, 0.5, 1),
   );
 
-  const hasCardTitle = isCardStatement(table);
+  const dates = entries.map(({ fields }) => fields && getDate(fields));
+  const hasCardTitle = isCardStatementText(table.surroundingText);
   const isCard = hasCardTitle || wallet.type === 'card';
   const { directions, isPositiveDebit } = decideDirections(entries, {
     answer: settings.isPositiveDebit,
+    chronologies: listChronologies(entries, dates),
     isCard,
     hasCardTitle,
   });
   const steps = listBalanceSteps(entries, directions);
   const results = entries.map((entry, index) =>
     buildRow(entry, {
-      date: entry.fields && getDate(entry.fields),
+      date: dates[index],
       changeMinor: steps[index]?.changeMinor,
       hasDirection: directions.get(entry) !== undefined,
     }),

@@ -17,13 +17,15 @@ export const COLUMN_ROLES = [
 ] as const;
 export type ColumnRole = (typeof COLUMN_ROLES)[number];
 
+export const ENCODINGS = ['utf-8', 'windows-1256', 'windows-1252', 'utf-16le', 'utf-16be'] as const;
+
 export const DATE_ORDERS = ['DMY', 'MDY', 'YMD'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** The user's answers and corrections. An absent setting is decided from the file, or asked. */
 export const statementSettingsSchema = z
   .object({
-    encoding: z.enum(['utf-8', 'windows-1256', 'windows-1252', 'utf-16le', 'utf-16be']),
+    encoding: z.enum(ENCODINGS),
     sheetName: z.string(),
     /** One role per column of the table. */
     columns: z.array(z.enum(COLUMN_ROLES)),

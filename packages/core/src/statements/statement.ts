@@ -19,6 +19,8 @@ export interface TableRow {
   rowNumber: number;
   cells: Cell[];
   section?: Section;
+  /** The ISO codes that the title above the row's table allows. */
+  currencies?: readonly string[];
   /** An unquoted delimiter has moved cells into other columns. */
   isMisaligned?: boolean;
 }
@@ -60,8 +62,7 @@ export interface SkippedRow {
   text: string;
 }
 
-export type RunningBalanceCheck =
-  { status: 'absent' | 'matches' } | { status: 'differs'; mismatchCount: number; firstRowNumber: number };
+export type RunningBalanceCheck = { status: 'absent' | 'matches' } | { status: 'differs'; firstRowNumber: number };
 
 export interface Statement {
   rows: StatementRow[];

@@ -19,7 +19,8 @@ interface RowEdge extends Edge {
   isCertain: boolean;
 }
 
-function listEdges(batch: Batch, capture: ParsedCapture): RowEdge[] {
+/** Lists the transactions that may record the row. */
+export function listEdges(batch: Batch, capture: ParsedCapture): RowEdge[] {
   const { amountMinor, merchant } = capture.parsed;
   if (listRecordedCandidates(batch, [amountMinor], { occurredAt: capture.receivedAt, merchant }).length === 0)
     return [];
@@ -37,8 +38,7 @@ function listEdges(batch: Batch, capture: ParsedCapture): RowEdge[] {
 }
 
 /** Joins each row to the transaction that records it, and lowers the confidence of a row that only may repeat one. */
-export function matchRows(batch: Batch, captures: readonly ParsedCapture[]): void {
-  const edges = captures.flatMap((capture) => listEdges(batch, capture));
+export function matchRows(batch: Batch, edges: readonly RowEdge[]): void {
   for (const { posting, transactionId } of findMaximumMatching(edges.filter(({ isCertain }) => isCertain))) {
     const transaction = findLiveTransaction(batch, transactionId);
     if (transaction) planPosting(batch, posting, { kind: 'recorded', isCertain: true, transaction });

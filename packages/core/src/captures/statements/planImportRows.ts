@@ -1,6 +1,7 @@
 import { getInstant, getLocalDate, type Instant, type LocalDate } from '../../calendar';
 import { findWallet } from '../../ledger';
 import { groupBy, sumBy } from '../../lists';
+import { mapInChunks, runTaskSync, type Task } from '../../progress';
 import {
   deriveId,
   MAX_ALERT_LENGTH,
@@ -13,7 +14,7 @@ import {
 import { createBatch, listChanges, saveCapture } from '../batch/batch';
 import { isParsedCapture, type ParsedCapture } from '../captureFields';
 import { unpostCapture } from '../posting/unpostCapture';
-import { matchRows } from './matchRows';
+import { listEdges, matchRows } from './matchRows';
 import { parseStatementRow, type ImportRow } from './parseStatementRow';
 
 /**
@@ -49,9 +50,9 @@ function createRowCaptures(
   wallet: Wallet,
   rows: readonly ImportRow[],
   importId: string,
-): ParsedCapture[] {
+): Task<ParsedCapture[]> {
   const instantByDate = new Map<LocalDate, Instant>();
-  return rows.map((row, rowIndex) => {
+  function createRowCapture(row: ImportRow, rowIndex: number): ParsedCapture {
     const receivedAt = instantByDate.get(row.date) ?? getRowInstant(row.date, wallet, data.ledger.timeZone);
     instantByDate.set(row.date, receivedAt);
     return {
@@ -67,7 +68,8 @@ function createRowCaptures(
       state: 'pending',
       countsTowardQuota: false,
     };
-  });
+  }
+  return mapInChunks(rows, createRowCapture, [0, 0.5]);
 }
 
 function listImportedRows(data: AccountData, predicate: (capture: Capture) => boolean): Capture[] {
@@ -77,13 +79,14 @@ function listImportedRows(data: AccountData, predicate: (capture: Capture) => bo
 }
 
 /** Each stored row accounts for one equal row of the file, so equal rows within one file all stay. */
-function removeImportedRows(data: AccountData, wallet: Wallet, captures: ParsedCapture[]): ParsedCapture[] {
+function* removeImportedRows(data: AccountData, wallet: Wallet, captures: ParsedCapture[]): Task<ParsedCapture[]> {
   const storedRows = listImportedRows(data, ({ walletId }) => walletId === wallet.id);
   if (storedRows.length === 0) return captures;
   const getRowKey = ({ receivedAt, parsed, rawText }: Draft<Capture>): string =>
     [getLocalDate(receivedAt, data.ledger.timeZone), parsed?.direction, parsed?.amountMinor, rawText].join('\n');
-  const storedRowsByKey = groupBy(storedRows, getRowKey);
-  return captures.filter((capture) => storedRowsByKey.get(getRowKey(capture))?.pop() === undefined);
+  const storedKeys = groupBy(yield* mapInChunks(storedRows, getRowKey, [0.5, 0.55]), (key) => key);
+  const keys = yield* mapInChunks(captures, getRowKey, [0.55, 0.6]);
+  return captures.filter((_, index) => storedKeys.get(keys[index] ?? '')?.pop() === undefined);
 }
 
 function getRowStatus(savedCapture: Draft<Capture> | undefined): ImportRowStatus {
@@ -92,25 +95,31 @@ function getRowStatus(savedCapture: Draft<Capture> | undefined): ImportRowStatus
   return savedCapture.confidence === ROW_CONFIDENCE ? 'new' : 'possibleDuplicate';
 }
 
-/** Files the rows of one statement. They use no quota, and no row creates a transaction until the user accepts it. */
-export function planImportRows(
+/** `planImportRows` as a task that can pause, for a long statement. */
+export function* createImportTask(
   data: AccountData,
   walletId: string,
   rows: readonly ImportRow[],
   now: Instant,
-): ImportPlan {
+): Task<ImportPlan> {
   const wallet = findWallet(data, walletId);
   if (!wallet) throw new RangeError(`walletId "${walletId}" is not a wallet of the ledger`);
   const batch = createBatch(data, now);
   const importId = deriveImportId(wallet, rows);
-  const captures = createRowCaptures(data, wallet, rows, importId);
-  const newCaptures = removeImportedRows(data, wallet, captures).filter(
+  const captures = yield* createRowCaptures(data, wallet, rows, importId);
+  const newCaptures = (yield* removeImportedRows(data, wallet, captures)).filter(
     ({ id }) => !isParsedCapture(batch.captures.findById(id)),
   );
-  for (const capture of newCaptures) saveCapture(batch, capture);
-  matchRows(batch, newCaptures);
+  yield* mapInChunks(newCaptures, (capture) => saveCapture(batch, capture), [0.6, 0.7]);
+  const edges = yield* mapInChunks(newCaptures, (capture) => listEdges(batch, capture), [0.7, 1]);
+  matchRows(batch, edges.flat());
   const rowStatuses = captures.map(({ id }) => getRowStatus(batch.changedCaptures.get(id)));
   return { importId, changes: listChanges(batch), rowStatuses };
+}
+
+/** Files the rows of one statement. They use no quota, and no row creates a transaction until the user accepts it. */
+export function planImportRows(...parameters: Parameters<typeof createImportTask>): ImportPlan {
+  return runTaskSync(createImportTask(...parameters));
 }
 
 /** Removes the rows of one import and the transactions that they created. The file can then be imported again. */

@@ -1,5 +1,5 @@
 const NEEDS_CLEANING = /[^ -~]| {2}|^['=]/;
-const INVISIBLE_CHARACTERS = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff\x1a]/g;
+const INVISIBLE_CHARACTERS = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff\0-\x08\x0e-\x1f]/g;
 // Both forms keep a spreadsheet from evaluating or converting a text.
 const FORMULA_GUARD = /^'(?=[=+\-@\d])/;
 const TEXT_FORMULA = /^="(.*)"$/;

@@ -27,8 +27,9 @@ export function parseCurrencyName(name: string): readonly string[] | undefined {
   return isCurrencyCode(code) ? [code] : getCodesByName().get(getNameKey(name));
 }
 
-/** Finds the currency that ends a header such as "Amount (GBP)". */
+/** Finds the currency in a header such as "Amount (GBP)". */
 export function findHeaderCurrencies(header: string): readonly string[] | undefined {
   const words = header.replace(' بال', ' ال').split(WORD_SEPARATORS).filter(Boolean);
-  return parseCurrencyName(words.slice(-2).join(' ')) ?? parseCurrencyName(words.at(-1) ?? '');
+  const names = [words.find(isCurrencyCode), words.slice(-2).join(' '), words.at(-1)];
+  return names.map((name = '') => parseCurrencyName(name)).find(Boolean);
 }

@@ -14,6 +14,8 @@ const equalsBalanceLabel = createEqualsMatcher(
   vocabulary.BALANCE_LABELS,
   `${vocabulary.BALANCE_LABEL_SUFFIXES}, ${vocabulary.BALANCE_LABELS}`,
 );
+const isTotalLabel = createEqualsMatcher(vocabulary.TOTAL_LABELS);
+const hasCardStatementPhrase = createContainsMatcher(vocabulary.CARD_STATEMENT_PHRASES);
 const hasSummaryWord = createContainsMatcher(vocabulary.SUMMARY_WORDS);
 const isDebitSectionWord = createEqualsMatcher(vocabulary.DEBIT_SECTION_WORDS);
 const isCreditSectionWord = createEqualsMatcher(vocabulary.CREDIT_SECTION_WORDS);
@@ -42,8 +44,14 @@ export function parseStatus(text: string): 'pending' | 'cancelled' | undefined {
   return hasCancelledStatus(words) ? 'cancelled' : undefined;
 }
 
+/** Returns true for a label that is no merchant even in a dated row: "Closing balance", "Total debits". */
 export function isBalanceLabel(text: string): boolean {
-  return equalsBalanceLabel(normalizeWords(text));
+  const words = normalizeWords(text);
+  return equalsBalanceLabel(words) || isTotalLabel(words);
+}
+
+export function isCardStatementText(text: string): boolean {
+  return hasCardStatementPhrase(normalizeWords(text));
 }
 
 /** Applies only to a row without a date. */

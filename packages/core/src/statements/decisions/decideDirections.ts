@@ -2,11 +2,10 @@ import type { Direction } from '../../records';
 import { createContainsMatcher, normalizeWords } from '../cells/phrases';
 import { AmbiguityError } from '../errors';
 import { buildBalanceStep, type Entry } from '../rows/entry';
-import { compareBalances } from '../rows/runningBalance';
+import { compareInOrder } from '../rows/runningBalance';
 import { joinCells } from '../statement';
 import { CARD_REPAYMENT_PHRASES } from '../vocabulary/rowWords';
 import {
-  getRowLabel,
   isNegativeEntry,
   readBalanceDirections,
   readStatedDirections,
@@ -15,6 +14,8 @@ import {
 
 interface SignEvidence {
   answer?: boolean;
+  /** The entries oldest first: one list, or both orders of the file when its dates do not tell. */
+  chronologies: readonly (readonly Entry[])[];
   /** The wallet or the statement is a card's, so a rising balance may be a rising debt. */
   isCard: boolean;
   /** The file prints a minimum payment or calls itself a credit card statement. */
@@ -36,29 +37,30 @@ function inferFromLabels(stated: DirectionByEntry, hasNegative: boolean): boolea
       labelledEntries.every((entry) => stated.get(entry) === getSignDirection(entry, isPositiveDebit)),
     );
   }
-  const labels = new Set(labelledEntries.map(getRowLabel));
-  return labels.size === 1 && !labels.has(undefined) ? labels.has('credit') : undefined;
+  const labels = new Set(stated.values());
+  const hasSections = labelledEntries.some(({ row }) => row.section === 'debit' || row.section === 'credit');
+  return labels.size === 1 && !hasSections ? labels.has('credit') : undefined;
 }
 
-function inferFromBalance(entries: readonly Entry[]): boolean | undefined {
-  const steps = entries.map((entry) => buildBalanceStep(entry, getSignDirection(entry, false), false));
-  return [false, true].find((isPositiveDebit) => {
-    const { matchCount, mismatchedRowNumbers } = compareBalances(steps, isPositiveDebit ? -1 : 1);
-    return matchCount > mismatchedRowNumbers.length;
-  });
+function inferFromBalance({ chronologies }: SignEvidence): boolean | undefined {
+  const stepLists = chronologies.map((entries) =>
+    entries.map((entry) => buildBalanceStep(entry, getSignDirection(entry, false), false)),
+  );
+  const answers = [false, true].filter((isPositiveDebit) =>
+    stepLists
+      .map((steps) => compareInOrder(steps, isPositiveDebit ? -1 : 1))
+      .some(({ matchCount, mismatchedRowNumbers }) => matchCount > mismatchedRowNumbers.length),
+  );
+  return answers.length === 1 ? answers[0] : undefined;
 }
 
-function inferFromSigns(
-  unlabelled: readonly Entry[],
-  entries: readonly Entry[],
-  evidence: SignEvidence,
-): boolean | undefined {
+function inferFromSigns(unlabelled: readonly Entry[], evidence: SignEvidence): boolean | undefined {
   const negativeEntries = unlabelled.filter(isNegativeEntry);
   const positiveCount = unlabelled.length - negativeEntries.length;
   const isMostlyPositive = positiveCount > negativeEntries.length;
   const isRepayment = ({ fields }: Entry): boolean => hasCardRepaymentPhrase(normalizeWords(fields?.description ?? ''));
   if (evidence.hasCardTitle && (isMostlyPositive || negativeEntries.some(isRepayment))) return true;
-  const balanceAnswer = evidence.isCard ? undefined : inferFromBalance(entries);
+  const balanceAnswer = evidence.isCard ? undefined : inferFromBalance(evidence);
   if (balanceAnswer !== undefined && positiveCount < negativeEntries.length) return balanceAnswer;
   if (negativeEntries.some(isRepayment)) return balanceAnswer || undefined;
   const isDoubtful = isMostlyPositive || (evidence.isCard && positiveCount === negativeEntries.length);
@@ -89,7 +91,7 @@ export function decideDirections(
 
   const labelAnswer = inferFromLabels(directions, hasNegative);
   if (!hasNegative) {
-    const balanceDirections = evidence.isCard ? undefined : readBalanceDirections(entries);
+    const balanceDirections = evidence.isCard ? undefined : readBalanceDirections(evidence.chronologies);
     for (const entry of listUndecided()) {
       const direction = entry.fields?.amount.sign === '+' ? 'credit' : balanceDirections?.get(entry);
       // An unsigned "Transfer" can go either way, whatever the other rows do.
@@ -104,7 +106,7 @@ export function decideDirections(
   const isPositiveDebit =
     evidence.answer ??
     labelAnswer ??
-    (isSignMeaningful ? inferFromSigns(undecided, entries, evidence) : undefined) ??
+    (isSignMeaningful ? inferFromSigns(undecided, evidence) : undefined) ??
     askForSign(undecided);
   for (const entry of undecided) directions.set(entry, getSignDirection(entry, isPositiveDebit));
   return { directions, isPositiveDebit };

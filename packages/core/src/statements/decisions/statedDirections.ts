@@ -10,26 +10,42 @@ export function isNegativeEntry({ writtenMinor }: Entry): boolean {
   return writtenMinor < 0;
 }
 
-/** Returns the direction that the row itself states: by its column, a mark beside the amount, or a direction cell. */
-export function getRowLabel({ fields }: Entry): Direction | undefined {
-  if (!fields) return undefined;
-  return (
-    fields.amount.mark ??
-    fields.columnDirection ??
-    (fields.directionText ? parseDirectionType(fields.directionText) : undefined)
-  );
+function getNegativeShare(entries: readonly Entry[] = []): number {
+  return entries.filter(isNegativeEntry).length / entries.length;
 }
 
-function getSectionLabel({ row: { section } }: Entry): Direction | undefined {
-  return section === 'debit' || section === 'credit' ? section : undefined;
+/** Negative "Credit" rows without positive "Debit" rows show that the column names the kind of card. */
+function labelByDirectionCells(entries: readonly Entry[]): Map<Direction | undefined, Entry[]> {
+  const groups = groupBy(entries, ({ fields }) =>
+    fields?.directionText ? parseDirectionType(fields.directionText) : undefined,
+  );
+  if (getNegativeShare(groups.get('credit')) > 0.5 && !(getNegativeShare(groups.get('debit')) < 0.5)) groups.clear();
+  return groups;
+}
+
+/** A heading above every row, or above amounts of both signs, belongs to the account summary and labels nothing. */
+function labelBySections(entries: readonly Entry[]): Map<Direction | undefined, Entry[]> {
+  const groups = groupBy(entries, ({ row: { section } }) =>
+    section === 'debit' || section === 'credit' ? section : undefined,
+  );
+  return new Map([...groups].filter(([, group]) => groups.size > 1 && Number.isInteger(getNegativeShare(group))));
+}
+
+/** A mark beside the amount outranks its column, then a direction cell, then a section heading. */
+function groupByLabel(entries: readonly Entry[]): Map<Direction | undefined, Entry[]> {
+  const labels: DirectionByEntry = new Map();
+  for (const [label, group] of [...labelBySections(entries), ...labelByDirectionCells(entries)]) {
+    if (label) group.forEach((entry) => labels.set(entry, label));
+  }
+  return groupBy(entries, (entry) => entry.fields?.amount.mark ?? entry.fields?.columnDirection ?? labels.get(entry));
 }
 
 /** Some banks write every debit or every credit as negative. Only an amount of the less usual sign is a reversal. */
 export function readStatedDirections(entries: readonly Entry[]): DirectionByEntry {
   const directions: DirectionByEntry = new Map();
-  for (const [label, group] of groupBy(entries, (entry) => getRowLabel(entry) ?? getSectionLabel(entry))) {
+  for (const [label, group] of groupByLabel(entries)) {
     if (!label) continue;
-    const negativeShare = group.filter(isNegativeEntry).length / group.length;
+    const negativeShare = getNegativeShare(group);
     const oppositeLabel = label === 'debit' ? 'credit' : 'debit';
     for (const entry of group) {
       const direction = isNegativeEntry(entry) === negativeShare > 0.5 ? label : oppositeLabel;
@@ -50,10 +66,8 @@ function readBalanceChanges(entries: readonly Entry[]): DirectionByEntry {
   return directions;
 }
 
-/** Reads the direction of unsigned amounts from the change of the running balance, oldest or newest first. */
-export function readBalanceDirections(entries: readonly Entry[]): DirectionByEntry {
-  const oldestFirst = readBalanceChanges(entries);
-  const newestFirst = readBalanceChanges(entries.toReversed());
-  if (oldestFirst.size === newestFirst.size) return new Map();
-  return oldestFirst.size > newestFirst.size ? oldestFirst : newestFirst;
+/** Reads the direction of unsigned amounts from the running balance, in the order that explains the most rows. */
+export function readBalanceDirections(chronologies: readonly (readonly Entry[])[]): DirectionByEntry | undefined {
+  const [best, runnerUp] = chronologies.map(readBalanceChanges).sort((first, second) => second.size - first.size);
+  return best?.size === runnerUp?.size ? undefined : best;
 }

@@ -3,7 +3,7 @@ import { isBlankAmount, parseAmountCell, type AmountCell } from '../cells/amount
 import { findHeaderCurrencies, parseCurrencyName } from '../cells/currencyNames';
 import { parseDateColumnCell, type DateReadings } from '../cells/dateCell';
 import { isBalanceLabel, isSummaryLabel, parseStatus } from '../cells/labels';
-import { findStatementCurrencies } from '../decisions/statementFacts';
+
 import { isAmountRole, type ColumnRole } from '../settings';
 import { isFilledCell, joinCells, type Cell, type SkipReason, type Table, type TableRow } from '../statement';
 import { hasDateAndAmount } from '../table/rowKinds';
@@ -31,6 +31,8 @@ export interface RejectedRow {
 }
 
 const ZERO_AMOUNT: AmountCell = { digits: '0' };
+const TRAILING_AMOUNT = /\d[.,]\d{2,3}$/;
+const WORD_PLACEHOLDER = /^[a-z/]+$/i;
 const CSV_DELIMITERS = /[,;|]/;
 
 function isZeroAmount(amount: AmountCell | undefined): boolean {
@@ -64,7 +66,7 @@ export function createRowReader(
   const descriptionIndexes = listIndexes((role) => role === 'description');
   const fallbackIndexes = listIndexes((role) => role === 'fallbackDescription');
   const headerCurrencies = table.headers.map(findHeaderCurrencies);
-  const statementCurrencies = findStatementCurrencies(table);
+
   const readingsByText = new Map<string, DateReadings | undefined>();
 
   function getCell({ cells }: TableRow, role: ColumnRole): Cell {
@@ -86,10 +88,15 @@ export function createRowReader(
     return status ? parseStatus(String(status)) : undefined;
   }
 
+  function explainMissingAmount({ cells }: TableRow, description: string): SkipReason {
+    if (amountIndexes.some((index) => WORD_PLACEHOLDER.test(String(cells[index] ?? '')))) return 'unreadableAmount';
+    return TRAILING_AMOUNT.test(description) ? 'misaligned' : 'noAmount';
+  }
+
   function isInWalletCurrency(row: TableRow, amount: AmountCell, columnIndex: number): boolean {
     const currencyName = String(getCell(row, 'currency'));
     const rowCurrencies = currencyName ? (parseCurrencyName(currencyName) ?? []) : undefined;
-    const statedCurrencies = rowCurrencies ?? headerCurrencies[columnIndex] ?? statementCurrencies;
+    const statedCurrencies = rowCurrencies ?? headerCurrencies[columnIndex] ?? row.currencies;
     return (amount.currencies?.includes(currency) ?? true) && (statedCurrencies?.includes(currency) ?? true);
   }
 
@@ -121,7 +128,7 @@ export function createRowReader(
     const feeCell = getCell(row, 'fee');
     const fee = isBlankAmount(feeCell) ? ZERO_AMOUNT : parseAmountCell(feeCell);
     const hasFee = !isZeroAmount(fee);
-    if (amounts.length === 0 && !hasFee) return { row, reason: 'noAmount', balance };
+    if (amounts.length === 0 && !hasFee) return { row, reason: explainMissingAmount(row, description), balance };
     const { index, amount } = amounts[0] ?? { index: columns.indexOf('fee'), amount: ZERO_AMOUNT };
     if (!amount || !fee || amounts.length > 1) return { row, reason: 'unreadableAmount' };
     if (!isInWalletCurrency(row, amount, index)) return { row, reason: 'otherCurrency' };

@@ -13,7 +13,7 @@ interface BalanceComparison {
   mismatchedRowNumbers: number[];
 }
 
-function compareInOrder(steps: readonly BalanceStep[], changeSign: 1 | -1): BalanceComparison {
+export function compareInOrder(steps: readonly BalanceStep[], changeSign: 1 | -1): BalanceComparison {
   const comparison: BalanceComparison = { matchCount: 0, mismatchedRowNumbers: [] };
   let previousMinor: number | undefined;
   let pendingChangeMinor: number | undefined;
@@ -49,5 +49,5 @@ export function checkRunningBalance(steps: readonly BalanceStep[], isCard: boole
     : comparison;
   const [firstRowNumber] = mismatchedRowNumbers;
   if (firstRowNumber === undefined) return { status: matchCount > 0 ? 'matches' : 'absent' };
-  return { status: 'differs', mismatchCount: mismatchedRowNumbers.length, firstRowNumber };
+  return { status: 'differs', firstRowNumber };
 }

@@ -1,6 +1,7 @@
 import { parseAmountCell } from '../cells/amountCell';
 import { findHeaderCurrencies, parseCurrencyName } from '../cells/currencyNames';
 import { parseDateCell, parseDateColumnCell } from '../cells/dateCell';
+import { normalizeWords } from '../cells/phrases';
 import { AmbiguityError } from '../errors';
 import { COLUMN_ROLES, hasRequiredRoles, type ColumnRole } from '../settings';
 import { joinCells, type Table } from '../statement';
@@ -64,14 +65,14 @@ function findCurrencyColumn(columns: readonly Column[], { amount, debit }: Amoun
   return describesForeignAmount ? undefined : column;
 }
 
-function listDescriptionColumns(columns: readonly Column[]): (Column | undefined)[] {
-  const namedColumns = listBestColumns(
-    columns.filter(({ values }) => values.length > 0),
-    'description',
+/** Joins only numbered columns such as "Description1" and "Description2". */
+function listDescriptionColumns(columns: readonly Column[]): Column[] {
+  const textColumns = columns.filter((column) => column.values.length > 0 && !hasMostly(column, parseDateCell));
+  const mainColumn = findTextColumn(listBestColumns(textColumns, 'description')) ?? findTextColumn(textColumns);
+  const name = normalizeWords(mainColumn?.header ?? '');
+  return textColumns.filter(
+    (column) => column === mainColumn || (name !== '' && normalizeWords(column.header) === name),
   );
-  return namedColumns.length > 0
-    ? namedColumns
-    : [findTextColumn(columns.filter((column) => !hasMostly(column, parseDateCell)))];
 }
 
 /** Gives each column a role from its header, checked against its values, or from its values alone. */
@@ -84,7 +85,8 @@ export function mapColumns(table: Table, currency: string): ColumnRole[] {
     ? { layout: namedLayout, isCertain: true }
     : inferAmountColumns(table, otherColumns, currency);
 
-  const [mainDescription] = listBestColumns(otherColumns, 'description');
+  // Descriptions such as "Deposit" and "Fee" look like directions.
+  const mainDescription = findTextColumn(listBestColumns(otherColumns, 'description'));
   const direction = findDirectionColumn(
     otherColumns.filter((column) => column !== mainDescription || /type/i.test(column.header)),
   );

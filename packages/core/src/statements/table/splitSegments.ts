@@ -1,12 +1,15 @@
 import { groupBy } from '../../lists';
+import { parseDateCell } from '../cells/dateCell';
 import { parseDirectionMark, parseSectionHeading } from '../cells/labels';
 import { isFilledCell, joinCells, type Cell, type Section, type TableRow } from '../statement';
+import { findTitleCurrencies } from './findTitleCurrencies';
 import { hasDateAndAmount, hasNumericCell, isHeaderRow, parseHeader } from './rowKinds';
 
 /** A header and the rows up to the next header. */
 export interface Segment {
   headers: string[];
   rows: TableRow[];
+  currencies?: readonly string[];
 }
 
 export interface SegmentedSheet {
@@ -45,10 +48,13 @@ function isHeaderContinuation(cells: readonly Cell[]): boolean {
 
 /** Without a known header, the table starts at the first transaction, and a row of words above it names the columns. */
 function findUnknownHeader(rows: readonly Cell[][]): { startIndex: number; headers: string[] } {
-  const startIndex = rows.findIndex(hasDateAndAmount);
+  // A title can hold a date and a balance too, but in other columns.
+  const middleCells = rows.slice(rows.length / 2).find(hasDateAndAmount) ?? rows.findLast(hasDateAndAmount) ?? [];
+  const dateIndex = middleCells.findIndex(parseDateCell);
+  const startIndex = rows.findIndex((cells) => parseDateCell(cells[dateIndex]) && hasDateAndAmount(cells));
   const previousCells = rows.slice(0, Math.max(0, startIndex)).findLast((cells) => cells.some(isFilledCell)) ?? [];
   const isFullRow = previousCells.filter(isFilledCell).length >= (rows[startIndex]?.filter(isFilledCell).length ?? 0);
-  if (!isFullRow) return { startIndex, headers: [] };
+  if (!isFullRow || hasDateAndAmount(previousCells)) return { startIndex, headers: [] };
   // A full row with numbers is a transaction that cannot be read, and must be reported.
   if (hasNumericCell(previousCells)) return { startIndex: rows.indexOf(previousCells), headers: [] };
   return { startIndex, headers: previousCells.map(String) };
@@ -59,22 +65,25 @@ export function splitSegments(rows: readonly Cell[][]): SegmentedSheet {
   const segments: Segment[] = [];
   const surroundingLines: string[] = [];
   let section: Section | undefined;
+  let currencies: readonly string[] | undefined;
 
   rows.forEach((cells, index) => {
     const filledCells = cells.filter(isFilledCell);
     if (filledCells.length === 0) return;
-    if (index === unknownHeader?.startIndex) segments.push({ headers: unknownHeader.headers, rows: [] });
+    if (index === unknownHeader?.startIndex) segments.push({ headers: unknownHeader.headers, rows: [], currencies });
     const segment = segments.at(-1);
 
     if (segment?.rows.length === 0 && isHeaderContinuation(cells)) {
       segment.headers = joinHeaderRows(segment.headers, cells);
     } else if (isHeaderRow(cells)) {
-      segments.push({ headers: cells.map(String), rows: [] });
+      segments.push({ headers: cells.map(String), rows: [], currencies });
     } else {
       if (!segment || filledCells.length === 1) surroundingLines.push(joinCells(cells));
+      const isTitle = !segment || (filledCells.length <= 2 && !filledCells.some(parseDateCell));
+      if (isTitle) currencies = findTitleCurrencies(joinCells(cells)) ?? currencies;
       if (filledCells.length === 1) section = parseSectionHeading(joinCells(cells)) ?? section;
       if (section && SECTION_TOTAL.test(String(filledCells[0])) && !hasDateAndAmount(cells)) section = undefined;
-      segment?.rows.push({ rowNumber: index + 1, cells, section });
+      segment?.rows.push({ rowNumber: index + 1, cells, section, currencies: segment.currencies });
     }
   });
 

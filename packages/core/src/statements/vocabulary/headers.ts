@@ -103,7 +103,7 @@ export const HEADER_RULES: readonly HeaderRule[] = [
     role: 'description',
     rank: 3,
     contains: 'beneficiary, beneficiaire, partner name, المستفيد, verwendungszweck, concepto',
-    equals: 'name, transaction, transactions, operation, العملية, الاسم',
+    equals: 'name, label, transaction, transactions, operation, العملية, الاسم',
   },
   { role: 'description', rank: 4, contains: 'particulars, memo, remarks, note, notes, nature, motif, ملاحظات, ملاحظة' },
   { role: 'description', rank: 5, contains: 'type, category, النوع, الفئة', equals: 'reference' },

@@ -20,6 +20,8 @@ export const BALANCE_LABELS = `opening balance, closing balance, beginning balan
   balance carried forward, brought forward, carried forward, balance b f, balance c f, b f, c f, ancien solde, nouveau solde,
   solde, solde initial, solde final, solde precedent, الرصيد الافتتاحي, الرصيد الختامي, الرصيد السابق, الرصيد المرحل,
   رصيد منقول, رصيد أول المدة, رصيد آخر المدة, رصيد الإغلاق, رصيد بداية الفترة, رصيد نهاية الفترة`;
+export const TOTAL_LABELS = `totals, subtotal, grand total, total debit, total debits, total credit, total credits, total deposits,
+  total withdrawals, total amount, total des operations, الإجمالي, المجموع, إجمالي المدين, إجمالي الدائن`;
 export const BALANCE_LABEL_SUFFIXES = 'as, on, at, from, au, crediteur, debiteur, في, بتاريخ';
 
 /** One of these marks a row without a date as a summary. */
@@ -43,4 +45,5 @@ export const CARD_STATEMENT_PHRASES = `minimum payment, minimum due, minimum amo
 /** How a card's statement describes a repayment, which is money in. */
 export const CARD_REPAYMENT_PHRASES = 'thank you, thankyou, payment thank, payment received';
 
+export const ACCOUNT_LABELS = 'balance, account number, account no, solde, الرصيد, رقم الحساب';
 export const CURRENCY_LABELS = 'currency, account currency, devise, devise du compte, العملة, عملة الحساب';

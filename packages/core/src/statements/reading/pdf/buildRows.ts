@@ -1,3 +1,4 @@
+import { parseDateColumnCell } from '../../cells/dateCell';
 import { hasDateAndAmount, isHeaderRow } from '../../table/rowKinds';
 import { listTexts, type Line, type Phrase } from './buildLines';
 import { buildTableRows } from './buildTableRows';
@@ -9,6 +10,9 @@ interface Block {
   headers: Phrase[];
   lines: Line[];
 }
+
+/** More dated amounts than this above the first header are transactions whose header was not recognized. */
+const MAX_DATED_TITLE_COUNT = 2;
 
 function splitBlocks(lines: readonly Line[]): Block[] {
   const blocks: Block[] = [{ headers: [], lines: [] }];
@@ -23,6 +27,10 @@ function splitBlocks(lines: readonly Line[]): Block[] {
   return blocks;
 }
 
+function isDatedRow(cells: readonly string[]): boolean {
+  return hasDateAndAmount(cells) || (cells.length > 1 && parseDateColumnCell(cells[0]) !== undefined);
+}
+
 function buildProseRow({ phrases }: Line): string[] {
   return [listTexts(phrases).join(' ')];
 }
@@ -30,7 +38,7 @@ function buildProseRow({ phrases }: Line): string[] {
 function buildColumnRows(allLines: readonly Line[]): string[][] {
   const rows: string[][] = [];
   for (const { headers, lines } of splitBlocks(allLines)) {
-    const previousRow = rows.findLast((cells) => cells.length === headers.length && hasDateAndAmount(cells));
+    const previousRow = rows.findLast((cells) => cells.length === headers.length && isDatedRow(cells));
     const blockRows =
       headers.length === 0
         ? lines.map(buildProseRow)
@@ -59,5 +67,7 @@ function buildTextRows(lines: readonly Line[]): string[][] {
 /** Turns the lines of a PDF into rows: by the positions of the column headers, or by word order where there are none. */
 export function buildRows(lines: readonly Line[]): string[][] {
   const rows = buildColumnRows(lines);
-  return rows.some(hasDateAndAmount) ? rows : buildTextRows(lines);
+  const titleRows = rows.slice(0, Math.max(0, rows.findIndex(isHeaderRow)));
+  const coversTransactions = rows.some(isDatedRow) && titleRows.filter(splitTextLine).length <= MAX_DATED_TITLE_COUNT;
+  return coversTransactions ? rows : buildTextRows(lines);
 }

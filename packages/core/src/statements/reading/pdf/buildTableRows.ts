@@ -4,6 +4,7 @@ import { isBalanceLabel, isSummaryLabel } from '../../cells/labels';
 import { isAmountRole } from '../../settings';
 import { joinCells } from '../../statement';
 import { parseHeader } from '../../table/rowKinds';
+import { splitTextLine } from './splitTextLine';
 import { assignColumns, isMoneyColumn, type PdfColumn } from './assignColumns';
 import { getOverlap, listTexts, MAX_WRAPPED_LINE_GAP, splitBefore, type Line, type Phrase } from './buildLines';
 
@@ -56,6 +57,11 @@ function joinLines(lines: readonly TableLine[], columns: readonly PdfColumn[]): 
   });
 }
 
+/** A line that opens with a date in an unknown form is reported, and not dropped as prose. */
+function hasUnreadableDate(cells: readonly string[], columns: readonly PdfColumn[]): boolean {
+  return /^\d/.test(cells[columns.findIndex(({ role }) => role === 'date')] ?? '');
+}
+
 /**
  * Builds the rows under one header. Text outside the table becomes rows of one cell.
  * `previousRow` is the last dated row of the previous page, for statements that print each date once.
@@ -69,32 +75,22 @@ export function buildTableRows(lines: readonly Line[], headers: readonly Phrase[
   let datedRow = previousRow;
   let isInsideTable = true;
 
-  return groups.flatMap((group) => {
+  return groups.map((group) => {
     const cells = joinLines(group, columns);
     const text = group.flatMap(({ phrases }) => listTexts(phrases)).join(' ');
-    const hasAmount = group.some((line) => line.hasAmount);
-    if (!hasAmount && !group.some(({ hasBalance }) => hasBalance)) {
-      if (group[0].isProse && datedRow !== previousRow) isInsideTable = false;
-      return [[text]];
-    }
-    if (
-      group.some(({ hasDate }) => hasDate) ||
-      columns.some(({ role }, index) => role === 'date' && parseDateColumnCell(cells[index]))
-    ) {
+    const { isProse } = group[0];
+    const { hasDate, hasAmount, hasBalance } = describeLine(group[0], cells, columns);
+    if (hasDate && (hasAmount || hasBalance || splitTextLine([text]))) {
       datedRow = cells;
       isInsideTable = true;
-      return [cells];
+      return cells;
     }
-    if (!isInsideTable) return [[text]];
-    if (isSummaryLabel(text)) {
-      isInsideTable = isBalanceLabel(text) || canInheritDate;
-      return [group[0].isProse ? [text] : cells];
-    }
-    const inheritsDate = hasAmount && canInheritDate && !group[0].isProse && /\p{L}/u.test(text);
-    return [
-      cells.map((cell, index) =>
-        inheritsDate && columns[index]?.role === 'date' ? cell || (datedRow?.[index] ?? '') : cell,
-      ),
-    ];
+    if (isProse && datedRow !== previousRow) isInsideTable = false;
+    if (isProse || !isInsideTable || !(hasAmount || hasBalance))
+      return hasAmount && hasBalance && hasUnreadableDate(cells, columns) ? cells : [text];
+
+    const isSummary = isSummaryLabel(text) && !(hasAmount && hasBalance);
+    if (!hasAmount || !canInheritDate || isSummary || !/\p{L}/u.test(text)) return cells;
+    return cells.map((cell, index) => (columns[index]?.role === 'date' ? cell || (datedRow?.[index] ?? '') : cell));
   });
 }

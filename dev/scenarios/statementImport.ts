@@ -1,0 +1,75 @@
+import { readFileSync } from 'node:fs';
+
+import type { AppDriver } from '../automation/appDriver';
+import { chooseStatement } from '../automation/importSteps';
+import type { Scenario } from '../automation/scenario';
+
+const STATEMENT = `Date,Description,Debit,Credit,Balance
+01/01/2027,Opening balance,,,"48,000.00"
+03/01/2027,GOURMET EGYPT ZAMALEK,"1,284.35",,"46,715.65"
+05/01/2027,CERTIFICATE INTEREST,,"2,125.00","48,840.65"
+07/01/2027,صيدلية العزبي,318.25,,"48,522.40"
+09/01/2027,STATEMENT FEE,75.10,,"48,447.30"
+13/01/2027,DIWAN BOOKSTORE,642.00,,"47,805.30"
+15/01/2027,UBER,140.00,,"47,665.30"
+,Total,"2,459.70","2,125.00",`;
+
+const FAULTY_STATEMENT = `Date,Description,Amount,Currency,Balance
+2026-11-03,INTERNATIONAL SCHOOL OF NEW CAIRO TUITION SECOND TERM,-1284350.35,EGP,4715.65
+2026-11-05,SPOTIFY,-9.99,USD,
+2026-11-07,BAKERY,12..5,EGP,4703.15
+2026-11-09,SALE OF APARTMENT,12500000.00,EGP,12504000.00`;
+
+const LONG_STATEMENT = `Date,Description,Amount\n${'2026-03-14,BAKERY,-12.50\n'.repeat(50_000)}`;
+const ENCRYPTED_PDF = readFileSync('packages/core/src/statements/fixtures/encrypted.pdf');
+
+function buildScenario(
+  name: string,
+  content: string | Uint8Array,
+  steps?: (driver: AppDriver) => Promise<void>,
+): Scenario {
+  return {
+    name,
+    route: 'Import',
+    steps: async (driver, { data }) => {
+      await chooseStatement(driver, `CIB statement January.${typeof content === 'string' ? 'csv' : 'pdf'}`, content);
+      await driver.press(data.wallets.find(({ type }) => type === 'bank')?.name ?? '');
+      await steps?.(driver);
+    },
+  };
+}
+
+function waitForPreview({ waitForText, t }: AppDriver): Promise<void> {
+  return waitForText(t('statementImport.preview.title'));
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'start', route: 'Import' },
+  {
+    name: 'wallet',
+    route: 'Import',
+    steps: (driver) => chooseStatement(driver, 'CIB statement January.csv', STATEMENT),
+  },
+  buildScenario('progress', LONG_STATEMENT),
+  buildScenario('preview', STATEMENT, waitForPreview),
+  buildScenario('mapping', STATEMENT, ({ press, t }) => press(t('statementImport.mapping.title'))),
+  {
+    ...buildScenario('warnings', FAULTY_STATEMENT, ({ press, t }) => press(t('statementImport.preview.show'))),
+    height: 1100,
+  },
+  buildScenario('dateQuestion', 'Date,Description,Amount\n03/04/2026,BAKERY,-12.50'),
+  buildScenario('signQuestion', 'Date,Description,Amount\n14/04/2026,DIWAN BOOKSTORE,642.00'),
+  buildScenario('columnsQuestion', '14/04/2026,DIWAN BOOKSTORE,-642.00,12.00,A1'),
+  buildScenario('password', ENCRYPTED_PDF, async ({ fill, press, waitForText, t }) => {
+    await fill(t('statementImport.password.label'), '0000');
+    await press(t('statementImport.password.submit'));
+    await waitForText(t('statementImport.password.incorrect'));
+  }),
+  buildScenario('refusal', 'Dear customer'),
+  buildScenario('history', FAULTY_STATEMENT, async ({ press, waitForText, t }) => {
+    await press(t('statementImport.preview.send', { total: 2 }));
+    await waitForText(t('inbox.title'));
+    await press(t('common.actions.back'));
+    await waitForText(t('statementImport.history.title'));
+  }),
+];

@@ -1,0 +1,33 @@
+import { getLocalDate, type DateRange } from '../calendar';
+import { isWaitingCapture } from '../captures';
+import { groupBy } from '../lists';
+import type { AccountData } from '../records';
+
+export interface PastImport {
+  importId: string;
+  walletId: string | undefined;
+  range: DateRange;
+  rowCount: number;
+  waitingCount: number;
+}
+
+/** Lists the imports that can be undone, the latest statement first. */
+export function listImports(data: AccountData): PastImport[] {
+  const { timeZone } = data.ledger;
+  const rows = data.captures.flatMap(({ records }) => records.filter(({ importId }) => importId));
+  return [...groupBy(rows, ({ importId = '' }) => importId)]
+    .map(([importId, captures]) => {
+      const instants = captures.map(({ receivedAt }) => receivedAt).sort((first, second) => first - second);
+      return {
+        importId,
+        walletId: captures[0]?.walletId,
+        range: {
+          startDate: getLocalDate(instants[0] ?? 0, timeZone),
+          endDate: getLocalDate(instants.at(-1) ?? 0, timeZone),
+        },
+        rowCount: captures.length,
+        waitingCount: captures.filter(isWaitingCapture).length,
+      };
+    })
+    .sort((first, second) => second.range.endDate.localeCompare(first.range.endDate));
+}

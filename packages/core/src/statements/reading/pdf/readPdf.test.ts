@@ -1,0 +1,133 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { buildTestPdf, layOutTestRows } from '../../../testing/testPdf';
+import { listTestRows, parseTestStatement } from '../../../testing/testStatement';
+
+const HEADER = 'Date|Description|Paid out|Paid in|Balance';
+const COLUMN_LEFTS = [40, 120, 340, 410, 480];
+
+const buildPdf = (...pages: string[][]) => buildTestPdf(pages.map((rows) => layOutTestRows(COLUMN_LEFTS, rows)));
+const readFixture = (name: string) => readFileSync(join(__dirname, '../../fixtures', name));
+
+test('joins a wrapped description, and leaves out the footer', async () => {
+  const pdf = buildPdf([HEADER, '14/03/2026|Card payment|12.50||87.50', '|Corner Bakery', '', '', '|Page 1 of 1']);
+
+  expect(await listTestRows(pdf)).toEqual(['2026-03-14 -12.50 Card payment Corner Bakery']);
+});
+
+test('carries a date that is printed once a day to later rows and pages', async () => {
+  const pdf = buildPdf(
+    [HEADER, '14 Mar 26|VIS Bakery', '|London|12.50', '|DD Water', '|Ref A|20.00', '|Balance carried forward|||67.50'],
+    [HEADER, '|Balance brought forward|||67.50', '|TOTAL Fuel|7.50||60.00'],
+  );
+
+  expect(await listTestRows(pdf)).toEqual([
+    '2026-03-14 -12.50 VIS Bakery London',
+    '2026-03-14 -20.00 DD Water Ref A',
+    '2026-03-14 -7.50 TOTAL Fuel',
+  ]);
+});
+
+test('does not date a total row', async () => {
+  expect(
+    await listTestRows(buildPdf([HEADER, '14/03/2026|Bakery|12.50||87.50', '|Total withdrawals|12.50'])),
+  ).toHaveLength(1);
+});
+
+test('continues a table on a page without a header', async () => {
+  const pdf = buildPdf(
+    [HEADER, '14/03/2026|Bakery|12.50||87.50', '', 'Continued overleaf'],
+    ['15/03/2026|Refund||2.50|90.00'],
+  );
+
+  expect(await listTestRows(pdf)).toEqual(['2026-03-14 -12.50 Bakery', '2026-03-15 +2.50 Refund']);
+});
+
+test('reads a header of two lines', async () => {
+  const pdf = buildPdf([
+    'March 31, 2026',
+    '',
+    '||Deposits/|Withdrawals/|Ending daily',
+    'Date|Description|Additions|Subtractions|balance',
+    '3/14|Bakery||12.50|87.50',
+  ]);
+
+  expect(await listTestRows(pdf)).toEqual(['2026-03-14 -12.50 Bakery']);
+});
+
+test('takes directions from sections and years from the period, and leaves out daily balances', async () => {
+  const pdf = buildPdf([
+    'December 16, 2025 to January 15, 2026',
+    ...['Deposits and other credits', 'Date|Description|Amount', '01/02|Payroll|900.00', 'Total deposits||900.00'],
+    ...['ATM and debit card withdrawals', 'Date|Description|Amount', '12/19|Bakery|12.50'],
+    ...['Daily ending balance', 'Date||Amount', '12/19||87.50'],
+  ]);
+
+  expect(await listTestRows(pdf)).toEqual(['2026-01-02 +900.00 Payroll', '2025-12-19 -12.50 Bakery']);
+});
+
+test('reads positive amounts on a credit card statement as purchases', async () => {
+  const pdf = buildPdf([
+    'Minimum payment 25.00 by 20 April 2026',
+    '',
+    'Date|Description|Amount',
+    'Mar 14|Bakery|12.50',
+    'Mar 15|Fuel|40.00',
+    'Mar 16|Refund|(2.50)',
+  ]);
+
+  expect(await listTestRows(pdf)).toEqual([
+    '2026-03-14 -12.50 Bakery',
+    '2026-03-15 -40.00 Fuel',
+    '2026-03-16 +2.50 Refund',
+  ]);
+});
+
+test('reads French dates without a year', async () => {
+  const pdf = buildPdf([
+    'Releve du 1 mars 2026 au 31 mars 2026',
+    '',
+    'Date|Nature des operations|Valeur|Debit|Credit',
+    '14.03|Boulangerie|15.03|1 012,50',
+    '|TOTAL DES OPERATIONS||1 012,50',
+  ]);
+
+  expect(await listTestRows(pdf)).toEqual(['2026-03-14 -1012.50 Boulangerie']);
+});
+
+test('reads lines of plain text by word order', async () => {
+  const pdf = buildPdf(['14/03/2026 Bakery 24 -12.50 87.50', '15/03/2026 Refund 2.50 90.00']);
+
+  expect(await listTestRows(pdf)).toEqual(['2026-03-14 -12.50 Bakery 24', '2026-03-15 +2.50 Refund']);
+});
+
+test.each(['arabic.pdf', 'bilingual.pdf'])('reads %s, printed by Chromium, in reading order', async (name) => {
+  expect(await listTestRows(readFixture(name))).toEqual([
+    '2026-03-02 -1250.50 شراء من كارفور الإسكندرية POS 1234',
+    '2026-03-14 +5000.00 راتب (الأول)',
+    '2026-03-21 -8.00 تحويل إلى عبد الله صلاح الدين مقابل إيجار الشقة والصيانة عن شهر مارس',
+    '2026-03-22 -75.00 رسوم',
+  ]);
+});
+
+test.each([
+  [undefined, 'passwordRequired'],
+  ['0000', 'passwordIncorrect'],
+])('refuses an encrypted file with the password %s', async (password, reason) => {
+  await expect(parseTestStatement(readFixture('encrypted.pdf'), { password })).rejects.toMatchObject({ reason });
+});
+
+test('opens an encrypted file with its password', async () => {
+  expect(await listTestRows(readFixture('encrypted.pdf'), { password: '140390' })).toEqual([
+    '2026-03-14 -12.50 Bakery',
+  ]);
+});
+
+test('refuses a file without text as a scan', async () => {
+  await expect(parseTestStatement(buildPdf([]))).rejects.toMatchObject({ reason: 'scanned' });
+});
+
+test('refuses a truncated file', async () => {
+  await expect(parseTestStatement(buildPdf([HEADER]).slice(0, 100))).rejects.toMatchObject({ reason: 'corrupt' });
+});

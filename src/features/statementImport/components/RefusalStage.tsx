@@ -1,0 +1,29 @@
+import { MAX_STATEMENT_MEGABYTES, MAX_STATEMENT_ROW_COUNT, type RefusalReason } from '@safi/core/statements';
+import FileX from 'lucide-react-native/icons/file-x';
+import type { ReactNode } from 'react';
+
+import { Button, EmptyState } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useImportActions } from '../hooks/useImportActions';
+import { StageScreen, type StageProps } from './StageScreen';
+
+interface RefusalStageProps extends StageProps {
+  reason: Exclude<RefusalReason, 'passwordRequired' | 'passwordIncorrect'> | 'unavailable';
+}
+
+export function RefusalStage({ reason, ...stage }: RefusalStageProps): ReactNode {
+  const { t } = useTranslation();
+  const { pickFile } = useImportActions();
+  const limits = { megabytes: MAX_STATEMENT_MEGABYTES, rows: MAX_STATEMENT_ROW_COUNT.toLocaleString('en') };
+  return (
+    <StageScreen {...stage} footer={<Button label={t('statementImport.chooseAnotherFile')} onPress={pickFile} />}>
+      <EmptyState
+        icon={FileX}
+        tint="red"
+        scene="list"
+        title={t(`statementImport.refusals.${reason}.title`, limits)}
+        message={t(`statementImport.refusals.${reason}.message`)}
+      />
+    </StageScreen>
+  );
+}

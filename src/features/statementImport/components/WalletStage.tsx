@@ -1,0 +1,59 @@
+import { listPaymentWallets } from '@safi/core/ledger';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+
+import { Button, ListCard, ListRow, useWalletOptions } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import type { LocalFile } from '../../../services/files';
+import { useAccountData, usePersonalAccountData } from '../../../storage';
+import { useImportActions } from '../hooks/useImportActions';
+import { FileStages } from './FileStages';
+import { Prompt } from './Prompt';
+import { StageScreen } from './StageScreen';
+
+export function WalletStage({ file }: { file: LocalFile }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { closeFile } = useImportActions();
+  const data = usePersonalAccountData();
+  // The wallet form writes to the active ledger, and a statement needs a personal wallet.
+  const canAddWallet = useAccountData().ledger.id === data.ledger.id;
+  const wallets = listPaymentWallets(data);
+  const options = useWalletOptions(wallets);
+  const [walletId, setWalletId] = useState<string>();
+  const wallet = wallets.find(({ id }) => id === walletId);
+
+  if (wallet) return <FileStages file={file} wallet={wallet} onBack={() => setWalletId(undefined)} />;
+  return (
+    <StageScreen fileName={file.name} onBack={closeFile}>
+      <Prompt
+        title={t('statementImport.wallet.title')}
+        message={t(wallets.length > 0 ? 'statementImport.wallet.message' : 'statementImport.wallet.none')}
+      />
+      {wallets.length > 0 && (
+        <ListCard>
+          {options.map(({ value, label, description, icon, tint }) => (
+            <ListRow
+              key={value}
+              icon={icon}
+              tint={tint}
+              title={label}
+              subtitle={description}
+              hasChevron
+              onPress={() => setWalletId(value)}
+            />
+          ))}
+        </ListCard>
+      )}
+      {canAddWallet && (
+        <Button
+          icon={Plus}
+          variant="tonal"
+          label={t('statementImport.wallet.add')}
+          onPress={() => navigation.navigate('WalletForm', {})}
+        />
+      )}
+    </StageScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ImportPreview } from '@safi/core/statements';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { GradientCard, Icon, MoneyText, StatTile, Text } from '../../../../components';
+import { useFormatter, useTranslation } from '../../../../i18n';
+
+export function PreviewSummary({ preview }: { preview: ImportPreview }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateRange, formatDetails } = useFormatter();
+  const { rows, range, balanceCheck, debitMinor, creditMinor, target } = preview;
+  const { name, currency } = target.wallet;
+  if (!range) return null;
+
+  return (
+    <>
+      <GradientCard>
+        <Text variant="callout" color="onPrimary">
+          {formatDetails(name, formatDateRange(range))}
+        </Text>
+        <Text variant="title" color="onPrimary">
+          {t('statementImport.preview.transactionCount', { count: rows.length })}
+        </Text>
+        {balanceCheck.status === 'matches' && (
+          <View className="mt-3 flex-row items-center gap-1.5">
+            <Icon icon={BadgeCheck} size={16} color="onPrimary" />
+            <Text variant="caption" color="onPrimary" className="flex-1">
+              {t('statementImport.preview.balanceMatches')}
+            </Text>
+          </View>
+        )}
+      </GradientCard>
+      <View className="flex-row gap-2.5">
+        <StatTile
+          label={t('statementImport.roles.debit')}
+          value={<MoneyText amountMinor={debitMinor} currency={currency} size="medium" />}
+        />
+        <StatTile
+          label={t('statementImport.roles.credit')}
+          value={<MoneyText amountMinor={creditMinor} currency={currency} size="medium" color="income" />}
+        />
+      </View>
+    </>
+  );
+}
