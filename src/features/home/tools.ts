@@ -3,6 +3,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Coins from 'lucide-react-native/icons/coins';
+import FileUp from 'lucide-react-native/icons/file-up';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Inbox from 'lucide-react-native/icons/inbox';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
@@ -43,6 +44,7 @@ export const TOOLS: readonly Tool[] = [
     route: ['Installments'],
     group: 'plan',
   },
+  { id: 'import', icon: FileUp, tint: 'teal', label: 'statementImport.title', route: ['Import'], group: 'track' },
   {
     id: 'review',
     icon: Inbox,

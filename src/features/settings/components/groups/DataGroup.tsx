@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from '../../../../i18n';
 import { SyncStatusRow } from '../../../account/components/SyncStatusRow';
 import { SharedLedgersRow } from '../../../sharedLedger/components/SharedLedgersRow';
+import { ImportSettingsRow } from '../../../statementImport/components/ImportSettingsRow';
 import { SettingsGroup } from '../SettingsGroup';
 
 export function DataGroup(): ReactNode {
@@ -11,6 +12,7 @@ export function DataGroup(): ReactNode {
     <SettingsGroup title={t('settings.data')}>
       <SyncStatusRow />
       <SharedLedgersRow />
+      <ImportSettingsRow />
     </SettingsGroup>
   );
 }

@@ -80,7 +80,7 @@ export function buildTableRows(lines: readonly Line[], headers: readonly Phrase[
     const text = group.flatMap(({ phrases }) => listTexts(phrases)).join(' ');
     const { isProse } = group[0];
     const { hasDate, hasAmount, hasBalance } = describeLine(group[0], cells, columns);
-    if (hasDate && (hasAmount || hasBalance || splitTextLine([text]))) {
+    if (hasDate && (hasAmount || hasBalance || (isInsideTable && splitTextLine([text])))) {
       datedRow = cells;
       isInsideTable = true;
       return cells;
