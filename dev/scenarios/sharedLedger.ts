@@ -49,6 +49,25 @@ async function removeUser(): Promise<string> {
   return code;
 }
 
+/** Runs in the page. */
+async function setLongNames(): Promise<void> {
+  const { backend, serverFunctions } = window.safi.getMemoryFakes();
+  const { database } = backend.serverServices;
+  const ledger = await database.getDocument('ledgers/shared_household');
+  await database.setDocument('ledgers/shared_household', {
+    ...ledger,
+    name: 'North Coast summer house with the cousins',
+    memberIds: ['seedPro', 'seedOmar'],
+    memberNames: [
+      { userId: 'seedPro', displayName: 'Mona' },
+      { userId: 'seedOmar', displayName: 'Abdelrahman Mohamed El-Sharkawy' },
+      { userId: 'seedLaila', displayName: 'ليلى عبد الرحمن الشرقاوي' },
+    ],
+  });
+  const email = 'nour.abdelrahman.elsharkawy@example.com';
+  await serverFunctions.call('createInvite', { ledgerId: 'shared_household', language: 'en', email });
+}
+
 export const scenarios: Scenario[] = [
   { name: 'list', route: 'SharedLedgers' },
   { name: 'locked', account: 'free', route: 'SharedLedgers' },
@@ -93,6 +112,15 @@ export const scenarios: Scenario[] = [
     async steps({ page, navigate, waitForText, t }) {
       await navigate(['JoinLedger', { code: await page.evaluate(removeUser) }]);
       await waitForText(t('sharedLedger.join.submit'));
+    },
+  },
+  { name: 'longNames', route: DETAIL, prepare: setLongNames, height: 1300 },
+  {
+    name: 'removed',
+    async steps({ page, waitForText, t }) {
+      await waitForText(t('sharedLedger.personal'));
+      await page.evaluate(removeUser);
+      await waitForText(t('sharedLedger.removal.message'));
     },
   },
   defineActiveScenario('home', undefined, transferOwnership),

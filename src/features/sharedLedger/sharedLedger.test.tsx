@@ -103,6 +103,17 @@ describe('the owner', () => {
     expect(await callAs(TEST_USER_ID, 'listInvites', { ledgerId })).toEqual({ invites: [] });
   });
 
+  test('deletes the active ledger, which activates the personal one', async () => {
+    const { navigate, getServerData, ledgerId } = await renderActiveLedger('owner');
+    await navigate(['SharedLedgerDetail', { ledgerId }]);
+
+    await pressText(t('sharedLedger.delete.action'));
+    await pressText(t('sharedLedger.delete.confirm'));
+
+    expect((await getServerData()).ledgers).toHaveLength(1);
+    expect(screen.queryByText(LEDGER_NAME)).toBeNull();
+  });
+
   test('renames a ledger that is not active', async () => {
     const { getServerData, ledgerId } = await renderLedger('owner');
     await pressText(t('sharedLedger.fields.name'));

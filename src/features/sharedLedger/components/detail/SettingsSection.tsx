@@ -3,15 +3,17 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 
-import { ListCard, ListRow, PickerSheet, SectionHeader, useMonthStartDayOptions } from '../../../../components';
+import { ListCard, ListRow, SectionHeader, Sheet } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useRecordStore } from '../../../../storage';
+import { MonthStartPicker } from '../../../onboarding/components/MonthStartPicker';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { RenameSheet } from './RenameSheet';
 
 export function SettingsSection({ ledger }: { ledger: Ledger }): ReactNode {
   const { t } = useTranslation();
   const { commitChanges } = useRecordStore();
-  const monthStartOptions = useMonthStartDayOptions();
+  const showError = useErrorToast();
   const [openSheet, setOpenSheet] = useState<'name' | 'monthStart'>();
   const closeSheet = (): void => setOpenSheet(undefined);
 
@@ -53,14 +55,17 @@ export function SettingsSection({ ledger }: { ledger: Ledger }): ReactNode {
           onClose={closeSheet}
         />
       )}
-      <PickerSheet
+      <Sheet
         isOpen={openSheet === 'monthStart'}
         onClose={closeSheet}
         title={t('settings.money.monthStart')}
-        options={monthStartOptions}
-        value={ledger.monthStartDay}
-        onSelect={(monthStartDay) => saveLedger({ monthStartDay })}
-      />
+        subtitle={t('settings.money.sharedOwner', { name: ledger.name })}
+      >
+        <MonthStartPicker
+          selectedDay={ledger.monthStartDay}
+          onSelect={(monthStartDay) => saveLedger({ monthStartDay }).then(closeSheet, showError)}
+        />
+      </Sheet>
     </>
   );
 }
