@@ -100,6 +100,7 @@ export const scenarios: Scenario[] = [
     records: ({ data }) => ({ entitlements: [{ id: data.profile.id, plan: 'free' }] }),
     steps: ({ page }) => page.evaluate(() => window.safi.services.connectivity.setOnline(false)),
   },
+  { name: 'monthStart', route: DETAIL, steps: ({ press, t }) => press(t('settings.money.monthStart')) },
   { name: 'member', route: DETAIL, prepare: transferOwnership },
   {
     name: 'memberMenu',
@@ -117,9 +118,13 @@ export const scenarios: Scenario[] = [
   { name: 'longNames', route: DETAIL, prepare: setLongNames, height: 1300 },
   {
     name: 'removed',
+    prepare: transferOwnership,
     async steps({ page, waitForText, t }) {
       await waitForText(t('sharedLedger.personal'));
-      await page.evaluate(removeUser);
+      await page.evaluate(
+        (ledgerId) => window.safi.getMemoryFakes().serverFunctions.call('leaveLedger', { ledgerId }),
+        HOUSEHOLD_LEDGER_ID,
+      );
       await waitForText(t('sharedLedger.removal.message'));
     },
   },

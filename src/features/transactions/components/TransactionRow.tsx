@@ -47,7 +47,7 @@ export function TransactionRow({
   // The wallet gives way to anything more specific, so that the subtitle stays on one line.
   const hasWalletName = walletId === undefined && !hasDate && !isRateMissing && !transaction.isExcludedFromBudget;
   const details = formatDetails(
-    warning === undefined && description,
+    warning === undefined && !(authorLabel && hasDate) && description,
     authorLabel ?? (hasWalletName && walletName),
     hasDate && formatDay(transaction.localDate, 'short'),
     transaction.isExcludedFromBudget && t('transactions.row.excluded'),
