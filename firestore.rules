@@ -455,10 +455,11 @@ service cloud.firestore {
     }
 
     function isValidTransactionsLink(value) {
-      return value.keys().hasOnly("kind id dueDate".split(" "))
+      return value.keys().hasOnly("kind id dueDate isWithdrawal".split(" "))
         && value.kind.matches("rule|installment|circle|circlePayout|goal|debt")
         && value.id.matches("^[^/]{1,200}$")
-        && ("dueDate" in value ? value.dueDate.matches("^\\d{4}-\\d{2}-\\d{2}$") : true);
+        && ("dueDate" in value ? value.dueDate.matches("^\\d{4}-\\d{2}-\\d{2}$") : true)
+        && value.get("isWithdrawal", false) is bool;
     }
 
     function isValidTransactions(value) {
@@ -678,6 +679,190 @@ service cloud.firestore {
       allow read: if isLedgerMember(ledgerId);
       allow create, update: if canWriteLedgerRecord(ledgerId, 'trips', recordId, true)
         && isValidTrips(request.resource.data);
+    }
+
+    function isValidGoals(value) {
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId name currency createdAt targetMinor dueDate icon tint syncedAt".split(" "))
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
+        && value.deleted is bool
+        && value.ledgerId.matches("^[^/]{1,200}$")
+        && value.name.matches("(?s:.){1,120}")
+        && value.currency.matches("^[A-Z]{3}$")
+        && value.createdAt is int && value.createdAt >= 0 && value.createdAt <= 253370764800000
+        && value.targetMinor is int && value.targetMinor >= 1 && value.targetMinor <= 99999999999999
+        && ("dueDate" in value ? value.dueDate.matches("^\\d{4}-\\d{2}-\\d{2}$") : true)
+        && value.icon.matches("^[^/]{1,200}$")
+        && value.tint.matches("blue|green|amber|orange|purple|teal|rose|neutral");
+    }
+
+    match /ledgers/{ledgerId}/goals/{recordId} {
+      allow read: if isLedgerMember(ledgerId);
+      allow create, update: if canWriteLedgerRecord(ledgerId, 'goals', recordId, false)
+        && isValidGoals(request.resource.data);
+    }
+
+    function isValidDebts(value) {
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId name currency createdAt direction dueDate note syncedAt".split(" "))
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
+        && value.deleted is bool
+        && value.ledgerId.matches("^[^/]{1,200}$")
+        && value.name.matches("(?s:.){1,120}")
+        && value.currency.matches("^[A-Z]{3}$")
+        && value.createdAt is int && value.createdAt >= 0 && value.createdAt <= 253370764800000
+        && value.direction.matches("owedToMe|iOwe")
+        && ("dueDate" in value ? value.dueDate.matches("^\\d{4}-\\d{2}-\\d{2}$") : true)
+        && value.get("note", "").matches("(?s:.){0,1000}");
+    }
+
+    match /ledgers/{ledgerId}/debts/{recordId} {
+      allow read: if isLedgerMember(ledgerId);
+      allow create, update: if canWriteLedgerRecord(ledgerId, 'debts', recordId, false)
+        && isValidDebts(request.resource.data);
+    }
+
+    function isValidPlanEntries(value) {
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId planId amountMinor occurredAt note isWriteOff syncedAt".split(" "))
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
+        && value.deleted is bool
+        && value.ledgerId.matches("^[^/]{1,200}$")
+        && value.planId.matches("^[^/]{1,200}$")
+        && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
+        && value.occurredAt is int && value.occurredAt >= 0 && value.occurredAt <= 253370764800000
+        && value.get("note", "").matches("(?s:.){0,1000}")
+        && value.get("isWriteOff", false) is bool;
+    }
+
+    match /ledgers/{ledgerId}/planEntries/{recordId} {
+      allow read: if isLedgerMember(ledgerId);
+      allow create, update: if canWriteLedgerRecord(ledgerId, 'planEntries', recordId, false)
+        && isValidPlanEntries(request.resource.data);
+    }
+
+    function isValidCirclesMemberNames(value) {
+      return value is list && value.size() <= 60
+        && value.concat([""]).join("\u001f").matches("(([^\u001f]{0,120})\u001f)*");
+    }
+
+    function isValidCircles(value) {
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId name currency createdAt memberCount contributionMinor startDate payoutMonth skipsOwnContribution priorPaymentCount hasPriorPayout walletId organizerName memberNames syncedAt".split(" "))
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
+        && value.deleted is bool
+        && value.ledgerId.matches("^[^/]{1,200}$")
+        && value.name.matches("(?s:.){1,120}")
+        && value.currency.matches("^[A-Z]{3}$")
+        && value.createdAt is int && value.createdAt >= 0 && value.createdAt <= 253370764800000
+        && value.memberCount is int && value.memberCount >= 2 && value.memberCount <= 60
+        && value.contributionMinor is int && value.contributionMinor >= 1 && value.contributionMinor <= 99999999999999
+        && value.startDate.matches("^\\d{4}-\\d{2}-\\d{2}$")
+        && value.payoutMonth is int && value.payoutMonth >= 1 && value.payoutMonth <= 60
+        && value.skipsOwnContribution is bool
+        && value.priorPaymentCount is int && value.priorPaymentCount >= 0 && value.priorPaymentCount <= 60
+        && value.hasPriorPayout is bool
+        && value.walletId.matches("^[^/]{1,200}$")
+        && value.get("organizerName", "x").matches("(?s:.){1,120}")
+        && isValidCirclesMemberNames(value.memberNames);
+    }
+
+    match /ledgers/{ledgerId}/circles/{recordId} {
+      allow read: if isLedgerMember(ledgerId);
+      allow create, update: if canWriteLedgerRecord(ledgerId, 'circles', recordId, false)
+        && isValidCircles(request.resource.data);
+    }
+
+    function isValidZakatWorksheetsAmountOverridesItem(value) {
+      return value.keys().hasOnly("name amountMinor currency".split(" "))
+        && value.name.matches("cash|investments|receivables|tradeGoods|debtsDue")
+        && value.amountMinor is int && value.amountMinor >= 0 && value.amountMinor <= 99999999999999
+        && value.currency.matches("^[A-Z]{3}$");
+    }
+
+    function isValidZakatWorksheetsAmountOverrides(value) {
+      return value is list && value.size() <= 5
+        && (value.size() <= 0 || isValidZakatWorksheetsAmountOverridesItem(value[0]))
+        && (value.size() <= 1 || isValidZakatWorksheetsAmountOverridesItem(value[1]));
+    }
+
+    function isValidZakatWorksheetsMetalOverridesItem(value) {
+      return value.keys().hasOnly("metal karat grams".split(" "))
+        && value.metal.matches("gold|silver")
+        && value.karat is int && value.karat >= 1 && value.karat <= 24
+        && value.grams.matches("^\\d{1,15}(\\.\\d{1,24})?$");
+    }
+
+    function isValidZakatWorksheetsMetalOverrides(value) {
+      return value is list && value.size() <= 25
+        && (value.size() <= 0 || isValidZakatWorksheetsMetalOverridesItem(value[0]))
+        && (value.size() <= 1 || isValidZakatWorksheetsMetalOverridesItem(value[1]));
+    }
+
+    function isValidZakatWorksheets(value) {
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId amountOverrides metalOverrides reminderStartDate syncedAt".split(" "))
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
+        && value.deleted is bool
+        && value.ledgerId.matches("^[^/]{1,200}$")
+        && isValidZakatWorksheetsAmountOverrides(value.amountOverrides)
+        && isValidZakatWorksheetsMetalOverrides(value.metalOverrides)
+        && ("reminderStartDate" in value ? value.reminderStartDate.matches("^\\d{4}-\\d{2}-\\d{2}$") : true);
+    }
+
+    match /ledgers/{ledgerId}/zakatWorksheets/{recordId} {
+      allow read: if isLedgerMember(ledgerId);
+      allow create, update: if canWriteLedgerRecord(ledgerId, 'zakatWorksheets', recordId, false)
+        && isValidZakatWorksheets(request.resource.data);
+    }
+
+    function isValidIncomeSplitsPercents(value) {
+      return value.keys().hasOnly("needs wants savings".split(" "))
+        && value.needs is int && value.needs >= 0 && value.needs <= 100
+        && value.wants is int && value.wants >= 0 && value.wants <= 100
+        && value.savings is int && value.savings >= 0 && value.savings <= 100;
+    }
+
+    function isValidIncomeSplitsNeedsCategoryIds(value) {
+      return value is list && value.size() <= 200
+        && value.concat([""]).join("/").matches("(([^/]{1,200})/)*");
+    }
+
+    function isValidIncomeSplitsMonthlyIncome(value) {
+      return value.keys().hasOnly("amountMinor currency".split(" "))
+        && value.amountMinor is int && value.amountMinor >= 1 && value.amountMinor <= 99999999999999
+        && value.currency.matches("^[A-Z]{3}$");
+    }
+
+    function isValidIncomeSplits(value) {
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId percents needsCategoryIds monthlyIncome returnPercent inflationPercent syncedAt".split(" "))
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
+        && value.deleted is bool
+        && value.ledgerId.matches("^[^/]{1,200}$")
+        && isValidIncomeSplitsPercents(value.percents)
+        && isValidIncomeSplitsNeedsCategoryIds(value.needsCategoryIds)
+        && ("monthlyIncome" in value ? isValidIncomeSplitsMonthlyIncome(value.monthlyIncome) : true)
+        && value.returnPercent.matches("^\\d{1,15}(\\.\\d{1,24})?$")
+        && value.inflationPercent.matches("^\\d{1,15}(\\.\\d{1,24})?$");
+    }
+
+    match /ledgers/{ledgerId}/incomeSplits/{recordId} {
+      allow read: if isLedgerMember(ledgerId);
+      allow create, update: if canWriteLedgerRecord(ledgerId, 'incomeSplits', recordId, true)
+        && isValidIncomeSplits(request.resource.data);
     }
   }
 }

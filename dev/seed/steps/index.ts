@@ -6,6 +6,7 @@ import { seedMonthlyTransactions } from './monthlyTransactions';
 import { seedOneOffTransactions } from './oneOffTransactions';
 import { seedOwnTransfers } from './ownTransfers';
 import { seedPendingTexts } from './pendingTexts';
+import { seedPlanPayments, seedPlans } from './plans';
 import { acceptConfidentTexts, acceptFlaggedTexts, seedReceivedTexts } from './postedTexts';
 import { seedPriceRise } from './priceRise';
 import { seedPurchases } from './purchases';
@@ -22,6 +23,8 @@ export const SEED_STEPS: readonly SeedStep[] = [
   seedRecurringRules,
   seedInstallmentPlan,
   seedInstallmentPayments,
+  seedPlans,
+  seedPlanPayments,
   seedPriceRise,
   seedPurchases,
   seedOneOffTransactions,

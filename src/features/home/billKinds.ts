@@ -18,5 +18,5 @@ export const BILL_KIND_DISPLAYS: Record<Bill['kind'], BillKindDisplay> = {
     tint: 'orange',
     getRoute: ({ sourceId }) => ['InstallmentDetail', { planId: sourceId }],
   },
-  circle: { icon: Users, tint: 'purple' },
+  circle: { icon: Users, tint: 'purple', getRoute: ({ sourceId }) => ['CircleDetail', { circleId: sourceId }] },
 };

@@ -8,6 +8,7 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Inbox from 'lucide-react-native/icons/inbox';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Milestone from 'lucide-react-native/icons/milestone';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Shapes from 'lucide-react-native/icons/shapes';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -17,6 +18,7 @@ import WalletCards from 'lucide-react-native/icons/wallet-cards';
 
 import type { PlainTranslationKey } from '../../i18n';
 import type { Tint } from '../../theme';
+import { PLAN_ICONS } from '../planShared/planIcons';
 import type { StackRoute } from './stackRoute';
 
 export const TOOL_GROUPS = ['track', 'plan', 'explore', 'manage'] as const;
@@ -36,6 +38,8 @@ export interface Tool {
 /** The first seven are pinned to Home until usage or the user selects others. */
 export const TOOLS: readonly Tool[] = [
   { id: 'recurring', icon: Repeat, tint: 'purple', label: 'recurring.title', route: ['Recurring'], group: 'plan' },
+  { id: 'circles', ...PLAN_ICONS.circle, label: 'circles.title', route: ['Circles'], group: 'plan' },
+  { id: 'goals', ...PLAN_ICONS.goal, label: 'goals.title', route: ['Goals'], group: 'plan' },
   {
     id: 'installments',
     icon: CalendarClock,
@@ -128,4 +132,8 @@ export const TOOLS: readonly Tool[] = [
     route: ['Recurring', { tab: 'subscriptions' }],
     group: 'plan',
   },
+  { id: 'plans', icon: Milestone, tint: 'blue', label: 'plans.title', route: ['Plans'], group: 'plan' },
+  { id: 'debts', ...PLAN_ICONS.debt, label: 'debts.tool', route: ['Debts'], group: 'plan' },
+  { id: 'zakat', ...PLAN_ICONS.zakat, label: 'zakat.title', route: ['Zakat'], group: 'plan' },
+  { id: 'incomeSplit', ...PLAN_ICONS.incomeSplit, label: 'incomeSplit.title', route: ['IncomeSplit'], group: 'plan' },
 ];

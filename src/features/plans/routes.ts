@@ -1,5 +1,7 @@
+import { PlansScreen } from './screens/PlansScreen';
+
 export type PlansParamList = {
   Plans: undefined;
 };
 
-export const plansScreens = {};
+export const plansScreens = { Plans: PlansScreen };

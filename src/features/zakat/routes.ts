@@ -1,5 +1,7 @@
+import { ZakatScreen } from './screens/ZakatScreen';
+
 export type ZakatParamList = {
   Zakat: undefined;
 };
 
-export const zakatScreens = {};
+export const zakatScreens = { Zakat: ZakatScreen };

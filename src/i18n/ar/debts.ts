@@ -1,4 +1,55 @@
 import type { debts as english } from '../en/debts';
 import type { ArabicMessages } from '../messageTypes';
 
-export const debts: ArabicMessages<typeof english> = {};
+export const debts: ArabicMessages<typeof english> = {
+  title: 'الديون',
+  tool: 'الديون',
+  add: 'دَين جديد',
+  edit: 'تعديل الدَّين',
+  emptyTitle: 'اعرف ما لك وما عليك',
+  emptyMessage: 'سجّل ما تُقرضه أو تقترضه، وتابع السداد دفعةً بدفعة.',
+  deleteMessage: 'يخرج المبلغ المتبقي من صافي ثروتك. تبقى معاملاته كما هي، ولا تُحتسب إنفاقًا ولا دخلًا.',
+  sections: { owedToMe: 'ديون لك', iOwe: 'ديون عليك', settled: 'ديون سابقة' },
+  owedToMe: {
+    total: 'مستحق لك',
+    option: 'أقرضتُ',
+    person: 'المقترض',
+    increase: 'مبلغ أقرضته',
+    decrease: 'سداد استلمته',
+    addMore: 'إقراض المزيد',
+  },
+  iOwe: {
+    total: 'مستحق عليك',
+    option: 'اقترضتُ',
+    person: 'المُقرض',
+    increase: 'مبلغ اقترضته',
+    decrease: 'سداد دفعته',
+    addMore: 'اقتراض المزيد',
+  },
+  due: 'موعده {{date}}',
+  noDueDate: 'بلا موعد',
+  settled: 'تمت تسويته',
+  overpaid: 'سُدّد أكثر من المستحق',
+  nothingOwed: 'لا شيء مستحق',
+  repaid: 'سُدّد {{amount}}',
+  cleared: 'سُدّد أو أُسقط {{amount}}',
+  addRepayment: 'تسجيل سداد',
+  settle: 'تسوية',
+  repayInFull: 'سُدّد بالكامل',
+  writeOff: 'إسقاط الباقي',
+  writeOffHint: 'يُغلق الدَّين دون تحريك أي مال',
+  writtenOff: 'مبلغ أُسقط',
+  settledToast: 'تمت تسوية الدَّين',
+  wallet: {
+    label: 'المحفظة',
+    emptyHint: 'لن يتغير أي رصيد. إن كان التحويل مسجلًا في معاملاتك، فافتحه واربطه من هناك.',
+    selectedHint: 'يغيّر رصيد هذه المحفظة، ولا يُحتسب إنفاقًا ولا دخلًا.',
+  },
+  form: {
+    direction: 'ماذا حدث؟',
+    namePlaceholder: 'الاسم',
+    dueDate: 'موعد السداد',
+    transactionHint: 'لن تُحتسب هذه المعاملة إنفاقًا ولا دخلًا بعد الآن.',
+    amountHint: 'لتغيير مبلغ، اضغط عليه في سجل الدَّين.',
+  },
+};

@@ -1,4 +1,61 @@
 import type { incomeSplit as english } from '../en/incomeSplit';
 import type { ArabicMessages } from '../messageTypes';
 
-export const incomeSplit: ArabicMessages<typeof english> = {};
+export const incomeSplit: ArabicMessages<typeof english> = {
+  title: 'تقسيم الدخل',
+  subtitle: 'مدخراتك بعد 5 و10 و20 سنة',
+  lockedTitle: 'ضع خطة لكل راتب',
+  lapsed: 'تقسيمك محفوظ، وتعديله يتطلب برو.',
+  emptyTitle: 'ابدأ بدخلك',
+  emptyMessage: 'حين يعرف صافي دخلك الشهري، يقسّمه إلى ضروريات وكماليات وادخار.',
+  enterIncome: 'أدخل دخلك',
+  income: 'الدخل الشهري',
+  estimatedIncome: 'متوسط دخلك الشهري',
+  shares: { needs: 'الضروريات', wants: 'الكماليات', savings: 'الادخار' },
+  comparison: {
+    title: 'الخطة والواقع',
+    currentPeriod: 'هذا الشهر',
+    previousPeriod: 'الشهر الماضي',
+    onPlan: 'وفق الخطة',
+    spending: { summary: 'أنفقت {{actual}} من {{planned}}', deviation: 'زيادة {{amount}}' },
+    savings: { summary: 'تبقّى {{actual}} والمستهدف {{planned}}', deviation: 'ينقص {{amount}}' },
+  },
+  projection: {
+    title: 'إلى أين تصل',
+    yearCount: {
+      zero: '0 سنة',
+      one: 'سنة',
+      two: 'سنتان',
+      few: '{{count}} سنوات',
+      many: '{{count}} سنة',
+      other: '{{count}} سنة',
+    },
+    caption: 'ادخار {{amount}} شهريًا ينمو إلى',
+    deposited: 'ما تودعه',
+    real: 'بأسعار اليوم',
+    tooLarge: 'الناتج أكبر من أن يُعرض. جرّب سنوات أقل أو عائدًا أدنى.',
+    disclaimer: 'تقدير توضيحي لا وعد: يفترض إيداع المبلغ نفسه كل شهر وعائدًا ثابتًا.',
+  },
+  assumptions: {
+    title: 'العائد والتضخم',
+    summary: 'عائد {{returnRate}} وتضخم {{inflationRate}} سنويًا',
+    return: 'العائد السنوي (%)',
+    returnHint: 'ما تربحه مدخراتك. أدخل 0 إن كانت نقدًا.',
+    inflation: 'التضخم السنوي (%)',
+    inflationHint: 'معدل ارتفاع الأسعار الذي تتوقعه.',
+  },
+  form: {
+    title: 'تقسيمك',
+    percents: { needs: 'الضروريات %', wants: 'الكماليات %', savings: 'الادخار %' },
+    incomeHint: 'اتركه فارغًا لاستخدام متوسط آخر ثلاثة أشهر.',
+    needsCategories: 'ما الذي تعدّه من الضروريات؟',
+    needsHint: 'كل ما عداه يُحتسب من الكماليات.',
+    reset: 'إعادة ضبط التقسيم',
+    resetDone: 'أُعيد ضبط التقسيم',
+  },
+  errors: {
+    percent: 'من 0 إلى 100.',
+    rate: 'أدخل نسبة من 0 إلى 100.',
+    total: 'مجموع النسب {{total}}. اجعله {{expected}} لتتمكن من الحفظ.',
+  },
+};

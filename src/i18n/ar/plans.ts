@@ -1,4 +1,43 @@
 import type { plans as english } from '../en/plans';
 import type { ArabicMessages } from '../messageTypes';
 
-export const plans: ArabicMessages<typeof english> = {};
+export const plans: ArabicMessages<typeof english> = {
+  title: 'الخطط',
+  add: 'خطة جديدة',
+  emptyTitle: 'ما الذي تخطط له؟',
+  emptyMessage: 'تتابع الخطة معاملاتك، فتبقى محدَّثة من تلقاء نفسها.',
+  ownerOnly: 'تظهر الخطط هنا عندما يضيفها مالك الدفتر.',
+  kinds: {
+    goal: { title: 'هدف ادخار', hint: 'رحلة أو سيارة أو مبلغ للطوارئ' },
+    circle: { title: 'جمعية', hint: 'ادخار جماعي يُقبض بالدور' },
+    debt: { title: 'دَين', hint: 'مال أقرضته أو اقترضته' },
+    installment: { title: 'أقساط', hint: 'مشتريات تسدّدها شهريًا' },
+  },
+  finished: 'المكتمل: {{finishedCount}}',
+  ofTotal: 'من {{amount}}',
+  perMonth: '{{amount}} شهريًا',
+  wasDue: 'كان موعده {{date}}',
+  history: 'السجل',
+  emptyHistory: 'لا شيء بعد. أضف مبلغًا هنا، أو افتح إحدى معاملاتك واربطها بهذه الخطة.',
+  showMore: 'عرض المزيد',
+  missingRate: 'بعض المبالغ لا تُحتسب من دون هذا السعر',
+  deleteTitle: 'حذف «{{name}}»؟',
+  deleted: 'تم حذف «{{name}}»',
+  entryDeleted: 'تم حذف القيد',
+  fields: { amount: 'المبلغ', date: 'التاريخ', note: 'ملاحظة', noWallet: 'بلا محفظة' },
+  errors: { aboveBalance: 'هذا أكثر من المتبقي.', destination: 'اختر محفظة أخرى لتحويل المال إليها.' },
+  link: {
+    title: 'ربط بخطة',
+    hint: 'دَين أو سداد أو جمعية أو هدف',
+    goalHint: 'احتسبها ضمن هدف',
+    menuTitle: 'ما هذه المعاملة؟',
+    newLoan: { debit: 'مبلغ جديد أقرضته', credit: 'مبلغ جديد اقترضته' },
+    loan: { debit: 'قرض إضافي إلى {{name}}', credit: 'قرض إضافي من {{name}}' },
+    repayment: { debit: 'سداد إلى {{name}}', credit: 'سداد من {{name}}' },
+    contribution: 'ادخار لهدف {{name}}',
+    withdrawal: 'سحب من هدف {{name}}',
+    unlinked: 'تم فك الربط بالخطة',
+    deletedPlan: 'من خطة محذوفة',
+    deletedHint: 'فك الربط لتُعامل كأي معاملة أخرى',
+  },
+};

@@ -1,2 +1,3 @@
 export * from './netWorth';
 export { isProWallet } from './walletParts';
+export * from './planHoldings';

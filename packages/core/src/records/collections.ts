@@ -4,15 +4,18 @@ import { budgetSchema } from './schemas/budget';
 import { captureSchema } from './schemas/capture';
 import { categorySchema } from './schemas/category';
 import { entitlementSchema } from './schemas/entitlement';
+import { incomeSplitSchema } from './schemas/incomeSplit';
 import { installmentPlanSchema } from './schemas/installmentPlan';
 import { intakeStatusSchema } from './schemas/intakeStatus';
 import { merchantRuleSchema, normalMerchantSchema, senderFormatSchema } from './schemas/learning';
 import { ledgerSchema } from './schemas/ledger';
+import { circleSchema, debtSchema, goalSchema, planEntrySchema } from './schemas/plans';
 import { activeDaySchema, profileSchema } from './schemas/profile';
 import { recurringRuleSchema, subscriptionDismissalSchema } from './schemas/recurring';
 import { transactionSchema } from './schemas/transaction';
 import { tripSchema } from './schemas/trip';
 import { rateSchema, walletSchema } from './schemas/wallet';
+import { zakatWorksheetSchema } from './schemas/zakatWorksheet';
 
 export interface CollectionDefinition {
   schema: z.ZodObject;
@@ -50,6 +53,12 @@ export const COLLECTIONS = {
   subscriptionDismissals: { schema: subscriptionDismissalSchema, scope: 'ledger' },
   installmentPlans: { schema: installmentPlanSchema, scope: 'ledger' },
   trips: { schema: tripSchema, scope: 'ledger', requiresPro: true },
+  goals: { schema: goalSchema, scope: 'ledger' },
+  debts: { schema: debtSchema, scope: 'ledger' },
+  planEntries: { schema: planEntrySchema, scope: 'ledger' },
+  circles: { schema: circleSchema, scope: 'ledger' },
+  zakatWorksheets: { schema: zakatWorksheetSchema, scope: 'ledger' },
+  incomeSplits: { schema: incomeSplitSchema, scope: 'ledger', requiresPro: true },
 } as const satisfies Record<string, CollectionDefinition>;
 
 export type CollectionName = keyof typeof COLLECTIONS;

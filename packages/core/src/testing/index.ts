@@ -6,10 +6,14 @@ import {
   getPersonalLedgerId,
   type AccountData,
   type Budget,
+  type Circle,
   type CollectionName,
+  type Debt,
   type Draft,
   type InstallmentPlan,
+  type Goal,
   type MemoryAccount,
+  type PlanEntry,
   type Rate,
   type RecordChange,
   type RecordOf,
@@ -187,4 +191,49 @@ export function createTestAccount(records: TestRecords = {}, overrides: Partial<
 
 export function buildTestData(records: TestRecords = {}, overrides: Partial<NewAccount> = {}): AccountData {
   return createTestAccount(records, overrides).getData();
+}
+
+const TEST_PLAN_FIELDS = { ledgerId: TEST_LEDGER_ID, currency: 'EGP', createdAt: TEST_NOW };
+
+/** An EGP 40,000 goal with the id `goal` and no due date. */
+export function buildTestGoal(overrides: Partial<Goal> = {}): Draft<Goal> {
+  return {
+    ...TEST_PLAN_FIELDS,
+    id: 'goal',
+    name: 'Trip',
+    targetMinor: 40_000_00,
+    icon: 'plane',
+    tint: 'teal',
+    ...overrides,
+  };
+}
+
+/** A debt with the id `debt` that Karim owes the user. It has no amount until it has a movement. */
+export function buildTestDebt(overrides: Partial<Debt> = {}): Draft<Debt> {
+  return { ...TEST_PLAN_FIELDS, id: 'debt', name: 'Karim', direction: 'owedToMe', ...overrides };
+}
+
+export function buildTestPlanEntry(
+  fields: Pick<PlanEntry, 'planId' | 'amountMinor'> & Partial<PlanEntry>,
+): Draft<PlanEntry> {
+  return { id: `${fields.planId}-${fields.amountMinor}`, ledgerId: TEST_LEDGER_ID, occurredAt: TEST_NOW, ...fields };
+}
+
+/** A circle with the id `circle`: 10 months of EGP 1,500 from 15 January 2027, collected in month 3. */
+export function buildTestCircle(overrides: Partial<Circle> = {}): Draft<Circle> {
+  return {
+    ...TEST_PLAN_FIELDS,
+    id: 'circle',
+    name: 'Family',
+    memberCount: 10,
+    memberNames: [],
+    contributionMinor: 1_500_00,
+    startDate: '2027-01-15',
+    payoutMonth: 3,
+    skipsOwnContribution: false,
+    priorPaymentCount: 0,
+    hasPriorPayout: false,
+    walletId: 'bank',
+    ...overrides,
+  };
 }

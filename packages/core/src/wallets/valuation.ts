@@ -5,7 +5,7 @@ import { findPrice, getWalletBalance, isAssetWallet, type DatedPrice, type RateP
 import { convertAmount, getCurrencyExponent, MAX_AMOUNT_MINOR, type Money } from '../money';
 import type { AccountData, Draft, Wallet } from '../records';
 
-const PURE_GOLD_KARAT = 24;
+export const PURE_GOLD_KARAT = 24;
 
 /** Balances include everything up to and including `instant`; prices are those of `date`. */
 export interface Cutoff {

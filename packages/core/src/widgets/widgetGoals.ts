@@ -1,3 +1,5 @@
+import type { LocalDate } from '../calendar';
+import { listGoalProgress } from '../goals';
 import type { AccountData } from '../records';
 
 export interface WidgetGoal {
@@ -8,9 +10,12 @@ export interface WidgetGoal {
   currency: string;
 }
 
-/** Each source returns its goals in display order. */
-const GOAL_SOURCES: readonly ((data: AccountData) => WidgetGoal[])[] = [];
-
-export function listWidgetGoals(data: AccountData): WidgetGoal[] {
-  return GOAL_SOURCES.flatMap((listGoals) => listGoals(data));
+/** In display order. */
+export function listWidgetGoals(data: AccountData, today: LocalDate): WidgetGoal[] {
+  return listGoalProgress(data, today).map(({ goal: { name, targetMinor, currency }, savedMinor }) => ({
+    name,
+    savedMinor,
+    targetMinor,
+    currency,
+  }));
 }

@@ -1,5 +1,6 @@
 import { planBriefs } from './planBriefs';
+import { planZakatReminders } from './planZakatReminders';
 import type { ReminderSource } from './reminder';
 
 /** Every dated notification comes from this list: the scheduler cancels any other. */
-export const REMINDER_SOURCES: readonly ReminderSource[] = [planBriefs];
+export const REMINDER_SOURCES: readonly ReminderSource[] = [planBriefs, planZakatReminders];

@@ -11,6 +11,7 @@ import { useAccountData } from '../../../storage';
 import { CaptureSourceCard } from '../../captureSource/CaptureSourceCard';
 import { InstallmentsSection } from '../../installments/components/InstallmentsSection';
 import { PaymentLinkSection } from '../../occurrences/components/PaymentLinkSection';
+import { PlanLinkSection } from '../../planLinks/PlanLinkSection';
 import { MakeRecurringSection } from '../../recurring/components/MakeRecurringSection';
 import { AmountsSection } from '../components/detail/AmountsSection';
 import { DoubleChargeSection } from '../components/detail/DoubleChargeSection';
@@ -62,6 +63,7 @@ export function TransactionDetailScreen({ route, navigation }: ScreenProps<'Tran
       <PurchaseSection transaction={transaction} />
       <RefundsSection transaction={transaction} />
       <CaptureSourceCard transaction={transaction} />
+      <PlanLinkSection transaction={transaction} />
       <InstallmentsSection transaction={transaction} />
       <MakeRecurringSection transaction={transaction} />
       <OptionsSection transaction={transaction} />

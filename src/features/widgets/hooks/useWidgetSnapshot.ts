@@ -14,7 +14,7 @@ export function useWidgetSnapshot(): WidgetSnapshot {
   const preferences = usePreferences((state) => state);
   const today = useToday();
   return useMemo(
-    () => buildSnapshot({ data, goals: listWidgetGoals(data), preferences, today }),
+    () => buildSnapshot({ data, goals: listWidgetGoals(data, today), preferences, today }),
     [data, preferences, today],
   );
 }

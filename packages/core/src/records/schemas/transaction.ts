@@ -26,6 +26,8 @@ const transactionLinkSchema = z.object({
   kind: z.enum(['rule', 'installment', 'circle', 'circlePayout', 'goal', 'debt']),
   id: idSchema,
   dueDate: localDateSchema.optional(),
+  /** The transaction takes money out of its goal. */
+  isWithdrawal: z.boolean().optional(),
 });
 export type TransactionLink = z.infer<typeof transactionLinkSchema>;
 

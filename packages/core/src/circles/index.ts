@@ -1,0 +1,4 @@
+export * from './circleOccurrences';
+export * from './circleProgress';
+export * from './circleSchedule';
+export * from './planSaveCircle';

@@ -1,0 +1,2 @@
+export * from './debtProgress';
+export * from './planDebts';

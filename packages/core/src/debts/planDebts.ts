@@ -1,0 +1,35 @@
+import type { Instant } from '../calendar';
+import {
+  getImmutableFields,
+  listMovements,
+  planAddMovement,
+  planLinkTransaction,
+  sumMovements,
+  type MovementInput,
+  type PlanInput,
+} from '../plans';
+import { deriveId, type AccountData, type Debt, type RecordChange } from '../records';
+
+export interface DebtInput extends PlanInput<Debt> {
+  /** The first loan of a new debt: an existing transaction, or a movement to create. */
+  loan?: { transactionId: string } | Pick<MovementInput, 'amountMinor' | 'date' | 'walletId'>;
+}
+
+export function planSaveDebt(data: AccountData, { loan, ...input }: DebtInput, now: Instant): RecordChange[] {
+  const debt = { ...input, ...getImmutableFields(data, 'debts', input, now) };
+  const change: RecordChange = { collection: 'debts', record: debt };
+  if (!loan) return [change];
+  if ('transactionId' in loan)
+    return [change, ...planLinkTransaction(data, loan.transactionId, { kind: 'debt', id: debt.id })];
+  return [change, ...planAddMovement(data, debt, { ...loan, id: deriveId(debt.id, 'loan'), isIncrease: true }, now)];
+}
+
+/** Settles `debt` with no payment. The id derives from its movements, so two phones write the balance off once. */
+export function planWriteOffDebt(data: AccountData, debt: Debt, now: Instant): RecordChange[] {
+  const movements = listMovements(data, debt);
+  const amountMinor = -sumMovements(movements);
+  if (amountMinor === 0) return [];
+  const id = deriveId(debt.id, 'writeOff', ...movements.map((movement) => movement.id).sort());
+  const record = { id, ledgerId: debt.ledgerId, planId: debt.id, amountMinor, occurredAt: now, isWriteOff: true };
+  return [{ collection: 'planEntries', record }];
+}

@@ -1,0 +1,58 @@
+import { addMonths, countDaysBetween, type LocalDate } from '../calendar';
+import { getCurrencyExponent } from '../money';
+import { listMovements, sortOldestFirst, sumMovements, type PlanMovement } from '../plans';
+import type { AccountData, Goal } from '../records';
+
+const MAX_MONTH_DAY_COUNT = 31;
+
+export interface GoalProgress {
+  goal: Goal;
+  status: 'active' | 'overdue' | 'reached';
+  /** Newest first. */
+  movements: PlanMovement[];
+  savedMinor: number;
+  remainingMinor: number;
+  /** `savedMinor ÷ targetMinor`, at most 1 and rounded down to a whole percent. */
+  ratio: number;
+  /** Set for an active goal with a due date. */
+  monthlyMinor?: number;
+}
+
+function countWholeMonths(startDate: LocalDate, endDate: LocalDate): number {
+  let monthCount = Math.floor(countDaysBetween(startDate, endDate) / MAX_MONTH_DAY_COUNT);
+  while (addMonths(startDate, monthCount + 1) <= endDate) monthCount += 1;
+  return monthCount;
+}
+
+/** Divides `remainingMinor` over the whole months until `dueDate` (at least one), rounded up to a major unit. */
+export function calculateMonthlyAmount(
+  { remainingMinor, currency, dueDate }: { remainingMinor: number; currency: string; dueDate: LocalDate },
+  today: LocalDate,
+): number {
+  const unitMinor = 10 ** getCurrencyExponent(currency);
+  const monthCount = Math.max(1, countWholeMonths(today, dueDate));
+  return Math.min(remainingMinor, Math.ceil(remainingMinor / (monthCount * unitMinor)) * unitMinor);
+}
+
+export function getGoalProgress(data: AccountData, goal: Goal, today: LocalDate): GoalProgress {
+  const { targetMinor, currency, dueDate } = goal;
+  const movements = listMovements(data, goal);
+  // Deleting a contribution can leave more withdrawn than contributed.
+  const savedMinor = Math.max(0, sumMovements(movements));
+  const remainingMinor = Math.max(0, targetMinor - savedMinor);
+  const ratio = Math.min(1, Math.floor((100 * savedMinor) / targetMinor) / 100);
+  const progress = { goal, movements, savedMinor, remainingMinor, ratio };
+
+  if (remainingMinor === 0) return { ...progress, status: 'reached' };
+  if (dueDate === undefined) return { ...progress, status: 'active' };
+  if (dueDate < today) return { ...progress, status: 'overdue' };
+  const monthlyMinor = calculateMonthlyAmount({ remainingMinor, currency, dueDate }, today);
+  return { ...progress, status: 'active', monthlyMinor };
+}
+
+/** Oldest first, with reached goals last. */
+export function listGoalProgress(data: AccountData, today: LocalDate): GoalProgress[] {
+  return sortOldestFirst(data.goals)
+    .map((goal) => getGoalProgress(data, goal, today))
+    .sort((first, second) => Number(first.status === 'reached') - Number(second.status === 'reached'));
+}

@@ -1,0 +1,2 @@
+export * from './goalProgress';
+export * from './planSaveGoal';

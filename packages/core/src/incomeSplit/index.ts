@@ -1,0 +1,3 @@
+export * from './projectSavings';
+export * from './shares';
+export * from './splitSettings';

@@ -1,0 +1,4 @@
+export * from './movements';
+export * from './planLinks';
+export * from './planMovements';
+export * from './planRecords';

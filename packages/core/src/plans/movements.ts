@@ -1,0 +1,65 @@
+import type { Instant } from '../calendar';
+import type { RatePair } from '../ledger';
+import { sumBy } from '../lists';
+import type { AccountData, Debt, Direction, Draft, Goal, PlanEntry, Transaction } from '../records';
+import { getPaidAmount, listLinkedTransactions } from '../schedule';
+
+/** A plan whose balance is the sum of its entries and linked transactions. */
+export type BalancePlan = Draft<Goal> | Draft<Debt>;
+
+/** One change of a plan's balance. */
+export interface PlanMovement {
+  id: string;
+  occurredAt: Instant;
+  isIncrease: boolean;
+  /** Signed, in the plan's currency. 0 while `missingRate` is set. */
+  amountMinor: number;
+  missingRate?: RatePair;
+  transaction?: Transaction;
+  entry?: PlanEntry;
+}
+
+export function isDebt(plan: BalancePlan): plan is Draft<Debt> {
+  return 'direction' in plan;
+}
+
+/** Returns the direction of the transactions that increase `debt`. */
+export function getLoanDirection({ direction }: Pick<Debt, 'direction'>): Direction {
+  return direction === 'owedToMe' ? 'debit' : 'credit';
+}
+
+export function toTransactionMovement(
+  data: AccountData,
+  transaction: Transaction,
+  currency: string,
+  isIncrease: boolean,
+): PlanMovement {
+  const movement = { id: transaction.id, occurredAt: transaction.occurredAt, isIncrease, transaction };
+  const paidMinor = getPaidAmount(data, transaction, currency);
+  if (paidMinor === undefined)
+    return { ...movement, amountMinor: 0, missingRate: { asset: transaction.currency, currency } };
+  return { ...movement, amountMinor: isIncrease ? paidMinor : -paidMinor };
+}
+
+function toEntryMovement(entry: PlanEntry): PlanMovement {
+  const { id, occurredAt, amountMinor } = entry;
+  return { id, occurredAt, amountMinor, isIncrease: amountMinor > 0, entry };
+}
+
+function increasesBalance(plan: BalancePlan, { direction, link }: Transaction): boolean {
+  return isDebt(plan) ? direction === getLoanDirection(plan) : !link?.isWithdrawal;
+}
+
+/** Returns the entries and live linked transactions of `plan`, newest first. */
+export function listMovements(data: AccountData, plan: BalancePlan): PlanMovement[] {
+  const entryMovements = data.planEntries.filter(({ planId }) => planId === plan.id).map(toEntryMovement);
+  return listLinkedTransactions(data, plan.id)
+    .filter(({ deleted }) => !deleted)
+    .map((transaction) => toTransactionMovement(data, transaction, plan.currency, increasesBalance(plan, transaction)))
+    .concat(entryMovements)
+    .sort((first, second) => second.occurredAt - first.occurredAt);
+}
+
+export function sumMovements(movements: readonly PlanMovement[]): number {
+  return sumBy(movements, ({ amountMinor }) => amountMinor);
+}

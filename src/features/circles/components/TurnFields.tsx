@@ -1,0 +1,105 @@
+import { getMonth } from '@safi/core/calendar';
+import { calculatePayout, countElapsedMonths, listCircleDueDates } from '@safi/core/circles';
+import { parseAmount } from '@safi/core/money';
+import { useEffect, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { Card, ListCard, SelectField, SwitchRow } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useToday } from '../../../session';
+import type { CircleForm } from '../circleForm';
+import { CircleTimeline } from './CircleTimeline';
+import { PayoutSentence } from './PayoutSentence';
+
+interface TurnFieldsProps {
+  form: CircleForm;
+  memberCount: number;
+  isNew: boolean;
+}
+
+/** The fields that depend on the circle's term, with a preview of its timeline. */
+export function TurnFields({ form: { control, setValue }, memberCount, isNew }: TurnFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDetails, formatMonth } = useFormatter();
+  const [startDate, payoutMonth, priorPaymentCount, hasPriorPayout] = useWatch({
+    control,
+    name: ['startDate', 'payoutMonth', 'priorPaymentCount', 'hasPriorPayout'],
+  });
+  const [contributionText, currency, skipsOwnContribution] = useWatch({
+    control,
+    name: ['contributionMinor', 'currency', 'skipsOwnContribution'],
+  });
+  const dueDates = listCircleDueDates({ startDate, memberCount });
+  const elapsedMonthCount = countElapsedMonths({ startDate, memberCount }, useToday());
+  const isPayoutElapsed = payoutMonth <= elapsedMonthCount;
+  const payoutDate = dueDates[payoutMonth - 1];
+  const contribution = parseAmount(contributionText, currency);
+
+  // A circle that is entered midway starts with every elapsed month settled.
+  useEffect(() => {
+    if (isNew) setValue('priorPaymentCount', elapsedMonthCount);
+  }, [isNew, elapsedMonthCount, setValue]);
+  useEffect(() => {
+    if (isNew) setValue('hasPriorPayout', isPayoutElapsed);
+  }, [isNew, isPayoutElapsed, setValue]);
+
+  const turnOptions = dueDates.map((dueDate, index) => ({
+    value: index + 1,
+    label: formatDetails(t('circles.form.monthNumber', { number: index + 1 }), formatMonth(getMonth(dueDate))),
+  }));
+  const priorOptions = Array.from({ length: Math.max(elapsedMonthCount, priorPaymentCount) + 1 }, (_, count) => ({
+    value: count,
+    label: count === 0 ? t('circles.form.noPriorPayments') : t('common.dates.monthCount', { count }),
+  }));
+
+  return (
+    <>
+      <SelectField control={control} name="payoutMonth" label={t('circles.form.payoutMonth')} options={turnOptions} />
+      {priorOptions.length > 1 && (
+        <SelectField
+          control={control}
+          name="priorPaymentCount"
+          label={t('circles.form.priorPayments')}
+          hint={t('circles.form.priorHint')}
+          options={priorOptions}
+        />
+      )}
+      <Card className="gap-2.5">
+        <CircleTimeline
+          memberCount={memberCount}
+          payoutMonth={payoutMonth}
+          paidMonths={Array.from({ length: priorPaymentCount }, (_, index) => index + 1)}
+        />
+        {contribution.isValid && payoutDate !== undefined && (
+          <PayoutSentence
+            currency={currency}
+            payout={{
+              amountMinor: calculatePayout({
+                contributionMinor: contribution.amountMinor,
+                memberCount,
+                skipsOwnContribution,
+              }),
+              dueDate: payoutDate,
+              isSettled: hasPriorPayout,
+            }}
+          />
+        )}
+      </Card>
+      <ListCard>
+        {(isPayoutElapsed || hasPriorPayout) && (
+          <SwitchRow
+            title={t('circles.form.priorPayout')}
+            value={hasPriorPayout}
+            onChange={(value) => setValue('hasPriorPayout', value, { shouldDirty: true })}
+          />
+        )}
+        <SwitchRow
+          title={t('circles.form.skipOwn')}
+          subtitle={t('circles.form.skipOwnHint')}
+          value={skipsOwnContribution}
+          onChange={(value) => setValue('skipsOwnContribution', value, { shouldDirty: true })}
+        />
+      </ListCard>
+    </>
+  );
+}

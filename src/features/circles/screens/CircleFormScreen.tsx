@@ -1,0 +1,82 @@
+import { planSaveCircle } from '@safi/core/circles';
+import { findPlan } from '@safi/core/plans';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { Button, DateTimeField, Screen, TextField, useZodForm } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useToday } from '../../../session';
+import { useAccountData } from '../../../storage';
+import { useRecordId, useScreenCommit } from '../../planShared/form/formHooks';
+import { PlanAmountField } from '../../planShared/form/PlanAmountField';
+import { WalletField } from '../../planShared/form/WalletField';
+import { createCircleFormSchema, getCircleFormValues, memberCountSchema } from '../circleForm';
+import { TurnFields } from '../components/TurnFields';
+
+export function CircleFormScreen({ route }: ScreenProps<'CircleForm'>): ReactNode {
+  const { t } = useTranslation();
+  const data = useAccountData();
+  const circle = findPlan(data.circles, route.params?.circleId);
+  const id = useRecordId(circle?.id);
+  const form = useZodForm(createCircleFormSchema, getCircleFormValues(data, circle, useToday()));
+  const { control } = form;
+  const [currency, memberCountText] = useWatch({ control, name: ['currency', 'memberCount'] });
+  const memberCount = memberCountSchema.safeParse(memberCountText).data;
+  const commitAndClose = useScreenCommit(form.formState.isDirty);
+  const saveCircle = form.handleSubmit((output) =>
+    commitAndClose((latestData, now) => planSaveCircle(latestData, { ...output, id }, now)),
+  );
+
+  return (
+    <Screen
+      title={t(circle ? 'circles.edit' : 'circles.add')}
+      footer={<Button label={t('common.actions.save')} onPress={saveCircle} />}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label={t('circles.form.name')}
+        placeholder={t('circles.form.namePlaceholder')}
+      />
+      <PlanAmountField
+        control={control}
+        name="contributionMinor"
+        label={t('circles.form.contribution')}
+        currency={currency}
+        onChangeCurrency={circle ? undefined : (code) => form.setValue('currency', code, { shouldDirty: true })}
+      />
+      <TextField
+        control={control}
+        name="memberCount"
+        label={t('circles.form.memberCount')}
+        inputMode="numeric"
+        maxLength={2}
+      />
+      <DateTimeField
+        control={control}
+        name="startDate"
+        mode="date"
+        label={t('circles.form.startDate')}
+        hint={t('circles.form.startDateHint')}
+      />
+      {memberCount !== undefined && <TurnFields form={form} memberCount={memberCount} isNew={!circle} />}
+      <WalletField control={control} name="walletId" label={t('circles.form.wallet')} />
+      <TextField
+        control={control}
+        name="organizerName"
+        label={t('circles.form.organizer')}
+        hint={t('circles.form.organizerHint')}
+        isOptional
+      />
+      <TextField
+        control={control}
+        name="memberNames"
+        label={t('circles.form.members')}
+        hint={t('circles.form.membersHint')}
+        multiline
+        isOptional
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { planWriteOffDebt, type DebtProgress } from '@safi/core/debts';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import HandHeart from 'lucide-react-native/icons/hand-heart';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ActionMenu, Button, type MenuAction } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useServices } from '../../../services/services';
+import { MovementSheet, type MovementRequest } from '../../planShared/components/MovementSheet';
+import { useUndoableCommit } from '../../undo/useUndoableCommit';
+
+export function DebtActions({ progress: { debt, status, remainingMinor } }: { progress: DebtProgress }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const { clock } = useServices();
+  const commitUndoably = useUndoableCommit();
+  const [request, setRequest] = useState<MovementRequest>();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  const hasBalance = status !== 'settled';
+  const loan = { title: t(`debts.${debt.direction}.addMore`), isIncrease: true };
+  const repayment = { title: t('debts.addRepayment'), isIncrease: status === 'overpaid', maxMinor: remainingMinor };
+  const settleActions: MenuAction[] = [
+    {
+      icon: CheckCheck,
+      tint: 'green',
+      label: t('debts.repayInFull'),
+      subtitle: formatMoney(remainingMinor, debt.currency),
+      onPress: () => setRequest({ ...repayment, initialMinor: remainingMinor }),
+    },
+    {
+      icon: HandHeart,
+      tint: 'rose',
+      label: t('debts.writeOff'),
+      subtitle: t('debts.writeOffHint'),
+      onPress: () => commitUndoably((data) => planWriteOffDebt(data, debt, clock.getNow()), t('debts.settledToast')),
+    },
+  ];
+
+  return (
+    <View className="gap-2.5">
+      <View className="flex-row gap-2.5">
+        <Button className="flex-1" variant="tonal" label={loan.title} onPress={() => setRequest(loan)} />
+        {hasBalance && (
+          <Button className="flex-1" variant="tonal" label={t('debts.settle')} onPress={() => setIsMenuOpen(true)} />
+        )}
+      </View>
+      {hasBalance && <Button label={repayment.title} onPress={() => setRequest(repayment)} />}
+      <ActionMenu
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={t('debts.settle')}
+        subtitle={debt.name}
+        actions={settleActions}
+      />
+      {request && <MovementSheet plan={debt} request={request} onClose={() => setRequest(undefined)} />}
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import type { GoalProgress } from '@safi/core/goals';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ArcGauge, getCategoryIcon, MoneyText, Notice, StatTile, StatusPill, Text } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { MoneyTile } from '../../planShared/components/MoneyTile';
+
+export function GoalSummary({ progress }: { progress: GoalProgress }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney, formatPercent } = useFormatter();
+  const { goal, status, savedMinor, remainingMinor, monthlyMinor, ratio } = progress;
+  const { currency, tint } = goal;
+  const date = goal.dueDate === undefined ? t('goals.detail.noDate') : formatDate(goal.dueDate);
+
+  return (
+    <>
+      <ArcGauge ratio={ratio} tint={tint} accessibilityLabel={t('goals.detail.saved')}>
+        <Text variant="caption">{t('goals.detail.saved')}</Text>
+        <MoneyText
+          amountMinor={savedMinor}
+          currency={currency}
+          size="large"
+          fraction="auto"
+          align="center"
+          isAnimated
+        />
+        <Text variant="caption" align="center">
+          {t('plans.ofTotal', { amount: formatMoney(goal.targetMinor, currency) })}
+        </Text>
+        <StatusPill className="mt-2" icon={getCategoryIcon(goal.icon)} tint={tint} label={formatPercent(ratio)} />
+      </ArcGauge>
+      {status === 'overdue' && (
+        <Notice tint="amber" title={t('plans.wasDue', { date })} message={t('goals.detail.overdue')} />
+      )}
+      {status === 'reached' ? (
+        <Notice
+          tint="green"
+          icon={PartyPopper}
+          title={t('goals.detail.reachedTitle')}
+          message={t('goals.detail.reached')}
+        />
+      ) : (
+        <View className="flex-row gap-2.5">
+          <MoneyTile label={t('goals.detail.remaining')} amountMinor={remainingMinor} currency={currency} />
+          {monthlyMinor === undefined ? (
+            <StatTile label={t('goals.form.dueDate')} value={date} />
+          ) : (
+            <MoneyTile
+              label={t('goals.detail.monthly')}
+              caption={t('goals.detail.until', { date })}
+              amountMinor={monthlyMinor}
+              currency={currency}
+            />
+          )}
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { getGoalProgress } from '@safi/core/goals';
+import { isLedgerOwner } from '@safi/core/ledger';
+import { findPlan } from '@safi/core/plans';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button, Screen } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useToday } from '../../../session';
+import { useAccountData } from '../../../storage';
+import { MissingSource } from '../../occurrences/components/MissingSource';
+import { MovementHistory } from '../../planShared/components/MovementHistory';
+import { MovementSheet, type MovementRequest } from '../../planShared/components/MovementSheet';
+import { PlanActions } from '../../planShared/components/PlanActions';
+import { GoalSummary } from '../components/GoalSummary';
+
+export function GoalDetailScreen({ route, navigation }: ScreenProps<'GoalDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const data = useAccountData();
+  const today = useToday();
+  const [request, setRequest] = useState<MovementRequest>();
+  const goal = findPlan(data.goals, route.params.goalId);
+  if (!goal) return <MissingSource title={t('goals.title')} />;
+
+  const progress = getGoalProgress(data, goal, today);
+  const withdrawal = { title: t('goals.withdraw'), isIncrease: false, maxMinor: progress.savedMinor };
+  const contribution = { title: t('goals.contribute'), isIncrease: true, initialMinor: progress.monthlyMinor };
+  const footer = isLedgerOwner(data) && (
+    <View className="flex-row gap-2.5">
+      {progress.savedMinor > 0 && (
+        <Button className="flex-1" variant="tonal" label={withdrawal.title} onPress={() => setRequest(withdrawal)} />
+      )}
+      <Button className="flex-1" label={contribution.title} onPress={() => setRequest(contribution)} />
+    </View>
+  );
+
+  return (
+    <Screen
+      title={goal.name}
+      actions={
+        <PlanActions collection="goals" plan={goal} onEdit={() => navigation.navigate('GoalForm', route.params)} />
+      }
+      footer={footer}
+    >
+      <GoalSummary progress={progress} />
+      <MovementHistory plan={goal} movements={progress.movements} />
+      {request && <MovementSheet plan={goal} request={request} onClose={() => setRequest(undefined)} />}
+    </Screen>
+  );
+}

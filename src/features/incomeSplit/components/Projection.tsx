@@ -1,0 +1,90 @@
+import { projectSavings, type SplitSettings } from '@safi/core/incomeSplit';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Divider, KeyValueRow, LineChart, MoneyText, Notice, SegmentedControl, Text } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+
+const HORIZON_YEAR_COUNTS = [5, 10, 20];
+
+interface ProjectionProps {
+  monthlyMinor: number;
+  currency: string;
+  settings: SplitSettings;
+}
+
+export function ProjectionChart({
+  monthlyMinor,
+  currency,
+  settings,
+  yearCount,
+}: ProjectionProps & { yearCount: number }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const points = projectSavings(monthlyMinor, settings).slice(0, yearCount + 1);
+  const endPoint = points[yearCount];
+  if (!endPoint) return <Notice tint="amber" message={t('incomeSplit.projection.tooLarge')} />;
+
+  const formatYear = (count: number): string =>
+    count === 0 ? t('common.dates.today') : t('incomeSplit.projection.yearCount', { count });
+  const caption = t('incomeSplit.projection.caption', { amount: formatMoney(monthlyMinor, currency) });
+  return (
+    <>
+      <View>
+        <Text variant="caption">{caption}</Text>
+        <MoneyText
+          amountMinor={endPoint.nominalMinor}
+          currency={currency}
+          size="large"
+          align="start"
+          hasCurrencyLabel
+          isAnimated
+        />
+      </View>
+      <LineChart
+        points={points.map((point) => ({
+          label: formatYear(point.yearCount),
+          value: point.nominalMinor,
+          valueLabel: formatMoney(point.nominalMinor, currency),
+        }))}
+        comparison={{ name: t('incomeSplit.projection.real'), values: points.map(({ realMinor }) => realMinor) }}
+        axisLabels={[formatYear(0), formatYear(yearCount)]}
+        accessibilityLabel={`${caption} ${formatMoney(endPoint.nominalMinor, currency)}`}
+        tint="green"
+        height={130}
+        hasArea
+      />
+      <Divider />
+      <View>
+        <KeyValueRow
+          label={t('incomeSplit.projection.deposited')}
+          value={formatMoney(endPoint.depositedMinor, currency)}
+        />
+        <KeyValueRow
+          label={t('incomeSplit.projection.real')}
+          value={formatMoney(endPoint.realMinor, currency)}
+          isTotal
+        />
+      </View>
+    </>
+  );
+}
+
+export function Projection(props: ProjectionProps): ReactNode {
+  const { t } = useTranslation();
+  const [yearCount, setYearCount] = useState(10);
+  return (
+    <>
+      <SegmentedControl
+        accessibilityLabel={t('incomeSplit.projection.title')}
+        options={HORIZON_YEAR_COUNTS.map((count) => ({
+          value: count,
+          label: t('incomeSplit.projection.yearCount', { count }),
+        }))}
+        value={yearCount}
+        onChange={setYearCount}
+      />
+      <ProjectionChart {...props} yearCount={yearCount} />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { isOwnMovement } from '@safi/core/ledger';
+import { planUnlinkTransaction } from '@safi/core/plans';
+import type { Transaction } from '@safi/core/records';
+import { canChangeTransaction } from '@safi/core/transactions';
+import { useState, type ReactNode } from 'react';
+
+import { ActionMenu, Button, ListCard, ListRow } from '../../components';
+import { useTranslation } from '../../i18n';
+import { useAccountData } from '../../storage';
+import { PLAN_ICONS } from '../planShared/planIcons';
+import { useUndoableCommit } from '../undo/useUndoableCommit';
+import { useLinkActions } from './useLinkActions';
+import { useLinkedPlan } from './useLinkedPlan';
+
+/** Shows the goal, debt or circle of `transaction`, or offers to link it to one. */
+export function PlanLinkSection({ transaction }: { transaction: Transaction }): ReactNode {
+  const { t } = useTranslation();
+  const data = useAccountData();
+  const commitUndoably = useUndoableCommit();
+  const linkedPlan = useLinkedPlan(transaction);
+  const actions = useLinkActions(transaction);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  function unlinkTransaction(): Promise<void> {
+    return commitUndoably((latestData) => planUnlinkTransaction(latestData, transaction.id), t('plans.link.unlinked'));
+  }
+
+  if (linkedPlan) {
+    const unlinkButton = canChangeTransaction(data, transaction) && (
+      <Button variant="tonal" size="small" label={t('recurring.link.unlink')} onPress={unlinkTransaction} />
+    );
+    return (
+      <ListCard>
+        <ListRow {...linkedPlan} control={unlinkButton} />
+      </ListCard>
+    );
+  }
+  if (actions.length === 0) return null;
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          {...PLAN_ICONS[isOwnMovement(transaction) ? 'goal' : 'debt']}
+          title={t('plans.link.title')}
+          subtitle={t(isOwnMovement(transaction) ? 'plans.link.goalHint' : 'plans.link.hint')}
+          hasChevron
+          onPress={() => setIsMenuOpen(true)}
+        />
+      </ListCard>
+      <ActionMenu
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={t('plans.link.menuTitle')}
+        actions={actions}
+      />
+    </>
+  );
+}

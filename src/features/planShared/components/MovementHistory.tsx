@@ -1,0 +1,94 @@
+import { getLocalDate } from '@safi/core/calendar';
+import { findWallet, isLedgerOwner } from '@safi/core/ledger';
+import type { BalancePlan, PlanMovement } from '@safi/core/plans';
+import type { Transaction } from '@safi/core/records';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+
+import { Button, Card, ListCard, ListRow, MoneyText, SectionHeader, Text } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAccountData } from '../../../storage';
+import { getMovementLabel } from '../movementLabel';
+import { MissingRates } from './MissingRates';
+import { MovementSheet, type MovementRequest } from './MovementSheet';
+
+const PAGE_SIZE = 20;
+
+/** A row opens its transaction, or edits its entry. */
+export function MovementHistory({ plan, movements }: { plan: BalancePlan; movements: PlanMovement[] }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDay, formatDetails, formatTransfer } = useFormatter();
+  const navigation = useAppNavigation();
+  const data = useAccountData();
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const [request, setRequest] = useState<MovementRequest>();
+
+  function describeWallets({ walletId, counterpartWalletId, direction }: Transaction): string | undefined {
+    const name = findWallet(data, walletId)?.name;
+    const counterpartName = findWallet(data, counterpartWalletId)?.name;
+    if (name === undefined || counterpartName === undefined) return name;
+    return direction === 'debit' ? formatTransfer(name, counterpartName) : formatTransfer(counterpartName, name);
+  }
+
+  function renderMovement({
+    id,
+    occurredAt,
+    isIncrease,
+    amountMinor,
+    missingRate,
+    transaction,
+    entry,
+  }: PlanMovement): ReactNode {
+    const title = t(entry?.isWriteOff ? 'debts.writtenOff' : getMovementLabel(plan, isIncrease));
+    const money = missingRate && transaction ? transaction : { amountMinor, currency: plan.currency };
+
+    function openMovement(): void {
+      if (transaction) navigation.navigate('TransactionDetail', { transactionId: id });
+      else setRequest({ title, isIncrease, entry, initialMinor: Math.abs(amountMinor) });
+    }
+
+    return (
+      <ListRow
+        key={id}
+        icon={isIncrease ? Plus : Minus}
+        tint={isIncrease ? 'blue' : 'neutral'}
+        title={title}
+        subtitle={formatDetails(
+          formatDay(getLocalDate(occurredAt, data.ledger.timeZone), 'short'),
+          transaction && describeWallets(transaction),
+          (transaction ?? entry)?.note,
+        )}
+        trailing={
+          <MoneyText
+            amountMinor={money.amountMinor}
+            currency={money.currency}
+            hasCurrencyLabel={missingRate !== undefined}
+          />
+        }
+        onPress={transaction || isLedgerOwner(data) ? openMovement : undefined}
+      />
+    );
+  }
+
+  return (
+    <>
+      <MissingRates pairs={movements.flatMap(({ missingRate }) => missingRate ?? [])} />
+      <SectionHeader title={t('plans.history')} />
+      {movements.length === 0 ? (
+        <Card>
+          <Text variant="callout" color="secondary">
+            {t('plans.emptyHistory')}
+          </Text>
+        </Card>
+      ) : (
+        <ListCard>{movements.slice(0, rowCount).map(renderMovement)}</ListCard>
+      )}
+      {movements.length > rowCount && (
+        <Button variant="plain" label={t('plans.showMore')} onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
+      )}
+      {request && <MovementSheet plan={plan} request={request} onClose={() => setRequest(undefined)} />}
+    </>
+  );
+}

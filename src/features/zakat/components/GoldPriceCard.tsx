@@ -1,0 +1,46 @@
+import type { ZakatCalculation } from '@safi/core/zakat';
+import { useState, type ReactNode } from 'react';
+
+import { Button, ListCard, ListRow, Text, WALLET_ICONS } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useAccountData } from '../../../storage';
+import { RateSheet } from '../../rates/components/RateSheet';
+import { useRateFormatter } from '../../rates/hooks/useRateFormatter';
+
+export function GoldPriceCard({ goldPrice }: Pick<ZakatCalculation, 'goldPrice'>): ReactNode {
+  const { t } = useTranslation();
+  const { formatDay, formatDetails } = useFormatter();
+  const { formatPrice } = useRateFormatter();
+  const { currency } = useAccountData().ledger;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          {...WALLET_ICONS.gold}
+          title={t('zakat.price.title')}
+          subtitle={
+            goldPrice
+              ? formatDetails(formatPrice(goldPrice.price, currency), formatDay(goldPrice.date, 'short'))
+              : t('rates.noPrice')
+          }
+          control={
+            <Button
+              size="small"
+              variant={goldPrice && !goldPrice.isStale ? 'tonal' : 'primary'}
+              label={t(goldPrice ? 'zakat.price.update' : 'rates.enter')}
+              onPress={() => setIsSheetOpen(true)}
+            />
+          }
+        >
+          {goldPrice?.isStale && (
+            <Text variant="caption" color="warning">
+              {t('zakat.price.stale')}
+            </Text>
+          )}
+        </ListRow>
+      </ListCard>
+      {isSheetOpen && <RateSheet asset="gold" currency={currency} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}

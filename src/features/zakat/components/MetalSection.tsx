@@ -1,0 +1,76 @@
+import { isLedgerOwner } from '@safi/core/ledger';
+import { PURE_GOLD_KARAT } from '@safi/core/wallets';
+import { getGradeKey, type MetalGrade, type MetalLine } from '@safi/core/zakat';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+
+import { ActionMenu, ListCard, ListRow, MoneyText, SectionHeader, WALLET_ICONS } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useAccountData } from '../../../storage';
+import { useFormatGrade } from '../useFormatGrade';
+import { WeightSheet, type EditedMetal } from './WeightSheet';
+
+const COMMON_GRADES: readonly MetalGrade[] = [
+  ...[24, 22, 21, 18, 14].map((karat) => ({ metal: 'gold' as const, karat })),
+  { metal: 'silver', karat: PURE_GOLD_KARAT },
+];
+
+export function MetalSection({ lines }: { lines: readonly MetalLine[] }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDetails } = useFormatter();
+  const formatGrade = useFormatGrade();
+  const data = useAccountData();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [editedMetal, setEditedMetal] = useState<EditedMetal>();
+  const isOwner = isLedgerOwner(data);
+  if (!isOwner && lines.length === 0) return null;
+
+  const gradeActions = COMMON_GRADES.map((grade) => ({
+    ...WALLET_ICONS[grade.metal],
+    label: formatGrade(grade),
+    onPress: () => setEditedMetal(lines.find((line) => getGradeKey(line) === getGradeKey(grade)) ?? grade),
+  }));
+
+  return (
+    <>
+      <SectionHeader title={t('zakat.sections.metals')} />
+      <ListCard>
+        {lines.map((line) => (
+          <ListRow
+            key={getGradeKey(line)}
+            {...WALLET_ICONS[line.metal]}
+            title={formatGrade(line)}
+            subtitle={formatDetails(
+              t('zakat.metals.grams', { grams: line.grams }),
+              t(line.isOverridden ? 'zakat.overridden' : 'zakat.lines.cash.source'),
+            )}
+            value={line.missingRates.length > 0 ? t('rates.noPrice') : undefined}
+            trailing={
+              line.missingRates.length === 0 && (
+                <MoneyText amountMinor={line.amountMinor} currency={data.ledger.currency} />
+              )
+            }
+            hasChevron={isOwner}
+            onPress={isOwner ? () => setEditedMetal(line) : undefined}
+          />
+        ))}
+        {isOwner && (
+          <ListRow
+            icon={Plus}
+            tint="blue"
+            titleColor="link"
+            title={t('zakat.metals.add')}
+            onPress={() => setIsMenuOpen(true)}
+          />
+        )}
+      </ListCard>
+      <ActionMenu
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={t('zakat.metals.add')}
+        actions={gradeActions}
+      />
+      {editedMetal && <WeightSheet metal={editedMetal} onClose={() => setEditedMetal(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { calculateZakat } from '@safi/core/zakat';
+import type { ReactNode } from 'react';
+
+import { ListCard, Screen, SectionHeader, Text } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useToday } from '../../../session';
+import { useAccountData } from '../../../storage';
+import { MissingRates } from '../../planShared/components/MissingRates';
+import { GoldPriceCard } from '../components/GoldPriceCard';
+import { MetalSection } from '../components/MetalSection';
+import { MoneyLineRow } from '../components/MoneyLineRow';
+import { ReminderCard } from '../components/ReminderCard';
+import { ZakatBreakdown } from '../components/ZakatBreakdown';
+import { ZakatSummary } from '../components/ZakatSummary';
+
+export function ZakatScreen(): ReactNode {
+  const { t } = useTranslation();
+  const data = useAccountData();
+  const calculation = calculateZakat(data, useToday());
+  const { assetLines, metalLines, debtLine, goldPrice, missingRates } = calculation;
+
+  return (
+    <Screen title={t('zakat.title')}>
+      <ZakatSummary calculation={calculation} />
+      <GoldPriceCard goldPrice={goldPrice} />
+      <MissingRates pairs={missingRates.filter(({ asset }) => asset !== 'gold' || goldPrice)} />
+      <SectionHeader title={t('zakat.sections.assets')} />
+      <ListCard>
+        {assetLines.map((line) => (
+          <MoneyLineRow key={line.name} line={line} />
+        ))}
+      </ListCard>
+      <MetalSection lines={metalLines} />
+      <SectionHeader title={t('zakat.sections.debts')} />
+      <ListCard>
+        <MoneyLineRow line={debtLine} />
+      </ListCard>
+      <SectionHeader title={t('zakat.sections.breakdown')} />
+      <ZakatBreakdown calculation={calculation} />
+      {!data.ledger.isShared && <ReminderCard />}
+      <Text variant="caption">{t('zakat.disclaimer')}</Text>
+    </Screen>
+  );
+}
