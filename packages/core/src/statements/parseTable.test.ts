@@ -166,6 +166,7 @@ describe('skipped rows', () => {
     ['2026-02-30,B,-5', 'unreadableDate'],
     [',B,-5', 'unreadableDate'],
     ['2026-03-15,B,five', 'unreadableAmount'],
+    ['2026-03-15,B,n/a', 'unreadableAmount'],
     ['2026-03-15,B,-5.1234', 'unreadableAmount'],
     ['2026-03-15,B,-1,250.00', 'misaligned'],
     ['2026-03-15;B;-5', 'misaligned'],
@@ -177,6 +178,10 @@ describe('skipped rows', () => {
     ['Total,,-5', 'summary'],
   ])('reports "%s" as %s', async (row, reason) => {
     expect(await listSkipReasons(buildCsv('2026-03-14,A,-5.00', row))).toEqual([reason]);
+  });
+
+  test.each(['2026-03-15,-6.00,89.00', '2026-03-15,B,-6,50,'])('reports the shifted cells of "%s"', async (row) => {
+    expect(await listSkipReasons(buildBalanceCsv('2026-03-14,A,-5.00,95.00', row))).toEqual(['misaligned']);
   });
 
   test.each(['TOTAL', 'TotalEnergies Maadi', 'NEW BALANCE', 'Balance transfer fee'])(

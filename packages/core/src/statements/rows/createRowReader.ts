@@ -88,6 +88,12 @@ export function createRowReader(
     return status ? parseStatus(String(status)) : undefined;
   }
 
+  function lacksCells({ cells }: TableRow, description: string): boolean {
+    if (cells.length >= columns.length) return false;
+    const isDescriptionAnAmount = TRAILING_AMOUNT.test(description) && parseAmountCell(description) !== undefined;
+    return isDescriptionAnAmount || amountIndexes.every((index) => index >= cells.length);
+  }
+
   function explainMissingAmount({ cells }: TableRow, description: string): SkipReason {
     if (amountIndexes.some((index) => WORD_PLACEHOLDER.test(String(cells[index] ?? '')))) return 'unreadableAmount';
     return TRAILING_AMOUNT.test(description) ? 'misaligned' : 'noAmount';
@@ -122,8 +128,7 @@ export function createRowReader(
       return reason && { row, reason: exclusion ?? reason };
     }
     if (exclusion) return { row, reason: exclusion };
-    if (row.isMisaligned || amountIndexes.every((index) => index >= row.cells.length))
-      return { row, reason: 'misaligned' };
+    if (row.isMisaligned || lacksCells(row, description)) return { row, reason: 'misaligned' };
 
     const feeCell = getCell(row, 'fee');
     const fee = isBlankAmount(feeCell) ? ZERO_AMOUNT : parseAmountCell(feeCell);

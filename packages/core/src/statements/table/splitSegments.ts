@@ -18,7 +18,7 @@ export interface SegmentedSheet {
   hasKnownHeader: boolean;
 }
 
-const SPLIT_NUMBER = /(?:^|\t)\D?\d{1,3}\t\d{3}(?:\.\d+)?(?:\t|$)/;
+const SPLIT_NUMBER = /(?:^|\t)\D{0,2}\d+\t\d{1,3}(?:\.\d+)?(?:\t|$)/;
 const SECTION_TOTAL = /^total\b/i;
 
 /** Flags the rows that have more cells than the table has columns. */
@@ -32,7 +32,7 @@ function flagMisalignedRows({ headers, rows }: Segment): void {
     const extraText = joinCells(row.cells.slice(columnCount));
     row.isMisaligned = extraText
       ? /\d/.test(extraText) || !parseDirectionMark(extraText)
-      : SPLIT_NUMBER.test(row.cells.join('\t'));
+      : row.cells.length > usualLength && SPLIT_NUMBER.test(row.cells.join('\t'));
   }
 }
 
