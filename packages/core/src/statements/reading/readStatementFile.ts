@@ -1,6 +1,5 @@
 import { assertStatementSize, StatementError } from '../errors';
 import type { Sheet } from '../statement';
-import { decodeText } from './decodeText';
 import { readCsv } from './readCsv';
 import type { ReadOptions } from './readOptions';
 
@@ -12,7 +11,7 @@ const MARKUP = /^\s*<|^MIME-Version/;
 
 /**
  * Reads a file into sheets of cells. The format comes from the content, because banks misname their files.
- * The PDF and workbook libraries are large, so they are evaluated on first use.
+ * The PDF, workbook and encoding libraries are evaluated on first use, and not at app start.
  */
 export async function readStatementFile(bytes: Uint8Array, options: ReadOptions = {}): Promise<Sheet[]> {
   assertStatementSize(bytes.length);
@@ -23,6 +22,7 @@ export async function readStatementFile(bytes: Uint8Array, options: ReadOptions 
     return [await readPdf(bytes, options)];
   }
 
+  const { decodeText } = await import('./decodeText');
   const content = WORKBOOK_SIGNATURE.test(signature) ? bytes : decodeText(bytes, options.encoding);
   if (typeof content !== 'string' || MARKUP.test(content)) {
     const { readWorkbook } = await import('./readWorkbook');
