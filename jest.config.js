@@ -1,7 +1,17 @@
 const { availableParallelism } = require('node:os');
 
 const GENERATED_DIRECTORIES = ['<rootDir>/dev/dist/', '<rootDir>/dist/', '<rootDir>/android/', '<rootDir>/ios/'];
-const ES_MODULE_PACKAGES = ['lucide-react-native', 'firebase', '@firebase', 'd3-', '@exodus', 'unpdf'].join('|');
+const ES_MODULE_PACKAGES = [
+  'lucide-react-native',
+  'firebase',
+  '@firebase',
+  'd3-',
+  '@exodus',
+  'unpdf',
+  'kdbush',
+  'geokdbush',
+  'tinyqueue',
+].join('|');
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
 
 function createNodeProject(displayName, testMatch) {
@@ -11,7 +21,7 @@ function createNodeProject(displayName, testMatch) {
     testEnvironment: 'node',
     modulePathIgnorePatterns: GENERATED_DIRECTORIES,
     transform: { '\\.m?[jt]s$': '@swc/jest' },
-    transformIgnorePatterns: ['/node_modules/(?!(d3-|@exodus|unpdf))'],
+    transformIgnorePatterns: ['/node_modules/(?!(d3-|@exodus|unpdf|kdbush|geokdbush|tinyqueue))'],
   };
 }
 

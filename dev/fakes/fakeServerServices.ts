@@ -1,5 +1,7 @@
 import type { ServerServices } from '../../functions/src/serverServices';
 import type { Clock } from '../../src/services/clock';
+import { createSampleCatalogs } from '../catalogs/sampleCatalogs';
+import { createFakeAiProvider } from './fakeAiProvider';
 import { createFakeAppleSignInApi } from './fakeAppleSignInApi';
 import type { FakeAccount } from './fakeAuth';
 import { createFakeDatabase } from './fakeDatabase';
@@ -23,7 +25,9 @@ export function createFakeServerServices(
         return Promise.resolve();
       },
     },
+    aiProvider: createFakeAiProvider(),
     appleSignIn: createFakeAppleSignInApi(),
+    catalogs: createSampleCatalogs(clock.getNow),
     stores: createFakeStoreApis(clock.getNow),
     mailer: { sendMail: () => Promise.resolve(true) },
     logFailure: (operationName, error) => console.error(`${operationName} failed`, error),

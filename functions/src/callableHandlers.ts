@@ -2,6 +2,7 @@ import type { CallableName } from '@safi/core/api';
 
 import { claimDevice } from './account/claimDevice';
 import { deleteAccount } from './account/deleteAccount';
+import { getAiStatus, parseAlertWithAi } from './ai/parseAlertWithAi';
 import { getAccountToken } from './billing/getAccountToken';
 import { verifyPurchase } from './billing/verifyPurchase';
 import { createIntakeToken } from './intake/createIntakeToken';
@@ -10,6 +11,9 @@ import { deleteLedger } from './ledgers/deleteLedger';
 import { createInvite, listInvites, revokeInvite } from './ledgers/manageInvites';
 import { leaveLedger, removeMember, renameMember } from './ledgers/manageMembers';
 import { acceptInvite, previewInvite } from './ledgers/redeemInvite';
+import { findAtms } from './places/findAtms';
+import { findPrices } from './places/findPrices';
+import { reportPrice } from './places/reportPrice';
 import type { CallableHandler } from './shared/callableHandler';
 
 /** One handler for each entry of `CALLABLES`. */
@@ -21,12 +25,17 @@ export const CALLABLE_HANDLERS: { [Name in CallableName]: CallableHandler<Name> 
   createLedger,
   deleteAccount,
   deleteLedger,
+  findAtms,
+  findPrices,
   getAccountToken,
+  getAiStatus,
   leaveLedger,
   listInvites,
+  parseAlertWithAi,
   previewInvite,
   removeMember,
   renameMember,
+  reportPrice,
   revokeInvite,
   verifyPurchase,
 };

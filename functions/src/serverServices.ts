@@ -1,7 +1,9 @@
 import type { Instant } from '@safi/core/calendar';
 import type { StoreName } from '@safi/core/records';
 
+import type { AiProvider } from './ai/aiProvider';
 import type { StoreApi } from './billing/storeApi';
+import type { Catalogs } from './places/catalogs';
 import type { Database } from './shared/database';
 import type { Mailer } from './shared/mailer';
 
@@ -19,7 +21,9 @@ export interface AppleSignInApi {
 export interface ServerServices {
   database: Database;
   authAdmin: AuthAdmin;
+  aiProvider: AiProvider;
   appleSignIn: AppleSignInApi;
+  catalogs: Catalogs;
   mailer: Mailer;
   stores: Record<StoreName, StoreApi>;
   getNow: () => Instant;

@@ -52,7 +52,7 @@ export { useIsOnline } from './layout/useIsOnline';
 export { ActionMenu, type MenuAction } from './overlays/ActionMenu';
 export { requestConfirmation } from './overlays/confirmationStore';
 export { OverlayProvider } from './overlays/OverlayProvider';
-export { Sheet } from './overlays/Sheet';
+export { Sheet, type SheetAction } from './overlays/Sheet';
 export { dismissToast, showToast } from './overlays/toastStore';
 export { useDiscardGuard } from './overlays/useDiscardGuard';
 export { useBankOptions, useCountryOptions, useCurrencyOptions } from './pickers/directoryOptions';

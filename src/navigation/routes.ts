@@ -17,6 +17,7 @@ import type { IncomeSplitParamList } from '../features/incomeSplit/routes';
 import type { InsightsParamList } from '../features/insights/routes';
 import type { InstallmentsParamList } from '../features/installments/routes';
 import type { PlansParamList } from '../features/plans/routes';
+import type { AtmsParamList } from '../features/atms/routes';
 import type { PricesParamList } from '../features/prices/routes';
 import type { ProParamList } from '../features/pro/routes';
 import type { ReceiptsParamList } from '../features/receipts/routes';
@@ -60,6 +61,7 @@ export type RootStackParamList = { Tabs: NavigatorScreenParams<TabParamList> | u
   IncomeSplitParamList &
   InsightsParamList &
   AskParamList &
+  AtmsParamList &
   PricesParamList;
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;

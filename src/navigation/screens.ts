@@ -16,6 +16,7 @@ import { incomeSplitScreens } from '../features/incomeSplit/routes';
 import { insightsScreens } from '../features/insights/routes';
 import { installmentsScreens } from '../features/installments/routes';
 import { plansScreens } from '../features/plans/routes';
+import { atmsScreens } from '../features/atms/routes';
 import { pricesScreens } from '../features/prices/routes';
 import { proScreens } from '../features/pro/routes';
 import { receiptsScreens } from '../features/receipts/routes';
@@ -60,5 +61,6 @@ export const SCREENS: { [Name in keyof RootStackParamList]?: ComponentType<Scree
   ...incomeSplitScreens,
   ...insightsScreens,
   ...askScreens,
+  ...atmsScreens,
   ...pricesScreens,
 };

@@ -3,6 +3,7 @@ import { COLLECTION_NAMES, COLLECTIONS, getPersonalLedgerId } from '@safi/core/r
 import { deleteBillingData } from '../billing/deleteBillingData';
 import { eraseLedger } from '../ledgers/deleteLedger';
 import { removeMemberships } from '../ledgers/removeMemberships';
+import { deletePriceReports } from '../places/priceReports';
 import type { ServerServices } from '../serverServices';
 
 /** Must be idempotent: every pass of a deletion job runs every step. */
@@ -35,6 +36,7 @@ export const DELETION_STEPS: readonly DeletionStep[] = [
   // Before `deleteUserRecords`, which deletes the list of the ledgers that the user joined.
   removeMemberships,
   deleteOwnedLedgers,
+  deletePriceReports,
   // Before `deleteUserRecords`, so that no store notification writes the entitlement again.
   deleteBillingData,
   deleteUserRecords,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useTranslation } from '../../i18n';
+import type { Action } from '../controls/Button';
 import { LayerPortal } from './LayerPortal';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import { confirmDiscard } from './useDiscardGuard';
@@ -9,6 +10,11 @@ export interface SheetProps extends SheetPanelProps {
   isOpen: boolean;
   /** Asks before the user dismisses the sheet. */
   hasUnsavedChanges?: boolean;
+}
+
+/** An action whose caller also renders the `sheet` that it opens. */
+export interface SheetAction extends Action {
+  sheet?: ReactNode;
 }
 
 /** A bottom sheet. Render it anywhere, also inside another sheet. Its children mount anew each time it opens. */

@@ -7,9 +7,11 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Inbox from 'lucide-react-native/icons/inbox';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Milestone from 'lucide-react-native/icons/milestone';
 import Repeat from 'lucide-react-native/icons/repeat';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Shapes from 'lucide-react-native/icons/shapes';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Users from 'lucide-react-native/icons/users';
@@ -136,4 +138,6 @@ export const TOOLS: readonly Tool[] = [
   { id: 'debts', ...PLAN_ICONS.debt, label: 'debts.tool', route: ['Debts'], group: 'plan' },
   { id: 'zakat', ...PLAN_ICONS.zakat, label: 'zakat.title', route: ['Zakat'], group: 'plan' },
   { id: 'incomeSplit', ...PLAN_ICONS.incomeSplit, label: 'incomeSplit.title', route: ['IncomeSplit'], group: 'plan' },
+  { id: 'prices', icon: ScanBarcode, tint: 'green', label: 'prices.tool', route: ['PriceCompare'], group: 'explore' },
+  { id: 'atms', icon: MapPin, tint: 'teal', label: 'atms.tool', route: ['NearbyAtms'], group: 'explore' },
 ];

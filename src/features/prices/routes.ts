@@ -1,5 +1,9 @@
+import { PriceCompareScreen } from './screens/PriceCompareScreen';
+import { ProductPricesScreen } from './screens/ProductPricesScreen';
+
 export type PricesParamList = {
   PriceCompare: undefined;
+  ProductPrices: { barcode: string };
 };
 
-export const pricesScreens = {};
+export const pricesScreens = { PriceCompare: PriceCompareScreen, ProductPrices: ProductPricesScreen };

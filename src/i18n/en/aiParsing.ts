@@ -1,1 +1,23 @@
-export const aiParsing = {} as const;
+export const aiParsing = {
+  title: 'Read with AI',
+  lockedAction: 'Read with AI (Pro)',
+  sentText: 'Exactly this text is sent',
+  recipient: 'It goes to {{providerName}}',
+  recipientHint: 'An outside AI service, with its own privacy terms.',
+  nothingElse: 'Nothing is sent with it',
+  nothingElseHint: 'Not your profile, your other texts or your ledger.',
+  review: 'You check the result',
+  reviewHint: 'Nothing is added until you say so.',
+  send: 'Send this text',
+  done: 'Read by AI. Check it before you add it.',
+  errors: {
+    busy: 'The AI service is busy. Try again in a minute.',
+    timeout: 'The AI service took too long. Please try again.',
+    invalidReply: 'The answer didn’t match this text, so Safi ignored it. Try again or enter it yourself.',
+    noTransaction: 'AI found no payment in this text. You can discard it or enter it yourself.',
+    network: 'Needs connection. Connect to the internet, then try again.',
+    proRequired: 'Reading with AI needs Safi Pro.',
+    rateLimited: 'You’ve used today’s AI readings. Try again tomorrow.',
+    unavailable: 'Reading with AI didn’t work. Try later or enter it yourself.',
+  },
+} as const;

@@ -1,1 +1,25 @@
-export const places = {} as const;
+export const places = {
+  nearYou: 'Near you',
+  locating: 'Finding you…',
+  chooseCity: 'Choose a city',
+  chooseAnotherCity: 'Try another city',
+  searchCities: 'Search in English or Arabic',
+  useLocation: 'Use my location',
+  noCity: 'Check the spelling, or try the nearest larger city.',
+  cityCredit: 'City names from GeoNames (CC BY 4.0)',
+  settings: 'Settings',
+  denied: {
+    title: 'Location is off for Safi',
+    message: 'Choose a city to search in, or allow location in your phone’s settings.',
+  },
+  unavailable: {
+    title: 'Safi couldn’t find your location',
+    message: 'Check that location is on, or choose a city to search in.',
+  },
+  failed: 'The search didn’t finish. Please try again.',
+  rateLimited: 'That’s a lot of searches. Try again in an hour.',
+  updatedOn: 'Updated {{date}}',
+  meters: '{{distance}} m',
+  kilometers: '{{distance}} km',
+  miles: '{{distance}} mi',
+} as const;

@@ -1,1 +1,52 @@
-export const prices = {} as const;
+export const prices = {
+  title: 'Compare prices',
+  tool: 'Prices',
+  hint: 'Scan a product to see where it costs less',
+  resultsTitle: 'Prices nearby',
+  unnamedProduct: 'Your product',
+  lowest: 'Lowest price',
+  onlyPrice: 'The only price so far',
+  saving: '{{amount}} less than the highest price',
+  priceCount: { one: '1 price', other: '{{count}} prices' },
+  shareOfHighest: '{{percent}} of the highest price',
+  shopperSource: 'A shopper',
+  approximateDistance: 'About {{distance}}',
+  scan: {
+    hint: 'Point at a product’s barcode',
+    torchOn: 'Turn the light on',
+    torchOff: 'Turn the light off',
+    deniedTitle: 'The camera is off for Safi',
+    deniedMessage: 'Type the barcode below, or allow the camera to scan it.',
+    failedTitle: 'The camera didn’t start',
+    failedMessage: 'Try again, or type the barcode below.',
+  },
+  barcode: {
+    label: 'Type the barcode',
+    hint: 'The digits printed under the bars.',
+    submit: 'Find prices',
+    errors: {
+      length: 'A barcode has 8, 12, 13 or 14 digits.',
+      checkDigit: 'One of these digits is off. Check them against the pack.',
+    },
+  },
+  empty: {
+    title: 'No prices here yet',
+    message: 'Be the first: add the price on the shelf and help the next shopper.',
+  },
+  report: {
+    title: 'Add the price you see',
+    price: 'Price',
+    store: 'Shop',
+    productName: 'Product name',
+    currency: 'Currency',
+    submit: 'Share this price',
+    added: 'Price added. Thank you!',
+    privacy: 'Shoppers nearby see this for 90 days, without your name. Safi keeps where you added it, to about 1 km.',
+    errors: {
+      store: 'Enter the shop’s name.',
+      contactDetail: 'Use just the name, with no link, email or phone number.',
+      network: 'Needs connection. Connect to the internet, then try again.',
+      rateLimited: 'You’ve added a lot of prices today. Try again tomorrow.',
+    },
+  },
+} as const;

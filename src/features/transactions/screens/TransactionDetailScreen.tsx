@@ -17,6 +17,7 @@ import { AmountsSection } from '../components/detail/AmountsSection';
 import { DoubleChargeSection } from '../components/detail/DoubleChargeSection';
 import { FactsSection } from '../components/detail/FactsSection';
 import { MissingRateSection } from '../components/detail/MissingRateSection';
+import { NearbySection } from '../components/detail/NearbySection';
 import { OptionsSection } from '../components/detail/OptionsSection';
 import { PurchaseSection } from '../components/detail/PurchaseSection';
 import { RefundsSection } from '../components/detail/RefundsSection';
@@ -66,6 +67,7 @@ export function TransactionDetailScreen({ route, navigation }: ScreenProps<'Tran
       <PlanLinkSection transaction={transaction} />
       <InstallmentsSection transaction={transaction} />
       <MakeRecurringSection transaction={transaction} />
+      <NearbySection transaction={transaction} />
       <OptionsSection transaction={transaction} />
       <SourceSection transaction={transaction} />
     </Screen>

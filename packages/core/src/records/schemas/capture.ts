@@ -52,7 +52,7 @@ export const captureSchema = syncedRecordSchema.extend({
   transactionId: idSchema.optional(),
   /** The matched transaction's fields before this capture changed them. */
   previousMovement: movementSchema.optional(),
-  /** Set by Undo: only the user posts it again. */
+  /** Set by Undo and by AI parsing: only the user posts it. */
   isAutoPostBlocked: z.boolean().optional(),
   /** The user said that it is a payment of its own. */
   isMatchRejected: z.boolean().optional(),

@@ -1,10 +1,13 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { LinkButton, type Action } from '../../../../components';
+import { LinkButton, type Action, type SheetAction } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
+import { useAiParsingAction } from '../../../aiParsing/hooks/useAiParsingAction';
+import { useNearbyAtmsAction } from '../../../atms/hooks/useNearbyAtmsAction';
+import { useComparePricesAction } from '../../../prices/hooks/useComparePricesAction';
 import type { CardSectionProps } from './cardProps';
 
 function useManualEntryLink({ capture }: CardSectionProps): Action | undefined {
@@ -20,12 +23,20 @@ function useManualEntryLink({ capture }: CardSectionProps): Action | undefined {
 
 /** The links under a card. Each hook in `links` returns undefined for a capture that it does not apply to. */
 export function CardFooter(props: CardSectionProps): ReactNode {
-  const links = [useManualEntryLink(props)].filter((link) => link !== undefined);
+  const links: SheetAction[] = [
+    useManualEntryLink(props),
+    useAiParsingAction(props.capture),
+    useNearbyAtmsAction(props.capture.parsed),
+    useComparePricesAction(props.review.categoryId),
+  ].filter((link) => link !== undefined);
   if (links.length === 0) return null;
   return (
     <View className="-mb-3 flex-row flex-wrap gap-x-6 border-t border-border">
-      {links.map((link) => (
-        <LinkButton key={link.label} {...link} />
+      {links.map(({ sheet, ...link }) => (
+        <Fragment key={link.label}>
+          <LinkButton {...link} />
+          {sheet}
+        </Fragment>
       ))}
     </View>
   );

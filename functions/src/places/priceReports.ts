@@ -1,0 +1,46 @@
+import { CALLABLES } from '@safi/core/api';
+import type { Coordinates } from '@safi/core/places';
+import { instantSchema } from '@safi/core/records';
+import { normalizeForSearch } from '@safi/core/text';
+import type { z } from 'zod';
+
+import type { ServerServices } from '../serverServices';
+import type { Database } from '../shared/database';
+import { listValidDocuments } from '../shared/listValidDocuments';
+
+export const PRICE_REPORTS_PATH = 'priceReports';
+export const REPORT_RETENTION_DAY_COUNT = 90;
+
+const CELL_OFFSETS = [-1, 0, 1];
+
+/** A document also has `userId`. The schema omits it, so that no lookup can return it. */
+const priceReportSchema = CALLABLES.reportPrice.request.extend({ reportedAt: instantSchema });
+export type PriceReport = z.infer<typeof priceReportSchema>;
+
+function getCellKey(barcode: string, latitude: number, longitude: number): string {
+  return [barcode, Math.floor(latitude), Math.floor(longitude)].join('_');
+}
+
+/** A report is listed under its one-degree cell and the eight around it, so a search reads a single key. */
+export function listCellKeys({ barcode, position: { latitude, longitude } }: PriceReport): string[] {
+  return CELL_OFFSETS.flatMap((rowOffset) =>
+    CELL_OFFSETS.map((columnOffset) => getCellKey(barcode, latitude + rowOffset, longitude + columnOffset)),
+  );
+}
+
+export function getStoreKey({ store, position }: PriceReport): string {
+  return [normalizeForSearch(store), position.latitude, position.longitude].join('_');
+}
+
+export function listPriceReports(database: Database, barcode: string, position: Coordinates): Promise<PriceReport[]> {
+  return listValidDocuments(database, priceReportSchema, PRICE_REPORTS_PATH, {
+    field: 'cellKeys',
+    operator: 'array-contains',
+    value: getCellKey(barcode, position.latitude, position.longitude),
+  });
+}
+
+export async function deletePriceReports({ database }: ServerServices, userId: string): Promise<void> {
+  const reports = await database.listDocuments(PRICE_REPORTS_PATH, { field: 'userId', operator: '==', value: userId });
+  for (const { id } of reports) await database.deleteRecursively(`${PRICE_REPORTS_PATH}/${id}`);
+}

@@ -1,0 +1,2 @@
+export * from './aiReading';
+export * from './planAiReading';

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+import { currencySchema, localDateSchema, positiveMinorSchema } from '../records';
+
+export const MAX_PUBLIC_NAME_LENGTH = 60;
+
+const HIDDEN_CHARACTER = /[\p{Cc}\u202a-\u202e]/u;
+const CONTACT_DETAIL = /:\/\/|www\.|@|\p{Nd}{7}/iu;
+
+/** Other shoppers read a reported name, so it holds no link, email address or phone number. */
+export function isPublishableName(name: string): boolean {
+  return !HIDDEN_CHARACTER.test(name) && !CONTACT_DETAIL.test(name);
+}
+
+export const coordinatesSchema = z.object({
+  latitude: z.number().min(-90).max(90),
+  longitude: z.number().min(-180).max(180),
+});
+export type Coordinates = z.infer<typeof coordinatesSchema>;
+
+export const catalogSourceSchema = z.object({
+  name: z.string(),
+  /** The attribution that the licence requires. */
+  credit: z.string(),
+  url: z.string().optional(),
+  updatedOn: localDateSchema,
+});
+export type CatalogSource = z.infer<typeof catalogSourceSchema>;
+
+export const nearbyAtmSchema = coordinatesSchema.extend({
+  id: z.string(),
+  /** The bank or operator. Absent when the map names none. */
+  name: z.string().optional(),
+  nameAr: z.string().optional(),
+  isAlwaysOpen: z.boolean().optional(),
+  acceptsDeposits: z.boolean().optional(),
+  distanceKm: z.number(),
+});
+export type NearbyAtm = z.infer<typeof nearbyAtmSchema>;
+
+export const priceQuoteSchema = z.object({
+  store: z.string(),
+  amountMinor: positiveMinorSchema,
+  currency: currencySchema,
+  observedOn: localDateSchema,
+  source: z.enum(['catalog', 'shopper']),
+  /** Absent for a price that a shopper reported for a whole city. */
+  distanceKm: z.number().optional(),
+});
+export type PriceQuote = z.infer<typeof priceQuoteSchema>;

@@ -1,0 +1,101 @@
+import { planAiReading } from '@safi/core/aiParsing';
+import { ApiError, type ApiErrorCode } from '@safi/core/api';
+import type { Capture } from '@safi/core/records';
+import { useMutation } from '@tanstack/react-query';
+import Eye from 'lucide-react-native/icons/eye';
+import Send from 'lucide-react-native/icons/send';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+
+import {
+  Button,
+  Card,
+  HighlightedText,
+  ListCard,
+  ListRow,
+  NeedsConnectionState,
+  Notice,
+  Sheet,
+  showToast,
+  Text,
+  useIsOnline,
+} from '../../../components';
+import { useTranslation, type PlainTranslationKey } from '../../../i18n';
+import { useServices } from '../../../services/services';
+import { useRecordStore } from '../../../storage';
+import { useAiStatus } from '../hooks/useAiStatus';
+
+const ERROR_KEYS: Partial<Record<ApiErrorCode, PlainTranslationKey>> = {
+  aiBusy: 'aiParsing.errors.busy',
+  aiInvalidReply: 'aiParsing.errors.invalidReply',
+  aiNoTransaction: 'aiParsing.errors.noTransaction',
+  aiTimeout: 'aiParsing.errors.timeout',
+  network: 'aiParsing.errors.network',
+  proRequired: 'aiParsing.errors.proRequired',
+  rateLimited: 'aiParsing.errors.rateLimited',
+};
+
+function Disclosure({ text, providerName }: { text: string; providerName: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Card className="gap-2">
+        <Text variant="label">{t('aiParsing.sentText')}</Text>
+        <HighlightedText text={text} />
+      </Card>
+      <ListCard>
+        <ListRow
+          icon={Send}
+          tint="purple"
+          title={t('aiParsing.recipient', { providerName })}
+          subtitle={t('aiParsing.recipientHint')}
+        />
+        <ListRow
+          icon={ShieldCheck}
+          tint="green"
+          title={t('aiParsing.nothingElse')}
+          subtitle={t('aiParsing.nothingElseHint')}
+        />
+        <ListRow icon={Eye} tint="blue" title={t('aiParsing.review')} subtitle={t('aiParsing.reviewHint')} />
+      </ListCard>
+    </>
+  );
+}
+
+export function AiConsentSheet({ capture, onClose }: { capture: Capture; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { serverFunctions } = useServices();
+  const store = useRecordStore();
+  const isOnline = useIsOnline();
+  const status = useAiStatus(true);
+  const providerName = status.data?.providerName;
+
+  async function parseText(): Promise<void> {
+    const { reading } = await serverFunctions.call('parseAlertWithAi', { text: capture.rawText });
+    await store.commitPersonalChanges((data) => planAiReading(data, capture.id, reading));
+    onClose();
+    showToast({ message: t('aiParsing.done') });
+  }
+  const { mutate, isPending, error } = useMutation({ mutationFn: parseText });
+  const errorKey = error instanceof ApiError ? ERROR_KEYS[error.code] : undefined;
+  const canSend = isOnline && providerName !== undefined;
+
+  const footer = canSend && (
+    <>
+      {error && <Notice tint="red" message={t(errorKey ?? 'aiParsing.errors.unavailable')} />}
+      <Button icon={Sparkles} label={t('aiParsing.send')} isBusy={isPending} onPress={() => mutate()} />
+      <Button variant="plain" label={t('common.actions.notNow')} onPress={onClose} />
+    </>
+  );
+
+  return (
+    <Sheet isOpen onClose={onClose} title={t('aiParsing.title')} footer={footer}>
+      {canSend ? (
+        <Disclosure text={capture.rawText} providerName={providerName} />
+      ) : (
+        <NeedsConnectionState onRetry={() => status.refetch()} />
+      )}
+    </Sheet>
+  );
+}

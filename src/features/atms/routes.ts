@@ -1,0 +1,7 @@
+import { NearbyAtmsScreen } from './screens/NearbyAtmsScreen';
+
+export type AtmsParamList = {
+  NearbyAtms: undefined;
+};
+
+export const atmsScreens = { NearbyAtms: NearbyAtmsScreen };

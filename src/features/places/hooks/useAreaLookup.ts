@@ -1,0 +1,20 @@
+import type { RequestOf, ResponseOf } from '@safi/core/api';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useIsOnline } from '../../../components';
+import { useServices } from '../../../services/services';
+
+/** Waits for `request` and for a connection. The result is dropped on unmount, so no history of positions builds up. */
+export function useAreaLookup<Name extends 'findAtms' | 'findPrices'>(
+  name: Name,
+  request: RequestOf<Name> | undefined,
+): UseQueryResult<ResponseOf<Name>> {
+  const { serverFunctions } = useServices();
+  const isOnline = useIsOnline();
+  return useQuery({
+    queryKey: [name, request],
+    queryFn: request ? () => serverFunctions.call(name, request) : skipToken,
+    enabled: isOnline,
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,106 @@
+import type { PriceComparison } from '@safi/core/places';
+import Store from 'lucide-react-native/icons/store';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+
+import { GradientCard, ListCard, ListRow, MoneyText, ProgressBar, SectionHeader, Text } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useFormatDistance } from '../../places/hooks/useFormatDistance';
+
+function LowestPriceCard({ comparison }: { comparison: PriceComparison }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDay, formatDetails, formatMoney } = useFormatter();
+  const { lowestQuote, savingMinor, rows } = comparison;
+  const { amountMinor, currency, store, observedOn } = lowestQuote;
+  return (
+    <GradientCard className="gap-1">
+      <Text variant="callout" color="onPrimary">
+        {t(rows.length > 1 ? 'prices.lowest' : 'prices.onlyPrice')}
+      </Text>
+      <MoneyText
+        amountMinor={amountMinor}
+        currency={currency}
+        size="hero"
+        color="onPrimary"
+        fraction="always"
+        hasCurrencyLabel
+      />
+      <Text variant="bodyStrong" color="onPrimary">
+        {formatDetails(store, formatDay(observedOn))}
+      </Text>
+      {savingMinor > 0 && (
+        <Text variant="caption" color="onPrimary">
+          {t('prices.saving', { amount: formatMoney(savingMinor, currency) })}
+        </Text>
+      )}
+    </GradientCard>
+  );
+}
+
+type QuoteRowProps = PriceComparison['rows'][number] & { isLowest: boolean; catalogName: string | undefined };
+
+function QuoteRow({ quote, ratio, isLowest, catalogName }: QuoteRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDay, formatDetails, formatPercent } = useFormatter();
+  const formatDistance = useFormatDistance();
+  const { store, amountMinor, currency, observedOn, distanceKm } = quote;
+  const isReported = quote.source === 'shopper';
+
+  function describeDistance(): string | undefined {
+    if (distanceKm === undefined) return undefined;
+    if (!isReported) return formatDistance(distanceKm);
+    // A report's position is stored to about a kilometre.
+    return t('prices.approximateDistance', { distance: formatDistance(Math.max(1, Math.round(distanceKm))) });
+  }
+
+  return (
+    <ListRow
+      icon={isReported ? UserRound : Store}
+      tint={isLowest ? 'green' : 'neutral'}
+      title={store}
+      subtitle={formatDetails(
+        describeDistance(),
+        isReported ? t('prices.shopperSource') : catalogName,
+        formatDay(observedOn),
+      )}
+      trailing={
+        <MoneyText
+          amountMinor={amountMinor}
+          currency={currency}
+          fraction="always"
+          hasCurrencyLabel={ratio === undefined}
+        />
+      }
+    >
+      {ratio !== undefined && (
+        <ProgressBar
+          ratio={ratio}
+          tint={isLowest ? 'green' : 'blue'}
+          accessibilityLabel={t('prices.shareOfHighest', { percent: formatPercent(ratio) })}
+        />
+      )}
+    </ListRow>
+  );
+}
+
+export function PriceList({
+  comparison,
+  catalogName,
+}: {
+  comparison: PriceComparison;
+  catalogName?: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { rows } = comparison;
+  return (
+    <>
+      <LowestPriceCard comparison={comparison} />
+      <SectionHeader title={t('prices.priceCount', { count: rows.length })} />
+      <ListCard>
+        {rows.map((row, index) => (
+          <QuoteRow key={index} {...row} isLowest={index === 0} catalogName={catalogName} />
+        ))}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { comparePrices } from '@safi/core/places';
+import Barcode from 'lucide-react-native/icons/barcode';
+import Plus from 'lucide-react-native/icons/plus';
+import Tag from 'lucide-react-native/icons/tag';
+import { useState, type ReactNode } from 'react';
+
+import { Button, ChipRow, EmptyState, ListCard, ListRow, Screen } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import type { ScreenProps } from '../../../navigation/routes';
+import { AreaChip } from '../../places/components/AreaChip';
+import { CatalogCredit } from '../../places/components/CatalogCredit';
+import { LookupState } from '../../places/components/LookupState';
+import { useAreaLookup } from '../../places/hooks/useAreaLookup';
+import { useSearchArea } from '../../places/hooks/useSearchArea';
+import { PriceList } from '../components/PriceList';
+import { ReportPriceSheet } from '../components/ReportPriceSheet';
+
+export function ProductPricesScreen({ route }: ScreenProps<'ProductPrices'>): ReactNode {
+  const { barcode } = route.params;
+  const { t } = useTranslation();
+  const area = useSearchArea();
+  const { position } = area;
+  const lookup = useAreaLookup('findPrices', position && { barcode, position });
+  const [isReportOpen, setIsReportOpen] = useState(false);
+  const { productName, quotes = [], catalogSource } = lookup.data ?? {};
+  const comparison = comparePrices(quotes);
+  const refreshPrices = (): Promise<unknown> => lookup.refetch();
+
+  return (
+    <Screen
+      title={t('prices.resultsTitle')}
+      hasOfflineBanner={false}
+      onRefresh={position && refreshPrices}
+      footer={
+        lookup.data && <Button icon={Plus} label={t('prices.report.title')} onPress={() => setIsReportOpen(true)} />
+      }
+    >
+      <ChipRow>
+        <AreaChip area={area} />
+      </ChipRow>
+      <ListCard>
+        <ListRow icon={Barcode} tint="purple" title={productName ?? t('prices.unnamedProduct')} subtitle={barcode} />
+      </ListCard>
+      {!lookup.data && <LookupState area={area} lookup={lookup} />}
+      {lookup.data && !comparison && (
+        <EmptyState
+          icon={Tag}
+          tint="green"
+          title={t('prices.empty.title')}
+          message={t('prices.empty.message')}
+          action={{ label: t('places.chooseAnotherCity'), onPress: () => area.setPickerOpen(true) }}
+        />
+      )}
+      {comparison && <PriceList comparison={comparison} catalogName={catalogSource?.name} />}
+      <CatalogCredit source={catalogSource} />
+      {isReportOpen && position && (
+        <ReportPriceSheet
+          barcode={barcode}
+          productName={productName}
+          position={position}
+          city={area.city}
+          areaCurrency={comparison?.lowestQuote.currency}
+          onReported={refreshPrices}
+          onClose={() => setIsReportOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

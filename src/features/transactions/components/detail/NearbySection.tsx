@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { ListCard, ListRow } from '../../../../components';
+import { useTranslation } from '../../../../i18n';
+import { useNearbyAtmsAction } from '../../../atms/hooks/useNearbyAtmsAction';
+import { useComparePricesAction } from '../../../prices/hooks/useComparePricesAction';
+import type { SectionProps } from './sectionProps';
+
+export function NearbySection({ transaction }: SectionProps): ReactNode {
+  const { t } = useTranslation();
+  const atmsAction = useNearbyAtmsAction(transaction);
+  const pricesAction = useComparePricesAction(transaction.categoryId);
+  const action = atmsAction ?? pricesAction;
+  if (!action) return null;
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          icon={action.icon}
+          tint="teal"
+          title={action.label}
+          subtitle={t(atmsAction ? 'atms.hint' : 'prices.hint')}
+          hasChevron
+          onPress={action.onPress}
+        />
+      </ListCard>
+      {atmsAction?.sheet}
+    </>
+  );
+}
