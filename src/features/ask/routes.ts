@@ -1,5 +1,7 @@
+import { AskScreen } from './screens/AskScreen';
+
 export type AskParamList = {
   Ask: undefined;
 };
 
-export const askScreens = {};
+export const askScreens = { Ask: AskScreen };

@@ -14,7 +14,7 @@ import { openRoute } from '../stackRoute';
 
 const WEEK_DAY_COUNT = 7;
 
-function BillRow({ bill }: { bill: Bill }): ReactNode {
+export function BillRow({ bill }: { bill: Bill }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatDay, formatDetails, formatWeekday } = useFormatter();
   const navigation = useAppNavigation();

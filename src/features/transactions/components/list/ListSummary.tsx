@@ -1,23 +1,16 @@
 import type { FilteredTotals, TransactionFilter } from '@safi/core/transactions';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { MoneyText, Notice, StatTile } from '../../../../components';
+import { MoneyText, StatTile } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../../storage';
+import { MissingRatesNotice } from './MissingRatesNotice';
 
 export function ListSummary({ totals, filter }: { totals: FilteredTotals; filter: TransactionFilter }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { currency } = useAccountData().ledger;
   const { incomeMinor, spentMinor, missingRateCount } = totals;
-
-  function showMissingRates(): void {
-    const title = t('transactions.list.missingRatesTitle');
-    navigation.push('TransactionList', { ...filter, isRateMissing: true, title });
-  }
 
   return (
     <View className="gap-2.5">
@@ -40,14 +33,7 @@ export function ListSummary({ totals, filter }: { totals: FilteredTotals; filter
           value={<MoneyText amountMinor={spentMinor} currency={currency} size="medium" />}
         />
       </View>
-      {missingRateCount > 0 && (
-        <Notice
-          tint="amber"
-          icon={CircleAlert}
-          message={t('transactions.list.missingRates', { count: missingRateCount })}
-          action={{ label: t('transactions.list.showMissingRates'), onPress: showMissingRates }}
-        />
-      )}
+      <MissingRatesNotice count={missingRateCount} filter={filter} />
     </View>
   );
 }

@@ -1,0 +1,69 @@
+import { listUnpaidBills, sumBills } from '../../bills';
+import { getPeriod, type Instant, type LocalDate } from '../../calendar';
+import { listOpenBills } from '../../home';
+import { findWallet, getWalletBalance, listPaymentWallets } from '../../ledger';
+import { sumBy } from '../../lists';
+import { getNetWorth } from '../../netWorth';
+import type { AccountData } from '../../records';
+import { detectSubscriptions, sumSubscriptions } from '../../subscriptions';
+import { getCurrentCutoff, getWalletValuation } from '../../wallets';
+import type { Query } from '../query';
+import type { Answer } from './answer';
+
+export function answerBalance(data: AccountData, { walletId }: Query, today: LocalDate): Answer {
+  const wallet = findWallet(data, walletId);
+  if (wallet) {
+    return {
+      outcome: 'walletBalance',
+      amountMinor: getWalletBalance(data, wallet),
+      currency: wallet.currency,
+      wallets: [wallet],
+      filter: { walletId },
+    };
+  }
+  const wallets = listPaymentWallets(data);
+  const amounts = wallets.map((candidate) => getWalletValuation(data, candidate, getCurrentCutoff(today)).ledgerMinor);
+  return {
+    outcome: 'totalBalance',
+    amountMinor: sumBy(amounts, (amountMinor) => amountMinor ?? 0),
+    isRateMissing: amounts.includes(undefined),
+    wallets,
+  };
+}
+
+export function answerNetWorth(data: AccountData, now: Instant): Answer {
+  const { totalMinor, unpricedHoldings } = getNetWorth(data, now);
+  return { outcome: 'netWorth', amountMinor: totalMinor, isRateMissing: unpricedHoldings.length > 0 };
+}
+
+/** Without a range, the bills that are overdue or due by the end of this month. */
+export function answerBills(data: AccountData, { range }: Query, today: LocalDate): Answer {
+  const { endDate } = getPeriod(today, data.ledger.monthStartDay);
+  const bills = range
+    ? listUnpaidBills(data, range)
+    : listOpenBills(data, today).filter(({ dueDate }) => dueDate <= endDate);
+  if (bills.length === 0) return { outcome: 'noBills' };
+  const isRateMissing = bills.some(({ ledgerMinor }) => ledgerMinor === undefined);
+  return { outcome: 'bills', amountMinor: sumBills(bills), count: bills.length, isRateMissing, bills };
+}
+
+export function answerSubscriptions(data: AccountData, { unit }: Query, today: LocalDate): Answer {
+  const subscriptions = detectSubscriptions(data, today).filter(({ status }) => status === 'active');
+  if (subscriptions.length === 0) return { outcome: 'noSubscriptions' };
+  const { monthlyMinor, yearlyMinor, isRateMissing } = sumSubscriptions(subscriptions);
+  return unit === 'year'
+    ? {
+        outcome: 'yearlySubscriptions',
+        amountMinor: yearlyMinor,
+        detailMinor: monthlyMinor,
+        isRateMissing,
+        subscriptions,
+      }
+    : {
+        outcome: 'monthlySubscriptions',
+        amountMinor: monthlyMinor,
+        detailMinor: yearlyMinor,
+        isRateMissing,
+        subscriptions,
+      };
+}

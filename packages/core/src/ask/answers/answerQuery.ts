@@ -1,0 +1,40 @@
+import { getLocalDate, type Instant } from '../../calendar';
+import type { AccountData } from '../../records';
+import type { Measure, Query } from '../query';
+import { answerBalance, answerBills, answerNetWorth, answerSubscriptions } from './accountAnswers';
+import type { Answer } from './answer';
+import { answerAffordability, answerBudget, answerSafeToSpend } from './budgetAnswers';
+import {
+  answerCategories,
+  answerLargest,
+  answerLastPayment,
+  answerMerchants,
+  answerPaymentCount,
+} from './rankingAnswers';
+import type { Answerer } from './selection';
+import { answerAverage, answerNet, answerTotal } from './totalAnswers';
+
+const ANSWERERS: Record<Exclude<Measure, 'netWorth'>, Answerer> = {
+  spending: answerTotal,
+  income: answerTotal,
+  refunds: answerTotal,
+  net: answerNet,
+  averageSpending: answerAverage,
+  averageIncome: answerAverage,
+  largest: answerLargest,
+  categories: answerCategories,
+  merchants: answerMerchants,
+  paymentCount: answerPaymentCount,
+  lastPayment: answerLastPayment,
+  budget: answerBudget,
+  safeToSpend: answerSafeToSpend,
+  affordability: answerAffordability,
+  balance: answerBalance,
+  bills: answerBills,
+  subscriptions: answerSubscriptions,
+};
+
+export function answerQuery(data: AccountData, query: Query, now: Instant): Answer {
+  if (query.measure === 'netWorth') return answerNetWorth(data, now);
+  return ANSWERERS[query.measure](data, query, getLocalDate(now, data.ledger.timeZone));
+}

@@ -1,0 +1,47 @@
+import { getMerchantKey, splitIntoTokens } from '../../merchants';
+import { getTermKey } from '../../merchants/termList';
+import {
+  memoizeByPartition,
+  type AccountData,
+  type MonthPartition,
+  type MonthPartitions,
+  type Transaction,
+} from '../../records';
+import { createTransliterationPredicate } from '../../transactions/list/transliteration';
+import type { Merchant } from '../query';
+
+const MIN_WORD_LENGTH = 3;
+
+const listNames = memoizeByPartition(({ records }: MonthPartition<Transaction>) => [
+  ...new Set(records.map((transaction) => transaction.merchant)),
+]);
+
+/** Maps each merchant key to its latest spelling. */
+const indexNames = memoizeByPartition((partitions: MonthPartitions<Transaction>) => {
+  const names = [...new Set(partitions.flatMap((partition) => listNames(partition)))];
+  const nameByKey = new Map(names.reverse().map((name = '') => [getMerchantKey(name), name]));
+  nameByKey.delete('');
+  return nameByKey;
+});
+
+/** Returns the user's merchant whose whole name is `phrase`. */
+export function findNamedMerchant(data: AccountData, phrase: string): Merchant | undefined {
+  const merchantKey = getTermKey(phrase);
+  const name = indexNames(data.transactions).get(merchantKey);
+  return name === undefined ? undefined : { merchantKey, name };
+}
+
+/** Returns the merchants whose names have every word of `phrase`, in either script. A whole name beats a part of one. */
+export function searchMerchants(data: AccountData, phrase: string): Merchant[] {
+  const words = splitIntoTokens(phrase);
+  if (!words.some((word) => word.length >= MIN_WORD_LENGTH)) return [];
+  const predicates = words.map((word) => {
+    const isTransliteration = createTransliterationPredicate(word);
+    return (nameWord: string): boolean => [nameWord, `${nameWord}s`].includes(word) || isTransliteration(nameWord);
+  });
+  const matches = [...indexNames(data.transactions)]
+    .map(([merchantKey, name]) => ({ merchantKey, name }))
+    .filter(({ name }) => predicates.every((predicate) => splitIntoTokens(name).some(predicate)));
+  const wholeMatches = matches.filter(({ name }) => splitIntoTokens(name).length === words.length);
+  return wholeMatches.length > 0 ? wholeMatches : matches;
+}

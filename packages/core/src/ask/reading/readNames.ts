@@ -1,0 +1,30 @@
+import { findCategoryId } from '../../merchants';
+import type { AccountData } from '../../records';
+import { findNamedMerchant, searchMerchants } from './findMerchants';
+import type { Term } from './term';
+
+function isNamePart(term: Term | undefined): term is Term {
+  return term?.kind === 'unknown' || term?.kind === 'merchant';
+}
+
+/** Adjacent words are one name, so "Uber Eats" is never answered as "Uber". */
+function joinNameParts(terms: readonly Term[]): Term[] {
+  return terms.reduce<Term[]>((joined, term) => {
+    const previous = joined.at(-1);
+    if (!isNamePart(previous) || !isNamePart(term)) return [...joined, term];
+    return [...joined.slice(0, -1), { kind: 'unknown', text: `${previous.text} ${term.text}` }];
+  }, []);
+}
+
+/** Reads the words outside the vocabulary as merchants or, after "can I afford", as the thing to buy. */
+export function readNames(data: AccountData, terms: readonly Term[]): Term[] {
+  const isAboutPurchase = terms.some(({ cue }) => cue === 'can');
+  return joinNameParts(terms).map((term, index, joined): Term => {
+    const { kind, text } = term;
+    const markedMerchant = joined[index - 1]?.kind === 'merchantMarker' && findNamedMerchant(data, text);
+    if (markedMerchant) return { kind: 'merchant', merchants: [markedMerchant], text };
+    if (isAboutPurchase && isNamePart(term) && findCategoryId(text)) return { kind: 'product', text };
+    const merchants = kind === 'unknown' ? searchMerchants(data, text) : [];
+    return merchants.length > 0 ? { kind: 'merchant', merchants, text } : term;
+  });
+}

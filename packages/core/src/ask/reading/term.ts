@@ -1,0 +1,35 @@
+import type { DateRange, LocalDate } from '../../calendar';
+import type { Merchant, TimeUnit } from '../query';
+import type { Cue } from '../vocabulary/cues';
+import type { GrammarKind } from '../vocabulary/grammar';
+import type { Slot } from '../vocabulary/measures';
+
+export type TermKind =
+  GrammarKind | Slot | 'cue' | 'unit' | 'dual' | 'current' | 'date' | 'month' | 'period' | 'unknown';
+
+export interface Period {
+  range: DateRange;
+  /** Its length in whole units, where it has one. It gives the period before it. */
+  length?: { unit: TimeUnit; count: number };
+}
+
+/** `kind` decides which of the other fields are set. */
+export interface TermMeaning {
+  kind: TermKind;
+  cue?: Cue;
+  /** Of a category or wallet. */
+  id?: string;
+  merchants?: Merchant[];
+  unit?: TimeUnit;
+  /** A whole number with no currency, or a month from 1 to 12. */
+  value?: number;
+  /** A number as an amount in the ledger's currency. */
+  amountMinor?: number;
+  date?: LocalDate;
+  period?: Period;
+}
+
+export interface Term extends TermMeaning {
+  /** As typed. */
+  text: string;
+}

@@ -1,0 +1,52 @@
+import type { TermList } from '../../merchants/termList';
+
+/** The phrases that select a measure. Each list has English, then standard Arabic, then the dialects. */
+export const CUE_PHRASES = {
+  spend: `spend, spent, spending, spendings, pay, paid, paying, payment, payments, cost, costs, costing, charged, charge
+    buy, bought, order, ordered, orders, blow, blew, went out, outgoings, money out, visit, visited, go to, went to, goes to
+    went on, goes on, use, used
+    أنفقت, أنفق, أنفقته, أنفقنا, إنفاق, إنفاقي, إنفاقه, نفقات, نفقاتي, دفعت, دفعته, دفعنا, أدفع, مدفوعات, مدفوعاتي, اشتريت, أشتري, شراء
+    تكلفة, كلفني, كلفتني, تكلفني, يكلفني, مصروفات, مصروفاتي, طلبت
+    صرفت, صرفته, صرفتها, صرفنا, صرف, صرفي, أصرف, أصرفه, بصرف, باصرف, بنصرف, صارف, مصاريف, مصاريفي, مصروفي, بدفع, بتكلفني, بيكلفني, أجيب`,
+  item: `expense, expenses, purchase, purchases, transaction, transactions, charges, thing, things
+    مصروف, عملية, عمليات, معاملة, معاملات, دفعة, مشترياتي
+    حاجة, حاجات, شي, شيء, إشي`,
+  income: `income, earn, earned, earning, earnings, make, made, receive, received, came in, come in, money in, get paid, got paid
+    دخل, دخلي, كسبت, أكسب, استلمت, إيرادات, إيراداتي
+    قبضت, بقبض, بكسب, دخلي فلوس, دخللي, دخلني, جالي, جاني, إجاني, وصلني, نزل لي`,
+  net: `save, saved, saving, keep, kept, cash flow, cashflow
+    وفرت, أوفر, ادخرت, أدخر, توفير, ادخار, التدفق النقدي
+    حوشت, بحوش, بوفر, صمدت`,
+  refund: `refund, refunds, refunded, get back, got back, استرداد, مستردات, مستردة, استرددت, استرجعت, مرتجعات, رجعلي, رجع لي`,
+  largest: `largest, biggest, highest, top, most expensive, priciest, أكبر, أغلى, أعلى`,
+  most: `most, mostly, معظم, أغلب, الأكثر`,
+  /** In Arabic one word means both "more" and "most". */
+  moreOrMost: `أكثر, أكتر`,
+  where: `where, go, going, went, goes, gone, أين, ذهبت, تذهب, فين, وين, راحت, راح, بتروح, تروح
+    على ماذا, فيم, على إيه, في إيه, على شو, على وش, على إيش`,
+  category: `category, categories, breakdown, break down, فئة, فئات, تصنيف, تصنيفات, بند, بنود, توزيع`,
+  merchant: `merchant, merchants, shop, shops, store, stores, place, places, who, متجر, متاجر, تاجر, تجار, محل, محلات, مكان, أماكن, مين, لمين`,
+  average: `average, avg, on average, usually, typically, normally, typical, متوسط, في المتوسط, معدل, عادة, بالعادة`,
+  count: `how many, how often, times, number of, عدد, مرة, مرات`,
+  when: `when, متى, إمتى, إيمتى, وقتيش`,
+  latest: `last time, latest, did i last, last payment, آخر مرة, آخر دفعة`,
+  compare: `compare, compared, compared to, comparison, vs, versus, against, than, more, less, higher, lower, or, difference
+    go up, gone up, going up, go down, gone down, increase, increased, decrease, decreased, change, changed
+    قارن, مقارنة, مقابل, أقل, أقل من, أكثر من, أم, أو, فرق, زاد, زادت, قل, قلت
+    أكتر من, ولا, قارنلي`,
+  balance: `balance, balances, رصيد, رصيدي, أرصدة, أرصدتي`,
+  have: `do i have, i have, have i got, do we have, is in, what's in, is on, لدي, أملك, عندي, معي, معايا, فيه, فيها`,
+  netWorth: `net worth, networth, am i worth, صافي الثروة, صافي ثروتي, ثروتي`,
+  budget: `budget, budgets, limit, target, over budget, within budget, on budget, on track, overspending
+    ميزانية, ميزانيتي, حد, تجاوزت, عديت, تعديت, بادجت`,
+  remaining: `left, remaining, remains, remain, متبقي, تبقى, بقي, باقي, فاضل, فاضلي, باقيلي, ضايل, ضل, ظل`,
+  can: `can i, can we, could i, may i, afford, afford to, afford a new, buy a new, safe, safe to, safely, ok to, okay to, enough
+    أستطيع, يمكنني, بإمكاني, أتحمل, تحمل, متاح, آمن, تسمح, يكفي
+    أقدر, بقدر, فيني, ينفع, يمديني, ممكن`,
+  bills: `bill, bills, فواتير, فواتيري, فاتورة`,
+  due: `due, upcoming, coming up, unpaid, have to pay, do i have to pay, need to pay, left to pay
+    مستحق, مستحقة, مستحقات, تستحق, التزامات, التزاماتي, غير المدفوعة, عليا, لازم أدفع, لازم أدفعها`,
+  subscriptions: `subscription, subscriptions, subscribed to, subs, اشتراك, اشتراكات, اشتراكاتي, مشترك`,
+} satisfies Record<string, TermList>;
+
+export type Cue = keyof typeof CUE_PHRASES;

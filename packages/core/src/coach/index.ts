@@ -1,0 +1,2 @@
+export * from './coachStep';
+export * from './listCoachSteps';

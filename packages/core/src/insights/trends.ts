@@ -1,0 +1,63 @@
+import { countDaysInRange, findFirstTransactionDate } from '../budgets';
+import { addDays, getPeriod, shiftPeriod, type DateRange, type LocalDate } from '../calendar';
+import { getRangeTotals, type Totals } from '../ledger';
+import type { AccountData } from '../records';
+import { createTransactionSelector } from '../transactions';
+
+export interface CashFlow {
+  range: DateRange;
+  incomeMinor: number;
+  spentMinor: number;
+  /** Negative when spending exceeds income. */
+  netMinor: number;
+}
+
+export interface CumulativePoint {
+  date: LocalDate;
+  spentMinor: number;
+}
+
+export interface CategoryChange {
+  categoryId: string;
+  amountMinor: number;
+  previousMinor: number;
+  changeMinor: number;
+}
+
+export function getCashFlow(data: AccountData, range: DateRange): CashFlow {
+  const { incomeMinor, spentMinor } = getRangeTotals(data, range);
+  return { range, incomeMinor, spentMinor, netMinor: incomeMinor - spentMinor };
+}
+
+/** Returns up to `count` budget periods that end with that of `date`, without those before the first transaction. */
+export function listRecordedPeriods(data: AccountData, date: LocalDate, count: number): DateRange[] {
+  const lastPeriod = getPeriod(date, data.ledger.monthStartDay);
+  const firstDate = findFirstTransactionDate(data) ?? date;
+  return Array.from({ length: count }, (_, index) => shiftPeriod(lastPeriod, index + 1 - count)).filter(
+    ({ endDate }) => endDate >= firstDate,
+  );
+}
+
+/** Returns the spending from the start of `range` to each of its days. */
+export function listCumulativeSpending(data: AccountData, range: DateRange): CumulativePoint[] {
+  const days = createTransactionSelector(data, { range })(data.transactions).listDays(Infinity);
+  const spentByDate = new Map(days.map(({ date, spentMinor }) => [date, spentMinor]));
+  let spentMinor = 0;
+  return Array.from({ length: countDaysInRange(range) }, (_, index) => {
+    const date = addDays(range.startDate, index);
+    spentMinor += spentByDate.get(date) ?? 0;
+    return { date, spentMinor };
+  });
+}
+
+/** Largest change first, whether a rise or a fall. */
+export function listCategoryChanges(totals: Totals, previousTotals: Totals): CategoryChange[] {
+  return [...new Set([...totals.spentByCategory.keys(), ...previousTotals.spentByCategory.keys()])]
+    .map((categoryId) => {
+      const amountMinor = totals.spentByCategory.get(categoryId) ?? 0;
+      const previousMinor = previousTotals.spentByCategory.get(categoryId) ?? 0;
+      return { categoryId, amountMinor, previousMinor, changeMinor: amountMinor - previousMinor };
+    })
+    .filter(({ changeMinor }) => changeMinor !== 0)
+    .sort((first, second) => Math.abs(second.changeMinor) - Math.abs(first.changeMinor));
+}

@@ -1,0 +1,81 @@
+import type { Answer } from '@safi/core/ask';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ListRow, MoneyText, ProgressBar } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAccountData } from '../../../storage';
+import { BUDGET_STATE_STYLES } from '../../budgets/budgetStateStyles';
+import { BillRow } from '../../home/components/BillList';
+import { MonthlyBars } from '../../insights/components/MonthlyBars';
+import { CategoryRankRow, MerchantRankRow } from '../../insights/components/RankRows';
+import { SubscriptionRow } from '../../recurring/components/subscriptions/SubscriptionRow';
+import { TransactionRow } from '../../transactions/components/TransactionRow';
+import { WalletRow } from '../../wallets/components/WalletRow';
+
+const CHART_HEIGHT = 84;
+
+export function AnswerChart({ answer: { trend, progress } }: { answer: Answer }): ReactNode {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatter();
+  if (progress) {
+    return (
+      <ProgressBar
+        ratio={progress.spentRatio}
+        tint={BUDGET_STATE_STYLES[progress.state].tint}
+        accessibilityLabel={formatPercent(progress.spentRatio)}
+      />
+    );
+  }
+  return (
+    trend && (
+      <View className="pt-2">
+        <MonthlyBars name={t('ask.trend')} months={trend} height={CHART_HEIGHT} />
+      </View>
+    )
+  );
+}
+
+export function AnswerRows({ answer }: { answer: Answer }): ReactNode {
+  const { formatDateRange } = useFormatter();
+  const navigation = useAppNavigation();
+  const { currency } = useAccountData().ledger;
+  const { filter = {} } = answer;
+  return (
+    <>
+      {answer.comparedRanges?.map(({ range, amountMinor, ratio }, index) => (
+        <ListRow
+          key={index}
+          title={formatDateRange(range)}
+          trailing={<MoneyText amountMinor={amountMinor} currency={currency} />}
+          onPress={() => navigation.navigate('TransactionList', { ...filter, range })}
+        >
+          <ProgressBar
+            ratio={ratio}
+            tint={index === 0 ? 'blue' : 'neutral'}
+            accessibilityLabel={formatDateRange(range)}
+          />
+        </ListRow>
+      ))}
+      {answer.transactions?.map((transaction) => (
+        <TransactionRow key={transaction.id} transaction={transaction} categoryId={filter.categoryId} hasDate />
+      ))}
+      {answer.categories?.map((entry) => (
+        <CategoryRankRow key={entry.categoryId} entry={entry} filter={filter} />
+      ))}
+      {answer.merchants?.map((entry) => (
+        <MerchantRankRow key={entry.merchantKey} entry={entry} filter={filter} />
+      ))}
+      {answer.wallets?.map((wallet) => (
+        <WalletRow key={wallet.id} wallet={wallet} />
+      ))}
+      {answer.bills?.map((bill) => (
+        <BillRow key={`${bill.sourceId} ${bill.dueDate}`} bill={bill} />
+      ))}
+      {answer.subscriptions?.map((subscription) => (
+        <SubscriptionRow key={subscription.id} subscription={subscription} />
+      ))}
+    </>
+  );
+}

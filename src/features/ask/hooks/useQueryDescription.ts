@@ -1,0 +1,37 @@
+import type { Query } from '@safi/core/ask';
+import { findWallet, getCategory } from '@safi/core/ledger';
+
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useAccountData } from '../../../storage';
+
+const MAX_NAMED_MERCHANT_COUNT = 3;
+
+/** Returns how the question was read, such as "Spending · Food · 1 Jan – 31 Jan". */
+export function useQueryDescription(query: Query): string {
+  const { t } = useTranslation();
+  const { formatDateRange, formatDetails, formatMoney, formatName } = useFormatter();
+  const data = useAccountData();
+  const { measure, unit, amountMinor, categoryId, merchants = [], walletId, range, comparisonRange } = query;
+
+  function describeMerchants(): string {
+    const names = formatDetails(...merchants.slice(0, MAX_NAMED_MERCHANT_COUNT).map(({ name }) => name));
+    const otherCount = merchants.length - MAX_NAMED_MERCHANT_COUNT;
+    return otherCount > 0 ? t('ask.reading.otherMerchants', { names, number: otherCount }) : names;
+  }
+
+  function describeDates(): string | undefined {
+    if (!range) return measure === 'bills' ? t('ask.reading.untilMonthEnd') : undefined;
+    if (!comparisonRange) return formatDateRange(range);
+    return t('ask.reading.comparison', { range: formatDateRange(range), other: formatDateRange(comparisonRange) });
+  }
+
+  return formatDetails(
+    t(`ask.reading.measures.${measure}`),
+    unit && t(`ask.reading.units.${unit}`),
+    amountMinor === undefined ? undefined : formatMoney(amountMinor, data.ledger.currency),
+    categoryId && formatName(getCategory(data, categoryId)),
+    merchants.length > 0 ? describeMerchants() : undefined,
+    findWallet(data, walletId)?.name,
+    describeDates(),
+  );
+}
