@@ -15,7 +15,6 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Shapes from 'lucide-react-native/icons/shapes';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Users from 'lucide-react-native/icons/users';
-import TvMinimalPlay from 'lucide-react-native/icons/tv-minimal-play';
 import WalletCards from 'lucide-react-native/icons/wallet-cards';
 
 import type { PlainTranslationKey } from '../../i18n';
@@ -126,14 +125,6 @@ export const TOOLS: readonly Tool[] = [
     group: 'manage',
   },
   { id: 'sharing', icon: Users, tint: 'purple', label: 'sharedLedger.tool', route: ['SharedLedgers'], group: 'manage' },
-  {
-    id: 'subscriptions',
-    icon: TvMinimalPlay,
-    tint: 'rose',
-    label: 'recurring.subscriptions.title',
-    route: ['Recurring', { tab: 'subscriptions' }],
-    group: 'plan',
-  },
   { id: 'plans', icon: Milestone, tint: 'blue', label: 'plans.title', route: ['Plans'], group: 'plan' },
   { id: 'debts', ...PLAN_ICONS.debt, label: 'debts.tool', route: ['Debts'], group: 'plan' },
   { id: 'zakat', ...PLAN_ICONS.zakat, label: 'zakat.title', route: ['Zakat'], group: 'plan' },

@@ -95,6 +95,18 @@ describe('rules', () => {
     expect((await getServerData()).recurringRules).toMatchObject([{ skippedDates: ['2027-03-01'] }]);
   });
 
+  test('a rule takes the amount of its last payment in one tap', async () => {
+    const payment = buildTestTransaction({ amountMinor: 4_700_00, link: { kind: 'rule', id: 'rent' } });
+    const { t, getServerData } = await renderRoute(RENT_DETAIL, {
+      recurringRules: [buildTestRule()],
+      transactions: [payment],
+    });
+
+    await pressButton(t('recurring.detail.useAmount'));
+
+    expect((await getServerData()).recurringRules).toMatchObject([{ template: { amountMinor: 4_700_00 } }]);
+  });
+
   test('Undo restores a deleted rule', async () => {
     const { t, getServerData } = await renderRoute(RENT_DETAIL, { recurringRules: [buildTestRule()] });
     await pressButton(/^Delete/);

@@ -67,7 +67,7 @@ export const installments: ArabicMessages<typeof english> = {
   convert: {
     title: 'الدفع بالتقسيط',
     hint: 'وزّع المبلغ على أقساط شهرية',
-    other: 'آخر',
+    other: 'عدد آخر',
     done: {
       zero: 'لم يُقسّط المبلغ',
       one: 'قُسّم المبلغ على قسط واحد',

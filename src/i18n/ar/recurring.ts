@@ -49,6 +49,8 @@ export const recurring: ArabicMessages<typeof english> = {
   },
   detail: {
     next: 'الموعد التالي',
+    amountChanged: 'كانت آخر دفعة {{amount}}.',
+    useAmount: 'اعتمد هذا المبلغ من الآن',
     upcoming: 'المواعيد القادمة',
     settledOn: 'سُجّلت في {{date}}',
     skip: 'تخطّي هذه المرة',

@@ -25,6 +25,8 @@ export const recurring = {
   },
   detail: {
     next: 'Next',
+    amountChanged: 'The last one was {{amount}}.',
+    useAmount: 'Use that amount from now on',
     upcoming: 'Coming up',
     settledOn: 'Recorded on {{date}}',
     skip: 'Skip this one',

@@ -78,6 +78,16 @@ export function planSetRuleStatus(
   return planEdit(rule, { status, startDate: nextDate, nextDate }, now);
 }
 
+export function planSetRuleAmount(
+  data: AccountData,
+  ruleId: string,
+  amountMinor: number,
+  now: Instant,
+): RecordChange[] {
+  const rule = getRule(data, ruleId);
+  return planEdit(rule, { template: { ...rule.template, amountMinor } }, now);
+}
+
 export function planSetSkipped(
   data: AccountData,
   { ruleId, dueDate, isSkipped }: { ruleId: string; dueDate: LocalDate; isSkipped: boolean },

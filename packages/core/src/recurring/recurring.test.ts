@@ -1,7 +1,8 @@
 import { listUnpaidBills } from '../bills';
 import { getInstant } from '../calendar';
+import { planMergeOccurrences } from '../captures';
 import { getWalletBalance } from '../ledger';
-import type { MemoryAccount, RecurringRule } from '../records';
+import { planUndoChanges, type MemoryAccount, type RecurringRule } from '../records';
 import { planLinkPayment, planPayOccurrence } from '../schedule';
 import {
   buildTestRule,
@@ -247,6 +248,29 @@ describe('settling by hand', () => {
     account.commitChanges(planPayOccurrence(account.getData(), getOccurrence(account), TEST_NOW), TEST_NOW);
 
     runCatchUp(account, '2027-02-02');
+
+    expect(listDates(account)).toEqual(['2027-01-15']);
+  });
+
+  test('deleting an early payment reopens the occurrence', () => {
+    const account = createAccount();
+    const changes = planPayOccurrence(account.getData(), getOccurrence(account), TEST_NOW);
+    account.commitChanges([...changes, ...planUndoChanges(account.getData(), changes)], TEST_NOW);
+
+    runCatchUp(account, '2027-02-02');
+
+    expect(listDates(account)).toEqual(['2027-02-01']);
+  });
+
+  test('an early payment made offline replaces what the server posted', () => {
+    const account = createAccount();
+    const serverChanges = planCatchUp(account.getData(), getNoon('2027-02-01'));
+    account.commitChanges(
+      [...planPayOccurrence(account.getData(), getOccurrence(account), TEST_NOW), ...serverChanges],
+      TEST_NOW,
+    );
+
+    account.commitChanges(planMergeOccurrences(account.getData(), getNoon('2027-02-02')), getNoon('2027-02-02'));
 
     expect(listDates(account)).toEqual(['2027-01-15']);
   });

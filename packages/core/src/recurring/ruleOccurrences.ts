@@ -23,7 +23,7 @@ export function isScheduledDate(rule: RecurringRule, date: LocalDate): boolean {
 
 /** True when a transaction settles `dueDate`, or when the one that the rule posted was deleted. */
 function isRecorded(data: TransactionData, rule: RecurringRule, dueDate: LocalDate): boolean {
-  const postedId = getOccurrenceId({ sourceId: rule.id, dueDate });
+  const postedId = getOccurrenceId({ kind: 'rule', sourceId: rule.id, dueDate });
   return listLinkedTransactions(data, rule.id).some(
     ({ id, link, deleted }) => id === postedId || (!deleted && link?.dueDate === dueDate),
   );

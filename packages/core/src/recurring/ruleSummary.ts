@@ -3,7 +3,7 @@ import { convertOnDate } from '../ledger';
 import { sumBy } from '../lists';
 import { scaleAmount } from '../money';
 import type { AccountData, Frequency, RecurringRule, RuleTemplate } from '../records';
-import { getNextDueDate } from '../schedule';
+import { getNextDueDate, listPayments } from '../schedule';
 import { getRuleOccurrence, listRules } from './ruleOccurrences';
 
 const YEARLY_COUNTS: Record<Frequency, number> = { weekly: 52, monthly: 12, yearly: 1 };
@@ -30,6 +30,13 @@ export function listRulesByNextDate(data: AccountData): RecurringRule[] {
     .map((rule) => ({ rule, date: findNextOpenDate(data, rule) ?? rule.nextDate }))
     .sort((first, second) => countDaysBetween(second.date, first.date))
     .map(({ rule }) => rule);
+}
+
+/** Returns the amount of the latest payment when it differs from the rule's and came after the rule's last edit. */
+export function findChangedAmount(data: AccountData, { id, template, editedAt }: RecurringRule): number | undefined {
+  const [payment] = listPayments(data, { kind: 'rule', sourceId: id });
+  if (payment?.currency !== template.currency || payment.occurredAt <= editedAt) return undefined;
+  return payment.amountMinor === template.amountMinor ? undefined : payment.amountMinor;
 }
 
 /** In the rule's currency. */

@@ -25,8 +25,9 @@ export type OccurrenceKey = Pick<Occurrence, 'kind' | 'sourceId' | 'dueDate'>;
 export type OccurrenceSource = (data: AccountData, range: DateRange) => Occurrence[];
 
 /** The id of the transaction that is built from an occurrence. Every device and the server derive the same. */
-export function getOccurrenceId({ sourceId, dueDate }: Omit<OccurrenceKey, 'kind'>): string {
-  return `${sourceId}_${dueDate}`;
+export function getOccurrenceId({ kind, sourceId, dueDate }: OccurrenceKey): string {
+  // A circle's payout has the due date of one of its contributions.
+  return kind === 'circlePayout' ? `${sourceId}_${dueDate}_payout` : `${sourceId}_${dueDate}`;
 }
 
 export function getOccurrenceLink({ kind, sourceId, dueDate }: OccurrenceKey): TransactionLink {

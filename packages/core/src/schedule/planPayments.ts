@@ -63,8 +63,10 @@ export function planPayOccurrence(
 ): RecordChange[] {
   if (findPayment(data, occurrence)) return [];
   const payment = buildOccurrenceTransaction(data, occurrence, { source: 'manual', occurredAt });
-  // After a change of schedule, the payment of another due date can hold the derived id.
-  const id = findInPartitions(data.transactions, payment.id) ? `${payment.id}_${now}` : payment.id;
+  // A deleted record under a rule's derived id ends the occurrence, whereas undoing this payment must reopen it.
+  const baseId = occurrence.kind === 'rule' ? `${payment.id}_paid` : payment.id;
+  // After a change of schedule, the payment of another due date can hold `baseId`.
+  const id = findInPartitions(data.transactions, baseId) ? `${baseId}_${now}` : baseId;
   return [{ collection: 'transactions', record: { ...payment, id } }, ...planActiveDay(data, now)];
 }
 

@@ -1,11 +1,12 @@
-import { getDayOfMonth, type LocalDate } from '@safi/core/calendar';
+import type { LocalDate } from '@safi/core/calendar';
 import type { Money } from '@safi/core/money';
+import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { IconCircle, ListRow, MoneyText, Text } from '../../../components';
+import { Icon, IconCircle, ListRow, MoneyText, Text } from '../../../components';
 import { useFormatter } from '../../../i18n';
 
 export type OccurrenceState = 'paid' | 'skipped' | 'overdue' | 'next' | 'upcoming';
@@ -25,7 +26,7 @@ interface OccurrenceRowProps {
   onPress?: () => unknown;
 }
 
-/** One due date in a schedule. Its circle shows the position in a finite series, or else the day of the month. */
+/** One due date in a schedule. Its circle shows the position in a finite series. */
 export function OccurrenceRow({ occurrence, state, ...rowProps }: OccurrenceRowProps): ReactNode {
   const { formatDay } = useFormatter();
   const { dueDate, sequence, amountMinor, currency } = occurrence;
@@ -37,9 +38,13 @@ export function OccurrenceRow({ occurrence, state, ...rowProps }: OccurrenceRowP
     <View
       className={`min-h-[38px] min-w-[38px] items-center justify-center rounded-full ${TILE_STYLES[state].className}`}
     >
-      <Text variant="label" weight="bold" color={TILE_STYLES[state].color}>
-        {sequence?.number ?? getDayOfMonth(dueDate)}
-      </Text>
+      {sequence ? (
+        <Text variant="label" weight="bold" color={TILE_STYLES[state].color}>
+          {sequence.number}
+        </Text>
+      ) : (
+        <Icon icon={Calendar} size={18} color={TILE_STYLES[state].color} />
+      )}
     </View>
   );
 

@@ -18,6 +18,7 @@ import { MissingSource } from '../../occurrences/components/MissingSource';
 import { PaymentHistory } from '../../occurrences/components/PaymentHistory';
 import { useUndoableCommit } from '../../undo/useUndoableCommit';
 import { AmountHeader } from '../components/AmountHeader';
+import { AmountChangeNotice } from '../components/rules/AmountChangeNotice';
 import { RuleIcon } from '../components/rules/RuleIcon';
 import { UpcomingOccurrences } from '../components/rules/UpcomingOccurrences';
 
@@ -92,6 +93,7 @@ export function RuleDetailScreen({ route, navigation }: ScreenProps<'RuleDetail'
   return (
     <Screen title={name} actions={editButton}>
       <RuleOverview rule={rule} />
+      {isOwner && isActive && <AmountChangeNotice rule={rule} />}
       {isActive ? (
         <UpcomingOccurrences rule={rule} />
       ) : (

@@ -49,7 +49,10 @@ function compareOwnTransfer(
 
 /** Without a payee or a distinctive category, an equal amount is the only evidence. */
 function compareEqualAmount(stated: Draft<Transaction>, occurrence: Occurrence): Certainty {
-  if (hasKnownCategory(stated) && stated.categoryId !== occurrence.categoryId) return 'none';
+  if (hasKnownCategory(stated) && stated.categoryId !== occurrence.categoryId) {
+    // A lender's category says nothing about what was bought.
+    return occurrence.kind === 'installment' ? 'suspected' : 'none';
+  }
   if (occurrence.kind === 'circlePayout') return 'certain';
   const isPaidToPerson = occurrence.kind === 'circle' || occurrence.categoryId === 'housing';
   const isTransfer = stated.type === 'transfer';

@@ -40,8 +40,9 @@ function mergeDuplicatePayments(batch: Batch): void {
   const ownPayments = listAllPayments(batch.data).filter(({ createdBy }) => createdBy === batch.data.profile.id);
   for (const payments of groupBy(ownPayments, ({ link }) => link && getLinkKey(link)).values()) {
     if (payments.length < 2) continue;
-    const built = payments.find(isBuiltFromOccurrence);
-    const stated = payments.find((payment) => !isBuiltFromOccurrence(payment));
+    const builtPayments = payments.filter(isBuiltFromOccurrence);
+    const built = builtPayments.find(({ source }) => source === 'recurring') ?? builtPayments[0];
+    const stated = payments.find((payment) => payment !== built);
     if (built && stated) mergePayments(batch, built, stated);
   }
 }

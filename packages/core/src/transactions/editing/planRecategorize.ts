@@ -13,6 +13,8 @@ import { rescaleSplits } from './splits';
 
 /** Returns the kind of category that `transaction` takes, or undefined when it is neither spending nor income. */
 export function getCategoryKind(transaction: Draft<Transaction>): Category['kind'] | undefined {
+  // A converted purchase passes its category to its installments.
+  if (transaction.installmentPlanId !== undefined) return 'expense';
   const movementKind = getMovementKind(transaction);
   if (movementKind === 'neutral') return undefined;
   return movementKind === 'income' ? 'income' : 'expense';

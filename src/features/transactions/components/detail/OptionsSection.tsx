@@ -1,4 +1,3 @@
-import { getMovementKind } from '@safi/core/ledger';
 import {
   canChangeTransaction,
   getCategoryKind,
@@ -38,7 +37,7 @@ export function OptionsSection({ transaction }: SectionProps): ReactNode {
   return (
     <>
       <ListCard>
-        {isExpense && !splits && (
+        {isExpense && !splits && transaction.installmentPlanId === undefined && (
           <ListRow
             icon={Split}
             tint="purple"
@@ -48,7 +47,7 @@ export function OptionsSection({ transaction }: SectionProps): ReactNode {
             onPress={() => setIsSplitOpen(true)}
           />
         )}
-        {getMovementKind(transaction) === 'spending' && getUnrefundedAmount(data, transaction) > 0 && (
+        {isExpense && transaction.direction === 'debit' && getUnrefundedAmount(data, transaction) > 0 && (
           <ListRow
             icon={Undo2}
             tint="green"
