@@ -1,5 +1,7 @@
+import { BackupScreen } from './screens/BackupScreen';
+
 export type BackupParamList = {
   Backup: undefined;
 };
 
-export const backupScreens = {};
+export const backupScreens = { Backup: BackupScreen };

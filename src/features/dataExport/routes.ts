@@ -1,5 +1,7 @@
+import { ExportScreen } from './screens/ExportScreen';
+
 export type DataExportParamList = {
-  Export: undefined;
+  Export: { walletId?: string } | undefined;
 };
 
-export const dataExportScreens = {};
+export const dataExportScreens = { Export: ExportScreen };

@@ -1,5 +1,9 @@
+import { ReceiptScreen } from './screens/ReceiptScreen';
+import { WarrantiesScreen } from './screens/WarrantiesScreen';
+
 export type ReceiptsParamList = {
+  Receipt: { transactionId: string };
   Warranties: undefined;
 };
 
-export const receiptsScreens = {};
+export const receiptsScreens = { Receipt: ReceiptScreen, Warranties: WarrantiesScreen };

@@ -1,4 +1,52 @@
 import type { backup as english } from '../en/backup';
 import type { ArabicMessages } from '../messageTypes';
 
-export const backup: ArabicMessages<typeof english> = {};
+export const backup: ArabicMessages<typeof english> = {
+  title: 'ملف احتياطي',
+  settingsHint: 'احفظه في مساحتك السحابية أو استعده',
+  headline: 'كل ما أضفته في ملف واحد',
+  neverCreated: 'لم تُنشئ ملفًا على هذا الهاتف بعد',
+  lastCreated: 'آخر ملف: {{time}}',
+  receipts: 'الإيصالات',
+  create: 'حفظ في مساحة سحابية',
+  photosTitle: 'يشمل صور الإيصالات',
+  photosHint: 'حتى {{photoLimit}} ميغابايت من الصور، الأحدث أولًا، في ملف لا يتجاوز {{fileLimit}} ميغابايت.',
+  privacyTitle: 'احفظه في مكان خاص',
+  privacyHint: 'الملف بلا كلمة مرور، ويضم رسائل البنك أيضًا.',
+  lockedTitle: 'نسخة تحتفظ بها بنفسك',
+  lockedMessage: 'احفظ سجلاتك وصور إيصالاتك في آي كلاود أو جوجل درايف أو أي مكان آخر.',
+  omitted: {
+    title: 'صور لن يشملها الملف: {{photoCount}}',
+    message: 'هي على هاتف آخر أو تتجاوز حد {{limit}} ميغابايت. أما معاملاتها فمشمولة.',
+  },
+  restore: {
+    title: 'الاستعادة من ملف',
+    hint: 'مجانية في كل الخطط، وسترى ما سيتغير أولًا.',
+    chooseFile: 'اختيار ملف احتياطي',
+    previewTitle: 'استعادة هذه النسخة؟',
+    nothingNew: 'لا شيء لاستعادته',
+    createdAt: 'أُنشئت {{time}}',
+    added: 'سجلات ستُضاف',
+    updated: 'سجلات ستُحدَّث',
+    removed: 'ستُحذف كما في النسخة',
+    photos: 'صور إيصالات ستُضاف',
+    kept: 'موجودة بالفعل',
+    deletedTitle: 'إعادة السجلات المحذوفة ({{recordCount}})',
+    deletedHint: 'حذفتها بعد هذه النسخة، وتبقى محذوفة ما لم تُعِدها.',
+    mergeRule: 'إذا وُجد السجل في المكانين بقي الأحدث. وما أضفته بعد النسخة يبقى كما هو.',
+    otherAccount: 'هذه النسخة من حساب آخر، وستُضاف سجلاتها إلى حسابك.',
+    needsPro:
+      'سجلات تحتاج إلى برو: {{recordCount}}. لن تُستعاد الإيصالات والرحلات ومحافظ الأصول. استعد الملف مجددًا مع برو لإضافتها.',
+    noLedger: 'سجلات لن تُستعاد: {{recordCount}}. تخص دفترًا مشتركًا لا يمكن لهذا الحساب استعادته.',
+    otherCurrency: 'العملة الرئيسية للنسخة هي {{currency}}. تبقى عملتك كما هي، لذا ستحتاج بعض المبالغ إلى سعر صرف.',
+    confirm: 'استعادة',
+    done: 'تمت استعادة النسخة',
+  },
+  errors: {
+    title: 'لم يتغير شيء',
+    notBackup: 'هذا ليس ملفًا احتياطيًا من صافي. ابحث عن ملف يبدأ اسمه بـ Safi-backup.',
+    damaged: 'الملف تالف أو ناقص. نزّله مرة أخرى أو اختر نسخة غيره.',
+    newerVersion: 'أُنشئت هذه النسخة بإصدار أحدث من صافي. حدّث التطبيق ثم حاول مجددًا.',
+    tooLarge: 'الحجم يتجاوز {{limit}} ميغابايت، وهو أقصى ما يتسع له الملف الاحتياطي.',
+  },
+};

@@ -1,4 +1,62 @@
 import type { dataExport as english } from '../en/dataExport';
 import type { ArabicMessages } from '../messageTypes';
 
-export const dataExport: ArabicMessages<typeof english> = {};
+export const dataExport: ArabicMessages<typeof english> = {
+  title: 'التصدير',
+  settingsHint: 'كشف حساب PDF أو جدول بيانات',
+  lockedTitle: 'خذ أرقامك معك',
+  lockedMessage: 'احصل على كشف حساب PDF أو جدول بيانات لأي فترة وأي محفظة.',
+  format: 'نوع الملف',
+  formats: {
+    pdf: {
+      name: 'كشف PDF',
+      hint: 'الأرصدة والمجاميع وكل المعاملات، جاهزة للطباعة أو الإرسال.',
+      walletFigure: 'الأرصدة الختامية',
+      share: 'مشاركة ملف PDF',
+    },
+    csv: {
+      name: 'جدول بيانات',
+      hint: 'ملف CSV يفتح في إكسل وتطبيقات الجداول الأخرى.',
+      walletFigure: 'الصفوف حسب المحفظة',
+      share: 'مشاركة ملف CSV',
+    },
+  },
+  dates: 'الفترة',
+  wallets: 'المحافظ',
+  allWallets: 'كل المحافظ',
+  included: 'محتوى الملف',
+  income: 'الدخل',
+  spent: 'الإنفاق',
+  empty: 'لا معاملات هنا. جرّب فترة أو محفظة أخرى.',
+  tooLong: 'يتسع ملف PDF حتى {{limit}} صف. اختر فترة أقصر أو جدول بيانات.',
+  missingRate: 'بعض المبالغ بلا سعر صرف. تظهر في القائمة ولا تدخل في المجاميع.',
+  paidInInstallments: 'يُسدَّد بالتقسيط',
+  columns: {
+    date: 'التاريخ',
+    time: 'الوقت',
+    description: 'البيان',
+    amount: 'المبلغ',
+    fee: 'الرسوم',
+    currency: 'العملة',
+    wallet: 'المحفظة',
+    type: 'النوع',
+    category: 'الفئة',
+    originalAmount: 'المبلغ الأصلي',
+    originalCurrency: 'العملة الأصلية',
+    note: 'ملاحظة',
+  },
+  statement: {
+    title: 'كشف حساب',
+    openingMinor: 'الرصيد الافتتاحي',
+    moneyInMinor: 'الوارد',
+    moneyOutMinor: 'الصادر',
+    closingMinor: 'الرصيد الختامي',
+    balance: 'الرصيد',
+    broughtForward: 'رصيد منقول',
+    carriedForward: 'رصيد مُرحَّل',
+    byCategory: 'الإنفاق حسب الفئة',
+    includesFee: 'يشمل رسومًا {{amount}}',
+    page: 'صفحة {{number}} من {{total}} لهذه المحفظة',
+    footnote: 'أُعدّ في صافي يوم {{date}} من سجلاتك، وليس صادرًا عن بنك. ما تنقله بين محافظك لا يُحسب دخلًا ولا إنفاقًا.',
+  },
+};

@@ -1,0 +1,2 @@
+export * from './receiptPaths';
+export * from './warranties';

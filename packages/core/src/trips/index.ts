@@ -1,0 +1,3 @@
+export * from './planTrips';
+export * from './tripSummary';
+export * from './tripTransactions';

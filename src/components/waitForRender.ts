@@ -1,0 +1,6 @@
+const RENDER_DELAY_MS = 32;
+
+/** Lets a busy state reach the screen before a long synchronous calculation blocks the JavaScript thread. */
+export function waitForRender(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, RENDER_DELAY_MS));
+}

@@ -1,0 +1,67 @@
+import {
+  assertBackupSize,
+  BackupError,
+  MAX_BACKUP_MEGABYTES,
+  readBackup,
+  type Backup,
+  type RestorePlan,
+} from '@safi/core/backup';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useState, type ReactNode } from 'react';
+
+import { Button, Card, ListRow, Notice } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useServices } from '../../../services/services';
+import { useRecordStore } from '../../../storage';
+import { previewRestore } from '../services/restoreBackup';
+import { RestoreSheet } from './RestoreSheet';
+
+/** Restoring needs no Pro: a file stays usable after the subscription ends. */
+export function RestoreSection(): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const store = useRecordStore();
+  const [preview, setPreview] = useState<{ backup: Backup; plan: RestorePlan }>();
+  const [errorReason, setErrorReason] = useState<BackupError['reason']>();
+
+  async function openFile(): Promise<void> {
+    const file = await services.files.pickDocument();
+    if (!file) return;
+    setErrorReason(undefined);
+    try {
+      assertBackupSize(file.sizeBytes);
+      const backup = readBackup(await services.files.readBytes(file.uri));
+      setPreview({ backup, plan: await previewRestore(services, store, backup) });
+    } catch (error) {
+      if (!(error instanceof BackupError)) throw error;
+      setErrorReason(error.reason);
+    }
+  }
+
+  return (
+    <Card className="gap-3">
+      <ListRow
+        isFlush
+        icon={ArchiveRestore}
+        tint="teal"
+        title={t('backup.restore.title')}
+        subtitle={t('backup.restore.hint')}
+      />
+      {errorReason && (
+        <Notice
+          tint="red"
+          icon={CircleAlert}
+          title={t('backup.errors.title')}
+          message={
+            errorReason === 'tooLarge'
+              ? t('backup.errors.tooLarge', { limit: MAX_BACKUP_MEGABYTES })
+              : t(`backup.errors.${errorReason}`)
+          }
+        />
+      )}
+      <Button variant="tonal" label={t('backup.restore.chooseFile')} onPress={openFile} />
+      {preview && <RestoreSheet {...preview} onClose={() => setPreview(undefined)} />}
+    </Card>
+  );
+}

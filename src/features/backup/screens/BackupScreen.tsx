@@ -1,0 +1,47 @@
+import { MAX_BACKUP_MEGABYTES, MAX_PHOTO_MEGABYTES } from '@safi/core/backup';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Images from 'lucide-react-native/icons/images';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import type { ReactNode } from 'react';
+
+import { Button, ListCard, ListRow, ProLockedState, Screen } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useProFeature } from '../../pro/hooks/useProFeature';
+import { BackupCard } from '../components/BackupCard';
+import { RestoreSection } from '../components/RestoreSection';
+import { useCreateBackup } from '../hooks/useCreateBackup';
+
+export function BackupScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { isUnlocked, openPro } = useProFeature('driveBackup');
+  const { lastCreatedAt, createBackup } = useCreateBackup();
+  const card = <BackupCard lastCreatedAt={lastCreatedAt} />;
+
+  return (
+    <Screen title={t('backup.title')}>
+      {isUnlocked ? (
+        <>
+          {card}
+          <ListCard>
+            <ListRow
+              icon={Images}
+              tint="purple"
+              title={t('backup.photosTitle')}
+              subtitle={t('backup.photosHint', { photoLimit: MAX_PHOTO_MEGABYTES, fileLimit: MAX_BACKUP_MEGABYTES })}
+            />
+            <ListRow icon={LockOpen} tint="amber" title={t('backup.privacyTitle')} subtitle={t('backup.privacyHint')} />
+          </ListCard>
+          <Button icon={CloudUpload} label={t('backup.create')} onPress={createBackup} />
+        </>
+      ) : (
+        <ProLockedState
+          title={t('backup.lockedTitle')}
+          message={t('backup.lockedMessage')}
+          preview={card}
+          onSeePro={openPro}
+        />
+      )}
+      <RestoreSection />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { planRestore, type Backup, type RestorePlan } from '@safi/core/backup';
+import type { AccountData } from '@safi/core/records';
+
+import type { DeviceServices } from '../../../services/deviceServices';
+import type { RecordStore } from '../../../storage/recordStore';
+import { restoreWithoutBudgetNotifications } from '../../reminders/services/budgetNotifications';
+
+type RestoreServices = Pick<DeviceServices, 'mediaStore' | 'clock' | 'push' | 'storage'>;
+
+function getStoreData(store: RecordStore, key: 'data' | 'personalData'): AccountData {
+  const data = store.state.getState()[key];
+  if (!data) throw new Error(`store has no ${key}`);
+  return data;
+}
+
+function planStoreRestore(
+  { clock }: RestoreServices,
+  store: RecordStore,
+  backup: Backup,
+  restoresDeleted: boolean,
+): RestorePlan {
+  const data = getStoreData(store, 'personalData');
+  return planRestore(backup, { data, records: store.listRecords(), now: clock.getNow(), restoresDeleted });
+}
+
+/** Writes nothing. `photos` holds only the files that this device lacks. */
+export async function previewRestore(
+  services: RestoreServices,
+  store: RecordStore,
+  backup: Backup,
+  restoresDeleted = false,
+): Promise<RestorePlan> {
+  const plan = planStoreRestore(services, store, backup, restoresDeleted);
+  const uris = await Promise.all(plan.photos.map(({ path }) => services.mediaStore.getDisplayUri(path)));
+  return { ...plan, photos: plan.photos.filter((_, index) => uris[index] === undefined) };
+}
+
+/** Writes the photos, then every record in one commit. If either step fails, the new photos are deleted again. */
+export async function restoreBackup(
+  services: RestoreServices,
+  store: RecordStore,
+  backup: Backup,
+  restoresDeleted = false,
+): Promise<void> {
+  const { mediaStore } = services;
+  const { photos } = await previewRestore(services, store, backup, restoresDeleted);
+  await restoreWithoutBudgetNotifications(services, async () => {
+    try {
+      for (const { path, bytes } of photos) await mediaStore.putFile(path, bytes);
+      // Planned again inside the commit queue, because sync may have changed a record in the meantime.
+      await store.commitPersonalChanges(() => planStoreRestore(services, store, backup, restoresDeleted).changes);
+    } catch (error) {
+      await Promise.allSettled(photos.map(({ path }) => mediaStore.deleteFile(path)));
+      throw error;
+    }
+    return getStoreData(store, 'data');
+  });
+}

@@ -1,0 +1,82 @@
+import type { Transaction } from '@safi/core/records';
+import Camera from 'lucide-react-native/icons/camera';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState, type ReactNode } from 'react';
+import { Image } from 'react-native';
+
+import { Button, ListRow, ProPill, Skeleton } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useProFeature } from '../../pro/hooks/useProFeature';
+import { useReceiptActions } from '../hooks/useReceiptActions';
+import { useReceiptPhoto } from '../hooks/useReceiptPhoto';
+import { ReceiptMenu } from './ReceiptMenu';
+
+const THUMBNAIL_STYLE = { width: 38, height: 50, borderRadius: 8 };
+
+export function ReceiptRow({ transaction, canChange }: { transaction: Transaction; canChange: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { isUnlocked, openPro } = useProFeature('receipts');
+  const photo = useReceiptPhoto(transaction);
+  const { savePhoto } = useReceiptActions(transaction);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const openMenu = (): void => setIsMenuOpen(true);
+
+  if (photo.status === 'loading')
+    return <ListRow title={t('receipts.title')} leading={<Skeleton className="h-[50px] w-[38px]" />} />;
+
+  if ('uri' in photo) {
+    const isPending = photo.status === 'pending';
+    return (
+      <ListRow
+        title={t('receipts.title')}
+        subtitle={t(isPending ? 'receipts.pendingHint' : 'receipts.storedHint')}
+        leading={<Image source={{ uri: photo.uri }} resizeMethod="resize" style={THUMBNAIL_STYLE} />}
+        control={
+          isPending ? (
+            <Button
+              size="small"
+              variant="tonal"
+              label={t('common.actions.retry')}
+              onPress={() => savePhoto(photo.uri)}
+            />
+          ) : undefined
+        }
+        hasChevron={!isPending}
+        onPress={() => navigation.navigate('Receipt', { transactionId: transaction.id })}
+      />
+    );
+  }
+
+  return (
+    <>
+      {photo.status === 'absent' ? (
+        <ListRow
+          icon={Smartphone}
+          tint="neutral"
+          title={t('receipts.absentTitle')}
+          subtitle={t(canChange ? 'receipts.absentHint' : 'receipts.absentMemberHint')}
+          hasChevron={canChange}
+          onPress={canChange ? openMenu : undefined}
+        />
+      ) : (
+        <ListRow
+          icon={Camera}
+          tint="blue"
+          title={t('receipts.add')}
+          subtitle={t('receipts.addHint')}
+          trailing={isUnlocked ? undefined : <ProPill />}
+          hasChevron
+          onPress={isUnlocked ? openMenu : openPro}
+        />
+      )}
+      <ReceiptMenu
+        transaction={transaction}
+        hasPhoto={photo.status === 'absent'}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </>
+  );
+}

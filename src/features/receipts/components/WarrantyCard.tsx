@@ -1,0 +1,47 @@
+import { getPurchaseName, type Warranty } from '@safi/core/receipts';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card, ListRow, MoneyText, ProgressBar, StatusPill, Text } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAccountData } from '../../../storage';
+
+export const WARRANTY_TINTS = { active: 'green', endingSoon: 'amber', expired: 'neutral' } as const;
+
+export function WarrantyCard({ warranty }: { warranty: Warranty }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatDetails, formatName } = useFormatter();
+  const navigation = useAppNavigation();
+  const { transaction, endDate, status, remainingDayCount, remainingRatio } = warranty;
+  const { id: transactionId, merchant, localDate, amountMinor, currency } = transaction;
+  const name = formatName(getPurchaseName(useAccountData(), transaction));
+  const tint = WARRANTY_TINTS[status];
+  const isExpired = status === 'expired';
+  const remainingLabel =
+    remainingDayCount > 0
+      ? t('receipts.warranty.daysLeft', { count: remainingDayCount })
+      : t('receipts.warranty.lastDay');
+
+  return (
+    <Card className="mb-3 gap-3" onPress={() => navigation.navigate('TransactionDetail', { transactionId })}>
+      <ListRow
+        isFlush
+        icon={isExpired ? ShieldOff : ShieldCheck}
+        tint={tint}
+        title={name}
+        subtitle={formatDetails(merchant !== name && merchant, formatDate(localDate, 'short'))}
+        trailing={<MoneyText amountMinor={amountMinor} currency={currency} fraction="auto" hasCurrencyLabel />}
+      />
+      {!isExpired && <ProgressBar ratio={remainingRatio} tint={tint} accessibilityLabel={remainingLabel} />}
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="caption">
+          {t(isExpired ? 'receipts.warranty.endedOn' : 'receipts.warranty.until', { date: formatDate(endDate) })}
+        </Text>
+        {!isExpired && <StatusPill label={remainingLabel} tint={tint} />}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,60 @@
+import { BYTES_PER_MEGABYTE } from '@safi/core/backup';
+import type { Transaction } from '@safi/core/records';
+
+import { requestConfirmation, showToast } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import type { PhotoSource } from '../../../services/photos';
+import { useServices } from '../../../services/services';
+import { useRecordStore } from '../../../storage';
+import { removeReceipt, saveReceipt } from '../services/receiptFiles';
+
+const MAX_RECEIPT_MEGABYTES = 15;
+
+interface ReceiptActions {
+  pickPhoto: (source: PhotoSource) => Promise<void>;
+  savePhoto: (uri: string) => Promise<void>;
+  /** Resolves to false when the user cancels. */
+  removePhoto: () => Promise<boolean>;
+}
+
+export function useReceiptActions({ id, ledgerId }: Transaction): ReceiptActions {
+  const { t } = useTranslation();
+  const services = useServices();
+  const store = useRecordStore();
+
+  async function savePhoto(uri: string): Promise<void> {
+    const outcome = await saveReceipt(services, store, { id, ledgerId, uri });
+    showToast({ message: t(`receipts.outcomes.${outcome}`), kind: outcome === 'saved' ? 'success' : 'error' });
+  }
+
+  async function offerCameraSettings(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('receipts.cameraDeniedTitle'),
+      message: t('receipts.cameraDeniedMessage'),
+      confirmLabel: t('common.actions.openSettings'),
+    });
+    if (isConfirmed) await services.links.openAppSettings();
+  }
+
+  async function pickPhoto(source: PhotoSource): Promise<void> {
+    const result = await services.photos.pickPhoto(source);
+    if (result.status === 'cancelled') return;
+    if (result.status === 'denied') return offerCameraSettings();
+    if (services.files.getFileInfo(result.uri).sizeBytes <= MAX_RECEIPT_MEGABYTES * BYTES_PER_MEGABYTE)
+      return savePhoto(result.uri);
+    showToast({ kind: 'error', message: t('receipts.tooLarge', { limit: MAX_RECEIPT_MEGABYTES }) });
+  }
+
+  async function removePhoto(): Promise<boolean> {
+    const isConfirmed = await requestConfirmation({
+      title: t('receipts.removeTitle'),
+      message: t('receipts.removeMessage'),
+      confirmLabel: t('common.actions.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await removeReceipt(services, store, { id, ledgerId });
+    return isConfirmed;
+  }
+
+  return { pickPhoto, savePhoto, removePhoto };
+}

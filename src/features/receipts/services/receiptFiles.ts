@@ -1,0 +1,122 @@
+import { hasPro } from '@safi/core/pro';
+import { getReceiptPath, listExpiredReceiptPaths } from '@safi/core/receipts';
+import { findInPartitions, type Transaction } from '@safi/core/records';
+import { Mutex } from 'async-mutex';
+import { z } from 'zod';
+
+import { defineLocalValue } from '../../../preferences/localValue';
+import type { DeviceServices } from '../../../services/deviceServices';
+import type { RecordStore } from '../../../storage/recordStore';
+
+type ReceiptServices = Pick<DeviceServices, 'files' | 'mediaStore' | 'storage' | 'idGenerator' | 'clock'>;
+type TransactionAddress = Pick<Transaction, 'id' | 'ledgerId'>;
+
+/** `pending`: the write failed and will be retried. `lost`: the picked file no longer exists. */
+export type SaveOutcome = 'saved' | 'pending' | 'lost';
+
+const pickedReceiptSchema = z.object({ id: z.string(), ledgerId: z.string(), uri: z.string() });
+type PickedReceipt = z.infer<typeof pickedReceiptSchema>;
+
+/** The picked photos whose write failed, at most one per transaction. Each stays at its `uri` until a retry succeeds. */
+export const pendingReceipts = defineLocalValue('pendingReceipts', z.array(pickedReceiptSchema), []);
+
+const mutex = new Mutex();
+
+function setPendingUri(
+  { storage }: ReceiptServices,
+  store: RecordStore,
+  { id, ledgerId }: TransactionAddress,
+  uri: string | undefined,
+): Promise<void> {
+  return pendingReceipts.update(storage, store.userId, (receipts) => [
+    ...receipts.filter((receipt) => receipt.id !== id),
+    ...(uri === undefined ? [] : [{ id, ledgerId, uri }]),
+  ]);
+}
+
+/** A file that cannot be deleted only wastes space, so the failure is not reported. */
+async function discardFile({ mediaStore }: ReceiptServices, path: string | undefined): Promise<void> {
+  if (path !== undefined) await Promise.allSettled([mediaStore.deleteFile(path)]);
+}
+
+/** Returns the path that is unused after the commit: the replaced one, or `receiptPath` if the transaction is gone. */
+async function commitReceiptPath(
+  { clock }: ReceiptServices,
+  store: RecordStore,
+  { id, ledgerId }: TransactionAddress,
+  receiptPath: string | undefined,
+): Promise<string | undefined> {
+  let unusedPath = receiptPath;
+  await store.commitChanges((data) => {
+    const transaction = findInPartitions(store.getLedgerData(ledgerId)?.transactions ?? [], id);
+    if (!transaction) return [];
+    if (receiptPath !== undefined && !hasPro(data, clock.getNow())) throw new Error('setting receiptPath requires Pro');
+    unusedPath = transaction.receiptPath;
+    return [{ collection: 'transactions', record: { ...transaction, receiptPath } }];
+  });
+  return unusedPath;
+}
+
+/** The previous photo is deleted only after the new one is stored and committed. */
+async function writeReceipt(
+  services: ReceiptServices,
+  store: RecordStore,
+  receipt: PickedReceipt,
+): Promise<SaveOutcome> {
+  const bytes = await services.files.readBytes(receipt.uri).catch(() => undefined);
+  if (!bytes) return 'lost';
+  const path = getReceiptPath(store.userId, `${services.idGenerator.createId()}.jpg`);
+  try {
+    await services.mediaStore.putFile(path, bytes);
+    await discardFile(services, await commitReceiptPath(services, store, receipt, path));
+    return 'saved';
+  } catch {
+    await discardFile(services, path);
+    return 'pending';
+  }
+}
+
+async function attemptSave(
+  services: ReceiptServices,
+  store: RecordStore,
+  receipt: PickedReceipt,
+): Promise<SaveOutcome> {
+  const outcome = await writeReceipt(services, store, receipt);
+  await setPendingUri(services, store, receipt, outcome === 'pending' ? receipt.uri : undefined);
+  return outcome;
+}
+
+export function saveReceipt(
+  services: ReceiptServices,
+  store: RecordStore,
+  receipt: PickedReceipt,
+): Promise<SaveOutcome> {
+  return mutex.runExclusive(() => attemptSave(services, store, receipt));
+}
+
+export function retryPendingReceipts(services: ReceiptServices, store: RecordStore): Promise<SaveOutcome[]> {
+  return mutex.runExclusive(async () => {
+    const outcomes: SaveOutcome[] = [];
+    for (const receipt of await pendingReceipts.read(services.storage, store.userId))
+      outcomes.push(await attemptSave(services, store, receipt));
+    return outcomes;
+  });
+}
+
+export function removeReceipt(
+  services: ReceiptServices,
+  store: RecordStore,
+  address: TransactionAddress,
+): Promise<void> {
+  return mutex.runExclusive(async () => {
+    await discardFile(services, await commitReceiptPath(services, store, address, undefined));
+    await setPendingUri(services, store, address, undefined);
+  });
+}
+
+export async function deleteExpiredReceipts(services: ReceiptServices, store: RecordStore): Promise<void> {
+  const ledgers = store.state.getState().personalData?.ledgers ?? [];
+  const transactions = ledgers.flatMap(({ id }) => store.getLedgerData(id)?.transactions ?? []);
+  for (const path of listExpiredReceiptPaths({ transactions }, services.clock.getNow()))
+    await discardFile(services, path);
+}

@@ -1,0 +1,85 @@
+import { isLedgerOwner } from '@safi/core/ledger';
+import type { Transaction } from '@safi/core/records';
+import { canChangeTransaction } from '@safi/core/transactions';
+import { canJoinTrip, findTrip, listTrips, planAssignTrip } from '@safi/core/trips';
+import Plane from 'lucide-react-native/icons/plane';
+import { useState, type ReactNode } from 'react';
+
+import { Button, ListCard, ListRow, PickerSheet, ProPill, type PickerOption } from '../../components';
+import { useFormatter, useTranslation } from '../../i18n';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAccountData, useRecordStore } from '../../storage';
+import { useProFeature } from '../pro/hooks/useProFeature';
+
+export function TripSection({ transaction }: { transaction: Transaction }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateRange } = useFormatter();
+  const navigation = useAppNavigation();
+  const { isUnlocked, openPro } = useProFeature('trips');
+  const { commitChanges } = useRecordStore();
+  const data = useAccountData();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const trip = findTrip(data, transaction.tripId);
+  const canChange = canChangeTransaction(data, transaction);
+  const hasTrips = data.trips.length > 0;
+  const canAssign = canChange && canJoinTrip(transaction) && (hasTrips || isLedgerOwner(data));
+  if (!trip && !canAssign) return null;
+
+  function startAssignment(): void {
+    if (!isUnlocked) openPro();
+    else if (hasTrips) setIsPickerOpen(true);
+    else navigation.navigate('TripForm', { transactionId: transaction.id });
+  }
+
+  async function assignTrip(tripId: string | undefined): Promise<void> {
+    await commitChanges((latestData) => planAssignTrip(latestData, [transaction.id], tripId));
+    setIsPickerOpen(false);
+  }
+
+  const options = (isUnlocked || !trip ? listTrips(data) : [trip]).map((option): PickerOption<string> => ({
+    value: option.id,
+    label: option.name,
+    description: formatDateRange(option),
+    icon: Plane,
+    tint: 'teal',
+  }));
+
+  return (
+    <>
+      <ListCard>
+        {trip ? (
+          <ListRow
+            icon={Plane}
+            tint="teal"
+            title={trip.name}
+            subtitle={formatDateRange(trip)}
+            control={
+              canChange ? (
+                <Button size="small" variant="tonal" label={t('trips.change')} onPress={() => setIsPickerOpen(true)} />
+              ) : undefined
+            }
+            onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+          />
+        ) : (
+          <ListRow
+            icon={Plane}
+            tint="teal"
+            title={t('trips.assign')}
+            trailing={isUnlocked ? undefined : <ProPill />}
+            hasChevron
+            onPress={startAssignment}
+          />
+        )}
+      </ListCard>
+      <PickerSheet
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        title={t('trips.assign')}
+        options={options}
+        value={trip?.id}
+        onSelect={(tripId) => (tripId === trip?.id ? undefined : assignTrip(tripId))}
+        footer={trip && <Button variant="tonal" label={t('trips.unassign')} onPress={() => assignTrip(undefined)} />}
+      />
+    </>
+  );
+}

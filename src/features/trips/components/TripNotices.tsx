@@ -1,0 +1,53 @@
+import type { Trip } from '@safi/core/records';
+import { suggestTripTransactions, type TripSummary } from '@safi/core/trips';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useState, type ReactNode } from 'react';
+
+import { ListCard, ListRow, Notice } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useAccountData } from '../../../storage';
+import { useProFeature } from '../../pro/hooks/useProFeature';
+import { RateSheet } from '../../rates/components/RateSheet';
+import { SuggestionSheet } from './SuggestionSheet';
+
+/** Shows what the trip's total lacks: exchange rates and suggested transactions. */
+export function TripNotices({ trip, summary }: { trip: Trip; summary: TripSummary }): ReactNode {
+  const { t } = useTranslation();
+  const { isUnlocked } = useProFeature('trips');
+  const data = useAccountData();
+  const [openSheet, setOpenSheet] = useState<'rate' | 'suggestions'>();
+  const suggestions = isUnlocked ? suggestTripTransactions(data, trip) : [];
+  const [missingRate] = summary.missingRates;
+  const closeSheet = (): void => setOpenSheet(undefined);
+
+  return (
+    <>
+      {missingRate && (
+        <Notice
+          tint="amber"
+          icon={CircleAlert}
+          title={t('transactions.list.count', { count: summary.missingRates.length })}
+          message={t('trips.missingRate')}
+          action={{ label: t('transactions.detail.enterRate'), onPress: () => setOpenSheet('rate') }}
+        />
+      )}
+      {suggestions.length > 0 && (
+        <ListCard>
+          <ListRow
+            icon={ListChecks}
+            tint="blue"
+            title={t('trips.suggestions.title')}
+            subtitle={t('transactions.list.count', { count: suggestions.length })}
+            hasChevron
+            onPress={() => setOpenSheet('suggestions')}
+          />
+        </ListCard>
+      )}
+      {openSheet === 'rate' && missingRate && <RateSheet {...missingRate} onClose={closeSheet} />}
+      {openSheet === 'suggestions' && (
+        <SuggestionSheet tripId={trip.id} suggestions={suggestions} onClose={closeSheet} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { isLedgerOwner } from '@safi/core/ledger';
+import { findTrip, getTripSummary, planDeleteTrip } from '@safi/core/trips';
+import Luggage from 'lucide-react-native/icons/luggage';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+
+import { EmptyState, IconButton, ListCard, Screen, SectionHeader } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useAccountData } from '../../../storage';
+import { TransactionRow } from '../../transactions/components/TransactionRow';
+import { useUndoableCommit } from '../../undo/useUndoableCommit';
+import { TripBreakdown } from '../components/TripBreakdown';
+import { TripCard } from '../components/TripCard';
+import { TripNotices } from '../components/TripNotices';
+
+const RECENT_TRANSACTION_COUNT = 5;
+
+export function TripDetailScreen({ route, navigation }: ScreenProps<'TripDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const commitWithUndo = useUndoableCommit();
+  const data = useAccountData();
+  const { tripId } = route.params;
+  const trip = findTrip(data, tripId);
+  if (!trip) {
+    return (
+      <Screen title={t('trips.detailTitle')}>
+        <EmptyState icon={Trash2} tint="neutral" title={t('trips.deleted')} message={t('trips.deletedMessage')} />
+      </Screen>
+    );
+  }
+
+  async function deleteTrip(): Promise<void> {
+    await commitWithUndo((latestData) => planDeleteTrip(latestData, tripId), t('trips.deleted'));
+    navigation.goBack();
+  }
+
+  const summary = getTripSummary(data, trip);
+  const transactionIds = summary.transactions.map(({ id }) => id);
+  const actions = isLedgerOwner(data) && (
+    <>
+      <IconButton
+        icon={Pencil}
+        accessibilityLabel={t('trips.edit')}
+        onPress={() => navigation.navigate('TripForm', { tripId })}
+      />
+      <IconButton icon={Trash2} accessibilityLabel={t('trips.delete')} onPress={deleteTrip} />
+    </>
+  );
+
+  return (
+    <Screen title={t('trips.detailTitle')} actions={actions}>
+      <TripCard trip={trip} total={summary.total} hasMissingRate={summary.missingRates.length > 0} />
+      <TripNotices trip={trip} summary={summary} />
+      {summary.categories.length > 0 && <TripBreakdown trip={trip} summary={summary} />}
+      {transactionIds.length === 0 ? (
+        <EmptyState
+          icon={Luggage}
+          tint="teal"
+          title={t('trips.noSpendingTitle')}
+          message={t('trips.noSpendingMessage')}
+        />
+      ) : (
+        <>
+          <SectionHeader
+            title={t('transactions.title')}
+            action={{
+              label: t('common.actions.seeAll'),
+              onPress: () => navigation.navigate('TransactionList', { title: trip.name, transactionIds }),
+            }}
+          />
+          <ListCard>
+            {summary.transactions.slice(0, RECENT_TRANSACTION_COUNT).map((transaction) => (
+              <TransactionRow key={transaction.id} transaction={transaction} hasDate />
+            ))}
+          </ListCard>
+        </>
+      )}
+    </Screen>
+  );
+}

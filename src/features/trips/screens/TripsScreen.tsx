@@ -1,0 +1,72 @@
+import { isLedgerOwner } from '@safi/core/ledger';
+import { getTripSummary, listTrips } from '@safi/core/trips';
+import Crown from 'lucide-react-native/icons/crown';
+import Plane from 'lucide-react-native/icons/plane';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+
+import { EmptyState, IconButton, Notice, Screen } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useAccountData } from '../../../storage';
+import { useProFeature } from '../../pro/hooks/useProFeature';
+import { TripCard } from '../components/TripCard';
+import { TripsLockedState } from '../components/TripsLockedState';
+
+export function TripsScreen({ navigation }: ScreenProps<'Trips'>): ReactNode {
+  const { t } = useTranslation();
+  const { isUnlocked, openPro } = useProFeature('trips');
+  const data = useAccountData();
+  const trips = listTrips(data);
+  const isOwner = isLedgerOwner(data);
+  const openForm = (): void => navigation.navigate('TripForm');
+
+  if (trips.length === 0) {
+    return (
+      <Screen title={t('trips.title')}>
+        {isOwner && !isUnlocked ? (
+          <TripsLockedState />
+        ) : (
+          <EmptyState
+            icon={Plane}
+            tint="teal"
+            scene="calendar"
+            title={t('trips.emptyTitle')}
+            message={t(isOwner ? 'trips.emptyMessage' : 'trips.ownerOnly')}
+            action={isOwner ? { label: t('trips.create'), onPress: openForm } : undefined}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('trips.title')}
+      actions={
+        isOwner && isUnlocked && <IconButton icon={Plus} accessibilityLabel={t('trips.create')} onPress={openForm} />
+      }
+    >
+      {!isUnlocked && (
+        <Notice
+          tint="amber"
+          icon={Crown}
+          message={t('trips.lapsed')}
+          action={{ label: t('common.actions.seePro'), onPress: openPro }}
+        />
+      )}
+      {trips.map((trip) => {
+        const { total, missingRates } = getTripSummary(data, trip);
+        return (
+          <TripCard
+            key={trip.id}
+            trip={trip}
+            total={total}
+            hasMissingRate={missingRates.length > 0}
+            onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+          />
+        );
+      })}
+    </Screen>
+  );
+}
