@@ -1,4 +1,4 @@
-const RENDER_DELAY_MS = 32;
+const RENDER_DELAY_MS = 50;
 
 /** Lets a busy state reach the screen before a long synchronous calculation blocks the JavaScript thread. */
 export function waitForRender(): Promise<void> {

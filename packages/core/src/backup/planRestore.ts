@@ -72,6 +72,8 @@ export function planRestore(backup: Backup, { data, records, now, restoresDelete
     if (!allowed) return;
 
     const outcome = getOutcome(allowed.record, existing?.record, isNewAccount);
+    // Transactions that the backup does not contain may still use the wallet.
+    if (outcome === 'removed' && allowed.collection === 'wallets') return;
     const isUndeleted = outcome === 'deletedSince' && restoresDeleted;
     incrementCount(outcome);
     if (!isUndeleted && !WRITTEN_OUTCOMES.includes(outcome)) return;

@@ -26,15 +26,20 @@ export function countTripDays({ startDate, endDate }: DateRange): number {
   return countDaysBetween(startDate, endDate) + 1;
 }
 
-const listAssignedTransactions = memoizeByPartition(({ records }: MonthPartition<Transaction>) =>
-  records.filter(({ tripId }) => tripId !== undefined),
+const listAssignedOrRefunds = memoizeByPartition(({ records }: MonthPartition<Transaction>) =>
+  records.filter(({ tripId, refundOfId }) => tripId !== undefined || refundOfId !== undefined),
 );
 
-/** Newest first. */
+/** Newest first. Includes a refund that arrived after its purchase was assigned. */
 export function listTripTransactions(data: AccountData, tripId: string): Transaction[] {
-  return data.transactions
-    .flatMap((partition) => listAssignedTransactions(partition))
-    .filter((transaction) => transaction.tripId === tripId);
+  const candidates = data.transactions.flatMap((partition) => listAssignedOrRefunds(partition));
+  const assignedIds = new Set<string | undefined>(
+    candidates.filter((candidate) => candidate.tripId === tripId).map(({ id }) => id),
+  );
+  return candidates.filter(
+    (candidate) =>
+      assignedIds.has(candidate.id) || (assignedIds.has(candidate.refundOfId) && !findTrip(data, candidate.tripId)),
+  );
 }
 
 /** True when the transaction would change a trip's total. */
@@ -50,9 +55,10 @@ export function suggestTripTransactions(data: AccountData, trip: Trip): TripSugg
     startDate: addDays(trip.startDate, -BOOKING_DAY_COUNT),
     endDate: addDays(trip.endDate, LATE_CHARGE_DAY_COUNT),
   };
+  const includedTransactions = new Set(listTripTransactions(data, trip.id));
   return getTransactionsInRange(data, searchRange)
     .filter(({ createdBy, link, tripId }) => createdBy === data.profile.id && !link && !findTrip(data, tripId))
-    .filter(canJoinTrip)
+    .filter((transaction) => canJoinTrip(transaction) && !includedTransactions.has(transaction))
     .flatMap((transaction) => {
       const isDuringTrip = isDateInRange(transaction.localDate, trip);
       const isTravel = transaction.categoryId === 'travel' || (isAbroad && transaction.currency === trip.currency);

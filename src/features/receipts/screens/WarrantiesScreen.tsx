@@ -24,7 +24,7 @@ export function WarrantiesScreen({ navigation }: ScreenProps<'Warranties'>): Rea
           scene="progress"
           title={t('receipts.warranty.emptyTitle')}
           message={t('receipts.warranty.emptyMessage')}
-          action={{ label, onPress: () => navigation.navigate('TransactionList', { title: label, kind: 'expense' }) }}
+          action={{ label, onPress: () => navigation.navigate('TransactionList', { title: label, kind: 'spending' }) }}
         />
       </Screen>
     );

@@ -1,0 +1,12 @@
+import type { Scenario } from '../automation/scenario';
+import { WALLET_IDS } from '../seed/data/wallets';
+
+export const scenarios: Scenario[] = [
+  { name: 'pdf', route: 'Export', height: 1000 },
+  {
+    name: 'emptyCsv',
+    route: ['Export', { walletId: WALLET_IDS.dollars }],
+    steps: ({ press, t }) => press(t('dataExport.formats.csv.name')),
+  },
+  { name: 'locked', account: 'free', route: 'Export' },
+];

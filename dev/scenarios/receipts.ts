@@ -1,0 +1,85 @@
+import { buildTestTransaction, buildTestWallet, TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
+
+import type { Scenario } from '../automation/scenario';
+
+const freeRecords = {
+  wallets: [buildTestWallet()],
+  transactions: [
+    { id: 'kettle', merchant: 'B.TECH', amountMinor: 1_450_00 },
+    {
+      id: 'phone',
+      merchant: 'Tradeline',
+      note: 'iPhone',
+      amountMinor: 52_000_00,
+      localDate: '2026-02-02',
+      warrantyUntil: '2027-02-02',
+      receiptPath: 'user/receipts/phone.jpg',
+    },
+    {
+      merchant: 'Raya',
+      note: 'Washing machine',
+      amountMinor: 21_500_00,
+      localDate: '2026-08-10',
+      warrantyUntil: '2028-08-10',
+    },
+    {
+      merchant: 'Amazon',
+      note: 'Headphones',
+      amountMinor: 2_300_00,
+      localDate: '2026-05-01',
+      warrantyUntil: '2026-11-01',
+    },
+  ].map((fields) => buildTestTransaction({ ...fields, categoryId: 'shopping' })),
+};
+const records = { ...freeRecords, entitlements: [TEST_PRO_ENTITLEMENT] };
+const detail: Omit<Scenario, 'name'> = {
+  account: 'empty',
+  records,
+  route: ['TransactionDetail', { transactionId: 'kettle' }],
+};
+
+/** Runs in the page. */
+async function queueDrawnReceipt(): Promise<void> {
+  const canvas = new OffscreenCanvas(600, 860);
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error('canvas has no 2d context');
+  context.fillStyle = 'ivory';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.fillStyle = 'black';
+  context.font = '34px monospace';
+  [
+    'B.TECH',
+    '15/01/2027 12:00',
+    '',
+    'Kettle        1,271.93',
+    'VAT 14%         178.07',
+    '',
+    'TOTAL         1,450.00',
+  ].forEach((line, index) => context.fillText(line, 70, 140 + index * 80));
+  window.safi.services.photos.queuePhoto(new Uint8Array(await (await canvas.convertToBlob()).arrayBuffer()));
+}
+
+const addReceipt: NonNullable<Scenario['steps']> = async ({ page, press, t }) => {
+  await page.evaluate(queueDrawnReceipt);
+  await press(t('receipts.add'));
+  await press(t('receipts.sources.camera'));
+};
+
+export const scenarios: Scenario[] = [
+  { ...detail, name: 'locked', records: freeRecords },
+  { ...detail, name: 'sources', steps: ({ press, t }) => press(t('receipts.add')) },
+  { ...detail, name: 'stored', steps: addReceipt },
+  {
+    ...detail,
+    name: 'viewer',
+    steps: async (driver) => {
+      await addReceipt(driver);
+      await driver.press(driver.t('receipts.storedHint'));
+    },
+  },
+  { ...detail, name: 'pending', prepare: () => window.safi.services.mediaStore.setDiskFull(true), steps: addReceipt },
+  { ...detail, name: 'otherPhone', route: ['TransactionDetail', { transactionId: 'phone' }] },
+  { ...detail, name: 'warrantySheet', steps: ({ press, t }) => press(t('receipts.warranty.add')) },
+  { name: 'warranties', account: 'empty', records, route: 'Warranties' },
+  { name: 'warrantiesEmpty', account: 'empty', route: 'Warranties' },
+];

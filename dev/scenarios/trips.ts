@@ -1,0 +1,31 @@
+import { TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
+
+import type { Scenario } from '../automation/scenario';
+import { TRIP_RECORDS } from '../fixtures/tripRecords';
+
+const entitlements = [TEST_PRO_ENTITLEMENT];
+
+export const scenarios: Scenario[] = [
+  { name: 'list', route: 'Trips', records: { trips: TRIP_RECORDS.trips } },
+  { name: 'detail', route: ['TripDetail', { tripId: 'dubai' }], height: 1700 },
+  {
+    name: 'suggestions',
+    route: ['TripDetail', { tripId: 'dubai' }],
+    steps: ({ press, t }) => press(t('trips.suggestions.title')),
+  },
+  {
+    name: 'missingRate',
+    account: 'empty',
+    records: { ...TRIP_RECORDS, entitlements },
+    route: ['TripDetail', { tripId: 'trip' }],
+  },
+  { name: 'form', route: 'TripForm', steps: ({ press, t }) => press(t('common.actions.save')) },
+  {
+    name: 'assign',
+    route: ['TransactionDetail', { transactionId: 'dubai_1' }],
+    steps: ({ press, t }) => press(t('trips.change')),
+  },
+  { name: 'empty', account: 'empty', records: { entitlements }, route: 'Trips' },
+  { name: 'locked', account: 'empty', route: 'Trips' },
+  { name: 'lapsed', account: 'empty', records: TRIP_RECORDS, route: 'Trips' },
+];

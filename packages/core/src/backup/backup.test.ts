@@ -1,0 +1,234 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+
+import { findInPartitions, type MemoryAccount, type StoredRecord } from '../records';
+import {
+  buildTestTransaction,
+  buildTestWallet,
+  createTestAccount,
+  TEST_LEDGER_ID,
+  TEST_NOW,
+  TEST_PRO_ENTITLEMENT,
+  TEST_USER_ID,
+} from '../testing';
+import { assertBackupSize, BackupError, planRestore, readBackup, writeBackup } from '.';
+
+const RESTORED_AT = TEST_NOW + 9000;
+const lunch = buildTestTransaction({ id: 'lunch' });
+const entitlements = [TEST_PRO_ENTITLEMENT];
+const proRecords = {
+  entitlements,
+  wallets: [buildTestWallet({ id: 'gold', type: 'gold' })],
+  trips: [
+    {
+      id: 'trip',
+      ledgerId: TEST_LEDGER_ID,
+      name: 'Siwa',
+      startDate: '2027-01-01',
+      endDate: '2027-01-05',
+      currency: 'EGP',
+    },
+  ],
+  transactions: [{ ...lunch, tripId: 'trip', receiptPath: 'user1/receipts/a.jpg' }],
+};
+const fixture = new Uint8Array(readFileSync(join(__dirname, 'fixtures/formatVersion1.zip')));
+
+function writeFile(records: StoredRecord[]) {
+  const photosByFileName = new Map([['a.jpg', Uint8Array.of(1, 2, 3)]]);
+  return writeBackup({ createdAt: TEST_NOW, userId: TEST_USER_ID, records, photosByFileName });
+}
+
+function restoreAccount(source: MemoryAccount, target: MemoryAccount, restoresDeleted = false) {
+  const context = { data: target.getData(), records: target.getRecords(), now: RESTORED_AT, restoresDeleted };
+  const plan = planRestore(readBackup(writeFile(source.getRecords())), context);
+  target.commitChanges(plan.changes, RESTORED_AT);
+  return plan;
+}
+
+function createEditedAccount(fields: Partial<typeof lunch>) {
+  const account = createTestAccount();
+  account.commitChanges([{ collection: 'transactions', record: { ...lunch, ...fields } }], TEST_NOW + 1000);
+  return account;
+}
+
+const createOriginalAccount = () => createTestAccount({ transactions: [lunch] });
+const findLunch = (account: MemoryAccount) => findInPartitions(account.getData().transactions, 'lunch');
+
+describe('readBackup', () => {
+  test('opens a file of format version 1', () => {
+    const { records, photosByFileName } = readBackup(fixture);
+
+    expect(records.map(({ collection }) => collection)).toEqual([
+      'users',
+      'ledgers',
+      'wallets',
+      'trips',
+      'transactions',
+      'transactions',
+    ]);
+    expect(records[4]?.record).toMatchObject({ merchant: 'مطعم الشام', amountMinor: 24_550 });
+    expect([...(photosByFileName.get('dinner.jpg') ?? [])]).toEqual([255, 216, 255, 217]);
+  });
+
+  test('refuses a truncated file', () => {
+    expect(() => readBackup(fixture.slice(0, -40))).toThrow(new BackupError('damaged'));
+  });
+
+  test('never returns altered records or photos, whichever byte is corrupted', () => {
+    const { records, photosByFileName } = readBackup(fixture);
+    const acceptedBackups = [...fixture.keys()].flatMap((corruptIndex) => {
+      try {
+        return readBackup(fixture.map((byte, index) => (index === corruptIndex ? byte ^ 0x10 : byte)));
+      } catch {
+        return [];
+      }
+    });
+
+    for (const backup of acceptedBackups)
+      expect([backup.records, backup.photosByFileName]).toEqual([records, photosByFileName]);
+  });
+
+  test.each([new Uint8Array(), strToU8('Date,Amount'), zipSync({ 'a.txt': strToU8('a') })])(
+    'refuses another kind of file (%#)',
+    (bytes) => {
+      expect(() => readBackup(bytes)).toThrow(new BackupError('notBackup'));
+    },
+  );
+
+  test('refuses a newer format version', () => {
+    const entries = unzipSync(fixture);
+    const manifest = strToU8(strFromU8(entries['manifest.json']!).replace('"version":1', '"version":2'));
+
+    expect(() => readBackup(zipSync({ ...entries, 'manifest.json': manifest }))).toThrow(
+      new BackupError('newerVersion'),
+    );
+  });
+
+  test.each([
+    ['an unknown collection', 'pensions', {}, 'newerVersion'],
+    ['an unknown field', 'transactions', { tipMinor: 5 }, 'newerVersion'],
+    ['an invalid value', 'transactions', { amountMinor: 1.5 }, 'damaged'],
+  ] as const)('refuses a record with %s', (_, collection, fields, reason) => {
+    const account = createOriginalAccount();
+    const stored = { collection, record: { ...findLunch(account), ...fields } } as StoredRecord;
+
+    expect(() => readBackup(writeFile([...account.getRecords(), stored]))).toThrow(new BackupError(reason));
+  });
+
+  test('refuses a size above the limit', () => {
+    expect(() => assertBackupSize(250_000_001)).toThrow(new BackupError('tooLarge'));
+  });
+});
+
+describe('planRestore', () => {
+  test('keeps a later edit', () => {
+    const account = createEditedAccount({ amountMinor: 700 });
+    restoreAccount(createOriginalAccount(), account);
+
+    expect(findLunch(account)?.amountMinor).toBe(700);
+  });
+
+  test('lets a newer backup replace what an older backup restored', () => {
+    const account = createTestAccount();
+    restoreAccount(createOriginalAccount(), account);
+    restoreAccount(createEditedAccount({ amountMinor: 700 }), account);
+
+    expect(findLunch(account)?.amountMinor).toBe(700);
+  });
+
+  test('leaves a record that was deleted since deleted', () => {
+    const plan = restoreAccount(createOriginalAccount(), createEditedAccount({ deleted: true }));
+
+    expect(plan).toMatchObject({ changes: [], counts: { deletedSince: 1 } });
+  });
+
+  test('restores a deleted record on request', () => {
+    const account = createEditedAccount({ deleted: true });
+    restoreAccount(createOriginalAccount(), account, true);
+
+    expect(findLunch(account)).toBeDefined();
+  });
+
+  test('applies a newer deletion from the backup', () => {
+    const account = createOriginalAccount();
+    restoreAccount(createEditedAccount({ deleted: true }), account);
+
+    expect(findLunch(account)).toBeUndefined();
+  });
+
+  test('changes nothing the second time', () => {
+    const account = createTestAccount({}, { userId: 'user2' });
+    restoreAccount(createTestAccount(proRecords), account);
+
+    expect(restoreAccount(createTestAccount(proRecords), account).changes).toEqual([]);
+  });
+
+  test('ignores an entitlement in the file', () => {
+    const account = createTestAccount();
+    restoreAccount(createTestAccount({ entitlements }), account);
+
+    expect(account.getData().entitlement).toBeUndefined();
+  });
+
+  test('leaves out only what needs Pro on the free plan', () => {
+    const account = createTestAccount();
+    const { counts, photos } = restoreAccount(createTestAccount(proRecords), account);
+
+    expect([counts.needsPro, photos]).toEqual([3, []]);
+    expect(account.getData()).toMatchObject({ trips: [], wallets: [] });
+    expect(findLunch(account)).toMatchObject(lunch);
+    expect(findLunch(account)).not.toHaveProperty('tripId');
+  });
+
+  test('completes a free restore once the account has Pro', () => {
+    const account = createTestAccount();
+    restoreAccount(createTestAccount(proRecords), account);
+    account.commitChanges([{ collection: 'entitlements', record: TEST_PRO_ENTITLEMENT }], RESTORED_AT);
+    restoreAccount(createTestAccount(proRecords), account);
+
+    expect(findLunch(account)).toMatchObject({ tripId: 'trip', receiptPath: 'user1/receipts/a.jpg' });
+  });
+
+  test('moves records and photos to another account', () => {
+    const account = createTestAccount({ entitlements }, { userId: 'user2' });
+    const { photos } = restoreAccount(createTestAccount(proRecords), account);
+
+    expect(findLunch(account)).toMatchObject({ ledgerId: 'personal_user2', createdBy: 'user2' });
+    expect(photos.map(({ path }) => path)).toEqual(['user2/receipts/a.jpg']);
+  });
+
+  test('gives a new account the currency of the backup and keeps its identity', () => {
+    const account = createTestAccount({}, { userId: 'user2', currency: 'USD', email: 'new@example.com' });
+    restoreAccount(createOriginalAccount(), account);
+
+    expect(account.getData()).toMatchObject({
+      ledger: { currency: 'EGP', ownerId: 'user2' },
+      profile: { email: 'new@example.com' },
+    });
+  });
+
+  test('keeps the currency of an account that has transactions', () => {
+    const transactions = [buildTestTransaction({ ledgerId: 'personal_user2' })];
+    const account = createTestAccount({ transactions }, { userId: 'user2', currency: 'USD' });
+    const { otherCurrency } = restoreAccount(createOriginalAccount(), account);
+
+    expect([account.getData().ledger.currency, otherCurrency]).toEqual(['USD', 'EGP']);
+  });
+
+  test('skips the records of a shared ledger that the account does not have', () => {
+    const plan = restoreAccount(createEditedAccount({ ledgerId: 'shared_home' }), createTestAccount());
+
+    expect(plan).toMatchObject({ changes: [], counts: { noLedger: 1 } });
+  });
+
+  test('does not delete a wallet', () => {
+    const source = createTestAccount();
+    source.commitChanges([{ collection: 'wallets', record: buildTestWallet({ deleted: true }) }], TEST_NOW + 1000);
+    const account = createTestAccount({ wallets: [buildTestWallet()], transactions: [lunch] });
+    restoreAccount(source, account);
+
+    expect(account.getData().wallets).toHaveLength(1);
+  });
+});

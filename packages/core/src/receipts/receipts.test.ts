@@ -1,0 +1,34 @@
+import { DAY_MS } from '../calendar';
+import { buildTestData, buildTestTransaction, TEST_NOW } from '../testing';
+import { listExpiredReceiptPaths, listWarranties } from '.';
+
+test('lists running warranties by end date, then expired ones', () => {
+  const transactions = ['2028-01-01', '2027-01-14', '2027-01-15'].map((warrantyUntil) =>
+    buildTestTransaction({ localDate: '2026-01-15', warrantyUntil }),
+  );
+
+  expect(listWarranties(buildTestData({ transactions }), '2027-01-15')).toMatchObject([
+    { endDate: '2027-01-15', status: 'endingSoon' },
+    { endDate: '2028-01-01', status: 'active' },
+    { endDate: '2027-01-14', status: 'expired' },
+  ]);
+});
+
+describe('listExpiredReceiptPaths', () => {
+  const deleted = buildTestTransaction({ receiptPath: 'a.jpg', deleted: true });
+
+  test.each([
+    [30, []],
+    [31, ['a.jpg']],
+  ])('%i days after the deletion returns %j', (dayCount, expected) => {
+    expect(listExpiredReceiptPaths(buildTestData({ transactions: [deleted] }), TEST_NOW + dayCount * DAY_MS)).toEqual(
+      expected,
+    );
+  });
+
+  test('omits a photo that another transaction uses', () => {
+    const data = buildTestData({ transactions: [deleted, buildTestTransaction({ receiptPath: 'a.jpg' })] });
+
+    expect(listExpiredReceiptPaths(data, TEST_NOW + 31 * DAY_MS)).toEqual([]);
+  });
+});

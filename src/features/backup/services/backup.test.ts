@@ -1,0 +1,85 @@
+import { readBackup, selectBackupRecords, writeBackup } from '@safi/core/backup';
+import { COLLECTIONS, getRecordPath, type StoredRecord } from '@safi/core/records';
+import {
+  buildTestTransaction,
+  createTestAccount,
+  TEST_NOW,
+  TEST_PRO_ENTITLEMENT,
+  TEST_USER_ID,
+} from '@safi/core/testing';
+
+import { createFakeDeviceServices } from '../../../../dev/fakes/fakeDeviceServices';
+import { buildSeedRecords, SEED_ACCOUNTS } from '../../../../dev/seed';
+import { openRecordStore } from '../../../storage/openRecordStore';
+import { collectBackup } from './collectBackup';
+import { restoreBackup } from './restoreBackup';
+
+const PHOTO = Uint8Array.of(1, 2, 3);
+const PATHS = ['user1/receipts/old.jpg', 'user1/receipts/new.jpg'];
+const entitlements = [TEST_PRO_ENTITLEMENT];
+const transactions = PATHS.map((receiptPath, index) =>
+  buildTestTransaction({ receiptPath, occurredAt: TEST_NOW + index }),
+);
+const receiptRecords = createTestAccount({ entitlements, transactions }).getRecords();
+
+async function openDevice(records: StoredRecord[], userId = TEST_USER_ID) {
+  const services = createFakeDeviceServices();
+  const store = await openRecordStore(services, userId);
+  await store.replica.applyRemoteRecords(records);
+  return { services, store };
+}
+
+async function openDeviceWithPhotos() {
+  const device = await openDevice(receiptRecords);
+  for (const path of PATHS) await device.services.mediaStore.putFile(path, PHOTO);
+  return device;
+}
+
+async function createBackup({ services, store }: Awaited<ReturnType<typeof openDevice>>) {
+  return readBackup(writeBackup((await collectBackup(services, store)).backup));
+}
+
+test('backup then restore reproduces every record', async () => {
+  const { userId } = SEED_ACCOUNTS.pro;
+  const records = buildSeedRecords('pro', TEST_NOW);
+  const accountRecords = records.filter(({ collection }) => ['root', 'server'].includes(COLLECTIONS[collection].scope));
+  const { services, store } = await openDevice(accountRecords, userId);
+  const indexByPath = (list: StoredRecord[]) =>
+    Object.fromEntries(
+      selectBackupRecords(list, userId).map((stored) => [
+        getRecordPath(stored, userId),
+        { ...stored.record, deviceId: '' },
+      ]),
+    );
+
+  await restoreBackup(services, store, await createBackup(await openDevice(records, userId)));
+
+  expect(indexByPath(store.listRecords())).toEqual(indexByPath(records));
+});
+
+test('restores the photos of records that are already on the device', async () => {
+  const { services, store } = await openDevice(receiptRecords);
+
+  await restoreBackup(services, store, await createBackup(await openDeviceWithPhotos()));
+
+  expect(await Promise.all(PATHS.map(services.mediaStore.getFile))).toEqual([PHOTO, PHOTO]);
+});
+
+test('keeps the newest photos within the limit', async () => {
+  const { services, store } = await openDeviceWithPhotos();
+
+  const { backup, omittedPhotoCount } = await collectBackup(services, store, PHOTO.length);
+
+  expect([[...backup.photosByFileName.keys()], omittedPhotoCount]).toEqual([['new.jpg'], 1]);
+});
+
+test.each(['photo', 'record'])('changes nothing when a %s cannot be written', async (failingWrite) => {
+  const backup = await createBackup(await openDeviceWithPhotos());
+  const { services, store } = await openDevice(createTestAccount({ entitlements }).getRecords());
+  if (failingWrite === 'photo') services.mediaStore.setDiskFull(true);
+  else services.storage.failAfterWrites(0);
+
+  await expect(restoreBackup(services, store, backup)).rejects.toThrow();
+
+  expect([store.state.getState().data?.transactions, services.mediaStore.getStoredPaths()]).toEqual([[], []]);
+});

@@ -1,0 +1,71 @@
+import { findInPartitions } from '@safi/core/records';
+import { TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { TRIP_RECORDS } from '../../../dev/fixtures/tripRecords';
+import { flushUpdates } from '../../../test/components/flushUpdates';
+import { pressText } from '../../../test/components/pressText';
+import { renderApp } from '../../../test/components/renderApp';
+
+const entitlements = [TEST_PRO_ENTITLEMENT];
+const records = { ...TRIP_RECORDS, entitlements };
+const openTrip = () => renderApp({ records, route: ['TripDetail', { tripId: 'trip' }] });
+
+test('offers Pro on the free plan', async () => {
+  const { t } = await renderApp({ route: 'Trips' });
+
+  expect(screen.getByText(t('common.actions.seePro'))).toBeOnTheScreen();
+});
+
+test.each([
+  ['creates', undefined, ['Dubai', 'Siwa']],
+  ['edits', 'trip', ['Siwa']],
+])('%s a trip', async (_, tripId, expectedNames) => {
+  const { t, getServerData } = await renderApp({ records, route: ['TripForm', { tripId }] });
+
+  fireEvent.changeText(screen.getByLabelText(t('trips.form.name')), 'Siwa');
+  await pressText(t('common.actions.save'));
+
+  expect((await getServerData()).trips.map(({ name }) => name).sort()).toEqual(expectedNames);
+});
+
+test('deletes a trip', async () => {
+  const { t, getServerData } = await openTrip();
+
+  fireEvent.press(screen.getByRole('button', { name: t('trips.delete') }));
+  await flushUpdates();
+
+  expect((await getServerData()).trips).toEqual([]);
+});
+
+test('adds the suggested transactions', async () => {
+  const { t, getServerData } = await openTrip();
+
+  await pressText(t('trips.suggestions.title'));
+  await pressText(t('trips.suggestions.add', { selectedCount: 1 }));
+
+  expect(findInPartitions((await getServerData()).transactions, 'hotel')?.tripId).toBe('trip');
+});
+
+test('assigns a trip from the transaction', async () => {
+  const { t, getServerData } = await renderApp({ records, route: ['TransactionDetail', { transactionId: 'hotel' }] });
+
+  await pressText(t('trips.assign'));
+  await pressText('Dubai');
+
+  expect(findInPartitions((await getServerData()).transactions, 'hotel')?.tripId).toBe('trip');
+});
+
+test('marks a total that lacks a rate', async () => {
+  const { t } = await openTrip();
+
+  expect(screen.getByText(t('trips.incompleteTotal'))).toBeOnTheScreen();
+});
+
+test('a trip stays readable without Pro', async () => {
+  await renderApp({ records: TRIP_RECORDS, route: 'Trips' });
+
+  await pressText('Dubai');
+
+  expect(screen.getByText('Al Mallah')).toBeOnTheScreen();
+});
