@@ -1,5 +1,6 @@
 import { buildTestTransaction, buildTestWallet, TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
 
+import type { AppDriver } from '../automation/appDriver';
 import type { Scenario } from '../automation/scenario';
 
 const freeRecords = {
@@ -59,11 +60,11 @@ async function queueDrawnReceipt(): Promise<void> {
   window.safi.services.photos.queuePhoto(new Uint8Array(await (await canvas.convertToBlob()).arrayBuffer()));
 }
 
-const addReceipt: NonNullable<Scenario['steps']> = async ({ page, press, t }) => {
+async function addReceipt({ page, press, t }: AppDriver): Promise<void> {
   await page.evaluate(queueDrawnReceipt);
   await press(t('receipts.add'));
   await press(t('receipts.sources.camera'));
-};
+}
 
 export const scenarios: Scenario[] = [
   { ...detail, name: 'locked', records: freeRecords },

@@ -50,6 +50,13 @@ const DEEP_LINKS = {
   income: defineStaticLink({ route: ['TransactionForm', { type: 'income' }] }),
   speak: defineStaticLink({ quickAdd: { isVoice: true } }),
   add: defineLink({ text: z.string().max(MAX_LINK_TEXT_LENGTH).optional() }, (quickAdd) => ({ quickAdd })),
+  trips: defineStaticLink({ route: ['Trips'] }),
+  export: defineStaticLink({ route: ['Export'] }),
+  backup: defineStaticLink({ route: ['Backup'] }),
+  warranties: defineLink({ ledgerId: z.string().max(MAX_ID_LENGTH).optional() }, ({ ledgerId }) => ({
+    route: ['Warranties'],
+    ledgerId,
+  })),
   proWidgets: defineStaticLink({ route: ['Pro', { feature: 'proWidgets' }] }),
 };
 

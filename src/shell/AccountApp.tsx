@@ -8,6 +8,7 @@ import { AppLock } from '../features/lock/components/AppLock';
 import { NativeCaptureTasks } from '../features/nativeCapture/components/NativeCaptureTasks';
 import { PurchaseProvider } from '../features/pro/components/PurchaseProvider';
 import { QuickAddHost } from '../features/quickAdd/components/QuickAddHost';
+import { ReceiptTasks } from '../features/receipts/components/ReceiptTasks';
 import { RecurringTasks } from '../features/recurring/components/RecurringTasks';
 import { ReminderTasks } from '../features/reminders/components/ReminderTasks';
 import { SharedLedgerTasks } from '../features/sharedLedger/components/SharedLedgerTasks';
@@ -36,6 +37,7 @@ export function AccountApp({ isNewAccount }: { isNewAccount: boolean }): ReactNo
               <IncomingShareTasks isLocked={isLocked} />
               <NativeCaptureTasks />
               <RecurringTasks />
+              <ReceiptTasks />
               <ReminderTasks />
               <SharedLedgerTasks />
               <WidgetTasks />

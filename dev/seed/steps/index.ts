@@ -12,7 +12,9 @@ import { seedPriceRise } from './priceRise';
 import { seedPurchases } from './purchases';
 import { seedInstallmentPayments, seedInstallmentPlan, seedRecurringRules } from './recurring';
 import { seedStreak } from './streak';
+import { seedTrips } from './trips';
 import { seedWallets } from './wallets';
+import { seedWarranties } from './warranties';
 
 /** Each step is committed before the next one runs. */
 export const SEED_STEPS: readonly SeedStep[] = [
@@ -28,6 +30,8 @@ export const SEED_STEPS: readonly SeedStep[] = [
   seedPriceRise,
   seedPurchases,
   seedOneOffTransactions,
+  seedWarranties,
+  seedTrips,
 
   // The steps below read balances and totals, so a step that adds transactions belongs above.
   seedOwnTransfers,

@@ -3,6 +3,8 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Coins from 'lucide-react-native/icons/coins';
+import FileArchive from 'lucide-react-native/icons/file-archive';
+import FileOutput from 'lucide-react-native/icons/file-output';
 import FileUp from 'lucide-react-native/icons/file-up';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -10,9 +12,11 @@ import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Milestone from 'lucide-react-native/icons/milestone';
+import Plane from 'lucide-react-native/icons/plane';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Shapes from 'lucide-react-native/icons/shapes';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Users from 'lucide-react-native/icons/users';
 import WalletCards from 'lucide-react-native/icons/wallet-cards';
@@ -131,4 +135,15 @@ export const TOOLS: readonly Tool[] = [
   { id: 'incomeSplit', ...PLAN_ICONS.incomeSplit, label: 'incomeSplit.title', route: ['IncomeSplit'], group: 'plan' },
   { id: 'prices', icon: ScanBarcode, tint: 'green', label: 'prices.tool', route: ['PriceCompare'], group: 'explore' },
   { id: 'atms', icon: MapPin, tint: 'teal', label: 'atms.tool', route: ['NearbyAtms'], group: 'explore' },
+  { id: 'trips', icon: Plane, tint: 'teal', label: 'trips.title', route: ['Trips'], group: 'plan' },
+  {
+    id: 'warranties',
+    icon: ShieldCheck,
+    tint: 'green',
+    label: 'receipts.warranty.listTitle',
+    route: ['Warranties'],
+    group: 'track',
+  },
+  { id: 'export', icon: FileOutput, tint: 'rose', label: 'dataExport.title', route: ['Export'], group: 'manage' },
+  { id: 'backup', icon: FileArchive, tint: 'blue', label: 'backup.title', route: ['Backup'], group: 'manage' },
 ];

@@ -101,7 +101,8 @@ describe('CSV', () => {
     ['Bank', 'debit'],
     ['Cash', 'credit'],
   ])('imports back the %s side of an own transfer', async (name, direction) => {
-    const { rows } = await parseTestStatement(exportJanuary([withdrawal]).csv, { name });
+    // The reader asks for the sign convention when a wallet has only positive rows.
+    const { rows } = await parseTestStatement(exportJanuary([withdrawal]).csv, { name, isPositiveDebit: false });
 
     expect(rows).toMatchObject([{ direction, amountMinor: 10_000 }]);
   });

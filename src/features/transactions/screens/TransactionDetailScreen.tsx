@@ -13,6 +13,8 @@ import { InstallmentsSection } from '../../installments/components/InstallmentsS
 import { PaymentLinkSection } from '../../occurrences/components/PaymentLinkSection';
 import { PlanLinkSection } from '../../planLinks/PlanLinkSection';
 import { MakeRecurringSection } from '../../recurring/components/MakeRecurringSection';
+import { ReceiptSection } from '../../receipts/components/ReceiptSection';
+import { TripSection } from '../../tripAssignment/TripSection';
 import { AmountsSection } from '../components/detail/AmountsSection';
 import { DoubleChargeSection } from '../components/detail/DoubleChargeSection';
 import { FactsSection } from '../components/detail/FactsSection';
@@ -63,6 +65,8 @@ export function TransactionDetailScreen({ route, navigation }: ScreenProps<'Tran
       <SplitSection transaction={transaction} />
       <PurchaseSection transaction={transaction} />
       <RefundsSection transaction={transaction} />
+      <ReceiptSection transaction={transaction} />
+      <TripSection transaction={transaction} />
       <CaptureSourceCard transaction={transaction} />
       <PlanLinkSection transaction={transaction} />
       <InstallmentsSection transaction={transaction} />

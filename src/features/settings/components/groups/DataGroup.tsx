@@ -1,6 +1,10 @@
+import FileArchive from 'lucide-react-native/icons/file-archive';
+import FileOutput from 'lucide-react-native/icons/file-output';
 import type { ReactNode } from 'react';
 
+import { ListRow } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
+import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { SyncStatusRow } from '../../../account/components/SyncStatusRow';
 import { SharedLedgersRow } from '../../../sharedLedger/components/SharedLedgersRow';
 import { ImportSettingsRow } from '../../../statementImport/components/ImportSettingsRow';
@@ -8,11 +12,28 @@ import { SettingsGroup } from '../SettingsGroup';
 
 export function DataGroup(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   return (
     <SettingsGroup title={t('settings.data')}>
       <SyncStatusRow />
       <SharedLedgersRow />
       <ImportSettingsRow />
+      <ListRow
+        icon={FileOutput}
+        tint="rose"
+        title={t('dataExport.title')}
+        subtitle={t('dataExport.settingsHint')}
+        hasChevron
+        onPress={() => navigation.navigate('Export')}
+      />
+      <ListRow
+        icon={FileArchive}
+        tint="blue"
+        title={t('backup.title')}
+        subtitle={t('backup.settingsHint')}
+        hasChevron
+        onPress={() => navigation.navigate('Backup')}
+      />
     </SettingsGroup>
   );
 }

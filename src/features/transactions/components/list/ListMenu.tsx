@@ -1,4 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileOutput from 'lucide-react-native/icons/file-output';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
@@ -41,6 +42,12 @@ export function ListMenu({ title, walletId, canSelect, onStartSelecting }: ListM
             tint: 'teal',
             isDisabled: !canSelect,
             onPress: onStartSelecting,
+          },
+          {
+            label: t('dataExport.title'),
+            icon: FileOutput,
+            tint: 'rose',
+            onPress: () => navigation.navigate('Export', { walletId }),
           },
           {
             label: t('transactions.list.manageCategories'),
