@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import BookUser from 'lucide-react-native/icons/book-user';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Coins from 'lucide-react-native/icons/coins';
@@ -18,7 +19,6 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Shapes from 'lucide-react-native/icons/shapes';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import Users from 'lucide-react-native/icons/users';
 import WalletCards from 'lucide-react-native/icons/wallet-cards';
 
 import type { PlainTranslationKey } from '../../i18n';
@@ -128,7 +128,14 @@ export const TOOLS: readonly Tool[] = [
     route: ['Widgets'],
     group: 'manage',
   },
-  { id: 'sharing', icon: Users, tint: 'purple', label: 'sharedLedger.tool', route: ['SharedLedgers'], group: 'manage' },
+  {
+    id: 'sharing',
+    icon: BookUser,
+    tint: 'purple',
+    label: 'sharedLedger.tool',
+    route: ['SharedLedgers'],
+    group: 'manage',
+  },
   { id: 'plans', icon: Milestone, tint: 'blue', label: 'plans.title', route: ['Plans'], group: 'plan' },
   { id: 'debts', ...PLAN_ICONS.debt, label: 'debts.tool', route: ['Debts'], group: 'plan' },
   { id: 'zakat', ...PLAN_ICONS.zakat, label: 'zakat.title', route: ['Zakat'], group: 'plan' },
