@@ -1,0 +1,38 @@
+import { UNREADABLE_CAPTURE } from '../../../../dev/fixtures/inboxRecords';
+import { planAcceptAll, planAutoPost } from '../captures';
+import { findInPartitions } from '../records';
+import { buildTestWallet, createTestAccount, TEST_NOW } from '../testing';
+import type { AiReading } from './aiReading';
+import { planAiReading } from './planAiReading';
+
+const READING: AiReading = {
+  type: 'expense',
+  direction: 'debit',
+  amountSpan: { start: 8, end: 13 },
+  merchantSpan: { start: 18, end: 29 },
+};
+
+function applyReading(capture = UNREADABLE_CAPTURE) {
+  const account = createTestAccount({ captures: [capture], wallets: [buildTestWallet({ senderPatterns: ['NBE'] })] });
+  account.commitChanges(planAiReading(account.getData(), capture.id, READING), TEST_NOW);
+  return account.getData();
+}
+
+test('takes the amount and merchant from the text, and an unstated currency from the ledger', () => {
+  expect(findInPartitions(applyReading().captures, UNREADABLE_CAPTURE.id)).toMatchObject({
+    state: 'pending',
+    parsed: { amountMinor: 75_50, currency: 'EGP', merchant: 'Corner Shop' },
+  });
+});
+
+test.each([planAutoPost, planAcceptAll])('%p leaves the result waiting for review', (planPosting) => {
+  const data = applyReading();
+
+  expect(planPosting({ ...data, profile: { ...data.profile, autoPost: true } }, TEST_NOW)).toEqual([]);
+});
+
+test('a text that was discarded during the request stays discarded', () => {
+  const data = applyReading({ ...UNREADABLE_CAPTURE, state: 'discarded' });
+
+  expect(findInPartitions(data.captures, UNREADABLE_CAPTURE.id)?.state).toBe('discarded');
+});

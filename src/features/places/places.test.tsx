@@ -1,0 +1,165 @@
+import { TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { SAMPLE_BARCODES } from '../../../dev/catalogs/sampleCatalogs';
+import { buildInboxRecords, buildTestAlert, UNREADABLE_CAPTURE } from '../../../dev/fixtures/inboxRecords';
+import { flushUpdates } from '../../../test/components/flushUpdates';
+import { renderApp } from '../../../test/components/renderApp';
+
+type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
+
+const denyLocation: RenderOptions['prepare'] = ({ services }) => services.location.setPermission('denied');
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await flushUpdates();
+}
+
+describe('nearby ATMs', () => {
+  test('sends a rounded position and nothing else', async () => {
+    const { services, navigate, t } = await renderApp();
+    const call = jest.spyOn(services.serverFunctions, 'call');
+
+    await navigate('NearbyAtms');
+    await screen.findByText(t('atms.nearest'));
+
+    expect(call.mock.calls).toEqual([['findAtms', { position: { latitude: 30.044, longitude: 31.236 } }]]);
+  });
+
+  test("hands directions to the phone's maps app", async () => {
+    const { services } = await renderApp({ route: 'NearbyAtms' });
+
+    await pressButton(/^Directions to NBE/);
+
+    expect(services.links.openedDestinations).toEqual([{ latitude: expect.closeTo(30.0468, 4), longitude: 31.2357 }]);
+  });
+
+  test('remembers the chosen city after a restart', async () => {
+    const { restart, navigate, t } = await renderApp({ route: 'NearbyAtms', prepare: denyLocation });
+    fireEvent.press(await screen.findByText('Alexandria'));
+    await flushUpdates();
+
+    await restart();
+    await navigate('NearbyAtms');
+
+    expect(await screen.findByText(t('atms.nearestToCenter'))).toBeOnTheScreen();
+  });
+
+  test('says so when the area has no data', async () => {
+    const { t } = await renderApp({ route: 'NearbyAtms', prepare: denyLocation });
+
+    fireEvent.press(await screen.findByText('Suez'));
+
+    expect(await screen.findByText(t('atms.empty.title'))).toBeOnTheScreen();
+  });
+
+  test('needs a connection, and loads when it returns', async () => {
+    const { setOnline, navigate, t } = await renderApp();
+    await setOnline(false);
+    await navigate('NearbyAtms');
+    await screen.findByText(t('common.states.needsConnectionTitle'));
+
+    await setOnline(true);
+
+    expect(await screen.findByText(t('atms.nearest'))).toBeOnTheScreen();
+  });
+});
+
+describe('price comparison', () => {
+  test('a grocery text leads to the scanner', async () => {
+    const records = buildInboxRecords({
+      waiting: [buildTestAlert('Your card 2046 was charged EGP 90.00 at CARREFOUR')],
+    });
+    const { t } = await renderApp({ records, route: 'ReviewInbox' });
+
+    await pressButton(t('prices.title'));
+
+    expect(screen.getByText(t('prices.scan.hint'))).toBeOnTheScreen();
+  });
+
+  test('a scanned barcode opens its prices', async () => {
+    const { services, t } = await renderApp({ route: 'PriceCompare' });
+
+    act(() => services.barcodeScanner.scanBarcode(SAMPLE_BARCODES.milk));
+
+    expect(await screen.findByText(t('prices.priceCount', { count: 4 }))).toBeOnTheScreen();
+  });
+
+  test.each([
+    [SAMPLE_BARCODES.milk, 'prices.lowest'],
+    ['2000000000016', 'prices.barcode.errors.checkDigit'],
+  ] as const)('with the camera denied, typing %s shows %s', async (barcode, messageKey) => {
+    const { t } = await renderApp({
+      route: 'PriceCompare',
+      prepare: ({ services }) => services.barcodeScanner.setPermission('denied'),
+    });
+
+    fireEvent.changeText(screen.getByLabelText(t('prices.barcode.label')), barcode);
+    await pressButton(t('prices.barcode.submit'));
+
+    expect(await screen.findByText(t(messageKey))).toBeOnTheScreen();
+  });
+
+  test('a report that fails offline keeps what was typed', async () => {
+    const { setOnline, t } = await renderApp({ route: ['ProductPrices', { barcode: SAMPLE_BARCODES.unlisted }] });
+    await pressButton(t('prices.report.title'));
+    fireEvent.changeText(screen.getByLabelText(t('prices.report.price')), '12.50');
+    fireEvent.changeText(screen.getByLabelText(t('prices.report.store')), 'Kiosk');
+    await setOnline(false);
+
+    await pressButton(t('prices.report.submit'));
+
+    expect(await screen.findByText(t('prices.report.errors.network'))).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Kiosk')).toBeOnTheScreen();
+  });
+});
+
+describe('AI parsing', () => {
+  const records = { captures: [UNREADABLE_CAPTURE], entitlements: [TEST_PRO_ENTITLEMENT] };
+
+  test('sends the selected text alone, and only after consent', async () => {
+    const { services, t } = await renderApp({ records, route: 'ReviewInbox' });
+    await screen.findByText(t('aiParsing.title'));
+    const call = jest.spyOn(services.serverFunctions, 'call');
+
+    await pressButton(t('aiParsing.title'));
+    expect(call).not.toHaveBeenCalled();
+    await pressButton(t('aiParsing.send'));
+
+    await screen.findByText('Corner Shop');
+    expect(call.mock.calls).toEqual([['parseAlertWithAi', { text: UNREADABLE_CAPTURE.rawText }]]);
+  });
+
+  test('is hidden when the operator has set no provider', async () => {
+    const getName = jest.fn();
+    const { t } = await renderApp({
+      records,
+      route: 'ReviewInbox',
+      prepare: ({ backend }) => {
+        backend.serverServices.aiProvider.getName = getName;
+      },
+    });
+    await flushUpdates();
+
+    expect(getName).toHaveBeenCalled();
+    expect(screen.queryByText(t('aiParsing.title'))).toBeNull();
+  });
+
+  test('leads a free account to Pro', async () => {
+    const { t } = await renderApp({ records: { captures: records.captures }, route: 'ReviewInbox' });
+
+    await pressButton(t('aiParsing.lockedAction'));
+
+    expect(await screen.findByText(t('pro.headlines.aiParsing'))).toBeOnTheScreen();
+  });
+
+  test('needs a connection', async () => {
+    const { setOnline, navigate, t } = await renderApp({ records });
+    await setOnline(false);
+    await navigate('ReviewInbox');
+
+    await pressButton(t('aiParsing.title'));
+
+    expect(screen.getByText(t('common.states.needsConnectionTitle'))).toBeOnTheScreen();
+  });
+});
