@@ -9,6 +9,9 @@ const ENTRIES = [
   { entryPoint: 'dev/functions/index.ts', outputFile: 'dev/functions/lib/index.js' },
 ];
 
+/** Requiring an ES module starts Node's ES module loader, which would delay the start of every function. */
+const INLINED_ES_MODULES = ['geokdbush', 'kdbush'];
+
 for (const { entryPoint, outputFile } of ENTRIES) {
   buildSync({
     absWorkingDir: path.resolve(__dirname, '..'),
@@ -19,7 +22,7 @@ for (const { entryPoint, outputFile } of ENTRIES) {
     format: 'cjs',
     // Deployment installs only these dependencies. The rest, including the private @safi/core, is inlined.
     bundle: true,
-    external: Object.keys(dependencies),
+    external: Object.keys(dependencies).filter((name) => !INLINED_ES_MODULES.includes(name)),
     // Firebase deploys a module's top-level exports, and an entry has all of its functions in its default export.
     footer: { js: 'module.exports = module.exports.default;' },
     logLevel: 'warning',

@@ -158,7 +158,12 @@ export const account = {
       ai: { title: 'AI reading', message: 'The one text you choose goes to an AI service. Never your ledger.' },
       location: {
         title: 'Prices and ATMs',
-        message: 'Your location or city, and the barcode, go to Safi for that search.',
+        message: 'Your location to about 100 m, or your city, and the barcode go to Safi, which doesn’t keep them.',
+      },
+      priceReports: {
+        title: 'Prices you add',
+        message:
+          'Shoppers nearby see them for 90 days, without your name. Safi keeps who added each and where, to about 1 km.',
       },
       purchase: { title: 'Buying Pro', message: 'Apple or Google takes the payment. Safi never sees your card.' },
       voice: {

@@ -8,6 +8,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
+import Tag from 'lucide-react-native/icons/tag';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { Fragment, type ReactNode } from 'react';
@@ -43,6 +44,7 @@ const SECTIONS = [
       { name: 'sharing', icon: Users },
       { name: 'ai', icon: Sparkles },
       { name: 'location', icon: MapPin },
+      { name: 'priceReports', icon: Tag },
       { name: 'voice', icon: Mic },
       { name: 'purchase', icon: Crown },
     ],
