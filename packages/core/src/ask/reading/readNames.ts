@@ -1,5 +1,8 @@
 import { findCategoryId } from '../../merchants';
 import type { AccountData } from '../../records';
+import { normalizeForSearch } from '../../text';
+import type { Merchant } from '../query';
+import { listStems } from '../vocabulary/lexicon';
 import { findNamedMerchant, searchMerchants } from './findMerchants';
 import type { Term } from './term';
 
@@ -16,6 +19,15 @@ function joinNameParts(terms: readonly Term[]): Term[] {
   }, []);
 }
 
+/** Tries `text` as typed, then without an attached Arabic preposition. */
+function searchAnySpelling(data: AccountData, text: string): Merchant[] {
+  for (const phrase of [text, ...listStems(normalizeForSearch(text))]) {
+    const merchants = searchMerchants(data, phrase);
+    if (merchants.length > 0) return merchants;
+  }
+  return [];
+}
+
 /** Reads the words outside the vocabulary as merchants or, after "can I afford", as the thing to buy. */
 export function readNames(data: AccountData, terms: readonly Term[]): Term[] {
   const isAboutPurchase = terms.some(({ cue }) => cue === 'can');
@@ -24,7 +36,7 @@ export function readNames(data: AccountData, terms: readonly Term[]): Term[] {
     const markedMerchant = joined[index - 1]?.kind === 'merchantMarker' && findNamedMerchant(data, text);
     if (markedMerchant) return { kind: 'merchant', merchants: [markedMerchant], text };
     if (isAboutPurchase && isNamePart(term) && findCategoryId(text)) return { kind: 'product', text };
-    const merchants = kind === 'unknown' ? searchMerchants(data, text) : [];
+    const merchants = kind === 'unknown' ? searchAnySpelling(data, text) : [];
     return merchants.length > 0 ? { kind: 'merchant', merchants, text } : term;
   });
 }

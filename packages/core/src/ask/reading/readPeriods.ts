@@ -12,7 +12,8 @@ import {
 import type { Period, Term } from './term';
 
 const MAX_UNIT_COUNT = 366;
-const MIN_YEAR = 2000;
+/** An earlier year, such as 2000, is more likely an amount. */
+const MAX_YEAR_AGE = 15;
 
 /** What the terms of one pattern state. */
 interface PatternValues extends QuestionContext {
@@ -28,7 +29,8 @@ interface PatternValues extends QuestionContext {
 type Pattern = [sequences: string[], resolve: (values: PatternValues) => Period | undefined];
 
 function isYear({ count, today }: PatternValues): boolean {
-  return count >= MIN_YEAR && count <= Number(today.slice(0, 4));
+  const age = Number(today.slice(0, 4)) - count;
+  return age >= 0 && age <= MAX_YEAR_AGE;
 }
 
 function isUnitCount({ count }: PatternValues): boolean {
@@ -43,6 +45,14 @@ function createSpan(startDate?: string, endDate?: string): Period | undefined {
 function resolveDaySpan({ count, periods: [end] }: PatternValues): Period | undefined {
   if (end?.length?.unit !== 'day' || count < 1 || count > getDayOfMonth(end.range.endDate)) return undefined;
   return createSpan(addMonths(end.range.endDate, 0, count), end.range.endDate);
+}
+
+/** "March last year". */
+function resolveMonthOfYear({ periods: [month, year] }: PatternValues): Period | undefined {
+  if (month?.length?.unit !== 'month' || year?.length?.unit !== 'year') return undefined;
+  const { startDate } = month.range;
+  const isCalendarMonth = month.length.count === 1 && getDayOfMonth(startDate) === 1;
+  return isCalendarMonth ? getMonthPeriod(year.range.endDate, Number(startDate.slice(5, 7))) : undefined;
 }
 
 /** Of the patterns that start at one term, the first applies. */
@@ -77,6 +87,7 @@ const SIMPLE_PATTERNS: readonly Pattern[] = [
   ],
   [['past month', 'unit month past', 'month past'], ({ today, month }) => getMonthPeriod(addMonths(today, -1), month)],
   [['unit month', 'this month', 'month'], ({ today, month }) => getMonthPeriod(today, month)],
+  [['allTime'], ({ data, today }) => createSpan(findFirstTransactionDate(data) ?? today, today)],
   [['unit date', 'date'], ({ date, unit }) => (unit === 'day' ? createPeriod(date, 'day') : undefined)],
 ];
 
@@ -85,6 +96,7 @@ const YEAR_PATTERNS: readonly Pattern[] = [
 ];
 
 const SPAN_PATTERNS: readonly Pattern[] = [
+  [['period period'], resolveMonthOfYear],
   [['since number until period', 'since number period'], resolveDaySpan],
   [
     ['since period until period', 'since period period', 'period until period'],

@@ -9,12 +9,25 @@ import { readTerms } from './readTerms';
 import type { Term, TermKind } from './term';
 
 export const MAX_QUESTION_LENGTH = 200;
+/** Emoji, which the tokenizer would skip like punctuation. */
+const PICTOGRAPH = /\p{So}/u;
+const LINKING_KINDS: TermKind[] = ['since', 'until', 'this', 'merchantMarker'];
 
 /** `unknownPhrases` is empty when every word is known and no measure fits them together. */
 export type Reading = { isRead: true; query: Query } | { isRead: false; unknownPhrases: string[] };
 
 function omitKinds(terms: readonly Term[], ...kinds: TermKind[]): Term[] {
   return terms.filter(({ kind }) => !kinds.includes(kind));
+}
+
+/** True for a linking word with nothing after it, and for "until 10 January", which has no start. */
+function hasDanglingLink(terms: readonly Term[]): boolean {
+  const isComparison = terms.some(({ cue }) => cue === 'compare');
+  return terms.some(({ kind }, index) => {
+    const nextTerm = terms[index + 1];
+    if (!nextTerm) return LINKING_KINDS.includes(kind);
+    return kind === 'until' && nextTerm.kind === 'period' && !isComparison;
+  });
 }
 
 /** Outside a period, "next" asks what is due: "my next bills". */
@@ -29,7 +42,7 @@ function readCueAsCategory(data: AccountData, term: Term): Term {
 
 /** Reads `question` only when every part of it is understood. */
 export function readQuestion(data: AccountData, question: string, today: LocalDate): Reading {
-  if (question.length > MAX_QUESTION_LENGTH) return { isRead: false, unknownPhrases: [] };
+  if (question.length > MAX_QUESTION_LENGTH || PICTOGRAPH.test(question)) return { isRead: false, unknownPhrases: [] };
   const words = readNames(data, readTerms(data, question, today));
   const unknownPhrases = words
     .filter(({ kind }) => kind === 'unknown' || kind === 'unsupported')
@@ -37,8 +50,9 @@ export function readQuestion(data: AccountData, question: string, today: LocalDa
   if (unknownPhrases.length > 0) return { isRead: false, unknownPhrases };
 
   const context = { data, today };
-  const phrases = readPeriods(context, omitKinds(words, 'filler', 'merchantMarker'));
-  const terms = omitKinds(phrases, 'since', 'until', 'this').map(readNextAsDue);
+  const phrases = readPeriods(context, omitKinds(words, 'filler'));
+  if (hasDanglingLink(phrases)) return { isRead: false, unknownPhrases };
+  const terms = omitKinds(phrases, ...LINKING_KINDS).map(readNextAsDue);
   const query =
     buildQuery(context, terms) ??
     buildQuery(

@@ -43,7 +43,8 @@ function findPhraseMeaning(data: AccountData, phraseKey: string): TermMeaning | 
 function createQuestionLexicon(data: AccountData): Lexicon {
   const quickAddLexicon = createLexicon(data.wallets, data.ledger.currency);
   return (phraseKey) => {
-    const meaning = quickAddLexicon(phraseKey);
+    const stemMeanings = listStems(phraseKey).map(quickAddLexicon);
+    const meaning = quickAddLexicon(phraseKey) ?? stemMeanings.find((stem) => stem?.role === 'month');
     // Quick Add reads "two weeks ago" as one day, which a question seldom means.
     const countsWeeks =
       (meaning?.role === 'period' || meaning?.role === 'relativeDay') && (meaning.value ?? 0) >= WEEK_DAY_COUNT;
@@ -66,6 +67,15 @@ function readLedgerAmount(data: AccountData, { text, currencies = [] }: Token, t
     .find(Boolean);
 }
 
+/** A wallet type must identify one wallet, if only among those in the ledger's currency. */
+function getWalletMeaning(data: AccountData, token: Token): TermMeaning {
+  const wallets = listHintedWallets(data, token.wallet).filter(({ id }) => findWallet(data, id));
+  const [wallet, otherWallet] = wallets.filter(
+    ({ currency }) => wallets.length === 1 || currency === data.ledger.currency,
+  );
+  return wallet && !otherWallet ? { kind: 'wallet', id: wallet.id } : { kind: 'unsupported' };
+}
+
 function getTokenMeaning(data: AccountData, token: Token, today: LocalDate): TermMeaning {
   if (hasRole(token, 'separator', 'conjunction')) return { kind: 'filler' };
   if (token.role === 'date') return { kind: 'date', date: token.text };
@@ -73,10 +83,7 @@ function getTokenMeaning(data: AccountData, token: Token, today: LocalDate): Ter
   if (token.role === 'number') {
     return { kind: 'number', value: readCount(token, Infinity), amountMinor: readLedgerAmount(data, token, today) };
   }
-  if (token.role === 'wallet') {
-    const [wallet, otherWallet] = listHintedWallets(data, token.wallet).filter(({ id }) => findWallet(data, id));
-    return wallet && !otherWallet ? { kind: 'wallet', id: wallet.id } : { kind: 'unsupported' };
-  }
+  if (token.role === 'wallet') return getWalletMeaning(data, token);
   return findPhraseMeaning(data, token.text) ?? { kind: 'unknown' };
 }
 

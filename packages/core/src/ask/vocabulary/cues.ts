@@ -34,7 +34,7 @@ export const CUE_PHRASES = {
     go up, gone up, going up, go down, gone down, increase, increased, decrease, decreased, change, changed
     قارن, مقارنة, مقابل, أقل, أقل من, أكثر من, أم, أو, فرق, زاد, زادت, قل, قلت
     أكتر من, ولا, قارنلي`,
-  balance: `balance, balances, رصيد, رصيدي, أرصدة, أرصدتي`,
+  balance: `balance, balances, رصيد, رصيدي, رصيدي الحالي, الرصيد الحالي, أرصدة, أرصدتي`,
   have: `do i have, i have, have i got, do we have, is in, what's in, is on, لدي, أملك, عندي, معي, معايا, فيه, فيها`,
   netWorth: `net worth, networth, am i worth, صافي الثروة, صافي ثروتي, ثروتي`,
   budget: `budget, budgets, limit, target, over budget, within budget, on budget, on track, overspending

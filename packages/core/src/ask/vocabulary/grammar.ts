@@ -4,9 +4,9 @@ import type { TimeUnit } from '../query';
 export const GRAMMAR_PHRASES = {
   /** Leaving one out never changes what a question asks. */
   filler: `how much, how, how's, what, what's, whats, which, i, i've, i'm, we, we've, my, our, me, us, the, a, an, of, for, in, on, by, with
-    did, do, does, doing, have, has, had, is, are, was, were, am, been, get, got, there, any, all, all of, total, in total, overall, altogether
+    did, do, does, doing, have, has, had, is, are, was, were, am, been, get, got, there, any, all, all of, total, in total, to date, until now, overall, altogether
     so far, still, now, right now, currently, money, amount, show, tell, give, list, please, can you, could you, hi, hey, safi
-    during, over, using, via, account, accounts, wallet, wallets, out of
+    during, using, via, account, accounts, wallet, wallets, out of
     كم, ما, ماذا, هو, هي, هل, أي, في, على, عن, مع, ب, ل, لي, أن, أنا, التي, الذي, كان, كانت, يبلغ, بلغ, بلغت, إجمالي, مجموع, مبلغ, مبالغ
     قيمة, مال, مالي, أموالي, نقودي, الآن, حاليا, حتى الآن, اعرض, أظهر, أخبرني, أريد, أعرف, من فضلك, لو سمحت, حسب, حساب, حساباتي, جميع, عليها, عليه
     كام, بكام, قد إيه, أد إيه, إيه, اللي, فلوس, فلوسي, لسه, دلوقتي, لحد دلوقتي, وريني, قولي, عايز, عايزة, بتاعي, بتاعتي, ليا, ف, ع
@@ -15,11 +15,11 @@ export const GRAMMAR_PHRASES = {
   /** The word after it is a name, even one that is also in the vocabulary: "at Total". */
   merchantMarker: `at, عند`,
   /** These change the question in a way that a query cannot express. */
-  unsupported: `not, no, never, except, excluding, without, besides, but, why, will, if, before, after, under, above, below, it, that, them
+  unsupported: `not, no, never, except, excluding, without, besides, but, why, will, if, before, after, over, under, above, below, it, that, them
     لا, لم, لن, ليس, غير, بدون, دون, عدا, باستثناء, إلا, لماذا, لو, إذا, بعد, مش, مو, ليه, ليش`,
   this: `this, current, هذا, هذه, حالي, حالية, جاري, ده, دا, دي, هذي, هاد, هاي, هيدا, هال`,
   past: `last, previous, ماضي, ماضية, سابق, سابقة, فائت, اللي فات, اللي فاتت, اللي فاتوا, فايت, فايتة, اللي طاف, اللي راح, اللي قبله, ماضيين`,
-  recent: `past, the last, آخر, أخير, أخيرة, خلال آخر`,
+  recent: `past, the last, over the last, over the past, آخر, أخير, أخيرة, خلال آخر`,
   next: `next, coming, قادم, قادمة, مقبل, مقبلة, جاي, جاية, اللي جاي`,
   since: `since, from, between, منذ, من, بين`,
   until: `to, until, till, through, إلى, حتى, لحد, لغاية`,

@@ -1,0 +1,166 @@
+import { answerQuery, MAX_QUESTION_LENGTH, readQuestion } from '@safi/core/ask';
+import { getBudgetOverview } from '@safi/core/budgets';
+import type { DateRange } from '@safi/core/calendar';
+import { getHomeFigures } from '@safi/core/home';
+import { getReport, getSummary, type ReportPeriod } from '@safi/core/insights';
+import { findWallet, getWalletBalance } from '@safi/core/ledger';
+import { getNetWorth } from '@safi/core/netWorth';
+import type { AccountData } from '@safi/core/records';
+import { detectSubscriptions, sumSubscriptions } from '@safi/core/subscriptions';
+import { buildTestData, TEST_NOW } from '@safi/core/testing';
+import { createTransactionSelector, type TransactionFilter } from '@safi/core/transactions';
+
+import { buildSeedAccount } from '../../../dev/seed';
+import { WALLET_IDS } from '../../../dev/seed/data/wallets';
+import { ask as arabicMessages } from '../../i18n/ar/ask';
+import { ask as englishMessages } from '../../i18n/en/ask';
+
+// A Friday. The account's month starts on the 25th.
+const TODAY = '2027-01-15';
+const data = buildSeedAccount('pro', TEST_NOW).getData();
+
+const createRange = (startDate: string, endDate = startDate) => ({ startDate, endDate });
+const THIS_MONTH = createRange('2026-12-25', '2027-01-24');
+const LAST_MONTH = createRange('2026-11-25', '2026-12-24');
+
+function answerQuestion(question: string, account: AccountData = data) {
+  const reading = readQuestion(account, question, TODAY);
+  return reading.isRead ? answerQuery(account, reading.query, TEST_NOW) : undefined;
+}
+
+function getActivityTotals(range: DateRange | undefined, filter: TransactionFilter = {}) {
+  return createTransactionSelector(data, { ...filter, range })(data.transactions).getTotals();
+}
+
+const getSpent = (range?: DateRange, filter?: TransactionFilter) => getActivityTotals(range, filter).spentMinor;
+const getInsights = (period: ReportPeriod) => getReport(data, getSummary(data, period, TODAY), TODAY);
+const getBalance = (walletId: string) => getWalletBalance(data, findWallet(data, walletId)!);
+const getMerchantSpent = (period: ReportPeriod, merchant: string) =>
+  getInsights(period).merchants.find(({ name }) => name === merchant)!.amountMinor;
+
+const budgets = getBudgetOverview(data, TODAY);
+const { safeToSpend } = getHomeFigures(data, TODAY);
+const subscriptions = sumSubscriptions(detectSubscriptions(data, TODAY));
+
+/** The figure that a screen shows, then the question for it in English and in Arabic. */
+const FIGURES: [number, string, string][] = [
+  [getSpent(createRange(TODAY)), 'how much have i spent today', 'صرفت كام النهارده'],
+  [getSpent(createRange('2027-01-14')), 'What did I spend yesterday?', 'قديش صرفت مبارح'],
+  [getSpent(createRange('2027-01-08')), 'how much did I spend last friday', 'صرفت كام الجمعة اللي فاتت'],
+  [getSpent(createRange('2027-01-09', TODAY)), 'spending this week', 'كم صرفت هالأسبوع'],
+  [getSpent(createRange('2027-01-06', TODAY)), 'expenses over the last ten days', 'مصاريفي آخر عشرة أيام'],
+  [getSpent(createRange('2027-01-05', TODAY)), 'spending since 5 Jan', 'كم أنفقت منذ ٥ يناير؟'],
+  [
+    getSpent(createRange('2027-01-01', '2027-01-10')),
+    'what did i spend from 1 to 10 january',
+    'كم صرفت من 1 إلى 10 يناير',
+  ],
+  [getSpent(createRange('2026-12-01', '2026-12-31')), 'How much did I spend in December?', 'كم أنفقت في شهر ديسمبر'],
+  [getSpent(createRange('2026-11-01', '2026-11-30')), 'spending in november last year', 'قديش صرفت بتشرين الثاني'],
+  [getSpent(createRange('2026-01-01', '2026-12-31')), 'total spent in 2026', 'كم أنفقت في عام 2026'],
+  [getSpent(THIS_MONTH, { categoryId: 'food' }), 'how much did I blow on eating out', 'صرفت كام على الأكل الشهر ده'],
+  [getSpent(LAST_MONTH, { categoryId: 'transport' }), 'transport last month', 'قديش صرفت عالمواصلات الشهر الماضي'],
+  [getSpent(LAST_MONTH, { categoryId: 'bills' }), 'bills last month', 'كم دفعت فواتير الشهر اللي طاف'],
+  [
+    getSpent(createRange('2026-10-25', '2027-01-24'), { categoryId: 'groceries' }),
+    'How much on groceries in the last 3 months',
+    'كم صرفت على المقاضي آخر ثلاث شهور',
+  ],
+  [getSpent(THIS_MONTH, { walletId: WALLET_IDS.card }), 'what did I spend with my credit card', 'دفعت كام بالفيزا'],
+  [getSpent(undefined, { query: 'netflix' }), 'how much have I ever paid Netflix', 'كم دفعت لنتفليكس من البداية'],
+  [getMerchantSpent('lastMonth', 'Uber'), 'uber last month', 'دفعت كام لأوبر الشهر اللي فات'],
+  [
+    getMerchantSpent('quarter', 'Talabat'),
+    'spent at Talabat in the past three months',
+    'صرفت قد ايه في طلبات آخر 3 شهور',
+  ],
+  [getActivityTotals(LAST_MONTH).incomeMinor, 'how much did I earn last month', 'قبضت كام الشهر اللي فات'],
+  [getActivityTotals(THIS_MONTH, { categoryId: 'salary' }).incomeMinor, 'did I get my salary', 'كم راتبي هالشهر'],
+  [-getSpent(THIS_MONTH, { kind: 'refund' }), 'how much did I get back in refunds', 'كم استرددت هذا الشهر'],
+  [getInsights('lastMonth').cashFlow.netMinor, 'how much did I save last month', 'كم وفرت الشهر الماضي'],
+  [getInsights('thisMonth').story.at(-1)!.amountMinor, 'my biggest purchase', 'وش أكبر مصروف عندي'],
+  [getSpent(LAST_MONTH), 'where did my money go last month', 'وين راحت فلوسي الشهر اللي طاف'],
+  [Math.round(getSpent(LAST_MONTH) / 30), 'how much did i spend per day last month', 'متوسط صرفي اليومي الشهر الماضي'],
+  [Math.round(getSpent(createRange('2026-09-25', '2026-12-24')) / 3), 'average monthly spend', 'بصرف كام في الشهر'],
+  [Math.abs(budgets.target!.remainingMinor), 'am I over budget', 'فاضل كام من الميزانية'],
+  [
+    budgets.categories.find(({ categoryId }) => categoryId === 'groceries')!.remainingMinor,
+    'how much is left for groceries',
+    'كم باقي لي من ميزانية البقالة',
+  ],
+  [safeToSpend.amountMinor, 'how much can I spend today', 'كم يمكنني أن أنفق اليوم'],
+  [safeToSpend.unpaidBillsMinor, 'what bills are due this month', 'عليا فواتير ايه الشهر ده'],
+  [getBalance(WALLET_IDS.cash), 'how much cash do i have', 'معايا كام كاش'],
+  [getBalance(WALLET_IDS.mobile), "what's in vodafone cash", 'رصيدي كام في فودافون كاش'],
+  [getNetWorth(data, TEST_NOW).totalMinor, 'What’s my net worth?', 'كم صافي ثروتي'],
+  [subscriptions.monthlyMinor, 'what am I subscribed to', 'شو الاشتراكات اللي عندي'],
+  [subscriptions.yearlyMinor, 'subscriptions per year', 'كم تكلفني الاشتراكات سنويًا'],
+];
+
+test.each(FIGURES.flatMap(([figure, ...questions]) => questions.map((question) => [question, figure] as const)))(
+  '"%s" gives the figure of the screens',
+  (question, expectedMinor) => {
+    expect(expectedMinor).not.toBe(0);
+    expect(answerQuestion(question)?.amountMinor).toBe(expectedMinor);
+  },
+);
+
+test.each(['this month vs last month', 'Am I spending more than last month?', 'صرفت اكتر الشهر ده ولا الشهر اللي فات'])(
+  '"%s" gives the change in the Insights headline',
+  (question) => {
+    expect(answerQuestion(question)?.detailMinor).toBe(Math.abs(getInsights('thisMonth').comparison!.changeMinor));
+  },
+);
+
+test.each([
+  ['can I afford two thousand', 2_000_00],
+  ['can i afford a new phone for 15k', 15_000_00],
+  ['اقدر اشتري موبايل بخمس تلاف', 5_000_00],
+  ['ينفع اصرف ٥٠٠ جنيه النهارده', 500_00],
+  ['فيني اصرف 2026', 2_026_00],
+])('"%s" is read with its price', (question, amountMinor) => {
+  expect(readQuestion(data, question, TODAY)).toMatchObject({ query: { measure: 'affordability', amountMinor } });
+});
+
+test.each([
+  ['affordableToday', safeToSpend.amountMinor],
+  ['affordableThisMonth', safeToSpend.remainingMinor - safeToSpend.unpaidBillsMinor],
+  ['unaffordable', safeToSpend.remainingMinor - safeToSpend.unpaidBillsMinor + 1],
+])('a price at the boundary is %s', (outcome, amountMinor) => {
+  expect(answerQuestion(`can I afford ${(amountMinor / 100).toFixed(2)}`)?.outcome).toBe(outcome);
+});
+
+test.each([
+  '',
+  'how much did I spend except rent',
+  'how much did I spend on food and transport',
+  'how much did I spend next month',
+  'did I spend more than 2000',
+  'how much did I spend on it',
+  'how much did I spend on 🍕',
+  'how much did I spend at',
+  'how much at uber eats',
+  'how much did my wife spend',
+  'how much did I spend 2 weeks ago',
+  'spent until 10 jan',
+  'spending on 31 February',
+  'what did I pay for subscriptions last month',
+  'what was my balance last month',
+  'can I afford 500 next month',
+  'can I afford 500 a month',
+  'can I afford 500 yen',
+  'صرفت كام من غير الإيجار',
+  'ليه مصاريفي زادت',
+  'هصرف كام الشهر الجاي',
+  'كم أنفقت على الطعام والمواصلات',
+  'spending'.padEnd(MAX_QUESTION_LENGTH + 1, '?'),
+])('"%s" is not answered', (question) => {
+  expect(answerQuestion(question)).toBeUndefined();
+});
+
+test.each([englishMessages, arabicMessages].flatMap(({ suggestions }) => Object.values(suggestions)))(
+  'the suggestion "%s" is answered on an empty account',
+  (question) => {
+    expect(answerQuestion(question, buildTestData())).toBeDefined();
+  },
+);
