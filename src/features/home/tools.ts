@@ -3,7 +3,9 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import BookUser from 'lucide-react-native/icons/book-user';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Coins from 'lucide-react-native/icons/coins';
+import Compass from 'lucide-react-native/icons/compass';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -19,6 +21,7 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Shapes from 'lucide-react-native/icons/shapes';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import WalletCards from 'lucide-react-native/icons/wallet-cards';
 
 import type { PlainTranslationKey } from '../../i18n';
@@ -42,6 +45,7 @@ export interface Tool {
 
 /** The first seven are pinned to Home until usage or the user selects others. */
 export const TOOLS: readonly Tool[] = [
+  { id: 'insights', icon: ChartPie, tint: 'blue', label: 'insights.title', route: ['Insights'], group: 'explore' },
   { id: 'recurring', icon: Repeat, tint: 'purple', label: 'recurring.title', route: ['Recurring'], group: 'plan' },
   { id: 'circles', ...PLAN_ICONS.circle, label: 'circles.title', route: ['Circles'], group: 'plan' },
   { id: 'goals', ...PLAN_ICONS.goal, label: 'goals.title', route: ['Goals'], group: 'plan' },
@@ -153,4 +157,6 @@ export const TOOLS: readonly Tool[] = [
   },
   { id: 'export', icon: FileOutput, tint: 'rose', label: 'dataExport.title', route: ['Export'], group: 'manage' },
   { id: 'backup', icon: FileArchive, tint: 'blue', label: 'backup.title', route: ['Backup'], group: 'manage' },
+  { id: 'ask', icon: Sparkles, tint: 'purple', label: 'ask.title', route: ['Ask'], group: 'explore' },
+  { id: 'coach', icon: Compass, tint: 'green', label: 'insights.coach.title', route: ['Coach'], group: 'explore' },
 ];
