@@ -1,8 +1,13 @@
-import { calculateTotals, getLedgerAmount, getMovementKind, type CategoryAmount } from '../ledger';
-import { groupBy } from '../lists';
+import {
+  calculateTotals,
+  getLedgerAmount,
+  getMovementKind,
+  getTransactionEffect,
+  type CategoryAmount,
+} from '../ledger';
 import { getMerchantKey } from '../merchants';
 import type { AccountData, Transaction } from '../records';
-import { calculateFilteredTotals, type TransactionFilter } from '../transactions';
+import type { TransactionFilter } from '../transactions';
 
 /** `ratio` compares the amount with the largest one, from 0 to 1. */
 export type Ranked<Entry> = Entry & { ratio: number };
@@ -30,10 +35,6 @@ function rankByAmount<Entry extends { amountMinor: number }>(entries: readonly E
   return sorted.map((entry) => ({ ...entry, ratio: Math.max(0, entry.amountMinor) / largestMinor }));
 }
 
-export function listPayments(transactions: readonly Transaction[]): Transaction[] {
-  return transactions.filter((transaction) => getMovementKind(transaction) === 'spending');
-}
-
 /** A category whose refunds exceed its spending is kept, so that the ranking sums to the total. */
 export function rankCategories(spentByCategory: ReadonlyMap<string, number>): Ranked<CategoryAmount>[] {
   return rankByAmount([...spentByCategory].map(([categoryId, amountMinor]) => ({ categoryId, amountMinor })));
@@ -45,17 +46,22 @@ export function rankMerchants(
   transactions: readonly Transaction[],
   filter: TransactionFilter = {},
 ): Ranked<MerchantSpending>[] {
-  const groups = groupBy(transactions, ({ merchant = '' }) => getMerchantKey(merchant));
-  groups.delete('');
-  return rankByAmount(
-    [...groups].map(([merchantKey, group]) => ({
-      merchantKey,
-      name: group[0]?.merchant ?? merchantKey,
-      categoryId: group[0]?.categoryId ?? 'other',
-      amountMinor: calculateFilteredTotals(group, filter, data.ledger.currency).spentMinor,
-      paymentCount: listPayments(group).length,
-    })),
-  );
+  const merchants = new Map<string, MerchantSpending>();
+  for (const transaction of transactions) {
+    const { merchant: name = '', categoryId, walletId } = transaction;
+    const merchantKey = getMerchantKey(name);
+    if (merchantKey === '' || (filter.walletId !== undefined && walletId !== filter.walletId)) continue;
+
+    let amountMinor = 0;
+    for (const part of getTransactionEffect(transaction, data.ledger.currency).spending) {
+      if (filter.categoryId === undefined || part.categoryId === filter.categoryId) amountMinor += part.amountMinor;
+    }
+    const merchant = merchants.get(merchantKey) ?? { merchantKey, name, categoryId, amountMinor: 0, paymentCount: 0 };
+    merchant.amountMinor += amountMinor;
+    if (amountMinor > 0) merchant.paymentCount += 1;
+    merchants.set(merchantKey, merchant);
+  }
+  return rankByAmount([...merchants.values()]);
 }
 
 /** Returns up to `count` payments, largest first. With `categoryId`, each counts with its part in that category. */
@@ -67,12 +73,13 @@ export function listLargestExpenses(
 ): Expense[] {
   const { currency } = data.ledger;
   let largest: Expense[] = [];
-  for (const transaction of listPayments(transactions)) {
+  for (const transaction of transactions) {
     const amountMinor =
       categoryId === undefined
         ? getLedgerAmount(transaction, currency)
         : calculateTotals([transaction], currency).spentByCategory.get(categoryId);
     if (amountMinor === undefined || amountMinor <= (largest[count - 1]?.amountMinor ?? 0)) continue;
+    if (getMovementKind(transaction) !== 'spending') continue;
     largest = [...largest, { transaction, amountMinor }]
       .sort((first, second) => second.amountMinor - first.amountMinor)
       .slice(0, count);

@@ -1,14 +1,14 @@
 import { getSpentAmount } from '../budgets';
 import { shiftPeriod, type DateRange, type LocalDate } from '../calendar';
-import { getRangeTotals, getTransactionsInRange, type CategoryAmount, type Totals } from '../ledger';
+import { getRangeTotals, getTransactionsInRange, sumTotals, type CategoryAmount, type Totals } from '../ledger';
 import type { AccountData } from '../records';
 import { listLargestExpenses, rankCategories, rankMerchants, type MerchantSpending, type Ranked } from './rankings';
 import {
   getElapsedRange,
   getPreviousReportRange,
-  getRecentMonthsRange,
   getReportRange,
   hasHistoryFor,
+  MONTH_COUNTS,
   type ReportPeriod,
 } from './reportRange';
 import { buildStory, type StoryFact } from './story';
@@ -21,15 +21,6 @@ import {
   type CategoryChange,
   type CumulativePoint,
 } from './trends';
-
-const YEAR_MONTH_COUNT = 12;
-const CHART_MONTH_COUNTS: Record<ReportPeriod, number> = {
-  thisMonth: 6,
-  lastMonth: 6,
-  quarter: 3,
-  halfYear: 6,
-  year: 12,
-};
 
 /** The free part of Insights. Amounts are in the ledger's currency. */
 export interface Summary {
@@ -54,13 +45,18 @@ export interface Report {
   cashFlow: CashFlow;
   months: CashFlow[];
   merchants: Ranked<MerchantSpending>[];
-  fees: { amountMinor: number; yearMinor: number; yearRange: DateRange };
+  fees: { amountMinor: number; yearMinor: number };
   story: StoryFact[];
+}
+
+/** Summing month by month shares the cached totals with the charts. */
+function sumMonths(data: AccountData, { endDate }: DateRange, monthCount: number): Totals {
+  return sumTotals(listRecordedPeriods(data, endDate, monthCount).map((month) => getRangeTotals(data, month)));
 }
 
 export function getSummary(data: AccountData, period: ReportPeriod, today: LocalDate): Summary {
   const range = getReportRange(period, today, data.ledger.monthStartDay);
-  const totals = getRangeTotals(data, range);
+  const totals = sumMonths(data, range, MONTH_COUNTS[period]);
   return { period, range, totals, categories: rankCategories(totals.spentByCategory) };
 }
 
@@ -81,7 +77,6 @@ export function getReport(data: AccountData, summary: Summary, today: LocalDate)
   const cashFlow = getCashFlow(data, range);
   const merchants = rankMerchants(data, transactions);
   const [largestExpense] = listLargestExpenses(data, transactions, 1);
-  const yearRange = getRecentMonthsRange(today, data.ledger.monthStartDay, YEAR_MONTH_COUNT);
   const isOneMonth = period === 'thisMonth' || period === 'lastMonth';
 
   return {
@@ -93,14 +88,13 @@ export function getReport(data: AccountData, summary: Summary, today: LocalDate)
         }
       : undefined,
     cashFlow,
-    months: listRecordedPeriods(data, range.endDate, CHART_MONTH_COUNTS[period]).map((month) =>
-      getCashFlow(data, month),
+    months: listRecordedPeriods(data, range.endDate, isOneMonth ? MONTH_COUNTS.halfYear : MONTH_COUNTS[period]).map(
+      (month) => getCashFlow(data, month),
     ),
     merchants,
     fees: {
       amountMinor: getSpentAmount(totals, 'fees'),
-      yearMinor: getSpentAmount(getRangeTotals(data, yearRange), 'fees'),
-      yearRange,
+      yearMinor: getSpentAmount(getSummary(data, 'year', today).totals, 'fees'),
     },
     story: buildStory({ cashFlow, topCategory: categories[0], merchants, largestExpense }),
   };

@@ -5,7 +5,13 @@ import type { AccountData } from '../records';
 export const REPORT_PERIODS = ['thisMonth', 'lastMonth', 'quarter', 'halfYear', 'year'] as const;
 export type ReportPeriod = (typeof REPORT_PERIODS)[number];
 
-const MONTH_COUNTS: Record<ReportPeriod, number> = { thisMonth: 1, lastMonth: 1, quarter: 3, halfYear: 6, year: 12 };
+export const MONTH_COUNTS: Record<ReportPeriod, number> = {
+  thisMonth: 1,
+  lastMonth: 1,
+  quarter: 3,
+  halfYear: 6,
+  year: 12,
+};
 const MAX_UNRECORDED_DAY_COUNT = 7;
 
 /** Returns the latest `monthCount` budget periods, that of `date` included. */

@@ -64,21 +64,30 @@ export function getPartitionsInRange(
 
 /** Newest first. */
 export function getTransactionsInRange(data: Pick<AccountData, 'transactions'>, range: DateRange): Transaction[] {
-  return getPartitionsInRange(data, range).flatMap(({ records }) =>
-    records.filter(({ localDate }) => isDateInRange(localDate, range)),
+  const edgeMonths = [getMonth(range.startDate), getMonth(range.endDate)];
+  const months = getPartitionsInRange(data, range).map(({ month, records }) =>
+    edgeMonths.includes(month) ? records.filter(({ localDate }) => isDateInRange(localDate, range)) : records,
   );
+  return months.flat();
+}
+
+export function sumTotals(parts: readonly Totals[]): Totals {
+  const totals = createTotals();
+  for (const part of parts) {
+    part.spentByCategory.forEach((amountMinor, categoryId) => addSpending(totals, categoryId, amountMinor));
+    totals.incomeMinor += part.incomeMinor;
+    totals.missingRateCount += part.missingRateCount;
+  }
+  return totals;
 }
 
 export function getRangeTotals(data: LedgerTransactions, range: DateRange, scope: TotalsScope = 'all'): Totals {
-  const totals = createTotals();
-  for (const partition of getPartitionsInRange(data, range)) {
-    // Clipping the range to the month gives every range that covers the month the same cache key.
-    const startDate = getMonth(range.startDate) === partition.month ? range.startDate : `${partition.month}-01`;
-    const endDate = getMonth(range.endDate) === partition.month ? range.endDate : `${partition.month}-31`;
-    const monthTotals = getPartitionTotals(partition, data.ledger.currency, scope, startDate, endDate);
-    monthTotals.spentByCategory.forEach((amountMinor, categoryId) => addSpending(totals, categoryId, amountMinor));
-    totals.incomeMinor += monthTotals.incomeMinor;
-    totals.missingRateCount += monthTotals.missingRateCount;
-  }
-  return totals;
+  return sumTotals(
+    getPartitionsInRange(data, range).map((partition) => {
+      // Clipping the range to the month gives every range that covers the month the same cache key.
+      const startDate = getMonth(range.startDate) === partition.month ? range.startDate : `${partition.month}-01`;
+      const endDate = getMonth(range.endDate) === partition.month ? range.endDate : `${partition.month}-31`;
+      return getPartitionTotals(partition, data.ledger.currency, scope, startDate, endDate);
+    }),
+  );
 }

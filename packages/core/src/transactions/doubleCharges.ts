@@ -52,5 +52,16 @@ export function findDoubleCharge(data: TransactionData, duplicate: Transaction):
 
 /** Returns the pairs whose `duplicate` is in `range`, newest first. */
 export function listDoubleCharges(data: TransactionData, range: DateRange): DoubleCharge[] {
-  return getTransactionsInRange(data, range).flatMap((transaction) => findDoubleCharge(data, transaction) ?? []);
+  const candidates = getTransactionsInRange(data, {
+    ...range,
+    startDate: addDays(range.startDate, -LOOKBACK_DAY_COUNT),
+  });
+  const candidatesByAmount = groupBy(candidates, ({ amountMinor }) => amountMinor);
+  // The oldest transaction of each amount repeats nothing, which spares most of the searches.
+  return candidates
+    .filter(
+      (candidate) =>
+        candidate.localDate >= range.startDate && candidatesByAmount.get(candidate.amountMinor)?.at(-1) !== candidate,
+    )
+    .flatMap((candidate) => findDoubleCharge(data, candidate) ?? []);
 }
