@@ -113,6 +113,22 @@ test.each(['this month vs last month', 'Am I spending more than last month?', '�
 );
 
 test.each([
+  ['ما أكثر فئة أنفقت عليها', { measure: 'categories' }],
+  ['مين اكتر محل بدفعله', { measure: 'merchants' }],
+  ['كم مرة طلبت من طلبات', { measure: 'paymentCount' }],
+  ['when did I last pay netflix', { measure: 'lastPayment' }],
+  ['how much did uber pay me', { measure: 'income' }],
+  ['how much do I owe on my credit card', { measure: 'balance', walletId: WALLET_IDS.card }],
+  ['في فواتير بكرة', { measure: 'bills', range: createRange('2027-01-16') }],
+  ['how much did I spend on the 5th', { range: createRange('2027-01-05') }],
+  ['صرفت كام جنيه امبارح', { range: createRange('2027-01-14') }],
+  ['مصاريف شهر 12', { range: createRange('2026-12-01', '2026-12-31') }],
+  ['كم أنفقت خلال الأشهر الثلاثة الماضية', { range: createRange('2026-10-25', '2027-01-24') }],
+])('"%s" is read as %j', (question, query) => {
+  expect(readQuestion(data, question, TODAY)).toMatchObject({ query });
+});
+
+test.each([
   ['can I afford two thousand', 2_000_00],
   ['can i afford a new phone for 15k', 15_000_00],
   ['اقدر اشتري موبايل بخمس تلاف', 5_000_00],

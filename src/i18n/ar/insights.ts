@@ -55,7 +55,7 @@ export const insights: ArabicMessages<typeof english> = {
     },
     titles: {
       doubleCharge: 'خُصم {{amount}} مرتين لدى {{merchant}}',
-      possibleRefund: 'هل {{amount}} من {{merchant}} استرداد؟',
+      possibleRefund: 'أهو استرداد؟ {{amount}} من {{merchant}}',
       refund: 'استرددت {{amount}} من {{merchant}}',
       priceRise: 'ارتفع سعر {{merchant}} إلى {{amount}}',
       unusualCharge: 'مبلغ غير معتاد: {{amount}} لدى {{merchant}}',

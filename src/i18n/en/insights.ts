@@ -44,7 +44,7 @@ export const insights = {
     hoursApart: { one: '1 hour apart', other: '{{count}} hours apart' },
     titles: {
       doubleCharge: '{{merchant}} charged {{amount}} twice',
-      possibleRefund: 'Is {{amount}} from {{merchant}} a refund?',
+      possibleRefund: 'A refund? {{amount}} from {{merchant}}',
       refund: '{{merchant}} refunded {{amount}}',
       priceRise: '{{merchant}} went up to {{amount}}',
       unusualCharge: '{{amount}} at {{merchant}} is unusual',
@@ -135,7 +135,7 @@ export const insights = {
       },
       waitingCaptures: {
         title: 'Review your bank texts',
-        message: '{{number}} waiting. Your totals don’t include them until you do.',
+        message: 'You have {{number}} waiting, not yet counted in your totals.',
         action: 'Review now',
       },
       missingRates: {

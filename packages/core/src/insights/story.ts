@@ -26,7 +26,7 @@ export function buildStory({ cashFlow, topCategory, merchants, largestExpense }:
   const [merchant] = [...merchants].sort((first, second) => second.paymentCount - first.paymentCount);
   const facts: StoryFact[] = [];
 
-  if (incomeMinor > 0) {
+  if (incomeMinor > 0 && netMinor !== 0) {
     const amountMinor = Math.abs(netMinor);
     const kind = netMinor < 0 ? 'deficit' : 'surplus';
     facts.push({ kind, amountMinor, incomeMinor, ratio: amountMinor / incomeMinor, filter: { range } });

@@ -20,12 +20,18 @@ interface Message {
 export function AskScreen(): ReactNode {
   const { t } = useTranslation();
   const scrollView = useRef<ScrollView>(null);
+  const lastMessageOffset = useRef(0);
   const [messages, setMessages] = useState<Message[]>([]);
   const lastMessage = messages.at(-1);
 
   function addQuestion(question: string): void {
     Keyboard.dismiss();
     setMessages((current) => [...current, { id: (current.at(-1)?.id ?? 0) + 1, question }].slice(-MAX_MESSAGE_COUNT));
+  }
+
+  /** Runs on the message's layout and on the content's, because they arrive in either order. */
+  function revealLastMessage(): void {
+    scrollView.current?.scrollTo({ y: lastMessageOffset.current, animated: false });
   }
 
   return (
@@ -48,6 +54,7 @@ export function AskScreen(): ReactNode {
       {lastMessage ? (
         <ScrollView
           ref={scrollView}
+          onContentSizeChange={revealLastMessage}
           keyboardShouldPersistTaps="handled"
           className="-mx-gutter"
           contentContainerClassName="gap-5 px-gutter"
@@ -56,7 +63,9 @@ export function AskScreen(): ReactNode {
             <View
               key={id}
               onLayout={({ nativeEvent }) => {
-                if (id === lastMessage.id) scrollView.current?.scrollTo({ y: nativeEvent.layout.y });
+                if (id !== lastMessage.id) return;
+                lastMessageOffset.current = nativeEvent.layout.y;
+                revealLastMessage();
               }}
             >
               <Exchange question={question} onAsk={addQuestion} />

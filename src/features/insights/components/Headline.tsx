@@ -29,6 +29,8 @@ function SpendingChart({ summary, report, sentence }: Required<HeadlineProps> & 
     );
 
   const previousValues = curves.previous.map(({ spentMinor }) => spentMinor);
+  // The end label is drawn under the marker, where it would cross a lower curve.
+  const isAbovePrevious = (report.comparison?.changeMinor ?? 0) > 0;
   return (
     <LineChart
       accessibilityLabel={sentence}
@@ -43,7 +45,7 @@ function SpendingChart({ summary, report, sentence }: Required<HeadlineProps> & 
       positionCount={countDaysInRange(range)}
       axisLabels={[formatDate(range.startDate, 'short'), formatDate(range.endDate, 'short')]}
       height={124}
-      hasEndLabel
+      hasEndLabel={!isAbovePrevious}
     />
   );
 }

@@ -7,7 +7,7 @@ import type { Period } from './term';
 
 const MONDAY = 1;
 const WEEK_DAY_COUNT = 7;
-const YEAR_MONTH_COUNT = 12;
+export const YEAR_MONTH_COUNT = 12;
 
 export interface QuestionContext {
   data: AccountData;

@@ -7,6 +7,7 @@ import {
   getMonthPeriod,
   getRecentPeriod,
   getUnitPeriod,
+  YEAR_MONTH_COUNT,
   type QuestionContext,
 } from './periodRanges';
 import type { Period, Term } from './term';
@@ -47,6 +48,11 @@ function resolveDaySpan({ count, periods: [end] }: PatternValues): Period | unde
   return createSpan(addMonths(end.range.endDate, 0, count), end.range.endDate);
 }
 
+/** "شهر 12". */
+function resolveMonthNumber({ unit, count, today }: PatternValues): Period | undefined {
+  return unit === 'month' && count >= 1 && count <= YEAR_MONTH_COUNT ? getMonthPeriod(today, count) : undefined;
+}
+
 /** "March last year". */
 function resolveMonthOfYear({ periods: [month, year] }: PatternValues): Period | undefined {
   if (month?.length?.unit !== 'month' || year?.length?.unit !== 'year') return undefined;
@@ -62,6 +68,8 @@ const SIMPLE_PATTERNS: readonly Pattern[] = [
       'past number unit',
       'recent number unit',
       'number unit past',
+      'unit number past',
+      'unit number recent',
       'number unit recent',
       'recent dual',
       'past dual',
@@ -87,7 +95,9 @@ const SIMPLE_PATTERNS: readonly Pattern[] = [
   ],
   [['past month', 'unit month past', 'month past'], ({ today, month }) => getMonthPeriod(addMonths(today, -1), month)],
   [['unit month', 'this month', 'month'], ({ today, month }) => getMonthPeriod(today, month)],
+  [['tomorrow'], (values) => getUnitPeriod(values, 'day', 1)],
   [['allTime'], ({ data, today }) => createSpan(findFirstTransactionDate(data) ?? today, today)],
+  [['unit number'], resolveMonthNumber],
   [['unit date', 'date'], ({ date, unit }) => (unit === 'day' ? createPeriod(date, 'day') : undefined)],
 ];
 

@@ -44,7 +44,8 @@ function createQuestionLexicon(data: AccountData): Lexicon {
   const quickAddLexicon = createLexicon(data.wallets, data.ledger.currency);
   return (phraseKey) => {
     const stemMeanings = listStems(phraseKey).map(quickAddLexicon);
-    const meaning = quickAddLexicon(phraseKey) ?? stemMeanings.find((stem) => stem?.role === 'month');
+    const meaning =
+      quickAddLexicon(phraseKey) ?? stemMeanings.find((stem) => stem?.role === 'month' || stem?.role === 'numberWord');
     // Quick Add reads "two weeks ago" as one day, which a question seldom means.
     const countsWeeks =
       (meaning?.role === 'period' || meaning?.role === 'relativeDay') && (meaning.value ?? 0) >= WEEK_DAY_COUNT;
@@ -84,6 +85,8 @@ function getTokenMeaning(data: AccountData, token: Token, today: LocalDate): Ter
     return { kind: 'number', value: readCount(token, Infinity), amountMinor: readLedgerAmount(data, token, today) };
   }
   if (token.role === 'wallet') return getWalletMeaning(data, token);
+  // "كام جنيه" asks how much, whereas the English "how many" would be read as a count.
+  if (token.currencies?.includes(data.ledger.currency) && !/[a-z]/.test(token.text)) return { kind: 'filler' };
   return findPhraseMeaning(data, token.text) ?? { kind: 'unknown' };
 }
 

@@ -7,11 +7,13 @@ export const CUE_PHRASES = {
     went on, goes on, use, used
     أنفقت, أنفق, أنفقته, أنفقنا, إنفاق, إنفاقي, إنفاقه, نفقات, نفقاتي, دفعت, دفعته, دفعنا, أدفع, مدفوعات, مدفوعاتي, اشتريت, أشتري, شراء
     تكلفة, كلفني, كلفتني, تكلفني, يكلفني, مصروفات, مصروفاتي, طلبت
-    صرفت, صرفته, صرفتها, صرفنا, صرف, صرفي, أصرف, أصرفه, بصرف, باصرف, بنصرف, صارف, مصاريف, مصاريفي, مصروفي, بدفع, بتكلفني, بيكلفني, أجيب`,
-  item: `expense, expenses, purchase, purchases, transaction, transactions, charges, thing, things
+    صرفت, صرفته, صرفتها, صرفنا, صرف, صرفي, أصرف, أصرفه, بصرف, باصرف, بنصرف, صارف, مصاريف, مصاريفي, مصروفي, بدفع, بتكلفني, بيكلفني, أجيب
+    اشتريته, اشتريتها, شريت, دفعتها, بدفعله, دفعتله, صرفيتي, صرفياتي`,
+  item: `expense, expenses, purchase, purchases, transaction, transactions, charges, thing, things, rides
     مصروف, عملية, عمليات, معاملة, معاملات, دفعة, مشترياتي
     حاجة, حاجات, شي, شيء, إشي`,
   income: `income, earn, earned, earning, earnings, make, made, receive, received, came in, come in, money in, get paid, got paid
+    pay me, paid me
     دخل, دخلي, كسبت, أكسب, استلمت, إيرادات, إيراداتي
     قبضت, بقبض, بكسب, دخلي فلوس, دخللي, دخلني, جالي, جاني, إجاني, وصلني, نزل لي`,
   net: `save, saved, saving, keep, kept, cash flow, cashflow
@@ -34,13 +36,14 @@ export const CUE_PHRASES = {
     go up, gone up, going up, go down, gone down, increase, increased, decrease, decreased, change, changed
     قارن, مقارنة, مقابل, أقل, أقل من, أكثر من, أم, أو, فرق, زاد, زادت, قل, قلت
     أكتر من, ولا, قارنلي`,
-  balance: `balance, balances, رصيد, رصيدي, رصيدي الحالي, الرصيد الحالي, أرصدة, أرصدتي`,
-  have: `do i have, i have, have i got, do we have, is in, what's in, is on, لدي, أملك, عندي, معي, معايا, فيه, فيها`,
+  balance: `balance, balances, owe on, رصيد, رصيدي, رصيدي الحالي, الرصيد الحالي, أرصدة, أرصدتي`,
+  have: `do i have, i have, have i got, do we have, is in, what's in, is on, لدي, أملك, عندي, معي, معايا, فيها`,
   netWorth: `net worth, networth, am i worth, صافي الثروة, صافي ثروتي, ثروتي`,
-  budget: `budget, budgets, limit, target, over budget, within budget, on budget, on track, overspending
+  budget: `budget, budgets, limit, target, over budget, within budget, on budget, on track, overspending, how am i doing
     ميزانية, ميزانيتي, حد, تجاوزت, عديت, تعديت, بادجت`,
   remaining: `left, remaining, remains, remain, متبقي, تبقى, بقي, باقي, فاضل, فاضلي, باقيلي, ضايل, ضل, ظل`,
   can: `can i, can we, could i, may i, afford, afford to, afford a new, buy a new, safe, safe to, safely, ok to, okay to, enough
+    is it ok to, is it okay to, is it safe to
     أستطيع, يمكنني, بإمكاني, أتحمل, تحمل, متاح, آمن, تسمح, يكفي
     أقدر, بقدر, فيني, ينفع, يمديني, ممكن`,
   bills: `bill, bills, فواتير, فواتيري, فاتورة`,

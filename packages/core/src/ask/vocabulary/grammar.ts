@@ -8,7 +8,7 @@ export const GRAMMAR_PHRASES = {
     so far, still, now, right now, currently, money, amount, show, tell, give, list, please, can you, could you, hi, hey, safi
     during, using, via, account, accounts, wallet, wallets, out of
     كم, ما, ماذا, هو, هي, هل, أي, في, على, عن, مع, ب, ل, لي, أن, أنا, التي, الذي, كان, كانت, يبلغ, بلغ, بلغت, إجمالي, مجموع, مبلغ, مبالغ
-    قيمة, مال, مالي, أموالي, نقودي, الآن, حاليا, حتى الآن, اعرض, أظهر, أخبرني, أريد, أعرف, من فضلك, لو سمحت, حسب, حساب, حساباتي, جميع, عليها, عليه
+    قيمة, مال, مالي, أموالي, نقودي, الآن, حاليا, حتى الآن, حتى اليوم, خلال, اعرض, أظهر, أخبرني, أريد, أعرف, من فضلك, لو سمحت, حسب, حساب, حساباتي, جميع, عليها, عليه
     كام, بكام, قد إيه, أد إيه, إيه, اللي, فلوس, فلوسي, لسه, دلوقتي, لحد دلوقتي, وريني, قولي, عايز, عايزة, بتاعي, بتاعتي, ليا, ف, ع
     بكم, وش, إيش, شنو, شكثر, جم, الحين, للحين, أبي, أبغى, حقي, عطني
     قديش, أديش, شقد, شو, هلأ, هلق, لهلق, مصاري, مصرياتي, بدي, فرجيني, عم`,
@@ -16,13 +16,15 @@ export const GRAMMAR_PHRASES = {
   merchantMarker: `at, عند`,
   /** These change the question in a way that a query cannot express. */
   unsupported: `not, no, never, except, excluding, without, besides, but, why, will, if, before, after, over, under, above, below, it, that, them
+    st, nd, rd, th
     لا, لم, لن, ليس, غير, بدون, دون, عدا, باستثناء, إلا, لماذا, لو, إذا, بعد, مش, مو, ليه, ليش`,
   this: `this, current, هذا, هذه, حالي, حالية, جاري, ده, دا, دي, هذي, هاد, هاي, هيدا, هال`,
   past: `last, previous, ماضي, ماضية, سابق, سابقة, فائت, اللي فات, اللي فاتت, اللي فاتوا, فايت, فايتة, اللي طاف, اللي راح, اللي قبله, ماضيين`,
-  recent: `past, the last, over the last, over the past, آخر, أخير, أخيرة, خلال آخر`,
+  recent: `past, the last, over the last, over the past, آخر, أخير, أخيرة`,
   next: `next, coming, قادم, قادمة, مقبل, مقبلة, جاي, جاية, اللي جاي`,
   since: `since, from, between, منذ, من, بين`,
   until: `to, until, till, through, إلى, حتى, لحد, لغاية`,
+  tomorrow: `tomorrow, غدا, بكرة, بكرا, باكر, باجر`,
   allTime: `ever, all time, على الإطلاق, منذ البداية, من البداية, من الأول`,
 } satisfies Record<string, TermList>;
 
@@ -37,19 +39,19 @@ export const UNIT_PHRASES: Record<TimeUnit, Record<'unit' | 'rate' | 'dual' | 'c
     current: `this day`,
   },
   week: {
-    unit: `week, weeks, أسبوع, أسابيع, خلال الأسبوع`,
+    unit: `week, weeks, أسبوع, أسابيع`,
     rate: `a week, per week, each week, every week, weekly, أسبوعيا, أسبوعي, أسبوعية, في الأسبوع, بالأسبوع, كل أسبوع`,
     dual: `fortnight, أسبوعين`,
     current: `هالأسبوع, من أول الأسبوع, من بداية الأسبوع, منذ بداية الأسبوع`,
   },
   month: {
-    unit: `month, months, month's, شهر, شهرا, أشهر, شهور, خلال الشهر, خلال شهر`,
+    unit: `month, months, month's, شهر, شهرا, أشهر, شهور`,
     rate: `a month, per month, each month, every month, monthly, شهريا, شهري, شهرية, في الشهر, بالشهر, كل شهر`,
     dual: `شهرين`,
     current: `month to date, هالشهر, من أول الشهر, من بداية الشهر, منذ بداية الشهر, لآخر الشهر`,
   },
   year: {
-    unit: `year, years, سنة, سنوات, سنين, عام, أعوام, خلال السنة, خلال العام`,
+    unit: `year, years, سنة, سنوات, سنين, عام, أعوام`,
     rate: `a year, per year, each year, every year, yearly, annually, annual, سنويا, سنوي, سنوية, في السنة, بالسنة, كل سنة`,
     dual: `سنتين, عامين`,
     current: `year to date, ytd, هالسنة, السنادي, من أول السنة, من بداية السنة, منذ بداية السنة, منذ بداية العام`,
