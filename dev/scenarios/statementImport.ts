@@ -20,7 +20,6 @@ const FAULTY_STATEMENT = `Date,Description,Amount,Currency,Balance
 2026-11-07,BAKERY,12..5,EGP,4703.15
 2026-11-09,SALE OF APARTMENT,12500000.00,EGP,12504000.00`;
 
-const LONG_STATEMENT = `Date,Description,Amount\n${'2026-03-14,BAKERY,-12.50\n'.repeat(50_000)}`;
 const ENCRYPTED_PDF = readFileSync('packages/core/src/statements/fixtures/encrypted.pdf');
 
 function buildScenario(
@@ -50,7 +49,12 @@ export const scenarios: Scenario[] = [
     route: 'Import',
     steps: (driver) => chooseStatement(driver, 'CIB statement January.csv', STATEMENT),
   },
-  buildScenario('progress', LONG_STATEMENT),
+  {
+    ...buildScenario('progress', STATEMENT),
+    prepare: () => {
+      window.safi.services.files.readBytes = () => new Promise(() => {});
+    },
+  },
   buildScenario('preview', STATEMENT, waitForPreview),
   buildScenario('mapping', STATEMENT, ({ press, t }) => press(t('statementImport.mapping.title'))),
   {

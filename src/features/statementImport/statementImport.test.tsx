@@ -4,6 +4,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { flushUpdates } from '../../../test/components/flushUpdates';
 import { renderApp } from '../../../test/components/renderApp';
 
+// The React Native presets cannot run `import()`, so these tests read every file as UTF-8 CSV.
+jest.mock('../../../packages/core/src/statements/reading/readStatementFile', () => {
+  const { readCsv } = jest.requireActual('../../../packages/core/src/statements/reading/readCsv');
+  return { readStatementFile: async (bytes: Uint8Array) => [await readCsv(Buffer.from(bytes).toString())] };
+});
+
 const STATEMENT = 'Date,Description,Amount\n2027-01-13,BAKERY,-12.50\n2027-01-13,BAKERY,-12.50\n2027-01-15,UBER,-85.00';
 const AMBIGUOUS_STATEMENT = 'Date,Description,Amount\n03/04/2026,BAKERY,-12.50';
 
@@ -26,7 +32,7 @@ async function openImport(records: TestRecords = {}) {
 
   async function sendRows(total: number) {
     await press(app.t('statementImport.preview.send', { total }));
-    await screen.findByText(app.t('statementImport.preview.sent', { count: total }));
+    await screen.findByText(app.t('statementImport.preview.sent', { count: total, total }));
     await app.navigate('Import');
   }
 

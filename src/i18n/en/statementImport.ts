@@ -4,7 +4,7 @@ export const statementImport = {
   settingsHint: 'CSV, Excel or PDF from your bank',
   chooseFile: 'Choose a file',
   chooseAnotherFile: 'Choose another file',
-  rowCount: { one: '1 row', other: '{{count}} rows' },
+  rowCount: { one: '1 row', other: '{{total}} rows' },
   fromFile: 'From your file',
   allWallets: 'All of them',
   debitHint: 'A purchase, a fee or a withdrawal',
@@ -96,7 +96,7 @@ export const statementImport = {
   },
   preview: {
     title: 'Preview',
-    transactionCount: { one: '1 transaction', other: '{{count}} transactions' },
+    transactionCount: { one: '1 transaction', other: '{{total}} transactions' },
     balanceMatches: 'Adds up to the statement’s balance',
     balanceDiffers: 'The balance doesn’t add up',
     balanceDiffersHint:
@@ -104,7 +104,7 @@ export const statementImport = {
     unreadable: 'Rows that couldn’t be read and are left out: {{total}}',
     show: 'Show',
     foreign: 'Rows in another currency: {{total}}',
-    foreignHint: 'They are left out, as this wallet holds {{currency}}.',
+    foreignHint: 'They are left out. This wallet’s currency is the {{currency}}.',
     changeWallet: 'Change wallet',
     swap: 'Swap money in and out',
     nothingNew: 'Nothing new: these transactions are already in Safi.',
@@ -113,7 +113,7 @@ export const statementImport = {
     knownRows: 'Already in Safi {{total}}',
     skippedRows: 'Skipped {{total}}',
     send: 'Send {{total}} to Review',
-    sent: { one: '1 row is ready to review', other: '{{count}} rows are ready to review' },
+    sent: { one: '1 row is ready to review', other: '{{total}} rows are ready to review' },
   },
   statuses: { possibleDuplicate: 'Possible duplicate', imported: 'Imported before', matched: 'Already recorded' },
   skipReasons: {

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { IconButton, ListRow } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { usePersonalAccountData } from '../../../storage';
+import { formatCount } from '../formatCount';
 import { useImportActions } from '../hooks/useImportActions';
 
 export function PastImportRow({ pastImport }: { pastImport: PastImport }): ReactNode {
@@ -25,8 +26,8 @@ export function PastImportRow({ pastImport }: { pastImport: PastImport }): React
       title={formatDateRange(range)}
       subtitle={formatDetails(
         wallet?.name,
-        t('statementImport.rowCount', { count: rowCount }),
-        isWaiting ? t('statementImport.history.waiting', { total: waitingCount }) : undefined,
+        t('statementImport.rowCount', { count: rowCount, total: formatCount(rowCount) }),
+        isWaiting ? t('statementImport.history.waiting', { total: formatCount(waitingCount) }) : undefined,
       )}
       control={
         <IconButton

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { Button, EmptyState } from '../../../components';
 import { useTranslation } from '../../../i18n';
+import { formatCount } from '../formatCount';
 import { useImportActions } from '../hooks/useImportActions';
 import { StageScreen, type StageProps } from './StageScreen';
 
@@ -14,7 +15,7 @@ interface RefusalStageProps extends StageProps {
 export function RefusalStage({ reason, ...stage }: RefusalStageProps): ReactNode {
   const { t } = useTranslation();
   const { pickFile } = useImportActions();
-  const limits = { megabytes: MAX_STATEMENT_MEGABYTES, rows: MAX_STATEMENT_ROW_COUNT.toLocaleString('en') };
+  const limits = { megabytes: MAX_STATEMENT_MEGABYTES, rows: formatCount(MAX_STATEMENT_ROW_COUNT) };
   return (
     <StageScreen {...stage} footer={<Button label={t('statementImport.chooseAnotherFile')} onPress={pickFile} />}>
       <EmptyState

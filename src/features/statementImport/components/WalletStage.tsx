@@ -19,7 +19,10 @@ export function WalletStage({ file }: { file: LocalFile }): ReactNode {
   const data = usePersonalAccountData();
   // The wallet form writes to the active ledger, and a statement needs a personal wallet.
   const canAddWallet = useAccountData().ledger.id === data.ledger.id;
-  const wallets = listPaymentWallets(data);
+  // Cash rarely has a statement, so it comes last.
+  const wallets = listPaymentWallets(data).sort(
+    (first, second) => Number(first.type === 'cash') - Number(second.type === 'cash'),
+  );
   const options = useWalletOptions(wallets);
   const [walletId, setWalletId] = useState<string>();
   const wallet = wallets.find(({ id }) => id === walletId);

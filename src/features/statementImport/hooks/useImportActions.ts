@@ -6,6 +6,7 @@ import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useServices } from '../../../services/services';
 import { useRecordStore } from '../../../storage';
+import { formatCount } from '../formatCount';
 import type { ReadyResult } from '../services/createPreviewLoader';
 import { yieldToEventLoop } from '../services/createProgressListener';
 import { addLayout, rememberedLayouts } from '../services/rememberedLayouts';
@@ -50,7 +51,10 @@ export function useImportActions(): ImportActions {
     closeFile();
     navigation.navigate('ReviewInbox');
     showToast({
-      message: t('statementImport.preview.sent', { count: preview.newRows.length }),
+      message: t('statementImport.preview.sent', {
+        count: preview.newRows.length,
+        total: formatCount(preview.newRows.length),
+      }),
       onUndo: () => undoImport(preview.plan.importId),
     });
   }

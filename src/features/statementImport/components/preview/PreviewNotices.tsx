@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
+import { formatCount } from '../../formatCount';
 
 interface PreviewNoticesProps {
   preview: ImportPreview;
@@ -39,7 +40,7 @@ export function PreviewNotices({ preview, onShowSkipped, onChangeWallet }: Previ
         <Notice
           tint="amber"
           icon={TriangleAlert}
-          message={t('statementImport.preview.unreadable', { total: unreadableCount })}
+          message={t('statementImport.preview.unreadable', { total: formatCount(unreadableCount) })}
           action={{ label: t('statementImport.preview.show'), onPress: onShowSkipped }}
         />
       )}
@@ -47,7 +48,7 @@ export function PreviewNotices({ preview, onShowSkipped, onChangeWallet }: Previ
         <Notice
           tint="amber"
           icon={Coins}
-          title={t('statementImport.preview.foreign', { total: foreignCount })}
+          title={t('statementImport.preview.foreign', { total: formatCount(foreignCount) })}
           message={t('statementImport.preview.foreignHint', {
             currency: getCurrencyName(target.wallet.currency, language),
           })}

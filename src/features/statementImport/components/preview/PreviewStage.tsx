@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { Button, Chip, ChipRow, ListCardItem, Notice, Screen, ScreenList } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
+import { formatCount } from '../../formatCount';
 import { useImportActions } from '../../hooks/useImportActions';
 import type { ReadyResult } from '../../services/createPreviewLoader';
 import { MappingSheet } from './MappingSheet';
@@ -54,7 +55,7 @@ export function PreviewStage({ result, onChangeSettings, onBack }: PreviewStageP
         {groups.map((group) => (
           <Chip
             key={group}
-            label={t(`statementImport.preview.${group}`, { total: preview[group].length })}
+            label={t(`statementImport.preview.${group}`, { total: formatCount(preview[group].length) })}
             isSelected={group === selectedGroup}
             onPress={() => setSelectedGroup(group)}
           />
@@ -75,7 +76,7 @@ export function PreviewStage({ result, onChangeSettings, onBack }: PreviewStageP
         newRows.length > 0 ? (
           <Button
             icon={Inbox}
-            label={t('statementImport.preview.send', { total: newRows.length })}
+            label={t('statementImport.preview.send', { total: formatCount(newRows.length) })}
             onPress={() => commitImport(result)}
           />
         ) : (

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { GradientCard, Icon, MoneyText, StatTile, Text } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
+import { formatCount } from '../../formatCount';
 
 export function PreviewSummary({ preview }: { preview: ImportPreview }): ReactNode {
   const { t } = useTranslation();
@@ -17,10 +18,13 @@ export function PreviewSummary({ preview }: { preview: ImportPreview }): ReactNo
     <>
       <GradientCard>
         <Text variant="callout" color="onPrimary">
-          {formatDetails(name, formatDateRange(range))}
+          {formatDetails(name, currency)}
         </Text>
         <Text variant="title" color="onPrimary">
-          {t('statementImport.preview.transactionCount', { count: rows.length })}
+          {t('statementImport.preview.transactionCount', { count: rows.length, total: formatCount(rows.length) })}
+        </Text>
+        <Text variant="callout" color="onPrimary">
+          {formatDateRange(range)}
         </Text>
         {balanceCheck.status === 'matches' && (
           <View className="mt-3 flex-row items-center gap-1.5">
