@@ -7,12 +7,7 @@ import { buildTestPdf, layOutTestRows } from '../../packages/core/src/testing/te
 import { createAccount, openPhone, waitUntil } from '../browser';
 
 const DATE = getLocalDate(Date.now() - 5 * DAY_MS, TEST_TIME_ZONE);
-const ROWS = [
-  'Date|Description|Amount',
-  `${DATE}|CARREFOUR|-412.50`,
-  `${DATE}|UBER|-85.00`,
-  `${DATE}|QX TRADING|-60.00`,
-];
+const ROWS = ['Date|Description|Amount', `${DATE}|CARREFOUR|-412.50`, `${DATE}|UBER|-85.00`, `${DATE}|TALABAT|-60.00`];
 
 async function openPreview(
   fileName: string,
@@ -30,6 +25,7 @@ test('three CSV rows become three pending captures, and "Add all that look right
   const similarEntry = buildTestTransaction({
     amountMinor: 60_00,
     merchant: 'Pharmacy',
+    categoryId: 'health',
     localDate: addDays(DATE, -1),
     occurredAt: Date.now() - 6 * DAY_MS,
   });
@@ -44,7 +40,7 @@ test('three CSV rows become three pending captures, and "Add all that look right
   await waitUntil(async () =>
     expect(await readStates()).toEqual([
       ['CARREFOUR', 'pending', true],
-      ['QX TRADING', 'pending', false],
+      ['TALABAT', 'pending', false],
       ['UBER', 'pending', true],
     ]),
   );
@@ -54,7 +50,7 @@ test('three CSV rows become three pending captures, and "Add all that look right
   await waitUntil(async () =>
     expect(await readStates()).toEqual([
       ['CARREFOUR', 'posted', true],
-      ['QX TRADING', 'pending', false],
+      ['TALABAT', 'pending', false],
       ['UBER', 'posted', true],
     ]),
   );

@@ -1,6 +1,6 @@
 import { isBlankAmount, parseAmountCell } from '../../cells/amountCell';
 import { parseDateColumnCell } from '../../cells/dateCell';
-import { isBalanceLabel, isSummaryLabel } from '../../cells/labels';
+import { isSummaryLabel } from '../../cells/labels';
 import { isAmountRole } from '../../settings';
 import { joinCells } from '../../statement';
 import { parseHeader } from '../../table/rowKinds';
