@@ -72,6 +72,12 @@ describe('fields', () => {
     expect(parseTransaction('شراء بمبلغ 50', 'AlRajhiBank').parsed.currency).toBe('SAR');
   });
 
+  test('takes no missing currency from an advertisement', () => {
+    const { parsed } = parseTransaction('Account 4410 was charged the amount of 50. Win up to USD 900');
+
+    expect(parsed.currency).toBe('AED');
+  });
+
   test.each([
     ['AED 50 was spent at FREE ZONE CAFE on 05/12', 'Free Zone Cafe'],
     ['Paid AED 50 at Sea View Hotel with card 4410', 'Sea View Hotel'],
@@ -94,6 +100,9 @@ describe('confidence', () => {
     ['an unknown currency', 'Card 4410 was charged the amount of 50 zorkmids at Willow'],
     ['a multiplier', 'Card 4410 was charged AED 5K at Willow'],
     ['an unclear direction', 'Transfer of AED 50, account 4410'],
+    ['a reason that may be a decline', 'Purchase\nCard: 4410\nAmount: AED 50\nAt: Willow\nReason: dormant'],
+    ['unfamiliar wording', 'Purchase of AED 50 at Willow on card 4410 fell outside agreed usage rules'],
+    ['a refund word in the name', 'Card 4410 was charged AED 50 at WILLOW TAX REFUND on 05/12'],
     ["nothing that marks a bank's text", 'Sent you AED 50'],
   ])('stays below it with %s', (_name, text) => {
     expect(parseTransaction(text).confidence).toBeLessThan(0.85);

@@ -3,3 +3,21 @@ export function createLazyGetter<Value extends object>(create: () => Value): () 
   let value: Value | undefined;
   return () => (value ??= create());
 }
+
+const MAX_CACHE_SIZE = 5000;
+
+/** Returns `compute` with a cache of its results, which is cleared when it holds `MAX_CACHE_SIZE` entries. */
+export function memoizeByText<Value extends object | string>(
+  compute: (text: string) => Value,
+): (text: string) => Value {
+  const valueByText = new Map<string, Value>();
+  return (text) => {
+    let value = valueByText.get(text);
+    if (value === undefined) {
+      value = compute(text);
+      if (valueByText.size >= MAX_CACHE_SIZE) valueByText.clear();
+      valueByText.set(text, value);
+    }
+    return value;
+  };
+}

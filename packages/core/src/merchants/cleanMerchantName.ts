@@ -1,4 +1,4 @@
-import { createLazyGetter } from '../lazy';
+import { createLazyGetter, memoizeByText } from '../lazy';
 import { MAX_NAME_LENGTH } from '../records';
 import { ACRONYMS, LOWERCASE_WORDS, TITLE_CASE_ABBREVIATIONS } from './data/descriptorWords';
 import { findLeadingBrand } from './findLeadingBrand';
@@ -34,7 +34,7 @@ function convertToTitleCase(word: string, index: number): string {
  * Returns the display name in a card descriptor: "SQ *BLUE DOOR CAFE 0042 LONDON GB" gives "Blue Door Cafe".
  * A name is never translated, and one in mixed case keeps its case. Returns '' when `descriptor` holds no name.
  */
-export function cleanMerchantName(descriptor: string): string {
+export const cleanMerchantName = memoizeByText((descriptor): string => {
   const words = stripDescriptor(descriptor);
   const name = words.join(' ');
   const isMixedCase = name !== name.toUpperCase() && name !== name.toLowerCase();
@@ -42,4 +42,4 @@ export function cleanMerchantName(descriptor: string): string {
   const brand = findLeadingBrand(words);
   const displayWords = brand ? [brand.brandName, ...casedWords.slice(brand.wordCount)] : casedWords;
   return displayWords.join(' ').slice(0, MAX_NAME_LENGTH).trim();
-}
+});

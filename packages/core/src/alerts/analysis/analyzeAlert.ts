@@ -7,6 +7,7 @@ import { findAmounts } from './findAmounts';
 import { findNames, type NameMention } from './findNames';
 import { hasAnyCue, isAdvertisement, mergeCues, readSentences, type Cue, type Sentence } from './readSentences';
 import { selectAmount, type AmountSelection } from './selectAmount';
+import { untagDescriptors } from './untagDescriptors';
 import { untagNames } from './untagNames';
 
 /** What a text states, before any decision about it. It depends on neither the sender nor the user. */
@@ -16,6 +17,8 @@ export interface AlertAnalysis {
   selection: AmountSelection | undefined;
   accounts: readonly AccountMention[];
   names: readonly NameMention[];
+  /** The token indexes of disclaimers and advertisements. */
+  remarkIndexes: ReadonlySet<number>;
   /** The cues of the whole text. */
   allCues: ReadonlySet<Cue>;
   /** The cues of the sentences that describe the selected amount, without advertisements and closing remarks. */
@@ -52,8 +55,9 @@ function findRemarkIndexes(sentences: readonly Sentence[], selection: AmountSele
 export function analyzeAlert(text: string): AlertAnalysis {
   const taggedTokens = tagPhrases(tokenizeAlert(text));
   const mentions = findAmounts(taggedTokens);
-  const names = findNames(taggedTokens, mentions);
-  const tokens = untagNames(taggedTokens, names);
+  const descriptorTokens = untagDescriptors(taggedTokens, mentions);
+  const names = findNames(descriptorTokens, mentions);
+  const tokens = untagNames(descriptorTokens, names);
   const amounts = assignRoles(tokens, mentions);
   const sentences = readSentences(tokens);
   const selection = selectAmount(tokens, amounts, sentences);
@@ -66,6 +70,7 @@ export function analyzeAlert(text: string): AlertAnalysis {
     selection,
     accounts: findAccounts(tokens, amounts),
     names: names.filter((name) => name.position === 'line' || !remarkIndexes.has(name.firstIndex)),
+    remarkIndexes,
     allCues,
     cues: mainSentences.length < sentences.length ? mergeCues(mainSentences) : allCues,
   };

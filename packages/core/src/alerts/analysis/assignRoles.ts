@@ -13,10 +13,11 @@ export interface RoledAmount extends AmountMention {
 
 const MAX_LABEL_DISTANCE = 12;
 const MAX_THRESHOLD_DISTANCE = 3;
+const MAX_HEADING_LENGTH = 5;
 const VERB_TAGS: readonly Tag[] = ['past', 'success', 'debit', 'credit'];
 
 function getRole(token: AlertToken | undefined): AmountRole | undefined {
-  return token?.tags.length ? LABELLED_ROLES.find((role) => token.tags.includes(role)) : undefined;
+  return token?.tags.length ? LABELLED_ROLES.find((role) => hasTag(token, role)) : undefined;
 }
 
 /** In "paid from your balance", the balance is an account and labels nothing. */
@@ -28,6 +29,8 @@ function isSourceOfFunds(tokens: readonly AlertToken[], index: number): boolean 
 /** A label can stand on the line above its value. */
 function isLabelLineEnd(tokens: readonly AlertToken[], index: number, amount: AmountMention): boolean {
   const previous = tokens[index - 1];
+  // In "New Balance⏎£85.00 with Visa", the line above is the merchant.
+  if (hasTag(tokens[amount.lastIndex + 1], 'with')) return false;
   return index === amount.firstIndex - 1 && (previous?.text === ':' || getRole(previous) !== undefined);
 }
 
@@ -36,7 +39,7 @@ function isAlertHeading(tokens: readonly AlertToken[], index: number, amount: Am
   const isAfterColon = tokens[amount.firstIndex - 1]?.text === ':';
   if (hasTag(tokens[index], 'threshold')) return isAfterColon || amount.firstIndex - index > MAX_THRESHOLD_DISTANCE;
   if (!isAfterColon || !hasTag(tokens[index], 'limit')) return false;
-  return tokens.slice(Math.max(0, index - MAX_THRESHOLD_DISTANCE), index).some((token) => hasTag(token, 'threshold'));
+  return tokens.slice(Math.max(0, index - MAX_HEADING_LENGTH), index).some((token) => hasTag(token, 'threshold'));
 }
 
 function findRoleBefore(

@@ -97,6 +97,7 @@ function isAmountWithoutCurrency(tokens: readonly AlertToken[], number: TokenRan
   const previous = tokens[number.firstIndex - 1];
   const next = tokens[number.lastIndex + 1];
   if (isQuantity(next) || previous?.text === '%' || isIdentifier(tokens, number.firstIndex)) return false;
+  if (isProperNoun(next) && hasTag(tokens[number.lastIndex + 2], 'unit')) return false;
   if (next?.isAttached && next.letterCase !== 'none' && next.tags.length === 0) return false;
   const label = findLabel(tokens, number.firstIndex);
   if (hasAnyTag(label, AMOUNT_LABELS) || /[.,]\d{2,3}$/.test(digits)) return true;

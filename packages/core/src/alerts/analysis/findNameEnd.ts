@@ -50,7 +50,7 @@ const GRAMMAR_TAGS: readonly Tag[] = [
   'transaction',
 ];
 /** Arabic has no capitals, so any other vocabulary word ends an Arabic name. */
-const ARABIC_NAME_TAGS: readonly Tag[] = ['promotion', 'chat', 'identifier', 'unit', 'bill', 'branch'];
+const ARABIC_NAME_TAGS: readonly Tag[] = ['promotion', 'chat', 'identifier', 'unit', 'bill', 'branch', 'business'];
 
 function isArabicNameWord(token: AlertToken, next: AlertToken | undefined): boolean {
   // The name علي and the preposition على have the same normalized form.
@@ -66,6 +66,9 @@ function isArabicNameWord(token: AlertToken, next: AlertToken | undefined): bool
 function canStartName({ tokens, firstIndex, isMerchantSlot, isAllCapitals }: NameSearch, token: AlertToken): boolean {
   if (isMerchantSlot) return true;
   const next = tokens[firstIndex + 1];
+  // Capitals between lowercase words mark a name: "paid to DU through".
+  const isBetweenLowercase = tokens[firstIndex - 1]?.text === 'to' && next?.letterCase === 'lower';
+  if (token.letterCase === 'upper' && isBetweenLowercase && hasTag(token, 'link')) return true;
   if (isAllCapitals || next?.letterCase !== token.letterCase) return false;
   if (!isProperNoun(next) && !NAME_PARTICLES.has(next.text)) return false;
   const isAfterPreposition = hasAnyTag(findLabel(tokens, firstIndex), ['from', 'to', 'with']);
@@ -81,7 +84,8 @@ function canContinueName(
   // "Acme Payment of …" names the merchant and then the kind of transaction.
   if (!isMerchantSlot && hasAnyTag(token, ['purchase', 'payment', 'transfer']) && next?.letterCase === 'lower')
     return false;
-  if (!hasAnyTag(token, GRAMMAR_TAGS)) return !(isAllCapitals && hasAnyTag(token, ['link', 'for', 'in', 'by']));
+  if (!hasAnyTag(token, GRAMMAR_TAGS))
+    return !(isAllCapitals && hasAnyTag(token, ['link', 'for', 'in', 'by', 'negation']));
   const isLabel = amountIndexes.has(index + 1) || hasAnyTag(next, ['balance', 'limit']) || next?.kind === 'date';
   return token.letterCase === 'upper' && !isAllCapitals && !isLabel;
 }
@@ -98,6 +102,7 @@ function isLatinNameWord(search: NameSearch, token: AlertToken, index: number): 
   if (token.letterCase === 'lower') return isLowercaseNameWord(search, token, index);
   const next = search.tokens[index + 1];
   const isFirst = index === search.firstIndex;
+  if (hasTag(token, 'possibleRefund')) return true;
   if (token.currencies) return isFirst ? canStartName(search, token) : !hasTag(next, 'balance');
   // A word before a colon is the label of the next field.
   if (token.tags.length === 0) return isFirst || next?.text !== ':' || token.letterCase === 'upper';

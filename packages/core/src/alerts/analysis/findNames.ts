@@ -3,7 +3,10 @@ import {
   findLabel,
   hasAnyTag,
   hasTag,
+  isAllCapitals,
   isPhoneNumber,
+  isProperNoun,
+  isUnknownWord,
   type AlertToken,
   type TokenRange,
 } from '../tokens/token';
@@ -15,14 +18,33 @@ const INTRODUCER_TAGS = ['nameLabel', 'at', 'from', 'to', 'with', 'by', 'for', '
 
 /** What marks the words as a name: the preposition before them, or their position. */
 export type NamePosition =
-  (typeof INTRODUCER_TAGS)[number] | 'subject' | 'object' | 'afterAmount' | 'afterCard' | 'beforeKind' | 'line';
+  | (typeof INTRODUCER_TAGS)[number]
+  | 'subject'
+  | 'object'
+  | 'afterAmount'
+  | 'afterCard'
+  | 'afterKind'
+  | 'beforeKind'
+  | 'line';
 
 export interface NameMention extends TokenRange {
   position: NamePosition;
 }
 
+/** Elsewhere, only capitals tell a name from the rest of the sentence. */
+export const EXPLICIT_POSITIONS: readonly NamePosition[] = ['at', 'nameLabel', 'to', 'from', 'in', 'object', 'subject'];
+
 const MAX_PREFIX_LENGTH = 5;
+const HEADING_SEPARATOR = /^[-:/]$/;
+const SPENDING_TAGS: readonly Tag[] = ['purchase', 'bill', 'transaction'];
 const SUBJECT_VERB_TAGS: readonly Tag[] = ['sentToUser', 'receivedFromUser', 'send', 'receive', 'refund'];
+
+/** Matches the first words of a statement line: "POS ACME", "Direct debit: ACME". */
+function isBeforeDescriptor(tokens: readonly AlertToken[], index: number): boolean {
+  if (!hasAnyTag(tokens[index], SPENDING_TAGS)) return false;
+  const word = tokens[tokens[index + 1]?.text === ':' ? index + 2 : index + 1];
+  return isProperNoun(word) && (word?.letterCase === 'upper' || tokens[index]?.letterCase === 'upper');
+}
 
 function getPosition(
   tokens: readonly AlertToken[],
@@ -31,16 +53,22 @@ function getPosition(
 ): NamePosition | undefined {
   const token = tokens[index];
   if (!token || token.kind === 'break' || token.kind === 'date' || token.text === '·') return 'line';
+  const next = tokens[index + 1];
+  if (next?.text === '@' && !next.isAttached) return undefined;
   if (amountIndexes.has(index)) return amountIndexes.has(index + 1) ? undefined : 'afterAmount';
   if (token.text === '@') return token.isAttached ? undefined : 'at';
   if (token.kind === 'number' || token.kind === 'mask')
-    return hasTag(findLabel(tokens, index), 'card') ? 'afterCard' : undefined;
+    return hasAnyTag(findLabel(tokens, index), next?.text === '-' ? ['card', 'account'] : ['card'])
+      ? 'afterCard'
+      : undefined;
   // French "à" is normalized to the English article.
   if (token.text === 'a' && amountIndexes.has(index - 1)) return 'to';
   if (token.tags.length === 0 || hasTag(token, 'own')) return undefined;
-  if (hasTag(token, 'purchase') && /^[-:/]$/.test(tokens[index + 1]?.text ?? '')) return 'for';
-  const introducer = INTRODUCER_TAGS.find((tag) => token.tags.includes(tag));
-  return introducer ?? (hasTag(token, 'past') && hasAnyTag(token, ['send', 'deposit']) ? 'object' : undefined);
+  if (hasTag(token, 'purchase') && HEADING_SEPARATOR.test(next?.text ?? '')) return 'for';
+  const introducer = INTRODUCER_TAGS.find((tag) => hasTag(token, tag));
+  if (introducer) return introducer;
+  if (hasTag(token, 'past')) return hasAnyTag(token, ['send', 'deposit']) ? 'object' : undefined;
+  return isBeforeDescriptor(tokens, index) ? 'afterKind' : undefined;
 }
 
 /** True for what stands between a preposition and the name: "From: 7785; NAME", "to account NAME". */
@@ -79,9 +107,10 @@ function isAccountName(tokens: readonly AlertToken[], lastIndex: number, positio
 /** Returns every run of words that can be a merchant or a person. */
 export function findNames(tokens: readonly AlertToken[], amounts: readonly AmountMention[]): NameMention[] {
   const amountIndexes = collectIndexes(amounts);
-  const isAllCapitals = tokens.every(({ kind, letterCase }) => kind !== 'word' || letterCase === 'upper');
+  const isUppercaseText = isAllCapitals(tokens);
   const names: NameMention[] = [];
   for (let index = -1; index < tokens.length; index++) {
+    if (isUnknownWord(tokens[index])) continue;
     const isAfterHeading = tokens[index]?.text === ':' && tokens[index - 1]?.tags.length === 0;
     const start = isAfterHeading ? 'line' : getPosition(tokens, index, amountIndexes);
     if (!start) continue;
@@ -93,7 +122,13 @@ export function findNames(tokens: readonly AlertToken[], amounts: readonly Amoun
     )
       firstIndex++;
     const isMerchantSlot = start === 'at' || start === 'nameLabel';
-    const lastIndex = findNameEnd({ tokens, amountIndexes, isAllCapitals, firstIndex, isMerchantSlot });
+    const lastIndex = findNameEnd({
+      tokens,
+      amountIndexes,
+      isAllCapitals: isUppercaseText,
+      firstIndex,
+      isMerchantSlot,
+    });
     if (lastIndex === undefined || isAccountName(tokens, lastIndex, start)) continue;
     // "From ACME BANK:" is the sender's signature.
     if (index === 0 && tokens[lastIndex + 1]?.text === ':') continue;

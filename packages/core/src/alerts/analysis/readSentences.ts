@@ -1,4 +1,4 @@
-import { hasAnyTag, hasTag, type AlertToken, type TokenRange } from '../tokens/token';
+import { hasAnyTag, hasTag, type AlertToken, type TokenKind, type TokenRange } from '../tokens/token';
 import { MOVEMENT_TAGS, type Tag } from '../vocabulary/tags';
 
 /** What the verbs of a sentence amount to. */
@@ -22,6 +22,7 @@ export interface Sentence extends TokenRange {
 /** How many tokens after "not" or "will" the verb may stand. */
 const MAX_MODIFIER_DISTANCE = 3;
 
+const VALUE_KINDS: readonly TokenKind[] = ['number', 'date', 'time'];
 const RETURNING_TAGS: readonly Tag[] = ['credit', 'refund', 'reversal'];
 const POSTING_TAGS: readonly Tag[] = [...RETURNING_TAGS, 'debit', 'send', 'receive', 'transfer', 'withdrawal'];
 
@@ -52,12 +53,22 @@ function collectCues(tokens: readonly AlertToken[]): Set<Cue> {
   return cues;
 }
 
+/** After a receipt's time or balance, an advertisement can start with no punctuation before it. */
+function startsAdvertisement(previous: AlertToken, token: AlertToken): boolean {
+  const isAfterValue = VALUE_KINDS.includes(previous.kind) || previous.currencies !== undefined;
+  return isAfterValue && token.kind === 'word' && hasTag(token, 'promotion');
+}
+
 /** Splits `tokens` into sentences and lines, each with its cues. */
 export function readSentences(tokens: readonly AlertToken[]): Sentence[] {
   const sentences: Sentence[] = [];
   let firstIndex = 0;
+  let hasClosingField = false;
   tokens.forEach((token, lastIndex) => {
-    if (token.kind !== 'break' && lastIndex < tokens.length - 1) return;
+    hasClosingField ||= token.kind === 'time' || hasTag(token, 'balance');
+    const next = tokens[lastIndex + 1];
+    if (next && token.kind !== 'break' && !(hasClosingField && startsAdvertisement(token, next))) return;
+    hasClosingField = false;
     let disclaimerIndex = firstIndex;
     while (disclaimerIndex <= lastIndex && !hasTag(tokens[disclaimerIndex], 'disclaimer')) disclaimerIndex++;
     sentences.push({

@@ -23,22 +23,22 @@ function preferCandidates(candidates: Candidate[], isPreferred: (candidate: Cand
 }
 
 /** When the text states no other amount, a fee or an amount due that "was debited" is the transaction itself. */
-function canBeTransaction({ role }: RoledAmount, { cues }: Sentence): boolean {
-  return role === 'fee' || role === 'billed' || (role === 'due' && cues.has('completed'));
+function canBeTransaction({ amount: { role, firstIndex }, sentence }: Candidate): boolean {
+  if (firstIndex > sentence.disclaimerIndex) return false;
+  return role === 'fee' || role === 'billed' || (role === 'due' && sentence.cues.has('completed'));
 }
 
 function listCandidates(amounts: readonly RoledAmount[], sentences: readonly Sentence[]): Candidate[] {
-  const hasUnlabelledAmount = amounts.some(({ role }) => role === 'transaction');
   let sentenceIndex = 0;
   const candidates: Candidate[] = [];
   for (const amount of amounts) {
     while ((sentences[sentenceIndex]?.lastIndex ?? Infinity) < amount.lastIndex) sentenceIndex++;
     const sentence = sentences[sentenceIndex];
-    const isCandidate =
-      sentence && (hasUnlabelledAmount ? amount.role === 'transaction' : canBeTransaction(amount, sentence));
-    if (isCandidate) candidates.push({ amount, sentence });
+    if (sentence) candidates.push({ amount, sentence });
   }
-  return candidates;
+  const unlabelled = candidates.filter(({ amount }) => amount.role === 'transaction');
+  if (unlabelled.some(({ sentence }) => !isAdvertisement(sentence))) return unlabelled;
+  return candidates.filter((candidate) => candidate.amount.role === 'transaction' || canBeTransaction(candidate));
 }
 
 export function selectAmount(

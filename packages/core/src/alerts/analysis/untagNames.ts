@@ -3,11 +3,21 @@ import { MOVEMENT_TAGS, type Tag } from '../vocabulary/tags';
 import type { NameMention, NamePosition } from './findNames';
 
 /** Words here can also be a heading or the kind of transaction. */
-const INDEFINITE_POSITIONS: readonly NamePosition[] = ['line', 'for', 'by', 'afterAmount', 'afterCard', 'beforeKind'];
+const INDEFINITE_POSITIONS: readonly NamePosition[] = [
+  'line',
+  'for',
+  'by',
+  'afterAmount',
+  'afterCard',
+  'afterKind',
+  'beforeKind',
+];
 /** Some banks state the kind of transaction only in the merchant's slot: "at NBE ATM12". */
-const RETAINED_TAGS: readonly Tag[] = ['atm', 'branch', 'salary', 'savingsPot'];
+const RETAINED_TAGS: readonly Tag[] = ['atm', 'branch', 'salary', 'savingsPot', 'possibleRefund'];
 
 function isOnlyPartOfName(token: AlertToken, index: number, name: NameMention): boolean {
+  // "At Pension Roma" is a hotel.
+  if (hasTag(token, 'salary') && name.position === 'at' && name.lastIndex > name.firstIndex) return true;
   if (hasAnyTag(token, RETAINED_TAGS) || (index === name.lastIndex && hasTag(token, 'transfer'))) return false;
   if (!INDEFINITE_POSITIONS.includes(name.position)) return true;
   return !hasAnyTag(token, MOVEMENT_TAGS) && (token.letterCase === 'upper' || hasAnyTag(token, ['future', 'negation']));

@@ -20,6 +20,7 @@ function classifyCredit(analysis: AlertAnalysis): Classification {
   if (cues.has('deposit') && cues.has('wallet')) return { type: 'topup' };
   if (allCues.has('atm')) return { type: 'income', isCashDeposit: true };
   const hasPayer = hasNameAt(analysis, 'from', 'by', 'subject', 'object');
+  if (cues.has('wallet') && cues.has('credit') && !hasPayer && !cues.has('receive')) return { type: 'topup' };
   // Only a merchant credits a card.
   if (cues.has('card') && !cues.has('receive') && (hasPayer || hasNameAt(analysis, 'at')))
     return { type: 'income', isRefund: true };

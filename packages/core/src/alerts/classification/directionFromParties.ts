@@ -74,6 +74,7 @@ export function readContext(analysis: AlertAnalysis): DirectionReading | undefin
     return hasUnknownLead(analysis) && !cues.has('transaction') ? LIKELY_DEBIT : DEBIT;
   if (cues.has('transaction') && (hasAnyCue(allCues, ['card', 'atm']) || hasNameAt(analysis, 'with'))) return DEBIT;
   if (allCues.has('card') && hasAccountDigits(analysis) && hasBareName) return DEBIT;
+  if (hasAccount(analysis, 'from')) return LIKELY_DEBIT;
   if (hasNameAt(analysis, 'from') && !allCues.has('card')) return LIKELY_CREDIT;
   return hasAnyCue(allCues, ['card', 'bill', 'transaction', 'atm']) || hasBareName || hasNameAt(analysis, 'to')
     ? LIKELY_DEBIT

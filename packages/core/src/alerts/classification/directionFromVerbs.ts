@@ -22,7 +22,8 @@ export function readRefund(analysis: AlertAnalysis): DirectionReading | undefine
   }
   if (allCues.has('returned')) return CREDIT;
   const isPaidOut =
-    (cues.has('debit') && hasOwnAccount(analysis, 'from')) || (cues.has('send') && hasNameAt(analysis, 'to'));
+    (cues.has('debit') && (cues.has('posted') || hasOwnAccount(analysis, 'from'))) ||
+    (cues.has('send') && hasNameAt(analysis, 'to'));
   if (!isPaidOut) return CREDIT;
   return isStatedFirst(analysis, ['debit', 'send'], ['refund', 'reversal']) ? LIKELY_DEBIT : LIKELY_CREDIT;
 }
@@ -82,6 +83,8 @@ export function readIncome(analysis: AlertAnalysis): DirectionReading | undefine
   // A deposit "at" a merchant is paid by the user.
   if (cues.has('deposit') && hasNameAt(analysis, 'at') && !hasAnyCue(cues, ['atm', 'branch', 'account']))
     return LIKELY_DEBIT;
+  // A card's alert can name a merchant such as "Pension Roma".
+  if (cues.has('salary') && cues.has('card') && !hasAccount(analysis, 'to')) return LIKELY_CREDIT;
   // Interest on a loan is owed, not earned.
   if (cues.has('bill') || isStatedFirst(analysis, ['fee'], INCOME_TAGS)) return LIKELY_DEBIT;
   return hasNameAt(analysis, 'to', 'object') && hasAnyCue(cues, ['send', 'payment', 'transfer'])

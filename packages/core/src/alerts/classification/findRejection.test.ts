@@ -9,6 +9,9 @@ test.each([
   ['Dalia requested £50', 'request'],
   ['Your refund of £50 is on its way', 'notice'],
   ['Your account 4410 was debited with fifty pounds', 'unparseable'],
+  ['Reversal of failed purchase AED 50, card 4410', 'unparseable'],
+  ['Tip added\nA $4.00 tip was included at Willow', 'unparseable'],
+  ['Tip added: $4.00 at Willow', 'unparseable'],
 ])('rejects %j as %s', (text, reason) => {
   expect(findRejection(analyzeAlert(text), 'unknown')).toBe(reason);
 });

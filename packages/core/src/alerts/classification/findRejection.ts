@@ -1,14 +1,22 @@
 import type { RejectionReason } from '../alert';
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
-import { hasAccountDigits, hasBalance, hasNameAt, hasToken, isConversational } from '../analysis/evidence';
+import { hasAccountDigits, hasBalance, hasNameAt, hasToken, isStatedFirst } from '../analysis/evidence';
 import { hasAnyCue } from '../analysis/readSentences';
+import type { Tag } from '../vocabulary/tags';
 import type { SenderKind } from './identifySender';
 import { isOneTimeCode } from './isOneTimeCode';
+import { isPersonalMessage } from './isPersonalMessage';
+
+const FAILURE_TAGS: readonly Tag[] = ['declined', 'cancelled', 'negation'];
 
 function isDeclined(analysis: AlertAnalysis): boolean {
   const { cues, allCues } = analysis;
   // A failed payment whose money came back is a refund.
-  if (allCues.has('returned')) return false;
+  if (
+    allCues.has('returned') ||
+    (hasAnyCue(cues, ['refund', 'reversal']) && !hasAnyCue(cues, ['declined', 'negated', 'cancelled']))
+  )
+    return false;
   // A cancelled card purchase returns money; a cancelled transfer or order moves none.
   if (cues.has('cancelled') && !hasAnyCue(allCues, ['credit', 'refund', 'reversal', 'card', 'purchase'])) return true;
   // A receipt can warn of failures in its closing remarks, or charge a fee for one.
@@ -17,18 +25,17 @@ function isDeclined(analysis: AlertAnalysis): boolean {
   return allCues.has('declined') || (cues.has('negated') && !cues.has('past'));
 }
 
-function isPersonalMessage(analysis: AlertAnalysis, senderKind: SenderKind): boolean {
-  if (senderKind === 'institution' || senderKind === 'app' || !isConversational(analysis)) return false;
-  // A payment alert can quote the payer's note.
-  return !hasAnyCue(
-    analysis.cues,
-    senderKind === 'person' ? ['success', 'amount', 'reference'] : ['completed', 'amount', 'card', 'at'],
-  );
+/** In "was charged … for a declined cheque" and "Reversal of failed purchase", what failed is another transaction. */
+function isFailureDisputed(analysis: AlertAnalysis): boolean {
+  if (isStatedFirst(analysis, ['refund', 'reversal'], FAILURE_TAGS)) return true;
+  return analysis.cues.has('posted') && isStatedFirst(analysis, ['debit', 'credit'], FAILURE_TAGS);
 }
 
 /** "You spent £400 last month" repeats what other alerts have reported. */
 function isSpendingSummary(analysis: AlertAnalysis): boolean {
-  const { cues } = analysis;
+  const { cues, selection, amounts } = analysis;
+  // In "£4.20 🛍 You've spent £31 today", the total only follows the purchase.
+  if (amounts.length > 1 && selection?.amount.firstIndex === selection?.sentence.firstIndex) return false;
   return (
     cues.has('spend') &&
     hasAnyCue(cues, ['period', 'today']) &&
@@ -40,7 +47,9 @@ function isSpendingSummary(analysis: AlertAnalysis): boolean {
 /** True for a refund or a reward that is promised but has not arrived. */
 function isAwaitedCredit({ cues, allCues }: AlertAnalysis): boolean {
   if (cues.has('inTransit')) return !hasAnyCue(cues, ['send', 'transfer', 'payment']);
-  return hasAnyCue(cues, ['refund', 'earning']) && cues.has('completed') && allCues.has('future');
+  return (
+    hasAnyCue(cues, ['refund', 'earning']) && cues.has('completed') && allCues.has('future') && !allCues.has('secrecy')
+  );
 }
 
 /** Classifies a text that has no amount that could be a transaction's. */
@@ -55,8 +64,8 @@ function classifyWithoutAmount(analysis: AlertAnalysis): RejectionReason {
   if (hasAnyCue(allCues, ['reminder', 'planned'])) return 'reminder';
   if (allCues.has('promotion')) return 'promotion';
   const hasOtherAmount = amounts.length > 0 && !allCues.has('balance');
-  if (allCues.has('movement') && !isAnnouncement && (hasAccountDigits(analysis) || hasOtherAmount))
-    return 'unparseable';
+  const hasPossibleMovement = allCues.has('movement') || hasNameAt(analysis, 'at');
+  if (hasPossibleMovement && !isAnnouncement && (hasAccountDigits(analysis) || hasOtherAmount)) return 'unparseable';
   return allCues.has('balance') && amounts.length > 0 ? 'balance' : 'notice';
 }
 
@@ -78,7 +87,7 @@ function isListReceipt(analysis: AlertAnalysis): boolean {
 /** Classifies a text that has an amount but no verb that reports a finished movement. */
 function classifyWithoutCompletion(analysis: AlertAnalysis): RejectionReason | undefined {
   const { cues, allCues } = analysis;
-  if (allCues.has('request') && !hasBalance(analysis)) return 'request';
+  if (allCues.has('request') && !hasBalance(analysis)) return isListReceipt(analysis) ? 'unparseable' : 'request';
   if (cues.has('planned')) return allCues.has('promotion') ? 'promotion' : 'reminder';
   if (isListReceipt(analysis)) return undefined;
   const isReceiptLike =
@@ -87,10 +96,13 @@ function classifyWithoutCompletion(analysis: AlertAnalysis): RejectionReason | u
   // With account digits, one stray word is too little to discard a text on.
   const isDisputed = isReceiptLike && hasAccountDigits(analysis) && cues.has('movement') && !cues.has('due');
   if (isDisputed && hasAnyCue(cues, ['reminder', 'promotion'])) return 'unparseable';
+  // An advertisement in another sentence says nothing about a labelled amount.
+  const isLabelledMovement = cues.has('movement') && cues.has('amount') && !hasAnyCue(cues, ['promotion', 'notice']);
+  if (isLabelledMovement && !relevantCues.has('reminder')) return undefined;
   if (relevantCues.has('reminder')) return 'reminder';
   if (relevantCues.has('promotion')) return 'promotion';
   if (isReceiptLike) return undefined;
-  if (cues.has('notice')) return 'notice';
+  if (cues.has('notice')) return cues.has('movement') && hasNameAt(analysis, 'at') ? 'unparseable' : 'notice';
   return cues.has('bill') && cues.has('own') && !allCues.has('movement') ? 'reminder' : undefined;
 }
 
@@ -98,8 +110,10 @@ function classifyWithoutCompletion(analysis: AlertAnalysis): RejectionReason | u
 export function findRejection(analysis: AlertAnalysis, senderKind: SenderKind): RejectionReason | undefined {
   const { cues, selection } = analysis;
   if (isOneTimeCode(analysis)) return 'otp';
-  if (isDeclined(analysis)) return 'declined';
+  if (isDeclined(analysis)) return isFailureDisputed(analysis) ? 'unparseable' : 'declined';
   if (isPersonalMessage(analysis, senderKind)) return 'notice';
+  // A changed total may repeat a purchase that is already in the ledger, so the user decides.
+  if (analysis.allCues.has('adjusted') && analysis.amounts.length > 0) return 'unparseable';
   if (!selection) return classifyWithoutAmount(analysis);
   if (isSpendingSummary(analysis)) return 'notice';
   if (hasAnyCue(cues, ['posted', 'past'])) return undefined;

@@ -4,7 +4,7 @@ import type { AlertContext } from '../alert';
 import { MESSAGING_PACKAGES } from '../vocabulary/messagingApps';
 
 /** An `app` is an Android package that is neither in the directory nor a messenger. */
-export type SenderKind = 'institution' | 'app' | 'person' | 'unknown';
+export type SenderKind = 'institution' | 'app' | 'person' | 'unknown' | 'missing';
 
 export interface SenderIdentity {
   kind: SenderKind;
@@ -20,6 +20,7 @@ const PHONE_NUMBER = /^\+?[\d ()-]{10,20}$/;
 const ANDROID_PACKAGE = /^[a-z]{2,3}(\.\w+)+$/;
 
 function classifyUnlistedSender(sender: string): SenderKind {
+  if (sender === '') return 'missing';
   if (PHONE_NUMBER.test(sender) || MESSAGING_PACKAGES.has(sender)) return 'person';
   return ANDROID_PACKAGE.test(sender) ? 'app' : 'unknown';
 }

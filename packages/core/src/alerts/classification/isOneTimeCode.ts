@@ -1,5 +1,5 @@
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
-import { hasBalance } from '../analysis/evidence';
+import { hasBalance, hasToken } from '../analysis/evidence';
 import { collectIndexes, findLabel, hasAnyTag, hasTag, type AlertToken } from '../tokens/token';
 import type { Tag } from '../vocabulary/tags';
 
@@ -67,6 +67,10 @@ export function isOneTimeCode(analysis: AlertAnalysis): boolean {
   const isReceipt = selection !== undefined && (cues.has('completed') || hasBalance(analysis));
   const isAboutOtp = allCues.has('otp') && isMentionedOutsideWarning(tokens, 'otp');
   if (isAboutOtp && !isReceipt && !allCues.has('declined')) return true;
+
+  // The approval code of a receipt is no secret.
+  const isSecretApproval = allCues.has('approvalCode') && tokens.some((token) => hasTag(token, 'secrecy'));
+  if (isSecretApproval && !isReceipt && !hasToken(analysis, 'time')) return true;
 
   const isAboutCode = allCues.has('code') && isMentionedOutsideWarning(tokens, 'code');
   // The tokens are read instead of the cues because advice often follows a disclaimer.

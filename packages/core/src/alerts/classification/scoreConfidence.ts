@@ -1,7 +1,9 @@
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
 import { hasAccountDigits, hasBalance, hasNameAt, hasToken, isConversational } from '../analysis/evidence';
+import { EXPLICIT_POSITIONS } from '../analysis/findNames';
 import { hasAnyCue, type Cue } from '../analysis/readSentences';
 import type { MoneyFields } from '../fields/readMoneyFields';
+import { collectIndexes, isCapitalized, isUnknownWord } from '../tokens/token';
 import type { DirectionReading } from './directionReading';
 import type { SenderKind } from './identifySender';
 
@@ -13,6 +15,7 @@ interface Evidence {
 }
 
 const OTHER_PURPOSE_CUES: readonly Cue[] = ['promotion', 'notice', 'reminder'];
+const MAX_UNKNOWN_WORD_COUNT = 3;
 const UNAMBIGUOUS_PERCENT = 87;
 const PERCENT_PER_BANK_SIGNAL = 3;
 const ONE_DOUBT_PERCENT = 70;
@@ -56,6 +59,26 @@ function hasContraryWording({ cues, allCues, tokens, selection }: AlertAnalysis)
   return isPending || (hasFailure && !allCues.has('returned')) || isQuestion || isSummary || isWithinAccount;
 }
 
+/** A decline can use a receipt's template, so without a verb that posts the money, any sign of trouble counts. */
+function hasPossibleFailure({ cues, allCues, tokens }: AlertAnalysis): boolean {
+  if (hasAnyCue(cues, ['posted', 'fee', 'refund', 'reversal'])) return false;
+  // منتهية means "ending in" before digits, and "expired" at the end of a sentence.
+  if (tokens.some(({ text }, index) => text === 'منتهيه' && (tokens[index + 1]?.kind ?? 'break') === 'break'))
+    return true;
+  return hasAnyCue(cues.has('completed') ? cues : allCues, ['possibleFailure', 'negation']);
+}
+
+/** True when no verb reports a finished movement, and enough words are unknown to hide the text's purpose. */
+function hasUnfamiliarWording({ cues, tokens, names, remarkIndexes }: AlertAnalysis): boolean {
+  if (cues.has('completed')) return false;
+  const nameIndexes = collectIndexes(names.filter(({ position }) => EXPLICIT_POSITIONS.includes(position)));
+  const unknownWords = tokens.filter(
+    (token, index) =>
+      isUnknownWord(token) && !isCapitalized(token) && !nameIndexes.has(index) && !remarkIndexes.has(index),
+  );
+  return unknownWords.length > MAX_UNKNOWN_WORD_COUNT;
+}
+
 /** The weaker the verb, or the more the wording fits an offer or a reminder, the more details a receipt needs. */
 function lacksReceiptDetails(analysis: AlertAnalysis): boolean {
   const { cues, allCues, selection } = analysis;
@@ -81,10 +104,11 @@ export function scoreConfidence(evidence: Evidence): number {
   const doubtCount = [
     !money.amount.isCertain,
     money.hasCompetingAmount,
-    !direction.isCertain,
+    !direction.isCertain || (direction.direction === 'debit' && analysis.allCues.has('possibleRefund')),
     signalCount === 0,
     isPossiblyPersonal(evidence),
-    hasContraryWording(analysis),
+    hasContraryWording(analysis) || hasPossibleFailure(analysis),
+    hasUnfamiliarWording(analysis),
     lacksReceiptDetails(analysis),
   ].filter(Boolean).length;
   if (doubtCount === 0) return (UNAMBIGUOUS_PERCENT + PERCENT_PER_BANK_SIGNAL * signalCount) / 100;

@@ -25,10 +25,13 @@ const MULTIPLIER = /^(k|m|bn|thousand|million|الف|الاف|مليون)$/;
 const ARABIC_NATIONALITY = /يه?$/;
 
 /** Returns the currencies that can settle a missing or ambiguous one: first those of the text, then the local ones. */
-function listLikelyCurrencies({ tokens, names }: AlertAnalysis, localCurrencies: readonly string[]): string[] {
+function listLikelyCurrencies(
+  { tokens, names, remarkIndexes }: AlertAnalysis,
+  localCurrencies: readonly string[],
+): string[] {
   const nameIndexes = collectIndexes(names);
   const stated = tokens
-    .filter(({ currencies }, index) => currencies?.length === 1 && !nameIndexes.has(index))
+    .filter(({ currencies }, index) => currencies?.length === 1 && !nameIndexes.has(index) && !remarkIndexes.has(index))
     .flatMap(({ currencies }) => currencies ?? []);
   return [...new Set(stated.filter((code) => !WORD_LIKE_CURRENCY_CODES.has(code))), ...localCurrencies];
 }
@@ -87,9 +90,11 @@ export function readMoneyFields(analysis: AlertAnalysis, localCurrencies: readon
   const converted = [...readRole('billed'), ...alternatives].find(
     (field) => field.money.amountMinor > 0 && field.money.currency !== selected.money.currency,
   );
-  // Of two currencies, the foreign one is the original amount. Stated second, it may instead be what a payee receives.
   const isLocalFirst = converted !== undefined && selected.money.currency === localCurrencies[0];
-  const [amount, billed] = isLocalFirst ? [{ ...converted, isCertain: false }, selected] : [selected, converted];
+  // A foreign amount that is stated second is the price of a purchase, but what the payee of a transfer receives.
+  const isPayout = isLocalFirst && analysis.cues.has('transfer');
+  const [original, billed] = isLocalFirst && !isPayout ? [converted, selected] : [selected, converted];
+  const amount = isLocalFirst ? { ...original, isCertain: false } : original;
   const fee = sumFees(readRole('fee'));
   const charged = (billed ?? amount).money;
   const total = { ...charged, amountMinor: charged.amountMinor + (fee?.money.amountMinor ?? 0) };
@@ -98,7 +103,7 @@ export function readMoneyFields(analysis: AlertAnalysis, localCurrencies: readon
   );
   return {
     amount,
-    billed,
+    billed: isPayout ? undefined : billed,
     fee,
     balance: readRole('balance')[0],
     availableLimit: readRole('limit')[0],

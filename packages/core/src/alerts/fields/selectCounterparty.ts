@@ -1,7 +1,7 @@
 import type { ParsedAlert } from '../../records';
 import type { TextSpan } from '../../text';
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
-import type { NamePosition } from '../analysis/findNames';
+import { EXPLICIT_POSITIONS, type NamePosition } from '../analysis/findNames';
 import { getRangeSpan, isCapitalized, isPhoneNumber, type AlertToken, type TokenRange } from '../tokens/token';
 
 type Movement = Pick<ParsedAlert, 'direction' | 'type' | 'isRefund'>;
@@ -18,6 +18,7 @@ const MERCHANT_POSITIONS: readonly NamePosition[] = [
   'in',
   'by',
   'afterCard',
+  'afterKind',
   'line',
   'on',
   'for',
@@ -26,9 +27,6 @@ const MERCHANT_POSITIONS: readonly NamePosition[] = [
 ];
 const PAYEE_POSITIONS: readonly NamePosition[] = ['to', 'nameLabel', 'object', 'subject', 'line'];
 const PAYER_POSITIONS: readonly NamePosition[] = ['subject', 'from', 'nameLabel', 'object', 'by', 'at', 'line'];
-
-/** Elsewhere, only capitals tell a name from the rest of the sentence. */
-const EXPLICIT_POSITIONS: readonly NamePosition[] = ['at', 'nameLabel', 'to', 'from', 'in', 'object', 'subject'];
 
 function hasCapitalizedWord(tokens: readonly AlertToken[], { firstIndex, lastIndex }: TokenRange): boolean {
   return tokens.slice(firstIndex, lastIndex + 1).some((token) => token.text.length > 2 && isCapitalized(token));

@@ -1,3 +1,4 @@
+import { memoizeByText } from '../../lazy';
 import { isCurrencyCode } from '../../money';
 import { CURRENCY_BY_UPPERCASE_NAME } from '../vocabulary/currencies';
 import { getLexicon, type PhraseNode } from '../vocabulary/lexicon';
@@ -13,22 +14,17 @@ interface PhraseMatch {
 const WORD_JOINERS = new Set(['.', '-', '/', "'", '&']);
 const NOUN_TAGS: readonly Tag[] = ['account', 'card', 'bill', 'digitsLink'];
 const COINED_CODE_NAME = /^(?!post|bar|promo|zip)[a-z]{1,10}(code|pin|otp|pass)$/;
-const MAX_CACHED_WORD_COUNT = 5000;
 const NO_PARTS: readonly ArabicWord[] = [];
-const partsByWord = new Map<string, readonly ArabicWord[]>();
+
+const splitIntoKnownWords = memoizeByText((text): readonly ArabicWord[] => {
+  const { firstWords, words } = getLexicon();
+  const word = analyzeArabicWord(text, firstWords) ?? analyzeArabicWord(text, words);
+  return word ? [word] : splitArabicCompound(text, words);
+});
 
 /** Returns the known words that an Arabic token consists of: none, one, or the two of a compound. */
 function getArabicParts(token: AlertToken): readonly ArabicWord[] {
-  if (token.kind !== 'word' || token.letterCase !== 'none') return NO_PARTS;
-  let parts = partsByWord.get(token.text);
-  if (!parts) {
-    const { firstWords, words } = getLexicon();
-    const word = analyzeArabicWord(token.text, firstWords) ?? analyzeArabicWord(token.text, words);
-    parts = word ? [word] : splitArabicCompound(token.text, words);
-    if (partsByWord.size >= MAX_CACHED_WORD_COUNT) partsByWord.clear();
-    partsByWord.set(token.text, parts);
-  }
-  return parts;
+  return token.kind === 'word' && token.letterCase === 'none' ? splitIntoKnownWords(token.text) : NO_PARTS;
 }
 
 function findChild(node: PhraseNode, token: AlertToken): PhraseNode | undefined {
@@ -61,7 +57,7 @@ function isJoiner(token: AlertToken | undefined): boolean {
 /** Adds what the clitics of an account noun say: لحسابك is "to your account". */
 function addCliticTags(token: AlertToken, tags: readonly Tag[]): readonly Tag[] {
   const word = getArabicParts(token).at(-1);
-  if (!word || !tags.some((tag) => NOUN_TAGS.includes(tag))) return tags;
+  if (!(word?.hasToPrefix || word?.hasOwnSuffix) || !tags.some((tag) => NOUN_TAGS.includes(tag))) return tags;
   const cliticTags: Tag[] = [];
   if (word.hasToPrefix) cliticTags.push('to');
   if (word.hasOwnSuffix) cliticTags.push('own');
@@ -86,7 +82,11 @@ export function tagPhrases(tokens: readonly AlertToken[]): AlertToken[] {
   let nextIndex = 0;
   tokens.forEach((token, index) => {
     if (index < nextIndex) return;
-    const match = token.kind === 'word' || token.kind === 'symbol' ? matchLongestPhrase(tokens, index) : undefined;
+    if (token.kind !== 'word' && token.kind !== 'symbol') {
+      taggedTokens.push(token);
+      return;
+    }
+    const match = matchLongestPhrase(tokens, index);
     nextIndex = (match?.lastIndex ?? index) + 1;
     const currencies = match?.node.currencies ?? findUppercaseCurrency(token);
     const tags = match?.node.tags ? addCliticTags(token, match.node.tags) : tagUnlistedWord(token);

@@ -24,12 +24,21 @@ export interface TokenRange {
   lastIndex: number;
 }
 
+// These two run about a thousand times per alert, and V8 inlines a loop but not `includes`.
 export function hasTag(token: AlertToken | undefined, tag: Tag): boolean {
-  return token !== undefined && token.tags.length > 0 && token.tags.includes(tag);
+  if (!token) return false;
+  for (let index = 0; index < token.tags.length; index++) {
+    if (token.tags[index] === tag) return true;
+  }
+  return false;
 }
 
 export function hasAnyTag(token: AlertToken | undefined, tags: readonly Tag[]): boolean {
-  return token !== undefined && token.tags.length > 0 && token.tags.some((tag) => tags.includes(tag));
+  if (!token?.tags.length) return false;
+  for (let index = 0; index < tags.length; index++) {
+    if (hasTag(token, tags[index] as Tag)) return true;
+  }
+  return false;
 }
 
 const MAX_FILLER_COUNT = 5;
@@ -68,9 +77,18 @@ export function isCapitalized(token: AlertToken | undefined): boolean {
   return token?.letterCase === 'upper' || token?.letterCase === 'title';
 }
 
+/** True when the whole text is in capitals, so that capitals do not mark a name. */
+export function isAllCapitals(tokens: readonly AlertToken[]): boolean {
+  return tokens.every(({ kind, letterCase }) => kind !== 'word' || letterCase === 'upper');
+}
+
+export function isUnknownWord(token: AlertToken | undefined): boolean {
+  return token?.kind === 'word' && token.tags.length === 0 && !token.currencies;
+}
+
 /** True for a capitalized word that the vocabulary does not know. */
 export function isProperNoun(token: AlertToken | undefined): boolean {
-  return isCapitalized(token) && token?.tags.length === 0 && !token.currencies;
+  return isCapitalized(token) && isUnknownWord(token);
 }
 
 export function isPhoneNumber(token: AlertToken | undefined): boolean {

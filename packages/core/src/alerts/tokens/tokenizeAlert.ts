@@ -48,13 +48,14 @@ const DIGIT_RULES = [
   createRule('code', CODE),
   createRule('number', NUMBER),
 ];
-const LATIN_WORD_RULE = createRule('word', '[acsr]\\$', '[a-w]{1,8}(?=x{2,16}\\d)', `[${LATIN}]+`);
 const LATIN_RULES = [
+  // Most words match this rule and so skip the others.
+  createRule('word', '[a-w][a-z]{0,20}(?=[ \\n]\\D)'),
   createRule('url', URL),
   createRule('date', MONTH_NAME_AND_DAY),
   createRule('mask', IBAN, `(?=x)${MASK_WITH_HIDDEN_START}`),
   createRule('code', CODE),
-  LATIN_WORD_RULE,
+  createRule('word', '[acsr]\\$', '[a-w]{1,8}(?=x{2,16}\\d)', `[${LATIN}]+`),
 ];
 const ARABIC_RULES = [createRule('word', `[${ARABIC}]+`)];
 const PUNCTUATION_RULES = [
@@ -104,7 +105,8 @@ export function tokenizeAlert(source: string): AlertToken[] {
       continue;
     }
     const isAttached = index > 0 && text[index - 1] !== ' ' && text[index - 1] !== '\n';
-    for (const rule of selectRules(text.charAt(index), previous, isAttached)) {
+    const rules = selectRules(text.charAt(index), previous, isAttached);
+    for (const rule of rules) {
       const { pattern } = rule;
       pattern.lastIndex = index;
       if (!pattern.test(text)) continue;
@@ -112,7 +114,7 @@ export function tokenizeAlert(source: string): AlertToken[] {
       const tokenText = text.slice(index, pattern.lastIndex);
       index = pattern.lastIndex;
       const kind = tokenText === '.' && isSentenceEnd(previous, text.charAt(index)) ? 'break' : rule.kind;
-      const letterCase = rule === LATIN_WORD_RULE ? getLetterCase(source.slice(start, end)) : 'none';
+      const letterCase = rules === LATIN_RULES && kind === 'word' ? getLetterCase(source.slice(start, end)) : 'none';
       previous = { kind, text: tokenText, start, end, isAttached, letterCase, tags: NO_TAGS, currencies: undefined };
       tokens.push(previous);
       break;

@@ -3,7 +3,7 @@ import type { Vocabulary } from './tags';
 export const ENGLISH: Vocabulary = [
   [
     ['debit', 'past'],
-    `debited, deducted, charged, spent, taken from|out, was|been taken, came|gone|went out, left your, has left, auto debited, autodebited, ve|have taken, we took`,
+    `debited, deducted, charged, spent, taken from|out, was|been taken, came|gone|went out, left your, has left, auto debited, autodebited, ve|have taken, we took, recovered from, billed on|to, was|been billed`,
   ],
   [['debit'], `debit, dr transaction|txn|trx|amount|amt, deduction, outgoing, outward, outbound, money out`],
   [
@@ -26,13 +26,16 @@ export const ENGLISH: Vocabulary = [
   [['transaction'], `transaction, trx, txn, trxn, trans, tran, cheque, cheque|check no, check #`],
   [
     ['purchase'],
-    `purchase, pos, point of sale, charge, chrge, spend, card|contactless|online payment, card transaction|txn|trx|usage, authorization, authorisation, pre auth|authorization|authorisation, hold, e commerce, ecommerce, ecom, eftpos, pay to merchant, merchant payment, subscription, donation, pin purchase|transaction|debit`,
+    `purchase, pos, point of sale, charge, chrge, spend, card|contactless|online payment, card transaction|txn|trx|usage, authorization, authorisation, pre auth|authorization|authorisation, hold, e commerce, ecommerce, ecom, eftpos, pay to merchant, merchant payment, subscription, donation, pin purchase|transaction|debit, checkcard`,
   ],
-  [['purchase', 'past'], `purchased, bought, was|been|is used, used for|at|on, you used, for using, swiped`],
-  [['payment'], `payment, payments, pmt, pymt, autopay, paying`],
+  [
+    ['purchase', 'past'],
+    `purchased, bought, was|been|is used, used for|at|on, you used, for using, swiped, utilised, utilized`,
+  ],
+  [['payment'], `payment, payments, pmt, pymt, autopay, paying, payment request`],
   [['payment', 'settlement'], `repayment, settlement`],
   [['bill'], `bill, invoice, sadad, efawateercom, installment, instalment, emi, loan, mortgage, utility`],
-  [['bill', 'debit'], `direct|auto|ach debit`],
+  [['bill', 'debit'], `direct|auto|ach debit, sepa dd, sepa direct debit`],
   [['airtime'], `airtime, recharge, mobile|phone top up, mobile|phone topup, bundle`],
   [['airtime', 'past'], `recharged`],
   [
@@ -41,9 +44,10 @@ export const ENGLISH: Vocabulary = [
   ],
   [['transfer', 'send'], `standing order|instruction, automatic payment`],
   [['withdrawal'], `withdrawal, withdraw, wdl, withdrawl`],
-  [['withdrawal', 'debit', 'past'], `withdrawn, withdrew, took out`],
+  [['withdrawal', 'debit', 'past'], `withdrawn, withdrew, took out, dispensed`],
   [['atm'], `atm, cdm, ccdm, itm, cash machine, cashpoint`],
   [['atm', 'withdrawal'], `cash withdrawal|advance|out|wdl, cashout`],
+  [['atm', 'withdrawal', 'debit', 'past'], `successfully cashed out`],
   [['atm', 'deposit'], `cash deposit|lodgement`],
   [['deposit'], `deposit, lodgement, lodgment`],
   [['deposit', 'credit', 'past'], `deposited`],
@@ -55,7 +59,7 @@ export const ENGLISH: Vocabulary = [
   [['earning', 'past'], `earned`],
   [
     ['refund'],
-    `refund, chargeback, merchant|statement credit, purchase|pos credit, a|your|merchandise return, pos return, return of|purchase|transaction`,
+    `refund, chargeback, merchant|statement credit, issued a credit, purchase|pos credit, a|your|merchandise return, pos return, return of|purchase|transaction`,
   ],
   [['refund', 'past'], `refunded, credited back, returned to, reimbursed`],
   [['reversal'], `reversal, reverse, void, purchase cancellation|return, correction, rev, rvsl`],
@@ -72,7 +76,7 @@ export const ENGLISH: Vocabulary = [
     ['fee'],
     `fee, fees, charges, commission, vat, tax, service|transfer|bank|monthly charge, stamp duty, markup, late fee|fees, late payment fee|fees|charge, service|bank|transfer charges`,
   ],
-  [['balance'], `balance, bal, available, avl, avail, avbl, avlbl, left, available|avl|avail amount|funds`],
+  [['balance'], `balance, bal, available, avl, avail, avbl, avlbl, left, remaining, available|avl|avail amount|funds`],
   [
     ['limit'],
     `limit, lmt, credit|cr limit|line|available, available|avl|avail credit, available to spend, open to buy, otb, overdraft|alert|spending limit`,
@@ -87,9 +91,9 @@ export const ENGLISH: Vocabulary = [
   ],
   [
     ['incidental'],
-    `rate, fx, remaining amount|loan|installments, loan|points|reward|rewards balance, saved, discount, round|rounded up, daily|monthly|international limit, tip, left to spend, left in|of your budget, total spent|spend|spending, so far, received|receiving|payout amount, worth, last|previous payment|balance, next installment|instalment|payment, including|incl|includes|inc fee|fees|vat|tax|charges, inclusive of, including|includes a, last|previous transaction|txn|purchase`,
+    `rate, fx, remaining amount|loan|installments, loan|points|reward|rewards balance, saved, discount, round|rounded up, daily|monthly|international limit, tip, left to spend, left in|of your budget, total spent|spend|spending, so far, receive|received|receiving|payout amount, worth, last|previous payment|balance, next installment|instalment|payment, including|incl|includes|inc fee|fees|vat|tax|charges, inclusive of, including|includes a, last|previous|recent transactions|txns, last|previous transaction|txn|purchase`,
   ],
-  [['period'], `this|last week|month|year, so far`],
+  [['period'], `this|last week|month|year|cycle|period, this|last billing|statement cycle|period, so far`],
   [
     ['unit'],
     `points, pts, miles, days, day, hours, hrs, minutes, mins, months, years, seconds, gb, mb, units, shares, business|working days`,
@@ -104,8 +108,11 @@ export const ENGLISH: Vocabulary = [
   ],
   [['digitsLink'], `no, number, num, ending, ends, ended, ending|ends|ended in|with|by, last 4|four digits`],
 
-  [['account'], `account, acct, acc, a c, ac, iban, checking, savings, chequing`],
-  [['card'], `card, visa, mastercard, cashback card`],
+  [['account'], `account, acct, acc, a c, ac, iban, checking, chk, savings, chequing`],
+  [
+    ['card'],
+    `card, visa, mastercard, cashback card, visa|mastercard classic|gold|platinum|titanium|signature|infinite|world`,
+  ],
   [
     ['card', 'debitCard'],
     `mada, meeza, knet, debit|prepaid|atm|dr|eftpos|payroll|salary card, visa|mastercard debit, debit mastercard`,
@@ -119,14 +126,14 @@ export const ENGLISH: Vocabulary = [
   [['otherParty'], `beneficiary, recipient, payee, receiver`],
 
   [['at'], `at`],
-  [['from'], `from, frm, taken from, out of, left your`],
+  [['from'], `from, frm, taken|recovered from, out of, left your`],
   [['from', 'payer'], `sender, remitter, payer`],
   [
     ['to'],
     `to, into, towards, toward, against, beneficiary, recipient, payee, receiver, added to|into, paid into, returned to, in favour|favor of`,
   ],
   [['in'], `in`],
-  [['on'], `on, used on`],
+  [['on'], `on, used|billed on`],
   [['with'], `with`],
   [['for'], `for, used for`],
   [['at'], `used at`],
@@ -140,25 +147,30 @@ export const ENGLISH: Vocabulary = [
   [['link'], `is, of, now, was, are, has, have, been, be, a, an, the, ve, s, just`],
   [
     ['boundary'],
-    `you, we, it, this, and your, please, pls, thank, thanks, dear, tap, country, current, new balance, remaining, linked, details, being, as, customer, name, apple|google|samsung|garmin pay|wallet, applepay, samsungpay, as requested, request, money, funds, qr code, chip and|& pin, pin|signature based`,
+    `you, we, it, this, and your, please, pls, thank, thanks, dear, tap, country, current, new balance, linked, details, being, as, customer, name, apple|google|samsung|garmin pay|wallet, applepay, samsungpay, as requested, request, money, funds, qr code, chip and|& pin, pin|signature based`,
   ],
   [['balance'], `new balance`],
   [['negation'], `not, wasn t, hasn t, haven t, isn t, didn t, couldn t, can t, cannot, won t`],
   [['future'], `will, ll, shall, should, would, to be, about to, going to, due to be, expected, may take, once`],
   [
     ['disclaimer'],
-    `if, in case, not you, wasn t you, to dispute|report|block|avoid|stop|unsubscribe|opt|view|know|convert, for more|details|help|assistance|inquiries|enquiry|enquiries|queries|any|further, don t recognize|recognise, didn t make|do, not recognized|recognised, carrier, data rates, beware, subject to, view, visit, log in to, learn more, never, do not reply, reply|text|txt stop|help, stop to`,
+    `if, in case, not you, wasn t you, to dispute|report|block|avoid|stop|unsubscribe|opt|view|know|convert, for more|details|help|assistance|inquiries|enquiry|enquiries|queries|any|further|declined|failed|lost|disputes|complaints, don t recognize|recognise, didn t make|do, not recognized|recognised, carrier, data rates, beware, will never|not ask, subject to, view, visit, log in to, learn more, never, do not reply, reply|text|txt stop|help, stop to`,
   ],
 
   [
     ['success'],
-    `successful, successfully, success, completed, approved, processed, posted, made, done, executed, confirmed, accepted, cleared, placed, occurred, authorized, authorised, collected, renewed, applied, levied, assessed, complete`,
+    `successful, successfully, success, completed, approved, processed, posted, made, done, executed, confirmed, accepted, cleared, placed, occurred, authorized, authorised, collected, renewed, applied, levied, assessed, complete, went|gone through, honoured, honored`,
   ],
   [
     ['declined'],
-    `declined, decline, rejected, failed, failure, unsuccessful, denied, refused, insufficient, not enough|sufficient, have enough, unable to, returned unpaid, was|been|cheque|check|payment returned, bounced, dishonoured, dishonored, didn t go through, not go through, incorrect|wrong|invalid pin|cvv|otp, we blocked|stopped, was blocked, timed out, attempt, attempted, couldn|can|didn t pay|send|process|make|take|collect, could|did not pay|send|process|make|take|collect, was|been stopped, unpaid due, sorry, unfortunately, regret, limit exceeded|reached, inactive, not allowed|permitted`,
+    `declined, decline, rejected, failed, failure, unsuccessful, denied, refused, insufficient, not enough|sufficient, have enough, unable to, returned unpaid, was|been|cheque|check|payment returned, bounced, dishonoured, dishonored, didn t go through, didn t work, not go through, not be completed|processed|approved|authorized|authorised, incorrect|wrong|invalid pin|cvv|otp, we blocked|stopped, was blocked, timed out, attempt, attempted, couldn|can|didn t pay|send|process|make|take|collect, could|did not pay|send|process|make|take|collect, was|been stopped, unpaid due, sorry, unfortunately, regret, limit exceeded|reached, inactive, not allowed|permitted`,
   ],
   [['refund', 'past', 'to'], `was|been returned to`],
+  [
+    ['possibleFailure'],
+    `reason, invalid, incorrect, wrong, error, expired, blocked, locked, frozen, restricted, suspended, disabled, stopped, removed, lifted, unavailable, unauthorized, unauthorised, incomplete, mismatch, problem, try again, tried, trying, exceeds|exceeded limit|daily|monthly|card|credit|withdrawal|maximum`,
+  ],
+  [['adjusted'], `tip added, tip was added, added a tip, new|updated total`],
   [['cancelled'], `cancelled, canceled`],
   [
     ['acknowledged'],
@@ -166,15 +178,15 @@ export const ENGLISH: Vocabulary = [
   ],
   [
     ['request'],
-    `requested, requesting, requests, is asking, asked you, payment|money request, request to pay, to verify|approve|authorize|authorise|authenticate, verify|approve|confirm|authorize|authorise a|your|this|the, awaiting|needs|requires|pending your, waiting for your, pending approval, did you, was this you, do you recognize|recognise, reply yes|y`,
+    `requested, requesting, requests, is asking, wants to split, asked you, payment|money request, request to pay, to verify|approve|authorize|authorise|authenticate, verify|approve|confirm|authorize|authorise a|your|this|the, awaiting|needs|requires|pending your, waiting for your, pending approval, did you, was this you, do you recognize|recognise, reply yes|y`,
   ],
   [
     ['reminder'],
-    `reminder, remember to, statement, stmt, scheduled, upcoming, tomorrow, coming up, please|kindly pay|settle|ensure, pay by|before|now, don t forget, is ready, renews, bill is, been issued|generated, billing alert, going|coming out, is set for, next week|month`,
+    `reminder, remember to, statement, stmt, scheduled, upcoming, tomorrow, coming up, please|kindly pay|settle|ensure|fund, pay by|before|now, don t forget, is ready, renews, bill is, been issued|generated, billing alert, going|coming out, is set for, next week|month`,
   ],
   [
     ['promotion'],
-    `offer, offers, win, chance, enjoy, get, earn, save, up to, upto, apply now|today|for, t c|cs, terms, promo, promo code, discount, free, eligible, exclusive, limited time, pre approved, invite, refer a|friends, prize, voucher, starting from|at, as low as, off on|your|at, shop now, upgrade, hurry, congratulations, you won, claim, when you, unlock, don t miss, receive, per month|year|annum, %, convert, easy installments|instalments, valid until|till, redeem now, rewards waiting, split your, spread the cost`,
+    `offer, offers, win, chance, enjoy, get, earn, save, up to, upto, apply now|today|for, t c|cs, terms, promo, promo code, discount, free, eligible, exclusive, limited time, pre approved|qualified, prequalified, double|triple your|the, bonus points, invite, refer a|friends, prize, voucher, starting from|at, as low as, off on|your|at, shop now, upgrade, hurry, congratulations, you won, claim, when you, unlock, don t miss, receive, per month|year|annum, %, convert, easy installments|instalments, valid until|till, redeem now, rewards waiting, split your, spread the cost`,
   ],
   [
     ['notice'],
@@ -182,8 +194,9 @@ export const ENGLISH: Vocabulary = [
   ],
   [
     ['otp'],
-    `otp, one time password|passcode|pin|code, onetime password, verification|security|activation|authentication|confirmation|login|access|secure|secret|authorization|authorisation|temporary|validation|identification|safekey code|pin|password, verification number, passcode, 2fa, tac, mtan, secure|security|secret number|key`,
+    `otp, one time password|passcode|pin|code, onetime password, verification|security|activation|authentication|confirmation|login|access|secure|secret|authorization|authorisation|temporary|validation|identification|safekey code|pin|password, verification number, passcode, 2fa, sent a|the code, sent you a code, tac, mtan, secure|security|secret number|key`,
   ],
+  [['approvalCode'], `approval|auth|transaction code`],
   [['code'], `code, pin, password, token, key`],
   [
     ['codeInstruction'],
@@ -204,7 +217,7 @@ export const ENGLISH: Vocabulary = [
   [['toUser'], `to you`],
   [
     ['secrecy'],
-    `not|never share|disclose|give|tell|reveal, don t share|disclose|give|tell, dont share, confidential, keep it|this secret|private|safe`,
+    `not|never share|disclose|give|tell|reveal|provide|ask, don t share|disclose|give|tell, keep|protect your, will never|not ask, dont share, confidential, keep it|this secret|private|safe`,
   ],
   [['foreign'], `international, foreign, overseas, abroad`],
   [['channel'], `phone|mobile|internet|online banking, mobile|banking app`],

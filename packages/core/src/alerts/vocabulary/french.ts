@@ -2,11 +2,11 @@ import type { Vocabulary } from './tags';
 
 export const FRENCH: Vocabulary = [
   [['debit', 'past'], `débité, débitée, débités, prélevé, prélevée, prélevés, dépensé`],
-  [['debit'], `émis, sortant`],
+  [['debit'], `émis, sortant, mouvement|mvt débiteur`],
   [['debit', 'bill'], `prélèvement`],
   [['credit', 'past'], `crédité, créditée, crédités, ajouté, en votre faveur`],
-  [['credit'], `entrant, au crédit`],
-  [['send', 'past'], `payé, payée, réglé, réglée`],
+  [['credit'], `entrant, au crédit, mouvement|mvt créditeur`],
+  [['send', 'past'], `payé, payée, réglé, réglée, venez de payer|régler`],
   [['send', 'transfer', 'past'], `envoyé, transféré, viré`],
   [['receive', 'past'], `reçu, reçue, réception`],
   [['sentToUser', 'transfer', 'past'], `vous a envoyé|transféré|viré|payé`],
@@ -71,8 +71,9 @@ export const FRENCH: Vocabulary = [
   ],
   [
     ['declined'],
-    `refusé, refusée, rejeté, rejetée, rejet, échoué, échec, insuffisant, insuffisante, pas abouti, tentative, désolé`,
+    `refusé, refusée, rejeté, rejetée, rejet, échoué, échec, insuffisant, insuffisante, pas|non abouti|aboutie, non autorisé|autorisée, impossible, tentative, désolé`,
   ],
+  [['possibleFailure'], `erreur, erroné, invalide, expirée, atteint, dépassé, dépassement, opposition, suspendue`],
   [['cancelled'], `annulé, annulée, annulation`],
   [['acknowledged'], `en cours, votre demande`],
   [['request'], `vous demande, demande de paiement, validez, confirmez, veuillez valider|confirmer`],

@@ -28,6 +28,7 @@ type KindTag =
   | 'earning'
   | 'refund'
   | 'reversal'
+  | 'possibleRefund'
   | 'cardRepayment';
 
 /** What the neighbouring number is. */
@@ -58,6 +59,7 @@ type AccountTag =
   | 'payer'
   | 'otherParty'
   | 'branch'
+  | 'business'
   | 'channel'
   | 'savingsPot';
 
@@ -84,7 +86,9 @@ type GrammarTag =
 type StatusTag =
   | 'success'
   | 'declined'
+  | 'possibleFailure'
   | 'cancelled'
+  | 'adjusted'
   | 'acknowledged'
   | 'inTransit'
   | 'request'
@@ -93,6 +97,7 @@ type StatusTag =
   | 'notice'
   | 'otp'
   | 'code'
+  | 'approvalCode'
   | 'codeInstruction'
   | 'secrecy'
   | 'chat';

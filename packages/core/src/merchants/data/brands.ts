@@ -22,10 +22,10 @@ export const BRANDS: TermsByCategory = {
     M&S Simply Food, Dunnes, SuperValu, Centra, Londis, Walmart, WM Supercenter, Costco, Kroger, Safeway, Publix, Albertsons
     Whole Foods, WholeFds, Trader Joe's, Wegmans, H-E-B, Meijer, Sam's Club, Instacart, 7-Eleven, Amazon Fresh, HelloFresh
     Fred Meyer, Hy-Vee, King Soopers, Harris Teeter, Stop & Shop, Giant Eagle, Woolworths, Countdown, New World, PAK'nSAVE
-    Four Square, FreshChoice, Carrefour Market, Intermarche, Food 4 Less, Tom Thumb
+    Four Square, FreshChoice, Carrefour Market, Intermarche, Food 4 Less, Tom Thumb, Abu Auf
     كارفور, سبينيس, خير زمان, كازيون, هايبر وان, اولاد رجب, مترو ماركت, بنده, العثيم, الدانوب, بن داود, لولو, مرجان`,
   transport: `
-    Uber, Careem, inDrive, DiDi, Swvl, Bolt, Lyft, Jeeny, Yassir, Heetch, Yango, Baly, Karwa, FREENOW, Go Bus, SAPTCO, RTA
+    Uber, UBR, Careem, inDrive, DiDi, Swvl, Bolt, Lyft, Jeeny, Yassir, Heetch, Yango, Baly, Karwa, FREENOW, Go Bus, SAPTCO, RTA
     Salik, Darb, nol, Mawaqif, Parkin, ONCF, SNCF, SNTF, TfL, Transport for London, Trainline, National Rail, LNER, GWR
     Stagecoach, RingGo, NCP, Leap Card, Irish Rail, Luas, eFlow, MTA, Amtrak, E-ZPass, ParkMobile, AT HOP, Lime
     اوبر, كريم, ان درايف, اندرايف, ديدي, سويفل, سابتكو, سالك`,
@@ -33,6 +33,7 @@ export const BRANDS: TermsByCategory = {
     Shell, BP, Esso, Exxon, ExxonMobil, Mobil, Chevron, Texaco, Caltex, Total, TotalEnergies, ADNOC, ENOC, EPPCO, Emarat
     CAFU, Aldrees, SASCO, Naft, Petromin, WOQOD, KNPC, Bapco, Oman Oil, Manaseer, JoPetrol, Chillout, Wataniya
     Misr Petroleum, Afriquia, Naftal, Circle K, Applegreen, Maxol, Sunoco, Valero, ARCO, Z Energy, Gull
+    BP Connect, Costco Gas, Kroger Fuel, Safeway Fuel, Tesco PFS, Tesco Petrol, Asda Petrol, Sainsbury's Petrol, Morrisons Petrol
     ادنوك, اينوك, الدريس, ساسكو, نفطال, شل, توتال`,
   shopping: `
     Amazon, AMZN, AMZN Mktp, Noon, Jumia, Souq, Namshi, SHEIN, Temu, AliExpress, Alibaba, eBay, Etsy, ASOS, Trendyol, Vinted
@@ -45,18 +46,18 @@ export const BRANDS: TermsByCategory = {
   bills: `
     Vodafone, Orange, Etisalat, e&, WE, WE-FBB, Telecom Egypt, TE Data, du, stc, Mobily, Zain, Ooredoo, Omantel, Batelco, Umniah
     Asiacell, Korek, Ogero, Syriatel, MTN, Sudani, Libyana, Almadar, Djezzy, Mobilis, inwi, Jawwal, Paltel, Yemen Mobile
-    Sabafon, Virgin Mobile, Lebara, DEWA, SEWA, ADDC, Kahramaa, Sonelgaz, STEG, Lydec, Redal, Fawry, SADAD, eFAWATEERcom
+    Sabafon, Virgin Mobile, Lebara, DEWA, SEWA, ADDC, Kahramaa, Sonelgaz, STEG, Lydec, Redal, Fawry, myFawry, SADAD, eFAWATEERcom
     Tawuniya, BT, EE, O2, giffgaff, Sky, Virgin Media, British Gas, Octopus Energy, EDF, OVO, Thames Water, eir, Bord Gais
     Electric Ireland, AT&T, Verizon, T-Mobile, Comcast, Xfinity, Spectrum, PG&E, Con Edison, GEICO, State Farm, Spark
     One NZ, 2degrees, Watercare, iCloud, Google One, Google Storage, Google Workspace, Microsoft, Dropbox, Adobe, Canva
-    OpenAI, ChatGPT, GitHub, AWS
+    OpenAI, OpenAI ChatGPT, ChatGPT, GitHub, AWS
     فودافون, اورنج, اورانج, موبايلي, زين, وي, اوريدو, عمانتل, بتلكو, اسياسيل, سيريتل, ليبيانا, جيزي, موبيليس, يمن موبايل
     سبافون, فوري, ديوا`,
   housing: `Ejar, Ejari, Emaar, Foxtons, OpenRent`,
   health: `
     El Ezaby, Ezaby, Seif, Roshdy, Vezeeta, Chefaa, Al Borg, Al Mokhtabar, Nahdi, Al Nahdi, Al-Dawaa, Aster, Mediclinic, NMC
     BinSina, Sulaiman Al Habib, Magrabi, Bupa, Boots, Superdrug, Specsavers, NHS, Holland & Barrett, Vhi, CVS, Walgreens
-    Rite Aid, Chemist Warehouse, Unichem, iHerb, PureGym, GymNation
+    Rite Aid, Chemist Warehouse, Unichem, iHerb, PureGym, GymNation, Life Phy
     العزبي, النهدي, فيزيتا, بوبا`,
   education: `Udemy, Coursera, edX, Duolingo, Skillshare, Almentor, Noon Academy, British Council, Berlitz, Kumon, IELTS, TOEFL`,
   entertainment: `
@@ -64,7 +65,7 @@ export const BRANDS: TermsByCategory = {
     Disney, Disney Plus, Hulu, HBO, Paramount, Prime Video, Amazon Prime, Audible, Kindle, Deezer, Crunchyroll, Twitch
     Patreon, Apple, Apple Music, Apple TV, iTunes, Google Play, TikTok, PlayStation, PlayStation Network, PSN, Xbox, Nintendo
     Steam, Steam Games, Epic Games, Roblox, PUBG, VOX, muvi, AMC, Odeon, Cineworld, Vue, Hoyts, Ticketmaster, Tazkarti
-    webook, Eventbrite, Magic Planet, KidZania
+    webook, Eventbrite, Magic Planet, KidZania, Microsoft Xbox
     نتفليكس, نتفلكس, نيتفليكس, سبوتيفاي, انغامي, شاهد, يوتيوب, بلايستيشن, ببجي, تذكرتي`,
   travel: `
     EgyptAir, Air Cairo, Nile Air, Emirates, Etihad, flydubai, Air Arabia, Saudia, flynas, flyadeal, Gulf Air, Oman Air

@@ -4,7 +4,8 @@ import type { TermList } from '../termList';
 export const PROCESSORS: TermList = `
   SQ, SQU, TST, SP, PP, PayPal, Google, SumUp, Zettle, ZTL, IZ, CRV, CKO, Stripe, Paddle, Paddle.net, 2CO, FS, WPY, CLV, PY
   DD, IC, Dojo, NYX, Fawry, FawryPay, FawryPF, MyFawry, Paymob, Geidea, GeideaE, Kashier, PayTabs, PaySky, OPay, Aman, Tap, Telr
-  MF, MyFatoorah, HyperPay, Moyasar, PayFort, Ziina, Mamo, CMI, Tabby, Tamara, Klarna, Afterpay, Clearpay, Windcave`;
+  MF, MyFatoorah, HyperPay, Moyasar, PayFort, Ziina, Mamo, CMI, Tabby, Tamara, Klarna, Afterpay, Clearpay, Windcave
+  VDC, VDP, POS`;
 
 /** Locations that follow a merchant's name. One that is also a common surname, such as Jordan, is left out. */
 export const LOCATION_SUFFIXES: TermList = `
@@ -27,7 +28,7 @@ export const LEGAL_SUFFIXES: TermList = `LLC, Ltd, Limited, Inc, PLC, WLL, SPC, 
 /** A location after one of these words is part of the name: "Taste of Beirut". */
 export const LOCATION_CONNECTORS: TermList = `of, for, in, to, the, de, du, el, al, r, air, fly, bank, banque, new, old, little`;
 
-export const ACRONYMS: TermList = `ATM, POS, UAE, KSA, USA, UK, EU, AUC, GUC, MOI, MAF, IPN, CIB, NBE, ADCB, ADIB, ENBD, AIB, ANZ, ASB, IRS, II, III`;
+export const ACRONYMS: TermList = `ATM, POS, UAE, KSA, USA, UK, EU, AUC, GUC, MOI, MAF, IPN, CIB, NBE, ADCB, ADIB, ENBD, AIB, ANZ, ASB, IRS, II, III, RTA`;
 
 /** Abbreviations that have no vowel and are not acronyms. */
 export const TITLE_CASE_ABBREVIATIONS: TermList = `Mr, Mrs, Ms, Dr, St, Rd, Jr, Sr, Mt, Ltd, Ctr, Mkt, Mhd`;
