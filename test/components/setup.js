@@ -2,6 +2,8 @@ require('react-native-gesture-handler/jestSetup');
 require('react-native-reanimated').setUpTests();
 // The default of 1 s is too short for `findBy` queries on a busy machine.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 5000 });
+// React's development build records a stack for every element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
 
 // With reduced motion, sheets and dialogs open and close without waiting for an animation.
 jest.mock('react-native-reanimated', () => ({
