@@ -7,7 +7,7 @@ import { findWallet, getWalletBalance } from '@safi/core/ledger';
 import { getNetWorth } from '@safi/core/netWorth';
 import type { AccountData } from '@safi/core/records';
 import { detectSubscriptions, sumSubscriptions } from '@safi/core/subscriptions';
-import { buildTestData, TEST_NOW } from '@safi/core/testing';
+import { buildTestData, buildTestTransaction, TEST_NOW } from '@safi/core/testing';
 import { createTransactionSelector, type TransactionFilter } from '@safi/core/transactions';
 
 import { buildSeedAccount } from '../../../dev/seed';
@@ -172,6 +172,11 @@ test.each([
   'spending'.padEnd(MAX_QUESTION_LENGTH + 1, '?'),
 ])('"%s" is not answered', (question) => {
   expect(answerQuestion(question)).toBeUndefined();
+});
+
+test.each(['how much at uber', 'صرفت كام في أوبر'])('"%s" counts the brand in both scripts', (question) => {
+  const transactions = ['Uber', 'أوبر', 'عبير', 'Uber Eats'].map((merchant) => buildTestTransaction({ merchant }));
+  expect(answerQuestion(question, buildTestData({ transactions }))?.count).toBe(2);
 });
 
 test.each([englishMessages, arabicMessages].flatMap(({ suggestions }) => Object.values(suggestions)))(

@@ -1,4 +1,4 @@
-import { getMerchantKey, splitIntoTokens } from '../../merchants';
+import { findCategoryId, getMerchantKey, splitIntoTokens } from '../../merchants';
 import { getTermKey } from '../../merchants/termList';
 import {
   memoizeByPartition,
@@ -11,6 +11,7 @@ import { createTransliterationPredicate } from '../../transactions/list/translit
 import type { Merchant } from '../query';
 
 const MIN_WORD_LENGTH = 3;
+const LATIN_LETTER = /[a-z]/;
 
 const listNames = memoizeByPartition(({ records }: MonthPartition<Transaction>) => [
   ...new Set(records.map((transaction) => transaction.merchant)),
@@ -23,6 +24,10 @@ const indexNames = memoizeByPartition((partitions: MonthPartitions<Transaction>)
   nameByKey.delete('');
   return nameByKey;
 });
+
+function listMerchants(data: AccountData): Merchant[] {
+  return [...indexNames(data.transactions)].map(([merchantKey, name]) => ({ merchantKey, name }));
+}
 
 /** Returns the user's merchant whose whole name is `phrase`. */
 export function findNamedMerchant(data: AccountData, phrase: string): Merchant | undefined {
@@ -39,9 +44,21 @@ export function searchMerchants(data: AccountData, phrase: string): Merchant[] {
     const isTransliteration = createTransliterationPredicate(word);
     return (nameWord: string): boolean => [nameWord, `${nameWord}s`].includes(word) || isTransliteration(nameWord);
   });
-  const matches = [...indexNames(data.transactions)]
-    .map(([merchantKey, name]) => ({ merchantKey, name }))
-    .filter(({ name }) => predicates.every((predicate) => splitIntoTokens(name).some(predicate)));
+  const matches = listMerchants(data).filter(({ name }) =>
+    predicates.every((predicate) => splitIntoTokens(name).some(predicate)),
+  );
   const wholeMatches = matches.filter(({ name }) => splitIntoTokens(name).length === words.length);
   return wholeMatches.length > 0 ? wholeMatches : matches;
+}
+
+/** Adds the spellings of a known brand in the other script, such as a typed "أوبر" to the bank's "Uber". */
+export function includeOtherScript(data: AccountData, merchant: Merchant): Merchant[] {
+  const categoryId = findCategoryId(merchant.name);
+  if (categoryId === undefined) return [merchant];
+  const isLatin = LATIN_LETTER.test(merchant.merchantKey);
+  const isTransliteration = createTransliterationPredicate(merchant.merchantKey);
+  const spellings = listMerchants(data)
+    .filter(({ merchantKey }) => LATIN_LETTER.test(merchantKey) !== isLatin && isTransliteration(merchantKey))
+    .filter(({ name }) => findCategoryId(name) === categoryId);
+  return [merchant, ...spellings];
 }

@@ -3,7 +3,7 @@ import type { AccountData } from '../../records';
 import { normalizeForSearch } from '../../text';
 import type { Merchant } from '../query';
 import { listStems } from '../vocabulary/lexicon';
-import { findNamedMerchant, searchMerchants } from './findMerchants';
+import { findNamedMerchant, includeOtherScript, searchMerchants } from './findMerchants';
 import type { Term } from './term';
 
 function isNamePart(term: Term | undefined): term is Term {
@@ -34,9 +34,12 @@ export function readNames(data: AccountData, terms: readonly Term[]): Term[] {
   return joinNameParts(terms).map((term, index, joined): Term => {
     const { kind, text } = term;
     const markedMerchant = joined[index - 1]?.kind === 'merchantMarker' && findNamedMerchant(data, text);
-    if (markedMerchant) return { kind: 'merchant', merchants: [markedMerchant], text };
+    if (markedMerchant) return { kind: 'merchant', merchants: includeOtherScript(data, markedMerchant), text };
     if (isAboutPurchase && isNamePart(term) && findCategoryId(text)) return { kind: 'product', text };
-    const merchants = kind === 'unknown' ? searchAnySpelling(data, text) : [];
+    const merchants =
+      kind === 'unknown'
+        ? searchAnySpelling(data, text)
+        : (term.merchants ?? []).flatMap((merchant) => includeOtherScript(data, merchant));
     return merchants.length > 0 ? { kind: 'merchant', merchants, text } : term;
   });
 }

@@ -11,6 +11,7 @@ import type { Term, TermKind } from './term';
 export const MAX_QUESTION_LENGTH = 200;
 /** Emoji, which the tokenizer would skip like punctuation. */
 const PICTOGRAPH = /\p{So}/u;
+const RECENT_MONTH_COUNT = 4;
 const LINKING_KINDS: TermKind[] = ['since', 'until', 'this', 'merchantMarker'];
 
 /** `unknownPhrases` is empty when every word is known and no measure fits them together. */
@@ -40,10 +41,17 @@ function readCueAsCategory(data: AccountData, term: Term): Term {
   return meaning ? { ...meaning, text: term.text } : term;
 }
 
+/** The merchants of the whole history are indexed only for a question that appears to name one. */
+function readWords(data: AccountData, question: string, today: LocalDate): Term[] {
+  const terms = readTerms({ ...data, transactions: data.transactions.slice(0, RECENT_MONTH_COUNT) }, question, today);
+  const hasName = terms.some(({ kind }) => kind === 'unknown' || kind === 'merchant' || kind === 'merchantMarker');
+  return hasName ? readNames(data, readTerms(data, question, today)) : terms;
+}
+
 /** Reads `question` only when every part of it is understood. */
 export function readQuestion(data: AccountData, question: string, today: LocalDate): Reading {
   if (question.length > MAX_QUESTION_LENGTH || PICTOGRAPH.test(question)) return { isRead: false, unknownPhrases: [] };
-  const words = readNames(data, readTerms(data, question, today));
+  const words = readWords(data, question, today);
   const unknownPhrases = words
     .filter(({ kind }) => kind === 'unknown' || kind === 'unsupported')
     .map(({ text }) => text);
