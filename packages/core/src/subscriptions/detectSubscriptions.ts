@@ -5,7 +5,12 @@ import { getMerchantKey } from '../merchants';
 import type { Money } from '../money';
 import { deriveId, memoizeByPartition, type AccountData, type MonthPartition, type Transaction } from '../records';
 import { listRules } from '../recurring';
-import { INTERVAL_TOLERANCE_DAY_COUNT, listMonthlySeries, type ChargeSeries } from './monthlySeries';
+import {
+  INTERVAL_TOLERANCE_DAY_COUNT,
+  isFrequentMerchant,
+  listMonthlySeries,
+  type ChargeSeries,
+} from './monthlySeries';
 
 const HISTORY_MONTH_COUNT = 36;
 
@@ -42,8 +47,8 @@ function getNameKey(name = ''): string {
   return getMerchantKey(name) || name;
 }
 
-const groupCharges = memoizeByPartition(({ records }: MonthPartition<Transaction>) =>
-  groupBy(records.filter(isCharge), ({ merchant }) => getNameKey(merchant)),
+const groupByMerchant = memoizeByPartition(({ records }: MonthPartition<Transaction>) =>
+  groupBy(records, ({ merchant }) => getNameKey(merchant)),
 );
 
 function findRuleId(data: AccountData, { merchant, currency, link }: Transaction): string | undefined {
@@ -79,15 +84,17 @@ function buildSubscription(data: AccountData, id: string, charges: ChargeSeries,
   };
 }
 
+/** Newest first. The list of a frequent merchant ends as soon as it shows that. */
 function listChargesByMerchant(data: AccountData, today: LocalDate): Map<string, Transaction[]> {
   const chargesByMerchant = new Map<string, Transaction[]>();
   for (const partition of getPartitionsInRange(data, {
     startDate: addMonths(today, -HISTORY_MONTH_COUNT),
     endDate: today,
   })) {
-    groupCharges(partition).forEach((monthCharges, merchantKey) => {
+    groupByMerchant(partition).forEach((transactions, merchantKey) => {
       const charges = chargesByMerchant.get(merchantKey) ?? [];
-      charges.push(...monthCharges);
+      if (isFrequentMerchant(charges)) return;
+      for (const transaction of transactions) if (isCharge(transaction)) charges.push(transaction);
       chargesByMerchant.set(merchantKey, charges);
     });
   }
@@ -100,6 +107,7 @@ function listChargesByMerchant(data: AccountData, today: LocalDate): Map<string,
  */
 export function detectSubscriptions(data: AccountData, today: LocalDate): Subscription[] {
   return [...listChargesByMerchant(data, today)]
+    .filter(([, merchantCharges]) => !isFrequentMerchant(merchantCharges))
     .flatMap(([merchantKey, merchantCharges]) =>
       [...groupBy(merchantCharges, ({ currency }) => currency)].flatMap(([currency, charges]) =>
         listMonthlySeries(charges)

@@ -1,4 +1,4 @@
-import { addMonths, countDaysBetween } from '../calendar';
+import { addMonths, countDaysBetween, DAY_MS } from '../calendar';
 import { groupBy } from '../lists';
 import type { Transaction } from '../records';
 
@@ -8,6 +8,7 @@ const MIN_CHARGE_COUNT = 3;
 const MAX_OTHER_CHARGE_RATIO = 2;
 /** A merchant with more charges than this in three months is a shop. */
 const MAX_QUARTERLY_CHARGE_COUNT = 12;
+const QUARTER_MS = 90 * DAY_MS;
 
 /** Newest first. */
 export type ChargeSeries = [Transaction, Transaction, ...Transaction[]];
@@ -27,6 +28,7 @@ function findLatestSeries(charges: readonly Transaction[]): ChargeSeries | undef
     const later = series.at(-1);
     if (later && isDoubleCharge(charge, later)) continue;
     if (later && !isMonthApart(charge, later)) {
+      if (series.length < MIN_CHARGE_COUNT) return undefined;
       // Irregular purchases can end in two monthly intervals by chance. Their amounts then all differ.
       const followsShortInterval = addMonths(charge.localDate, 1) > later.localDate;
       if (followsShortInterval && new Set(series.map(({ amountMinor }) => amountMinor)).size === series.length)
@@ -38,10 +40,10 @@ function findLatestSeries(charges: readonly Transaction[]): ChargeSeries | undef
   return series.length >= MIN_CHARGE_COUNT ? (series as ChargeSeries) : undefined;
 }
 
-function isFrequentMerchant(charges: readonly Transaction[]): boolean {
-  const [newest] = charges;
+export function isFrequentMerchant(charges: readonly Transaction[]): boolean {
+  const newest = charges[0];
   const earlier = charges[MAX_QUARTERLY_CHARGE_COUNT];
-  return newest !== undefined && earlier !== undefined && earlier.localDate > addMonths(newest.localDate, -3);
+  return newest !== undefined && earlier !== undefined && newest.occurredAt - earlier.occurredAt < QUARTER_MS;
 }
 
 function isMainSeries(series: ChargeSeries, charges: readonly Transaction[]): boolean {
