@@ -4,6 +4,7 @@ import {
   buildTestGoal,
   buildTestPlanEntry,
   buildTestTransaction,
+  buildTestWallet,
   TEST_PRO_ENTITLEMENT,
 } from '@safi/core/testing';
 
@@ -83,6 +84,11 @@ export const scenarios: Scenario[] = [
   { name: 'circle-collected', route: ['CircleDetail', { circleId: 'circle' }], records: VARIED_RECORDS },
   { name: 'circle-form', route: ['CircleForm', { circleId: PLAN_IDS.circle }], height: 1400 },
   { name: 'zakat', route: 'Zakat', height: 1400 },
+  {
+    name: 'zakat-due',
+    route: 'Zakat',
+    records: { wallets: [buildTestWallet({ id: 'deposit', openingBalanceMinor: 12_000_000_00 })] },
+  },
   { name: 'zakat-no-price', route: 'Zakat', account: 'free' },
   { name: 'split', route: 'IncomeSplit', height: 1400 },
   { name: 'split-locked', route: 'IncomeSplit', account: 'free' },

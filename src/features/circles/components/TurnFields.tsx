@@ -1,12 +1,14 @@
 import { getMonth } from '@safi/core/calendar';
-import { calculatePayout, countElapsedMonths, listCircleDueDates } from '@safi/core/circles';
+import { calculatePayout, countElapsedMonths, getCircleTransfers, listCircleDueDates } from '@safi/core/circles';
 import { parseAmount } from '@safi/core/money';
+import type { Circle } from '@safi/core/records';
 import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Card, ListCard, SelectField, SwitchRow } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useToday } from '../../../session';
+import { useAccountData } from '../../../storage';
 import type { CircleForm } from '../circleForm';
 import { CircleTimeline } from './CircleTimeline';
 import { PayoutSentence } from './PayoutSentence';
@@ -14,11 +16,12 @@ import { PayoutSentence } from './PayoutSentence';
 interface TurnFieldsProps {
   form: CircleForm;
   memberCount: number;
-  isNew: boolean;
+  /** Absent for a new circle. */
+  circle?: Circle;
 }
 
 /** The fields that depend on the circle's term, with a preview of its timeline. */
-export function TurnFields({ form: { control, setValue }, memberCount, isNew }: TurnFieldsProps): ReactNode {
+export function TurnFields({ form: { control, setValue }, memberCount, circle }: TurnFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { formatDetails, formatMonth } = useFormatter();
   const [startDate, payoutMonth, priorPaymentCount, hasPriorPayout] = useWatch({
@@ -29,6 +32,8 @@ export function TurnFields({ form: { control, setValue }, memberCount, isNew }: 
     control,
     name: ['contributionMinor', 'currency', 'skipsOwnContribution'],
   });
+  const data = useAccountData();
+  const isNew = circle === undefined;
   const dueDates = listCircleDueDates({ startDate, memberCount });
   const elapsedMonthCount = countElapsedMonths({ startDate, memberCount }, useToday());
   const isPayoutElapsed = payoutMonth <= elapsedMonthCount;
@@ -47,6 +52,12 @@ export function TurnFields({ form: { control, setValue }, memberCount, isNew }: 
     value: index + 1,
     label: formatDetails(t('circles.form.monthNumber', { number: index + 1 }), formatMonth(getMonth(dueDate))),
   }));
+  const recordedMonths = (circle ? getCircleTransfers(data, circle).transfers : [])
+    .filter(({ kind, transaction }) => kind === 'circle' && transaction)
+    .map(({ monthNumber }) => monthNumber);
+  const paidMonths = turnOptions
+    .map(({ value }) => value)
+    .filter((monthNumber) => monthNumber <= priorPaymentCount || recordedMonths.includes(monthNumber));
   const priorOptions = Array.from({ length: Math.max(elapsedMonthCount, priorPaymentCount) + 1 }, (_, count) => ({
     value: count,
     label: count === 0 ? t('circles.form.noPriorPayments') : t('common.dates.monthCount', { count }),
@@ -65,11 +76,7 @@ export function TurnFields({ form: { control, setValue }, memberCount, isNew }: 
         />
       )}
       <Card className="gap-2.5">
-        <CircleTimeline
-          memberCount={memberCount}
-          payoutMonth={payoutMonth}
-          paidMonths={Array.from({ length: priorPaymentCount }, (_, index) => index + 1)}
-        />
+        <CircleTimeline memberCount={memberCount} payoutMonth={payoutMonth} paidMonths={paidMonths} />
         {contribution.isValid && payoutDate !== undefined && (
           <PayoutSentence
             currency={currency}

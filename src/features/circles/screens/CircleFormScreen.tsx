@@ -60,7 +60,7 @@ export function CircleFormScreen({ route }: ScreenProps<'CircleForm'>): ReactNod
         label={t('circles.form.startDate')}
         hint={t('circles.form.startDateHint')}
       />
-      {memberCount !== undefined && <TurnFields form={form} memberCount={memberCount} isNew={!circle} />}
+      {memberCount !== undefined && <TurnFields form={form} memberCount={memberCount} circle={circle} />}
       <WalletField control={control} name="walletId" label={t('circles.form.wallet')} />
       <TextField
         control={control}

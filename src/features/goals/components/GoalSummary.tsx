@@ -7,12 +7,15 @@ import { ArcGauge, getCategoryIcon, MoneyText, Notice, StatTile, StatusPill, Tex
 import { useFormatter, useTranslation } from '../../../i18n';
 import { MoneyTile } from '../../planShared/components/MoneyTile';
 
+/** A longer amount does not fit inside the gauge at the large size. */
+const MAX_LARGE_AMOUNT_LENGTH = 10;
+
 export function GoalSummary({ progress }: { progress: GoalProgress }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatMoney, formatPercent } = useFormatter();
+  const { formatAmount, formatDate, formatMoney, formatPercent } = useFormatter();
   const { goal, status, savedMinor, remainingMinor, monthlyMinor, ratio } = progress;
   const { currency, tint } = goal;
-  const date = goal.dueDate === undefined ? t('goals.detail.noDate') : formatDate(goal.dueDate);
+  const date = goal.dueDate === undefined ? t('goals.detail.noDate') : formatDate(goal.dueDate, 'short');
 
   return (
     <>
@@ -21,7 +24,7 @@ export function GoalSummary({ progress }: { progress: GoalProgress }): ReactNode
         <MoneyText
           amountMinor={savedMinor}
           currency={currency}
-          size="large"
+          size={formatAmount(savedMinor, currency).length > MAX_LARGE_AMOUNT_LENGTH ? 'medium' : 'large'}
           fraction="auto"
           align="center"
           isAnimated

@@ -21,7 +21,7 @@ export function ProjectionChart({
 }: ProjectionProps & { yearCount: number }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
-  const points = projectSavings(monthlyMinor, settings).slice(0, yearCount + 1);
+  const points = projectSavings({ amountMinor: monthlyMinor, currency }, settings).slice(0, yearCount + 1);
   const endPoint = points[yearCount];
   if (!endPoint) return <Notice tint="amber" message={t('incomeSplit.projection.tooLarge')} />;
 

@@ -1,0 +1,67 @@
+import { planLinkTransaction } from '../plans';
+import type { Transaction } from '../records';
+import {
+  buildTestData,
+  buildTestDebt,
+  buildTestPlanEntry,
+  buildTestTransaction,
+  createTestAccount,
+  TEST_NOW,
+} from '../testing';
+import { getDebtTotals, listDebtProgress, planWriteOffDebt } from '.';
+
+const TODAY = '2027-01-15';
+const LINK = { kind: 'debt', id: 'debt' } as const;
+
+function createLoanAccount(repayment: Partial<Transaction>) {
+  return createTestAccount({
+    debts: [buildTestDebt()],
+    transactions: [
+      buildTestTransaction({ amountMinor: 2_000_00, link: LINK }),
+      buildTestTransaction({ direction: 'credit', link: LINK, ...repayment }),
+    ],
+  });
+}
+
+test.each([
+  [800_00, { status: 'open', direction: 'owedToMe', remainingMinor: 1_200_00, ratio: 0.4 }],
+  [2_000_00, { status: 'settled', remainingMinor: 0 }],
+  [2_100_00, { status: 'overpaid', direction: 'iOwe', remainingMinor: 100_00 }],
+])('a repayment of %d gives %j', (amountMinor, expected) => {
+  expect(listDebtProgress(createLoanAccount({ amountMinor }).getData(), TODAY)).toMatchObject([expected]);
+});
+
+test('deleting the repayment reopens the debt', () => {
+  const data = createLoanAccount({ amountMinor: 2_000_00, deleted: true }).getData();
+
+  expect(listDebtProgress(data, TODAY)).toMatchObject([{ status: 'open', remainingMinor: 2_000_00 }]);
+});
+
+test('two phones that write off the same balance settle it once', () => {
+  const account = createLoanAccount({ amountMinor: 800_00 });
+  const data = account.getData();
+
+  account.commitChanges(planWriteOffDebt(data, data.debts[0]!, TEST_NOW), TEST_NOW);
+  account.commitChanges(planWriteOffDebt(data, data.debts[0]!, TEST_NOW + 1), TEST_NOW + 1);
+
+  expect(listDebtProgress(account.getData(), TODAY)).toMatchObject([{ status: 'settled' }]);
+});
+
+test('the totals report a missing rate and leave its debt out', () => {
+  const data = buildTestData({
+    debts: [buildTestDebt({ currency: 'USD' })],
+    planEntries: [buildTestPlanEntry({ planId: 'debt', amountMinor: 100_00 })],
+  });
+
+  expect(getDebtTotals(data, TODAY)).toEqual({
+    owedToMe: 0,
+    iOwe: 0,
+    missingRates: [{ asset: 'USD', currency: 'EGP' }],
+  });
+});
+
+test('refuses a transfer between own wallets as a loan', () => {
+  const data = buildTestData({ transactions: [buildTestTransaction({ id: 'own', counterpartWalletId: 'cash' })] });
+
+  expect(() => planLinkTransaction(data, 'own', LINK)).toThrow(RangeError);
+});
