@@ -1,6 +1,6 @@
 import { listCircleProgress } from '../circles';
 import { listMovements, sumMovements, type PlanMovement } from '../plans';
-import type { AccountData, PlanRecord } from '../records';
+import { memoizeByPartition, type AccountData, type PlanRecord } from '../records';
 import { getMoneyValuation, type Cutoff } from '../wallets';
 import type { Holding } from './holding';
 
@@ -27,20 +27,20 @@ function listPlanHoldings(
   return valuations.map((valuation) => ({ ...valuation, name, requiresPro: currency !== data.ledger.currency }));
 }
 
+// The trend values one snapshot at six cutoffs, so the movements are listed once per snapshot.
+const listDebtBalances = memoizeByPartition((data: AccountData): PlanBalance[] =>
+  data.debts.map((plan) => ({ plan, movements: listMovements(data, plan), isLiability: plan.direction === 'iOwe' })),
+);
+const listCircleBalances = memoizeByPartition((data: AccountData): PlanBalance[] =>
+  listCircleProgress(data).map(({ circle, movements }) => ({ plan: circle, movements })),
+);
+
 /** Returns each debt's balance at `cutoff`: positive when it is owed to the user. */
 export function listDebtHoldings(data: AccountData, cutoff: Cutoff): Holding[] {
-  return data.debts.flatMap((plan) =>
-    listPlanHoldings(
-      data,
-      { plan, movements: listMovements(data, plan), isLiability: plan.direction === 'iOwe' },
-      cutoff,
-    ),
-  );
+  return listDebtBalances(data).flatMap((balance) => listPlanHoldings(data, balance, cutoff));
 }
 
 /** Returns each circle's contributions paid less its payout received, up to `cutoff`. */
 export function listCircleHoldings(data: AccountData, cutoff: Cutoff): Holding[] {
-  return listCircleProgress(data).flatMap(({ circle, movements }) =>
-    listPlanHoldings(data, { plan: circle, movements }, cutoff),
-  );
+  return listCircleBalances(data).flatMap((balance) => listPlanHoldings(data, balance, cutoff));
 }
