@@ -7,6 +7,7 @@ import { getOccurredAt, hasClockTime, type ParsedCapture } from '../captureField
 import { areNamesSimilar, hasNameConflict } from '../names';
 import { routeWallet } from '../routing/routeWallet';
 import { isSameLast4 } from '../routing/walletIdentity';
+import { hasSameReference } from './match';
 
 /**
  * - `redelivery`: the texts themselves prove one payment.
@@ -22,6 +23,7 @@ interface AlertPair {
   isSameWallet: boolean;
 }
 
+const SIMULTANEOUS_WINDOW_MS = MINUTE_MS / 2;
 const DOUBLE_WINDOW_MS = 2 * MINUTE_MS;
 const OTHER_SOURCE_WINDOW_MS = 10 * MINUTE_MS;
 const DELAYED_SOURCE_WINDOW_MS = HOUR_MS;
@@ -29,8 +31,6 @@ const SUSPECTED_SOURCE_WINDOW_MS = 6 * HOUR_MS;
 // A standing order can repeat its reference every week or month.
 const REFERENCE_WINDOW_MS = 6 * DAY_MS;
 const SUSPECTED_REFERENCE_WINDOW_MS = 20 * DAY_MS;
-// A reference such as "RENT" is a label, not an identifier.
-const IDENTIFYING_REFERENCE = /(?:\d\D*){3}/;
 
 export function hasSameText(first: ParsedCapture, second: ParsedCapture): boolean {
   const normalizeText = ({ rawText }: ParsedCapture): string => normalizeForSearch(rawText).replace(/\s+/g, '');
@@ -55,11 +55,6 @@ function isEqualMoney(first: Money | undefined, second: Money | undefined): bool
 function hasBalanceConflict({ first, second }: AlertPair): boolean {
   const [firstBalance, secondBalance] = [first.parsed.balance, second.parsed.balance];
   return firstBalance !== undefined && secondBalance !== undefined && !isEqualMoney(firstBalance, secondBalance);
-}
-
-function hasSameReference({ parsed: first }: ParsedCapture, { parsed: second }: ParsedCapture): boolean {
-  if (first.reference === undefined || !IDENTIFYING_REFERENCE.test(first.reference)) return false;
-  return first.reference.toLowerCase() === second.reference?.toLowerCase();
 }
 
 function isEitherPasted(first: ParsedCapture, second: ParsedCapture): boolean {
@@ -96,7 +91,10 @@ function compareEqualTexts({ first, second, gapMs }: AlertPair, timeZone: string
 
 function compareSources(pair: AlertPair): AlertRelation {
   const { first, second, gapMs, isSameWallet } = pair;
-  if (hasNameConflict(first.parsed.merchant, second.parsed.merchant)) return 'distinct';
+  if (hasNameConflict(first.parsed.merchant, second.parsed.merchant)) {
+    // An app can show the brand, or an Arabic name, where the text has the card network's descriptor.
+    return isSameWallet && gapMs <= SIMULTANEOUS_WINDOW_MS ? 'suspected' : 'distinct';
+  }
   const isSameMerchant = areNamesSimilar(first.parsed.merchant, second.parsed.merchant);
   if (gapMs > (isSameMerchant ? SUSPECTED_SOURCE_WINDOW_MS : OTHER_SOURCE_WINDOW_MS)) return 'distinct';
   if (isEitherPasted(first, second) || hasBalanceConflict(pair) || gapMs > DELAYED_SOURCE_WINDOW_MS) return 'suspected';
@@ -109,7 +107,9 @@ export function isComparable(capture: ParsedCapture, other: ParsedCapture): bool
   const gapMs = Math.abs(
     (capture.parsed.occurredAt ?? capture.receivedAt) - (other.parsed.occurredAt ?? other.receivedAt),
   );
-  return gapMs <= REFERENCE_WINDOW_MS || isEitherPasted(capture, other) || hasSameReference(capture, other);
+  return (
+    gapMs <= REFERENCE_WINDOW_MS || isEitherPasted(capture, other) || hasSameReference(capture.parsed, other.parsed)
+  );
 }
 
 /** Decides whether two texts or notifications state one payment. */
@@ -122,7 +122,7 @@ export function compareAlerts(data: AccountData, first: ParsedCapture, second: P
 
   const { timeZone } = data.ledger;
   const gapMs = Math.abs(getOccurredAt(first, timeZone) - getOccurredAt(second, timeZone));
-  const isSameReference = hasSameReference(first, second);
+  const isSameReference = hasSameReference(first.parsed, other);
   const isSameText = hasSameText(first, second);
   if (gapMs > SUSPECTED_SOURCE_WINDOW_MS && !isSameReference && !isSameText) return 'distinct';
 

@@ -142,3 +142,9 @@ test.each([
 
   expect([inbox.getTotals(), inbox.listReviews()]).toEqual([expected, []]);
 });
+
+test('a simultaneous notification with another name for the shop is a possible duplicate', () => {
+  const alerts = [buildTestAlert(PURCHASE), buildNotification(0.1, 'Card 7713\nYou spent EGP 120.00 at GFS Retail')];
+
+  expect(replayTestAlerts(alerts).listReviews()).toMatchObject([{ isPossibleDuplicate: true }]);
+});

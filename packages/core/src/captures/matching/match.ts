@@ -2,6 +2,9 @@ import type { Draft, Transaction } from '../../records';
 import type { Occurrence } from '../../schedule';
 import type { ParsedCapture } from '../captureFields';
 
+// A reference such as "RENT" is a label, not an identifier.
+const IDENTIFYING_REFERENCE = /(?:\d\D*){3}/;
+
 /** Another text or notification states the same payment. */
 export interface DuplicateMatch {
   kind: 'duplicate';
@@ -62,4 +65,12 @@ export function hasEqualAmount(first: Draft<Transaction>, second: Draft<Transact
     (first.billedCurrency === second.currency && first.billedMinor === second.amountMinor) ||
     (second.billedCurrency === first.currency && second.billedMinor === first.amountMinor)
   );
+}
+
+export function hasSameReference(
+  first: Pick<Transaction, 'reference'>,
+  second: Pick<Transaction, 'reference'>,
+): boolean {
+  if (first.reference === undefined || !IDENTIFYING_REFERENCE.test(first.reference)) return false;
+  return first.reference.toLowerCase() === second.reference?.toLowerCase();
 }
