@@ -26,6 +26,12 @@ describe.each([
     BANK_TO_MOBILE,
   ],
   [
+    "a transfer with one reference and another spelling of the user's name",
+    buildTestAlert(`${SENT} to MUNA ADIL. Ref 550912`),
+    buildTestAlert('You received EGP 900.00 from MUNA ADIL. Ref 550912', 1, 'VF-Cash'),
+    BANK_TO_MOBILE,
+  ],
+  [
     'a transfer with a fee',
     buildTestAlert(`${SENT}. Fee EGP 3.00`),
     buildTestAlert(RECEIVED, 1, 'VF-Cash'),
@@ -99,6 +105,44 @@ test.each([
   const alerts = [buildTestAlert(debitText), buildTestAlert(creditText, minute, 'VF-Cash')];
 
   expect(replayTestAlerts(alerts).getTotals()).toEqual({ spent: 900, income: 900, ...BANK_TO_MOBILE });
+});
+
+test("a top-up does not absorb the previous day's purchase with its funding card", () => {
+  const alerts = [
+    buildTestAlert('Purchase of EGP 900.00 with your card 7713'),
+    buildTestAlert(TOP_UP, DAY_MINUTES, 'VF-Cash'),
+  ];
+
+  expect(replayTestAlerts(alerts).getTotals()).toEqual({ spent: 900, bank: -1800, mobile: 900 });
+});
+
+test('a debit of the funding card a day after a top-up waits for the user', () => {
+  const alerts = [buildTestAlert(TOP_UP, 0, 'VF-Cash'), buildTestAlert(SENT, DAY_MINUTES)];
+
+  expect(replayTestAlerts(alerts).listReviews()).toMatchObject([{ isPossibleDuplicate: true }]);
+});
+
+describe('a stated repayment replaces an equal transfer', () => {
+  const transfer = buildTestAlert(SENT);
+  const credit = buildTestAlert(REPAYMENT_RECEIVED, DAY_MINUTES);
+  const repayment = buildTestAlert(REPAYMENT_SENT, DAY_MINUTES + 1);
+
+  test.each([
+    ['before', [transfer, credit, repayment]],
+    ['after', [credit, transfer, repayment]],
+  ])("that was filed %s the card's credit", (_name, alerts) => {
+    expect(replayTestAlerts(alerts).getTotals()).toEqual({ spent: 900, bank: -1800, card: 900 });
+  });
+});
+
+test('accepting one side pairs it with the nearest waiting side', () => {
+  const credit = buildTestAlert(RECEIVED, 4, 'VF-Cash');
+  const earlierDebit = buildTestAlert('Transfer of EGP 900.00 was sent from your account 3308', 0, 'NBE');
+  const inbox = replayTestAlerts([earlierDebit, buildTestAlert(SENT, 3), credit], { autoPost: false });
+
+  inbox.commitPlan((data, now) => planAcceptCapture(data, deriveCaptureId(credit), now));
+
+  expect(inbox.getTotals()).toEqual(BANK_TO_MOBILE);
 });
 
 test('one debit pairs with one credit', () => {

@@ -1,12 +1,12 @@
 import { DAY_MS, MINUTE_MS } from '../../calendar';
 import { findWallet } from '../../ledger';
 import type { Draft, Transaction } from '../../records';
-import { listSourceCaptures, type Batch } from '../batch/batch';
+import type { Batch } from '../batch/batch';
 import { listTransactionAmounts } from '../batch/indexKeys';
 import { getRangeAround } from '../batch/recordIndex';
 import { hasNameConflict } from '../names';
-import { getGapMs, hasEqualAmount, selectBestMatch, type TransactionMatch } from './match';
-import { canBeOwnTransferSide, findSharedInstant } from './transferSides';
+import { getGapMs, hasEqualAmount, hasSameReference, selectBestMatch, type TransactionMatch } from './match';
+import { canBeOwnTransferSide, findSharedInstant, isConfirmedMovement } from './transferSides';
 
 const PAIR_WINDOW_MS = 10 * MINUTE_MS;
 /** A card repayment pairs within this window. Any other pair is only suggested. */
@@ -17,8 +17,7 @@ function isOpenSide(batch: Batch, side: Draft<Transaction>, otherSide: Draft<Tra
   const { counterpartWalletId, captureId, link, splits, installmentPlanId, isRefund, type, categoryId } = side;
   if (link || splits || installmentPlanId || isRefund || type === 'adjustment' || categoryId === 'salary') return false;
   if (counterpartWalletId === undefined) return true;
-  const isConfirmed = listSourceCaptures(batch, side).some(({ walletId }) => walletId === counterpartWalletId);
-  return counterpartWalletId === otherSide.walletId && captureId !== undefined && !isConfirmed;
+  return counterpartWalletId === otherSide.walletId && captureId !== undefined && !isConfirmedMovement(batch, side);
 }
 
 /** Returns the transactions of an equal amount and the opposite direction in other wallets, within three days. */
@@ -69,7 +68,9 @@ function matchSides(
   if ([stated, transaction].some(({ captureId }) => batch.captures.findById(captureId)?.isMatchRejected))
     return undefined;
   const [debit, credit] = stated.direction === 'debit' ? [stated, transaction] : [transaction, stated];
-  if (canBeOwnTransferSide(batch, debit, credit) && canBeOwnTransferSide(batch, credit, debit)) {
+  // With one reference on both sides, the person that they name is the user.
+  const isOneTransfer = debit.type === 'transfer' && hasSameReference(debit, credit);
+  if (isOneTransfer || (canBeOwnTransferSide(batch, debit, credit) && canBeOwnTransferSide(batch, credit, debit))) {
     return { kind: 'counterpart', isCertain: isCertainPair(batch, debit, credit), transaction };
   }
   return isPlausiblePair(debit, credit) ? { kind: 'counterpart', isCertain: false, transaction } : undefined;

@@ -1,13 +1,30 @@
-import type { Instant } from '../../calendar';
+import { HOUR_MS, type Instant } from '../../calendar';
 import { findWallet, isOwnMovement } from '../../ledger';
 import type { AccountData, Draft, Transaction } from '../../records';
-import type { Batch } from '../batch/batch';
+import { listSourceCaptures, type Batch } from '../batch/batch';
 import { includesName, listNameWords } from '../names';
 import { contradictsLast4, hasLast4, namesWallet } from '../routing/walletIdentity';
+import { getGapMs } from './match';
+
+const FUNDING_WINDOW_MS = 6 * HOUR_MS;
 
 /** A first name alone is shared by too many people. */
 function namesUser({ profile }: AccountData, name: string): boolean {
   return listNameWords(profile.displayName).length > 1 && includesName(name, profile.displayName);
+}
+
+/** True when a capture of the counterpart wallet states the other side of `movement`. */
+export function isConfirmedMovement(batch: Batch, movement: Draft<Transaction>): boolean {
+  if (movement.counterpartWalletId === undefined) return false;
+  return listSourceCaptures(batch, movement).some(({ walletId }) => walletId === movement.counterpartWalletId);
+}
+
+/** A top-up charges its funding card at once, so an alert of that card hours apart is another payment. */
+function isOutsideFundingWindow(debit: Draft<Transaction>, topUp: Draft<Transaction>): boolean {
+  const isFundedTopUp =
+    topUp.type === 'topup' && topUp.direction === 'credit' && topUp.counterpartWalletId === debit.walletId;
+  const areTimesExact = [debit, topUp].every(({ source }) => source === 'sms' || source === 'notification');
+  return isFundedTopUp && areTimesExact && getGapMs(debit, topUp) > FUNDING_WINDOW_MS;
 }
 
 /** True when nothing in `side` points to a shop, an employer or a third party instead of the wallet of `otherSide`. */
@@ -16,6 +33,7 @@ export function canBeOwnTransferSide(batch: Batch, side: Draft<Transaction>, oth
   const otherWallet = findWallet(data, otherSide.walletId);
   if (!otherWallet || side.categoryId === 'salary' || side.isRefund) return false;
   const namesOtherWallet = namesWallet(side.merchant, otherWallet, data.profile.country);
+  if (!namesOtherWallet && !isOwnMovement(side) && isOutsideFundingWindow(side, otherSide)) return false;
   const parsed = batch.captures.findById(side.captureId)?.parsed;
   if (side.type === 'expense') {
     // A bank words a top-up by card as a purchase from the wallet's operator.

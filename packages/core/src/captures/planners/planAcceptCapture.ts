@@ -22,6 +22,7 @@ import { evaluateCapture } from '../posting/evaluateCapture';
 import { needsQuotaSlot, planPosting } from '../posting/planPosting';
 import { preparePosting } from '../posting/preparePosting';
 import { findPendingCapture, listRelatedPendingCaptures } from '../posting/processCaptures';
+import { replaceAssumedRepayment } from '../posting/replaceAssumedRepayment';
 import { listWaitingCaptures } from '../review/waitingCaptures';
 
 function learnFromEdits(batch: Batch, capture: ParsedCapture, { merchant, categoryId, walletId }: CaptureEdits): void {
@@ -41,9 +42,11 @@ function applyLabels(batch: Batch, transaction: Draft<Transaction>, edits: Captu
   saveTransaction(batch, { ...transaction, merchant, categoryId, note });
 }
 
-/** Posts the waiting other side, and the waiting statement row or text, of the same transaction. */
+/** Posts the waiting other side, and the waiting statement row or text, of the same transaction. The nearest wins. */
 function postRelatedCaptures(batch: Batch, capture: ParsedCapture, transactionId: string): void {
-  for (const related of listRelatedPendingCaptures(batch, capture)) {
+  const getGapMs = ({ receivedAt }: ParsedCapture): number => Math.abs(receivedAt - capture.receivedAt);
+  const relatedCaptures = listRelatedPendingCaptures(batch, capture);
+  for (const related of relatedCaptures.sort((first, second) => getGapMs(first) - getGapMs(second))) {
     const { posting, match, isFromPersonalNumber } = evaluateCapture(batch, related);
     const isSameMovement = match?.kind === 'counterpart' || match?.kind === 'recorded';
     if (isSameMovement && match.transaction.id === transactionId && !isFromPersonalNumber)
@@ -67,6 +70,7 @@ function acceptCapture(batch: Batch, capture: ParsedCapture, edits: CaptureEdits
   const transaction = findLiveTransaction(batch, batch.captures.findById(capture.id)?.transactionId);
   if (!transaction) return;
   applyLabels(batch, transaction, edits);
+  replaceAssumedRepayment(batch, capture);
   if (edits.matchDecision !== 'reject') postRelatedCaptures(batch, capture, transaction.id);
 }
 
@@ -101,6 +105,7 @@ export function postConfidentCaptures(batch: Batch, captures: readonly Draft<Cap
     const { posting, match, looksRight, isOverLimit } = evaluateCapture(batch, capture);
     if (looksRight && !isOverLimit) {
       planPosting(batch, posting, match);
+      replaceAssumedRepayment(batch, capture);
       postedCount += 1;
     } else if (capture.channel === 'import' && capture.confidence > UNSURE_CONFIDENCE) {
       // Statement rows are counted by their stored confidence.

@@ -10,6 +10,7 @@ import { countUsedSlots, FREE_CAPTURE_LIMIT, getCalendarMonth } from '../quota';
 import { evaluateCapture, type Evaluation } from './evaluateCapture';
 import { joinTransactions } from './joinTransactions';
 import { markPosted, needsQuotaSlot, planPosting } from './planPosting';
+import { replaceAssumedRepayment } from './replaceAssumedRepayment';
 
 /** Returns the batch's version of a capture while it is still pending. */
 export function findPendingCapture(batch: Batch, captureId: string): ParsedCapture | undefined {
@@ -67,6 +68,7 @@ function processPendingCapture(batch: Batch, captureId: string): void {
     processPendingCapture(batch, match.capture.id);
   } else if (canPostUnasked(batch, evaluation)) {
     planPosting(batch, posting, match);
+    replaceAssumedRepayment(batch, capture);
   }
 }
 

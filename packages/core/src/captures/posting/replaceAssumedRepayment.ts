@@ -1,0 +1,49 @@
+import type { Draft, Transaction } from '../../records';
+import { findLiveTransaction, listSourceCaptures, type Batch } from '../batch/batch';
+import { getRangeAround } from '../batch/recordIndex';
+import { getTransactionId, type ParsedCapture } from '../captureFields';
+import { findTransferCounterpart, LATE_PAIR_WINDOW_MS } from '../matching/findTransferCounterpart';
+import { hasEqualAmount } from '../matching/match';
+import { joinTransactions } from './joinTransactions';
+import { repostCapture, unpostCapture } from './unpostCapture';
+
+function isUnexplainedDebit({ parsed }: ParsedCapture): boolean {
+  return parsed.direction === 'debit' && !parsed.isCardRepayment && !parsed.merchant && !parsed.counterpartLast4;
+}
+
+/** Returns the capture that joined `pair`, if its debit states no purpose and is further from its credit than `repayment`. */
+function findAssumedSide(
+  batch: Batch,
+  pair: Draft<Transaction>,
+  repayment: Draft<Transaction>,
+): ParsedCapture | undefined {
+  const isSameCard = (repayment.counterpartWalletId ?? pair.counterpartWalletId) === pair.counterpartWalletId;
+  if (pair.captureId === undefined || !isSameCard || !hasEqualAmount(pair, repayment)) return undefined;
+  const sides = listSourceCaptures(batch, pair).filter(({ state }) => state === 'posted');
+  const debit = sides.find(isUnexplainedDebit);
+  const credit = sides.find(({ parsed, walletId }) => parsed.isCardRepayment && walletId === pair.counterpartWalletId);
+  if (sides.length !== 2 || !debit || !credit) return undefined;
+  const isRepaymentNearer =
+    Math.abs(repayment.occurredAt - credit.receivedAt) < Math.abs(debit.receivedAt - credit.receivedAt);
+  return isRepaymentNearer ? sides[1] : undefined;
+}
+
+/**
+ * A card's credit pairs with any equal, unexplained debit of three days. Call this after posting `capture`: where that
+ * is the stated repayment, it takes over the credit, and the other debit counts as spending again.
+ */
+export function replaceAssumedRepayment(batch: Batch, capture: ParsedCapture): void {
+  if (!capture.parsed.isCardRepayment || capture.isMatchRejected) return;
+  const repayment = findLiveTransaction(batch, getTransactionId(capture));
+  if (repayment?.direction !== 'debit') return;
+  const assumedSide = batch.transactions
+    .listByKeys([repayment.amountMinor], getRangeAround(repayment.occurredAt, LATE_PAIR_WINDOW_MS))
+    .map((pair) => findAssumedSide(batch, pair, repayment))
+    .find((side) => side !== undefined);
+  if (!assumedSide) return;
+
+  unpostCapture(batch, assumedSide);
+  const counterpart = findTransferCounterpart(batch, repayment);
+  if (counterpart?.isCertain) joinTransactions(batch, repayment, counterpart.transaction);
+  repostCapture(batch, assumedSide);
+}
