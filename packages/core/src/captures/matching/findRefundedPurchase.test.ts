@@ -1,6 +1,7 @@
 import { buildTestAlert, replayTestAlerts } from '../../testing/testInbox';
-import { planUnlinkRefund } from '../index';
+import { deriveCaptureId, planAcceptCapture, planUnlinkRefund } from '../index';
 
+const DAY_MINUTES = 24 * 60;
 const PURCHASE = buildTestAlert('Your card 7713 was charged EGP 600.00 at JUMIA. Ref 771204');
 const UNWORDED_REFUND = buildTestAlert('You received EGP 600.00 from JUMIA in your account 2046', 900);
 
@@ -51,13 +52,54 @@ test('unlinking makes an inferred refund income', () => {
   expect(inbox.getTotals()).toEqual({ spent: 600, income: 600 });
 });
 
-test('a reversed withdrawal takes the cash back', () => {
-  const alerts = [
-    buildTestAlert('ATM withdrawal of EGP 800.00 with your card 7713'),
-    buildTestAlert('ATM withdrawal of EGP 800.00 with your card 7713 has been reversed', 1),
-  ];
+describe('a reversed withdrawal takes the cash back', () => {
+  const withdrawal = buildTestAlert('ATM withdrawal of EGP 800.00 with your card 7713');
+  const reversal = buildTestAlert('ATM withdrawal of EGP 800.00 with your card 7713 has been reversed', 1);
 
-  expect(replayTestAlerts(alerts).getTotals()).toEqual({});
+  test('when the withdrawal arrives first', () => {
+    expect(replayTestAlerts([withdrawal, reversal]).getTotals()).toEqual({});
+  });
+
+  test('when the reversal arrives first', () => {
+    expect(replayTestAlerts([reversal, withdrawal]).getTotals()).toEqual({});
+  });
+
+  test('when the user accepts the reversal first', () => {
+    const inbox = replayTestAlerts([withdrawal, reversal], { autoPost: false });
+
+    inbox.commitPlan((data, now) => planAcceptCapture(data, deriveCaptureId(reversal), now));
+    inbox.commitPlan((data, now) => planAcceptCapture(data, deriveCaptureId(withdrawal), now));
+
+    expect(inbox.getTotals()).toEqual({});
+  });
+});
+
+describe('a refund with the amount of an own movement', () => {
+  const withdrawal = buildTestAlert('ATM withdrawal of EGP 200.00 with your card 7713', 60);
+  const unnamedRefundText = 'A refund of EGP 200.00 was credited to your card 7713';
+
+  test('does not reverse a withdrawal when it names a shop', () => {
+    const alerts = [PURCHASE, withdrawal, buildRefund(200, 900)];
+
+    expect(replayTestAlerts(alerts).getTotals()).toEqual({ spent: 400, bank: -600, cash_EGP: 200 });
+  });
+
+  test('does not reverse a withdrawal of a month earlier', () => {
+    const alerts = [PURCHASE, withdrawal, buildTestAlert(unnamedRefundText, 30 * DAY_MINUTES)];
+
+    expect(replayTestAlerts(alerts).getTotals()).toEqual({ spent: 400, bank: -600, cash_EGP: 200 });
+  });
+
+  test('does not reverse a transfer that the other wallet received', () => {
+    const alerts = [
+      PURCHASE,
+      buildTestAlert('Transfer of EGP 200.00 was sent from your account 2046', 60),
+      buildTestAlert('You received EGP 200.00 in your wallet', 61, 'VF-Cash'),
+      buildTestAlert(unnamedRefundText, 900),
+    ];
+
+    expect(replayTestAlerts(alerts).getTotals()).toEqual({ spent: 400, bank: -600, mobile: 200 });
+  });
 });
 
 test('a foreign refund that states no billed amount uses the rate learned from its purchase', () => {

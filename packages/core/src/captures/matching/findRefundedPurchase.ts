@@ -1,24 +1,28 @@
 import { DAY_MS, MINUTE_MS } from '../../calendar';
+import { isOwnMovement } from '../../ledger';
 import { sumBy } from '../../lists';
 import type { Draft, Transaction } from '../../records';
 import type { Batch } from '../batch/batch';
 import { getLinkedRefundKey, getPurchaseKey } from '../batch/indexKeys';
 import type { IndexKey } from '../batch/recordIndex';
 import { areNamesSimilar, hasNameConflict, includesName } from '../names';
-import { getGapMs, hasEqualAmount, type TransactionMatch } from './match';
+import { getGapMs, hasEqualAmount, hasSameReference, type TransactionMatch } from './match';
+import { isConfirmedMovement } from './transferSides';
 
 export const REFUND_WINDOW_MS = 120 * DAY_MS;
+/** A bank returns a failed withdrawal or transfer within this window. */
+const REVERSAL_WINDOW_MS = 21 * DAY_MS;
 /** The text of an instant reversal can arrive before that of its purchase. */
 const REORDER_TOLERANCE_MS = 10 * MINUTE_MS;
 
-/** Returns the refunds with `key` in the period in which `purchase` can be refunded. */
+/** Returns the transactions with one of `keys` in the period in which `purchase` can be refunded. */
 export function listLaterRefunds(
   batch: Batch,
   { occurredAt }: Draft<Transaction>,
-  key: IndexKey,
+  keys: readonly IndexKey[],
 ): Draft<Transaction>[] {
   const range = { startAt: occurredAt - REORDER_TOLERANCE_MS, endAt: occurredAt + REFUND_WINDOW_MS };
-  return batch.transactions.listByKeys([key], range);
+  return batch.transactions.listByKeys(keys, range);
 }
 
 function getAmountIn(transaction: Draft<Transaction>, currency: string): number {
@@ -27,14 +31,21 @@ function getAmountIn(transaction: Draft<Transaction>, currency: string): number 
 }
 
 function fitsUnrefundedAmount(batch: Batch, refund: Draft<Transaction>, purchase: Draft<Transaction>): boolean {
-  const otherRefunds = listLaterRefunds(batch, purchase, getLinkedRefundKey(purchase.id)).filter(
+  const otherRefunds = listLaterRefunds(batch, purchase, [getLinkedRefundKey(purchase.id)]).filter(
     ({ id }) => id !== refund.id,
   );
   const refundedMinor = sumBy(otherRefunds, (otherRefund) => getAmountIn(otherRefund, refund.currency));
   return refundedMinor + refund.amountMinor <= getAmountIn(purchase, refund.currency);
 }
 
-function canRefund(credit: Draft<Transaction>, purchase: Draft<Transaction>): boolean {
+/** Withdrawals and transfers have round amounts, so an equal amount alone does not make a shop's refund their reversal. */
+function canReverseOwnMovement(batch: Batch, refund: Draft<Transaction>, movement: Draft<Transaction>): boolean {
+  if (hasSameReference(refund, movement) || areNamesSimilar(refund.merchant, movement.merchant)) return true;
+  const windowMs = refund.merchant === undefined ? REVERSAL_WINDOW_MS : REORDER_TOLERANCE_MS;
+  return getGapMs(refund, movement) <= windowMs && !isConfirmedMovement(batch, movement);
+}
+
+function canRefund(batch: Batch, credit: Draft<Transaction>, purchase: Draft<Transaction>): boolean {
   if (purchase.direction !== 'debit' || purchase.type === 'adjustment') return false;
   if (purchase.occurredAt > credit.occurredAt + REORDER_TOLERANCE_MS) return false;
   if (!credit.isRefund) {
@@ -43,6 +54,7 @@ function canRefund(credit: Draft<Transaction>, purchase: Draft<Transaction>): bo
       includesName(credit.merchant, purchase.merchant) || includesName(purchase.merchant, credit.merchant);
     return purchase.type === 'expense' && isSameMerchant && hasEqualAmount(credit, purchase);
   }
+  if (isOwnMovement(purchase) && !canReverseOwnMovement(batch, credit, purchase)) return false;
   if (areNamesSimilar(credit.merchant, purchase.merchant)) return true;
   return (
     credit.walletId === purchase.walletId &&
@@ -51,12 +63,13 @@ function canRefund(credit: Draft<Transaction>, purchase: Draft<Transaction>): bo
   );
 }
 
-/** Orders by reference, then wallet, then amount, then time. */
+/** Orders by reference, then name, then wallet, then amount, then time. */
 function getMatchCost(credit: Draft<Transaction>, purchase: Draft<Transaction>): number {
-  const referenceCost = credit.reference !== undefined && credit.reference === purchase.reference ? 0 : 4;
+  const referenceCost = credit.reference !== undefined && credit.reference === purchase.reference ? 0 : 8;
+  const nameCost = areNamesSimilar(credit.merchant, purchase.merchant) ? 0 : 4;
   const walletCost = credit.walletId === purchase.walletId ? 0 : 2;
   const amountCost = hasEqualAmount(credit, purchase) ? 0 : 1;
-  return referenceCost + walletCost + amountCost + getGapMs(credit, purchase) / REFUND_WINDOW_MS;
+  return referenceCost + nameCost + walletCost + amountCost + getGapMs(credit, purchase) / REFUND_WINDOW_MS;
 }
 
 /** Returns the payment that `credit` returns in whole or in part, from the ledger or from `pendingPurchases`. */
@@ -69,7 +82,7 @@ export function findRefundedPurchase(
   const range = { startAt: credit.occurredAt - REFUND_WINDOW_MS, endAt: credit.occurredAt + REORDER_TOLERANCE_MS };
   const keys = credit.isRefund ? [credit.amountMinor, getPurchaseKey(credit.merchant)] : [credit.amountMinor];
   const best = [...batch.transactions.listByKeys(keys, range), ...pendingPurchases]
-    .filter((purchase) => canRefund(credit, purchase))
+    .filter((purchase) => canRefund(batch, credit, purchase))
     .map((purchase) => ({ purchase, cost: getMatchCost(credit, purchase) }))
     .sort((first, second) => first.cost - second.cost || (first.purchase.id < second.purchase.id ? -1 : 1))
     .find(({ purchase }) => fitsUnrefundedAmount(batch, credit, purchase));

@@ -32,15 +32,12 @@ function listTransactionMatches(batch: Batch, posting: Posting): (CaptureMatch |
   const { capture, transaction } = posting;
   if (!transaction) return [];
   if (capture.isMatchRejected) return transaction.isRefund ? [findRefundedPurchase(batch, transaction)] : [];
-  const isNamedCredit = transaction.direction === 'credit' && transaction.merchant !== undefined;
+  const canBeRefund =
+    transaction.isRefund || (transaction.direction === 'credit' && transaction.merchant !== undefined);
   return [
     findRecordedTransaction(batch, capture, transaction),
     findTransferCounterpart(batch, transaction),
-    findRefundedPurchase(
-      batch,
-      transaction,
-      isNamedCredit ? listPendingOpposites(batch, posting, REFUND_WINDOW_MS) : [],
-    ),
+    findRefundedPurchase(batch, transaction, canBeRefund ? listPendingOpposites(batch, posting, REFUND_WINDOW_MS) : []),
     findScheduledOccurrence(batch, capture, transaction),
   ];
 }

@@ -1,9 +1,9 @@
-import { listPaymentWallets, planCashWallet, planRate } from '../../ledger';
+import { isOwnMovement, listPaymentWallets, planCashWallet, planRate } from '../../ledger';
 import { calculateRate } from '../../money';
 import type { Draft, Movement, Transaction } from '../../records';
 import { isUnconfirmedPayment } from '../../schedule';
 import { addChanges, findLiveTransaction, saveCapture, saveTransaction, type Batch } from '../batch/batch';
-import { getUnlinkedRefundKey } from '../batch/indexKeys';
+import { getLinkedRefundKey, getUnlinkedRefundKey } from '../batch/indexKeys';
 import type { ParsedCapture } from '../captureFields';
 import { AUTO_POST_CONFIDENCE } from '../confidence';
 import { hasSameText } from '../matching/compareAlerts';
@@ -79,11 +79,15 @@ function mergeDuplicate(batch: Batch, { capture, mergedCaptures }: Posting, orig
   }
 }
 
-/** Links the captured refunds that were posted before their purchase. */
-function linkLaterRefunds(batch: Batch, purchase: Draft<Transaction>): void {
-  for (const refund of listLaterRefunds(batch, purchase, getUnlinkedRefundKey(purchase.merchant))) {
-    if (refund.captureId === undefined || findRefundedPurchase(batch, refund)?.transaction.id !== purchase.id) continue;
-    saveTransaction(batch, { ...refund, refundOfId: purchase.id });
+/** Links the captured refunds and reversals that were posted before `payment`. */
+function linkLaterRefunds(batch: Batch, payment: Draft<Transaction>): void {
+  for (const refund of listLaterRefunds(batch, payment, [undefined, payment.merchant].map(getUnlinkedRefundKey))) {
+    if (refund.captureId === undefined || findRefundedPurchase(batch, refund)?.transaction.id !== payment.id) continue;
+    saveTransaction(batch, { ...refund, refundOfId: payment.id });
+  }
+  if (!isOwnMovement(payment)) return;
+  for (const reversal of listLaterRefunds(batch, payment, [getLinkedRefundKey(payment.id)])) {
+    saveTransaction(batch, linkRefund(batch.data, reversal, payment));
   }
 }
 
@@ -118,5 +122,5 @@ export function planPosting(batch: Batch, posting: Posting, match: CaptureMatch 
     match?.kind === 'refund' ? linkRefund(batch.data, stated, match.transaction) : (match?.transaction ?? stated);
   saveTransaction(batch, addMatchedIds(transaction, posting.mergedCaptures));
   markPosted(batch, { ...capture, walletId, transactionId: transaction.id });
-  if (transaction.type === 'expense') linkLaterRefunds(batch, transaction);
+  if (transaction.direction === 'debit') linkLaterRefunds(batch, transaction);
 }
