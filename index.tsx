@@ -10,25 +10,27 @@ import { registerAndroidWidgetTask } from './src/services/device/widgets/android
 import { createAuthPersistence } from './src/services/firebase/authPersistence';
 import { createFirebaseServices } from './src/services/firebase/createFirebaseServices';
 import { readFirebaseSettings } from './src/services/firebase/readFirebaseSettings';
-import type { Services } from './src/services/services';
+import { UnconfiguredApp } from './src/shell/UnconfiguredApp';
 
 const deviceServices = createDeviceServices();
-const services: Services = {
-  ...deviceServices,
-  ...createFirebaseServices(readFirebaseSettings(), createAuthPersistence(deviceServices.secureStorage)),
-};
+const appElement = createAppElement();
+
+function createAppElement(): ReactNode {
+  const result = readFirebaseSettings();
+  if (!result.isComplete) {
+    return <UnconfiguredApp services={deviceServices} missingVariableNames={result.missingVariableNames} />;
+  }
+  const backendServices = createFirebaseServices(result.settings, createAuthPersistence(deviceServices.secureStorage));
+  return <App services={{ ...deviceServices, ...backendServices }} />;
+}
 
 function Root(): ReactNode {
-  return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <App services={services} />
-    </SafeAreaProvider>
-  );
+  return <SafeAreaProvider initialMetrics={initialWindowMetrics}>{appElement}</SafeAreaProvider>;
 }
 
 registerRootComponent(Root);
 
-if (services.deviceInfo.platform === 'android') {
-  const { storage, deviceInfo } = services;
+if (deviceServices.deviceInfo.platform === 'android') {
+  const { storage, deviceInfo } = deviceServices;
   registerAndroidWidgetTask(() => loadPreferences(storage, deviceInfo.getLanguageCode()).then(buildSignedOutSnapshot));
 }

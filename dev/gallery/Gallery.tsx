@@ -4,6 +4,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { OverlayProvider } from '../../src/components';
+import { useServices } from '../../src/services/services';
 import { ThemeProvider } from '../../src/theme';
 import { ChartsPage } from './pages/ChartsPage';
 import { ControlsPage } from './pages/ControlsPage';
@@ -12,6 +13,7 @@ import { HomePage } from './pages/HomePage';
 import { ListPage } from './pages/ListPage';
 import { ReviewPage } from './pages/ReviewPage';
 import { StatesPage } from './pages/StatesPage';
+import { UnconfiguredPage } from './pages/UnconfiguredPage';
 
 const PAGES: Record<string, ComponentType> = {
   charts: ChartsPage,
@@ -21,15 +23,17 @@ const PAGES: Record<string, ComponentType> = {
   list: ListPage,
   review: ReviewPage,
   states: StatesPage,
+  unconfigured: UnconfiguredPage,
 };
 
 /** Shows the design system with sample content and no account. */
 export function Gallery({ page }: { page: string }): ReactNode {
+  const { systemUi } = useServices();
   const Page = PAGES[page];
   if (!Page) throw new Error(`page "${page}" is not one of: ${Object.keys(PAGES).join(', ')}`);
   return (
     <GestureHandlerRootView>
-      <ThemeProvider>
+      <ThemeProvider systemUi={systemUi}>
         <OverlayProvider>
           <Page />
         </OverlayProvider>

@@ -11,6 +11,7 @@ function expireSignIn({ page }: AppDriver): Promise<void> {
 }
 
 export const scenarios: Scenario[] = [
+  { name: 'unconfigured', gallery: 'unconfigured' },
   {
     name: 'restoring',
     prepare() {

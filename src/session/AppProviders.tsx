@@ -10,7 +10,7 @@ import { ThemeProvider } from '../theme';
 
 /** The providers that need no account. Renders `children` once the preferences and fonts have loaded. */
 export function AppProviders({ services, children }: PropsWithChildren<{ services: Services }>): ReactNode {
-  const { storage, deviceInfo } = services;
+  const { storage, deviceInfo, systemUi } = services;
   const [arePreferencesLoaded, setArePreferencesLoaded] = useState(false);
 
   useEffect(() => {
@@ -21,8 +21,9 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
   return (
     <GestureHandlerRootView>
       <ServicesProvider services={services}>
-        <ThemeProvider>
-          <ErrorBoundary>{children}</ErrorBoundary>
+        <ThemeProvider systemUi={systemUi}>
+          {/* After an error in the first render, no screen would hide the splash screen. */}
+          <ErrorBoundary onError={systemUi.hideSplash}>{children}</ErrorBoundary>
         </ThemeProvider>
       </ServicesProvider>
     </GestureHandlerRootView>

@@ -5,7 +5,7 @@ import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'reac
 import { useColorScheme, View } from 'react-native';
 
 import { usePreferences } from '../preferences';
-import { useServices } from '../services/services';
+import type { SystemUi } from '../services/systemUi';
 import { FONT_SOURCES } from './fonts';
 import type { Colors } from './tokens';
 import { createTheme, ThemeContext } from './useTheme';
@@ -15,8 +15,7 @@ function createColorVariables(colors: Colors): ReturnType<typeof vars> {
 }
 
 /** Applies the colour scheme and the direction of the app language. Renders `children` once the fonts have loaded. */
-export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
-  const { systemUi } = useServices();
+export function ThemeProvider({ systemUi, children }: PropsWithChildren<{ systemUi: SystemUi }>): ReactNode {
   const language = usePreferences((preferences) => preferences.language);
   const themePreference = usePreferences((preferences) => preferences.theme);
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';

@@ -23,3 +23,14 @@ test('renders its children again after a retry', async () => {
 
   expect(screen.getByText('Home')).toBeOnTheScreen();
 });
+
+test('an error in the first render of the app hides the splash screen', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const FailingScreen = () => {
+    throw new Error('render failed');
+  };
+
+  const { services } = await renderComponent(<FailingScreen />);
+
+  expect(services.systemUi.isSplashVisible).toBe(false);
+});

@@ -3,16 +3,24 @@ import { ScrollView } from 'react-native';
 
 import { ErrorState } from './presetStates';
 
+interface ErrorBoundaryProps extends PropsWithChildren {
+  onError?: () => void;
+}
+
 interface ErrorBoundaryState {
   hasError: boolean;
 }
 
 /** Replaces children that throw while rendering with a retry screen. Mount it inside `ThemeProvider`. */
-export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   state: ErrorBoundaryState = { hasError: false };
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  componentDidCatch(): void {
+    this.props.onError?.();
   }
 
   render(): ReactNode {

@@ -1,13 +1,13 @@
 import { ApiError } from '@safi/core/api';
 import { buildTestTransaction, buildTestWallet, TEST_PRO_ENTITLEMENT, TEST_USER_ID } from '@safi/core/testing';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { TEST_LOGIN } from '../../../dev/preview/previewAccounts';
 import { DELETION_JOBS_PATH } from '../../../functions/src/account/deletionJob';
 import { flushUpdates } from '../../../test/components/flushUpdates';
 import { pressText } from '../../../test/components/pressText';
 import { renderApp, type RenderedApp } from '../../../test/components/renderApp';
-import type { TestServices } from '../../../test/components/testServices';
+import { createTestServices, type TestServices } from '../../../test/components/testServices';
 import {
   ACCOUNT_RECORDS,
   buildSharedLedger,
@@ -17,6 +17,7 @@ import {
   reopenStore,
 } from '../../../test/sync/testPhone';
 import { createTranslator } from '../../i18n';
+import { UnconfiguredApp } from '../../shell/UnconfiguredApp';
 
 const t = createTranslator('en');
 
@@ -39,6 +40,16 @@ async function submitPassword(password: string, buttonLabel: string) {
 }
 
 describe('start-up', () => {
+  test('a build without a required setting replaces the splash screen with its name', async () => {
+    const { services } = createTestServices();
+
+    render(<UnconfiguredApp services={services} missingVariableNames={['FIREBASE_APP_ID']} />);
+    await flushUpdates();
+
+    expect(screen.getByText('FIREBASE_APP_ID')).toBeOnTheScreen();
+    expect(services.systemUi.isSplashVisible).toBe(false);
+  });
+
   test('an offline first start waits instead of onboarding', async () => {
     const { services, setOnline } = await renderApp({ isOnline: false });
     expect(screen.getByText(t('account.restore.offline'))).toBeOnTheScreen();

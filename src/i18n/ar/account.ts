@@ -2,6 +2,10 @@ import type { account as english } from '../en/account';
 import type { ArabicMessages } from '../messageTypes';
 
 export const account: ArabicMessages<typeof english> = {
+  unconfigured: {
+    title: 'إعداد هذه النسخة من صافي ناقص',
+    message: 'بُنيت دون الإعدادات التالية. اضبطها وأعد بناء التطبيق، أو ثبّت أحدث إصدار.',
+  },
   restore: {
     checking: { title: 'نجهّز لك صافي', message: 'نبحث عمّا حفظته من قبل.' },
     restoring: { title: 'نستعيد بياناتك', message: 'محافظك وميزانياتك وسجلّك في الطريق. أبقِ صافي مفتوحًا.' },

@@ -1,4 +1,8 @@
 export const account = {
+  unconfigured: {
+    title: 'This copy of Safi isn’t set up',
+    message: 'It was built without the settings below. Set them and build it again, or install the latest version.',
+  },
   restore: {
     checking: { title: 'Getting Safi ready', message: 'Looking for anything you’ve saved before.' },
     restoring: {

@@ -1,21 +1,23 @@
-import { z } from 'zod';
-
-const settingSchema = z.string().min(1);
-
-const firebaseSettingsSchema = z.object({
-  apiKey: settingSchema,
-  projectId: settingSchema,
-  appId: settingSchema,
+export interface FirebaseSettings {
+  apiKey: string;
+  projectId: string;
+  appId: string;
   /** The base URL of the functions, where it is not the project's `cloudfunctions.net` domain. */
-  functionsUrl: z.url().optional(),
-});
-export type FirebaseSettings = z.infer<typeof firebaseSettingsSchema>;
+  functionsUrl?: string;
+}
 
-/** Throws an error that names every missing or invalid setting. */
-export function parseFirebaseSettings(value: unknown): FirebaseSettings {
-  const result = firebaseSettingsSchema.safeParse(value ?? {});
-  if (result.success) return result.data;
+export type FirebaseSettingsResult =
+  { isComplete: true; settings: FirebaseSettings } | { isComplete: false; missingVariableNames: string[] };
 
-  const settingNames = result.error.issues.map(({ path }) => ['extra.firebase', ...path].join('.'));
-  throw new Error(`Missing or invalid Firebase settings: ${settingNames.join(', ')}. See app.config.ts.`);
+/** Reports a missing setting by the environment variable that `app.config.ts` reads it from. */
+export function parseFirebaseSettings(values: Partial<FirebaseSettings> = {}): FirebaseSettingsResult {
+  const { apiKey, projectId, appId } = values;
+  if (apiKey && projectId && appId) return { isComplete: true, settings: { apiKey, projectId, appId } };
+
+  const variables = Object.entries({
+    FIREBASE_API_KEY: apiKey,
+    FIREBASE_PROJECT_ID: projectId,
+    FIREBASE_APP_ID: appId,
+  });
+  return { isComplete: false, missingVariableNames: variables.filter(([, value]) => !value).map(([name]) => name) };
 }

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 
-import { parseFirebaseSettings, type FirebaseSettings } from './firebaseSettings';
+import { parseFirebaseSettings, type FirebaseSettings, type FirebaseSettingsResult } from './firebaseSettings';
 
-export function readFirebaseSettings(): FirebaseSettings {
-  return parseFirebaseSettings(Constants.expoConfig?.extra?.firebase);
+export function readFirebaseSettings(): FirebaseSettingsResult {
+  return parseFirebaseSettings(Constants.expoConfig?.extra?.firebase as Partial<FirebaseSettings> | undefined);
 }

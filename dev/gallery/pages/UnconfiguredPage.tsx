@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { useServices } from '../../../src/services/services';
+import { UnconfiguredApp } from '../../../src/shell/UnconfiguredApp';
+
+export function UnconfiguredPage(): ReactNode {
+  return <UnconfiguredApp services={useServices()} missingVariableNames={['FIREBASE_API_KEY', 'FIREBASE_APP_ID']} />;
+}
