@@ -10,6 +10,16 @@ function expireSignIn({ page }: AppDriver): Promise<void> {
   return page.evaluate(() => window.safi.services.auth.signOut());
 }
 
+function refuseWallets(): void {
+  window.safi.getMemoryFakes().backend.server.setRefusal(({ collection }) => collection === 'wallets');
+}
+
+async function openRefusedRecords(driver: AppDriver): Promise<void> {
+  await fillOnboarding(driver);
+  await driver.press(driver.t('onboarding.wallet.finish'));
+  await driver.navigate('SyncStatus');
+}
+
 export const scenarios: Scenario[] = [
   { name: 'unconfigured', gallery: 'unconfigured' },
   {
@@ -28,14 +38,14 @@ export const scenarios: Scenario[] = [
     prepare: () => window.safi.getMemoryFakes().storage.failReads('deviceId'),
   },
   { name: 'synced', account: 'empty', route: 'SyncStatus' },
+  { name: 'refused', account: 'new', prepare: refuseWallets, steps: openRefusedRecords },
   {
-    name: 'refused',
+    name: 'discardRefused',
     account: 'new',
-    prepare: () => window.safi.getMemoryFakes().backend.server.setRefusal(({ collection }) => collection === 'wallets'),
+    prepare: refuseWallets,
     async steps(driver) {
-      await fillOnboarding(driver);
-      await driver.press(driver.t('onboarding.wallet.finish'));
-      await driver.navigate('SyncStatus');
+      await openRefusedRecords(driver);
+      await driver.page.getByTestId('discardRefusedRecord').click();
     },
   },
   {

@@ -30,7 +30,7 @@ function findViolation(change: RecordChange, findRecord: RecordFinder, userId: s
 }
 
 /**
- * Throws for a change that the access rules always refuse, which would otherwise stay in the outbox for good,
+ * Throws for a change that the access rules always refuse, which would otherwise wait in the outbox,
  * and for one that would show a captured transaction to other users.
  */
 export function assertChangeAllowed(change: RecordChange, findRecord: RecordFinder, userId: string): void {

@@ -78,6 +78,20 @@ describe.each<Fault>(['killAfterWrites', 'failAfterWrites'])('%s at each write',
       expect(ids).toEqual([...new Set(ids)]);
     }
   });
+
+  test('a reverted edit is either still queued or replaced by the server copy', async () => {
+    const [serverCopy] = INITIAL_RECORDS;
+
+    const { runs } = await interruptEachWrite(fault, async (store) => {
+      await store.commitChanges([buildTransactionChange({ id: 'row0', localDate: '2026-12-20' })]);
+      await store.replica.revertRecord(store.replica.listUnsyncedRecords()[0]!, serverCopy);
+    });
+
+    for (const { restartedStore } of runs) {
+      const [expected = serverCopy] = restartedStore.replica.listUnsyncedRecords();
+      expect(listTransactions(restartedStore).filter(({ id }) => id === 'row0')).toEqual([expected?.record]);
+    }
+  });
 });
 
 test('an acknowledged record stays in the outbox until its partition is saved', async () => {

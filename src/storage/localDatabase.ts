@@ -22,6 +22,8 @@ export interface LocalDatabase {
   putLocalRecords: (records: readonly StoredRecord[]) => Promise<void>;
   /** Keeps the newer version of each record, and dequeues the local writes that `records` confirm or supersede. */
   putRemoteRecords: (records: readonly StoredRecord[]) => Promise<void>;
+  /** Changes only memory. Until `flushChanges` completes, a restart brings `queued` back. */
+  revertRecord: (queued: StoredRecord, serverCopy: StoredRecord | undefined) => void;
   /** Saves the changed partitions, then drops from the logs what they no longer need. */
   flushChanges: () => Promise<void>;
   eraseLedger: (ledgerId: string) => Promise<void>;
@@ -83,6 +85,13 @@ export async function openLocalDatabase(
     outbox.releaseRecords(records);
   }
 
+  function revertRecord(queued: StoredRecord, serverCopy: StoredRecord | undefined): void {
+    if (!outbox.listRecords().includes(queued)) return;
+    if (serverCopy) cache.putRecords([serverCopy]);
+    else cache.removeRecord(queued);
+    outbox.releaseRecords([queued]);
+  }
+
   async function flushChanges(): Promise<void> {
     await cache.savePartitions();
     await journal.compactEntries();
@@ -108,6 +117,7 @@ export async function openLocalDatabase(
     ],
     putLocalRecords,
     putRemoteRecords,
+    revertRecord,
     flushChanges,
     eraseLedger,
   };

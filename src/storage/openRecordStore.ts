@@ -83,6 +83,11 @@ export async function openRecordStore(services: RecordStoreServices, userId: str
     await tryFlushChanges();
   }
 
+  async function revertRecord(queued: StoredRecord, serverCopy: StoredRecord | undefined): Promise<void> {
+    database.revertRecord(queued, serverCopy);
+    await tryFlushChanges();
+  }
+
   async function saveCursor(collectionPath: string, cursor: PullCursor): Promise<void> {
     await database.flushChanges();
     await updateMetadata({ cursorsByPath: { ...metadata.cursorsByPath, [collectionPath]: cursor } });
@@ -131,6 +136,7 @@ export async function openRecordStore(services: RecordStoreServices, userId: str
       listUnsyncedRecords: database.outbox.listRecords,
       listLedgerIds: database.cache.listLedgerIds,
       applyRemoteRecords: (records) => enqueueWrite(() => applyRemoteRecords(records)),
+      revertRecord: (queued, serverCopy) => enqueueWrite(() => revertRecord(queued, serverCopy)),
       getCursor: (collectionPath) => metadata.cursorsByPath[collectionPath],
       saveCursor: (collectionPath, cursor) => enqueueWrite(() => saveCursor(collectionPath, cursor)),
       markPullComplete: () => enqueueWrite(markPullComplete),

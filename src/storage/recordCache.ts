@@ -29,6 +29,8 @@ export interface RecordCache {
   /** The result keeps its identity until one of its collections changes. */
   getAccountData: (ledgerId: string) => AccountData | undefined;
   putRecords: (records: readonly StoredRecord[]) => void;
+  /** Leaves no tombstone. */
+  removeRecord: (address: RecordAddress) => void;
   savePartitions: () => Promise<void>;
   eraseLedger: (ledgerId: string) => Promise<void>;
 }
@@ -100,6 +102,7 @@ export async function openRecordCache(storage: KeyValueStorage, userId: string):
     listLedgerIds,
     getAccountData,
     putRecords,
+    removeRecord: (address) => getCollection(getParentPath(address)).removeRecords([address.record.id]),
     savePartitions,
     eraseLedger,
   };

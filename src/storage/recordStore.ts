@@ -30,6 +30,8 @@ export interface Replica {
   listLedgerIds: () => string[];
   /** Stores the records that the server holds, and dequeues the local writes that they confirm or supersede. */
   applyRemoteRecords: (records: readonly StoredRecord[]) => Promise<void>;
+  /** Dequeues `queued` and replaces it with `serverCopy`, or removes it. Does nothing once it has left the outbox. */
+  revertRecord: (queued: StoredRecord, serverCopy: StoredRecord | undefined) => Promise<void>;
   getCursor: (collectionPath: string) => PullCursor | undefined;
   /** Rejects unless every applied record is saved, so that a cursor never passes a record that a restart loses. */
   saveCursor: (collectionPath: string, cursor: PullCursor) => Promise<void>;

@@ -37,3 +37,7 @@ export function useSyncStatus(): SyncStatus {
 export function useSyncNow(): SyncEngine['syncNow'] {
   return useSyncEngine().syncNow;
 }
+
+export function useDiscardRefusedRecord(): SyncEngine['discardRefusedRecord'] {
+  return useSyncEngine().discardRefusedRecord;
+}

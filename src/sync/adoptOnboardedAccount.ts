@@ -1,6 +1,6 @@
 import { COLLECTIONS, GENERATED_UPDATED_AT, isNewerRecord, type StoredRecord } from '@safi/core/records';
 
-import { readServerCopy } from './resolveDenial';
+import { readServerCopyIfAllowed } from './resolveDenial';
 import type { SyncContext } from './syncContext';
 
 function isOnboardingRecord({ collection, record }: StoredRecord): boolean {
@@ -13,7 +13,7 @@ function isOnboardingRecord({ collection, record }: StoredRecord): boolean {
  */
 export async function adoptOnboardedAccount(context: SyncContext): Promise<void> {
   for (const queued of context.store.replica.listUnsyncedRecords().filter(isOnboardingRecord)) {
-    const serverCopy = await readServerCopy(context, queued);
+    const serverCopy = await readServerCopyIfAllowed(context, queued);
     if (serverCopy && isNewerRecord(queued.record, serverCopy.record)) {
       await context.store.commitChanges([{ ...serverCopy, isGenerated: true }]);
     }

@@ -24,10 +24,17 @@ function rebaseLedger({ store }: SyncContext, serverLedger: Ledger): Promise<voi
 }
 
 export async function readServerCopy(context: SyncContext, address: RecordAddress): Promise<StoredRecord | undefined> {
+  const remoteDocument = await context.remoteStore.readDocument(address, context.store.userId);
+  const source = { collection: address.collection, ledgerId: address.record.ledgerId };
+  return remoteDocument && parseDocument(source, remoteDocument);
+}
+
+export async function readServerCopyIfAllowed(
+  context: SyncContext,
+  address: RecordAddress,
+): Promise<StoredRecord | undefined> {
   try {
-    const remoteDocument = await context.remoteStore.readDocument(address, context.store.userId);
-    const source = { collection: address.collection, ledgerId: address.record.ledgerId };
-    return remoteDocument && parseDocument(source, remoteDocument);
+    return await readServerCopy(context, address);
   } catch (error) {
     // The rules also deny reading some documents that do not exist.
     if (hasRemoteErrorCode(error, 'denied')) return undefined;
@@ -37,7 +44,7 @@ export async function readServerCopy(context: SyncContext, address: RecordAddres
 
 /** Handles the denied write of `queued`: adopts the server copy when that one won, or marks the record refused. */
 export async function resolveDenial(context: SyncContext, queued: StoredRecord): Promise<void> {
-  const serverCopy = await readServerCopy(context, queued);
+  const serverCopy = await readServerCopyIfAllowed(context, queued);
   if (serverCopy && !isNewerRecord(queued.record, serverCopy.record)) {
     await context.store.replica.applyRemoteRecords([serverCopy]);
   } else if (serverCopy?.collection === 'ledgers' && !hasSameMembership(serverCopy.record, queued.record as Ledger)) {

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@safi/core/calendar';
+import type { StoredRecord } from '@safi/core/records';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
@@ -8,6 +9,7 @@ import { hasRemoteErrorCode, type RemoteStore } from '../services/remoteStore';
 import type { ReadonlyStore, RecordStore, RecordStoreState } from '../storage/recordStore';
 import { isActiveDevice } from './activeDevice';
 import { adoptOnboardedAccount } from './adoptOnboardedAccount';
+import { discardRefusedRecord } from './discardRefusedRecord';
 import { listenForChanges } from './listenForChanges';
 import { pullAccount } from './pullAccount';
 import { pruneRefusedRecords, pushOutbox } from './pushOutbox';
@@ -29,6 +31,8 @@ export interface SyncEngine {
   start: () => () => void;
   /** Pushes the outbox, refused records included, and pulls. Never rejects: `status` holds the outcome. */
   syncNow: () => Promise<void>;
+  /** Reverts an item of `refusedRecords` to the server's state. Rejects when that cannot be read. */
+  discardRefusedRecord: (refused: StoredRecord) => Promise<void>;
 }
 
 export function createSyncEngine({ remoteStore, connectivity, clock }: SyncServices, store: RecordStore): SyncEngine {
@@ -128,5 +132,10 @@ export function createSyncEngine({ remoteStore, connectivity, clock }: SyncServi
     };
   }
 
-  return { status, start, syncNow };
+  return {
+    status,
+    start,
+    syncNow,
+    discardRefusedRecord: (refused) => mutex.runExclusive(() => discardRefusedRecord(context, refused)),
+  };
 }

@@ -111,6 +111,15 @@ describe('sync status', () => {
     expect(screen.getByText(t('account.sync.states.synced.title'))).toBeOnTheScreen();
   });
 
+  test('discarding a refused record ends the warning', async () => {
+    await renderApp({ prepare: queueRefusedTransaction, route: 'SyncStatus' });
+
+    fireEvent.press(screen.getByLabelText(t('account.discard.action', { name: 'Corner Bakery' })));
+    await pressText(t('account.discard.confirm'));
+
+    expect(await screen.findByText(t('account.sync.states.synced.title'))).toBeOnTheScreen();
+  });
+
   test.each([
     ['background', 1],
     ['inactive', 0],

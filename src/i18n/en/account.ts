@@ -96,7 +96,14 @@ export const account = {
     refusedTitle: 'Only on this phone',
     otherRefused: 'Other changes',
     refusedHelp:
-      'This can happen when Pro has ended or a shared ledger has changed. Renew Pro or edit the item, then retry.',
+      'This can happen when Pro has ended or a shared ledger has changed. Renew Pro or edit the item and retry, or discard the change.',
+  },
+  discard: {
+    action: 'Discard the change to “{{name}}”',
+    title: 'Discard this change?',
+    message: '“{{name}}” goes back to how it is in your backup. If it was never backed up, it’s deleted for good.',
+    confirm: 'Discard change',
+    done: 'Change discarded',
   },
   records: {
     transaction: 'Transaction',

@@ -5,27 +5,37 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Settings from 'lucide-react-native/icons/settings';
 import Target from 'lucide-react-native/icons/target';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ComponentProps, ReactNode } from 'react';
 
-import { ListCard, ListRow, MoneyText, SectionHeader, Text } from '../../../components';
+import {
+  IconButton,
+  ListCard,
+  ListRow,
+  requestConfirmation,
+  SectionHeader,
+  showToast,
+  Text,
+  useIsOnline,
+} from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
+import { useDiscardRefusedRecord } from '../../../sync';
 
 const MAX_ROW_COUNT = 30;
 
-type RecordDescription = Pick<ComponentProps<typeof ListRow>, 'icon' | 'title' | 'trailing'> & { detail?: string };
+type RecordDescription = Pick<ComponentProps<typeof ListRow>, 'icon' | 'title'> & { detail?: string };
 
 function useRecordDescription({ collection, record }: StoredRecord): RecordDescription {
   const { t } = useTranslation();
-  const { formatDay, formatInstant } = useFormatter();
+  const { formatDay, formatDetails, formatInstant, formatMoney } = useFormatter();
 
   switch (collection) {
     case 'transactions':
       return {
         icon: ReceiptText,
         title: record.merchant || record.note || t('account.records.transaction'),
-        detail: formatDay(record.localDate),
-        trailing: <MoneyText amountMinor={record.amountMinor} currency={record.currency} hasCurrencyLabel />,
+        detail: formatDetails(formatMoney(record.amountMinor, record.currency), formatDay(record.localDate)),
       };
     case 'captures':
       return { icon: MessageSquareText, title: t('account.records.capture'), detail: formatInstant(record.receivedAt) };
@@ -47,10 +57,35 @@ function RefusedRecordRow({ storedRecord }: { storedRecord: StoredRecord }): Rea
   const { t } = useTranslation();
   const { formatDetails } = useFormatter();
   const { detail, ...rowProps } = useRecordDescription(storedRecord);
+  const discardRefusedRecord = useDiscardRefusedRecord();
+  const isOnline = useIsOnline();
+
+  async function confirmAndDiscard(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('account.discard.title'),
+      message: t('account.discard.message', { name: rowProps.title }),
+      confirmLabel: t('account.discard.confirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await discardRefusedRecord(storedRecord);
+    showToast({ message: t('account.discard.done') });
+  }
+
   return (
     <ListRow
       {...rowProps}
       subtitle={formatDetails(storedRecord.record.deleted && t('account.records.deleted'), detail)}
+      control={
+        <IconButton
+          testID="discardRefusedRecord"
+          icon={Trash2}
+          color="danger"
+          accessibilityLabel={t('account.discard.action', { name: rowProps.title })}
+          isDisabled={!isOnline}
+          onPress={confirmAndDiscard}
+        />
+      }
     />
   );
 }
