@@ -75,6 +75,8 @@ describe.each([
   'purchases/owner',
   'billingAccounts/owner',
   'priceReports/owner',
+  'accountDeletions/owner',
+  'users/owner/joinedLedgers/household',
   'users/owner/unknown/record1',
   'ledgers/household/unknown/record1',
 ])('%s', (path) => {
