@@ -20,7 +20,7 @@ export const zakat: ArabicMessages<typeof english> = {
   price: { title: 'جرام الذهب عيار 24', update: 'تحديث', stale: 'مضى عليه أكثر من أسبوع' },
   lines: {
     cash: {
-      title: 'النقد والحسابات',
+      title: 'النقود',
       source: 'من محافظك',
       hint: 'النقد والحسابات البنكية ومحافظ الهاتف، بكل العملات.',
     },

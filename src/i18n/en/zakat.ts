@@ -17,7 +17,7 @@ export const zakat = {
   price: { title: '1 g of 24 karat gold', update: 'Update', stale: 'Over a week old' },
   lines: {
     cash: {
-      title: 'Cash and accounts',
+      title: 'Money',
       source: 'From your wallets',
       hint: 'Cash, bank accounts and mobile wallets, in every currency.',
     },
