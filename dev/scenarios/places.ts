@@ -7,11 +7,9 @@ import { buildInboxRecords, buildTestAlert, UNREADABLE_CAPTURE } from '../fixtur
 type Steps = NonNullable<Scenario['steps']>;
 
 const MILK_ROUTE: Scenario['route'] = ['ProductPrices', { barcode: SAMPLE_BARCODES.milk }];
+const WITHDRAWAL_ALERT = buildTestAlert('ATM withdrawal of EGP 2,000.00 with your card 2046', -30);
 const inboxRecords = buildInboxRecords({
-  waiting: [
-    buildTestAlert('ATM withdrawal of EGP 2,000.00 with your card 2046', -30),
-    buildTestAlert('Your card 2046 was charged EGP 640.00 at CARREFOUR', -60),
-  ],
+  waiting: [WITHDRAWAL_ALERT, buildTestAlert('Your card 2046 was charged EGP 640.00 at CARREFOUR', -60)],
 });
 const INBOX = {
   account: 'empty',
@@ -59,6 +57,14 @@ export const scenarios: Scenario[] = [
     steps: ({ press, t }) => press(t('common.actions.close')),
   },
   { name: 'atmsEmpty', route: 'NearbyAtms', prepare: denyLocation, steps: ({ press }) => press(/Suez|السويس/) },
+  {
+    name: 'transaction',
+    account: 'empty',
+    height: 1000,
+    records: buildInboxRecords({ posted: [WITHDRAWAL_ALERT] }),
+    route: ({ data }) => ['TransactionDetail', { transactionId: data.transactions[0]?.records[0]?.id ?? '' }],
+  },
+  { name: 'privacy', route: 'Privacy', height: 1400 },
   { name: 'scanner', route: 'PriceCompare' },
   {
     name: 'cameraDenied',

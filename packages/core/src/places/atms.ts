@@ -1,10 +1,12 @@
-import { getInstitution } from '../institutions';
+import { findInstitution, getInstitution, type Institution } from '../institutions';
 import { splitIntoTokens } from '../merchants';
 import type { Wallet } from '../records';
 import { GENERIC_ATM_WORDS } from './atmNameWords';
 import type { NearbyAtm } from './schemas';
 
 export type MarkedAtm = NearbyAtm & { isOwnBank: boolean };
+
+type WalletBank = Pick<Wallet, 'institutionId' | 'senderPatterns' | 'archived'>;
 
 const GENERIC_TOKENS = new Set(splitIntoTokens(GENERIC_ATM_WORDS));
 const LATIN_LETTERS = /[a-z]/g;
@@ -18,15 +20,21 @@ export function listBankNameKeys(name = ''): string[] {
   return [text.replace(OTHER_CHARACTERS, ''), text.replace(LATIN_LETTERS, '')].filter((key) => key !== '');
 }
 
+function listWalletBanks({ institutionId, senderPatterns }: WalletBank, userCountry: string): Institution[] {
+  const bank = institutionId && getInstitution(institutionId);
+  return bank ? [bank] : senderPatterns.flatMap((sender) => findInstitution(sender, userCountry) ?? []);
+}
+
 /** Whole names are compared: "Arab Bank" is not "Arab African International Bank". */
 export function markOwnBankAtms(
   atms: readonly NearbyAtm[],
-  wallets: readonly Pick<Wallet, 'institutionId' | 'archived'>[],
+  wallets: readonly WalletBank[],
+  userCountry: string,
 ): MarkedAtm[] {
-  const ownNames = wallets.flatMap(({ institutionId, archived }) => {
-    const bank = institutionId && !archived ? getInstitution(institutionId) : undefined;
-    return bank ? [bank.name, bank.shortName, bank.nameAr] : [];
-  });
+  const ownNames = wallets
+    .filter(({ archived }) => !archived)
+    .flatMap((wallet) => listWalletBanks(wallet, userCountry))
+    .flatMap(({ name, shortName, nameAr }) => [name, shortName, nameAr]);
   const ownKeys = new Set(ownNames.flatMap((name) => listBankNameKeys(name)));
   return atms.map((atm) => ({
     ...atm,

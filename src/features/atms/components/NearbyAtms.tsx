@@ -20,12 +20,12 @@ const MAX_LISTED_ATM_COUNT = 15;
 export function NearbyAtms(): ReactNode {
   const { t } = useTranslation();
   const formatDistance = useFormatDistance();
-  const { wallets } = usePersonalAccountData();
+  const { wallets, profile } = usePersonalAccountData();
   const area = useSearchArea();
   const lookup = useAreaLookup('findAtms', area.position && { position: area.position });
   const [isOwnBankOnly, setIsOwnBankOnly] = useState(false);
 
-  const atms = markOwnBankAtms(lookup.data?.atms ?? [], wallets);
+  const atms = markOwnBankAtms(lookup.data?.atms ?? [], wallets, profile.country);
   const ownBankAtms = atms.filter(({ isOwnBank }) => isOwnBank);
   const hasOwnBankAtm = ownBankAtms.length > 0;
   const listedAtms = (isOwnBankOnly && hasOwnBankAtm ? ownBankAtms : atms).slice(0, MAX_LISTED_ATM_COUNT);

@@ -21,7 +21,10 @@ export function useDevicePosition(): DevicePosition {
 
   useEffect(() => {
     async function refreshIfGranted(): Promise<void> {
-      if ((await location.getPermission()) === 'granted') setResult(await readPosition(location));
+      if ((await location.getPermission()) !== 'granted') return;
+      const nextResult = await readPosition(location);
+      // A failed refresh keeps the previous position, on which an open form may depend.
+      if (nextResult.status === 'found') setResult(nextResult);
     }
     void readPosition(location).then(setResult);
     return subscribeToForeground(appLifecycle, () => void refreshIfGranted());

@@ -9,7 +9,7 @@ import { useFormatDistance } from '../../places/hooks/useFormatDistance';
 
 function LowestPriceCard({ comparison }: { comparison: PriceComparison }): ReactNode {
   const { t } = useTranslation();
-  const { formatDay, formatDetails, formatMoney } = useFormatter();
+  const { formatDate, formatDetails, formatMoney } = useFormatter();
   const { lowestQuote, savingMinor, rows } = comparison;
   const { amountMinor, currency, store, observedOn } = lowestQuote;
   return (
@@ -26,7 +26,7 @@ function LowestPriceCard({ comparison }: { comparison: PriceComparison }): React
         hasCurrencyLabel
       />
       <Text variant="bodyStrong" color="onPrimary">
-        {formatDetails(store, formatDay(observedOn))}
+        {formatDetails(store, formatDate(observedOn, 'short'))}
       </Text>
       {savingMinor > 0 && (
         <Text variant="caption" color="onPrimary">
@@ -41,7 +41,7 @@ type QuoteRowProps = PriceComparison['rows'][number] & { isLowest: boolean; cata
 
 function QuoteRow({ quote, ratio, isLowest, catalogName }: QuoteRowProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDay, formatDetails, formatPercent } = useFormatter();
+  const { formatDate, formatDetails, formatPercent } = useFormatter();
   const formatDistance = useFormatDistance();
   const { store, amountMinor, currency, observedOn, distanceKm } = quote;
   const isReported = quote.source === 'shopper';
@@ -61,7 +61,7 @@ function QuoteRow({ quote, ratio, isLowest, catalogName }: QuoteRowProps): React
       subtitle={formatDetails(
         describeDistance(),
         isReported ? t('prices.shopperSource') : catalogName,
-        formatDay(observedOn),
+        formatDate(observedOn, 'short'),
       )}
       trailing={
         <MoneyText
