@@ -68,6 +68,13 @@ const EVENT_FACTORIES: EventFactory[] = [
     effect: { bank: -amount, cash_EGP: amount },
   }),
   (amount, minute) => ({
+    alerts: [
+      buildTestAlert(`Your card 7713 was charged EGP ${amount + 75} at NOON`, minute),
+      buildTestAlert(`A refund of EGP ${amount} from NOON was credited to your card 7713`, minute + 600),
+    ],
+    effect: { spent: 75, bank: -75 },
+  }),
+  (amount, minute) => ({
     alerts: [0, 180].map((delay) =>
       buildTestAlert(
         `Your salary of EGP ${amount} was credited to your account 2046. Ref FT7000${minute}`,

@@ -3,7 +3,7 @@ import { calculateRate } from '../../money';
 import type { Draft, Movement, Transaction } from '../../records';
 import { isUnconfirmedPayment } from '../../schedule';
 import { addChanges, findLiveTransaction, saveCapture, saveTransaction, type Batch } from '../batch/batch';
-import { getLinkedRefundKey, getUnlinkedRefundKey } from '../batch/indexKeys';
+import { getUnlinkedRefundKey } from '../batch/indexKeys';
 import type { ParsedCapture } from '../captureFields';
 import { AUTO_POST_CONFIDENCE } from '../confidence';
 import { hasSameText } from '../matching/compareAlerts';
@@ -79,15 +79,25 @@ function mergeDuplicate(batch: Batch, { capture, mergedCaptures }: Posting, orig
   }
 }
 
-/** Links the captured refunds and reversals that were posted before `payment`. */
-function linkLaterRefunds(batch: Batch, payment: Draft<Transaction>): void {
-  for (const refund of listLaterRefunds(batch, payment, [undefined, payment.merchant].map(getUnlinkedRefundKey))) {
-    if (refund.captureId === undefined || findRefundedPurchase(batch, refund)?.transaction.id !== payment.id) continue;
-    saveTransaction(batch, { ...refund, refundOfId: payment.id });
+function isCapturedRefundOf(batch: Batch, refund: Draft<Transaction>, payment: Draft<Transaction>): boolean {
+  if (!refund.isRefund || refund.captureId === undefined) return false;
+  return findRefundedPurchase(batch, refund)?.transaction.id === payment.id;
+}
+
+/** Links the captured refunds that were posted before their purchase. */
+function linkLaterRefunds(batch: Batch, purchase: Draft<Transaction>): void {
+  for (const refund of listLaterRefunds(batch, purchase, [undefined, purchase.merchant].map(getUnlinkedRefundKey))) {
+    if (isCapturedRefundOf(batch, refund, purchase)) saveTransaction(batch, { ...refund, refundOfId: purchase.id });
   }
-  if (!isOwnMovement(payment)) return;
-  for (const reversal of listLaterRefunds(batch, payment, [getLinkedRefundKey(payment.id)])) {
-    saveTransaction(batch, linkRefund(batch.data, reversal, payment));
+}
+
+/** Links the reversals that were posted before their own movement, also one that was linked to an older movement. */
+function linkLaterReversals(batch: Batch, movement: Draft<Transaction>): void {
+  for (const reversal of listLaterRefunds(batch, movement, [movement.amountMinor])) {
+    if (!isCapturedRefundOf(batch, reversal, movement)) continue;
+    saveTransaction(batch, linkRefund(batch.data, reversal, movement));
+    const unlinked = findLiveTransaction(batch, reversal.refundOfId);
+    if (unlinked && unlinked.id !== movement.id) linkLaterReversals(batch, unlinked);
   }
 }
 
@@ -122,5 +132,7 @@ export function planPosting(batch: Batch, posting: Posting, match: CaptureMatch 
     match?.kind === 'refund' ? linkRefund(batch.data, stated, match.transaction) : (match?.transaction ?? stated);
   saveTransaction(batch, addMatchedIds(transaction, posting.mergedCaptures));
   markPosted(batch, { ...capture, walletId, transactionId: transaction.id });
-  if (transaction.direction === 'debit') linkLaterRefunds(batch, transaction);
+  if (transaction.direction === 'credit') return;
+  if (isOwnMovement(transaction)) linkLaterReversals(batch, transaction);
+  else linkLaterRefunds(batch, transaction);
 }
