@@ -48,3 +48,13 @@ test('an untracked counterpart overrides the account that the text names', () =>
 test('an unsure wallet must be chosen', () => {
   expect(() => submitForm('Transfer of EGP 450 sent to KARIM A', {}, '')).toThrow(/walletId/);
 });
+
+test.each([
+  ['an unchanged fee counts', {}, 455],
+  ['an edited fee replaces the stated one', { fee: '7' }, 457],
+  ['a cleared fee does not count', { fee: '' }, 450],
+])('%s', (_name, changes, spent) => {
+  const inbox = submitForm('Transfer of EGP 450 sent to KARIM A. Fee EGP 5.00', { walletId: 'bank', ...changes }, '');
+
+  expect(inbox.getTotals()).toEqual({ spent, bank: -spent });
+});

@@ -33,10 +33,13 @@ export function getCaptureFormValues(data: AccountData, capture: Capture): Trans
   if (routed) return toFormValues(data, routed);
 
   const wallets = listPaymentWallets(data);
-  const provisionalWallet = wallets.find(({ type }) => type !== 'cash') ?? wallets[0];
+  const accounts = wallets.filter(({ type }) => type !== 'cash');
+  // In a wallet of the fee's currency, the form shows the fee as the text states it.
+  const provisionalWallet =
+    accounts.find(({ currency }) => currency === capture.parsed?.fee?.currency) ?? accounts[0] ?? wallets[0];
   const provisional = getStatedTransaction(data, capture, provisionalWallet?.id);
   const values = provisional ? toFormValues(data, provisional) : getBlankFormValues(data, capture.receivedAt);
-  return { ...values, walletId: '', billedAmount: '', fee: '', counterpartAmount: '' };
+  return { ...values, walletId: '', billedAmount: '', counterpartAmount: '' };
 }
 
 /** The form of an unreadable capture starts blank, so its defaults are the user's input too. */
@@ -75,6 +78,7 @@ export function getCaptureEdits(
     currency,
     walletId,
     billedMinor,
+    feeMinor: entry.feeMinor ?? 0,
     note,
     categoryId: categoryId === initial.categoryId && !isBlankForm(initial) ? undefined : categoryId,
     merchant: merchant === initial.merchant ? undefined : merchant,

@@ -48,7 +48,7 @@ function CaptureEditor({ capture }: { capture: Capture }): ReactNode {
       footer={<Button label={t('inbox.accept')} onPress={form.handleSubmit(acceptEntry)} />}
     >
       <HighlightedText text={capture.rawText} spans={capture.parsed?.spans} surface="tonal" />
-      <TransactionFields form={form} data={data} hiddenFields={['fee', 'counterpartAmount']} />
+      <TransactionFields form={form} data={data} hiddenFields={['counterpartAmount']} />
     </Screen>
   );
 }

@@ -44,11 +44,9 @@ function getFeeMinor(data: AccountData, parsed: ParsedAlert, wallet: Wallet, occ
   if (!fee || fee.amountMinor <= 0) return undefined;
   if (fee.currency === wallet.currency) return fee.amountMinor;
   const billedMinor = getBilledMinor(parsed, wallet);
-  const feeMinor =
-    fee.currency === parsed.currency && billedMinor
-      ? scaleAmount(fee.amountMinor, billedMinor, parsed.amountMinor)
-      : convertOnDate(data, fee, wallet.currency, getLocalDate(occurredAt, data.ledger.timeZone));
-  return feeMinor === 0 ? undefined : feeMinor;
+  return fee.currency === parsed.currency && billedMinor
+    ? scaleAmount(fee.amountMinor, billedMinor, parsed.amountMinor)
+    : convertOnDate(data, fee, wallet.currency, getLocalDate(occurredAt, data.ledger.timeZone));
 }
 
 /** Returns the transaction that `capture` states on its own, before any match. */
@@ -64,6 +62,7 @@ export function buildCaptureTransaction(
   // The user's `isOwnTransfer` outranks the account that the text names.
   const impliedWallet = edits.isOwnTransfer === undefined ? findCounterpartWallet(data, parsed, wallet) : undefined;
   const counterpartWallet = findWallet(data, edits.counterpartWalletId) ?? impliedWallet;
+  const feeMinor = edits.feeMinor ?? getFeeMinor(data, parsed, wallet, occurredAt);
   return buildTransaction(data, {
     id: getTransactionId(capture),
     captureId: capture.id,
@@ -75,7 +74,7 @@ export function buildCaptureTransaction(
     amountMinor: parsed.amountMinor,
     currency: parsed.currency,
     billedMinor: edits.billedMinor ?? getBilledMinor(parsed, wallet),
-    feeMinor: getFeeMinor(data, parsed, wallet, occurredAt),
+    feeMinor: feeMinor === 0 ? undefined : feeMinor,
     occurredAt,
     categoryId: edits.categoryId ?? route.categoryId,
     merchant: edits.merchant ?? route.merchant,

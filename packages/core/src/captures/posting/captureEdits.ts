@@ -17,6 +17,8 @@ export interface CaptureEdits
         | 'isOwnTransfer'
       >
     > {
+  /** In the wallet's currency. 0 removes the stated fee. */
+  feeMinor?: number;
   /** `confirm` applies the review's suggestion. `reject` posts the capture with no match at all. */
   matchDecision?: 'confirm' | 'reject';
 }
