@@ -1,6 +1,6 @@
 import { TEST_NOW } from '../../testing';
 import { buildTestAlert, replayTestAlerts } from '../../testing/testInbox';
-import { getWaitingSummary, listTransactionCaptures } from '../index';
+import { getWaitingSummary, listTransactionCaptures, planImportRows } from '../index';
 
 const FOREIGN_PURCHASE = buildTestAlert('Your card 7713 was charged USD 10.00 at STEAM');
 
@@ -33,6 +33,17 @@ test('the uncounted total is the spending that waits', () => {
     uncountedMinor: 42_050,
     isRateMissing: false,
   });
+});
+
+test('the uncounted total has a waiting text and its statement row once', () => {
+  const inbox = replayTestAlerts([buildTestAlert('Your card 7713 was charged EGP 120.50 at GOURMET')], {
+    autoPost: false,
+  });
+  const row = { date: '2027-01-15', direction: 'debit', amountMinor: 12_050, description: 'POS GOURMET' } as const;
+
+  inbox.commitPlan((data, now) => planImportRows(data, 'bank', [row], now).changes);
+
+  expect(getWaitingSummary(inbox.getData(), TEST_NOW)).toMatchObject({ waitingCount: 2, uncountedMinor: 12_050 });
 });
 
 test('the uncounted total never takes a missing rate as 1', () => {

@@ -1,10 +1,11 @@
-import { getLocalDate, type Instant } from '../../calendar';
+import { DAY_MS, getLocalDate, type Instant } from '../../calendar';
 import { convertOnDate } from '../../ledger';
 import { groupBy, sumBy } from '../../lists';
 import type { Money } from '../../money';
 import { memoizeByPartition, type AccountData, type Capture, type Draft, type MonthPartition } from '../../records';
 import { isWaitingCapture } from '../captureFields';
 import { AUTO_POST_CONFIDENCE } from '../confidence';
+import { BOOKING_DAY_COUNT } from '../matching/findRecordedTransaction';
 
 export interface WaitingSummary {
   waitingCount: number;
@@ -22,9 +23,35 @@ function listSpending({ parsed }: Capture): Money[] {
   return [isSpending ? (parsed.billed ?? parsed) : undefined, parsed.fee].filter((money) => money !== undefined);
 }
 
+/** Returns the statement rows that repeat the amount of one of `captures`' texts within the booking days, one per text. */
+function selectRepeatedRows(captures: Capture[]): Set<Capture> {
+  const debits = captures.filter(({ parsed }) => parsed?.direction === 'debit');
+  const rowsByAmount = groupBy(
+    debits.filter(({ channel }) => channel === 'import'),
+    ({ parsed }) => parsed?.amountMinor,
+  );
+  const repeatedRows = new Set<Capture>();
+  for (const { channel, parsed, receivedAt } of debits) {
+    if (channel === 'import' || !parsed) continue;
+    const { amountMinor, currency } = parsed.billed ?? parsed;
+    const repeatedRow = rowsByAmount
+      .get(amountMinor)
+      ?.find(
+        (row) =>
+          !repeatedRows.has(row) &&
+          row.parsed?.currency === currency &&
+          Math.abs(row.receivedAt - receivedAt) <= BOOKING_DAY_COUNT * DAY_MS,
+      );
+    if (repeatedRow) repeatedRows.add(repeatedRow);
+  }
+  return repeatedRows;
+}
+
 const summarizePartition = memoizeByPartition(({ records }: MonthPartition<Capture>) => {
   const captures = records.filter(isWaitingCapture);
-  const spendingByCurrency = groupBy(captures.flatMap(listSpending), ({ currency }) => currency);
+  const repeatedRows = selectRepeatedRows(captures);
+  const payments = captures.filter((capture) => !repeatedRows.has(capture));
+  const spendingByCurrency = groupBy(payments.flatMap(listSpending), ({ currency }) => currency);
   return {
     captures,
     alerts: captures.filter(({ channel }) => channel !== 'import'),
