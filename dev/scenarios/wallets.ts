@@ -36,6 +36,15 @@ const unpricedRecords = {
     buildTestTransaction({ walletId: 'euros', currency: 'EUR', amountMinor: 18_50, occurredAt: TEST_NOW - HOUR_MS }),
   ],
 };
+const bankDiffersRecords = buildBankTextRecords('4,550.00');
+const unconvertedPurchase = buildTestTransaction({
+  id: 'unconverted',
+  merchant: 'Steam',
+  amountMinor: 7_00,
+  currency: 'USD',
+  billedCurrency: 'EGP',
+  occurredAt: TEST_NOW - 5 * HOUR_MS,
+});
 const LONG_NAME = 'Commercial International Bank joint savings account';
 
 export const scenarios: Scenario[] = [
@@ -70,8 +79,14 @@ export const scenarios: Scenario[] = [
     name: 'bankDiffers',
     route: getDetailRoute('bank'),
     account: 'empty',
-    records: buildBankTextRecords('4,550.00'),
+    records: bankDiffersRecords,
     height: 1080,
+  },
+  {
+    name: 'bankRateMissing',
+    route: getDetailRoute('bank'),
+    account: 'empty',
+    records: { ...bankDiffersRecords, transactions: [...(bankDiffersRecords.transactions ?? []), unconvertedPurchase] },
   },
   { name: 'creditCard', route: getDetailRoute(WALLET_IDS.card) },
   { name: 'gold', route: getDetailRoute(WALLET_IDS.gold) },

@@ -38,7 +38,7 @@ export function WalletCard({
       return institution && { icon: WALLET_ICONS[type].icon, label: formatName(institution) };
     }
     if (check.status === 'waiting') return { icon: Inbox, label: t('wallets.check.waitingShort') };
-    if (check.status === 'differs') {
+    if (check.status !== 'matches') {
       const amount = formatAmount(check.differenceMinor, currency, { sign: 'never' });
       return { icon: TriangleAlert, label: t('wallets.check.differsShort', { amount }) };
     }

@@ -55,6 +55,29 @@ test("never takes a card's unused limit for its balance", () => {
   expect(checkWallet(replayTestAlerts([buildPurchase(100, 19_900, 0, '5590')], { wallets }), 'card')).toBeUndefined();
 });
 
+test('checks a prepaid card that opened empty once an alert has matched it', () => {
+  const deposit = buildTestAlert('EGP 500 was credited to your card 5590. Available balance EGP 500');
+  const inbox = replayTestAlerts([deposit, buildPurchase(100, 380, 60, '5590')], { wallets });
+
+  expect(checkWallet(inbox, 'card')).toMatchObject({ status: 'differs', differenceMinor: -2000 });
+});
+
+test('a foreign payment with no rate is not a missing entry', () => {
+  const purchase = buildTestAlert('Your card 7713 was charged USD 10.00 at STEAM. Available balance EGP 490');
+  const inbox = replayTestAlerts([purchase], { wallets });
+
+  expect(checkWallet(inbox)).toMatchObject({
+    status: 'rateMissing',
+    unconvertedTransactionId: inbox.listTransactions()[0]?.id,
+  });
+});
+
+test("a text of the wallet's bank with an unsure wallet is not a missing entry", () => {
+  const unroutedAlert = buildTestAlert('You spent EGP 30.00 at KIOSK', 30);
+
+  expect(checkWallet(replayTestAlerts([...ALERTS_WITH_GAP, unroutedAlert], { wallets }))?.status).toBe('waiting');
+});
+
 describe.each([
   ['missingEntry', 200],
   ['adjustment', 170],

@@ -1,5 +1,5 @@
 import type { Instant } from '../../calendar';
-import { getBalanceChange, getWalletBalance } from '../../ledger';
+import { getBalanceChange, getWalletAmount, getWalletBalance } from '../../ledger';
 import {
   findInPartitions,
   memoizeByPartition,
@@ -7,15 +7,23 @@ import {
   type Capture,
   type Draft,
   type MonthPartition,
+  type Transaction,
   type Wallet,
 } from '../../records';
+import type { TimeRange } from '../batch/recordIndex';
 import { getOccurredAt, isParsedCapture, type ParsedCapture } from '../captureFields';
+import { listWaitingAlerts } from '../review/waitingCaptures';
 import { routeWallet } from '../routing/routeWallet';
-import { isCreditFromPersonalNumber } from '../routing/walletIdentity';
+import { hasSenderPattern, isCreditFromPersonalNumber } from '../routing/walletIdentity';
 
 export interface BalanceCheck {
-  /** `waiting`: the balances differ, but captures of the wallet still wait for review and may explain it. */
-  status: 'matches' | 'differs' | 'waiting';
+  /**
+   * - `waiting`: the balances differ, but captures of the wallet still wait for review and may explain it.
+   * - `rateMissing`: the difference appeared with the foreign payment `unconvertedTransactionId`.
+   */
+  status: 'matches' | 'differs' | 'waiting' | 'rateMissing';
+  /** A transaction with no amount in the wallet's currency. */
+  unconvertedTransactionId?: string;
   /** The latest alert that states a balance. */
   captureId: string;
   checkedAt: Instant;
@@ -96,12 +104,42 @@ function hasPendingCapture(data: AccountData, wallet: Wallet, checkedAt: Instant
   );
 }
 
+/** True when a capture in `range` that is unreadable or has no wallet yet may come from the wallet's bank. */
+function hasUnroutedCapture(data: AccountData, wallet: Wallet, { startAt, endAt }: TimeRange): boolean {
+  return listWaitingAlerts(data)
+    .filter(({ receivedAt }) => receivedAt >= startAt && receivedAt <= endAt)
+    .filter(({ sender }) => sender === '' || hasSenderPattern(wallet, sender))
+    .some((capture) => !isParsedCapture(capture) || !routeWallet(data, capture).wallet);
+}
+
+const listUnconvertedTransactions = memoizeByPartition(({ records }: MonthPartition<Transaction>) =>
+  records.filter((transaction) => getWalletAmount(transaction) === undefined),
+);
+
+function findUnconvertedTransaction(
+  data: AccountData,
+  wallet: Wallet,
+  { startAt, endAt }: TimeRange,
+): Transaction | undefined {
+  return data.transactions
+    .flatMap((partition) => listUnconvertedTransactions(partition))
+    .find(({ walletId, occurredAt }) => walletId === wallet.id && occurredAt >= startAt && occurredAt <= endAt);
+}
+
+/**
+ * A credit card's "available balance" is its unused limit. A prepaid or debit card opens with money on it, or has an alert
+ * whose balance equals the wallet's.
+ */
+function mayStateCreditLimit(data: AccountData, wallet: Wallet, balances: StatedBalance[]): boolean {
+  if (wallet.type !== 'card' || wallet.openingBalanceMinor > 0) return false;
+  return balances.every((balance) => getDifference(data, wallet, balance) !== 0);
+}
+
 /** Compares the balance in the wallet's latest alert with its balance at that time. Undefined without such an alert. */
 export function checkBalance(data: AccountData, wallet: Wallet): BalanceCheck | undefined {
-  // A credit card's "available balance" is its unused limit. A prepaid or debit card opens with money on it.
-  if (wallet.type === 'card' && wallet.openingBalanceMinor <= 0) return undefined;
-  const [latest, ...earlierBalances] = listStatedBalances(data, wallet);
-  if (!latest) return undefined;
+  const balances = listStatedBalances(data, wallet);
+  const [latest, ...earlierBalances] = balances;
+  if (!latest || mayStateCreditLimit(data, wallet, balances)) return undefined;
 
   const checkedAt = latest.occurredAt;
   const differenceMinor = getDifference(data, wallet, latest);
@@ -117,10 +155,12 @@ export function checkBalance(data: AccountData, wallet: Wallet): BalanceCheck | 
     }
     appearedBy = balance.occurredAt;
   }
-  return {
-    ...check,
-    status: hasPendingCapture(data, wallet, checkedAt) ? 'waiting' : 'differs',
-    appearedAfter,
-    appearedBy,
-  };
+
+  // A fix would count a second time what these records already state.
+  const range = { startAt: appearedAfter, endAt: appearedBy };
+  if (hasPendingCapture(data, wallet, checkedAt) || hasUnroutedCapture(data, wallet, range))
+    return { ...check, status: 'waiting', appearedAfter, appearedBy };
+  const unconvertedTransactionId = findUnconvertedTransaction(data, wallet, range)?.id;
+  const status = unconvertedTransactionId === undefined ? 'differs' : 'rateMissing';
+  return { ...check, status, unconvertedTransactionId, appearedAfter, appearedBy };
 }

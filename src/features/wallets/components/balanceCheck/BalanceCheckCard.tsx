@@ -1,5 +1,6 @@
 import type { Wallet } from '@safi/core/records';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Globe from 'lucide-react-native/icons/globe';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
@@ -42,6 +43,20 @@ export function BalanceCheckCard({ wallet }: { wallet: Wallet }): ReactNode {
           variant="tonal"
           size="small"
           onPress={() => navigation.navigate('ReviewInbox')}
+        />
+      </Card>
+    );
+  }
+
+  if (check.status === 'rateMissing') {
+    return (
+      <Card className="gap-3">
+        <ListRow isFlush icon={Globe} tint="amber" title={title} subtitle={t('wallets.check.rateMissing')} />
+        <Button
+          label={t('wallets.check.enterAmount')}
+          variant="tonal"
+          size="small"
+          onPress={() => navigation.navigate('TransactionForm', { transactionId: check.unconvertedTransactionId })}
         />
       </Card>
     );

@@ -58,6 +58,7 @@ export function AdjustBalanceSheet({ wallet, onClose }: { wallet: Wallet; onClos
       footer={<Button label={t('common.actions.save')} onPress={saveBalance} />}
     >
       {check?.status === 'waiting' && <Notice tint="amber" message={t('wallets.adjust.reviewFirst')} />}
+      {check?.status === 'rateMissing' && <Notice tint="amber" message={t('wallets.adjust.convertFirst')} />}
       {type === 'card' && (
         <SegmentedField
           control={control}
