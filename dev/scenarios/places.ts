@@ -59,10 +59,11 @@ export const scenarios: Scenario[] = [
   { name: 'atmsEmpty', route: 'NearbyAtms', prepare: denyLocation, steps: ({ press }) => press(/Suez|السويس/) },
   {
     name: 'transaction',
-    account: 'empty',
-    height: 1000,
-    records: buildInboxRecords({ posted: [WITHDRAWAL_ALERT] }),
-    route: ({ data }) => ['TransactionDetail', { transactionId: data.transactions[0]?.records[0]?.id ?? '' }],
+    height: 1100,
+    route: ({ data }) => {
+      const withdrawal = data.transactions.flatMap(({ records }) => records).find(({ type }) => type === 'atm');
+      return ['TransactionDetail', { transactionId: withdrawal?.id ?? '' }];
+    },
   },
   { name: 'privacy', route: 'Privacy', height: 1400 },
   { name: 'scanner', route: 'PriceCompare' },

@@ -44,7 +44,6 @@ function AtmRow({ atm }: { atm: MarkedAtm }): ReactNode {
         atm.isAlwaysOpen && t('atms.alwaysOpen'),
         atm.acceptsDeposits && t('atms.acceptsDeposits'),
       )}
-      trailing={atm.isOwnBank && <StatusPill tint="green" label={t('atms.ownBank')} />}
       control={
         <IconButton
           icon={Navigation}
@@ -53,7 +52,13 @@ function AtmRow({ atm }: { atm: MarkedAtm }): ReactNode {
           onPress={openDirections}
         />
       }
-    />
+    >
+      {atm.isOwnBank && (
+        <View className="flex-row">
+          <StatusPill tint="green" label={t('atms.ownBank')} />
+        </View>
+      )}
+    </ListRow>
   );
 }
 

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { GradientCard, ListCard, ListRow, MoneyText, ProgressBar, SectionHeader, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
+import { NO_BREAK_SPACE } from '../../../i18n/numberFormatter';
 import { useFormatDistance } from '../../places/hooks/useFormatDistance';
 
 function LowestPriceCard({ comparison }: { comparison: PriceComparison }): ReactNode {
@@ -61,7 +62,7 @@ function QuoteRow({ quote, ratio, isLowest, catalogName }: QuoteRowProps): React
       subtitle={formatDetails(
         describeDistance(),
         isReported ? t('prices.shopperSource') : catalogName,
-        formatDate(observedOn, 'short'),
+        formatDate(observedOn, 'short').replaceAll(' ', NO_BREAK_SPACE),
       )}
       trailing={
         <MoneyText
