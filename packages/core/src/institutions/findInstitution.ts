@@ -1,4 +1,4 @@
-import { createLazyGetter } from '../lazy';
+import { createLazyGetter, memoizeByText } from '../lazy';
 import { normalizeForSearch } from '../text';
 import { listInstitutions } from './directory';
 import type { Institution } from './institution';
@@ -6,9 +6,9 @@ import type { Institution } from './institution';
 const IGNORED_SENDER_CHARACTERS = /[\s_+-]/g;
 
 /** Returns the form in which sender ids are compared: "BanK-AlAhly" and "Bank AlAhly" are equal. */
-export function normalizeSender(sender: string): string {
-  return normalizeForSearch(sender).replace(IGNORED_SENDER_CHARACTERS, '');
-}
+export const normalizeSender = memoizeByText((sender): string =>
+  normalizeForSearch(sender).replace(IGNORED_SENDER_CHARACTERS, ''),
+);
 
 function indexInstitutions(listSenders: (institution: Institution) => readonly string[]): Map<string, Institution[]> {
   const index = new Map<string, Institution[]>();

@@ -30,9 +30,11 @@ function cleanNumberText(text: string): string {
 
 /** Returns the digits on each side of the decimal separator, or undefined when the unsigned `number` is malformed. */
 function splitDigits(number: string, separator?: DecimalSeparator): { whole: string; fraction: string } | undefined {
-  const [whole = '', fraction = '', ...extraParts] = separator ? number.split(separator) : [number];
+  const separatorIndex = separator ? number.indexOf(separator) : -1;
+  const whole = separatorIndex < 0 ? number : number.slice(0, separatorIndex);
+  const fraction = number.slice(whole.length + 1);
   const isWholeValid = UNGROUPED_DIGITS.test(whole) || GROUPED_DIGITS.test(whole);
-  const isValid = isWholeValid && UNGROUPED_DIGITS.test(fraction) && extraParts.length === 0 && whole + fraction !== '';
+  const isValid = isWholeValid && UNGROUPED_DIGITS.test(fraction) && whole + fraction !== '';
   return isValid ? { whole: whole.replace(/\D/g, ''), fraction } : undefined;
 }
 

@@ -1,5 +1,5 @@
 import { hasAnyTag, hasTag, type AlertToken } from '../tokens/token';
-import { MOVEMENT_TAGS, type Tag } from '../vocabulary/tags';
+import type { Tag } from '../vocabulary/tags';
 import type { AmountMention } from './findAmounts';
 
 const LABELLED_ROLES = ['incidental', 'threshold', 'due', 'limit', 'billed', 'fee', 'balance'] as const satisfies Tag[];
@@ -58,7 +58,7 @@ function findRoleBefore(
     if (isAlertHeading(tokens, index, amount)) continue;
     if (tokenRole && tokenRole !== 'balance') return tokenRole;
     role = tokenRole;
-    if (!role && hasAnyTag(token, MOVEMENT_TAGS)) return findRoleOfMovement(tokens, index, minIndex);
+    if (!role && hasTag(token, 'movement')) return findRoleOfMovement(tokens, index, minIndex);
   }
   return role;
 }
@@ -86,7 +86,7 @@ function findRoleAfter(
   if (!role || role === 'threshold') return undefined;
   const gap = tokens.slice(labelIndex + 1, next?.firstIndex ?? labelIndex);
   return !next ||
-    gap.some((token) => token.kind === 'break' || (hasAnyTag(token, MOVEMENT_TAGS) && token.letterCase !== 'none'))
+    gap.some((token) => token.kind === 'break' || (hasTag(token, 'movement') && token.letterCase !== 'none'))
     ? role
     : undefined;
 }

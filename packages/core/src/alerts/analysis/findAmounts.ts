@@ -8,7 +8,7 @@ import {
   type TokenRange,
 } from '../tokens/token';
 import { WORD_LIKE_CURRENCY_CODES } from '../vocabulary/currencies';
-import { MOVEMENT_TAGS, type Tag } from '../vocabulary/tags';
+import type { Tag } from '../vocabulary/tags';
 import { findSign, readSign, type Sign } from './findSign';
 
 /** A number that is money. The range includes its currency and sign. */
@@ -104,7 +104,7 @@ function isAmountWithoutCurrency(tokens: readonly AlertToken[], number: TokenRan
   if (digits.length > MAX_UNLABELLED_DIGIT_COUNT || (hasTag(previous, 'digitsLink') && previous?.text !== 'ب'))
     return false;
   const verb = hasAnyTag(label, ['with', 'by', 'for']) ? tokens[number.firstIndex - 2] : label;
-  return hasAnyTag(verb, MOVEMENT_TAGS) && !hasTag(verb, 'transaction');
+  return hasTag(verb, 'movement') && !hasTag(verb, 'transaction');
 }
 
 /** The letters of a reference such as "SR48210KQ" can spell a currency. */

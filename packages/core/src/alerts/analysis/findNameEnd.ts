@@ -1,5 +1,5 @@
 import { findLabel, hasAnyTag, hasTag, isPhoneNumber, isProperNoun, type AlertToken } from '../tokens/token';
-import { MOVEMENT_TAGS, type Tag } from '../vocabulary/tags';
+import type { Tag } from '../vocabulary/tags';
 
 interface NameSearch {
   tokens: readonly AlertToken[];
@@ -72,7 +72,7 @@ function canStartName({ tokens, firstIndex, isMerchantSlot, isAllCapitals }: Nam
   if (isAllCapitals || next?.letterCase !== token.letterCase) return false;
   if (!isProperNoun(next) && !NAME_PARTICLES.has(next.text)) return false;
   const isAfterPreposition = hasAnyTag(findLabel(tokens, firstIndex), ['from', 'to', 'with']);
-  return isAfterPreposition || !(hasAnyTag(token, GRAMMAR_TAGS) || hasAnyTag(token, MOVEMENT_TAGS));
+  return isAfterPreposition || !(hasAnyTag(token, GRAMMAR_TAGS) || hasTag(token, 'movement'));
 }
 
 function canContinueName(

@@ -1,9 +1,8 @@
 import { hasAnyTag, hasTag, type AlertToken, type TokenKind, type TokenRange } from '../tokens/token';
-import { MOVEMENT_TAGS, type Tag } from '../vocabulary/tags';
+import type { Tag } from '../vocabulary/tags';
 
 /** What the verbs of a sentence amount to. */
 type VerbCue =
-  | 'movement' // Any word for moving money.
   | 'completed' // "Your purchase was approved".
   | 'posted' // The verb itself moves the money: "was debited", تم خصم.
   | 'returned' // Posted, and back to the user: "was refunded", تم رد.
@@ -37,12 +36,10 @@ function collectCues(tokens: readonly AlertToken[]): Set<Cue> {
       modifier = hasTag(token, 'future') ? 'planned' : 'negated';
       modifierEndIndex = index + MAX_MODIFIER_DISTANCE;
     }
-    const isMovement = hasAnyTag(token, MOVEMENT_TAGS);
-    if (modifier && index <= modifierEndIndex && (isMovement || hasTag(token, 'success'))) {
+    if (modifier && index <= modifierEndIndex && hasAnyTag(token, ['movement', 'success'])) {
       cues.add(modifier);
       continue;
     }
-    if (isMovement) cues.add('movement');
     if (hasTag(token, 'past') || hasTag(tokens[index - 1], 'success')) {
       if (hasAnyTag(token, POSTING_TAGS)) cues.add('posted');
       if (hasAnyTag(token, RETURNING_TAGS) && !hasTag(token, 'deposit')) cues.add('returned');
@@ -83,6 +80,7 @@ export function readSentences(tokens: readonly AlertToken[]): Sentence[] {
 }
 
 export function mergeCues(sentences: readonly Sentence[]): Set<Cue> {
+  if (sentences.length === 1 && sentences[0]) return sentences[0].cues;
   const cues = new Set<Cue>();
   for (const sentence of sentences) sentence.cues.forEach((cue) => cues.add(cue));
   return cues;

@@ -34,7 +34,8 @@ const RETAINED_TAGS: Record<Slot, readonly Tag[]> = {
 };
 
 function getSlot(token: AlertToken): Slot | undefined {
-  if (hasAnyTag(token, MERCHANT_INTRODUCER_TAGS) || (token.text === '@' && !token.isAttached)) return 'merchant';
+  if (token.tags.length === 0) return token.text === '@' && !token.isAttached ? 'merchant' : undefined;
+  if (hasAnyTag(token, MERCHANT_INTRODUCER_TAGS)) return 'merchant';
   return hasAnyTag(token, PARTY_INTRODUCER_TAGS) && !hasAnyTag(token, ['account', 'card', 'own']) ? 'party' : undefined;
 }
 

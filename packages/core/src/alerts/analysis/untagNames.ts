@@ -1,5 +1,5 @@
 import { hasAnyTag, hasTag, joinTokens, type AlertToken } from '../tokens/token';
-import { MOVEMENT_TAGS, type Tag } from '../vocabulary/tags';
+import type { Tag } from '../vocabulary/tags';
 import type { NameMention, NamePosition } from './findNames';
 
 /** Words here can also be a heading or the kind of transaction. */
@@ -20,7 +20,7 @@ function isOnlyPartOfName(token: AlertToken, index: number, name: NameMention): 
   if (hasTag(token, 'salary') && name.position === 'at' && name.lastIndex > name.firstIndex) return true;
   if (hasAnyTag(token, RETAINED_TAGS) || (index === name.lastIndex && hasTag(token, 'transfer'))) return false;
   if (!INDEFINITE_POSITIONS.includes(name.position)) return true;
-  return !hasAnyTag(token, MOVEMENT_TAGS) && (token.letterCase === 'upper' || hasAnyTag(token, ['future', 'negation']));
+  return !hasTag(token, 'movement') && (token.letterCase === 'upper' || hasAnyTag(token, ['future', 'negation']));
 }
 
 /** Returns the first line if it repeats one of `names`, as a notification's title does. */

@@ -2,6 +2,7 @@ import type { ParsedAlert } from '../../records';
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
 import { hasNameAt } from '../analysis/evidence';
 import { hasAnyCue } from '../analysis/readSentences';
+import { hasTag } from '../tokens/token';
 import { isCardRepayment } from './isCardRepayment';
 import { isRefund } from './isRefund';
 
@@ -28,6 +29,13 @@ function classifyCredit(analysis: AlertAnalysis): Classification {
   return cues.has('receive') || isFromPerson || !cues.has('movement') ? { type: 'transfer' } : { type: 'income' };
 }
 
+/** Matches شحن محفظة, but not airtime that is paid from a wallet. */
+function isWalletLoad({ cues, tokens }: AlertAnalysis): boolean {
+  return (
+    cues.has('topup') && tokens.some((token, index) => hasTag(token, 'topup') && hasTag(tokens[index + 1], 'wallet'))
+  );
+}
+
 function classifyDebit(analysis: AlertAnalysis): Classification {
   const { cues, allCues, selection } = analysis;
   if (selection?.amount.role === 'fee') return { type: 'expense', categoryId: 'fees' };
@@ -37,6 +45,7 @@ function classifyDebit(analysis: AlertAnalysis): Classification {
     const hasMerchant = hasNameAt(analysis, 'at', 'nameLabel', 'to', 'from', 'in');
     return { type: hasMerchant && !hasAnyCue(allCues, ['atm', 'branch']) ? 'expense' : 'atm' };
   }
+  if (isWalletLoad(analysis)) return { type: 'topup' };
   if (hasAnyCue(cues, ['airtime', 'bill'])) return { type: 'expense', categoryId: 'bills' };
   if (cues.has('purchase') || hasNameAt(analysis, 'at')) return { type: 'expense' };
   if (cues.has('transfer')) return { type: 'transfer' };

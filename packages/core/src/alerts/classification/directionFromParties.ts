@@ -37,7 +37,7 @@ export function readTransferParties(analysis: AlertAnalysis): DirectionReading |
   if (hasNameAt(analysis, 'to', 'object')) return isFromName && !cues.has('send') ? LIKELY_DEBIT : DEBIT;
   if (isFromName)
     return isToAccount || (!isFromAccount && !cues.has('posted') && !cues.has('own')) ? CREDIT : LIKELY_CREDIT;
-  if (isFromAccount) return isToAccount && !cues.has('completed') ? LIKELY_DEBIT : DEBIT;
+  if (isFromAccount) return isToAccount && !hasAnyCue(cues, ['completed', 'ownTransfer']) ? LIKELY_DEBIT : DEBIT;
   if (isToAccount) return cues.has('completed') ? LIKELY_DEBIT : LIKELY_CREDIT;
   return cues.has('send') ? DEBIT : LIKELY_DEBIT;
 }

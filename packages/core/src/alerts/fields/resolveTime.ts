@@ -15,10 +15,11 @@ const MONTH_PATTERNS = MONTH_NAMES.map((names) => new RegExp(names));
 /** The bank's clock or zone can be ahead of the phone's. */
 const MAX_CLOCK_SKEW_MS = 3 * HOUR_MS;
 const MAX_AGE_MS = 2 * 366 * DAY_MS;
+const MIN_MONTH_LENGTH = 28;
 const MAX_TIME_DISTANCE = 4;
 
 function padNumber(value: number): string {
-  return String(value).padStart(2, '0');
+  return value < 10 ? `0${value}` : `${value}`;
 }
 
 /** Returns each order in which the numbers of `text` can be read. */
@@ -47,15 +48,15 @@ function listDateParts(text: string, currentYear: number): DateParts[] {
 
 function formatDate([year, month, day]: DateParts): LocalDate | undefined {
   const fullYear = year < 100 ? 2000 + year : year;
-  const isValid =
-    fullYear >= 2000 && month >= 1 && month <= 12 && new Date(Date.UTC(fullYear, month - 1, day)).getUTCDate() === day;
+  if (fullYear < 2000 || month < 1 || month > 12 || day < 1) return undefined;
+  const isValid = day <= MIN_MONTH_LENGTH || new Date(Date.UTC(fullYear, month - 1, day)).getUTCDate() === day;
   return isValid ? `${fullYear}-${padNumber(month)}-${padNumber(day)}` : undefined;
 }
 
 /** Returns the `HH:mm:ss` readings of `text`: two for a 12-hour clock with no AM or PM. */
 function listTimes(text: string): string[] {
   const [hour = 0, minute = 0, second = 0] = (text.match(/\d+/g) ?? []).map(Number);
-  const formatTime = (fullHour: number): string => [fullHour, minute, second].map(padNumber).join(':');
+  const formatTime = (fullHour: number): string => `${padNumber(fullHour)}:${padNumber(minute)}:${padNumber(second)}`;
   if (hour > 23) return [];
   if (hour > 12 || hour === 0) return [formatTime(hour)];
   if (/am|ص/.test(text)) return [formatTime(hour % 12)];

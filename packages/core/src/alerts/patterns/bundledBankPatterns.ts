@@ -11,4 +11,13 @@ export const BUNDLED_BANK_PATTERNS: readonly BankPattern[] = [
     fieldsMap: { direction: 'credit', type: 'transfer', isCardRepayment: true, last4: 1, amount: 2 },
     version: 1,
   },
+  {
+    // From a mobile carrier, the same words report a purchase of airtime.
+    id: 'gb-revolut-top-up',
+    country: 'GB',
+    senderIds: ['Revolut', 'com.revolut.revolut'],
+    regex: '^(?:revolut\\n)?you topped up ([£€])([\\d,]+(?:\\.\\d\\d)?)$',
+    fieldsMap: { direction: 'credit', type: 'topup', currency: 1, amount: 2 },
+    version: 1,
+  },
 ];

@@ -66,7 +66,9 @@ function addCliticTags(token: AlertToken, tags: readonly Tag[]): readonly Tag[] 
 
 /** Banks coin their own names for a one-time code: "Netcode", "SecurePIN". */
 function tagUnlistedWord(token: AlertToken): readonly Tag[] {
-  return token.letterCase !== 'none' && COINED_CODE_NAME.test(token.text) ? ['code'] : token.tags;
+  return token.letterCase !== 'none' && token.text.length > 3 && COINED_CODE_NAME.test(token.text)
+    ? ['code']
+    : token.tags;
 }
 
 function findUppercaseCurrency(token: AlertToken): string[] | undefined {

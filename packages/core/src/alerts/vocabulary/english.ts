@@ -43,6 +43,7 @@ export const ENGLISH: Vocabulary = [
     `transfer, transfers, trf, xfer, remittance, wire, zelle, ipn, instapay, cliq, wamd, fawri, fawran, aani, sarie, iburaq, swift, sepa, p2p, faster|instant payment, send money, tt`,
   ],
   [['transfer', 'send'], `standing order|instruction, automatic payment`],
+  [['ownTransfer'], `between your accounts, between your own accounts`],
   [['withdrawal'], `withdrawal, withdraw, wdl, withdrawl`],
   [['withdrawal', 'debit', 'past'], `withdrawn, withdrew, took out, dispensed`],
   [['atm'], `atm, cdm, ccdm, itm, cash machine, cashpoint`],
@@ -74,7 +75,7 @@ export const ENGLISH: Vocabulary = [
   [['billed'], `equivalent, equiv, billed|billing|converted|local amount, billed as, approx, approximately`],
   [
     ['fee'],
-    `fee, fees, charges, commission, vat, tax, service|transfer|bank|monthly charge, stamp duty, markup, late fee|fees, late payment fee|fees|charge, service|bank|transfer charges`,
+    `fee, fees, charges, commission, vat, tax, service|transfer|bank|monthly charge, stamp duty, account|monthly|quarterly|annual maintenance, maintenance fee|fees|charge|charges, markup, late fee|fees, late payment fee|fees|charge, service|bank|transfer charges`,
   ],
   [['balance'], `balance, bal, available, avl, avail, avbl, avlbl, left, remaining, available|avl|avail amount|funds`],
   [

@@ -6,7 +6,7 @@ import { ARABIC } from './arabic';
 import { CURRENCY_NAMES } from './currencies';
 import { ENGLISH } from './english';
 import { FRENCH } from './french';
-import type { Tag, Vocabulary } from './tags';
+import { MOVEMENT_TAGS, type Tag, type Vocabulary } from './tags';
 
 /** A trie of words. A node with `tags` ends a phrase. */
 export interface PhraseNode {
@@ -66,7 +66,8 @@ function listFullArabicCurrencyNames(): typeof CURRENCY_NAMES {
 function buildLexicon(): Lexicon {
   const lexicon: Lexicon = { root: createNode(), words: new Set(), firstWords: new Set() };
   for (const [tags, phrases] of VOCABULARY) {
-    for (const words of expandPhrases(phrases)) insertPhrase(lexicon, words, tags);
+    const allTags = tags.some((tag) => MOVEMENT_TAGS.includes(tag)) ? tags.concat('movement') : tags;
+    for (const words of expandPhrases(phrases)) insertPhrase(lexicon, words, allTags);
   }
   for (const [codes, phrases] of [...CURRENCY_NAMES, ...listFullArabicCurrencyNames()]) {
     for (const words of expandPhrases(phrases)) {

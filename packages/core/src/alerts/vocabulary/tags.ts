@@ -13,6 +13,7 @@ type VerbTag =
 
 /** What the movement was for. `transaction` says nothing about the kind. */
 type KindTag =
+  | 'movement' // The lexicon adds it to every phrase that has one of `MOVEMENT_TAGS`.
   | 'transaction'
   | 'purchase'
   | 'payment'
@@ -20,6 +21,7 @@ type KindTag =
   | 'bill'
   | 'airtime'
   | 'transfer'
+  | 'ownTransfer'
   | 'withdrawal'
   | 'atm'
   | 'deposit'
