@@ -8,6 +8,7 @@ const LINES = {
     en: 'salary 1,250,000 and uber 140 by card, a very long weekend at the Red Sea hotel €180, withdrew 2k, tea 0',
     ar: 'قبضت المرتب مليون وربع واوبر ١٤٠ بالفيزا، فندق على البحر الأحمر في إجازة طويلة ١٨٠ يورو، سحبت ألفين، شاي ٠',
   },
+  loans: { en: 'lent Hany 500, borrowed 200 from Dina', ar: 'سلفت هاني ٥٠٠، استلفت ٢٠٠ من دينا' },
   split: { en: 'fish and chips 120', ar: 'فول و طعمية ٣٠' },
   spoken: { en: 'coffee forty five and taxi eighty', ar: 'قهوة بخمسة وأربعين وتاكسي بتمانين' },
 };
@@ -43,6 +44,7 @@ export const scenarios: Scenario[] = [
   { name: 'empty', steps: ({ press, t }) => press(t('common.tabs.add')) },
   { name: 'preview', steps: (driver, { language }) => typeLine(driver, LINES.preview[language]) },
   { name: 'mixed', steps: (driver, { language }) => typeLine(driver, LINES.mixed[language]) },
+  { name: 'loans', steps: (driver, { language }) => typeLine(driver, LINES.loans[language]) },
   {
     name: 'other-language',
     steps: (driver, { language }) => typeLine(driver, LINES.preview[language === 'en' ? 'ar' : 'en']),

@@ -97,6 +97,16 @@ describe('typing', () => {
     expect(await listTransactions(app)).toEqual([]);
   });
 
+  test('Undo deletes the debt that a loan started', async () => {
+    const app = await typeLine('lent Omar 100');
+    expect(await screen.findByText(t('quickAdd.newDebt.owedToMe'))).toBeOnTheScreen();
+    await pressButton(/^Save 1 entry/);
+
+    await pressButton(t('common.actions.undo'));
+
+    expect((await app.getServerData()).debts).toEqual([]);
+  });
+
   test('warns when a bank text already added the amount', async () => {
     const transactions = [
       buildTestTransaction({ merchant: 'Uber', amountMinor: 140_00, source: 'sms', captureId: 'text' }),

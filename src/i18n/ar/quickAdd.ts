@@ -30,6 +30,7 @@ export const quickAdd: ArabicMessages<typeof english> = {
   editTitle: 'تعديل المعاملة',
   amount: 'المبلغ',
   join: 'هذا جزء من المعاملة التالية',
+  newDebt: { owedToMe: 'يُضاف إلى الديون المستحقة لك', iOwe: 'يُضاف إلى الديون التي عليك' },
   errors: {
     missingAmount: 'كم كان المبلغ؟',
     invalidAmount: 'راجع المبلغ',

@@ -9,6 +9,7 @@ export const transactions: ArabicMessages<typeof english> = {
     topup: 'شحن محفظة',
     atm: 'سحب نقدي',
     adjustment: 'تسوية رصيد',
+    loan: 'دَين',
   },
   row: {
     otherAccount: 'حساب آخر',

@@ -13,6 +13,7 @@ export const quickAdd = {
   editTitle: 'Edit entry',
   amount: 'Amount',
   join: 'It’s part of the next entry',
+  newDebt: { owedToMe: 'Goes to Money owed: owed to you', iOwe: 'Goes to Money owed: you owe it' },
   errors: {
     missingAmount: 'How much was it?',
     invalidAmount: 'Check the amount',

@@ -6,6 +6,7 @@ export const transactions = {
     topup: 'Top-up',
     atm: 'Cash withdrawal',
     adjustment: 'Balance adjustment',
+    loan: 'Loan',
   },
   row: {
     otherAccount: 'Other account',

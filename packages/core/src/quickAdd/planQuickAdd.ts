@@ -1,10 +1,19 @@
 import type { Instant } from '../calendar';
 import { planActiveDay, planCashWallet } from '../ledger';
-import type { AccountData, RecordChange } from '../records';
+import { deriveId, type AccountData, type RecordChange } from '../records';
 import type { QuickAddRow } from './preview/previewQuickAdd';
 
+/** Rows that lend to the same person share one new debt. */
+function planNewDebts(rows: readonly QuickAddRow[], batchId: string): RecordChange[] {
+  const debtById = new Map(rows.flatMap(({ newDebt }) => (newDebt ? [[newDebt.id, newDebt]] : [])));
+  return [...debtById.values()].map((debt) => ({
+    collection: 'debts',
+    record: { ...debt, id: deriveId(batchId, debt.id) },
+  }));
+}
+
 /**
- * Posts every row that has a transaction, and creates the Cash wallet if a row is the first to use it.
+ * Posts every row that has a transaction, and creates the Cash wallet or a debt if a row is the first to use it.
  * The ids derive from `batchId`, so a repeated save adds nothing.
  */
 export function planQuickAdd(
@@ -13,17 +22,22 @@ export function planQuickAdd(
   batchId: string,
   now: Instant,
 ): RecordChange[] {
-  const transactions = rows.flatMap(({ transaction }) => transaction ?? []);
-  if (transactions.length === 0) return [];
+  const entryRows = rows.filter((row) => row.transaction !== undefined);
+  if (entryRows.length === 0) return [];
   const cash = planCashWallet(data, data.ledger.currency);
-  const usesCash = transactions.some(({ walletId, counterpartWalletId }) =>
-    [walletId, counterpartWalletId].includes(cash.wallet.id),
+  const usesCash = entryRows.some(({ transaction }) =>
+    [transaction.walletId, transaction.counterpartWalletId].includes(cash.wallet.id),
   );
   return [
     ...(usesCash ? cash.changes : []),
-    ...transactions.map((transaction, index): RecordChange => ({
+    ...planNewDebts(entryRows, batchId),
+    ...entryRows.map(({ transaction, newDebt }, index): RecordChange => ({
       collection: 'transactions',
-      record: { ...transaction, id: `${batchId}_${index}` },
+      record: {
+        ...transaction,
+        id: `${batchId}_${index}`,
+        link: newDebt ? { kind: 'debt', id: deriveId(batchId, newDebt.id) } : transaction.link,
+      },
     })),
     ...planActiveDay(data, now),
   ];

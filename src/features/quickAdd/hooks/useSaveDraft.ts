@@ -1,3 +1,4 @@
+import { planDeletePlan } from '@safi/core/plans';
 import { keepItems, planQuickAdd, previewQuickAdd, type QuickAddDraft, type QuickAddRow } from '@safi/core/quickAdd';
 import type { RecordChange } from '@safi/core/records';
 import { planDeleteTransactions } from '@safi/core/transactions';
@@ -8,6 +9,10 @@ import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import { useRecordStore } from '../../../storage';
 import { resetQuickAdd, updateDraft } from '../quickAddStore';
+
+function listChangedIds(changes: readonly RecordChange[], collection: RecordChange['collection']): string[] {
+  return changes.filter((change) => change.collection === collection).map(({ record }) => record.id);
+}
 
 /** Returns the function that posts the complete rows. The sheet stays open with any row that has an error. */
 export function useSaveDraft(): (draft: QuickAddDraft) => Promise<void> {
@@ -34,10 +39,14 @@ export function useSaveDraft(): (draft: QuickAddDraft) => Promise<void> {
       setBatchId(idGenerator.createId());
     }
 
-    const ids = changes.filter(({ collection }) => collection === 'transactions').map(({ record }) => record.id);
+    const transactionIds = listChangedIds(changes, 'transactions');
     showToast({
-      message: t('quickAdd.added', { count: ids.length }),
-      onUndo: () => commitChanges((data) => planDeleteTransactions(data, ids)),
+      message: t('quickAdd.added', { count: transactionIds.length }),
+      onUndo: () =>
+        commitChanges((data) => [
+          ...planDeleteTransactions(data, transactionIds),
+          ...listChangedIds(changes, 'debts').flatMap((debtId) => planDeletePlan(data, 'debts', debtId)),
+        ]),
     });
   };
 }

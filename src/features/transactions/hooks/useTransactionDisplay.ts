@@ -4,6 +4,7 @@ import { countSourceCaptures } from '@safi/core/transactions';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Banknote from 'lucide-react-native/icons/banknote';
+import Handshake from 'lucide-react-native/icons/handshake';
 import Scale from 'lucide-react-native/icons/scale';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
@@ -48,6 +49,12 @@ export function useTransactionDisplay(
   if (type === 'adjustment') {
     const title = t('transactions.movements.adjustment');
     return { title, icon: Scale, tint: 'neutral', description: neutralLabel, walletName };
+  }
+
+  if (transaction.link?.kind === 'debt') {
+    const loanLabel = t('transactions.movements.loan');
+    const description = formatDetails(merchant !== undefined && loanLabel, neutralLabel);
+    return { title: merchant ?? loanLabel, icon: Handshake, tint: 'neutral', description, walletName };
   }
 
   const category = getCategory(data, transaction.categoryId);

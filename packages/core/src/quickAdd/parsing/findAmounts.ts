@@ -12,9 +12,11 @@ function isMeasure(clause: readonly Token[], index: number): boolean {
 
 /** The 15 of "iPhone 15 case", or a word such as مية where the other amounts are written differently. */
 function isUnlikelyAmount(clause: readonly Token[], token: Token): boolean {
-  const previousToken = clause[clause.indexOf(token) - 1];
-  if (token === clause.at(-1) || hasRole(previousToken, 'priceMarker')) return false;
-  if (hasRole(previousToken, 'label')) return readCount(token, MAX_MODEL_NUMBER) !== undefined;
+  const index = clause.indexOf(token);
+  const [previousToken, nextToken] = [clause[index - 1], clause[index + 1]];
+  if (!nextToken || hasRole(previousToken, 'priceMarker')) return false;
+  if (hasRole(previousToken, 'label'))
+    return !nextToken.hasConjunction && readCount(token, MAX_MODEL_NUMBER) !== undefined;
   if (!token.isDoubtful) return false;
   const isPlainSpeech = clause.every((other) => other.role !== 'priceMarker' && (!isNumber(other) || other.isSpelled));
   return !isPlainSpeech || Number(token.text) < 100;

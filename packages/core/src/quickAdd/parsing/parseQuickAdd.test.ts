@@ -41,6 +41,7 @@ describe('items', () => {
   test.each([
     ['بيض ٦٠ وبصل ٢٠ ولبن ٤٥', ['بيض=60', 'بصل=20', 'لبن=45']],
     ['ورد ١٠٠ وورق ٥٠', ['ورد=100', 'ورق=50']],
+    ['بلايستيشن ٦٠ وشاي ١٥', ['بلايستيشن=60', 'شاي=15']],
     ['٥٠ شاي وباص ٨٠', ['شاي=50', 'باص=80']],
     ['شاي ١٥ وباص', ['شاي=15', 'باص=?']],
     ['دفعت خمسين جنيه شاي وتمانين باص', ['شاي=50', 'باص=80']],
@@ -67,6 +68,9 @@ describe('items', () => {
     ['dinner 640 for 4', 'Dinner for 4=640'],
     ['iPhone 15 case 350', 'iPhone 15 case=350'],
     ['vitamin d3 drops 90', 'Vitamin d3 drops=90'],
+    ['vitamin B12 75', 'Vitamin B12=75'],
+    ['فيتامين ب١٢ ٧٥', 'فيتامين ب١٢=75'],
+    ['apartment 7 cleaning 400', 'Apartment 7 cleaning=400'],
     ['نص كيلو لحمة ٢٢٠', 'نص كيلو لحمة=220'],
     ['ازازة مية كبيرة ١٠', 'ازازة مية كبيرة=10'],
     ['اتنين شاي وتلاتة قهوة ب١٢٠', 'اتنين شاي وتلاتة قهوة=120'],
@@ -151,9 +155,12 @@ describe('dates', () => {
     ]);
   });
 
-  test.each(['tea 45 31/2', 'gym march 15', 'black friday tv 9000', 'غدا ١٥٠'])('finds no date in %j', (text) => {
-    expect(parseItems(text)[0]?.date).toBeUndefined();
-  });
+  test.each(['tea 45 31/2', 'gym march 15', 'black friday tv 9000', 'غدا ١٥٠', 'تاكسي ٦ اكتوبر ١٥٠'])(
+    'finds no date in %j',
+    (text) => {
+      expect(parseItems(text)[0]?.date).toBeUndefined();
+    },
+  );
 
   test('an opening date holds for the later items', () => {
     expect(parseItems('yesterday tea 15, bus 9')[1]?.date?.value).toBe('2027-01-14');

@@ -1,6 +1,6 @@
 import type { LocalDate } from '../../calendar';
 import { listPaymentWallets } from '../../ledger';
-import type { AccountData } from '../../records';
+import type { AccountData, Debt } from '../../records';
 import type { TextSpan } from '../../text';
 import { createLexicon } from '../vocabulary/lexicon';
 import { readCurrencies } from './readCurrencies';
@@ -8,6 +8,7 @@ import { readDates } from './readDates';
 import { readDescription } from './readDescription';
 import { readKind, type KindReading } from './readKind';
 import { readLastDigits } from './readLastDigits';
+import { readLoan, type LoanReading } from './readLoan';
 import { readNumbers } from './readNumbers';
 import { readTotal, type ItemAmount } from './readTotal';
 import { joinFragments, splitClauses } from './splitClauses';
@@ -27,6 +28,7 @@ export interface QuickAddItem extends KindReading {
   date?: { value: LocalDate; span: TextSpan };
   /** `HH:mm`. */
   time?: string;
+  loan?: LoanReading;
 }
 
 /** A date that opens an item also holds for the items after it: "yesterday coffee 45, taxi 80". */
@@ -35,22 +37,29 @@ function findOpeningDate({ tokens }: ItemTokens): Token | undefined {
   return firstToken?.role === 'date' ? firstToken : undefined;
 }
 
-function readItem(text: string, item: ItemTokens, openingDate: Token | undefined): QuickAddItem {
+function readItem(
+  text: string,
+  item: ItemTokens,
+  openingDate: Token | undefined,
+  debts: readonly Debt[],
+): QuickAddItem {
   const { tokens } = item;
   const date = tokens.find(({ role }) => role === 'date') ?? openingDate;
+  const loan = readLoan(text, item, debts);
   return {
     span: { start: tokens[0]?.start ?? 0, end: tokens.at(-1)?.end ?? 0 },
     description: readDescription(text, item),
     amount: readTotal(item),
     date: date && { value: date.text, span: { start: date.start, end: date.end } },
     time: tokens.find(({ role }) => role === 'time')?.text,
-    ...readKind(item),
+    loan,
+    ...readKind(item, loan),
   };
 }
 
 /** Reads typed or dictated `text` as items. Throws a `RangeError` above `MAX_QUICK_ADD_LENGTH`. */
 export function parseQuickAdd(
-  data: Pick<AccountData, 'wallets' | 'ledger' | 'profile'>,
+  data: Pick<AccountData, 'wallets' | 'ledger' | 'profile' | 'debts'>,
   text: string,
   today: LocalDate,
 ): QuickAddItem[] {
@@ -66,6 +75,6 @@ export function parseQuickAdd(
     .flatMap(splitItems)
     .map((item) => {
       openingDate = findOpeningDate(item) ?? openingDate;
-      return readItem(text, item, openingDate);
+      return readItem(text, item, openingDate, data.debts);
     });
 }

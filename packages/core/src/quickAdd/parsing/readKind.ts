@@ -1,6 +1,7 @@
 import type { EntryKind } from '../../transactions';
 import { SOLD_OR_SENT_WORD } from '../vocabulary/grammar';
 import type { WalletHint } from '../vocabulary/meaning';
+import type { LoanReading } from './readLoan';
 import type { ItemTokens } from './splitItems';
 import { hasRole, type Role, type Token } from './token';
 
@@ -43,9 +44,16 @@ function isSentToRecipient(tokens: readonly Token[], amount: Token | undefined):
   return verb?.text === SOLD_OR_SENT_WORD && RECIPIENT.test(recipient?.text ?? '');
 }
 
-function readStatedKind({ tokens, amount }: ItemTokens): EntryKind | undefined {
+/** The kind gives a loan its direction. Its link to a debt keeps it out of spending and income. */
+function getLoanKind({ direction, isRepayment }: LoanReading): EntryKind {
+  const isDebit = direction === 'owedToMe' ? !isRepayment : isRepayment;
+  return isDebit ? 'expense' : 'income';
+}
+
+function readStatedKind({ tokens, amount }: ItemTokens, loan: LoanReading | undefined): EntryKind | undefined {
   const includesRole = (...roles: Role[]): boolean => tokens.some((token) => hasRole(token, ...roles));
   if (includesRole('refundWord')) return 'refund';
+  if (loan) return getLoanKind(loan);
   if (isSentToRecipient(tokens, amount)) return 'expense';
 
   const verb = tokens.find((token) => hasRole(token, 'expenseVerb', 'incomeVerb', 'incomeWord'));
@@ -59,6 +67,6 @@ function readStatedKind({ tokens, amount }: ItemTokens): EntryKind | undefined {
   return includesRole('expenseWord') ? 'expense' : undefined;
 }
 
-export function readKind(item: ItemTokens): KindReading {
-  return readOwnMovement(item.tokens) ?? { kind: readStatedKind(item), wallet: selectWalletHint(item.tokens) };
+export function readKind(item: ItemTokens, loan: LoanReading | undefined): KindReading {
+  return readOwnMovement(item.tokens) ?? { kind: readStatedKind(item, loan), wallet: selectWalletHint(item.tokens) };
 }

@@ -31,7 +31,18 @@ const DESCRIPTION_ROLES: readonly Role[] = [
   'incomeWord',
   'refundWord',
 ];
-const VERB_ROLES: readonly Role[] = ['expenseVerb', 'incomeVerb', 'receiveVerb', 'transferVerb', 'withdrawalVerb'];
+const VERB_ROLES: readonly Role[] = [
+  'expenseVerb',
+  'incomeVerb',
+  'receiveVerb',
+  'transferVerb',
+  'withdrawalVerb',
+  'lendVerb',
+  'borrowVerb',
+  'lentToMeVerb',
+  'repayVerb',
+  'repaidToMeVerb',
+];
 const LINKING_ROLES: readonly Role[] = [
   'filler',
   'preposition',

@@ -1,4 +1,4 @@
-import { isOwnMovement } from '../../ledger';
+import { getMovementKind } from '../../ledger';
 import { groupBy } from '../../lists';
 import { getMerchantKey } from '../../merchants';
 import {
@@ -20,7 +20,8 @@ export function isTypedBy({ source, createdBy }: Transaction, userId: string): b
 }
 
 function isExpenseOrIncome(transaction: Transaction): boolean {
-  return transaction.type !== 'adjustment' && !transaction.isRefund && !isOwnMovement(transaction);
+  const kind = getMovementKind(transaction);
+  return kind === 'spending' || kind === 'income';
 }
 
 const indexByMerchant = memoizeByPartition(({ records }: MonthPartition<Transaction>) =>

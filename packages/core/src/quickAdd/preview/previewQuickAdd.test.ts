@@ -108,6 +108,13 @@ describe('category', () => {
 });
 
 describe('amount', () => {
+  test.each([
+    ['شاي ٥ د.إ', 'EGP', 'AED'],
+    ['شاي ٥ د.أ', 'JOD', 'JOD'],
+  ])('%j in a ledger of %s is in %s', (text, currency, expected) => {
+    expect(previewText(text, buildTestData({}, { currency }))[0]?.transaction?.currency).toBe(expected);
+  });
+
   test('"dinar" is the local dinar, with three decimals', () => {
     const [row] = previewText('شاي ١٫٢٥٠ دينار', buildTestData({}, { currency: 'KWD' }));
 

@@ -2,24 +2,28 @@ import { getLocalDate, type Instant } from '../../calendar';
 import { findWallet, getCategory } from '../../ledger';
 import { sumBy } from '../../lists';
 import { MAX_AMOUNT_MINOR, type Money } from '../../money';
-import type { AccountData, Draft, Transaction } from '../../records';
+import type { AccountData, Debt, Draft, Transaction } from '../../records';
 import { buildNewTransaction, suggestCategoryId, type TransactionEntry } from '../../transactions';
 import type { QuickAddDraft } from '../draft';
 import { parseQuickAdd, type QuickAddItem } from '../parsing/parseQuickAdd';
 import { buildItemEntry, type QuickAddError } from './buildItemEntry';
 import { getEditedFields } from './rowEdits';
+import { selectDebt } from './selectDebt';
 import { includeCashWallet } from './selectWallet';
 
 export interface EntryRow {
   item: QuickAddItem;
   /** Its wallet is in `includeCashWallet(data)`. Saving replaces its id. */
   transaction: Draft<Transaction>;
+  /** The debt that saving creates for `transaction.link`. */
+  newDebt?: Draft<Debt>;
   error?: undefined;
 }
 
 export interface ErrorRow {
   item: QuickAddItem;
   transaction?: undefined;
+  newDebt?: undefined;
   error: QuickAddError;
 }
 
@@ -50,8 +54,14 @@ export function previewQuickAdd(data: AccountData, draft: QuickAddDraft, now: In
     const parsedEntry = buildItemEntry(data, item, now);
     if (typeof parsedEntry === 'string') return { item, error: parsedEntry };
     const entry = applyEditedFields(previewData, parsedEntry, getEditedFields(draft.edits, item));
-    const transaction = buildNewTransaction(previewData, { id: `row${index}`, entry }, now);
-    return { item, transaction: { ...transaction, source: draft.source } };
+    const transaction = {
+      ...buildNewTransaction(previewData, { id: `row${index}`, entry }, now),
+      source: draft.source,
+    };
+    const debt = selectDebt(data, item, entry, now);
+    if (!debt) return { item, transaction };
+    const newDebt = data.debts.some(({ id }) => id === debt.id) ? undefined : debt;
+    return { item, newDebt, transaction: { ...transaction, link: { kind: 'debt', id: debt.id } } };
   });
 }
 

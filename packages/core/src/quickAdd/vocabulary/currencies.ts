@@ -16,6 +16,8 @@ export const SPOKEN_CURRENCY_NAMES: CurrencyNames = [
   ['GBP', `sterling, pounds sterling, british pounds, باوند`],
   [RIYALS, `ryal, reyal, ryals`],
   [DIRHAMS, `derham, drhm, drahem`],
+  // Without its hamza, the dirham's abbreviation equals the Jordanian dinar's.
+  ['AED JOD', `د إ`],
   [DINARS, `dnanir, denar`],
   [LIRAS, `ليرة, ليرات, lira, liras, lera`],
   ['USD NZD AUD CAD', `buck, bucks, dolar`],

@@ -4,21 +4,21 @@ import type { GrammarRole } from './meaning';
 export const GRAMMAR_PHRASES: Record<GrammarRole, TermList> = {
   word: `7 eleven, seven eleven, 7 up, 7up, five guys, forever 21, circle k, o2, marks and spencer, pull and bear
     bath and body works, black friday, ruby tuesday, tgi friday, sunday roast, day care, day pass, pound shop
-    quarter pounder
+    quarter pounder, omega 3, vitamin b6, vitamin b12
     gift card, sim card, metro card, travel card, birthday card, memory card, phone credit, mobile credit, visa fee
     visa fees
     bank fee, bank fees, bank charge, bank charges, card fee, atm fee, atm fees, withdrawal fee
     power bank, food bank, cash and carry
     كارت شحن, كرت شحن, بطاقة شحن, كارت فكة, كارت الكهربا, كارت كهربا, كارت المترو, بطاقة هدية, رسوم البنك, باور بنك
-    سفن اب
+    سفن اب, اوميجا 3, فيتامين ب12, 6 اكتوبر
     رسوم سحب, الجمعة البيضاء`,
   separator: `then, and then, also, plus, after that, puis, ثم, بعدين, بعدها, بعد كده, كمان, أيضا, ba3den, ba3deen
     kaman`,
   conjunction: `and, et, و, w, wa, wi, ou`,
   filler: `i, i've, i just, we've, a, an, the, my, some, of, was, is, it, it was, just, about, around, roughly, only
     um, uh
-    add, please, came in, had, another, &, +, el, al
-    أنا, كان, كانت, حوالي, تقريبا, بس, يعني, سجل, ضيف, أضف`,
+    add, please, from me, came in, had, another, &, +, el, al
+    أنا, مني, كان, كانت, حوالي, تقريبا, بس, يعني, سجل, ضيف, أضف`,
   preposition: `at, with, in, by, via, using, chez, avec, par, fel, fi, ma3, bel, في, ف, مع, عند, عن طريق`,
   purpose: `for, on, pour, 3ala, 3al, على, ع, عال, حق, عشان, ديال, تاع, بتاع`,
   origin: `from, men, mn, min, من`,
@@ -38,7 +38,7 @@ export const GRAMMAR_PHRASES: Record<GrammarRole, TermList> = {
     أشخاص, أفراد, أنفار, نفر, ليالي, ليال, ساعات, دقيقة, دقايق, شهور, أشهر, سنين, سنوات, حصص`,
   label: `iphone, ipad, galaxy, pixel, playstation, ps, fifa, windows, office, microsoft, size, grade, level, number
     no, route, line
-    gate, terminal, term, #, ايفون, جالكسي, بلايستيشن, بلاي ستيشن, فيفا, مقاس, رقم, نمرة, صف, ترم, شهر`,
+    flat, apartment, room, seat, gate, terminal, term, #, ايفون, جالكسي, بلايستيشن, بلاي ستيشن, فيفا, مقاس, رقم, نمرة, صف, ترم, شهر`,
   lastDigitsMarker: `ending, ending in, ending with, ends in, ends with, •, آخرها, آخره, المنتهية, المنتهي, تنتهي
     ينتهي`,
   ago: `ago, قبل, منذ`,
@@ -64,11 +64,18 @@ export const GRAMMAR_PHRASES: Record<GrammarRole, TermList> = {
     سواق, سائق, شغالة, خادمة, خدامة, عاملة, عامل, بواب, حارس, مربية, دادة`,
   incomeWord: `got paid, was paid, get paid, paid me, gave me, sent me, transferred me, sold, cash back, tax refund
     profit
-    gift from, reimbursed, reimbursement, overtime, payday, interest earned, borrowed, money from, client paid
-    customer paid
+    gift from, reimbursed, reimbursement, overtime, payday, interest earned, savings interest, money from
+    client paid, customer paid, child benefit, universal credit
     بعت, بعنا, دخل, إيراد, ربح, اداني, ادتني, عطاني, عطتني, أعطاني, حولي, حوللي, حول لي, حولتلي, حولولي, بعتلي
     بعتتلي, بعثلي, هدية من, عيدية من
-    كاش باك, إيداع, استلفت, اقترضت, تسلفت, be3t, edani, 7aweli`,
+    كاش باك, إيداع, حساب المواطن, be3t, edani, 7aweli`,
+  lendVerb: `lent, lend, loaned, loan to, سلفت, أقرضت, سلفة ل, استلف, اقترض, تسلف, استلفت مني, اقترضت مني
+    sallaft, salaft`,
+  borrowVerb: `borrowed, borrow, استلفت, اقترضت, تسلفت, اتسلفت, estalaft, estalft`,
+  lentToMeVerb: `lent me, loaned me, loan from, took a loan, got a loan, سلفني, سلفتني, أقرضني, أقرضتني, سلفة من
+    أخدت سلفة, أخذت سلفة, أخدت قرض, أخذت قرض, sallefni`,
+  repayVerb: `repaid, paid back, pay back, رجعت, رديت`,
+  repaidToMeVerb: `repaid me, paid me back, ردلي, رد لي, ردت لي, سددلي, سدد لي`,
   refundWord: `refund, refunded, returned, money back, remboursement, استرداد, استرجاع, استرجعت, مرتجع, رجعولي
     رجعلي, استرديت`,
 };

@@ -36,6 +36,11 @@ export type GrammarRole =
   /** Means income only with a payer: "transfer from Sara". */
   | 'transferVerb'
   | 'withdrawalVerb'
+  | 'lendVerb'
+  | 'borrowVerb'
+  | 'lentToMeVerb'
+  | 'repayVerb'
+  | 'repaidToMeVerb'
   | 'cardRepayment'
   /** Means an expense even when it is "received". Unlike a verb, it and the next three stay in the description. */
   | 'billWord'

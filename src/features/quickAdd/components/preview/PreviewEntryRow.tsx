@@ -1,7 +1,6 @@
 import { findCapturedDuplicate } from '@safi/core/captures';
 import { findWallet, isOwnMovement } from '@safi/core/ledger';
-import { includeCashWallet } from '@safi/core/quickAdd';
-import type { Draft, Transaction } from '@safi/core/records';
+import { includeCashWallet, type EntryRow } from '@safi/core/quickAdd';
 import { findMissingRate } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 
@@ -12,11 +11,11 @@ import { TransactionAmount } from '../../../transactions/components/TransactionA
 import { useTransactionDisplay } from '../../../transactions/hooks/useTransactionDisplay';
 
 interface PreviewEntryRowProps {
-  transaction: Draft<Transaction>;
+  row: EntryRow;
   onPress: () => void;
 }
 
-export function PreviewEntryRow({ transaction, onPress }: PreviewEntryRowProps): ReactNode {
+export function PreviewEntryRow({ row: { transaction, newDebt }, onPress }: PreviewEntryRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDay, formatDetails } = useFormatter();
   const data = includeCashWallet(useAccountData());
@@ -28,6 +27,7 @@ export function PreviewEntryRow({ transaction, onPress }: PreviewEntryRowProps):
     return findMissingRate(data, transaction) && t('quickAdd.warnings.missingRate');
   }
   const warning = getWarning();
+  const caption = warning ?? (newDebt && t(`quickAdd.newDebt.${newDebt.direction}`));
 
   return (
     <ListRow
@@ -41,9 +41,9 @@ export function PreviewEntryRow({ transaction, onPress }: PreviewEntryRowProps):
       accessibilityHint={t('quickAdd.editTitle')}
       onPress={onPress}
     >
-      {warning !== undefined && (
-        <Text variant="caption" color="warning">
-          {warning}
+      {caption !== undefined && (
+        <Text variant="caption" color={warning === undefined ? 'link' : 'warning'}>
+          {caption}
         </Text>
       )}
     </ListRow>

@@ -34,7 +34,7 @@ export function PreviewList({ draft, rows }: { draft: QuickAddDraft; rows: reado
           row.error ? (
             <PreviewErrorRow key={index} row={row} onPress={() => setOpenIndex(index)} />
           ) : (
-            <PreviewEntryRow key={index} transaction={row.transaction} onPress={() => setOpenIndex(index)} />
+            <PreviewEntryRow key={index} row={row} onPress={() => setOpenIndex(index)} />
           ),
         )}
       </ListCard>
