@@ -47,6 +47,7 @@ async function queueDrawnReceipt(): Promise<void> {
   context.fillStyle = 'ivory';
   context.fillRect(0, 0, canvas.width, canvas.height);
   context.fillStyle = 'black';
+  context.direction = 'ltr';
   context.font = '34px monospace';
   [
     'B.TECH',

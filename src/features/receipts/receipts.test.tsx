@@ -105,7 +105,7 @@ test('offers the phone settings when the camera is denied', async () => {
   await addPhoto();
   await pressText(t('common.actions.openSettings'));
 
-  expect(services.links.openedDestinations).toHaveLength(1);
+  expect(services.links.settingsOpenCount).toBe(1);
 });
 
 test('says that a photo is on another phone', async () => {

@@ -35,6 +35,7 @@ export const trips: ArabicMessages<typeof english> = {
   byDay: 'يومًا بيوم',
   dailyAverage: 'متوسط يوم الرحلة',
   incompleteTotal: 'المجموع ناقص: يلزم سعر صرف',
+  noRate: 'بلا سعر صرف',
   missingRate: 'لن تُحسب بالعملتين حتى يتوفر سعر صرف.',
   suggestions: {
     title: 'هل تخص هذه الرحلة؟',

@@ -1,7 +1,7 @@
 export const backup = {
   title: 'Backup file',
   settingsHint: 'Save to your cloud drive, or restore',
-  headline: 'All you’ve added, in one file',
+  headline: 'Everything in one file',
   neverCreated: 'No file made on this phone yet',
   lastCreated: 'Last made {{time}}',
   receipts: 'Receipts',

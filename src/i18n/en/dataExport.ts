@@ -7,7 +7,7 @@ export const dataExport = {
   formats: {
     pdf: {
       name: 'PDF statement',
-      hint: 'Balances, totals and every transaction, ready to print or send.',
+      hint: 'Balances, totals and every transaction, ready to print.',
       walletFigure: 'Closing balances',
       share: 'Share PDF',
     },

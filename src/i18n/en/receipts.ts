@@ -1,7 +1,7 @@
 export const receipts = {
   title: 'Receipt',
   add: 'Add a receipt',
-  addHint: 'The photo stays on this phone',
+  addHint: 'Stays on this phone',
   change: 'Replace or remove',
   remove: 'Remove the photo',
   removeTitle: 'Remove this receipt?',

@@ -25,6 +25,7 @@ export const trips = {
   byDay: 'Day by day',
   dailyAverage: 'Average per trip day',
   incompleteTotal: 'Incomplete: an exchange rate is missing',
+  noRate: 'No rate',
   missingRate: 'Not counted in both currencies until there is an exchange rate.',
   suggestions: {
     title: 'Part of this trip?',

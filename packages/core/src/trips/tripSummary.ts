@@ -57,8 +57,8 @@ function sumAmounts(parts: readonly TripAmounts[]): TripAmounts {
 }
 
 function getRatio(amounts: TripAmounts, total: TripAmounts): number {
-  if (total.tripMinor > 0) return amounts.tripMinor / total.tripMinor;
-  return total.ledgerMinor > 0 ? amounts.ledgerMinor / total.ledgerMinor : 0;
+  if (total.ledgerMinor > 0) return amounts.ledgerMinor / total.ledgerMinor;
+  return total.tripMinor > 0 ? amounts.tripMinor / total.tripMinor : 0;
 }
 
 function groupParts(parts: readonly TripPart[], getKey: (part: TripPart) => string): TripGroup[] {

@@ -12,7 +12,7 @@ import type { RecordStore } from '../../../storage/recordStore';
 
 export interface CollectedBackup {
   backup: Backup;
-  /** The photos that are not on this device, or that exceed `maxPhotoBytes`. */
+  /** The photos that this device cannot read, or that exceed `maxPhotoBytes`. */
   omittedPhotoCount: number;
 }
 
@@ -27,7 +27,7 @@ export async function collectBackup(
   const photosByFileName = new Map<string, Uint8Array>();
   let totalBytes = 0;
   for (const path of paths) {
-    const bytes = await mediaStore.getFile(path);
+    const bytes = await mediaStore.getFile(path).catch(() => undefined);
     totalBytes += bytes?.length ?? 0;
     if (totalBytes > maxPhotoBytes) break;
     if (bytes) photosByFileName.set(getReceiptFileName(path), bytes);

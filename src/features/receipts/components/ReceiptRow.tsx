@@ -1,5 +1,6 @@
 import type { Transaction } from '@safi/core/records';
 import Camera from 'lucide-react-native/icons/camera';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactNode } from 'react';
 import { Image } from 'react-native';
@@ -22,29 +23,34 @@ export function ReceiptRow({ transaction, canChange }: { transaction: Transactio
   const { savePhoto } = useReceiptActions(transaction);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openMenu = (): void => setIsMenuOpen(true);
+  const openViewer = (): void => navigation.navigate('Receipt', { transactionId: transaction.id });
 
   if (photo.status === 'loading')
     return <ListRow title={t('receipts.title')} leading={<Skeleton className="h-[50px] w-[38px]" />} />;
 
-  if ('uri' in photo) {
-    const isPending = photo.status === 'pending';
+  if (photo.status === 'pending') {
+    return (
+      <ListRow
+        icon={CircleAlert}
+        tint="amber"
+        title={t('receipts.title')}
+        subtitle={t('receipts.pendingHint')}
+        control={
+          <Button size="small" variant="tonal" label={t('common.actions.retry')} onPress={() => savePhoto(photo.uri)} />
+        }
+        onPress={openViewer}
+      />
+    );
+  }
+
+  if (photo.status === 'stored') {
     return (
       <ListRow
         title={t('receipts.title')}
-        subtitle={t(isPending ? 'receipts.pendingHint' : 'receipts.storedHint')}
+        subtitle={t('receipts.storedHint')}
         leading={<Image source={{ uri: photo.uri }} resizeMethod="resize" style={THUMBNAIL_STYLE} />}
-        control={
-          isPending ? (
-            <Button
-              size="small"
-              variant="tonal"
-              label={t('common.actions.retry')}
-              onPress={() => savePhoto(photo.uri)}
-            />
-          ) : undefined
-        }
-        hasChevron={!isPending}
-        onPress={() => navigation.navigate('Receipt', { transactionId: transaction.id })}
+        hasChevron
+        onPress={openViewer}
       />
     );
   }

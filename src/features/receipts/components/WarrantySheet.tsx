@@ -10,7 +10,7 @@ import { useNotificationPermission } from '../../reminders/hooks/useNotification
 import { useUndoableCommit } from '../../undo/useUndoableCommit';
 
 const MONTHS_PER_YEAR = 12;
-const MONTH_COUNTS = [6, 12, 24, 36, 60];
+const MONTH_COUNTS = [6, 12, 24, 36];
 
 export function WarrantySheet({ transaction, onClose }: { transaction: Transaction; onClose: () => void }): ReactNode {
   const { t } = useTranslation();

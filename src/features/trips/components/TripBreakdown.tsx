@@ -25,6 +25,7 @@ import { useAccountData } from '../../../storage';
 type GroupRowProps = ComponentProps<typeof ListRow> & { group: TripGroup; currency: string };
 
 function GroupRow({ group, currency, ...rowProps }: GroupRowProps): ReactNode {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatMoney } = useFormatter();
   const ledgerCurrency = useAccountData().ledger.currency;
@@ -34,8 +35,16 @@ function GroupRow({ group, currency, ...rowProps }: GroupRowProps): ReactNode {
       {...rowProps}
       trailing={
         <View className="items-end">
-          <MoneyText amountMinor={tripMinor} currency={currency} hasCurrencyLabel />
-          {currency !== ledgerCurrency && <Text variant="caption">{formatMoney(ledgerMinor, ledgerCurrency)}</Text>}
+          {tripMinor === 0 && ledgerMinor !== 0 ? (
+            <Text color="warning">{t('trips.noRate')}</Text>
+          ) : (
+            <MoneyText amountMinor={tripMinor} currency={currency} hasCurrencyLabel />
+          )}
+          {currency !== ledgerCurrency && (
+            <Text variant="caption">
+              {ledgerMinor === 0 && tripMinor !== 0 ? t('trips.noRate') : formatMoney(ledgerMinor, ledgerCurrency)}
+            </Text>
+          )}
         </View>
       }
       onPress={() => navigation.navigate('TransactionList', { title: rowProps.title, transactionIds })}

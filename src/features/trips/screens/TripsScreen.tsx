@@ -33,7 +33,7 @@ export function TripsScreen({ navigation }: ScreenProps<'Trips'>): ReactNode {
             scene="calendar"
             title={t('trips.emptyTitle')}
             message={t(isOwner ? 'trips.emptyMessage' : 'trips.ownerOnly')}
-            action={isOwner ? { label: t('trips.create'), onPress: openForm } : undefined}
+            action={isOwner ? { label: t('trips.create'), onPress: openForm, variant: 'primary' } : undefined}
           />
         )}
       </Screen>

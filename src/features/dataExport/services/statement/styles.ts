@@ -24,7 +24,7 @@ footer { margin-top: 8pt; font-size: 8pt; color: ${secondary}; }
 .tile strong { display: block; font-size: 11pt; font-weight: 600; overflow-wrap: anywhere; }
 .lines td { height: 24pt; font-size: 8.5pt; line-height: 11pt; }
 .clamped { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; }
-.number { text-align: end; font-variant-numeric: tabular-nums; }
+.number { text-align: right; font-variant-numeric: tabular-nums; }
 .total td { font-weight: 600; background: ${background}; }
 .bar { height: 5pt; border-radius: 3pt; background: ${primary}; }
 .secondary { color: ${secondary}; }
