@@ -14,9 +14,10 @@ import {
   isUnconfirmedPayment,
   listDueDates,
   listPayments,
+  type OccurrenceKey,
   type PostingData,
 } from '../schedule';
-import { getRuleOccurrence, isScheduledDate } from './ruleOccurrences';
+import { findRule, getRuleOccurrence, isScheduledDate } from './ruleOccurrences';
 
 /** Bounds one commit. A rule with a longer backlog stays due, and the next call continues it. */
 export const MAX_POSTING_COUNT = 200;
@@ -26,7 +27,7 @@ function hasWallets(data: PostingData, { template }: RecurringRule): boolean {
 }
 
 /** Dated at the start of `dueDate`, or at an edit on that date so that it follows an opening balance of the same day. */
-export function buildRuleTransaction(data: PostingData, rule: RecurringRule, dueDate: LocalDate): Draft<Transaction> {
+function buildRuleTransaction(data: PostingData, rule: RecurringRule, dueDate: LocalDate): Draft<Transaction> {
   const { timeZone } = data.ledger;
   const isEditDate = getLocalDate(rule.editedAt, timeZone) === dueDate;
   return buildOccurrenceTransaction(data, getRuleOccurrence(data, rule, dueDate), {
@@ -53,6 +54,16 @@ export function planRulePostings(data: PostingData, rule: RecurringRule, now: In
       isGenerated: true,
     }));
   return [...postings, { collection: 'recurringRules', record: { ...rule, nextDate }, isGenerated: true }];
+}
+
+/** Returns the transaction to post when a payment leaves an occurrence that its rule has already passed. */
+export function buildPassedPosting(
+  data: AccountData,
+  { sourceId, dueDate }: Omit<OccurrenceKey, 'kind'>,
+): Draft<Transaction> | undefined {
+  const rule = findRule(data, sourceId);
+  if (!rule || dueDate >= rule.nextDate || !isScheduledDate(rule, dueDate) || !hasWallets(data, rule)) return undefined;
+  return buildRuleTransaction(data, rule, dueDate);
 }
 
 /** True for an untouched transaction that was posted after the rule's last edit, from the version before that edit. */

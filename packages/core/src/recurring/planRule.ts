@@ -7,9 +7,9 @@ import {
   type RecurringRule,
 } from '../records';
 import { getNextDueDate, resolveAnchorDay } from '../schedule';
-import { buildRuleTransaction } from './planPostings';
+import { buildPassedPosting } from './planPostings';
 import { canMakeRecurring, type RuleInput } from './proposeRule';
-import { findRule, isScheduledDate } from './ruleOccurrences';
+import { findRule } from './ruleOccurrences';
 import { findNextOpenDate } from './ruleSummary';
 
 function getRule(data: AccountData, ruleId: string): RecurringRule {
@@ -113,10 +113,7 @@ export function planUnlinkPayment(data: AccountData, transactionId: string): Rec
     if (capture) changes.push({ collection: 'captures', record: { ...capture, isMatchRejected: true } });
   }
 
-  const { id: ruleId, dueDate } = payment.link;
-  const rule = findRule(data, ruleId);
-  if (rule && dueDate < rule.nextDate && isScheduledDate(rule, dueDate)) {
-    changes.push({ collection: 'transactions', record: buildRuleTransaction(data, rule, dueDate) });
-  }
+  const posting = buildPassedPosting(data, { sourceId: payment.link.id, dueDate: payment.link.dueDate });
+  if (posting) changes.push({ collection: 'transactions', record: posting });
   return changes;
 }

@@ -29,6 +29,10 @@ export function getGapDayCount(stated: Draft<Transaction>, { dueDate }: Occurren
   return Math.abs(countDaysBetween(dueDate, stated.localDate));
 }
 
+export function isNearAmount({ kind }: Occurrence, deviation: number): boolean {
+  return deviation <= NEAR_DEVIATIONS[kind];
+}
+
 /** The text of either wallet can settle a transfer between them. */
 function compareOwnTransfer(
   stated: Draft<Transaction>,
@@ -69,7 +73,7 @@ function comparePayment(
   if (stated.direction !== occurrence.direction || isOwnMovement(stated)) return 'none';
   const isSameWallet = (occurrence.walletId ?? stated.walletId) === stated.walletId;
   const isSameCategory = hasKnownCategory(stated) && stated.categoryId === occurrence.categoryId;
-  const isNear = deviation <= NEAR_DEVIATIONS[occurrence.kind];
+  const isNear = isNearAmount(occurrence, deviation);
 
   if (isSamePayee || (isSameCategory && DISTINCTIVE_CATEGORY_IDS.includes(stated.categoryId))) {
     if (deviation === 0 || (isNear && isSameWallet)) return 'certain';

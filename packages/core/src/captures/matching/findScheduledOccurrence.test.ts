@@ -6,10 +6,12 @@ import { buildTestAlert, createTestInbox, type TestInbox } from '../../testing/t
 import {
   planAcceptCapture,
   planAutoPost,
+  planDiscardCaptures,
   planImportRows,
   planAcceptAll,
   planMergeOccurrences,
   planSeparateCapture,
+  planUndoCaptures,
   suggestOccurrence,
 } from '../index';
 
@@ -131,6 +133,60 @@ test('separating the text restores the scheduled amount', () => {
   expect(inbox.listTransactions().map(({ amountMinor }) => amountMinor)).toEqual([835_50, 800_00]);
 });
 
+describe('a text that is undone and discarded after the due date', () => {
+  function discardText(inbox: TestInbox) {
+    inbox.commitPlan((data, now) => planUndoCaptures(data, [getCaptureId(inbox)], now), DUE_AT);
+    inbox.commitPlan((data, now) => planDiscardCaptures(data, [getCaptureId(inbox)], now), DUE_AT);
+    runCatchUp(inbox);
+  }
+
+  test('leaves the occurrence posted', () => {
+    const inbox = createTestInbox({ recurringRules: [GYM_RULE] });
+    inbox.receiveAlerts([buildCharge('835.50')]);
+    runCatchUp(inbox);
+
+    discardText(inbox);
+
+    expect(inbox.listTransactions()).toMatchObject([{ amountMinor: 800_00, link: LINK }]);
+  });
+
+  test('restores the posting of the server that it replaced', () => {
+    const inbox = createTestInbox({ recurringRules: [GYM_RULE] });
+    const serverChanges = planCatchUp(inbox.getData(), DUE_AT);
+    inbox.receiveAlerts([buildCharge('835.50')]);
+    inbox.commitPlan(() => serverChanges);
+    runCatchUp(inbox);
+
+    discardText(inbox);
+
+    expect(inbox.listTransactions()).toMatchObject([{ amountMinor: 800_00, link: LINK }]);
+  });
+
+  test('does not restore a posting that the user deleted', () => {
+    const inbox = createTestInbox({ recurringRules: [GYM_RULE] });
+    runCatchUp(inbox);
+    inbox.commitPlan(() => [
+      { collection: 'transactions', record: { ...inbox.listTransactions()[0]!, deleted: true } },
+    ]);
+    inbox.receiveAlerts([buildCharge('835.50', 2)]);
+
+    discardText(inbox);
+
+    expect(inbox.listTransactions()).toEqual([]);
+  });
+});
+
+test('a text that is undone after the due date and accepted again counts once', () => {
+  const inbox = createTestInbox({ recurringRules: [GYM_RULE] });
+  inbox.receiveAlerts([buildCharge('835.50')]);
+  runCatchUp(inbox);
+
+  inbox.commitPlan((data, now) => planUndoCaptures(data, [getCaptureId(inbox)], now), DUE_AT);
+  inbox.commitPlan((data, now) => planAcceptCapture(data, getCaptureId(inbox), now), DUE_AT);
+
+  expect(inbox.listTransactions()).toMatchObject([{ amountMinor: 835_50, link: LINK }]);
+});
+
 test('an unlinked text is not linked again', () => {
   const inbox = createTestInbox({ recurringRules: [GYM_RULE] });
   inbox.receiveAlerts([buildCharge('800.00')]);
@@ -241,7 +297,7 @@ test('a text ticks off an installment', () => {
   expect(listInstallmentProgress(inbox.getData())).toMatchObject([{ paidCount: 1, remainingMinor: 916_67 }]);
 });
 
-test('a typed entry gets a suggestion and no automatic link', () => {
+test('an unlinked typed entry gets a suggestion and no automatic link', () => {
   const entry = buildTestTransaction({ amountMinor: 800_00, categoryId: 'health', merchant: 'Ironworks' });
   const data = createTestInbox({ recurringRules: [GYM_RULE], transactions: [entry] }).getData();
 

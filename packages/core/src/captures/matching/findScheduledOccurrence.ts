@@ -12,22 +12,22 @@ import {
   listPayments,
   MAX_TOLERANCE_DAY_COUNT,
   type Occurrence,
+  type OccurrenceKey,
 } from '../../schedule';
 import { findLiveTransaction, listSourceCaptures, type Batch } from '../batch/batch';
 import { getRangeAround } from '../batch/recordIndex';
 import type { ParsedCapture } from '../captureFields';
 import { hasNameConflict } from '../names';
-import { compareOccurrence, getGapDayCount, MAX_DEVIATION } from './compareOccurrence';
+import { compareOccurrence, getGapDayCount, MAX_DEVIATION, type OccurrenceEvidence } from './compareOccurrence';
 import { findCompetingCapture } from './findRecordedTransaction';
 import { hasEqualAmount, type ScheduledMatch, type TransactionMatch } from './match';
 
 /** The count of a source's latest payments whose payees are recognized. */
 const KNOWN_PAYEE_COUNT = 3;
 
-export interface OccurrenceCandidate {
+export interface OccurrenceCandidate extends OccurrenceEvidence {
   occurrence: Occurrence;
   isCertain: boolean;
-  deviation: number;
   /** The transaction that settles `occurrence` so far. */
   payment?: Draft<Transaction>;
 }
@@ -40,7 +40,7 @@ const listOccurrencesAround = memoizeByPartition((data: AccountData, date: Local
 );
 
 /** Sees the payments that the batch has added or removed. */
-function findBatchPayment(batch: Batch, occurrence: Occurrence): Draft<Transaction> | undefined {
+export function findBatchPayment(batch: Batch, occurrence: OccurrenceKey): Draft<Transaction> | undefined {
   const range = getRangeAround(Date.parse(occurrence.dueDate), 2 * MAX_TOLERANCE_DAY_COUNT * DAY_MS);
   const [payment] = batch.transactions.listByKeys([getLinkKey(getOccurrenceLink(occurrence))], range);
   return payment ?? findLiveTransaction(batch, findPayment(batch.data, occurrence)?.id);
@@ -64,14 +64,12 @@ export function listOccurrenceCandidates(batch: Batch, stated: Draft<Transaction
     .flatMap((occurrence) => {
       const deviation = getAmountDeviation(batch.data, stated, occurrence);
       if (deviation > MAX_DEVIATION) return [];
-      const certainty = compareOccurrence(stated, occurrence, {
-        deviation,
-        isSamePayee: isKnownPayee(batch, stated, occurrence),
-      });
+      const evidence = { deviation, isSamePayee: isKnownPayee(batch, stated, occurrence) };
+      const certainty = compareOccurrence(stated, occurrence, evidence);
       if (certainty === 'none') return [];
       return {
+        ...evidence,
         occurrence,
-        deviation,
         isCertain: certainty === 'certain',
         payment: findBatchPayment(batch, occurrence),
       };

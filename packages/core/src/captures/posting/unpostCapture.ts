@@ -1,7 +1,10 @@
-import type { Capture, Draft, Transaction } from '../../records';
+import { isGeneratedRecord, type Capture, type Draft, type Transaction } from '../../records';
+import { buildPassedPosting } from '../../recurring';
+import { listLinkedTransactions } from '../../schedule';
 import { findLiveTransaction, listSourceCaptures, saveCapture, saveTransaction, type Batch } from '../batch/batch';
 import { isParsedCapture, type ParsedCapture } from '../captureFields';
 import { listMergedCaptures } from '../matching/findDuplicate';
+import { findBatchPayment } from '../matching/findScheduledOccurrence';
 import { pickMovement } from './combineTransactions';
 import { evaluateCapture } from './evaluateCapture';
 import { planPosting } from './planPosting';
@@ -47,6 +50,17 @@ function rollBackTransaction(batch: Batch, transaction: Draft<Transaction>, remo
   });
 }
 
+/** Posts the passed occurrence that lost `payment`, unless the user had deleted the transaction of its rule. */
+function repostOccurrence(batch: Batch, payment: Draft<Transaction>): void {
+  const { link } = payment;
+  if (link?.kind !== 'rule' || link.dueDate === undefined) return;
+  const occurrence = { kind: link.kind, sourceId: link.id, dueDate: link.dueDate };
+  const posting = buildPassedPosting(batch.data, occurrence);
+  if (!posting || findBatchPayment(batch, occurrence)) return;
+  const deletedPosting = listLinkedTransactions(batch.data, link.id).find(({ id }) => id === posting.id);
+  if (!deletedPosting || isGeneratedRecord(deletedPosting)) saveTransaction(batch, posting);
+}
+
 /** Returns a capture to pending and removes its part of the transaction. What other captures state stays posted. */
 export function unpostCapture(batch: Batch, capture: ParsedCapture): void {
   const { transactionId } = batch.captures.findById(capture.duplicateOfId) ?? capture;
@@ -64,6 +78,7 @@ export function unpostCapture(batch: Batch, capture: ParsedCapture): void {
   if (transaction.captureId === capture.id) {
     saveTransaction(batch, { ...transaction, deleted: true });
     for (const source of laterSources) if (source.state === 'posted') repostCapture(batch, source);
+    repostOccurrence(batch, transaction);
   } else {
     rollBackTransaction(batch, transaction, sources.slice(sourceIndex));
     for (const source of laterSources) reattachCapture(batch, source, transaction.id);
