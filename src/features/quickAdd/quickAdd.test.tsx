@@ -1,5 +1,5 @@
 import { MAX_QUICK_ADD_LENGTH } from '@safi/core/quickAdd';
-import { buildTestTransaction, buildTestWallet } from '@safi/core/testing';
+import { buildTestRule, buildTestTransaction, buildTestWallet } from '@safi/core/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { flushUpdates } from '../../../test/components/flushUpdates';
@@ -95,6 +95,17 @@ describe('typing', () => {
     await pressButton(t('common.actions.undo'));
 
     expect(await listTransactions(app)).toEqual([]);
+  });
+
+  test('Undo restores the posted bill that an entry replaced', async () => {
+    const recurringRules = [buildTestRule({ startDate: '2027-01-15' })];
+    const app = await typeLine('rent 4500', { records: { wallets, recurringRules } });
+    await pressButton(/^Save 1 entry/);
+    expect(await listTransactions(app)).toMatchObject([{ source: 'manual' }]);
+
+    await pressButton(t('common.actions.undo'));
+
+    expect(await listTransactions(app)).toMatchObject([{ source: 'recurring' }]);
   });
 
   test('Undo deletes the debt that a loan started', async () => {

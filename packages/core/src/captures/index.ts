@@ -14,6 +14,7 @@ export * from './planners/planIngestAlerts';
 export * from './planners/planMatchCorrections';
 export * from './planners/planMergeOccurrences';
 export * from './planners/planTeachFormat';
+export * from './planners/planTypedEntries';
 export * from './planners/planUndoCaptures';
 export * from './planners/planWalletDecisions';
 export type { CaptureEdits } from './posting/captureEdits';

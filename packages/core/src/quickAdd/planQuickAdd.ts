@@ -1,6 +1,7 @@
 import type { Instant } from '../calendar';
+import { planTypedEntries } from '../captures';
 import { planActiveDay, planCashWallet } from '../ledger';
-import { deriveId, type AccountData, type RecordChange } from '../records';
+import { deriveId, type AccountData, type Draft, type RecordChange, type Transaction } from '../records';
 import type { QuickAddRow } from './preview/previewQuickAdd';
 
 /** Rows that lend to the same person share one new debt. */
@@ -28,17 +29,15 @@ export function planQuickAdd(
   const usesCash = entryRows.some(({ transaction }) =>
     [transaction.walletId, transaction.counterpartWalletId].includes(cash.wallet.id),
   );
+  const entries = entryRows.map(({ transaction, newDebt }, index): Draft<Transaction> => ({
+    ...transaction,
+    id: `${batchId}_${index}`,
+    link: newDebt ? { kind: 'debt', id: deriveId(batchId, newDebt.id) } : transaction.link,
+  }));
   return [
     ...(usesCash ? cash.changes : []),
     ...planNewDebts(entryRows, batchId),
-    ...entryRows.map(({ transaction, newDebt }, index): RecordChange => ({
-      collection: 'transactions',
-      record: {
-        ...transaction,
-        id: `${batchId}_${index}`,
-        link: newDebt ? { kind: 'debt', id: deriveId(batchId, newDebt.id) } : transaction.link,
-      },
-    })),
+    ...planTypedEntries(data, entries, now),
     ...planActiveDay(data, now),
   ];
 }

@@ -1,7 +1,7 @@
 import { planDeletePlan } from '@safi/core/plans';
 import { keepItems, planQuickAdd, previewQuickAdd, type QuickAddDraft, type QuickAddRow } from '@safi/core/quickAdd';
 import type { RecordChange } from '@safi/core/records';
-import { planDeleteTransactions } from '@safi/core/transactions';
+import { planDeleteTransactions, planRestoreTransactions } from '@safi/core/transactions';
 import { useState } from 'react';
 
 import { showToast } from '../../../components';
@@ -39,12 +39,16 @@ export function useSaveDraft(): (draft: QuickAddDraft) => Promise<void> {
       setBatchId(idGenerator.createId());
     }
 
-    const transactionIds = listChangedIds(changes, 'transactions');
+    const additions = changes.filter(({ record }) => !record.deleted);
+    const transactionIds = listChangedIds(additions, 'transactions');
+    // An entry that pays a bill replaces the transaction that was posted for it.
+    const replacedIds = changes.filter(({ record }) => record.deleted).map(({ record }) => record.id);
     showToast({
       message: t('quickAdd.added', { count: transactionIds.length }),
       onUndo: () =>
         commitChanges((data) => [
           ...planDeleteTransactions(data, transactionIds),
+          ...planRestoreTransactions(data, replacedIds),
           ...listChangedIds(changes, 'debts').flatMap((debtId) => planDeletePlan(data, 'debts', debtId)),
         ]),
     });

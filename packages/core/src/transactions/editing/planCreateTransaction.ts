@@ -1,4 +1,5 @@
 import type { Instant } from '../../calendar';
+import { planTypedEntries } from '../../captures';
 import { planActiveDay } from '../../ledger';
 import { findInPartitions, type AccountData, type Draft, type RecordChange, type Transaction } from '../../records';
 import { buildEntryTransaction } from './buildEntryTransaction';
@@ -30,6 +31,6 @@ export function buildNewTransaction(
 }
 
 export function planCreateTransaction(data: AccountData, newTransaction: NewTransaction, now: Instant): RecordChange[] {
-  const record = buildNewTransaction(data, newTransaction, now);
-  return [{ collection: 'transactions', record }, ...planActiveDay(data, now)];
+  const transaction = buildNewTransaction(data, newTransaction, now);
+  return [...planTypedEntries(data, [transaction], now), ...planActiveDay(data, now)];
 }
