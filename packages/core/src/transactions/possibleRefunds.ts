@@ -46,7 +46,8 @@ export function planCountAsRefund(data: AccountData, incomeId: string): RecordCh
     categoryId: purchase.categoryId,
     splits: getRefundSplits(income, purchase),
     isExcludedFromBudget: purchase.isExcludedFromBudget,
-    tripId: purchase.tripId,
+    // The refund joins the purchase's trip through `refundOfId`. The rules accept a new `tripId` only with Pro.
+    tripId: undefined,
   };
   return [{ collection: 'transactions', record }];
 }

@@ -8,6 +8,7 @@ import {
   TEST_NOW,
   type TestRecords,
 } from '../testing';
+import { planCountAsRefund } from '../transactions';
 import { getDailySpending, getTripSummary, planAssignTrip, planDeleteTrip, suggestTripTransactions } from '.';
 
 const trips = [
@@ -110,6 +111,19 @@ test('counts a refund that arrives after its purchase was assigned', () => {
   const { data, trip } = setUpTrip([{ id: 'purchase', tripId: 'trip' }, refund]);
 
   expect(getTripSummary(data, trip).total.ledgerMinor).toBe(6000);
+});
+
+test('income counted as a refund joins the trip without a tripId, which the rules refuse after Pro lapses', () => {
+  const { account, data, trip } = setUpTrip([
+    { id: 'purchase', merchant: 'Hotel', tripId: 'trip' },
+    { id: 'income', merchant: 'Hotel', type: 'income', direction: 'credit' },
+  ]);
+
+  const changes = planCountAsRefund(data, 'income');
+  account.commitChanges(changes, TEST_NOW);
+
+  expect(changes).toMatchObject([{ record: { tripId: undefined } }]);
+  expect(getTripSummary(account.getData(), trip).total.ledgerMinor).toBe(0);
 });
 
 test('deleting a trip keeps its transactions', () => {
