@@ -16,9 +16,9 @@ interface LookupCacheProviderProps {
   children: ReactNode;
 }
 
-/** A lookup whose refresh failed offline keeps its last result. */
-function hasRecentData({ state }: Query): boolean {
-  return state.data !== undefined && Date.now() - state.dataUpdatedAt < MAX_LOOKUP_AGE_MS;
+/** A lookup whose refresh failed offline keeps its last result. One with a `gcTime` of 0 is never stored. */
+function shouldStoreLookup({ state, gcTime }: Query): boolean {
+  return gcTime > 0 && state.data !== undefined && Date.now() - state.dataUpdatedAt < MAX_LOOKUP_AGE_MS;
 }
 
 /** The persister throttles its writes, so one can come due after sign-out has erased the account. */
@@ -42,7 +42,7 @@ function createLookupCache(storage: KeyValueStorage): PersistQueryClientProvider
     persistOptions: {
       persister: createAsyncStoragePersister({ storage, key: 'lookups' }),
       maxAge: MAX_LOOKUP_AGE_MS,
-      dehydrateOptions: { shouldDehydrateQuery: hasRecentData },
+      dehydrateOptions: { shouldDehydrateQuery: shouldStoreLookup },
     },
   };
 }
