@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AccountParamList } from '../features/account/routes';
 import type { AskParamList } from '../features/ask/routes';
+import type { AtmsParamList } from '../features/atms/routes';
 import type { BackupParamList } from '../features/backup/routes';
 import type { BudgetsParamList } from '../features/budgets/routes';
 import type { CaptureSetupParamList } from '../features/captureSetup/routes';
@@ -17,7 +18,6 @@ import type { IncomeSplitParamList } from '../features/incomeSplit/routes';
 import type { InsightsParamList } from '../features/insights/routes';
 import type { InstallmentsParamList } from '../features/installments/routes';
 import type { PlansParamList } from '../features/plans/routes';
-import type { AtmsParamList } from '../features/atms/routes';
 import type { PricesParamList } from '../features/prices/routes';
 import type { ProParamList } from '../features/pro/routes';
 import type { ReceiptsParamList } from '../features/receipts/routes';
@@ -25,6 +25,7 @@ import type { RecurringParamList } from '../features/recurring/routes';
 import type { SettingsParamList } from '../features/settings/routes';
 import type { SharedLedgerParamList } from '../features/sharedLedger/routes';
 import type { StatementImportParamList } from '../features/statementImport/routes';
+import type { TransactionDetailParamList } from '../features/transactionDetail/routes';
 import type { TransactionsParamList } from '../features/transactions/routes';
 import type { TripsParamList } from '../features/trips/routes';
 import type { WalletsParamList } from '../features/wallets/routes';
@@ -62,7 +63,8 @@ export type RootStackParamList = { Tabs: NavigatorScreenParams<TabParamList> | u
   InsightsParamList &
   AskParamList &
   AtmsParamList &
-  PricesParamList;
+  PricesParamList &
+  TransactionDetailParamList;
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;
 

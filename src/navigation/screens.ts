@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import { accountScreens } from '../features/account/routes';
 import { askScreens } from '../features/ask/routes';
+import { atmsScreens } from '../features/atms/routes';
 import { backupScreens } from '../features/backup/routes';
 import { budgetsScreens } from '../features/budgets/routes';
 import { captureSetupScreens } from '../features/captureSetup/routes';
@@ -16,7 +17,6 @@ import { incomeSplitScreens } from '../features/incomeSplit/routes';
 import { insightsScreens } from '../features/insights/routes';
 import { installmentsScreens } from '../features/installments/routes';
 import { plansScreens } from '../features/plans/routes';
-import { atmsScreens } from '../features/atms/routes';
 import { pricesScreens } from '../features/prices/routes';
 import { proScreens } from '../features/pro/routes';
 import { receiptsScreens } from '../features/receipts/routes';
@@ -24,6 +24,7 @@ import { recurringScreens } from '../features/recurring/routes';
 import { settingsScreens } from '../features/settings/routes';
 import { sharedLedgerScreens } from '../features/sharedLedger/routes';
 import { statementImportScreens } from '../features/statementImport/routes';
+import { transactionDetailScreens } from '../features/transactionDetail/routes';
 import { transactionsScreens } from '../features/transactions/routes';
 import { tripsScreens } from '../features/trips/routes';
 import { walletsScreens } from '../features/wallets/routes';
@@ -32,7 +33,7 @@ import { zakatScreens } from '../features/zakat/routes';
 import type { RootStackParamList, ScreenProps } from './routes';
 import { TabNavigator } from './TabNavigator';
 
-export const SCREENS: { [Name in keyof RootStackParamList]?: ComponentType<ScreenProps<Name>> } = {
+export const SCREENS: { [Name in keyof RootStackParamList]: ComponentType<ScreenProps<Name>> } = {
   Tabs: TabNavigator,
   ...accountScreens,
   ...budgetsScreens,
@@ -63,4 +64,5 @@ export const SCREENS: { [Name in keyof RootStackParamList]?: ComponentType<Scree
   ...askScreens,
   ...atmsScreens,
   ...pricesScreens,
+  ...transactionDetailScreens,
 };

@@ -1,6 +1,5 @@
 import type { EntryKind, TransactionFilter } from '@safi/core/transactions';
 
-import { TransactionDetailScreen } from './screens/TransactionDetailScreen';
 import { TransactionFormScreen } from './screens/TransactionFormScreen';
 import { TransactionListScreen } from './screens/TransactionListScreen';
 
@@ -15,12 +14,10 @@ interface TransactionFormParams {
 
 export type TransactionsParamList = {
   TransactionList: TransactionFilter & { title?: string };
-  TransactionDetail: { transactionId: string };
   TransactionForm: TransactionFormParams | undefined;
 };
 
 export const transactionsScreens = {
   TransactionList: TransactionListScreen,
-  TransactionDetail: TransactionDetailScreen,
   TransactionForm: TransactionFormScreen,
 };

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { Button, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ProfileForm } from '../hooks/useOnboardingForms';
-import { MonthStartPicker } from './MonthStartPicker';
+import { MonthStartPicker } from '../../monthStart/MonthStartPicker';
 import { StepScreen } from './StepScreen';
 
 export function MonthStartStep({ form, onNext }: { form: ProfileForm; onNext: () => void }): ReactNode {

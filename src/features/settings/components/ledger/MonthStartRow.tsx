@@ -7,7 +7,7 @@ import { Button, ListRow, Sheet } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useToday } from '../../../../session';
 import { useAccountData } from '../../../../storage';
-import { MonthStartPicker } from '../../../onboarding/components/MonthStartPicker';
+import { MonthStartPicker } from '../../../monthStart/MonthStartPicker';
 import { useSaveLedger } from '../../hooks/useSaveLedger';
 
 function MonthStartSheet({ initialDay, onClose }: { initialDay: number; onClose: () => void }): ReactNode {

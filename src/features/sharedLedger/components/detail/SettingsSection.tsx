@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { ListCard, ListRow, SectionHeader, Sheet } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useRecordStore } from '../../../../storage';
-import { MonthStartPicker } from '../../../onboarding/components/MonthStartPicker';
+import { MonthStartPicker } from '../../../monthStart/MonthStartPicker';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { RenameSheet } from './RenameSheet';
 

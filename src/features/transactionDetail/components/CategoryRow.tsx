@@ -2,11 +2,11 @@ import { getCategory } from '@safi/core/ledger';
 import { canChangeTransaction, getCategoryKind } from '@safi/core/transactions';
 import { useState, type ReactNode } from 'react';
 
-import { CategoryIcon, ListRow, PickerSheet } from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
-import { useAccountData } from '../../../../storage';
-import { useCategoryKindOptions } from '../../hooks/useCategoryKindOptions';
-import { useEditTransaction } from '../../hooks/useEditTransaction';
+import { CategoryIcon, ListRow, PickerSheet } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useAccountData } from '../../../storage';
+import { useCategoryKindOptions } from '../../transactions/hooks/useCategoryKindOptions';
+import { useEditTransaction } from '../../transactions/hooks/useEditTransaction';
 import type { SectionProps } from './sectionProps';
 
 export function CategoryRow({ transaction }: SectionProps): ReactNode {

@@ -1,10 +1,10 @@
 import { getUnrefundedAmount, listRefunds } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 
-import { ListCard, SectionHeader, Text } from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
-import { useAccountData } from '../../../../storage';
-import { TransactionRow } from '../TransactionRow';
+import { ListCard, SectionHeader, Text } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useAccountData } from '../../../storage';
+import { TransactionRow } from '../../transactions/components/TransactionRow';
 import type { SectionProps } from './sectionProps';
 
 export function RefundsSection({ transaction }: SectionProps): ReactNode {

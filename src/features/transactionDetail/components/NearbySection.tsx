@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { ListCard, ListRow } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useNearbyAtmsAction } from '../../../atms/hooks/useNearbyAtmsAction';
-import { useComparePricesAction } from '../../../prices/hooks/useComparePricesAction';
+import { ListCard, ListRow } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useNearbyAtmsAction } from '../../atms/hooks/useNearbyAtmsAction';
+import { useComparePricesAction } from '../../prices/hooks/useComparePricesAction';
 import type { SectionProps } from './sectionProps';
 
 export function NearbySection({ transaction }: SectionProps): ReactNode {

@@ -3,11 +3,11 @@ import { getCategoryKind } from '@safi/core/transactions';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactNode } from 'react';
 
-import { ListCard, ListRow, WALLET_ICONS } from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
-import { useAccountData } from '../../../../storage';
-import { AuthorRow } from '../../../sharedLedger/components/AuthorRow';
+import { ListCard, ListRow, WALLET_ICONS } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAccountData } from '../../../storage';
+import { AuthorRow } from '../../sharedLedger/components/AuthorRow';
 import { CategoryRow } from './CategoryRow';
 import type { SectionProps } from './sectionProps';
 

@@ -3,10 +3,10 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, ListCard, ListRow, showToast } from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
-import { useAccountData, useRecordStore } from '../../../../storage';
-import { TransactionRow } from '../TransactionRow';
+import { Button, ListCard, ListRow, showToast } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useAccountData, useRecordStore } from '../../../storage';
+import { TransactionRow } from '../../transactions/components/TransactionRow';
 import type { SectionProps } from './sectionProps';
 
 export function DoubleChargeSection({ transaction }: SectionProps): ReactNode {

@@ -4,10 +4,10 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { joinClasses, ListCard, ListRow, Text, Touchable, useMonthStartDayOptions } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useServices } from '../../../services/services';
-import { useToday } from '../../../session';
+import { joinClasses, ListCard, ListRow, Text, Touchable, useMonthStartDayOptions } from '../../components';
+import { useFormatter, useTranslation } from '../../i18n';
+import { useServices } from '../../services/services';
+import { useToday } from '../../session';
 
 const COLUMN_COUNT = 7;
 const MAX_DAY_FONT_SCALE = 1.5;

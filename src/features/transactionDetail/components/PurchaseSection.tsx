@@ -3,10 +3,10 @@ import { findInPartitions } from '@safi/core/records';
 import { canChangeTransaction } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 
-import { ListCard, requestConfirmation, SectionHeader } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAccountData, useRecordStore } from '../../../../storage';
-import { TransactionRow } from '../TransactionRow';
+import { ListCard, requestConfirmation, SectionHeader } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useAccountData, useRecordStore } from '../../../storage';
+import { TransactionRow } from '../../transactions/components/TransactionRow';
 import type { SectionProps } from './sectionProps';
 
 /** The purchase that a refund returns. */

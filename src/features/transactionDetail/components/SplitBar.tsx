@@ -2,8 +2,8 @@ import { getCategory, type CategoryAmount } from '@safi/core/ledger';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useAccountData } from '../../../../storage';
-import { useTheme } from '../../../../theme';
+import { useAccountData } from '../../../storage';
+import { useTheme } from '../../../theme';
 
 /** Decorative: the rows beside it state each part. */
 export function SplitBar({ parts }: { parts: readonly CategoryAmount[] }): ReactNode {

@@ -17,11 +17,16 @@ import {
   Sheet,
   showToast,
   useZodForm,
-} from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
-import { useAccountData, useRecordStore } from '../../../../storage';
-import { createSplitSchema, getSplitParts, toSplitFormValues, type SplitFormValues } from '../../form/splitSchema';
-import { useCategoryKindOptions } from '../../hooks/useCategoryKindOptions';
+} from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useAccountData, useRecordStore } from '../../../storage';
+import {
+  createSplitSchema,
+  getSplitParts,
+  toSplitFormValues,
+  type SplitFormValues,
+} from '../../transactions/form/splitSchema';
+import { useCategoryKindOptions } from '../../transactions/hooks/useCategoryKindOptions';
 import type { SectionProps } from './sectionProps';
 import { SplitBar } from './SplitBar';
 

@@ -15,19 +15,19 @@ import { PlanLinkSection } from '../../planLinks/PlanLinkSection';
 import { MakeRecurringSection } from '../../recurring/components/MakeRecurringSection';
 import { ReceiptSection } from '../../receipts/components/ReceiptSection';
 import { TripSection } from '../../tripAssignment/TripSection';
-import { AmountsSection } from '../components/detail/AmountsSection';
-import { DoubleChargeSection } from '../components/detail/DoubleChargeSection';
-import { FactsSection } from '../components/detail/FactsSection';
-import { MissingRateSection } from '../components/detail/MissingRateSection';
-import { NearbySection } from '../components/detail/NearbySection';
-import { OptionsSection } from '../components/detail/OptionsSection';
-import { PurchaseSection } from '../components/detail/PurchaseSection';
-import { RefundsSection } from '../components/detail/RefundsSection';
-import { SourceSection } from '../components/detail/SourceSection';
-import { SplitSection } from '../components/detail/SplitSection';
-import { SummarySection } from '../components/detail/SummarySection';
-import { MissingTransaction } from '../components/MissingTransaction';
-import { useTransactionActions } from '../hooks/useTransactionActions';
+import { AmountsSection } from '../components/AmountsSection';
+import { DoubleChargeSection } from '../components/DoubleChargeSection';
+import { FactsSection } from '../components/FactsSection';
+import { MissingRateSection } from '../components/MissingRateSection';
+import { NearbySection } from '../components/NearbySection';
+import { OptionsSection } from '../components/OptionsSection';
+import { PurchaseSection } from '../components/PurchaseSection';
+import { RefundsSection } from '../components/RefundsSection';
+import { SourceSection } from '../components/SourceSection';
+import { SplitSection } from '../components/SplitSection';
+import { SummarySection } from '../components/SummarySection';
+import { MissingTransaction } from '../../transactions/components/MissingTransaction';
+import { useTransactionActions } from '../../transactions/hooks/useTransactionActions';
 
 /** Each section takes the transaction and returns null when it has nothing to show for it. */
 export function TransactionDetailScreen({ route, navigation }: ScreenProps<'TransactionDetail'>): ReactNode {

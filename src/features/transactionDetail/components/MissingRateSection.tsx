@@ -3,10 +3,10 @@ import { canChangeTransaction, findMissingRate } from '@safi/core/transactions';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactNode } from 'react';
 
-import { Notice } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAccountData } from '../../../../storage';
-import { RateSheet } from '../../../rates/components/RateSheet';
+import { Notice } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useAccountData } from '../../../storage';
+import { RateSheet } from '../../rates/components/RateSheet';
 import type { SectionProps } from './sectionProps';
 
 export function MissingRateSection({ transaction }: SectionProps): ReactNode {

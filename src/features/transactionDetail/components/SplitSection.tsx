@@ -2,9 +2,9 @@ import { getCategory } from '@safi/core/ledger';
 import { canChangeTransaction } from '@safi/core/transactions';
 import { useState, type ReactNode } from 'react';
 
-import { Card, CategoryIcon, ListRow, MoneyText, SectionHeader } from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
-import { useAccountData } from '../../../../storage';
+import { Card, CategoryIcon, ListRow, MoneyText, SectionHeader } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { useAccountData } from '../../../storage';
 import type { SectionProps } from './sectionProps';
 import { SplitBar } from './SplitBar';
 import { SplitSheet } from './SplitSheet';

@@ -1,0 +1,7 @@
+import { TransactionDetailScreen } from './screens/TransactionDetailScreen';
+
+export type TransactionDetailParamList = {
+  TransactionDetail: { transactionId: string };
+};
+
+export const transactionDetailScreens = { TransactionDetail: TransactionDetailScreen };
