@@ -1,6 +1,7 @@
+import { sumBy } from '../lists';
 import type { Transaction } from '../records';
 import { buildTestTransaction } from '../testing';
-import { getMovementKind, getTransactionEffect } from './spending';
+import { getMovementKind, getTransactionEffect, sumTransactionEffects } from './spending';
 
 function getEffect(overrides: Partial<Transaction>) {
   return getTransactionEffect(buildTestTransaction(overrides), 'EGP');
@@ -62,4 +63,22 @@ test('converted splits sum to the converted amount', () => {
   const effect = getEffect({ amountMinor: 300, currency: 'USD', billedCurrency: 'EGP', billedMinor: 10_000, splits });
 
   expect(effect.spending.map(({ amountMinor }) => amountMinor)).toEqual([3333, 3333, 3334]);
+});
+
+test.each<[string, Partial<Transaction>]>([
+  ['a purchase with a fee', { feeMinor: 300 }],
+  ['a refund', { type: 'income', direction: 'credit', isRefund: true }],
+  ['income with a fee', { type: 'income', direction: 'credit', feeMinor: 300 }],
+  ['a withdrawal with a fee', { type: 'atm', feeMinor: 300 }],
+  ['a converted purchase', { currency: 'USD', fxCurrency: 'EGP', fxRate: '50', feeMinor: 300 }],
+  ['a purchase with no rate', { currency: 'USD' }],
+  ['a withdrawal whose fee has no rate', { type: 'atm', currency: 'USD', feeMinor: 300 }],
+])('the sum of %s equals its effect', (_name, overrides) => {
+  const { spending, incomeMinor, isRateMissing } = getEffect(overrides);
+
+  expect(sumTransactionEffects([buildTestTransaction(overrides)], 'EGP')).toEqual({
+    spentMinor: sumBy(spending, ({ amountMinor }) => amountMinor),
+    incomeMinor,
+    missingRateCount: Number(isRateMissing),
+  });
 });

@@ -90,3 +90,21 @@ export function getTransactionEffect(transaction: Draft<Transaction>, ledgerCurr
     isRateMissing: amountMinor === undefined || feeMinor === undefined,
   };
 }
+
+/** Equals the sum of `getTransactionEffect` over every category, and allocates nothing per transaction. */
+export function sumTransactionEffects(
+  transactions: readonly Draft<Transaction>[],
+  ledgerCurrency: string,
+): { spentMinor: number; incomeMinor: number; missingRateCount: number } {
+  const totalByKind = { spending: 0, refund: 0, income: 0, neutral: 0 };
+  let missingRateCount = 0;
+  for (const transaction of transactions) {
+    const kind = getMovementKind(transaction);
+    const amountMinor = kind === 'neutral' ? 0 : getLedgerAmount(transaction, ledgerCurrency);
+    const feeMinor = transaction.feeMinor ? getLedgerFee(transaction, ledgerCurrency) : 0;
+    if (amountMinor) totalByKind[kind] += amountMinor;
+    if (feeMinor) totalByKind.spending += feeMinor;
+    if (amountMinor === undefined || feeMinor === undefined) missingRateCount += 1;
+  }
+  return { spentMinor: totalByKind.spending - totalByKind.refund, incomeMinor: totalByKind.income, missingRateCount };
+}

@@ -1,5 +1,5 @@
 import { isDateInRange, type LocalDate } from '../../calendar';
-import { getPartitionsInRange, getTransactionEffect, type CategoryAmount, type Totals } from '../../ledger';
+import { getPartitionsInRange, getTransactionEffect, sumTransactionEffects, type Totals } from '../../ledger';
 import { groupBy, sumBy } from '../../lists';
 import { memoizeByPartition, type MonthPartition, type MonthPartitions, type Transaction } from '../../records';
 import { createFilterPredicates, type TransactionFilter } from './filter';
@@ -29,17 +29,16 @@ export function calculateFilteredTotals(
   { categoryId, walletId }: TransactionFilter,
   ledgerCurrency: string,
 ): FilteredTotals {
-  function addSpending(totalMinor: number, part: CategoryAmount): number {
-    return categoryId === undefined || part.categoryId === categoryId ? totalMinor + part.amountMinor : totalMinor;
-  }
+  // The counterpart wallet of a movement does not pay its fee.
+  const walletTransactions =
+    walletId === undefined ? transactions : transactions.filter((transaction) => transaction.walletId === walletId);
+  if (categoryId === undefined) return sumTransactionEffects(walletTransactions, ledgerCurrency);
 
   const totals = { spentMinor: 0, incomeMinor: 0, missingRateCount: 0 };
-  for (const transaction of transactions) {
-    // The counterpart wallet of a movement does not pay its fee.
-    if (walletId !== undefined && transaction.walletId !== walletId) continue;
+  for (const transaction of walletTransactions) {
     const { spending, incomeMinor, isRateMissing } = getTransactionEffect(transaction, ledgerCurrency);
-    totals.spentMinor = spending.reduce(addSpending, totals.spentMinor);
-    if (categoryId === undefined || transaction.categoryId === categoryId) totals.incomeMinor += incomeMinor;
+    for (const part of spending) if (part.categoryId === categoryId) totals.spentMinor += part.amountMinor;
+    if (transaction.categoryId === categoryId) totals.incomeMinor += incomeMinor;
     if (isRateMissing) totals.missingRateCount += 1;
   }
   return totals;
