@@ -91,6 +91,14 @@ describe('bills', () => {
 });
 
 describe('tools', () => {
+  test('a new account has the seven default pins', async () => {
+    await renderHome();
+
+    expect(screen.getByTestId('pinnedTools')).toHaveTextContent(
+      /Insights.*Recurring.*Gam.eya.*Goals.*Installments.*Prices.*Import.*All tools/,
+    );
+  });
+
   test('a tool that is opened from All tools is pinned', async () => {
     const { restart } = await renderHome();
 

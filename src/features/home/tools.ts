@@ -3,7 +3,6 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import BookUser from 'lucide-react-native/icons/book-user';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Coins from 'lucide-react-native/icons/coins';
 import Compass from 'lucide-react-native/icons/compass';
 import FileArchive from 'lucide-react-native/icons/file-archive';
@@ -14,6 +13,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Milestone from 'lucide-react-native/icons/milestone';
 import Plane from 'lucide-react-native/icons/plane';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -45,10 +45,10 @@ export interface Tool {
 
 /** The first seven are pinned to Home until usage or the user selects others. */
 export const TOOLS: readonly Tool[] = [
-  { id: 'insights', icon: ChartPie, tint: 'blue', label: 'insights.title', route: ['Insights'], group: 'explore' },
+  { id: 'insights', icon: Sparkles, tint: 'blue', label: 'insights.title', route: ['Insights'], group: 'explore' },
   { id: 'recurring', icon: Repeat, tint: 'purple', label: 'recurring.title', route: ['Recurring'], group: 'plan' },
-  { id: 'circles', ...PLAN_ICONS.circle, label: 'circles.title', route: ['Circles'], group: 'plan' },
-  { id: 'goals', ...PLAN_ICONS.goal, label: 'goals.title', route: ['Goals'], group: 'plan' },
+  { id: 'circles', ...PLAN_ICONS.circle, tint: 'teal', label: 'circles.title', route: ['Circles'], group: 'plan' },
+  { id: 'goals', ...PLAN_ICONS.goal, tint: 'green', label: 'goals.title', route: ['Goals'], group: 'plan' },
   {
     id: 'installments',
     icon: CalendarClock,
@@ -57,7 +57,8 @@ export const TOOLS: readonly Tool[] = [
     route: ['Installments'],
     group: 'plan',
   },
-  { id: 'import', icon: FileUp, tint: 'teal', label: 'statementImport.title', route: ['Import'], group: 'track' },
+  { id: 'prices', icon: ScanBarcode, tint: 'amber', label: 'prices.tool', route: ['PriceCompare'], group: 'explore' },
+  { id: 'import', icon: FileUp, tint: 'rose', label: 'statementImport.title', route: ['Import'], group: 'track' },
   {
     id: 'review',
     icon: Inbox,
@@ -144,7 +145,6 @@ export const TOOLS: readonly Tool[] = [
   { id: 'debts', ...PLAN_ICONS.debt, label: 'debts.tool', route: ['Debts'], group: 'plan' },
   { id: 'zakat', ...PLAN_ICONS.zakat, label: 'zakat.title', route: ['Zakat'], group: 'plan' },
   { id: 'incomeSplit', ...PLAN_ICONS.incomeSplit, label: 'incomeSplit.title', route: ['IncomeSplit'], group: 'plan' },
-  { id: 'prices', icon: ScanBarcode, tint: 'green', label: 'prices.tool', route: ['PriceCompare'], group: 'explore' },
   { id: 'atms', icon: MapPin, tint: 'teal', label: 'atms.tool', route: ['NearbyAtms'], group: 'explore' },
   { id: 'trips', icon: Plane, tint: 'teal', label: 'trips.title', route: ['Trips'], group: 'plan' },
   {
@@ -157,6 +157,6 @@ export const TOOLS: readonly Tool[] = [
   },
   { id: 'export', icon: FileOutput, tint: 'rose', label: 'dataExport.title', route: ['Export'], group: 'manage' },
   { id: 'backup', icon: FileArchive, tint: 'blue', label: 'backup.title', route: ['Backup'], group: 'manage' },
-  { id: 'ask', icon: Sparkles, tint: 'purple', label: 'ask.title', route: ['Ask'], group: 'explore' },
+  { id: 'ask', icon: MessagesSquare, tint: 'purple', label: 'ask.title', route: ['Ask'], group: 'explore' },
   { id: 'coach', icon: Compass, tint: 'green', label: 'insights.coach.title', route: ['Coach'], group: 'explore' },
 ];
