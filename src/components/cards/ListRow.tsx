@@ -53,6 +53,9 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactNode {
   const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  // A wide `trailing` wraps under the title before the title's words would break.
+  const canWrap = value === undefined && !hasChevron && !control;
+  const lineClasses = joinClasses('flex-row items-center gap-x-3', canWrap && 'flex-wrap');
   const contentClasses = joinClasses(
     'flex-1 flex-row gap-3',
     children ? 'items-start' : 'items-center',
@@ -63,8 +66,10 @@ export function ListRow({
     <>
       {icon ? <IconCircle icon={icon} tint={tint} /> : leading}
       <View className="flex-1 gap-1.5">
-        <View className={isStacked ? 'items-start gap-1' : 'flex-row items-center gap-3'}>
-          <View className={isStacked ? 'self-stretch' : 'flex-1'}>
+        <View className={isStacked ? 'items-start gap-1' : lineClasses}>
+          <View
+            className={isStacked ? 'self-stretch' : joinClasses('shrink grow', canWrap ? 'basis-[100px]' : 'basis-0')}
+          >
             <Text variant="bodyStrong" color={titleColor} numberOfLines={isStacked ? undefined : 2}>
               {title}
             </Text>
