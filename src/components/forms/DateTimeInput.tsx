@@ -67,6 +67,7 @@ export function DateTimeInput({
         placeholder={placeholder}
         icon={mode === 'date' ? Calendar : Clock}
         isOpen={isOpen}
+        isRow={frameProps.isRow}
         hasError={frameProps.error !== undefined}
         onPress={togglePicker}
         onClear={frameProps.isOptional ? clearValue : undefined}

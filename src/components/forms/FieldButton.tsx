@@ -20,6 +20,8 @@ interface FieldButtonProps {
   isOpen?: boolean;
   hasError?: boolean;
   isDisabled?: boolean;
+  /** Shows `label` beside the value, with no box. */
+  isRow?: boolean;
   onPress: () => void;
   /** Replaces `icon` with a clear button while there is a value. */
   onClear?: () => void;
@@ -34,6 +36,7 @@ export function FieldButton({
   icon = ChevronDown,
   isOpen = false,
   hasError = false,
+  isRow = false,
   onClear,
   ...touchableProps
 }: FieldButtonProps): ReactNode {
@@ -41,15 +44,25 @@ export function FieldButton({
   const text = valueLabel ?? placeholder ?? t('common.fields.choose');
   const isClearable = onClear !== undefined && valueLabel !== undefined && !touchableProps.isDisabled;
   return (
-    <View className={getFieldBoxClasses(isOpen, hasError)}>
+    <View className={isRow ? 'min-h-[52px] flex-row items-center gap-2' : getFieldBoxClasses(isOpen, hasError)}>
       <Touchable
         accessibilityLabel={`${label}: ${text}`}
         aria-expanded={isOpen}
         className="min-h-[46px] flex-1 flex-row items-center gap-2"
         {...touchableProps}
       >
+        {isRow && (
+          <Text color={hasError ? 'danger' : 'secondary'} className="grow pe-2">
+            {label}
+          </Text>
+        )}
         {leading}
-        <Text color={valueLabel === undefined ? 'secondary' : 'foreground'} numberOfLines={2} className="flex-1">
+        <Text
+          color={valueLabel === undefined ? 'secondary' : 'foreground'}
+          weight={isRow ? 'semibold' : undefined}
+          numberOfLines={2}
+          className={isRow ? 'shrink' : 'flex-1'}
+        >
           {text}
         </Text>
         {!isClearable && <Icon icon={icon} size={18} color="secondary" />}

@@ -15,6 +15,8 @@ export interface FieldFrameProps {
   isOptional?: boolean;
   /** A link opposite the label. */
   labelAction?: Action;
+  /** Draws a picked field as a row of a `ListCard`, with the label beside the value. */
+  isRow?: boolean;
   className?: string;
 }
 
@@ -35,6 +37,7 @@ export function FieldFrame({
   error,
   isOptional,
   labelAction,
+  isRow,
   className,
   children,
 }: PropsWithChildren<FieldFrameProps>): ReactNode {
@@ -45,14 +48,16 @@ export function FieldFrame({
   }, [label, error]);
 
   return (
-    <View className={joinClasses('gap-1.5', className)}>
-      <View className="flex-row items-center gap-3">
-        <Text variant="label" className="flex-1">
-          {label}
-        </Text>
-        {isOptional && <Text variant="caption">{t('common.fields.optional')}</Text>}
-        {labelAction && <LinkButton {...labelAction} className="-my-3" />}
-      </View>
+    <View className={joinClasses(isRow ? 'px-3.5' : 'gap-1.5', isRow && Boolean(error ?? hint) && 'pb-3', className)}>
+      {!isRow && (
+        <View className="flex-row items-center gap-3">
+          <Text variant="label" className="flex-1">
+            {label}
+          </Text>
+          {isOptional && <Text variant="caption">{t('common.fields.optional')}</Text>}
+          {labelAction && <LinkButton {...labelAction} className="-my-3" />}
+        </View>
+      )}
       {children}
       {Boolean(error) && (
         <Text role="alert" variant="caption" color="danger">

@@ -14,6 +14,8 @@ export interface InputProps extends Omit<TextInputProps, 'style' | 'className'> 
   hasError?: boolean;
   /** For the main figure of a form. */
   isLarge?: boolean;
+  /** For an input on a card that already frames it. */
+  isBorderless?: boolean;
   leading?: ReactNode;
   /** An `IconButton` of variant `plain`. */
   trailing?: ReactNode;
@@ -28,6 +30,7 @@ export function Input({
   onBlur,
   hasError = false,
   isLarge,
+  isBorderless,
   leading,
   trailing,
   ...inputProps
@@ -46,7 +49,7 @@ export function Input({
   }
 
   return (
-    <View ref={box} className={getFieldBoxClasses(isFocused, hasError)}>
+    <View ref={box} className={isBorderless ? 'flex-row items-center gap-2' : getFieldBoxClasses(isFocused, hasError)}>
       {leading}
       <TextInput
         value={typedText ?? value}
@@ -67,7 +70,8 @@ export function Input({
         cursorColor={colors.link}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         className={joinClasses(
-          'min-w-0 flex-1 px-0 py-3',
+          'min-w-0 flex-1 px-0',
+          isBorderless ? 'min-h-11 py-0' : 'py-3',
           inputProps.multiline && 'max-h-48 min-h-24',
           inputProps.editable === false ? 'text-secondary' : 'text-foreground',
         )}

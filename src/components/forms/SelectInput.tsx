@@ -36,6 +36,7 @@ export function SelectInput<Value extends PickerValue>({
           selectedOption?.icon && <IconCircle icon={selectedOption.icon} tint={selectedOption.tint} size="small" />
         }
         isOpen={isOpen}
+        isRow={frameProps.isRow}
         hasError={frameProps.error !== undefined}
         isDisabled={isDisabled}
         onPress={() => setIsOpen(true)}

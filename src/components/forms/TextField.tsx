@@ -8,7 +8,7 @@ import { useField, type FieldBinding } from './useField';
 export interface TextFieldProps<Values extends FieldValues, Output>
   extends
     FieldBinding<Values, Output>,
-    Omit<FieldFrameProps, 'error'>,
+    Omit<FieldFrameProps, 'error' | 'isRow'>,
     Omit<InputProps, 'value' | 'onChangeText' | 'onBlur' | 'accessibilityLabel' | 'hasError' | 'ref'> {}
 
 export function TextField<Values extends FieldValues, Output>({

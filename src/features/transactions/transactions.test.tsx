@@ -223,6 +223,7 @@ describe('Transaction form', () => {
     const { listSaved } = await renderRoute(['TransactionForm', { type: 'transfer', destinationWalletId: 'cash' }], []);
     await fillField('Amount', '500');
     await fillField('Amount received', '495');
+    await pressControl('Add a fee');
     await fillField('Fee', '2');
 
     await pressControl('Save');

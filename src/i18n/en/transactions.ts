@@ -107,6 +107,7 @@ export const transactions = {
     noRateHint: 'You have no exchange rate for this yet. Until there is an amount or a rate, it won’t count here.',
     sameAmountHint: 'Only if it differs from the amount above.',
     fee: 'Fee',
+    addFee: 'Add a fee',
     feeHint: 'Charged on top of the amount, and counted under Fees.',
     category: 'Category',
     splitHint: 'This is split. A new amount is shared the same way, and a new category removes the split.',

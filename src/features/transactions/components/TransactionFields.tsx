@@ -37,7 +37,6 @@ export function TransactionFields({ form, data, hiddenFields = [], categoryHint 
         />
       )}
       <MoneyField form={form} data={data} />
-      <WalletFields form={form} data={data} hasCounterpartAmount={!hiddenFields.includes('counterpartAmount')} />
       {kind !== 'transfer' && !hiddenFields.includes('merchant') && (
         <TextField
           control={control}
@@ -51,7 +50,9 @@ export function TransactionFields({ form, data, hiddenFields = [], categoryHint 
       {kind !== 'transfer' && !hiddenFields.includes('categoryId') && (
         <CategoryField form={form} data={data} hint={categoryHint} />
       )}
-      <DateTimeFields form={form} data={data} />
+      <WalletFields form={form} data={data} hasCounterpartAmount={!hiddenFields.includes('counterpartAmount')}>
+        <DateTimeFields form={form} data={data} />
+      </WalletFields>
       {!hiddenFields.includes('fee') && <FeeField form={form} data={data} />}
       <TextField
         control={control}

@@ -4,7 +4,7 @@ import { getEntryInstant } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { DateTimeField } from '../../../../components';
+import { DateTimeField, Divider } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useToday } from '../../../../session';
 import type { TransactionForm } from '../../hooks/useTransactionForm';
@@ -28,8 +28,10 @@ export function DateTimeFields({ form: { control }, data }: { form: TransactionF
         hint={precedesOpeningBalance ? t('transactions.form.openingBalanceHint') : undefined}
         minimumDate={MIN_DATE}
         maximumDate={today}
+        isRow
       />
-      <DateTimeField control={control} name="time" mode="time" label={t('transactions.form.time')} />
+      <Divider className="mx-3.5" />
+      <DateTimeField control={control} name="time" mode="time" label={t('transactions.form.time')} isRow />
     </>
   );
 }

@@ -1,26 +1,41 @@
+import { getCategory } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
-import { AmountField, PickerSheet, useCurrencyOptions } from '../../../../components';
+import { AmountField, getCategoryIcon, Icon, PickerSheet, useCurrencyOptions } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
+import { useTheme } from '../../../../theme';
 import type { TransactionForm } from '../../hooks/useTransactionForm';
 
-/** The amount, with a link that changes its currency. */
+/** The amount on a card in its category's tint, with a link that changes its currency. */
 export function MoneyField({ form, data }: { form: TransactionForm; data: AccountData }): ReactNode {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const currency = useWatch({ control: form.control, name: 'currency' });
+  const { tints } = useTheme();
+  const [kind, categoryId, currency] = useWatch({ control: form.control, name: ['kind', 'categoryId', 'currency'] });
+  const category = getCategory(data, categoryId);
+  const tint = kind === 'transfer' || category.tint === 'neutral' ? 'blue' : category.tint;
   const currencyOptions = useCurrencyOptions(data.ledger.currency);
   return (
-    <>
+    <View
+      className="flex-row items-center gap-3 rounded-hero px-4 pb-3 pt-4"
+      style={{ backgroundColor: tints[tint].background }}
+    >
+      <View className="h-[48px] w-[48px] items-center justify-center rounded-full bg-card">
+        <Icon icon={kind === 'transfer' ? ArrowLeftRight : getCategoryIcon(category.icon)} size={24} tint={tint} />
+      </View>
       <AmountField
         control={form.control}
         name="amount"
         label={t('transactions.form.amount')}
         labelAction={{ label: t('transactions.form.changeCurrency'), onPress: () => setIsPickerOpen(true) }}
         currency={currency}
+        className="flex-1"
         isLarge
+        isBorderless
       />
       <PickerSheet
         isOpen={isPickerOpen}
@@ -30,6 +45,6 @@ export function MoneyField({ form, data }: { form: TransactionForm; data: Accoun
         value={currency}
         onSelect={(code) => form.setValue('currency', code, { shouldDirty: true })}
       />
-    </>
+    </View>
   );
 }

@@ -5,7 +5,7 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { SelectField, useWalletOptions } from '../../../../components';
+import { ListCard, SelectField, useWalletOptions } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { UNTRACKED_WALLET_ID } from '../../form/formValues';
 import { getFieldCurrencies } from '../../form/transactionSchema';
@@ -21,10 +21,12 @@ interface WalletFieldsProps {
   form: TransactionForm;
   data: AccountData;
   hasCounterpartAmount: boolean;
+  /** More rows for the card of wallets. */
+  children: ReactNode;
 }
 
 /** The wallet, the other wallet of a transfer, and the amount in each one's currency. */
-export function WalletFields({ form, data, hasCounterpartAmount }: WalletFieldsProps): ReactNode {
+export function WalletFields({ form, data, hasCounterpartAmount, children }: WalletFieldsProps): ReactNode {
   const { t, language } = useTranslation();
   const { control } = form;
   const [kind, transferDirection, currency, walletId, counterpartWalletId] = useWatch({
@@ -42,12 +44,25 @@ export function WalletFields({ form, data, hasCounterpartAmount }: WalletFieldsP
 
   return (
     <>
-      <SelectField
-        control={control}
-        name="walletId"
-        label={t(`transactions.form.${kind === 'transfer' ? labels.wallet : 'wallet'}`)}
-        options={walletOptions}
-      />
+      <ListCard>
+        <SelectField
+          control={control}
+          name="walletId"
+          label={t(`transactions.form.${kind === 'transfer' ? labels.wallet : 'wallet'}`)}
+          options={walletOptions}
+          isRow
+        />
+        {kind === 'transfer' && (
+          <SelectField
+            control={control}
+            name="counterpartWalletId"
+            label={t(`transactions.form.${labels.counterpart}`)}
+            options={counterpartOptions}
+            isRow
+          />
+        )}
+        {children}
+      </ListCard>
       {currencies.billedCurrency !== undefined && (
         <ConvertedAmountField
           form={form}
@@ -57,14 +72,6 @@ export function WalletFields({ form, data, hasCounterpartAmount }: WalletFieldsP
             currency: getCurrencyLabel(currencies.billedCurrency, language),
           })}
           currency={currencies.billedCurrency}
-        />
-      )}
-      {kind === 'transfer' && (
-        <SelectField
-          control={control}
-          name="counterpartWalletId"
-          label={t(`transactions.form.${labels.counterpart}`)}
-          options={counterpartOptions}
         />
       )}
       {hasCounterpartAmount && currencies.counterpartCurrency !== undefined && (
