@@ -15,6 +15,7 @@ import { getOccurredAt, isParsedCapture, type ParsedCapture } from '../captureFi
 import { listWaitingAlerts } from '../review/waitingCaptures';
 import { routeWallet } from '../routing/routeWallet';
 import { hasSenderPattern, isCreditFromPersonalNumber } from '../routing/walletIdentity';
+import { listBankOffsets } from './bankOffsets';
 
 export interface BalanceCheck {
   /**
@@ -28,7 +29,7 @@ export interface BalanceCheck {
   captureId: string;
   checkedAt: Instant;
   bankBalanceMinor: number;
-  /** The bank's balance less the wallet's balance at `checkedAt`. */
+  /** The bank's balance less the wallet's balance at `checkedAt`, without the part that `listBankOffsets` explains. */
   differenceMinor: number;
   /** The difference appeared after `appearedAfter` and by `appearedBy`. */
   appearedAfter: Instant;
@@ -92,7 +93,10 @@ function getDifference(
   const transaction =
     capture.transactionId === undefined ? undefined : findInPartitions(data.transactions, capture.transactionId);
   const laterMinor = transaction && transaction.occurredAt > occurredAt ? getBalanceChange(transaction, wallet.id) : 0;
-  return balanceMinor - getWalletBalance(data, wallet, occurredAt) - laterMinor;
+  const differenceMinor = balanceMinor - getWalletBalance(data, wallet, occurredAt) - laterMinor;
+  if (differenceMinor === 0) return 0;
+  const offsets = listBankOffsets(data, wallet, occurredAt);
+  return offsets.includes(differenceMinor) ? 0 : differenceMinor - (offsets[0] ?? 0);
 }
 
 function hasPendingCapture(data: AccountData, wallet: Wallet, checkedAt: Instant): boolean {
