@@ -81,6 +81,40 @@ test.each([
   ]);
 });
 
+describe('with other charges in between', () => {
+  const purchase = buildCharge('2026-12-22', 199_00);
+
+  test('flags a price rise', () => {
+    expect(detectIn([...buildMonthlyCharges([50_00, 50_00, 60_00]), purchase])).toMatchObject([
+      { status: 'active', hasPriceRise: true, yearlyCostMinor: 720_00 },
+    ]);
+  });
+
+  test('keeps one subscription across its prices', () => {
+    const subscriptions = detectIn([
+      ...buildMonthlyCharges([40_00, 40_00, 40_00, 50_00, 50_00, 50_00, 60_00]),
+      purchase,
+    ]);
+
+    expect(subscriptions.map(({ charges }) => charges.length)).toEqual([7]);
+  });
+
+  test('flags only the plan whose price rose', () => {
+    const secondSeries = ['2026-11-12', '2026-12-12', '2027-01-12'].map((date) => buildCharge(date, 45_00));
+
+    expect(detectIn([...buildMonthlyCharges([50_00, 50_00, 60_00]), ...secondSeries])).toMatchObject([
+      { amountMinor: 60_00, previousAmountMinor: 50_00 },
+      { amountMinor: 45_00, hasPriceRise: false },
+    ]);
+  });
+
+  test('a much larger purchase on the next charge date is no price rise', () => {
+    const charges = [...buildMonthlyCharges([50_00, 50_00, 50_00, 400_00]), purchase];
+
+    expect(detectIn(charges)).toMatchObject([{ amountMinor: 50_00, hasPriceRise: false }]);
+  });
+});
+
 test('finds two subscriptions from one merchant', () => {
   const secondSeries = ['2026-10-25', '2026-11-25', '2026-12-25'].map((date) => buildCharge(date, 15_00));
 

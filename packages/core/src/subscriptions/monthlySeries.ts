@@ -8,6 +8,8 @@ const MIN_CHARGE_COUNT = 3;
 const MAX_OTHER_CHARGE_RATIO = 2;
 /** A merchant with more charges than this in three months is a shop. */
 const MAX_QUARTERLY_CHARGE_COUNT = 12;
+/** Among other charges, one that differs from the last price by more than this share is not a new price. */
+const MAX_PRICE_CHANGE_RATIO = 0.5;
 const QUARTER_MS = 90 * DAY_MS;
 
 /** Newest first. */
@@ -21,23 +23,28 @@ function isDoubleCharge(earlier: Transaction, later: Transaction): boolean {
   return earlier.amountMinor === later.amountMinor && countDaysBetween(earlier.localDate, later.localDate) <= 1;
 }
 
-/** Returns the monthly series that ends with the newest of `charges`. A double charge counts once. */
-function findLatestSeries(charges: readonly Transaction[]): ChargeSeries | undefined {
-  const series: Transaction[] = [];
+/** Returns the newest of `charges` with those that precede it month by month. A double charge counts once. */
+function listLatestRun(charges: readonly Transaction[]): Transaction[] {
+  const run: Transaction[] = [];
   for (const charge of charges) {
-    const later = series.at(-1);
+    const later = run.at(-1);
     if (later && isDoubleCharge(charge, later)) continue;
-    if (later && !isMonthApart(charge, later)) {
-      if (series.length < MIN_CHARGE_COUNT) return undefined;
-      // Irregular purchases can end in two monthly intervals by chance. Their amounts then all differ.
-      const followsShortInterval = addMonths(charge.localDate, 1) > later.localDate;
-      if (followsShortInterval && new Set(series.map(({ amountMinor }) => amountMinor)).size === series.length)
-        return undefined;
-      break;
-    }
-    series.push(charge);
+    if (later && !isMonthApart(charge, later)) break;
+    run.push(charge);
   }
-  return series.length >= MIN_CHARGE_COUNT ? (series as ChargeSeries) : undefined;
+  return run;
+}
+
+/** Returns the monthly series that ends with the newest of `charges` and has no other charge in between. */
+function findLatestSeries(charges: readonly Transaction[]): ChargeSeries | undefined {
+  const series = listLatestRun(charges);
+  const oldest = series.at(-1);
+  if (!oldest || series.length < MIN_CHARGE_COUNT) return undefined;
+  // Irregular purchases can end in two monthly intervals by chance. Their amounts then all differ.
+  const earlier = charges.slice(charges.indexOf(oldest)).find((charge) => !isDoubleCharge(charge, oldest));
+  const followsShortInterval = earlier !== undefined && addMonths(earlier.localDate, 1) > oldest.localDate;
+  const hasRepeatedAmount = new Set(series.map(({ amountMinor }) => amountMinor)).size < series.length;
+  return followsShortInterval && !hasRepeatedAmount ? undefined : (series as ChargeSeries);
 }
 
 export function isFrequentMerchant(charges: readonly Transaction[]): boolean {
@@ -52,18 +59,39 @@ function isMainSeries(series: ChargeSeries, charges: readonly Transaction[]): bo
   return otherChargeCount <= series.length * MAX_OTHER_CHARGE_RATIO;
 }
 
+/** Returns the run that starts a month after `latest`, at the nearest price. */
+function findNextRun(latest: Transaction, runs: Iterable<Transaction[]>): Transaction[] | undefined {
+  const getPriceChange = ([charge = latest]: Transaction[]): number =>
+    Math.abs(charge.amountMinor - latest.amountMinor);
+  return [...runs]
+    .filter((run) => getPriceChange(run) <= latest.amountMinor * MAX_PRICE_CHANGE_RATIO)
+    .filter((run) => isMonthApart(latest, run.at(-1) ?? latest))
+    .sort((first, second) => getPriceChange(first) - getPriceChange(second))[0];
+}
+
+/** Joins each run of a repeated amount with the runs that continue it at a new price. `runs` are newest first. */
+function joinRuns(runs: readonly Transaction[][]): Transaction[][] {
+  const unusedRuns = new Set([...runs].reverse());
+  function extendSeries(series: Transaction[]): Transaction[] {
+    const nextRun = series[0] && findNextRun(series[0], unusedRuns);
+    if (!nextRun) return series;
+    unusedRuns.delete(nextRun);
+    // A price that was charged once can be an unrelated purchase, so nothing continues it.
+    return nextRun.length > 1 ? extendSeries([...nextRun, ...series]) : [...nextRun, ...series];
+  }
+  return [...unusedRuns].flatMap((run) => (run.length > 1 && unusedRuns.delete(run) ? [extendSeries(run)] : []));
+}
+
 /**
  * Returns the monthly series in one merchant's `charges`, which are newest first. Where other charges come between,
- * as with two plans from one app store, each amount is examined separately.
+ * as with two plans from one app store, each series starts from a repeated amount.
  */
 export function listMonthlySeries(charges: readonly Transaction[]): ChargeSeries[] {
   if (charges.length < MIN_CHARGE_COUNT || isFrequentMerchant(charges)) return [];
   const wholeSeries = findLatestSeries(charges);
   if (wholeSeries) return [wholeSeries];
-  return [...groupBy(charges, ({ amountMinor }) => amountMinor).values()]
-    .filter((equalCharges) => equalCharges.length >= MIN_CHARGE_COUNT)
-    .map(findLatestSeries)
-    .filter((series) => series !== undefined)
+  return joinRuns([...groupBy(charges, ({ amountMinor }) => amountMinor).values()].map(listLatestRun))
+    .filter((series): series is ChargeSeries => series.length >= MIN_CHARGE_COUNT)
     .filter((series) => isMainSeries(series, charges))
     .sort(([first], [second]) => second.amountMinor - first.amountMinor);
 }
