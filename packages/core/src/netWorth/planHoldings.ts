@@ -21,7 +21,7 @@ function listPlanHoldings(
   const amountMinor = (isLiability ? -1 : 1) * sumMovements(countedMovements);
   const valuations = [
     ...(amountMinor === 0 ? [] : [getMoneyValuation(data, { amountMinor, currency }, cutoff.date)]),
-    ...countedMovements.flatMap(({ missingRate }) => (missingRate ? { missingRate } : [])),
+    ...countedMovements.filter(({ missingRate }) => missingRate).map(({ missingRate }) => ({ missingRate })),
   ];
   // A foreign plan needs Pro, like the foreign wallet that its money came from.
   return valuations.map((valuation) => ({ ...valuation, name, requiresPro: currency !== data.ledger.currency }));

@@ -34,11 +34,11 @@ export function toTransactionMovement(
   currency: string,
   isIncrease: boolean,
 ): PlanMovement {
-  const movement = { id: transaction.id, occurredAt: transaction.occurredAt, isIncrease, transaction };
+  const { id, occurredAt } = transaction;
   const paidMinor = getPaidAmount(data, transaction, currency);
-  if (paidMinor === undefined)
-    return { ...movement, amountMinor: 0, missingRate: { asset: transaction.currency, currency } };
-  return { ...movement, amountMinor: isIncrease ? paidMinor : -paidMinor };
+  const missingRate = paidMinor === undefined ? { asset: transaction.currency, currency } : undefined;
+  const amountMinor = paidMinor === undefined ? 0 : (isIncrease ? 1 : -1) * paidMinor;
+  return { id, occurredAt, isIncrease, transaction, amountMinor, missingRate };
 }
 
 function toEntryMovement(entry: PlanEntry): PlanMovement {
