@@ -136,6 +136,7 @@ export function getInstallmentOccurrence(
     name: plan.name,
     merchant: purchase?.merchant,
     categoryId: plan.categoryId,
+    splits: purchase?.splits,
     walletId: plan.walletId,
     direction: 'debit',
     amountMinor: installment.amountMinor,

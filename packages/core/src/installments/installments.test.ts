@@ -14,7 +14,7 @@ import {
   type MemoryAccount,
   type Transaction,
 } from '../records';
-import { planPayOccurrence } from '../schedule';
+import { planLinkPayment, planPayOccurrence } from '../schedule';
 import {
   buildTestData,
   buildTestInstallmentPlan,
@@ -277,4 +277,38 @@ test('the commitment is a share of the income of the last periods', () => {
   expect(getInstallmentCommitment(data, '2027-01-15').months.map(({ incomeRatio }) => incomeRatio)).toEqual([
     0.25, 0.25, 0.25, 0.25, 0, 0,
   ]);
+});
+
+describe('the payment of a split purchase', () => {
+  const splits = [
+    { categoryId: 'shopping', amountMinor: 750_00 },
+    { categoryId: 'health', amountMinor: 250_00 },
+  ];
+  const expectedSplits = [
+    { categoryId: 'shopping', amountMinor: 75_00 },
+    { categoryId: 'health', amountMinor: 25_00 },
+  ];
+
+  function createSplitAccount() {
+    const transactions = [{ ...PURCHASE, splits }, buildTestTransaction({ id: 'debit', amountMinor: 100_00 })];
+    return convertPurchase(createTestAccount({ wallets: [buildTestWallet()], transactions }), { paymentCount: 10 });
+  }
+
+  test('is split in the same proportions when it is marked as paid', () => {
+    const account = createSplitAccount();
+
+    payNextInstallment(account);
+
+    expect(getProgress(account).installments[0]?.payment?.splits).toEqual(expectedSplits);
+  });
+
+  test('is split in the same proportions when it is linked', () => {
+    const account = createSplitAccount();
+    const progress = getProgress(account);
+    const occurrence = getInstallmentOccurrence(progress, progress.nextInstallment!);
+
+    expect(planLinkPayment(account.getData(), occurrence, 'debit')).toMatchObject([
+      { record: { splits: expectedSplits } },
+    ]);
+  });
 });

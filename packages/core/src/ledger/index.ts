@@ -5,5 +5,6 @@ export * from './planActiveDay';
 export * from './planNewAccount';
 export * from './rates';
 export * from './spending';
+export * from './splits';
 export * from './totals';
 export * from './wallets';

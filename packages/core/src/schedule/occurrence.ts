@@ -11,6 +11,8 @@ export interface Occurrence
     Omit<BillOccurrence, 'kind'>,
     Pick<Transaction, 'direction' | 'counterpartWalletId' | 'isOwnTransfer' | 'merchant'> {
   kind: BillOccurrence['kind'] | 'circlePayout';
+  /** A payment is divided among categories in the proportions of these. */
+  splits?: Transaction['splits'];
   /** Absent when any wallet can pay it. */
   walletId?: string;
   /** False once it is paid, or when no payment is expected any more. */

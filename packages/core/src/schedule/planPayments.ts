@@ -1,5 +1,5 @@
 import type { Instant } from '../calendar';
-import { buildTransaction, findWallet, planActiveDay } from '../ledger';
+import { buildTransaction, findWallet, planActiveDay, rescaleSplits } from '../ledger';
 import { findInPartitions, type AccountData, type Draft, type RecordChange, type Transaction } from '../records';
 import { getOccurrenceId, getOccurrenceLink, type Occurrence } from './occurrence';
 import { findPayment, isUnconfirmedPayment } from './payments';
@@ -12,7 +12,7 @@ export function buildOccurrenceTransaction(
   occurrence: Occurrence,
   fields: Pick<Transaction, 'source' | 'occurredAt' | 'ruleEditedAt'>,
 ): Draft<Transaction> {
-  const { walletId, direction, amountMinor, currency, categoryId, isOwnTransfer, isExcludedFromBudget } = occurrence;
+  const { walletId, direction, amountMinor, currency, isOwnTransfer, isExcludedFromBudget } = occurrence;
   const wallet = findWallet(data, walletId);
   if (!wallet) throw new RangeError(`walletId "${walletId}" is not in the ledger`);
   const genericType = direction === 'debit' ? 'expense' : 'income';
@@ -27,13 +27,13 @@ export function buildOccurrenceTransaction(
     direction,
     amountMinor,
     currency,
-    categoryId,
+    ...rescaleSplits(occurrence, amountMinor),
     isOwnTransfer,
     isExcludedFromBudget,
   });
 }
 
-/** Returns `transaction` as the payment of `occurrence`. It keeps its amount, date and wallet. */
+/** Returns `transaction` as the payment of `occurrence`. It keeps its amount, date, wallet and own splits. */
 export function linkToOccurrence(
   data: PostingData,
   transaction: Draft<Transaction>,
@@ -42,7 +42,7 @@ export function linkToOccurrence(
   const linked = {
     ...transaction,
     link: getOccurrenceLink(occurrence),
-    categoryId: occurrence.categoryId,
+    ...rescaleSplits(transaction.splits ? transaction : occurrence, transaction.amountMinor),
     merchant: transaction.merchant ?? occurrence.name,
     isExcludedFromBudget: transaction.isExcludedFromBudget ?? occurrence.isExcludedFromBudget,
   };

@@ -1,4 +1,11 @@
-import { buildTransaction, findWallet, getBalanceChange, getWalletAmount, isOwnMovement } from '../../ledger';
+import {
+  buildTransaction,
+  findWallet,
+  getBalanceChange,
+  getWalletAmount,
+  isOwnMovement,
+  rescaleSplits,
+} from '../../ledger';
 import { movementSchema, type AccountData, type Draft, type Movement, type Transaction } from '../../records';
 import { hasEqualAmount } from '../matching/match';
 import { findSharedInstant } from '../matching/transferSides';
@@ -59,6 +66,7 @@ export function confirmPayment(
   return rebuildTransaction(data, {
     ...payment,
     ...statedFields,
+    ...rescaleSplits(payment, amountMinor),
     counterpartAmountMinor: hasEqualAmount(payment, stated) ? payment.counterpartAmountMinor : undefined,
   });
 }

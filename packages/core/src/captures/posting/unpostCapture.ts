@@ -1,3 +1,4 @@
+import { rescaleSplits } from '../../ledger';
 import { isGeneratedRecord, type Capture, type Draft, type Transaction } from '../../records';
 import { buildPassedPosting } from '../../recurring';
 import { listLinkedTransactions } from '../../schedule';
@@ -45,7 +46,10 @@ function rollBackTransaction(batch: Batch, transaction: Draft<Transaction>, remo
   );
   saveTransaction(batch, {
     ...transaction,
-    ...(previousMovement && pickMovement(previousMovement)),
+    ...(previousMovement && {
+      ...rescaleSplits(transaction, previousMovement.amountMinor),
+      ...pickMovement(previousMovement),
+    }),
     matchedCaptureIds: remainingIds?.length ? remainingIds : undefined,
   });
 }

@@ -1,10 +1,9 @@
 import type { Instant } from '../../calendar';
-import { findWallet } from '../../ledger';
+import { findWallet, rescaleSplits } from '../../ledger';
 import { scaleAmount } from '../../money';
 import type { AccountData, Draft, Transaction } from '../../records';
 import { buildEntryTransaction } from './buildEntryTransaction';
 import { getEntryInstant, toTransactionEntry, type TransactionEntry } from './entry';
-import { rescaleSplits } from './splits';
 
 /** Returns the converted amounts of `original` that still hold for `entry`, scaled at their own rates. */
 function carryOverAmounts(

@@ -1,5 +1,5 @@
 import { getMerchantCorrection, planLearnMerchant } from '../../captures';
-import { getCategory, getMovementKind } from '../../ledger';
+import { getCategory, getMovementKind, rescaleSplits } from '../../ledger';
 import {
   findInPartitions,
   type AccountData,
@@ -9,7 +9,6 @@ import {
   type Transaction,
 } from '../../records';
 import { listChangeableTransactions, planReplaceTransaction } from './planUpdateTransaction';
-import { rescaleSplits } from './splits';
 
 /** Returns the kind of category that `transaction` takes, or undefined when it is neither spending nor income. */
 export function getCategoryKind(transaction: Draft<Transaction>): Category['kind'] | undefined {

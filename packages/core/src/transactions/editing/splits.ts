@@ -1,32 +1,7 @@
-import type { CategoryAmount } from '../../ledger';
+import { toCategoryFields, type CategoryAmount } from '../../ledger';
 import { sumBy } from '../../lists';
-import { scaleAmount } from '../../money';
-import type { AccountData, RecordChange, Transaction } from '../../records';
+import type { AccountData, RecordChange } from '../../records';
 import { getChangeableTransaction, planReplaceTransaction } from './planUpdateTransaction';
-
-type CategoryFields = Pick<Transaction, 'categoryId' | 'splits'>;
-
-/** Keeps `categoryId` while it is one of `parts`. A single part is stored as a plain category. */
-function toCategoryFields(categoryId: string, parts: CategoryAmount[]): CategoryFields {
-  const mainPart = parts.find((part) => part.categoryId === categoryId) ?? parts[0];
-  return { categoryId: mainPart?.categoryId ?? categoryId, splits: parts.length > 1 ? parts : undefined };
-}
-
-/** Scales the splits to sum to exactly `amountMinor`. A split that rounds to 0 is dropped. */
-export function rescaleSplits({ categoryId, splits }: CategoryFields, amountMinor: number): CategoryFields {
-  let remainingWeight = sumBy(splits ?? [], (split) => split.amountMinor);
-  if (!splits || remainingWeight === amountMinor) return { categoryId, splits };
-
-  const parts: CategoryAmount[] = [];
-  let remainingMinor = amountMinor;
-  for (const split of splits) {
-    const partMinor = scaleAmount(remainingMinor, split.amountMinor, remainingWeight);
-    if (partMinor > 0) parts.push({ ...split, amountMinor: partMinor });
-    remainingMinor -= partMinor;
-    remainingWeight -= split.amountMinor;
-  }
-  return toCategoryFields(categoryId, parts);
-}
 
 /** Negative when `parts` exceed `totalMinor`. */
 export function getUnassignedAmount(totalMinor: number, parts: readonly CategoryAmount[]): number {
