@@ -1,4 +1,10 @@
-import { TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
+import {
+  buildTestCircle,
+  buildTestGoal,
+  buildTestInstallmentPlan,
+  buildTestRule,
+  TEST_PRO_ENTITLEMENT,
+} from '@safi/core/testing';
 
 import type { AppDriver } from '../automation/appDriver';
 import type { Scenario } from '../automation/scenario';
@@ -68,6 +74,21 @@ async function setLongNames(): Promise<void> {
   await serverFunctions.call('createInvite', { ledgerId: 'shared_household', language: 'en', email });
 }
 
+/** Shows `route` to a member, who can read the owner's plans and cannot change them. */
+function defineMemberPlanScenario(name: string, route: AppRoute): Scenario {
+  const ledgerId = HOUSEHOLD_LEDGER_ID;
+  const walletId = 'sharedCash';
+  return {
+    ...defineActiveScenario(name, ({ navigate }) => navigate(route), transferOwnership),
+    records: {
+      goals: [buildTestGoal({ id: 'sharedGoal', ledgerId })],
+      circles: [buildTestCircle({ id: 'sharedCircle', ledgerId, walletId })],
+      installmentPlans: [buildTestInstallmentPlan({ id: 'sharedPlan', ledgerId, walletId })],
+      recurringRules: [buildTestRule({ id: 'sharedRule', ledgerId }, { walletId })],
+    },
+  };
+}
+
 export const scenarios: Scenario[] = [
   { name: 'list', route: 'SharedLedgers' },
   { name: 'locked', account: 'free', route: 'SharedLedgers' },
@@ -134,6 +155,11 @@ export const scenarios: Scenario[] = [
   defineActiveScenario('transaction', ({ navigate }) =>
     navigate(['TransactionDetail', { transactionId: 'household_0_0' }]),
   ),
+  defineMemberPlanScenario('plans', 'Plans'),
+  defineMemberPlanScenario('goal', ['GoalDetail', { goalId: 'sharedGoal' }]),
+  defineMemberPlanScenario('circle', ['CircleDetail', { circleId: 'sharedCircle' }]),
+  defineMemberPlanScenario('rule', ['RuleDetail', { ruleId: 'sharedRule' }]),
+  defineMemberPlanScenario('zakat', 'Zakat'),
   defineActiveScenario('quickAdd', ({ press, t }) => press(t('common.tabs.add'))),
   defineActiveScenario('switcher', ({ press }, { language }) => press(HOUSEHOLD_NAME[language])),
 ];
