@@ -150,7 +150,7 @@ export const account = {
     summary: 'No ads and no data selling. Safi never asks for your banking password.',
     sections: { device: 'Stays on this phone', account: 'Saved to your account', request: 'Sent only when you ask' },
     topics: {
-      receipts: { title: 'Receipt photos', message: 'They leave only in a backup file that you save.' },
+      receipts: { title: 'Receipt photos', message: 'They leave only if you share one or save a backup file.' },
       statements: { title: 'Statement files', message: 'Read on the phone. Only the rows you import are saved.' },
       analytics: { title: 'Usage counts', message: 'Screen names only. Never an amount, a shop or a text.' },
       records: {
