@@ -88,6 +88,10 @@ const FIGURES: [number, string, string][] = [
     'how much is left for groceries',
     'كم باقي لي من ميزانية البقالة',
   ],
+  [getSpent(createRange('2026-10-25', '2026-11-24')), 'how much did i spend two months ago', 'كم صرفت قبل شهرين'],
+  [getSpent(LAST_MONTH), 'show my expenses from last month', 'شكد صرفت الشهر الماضي'],
+  [getSpent(THIS_MONTH), 'can i get my spending this month', 'ممكن اعرف صرفت كام الشهر ده'],
+  [getActivityTotals(THIS_MONTH).incomeMinor, 'how much was I paid', 'المرتب نزل ولا لسه'],
   [safeToSpend.amountMinor, 'how much can I spend today', 'كم يمكنني أن أنفق اليوم'],
   [safeToSpend.unpaidBillsMinor, 'what bills are due this month', 'عليا فواتير ايه الشهر ده'],
   [getBalance(WALLET_IDS.cash), 'how much cash do i have', 'معايا كام كاش'],
@@ -119,6 +123,14 @@ test.each([
   ['when did I last pay netflix', { measure: 'lastPayment' }],
   ['how much did uber pay me', { measure: 'income' }],
   ['how much do I owe on my credit card', { measure: 'balance', walletId: WALLET_IDS.card }],
+  ['عليا كام في الكريدت كارد', { measure: 'balance', walletId: WALLET_IDS.card }],
+  ['when did I pay netflix', { measure: 'lastPayment' }],
+  ['when do I pay netflix', { measure: 'nextPayment' }],
+  ['متى موعد نتفليكس', { measure: 'nextPayment' }],
+  ['what payments did I make', { measure: 'spending' }],
+  ['do I make more than my expenses', { measure: 'net' }],
+  ['how much do I have to spend today', { measure: 'safeToSpend' }],
+  ['where was my biggest purchase', { measure: 'largest' }],
   ['في فواتير بكرة', { measure: 'bills', range: createRange('2027-01-16') }],
   ['how much did I spend on the 5th', { range: createRange('2027-01-05') }],
   ['صرفت كام جنيه امبارح', { range: createRange('2027-01-14') }],
@@ -165,6 +177,18 @@ test.each([
   'can I afford 500 next month',
   'can I afford 500 a month',
   'can I afford 500 yen',
+  'can I afford an iphone 15',
+  'can I afford 2 pizzas',
+  'how much did I get from Uber',
+  'how much did Karim pay',
+  'how much did I pay to my credit card',
+  'how many accounts do I have',
+  'which wallet did I use most',
+  'what is my average purchase',
+  'اقدر اشتري ايفون 15',
+  'دفعت كام للفيزا',
+  'اقل مصروف الشهر ده',
+  'صرفت كام آخر الأسبوع',
   'صرفت كام من غير الإيجار',
   'ليه مصاريفي زادت',
   'هصرف كام الشهر الجاي',
@@ -177,6 +201,22 @@ test.each([
 test.each(['how much at uber', 'صرفت كام في أوبر'])('"%s" counts the brand in both scripts', (question) => {
   const transactions = ['Uber', 'أوبر', 'عبير', 'Uber Eats'].map((merchant) => buildTestTransaction({ merchant }));
   expect(answerQuestion(question, buildTestData({ transactions }))?.count).toBe(2);
+});
+
+test.each(['how much did I withdraw from the ATM', 'سحبت كام من الصراف'])(
+  '"%s" subtracts a reversal and skips a deposit',
+  (question) => {
+    const transactions = [
+      buildTestTransaction({ type: 'atm', amountMinor: 3_000_00 }),
+      buildTestTransaction({ type: 'atm', amountMinor: 1_000_00, direction: 'credit', isRefund: true }),
+      buildTestTransaction({ type: 'atm', amountMinor: 500_00, direction: 'credit' }),
+    ];
+    expect(answerQuestion(question, buildTestData({ transactions }))?.amountMinor).toBe(2_000_00);
+  },
+);
+
+test('"when is rent due" looks past the end of this month', () => {
+  expect(answerQuestion('when is rent due')?.bills).toMatchObject([{ name: 'Rent', dueDate: '2027-02-01' }]);
 });
 
 test.each([englishMessages, arabicMessages].flatMap(({ suggestions }) => Object.values(suggestions)))(

@@ -10,6 +10,8 @@ export type Measure =
   | 'merchants'
   | 'paymentCount'
   | 'lastPayment'
+  | 'nextPayment'
+  | 'withdrawals'
   | 'averageSpending'
   | 'averageIncome'
   | 'balance'

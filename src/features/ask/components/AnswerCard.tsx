@@ -27,10 +27,12 @@ interface AnswerLink {
 }
 
 const WALLETS_LINK: AnswerLink = { name: 'wallets', route: ['Tabs', { screen: 'Wallets' }] };
+const BILLS_LINK: AnswerLink = { name: 'bills', route: ['Bills'] };
 const LINK_BY_MEASURE: Partial<Record<Measure, AnswerLink>> = {
   balance: WALLETS_LINK,
   netWorth: WALLETS_LINK,
-  bills: { name: 'bills', route: ['Bills'] },
+  bills: BILLS_LINK,
+  nextPayment: BILLS_LINK,
   subscriptions: { name: 'subscriptions', route: ['Recurring', { tab: 'subscriptions' }] },
 };
 

@@ -3,6 +3,7 @@ import { getPeriod, type Instant, type LocalDate } from '../../calendar';
 import { listOpenBills } from '../../home';
 import { findWallet, getWalletBalance, listPaymentWallets } from '../../ledger';
 import { sumBy } from '../../lists';
+import { getMerchantKey } from '../../merchants';
 import { getNetWorth } from '../../netWorth';
 import type { AccountData } from '../../records';
 import { detectSubscriptions, sumSubscriptions } from '../../subscriptions';
@@ -45,6 +46,21 @@ export function answerBills(data: AccountData, { range }: Query, today: LocalDat
   if (bills.length === 0) return { outcome: 'noBills' };
   const isRateMissing = bills.some(({ ledgerMinor }) => ledgerMinor === undefined);
   return { outcome: 'bills', amountMinor: sumBills(bills), count: bills.length, isRateMissing, bills };
+}
+
+/** The merchant's earliest unpaid bill, else the next charge of its subscription. */
+export function answerNextPayment(data: AccountData, { merchants = [] }: Query, today: LocalDate): Answer {
+  const isQueried = (name: string): boolean =>
+    merchants.some(({ merchantKey }) => merchantKey === getMerchantKey(name));
+  const bill = listOpenBills(data, today).find(({ name }) => isQueried(name));
+  if (bill) return { outcome: 'nextPayment', amountMinor: bill.amountMinor, currency: bill.currency, bills: [bill] };
+
+  const subscription = detectSubscriptions(data, today).find(
+    ({ status, merchant }) => status === 'active' && isQueried(merchant),
+  );
+  if (!subscription) return { outcome: 'noNextPayment' };
+  const { amountMinor, currency } = subscription;
+  return { outcome: 'nextPayment', amountMinor, currency, subscriptions: [subscription] };
 }
 
 export function answerSubscriptions(data: AccountData, { unit }: Query, today: LocalDate): Answer {

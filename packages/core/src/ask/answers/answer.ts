@@ -21,6 +21,8 @@ export type Outcome =
   | 'ranking'
   | 'paymentCount'
   | 'lastPayment'
+  | 'nextPayment'
+  | 'noNextPayment'
   | 'average'
   | 'walletBalance'
   | 'totalBalance'

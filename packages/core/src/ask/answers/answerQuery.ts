@@ -1,7 +1,7 @@
 import { getLocalDate, type Instant } from '../../calendar';
 import type { AccountData } from '../../records';
 import type { Measure, Query } from '../query';
-import { answerBalance, answerBills, answerNetWorth, answerSubscriptions } from './accountAnswers';
+import { answerBalance, answerBills, answerNetWorth, answerNextPayment, answerSubscriptions } from './accountAnswers';
 import type { Answer } from './answer';
 import { answerAffordability, answerBudget, answerSafeToSpend } from './budgetAnswers';
 import {
@@ -12,7 +12,7 @@ import {
   answerPaymentCount,
 } from './rankingAnswers';
 import type { Answerer } from './selection';
-import { answerAverage, answerNet, answerTotal } from './totalAnswers';
+import { answerAverage, answerNet, answerTotal, answerWithdrawals } from './totalAnswers';
 
 const ANSWERERS: Record<Exclude<Measure, 'netWorth'>, Answerer> = {
   spending: answerTotal,
@@ -26,6 +26,8 @@ const ANSWERERS: Record<Exclude<Measure, 'netWorth'>, Answerer> = {
   merchants: answerMerchants,
   paymentCount: answerPaymentCount,
   lastPayment: answerLastPayment,
+  nextPayment: answerNextPayment,
+  withdrawals: answerWithdrawals,
   budget: answerBudget,
   safeToSpend: answerSafeToSpend,
   affordability: answerAffordability,

@@ -1,10 +1,10 @@
 import { calculateSafeToSpend, listBudgetProgress, type BudgetProgress } from '../../budgets';
 import { getPeriod, type DateRange, type LocalDate } from '../../calendar';
 import { getHomeFigures } from '../../home';
+import { getRangeTotals } from '../../ledger';
 import type { AccountData } from '../../records';
 import type { Query } from '../query';
 import type { Answer } from './answer';
-import { getRangeTotals } from '../../ledger';
 
 function findProgress(
   data: AccountData,

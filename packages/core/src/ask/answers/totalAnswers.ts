@@ -1,6 +1,8 @@
 import { findFirstTransactionDate } from '../../budgets';
 import { addDays, countDaysBetween, type DateRange, type LocalDate } from '../../calendar';
 import { getElapsedRange, hasHistoryFor, listRecordedPeriods } from '../../insights';
+import { getLedgerAmount } from '../../ledger';
+import { sumBy } from '../../lists';
 import { scaleAmount } from '../../money';
 import type { AccountData } from '../../records';
 import type { TransactionFilter } from '../../transactions';
@@ -73,6 +75,24 @@ export function answerNet(data: AccountData, query: Query): Answer {
     detailMinor: incomeMinor,
     isRateMissing: missingRateCount > 0,
     filter,
+  };
+}
+
+/** A reversed withdrawal is subtracted. A deposit at an ATM does not count. */
+export function answerWithdrawals(data: AccountData, { range }: Query): Answer {
+  const { currency } = data.ledger;
+  const withdrawals = selectTransactions(data, { range })
+    .listTransactions()
+    .filter(({ type, direction, isRefund }) => type === 'atm' && (direction === 'debit' || isRefund));
+  return {
+    outcome: withdrawals.length === 0 ? 'noTransactions' : 'total',
+    amountMinor: sumBy(
+      withdrawals,
+      (withdrawal) => (withdrawal.direction === 'debit' ? 1 : -1) * (getLedgerAmount(withdrawal, currency) ?? 0),
+    ),
+    count: withdrawals.length,
+    isRateMissing: withdrawals.some((withdrawal) => getLedgerAmount(withdrawal, currency) === undefined),
+    filter: { transactionIds: withdrawals.map(({ id }) => id) },
   };
 }
 

@@ -26,7 +26,8 @@ function findSlot({ slots }: QuestionParts, kind: TermKind): Term | undefined {
 }
 
 function groupParts({ data }: QuestionContext, terms: readonly Term[]): QuestionParts {
-  const cues = terms.flatMap(({ cue }) => cue ?? []);
+  const makeCue = terms.some(({ cue }) => cue === 'item') ? 'spent' : 'income';
+  const cues = terms.flatMap(({ cue }) => (cue === 'make' ? makeCue : (cue ?? [])));
   const hasIncomeCategory = terms.some(
     ({ kind, id = '' }) => kind === 'category' && getCategory(data, id).kind === 'income',
   );

@@ -1,4 +1,4 @@
-import { findCategoryId } from '../../merchants';
+import { findCategoryId, getMerchantKey } from '../../merchants';
 import type { AccountData } from '../../records';
 import { normalizeForSearch } from '../../text';
 import type { Merchant } from '../query';
@@ -28,10 +28,15 @@ function searchAnySpelling(data: AccountData, text: string): Merchant[] {
   return [];
 }
 
+/** A loan is neither spending nor income, so no total answers a question about its other party. */
+function isDebtParty(data: AccountData, { merchantKey }: Merchant): boolean {
+  return data.debts.some(({ name }) => getMerchantKey(name) === merchantKey);
+}
+
 /** Reads the words outside the vocabulary as merchants or, after "can I afford", as the thing to buy. */
 export function readNames(data: AccountData, terms: readonly Term[]): Term[] {
   const isAboutPurchase = terms.some(({ cue }) => cue === 'can');
-  return joinNameParts(terms).map((term, index, joined): Term => {
+  const namedTerms = joinNameParts(terms).map((term, index, joined): Term => {
     const { kind, text } = term;
     const markedMerchant = joined[index - 1]?.kind === 'merchantMarker' && findNamedMerchant(data, text);
     if (markedMerchant) return { kind: 'merchant', merchants: includeOtherScript(data, markedMerchant), text };
@@ -42,4 +47,7 @@ export function readNames(data: AccountData, terms: readonly Term[]): Term[] {
         : (term.merchants ?? []).flatMap((merchant) => includeOtherScript(data, merchant));
     return merchants.length > 0 ? { kind: 'merchant', merchants, text } : term;
   });
+  return namedTerms.map((term) =>
+    term.merchants?.some((merchant) => isDebtParty(data, merchant)) ? { kind: 'unsupported', text: term.text } : term,
+  );
 }

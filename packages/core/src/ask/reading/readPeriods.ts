@@ -53,6 +53,11 @@ function resolveMonthNumber({ unit, count, today }: PatternValues): Period | und
   return unit === 'month' && count >= 1 && count <= YEAR_MONTH_COUNT ? getMonthPeriod(today, count) : undefined;
 }
 
+/** "2 months ago". With weeks or years, the phrase may mean one day. */
+function resolveMonthsAgo(values: PatternValues): Period | undefined {
+  return values.unit === 'month' && isUnitCount(values) ? getUnitPeriod(values, 'month', -values.count) : undefined;
+}
+
 /** "March last year". */
 function resolveMonthOfYear({ periods: [month, year] }: PatternValues): Period | undefined {
   if (month?.length?.unit !== 'month' || year?.length?.unit !== 'year') return undefined;
@@ -86,6 +91,7 @@ const SIMPLE_PATTERNS: readonly Pattern[] = [
     (values) =>
       isUnitCount(values) ? createSpan(values.today, addUnits(values.today, values.unit, values.count)) : undefined,
   ],
+  [['number unit ago', 'ago number unit', 'ago dual'], resolveMonthsAgo],
   [['this unit', 'unit this', 'rate this', 'current'], (values) => getUnitPeriod(values, values.unit)],
   [['past unit', 'unit past', 'rate past'], (values) => getUnitPeriod(values, values.unit, -1)],
   [['next unit', 'unit next', 'rate next'], (values) => getUnitPeriod(values, values.unit, 1)],
@@ -107,9 +113,12 @@ const YEAR_PATTERNS: readonly Pattern[] = [
 
 const SPAN_PATTERNS: readonly Pattern[] = [
   [['period period'], resolveMonthOfYear],
-  [['since number until period', 'since number period'], resolveDaySpan],
   [
-    ['since period until period', 'since period period', 'period until period'],
+    ['since number until period', 'since number period', 'from number until period', 'from number period'],
+    resolveDaySpan,
+  ],
+  [
+    ['since period until period', 'since period period', 'from period period', 'period until period'],
     ({ periods: [start, end] }) => createSpan(start?.range.startDate, end?.range.endDate),
   ],
   [['since period'], ({ periods: [start], today }) => createSpan(start?.range.startDate, today)],

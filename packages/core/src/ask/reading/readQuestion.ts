@@ -12,7 +12,8 @@ export const MAX_QUESTION_LENGTH = 200;
 /** Emoji, which the tokenizer would skip like punctuation. */
 const PICTOGRAPH = /\p{So}/u;
 const RECENT_MONTH_COUNT = 4;
-const LINKING_KINDS: TermKind[] = ['since', 'until', 'this', 'merchantMarker'];
+const MAX_QUANTITY = 99;
+const LINKING_KINDS: TermKind[] = ['since', 'from', 'until', 'this', 'merchantMarker'];
 
 /** `unknownPhrases` is empty when every word is known and no measure fits them together. */
 export type Reading = { isRead: true; query: Query } | { isRead: false; unknownPhrases: string[] };
@@ -21,14 +22,23 @@ function omitKinds(terms: readonly Term[], ...kinds: TermKind[]): Term[] {
   return terms.filter(({ kind }) => !kinds.includes(kind));
 }
 
-/** True for a linking word with nothing after it, and for "until 10 January", which has no start. */
+/** True for a linking word with nothing after it, for "until 10 January", which has no start, and for "to my card". */
 function hasDanglingLink(terms: readonly Term[]): boolean {
   const isComparison = terms.some(({ cue }) => cue === 'compare');
   return terms.some(({ kind }, index) => {
     const nextTerm = terms[index + 1];
     if (!nextTerm) return LINKING_KINDS.includes(kind);
-    return kind === 'until' && nextTerm.kind === 'period' && !isComparison;
+    return kind === 'until' && (nextTerm.kind === 'wallet' || (nextTerm.kind === 'period' && !isComparison));
   });
+}
+
+/** True for "2 pizzas" and "iPhone 15", whose number is not a price. */
+function hasQuantity(terms: readonly Term[]): boolean {
+  const isGoods = (term: Term | undefined): boolean => term?.kind === 'product' || term?.kind === 'category';
+  return terms.some(
+    ({ kind, value = Infinity }, index) =>
+      kind === 'number' && value <= MAX_QUANTITY && (isGoods(terms[index - 1]) || isGoods(terms[index + 1])),
+  );
 }
 
 /** Outside a period, "next" asks what is due: "my next bills". */
@@ -67,5 +77,6 @@ export function readQuestion(data: AccountData, question: string, today: LocalDa
       context,
       terms.map((term) => readCueAsCategory(data, term)),
     );
-  return query ? { isRead: true, query } : { isRead: false, unknownPhrases };
+  if (!query || (query.measure === 'affordability' && hasQuantity(words))) return { isRead: false, unknownPhrases };
+  return { isRead: true, query };
 }

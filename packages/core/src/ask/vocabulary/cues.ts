@@ -2,20 +2,26 @@ import type { TermList } from '../../merchants/termList';
 
 /** The phrases that select a measure. Each list has English, then standard Arabic, then the dialects. */
 export const CUE_PHRASES = {
-  spend: `spend, spent, spending, spendings, pay, paid, paying, payment, payments, cost, costs, costing, charged, charge
-    buy, bought, order, ordered, orders, blow, blew, went out, outgoings, money out, visit, visited, go to, went to, goes to
-    went on, goes on, use, used
-    أنفقت, أنفق, أنفقته, أنفقنا, إنفاق, إنفاقي, إنفاقه, نفقات, نفقاتي, دفعت, دفعته, دفعنا, أدفع, مدفوعات, مدفوعاتي, اشتريت, أشتري, شراء
-    تكلفة, كلفني, كلفتني, تكلفني, يكلفني, مصروفات, مصروفاتي, طلبت
-    صرفت, صرفته, صرفتها, صرفنا, صرف, صرفي, أصرف, أصرفه, بصرف, باصرف, بنصرف, صارف, مصاريف, مصاريفي, مصروفي, بدفع, بتكلفني, بيكلفني, أجيب
-    اشتريته, اشتريتها, شريت, دفعتها, بدفعله, دفعتله, صرفيتي, صرفياتي`,
-  item: `expense, expenses, purchase, purchases, transaction, transactions, charges, thing, things, rides
-    مصروف, عملية, عمليات, معاملة, معاملات, دفعة, مشترياتي
+  spend: `spend, pay, paying, cost, costs, costing, charge, buy, order, blow, visit, go to, goes to, goes on, use
+    أنفق, إنفاق, إنفاقه, أدفع, أشتري, شراء, تكلفة, تكلفني, يكلفني
+    صرف, أصرف, أصرفه, بصرف, باصرف, بنصرف, بدفع, بدفعله, بتكلفني, بيكلفني, أجيب`,
+  /** Money that is already gone, so a "can I" beside it is only a polite request. */
+  spent: `spent, spending, spendings, expenses, paid, charged, bought, ordered, blew, went out, outgoings, money out, visited
+    went to, went on, used
+    أنفقت, أنفقته, أنفقنا, إنفاقي, نفقات, نفقاتي, دفعت, دفعته, دفعنا, اشتريت, كلفني, كلفتني, مصروفات, مصروفاتي, طلبت
+    صرفت, صرفته, صرفتها, صرفنا, صرفي, صارف, مصاريف, مصاريفي, مصروفي, اشتريته, اشتريتها, شريت, دفعتها, دفعتله, صرفيتي, صرفياتي`,
+  item: `expense, purchase, purchases, payment, payments, orders, transaction, transactions, charges, thing, things, rides
+    مصروف, عملية, عمليات, معاملة, معاملات, دفعة, مدفوعات, مدفوعاتي, مشترياتي
     حاجة, حاجات, شي, شيء, إشي`,
-  income: `income, earn, earned, earning, earnings, make, made, receive, received, came in, come in, money in, get paid, got paid
-    pay me, paid me
+  income: `income, earn, earned, earning, earnings, receive, received, came in, come in, money in, get paid, got paid
+    pay me, paid me, was i paid, am i paid, i was paid, i been paid, my pay
     دخل, دخلي, كسبت, أكسب, استلمت, إيرادات, إيراداتي
     قبضت, بقبض, بكسب, دخلي فلوس, دخللي, دخلني, جالي, جاني, إجاني, وصلني, نزل لي`,
+  /** Spending beside an `item` ("payments I made"), else income. */
+  make: `make, made`,
+  withdrawal: `withdraw, withdrew, withdrawn, withdrawal, withdrawals, atm, atms, cash withdrawal, cash withdrawals
+    cash did i withdraw, cash have i withdrawn, cash did i get, cash did i take out
+    سحبت, سحوبات, سحوباتي, صراف, الصراف الآلي, سحبت كاش, سحبت كام كاش`,
   net: `save, saved, saving, keep, kept, cash flow, cashflow
     وفرت, أوفر, ادخرت, أدخر, توفير, ادخار, التدفق النقدي
     حوشت, بحوش, بوفر, صمدت`,
@@ -31,11 +37,11 @@ export const CUE_PHRASES = {
   average: `average, avg, on average, usually, typically, normally, typical, متوسط, في المتوسط, معدل, عادة, بالعادة`,
   count: `how many, how often, times, number of, عدد, مرة, مرات`,
   when: `when, متى, إمتى, إيمتى, وقتيش`,
-  latest: `last time, latest, did i last, last payment, آخر مرة, آخر دفعة`,
+  latest: `last time, latest, did i last, when did i, when did i last, last payment, آخر مرة, آخر دفعة`,
   compare: `compare, compared, compared to, comparison, vs, versus, against, than, more, less, higher, lower, or, difference
     go up, gone up, going up, go down, gone down, increase, increased, decrease, decreased, change, changed
-    قارن, مقارنة, مقابل, أقل, أقل من, أكثر من, أم, أو, فرق, زاد, زادت, قل, قلت
-    أكتر من, ولا, قارنلي`,
+    قارن, مقارنة, مقابل, أقل من, أم أقل, أو أقل, أكثر من, أم, أو, فرق, زاد, زادت, قل, قلت
+    أكتر من, ولا, ولا أقل, قارنلي`,
   balance: `balance, balances, owe on, رصيد, رصيدي, رصيدي الحالي, الرصيد الحالي, أرصدة, أرصدتي`,
   have: `do i have, i have, have i got, do we have, is in, what's in, is on, لدي, أملك, عندي, معي, معايا, فيها`,
   netWorth: `net worth, networth, am i worth, صافي الثروة, صافي ثروتي, ثروتي`,
@@ -43,12 +49,14 @@ export const CUE_PHRASES = {
     ميزانية, ميزانيتي, حد, تجاوزت, عديت, تعديت, بادجت`,
   remaining: `left, remaining, remains, remain, متبقي, تبقى, بقي, باقي, فاضل, فاضلي, باقيلي, ضايل, ضل, ظل`,
   can: `can i, can we, could i, may i, afford, afford to, afford a new, buy a new, safe, safe to, safely, ok to, okay to, enough
-    is it ok to, is it okay to, is it safe to
+    is it ok to, is it okay to, is it safe to, do i have to spend
     أستطيع, يمكنني, بإمكاني, أتحمل, تحمل, متاح, آمن, تسمح, يكفي
     أقدر, بقدر, فيني, ينفع, يمديني, ممكن`,
   bills: `bill, bills, فواتير, فواتيري, فاتورة`,
   due: `due, upcoming, coming up, unpaid, have to pay, do i have to pay, need to pay, left to pay
-    مستحق, مستحقة, مستحقات, تستحق, التزامات, التزاماتي, غير المدفوعة, عليا, لازم أدفع, لازم أدفعها`,
+    مستحق, مستحقة, مستحقات, تستحق, التزامات, التزاماتي, غير المدفوعة, لازم أدفع, لازم أدفعها`,
+  dueDate: `due date, renew, renews, موعد, ميعاد, معاد, يتجدد`,
+  owe: `عليا`,
   subscriptions: `subscription, subscriptions, subscribed to, subs, اشتراك, اشتراكات, اشتراكاتي, مشترك`,
 } satisfies Record<string, TermList>;
 

@@ -6,24 +6,29 @@ export const GRAMMAR_PHRASES = {
   filler: `how much, how, how's, what, what's, whats, which, i, i've, i'm, we, we've, my, our, me, us, the, a, an, of, for, in, on, by, with
     did, do, does, doing, have, has, had, is, are, was, were, am, been, get, got, there, any, all, all of, total, in total, to date, until now, overall, altogether
     so far, still, now, right now, currently, money, amount, show, tell, give, list, please, can you, could you, hi, hey, safi
-    during, using, via, account, accounts, wallet, wallets, out of
-    كم, ما, ماذا, هو, هي, هل, أي, في, على, عن, مع, ب, ل, لي, أن, أنا, التي, الذي, كان, كانت, يبلغ, بلغ, بلغت, إجمالي, مجموع, مبلغ, مبالغ
+    during, using, via, account, accounts, wallet, wallets, out of, yet, or not, can i see, can i get my
+    كم, ما, ماذا, هو, هي, هل, أي, في, على, عن, مع, ب, لي, أن, أنا, التي, الذي, كان, كانت, يبلغ, بلغ, بلغت, إجمالي, مجموع, مبلغ, مبالغ
     قيمة, مال, مالي, أموالي, نقودي, الآن, حاليا, حتى الآن, حتى اليوم, خلال, اعرض, أظهر, أخبرني, أريد, أعرف, من فضلك, لو سمحت, حسب, حساب, حساباتي, جميع, عليها, عليه
     كام, بكام, قد إيه, أد إيه, إيه, اللي, فلوس, فلوسي, لسه, دلوقتي, لحد دلوقتي, وريني, قولي, عايز, عايزة, بتاعي, بتاعتي, ليا, ف, ع
     بكم, وش, إيش, شنو, شكثر, جم, الحين, للحين, أبي, أبغى, حقي, عطني
-    قديش, أديش, شقد, شو, هلأ, هلق, لهلق, مصاري, مصرياتي, بدي, فرجيني, عم`,
+    قديش, أديش, شقد, شو, هلأ, هلق, لهلق, مصاري, مصرياتي, بدي, فرجيني, عم
+    شكد, شحال, قداش, ولا لسه, ولا لا, ممكن أعرف, أقدر أعرف, ممكن تقولي`,
   /** The word after it is a name, even one that is also in the vocabulary: "at Total". */
   merchantMarker: `at, عند`,
   /** These change the question in a way that a query cannot express. */
   unsupported: `not, no, never, except, excluding, without, besides, but, why, will, if, before, after, over, under, above, below, it, that, them
-    st, nd, rd, th
-    لا, لم, لن, ليس, غير, بدون, دون, عدا, باستثناء, إلا, لماذا, لو, إذا, بعد, مش, مو, ليه, ليش`,
+    st, nd, rd, th, get from, got from, which account, which wallet, how many accounts, how many wallets
+    لا, لم, لن, ليس, غير, بدون, دون, عدا, باستثناء, إلا, لماذا, لو, إذا, بعد, مش, مو, ليه, ليش
+    أقل, آخر الأسبوع, آخر الشهر, آخر السنة, أي حساب, عدد حساباتي`,
   this: `this, current, هذا, هذه, حالي, حالية, جاري, ده, دا, دي, هذي, هاد, هاي, هيدا, هال`,
   past: `last, previous, ماضي, ماضية, سابق, سابقة, فائت, اللي فات, اللي فاتت, اللي فاتوا, فايت, فايتة, اللي طاف, اللي راح, اللي قبله, ماضيين`,
   recent: `past, the last, over the last, over the past, آخر, أخير, أخيرة`,
   next: `next, coming, قادم, قادمة, مقبل, مقبلة, جاي, جاية, اللي جاي`,
-  since: `since, from, between, منذ, من, بين`,
-  until: `to, until, till, through, إلى, حتى, لحد, لغاية`,
+  ago: `ago, قبل`,
+  since: `since, between, منذ, من, بين`,
+  /** Starts a span only when an end follows: "expenses from May" are those of May. */
+  from: `from`,
+  until: `to, until, till, through, إلى, حتى, لحد, لغاية, لين, ل`,
   tomorrow: `tomorrow, غدا, بكرة, بكرا, باكر, باجر`,
   allTime: `ever, all time, على الإطلاق, منذ البداية, من البداية, من الأول`,
 } satisfies Record<string, TermList>;
@@ -48,7 +53,8 @@ export const UNIT_PHRASES: Record<TimeUnit, Record<'unit' | 'rate' | 'dual' | 'c
     unit: `month, months, month's, شهر, شهرا, أشهر, شهور`,
     rate: `a month, per month, each month, every month, monthly, شهريا, شهري, شهرية, في الشهر, بالشهر, كل شهر`,
     dual: `شهرين`,
-    current: `month to date, هالشهر, من أول الشهر, من بداية الشهر, منذ بداية الشهر, لآخر الشهر`,
+    current: `month to date, هالشهر, من أول الشهر, من بداية الشهر, منذ بداية الشهر, لآخر الشهر
+      لحد آخر الشهر, لنهاية الشهر, حتى نهاية الشهر, لين نهاية الشهر`,
   },
   year: {
     unit: `year, years, سنة, سنوات, سنين, عام, أعوام`,

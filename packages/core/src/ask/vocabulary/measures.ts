@@ -17,7 +17,7 @@ export interface MeasureRule {
 }
 
 const FILTER_SLOTS: Slot[] = ['category', 'merchant', 'wallet'];
-const SPENDING_CUES: Cue[] = ['spend', 'item', 'have'];
+const SPENDING_CUES: Cue[] = ['spend', 'spent', 'item', 'have'];
 const RANKING_CUES: Cue[] = [...SPENDING_CUES, 'largest', 'most', 'moreOrMost', 'where'];
 const BUDGET_CUES: Cue[] = ['spend', 'have', 'remaining', 'budget'];
 export const COMPARISON_CUES: Cue[] = ['compare', 'moreOrMost'];
@@ -35,33 +35,42 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
   { measure: 'safeToSpend', cueSets: [['can']], optionalCues: BUDGET_CUES, slots: ['rate'], tense: 'today' },
   {
     measure: 'bills',
-    cueSets: [['bills'], ['due']],
-    optionalCues: ['remaining', 'have', 'count', 'when'],
+    cueSets: [['bills'], ['due'], ['owe']],
+    optionalCues: ['remaining', 'have', 'count', 'when', 'dueDate'],
     slots: [],
     tense: 'future',
   },
   {
     measure: 'bills',
-    cueSets: [['due', 'spend']],
-    optionalCues: ['bills', 'have', 'when'],
+    cueSets: [['due'], ['owe']],
+    optionalCues: ['spend', 'item', 'bills', 'have', 'when'],
     slots: [],
     tense: 'future',
   },
   {
+    measure: 'nextPayment',
+    cueSets: [['due'], ['when', 'spend'], ['dueDate']],
+    optionalCues: ['item', 'bills', 'subscriptions'],
+    slots: ['merchant'],
+    requiredSlot: 'merchant',
+    tense: 'none',
+  },
+  {
     measure: 'subscriptions',
     cueSets: [['subscriptions']],
-    optionalCues: ['spend', 'have', 'count', 'where'],
+    optionalCues: [...SPENDING_CUES, 'count', 'where'],
     slots: ['rate'],
     tense: 'none',
   },
   { measure: 'netWorth', cueSets: [['netWorth']], optionalCues: [], slots: [], tense: 'none' },
   {
     measure: 'budget',
-    cueSets: [['budget'], ['remaining'], ['can']],
-    optionalCues: BUDGET_CUES,
+    cueSets: [['budget'], ['remaining']],
+    optionalCues: [...BUDGET_CUES, 'spent', 'can'],
     slots: ['category', 'rate'],
     tense: 'month',
   },
+  { measure: 'budget', cueSets: [['can']], optionalCues: BUDGET_CUES, slots: ['category', 'rate'], tense: 'month' },
   {
     measure: 'safeToSpend',
     cueSets: [['budget'], ['remaining']],
@@ -76,19 +85,27 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
     slots: ['wallet'],
     tense: 'none',
   },
-  { measure: 'balance', cueSets: [[]], optionalCues: [], slots: ['wallet'], requiredSlot: 'wallet', tense: 'none' },
+  {
+    measure: 'balance',
+    cueSets: [[]],
+    optionalCues: ['owe'],
+    slots: ['wallet'],
+    requiredSlot: 'wallet',
+    tense: 'none',
+  },
   {
     measure: 'lastPayment',
-    cueSets: [['latest'], ['when', 'spend']],
+    cueSets: [['latest'], ['when', 'spent']],
     optionalCues: SPENDING_CUES,
     slots: FILTER_SLOTS,
     tense: 'none',
   },
+  { measure: 'withdrawals', cueSets: [['withdrawal']], optionalCues: ['count'], slots: [], tense: 'past' },
   { measure: 'paymentCount', cueSets: [['count']], optionalCues: SPENDING_CUES, slots: FILTER_SLOTS, tense: 'past' },
   { measure: 'refunds', cueSets: [['refund']], optionalCues: ['income', 'have'], slots: FILTER_SLOTS, tense: 'past' },
   {
     measure: 'net',
-    cueSets: [['net'], ['income', 'spend'], ['income', 'item']],
+    cueSets: [['net'], ['income', 'spend'], ['income', 'spent'], ['income', 'item']],
     optionalCues: COMPARISON_CUES,
     slots: [],
     tense: 'past',
@@ -121,6 +138,7 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
     slots: [...FILTER_SLOTS, 'number'],
     tense: 'past',
   },
+  { measure: 'largest', cueSets: [['largest', 'item']], optionalCues: ['where'], slots: FILTER_SLOTS, tense: 'past' },
   {
     measure: 'categories',
     cueSets: [['category'], ['where'], ['most'], ['moreOrMost', 'item']],
@@ -130,7 +148,7 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
   },
   {
     measure: 'spending',
-    cueSets: [['spend'], ['item'], ['compare']],
+    cueSets: [['spend'], ['spent'], ['item'], ['compare']],
     optionalCues: ['have', 'moreOrMost'],
     slots: FILTER_SLOTS,
     tense: 'past',
@@ -153,9 +171,18 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
   },
   {
     measure: 'averageSpending',
-    cueSets: [['average'], ['spend'], ['item']],
+    cueSets: [['average'], ['spend'], ['spent'], ['item']],
     optionalCues: [],
     slots: [...FILTER_SLOTS, 'rate'],
+    requiredSlot: 'rate',
+    tense: 'past',
+  },
+  // No `item`: "my average purchase" is per payment, not per month.
+  {
+    measure: 'averageSpending',
+    cueSets: [['average']],
+    optionalCues: ['spend', 'spent'],
+    slots: FILTER_SLOTS,
     tense: 'past',
   },
 ];
