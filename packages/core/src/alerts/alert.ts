@@ -18,6 +18,8 @@ export interface AlertContext {
   timeZone?: string;
   /** Server-written patterns. `parseAlert` merges them with the bundled ones. */
   bankPatterns?: readonly BankPattern[];
+  /** The senders that the user's wallets list. None of them is taken for a contact's name. */
+  walletSenders?: readonly string[];
 }
 
 /** Only an `unparseable` text is kept for the user. */

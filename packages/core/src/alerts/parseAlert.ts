@@ -13,7 +13,7 @@ const PATTERN_CONFIDENCE = 0.95;
 export function parseAlert(alert: Alert, context: AlertContext): AlertResult {
   if (alert.text.length > MAX_ALERT_LENGTH) return { isTransaction: false, reason: 'unparseable' };
   const analysis = analyzeAlert(alert.text);
-  const sender = identifySender(alert.sender, context);
+  const sender = identifySender(alert, context);
   const reason = findRejection(analysis, sender.kind);
 
   // A bank pattern overrules the general parser, except that it can never keep a one-time code.

@@ -1,4 +1,5 @@
 export * from './escapeHtml';
+export * from './isPhoneNumber';
 export * from './normalizeDigits';
 export * from './normalizeForSearch';
 export * from './textSpan';

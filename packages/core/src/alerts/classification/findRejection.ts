@@ -110,8 +110,9 @@ function classifyWithoutCompletion(analysis: AlertAnalysis): RejectionReason | u
 export function findRejection(analysis: AlertAnalysis, senderKind: SenderKind): RejectionReason | undefined {
   const { cues, selection } = analysis;
   if (isOneTimeCode(analysis)) return 'otp';
-  if (isDeclined(analysis)) return isFailureDisputed(analysis) ? 'unparseable' : 'declined';
-  if (isPersonalMessage(analysis, senderKind)) return 'notice';
+  const isPersonal = isPersonalMessage(analysis, senderKind);
+  if (isDeclined(analysis)) return isFailureDisputed(analysis) && !isPersonal ? 'unparseable' : 'declined';
+  if (isPersonal) return 'notice';
   // A changed total may repeat a purchase that is already in the ledger, so the user decides.
   if (analysis.allCues.has('adjusted') && analysis.amounts.length > 0) return 'unparseable';
   if (!selection) return classifyWithoutAmount(analysis);

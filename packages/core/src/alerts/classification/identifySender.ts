@@ -1,10 +1,17 @@
 import { getCountry } from '../../countries';
-import { findInstitution } from '../../institutions';
-import type { AlertContext } from '../alert';
+import { findInstitution, normalizeSender } from '../../institutions';
+import { isPhoneNumber } from '../../text';
+import type { Alert, AlertContext } from '../alert';
 import { MESSAGING_PACKAGES } from '../vocabulary/messagingApps';
 
-/** An `app` is an Android package that is neither in the directory nor a messenger. */
-export type SenderKind = 'institution' | 'app' | 'person' | 'unknown' | 'missing';
+/**
+ * - `app`: an Android package that is neither in the directory nor a messenger.
+ * - `person`: a phone number, an email address or a messenger.
+ * - `contactName`: an SMS sender that is written like a name. An iPhone automation passes one in place of the number.
+ * - `missingInSms`: an automation that passes no sender forwards personal messages too.
+ * - `missing`: the user shared the text, or chose the app that it came from.
+ */
+export type SenderKind = 'institution' | 'app' | 'person' | 'contactName' | 'unknown' | 'missingInSms' | 'missing';
 
 export interface SenderIdentity {
   kind: SenderKind;
@@ -16,17 +23,26 @@ export interface SenderIdentity {
 }
 
 const INTERNATIONAL_BANKS = /^(Revolut|Wise|N26|bunq)\b/;
-const PHONE_NUMBER = /^\+?[\d ()-]{10,20}$/;
+const EMAIL_ADDRESS = /\S@\S/;
 const ANDROID_PACKAGE = /^[a-z]{2,3}(\.\w+)+$/;
+/** Matches "19777", "NXB" and "NewPay". */
+const SENDER_ID_SPELLING = /^\d+$|[A-Za-z][A-Z]/;
+const INSTITUTION_WORD = /bank|banq|pay|cash|wallet|بنك|مصرف|محفظ/i;
 
-function classifyUnlistedSender(sender: string): SenderKind {
-  if (sender === '') return 'missing';
-  if (PHONE_NUMBER.test(sender) || MESSAGING_PACKAGES.has(sender)) return 'person';
-  return ANDROID_PACKAGE.test(sender) ? 'app' : 'unknown';
+function isContactName(sender: string, { walletSenders = [] }: AlertContext): boolean {
+  if (SENDER_ID_SPELLING.test(sender) || INSTITUTION_WORD.test(sender)) return false;
+  return !walletSenders.map(normalizeSender).includes(normalizeSender(sender));
 }
 
-export function identifySender(sender: string, context: AlertContext): SenderIdentity {
-  const institution = findInstitution(sender, context.country);
+function classifyUnlistedSender({ sender, channel }: Alert, context: AlertContext): SenderKind {
+  if (sender === '') return channel === 'sms' ? 'missingInSms' : 'missing';
+  if (isPhoneNumber(sender) || EMAIL_ADDRESS.test(sender) || MESSAGING_PACKAGES.has(sender)) return 'person';
+  if (ANDROID_PACKAGE.test(sender)) return 'app';
+  return channel === 'sms' && isContactName(sender, context) ? 'contactName' : 'unknown';
+}
+
+export function identifySender(alert: Alert, context: AlertContext): SenderIdentity {
+  const institution = findInstitution(alert.sender, context.country);
   const userCountry = getCountry(context.country);
   // An app such as Revolut serves many countries, and in each writes the local currency.
   const isInternational =
@@ -35,7 +51,7 @@ export function identifySender(sender: string, context: AlertContext): SenderIde
     INTERNATIONAL_BANKS.test(institution?.name ?? '');
   const institutionCountry = institution && !isInternational ? getCountry(institution.country) : undefined;
   return {
-    kind: institution ? 'institution' : classifyUnlistedSender(sender),
+    kind: institution ? 'institution' : classifyUnlistedSender(alert, context),
     institutionId: institution?.id,
     localCurrencies: [institutionCountry?.currency, userCountry?.currency].filter((currency) => currency !== undefined),
     userCountry: context.country,

@@ -1,8 +1,10 @@
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
 import { hasAccountDigits, hasBalance, hasNameAt } from '../analysis/evidence';
 import { hasAnyCue, type Cue } from '../analysis/readSentences';
+import { hasTag } from '../tokens/token';
 import type { SenderKind } from './identifySender';
 
+const BUSINESS_SENDER_KINDS: readonly SenderKind[] = ['institution', 'app', 'unknown'];
 const RECEIPT_CUES: readonly Cue[] = ['success', 'amount', 'reference', 'transaction'];
 const BANKING_CUES: readonly Cue[] = [
   'account',
@@ -29,18 +31,30 @@ function hasFormattedAmount({ amounts, tokens }: AlertAnalysis): boolean {
   );
 }
 
-/** True for a text from a person, or from no sender, that mentions money but does not read like a bank's. */
+/** True when the writer narrates or asks. A bank quotes a payer's informal note only after the amount. */
+function isWrittenAsChat({ tokens, selection, allCues }: AlertAnalysis): boolean {
+  // A bank's request asks too, and has its own rejection reason.
+  if (!selection || allCues.has('request')) return false;
+  const hasChatOpening = tokens.slice(0, selection.amount.firstIndex).some((token) => hasTag(token, 'chat'));
+  return hasChatOpening || tokens[selection.sentence.lastIndex]?.text === '?';
+}
+
+/** True for a text that may come from a person, and that mentions money but does not read like a bank's. */
 export function isPersonalMessage(analysis: AlertAnalysis, senderKind: SenderKind): boolean {
   const { cues, allCues, selection, tokens } = analysis;
-  if (senderKind !== 'person' && senderKind !== 'missing') return false;
-  if (hasAccountDigits(analysis) || hasBalance(analysis) || hasAnyCue(cues, RECEIPT_CUES)) return false;
+  if (BUSINESS_SENDER_KINDS.includes(senderKind) || hasAccountDigits(analysis)) return false;
+  if (senderKind !== 'missing' && isWrittenAsChat(analysis)) return true;
+  if (hasBalance(analysis)) return false;
+
+  const hasPersonalSender = senderKind === 'person' || senderKind === 'contactName';
+  if (hasAnyCue(cues, RECEIPT_CUES)) return hasPersonalSender && allCues.has('chat');
   if (!selection) return allCues.has('chat');
 
   const isFormatted = hasFormattedAmount(analysis);
   const hasCounterparty = hasNameAt(analysis, 'at', 'from', 'to', 'subject', 'object');
   const hasBankWording = hasAnyCue(allCues, BANKING_CUES) || (cues.has('movement') && hasCounterparty);
   const isInformal = allCues.has('chat') || tokens[0]?.letterCase === 'lower' || tokens.at(-1)?.text === '?';
-  if (senderKind === 'person') return isInformal || !isFormatted || !hasBankWording;
+  if (hasPersonalSender) return isInformal || !isFormatted || !hasBankWording;
   // A payment alert can quote the payer's informal note.
   return isInformal ? !isFormatted || !hasBankWording : !isFormatted && !hasBankWording;
 }

@@ -41,7 +41,12 @@ export function planIngestAlerts(
   options: IngestOptions = {},
 ): IngestPlan {
   const batch = createBatch(data, now);
-  const context = { country: data.profile.country, timeZone: data.ledger.timeZone, bankPatterns: options.bankPatterns };
+  const context = {
+    country: data.profile.country,
+    timeZone: data.ledger.timeZone,
+    bankPatterns: options.bankPatterns,
+    walletSenders: data.wallets.flatMap(({ senderPatterns }) => senderPatterns),
+  };
   const newCaptures = new Set<Draft<Capture>>();
   const results = alerts.map((alert): CaptureResult => {
     const result = createCapture(alert, context);

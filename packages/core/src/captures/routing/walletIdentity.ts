@@ -1,9 +1,8 @@
 import { findInstitution, getInstitution, normalizeSender } from '../../institutions';
 import { memoizeByPartition, type AccountData, type Wallet } from '../../records';
+import { isPhoneNumber } from '../../text';
 import type { ParsedCapture } from '../captureFields';
 import { includesName } from '../names';
-
-const PHONE_NUMBER = /^\+?(?:[\s().-]*\p{Nd}){9,15}$/u;
 
 /** Banks show two, three or four digits of the same number. */
 export function isSameLast4(first: string, second: string): boolean {
@@ -50,7 +49,7 @@ export function isCreditFromPersonalNumber(
   capture: ParsedCapture,
 ): boolean {
   const { sender, parsed } = capture;
-  if (parsed.direction !== 'credit' || !PHONE_NUMBER.test(sender.replace(/\p{Cf}/gu, ''))) return false;
+  if (parsed.direction !== 'credit' || !isPhoneNumber(sender)) return false;
   return (
     !findInstitution(sender, data.profile.country) && !data.wallets.some((wallet) => hasSenderPattern(wallet, sender))
   );
