@@ -103,6 +103,7 @@ describe('confidence', () => {
     ['a reason that may be a decline', 'Purchase\nCard: 4410\nAmount: AED 50\nAt: Willow\nReason: dormant'],
     ['unfamiliar wording', 'Purchase of AED 50 at Willow on card 4410 fell outside agreed usage rules'],
     ['a refund word in the name', 'Card 4410 was charged AED 50 at WILLOW TAX REFUND on 05/12'],
+    ['a credit word in a payment', 'Credit Karma Payment of AED 50 from account 4410'],
     ["nothing that marks a bank's text", 'Sent you AED 50'],
   ])('stays below it with %s', (_name, text) => {
     expect(parseTransaction(text).confidence).toBeLessThan(0.85);

@@ -13,6 +13,9 @@ type Classification = Pick<
 
 function classifyCredit(analysis: AlertAnalysis): Classification {
   const { cues, allCues } = analysis;
+  // The reversal of an ATM withdrawal takes the cash back.
+  if (isRefund(analysis) && cues.has('atm') && !cues.has('fee') && cues.has('withdrawal'))
+    return { type: 'income', isRefund: true, isCashDeposit: true };
   if (isRefund(analysis)) return { type: 'income', isRefund: true };
   if (cues.has('salary')) return { type: 'income', categoryId: 'salary' };
   if (cues.has('earning')) return { type: 'income' };

@@ -1,7 +1,7 @@
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
 import { hasAccount, hasAccountDigits, hasNameAt, hasOwnAccount, isStatedFirst } from '../analysis/evidence';
 import { hasAnyCue } from '../analysis/readSentences';
-import { isPhoneNumber } from '../tokens/token';
+import { hasAnyTag, isCapitalized, isPhoneNumber, isProperNoun } from '../tokens/token';
 import type { Tag } from '../vocabulary/tags';
 import { CREDIT, DEBIT, LIKELY_CREDIT, LIKELY_DEBIT, type DirectionReading } from './directionReading';
 import { isCardRepayment } from './isCardRepayment';
@@ -9,6 +9,16 @@ import { isRefund } from './isRefund';
 
 const INCOME_TAGS: readonly Tag[] = ['salary', 'earning', 'deposit'];
 const INCOMING_TAGS: readonly Tag[] = ['credit', 'receive'];
+
+/** Matches "Purchase $5 Rev Coffee", where the word that reads as a reversal stands among capitalized words. */
+function isRefundWordInName(analysis: AlertAnalysis): boolean {
+  const { tokens, selection } = analysis;
+  const index = tokens.findIndex((token) => hasAnyTag(token, ['refund', 'reversal']));
+  const isAfterAmount = index > (selection?.amount.lastIndex ?? 0);
+  const isBesideName =
+    (isCapitalized(tokens[index - 1]) && !tokens[index - 1]?.currencies) || isProperNoun(tokens[index + 1]);
+  return isAfterAmount && isBesideName && isCapitalized(tokens[index]) && !hasAnyCue(analysis.cues, INCOMING_TAGS);
+}
 
 export function readRefund(analysis: AlertAnalysis): DirectionReading | undefined {
   if (!isRefund(analysis)) return undefined;
@@ -21,6 +31,7 @@ export function readRefund(analysis: AlertAnalysis): DirectionReading | undefine
     if (isStatedFirst(analysis, ['credit', 'receive'], ['debit', 'reversal'])) return LIKELY_CREDIT;
   }
   if (allCues.has('returned')) return CREDIT;
+  if (isRefundWordInName(analysis)) return LIKELY_DEBIT;
   const isPaidOut =
     (cues.has('debit') && (cues.has('posted') || hasOwnAccount(analysis, 'from'))) ||
     (cues.has('send') && hasNameAt(analysis, 'to'));

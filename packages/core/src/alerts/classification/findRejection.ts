@@ -47,9 +47,7 @@ function isSpendingSummary(analysis: AlertAnalysis): boolean {
 /** True for a refund or a reward that is promised but has not arrived. */
 function isAwaitedCredit({ cues, allCues }: AlertAnalysis): boolean {
   if (cues.has('inTransit')) return !hasAnyCue(cues, ['send', 'transfer', 'payment']);
-  return (
-    hasAnyCue(cues, ['refund', 'earning']) && cues.has('completed') && allCues.has('future') && !allCues.has('secrecy')
-  );
+  return hasAnyCue(cues, ['refund', 'earning']) && cues.has('completed') && allCues.has('future');
 }
 
 /** Classifies a text that has no amount that could be a transaction's. */
