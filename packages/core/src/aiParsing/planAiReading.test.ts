@@ -1,4 +1,4 @@
-import { UNREADABLE_CAPTURE } from '../../../../dev/fixtures/inboxRecords';
+import { buildInboxRecords, buildTestAlert, UNREADABLE_CAPTURE } from '../../../../dev/fixtures/inboxRecords';
 import { planAcceptAll, planAutoPost } from '../captures';
 import { findInPartitions } from '../records';
 import { buildTestWallet, createTestAccount, TEST_NOW } from '../testing';
@@ -29,6 +29,19 @@ test.each([planAutoPost, planAcceptAll])('%p leaves the result waiting for revie
   const data = applyReading();
 
   expect(planPosting({ ...data, profile: { ...data.profile, autoPost: true } }, TEST_NOW)).toEqual([]);
+});
+
+test('a reading that matches a posted notification is not merged before review', () => {
+  const notification = {
+    ...buildTestAlert('Purchase of EGP 75.50 at CORNER SHOP with card 7713'),
+    channel: 'notification',
+  } as const;
+  const capture = { ...UNREADABLE_CAPTURE, sender: notification.sender, receivedAt: notification.receivedAt + 1 };
+  const records = buildInboxRecords({ posted: [notification] });
+  const account = createTestAccount({ ...records, captures: [...records.captures!, capture] });
+  account.commitChanges(planAiReading(account.getData(), capture.id, READING), TEST_NOW);
+
+  expect(planAutoPost(account.getData(), TEST_NOW)).toEqual([]);
 });
 
 test('a text that was discarded during the request stays discarded', () => {

@@ -3,6 +3,7 @@ import { hasPro } from '../../pro';
 import type { Capture, Draft } from '../../records';
 import { findLiveTransaction, listEqualAmountCaptures, saveCapture, type Batch } from '../batch/batch';
 import { compareArrival, getTransactionId, isParsedCapture, type ParsedCapture } from '../captureFields';
+import { AUTO_POST_CONFIDENCE } from '../confidence';
 import { applySenderFormats } from '../learning/senderFormats';
 import { BOOKING_DAY_COUNT } from '../matching/findRecordedTransaction';
 import { findTransferCounterpart } from '../matching/findTransferCounterpart';
@@ -61,7 +62,9 @@ function processPendingCapture(batch: Batch, captureId: string): void {
 
   const evaluation = evaluateCapture(batch, capture);
   const { posting, match, isFromPersonalNumber } = evaluation;
-  if (match?.kind === 'duplicate' && !isFromPersonalNumber) {
+  // Merging a misread AI reading would hide a payment that the user never saw.
+  const needsReview = isFromPersonalNumber || (capture.isAutoPostBlocked && capture.confidence < AUTO_POST_CONFIDENCE);
+  if (match?.kind === 'duplicate' && !needsReview) {
     planPosting(batch, posting, match);
     pairRevisedTransaction(batch, capture.id, match.capture.transactionId);
     // The duplicate may state the wallet that the original lacked.
