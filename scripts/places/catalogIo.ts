@@ -1,7 +1,9 @@
-import { createReadStream, mkdirSync, writeFileSync } from 'node:fs';
+import { createReadStream, existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { createGunzip } from 'node:zlib';
+
+import { ATM_CATALOG_FILE, PRICE_CATALOG_FILE } from '../../functions/src/places/catalogFiles';
 
 const CATALOG_DIRECTORY = join(__dirname, '../../functions/catalogs');
 
@@ -11,6 +13,10 @@ export async function* readGzippedJsonLines(path: string): AsyncGenerator<unknow
   for await (const line of createInterface({ input, crlfDelay: Infinity })) {
     if (line.trim() !== '') yield JSON.parse(line);
   }
+}
+
+export function listMissingCatalogs(directory = CATALOG_DIRECTORY): string[] {
+  return [ATM_CATALOG_FILE, PRICE_CATALOG_FILE].filter((fileName) => !existsSync(join(directory, fileName)));
 }
 
 export function writeCatalog(fileName: string, catalog: object, summary: string): void {
