@@ -110,7 +110,7 @@ export function findRejection(analysis: AlertAnalysis, senderKind: SenderKind): 
   if (isOneTimeCode(analysis)) return 'otp';
   const isPersonal = isPersonalMessage(analysis, senderKind);
   if (isDeclined(analysis)) return isFailureDisputed(analysis) && !isPersonal ? 'unparseable' : 'declined';
-  if (isPersonal) return 'notice';
+  if (isPersonal) return analysis.allCues.has('request') && !cues.has('completed') ? 'request' : 'notice';
   // A changed total may repeat a purchase that is already in the ledger, so the user decides.
   if (analysis.allCues.has('adjusted') && analysis.amounts.length > 0) return 'unparseable';
   if (!selection) return classifyWithoutAmount(analysis);

@@ -32,9 +32,8 @@ function hasFormattedAmount({ amounts, tokens }: AlertAnalysis): boolean {
 }
 
 /** True when the writer narrates or asks. A bank quotes a payer's informal note only after the amount. */
-function isWrittenAsChat({ tokens, selection, allCues }: AlertAnalysis): boolean {
-  // A bank's request asks too, and has its own rejection reason.
-  if (!selection || allCues.has('request')) return false;
+function isWrittenAsChat({ tokens, selection }: AlertAnalysis): boolean {
+  if (!selection) return false;
   const hasChatOpening = tokens.slice(0, selection.amount.firstIndex).some((token) => hasTag(token, 'chat'));
   return hasChatOpening || tokens[selection.sentence.lastIndex]?.text === '?';
 }
