@@ -45,6 +45,9 @@ describe('Android', () => {
 
   test.each(QUICK_ACTION_NAMES)('has an icon for the launcher shortcut %s', (name) => {
     expect(existsSync(getProjectPath(LAUNCHER_DIRECTORY, `res/drawable/shortcut_${name}.xml`))).toBe(true);
+    expect(readProjectFile(`${LAUNCHER_DIRECTORY}/java/app/safi/launcher/LauncherShortcuts.kt`)).toContain(
+      `"${name}" to R.drawable.shortcut_${name}`,
+    );
   });
 });
 

@@ -18,7 +18,7 @@ import { deviceLocation } from './deviceLocation';
 import { deviceMediaStore } from './deviceMediaStore';
 import { devicePhotos } from './devicePhotos';
 import { createDevicePushService } from './devicePushService';
-import { createDeviceQuickActions } from './deviceQuickActions';
+import { androidQuickActions, createIosQuickActions } from './deviceQuickActions';
 import { deviceScreenPrivacy } from './deviceScreenPrivacy';
 import { deviceSecureStorage } from './deviceSecureStorage';
 import { deviceSocialSignIn } from './deviceSocialSignIn';
@@ -52,7 +52,7 @@ export function createDeviceServices(): DeviceServices {
     mediaStore: deviceMediaStore,
     photos: devicePhotos,
     push: createDevicePushService(),
-    quickActions: createDeviceQuickActions(),
+    quickActions: nativeDeviceInfo.platform === 'ios' ? createIosQuickActions() : androidQuickActions,
     screenPrivacy: deviceScreenPrivacy,
     secureStorage: deviceSecureStorage,
     socialSignIn: deviceSocialSignIn,

@@ -1,6 +1,7 @@
+import { addListener, initial, setItems } from 'expo-quick-actions';
+
 import type { QuickActionName, QuickActions } from '../quickActions';
-import { createEmitter } from '../subscription';
-import { nativeDeviceInfo } from './nativeDeviceInfo';
+import { getLauncherModule } from './launcherModule';
 
 const SF_SYMBOLS: Record<QuickActionName, string> = {
   add: 'plus',
@@ -9,33 +10,25 @@ const SF_SYMBOLS: Record<QuickActionName, string> = {
   inbox: 'tray',
 };
 
-/** The Android drawables are in modules/launcher. */
-function getIconName(name: QuickActionName): string {
-  return nativeDeviceInfo.platform === 'ios' ? `symbol:${SF_SYMBOLS[name]}` : `shortcut_${name}`;
-}
-
-/**
- * expo-quick-actions reads the launch action once, on import. An Android widget update starts JavaScript
- * before any activity exists, so the import is deferred until the app renders.
- */
-export function createDeviceQuickActions(): QuickActions {
-  const selectedUrls = createEmitter<string>();
-  let listenerRegistration: Promise<void> | undefined;
-
-  async function registerListener(): Promise<void> {
-    const { addListener, initial } = await import('expo-quick-actions');
-    addListener(({ id }) => selectedUrls.emit(id));
-    if (initial) selectedUrls.emit(initial.id);
-  }
-
+export function createIosQuickActions(): QuickActions {
+  let launchUrl = initial?.id;
   return {
-    setActions: async (actions) => {
-      const { setItems } = await import('expo-quick-actions');
-      await setItems(actions.map(({ name, title, url }) => ({ id: url, title, icon: getIconName(name) })));
-    },
+    setActions: (actions) =>
+      setItems(actions.map(({ name, title, url }) => ({ id: url, title, icon: `symbol:${SF_SYMBOLS[name]}` }))),
     subscribeToUrls: (listener) => {
-      listenerRegistration ??= registerListener();
-      return selectedUrls.subscribe(listener);
+      if (launchUrl) listener(launchUrl);
+      launchUrl = undefined;
+      const subscription = addListener(({ id }) => listener(id));
+      return () => subscription.remove();
     },
   };
 }
+
+/**
+ * A shortcut opens its URL, which arrives through `Links`. expo-quick-actions reads the launch action once per
+ * JavaScript runtime, and would miss one that starts a new activity in a running process.
+ */
+export const androidQuickActions: QuickActions = {
+  setActions: (actions) => getLauncherModule().setShortcuts(actions),
+  subscribeToUrls: () => () => undefined,
+};

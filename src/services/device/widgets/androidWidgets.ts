@@ -1,21 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Instant } from '@safi/core/calendar';
-import { requireNativeModule } from 'expo';
 import { registerWidgetTaskHandler, requestPinWidget, requestWidgetUpdate } from 'react-native-android-widget';
 
 import { readStoredJson } from '../../../preferences/readStoredJson';
 import type { Widgets } from '../../widgets';
 import { WIDGET_NAMES, WIDGET_SNAPSHOT_KEY, type WidgetSnapshot } from '../../widgetSnapshot';
+import { getLauncherModule } from '../launcherModule';
 import { renderAndroidWidget } from './renderAndroidWidget';
-
-interface LauncherModule {
-  /** Replaces the previous alarm. */
-  scheduleWidgetRefresh: (refreshAt: Instant) => void;
-}
 
 function scheduleNextRefresh({ entries }: WidgetSnapshot, now: Instant): void {
   const nextEntry = entries.find(({ startsAt }) => startsAt > now);
-  if (nextEntry) requireNativeModule<LauncherModule>('Launcher').scheduleWidgetRefresh(nextEntry.startsAt);
+  if (nextEntry) getLauncherModule().scheduleWidgetRefresh(nextEntry.startsAt);
 }
 
 export const androidWidgets: Widgets = {
