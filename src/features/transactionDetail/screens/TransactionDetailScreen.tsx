@@ -65,14 +65,14 @@ export function TransactionDetailScreen({ route, navigation }: ScreenProps<'Tran
       <SplitSection transaction={transaction} />
       <PurchaseSection transaction={transaction} />
       <RefundsSection transaction={transaction} />
+      <CaptureSourceCard transaction={transaction} />
+      <OptionsSection transaction={transaction} />
       <ReceiptSection transaction={transaction} />
       <TripSection transaction={transaction} />
-      <CaptureSourceCard transaction={transaction} />
       <PlanLinkSection transaction={transaction} />
       <InstallmentsSection transaction={transaction} />
       <MakeRecurringSection transaction={transaction} />
       <NearbySection transaction={transaction} />
-      <OptionsSection transaction={transaction} />
       <SourceSection transaction={transaction} />
     </Screen>
   );
