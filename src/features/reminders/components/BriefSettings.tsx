@@ -2,7 +2,6 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { DateTimeInput, ListCard, Notice, SectionHeader, showToast, SwitchRow } from '../../../components';
 import { useTranslation } from '../../../i18n';
@@ -43,9 +42,13 @@ export function BriefSettings(): ReactNode {
           onChange={setBriefEnabled}
         />
         {isBriefEnabled && (
-          <View className="p-3.5">
-            <DateTimeInput mode="time" label={t('reminders.settings.time')} value={briefTime} onChange={setBriefTime} />
-          </View>
+          <DateTimeInput
+            mode="time"
+            label={t('reminders.settings.time')}
+            value={briefTime}
+            onChange={setBriefTime}
+            isRow
+          />
         )}
       </ListCard>
       {permission === 'undetermined' && (
