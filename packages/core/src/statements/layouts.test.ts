@@ -203,6 +203,22 @@ const LAYOUTS: [name: string, currency: string, text: string][] = [
     20260321\t1003\tRent\t\t1250.75\t836.75`,
   ],
   [
+    'unsigned amounts with types of several words',
+    'SAR',
+    `Date,Description,Type,Amount
+    2026-03-02,Bakery,POS debit,12.50
+    2026-03-14,Payroll,حوالة واردة,2000.00
+    2026-03-21,Rent,Outgoing transfer,1250.75`,
+  ],
+  [
+    'a total beside cashback and commission amounts, and an apostrophe before each text',
+    'GBP',
+    `Date,Description,Total,Cashback amount,Commission amount
+    2026-03-02,'Bakery,-12.50,0.12,0
+    2026-03-14,'Payroll,2000.00,0,0
+    2026-03-21,'Rent,-1250.75,0,0.75`,
+  ],
+  [
     'headers in an unknown language',
     'TRY',
     `Tarih;Açıklama;Tutar;Bakiye

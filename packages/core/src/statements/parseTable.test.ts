@@ -244,3 +244,38 @@ describe('columns', () => {
     ]);
   });
 });
+
+describe('further columns', () => {
+  test.each([
+    ['Status,Balance Impact', 'Completed,Debit', 'Completed,Memo', 'pending'],
+    ['Status', 'Settled', 'Authorized', 'pending'],
+    ['Pending', 'false', 'true', 'pending'],
+    ['State,Status', 'NY,Posted', 'NY,Declined', 'cancelled'],
+    ['Result', 'Successful', 'Unsuccessful', 'cancelled'],
+    ['حالة العملية', 'ناجحة', 'غير ناجحة', 'cancelled'],
+    ['Currency Code', 'EGP', 'JPY', 'otherCurrency'],
+    ['Currency,Local Amount', 'EGP,-5', 'USD,-300', 'otherCurrency'],
+  ])('skips a row by its "%s" cells', async (headers, keptCells, skippedCells, reason) => {
+    const csv = `Date,Description,Amount,${headers}\n2026-03-14,A,-5,${keptCells}\n2026-03-15,B,-6,${skippedCells}`;
+
+    expect(await listSkipReasons(csv)).toEqual([reason]);
+  });
+
+  test('asks about a net amount that no fee explains', async () => {
+    const csv = 'Date,Description,Amount,Net,VAT\n2026-03-14,A,-12,-10,-2';
+
+    await expect(parseTestStatement(csv)).rejects.toMatchObject({ question: { setting: 'columns' } });
+  });
+
+  test('takes no direction from the type of a reversal', async () => {
+    const rows = ['2026-03-14,A,POS debit,5', '2026-03-15,B,ACH credit,6', '2026-03-16,A,POS debit reversal,5'];
+
+    expect(await listSkipReasons(['Date,Description,Type,Amount', ...rows].join('\n'))).toEqual(['unknownDirection']);
+  });
+});
+
+test('joins a description that continues in the next row', async () => {
+  expect(await listTestRows(buildCsv('2026-03-14,POS purchase,-5', ',Corner Bakery,'))).toEqual([
+    '2026-03-14 -5.00 POS purchase Corner Bakery',
+  ]);
+});

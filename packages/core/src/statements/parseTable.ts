@@ -10,6 +10,7 @@ import type { DirectionByEntry } from './decisions/statedDirections';
 import { MAX_STATEMENT_ROW_COUNT, StatementError } from './errors';
 import { createRowReader, type RowFields } from './rows/createRowReader';
 import { buildBalanceStep, buildEntry, type Entry } from './rows/entry';
+import { joinWrappedRows } from './rows/joinWrappedRows';
 import { checkRunningBalance, compareBalances, type BalanceStep } from './rows/runningBalance';
 import type { StatementSettings } from './settings';
 import {
@@ -67,7 +68,8 @@ export async function parseTable(
     : '';
 
   const readRow = createRowReader(table, columns, { currency, sourceWallet });
-  const readRows = (await mapWithProgress(table.rows, readRow, scaleProgress(onProgress, 0, 0.5))).filter(
+  const tableRows = joinWrappedRows(table.rows, columns);
+  const readRows = (await mapWithProgress(tableRows, readRow, scaleProgress(onProgress, 0, 0.5))).filter(
     (row) => row !== undefined,
   );
   const transactions = readRows.filter((row): row is RowFields => !('reason' in row));

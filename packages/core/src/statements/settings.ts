@@ -17,6 +17,8 @@ export const COLUMN_ROLES = [
 ] as const;
 export type ColumnRole = (typeof COLUMN_ROLES)[number];
 
+const REPEATABLE_ROLES: readonly ColumnRole[] = ['description', 'fallbackDescription', 'status'];
+
 export const ENCODINGS = ['utf-8', 'windows-1256', 'windows-1252', 'utf-16le', 'utf-16be'] as const;
 
 export const DATE_ORDERS = ['DMY', 'MDY', 'YMD'] as const;
@@ -49,7 +51,7 @@ export function hasRequiredRoles(roles: readonly (ColumnRole | undefined)[]): bo
 }
 
 function areRolesExclusive(first: ColumnRole, second: ColumnRole): boolean {
-  if (first === second) return first !== 'description' && first !== 'fallbackDescription';
+  if (first === second) return !REPEATABLE_ROLES.includes(first);
   return isAmountRole(first) && isAmountRole(second) && (first === 'amount' || second === 'amount');
 }
 

@@ -7,6 +7,10 @@ const isDebitMark = createEqualsMatcher(vocabulary.DEBIT_MARKS);
 const isCreditMark = createEqualsMatcher(vocabulary.CREDIT_MARKS);
 const isDebitType = createEqualsMatcher(vocabulary.DEBIT_TYPES);
 const isCreditType = createEqualsMatcher(vocabulary.CREDIT_TYPES);
+const hasDebitTypeWord = createContainsMatcher(vocabulary.DEBIT_TYPE_WORDS);
+const hasCreditTypeWord = createContainsMatcher(vocabulary.CREDIT_TYPE_WORDS);
+const hasInvertingTypePhrase = createContainsMatcher(vocabulary.INVERTING_TYPE_PHRASES);
+const isAffirmativeValue = createEqualsMatcher(vocabulary.AFFIRMATIVE_VALUES);
 const hasPendingStatus = createContainsMatcher(vocabulary.PENDING_STATUSES);
 const hasCancelledStatus = createContainsMatcher(vocabulary.CANCELLED_STATUSES);
 // A bilingual statement follows one label with its translation.
@@ -37,9 +41,18 @@ export function parseDirectionType(text: string): Direction | undefined {
   return isCreditType(words) ? 'credit' : undefined;
 }
 
-/** Returns undefined for the status of a completed transaction. */
-export function parseStatus(text: string): 'pending' | 'cancelled' | undefined {
+/** Reads a type such as "POS debit" or "Incoming transfer", which is weaker evidence than a sign or a balance. */
+export function parseDirectionPhrase(text: string): Direction | undefined {
   const words = normalizeWords(text);
+  const hasDebitWord = hasDebitTypeWord(words);
+  if (hasInvertingTypePhrase(words) || hasDebitWord === hasCreditTypeWord(words)) return undefined;
+  return hasDebitWord ? 'debit' : 'credit';
+}
+
+/** Returns undefined for the status of a completed transaction. "Yes" stands for the status that `header` names. */
+export function parseStatus(text: string, header = ''): 'pending' | 'cancelled' | undefined {
+  const cellWords = normalizeWords(text);
+  const words = isAffirmativeValue(cellWords) ? normalizeWords(header) : cellWords;
   if (hasPendingStatus(words)) return 'pending';
   return hasCancelledStatus(words) ? 'cancelled' : undefined;
 }

@@ -1,4 +1,5 @@
 import type { Direction } from '../../records';
+import { parseDirectionPhrase } from '../cells/labels';
 import { createContainsMatcher, normalizeWords } from '../cells/phrases';
 import { AmbiguityError } from '../errors';
 import { buildBalanceStep, type Entry } from '../rows/entry';
@@ -94,8 +95,9 @@ export function decideDirections(
     const balanceDirections = evidence.isCard ? undefined : readBalanceDirections(evidence.chronologies);
     for (const entry of listUndecided()) {
       const direction = entry.fields?.amount.sign === '+' ? 'credit' : balanceDirections?.get(entry);
+      const directionText = entry.fields?.directionText ?? '';
       // An unsigned "Transfer" can go either way, whatever the other rows do.
-      if (direction || entry.fields?.directionText) directions.set(entry, direction);
+      if (direction || directionText) directions.set(entry, direction ?? parseDirectionPhrase(directionText));
     }
   }
   const undecided = listUndecided();

@@ -30,6 +30,12 @@ describe('text', () => {
     });
   });
 
+  test('does not ask for the legacy encoding of a pound sign', async () => {
+    const bytes = Buffer.from('Date,Description,Amount\n2026-03-14,Bakery,-£12.50', 'latin1');
+
+    expect(await listTestRows(bytes, { currency: 'GBP' })).toEqual(['2026-03-14 -12.50 Bakery']);
+  });
+
   test('removes the apostrophe that guards a formula', async () => {
     expect(await listTestRows(CSV.replace('Café', "'=1+1"))).toEqual(['2026-03-14 -12.50 =1+1']);
   });
@@ -57,6 +63,12 @@ describe('workbooks', () => {
     await expect(parseTestStatement(buildWorkbook({ Current: rows, Savings: rows }))).rejects.toMatchObject({
       question: { setting: 'sheetName' },
     });
+  });
+
+  test('decodes the entities of an HTML table', async () => {
+    const html = '<table><tr><td>14/03/2026</td><td>Caf&#233;</td><td>-&pound;5.50</td></tr></table>';
+
+    expect(await listTestRows(html, { currency: 'GBP' })).toEqual(['2026-03-14 -5.50 Café']);
   });
 
   test('keeps the dates of an HTML table as text', async () => {

@@ -1,4 +1,5 @@
 import { read, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
+import { decodeHTMLStrict } from 'entities/decode';
 
 import { mapWithProgress, type ProgressListener } from '../../progress';
 import { cleanCellText } from '../cells/cleanCellText';
@@ -39,6 +40,11 @@ function convertCell(cell: CellObject | undefined): Cell {
     : new Date(value.getTime() + DATE_ROUNDING_MS).toISOString().slice(0, 10);
 }
 
+/** SheetJS decodes only a few named entities, and leaves ones such as `&pound;` in the text. */
+function decodeEntities(cell: Cell): Cell {
+  return typeof cell === 'string' ? cleanCellText(decodeHTMLStrict(cell)) : cell;
+}
+
 function readRows(worksheet: WorkSheet | undefined, onProgress?: ProgressListener): Promise<Cell[][]> {
   const rows: (CellObject[] | undefined)[] = worksheet?.['!data'] ?? [];
   if (rows.length > MAX_SHEET_ROW_COUNT) throw new StatementError('tooManyRows');
@@ -53,6 +59,7 @@ export async function readWorkbook(content: Uint8Array | string, onProgress?: Pr
     const isHidden = Boolean(workbook.Workbook?.Sheets?.[index]?.Hidden);
     if (!isHidden) sheets.push({ name, rows: await readRows(workbook.Sheets[name], onProgress) });
   }
+  if (workbook.bookType !== 'html') return sheets;
   // The tables of one HTML page are parts of one statement.
-  return workbook.bookType === 'html' ? [{ name: '', rows: sheets.flatMap(({ rows }) => rows) }] : sheets;
+  return [{ name: '', rows: sheets.flatMap(({ rows }) => rows).map((cells) => cells.map(decodeEntities)) }];
 }

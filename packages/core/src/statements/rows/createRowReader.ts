@@ -65,6 +65,7 @@ export function createRowReader(
   const amountIndexes = listIndexes(isAmountRole);
   const descriptionIndexes = listIndexes((role) => role === 'description');
   const fallbackIndexes = listIndexes((role) => role === 'fallbackDescription');
+  const statusIndexes = listIndexes((role) => role === 'status');
   const headerCurrencies = table.headers.map(findHeaderCurrencies);
 
   const readingsByText = new Map<string, DateReadings | undefined>();
@@ -84,8 +85,9 @@ export function createRowReader(
   function findExclusion(row: TableRow): SkipReason | undefined {
     if (row.section === 'pending' || row.section === 'summary') return row.section;
     if (sourceWallet && String(getCell(row, 'wallet')) !== sourceWallet) return 'otherWallet';
-    const status = getCell(row, 'status');
-    return status ? parseStatus(String(status)) : undefined;
+    return statusIndexes
+      .map((index) => parseStatus(String(row.cells[index] ?? ''), table.headers[index]))
+      .find(Boolean);
   }
 
   function lacksCells({ cells }: TableRow, description: string): boolean {

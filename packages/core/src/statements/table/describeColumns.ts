@@ -1,5 +1,5 @@
 import { isBlankAmount, parseAmountCell } from '../cells/amountCell';
-import { parseDirectionType } from '../cells/labels';
+import { parseDirectionPhrase, parseDirectionType } from '../cells/labels';
 import type { Cell, Table } from '../statement';
 import { parseHeader, type HeaderMeaning } from './rowKinds';
 
@@ -34,6 +34,15 @@ export function findDirectionColumn(columns: readonly Column[]): Column | undefi
   return columns
     .filter((column) => column.role !== 'status' && hasMostly(column, isDirectionCell))
     .sort((first, second) => countDirections(second) - countDirections(first))[0];
+}
+
+/** Finds a column of types such as "POS debit" that go both ways, for amounts that have neither signs nor marks. */
+export function findDirectionPhraseColumn(columns: readonly Column[], amountColumn: Column): Column | undefined {
+  if (amountColumn.values.map(parseAmountCell).some((amount) => amount?.sign ?? amount?.mark)) return undefined;
+  return columns.find(({ values }) => {
+    const directions = values.map((cell) => parseDirectionPhrase(String(cell)));
+    return directions.includes('debit') && directions.includes('credit');
+  });
 }
 
 /** Returns the column with the most letters in its distinct values. */

@@ -5,9 +5,18 @@ import { normalizeWords } from '../cells/phrases';
 import { AmbiguityError } from '../errors';
 import { COLUMN_ROLES, hasRequiredRoles, type ColumnRole } from '../settings';
 import { joinCells, type Table } from '../statement';
-import { FOREIGN_AMOUNT_RANK, NET_AMOUNT_RANK } from '../vocabulary/headers';
-import { describeColumns, findDirectionColumn, findTextColumn, hasMostly, type Column } from './describeColumns';
+import { BILLING_AMOUNT_RANK, FOREIGN_AMOUNT_RANK, NET_AMOUNT_RANK } from '../vocabulary/headers';
+import {
+  describeColumns,
+  findDirectionColumn,
+  findDirectionPhraseColumn,
+  findTextColumn,
+  hasMostly,
+  type Column,
+} from './describeColumns';
 import { inferAmountColumns, type AmountColumns } from './inferAmountColumns';
+
+const TYPE_HEADER = /type|direction|نوع/i;
 
 /** Returns the columns of `role` that share the lowest rank. */
 function listBestColumns(columns: readonly Column[], role: ColumnRole): Column[] {
@@ -61,8 +70,16 @@ function findCurrencyColumn(columns: readonly Column[], { amount, debit }: Amoun
       (amount?.rank !== NET_AMOUNT_RANK || other.rank === FOREIGN_AMOUNT_RANK),
   );
   if (!column || candidates.length > 1 || column.rank === 1 || !hasForeignAmount) return column;
-  const describesForeignAmount = new Set(column.values).size > 1 || findHeaderCurrencies(mappedAmount?.header ?? '');
-  return describesForeignAmount ? undefined : column;
+  if (findHeaderCurrencies(mappedAmount?.header ?? '')) return undefined;
+  const followsMappedAmount = amount?.rank !== BILLING_AMOUNT_RANK && amount?.index === column.index - 1;
+  return followsMappedAmount || new Set(column.values).size <= 1 ? column : undefined;
+}
+
+/** Beside a second amount and without a fee column, "Net" may be the price before tax. */
+function isDoubtfulNetAmount(columns: readonly Column[], { amount }: AmountColumns): boolean {
+  if (amount?.rank !== NET_AMOUNT_RANK || columns.some(({ role }) => role === 'fee' || role === 'balance'))
+    return false;
+  return columns.some((other) => other !== amount && other.role === 'amount' && other.rank !== FOREIGN_AMOUNT_RANK);
 }
 
 /** Joins only numbered columns such as "Description1" and "Description2". */
@@ -82,25 +99,26 @@ export function mapColumns(table: Table, currency: string): ColumnRole[] {
   const otherColumns = columns.filter((column) => column !== date);
   const namedLayout = findNamedAmountColumns(otherColumns, currency);
   const { layout, isCertain } = namedLayout
-    ? { layout: namedLayout, isCertain: true }
+    ? { layout: namedLayout, isCertain: !isDoubtfulNetAmount(otherColumns, namedLayout) }
     : inferAmountColumns(table, otherColumns, currency);
 
   // Descriptions such as "Deposit" and "Fee" look like directions.
   const mainDescription = findTextColumn(listBestColumns(otherColumns, 'description'));
-  const direction = findDirectionColumn(
-    otherColumns.filter((column) => column !== mainDescription || /type/i.test(column.header)),
-  );
+  const typeColumns = otherColumns.filter(({ header }) => TYPE_HEADER.test(header));
+  const direction =
+    findDirectionColumn(otherColumns.filter((column) => column !== mainDescription || typeColumns.includes(column))) ??
+    (layout.amount && !layout.balance ? findDirectionPhraseColumn(typeColumns, layout.amount) : undefined);
   const columnByRole: Partial<Record<ColumnRole, Column>> = {
     date,
     ...layout,
     direction: layout.amount && direction,
     fee: layout.amount?.rank === NET_AMOUNT_RANK ? undefined : listBestColumns(columns, 'fee')[0],
     currency: findCurrencyColumn(otherColumns, layout),
-    status: listBestColumns(columns, 'status')[0],
     wallet: listBestColumns(columns, 'wallet')[0],
   };
   const findRole = (column: Column): ColumnRole | undefined =>
-    COLUMN_ROLES.find((role) => columnByRole[role]?.index === column.index);
+    COLUMN_ROLES.find((role) => columnByRole[role]?.index === column.index) ??
+    (column.role === 'status' ? 'status' : undefined);
   const descriptionColumns = listDescriptionColumns(columns.filter((column) => !findRole(column)));
   const roles = columns.map((column): ColumnRole => {
     if (descriptionColumns.includes(column)) return 'description';

@@ -4,6 +4,8 @@ import type { ColumnRole } from '../settings';
 export const FOREIGN_AMOUNT_RANK = 9;
 /** The rank of an amount that already includes fees. */
 export const NET_AMOUNT_RANK = 1;
+/** The rank of an amount that its header states to be in the currency of the account. */
+export const BILLING_AMOUNT_RANK = 2;
 
 interface HeaderRule {
   role: ColumnRole;
@@ -17,10 +19,12 @@ interface HeaderRule {
 
 /** The first rule that matches a header applies. */
 export const HEADER_RULES: readonly HeaderRule[] = [
+  { role: 'currency', rank: 2, equals: 'currency code, ccy code, iso currency code, code devise' },
+  { role: 'status', equals: 'status code, result, balance impact, pending, is pending, النتيجة' },
   {
     role: 'ignored',
     contains: `hijri, due date, statement date, rate, limit, credit card, debit card, id, code, city, address, country,
-      vat, tax, taux, هجري, سعر`,
+      vat, tax, taux, cashback, cash back, reward, rewards, points, tip, commission amount, net position, هجري, سعر`,
   },
   {
     role: 'date',
@@ -79,7 +83,7 @@ export const HEADER_RULES: readonly HeaderRule[] = [
   { role: 'amount', rank: NET_AMOUNT_RANK, contains: 'net, صافي' },
   {
     role: 'amount',
-    rank: 2,
+    rank: BILLING_AMOUNT_RANK,
     contains:
       'billing amount, billed amount, settlement amount, مبلغ الفاتورة, المبلغ بعملة الحساب, المبلغ بعملة البطاقة',
   },

@@ -9,10 +9,20 @@ export const DEBIT_TYPES = `${DEBIT_MARKS}, dbit, out, money out, outgoing, with
 export const CREDIT_TYPES = `${CREDIT_MARKS}, crdt, in, money in, incoming, deposit, income, refund, return, versement,
   remboursement, revenu, إيداع, إضافة, دخل, استرداد, وارد, bij, haben`;
 
-export const PENDING_STATUSES = `pending, processing, on hold, hold, uncleared, scheduled, en attente, en cours, معلق, معلقة,
+/** Words that give a direction to a longer type, such as "POS debit", unless it also has an inverting phrase. */
+export const DEBIT_TYPE_WORDS =
+  'debit, withdrawal, purchase, sent, outgoing, outward, out, سحب, خصم, شراء, صادر, صادرة';
+export const CREDIT_TYPE_WORDS = 'credit, deposit, refund, received, incoming, inward, إيداع, استرداد, وارد, واردة';
+export const INVERTING_TYPE_PHRASES = `credit card, fixed, term, fee, reversal, reversed, return, returned, unpaid, cancelled,
+  رسوم, عكس, إلغاء, مرتجع`;
+
+export const AFFIRMATIVE_VALUES = 'true, yes, y, oui, نعم';
+export const PENDING_STATUSES = `pending, processing, in progress, on hold, hold, uncleared, unposted, unsettled, scheduled,
+  authorized, authorised, authorization, authorisation, memo, en attente, en cours, معلق, معلقة, محجوز, محجوزة,
   قيد الانتظار, قيد التنفيذ, قيد المعالجة`;
-export const CANCELLED_STATUSES = `declined, denied, failed, rejected, reverted, cancelled, canceled, void, voided, refuse, refusee,
-  annule, annulee, مرفوض, مرفوضة, ملغي, ملغاة, ملغية, فشل, فشلت, فاشلة`;
+export const CANCELLED_STATUSES = `declined, denied, failed, rejected, reverted, cancelled, canceled, void, voided, refused,
+  unsuccessful, not successful, not completed, failure, expired, echec, echoue, rejete, rejetee, refuse, refusee,
+  annule, annulee, مرفوض, مرفوضة, ملغي, ملغاة, ملغية, فشل, فشلت, فاشلة, غير ناجح, غير ناجحة, غير مكتملة, لم تتم`;
 
 /** A dated row is a balance line only when its description is one of these: Total and New Balance are also shops. */
 export const BALANCE_LABELS = `opening balance, closing balance, beginning balance, ending balance, starting balance,
