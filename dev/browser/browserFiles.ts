@@ -47,7 +47,8 @@ export function createBrowserPhotos(photos: FakePhotos, files: FakeFiles): FakeP
       const queuedResult = await photos.pickPhoto(source);
       if (queuedResult.status !== 'cancelled') return queuedResult;
       const file = await chooseFile(files, 'image/*');
-      return file ? { status: 'picked', uri: file.uri, mimeType: 'image/jpeg' } : queuedResult;
+      if (file) photos.queuePhoto(await files.readBytes(file.uri));
+      return photos.pickPhoto(source);
     },
   };
 }

@@ -95,7 +95,7 @@ export function createFakeDeviceServices(options: FakeDeviceOptions = {}): FakeD
     links: createFakeLinks(),
     location: createFakeLocation(),
     mediaStore: createFakeMediaStore(),
-    photos: createFakePhotos(files),
+    photos: createFakePhotos(),
     push: createFakePushService(),
     quickActions: createFakeQuickActions(),
     screenPrivacy: createFakeScreenPrivacy(),

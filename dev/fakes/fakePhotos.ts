@@ -1,22 +1,34 @@
 import type { Photos } from '../../src/services/photos';
-import type { FakeFiles } from './fakeFiles';
 import { createFakePermission, type FakePermission } from './fakePermission';
 
 export interface FakePhotos extends Photos, FakePermission {
   /** Sets what the user picks next, from either source. With nothing queued, the user cancels. */
   queuePhoto: (bytes: Uint8Array) => void;
+  getPhotoIds: () => string[];
 }
 
-export function createFakePhotos(files: FakeFiles): FakePhotos {
+export function createFakePhotos(): FakePhotos {
   const permission = createFakePermission();
-  const queuedUris: string[] = [];
+  const queuedPhotos: Uint8Array[] = [];
+  const bytesById = new Map<string, Uint8Array>();
+  let pickCount = 0;
   return {
     ...permission,
     pickPhoto: async (source) => {
       if (source === 'camera' && !(await permission.requestPermission())) return { status: 'denied' };
-      const uri = queuedUris.shift();
-      return uri ? { status: 'picked', uri, mimeType: 'image/jpeg' } : { status: 'cancelled' };
+      const bytes = queuedPhotos.shift();
+      if (!bytes) return { status: 'cancelled' };
+      pickCount += 1;
+      const photoId = `photo${pickCount}.jpg`;
+      bytesById.set(photoId, bytes);
+      return { status: 'picked', photoId, sizeBytes: bytes.length };
     },
-    queuePhoto: (bytes) => void queuedUris.push(files.addFile('photo.jpg', bytes).uri),
+    readPhoto: (photoId) => Promise.resolve(bytesById.get(photoId)),
+    getPhotoUri: (photoId) => `file:///pickedPhotos/${photoId}`,
+    deletePhoto: (photoId) => void bytesById.delete(photoId),
+    deleteAllPhotos: () => bytesById.clear(),
+
+    queuePhoto: (bytes) => void queuedPhotos.push(bytes),
+    getPhotoIds: () => [...bytesById.keys()],
   };
 }

@@ -22,6 +22,7 @@ const SESSION_STEPS: CleanupStep[] = [
 const RECORD_STEPS: CleanupStep[] = [
   ({ storage }, userId) => eraseStoredAccount(storage, userId),
   ({ storage }, userId) => clearLocalValues(storage, userId),
+  ({ photos }) => photos.deleteAllPhotos(),
   ({ bankCapture }, userId) => bankCapture.queue.deleteQueue(userId),
   ({ secureStorage }, userId) => secureStorage.removeItem(getIntakeTokenKey(userId)),
 ];

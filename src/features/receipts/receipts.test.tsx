@@ -98,6 +98,26 @@ test('retries a failed write on the return to the foreground', async () => {
   expect(await readPhoto()).toEqual(Uint8Array.of(1));
 });
 
+test('a photo whose write failed survives a purge of the cache', async () => {
+  const { t, addPhoto, readPhoto, services } = await openPurchase();
+  services.mediaStore.setDiskFull(true);
+  await addPhoto();
+  services.files.deleteTemporaryFiles();
+  services.mediaStore.setDiskFull(false);
+
+  await pressText(t('common.actions.retry'));
+
+  expect(await readPhoto()).toEqual(Uint8Array.of(1));
+});
+
+test('deletes the picked copy of a stored photo', async () => {
+  const { addPhoto, services } = await openPurchase();
+
+  await addPhoto();
+
+  expect(services.photos.getPhotoIds()).toEqual([]);
+});
+
 test('offers the phone settings when the camera is denied', async () => {
   const { t, addPhoto, services } = await openPurchase();
   services.photos.setPermission('denied');

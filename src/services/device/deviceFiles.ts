@@ -7,8 +7,8 @@ import type { Files, LocalFile, OutgoingFile } from '../files';
 import { sanitizeFileName } from './fileName';
 
 export const SHARED_DIRECTORY_NAME = 'Shared';
-/** The others are the cache directories of expo-document-picker, expo-image-picker and expo-print. */
-const TEMPORARY_DIRECTORY_NAMES = [SHARED_DIRECTORY_NAME, 'DocumentPicker', 'ImagePicker', 'Print'];
+/** The others are the cache directories of the Expo modules with those names. */
+const TEMPORARY_DIRECTORY_NAMES = [SHARED_DIRECTORY_NAME, 'DocumentPicker', 'ImagePicker', 'ImageManipulator', 'Print'];
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
 /** Only iOS reads these. Android takes its margins from the document's `@page` rule. */

@@ -36,7 +36,12 @@ export function ReceiptRow({ transaction, canChange }: { transaction: Transactio
         title={t('receipts.title')}
         subtitle={t('receipts.pendingHint')}
         control={
-          <Button size="small" variant="tonal" label={t('common.actions.retry')} onPress={() => savePhoto(photo.uri)} />
+          <Button
+            size="small"
+            variant="tonal"
+            label={t('common.actions.retry')}
+            onPress={() => savePhoto(photo.photoId)}
+          />
         }
         onPress={openViewer}
       />

@@ -12,7 +12,7 @@ const MAX_RECEIPT_MEGABYTES = 15;
 
 interface ReceiptActions {
   pickPhoto: (source: PhotoSource) => Promise<void>;
-  savePhoto: (uri: string) => Promise<void>;
+  savePhoto: (photoId: string) => Promise<void>;
   /** Resolves to false when the user cancels. */
   removePhoto: () => Promise<boolean>;
 }
@@ -22,8 +22,8 @@ export function useReceiptActions({ id, ledgerId }: Transaction): ReceiptActions
   const services = useServices();
   const store = useRecordStore();
 
-  async function savePhoto(uri: string): Promise<void> {
-    const outcome = await saveReceipt(services, store, { id, ledgerId, uri });
+  async function savePhoto(photoId: string): Promise<void> {
+    const outcome = await saveReceipt(services, store, { id, ledgerId, photoId });
     showToast({ message: t(`receipts.outcomes.${outcome}`), kind: outcome === 'saved' ? 'success' : 'error' });
   }
 
@@ -40,8 +40,8 @@ export function useReceiptActions({ id, ledgerId }: Transaction): ReceiptActions
     const result = await services.photos.pickPhoto(source);
     if (result.status === 'cancelled') return;
     if (result.status === 'denied') return offerCameraSettings();
-    if (services.files.getFileInfo(result.uri).sizeBytes <= MAX_RECEIPT_MEGABYTES * BYTES_PER_MEGABYTE)
-      return savePhoto(result.uri);
+    if (result.sizeBytes <= MAX_RECEIPT_MEGABYTES * BYTES_PER_MEGABYTE) return savePhoto(result.photoId);
+    services.photos.deletePhoto(result.photoId);
     showToast({ kind: 'error', message: t('receipts.tooLarge', { limit: MAX_RECEIPT_MEGABYTES }) });
   }
 

@@ -7,10 +7,13 @@ import { useRecordStore } from '../../../storage';
 import { pendingReceipts } from '../services/receiptFiles';
 
 /** `absent`: the transaction has a receipt, and its file is not on this device. */
-export type ReceiptPhoto = { status: 'none' | 'loading' | 'absent' } | { status: 'stored' | 'pending'; uri: string };
+export type ReceiptPhoto =
+  | { status: 'none' | 'loading' | 'absent' }
+  | { status: 'stored'; uri: string }
+  | { status: 'pending'; uri: string; photoId: string };
 
 export function useReceiptPhoto({ id, receiptPath }: Transaction): ReceiptPhoto {
-  const { mediaStore } = useServices();
+  const { mediaStore, photos } = useServices();
   const { value: receipts } = useLocalValue(pendingReceipts, useRecordStore().userId);
   const [file, setFile] = useState<{ path: string; uri: string | undefined }>();
 
@@ -26,8 +29,8 @@ export function useReceiptPhoto({ id, receiptPath }: Transaction): ReceiptPhoto 
     };
   }, [mediaStore, receiptPath]);
 
-  const pendingReceipt = receipts.find((receipt) => receipt.id === id);
-  if (pendingReceipt) return { status: 'pending', uri: pendingReceipt.uri };
+  const photoId = receipts.find((receipt) => receipt.id === id)?.photoId;
+  if (photoId) return { status: 'pending', uri: photos.getPhotoUri(photoId), photoId };
   if (receiptPath === undefined) return { status: 'none' };
   if (file?.path !== receiptPath) return { status: 'loading' };
   return file.uri === undefined ? { status: 'absent' } : { status: 'stored', uri: file.uri };

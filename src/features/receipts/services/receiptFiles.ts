@@ -8,30 +8,33 @@ import { defineLocalValue } from '../../../preferences/localValue';
 import type { DeviceServices } from '../../../services/deviceServices';
 import type { RecordStore } from '../../../storage/recordStore';
 
-type ReceiptServices = Pick<DeviceServices, 'files' | 'mediaStore' | 'storage' | 'idGenerator' | 'clock'>;
+type ReceiptServices = Pick<DeviceServices, 'photos' | 'mediaStore' | 'storage' | 'idGenerator' | 'clock'>;
 type TransactionAddress = Pick<Transaction, 'id' | 'ledgerId'>;
 
 /** `pending`: the write failed and will be retried. `lost`: the picked file no longer exists. */
 export type SaveOutcome = 'saved' | 'pending' | 'lost';
 
-const pickedReceiptSchema = z.object({ id: z.string(), ledgerId: z.string(), uri: z.string() });
+const pickedReceiptSchema = z.object({ id: z.string(), ledgerId: z.string(), photoId: z.string() });
 type PickedReceipt = z.infer<typeof pickedReceiptSchema>;
 
-/** The picked photos whose write failed, at most one per transaction. Each stays at its `uri` until a retry succeeds. */
+/** The picked photos whose write failed, at most one per transaction. Each is kept until a retry succeeds. */
 export const pendingReceipts = defineLocalValue('pendingReceipts', z.array(pickedReceiptSchema), []);
 
 const mutex = new Mutex();
 
-function setPendingUri(
-  { storage }: ReceiptServices,
+/** Deletes the picked photo that `photoId` replaces. */
+async function setPendingPhoto(
+  { storage, photos }: ReceiptServices,
   store: RecordStore,
   { id, ledgerId }: TransactionAddress,
-  uri: string | undefined,
+  photoId: string | undefined,
 ): Promise<void> {
-  return pendingReceipts.update(storage, store.userId, (receipts) => [
+  const previous = (await pendingReceipts.read(storage, store.userId)).find((receipt) => receipt.id === id);
+  await pendingReceipts.update(storage, store.userId, (receipts) => [
     ...receipts.filter((receipt) => receipt.id !== id),
-    ...(uri === undefined ? [] : [{ id, ledgerId, uri }]),
+    ...(photoId === undefined ? [] : [{ id, ledgerId, photoId }]),
   ]);
+  if (previous && previous.photoId !== photoId) photos.deletePhoto(previous.photoId);
 }
 
 /** A file that cannot be deleted only wastes space, so the failure is not reported. */
@@ -63,10 +66,10 @@ async function writeReceipt(
   store: RecordStore,
   receipt: PickedReceipt,
 ): Promise<SaveOutcome> {
-  const bytes = await services.files.readBytes(receipt.uri).catch(() => undefined);
-  if (!bytes) return 'lost';
   const path = getReceiptPath(store.userId, `${services.idGenerator.createId()}.jpg`);
   try {
+    const bytes = await services.photos.readPhoto(receipt.photoId);
+    if (!bytes) return 'lost';
     await services.mediaStore.putFile(path, bytes);
     await discardFile(services, await commitReceiptPath(services, store, receipt, path));
     return 'saved';
@@ -82,7 +85,8 @@ async function attemptSave(
   receipt: PickedReceipt,
 ): Promise<SaveOutcome> {
   const outcome = await writeReceipt(services, store, receipt);
-  await setPendingUri(services, store, receipt, outcome === 'pending' ? receipt.uri : undefined);
+  await setPendingPhoto(services, store, receipt, outcome === 'pending' ? receipt.photoId : undefined);
+  if (outcome === 'saved') services.photos.deletePhoto(receipt.photoId);
   return outcome;
 }
 
@@ -110,7 +114,7 @@ export function removeReceipt(
 ): Promise<void> {
   return mutex.runExclusive(async () => {
     await discardFile(services, await commitReceiptPath(services, store, address, undefined));
-    await setPendingUri(services, store, address, undefined);
+    await setPendingPhoto(services, store, address, undefined);
   });
 }
 
