@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { planRestore, selectBackupRecords } from '@safi/core/backup';
 import { DAY_MS } from '@safi/core/calendar';
 import { getPersonalLedgerId, type StoredRecord, type Transaction } from '@safi/core/records';
 import { createTestAccount } from '@safi/core/testing';
@@ -11,6 +12,7 @@ import { createEmulatorAccount, writeEmulatorRecords, type Login } from '../../d
 import { LOOPBACK_HOST } from '../../dev/emulators/emulatorConfig';
 import { createFakeStorage } from '../../dev/fakes/fakeStorage';
 import { createEmulatorServices } from '../../dev/firebase/emulatorServices';
+import { buildSeedRecords, SEED_ACCOUNTS } from '../../dev/seed';
 import { createConnectivityState } from '../../src/services/connectivity';
 import type { RemoteQuery, RemoteStore } from '../../src/services/remoteStore';
 import { openRecordStore } from '../../src/storage/openRecordStore';
@@ -225,4 +227,22 @@ test('a signed-in user may query the bank patterns', async () => {
   const phone = await startPhone(await createAccount());
 
   expect(await phone.remoteStore.readBankPatterns('AQ')).toEqual([]);
+});
+
+test.each([
+  ['Pro', createProAccount],
+  ['free', createAccount],
+])('the rules accept every record that a backup restores into a %s account', async (_plan, createLogin) => {
+  const { userId } = SEED_ACCOUNTS.pro;
+  const now = Date.now();
+  const records = selectBackupRecords(buildSeedRecords('pro', now), userId);
+  const backup = { createdAt: now, userId, records, photosByFileName: new Map() };
+  const { store, getStatus } = await startPhone(await createLogin());
+  const context = { data: getData(store), records: store.listRecords(), now, restoresDeleted: false };
+
+  await store.commitPersonalChanges(() => planRestore(backup, context).changes);
+
+  expect(listTransactions(store)).not.toHaveLength(0);
+  await waitUntil(() => expect(store.state.getState().unsyncedCount).toBe(getStatus().refusedRecords.length), 50_000);
+  expect(getStatus().refusedRecords).toEqual([]);
 });

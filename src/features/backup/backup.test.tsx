@@ -1,4 +1,5 @@
 import { readBackup, writeBackup } from '@safi/core/backup';
+import { runTaskSync } from '@safi/core/progress';
 import {
   buildTestBudget,
   buildTestTransaction,
@@ -23,12 +24,14 @@ const records = {
   budgets: [buildTestBudget({ monthlyLimitMinor: 100 })],
 };
 const proRecords = { ...records, entitlements: [TEST_PRO_ENTITLEMENT] };
-const file = writeBackup({
-  createdAt: TEST_NOW,
-  userId: TEST_USER_ID,
-  records: createTestAccount(records).getRecords(),
-  photosByFileName: new Map(),
-});
+const file = runTaskSync(
+  writeBackup({
+    createdAt: TEST_NOW,
+    userId: TEST_USER_ID,
+    records: createTestAccount(records).getRecords(),
+    photosByFileName: new Map(),
+  }),
+);
 
 async function chooseFile(bytes: Uint8Array) {
   const app = await renderApp({ route: 'Backup', prepare: ({ services }) => services.push.setPermission('granted') });
@@ -77,7 +80,9 @@ test('shares a backup without the entitlement', async () => {
   await screen.findByText(/^Last made/);
 
   const content = services.files.sharedFiles[0]?.content as Uint8Array;
-  expect(readBackup(content).records.filter(({ collection }) => collection === 'transactions')).toHaveLength(2);
+  expect(
+    runTaskSync(readBackup(content)).records.filter(({ collection }) => collection === 'transactions'),
+  ).toHaveLength(2);
   expect(String.fromCharCode(...content)).not.toContain('entitlements');
 });
 

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
+import { runTaskSync } from '../progress';
 import { findInPartitions, type MemoryAccount, type StoredRecord } from '../records';
 import {
   buildTestTransaction,
@@ -37,12 +38,12 @@ const fixture = new Uint8Array(readFileSync(join(__dirname, 'fixtures/formatVers
 
 function writeFile(records: StoredRecord[]) {
   const photosByFileName = new Map([['a.jpg', Uint8Array.of(1, 2, 3)]]);
-  return writeBackup({ createdAt: TEST_NOW, userId: TEST_USER_ID, records, photosByFileName });
+  return runTaskSync(writeBackup({ createdAt: TEST_NOW, userId: TEST_USER_ID, records, photosByFileName }));
 }
 
 function restoreAccount(source: MemoryAccount, target: MemoryAccount, restoresDeleted = false) {
   const context = { data: target.getData(), records: target.getRecords(), now: RESTORED_AT, restoresDeleted };
-  const plan = planRestore(readBackup(writeFile(source.getRecords())), context);
+  const plan = planRestore(runTaskSync(readBackup(writeFile(source.getRecords()))), context);
   target.commitChanges(plan.changes, RESTORED_AT);
   return plan;
 }
@@ -58,7 +59,7 @@ const findLunch = (account: MemoryAccount) => findInPartitions(account.getData()
 
 describe('readBackup', () => {
   test('opens a file of format version 1', () => {
-    const { records, photosByFileName } = readBackup(fixture);
+    const { records, photosByFileName } = runTaskSync(readBackup(fixture));
 
     expect(records.map(({ collection }) => collection)).toEqual([
       'users',
@@ -73,14 +74,14 @@ describe('readBackup', () => {
   });
 
   test('refuses a truncated file', () => {
-    expect(() => readBackup(fixture.slice(0, -40))).toThrow(new BackupError('damaged'));
+    expect(() => runTaskSync(readBackup(fixture.slice(0, -40)))).toThrow(new BackupError('damaged'));
   });
 
   test('never returns altered records or photos, whichever byte is corrupted', () => {
-    const { records, photosByFileName } = readBackup(fixture);
+    const { records, photosByFileName } = runTaskSync(readBackup(fixture));
     const acceptedBackups = [...fixture.keys()].flatMap((corruptIndex) => {
       try {
-        return readBackup(fixture.map((byte, index) => (index === corruptIndex ? byte ^ 0x10 : byte)));
+        return runTaskSync(readBackup(fixture.map((byte, index) => (index === corruptIndex ? byte ^ 0x10 : byte))));
       } catch {
         return [];
       }
@@ -93,7 +94,7 @@ describe('readBackup', () => {
   test.each([new Uint8Array(), strToU8('Date,Amount'), zipSync({ 'a.txt': strToU8('a') })])(
     'refuses another kind of file (%#)',
     (bytes) => {
-      expect(() => readBackup(bytes)).toThrow(new BackupError('notBackup'));
+      expect(() => runTaskSync(readBackup(bytes))).toThrow(new BackupError('notBackup'));
     },
   );
 
@@ -101,7 +102,7 @@ describe('readBackup', () => {
     const entries = unzipSync(fixture);
     const manifest = strToU8(strFromU8(entries['manifest.json']!).replace('"version":1', '"version":2'));
 
-    expect(() => readBackup(zipSync({ ...entries, 'manifest.json': manifest }))).toThrow(
+    expect(() => runTaskSync(readBackup(zipSync({ ...entries, 'manifest.json': manifest })))).toThrow(
       new BackupError('newerVersion'),
     );
   });
@@ -114,7 +115,9 @@ describe('readBackup', () => {
     const account = createOriginalAccount();
     const stored = { collection, record: { ...findLunch(account), ...fields } } as StoredRecord;
 
-    expect(() => readBackup(writeFile([...account.getRecords(), stored]))).toThrow(new BackupError(reason));
+    expect(() => runTaskSync(readBackup(writeFile([...account.getRecords(), stored])))).toThrow(
+      new BackupError(reason),
+    );
   });
 
   test('refuses a size above the limit', () => {
@@ -231,4 +234,11 @@ describe('planRestore', () => {
 
     expect(account.getData().wallets).toHaveLength(1);
   });
+});
+
+test('reads back a collection that was written in several chunks', () => {
+  const transactions = Array.from({ length: 1200 }, (_, index) => buildTestTransaction({ id: `row${index}` }));
+  const records = createTestAccount({ transactions }).getRecords();
+
+  expect(runTaskSync(readBackup(writeFile(records))).records).toEqual(records);
 });

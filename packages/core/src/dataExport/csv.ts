@@ -1,5 +1,7 @@
 import Papa from 'papaparse';
 
+import { mapInChunks, type Task } from '../progress';
+
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
 const FORMULA_PATTERN = /^[=+\-@]/;
@@ -12,7 +14,16 @@ export function escapeCsvText(text: string): string {
   return FORMULA_PATTERN.test(trimmedText) || NUMBER_PATTERN.test(trimmedText) ? `'${trimmedText}` : trimmedText;
 }
 
+function serializeRow(cells: string[]): string {
+  return `${Papa.unparse([cells])}\r\n`;
+}
+
 /** Every cell that holds a user's text must have passed through `escapeCsvText`. */
-export function serializeCsv(rows: string[][]): string {
-  return `${BYTE_ORDER_MARK}${Papa.unparse(rows, { newline: '\r\n' })}\r\n`;
+export function* serializeCsv<Value>(
+  headers: string[],
+  values: readonly Value[],
+  buildCells: (value: Value) => string[],
+): Task<string> {
+  const lines = yield* mapInChunks(values, (value) => serializeRow(buildCells(value)));
+  return `${BYTE_ORDER_MARK}${serializeRow(headers)}${lines.join('')}`;
 }

@@ -6,11 +6,13 @@ import {
   type Backup,
   type RestorePlan,
 } from '@safi/core/backup';
+import { runTask } from '@safi/core/progress';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactNode } from 'react';
 
 import { Button, Card, ListRow, Notice } from '../../../components';
+import { createProgressListener } from '../../../components/createProgressListener';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import { useRecordStore } from '../../../storage';
@@ -31,7 +33,8 @@ export function RestoreSection(): ReactNode {
     setErrorReason(undefined);
     try {
       assertBackupSize(file.sizeBytes);
-      const backup = readBackup(await services.files.readBytes(file.uri));
+      const bytes = await services.files.readBytes(file.uri);
+      const backup = await runTask(readBackup(bytes), createProgressListener());
       setPreview({ backup, plan: await previewRestore(services, store, backup) });
     } catch (error) {
       if (!(error instanceof BackupError)) throw error;

@@ -1,9 +1,10 @@
 import { BackupError, MAX_BACKUP_MEGABYTES, MAX_PHOTO_MEGABYTES, writeBackup } from '@safi/core/backup';
 import type { Instant } from '@safi/core/calendar';
+import { runTask } from '@safi/core/progress';
 import { instantSchema } from '@safi/core/records';
 
 import { requestConfirmation, showToast } from '../../../components';
-import { waitForRender } from '../../../components/waitForRender';
+import { createProgressListener } from '../../../components/createProgressListener';
 import { useTranslation } from '../../../i18n';
 import { defineLocalValue, useLocalValue } from '../../../preferences';
 import { useServices } from '../../../services/services';
@@ -31,9 +32,8 @@ export function useCreateBackup(): { lastCreatedAt: Instant | undefined; createB
   async function createBackup(): Promise<void> {
     const { backup, omittedPhotoCount } = await collectBackup(services, store);
     if (omittedPhotoCount > 0 && !(await confirmOmission(omittedPhotoCount))) return;
-    await waitForRender();
     try {
-      const content = writeBackup(backup);
+      const content = await runTask(writeBackup(backup), createProgressListener());
       await services.files.shareFile({ name: `Safi-backup-${today}.zip`, mimeType: 'application/zip', content });
       await updateValue(() => backup.createdAt);
     } catch (error) {

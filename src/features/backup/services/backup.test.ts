@@ -1,4 +1,5 @@
 import { readBackup, selectBackupRecords, writeBackup } from '@safi/core/backup';
+import { runTaskSync } from '@safi/core/progress';
 import { COLLECTIONS, getRecordPath, type StoredRecord } from '@safi/core/records';
 import {
   buildTestTransaction,
@@ -36,7 +37,7 @@ async function openDeviceWithPhotos() {
 }
 
 async function createBackup({ services, store }: Awaited<ReturnType<typeof openDevice>>) {
-  return readBackup(writeBackup((await collectBackup(services, store)).backup));
+  return runTaskSync(readBackup(runTaskSync(writeBackup((await collectBackup(services, store)).backup))));
 }
 
 test('backup then restore reproduces every record', async () => {

@@ -1,5 +1,7 @@
 import type { ExportReport } from '@safi/core/dataExport';
+import { runTask } from '@safi/core/progress';
 
+import { createProgressListener } from '../../../components/createProgressListener';
 import { waitForRender } from '../../../components/waitForRender';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
@@ -19,7 +21,8 @@ export function useShareExport(): (report: ExportReport, format: ExportFormat) =
   return async (report, format) => {
     const name = `Safi-${report.range.startDate}-${report.range.endDate}.${format}`;
     await waitForRender();
-    if (format === 'pdf') await files.sharePdf({ name, html: buildStatementHtml(data, report, language, today) });
-    else await files.shareFile({ name, mimeType: 'text/csv', content: buildCsv(data, report, language) });
+    if (format === 'pdf') return files.sharePdf({ name, html: buildStatementHtml(data, report, language, today) });
+    const content = await runTask(buildCsv(data, report, language), createProgressListener());
+    await files.shareFile({ name, mimeType: 'text/csv', content });
   };
 }

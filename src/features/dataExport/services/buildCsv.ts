@@ -1,6 +1,7 @@
 import { getLocalTime } from '@safi/core/calendar';
-import { escapeCsvText, serializeCsv, type ExportReport } from '@safi/core/dataExport';
+import { escapeCsvText, serializeCsv, type ExportEntry, type ExportReport } from '@safi/core/dataExport';
 import { formatMoney } from '@safi/core/money';
+import type { Task } from '@safi/core/progress';
 import type { AccountData, Language } from '@safi/core/records';
 
 import { createTranslator } from '../../../i18n/translator';
@@ -25,10 +26,10 @@ function formatNumberCell(amountMinor: number | undefined, currency: string): st
   return amountMinor === undefined ? '' : formatMoney(amountMinor, currency, { isGrouped: false });
 }
 
-export function buildCsv(data: AccountData, report: ExportReport, language: Language): string {
+export function buildCsv(data: AccountData, report: ExportReport, language: Language): Task<string> {
   const t = createTranslator(language);
   const describeEntry = createEntryDescriber(data, language);
-  const rows = report.entries.map((entry) => {
+  function buildCells(entry: ExportEntry): string[] {
     const { transaction, wallet, amountMinor, feeMinor } = entry;
     const { description, category, kind } = describeEntry(entry);
     const hasOriginal = transaction.currency !== wallet.currency || transaction.installmentPlanId !== undefined;
@@ -47,6 +48,7 @@ export function buildCsv(data: AccountData, report: ExportReport, language: Lang
       note: escapeCsvText(transaction.note ?? ''),
     };
     return COLUMNS.map((column) => cells[column]);
-  });
-  return serializeCsv([COLUMNS.map((column) => t(`dataExport.columns.${column}`)), ...rows]);
+  }
+  const headers = COLUMNS.map((column) => t(`dataExport.columns.${column}`));
+  return serializeCsv(headers, report.entries, buildCells);
 }

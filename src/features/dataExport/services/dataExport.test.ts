@@ -1,4 +1,5 @@
 import { buildExportReport } from '@safi/core/dataExport';
+import { runTaskSync } from '@safi/core/progress';
 import type { Language, Transaction, Wallet } from '@safi/core/records';
 import { buildTestData, buildTestTransaction, buildTestWallet, TEST_NOW } from '@safi/core/testing';
 
@@ -17,7 +18,7 @@ function exportJanuary(transactions: Partial<Transaction>[], language: Language 
   const report = buildExportReport(data, { range: JANUARY, wallets: data.wallets });
   return {
     report,
-    csv: buildCsv(data, report, language),
+    csv: runTaskSync(buildCsv(data, report, language)),
     html: buildStatementHtml(data, report, language, '2027-02-01'),
   };
 }

@@ -2,13 +2,13 @@ import { planUndoImport } from '@safi/core/captures';
 import { getLayoutKey, planPreviewedImport, type PastImport } from '@safi/core/statements';
 
 import { requestConfirmation, showToast } from '../../../components';
+import { yieldToEventLoop } from '../../../components/createProgressListener';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useServices } from '../../../services/services';
 import { useRecordStore } from '../../../storage';
 import { formatCount } from '../formatCount';
 import type { ReadyResult } from '../services/createPreviewLoader';
-import { yieldToEventLoop } from '../services/createProgressListener';
 import { addLayout, rememberedLayouts } from '../services/rememberedLayouts';
 
 interface ImportActions {

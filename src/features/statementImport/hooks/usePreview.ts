@@ -2,11 +2,11 @@ import type { Wallet } from '@safi/core/records';
 import type { StatementSettings } from '@safi/core/statements';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { createProgressListener } from '../../../components/createProgressListener';
 import type { LocalFile } from '../../../services/files';
 import { useServices } from '../../../services/services';
 import { usePersonalAccountData, useRecordStore } from '../../../storage';
 import { createPreviewLoader, type Answers, type PreviewResult } from '../services/createPreviewLoader';
-import { createProgressListener } from '../services/createProgressListener';
 import { rememberedLayouts } from '../services/rememberedLayouts';
 
 type PreviewState = PreviewResult | { status: 'loading'; ratio: number } | { status: 'refused'; reason: 'unavailable' };

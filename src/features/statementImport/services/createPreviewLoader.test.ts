@@ -1,8 +1,8 @@
 import { buildTestData, buildTestWallet, TEST_NOW } from '@safi/core/testing';
 
 import { createFakeFiles } from '../../../../dev/fakes/fakeFiles';
+import { createProgressListener } from '../../../components/createProgressListener';
 import { createPreviewLoader } from './createPreviewLoader';
-import { createProgressListener } from './createProgressListener';
 import { addLayout, type RememberedLayout } from './rememberedLayouts';
 
 const CSV = 'Date,Description,Amount\n2026-03-14,Café,-12.50';

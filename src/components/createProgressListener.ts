@@ -8,14 +8,14 @@ export function yieldToEventLoop(): Promise<void> {
 }
 
 /** Returns a listener that releases the JavaScript thread every `MAX_BLOCKING_MS`, and rejects once `signal` aborts. */
-export function createProgressListener(signal: AbortSignal, showProgress: (ratio: number) => void): ProgressListener {
+export function createProgressListener(signal?: AbortSignal, showProgress?: (ratio: number) => void): ProgressListener {
   let resumeTime = performance.now();
   return async (ratio) => {
-    if (!signal.aborted && performance.now() - resumeTime >= MAX_BLOCKING_MS) {
-      showProgress(ratio);
+    if (!signal?.aborted && performance.now() - resumeTime >= MAX_BLOCKING_MS) {
+      showProgress?.(ratio);
       await yieldToEventLoop();
       resumeTime = performance.now();
     }
-    if (signal.aborted) throw new Error('the signal aborted the task');
+    if (signal?.aborted) throw new Error('the signal aborted the task');
   };
 }
