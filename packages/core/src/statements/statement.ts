@@ -12,7 +12,8 @@ export interface Sheet {
 }
 
 /** What a heading such as "Deposits" says about the rows under it. */
-export type Section = Direction | 'pending' | 'summary' | 'transactions';
+export type Section = Direction | SkippedSection | 'transactions';
+type SkippedSection = 'pending' | 'cancelled' | 'summary';
 
 export interface TableRow {
   /** The 1-based position in the sheet. */
@@ -75,6 +76,10 @@ export interface Statement {
 
 export function isUnreadableRow({ reason }: SkippedRow): boolean {
   return UNREADABLE_REASONS.some((unreadableReason) => unreadableReason === reason);
+}
+
+export function isSkippedSection(section: Section | undefined): section is SkippedSection {
+  return section === 'pending' || section === 'cancelled' || section === 'summary';
 }
 
 export function isFilledCell(cell: Cell | undefined): cell is Cell {

@@ -3,6 +3,8 @@ import type { Section } from '../statement';
 import * as vocabulary from '../vocabulary/rowWords';
 import { createContainsMatcher, createEqualsMatcher, normalizeWords } from './phrases';
 
+const PERIOD_SUFFIX = / from .{5,20} to .{4,20}\d$/i;
+
 const isDebitMark = createEqualsMatcher(vocabulary.DEBIT_MARKS);
 const isCreditMark = createEqualsMatcher(vocabulary.CREDIT_MARKS);
 const isDebitType = createEqualsMatcher(vocabulary.DEBIT_TYPES);
@@ -25,6 +27,7 @@ const isDebitSectionWord = createEqualsMatcher(vocabulary.DEBIT_SECTION_WORDS);
 const isCreditSectionWord = createEqualsMatcher(vocabulary.CREDIT_SECTION_WORDS);
 const isNeutralSectionWord = createEqualsMatcher(vocabulary.NEUTRAL_SECTION_WORDS);
 const isPendingSection = createEqualsMatcher(vocabulary.PENDING_SECTIONS);
+const isCancelledSection = createEqualsMatcher(vocabulary.CANCELLED_SECTIONS);
 const isSummarySection = createEqualsMatcher(vocabulary.SUMMARY_SECTIONS);
 
 /** Reads the "DR" or "CR" beside an amount. */
@@ -73,9 +76,11 @@ export function isSummaryLabel(text: string): boolean {
 }
 
 export function parseSectionHeading(text: string): Section | undefined {
-  const heading = normalizeWords(text);
-  if (heading === '' || /\d/.test(text)) return undefined;
+  const title = text.replace(PERIOD_SUFFIX, '');
+  const heading = normalizeWords(title);
+  if (heading === '' || /\d/.test(title)) return undefined;
   if (isPendingSection(heading)) return 'pending';
+  if (isCancelledSection(heading)) return 'cancelled';
   if (isSummarySection(heading)) return 'summary';
   const words = heading.split(' ').filter((word) => !isNeutralSectionWord(word));
   if (!words.every((word) => isDebitSectionWord(word) || isCreditSectionWord(word))) return undefined;

@@ -5,7 +5,15 @@ import { parseDateColumnCell, type DateReadings } from '../cells/dateCell';
 import { isBalanceLabel, isSummaryLabel, parseStatus } from '../cells/labels';
 
 import { isAmountRole, type ColumnRole } from '../settings';
-import { isFilledCell, joinCells, type Cell, type SkipReason, type Table, type TableRow } from '../statement';
+import {
+  isFilledCell,
+  isSkippedSection,
+  joinCells,
+  type Cell,
+  type SkipReason,
+  type Table,
+  type TableRow,
+} from '../statement';
 import { hasDateAndAmount } from '../table/rowKinds';
 
 /** A transaction whose date order, decimal separator and sign are still undecided. */
@@ -83,7 +91,7 @@ export function createRowReader(
   }
 
   function findExclusion(row: TableRow): SkipReason | undefined {
-    if (row.section === 'pending' || row.section === 'summary') return row.section;
+    if (isSkippedSection(row.section)) return row.section;
     if (sourceWallet && String(getCell(row, 'wallet')) !== sourceWallet) return 'otherWallet';
     return statusIndexes
       .map((index) => parseStatus(String(row.cells[index] ?? ''), table.headers[index]))

@@ -1,7 +1,8 @@
 import { groupBy } from '../../lists';
+import { parseAmountCell } from '../cells/amountCell';
 import { parseDateCell } from '../cells/dateCell';
-import { parseDirectionMark, parseSectionHeading } from '../cells/labels';
-import { isFilledCell, joinCells, type Cell, type Section, type TableRow } from '../statement';
+import { isCardStatementText, parseDirectionMark, parseSectionHeading } from '../cells/labels';
+import { isFilledCell, isSkippedSection, joinCells, type Cell, type Section, type TableRow } from '../statement';
 import { findTitleCurrencies } from './findTitleCurrencies';
 import { hasDateAndAmount, hasNumericCell, isHeaderRow, parseHeader } from './rowKinds';
 
@@ -60,11 +61,24 @@ function findUnknownHeader(rows: readonly Cell[][]): { startIndex: number; heade
   return { startIndex, headers: previousCells.map(String) };
 }
 
+/** Returns true for the dates and amounts under labels such as "Due date" and "Minimum payment". */
+function isCardSummaryRow(filledCells: readonly Cell[], previousCells: readonly Cell[] = []): boolean {
+  if (hasNumericCell(previousCells) || !isCardStatementText(joinCells(previousCells))) return false;
+  return filledCells.every((cell) => parseDateCell(cell) ?? parseAmountCell(cell));
+}
+
+/** A skipped section that has rows ends at the next table. Only pending or cancelled rows continue under a repeated header. */
+function endsSkippedSection(section: Section | undefined, headerCells: readonly Cell[], segment?: Segment): boolean {
+  if (!isSkippedSection(section)) return false;
+  return section === 'summary' || joinCells(headerCells) !== joinCells(segment?.headers ?? []);
+}
+
 export function splitSegments(rows: readonly Cell[][]): SegmentedSheet {
   const unknownHeader = rows.some(isHeaderRow) ? undefined : findUnknownHeader(rows);
   const segments: Segment[] = [];
   const surroundingLines: string[] = [];
   let section: Section | undefined;
+  let hasSectionRows = false;
   let currencies: readonly string[] | undefined;
 
   rows.forEach((cells, index) => {
@@ -76,14 +90,18 @@ export function splitSegments(rows: readonly Cell[][]): SegmentedSheet {
     if (segment?.rows.length === 0 && isHeaderContinuation(cells)) {
       segment.headers = joinHeaderRows(segment.headers, cells);
     } else if (isHeaderRow(cells)) {
+      if (hasSectionRows && endsSkippedSection(section, cells, segment)) section = undefined;
       segments.push({ headers: cells.map(String), rows: [], currencies });
     } else {
       if (!segment || filledCells.length === 1) surroundingLines.push(joinCells(cells));
       const isTitle = !segment || (filledCells.length <= 2 && !filledCells.some(parseDateCell));
       if (isTitle) currencies = findTitleCurrencies(joinCells(cells)) ?? currencies;
-      if (filledCells.length === 1) section = parseSectionHeading(joinCells(cells)) ?? section;
+      const heading = filledCells.length === 1 ? parseSectionHeading(joinCells(cells)) : undefined;
+      section = heading ?? section;
+      hasSectionRows = !heading && (hasSectionRows || /\d/.test(joinCells(cells)));
       if (section && SECTION_TOTAL.test(String(filledCells[0])) && !hasDateAndAmount(cells)) section = undefined;
-      segment?.rows.push({ rowNumber: index + 1, cells, section, currencies: segment.currencies });
+      const rowSection = isCardSummaryRow(filledCells, rows[index - 1]) ? 'summary' : section;
+      segment?.rows.push({ rowNumber: index + 1, cells, section: rowSection, currencies: segment.currencies });
     }
   });
 

@@ -46,8 +46,11 @@ export const NEUTRAL_SECTION_WORDS = `and, other, electronic, atm, debit, card, 
   adjustments, interest, transactions, posted, account, activity, history, continued, et, autres, operations, العمليات`;
 export const PENDING_SECTIONS =
   'pending, pending transactions, upcoming transactions, scheduled payments, operations a venir, العمليات المعلقة';
-export const SUMMARY_SECTIONS =
-  'daily balance, daily balances, daily ending balance, daily ledger balances, daily balance summary';
+export const CANCELLED_SECTIONS =
+  'reverted, reverted transactions, declined transactions, failed transactions, العمليات المرفوضة';
+export const SUMMARY_SECTIONS = `daily balance, daily balances, daily ending balance, daily ledger balances,
+  daily balance summary, installment summary, installments summary, installment plan summary, installment plans,
+  instalment summary, instalment plan summary, instalment plans, ملخص الأقساط, ملخص التقسيط, خطط التقسيط`;
 
 /** Only a credit card's statement prints these. */
 export const CARD_STATEMENT_PHRASES = `minimum payment, minimum due, minimum amount due, credit card statement, paiement minimum,

@@ -1,12 +1,14 @@
+import { parseDateCell } from '../../cells/dateCell';
 import { parseSectionHeading } from '../../cells/labels';
 import { hasNumericCell, isHeaderRow, parseHeader } from '../../table/rowKinds';
 import { listTexts, MAX_WRAPPED_LINE_GAP, mergePhrases, splitBefore, type Line, type Phrase } from './buildLines';
+import { isPrintedAmount } from './splitTextLine';
 
 const MAX_HEADER_LINE_COUNT = 4;
 
 function canBeHeaderLine({ phrases }: Line): boolean {
   const texts = listTexts(phrases);
-  if (hasNumericCell(texts)) return false;
+  if (hasNumericCell(texts) || texts.some(parseDateCell) || texts.some(isPrintedAmount)) return false;
   // A lone phrase is part of the header only as the wrapped word of a column's name.
   return (
     texts.length > 1 || texts.every((text) => !text.includes(' ') && parseHeader(text) && !parseSectionHeading(text))

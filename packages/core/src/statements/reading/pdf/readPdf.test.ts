@@ -131,3 +131,31 @@ test('refuses a file without text as a scan', async () => {
 test('refuses a truncated file', async () => {
   await expect(parseTestStatement(buildPdf([HEADER]).slice(0, 100))).rejects.toMatchObject({ reason: 'corrupt' });
 });
+
+test('does not take a row whose cells all start with letters for a part of the header', async () => {
+  const pdf = buildPdf([HEADER, 'Mar 14, 2026|Bakery|EGP 12.50||EGP 87.50']);
+
+  expect(await listTestRows(pdf)).toEqual(['2026-03-14 -12.50 Bakery']);
+});
+
+describe.each([
+  [
+    'pending rows',
+    'Pending from 1 March 2026 to 31 March 2026',
+    'Start date|Description|Paid out',
+    '26/03/2026|Metro|2.80',
+  ],
+  ['reverted rows', 'Reverted transactions', 'Start date|Description|Paid out', '16/03/2026|Taxi|5.00'],
+  ['installment plans', 'Installment Plan Summary', 'Date|Description|Paid out|Months', '15/01/2026|Fridge|900.00|12'],
+  ['the minimum payment', '', 'Due date|Credit limit|Minimum payment', '25/04/2026|20,000.00|100.00'],
+])('a table of %s', (_name, ...otherLines) => {
+  const transactionLines = [HEADER, '14/03/2026|Bakery|12.50||87.50'];
+
+  test('is skipped above the transactions', async () => {
+    expect(await listTestRows(buildPdf(otherLines, transactionLines))).toEqual(['2026-03-14 -12.50 Bakery']);
+  });
+
+  test('is skipped below the transactions', async () => {
+    expect(await listTestRows(buildPdf(transactionLines, otherLines))).toEqual(['2026-03-14 -12.50 Bakery']);
+  });
+});
