@@ -59,14 +59,14 @@ test('a lookup result is available offline after a restart', async () => {
 test('a lookup with a gcTime of 0 is not stored while it is in use', async () => {
   const { storage, store } = await openTestStore();
   function useLookups() {
-    useQuery({ queryKey: ['invites'], queryFn: () => 'mona@example.com', gcTime: 0 });
+    useQuery({ queryKey: ['invites'], queryFn: () => 'invitee@example.com', gcTime: 0 });
     useQuery({ queryKey: ['atms'], queryFn: () => 'Tahrir' });
   }
 
   renderHook(useLookups, { wrapper: createWrapper(storage, store) });
   await waitFor(() => expect(JSON.stringify(storage.getEntries())).toContain('Tahrir'), { timeout: 10_000 });
 
-  expect(JSON.stringify(storage.getEntries())).not.toContain('mona@example.com');
+  expect(JSON.stringify(storage.getEntries())).not.toContain('invitee@example.com');
 });
 
 test('no lookup is stored after the store has closed', async () => {
