@@ -1,14 +1,15 @@
 import {
   findLabel,
   hasAnyTag,
+  hasDecimals,
   hasTag,
   isProperNoun,
   joinTokens,
   type AlertToken,
   type TokenRange,
 } from '../tokens/token';
-import { WORD_LIKE_CURRENCY_CODES } from '../vocabulary/currencies';
 import type { Tag } from '../vocabulary/tags';
+import { findCurrencyAfter, findCurrencyBefore } from './findCurrency';
 import { findSign, readSign, type Sign } from './findSign';
 
 /** A number that is money. The range includes its currency and sign. */
@@ -21,13 +22,11 @@ export interface AmountMention extends TokenRange {
 
 const IDENTIFIER_LABELS: readonly Tag[] = ['account', 'card', 'reference', 'identifier', 'otp', 'code'];
 const AMOUNT_LABELS: readonly Tag[] = ['amount', 'balance', 'limit', 'fee'];
-const CURRENCY_SEPARATORS = new Set(['-', '+', ':', '.', '$', '(', ')']);
-const DECIMAL_ENDING = /[.,]\d{1,3}$/;
 const MAX_UNLABELLED_DIGIT_COUNT = 7;
 
 function isIdentifier(tokens: readonly AlertToken[], index: number): boolean {
   const text = tokens[index]?.text ?? '';
-  if (DECIMAL_ENDING.test(text)) return false;
+  if (hasDecimals(tokens[index])) return false;
   return /^0\d/.test(text) || tokens[index - 1]?.text === '#' || hasAnyTag(findLabel(tokens, index), IDENTIFIER_LABELS);
 }
 
@@ -42,55 +41,6 @@ function findNumberEnd(tokens: readonly AlertToken[], firstIndex: number): numbe
   while (/^\d{1,3}$/.test(tokens[index]?.text ?? '') && /^\d{3}([.,]\d+)?$/.test(tokens[index + 1]?.text ?? ''))
     index++;
   return index;
-}
-
-/** In "at TOP 10 MARKET" and "at CAFE 24 ALL DAY", the ISO code is part of the name. */
-function isWordInName(tokens: readonly AlertToken[], currencyIndex: number, numberIndex: number): boolean {
-  if (DECIMAL_ENDING.test(tokens[numberIndex]?.text ?? '')) return false;
-  const previous = tokens[Math.min(currencyIndex, numberIndex) - 1];
-  const next = tokens[Math.max(currencyIndex, numberIndex) + 1];
-  if (hasAnyTag(previous, ['at', 'from']) && !hasTag(previous, 'link') && isProperNoun(next)) return true;
-  const isWordLike = WORD_LIKE_CURRENCY_CODES.has(tokens[currencyIndex]?.text.toUpperCase() ?? '');
-  return isWordLike && (hasTag(previous, 'at') || isProperNoun(previous));
-}
-
-function findCurrencyBefore(tokens: readonly AlertToken[], numberIndex: number, minIndex: number): number | undefined {
-  let index = numberIndex - 1;
-  while (numberIndex - index <= 2 && isCurrencySeparator(tokens, index)) index--;
-  const isCurrency = index >= minIndex && tokens[index]?.currencies && !isWordInName(tokens, index, numberIndex);
-  return isCurrency ? index : undefined;
-}
-
-/** The "$" of "NZD $5" adds nothing to the code before it. */
-function isCurrencySeparator(tokens: readonly AlertToken[], index: number): boolean {
-  const text = tokens[index]?.text ?? '';
-  return (
-    CURRENCY_SEPARATORS.has(text) &&
-    (text !== '$' || (tokens[index - 1]?.text.length === 3 && tokens[index - 1]?.currencies !== undefined))
-  );
-}
-
-/** A currency between two numbers belongs to the second, unless only the first looks like money. */
-function belongsToNextNumber(tokens: readonly AlertToken[], number: TokenRange): boolean {
-  const currencyIndex = number.lastIndex + 1;
-  const next = tokens[currencyIndex + 1];
-  if (next?.kind !== 'number') return false;
-  if (next.isAttached && !tokens[currencyIndex]?.isAttached) return true;
-  if (DECIMAL_ENDING.test(tokens[number.lastIndex]?.text ?? '')) return false;
-  return !hasTag(findLabel(tokens, number.firstIndex), 'amount');
-}
-
-function findCurrencyAfter(
-  tokens: readonly AlertToken[],
-  number: TokenRange,
-  currenciesBefore: readonly string[] | undefined,
-): number | undefined {
-  const index = number.lastIndex + 1;
-  const currency = tokens[index]?.currencies?.[0];
-  if (!currency) return undefined;
-  // A second currency can only narrow the first: "$12.00 CAD".
-  if (currenciesBefore && (currenciesBefore.length === 1 || !currenciesBefore.includes(currency))) return undefined;
-  return belongsToNextNumber(tokens, number) || isWordInName(tokens, index, number.lastIndex) ? undefined : index;
 }
 
 function isAmountWithoutCurrency(tokens: readonly AlertToken[], number: TokenRange, digits: string): boolean {
@@ -108,9 +58,9 @@ function isAmountWithoutCurrency(tokens: readonly AlertToken[], number: TokenRan
 }
 
 /** The letters of a reference such as "SR48210KQ" can spell a currency. */
-function isPartOfCode(tokens: readonly AlertToken[], range: TokenRange, digits: string): boolean {
+function isPartOfCode(tokens: readonly AlertToken[], range: TokenRange, number: TokenRange): boolean {
   const last = tokens[range.lastIndex];
-  if (range.firstIndex === range.lastIndex || !last?.isAttached || DECIMAL_ENDING.test(digits)) return false;
+  if (range.firstIndex === range.lastIndex || !last?.isAttached || hasDecimals(tokens[number.lastIndex])) return false;
   const next = tokens[range.lastIndex + 1];
   const continuesInCapitals = next?.isAttached === true && next.letterCase === 'upper' && next.tags.length === 0;
   return continuesInCapitals || hasTag(findLabel(tokens, range.firstIndex), 'reference');
@@ -118,15 +68,14 @@ function isPartOfCode(tokens: readonly AlertToken[], range: TokenRange, digits: 
 
 function readAmount(tokens: readonly AlertToken[], number: TokenRange, minIndex: number): AmountMention | undefined {
   const digits = joinTokens(tokens, number);
-  const beforeIndex = findCurrencyBefore(tokens, number.firstIndex, minIndex);
-  const currenciesBefore = tokens[beforeIndex ?? -1]?.currencies;
+  const before = findCurrencyBefore(tokens, number, minIndex);
   const hasTrailingSign = readSign(tokens[number.lastIndex + 1]) && tokens[number.lastIndex + 1]?.isAttached;
   const signedNumber = hasTrailingSign ? { ...number, lastIndex: number.lastIndex + 1 } : number;
-  const afterIndex = findCurrencyAfter(tokens, signedNumber, currenciesBefore);
-  const currencies = tokens[afterIndex ?? -1]?.currencies ?? currenciesBefore ?? [];
+  const after = findCurrencyAfter(tokens, signedNumber, before);
+  const currencies = (after ?? before)?.currencies ?? [];
   if (currencies.length === 0 && !isAmountWithoutCurrency(tokens, number, digits)) return undefined;
-  const range = { firstIndex: beforeIndex ?? number.firstIndex, lastIndex: afterIndex ?? number.lastIndex };
-  if (isPartOfCode(tokens, range, digits)) return undefined;
+  const range = { firstIndex: before?.index ?? number.firstIndex, lastIndex: after?.index ?? number.lastIndex };
+  if (isPartOfCode(tokens, range, number)) return undefined;
   return {
     firstIndex: range.firstIndex,
     lastIndex: range.lastIndex,

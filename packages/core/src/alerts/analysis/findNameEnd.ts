@@ -56,6 +56,8 @@ function isArabicNameWord(token: AlertToken, next: AlertToken | undefined): bool
   // The name علي and the preposition على have the same normalized form.
   if (token.text === 'علي')
     return next?.kind !== 'number' && !hasAnyTag(next, ['account', 'card', 'digitsLink', 'atm']);
+  // A utility's name ends in its trade: الشركة الوطنية للغاز.
+  if (token.text.startsWith('لل') && hasTag(token, 'bill')) return !hasTag(token, 'identifier');
   return (
     token.tags.every((tag) => ARABIC_NAME_TAGS.includes(tag)) ||
     (next?.text.startsWith('*') === true && token.text.length === 1)

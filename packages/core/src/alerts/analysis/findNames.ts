@@ -35,6 +35,7 @@ export interface NameMention extends TokenRange {
 export const EXPLICIT_POSITIONS: readonly NamePosition[] = ['at', 'nameLabel', 'to', 'from', 'in', 'object', 'subject'];
 
 const MAX_PREFIX_LENGTH = 5;
+const BILLER_CODE = /^0\d\d$/;
 const HEADING_SEPARATOR = /^[-:/]$/;
 const SPENDING_TAGS: readonly Tag[] = ['purchase', 'bill', 'transaction'];
 const SUBJECT_VERB_TAGS: readonly Tag[] = ['sentToUser', 'receivedFromUser', 'send', 'receive', 'refund'];
@@ -67,6 +68,7 @@ function getPosition(
   if (hasTag(token, 'purchase') && HEADING_SEPARATOR.test(next?.text ?? '')) return 'for';
   const introducer = INTRODUCER_TAGS.find((tag) => hasTag(token, tag));
   if (introducer) return introducer;
+  if (hasTag(token, 'thirdPerson')) return 'subject';
   if (hasTag(token, 'past')) return hasAnyTag(token, ['send', 'deposit']) ? 'object' : undefined;
   return isBeforeDescriptor(tokens, index) ? 'afterKind' : undefined;
 }
@@ -75,6 +77,8 @@ function getPosition(
 function isNamePrefix(token: AlertToken | undefined, next: AlertToken | undefined, position: NamePosition): boolean {
   if (token?.kind === 'symbol')
     return !token.currencies && token.text !== '%' && (position !== 'afterAmount' || token.text !== '(');
+  // A biller's name follows its code.
+  if (position === 'nameLabel') return token?.kind === 'number' && BILLER_CODE.test(token.text);
   if (position !== 'from' && position !== 'to') return false;
   if (token?.kind === 'mask') return true;
   if (token?.kind === 'number')

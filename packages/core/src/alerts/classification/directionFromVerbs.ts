@@ -47,7 +47,8 @@ export function readCardRepayment(analysis: AlertAnalysis): DirectionReading | u
   const hasPayingAccount = accounts.some(({ last4, isCard, side }) => last4 && !isCard && side !== 'to');
   if (cues.has('debit')) return DEBIT;
   if (hasAccount(analysis, 'from') || hasPayingAccount) return isReceived ? LIKELY_CREDIT : DEBIT;
-  return cues.has('send') ? LIKELY_CREDIT : CREDIT;
+  // A text that names no card can come from a biller.
+  return cues.has('send') || !hasAnyCue(analysis.allCues, ['card', 'limit']) ? LIKELY_CREDIT : CREDIT;
 }
 
 /** Reads "Sam sent you", "Sam received your payment" and their variants. */

@@ -1,5 +1,6 @@
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
 import { hasAccount } from '../analysis/evidence';
+import { hasAnyCue, type Cue } from '../analysis/readSentences';
 import {
   readContext,
   readOwnAccountSide,
@@ -16,7 +17,10 @@ import {
   readSpending,
   readTopUp,
 } from './directionFromVerbs';
-import { LIKELY_CREDIT, type DirectionReading } from './directionReading';
+import { LIKELY_CREDIT, LIKELY_DEBIT, type DirectionReading } from './directionReading';
+import { CREDIT_WORD_TAGS, isCreditWordInName } from './isCreditWordInName';
+
+const SPENDING_CUES: readonly Cue[] = ['card', 'transaction', 'payment'];
 
 /** Ordered from the strongest evidence to the weakest. */
 const DIRECTION_RULES = [
@@ -40,14 +44,37 @@ function isPaymentFromAccount(analysis: AlertAnalysis): boolean {
   return cues.has('payment') && !cues.has('posted') && hasAccount(analysis, 'from') && !hasAccount(analysis, 'to');
 }
 
-export function findDirection(analysis: AlertAnalysis): DirectionReading | undefined {
-  const sign = readSign(analysis);
+function applyDirectionRules(analysis: AlertAnalysis): DirectionReading | undefined {
   for (const readDirection of DIRECTION_RULES) {
     const reading = readDirection(analysis);
-    if (!reading) continue;
-    if (!sign) return reading.direction === 'credit' && isPaymentFromAccount(analysis) ? LIKELY_CREDIT : reading;
-    // A sign settles uncertain wording, and puts contrary wording in doubt.
-    return reading.isCertain ? { ...reading, isCertain: reading.direction === sign.direction } : sign;
+    if (reading) return reading;
   }
   return undefined;
+}
+
+/** True when the text reads as spending once its words for a credit are taken as the merchant's name. */
+function isSpendingWithoutCreditWords(analysis: AlertAnalysis): boolean {
+  const cues = new Set(analysis.cues);
+  CREDIT_WORD_TAGS.forEach((tag) => cues.delete(tag));
+  const reading = applyDirectionRules({ ...analysis, cues });
+  return reading?.direction === 'debit' && (reading.isCertain || hasAnyCue(analysis.allCues, SPENDING_CUES));
+}
+
+function readWording(analysis: AlertAnalysis): DirectionReading | undefined {
+  const reading = applyDirectionRules(analysis);
+  if (reading?.direction !== 'credit') return reading;
+  if (isCreditWordInName(analysis) && isSpendingWithoutCreditWords(analysis)) {
+    // With no verb, "Acme Refund" is more often a refund from Acme than a merchant.
+    const isBareRefund = hasAnyCue(analysis.cues, ['refund', 'reversal']) && !analysis.cues.has('past');
+    return isBareRefund ? LIKELY_CREDIT : LIKELY_DEBIT;
+  }
+  return isPaymentFromAccount(analysis) ? LIKELY_CREDIT : reading;
+}
+
+export function findDirection(analysis: AlertAnalysis): DirectionReading | undefined {
+  const reading = readWording(analysis);
+  const sign = readSign(analysis);
+  if (!reading || !sign) return reading;
+  // A sign settles uncertain wording, and puts contrary wording in doubt.
+  return reading.isCertain ? { ...reading, isCertain: reading.direction === sign.direction } : sign;
 }

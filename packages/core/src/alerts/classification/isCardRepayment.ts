@@ -1,5 +1,5 @@
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
-import { hasNameAt } from '../analysis/evidence';
+import { hasNameAt, hasOwnAccount } from '../analysis/evidence';
 import { hasAnyCue } from '../analysis/readSentences';
 import { hasTag } from '../tokens/token';
 import { isRefund } from './isRefund';
@@ -15,10 +15,17 @@ function isCreditToCard(analysis: AlertAnalysis): boolean {
   return cues.has('credit') && (cues.has('creditCard') || isUnspecifiedCard);
 }
 
+/** A card issuer calls the card an account: "Your payment posted to your account". */
+function isOwnPaymentToAccount(analysis: AlertAnalysis): boolean {
+  const { tokens, cues } = analysis;
+  if (!hasOwnAccount(analysis, 'to') || cues.has('posted')) return false;
+  return tokens.some((token, index) => hasTag(token, 'own') && hasTag(tokens[index + 1], 'payment'));
+}
+
 function isPaymentToCard(analysis: AlertAnalysis): boolean {
   const { cues, allCues, tokens } = analysis;
   if (!cues.has('payment') || hasCard(analysis, 'from')) return false;
-  if (hasCard(analysis, 'to')) return true;
+  if (hasCard(analysis, 'to') || isOwnPaymentToAccount(analysis)) return true;
   if (hasAnyCue(cues, ['receivedFromUser', 'receive'])) return hasAnyCue(allCues, ['card', 'limit']);
   if (hasTag(tokens[0], 'creditCard')) return true;
   if (cues.has('settlement')) return hasTag(tokens[0], 'card') || (cues.has('creditCard') && !cues.has('via'));

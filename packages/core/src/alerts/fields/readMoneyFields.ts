@@ -3,7 +3,8 @@ import { MAX_AMOUNT_MINOR, type Money } from '../../money';
 import type { TextSpan } from '../../text';
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
 import type { AmountRole, RoledAmount } from '../analysis/assignRoles';
-import { collectIndexes, getRangeSpan } from '../tokens/token';
+import { isWordLikeCode } from '../analysis/findCurrency';
+import { collectIndexes, getRangeSpan, isProperNoun } from '../tokens/token';
 import { WORD_LIKE_CURRENCY_CODES } from '../vocabulary/currencies';
 import { resolveMoney, type ResolvedMoney } from './resolveMoney';
 
@@ -40,8 +41,15 @@ function listLikelyCurrencies(
 function hasUnreadQualifier({ tokens, cues }: AlertAnalysis, amount: RoledAmount): boolean {
   const next = tokens[amount.lastIndex + 1];
   const unknownWord = next?.kind === 'word' && next.tags.length === 0 ? next.text : '';
-  if (amount.currencies.length === 0) return unknownWord !== '' || cues.has('foreign');
+  if (amount.currencies.length === 0)
+    return unknownWord !== '' || cues.has('foreign') || isWordLikeCode(tokens[amount.firstIndex - 1]);
   return MULTIPLIER.test(unknownWord) || (amount.currencies.length > 1 && ARABIC_NATIONALITY.test(unknownWord));
+}
+
+/** True when the code in `amount` can also be a word: "try 800", "COFFEE CUP 12.50". */
+function hasDoubtfulCode({ tokens }: AlertAnalysis, { firstIndex, lastIndex }: RoledAmount): boolean {
+  const index = isWordLikeCode(tokens[firstIndex]) ? firstIndex : lastIndex;
+  return isWordLikeCode(tokens[index]) && (tokens[index]?.letterCase !== 'upper' || isProperNoun(tokens[index - 1]));
 }
 
 function isSameMoney(first: Money, second: Money | undefined): boolean {
@@ -72,9 +80,10 @@ export function readMoneyFields(analysis: AlertAnalysis, localCurrencies: readon
     if (!resolved) return undefined;
     const { amountMinor, currency } = resolved.money;
     const money = isAccountFigure && mention.sign === '-' ? { amountMinor: 0 - amountMinor, currency } : resolved.money;
+    const isCodeCertain = localCurrencies.includes(currency) || !hasDoubtfulCode(analysis, mention);
     return {
       money,
-      isCertain: resolved.isCertain && !hasUnreadQualifier(analysis, mention),
+      isCertain: resolved.isCertain && isCodeCertain && !hasUnreadQualifier(analysis, mention),
       span: getRangeSpan(tokens, mention),
     };
   }

@@ -91,6 +91,12 @@ export function isProperNoun(token: AlertToken | undefined): boolean {
   return isCapitalized(token) && isUnknownWord(token);
 }
 
+const DECIMAL_ENDING = /[.,]\d{1,3}$/;
+
+export function hasDecimals(token: AlertToken | undefined): boolean {
+  return token !== undefined && DECIMAL_ENDING.test(token.text);
+}
+
 export function isPhoneNumber(token: AlertToken | undefined): boolean {
   return token?.kind === 'number' && /^(0\d{8,14}|(2[01]|9[67]|7)\d{8,11})$/.test(token.text);
 }

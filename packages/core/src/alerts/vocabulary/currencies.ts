@@ -66,7 +66,13 @@ export const CURRENCY_BY_UPPERCASE_NAME: ReadonlyMap<string, string> = new Map([
   ['R$', 'BRL'],
 ]);
 
-/** ISO codes that also occur as words in merchant names. */
+/** Yemeni banks hold both riyals, and name each by its nationality alone. */
+export const CURRENCY_BY_NATIONALITY: ReadonlyMap<string, string> = new Map([
+  ['سعودي', 'SAR'],
+  ['يمني', 'YER'],
+]);
+
+/** ISO codes that are also words or names. */
 export const WORD_LIKE_CURRENCY_CODES: ReadonlySet<string> = new Set(
-  'ALL TOP CUP PEN BOB SOS GEL MOP RON BAM COP TRY MAD AMD CHE BSD'.split(' '),
+  'ALL TOP CUP PEN BOB SOS GEL MOP RON BAM COP TRY MAD AMD CHE BSD RUB'.split(' '),
 );

@@ -26,7 +26,7 @@ export const ENGLISH: Vocabulary = [
   [['transaction'], `transaction, trx, txn, trxn, trans, tran, cheque, cheque|check no, check #`],
   [
     ['purchase'],
-    `purchase, pos, point of sale, charge, chrge, spend, card|contactless|online payment, card transaction|txn|trx|usage, authorization, authorisation, pre auth|authorization|authorisation, hold, e commerce, ecommerce, ecom, eftpos, pay to merchant, merchant payment, subscription, donation, pin purchase|transaction|debit, checkcard`,
+    `purchase, pos, point of sale, charge, chrge, spend, card|contactless|online payment, card transaction|txn|trx|usage, authorization, authorisation, pre auth|authorization|authorisation, hold, e commerce, ecommerce, ecom, eftpos, pay to merchant, merchant payment, subscription, donation, pin purchase|transaction|debit, pos|purchase credit union, checkcard`,
   ],
   [
     ['purchase', 'past'],
@@ -88,7 +88,7 @@ export const ENGLISH: Vocabulary = [
   ],
   [
     ['threshold'],
-    `more|less|greater|higher|lower than, over, above, below, under, exceeds, exceeded, exceeding, threshold, at least`,
+    `more|less|greater|higher|lower than, over, above, below, under, exceeds, exceeded, exceeding, threshold, at least, preset|alert|chosen|specified amount, pre set amount`,
   ],
   [
     ['incidental'],
@@ -201,7 +201,7 @@ export const ENGLISH: Vocabulary = [
   [['code'], `code, pin, password, token, key`],
   [
     ['codeInstruction'],
-    `valid for, expires|expire in|after, enter, use, to confirm|complete|verify|approve|authorize|authorise|authenticate|proceed|continue, to log|sign in`,
+    `valid for, expires|expire in|after, enter, use, to confirm|complete|verify|approve|authorize|authorise|authenticate|proceed|continue, to log|sign in, authorises, authorizes`,
   ],
   [
     ['chat'],
@@ -209,7 +209,7 @@ export const ENGLISH: Vocabulary = [
   ],
   [
     [],
-    `not present, was not present, paid off, credit money|union|agricole|libanais|suisse|score, cash app, can be used, no fee|fees, fee|interest|toll|duty free, refer stmt|statement, my account|card, due to, received a|an notification|message|alert, received a new notification|message`,
+    `not present, was not present, paid off, credit money|union|agricole|libanais|suisse|one|mutuel|populaire|immobilier|europe|score, credit du maroc, cash app, can be used, no fee|fees, fee|interest|toll|duty free, refer stmt|statement, my account|card, due to, received a|an notification|message|alert, received a new notification|message`,
   ],
   [['branch'], `br, branch, bank, agent`],
   [['today'], `today, yesterday`],
