@@ -108,6 +108,12 @@ describe('with other charges in between', () => {
     ]);
   });
 
+  test('fares that repeat once by chance are no subscription', () => {
+    const otherFares = [buildCharge('2026-11-21', 30_00), buildCharge('2026-12-29', 65_00)];
+
+    expect(detectIn([...buildMonthlyCharges([75_00, 75_00, 80_00]), ...otherFares])).toEqual([]);
+  });
+
   test('a much larger purchase on the next charge date is no price rise', () => {
     const charges = [...buildMonthlyCharges([50_00, 50_00, 50_00, 400_00]), purchase];
 

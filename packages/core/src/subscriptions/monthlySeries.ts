@@ -6,6 +6,8 @@ export const INTERVAL_TOLERANCE_DAY_COUNT = 5;
 const MIN_CHARGE_COUNT = 3;
 /** A merchant with more other charges than this for each charge of a series is a shop. */
 const MAX_OTHER_CHARGE_RATIO = 2;
+/** The same limit for a series with no amount charged three times. It counts only the charges that are in no series. */
+const MAX_SINGLE_CHARGE_RATIO = 0.5;
 /** A merchant with more charges than this in three months is a shop. */
 const MAX_QUARTERLY_CHARGE_COUNT = 12;
 /** Among other charges, one that differs from the last price by more than this share is not a new price. */
@@ -53,10 +55,22 @@ export function isFrequentMerchant(charges: readonly Transaction[]): boolean {
   return newest !== undefined && earlier !== undefined && newest.occurredAt - earlier.occurredAt < QUARTER_MS;
 }
 
-function isMainSeries(series: ChargeSeries, charges: readonly Transaction[]): boolean {
+/** Returns the count of `otherCharges` since the start of `series`, for each charge of `series`. */
+function getOtherChargeRatio(series: ChargeSeries, otherCharges: readonly Transaction[]): number {
   const startAt = Math.min(...series.map(({ occurredAt }) => occurredAt));
-  const otherChargeCount = charges.filter(({ occurredAt }) => occurredAt >= startAt).length - series.length;
-  return otherChargeCount <= series.length * MAX_OTHER_CHARGE_RATIO;
+  return otherCharges.filter(({ occurredAt }) => occurredAt >= startAt).length / series.length;
+}
+
+/** Leaves out the series that occur by chance among `charges`. */
+function selectMainSeries(allSeries: ChargeSeries[], charges: readonly Transaction[]): ChargeSeries[] {
+  const singleCharges = charges.filter((charge) => !allSeries.some((series) => series.includes(charge)));
+  return allSeries.filter((series) => {
+    const chargesByAmount = groupBy(series, ({ amountMinor }) => amountMinor);
+    const hasStablePrice = [...chargesByAmount.values()].some(({ length }) => length >= MIN_CHARGE_COUNT);
+    if (!hasStablePrice) return getOtherChargeRatio(series, singleCharges) <= MAX_SINGLE_CHARGE_RATIO;
+    const otherCharges = charges.filter((charge) => !series.includes(charge));
+    return getOtherChargeRatio(series, otherCharges) <= MAX_OTHER_CHARGE_RATIO;
+  });
 }
 
 /** Returns the run that starts a month after `latest`, at the nearest price. */
@@ -90,8 +104,7 @@ export function listMonthlySeries(charges: readonly Transaction[]): ChargeSeries
   if (charges.length < MIN_CHARGE_COUNT || isFrequentMerchant(charges)) return [];
   const wholeSeries = findLatestSeries(charges);
   if (wholeSeries) return [wholeSeries];
-  return joinRuns([...groupBy(charges, ({ amountMinor }) => amountMinor).values()].map(listLatestRun))
-    .filter((series): series is ChargeSeries => series.length >= MIN_CHARGE_COUNT)
-    .filter((series) => isMainSeries(series, charges))
-    .sort(([first], [second]) => second.amountMinor - first.amountMinor);
+  const runs = [...groupBy(charges, ({ amountMinor }) => amountMinor).values()].map(listLatestRun);
+  const allSeries = joinRuns(runs).filter((series): series is ChargeSeries => series.length >= MIN_CHARGE_COUNT);
+  return selectMainSeries(allSeries, charges).sort(([first], [second]) => second.amountMinor - first.amountMinor);
 }
