@@ -18,6 +18,7 @@ export const plans: ArabicMessages<typeof english> = {
   perMonth: '{{amount}} شهريًا',
   wasDue: 'كان موعده {{date}}',
   history: 'السجل',
+  emptyMemberHistory: 'لا شيء بعد. تظهر المبالغ هنا عندما يضيفها مالك الدفتر.',
   emptyHistory: 'لا شيء بعد. أضف مبلغًا هنا، أو افتح إحدى معاملاتك واربطها بهذه الخطة.',
   showMore: 'عرض المزيد',
   missingRate: 'بعض المبالغ لا تُحتسب من دون هذا السعر',

@@ -15,6 +15,7 @@ export const plans = {
   perMonth: '{{amount}} a month',
   wasDue: 'Was due {{date}}',
   history: 'History',
+  emptyMemberHistory: 'Nothing yet. Amounts appear here when the ledger’s owner adds them.',
   emptyHistory: 'Nothing yet. Add an amount here, or open a transaction in Activity and link it to this plan.',
   showMore: 'Show more',
   missingRate: 'Some amounts aren’t counted without it',

@@ -79,7 +79,7 @@ export function MovementHistory({ plan, movements }: { plan: BalancePlan; moveme
       {movements.length === 0 ? (
         <Card>
           <Text variant="callout" color="secondary">
-            {t('plans.emptyHistory')}
+            {t(isLedgerOwner(data) ? 'plans.emptyHistory' : 'plans.emptyMemberHistory')}
           </Text>
         </Card>
       ) : (

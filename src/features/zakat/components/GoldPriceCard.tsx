@@ -1,3 +1,4 @@
+import { isLedgerOwner } from '@safi/core/ledger';
 import type { ZakatCalculation } from '@safi/core/zakat';
 import { useState, type ReactNode } from 'react';
 
@@ -11,7 +12,9 @@ export function GoldPriceCard({ goldPrice }: Pick<ZakatCalculation, 'goldPrice'>
   const { t } = useTranslation();
   const { formatDay, formatDetails } = useFormatter();
   const { formatPrice } = useRateFormatter();
-  const { currency } = useAccountData().ledger;
+  const data = useAccountData();
+  const { currency } = data.ledger;
+  const isOwner = isLedgerOwner(data);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
@@ -22,15 +25,17 @@ export function GoldPriceCard({ goldPrice }: Pick<ZakatCalculation, 'goldPrice'>
           subtitle={
             goldPrice
               ? formatDetails(formatPrice(goldPrice.price, currency), formatDay(goldPrice.date, 'short'))
-              : t('rates.noPrice')
+              : t(isOwner ? 'rates.noPrice' : 'rates.ownerOnly')
           }
           control={
-            <Button
-              size="small"
-              variant={goldPrice && !goldPrice.isStale ? 'tonal' : 'primary'}
-              label={t(goldPrice ? 'zakat.price.update' : 'rates.enter')}
-              onPress={() => setIsSheetOpen(true)}
-            />
+            isOwner && (
+              <Button
+                size="small"
+                variant={goldPrice && !goldPrice.isStale ? 'tonal' : 'primary'}
+                label={t(goldPrice ? 'zakat.price.update' : 'rates.enter')}
+                onPress={() => setIsSheetOpen(true)}
+              />
+            )
           }
         >
           {goldPrice?.isStale && (
