@@ -28,6 +28,7 @@ const CLOCK = '\\d{1,2}[:h]\\d{2}(?::\\d{2}(?:[.,]\\d+)?)? ?(?:[ap]\\.?m\\.?|ص|
 const ZONE = '(?: ?(?:z|utc|[a-z]{2,3}t))?(?: ?[-+]\\d{1,2}(?::?\\d{2})?)?';
 const TIME = new RegExp(`(?:t|,? (?:at |- )?|:)${CLOCK}${ZONE}$|^${CLOCK} `);
 const WEEKDAY = /^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|(?:lun|mar|mercre|jeu|vendre|same)di|dimanche)[,. ]+/;
+const FOOTNOTE_MARK = / ?[*†‡]+$/;
 const NUMERIC_DATE = /^(\d{1,4})(?:[-/.] ?| )(\d{1,2})(?:[-/.'] ?| )(\d{1,4})\.?$/;
 const NUMERIC_DAY_AND_MONTH = /^(\d{1,2})[-/](\d{1,2})$/;
 const DOTTED_DAY_AND_MONTH = /^(\d{2})\.(\d{2})\.?$/;
@@ -79,10 +80,10 @@ function readNumbers([, first = '', second, third]: RegExpExecArray): DateReadin
   return readings.DMY || readings.MDY || readings.YMD ? readings : undefined;
 }
 
-/** Ignores a weekday and a time: the date stays as the bank wrote it. */
+/** Ignores a footnote mark, a weekday and a time: the date stays as the bank wrote it. */
 export function parseDateCell(cell: Cell | undefined): DateReadings | undefined {
   if (!cell || String(cell).length > MAX_DATE_LENGTH) return undefined;
-  const text = normalizeForSearch(String(cell)).replace(WEEKDAY, '').replace(TIME, '');
+  const text = normalizeForSearch(String(cell)).replace(FOOTNOTE_MARK, '').replace(WEEKDAY, '').replace(TIME, '');
   const numbers = NUMERIC_DATE.exec(text) ?? NUMERIC_DAY_AND_MONTH.exec(text) ?? COMPACT_YEAR_FIRST.exec(text);
   if (numbers) return readNumbers(numbers);
   const dayFirst = DAY_THEN_MONTH.exec(text);

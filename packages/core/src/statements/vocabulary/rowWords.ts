@@ -44,8 +44,8 @@ export const CREDIT_SECTION_WORDS = 'deposits, credits, additions, refunds, depo
 /** The other words that a heading of a section may have. */
 export const NEUTRAL_SECTION_WORDS = `and, other, electronic, atm, debit, card, cash, bank, service, paid, charged, new, payments, transfers,
   adjustments, interest, transactions, posted, account, activity, history, continued, et, autres, operations, العمليات`;
-export const PENDING_SECTIONS =
-  'pending, pending transactions, upcoming transactions, scheduled payments, operations a venir, العمليات المعلقة';
+export const PENDING_SECTIONS = `pending, pending transactions, upcoming transactions, upcoming payments, upcoming automatic payments,
+  scheduled payments, operations a venir, العمليات المعلقة`;
 export const CANCELLED_SECTIONS =
   'reverted, reverted transactions, declined transactions, failed transactions, العمليات المرفوضة';
 export const SUMMARY_SECTIONS = `daily balance, daily balances, daily ending balance, daily ledger balances,
@@ -53,8 +53,8 @@ export const SUMMARY_SECTIONS = `daily balance, daily balances, daily ending bal
   instalment summary, instalment plan summary, instalment plans, ملخص الأقساط, ملخص التقسيط, خطط التقسيط`;
 
 /** Only a credit card's statement prints these. */
-export const CARD_STATEMENT_PHRASES = `minimum payment, minimum due, minimum amount due, credit card statement, paiement minimum,
-  الحد الأدنى للسداد, الحد الأدنى للدفع`;
+export const CARD_STATEMENT_PHRASES = `minimum payment, minimum repayment, minimum due, minimum amount due,
+  credit card statement, paiement minimum, الحد الأدنى للسداد, الحد الأدنى للدفع`;
 /** How a card's statement describes a repayment, which is money in. */
 export const CARD_REPAYMENT_PHRASES = 'thank you, thankyou, payment thank, payment received';
 

@@ -1,10 +1,10 @@
 import { isBlankAmount, parseAmountCell } from '../../cells/amountCell';
 import { parseDateColumnCell } from '../../cells/dateCell';
-import { isSummaryLabel } from '../../cells/labels';
+import { isSummaryLabel, parseDirectionMark } from '../../cells/labels';
 import { isAmountRole } from '../../settings';
 import { joinCells } from '../../statement';
 import { parseHeader } from '../../table/rowKinds';
-import { splitTextLine } from './splitTextLine';
+import { isPrintedAmount, splitTextLine } from './splitTextLine';
 import { assignColumns, isMoneyColumn, type PdfColumn } from './assignColumns';
 import { getOverlap, listTexts, MAX_WRAPPED_LINE_GAP, splitBefore, type Line, type Phrase } from './buildLines';
 
@@ -30,7 +30,7 @@ function describeLine(line: Line, cells: string[], columns: readonly PdfColumn[]
   const coversDateColumn = (phrase: Phrase): boolean =>
     !DATE_FRAGMENT.test(phrase.text) &&
     columns.some((column) => column.role === 'date' && getOverlap(phrase, column) > 0);
-  const hasTextAsMoney = listCells(isMoneyColumn).some((cell) => !parseAmountCell(cell));
+  const hasTextAsMoney = listCells(isMoneyColumn).some((cell) => !parseAmountCell(cell) && !parseDirectionMark(cell));
   const isProse = !hasDate && (line.phrases.some(coversDateColumn) || (hasTextAsMoney && !hasAmount));
   return { ...line, cells, hasDate, hasAmount, hasBalance, isProse };
 }
@@ -62,6 +62,11 @@ function hasUnreadableDate(cells: readonly string[], columns: readonly PdfColumn
   return /^\d/.test(cells[columns.findIndex(({ role }) => role === 'date')] ?? '');
 }
 
+/** A browser prints the date, the address and the page number on every page. */
+function isPrintMargin(texts: readonly string[]): boolean {
+  return texts.some((text) => text.includes('://')) && !texts.some(isPrintedAmount);
+}
+
 /**
  * Builds the rows under one header. Text outside the table becomes rows of one cell.
  * `previousRow` is the last dated row of the previous page, for statements that print each date once.
@@ -77,7 +82,9 @@ export function buildTableRows(lines: readonly Line[], headers: readonly Phrase[
 
   return groups.map((group) => {
     const cells = joinLines(group, columns);
-    const text = group.flatMap(({ phrases }) => listTexts(phrases)).join(' ');
+    const texts = group.flatMap(({ phrases }) => listTexts(phrases));
+    const text = texts.join(' ');
+    if (group[0].gapAbove > MAX_WRAPPED_LINE_GAP && isPrintMargin(texts)) return [text];
     const { isProse } = group[0];
     const { hasDate, hasAmount, hasBalance } = describeLine(group[0], cells, columns);
     if (hasDate && (hasAmount || hasBalance || (isInsideTable && splitTextLine([text])))) {

@@ -159,3 +159,21 @@ describe.each([
     expect(await listTestRows(buildPdf(transactionLines, otherLines))).toEqual(['2026-03-14 -12.50 Bakery']);
   });
 });
+
+test('reads a date with a footnote mark', async () => {
+  const pdf = buildPdf(['03/14/26|Bakery|-12.50', '03/25/26*|Refund|5.00']);
+
+  expect(await listTestRows(pdf)).toEqual(['2026-03-14 -12.50 Bakery', '2026-03-25 +5.00 Refund']);
+});
+
+test('reads a CR mark on the line under its amount', async () => {
+  const pdf = buildPdf(['Date|Description|Amount', '14/03/2026|Refund|5.00', '||CR', '15/03/2026|Bakery|12.50']);
+
+  expect(await listTestRows(pdf)).toEqual(['2026-03-14 +5.00 Refund', '2026-03-15 -12.50 Bakery']);
+});
+
+test('leaves out the footer that a browser prints', async () => {
+  const pdf = buildPdf([HEADER, '14/03/2026|Bakery|12.50', '', '', '02/04/2026|https://bank.example/print|1']);
+
+  expect(await listTestRows(pdf)).toEqual(['2026-03-14 -12.50 Bakery']);
+});
