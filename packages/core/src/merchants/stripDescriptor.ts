@@ -42,13 +42,14 @@ function isTerminalCode(word: string): boolean {
 /** Returns the count of final words that form a location or a legal form. */
 function countSuffixWords(words: readonly string[]): number {
   const { suffixes, connectors, regionCodes } = getVocabulary();
-  const keys = words.slice(-MAX_SUFFIX_WORD_COUNT - 1).map(getTermKey);
-  for (let wordCount = Math.min(keys.length, MAX_SUFFIX_WORD_COUNT); wordCount > 0; wordCount -= 1) {
-    const isSuffix =
-      suffixes.has(keys.slice(-wordCount).join('')) || (wordCount === 1 && regionCodes.has(words.at(-1) ?? ''));
-    if (isSuffix) return connectors.has(keys.at(-wordCount - 1) ?? '') ? 0 : wordCount;
+  let suffixWordCount = regionCodes.has(words.at(-1) ?? '') ? 1 : 0;
+  let key = '';
+  for (let wordCount = 1; wordCount <= Math.min(words.length, MAX_SUFFIX_WORD_COUNT); wordCount += 1) {
+    key = getTermKey(words.at(-wordCount) ?? '') + key;
+    if (suffixes.has(key)) suffixWordCount = wordCount;
   }
-  return 0;
+  const isConnected = suffixWordCount > 0 && connectors.has(getTermKey(words.at(-suffixWordCount - 1) ?? ''));
+  return isConnected ? 0 : suffixWordCount;
 }
 
 function removeSuffixes(words: string[], minWordCount: number): string[] {

@@ -5,6 +5,8 @@ import { splitIntoTokens } from './splitIntoTokens';
 export type TermList = string;
 export type TermsByCategory = Partial<Record<BuiltInCategoryId, TermList>>;
 
+const ASCII_WORD = /^[A-Za-z\d]+$/;
+
 export function parseTermList(termList: TermList): string[] {
   return termList
     .split(/[,\n]/)
@@ -14,7 +16,7 @@ export function parseTermList(termList: TermList): string[] {
 
 /** The key has no spaces, so "Uber Eats" and "UBEREATS" have the same one. */
 export function getTermKey(term: string): string {
-  return splitIntoTokens(term).join('');
+  return ASCII_WORD.test(term) ? term.toLowerCase() : splitIntoTokens(term).join('');
 }
 
 export function createKeySet(termList: TermList): Set<string> {

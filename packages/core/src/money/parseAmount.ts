@@ -9,6 +9,7 @@ export type AmountError = 'empty' | 'malformed' | 'tooPrecise' | 'tooLarge';
 export type AmountResult = { isValid: true; amountMinor: number } | { isValid: false; reason: AmountError };
 
 const BIDI_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+const PLAIN_NUMBER = /^[\d.,]+$/;
 const SIGN = /^[-+\u2212]\s*/;
 const UNGROUPED_DIGITS = /^\d*$/;
 // Two-digit groups before the last are the South Asian form: 1,25,000.
@@ -25,7 +26,7 @@ function inferDecimalSeparator(number: string, exponent: number): DecimalSeparat
 }
 
 function cleanNumberText(text: string): string {
-  return normalizeDigits(text).replace(BIDI_MARKS, '').trim();
+  return PLAIN_NUMBER.test(text) ? text : normalizeDigits(text).replace(BIDI_MARKS, '').trim();
 }
 
 /** Returns the digits on each side of the decimal separator, or undefined when the unsigned `number` is malformed. */
@@ -33,9 +34,9 @@ function splitDigits(number: string, separator?: DecimalSeparator): { whole: str
   const separatorIndex = separator ? number.indexOf(separator) : -1;
   const whole = separatorIndex < 0 ? number : number.slice(0, separatorIndex);
   const fraction = number.slice(whole.length + 1);
-  const isWholeValid = UNGROUPED_DIGITS.test(whole) || GROUPED_DIGITS.test(whole);
-  const isValid = isWholeValid && UNGROUPED_DIGITS.test(fraction) && whole + fraction !== '';
-  return isValid ? { whole: whole.replace(/\D/g, ''), fraction } : undefined;
+  if (!UNGROUPED_DIGITS.test(fraction) || whole + fraction === '') return undefined;
+  if (UNGROUPED_DIGITS.test(whole)) return { whole, fraction };
+  return GROUPED_DIGITS.test(whole) ? { whole: whole.replace(/\D/g, ''), fraction } : undefined;
 }
 
 /** Reads an unsigned rate or quantity as a decimal string without padding zeros. Returns undefined when malformed. */

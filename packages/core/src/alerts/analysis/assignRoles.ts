@@ -1,4 +1,4 @@
-import { hasAnyTag, hasTag, type AlertToken } from '../tokens/token';
+import { findTag, hasAnyTag, hasTag, type AlertToken } from '../tokens/token';
 import type { Tag } from '../vocabulary/tags';
 import type { AmountMention } from './findAmounts';
 
@@ -17,13 +17,14 @@ const MAX_HEADING_LENGTH = 5;
 const VERB_TAGS: readonly Tag[] = ['past', 'success', 'debit', 'credit'];
 
 function getRole(token: AlertToken | undefined): AmountRole | undefined {
-  return token?.tags.length ? LABELLED_ROLES.find((role) => hasTag(token, role)) : undefined;
+  return findTag(token, LABELLED_ROLES);
 }
 
 /** In "paid from your balance", the balance is an account and labels nothing. */
 function isSourceOfFunds(tokens: readonly AlertToken[], index: number): boolean {
+  if (!hasTag(tokens[index], 'balance')) return false;
   const preposition = tokens[hasTag(tokens[index - 1], 'own') ? index - 2 : index - 1];
-  return hasTag(tokens[index], 'balance') && hasAnyTag(preposition, ['from', 'to']) && !hasTag(preposition, 'link');
+  return hasAnyTag(preposition, ['from', 'to']) && !hasTag(preposition, 'link');
 }
 
 /** A label can stand on the line above its value. */

@@ -17,6 +17,7 @@ export interface AccountMention {
 
 const NOUN_TAGS: readonly Tag[] = ['account', 'card'];
 const PARTY_TAGS: readonly Tag[] = ['payer', 'otherParty'];
+const ACCOUNT_WORD_TAGS: readonly Tag[] = ['own', ...NOUN_TAGS, ...PARTY_TAGS];
 const PREPOSITION_TAGS: readonly Tag[] = ['from', 'to', 'via', 'by', 'on'];
 const PHRASE_END_TAGS: readonly Tag[] = [
   ...PREPOSITION_TAGS,
@@ -33,10 +34,8 @@ const PHRASE_END_TAGS: readonly Tag[] = [
 const IBAN_START = /^(?!xx)[a-z]{2}\d/;
 const LAST_DIGITS = /(\d{2,4})\D*$/;
 
-function isAccountNumber(tokens: readonly AlertToken[], index: number, hasNoun: boolean): boolean {
-  const token = tokens[index];
+function isAccountNumber(tokens: readonly AlertToken[], token: AlertToken, index: number, hasNoun: boolean): boolean {
   const previous = tokens[index - 1];
-  if (token?.kind !== 'mask' && token?.kind !== 'number') return false;
   const label = findLabel(tokens, index);
   if (hasAnyTag(label, ['reference', 'identifier', 'bill'])) return false;
   if (token.kind === 'mask') {
@@ -72,24 +71,27 @@ function startMention(token: AlertToken): AccountMention {
 /** Reads each phrase of the form "[from|to] [your] [card|account] [digits]". */
 export function findAccounts(tokens: readonly AlertToken[], amounts: readonly AmountMention[]): AccountMention[] {
   const amountIndexes = collectIndexes(amounts);
-  const mentions = new Set<AccountMention>();
+  const mentions: AccountMention[] = [];
   let mention: AccountMention = {};
   tokens.forEach((token, index) => {
     if (amountIndexes.has(index) || token.kind === 'break' || token.kind === 'date') {
       mention = {};
     } else if (token.tags.length > 0) {
       if (hasAnyTag(token, PHRASE_END_TAGS)) mention = startMention(token);
+      if (!hasAnyTag(token, ACCOUNT_WORD_TAGS)) return;
       if (hasTag(token, 'own')) mention.isOwn = true;
       if (hasTag(token, 'card')) mention.isCard = true;
       if (hasTag(token, 'creditCard')) mention.isCreditCard = true;
       // Arabic names the party after the noun: حساب المرسل.
       const noun = hasAnyTag(token, PARTY_TAGS) ? tokens[index - 1] : token;
-      if (hasAnyTag(noun, NOUN_TAGS)) mentions.add(mention);
-    } else if (isAccountNumber(tokens, index, mentions.has(mention))) {
+      if (hasAnyTag(noun, NOUN_TAGS) && mentions.at(-1) !== mention) mentions.push(mention);
+    } else if (token.kind === 'mask' || token.kind === 'number') {
+      const hasNoun = mentions.at(-1) === mention;
+      if (!isAccountNumber(tokens, token, index, hasNoun)) return;
       mention.last4 = readLast4(token);
-      mentions.add(mention);
+      if (!hasNoun) mentions.push(mention);
       mention = {};
     }
   });
-  return [...mentions];
+  return mentions;
 }

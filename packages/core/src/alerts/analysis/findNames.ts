@@ -1,6 +1,7 @@
 import {
   collectIndexes,
   findLabel,
+  findTag,
   hasAnyTag,
   hasTag,
   isAllCapitals,
@@ -53,7 +54,9 @@ function getPosition(
   amountIndexes: ReadonlySet<number>,
 ): NamePosition | undefined {
   const token = tokens[index];
-  if (!token || token.kind === 'break' || token.kind === 'date' || token.text === '·') return 'line';
+  if (!token || isUnknownWord(token)) return undefined;
+  const isAfterHeading = token.text === ':' && tokens[index - 1]?.tags.length === 0;
+  if (isAfterHeading || token.kind === 'break' || token.kind === 'date' || token.text === '·') return 'line';
   const next = tokens[index + 1];
   if (next?.text === '@' && !next.isAttached) return undefined;
   if (amountIndexes.has(index)) return amountIndexes.has(index + 1) ? undefined : 'afterAmount';
@@ -66,7 +69,7 @@ function getPosition(
   if (token.text === 'a' && amountIndexes.has(index - 1)) return 'to';
   if (token.tags.length === 0 || hasTag(token, 'own')) return undefined;
   if (hasTag(token, 'purchase') && HEADING_SEPARATOR.test(next?.text ?? '')) return 'for';
-  const introducer = INTRODUCER_TAGS.find((tag) => hasTag(token, tag));
+  const introducer = findTag(token, INTRODUCER_TAGS);
   if (introducer) return introducer;
   if (hasTag(token, 'thirdPerson')) return 'subject';
   if (hasTag(token, 'past')) return hasAnyTag(token, ['send', 'deposit']) ? 'object' : undefined;
@@ -114,9 +117,7 @@ export function findNames(tokens: readonly AlertToken[], amounts: readonly Amoun
   const isUppercaseText = isAllCapitals(tokens);
   const names: NameMention[] = [];
   for (let index = -1; index < tokens.length; index++) {
-    if (isUnknownWord(tokens[index])) continue;
-    const isAfterHeading = tokens[index]?.text === ':' && tokens[index - 1]?.tags.length === 0;
-    const start = isAfterHeading ? 'line' : getPosition(tokens, index, amountIndexes);
+    const start = index < 0 ? 'line' : getPosition(tokens, index, amountIndexes);
     if (!start) continue;
     let firstIndex = index + 1;
     while (

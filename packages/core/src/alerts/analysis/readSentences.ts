@@ -22,6 +22,7 @@ export interface Sentence extends TokenRange {
 const MAX_MODIFIER_DISTANCE = 3;
 
 const VALUE_KINDS: readonly TokenKind[] = ['number', 'date', 'time'];
+const MODIFIER_TAGS: readonly Tag[] = ['future', 'negation'];
 const RETURNING_TAGS: readonly Tag[] = ['credit', 'refund', 'reversal'];
 const POSTING_TAGS: readonly Tag[] = [...RETURNING_TAGS, 'debit', 'send', 'receive', 'transfer', 'withdrawal'];
 
@@ -32,7 +33,7 @@ function collectCues(tokens: readonly AlertToken[]): Set<Cue> {
   for (let index = 0; index < tokens.length; index++) {
     const token = tokens[index];
     if (!token?.tags.length) continue;
-    if (hasTag(token, 'future') || hasTag(token, 'negation')) {
+    if (hasAnyTag(token, MODIFIER_TAGS)) {
       modifier = hasTag(token, 'future') ? 'planned' : 'negated';
       modifierEndIndex = index + MAX_MODIFIER_DISTANCE;
     }
@@ -40,11 +41,14 @@ function collectCues(tokens: readonly AlertToken[]): Set<Cue> {
       cues.add(modifier);
       continue;
     }
-    if (hasTag(token, 'past') || hasTag(tokens[index - 1], 'success')) {
-      if (hasAnyTag(token, POSTING_TAGS)) cues.add('posted');
+    if (
+      hasAnyTag(token, POSTING_TAGS) &&
+      (hasTag(token, 'past') || (index > 0 && hasTag(tokens[index - 1], 'success')))
+    ) {
+      cues.add('posted');
       if (hasAnyTag(token, RETURNING_TAGS) && !hasTag(token, 'deposit')) cues.add('returned');
     }
-    token.tags.forEach((tag) => cues.add(tag));
+    for (let tagIndex = 0; tagIndex < token.tags.length; tagIndex++) cues.add(token.tags[tagIndex] as Tag);
   }
   if (cues.has('past') || (cues.has('success') && hasAnyCue(cues, ['movement', 'fee']))) cues.add('completed');
   return cues;
@@ -87,7 +91,10 @@ export function mergeCues(sentences: readonly Sentence[]): Set<Cue> {
 }
 
 export function hasAnyCue(cues: ReadonlySet<Cue>, candidates: readonly Cue[]): boolean {
-  return candidates.some((cue) => cues.has(cue));
+  for (let index = 0; index < candidates.length; index++) {
+    if (cues.has(candidates[index] as Cue)) return true;
+  }
+  return false;
 }
 
 export function isAdvertisement({ cues }: Sentence): boolean {

@@ -57,7 +57,7 @@ export function buildParsedAlert(
     type,
     amountMinor,
     currency,
-    spans: listSpans(spans).concat(listSpans({ time, reference })),
+    spans: [...listSpans(spans), ...listSpans({ time, reference })],
   };
   assignDefined(parsed, values);
   assignDefined(parsed, {

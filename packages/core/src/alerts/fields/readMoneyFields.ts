@@ -34,7 +34,7 @@ function listLikelyCurrencies(
   const stated = tokens
     .filter(({ currencies }, index) => currencies?.length === 1 && !nameIndexes.has(index) && !remarkIndexes.has(index))
     .flatMap(({ currencies }) => currencies ?? []);
-  return [...new Set(stated.filter((code) => !WORD_LIKE_CURRENCY_CODES.has(code))), ...localCurrencies];
+  return [...stated.filter((code) => !WORD_LIKE_CURRENCY_CODES.has(code)), ...localCurrencies];
 }
 
 /** True when the text may hold a currency or a multiplier for `amount` that the vocabulary lacks. */

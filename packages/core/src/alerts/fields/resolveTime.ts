@@ -15,11 +15,28 @@ const MONTH_PATTERNS = MONTH_NAMES.map((names) => new RegExp(names));
 /** The bank's clock or zone can be ahead of the phone's. */
 const MAX_CLOCK_SKEW_MS = 3 * HOUR_MS;
 const MAX_AGE_MS = 2 * 366 * DAY_MS;
+const ZERO_CHARACTER_CODE = '0'.charCodeAt(0);
 const MIN_MONTH_LENGTH = 28;
 const MAX_TIME_DISTANCE = 4;
 
 function padNumber(value: number): string {
   return value < 10 ? `0${value}` : `${value}`;
+}
+
+function listNumbers(text: string): number[] {
+  const numbers: number[] = [];
+  let value: number | undefined;
+  for (let index = 0; index < text.length; index++) {
+    const digit = text.charCodeAt(index) - ZERO_CHARACTER_CODE;
+    if (digit >= 0 && digit <= 9) {
+      value = (value ?? 0) * 10 + digit;
+    } else if (value !== undefined) {
+      numbers.push(value);
+      value = undefined;
+    }
+  }
+  if (value !== undefined) numbers.push(value);
+  return numbers;
 }
 
 /** Returns each order in which the numbers of `text` can be read. */
@@ -28,17 +45,19 @@ function listDateParts(text: string, currentYear: number): DateParts[] {
     const separated = [text.replace(/(....)(..)(..)/, '$1-$2-$3'), text.replace(/(..)(..)(....)/, '$1-$2-$3')];
     return separated.flatMap((date) => listDateParts(date, currentYear));
   }
-  const [first = 0, second, third] = (text.match(/\d+/g) ?? []).map(Number);
+  const [first = 0, second, third] = listNumbers(text);
   const recentYears = [currentYear, currentYear - 1];
   const namedMonth = /[^\d\s/.\\-]/.test(text) ? MONTH_PATTERNS.findIndex((pattern) => pattern.test(text)) + 1 : 0;
   if (namedMonth > 0 || second === undefined) {
     return (second === undefined ? recentYears : [second]).map((year) => [year, namedMonth, first]);
   }
   if (third === undefined)
-    return recentYears.flatMap((year): DateParts[] => [
-      [year, second, first],
-      [year, first, second],
-    ]);
+    return [
+      [currentYear, second, first],
+      [currentYear, first, second],
+      [currentYear - 1, second, first],
+      [currentYear - 1, first, second],
+    ];
   return [
     [third, second, first],
     [third, first, second],
@@ -55,7 +74,7 @@ function formatDate([year, month, day]: DateParts): LocalDate | undefined {
 
 /** Returns the `HH:mm:ss` readings of `text`: two for a 12-hour clock with no AM or PM. */
 function listTimes(text: string): string[] {
-  const [hour = 0, minute = 0, second = 0] = (text.match(/\d+/g) ?? []).map(Number);
+  const [hour = 0, minute = 0, second = 0] = listNumbers(text);
   const formatTime = (fullHour: number): string => `${padNumber(fullHour)}:${padNumber(minute)}:${padNumber(second)}`;
   if (hour > 23) return [];
   if (hour > 12 || hour === 0) return [formatTime(hour)];

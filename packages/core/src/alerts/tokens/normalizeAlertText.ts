@@ -50,7 +50,10 @@ export function normalizeAlertText(source: string): NormalizedText {
   // Holds an entry per character up to the last change of length; `shift` maps the characters after it.
   const sourceIndexes: number[] = [];
   let shift = 0;
-  const text = source.replace(REPLACED_TEXT, (match: string, sourceIndex: number) => {
+  let text = '';
+  let copiedLength = 0;
+  for (let result = REPLACED_TEXT.exec(source); result; result = REPLACED_TEXT.exec(source)) {
+    const { 0: match, index: sourceIndex } = result;
     const isAtEdge = sourceIndex === 0 || sourceIndex + match.length === source.length;
     const untrimmed = match.length > 1 ? replaceBlanks(match) : replaceCharacter(match);
     const replacement = isAtEdge ? untrimmed.trim() : untrimmed;
@@ -59,10 +62,11 @@ export function normalizeAlertText(source: string): NormalizedText {
       for (let count = 0; count < replacement.length; count++) sourceIndexes.push(sourceIndex);
       shift += match.length - replacement.length;
     }
-    return replacement;
-  });
+    text += source.slice(copiedLength, sourceIndex) + replacement;
+    copiedLength = sourceIndex + match.length;
+  }
   return {
-    text: text.toLowerCase(),
+    text: (text + source.slice(copiedLength)).toLowerCase(),
     getSourceSpan: (start, end) => ({
       start: sourceIndexes[start] ?? start + shift,
       end: (sourceIndexes[end - 1] ?? end - 1 + shift) + 1,

@@ -14,32 +14,35 @@ interface PhraseMatch {
 const WORD_JOINERS = new Set(['.', '-', '/', "'", '&']);
 const NOUN_TAGS: readonly Tag[] = ['account', 'card', 'bill', 'digitsLink'];
 const COINED_CODE_NAME = /^(?!post|bar|promo|zip)[a-z]{1,10}(code|pin|otp|pass)$/;
-const NO_PARTS: readonly ArabicWord[] = [];
 
+/** Returns the known words that an Arabic word consists of: none, one, or the two of a compound. */
 const splitIntoKnownWords = memoizeByText((text): readonly ArabicWord[] => {
   const { firstWords, words } = getLexicon();
   const word = analyzeArabicWord(text, firstWords) ?? analyzeArabicWord(text, words);
   return word ? [word] : splitArabicCompound(text, words);
 });
 
-/** Returns the known words that an Arabic token consists of: none, one, or the two of a compound. */
-function getArabicParts(token: AlertToken): readonly ArabicWord[] {
-  return token.kind === 'word' && token.letterCase === 'none' ? splitIntoKnownWords(token.text) : NO_PARTS;
+function isArabicWord(token: AlertToken): boolean {
+  return token.letterCase === 'none' && token.kind === 'word';
 }
 
 function findChild(node: PhraseNode, token: AlertToken): PhraseNode | undefined {
   const exactChild = node.children?.get(token.text);
-  if (exactChild) return exactChild;
-  const parts = getArabicParts(token);
+  if (exactChild || !isArabicWord(token)) return exactChild;
+  const parts = splitIntoKnownWords(token.text);
   if (parts.length < 2) return parts[0] && node.children?.get(parts[0].stem);
   // A compound carries the tags of both of its words, and continues no phrase.
   if (node !== getLexicon().root) return undefined;
   return { tags: parts.flatMap(({ stem }) => node.children?.get(stem)?.tags ?? []) };
 }
 
-function matchLongestPhrase(tokens: readonly AlertToken[], firstIndex: number): PhraseMatch | undefined {
+function matchLongestPhrase(
+  tokens: readonly AlertToken[],
+  firstIndex: number,
+  root: PhraseNode,
+): PhraseMatch | undefined {
   let match: PhraseMatch | undefined;
-  let node: PhraseNode | undefined = getLexicon().root;
+  let node: PhraseNode | undefined = root;
   for (let index = firstIndex; node?.children; index++) {
     if (index > firstIndex && isJoiner(tokens[index])) index++;
     const token = tokens[index];
@@ -56,8 +59,9 @@ function isJoiner(token: AlertToken | undefined): boolean {
 
 /** Adds what the clitics of an account noun say: لحسابك is "to your account". */
 function addCliticTags(token: AlertToken, tags: readonly Tag[]): readonly Tag[] {
-  const word = getArabicParts(token).at(-1);
-  if (!(word?.hasToPrefix || word?.hasOwnSuffix) || !tags.some((tag) => NOUN_TAGS.includes(tag))) return tags;
+  if (!isArabicWord(token) || !tags.some((tag) => NOUN_TAGS.includes(tag))) return tags;
+  const word = splitIntoKnownWords(token.text).at(-1);
+  if (!(word?.hasToPrefix || word?.hasOwnSuffix)) return tags;
   const cliticTags: Tag[] = [];
   if (word.hasToPrefix) cliticTags.push('to');
   if (word.hasOwnSuffix) cliticTags.push('own');
@@ -81,6 +85,7 @@ function findUppercaseCurrency(token: AlertToken): string[] | undefined {
 /** Merges the words of each vocabulary phrase into one token that carries the phrase's tags and currencies. */
 export function tagPhrases(tokens: readonly AlertToken[]): AlertToken[] {
   const taggedTokens: AlertToken[] = [];
+  const { root } = getLexicon();
   let nextIndex = 0;
   tokens.forEach((token, index) => {
     if (index < nextIndex) return;
@@ -88,7 +93,7 @@ export function tagPhrases(tokens: readonly AlertToken[]): AlertToken[] {
       taggedTokens.push(token);
       return;
     }
-    const match = matchLongestPhrase(tokens, index);
+    const match = matchLongestPhrase(tokens, index, root);
     nextIndex = (match?.lastIndex ?? index) + 1;
     const currencies = match?.node.currencies ?? findUppercaseCurrency(token);
     const tags = match?.node.tags ? addCliticTags(token, match.node.tags) : tagUnlistedWord(token);

@@ -24,27 +24,45 @@ export interface TokenRange {
   lastIndex: number;
 }
 
-// These two run about a thousand times per alert, and V8 inlines a loop but not `includes`.
+// This runs hundreds of times per alert, and V8 inlines a loop but not `includes`.
 export function hasTag(token: AlertToken | undefined, tag: Tag): boolean {
   if (!token) return false;
-  for (let index = 0; index < token.tags.length; index++) {
-    if (token.tags[index] === tag) return true;
-  }
-  return false;
-}
-
-export function hasAnyTag(token: AlertToken | undefined, tags: readonly Tag[]): boolean {
-  if (!token?.tags.length) return false;
+  const { tags } = token;
   for (let index = 0; index < tags.length; index++) {
-    if (hasTag(token, tags[index] as Tag)) return true;
+    if (tags[index] === tag) return true;
   }
   return false;
 }
 
+export function hasAnyTag(token: AlertToken | undefined, candidates: readonly Tag[]): boolean {
+  if (!token) return false;
+  const { tags } = token;
+  for (let index = 0; index < tags.length; index++) {
+    if (candidates.includes(tags[index] as Tag)) return true;
+  }
+  return false;
+}
+
+/** Returns the first of `candidates` that `token` has. */
+export function findTag<Candidate extends Tag>(
+  token: AlertToken | undefined,
+  candidates: readonly Candidate[],
+): Candidate | undefined {
+  if (!token) return undefined;
+  const { tags } = token;
+  let minIndex = candidates.length;
+  for (let index = 0; index < tags.length; index++) {
+    const candidateIndex = candidates.indexOf(tags[index] as Candidate);
+    if (candidateIndex >= 0 && candidateIndex < minIndex) minIndex = candidateIndex;
+  }
+  return candidates[minIndex];
+}
+
+const FILLER_TAGS: readonly Tag[] = ['link', 'digitsLink'];
 const MAX_FILLER_COUNT = 5;
 
 function isFiller(token: AlertToken | undefined): boolean {
-  return token?.kind === 'symbol' || hasTag(token, 'link') || hasTag(token, 'digitsLink');
+  return token?.kind === 'symbol' || hasAnyTag(token, FILLER_TAGS);
 }
 
 /** Returns the token that labels the value at `index`: the one before it, past fillers such as ":", "is" and "no.". */

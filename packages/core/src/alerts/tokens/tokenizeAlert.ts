@@ -33,6 +33,9 @@ const NEW_ZEALAND_ACCOUNT = '\\d\\d-\\d{4}-\\d{7}-\\d{2,3}';
 const IBAN = '[a-z]{2}\\d\\d[a-z\\d*]{12,28}\\d\\d';
 
 const NUMBER = "\\d+(?:[.,']\\d+)*";
+const SEPARATE_NUMBER = '(?:\\d{1,9}(?:,\\d{3}){0,3}\\.\\d{1,3}|\\d{3,20})(?=[ \\n]|$)';
+/** A word that starts with "x" can be a mask. */
+const PLAIN_WORD = '[a-w][a-z]{0,20}';
 const CODE = '(?:[a-z]{1,12}\\d{1,20}[a-z]{1,12}\\d|\\d{1,20}[a-z]{1,2}\\d)[a-z\\d]*';
 const USSD_CODE = '\\*\\d[\\d*]{0,20}#';
 const URL = 'https?://[!-~]+';
@@ -41,7 +44,9 @@ function createRule(kind: TokenKind, ...alternatives: string[]): TokenRule {
   return { kind, pattern: new RegExp(alternatives.join('|'), 'y') };
 }
 
+// Most numbers and words match the first rule of their list, and so skip the others.
 const DIGIT_RULES = [
+  createRule('number', SEPARATE_NUMBER),
   createRule('date', YEAR_FIRST_DATE, YEAR_LAST_DATE, YEARLESS_DATE, DAY_AND_MONTH_NAME),
   createRule('time', TIME, WHOLE_HOUR),
   createRule('mask', MASK_WITH_VISIBLE_START, NEW_ZEALAND_ACCOUNT),
@@ -49,23 +54,25 @@ const DIGIT_RULES = [
   createRule('number', NUMBER),
 ];
 const LATIN_RULES = [
-  // Most words match this rule and so skip the others.
-  createRule('word', '[a-w][a-z]{0,20}(?=[ \\n]\\D)'),
-  createRule('url', URL),
+  createRule('word', `${PLAIN_WORD}(?=[ \\n]\\D|[:,] )`),
   createRule('date', MONTH_NAME_AND_DAY),
+  createRule('word', `${PLAIN_WORD}(?=[ \\n.]|$)`),
+  createRule('url', URL),
   createRule('mask', IBAN, `(?=x)${MASK_WITH_HIDDEN_START}`),
   createRule('code', CODE),
   createRule('word', '[acsr]\\$', '[a-w]{1,8}(?=x{2,16}\\d)', `[${LATIN}]+`),
 ];
 const ARABIC_RULES = [createRule('word', `[${ARABIC}]+`)];
-const PUNCTUATION_RULES = [
+const BREAK_RULES = [createRule('break', '[^]')];
+const SYMBOL_RULES = [createRule('symbol', '[\\ud800-\\udfff]+', '[^]')];
+const MASK_SYMBOL_RULES = [
   createRule('url', USSD_CODE),
   createRule('mask', MASK_WITH_HIDDEN_START),
-  createRule('symbol', '\\.{2,}', '\\*+', '[\\ud800-\\udfff]+'),
-  createRule('break', '[\\n!?|]'),
-  createRule('symbol', '[^]'),
+  createRule('symbol', '\\.{2,}', '\\*+', '[^]'),
 ];
-const FRACTION_RULES = [createRule('number', '\\.\\d{1,3}(?![\\dx*/:-]|[.,]\\d)'), ...PUNCTUATION_RULES];
+const FRACTION_RULES = [createRule('number', '\\.\\d{1,3}(?![\\dx*/:-]|[.,]\\d)'), ...MASK_SYMBOL_RULES];
+const UPPERCASE_LETTER = /[A-ZÀ-Þ]/;
+const LOWERCASE_LETTER = /[a-zß-ÿ]/;
 const NO_TAGS: AlertToken['tags'] = [];
 
 /** ".87" is a number after a space, a colon or a currency code, but not in "no.87" or "Bal.87". */
@@ -74,16 +81,32 @@ function canStartFraction(previous: AlertToken | undefined, isAttached: boolean)
   return previous.letterCase === 'upper' && previous.text.length === 3 && !ABBREVIATIONS.has(previous.text);
 }
 
-function selectRules(character: string, previous: AlertToken | undefined, isAttached: boolean): TokenRule[] {
+function selectRules(character: string): TokenRule[] {
   if (character >= 'ء' && character <= 'ي') return ARABIC_RULES;
   if ((character >= 'a' && character <= 'z') || (character >= 'ß' && character <= 'ɏ')) return LATIN_RULES;
   if (character >= '0' && character <= '9') return DIGIT_RULES;
-  return character === '.' && canStartFraction(previous, isAttached) ? FRACTION_RULES : PUNCTUATION_RULES;
+  if ('\n!?|'.includes(character)) return BREAK_RULES;
+  return '*•●·+.'.includes(character) ? MASK_SYMBOL_RULES : SYMBOL_RULES;
 }
 
-function getLetterCase(sourceWord: string): AlertToken['letterCase'] {
-  if (!/[A-ZÀ-Þ]/.test(sourceWord)) return 'lower';
-  return /[a-zß-ÿ]/.test(sourceWord) ? 'title' : 'upper';
+/** Covers the characters up to the last Arabic letter. */
+const RULES_BY_CHARACTER_CODE = Array.from({ length: 'ي'.charCodeAt(0) + 1 }, (_value, code) =>
+  selectRules(String.fromCharCode(code)),
+);
+
+/** Returns the first rule that matches at `index`. The `lastIndex` of its pattern is the end of the match. */
+function matchRule(rules: readonly TokenRule[], text: string, index: number): TokenRule {
+  for (let ruleIndex = 0; ; ruleIndex++) {
+    // The last rule of each list matches any character that selects the list.
+    const rule = rules[ruleIndex] as TokenRule;
+    rule.pattern.lastIndex = index;
+    if (rule.pattern.test(text)) return rule;
+  }
+}
+
+function getLetterCase(sourceWord: string, normalizedWord: string): AlertToken['letterCase'] {
+  if (sourceWord === normalizedWord || !UPPERCASE_LETTER.test(sourceWord)) return 'lower';
+  return LOWERCASE_LETTER.test(sourceWord) ? 'title' : 'upper';
 }
 
 /** A full stop ends a sentence unless it follows an abbreviation or joins two words, as in "amazon.com". */
@@ -98,27 +121,30 @@ export function tokenizeAlert(source: string): AlertToken[] {
   const { text, getSourceSpan } = normalizeAlertText(source);
   const tokens: AlertToken[] = [];
   let previous: AlertToken | undefined;
+  let isAttached = false;
   let index = 0;
   while (index < text.length) {
-    if (text[index] === ' ') {
+    const character = text.charAt(index);
+    if (character === ' ') {
+      isAttached = false;
       index++;
       continue;
     }
-    const isAttached = index > 0 && text[index - 1] !== ' ' && text[index - 1] !== '\n';
-    const rules = selectRules(text.charAt(index), previous, isAttached);
-    for (const rule of rules) {
-      const { pattern } = rule;
-      pattern.lastIndex = index;
-      if (!pattern.test(text)) continue;
-      const { start, end } = getSourceSpan(index, pattern.lastIndex);
-      const tokenText = text.slice(index, pattern.lastIndex);
-      index = pattern.lastIndex;
-      const kind = tokenText === '.' && isSentenceEnd(previous, text.charAt(index)) ? 'break' : rule.kind;
-      const letterCase = rules === LATIN_RULES && kind === 'word' ? getLetterCase(source.slice(start, end)) : 'none';
-      previous = { kind, text: tokenText, start, end, isAttached, letterCase, tags: NO_TAGS, currencies: undefined };
-      tokens.push(previous);
-      break;
-    }
+    const rules =
+      character === '.' && canStartFraction(previous, isAttached)
+        ? FRACTION_RULES
+        : (RULES_BY_CHARACTER_CODE[text.charCodeAt(index)] ?? selectRules(character));
+    const rule = matchRule(rules, text, index);
+    const endIndex = rule.pattern.lastIndex;
+    const { start, end } = getSourceSpan(index, endIndex);
+    const tokenText = text.slice(index, endIndex);
+    const kind = tokenText === '.' && isSentenceEnd(previous, text.charAt(endIndex)) ? 'break' : rule.kind;
+    const isLatinWord = rules === LATIN_RULES && kind === 'word';
+    const letterCase = isLatinWord ? getLetterCase(source.slice(start, end), tokenText) : 'none';
+    previous = { kind, text: tokenText, start, end, isAttached, letterCase, tags: NO_TAGS, currencies: undefined };
+    tokens.push(previous);
+    isAttached = character !== '\n';
+    index = endIndex;
   }
   return tokens;
 }
