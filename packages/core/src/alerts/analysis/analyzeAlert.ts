@@ -5,6 +5,7 @@ import { assignRoles, type RoledAmount } from './assignRoles';
 import { findAccounts, type AccountMention } from './findAccounts';
 import { findAmounts } from './findAmounts';
 import { findNames, type NameMention } from './findNames';
+import { readBalanceSides } from './readBalanceSides';
 import { hasAnyCue, isAdvertisement, mergeCues, readSentences, type Cue, type Sentence } from './readSentences';
 import { selectAmount, type AmountSelection } from './selectAmount';
 import { untagDescriptors } from './untagDescriptors';
@@ -57,8 +58,8 @@ export function analyzeAlert(text: string): AlertAnalysis {
   const mentions = findAmounts(taggedTokens);
   const descriptorTokens = untagDescriptors(taggedTokens, mentions);
   const names = findNames(descriptorTokens, mentions);
-  const tokens = untagNames(descriptorTokens, names);
-  const amounts = assignRoles(tokens, mentions);
+  const nameTokens = untagNames(descriptorTokens, names);
+  const { tokens, amounts } = readBalanceSides(nameTokens, assignRoles(nameTokens, mentions));
   const sentences = readSentences(tokens);
   const selection = selectAmount(tokens, amounts, sentences);
   const allCues = mergeCues(sentences);

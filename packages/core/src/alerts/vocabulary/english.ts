@@ -3,12 +3,12 @@ import type { Vocabulary } from './tags';
 export const ENGLISH: Vocabulary = [
   [
     ['debit', 'past'],
-    `debited, deducted, charged, spent, taken from|out, was|been taken, came|gone|went out, left your, has left, auto debited, autodebited, ve|have taken, we took, recovered from, billed on|to, was|been billed`,
+    `debited, deducted, charged, spent, taken from|out, was|been taken, came|gone|went out, left your, has left, auto debited, autodebited, ve|have taken, we took, recovered from, billed on|to, was|been billed, been dr, is|was dr with|by`,
   ],
   [['debit'], `debit, dr transaction|txn|trx|amount|amt, deduction, outgoing, outward, outbound, money out`],
   [
     ['credit', 'past'],
-    `credited, added to|into, been|was added, you|money|funds added, landed, arrived, paid in|into, lodged, came|gone|went into, hit your, is in your, disbursed`,
+    `credited, added to|into, been|was added, you|money|funds added, landed, arrived, paid in|into, lodged, came|gone|went into, hit your, is in your, disbursed, been cr, is|was cr with|by`,
   ],
   [['credit'], `credit, cr transaction|txn|trx|amount|amt, incoming, inward, inbound, money in, income`],
   [['send', 'past'], `paid, settled, donated`],
@@ -23,7 +23,12 @@ export const ENGLISH: Vocabulary = [
     ['receivedFromUser', 'past'],
     `received|got|accepted|claimed your, received the money you, we received|got, we ve|have received`,
   ],
-  [['transaction'], `transaction, trx, txn, trxn, trans, tran, cheque, cheque|check no, check #`],
+  [
+    ['transaction'],
+    `transaction, trx, txn, trxn, trans, tran, cheque, cheque|check no, check #, inward|outward cheque|clearing`,
+  ],
+  // A bank blocks the amount of an approved purchase, and also blocks a suspicious one.
+  [['purchase', 'possibleFailure'], `was blocked on|from`],
   [
     ['purchase'],
     `purchase, pos, point of sale, charge, chrge, spend, card|contactless|online payment, card transaction|txn|trx|usage, authorization, authorisation, pre auth|authorization|authorisation, hold, e commerce, ecommerce, ecom, eftpos, pay to merchant, merchant payment, subscription, donation, pin purchase|transaction|debit, pos|purchase credit union, checkcard`,
@@ -105,7 +110,7 @@ export const ENGLISH: Vocabulary = [
   ],
   [
     ['identifier'],
-    `call, tel, contact, dial, phone, mobile number|no, sms, text, whatsapp, help, hotline, id, order, invoice, cheque, check, cheque|check no, branch, store, terminal, meter, promo|sort|zip|merchant|branch|swift|biller|discount code`,
+    `call, tel, contact, dial, phone, mobile number|no, sms, text, whatsapp, help, hotline, id, order, invoice, cheque, check, cheque|check no, inward|outward cheque, branch, store, terminal, meter, promo|sort|zip|merchant|branch|swift|biller|discount code`,
   ],
   [['digitsLink'], `no, number, num, ending, ends, ended, ending|ends|ended in|with|by, last 4|four digits`],
 
