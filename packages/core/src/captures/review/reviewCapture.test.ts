@@ -46,6 +46,20 @@ test('the uncounted total has a waiting text and its statement row once', () => 
   expect(getWaitingSummary(inbox.getData(), TEST_NOW)).toMatchObject({ waitingCount: 2, uncountedMinor: 12_050 });
 });
 
+test.each([
+  ['next', '2027-01-31T10:00:00Z', '2027-02-02'],
+  ['previous', '2027-02-01T01:00:00Z', '2027-01-31'],
+] as const)('the uncounted total has a text and its statement row of the %s month once', (_name, textTime, date) => {
+  const alert = buildTestAlert('Your card 7713 was charged EGP 120.50 at GOURMET');
+  const inbox = replayTestAlerts([{ ...alert, receivedAt: Date.parse(textTime) }], { autoPost: false });
+  const row = { date, direction: 'debit', amountMinor: 12_050, description: 'POS GOURMET' } as const;
+  const now = Date.parse('2027-02-10T10:00:00Z');
+
+  inbox.commitPlan((data) => planImportRows(data, 'bank', [row], now).changes, now);
+
+  expect(getWaitingSummary(inbox.getData(), now)).toMatchObject({ waitingCount: 2, uncountedMinor: 12_050 });
+});
+
 test('the uncounted total never takes a missing rate as 1', () => {
   const data = replayTestAlerts([FOREIGN_PURCHASE], { autoPost: false }).getData();
 

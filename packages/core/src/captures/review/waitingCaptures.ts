@@ -23,49 +23,61 @@ function listSpending({ parsed }: Capture): Money[] {
   return [isSpending ? (parsed.billed ?? parsed) : undefined, parsed.fee].filter((money) => money !== undefined);
 }
 
-/** Returns the statement rows that repeat the amount of one of `captures`' texts within the booking days, one per text. */
-function selectRepeatedRows(captures: Capture[]): Set<Capture> {
-  const debits = captures.filter(({ parsed }) => parsed?.direction === 'debit');
-  const rowsByAmount = groupBy(
-    debits.filter(({ channel }) => channel === 'import'),
-    ({ parsed }) => parsed?.amountMinor,
-  );
-  const repeatedRows = new Set<Capture>();
-  for (const { channel, parsed, receivedAt } of debits) {
-    if (channel === 'import' || !parsed) continue;
-    const { amountMinor, currency } = parsed.billed ?? parsed;
-    const repeatedRow = rowsByAmount
-      .get(amountMinor)
-      ?.find(
-        (row) =>
-          !repeatedRows.has(row) &&
-          row.parsed?.currency === currency &&
-          Math.abs(row.receivedAt - receivedAt) <= BOOKING_DAY_COUNT * DAY_MS,
-      );
-    if (repeatedRow) repeatedRows.add(repeatedRow);
-  }
-  return repeatedRows;
+function sumByCurrency(amounts: Money[]): Money[] {
+  return [...groupBy(amounts, ({ currency }) => currency)].map(([currency, group]) => ({
+    currency,
+    amountMinor: Math.min(
+      sumBy(group, ({ amountMinor }) => amountMinor),
+      Number.MAX_SAFE_INTEGER,
+    ),
+  }));
 }
 
 const summarizePartition = memoizeByPartition(({ records }: MonthPartition<Capture>) => {
   const captures = records.filter(isWaitingCapture);
-  const repeatedRows = selectRepeatedRows(captures);
-  const payments = captures.filter((capture) => !repeatedRows.has(capture));
-  const spendingByCurrency = groupBy(payments.flatMap(listSpending), ({ currency }) => currency);
+  const rows = captures.filter(({ channel }) => channel === 'import');
   return {
     captures,
     alerts: captures.filter(({ channel }) => channel !== 'import'),
-    confidentRowCount: captures.filter(
-      ({ channel, confidence }) => channel === 'import' && confidence >= AUTO_POST_CONFIDENCE,
-    ).length,
-    spending: [...spendingByCurrency].map(([currency, amounts]) => ({
-      currency,
-      amountMinor: Math.min(
-        sumBy(amounts, ({ amountMinor }) => amountMinor),
-        Number.MAX_SAFE_INTEGER,
-      ),
-    })),
+    confidentRowCount: rows.filter(({ confidence }) => confidence >= AUTO_POST_CONFIDENCE).length,
+    debitRowsByAmount: groupBy(
+      rows.filter(({ parsed }) => parsed?.direction === 'debit'),
+      ({ parsed }) => parsed?.amountMinor,
+    ),
+    spending: sumByCurrency(captures.flatMap(listSpending)),
   };
+});
+
+type PartitionSummary = ReturnType<typeof summarizePartition>;
+
+/** Returns the statement rows that repeat the amount of a waiting text within the booking days, one per text. */
+function listRepeatedRows(summaries: PartitionSummary[]): Capture[] {
+  const repeatedRows = new Set<Capture>();
+  for (const [index, { alerts }] of summaries.entries()) {
+    const adjacentSummaries = summaries.slice(Math.max(0, index - 1), index + 2);
+    for (const { parsed, receivedAt } of alerts) {
+      if (parsed?.direction !== 'debit') continue;
+      const { amountMinor, currency } = parsed.billed ?? parsed;
+      const repeatedRow = adjacentSummaries
+        .flatMap(({ debitRowsByAmount }) => debitRowsByAmount.get(amountMinor) ?? [])
+        .find(
+          (row) =>
+            !repeatedRows.has(row) &&
+            row.parsed?.currency === currency &&
+            Math.abs(row.receivedAt - receivedAt) <= BOOKING_DAY_COUNT * DAY_MS,
+        );
+      if (repeatedRow) repeatedRows.add(repeatedRow);
+    }
+  }
+  return [...repeatedRows];
+}
+
+const sumWaitingSpending = memoizeByPartition((partitions: CaptureData['captures']): Money[] => {
+  const summaries = partitions.map((partition) => summarizePartition(partition));
+  const deductions = listRepeatedRows(summaries)
+    .flatMap(listSpending)
+    .map(({ amountMinor, currency }) => ({ amountMinor: -amountMinor, currency }));
+  return sumByCurrency([...summaries.flatMap(({ spending }) => spending), ...deductions]);
 });
 
 /** Returns the pending and unreadable captures, newest first. */
@@ -87,13 +99,12 @@ export function getWaitingSummary(
   data: Pick<AccountData, 'captures' | 'ledger' | 'rates'>,
   now: Instant,
 ): WaitingSummary {
-  const summaries = data.captures.map((partition) => summarizePartition(partition));
   const today = getLocalDate(now, data.ledger.timeZone);
-  const amounts = summaries
-    .flatMap(({ spending }) => spending)
-    .map((money) => convertOnDate(data, money, data.ledger.currency, today));
+  const amounts = sumWaitingSpending(data.captures).map((money) =>
+    convertOnDate(data, money, data.ledger.currency, today),
+  );
   return {
-    waitingCount: sumBy(summaries, ({ captures }) => captures.length),
+    waitingCount: sumBy(data.captures, (partition) => summarizePartition(partition).captures.length),
     uncountedMinor: sumBy(amounts, (amountMinor) => amountMinor ?? 0),
     isRateMissing: amounts.includes(undefined),
   };
