@@ -309,7 +309,7 @@ service cloud.firestore {
     }
 
     function isValidMerchantRules(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted merchantKey merchant displayName categoryId walletId syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted merchantKey merchant displayName categoryId walletId isOwnName syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -319,7 +319,8 @@ service cloud.firestore {
         && value.get("merchant", "x").matches("(?s:.){1,120}")
         && value.get("displayName", "x").matches("(?s:.){1,120}")
         && ("categoryId" in value ? value.categoryId.matches("^[^/]{1,200}$") : true)
-        && ("walletId" in value ? value.walletId.matches("^[^/]{1,200}$") : true);
+        && ("walletId" in value ? value.walletId.matches("^[^/]{1,200}$") : true)
+        && value.get("isOwnName", false) is bool;
     }
 
     match /users/{userId}/merchantRules/{recordId} {

@@ -213,6 +213,7 @@ export const inbox: ArabicMessages<typeof english> = {
     merchants: 'التجار',
     formats: 'صيغ الرسائل',
     name: 'يظهر باسم {{name}}',
+    ownName: 'اسمك في التحويلات',
     pastedTexts: 'الرسائل الملصقة',
     amount: 'المبلغ',
     merchant: 'التاجر',

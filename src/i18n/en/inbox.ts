@@ -182,6 +182,7 @@ export const inbox = {
     merchants: 'Merchants',
     formats: 'Text formats',
     name: 'Shown as {{name}}',
+    ownName: 'Your name in transfers',
     pastedTexts: 'Pasted texts',
     amount: 'amount',
     merchant: 'merchant',

@@ -9,6 +9,11 @@ export function listNameWords(name: string | undefined): string[] {
   return (normalizeForSearch(name ?? '').match(WORD) ?? []).filter((word) => !GENERIC_NAME_WORDS.has(word));
 }
 
+/** A first name alone is shared by too many people to identify one. */
+export function isFullName(name: string | undefined): boolean {
+  return listNameWords(name).length > 1;
+}
+
 /** Similar names have the same prefix, so it serves as an index key. */
 export function getNamePrefix(name: string | undefined): string {
   return listNameWords(name)[0]?.slice(0, MIN_PREFIX_LENGTH) ?? '';

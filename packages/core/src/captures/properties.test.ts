@@ -1,19 +1,24 @@
 import type { Alert } from '../alerts';
+import { getTransactionEffect } from '../ledger';
+import { groupBy, sumBy } from '../lists';
 import { deriveId } from '../records';
 import { buildTestTransaction, TEST_NOW } from '../testing';
-import { buildTestAlert, createTestInbox, replayTestAlerts } from '../testing/testInbox';
+import { buildTestAlert, createTestInbox, replayTestAlerts, type TestInbox } from '../testing/testInbox';
 import {
   getQuotaUsage,
   listPostedCaptureIds,
   planAcceptAll,
+  planAcceptCapture,
   planAutoPost,
   planIngestAlerts,
   planUndoCaptures,
+  reviewCapture,
 } from './index';
 
 const SEEDS = Array.from({ length: 25 }, (_, seed) => seed);
 const EVENT_COUNT = 14;
 const EVENT_INTERVAL_MINUTES = 7 * 24 * 60;
+const STEP_COUNT = 50;
 const AMOUNTS = [100, 250, 400];
 
 /** One real movement of money: the alerts that report it and what it does to the totals. */
@@ -83,6 +88,27 @@ const EVENT_FACTORIES: EventFactory[] = [
     ),
     effect: { income: amount, bank: amount },
   }),
+  (amount, minute) => ({
+    alerts: [
+      buildTestAlert(`ATM withdrawal of EGP ${amount} with your card 7713`, minute),
+      buildTestAlert(`ATM withdrawal of EGP ${amount} with your card 7713 has been reversed`, minute + 5),
+    ],
+    effect: {},
+  }),
+  (amount, minute) => ({
+    alerts: [
+      buildTestAlert(`Transfer of EGP ${amount} was sent from your account 2046 to account 3308`, minute),
+      buildTestAlert(`Transfer of EGP ${amount} from your account 2046 has been reversed`, minute + 30),
+    ],
+    effect: {},
+  }),
+  (amount, minute) => ({
+    alerts: [
+      buildTestAlert(`Your card 7713 was charged EGP ${amount} at ZARA`, minute),
+      buildTestAlert(`You received EGP ${amount} from ZARA in your account 2046`, minute + 600),
+    ],
+    effect: {},
+  }),
 ];
 
 function getSeededNumber(...seedParts: (string | number)[]) {
@@ -105,6 +131,37 @@ function generateSequence(seed: number) {
     .flatMap((event) => event.alerts)
     .sort((first, second) => getSeededNumber(seed, first.receivedAt) - getSeededNumber(seed, second.receivedAt));
   return { alerts, expectedTotals: Object.fromEntries(Object.entries(totals).filter(([, total]) => total !== 0)) };
+}
+
+function listCaptures(inbox: TestInbox, state: 'pending' | 'posted') {
+  const captures = inbox.getData().captures.flatMap(({ records }) => records);
+  return captures.filter((capture) => capture.state === state);
+}
+
+/** Returns spending, income, the balances and the spending of each category. */
+function getAllTotals(inbox: TestInbox) {
+  const spending = inbox.listTransactions().flatMap((transaction) => getTransactionEffect(transaction, 'EGP').spending);
+  const categoryTotals = [...groupBy(spending, ({ categoryId }) => categoryId)]
+    .map(([categoryId, amounts]) => [categoryId, sumBy(amounts, ({ amountMinor }) => amountMinor)] as const)
+    .filter(([, totalMinor]) => totalMinor !== 0);
+  return { ...inbox.getTotals(), categories: Object.fromEntries(categoryTotals) };
+}
+
+/** Accepts a random pending capture unless its wallet is unsure, and returns the ids that Undo needs. */
+function acceptRandomCapture(inbox: TestInbox, randomNumber: number) {
+  const captures = listCaptures(inbox, 'pending');
+  const capture = captures[randomNumber % captures.length];
+  if (!capture || !reviewCapture(inbox.getData(), capture, TEST_NOW).wallet) return [];
+  return listPostedCaptureIds(inbox.commitPlan((data, now) => planAcceptCapture(data, capture.id, now)));
+}
+
+/** Undoes a random posted capture in one step of three, and otherwise accepts a pending one. */
+function runRandomStep(inbox: TestInbox, seed: number, step: number) {
+  const randomNumber = getSeededNumber(seed, 'capture', step);
+  const postedIds = listCaptures(inbox, 'posted').map(({ id }) => id);
+  if (postedIds.length > 0 && getSeededNumber(seed, 'action', step) % 3 === 0)
+    inbox.commitPlan((data, now) => planUndoCaptures(data, [postedIds[randomNumber % postedIds.length]!], now));
+  else acceptRandomCapture(inbox, randomNumber);
 }
 
 describe.each(SEEDS)('seed %i', (seed) => {
@@ -146,5 +203,28 @@ describe.each(SEEDS)('seed %i', (seed) => {
     inbox.commitPlan((data, now) => planUndoCaptures(data, captureIds, now));
 
     expect(getState()).toEqual(stateBefore);
+  });
+
+  test('after any sequence of accepts and undos, undoing an accept restores every total', () => {
+    const inbox = createTestInbox({ autoPost: false });
+    for (let step = 0; step < STEP_COUNT; step += 1) {
+      runRandomStep(inbox, seed, step);
+      inbox.receiveAlerts(alerts.slice(step, step + 1));
+      const totalsBefore = getAllTotals(inbox);
+
+      const captureIds = acceptRandomCapture(inbox, getSeededNumber(seed, 'undone', step));
+      inbox.commitPlan((data, now) => planUndoCaptures(data, captureIds, now));
+
+      expect({ step, ...getAllTotals(inbox) }).toEqual({ step, ...totalsBefore });
+    }
+  });
+
+  test('after any sequence of accepts and undos, "Add all" gives the true totals', () => {
+    const inbox = replayTestAlerts(alerts, { autoPost: false });
+    for (let step = 0; step < STEP_COUNT; step += 1) runRandomStep(inbox, seed, step);
+
+    inbox.commitPlan(planAcceptAll);
+
+    expect(inbox.getTotals()).toEqual(expectedTotals);
   });
 });

@@ -4,6 +4,7 @@ import type { MerchantRule, RecordChange, SenderFormat } from '@safi/core/record
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Store from 'lucide-react-native/icons/store';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -35,9 +36,12 @@ export function MerchantRuleRow({ rule }: { rule: MerchantRule }): ReactNode {
   const category = rule.categoryId === undefined ? undefined : getCategory(data, rule.categoryId);
   return (
     <ListRow
-      leading={category ? <CategoryIcon category={category} /> : <IconCircle icon={Store} />}
+      leading={
+        category ? <CategoryIcon category={category} /> : <IconCircle icon={rule.isOwnName ? UserRound : Store} />
+      }
       title={name}
       subtitle={formatDetails(
+        rule.isOwnName ? t('inbox.rules.ownName') : undefined,
         rule.displayName && t('inbox.rules.name', { name: rule.displayName }),
         category && formatName(category),
         findWallet(data, rule.walletId)?.name,

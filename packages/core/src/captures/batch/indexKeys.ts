@@ -4,12 +4,16 @@ import { getLinkKey } from '../../schedule';
 import { getNamePrefix } from '../names';
 import type { IndexKey } from './recordIndex';
 
-export function getUnlinkedRefundKey(merchant: string | undefined): IndexKey {
+export function getRefundKey(merchant: string | undefined): IndexKey {
   return `refund ${getNamePrefix(merchant)}`;
 }
 
 export function getLinkedRefundKey(purchaseId: string): IndexKey {
   return `refundOf ${purchaseId}`;
+}
+
+export function getCreditKey(amountMinor: number): IndexKey {
+  return `credit ${amountMinor}`;
 }
 
 export function getMergedCaptureKey(originalId: string): IndexKey {
@@ -49,7 +53,9 @@ export function listTransactionKeys(transaction: Draft<Transaction>): IndexKey[]
   if (transaction.billedCurrency !== undefined) keys.push(getForeignPaymentKey(transaction.merchant));
   if (transaction.link) keys.push(getLinkKey(transaction.link));
   if (transaction.refundOfId) keys.push(getLinkedRefundKey(transaction.refundOfId));
-  else if (transaction.isRefund) keys.push(getUnlinkedRefundKey(transaction.merchant));
+  if (transaction.isRefund && transaction.merchant) keys.push(getRefundKey(transaction.merchant));
+  if (transaction.direction === 'credit' && (transaction.isRefund || transaction.merchant))
+    keys.push(...listTransactionAmounts(transaction).map(getCreditKey));
   if (transaction.direction === 'debit' && transaction.merchant) keys.push(getPurchaseKey(transaction.merchant));
   return keys;
 }

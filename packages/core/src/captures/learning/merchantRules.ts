@@ -9,7 +9,7 @@ import {
 } from '../../records';
 
 /** Holds only the fields that the user changed. */
-export type MerchantCorrection = Pick<MerchantRule, 'displayName' | 'categoryId' | 'walletId'>;
+export type MerchantCorrection = Pick<MerchantRule, 'displayName' | 'categoryId' | 'walletId' | 'isOwnName'>;
 
 type RuleData = Pick<AccountData, 'merchantRules'>;
 
@@ -41,6 +41,7 @@ export function planMerchantRule(
     displayName: correction.displayName ?? rule?.displayName,
     categoryId: correction.categoryId ?? rule?.categoryId,
     walletId: correction.walletId ?? rule?.walletId,
+    isOwnName: correction.isOwnName ?? rule?.isOwnName,
   };
   return [{ collection: 'merchantRules', record }];
 }

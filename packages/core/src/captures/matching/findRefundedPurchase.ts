@@ -30,9 +30,17 @@ function getAmountIn(transaction: Draft<Transaction>, currency: string): number 
   return transaction.billedCurrency === currency ? (transaction.billedMinor ?? 0) : 0;
 }
 
-function fitsUnrefundedAmount(batch: Batch, refund: Draft<Transaction>, purchase: Draft<Transaction>): boolean {
+/** A typed refund, or one that matches `purchase` better, has precedence whichever was posted first. */
+function hasPrecedence(other: Draft<Transaction>, refund: Draft<Transaction>, purchase: Draft<Transaction>): boolean {
+  if (other.captureId === undefined) return true;
+  const costDifference = getMatchCost(other, purchase) - getMatchCost(refund, purchase);
+  return costDifference === 0 ? other.id < refund.id : costDifference < 0;
+}
+
+/** True when `refund` fits in what the refunds with precedence leave of `purchase`. */
+export function fitsUnrefundedAmount(batch: Batch, refund: Draft<Transaction>, purchase: Draft<Transaction>): boolean {
   const otherRefunds = listLaterRefunds(batch, purchase, [getLinkedRefundKey(purchase.id)]).filter(
-    ({ id }) => id !== refund.id,
+    (other) => other.id !== refund.id && hasPrecedence(other, refund, purchase),
   );
   const refundedMinor = sumBy(otherRefunds, (otherRefund) => getAmountIn(otherRefund, refund.currency));
   return refundedMinor + refund.amountMinor <= getAmountIn(purchase, refund.currency);
@@ -45,7 +53,7 @@ function canReverseOwnMovement(batch: Batch, refund: Draft<Transaction>, movemen
   return getGapMs(refund, movement) <= windowMs && !isConfirmedMovement(batch, movement);
 }
 
-function canRefund(batch: Batch, credit: Draft<Transaction>, purchase: Draft<Transaction>): boolean {
+export function canRefund(batch: Batch, credit: Draft<Transaction>, purchase: Draft<Transaction>): boolean {
   if (purchase.direction !== 'debit' || purchase.type === 'adjustment') return false;
   if (purchase.occurredAt > credit.occurredAt + REORDER_TOLERANCE_MS) return false;
   if (!credit.isRefund) {

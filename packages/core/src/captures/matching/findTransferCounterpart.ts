@@ -4,9 +4,9 @@ import type { Draft, Transaction } from '../../records';
 import type { Batch } from '../batch/batch';
 import { listTransactionAmounts } from '../batch/indexKeys';
 import { getRangeAround } from '../batch/recordIndex';
-import { hasNameConflict } from '../names';
+import { hasNameConflict, includesName } from '../names';
 import { getGapMs, hasEqualAmount, hasSameReference, selectBestMatch, type TransactionMatch } from './match';
-import { canBeOwnTransferSide, findSharedInstant, isConfirmedMovement } from './transferSides';
+import { canBeOwnTransferSide, findSharedInstant, isConfirmedMovement, namesUser } from './transferSides';
 
 const PAIR_WINDOW_MS = 10 * MINUTE_MS;
 /** A card repayment pairs within this window. Any other pair is only suggested. */
@@ -55,9 +55,12 @@ function isCertainPair(batch: Batch, debit: Draft<Transaction>, credit: Draft<Tr
 }
 
 /** The bank may spell the user's own name in another script, or state a transfer as a bare debit. */
-function isPlausiblePair(debit: Draft<Transaction>, credit: Draft<Transaction>): boolean {
+function isPlausiblePair(batch: Batch, debit: Draft<Transaction>, credit: Draft<Transaction>): boolean {
   const isPurchase = debit.type === 'expense' && (debit.merchant !== undefined || debit.captureId === undefined);
-  return !isPurchase && getGapMs(debit, credit) <= PAIR_WINDOW_MS && !hasNameConflict(debit.merchant, credit.merchant);
+  if (isPurchase) return false;
+  if (includesName(debit.merchant, credit.merchant) || includesName(credit.merchant, debit.merchant)) return true;
+  if (getGapMs(debit, credit) > PAIR_WINDOW_MS) return false;
+  return !hasNameConflict(debit.merchant, credit.merchant) || namesUser(batch, debit) || namesUser(batch, credit);
 }
 
 function matchSides(
@@ -73,7 +76,7 @@ function matchSides(
   if (isOneTransfer || (canBeOwnTransferSide(batch, debit, credit) && canBeOwnTransferSide(batch, credit, debit))) {
     return { kind: 'counterpart', isCertain: isCertainPair(batch, debit, credit), transaction };
   }
-  return isPlausiblePair(debit, credit) ? { kind: 'counterpart', isCertain: false, transaction } : undefined;
+  return isPlausiblePair(batch, debit, credit) ? { kind: 'counterpart', isCertain: false, transaction } : undefined;
 }
 
 /** Returns the other side of an own transfer, top-up or card repayment. `candidates` defaults to the ledger. */

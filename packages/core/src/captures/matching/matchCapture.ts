@@ -5,7 +5,7 @@ import { preparePosting, type Posting } from '../posting/preparePosting';
 import { isCreditFromPersonalNumber } from '../routing/walletIdentity';
 import { findDuplicate } from './findDuplicate';
 import { findRecordedTransaction } from './findRecordedTransaction';
-import { findRefundedPurchase, REFUND_WINDOW_MS } from './findRefundedPurchase';
+import { findRefundedPurchase } from './findRefundedPurchase';
 import { findScheduledOccurrence } from './findScheduledOccurrence';
 import { findTransferCounterpart } from './findTransferCounterpart';
 import { createsTransaction, type CaptureMatch } from './match';
@@ -32,12 +32,10 @@ function listTransactionMatches(batch: Batch, posting: Posting): (CaptureMatch |
   const { capture, transaction } = posting;
   if (!transaction) return [];
   if (capture.isMatchRejected) return transaction.isRefund ? [findRefundedPurchase(batch, transaction)] : [];
-  const canBeRefund =
-    transaction.isRefund || (transaction.direction === 'credit' && transaction.merchant !== undefined);
   return [
     findRecordedTransaction(batch, capture, transaction),
     findTransferCounterpart(batch, transaction),
-    findRefundedPurchase(batch, transaction, canBeRefund ? listPendingOpposites(batch, posting, REFUND_WINDOW_MS) : []),
+    findRefundedPurchase(batch, transaction),
     findScheduledOccurrence(batch, capture, transaction),
   ];
 }

@@ -2,15 +2,23 @@ import { HOUR_MS, type Instant } from '../../calendar';
 import { findWallet, isOwnMovement } from '../../ledger';
 import type { AccountData, Draft, Transaction } from '../../records';
 import { listSourceCaptures, type Batch } from '../batch/batch';
-import { includesName, listNameWords } from '../names';
+import { findMerchantRule } from '../learning/merchantRules';
+import { includesName, isFullName } from '../names';
 import { contradictsLast4, hasLast4, namesWallet } from '../routing/walletIdentity';
 import { getGapMs } from './match';
 
 const FUNDING_WINDOW_MS = 6 * HOUR_MS;
 
-/** A first name alone is shared by too many people. */
-function namesUser({ profile }: AccountData, name: string): boolean {
-  return listNameWords(profile.displayName).length > 1 && includesName(name, profile.displayName);
+/** Returns the name that the bank states on `side`, which a rename does not change. */
+export function getStatedName(batch: Batch, side: Draft<Transaction>): string | undefined {
+  return batch.captures.findById(side.captureId)?.parsed?.merchant ?? side.merchant;
+}
+
+/** True when `side` has the profile's name, or a spelling of it that the user confirmed. */
+export function namesUser(batch: Batch, side: Draft<Transaction>): boolean {
+  const { displayName } = batch.data.profile;
+  if (isFullName(displayName) && includesName(side.merchant, displayName)) return true;
+  return findMerchantRule(batch.data, getStatedName(batch, side))?.isOwnName === true;
 }
 
 /** True when a capture of the counterpart wallet states the other side of `movement`. */
@@ -49,7 +57,7 @@ export function canBeOwnTransferSide(batch: Batch, side: Draft<Transaction>, oth
   if (contradictsLast4(otherWallet, parsed?.counterpartLast4)) return false;
   // The description of a transfer in a statement is not a person's name.
   if (side.source === 'import' && side.type === 'transfer') return true;
-  return side.merchant === undefined || isOwnMovement(side) || namesOtherWallet || namesUser(data, side.merchant);
+  return side.merchant === undefined || isOwnMovement(side) || namesOtherWallet || namesUser(batch, side);
 }
 
 /**

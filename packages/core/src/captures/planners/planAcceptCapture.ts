@@ -14,6 +14,7 @@ import {
 import { compareArrival, isWaitingCapture, type ParsedCapture } from '../captureFields';
 import { UNSURE_CONFIDENCE } from '../confidence';
 import { planMerchantRule } from '../learning/merchantRules';
+import { planLearnOwnNames } from '../learning/planLearnOwnNames';
 import type { CaptureMatch } from '../matching/match';
 import type { MatchResult } from '../matching/matchCapture';
 import { applyEdits, type CaptureEdits } from '../posting/captureEdits';
@@ -63,6 +64,9 @@ function acceptCapture(batch: Batch, capture: ParsedCapture, edits: CaptureEdits
   const evaluation = evaluateCapture(batch, capture, edits);
   const match = selectMatch(evaluation, edits);
   if (needsQuotaSlot(batch, capture, match) && !hasFreeSlot(batch)) throw new CaptureError('overLimit', capture.id);
+  const stated = evaluation.posting.transaction;
+  if (stated && match?.kind === 'counterpart' && !match.isCertain)
+    addChanges(batch, planLearnOwnNames(batch, stated, match.transaction));
   planPosting(batch, evaluation.posting, match);
 
   const pendingOriginal = match?.kind === 'duplicate' && match.isCertain && findPendingCapture(batch, match.capture.id);

@@ -1,8 +1,9 @@
 import { addDays, getLocalDate, type Instant } from '../../calendar';
 import { getTransactionsInRange } from '../../ledger';
 import { findInPartitions, type AccountData, type Draft, type RecordChange, type Transaction } from '../../records';
-import { createBatch, findLiveTransaction, listChanges } from '../batch/batch';
+import { addChanges, createBatch, findLiveTransaction, listChanges } from '../batch/batch';
 import { isParsedCapture } from '../captureFields';
+import { planLearnOwnNames } from '../learning/planLearnOwnNames';
 import { findTransferCounterpart, listOppositeSides } from '../matching/findTransferCounterpart';
 import { getGapMs } from '../matching/match';
 import { canBeOwnTransferSide } from '../matching/transferSides';
@@ -50,8 +51,10 @@ export function planAcceptPair(data: AccountData, suggestion: PairSuggestion, no
   const batch = createBatch(data, now);
   const debit = findLiveTransaction(batch, suggestion.debit.id);
   const credit = findLiveTransaction(batch, suggestion.credit.id);
-  if (debit && credit?.captureId && findTransferCounterpart(batch, credit, [debit]))
+  if (debit && credit?.captureId && findTransferCounterpart(batch, credit, [debit])) {
+    addChanges(batch, planLearnOwnNames(batch, debit, credit));
     joinTransactions(batch, debit, credit);
+  }
   return listChanges(batch);
 }
 
@@ -113,5 +116,7 @@ export function planUnlinkRefund(data: AccountData, transactionId: string): Reco
     isOwnTransfer: undefined,
     counterpartWalletId: undefined,
   });
-  return [{ collection: 'transactions', record }];
+  const changes: RecordChange[] = [{ collection: 'transactions', record }];
+  if (capture) changes.push({ collection: 'captures', record: { ...capture, isMatchRejected: true } });
+  return changes;
 }

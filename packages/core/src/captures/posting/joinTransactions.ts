@@ -1,5 +1,6 @@
 import type { Draft, Transaction } from '../../records';
 import { listSourceCaptures, saveTransaction, type Batch } from '../batch/batch';
+import { rematchRefunds } from './rematchRefunds';
 import { reattachCapture } from './unpostCapture';
 
 /** Moves the captures of `removed` to `kept`, which becomes the one movement. */
@@ -12,4 +13,5 @@ export function joinTransactions(batch: Batch, kept: Draft<Transaction>, removed
   });
   for (const source of listSourceCaptures(batch, removed))
     reattachCapture(batch, { ...source, walletId: removed.walletId }, kept.id);
+  rematchRefunds(batch, removed.id);
 }

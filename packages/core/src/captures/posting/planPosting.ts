@@ -1,14 +1,12 @@
-import { isOwnMovement, listPaymentWallets, planCashWallet, planRate } from '../../ledger';
+import { listPaymentWallets, planCashWallet, planRate } from '../../ledger';
 import { calculateRate } from '../../money';
 import type { Draft, Movement, Transaction } from '../../records';
 import { isUnconfirmedPayment } from '../../schedule';
 import { addChanges, findLiveTransaction, saveCapture, saveTransaction, type Batch } from '../batch/batch';
-import { getUnlinkedRefundKey } from '../batch/indexKeys';
 import type { ParsedCapture } from '../captureFields';
 import { AUTO_POST_CONFIDENCE } from '../confidence';
 import { hasSameText } from '../matching/compareAlerts';
 import { isFeeRow } from '../matching/findRecordedTransaction';
-import { findRefundedPurchase, listLaterRefunds } from '../matching/findRefundedPurchase';
 import { createsTransaction, type CaptureMatch } from '../matching/match';
 import { isQuotaExempt } from '../quota';
 import { CaptureError } from './captureError';
@@ -21,6 +19,7 @@ import {
   pickMovement,
 } from './combineTransactions';
 import { preparePosting, type Posting } from './preparePosting';
+import { rematchLivePayment } from './rematchRefunds';
 
 /** Leaves room in `matchedCaptureIds` for the other side's text and for the statement rows of both sides. */
 const MAX_IDS_WITH_DUPLICATES = 6;
@@ -77,28 +76,7 @@ function mergeDuplicate(batch: Batch, { capture, mergedCaptures }: Posting, orig
     if (hasSameText(merged, original) || merged.confidence < AUTO_POST_CONFIDENCE) posting.transaction = undefined;
     saveCapture(batch, { ...merged, previousMovement: recorded && addToTransaction(batch, recorded, posting) });
   }
-}
-
-function isCapturedRefundOf(batch: Batch, refund: Draft<Transaction>, payment: Draft<Transaction>): boolean {
-  if (!refund.isRefund || refund.captureId === undefined) return false;
-  return findRefundedPurchase(batch, refund)?.transaction.id === payment.id;
-}
-
-/** Links the captured refunds that were posted before their purchase. */
-function linkLaterRefunds(batch: Batch, purchase: Draft<Transaction>): void {
-  for (const refund of listLaterRefunds(batch, purchase, [undefined, purchase.merchant].map(getUnlinkedRefundKey))) {
-    if (isCapturedRefundOf(batch, refund, purchase)) saveTransaction(batch, { ...refund, refundOfId: purchase.id });
-  }
-}
-
-/** Links the reversals that were posted before their own movement, also one that was linked to an older movement. */
-function linkLaterReversals(batch: Batch, movement: Draft<Transaction>): void {
-  for (const reversal of listLaterRefunds(batch, movement, [movement.amountMinor])) {
-    if (!isCapturedRefundOf(batch, reversal, movement)) continue;
-    saveTransaction(batch, linkRefund(batch.data, reversal, movement));
-    const unlinked = findLiveTransaction(batch, reversal.refundOfId);
-    if (unlinked && unlinked.id !== movement.id) linkLaterReversals(batch, unlinked);
-  }
+  rematchLivePayment(batch, original.transactionId);
 }
 
 /** Only a capture that creates a transaction uses a slot. */
@@ -125,14 +103,13 @@ export function planPosting(batch: Batch, posting: Posting, match: CaptureMatch 
 
   if (match?.kind === 'recorded' || match?.kind === 'counterpart') {
     const previousMovement = addToTransaction(batch, match.transaction, posting);
-    return markPosted(batch, { ...capture, walletId, transactionId: match.transaction.id, previousMovement }, match);
+    markPosted(batch, { ...capture, walletId, transactionId: match.transaction.id, previousMovement }, match);
+    return rematchLivePayment(batch, match.transaction.id);
   }
   addSupportingRecords(batch, posting);
   const transaction =
     match?.kind === 'refund' ? linkRefund(batch.data, stated, match.transaction) : (match?.transaction ?? stated);
   saveTransaction(batch, addMatchedIds(transaction, posting.mergedCaptures));
   markPosted(batch, { ...capture, walletId, transactionId: transaction.id });
-  if (transaction.direction === 'credit') return;
-  if (isOwnMovement(transaction)) linkLaterReversals(batch, transaction);
-  else linkLaterRefunds(batch, transaction);
+  rematchLivePayment(batch, transaction.direction === 'debit' ? transaction.id : transaction.refundOfId);
 }

@@ -10,6 +10,7 @@ import { pickMovement } from './combineTransactions';
 import { evaluateCapture } from './evaluateCapture';
 import { planPosting } from './planPosting';
 import { preparePosting } from './preparePosting';
+import { rematchLivePayment, rematchRefunds } from './rematchRefunds';
 
 const PENDING_FIELDS = {
   state: 'pending',
@@ -87,4 +88,6 @@ export function unpostCapture(batch: Batch, capture: ParsedCapture): void {
     rollBackTransaction(batch, transaction, sources.slice(sourceIndex));
     for (const source of laterSources) reattachCapture(batch, source, transaction.id);
   }
+  rematchRefunds(batch, transaction.id);
+  rematchLivePayment(batch, transaction.refundOfId);
 }

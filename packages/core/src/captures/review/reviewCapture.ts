@@ -11,6 +11,7 @@ import {
 } from '../../records';
 import { createBatch, type Batch } from '../batch/batch';
 import { isParsedCapture } from '../captureFields';
+import { findRefundedPurchase, REFUND_WINDOW_MS } from '../matching/findRefundedPurchase';
 import { findTransferCounterpart, LATE_PAIR_WINDOW_MS } from '../matching/findTransferCounterpart';
 import type { CaptureMatch } from '../matching/match';
 import { listPendingOpposites } from '../matching/matchCapture';
@@ -77,6 +78,13 @@ function findPendingCounterpart(batch: Batch, { posting }: Evaluation): CaptureM
   return match?.isCertain ? match : undefined;
 }
 
+/** A refund links to a waiting purchase once both are posted. */
+function findPendingPurchase(batch: Batch, { posting }: Evaluation): CaptureMatch | undefined {
+  const { capture, transaction } = posting;
+  if (transaction?.direction !== 'credit' || capture.isMatchRejected) return undefined;
+  return findRefundedPurchase(batch, transaction, listPendingOpposites(batch, posting, REFUND_WINDOW_MS));
+}
+
 function previewTransaction(
   data: AccountData,
   stated: Draft<Transaction>,
@@ -93,7 +101,7 @@ export function reviewCapture(data: AccountData, capture: Draft<Capture>, now: I
   const batch = { ...getSharedBatch(data), now, month: getCalendarMonth(now, data.ledger.timeZone) };
   const evaluation = evaluateCapture(batch, capture);
   const { posting, ...flags } = evaluation;
-  const match = evaluation.match ?? findPendingCounterpart(batch, evaluation);
+  const match = evaluation.match ?? findPendingCounterpart(batch, evaluation) ?? findPendingPurchase(batch, evaluation);
   const transaction = posting.transaction && previewTransaction(data, posting.transaction, match);
   return {
     ...flags,

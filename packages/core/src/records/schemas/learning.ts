@@ -11,6 +11,8 @@ export const merchantRuleSchema = syncedRecordSchema.extend({
   displayName: nameSchema.optional(),
   categoryId: idSchema.optional(),
   walletId: idSchema.optional(),
+  /** `merchant` is a bank's spelling of the user's own name. */
+  isOwnName: z.boolean().optional(),
 });
 export type MerchantRule = z.infer<typeof merchantRuleSchema>;
 

@@ -1,0 +1,69 @@
+import { TEST_NOW } from '../../testing';
+import { buildTestAlert, replayTestAlerts, type TestInbox } from '../../testing/testInbox';
+import { deriveCaptureId, listPairSuggestions, planAcceptCapture, planAcceptPair } from '../index';
+
+const WEEK_MINUTES = 7 * 24 * 60;
+const BANK_SPELLING = 'MUNA ADIL';
+const FIRST_TRANSFER = [buildDebit(BANK_SPELLING, 0), buildCredit(BANK_SPELLING, 1)] as const;
+const SECOND_TRANSFER = [buildDebit(BANK_SPELLING, WEEK_MINUTES), buildCredit(BANK_SPELLING, WEEK_MINUTES + 1)];
+
+function buildDebit(name: string, minute: number) {
+  return buildTestAlert(`Transfer of EGP 900.00 was sent from your account 2046 to ${name}`, minute);
+}
+
+function buildCredit(name: string, minute: number) {
+  return buildTestAlert(`You received EGP 900.00 from ${name}`, minute, 'VF-Cash');
+}
+
+function acceptSuggestedPair(inbox: TestInbox) {
+  inbox.commitPlan((data, now) => planAcceptPair(data, listPairSuggestions(data, now)[0]!, now));
+  return inbox;
+}
+
+test.each([
+  ['one name a minute apart', buildCredit(BANK_SPELLING, 1)],
+  ['one name three hours apart', buildCredit(BANK_SPELLING, 180)],
+  ["the profile's name and another spelling", buildCredit('MONA ADEL', 1)],
+])('sides with %s are suggested, not paired', (_name, credit) => {
+  const inbox = replayTestAlerts([buildDebit(BANK_SPELLING, 0), credit]);
+
+  expect(listPairSuggestions(inbox.getData(), TEST_NOW)).toHaveLength(1);
+});
+
+test('sides that name two other people are not suggested', () => {
+  const inbox = replayTestAlerts([buildDebit('KARIM AZIZ', 0), buildCredit('SARA FOUAD', 1)]);
+
+  expect(listPairSuggestions(inbox.getData(), TEST_NOW)).toEqual([]);
+});
+
+test('after an accepted suggestion, a transfer with the same name pairs unasked', () => {
+  const inbox = acceptSuggestedPair(replayTestAlerts(FIRST_TRANSFER));
+
+  inbox.receiveAlerts(SECOND_TRANSFER);
+
+  expect(inbox.getTotals()).toEqual({ bank: -1800, mobile: 1800 });
+});
+
+test('a suggestion confirmed on the review card stores the name', () => {
+  const [debit, credit] = FIRST_TRANSFER;
+  const inbox = replayTestAlerts(FIRST_TRANSFER, { autoPost: false });
+  inbox.commitPlan((data, now) => planAcceptCapture(data, deriveCaptureId(debit), now));
+
+  inbox.commitPlan((data, now) => planAcceptCapture(data, deriveCaptureId(credit), now, { matchDecision: 'confirm' }));
+
+  expect(inbox.getData().merchantRules).toMatchObject([{ isOwnName: true }]);
+});
+
+test('an accepted pair with one named side stores no name', () => {
+  const credit = buildTestAlert('You received EGP 900.00 in your wallet', 1, 'VF-Cash');
+
+  const inbox = acceptSuggestedPair(replayTestAlerts([buildDebit('KARIM AZIZ', 0), credit]));
+
+  expect(inbox.getData().merchantRules).toEqual([]);
+});
+
+test('an accepted pair with only a first name stores no name', () => {
+  const inbox = acceptSuggestedPair(replayTestAlerts([buildDebit('MUNA', 0), buildCredit('MUNA', 1)]));
+
+  expect(inbox.getData().merchantRules).toEqual([]);
+});
