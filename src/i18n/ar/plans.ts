@@ -19,7 +19,7 @@ export const plans: ArabicMessages<typeof english> = {
   wasDue: 'كان موعده {{date}}',
   history: 'السجل',
   emptyMemberHistory: 'لا شيء بعد. تظهر المبالغ هنا عندما يضيفها مالك الدفتر.',
-  emptyHistory: 'لا شيء بعد. أضف مبلغًا هنا، أو افتح إحدى معاملاتك واربطها بهذه الخطة.',
+  emptyHistory: 'لا شيء بعد. تظهر هنا المبالغ المضافة والمعاملات المرتبطة.',
   showMore: 'عرض المزيد',
   missingRate: 'بعض المبالغ لا تُحتسب من دون هذا السعر',
   deleteTitle: 'حذف «{{name}}»؟',

@@ -16,7 +16,7 @@ export const plans = {
   wasDue: 'Was due {{date}}',
   history: 'History',
   emptyMemberHistory: 'Nothing yet. Amounts appear here when the ledger’s owner adds them.',
-  emptyHistory: 'Nothing yet. Add an amount here, or open a transaction in Activity and link it to this plan.',
+  emptyHistory: 'Nothing yet. Added amounts and linked transactions appear here.',
   showMore: 'Show more',
   missingRate: 'Some amounts aren’t counted without it',
   deleteTitle: 'Delete “{{name}}”?',
