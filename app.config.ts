@@ -95,6 +95,15 @@ const config: ExpoConfig = {
     bundleIdentifier,
     appleTeamId: readSetting('APPLE_TEAM_ID'),
     entitlements: { 'com.apple.security.application-groups': [appGroupId] },
+    privacyManifests: {
+      // The app shares the widget snapshot and incoming shares with its extensions through the App Group's defaults.
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+        },
+      ],
+    },
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { ...englishStrings.ios },

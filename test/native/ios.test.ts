@@ -65,6 +65,14 @@ test.each(['Safi', 'expo-sharing-extension'])('%s belongs to the App Group', (ta
   );
 });
 
+test("declares the reason for reading the App Group's defaults", () => {
+  expect(readProjectFile('ios/Safi/PrivacyInfo.xcprivacy')).toContain('<string>1C8F.1</string>');
+});
+
+test('copies the privacy manifest into the app', () => {
+  expect(targets.Safi?.Resources).toContain('PrivacyInfo.xcprivacy');
+});
+
 describe.each(['en', 'ar'] as const)('in %s', (language) => {
   test('every permission text of a release build is localized', () => {
     const permissionKeys = readProjectFile('ios/Safi/Info.plist').match(/NS(?!LocalNetwork)\w+UsageDescription/g)!;
