@@ -102,12 +102,11 @@ test('refuses a text over the length limit', async () => {
   expect(await screen.findByText(t('captureSetup.share.oversizedText'))).toBeOnTheScreen();
 });
 
-test('passes a file to Import', async () => {
+test('opens Import with a file that starts the app', async () => {
   const file = { uri: 'file:///cache/Shared/1', name: 'statement.csv', sizeBytes: 120 };
-  const app = await renderApp();
-  const navigate = jest.spyOn(navigationRef, 'navigate').mockImplementationOnce(() => undefined);
 
-  await returnToApp(app, [{ kind: 'file', file }]);
+  await startWithShare({ kind: 'file', file });
 
-  expect(navigate).toHaveBeenCalledWith('Import', { file });
+  expect(await screen.findByText(file.name)).toBeOnTheScreen();
+  expect(navigationRef.getCurrentRoute()?.name).toBe('Import');
 });

@@ -1,4 +1,11 @@
-import { buildTestBudget, buildTestData, buildTestWallet, TEST_NOW, TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
+import {
+  buildTestBudget,
+  buildTestData,
+  buildTestGoal,
+  buildTestWallet,
+  TEST_NOW,
+  TEST_PRO_ENTITLEMENT,
+} from '@safi/core/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeDeviceServices } from '../../../dev/fakes/fakeDeviceServices';
@@ -118,6 +125,14 @@ describe('publishing', () => {
     await flushUpdates();
 
     expect(getPublishedWidgets(services).SpentToday).toHaveProperty('figure.amount', '45');
+  });
+
+  test("the Goals widget lists the account's goals", async () => {
+    const { services } = await renderApp({
+      records: { ...records, goals: [buildTestGoal({ name: 'Laptop' })], entitlements: [TEST_PRO_ENTITLEMENT] },
+    });
+
+    expect(getPublishedWidgets(services).Goals).toMatchObject({ rows: [{ name: 'Laptop', ratio: 0 }] });
   });
 
   test('a change that alters no widget publishes nothing', async () => {
