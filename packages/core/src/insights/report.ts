@@ -13,6 +13,7 @@ import {
 } from './reportRange';
 import { buildStory, type StoryFact } from './story';
 import {
+  createCashFlow,
   getCashFlow,
   listCategoryChanges,
   listCumulativeSpending,
@@ -74,7 +75,7 @@ export function getReport(data: AccountData, summary: Summary, today: LocalDate)
   const { period, range, totals, categories } = summary;
   const transactions = getTransactionsInRange(data, range);
   const comparison = findComparison(data, summary, today);
-  const cashFlow = getCashFlow(data, range);
+  const cashFlow = createCashFlow(range, totals);
   const merchants = rankMerchants(data, transactions);
   const [largestExpense] = listLargestExpenses(data, transactions, 1);
   const isOneMonth = period === 'thisMonth' || period === 'lastMonth';

@@ -24,9 +24,12 @@ export interface CategoryChange {
   changeMinor: number;
 }
 
-export function getCashFlow(data: AccountData, range: DateRange): CashFlow {
-  const { incomeMinor, spentMinor } = getRangeTotals(data, range);
+export function createCashFlow(range: DateRange, { incomeMinor, spentMinor }: Totals): CashFlow {
   return { range, incomeMinor, spentMinor, netMinor: incomeMinor - spentMinor };
+}
+
+export function getCashFlow(data: AccountData, range: DateRange): CashFlow {
+  return createCashFlow(range, getRangeTotals(data, range));
 }
 
 /** Returns up to `count` budget periods that end with that of `date`, without those before the first transaction. */
