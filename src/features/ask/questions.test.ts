@@ -185,6 +185,8 @@ test.each([
   'how many accounts do I have',
   'which wallet did I use most',
   'what is my average purchase',
+  'what did I spend less on',
+  'كم كان رصيدي',
   'اقدر اشتري ايفون 15',
   'دفعت كام للفيزا',
   'اقل مصروف الشهر ده',

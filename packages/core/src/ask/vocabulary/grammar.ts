@@ -18,6 +18,7 @@ export const GRAMMAR_PHRASES = {
   /** These change the question in a way that a query cannot express. */
   unsupported: `not, no, never, except, excluding, without, besides, but, why, will, if, before, after, over, under, above, below, it, that, them
     st, nd, rd, th, get from, got from, which account, which wallet, how many accounts, how many wallets
+    what do i spend more, what did i spend more, what do i spend less, what did i spend less, was in, كان رصيدي
     لا, لم, لن, ليس, غير, بدون, دون, عدا, باستثناء, إلا, لماذا, لو, إذا, بعد, مش, مو, ليه, ليش
     أقل, آخر الأسبوع, آخر الشهر, آخر السنة, أي حساب, عدد حساباتي`,
   this: `this, current, هذا, هذه, حالي, حالية, جاري, ده, دا, دي, هذي, هاد, هاي, هيدا, هال`,
