@@ -1,8 +1,18 @@
-import { buildTestTransaction, buildTestWallet, TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
+import {
+  buildMonthlyCharges,
+  buildTestBudget,
+  buildTestInstallmentPlan,
+  buildTestTransaction,
+  buildTestWallet,
+  TEST_PRO_ENTITLEMENT,
+  type TestRecords,
+} from '@safi/core/testing';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { UNREADABLE_CAPTURE } from '../../../dev/fixtures/inboxRecords';
 import { flushUpdates } from '../../../test/components/flushUpdates';
 import { renderApp } from '../../../test/components/renderApp';
+import { navigationRef } from '../../navigation/navigationRef';
 
 const charge = { merchant: 'Talabat', amountMinor: 280_00 };
 const freeRecords = {
@@ -10,6 +20,10 @@ const freeRecords = {
   transactions: [buildTestTransaction(charge), buildTestTransaction(charge)],
 };
 const proRecords = { ...freeRecords, entitlements: [TEST_PRO_ENTITLEMENT] };
+const chargeAndCredit = [
+  buildTestTransaction({ ...charge, localDate: '2027-01-05' }),
+  buildTestTransaction({ ...charge, type: 'income', direction: 'credit' }),
+];
 
 async function pressText(text: string) {
   fireEvent.press(await screen.findByText(text));
@@ -58,11 +72,7 @@ describe('Insights', () => {
   });
 
   test('one tap counts matching income as a refund', async () => {
-    const transactions = [
-      buildTestTransaction({ ...charge, localDate: '2027-01-05' }),
-      buildTestTransaction({ ...charge, type: 'income', direction: 'credit' }),
-    ];
-    await renderApp({ route: 'Insights', records: { ...freeRecords, transactions } });
+    await renderApp({ route: 'Insights', records: { ...freeRecords, transactions: chargeAndCredit } });
     await pressText('Count as a refund');
     expect(screen.getByText('Talabat refunded 280')).toBeOnTheScreen();
   });
@@ -99,10 +109,46 @@ describe('Ask', () => {
 });
 
 describe('Coach', () => {
-  test('a step opens its screen', async () => {
+  test('a double charge opens its transaction', async () => {
     const { t } = await renderApp({ route: 'Coach', records: proRecords });
     await pressText('See both charges');
     expect(screen.getByText(t('transactions.detail.dismissDoubleCharge'))).toBeOnTheScreen();
+  });
+
+  test.each<[string, string, TestRecords]>([
+    ['See bills', 'Bills', { installmentPlans: [buildTestInstallmentPlan({ startDate: '2027-01-05' })] }],
+    ['Review now', 'ReviewInbox', { captures: [UNREADABLE_CAPTURE] }],
+    ['Add as a bill', 'RuleForm', { transactions: buildMonthlyCharges([50_00, 50_00, 50_00]) }],
+    ['See the subscription', 'SubscriptionDetail', { transactions: buildMonthlyCharges([50_00, 50_00, 60_00]) }],
+    ['See what you spent', 'TransactionList', { budgets: [buildTestBudget({ monthlyLimitMinor: 100_00 })] }],
+  ])('"%s" opens %s', async (label, routeName, records) => {
+    await renderApp({ route: 'Coach', records: { ...proRecords, ...records } });
+    await pressText(label);
+    expect(navigationRef.getCurrentRoute()?.name).toBe(routeName);
+  });
+
+  test('a surplus opens a new transfer', async () => {
+    const transactions = [buildTestTransaction({ type: 'income', direction: 'credit', localDate: '2027-01-01' })];
+    await renderApp({ route: 'Coach', records: { ...proRecords, transactions }, now: Date.parse('2027-02-03T10:00Z') });
+    await pressText('Record a transfer');
+    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'TransactionForm', params: { type: 'transfer' } });
+  });
+
+  test('"Count as a refund" changes the transaction', async () => {
+    const { getServerData } = await renderApp({
+      route: 'Coach',
+      records: { ...proRecords, transactions: chargeAndCredit },
+    });
+    await pressText('Count as a refund');
+    expect((await getServerData()).transactions[0]?.records[0]?.isRefund).toBe(true);
+  });
+
+  test('"Set a target" saves the monthly target', async () => {
+    const { t, getServerData } = await renderApp({ route: 'Coach', records: proRecords });
+    await pressText('Set a target');
+    fireEvent.changeText(screen.getByLabelText(t('budgets.editor.target.field')), '9000');
+    await pressText('Save');
+    expect((await getServerData()).budgets).toMatchObject([{ monthlyLimitMinor: 9_000_00 }]);
   });
 
   test('the free plan is offered Pro', async () => {
