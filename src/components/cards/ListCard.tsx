@@ -27,12 +27,13 @@ export function ListCardItem({
   isLast,
   children,
 }: PropsWithChildren<{ isFirst: boolean; isLast: boolean }>): ReactNode {
+  // Android resets a removed border width to NaN, which invalidates the clip bounds of a recycled row.
   return (
     <View
       className={joinClasses(
         'overflow-hidden border-x border-border bg-card',
-        isFirst && 'rounded-t-card border-t',
-        isLast && 'rounded-b-card border-b',
+        isFirst ? 'rounded-t-card border-t' : 'border-t-0',
+        isLast ? 'rounded-b-card border-b' : 'border-b-0',
       )}
     >
       {!isFirst && <Divider className="mx-3.5" />}
