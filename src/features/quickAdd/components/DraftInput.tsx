@@ -15,6 +15,8 @@ import { startDictation, updateDraft, useQuickAddStore } from '../quickAddStore'
 
 const [FONT_SIZE] = TEXT_SIZES.body;
 const LINE_HEIGHT = 26;
+// Android treats `transparent` (0x00000000) as an unset colour and draws the text in its default one.
+const INVISIBLE_TEXT_COLOR = '#FFFFFF00';
 const FIRST_LETTER = /\p{L}/u;
 
 interface DraftInputProps {
@@ -45,7 +47,7 @@ export function DraftInput({ amountSpans, hasError }: DraftInputProps): ReactNod
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           textBreakStrategy="simple"
           className="text-start native:text-left"
-          style={[textStyle, { color: 'transparent', minHeight: LINE_HEIGHT }]}
+          style={[textStyle, { color: INVISIBLE_TEXT_COLOR, minHeight: LINE_HEIGHT }]}
         >
           {splitBySpans(`${text || t('quickAdd.placeholder')} `, amountSpans).map((segment, index) => (
             <NativeText key={index} className={segment.isInSpan ? '-mx-0.5 rounded-md bg-primarySoft px-0.5' : ''}>
