@@ -1,39 +1,60 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useTheme, type Tint } from '../../theme';
 import type { Action } from '../controls/Button';
-import { Touchable } from '../controls/Touchable';
+import { useAsyncHandler } from '../controls/useAsyncHandler';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
 
+type SwipeAction = Required<Action> & { tint: Tint };
+
+/**
+ * Swipeable's invisible right panel overlaps its left one. On Android, only Gesture Handler's hit test skips
+ * invisible views, so a `Touchable` in the left panel would receive no touch.
+ */
+function SwipeActionButton({ label, icon, tint, onPress }: SwipeAction): ReactNode {
+  const { foreground, background } = useTheme().tints[tint];
+  const { runHandler } = useAsyncHandler(onPress);
+  return (
+    <Pressable onPress={runHandler}>
+      {({ pressed }) => (
+        <View
+          className="w-20 grow items-center justify-center gap-1 px-1"
+          style={{ backgroundColor: background, opacity: pressed ? 0.6 : 1 }}
+        >
+          <Icon icon={icon} size={18} tint={tint} />
+          <Text variant="micro" numberOfLines={1} style={{ color: foreground }}>
+            {label}
+          </Text>
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
 interface SwipeableRowProps extends PropsWithChildren {
   /** Each action also needs a visible alternative, because screen readers skip these. */
-  actions: readonly (Required<Action> & { tint: Tint })[];
+  actions: readonly SwipeAction[];
 }
 
 /** Reveals `actions` at the end edge. In a recycling list, give it the item's id as `key`. */
 export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactNode {
-  const { tints, direction, isRtl } = useTheme();
+  const { direction, isRtl } = useTheme();
 
   const renderActions = (_progress: unknown, _translation: unknown, swipeable: SwipeableMethods): ReactNode => (
     <View aria-hidden className="flex-row" style={{ direction }}>
-      {actions.map(({ label, icon, tint, onPress }) => (
-        <Touchable
-          key={label}
+      {actions.map(({ onPress, ...action }) => (
+        <SwipeActionButton
+          key={action.label}
+          {...action}
           onPress={() => {
             swipeable.close();
             return onPress();
           }}
-          className="w-20 items-center justify-center gap-1 px-1"
-          style={{ backgroundColor: tints[tint].background }}
-        >
-          <Icon icon={icon} size={18} tint={tint} />
-          <Text variant="micro" numberOfLines={1} style={{ color: tints[tint].foreground }}>
-            {label}
-          </Text>
-        </Touchable>
+        />
       ))}
     </View>
   );
