@@ -9,7 +9,7 @@ import { usePreferences } from '../../preferences';
 import { FONT_FAMILIES, getFontFamily, useTheme, type ColorRole } from '../../theme';
 import { useAnimatedNumber } from '../motion/useAnimatedNumber';
 import { fitMoneyFontSizes, type MoneySize } from './moneySizes';
-import { Text, type TextProps } from './Text';
+import { ARABIC_LINE_HEIGHT_RATIO, Text, type TextProps } from './Text';
 
 const LINE_HEIGHT_RATIO = 1.3;
 
@@ -35,7 +35,7 @@ export function MoneyText({
 }: MoneyTextProps): ReactNode {
   const { t, language } = useTranslation();
   const { direction, isRtl } = useTheme();
-  const { width: windowWidth } = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const isHidden = usePreferences((preferences) => preferences.areAmountsHidden);
   const displayedMinor = Math.round(useAnimatedNumber(amountMinor, isAnimated));
 
@@ -49,6 +49,7 @@ export function MoneyText({
   const label = hasCurrencyLabel ? currencyLabel : '';
   const labelGap = hasCurrencyLabel && NO_BREAK_SPACE;
   const fontSizes = fitMoneyFontSizes({ whole: finalWhole, fraction: finalFraction, label }, size, windowWidth);
+  const labelLineHeight = isRtl && hasCurrencyLabel ? fontSizes.label * ARABIC_LINE_HEIGHT_RATIO : 0;
   const labelRun = hasCurrencyLabel && (
     <NativeText style={{ fontSize: fontSizes.label, fontFamily: getFontFamily(direction, 'regular') }}>
       {label}
@@ -58,13 +59,15 @@ export function MoneyText({
   return (
     <Text
       accessibilityLabel={isHidden ? t('common.states.amountHidden') : `${finalDigits} ${currencyLabel}`}
-      adjustsFontSizeToFit
+      // `fontSizes` already fit at the default scale. Native fitting keeps `lineHeight`, so a frame that is
+      // shorter by a rounding error would reduce the font to its 4 pt minimum.
+      adjustsFontSizeToFit={fontScale > 1}
       numberOfLines={1}
       style={{
         fontFamily: FONT_FAMILIES.latin[size === 'small' ? 'regular' : 'semibold'],
         fontSize: fontSizes.whole,
         fontVariant: ['tabular-nums'],
-        lineHeight: Math.ceil(fontSizes.whole * LINE_HEIGHT_RATIO),
+        lineHeight: Math.ceil(Math.max(fontSizes.whole * LINE_HEIGHT_RATIO, labelLineHeight)),
       }}
       {...textProps}
     >

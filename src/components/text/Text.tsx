@@ -7,7 +7,7 @@ import { joinClasses } from '../joinClasses';
 
 export const MAX_FONT_SCALE = 2;
 // A tighter line clips the dots and marks of IBM Plex Sans Arabic.
-const ARABIC_LINE_HEIGHT_RATIO = 1.5;
+export const ARABIC_LINE_HEIGHT_RATIO = 1.5;
 
 const VARIANTS = {
   display: { size: 'display', className: 'text-display', weight: 'semibold' },
