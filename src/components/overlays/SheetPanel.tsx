@@ -10,6 +10,7 @@ import { IconButton } from '../controls/IconButton';
 import { joinClasses } from '../joinClasses';
 import { FormScrollView } from '../layout/FormScrollView';
 import { useBottomPadding } from '../layout/useBottomPadding';
+import { useInitialKeyboardOverlap } from '../layout/useInitialKeyboardOverlap';
 import { Text } from '../text/Text';
 import { LayerTitle } from './LayerTitle';
 
@@ -36,7 +37,7 @@ export function SheetPanel({
 }: SheetPanelProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const paddingBottom = useBottomPadding();
+  const paddingBottom = useBottomPadding() + useInitialKeyboardOverlap();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
 
