@@ -48,6 +48,7 @@ export { joinClasses } from './joinClasses';
 export { Screen } from './layout/Screen';
 export { ScreenList } from './layout/ScreenList';
 export { TabBar } from './layout/TabBar';
+export { useHardwareBack } from './layout/useHardwareBack';
 export { useIsOnline } from './layout/useIsOnline';
 export { ActionMenu, type MenuAction } from './overlays/ActionMenu';
 export { requestConfirmation } from './overlays/confirmationStore';

@@ -1,6 +1,7 @@
 import { NavigationContainer, useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { renderComponent } from '../../../test/components/renderComponent';
 import { Button } from '../controls/Button';
@@ -31,6 +32,20 @@ function renderEditor() {
     </NavigationContainer>,
   );
 }
+
+afterEach(() => jest.restoreAllMocks());
+
+test("runs onBack on Android's back button", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const onBack = jest.fn();
+  await renderComponent(<Screen title="Import" onBack={onBack} />);
+  const [, pressBackButton] = addEventListener.mock.lastCall ?? [];
+
+  act(() => void pressBackButton?.({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+  expect(onBack).toHaveBeenCalledTimes(1);
+});
 
 test('shows the offline banner when the connection drops', async () => {
   const { services, t } = await renderComponent(<Screen title="Review" />);

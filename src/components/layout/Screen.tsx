@@ -13,6 +13,7 @@ import { FormScrollView } from './FormScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { TAB_BAR_HEIGHT } from './TabBar';
 import { useBottomPadding } from './useBottomPadding';
+import { useHardwareBack } from './useHardwareBack';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useIsOnline } from './useIsOnline';
 import { useIsScreenFocused } from './useIsScreenFocused';
@@ -59,6 +60,7 @@ export function Screen({
   const isKeyboardVisible = useIsKeyboardVisible();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  useHardwareBack(onBack);
   // `navigation.canGoBack()` describes the whole stack, so it is true even for a covered first screen.
   const canGoBack = !isTabScreen && navigation?.getState().routes[0]?.key !== route?.key;
 

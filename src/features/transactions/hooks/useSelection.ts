@@ -1,8 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { findInPartitions, type Transaction } from '@safi/core/records';
-import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useState } from 'react';
 
+import { useHardwareBack } from '../../../components';
 import { useServices } from '../../../services/services';
 import { useAccountData } from '../../../storage';
 
@@ -23,16 +22,8 @@ export function useSelection(): Selection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>();
   const isActive = selectedIds !== undefined;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isActive || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelectedIds(undefined);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isActive]),
-  );
+  const stopSelecting = (): void => setSelectedIds(undefined);
+  useHardwareBack(isActive ? stopSelecting : undefined);
 
   function toggleId(transactionId: string): void {
     haptics.playFeedback('selection');
@@ -49,6 +40,6 @@ export function useSelection(): Selection {
     isSelected: (transactionId) => selectedIds?.has(transactionId) ?? false,
     selectIds: (transactionIds) => setSelectedIds(new Set(transactionIds)),
     toggleId,
-    stopSelecting: () => setSelectedIds(undefined),
+    stopSelecting,
   };
 }
