@@ -35,6 +35,21 @@ const MISSING_ON_HERMES = [
   })),
 ].map((entry) => ({ ...entry, message: 'Hermes does not implement it.' }));
 
+const ITERATOR_CALL =
+  'CallExpression[callee.property.name=/^(keys|values|entries|matchAll)$/]:not([callee.object.name="Object"])';
+const ITERATOR_HELPERS = '/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/';
+const SYNTAX_MISSING_ON_HERMES = [
+  {
+    selector: `MemberExpression[property.name=${ITERATOR_HELPERS}] > ${ITERATOR_CALL}`,
+    message: 'Hermes has no iterator helpers: spread the iterator into an array first.',
+  },
+  { selector: 'Literal[regex.flags=/v/]', message: 'Hermes does not implement the v flag.' },
+  {
+    selector: 'NewExpression[callee.object.name="Intl"] Property[key.name=/^(notation|signDisplay|numberingSystem)$/]',
+    message: 'Hermes on iOS does not fully implement this Intl option.',
+  },
+];
+
 function restrictImports(files, patterns) {
   return { files, ignores: TEST_FILES, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
@@ -67,6 +82,7 @@ module.exports = defineConfig([
       'no-console': 'error',
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'crypto'],
       'no-restricted-properties': ['error', ...MISSING_ON_HERMES],
+      'no-restricted-syntax': ['error', ...SYNTAX_MISSING_ON_HERMES],
     },
   },
   restrictImports(['src/**', 'App.tsx'], [DEV_IMPORTS, CAPABILITY_IMPORTS, ICON_INDEX_IMPORT]),
