@@ -51,10 +51,9 @@ test('holds a text across a restart until sign-in', async () => {
 });
 
 test('holds a text until the app is unlocked', async () => {
-  const app = await renderApp({
-    records: { users: [{ ...buildTestData().profile, biometricLock: true }] },
-    prepare: ({ services }) => services.biometrics.setOutcome('pending'),
-  });
+  const app = await renderApp({ records: { users: [{ ...buildTestData().profile, biometricLock: true }] } });
+  await flushUpdates();
+  app.services.biometrics.setOutcome('pending');
   await returnToApp(app, [BANK_TEXT]);
   expect(await listWaitingTexts(app)).toEqual([]);
 
