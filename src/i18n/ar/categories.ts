@@ -16,7 +16,7 @@ export const categories: ArabicMessages<typeof english> = {
     other: '{{count}} معاملة هذا الشهر',
   },
   name: 'الاسم',
-  namePlaceholder: 'قهوة، الأولاد، النادي…',
+  namePlaceholder: 'مثل: قهوة، الأولاد، النادي',
   tint: 'اللون',
   icon: 'الأيقونة',
   archive: 'أرشفة',

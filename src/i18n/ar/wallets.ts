@@ -15,7 +15,7 @@ export const wallets: ArabicMessages<typeof english> = {
   atRate: '{{amount}} بسعر {{rate}}',
   priceFrom: 'بسعر {{date}}',
   lastUsed: 'آخر استخدام {{date}}',
-  grams: '{{units}} جم',
+  grams: '{{units}} جرام',
   karat: 'عيار {{karat}}',
   shareCount: 'الأسهم: {{units}}',
   unitCount: 'الوثائق: {{units}}',

@@ -40,7 +40,7 @@ export const zakat: ArabicMessages<typeof english> = {
   metals: {
     add: 'إضافة ذهب أو فضة',
     gold: 'ذهب عيار {{karat}}',
-    grams: '{{grams}} جم',
+    grams: '{{grams}} جرام',
     weight: 'الوزن بالجرام',
     weightHint: 'إجمالي ما تريد احتسابه. يُقوَّم الخالص منه فقط.',
   },
