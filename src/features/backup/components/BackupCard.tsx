@@ -39,7 +39,7 @@ export function BackupCard({ lastCreatedAt }: { lastCreatedAt: Instant | undefin
           </Text>
         </View>
       </View>
-      <View className="flex-row flex-wrap gap-x-8 gap-y-2">
+      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
         {figures.map(({ label, count }) => (
           <View key={label} accessible>
             <Text variant="title" color="onPrimary">
