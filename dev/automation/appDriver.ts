@@ -13,7 +13,7 @@ export interface AppDriver {
   page: Page;
   t: Translator;
   /** Locates the visible elements with this text or accessibility label. */
-  locate: (text: TextMatcher) => Locator;
+  locateText: (text: TextMatcher) => Locator;
   press: (text: TextMatcher) => Promise<void>;
   fill: (label: TextMatcher, value: string) => Promise<void>;
   waitForText: (text: TextMatcher) => Promise<void>;
@@ -22,7 +22,7 @@ export interface AppDriver {
 }
 
 export function createAppDriver(page: Page, language: Language): AppDriver {
-  function locate(text: TextMatcher): Locator {
+  function locateText(text: TextMatcher): Locator {
     return page
       .getByText(text, { exact: true })
       .or(page.getByLabel(text, { exact: true }))
@@ -33,11 +33,11 @@ export function createAppDriver(page: Page, language: Language): AppDriver {
   return {
     page,
     t: createTranslator(language),
-    locate,
-    press: (text) => locate(text).last().click(),
-    fill: (label, value) => locate(label).and(page.locator('input, textarea')).last().fill(value),
-    waitForText: (text) => locate(text).last().waitFor(),
-    waitForNoText: (text) => locate(text).last().waitFor({ state: 'detached' }),
+    locateText,
+    press: (text) => locateText(text).last().click(),
+    fill: (label, value) => locateText(label).and(page.locator('input, textarea')).last().fill(value),
+    waitForText: (text) => locateText(text).last().waitFor(),
+    waitForNoText: (text) => locateText(text).last().waitFor({ state: 'detached' }),
     navigate: async (route) => {
       await page.waitForFunction((target) => window.safi.tryNavigate(target), route);
     },

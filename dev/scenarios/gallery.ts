@@ -22,8 +22,8 @@ export const scenarios: Scenario[] = [
   {
     name: 'hold-cancelled',
     gallery: 'home',
-    steps: async ({ locate, t, waitForText }, { language }) => {
-      await dragHorizontally(locate(t('common.tabs.add')), language === 'ar' ? 140 : -140, GESTURE_PAUSE_MS);
+    steps: async ({ locateText, t, waitForText }, { language }) => {
+      await dragHorizontally(locateText(t('common.tabs.add')), language === 'ar' ? 140 : -140, GESTURE_PAUSE_MS);
       await waitForText(t('common.actions.cancel'));
     },
   },

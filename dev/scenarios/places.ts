@@ -22,7 +22,7 @@ const INBOX = {
 } satisfies Partial<Scenario>;
 
 const denyLocation = (): void => window.safi.services.location.setPermission('denied');
-const disconnect = (): void => window.safi.services.connectivity.setOnline(false);
+const setOffline = (): void => window.safi.services.connectivity.setOnline(false);
 
 const sendToAi: Steps = async ({ press, t }) => {
   await press(t('aiParsing.title'));
@@ -37,7 +37,7 @@ export const scenarios: Scenario[] = [
     name: 'atmsOffline',
     route: 'NearbyAtms',
     steps: async ({ page, press, t }) => {
-      await page.evaluate(disconnect);
+      await page.evaluate(setOffline);
       await press(t('places.nearYou'));
       await press(/Giza|الجيزة/);
     },

@@ -29,7 +29,7 @@ async function speakLine({ page }: AppDriver, line: string): Promise<void> {
 }
 
 async function holdAndSpeak(driver: AppDriver, line: string): Promise<void> {
-  await driver.locate(driver.t('common.tabs.add')).hover();
+  await driver.locateText(driver.t('common.tabs.add')).hover();
   await driver.page.mouse.down();
   await driver.page.waitForTimeout(HOLD_MS);
   await speakLine(driver, line);

@@ -15,7 +15,7 @@ export function getLanguageDirection(language: Language): Direction {
   return language === 'ar' ? 'rtl' : 'ltr';
 }
 
-export function hasArabicLetter(text: string): boolean {
+function hasArabicLetter(text: string): boolean {
   return ARABIC_LETTER.test(text);
 }
 

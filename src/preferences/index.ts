@@ -1,4 +1,4 @@
-export { clearLocalValues, defineLocalValue } from './localValue';
+export { defineLocalValue } from './localValue';
 export * from './preferences';
 export { useLocalValue } from './useLocalValue';
 export { useSavePreferences } from './useSavePreferences';

@@ -34,18 +34,13 @@ export function useRecordStoreState<Value>(selectValue: (state: RecordStoreState
 }
 
 function requireAccountData(data: AccountData | undefined): AccountData {
-  if (!data) throw new Error('account data is undefined before onboarding; call useOptionalAccountData');
+  if (!data) throw new Error('account data is undefined before onboarding');
   return data;
-}
-
-/** Returns the active ledger, or undefined before onboarding. */
-export function useOptionalAccountData(): AccountData | undefined {
-  return useRecordStoreState(({ data }) => data);
 }
 
 /** Returns the active ledger. */
 export function useAccountData(): AccountData {
-  return requireAccountData(useOptionalAccountData());
+  return requireAccountData(useRecordStoreState(({ data }) => data));
 }
 
 export function usePersonalAccountData(): AccountData {

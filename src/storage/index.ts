@@ -1,4 +1,3 @@
-export { createAccountStorage } from './accountStorage';
 export type { RecordStore } from './recordStore';
 export * from './RecordStoreProvider';
 export { useOpenRecordStore } from './useOpenRecordStore';

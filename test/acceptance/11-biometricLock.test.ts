@@ -4,7 +4,7 @@ import { createAccount, openPhone } from '../browser';
 
 test('with the lock on, a reopened app hides its screen and its open sheet until authentication succeeds', async () => {
   const account = await createAccount({ records: { wallets: [buildTestWallet({ name: 'Payroll' })] } });
-  const { page, t, press, fill, locate, waitForText, waitForNoText } = await openPhone(account);
+  const { page, t, press, fill, locateText, waitForText, waitForNoText } = await openPhone(account);
   await press(t('home.openSettings'));
   await press(t('lock.setting'));
   await page.waitForFunction(() => window.safi.services.screenPrivacy.isAppSwitcherProtected);
@@ -29,5 +29,5 @@ test('with the lock on, a reopened app hides its screen and its open sheet until
 
   await waitForNoText(t('lock.title'));
   expect(await page.locator('body').ariaSnapshot()).toMatch(/Payroll/);
-  expect(await locate(t('quickAdd.field')).inputValue()).toBe('ring 9000');
+  expect(await locateText(t('quickAdd.field')).inputValue()).toBe('ring 9000');
 });

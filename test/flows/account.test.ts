@@ -13,7 +13,7 @@ test('a new phone restores a free account and takes over from the old one', asyn
 
   await newPhone.waitForText('Salary account');
   await oldPhone.waitForText(oldPhone.t('account.replaced.activate'));
-  expect(await newPhone.locate(newPhone.t('account.replaced.activate')).count()).toBe(0);
+  expect(await newPhone.locateText(newPhone.t('account.replaced.activate')).count()).toBe(0);
 });
 
 test('deleting the account signs out and erases the backup', async () => {

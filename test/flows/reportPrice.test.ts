@@ -10,5 +10,5 @@ test('a reported price is stored by the server and joins the comparison', async 
   await phone.press(phone.t('prices.report.submit'));
 
   await phone.waitForText(phone.t('prices.priceCount', { count: 4 }));
-  expect(await phone.locate('Station Kiosk').isVisible()).toBe(true);
+  expect(await phone.locateText('Station Kiosk').isVisible()).toBe(true);
 });

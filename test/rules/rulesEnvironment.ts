@@ -11,7 +11,7 @@ import { buildLargestRecord, type Fields } from './largestRecord';
 export const ACTORS = ['owner', 'member', 'removedMember', 'otherUser', 'signedOut'] as const;
 export type Actor = (typeof ACTORS)[number];
 
-export const SHARED_LEDGER_ID = 'household';
+const SHARED_LEDGER_ID = 'household';
 
 export interface TestDocument {
   path: string;

@@ -23,18 +23,18 @@ function getNoon(date: LocalDate): Instant {
 }
 
 export function seedPlans({ data, today }: SeedContext): RecordChange[] {
-  const translate = (text: SeedText): string => translateText(text, data.profile.language);
+  const translateName = (text: SeedText): string => translateText(text, data.profile.language);
   const { currency } = data.ledger;
   const startDate = addMonths(addDays(today, 5), -ELAPSED_MONTH_COUNT);
   const createdAt = getNoon(startDate);
 
   const circle = {
     id: PLAN_IDS.circle,
-    name: translate({ en: 'Family gam’eya', ar: 'جمعية العائلة' }),
+    name: translateName({ en: 'Family gam’eya', ar: 'جمعية العائلة' }),
     currency,
     contributionMinor: 1_500_00,
     memberCount: 10,
-    memberNames: translate(MEMBER_NAMES).split(','),
+    memberNames: translateName(MEMBER_NAMES).split(','),
     startDate,
     payoutMonth: 7,
     skipsOwnContribution: false,
@@ -44,7 +44,7 @@ export function seedPlans({ data, today }: SeedContext): RecordChange[] {
   };
   const goal = {
     id: PLAN_IDS.goal,
-    name: translate({ en: 'Summer trip', ar: 'رحلة الصيف' }),
+    name: translateName({ en: 'Summer trip', ar: 'رحلة الصيف' }),
     currency,
     targetMinor: 40_000_00,
     openingMinor: 19_000_00,
@@ -54,8 +54,8 @@ export function seedPlans({ data, today }: SeedContext): RecordChange[] {
   } as const;
   const lent = {
     id: PLAN_IDS.lent,
-    name: translate({ en: 'Karim', ar: 'كريم' }),
-    note: translate({ en: 'For the car repair', ar: 'لإصلاح السيارة' }),
+    name: translateName({ en: 'Karim', ar: 'كريم' }),
+    note: translateName({ en: 'For the car repair', ar: 'لإصلاح السيارة' }),
     currency,
     direction: 'owedToMe',
     dueDate: addDays(today, 20),
@@ -63,7 +63,7 @@ export function seedPlans({ data, today }: SeedContext): RecordChange[] {
   } as const;
   const borrowed = {
     id: PLAN_IDS.borrowed,
-    name: translate({ en: 'Sara', ar: 'سارة' }),
+    name: translateName({ en: 'Sara', ar: 'سارة' }),
     currency,
     direction: 'iOwe',
     loan: { amountMinor: 350_00, date: addDays(today, -9) },

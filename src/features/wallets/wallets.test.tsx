@@ -25,7 +25,7 @@ const dollars = buildTestWallet({
 const renderTab = (records: TestRecords) => renderApp({ records, route: ['Tabs', { screen: 'Wallets' }] });
 const renderDetail = (records: TestRecords) => renderApp({ records, route: ['WalletDetail', { walletId: 'bank' }] });
 
-async function press(name: string, role = 'button') {
+async function pressControl(name: string, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await flushUpdates();
 }
@@ -39,10 +39,10 @@ describe('Wallets tab', () => {
   test('adds a first wallet from the empty state', async () => {
     const { t } = await renderTab({});
 
-    await press(t('wallets.add'));
-    await press(t('common.walletTypes.cash'), 'radio');
+    await pressControl(t('wallets.add'));
+    await pressControl(t('common.walletTypes.cash'), 'radio');
     await fillField(t('wallets.form.balance'), '860');
-    await press(t('common.actions.save'));
+    await pressControl(t('common.actions.save'));
 
     expect(screen.getByTestId('netWorth')).toHaveAccessibleName('860.00 EGP');
   });
@@ -59,7 +59,7 @@ describe('Wallets tab', () => {
     const { t } = await renderTab({ wallets: [bank, buildTestWallet({ id: 'ring', type: 'gold', units: '37' })] });
     expect(screen.queryAllByText(/1,000|37/)).not.toHaveLength(0);
 
-    await press(t('wallets.hideAmounts'));
+    await pressControl(t('wallets.hideAmounts'));
 
     expect(screen.queryAllByText(/1,000|37/)).toHaveLength(0);
   });
@@ -70,7 +70,7 @@ describe('Wallet form', () => {
     const { t } = await renderApp({ route: 'WalletForm' });
 
     await fillField(t('wallets.form.balance'), '250');
-    await press(t('common.actions.save'));
+    await pressControl(t('common.actions.save'));
 
     expect(screen.getByText(t('wallets.form.errors.name'))).toBeOnTheScreen();
     expect(screen.getByDisplayValue('250')).toBeOnTheScreen();
@@ -79,10 +79,10 @@ describe('Wallet form', () => {
   test('saves a second set of last digits', async () => {
     const { t, getServerData } = await renderDetail({ wallets: [{ ...bank, last4: ['4417'] }] });
 
-    await press(t('wallets.edit'));
-    await press(t('wallets.form.addAnother'));
+    await pressControl(t('wallets.edit'));
+    await pressControl(t('wallets.form.addAnother'));
     await fillField(`${t('wallets.form.last4')} (2)`, '9032');
-    await press(t('common.actions.save'));
+    await pressControl(t('common.actions.save'));
 
     expect((await getServerData()).wallets).toMatchObject([{ last4: ['4417', '9032'], openingBalanceMinor: 1_000_00 }]);
   });
@@ -90,7 +90,7 @@ describe('Wallet form', () => {
   test('disables the currency of a wallet with transactions', async () => {
     const { t } = await renderDetail({ wallets: [bank], transactions: [buildTestTransaction()] });
 
-    await press(t('wallets.edit'));
+    await pressControl(t('wallets.edit'));
 
     expect(screen.getByRole('button', { name: /^Currency/ })).toBeDisabled();
   });
@@ -104,11 +104,11 @@ describe('Wallet form', () => {
   test('values new gold at the entered price', async () => {
     const { t } = await renderTab({ entitlements });
 
-    await press(t('wallets.add'));
-    await press(t('common.walletTypes.gold'), 'radio');
+    await pressControl(t('wallets.add'));
+    await pressControl(t('common.walletTypes.gold'), 'radio');
     await fillField(t('wallets.form.units.gold'), '8');
     await fillField(t('rates.priceLabels.gold'), '5000');
-    await press(t('common.actions.save'));
+    await pressControl(t('common.actions.save'));
 
     expect(screen.getByTestId('netWorth')).toHaveAccessibleName('35,000.00 EGP');
   });
@@ -118,7 +118,7 @@ describe('Wallet detail', () => {
   test('adds the missing expense with one tap', async () => {
     const { t, getServerData } = await renderDetail(buildBankTextRecords('4,550.00'));
 
-    await press(t('wallets.check.addExpense'));
+    await pressControl(t('wallets.check.addExpense'));
 
     expect(screen.getByText(t('wallets.check.matches'))).toBeOnTheScreen();
     expect((await getServerData()).transactions[0]?.records).toContainEqual(
@@ -129,9 +129,9 @@ describe('Wallet detail', () => {
   test('stops offering the missing expense after a manual adjustment', async () => {
     const { t } = await renderDetail(buildBankTextRecords('4,550.00'));
 
-    await press(t('wallets.detail.adjust'));
+    await pressControl(t('wallets.detail.adjust'));
     await fillField(t('wallets.adjust.actual'), '4500');
-    await press(t('common.actions.save'));
+    await pressControl(t('common.actions.save'));
 
     expect(screen.getByText(t('wallets.check.matches'))).toBeOnTheScreen();
     expect(screen.getByLabelText('4,500.00 EGP')).toBeOnTheScreen();
@@ -141,9 +141,9 @@ describe('Wallet detail', () => {
     const card = buildTestWallet({ type: 'card', openingBalanceMinor: -100_00 });
     const { t, getServerData } = await renderDetail({ wallets: [card] });
 
-    await press(t('wallets.detail.adjust'));
+    await pressControl(t('wallets.detail.adjust'));
     await fillField(t('wallets.form.owed'), '340');
-    await press(t('common.actions.save'));
+    await pressControl(t('common.actions.save'));
 
     expect(getWalletBalance(await getServerData(), card)).toBe(-340_00);
   });
@@ -151,9 +151,9 @@ describe('Wallet detail', () => {
   test('asks about the remaining balance before archiving', async () => {
     const { t, getServerData } = await renderDetail({ wallets: [bank] });
 
-    await press(t('common.actions.more'));
-    await press(t('wallets.archive.action'));
-    await press(t('wallets.archive.clear'));
+    await pressControl(t('common.actions.more'));
+    await pressControl(t('wallets.archive.action'));
+    await pressControl(t('wallets.archive.clear'));
 
     const data = await getServerData();
     expect(data.wallets).toMatchObject([{ archived: true }]);
@@ -166,19 +166,19 @@ describe('Wallet detail', () => {
       route: 'ArchivedWallets',
     });
 
-    await press(bank.name);
-    await press(t('wallets.archive.restore'));
+    await pressControl(bank.name);
+    await pressControl(t('wallets.archive.restore'));
 
     expect((await getServerData()).wallets).toMatchObject([{ archived: false }]);
   });
 
   test('undoes the deletion of an unused wallet', async () => {
     const { t, getServerData } = await renderDetail({ wallets: [bank] });
-    await press(t('common.actions.more'));
-    await press(t('wallets.remove.action'));
+    await pressControl(t('common.actions.more'));
+    await pressControl(t('wallets.remove.action'));
     expect((await getServerData()).wallets).toHaveLength(0);
 
-    await press(t('common.actions.undo'));
+    await pressControl(t('common.actions.undo'));
 
     expect((await getServerData()).wallets).toHaveLength(1);
   });
@@ -189,9 +189,9 @@ describe('Rates', () => {
     const transactions = [buildTestTransaction({ walletId: 'dollars', currency: 'USD' })];
     const { t, getServerData } = await renderApp({ records: { wallets: [dollars], transactions }, route: 'Rates' });
 
-    await press(t('rates.enter'));
+    await pressControl(t('rates.enter'));
     await fillField(t('rates.priceLabels.currency', { currency: 'USD' }), '٤٩٫٥');
-    await press(t('common.actions.save'));
+    await pressControl(t('common.actions.save'));
 
     expect((await getServerData()).transactions[0]?.records).toMatchObject([{ fxRate: '49.5', fxCurrency: 'EGP' }]);
   });
@@ -199,8 +199,8 @@ describe('Rates', () => {
   test('removes a price from the history', async () => {
     const { t, getServerData } = await renderApp({ records: { rates: [buildTestRate()] }, route: 'Rates' });
 
-    await press('US Dollar');
-    await press(t('rates.remove', { date: '1 January' }));
+    await pressControl('US Dollar');
+    await pressControl(t('rates.remove', { date: '1 January' }));
 
     expect((await getServerData()).rates).toEqual([]);
   });

@@ -1,7 +1,6 @@
 export { checkBalance, type BalanceCheck } from './balanceCheck/checkBalance';
 export { planBalanceFix, type BalanceFix } from './balanceCheck/planBalanceFix';
 export { isMatchedCapture, isWaitingCapture } from './captureFields';
-export { AUTO_POST_CONFIDENCE } from './confidence';
 export * from './createCapture';
 export { findMerchantRule, type MerchantCorrection } from './learning/merchantRules';
 export * from './learning/planLearnMerchant';

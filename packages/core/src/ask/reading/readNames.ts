@@ -33,7 +33,7 @@ function isDebtParty(data: AccountData, { merchantKey }: Merchant): boolean {
   return data.debts.some(({ name }) => getMerchantKey(name) === merchantKey);
 }
 
-/** Reads the words outside the vocabulary as merchants or, after "can I afford", as the thing to buy. */
+/** Reads the words outside the vocabulary as merchants or, after "can I afford", as the item to buy. */
 export function readNames(data: AccountData, terms: readonly Term[]): Term[] {
   const isAboutPurchase = terms.some(({ cue }) => cue === 'can');
   const namedTerms = joinNameParts(terms).map((term, index, joined): Term => {

@@ -21,7 +21,7 @@ export interface WalletRoute {
 type RoutingData = Pick<AccountData, 'wallets' | 'profile'>;
 
 /** Returns the currency of the account that sent the alert, as far as the text shows it. */
-export function getAccountCurrency({ balance, availableLimit, billed, currency }: ParsedAlert): string {
+function getAccountCurrency({ balance, availableLimit, billed, currency }: ParsedAlert): string {
   return (balance ?? availableLimit ?? billed)?.currency ?? currency;
 }
 

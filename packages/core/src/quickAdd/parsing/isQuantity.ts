@@ -12,7 +12,7 @@ function startsNoun(token: Token | undefined): boolean {
   return (isDescription(token) || hasRole(token, 'times')) && !token?.hasConjunction;
 }
 
-/** Whether `number` counts the things that a later number pays for. `tokens` start after the previous amount. */
+/** Whether `number` counts the items that a later number pays for. `tokens` start after the previous amount. */
 export function isQuantity(tokens: readonly Token[], number: Token, nextNumber: Token | undefined): boolean {
   if (!nextNumber) return false;
   const before = tokens.slice(0, tokens.indexOf(number));

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { currencySchema, idSchema, MAX_NAME_LENGTH, nameSchema, syncedRecordSchema } from './fields';
 
-export const MAX_MONTH_START_DAY = 28;
+const MAX_MONTH_START_DAY = 28;
 export const MAX_MEMBER_COUNT = 10;
 export const MAX_MEMBER_NAME_COUNT = 50;
 

@@ -19,7 +19,6 @@ export const directionSchema = z.enum(['debit', 'credit']);
 export type Direction = z.infer<typeof directionSchema>;
 
 export const transactionTypeSchema = z.enum(['expense', 'income', 'transfer', 'topup', 'atm', 'adjustment']);
-export type TransactionType = z.infer<typeof transactionTypeSchema>;
 
 /** The plan or rule that a transaction settles. `dueDate` identifies the occurrence of a scheduled one. */
 const transactionLinkSchema = z.object({
