@@ -39,6 +39,8 @@ async function exportWebBuild(): Promise<void> {
   await runCommand('expo', ['export', '--platform', 'web', '--no-minify', '--max-workers', '1'], {
     workingDirectory: DEV_DIRECTORY,
   });
+  // An interrupted export exits with code 0.
+  if (!existsSync(path.join(OUTPUT_DIRECTORY, 'index.html'))) throw new Error('expo export wrote no index.html');
   writeFileSync(FINGERPRINT_PATH, fingerprint);
 }
 

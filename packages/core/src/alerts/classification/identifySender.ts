@@ -29,8 +29,10 @@ const ANDROID_PACKAGE = /^[a-z]{2,3}(\.\w+)+$/;
 const SENDER_ID_SPELLING = /^\d+$|[A-Za-z][A-Z]/;
 const INSTITUTION_WORD = /bank|banq|pay|cash|wallet|بنك|مصرف|محفظ/i;
 
-function isContactName(sender: string, { walletSenders = [] }: AlertContext): boolean {
+function isContactName(sender: string, { country, walletSenders = [] }: AlertContext): boolean {
   if (SENDER_ID_SPELLING.test(sender) || INSTITUTION_WORD.test(sender)) return false;
+  // A bank often signs with its name alone: "Boubyan" for Boubyan Bank.
+  if (findInstitution(`${sender} Bank`, country) ?? findInstitution(`Bank ${sender}`, country)) return false;
   return !walletSenders.map(normalizeSender).includes(normalizeSender(sender));
 }
 
