@@ -4,11 +4,12 @@ import { initializeApp } from 'firebase/app';
 import { getFunctions } from 'firebase/functions';
 
 import { getFunctionsUrl, PROJECT_ID } from '../../dev/emulators/emulatorConfig';
+import { postAlert } from '../../dev/emulators/emulatorIntake';
 import type { BackendServices } from '../../src/services/backendServices';
 import { createFirebaseServerFunctions } from '../../src/services/firebase/firebaseServerFunctions';
 import { createEmulatorClient, deleteApps, generateEmail, PASSWORD } from './emulatorClient';
 
-/** The emulator starts one process for each concurrent request. */
+const BURST_SIZE = 20;
 const BURST_TIMEOUT_MS = 300_000;
 
 let client: BackendServices;
@@ -22,6 +23,15 @@ function buildAlert(amount: number) {
 
 function pullDocuments(collection: CollectionName) {
   return client.remoteStore.readDocuments({ collection, userId }, 1000);
+}
+
+/** The emulator starts one process for each concurrent request, and times out when too many start at once. */
+async function startEmulatorWorkers() {
+  for (let workerCount = 2; workerCount <= BURST_SIZE; workerCount += 2) {
+    await Promise.all(
+      Array.from({ length: workerCount }, () => postAlert('unknown-token', { text: INTAKE_TEST_TEXT })),
+    );
+  }
 }
 
 beforeEach(async () => {
@@ -103,10 +113,11 @@ test(
     const alerts = Array.from({ length: 500 }, (_, index) => buildAlert(index + 1));
     const requests = alerts.flatMap((alert, index) => (index % 5 === 0 ? [alert, alert] : [alert]));
     const responses = [];
+    await startEmulatorWorkers();
 
-    for (let startIndex = 0; startIndex < requests.length; startIndex += 20) {
-      const batch = requests.slice(startIndex, startIndex + 20);
-      responses.push(...(await Promise.all(batch.map((alert) => client.serverFunctions.postToIntake(token, alert)))));
+    for (let startIndex = 0; startIndex < requests.length; startIndex += BURST_SIZE) {
+      const batch = requests.slice(startIndex, startIndex + BURST_SIZE);
+      responses.push(...(await Promise.all(batch.map((alert) => postAlert(token, alert)))));
     }
 
     const storedTexts = (await pullDocuments('captures')).map(({ data }) => captureSchema.parse(data).rawText);
