@@ -81,6 +81,53 @@ describe('items', () => {
     expect(summarizeItems(text)).toEqual([expected]);
   });
 
+  test.each([
+    ['rent 1 250', ['Rent=1 250']],
+    ['rent 1\u202f250,50', ['Rent=1 250,50']],
+    ['land 1 250 000', ['Land=1 250 000']],
+    ['12 500 rent', ['Rent=12 500']],
+    ['rent 1 250 tea 15', ['Rent=1 250', 'Tea=15']],
+    ['bought a sofa for 4 120', ['Sofa=4 120']],
+    ['ايجار ١٧ ٥٠٠ وشاي ١٥', ['ايجار=17 500', 'شاي=15']],
+  ])('a space groups the thousands of %j', (text, expected) => {
+    expect(summarizeItems(text)).toEqual(expected);
+  });
+
+  test.each([
+    ['iPhone 15 900', ['900']],
+    ['vitamin d3 250', ['250']],
+    ['dinner for 4 120', ['120']],
+    ['gym Jan 5 250', ['250']],
+    ['بنزين ٩٢ ٤٠٠', ['400']],
+    ['taxi at 5 120', ['120']],
+    ['bus 42 150', ['150']],
+    ['tea 15 250 g cheese 80', ['15', '80']],
+  ])('a space separates two numbers in %j', (text, expected) => {
+    expect(parseItems(text).map(({ amount }) => amount?.digits)).toEqual(expected);
+  });
+
+  test.each([
+    ['bus 42 fare 3', ['Bus 42 fare=3']],
+    ['train 905 ticket was $60', ['Train 905 ticket=60']],
+    ['باص ٧٧ الأجرة ٨', ['باص ٧٧ الأجرة=8']],
+    ['taxi 42 ticket 30', ['Taxi=42', 'Ticket=30']],
+    ['bus 15 2 cakes 60', ['Bus=15', '2 cakes=60']],
+    ['bus 3 fare', ['Bus fare=3']],
+  ])('a number is a route only between a vehicle and its fare: %j', (text, expected) => {
+    expect(summarizeItems(text)).toEqual(expected);
+  });
+
+  test.each([
+    ['dinner w friends 80', ['Dinner w friends=80']],
+    ['dinner 80 w friends', ['Dinner w friends=80']],
+    ['tea w Sam at Costa 9', ['Tea w Sam at Costa=9']],
+    ['tea w/ milk 4', ['Tea w/ milk=4']],
+    ['shay 15 w taxi', ['Shay=15', 'Taxi=?']],
+    ['shay w taxi 80', ['Shay=?', 'Taxi=80']],
+  ])('"w" splits only before another item: %j', (text, expected) => {
+    expect(summarizeItems(text)).toEqual(expected);
+  });
+
   test.each(['pharmacy', 'one coffee', 'hotel 3 nights', 'vitamin k'])('%j has no amount', (text) => {
     expect(parseItems(text).map(({ amount }) => amount)).toEqual([undefined]);
   });
@@ -103,6 +150,7 @@ describe('amounts', () => {
     ['3 pounds 50', '3.5'],
     ['120+15', '135'],
     ['3 x 40', '120'],
+    ['3 x 1 250', '3750'],
     ['3 at 40 each', '120'],
     ['بسبعة وتلاتين', '37'],
     ['خمسة عشر', '15'],

@@ -3,6 +3,8 @@ import { listPaymentWallets } from '../../ledger';
 import type { AccountData, Debt } from '../../records';
 import type { TextSpan } from '../../text';
 import { createLexicon } from '../vocabulary/lexicon';
+import { joinDigitGroups } from './joinDigitGroups';
+import { readAbbreviatedWith } from './readAbbreviatedWith';
 import { readCurrencies } from './readCurrencies';
 import { readDates } from './readDates';
 import { readDescription } from './readDescription';
@@ -11,6 +13,7 @@ import { readLastDigits } from './readLastDigits';
 import { readLoan, type LoanReading } from './readLoan';
 import { readNumbers } from './readNumbers';
 import { readTotal, type ItemAmount } from './readTotal';
+import { readTransportLabels } from './readTransportLabels';
 import { joinFragments, splitClauses } from './splitClauses';
 import { splitItems, type ItemTokens } from './splitItems';
 import { splitWords } from './splitWords';
@@ -66,7 +69,9 @@ export function parseQuickAdd(
   if (text.length > MAX_QUICK_ADD_LENGTH) throw new RangeError(`text.length must be at most ${MAX_QUICK_ADD_LENGTH}`);
   const { currency } = data.ledger;
   const words = tagWords(splitWords(text), createLexicon(data.wallets, currency));
-  const clauses = splitClauses(readCurrencies(readNumbers(words, currency)))
+  const groupedWords = joinDigitGroups(text, readTransportLabels(words));
+  const tokens = readCurrencies(readNumbers(groupedWords, currency));
+  const clauses = splitClauses(readAbbreviatedWith(text, tokens))
     .map((clause) => readDates(clause, { today, isMonthFirst: data.profile.country === 'US' }))
     .map((clause) => readLastDigits(clause, listPaymentWallets(data)));
 

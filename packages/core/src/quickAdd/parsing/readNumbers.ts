@@ -145,7 +145,13 @@ function matchNumber(tokens: readonly Token[], index: number, currency: string):
   }
   if (!token || !number) return undefined;
   const isDoubtful = tokenCount === 1 && (token.role === 'fraction' || getAmbiguousWords().has(token.text));
-  return { role: 'number', text: formatValue(number.value), tokenCount, isDoubtful, isSpelled: token.role !== 'digits' };
+  return {
+    role: 'number',
+    text: formatValue(number.value),
+    tokenCount,
+    isDoubtful,
+    isSpelled: token.role !== 'digits',
+  };
 }
 
 /** Turns digits, number words and mixtures such as "2.5k" into `number` tokens. */

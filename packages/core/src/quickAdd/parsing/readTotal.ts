@@ -18,9 +18,13 @@ function findQuantity(tokens: readonly Token[], amount: Token): Token | undefine
   const index = tokens.indexOf(amount);
   if (hasRole(tokens[index + 1], 'times')) return tokens[index + 2];
   if (hasRole(tokens[index - 1], 'times') && isNumber(tokens[index - 2])) return tokens[index - 2];
-  const isUnitPrice = hasRole(tokens[index - 1], 'times') || tokens.some(({ role, text }) => role === 'each' || text === '@');
+  const isUnitPrice =
+    hasRole(tokens[index - 1], 'times') || tokens.some(({ role, text }) => role === 'each' || text === '@');
   if (!isUnitPrice) return undefined;
-  return tokens.find((token, tokenIndex) => token !== amount && !hasRole(tokens[tokenIndex - 1], 'label') && readCount(token, MAX_QUANTITY));
+  return tokens.find(
+    (token, tokenIndex) =>
+      token !== amount && !hasRole(tokens[tokenIndex - 1], 'label') && readCount(token, MAX_QUANTITY),
+  );
 }
 
 export function readTotal({ tokens, amount }: ItemTokens): ItemAmount | undefined {

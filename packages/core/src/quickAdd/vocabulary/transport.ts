@@ -1,0 +1,15 @@
+import type { TermList } from '../../merchants/termList';
+
+/** Vehicles that are known by a route number, and whose fare is seldom in the thousands. */
+export const TRANSIT_WORDS: TermList = `bus, tram, metro, subway, minibus, otobis, otobees, autobis
+  باص, الباص, أتوبيس, الأتوبيس, أوتوبيس, حافلة, الحافلة, ترام, مترو, المترو`;
+
+export const LONG_DISTANCE_WORDS: TermList = `train, flight, قطار, القطار, قطر, رحلة, الرحلة`;
+
+export const FARE_WORDS: TermList = `fare, fares, ticket, tickets, price, ogra, tazkara
+  أجرة, الأجرة, أجرته, تذكرة, التذكرة, تذكرته, تذاكر, السعر`;
+
+export const FUEL_WORDS: TermList = `petrol, gas, gasoline, fuel, octane, unleaded, banzeen, banzin, benzeen, benzin
+  بنزين, البنزين, أوكتان`;
+
+export const OCTANE_RATINGS: readonly string[] = ['80', '87', '90', '91', '92', '93', '95', '98'];
