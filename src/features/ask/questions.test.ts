@@ -109,12 +109,14 @@ test.each(FIGURES.flatMap(([figure, ...questions]) => questions.map((question) =
   },
 );
 
-test.each(['this month vs last month', 'Am I spending more than last month?', 'صرفت اكتر الشهر ده ولا الشهر اللي فات'])(
-  '"%s" gives the change in the Insights headline',
-  (question) => {
-    expect(answerQuestion(question)?.detailMinor).toBe(Math.abs(getInsights('thisMonth').comparison!.changeMinor));
-  },
-);
+test.each([
+  'this month vs last month',
+  'how did my spending change',
+  'Am I spending more than last month?',
+  'صرفت اكتر الشهر ده ولا الشهر اللي فات',
+])('"%s" gives the change in the Insights headline', (question) => {
+  expect(answerQuestion(question)?.detailMinor).toBe(Math.abs(getInsights('thisMonth').comparison!.changeMinor));
+});
 
 test.each([
   ['ما أكثر فئة أنفقت عليها', { measure: 'categories' }],
@@ -141,6 +143,7 @@ test.each([
 });
 
 test.each([
+  ['do I have enough for a phone for 900', 900_00],
   ['can I afford two thousand', 2_000_00],
   ['can i afford a new phone for 15k', 15_000_00],
   ['اقدر اشتري موبايل بخمس تلاف', 5_000_00],
@@ -179,6 +182,17 @@ test.each([
   'can I afford 500 yen',
   'can I afford an iphone 15',
   'can I afford 2 pizzas',
+  "What's my change",
+  'how much change do I have',
+  'what is my change today',
+  "what's the difference",
+  'كم الفرق',
+  'do I have enough for bills',
+  'do I have enough for groceries',
+  'is 500 enough for groceries',
+  'can I pay my bills',
+  'هل عندي ما يكفي للفواتير',
+  'اقدر ادفع الفواتير',
   'how much did I get from Uber',
   'how much did Karim pay',
   'how much did I pay to my credit card',

@@ -38,6 +38,11 @@ function groupParts({ data }: QuestionContext, terms: readonly Term[]): Question
   };
 }
 
+/** True for "what's the difference", which names nothing to compare. */
+function isEmptyComparison({ cues, periods, slots }: QuestionParts): boolean {
+  return periods.length === 0 && slots.length === 0 && cues.every((cue) => COMPARISON_CUES.includes(cue));
+}
+
 function matchesRule(context: QuestionContext, parts: QuestionParts, rule: MeasureRule): boolean {
   const { cues, periods, slots } = parts;
   const allowedCues = [...rule.cueSets.flat(), ...rule.optionalCues];
@@ -83,7 +88,7 @@ function findNumberFields(number: Term | undefined, measure: Measure): Partial<Q
 export function buildQuery(context: QuestionContext, terms: readonly Term[]): Query | undefined {
   const parts = groupParts(context, terms);
   const rule = MEASURE_RULES.find((candidate) => matchesRule(context, parts, candidate));
-  if (!rule) return undefined;
+  if (!rule || isEmptyComparison(parts)) return undefined;
   const timeFields = findTimeFields(context, parts, rule);
   const numberFields = findNumberFields(findSlot(parts, 'number'), rule.measure);
   if (!timeFields || !numberFields) return undefined;

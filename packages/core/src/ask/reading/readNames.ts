@@ -35,7 +35,7 @@ function isDebtParty(data: AccountData, { merchantKey }: Merchant): boolean {
 
 /** Reads the words outside the vocabulary as merchants or, after "can I afford", as the item to buy. */
 export function readNames(data: AccountData, terms: readonly Term[]): Term[] {
-  const isAboutPurchase = terms.some(({ cue }) => cue === 'can');
+  const isAboutPurchase = terms.some(({ cue }) => cue === 'can' || cue === 'enough');
   const namedTerms = joinNameParts(terms).map((term, index, joined): Term => {
     const { kind, text } = term;
     const markedMerchant = joined[index - 1]?.kind === 'merchantMarker' && findNamedMerchant(data, text);

@@ -41,6 +41,11 @@ function hasQuantity(terms: readonly Term[]): boolean {
   );
 }
 
+/** True for "can I pay my bills", which the budget of the Bills category does not answer. */
+function isAboutCoveringBills(terms: readonly Term[]): boolean {
+  return terms.some(({ cue }) => cue === 'can') && terms.some(({ cue }) => cue === 'bills');
+}
+
 /** Outside a period, "next" asks what is due: "my next bills". */
 function readNextAsDue(term: Term): Term {
   return term.kind === 'next' ? { ...term, kind: 'cue', cue: 'due' } : term;
@@ -78,5 +83,6 @@ export function readQuestion(data: AccountData, question: string, today: LocalDa
       terms.map((term) => readCueAsCategory(data, term)),
     );
   if (!query || (query.measure === 'affordability' && hasQuantity(words))) return { isRead: false, unknownPhrases };
+  if (query.measure === 'budget' && isAboutCoveringBills(terms)) return { isRead: false, unknownPhrases };
   return { isRead: true, query };
 }

@@ -39,19 +39,23 @@ export const CUE_PHRASES = {
   when: `when, متى, إمتى, إيمتى, وقتيش`,
   latest: `last time, latest, did i last, when did i, when did i last, last payment, آخر مرة, آخر دفعة`,
   compare: `compare, compared, compared to, comparison, vs, versus, against, than, more, less, higher, lower, or, difference
-    go up, gone up, going up, go down, gone down, increase, increased, decrease, decreased, change, changed
+    go up, gone up, going up, go down, gone down, increase, increased, decrease, decreased, changed
     قارن, مقارنة, مقابل, أقل من, أم أقل, أو أقل, أكثر من, أم, أو, فرق, زاد, زادت, قل, قلت
     أكتر من, ولا, ولا أقل, قارنلي`,
+  /** Also means coins, so it compares only beside a measure or a category. */
+  change: `change`,
   balance: `balance, balances, owe on, رصيد, رصيدي, رصيدي الحالي, الرصيد الحالي, أرصدة, أرصدتي`,
   have: `do i have, i have, have i got, do we have, is in, what's in, is on, لدي, أملك, عندي, معي, معايا, فيها`,
   netWorth: `net worth, networth, am i worth, صافي الثروة, صافي ثروتي, ثروتي`,
   budget: `budget, budgets, limit, target, over budget, within budget, on budget, on track, overspending, how am i doing
     ميزانية, ميزانيتي, حد, تجاوزت, عديت, تعديت, بادجت`,
   remaining: `left, remaining, remains, remain, متبقي, تبقى, بقي, باقي, فاضل, فاضلي, باقيلي, ضايل, ضل, ظل`,
-  can: `can i, can we, could i, may i, afford, afford to, afford a new, buy a new, safe, safe to, safely, ok to, okay to, enough
+  can: `can i, can we, could i, may i, afford, afford to, afford a new, buy a new, safe, safe to, safely, ok to, okay to
     is it ok to, is it okay to, is it safe to, do i have to spend
-    أستطيع, يمكنني, بإمكاني, أتحمل, تحمل, متاح, آمن, تسمح, يكفي
+    أستطيع, يمكنني, بإمكاني, أتحمل, تحمل, متاح, آمن, تسمح
     أقدر, بقدر, فيني, ينفع, يمديني, ممكن`,
+  /** Needs a price: no measure says whether the user's money covers bills or a category. */
+  enough: `enough, يكفي`,
   bills: `bill, bills, فواتير, فواتيري, فاتورة`,
   due: `due, upcoming, coming up, unpaid, have to pay, do i have to pay, need to pay, left to pay
     مستحق, مستحقة, مستحقات, تستحق, التزامات, التزاماتي, غير المدفوعة, لازم أدفع, لازم أدفعها`,

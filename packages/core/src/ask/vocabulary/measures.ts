@@ -20,13 +20,13 @@ const FILTER_SLOTS: Slot[] = ['category', 'merchant', 'wallet'];
 const SPENDING_CUES: Cue[] = ['spend', 'spent', 'item', 'have'];
 const RANKING_CUES: Cue[] = [...SPENDING_CUES, 'largest', 'most', 'moreOrMost', 'where'];
 const BUDGET_CUES: Cue[] = ['spend', 'have', 'remaining', 'budget'];
-export const COMPARISON_CUES: Cue[] = ['compare', 'moreOrMost'];
+export const COMPARISON_CUES: Cue[] = ['compare', 'change', 'moreOrMost'];
 
 /** The first rule that matches decides the measure. */
 export const MEASURE_RULES: readonly MeasureRule[] = [
   {
     measure: 'affordability',
-    cueSets: [['can']],
+    cueSets: [['can'], ['enough', 'have'], ['enough', 'budget'], ['enough', 'remaining']],
     optionalCues: [...BUDGET_CUES, 'item'],
     slots: ['number', 'category', 'product'],
     requiredSlot: 'number',
@@ -149,14 +149,14 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
   {
     measure: 'spending',
     cueSets: [['spend'], ['spent'], ['item'], ['compare']],
-    optionalCues: ['have', 'moreOrMost'],
+    optionalCues: ['have', 'change', 'moreOrMost'],
     slots: FILTER_SLOTS,
     tense: 'past',
   },
   {
     measure: 'spending',
     cueSets: [[]],
-    optionalCues: [],
+    optionalCues: ['change'],
     slots: FILTER_SLOTS,
     requiredSlot: 'category',
     tense: 'past',
