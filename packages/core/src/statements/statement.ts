@@ -82,6 +82,10 @@ export function isSkippedSection(section: Section | undefined): section is Skipp
   return section === 'pending' || section === 'cancelled' || section === 'summary';
 }
 
+export function isDirectionSection(section: Section | undefined): section is Direction {
+  return section === 'debit' || section === 'credit';
+}
+
 export function isFilledCell(cell: Cell | undefined): cell is Cell {
   return cell !== undefined && cell !== '';
 }

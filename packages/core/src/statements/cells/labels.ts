@@ -4,6 +4,11 @@ import * as vocabulary from '../vocabulary/rowWords';
 import { createContainsMatcher, createEqualsMatcher, normalizeWords } from './phrases';
 
 const PERIOD_SUFFIX = / from .{5,20} to .{4,20}\d$/i;
+const RATE_NAME = '\\D{0,12}[Rr]ate';
+const CURRENCY_UNIT = '\\D{0,5}1(?:[.,]0+)?(?: [A-Z]{3})?';
+const RATE_EQUATION = new RegExp(`^(?:${RATE_NAME})?${CURRENCY_UNIT} ?=`);
+const MAX_RATE_LABEL_WORD_COUNT = 3;
+const MAX_HEADING_WORD_COUNT = 5;
 
 const isDebitMark = createEqualsMatcher(vocabulary.DEBIT_MARKS);
 const isCreditMark = createEqualsMatcher(vocabulary.CREDIT_MARKS);
@@ -22,6 +27,8 @@ const equalsBalanceLabel = createEqualsMatcher(
 );
 const isTotalLabel = createEqualsMatcher(vocabulary.TOTAL_LABELS);
 const hasCardStatementPhrase = createContainsMatcher(vocabulary.CARD_STATEMENT_PHRASES);
+const hasExchangeRatePhrase = createContainsMatcher(vocabulary.EXCHANGE_RATE_PHRASES);
+const hasChargeWord = createContainsMatcher(vocabulary.CHARGE_WORDS);
 const hasSummaryWord = createContainsMatcher(vocabulary.SUMMARY_WORDS);
 const isDebitSectionWord = createEqualsMatcher(vocabulary.DEBIT_SECTION_WORDS);
 const isCreditSectionWord = createEqualsMatcher(vocabulary.CREDIT_SECTION_WORDS);
@@ -73,6 +80,20 @@ export function isCardStatementText(text: string): boolean {
 /** Applies only to a row without a date. */
 export function isSummaryLabel(text: string): boolean {
   return hasSummaryWord(normalizeWords(text));
+}
+
+/** Returns true for text that opens with a rate, and not with a merchant: "Visa exchange rate", "£1.00 = €1.17". */
+export function isExchangeRateLabel(text: string): boolean {
+  const words = normalizeWords(text);
+  const leadingWords = normalizeWords(text.split(' ', MAX_RATE_LABEL_WORD_COUNT).join(' '));
+  return (hasExchangeRatePhrase(leadingWords) || RATE_EQUATION.test(text)) && !hasChargeWord(words);
+}
+
+/** Returns true for a heading with unknown words, such as "Promotional purchases", that ends in the opposite of `direction`. */
+export function isOppositeHeading(text: string, direction: Direction): boolean {
+  const words = normalizeWords(text).split(' ');
+  const isOppositeWord = direction === 'debit' ? isCreditSectionWord : isDebitSectionWord;
+  return !/\d/.test(text) && words.length <= MAX_HEADING_WORD_COUNT && isOppositeWord(words.at(-1) ?? '');
 }
 
 export function parseSectionHeading(text: string): Section | undefined {

@@ -4,7 +4,7 @@ import { createContainsMatcher, normalizeWords } from '../cells/phrases';
 import { AmbiguityError } from '../errors';
 import { buildBalanceStep, type Entry } from '../rows/entry';
 import { compareInOrder } from '../rows/runningBalance';
-import { joinCells } from '../statement';
+import { isDirectionSection, joinCells } from '../statement';
 import { CARD_REPAYMENT_PHRASES } from '../vocabulary/rowWords';
 import {
   isNegativeEntry,
@@ -39,7 +39,7 @@ function inferFromLabels(stated: DirectionByEntry, hasNegative: boolean): boolea
     );
   }
   const labels = new Set(stated.values());
-  const hasSections = labelledEntries.some(({ row }) => row.section === 'debit' || row.section === 'credit');
+  const hasSections = labelledEntries.some(({ row }) => isDirectionSection(row.section));
   return labels.size === 1 && !hasSections ? labels.has('credit') : undefined;
 }
 

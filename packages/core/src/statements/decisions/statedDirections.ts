@@ -2,6 +2,7 @@ import { groupBy } from '../../lists';
 import type { Direction } from '../../records';
 import { parseDirectionType } from '../cells/labels';
 import type { Entry } from '../rows/entry';
+import { isDirectionSection } from '../statement';
 
 /** An entry that maps to undefined has contradicting evidence. */
 export type DirectionByEntry = Map<Entry, Direction | undefined>;
@@ -25,9 +26,7 @@ function labelByDirectionCells(entries: readonly Entry[]): Map<Direction | undef
 
 /** A heading above every row, or above amounts of both signs, belongs to the account summary and labels nothing. */
 function labelBySections(entries: readonly Entry[]): Map<Direction | undefined, Entry[]> {
-  const groups = groupBy(entries, ({ row: { section } }) =>
-    section === 'debit' || section === 'credit' ? section : undefined,
-  );
+  const groups = groupBy(entries, ({ row: { section } }) => (isDirectionSection(section) ? section : undefined));
   return new Map([...groups].filter(([, group]) => groups.size > 1 && Number.isInteger(getNegativeShare(group))));
 }
 

@@ -2,6 +2,7 @@ import { parseDateColumnCell } from '../cells/dateCell';
 import { normalizeWords } from '../cells/phrases';
 import { AmbiguityError, StatementError } from '../errors';
 import type { Cell, Sheet, Table, TableRow } from '../statement';
+import { convertChequeList } from './convertChequeList';
 import { hasDateAndAmount, parseHeader } from './rowKinds';
 import { splitSegments, type Segment } from './splitSegments';
 
@@ -20,7 +21,7 @@ function getColumnKeys(headers: readonly string[]): string[] {
   return names.map((name, index) => `${name} ${names.slice(0, index).filter((other) => other === name).length}`);
 }
 
-/** Puts the rows of all segments under one header. A segment that alone lacks descriptions lists balances or cheques. */
+/** Puts the rows of all segments under one header. A segment that alone lacks descriptions lists balances or repeats cheques. */
 function mergeSegments(segments: readonly Segment[]): Segment {
   const mainSegment = segments.find(hasDescription);
   const headers = [...((mainSegment ?? segments[0])?.headers ?? [])];
@@ -52,7 +53,8 @@ function selectSampleRows({ headers, rows }: Segment): Cell[][] {
 
 function buildCandidate({ name, rows }: Sheet): { name: string; table: Table; hasKnownHeader: boolean } {
   const { segments, surroundingLines, hasKnownHeader } = splitSegments(rows);
-  const segment = mergeSegments(segments);
+  const describedSegments = segments.filter(hasDescription);
+  const segment = mergeSegments(segments.map((other) => convertChequeList(other, describedSegments)));
   const sampleRows = selectSampleRows(segment);
   const length = Math.max(segment.headers.length, ...sampleRows.map((cells) => cells.length));
   const headers = Array.from({ length }, (_, index) => segment.headers[index] ?? '');

@@ -1,8 +1,16 @@
 import { groupBy } from '../../lists';
 import { parseAmountCell } from '../cells/amountCell';
 import { parseDateCell } from '../cells/dateCell';
-import { isCardStatementText, parseDirectionMark, parseSectionHeading } from '../cells/labels';
-import { isFilledCell, isSkippedSection, joinCells, type Cell, type Section, type TableRow } from '../statement';
+import { isCardStatementText, isOppositeHeading, parseDirectionMark, parseSectionHeading } from '../cells/labels';
+import {
+  isDirectionSection,
+  isFilledCell,
+  isSkippedSection,
+  joinCells,
+  type Cell,
+  type Section,
+  type TableRow,
+} from '../statement';
 import { findTitleCurrencies } from './findTitleCurrencies';
 import { hasDateAndAmount, hasNumericCell, isHeaderRow, parseHeader } from './rowKinds';
 
@@ -73,6 +81,10 @@ function endsSkippedSection(section: Section | undefined, headerCells: readonly 
   return section === 'summary' || joinCells(headerCells) !== joinCells(segment?.headers ?? []);
 }
 
+function endsDirectionSection(section: Section | undefined, filledCells: readonly Cell[]): boolean {
+  return isDirectionSection(section) && filledCells.length === 1 && isOppositeHeading(joinCells(filledCells), section);
+}
+
 export function splitSegments(rows: readonly Cell[][]): SegmentedSheet {
   const unknownHeader = rows.some(isHeaderRow) ? undefined : findUnknownHeader(rows);
   const segments: Segment[] = [];
@@ -97,6 +109,7 @@ export function splitSegments(rows: readonly Cell[][]): SegmentedSheet {
       const isTitle = !segment || (filledCells.length <= 2 && !filledCells.some(parseDateCell));
       if (isTitle) currencies = findTitleCurrencies(joinCells(cells)) ?? currencies;
       const heading = filledCells.length === 1 ? parseSectionHeading(joinCells(cells)) : undefined;
+      if (endsDirectionSection(section, filledCells)) section = undefined;
       section = heading ?? section;
       hasSectionRows = !heading && (hasSectionRows || /\d/.test(joinCells(cells)));
       if (section && SECTION_TOTAL.test(String(filledCells[0])) && !hasDateAndAmount(cells)) section = undefined;

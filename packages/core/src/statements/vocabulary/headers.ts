@@ -6,6 +6,11 @@ export const FOREIGN_AMOUNT_RANK = 9;
 export const NET_AMOUNT_RANK = 1;
 /** The rank of an amount that its header states to be in the currency of the account. */
 export const BILLING_AMOUNT_RANK = 2;
+/** The rank of the date from which a transaction earns interest. */
+export const VALUE_DATE_RANK = 4;
+
+/** Comma-separated phrases in the header of a column of cheque numbers. */
+export const CHEQUE_NUMBER_HEADERS = 'check, cheque, chq, serial';
 
 interface HeaderRule {
   role: ColumnRole;
@@ -34,7 +39,7 @@ export const HEADER_RULES: readonly HeaderRule[] = [
   },
   {
     role: 'date',
-    rank: 4,
+    rank: VALUE_DATE_RANK,
     contains: 'value date, value dt, date valeur, date de valeur, تاريخ القيمة, تاريخ الاستحقاق, تاريخ الحق',
     equals: 'valeur',
   },

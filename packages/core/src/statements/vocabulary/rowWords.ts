@@ -39,18 +39,24 @@ export const SUMMARY_WORDS = `total, totals, subtotal, sum, balance, forward, tu
   المجموع, الرصيد, عدد`;
 
 export const DEBIT_SECTION_WORDS =
-  'withdrawals, debits, subtractions, purchases, purchase, fees, charges, checks, cheques, advances, retraits, prelevements, السحوبات, المشتريات';
+  'withdrawals, debits, subtractions, deductions, purchases, purchase, fees, charges, checks, cheques, advances, retraits, prelevements, السحوبات, المشتريات';
 export const CREDIT_SECTION_WORDS = 'deposits, credits, additions, refunds, depots, versements, الإيداعات';
 /** The other words that a heading of a section may have. */
 export const NEUTRAL_SECTION_WORDS = `and, other, electronic, atm, debit, card, cash, bank, service, paid, charged, new, payments, transfers,
-  adjustments, interest, transactions, posted, account, activity, history, continued, et, autres, operations, العمليات`;
+  adjustments, interest, transactions, posted, account, activity, history, continued, standard, online, banking,
+  et, autres, operations, العمليات`;
 export const PENDING_SECTIONS = `pending, pending transactions, upcoming transactions, upcoming payments, upcoming automatic payments,
   scheduled payments, operations a venir, العمليات المعلقة`;
 export const CANCELLED_SECTIONS =
   'reverted, reverted transactions, declined transactions, failed transactions, العمليات المرفوضة';
 export const SUMMARY_SECTIONS = `daily balance, daily balances, daily ending balance, daily ledger balances,
+  daily balance detail, date balance, date balance date balance, date balance date balance date balance,
   daily balance summary, installment summary, installments summary, installment plan summary, installment plans,
   instalment summary, instalment plan summary, instalment plans, ملخص الأقساط, ملخص التقسيط, خطط التقسيط`;
+
+export const EXCHANGE_RATE_PHRASES = 'exchange rate, exchg rate, conversion rate, fx rate, taux de change, سعر الصرف';
+/** With one of these, a line that names an exchange rate is a transaction of its own. */
+export const CHARGE_WORDS = 'fee, fees, charge, commission, markup, adjustment, frais, رسوم, عمولة, فرق';
 
 /** Only a credit card's statement prints these. */
 export const CARD_STATEMENT_PHRASES = `minimum payment, minimum repayment, minimum due, minimum amount due,

@@ -1,9 +1,9 @@
 import { parseDateColumnCell } from '../../cells/dateCell';
 import { hasDateAndAmount, isHeaderRow } from '../../table/rowKinds';
-import { listTexts, type Line, type Phrase } from './buildLines';
+import { listTexts, splitBefore, type Line, type Phrase } from './buildLines';
 import { buildTableRows } from './buildTableRows';
 import { findHeader } from './findHeader';
-import { splitTextLine, TEXT_LINE_HEADERS } from './splitTextLine';
+import { joinProse, splitTextLine, TEXT_LINE_HEADERS } from './splitTextLine';
 
 interface Block {
   /** Empty for the lines above the first header. */
@@ -32,7 +32,16 @@ function isDatedRow(cells: readonly string[]): boolean {
 }
 
 function buildProseRow({ phrases }: Line): string[] {
-  return [listTexts(phrases).join(' ')];
+  return [joinProse(listTexts(phrases))];
+}
+
+/** Returns the header and the rows. Where the headers repeat side by side, each line holds several rows. */
+function stackRepeatedColumns(headers: string[], rows: string[][]): string[][] {
+  const columnCount = headers.indexOf(headers[0] ?? '', 1);
+  const isRepeated = columnCount > 1 && headers.every((header, index) => header === headers[index % columnCount]);
+  if (!isRepeated || headers.length % columnCount !== 0) return [headers, ...rows];
+  const stackedRows = rows.flatMap((cells) => splitBefore(cells, (_cell, _group, index) => index % columnCount === 0));
+  return [headers.slice(0, columnCount), ...stackedRows];
 }
 
 function buildColumnRows(allLines: readonly Line[]): string[][] {
@@ -42,7 +51,7 @@ function buildColumnRows(allLines: readonly Line[]): string[][] {
     const blockRows =
       headers.length === 0
         ? lines.map(buildProseRow)
-        : [listTexts(headers), ...buildTableRows(lines, headers, previousRow)];
+        : stackRepeatedColumns(listTexts(headers), buildTableRows(lines, headers, previousRow));
     for (const row of blockRows) rows.push(row);
   }
   return rows;

@@ -177,3 +177,86 @@ test('leaves out the footer that a browser prints', async () => {
 
   expect(await listTestRows(pdf)).toEqual(['2026-03-14 -12.50 Bakery']);
 });
+
+test.each(['920001122||1', '19555', '600 50 1100||1/2', '800.555.0100'])(
+  'leaves out a dated footer with the number %s',
+  async (numberCells) => {
+    const pdf = buildPdf([HEADER, '14/03/2026|Bakery|12.50||87.50', '', '', `02/04/2026|Call us|${numberCells}`]);
+
+    expect(await parseTestStatement(pdf)).toMatchObject({ rows: [{ amountMinor: 1250 }], skippedRows: [] });
+  },
+);
+
+test('keeps an integer amount in the last of evenly spaced rows', async () => {
+  const pdf = buildPdf([HEADER, '', '14/03/2026|Bakery|12.50', '', '15/03/2026|Rent|19555']);
+
+  expect(await listTestRows(pdf)).toContain('2026-03-15 -19555.00 Rent');
+});
+
+test('keeps a detached integer amount where other rows have integers', async () => {
+  const pdf = buildPdf([HEADER, '14/03/2026|Bakery|12.50', '14/03/2026|Fuel|40'], ['15/03/2026|Rent|19555']);
+
+  expect(await listTestRows(pdf)).toContain('2026-03-15 -19555.00 Rent');
+});
+
+test.each(['|Rate 1.00 = 1.17|14.63 EUR', '||14.63 EUR', '|1 GBP = 1.17 EUR|14.63', '|Exchange rate|1.17'])(
+  'reads the line %s as part of the row above it',
+  async (conversionLine) => {
+    const pdf = buildPdf([HEADER, '14/03/2026|Hotel|12.50||87.50', conversionLine]);
+
+    expect(await parseTestStatement(pdf, { currency: 'GBP' })).toMatchObject({
+      rows: [{ amountMinor: 1250 }],
+      skippedRows: [],
+    });
+  },
+);
+
+test('keeps an exchange rate fee as its own row', async () => {
+  const pdf = buildPdf([HEADER, '14/03/2026|Hotel|12.50', '|Exchange rate fee|0.35']);
+
+  expect(await listTestRows(pdf)).toContain('2026-03-14 -0.35 Exchange rate fee');
+});
+
+test('keeps an undated purchase whose description names its exchange rate', async () => {
+  const pdf = buildPdf([HEADER, '14/03/2026|Bakery|12.50', '|Hotel USD 10.00 exchange rate 1.27|7.87']);
+
+  expect(await listTestRows(pdf)).toContain('2026-03-14 -7.87 Hotel USD 10.00 exchange rate 1.27');
+});
+
+test('keeps an undated row in the currency of other rows below a foreign row', async () => {
+  const pdf = buildPdf([HEADER, '13/03/2026|Fuel|EGP 9.00', '14/03/2026|Hotel|EUR 40.00', '|Bakery|EGP 12.50']);
+
+  expect(await listTestRows(pdf)).toContain('2026-03-14 -12.50 Bakery');
+});
+
+test('joins a year that wraps under every date', async () => {
+  const pdf = buildPdf([HEADER, '29 Dec|Bakery|12.50', '2025', '02 Jan|Fuel|40.00', '2026']);
+
+  expect(await listTestRows(pdf)).toEqual(['2025-12-29 -12.50 Bakery', '2026-01-02 -40.00 Fuel']);
+});
+
+test('does not append a year heading to the date above it', async () => {
+  const pdf = buildPdf(['15 January 2026', HEADER, '29 Dec|Bakery|12.50', '2026', '02 Jan|Fuel|40.00']);
+
+  expect(await listTestRows(pdf)).toEqual(['2025-12-29 -12.50 Bakery', '2026-01-02 -40.00 Fuel']);
+});
+
+test('uses the posting date of a row without a transaction date', async () => {
+  const pdf = buildPdf([
+    'Trans date|Description|Post date|Amount',
+    '14/03/2026|Bakery|15/03/2026|-12.50',
+    '|Fee|20/03/2026|-5.00',
+  ]);
+
+  expect(await listTestRows(pdf)).toContain('2026-03-20 -5.00 Fee');
+});
+
+test('carries a date that is printed once a day to a row with only a value date', async () => {
+  const pdf = buildPdf([
+    'Date|Description|Value date|Amount',
+    '14/03/2026|Bakery|13/03/2026|-12.50',
+    '|New Balance|13/03/2026|-40.00',
+  ]);
+
+  expect(await listTestRows(pdf)).toContain('2026-03-14 -40.00 New Balance');
+});
