@@ -54,6 +54,8 @@ module.exports = {
   testTimeout: 120_000,
   // The default would leave one of two cores idle.
   maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
+  // A worker keeps the modules of every app that it has rendered.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject('unit', ['<rootDir>/{src,packages,functions,scripts,plugins,dev}/**/*.test.ts']),
     createComponentProject('ios', ['<rootDir>/{src,test}/**/*.test.tsx']),

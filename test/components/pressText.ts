@@ -4,6 +4,6 @@ import { flushUpdates } from './flushUpdates';
 
 /** Presses the topmost element with `text`, and waits for the result. */
 export async function pressText(text: string): Promise<void> {
-  fireEvent.press(screen.getAllByText(text).at(-1)!);
+  fireEvent.press((await screen.findAllByText(text)).at(-1)!);
   await flushUpdates();
 }
