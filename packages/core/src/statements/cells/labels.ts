@@ -1,12 +1,14 @@
 import type { Direction } from '../../records';
 import type { Section } from '../statement';
 import * as vocabulary from '../vocabulary/rowWords';
+import { parseCurrencyName } from './currencyNames';
 import { createContainsMatcher, createEqualsMatcher, normalizeWords } from './phrases';
 
 const PERIOD_SUFFIX = / from .{5,20} to .{4,20}\d$/i;
 const RATE_NAME = '\\D{0,12}[Rr]ate';
 const CURRENCY_UNIT = '\\D{0,5}1(?:[.,]0+)?(?: [A-Z]{3})?';
 const RATE_EQUATION = new RegExp(`^(?:${RATE_NAME})?${CURRENCY_UNIT} ?=`);
+const LABELLED_FIGURE = /^([^:\d]+): ?\D{0,4}\d/;
 const MAX_RATE_LABEL_WORD_COUNT = 3;
 const MAX_HEADING_WORD_COUNT = 5;
 
@@ -30,6 +32,19 @@ const hasCardStatementPhrase = createContainsMatcher(vocabulary.CARD_STATEMENT_P
 const hasExchangeRatePhrase = createContainsMatcher(vocabulary.EXCHANGE_RATE_PHRASES);
 const hasChargeWord = createContainsMatcher(vocabulary.CHARGE_WORDS);
 const hasSummaryWord = createContainsMatcher(vocabulary.SUMMARY_WORDS);
+const isSummaryQualifier = createEqualsMatcher(
+  [
+    vocabulary.SUMMARY_WORDS,
+    vocabulary.SUMMARY_QUALIFIERS,
+    vocabulary.BALANCE_LABEL_SUFFIXES,
+    vocabulary.DEBIT_TYPES,
+    vocabulary.CREDIT_TYPES,
+    vocabulary.DEBIT_SECTION_WORDS,
+    vocabulary.CREDIT_SECTION_WORDS,
+    vocabulary.NEUTRAL_SECTION_WORDS,
+  ].join(),
+);
+const equalsMarginLabel = createEqualsMatcher(vocabulary.MARGIN_LABELS, vocabulary.MARGIN_LABEL_SUFFIXES);
 const isDebitSectionWord = createEqualsMatcher(vocabulary.DEBIT_SECTION_WORDS);
 const isCreditSectionWord = createEqualsMatcher(vocabulary.CREDIT_SECTION_WORDS);
 const isNeutralSectionWord = createEqualsMatcher(vocabulary.NEUTRAL_SECTION_WORDS);
@@ -80,6 +95,25 @@ export function isCardStatementText(text: string): boolean {
 /** Applies only to a row without a date. */
 export function isSummaryLabel(text: string): boolean {
   return hasSummaryWord(normalizeWords(text));
+}
+
+/** Returns true when an unknown word follows the first summary word: "TOTAL Fuel", but not "Total fees". */
+export function isAmbiguousSummaryLabel(text: string): boolean {
+  const words = normalizeWords(text).split(' ');
+  const summaryIndex = words.findIndex(hasSummaryWord);
+  const nextWord = words[summaryIndex + 1];
+  if (summaryIndex < 0 || !nextWord || isBalanceLabel(text)) return false;
+  return !isSummaryQualifier(nextWord) && !parseCurrencyName(nextWord);
+}
+
+/** Returns true for the text of a page header or footer: "Call us on 19555", "Page 1 of 2". */
+export function isMarginLabel(text: string): boolean {
+  return equalsMarginLabel(normalizeWords(text));
+}
+
+/** Returns true for text that opens with a charge, a colon and a figure: "Fee: 0.12". */
+export function isFeeDetail(text: string): boolean {
+  return hasChargeWord(normalizeWords(LABELLED_FIGURE.exec(text)?.[1] ?? ''));
 }
 
 /** Returns true for text that opens with a rate, and not with a merchant: "Visa exchange rate", "£1.00 = €1.17". */

@@ -2,7 +2,7 @@ import type { Direction } from '../../records';
 import { isBlankAmount, parseAmountCell, type AmountCell } from '../cells/amountCell';
 import { findHeaderCurrencies, parseCurrencyName } from '../cells/currencyNames';
 import { parseDateColumnCell, type DateReadings } from '../cells/dateCell';
-import { isBalanceLabel, isSummaryLabel, parseStatus } from '../cells/labels';
+import { isAmbiguousSummaryLabel, isBalanceLabel, isSummaryLabel, parseStatus } from '../cells/labels';
 
 import { isAmountRole, type ColumnRole } from '../settings';
 import {
@@ -48,7 +48,12 @@ function isZeroAmount(amount: AmountCell | undefined): boolean {
 }
 
 /** Returns undefined for a heading or a footer. */
-function explainUndatedRow({ cells }: TableRow, dateText: string, hasAmount: boolean): SkipReason | undefined {
+function explainUndatedRow(
+  { cells }: TableRow,
+  dateText: string,
+  description: string,
+  hasAmount: boolean,
+): SkipReason | undefined {
   const text = joinCells(cells);
   if (!hasAmount) {
     const isSingleCell = cells.filter(isFilledCell).length === 1;
@@ -57,6 +62,7 @@ function explainUndatedRow({ cells }: TableRow, dateText: string, hasAmount: boo
     );
     return hasTransaction && !isSummaryLabel(text) ? 'misaligned' : undefined;
   }
+  if (!dateText && isAmbiguousSummaryLabel(description)) return 'unreadableDate';
   const isSummary = /^\d/.test(dateText) ? false : isSummaryLabel(text) || !/\p{L}/u.test(text);
   return parseStatus(dateText) ?? (isSummary ? 'summary' : 'unreadableDate');
 }
@@ -133,6 +139,7 @@ export function createRowReader(
       const reason = explainUndatedRow(
         row,
         dateText,
+        description,
         amounts.some(({ amount }) => amount),
       );
       return reason && { row, reason: exclusion ?? reason };

@@ -37,6 +37,15 @@ export const BALANCE_LABEL_SUFFIXES = 'as, on, at, from, au, crediteur, debiteur
 /** One of these marks a row without a date as a summary. */
 export const SUMMARY_WORDS = `total, totals, subtotal, sum, balance, forward, turnover, limit, count, totaux, solde, الإجمالي,
   المجموع, الرصيد, عدد`;
+/** With the words of section headings, these may follow a summary word in a label: "Total for March", "Balance due". */
+export const SUMMARY_QUALIFIERS = `for, of, this, to, by, per, page, day, daily, month, monthly, period, year, statement, amount,
+  amounts, value, money, payment, spend, spent, spending, expenses, outgoings, received, receipts, items, entries, movements,
+  transaction, due, outstanding, available, brought, carried, b, de, des, du, المبلغ, المبالغ, الحركات, المعاملات, المستحق, المتاح`;
+
+/** The whole text, beside a date and a number, of a page header or footer. */
+export const MARGIN_LABELS = `page, printed, generated, print date, call us, contact us, call center, call centre, hotline, helpline,
+  customer service, customer care, tel, service client, صفحة, تاريخ الطباعة, اتصل بنا, الخط الساخن, خدمة العملاء`;
+export const MARGIN_LABEL_SUFFIXES = 'on, at, by, of, page, sur, على, من';
 
 export const DEBIT_SECTION_WORDS =
   'withdrawals, debits, subtractions, deductions, purchases, purchase, fees, charges, checks, cheques, advances, retraits, prelevements, السحوبات, المشتريات';

@@ -1,5 +1,5 @@
 import { parseDateColumnCell } from '../../cells/dateCell';
-import { isSummaryLabel } from '../../cells/labels';
+import { isAmbiguousSummaryLabel, isFeeDetail, isSummaryLabel } from '../../cells/labels';
 import { isAmountRole } from '../../settings';
 import { joinCells } from '../../statement';
 import { parseHeader } from '../../table/rowKinds';
@@ -8,7 +8,7 @@ import { isMoneyColumn, type PdfColumn } from './assignColumns';
 import { listTexts, type Line, type Phrase } from './buildLines';
 import { describeLine, describeLines, type TableLine } from './describeLines';
 import { findMarginGroups } from './findMarginGroups';
-import { groupLines } from './groupLines';
+import { groupLines, type LineGroup } from './groupLines';
 import { joinProse, splitTextLine } from './splitTextLine';
 
 function joinLines(lines: readonly TableLine[], columns: readonly PdfColumn[]): string[] {
@@ -38,6 +38,18 @@ function fillBlankDates(cells: readonly string[], columns: readonly PdfColumn[],
   });
 }
 
+/** Returns true when `group` is a transaction on the same page as the group before it. */
+function continuesTransactions(group: LineGroup | undefined): boolean {
+  if (!group || group[0].isProse || !Number.isFinite(group[0].gapAbove)) return false;
+  return group.some(({ hasAmount }) => hasAmount) && !isSummaryLabel(joinCells(group.flatMap(({ cells }) => cells)));
+}
+
+/** Classifies the `text` of a row that has an amount, but neither a date nor a balance. */
+function isUndatedTransaction(text: string, nextGroup: LineGroup | undefined): boolean {
+  if (isFeeDetail(text)) return false;
+  return !isSummaryLabel(text) || (isAmbiguousSummaryLabel(text) && continuesTransactions(nextGroup));
+}
+
 /**
  * Builds the rows under one header. Text outside the table becomes rows of one cell.
  * `previousRow` is the last dated row of the previous page, for statements that print each date once.
@@ -51,7 +63,7 @@ export function buildTableRows(lines: readonly Line[], headers: readonly Phrase[
   let datedRow = previousRow;
   let isInsideTable = true;
 
-  return groups.map((group) => {
+  return groups.map((group, groupIndex) => {
     const cells = joinLines(group, columns);
     const texts = group.flatMap(({ phrases }) => listTexts(phrases));
     const text = texts.join(' ');
@@ -67,8 +79,8 @@ export function buildTableRows(lines: readonly Line[], headers: readonly Phrase[
     if (isProse || !isInsideTable || !(hasAmount || hasBalance))
       return hasAmount && hasBalance && hasUnreadableDate(cells, columns) ? cells : [joinProse(texts)];
 
-    const isSummary = isSummaryLabel(text) && !(hasAmount && hasBalance);
-    if (!hasAmount || !canInheritDate || isSummary || !/\p{L}/u.test(text)) return cells;
+    const isTransaction = hasAmount && (hasBalance || isUndatedTransaction(text, groups[groupIndex + 1]));
+    if (!isTransaction || !canInheritDate || !/\p{L}/u.test(text)) return cells;
     return cells.map((cell, index) => (columns[index]?.role === 'date' ? cell || (datedRow?.[index] ?? '') : cell));
   });
 }

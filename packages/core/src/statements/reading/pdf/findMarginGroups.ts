@@ -1,4 +1,7 @@
 import { parseAmountCell } from '../../cells/amountCell';
+import { parseDateColumnCell } from '../../cells/dateCell';
+import { isMarginLabel } from '../../cells/labels';
+import { joinCells } from '../../statement';
 import { listTexts, MAX_WRAPPED_LINE_GAP, splitBefore } from './buildLines';
 import type { LineGroup } from './groupLines';
 import { isPrintedAmount } from './splitTextLine';
@@ -27,6 +30,13 @@ function isBrowserMargin(group: LineGroup): boolean {
   return texts.some((text) => text.includes('://')) && !texts.some(isPrintedAmount);
 }
 
+/** A known label beside a date and integers marks a footer at any distance from the table. */
+function isLabelledMargin(group: LineGroup): boolean {
+  const datedLine = group.find(({ hasDate }) => hasDate);
+  if (!datedLine || hasDecimals(group)) return false;
+  return isMarginLabel(joinCells(datedLine.cells.filter((cell) => !parseDateColumnCell(cell))));
+}
+
 /** Splits `groups` at page breaks and at gaps that exceed the spacing of the rows. */
 function splitAtWideGaps(groups: readonly LineGroup[]): LineGroup[][] {
   const rowGaps = groups
@@ -51,5 +61,9 @@ function listDetachedGroups(groups: readonly LineGroup[]): LineGroup[] {
 
 /** Finds the page headers and footers whose date and number would otherwise be read as a transaction. */
 export function findMarginGroups(groups: readonly LineGroup[]): Set<LineGroup> {
-  return new Set([...groups.filter(isBrowserMargin), ...listDetachedGroups(groups).filter(isDatedAmount)]);
+  return new Set([
+    ...groups.filter(isBrowserMargin),
+    ...groups.filter(isLabelledMargin),
+    ...listDetachedGroups(groups).filter(isDatedAmount),
+  ]);
 }

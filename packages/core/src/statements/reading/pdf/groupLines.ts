@@ -1,5 +1,5 @@
 import { parseAmountCell } from '../../cells/amountCell';
-import { isExchangeRateLabel, isSummaryLabel } from '../../cells/labels';
+import { isExchangeRateLabel, isFeeDetail, isSummaryLabel } from '../../cells/labels';
 import { joinCells } from '../../statement';
 import { MAX_WRAPPED_LINE_GAP, splitBefore } from './buildLines';
 import type { TableLine } from './describeLines';
@@ -25,6 +25,12 @@ function isConversionLine(line: TableLine, group: LineGroup, tableCurrencies: Re
   return isExchangeRateLabel(text) || (isForeign && !isSummaryLabel(text));
 }
 
+/** A fee without a balance of its own, under a row with a balance, itemizes the amount of that row. */
+function isIncludedFeeLine(line: TableLine, group: LineGroup): boolean {
+  if (line.hasDate || line.hasBalance) return false;
+  return group.some(({ hasAmount, hasBalance }) => hasAmount && hasBalance) && isFeeDetail(joinCells(line.cells));
+}
+
 /** Groups the lines of each row. The amount may be on the row's first, middle or last line. */
 export function groupLines(lines: readonly TableLine[]): LineGroup[] {
   const datedLines = lines.filter(({ hasDate, hasAmount, hasBalance }) => hasDate && (hasAmount || !hasBalance));
@@ -34,7 +40,7 @@ export function groupLines(lines: readonly TableLine[]): LineGroup[] {
     if (line.isProse || group[0].isProse || line.gapAbove > MAX_WRAPPED_LINE_GAP) return true;
     if (line.hasDate && group.some(({ hasDate }) => hasDate)) return true;
     if (!group.some(({ hasAmount, hasBalance }) => hasAmount || hasBalance)) return false;
-    if (isConversionLine(line, group, tableCurrencies)) return false;
+    if (isConversionLine(line, group, tableCurrencies) || isIncludedFeeLine(line, group)) return false;
     if (line.hasAmount || line.hasDate || line.hasBalance || isAmountOnLastLine) return true;
     return line.gapAbove > (lines[index + 1]?.gapAbove ?? Infinity) * ROW_GAP_FACTOR;
   });
