@@ -3,7 +3,7 @@ import { SEED_ACCOUNTS } from '../seed';
 
 const SAMPLE_ALERT = {
   sender: 'CIB',
-  text: 'Your credit card ending with 4821 was charged for EGP 245.50 at CARREFOUR MAADI.',
+  text: 'Your credit card ending with 9032 was charged for EGP 245.50 at CARREFOUR MAADI.',
 };
 
 interface DevelopmentServer {
