@@ -9,7 +9,7 @@ const LINES = {
     ar: 'قبضت المرتب مليون وربع واوبر ١٤٠ بالفيزا، فندق على البحر الأحمر في إجازة طويلة ١٨٠ يورو، سحبت ألفين، شاي ٠',
   },
   loans: { en: 'lent Hany 500, borrowed 200 from Dina', ar: 'سلفت هاني ٥٠٠، استلفت ٢٠٠ من دينا' },
-  split: { en: 'fish and chips 120', ar: 'فول و طعمية ٣٠' },
+  split: { en: 'fish and rice 140', ar: 'فول و طعمية ٣٠' },
   spoken: { en: 'coffee forty five and taxi eighty', ar: 'قهوة بخمسة وأربعين وتاكسي بتمانين' },
 };
 

@@ -12,6 +12,7 @@ test.each([
   ['Reversal of failed purchase AED 50, card 4410', 'unparseable'],
   ['Tip added\nA $4.00 tip was included at Willow', 'unparseable'],
   ['Tip added: $4.00 at Willow', 'unparseable'],
+  ['Willow Market\n$31.40\n2% Daily Cash', 'unparseable'],
 ])('rejects %j as %s', (text, reason) => {
   expect(findRejection(analyzeAlert(text), 'unknown')).toBe(reason);
 });

@@ -82,6 +82,11 @@ function isListReceipt(analysis: AlertAnalysis): boolean {
   );
 }
 
+/** An advertised price is round or ends in 95 or 99, so "$54.20, 2% back" may be a purchase and its reward. */
+function hasIrregularFraction({ selection }: AlertAnalysis): boolean {
+  return /\.(?!00|95|99)\d\d$/.test(selection?.amount.digits ?? '');
+}
+
 /** Classifies a text that has an amount but no verb that reports a finished movement. */
 function classifyWithoutCompletion(analysis: AlertAnalysis): RejectionReason | undefined {
   const { cues, allCues } = analysis;
@@ -98,7 +103,7 @@ function classifyWithoutCompletion(analysis: AlertAnalysis): RejectionReason | u
   const isLabelledMovement = cues.has('movement') && cues.has('amount') && !hasAnyCue(cues, ['promotion', 'notice']);
   if (isLabelledMovement && !relevantCues.has('reminder')) return undefined;
   if (relevantCues.has('reminder')) return 'reminder';
-  if (relevantCues.has('promotion')) return 'promotion';
+  if (relevantCues.has('promotion')) return hasIrregularFraction(analysis) ? 'unparseable' : 'promotion';
   if (isReceiptLike) return undefined;
   if (cues.has('notice')) return cues.has('movement') && hasNameAt(analysis, 'at') ? 'unparseable' : 'notice';
   return cues.has('bill') && cues.has('own') && !allCues.has('movement') ? 'reminder' : undefined;

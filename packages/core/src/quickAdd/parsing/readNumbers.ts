@@ -110,7 +110,7 @@ function readNumber(tokens: readonly Token[], index: number, currency: string): 
   if (!whole) return undefined;
   const nextToken = tokens[whole.endIndex];
   if (nextToken?.text === '+') {
-    // "lunch 120+15" is a sum, but "lunch 120 + 2 coffees 90" starts another item.
+    // "lunch 120+15" is a sum, but "lunch 120 + 3 juices 75" starts another item.
     const addend = readNumber(tokens, whole.endIndex + 1, currency);
     if (!addend || isDescription(tokens[addend.endIndex])) return whole;
     return { value: whole.value.plus(addend.value), endIndex: addend.endIndex };
