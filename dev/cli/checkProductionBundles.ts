@@ -4,6 +4,7 @@ import path from 'node:path';
 import { runCommand } from './childProcess';
 import { findDevelopmentSources } from './findDevelopmentSources';
 import { listFiles } from './listFiles';
+import { METRO_WORKER_ARGUMENTS } from './metroArguments';
 import { REPOSITORY_ROOT } from './paths';
 import { runCli } from './runCli';
 
@@ -22,7 +23,14 @@ async function checkProductionBundles(): Promise<number> {
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   // The Hermes compiler has no build for Linux on Arm.
   const bytecodeArguments = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  await runCommand('expo', ['export', '--source-maps', 'true', ...platformArguments, ...bytecodeArguments]);
+  await runCommand('expo', [
+    'export',
+    '--source-maps',
+    'true',
+    ...platformArguments,
+    ...bytecodeArguments,
+    ...METRO_WORKER_ARGUMENTS,
+  ]);
 
   for (const platform of PLATFORMS) {
     const sources = readBundleSources(platform);

@@ -9,6 +9,7 @@ import sirv from 'sirv';
 import { LOOPBACK_HOST } from '../emulators/emulatorConfig';
 import { runCommand } from './childProcess';
 import { listFiles } from './listFiles';
+import { METRO_WORKER_ARGUMENTS } from './metroArguments';
 import { DEV_DIRECTORY, REPOSITORY_ROOT } from './paths';
 
 const OUTPUT_DIRECTORY = path.join(DEV_DIRECTORY, 'dist');
@@ -36,7 +37,7 @@ async function exportWebBuild(): Promise<void> {
   if (existsSync(FINGERPRINT_PATH) && readFileSync(FINGERPRINT_PATH, 'utf8') === fingerprint) return;
 
   console.log('Building the browser preview…');
-  await runCommand('expo', ['export', '--platform', 'web', '--no-minify', '--max-workers', '1'], {
+  await runCommand('expo', ['export', '--platform', 'web', '--no-minify', ...METRO_WORKER_ARGUMENTS], {
     workingDirectory: DEV_DIRECTORY,
   });
   // An interrupted export exits with code 0.
