@@ -1,7 +1,7 @@
 import { buildTestTransaction, buildTestWallet, type TestRecords } from '@safi/core/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { flushUpdates } from '../../../test/components/flushUpdates';
+import { pressText } from '../../../test/components/pressText';
 import { renderApp } from '../../../test/components/renderApp';
 
 // The React Native presets cannot run `import()`, so these tests read every file as UTF-8 CSV.
@@ -13,11 +13,6 @@ jest.mock('../../../packages/core/src/statements/reading/readStatementFile', () 
 const STATEMENT = 'Date,Description,Amount\n2027-01-13,BAKERY,-12.50\n2027-01-13,BAKERY,-12.50\n2027-01-15,UBER,-85.00';
 const AMBIGUOUS_STATEMENT = 'Date,Description,Amount\n03/04/2026,BAKERY,-12.50';
 
-async function press(text: string) {
-  fireEvent.press((await screen.findAllByText(text)).at(-1)!);
-  await flushUpdates();
-}
-
 async function openImport(records: TestRecords = {}) {
   const app = await renderApp({
     route: 'Import',
@@ -26,12 +21,12 @@ async function openImport(records: TestRecords = {}) {
 
   async function openFile(content: string | Uint8Array) {
     app.services.files.queueDocument('statement.csv', content);
-    await press(app.t('statementImport.chooseFile'));
-    await press('Current');
+    await pressText(app.t('statementImport.chooseFile'));
+    await pressText('Current');
   }
 
   async function sendRows(total: number) {
-    await press(app.t('statementImport.preview.send', { total }));
+    await pressText(app.t('statementImport.preview.send', { total }));
     await screen.findByText(app.t('statementImport.preview.sent', { count: total, total }));
     await app.navigate('Import');
   }
@@ -75,7 +70,7 @@ test('counts a recorded payment as already in Safi', async () => {
 test('remembers the date order for the next file of the layout', async () => {
   const { t, openFile, sendRows } = await openImport();
   await openFile(AMBIGUOUS_STATEMENT);
-  await press(t('statementImport.dateOrders.DMY'));
+  await pressText(t('statementImport.dateOrders.DMY'));
   await sendRows(1);
 
   await openFile(AMBIGUOUS_STATEMENT.replace('03/04', '05/06'));
@@ -87,10 +82,10 @@ test('imports with the columns that the user assigns', async () => {
   const { t, openFile, sendRows, listCaptures } = await openImport();
   await openFile('Date,Description,Value,Tip\n2027-01-13,BAKERY,-12.50,-2.00');
 
-  await press(t('statementImport.mapping.title'));
-  await press('Tip');
-  await press(t('statementImport.roles.amount'));
-  await press(t('common.actions.apply'));
+  await pressText(t('statementImport.mapping.title'));
+  await pressText('Tip');
+  await pressText(t('statementImport.roles.amount'));
+  await pressText(t('common.actions.apply'));
   await sendRows(1);
 
   expect(await listCaptures()).toMatchObject([{ parsed: { amountMinor: 2_00 } }]);
@@ -100,7 +95,7 @@ test('swaps money in and out', async () => {
   const { t, openFile, sendRows, listCaptures } = await openImport();
   await openFile(STATEMENT);
 
-  await press(t('statementImport.preview.swap'));
+  await pressText(t('statementImport.preview.swap'));
   await sendRows(3);
 
   expect((await listCaptures()).map(({ parsed }) => parsed?.direction)).toEqual(['credit', 'credit', 'credit']);
@@ -112,7 +107,7 @@ test('undoes a past import', async () => {
   await sendRows(3);
 
   fireEvent.press(screen.getByRole('button', { name: t('statementImport.history.undo') }));
-  await press(t('statementImport.history.undo'));
+  await pressText(t('statementImport.history.undo'));
 
   await screen.findByText(t('statementImport.history.undone'));
   expect(await listCaptures()).toEqual([]);
@@ -123,7 +118,7 @@ test('cancelling a slow read returns to the start', async () => {
   jest.spyOn(services.files, 'readBytes').mockReturnValue(new Promise(() => {}));
   await openFile(STATEMENT);
 
-  await press(t('common.actions.cancel'));
+  await pressText(t('common.actions.cancel'));
 
   expect(screen.getByText(t('statementImport.start.title'))).toBeTruthy();
 });
