@@ -137,4 +137,4 @@ export const TEXT_SIZES = {
 } as const;
 
 export const SCREEN_MARGIN = 18;
-export const RADII = { inset: 12, field: 14, card: 16, hero: 20, sheet: 24 };
+export const RADII = { inset: 12, field: 14, card: 16, hero: 20, sheet: 24, button: 26 };

@@ -2,12 +2,12 @@ import { BUILT_IN_CATEGORIES } from '@safi/core/ledger';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import {
   CategoryIcon,
   Chip,
   ChipRow,
+  Columns,
   ListCardItem,
   ListRow,
   MoneyText,
@@ -44,7 +44,7 @@ export function ListPage(): ReactNode {
             ),
           )}
         </ChipRow>
-        <View className="flex-row gap-3">
+        <Columns>
           <StatTile
             label={selectText('Money in', 'الوارد')}
             value={<MoneyText amountMinor={93_000_000_000} currency="EGP" size="medium" color="income" />}
@@ -53,7 +53,7 @@ export function ListPage(): ReactNode {
             label={selectText('Spent', 'المصروف')}
             value={<MoneyText amountMinor={742_050} currency="EGP" size="medium" />}
           />
-        </View>
+        </Columns>
         <ScreenList
           data={rows}
           onRefresh={ignorePress}

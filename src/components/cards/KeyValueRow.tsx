@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { joinClasses } from '../joinClasses';
+import { useIsStacked } from '../layout/useIsStacked';
 import { Text } from '../text/Text';
 
 interface KeyValueRowProps {
@@ -12,15 +14,19 @@ interface KeyValueRowProps {
 }
 
 export function KeyValueRow({ label, value, isTotal }: KeyValueRowProps): ReactNode {
+  const isStacked = useIsStacked();
   const variant = isTotal ? 'bodyStrong' : 'callout';
   return (
-    <View accessible className="flex-row items-center justify-between gap-4 py-0.5">
+    <View
+      accessible
+      className={joinClasses('py-0.5', isStacked ? 'items-start' : 'flex-row items-center justify-between gap-4')}
+    >
       <Text variant={variant} color={isTotal ? 'foreground' : 'secondary'} className="shrink">
         {label}
       </Text>
-      <View className="max-w-[65%]">
+      <View className={isStacked ? 'max-w-full' : 'max-w-[65%]'}>
         {typeof value === 'string' || typeof value === 'number' ? (
-          <Text variant={variant} align="end">
+          <Text variant={variant} align={isStacked ? 'start' : 'end'}>
             {value}
           </Text>
         ) : (

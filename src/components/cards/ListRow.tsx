@@ -1,17 +1,18 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ColorRole, Tint } from '../../theme';
 import { Touchable, type TouchableProps } from '../controls/Touchable';
 import { Icon } from '../icons/Icon';
 import { IconCircle } from '../icons/IconCircle';
 import { joinClasses } from '../joinClasses';
+import { useIsStacked } from '../layout/useIsStacked';
 import { Text } from '../text/Text';
 
-/** From this font scale, `trailing` moves under the title. */
-const STACKED_FONT_SCALE = 1.5;
+/** Under this width, which 200% text leaves on a small phone, the title needs the room of `icon`. */
+const MIN_WINDOW_WIDTH_WITH_ICON = 180;
 
 export interface ListRowProps extends Partial<Omit<TouchableProps, 'children' | 'className' | 'style'>> {
   title: string;
@@ -22,8 +23,10 @@ export interface ListRowProps extends Partial<Omit<TouchableProps, 'children' | 
   icon?: LucideIcon;
   tint?: Tint;
   leading?: ReactNode;
-  /** Static content at the end, such as an amount. */
+  /** Static content at the end, such as an amount. Under large text it moves below the title. */
   trailing?: ReactNode;
+  /** A mark of fixed size, such as a check or a switch. It stays at the end at every text size. */
+  accessory?: ReactNode;
   /** Secondary text at the end, such as the current value of a setting. */
   value?: string;
   /** A button at the end. It stays outside the row's own touch target, so screen readers reach it. */
@@ -43,6 +46,7 @@ export function ListRow({
   tint,
   leading,
   trailing,
+  accessory,
   value,
   control,
   hasChevron,
@@ -52,19 +56,22 @@ export function ListRow({
   testID,
   ...touchableProps
 }: ListRowProps): ReactNode {
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isStacked = useIsStacked();
+  const isIconHidden = useIsStacked(MIN_WINDOW_WIDTH_WITH_ICON);
+  const endMark = hasChevron ? <Icon icon={ChevronRight} size={18} color="secondary" /> : accessory;
   // A wide `trailing` wraps under the title before the title's words would break.
-  const canWrap = value === undefined && !hasChevron && !control;
+  const canWrap = value === undefined && !endMark && !control;
   const lineClasses = joinClasses('flex-row items-center gap-x-3', canWrap && 'flex-wrap');
   const contentClasses = joinClasses(
-    'flex-1 flex-row gap-3',
+    'flex-row gap-3',
+    !isStacked && 'flex-1',
     children ? 'items-start' : 'items-center',
     isFlush ? onPress && 'min-h-11' : 'min-h-[60px] py-2.5',
   );
 
   const content = (
     <>
-      {icon ? <IconCircle icon={icon} tint={tint} /> : leading}
+      {icon ? !isIconHidden && <IconCircle icon={icon} tint={tint} /> : leading}
       <View className="flex-1 gap-1.5">
         <View className={isStacked ? 'items-start gap-1' : lineClasses}>
           <View
@@ -76,20 +83,27 @@ export function ListRow({
             {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
           </View>
           {value !== undefined && (
-            <Text variant="callout" color="secondary" numberOfLines={1} className={isStacked ? '' : 'max-w-[50%]'}>
+            <Text
+              variant="callout"
+              color="secondary"
+              numberOfLines={isStacked ? undefined : 2}
+              align={isStacked ? 'start' : 'end'}
+              className={isStacked ? 'max-w-full' : 'max-w-[50%]'}
+            >
               {value}
             </Text>
           )}
           {trailing}
-          {hasChevron && !isStacked && <Icon icon={ChevronRight} size={18} color="secondary" />}
+          {!isStacked && endMark}
         </View>
         {children}
       </View>
+      {isStacked && endMark}
     </>
   );
 
   return (
-    <View className={joinClasses('flex-row items-center gap-2', !isFlush && 'px-3.5')}>
+    <View className={joinClasses(!isStacked && 'flex-row items-center gap-2', !isFlush && 'px-3.5')}>
       {onPress ? (
         <Touchable testID={testID} onPress={onPress} className={contentClasses} {...touchableProps}>
           {content}
@@ -99,7 +113,16 @@ export function ListRow({
           {content}
         </View>
       )}
-      {Boolean(control) && <View className="max-w-[50%] flex-row items-center gap-2">{control}</View>}
+      {Boolean(control) && (
+        <View
+          className={joinClasses(
+            'flex-row items-center gap-2',
+            isStacked ? 'flex-wrap justify-end pb-2.5' : 'max-w-[50%]',
+          )}
+        >
+          {control}
+        </View>
+      )}
     </View>
   );
 }

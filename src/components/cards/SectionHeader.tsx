@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Action } from '../controls/Button';
 import { LinkButton } from '../controls/LinkButton';
 import { joinClasses } from '../joinClasses';
+import { useIsStacked } from '../layout/useIsStacked';
 import { Text } from '../text/Text';
 
 interface SectionHeaderProps {
@@ -16,9 +17,16 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, action, trailing, isListItem }: SectionHeaderProps): ReactNode {
+  const isStacked = useIsStacked();
   return (
-    <View className={joinClasses('min-h-12 flex-row items-center gap-3 px-0.5 pt-1', !isListItem && '-my-3')}>
-      <Text role="heading" variant="bodyStrong" className="flex-1">
+    <View
+      className={joinClasses(
+        'min-h-12 flex-row items-center gap-x-3 px-0.5',
+        isStacked ? 'flex-wrap py-2' : 'pt-1',
+        !isListItem && '-my-3',
+      )}
+    >
+      <Text role="heading" variant="bodyStrong" className={isStacked ? 'shrink grow' : 'flex-1'}>
         {title}
       </Text>
       {trailing}

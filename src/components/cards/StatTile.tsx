@@ -10,10 +10,10 @@ interface StatTileProps extends Pick<CardProps, 'onPress' | 'testID'> {
   caption?: string;
 }
 
-/** Shares the width of a `flex-row` parent with its siblings. */
+/** Put sibling tiles in `Columns`. */
 export function StatTile({ label, value, caption, ...cardProps }: StatTileProps): ReactNode {
   return (
-    <Card className="flex-1" {...cardProps}>
+    <Card className="w-full shrink grow" {...cardProps}>
       <Text variant="caption">{label}</Text>
       {typeof value === 'string' || typeof value === 'number' ? <Text variant="heading">{value}</Text> : value}
       {caption !== undefined && <Text variant="caption">{caption}</Text>}

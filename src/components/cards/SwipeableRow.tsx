@@ -9,6 +9,8 @@ import { useAsyncHandler } from '../controls/useAsyncHandler';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
 
+const MAX_LABEL_FONT_SCALE = 1.2;
+
 type SwipeAction = Required<Action> & { tint: Tint };
 
 /**
@@ -26,7 +28,13 @@ function SwipeActionButton({ label, icon, tint, onPress }: SwipeAction): ReactNo
           style={{ backgroundColor: background, opacity: pressed ? 0.6 : 1 }}
         >
           <Icon icon={icon} size={18} tint={tint} />
-          <Text variant="micro" numberOfLines={1} style={{ color: foreground }}>
+          <Text
+            variant="micro"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            style={{ color: foreground }}
+          >
             {label}
           </Text>
         </View>

@@ -28,7 +28,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       role="switch"
       aria-checked={value}
       onPress={toggleValue}
-      trailing={
+      accessory={
         <View aria-hidden pointerEvents="none">
           <Switch
             value={value}

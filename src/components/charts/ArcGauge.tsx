@@ -6,6 +6,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useTheme, type Tint } from '../../theme';
 import { MIRRORED_STYLE } from '../icons/Icon';
 import { useAnimatedNumber } from '../motion/useAnimatedNumber';
+import { FontScaleLimit } from '../text/fontScale';
 import { clampRatio } from './chartGeometry';
 import { getProgressAccessibilityProps } from './ProgressBar';
 
@@ -14,6 +15,7 @@ const INNER_RADIUS = 98;
 const PACE_MARK_OVERHANG = 5;
 const WIDTH = 244;
 const HEIGHT = 190;
+const MAX_FONT_SCALE = 1.15;
 const SWEEP_ANGLE = (250 / 180) * Math.PI;
 
 const generateArc = arc().cornerRadius((OUTER_RADIUS - INNER_RADIUS) / 2);
@@ -67,7 +69,9 @@ export function ArcGauge({ ratio, paceRatio, tint = 'green', accessibilityLabel,
           )}
         </Svg>
       </View>
-      <View className="grow items-center justify-center px-8 pt-16">{children}</View>
+      <View className="grow items-center justify-center px-8 pt-16">
+        <FontScaleLimit maxScale={MAX_FONT_SCALE}>{children}</FontScaleLimit>
+      </View>
     </View>
   );
 }

@@ -37,7 +37,7 @@ export function Button({
     <ButtonFrame
       accessibilityLabel={label}
       variant={variant}
-      className={joinClasses(SIZES[size].className, className)}
+      className={joinClasses('max-w-full', SIZES[size].className, className)}
       {...frameProps}
     >
       {icon && <Icon icon={icon} size={18} color={color} />}

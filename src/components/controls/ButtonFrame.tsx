@@ -35,7 +35,11 @@ export function ButtonFrame({
     <Touchable
       aria-busy={hasSpinner}
       onPress={runHandler}
-      className={joinClasses('items-center justify-center rounded-full', BUTTON_VARIANTS[variant].className, className)}
+      className={joinClasses(
+        'items-center justify-center rounded-button',
+        BUTTON_VARIANTS[variant].className,
+        className,
+      )}
       {...touchableProps}
     >
       <View className={joinClasses('max-w-full flex-row items-center gap-2', hasSpinner && 'opacity-0')}>

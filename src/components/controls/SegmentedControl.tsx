@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useServices } from '../../services/services';
 import { joinClasses } from '../joinClasses';
+import { useIsStacked } from '../layout/useIsStacked';
 import { Text } from '../text/Text';
 import { Touchable } from './Touchable';
 
@@ -20,6 +21,7 @@ export function SegmentedControl<Value extends string | number>({
   accessibilityLabel,
 }: SegmentedControlProps<Value>): ReactNode {
   const { haptics } = useServices();
+  const isStacked = useIsStacked();
 
   function selectValue(nextValue: Value): unknown {
     haptics.playFeedback('selection');
@@ -27,7 +29,11 @@ export function SegmentedControl<Value extends string | number>({
   }
 
   return (
-    <View role="radiogroup" accessibilityLabel={accessibilityLabel} className="flex-row rounded-sheet bg-tonal px-1">
+    <View
+      role="radiogroup"
+      accessibilityLabel={accessibilityLabel}
+      className={joinClasses('flex-row rounded-sheet bg-tonal px-1', isStacked && 'flex-wrap')}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

@@ -8,6 +8,8 @@ import { useTranslation } from '../../i18n';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../icons/Icon';
+import { joinClasses } from '../joinClasses';
+import { useIsStacked } from '../layout/useIsStacked';
 import { Text } from '../text/Text';
 import { getFieldBoxClasses } from './FieldFrame';
 
@@ -41,6 +43,7 @@ export function FieldButton({
   ...touchableProps
 }: FieldButtonProps): ReactNode {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
   const text = valueLabel ?? placeholder ?? t('common.fields.choose');
   const isClearable = onClear !== undefined && valueLabel !== undefined && !touchableProps.isDisabled;
   return (
@@ -48,11 +51,15 @@ export function FieldButton({
       <Touchable
         accessibilityLabel={`${label}: ${text}`}
         aria-expanded={isOpen}
-        className="min-h-[46px] flex-1 flex-row items-center gap-2"
+        className={joinClasses(
+          'min-h-[46px] flex-1 flex-row items-center gap-x-2',
+          isStacked && 'py-2',
+          isStacked && isRow && 'flex-wrap',
+        )}
         {...touchableProps}
       >
         {isRow && (
-          <Text color={hasError ? 'danger' : 'secondary'} className="grow pe-2">
+          <Text color={hasError ? 'danger' : 'secondary'} className={isStacked ? 'w-full' : 'grow pe-2'}>
             {label}
           </Text>
         )}
@@ -60,8 +67,8 @@ export function FieldButton({
         <Text
           color={valueLabel === undefined ? 'secondary' : 'foreground'}
           weight={isRow ? 'semibold' : undefined}
-          numberOfLines={2}
-          className={isRow ? 'shrink' : 'flex-1'}
+          numberOfLines={isStacked ? undefined : 2}
+          className={isRow && !isStacked ? 'shrink' : 'flex-1'}
         >
           {text}
         </Text>

@@ -50,8 +50,8 @@ export function FieldFrame({
   return (
     <View className={joinClasses(isRow ? 'px-3.5' : 'gap-1.5', isRow && Boolean(error ?? hint) && 'pb-3', className)}>
       {!isRow && (
-        <View className="flex-row items-center gap-3">
-          <Text variant="label" className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-3">
+          <Text variant="label" className="shrink grow">
             {label}
           </Text>
           {isOptional && <Text variant="caption">{t('common.fields.optional')}</Text>}

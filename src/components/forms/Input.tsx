@@ -4,7 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { getFontFamily, TEXT_SIZES, useTheme } from '../../theme';
 import { joinClasses } from '../joinClasses';
 import { FocusedFieldContext } from '../layout/FormScrollView';
-import { MAX_FONT_SCALE } from '../text/Text';
+import { useMaxFontScale } from '../text/fontScale';
 import { getFieldBoxClasses } from './FieldFrame';
 
 export interface InputProps extends Omit<TextInputProps, 'style' | 'className'> {
@@ -40,6 +40,8 @@ export function Input({
   const box = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [typedText, setTypedText] = useState<string>();
+  const [fontSize] = TEXT_SIZES[isLarge ? 'display' : 'body'];
+  const maxFontScale = useMaxFontScale(fontSize);
 
   // State held outside a sheet reaches `value` one render late, and a stale `value` would move the caret.
   function changeText(text: string): void {
@@ -65,7 +67,7 @@ export function Input({
           onBlur?.(event);
         }}
         keyboardAppearance={colorScheme}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         placeholderTextColor={colors.secondary}
         cursorColor={colors.link}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
@@ -77,7 +79,7 @@ export function Input({
         )}
         style={{
           fontFamily: getFontFamily(direction, isLarge ? 'semibold' : 'regular'),
-          fontSize: TEXT_SIZES[isLarge ? 'display' : 'body'][0],
+          fontSize,
           // Unlike Text, TextInput takes a physical side.
           textAlign: isRtl ? 'right' : 'left',
           // The box draws the focus ring.

@@ -21,7 +21,7 @@ export function StatusPill({ label, tint = 'neutral', icon, className }: StatusP
   return (
     <View className={joinClasses('max-w-full shrink flex-row', className)}>
       <View
-        className="min-h-7 shrink flex-row items-center gap-1.5 rounded-full px-3 py-1"
+        className="min-h-7 shrink flex-row items-center gap-1.5 rounded-button px-3 py-1"
         style={{ backgroundColor: background }}
       >
         {icon && <Icon icon={icon} size={14} tint={tint} />}

@@ -9,8 +9,9 @@ import { useTranslation } from '../../i18n';
 import type { AsyncHandler } from '../controls/useAsyncHandler';
 import { Notice } from '../indicators/Notice';
 import { useToastStore } from '../overlays/toastStore';
+import { FontScaleLimit } from '../text/fontScale';
 import { FormScrollView } from './FormScrollView';
-import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { MAX_HEADER_FONT_SCALE, ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { TAB_BAR_HEIGHT } from './TabBar';
 import { useBottomPadding } from './useBottomPadding';
 import { useHardwareBack } from './useHardwareBack';
@@ -76,12 +77,14 @@ export function Screen({
     <View testID={testID} className="flex-1 bg-background">
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top }}>
         <ScreenHeader onBack={onBack ?? (canGoBack ? () => navigation?.goBack() : undefined)} {...headerProps} />
-        {Boolean(banner) && <View className="px-gutter pb-3">{banner}</View>}
-        {hasOfflineBanner && !isOnline && (
-          <View className="px-gutter pb-3">
-            <Notice icon={CloudOff} message={t('common.states.offline')} />
-          </View>
-        )}
+        <FontScaleLimit maxScale={MAX_HEADER_FONT_SCALE}>
+          {Boolean(banner) && <View className="px-gutter pb-3">{banner}</View>}
+          {hasOfflineBanner && !isOnline && (
+            <View className="px-gutter pb-3">
+              <Notice icon={CloudOff} message={t('common.states.offline')} />
+            </View>
+          )}
+        </FontScaleLimit>
         {isScrollable ? (
           <FormScrollView refreshControl={refreshControl} paddingBottom={paddingBottom}>
             {children}

@@ -6,9 +6,12 @@ import { useWindowDimensions, View } from 'react-native';
 import { useTranslation } from '../../i18n';
 import { IconButton } from '../controls/IconButton';
 import type { AsyncHandler } from '../controls/useAsyncHandler';
+import { FontScaleLimit } from '../text/fontScale';
 import { Text } from '../text/Text';
+import { useIsStacked } from './useIsStacked';
 
-const MAX_TITLE_FONT_SCALE = 1.4;
+/** A header does not scroll, so it leaves the height to the content. */
+export const MAX_HEADER_FONT_SCALE = 1.3;
 const MAX_LARGE_TITLE_LENGTH = 18;
 const NARROW_WINDOW_WIDTH = 350;
 
@@ -32,9 +35,10 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const smallVariant = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 'bodyStrong' : 'heading';
+  const isStacked = useIsStacked();
   const hasBackButton = onBack !== undefined && backButton !== 'none';
   if (!title && !hasBackButton && !actions) return null;
-  const isTitleLarge = overline === undefined && title.length <= MAX_LARGE_TITLE_LENGTH;
+  const isTitleLarge = !isStacked && overline === undefined && title.length <= MAX_LARGE_TITLE_LENGTH;
 
   return (
     <View className="min-h-[62px] flex-row items-center gap-2 px-gutter pb-3 pt-1.5">
@@ -46,24 +50,21 @@ export function ScreenHeader({
           className="me-0.5"
         />
       )}
-      <View className="flex-1">
-        {overline !== undefined && (
-          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
-            {overline}
-          </Text>
-        )}
-        {title !== '' && (
-          <Text
-            role="heading"
-            variant={isTitleLarge ? 'title' : smallVariant}
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-          >
-            {title}
-          </Text>
-        )}
-      </View>
-      {actions}
+      <FontScaleLimit maxScale={MAX_HEADER_FONT_SCALE}>
+        <View className="flex-1">
+          {overline !== undefined && (
+            <Text variant="caption" numberOfLines={1}>
+              {overline}
+            </Text>
+          )}
+          {title !== '' && (
+            <Text role="heading" variant={isTitleLarge ? 'title' : smallVariant} numberOfLines={2}>
+              {title}
+            </Text>
+          )}
+        </View>
+        {actions}
+      </FontScaleLimit>
       {hasBackButton && backButton === 'close' && (
         <IconButton icon={X} accessibilityLabel={t('common.actions.close')} onPress={onBack} />
       )}

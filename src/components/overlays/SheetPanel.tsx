@@ -9,8 +9,10 @@ import { useTranslation } from '../../i18n';
 import { IconButton } from '../controls/IconButton';
 import { joinClasses } from '../joinClasses';
 import { FormScrollView } from '../layout/FormScrollView';
+import { MAX_HEADER_FONT_SCALE } from '../layout/ScreenHeader';
 import { useBottomPadding } from '../layout/useBottomPadding';
 import { useInitialKeyboardOverlap } from '../layout/useInitialKeyboardOverlap';
+import { FontScaleLimit } from '../text/fontScale';
 import { Text } from '../text/Text';
 import { LayerTitle } from './LayerTitle';
 
@@ -68,8 +70,10 @@ export function SheetPanel({
               <View className="h-1 w-9 self-center rounded-full bg-outline" />
               <View className="flex-row items-center gap-3">
                 <View className="flex-1">
-                  <LayerTitle title={title} />
-                  {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
+                  <FontScaleLimit maxScale={MAX_HEADER_FONT_SCALE}>
+                    <LayerTitle title={title} />
+                    {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
+                  </FontScaleLimit>
                 </View>
                 <IconButton icon={X} accessibilityLabel={t('common.actions.close')} onPress={onClose} />
               </View>

@@ -9,7 +9,9 @@ import { useServices } from '../../services/services';
 import { SHADOWS } from '../../theme';
 import { LinkButton } from '../controls/LinkButton';
 import { Icon } from '../icons/Icon';
+import { joinClasses } from '../joinClasses';
 import { useIsKeyboardVisible } from '../layout/useIsKeyboardVisible';
+import { useIsStacked } from '../layout/useIsStacked';
 import { Text } from '../text/Text';
 import { dismissToast, useToastStore } from './toastStore';
 
@@ -23,6 +25,7 @@ export function ToastHost({ hasOpenLayer }: { hasOpenLayer: boolean }): ReactNod
   const { haptics } = useServices();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isStacked = useIsStacked();
   const { toast, bottomClearance } = useToastStore();
 
   useEffect(() => {
@@ -53,15 +56,22 @@ export function ToastHost({ hasOpenLayer }: { hasOpenLayer: boolean }): ReactNod
       <Animated.View entering={FadeIn} pointerEvents={action ? 'auto' : 'none'}>
         <View
           testID="toast"
-          className="min-h-[46px] flex-row items-center gap-3 rounded-field bg-inverse px-4"
+          className={joinClasses('rounded-field bg-inverse px-4', !isStacked && 'flex-row items-center gap-3')}
           style={{ boxShadow: SHADOWS.raised }}
         >
-          {toast.kind === 'error' && <Icon icon={CircleAlert} size={18} color="onInverse" />}
-          <Text variant="callout" color="onInverse" className="flex-1 py-3">
-            {toast.message}
-          </Text>
+          <View className={joinClasses('min-h-[46px] flex-row items-center gap-3', !isStacked && 'flex-1')}>
+            {toast.kind === 'error' && <Icon icon={CircleAlert} size={18} color="onInverse" />}
+            <Text variant="callout" color="onInverse" className="flex-1 py-3">
+              {toast.message}
+            </Text>
+          </View>
           {action && (
-            <LinkButton label={action.label} color="onInverseLink" onPress={runAction} className="max-w-[45%]" />
+            <LinkButton
+              label={action.label}
+              color="onInverseLink"
+              onPress={runAction}
+              className={isStacked ? 'mb-1 self-end' : 'max-w-[45%]'}
+            />
           )}
         </View>
       </Animated.View>

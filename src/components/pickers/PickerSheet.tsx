@@ -70,7 +70,7 @@ export function PickerSheet<Value extends PickerValue>({
       subtitle={option.description}
       icon={option.icon}
       tint={option.tint}
-      trailing={option.value === value && <Icon icon={Check} color="link" strokeWidth={2.4} />}
+      accessory={option.value === value && <Icon icon={Check} color="link" strokeWidth={2.4} />}
       onPress={() => {
         sheetProps.onClose();
         return onSelect(option.value);

@@ -3,6 +3,8 @@ import { View } from 'react-native';
 
 import { Button, type Action } from '../controls/Button';
 import type { ButtonVariant } from '../controls/buttonVariants';
+import { joinClasses } from '../joinClasses';
+import { useIsStacked } from '../layout/useIsStacked';
 import { Text } from '../text/Text';
 import { Illustration, type IllustrationProps } from './Illustration';
 
@@ -21,13 +23,19 @@ export function EmptyState({
   secondaryAction,
   ...illustrationProps
 }: EmptyStateProps): ReactNode {
+  const isStacked = useIsStacked();
   return (
-    <View className="grow items-center justify-center px-4 py-6">
+    <View className={joinClasses('grow items-center justify-center py-6', !isStacked && 'px-4')}>
       <Illustration {...illustrationProps} />
       <Text role="heading" variant="heading" align="center" className="mt-4">
         {title}
       </Text>
-      <Text variant="callout" color="secondary" align="center" className="mt-1.5 max-w-[300px]">
+      <Text
+        variant="callout"
+        color="secondary"
+        align="center"
+        className={joinClasses('mt-1.5', !isStacked && 'max-w-[300px]')}
+      >
         {message}
       </Text>
       {action && <Button variant="tonal" size="small" className="mt-5" {...action} />}

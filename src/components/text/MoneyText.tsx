@@ -7,7 +7,9 @@ import { LEFT_TO_RIGHT_ISOLATE, POP_ISOLATE } from '../../i18n/bidi';
 import { formatSignedDigits, HIDDEN_AMOUNT, NO_BREAK_SPACE, type AmountFormat } from '../../i18n/numberFormatter';
 import { usePreferences } from '../../preferences';
 import { FONT_FAMILIES, getFontFamily, useTheme, type ColorRole } from '../../theme';
+import { useIsStacked } from '../layout/useIsStacked';
 import { useAnimatedNumber } from '../motion/useAnimatedNumber';
+import { useMaxFontScale } from './fontScale';
 import { fitMoneyFontSizes, type MoneySize } from './moneySizes';
 import { ARABIC_LINE_HEIGHT_RATIO, Text, type TextProps } from './Text';
 
@@ -35,7 +37,8 @@ export function MoneyText({
 }: MoneyTextProps): ReactNode {
   const { t, language } = useTranslation();
   const { direction, isRtl } = useTheme();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth } = useWindowDimensions();
+  const isStacked = useIsStacked();
   const isHidden = usePreferences((preferences) => preferences.areAmountsHidden);
   const displayedMinor = Math.round(useAnimatedNumber(amountMinor, isAnimated));
 
@@ -48,7 +51,9 @@ export function MoneyText({
   const currencyLabel = getCurrencyLabel(currency, language);
   const label = hasCurrencyLabel ? currencyLabel : '';
   const labelGap = hasCurrencyLabel && NO_BREAK_SPACE;
-  const fontSizes = fitMoneyFontSizes({ whole: finalWhole, fraction: finalFraction, label }, size, windowWidth);
+  const parts = { whole: finalWhole, fraction: finalFraction, label };
+  const fontSizes = fitMoneyFontSizes(parts, size, { windowWidth, isStacked });
+  const maxFontScale = Math.min(fontSizes.maxFontScale, useMaxFontScale(fontSizes.whole));
   const labelLineHeight = isRtl && hasCurrencyLabel ? fontSizes.label * ARABIC_LINE_HEIGHT_RATIO : 0;
   const labelRun = hasCurrencyLabel && (
     <NativeText style={{ fontSize: fontSizes.label, fontFamily: getFontFamily(direction, 'regular') }}>
@@ -59,9 +64,7 @@ export function MoneyText({
   return (
     <Text
       accessibilityLabel={isHidden ? t('common.states.amountHidden') : `${finalDigits} ${currencyLabel}`}
-      // `fontSizes` already fit at the default scale. Native fitting keeps `lineHeight`, so a frame that is
-      // shorter by a rounding error would reduce the font to its 4 pt minimum.
-      adjustsFontSizeToFit={fontScale > 1}
+      maxFontSizeMultiplier={maxFontScale}
       numberOfLines={1}
       style={{
         fontFamily: FONT_FAMILIES.latin[size === 'small' ? 'regular' : 'semibold'],

@@ -4,8 +4,9 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { getScriptDirection, type Direction } from '../../i18n/bidi';
 import { getFontFamily, TEXT_SIZES, useTheme, type ColorRole, type FontWeight } from '../../theme';
 import { joinClasses } from '../joinClasses';
+import { useMaxFontScale } from './fontScale';
 
-export const MAX_FONT_SCALE = 2;
+export { MAX_FONT_SCALE } from './fontScale';
 // A tighter line clips the dots and marks of IBM Plex Sans Arabic.
 export const ARABIC_LINE_HEIGHT_RATIO = 1.5;
 
@@ -55,11 +56,12 @@ export function Text({
   const { colors, direction } = useTheme();
   const writingDirection = useWritingDirection(textProps.children);
   const [fontSize] = TEXT_SIZES[VARIANTS[variant].size];
+  const maxFontScale = useMaxFontScale(fontSize);
   const alignmentClasses = ALIGNMENT_CLASSES[align][writingDirection === direction ? 'withLayout' : 'againstLayout'];
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       className={joinClasses(VARIANTS[variant].className, alignmentClasses, className)}
       style={[
         { color: colors[color], fontFamily: getFontFamily(writingDirection, weight), writingDirection },

@@ -1,0 +1,25 @@
+import { createContext, useContext, type PropsWithChildren, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+export const MAX_FONT_SCALE = 2;
+/** Large type grows less than body text, as in the system type scales of iOS and Android. */
+const MAX_FONT_SIZE_INCREASE = 15;
+const MAX_SCALED_FONT_SIZE = 38;
+
+const FontScaleLimitContext = createContext(MAX_FONT_SCALE);
+
+/** Caps the font scale of all text in `children`. Use it only in a graphic or a bar whose size is fixed. */
+export function FontScaleLimit({ maxScale, children }: PropsWithChildren<{ maxScale: number }>): ReactNode {
+  return <FontScaleLimitContext value={maxScale}>{children}</FontScaleLimitContext>;
+}
+
+/** Returns the scale at which body text is drawn here. */
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, useContext(FontScaleLimitContext));
+}
+
+/** Returns the `maxFontSizeMultiplier` for text of `fontSize`. */
+export function useMaxFontScale(fontSize: number): number {
+  const maxFontSize = Math.min(fontSize + MAX_FONT_SIZE_INCREASE, MAX_SCALED_FONT_SIZE);
+  return Math.max(1, Math.min(maxFontSize / fontSize, useContext(FontScaleLimitContext)));
+}
