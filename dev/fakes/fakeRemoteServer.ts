@@ -43,7 +43,7 @@ export interface FakeRemoteServer {
   /** Refuses the client writes for which `isRefused` returns true, in addition to the rules. */
   setRefusal: (isRefused: (storedRecord: StoredRecord) => boolean) => void;
   /** Calls `listener` after each write. Returns the function that unsubscribes. */
-  subscribe: (listener: () => void) => () => void;
+  subscribeToWrites: (listener: () => void) => () => void;
 }
 
 function convertDocument({ collection, data }: ServerDocument): StoredRecord {
@@ -146,7 +146,7 @@ export function createFakeRemoteServer(
     setRefusal(predicate) {
       isRefused = predicate;
     },
-    subscribe(listener) {
+    subscribeToWrites(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },

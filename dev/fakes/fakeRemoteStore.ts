@@ -35,7 +35,7 @@ export function createFakeRemoteStore(server: FakeRemoteServer = createFakeRemot
     });
   }
 
-  function subscribe(query: RemoteQuery, listener: RemoteListener): () => void {
+  function subscribeToQuery(query: RemoteQuery, listener: RemoteListener): () => void {
     let reportedDocuments = new Map<string, RemoteDocument>();
     let isSubscribed = true;
 
@@ -49,7 +49,7 @@ export function createFakeRemoteStore(server: FakeRemoteServer = createFakeRemot
 
     function reportError(error: RemoteStoreError): void {
       if (!isSubscribed || error.code === 'unavailable') return;
-      unsubscribe();
+      unsubscribeFromQuery();
       listener.onError(error);
     }
 
@@ -57,21 +57,21 @@ export function createFakeRemoteStore(server: FakeRemoteServer = createFakeRemot
       sendRequest(() => server.queryDocuments(query)).then(reportDocuments, reportError);
     }
 
-    function unsubscribe(): void {
+    function unsubscribeFromQuery(): void {
       isSubscribed = false;
       unsubscribeFromServer();
       connectionListeners.delete(refreshDocuments);
     }
 
-    const unsubscribeFromServer = server.subscribe(refreshDocuments);
+    const unsubscribeFromServer = server.subscribeToWrites(refreshDocuments);
     connectionListeners.add(refreshDocuments);
     refreshDocuments();
-    return unsubscribe;
+    return unsubscribeFromQuery;
   }
 
   return {
     server,
-    subscribe,
+    subscribeToQuery,
     writeRecords: (records, userId) =>
       sendRequest(() => {
         server.writeRecordsAsUser(records, userId);

@@ -20,7 +20,7 @@ export function createFakeServerFunctions(options: FakeServerFunctionsOptions): 
 
   return {
     intakeUrl: `https://${FUNCTIONS_REGION}-${PROJECT_ID}.cloudfunctions.net/receiveAlert`,
-    async call(name, request) {
+    async callFunction(name, request) {
       if (!isOnline()) throw new ApiError('network');
       const user = auth.getUser();
       const caller = user && { userId: user.id, email: user.email, authenticatedAt: services.getNow() };

@@ -61,7 +61,9 @@ export const scenarios: Scenario[] = [
           .backend.server.getRecords()
           .some(({ collection }) => collection === 'entitlements'),
       );
-      await page.evaluate(() => window.safi.services.serverFunctions.call('claimDevice', { deviceId: 'otherPhone' }));
+      await page.evaluate(() =>
+        window.safi.services.serverFunctions.callFunction('claimDevice', { deviceId: 'otherPhone' }),
+      );
       await waitForText(t('account.replaced.title'));
       await expireSignIn(driver);
     },

@@ -43,7 +43,7 @@ async function transferOwnership(): Promise<void> {
 async function removeUser(): Promise<string> {
   const { backend, serverFunctions } = window.safi.getMemoryFakes();
   const { database } = backend.serverServices;
-  const { code } = await serverFunctions.call('createInvite', { ledgerId: 'shared_household', language: 'en' });
+  const { code } = await serverFunctions.callFunction('createInvite', { ledgerId: 'shared_household', language: 'en' });
   const ledger = await database.getDocument('ledgers/shared_household');
   const entitlement = await database.getDocument('entitlements/seedPro');
   await database.setDocument('entitlements/seedOmar', { ...entitlement, id: 'seedOmar' });
@@ -71,7 +71,7 @@ async function setLongNames(): Promise<void> {
     ],
   });
   const email = 'nour.abdelrahman.elsharkawy@example.com';
-  await serverFunctions.call('createInvite', { ledgerId: 'shared_household', language: 'en', email });
+  await serverFunctions.callFunction('createInvite', { ledgerId: 'shared_household', language: 'en', email });
 }
 
 /** Shows `route` to a member, who can read the owner's plans and cannot change them. */
@@ -111,7 +111,7 @@ export const scenarios: Scenario[] = [
     height: 1200,
     async prepare() {
       const request = { ledgerId: 'shared_household', language: 'en', email: 'nour@example.com' } as const;
-      await window.safi.getMemoryFakes().serverFunctions.call('createInvite', request);
+      await window.safi.getMemoryFakes().serverFunctions.callFunction('createInvite', request);
     },
   },
   {
@@ -143,7 +143,7 @@ export const scenarios: Scenario[] = [
     async steps({ page, waitForText, t }) {
       await waitForText(t('sharedLedger.personal'));
       await page.evaluate(
-        (ledgerId) => window.safi.getMemoryFakes().serverFunctions.call('leaveLedger', { ledgerId }),
+        (ledgerId) => window.safi.getMemoryFakes().serverFunctions.callFunction('leaveLedger', { ledgerId }),
         HOUSEHOLD_LEDGER_ID,
       );
       await waitForText(t('sharedLedger.removal.message'));

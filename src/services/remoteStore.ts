@@ -58,7 +58,7 @@ export interface RemoteStore {
   /** Applies to paged collections only. */
   countDocuments: (query: RemoteQuery) => Promise<number>;
   /** Reports the matching documents, then each change. Returns the function that unsubscribes. */
-  subscribe: (query: RemoteQuery, listener: RemoteListener) => () => void;
+  subscribeToQuery: (query: RemoteQuery, listener: RemoteListener) => () => void;
   /** Returns the unvalidated `bankPatterns` documents of `country`. */
   readBankPatterns: (country: string) => Promise<unknown[]>;
 }

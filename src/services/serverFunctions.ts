@@ -2,7 +2,7 @@ import type { CallableName, IntakeRequest, IntakeResponse, RequestOf, ResponseOf
 
 export interface ServerFunctions {
   /** Calls a function as the signed-in user. Rejects with an `ApiError`. */
-  call: <Name extends CallableName>(name: Name, request: RequestOf<Name>) => Promise<ResponseOf<Name>>;
+  callFunction: <Name extends CallableName>(name: Name, request: RequestOf<Name>) => Promise<ResponseOf<Name>>;
   /** The URL to which an automation posts bank texts. */
   intakeUrl: string;
   /** Posts as an automation does. Resolves for every answer of the intake; otherwise rejects with an `ApiError`. */

@@ -43,7 +43,10 @@ export function listenForChanges(
   }
 
   const unsubscribers = queries.map((query) =>
-    remoteStore.subscribe(query, { onChange: (changes) => void handleChanges(query, changes).catch(onError), onError }),
+    remoteStore.subscribeToQuery(query, {
+      onChange: (changes) => void handleChanges(query, changes).catch(onError),
+      onError,
+    }),
   );
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

@@ -4,7 +4,7 @@ import { createAccount, openPhone, type Phone } from '.';
 
 function canReachServer({ page }: Phone) {
   return page.evaluate(() =>
-    window.safi.services.serverFunctions.call('createIntakeToken', {}).then(
+    window.safi.services.serverFunctions.callFunction('createIntakeToken', {}).then(
       () => true,
       () => false,
     ),

@@ -20,7 +20,7 @@ async function deleteWithFirstPass({
   database,
   userId,
 }: Awaited<ReturnType<typeof createOnboardedUser>>) {
-  await serverFunctions.call('deleteAccount', {});
+  await serverFunctions.callFunction('deleteAccount', {});
   await waitUntil(async () =>
     expect(await database.getDocument(`${DELETION_JOBS_PATH}/${userId}`)).toHaveProperty('firstPassEndedAt'),
   );
@@ -31,7 +31,7 @@ afterEach(deleteApps);
 test('claimDevice writes an entitlement that the user can pull', async () => {
   const { serverFunctions, remoteStore, userId } = await createOnboardedUser();
 
-  await serverFunctions.call('claimDevice', { deviceId: 'phoneA' });
+  await serverFunctions.callFunction('claimDevice', { deviceId: 'phoneA' });
 
   const documents = await remoteStore.readDocuments({ collection: 'entitlements', userId }, 1);
   expect(documents).toMatchObject([{ data: { plan: 'free', activeDeviceId: 'phoneA' } }]);

@@ -37,7 +37,7 @@ async function startEmulatorWorkers() {
 beforeEach(async () => {
   client = createEmulatorClient();
   userId = (await client.auth.signUp(generateEmail(), PASSWORD)).id;
-  ({ token } = await client.serverFunctions.call('createIntakeToken', { locale: undefined }));
+  ({ token } = await client.serverFunctions.callFunction('createIntakeToken', { locale: undefined }));
 });
 afterAll(deleteApps);
 
@@ -67,7 +67,7 @@ test('the app pulls the time of the test text', async () => {
 });
 
 test('a revoked token is answered 401', async () => {
-  await client.serverFunctions.call('createIntakeToken', {});
+  await client.serverFunctions.callFunction('createIntakeToken', {});
 
   expect((await client.serverFunctions.postToIntake(token, buildAlert(45))).status).toBe(401);
 });
@@ -86,7 +86,7 @@ describe('a callable rejects with a typed code', () => {
   test('when signed out', async () => {
     await client.auth.signOut();
 
-    await expect(client.serverFunctions.call('createIntakeToken', {})).rejects.toMatchObject({
+    await expect(client.serverFunctions.callFunction('createIntakeToken', {})).rejects.toMatchObject({
       code: 'unauthenticated',
     });
   });
@@ -94,16 +94,16 @@ describe('a callable rejects with a typed code', () => {
   test('for an invalid request', async () => {
     const locale = { language: 'en', country: 'Egypt', timeZone: 'Africa/Cairo' } as const;
 
-    await expect(client.serverFunctions.call('createIntakeToken', { locale })).rejects.toMatchObject({
+    await expect(client.serverFunctions.callFunction('createIntakeToken', { locale })).rejects.toMatchObject({
       code: 'invalidRequest',
     });
   });
 
   test('when no handler answers', async () => {
     const functions = getFunctions(initializeApp({ projectId: PROJECT_ID }, 'missingFunctions'));
-    const { call } = createFirebaseServerFunctions(functions, `${getFunctionsUrl()}/missing`);
+    const { callFunction } = createFirebaseServerFunctions(functions, `${getFunctionsUrl()}/missing`);
 
-    await expect(call('createIntakeToken', {})).rejects.toMatchObject({ code: 'network' });
+    await expect(callFunction('createIntakeToken', {})).rejects.toMatchObject({ code: 'network' });
   });
 });
 

@@ -14,11 +14,11 @@ async function signInWithPlan(plan: 'free' | 'pro') {
 test('admits one of two users who accept an invite at once', async () => {
   const owner = await signInWithPlan('pro');
   const invitees = [await signInWithPlan('free'), await signInWithPlan('free')];
-  const { ledgerId } = await owner.call('createLedger', LEDGER_REQUEST);
-  const { code } = await owner.call('createInvite', { ledgerId, language: 'en' });
+  const { ledgerId } = await owner.callFunction('createLedger', LEDGER_REQUEST);
+  const { code } = await owner.callFunction('createInvite', { ledgerId, language: 'en' });
 
   const results = await Promise.allSettled(
-    invitees.map(({ call }) => call('acceptInvite', { code, displayName: 'Omar' })),
+    invitees.map(({ callFunction }) => callFunction('acceptInvite', { code, displayName: 'Omar' })),
   );
 
   expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([{ reason: { code: 'inviteInvalid' } }]);

@@ -56,11 +56,11 @@ function createProAccount() {
 
 /** The emulator can lose a write that overlaps the start of a listener, so tests wait for each first snapshot. */
 function trackSubscriptions(remoteStore: RemoteStore) {
-  const { subscribe } = remoteStore;
+  const { subscribeToQuery } = remoteStore;
   const hasSnapshotByQuery = new Map<RemoteQuery, boolean>();
-  remoteStore.subscribe = (query, { onChange, onError }) => {
+  remoteStore.subscribeToQuery = (query, { onChange, onError }) => {
     hasSnapshotByQuery.set(query, false);
-    const unsubscribe = subscribe(query, {
+    const unsubscribe = subscribeToQuery(query, {
       onError,
       onChange(changes) {
         hasSnapshotByQuery.set(query, true);

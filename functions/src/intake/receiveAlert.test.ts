@@ -32,7 +32,7 @@ async function createIntake(records = buildAccountRecords(), locale?: IntakeLoca
   const { serverFunctions } = backend.createClient({ signedInUserId: TEST_USER_ID });
   const { database } = backend.serverServices;
   const { receiveRequest } = createAlertReceiver(backend.serverServices);
-  const { token } = await serverFunctions.call('createIntakeToken', { locale });
+  const { token } = await serverFunctions.callFunction('createIntakeToken', { locale });
 
   return {
     clock,
@@ -157,7 +157,7 @@ describe('the token', () => {
   });
 
   test('is revoked by a new one', async () => {
-    await intake.serverFunctions.call('createIntakeToken', {});
+    await intake.serverFunctions.callFunction('createIntakeToken', {});
 
     expect((await intake.postBody(PURCHASE)).status).toBe(401);
   });

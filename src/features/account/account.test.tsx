@@ -169,7 +169,7 @@ describe('sync status', () => {
 
 describe('the active phone', () => {
   async function claimFromOtherPhone({ services }: TestServices) {
-    await services.serverFunctions.call('claimDevice', { deviceId: 'otherPhone' });
+    await services.serverFunctions.callFunction('claimDevice', { deviceId: 'otherPhone' });
   }
 
   async function renderReplacedPhone(options?: Parameters<typeof renderApp>[0]) {
@@ -316,9 +316,9 @@ describe('account deletion', () => {
 
   test('a second attempt completes a deletion whose response was lost', async () => {
     const { services } = await renderApp({ route: 'DeleteAccount' });
-    const { call } = services.serverFunctions;
-    jest.spyOn(services.serverFunctions, 'call').mockImplementationOnce(async (name, request) => {
-      await call(name, request);
+    const { callFunction } = services.serverFunctions;
+    jest.spyOn(services.serverFunctions, 'callFunction').mockImplementationOnce(async (name, request) => {
+      await callFunction(name, request);
       throw new ApiError('network');
     });
     await confirmDeletion(TEST_LOGIN.password);

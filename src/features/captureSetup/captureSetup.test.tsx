@@ -66,7 +66,7 @@ describe('intake URL', () => {
   test('explains a test whose token another phone replaced', async () => {
     const { services } = await openUrlMethod();
     await pressButton(t('captureSetup.intake.create'));
-    await act(() => services.serverFunctions.call('createIntakeToken', {}));
+    await act(() => services.serverFunctions.callFunction('createIntakeToken', {}));
 
     await pressButton(t('captureSetup.test.send'));
 

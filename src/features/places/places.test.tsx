@@ -18,12 +18,12 @@ async function pressButton(name: string | RegExp) {
 describe('nearby ATMs', () => {
   test('sends a rounded position and nothing else', async () => {
     const { services, navigate, t } = await renderApp();
-    const call = jest.spyOn(services.serverFunctions, 'call');
+    const callFunction = jest.spyOn(services.serverFunctions, 'callFunction');
 
     await navigate('NearbyAtms');
     await screen.findByText(t('atms.nearest'));
 
-    expect(call.mock.calls).toEqual([['findAtms', { position: { latitude: 30.044, longitude: 31.236 } }]]);
+    expect(callFunction.mock.calls).toEqual([['findAtms', { position: { latitude: 30.044, longitude: 31.236 } }]]);
   });
 
   test("hands directions to the phone's maps app", async () => {
@@ -120,14 +120,14 @@ describe('AI parsing', () => {
   test('sends the selected text alone, and only after consent', async () => {
     const { services, t } = await renderApp({ records, route: 'ReviewInbox' });
     await screen.findByText(t('aiParsing.title'));
-    const call = jest.spyOn(services.serverFunctions, 'call');
+    const callFunction = jest.spyOn(services.serverFunctions, 'callFunction');
 
     await pressButton(t('aiParsing.title'));
-    expect(call).not.toHaveBeenCalled();
+    expect(callFunction).not.toHaveBeenCalled();
     await pressButton(t('aiParsing.send'));
 
     await screen.findByText('Corner Shop');
-    expect(call.mock.calls).toEqual([['parseAlertWithAi', { text: UNREADABLE_CAPTURE.rawText }]]);
+    expect(callFunction.mock.calls).toEqual([['parseAlertWithAi', { text: UNREADABLE_CAPTURE.rawText }]]);
   });
 
   test('is hidden when the operator has set no provider', async () => {

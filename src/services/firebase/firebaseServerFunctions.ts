@@ -47,7 +47,10 @@ async function postToIntake(intakeUrl: string, token: string, request: IntakeReq
 export function createFirebaseServerFunctions(functions: Functions, functionsUrl: string): ServerFunctions {
   const intakeUrl = `${functionsUrl}/receiveAlert`;
 
-  async function call<Name extends CallableName>(name: Name, request: RequestOf<Name>): Promise<ResponseOf<Name>> {
+  async function callFunction<Name extends CallableName>(
+    name: Name,
+    request: RequestOf<Name>,
+  ): Promise<ResponseOf<Name>> {
     try {
       const { data } = await httpsCallableFromURL(functions, `${functionsUrl}/${name}`)(omitUndefined(request));
       return CALLABLES[name].response.parse(data) as ResponseOf<Name>;
@@ -56,5 +59,5 @@ export function createFirebaseServerFunctions(functions: Functions, functionsUrl
     }
   }
 
-  return { call, intakeUrl, postToIntake: (token, request) => postToIntake(intakeUrl, token, request) };
+  return { callFunction, intakeUrl, postToIntake: (token, request) => postToIntake(intakeUrl, token, request) };
 }

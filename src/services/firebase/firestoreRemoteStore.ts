@@ -116,7 +116,7 @@ export function createFirestoreRemoteStore(firestore: Firestore): RemoteStore {
     return (await getDocsFromServer(patternQuery)).docs.map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }));
   }
 
-  function subscribe(remoteQuery: RemoteQuery, listener: RemoteListener): () => void {
+  function subscribeToQuery(remoteQuery: RemoteQuery, listener: RemoteListener): () => void {
     return onSnapshot(
       buildQuery(firestore, remoteQuery),
       (snapshot) => listener.onChange(convertChanges(snapshot.docChanges())),
@@ -130,6 +130,6 @@ export function createFirestoreRemoteStore(firestore: Firestore): RemoteStore {
     readDocuments: (remoteQuery, pageSize) => readDocuments(remoteQuery, pageSize).catch(throwConvertedError),
     countDocuments: (remoteQuery) => countDocuments(remoteQuery).catch(throwConvertedError),
     readBankPatterns: (country) => readBankPatterns(country).catch(throwConvertedError),
-    subscribe,
+    subscribeToQuery,
   };
 }

@@ -19,7 +19,7 @@ export function useDeleteAccount(): (identity: Identity) => Promise<void> {
     // An unanswered request may have deleted the sign-in. The server still checks the time of the last one.
     if (!hasUnansweredRequest.current) await signInAgain(credential);
     try {
-      await serverFunctions.call('deleteAccount', { appleAuthorizationCode });
+      await serverFunctions.callFunction('deleteAccount', { appleAuthorizationCode });
     } catch (error) {
       hasUnansweredRequest.current = error instanceof ApiError && error.code === 'network';
       throw error;

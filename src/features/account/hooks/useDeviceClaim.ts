@@ -12,7 +12,7 @@ const hasClaimedValue = defineLocalValue('hasClaimedDevice', z.boolean(), false)
 export function useClaimDevice(): () => Promise<unknown> {
   const { serverFunctions } = useServices();
   const { deviceId } = useRecordStore();
-  return useCallback(() => serverFunctions.call('claimDevice', { deviceId }), [serverFunctions, deviceId]);
+  return useCallback(() => serverFunctions.callFunction('claimDevice', { deviceId }), [serverFunctions, deviceId]);
 }
 
 /** Makes a newly signed-in phone the active one. After that, only the user moves the account back to it. */

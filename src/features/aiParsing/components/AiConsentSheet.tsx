@@ -72,7 +72,7 @@ export function AiConsentSheet({ capture, onClose }: { capture: Capture; onClose
   const providerName = status.data?.providerName;
 
   async function parseText(): Promise<void> {
-    const { reading } = await serverFunctions.call('parseAlertWithAi', { text: capture.rawText });
+    const { reading } = await serverFunctions.callFunction('parseAlertWithAi', { text: capture.rawText });
     await store.commitPersonalChanges((data) => planAiReading(data, capture.id, reading));
     onClose();
     showToast({ message: t('aiParsing.done') });

@@ -11,7 +11,7 @@ export function useAiStatus(isNeeded: boolean): UseQueryResult<ResponseOf<'getAi
   const isOnline = useIsOnline();
   return useQuery({
     queryKey: ['getAiStatus'],
-    queryFn: () => serverFunctions.call('getAiStatus', {}),
+    queryFn: () => serverFunctions.callFunction('getAiStatus', {}),
     enabled: isNeeded && isOnline,
     staleTime: MINUTE_MS,
   });

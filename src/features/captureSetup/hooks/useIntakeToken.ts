@@ -48,7 +48,7 @@ export function useIntakeToken(): IntakeToken {
 
   async function requestToken(): Promise<void> {
     const locale = { language, country: profile.country, timeZone: ledger.timeZone };
-    const response = await serverFunctions.call('createIntakeToken', { locale });
+    const response = await serverFunctions.callFunction('createIntakeToken', { locale });
     // The server has revoked the previous token, so the new one is shown even if the write fails.
     setStored(response);
     await secureStorage.setItem(storageKey, response.token);

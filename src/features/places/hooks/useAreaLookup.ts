@@ -13,7 +13,7 @@ export function useAreaLookup<Name extends 'findAtms' | 'findPrices'>(
   const isOnline = useIsOnline();
   return useQuery({
     queryKey: [name, request],
-    queryFn: request ? () => serverFunctions.call(name, request) : skipToken,
+    queryFn: request ? () => serverFunctions.callFunction(name, request) : skipToken,
     enabled: isOnline,
     gcTime: 0,
   });

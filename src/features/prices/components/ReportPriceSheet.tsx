@@ -53,7 +53,7 @@ export function ReportPriceSheet(props: ReportPriceSheetProps): ReactNode {
   const selectedCurrency = useWatch({ control, name: 'currency' });
 
   async function sendReport(values: ReportFormValues): Promise<void> {
-    await serverFunctions.call('reportPrice', {
+    await serverFunctions.callFunction('reportPrice', {
       barcode,
       amountMinor: values.price,
       currency: values.currency,

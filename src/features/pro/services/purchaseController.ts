@@ -53,7 +53,7 @@ export function createPurchaseController(
 
   async function buyProduct(productId: string): Promise<PurchaseOutcome> {
     const [{ accountToken }, existingPurchases] = await Promise.all([
-      serverFunctions.call('getAccountToken', { store: billing.store }),
+      serverFunctions.callFunction('getAccountToken', { store: billing.store }),
       billing.getPurchases(),
     ]);
     // A store account that already pays for Pro must not be charged a second time.

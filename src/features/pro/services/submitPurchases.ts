@@ -18,7 +18,7 @@ async function submitPurchase(
 ): Promise<SubmissionOutcome> {
   if (state === 'pending') return 'pending';
   try {
-    const { isActive } = await serverFunctions.call('verifyPurchase', { store: billing.store, proof });
+    const { isActive } = await serverFunctions.callFunction('verifyPurchase', { store: billing.store, proof });
     // The store is the retry queue: it reports a purchase as unfinished until the server has recorded it.
     if (state === 'unfinished') await billing.finishPurchase(id);
     return isActive ? 'succeeded' : 'noPurchase';

@@ -9,7 +9,7 @@ export function useInvites({ id, memberIds }: Ledger, isEnabled: boolean): UseQu
   return useQuery({
     // A new member has used an invite, so a change of `memberIds` fetches the list again.
     queryKey: ['invites', id, memberIds],
-    queryFn: () => serverFunctions.call('listInvites', { ledgerId: id }),
+    queryFn: () => serverFunctions.callFunction('listInvites', { ledgerId: id }),
     placeholderData: keepPreviousData,
     enabled: isEnabled,
     // The addresses must not stay in the persisted cache.

@@ -35,7 +35,7 @@ export function useMemberActions(ledger: Ledger, member: MemberSpending, name: s
   }
 
   async function renameSelf(displayName: string): Promise<void> {
-    await serverFunctions.call('renameMember', { ledgerId, displayName });
+    await serverFunctions.callFunction('renameMember', { ledgerId, displayName });
     await syncNow();
   }
 
@@ -47,7 +47,7 @@ export function useMemberActions(ledger: Ledger, member: MemberSpending, name: s
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await serverFunctions.call('removeMember', { ledgerId, memberId: member.userId });
+    await serverFunctions.callFunction('removeMember', { ledgerId, memberId: member.userId });
     await syncNow();
     showToast({ message: t('sharedLedger.member.removed', { name }) });
   }

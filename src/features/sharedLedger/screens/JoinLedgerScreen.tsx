@@ -11,7 +11,9 @@ import { ConfirmationStep } from '../components/join/ConfirmationStep';
 export function JoinLedgerScreen({ route }: ScreenProps<'JoinLedger'>): ReactNode {
   const { serverFunctions } = useServices();
   const linkedCode = parseInviteCode(route.params?.code ?? '');
-  const preview = useMutation({ mutationFn: (code: string) => serverFunctions.call('previewInvite', { code }) });
+  const preview = useMutation({
+    mutationFn: (code: string) => serverFunctions.callFunction('previewInvite', { code }),
+  });
   const { mutate: previewCode } = preview;
 
   useEffect(() => {

@@ -45,7 +45,7 @@ export function ExitButton({ data }: { data: AccountData }): ReactNode {
   async function exitLedger(): Promise<void> {
     if (!(await confirmExit(t(`sharedLedger.${kind}.message`)))) return;
     if (kind === 'leave' && !(await confirmUpload())) return;
-    await serverFunctions.call(kind === 'delete' ? 'deleteLedger' : 'leaveLedger', { ledgerId });
+    await serverFunctions.callFunction(kind === 'delete' ? 'deleteLedger' : 'leaveLedger', { ledgerId });
     await removeName(ledgerId);
     if (navigation.isFocused()) navigation.goBack();
     await store.eraseLedger(ledgerId);

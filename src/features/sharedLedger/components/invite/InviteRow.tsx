@@ -28,7 +28,7 @@ export function InviteRow({ ledgerId, invite, onRevoked }: InviteRowProps): Reac
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await serverFunctions.call('revokeInvite', { ledgerId, inviteId: invite.id });
+    await serverFunctions.callFunction('revokeInvite', { ledgerId, inviteId: invite.id });
     await onRevoked();
     showToast({ message: t('sharedLedger.invite.revoked') });
   }

@@ -30,7 +30,7 @@ export function InviteSheet({ ledger, onCreated, onClose }: InviteSheetProps): R
   const form = useZodForm(formSchema, { email: '' });
   const creation = useMutation({
     mutationFn: (recipient: { email?: string }) =>
-      serverFunctions.call('createInvite', { ...recipient, ledgerId: ledger.id, language }),
+      serverFunctions.callFunction('createInvite', { ...recipient, ledgerId: ledger.id, language }),
     onSuccess: () => void onCreated(),
   });
   const email = creation.variables?.email;

@@ -32,7 +32,7 @@ export function ConfirmationStep({ code, invite, onCancel }: ConfirmationStepPro
   const form = useZodForm(formSchema, { displayName: getGivenName(profile.displayName) });
   const { mutate, isPending, error } = useMutation({
     async mutationFn(displayName: string) {
-      const { ledgerId } = await serverFunctions.call('acceptInvite', { code, displayName });
+      const { ledgerId } = await serverFunctions.callFunction('acceptInvite', { code, displayName });
       await syncNow();
       await openLedger(ledgerId);
     },

@@ -36,7 +36,7 @@ export function CreateLedgerSheet({ onClose }: { onClose: () => void }): ReactNo
         monthStartDay,
         walletName: t('sharedLedger.create.walletName'),
       };
-      const { ledgerId } = await serverFunctions.call('createLedger', request);
+      const { ledgerId } = await serverFunctions.callFunction('createLedger', request);
       await syncNow();
       return ledgerId;
     },
