@@ -3,6 +3,7 @@ import { formatMoney as formatDigits } from '@safi/core/money';
 import type { Language } from '@safi/core/records';
 
 import { isolateNumber } from './bidi';
+import { formatCount } from './formatCount';
 
 export const HIDDEN_AMOUNT = '••••';
 export const NO_BREAK_SPACE = '\u00a0';
@@ -20,6 +21,8 @@ export interface NumberFormatter {
   formatMoney: (amountMinor: number, currency: string, format?: AmountFormat) => string;
   /** `formatMoney` without the currency label. */
   formatAmount: (amountMinor: number, currency: string, format?: AmountFormat) => string;
+  /** "50,000". A message formats its own `count`. */
+  formatCount: (count: number) => string;
   /** "98%" for a `ratio` of 0.98. */
   formatPercent: (ratio: number, maxDecimalCount?: number) => string;
 }
@@ -37,6 +40,7 @@ export function createNumberFormatter(language: Language, areAmountsHidden: bool
 
   return {
     formatAmount,
+    formatCount,
     formatMoney: (amountMinor, currency, format) => {
       const amount = formatAmount(amountMinor, currency, format);
       const label = getCurrencyLabel(currency, language);

@@ -32,6 +32,16 @@ test('inserts a parameter with replacement patterns as plain text', () => {
   expect(createTranslator('en')('common.fields.clearField', { label: '$& $1' })).toBe('Clear $& $1');
 });
 
+test('inserts a parameter that looks like a placeholder as plain text', () => {
+  expect(createTranslator('en')('common.dates.dayAtTime', { day: '{{time}}', time: '09:12' })).toBe(
+    '{{time}} at 09:12',
+  );
+});
+
+test('groups the thousands of a count', () => {
+  expect(createTranslator('en')('common.dates.dayCount', { count: 50_000 })).toBe('50,000 days');
+});
+
 test('resolveMessage translates a key', () => {
   expect(resolveMessage('common.errors.amount.empty', 'ar')).toBe('أدخل المبلغ.');
 });

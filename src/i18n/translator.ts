@@ -4,6 +4,7 @@ import { I18n } from 'i18n-js';
 import * as arabicMessages from './ar';
 import { isolateText } from './bidi';
 import * as englishMessages from './en';
+import { formatCount } from './formatCount';
 import type { ArabicPluralForm, MessageEntry } from './messageTypes';
 
 type ParameterNameByKey = { [Entry in MessageEntry<typeof englishMessages> as Entry['key']]: Entry['parameterName'] };
@@ -34,8 +35,17 @@ function getArabicPluralForm(count: number): ArabicPluralForm {
   return remainder <= 10 ? 'few' : 'many';
 }
 
+/** Replaces all placeholders in one pass, so that a user's name such as "{{amount}}" stays text. */
+function interpolateMessage(message: string, parameters: Record<string, string | number>): string {
+  return message.replace(/\{\{(\w+)\}\}/g, (placeholder, name: string) => {
+    const value = parameters[name] ?? placeholder;
+    return name === 'count' && typeof value === 'number' ? formatCount(value) : String(value);
+  });
+}
+
 const i18n = new I18n({ en: { ...englishMessages }, ar: { ...arabicMessages } });
 i18n.pluralization.register('ar', (_i18n, count) => [getArabicPluralForm(count)]);
+i18n.interpolate = (_i18n, message, parameters) => interpolateMessage(message, parameters);
 
 export function createTranslator(language: Language): Translator {
   return (key: string, parameters: Record<string, string | number> = {}) => {
