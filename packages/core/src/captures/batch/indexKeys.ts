@@ -1,7 +1,7 @@
 import { getWalletAmount } from '../../ledger';
 import type { Capture, Draft, Transaction } from '../../records';
 import { getLinkKey } from '../../schedule';
-import { getNamePrefix } from '../names';
+import { getNamePrefix } from '../names/compareNames';
 import type { IndexKey } from './recordIndex';
 
 export function getRefundKey(merchant: string | undefined): IndexKey {

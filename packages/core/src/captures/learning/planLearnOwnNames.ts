@@ -1,7 +1,7 @@
 import type { Draft, RecordChange, Transaction } from '../../records';
 import type { Batch } from '../batch/batch';
 import { canBeOwnTransferSide, getStatedName } from '../matching/transferSides';
-import { isFullName } from '../names';
+import { isFullName } from '../names/compareNames';
 import { getRuleKey, planMerchantRule } from './merchantRules';
 
 /**

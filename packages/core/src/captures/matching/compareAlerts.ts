@@ -4,7 +4,7 @@ import type { Money } from '../../money';
 import type { AccountData } from '../../records';
 import { normalizeForSearch } from '../../text';
 import { getOccurredAt, hasClockTime, type ParsedCapture } from '../captureFields';
-import { areNamesSimilar, hasNameConflict } from '../names';
+import { areNamesSimilar, hasNameConflict } from '../names/compareNames';
 import { routeWallet } from '../routing/routeWallet';
 import { isSameLast4 } from '../routing/walletIdentity';
 import { hasSameReference } from './match';

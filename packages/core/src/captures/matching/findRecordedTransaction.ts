@@ -5,7 +5,7 @@ import { listSourceCaptures, type Batch } from '../batch/batch';
 import { getForeignPaymentKey, listTransactionAmounts } from '../batch/indexKeys';
 import { getRangeAround } from '../batch/recordIndex';
 import type { ParsedCapture } from '../captureFields';
-import { areNamesSimilar } from '../names';
+import { areNamesSimilar } from '../names/compareNames';
 import { getGapMs, hasEqualAmount, selectBestMatch, type TransactionMatch } from './match';
 import { canBeOwnTransferSide } from './transferSides';
 

@@ -5,7 +5,7 @@ import type { Draft, Transaction } from '../../records';
 import type { Batch } from '../batch/batch';
 import { getLinkedRefundKey, getPurchaseKey } from '../batch/indexKeys';
 import type { IndexKey } from '../batch/recordIndex';
-import { areNamesSimilar, hasNameConflict, includesName } from '../names';
+import { areNamesSimilar, hasNameConflict, includesName } from '../names/compareNames';
 import { getGapMs, hasEqualAmount, hasSameReference, type TransactionMatch } from './match';
 import { isConfirmedMovement } from './transferSides';
 

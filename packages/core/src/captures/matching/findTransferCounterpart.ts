@@ -4,7 +4,7 @@ import type { Draft, Transaction } from '../../records';
 import type { Batch } from '../batch/batch';
 import { listTransactionAmounts } from '../batch/indexKeys';
 import { getRangeAround } from '../batch/recordIndex';
-import { hasNameConflict, includesName } from '../names';
+import { hasNameConflict, includesName } from '../names/compareNames';
 import { getGapMs, hasEqualAmount, hasSameReference, selectBestMatch, type TransactionMatch } from './match';
 import { canBeOwnTransferSide, findSharedInstant, isConfirmedMovement, namesUser } from './transferSides';
 

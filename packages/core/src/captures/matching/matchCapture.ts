@@ -1,12 +1,12 @@
 import type { Draft, Transaction } from '../../records';
 import { listEqualAmountCaptures, type Batch } from '../batch/batch';
 import type { ParsedCapture } from '../captureFields';
+import { findScheduledOccurrence } from '../occurrences/findScheduledOccurrence';
 import { preparePosting, type Posting } from '../posting/preparePosting';
 import { isCreditFromPersonalNumber } from '../routing/walletIdentity';
 import { findDuplicate } from './findDuplicate';
 import { findRecordedTransaction } from './findRecordedTransaction';
 import { findRefundedPurchase } from './findRefundedPurchase';
-import { findScheduledOccurrence } from './findScheduledOccurrence';
 import { findTransferCounterpart } from './findTransferCounterpart';
 import { createsTransaction, type CaptureMatch } from './match';
 

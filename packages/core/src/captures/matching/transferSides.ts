@@ -3,7 +3,7 @@ import { findWallet, isOwnMovement } from '../../ledger';
 import type { AccountData, Draft, Transaction } from '../../records';
 import { listSourceCaptures, type Batch } from '../batch/batch';
 import { findMerchantRule } from '../learning/merchantRules';
-import { includesName, isFullName } from '../names';
+import { includesName, isFullName } from '../names/compareNames';
 import { contradictsLast4, hasLast4, namesWallet } from '../routing/walletIdentity';
 import { getGapMs } from './match';
 

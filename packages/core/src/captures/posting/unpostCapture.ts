@@ -5,7 +5,7 @@ import { listLinkedTransactions } from '../../schedule';
 import { findLiveTransaction, listSourceCaptures, saveCapture, saveTransaction, type Batch } from '../batch/batch';
 import { isParsedCapture, type ParsedCapture } from '../captureFields';
 import { listMergedCaptures } from '../matching/findDuplicate';
-import { findBatchPayment } from '../matching/findScheduledOccurrence';
+import { findBatchPayment } from '../occurrences/findScheduledOccurrence';
 import { pickMovement } from './combineTransactions';
 import { evaluateCapture } from './evaluateCapture';
 import { planPosting } from './planPosting';

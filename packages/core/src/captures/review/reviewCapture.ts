@@ -15,12 +15,12 @@ import { findRefundedPurchase, REFUND_WINDOW_MS } from '../matching/findRefunded
 import { findTransferCounterpart, LATE_PAIR_WINDOW_MS } from '../matching/findTransferCounterpart';
 import type { CaptureMatch } from '../matching/match';
 import { listPendingOpposites } from '../matching/matchCapture';
-import { postConfidentCaptures } from '../planners/planAcceptCapture';
-import { getNewWalletName } from '../planners/planCaptureWallet';
+import { getNewWalletName } from '../newWallets/planCaptureWallet';
 import { joinSides, linkRefund } from '../posting/combineTransactions';
 import { evaluateCapture, type Evaluation } from '../posting/evaluateCapture';
 import { preparePosting } from '../posting/preparePosting';
 import { getCalendarMonth } from '../quota';
+import { postConfidentCaptures } from './planAcceptCapture';
 import { countConfidentRows, listWaitingAlerts } from './waitingCaptures';
 
 /** What the card asks before the capture can be added. `possibleDuplicate` is about the review's `suggestion`. */

@@ -2,7 +2,7 @@ import { findInstitution, getInstitution, normalizeSender } from '../../institut
 import { memoizeByPartition, type AccountData, type Wallet } from '../../records';
 import { isPhoneNumber } from '../../text';
 import type { ParsedCapture } from '../captureFields';
-import { includesName } from '../names';
+import { includesName } from '../names/compareNames';
 
 /** Banks show two, three or four digits of the same number. */
 export function isSameLast4(first: string, second: string): boolean {

@@ -18,8 +18,8 @@ import {
   type Occurrence,
 } from '../../schedule';
 import { createBatch, listGeneratedChanges, listSourceCaptures, saveTransaction, type Batch } from '../batch/batch';
-import { listOccurrenceCandidates, type OccurrenceCandidate } from '../matching/findScheduledOccurrence';
 import { joinTransactions } from '../posting/joinTransactions';
+import { listOccurrenceCandidates, type OccurrenceCandidate } from './findScheduledOccurrence';
 
 const LATE_LINK_DAY_COUNT = 14;
 

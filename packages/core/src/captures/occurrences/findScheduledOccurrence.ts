@@ -17,10 +17,10 @@ import {
 import { findLiveTransaction, listSourceCaptures, type Batch } from '../batch/batch';
 import { getRangeAround } from '../batch/recordIndex';
 import type { ParsedCapture } from '../captureFields';
-import { hasNameConflict } from '../names';
+import { findCompetingCapture } from '../matching/findRecordedTransaction';
+import { hasEqualAmount, type ScheduledMatch, type TransactionMatch } from '../matching/match';
+import { hasNameConflict } from '../names/compareNames';
 import { compareOccurrence, getGapDayCount, MAX_DEVIATION, type OccurrenceEvidence } from './compareOccurrence';
-import { findCompetingCapture } from './findRecordedTransaction';
-import { hasEqualAmount, type ScheduledMatch, type TransactionMatch } from './match';
 
 /** The count of a source's latest payments whose payees are recognized. */
 const KNOWN_PAYEE_COUNT = 3;

@@ -1,4 +1,4 @@
-import { normalizeForSearch } from '../text';
+import { normalizeForSearch } from '../../text';
 import { GENERIC_NAME_WORDS } from './genericNameWords';
 
 const WORD = /\p{L}{2,}/gu;

@@ -1,10 +1,10 @@
 import type { Instant } from '../../calendar';
 import { findInPartitions, type AccountData, type RecordChange } from '../../records';
 import { addChanges, createBatch, listChanges } from '../batch/batch';
-import { applySenderFormats, buildSenderFormat, type FormatSample } from '../learning/senderFormats';
 import { CaptureError } from '../posting/captureError';
 import { processCaptures } from '../posting/processCaptures';
 import { listWaitingAlerts } from '../review/waitingCaptures';
+import { applySenderFormats, buildSenderFormat, type FormatSample } from './senderFormats';
 
 /**
  * Stores the format of an unreadable capture, and reads it and the sender's other unreadable captures with it.

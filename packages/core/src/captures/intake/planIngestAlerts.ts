@@ -3,9 +3,9 @@ import type { Instant } from '../../calendar';
 import type { AccountData, Capture, Draft, RecordChange } from '../../records';
 import { createBatch, listGeneratedChanges, saveCapture, type Batch } from '../batch/batch';
 import { isMatchedCapture } from '../captureFields';
-import { createCapture, type CaptureRejection, type CaptureResult } from '../createCapture';
 import { listRelatedPendingCaptures, processCaptures } from '../posting/processCaptures';
 import { listWaitingAlerts } from '../review/waitingCaptures';
+import { createCapture, type CaptureRejection, type CaptureResult } from './createCapture';
 
 export type IngestOptions = Pick<AlertContext, 'bankPatterns'> & Pick<Capture, 'deviceSource'>;
 

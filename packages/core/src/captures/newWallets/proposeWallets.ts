@@ -4,9 +4,9 @@ import { listPaymentWallets } from '../../ledger';
 import { groupBy } from '../../lists';
 import { MAX_WALLET_IDENTIFIER_COUNT, type AccountData, type Capture, type Draft, type Wallet } from '../../records';
 import { compareArrival, getOccurredAt, isParsedCapture, type ParsedCapture } from '../captureFields';
-import { buildWallet } from '../planners/planCaptureWallet';
-import { isIncomingTopUp, routeWallet } from './routeWallet';
-import { getSenderInstitutionId, hasLast4, hasSenderPattern, listInstitutionIds } from './walletIdentity';
+import { isIncomingTopUp, routeWallet } from '../routing/routeWallet';
+import { getSenderInstitutionId, hasLast4, hasSenderPattern, listInstitutionIds } from '../routing/walletIdentity';
+import { buildWallet } from './planCaptureWallet';
 
 export interface WalletProposal {
   wallet: Draft<Wallet>;

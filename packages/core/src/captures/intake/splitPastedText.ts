@@ -1,7 +1,7 @@
-import { parseAlert, type Alert, type AlertContext } from '../alerts';
-import type { Instant } from '../calendar';
-import { MAX_ALERT_LENGTH } from '../records';
-import { AUTO_POST_CONFIDENCE } from './confidence';
+import { parseAlert, type Alert, type AlertContext } from '../../alerts';
+import type { Instant } from '../../calendar';
+import { MAX_ALERT_LENGTH } from '../../records';
+import { AUTO_POST_CONFIDENCE } from '../confidence';
 
 export const MAX_PASTE_LENGTH = 100_000;
 

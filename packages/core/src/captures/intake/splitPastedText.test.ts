@@ -1,4 +1,4 @@
-import { TEST_NOW } from '../testing';
+import { TEST_NOW } from '../../testing';
 import { deriveCaptureId } from './createCapture';
 import { MAX_PASTE_LENGTH, splitPastedText } from './splitPastedText';
 

@@ -1,5 +1,5 @@
-import { parseAlert, type Alert, type AlertContext, type RejectionReason } from '../alerts';
-import { deriveId, MAX_ALERT_LENGTH, MAX_NAME_LENGTH, type Capture, type Draft } from '../records';
+import { parseAlert, type Alert, type AlertContext, type RejectionReason } from '../../alerts';
+import { deriveId, MAX_ALERT_LENGTH, MAX_NAME_LENGTH, type Capture, type Draft } from '../../records';
 
 export type CaptureRejection = Exclude<RejectionReason, 'unparseable'> | 'empty' | 'tooLong';
 export type CaptureResult = { isKept: true; capture: Draft<Capture> } | { isKept: false; reason: CaptureRejection };

@@ -24,7 +24,7 @@ import { needsQuotaSlot, planPosting } from '../posting/planPosting';
 import { preparePosting } from '../posting/preparePosting';
 import { findPendingCapture, listRelatedPendingCaptures } from '../posting/processCaptures';
 import { replaceAssumedRepayment } from '../posting/replaceAssumedRepayment';
-import { listWaitingCaptures } from '../review/waitingCaptures';
+import { listWaitingCaptures } from './waitingCaptures';
 
 function learnFromEdits(batch: Batch, capture: ParsedCapture, { merchant, categoryId, walletId }: CaptureEdits): void {
   const { route, parsed } = preparePosting(batch, capture);

@@ -2,10 +2,10 @@ import { HOUR_MS } from '../../calendar';
 import { getWalletBalance } from '../../ledger';
 import type { Draft, Wallet } from '../../records';
 import { buildTestData, buildTestWallet, createTestAccount, TEST_NOW } from '../../testing';
-import { createCapture } from '../createCapture';
-import { planAcceptAll } from '../planners/planAcceptCapture';
-import { planIngestAlerts } from '../planners/planIngestAlerts';
-import { planWalletDecisions } from '../planners/planWalletDecisions';
+import { createCapture } from '../intake/createCapture';
+import { planIngestAlerts } from '../intake/planIngestAlerts';
+import { planAcceptAll } from '../review/planAcceptCapture';
+import { planWalletDecisions } from './planWalletDecisions';
 import { proposeWallets } from './proposeWallets';
 
 type Message = [sender: string, text: string];

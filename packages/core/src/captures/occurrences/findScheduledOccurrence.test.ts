@@ -1,42 +1,17 @@
-import { DAY_MS, MINUTE_MS } from '../../calendar';
 import { listInstallmentProgress } from '../../installments';
-import { planCatchUp, planUnlinkPayment } from '../../recurring';
-import { buildTestInstallmentPlan, buildTestRule, buildTestTransaction, TEST_NOW } from '../../testing';
-import { buildTestAlert, createTestInbox, type TestInbox } from '../../testing/testInbox';
+import { planCatchUp } from '../../recurring';
+import { buildTestInstallmentPlan, buildTestRule, TEST_NOW } from '../../testing';
+import { buildTestAlert, createTestInbox } from '../../testing/testInbox';
 import {
-  planAcceptCapture,
-  planAutoPost,
-  planDiscardCaptures,
-  planImportRows,
-  planAcceptAll,
-  planMergeOccurrences,
-  planSeparateCapture,
-  planUndoCaptures,
-  suggestOccurrence,
-} from '../index';
-
-const DAY_MINUTES = DAY_MS / MINUTE_MS;
-/** Two days after `TEST_NOW`. */
-const DUE_DATE = '2027-01-17';
-const DUE_AT = TEST_NOW + 2 * DAY_MS;
-const LINK = { kind: 'rule', id: 'gym', dueDate: DUE_DATE };
-const GYM_RULE = buildTestRule(
-  { id: 'gym', name: 'Ironworks', startDate: DUE_DATE },
-  { amountMinor: 800_00, categoryId: 'health' },
-);
-
-function buildCharge(amount: string, dayOffset = 0, merchant = 'IRONWORKS') {
-  return buildTestAlert(`Your card 7713 was charged EGP ${amount} at ${merchant}`, dayOffset * DAY_MINUTES);
-}
-
-function runCatchUp(inbox: TestInbox, now = DUE_AT) {
-  inbox.commitPlan(planCatchUp, now);
-  inbox.commitPlan(planMergeOccurrences, now);
-}
-
-function getCaptureId(inbox: TestInbox) {
-  return inbox.getData().captures[0]!.records[0]!.id;
-}
+  buildCharge,
+  DUE_AT,
+  DUE_DATE,
+  getLatestCaptureId,
+  GYM_RULE,
+  LINK,
+  runCatchUp,
+} from '../../testing/testOccurrence';
+import { planAcceptAll, planAcceptCapture, planAutoPost, planImportRows, planMergeOccurrences } from '../index';
 
 describe.each([
   ['an equal amount', '800.00', 800_00],
@@ -108,95 +83,6 @@ describe.each([
   });
 });
 
-test('a merge keeps the edit of the posted transaction', () => {
-  const inbox = createTestInbox({ recurringRules: [GYM_RULE] });
-  const [serverPosting] = planCatchUp(inbox.getData(), DUE_AT).filter((change) => change.collection === 'transactions');
-  inbox.receiveAlerts([buildCharge('835.50')]);
-  inbox.commitPlan(
-    () => [{ collection: 'transactions', record: { ...serverPosting!.record, categoryId: 'personal' } }],
-    DUE_AT,
-  );
-
-  runCatchUp(inbox);
-
-  expect(inbox.listTransactions()).toMatchObject([{ amountMinor: 835_50, categoryId: 'personal' }]);
-});
-
-test('separating the text restores the scheduled amount', () => {
-  const inbox = createTestInbox({ recurringRules: [GYM_RULE] });
-  runCatchUp(inbox);
-  inbox.receiveAlerts([buildCharge('835.50', 3)]);
-
-  inbox.commitPlan((data, now) => planSeparateCapture(data, getCaptureId(inbox), now));
-  runCatchUp(inbox, DUE_AT + 2 * DAY_MS);
-
-  expect(inbox.listTransactions().map(({ amountMinor }) => amountMinor)).toEqual([835_50, 800_00]);
-});
-
-describe('a text that is undone and discarded after the due date', () => {
-  function discardText(inbox: TestInbox) {
-    inbox.commitPlan((data, now) => planUndoCaptures(data, [getCaptureId(inbox)], now), DUE_AT);
-    inbox.commitPlan((data, now) => planDiscardCaptures(data, [getCaptureId(inbox)], now), DUE_AT);
-    runCatchUp(inbox);
-  }
-
-  test('leaves the occurrence posted', () => {
-    const inbox = createTestInbox({ recurringRules: [GYM_RULE] });
-    inbox.receiveAlerts([buildCharge('835.50')]);
-    runCatchUp(inbox);
-
-    discardText(inbox);
-
-    expect(inbox.listTransactions()).toMatchObject([{ amountMinor: 800_00, link: LINK }]);
-  });
-
-  test('restores the posting of the server that it replaced', () => {
-    const inbox = createTestInbox({ recurringRules: [GYM_RULE] });
-    const serverChanges = planCatchUp(inbox.getData(), DUE_AT);
-    inbox.receiveAlerts([buildCharge('835.50')]);
-    inbox.commitPlan(() => serverChanges);
-    runCatchUp(inbox);
-
-    discardText(inbox);
-
-    expect(inbox.listTransactions()).toMatchObject([{ amountMinor: 800_00, link: LINK }]);
-  });
-
-  test('does not restore a posting that the user deleted', () => {
-    const inbox = createTestInbox({ recurringRules: [GYM_RULE] });
-    runCatchUp(inbox);
-    inbox.commitPlan(() => [
-      { collection: 'transactions', record: { ...inbox.listTransactions()[0]!, deleted: true } },
-    ]);
-    inbox.receiveAlerts([buildCharge('835.50', 2)]);
-
-    discardText(inbox);
-
-    expect(inbox.listTransactions()).toEqual([]);
-  });
-});
-
-test('a text that is undone after the due date and accepted again counts once', () => {
-  const inbox = createTestInbox({ recurringRules: [GYM_RULE] });
-  inbox.receiveAlerts([buildCharge('835.50')]);
-  runCatchUp(inbox);
-
-  inbox.commitPlan((data, now) => planUndoCaptures(data, [getCaptureId(inbox)], now), DUE_AT);
-  inbox.commitPlan((data, now) => planAcceptCapture(data, getCaptureId(inbox), now), DUE_AT);
-
-  expect(inbox.listTransactions()).toMatchObject([{ amountMinor: 835_50, link: LINK }]);
-});
-
-test('an unlinked text is not linked again', () => {
-  const inbox = createTestInbox({ recurringRules: [GYM_RULE] });
-  inbox.receiveAlerts([buildCharge('800.00')]);
-
-  inbox.commitPlan((data) => planUnlinkPayment(data, inbox.listTransactions()[0]!.id));
-  runCatchUp(inbox);
-
-  expect(inbox.getTotals().spent).toBe(1600);
-});
-
 test('an occurrence takes one text', () => {
   const inbox = createTestInbox({ recurringRules: [GYM_RULE] });
 
@@ -232,7 +118,9 @@ test.each([
 test('a confirmed payee is recognized in the next month', () => {
   const inbox = createTestInbox({ recurringRules: [GYM_RULE] });
   inbox.receiveAlerts([buildCharge('800.00', 0, 'ZORBEX')]);
-  inbox.commitPlan((data, now) => planAcceptCapture(data, getCaptureId(inbox), now, { matchDecision: 'confirm' }));
+  inbox.commitPlan((data, now) =>
+    planAcceptCapture(data, getLatestCaptureId(inbox), now, { matchDecision: 'confirm' }),
+  );
 
   inbox.receiveAlerts([buildCharge('810.00', 31, 'ZORBEX')]);
 
@@ -295,12 +183,4 @@ test('a text ticks off an installment', () => {
   inbox.receiveAlerts([buildTestAlert('EGP 83.33 was debited from your account 2046')]);
 
   expect(listInstallmentProgress(inbox.getData())).toMatchObject([{ paidCount: 1, remainingMinor: 916_67 }]);
-});
-
-test('an unlinked typed entry gets a suggestion and no automatic link', () => {
-  const entry = buildTestTransaction({ amountMinor: 800_00, categoryId: 'health', merchant: 'Ironworks' });
-  const data = createTestInbox({ recurringRules: [GYM_RULE], transactions: [entry] }).getData();
-
-  expect(suggestOccurrence(data, entry)).toMatchObject({ sourceId: 'gym', dueDate: DUE_DATE });
-  expect(planMergeOccurrences(data, TEST_NOW)).toEqual([]);
 });

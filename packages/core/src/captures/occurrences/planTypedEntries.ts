@@ -3,9 +3,9 @@ import { isLedgerOwner } from '../../ledger';
 import type { AccountData, Draft, RecordChange, Transaction } from '../../records';
 import { isUnconfirmedPayment, linkToOccurrence } from '../../schedule';
 import { createBatch, listChanges, saveTransaction, type Batch } from '../batch/batch';
-import { isNearAmount } from '../matching/compareOccurrence';
-import { listOccurrenceCandidates, type OccurrenceCandidate } from '../matching/findScheduledOccurrence';
 import { joinTransactions } from '../posting/joinTransactions';
+import { isNearAmount } from './compareOccurrence';
+import { listOccurrenceCandidates, type OccurrenceCandidate } from './findScheduledOccurrence';
 
 /** A different amount needs both the payee and the category. It needs no wallet, since an entry often keeps the default. */
 function isCertainPayment(entry: Draft<Transaction>, candidate: OccurrenceCandidate): boolean {

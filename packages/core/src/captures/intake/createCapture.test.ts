@@ -1,5 +1,5 @@
-import { MAX_ALERT_LENGTH } from '../records';
-import { buildTestAlert } from '../testing/testInbox';
+import { MAX_ALERT_LENGTH } from '../../records';
+import { buildTestAlert } from '../../testing/testInbox';
 import { createCapture, deriveCaptureId } from './createCapture';
 
 const CONTEXT = { country: 'EG' };

@@ -1,0 +1,118 @@
+import { DAY_MS } from '../../calendar';
+import { planCatchUp, planUnlinkPayment } from '../../recurring';
+import { buildTestTransaction, TEST_NOW } from '../../testing';
+import { createTestInbox, type TestInbox } from '../../testing/testInbox';
+import {
+  buildCharge,
+  DUE_AT,
+  DUE_DATE,
+  getLatestCaptureId,
+  GYM_RULE,
+  LINK,
+  runCatchUp,
+} from '../../testing/testOccurrence';
+import {
+  planAcceptCapture,
+  planDiscardCaptures,
+  planMergeOccurrences,
+  planSeparateCapture,
+  planUndoCaptures,
+  suggestOccurrence,
+} from '../index';
+
+test('a merge keeps the edit of the posted transaction', () => {
+  const inbox = createTestInbox({ recurringRules: [GYM_RULE] });
+  const [serverPosting] = planCatchUp(inbox.getData(), DUE_AT).filter((change) => change.collection === 'transactions');
+  inbox.receiveAlerts([buildCharge('835.50')]);
+  inbox.commitPlan(
+    () => [{ collection: 'transactions', record: { ...serverPosting!.record, categoryId: 'personal' } }],
+    DUE_AT,
+  );
+
+  runCatchUp(inbox);
+
+  expect(inbox.listTransactions()).toMatchObject([{ amountMinor: 835_50, categoryId: 'personal' }]);
+});
+
+test('separating the text restores the scheduled amount', () => {
+  const inbox = createTestInbox({ recurringRules: [GYM_RULE] });
+  runCatchUp(inbox);
+  inbox.receiveAlerts([buildCharge('835.50', 3)]);
+
+  inbox.commitPlan((data, now) => planSeparateCapture(data, getLatestCaptureId(inbox), now));
+  runCatchUp(inbox, DUE_AT + 2 * DAY_MS);
+
+  expect(inbox.listTransactions().map(({ amountMinor }) => amountMinor)).toEqual([835_50, 800_00]);
+});
+
+describe('a text that is undone and discarded after the due date', () => {
+  function discardText(inbox: TestInbox) {
+    inbox.commitPlan((data, now) => planUndoCaptures(data, [getLatestCaptureId(inbox)], now), DUE_AT);
+    inbox.commitPlan((data, now) => planDiscardCaptures(data, [getLatestCaptureId(inbox)], now), DUE_AT);
+    runCatchUp(inbox);
+  }
+
+  test('leaves the occurrence posted', () => {
+    const inbox = createTestInbox({ recurringRules: [GYM_RULE] });
+    inbox.receiveAlerts([buildCharge('835.50')]);
+    runCatchUp(inbox);
+
+    discardText(inbox);
+
+    expect(inbox.listTransactions()).toMatchObject([{ amountMinor: 800_00, link: LINK }]);
+  });
+
+  test('restores the posting of the server that it replaced', () => {
+    const inbox = createTestInbox({ recurringRules: [GYM_RULE] });
+    const serverChanges = planCatchUp(inbox.getData(), DUE_AT);
+    inbox.receiveAlerts([buildCharge('835.50')]);
+    inbox.commitPlan(() => serverChanges);
+    runCatchUp(inbox);
+
+    discardText(inbox);
+
+    expect(inbox.listTransactions()).toMatchObject([{ amountMinor: 800_00, link: LINK }]);
+  });
+
+  test('does not restore a posting that the user deleted', () => {
+    const inbox = createTestInbox({ recurringRules: [GYM_RULE] });
+    runCatchUp(inbox);
+    inbox.commitPlan(() => [
+      { collection: 'transactions', record: { ...inbox.listTransactions()[0]!, deleted: true } },
+    ]);
+    inbox.receiveAlerts([buildCharge('835.50', 2)]);
+
+    discardText(inbox);
+
+    expect(inbox.listTransactions()).toEqual([]);
+  });
+});
+
+test('a text that is undone after the due date and accepted again counts once', () => {
+  const inbox = createTestInbox({ recurringRules: [GYM_RULE] });
+  inbox.receiveAlerts([buildCharge('835.50')]);
+  runCatchUp(inbox);
+
+  inbox.commitPlan((data, now) => planUndoCaptures(data, [getLatestCaptureId(inbox)], now), DUE_AT);
+  inbox.commitPlan((data, now) => planAcceptCapture(data, getLatestCaptureId(inbox), now), DUE_AT);
+
+  expect(inbox.listTransactions()).toMatchObject([{ amountMinor: 835_50, link: LINK }]);
+});
+
+test('an unlinked text is not linked again', () => {
+  const inbox = createTestInbox({ recurringRules: [GYM_RULE] });
+  inbox.receiveAlerts([buildCharge('800.00')]);
+
+  inbox.commitPlan((data) => planUnlinkPayment(data, inbox.listTransactions()[0]!.id));
+  runCatchUp(inbox);
+
+  expect(inbox.getTotals().spent).toBe(1600);
+});
+
+test('an unlinked typed entry gets a suggestion and no automatic link', () => {
+  const entry = buildTestTransaction({ amountMinor: 800_00, categoryId: 'health', merchant: 'Ironworks' });
+  const data = createTestInbox({ recurringRules: [GYM_RULE], transactions: [entry] }).getData();
+
+  expect(suggestOccurrence(data, entry)).toMatchObject({ sourceId: 'gym', dueDate: DUE_DATE });
+  expect(planMergeOccurrences(data, TEST_NOW)).toEqual([]);
+});
