@@ -47,6 +47,35 @@ test('two phones that write off the same balance settle it once', () => {
   expect(listDebtProgress(account.getData(), TODAY)).toMatchObject([{ status: 'settled' }]);
 });
 
+describe('after a write-off', () => {
+  const loan = buildTestTransaction({ amountMinor: 2_000_00, link: LINK });
+
+  function createWrittenOffAccount(transaction = loan) {
+    const account = createTestAccount({ debts: [buildTestDebt()], transactions: [transaction] });
+    const data = account.getData();
+    account.commitChanges(planWriteOffDebt(data, data.debts[0]!, TEST_NOW), TEST_NOW);
+    return account;
+  }
+
+  test.each([
+    [{ deleted: true }, { status: 'settled' }],
+    [{ amountMinor: 500_00 }, { status: 'settled', repaidMinor: 500_00 }],
+    [{ amountMinor: 2_300_00 }, { status: 'open', remainingMinor: 300_00 }],
+  ])('changing the loan with %j gives %j', (fields, expected) => {
+    const account = createWrittenOffAccount();
+
+    account.commitChanges([{ collection: 'transactions', record: { ...loan, ...fields } }], TEST_NOW);
+
+    expect(listDebtProgress(account.getData(), TODAY)).toMatchObject([expected]);
+  });
+
+  test('a loan that is dated ahead of the clock is settled', () => {
+    const account = createWrittenOffAccount({ ...loan, occurredAt: TEST_NOW + 1 });
+
+    expect(listDebtProgress(account.getData(), TODAY)).toMatchObject([{ status: 'settled' }]);
+  });
+});
+
 test('the totals report a missing rate and leave its debt out', () => {
   const data = buildTestData({
     debts: [buildTestDebt({ currency: 'USD' })],

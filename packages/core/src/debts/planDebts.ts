@@ -30,6 +30,8 @@ export function planWriteOffDebt(data: AccountData, debt: Debt, now: Instant): R
   const amountMinor = -sumMovements(movements);
   if (amountMinor === 0) return [];
   const id = deriveId(debt.id, 'writeOff', ...movements.map((movement) => movement.id).sort());
-  const record = { id, ledgerId: debt.ledgerId, planId: debt.id, amountMinor, occurredAt: now, isWriteOff: true };
+  // A write-off covers only the movements before it.
+  const occurredAt = Math.max(now, movements[0]?.occurredAt ?? now);
+  const record = { id, ledgerId: debt.ledgerId, planId: debt.id, amountMinor, occurredAt, isWriteOff: true };
   return [{ collection: 'planEntries', record }];
 }

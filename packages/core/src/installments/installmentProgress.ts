@@ -1,6 +1,7 @@
-import { isDateInRange, type DateRange, type LocalDate } from '../calendar';
+import { isDateInRange, type DateRange } from '../calendar';
 import { getWalletAmount } from '../ledger';
 import { sumBy } from '../lists';
+import { scaleAmount } from '../money';
 import {
   findInPartitions,
   memoizeByPartition,
@@ -8,19 +9,8 @@ import {
   type InstallmentPlan,
   type Transaction,
 } from '../records';
-import { getDueDate, getPaidAmount, listPayments, type Occurrence } from '../schedule';
-import { splitIntoPayments } from './splitIntoPayments';
-
-export interface Installment {
-  /** Starts at 1. */
-  number: number;
-  dueDate: LocalDate;
-  /** In the plan's currency: what was paid, or else what is due. */
-  amountMinor: number;
-  isPaid: boolean;
-  /** Absent while unpaid, and for one of `priorPaymentCount`. */
-  payment?: Transaction;
-}
+import type { Occurrence } from '../schedule';
+import { listInstallments, type Installment } from './installmentSchedule';
 
 export interface InstallmentProgress {
   /** Has the current amount and category of `purchase`. */
@@ -28,19 +18,12 @@ export interface InstallmentProgress {
   purchase?: Transaction;
   /** A plan is `cancelled` while its purchase is deleted: it keeps its payments and nothing more is due. */
   status: 'active' | 'completed' | 'cancelled';
-  /** Shorter than `plan.paymentCount` after an early payoff or a cancellation. */
+  /** Shorter than `plan.paymentCount` after an early payoff or a cancellation, and longer after an underpayment. */
   installments: Installment[];
   nextInstallment?: Installment;
   paidCount: number;
   totalMinor: number;
   remainingMinor: number;
-}
-
-export function getInstallmentDate(
-  { startDate, anchorDay }: Pick<InstallmentPlan, 'startDate' | 'anchorDay'>,
-  index: number,
-): LocalDate {
-  return getDueDate({ frequency: 'monthly', interval: 1, startDate, anchorDay }, index);
 }
 
 /** The principal is what the purchase took from its wallet, so the liability equals the debit that it replaces. */
@@ -54,32 +37,11 @@ export function getPurchaseTerms(
     : { principalMinor: amountMinor, currency, categoryId };
 }
 
-function listScheduledInstallments(data: AccountData, plan: InstallmentPlan, totalMinor: number): Installment[] {
-  const payments = listPayments(data, { kind: 'installment', sourceId: plan.id });
-  return splitIntoPayments(totalMinor, plan.paymentCount).map((scheduledMinor, index) => {
-    const dueDate = getInstallmentDate(plan, index);
-    const payment = payments.find(({ link }) => link?.dueDate === dueDate);
-    const amountMinor = (payment && getPaidAmount(data, payment, plan.currency)) ?? scheduledMinor;
-    return {
-      number: index + 1,
-      dueDate,
-      amountMinor,
-      payment,
-      isPaid: payment !== undefined || index < plan.priorPaymentCount,
-    };
-  });
-}
-
-/** Makes the unpaid installments sum to what is owed: a shortfall goes to the last, and an excess shortens the plan. */
-function balanceInstallments(installments: Installment[], totalMinor: number): Installment[] {
-  const lastUnpaid = installments.filter(({ isPaid }) => !isPaid).at(-1);
-  let owedMinor = totalMinor - sumBy(installments, ({ isPaid, amountMinor }) => (isPaid ? amountMinor : 0));
-  return installments.flatMap((installment) => {
-    if (installment.isPaid) return installment;
-    const amountMinor = installment === lastUnpaid ? owedMinor : Math.min(installment.amountMinor, owedMinor);
-    owedMinor -= amountMinor;
-    return amountMinor > 0 ? { ...installment, amountMinor } : [];
-  });
+/** When the purchase has moved to another currency, the fee keeps its ratio to the principal. */
+function applyPurchaseTerms(plan: InstallmentPlan, purchase: Transaction): InstallmentPlan {
+  const terms = getPurchaseTerms(purchase);
+  if (terms.currency === plan.currency) return { ...plan, ...terms };
+  return { ...plan, ...terms, feeMinor: scaleAmount(plan.feeMinor, terms.principalMinor, plan.principalMinor) };
 }
 
 function getProgress(data: AccountData, storedPlan: InstallmentPlan): InstallmentProgress {
@@ -88,12 +50,9 @@ function getProgress(data: AccountData, storedPlan: InstallmentPlan): Installmen
   const purchase = transaction?.installmentPlanId === id ? transaction : undefined;
   const isCancelled = purchaseId !== undefined && !purchase;
 
-  const plan = { ...storedPlan, ...(purchase && getPurchaseTerms(purchase)) };
-  const totalMinor = plan.principalMinor + plan.feeMinor;
-  const installments = balanceInstallments(
-    listScheduledInstallments(data, plan, totalMinor),
-    isCancelled ? 0 : totalMinor,
-  );
+  const plan = purchase ? applyPurchaseTerms(storedPlan, purchase) : storedPlan;
+
+  const installments = listInstallments(data, plan).filter(({ isPaid }) => isPaid || !isCancelled);
   const unpaidInstallments = installments.filter(({ isPaid }) => !isPaid);
   const endedStatus = isCancelled ? 'cancelled' : 'completed';
   return {
@@ -103,7 +62,7 @@ function getProgress(data: AccountData, storedPlan: InstallmentPlan): Installmen
     installments,
     nextInstallment: unpaidInstallments[0],
     paidCount: installments.length - unpaidInstallments.length,
-    totalMinor,
+    totalMinor: plan.principalMinor + plan.feeMinor,
     remainingMinor: sumBy(unpaidInstallments, ({ amountMinor }) => amountMinor),
   };
 }
@@ -142,7 +101,7 @@ export function getInstallmentOccurrence(
     amountMinor: installment.amountMinor,
     currency: plan.currency,
     dueDate: installment.dueDate,
-    sequence: { number: installment.number, count: plan.paymentCount },
+    sequence: { number: installment.number, count: Math.max(plan.paymentCount, installment.number) },
     isExcludedFromBudget: purchase?.isExcludedFromBudget,
     isOpen: !installment.isPaid,
   };

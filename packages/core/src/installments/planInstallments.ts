@@ -12,11 +12,11 @@ import {
 import { isUnconfirmedPayment, planPayOccurrence } from '../schedule';
 import {
   findInstallmentProgress,
-  getInstallmentDate,
   getInstallmentOccurrence,
   getPurchaseTerms,
   type InstallmentProgress,
 } from './installmentProgress';
+import { getInstallmentDate } from './installmentSchedule';
 
 export function canConvertToInstallments(transaction: Transaction): boolean {
   return getMovementKind(transaction) === 'spending' && !transaction.link && Boolean(getWalletAmount(transaction));
@@ -44,9 +44,11 @@ export function proposeInstallmentPlan(
   };
 }
 
-/** Returns the number of the last installment that has a transaction, or 0. `paymentCount` cannot go below it. */
+/** Returns the number of the last scheduled installment that has a transaction, or 0. `paymentCount` cannot go below it. */
 export function getLastRecordedNumber(progress: InstallmentProgress | undefined): number {
-  return progress?.installments.filter(({ payment }) => payment).at(-1)?.number ?? 0;
+  if (!progress) return 0;
+  const lastNumber = progress.installments.filter(({ payment }) => payment).at(-1)?.number ?? 0;
+  return Math.min(lastNumber, progress.plan.paymentCount);
 }
 
 function planConversion(data: AccountData, { id, purchaseId }: Draft<InstallmentPlan>): RecordChange[] {

@@ -53,17 +53,39 @@ function sumChanges(
   return sumBy(transactions, (transaction) => getBalanceChange(transaction, walletId));
 }
 
-const listConvertedPurchases = memoizeByPartition(({ records }: MonthPartition<Transaction>) =>
-  records.filter(({ installmentPlanId }) => installmentPlanId !== undefined),
+const listInstallmentTransactions = memoizeByPartition(({ records }: MonthPartition<Transaction>) =>
+  records.filter(({ installmentPlanId, link }) => installmentPlanId !== undefined || link?.kind === 'installment'),
 );
+
+/** Returns the converted purchases and installment payments of `wallet` from before its opening balance. */
+function listEarlierInstallmentTransactions(
+  data: Pick<AccountData, 'transactions'>,
+  wallet: Draft<Wallet>,
+): Transaction[] {
+  return data.transactions
+    .filter(({ records }) => (records.at(-1)?.occurredAt ?? Infinity) < wallet.openingBalanceAt)
+    .flatMap((partition) => listInstallmentTransactions(partition))
+    .filter(({ walletId, occurredAt }) => walletId === wallet.id && occurredAt < wallet.openingBalanceAt);
+}
+
+/** Returns the amount of a converted `purchase`, less its payments from before the opening balance of `wallet`. */
+export function getDeferredAmount(
+  data: Pick<AccountData, 'transactions'>,
+  wallet: Draft<Wallet>,
+  purchase: Transaction,
+): number {
+  const payments = listEarlierInstallmentTransactions(data, wallet).filter(
+    ({ link }) => link?.id === purchase.installmentPlanId,
+  );
+  return (getWalletAmount(purchase) ?? 0) - sumBy(payments, (payment) => getWalletAmount(payment) ?? 0);
+}
 
 /** The stated opening balance includes the debit of every earlier purchase, also of one that is now paid in installments. */
 function getOpeningBalance(data: Pick<AccountData, 'transactions'>, wallet: Draft<Wallet>): number {
-  const earlierPurchases = data.transactions
-    .filter(({ records }) => (records.at(-1)?.occurredAt ?? Infinity) < wallet.openingBalanceAt)
-    .flatMap((partition) => listConvertedPurchases(partition))
-    .filter(({ walletId, occurredAt }) => walletId === wallet.id && occurredAt < wallet.openingBalanceAt);
-  return wallet.openingBalanceMinor + sumBy(earlierPurchases, (purchase) => getWalletAmount(purchase) ?? 0);
+  const purchases = listEarlierInstallmentTransactions(data, wallet).filter(
+    ({ installmentPlanId }) => installmentPlanId !== undefined,
+  );
+  return wallet.openingBalanceMinor + sumBy(purchases, (purchase) => getDeferredAmount(data, wallet, purchase));
 }
 
 /** Returns the balance in the wallet's currency, after every transaction up to and including `instant`. */

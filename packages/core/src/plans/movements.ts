@@ -50,14 +50,35 @@ function increasesBalance(plan: BalancePlan, { direction, link }: Transaction): 
   return isDebt(plan) ? direction === getLoanDirection(plan) : !link?.isWithdrawal;
 }
 
+function isWriteOff({ entry }: PlanMovement): boolean {
+  return entry?.isWriteOff === true;
+}
+
+/** Limits each write-off to the balance before it, so that reducing or deleting a loan cannot reverse the debt. */
+function limitWriteOffs(oldestFirstMovements: readonly PlanMovement[]): PlanMovement[] {
+  const movements: PlanMovement[] = [];
+  for (const movement of oldestFirstMovements) {
+    if (!isWriteOff(movement)) {
+      movements.push(movement);
+      continue;
+    }
+    const sign = Math.sign(movement.amountMinor);
+    const magnitudeMinor = Math.min(Math.abs(movement.amountMinor), -sign * sumMovements(movements));
+    if (magnitudeMinor > 0) movements.push({ ...movement, amountMinor: sign * magnitudeMinor });
+  }
+  return movements;
+}
+
 /** Returns the entries and live linked transactions of `plan`, newest first. */
 export function listMovements(data: AccountData, plan: BalancePlan): PlanMovement[] {
   const entryMovements = data.planEntries.filter(({ planId }) => planId === plan.id).map(toEntryMovement);
-  return listLinkedTransactions(data, plan.id)
+  const transactionMovements = listLinkedTransactions(data, plan.id)
     .filter(({ deleted }) => !deleted)
-    .map((transaction) => toTransactionMovement(data, transaction, plan.currency, increasesBalance(plan, transaction)))
-    .concat(entryMovements)
-    .sort((first, second) => second.occurredAt - first.occurredAt);
+    .map((transaction) => toTransactionMovement(data, transaction, plan.currency, increasesBalance(plan, transaction)));
+  const oldestFirstMovements = [...entryMovements, ...transactionMovements].sort(
+    (first, second) => first.occurredAt - second.occurredAt || Number(isWriteOff(first)) - Number(isWriteOff(second)),
+  );
+  return limitWriteOffs(oldestFirstMovements).reverse();
 }
 
 export function sumMovements(movements: readonly PlanMovement[]): number {

@@ -1,6 +1,6 @@
 import { DAY_MS, type Instant } from '../../calendar';
 import { listInstallmentProgress } from '../../installments';
-import { getBalanceChange, getWalletAmount } from '../../ledger';
+import { getBalanceChange, getDeferredAmount } from '../../ledger';
 import { sumBy } from '../../lists';
 import type { AccountData, Transaction, Wallet } from '../../records';
 import { isUnconfirmedPayment, listPayments, MAX_TOLERANCE_DAY_COUNT } from '../../schedule';
@@ -29,7 +29,7 @@ function listConversions(data: AccountData, wallet: Wallet, instant: Instant): C
     const payments = listPayments(data, { kind: 'installment', sourceId: plan.id });
     return {
       isStatedByBank: hasCapture || purchase.occurredAt < wallet.openingBalanceAt,
-      purchaseMinor: getWalletAmount(purchase) ?? 0,
+      purchaseMinor: getDeferredAmount(data, wallet, purchase),
       unconfirmedMinor: -sumUnconfirmedChanges(payments, wallet, wallet.openingBalanceAt, instant),
     };
   });

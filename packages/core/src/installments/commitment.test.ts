@@ -1,0 +1,19 @@
+import { buildTestData, buildTestInstallmentPlan, buildTestTransaction } from '../testing';
+import { getInstallmentCommitment } from '.';
+
+test('the commitment is a share of the income of the last periods', () => {
+  const salary = buildTestTransaction({
+    type: 'income',
+    direction: 'credit',
+    amountMinor: 1_000_00,
+    localDate: '2026-12-25',
+  });
+  const data = buildTestData({
+    transactions: [salary],
+    installmentPlans: [buildTestInstallmentPlan({ paymentCount: 4 })],
+  });
+
+  expect(getInstallmentCommitment(data, '2027-01-15').months.map(({ incomeRatio }) => incomeRatio)).toEqual([
+    0.25, 0.25, 0.25, 0.25, 0, 0,
+  ]);
+});
