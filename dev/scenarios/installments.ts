@@ -80,6 +80,14 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'purchase', route: ['TransactionDetail', { transactionId: 'sofa' }], records, height: 1100 },
+  { name: 'formNew', route: 'InstallmentForm', height: 1100 },
+  {
+    name: 'formErrors',
+    route: 'InstallmentForm',
+    account: 'empty',
+    height: 1100,
+    steps: ({ press, t }) => press(t('common.actions.save')),
+  },
   { name: 'form', route: ['InstallmentForm', { planId: 'phonePlan' }], height: 1100 },
   { name: 'formPurchase', route: ['InstallmentForm', { planId: 'sofaPlan' }], records },
 ];

@@ -17,7 +17,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { createAmountSchema, toErrorMessage } from '../../components';
-import { createIntegerSchema, createOptionalSchema } from '../planShared/form/fieldSchemas';
+import { createIntegerSchema, createOptionalSchema } from '../planForms/fieldSchemas';
 
 type CircleFormOutput = Omit<CircleInput, 'id'>;
 type UnparsedField = 'payoutMonth' | 'priorPaymentCount' | 'skipsOwnContribution' | 'hasPriorPayout';

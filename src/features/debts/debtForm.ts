@@ -10,14 +10,17 @@ import {
   type Debt,
   type Transaction,
 } from '@safi/core/records';
+import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import { createAmountSchema } from '../../components';
-import { createOptionalSchema } from '../planShared/form/fieldSchemas';
+import { createOptionalSchema } from '../planForms/fieldSchemas';
 
 type DebtFormOutput = Omit<DebtInput, 'id'>;
 type DebtFormValues = Record<'name' | 'currency' | 'dueDate' | 'note', string> &
   Pick<Debt, 'direction'> & { loan?: Record<'amountMinor' | 'date' | 'walletId', string> };
+
+export type DebtFormControl = Control<DebtFormValues, unknown, DebtFormOutput>;
 
 interface DebtFormSource {
   /** The debt to edit. */

@@ -1,13 +1,16 @@
 import type { GoalInput } from '@safi/core/goals';
 import { formatDecimal } from '@safi/core/money';
 import { currencySchema, idSchema, localDateSchema, nameSchema, tintSchema, type Goal } from '@safi/core/records';
+import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import { createAmountSchema, createOptionalAmountSchema } from '../../components';
-import { createOptionalSchema } from '../planShared/form/fieldSchemas';
+import { createOptionalSchema } from '../planForms/fieldSchemas';
 
 type GoalFormOutput = Omit<GoalInput, 'id'>;
 type GoalFormValues = Record<Exclude<keyof GoalFormOutput, 'tint'>, string> & Pick<Goal, 'tint'>;
+
+export type GoalFormControl = Control<GoalFormValues, unknown, GoalFormOutput>;
 
 export function createGoalFormSchema({ currency }: GoalFormValues): z.ZodType<GoalFormOutput, GoalFormValues> {
   return z.object({

@@ -8,13 +8,16 @@ import {
 } from '@safi/core/incomeSplit';
 import { formatDecimal } from '@safi/core/money';
 import { incomeSplitSchema, type AccountData } from '@safi/core/records';
+import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import { createOptionalAmountSchema, toErrorMessage } from '../../components';
-import { createIntegerSchema, parseInteger } from '../planShared/form/fieldSchemas';
+import { createIntegerSchema, parseInteger } from '../planForms/fieldSchemas';
 
 type SplitFormOutput = Pick<SplitSettings, 'percents' | 'needsCategoryIds' | 'monthlyIncome'>;
 type SplitFormValues = { monthlyIncome: string; percents: Record<ShareName, string>; needsCategoryIds: string[] };
+
+export type SplitFormControl = Control<SplitFormValues, unknown, SplitFormOutput>;
 
 const percentSchema = createIntegerSchema(0, 100, 'incomeSplit.errors.percent');
 

@@ -7,7 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { ActionMenu, Button, ListCard, ListRow } from '../../components';
 import { useTranslation } from '../../i18n';
 import { useAccountData } from '../../storage';
-import { PLAN_ICONS } from '../planShared/planIcons';
+import { PLAN_ICONS } from '../planLayout/planIcons';
 import { useUndoableCommit } from '../undo/useUndoableCommit';
 import { useLinkActions } from './useLinkActions';
 import { useLinkedPlan } from './useLinkedPlan';

@@ -11,8 +11,8 @@ import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useToday } from '../../session';
 import { useAccountData } from '../../storage';
-import { PLAN_ICONS } from '../planShared/planIcons';
-import { useFormatDueMonth } from '../planShared/useFormatDueMonth';
+import { PLAN_ICONS } from '../planLayout/planIcons';
+import { useFormatDueMonth } from '../planLayout/useFormatDueMonth';
 import { useUndoableCommit } from '../undo/useUndoableCommit';
 
 /** Returns one action for each way in which `transaction` can join a debt, a circle or a goal. */

@@ -5,9 +5,9 @@ import type { ListRowProps } from '../../components/cards/ListRow';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAccountData } from '../../storage';
-import { getMovementLabel } from '../planShared/movementLabel';
-import { PLAN_ICONS } from '../planShared/planIcons';
-import { useFormatDueMonth } from '../planShared/useFormatDueMonth';
+import { PLAN_ICONS } from '../planLayout/planIcons';
+import { useFormatDueMonth } from '../planLayout/useFormatDueMonth';
+import { getMovementLabel } from '../planMovements/movementLabel';
 
 /** Returns the row of the goal, debt or circle that `transaction` is linked to, also after that plan was deleted. */
 export function useLinkedPlan({ link, direction, localDate }: Transaction): ListRowProps | undefined {

@@ -95,6 +95,17 @@ describe('Wallet form', () => {
     expect(screen.getByRole('button', { name: /^Currency/ })).toBeDisabled();
   });
 
+  test('keeps the debt of a card that becomes a bank account', async () => {
+    const card = buildTestWallet({ type: 'card', openingBalanceMinor: -500_00 });
+    const { t, getServerData } = await renderDetail({ wallets: [card] });
+    await pressControl(t('wallets.edit'));
+
+    await pressControl(t('common.walletTypes.bank'), 'radio');
+    await pressControl(t('common.actions.save'));
+
+    expect((await getServerData()).wallets).toMatchObject([{ type: 'bank', openingBalanceMinor: -500_00 }]);
+  });
+
   test('marks asset types as Pro on the free plan', async () => {
     const { t } = await renderApp({ route: 'WalletForm' });
 

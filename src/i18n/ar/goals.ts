@@ -35,7 +35,9 @@ export const goals: ArabicMessages<typeof english> = {
     target: 'المبلغ المستهدف',
     opening: 'المدَّخر مسبقًا',
     dueDate: 'الموعد المستهدف',
-    dueDateHint: 'عند تحديد موعد، يحسب صافي المبلغ الشهري.',
+    previewHint: 'أدخل المبلغ والموعد لتعرف كم تدّخر كل شهر.',
+    dueDateHint: 'اختر موعدًا قادمًا لتعرف كم تدّخر كل شهر.',
+    summary: 'بقي {{amount}} حتى {{date}}.',
     appearance: 'الأيقونة واللون',
   },
 };

@@ -40,7 +40,6 @@ export const zakat: ArabicMessages<typeof english> = {
   metals: {
     add: 'إضافة ذهب أو فضة',
     gold: 'ذهب عيار {{karat}}',
-    grams: '{{grams}} جرام',
     weight: 'الوزن بالجرام',
     weightHint: 'إجمالي ما تريد احتسابه. يُقوَّم الخالص منه فقط.',
   },

@@ -32,7 +32,9 @@ export const goals = {
     target: 'Target',
     opening: 'Already saved',
     dueDate: 'Finish by',
-    dueDateHint: 'With a date, Safi works out the monthly amount.',
+    previewHint: 'Enter a target and a date to see the monthly amount.',
+    dueDateHint: 'Pick a date ahead to see the monthly amount.',
+    summary: '{{amount}} to go by {{date}}.',
     appearance: 'Icon and colour',
   },
 } as const;

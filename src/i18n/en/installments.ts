@@ -63,7 +63,7 @@ export const installments = {
     purchaseNote: 'The payments count as spending, not this purchase.',
   },
   form: {
-    newTitle: 'New plan',
+    newTitle: 'New installments',
     editTitle: 'Edit plan',
     name: 'What you bought',
     namePlaceholder: 'Phone, sofa, school fees',
@@ -71,9 +71,10 @@ export const installments = {
     priorPaymentCount: 'Payments already made',
     priorPaymentHint: 'They count as paid and don’t change your wallets.',
     firstDate: 'First payment',
-    nextDate: 'Next payment after those',
+    nextDate: 'Next one after those',
     monthly: 'Each month',
-    last: 'Last, on {{date}}',
+    previewHint: 'Enter the price and the number of payments to see what you’ll pay and when it ends.',
+    summary: '{{total}} in all. The last payment is {{last}}, on {{date}}.',
     feeHint: 'The total over the whole plan.',
   },
   errors: {

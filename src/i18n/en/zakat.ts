@@ -41,7 +41,6 @@ export const zakat = {
   metals: {
     add: 'Add gold or silver',
     gold: 'Gold, {{karat}} karat',
-    grams: '{{grams}} g',
     weight: 'Weight in grams',
     weightHint: 'The total you want counted. Only its pure content is valued.',
   },

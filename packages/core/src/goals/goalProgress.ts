@@ -5,17 +5,20 @@ import type { AccountData, Goal } from '../records';
 
 const MAX_MONTH_DAY_COUNT = 31;
 
-export interface GoalProgress {
-  goal: Goal;
+export interface GoalFigures {
   status: 'active' | 'overdue' | 'reached';
-  /** Newest first. */
-  movements: PlanMovement[];
-  savedMinor: number;
   remainingMinor: number;
   /** `savedMinor ÷ targetMinor`, at most 1 and rounded down to a whole percent. */
   ratio: number;
   /** Set for an active goal with a due date. */
   monthlyMinor?: number;
+}
+
+export interface GoalProgress extends GoalFigures {
+  goal: Goal;
+  /** Newest first. */
+  movements: PlanMovement[];
+  savedMinor: number;
 }
 
 function countWholeMonths(startDate: LocalDate, endDate: LocalDate): number {
@@ -34,20 +37,28 @@ export function calculateMonthlyAmount(
   return Math.min(remainingMinor, Math.ceil(remainingMinor / (monthCount * unitMinor)) * unitMinor);
 }
 
+/** `targetMinor` must be positive. */
+export function calculateGoalFigures(
+  { targetMinor, currency, dueDate }: Pick<Goal, 'targetMinor' | 'currency' | 'dueDate'>,
+  savedMinor: number,
+  today: LocalDate,
+): GoalFigures {
+  const remainingMinor = Math.max(0, targetMinor - savedMinor);
+  const ratio = Math.min(1, Math.floor((100 * savedMinor) / targetMinor) / 100);
+  const figures = { remainingMinor, ratio };
+
+  if (remainingMinor === 0) return { ...figures, status: 'reached' };
+  if (dueDate === undefined) return { ...figures, status: 'active' };
+  if (dueDate < today) return { ...figures, status: 'overdue' };
+  const monthlyMinor = calculateMonthlyAmount({ remainingMinor, currency, dueDate }, today);
+  return { ...figures, status: 'active', monthlyMinor };
+}
+
 export function getGoalProgress(data: AccountData, goal: Goal, today: LocalDate): GoalProgress {
-  const { targetMinor, currency, dueDate } = goal;
   const movements = listMovements(data, goal);
   // Deleting a contribution can leave more withdrawn than contributed.
   const savedMinor = Math.max(0, sumMovements(movements));
-  const remainingMinor = Math.max(0, targetMinor - savedMinor);
-  const ratio = Math.min(1, Math.floor((100 * savedMinor) / targetMinor) / 100);
-  const progress = { goal, movements, savedMinor, remainingMinor, ratio };
-
-  if (remainingMinor === 0) return { ...progress, status: 'reached' };
-  if (dueDate === undefined) return { ...progress, status: 'active' };
-  if (dueDate < today) return { ...progress, status: 'overdue' };
-  const monthlyMinor = calculateMonthlyAmount({ remainingMinor, currency, dueDate }, today);
-  return { ...progress, status: 'active', monthlyMinor };
+  return { ...calculateGoalFigures(goal, savedMinor, today), goal, movements, savedMinor };
 }
 
 /** Oldest first, with reached goals last. */

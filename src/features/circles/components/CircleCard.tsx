@@ -5,7 +5,7 @@ import { Card, ListRow, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useToday } from '../../../session';
-import { PLAN_ICONS } from '../../planShared/planIcons';
+import { PLAN_ICONS } from '../../planLayout/planIcons';
 import { CircleTimeline } from './CircleTimeline';
 import { PayoutSentence } from './PayoutSentence';
 

@@ -1,11 +1,10 @@
 import type { CircleProgress } from '@safi/core/circles';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Card, GradientCard, MoneyText, Text } from '../../../components';
+import { Card, Columns, GradientCard, MoneyText, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { MissingRates } from '../../planShared/components/MissingRates';
-import { MoneyTile } from '../../planShared/components/MoneyTile';
+import { MoneyTile } from '../../planLayout/MoneyTile';
+import { MissingRates } from '../../rates/components/MissingRates';
 import { CircleTrack } from './CircleCard';
 
 export function CircleSummary({ progress }: { progress: CircleProgress }): ReactNode {
@@ -39,10 +38,10 @@ export function CircleSummary({ progress }: { progress: CircleProgress }): React
       <Card className="gap-2.5">
         <CircleTrack progress={progress} />
       </Card>
-      <View className="flex-row gap-2.5">
+      <Columns>
         <MoneyTile label={t('circles.contributed')} amountMinor={contributedMinor} currency={currency} />
         <MoneyTile label={t('circles.remaining')} amountMinor={remainingMinor} currency={currency} />
-      </View>
+      </Columns>
     </>
   );
 }

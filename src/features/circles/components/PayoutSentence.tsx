@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { EmphasizedText } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useToday } from '../../../session';
-import { useFormatDueMonth } from '../../planShared/useFormatDueMonth';
+import { useFormatDueMonth } from '../../planLayout/useFormatDueMonth';
 
 interface PayoutSentenceProps {
   payout: Pick<CircleTransfer, 'amountMinor' | 'dueDate' | 'isSettled' | 'transaction'>;

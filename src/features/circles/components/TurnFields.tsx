@@ -1,17 +1,16 @@
 import { getMonth } from '@safi/core/calendar';
-import { calculatePayout, countElapsedMonths, getCircleTransfers, listCircleDueDates } from '@safi/core/circles';
-import { parseAmount } from '@safi/core/money';
+import { countElapsedMonths, getCircleTransfers, listCircleDueDates } from '@safi/core/circles';
 import type { Circle } from '@safi/core/records';
 import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
-import { Card, ListCard, SelectField, SwitchRow } from '../../../components';
+import { ListCard, SelectField, SwitchRow } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
 import type { CircleForm } from '../circleForm';
 import { CircleTimeline } from './CircleTimeline';
-import { PayoutSentence } from './PayoutSentence';
 
 interface TurnFieldsProps {
   form: CircleForm;
@@ -24,21 +23,15 @@ interface TurnFieldsProps {
 export function TurnFields({ form: { control, setValue }, memberCount, circle }: TurnFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { formatDetails, formatMonth } = useFormatter();
-  const [startDate, payoutMonth, priorPaymentCount, hasPriorPayout] = useWatch({
+  const [startDate, payoutMonth, priorPaymentCount, hasPriorPayout, skipsOwnContribution] = useWatch({
     control,
-    name: ['startDate', 'payoutMonth', 'priorPaymentCount', 'hasPriorPayout'],
-  });
-  const [contributionText, currency, skipsOwnContribution] = useWatch({
-    control,
-    name: ['contributionMinor', 'currency', 'skipsOwnContribution'],
+    name: ['startDate', 'payoutMonth', 'priorPaymentCount', 'hasPriorPayout', 'skipsOwnContribution'],
   });
   const data = useAccountData();
   const isNew = circle === undefined;
   const dueDates = listCircleDueDates({ startDate, memberCount });
   const elapsedMonthCount = countElapsedMonths({ startDate, memberCount }, useToday());
   const isPayoutElapsed = payoutMonth <= elapsedMonthCount;
-  const payoutDate = dueDates[payoutMonth - 1];
-  const contribution = parseAmount(contributionText, currency);
 
   // A circle that is entered midway starts with every elapsed month settled.
   useEffect(() => {
@@ -64,8 +57,17 @@ export function TurnFields({ form: { control, setValue }, memberCount, circle }:
   }));
 
   return (
-    <>
-      <SelectField control={control} name="payoutMonth" label={t('circles.form.payoutMonth')} options={turnOptions} />
+    <ListCard>
+      <View className="p-3.5">
+        <CircleTimeline memberCount={memberCount} payoutMonth={payoutMonth} paidMonths={paidMonths} />
+      </View>
+      <SelectField
+        control={control}
+        name="payoutMonth"
+        label={t('circles.form.payoutMonth')}
+        options={turnOptions}
+        isRow
+      />
       {priorOptions.length > 1 && (
         <SelectField
           control={control}
@@ -73,40 +75,22 @@ export function TurnFields({ form: { control, setValue }, memberCount, circle }:
           label={t('circles.form.priorPayments')}
           hint={t('circles.form.priorHint')}
           options={priorOptions}
+          isRow
         />
       )}
-      <Card className="gap-2.5">
-        <CircleTimeline memberCount={memberCount} payoutMonth={payoutMonth} paidMonths={paidMonths} />
-        {contribution.isValid && payoutDate !== undefined && (
-          <PayoutSentence
-            currency={currency}
-            payout={{
-              amountMinor: calculatePayout({
-                contributionMinor: contribution.amountMinor,
-                memberCount,
-                skipsOwnContribution,
-              }),
-              dueDate: payoutDate,
-              isSettled: hasPriorPayout,
-            }}
-          />
-        )}
-      </Card>
-      <ListCard>
-        {(isPayoutElapsed || hasPriorPayout) && (
-          <SwitchRow
-            title={t('circles.form.priorPayout')}
-            value={hasPriorPayout}
-            onChange={(value) => setValue('hasPriorPayout', value, { shouldDirty: true })}
-          />
-        )}
+      {(isPayoutElapsed || hasPriorPayout) && (
         <SwitchRow
-          title={t('circles.form.skipOwn')}
-          subtitle={t('circles.form.skipOwnHint')}
-          value={skipsOwnContribution}
-          onChange={(value) => setValue('skipsOwnContribution', value, { shouldDirty: true })}
+          title={t('circles.form.priorPayout')}
+          value={hasPriorPayout}
+          onChange={(value) => setValue('hasPriorPayout', value, { shouldDirty: true })}
         />
-      </ListCard>
-    </>
+      )}
+      <SwitchRow
+        title={t('circles.form.skipOwn')}
+        subtitle={t('circles.form.skipOwnHint')}
+        value={skipsOwnContribution}
+        onChange={(value) => setValue('skipsOwnContribution', value, { shouldDirty: true })}
+      />
+    </ListCard>
   );
 }

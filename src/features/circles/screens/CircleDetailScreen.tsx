@@ -9,8 +9,8 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { useAccountData } from '../../../storage';
 import { MissingSource } from '../../occurrences/components/MissingSource';
 import { PaymentSheet } from '../../occurrences/components/PaymentSheet';
-import { PlanActions } from '../../planShared/components/PlanActions';
-import { useFormatDueMonth } from '../../planShared/useFormatDueMonth';
+import { PlanActions } from '../../planLayout/PlanActions';
+import { useFormatDueMonth } from '../../planLayout/useFormatDueMonth';
 import { CircleSchedule } from '../components/CircleSchedule';
 import { CircleSummary } from '../components/CircleSummary';
 

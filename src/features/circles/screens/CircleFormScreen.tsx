@@ -3,15 +3,17 @@ import { findPlan } from '@safi/core/plans';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Button, DateTimeField, Screen, TextField, useZodForm } from '../../../components';
+import { Button, DateTimeField, ListCard, Screen, TextField, useZodForm } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
-import { useRecordId, useScreenCommit } from '../../planShared/form/formHooks';
-import { PlanAmountField } from '../../planShared/form/PlanAmountField';
-import { WalletField } from '../../planShared/form/WalletField';
+import { PlanAmountField } from '../../planForms/PlanAmountField';
+import { useScreenCommit } from '../../planForms/useFormCommit';
+import { useRecordId } from '../../planForms/useRecordId';
+import { WalletField } from '../../planForms/WalletField';
 import { createCircleFormSchema, getCircleFormValues, memberCountSchema } from '../circleForm';
+import { CirclePreview } from '../components/CirclePreview';
 import { TurnFields } from '../components/TurnFields';
 
 export function CircleFormScreen({ route }: ScreenProps<'CircleForm'>): ReactNode {
@@ -33,6 +35,7 @@ export function CircleFormScreen({ route }: ScreenProps<'CircleForm'>): ReactNod
       title={t(circle ? 'circles.edit' : 'circles.add')}
       footer={<Button label={t('common.actions.save')} onPress={saveCircle} />}
     >
+      <CirclePreview control={control} memberCount={memberCount} />
       <TextField
         control={control}
         name="name"
@@ -53,15 +56,18 @@ export function CircleFormScreen({ route }: ScreenProps<'CircleForm'>): ReactNod
         inputMode="numeric"
         maxLength={2}
       />
-      <DateTimeField
-        control={control}
-        name="startDate"
-        mode="date"
-        label={t('circles.form.startDate')}
-        hint={t('circles.form.startDateHint')}
-      />
+      <ListCard>
+        <DateTimeField
+          control={control}
+          name="startDate"
+          mode="date"
+          label={t('circles.form.startDate')}
+          hint={t('circles.form.startDateHint')}
+          isRow
+        />
+        <WalletField control={control} name="walletId" label={t('circles.form.wallet')} isRow />
+      </ListCard>
       {memberCount !== undefined && <TurnFields form={form} memberCount={memberCount} circle={circle} />}
-      <WalletField control={control} name="walletId" label={t('circles.form.wallet')} />
       <TextField
         control={control}
         name="organizerName"

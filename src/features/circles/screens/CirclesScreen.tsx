@@ -5,7 +5,7 @@ import { Notice } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAccountData } from '../../../storage';
-import { PlanListScreen } from '../../planShared/components/PlanListScreen';
+import { PlanListScreen } from '../../planLayout/PlanListScreen';
 import { CircleCard } from '../components/CircleCard';
 
 export function CirclesScreen({ navigation }: ScreenProps<'Circles'>): ReactNode {

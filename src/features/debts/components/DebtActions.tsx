@@ -4,10 +4,10 @@ import HandHeart from 'lucide-react-native/icons/hand-heart';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ActionMenu, Button, type MenuAction } from '../../../components';
+import { ActionMenu, Button, Columns, type MenuAction } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
-import { MovementSheet, type MovementRequest } from '../../planShared/components/MovementSheet';
+import { MovementSheet, type MovementRequest } from '../../planMovements/MovementSheet';
 import { useUndoableCommit } from '../../undo/useUndoableCommit';
 
 export function DebtActions({ progress: { debt, status, remainingMinor } }: { progress: DebtProgress }): ReactNode {
@@ -40,12 +40,10 @@ export function DebtActions({ progress: { debt, status, remainingMinor } }: { pr
 
   return (
     <View className="gap-2.5">
-      <View className="flex-row gap-2.5">
-        <Button className="flex-1" variant="tonal" label={loan.title} onPress={() => setRequest(loan)} />
-        {hasBalance && (
-          <Button className="flex-1" variant="tonal" label={t('debts.settle')} onPress={() => setIsMenuOpen(true)} />
-        )}
-      </View>
+      <Columns>
+        <Button variant="tonal" label={loan.title} onPress={() => setRequest(loan)} />
+        {hasBalance && <Button variant="tonal" label={t('debts.settle')} onPress={() => setIsMenuOpen(true)} />}
+      </Columns>
       {hasBalance && <Button label={repayment.title} onPress={() => setRequest(repayment)} />}
       <ActionMenu
         isOpen={isMenuOpen}

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 
 import { IconCircle } from '../../../components';
 
-const DEBT_ICONS = {
+export const DEBT_ICONS = {
   owedToMe: { icon: ArrowDownLeft, tint: 'green' },
   iOwe: { icon: ArrowUpRight, tint: 'rose' },
   settled: { icon: Check, tint: 'neutral' },

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Card, MoneyText, StatusPill, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
-import { ProgressFooter } from '../../planShared/components/ProgressFooter';
+import { ProgressFooter } from '../../planLayout/ProgressFooter';
 import { useDebtStatus } from '../useDebtStatus';
 import { DebtIcon } from './DebtIcon';
 

@@ -1,12 +1,12 @@
 import { getDebtTotals } from '@safi/core/debts';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Columns } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
-import { MissingRates } from '../../planShared/components/MissingRates';
-import { MoneyTile } from '../../planShared/components/MoneyTile';
+import { MoneyTile } from '../../planLayout/MoneyTile';
+import { MissingRates } from '../../rates/components/MissingRates';
 
 export function DebtTotals({ onPress }: { onPress?: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -15,10 +15,10 @@ export function DebtTotals({ onPress }: { onPress?: () => void }): ReactNode {
   const tileProps = { currency: data.ledger.currency, onPress };
   return (
     <>
-      <View className="flex-row gap-2.5">
+      <Columns>
         <MoneyTile label={t('debts.owedToMe.total')} amountMinor={owedToMe} color="income" {...tileProps} />
         <MoneyTile label={t('debts.iOwe.total')} amountMinor={iOwe} {...tileProps} />
-      </View>
+      </Columns>
       <MissingRates pairs={missingRates} />
     </>
   );

@@ -9,8 +9,8 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
 import { MissingSource } from '../../occurrences/components/MissingSource';
-import { MovementHistory } from '../../planShared/components/MovementHistory';
-import { PlanActions } from '../../planShared/components/PlanActions';
+import { PlanActions } from '../../planLayout/PlanActions';
+import { MovementHistory } from '../../planMovements/MovementHistory';
 import { DebtActions } from '../components/DebtActions';
 import { DebtSummary } from '../components/DebtSummary';
 

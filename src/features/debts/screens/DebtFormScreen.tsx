@@ -4,22 +4,31 @@ import { findInPartitions } from '@safi/core/records';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Button, DateTimeField, Notice, Screen, SegmentedField, TextField, useZodForm } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
+import {
+  Button,
+  DateTimeField,
+  ListCard,
+  Notice,
+  Screen,
+  SegmentedField,
+  TextField,
+  useZodForm,
+} from '../../../components';
+import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
-import { useRecordId, useScreenCommit } from '../../planShared/form/formHooks';
-import { PlanAmountField } from '../../planShared/form/PlanAmountField';
-import { WalletField } from '../../planShared/form/WalletField';
-import { PLAN_ICONS } from '../../planShared/planIcons';
+import { PlanAmountField } from '../../planForms/PlanAmountField';
+import { useScreenCommit } from '../../planForms/useFormCommit';
+import { useRecordId } from '../../planForms/useRecordId';
+import { WalletField } from '../../planForms/WalletField';
+import { DebtPreview } from '../components/DebtPreview';
 import { createDebtFormSchema, getDebtFormValues } from '../debtForm';
 
 const DIRECTIONS = ['owedToMe', 'iOwe'] as const;
 
 export function DebtFormScreen({ route }: ScreenProps<'DebtForm'>): ReactNode {
   const { t } = useTranslation();
-  const { formatDetails, formatMoney } = useFormatter();
   const { debts, transactions, ledger } = useAccountData();
   const today = useToday();
   const { debtId, transactionId } = route.params ?? {};
@@ -42,13 +51,8 @@ export function DebtFormScreen({ route }: ScreenProps<'DebtForm'>): ReactNode {
       title={t(debt ? 'debts.edit' : 'debts.add')}
       footer={<Button label={t('common.actions.save')} onPress={saveDebt} />}
     >
-      {transaction && (
-        <Notice
-          icon={PLAN_ICONS.debt.icon}
-          title={formatDetails(t(`debts.${direction}.increase`), formatMoney(transaction.amountMinor, currency))}
-          message={t('debts.form.transactionHint')}
-        />
-      )}
+      <DebtPreview control={control} debt={debt} transaction={transaction} />
+      {transaction && <Notice message={t('debts.form.transactionHint')} />}
       {loanValues && (
         <SegmentedField
           control={control}
@@ -65,31 +69,46 @@ export function DebtFormScreen({ route }: ScreenProps<'DebtForm'>): ReactNode {
         autoCapitalize="words"
       />
       {loanValues && (
-        <>
-          <PlanAmountField
-            control={control}
-            name="loan.amountMinor"
-            label={t('plans.fields.amount')}
-            currency={currency}
-            onChangeCurrency={(code) => setValue('currency', code, { shouldDirty: true })}
-          />
+        <PlanAmountField
+          control={control}
+          name="loan.amountMinor"
+          label={t('plans.fields.amount')}
+          currency={currency}
+          onChangeCurrency={(code) => setValue('currency', code, { shouldDirty: true })}
+        />
+      )}
+      <ListCard>
+        {loanValues && (
           <WalletField
             control={control}
             name="loan.walletId"
             label={t('debts.wallet.label')}
             hint={t(loanValues.walletId ? 'debts.wallet.selectedHint' : 'debts.wallet.emptyHint')}
             isOptional
+            isRow
           />
+        )}
+        {loanValues && (
           <DateTimeField
             control={control}
             name="loan.date"
             mode="date"
             label={t('plans.fields.date')}
             maximumDate={today}
+            isRow
           />
-        </>
-      )}
-      <DateTimeField control={control} name="dueDate" mode="date" label={t('debts.form.dueDate')} isOptional />
+        )}
+        <DateTimeField
+          control={control}
+          name="dueDate"
+          mode="date"
+          label={t('debts.form.dueDate')}
+          placeholder={t('debts.noDueDate')}
+          minimumDate={loanValues?.date}
+          isOptional
+          isRow
+        />
+      </ListCard>
       <TextField control={control} name="note" label={t('plans.fields.note')} isOptional />
       {debt && <Notice message={t('debts.form.amountHint')} />}
     </Screen>

@@ -7,7 +7,7 @@ import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
-import { PlanListScreen } from '../../planShared/components/PlanListScreen';
+import { PlanListScreen } from '../../planLayout/PlanListScreen';
 import { DebtRow } from '../components/DebtRow';
 import { DebtTotals } from '../components/DebtTotals';
 

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { Card, CategoryIcon, ListRow, MoneyText, Span, StatusPill } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { ProgressFooter } from '../../planShared/components/ProgressFooter';
-import { useFormatDueMonth } from '../../planShared/useFormatDueMonth';
+import { ProgressFooter } from '../../planLayout/ProgressFooter';
+import { useFormatDueMonth } from '../../planLayout/useFormatDueMonth';
 
 export function GoalCard({ progress }: { progress: GoalProgress }): ReactNode {
   const { t } = useTranslation();

@@ -1,11 +1,10 @@
 import type { GoalProgress } from '@safi/core/goals';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { ArcGauge, getCategoryIcon, MoneyText, Notice, StatTile, StatusPill, Text } from '../../../components';
+import { ArcGauge, Columns, getCategoryIcon, MoneyText, Notice, StatTile, StatusPill, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
-import { MoneyTile } from '../../planShared/components/MoneyTile';
+import { MoneyTile } from '../../planLayout/MoneyTile';
 
 /** A longer amount does not fit inside the gauge at the large size. */
 const MAX_LARGE_AMOUNT_LENGTH = 10;
@@ -45,7 +44,7 @@ export function GoalSummary({ progress }: { progress: GoalProgress }): ReactNode
           message={t('goals.detail.reached')}
         />
       ) : (
-        <View className="flex-row gap-2.5">
+        <Columns>
           <MoneyTile label={t('goals.detail.remaining')} amountMinor={remainingMinor} currency={currency} />
           {monthlyMinor === undefined ? (
             <StatTile label={t('goals.form.dueDate')} value={date} />
@@ -57,7 +56,7 @@ export function GoalSummary({ progress }: { progress: GoalProgress }): ReactNode
               currency={currency}
             />
           )}
-        </View>
+        </Columns>
       )}
     </>
   );

@@ -2,17 +2,16 @@ import { getGoalProgress } from '@safi/core/goals';
 import { isLedgerOwner } from '@safi/core/ledger';
 import { findPlan } from '@safi/core/plans';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Button, Screen } from '../../../components';
+import { Button, Columns, Screen } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
 import { MissingSource } from '../../occurrences/components/MissingSource';
-import { MovementHistory } from '../../planShared/components/MovementHistory';
-import { MovementSheet, type MovementRequest } from '../../planShared/components/MovementSheet';
-import { PlanActions } from '../../planShared/components/PlanActions';
+import { PlanActions } from '../../planLayout/PlanActions';
+import { MovementHistory } from '../../planMovements/MovementHistory';
+import { MovementSheet, type MovementRequest } from '../../planMovements/MovementSheet';
 import { GoalSummary } from '../components/GoalSummary';
 
 export function GoalDetailScreen({ route, navigation }: ScreenProps<'GoalDetail'>): ReactNode {
@@ -27,12 +26,12 @@ export function GoalDetailScreen({ route, navigation }: ScreenProps<'GoalDetail'
   const withdrawal = { title: t('goals.withdraw'), isIncrease: false, maxMinor: progress.savedMinor };
   const contribution = { title: t('goals.contribute'), isIncrease: true, initialMinor: progress.monthlyMinor };
   const footer = isLedgerOwner(data) && (
-    <View className="flex-row gap-2.5">
+    <Columns>
       {progress.savedMinor > 0 && (
-        <Button className="flex-1" variant="tonal" label={withdrawal.title} onPress={() => setRequest(withdrawal)} />
+        <Button variant="tonal" label={withdrawal.title} onPress={() => setRequest(withdrawal)} />
       )}
-      <Button className="flex-1" label={contribution.title} onPress={() => setRequest(contribution)} />
-    </View>
+      <Button label={contribution.title} onPress={() => setRequest(contribution)} />
+    </Columns>
   );
 
   return (

@@ -2,14 +2,14 @@ import { planSaveGoal } from '@safi/core/goals';
 import { findPlan } from '@safi/core/plans';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
 import {
   AmountField,
   Button,
   CategoryIcon,
   DateTimeField,
-  LinkButton,
+  ListCard,
+  ListRow,
   Screen,
   Sheet,
   TextField,
@@ -21,8 +21,10 @@ import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
 import { IconPicker } from '../../categories/components/IconPicker';
 import { TintPicker } from '../../categories/components/TintPicker';
-import { useRecordId, useScreenCommit } from '../../planShared/form/formHooks';
-import { PlanAmountField } from '../../planShared/form/PlanAmountField';
+import { PlanAmountField } from '../../planForms/PlanAmountField';
+import { useScreenCommit } from '../../planForms/useFormCommit';
+import { useRecordId } from '../../planForms/useRecordId';
+import { GoalPreview } from '../components/GoalPreview';
 import { createGoalFormSchema, getGoalFormValues } from '../goalForm';
 
 export function GoalFormScreen({ route }: ScreenProps<'GoalForm'>): ReactNode {
@@ -45,10 +47,7 @@ export function GoalFormScreen({ route }: ScreenProps<'GoalForm'>): ReactNode {
       title={t(goal ? 'goals.edit' : 'goals.add')}
       footer={<Button label={t('common.actions.save')} onPress={saveGoal} />}
     >
-      <View className="items-center">
-        <CategoryIcon category={{ icon, tint }} size="large" />
-        <LinkButton label={t('goals.form.appearance')} onPress={() => setIsIconSheetOpen(true)} />
-      </View>
+      <GoalPreview control={control} goal={goal} />
       <TextField
         control={control}
         name="name"
@@ -71,15 +70,24 @@ export function GoalFormScreen({ route }: ScreenProps<'GoalForm'>): ReactNode {
           isOptional
         />
       )}
-      <DateTimeField
-        control={control}
-        name="dueDate"
-        mode="date"
-        label={t('goals.form.dueDate')}
-        hint={t('goals.form.dueDateHint')}
-        minimumDate={today}
-        isOptional
-      />
+      <ListCard>
+        <DateTimeField
+          control={control}
+          name="dueDate"
+          mode="date"
+          label={t('goals.form.dueDate')}
+          placeholder={t('goals.detail.noDate')}
+          minimumDate={today}
+          isOptional
+          isRow
+        />
+        <ListRow
+          title={t('goals.form.appearance')}
+          accessory={<CategoryIcon category={{ icon, tint }} />}
+          hasChevron
+          onPress={() => setIsIconSheetOpen(true)}
+        />
+      </ListCard>
       <Sheet
         isOpen={isIconSheetOpen}
         onClose={() => setIsIconSheetOpen(false)}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
-import { PlanListScreen } from '../../planShared/components/PlanListScreen';
+import { PlanListScreen } from '../../planLayout/PlanListScreen';
 import { GoalCard } from '../components/GoalCard';
 
 export function GoalsScreen({ navigation }: ScreenProps<'Goals'>): ReactNode {

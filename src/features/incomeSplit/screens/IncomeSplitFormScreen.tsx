@@ -2,15 +2,14 @@ import { planResetSplit, planSaveSplit, SHARE_NAMES, sumPercents } from '@safi/c
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
-import { AmountField, Button, Card, IconButton, Notice, Screen, TextField, useZodForm } from '../../../components';
+import { AmountField, Button, Columns, IconButton, Notice, Screen, TextField, useZodForm } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
-import { useScreenCommit } from '../../planShared/form/formHooks';
+import { useScreenCommit } from '../../planForms/useFormCommit';
 import { NeedsCategoryPicker } from '../components/NeedsCategoryPicker';
-import { ShareBar } from '../components/ShareBar';
+import { SplitPreview } from '../components/SplitPreview';
 import { createSplitFormSchema, getSplitFormValues, parsePercents } from '../splitForm';
 
 export function IncomeSplitFormScreen(): ReactNode {
@@ -23,8 +22,7 @@ export function IncomeSplitFormScreen(): ReactNode {
     getSplitFormValues(data, useToday()),
   );
   const [percentTexts, needsCategoryIds] = useWatch({ control, name: ['percents', 'needsCategoryIds'] });
-  const percents = parsePercents(percentTexts);
-  const totalPercent = sumPercents(percents);
+  const totalPercent = sumPercents(parsePercents(percentTexts));
   const commitAndClose = useScreenCommit(formState.isDirty);
   const saveSplit = handleSubmit((output) => commitAndClose((latestData) => planSaveSplit(latestData, output)));
   const resetButton = data.incomeSplits.length > 0 && (
@@ -41,22 +39,20 @@ export function IncomeSplitFormScreen(): ReactNode {
       actions={resetButton}
       footer={<Button label={t('common.actions.save')} onPress={saveSplit} />}
     >
-      <Card>
-        <ShareBar percents={percents} />
-      </Card>
-      <View className="flex-row gap-2.5">
+      <SplitPreview control={control} />
+      <Columns>
         {SHARE_NAMES.map((name) => (
-          <View key={name} className="flex-1">
-            <TextField
-              control={control}
-              name={`percents.${name}`}
-              label={t(`incomeSplit.form.percents.${name}`)}
-              inputMode="numeric"
-              maxLength={3}
-            />
-          </View>
+          <TextField
+            key={name}
+            control={control}
+            name={`percents.${name}`}
+            label={t(`incomeSplit.form.percents.${name}`)}
+            inputMode="numeric"
+            maxLength={3}
+            selectTextOnFocus
+          />
         ))}
-      </View>
+      </Columns>
       {totalPercent !== 100 && (
         <Notice
           tint="red"

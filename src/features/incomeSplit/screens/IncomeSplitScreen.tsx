@@ -8,7 +8,7 @@ import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
-import { PLAN_ICONS } from '../../planShared/planIcons';
+import { PLAN_ICONS } from '../../planLayout/planIcons';
 import { useProFeature } from '../../pro/hooks/useProFeature';
 import { ProjectionChart } from '../components/Projection';
 import { ShareBar } from '../components/ShareBar';

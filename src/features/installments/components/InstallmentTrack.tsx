@@ -1,11 +1,10 @@
-import { addMonths, getMonth, type LocalDate } from '@safi/core/calendar';
 import type { InstallmentProgress } from '@safi/core/installments';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ProgressBar, StepProgressBar, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
-import { useToday } from '../../../session';
+import { useFormatDueMonth } from '../../planLayout/useFormatDueMonth';
 
 /** Above this count, the steps are too narrow to tell apart. */
 const MAX_STEP_COUNT = 24;
@@ -13,17 +12,13 @@ const STATUS_TINTS = { active: 'orange', completed: 'green', cancelled: 'neutral
 
 export function InstallmentTrack({ progress }: { progress: InstallmentProgress }): ReactNode {
   const { t } = useTranslation();
-  const { formatDetails, formatMonth } = useFormatter();
-  const today = useToday();
+  const { formatDetails } = useFormatter();
+  const formatDueMonth = useFormatDueMonth();
   const { plan, status, installments, paidCount } = progress;
   const stepCount = status === 'cancelled' ? plan.paymentCount : installments.length;
   const endDate = status === 'active' && installments.at(-1)?.dueDate;
   const label = t('installments.card.progress', { paid: paidCount, total: stepCount });
   const barProps = { tint: STATUS_TINTS[status], accessibilityLabel: label };
-
-  function formatEndMonth(date: LocalDate): string {
-    return formatMonth(getMonth(date), date < addMonths(today, 11) ? 'long' : 'full');
-  }
 
   return (
     <View className="gap-2">
@@ -33,7 +28,7 @@ export function InstallmentTrack({ progress }: { progress: InstallmentProgress }
         <StepProgressBar stepCount={stepCount} completedCount={paidCount} {...barProps} />
       )}
       <Text variant="caption">
-        {formatDetails(label, endDate && t('installments.card.ends', { month: formatEndMonth(endDate) }))}
+        {formatDetails(label, endDate && t('installments.card.ends', { month: formatDueMonth(endDate) }))}
       </Text>
     </View>
   );

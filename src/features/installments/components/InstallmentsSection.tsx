@@ -10,14 +10,13 @@ import { canChangeTransaction } from '@safi/core/transactions';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 
-import { Card, Chip, ChipRow, ListRow, SectionHeader, Text } from '../../../components';
+import { Card, Chip, ListRow, SectionHeader, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../storage';
 import { useUndoableCommit } from '../../undo/useUndoableCommit';
 import { InstallmentCard } from './InstallmentCard';
-
-const COMMON_PAYMENT_COUNTS = [6, 12, 24, 36];
+import { PaymentCountChips } from './PaymentCountChips';
 
 /** Shows the plan of a converted purchase, or converts a purchase in one tap. */
 export function InstallmentsSection({ transaction }: { transaction: Transaction }): ReactNode {
@@ -55,20 +54,12 @@ export function InstallmentsSection({ transaction }: { transaction: Transaction 
         title={t('installments.convert.title')}
         subtitle={t('installments.convert.hint')}
       />
-      <ChipRow>
-        {COMMON_PAYMENT_COUNTS.map((count) => (
-          <Chip
-            key={count}
-            label={String(count)}
-            accessibilityLabel={t('installments.paymentCount', { count })}
-            onPress={() => convertPurchase(count)}
-          />
-        ))}
+      <PaymentCountChips onSelect={convertPurchase}>
         <Chip
           label={t('installments.convert.other')}
           onPress={() => navigation.navigate('InstallmentForm', { purchaseId: transaction.id })}
         />
-      </ChipRow>
+      </PaymentCountChips>
     </Card>
   );
 }

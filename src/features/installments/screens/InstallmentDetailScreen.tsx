@@ -8,10 +8,11 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { useAccountData } from '../../../storage';
 import { MissingSource } from '../../occurrences/components/MissingSource';
 import { PaymentSheet } from '../../occurrences/components/PaymentSheet';
+import { PagedListCard } from '../../planLayout/PagedListCard';
 import { TransactionRow } from '../../transactions/components/TransactionRow';
+import { InstallmentMenu } from '../components/detail/InstallmentMenu';
 import { InstallmentRow } from '../components/detail/InstallmentRow';
-import { PlanActions } from '../components/detail/PlanActions';
-import { PlanSummary } from '../components/detail/PlanSummary';
+import { InstallmentSummary } from '../components/detail/InstallmentSummary';
 
 export function InstallmentDetailScreen({ route }: ScreenProps<'InstallmentDetail'>): ReactNode {
   const { t } = useTranslation();
@@ -30,21 +31,22 @@ export function InstallmentDetailScreen({ route }: ScreenProps<'InstallmentDetai
   );
 
   return (
-    <Screen title={plan.name} actions={isOwner && <PlanActions progress={progress} />} footer={payButton}>
-      <PlanSummary progress={progress} />
+    <Screen title={plan.name} actions={isOwner && <InstallmentMenu progress={progress} />} footer={payButton}>
+      <InstallmentSummary progress={progress} />
       {installments.length > 0 && (
         <>
           <SectionHeader title={t('installments.detail.schedule')} />
-          <ListCard>
-            {installments.map((installment) => (
+          <PagedListCard
+            items={installments}
+            renderItem={(installment) => (
               <InstallmentRow
                 key={installment.number}
                 progress={progress}
                 installment={installment}
                 onPay={isOwner ? () => setSelectedInstallment(installment) : undefined}
               />
-            ))}
-          </ListCard>
+            )}
+          />
         </>
       )}
       {purchase && (

@@ -12,7 +12,7 @@ import { CircleCard } from '../../circles/components/CircleCard';
 import { DebtTotals } from '../../debts/components/DebtTotals';
 import { GoalCard } from '../../goals/components/GoalCard';
 import { InstallmentCard } from '../../installments/components/InstallmentCard';
-import { PLAN_ICONS } from '../../planShared/planIcons';
+import { PLAN_ICONS } from '../../planLayout/planIcons';
 
 /** A card for each running plan, and a row for each list that has finished ones. */
 export function ActivePlans(): ReactNode {

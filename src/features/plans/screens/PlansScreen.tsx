@@ -7,7 +7,7 @@ import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAccountData } from '../../../storage';
 import { useSyncNow } from '../../../sync';
-import { PLAN_ICONS } from '../../planShared/planIcons';
+import { PLAN_ICONS } from '../../planLayout/planIcons';
 import { useProFeature } from '../../pro/hooks/useProFeature';
 import { ActivePlans } from '../components/ActivePlans';
 import { useCreateActions } from '../hooks/useCreateActions';

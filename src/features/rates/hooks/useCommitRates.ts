@@ -6,9 +6,9 @@ import { useUndoableCommit } from '../../undo/useUndoableCommit';
 /** Returns a function that commits a plan and tells the user how many transactions it completed. */
 export function useCommitRates(): (planChanges: (data: AccountData) => RecordChange[]) => Promise<void> {
   const { t } = useTranslation();
-  const commitWithUndo = useUndoableCommit();
+  const commitUndoably = useUndoableCommit();
   return (planChanges) =>
-    commitWithUndo(planChanges, (changes) => {
+    commitUndoably(planChanges, (changes) => {
       const count = changes.filter(({ collection }) => collection === 'transactions').length;
       return count === 0 ? t('common.states.saved') : t('rates.completed', { count });
     });

@@ -17,14 +17,14 @@ export function RateHistoryScreen({ route: { params: pair } }: ScreenProps<'Rate
   const { t } = useTranslation();
   const { formatDate, formatDetails } = useFormatter();
   const { formatAssetName, formatPrice } = useRateFormatter();
-  const commitWithUndo = useUndoableCommit();
+  const commitUndoably = useUndoableCommit();
   const data = useAccountData();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const prices = listPrices(data, pair);
   const canEdit = isLedgerOwner(data);
 
   function deleteRate(rate: Rate): Promise<void> {
-    return commitWithUndo(() => [{ collection: 'rates', record: { ...rate, deleted: true } }], t('rates.removed'));
+    return commitUndoably(() => [{ collection: 'rates', record: { ...rate, deleted: true } }], t('rates.removed'));
   }
 
   return (

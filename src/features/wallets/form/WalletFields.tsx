@@ -11,6 +11,7 @@ import { useTranslation } from '../../../i18n';
 import { OpeningBalanceFields } from './OpeningBalanceFields';
 import { TextListField } from './TextListField';
 import type { WalletForm } from './walletFormSchema';
+import { getBalanceValues, getPreviewBalance } from './walletFormValues';
 import { PAYMENT_TYPES, WalletTypeGrid, type WalletTypeGridProps } from './WalletTypeGrid';
 
 interface WalletFieldsProps extends Partial<Pick<WalletTypeGridProps, 'types' | 'lock'>> {
@@ -45,7 +46,16 @@ export function WalletFields({
       form.setValue('name', nextName, { shouldValidate: nextName !== '' });
   }
 
+  /** A card's debt is typed without a sign, so the same text would be a positive balance in any other type. */
+  function preserveBalanceSign(nextType: Wallet['type']): void {
+    const values = form.getValues();
+    const { balance, cardBalanceKind } = getBalanceValues({ ...values, type: nextType }, getPreviewBalance(values));
+    form.setValue('balance', balance);
+    form.setValue('cardBalanceKind', cardBalanceKind);
+  }
+
   function selectType(nextType: Wallet['type']): void {
+    if (openingBalanceAt !== undefined) preserveBalanceSign(nextType);
     form.setValue('type', nextType, { shouldDirty: true });
     updateSuggestedName(suggestName(nextType, institutionId));
   }

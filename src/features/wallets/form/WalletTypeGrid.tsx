@@ -4,11 +4,12 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, IconCircle, Text, Touchable, WALLET_ICONS } from '../../../components';
+import { Icon, IconCircle, Text, Touchable, useIsStacked, WALLET_ICONS } from '../../../components';
 import { joinClasses } from '../../../components/joinClasses';
 import { useTranslation } from '../../../i18n';
 
 const COLUMN_COUNT = 4;
+const STACKED_COLUMN_COUNT = 2;
 
 export const PAYMENT_TYPES = ['bank', 'card', 'mobile', 'cash'] as const;
 export const ASSET_TYPES = ['gold', 'silver', 'shares', 'fund'] as const;
@@ -23,6 +24,7 @@ export interface WalletTypeGridProps {
 
 export function WalletTypeGrid({ types, lock, value, onChange }: WalletTypeGridProps): ReactNode {
   const { t } = useTranslation();
+  const columnCount = useIsStacked() ? STACKED_COLUMN_COUNT : COLUMN_COUNT;
 
   function renderTile(type: Wallet['type']): ReactNode {
     const label = t(`wallets.form.types.${type}`);
@@ -54,7 +56,7 @@ export function WalletTypeGrid({ types, lock, value, onChange }: WalletTypeGridP
 
   return (
     <View role="radiogroup" accessibilityLabel={t('wallets.form.type')} className="gap-2">
-      {splitIntoChunks(types, COLUMN_COUNT).map((rowTypes) => (
+      {splitIntoChunks(types, columnCount).map((rowTypes) => (
         <View key={rowTypes[0]} className="flex-row gap-2">
           {rowTypes.map(renderTile)}
         </View>

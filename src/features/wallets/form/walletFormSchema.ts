@@ -7,6 +7,7 @@ import { z } from 'zod';
 
 import { createOptionalAmountSchema } from '../../../components/forms/amountSchema';
 import { toErrorMessage } from '../../../components/forms/toErrorMessage';
+import { createOptionalSchema } from '../../planForms/fieldSchemas';
 import { createDecimalSchema } from '../../rates/decimalSchema';
 
 /** A card's balance is typed without a sign: `owed` stores it as negative, `held` as positive. */
@@ -52,11 +53,6 @@ const last4ListSchema = z
     toErrorMessage('wallets.form.errors.last4'),
   );
 
-const optionalPriceSchema = z
-  .string()
-  .transform((text) => text.trim() || undefined)
-  .pipe(createDecimalSchema().optional());
-
 export function isOwedBalance({ type, cardBalanceKind }: Pick<WalletFormValues, 'type' | 'cardBalanceKind'>): boolean {
   return type === 'card' && cardBalanceKind === 'owed';
 }
@@ -80,6 +76,6 @@ export function createWalletFormSchema({
       : createOptionalAmountSchema(currency, { canBeZero: true, canBeNegative: type !== 'card' }),
     units: isAsset ? createDecimalSchema({ canBeZero: true }) : hiddenFieldSchema,
     karat: z.number(),
-    price: isAsset ? optionalPriceSchema : hiddenFieldSchema,
+    price: isAsset ? createOptionalSchema(createDecimalSchema()) : hiddenFieldSchema,
   });
 }

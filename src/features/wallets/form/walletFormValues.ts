@@ -1,17 +1,29 @@
-import { formatDecimal, parseAmount, parseDecimal } from '@safi/core/money';
+import { formatDecimal, parseDecimal } from '@safi/core/money';
 import type { Draft, Wallet } from '@safi/core/records';
 import { calculateAssetValue, hasInstitution } from '@safi/core/wallets';
 
+import { parsePreviewAmount } from '../../planForms/fieldSchemas';
 import { isOwedBalance, type WalletFormOutput, type WalletFormValues } from './walletFormSchema';
 
 const DEFAULT_KARAT = 21;
+
+/** Returns the fields that stand for the signed `balanceMinor` in a wallet of `type`. */
+export function getBalanceValues(
+  { type, currency }: Pick<Wallet, 'type' | 'currency'>,
+  balanceMinor: number,
+): Pick<WalletFormValues, 'cardBalanceKind' | 'balance'> {
+  const typedMinor = type === 'card' ? Math.abs(balanceMinor) : balanceMinor;
+  return {
+    cardBalanceKind: balanceMinor > 0 ? 'held' : 'owed',
+    balance: typedMinor === 0 ? '' : formatDecimal(typedMinor, currency),
+  };
+}
 
 /** Returns the values that edit `wallet`. For a new wallet, pass only its `currency` and `country`. */
 export function getWalletFormDefaults(
   wallet: Partial<Wallet> & { currency: string; country: string },
 ): WalletFormValues {
   const { type = 'bank', currency, country, openingBalanceMinor = 0 } = wallet;
-  const typedMinor = type === 'card' ? Math.abs(openingBalanceMinor) : openingBalanceMinor;
   return {
     type,
     currency,
@@ -20,8 +32,7 @@ export function getWalletFormDefaults(
     institutionId: wallet.institutionId ?? '',
     last4: wallet.last4 ?? [],
     senderPatterns: wallet.senderPatterns ?? [],
-    cardBalanceKind: openingBalanceMinor > 0 ? 'held' : 'owed',
-    balance: typedMinor === 0 ? '' : formatDecimal(typedMinor, currency),
+    ...getBalanceValues({ type, currency }, openingBalanceMinor),
     units: wallet.units ?? '',
     karat: wallet.karat ?? DEFAULT_KARAT,
     price: '',
@@ -36,8 +47,7 @@ export function getSignedBalance(output: Pick<WalletFormOutput, 'type' | 'cardBa
 
 /** Returns the signed balance for a live preview: 0 while the text is not an amount. */
 export function getPreviewBalance(values: WalletFormValues): number {
-  const result = parseAmount(values.balance, values.currency);
-  return getSignedBalance({ ...values, balance: result.isValid ? result.amountMinor : 0 });
+  return getSignedBalance({ ...values, balance: parsePreviewAmount(values.balance, values.currency) });
 }
 
 /** Returns an asset's value for a live preview, at the typed price or else `knownPrice`. Undefined without either. */

@@ -18,24 +18,24 @@ interface WalletActions {
 export function useWalletActions({ id: walletId, name }: Wallet): WalletActions {
   const { t } = useTranslation();
   const { clock, idGenerator } = useServices();
-  const commitWithUndo = useUndoableCommit();
+  const commitUndoably = useUndoableCommit();
   const archivedMessage = t('wallets.archive.done', { name });
 
   return {
     adjustBalance: (balanceMinor) =>
-      commitWithUndo(
+      commitUndoably(
         (data) =>
           planAdjustBalance(data, { walletId, balanceMinor, transactionId: idGenerator.createId() }, clock.getNow()),
         (changes) => t(changes.length > 0 ? 'wallets.adjust.done' : 'wallets.adjust.unchanged'),
       ),
-    archiveWallet: () => commitWithUndo((data) => planSetArchived(data, walletId, true), archivedMessage),
+    archiveWallet: () => commitUndoably((data) => planSetArchived(data, walletId, true), archivedMessage),
     closeWallet: () =>
-      commitWithUndo(
+      commitUndoably(
         (data) => planCloseWallet(data, { walletId, transactionId: idGenerator.createId() }, clock.getNow()),
         archivedMessage,
       ),
     restoreWallet: () =>
-      commitWithUndo((data) => planSetArchived(data, walletId, false), t('wallets.archive.restored', { name })),
-    deleteWallet: () => commitWithUndo((data) => planDeleteWallet(data, walletId), t('wallets.remove.done', { name })),
+      commitUndoably((data) => planSetArchived(data, walletId, false), t('wallets.archive.restored', { name })),
+    deleteWallet: () => commitUndoably((data) => planDeleteWallet(data, walletId), t('wallets.remove.done', { name })),
   };
 }

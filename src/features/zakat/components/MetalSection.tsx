@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { ActionMenu, ListCard, ListRow, MoneyText, SectionHeader, WALLET_ICONS } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
+import { useFormatQuantity } from '../../wallets/hooks/useFormatQuantity';
 import { useFormatGrade } from '../useFormatGrade';
 import { WeightSheet, type EditedMetal } from './WeightSheet';
 
@@ -19,6 +20,7 @@ export function MetalSection({ lines }: { lines: readonly MetalLine[] }): ReactN
   const { t } = useTranslation();
   const { formatDetails } = useFormatter();
   const formatGrade = useFormatGrade();
+  const formatQuantity = useFormatQuantity();
   const data = useAccountData();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [editedMetal, setEditedMetal] = useState<EditedMetal>();
@@ -41,7 +43,7 @@ export function MetalSection({ lines }: { lines: readonly MetalLine[] }): ReactN
             {...WALLET_ICONS[line.metal]}
             title={formatGrade(line)}
             subtitle={formatDetails(
-              t('zakat.metals.grams', { grams: line.grams }),
+              formatQuantity({ type: line.metal, units: line.grams }),
               t(line.isOverridden ? 'zakat.overridden' : 'zakat.lines.cash.source'),
             )}
             value={line.missingRates.length > 0 ? t('rates.noPrice') : undefined}

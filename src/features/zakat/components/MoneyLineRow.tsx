@@ -8,9 +8,9 @@ import { z } from 'zod';
 import { AmountField, createAmountSchema, ListRow, MoneyText, useZodForm, WALLET_ICONS } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
-import { FormSheet } from '../../planShared/components/FormSheet';
-import { useFormCommit } from '../../planShared/form/formHooks';
-import { PLAN_ICONS } from '../../planShared/planIcons';
+import { FormSheet } from '../../planForms/FormSheet';
+import { useFormCommit } from '../../planForms/useFormCommit';
+import { PLAN_ICONS } from '../../planLayout/planIcons';
 
 const LINE_ICONS = {
   cash: WALLET_ICONS.cash,

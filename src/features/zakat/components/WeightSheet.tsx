@@ -4,8 +4,8 @@ import { z } from 'zod';
 
 import { useZodForm } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { FormSheet } from '../../planShared/components/FormSheet';
-import { useFormCommit } from '../../planShared/form/formHooks';
+import { FormSheet } from '../../planForms/FormSheet';
+import { useFormCommit } from '../../planForms/useFormCommit';
 import { DecimalField } from '../../rates/components/DecimalField';
 import { createDecimalSchema } from '../../rates/decimalSchema';
 import { useFormatGrade } from '../useFormatGrade';

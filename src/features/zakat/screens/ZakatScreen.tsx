@@ -5,7 +5,7 @@ import { ListCard, Screen, SectionHeader, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
-import { MissingRates } from '../../planShared/components/MissingRates';
+import { MissingRates } from '../../rates/components/MissingRates';
 import { GoldPriceCard } from '../components/GoldPriceCard';
 import { MetalSection } from '../components/MetalSection';
 import { MoneyLineRow } from '../components/MoneyLineRow';

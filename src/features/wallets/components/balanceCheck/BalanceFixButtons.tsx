@@ -11,11 +11,11 @@ import { useUndoableCommit } from '../../../undo/useUndoableCommit';
 export function BalanceFixButtons({ walletId, isBankHigher }: { walletId: string; isBankHigher: boolean }): ReactNode {
   const { t } = useTranslation();
   const { clock, idGenerator } = useServices();
-  const commitWithUndo = useUndoableCommit();
+  const commitUndoably = useUndoableCommit();
 
   function fixBalance(fields: Pick<BalanceFix, 'kind' | 'note'>): Promise<void> {
     const fix = { ...fields, walletId, transactionId: idGenerator.createId() };
-    return commitWithUndo(
+    return commitUndoably(
       (data) => [...planBalanceFix(data, fix), ...planActiveDay(data, clock.getNow())],
       t('wallets.check.fixed'),
     );

@@ -6,9 +6,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Scale from 'lucide-react-native/icons/scale';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Icon, Text, Touchable, type Action } from '../../../../components';
+import { Columns, Icon, Text, Touchable, type Action } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../../storage';
@@ -20,7 +19,7 @@ function ActionTile({ icon, label, onPress }: Required<Action>): ReactNode {
   return (
     <Touchable
       onPress={onPress}
-      className="flex-1 items-center gap-1 rounded-card border border-border bg-card px-1.5 py-3"
+      className="grow items-center gap-1 rounded-card border border-border bg-card px-1.5 py-3"
     >
       <Icon icon={icon} size={20} color="link" />
       <Text variant="caption" weight="semibold" color="foreground" align="center">
@@ -42,7 +41,7 @@ export function WalletActions({ wallet }: { wallet: Wallet }): ReactNode {
 
   if (!isAssetWallet(wallet)) {
     return (
-      <View className="flex-row gap-2">
+      <Columns>
         <ActionTile
           icon={Plus}
           label={t('wallets.detail.addTransaction')}
@@ -51,12 +50,12 @@ export function WalletActions({ wallet }: { wallet: Wallet }): ReactNode {
         <ActionTile icon={ArrowLeftRight} {...transferAction} />
         <ActionTile icon={Scale} label={t('wallets.detail.adjust')} onPress={openSheet} />
         {isSheetOpen && <AdjustBalanceSheet wallet={wallet} onClose={closeSheet} />}
-      </View>
+      </Columns>
     );
   }
   if (!canEdit) return null;
   return (
-    <View className="flex-row gap-2">
+    <Columns>
       <ActionTile icon={Tag} label={t('rates.update')} onPress={openSheet} />
       <ActionTile
         icon={Scale}
@@ -64,6 +63,6 @@ export function WalletActions({ wallet }: { wallet: Wallet }): ReactNode {
         onPress={() => navigation.navigate('WalletForm', { walletId })}
       />
       {isSheetOpen && <RateSheet {...getAssetPair(wallet)} onClose={closeSheet} />}
-    </View>
+    </Columns>
   );
 }

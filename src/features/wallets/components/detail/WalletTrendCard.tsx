@@ -4,7 +4,7 @@ import { getRecentFlows, getWalletTrend } from '@safi/core/wallets';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, MoneyText, SectionHeader, Text } from '../../../../components';
+import { Card, Columns, MoneyText, SectionHeader, Text } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useToday } from '../../../../session';
 import { useAccountData } from '../../../../storage';
@@ -30,16 +30,16 @@ export function WalletTrendCard({ wallet }: { wallet: Wallet }): ReactNode {
       <SectionHeader title={title} />
       <Card className="gap-2">
         {hasFlows && (
-          <View className="flex-row gap-3">
-            <View accessible className="flex-1">
+          <Columns>
+            <View accessible>
               <Text variant="caption">{t('wallets.detail.moneyIn')}</Text>
               <MoneyText amountMinor={inflowMinor} currency={currency} size="medium" color="income" sign="always" />
             </View>
-            <View accessible className="flex-1">
+            <View accessible>
               <Text variant="caption">{t('wallets.detail.moneyOut')}</Text>
               <MoneyText amountMinor={outflowMinor} currency={currency} size="medium" />
             </View>
-          </View>
+          </Columns>
         )}
         <TrendChart
           title={title}

@@ -1,8 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Button, Sheet, type Action } from '../../../components';
-import { useTranslation } from '../../../i18n';
+import { Button, Columns, Sheet, type Action } from '../../components';
+import { useTranslation } from '../../i18n';
 
 interface FormSheetProps extends Omit<ComponentProps<typeof Sheet>, 'isOpen' | 'footer'> {
   onSave: Action['onPress'];
@@ -13,10 +12,10 @@ interface FormSheetProps extends Omit<ComponentProps<typeof Sheet>, 'isOpen' | '
 export function FormSheet({ onSave, secondaryAction, ...sheetProps }: FormSheetProps): ReactNode {
   const { t } = useTranslation();
   const footer = (
-    <View className="flex-row gap-2.5">
+    <Columns>
       {secondaryAction && <Button variant="tonal" {...secondaryAction} />}
-      <Button className="flex-1" label={t('common.actions.save')} onPress={onSave} />
-    </View>
+      <Button label={t('common.actions.save')} onPress={onSave} />
+    </Columns>
   );
   return <Sheet isOpen footer={footer} {...sheetProps} />;
 }

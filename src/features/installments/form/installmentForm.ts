@@ -13,17 +13,16 @@ import {
   type InstallmentPlan,
 } from '@safi/core/records';
 import { resolveAnchorDay } from '@safi/core/schedule';
-import { normalizeDigits } from '@safi/core/text';
-import type { Control } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { createAmountSchema, createOptionalAmountSchema, toErrorMessage } from '../../../components';
-import type { PlainTranslationKey } from '../../../i18n';
+import { createIntegerSchema, createOptionalSchema } from '../../planForms/fieldSchemas';
 
 export const DEFAULT_PAYMENT_COUNT = 12;
 
 /** Amounts and counts are the typed text. */
-export interface PlanFormValues extends Pick<InstallmentPlan, 'name' | 'currency' | 'categoryId' | 'walletId'> {
+export interface InstallmentFormValues extends Pick<InstallmentPlan, 'name' | 'currency' | 'categoryId' | 'walletId'> {
   principal: string;
   fee: string;
   paymentCount: string;
@@ -32,10 +31,10 @@ export interface PlanFormValues extends Pick<InstallmentPlan, 'name' | 'currency
   dueDate: LocalDate;
 }
 
-export type PlanInput = Omit<Draft<InstallmentPlan>, 'id' | 'ledgerId'>;
-export type PlanFormControl = Control<PlanFormValues, unknown, PlanInput>;
+export type InstallmentFormOutput = Omit<Draft<InstallmentPlan>, 'id' | 'ledgerId'>;
+export type InstallmentForm = UseFormReturn<InstallmentFormValues, unknown, InstallmentFormOutput>;
 
-export function getBlankPlanValues(data: AccountData, today: LocalDate): PlanFormValues {
+export function getBlankInstallmentValues(data: AccountData, today: LocalDate): InstallmentFormValues {
   const wallets = listPaymentWallets(data);
   const wallet = wallets.find(({ type }) => type === 'card') ?? wallets[0];
   return {
@@ -51,7 +50,7 @@ export function getBlankPlanValues(data: AccountData, today: LocalDate): PlanFor
   };
 }
 
-export function toPlanValues(plan: PlanInput): PlanFormValues {
+export function toInstallmentFormValues(plan: InstallmentFormOutput): InstallmentFormValues {
   const { name, currency, categoryId, walletId, feeMinor, priorPaymentCount } = plan;
   return {
     name,
@@ -66,23 +65,22 @@ export function toPlanValues(plan: PlanInput): PlanFormValues {
   };
 }
 
-/** Blank text is 0. */
-function createCountSchema(minCount: number, errorKey: PlainTranslationKey): z.ZodType<number, string> {
-  return z
-    .string()
-    .transform((text) => Number(normalizeDigits(text)))
-    .refine(
-      (count) => Number.isInteger(count) && count >= minCount && count <= MAX_PAYMENT_COUNT,
-      toErrorMessage(errorKey),
-    );
-}
+const paymentCountSchema = createIntegerSchema(
+  MIN_PAYMENT_COUNT,
+  MAX_PAYMENT_COUNT,
+  'installments.errors.paymentCount',
+);
+
+const priorPaymentCountSchema = createOptionalSchema(
+  createIntegerSchema(0, MAX_PAYMENT_COUNT, 'installments.errors.priorPaymentCount'),
+).transform((count = 0) => count);
 
 /** `minPaymentCount` is the number of the last payment that has a transaction. */
-export function createPlanFormSchema(
+export function createInstallmentFormSchema(
   currency: string,
   minPaymentCount = 0,
-  initial?: PlanInput,
-): z.ZodType<PlanInput, PlanFormValues> {
+  initial?: InstallmentFormOutput,
+): z.ZodType<InstallmentFormOutput, InstallmentFormValues> {
   return z
     .object({
       name: z.string().trim().pipe(nameSchema),
@@ -91,11 +89,11 @@ export function createPlanFormSchema(
       currency: z.string(),
       categoryId: idSchema,
       walletId: idSchema,
-      paymentCount: createCountSchema(MIN_PAYMENT_COUNT, 'installments.errors.paymentCount').refine(
+      paymentCount: paymentCountSchema.refine(
         (count) => count >= minPaymentCount,
         toErrorMessage('installments.errors.belowRecorded'),
       ),
-      priorPaymentCount: createCountSchema(0, 'installments.errors.priorPaymentCount'),
+      priorPaymentCount: priorPaymentCountSchema,
       dueDate: localDateSchema,
     })
     .refine(({ principal, paymentCount }) => paymentCount <= principal, {

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { AmountField, PickerSheet, useCurrencyOptions } from '../../../components';
-import type { FieldBinding } from '../../../components/forms/useField';
-import { useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
+import { AmountField, PickerSheet, useCurrencyOptions } from '../../components';
+import type { FieldBinding } from '../../components/forms/useField';
+import { useTranslation } from '../../i18n';
+import { useAccountData } from '../../storage';
 
 interface PlanAmountFieldProps<Values extends FieldValues, Output> extends FieldBinding<Values, Output> {
   label: string;

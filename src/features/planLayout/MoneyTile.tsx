@@ -1,9 +1,9 @@
 import type { Money } from '@safi/core/money';
 import type { ReactNode } from 'react';
 
-import { MoneyText, StatTile } from '../../../components';
-import { useAccountData } from '../../../storage';
-import type { ColorRole } from '../../../theme';
+import { MoneyText, StatTile } from '../../components';
+import { useAccountData } from '../../storage';
+import type { ColorRole } from '../../theme';
 
 interface MoneyTileProps extends Money {
   label: string;

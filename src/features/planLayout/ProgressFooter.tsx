@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ProgressBar, Text } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import type { Tint } from '../../../theme';
+import { ProgressBar, Text } from '../../components';
+import { useFormatter, useTranslation } from '../../i18n';
+import type { Tint } from '../../theme';
 
 interface ProgressFooterProps {
   ratio: number;

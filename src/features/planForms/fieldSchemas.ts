@@ -1,13 +1,20 @@
+import { parseAmount } from '@safi/core/money';
 import { normalizeDigits } from '@safi/core/text';
 import { z } from 'zod';
 
-import { toErrorMessage } from '../../../components';
-import type { PlainTranslationKey } from '../../../i18n';
+import { toErrorMessage } from '../../components';
+import type { PlainTranslationKey } from '../../i18n';
 
 /** Returns NaN unless `text` is a whole number, in any digits that `normalizeDigits` reads. */
 export function parseInteger(text: string): number {
   const digits = normalizeDigits(text).trim();
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
+}
+
+/** Returns minor units for a live preview: 0 while `text` is not an amount. */
+export function parsePreviewAmount(text: string, currency: string): number {
+  const result = parseAmount(text, currency);
+  return result.isValid ? result.amountMinor : 0;
 }
 
 export function createIntegerSchema(

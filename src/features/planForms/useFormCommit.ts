@@ -1,22 +1,14 @@
 import type { Instant } from '@safi/core/calendar';
 import type { AccountData, RecordChange } from '@safi/core/records';
-import { useState } from 'react';
 
-import { useDiscardGuard } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useServices } from '../../../services/services';
-import { useUndoableCommit } from '../../undo/useUndoableCommit';
+import { useDiscardGuard } from '../../components';
+import { useTranslation } from '../../i18n';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useServices } from '../../services/services';
+import { useUndoableCommit } from '../undo/useUndoableCommit';
 
 /** Commits with Undo, then closes the form. `message` defaults to "Saved". */
 type FormCommit = (planChanges: (data: AccountData, now: Instant) => RecordChange[], message?: string) => Promise<void>;
-
-/** Returns `existingId`, or a new id that is stable across renders, so that a repeated save creates one record. */
-export function useRecordId(existingId?: string): string {
-  const { idGenerator } = useServices();
-  const [id] = useState(() => existingId ?? idGenerator.createId());
-  return id;
-}
 
 export function useFormCommit(onClose: () => void): FormCommit {
   const { t } = useTranslation();

@@ -6,11 +6,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 
-import { IconButton, requestConfirmation } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useAccountData } from '../../../storage';
-import { useUndoableCommit } from '../../undo/useUndoableCommit';
+import { IconButton, requestConfirmation } from '../../components';
+import { useTranslation } from '../../i18n';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAccountData } from '../../storage';
+import { useUndoableCommit } from '../undo/useUndoableCommit';
 
 interface PlanActionsProps {
   collection: PlanCollection;

@@ -5,14 +5,15 @@ import type { PlanEntry } from '@safi/core/records';
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 
-import { AmountField, DateTimeField, TextField, useZodForm } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useToday } from '../../../session';
-import { useAccountData } from '../../../storage';
-import { useRecordId, useFormCommit } from '../form/formHooks';
-import { createMovementSchema, type MovementFormOutput, type MovementFormValues } from '../form/movementSchema';
-import { WalletField } from '../form/WalletField';
-import { FormSheet } from './FormSheet';
+import { AmountField, DateTimeField, TextField, useZodForm } from '../../components';
+import { useTranslation } from '../../i18n';
+import { useToday } from '../../session';
+import { useAccountData } from '../../storage';
+import { FormSheet } from '../planForms/FormSheet';
+import { useFormCommit } from '../planForms/useFormCommit';
+import { useRecordId } from '../planForms/useRecordId';
+import { WalletField } from '../planForms/WalletField';
+import { createMovementSchema, type MovementFormOutput, type MovementFormValues } from './movementSchema';
 
 export interface MovementRequest {
   title: string;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ListCard } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { RateRow } from '../../rates/components/RateRow';
+import { RateRow } from './RateRow';
 
 /** Asks once for each distinct pair. */
 export function MissingRates({ pairs }: { pairs: readonly RatePair[] }): ReactNode {

@@ -13,7 +13,7 @@ import { useServices } from '../../../../services/services';
 import { useUndoableCommit } from '../../../undo/useUndoableCommit';
 
 /** The header button of a plan's screen and its menu. */
-export function PlanActions({ progress }: { progress: InstallmentProgress }): ReactNode {
+export function InstallmentMenu({ progress }: { progress: InstallmentProgress }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { clock } = useServices();

@@ -2,8 +2,8 @@ import type { MovementInput } from '@safi/core/plans';
 import { idSchema, localDateSchema, noteSchema } from '@safi/core/records';
 import { z } from 'zod';
 
-import { createAmountSchema, toErrorMessage } from '../../../components';
-import { createOptionalSchema } from './fieldSchemas';
+import { createAmountSchema, toErrorMessage } from '../../components';
+import { createOptionalSchema } from '../planForms/fieldSchemas';
 
 export type MovementFormOutput = Omit<MovementInput, 'id' | 'isIncrease'>;
 export type MovementFormValues = Record<keyof MovementFormOutput, string>;

@@ -3,11 +3,11 @@ import type { PlanCollection } from '@safi/core/plans';
 import Plus from 'lucide-react-native/icons/plus';
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { EmptyState, IconButton, Screen } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
-import { useSyncNow } from '../../../sync';
-import { PLAN_ICONS } from '../planIcons';
+import { EmptyState, IconButton, Screen } from '../../components';
+import { useTranslation } from '../../i18n';
+import { useAccountData } from '../../storage';
+import { useSyncNow } from '../../sync';
+import { PLAN_ICONS } from './planIcons';
 
 const ILLUSTRATIONS = {
   goals: { ...PLAN_ICONS.goal, scene: 'progress' },

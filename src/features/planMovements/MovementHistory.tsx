@@ -6,15 +6,14 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
-import { Button, Card, ListCard, ListRow, MoneyText, SectionHeader, Text } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useAccountData } from '../../../storage';
-import { getMovementLabel } from '../movementLabel';
-import { MissingRates } from './MissingRates';
+import { Card, ListRow, MoneyText, SectionHeader, Text } from '../../components';
+import { useFormatter, useTranslation } from '../../i18n';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAccountData } from '../../storage';
+import { PagedListCard } from '../planLayout/PagedListCard';
+import { MissingRates } from '../rates/components/MissingRates';
+import { getMovementLabel } from './movementLabel';
 import { MovementSheet, type MovementRequest } from './MovementSheet';
-
-const PAGE_SIZE = 20;
 
 /** A row opens its transaction, or edits its entry. */
 export function MovementHistory({ plan, movements }: { plan: BalancePlan; movements: PlanMovement[] }): ReactNode {
@@ -22,7 +21,6 @@ export function MovementHistory({ plan, movements }: { plan: BalancePlan; moveme
   const { formatDay, formatDetails, formatTransfer } = useFormatter();
   const navigation = useAppNavigation();
   const data = useAccountData();
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const [request, setRequest] = useState<MovementRequest>();
 
   function describeWallets({ walletId, counterpartWalletId, direction }: Transaction): string | undefined {
@@ -83,10 +81,7 @@ export function MovementHistory({ plan, movements }: { plan: BalancePlan; moveme
           </Text>
         </Card>
       ) : (
-        <ListCard>{movements.slice(0, rowCount).map(renderMovement)}</ListCard>
-      )}
-      {movements.length > rowCount && (
-        <Button variant="plain" label={t('plans.showMore')} onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
+        <PagedListCard items={movements} renderItem={renderMovement} />
       )}
       {request && <MovementSheet plan={plan} request={request} onClose={() => setRequest(undefined)} />}
     </>

@@ -12,7 +12,7 @@ import { useFormatter, useTranslation } from '../../../../i18n';
 import { useAccountData } from '../../../../storage';
 import { InstallmentTrack } from '../InstallmentTrack';
 
-export function PlanSummary({ progress }: { progress: InstallmentProgress }): ReactNode {
+export function InstallmentSummary({ progress }: { progress: InstallmentProgress }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const data = useAccountData();
