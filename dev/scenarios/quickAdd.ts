@@ -8,7 +8,10 @@ const LINES = {
     en: 'salary 1,250,000 and uber 140 by card, a very long weekend at the Red Sea hotel €180, withdrew 2k, tea 0',
     ar: 'قبضت المرتب مليون وربع واوبر ١٤٠ بالفيزا، فندق على البحر الأحمر في إجازة طويلة ١٨٠ يورو، سحبت ألفين، شاي ٠',
   },
-  loans: { en: 'lent Hany 500, borrowed 200 from Dina', ar: 'سلفت هاني ٥٠٠، استلفت ٢٠٠ من دينا' },
+  loans: {
+    en: 'lent Hany 500, borrowed 200 from Dina, paid Sami back 150',
+    ar: 'سلفت هاني ٥٠٠، استلفت ٢٠٠ من دينا، رجعت لسامي ١٥٠',
+  },
   split: { en: 'fish and rice 140', ar: 'فول و طعمية ٣٠' },
   spoken: { en: 'coffee forty five and taxi eighty', ar: 'قهوة بخمسة وأربعين وتاكسي بتمانين' },
 };

@@ -31,6 +31,7 @@ export const quickAdd: ArabicMessages<typeof english> = {
   amount: 'المبلغ',
   join: 'هذا جزء من المعاملة التالية',
   newDebt: { owedToMe: 'يُضاف إلى الديون المستحقة لك', iOwe: 'يُضاف إلى الديون التي عليك' },
+  untrackedDebt: 'غير مسجَّل في الديون، فيتغيّر رصيد المحفظة فقط',
   errors: {
     missingAmount: 'كم كان المبلغ؟',
     invalidAmount: 'راجع المبلغ',

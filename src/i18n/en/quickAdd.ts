@@ -14,6 +14,7 @@ export const quickAdd = {
   amount: 'Amount',
   join: 'It’s part of the next entry',
   newDebt: { owedToMe: 'Goes to Money owed: owed to you', iOwe: 'Goes to Money owed: you owe it' },
+  untrackedDebt: 'Not in Money owed, so only the wallet changes',
   errors: {
     missingAmount: 'How much was it?',
     invalidAmount: 'Check the amount',

@@ -5,6 +5,9 @@ import type { Draft, Transaction } from '../records';
 /** `neutral` moves money without spending or earning it. */
 export type MovementKind = 'spending' | 'refund' | 'income' | 'neutral';
 
+/** The `link.id` of a loan or repayment that belongs to no debt record. */
+export const UNTRACKED_DEBT_ID = 'untracked';
+
 export interface CategoryAmount {
   categoryId: string;
   amountMinor: number;

@@ -2,7 +2,7 @@ import { splitIntoTokens } from '../merchants';
 import type { Debt } from '../records';
 
 /** The attached preposition of "رجعت لعمر". */
-const RECIPIENT_PREFIX = /^ل+/;
+export const RECIPIENT_PREFIX = /^ل+/;
 
 export function getPersonKey(name: string): string {
   return splitIntoTokens(name).join(' ').replace(RECIPIENT_PREFIX, '');

@@ -12,6 +12,7 @@ import { readKind, type KindReading } from './readKind';
 import { readLastDigits } from './readLastDigits';
 import { readLoan, type LoanReading } from './readLoan';
 import { readNumbers } from './readNumbers';
+import { readSeparatedPayBack } from './readSeparatedPayBack';
 import { readTotal, type ItemAmount } from './readTotal';
 import { readTransportLabels } from './readTransportLabels';
 import { joinFragments, splitClauses } from './splitClauses';
@@ -70,7 +71,7 @@ export function parseQuickAdd(
   const { currency } = data.ledger;
   const words = tagWords(splitWords(text), createLexicon(data.wallets, currency));
   const groupedWords = joinDigitGroups(text, readTransportLabels(words));
-  const tokens = readCurrencies(readNumbers(groupedWords, currency));
+  const tokens = readSeparatedPayBack(readCurrencies(readNumbers(groupedWords, currency)));
   const clauses = splitClauses(readAbbreviatedWith(text, tokens))
     .map((clause) => readDates(clause, { today, isMonthFirst: data.profile.country === 'US' }))
     .map((clause) => readLastDigits(clause, listPaymentWallets(data)));

@@ -1,5 +1,7 @@
+import { findCategoryId } from '../../merchants';
 import type { Debt } from '../../records';
-import { listPersonDebts } from '../personDebts';
+import { listPersonDebts, RECIPIENT_PREFIX } from '../personDebts';
+import { DEBT_NOUNS, RETURNED_OR_REPAID_WORD } from '../vocabulary/grammar';
 import type { ItemTokens } from './splitItems';
 import { hasRole, type Role, type Token } from './token';
 
@@ -8,9 +10,11 @@ export interface LoanReading {
   isRepayment: boolean;
   /** The first run of ordinary words, as typed. Empty when the item names nobody. */
   personName: string;
+  /** The verb has another meaning, so it states a repayment only when the person has a debt. */
+  isAmbiguous: boolean;
 }
 
-const LOAN_BY_ROLE: Partial<Record<Role, Omit<LoanReading, 'personName'>>> = {
+const LOAN_BY_ROLE: Partial<Record<Role, Pick<LoanReading, 'direction' | 'isRepayment'>>> = {
   lendVerb: { direction: 'owedToMe', isRepayment: false },
   borrowVerb: { direction: 'iOwe', isRepayment: false },
   lentToMeVerb: { direction: 'iOwe', isRepayment: false },
@@ -32,16 +36,27 @@ function readPersonName(text: string, tokens: readonly Token[]): string {
   return text.slice(nameTokens[0]?.start, lastToken.end).replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());
 }
 
+/** The subject is the debtor in "Omar borrowed 100" and "Omar repaid 40", but not in "mortgage repaid 900". */
+function isDebtorSubject(subject: Token | undefined, verb: Token, isKnownDebtor: boolean): boolean {
+  if (subject?.role !== 'word' || !hasRole(verb, 'borrowVerb', 'repayVerb')) return false;
+  if (verb.role === 'borrowVerb' || isKnownDebtor) return true;
+  const isPerson = !DEBT_NOUNS.includes(subject.text) && findCategoryId(subject.text) === undefined;
+  return isPerson && verb.text !== RETURNED_OR_REPAID_WORD;
+}
+
 /** Returns the loan or repayment that `tokens` state, if any. */
 export function readLoan(text: string, { tokens }: ItemTokens, debts: readonly Debt[]): LoanReading | undefined {
   const verbIndex = tokens.findIndex(({ role }) => role in LOAN_BY_ROLE);
-  const loan = LOAN_BY_ROLE[tokens[verbIndex]?.role ?? 'word'];
-  if (!loan) return undefined;
+  const verb = tokens[verbIndex];
+  const loan = verb && LOAN_BY_ROLE[verb.role];
+  if (!verb || !loan) return undefined;
   const personName = readPersonName(text, tokens);
   const isKnownDebtor = listPersonDebts(debts, personName, 'owedToMe').length > 0;
-  // The subject is the debtor in "Omar borrowed 100" and "Omar repaid 40", but not in "mortgage repaid 900".
-  const canFollowDebtor =
-    hasRole(tokens[verbIndex], 'borrowVerb') || (hasRole(tokens[verbIndex], 'repayVerb') && isKnownDebtor);
-  const hasDebtorSubject = canFollowDebtor && hasRole(tokens[verbIndex - 1], 'word');
-  return { ...loan, personName, direction: hasDebtorSubject ? 'owedToMe' : loan.direction };
+  return {
+    ...loan,
+    personName,
+    direction: isDebtorSubject(tokens[verbIndex - 1], verb, isKnownDebtor) ? 'owedToMe' : loan.direction,
+    isAmbiguous:
+      verb.role === 'refundWord' || (verb.text === RETURNED_OR_REPAID_WORD && !RECIPIENT_PREFIX.test(personName)),
+  };
 }

@@ -1,5 +1,5 @@
 import { getLocalDate, type Instant } from '../../calendar';
-import { findWallet, getCategory } from '../../ledger';
+import { findWallet, getCategory, UNTRACKED_DEBT_ID } from '../../ledger';
 import { sumBy } from '../../lists';
 import { MAX_AMOUNT_MINOR, type Money } from '../../money';
 import type { AccountData, Debt, Draft, Transaction } from '../../records';
@@ -8,7 +8,7 @@ import type { QuickAddDraft } from '../draft';
 import { parseQuickAdd, type QuickAddItem } from '../parsing/parseQuickAdd';
 import { buildItemEntry, type QuickAddError } from './buildItemEntry';
 import { getEditedFields } from './rowEdits';
-import { selectDebt } from './selectDebt';
+import { isUntrackedLoan, selectDebt } from './selectDebt';
 import { includeCashWallet } from './selectWallet';
 
 export interface EntryRow {
@@ -59,9 +59,13 @@ export function previewQuickAdd(data: AccountData, draft: QuickAddDraft, now: In
       source: draft.source,
     };
     const debt = selectDebt(data, item, entry, now);
-    if (!debt) return { item, transaction };
-    const newDebt = data.debts.some(({ id }) => id === debt.id) ? undefined : debt;
-    return { item, newDebt, transaction: { ...transaction, link: { kind: 'debt', id: debt.id } } };
+    if (!debt && !isUntrackedLoan(data, item, entry)) return { item, transaction };
+    const newDebt = data.debts.some(({ id }) => id === debt?.id) ? undefined : debt;
+    return {
+      item,
+      newDebt,
+      transaction: { ...transaction, link: { kind: 'debt', id: debt?.id ?? UNTRACKED_DEBT_ID } },
+    };
   });
 }
 

@@ -49,7 +49,9 @@ test('a later loan joins the debt of the same person', () => {
 test.each([
   ['lent Omar 100', 'Omar paid me back 40'],
   ['lent Omar 100', 'Omar repaid 40'],
+  ['lent Omar 100', 'Omar paid me 40 back'],
   ['borrowed 100 from Omar', 'paid back Omar 40'],
+  ['borrowed 100 from Omar', 'paid Omar back 40'],
   ['استلفت ١٠٠ من عمر', 'رجعت لعمر ٤٠'],
   ['سلفت عمر ١٠٠', 'عمر رجعلي ٤٠'],
 ])('after %j, %j reduces the debt', (loanText, repaymentText) => {
@@ -57,11 +59,39 @@ test.each([
 });
 
 test.each([
-  ['Omar paid me back 40', 'income'],
+  ['paid Ali back 200', 'neutral'],
+  ['paid 200 back to Ali', 'neutral'],
+  ['repaid Ali 200', 'neutral'],
+  ['Omar paid me back 40', 'neutral'],
+  ['رجعت لعمر ٤٠', 'neutral'],
+  ['عمر ردلي ٤٠', 'neutral'],
+  ['paid Ali back 200 for lunch', 'spending'],
+  ['paid 300 back taxes', 'spending'],
+  ['paid 50 for the way back', 'spending'],
+  ['رجعت من الشغل ٥٠', 'spending'],
   ['mortgage repaid 900', 'spending'],
   ['noon refund 300', 'refund'],
 ])('with no debt, %j counts as %s', (text, kind) => {
   expect(saveTexts(text)).toEqual({ debts: [], kinds: [kind] });
+});
+
+test.each([
+  ['paid Ali back 200', 'debit'],
+  ['Ali paid back 200', 'credit'],
+  ['loan repaid 900', 'debit'],
+])('with no debt, %j is a %s', (text, direction) => {
+  const [row] = previewQuickAdd(buildTestData({ wallets }), { ...EMPTY_DRAFT, text }, TEST_NOW);
+
+  expect(row?.transaction?.direction).toBe(direction);
+});
+
+test("a member's loan is not spending", () => {
+  const data = buildTestData({ wallets });
+  const memberData = { ...data, ledger: { ...data.ledger, ownerId: 'otherUser' } };
+
+  const [row] = previewQuickAdd(memberData, { ...EMPTY_DRAFT, text: 'lent Omar 100' }, TEST_NOW);
+
+  expect(getMovementKind(row!.transaction!)).toBe('neutral');
 });
 
 test('a loan from a person does not make a later payment to them income', () => {

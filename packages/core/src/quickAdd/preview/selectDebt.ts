@@ -1,7 +1,7 @@
 import type { Instant } from '../../calendar';
 import { isLedgerOwner } from '../../ledger';
 import { deriveId, MAX_NAME_LENGTH, type AccountData, type Debt, type Draft } from '../../records';
-import type { TransactionEntry } from '../../transactions';
+import { suggestCategoryId, type TransactionEntry } from '../../transactions';
 import type { QuickAddItem } from '../parsing/parseQuickAdd';
 import { getPersonKey, listPersonDebts } from '../personDebts';
 
@@ -26,4 +26,17 @@ export function selectDebt(
   const existingDebt = listPersonDebts(data.debts, name, direction).find((debt) => debt.currency === currency);
   const id = deriveId(direction, getPersonKey(name), currency);
   return existingDebt ?? { id, ledgerId: data.ledger.id, name, direction, currency, createdAt: now };
+}
+
+/**
+ * Whether a row for which `selectDebt` returns undefined is still a loan or a repayment.
+ * A repayment with a category, such as "mortgage repaid 900", pays for something and stays spending.
+ */
+export function isUntrackedLoan(
+  data: AccountData,
+  item: QuickAddItem,
+  { kind, categoryId }: TransactionEntry,
+): boolean {
+  if (!item.loan || item.loan.isAmbiguous || kind !== item.kind || kind === 'transfer') return false;
+  return !item.loan.isRepayment || categoryId === suggestCategoryId(data, kind, '');
 }

@@ -83,6 +83,12 @@ export const GRAMMAR_PHRASES: Record<GrammarRole, TermList> = {
 /** Egyptian بعت is "sold", but "sent" before a recipient. */
 export const SOLD_OR_SENT_WORD = 'بعت';
 
+/** Egyptian رجعت is "I went back" or "I returned it", but "I repaid" before a recipient. */
+export const RETURNED_OR_REPAID_WORD = 'رجعت';
+
+/** As the subject of "repaid", these name the debt and not the debtor. */
+export const DEBT_NOUNS = ['loan', 'debt', 'overdraft', 'advance', 'mortgage'];
+
 /** Words whose first letter is و and not the conjunction. */
 export const WAW_INITIAL_WORDS: TermList = `
   وجبة, وجبات, وجبتين, ورد, وردة, ورود, ورق, ورقة, وقود, ورشة, ولاعة, وصل, وصلة, وصفة, وسادة, وايت, واي, وايفاي

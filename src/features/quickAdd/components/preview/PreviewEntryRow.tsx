@@ -1,5 +1,5 @@
 import { findCapturedDuplicate } from '@safi/core/captures';
-import { findWallet, isOwnMovement } from '@safi/core/ledger';
+import { findWallet, isOwnMovement, UNTRACKED_DEBT_ID } from '@safi/core/ledger';
 import { includeCashWallet, type EntryRow } from '@safi/core/quickAdd';
 import { findMissingRate } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
@@ -26,8 +26,13 @@ export function PreviewEntryRow({ row: { transaction, newDebt }, onPress }: Prev
     if (findCapturedDuplicate(data, transaction)) return t('quickAdd.warnings.duplicate');
     return findMissingRate(data, transaction) && t('quickAdd.warnings.missingRate');
   }
+  function getDebtCaption(): string | undefined {
+    if (transaction.link?.id === UNTRACKED_DEBT_ID) return t('quickAdd.untrackedDebt');
+    return newDebt && t(`quickAdd.newDebt.${newDebt.direction}`);
+  }
+
   const warning = getWarning();
-  const caption = warning ?? (newDebt && t(`quickAdd.newDebt.${newDebt.direction}`));
+  const caption = warning ?? getDebtCaption();
 
   return (
     <ListRow
