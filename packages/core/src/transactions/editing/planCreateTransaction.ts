@@ -1,6 +1,7 @@
 import type { Instant } from '../../calendar';
 import { planTypedEntries } from '../../captures';
-import { planActiveDay } from '../../ledger';
+import { findWallet, planActiveDay } from '../../ledger';
+import { scaleAmount } from '../../money';
 import { findInPartitions, type AccountData, type Draft, type RecordChange, type Transaction } from '../../records';
 import { buildEntryTransaction } from './buildEntryTransaction';
 import { getEntryInstant, type TransactionEntry } from './entry';
@@ -11,6 +12,21 @@ export interface NewTransaction {
   entry: TransactionEntry;
   /** The purchase that a `refund` entry returns. */
   refundOfId?: string;
+}
+
+/** A refund with no stated `billedMinor` takes the rates of its purchase, so that a whole refund cancels it exactly. */
+function getPurchaseRates(
+  data: AccountData,
+  entry: TransactionEntry,
+  purchase: Transaction,
+): Pick<Transaction, 'billedMinor' | 'fxRate' | 'fxCurrency'> {
+  const { amountMinor, currency, billedCurrency = currency, billedMinor, fxRate, fxCurrency } = purchase;
+  const isSamePair = entry.currency === currency && findWallet(data, entry.walletId)?.currency === billedCurrency;
+  if (!isSamePair || entry.billedMinor !== undefined) return {};
+  return {
+    ...(billedMinor !== undefined && { billedMinor: scaleAmount(billedMinor, entry.amountMinor, amountMinor) }),
+    ...(fxCurrency === data.ledger.currency && { fxRate, fxCurrency }),
+  };
 }
 
 export function buildNewTransaction(
@@ -24,6 +40,7 @@ export function buildNewTransaction(
   if (!purchase || entry.kind !== 'refund') return transaction;
   return {
     ...transaction,
+    ...getPurchaseRates(data, entry, purchase),
     refundOfId,
     isExcludedFromBudget: purchase.isExcludedFromBudget,
     splits: entry.categoryId === purchase.categoryId ? getRefundSplits(transaction, purchase) : undefined,

@@ -1,3 +1,4 @@
+import { findWallet } from '../../ledger';
 import {
   findInPartitions,
   type AccountData,
@@ -22,6 +23,13 @@ function ownsCapture(data: AccountData, { id, captureId }: Transaction): boolean
   return capture === undefined || (capture.state === 'posted' && capture.transactionId === id);
 }
 
+/** A wallet with no live transaction can be deleted or change its currency. */
+function hasValidWallets(data: AccountData, transaction: Transaction): boolean {
+  const { walletId, counterpartWalletId, currency, billedCurrency = currency } = transaction;
+  const hasCounterpart = counterpartWalletId === undefined || findWallet(data, counterpartWalletId) !== undefined;
+  return hasCounterpart && findWallet(data, walletId)?.currency === billedCurrency;
+}
+
 /** Its captures stay posted, so a redelivered text does not add it again, and its refunds stay linked for a restore. */
 export function planDeleteTransactions(data: AccountData, transactionIds: readonly string[]): RecordChange[] {
   return listChangeableTransactions(data, transactionIds).map((transaction) => ({
@@ -35,5 +43,6 @@ export function planRestoreTransactions(data: AccountData, transactionIds: reado
   return transactionIds
     .flatMap((id) => findDeletedRecord(data.transactions, id) ?? [])
     .filter((transaction) => canChangeTransaction(data, transaction) && ownsCapture(data, transaction))
+    .filter((transaction) => hasValidWallets(data, transaction))
     .map((transaction) => ({ collection: 'transactions', record: { ...transaction, deleted: false } }));
 }

@@ -75,6 +75,29 @@ describe('planCreateTransaction', () => {
     expect(getData().wallets.map((wallet) => getWalletBalance(getData(), wallet))).toEqual([-10_300, 9_900]);
   });
 
+  test.each([
+    [10_00, 0],
+    [4_00, 303_00],
+  ])(
+    'converts a refund of %i cents at the rate of its purchase, which leaves %i spent',
+    (amountMinor, expectedMinor) => {
+      const { commitPlan, getData } = createLedger({
+        ...PURCHASE,
+        currency: 'USD',
+        amountMinor: 10_00,
+        billedCurrency: 'EGP',
+        billedMinor: 505_00,
+      });
+      const refundEntry = { ...entry, kind: 'refund', currency: 'USD', amountMinor } as const;
+
+      commitPlan((data) =>
+        planCreateTransaction(data, { id: 'new', entry: refundEntry, refundOfId: PURCHASE.id }, TEST_NOW),
+      );
+
+      expect(getRangeTotals(getData(), JANUARY).spentMinor).toBe(expectedMinor);
+    },
+  );
+
   test('gives a whole refund the splits and the budget exclusion of its purchase', () => {
     const { commitPlan, findTransaction } = createLedger({ ...PURCHASE, splits: SPLITS, isExcludedFromBudget: true });
 
@@ -205,6 +228,18 @@ describe('deleting', () => {
     receiveText(PURCHASE_TEXT);
 
     expect(listTransactions()).toEqual([]);
+  });
+
+  test.each([
+    ['wallet was deleted', { id: 'bank', deleted: true }],
+    ['counterpart wallet was deleted', { id: 'savings', deleted: true }],
+    ['wallet changed its currency', { id: 'bank', currency: 'USD' }],
+  ])('does not restore a transaction whose %s', (_name, walletFields) => {
+    const { commitPlan, getData } = createLedger({ id: 'transfer', counterpartWalletId: 'savings' });
+    commitPlan((data) => planDeleteTransactions(data, ['transfer']));
+    commitPlan(() => [{ collection: 'wallets', record: buildTestWallet(walletFields) }]);
+
+    expect(planRestoreTransactions(getData(), ['transfer'])).toEqual([]);
   });
 
   test('does not restore a transaction whose capture is back in the inbox', () => {
