@@ -26,7 +26,7 @@ import WalletCards from 'lucide-react-native/icons/wallet-cards';
 
 import type { PlainTranslationKey } from '../../i18n';
 import type { Tint } from '../../theme';
-import { PLAN_ICONS } from '../planShared/planIcons';
+import { PLAN_ICONS } from '../planLayout/planIcons';
 import type { StackRoute } from './stackRoute';
 
 export const TOOL_GROUPS = ['track', 'plan', 'explore', 'manage'] as const;

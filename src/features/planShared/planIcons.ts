@@ -1,1 +1,0 @@
-export { PLAN_ICONS } from '../planLayout/planIcons';
