@@ -31,7 +31,12 @@ const lapsedCharges = buildMonthlyCharges([69_00, 69_00, 69_00, 69_00, 69_00], {
   walletId,
   categoryId: 'entertainment',
 }).slice(0, 3);
-const typedRent = buildTestTransaction({ id: 'typed', merchant: 'Rent', categoryId: 'housing', amountMinor: 4_500_00 });
+const typedRent = buildTestTransaction({
+  id: 'typed',
+  merchant: 'Flat rent',
+  categoryId: 'housing',
+  amountMinor: 5_400_00,
+});
 
 export const scenarios: Scenario[] = [
   { name: 'list', route: 'Recurring', records: { recurringRules }, height: 1100 },
@@ -41,6 +46,15 @@ export const scenarios: Scenario[] = [
   { name: 'transfer', route: ['RuleDetail', { ruleId: 'topUp' }], records: { recurringRules } },
   { name: 'paused', route: ['RuleDetail', { ruleId: 'school' }], records: { recurringRules } },
   { name: 'formErrors', route: 'RuleForm', height: 1100, steps: ({ press, t }) => press(t('common.actions.save')) },
+  {
+    name: 'formOverlap',
+    route: 'RuleForm',
+    steps: async ({ fill, t }, { language }) => {
+      await fill(t('recurring.form.name'), { en: 'Rent', ar: 'إيجار' }[language]);
+      await fill(t('recurring.form.amount'), '4800');
+    },
+  },
+  { name: 'missing', route: ['RuleDetail', { ruleId: 'removed' }] },
   { name: 'formEdit', route: ['RuleForm', { ruleId: 'topUp' }], records: { recurringRules }, height: 1100 },
   { name: 'subscriptions', route: SUBSCRIPTIONS_TAB, records: { transactions: lapsedCharges } },
   { name: 'subscriptionsEmpty', route: SUBSCRIPTIONS_TAB, ...EMPTY_ACCOUNT },

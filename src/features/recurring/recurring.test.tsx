@@ -63,6 +63,14 @@ describe('rules', () => {
     expect(screen.getByRole('button', { name: /^Category: Hous/ })).toBeOnTheScreen();
   });
 
+  test('the form warns about the name of an existing rule', async () => {
+    const { t } = await renderRoute('RuleForm', { recurringRules: [buildTestRule()] });
+
+    await fillField(t('recurring.form.name'), 'rent');
+
+    expect(screen.getByText(t('recurring.form.otherRule', { name: 'Rent' }))).toBeOnTheScreen();
+  });
+
   test('Make recurring repeats a transaction from the next month', async () => {
     const { t, getServerData } = await renderRoute(PURCHASE_DETAIL, { transactions: [PURCHASE] });
 

@@ -2,14 +2,14 @@ import type { recurring as english } from '../en/recurring';
 import type { ArabicMessages } from '../messageTypes';
 
 export const recurring: ArabicMessages<typeof english> = {
-  title: 'المتكررة',
+  title: 'الدفعات المتكررة',
   history: 'السجل',
   perYear: 'في السنة',
   rateMissing: 'لن يُحسب مبلغ بعملة أخرى حتى تضيف سعر صرفها.',
   ownerOnly: 'يظهر هنا ما يجدوله مالك هذا الدفتر.',
   missingTitle: 'لم يعد هذا موجودًا',
-  missingMessage: 'حُذف أو تغيّرت عملياته.',
-  makeRecurring: 'تكرار هذه العملية',
+  missingMessage: 'حُذف أو تغيّرت معاملاته.',
+  makeRecurring: 'تكرار هذه المعاملة',
   makeRecurringHint: 'أضفها تلقائيًا كل أسبوع أو شهر أو سنة',
   every: {
     weekly: {
@@ -59,12 +59,12 @@ export const recurring: ArabicMessages<typeof english> = {
     unskip: 'إعادة',
     skippedToast: 'تم تخطّي موعد {{date}}',
     unskippedToast: 'عاد موعد {{date}} إلى الجدول',
-    noHistory: 'يضيفها صافي في يومها. وإن وصلتك عنها رسالة من البنك فتُحسب مرة واحدة.',
+    noHistory: 'يضيفها صافي في يومها. وإن سجّلتها بنفسك أو وصلتك عنها رسالة من البنك فتُحسب مرة واحدة.',
     pause: 'إيقاف مؤقت',
     pauseHint: 'لن يُضاف شيء حتى تستأنفها',
     pausedMessage: 'لا يُضاف شيء أثناء الإيقاف. وعند الاستئناف تتابع من الموعد التالي.',
     resume: 'استئناف',
-    deleteHint: 'تبقى العمليات السابقة في سجلك',
+    deleteHint: 'تبقى المعاملات السابقة في سجلك',
     statusToasts: { active: 'تم استئناف {{name}}', paused: 'تم إيقاف {{name}} مؤقتًا', removed: 'تم حذف {{name}}' },
   },
   form: {
@@ -85,6 +85,9 @@ export const recurring: ArabicMessages<typeof english> = {
     untrackedAccount: 'حساب لي خارج صافي',
     category: 'الفئة',
     nextDate: 'الموعد التالي',
+    unnamed: { expense: 'فاتورة جديدة', income: 'دخل جديد', transfer: 'تحويل جديد' },
+    otherRule: 'لديك دفعة متكررة باسم «{{name}}». إن كانت هي نفسها فستُحتسب مرتين.',
+    recentPayment: 'سُجّلت دفعة في {{date}}، وعند الحفظ ستُضاف أخرى في {{nextDate}}.',
     laterDates: 'ثم {{dates}}',
     frequency: 'التكرار',
     frequencies: { weekly: 'أسبوعي', monthly: 'شهري', yearly: 'سنوي' },
@@ -95,11 +98,11 @@ export const recurring: ArabicMessages<typeof english> = {
     paidToday: 'دُفعت اليوم',
     receivedToday: 'استُلمت اليوم',
     paidOn: 'دُفعت في {{date}}',
-    walletHint: 'تُضاف عملية إلى {{wallet}}',
+    walletHint: 'تُضاف معاملة إلى {{wallet}}',
     recorded: 'سُجّلت الدفعة',
-    link: 'اختيار عملية',
+    link: 'اختيار معاملة',
     linkHint: 'إن كانت مسجّلة في صافي من قبل',
-    noCandidates: 'لا توجد عملية يمكن ربطها خلال شهر من هذا الموعد.',
+    noCandidates: 'لا توجد معاملة يمكن ربطها خلال شهر من هذا الموعد.',
   },
   link: {
     dueOn: 'موعدها {{date}}',

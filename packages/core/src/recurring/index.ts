@@ -1,3 +1,4 @@
+export * from './findRuleOverlap';
 export * from './planPostings';
 export * from './planRule';
 export * from './proposeRule';

@@ -39,16 +39,21 @@ export function findChangedAmount(data: AccountData, { id, template, editedAt }:
   return payment.amountMinor === template.amountMinor ? undefined : payment.amountMinor;
 }
 
-/** In the rule's currency. */
-export function getYearlyAmount({ template, frequency, interval }: RecurringRule): number {
-  return scaleAmount(template.amountMinor, YEARLY_COUNTS[frequency], interval);
+export function getYearlyAmount(
+  amountMinor: number,
+  { frequency, interval }: Pick<RecurringRule, 'frequency' | 'interval'>,
+): number {
+  return scaleAmount(amountMinor, YEARLY_COUNTS[frequency], interval);
 }
 
 export function getMonthlyRuleTotals(data: AccountData, today: LocalDate): MonthlyRuleTotals {
   function listMonthlyAmounts(kind: RuleTemplate['kind']): (number | undefined)[] {
     return data.recurringRules
       .filter(({ status, template }) => status === 'active' && template.kind === kind)
-      .map((rule) => ({ amountMinor: scaleAmount(getYearlyAmount(rule), 1, 12), currency: rule.template.currency }))
+      .map((rule) => ({
+        amountMinor: scaleAmount(getYearlyAmount(rule.template.amountMinor, rule), 1, 12),
+        currency: rule.template.currency,
+      }))
       .map((money) => convertOnDate(data, money, data.ledger.currency, today));
   }
   const incomes = listMonthlyAmounts('income');

@@ -1,3 +1,4 @@
+export * from './billNames';
 export * from './dueDates';
 export * from './linkCandidates';
 export * from './occurrence';

@@ -1,6 +1,7 @@
 import type { Alert } from '../alerts';
 import { DAY_MS, MINUTE_MS } from '../calendar';
 import { planMergeOccurrences } from '../captures';
+import { EMPTY_DRAFT, planQuickAdd, previewQuickAdd } from '../quickAdd';
 import { planCatchUp } from '../recurring';
 import { buildTestRule, TEST_NOW } from './index';
 import { buildTestAlert, type TestInbox } from './testInbox';
@@ -26,4 +27,12 @@ export function runCatchUp(inbox: TestInbox, now = DUE_AT): void {
 
 export function getLatestCaptureId(inbox: TestInbox): string {
   return inbox.getData().captures[0]!.records[0]!.id;
+}
+
+/** Saves `text` through Quick Add. Its first entry has the id `typed_0`. */
+export function saveText(inbox: TestInbox, text: string, now = DUE_AT): void {
+  inbox.commitPlan(
+    (data) => planQuickAdd(data, previewQuickAdd(data, { ...EMPTY_DRAFT, text }, now), 'typed', now),
+    now,
+  );
 }

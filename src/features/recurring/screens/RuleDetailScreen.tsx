@@ -7,9 +7,8 @@ import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { IconButton, ListCard, ListRow, MoneyText, Notice, Screen, StatTile } from '../../../components';
+import { Columns, IconButton, ListCard, ListRow, MoneyText, Notice, Screen, StatTile } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useServices } from '../../../services/services';
@@ -41,7 +40,7 @@ function RuleOverview({ rule }: { rule: RecurringRule }): ReactNode {
       <AmountHeader money={template} caption={caption} isIncome={template.kind === 'income'}>
         <RuleIcon template={template} size="large" />
       </AmountHeader>
-      <View className="flex-row gap-2.5">
+      <Columns>
         <StatTile
           label={t('recurring.detail.next')}
           value={nextDate ? formatDay(nextDate, 'short') : t('recurring.rules.sections.paused')}
@@ -49,10 +48,15 @@ function RuleOverview({ rule }: { rule: RecurringRule }): ReactNode {
         <StatTile
           label={t('recurring.perYear')}
           value={
-            <MoneyText amountMinor={getYearlyAmount(rule)} currency={template.currency} size="medium" fraction="auto" />
+            <MoneyText
+              amountMinor={getYearlyAmount(template.amountMinor, rule)}
+              currency={template.currency}
+              size="medium"
+              fraction="auto"
+            />
           }
         />
-      </View>
+      </Columns>
     </>
   );
 }

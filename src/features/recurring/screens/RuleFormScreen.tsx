@@ -15,7 +15,9 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { useServices } from '../../../services/services';
 import { useToday } from '../../../session';
 import { useAccountData, useRecordStore } from '../../../storage';
+import { OverlapNotice } from '../form/OverlapNotice';
 import { createRuleFormSchema, getBlankRuleValues, toRuleValues, type RuleFormValues } from '../form/ruleForm';
+import { RulePreview } from '../form/RulePreview';
 import { ScheduleFields } from '../form/ScheduleFields';
 import { TemplateFields } from '../form/TemplateFields';
 
@@ -58,6 +60,8 @@ export function RuleFormScreen({ route, navigation }: ScreenProps<'RuleForm'>): 
       title={t(rule ? 'recurring.form.editTitle' : 'recurring.form.newTitle')}
       footer={<Button label={t('common.actions.save')} onPress={form.handleSubmit(saveRule)} />}
     >
+      <RulePreview form={form} />
+      <OverlapNotice form={form} ruleId={ruleId} />
       <TemplateFields form={form} isBlank={!initial} />
       <ScheduleFields form={form} initial={initial} />
     </Screen>

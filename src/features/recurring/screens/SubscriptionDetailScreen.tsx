@@ -1,9 +1,8 @@
 import { findWallet, getCategory, isLedgerOwner } from '@safi/core/ledger';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { CategoryIcon, MoneyText, Notice, Screen, StatTile } from '../../../components';
+import { CategoryIcon, Columns, MoneyText, Notice, Screen, StatTile } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAccountData } from '../../../storage';
@@ -37,7 +36,7 @@ export function SubscriptionDetailScreen({ route }: ScreenProps<'SubscriptionDet
         <CategoryIcon category={getCategory(data, categoryId)} size="large" />
       </AmountHeader>
       {status === 'lapsed' && <Notice icon={CirclePause} message={t('recurring.subscriptions.lapsedMessage')} />}
-      <View className="flex-row gap-2.5">
+      <Columns>
         <StatTile
           label={t(isActive ? 'recurring.subscriptions.nextCharge' : 'recurring.subscriptions.lastCharge')}
           value={formatDay(isActive ? nextChargeDate : latestCharge.localDate, 'short')}
@@ -46,7 +45,7 @@ export function SubscriptionDetailScreen({ route }: ScreenProps<'SubscriptionDet
           label={t('recurring.perYear')}
           value={<MoneyText amountMinor={yearlyCostMinor} currency={currency} size="medium" fraction="auto" />}
         />
-      </View>
+      </Columns>
       <PriceHistory subscription={subscription} />
       {isLedgerOwner(data) && <SubscriptionActions subscription={subscription} />}
       <PaymentHistory name={merchant} payments={charges} />

@@ -7,10 +7,11 @@ import {
   getAmountDeviation,
   getLinkKey,
   getOccurrenceLink,
+  getPaidAmount,
   isUnconfirmedPayment,
   linkToOccurrence,
   listPayments,
-  MAX_TOLERANCE_DAY_COUNT,
+  omitGenericBillWords,
   type Occurrence,
   type OccurrenceKey,
 } from '../../schedule';
@@ -21,6 +22,13 @@ import { findCompetingCapture } from '../matching/findRecordedTransaction';
 import { hasEqualAmount, type ScheduledMatch, type TransactionMatch } from '../matching/match';
 import { hasNameConflict } from '../names/compareNames';
 import { compareOccurrence, getGapDayCount, MAX_DEVIATION, type OccurrenceEvidence } from './compareOccurrence';
+import {
+  fitsVaryingPayment,
+  isTypedEntry,
+  isUtilityBill,
+  namesOccurrence,
+  VARYING_TOLERANCE_DAY_COUNT,
+} from './varyingPayments';
 
 /** The count of a source's latest payments whose payees are recognized. */
 const KNOWN_PAYEE_COUNT = 3;
@@ -28,20 +36,22 @@ const KNOWN_PAYEE_COUNT = 3;
 export interface OccurrenceCandidate extends OccurrenceEvidence {
   occurrence: Occurrence;
   isCertain: boolean;
+  /** A typed entry has the name and the category of the rule, with an amount and a date that can be its payment's. */
+  isNamedByUser: boolean;
   /** The transaction that settles `occurrence` so far. */
   payment?: Draft<Transaction>;
 }
 
 const listOccurrencesAround = memoizeByPartition((data: AccountData, date: LocalDate) =>
   listOccurrences(data, {
-    startDate: addDays(date, -MAX_TOLERANCE_DAY_COUNT),
-    endDate: addDays(date, MAX_TOLERANCE_DAY_COUNT),
+    startDate: addDays(date, -VARYING_TOLERANCE_DAY_COUNT),
+    endDate: addDays(date, VARYING_TOLERANCE_DAY_COUNT),
   }),
 );
 
 /** Sees the payments that the batch has added or removed. */
 export function findBatchPayment(batch: Batch, occurrence: OccurrenceKey): Draft<Transaction> | undefined {
-  const range = getRangeAround(Date.parse(occurrence.dueDate), 2 * MAX_TOLERANCE_DAY_COUNT * DAY_MS);
+  const range = getRangeAround(Date.parse(occurrence.dueDate), 2 * VARYING_TOLERANCE_DAY_COUNT * DAY_MS);
   const [payment] = batch.transactions.listByKeys([getLinkKey(getOccurrenceLink(occurrence))], range);
   return payment ?? findLiveTransaction(batch, findPayment(batch.data, occurrence)?.id);
 }
@@ -53,27 +63,35 @@ function isKnownPayee(batch: Batch, { merchant }: Draft<Transaction>, occurrence
     .flatMap((payment) => listSourceCaptures(batch, payment))
     .map(({ parsed }) => parsed.merchant);
   return [occurrence.name, occurrence.merchant, ...earlierPayees].some(
-    (name) => name !== undefined && !hasNameConflict(merchant, name),
+    (name) => name !== undefined && !hasNameConflict(omitGenericBillWords(merchant), omitGenericBillWords(name)),
   );
+}
+
+function findCandidate(
+  batch: Batch,
+  stated: Draft<Transaction>,
+  occurrence: Occurrence,
+): OccurrenceCandidate | undefined {
+  const deviation = getAmountDeviation(batch.data, stated, occurrence);
+  // A bank text names a payee that also sells other things, whereas a typed entry names the bill itself.
+  const isVarying =
+    (isTypedEntry(stated) || isUtilityBill(occurrence)) &&
+    fitsVaryingPayment(stated, occurrence, getPaidAmount(batch.data, stated, occurrence.currency));
+  if (deviation > MAX_DEVIATION && !isVarying) return undefined;
+
+  const evidence = { deviation, isSamePayee: isKnownPayee(batch, stated, occurrence) };
+  const certainty = compareOccurrence(stated, occurrence, evidence);
+  const isNamedByUser = isVarying && isTypedEntry(stated) && namesOccurrence(stated, occurrence);
+  if (certainty === 'none' && !isNamedByUser && !(isVarying && evidence.isSamePayee)) return undefined;
+  const payment = findBatchPayment(batch, occurrence);
+  return { ...evidence, occurrence, isCertain: certainty === 'certain', isNamedByUser, payment };
 }
 
 /** Returns the occurrences that `stated` may pay: the certain ones first, then by amount, then by date. */
 export function listOccurrenceCandidates(batch: Batch, stated: Draft<Transaction>): OccurrenceCandidate[] {
   if (!canSettleOccurrence(stated)) return [];
   return listOccurrencesAround(batch.data, stated.localDate)
-    .flatMap((occurrence) => {
-      const deviation = getAmountDeviation(batch.data, stated, occurrence);
-      if (deviation > MAX_DEVIATION) return [];
-      const evidence = { deviation, isSamePayee: isKnownPayee(batch, stated, occurrence) };
-      const certainty = compareOccurrence(stated, occurrence, evidence);
-      if (certainty === 'none') return [];
-      return {
-        ...evidence,
-        occurrence,
-        isCertain: certainty === 'certain',
-        payment: findBatchPayment(batch, occurrence),
-      };
-    })
+    .flatMap((occurrence) => findCandidate(batch, stated, occurrence) ?? [])
     .sort(
       (first, second) =>
         Number(second.isCertain) - Number(first.isCertain) ||

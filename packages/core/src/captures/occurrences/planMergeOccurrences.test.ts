@@ -109,8 +109,8 @@ test('an unlinked text is not linked again', () => {
   expect(inbox.getTotals().spent).toBe(1600);
 });
 
-test('an unlinked typed entry gets a suggestion and no automatic link', () => {
-  const entry = buildTestTransaction({ amountMinor: 800_00, categoryId: 'health', merchant: 'Ironworks' });
+test('a typed entry that shares only the amount and category gets a suggestion and no automatic link', () => {
+  const entry = buildTestTransaction({ amountMinor: 800_00, categoryId: 'health', merchant: 'Zorbex' });
   const data = createTestInbox({ recurringRules: [GYM_RULE], transactions: [entry] }).getData();
 
   expect(suggestOccurrence(data, entry)).toMatchObject({ sourceId: 'gym', dueDate: DUE_DATE });

@@ -15,11 +15,14 @@ import {
   isUnconfirmedPayment,
   linkToOccurrence,
   listAllPayments,
+  MAX_TOLERANCE_DAY_COUNT,
   type Occurrence,
 } from '../../schedule';
 import { createBatch, listGeneratedChanges, listSourceCaptures, saveTransaction, type Batch } from '../batch/batch';
 import { joinTransactions } from '../posting/joinTransactions';
 import { listOccurrenceCandidates, type OccurrenceCandidate } from './findScheduledOccurrence';
+import { findEntryCandidate } from './planTypedEntries';
+import { isTypedEntry } from './varyingPayments';
 
 const LATE_LINK_DAY_COUNT = 14;
 
@@ -56,8 +59,26 @@ function findLinkableCandidate(batch: Batch, transaction: Draft<Transaction>): O
     : candidate;
 }
 
-/** Links the captures that posted with no link: before the rule existed, or by joining a typed entry. */
-function linkRecentCaptures(batch: Batch): void {
+/**
+ * An entry that is dated over `MAX_TOLERANCE_DAY_COUNT` days before the due date is left alone: the user who then
+ * created the rule meant that date as the next payment.
+ */
+function findLateCandidate(batch: Batch, transaction: Transaction): OccurrenceCandidate | undefined {
+  const { captureId, matchedCaptureIds, createdBy, isDoubleChargeDismissed, localDate } = transaction;
+  if (createdBy !== batch.data.profile.id) return undefined;
+  if (captureId !== undefined || matchedCaptureIds !== undefined) {
+    const candidate = findLinkableCandidate(batch, transaction);
+    if (!candidate || candidate.isCertain) return candidate;
+  }
+  if (!isTypedEntry(transaction) || isDoubleChargeDismissed) return undefined;
+  const candidate = findEntryCandidate(batch, transaction);
+  return candidate && candidate.occurrence.dueDate <= addDays(localDate, MAX_TOLERANCE_DAY_COUNT)
+    ? candidate
+    : undefined;
+}
+
+/** Links the payments that were saved with no link: before the rule existed, or before an edit made them match. */
+function linkRecentPayments(batch: Batch): void {
   const { data, now } = batch;
   const endDate = getLocalDate(now, data.ledger.timeZone);
   const generatedIds = new Set(
@@ -69,9 +90,8 @@ function linkRecentCaptures(batch: Batch): void {
     startDate: addDays(endDate, -LATE_LINK_DAY_COUNT),
     endDate,
   })) {
-    if (transaction.captureId === undefined && transaction.matchedCaptureIds === undefined) continue;
-    const candidate = findLinkableCandidate(batch, transaction);
-    if (!candidate?.isCertain || candidate.occurrence.kind !== 'rule') continue;
+    const candidate = findLateCandidate(batch, transaction);
+    if (candidate?.occurrence.kind !== 'rule') continue;
     const { occurrence, payment } = candidate;
     if (payment && !generatedIds.has(payment.id)) continue;
     if (payment) saveTransaction(batch, { ...payment, deleted: true });
@@ -84,7 +104,7 @@ export function planMergeOccurrences(data: AccountData, now: Instant): RecordCha
   if (!isLedgerOwner(data)) return [];
   const batch = createBatch(data, now);
   mergeDuplicatePayments(batch);
-  if (data.recurringRules.length > 0) linkRecentCaptures(batch);
+  if (data.recurringRules.length > 0) linkRecentPayments(batch);
   return listGeneratedChanges(batch);
 }
 

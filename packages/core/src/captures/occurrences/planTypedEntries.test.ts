@@ -1,26 +1,11 @@
-import { DAY_MS } from '../../calendar';
-import { EMPTY_DRAFT, planQuickAdd, previewQuickAdd } from '../../quickAdd';
-import { planCatchUp, planUnlinkPayment } from '../../recurring';
+import { planUnlinkPayment } from '../../recurring';
 import { buildTestRule, buildTestTransaction, TEST_NOW } from '../../testing';
-import { buildTestAlert, createTestInbox, type TestInbox } from '../../testing/testInbox';
-import { planMergeOccurrences, planTypedEntries } from '../index';
-
-const DUE_AT = TEST_NOW + 2 * DAY_MS;
+import { buildTestAlert, createTestInbox } from '../../testing/testInbox';
+import { DUE_AT, DUE_DATE, runCatchUp, saveText } from '../../testing/testOccurrence';
+import { planTypedEntries } from '../index';
 
 function createRentInbox() {
-  return createTestInbox({ recurringRules: [buildTestRule({ startDate: '2027-01-17' }, { amountMinor: 6_500_00 })] });
-}
-
-function runCatchUp(inbox: TestInbox, now = DUE_AT) {
-  inbox.commitPlan(planMergeOccurrences, now);
-  inbox.commitPlan(planCatchUp, now);
-}
-
-function saveText(inbox: TestInbox, text: string, now = DUE_AT) {
-  inbox.commitPlan(
-    (data) => planQuickAdd(data, previewQuickAdd(data, { ...EMPTY_DRAFT, text }, now), 'typed', now),
-    now,
-  );
+  return createTestInbox({ recurringRules: [buildTestRule({ startDate: DUE_DATE }, { amountMinor: 6_500_00 })] });
 }
 
 describe.each([

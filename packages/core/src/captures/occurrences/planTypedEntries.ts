@@ -1,7 +1,7 @@
 import type { Instant } from '../../calendar';
 import { isLedgerOwner } from '../../ledger';
-import type { AccountData, Draft, RecordChange, Transaction } from '../../records';
-import { isUnconfirmedPayment, linkToOccurrence } from '../../schedule';
+import { isGeneratedRecord, type AccountData, type Draft, type RecordChange, type Transaction } from '../../records';
+import { findPayment, isUnconfirmedPayment, linkToOccurrence, type Occurrence } from '../../schedule';
 import { createBatch, listChanges, saveTransaction, type Batch } from '../batch/batch';
 import { joinTransactions } from '../posting/joinTransactions';
 import { isNearAmount } from './compareOccurrence';
@@ -9,19 +9,40 @@ import { listOccurrenceCandidates, type OccurrenceCandidate } from './findSchedu
 
 /** A different amount needs both the payee and the category. It needs no wallet, since an entry often keeps the default. */
 function isCertainPayment(entry: Draft<Transaction>, candidate: OccurrenceCandidate): boolean {
-  const { occurrence, deviation, isCertain, isSamePayee } = candidate;
+  const { occurrence, deviation, isCertain, isSamePayee, isNamedByUser } = candidate;
+  if (isNamedByUser) return true;
   if (deviation === 0) return isCertain;
   return isSamePayee && entry.categoryId === occurrence.categoryId && isNearAmount(occurrence, deviation);
 }
 
+/** A payment whose amount the user corrected is the real bill, so an entry of another amount is a second one. */
+function hasOtherCorrectedAmount(data: AccountData, entry: Draft<Transaction>, occurrence: Occurrence): boolean {
+  const payment = findPayment(data, occurrence);
+  if (!payment || isGeneratedRecord(payment)) return false;
+  return payment.amountMinor !== occurrence.amountMinor && payment.amountMinor !== entry.amountMinor;
+}
+
 /** A repeated save finds `entry` itself as the payment. */
-function canTakeEntry(entry: Draft<Transaction>, { occurrence, payment }: OccurrenceCandidate): boolean {
-  return payment ? payment.id === entry.id || isUnconfirmedPayment(payment) : occurrence.isOpen;
+function canTakeEntry(
+  data: AccountData,
+  entry: Draft<Transaction>,
+  { occurrence, payment }: OccurrenceCandidate,
+): boolean {
+  if (!payment) return occurrence.isOpen;
+  return (
+    payment.id === entry.id || (isUnconfirmedPayment(payment) && !hasOtherCorrectedAmount(data, entry, occurrence))
+  );
+}
+
+/** Returns the occurrence that a typed or spoken entry certainly pays. */
+export function findEntryCandidate(batch: Batch, entry: Draft<Transaction>): OccurrenceCandidate | undefined {
+  return listOccurrenceCandidates(batch, entry).find(
+    (candidate) => isCertainPayment(entry, candidate) && canTakeEntry(batch.data, entry, candidate),
+  );
 }
 
 function saveEntry(batch: Batch, entry: Draft<Transaction>): void {
-  const candidates = isLedgerOwner(batch.data) ? listOccurrenceCandidates(batch, entry) : [];
-  const match = candidates.find((candidate) => isCertainPayment(entry, candidate) && canTakeEntry(entry, candidate));
+  const match = isLedgerOwner(batch.data) ? findEntryCandidate(batch, entry) : undefined;
   const transaction = match ? linkToOccurrence(batch.data, entry, match.occurrence) : entry;
   if (match?.payment && match.payment.id !== entry.id) joinTransactions(batch, transaction, match.payment);
   else saveTransaction(batch, transaction);

@@ -6,7 +6,12 @@ import type { ReactNode } from 'react';
 import { CategoryIcon, IconCircle } from '../../../../components';
 import { useAccountData } from '../../../../storage';
 
-export function RuleIcon({ template, size }: { template: RuleTemplate; size?: 'small' | 'large' }): ReactNode {
+interface RuleIconProps {
+  template: Pick<RuleTemplate, 'kind' | 'categoryId'>;
+  size?: 'small' | 'large';
+}
+
+export function RuleIcon({ template, size }: RuleIconProps): ReactNode {
   const data = useAccountData();
   if (template.kind === 'transfer') return <IconCircle icon={ArrowLeftRight} tint="blue" size={size} />;
   return <CategoryIcon category={getCategory(data, template.categoryId)} size={size} />;

@@ -2,7 +2,7 @@ import { getMonthlyRuleTotals } from '@safi/core/recurring';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, Divider, MoneyText, StatusPill, Text } from '../../../../components';
+import { Card, Divider, FontScaleLimit, MoneyText, StatusPill, Text } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useToday } from '../../../../session';
 import { useAccountData } from '../../../../storage';
@@ -41,7 +41,9 @@ export function RulesSummary(): ReactNode {
         )}
       </View>
       <Divider />
-      <DueCalendar />
+      <FontScaleLimit maxScale={1.1}>
+        <DueCalendar />
+      </FontScaleLimit>
     </Card>
   );
 }
