@@ -21,6 +21,7 @@ export const scenarios: Scenario[] = [
   { name: 'shortHistory', account: 'empty', route: 'Insights', records },
   { name: 'firstUse', account: 'empty', route: 'Insights' },
   { name: 'merchants', route: ['Merchants', { period: 'quarter' }] },
+  { name: 'merchantsLocked', account: 'free', route: ['Merchants', { period: 'quarter' }] },
   { name: 'coach', route: 'Coach' },
   { name: 'coachLocked', account: 'free', route: 'Coach' },
 ];

@@ -2,6 +2,7 @@ import type { DateRange } from '../calendar';
 
 export type Measure =
   | 'spending'
+  | 'spendingWithout'
   | 'income'
   | 'net'
   | 'refunds'
@@ -11,6 +12,8 @@ export type Measure =
   | 'paymentCount'
   | 'lastPayment'
   | 'nextPayment'
+  | 'lastIncome'
+  | 'nextIncome'
   | 'withdrawals'
   | 'averageSpending'
   | 'averageIncome'
@@ -20,7 +23,14 @@ export type Measure =
   | 'safeToSpend'
   | 'affordability'
   | 'bills'
-  | 'subscriptions';
+  | 'subscriptions'
+  | 'owedToMe'
+  | 'iOwe'
+  | 'goals'
+  | 'installments'
+  | 'nextInstallment'
+  | 'circles'
+  | 'circlePayout';
 
 export type TimeUnit = 'day' | 'week' | 'month' | 'year';
 
@@ -35,8 +45,13 @@ export interface Query {
   /** Undefined for a measure of the present, such as a balance. */
   range?: DateRange;
   comparisonRange?: DateRange;
+  /** `spendingWithout` leaves out `categoryId` or `merchants`; every other measure is limited to them. */
   categoryId?: string;
   merchants?: Merchant[];
+  /** Limits `categories` to several of them. */
+  categoryIds?: string[];
+  /** The name of a goal, or of the other party of a debt. */
+  planName?: string;
   walletId?: string;
   /** What an average is per. */
   unit?: TimeUnit;

@@ -7,9 +7,13 @@ import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../storage';
 import { BUDGET_STATE_STYLES } from '../../budgets/budgetStateStyles';
+import { CircleCard } from '../../circles/components/CircleCard';
+import { DebtRow } from '../../debts/components/DebtRow';
+import { GoalCard } from '../../goals/components/GoalCard';
 import { BillRow } from '../../home/components/BillList';
 import { MonthlyBars } from '../../insights/components/MonthlyBars';
 import { CategoryRankRow, MerchantRankRow } from '../../insights/components/RankRows';
+import { InstallmentCard } from '../../installments/components/InstallmentCard';
 import { SubscriptionRow } from '../../recurring/components/subscriptions/SubscriptionRow';
 import { TransactionRow } from '../../transactions/components/TransactionRow';
 import { WalletRow } from '../../wallets/components/WalletRow';
@@ -75,6 +79,25 @@ export function AnswerRows({ answer }: { answer: Answer }): ReactNode {
       ))}
       {answer.subscriptions?.map((subscription) => (
         <SubscriptionRow key={subscription.id} subscription={subscription} />
+      ))}
+      {answer.debts?.map((progress) => (
+        <DebtRow key={progress.debt.id} progress={progress} />
+      ))}
+    </>
+  );
+}
+
+export function AnswerPlanCards({ answer }: { answer: Answer }): ReactNode {
+  return (
+    <>
+      {answer.goals?.map((progress) => (
+        <GoalCard key={progress.goal.id} progress={progress} />
+      ))}
+      {answer.installments?.map((progress) => (
+        <InstallmentCard key={progress.plan.id} progress={progress} />
+      ))}
+      {answer.circles?.map((progress) => (
+        <CircleCard key={progress.circle.id} progress={progress} />
       ))}
     </>
   );

@@ -1,11 +1,9 @@
-import { readQuestion } from '@safi/core/ask';
-import { useMemo, type ReactNode } from 'react';
+import type { Reading } from '@safi/core/ask';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { useToday } from '../../../session';
-import { useAccountData } from '../../../storage';
 import { AnswerCard } from './AnswerCard';
 import { SuggestionList, type AskProps } from './Suggestions';
 
@@ -29,11 +27,7 @@ function UnreadReply({ phrases, onAsk }: AskProps & { phrases: readonly string[]
 }
 
 /** One question with its reply. */
-export function Exchange({ question, onAsk }: AskProps & { question: string }): ReactNode {
-  const data = useAccountData();
-  const today = useToday();
-  const reading = useMemo(() => readQuestion(data, question, today), [data, question, today]);
-
+export function Exchange({ question, reading, onAsk }: AskProps & { question: string; reading: Reading }): ReactNode {
   return (
     <View aria-live="polite" className="gap-2.5">
       <View className="max-w-[85%] self-end rounded-hero bg-primary px-4 py-2.5">

@@ -11,7 +11,18 @@ export function useQueryDescription(query: Query): string {
   const { t } = useTranslation();
   const { formatDateRange, formatDetails, formatMoney, formatName } = useFormatter();
   const data = useAccountData();
-  const { measure, unit, amountMinor, categoryId, merchants = [], walletId, range, comparisonRange } = query;
+  const {
+    measure,
+    unit,
+    amountMinor,
+    categoryId,
+    categoryIds = [],
+    merchants = [],
+    planName,
+    walletId,
+    range,
+    comparisonRange,
+  } = query;
 
   function describeMerchants(): string {
     const names = formatDetails(...merchants.slice(0, MAX_NAMED_MERCHANT_COUNT).map(({ name }) => name));
@@ -25,11 +36,18 @@ export function useQueryDescription(query: Query): string {
     return t('ask.reading.comparison', { range: formatDateRange(range), other: formatDateRange(comparisonRange) });
   }
 
+  const categoryName = categoryId && formatName(getCategory(data, categoryId));
+  if (measure === 'spendingWithout') {
+    const name = categoryName ?? describeMerchants();
+    return formatDetails(t('ask.reading.measures.spendingWithout', { name }), describeDates());
+  }
   return formatDetails(
     t(`ask.reading.measures.${measure}`),
     unit && t(`ask.reading.units.${unit}`),
     amountMinor === undefined ? undefined : formatMoney(amountMinor, data.ledger.currency),
-    categoryId && formatName(getCategory(data, categoryId)),
+    categoryName,
+    ...categoryIds.map((id) => formatName(getCategory(data, id))),
+    planName,
     merchants.length > 0 ? describeMerchants() : undefined,
     findWallet(data, walletId)?.name,
     describeDates(),

@@ -1,3 +1,4 @@
+import { readQuestion, type Reading } from '@safi/core/ask';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useRef, useState, type ReactNode } from 'react';
@@ -5,6 +6,8 @@ import { Keyboard, ScrollView, View } from 'react-native';
 
 import { IconButton, IconCircle, Screen, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
+import { useToday } from '../../../session';
+import { useAccountData } from '../../../storage';
 import { Composer } from '../components/Composer';
 import { Exchange } from '../components/Exchange';
 import { SuggestionChips, SuggestionList } from '../components/Suggestions';
@@ -15,10 +18,13 @@ const MAX_MESSAGE_COUNT = 20;
 interface Message {
   id: number;
   question: string;
+  reading: Reading;
 }
 
 export function AskScreen(): ReactNode {
   const { t } = useTranslation();
+  const data = useAccountData();
+  const today = useToday();
   const scrollView = useRef<ScrollView>(null);
   const lastMessageOffset = useRef(0);
   const [messages, setMessages] = useState<Message[]>([]);
@@ -26,7 +32,10 @@ export function AskScreen(): ReactNode {
 
   function addQuestion(question: string): void {
     Keyboard.dismiss();
-    setMessages((current) => [...current, { id: (current.at(-1)?.id ?? 0) + 1, question }].slice(-MAX_MESSAGE_COUNT));
+    const reading = readQuestion(data, question, today, lastMessage?.reading);
+    setMessages((current) =>
+      [...current, { id: (current.at(-1)?.id ?? 0) + 1, question, reading }].slice(-MAX_MESSAGE_COUNT),
+    );
   }
 
   /** Runs on the message's layout and on the content's, because they arrive in either order. */
@@ -59,7 +68,7 @@ export function AskScreen(): ReactNode {
           className="-mx-gutter"
           contentContainerClassName="gap-5 px-gutter"
         >
-          {messages.map(({ id, question }) => (
+          {messages.map(({ id, question, reading }) => (
             <View
               key={id}
               onLayout={({ nativeEvent }) => {
@@ -68,7 +77,7 @@ export function AskScreen(): ReactNode {
                 revealLastMessage();
               }}
             >
-              <Exchange question={question} onAsk={addQuestion} />
+              <Exchange question={question} reading={reading} onAsk={addQuestion} />
             </View>
           ))}
         </ScrollView>

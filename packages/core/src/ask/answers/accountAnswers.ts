@@ -1,15 +1,19 @@
 import { listUnpaidBills, sumBills } from '../../bills';
-import { getPeriod, type Instant, type LocalDate } from '../../calendar';
+import { addMonths, getPeriod, type Instant, type LocalDate } from '../../calendar';
 import { listOpenBills } from '../../home';
 import { findWallet, getWalletBalance, listPaymentWallets } from '../../ledger';
 import { sumBy } from '../../lists';
 import { getMerchantKey } from '../../merchants';
 import { getNetWorth } from '../../netWorth';
 import type { AccountData } from '../../records';
+import { listRuleOccurrences } from '../../recurring';
 import { detectSubscriptions, sumSubscriptions } from '../../subscriptions';
 import { getCurrentCutoff, getWalletValuation } from '../../wallets';
 import type { Query } from '../query';
 import type { Answer } from './answer';
+
+/** A yearly rule has a due date within this many months. */
+const LOOKAHEAD_MONTH_COUNT = 12;
 
 export function answerBalance(data: AccountData, { walletId }: Query, today: LocalDate): Answer {
   const wallet = findWallet(data, walletId);
@@ -52,15 +56,29 @@ export function answerBills(data: AccountData, { range }: Query, today: LocalDat
 export function answerNextPayment(data: AccountData, { merchants = [] }: Query, today: LocalDate): Answer {
   const isQueried = (name: string): boolean =>
     merchants.some(({ merchantKey }) => merchantKey === getMerchantKey(name));
-  const bill = listOpenBills(data, today).find(({ name }) => isQueried(name));
-  if (bill) return { outcome: 'nextPayment', amountMinor: bill.amountMinor, currency: bill.currency, bills: [bill] };
+  const laterBills = listUnpaidBills(data, { startDate: today, endDate: addMonths(today, LOOKAHEAD_MONTH_COUNT) });
+  const bill = [...listOpenBills(data, today), ...laterBills].find(({ name }) => isQueried(name));
+  if (bill) {
+    const { amountMinor, currency, dueDate } = bill;
+    return { outcome: 'nextPayment', amountMinor, currency, date: dueDate, bills: [bill] };
+  }
 
   const subscription = detectSubscriptions(data, today).find(
     ({ status, merchant }) => status === 'active' && isQueried(merchant),
   );
   if (!subscription) return { outcome: 'noNextPayment' };
-  const { amountMinor, currency } = subscription;
-  return { outcome: 'nextPayment', amountMinor, currency, subscriptions: [subscription] };
+  const { amountMinor, currency, nextChargeDate } = subscription;
+  return { outcome: 'nextPayment', amountMinor, currency, date: nextChargeDate, subscriptions: [subscription] };
+}
+
+export function answerNextIncome(data: AccountData, { categoryId = 'salary' }: Query, today: LocalDate): Answer {
+  const [next] = listRuleOccurrences(data, { startDate: today, endDate: addMonths(today, LOOKAHEAD_MONTH_COUNT) })
+    .filter(
+      (occurrence) => occurrence.isOpen && occurrence.direction === 'credit' && occurrence.categoryId === categoryId,
+    )
+    .sort((first, second) => first.dueDate.localeCompare(second.dueDate));
+  if (!next) return { outcome: 'noNextIncome' };
+  return { outcome: 'nextIncome', amountMinor: next.amountMinor, currency: next.currency, date: next.dueDate };
 }
 
 export function answerSubscriptions(data: AccountData, { unit }: Query, today: LocalDate): Answer {

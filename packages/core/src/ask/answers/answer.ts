@@ -1,7 +1,11 @@
 import type { Bill } from '../../bills';
 import type { BudgetProgress } from '../../budgets';
-import type { DateRange } from '../../calendar';
+import type { DateRange, LocalDate } from '../../calendar';
+import type { CircleProgress } from '../../circles';
+import type { DebtProgress } from '../../debts';
+import type { GoalProgress } from '../../goals';
 import type { MerchantSpending, Ranked } from '../../insights';
+import type { InstallmentProgress } from '../../installments';
 import type { CategoryAmount } from '../../ledger';
 import type { Transaction, Wallet } from '../../records';
 import type { Subscription } from '../../subscriptions';
@@ -11,6 +15,9 @@ import type { TransactionFilter } from '../../transactions';
 export type Outcome =
   | 'noTransactions'
   | 'total'
+  | 'merchantTotal'
+  | 'listTotal'
+  | 'totalWithout'
   | 'more'
   | 'less'
   | 'same'
@@ -23,6 +30,8 @@ export type Outcome =
   | 'lastPayment'
   | 'nextPayment'
   | 'noNextPayment'
+  | 'nextIncome'
+  | 'noNextIncome'
   | 'average'
   | 'walletBalance'
   | 'totalBalance'
@@ -40,7 +49,18 @@ export type Outcome =
   | 'noBills'
   | 'monthlySubscriptions'
   | 'yearlySubscriptions'
-  | 'noSubscriptions';
+  | 'noSubscriptions'
+  | 'owedToMe'
+  | 'iOwe'
+  | 'noDebts'
+  | 'goals'
+  | 'noGoals'
+  | 'installments'
+  | 'noInstallments'
+  | 'circles'
+  | 'noCircles'
+  | 'circlePayout'
+  | 'noCirclePayout';
 
 export interface RangeAmount {
   range: DateRange;
@@ -53,9 +73,10 @@ export interface Answer {
   /** The main figure. */
   amountMinor?: number;
   currency?: string;
-  /** The second figure and the count that the sentence of `outcome` names. */
+  /** The second figure, the count and the date that the sentence of `outcome` names. */
   detailMinor?: number;
   count?: number;
+  date?: LocalDate;
   /** An amount is left out for lack of an exchange rate. */
   isRateMissing?: boolean;
   /** Selects the transactions behind the figure. */
@@ -70,4 +91,8 @@ export interface Answer {
   wallets?: Wallet[];
   bills?: Bill[];
   subscriptions?: Subscription[];
+  debts?: DebtProgress[];
+  goals?: GoalProgress[];
+  installments?: InstallmentProgress[];
+  circles?: CircleProgress[];
 }

@@ -1,9 +1,24 @@
 import { getLocalDate, type Instant } from '../../calendar';
 import type { AccountData } from '../../records';
 import type { Measure, Query } from '../query';
-import { answerBalance, answerBills, answerNetWorth, answerNextPayment, answerSubscriptions } from './accountAnswers';
+import {
+  answerBalance,
+  answerBills,
+  answerNetWorth,
+  answerNextIncome,
+  answerNextPayment,
+  answerSubscriptions,
+} from './accountAnswers';
 import type { Answer } from './answer';
 import { answerAffordability, answerBudget, answerSafeToSpend } from './budgetAnswers';
+import {
+  answerCirclePayout,
+  answerCircles,
+  answerDebts,
+  answerGoals,
+  answerInstallments,
+  answerNextInstallment,
+} from './planAnswers';
 import {
   answerCategories,
   answerLargest,
@@ -12,10 +27,11 @@ import {
   answerPaymentCount,
 } from './rankingAnswers';
 import type { Answerer } from './selection';
-import { answerAverage, answerNet, answerTotal, answerWithdrawals } from './totalAnswers';
+import { answerAverage, answerNet, answerTotal, answerTotalWithout, answerWithdrawals } from './totalAnswers';
 
 const ANSWERERS: Record<Exclude<Measure, 'netWorth'>, Answerer> = {
   spending: answerTotal,
+  spendingWithout: answerTotalWithout,
   income: answerTotal,
   refunds: answerTotal,
   net: answerNet,
@@ -27,6 +43,8 @@ const ANSWERERS: Record<Exclude<Measure, 'netWorth'>, Answerer> = {
   paymentCount: answerPaymentCount,
   lastPayment: answerLastPayment,
   nextPayment: answerNextPayment,
+  lastIncome: answerLastPayment,
+  nextIncome: answerNextIncome,
   withdrawals: answerWithdrawals,
   budget: answerBudget,
   safeToSpend: answerSafeToSpend,
@@ -34,6 +52,13 @@ const ANSWERERS: Record<Exclude<Measure, 'netWorth'>, Answerer> = {
   balance: answerBalance,
   bills: answerBills,
   subscriptions: answerSubscriptions,
+  owedToMe: answerDebts,
+  iOwe: answerDebts,
+  goals: answerGoals,
+  installments: answerInstallments,
+  nextInstallment: answerNextInstallment,
+  circles: answerCircles,
+  circlePayout: answerCirclePayout,
 };
 
 export function answerQuery(data: AccountData, query: Query, now: Instant): Answer {

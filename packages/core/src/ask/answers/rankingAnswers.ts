@@ -1,5 +1,6 @@
 import { listLargestExpenses, rankCategories, rankMerchants } from '../../insights';
 import { calculateTotals } from '../../ledger';
+import { sumBy } from '../../lists';
 import type { AccountData } from '../../records';
 import type { Query } from '../query';
 import type { Answer } from './answer';
@@ -28,19 +29,27 @@ export function answerCategories(data: AccountData, query: Query): Answer {
     .listTransactions()
     .filter(({ walletId }) => query.walletId === undefined || walletId === query.walletId);
   const { spentMinor, spentByCategory, missingRateCount } = calculateTotals(matches, data.ledger.currency);
+  const answer = { isRateMissing: missingRateCount > 0, filter };
+  if (query.categoryIds) {
+    const categories = rankCategories(new Map(query.categoryIds.map((id) => [id, spentByCategory.get(id) ?? 0])));
+    const amountMinor = sumBy(categories, (category) => category.amountMinor);
+    return { ...answer, outcome: categories.length === 0 ? 'noTransactions' : 'listTotal', amountMinor, categories };
+  }
   const categories = rankCategories(spentByCategory).slice(0, query.rowCount ?? DEFAULT_ROW_COUNT);
-  const outcome = matches.length === 0 ? 'noTransactions' : 'ranking';
-  return { outcome, amountMinor: spentMinor, isRateMissing: missingRateCount > 0, categories, filter };
+  return {
+    ...answer,
+    outcome: matches.length === 0 ? 'noTransactions' : 'ranking',
+    amountMinor: spentMinor,
+    categories,
+  };
 }
 
 export function answerMerchants(data: AccountData, query: Query): Answer {
   const total = getTotal(data, createFilter(query));
   const ranking = rankMerchants(data, selectTransactions(data, total.filter).listTransactions(), total.filter);
-  return {
-    ...total,
-    outcome: total.count === 0 ? 'noTransactions' : 'ranking',
-    merchants: ranking.slice(0, query.rowCount ?? DEFAULT_ROW_COUNT),
-  };
+  if (total.count === 0) return { ...total, outcome: 'noTransactions' };
+  if (query.merchants) return { ...total, outcome: 'listTotal', merchants: ranking };
+  return { ...total, outcome: 'ranking', merchants: ranking.slice(0, query.rowCount ?? DEFAULT_ROW_COUNT) };
 }
 
 export function answerPaymentCount(data: AccountData, query: Query): Answer {

@@ -8,7 +8,8 @@ export type Answerer = (data: AccountData, query: Query, today: LocalDate) => An
 
 export function createFilter({ measure, range, categoryId, merchants, walletId }: Query): TransactionFilter {
   const filter = { range, categoryId, walletId, merchantKeys: merchants?.map(({ merchantKey }) => merchantKey) };
-  if (measure === 'income' || measure === 'averageIncome') return { ...filter, kind: 'income' };
+  if (measure === 'income' || measure === 'averageIncome' || measure === 'lastIncome')
+    return { ...filter, kind: 'income' };
   if (measure === 'refunds') return { ...filter, kind: 'refund' };
   if (measure === 'paymentCount' || measure === 'lastPayment') return { ...filter, kind: 'spending' };
   return filter;

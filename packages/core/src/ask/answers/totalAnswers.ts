@@ -59,10 +59,23 @@ export function answerTotal(data: AccountData, query: Query, today: LocalDate): 
   const total = getTotal(data, createFilter(query));
   if (query.range && query.comparisonRange) return compareTotals(data, total, query.range, query.comparisonRange);
   const hasSubject = query.categoryId !== undefined || query.merchants !== undefined;
+  const outcome = query.merchants ? 'merchantTotal' : 'total';
   return {
     ...total,
-    outcome: total.count === 0 ? 'noTransactions' : 'total',
+    outcome: total.count === 0 ? 'noTransactions' : outcome,
     trend: hasSubject ? findTrend(data, total.filter, today) : undefined,
+  };
+}
+
+/** Has no `filter`, because no list of transactions can leave out a category or a merchant. */
+export function answerTotalWithout(data: AccountData, query: Query): Answer {
+  const { amountMinor, isRateMissing } = getTotal(data, { range: query.range });
+  const excludedMinor = getTotal(data, createFilter(query)).amountMinor;
+  return {
+    outcome: 'totalWithout',
+    amountMinor: amountMinor - excludedMinor,
+    detailMinor: excludedMinor,
+    isRateMissing,
   };
 }
 

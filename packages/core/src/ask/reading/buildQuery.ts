@@ -1,7 +1,8 @@
 import { getCategory } from '../../ledger';
 import type { Measure, Query, TimeUnit } from '../query';
 import type { Cue } from '../vocabulary/cues';
-import { COMPARISON_CUES, MEASURE_RULES, type MeasureRule } from '../vocabulary/measures';
+import type { MeasureRule } from '../vocabulary/measureRule';
+import { COMPARISON_CUES, MEASURE_RULES } from '../vocabulary/measures';
 import { getRecentPeriod, getUnitPeriod, type QuestionContext } from './periodRanges';
 import { findComparedRanges, fitsTense, getAverageRange } from './selectRanges';
 import type { Period, Term, TermKind } from './term';
@@ -21,8 +22,8 @@ interface QuestionParts {
   slots: Term[];
 }
 
-function findSlot({ slots }: QuestionParts, kind: TermKind): Term | undefined {
-  return slots.find((slot) => slot.kind === kind);
+function findSlot({ slots }: QuestionParts, ...kinds: TermKind[]): Term | undefined {
+  return slots.find(({ kind }) => kinds.includes(kind));
 }
 
 function groupParts({ data }: QuestionContext, terms: readonly Term[]): QuestionParts {
@@ -41,6 +42,11 @@ function groupParts({ data }: QuestionContext, terms: readonly Term[]): Question
 /** True for "what's the difference", which names nothing to compare. */
 function isEmptyComparison({ cues, periods, slots }: QuestionParts): boolean {
   return periods.length === 0 && slots.length === 0 && cues.every((cue) => COMPARISON_CUES.includes(cue));
+}
+
+/** True for "food and Uber", which asks for a sum where a filter would give the intersection. */
+function hasMixedList({ slots }: QuestionParts): boolean {
+  return slots.slice(1).some(({ followsConjunction }) => followsConjunction);
 }
 
 function matchesRule(context: QuestionContext, parts: QuestionParts, rule: MeasureRule): boolean {
@@ -88,14 +94,16 @@ function findNumberFields(number: Term | undefined, measure: Measure): Partial<Q
 export function buildQuery(context: QuestionContext, terms: readonly Term[]): Query | undefined {
   const parts = groupParts(context, terms);
   const rule = MEASURE_RULES.find((candidate) => matchesRule(context, parts, candidate));
-  if (!rule || isEmptyComparison(parts)) return undefined;
+  if (!rule || isEmptyComparison(parts) || hasMixedList(parts)) return undefined;
   const timeFields = findTimeFields(context, parts, rule);
   const numberFields = findNumberFields(findSlot(parts, 'number'), rule.measure);
   if (!timeFields || !numberFields) return undefined;
   return {
     measure: rule.measure,
-    categoryId: findSlot(parts, 'category')?.id,
-    merchants: findSlot(parts, 'merchant')?.merchants,
+    categoryId: findSlot(parts, 'category', 'exclusion')?.id,
+    categoryIds: findSlot(parts, 'categoryList')?.categoryIds,
+    merchants: findSlot(parts, 'merchant', 'merchantList', 'exclusion')?.merchants,
+    planName: findSlot(parts, 'person', 'goal')?.planName,
     walletId: findSlot(parts, 'wallet')?.id,
     ...timeFields,
     ...numberFields,

@@ -7,6 +7,8 @@ import {
   type MonthPartitions,
   type Transaction,
 } from '../../records';
+import { listRules } from '../../recurring';
+import { isNameOfBill, listPayments } from '../../schedule';
 import { createTransliterationPredicate } from '../../transactions/list/transliteration';
 import type { Merchant } from '../query';
 
@@ -25,7 +27,7 @@ const indexNames = memoizeByPartition((partitions: MonthPartitions<Transaction>)
   return nameByKey;
 });
 
-function listMerchants(data: AccountData): Merchant[] {
+export function listMerchants(data: AccountData): Merchant[] {
   return [...indexNames(data.transactions)].map(([merchantKey, name]) => ({ merchantKey, name }));
 }
 
@@ -36,17 +38,15 @@ export function findNamedMerchant(data: AccountData, phrase: string): Merchant |
   return name === undefined ? undefined : { merchantKey, name };
 }
 
-/** Returns the merchants whose names have every word of `phrase`, in either script. A whole name beats a part of one. */
-export function searchMerchants(data: AccountData, phrase: string): Merchant[] {
+/** Returns the entries whose names have every word of `phrase`, in either script. A whole name beats a part of one. */
+export function searchByName<Entry extends { name: string }>(entries: readonly Entry[], phrase: string): Entry[] {
   const words = splitIntoTokens(phrase);
   if (!words.some((word) => word.length >= MIN_WORD_LENGTH)) return [];
   const predicates = words.map((word) => {
     const isTransliteration = createTransliterationPredicate(word);
     return (nameWord: string): boolean => [nameWord, `${nameWord}s`].includes(word) || isTransliteration(nameWord);
   });
-  const matches = listMerchants(data).filter(({ name }) =>
-    predicates.every((predicate) => splitIntoTokens(name).some(predicate)),
-  );
+  const matches = entries.filter(({ name }) => predicates.every((predicate) => splitIntoTokens(name).some(predicate)));
   const wholeMatches = matches.filter(({ name }) => splitIntoTokens(name).length === words.length);
   return wholeMatches.length > 0 ? wholeMatches : matches;
 }
@@ -61,4 +61,16 @@ export function includeOtherScript(data: AccountData, merchant: Merchant): Merch
     .filter(({ merchantKey }) => LATIN_LETTER.test(merchantKey) !== isLatin && isTransliteration(merchantKey))
     .filter(({ name }) => findCategoryId(name) === categoryId);
   return [merchant, ...spellings];
+}
+
+/** Returns the rules that `phrase` names and their payees, so that "rent" counts the transfers to the landlord. */
+export function listRulePayees(data: AccountData, phrase: string): Merchant[] {
+  return listRules(data)
+    .filter(({ name }) => isNameOfBill(phrase, name))
+    .flatMap(({ id, name }) => [
+      name,
+      ...listPayments(data, { kind: 'rule', sourceId: id }).map(({ merchant }) => merchant ?? name),
+    ])
+    .map((name) => ({ merchantKey: getMerchantKey(name), name }))
+    .filter(({ merchantKey }) => merchantKey !== '');
 }

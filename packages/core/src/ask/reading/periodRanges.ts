@@ -2,10 +2,12 @@ import { addDays, addMonths, getPeriod, getWeekday, type DateRange, type LocalDa
 import { getComparableRange, getElapsedRange, getRecentMonthsRange } from '../../insights';
 import type { AccountData } from '../../records';
 import type { TimeUnit } from '../query';
-import { FIRST_WEEKDAY_BY_COUNTRY } from '../vocabulary/grammar';
+import { FIRST_WEEKDAY_BY_COUNTRY, FRIDAY_WEEKEND_COUNTRIES } from '../vocabulary/grammar';
 import type { Period } from './term';
 
 const MONDAY = 1;
+const FRIDAY = 5;
+const SATURDAY = 6;
 const WEEK_DAY_COUNT = 7;
 export const YEAR_MONTH_COUNT = 12;
 
@@ -19,12 +21,16 @@ export function addUnits(date: LocalDate, unit: TimeUnit, count: number): LocalD
   return addMonths(date, unit === 'year' ? count * YEAR_MONTH_COUNT : count);
 }
 
+/** Returns `date` when it falls on `weekday`, else the latest earlier date that does. */
+function getLatestWeekdayDate(date: LocalDate, weekday: number): LocalDate {
+  return addDays(date, -((getWeekday(date) - weekday + WEEK_DAY_COUNT) % WEEK_DAY_COUNT));
+}
+
 function getUnitStart({ data, today }: QuestionContext, unit: TimeUnit): LocalDate {
   if (unit === 'day') return today;
   if (unit === 'month') return getPeriod(today, data.ledger.monthStartDay).startDate;
   if (unit === 'year') return `${today.slice(0, 4)}-01-01`;
-  const firstWeekday = FIRST_WEEKDAY_BY_COUNTRY[data.profile.country] ?? MONDAY;
-  return addDays(today, -((getWeekday(today) - firstWeekday + WEEK_DAY_COUNT) % WEEK_DAY_COUNT));
+  return getLatestWeekdayDate(today, FIRST_WEEKDAY_BY_COUNTRY[data.profile.country] ?? MONDAY);
 }
 
 export function createPeriod(startDate: LocalDate, unit: TimeUnit, count = 1): Period {
@@ -44,6 +50,15 @@ export function getRecentPeriod({ data, today }: QuestionContext, unit: TimeUnit
       : addDays(addUnits(today, unit, -count), 1);
   const period = createPeriod(startDate, unit, count);
   return unit === 'month' && count > 1 ? period : { ...period, range: { startDate, endDate: today } };
+}
+
+/** Returns the latest weekend that has begun by `latestDate`. */
+export function getWeekendPeriod({ profile }: AccountData, latestDate: LocalDate): Period {
+  const startDate = getLatestWeekdayDate(
+    latestDate,
+    FRIDAY_WEEKEND_COUNTRIES.includes(profile.country) ? FRIDAY : SATURDAY,
+  );
+  return { range: { startDate, endDate: addDays(startDate, 1) } };
 }
 
 /** Returns a calendar month. Without `year`, it is the latest one that has begun by `latestDate`. */

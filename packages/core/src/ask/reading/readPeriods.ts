@@ -1,5 +1,5 @@
 import { findFirstTransactionDate } from '../../budgets';
-import { addMonths, getDayOfMonth } from '../../calendar';
+import { addDays, addMonths, getDayOfMonth } from '../../calendar';
 import type { TimeUnit } from '../query';
 import {
   addUnits,
@@ -7,12 +7,14 @@ import {
   getMonthPeriod,
   getRecentPeriod,
   getUnitPeriod,
+  getWeekendPeriod,
   YEAR_MONTH_COUNT,
   type QuestionContext,
 } from './periodRanges';
 import type { Period, Term } from './term';
 
 const MAX_UNIT_COUNT = 366;
+const WEEKEND_DAY_COUNT = 2;
 /** An earlier year, such as 2000, is more likely an amount. */
 const MAX_YEAR_AGE = 15;
 
@@ -101,6 +103,11 @@ const SIMPLE_PATTERNS: readonly Pattern[] = [
   ],
   [['past month', 'unit month past', 'month past'], ({ today, month }) => getMonthPeriod(addMonths(today, -1), month)],
   [['unit month', 'this month', 'month'], ({ today, month }) => getMonthPeriod(today, month)],
+  [
+    ['past weekend', 'recent weekend', 'weekend past'],
+    ({ data, today }) => getWeekendPeriod(data, addDays(today, -WEEKEND_DAY_COUNT)),
+  ],
+  [['this weekend', 'weekend this', 'weekend'], ({ data, today }) => getWeekendPeriod(data, today)],
   [['tomorrow'], (values) => getUnitPeriod(values, 'day', 1)],
   [['allTime'], ({ data, today }) => createSpan(findFirstTransactionDate(data) ?? today, today)],
   [['unit number'], resolveMonthNumber],

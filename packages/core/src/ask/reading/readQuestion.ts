@@ -3,6 +3,9 @@ import type { AccountData } from '../../records';
 import type { Query } from '../query';
 import { findCategoryMeaning } from '../vocabulary/lexicon';
 import { buildQuery } from './buildQuery';
+import { completeFollowUp, isFollowUp } from './completeFollowUp';
+import { joinSubjects } from './joinSubjects';
+import type { QuestionContext } from './periodRanges';
 import { readNames } from './readNames';
 import { readPeriods } from './readPeriods';
 import { readTerms } from './readTerms';
@@ -16,11 +19,7 @@ const MAX_QUANTITY = 99;
 const LINKING_KINDS: TermKind[] = ['since', 'from', 'until', 'this', 'merchantMarker'];
 
 /** `unknownPhrases` is empty when every word is known and no measure fits them together. */
-export type Reading = { isRead: true; query: Query } | { isRead: false; unknownPhrases: string[] };
-
-function omitKinds(terms: readonly Term[], ...kinds: TermKind[]): Term[] {
-  return terms.filter(({ kind }) => !kinds.includes(kind));
-}
+export type Reading = { isRead: true; query: Query; terms: Term[] } | { isRead: false; unknownPhrases: string[] };
 
 /** True for a linking word with nothing after it, for "until 10 January", which has no start, and for "to my card". */
 function hasDanglingLink(terms: readonly Term[]): boolean {
@@ -53,7 +52,7 @@ function readNextAsDue(term: Term): Term {
 
 function readCueAsCategory(data: AccountData, term: Term): Term {
   const meaning = term.cue && findCategoryMeaning(data.categories, term.text);
-  return meaning ? { ...meaning, text: term.text } : term;
+  return meaning ? { ...meaning, text: term.text, followsConjunction: term.followsConjunction } : term;
 }
 
 /** The merchants of the whole history are indexed only for a question that appears to name one. */
@@ -63,8 +62,27 @@ function readWords(data: AccountData, question: string, today: LocalDate): Term[
   return hasName ? readNames(data, readTerms(data, question, today)) : terms;
 }
 
-/** Reads `question` only when every part of it is understood. */
-export function readQuestion(data: AccountData, question: string, today: LocalDate): Reading {
+/** Drops fillers and conjunctions, and marks the term after each conjunction. */
+function omitFillers(words: readonly Term[]): Term[] {
+  const terms: Term[] = [];
+  let followsConjunction = false;
+  for (const word of words) {
+    followsConjunction ||= word.kind === 'conjunction' || word.followsConjunction === true;
+    if (word.kind === 'filler' || word.kind === 'conjunction') continue;
+    terms.push({ ...word, followsConjunction });
+    followsConjunction = false;
+  }
+  return terms;
+}
+
+function findQuery(context: QuestionContext, terms: readonly Term[]): Query | undefined {
+  const { data } = context;
+  const categoryTerms = terms.map((term) => readCueAsCategory(data, term));
+  return buildQuery(context, joinSubjects(data, terms)) ?? buildQuery(context, joinSubjects(data, categoryTerms));
+}
+
+/** Reads `question` only when every part of it is understood. `previous` completes a follow-up: "and last month?". */
+export function readQuestion(data: AccountData, question: string, today: LocalDate, previous?: Reading): Reading {
   if (question.length > MAX_QUESTION_LENGTH || PICTOGRAPH.test(question)) return { isRead: false, unknownPhrases: [] };
   const words = readWords(data, question, today);
   const unknownPhrases = words
@@ -73,16 +91,13 @@ export function readQuestion(data: AccountData, question: string, today: LocalDa
   if (unknownPhrases.length > 0) return { isRead: false, unknownPhrases };
 
   const context = { data, today };
-  const phrases = readPeriods(context, omitKinds(words, 'filler'));
+  const phrases = readPeriods(context, omitFillers(words));
   if (hasDanglingLink(phrases)) return { isRead: false, unknownPhrases };
-  const terms = omitKinds(phrases, ...LINKING_KINDS).map(readNextAsDue);
-  const query =
-    buildQuery(context, terms) ??
-    buildQuery(
-      context,
-      terms.map((term) => readCueAsCategory(data, term)),
-    );
+  const statedTerms = phrases.filter(({ kind }) => !LINKING_KINDS.includes(kind)).map(readNextAsDue);
+  const terms =
+    previous?.isRead && isFollowUp(question, statedTerms) ? completeFollowUp(previous.terms, statedTerms) : statedTerms;
+  const query = findQuery(context, terms);
   if (!query || (query.measure === 'affordability' && hasQuantity(words))) return { isRead: false, unknownPhrases };
   if (query.measure === 'budget' && isAboutCoveringBills(terms)) return { isRead: false, unknownPhrases };
-  return { isRead: true, query };
+  return { isRead: true, query, terms };
 }

@@ -78,7 +78,7 @@ function getWalletMeaning(data: AccountData, token: Token): TermMeaning {
 }
 
 function getTokenMeaning(data: AccountData, token: Token, today: LocalDate): TermMeaning {
-  if (hasRole(token, 'separator', 'conjunction')) return { kind: 'filler' };
+  if (hasRole(token, 'separator', 'conjunction')) return { kind: 'conjunction' };
   if (token.role === 'date') return { kind: 'date', date: token.text };
   if (token.role === 'month') return { kind: 'month', value: token.value };
   if (token.role === 'number') {
@@ -98,5 +98,6 @@ export function readTerms(data: AccountData, question: string, today: LocalDate)
   return tokens.map((token) => ({
     ...getTokenMeaning(data, token, today),
     text: question.slice(token.start, token.end),
+    followsConjunction: token.hasConjunction,
   }));
 }

@@ -1,7 +1,7 @@
 import { getPeriod, shiftPeriod, type DateRange } from '../../calendar';
 import { hasHistoryFor } from '../../insights';
 import type { Query } from '../query';
-import type { Tense } from '../vocabulary/measures';
+import type { Tense } from '../vocabulary/measureRule';
 import { findPrecedingRange, getUnitPeriod, type QuestionContext } from './periodRanges';
 import type { Period } from './term';
 

@@ -2,10 +2,10 @@ import type { DateRange, LocalDate } from '../../calendar';
 import type { Merchant, TimeUnit } from '../query';
 import type { Cue } from '../vocabulary/cues';
 import type { GrammarKind } from '../vocabulary/grammar';
-import type { Slot } from '../vocabulary/measures';
+import type { Slot } from '../vocabulary/measureRule';
 
 export type TermKind =
-  GrammarKind | Slot | 'cue' | 'unit' | 'dual' | 'current' | 'date' | 'month' | 'period' | 'unknown';
+  GrammarKind | Slot | 'conjunction' | 'cue' | 'unit' | 'dual' | 'current' | 'date' | 'month' | 'period' | 'unknown';
 
 export interface Period {
   range: DateRange;
@@ -19,7 +19,9 @@ export interface TermMeaning {
   cue?: Cue;
   /** Of a category or wallet. */
   id?: string;
+  categoryIds?: string[];
   merchants?: Merchant[];
+  planName?: string;
   unit?: TimeUnit;
   /** A whole number with no currency, or a month from 1 to 12. */
   value?: number;
@@ -32,4 +34,5 @@ export interface TermMeaning {
 export interface Term extends TermMeaning {
   /** As typed. */
   text: string;
+  followsConjunction?: boolean;
 }

@@ -2,14 +2,14 @@ import type { TermList } from '../../merchants/termList';
 
 /** The phrases that select a measure. Each list has English, then standard Arabic, then the dialects. */
 export const CUE_PHRASES = {
-  spend: `spend, pay, paying, cost, costs, costing, charge, buy, order, blow, visit, go to, goes to, goes on, use
+  spend: `spend, pay, paying, cost, costs, costing, charge, buy, order, blow, visit, go to, goes to, goes on, use, spnd, spen, sepnd, spedn
     أنفق, إنفاق, إنفاقه, أدفع, أشتري, شراء, تكلفة, تكلفني, يكلفني
     صرف, أصرف, أصرفه, بصرف, باصرف, بنصرف, بدفع, بدفعله, بتكلفني, بيكلفني, أجيب`,
   /** Money that is already gone, so a "can I" beside it is only a polite request. */
   spent: `spent, spending, spendings, expenses, paid, charged, bought, ordered, blew, went out, outgoings, money out, visited
-    went to, went on, used
+    went to, went on, used, spnt, sepnt, spended, payed, expences
     أنفقت, أنفقته, أنفقنا, إنفاقي, نفقات, نفقاتي, دفعت, دفعته, دفعنا, اشتريت, كلفني, كلفتني, مصروفات, مصروفاتي, طلبت
-    صرفت, صرفته, صرفتها, صرفنا, صرفي, صارف, مصاريف, مصاريفي, مصروفي, اشتريته, اشتريتها, شريت, دفعتها, دفعتله, صرفيتي, صرفياتي`,
+    صرفت, صرفته, صرفتها, صرفنا, صرفي, صارف, مصاريف, مصاريفي, مصروفي, اشتريته, اشتريتها, شريت, دفعتها, دفعتله, صرفيتي, صرفياتي, مصاريفنا`,
   item: `expense, purchase, purchases, payment, payments, orders, transaction, transactions, charges, thing, things, rides
     مصروف, عملية, عمليات, معاملة, معاملات, دفعة, مدفوعات, مدفوعاتي, مشترياتي
     حاجة, حاجات, شي, شيء, إشي`,
@@ -24,7 +24,7 @@ export const CUE_PHRASES = {
     سحبت, سحوبات, سحوباتي, صراف, الصراف الآلي, سحبت كاش, سحبت كام كاش`,
   net: `save, saved, saving, keep, kept, cash flow, cashflow
     وفرت, أوفر, ادخرت, أدخر, توفير, ادخار, التدفق النقدي
-    حوشت, بحوش, بوفر, صمدت`,
+    حوشت, بحوش, بوفر, صمدت, جمعت`,
   refund: `refund, refunds, refunded, get back, got back, استرداد, مستردات, مستردة, استرددت, استرجعت, مرتجعات, رجعلي, رجع لي`,
   largest: `largest, biggest, highest, top, most expensive, priciest, أكبر, أغلى, أعلى`,
   most: `most, mostly, معظم, أغلب, الأكثر`,
@@ -32,12 +32,15 @@ export const CUE_PHRASES = {
   moreOrMost: `أكثر, أكتر`,
   where: `where, go, going, went, goes, gone, أين, ذهبت, تذهب, فين, وين, راحت, راح, بتروح, تروح
     على ماذا, فيم, على إيه, في إيه, على شو, على وش, على إيش`,
-  category: `category, categories, breakdown, break down, فئة, فئات, تصنيف, تصنيفات, بند, بنود, توزيع`,
-  merchant: `merchant, merchants, shop, shops, store, stores, place, places, who, متجر, متاجر, تاجر, تجار, محل, محلات, مكان, أماكن, مين, لمين`,
+  category: `category, categories, breakdown, break down, summary, summarize, summarise, overview, report
+    فئة, فئات, تصنيف, تصنيفات, بند, بنود, توزيع, ملخص, تقرير, لخص, لخصلي`,
+  merchant: `merchant, merchants, shop, shops, store, stores, place, places, متجر, متاجر, تاجر, تجار, محل, محلات, مكان, أماكن`,
+  /** Asks for merchants only beside a word for spending: "who did I pay". */
+  who: `who, مين, لمين, منو`,
   average: `average, avg, on average, usually, typically, normally, typical, متوسط, في المتوسط, معدل, عادة, بالعادة`,
   count: `how many, how often, times, number of, عدد, مرة, مرات`,
   when: `when, متى, إمتى, إيمتى, وقتيش`,
-  latest: `last time, latest, did i last, when did i, when did i last, last payment, آخر مرة, آخر دفعة`,
+  latest: `last time, latest, did i last, when did i, when did i last, when did my, last payment, آخر مرة, آخر دفعة`,
   compare: `compare, compared, compared to, comparison, vs, versus, against, than, more, less, higher, lower, or, difference
     go up, gone up, going up, go down, gone down, increase, increased, decrease, decreased, changed
     قارن, مقارنة, مقابل, أقل من, أم أقل, أو أقل, أكثر من, أم, أو, فرق, زاد, زادت, قل, قلت
@@ -48,7 +51,9 @@ export const CUE_PHRASES = {
   have: `do i have, i have, have i got, do we have, is in, what's in, is on, لدي, أملك, عندي, معي, معايا, فيها`,
   netWorth: `net worth, networth, am i worth, صافي الثروة, صافي ثروتي, ثروتي`,
   budget: `budget, budgets, limit, target, over budget, within budget, on budget, on track, overspending, how am i doing
-    ميزانية, ميزانيتي, حد, تجاوزت, عديت, تعديت, بادجت`,
+    spending too much, until payday, till payday, before payday
+    ميزانية, ميزانيتي, حد, تجاوزت, عديت, تعديت, بادجت
+    حتى الراتب, لين الراتب, لين المعاش, لحد المرتب, لحد القبض`,
   remaining: `left, remaining, remains, remain, متبقي, تبقى, بقي, باقي, فاضل, فاضلي, باقيلي, ضايل, ضل, ظل`,
   can: `can i, can we, could i, may i, afford, afford to, afford a new, buy a new, safe, safe to, safely, ok to, okay to
     is it ok to, is it okay to, is it safe to, do i have to spend
@@ -61,6 +66,20 @@ export const CUE_PHRASES = {
     مستحق, مستحقة, مستحقات, تستحق, التزامات, التزاماتي, غير المدفوعة, لازم أدفع, لازم أدفعها`,
   dueDate: `due date, renew, renews, موعد, ميعاد, معاد, يتجدد`,
   owe: `عليا`,
+  iOwe: `i owe, i still owe, debt, debts, ديون, ديوني, مديون, مديونة, مديونيتي`,
+  owedToMe: `owes me, owe me, owed to me, am i owed, i am owed, i'm owed, مدين لي, يدين لي
+    عليه فلوس, عليه كام, عليها كام, ليا عند, ليا كام عند, ليا فلوس عند, لي عند, لي فلوس عند`,
+  anyone: `anyone, anybody, anything, people, أحد, ناس`,
+  /** Income that is still to come. Its past tense asks about the last one instead. */
+  payday: `payday, pay day, when do i get paid, when will i get paid, when am i paid, when is my salary
+    سأقبض, سأستلم, ينزل, هينزل, حينزل, بينزل, هقبض, حقبض, أقبض, أستلم, هستلم`,
+  goal: `goal, goals, savings goal, savings goals, أهداف, أهدافي, هدف الادخار, أهداف الادخار`,
+  /** In Arabic one word names both a savings goal and the monthly target. */
+  goalOrTarget: `هدف, هدفي`,
+  progress: `how close, how far, progress, وصلت, وصلت لفين, وين وصلت`,
+  installments: `installment, installments, instalment, instalments, قسط, أقساط, أقساطي, تقسيط`,
+  circle: `gam'eya, gameya, gamiya, savings circle, circle, جمعية, جمعيتي, جمعيات`,
+  turn: `my turn, payout, collect, دوري`,
   subscriptions: `subscription, subscriptions, subscribed to, subs, اشتراك, اشتراكات, اشتراكاتي, مشترك`,
 } satisfies Record<string, TermList>;
 

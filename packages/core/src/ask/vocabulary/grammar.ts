@@ -7,22 +7,27 @@ export const GRAMMAR_PHRASES = {
     did, do, does, doing, have, has, had, is, are, was, were, am, been, get, got, there, any, all, all of, total, in total, to date, until now, overall, altogether
     so far, still, now, right now, currently, money, amount, show, tell, give, list, please, can you, could you, hi, hey, safi
     during, using, via, account, accounts, wallet, wallets, out of, yet, or not, can i see, can i get my
+    about, toward, towards, roughly, exactly, hw, wat, pls, plz
     كم, ما, ماذا, هو, هي, هل, أي, في, على, عن, مع, ب, لي, أن, أنا, التي, الذي, كان, كانت, يبلغ, بلغ, بلغت, إجمالي, مجموع, مبلغ, مبالغ
     قيمة, مال, مالي, أموالي, نقودي, الآن, حاليا, حتى الآن, حتى اليوم, خلال, اعرض, أظهر, أخبرني, أريد, أعرف, من فضلك, لو سمحت, حسب, حساب, حساباتي, جميع, عليها, عليه
     كام, بكام, قد إيه, أد إيه, إيه, اللي, فلوس, فلوسي, لسه, دلوقتي, لحد دلوقتي, وريني, قولي, عايز, عايزة, بتاعي, بتاعتي, ليا, ف, ع
-    بكم, وش, إيش, شنو, شكثر, جم, الحين, للحين, أبي, أبغى, حقي, عطني
+    بكم, وش, إيش, شنو, شكثر, جم, الحين, للحين, أبي, أبغى, أبغا, حقي, عطني, شلون, كيف, طيب, طب, تقريبا, بالضبط, بالظبط
     قديش, أديش, شقد, شو, هلأ, هلق, لهلق, مصاري, مصرياتي, بدي, فرجيني, عم
     شكد, شحال, قداش, ولا لسه, ولا لا, ممكن أعرف, أقدر أعرف, ممكن تقولي`,
   /** The word after it is a name, even one that is also in the vocabulary: "at Total". */
   merchantMarker: `at, عند`,
+  /** The category or merchant after it is left out. */
+  except: `except, excluding, without, besides, not counting, not including, apart from, other than
+    غير, من غير, بدون, دون, عدا, باستثناء`,
   /** These change the question in a way that a query cannot express. */
-  unsupported: `not, no, never, except, excluding, without, besides, but, why, will, if, before, after, over, under, above, below, it, that, them
+  unsupported: `not, no, never, but, why, will, if, before, after, over, under, above, below, it, that, them
     st, nd, rd, th, get from, got from, which account, which wallet, how many accounts, how many wallets
     what do i spend more, what did i spend more, what do i spend less, what did i spend less, was in, كان رصيدي
-    لا, لم, لن, ليس, غير, بدون, دون, عدا, باستثناء, إلا, لماذا, لو, إذا, بعد, مش, مو, ليه, ليش
+    لا, لم, لن, ليس, إلا, لماذا, لو, إذا, بعد, مش, مو, ليه, ليش
     أقل, آخر الأسبوع, آخر الشهر, آخر السنة, أي حساب, عدد حساباتي`,
   this: `this, current, هذا, هذه, حالي, حالية, جاري, ده, دا, دي, هذي, هاد, هاي, هيدا, هال`,
-  past: `last, previous, ماضي, ماضية, سابق, سابقة, فائت, اللي فات, اللي فاتت, اللي فاتوا, فايت, فايتة, اللي طاف, اللي راح, اللي قبله, ماضيين`,
+  past: `last, previous, ماضي, ماضية, سابق, سابقة, فائت, اللي فات, اللي فاتت, اللي فاتوا, فايت, فايتة, اللي طاف, اللي راح, اللي قبله, ماضيين
+    اللي طافت, اللي راحت, اللي قبلها, الي فات, الي فاتت, الي راح, الي طاف, lst`,
   recent: `past, the last, over the last, over the past, آخر, أخير, أخيرة`,
   next: `next, coming, قادم, قادمة, مقبل, مقبلة, جاي, جاية, اللي جاي`,
   ago: `ago, قبل`,
@@ -30,6 +35,7 @@ export const GRAMMAR_PHRASES = {
   /** Starts a span only when an end follows: "expenses from May" are those of May. */
   from: `from`,
   until: `to, until, till, through, إلى, حتى, لحد, لغاية, لين, ل`,
+  weekend: `weekend, عطلة نهاية الأسبوع, ويك إند, ويكند`,
   tomorrow: `tomorrow, غدا, بكرة, بكرا, باكر, باجر`,
   allTime: `ever, all time, على الإطلاق, منذ البداية, من البداية, من الأول`,
 } satisfies Record<string, TermList>;
@@ -51,7 +57,7 @@ export const UNIT_PHRASES: Record<TimeUnit, Record<'unit' | 'rate' | 'dual' | 'c
     current: `هالأسبوع, من أول الأسبوع, من بداية الأسبوع, منذ بداية الأسبوع`,
   },
   month: {
-    unit: `month, months, month's, شهر, شهرا, أشهر, شهور`,
+    unit: `month, months, month's, mnth, mth, شهر, شهرا, أشهر, شهور`,
     rate: `a month, per month, each month, every month, monthly, شهريا, شهري, شهرية, في الشهر, بالشهر, كل شهر`,
     dual: `شهرين`,
     current: `month to date, هالشهر, من أول الشهر, من بداية الشهر, منذ بداية الشهر, لآخر الشهر
@@ -83,3 +89,6 @@ export const FIRST_WEEKDAY_BY_COUNTRY: Partial<Record<string, number>> = {
   US: 0,
   YE: 0,
 };
+
+/** Elsewhere the weekend is Saturday and Sunday. */
+export const FRIDAY_WEEKEND_COUNTRIES = 'BH DZ EG IQ JO KW LY OM PS QA SA SD SY YE'.split(' ');

@@ -1,20 +1,6 @@
-import type { Measure } from '../query';
 import type { Cue } from './cues';
-
-export type Slot = 'category' | 'merchant' | 'wallet' | 'number' | 'rate' | 'product';
-
-/** The periods that a measure accepts. `month` is one budget period, and `present` is today or this month. */
-export type Tense = 'none' | 'today' | 'present' | 'month' | 'past' | 'future';
-
-/** A rule matches when a question has one of `cueSets` whole, and nothing that the rule does not list. */
-export interface MeasureRule {
-  measure: Measure;
-  cueSets: Cue[][];
-  optionalCues: Cue[];
-  slots: Slot[];
-  requiredSlot?: Slot;
-  tense: Tense;
-}
+import type { MeasureRule, Slot } from './measureRule';
+import { PLAN_RULES } from './planMeasures';
 
 const FILTER_SLOTS: Slot[] = ['category', 'merchant', 'wallet'];
 const SPENDING_CUES: Cue[] = ['spend', 'spent', 'item', 'have'];
@@ -24,6 +10,7 @@ export const COMPARISON_CUES: Cue[] = ['compare', 'change', 'moreOrMost'];
 
 /** The first rule that matches decides the measure. */
 export const MEASURE_RULES: readonly MeasureRule[] = [
+  ...PLAN_RULES,
   {
     measure: 'affordability',
     cueSets: [['can'], ['enough', 'have'], ['enough', 'budget'], ['enough', 'remaining']],
@@ -53,6 +40,20 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
     optionalCues: ['item', 'bills', 'subscriptions'],
     slots: ['merchant'],
     requiredSlot: 'merchant',
+    tense: 'none',
+  },
+  {
+    measure: 'nextIncome',
+    cueSets: [['payday'], ['income', 'due'], ['income', 'dueDate']],
+    optionalCues: ['when'],
+    slots: ['category'],
+    tense: 'none',
+  },
+  {
+    measure: 'lastIncome',
+    cueSets: [['latest', 'income']],
+    optionalCues: ['when'],
+    slots: FILTER_SLOTS,
     tense: 'none',
   },
   {
@@ -88,7 +89,7 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
   {
     measure: 'balance',
     cueSets: [[]],
-    optionalCues: ['owe'],
+    optionalCues: ['owe', 'iOwe'],
     slots: ['wallet'],
     requiredSlot: 'wallet',
     tense: 'none',
@@ -126,7 +127,7 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
   },
   {
     measure: 'merchants',
-    cueSets: [['merchant']],
+    cueSets: [['merchant'], ['who', 'spend'], ['who', 'spent']],
     optionalCues: RANKING_CUES,
     slots: ['category', 'wallet', 'number'],
     tense: 'past',
@@ -167,6 +168,30 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
     optionalCues: [],
     slots: FILTER_SLOTS,
     requiredSlot: 'merchant',
+    tense: 'past',
+  },
+  {
+    measure: 'categories',
+    cueSets: [[]],
+    optionalCues: ['spend', 'spent'],
+    slots: ['categoryList', 'wallet'],
+    requiredSlot: 'categoryList',
+    tense: 'past',
+  },
+  {
+    measure: 'merchants',
+    cueSets: [[]],
+    optionalCues: ['spend', 'spent'],
+    slots: ['merchantList', 'wallet'],
+    requiredSlot: 'merchantList',
+    tense: 'past',
+  },
+  {
+    measure: 'spendingWithout',
+    cueSets: [['spend'], ['spent']],
+    optionalCues: [],
+    slots: ['exclusion'],
+    requiredSlot: 'exclusion',
     tense: 'past',
   },
   {

@@ -1,0 +1,28 @@
+import type { Measure } from '../query';
+import type { Cue } from './cues';
+
+export type Slot =
+  | 'category'
+  | 'categoryList'
+  | 'merchant'
+  | 'merchantList'
+  | 'exclusion'
+  | 'wallet'
+  | 'person'
+  | 'goal'
+  | 'number'
+  | 'rate'
+  | 'product';
+
+/** The periods that a measure accepts. `month` is one budget period, and `present` is today or this month. */
+export type Tense = 'none' | 'today' | 'present' | 'month' | 'past' | 'future';
+
+/** A rule matches when a question has one of `cueSets` whole, and nothing that the rule does not list. */
+export interface MeasureRule {
+  measure: Measure;
+  cueSets: Cue[][];
+  optionalCues: Cue[];
+  slots: Slot[];
+  requiredSlot?: Slot;
+  tense: Tense;
+}
