@@ -4,8 +4,6 @@ import type { Scenario } from '../automation/scenario';
 import { SAMPLE_BARCODES } from '../catalogs/sampleCatalogs';
 import { buildInboxRecords, buildTestAlert, UNREADABLE_CAPTURE } from '../fixtures/inboxRecords';
 
-type Steps = NonNullable<Scenario['steps']>;
-
 const MILK_ROUTE: Scenario['route'] = ['ProductPrices', { barcode: SAMPLE_BARCODES.milk }];
 const WITHDRAWAL_ALERT = buildTestAlert('ATM withdrawal of EGP 2,000.00 with your card 2046', -30);
 const inboxRecords = buildInboxRecords({
@@ -23,11 +21,6 @@ const INBOX = {
 
 const denyLocation = (): void => window.safi.services.location.setPermission('denied');
 const setOffline = (): void => window.safi.services.connectivity.setOnline(false);
-
-const sendToAi: Steps = async ({ press, t }) => {
-  await press(t('aiParsing.title'));
-  await press(t('aiParsing.send'));
-};
 
 export const scenarios: Scenario[] = [
   { name: 'inboxLinks', ...INBOX, height: 1000 },
@@ -91,12 +84,4 @@ export const scenarios: Scenario[] = [
   { name: 'pricesEmpty', route: ['ProductPrices', { barcode: SAMPLE_BARCODES.unlisted }] },
   { name: 'pricesError', route: ['ProductPrices', { barcode: '2000000000016' }] },
   { name: 'reportPrice', route: MILK_ROUTE, steps: ({ press, t }) => press(t('prices.report.title')) },
-  { name: 'aiConsent', ...INBOX, steps: ({ press, t }) => press(t('aiParsing.title')) },
-  { name: 'aiResult', ...INBOX, steps: sendToAi },
-  {
-    name: 'aiError',
-    route: 'ReviewInbox',
-    records: { captures: [{ ...UNREADABLE_CAPTURE, rawText: 'Stmt ready seq 12' }] },
-    steps: sendToAi,
-  },
 ];
