@@ -20,6 +20,7 @@ export const budgets: ArabicMessages<typeof english> = {
     onTrack: 'ضمن الخطة',
     abovePace: 'الصرف سريع',
     warning: 'توشك على النفاد',
+    overWithBills: 'لا تكفي للفواتير',
     over: 'تجاوزت الميزانية',
     withinTarget: 'ضمن الميزانية',
   },
@@ -40,8 +41,9 @@ export const budgets: ArabicMessages<typeof english> = {
     over: 'زيادة {{amount}}',
     spentOfLimit: '{{spent}} من {{limit}}',
     emptyTitle: 'ضع حدودًا للفئات',
-    emptyMessage: 'ينبّهك صافي عند بلوغ 80٪ وعند التجاوز.',
+    emptyMessage: 'ينبّهك صافي عند بلوغ 80% وعند التجاوز.',
   },
+  excluded: { title: 'خارج الميزانية', hint: 'مصروفات استبعدتها' },
   empty: {
     title: 'اعرف المتاح لك كل يوم',
     message: 'حدّد ما تريد صرفه في الشهر، وسيحسب لك صافي نصيب كل يوم بعد خصم الفواتير.',

@@ -13,6 +13,7 @@ export const home: ArabicMessages<typeof english> = {
   openSettings: 'الإعدادات',
   hero: {
     spentToday: 'مصروف اليوم {{amount}}',
+    refundedToday: 'المسترد اليوم {{amount}}',
     progress: 'مصروف اليوم: {{spent}} من {{morning}}',
     daysToPayday: {
       zero: 'الراتب اليوم',
@@ -31,6 +32,7 @@ export const home: ArabicMessages<typeof english> = {
       other: 'بقي {{count}} يوم',
     },
     paidBills: 'إضافةً إلى {{amount}} لفواتير حُسبت مسبقًا.',
+    excluded: 'إضافةً إلى {{amount}} خارج الميزانية.',
     exhausted: 'نفد مبلغ اليوم ({{amount}}). إن توقفت الآن فستبدأ غدًا بمبلغ {{tomorrow}}.',
     nothingLeft: 'استنفدت المصروفات والفواتير ميزانية هذا الشهر.',
     overTarget: 'تجاوزت ميزانية هذا الشهر بمقدار {{amount}}.',

@@ -15,6 +15,14 @@ export const reminders: ArabicMessages<typeof english> = {
     hiddenAmount: 'افتح صافي لتعرف المتاح للصرف اليوم.',
     noTarget: 'حدّد ميزانية شهرية لتعرف المتاح للصرف.',
     noBills: 'لا فواتير مستحقة خلال 7 أيام.',
+    overdueBills: {
+      zero: 'لا فواتير متأخرة.',
+      one: 'فاتورة واحدة متأخرة.',
+      two: 'فاتورتان متأخرتان.',
+      few: '{{count}} فواتير متأخرة.',
+      many: '{{count}} فاتورة متأخرة.',
+      other: '{{count}} فاتورة متأخرة.',
+    },
     billToday: 'مستحق اليوم: {{name}}.',
     billsToday: {
       zero: 'لا فواتير مستحقة اليوم.',

@@ -41,6 +41,8 @@ export const transactions: ArabicMessages<typeof english> = {
   list: {
     moneyIn: 'الدخل',
     spent: 'المصروف',
+    refunded: 'المسترد',
+    excluded: 'منه {{amount}} خارج الميزانية',
     searchPlaceholder: 'تاجر أو ملاحظة أو فئة أو مبلغ',
     closeSearch: 'إغلاق البحث',
     count: {
@@ -64,6 +66,7 @@ export const transactions: ArabicMessages<typeof english> = {
     showMissingRates: 'عرض التفاصيل',
     missingRatesTitle: 'لم تُحسب بعد',
     add: 'إضافة معاملة',
+    importStatement: 'استيراد كشف حساب',
     manageCategories: 'إدارة الفئات',
     emptyTitle: 'لا معاملات بعد',
     emptyMessage: 'ستظهر هنا رسائل البنك وكل ما تضيفه، يومًا بيوم.',

@@ -17,6 +17,7 @@ export const budgets = {
     onTrack: 'On track',
     abovePace: 'Spending fast',
     warning: 'Almost used up',
+    overWithBills: 'Short for bills',
     over: 'Over target',
     withinTarget: 'Within target',
   },
@@ -39,6 +40,7 @@ export const budgets = {
     emptyTitle: 'Set category limits',
     emptyMessage: 'Get a warning at 80% and when over',
   },
+  excluded: { title: 'Not in budget', hint: 'Spending that you excluded' },
   empty: {
     title: 'Know what’s safe to spend',
     message: 'Say what you want to spend in a month, and Safi works out each day’s share.',

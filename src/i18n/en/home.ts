@@ -10,10 +10,12 @@ export const home = {
   openSettings: 'Settings',
   hero: {
     spentToday: 'Spent today {{amount}}',
+    refundedToday: 'Refunded today {{amount}}',
     progress: 'Spent today: {{spent}} of {{morning}}',
     daysToPayday: { one: 'Payday is tomorrow', other: '{{count}} days to payday' },
     daysLeft: { one: 'Last day of the month', other: '{{count}} days left' },
     paidBills: 'Plus {{amount}} in bills, already set aside.',
+    excluded: 'Plus {{amount}} that’s not in your budget.',
     exhausted: 'Today’s {{amount}} is used up. Stop here and tomorrow starts at {{tomorrow}}.',
     nothingLeft: 'Spending and bills have used up this month’s target.',
     overTarget: 'You’re {{amount}} over this month’s target.',

@@ -12,6 +12,7 @@ export const reminders = {
     hiddenAmount: 'Open Safi to see what’s safe to spend today.',
     noTarget: 'Set a monthly target to see what’s safe to spend.',
     noBills: 'No bills due in the next 7 days.',
+    overdueBills: { one: '1 bill is overdue.', other: '{{count}} bills are overdue.' },
     billToday: 'Due today: {{name}}.',
     billsToday: { one: '1 bill due today.', other: '{{count}} bills due today.' },
     laterBills: { one: '1 bill due in the next 7 days.', other: '{{count}} bills due in the next 7 days.' },

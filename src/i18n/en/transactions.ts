@@ -24,6 +24,8 @@ export const transactions = {
   list: {
     moneyIn: 'Money in',
     spent: 'Spent',
+    refunded: 'Refunded',
+    excluded: '{{amount}} not in budget',
     searchPlaceholder: 'Merchant, note, category or amount',
     closeSearch: 'Close search',
     count: { one: '1 transaction', other: '{{count}} transactions' },
@@ -36,6 +38,7 @@ export const transactions = {
     showMissingRates: 'See which',
     missingRatesTitle: 'Not counted yet',
     add: 'Add a transaction',
+    importStatement: 'Import a statement',
     manageCategories: 'Manage categories',
     emptyTitle: 'No transactions yet',
     emptyMessage: 'Your bank texts and everything you add will show up here, day by day.',

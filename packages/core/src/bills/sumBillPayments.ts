@@ -11,10 +11,14 @@ const listBillPayments = memoizeByPartition(({ records }: MonthPartition<Transac
   records.filter(isBudgetedBillPayment),
 );
 
-/** Returns the part of the budgeted spending in `range` that paid bills, in the ledger's currency. */
-export function sumBillPayments(data: AccountData, range: DateRange): number {
+/**
+ * Returns the part of the budgeted spending in `range` that paid bills due in `period`, in the ledger's currency.
+ * `period` set nothing aside for the bill of another period, so its payment is ordinary spending.
+ */
+export function sumBillPayments(data: AccountData, period: DateRange, range: DateRange = period): number {
   const payments = getPartitionsInRange(data, range)
     .flatMap((partition) => listBillPayments(partition))
-    .filter(({ localDate }) => isDateInRange(localDate, range));
+    .filter(({ localDate }) => isDateInRange(localDate, range))
+    .filter(({ link, localDate }) => isDateInRange(link?.dueDate ?? localDate, period));
   return calculateTotals(payments, data.ledger.currency).spentMinor;
 }

@@ -1,6 +1,6 @@
 import { listUnpaidBills, sumBillPayments, type Bill } from '../bills';
 import { getPeriod, isDateInRange, type DateRange, type LocalDate } from '../calendar';
-import { getRangeTotals, type CategoryAmount } from '../ledger';
+import { getExcludedAmount, getRangeTotals, type CategoryAmount } from '../ledger';
 import { sumBy } from '../lists';
 import type { AccountData } from '../records';
 import { listBudgetProgress, type BudgetProgress } from './budgetProgress';
@@ -13,6 +13,8 @@ export type CategoryProgress = BudgetProgress & { categoryId: string };
 export interface BudgetOverview {
   period: DateRange;
   spentMinor: number;
+  /** The spending that is excluded from the budget, and so from `spentMinor`. */
+  excludedMinor: number;
   target: BudgetProgress | undefined;
   /** Highest `spentRatio` first. */
   categories: CategoryProgress[];
@@ -64,6 +66,7 @@ export function getBudgetOverview(
   return {
     period,
     spentMinor,
+    excludedMinor: getExcludedAmount(data, period),
     target: budgets.find(({ categoryId }) => categoryId === undefined),
     categories,
     categoryLimitTotalMinor: sumBy(categories, ({ limitMinor }) => limitMinor),

@@ -6,3 +6,4 @@ export * from './limits';
 export * from './periods';
 export * from './safeToSpend';
 export * from './suggestLimit';
+export * from './targetStatus';

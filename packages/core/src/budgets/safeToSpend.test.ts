@@ -97,6 +97,12 @@ describe('getDayProgress', () => {
     expect(progress).toMatchObject({ morningMinor: 150_00, spentMinor: 0, paidBillsMinor: 500_00 });
   });
 
+  test.each(['2026-12-28', '2027-02-01'])('counts the payment of a bill due on %s as ordinary spending', (dueDate) => {
+    const progress = getProgress({ amountMinor: 500_00, link: { kind: 'rule', id: 'internet', dueDate } });
+
+    expect(progress).toMatchObject({ morningMinor: 200_00, spentMinor: 500_00, paidBillsMinor: 0 });
+  });
+
   test('is exhausted when the day starts over the target', () => {
     expect(getProgress({ localDate: '2027-01-06', amountMinor: 2_500_00 })).toMatchObject({
       isExhausted: true,

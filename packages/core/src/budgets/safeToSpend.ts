@@ -1,6 +1,6 @@
 import { filterBillsByDueDate, sumBillPayments, sumBills, type Bill } from '../bills';
 import { getPeriod, type DateRange, type LocalDate } from '../calendar';
-import { getRangeTotals } from '../ledger';
+import { getExcludedAmount, getRangeTotals } from '../ledger';
 import type { AccountData } from '../records';
 import { findLimit } from './limits';
 import { countDaysInRange } from './periods';
@@ -33,6 +33,8 @@ export interface DayProgress {
   /** Without `paidBillsMinor`, which `morningMinor` had already set aside. */
   spentMinor: number;
   paidBillsMinor: number;
+  /** The day's spending that is excluded from the budget. */
+  excludedMinor: number;
   spentRatio: number;
   isExhausted: boolean;
 }
@@ -72,10 +74,17 @@ export function getSafeToSpend(data: AccountData, date: LocalDate, bills: readon
 
 export function getDayProgress(data: AccountData, safeToSpend: SafeToSpend): DayProgress {
   const day = { startDate: safeToSpend.date, endDate: safeToSpend.date };
-  const paidBillsMinor = sumBillPayments(data, day);
+  const paidBillsMinor = sumBillPayments(data, safeToSpend.period, day);
   const spentMinor = getRangeTotals(data, day, 'budget').spentMinor - paidBillsMinor;
   const morningMinor = calculateSafeToSpend({ ...safeToSpend, spentMinor: safeToSpend.spentMinor - spentMinor });
   const isExhausted = safeToSpend.hasTarget && spentMinor >= morningMinor;
   const spentRatio = morningMinor > 0 ? spentMinor / morningMinor : Number(isExhausted);
-  return { morningMinor, spentMinor, paidBillsMinor, spentRatio, isExhausted };
+  return {
+    morningMinor,
+    spentMinor,
+    paidBillsMinor,
+    excludedMinor: getExcludedAmount(data, day),
+    spentRatio,
+    isExhausted,
+  };
 }

@@ -1,28 +1,39 @@
 import { filterBillsByDueDate, listUnpaidBills, type Bill } from '../bills';
 import { getSafeToSpend, type SafeToSpend } from '../budgets';
-import { addDays, getPeriod, type LocalDate } from '../calendar';
+import { addDays, getPeriod, shiftPeriod, type DateRange, type LocalDate } from '../calendar';
 import type { AccountData } from '../records';
 
-export const DUE_SOON_DAY_COUNT = 7;
+const DUE_SOON_DAY_COUNT = 7;
 
 export interface DayForecast {
   safeToSpend: SafeToSpend;
-  /** Due on the day or in the `DUE_SOON_DAY_COUNT` days after it, earliest first. */
+  /** The unpaid bills in `getDueRange` of the day, earliest first. */
   dueBills: Bill[];
+}
+
+/** Returns the due dates that Home and the brief list on `date`: overdue since the previous period, or due soon. */
+export function getDueRange(date: LocalDate, monthStartDay: number): DateRange {
+  const { startDate } = shiftPeriod(getPeriod(date, monthStartDay), -1);
+  return { startDate, endDate: addDays(date, DUE_SOON_DAY_COUNT) };
+}
+
+/** A rule posts its payment on the due date. Any other bill stays unpaid until the user records it. */
+function isUnpaidOn({ kind, dueDate }: Bill, date: LocalDate): boolean {
+  return kind !== 'rule' || dueDate >= date;
 }
 
 /** Returns the figures of `dayCount` days from `startDate`, each computed for its own day and period. */
 export function listDayForecasts(data: AccountData, startDate: LocalDate, dayCount: number): DayForecast[] {
   const { monthStartDay } = data.ledger;
   const bills = listUnpaidBills(data, {
-    startDate: getPeriod(startDate, monthStartDay).startDate,
+    startDate: getDueRange(startDate, monthStartDay).startDate,
     endDate: getPeriod(addDays(startDate, dayCount + DUE_SOON_DAY_COUNT), monthStartDay).endDate,
   });
   return Array.from({ length: dayCount }, (_, dayIndex) => {
     const date = addDays(startDate, dayIndex);
     return {
       safeToSpend: getSafeToSpend(data, date, bills),
-      dueBills: filterBillsByDueDate(bills, { startDate: date, endDate: addDays(date, DUE_SOON_DAY_COUNT) }),
+      dueBills: filterBillsByDueDate(bills, getDueRange(date, monthStartDay)).filter((bill) => isUnpaidOn(bill, date)),
     };
   });
 }

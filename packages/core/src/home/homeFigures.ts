@@ -1,20 +1,17 @@
-import { listUnpaidBills, type Bill } from '../bills';
-import { getDayProgress, getSafeToSpend, type DayProgress, type SafeToSpend } from '../budgets';
+import { filterBillsByDueDate, listUnpaidBills, type Bill } from '../bills';
+import { getDayProgress, getSafeToSpend, type DayProgress } from '../budgets';
 import { addDays, getPeriod, shiftPeriod, type LocalDate } from '../calendar';
 import type { AccountData, Transaction } from '../records';
-import { DUE_SOON_DAY_COUNT } from './dayForecasts';
+import { getDueRange, type DayForecast } from './dayForecasts';
 import { countStreakDays } from './streak';
 
 const RECENT_TRANSACTION_COUNT = 5;
 
-export interface HomeFigures {
-  safeToSpend: SafeToSpend;
+export interface HomeFigures extends DayForecast {
   dayProgress: DayProgress;
   /** Tomorrow's safe-to-spend if nothing more is spent today. */
   tomorrowMinor: number;
   streakDayCount: number;
-  /** The open bills that are overdue or due in the next `DUE_SOON_DAY_COUNT` days, earliest first. */
-  dueBills: Bill[];
   /** Newest first. */
   recentTransactions: Transaction[];
 }
@@ -42,13 +39,12 @@ function listLatestTransactions(data: AccountData, today: LocalDate): Transactio
 export function getHomeFigures(data: AccountData, today: LocalDate): HomeFigures {
   const bills = listOpenBills(data, today);
   const safeToSpend = getSafeToSpend(data, today, bills);
-  const lastDueDate = addDays(today, DUE_SOON_DAY_COUNT);
   return {
     safeToSpend,
     dayProgress: getDayProgress(data, safeToSpend),
     tomorrowMinor: getSafeToSpend(data, addDays(today, 1), bills).amountMinor,
     streakDayCount: countStreakDays(data.activeDays, today),
-    dueBills: bills.filter(({ dueDate }) => dueDate <= lastDueDate),
+    dueBills: filterBillsByDueDate(bills, getDueRange(today, data.ledger.monthStartDay)),
     recentTransactions: listLatestTransactions(data, today),
   };
 }

@@ -91,3 +91,8 @@ export function getRangeTotals(data: LedgerTransactions, range: DateRange, scope
     }),
   );
 }
+
+/** Returns the spending in `range` that the `budget` scope leaves out. */
+export function getExcludedAmount(data: LedgerTransactions, range: DateRange): number {
+  return getRangeTotals(data, range).spentMinor - getRangeTotals(data, range, 'budget').spentMinor;
+}

@@ -3,11 +3,10 @@ import { getCategory } from '@safi/core/ledger';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CategoryIcon, Icon, ListRow, ProgressBar, Text } from '../../../components';
+import { CategoryIcon, Icon, ListRow, ProgressBar, Text, useIsStacked } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import { BUDGET_STATE_STYLES } from '../budgetStateStyles';
-import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 
 interface CategoryBudgetRowProps {
   budget: CategoryProgress;
@@ -18,7 +17,7 @@ interface CategoryBudgetRowProps {
 export function CategoryBudgetRow({ budget, paceRatio, onPress }: CategoryBudgetRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatName, formatPercent } = useFormatter();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrow = useIsStacked(375);
   const data = useAccountData();
   const { currency } = data.ledger;
   const { state, remainingMinor, spentRatio } = budget;

@@ -4,12 +4,11 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Chip, PickerSheet } from '../../../components';
+import { Chip, PickerSheet, useIsStacked } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
 import { useFormatPeriod } from '../hooks/useFormatPeriod';
-import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 
 interface PeriodSwitcherProps {
   period: DateRange;
@@ -25,7 +24,7 @@ export function PeriodSwitcher({ period, periodIndex, onSelect }: PeriodSwitcher
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const formatPeriod = useFormatPeriod();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrow = useIsStacked(375);
   const label = isNarrow && periodIndex === 0 ? t('budgets.period.current') : formatPeriod(period);
 
   function formatTarget(range: DateRange): string {

@@ -1,39 +1,34 @@
-import type { BudgetOverview, BudgetProgress, BudgetState } from '@safi/core/budgets';
+import { getTargetStatus, type BudgetOverview, type BudgetState, type TargetStatus } from '@safi/core/budgets';
 import type { ReactNode } from 'react';
 
 import { ArcGauge, MoneyText, StatusPill, Text } from '../../../components';
-import { useFormatter, useTranslation, type PlainTranslationKey } from '../../../i18n';
+import { useFormatter, useTranslation } from '../../../i18n';
 import { BUDGET_STATE_STYLES } from '../budgetStateStyles';
 
 /** A greater amount does not fit inside the arc at the large size. */
 const MAX_LARGE_AMOUNT_MINOR = 99_999_999;
-/** The share of the target by which spending can pass the pace mark and still be on track. */
-const PACE_TOLERANCE = 0.05;
 
-function getStatus(
-  target: BudgetProgress,
-  paceRatio: number | undefined,
-): { labelKey: PlainTranslationKey; state: BudgetState } {
-  if (target.state === 'over') return { labelKey: 'budgets.gauge.over', state: 'over' };
-  if (paceRatio === undefined) return { labelKey: 'budgets.gauge.withinTarget', state: 'ok' };
-  if (target.state === 'warning') return { labelKey: 'budgets.gauge.warning', state: 'warning' };
-  if (target.spentRatio > paceRatio + PACE_TOLERANCE) return { labelKey: 'budgets.gauge.abovePace', state: 'warning' };
-  return { labelKey: 'budgets.gauge.onTrack', state: 'ok' };
-}
+const STATE_BY_STATUS: Record<TargetStatus, BudgetState> = {
+  onTrack: 'ok',
+  withinTarget: 'ok',
+  abovePace: 'warning',
+  warning: 'warning',
+  overWithBills: 'warning',
+  over: 'over',
+};
 
 export function TargetGauge({ overview, currency }: { overview: BudgetOverview; currency: string }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { target, spentMinor, current } = overview;
-  const paceRatio = current?.targetPaceRatio;
-  const status = target && getStatus(target, paceRatio);
-  const { tint, icon } = BUDGET_STATE_STYLES[status?.state ?? 'ok'];
+  const status = getTargetStatus(overview);
+  const { tint, icon } = BUDGET_STATE_STYLES[status ? STATE_BY_STATUS[status] : 'ok'];
   const isAmountLong = spentMinor > MAX_LARGE_AMOUNT_MINOR;
 
   return (
     <ArcGauge
       ratio={target?.spentRatio ?? 0}
-      paceRatio={paceRatio}
+      paceRatio={current?.targetPaceRatio}
       tint={tint}
       accessibilityLabel={t('budgets.target')}
     >
@@ -44,7 +39,7 @@ export function TargetGauge({ overview, currency }: { overview: BudgetOverview; 
           ? t('budgets.gauge.ofTarget', { amount: formatMoney(target.limitMinor, currency) })
           : t('budgets.gauge.noTarget')}
       </Text>
-      {status && <StatusPill label={t(status.labelKey)} tint={tint} icon={icon} className="mt-3" />}
+      {status && <StatusPill label={t(`budgets.gauge.${status}`)} tint={tint} icon={icon} className="mt-3" />}
     </ArcGauge>
   );
 }

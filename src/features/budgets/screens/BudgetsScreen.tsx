@@ -10,6 +10,7 @@ import { useAccountData } from '../../../storage';
 import { useSyncNow } from '../../../sync';
 import { AddLimitButton } from '../components/AddLimitButton';
 import { CategoryBudgets } from '../components/CategoryBudgets';
+import { ExcludedSpending } from '../components/ExcludedSpending';
 import { LimitSheet } from '../components/LimitSheet';
 import { MissingRateNotices } from '../components/MissingRateNotices';
 import { PeriodSummary } from '../components/PeriodSummary';
@@ -45,6 +46,7 @@ export function BudgetsScreen(): ReactNode {
         bills={overview.current?.safeToSpend.missingRateBills}
       />
       <CategoryBudgets overview={overview} canEdit={canEdit} />
+      <ExcludedSpending overview={overview} />
       {isTargetOpen && <LimitSheet onClose={() => setIsTargetOpen(false)} />}
     </Screen>
   );

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import {
   Button,
   CategoryIcon,
+  Columns,
   Screen,
   SegmentedField,
   showToast,
@@ -66,10 +67,10 @@ export function CategoryFormScreen({ route, navigation }: ScreenProps<'CategoryF
     <Screen
       title={t(category ? 'categories.editTitle' : 'categories.newTitle')}
       footer={
-        <View className="flex-row gap-2.5">
+        <Columns>
           {archiveButton}
-          <Button className="flex-1" label={t('common.actions.save')} onPress={handleSubmit(saveCategory)} />
-        </View>
+          <Button label={t('common.actions.save')} onPress={handleSubmit(saveCategory)} />
+        </Columns>
       }
     >
       <View className="items-center">

@@ -41,7 +41,7 @@ export function BillRow({ bill }: { bill: Bill }): ReactNode {
       leading={<CategoryIcon category={getCategory(data, bill.categoryId)} />}
       title={bill.name}
       subtitle={dayOffset < 0 ? <Span color="warning">{details}</Span> : details}
-      onPress={getRoute && (() => openRoute(navigation, getRoute(bill)))}
+      onPress={() => openRoute(navigation, getRoute(bill))}
       trailing={
         <View className="items-end">
           <MoneyText

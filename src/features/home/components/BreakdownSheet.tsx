@@ -1,9 +1,8 @@
 import type { HomeFigures } from '@safi/core/home';
 import { isLedgerOwner } from '@safi/core/ledger';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Button, MoneyText, Sheet, StatTile } from '../../../components';
+import { Button, Columns, MoneyText, Sheet, StatTile } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import { SafeToSpendBreakdown } from '../../budgets/components/SafeToSpendBreakdown';
@@ -32,7 +31,7 @@ export function BreakdownSheet({ figures, onEditTarget, onClose }: BreakdownShee
       }
     >
       <SafeToSpendBreakdown safeToSpend={safeToSpend} currency={currency} isExpanded />
-      <View className="flex-row gap-2.5">
+      <Columns>
         <StatTile
           label={t('home.breakdown.morning')}
           value={<MoneyText amountMinor={dayProgress.morningMinor} currency={currency} size="medium" />}
@@ -41,7 +40,7 @@ export function BreakdownSheet({ figures, onEditTarget, onClose }: BreakdownShee
           label={t('home.breakdown.spentToday')}
           value={<MoneyText amountMinor={dayProgress.spentMinor} currency={currency} size="medium" />}
         />
-      </View>
+      </Columns>
     </Sheet>
   );
 }

@@ -12,7 +12,7 @@ export function DayProgressSummary({ figures }: { figures: HomeFigures }): React
   const formatter = useFormatter();
   const { currency, monthStartDay } = useAccountData().ledger;
   const { remainingMinor, remainingDayCount, amountMinor } = figures.safeToSpend;
-  const { spentMinor, morningMinor, paidBillsMinor, spentRatio, isExhausted } = figures.dayProgress;
+  const { spentMinor, morningMinor, paidBillsMinor, excludedMinor, spentRatio, isExhausted } = figures.dayProgress;
   const formatMoney = (minorUnits: number): string => formatter.formatMoney(minorUnits, currency);
 
   function getExhaustedMessage(): string {
@@ -36,7 +36,9 @@ export function DayProgressSummary({ figures }: { figures: HomeFigures }): React
       />
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="label" color="onPrimary">
-          {t('home.hero.spentToday', { amount: formatter.formatAmount(spentMinor, currency) })}
+          {t(spentMinor < 0 ? 'home.hero.refundedToday' : 'home.hero.spentToday', {
+            amount: formatter.formatAmount(spentMinor, currency, { sign: 'never' }),
+          })}
         </Text>
         <Text variant="label" color="onPrimary">
           {t(monthStartDay === 1 ? 'home.hero.daysLeft' : 'home.hero.daysToPayday', { count: remainingDayCount })}
@@ -45,6 +47,11 @@ export function DayProgressSummary({ figures }: { figures: HomeFigures }): React
       {paidBillsMinor > 0 && (
         <Text variant="caption" color="onPrimary">
           {t('home.hero.paidBills', { amount: formatMoney(paidBillsMinor) })}
+        </Text>
+      )}
+      {excludedMinor > 0 && (
+        <Text variant="caption" color="onPrimary">
+          {t('home.hero.excluded', { amount: formatMoney(excludedMinor) })}
         </Text>
       )}
       {isExhausted && (

@@ -3,10 +3,9 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, StatusPill, Text, Touchable } from '../../../components';
+import { Icon, StatusPill, Text, Touchable, useIsStacked } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useIsNarrowWindow } from '../../budgets/hooks/useIsNarrowWindow';
 
 interface HeaderActionsProps {
   displayName: string;
@@ -16,7 +15,7 @@ interface HeaderActionsProps {
 export function HeaderActions({ displayName, streakDayCount }: HeaderActionsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrow = useIsStacked(375);
   const [initial] = displayName.trim().toUpperCase();
   const days = t('common.dates.dayCount', { count: streakDayCount });
 

@@ -1,14 +1,10 @@
 import Pin from 'lucide-react-native/icons/pin';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Icon, IconCircle, Text, Touchable } from '../../../components';
+import { Icon, IconCircle, Text, Touchable, useIsStacked } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { useIsNarrowWindow } from '../../budgets/hooks/useIsNarrowWindow';
 import type { Tool } from '../tools';
-
-/** From this font scale, the grid has two columns instead of four. */
-const TWO_COLUMN_FONT_SCALE = 1.4;
 
 interface ToolTileProps {
   tool: Pick<Tool, 'icon' | 'tint' | 'label'>;
@@ -18,15 +14,15 @@ interface ToolTileProps {
 
 export function ToolTile({ tool, hasPinBadge, onPress }: ToolTileProps): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  const isNarrow = useIsNarrowWindow();
+  const hasTwoColumns = useIsStacked();
+  const isNarrow = useIsStacked(375);
   const name = t(tool.label);
   return (
     <Touchable
       accessibilityLabel={hasPinBadge ? t('home.tools.pinnedLabel', { name }) : name}
       onPress={onPress}
       className="items-center gap-1 py-1"
-      style={{ width: fontScale >= TWO_COLUMN_FONT_SCALE ? '50%' : '25%' }}
+      style={{ width: hasTwoColumns ? '50%' : '25%' }}
     >
       <View>
         <IconCircle icon={tool.icon} tint={tool.tint} size="tile" />

@@ -4,10 +4,9 @@ import Mic from 'lucide-react-native/icons/mic';
 import { useState, type ReactNode } from 'react';
 import { Text as NativeText, TextInput, View, type TextStyle } from 'react-native';
 
-import { IconButton } from '../../../components';
+import { IconButton, useMaxFontScale } from '../../../components';
 import { getFieldBoxClasses } from '../../../components/forms/FieldFrame';
 import { splitBySpans } from '../../../components/text/splitBySpans';
-import { MAX_FONT_SCALE } from '../../../components/text/Text';
 import { useTranslation } from '../../../i18n';
 import { getScriptDirection } from '../../../i18n/bidi';
 import { getFontFamily, TEXT_SIZES, useTheme } from '../../../theme';
@@ -28,6 +27,7 @@ interface DraftInputProps {
 export function DraftInput({ amountSpans, hasError }: DraftInputProps): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
+  const maxFontScale = useMaxFontScale(FONT_SIZE);
   // A prop reaches a sheet's content one render late, and a stale value would move the caret.
   const text = useQuickAddStore(({ draft }) => draft.text);
   const [isFocused, setIsFocused] = useState(false);
@@ -44,7 +44,7 @@ export function DraftInput({ amountSpans, hasError }: DraftInputProps): ReactNod
       <View className="my-3 flex-1" style={{ direction }}>
         <NativeText
           aria-hidden
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScale}
           textBreakStrategy="simple"
           className="text-start native:text-left"
           style={[textStyle, { color: INVISIBLE_TEXT_COLOR, minHeight: LINE_HEIGHT }]}
@@ -68,7 +68,7 @@ export function DraftInput({ amountSpans, hasError }: DraftInputProps): ReactNod
           textBreakStrategy="simple"
           textAlignVertical="top"
           keyboardAppearance={theme.colorScheme}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScale}
           placeholderTextColor={theme.colors.secondary}
           cursorColor={theme.colors.link}
           className="absolute inset-0 p-0 text-foreground"

@@ -24,14 +24,13 @@ export function InAppBrief({ figures }: { figures: HomeFigures }): ReactNode {
   const isDue = useClockValue((now) => getLocalTime(now, ledger.timeZone) >= profile.briefTime);
 
   const { t, formatter } = messageContext;
-  const { safeToSpend, dayProgress } = figures;
-  const dueBills = figures.dueBills.filter(({ dueDate }) => dueDate >= safeToSpend.date);
+  const { safeToSpend, dayProgress, dueBills } = figures;
   const isUndeliverable = permission === 'denied' || permission === 'undetermined';
   const isUnread = dismissal.isLoaded && dismissal.value !== safeToSpend.date;
   const hasContent = safeToSpend.hasTarget || dueBills.length > 0;
   if (!(profile.isBriefEnabled && isDue && isUndeliverable && isUnread && hasContent)) return null;
 
-  const sentences = describeDueBills({ safeToSpend, dueBills }, ledger.currency, messageContext);
+  const sentences = describeDueBills(figures, ledger.currency, messageContext);
   if (safeToSpend.hasTarget) {
     const amount = formatter.formatMoney(dayProgress.morningMinor, ledger.currency);
     sentences.unshift(t('reminders.brief.morningAmount', { amount }));

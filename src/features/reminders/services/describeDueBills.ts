@@ -9,16 +9,16 @@ export function describeDueBills(
   currency: string,
   { t, formatter, areAmountsHidden }: MessageContext,
 ): string[] {
-  const [firstBill] = dueBills;
-  if (!firstBill) return [t('reminders.brief.noBills')];
-
-  const todayCount = dueBills.filter(({ dueDate }) => dueDate === safeToSpend.date).length;
-  const laterCount = dueBills.length - todayCount;
+  if (dueBills.length === 0) return [t('reminders.brief.noBills')];
+  const overdueCount = dueBills.filter(({ dueDate }) => dueDate < safeToSpend.date).length;
+  const laterCount = dueBills.filter(({ dueDate }) => dueDate > safeToSpend.date).length;
+  const todayBills = dueBills.filter(({ dueDate }) => dueDate === safeToSpend.date);
   const isTotalKnown = dueBills.every(({ ledgerMinor }) => ledgerMinor !== undefined);
 
   const sentences: string[] = [];
-  if (todayCount === 1) sentences.push(t('reminders.brief.billToday', { name: firstBill.name }));
-  if (todayCount > 1) sentences.push(t('reminders.brief.billsToday', { count: todayCount }));
+  if (overdueCount > 0) sentences.push(t('reminders.brief.overdueBills', { count: overdueCount }));
+  if (todayBills.length > 1) sentences.push(t('reminders.brief.billsToday', { count: todayBills.length }));
+  else if (todayBills[0]) sentences.push(t('reminders.brief.billToday', { name: todayBills[0].name }));
   if (laterCount > 0) sentences.push(t('reminders.brief.laterBills', { count: laterCount }));
   if (isTotalKnown && !areAmountsHidden)
     sentences.push(t('reminders.brief.billTotal', { amount: formatter.formatMoney(sumBills(dueBills), currency) }));

@@ -70,6 +70,12 @@ describe('planBriefs', () => {
     ]);
   });
 
+  test('reports an installment that is overdue from the previous period', () => {
+    mockBills = [buildTestBill({ kind: 'installment', dueDate: '2026-12-28' })];
+
+    expect(planBriefs(createContext())[0]?.body).toBe('1 bill is overdue. EGP\u00a0500 in all. As of 15 Jan.');
+  });
+
   test('states no bill total when a rate is missing', () => {
     mockBills = [buildTestBill(), buildTestBill({ currency: 'USD' })];
 

@@ -1,6 +1,6 @@
 import { getLocalDate, getLocalTime, type Instant } from '@safi/core/calendar';
 import { findWallet, listPaymentWallets } from '@safi/core/ledger';
-import { formatDecimal } from '@safi/core/money';
+import { formatDecimal, scaleAmount } from '@safi/core/money';
 import type { AccountData, Draft, Transaction, Wallet } from '@safi/core/records';
 import {
   getUnrefundedAmount,
@@ -12,6 +12,8 @@ import {
 
 /** The counterpart of a transfer to an account that has no wallet. No record id contains a slash. */
 export const UNTRACKED_WALLET_ID = '/untracked';
+
+const RECENT_MONTH_COUNT = 3;
 
 /** Amounts are the typed text, and the empty string stands for no value. */
 export interface TransactionFormValues extends Pick<
@@ -37,7 +39,10 @@ export interface FormDefaults {
 /** A transfer starts from a bank account, and anything else from the wallet of the latest typed expense. */
 function findDefaultWallet(data: AccountData, { kind, destinationWalletId }: FormDefaults): Wallet | undefined {
   const wallets = listPaymentWallets(data).filter(({ id }) => id !== destinationWalletId);
-  const lastTyped = data.transactions[0]?.records.find(({ source, type }) => source === 'manual' && type === 'expense');
+  const lastTyped = data.transactions
+    .slice(0, RECENT_MONTH_COUNT)
+    .flatMap(({ records }) => records)
+    .find(({ source, type }) => source === 'manual' && type === 'expense');
   const preferredWallet = wallets.find(({ id, type }) =>
     kind === 'transfer' ? type === 'bank' : id === lastTyped?.walletId,
   );
@@ -70,9 +75,16 @@ export function getBlankFormValues(
 }
 
 export function getRefundFormValues(data: AccountData, now: Instant, purchase: Transaction): TransactionFormValues {
-  const { currency, categoryId, merchant = '', walletId } = purchase;
-  const amount = formatDecimal(getUnrefundedAmount(data, purchase), currency);
-  return { ...getBlankFormValues(data, now, { kind: 'refund', walletId }), amount, currency, categoryId, merchant };
+  const { currency, categoryId, merchant = '', walletId, billedMinor = 0, billedCurrency } = purchase;
+  const refundMinor = getUnrefundedAmount(data, purchase);
+  return {
+    ...getBlankFormValues(data, now, { kind: 'refund', walletId }),
+    amount: formatDecimal(refundMinor, currency),
+    billedAmount: formatOptionalAmount(scaleAmount(billedMinor, refundMinor, purchase.amountMinor), billedCurrency),
+    currency,
+    categoryId,
+    merchant,
+  };
 }
 
 function formatOptionalAmount(amountMinor: number | undefined, currency: string | undefined): string {

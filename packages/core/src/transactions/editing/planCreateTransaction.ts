@@ -14,7 +14,7 @@ export interface NewTransaction {
   refundOfId?: string;
 }
 
-/** A refund with no stated `billedMinor` takes the rates of its purchase, so that a whole refund cancels it exactly. */
+/** A whole refund cancels its purchase exactly, unless `entry.billedMinor` states that the bank used another rate. */
 function getPurchaseRates(
   data: AccountData,
   entry: TransactionEntry,
@@ -22,9 +22,10 @@ function getPurchaseRates(
 ): Pick<Transaction, 'billedMinor' | 'fxRate' | 'fxCurrency'> {
   const { amountMinor, currency, billedCurrency = currency, billedMinor, fxRate, fxCurrency } = purchase;
   const isSamePair = entry.currency === currency && findWallet(data, entry.walletId)?.currency === billedCurrency;
-  if (!isSamePair || entry.billedMinor !== undefined) return {};
+  const scaledMinor = billedMinor && scaleAmount(billedMinor, entry.amountMinor, amountMinor);
+  if (!isSamePair || (entry.billedMinor ?? scaledMinor) !== scaledMinor) return {};
   return {
-    ...(billedMinor !== undefined && { billedMinor: scaleAmount(billedMinor, entry.amountMinor, amountMinor) }),
+    ...(scaledMinor !== undefined && { billedMinor: scaledMinor }),
     ...(fxCurrency === data.ledger.currency && { fxRate, fxCurrency }),
   };
 }

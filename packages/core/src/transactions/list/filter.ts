@@ -17,6 +17,7 @@ export interface TransactionFilter {
   query?: string;
   transactionIds?: readonly string[];
   scope?: TotalsScope;
+  isExcludedFromBudget?: true;
   isRateMissing?: true;
 }
 
@@ -37,6 +38,7 @@ export function createFilterPredicates(data: SearchData, filter: TransactionFilt
   }
   if (merchantKeys) predicates.push(({ merchant = '' }) => merchantKeys.includes(getMerchantKey(merchant)));
   if (scope === 'budget') predicates.push(({ isExcludedFromBudget }) => !isExcludedFromBudget);
+  if (filter.isExcludedFromBudget) predicates.push(({ isExcludedFromBudget = false }) => isExcludedFromBudget);
   predicates.push(...createSearchPredicates(data, query));
   if (kind) predicates.push((transaction) => getMovementKind(transaction) === kind);
   if (isRateMissing) {

@@ -21,6 +21,8 @@ export interface FilterResult {
   listTransactions: () => Transaction[];
   /** Visits every match, so on a long history it costs more than the rows do. */
   getTotals: () => FilteredTotals;
+  /** Returns the part of the totals' `spentMinor` that is excluded from the budget. */
+  getExcludedAmount: () => number;
 }
 
 /** Sums the parts of `transactions` that belong to the category and the wallet of `filter`. */
@@ -60,6 +62,10 @@ export function createTransactionSelector(
   const getMonthTotals = memoizeByPartition((matches: readonly Transaction[]) =>
     calculateFilteredTotals(matches, filter, currency),
   );
+  const getMonthExcludedAmount = memoizeByPartition((matches: readonly Transaction[]) => {
+    const excludedMatches = matches.filter(({ isExcludedFromBudget }) => isExcludedFromBudget);
+    return calculateFilteredTotals(excludedMatches, filter, currency).spentMinor;
+  });
   const getMonthDays = memoizeByPartition((matches: readonly Transaction[]): TransactionDay[] =>
     [...groupBy(matches, ({ localDate }) => localDate)].map(([date, transactions]) => ({
       date,
@@ -98,6 +104,7 @@ export function createTransactionSelector(
       listDays: (rowCount) => listDays(months, rowCount),
       listTransactions: () => months.flat(),
       getTotals: () => getTotals(months),
+      getExcludedAmount: () => sumBy(months, (matches) => getMonthExcludedAmount(matches)),
     };
   };
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Button, Card, SegmentedControl } from '../../../../components';
+import { Button, Card, Columns, SegmentedControl } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { LANGUAGE_OPTIONS } from '../../../../i18n/languageNames';
 import { useSpeechLanguage } from '../../hooks/useSpeechLanguage';
@@ -30,9 +29,9 @@ export function DictationButtons(): ReactNode {
   const { t } = useTranslation();
   const isStopping = useQuickAddStore(({ dictation }) => dictation?.status === 'stopping');
   return (
-    <View className="flex-row gap-2.5">
-      <Button variant="tonal" className="flex-1" label={t('common.actions.cancel')} onPress={cancelDictation} />
-      <Button className="flex-1" label={t('common.actions.done')} isBusy={isStopping} onPress={stopDictation} />
-    </View>
+    <Columns>
+      <Button variant="tonal" label={t('common.actions.cancel')} onPress={cancelDictation} />
+      <Button label={t('common.actions.done')} isBusy={isStopping} onPress={stopDictation} />
+    </Columns>
   );
 }

@@ -1,5 +1,5 @@
 import type { Transaction } from '@safi/core/records';
-import { getEntryChanges, toTransactionEntry } from '@safi/core/transactions';
+import { getCategoryKind, getEntryChanges, toTransactionEntry } from '@safi/core/transactions';
 import { useState, type ReactNode } from 'react';
 
 import { useTranslation } from '../../../../i18n';
@@ -10,10 +10,12 @@ import type { TransactionFieldsProps } from '../TransactionFields';
 import { TransactionFormLayout } from './TransactionFormLayout';
 
 /** The kind of a transaction that belongs to a plan is the plan's to decide. */
-function getHiddenFields({ type, link, installmentPlanId }: Transaction): TransactionFieldsProps['hiddenFields'] {
+function getHiddenFields(transaction: Transaction): TransactionFieldsProps['hiddenFields'] {
+  const { type, link, installmentPlanId } = transaction;
   if (type === 'adjustment') return ['kind', 'categoryId', 'merchant', 'fee'];
   const belongsToPlan = installmentPlanId !== undefined || (link !== undefined && link.kind !== 'rule');
-  return belongsToPlan ? ['kind'] : [];
+  if (!belongsToPlan) return [];
+  return getCategoryKind(transaction) ? ['kind'] : ['kind', 'categoryId'];
 }
 
 export function EditTransactionForm({ transaction }: { transaction: Transaction }): ReactNode {

@@ -34,6 +34,7 @@ export function MoneyField({ form, data }: { form: TransactionForm; data: Accoun
         labelAction={{ label: t('transactions.form.changeCurrency'), onPress: () => setIsPickerOpen(true) }}
         currency={currency}
         className="flex-1"
+        autoFocus={form.formState.defaultValues?.amount === ''}
         isLarge
         isBorderless
       />

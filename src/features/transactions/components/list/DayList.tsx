@@ -97,9 +97,7 @@ export function DayList({ result, filter, updateFilter, selection }: DayListProp
       getItemType={({ type }) => type}
       keyExtractor={(item) => (item.type === 'header' ? item.day.date : item.transaction.id)}
       keyboardDismissMode="on-drag"
-      ListHeaderComponent={
-        filter.isRateMissing ? undefined : <ListSummary totals={result.getTotals()} filter={filter} />
-      }
+      ListHeaderComponent={filter.isRateMissing ? undefined : <ListSummary result={result} filter={filter} />}
       ListFooterComponent={footer}
       onEndReached={() => setRowCount((count) => (count < result.transactionCount ? count + PAGE_ROW_COUNT : count))}
       onEndReachedThreshold={3}

@@ -1,5 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileOutput from 'lucide-react-native/icons/file-output';
+import FileUp from 'lucide-react-native/icons/file-up';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
@@ -42,6 +43,12 @@ export function ListMenu({ title, walletId, canSelect, onStartSelecting }: ListM
             tint: 'teal',
             isDisabled: !canSelect,
             onPress: onStartSelecting,
+          },
+          {
+            label: t('transactions.list.importStatement'),
+            icon: FileUp,
+            tint: 'green',
+            onPress: () => navigation.navigate('Import'),
           },
           {
             label: t('dataExport.title'),

@@ -2,9 +2,8 @@ import { getCategoryKind } from '@safi/core/transactions';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Button, PickerSheet } from '../../../../components';
+import { Button, Columns, PickerSheet } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useAccountData } from '../../../../storage';
 import { useCategoryKindOptions } from '../../hooks/useCategoryKindOptions';
@@ -30,23 +29,23 @@ export function SelectionActions({ selection }: { selection: Selection }): React
   }
 
   return (
-    <View className="flex-row gap-2.5">
-      <Button
-        className="flex-1"
-        variant="tonal"
-        icon={Tag}
-        label={t('transactions.selection.recategorize')}
-        isDisabled={categoryOptions.length === 0}
-        onPress={() => setIsPickerOpen(true)}
-      />
-      <Button
-        className="flex-1"
-        variant="danger"
-        icon={Trash2}
-        label={t('common.actions.delete')}
-        isDisabled={transactionIds.length === 0}
-        onPress={deleteSelection}
-      />
+    <>
+      <Columns>
+        <Button
+          variant="tonal"
+          icon={Tag}
+          label={t('transactions.selection.recategorize')}
+          isDisabled={categoryOptions.length === 0}
+          onPress={() => setIsPickerOpen(true)}
+        />
+        <Button
+          variant="danger"
+          icon={Trash2}
+          label={t('common.actions.delete')}
+          isDisabled={transactionIds.length === 0}
+          onPress={deleteSelection}
+        />
+      </Columns>
       <PickerSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
@@ -55,6 +54,6 @@ export function SelectionActions({ selection }: { selection: Selection }): React
         options={categoryOptions}
         onSelect={recategorizeSelection}
       />
-    </View>
+    </>
   );
 }

@@ -44,10 +44,8 @@ export function TransactionBrowser({ title, initialFilter = {}, defaultPreset }:
   };
 
   function selectAll(): void {
-    const transactions = result.listDays(result.transactionCount).flatMap((day) => day.transactions);
-    selection.selectIds(
-      transactions.filter((transaction) => canChangeTransaction(data, transaction)).map(({ id }) => id),
-    );
+    const transactions = result.listTransactions().filter((transaction) => canChangeTransaction(data, transaction));
+    selection.selectIds(transactions.map(({ id }) => id));
   }
 
   const selectionButtons = (
