@@ -3,17 +3,18 @@ import { useCallback, useSyncExternalStore } from 'react';
 
 import { useTimeZone } from '../i18n';
 import { useServices } from '../services/services';
+import { subscribeToMinutes } from './subscribeToMinutes';
 
 /** Returns `selectValue(now)`, and renders again when it differs after a minute or a return to the foreground. */
 export function useClockValue<Value extends string | number | boolean>(selectValue: (now: Instant) => Value): Value {
   const { clock, appLifecycle } = useServices();
   const subscribeToTicks = useCallback(
     (listener: () => void) => {
-      const intervalId = setInterval(listener, MINUTE_MS);
-      const unsubscribe = appLifecycle.subscribe(listener);
+      const unsubscribeFromMinutes = subscribeToMinutes(clock.getNow, listener);
+      const unsubscribeFromLifecycle = appLifecycle.subscribe(listener);
       return () => {
-        clearInterval(intervalId);
-        unsubscribe();
+        unsubscribeFromMinutes();
+        unsubscribeFromLifecycle();
       };
     },
     [appLifecycle],
