@@ -464,7 +464,7 @@ service cloud.firestore {
     }
 
     function isValidTransactions(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor feeMinor fxRate fxCurrency counterpartWalletId counterpartAmountMinor isOwnTransfer merchant note reference isRefund refundOfId isExcludedFromBudget isDoubleChargeDismissed splits captureId matchedCaptureIds link ruleEditedAt installmentPlanId tripId receiptPath warrantyUntil syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor feeMinor fxRate fxCurrency counterpartWalletId counterpartAmountMinor isOwnTransfer merchant note reference isRefund refundOfId isExcludedFromBudget isDoubleChargeDismissed splits captureId matchedCaptureIds link ruleEditedAt installmentPlanId tripId receiptPath receiptSourceId warrantyUntil syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -503,6 +503,7 @@ service cloud.firestore {
         && ("installmentPlanId" in value ? value.installmentPlanId.matches("^[^/]{1,200}$") : true)
         && ("tripId" in value ? value.tripId.matches("^[^/]{1,200}$") : true)
         && value.get("receiptPath", "x").matches("(?s:.){1,300}")
+        && ("receiptSourceId" in value ? value.receiptSourceId.matches("^[^/]{1,200}$") : true)
         && ("warrantyUntil" in value ? value.warrantyUntil.matches("^\\d{4}-\\d{2}-\\d{2}$") : true);
     }
 

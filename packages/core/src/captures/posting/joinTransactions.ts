@@ -3,13 +3,15 @@ import { listSourceCaptures, saveTransaction, type Batch } from '../batch/batch'
 import { rematchRefunds } from './rematchRefunds';
 import { reattachCapture } from './unpostCapture';
 
-/** Moves the captures of `removed` to `kept`, which becomes the one movement. */
+/** Moves the captures, note, warranty and receipt of `removed` to `kept`, which becomes the one movement. */
 export function joinTransactions(batch: Batch, kept: Draft<Transaction>, removed: Draft<Transaction>): void {
+  const movesReceipt = kept.receiptPath === undefined && removed.receiptPath !== undefined;
   saveTransaction(batch, { ...removed, deleted: true });
   saveTransaction(batch, {
     ...kept,
     note: kept.note ?? removed.note,
-    receiptPath: kept.receiptPath ?? removed.receiptPath,
+    warrantyUntil: kept.warrantyUntil ?? removed.warrantyUntil,
+    ...(movesReceipt && { receiptPath: removed.receiptPath, receiptSourceId: removed.id }),
   });
   for (const source of listSourceCaptures(batch, removed))
     reattachCapture(batch, { ...source, walletId: removed.walletId }, kept.id);

@@ -86,6 +86,8 @@ export const transactionSchema = ledgerRecordSchema.extend({
   installmentPlanId: idSchema.optional(),
   tripId: idSchema.optional(),
   receiptPath: z.string().min(1).max(300).optional(),
+  /** The joined transaction that `receiptPath` came from. The access rules accept a moved receipt without Pro. */
+  receiptSourceId: idSchema.optional(),
   warrantyUntil: localDateSchema.optional(),
 });
 export type Transaction = z.infer<typeof transactionSchema>;
