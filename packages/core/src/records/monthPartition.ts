@@ -80,3 +80,10 @@ export function findInPartitions<Value extends PartitionedRecord>(
   }
   return undefined;
 }
+
+export function findDeletedInPartitions<Value extends PartitionedRecord>(
+  partitions: MonthPartitions<Value>,
+  id: string,
+): Value | undefined {
+  return partitions.flatMap(({ deletedRecords }) => deletedRecords.filter((record) => record.id === id))[0];
+}

@@ -1,5 +1,5 @@
 import { isPartitionedCollection, type AccountData } from './accountData';
-import { findInPartitions } from './monthPartition';
+import { findDeletedInPartitions, findInPartitions, type MonthPartitions } from './monthPartition';
 import type { RecordChange } from './recordChange';
 import type { Capture } from './schemas/capture';
 import type { SyncedRecord } from './schemas/fields';
@@ -9,7 +9,10 @@ function findReplacedRecord(data: AccountData, { collection, record }: RecordCha
   if (collection === 'users') return data.profile;
   if (collection === 'entitlements') return data.entitlement;
   if (collection === 'intakeStatuses') return data.intakeStatus;
-  if (isPartitionedCollection(collection)) return findInPartitions<Transaction | Capture>(data[collection], record.id);
+  if (isPartitionedCollection(collection)) {
+    const partitions: MonthPartitions<Transaction | Capture> = data[collection];
+    return findInPartitions(partitions, record.id) ?? findDeletedInPartitions(partitions, record.id);
+  }
   return data[collection].find(({ id }) => id === record.id);
 }
 
