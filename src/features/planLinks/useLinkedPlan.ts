@@ -1,3 +1,4 @@
+import { UNTRACKED_DEBT_ID } from '@safi/core/ledger';
 import { findPlan, getLoanDirection } from '@safi/core/plans';
 import type { Transaction } from '@safi/core/records';
 
@@ -16,6 +17,9 @@ export function useLinkedPlan({ link, direction, localDate }: Transaction): List
   const navigation = useAppNavigation();
   const { goals, debts, circles } = useAccountData();
   if (!link || link.kind === 'rule' || link.kind === 'installment') return undefined;
+
+  if (link.id === UNTRACKED_DEBT_ID)
+    return { ...PLAN_ICONS.debt, title: t('transactions.movements.loan'), subtitle: t('quickAdd.untrackedDebt') };
 
   const goal = findPlan(goals, link.id);
   if (goal) {

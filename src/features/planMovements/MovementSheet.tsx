@@ -19,6 +19,7 @@ export interface MovementRequest {
   title: string;
   isIncrease: boolean;
   initialMinor?: number;
+  initialWalletId?: string;
   maxMinor?: number;
   /** The entry to edit. Absent for a new movement. */
   entry?: PlanEntry;
@@ -52,7 +53,7 @@ function WalletFields({ plan, control }: WalletFieldsProps): ReactNode {
 /** Adds a movement to a goal or a debt, or edits one of its entries. */
 export function MovementSheet({
   plan,
-  request: { title, isIncrease, initialMinor, maxMinor, entry },
+  request: { title, isIncrease, initialMinor, initialWalletId = '', maxMinor, entry },
   onClose,
 }: {
   plan: BalancePlan;
@@ -71,7 +72,7 @@ export function MovementSheet({
       amountMinor: initialMinor ? formatDecimal(initialMinor, currency) : '',
       date: entry ? getLocalDate(entry.occurredAt, timeZone) : today,
       note: entry?.note ?? '',
-      walletId: '',
+      walletId: initialWalletId,
       destinationWalletId: '',
     },
   );
@@ -95,7 +96,14 @@ export function MovementSheet({
       onSave={saveMovement}
       onClose={onClose}
     >
-      <AmountField control={control} name="amountMinor" label={t('plans.fields.amount')} currency={currency} isLarge />
+      <AmountField
+        control={control}
+        name="amountMinor"
+        label={t('plans.fields.amount')}
+        currency={currency}
+        autoFocus={initialMinor === undefined}
+        isLarge
+      />
       {!entry && <WalletFields plan={plan} control={control} />}
       <DateTimeField control={control} name="date" mode="date" label={t('plans.fields.date')} maximumDate={today} />
       <TextField control={control} name="note" label={t('plans.fields.note')} isOptional />

@@ -44,7 +44,7 @@ export const wallets = {
     },
   },
   pro: {
-    title: { one: '1 wallet isn’t counted', other: '{{count}} wallets aren’t counted' },
+    title: { one: '1 balance isn’t counted', other: '{{count}} balances aren’t counted' },
     message: 'Pro adds other currencies, gold, silver, shares and funds to your net worth.',
     notInNetWorth: 'Not in your net worth',
     preview: 'Your net worth with Pro',

@@ -5,10 +5,11 @@ import {
   buildTestDebt,
   buildTestPlanEntry,
   buildTestTransaction,
+  buildTestWallet,
   createTestAccount,
   TEST_NOW,
 } from '../testing';
-import { getDebtTotals, listDebtProgress, planWriteOffDebt } from '.';
+import { getDebtTotals, listDebtProgress, planWriteOffDebt, suggestDebtWalletId } from '.';
 
 const TODAY = '2027-01-15';
 const LINK = { kind: 'debt', id: 'debt' } as const;
@@ -74,6 +75,19 @@ describe('after a write-off', () => {
 
     expect(listDebtProgress(account.getData(), TODAY)).toMatchObject([{ status: 'settled' }]);
   });
+});
+
+test.each([
+  ['a typed', {}, 'bank'],
+  ['a captured', { captureId: 'capture' }, undefined],
+])('after %s loan with %j, the suggested wallet is %s', (_, fields, expected) => {
+  const data = buildTestData({
+    wallets: [buildTestWallet()],
+    debts: [buildTestDebt()],
+    transactions: [buildTestTransaction({ link: LINK, ...fields })],
+  });
+
+  expect(suggestDebtWalletId(data, data.debts[0]!)).toBe(expected);
 });
 
 test('the totals report a missing rate and leave its debt out', () => {

@@ -1,4 +1,5 @@
 import type { Instant } from '../calendar';
+import { listPaymentWallets } from '../ledger';
 import {
   getImmutableFields,
   listMovements,
@@ -34,4 +35,14 @@ export function planWriteOffDebt(data: AccountData, debt: Debt, now: Instant): R
   const occurredAt = Math.max(now, movements[0]?.occurredAt ?? now);
   const record = { id, ledgerId: debt.ledgerId, planId: debt.id, amountMinor, occurredAt, isWriteOff: true };
   return [{ collection: 'planEntries', record }];
+}
+
+/**
+ * Returns the wallet to preselect for a new movement: that of the latest transaction, if the user typed it.
+ * A captured one suggests none, because a bank text will record the next transfer too.
+ */
+export function suggestDebtWalletId(data: AccountData, debt: Debt): string | undefined {
+  const latest = listMovements(data, debt).find(({ transaction }) => transaction)?.transaction;
+  if (!latest || latest.captureId !== undefined || latest.matchedCaptureIds !== undefined) return undefined;
+  return listPaymentWallets(data).find(({ id }) => id === latest.walletId)?.id;
 }

@@ -70,6 +70,12 @@ describe('getNetWorth', () => {
     });
   });
 
+  test('does not list an empty foreign wallet as locked', () => {
+    const data = buildTestData({ wallets: [{ ...dollars, openingBalanceMinor: 0 }] });
+
+    expect(getNetWorth(data, TEST_NOW).lockedHoldings).toEqual([]);
+  });
+
   test('stops counting a foreign wallet when Pro expires', () => {
     const data = buildTestData({ entitlements, wallets: [dollars], rates: [buildTestRate()] });
 

@@ -13,7 +13,7 @@ export interface NetWorth {
   proTotalMinor: number;
   /** The counted parts, which add up to `totalMinor`. `share` compares their magnitudes, from 0 to 1. */
   parts: { name: NetWorthPartName; amountMinor: number; share: number }[];
-  /** Left out because the plan is free. */
+  /** Left out because the plan is free. An empty holding is not listed. */
   lockedHoldings: Holding[];
   /** Left out only because a rate or price is missing. */
   unpricedHoldings: Holding[];
@@ -53,7 +53,7 @@ export function getNetWorth(data: AccountData, now: Instant, date?: LocalDate): 
     totalMinor: sumBy(parts, ({ amountMinor }) => amountMinor),
     proTotalMinor: sumHoldings(allHoldings),
     parts: parts.map((part) => ({ ...part, share: grossMinor === 0 ? 0 : Math.abs(part.amountMinor) / grossMinor })),
-    lockedHoldings: allHoldings.filter(isLocked),
+    lockedHoldings: allHoldings.filter((holding) => isLocked(holding) && holding.amountMinor !== 0),
     unpricedHoldings: allHoldings.filter((holding) => !isLocked(holding) && holding.missingRate),
   };
 }

@@ -1,4 +1,4 @@
-import { planWriteOffDebt, type DebtProgress } from '@safi/core/debts';
+import { planWriteOffDebt, suggestDebtWalletId, type DebtProgress } from '@safi/core/debts';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import { useState, type ReactNode } from 'react';
@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { ActionMenu, Button, Columns, type MenuAction } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
+import { useAccountData } from '../../../storage';
 import { MovementSheet, type MovementRequest } from '../../planMovements/MovementSheet';
 import { useUndoableCommit } from '../../undo/useUndoableCommit';
 
@@ -14,6 +15,7 @@ export function DebtActions({ progress: { debt, status, remainingMinor } }: { pr
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { clock } = useServices();
+  const data = useAccountData();
   const commitUndoably = useUndoableCommit();
   const [request, setRequest] = useState<MovementRequest>();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -34,7 +36,8 @@ export function DebtActions({ progress: { debt, status, remainingMinor } }: { pr
       tint: 'rose',
       label: t('debts.writeOff'),
       subtitle: t('debts.writeOffHint'),
-      onPress: () => commitUndoably((data) => planWriteOffDebt(data, debt, clock.getNow()), t('debts.settledToast')),
+      onPress: () =>
+        commitUndoably((latestData) => planWriteOffDebt(latestData, debt, clock.getNow()), t('debts.settledToast')),
     },
   ];
 
@@ -52,7 +55,13 @@ export function DebtActions({ progress: { debt, status, remainingMinor } }: { pr
         subtitle={debt.name}
         actions={settleActions}
       />
-      {request && <MovementSheet plan={debt} request={request} onClose={() => setRequest(undefined)} />}
+      {request && (
+        <MovementSheet
+          plan={debt}
+          request={{ ...request, initialWalletId: suggestDebtWalletId(data, debt) }}
+          onClose={() => setRequest(undefined)}
+        />
+      )}
     </View>
   );
 }

@@ -59,7 +59,10 @@ export function NetWorthSheet({
         </View>
       </Card>
       {uncountedNames.length > 0 && (
-        <Notice tint="amber" message={t('wallets.netWorth.leftOut', { names: formatDetails(...uncountedNames) })} />
+        <Notice
+          tint="amber"
+          message={t('wallets.netWorth.leftOut', { names: formatDetails(...new Set(uncountedNames)) })}
+        />
       )}
     </Sheet>
   );
