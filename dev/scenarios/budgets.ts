@@ -1,4 +1,4 @@
-import { buildTestBudget, buildTestTransaction, buildTestWallet } from '@safi/core/testing';
+import { buildTestBudget, buildTestRule, buildTestTransaction, buildTestWallet } from '@safi/core/testing';
 
 import type { Scenario } from '../automation/scenario';
 
@@ -27,6 +27,22 @@ export const scenarios: Scenario[] = [
         buildTestBudget({ categoryId: 'entertainment', monthlyLimitMinor: 20_000_000_00 }),
       ],
       transactions: [buildTestTransaction({ categoryId: 'entertainment', amountMinor: 123_456_789_50 })],
+    },
+  },
+  {
+    name: 'shortForBills',
+    account: 'empty',
+    route,
+    height: 1050,
+    records: {
+      wallets: [buildTestWallet()],
+      budgets: [buildTestBudget({ monthlyLimitMinor: 6_000_00 })],
+      recurringRules: [buildTestRule({ startDate: '2027-01-28' })],
+      transactions: [
+        buildTestTransaction({ amountMinor: 1_840_00 }),
+        buildTestTransaction({ amountMinor: 2_500_00, categoryId: 'travel', isExcludedFromBudget: true }),
+        buildTestTransaction({ currency: 'USD', billedCurrency: 'EGP' }),
+      ],
     },
   },
   { name: 'limits', route: 'BudgetLimits' },

@@ -1,4 +1,4 @@
-import { buildTestBudget, buildTestTransaction, buildTestWallet } from '@safi/core/testing';
+import { buildTestBudget, buildTestInstallmentPlan, buildTestTransaction, buildTestWallet } from '@safi/core/testing';
 
 import type { Scenario } from '../automation/scenario';
 
@@ -21,6 +21,7 @@ export const scenarios: Scenario[] = [
       transactions: [
         buildTestTransaction({ amountMinor: 640_00 }),
         buildTestTransaction({ amountMinor: 649_00, categoryId: 'bills', link: { kind: 'rule', id: 'internet' } }),
+        buildTestTransaction({ amountMinor: 1_200_00, categoryId: 'travel', isExcludedFromBudget: true }),
         buildTestTransaction({ amountMinor: 12_00, currency: 'USD', billedCurrency: 'EGP' }),
       ],
     },
@@ -35,6 +36,18 @@ export const scenarios: Scenario[] = [
       budgets: [buildTestBudget({ monthlyLimitMinor: 950_000_000_00 })],
       transactions: [buildTestTransaction({ amountMinor: 12_345_678_90 })],
     }),
+  },
+  {
+    name: 'overdueOffline',
+    account: 'empty',
+    height: 1200,
+    records: {
+      wallets,
+      budgets,
+      installmentPlans: [buildTestInstallmentPlan({ startDate: '2026-12-18', principalMinor: 12_000_00 })],
+      transactions: [buildTestTransaction({ type: 'income', direction: 'credit', isRefund: true })],
+    },
+    steps: ({ page }) => page.evaluate(() => window.safi.services.connectivity.setOnline(false)),
   },
   { name: 'allTools', route: 'AllTools' },
   { name: 'pinnedTools', route: 'PinnedTools', height: 1000 },

@@ -151,6 +151,7 @@ export const scenarios: Scenario[] = [
     steps: ({ press, t }) => press(t('common.actions.edit')),
   },
   { name: 'formNew', route: 'TransactionForm' },
+  { name: 'formNoWallet', route: 'TransactionForm', account: 'empty' },
   { name: 'formForeign', route: ['TransactionForm', { transactionId: 'foreign' }], records, height: 1150 },
   {
     name: 'formTransferErrors',

@@ -47,6 +47,8 @@ export const home: ArabicMessages<typeof english> = {
   bills: {
     dueSoon: 'مستحق خلال 7 أيام',
     title: 'الفواتير',
+    setAside: 'محجوز للفواتير حتى {{date}}',
+    paidOfTotal: 'دفعت {{paid}} من {{total}} هذا الشهر',
     overdue: 'متأخرة',
     overdueSince: 'متأخرة منذ {{date}}',
     currentPeriod: 'هذا الشهر',

@@ -30,6 +30,8 @@ export const home = {
   bills: {
     dueSoon: 'Due in 7 days',
     title: 'Bills',
+    setAside: 'Set aside until {{date}}',
+    paidOfTotal: '{{paid}} of {{total}} paid this month',
     overdue: 'Overdue',
     overdueSince: 'Was due {{date}}',
     currentPeriod: 'This month',

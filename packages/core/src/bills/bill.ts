@@ -32,6 +32,11 @@ export function filterBillsByDueDate(bills: readonly Bill[], range: DateRange): 
   return bills.filter(({ dueDate }) => isDateInRange(dueDate, range));
 }
 
+/** Returns the bills that reduce safe-to-spend in `period`. */
+export function listBudgetedBills(bills: readonly Bill[], period: DateRange): Bill[] {
+  return filterBillsByDueDate(bills, period).filter((bill) => !bill.isExcludedFromBudget);
+}
+
 /** Returns the total in the ledger's currency, without the bills whose exchange rate is missing. */
 export function sumBills(bills: readonly Bill[]): number {
   return sumBy(bills, ({ ledgerMinor }) => ledgerMinor ?? 0);

@@ -1,4 +1,5 @@
 export * from './bill';
 export * from './listOccurrences';
 export * from './listUnpaidBills';
+export * from './periodBills';
 export * from './sumBillPayments';

@@ -1,4 +1,4 @@
-import { filterBillsByDueDate, sumBillPayments, sumBills, type Bill } from '../bills';
+import { listBudgetedBills, sumBillPayments, sumBills, type Bill } from '../bills';
 import { getPeriod, type DateRange, type LocalDate } from '../calendar';
 import { getExcludedAmount, getRangeTotals } from '../ledger';
 import type { AccountData } from '../records';
@@ -53,7 +53,7 @@ export function calculateSafeToSpend(input: SafeToSpendInput): number {
 export function getSafeToSpend(data: AccountData, date: LocalDate, bills: readonly Bill[]): SafeToSpend {
   const period = getPeriod(date, data.ledger.monthStartDay);
   const { spentMinor, missingRateCount } = getRangeTotals(data, period, 'budget');
-  const periodBills = filterBillsByDueDate(bills, period).filter((bill) => !bill.isExcludedFromBudget);
+  const periodBills = listBudgetedBills(bills, period);
   const input = {
     targetMinor: findLimit(data, period) ?? 0,
     spentMinor,

@@ -4,30 +4,41 @@ import { listOpenBills } from '@safi/core/home';
 import { isLedgerOwner } from '@safi/core/ledger';
 import { groupBy } from '@safi/core/lists';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, type ReactNode } from 'react';
 
-import { EmptyState, MoneyText, Screen, SectionHeader } from '../../../components';
+import { EmptyState, IconButton, MoneyText, Screen, SectionHeader } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
 import { BillList } from '../components/BillList';
+import { BillsSummaryCard } from '../components/BillsSummaryCard';
 
 export function BillsScreen({ navigation }: ScreenProps<'Bills'>): ReactNode {
   const { t } = useTranslation();
   const data = useAccountData();
   const today = useToday();
   const { currency, monthStartDay } = data.ledger;
+  const period = getPeriod(today, monthStartDay);
   const bills = listOpenBills(data, today);
   const addAction = { label: t('recurring.rules.add'), onPress: () => navigation.navigate('RuleForm') };
 
   function getSection({ dueDate }: Bill): 'overdue' | 'currentPeriod' | 'nextPeriod' {
     if (dueDate < today) return 'overdue';
-    return dueDate <= getPeriod(today, monthStartDay).endDate ? 'currentPeriod' : 'nextPeriod';
+    return dueDate <= period.endDate ? 'currentPeriod' : 'nextPeriod';
   }
 
   return (
-    <Screen title={t('home.bills.title')}>
+    <Screen
+      title={t('home.bills.title')}
+      actions={
+        isLedgerOwner(data) && (
+          <IconButton icon={Plus} accessibilityLabel={addAction.label} onPress={addAction.onPress} />
+        )
+      }
+    >
+      <BillsSummaryCard period={period} bills={bills} />
       {bills.length === 0 && (
         <EmptyState
           icon={CalendarCheck}
