@@ -13,6 +13,7 @@ const LOAD_TIMEOUT_MS = 60_000;
 export interface Appearance {
   language: Language;
   theme: NonNullable<PreviewOptions['theme']>;
+  fontScale?: PreviewOptions['fontScale'];
 }
 
 /** Runs in the page. Resolves when the fonts have loaded and the document has stopped changing. */

@@ -12,6 +12,7 @@ import { PhoneSwitchStyle } from './PhoneSwitchStyle';
 import { createPreviewHandle } from './previewHandle';
 import { parsePreviewOptions } from './previewOptions';
 import { createPreviewServices } from './previewServices';
+import { simulateFontScale } from './simulateFontScale';
 
 const MAX_UNFRAMED_WIDTH = 500;
 
@@ -20,6 +21,7 @@ export function createBrowserRoot(): ComponentType {
   if (window.innerWidth > MAX_UNFRAMED_WIDTH) return PhoneFrame;
 
   const options = parsePreviewOptions(window.location.search);
+  if (options.fontScale) simulateFontScale(Number(options.fontScale));
   const previewServices = createPreviewServices(options);
   const { services } = previewServices;
   const useIsStarted = create(() => false);

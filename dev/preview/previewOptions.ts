@@ -12,6 +12,8 @@ const previewOptionsSchema = z.object({
   theme: z.enum(['light', 'dark']).optional(),
   platform: z.enum(['ios', 'android']).optional(),
   osVersion: z.string().optional(),
+  /** The phone's text size: `2` is 200%. */
+  fontScale: z.enum(['1', '1.3', '2']).optional(),
   /** Starts the clock at this time, such as `2027-01-15T10:00:00Z`. */
   now: z.iso.datetime({ offset: true }).optional(),
   /** `manual` renders nothing until `safi.start()` is called, so that a script can configure the fakes first. */
