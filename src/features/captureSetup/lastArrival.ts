@@ -1,10 +1,6 @@
 import type { Instant } from '@safi/core/calendar';
+import { isAutomaticArrival } from '@safi/core/captures';
 import { memoizeByPartition, type AccountData, type Capture, type MonthPartition } from '@safi/core/records';
-
-function isAutomaticArrival({ channel, deviceSource, receivedAt }: Capture, accountCreatedAt: Instant): boolean {
-  const isPastText = deviceSource === 'history' && receivedAt < accountCreatedAt;
-  return (channel === 'sms' || channel === 'notification') && !isPastText;
-}
 
 const findPartitionArrival = memoizeByPartition(
   ({ records }: MonthPartition<Capture>, accountCreatedAt: Instant) =>

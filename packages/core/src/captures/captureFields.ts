@@ -14,6 +14,16 @@ export function isWaitingCapture({ state }: Pick<Capture, 'state'>): boolean {
   return state === 'pending' || state === 'failed';
 }
 
+/** True for a text from the phone's SMS inbox that is older than the account. */
+export function isPastText({ deviceSource, receivedAt }: Draft<Capture>, accountCreatedAt: Instant): boolean {
+  return deviceSource === 'history' && receivedAt < accountCreatedAt;
+}
+
+/** False for what the user pasted or imported, and for a past text. */
+export function isAutomaticArrival(capture: Draft<Capture>, accountCreatedAt: Instant): boolean {
+  return (capture.channel === 'sms' || capture.channel === 'notification') && !isPastText(capture, accountCreatedAt);
+}
+
 /** A total order, so that every device processes captures in the same sequence. */
 export function compareArrival(first: Draft<Capture>, second: Draft<Capture>): number {
   return first.receivedAt - second.receivedAt || (first.id < second.id ? -1 : 1);

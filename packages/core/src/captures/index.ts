@@ -1,6 +1,6 @@
 export { checkBalance, type BalanceCheck } from './balanceCheck/checkBalance';
 export { planBalanceFix, type BalanceFix } from './balanceCheck/planBalanceFix';
-export { isMatchedCapture, isWaitingCapture } from './captureFields';
+export { isAutomaticArrival, isMatchedCapture, isWaitingCapture } from './captureFields';
 export * from './intake/createCapture';
 export * from './intake/planIngestAlerts';
 export * from './intake/splitPastedText';

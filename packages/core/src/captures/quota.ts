@@ -2,6 +2,7 @@ import { getLocalDate, getMonth, type Instant, type Month } from '../calendar';
 import { groupBy, sumBy } from '../lists';
 import { hasPro } from '../pro';
 import { memoizeByPartition, type AccountData, type Capture, type Draft, type MonthPartition } from '../records';
+import { isPastText } from './captureFields';
 
 export const FREE_CAPTURE_LIMIT = 25;
 
@@ -46,5 +47,5 @@ export function getQuotaUsage(
 
 /** Statement rows use no slot, nor do texts from the phone's history that are older than the account. */
 export function isQuotaExempt({ profile }: Pick<AccountData, 'profile'>, capture: Draft<Capture>): boolean {
-  return capture.channel === 'import' || (capture.deviceSource === 'history' && capture.receivedAt < profile.createdAt);
+  return capture.channel === 'import' || isPastText(capture, profile.createdAt);
 }

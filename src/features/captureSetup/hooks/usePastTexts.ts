@@ -1,5 +1,5 @@
 import type { Instant } from '@safi/core/calendar';
-import { proposeWallets, type WalletDecision, type WalletProposal } from '@safi/core/captures';
+import { buildAlertContext, proposeWallets, type WalletDecision, type WalletProposal } from '@safi/core/captures';
 import type { Capture, Draft } from '@safi/core/records';
 import { useEffect, useRef, useState } from 'react';
 
@@ -46,7 +46,7 @@ export function usePastTexts(sms: SmsInbox): PastTexts {
     searchController.current = new AbortController();
     const { signal } = searchController.current;
     const { bankPatterns, clock } = context;
-    const alertContext = { country: data.profile.country, timeZone: data.ledger.timeZone, bankPatterns };
+    const alertContext = buildAlertContext(data, bankPatterns);
     const captures = await trackProgress(findPastTexts(sms, { since, alertContext, signal, onProgress: setProgress }));
     if (!signal.aborted) setFound({ captures, proposals: proposeWallets(data, captures, clock.getNow()) });
   }

@@ -1,5 +1,5 @@
 import type { Instant } from '@safi/core/calendar';
-import { planIngestAlerts, splitPastedText, type AlertOutcome } from '@safi/core/captures';
+import { buildAlertContext, planIngestAlerts, splitPastedText, type AlertOutcome } from '@safi/core/captures';
 
 import { useServices } from '../../../services/services';
 import { useRecordStore } from '../../../storage';
@@ -19,11 +19,7 @@ export function useIngestPaste(): (pastedText: string, receivedAt?: Instant) => 
   return async (pastedText, receivedAt = clock.getNow()) => {
     let messages: PastedMessage[] = [];
     const posted = await commitCapturePlan(store, (data) => {
-      const alerts = splitPastedText(pastedText, receivedAt, {
-        country: data.profile.country,
-        timeZone: data.ledger.timeZone,
-        bankPatterns,
-      });
+      const alerts = splitPastedText(pastedText, receivedAt, buildAlertContext(data, bankPatterns));
       const { changes, outcomes } = planIngestAlerts(data, alerts, clock.getNow(), { bankPatterns });
       messages = outcomes.map((outcome, index) => ({ ...outcome, text: alerts[index]?.text ?? '' }));
       return changes;

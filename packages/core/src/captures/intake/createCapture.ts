@@ -1,8 +1,17 @@
 import { parseAlert, type Alert, type AlertContext, type RejectionReason } from '../../alerts';
-import { deriveId, MAX_ALERT_LENGTH, MAX_NAME_LENGTH, type Capture, type Draft } from '../../records';
+import { deriveId, MAX_ALERT_LENGTH, MAX_NAME_LENGTH, type AccountData, type Capture, type Draft } from '../../records';
 
 export type CaptureRejection = Exclude<RejectionReason, 'unparseable'> | 'empty' | 'tooLong';
 export type CaptureResult = { isKept: true; capture: Draft<Capture> } | { isKept: false; reason: CaptureRejection };
+
+export function buildAlertContext(data: AccountData, bankPatterns: AlertContext['bankPatterns']): AlertContext {
+  return {
+    country: data.profile.country,
+    timeZone: data.ledger.timeZone,
+    bankPatterns,
+    walletSenders: data.wallets.flatMap(({ senderPatterns }) => senderPatterns),
+  };
+}
 
 export function deriveCaptureId({ channel, sender, text, receivedAt }: Alert): string {
   return deriveId(channel, sender.trim(), text.trim(), receivedAt);

@@ -5,7 +5,7 @@ import { createBatch, listGeneratedChanges, saveCapture, type Batch } from '../b
 import { isMatchedCapture } from '../captureFields';
 import { listRelatedPendingCaptures, processCaptures } from '../posting/processCaptures';
 import { listWaitingAlerts } from '../review/waitingCaptures';
-import { createCapture, type CaptureRejection, type CaptureResult } from './createCapture';
+import { buildAlertContext, createCapture, type CaptureRejection, type CaptureResult } from './createCapture';
 
 export type IngestOptions = Pick<AlertContext, 'bankPatterns'> & Pick<Capture, 'deviceSource'>;
 
@@ -41,12 +41,7 @@ export function planIngestAlerts(
   options: IngestOptions = {},
 ): IngestPlan {
   const batch = createBatch(data, now);
-  const context = {
-    country: data.profile.country,
-    timeZone: data.ledger.timeZone,
-    bankPatterns: options.bankPatterns,
-    walletSenders: data.wallets.flatMap(({ senderPatterns }) => senderPatterns),
-  };
+  const context = buildAlertContext(data, options.bankPatterns);
   const newCaptures = new Set<Draft<Capture>>();
   const results = alerts.map((alert): CaptureResult => {
     const result = createCapture(alert, context);

@@ -1,4 +1,4 @@
-import { buildTestAlert, replayTestAlerts } from '../../testing/testInbox';
+import { buildTestAlert, replayTestAlerts, TEST_WALLETS } from '../../testing/testInbox';
 import { deriveCaptureId, planAddWalletForCapture, planLinkWalletToCapture } from '../index';
 
 const OLDER = buildTestAlert('Your card 4417 was charged EGP 100.00 at UBER. Available balance EGP 900.00');
@@ -31,4 +31,32 @@ test('waiting texts follow a linked card', () => {
   inbox.commitPlan((data, now) => planLinkWalletToCapture(data, deriveCaptureId(NEWER), 'bank', now));
 
   expect(inbox.listReviews().map(({ wallet }) => wallet?.id)).toEqual(['bank', 'bank']);
+});
+
+test('a withdrawal abroad does not give the new wallet its currency', () => {
+  const withdrawal = buildTestAlert('ATM withdrawal of EUR 100.00 with your card 4417');
+  const inbox = replayTestAlerts([withdrawal], { autoPost: false });
+
+  inbox.commitPlan((data, now) => planAddWalletForCapture(data, deriveCaptureId(withdrawal), now));
+
+  expect(inbox.listReviews()).toMatchObject([{ wallet: { currency: 'EGP' } }]);
+});
+
+describe('a text from a mobile wallet that has no wallet yet', () => {
+  const wallets = TEST_WALLETS.filter(({ id }) => id !== 'mobile');
+  const topUp = buildTestAlert('Wallet top-up of EGP 900.00 with card 7713', 0, 'VF-Cash');
+
+  test('offers a new wallet', () => {
+    expect(replayTestAlerts([topUp], { wallets }).listReviews()).toMatchObject([
+      { question: { kind: 'wallet', newWalletName: 'Vodafone Cash' } },
+    ]);
+  });
+
+  test('does not give the new wallet the digits of the funding card', () => {
+    const inbox = replayTestAlerts([topUp], { wallets, autoPost: false });
+
+    inbox.commitPlan((data, now) => planAddWalletForCapture(data, deriveCaptureId(topUp), now));
+
+    expect(inbox.listReviews()).toMatchObject([{ wallet: { type: 'mobile', last4: [] } }]);
+  });
 });

@@ -1,65 +1,13 @@
 import type { Instant } from '../../calendar';
-import { getInstitution, type Institution } from '../../institutions';
 import { findWallet, getBalanceChange } from '../../ledger';
-import {
-  deriveId,
-  findInPartitions,
-  MAX_NAME_LENGTH,
-  type AccountData,
-  type Draft,
-  type RecordChange,
-  type Wallet,
-} from '../../records';
+import { findInPartitions, type AccountData, type Draft, type RecordChange, type Wallet } from '../../records';
 import { addChanges, createBatch, listChanges } from '../batch/batch';
 import { getOccurredAt, isParsedCapture, type ParsedCapture } from '../captureFields';
 import { preparePosting } from '../posting/preparePosting';
 import { processCaptures } from '../posting/processCaptures';
 import { listWaitingAlerts } from '../review/waitingCaptures';
 import { routeWallet } from '../routing/routeWallet';
-import { getSenderInstitutionId, hasSenderPattern, isCreditFromPersonalNumber } from '../routing/walletIdentity';
-
-function findSenderInstitution(data: AccountData, capture: ParsedCapture): Institution | undefined {
-  const institutionId = getSenderInstitutionId(capture, data.profile.country);
-  return institutionId === undefined ? undefined : getInstitution(institutionId);
-}
-
-/** Returns a name such as "CIB ••4417". */
-export function getNewWalletName(data: AccountData, capture: ParsedCapture): string {
-  const bankName = findSenderInstitution(data, capture)?.shortName ?? (capture.channel === 'sms' ? capture.sender : '');
-  const { last4, currency } = capture.parsed;
-  return `${bankName} ${last4 ? `••${last4}` : ''}`.trim().slice(-MAX_NAME_LENGTH) || currency;
-}
-
-function addIdentifiers(data: AccountData, wallet: Draft<Wallet>, capture: ParsedCapture): Draft<Wallet> {
-  const { sender, parsed } = capture;
-  const isNewSender = sender !== '' && !hasSenderPattern(wallet, sender) && !isCreditFromPersonalNumber(data, capture);
-  return {
-    ...wallet,
-    last4: parsed.last4 && !wallet.last4.includes(parsed.last4) ? [...wallet.last4, parsed.last4] : wallet.last4,
-    senderPatterns: isNewSender ? [...wallet.senderPatterns, sender] : wallet.senderPatterns,
-    institutionId: wallet.institutionId ?? getSenderInstitutionId(capture, data.profile.country),
-  };
-}
-
-export function buildWallet(data: AccountData, capture: ParsedCapture): Draft<Wallet> {
-  const { isCreditCard, availableLimit, balance, billed, type, currency } = capture.parsed;
-  const institutionKind = findSenderInstitution(data, capture)?.kind ?? 'bank';
-  const accountType = institutionKind === 'bank' ? 'bank' : 'mobile';
-  const wallet: Draft<Wallet> = {
-    id: deriveId('wallet', capture.id),
-    ledgerId: data.ledger.id,
-    name: getNewWalletName(data, capture),
-    type: isCreditCard || availableLimit ? 'card' : accountType,
-    // The currency of a purchase may be that of the shop.
-    currency: (balance ?? availableLimit ?? billed)?.currency ?? (type === 'expense' ? data.ledger.currency : currency),
-    openingBalanceMinor: 0,
-    openingBalanceAt: getOccurredAt(capture, data.ledger.timeZone),
-    senderPatterns: [],
-    last4: [],
-    archived: false,
-  };
-  return addIdentifiers(data, wallet, capture);
-}
+import { buildWallet, mergeIdentifiers } from './buildWallet';
 
 /** Opens `wallet` at its oldest waiting text, with the balance that the bank had before that payment. */
 function addOpeningBalance(data: AccountData, wallet: Draft<Wallet>, now: Instant): Draft<Wallet> {
@@ -111,5 +59,5 @@ export function planLinkWalletToCapture(
 ): RecordChange[] {
   const capture = findCombinedCapture(data, captureId, now);
   const wallet = findWallet(data, walletId);
-  return capture && wallet ? planWalletChange(data, addIdentifiers(data, wallet, capture), now) : [];
+  return capture && wallet ? planWalletChange(data, mergeIdentifiers(wallet, buildWallet(data, capture)), now) : [];
 }

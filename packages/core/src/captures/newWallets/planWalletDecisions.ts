@@ -1,7 +1,7 @@
 import { findWallet } from '../../ledger';
 import { groupBy } from '../../lists';
 import type { AccountData, Draft, RecordChange, Wallet } from '../../records';
-import { mergeIdentifiers } from './proposeWallets';
+import { mergeIdentifiers } from './buildWallet';
 
 export interface WalletDecision {
   wallet: Draft<Wallet>;

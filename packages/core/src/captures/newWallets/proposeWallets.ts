@@ -2,11 +2,11 @@ import type { Instant } from '../../calendar';
 import { normalizeSender } from '../../institutions';
 import { listPaymentWallets } from '../../ledger';
 import { groupBy } from '../../lists';
-import { MAX_WALLET_IDENTIFIER_COUNT, type AccountData, type Capture, type Draft, type Wallet } from '../../records';
+import { type AccountData, type Capture, type Draft, type Wallet } from '../../records';
 import { compareArrival, getOccurredAt, isParsedCapture, type ParsedCapture } from '../captureFields';
-import { isIncomingTopUp, routeWallet } from '../routing/routeWallet';
+import { getAccountLast4, routeWallet } from '../routing/routeWallet';
 import { getSenderInstitutionId, hasLast4, hasSenderPattern, listInstitutionIds } from '../routing/walletIdentity';
-import { buildWallet } from './planCaptureWallet';
+import { buildWallet, mergeIdentifiers } from './buildWallet';
 
 export interface WalletProposal {
   wallet: Draft<Wallet>;
@@ -24,29 +24,12 @@ interface TextGroup {
   captures: ParsedCapture[];
 }
 
-function mergeLists(first: string[], second: string[]): string[] {
-  return [...new Set([...first, ...second])].slice(0, MAX_WALLET_IDENTIFIER_COUNT);
-}
-
-export function mergeIdentifiers(target: Draft<Wallet>, source: Draft<Wallet>): Draft<Wallet> {
-  return {
-    ...target,
-    last4: mergeLists(target.last4, source.last4),
-    senderPatterns: mergeLists(target.senderPatterns, source.senderPatterns),
-    institutionId: target.institutionId ?? source.institutionId,
-  };
-}
-
 function getIssuer(data: AccountData, capture: ParsedCapture): string {
   return getSenderInstitutionId(capture, data.profile.country) ?? normalizeSender(capture.sender);
 }
 
 function hasIssuer(data: AccountData, wallet: Wallet, issuer: string): boolean {
   return hasSenderPattern(wallet, issuer) || listInstitutionIds(wallet, data.profile.country).includes(issuer);
-}
-
-function omitFundingDigits(capture: ParsedCapture): ParsedCapture {
-  return isIncomingTopUp(capture.parsed) ? { ...capture, parsed: { ...capture.parsed, last4: undefined } } : capture;
 }
 
 /** Prefers a text that shows the type of the account, then one that shows its currency. */
@@ -60,14 +43,15 @@ function selectSample(captures: ParsedCapture[]): ParsedCapture | undefined {
 
 /** Routing by currency alone does not count: it would send every bank's texts to the first wallet. */
 function hasOwnWallet(data: AccountData, sample: ParsedCapture): boolean {
-  if (data.wallets.some((wallet) => hasLast4(wallet, sample.parsed.last4))) return true;
+  const last4 = getAccountLast4(sample.parsed);
+  if (data.wallets.some((wallet) => hasLast4(wallet, last4))) return true;
   const { wallet } = routeWallet(data, sample);
-  return wallet !== undefined && sample.parsed.last4 === undefined && hasIssuer(data, wallet, getIssuer(data, sample));
+  return wallet !== undefined && last4 === undefined && hasIssuer(data, wallet, getIssuer(data, sample));
 }
 
 /** Returns one group per issuer and digits that has no wallet, the largest first. */
 function listUntrackedGroups(data: AccountData, captures: ParsedCapture[]): TextGroup[] {
-  const groups = groupBy(captures, (capture) => [getIssuer(data, capture), capture.parsed.last4].join());
+  const groups = groupBy(captures, (capture) => [getIssuer(data, capture), getAccountLast4(capture.parsed)].join());
   return [...groups.values()]
     .sort((first, second) => second.length - first.length)
     .flatMap((group) => {
@@ -123,7 +107,7 @@ function findLikelyWallet(data: AccountData, group: TextGroup, wallets: Wallet[]
 /** Returns a wallet for each account in `captures` that no existing wallet identifies. */
 export function proposeWallets(data: AccountData, captures: readonly Draft<Capture>[], now: Instant): WalletProposal[] {
   let availableWallets = listPaymentWallets(data);
-  const groups = listUntrackedGroups(data, captures.filter(isParsedCapture).map(omitFundingDigits));
+  const groups = listUntrackedGroups(data, captures.filter(isParsedCapture));
   return mergeAccountGroups(groups).map((group) => {
     const likelyWallet = findLikelyWallet(data, group, availableWallets);
     availableWallets = availableWallets.filter((wallet) => wallet !== likelyWallet);

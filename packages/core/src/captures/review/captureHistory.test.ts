@@ -1,5 +1,5 @@
 import { HOUR_MS } from '../../calendar';
-import { TEST_NOW } from '../../testing';
+import { buildTestData, TEST_NOW } from '../../testing';
 import { buildTestAlert, replayTestAlerts } from '../../testing/testInbox';
 import { deriveCaptureId, listArrivedCaptures, listRecentCaptures, planDiscardCaptures } from '../index';
 
@@ -20,9 +20,10 @@ test('recent captures are ordered by when the user handled them', () => {
 test.each([
   ['a new text', NEWER, 'queue', 1],
   ['a pasted text', { ...NEWER, channel: 'share' }, undefined, 0],
-  ['a text from the history of the phone', NEWER, 'history', 0],
+  ['a text that the receiver missed', NEWER, 'history', 1],
+  ['a text that is older than the account', { ...NEWER, receivedAt: TEST_NOW - HOUR_MS }, 'history', 0],
 ] as const)('counts the arrivals of %s', (_, alert, deviceSource, expectedCount) => {
-  const inbox = replayTestAlerts([OLDER]);
+  const inbox = replayTestAlerts([OLDER], { users: [{ ...buildTestData().profile, createdAt: TEST_NOW }] });
   const previousData = inbox.getData();
 
   inbox.receiveAlerts([alert], { deviceSource });

@@ -2,6 +2,7 @@ import type { Instant } from '../../calendar';
 import { memoizeByPartition, type AccountData, type Capture, type MonthPartition } from '../../records';
 import { listCaptureKeys } from '../batch/indexKeys';
 import { createRecordIndex } from '../batch/recordIndex';
+import { isAutomaticArrival } from '../captureFields';
 
 export type HandledState = Extract<Capture['state'], 'posted' | 'discarded'>;
 
@@ -45,15 +46,11 @@ export function createCaptureLookup({ captures }: CaptureData): (captureId: stri
   };
 }
 
-function isAutomaticArrival({ channel, deviceSource }: Capture): boolean {
-  return (channel === 'sms' || channel === 'notification') && deviceSource !== 'history';
-}
-
 /** Returns the texts and notifications that `previousData` lacks, without those that the user pasted or imported. */
-export function listArrivedCaptures(previousData: CaptureData, data: CaptureData): Capture[] {
+export function listArrivedCaptures(previousData: CaptureData, data: AccountData): Capture[] {
   const findPreviousCapture = createCaptureLookup(previousData);
   return data.captures
     .filter((partition) => !previousData.captures.includes(partition))
     .flatMap(({ records }) => records)
-    .filter((capture) => isAutomaticArrival(capture) && !findPreviousCapture(capture.id));
+    .filter((capture) => isAutomaticArrival(capture, data.profile.createdAt) && !findPreviousCapture(capture.id));
 }

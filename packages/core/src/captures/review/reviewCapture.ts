@@ -15,7 +15,7 @@ import { findRefundedPurchase, REFUND_WINDOW_MS } from '../matching/findRefunded
 import { findTransferCounterpart, LATE_PAIR_WINDOW_MS } from '../matching/findTransferCounterpart';
 import type { CaptureMatch } from '../matching/match';
 import { listPendingOpposites } from '../matching/matchCapture';
-import { getNewWalletName } from '../newWallets/planCaptureWallet';
+import { getNewWalletName, isFromUntrackedInstitution } from '../newWallets/buildWallet';
 import { joinSides, linkRefund } from '../posting/combineTransactions';
 import { evaluateCapture, type Evaluation } from '../posting/evaluateCapture';
 import { preparePosting } from '../posting/preparePosting';
@@ -27,7 +27,7 @@ import { countConfidentRows, listWaitingAlerts } from './waitingCaptures';
 export type CaptureQuestion =
   | { kind: 'unreadable' }
   | { kind: 'possibleDuplicate' }
-  | { kind: 'wallet'; walletOptions: Wallet[] }
+  | { kind: 'wallet'; newWalletName?: string; walletOptions: Wallet[] }
   | { kind: 'unknownLast4'; last4: string; newWalletName: string; walletOptions: Wallet[] };
 
 /** Everything that the card of one waiting capture shows. */
@@ -62,9 +62,10 @@ const getSharedBatch = memoizeByPartition((data: AccountData) => createBatch(dat
 function getQuestion(data: AccountData, { posting, isPossibleDuplicate }: Evaluation): CaptureQuestion | undefined {
   const { wallet, walletOptions, unknownLast4 } = posting.route;
   if (wallet) return isPossibleDuplicate ? { kind: 'possibleDuplicate' } : undefined;
-  if (unknownLast4 === undefined) return { kind: 'wallet', walletOptions };
-  const newWalletName = getNewWalletName(data, { ...posting.capture, parsed: posting.parsed });
-  return { kind: 'unknownLast4', last4: unknownLast4, newWalletName, walletOptions };
+  const capture = { ...posting.capture, parsed: posting.parsed };
+  const newWalletName = getNewWalletName(data, capture);
+  if (unknownLast4 !== undefined) return { kind: 'unknownLast4', last4: unknownLast4, newWalletName, walletOptions };
+  return { kind: 'wallet', walletOptions, ...(isFromUntrackedInstitution(data, capture) && { newWalletName }) };
 }
 
 /** Accepting either side of a waiting pair posts both. */

@@ -25,9 +25,13 @@ function getAccountCurrency({ balance, availableLimit, billed, currency }: Parse
   return (balance ?? availableLimit ?? billed)?.currency ?? currency;
 }
 
-/** The digits in a top-up's text are often those of the funding card. */
 export function isIncomingTopUp({ type, direction }: ParsedAlert): boolean {
   return type === 'topup' && direction === 'credit';
+}
+
+/** Returns the digits of the account that sent the alert. Those in a top-up's text are often the funding card's. */
+export function getAccountLast4(parsed: ParsedAlert): string | undefined {
+  return isIncomingTopUp(parsed) ? undefined : parsed.last4;
 }
 
 /** Applies `predicate` unless it would leave no wallet. */
@@ -43,7 +47,7 @@ function fitsWalletType(parsed: ParsedAlert, { type }: Wallet): boolean {
   return parsed.type === 'expense' || parsed.isRefund === true || type !== 'card';
 }
 
-function listSenderWallets(wallets: Wallet[], capture: ParsedCapture, country: string): Wallet[] {
+export function listSenderWallets(wallets: Wallet[], capture: ParsedCapture, country: string): Wallet[] {
   const institutionId = getSenderInstitutionId(capture, country);
   return wallets.filter(
     (wallet) =>
@@ -67,7 +71,7 @@ function listCandidates(data: RoutingData, capture: ParsedCapture, ruleWalletId:
   const { country } = data.profile;
   const wallets = listPaymentWallets(data);
   const senderWallets = listSenderWallets(wallets, capture, country);
-  const last4 = isIncomingTopUp(parsed) ? undefined : parsed.last4;
+  const last4 = getAccountLast4(parsed);
 
   const last4Wallets = wallets.filter((wallet) => hasLast4(wallet, last4));
   if (last4Wallets.length > 0) return narrowWallets(last4Wallets, (wallet) => senderWallets.includes(wallet));

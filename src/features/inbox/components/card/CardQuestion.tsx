@@ -17,12 +17,8 @@ interface UnknownLast4ChipsProps {
   question: Extract<CaptureQuestion, { kind: 'unknownLast4' }>;
 }
 
-function UnknownLast4Chips({
-  captureId,
-  question: { last4, newWalletName, walletOptions },
-}: UnknownLast4ChipsProps): ReactNode {
+function NewWalletButton({ captureId, newWalletName }: { captureId: string; newWalletName: string }): ReactNode {
   const { t } = useTranslation();
-  const { formatLast4 } = useFormatter();
   const { clock } = useServices();
   const commitWithUndo = useUndoableCommit('personal');
 
@@ -33,6 +29,26 @@ function UnknownLast4Chips({
     );
   }
 
+  return (
+    <Button
+      variant="tonal"
+      size="small"
+      icon={Plus}
+      label={t('inbox.wallet.add', { name: newWalletName })}
+      onPress={addWallet}
+    />
+  );
+}
+
+function UnknownLast4Chips({
+  captureId,
+  question: { last4, newWalletName, walletOptions },
+}: UnknownLast4ChipsProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatLast4 } = useFormatter();
+  const { clock } = useServices();
+  const commitWithUndo = useUndoableCommit('personal');
+
   function linkWallet({ id, name }: Wallet): Promise<void> {
     return commitWithUndo(
       (data) => planLinkWalletToCapture(data, captureId, id, clock.getNow()),
@@ -42,13 +58,7 @@ function UnknownLast4Chips({
 
   return (
     <>
-      <Button
-        variant="tonal"
-        size="small"
-        icon={Plus}
-        label={t('inbox.wallet.add', { name: newWalletName })}
-        onPress={addWallet}
-      />
+      <NewWalletButton captureId={captureId} newWalletName={newWalletName} />
       {walletOptions.length > 0 && (
         <ChipRow>
           <Text variant="caption" className="self-center">
@@ -106,11 +116,16 @@ export function CardQuestion({
   }
   if (question?.kind !== 'wallet' || isOverLimit) return null;
   return (
-    <ChipRow>
-      {question.walletOptions.map(({ id, name }) => (
-        <Chip key={id} label={name} onPress={() => onAccept({ walletId: id })} />
-      ))}
-      {question.walletOptions.length === 0 && <AddWalletChip />}
-    </ChipRow>
+    <>
+      {question.newWalletName !== undefined && (
+        <NewWalletButton captureId={capture.id} newWalletName={question.newWalletName} />
+      )}
+      <ChipRow>
+        {question.walletOptions.map(({ id, name }) => (
+          <Chip key={id} label={name} onPress={() => onAccept({ walletId: id })} />
+        ))}
+        {question.walletOptions.length === 0 && question.newWalletName === undefined && <AddWalletChip />}
+      </ChipRow>
+    </>
   );
 }
