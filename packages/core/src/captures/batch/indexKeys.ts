@@ -1,8 +1,14 @@
+import { HOUR_MS, type Instant } from '../../calendar';
 import { getWalletAmount } from '../../ledger';
 import type { Capture, Draft, Transaction } from '../../records';
 import { getLinkKey } from '../../schedule';
 import { getNamePrefix } from '../names/compareNames';
 import type { IndexKey } from './recordIndex';
+
+/** Lists the captured transactions of one clock hour, whatever their amounts. */
+export function getHourKey(instant: Instant): IndexKey {
+  return `hour ${Math.floor(instant / HOUR_MS)}`;
+}
 
 export function getRefundKey(merchant: string | undefined): IndexKey {
   return `refund ${getNamePrefix(merchant)}`;
@@ -51,6 +57,7 @@ export function listTransactionAmounts(transaction: Draft<Transaction>): number[
 export function listTransactionKeys(transaction: Draft<Transaction>): IndexKey[] {
   const keys: IndexKey[] = listTransactionAmounts(transaction);
   if (transaction.billedCurrency !== undefined) keys.push(getForeignPaymentKey(transaction.merchant));
+  if (transaction.captureId) keys.push(getHourKey(transaction.occurredAt));
   if (transaction.link) keys.push(getLinkKey(transaction.link));
   if (transaction.refundOfId) keys.push(getLinkedRefundKey(transaction.refundOfId));
   if (transaction.isRefund && transaction.merchant) keys.push(getRefundKey(transaction.merchant));

@@ -3,9 +3,10 @@ import { buildTestAlert, replayTestAlerts, type TestInbox } from '../../testing/
 import { deriveCaptureId, listPairSuggestions, planAcceptCapture, planAcceptPair } from '../index';
 
 const WEEK_MINUTES = 7 * 24 * 60;
-const BANK_SPELLING = 'MUNA ADIL';
-const FIRST_TRANSFER = [buildDebit(BANK_SPELLING, 0), buildCredit(BANK_SPELLING, 1)] as const;
-const SECOND_TRANSFER = [buildDebit(BANK_SPELLING, WEEK_MINUTES), buildCredit(BANK_SPELLING, WEEK_MINUTES + 1)];
+/** The profile has "Mona Adel". */
+const ACCOUNT_HOLDER = 'MONA ELGENDY';
+const FIRST_TRANSFER = [buildDebit(ACCOUNT_HOLDER, 0), buildCredit(ACCOUNT_HOLDER, 5)] as const;
+const SECOND_TRANSFER = [buildDebit(ACCOUNT_HOLDER, WEEK_MINUTES), buildCredit(ACCOUNT_HOLDER, WEEK_MINUTES + 5)];
 
 function buildDebit(name: string, minute: number) {
   return buildTestAlert(`Transfer of EGP 900.00 was sent from your account 2046 to ${name}`, minute);
@@ -21,11 +22,11 @@ function acceptSuggestedPair(inbox: TestInbox) {
 }
 
 test.each([
-  ['one name a minute apart', buildCredit(BANK_SPELLING, 1)],
-  ['one name three hours apart', buildCredit(BANK_SPELLING, 180)],
-  ["the profile's name and another spelling", buildCredit('MONA ADEL', 1)],
+  ['one name five minutes apart', buildCredit(ACCOUNT_HOLDER, 5)],
+  ['one name three hours apart', buildCredit(ACCOUNT_HOLDER, 180)],
+  ["the profile's name and another family name", buildCredit('MONA ADEL', 1)],
 ])('sides with %s are suggested, not paired', (_name, credit) => {
-  const inbox = replayTestAlerts([buildDebit(BANK_SPELLING, 0), credit]);
+  const inbox = replayTestAlerts([buildDebit(ACCOUNT_HOLDER, 0), credit]);
 
   expect(listPairSuggestions(inbox.getData(), TEST_NOW)).toHaveLength(1);
 });

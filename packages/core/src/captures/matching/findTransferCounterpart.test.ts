@@ -26,10 +26,28 @@ describe.each([
     BANK_TO_MOBILE,
   ],
   [
-    "a transfer with one reference and another spelling of the user's name",
-    buildTestAlert(`${SENT} to MUNA ADIL. Ref 550912`),
-    buildTestAlert('You received EGP 900.00 from MUNA ADIL. Ref 550912', 1, 'VF-Cash'),
+    'a transfer with one reference and an unknown name',
+    buildTestAlert(`${SENT} to NOHA SAMIR. Ref 550912`),
+    buildTestAlert('You received EGP 900.00 from NOHA SAMIR. Ref 550912', 5, 'VF-Cash'),
     BANK_TO_MOBILE,
+  ],
+  [
+    "a transfer to another spelling of the user's name",
+    buildTestAlert(`${SENT} to MUNA ADIL`),
+    buildTestAlert(RECEIVED, 1, 'VF-Cash'),
+    BANK_TO_MOBILE,
+  ],
+  [
+    'an instant transfer with one name in two scripts',
+    buildTestAlert(`${SENT} to NOHA SAMIR`),
+    buildTestAlert('تم استلام مبلغ 900 جنيه من نهى سمير', 1, 'VF-Cash'),
+    BANK_TO_MOBILE,
+  ],
+  [
+    'an instant transfer whose credit names the holder of the account',
+    buildTestAlert(`${SENT} to account 3308`),
+    buildTestAlert('You received EGP 900.00 from NOHA SAMIR in your account 3308', 1, 'NBE'),
+    { bank: -900, savings: 900 },
   ],
   [
     'a transfer with a fee',
@@ -54,6 +72,18 @@ describe.each([
     buildTestAlert('EGP 900.00 was debited from your card 7713'),
     buildTestAlert(TOP_UP, 1, 'VF-Cash'),
     BANK_TO_MOBILE,
+  ],
+  [
+    "a top-up charged under the operator's company name",
+    buildTestAlert('Your card 7713 was charged EGP 900.00 at NILE PAYMENTS'),
+    buildTestAlert(TOP_UP, 1, 'VF-Cash'),
+    BANK_TO_MOBILE,
+  ],
+  [
+    'a card repaid by an instant transfer to its holder',
+    buildTestAlert(`${SENT} to NOHA SAMIR`),
+    buildTestAlert(REPAYMENT_RECEIVED, 1),
+    { bank: -900, card: 900 },
   ],
   [
     'a card repayment over two days',
@@ -111,6 +141,15 @@ test("a top-up does not absorb the previous day's purchase with its funding card
   const alerts = [
     buildTestAlert('Purchase of EGP 900.00 with your card 7713'),
     buildTestAlert(TOP_UP, DAY_MINUTES, 'VF-Cash'),
+  ];
+
+  expect(replayTestAlerts(alerts).getTotals()).toEqual({ spent: 900, bank: -1800, mobile: 900 });
+});
+
+test('a top-up does not absorb an equal purchase five minutes earlier', () => {
+  const alerts = [
+    buildTestAlert('Your card 7713 was charged EGP 900.00 at ZARA'),
+    buildTestAlert(TOP_UP, 5, 'VF-Cash'),
   ];
 
   expect(replayTestAlerts(alerts).getTotals()).toEqual({ spent: 900, bank: -1800, mobile: 900 });

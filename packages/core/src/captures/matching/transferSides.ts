@@ -1,23 +1,39 @@
-import { HOUR_MS, type Instant } from '../../calendar';
+import { HOUR_MS, MINUTE_MS, type Instant } from '../../calendar';
 import { findWallet, isOwnMovement } from '../../ledger';
 import type { AccountData, Draft, Transaction } from '../../records';
 import { listSourceCaptures, type Batch } from '../batch/batch';
 import { findMerchantRule } from '../learning/merchantRules';
 import { includesName, isFullName } from '../names/compareNames';
+import { isSamePerson } from '../names/isSamePerson';
 import { contradictsLast4, hasLast4, namesWallet } from '../routing/walletIdentity';
-import { getGapMs } from './match';
+import { getGapMs, hasEqualAmount } from './match';
 
 const FUNDING_WINDOW_MS = 6 * HOUR_MS;
+/** Both banks report an instant transfer within this window. */
+const INSTANT_TRANSFER_WINDOW_MS = 2 * MINUTE_MS;
+
+/** Returns the debit, then the credit. */
+export function orderSides(
+  first: Draft<Transaction>,
+  second: Draft<Transaction>,
+): [Draft<Transaction>, Draft<Transaction>] {
+  return first.direction === 'debit' ? [first, second] : [second, first];
+}
+
+export function isStatedRepayment(batch: Batch, { captureId }: Draft<Transaction>): boolean {
+  return batch.captures.findById(captureId)?.parsed?.isCardRepayment === true;
+}
 
 /** Returns the name that the bank states on `side`, which a rename does not change. */
 export function getStatedName(batch: Batch, side: Draft<Transaction>): string | undefined {
   return batch.captures.findById(side.captureId)?.parsed?.merchant ?? side.merchant;
 }
 
-/** True when `side` has the profile's name, or a spelling of it that the user confirmed. */
+/** True when `side` has the profile's name in any spelling, or a name that the user confirmed. */
 export function namesUser(batch: Batch, side: Draft<Transaction>): boolean {
   const { displayName } = batch.data.profile;
   if (isFullName(displayName) && includesName(side.merchant, displayName)) return true;
+  if (isSamePerson(side.merchant, displayName)) return true;
   return findMerchantRule(batch.data, getStatedName(batch, side))?.isOwnName === true;
 }
 
@@ -27,12 +43,35 @@ export function isConfirmedMovement(batch: Batch, movement: Draft<Transaction>):
   return listSourceCaptures(batch, movement).some(({ walletId }) => walletId === movement.counterpartWalletId);
 }
 
+/** A paste, a statement row and a typed entry have no reliable time of day. */
+export function hasExactTime({ source }: Draft<Transaction>): boolean {
+  return source === 'sms' || source === 'notification';
+}
+
+function areSimultaneous(first: Draft<Transaction>, second: Draft<Transaction>): boolean {
+  return [first, second].every(hasExactTime) && getGapMs(first, second) <= INSTANT_TRANSFER_WINDOW_MS;
+}
+
+/** True when `otherSide` shows that the unknown person on `side` is the holder of the other wallet. */
+function namesAccountHolder(batch: Batch, side: Draft<Transaction>, otherSide: Draft<Transaction>): boolean {
+  const namesAccount = otherSide.counterpartWalletId === side.walletId;
+  const namesSamePerson = isSamePerson(side.merchant, otherSide.merchant);
+  if (!areSimultaneous(side, otherSide)) return namesAccount && namesSamePerson;
+  return namesAccount || namesSamePerson || isStatedRepayment(batch, otherSide);
+}
+
+/** True when `otherSide` names the card of `purchase`. An operator can charge it under a company name. */
+function isFundingCharge(purchase: Draft<Transaction>, otherSide: Draft<Transaction>): boolean {
+  if (otherSide.counterpartWalletId !== purchase.walletId) return false;
+  if (purchase.merchant === undefined) return true;
+  return otherSide.type === 'topup' && areSimultaneous(purchase, otherSide) && hasEqualAmount(purchase, otherSide);
+}
+
 /** A top-up charges its funding card at once, so an alert of that card hours apart is another payment. */
 function isOutsideFundingWindow(debit: Draft<Transaction>, topUp: Draft<Transaction>): boolean {
   const isFundedTopUp =
     topUp.type === 'topup' && topUp.direction === 'credit' && topUp.counterpartWalletId === debit.walletId;
-  const areTimesExact = [debit, topUp].every(({ source }) => source === 'sms' || source === 'notification');
-  return isFundedTopUp && areTimesExact && getGapMs(debit, topUp) > FUNDING_WINDOW_MS;
+  return isFundedTopUp && [debit, topUp].every(hasExactTime) && getGapMs(debit, topUp) > FUNDING_WINDOW_MS;
 }
 
 /** True when nothing in `side` points to a shop, an employer or a third party instead of the wallet of `otherSide`. */
@@ -45,10 +84,9 @@ export function canBeOwnTransferSide(batch: Batch, side: Draft<Transaction>, oth
   const parsed = batch.captures.findById(side.captureId)?.parsed;
   if (side.type === 'expense') {
     // A bank words a top-up by card as a purchase from the wallet's operator.
-    const isFundingCard = side.merchant === undefined && otherSide.counterpartWalletId === side.walletId;
     return (
       (parsed?.isBareDebit === true && side.merchant === undefined) ||
-      isFundingCard ||
+      isFundingCharge(side, otherSide) ||
       (namesOtherWallet && isOwnMovement(otherSide))
     );
   }
@@ -57,7 +95,8 @@ export function canBeOwnTransferSide(batch: Batch, side: Draft<Transaction>, oth
   if (contradictsLast4(otherWallet, parsed?.counterpartLast4)) return false;
   // The description of a transfer in a statement is not a person's name.
   if (side.source === 'import' && side.type === 'transfer') return true;
-  return side.merchant === undefined || isOwnMovement(side) || namesOtherWallet || namesUser(batch, side);
+  if (side.merchant === undefined || isOwnMovement(side) || namesOtherWallet) return true;
+  return namesUser(batch, side) || namesAccountHolder(batch, side, otherSide);
 }
 
 /**

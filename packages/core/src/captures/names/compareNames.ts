@@ -5,7 +5,7 @@ const WORD = /\p{L}{2,}/gu;
 const MIN_PREFIX_LENGTH = 4;
 
 /** Returns the normalized words that identify a merchant, a person or a wallet. */
-function listNameWords(name: string | undefined): string[] {
+export function listNameWords(name: string | undefined): string[] {
   return (normalizeForSearch(name ?? '').match(WORD) ?? []).filter((word) => !GENERIC_NAME_WORDS.has(word));
 }
 

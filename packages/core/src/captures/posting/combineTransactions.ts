@@ -8,6 +8,7 @@ import {
 } from '../../ledger';
 import { movementSchema, type AccountData, type Draft, type Movement, type Transaction } from '../../records';
 import { hasEqualAmount } from '../matching/match';
+import { orderSides } from '../matching/transferSides';
 import { findSharedInstant } from '../matching/transferSides';
 import { isGenericType, type Posting } from './preparePosting';
 
@@ -108,18 +109,21 @@ export function joinSides(
   recorded: Draft<Transaction>,
   stated: Draft<Transaction>,
 ): Draft<Transaction> {
-  const [debit, credit] = recorded.direction === 'debit' ? [recorded, stated] : [stated, recorded];
+  const [debit, credit] = orderSides(recorded, stated);
   const creditedMinor = getWalletAmount(credit) === undefined ? undefined : getBalanceChange(credit, credit.walletId);
-  // A transaction has one fee, so the receiving side's fee moves out of the amount and into it.
-  const isSingleCurrency = debit.billedCurrency === undefined && credit.billedCurrency === undefined;
-  const creditFeeMinor = isSingleCurrency ? Math.min(credit.feeMinor ?? 0, debit.amountMinor - 1) : 0;
-  const feeMinor = (debit.feeMinor ?? 0) + creditFeeMinor;
+  // A transaction has one fee, so the part of the debit that never arrived moves out of the amount and into it.
+  const isSingleCurrency =
+    debit.currency === credit.currency && debit.billedCurrency === undefined && credit.billedCurrency === undefined;
+  const amountMinor = isSingleCurrency
+    ? Math.min(debit.amountMinor, Math.max(1, creditedMinor ?? 0))
+    : debit.amountMinor;
+  const feeMinor = (debit.feeMinor ?? 0) + debit.amountMinor - amountMinor;
   const sharedInstant = recorded.counterpartWalletId ? undefined : findSharedInstant(data, [debit, credit]);
   return rebuildTransaction(data, {
     ...recorded,
     ...pickMovement(debit),
     type: [debit.type, credit.type].find((type) => type === 'topup' || type === 'atm') ?? 'transfer',
-    amountMinor: debit.amountMinor - creditFeeMinor,
+    amountMinor,
     feeMinor: feeMinor > 0 ? feeMinor : undefined,
     occurredAt: sharedInstant ?? recorded.occurredAt,
     counterpartWalletId: credit.walletId,

@@ -4,7 +4,8 @@ import { findInPartitions, type AccountData, type Draft, type RecordChange, type
 import { addChanges, createBatch, findLiveTransaction, listChanges } from '../batch/batch';
 import { isParsedCapture } from '../captureFields';
 import { planLearnOwnNames } from '../learning/planLearnOwnNames';
-import { findTransferCounterpart, listOppositeSides } from '../matching/findTransferCounterpart';
+import { findTransferCounterpart } from '../matching/findTransferCounterpart';
+import { listOppositeSides } from '../matching/listOppositeSides';
 import { getGapMs } from '../matching/match';
 import { canBeOwnTransferSide } from '../matching/transferSides';
 import { rebuildTransaction } from '../posting/combineTransactions';

@@ -12,7 +12,8 @@ import {
 import { createBatch, type Batch } from '../batch/batch';
 import { isParsedCapture } from '../captureFields';
 import { findRefundedPurchase, REFUND_WINDOW_MS } from '../matching/findRefundedPurchase';
-import { findTransferCounterpart, LATE_PAIR_WINDOW_MS } from '../matching/findTransferCounterpart';
+import { findTransferCounterpart } from '../matching/findTransferCounterpart';
+import { CLEARING_WINDOW_MS } from '../matching/listOppositeSides';
 import type { CaptureMatch } from '../matching/match';
 import { listPendingOpposites } from '../matching/matchCapture';
 import { getNewWalletName, isFromUntrackedInstitution } from '../newWallets/buildWallet';
@@ -74,7 +75,7 @@ function findPendingCounterpart(batch: Batch, { posting }: Evaluation): CaptureM
   const match = findTransferCounterpart(
     batch,
     posting.transaction,
-    listPendingOpposites(batch, posting, LATE_PAIR_WINDOW_MS),
+    listPendingOpposites(batch, posting, CLEARING_WINDOW_MS),
   );
   return match?.isCertain ? match : undefined;
 }
