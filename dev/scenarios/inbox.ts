@@ -131,6 +131,23 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'history', route: 'CaptureHistory' },
+  { name: 'historyEmpty', account: 'empty', route: 'CaptureHistory' },
+  { name: 'handled', account: 'empty', route: ['CaptureEdit', { captureId: 'missing' }] },
+  {
+    name: 'manualEntry',
+    account: 'empty',
+    route: ['CaptureEdit', { captureId: UNREADABLE_CAPTURE.id }],
+    records: UNREADABLE_RECORDS,
+  },
+  {
+    name: 'newBank',
+    account: 'empty',
+    route: 'ReviewInbox',
+    records: {
+      ...buildInboxRecords({ waiting: [buildTestAlert(TRANSFER_IN_TEXT, -5, 'VF-Cash')] }),
+      wallets: INBOX_WALLETS.filter(({ type }) => type !== 'mobile'),
+    },
+  },
   {
     name: 'rules',
     account: 'empty',

@@ -132,6 +132,16 @@ test('"Add all" leaves the unsure captures', async () => {
   expect(await listWaiting()).toMatchObject([{ rawText: UNROUTED_TRANSFER.text }]);
 });
 
+test('"Discard all" empties the inbox after a confirmation', async () => {
+  const { t, listWaiting } = await renderInbox(buildInboxRecords({ waiting: [PURCHASE, UNROUTED_TRANSFER] }));
+  await pressButton(t('common.actions.more'));
+
+  await pressButton(t('inbox.discardAll.label', { total: 2 }));
+  await pressButton(t('common.actions.discard'));
+
+  expect(await listWaiting()).toEqual([]);
+});
+
 test('an accepted late pair becomes one movement', async () => {
   const posted = [TRANSFER_OUT, buildTestAlert(TRANSFER_IN.text, -100, 'VF-Cash')];
   const { t, listTransactions } = await renderInbox(buildInboxRecords({ posted }));
@@ -279,6 +289,6 @@ describe('an arrival', () => {
 
     await sendAlert(INTAKE_REQUEST);
 
-    expect(screen.getByText(t('inbox.toast.discarded'))).toBeOnTheScreen();
+    expect(screen.getByText(t('inbox.toast.discarded', { count: 1 }))).toBeOnTheScreen();
   });
 });

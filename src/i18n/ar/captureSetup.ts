@@ -156,7 +156,7 @@ export const captureSetup: ArabicMessages<typeof english> = {
   },
   pastTexts: {
     title: 'رسائل البنك السابقة',
-    step: 'أضف الرسائل السابقة',
+    step: 'استورد الرسائل السابقة',
     description: 'ابدأ وسجلّك ومحافظك جاهزة.',
     open: 'اختر المدة',
     heading: 'ابدأ بسجلّك',
@@ -166,7 +166,7 @@ export const captureSetup: ArabicMessages<typeof english> = {
     all: 'الكل',
     find: 'ابحث عن رسائل البنك',
     reading: 'جارٍ البحث في رسائلك',
-    saving: 'جارٍ إضافة رسائلك',
+    saving: 'جارٍ استيراد رسائلك',
     foundCount: {
       zero: 'لم نجد رسائل بنكية بعد',
       one: 'وجدنا رسالة بنكية واحدة',
@@ -176,12 +176,12 @@ export const captureSetup: ArabicMessages<typeof english> = {
       other: 'وجدنا {{count}} رسالة بنكية',
     },
     savedCount: {
-      zero: 'لم تُضف رسائل بعد',
-      one: 'أُضيفت رسالة بنكية واحدة',
-      two: 'أُضيفت رسالتان بنكيتان',
-      few: 'أُضيفت {{count}} رسائل بنكية',
-      many: 'أُضيفت {{count}} رسالة بنكية',
-      other: 'أُضيفت {{count}} رسالة بنكية',
+      zero: 'لم تُستورد رسائل بعد',
+      one: 'استُوردت رسالة بنكية واحدة',
+      two: 'استُوردت رسالتان بنكيتان',
+      few: 'استُوردت {{count}} رسائل بنكية',
+      many: 'استُوردت {{count}} رسالة بنكية',
+      other: 'استُوردت {{count}} رسالة بنكية',
     },
     since: 'منذ {{date}}',
     noneTitle: 'لم نجد رسائل بنكية',
@@ -199,7 +199,7 @@ export const captureSetup: ArabicMessages<typeof english> = {
     newWallet: 'محفظة جديدة',
     sameAs: 'هي نفسها {{name}}',
     noWallet: 'أقرر لاحقًا',
-    save: 'أضف إلى صافي',
+    save: 'استورد الرسائل',
   },
   hints: {
     notSetUp: {

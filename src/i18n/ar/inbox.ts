@@ -6,6 +6,11 @@ export const inbox: ArabicMessages<typeof english> = {
   bankText: 'رسالة بنكية',
   accept: 'إضافة',
   acceptAll: 'إضافة كل ما يبدو صحيحًا ({{total}})',
+  discardAll: {
+    label: 'تجاهل الكل ({{total}})',
+    confirmTitle: 'هل تتجاهل كل ما في المراجعة؟',
+    confirmMessage: 'لن يُحسب شيء منه. يمكنك إعادة أي رسالة من «الرسائل الأخيرة».',
+  },
   summary: {
     waiting: {
       zero: 'لا رسائل للمراجعة',
@@ -106,7 +111,14 @@ export const inbox: ArabicMessages<typeof english> = {
     },
     merged: 'حُسبت مرة واحدة',
     nothingAdded: 'هذه الرسائل تحتاج إلى مراجعتك، فلم يُضف شيء.',
-    discarded: 'تم تجاهل الرسالة',
+    discarded: {
+      zero: 'لم تُتجاهل أي رسالة',
+      one: 'تم تجاهل الرسالة',
+      two: 'تم تجاهل رسالتين',
+      few: 'تم تجاهل {{count}} رسائل',
+      many: 'تم تجاهل {{count}} رسالة',
+      other: 'تم تجاهل {{count}} رسالة',
+    },
     arrivedOne: 'رسالة بنكية جديدة: {{name}}، {{amount}}',
     arrived: {
       zero: 'لا رسائل جديدة',

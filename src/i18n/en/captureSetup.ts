@@ -166,9 +166,9 @@ export const captureSetup = {
     all: 'All',
     find: 'Find bank texts',
     reading: 'Looking through your texts',
-    saving: 'Adding your texts',
+    saving: 'Bringing in your texts',
     foundCount: { one: '1 bank text found', other: '{{count}} bank texts found' },
-    savedCount: { one: '1 bank text added', other: '{{count}} bank texts added' },
+    savedCount: { one: '1 bank text brought in', other: '{{count}} bank texts brought in' },
     since: 'Since {{date}}',
     noneTitle: 'No bank texts found',
     noneMessage: 'Try going further back. New texts are still caught as they arrive.',
@@ -179,7 +179,7 @@ export const captureSetup = {
     newWallet: 'New wallet',
     sameAs: 'Same as {{name}}',
     noWallet: 'Decide later',
-    save: 'Add to Safi',
+    save: 'Bring them in',
   },
   hints: {
     notSetUp: {

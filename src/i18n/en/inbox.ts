@@ -3,6 +3,11 @@ export const inbox = {
   bankText: 'Bank text',
   accept: 'Add',
   acceptAll: 'Add all that look right ({{total}})',
+  discardAll: {
+    label: 'Discard all ({{total}})',
+    confirmTitle: 'Discard everything in Review?',
+    confirmMessage: 'None of it will be counted. You can bring a text back from Recent texts.',
+  },
   summary: {
     waiting: { one: '1 bank text to review', other: '{{count}} bank texts to review' },
     uncounted: '{{amount}} not counted yet',
@@ -83,7 +88,7 @@ export const inbox = {
     added: { one: 'Added 1 bank text', other: 'Added {{count}} bank texts' },
     merged: 'Counted once',
     nothingAdded: 'These need a closer look, so nothing was added.',
-    discarded: 'Text discarded',
+    discarded: { one: 'Text discarded', other: '{{count}} texts discarded' },
     arrivedOne: 'New bank text: {{name}}, {{amount}}',
     arrived: { one: '1 new bank text to review', other: '{{count}} new bank texts to review' },
     addedAndWaiting: '{{added}} · {{total}} more to review',

@@ -1,5 +1,6 @@
 import { planAiReading } from '@safi/core/aiParsing';
 import { ApiError, type ApiErrorCode } from '@safi/core/api';
+import { CaptureError } from '@safi/core/captures';
 import type { Capture } from '@safi/core/records';
 import { useMutation } from '@tanstack/react-query';
 import Eye from 'lucide-react-native/icons/eye';
@@ -35,6 +36,11 @@ const ERROR_KEYS: Partial<Record<ApiErrorCode, PlainTranslationKey>> = {
   proRequired: 'aiParsing.errors.proRequired',
   rateLimited: 'aiParsing.errors.rateLimited',
 };
+
+function getErrorKey(error: Error): PlainTranslationKey {
+  if (error instanceof CaptureError) return 'aiParsing.errors.invalidReply';
+  return (error instanceof ApiError ? ERROR_KEYS[error.code] : undefined) ?? 'aiParsing.errors.unavailable';
+}
 
 function Disclosure({ text, providerName }: { text: string; providerName: string }): ReactNode {
   const { t } = useTranslation();
@@ -78,12 +84,11 @@ export function AiConsentSheet({ capture, onClose }: { capture: Capture; onClose
     showToast({ message: t('aiParsing.done') });
   }
   const { mutate, isPending, error } = useMutation({ mutationFn: parseText });
-  const errorKey = error instanceof ApiError ? ERROR_KEYS[error.code] : undefined;
   const canSend = isOnline && providerName !== undefined;
 
   const footer = canSend && (
     <>
-      {error && <Notice tint="red" message={t(errorKey ?? 'aiParsing.errors.unavailable')} />}
+      {error && <Notice tint="red" message={t(getErrorKey(error))} />}
       <Button icon={Sparkles} label={t('aiParsing.send')} isBusy={isPending} onPress={() => mutate()} />
       <Button variant="plain" label={t('common.actions.notNow')} onPress={onClose} />
     </>

@@ -8,6 +8,7 @@ import { IconButton, ListCard, ListRow, Sheet } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { AutoPostRow } from './AutoPostRow';
+import { DiscardAllButton } from './DiscardAllButton';
 
 const LINKS = [
   {
@@ -64,6 +65,7 @@ export function InboxOptions(): ReactNode {
             />
           ))}
         </ListCard>
+        <DiscardAllButton onConfirm={() => setIsOpen(false)} />
       </Sheet>
     </>
   );

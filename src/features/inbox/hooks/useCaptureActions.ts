@@ -19,9 +19,9 @@ interface CaptureActions {
   /** Resolves to false after showing why the capture was refused. */
   acceptCapture: (captureId: string, edits?: CaptureEdits) => Promise<boolean>;
   acceptConfidentCaptures: () => Promise<void>;
-  discardCapture: (captureId: string) => Promise<void>;
-  /** Returns a posted or discarded capture to the inbox. */
-  restoreCapture: (captureId: string) => Promise<void>;
+  discardCaptures: (captureIds: readonly string[]) => Promise<void>;
+  /** Returns posted or discarded captures to the inbox. */
+  restoreCaptures: (captureIds: readonly string[]) => Promise<void>;
 }
 
 export function useCaptureActions(): CaptureActions {
@@ -30,8 +30,8 @@ export function useCaptureActions(): CaptureActions {
   const store = useRecordStore();
   const showPostedToast = usePostedToast();
 
-  function restoreCapture(captureId: string): Promise<void> {
-    return store.commitPersonalChanges((data) => planUndoCaptures(data, [captureId], clock.getNow()));
+  function restoreCaptures(captureIds: readonly string[]): Promise<void> {
+    return store.commitPersonalChanges((data) => planUndoCaptures(data, captureIds, clock.getNow()));
   }
 
   async function acceptCapture(captureId: string, edits?: CaptureEdits): Promise<boolean> {
@@ -44,7 +44,7 @@ export function useCaptureActions(): CaptureActions {
         planAcceptCapture(data, captureId, clock.getNow(), edits),
       );
       if (posted.length > 0) showPostedToast(posted);
-      else showToast({ message: t('inbox.toast.merged'), onUndo: () => restoreCapture(captureId) });
+      else showToast({ message: t('inbox.toast.merged'), onUndo: () => restoreCaptures([captureId]) });
       return true;
     } catch (error) {
       if (!(error instanceof CaptureError)) throw error;
@@ -59,10 +59,13 @@ export function useCaptureActions(): CaptureActions {
     else showToast({ message: t('inbox.toast.nothingAdded'), kind: 'info' });
   }
 
-  async function discardCapture(captureId: string): Promise<void> {
-    await store.commitPersonalChanges((data) => planDiscardCaptures(data, [captureId], clock.getNow()));
-    showToast({ message: t('inbox.toast.discarded'), onUndo: () => restoreCapture(captureId) });
+  async function discardCaptures(captureIds: readonly string[]): Promise<void> {
+    await store.commitPersonalChanges((data) => planDiscardCaptures(data, captureIds, clock.getNow()));
+    showToast({
+      message: t('inbox.toast.discarded', { count: captureIds.length }),
+      onUndo: () => restoreCaptures(captureIds),
+    });
   }
 
-  return { acceptCapture, acceptConfidentCaptures, discardCapture, restoreCapture };
+  return { acceptCapture, acceptConfidentCaptures, discardCaptures, restoreCaptures };
 }

@@ -25,7 +25,7 @@ const HANDLED_STATES: readonly HandledState[] = ['posted', 'discarded'];
 function HistoryCard({ capture }: { capture: Capture }): ReactNode {
   const { t } = useTranslation();
   const { formatOrigin } = useCaptureLabels();
-  const { restoreCapture } = useCaptureActions();
+  const { restoreCaptures } = useCaptureActions();
   const isPosted = capture.state === 'posted';
 
   async function handleRestore(): Promise<void> {
@@ -35,7 +35,7 @@ function HistoryCard({ capture }: { capture: Capture }): ReactNode {
       confirmLabel: t('inbox.history.confirm'),
     };
     if (isPosted && !(await requestConfirmation(confirmation))) return;
-    await restoreCapture(capture.id);
+    await restoreCaptures([capture.id]);
     showToast({ message: t('inbox.history.restored') });
   }
 
