@@ -72,6 +72,21 @@ describe('lists', () => {
   });
 });
 
+describe('form previews', () => {
+  test.each([
+    ['GoalForm', 'goals.form.target', '1,200 EGP'],
+    ['DebtForm', 'plans.fields.amount', '1,200 EGP'],
+    ['CircleForm', 'circles.form.contribution', '12,000 EGP'],
+    ['InstallmentForm', 'installments.detail.price', '100 EGP'],
+  ] as const)('%s with 1200 in %s shows %s', async (routeName, labelKey, expected) => {
+    const { t } = await renderRoute(routeName);
+
+    await fillField(t(labelKey), '1200');
+
+    expect(within(screen.getByTestId('planPreview')).getByLabelText(expected)).toBeOnTheScreen();
+  });
+});
+
 describe('goals', () => {
   test('creates a goal', async () => {
     const { t, getServerData } = await renderRoute('GoalForm', { goals: [] });

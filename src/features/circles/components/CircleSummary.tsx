@@ -5,7 +5,7 @@ import { Card, Columns, GradientCard, MoneyText, Text } from '../../../component
 import { useTranslation } from '../../../i18n';
 import { MoneyTile } from '../../planLayout/MoneyTile';
 import { MissingRates } from '../../rates/components/MissingRates';
-import { CircleTrack } from './CircleCard';
+import { CircleTrack } from './CircleTrack';
 
 export function CircleSummary({ progress }: { progress: CircleProgress }): ReactNode {
   const { t } = useTranslation();

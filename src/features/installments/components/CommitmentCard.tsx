@@ -2,10 +2,12 @@ import { getInstallmentCommitment, type MonthCommitment } from '@safi/core/insta
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { BarChart, Card, EmphasizedText, MoneyText, Text } from '../../../components';
+import { BarChart, Card, EmphasizedText, FontScaleLimit, MoneyText, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
+
+const MAX_SHARE_FONT_SCALE = 1.2;
 
 function CommitmentSentence({ commitment, currency }: { commitment: MonthCommitment; currency: string }): ReactNode {
   const { t } = useTranslation();
@@ -31,10 +33,26 @@ function CommitmentSentence({ commitment, currency }: { commitment: MonthCommitm
   );
 }
 
+/** One percentage under each bar of the chart. */
+function IncomeShares({ months }: { months: MonthCommitment[] }): ReactNode {
+  const { formatPercent } = useFormatter();
+  return (
+    <FontScaleLimit maxScale={MAX_SHARE_FONT_SCALE}>
+      <View className="flex-row">
+        {months.map(({ month, incomeRatio = 0 }) => (
+          <Text key={month} variant="caption" weight="semibold" color="foreground" align="center" className="flex-1">
+            {formatPercent(incomeRatio)}
+          </Text>
+        ))}
+      </View>
+    </FontScaleLimit>
+  );
+}
+
 /** What is left on all plans, and what they take in each of the coming months. */
 export function CommitmentCard(): ReactNode {
   const { t } = useTranslation();
-  const { formatDetails, formatMoney, formatMonth, formatPercent } = useFormatter();
+  const { formatDetails, formatMoney, formatMonth } = useFormatter();
   const data = useAccountData();
   const { currency } = data.ledger;
   const { remainingMinor, monthlyIncomeMinor, months, isRateMissing } = getInstallmentCommitment(data, useToday());
@@ -61,24 +79,7 @@ export function CommitmentCard(): ReactNode {
               height={84}
               accessibilityLabel={formatDetails(...groups.map(({ label, valueLabel }) => `${label} ${valueLabel}`))}
             />
-            <View className="flex-row">
-              {months.map(
-                ({ month, incomeRatio }) =>
-                  incomeRatio !== undefined && (
-                    <Text
-                      key={month}
-                      variant="caption"
-                      weight="semibold"
-                      color="foreground"
-                      align="center"
-                      numberOfLines={1}
-                      className="flex-1"
-                    >
-                      {formatPercent(incomeRatio)}
-                    </Text>
-                  ),
-              )}
-            </View>
+            {monthlyIncomeMinor > 0 && <IncomeShares months={months} />}
           </View>
           <Text variant="caption">
             {monthlyIncomeMinor > 0

@@ -7,13 +7,13 @@ import {
 import { isLedgerOwner } from '@safi/core/ledger';
 import type { Transaction } from '@safi/core/records';
 import { canChangeTransaction } from '@safi/core/transactions';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 
 import { Card, Chip, ListRow, SectionHeader, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../storage';
+import { PLAN_ICONS } from '../../planLayout/planIcons';
 import { useUndoableCommit } from '../../undo/useUndoableCommit';
 import { InstallmentCard } from './InstallmentCard';
 import { PaymentCountChips } from './PaymentCountChips';
@@ -49,8 +49,7 @@ export function InstallmentsSection({ transaction }: { transaction: Transaction 
     <Card className="gap-1.5 pb-2.5">
       <ListRow
         isFlush
-        icon={CalendarClock}
-        tint="orange"
+        {...PLAN_ICONS.installment}
         title={t('installments.convert.title')}
         subtitle={t('installments.convert.hint')}
       />

@@ -1,7 +1,6 @@
 import { listInstallmentProgress } from '@safi/core/installments';
 import { isLedgerOwner } from '@safi/core/ledger';
 import { groupBy } from '@safi/core/lists';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, type ReactNode } from 'react';
 
@@ -9,12 +8,15 @@ import { EmptyState, IconButton, Screen, SectionHeader } from '../../../componen
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAccountData } from '../../../storage';
+import { useSyncNow } from '../../../sync';
+import { PLAN_ICONS } from '../../planLayout/planIcons';
 import { CommitmentCard } from '../components/CommitmentCard';
 import { InstallmentCard } from '../components/InstallmentCard';
 
 export function InstallmentsScreen({ navigation }: ScreenProps<'Installments'>): ReactNode {
   const { t } = useTranslation();
   const data = useAccountData();
+  const syncNow = useSyncNow();
   const isOwner = isLedgerOwner(data);
   const plansBySection = groupBy(listInstallmentProgress(data), ({ status }) =>
     status === 'active' ? status : 'ended',
@@ -29,11 +31,11 @@ export function InstallmentsScreen({ navigation }: ScreenProps<'Installments'>):
     <Screen
       title={t('installments.title')}
       actions={isOwner && <IconButton icon={Plus} accessibilityLabel={addAction.label} onPress={addAction.onPress} />}
+      onRefresh={syncNow}
     >
       {plansBySection.size === 0 && (
         <EmptyState
-          icon={CalendarClock}
-          tint="orange"
+          {...PLAN_ICONS.installment}
           scene="progress"
           title={t('installments.emptyTitle')}
           message={t(isOwner ? 'installments.emptyMessage' : 'recurring.ownerOnly')}

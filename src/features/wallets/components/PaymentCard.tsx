@@ -42,7 +42,7 @@ export function PaymentCard({
       className={joinClasses('min-h-[156px] justify-between gap-2', className)}
     >
       <View className="flex-row items-center gap-3">
-        <Text variant="bodyStrong" color="onPrimary" numberOfLines={1} className="flex-1">
+        <Text variant="bodyStrong" color="onPrimary" className="flex-1">
           {name.trim() || typeLabel}
         </Text>
         {last4 ? (

@@ -2,6 +2,7 @@ import type { Wallet } from '@safi/core/records';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useIsStacked } from '../../../../components';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { WalletCard } from '../WalletCard';
 
@@ -10,6 +11,7 @@ const CARD_GAP = 10;
 
 export function WalletCarousel({ wallets }: { wallets: readonly Wallet[] }): ReactNode {
   const navigation = useAppNavigation();
+  const isStacked = useIsStacked();
 
   function renderCard(wallet: Wallet, className?: string): ReactNode {
     return (
@@ -22,7 +24,7 @@ export function WalletCarousel({ wallets }: { wallets: readonly Wallet[] }): Rea
     );
   }
 
-  if (wallets.length === 1) return wallets.map((wallet) => renderCard(wallet));
+  if (wallets.length === 1 || isStacked) return wallets.map((wallet) => renderCard(wallet));
   return (
     <View className="-mx-gutter">
       <ScrollView
