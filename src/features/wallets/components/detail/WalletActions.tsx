@@ -41,28 +41,32 @@ export function WalletActions({ wallet }: { wallet: Wallet }): ReactNode {
 
   if (!isAssetWallet(wallet)) {
     return (
-      <Columns>
-        <ActionTile
-          icon={Plus}
-          label={t('wallets.detail.addTransaction')}
-          onPress={() => navigation.push('TransactionForm', { walletId })}
-        />
-        <ActionTile icon={ArrowLeftRight} {...transferAction} />
-        <ActionTile icon={Scale} label={t('wallets.detail.adjust')} onPress={openSheet} />
+      <>
+        <Columns>
+          <ActionTile
+            icon={Plus}
+            label={t('wallets.detail.addTransaction')}
+            onPress={() => navigation.push('TransactionForm', { walletId })}
+          />
+          <ActionTile icon={ArrowLeftRight} {...transferAction} />
+          <ActionTile icon={Scale} label={t('wallets.detail.adjust')} onPress={openSheet} />
+        </Columns>
         {isSheetOpen && <AdjustBalanceSheet wallet={wallet} onClose={closeSheet} />}
-      </Columns>
+      </>
     );
   }
   if (!canEdit) return null;
   return (
-    <Columns>
-      <ActionTile icon={Tag} label={t('rates.update')} onPress={openSheet} />
-      <ActionTile
-        icon={Scale}
-        label={t('wallets.detail.changeUnits')}
-        onPress={() => navigation.navigate('WalletForm', { walletId })}
-      />
+    <>
+      <Columns>
+        <ActionTile icon={Tag} label={t('rates.update')} onPress={openSheet} />
+        <ActionTile
+          icon={Scale}
+          label={t('wallets.detail.changeUnits')}
+          onPress={() => navigation.navigate('WalletForm', { walletId })}
+        />
+      </Columns>
       {isSheetOpen && <RateSheet {...getAssetPair(wallet)} onClose={closeSheet} />}
-    </Columns>
+    </>
   );
 }

@@ -3,7 +3,7 @@ import { hasInstitution } from '@safi/core/wallets';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { SelectField, useCountryOptions, useCurrencyOptions } from '../../../../components';
+import { ListCard, SelectField, useCountryOptions, useCurrencyOptions } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useAccountData } from '../../../../storage';
 import { useProFeature } from '../../../pro/hooks/useProFeature';
@@ -32,7 +32,7 @@ export function CurrencyFields({ form, isNewWallet, isCurrencyFixed }: CurrencyF
   }
 
   return (
-    <>
+    <ListCard>
       {hasInstitution(type) && (
         <SelectField
           control={control}
@@ -40,6 +40,7 @@ export function CurrencyFields({ form, isNewWallet, isCurrencyFixed }: CurrencyF
           label={t('wallets.form.country')}
           options={countryOptions}
           onSelect={selectCountryCurrency}
+          isRow
         />
       )}
       <SelectField
@@ -49,7 +50,8 @@ export function CurrencyFields({ form, isNewWallet, isCurrencyFixed }: CurrencyF
         options={currencyOptions}
         isDisabled={isCurrencyFixed}
         hint={isCurrencyFixed ? t('wallets.form.currencyFixed') : planHint}
+        isRow
       />
-    </>
+    </ListCard>
   );
 }
