@@ -52,6 +52,9 @@ export function createFakeSystemUi(): FakeSystemUi {
     setRootBackground: (color) => {
       systemUi.rootBackground = color;
     },
+    setColorScheme: () => undefined,
+    focusScreenReader: () => undefined,
+    announceText: () => undefined,
   };
   return systemUi;
 }

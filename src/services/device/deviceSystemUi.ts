@@ -1,5 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
+import { AccessibilityInfo, Appearance } from 'react-native';
 
 import type { SystemUi } from '../systemUi';
 import { ignoreRejection } from './ignoreRejection';
@@ -10,5 +11,8 @@ export function createDeviceSystemUi(): SystemUi {
   return {
     hideSplash: SplashScreen.hide,
     setRootBackground: (color) => ignoreRejection(setBackgroundColorAsync(color)),
+    setColorScheme: (scheme) => Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
+    focusScreenReader: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
+    announceText: (text) => AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }),
   };
 }
