@@ -74,6 +74,7 @@ export function createFakeDeviceServices(options: FakeDeviceOptions = {}): FakeD
   const deviceInfo = createFakeDeviceInfo(options);
   const clock = createFakeClock(() => options.now ?? TEST_NOW);
   const files = createFakeFiles();
+  const links = createFakeLinks();
   const connectivity = createConnectivityState();
   connectivity.setOnline(options.isOnline ?? true);
   return {
@@ -92,12 +93,12 @@ export function createFakeDeviceServices(options: FakeDeviceOptions = {}): FakeD
     haptics: createFakeHaptics(),
     idGenerator: { createId: () => crypto.randomUUID() },
     incomingShares: createFakeIncomingShares(),
-    links: createFakeLinks(),
+    links,
     location: createFakeLocation(),
     mediaStore: createFakeMediaStore(),
     photos: createFakePhotos(),
     push: createFakePushService(),
-    quickActions: createFakeQuickActions(),
+    quickActions: createFakeQuickActions(links),
     screenPrivacy: createFakeScreenPrivacy(),
     secureStorage: createFakeSecureStorage(createFakeStorage()),
     socialSignIn: createFakeSocialSignIn(deviceInfo.platform),

@@ -40,7 +40,11 @@ export function createFakeLinks(): FakeLinks {
       links.sharedTexts.push(text);
       return Promise.resolve();
     },
-    getInitialUrl: () => Promise.resolve(initialUrl),
+    consumeInitialUrl: () => {
+      const url = initialUrl;
+      initialUrl = undefined;
+      return url;
+    },
     subscribeToUrls: incomingUrls.subscribe,
     setHandlerInstalled: (isInstalled) => {
       isHandlerInstalled = isInstalled;

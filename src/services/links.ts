@@ -10,8 +10,8 @@ export interface Links {
   openAppSettings: () => Promise<void>;
   /** Opens the share sheet with `text`, such as an invite link. */
   shareText: (text: string) => Promise<void>;
-  /** The deep link that launched the app. */
-  getInitialUrl: () => Promise<string | undefined>;
+  /** Returns, once, the latest deep link that arrived without a subscriber, such as the one that launched the app. */
+  consumeInitialUrl: () => string | undefined;
   /** Reports deep links that arrive while the app runs. */
   subscribeToUrls: Subscribe<string>;
 }

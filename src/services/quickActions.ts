@@ -1,5 +1,3 @@
-import type { Subscribe } from './subscription';
-
 /** Launchers show at most four. */
 export const QUICK_ACTION_NAMES = ['add', 'speak', 'income', 'inbox'] as const;
 export type QuickActionName = (typeof QUICK_ACTION_NAMES)[number];
@@ -12,9 +10,7 @@ export interface QuickAction {
   url: string;
 }
 
-/** The menu that opens on a long press of the app icon. */
+/** The menu that opens on a long press of the app icon. The `url` of a selected action arrives through `Links`. */
 export interface QuickActions {
   setActions: (actions: QuickAction[]) => Promise<void>;
-  /** Reports the `url` of each selected action. The first subscriber also receives the one that launched the app. */
-  subscribeToUrls: Subscribe<string>;
 }

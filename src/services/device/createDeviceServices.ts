@@ -18,12 +18,12 @@ import { deviceLocation } from './deviceLocation';
 import { deviceMediaStore } from './deviceMediaStore';
 import { devicePhotos } from './devicePhotos';
 import { createDevicePushService } from './devicePushService';
-import { androidQuickActions, createIosQuickActions } from './deviceQuickActions';
 import { deviceScreenPrivacy } from './deviceScreenPrivacy';
 import { deviceSecureStorage } from './deviceSecureStorage';
 import { deviceSocialSignIn } from './deviceSocialSignIn';
 import { createDeviceSpeechRecognizer } from './deviceSpeechRecognizer';
 import { createDeviceSystemUi } from './deviceSystemUi';
+import { getLauncherModule } from './launcherModule';
 import { createLocalAnalytics } from './localAnalytics';
 import { nativeDeviceInfo } from './nativeDeviceInfo';
 import { androidWidgets } from './widgets/androidWidgets';
@@ -52,7 +52,7 @@ export function createDeviceServices(): DeviceServices {
     mediaStore: deviceMediaStore,
     photos: devicePhotos,
     push: createDevicePushService(),
-    quickActions: nativeDeviceInfo.platform === 'ios' ? createIosQuickActions() : androidQuickActions,
+    quickActions: { setActions: (actions) => getLauncherModule().setShortcuts(actions) },
     screenPrivacy: deviceScreenPrivacy,
     secureStorage: deviceSecureStorage,
     socialSignIn: deviceSocialSignIn,

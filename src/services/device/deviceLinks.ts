@@ -10,22 +10,28 @@ function openUrl(url: string): Promise<boolean> {
   return Linking.openURL(url).catch(() => false);
 }
 
-// An App Intent opens its URL just after the launch, so on iOS it is missing from `getInitialURL`.
-async function getInitialUrl(): Promise<string | undefined> {
-  const latestUrl = nativeDeviceInfo.platform === 'ios' ? Linking.getLinkingURL() : null;
-  return latestUrl ?? (await Linking.getInitialURL()) ?? undefined;
+// `getInitialURL` misses a link that arrives just after the launch: that of an App Intent or a quick action on iOS,
+// and any link on Android once the system has killed the process.
+function consumeLatestUrl(): string | undefined {
+  const url = Linking.getLinkingURL();
+  Linking.clearInitialURL();
+  return url ?? undefined;
 }
 
 export const deviceLinks: Links = {
   openUrl,
   openDirections: (destination) => openUrl(buildDirectionsUrl(nativeDeviceInfo.platform, destination)),
   openAppSettings: Linking.openSettings,
-  getInitialUrl,
+  consumeInitialUrl: consumeLatestUrl,
   shareText: async (message) => {
     await Share.share({ message });
   },
   subscribeToUrls: (listener) => {
-    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      // On Android the process outlives its activity, and the next activity would open the link again.
+      Linking.clearInitialURL();
+      listener(url);
+    });
     return () => subscription.remove();
   },
 };

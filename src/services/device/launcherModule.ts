@@ -5,12 +5,11 @@ import type { QuickAction } from '../quickActions';
 
 /** The module in modules/launcher. */
 interface LauncherModule {
-  /** Replaces the previous alarm. */
+  /** Android only. Replaces the previous alarm. */
   scheduleWidgetRefresh: (refreshAt: Instant) => void;
   setShortcuts: (actions: QuickAction[]) => Promise<void>;
 }
 
-/** Throws on iOS, which does not have the module. */
 export function getLauncherModule(): LauncherModule {
   return requireNativeModule<LauncherModule>('Launcher');
 }

@@ -2,7 +2,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, ListCard, ProPill, SectionHeader, showToast, SwitchRow, Text } from '../../../components';
+import { Button, Columns, ListCard, ProPill, SectionHeader, showToast, SwitchRow, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { usePreferences, useSavePreferences } from '../../../preferences';
 import { useServices } from '../../../services/services';
@@ -40,10 +40,10 @@ export function WidgetGallery({ contents }: { contents: WidgetEntry['widgets'] }
   return (
     <>
       <SectionHeader title={t('widgets.gallery.free')} />
-      <View className="flex-row gap-3">
-        <View className="flex-1">{renderPreview('SafeToSpend', true)}</View>
-        <View className="flex-1">{renderPreview('SpentToday', true)}</View>
-      </View>
+      <Columns>
+        {renderPreview('SafeToSpend', true)}
+        {renderPreview('SpentToday', true)}
+      </Columns>
       <Text variant="caption">{t('widgets.gallery.freshness')}</Text>
 
       <SectionHeader title={t('widgets.gallery.pro')} trailing={<ProPill />} />
