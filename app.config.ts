@@ -19,6 +19,27 @@ const SHARED_MIME_TYPES = [
   'application/vnd.ms-excel',
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 ];
+/** Libraries declare these for unused features. WRITE_EXTERNAL_STORAGE stays: the camera needs it before Android 10. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_IMAGES',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+];
+/** Apple's names for what the server keeps. docs/privacy.md lists the data. */
+const COLLECTED_DATA_TYPES = [
+  'CoarseLocation',
+  'DeviceID',
+  'EmailAddress',
+  'EmailsOrTextMessages',
+  'Name',
+  'OtherFinancialInfo',
+  'OtherUserContent',
+  'PurchaseHistory',
+  'UserID',
+];
 
 /** `.env.example` lists the settings. An empty value counts as unset. */
 function readSetting(name: string): string | undefined {
@@ -46,7 +67,9 @@ const plugins: Plugins = [
   './plugins/withAndroidWidgets.ts',
   ['./plugins/withAppIntents.ts', { directory: 'app-intents' }],
   ['./plugins/withAsyncStorageSize.ts', { sizeMegabytes: 256 }],
+  './plugins/withShareExtensionMetadata.ts',
   './plugins/withoutPushEntitlement.ts',
+  './plugins/withoutRestoredIntent.ts',
   '@bacons/apple-targets',
   'expo-apple-authentication',
   'expo-camera',
@@ -103,6 +126,12 @@ const config: ExpoConfig = {
           NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
         },
       ],
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((dataType) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
     },
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
@@ -118,13 +147,7 @@ const config: ExpoConfig = {
       backgroundColor: BRAND_COLOR,
     },
     permissions: hasSmsPermissions ? SMS_PERMISSIONS : [],
-    // Libraries declare these for unused features. WRITE_EXTERNAL_STORAGE stays: the camera needs it before Android 10.
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.READ_MEDIA_IMAGES',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      ...(hasSmsPermissions ? [] : SMS_PERMISSIONS),
-    ],
+    blockedPermissions: [...UNUSED_PERMISSIONS, ...(hasSmsPermissions ? [] : SMS_PERMISSIONS)],
   },
   plugins,
   extra: {

@@ -68,3 +68,9 @@ test('declares the icon that the banner reads', async () => {
 
   expect(metadata?.map(({ $ }) => $['android:name'])).toContain('expo.modules.notifications.default_notification_icon');
 });
+
+test('discards a restored intent before any library reads it', async () => {
+  const { contents } = await AndroidConfig.Paths.getMainActivityAsync(getProjectPath());
+
+  expect(contents).toMatch(/intent = android\.content\.Intent\.makeMainActivity.+super\.onCreate/s);
+});

@@ -5,7 +5,9 @@ const moduleConfigs = listRepositoryFiles()
   .map((filePath) => JSON.parse(readProjectFile(filePath)));
 
 test.each(['android', 'apple'])('links every local module on %s', (platform) => {
-  const classNames: string[] = moduleConfigs.flatMap((config) => config[platform]?.modules ?? []);
+  const classNames: string[] = moduleConfigs.flatMap((config) =>
+    Object.values<string[]>(config[platform] ?? {}).flat(),
+  );
 
   const resolvedModules = runExpo('autolinking', ['resolve', '--platform', platform, '--json']);
 

@@ -69,8 +69,19 @@ test("declares the reason for reading the App Group's defaults", () => {
   expect(readProjectFile('ios/Safi/PrivacyInfo.xcprivacy')).toContain('<string>1C8F.1</string>');
 });
 
-test('copies the privacy manifest into the app', () => {
-  expect(targets.Safi?.Resources).toContain('PrivacyInfo.xcprivacy');
+test('declares that bank texts are collected', () => {
+  expect(readProjectFile('ios/Safi/PrivacyInfo.xcprivacy')).toContain('NSPrivacyCollectedDataTypeEmailsOrTextMessages');
+});
+
+test.each(['Safi', 'expo-sharing-extension'])('copies one privacy manifest into %s', (targetName) => {
+  expect(targets[targetName]?.Resources?.filter((name) => name === 'PrivacyInfo.xcprivacy')).toHaveLength(1);
+  expect(existsSync(getProjectPath('ios', targetName, 'PrivacyInfo.xcprivacy'))).toBe(true);
+});
+
+test("gives the share extension the app's name", () => {
+  expect(readProjectFile('ios/expo-sharing-extension/Info.plist')).toMatch(
+    /CFBundleDisplayName<\/key>\s*<string>Safi</,
+  );
 });
 
 describe.each(['en', 'ar'] as const)('in %s', (language) => {
