@@ -38,11 +38,28 @@ export function createFakeBilling({ platform, getLanguageCode }: DeviceInfo): Fa
   const purchases: StorePurchase[] = [];
   let outcome: PurchaseOutcome = 'purchased';
   let availability: StoreAvailability = 'available';
+  let purchaseCount = 0;
 
-  const addPurchase: FakeBilling['addPurchase'] = (state, accountToken, period = 'yearly') => {
-    const purchase = { id: `purchase${purchases.length}`, proof: createFakeProof(period, accountToken), state };
+  function recordPurchase(state: StorePurchase['state'], proof: string): StorePurchase {
+    const purchase = { id: `purchase${purchaseCount}`, proof, state };
+    purchaseCount += 1;
     purchases.push(purchase);
     return purchase;
+  }
+
+  function runPurchaseFlow(productId: string, accountToken: string, replaced?: StorePurchase): Promise<PurchaseResult> {
+    const proof = createFakeProof(productId === 'monthly' ? 'monthly' : 'yearly', accountToken, replaced?.proof);
+    if (outcome === 'failed') return Promise.reject(new Error('the store declined the payment'));
+    if (outcome === 'pending') recordPurchase('pending', proof);
+    if (outcome !== 'purchased') return Promise.resolve({ outcome });
+    if (replaced) purchases.splice(purchases.indexOf(replaced), 1);
+    return Promise.resolve({ outcome, purchase: recordPurchase('unfinished', proof) });
+  }
+
+  const replacePurchase: Billing['replacePurchase'] = (purchaseId, productId, accountToken) => {
+    const replaced = purchases.find(({ id }) => id === purchaseId);
+    if (!replaced) return Promise.reject(new Error(`no purchase has the id "${purchaseId}"`));
+    return runPurchaseFlow(productId, accountToken, replaced);
   };
 
   return {
@@ -54,13 +71,8 @@ export function createFakeBilling({ platform, getLanguageCode }: DeviceInfo): Fa
       if (availability === 'unresponsive') return new Promise(() => undefined);
       return Promise.resolve(availability === 'available' ? listProducts(getLanguageCode()) : []);
     },
-    purchaseProduct(productId, accountToken) {
-      const period = productId === 'monthly' ? 'monthly' : 'yearly';
-      if (outcome === 'failed') return Promise.reject(new Error('the store declined the payment'));
-      if (outcome === 'pending') addPurchase('pending', accountToken, period);
-      if (outcome !== 'purchased') return Promise.resolve({ outcome });
-      return Promise.resolve({ outcome, purchase: addPurchase('unfinished', accountToken, period) });
-    },
+    purchaseProduct: (productId, accountToken) => runPurchaseFlow(productId, accountToken),
+    replacePurchase: platform === 'android' ? replacePurchase : undefined,
     getPurchases: () => Promise.resolve(purchases.map((purchase) => ({ ...purchase }))),
     restorePurchases: () => Promise.resolve(true),
     finishPurchase(purchaseId) {
@@ -74,7 +86,8 @@ export function createFakeBilling({ platform, getLanguageCode }: DeviceInfo): Fa
     setAvailability: (nextAvailability) => {
       availability = nextAvailability;
     },
-    addPurchase,
+    addPurchase: (state, accountToken, period = 'yearly') =>
+      recordPurchase(state, createFakeProof(period, accountToken)),
     approvePendingPurchases() {
       for (const purchase of purchases) if (purchase.state === 'pending') purchase.state = 'unfinished';
       updates.emit();

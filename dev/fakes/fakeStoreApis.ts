@@ -6,8 +6,8 @@ import type { StoreApi } from '../../functions/src/billing/storeApi';
 const DAY_COUNTS: Record<BillingPeriod, number> = { monthly: 30, yearly: 365 };
 
 /** A fake proof describes its purchase, so the fake store and the fake verifier can run in separate processes. */
-export function createFakeProof(period: BillingPeriod, accountToken = ''): string {
-  return [period, accountToken, crypto.randomUUID()].join(':');
+export function createFakeProof(period: BillingPeriod, accountToken = '', replacedProof = ''): string {
+  return [period, accountToken, encodeURIComponent(replacedProof), crypto.randomUUID()].join(':');
 }
 
 function createFakeStoreApi(store: StoreName, getNow: () => Instant): StoreApi {
@@ -16,10 +16,11 @@ function createFakeStoreApi(store: StoreName, getNow: () => Instant): StoreApi {
     readProof: (proof) => Promise.resolve({ store, id: proof }),
     readNotification: () => Promise.resolve(undefined),
     fetchSubscription({ id }) {
-      const [periodName, accountToken] = id.split(':');
+      const [periodName, accountToken, replacedProof] = id.split(':');
       const period = billingPeriodSchema.parse(periodName);
       const endsAt = getNow() + DAY_COUNTS[period] * DAY_MS;
-      return Promise.resolve({ period, status: 'renewing', endsAt, accountToken });
+      const replacedId = replacedProof ? decodeURIComponent(replacedProof) : undefined;
+      return Promise.resolve({ period, status: 'renewing', endsAt, accountToken, replacedId });
     },
   };
 }

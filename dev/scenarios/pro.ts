@@ -2,6 +2,11 @@ import type { Scenario } from '../automation/scenario';
 import { buildOverLimitRecords, buildSubscriberRecords, LAPSED_RECORDS } from '../fixtures/proRecords';
 
 const PRO_SCREEN = { account: 'empty', route: 'Pro' } as const;
+const PLAY_MONTHLY_SCREEN = {
+  ...PRO_SCREEN,
+  platform: 'android',
+  records: buildSubscriberRecords({ store: 'playStore', period: 'monthly' }),
+} as const;
 const SUBSCRIBE_LABEL = /Subscribe for|اشترك مقابل/;
 
 function buildOutcomeScenario(
@@ -50,6 +55,16 @@ export const scenarios: Scenario[] = [
     },
   },
   { ...PRO_SCREEN, name: 'active', records: buildSubscriberRecords() },
+  { ...PLAY_MONTHLY_SCREEN, name: 'switchPeriod' },
+  {
+    ...PLAY_MONTHLY_SCREEN,
+    name: 'switchedPeriod',
+    prepare: () => void window.safi.services.billing.addPurchase('finished', undefined, 'monthly'),
+    steps: async ({ press, waitForText, t }) => {
+      await press(t('pro.switchPeriod.action.yearly'));
+      await waitForText(t('pro.switchPeriod.done'));
+    },
+  },
   { ...PRO_SCREEN, name: 'gracePeriod', records: buildSubscriberRecords({ status: 'gracePeriod', period: 'monthly' }) },
   { ...PRO_SCREEN, name: 'bothStores', records: buildSubscriberRecords({ store: 'playStore', isBilledTwice: true }) },
   { ...PRO_SCREEN, name: 'lapsed', records: LAPSED_RECORDS },

@@ -38,6 +38,11 @@ export interface Billing {
   /** Omits a product that the store does not sell to this user. */
   getProducts: () => Promise<StoreProduct[]>;
   purchaseProduct: (productId: string, accountToken: string) => Promise<PurchaseResult>;
+  /**
+   * Changes the product of a subscription. The new price applies from the next renewal.
+   * Absent for the App Store, whose own page offers the change.
+   */
+  replacePurchase?: (purchaseId: string, productId: string, accountToken: string) => Promise<PurchaseResult>;
   /** Returns the current and the unfinished purchases of the store account, without a prompt. */
   getPurchases: () => Promise<StorePurchase[]>;
   /** Refreshes `getPurchases`. It can ask for the store password, and resolves to false when the user cancels. */

@@ -113,6 +113,12 @@ export const pro: ArabicMessages<typeof english> = {
     active: 'متاح لك حتى {{date}}',
     lapsed: 'انتهى في {{date}}',
   },
+  switchPeriod: {
+    price: { monthly: '{{price}} شهريًا', yearly: '{{price}} سنويًا' },
+    terms: 'بدءًا من التجديد القادم. لن تدفع شيئًا اليوم.',
+    action: { monthly: 'انتقل إلى الاشتراك الشهري', yearly: 'انتقل إلى الاشتراك السنوي' },
+    done: 'تم تغيير اشتراكك. يبدأ السعر الجديد من التجديد القادم.',
+  },
   active: {
     title: 'اشتراكك',
     label: 'مفعّل',

@@ -115,6 +115,12 @@ export const pro = {
     active: 'Yours until {{date}}',
     lapsed: 'Ended on {{date}}',
   },
+  switchPeriod: {
+    price: { monthly: '{{price}} a month', yearly: '{{price}} a year' },
+    terms: 'From your next renewal. Nothing to pay today.',
+    action: { monthly: 'Switch to monthly', yearly: 'Switch to yearly' },
+    done: 'Your plan has changed. The new price starts at your next renewal.',
+  },
   active: {
     title: 'Your plan',
     label: 'Active',

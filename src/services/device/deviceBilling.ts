@@ -10,7 +10,7 @@ import type { Billing, StoreProduct } from '../billing';
 interface StoreBillingModule
   extends
     InstanceType<typeof NativeModule<{ onPurchasesUpdated: () => void }>>,
-    Pick<Billing, 'purchaseProduct' | 'getPurchases' | 'restorePurchases' | 'finishPurchase'> {
+    Pick<Billing, 'purchaseProduct' | 'replacePurchase' | 'getPurchases' | 'restorePurchases' | 'finishPurchase'> {
   getProducts: (productIds: string[]) => Promise<Omit<StoreProduct, 'period'>[]>;
 }
 
@@ -39,6 +39,7 @@ export function createDeviceBilling(): Billing {
       );
     },
     purchaseProduct: nativeModule.purchaseProduct,
+    replacePurchase: nativeModule.replacePurchase,
     getPurchases: nativeModule.getPurchases,
     restorePurchases: nativeModule.restorePurchases,
     finishPurchase: nativeModule.finishPurchase,

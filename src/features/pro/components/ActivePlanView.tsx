@@ -10,6 +10,7 @@ import { usePlan } from '../hooks/usePlan';
 import { BenefitList } from './BenefitList';
 import { LegalLinks } from './LegalLinks';
 import { ManageButton } from './ManageButton';
+import { SwitchPeriodCard } from './SwitchPeriodCard';
 
 export function ActivePlanView(): ReactNode {
   const { t } = useTranslation();
@@ -18,6 +19,11 @@ export function ActivePlanView(): ReactNode {
   const syncNow = useSyncNow();
   const { kind, subscription, summary } = usePlan();
   const isManagedHere = subscription?.store === billing.store || subscription?.isBilledTwice;
+  const canSwitchPeriod =
+    billing.replacePurchase !== undefined &&
+    kind === 'renewing' &&
+    subscription?.store === billing.store &&
+    !subscription.isBilledTwice;
   const activeLabel = t('pro.active.label');
 
   const footer = (
@@ -46,6 +52,7 @@ export function ActivePlanView(): ReactNode {
       {kind === 'cancelled' && <Notice message={t('pro.active.cancelled')} />}
       {subscription?.isBilledTwice && <Notice tint="amber" message={t('pro.active.billedTwice')} />}
       {subscription && !isManagedHere && <Notice message={t('pro.active.otherStore')} />}
+      {canSwitchPeriod && <SwitchPeriodCard currentPeriod={subscription.period} />}
       <SectionHeader title={t('pro.active.included')} />
       <Card>
         <BenefitList />

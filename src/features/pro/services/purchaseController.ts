@@ -2,7 +2,7 @@ import { ApiError } from '@safi/core/api';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { StorePurchase } from '../../../services/billing';
+import type { PurchaseResult, StorePurchase } from '../../../services/billing';
 import { submitPurchases, type PurchaseServices, type SubmissionOutcome } from './submitPurchases';
 
 export type PurchaseOutcome =
@@ -10,7 +10,7 @@ export type PurchaseOutcome =
 
 export interface PurchaseState {
   /** The operation that the user is waiting for. */
-  operation?: 'buy' | 'restore';
+  operation?: 'buy' | 'switch' | 'restore';
   outcome?: PurchaseOutcome;
 }
 
@@ -18,6 +18,8 @@ export interface PurchaseState {
 export interface PurchaseController {
   state: StoreApi<PurchaseState>;
   buyProduct: (productId: string) => Promise<void>;
+  /** Replaces the current subscription with `productId`. */
+  switchProduct: (productId: string) => Promise<void>;
   restorePurchases: () => Promise<void>;
   /** Sends the purchases that are paid but not granted yet. It opens no store dialog. */
   submitUnfinishedPurchases: () => Promise<void>;
@@ -51,6 +53,10 @@ export function createPurchaseController(
     return outcome;
   }
 
+  async function submitResult(result: PurchaseResult): Promise<PurchaseOutcome> {
+    return result.outcome === 'purchased' ? submitAndPull([result.purchase]) : result.outcome;
+  }
+
   async function buyProduct(productId: string): Promise<PurchaseOutcome> {
     const [{ accountToken }, existingPurchases] = await Promise.all([
       serverFunctions.callFunction('getAccountToken', { store: billing.store }),
@@ -60,8 +66,20 @@ export function createPurchaseController(
     const existingOutcome = await submitAndPull(existingPurchases);
     if (existingOutcome !== 'noPurchase' && existingOutcome !== 'invalid') return existingOutcome;
 
-    const result = await billing.purchaseProduct(productId, accountToken);
-    return result.outcome === 'purchased' ? submitAndPull([result.purchase]) : result.outcome;
+    return submitResult(await billing.purchaseProduct(productId, accountToken));
+  }
+
+  async function switchProduct(productId: string): Promise<PurchaseOutcome> {
+    if (!billing.replacePurchase) return 'storeUnavailable';
+    const { accountToken } = await serverFunctions.callFunction('getAccountToken', { store: billing.store });
+    const currentPurchase = (await billing.getPurchases()).find((purchase) => purchase.state !== 'pending');
+    if (!currentPurchase) return 'noPurchase';
+    // The store account's purchase can belong to another Safi account, which would lose it.
+    const currentOutcome = await submitPurchases(services, [currentPurchase]);
+    if (currentOutcome === 'unverified') return 'storeUnavailable';
+    if (currentOutcome !== 'succeeded') return currentOutcome;
+
+    return submitResult(await billing.replacePurchase(currentPurchase.id, productId, accountToken));
   }
 
   async function restorePurchases(): Promise<PurchaseOutcome | undefined> {
@@ -92,6 +110,7 @@ export function createPurchaseController(
   return {
     state,
     buyProduct: (productId) => runOperation('buy', () => buyProduct(productId).catch(getPurchaseFailure)),
+    switchProduct: (productId) => runOperation('switch', () => switchProduct(productId).catch(getPurchaseFailure)),
     restorePurchases: () => runOperation('restore', () => restorePurchases().catch(() => 'restoreFailed')),
     submitUnfinishedPurchases: () => mutex.runExclusive(submitUnfinishedPurchases),
     dismissOutcome() {
