@@ -72,6 +72,8 @@ const plugins: Plugins = [
   './plugins/withoutRestoredIntent.ts',
   '@bacons/apple-targets',
   'expo-apple-authentication',
+  // An app built with Xcode 27 does not launch without the scene life cycle. Expo SDK 58 enables it by default.
+  ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   'expo-camera',
   'expo-image-picker',
   'expo-local-authentication',

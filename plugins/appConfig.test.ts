@@ -36,6 +36,10 @@ test('disables Android auto-backup', () => {
   expect(android.manifest.manifest.application[0].$['android:allowBackup']).toBe('false');
 });
 
+test('adopts the scene life cycle on iOS', () => {
+  expect(ios.infoPlist).toHaveProperty('UIApplicationSceneManifest');
+});
+
 test('requests no remote push entitlement', () => {
   expect(ios.entitlements).not.toHaveProperty('aps-environment');
 });
