@@ -4,11 +4,11 @@ import type { ArabicMessages } from '../messageTypes';
 export const ask: ArabicMessages<typeof english> = {
   title: 'اسأل',
   field: 'سؤالك',
-  placeholder: 'اسأل عن مالك',
+  placeholder: 'اسأل عن أموالك',
   send: 'إرسال',
   unlock: 'اكتب أسئلتك بنفسك مع برو',
   clear: 'ابدأ من جديد',
-  intro: { title: 'اسأل عن مالك', message: 'الإجابات من واقع أرقامك، وأسئلتك لا تغادر هذا الهاتف.' },
+  intro: { title: 'اسأل عن أموالك', message: 'الإجابات من واقع أرقامك، وأسئلتك لا تغادر هذا الهاتف.' },
   suggestions: {
     food: 'كم أنفقت على الطعام هذا الشهر؟',
     afford: 'هل أستطيع أن أنفق 500؟',
@@ -22,8 +22,8 @@ export const ask: ArabicMessages<typeof english> = {
     balance: 'كم رصيدي؟',
   },
   unread: {
-    phrases: 'لم أفهم «{{phrases}}»، ولن أخمّن في ما يخص مالك.',
-    question: 'لا أستطيع الإجابة عن هذا السؤال، ولن أخمّن في ما يخص مالك.',
+    phrases: 'لم أفهم «{{phrases}}»، ولن أخمّن في ما يخص أموالك.',
+    question: 'لا أستطيع الإجابة عن هذا السؤال، ولن أخمّن في ما يخص أموالك.',
     hint: 'اسأل عن إنفاقك أو دخلك أو ميزانيتك أو فواتيرك أو خططك، أو جرّب أحد هذه الأسئلة:',
   },
   reading: {

@@ -6,7 +6,7 @@ export const insights: ArabicMessages<typeof english> = {
   periods: { thisMonth: 'هذا الشهر', lastMonth: 'الشهر الماضي', quarter: '3 أشهر', halfYear: '6 أشهر', year: 'سنة' },
   empty: {
     title: 'قصتك تبدأ بمصروف واحد',
-    message: 'سجّل ما تنفقه، وسيريك صافي أين يذهب مالك وما يستحق نظرة ثانية.',
+    message: 'سجّل ما تنفقه، وسيريك صافي أين يذهبت أموالك وما يستحق نظرة ثانية.',
     action: 'أضف مصروفًا',
   },
   headline: {
@@ -17,9 +17,9 @@ export const insights: ArabicMessages<typeof english> = {
     periods: {
       thisMonth: 'حتى الآن هذا الشهر',
       lastMonth: 'في الشهر الماضي',
-      quarter: 'في 3 أشهر',
-      halfYear: 'في 6 أشهر',
-      year: 'في 12 شهرًا',
+      quarter: 'في آخر 3 أشهر',
+      halfYear: 'في آخر 6 أشهر',
+      year: 'في آخر 12 شهرًا',
     },
     earlier: {
       thisMonth: 'حتى اليوم نفسه من الشهر الماضي',
@@ -88,7 +88,7 @@ export const insights: ArabicMessages<typeof english> = {
     unmark: 'أعد التنبيه',
     unmarked: 'سينبّهك صافي بشأن {{merchant}} من جديد',
   },
-  ranking: { title: 'أين ذهب مالك', emptyTitle: 'لا إنفاق في هذه الفترة', emptyMessage: 'جرّب فترة أطول.' },
+  ranking: { title: 'أين ذهبت أموالك', emptyTitle: 'لا إنفاق في هذه الفترة', emptyMessage: 'جرّب فترة أطول.' },
   merchants: {
     title: 'التجّار',
     top: 'أبرز التجّار',
@@ -103,7 +103,7 @@ export const insights: ArabicMessages<typeof english> = {
     empty: 'لا دفعات باسم تاجر في هذه الفترة. جرّب فترة أطول.',
   },
   story: {
-    title: 'قصة مالك',
+    title: 'قصة أموالك',
     surplus: 'دخل إليك {{income}}، واحتفظت منه بـ {{amount}}، أي {{percent}}.',
     deficit: 'دخل إليك {{income}}، وأنفقت أكثر منه بـ {{amount}}.',
     topCategory: 'النصيب الأكبر لفئة {{category}}: {{amount}}، أي {{percent}} من إنفاقك.',
@@ -143,12 +143,12 @@ export const insights: ArabicMessages<typeof english> = {
       doubleCharge: {
         title: 'راجع الخصم المكرر لدى {{name}}',
         message: 'دفعت {{amount}} مرتين خلال يوم. إن كان خطأً فاطلب ردّ إحداهما.',
-        action: 'عرض العمليتين',
+        action: 'عرض المعاملتين',
       },
       unusualCharge: {
         title: 'راجع ما دفعته لدى {{name}}',
         message: 'مبلغ {{amount}} أعلى بكثير مما تدفعه عادةً. تأكد من صحته.',
-        action: 'عرض العملية',
+        action: 'عرض المعاملة',
       },
       waitingCaptures: {
         title: 'راجع رسائل البنك',

@@ -2,7 +2,7 @@ import type { recurring as english } from '../en/recurring';
 import type { ArabicMessages } from '../messageTypes';
 
 export const recurring: ArabicMessages<typeof english> = {
-  title: 'الدفعات المتكررة',
+  title: 'المتكررة',
   history: 'السجل',
   perYear: 'في السنة',
   rateMissing: 'لن يُحسب مبلغ بعملة أخرى حتى تضيف سعر صرفها.',

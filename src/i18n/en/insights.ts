@@ -20,9 +20,9 @@ export const insights = {
     periods: {
       thisMonth: 'so far this month',
       lastMonth: 'last month',
-      quarter: 'in 3 months',
-      halfYear: 'in 6 months',
-      year: 'in 12 months',
+      quarter: 'in the last 3 months',
+      halfYear: 'in the last 6 months',
+      year: 'in the last 12 months',
     },
     earlier: {
       thisMonth: 'by this day last month',

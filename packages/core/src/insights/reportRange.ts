@@ -2,7 +2,7 @@ import { findFirstTransactionDate } from '../budgets';
 import { addDays, addMonths, getPeriod, shiftPeriod, type DateRange, type LocalDate } from '../calendar';
 import type { AccountData } from '../records';
 
-export const REPORT_PERIODS = ['thisMonth', 'quarter', 'halfYear', 'year', 'lastMonth'] as const;
+export const REPORT_PERIODS = ['thisMonth', 'lastMonth', 'quarter', 'halfYear', 'year'] as const;
 export type ReportPeriod = (typeof REPORT_PERIODS)[number];
 
 export const MONTH_COUNTS: Record<ReportPeriod, number> = {

@@ -5,13 +5,14 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { GradientCard, IconButton, ListCard, ListRow, StatusPill, Text } from '../../../components';
+import { GradientCard, IconButton, ListCard, ListRow, StatusPill, Text, useIsStacked } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAtmDisplay } from '../hooks/useAtmDisplay';
 import { AtmRadar } from './AtmRadar';
 
 function NearestAtmCard({ atm, label, children }: { atm: MarkedAtm; label: string; children: ReactNode }): ReactNode {
   const { name, distance, openDirections } = useAtmDisplay(atm);
+  const isStacked = useIsStacked();
   return (
     <GradientCard onPress={openDirections} className="flex-row items-center gap-2">
       <View className="flex-1 gap-0.5">
@@ -25,7 +26,7 @@ function NearestAtmCard({ atm, label, children }: { atm: MarkedAtm; label: strin
           {name}
         </Text>
       </View>
-      {children}
+      {!isStacked && children}
     </GradientCard>
   );
 }

@@ -13,7 +13,7 @@ import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, GradientCard, Icon, IconCircle, Text } from '../../../components';
+import { Button, GradientCard, Icon, IconCircle, Text, useIsStacked } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import type { Tint } from '../../../theme';
@@ -44,6 +44,7 @@ export function CoachStepCard({ step, isFirst, onAction }: CoachStepCardProps): 
   const { t } = useTranslation();
   const { formatMoney, formatName } = useFormatter();
   const data = useAccountData();
+  const isStacked = useIsStacked();
   const { kind, amountMinor, merchant = '', categoryId, count = 0 } = step;
   const name = categoryId === undefined ? merchant : formatName(getCategory(data, categoryId));
   const title = t(`insights.coach.steps.${kind}.title`, { name });
@@ -86,7 +87,7 @@ export function CoachStepCard({ step, isFirst, onAction }: CoachStepCardProps): 
   }
   return (
     <View className="flex-row gap-3 p-3.5">
-      <IconCircle {...STEP_ICONS[kind]} />
+      {!isStacked && <IconCircle {...STEP_ICONS[kind]} />}
       <View className="flex-1 gap-0.5">
         <Text role="heading" variant="bodyStrong">
           {title}

@@ -27,7 +27,7 @@ function CityRow({ city, area }: { city: City; area: SearchArea }): ReactNode {
       tint="neutral"
       title={formatName(city)}
       subtitle={formatDetails(city.state, country && formatName(country))}
-      trailing={isSelected && <Icon icon={Check} color="link" />}
+      accessory={isSelected && <Icon icon={Check} color="link" />}
       onPress={() => area.selectCity(city)}
     />
   );

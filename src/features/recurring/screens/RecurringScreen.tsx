@@ -6,6 +6,7 @@ import { IconButton, Screen, SegmentedControl } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAccountData } from '../../../storage';
+import { useSyncNow } from '../../../sync';
 import { RulesTab } from '../components/rules/RulesTab';
 import { SubscriptionsTab } from '../components/subscriptions/SubscriptionsTab';
 
@@ -13,6 +14,7 @@ const TABS = ['rules', 'subscriptions'] as const;
 
 export function RecurringScreen({ route, navigation }: ScreenProps<'Recurring'>): ReactNode {
   const { t } = useTranslation();
+  const syncNow = useSyncNow();
   const selectedTab = route.params?.tab ?? 'rules';
   const addButton = isLedgerOwner(useAccountData()) && (
     <IconButton
@@ -23,7 +25,7 @@ export function RecurringScreen({ route, navigation }: ScreenProps<'Recurring'>)
   );
 
   return (
-    <Screen title={t('recurring.title')} actions={addButton}>
+    <Screen title={t('recurring.title')} actions={addButton} onRefresh={syncNow}>
       <SegmentedControl
         accessibilityLabel={t('recurring.title')}
         options={TABS.map((value) => ({ value, label: t(`recurring.${value}.title`) }))}

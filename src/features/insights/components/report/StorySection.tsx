@@ -8,7 +8,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import type { ReactNode } from 'react';
 
-import { EmphasizedText, IconCircle, ListCard, SectionHeader, Touchable } from '../../../../components';
+import { EmphasizedText, IconCircle, ListCard, SectionHeader, Touchable, useIsStacked } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../../storage';
@@ -27,6 +27,7 @@ function FactRow({ fact }: { fact: StoryFact }): ReactNode {
   const { formatDate, formatMoney, formatName, formatPercent } = useFormatter();
   const navigation = useAppNavigation();
   const data = useAccountData();
+  const isStacked = useIsStacked();
   const { currency } = data.ledger;
   const amount = formatMoney(fact.amountMinor, currency);
 
@@ -64,7 +65,7 @@ function FactRow({ fact }: { fact: StoryFact }): ReactNode {
       className="flex-row items-center gap-3 px-3.5 py-3"
       onPress={() => navigation.navigate('TransactionList', fact.filter)}
     >
-      <IconCircle {...FACT_ICONS[fact.kind]} />
+      {!isStacked && <IconCircle {...FACT_ICONS[fact.kind]} />}
       <EmphasizedText className="flex-1" text={describeFact()} emphasis={amount} />
     </Touchable>
   );
