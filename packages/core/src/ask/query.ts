@@ -24,6 +24,7 @@ export type Measure =
   | 'affordability'
   | 'bills'
   | 'subscriptions'
+  | 'debts'
   | 'owedToMe'
   | 'iOwe'
   | 'goals'

@@ -50,6 +50,7 @@ export type Outcome =
   | 'monthlySubscriptions'
   | 'yearlySubscriptions'
   | 'noSubscriptions'
+  | 'debts'
   | 'owedToMe'
   | 'iOwe'
   | 'noDebts'

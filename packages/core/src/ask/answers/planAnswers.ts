@@ -1,6 +1,6 @@
 import type { LocalDate } from '../../calendar';
 import { listCircleProgress } from '../../circles';
-import { listDebtProgress } from '../../debts';
+import { listDebtProgress, type DebtProgress } from '../../debts';
 import { listGoalProgress } from '../../goals';
 import { listInstallmentProgress } from '../../installments';
 import { convertOnDate } from '../../ledger';
@@ -24,18 +24,23 @@ function sumAmounts(data: AccountData, amounts: readonly Money[], today: LocalDa
   };
 }
 
-/** A named person's debts are listed in both directions, and only the queried direction is summed. */
-export function answerDebts(data: AccountData, { measure, planName }: Query, today: LocalDate): Answer {
-  const direction = measure === 'owedToMe' ? 'owedToMe' : 'iOwe';
-  const debts = listDebtProgress(data, today)
-    .filter(({ status }) => status !== 'settled')
-    .filter((progress) =>
-      planName === undefined ? progress.direction === direction : progress.debt.name === planName,
-    );
-  const amounts = debts
-    .filter((progress) => progress.direction === direction)
-    .map(({ debt, remainingMinor }) => ({ amountMinor: remainingMinor, currency: debt.currency }));
-  if (amounts.length === 0) return { outcome: 'noDebts', debts };
+function listOpenDebts(data: AccountData, { planName }: Query, today: LocalDate): DebtProgress[] {
+  return listDebtProgress(data, today).filter(
+    ({ status, debt }) => status !== 'settled' && (planName === undefined || debt.name === planName),
+  );
+}
+
+/** Has no total, because the list holds both directions. */
+export function answerDebts(data: AccountData, query: Query, today: LocalDate): Answer {
+  const debts = listOpenDebts(data, query, today);
+  return { outcome: debts.length === 0 ? 'noDebts' : 'debts', debts };
+}
+
+export function answerDebtTotal(data: AccountData, query: Query, today: LocalDate): Answer {
+  const direction = query.measure === 'owedToMe' ? 'owedToMe' : 'iOwe';
+  const debts = listOpenDebts(data, query, today).filter((progress) => progress.direction === direction);
+  if (debts.length === 0) return { outcome: 'noDebts' };
+  const amounts = debts.map(({ debt, remainingMinor }) => ({ amountMinor: remainingMinor, currency: debt.currency }));
   return { ...sumAmounts(data, amounts, today), outcome: direction, debts };
 }
 

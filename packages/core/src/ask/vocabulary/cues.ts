@@ -53,7 +53,7 @@ export const CUE_PHRASES = {
   budget: `budget, budgets, limit, target, over budget, within budget, on budget, on track, overspending, how am i doing
     spending too much, until payday, till payday, before payday
     ميزانية, ميزانيتي, حد, تجاوزت, عديت, تعديت, بادجت
-    حتى الراتب, لين الراتب, لين المعاش, لحد المرتب, لحد القبض`,
+    حتى الراتب, لين الراتب, لين المعاش, لحد المرتب, لحد القبض, كيف ميزانيتي, كيف وضعي, شلون ميزانيتي, شلون وضعي`,
   remaining: `left, remaining, remains, remain, متبقي, تبقى, بقي, باقي, فاضل, فاضلي, باقيلي, ضايل, ضل, ظل`,
   can: `can i, can we, could i, may i, afford, afford to, afford a new, buy a new, safe, safe to, safely, ok to, okay to
     is it ok to, is it okay to, is it safe to, do i have to spend
@@ -66,8 +66,10 @@ export const CUE_PHRASES = {
     مستحق, مستحقة, مستحقات, تستحق, التزامات, التزاماتي, غير المدفوعة, لازم أدفع, لازم أدفعها`,
   dueDate: `due date, renew, renews, موعد, ميعاد, معاد, يتجدد`,
   owe: `عليا`,
-  iOwe: `i owe, i still owe, debt, debts, ديون, ديوني, مديون, مديونة, مديونيتي`,
-  owedToMe: `owes me, owe me, owed to me, am i owed, i am owed, i'm owed, مدين لي, يدين لي
+  /** In either direction. */
+  debt: `debt, debts, ديون, مديون, مديونة`,
+  iOwe: `i owe, i still owe, debt do i have, ديوني, علي ديون, أنا مديون, أنا مديونة, مديونيتي`,
+  owedToMe: `owes me, owe me, owed to me, am i owed, i am owed, i'm owed, مدين لي, يدين لي, مديون لي, مديون ليا
     عليه فلوس, عليه كام, عليها كام, ليا عند, ليا كام عند, ليا فلوس عند, لي عند, لي فلوس عند`,
   anyone: `anyone, anybody, anything, people, أحد, ناس`,
   /** Income that is still to come. Its past tense asks about the last one instead. */
@@ -77,7 +79,8 @@ export const CUE_PHRASES = {
   /** In Arabic one word names both a savings goal and the monthly target. */
   goalOrTarget: `هدف, هدفي`,
   progress: `how close, how far, progress, وصلت, وصلت لفين, وين وصلت`,
-  installments: `installment, installments, instalment, instalments, قسط, أقساط, أقساطي, تقسيط`,
+  installment: `installment, instalment, قسط`,
+  installments: `installments, instalments, أقساط, أقساطي, تقسيط`,
   circle: `gam'eya, gameya, gamiya, savings circle, circle, جمعية, جمعيتي, جمعيات`,
   turn: `my turn, payout, collect, دوري`,
   subscriptions: `subscription, subscriptions, subscribed to, subs, اشتراك, اشتراكات, اشتراكاتي, مشترك`,

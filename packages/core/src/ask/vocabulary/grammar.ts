@@ -11,7 +11,7 @@ export const GRAMMAR_PHRASES = {
     كم, ما, ماذا, هو, هي, هل, أي, في, على, عن, مع, ب, لي, أن, أنا, التي, الذي, كان, كانت, يبلغ, بلغ, بلغت, إجمالي, مجموع, مبلغ, مبالغ
     قيمة, مال, مالي, أموالي, نقودي, الآن, حاليا, حتى الآن, حتى اليوم, خلال, اعرض, أظهر, أخبرني, أريد, أعرف, من فضلك, لو سمحت, حسب, حساب, حساباتي, جميع, عليها, عليه
     كام, بكام, قد إيه, أد إيه, إيه, اللي, فلوس, فلوسي, لسه, دلوقتي, لحد دلوقتي, وريني, قولي, عايز, عايزة, بتاعي, بتاعتي, ليا, ف, ع
-    بكم, وش, إيش, شنو, شكثر, جم, الحين, للحين, أبي, أبغى, أبغا, حقي, عطني, شلون, كيف, طيب, طب, تقريبا, بالضبط, بالظبط
+    بكم, وش, إيش, شنو, شكثر, جم, الحين, للحين, أبي, أبغى, أبغا, حقي, عطني, طيب, طب, تقريبا, بالضبط, بالظبط
     قديش, أديش, شقد, شو, هلأ, هلق, لهلق, مصاري, مصرياتي, بدي, فرجيني, عم
     شكد, شحال, قداش, ولا لسه, ولا لا, ممكن أعرف, أقدر أعرف, ممكن تقولي`,
   /** The word after it is a name, even one that is also in the vocabulary: "at Total". */
@@ -19,12 +19,13 @@ export const GRAMMAR_PHRASES = {
   /** The category or merchant after it is left out. */
   except: `except, excluding, without, besides, not counting, not including, apart from, other than
     غير, من غير, بدون, دون, عدا, باستثناء`,
-  /** These change the question in a way that a query cannot express. */
+  /** These change the question in a way that a query cannot express, or use a filler as a name (the carrier WE). */
   unsupported: `not, no, never, but, why, will, if, before, after, over, under, above, below, it, that, them
     st, nd, rd, th, get from, got from, which account, which wallet, how many accounts, how many wallets
     what do i spend more, what did i spend more, what do i spend less, what did i spend less, was in, كان رصيدي
     لا, لم, لن, ليس, إلا, لماذا, لو, إذا, بعد, مش, مو, ليه, ليش
-    أقل, آخر الأسبوع, آخر الشهر, آخر السنة, أي حساب, عدد حساباتي`,
+    أقل, آخر الأسبوع, آخر الشهر, آخر السنة, أي حساب, عدد حساباتي
+    how do i, how can i, how to, on we, to we, for we, pay we, paid we, على we, في we, الطب, الطيب`,
   this: `this, current, هذا, هذه, حالي, حالية, جاري, ده, دا, دي, هذي, هاد, هاي, هيدا, هال`,
   past: `last, previous, ماضي, ماضية, سابق, سابقة, فائت, اللي فات, اللي فاتت, اللي فاتوا, فايت, فايتة, اللي طاف, اللي راح, اللي قبله, ماضيين
     اللي طافت, اللي راحت, اللي قبلها, الي فات, الي فاتت, الي راح, الي طاف, lst`,

@@ -1,14 +1,14 @@
 import type { Cue } from './cues';
 import type { MeasureRule } from './measureRule';
 
-const DEBT_CUES: Cue[] = ['who', 'anyone', 'have', 'remaining'];
+const DEBT_CUES: Cue[] = ['debt', 'who', 'anyone', 'have', 'remaining'];
 
 /** The rules for debts, goals, installments and circles. */
 export const PLAN_RULES: readonly MeasureRule[] = [
   { measure: 'owedToMe', cueSets: [['owedToMe']], optionalCues: DEBT_CUES, slots: ['person'], tense: 'none' },
   {
     measure: 'iOwe',
-    cueSets: [['iOwe'], ['owe', 'who'], ['owe', 'anyone']],
+    cueSets: [['iOwe'], ['owe', 'who'], ['owe', 'anyone'], ['owe', 'debt']],
     optionalCues: DEBT_CUES,
     slots: ['person'],
     tense: 'none',
@@ -21,6 +21,7 @@ export const PLAN_RULES: readonly MeasureRule[] = [
     requiredSlot: 'person',
     tense: 'none',
   },
+  { measure: 'debts', cueSets: [['debt']], optionalCues: DEBT_CUES, slots: ['person'], tense: 'none' },
   {
     measure: 'goals',
     cueSets: [['goal'], ['goalOrTarget', 'net']],
@@ -38,18 +39,14 @@ export const PLAN_RULES: readonly MeasureRule[] = [
   },
   {
     measure: 'installments',
-    cueSets: [['installments']],
+    cueSets: [['installments'], ['installment', 'remaining']],
     optionalCues: ['remaining', 'have', 'count', 'owe', 'iOwe', 'balance'],
     slots: [],
     tense: 'none',
   },
   {
     measure: 'nextInstallment',
-    cueSets: [
-      ['installments', 'due'],
-      ['installments', 'dueDate'],
-      ['installments', 'when'],
-    ],
+    cueSets: [['installment'], ['installments', 'due'], ['installments', 'dueDate'], ['installments', 'when']],
     optionalCues: [],
     slots: [],
     tense: 'none',
