@@ -28,7 +28,7 @@ function createNodeProject(displayName, testMatch) {
 function createComponentProject(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [, babelOptions] = preset.transform[SCRIPT_PATTERN];
-  const transformer = ['<rootDir>/test/components/babelTransformer.js', babelOptions];
+  const transformer = ['<rootDir>/test/components/transformer.js', babelOptions];
   return {
     displayName: platform,
     // Names the transform cache's directory. The default is a hash of the absolute path of the clone.
