@@ -9,9 +9,9 @@ import { SAMPLE_BARCODES } from '../../dev/catalogs/sampleCatalogs';
 import type { AppRoute } from '../../dev/preview/appRoute';
 import { buildSeedRecords, SEED_ACCOUNTS } from '../../dev/seed';
 import { navigationRef } from '../../src/navigation/navigationRef';
-import type { RootStackParamList } from '../../src/navigation/routes';
+import type { RootStackParamList, StandaloneScreenName, TabParamList } from '../../src/navigation/routes';
 import { SCREENS } from '../../src/navigation/screens';
-import { renderApp } from './renderApp';
+import { renderApp, type RenderAppOptions } from './renderApp';
 
 type RequiredParams = {
   [
@@ -46,7 +46,20 @@ const PARAMS_BY_ROUTE: Record<string, object> = {
   WalletDetail: { walletId: data.wallets[0]!.id },
 } satisfies RequiredParams;
 
-const TAB_NAMES = ['Activity', 'Budgets', 'Wallets', 'Home'] as const;
+// These types require an entry for every tab and for every screen that comes before the navigator.
+const ROUTE_BY_TAB: Record<keyof TabParamList, AppRoute> = {
+  Activity: ['Tabs', { screen: 'Activity' }],
+  Budgets: ['Tabs', { screen: 'Budgets' }],
+  Wallets: ['Tabs', { screen: 'Wallets' }],
+  Home: ['Tabs', { screen: 'Home' }],
+};
+const OPTIONS_BY_STANDALONE_SCREEN: Record<StandaloneScreenName, RenderAppOptions> = {
+  SignIn: { isSignedIn: false },
+  Restore: { isOnline: false },
+  Onboarding: { account: 'new' },
+  StorageError: { prepare: ({ services }) => services.storage.failReads('deviceId') },
+};
+
 const STACK_NAMES = Object.keys(SCREENS).filter((name) => name !== 'Tabs');
 
 /** Returns the name of each screen that rendered. A screen that throws unmounts the navigator. */
@@ -63,8 +76,23 @@ async function visitRoutes(routes: AppRoute[]) {
   return renderedNames;
 }
 
+test.each(Object.entries(OPTIONS_BY_STANDALONE_SCREEN))('%s renders', async (name, options) => {
+  const { services } = await renderApp(options);
+
+  // A screen is tracked by an effect, which runs only after a successful render.
+  expect(services.analytics.screenViews.at(-1)).toBe(name);
+});
+
+test('this file visits every route of the mounted navigators', async () => {
+  await renderApp();
+
+  const { routeNames, routes } = navigationRef.getRootState()!;
+  const mountedNames = [...routeNames, ...routes.flatMap(({ state }) => state?.routeNames ?? [])];
+  expect(new Set(mountedNames)).toEqual(new Set(['Tabs', ...STACK_NAMES, ...Object.keys(ROUTE_BY_TAB)]));
+});
+
 test('every tab renders', async () => {
-  expect(await visitRoutes(TAB_NAMES.map((name) => ['Tabs', { screen: name }]))).toEqual(TAB_NAMES);
+  expect(await visitRoutes(Object.values(ROUTE_BY_TAB))).toEqual(Object.keys(ROUTE_BY_TAB));
 });
 
 test('every stack screen renders', async () => {

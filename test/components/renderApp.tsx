@@ -10,7 +10,7 @@ import { resetAccountStores } from '../../src/session/accountStores';
 import { flushUpdates } from './flushUpdates';
 import { createTestServices, type TestServices, type TestServicesOptions } from './testServices';
 
-interface RenderAppOptions extends TestServicesOptions {
+export interface RenderAppOptions extends TestServicesOptions {
   route?: AppRoute;
   /** Configures the fakes before the app starts. */
   prepare?: (testServices: TestServices) => Promise<unknown> | void;
