@@ -1,6 +1,6 @@
 const path = require('node:path');
 
-const { COLORS, RADII, SCREEN_MARGIN, TEXT_SIZES } = require('./src/theme/tokens');
+const { COLORS, RADII, SCREEN_MARGIN } = require('./src/theme/tokens');
 
 function mapValues(object, mapValue) {
   return Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value, key)]));
@@ -13,7 +13,6 @@ module.exports = {
   theme: {
     // ThemeProvider sets the variables, so one class serves both colour schemes.
     colors: { transparent: 'transparent', ...mapValues(COLORS.light, (_, role) => `var(--color-${role})`) },
-    fontSize: mapValues(TEXT_SIZES, (sizes) => sizes.map((size) => `${size}px`)),
     extend: {
       spacing: { gutter: `${SCREEN_MARGIN}px` },
       borderRadius: mapValues(RADII, (radius) => `${radius}px`),

@@ -20,6 +20,13 @@ const Tab = createBottomTabNavigator<TabParamList>();
 function ConnectedTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const addButtonHandlers = useAddButtonHandlers();
+
+  function selectTab(name: string): void {
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <TabBar
       tabs={[
@@ -29,7 +36,7 @@ function ConnectedTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
         { key: 'Wallets', label: t('common.tabs.wallets'), icon: Wallet },
       ]}
       activeKey={state.routeNames[state.index] ?? 'Home'}
-      onSelect={(name) => navigation.navigate(name)}
+      onSelect={selectTab}
       {...addButtonHandlers}
     />
   );

@@ -58,6 +58,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const isStacked = useIsStacked();
   const isIconHidden = useIsStacked(MIN_WINDOW_WIDTH_WITH_ICON);
+  const maxLineCount = isStacked ? undefined : 2;
   const endMark = hasChevron ? <Icon icon={ChevronRight} size={18} color="secondary" /> : accessory;
   // A wide `trailing` wraps under the title before the title's words would break.
   const canWrap = value === undefined && !endMark && !control;
@@ -77,7 +78,7 @@ export function ListRow({
           <View
             className={isStacked ? 'self-stretch' : joinClasses('shrink grow', canWrap ? 'basis-[100px]' : 'basis-0')}
           >
-            <Text variant="bodyStrong" color={titleColor} numberOfLines={isStacked ? undefined : 2}>
+            <Text variant="bodyStrong" color={titleColor} numberOfLines={maxLineCount}>
               {title}
             </Text>
             {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
@@ -86,7 +87,7 @@ export function ListRow({
             <Text
               variant="callout"
               color="secondary"
-              numberOfLines={isStacked ? undefined : 2}
+              numberOfLines={maxLineCount}
               align={isStacked ? 'start' : 'end'}
               className={isStacked ? 'max-w-full' : 'max-w-[50%]'}
             >

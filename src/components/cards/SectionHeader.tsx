@@ -30,7 +30,7 @@ export function SectionHeader({ title, action, trailing, isListItem }: SectionHe
         {title}
       </Text>
       {trailing}
-      {action && <LinkButton {...action} />}
+      {action && <LinkButton {...action} className="justify-end" />}
     </View>
   );
 }

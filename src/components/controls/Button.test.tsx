@@ -30,3 +30,14 @@ test('shows an error toast when the handler rejects', async () => {
 
   expect(await screen.findByText(t('common.errors.actionFailed'))).toBeOnTheScreen();
 });
+
+test('shows an error toast when the handler throws', async () => {
+  function throwError() {
+    throw new Error('amount is not an integer');
+  }
+  const { t } = await renderComponent(<Button label="Save" onPress={throwError} />);
+
+  fireEvent.press(screen.getByText('Save'));
+
+  expect(screen.getByText(t('common.errors.actionFailed'))).toBeOnTheScreen();
+});

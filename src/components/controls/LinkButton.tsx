@@ -18,7 +18,7 @@ export function LinkButton({ label, icon, color = 'link', className, ...touchabl
   return (
     <Touchable
       hitSlop={{ left: 12, right: 12 }}
-      className={joinClasses('min-h-11 flex-row items-center gap-1.5', className)}
+      className={joinClasses('min-h-11 min-w-11 flex-row items-center gap-1.5', className)}
       {...touchableProps}
     >
       {icon && <Icon icon={icon} size={15} color={color} />}

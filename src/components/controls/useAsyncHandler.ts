@@ -6,7 +6,7 @@ import { showToast } from '../overlays/toastStore';
 /** An event handler that may return a promise. */
 export type AsyncHandler = () => unknown;
 
-/** `runHandler` ignores calls while the promise of `handler` is pending, and shows an error toast if it rejects. */
+/** `runHandler` ignores calls while the promise of `handler` is pending, and shows an error toast if it fails. */
 export function useAsyncHandler(handler: AsyncHandler | undefined): { isPending: boolean; runHandler: () => void } {
   const { t } = useTranslation();
   const [isPending, setIsPending] = useState(false);
@@ -18,14 +18,21 @@ export function useAsyncHandler(handler: AsyncHandler | undefined): { isPending:
     setIsPending(value);
   }
 
+  function showFailure(): void {
+    showToast({ message: t('common.errors.actionFailed'), kind: 'error' });
+  }
+
   function runHandler(): void {
     if (isPendingRef.current) return;
-    const result = handler?.();
-    if (!(result instanceof Promise)) return;
-    updatePending(true);
-    result
-      .catch(() => showToast({ message: t('common.errors.actionFailed'), kind: 'error' }))
-      .finally(() => updatePending(false));
+    try {
+      const result = handler?.();
+      if (!(result instanceof Promise)) return;
+      updatePending(true);
+      result.catch(showFailure).finally(() => updatePending(false));
+    } catch {
+      // An exception that leaves an event handler closes a release build.
+      showFailure();
+    }
   }
 
   return { isPending, runHandler };

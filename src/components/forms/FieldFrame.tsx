@@ -1,11 +1,12 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useTranslation } from '../../i18n';
 import type { Action } from '../controls/Button';
 import { LinkButton } from '../controls/LinkButton';
 import { joinClasses } from '../joinClasses';
 import { Text } from '../text/Text';
+import { useAnnouncement } from '../text/useAnnouncement';
 
 export interface FieldFrameProps {
   label: string;
@@ -42,10 +43,7 @@ export function FieldFrame({
   children,
 }: PropsWithChildren<FieldFrameProps>): ReactNode {
   const { t } = useTranslation();
-
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(`${label}: ${error}`);
-  }, [label, error]);
+  useAnnouncement(error && `${label}: ${error}`);
 
   return (
     <View className={joinClasses(isRow ? 'px-3.5' : 'gap-1.5', isRow && Boolean(error ?? hint) && 'pb-3', className)}>
@@ -55,7 +53,7 @@ export function FieldFrame({
             {label}
           </Text>
           {isOptional && <Text variant="caption">{t('common.fields.optional')}</Text>}
-          {labelAction && <LinkButton {...labelAction} className="-my-3" />}
+          {labelAction && <LinkButton {...labelAction} className="-my-3 justify-end" />}
         </View>
       )}
       {children}

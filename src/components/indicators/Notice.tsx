@@ -15,6 +15,7 @@ import { LinkButton } from '../controls/LinkButton';
 import type { AsyncHandler } from '../controls/useAsyncHandler';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
+import { useAnnouncement } from '../text/useAnnouncement';
 
 const DEFAULT_ICONS: Partial<Record<Tint, LucideIcon>> = { green: CircleCheck, amber: TriangleAlert, red: CircleAlert };
 
@@ -30,10 +31,12 @@ interface NoticeProps {
 export function Notice({ message, title, tint = 'neutral', icon, action, onDismiss }: NoticeProps): ReactNode {
   const { t } = useTranslation();
   const { tints } = useTheme();
+  const isError = tint === 'red';
+  useAnnouncement(isError ? message : undefined);
   return (
     <View
-      role={tint === 'red' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? 'off' : 'polite'}
       className="flex-row items-start gap-2 rounded-inset px-3 py-2.5"
       style={{ backgroundColor: tints[tint].background }}
     >

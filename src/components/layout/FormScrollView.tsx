@@ -1,6 +1,8 @@
 import { createContext, useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 
+import { useTabReselection } from './useTabReselection';
+
 /** Room for the error line under a field. */
 const FIELD_CLEARANCE = 36;
 
@@ -17,6 +19,7 @@ export function FormScrollView({ paddingBottom, children, ...scrollProps }: Form
   const content = useRef<View>(null);
   const focusedField = useRef<View>(null);
   const viewport = useRef({ offset: 0, height: 0 });
+  useTabReselection(() => scrollView.current?.scrollTo({ y: 0 }));
 
   const revealField = useCallback((field: View | null) => {
     focusedField.current = field;

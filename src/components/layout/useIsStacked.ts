@@ -1,5 +1,4 @@
-import { useWindowDimensions } from 'react-native';
-
+import { useWindowMetrics } from '../../theme';
 import { useFontScale } from '../text/fontScale';
 
 /** A 390 pt window falls under it at 145% text, and a 320 pt window at 120%. */
@@ -10,5 +9,5 @@ const DEFAULT_MIN_WINDOW_WIDTH = 270;
  * `minWindowWidth` is the narrowest window in which the row fits at the default text size.
  */
 export function useIsStacked(minWindowWidth = DEFAULT_MIN_WINDOW_WIDTH): boolean {
-  return useWindowDimensions().width / useFontScale() < minWindowWidth;
+  return useWindowMetrics().width / useFontScale() < minWindowWidth;
 }

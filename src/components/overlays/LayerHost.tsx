@@ -1,15 +1,14 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useTheme } from '../../theme';
-import type { LayerStore } from './layerStore';
+import { TRANSITION_DURATION_MS, type LayerStore } from './layerStore';
 
-const TRANSITION_DURATION_MS = 240;
 // react-native-animatable replaces a duration of 0 with its default of one second.
 const REDUCED_TRANSITION_DURATION_MS = 1;
 
@@ -19,7 +18,7 @@ const ANIMATIONS = {
 } as const;
 
 export function LayerHost({ store, isHidden }: { store: LayerStore; isHidden: boolean }): ReactNode {
-  const { colors, colorScheme } = useTheme();
+  const { colorScheme } = useTheme();
   const { layers, removeLayer } = useStore(store);
   const navigation = useContext(NavigationContainerRefContext);
   const frame = useSafeAreaFrame();
@@ -50,10 +49,12 @@ export function LayerHost({ store, isHidden }: { store: LayerStore; isHidden: bo
         animationOutTiming={durationMs}
         backdropTransitionInTiming={durationMs}
         backdropTransitionOutTiming={durationMs}
-        backdropColor={colors.scrim}
+        // The default backdrop is a screen reader stop with no label.
+        customBackdrop={
+          <Pressable aria-hidden accessible={false} className="flex-1 bg-scrim" onPress={layer.onRequestClose} />
+        }
         backdropOpacity={colorScheme === 'dark' ? 0.7 : 0.45}
         deviceHeight={frame.height}
-        onBackdropPress={layer.onRequestClose}
         onBackButtonPress={handleBackButton}
         onModalHide={() => removeLayer(layer.id)}
         style={{ margin: 0 }}

@@ -1,6 +1,6 @@
 import { createNavigationContainerRef, NavigationContainer, useRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { flushUpdates } from '../../../test/components/flushUpdates';
@@ -53,6 +53,24 @@ test('hides the screen behind it from screen readers', async () => {
   );
 
   expect(screen.queryByText('Home')).toBeNull();
+});
+
+test('moves the screen reader to its title', async () => {
+  const { services } = await renderComponent(<NoteForm />);
+  const focusScreenReader = jest.spyOn(services.systemUi, 'focusScreenReader');
+
+  fireEvent.press(screen.getByLabelText('Wallet: Choose'));
+
+  await waitFor(() => expect(focusScreenReader.mock.calls).toHaveLength(1));
+});
+
+test('unmounts its content once it has closed', async () => {
+  await renderComponent(<NoteSheet />);
+
+  fireEvent.press(screen.getByLabelText('Close'));
+  await flushUpdates();
+
+  expect(screen.queryByLabelText('Note', { includeHiddenElements: true })).toBeNull();
 });
 
 test('returns to the outer sheet after a choice in a nested one', async () => {

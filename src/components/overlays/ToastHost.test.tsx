@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
 import { renderComponent } from '../../../test/components/renderComponent';
 import { showToast } from './toastStore';
@@ -7,10 +6,12 @@ import { showToast } from './toastStore';
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 
 const undoChange = jest.fn();
+const announceText = jest.fn();
 
 beforeEach(async () => {
-  undoChange.mockClear();
-  await renderComponent(<></>);
+  jest.clearAllMocks();
+  const { services } = await renderComponent(<></>);
+  services.systemUi.announceText = announceText;
   act(() => showToast({ message: 'Added Uber', onUndo: undoChange }));
 });
 
@@ -38,5 +39,5 @@ test('a replacement toast gets its own timeout', () => {
 });
 
 test('announces the message to screen readers', () => {
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Added Uber');
+  expect(announceText).toHaveBeenCalledWith('Added Uber');
 });

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,7 +22,7 @@ const EDGE_GAP = 8;
 /** Shows the toast above the tab bar or footer, or at the top while a sheet or the keyboard takes the bottom. */
 export function ToastHost({ hasOpenLayer }: { hasOpenLayer: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { haptics } = useServices();
+  const { haptics, systemUi } = useServices();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isStacked = useIsStacked();
@@ -31,10 +31,10 @@ export function ToastHost({ hasOpenLayer }: { hasOpenLayer: boolean }): ReactNod
   useEffect(() => {
     if (!toast) return;
     if (toast.kind !== 'info') haptics.playFeedback(toast.kind ?? 'success');
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    systemUi.announceText(toast.message);
     const timer = setTimeout(dismissToast, toast.onUndo || toast.action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [haptics, toast]);
+  }, [haptics, systemUi, toast]);
 
   if (!toast) return null;
 
@@ -70,7 +70,7 @@ export function ToastHost({ hasOpenLayer }: { hasOpenLayer: boolean }): ReactNod
               label={action.label}
               color="onInverseLink"
               onPress={runAction}
-              className={isStacked ? 'mb-1 self-end' : 'max-w-[45%]'}
+              className={isStacked ? 'mb-1 self-end' : 'max-w-[45%] justify-end'}
             />
           )}
         </View>

@@ -1,6 +1,8 @@
 import { createContext, type ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
+export const TRANSITION_DURATION_MS = 240;
+
 /** One sheet or dialog. */
 export interface Layer {
   id: string;

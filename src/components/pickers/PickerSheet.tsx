@@ -27,6 +27,7 @@ function SearchableList<Value extends PickerValue>({ options, renderOption }: Se
       <FlatList
         data={matches}
         keyExtractor={(option) => String(option.value)}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         initialNumToRender={20}

@@ -1,15 +1,15 @@
 import { getCurrencyLabel } from '@safi/core/countries';
 import type { ReactNode } from 'react';
-import { Text as NativeText, useWindowDimensions } from 'react-native';
+import { Text as NativeText } from 'react-native';
 
 import { useTranslation } from '../../i18n';
 import { LEFT_TO_RIGHT_ISOLATE, POP_ISOLATE } from '../../i18n/bidi';
 import { formatSignedDigits, HIDDEN_AMOUNT, NO_BREAK_SPACE, type AmountFormat } from '../../i18n/numberFormatter';
 import { usePreferences } from '../../preferences';
-import { FONT_FAMILIES, getFontFamily, useTheme, type ColorRole } from '../../theme';
+import { FONT_FAMILIES, getFontFamily, useTheme, useWindowMetrics, type ColorRole } from '../../theme';
 import { useIsStacked } from '../layout/useIsStacked';
 import { useAnimatedNumber } from '../motion/useAnimatedNumber';
-import { useMaxFontScale } from './fontScale';
+import { useFixedFontScale, useMaxFontScale } from './fontScale';
 import { fitMoneyFontSizes, type MoneySize } from './moneySizes';
 import { ARABIC_LINE_HEIGHT_RATIO, Text, type TextProps } from './Text';
 
@@ -37,7 +37,7 @@ export function MoneyText({
 }: MoneyTextProps): ReactNode {
   const { t, language } = useTranslation();
   const { direction, isRtl } = useTheme();
-  const { width: windowWidth } = useWindowDimensions();
+  const { width: windowWidth } = useWindowMetrics();
   const isStacked = useIsStacked();
   const isHidden = usePreferences((preferences) => preferences.areAmountsHidden);
   const displayedMinor = Math.round(useAnimatedNumber(amountMinor, isAnimated));
@@ -54,9 +54,10 @@ export function MoneyText({
   const parts = { whole: finalWhole, fraction: finalFraction, label };
   const fontSizes = fitMoneyFontSizes(parts, size, { windowWidth, isStacked });
   const maxFontScale = Math.min(fontSizes.maxFontScale, useMaxFontScale(fontSizes.whole));
+  const runScale = useFixedFontScale(maxFontScale) ?? 1;
   const labelLineHeight = isRtl && hasCurrencyLabel ? fontSizes.label * ARABIC_LINE_HEIGHT_RATIO : 0;
   const labelRun = hasCurrencyLabel && (
-    <NativeText style={{ fontSize: fontSizes.label, fontFamily: getFontFamily(direction, 'regular') }}>
+    <NativeText style={{ fontSize: fontSizes.label * runScale, fontFamily: getFontFamily(direction, 'regular') }}>
       {label}
     </NativeText>
   );
@@ -78,7 +79,7 @@ export function MoneyText({
       {isRtl ? LEFT_TO_RIGHT_ISOLATE : labelGap}
       {whole}
       {finalFraction !== '' && (
-        <NativeText style={{ fontSize: fontSizes.fraction, fontFamily: FONT_FAMILIES.latin.regular }}>
+        <NativeText style={{ fontSize: fontSizes.fraction * runScale, fontFamily: FONT_FAMILIES.latin.regular }}>
           {fraction}
         </NativeText>
       )}

@@ -1,25 +1,24 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { getScriptDirection, type Direction } from '../../i18n/bidi';
 import { getFontFamily, TEXT_SIZES, useTheme, type ColorRole, type FontWeight } from '../../theme';
 import { joinClasses } from '../joinClasses';
-import { useMaxFontScale } from './fontScale';
+import { useFixedFontScale, useMaxFontScale } from './fontScale';
 
-export { MAX_FONT_SCALE } from './fontScale';
 // A tighter line clips the dots and marks of IBM Plex Sans Arabic.
 export const ARABIC_LINE_HEIGHT_RATIO = 1.5;
 
 const VARIANTS = {
-  display: { size: 'display', className: 'text-display', weight: 'semibold' },
-  title: { size: 'title', className: 'text-title', weight: 'semibold' },
-  heading: { size: 'heading', className: 'text-heading', weight: 'semibold' },
-  bodyStrong: { size: 'body', className: 'text-body', weight: 'semibold' },
-  body: { size: 'body', className: 'text-body', weight: 'regular' },
-  callout: { size: 'callout', className: 'text-callout', weight: 'regular' },
-  label: { size: 'label', className: 'text-label', weight: 'semibold' },
-  caption: { size: 'caption', className: 'text-caption', weight: 'regular' },
-  micro: { size: 'micro', className: 'text-micro', weight: 'semibold' },
+  display: { size: 'display', weight: 'semibold' },
+  title: { size: 'title', weight: 'semibold' },
+  heading: { size: 'heading', weight: 'semibold' },
+  bodyStrong: { size: 'body', weight: 'semibold' },
+  body: { size: 'body', weight: 'regular' },
+  callout: { size: 'callout', weight: 'regular' },
+  label: { size: 'label', weight: 'semibold' },
+  caption: { size: 'caption', weight: 'regular' },
+  micro: { size: 'micro', weight: 'semibold' },
 } as const;
 
 // `text-start` follows the direction of the text, so text written against the layout takes the opposite class.
@@ -36,6 +35,7 @@ export interface TextProps extends NativeTextProps {
   color?: ColorRole;
   weight?: FontWeight;
   align?: keyof typeof ALIGNMENT_CLASSES;
+  ref?: Ref<NativeText>;
 }
 
 /** A string in one script, such as a merchant name, keeps its own direction and typeface in either language. */
@@ -44,29 +44,41 @@ function useWritingDirection(children: ReactNode): Direction {
   return (typeof children === 'string' && getScriptDirection(children)) || direction;
 }
 
+function getTextMetrics(
+  variant: keyof typeof VARIANTS,
+  direction: Direction,
+): { fontSize: number; lineHeight: number } {
+  const [fontSize, lineHeight] = TEXT_SIZES[VARIANTS[variant].size];
+  return { fontSize, lineHeight: direction === 'rtl' ? Math.round(fontSize * ARABIC_LINE_HEIGHT_RATIO) : lineHeight };
+}
+
 export function Text({
   variant = 'body',
   color = variant === 'caption' ? 'secondary' : 'foreground',
   weight = VARIANTS[variant].weight,
   align = 'start',
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
   className,
   style,
   ...textProps
 }: TextProps): ReactNode {
   const { colors, direction } = useTheme();
   const writingDirection = useWritingDirection(textProps.children);
-  const [fontSize] = TEXT_SIZES[VARIANTS[variant].size];
-  const maxFontScale = useMaxFontScale(fontSize);
+  const { fontSize, lineHeight } = { ...getTextMetrics(variant, writingDirection), ...StyleSheet.flatten(style) };
+  const maxFontScale = Math.min(useMaxFontScale(fontSize), maxFontSizeMultiplier ?? Infinity);
+  const fixedScale = useFixedFontScale(allowFontScaling ? maxFontScale : 1);
   const alignmentClasses = ALIGNMENT_CLASSES[align][writingDirection === direction ? 'withLayout' : 'againstLayout'];
 
   return (
     <NativeText
+      allowFontScaling={allowFontScaling && fixedScale === undefined}
       maxFontSizeMultiplier={maxFontScale}
-      className={joinClasses(VARIANTS[variant].className, alignmentClasses, className)}
+      className={joinClasses(alignmentClasses, className)}
       style={[
         { color: colors[color], fontFamily: getFontFamily(writingDirection, weight), writingDirection },
-        writingDirection === 'rtl' && { lineHeight: Math.round(fontSize * ARABIC_LINE_HEIGHT_RATIO) },
         style,
+        { fontSize: fontSize * (fixedScale ?? 1), lineHeight: lineHeight * (fixedScale ?? 1) },
       ]}
       {...textProps}
     />

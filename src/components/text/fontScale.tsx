@@ -1,7 +1,9 @@
 import { createContext, useContext, type PropsWithChildren, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Platform } from 'react-native';
 
-export const MAX_FONT_SCALE = 2;
+import { useWindowMetrics } from '../../theme';
+
+const MAX_FONT_SCALE = 2;
 /** Large type grows less than body text, as in the system type scales of iOS and Android. */
 const MAX_FONT_SIZE_INCREASE = 15;
 const MAX_SCALED_FONT_SIZE = 38;
@@ -15,11 +17,20 @@ export function FontScaleLimit({ maxScale, children }: PropsWithChildren<{ maxSc
 
 /** Returns the scale at which body text is drawn here. */
 export function useFontScale(): number {
-  return Math.min(useWindowDimensions().fontScale, useContext(FontScaleLimitContext));
+  return Math.min(useWindowMetrics().fontScale, useContext(FontScaleLimitContext));
 }
 
 /** Returns the `maxFontSizeMultiplier` for text of `fontSize`. */
 export function useMaxFontScale(fontSize: number): number {
   const maxFontSize = Math.min(fontSize + MAX_FONT_SIZE_INCREASE, MAX_SCALED_FONT_SIZE);
   return Math.max(1, Math.min(maxFontSize / fontSize, useContext(FontScaleLimitContext)));
+}
+
+/**
+ * Android applies `maxFontSizeMultiplier` to the font size but not to the line height.
+ * Returns the factor by which text must scale both itself, or undefined when the platform's own scaling is right.
+ */
+export function useFixedFontScale(maxFontScale: number): number | undefined {
+  const { fontScale } = useWindowMetrics();
+  return Platform.OS === 'android' && fontScale > maxFontScale ? maxFontScale : undefined;
 }
