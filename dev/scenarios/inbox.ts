@@ -48,7 +48,7 @@ export const scenarios: Scenario[] = [
     name: 'questions',
     account: 'empty',
     route: 'ReviewInbox',
-    height: 1400,
+    height: 1650,
     records: buildInboxRecords({
       posted: [PURCHASE],
       waiting: [

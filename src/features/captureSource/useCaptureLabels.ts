@@ -1,8 +1,10 @@
 import { findMerchantRule } from '@safi/core/captures';
 import { findInstitution } from '@safi/core/institutions';
 import type { Capture, Draft } from '@safi/core/records';
+import { isPhoneNumber } from '@safi/core/text';
 
 import { useFormatter, useTranslation } from '../../i18n';
+import { isolateNumber } from '../../i18n/bidi';
 import { usePersonalAccountData } from '../../storage';
 
 interface CaptureLabels {
@@ -14,12 +16,13 @@ interface CaptureLabels {
 }
 
 export function useCaptureLabels(): CaptureLabels {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const { formatDetails, formatInstant } = useFormatter();
   const data = usePersonalAccountData();
 
   function formatSender(sender: string): string {
-    return findInstitution(sender, data.profile.country)?.shortName ?? sender;
+    const bankName = findInstitution(sender, data.profile.country)?.shortName;
+    return bankName ?? (isPhoneNumber(sender) ? isolateNumber(sender, language) : sender);
   }
 
   function formatOrigin({ channel, sender, receivedAt }: Draft<Capture>): string {

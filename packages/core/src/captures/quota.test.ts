@@ -1,3 +1,4 @@
+import { UNREADABLE_CAPTURE } from '../../../../dev/fixtures/inboxRecords';
 import { DAY_MS } from '../calendar';
 import { TEST_NOW, TEST_PRO_ENTITLEMENT } from '../testing';
 import { buildTestAlert, createTestInbox, replayTestAlerts } from '../testing/testInbox';
@@ -34,6 +35,16 @@ test('the 26th capture of a month waits as over limit', () => {
 
 test('an over-limit capture cannot be accepted', () => {
   expect(() => planAcceptCapture(createOverLimitInbox().getData(), OVER_LIMIT_ID, TEST_NOW)).toThrow('overLimit');
+});
+
+test('an unreadable text can be entered by hand over the limit', () => {
+  const inbox = createOverLimitInbox();
+  inbox.commitPlan(() => [{ collection: 'captures', record: UNREADABLE_CAPTURE }]);
+  const edits = { amountMinor: 75_50, currency: 'EGP', type: 'expense', direction: 'debit', walletId: 'bank' } as const;
+
+  inbox.commitPlan((data, now) => planAcceptCapture(data, UNREADABLE_CAPTURE.id, now, edits));
+
+  expect(inbox.listTransactions()).toHaveLength(FREE_CAPTURE_LIMIT + 1);
 });
 
 test("an over-limit capture accepted next month uses that month's slot", () => {

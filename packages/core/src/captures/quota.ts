@@ -45,7 +45,7 @@ export function getQuotaUsage(
   return { usedCount, remainingCount: hasPro(data, now) ? Infinity : Math.max(0, FREE_CAPTURE_LIMIT - usedCount) };
 }
 
-/** Statement rows use no slot, nor do texts from the phone's history that are older than the account. */
+/** Statement rows and past texts use no slot, nor does an unreadable text (confidence 0) that the user enters by hand. */
 export function isQuotaExempt({ profile }: Pick<AccountData, 'profile'>, capture: Draft<Capture>): boolean {
-  return capture.channel === 'import' || isPastText(capture, profile.createdAt);
+  return capture.channel === 'import' || capture.confidence === 0 || isPastText(capture, profile.createdAt);
 }

@@ -33,7 +33,7 @@ function getAmountIn(transaction: Draft<Transaction>, currency: string): number 
 /** A typed refund, or one that matches `purchase` better, has precedence whichever was posted first. */
 function hasPrecedence(other: Draft<Transaction>, refund: Draft<Transaction>, purchase: Draft<Transaction>): boolean {
   if (other.captureId === undefined) return true;
-  const costDifference = getMatchCost(other, purchase) - getMatchCost(refund, purchase);
+  const costDifference = getRefundMatchCost(other, purchase) - getRefundMatchCost(refund, purchase);
   return costDifference === 0 ? other.id < refund.id : costDifference < 0;
 }
 
@@ -72,7 +72,7 @@ export function canRefund(batch: Batch, credit: Draft<Transaction>, purchase: Dr
 }
 
 /** Orders by reference, then name, then wallet, then amount, then time. */
-function getMatchCost(credit: Draft<Transaction>, purchase: Draft<Transaction>): number {
+function getRefundMatchCost(credit: Draft<Transaction>, purchase: Draft<Transaction>): number {
   const referenceCost = credit.reference !== undefined && credit.reference === purchase.reference ? 0 : 8;
   const nameCost = areNamesSimilar(credit.merchant, purchase.merchant) ? 0 : 4;
   const walletCost = credit.walletId === purchase.walletId ? 0 : 2;
@@ -91,7 +91,7 @@ export function findRefundedPurchase(
   const keys = credit.isRefund ? [credit.amountMinor, getPurchaseKey(credit.merchant)] : [credit.amountMinor];
   const best = [...batch.transactions.listByKeys(keys, range), ...pendingPurchases]
     .filter((purchase) => canRefund(batch, credit, purchase))
-    .map((purchase) => ({ purchase, cost: getMatchCost(credit, purchase) }))
+    .map((purchase) => ({ purchase, cost: getRefundMatchCost(credit, purchase) }))
     .sort((first, second) => first.cost - second.cost || (first.purchase.id < second.purchase.id ? -1 : 1))
     .find(({ purchase }) => fitsUnrefundedAmount(batch, credit, purchase));
   return best && { kind: 'refund', isCertain: true, transaction: best.purchase };

@@ -8,7 +8,7 @@ import {
 } from '../../ledger';
 import { movementSchema, type AccountData, type Draft, type Movement, type Transaction } from '../../records';
 import { hasEqualAmount } from '../matching/match';
-import { orderSides } from '../matching/transferSides';
+import { hasExactTime, orderSides } from '../matching/transferSides';
 import { findSharedInstant } from '../matching/transferSides';
 import { isGenericType, type Posting } from './preparePosting';
 
@@ -80,7 +80,6 @@ export function completeTransaction(
   posting: Posting,
 ): Draft<Transaction> {
   const isFromAlert = recorded.captureId !== undefined && recorded.source !== 'import';
-  const statesTime = stated.source === 'sms' || stated.source === 'notification';
   // A statement has the fee in the row or as a row of its own.
   const lacksFee = recorded.source !== 'import' && hasEqualAmount(recorded, stated);
   const canReclassify = recorded.captureId !== undefined && stated.source !== 'import' && !isOwnMovement(recorded);
@@ -96,7 +95,7 @@ export function completeTransaction(
     ...recorded,
     ...(canReclassify && classification),
     walletId: isFromAlert ? recorded.walletId : stated.walletId,
-    occurredAt: statesTime && !isFromAlert ? stated.occurredAt : recorded.occurredAt,
+    occurredAt: hasExactTime(stated) && !isFromAlert ? stated.occurredAt : recorded.occurredAt,
     billedMinor: chooseBilledMinor(recorded, stated, posting),
     feeMinor: recorded.feeMinor ?? (lacksFee ? stated.feeMinor : undefined),
     merchant: recorded.merchant ?? stated.merchant,

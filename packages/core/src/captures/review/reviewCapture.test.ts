@@ -77,3 +77,11 @@ test('lists the texts behind a transaction', () => {
     { sender: 'VF-Cash' },
   ]);
 });
+
+test('offers a credit card last as the wallet of a transfer', () => {
+  const inbox = replayTestAlerts([buildTestAlert('Transfer of EGP 300.00 sent to KARIM AZIZ', 0, '')]);
+
+  expect(inbox.listReviews()).toMatchObject([
+    { question: { walletOptions: [{ id: 'bank' }, { id: 'savings' }, { id: 'mobile' }, { id: 'card' }] } },
+  ]);
+});

@@ -102,6 +102,7 @@ function listWalletOptions(data: RoutingData, capture: ParsedCapture, candidates
     ...new Set([
       ...candidates,
       ...listSenderWallets(wallets, capture, data.profile.country),
+      ...currencyWallets.filter((wallet) => fitsWalletType(capture.parsed, wallet)),
       ...currencyWallets,
       ...wallets,
     ]),

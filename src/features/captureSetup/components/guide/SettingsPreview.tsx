@@ -18,14 +18,14 @@ export interface PreviewRow {
 
 function SettingRow({ label, icon, value, note, isChecked, copyText }: PreviewRow): ReactNode {
   return (
-    <View className="min-h-[42px] flex-row items-center gap-2">
+    <View className="min-h-[42px] flex-row flex-wrap content-center items-center gap-x-2">
       {icon && <Icon icon={icon} size={18} color="link" />}
       <Text variant="callout" className="max-w-[75%] py-1.5">
         {label}
       </Text>
       {value !== undefined && (
-        <View className="ms-auto shrink rounded-md bg-primarySoft px-1.5">
-          <Text variant="callout" weight="semibold" color="link" numberOfLines={1}>
+        <View className="my-1.5 ms-auto shrink rounded-md bg-primarySoft px-1.5">
+          <Text variant="callout" weight="semibold" color="link">
             {value}
           </Text>
         </View>
