@@ -17,6 +17,9 @@ import { createTranslator } from './translator';
 
 const DATE_PATTERNS = { short: 'd MMM', long: 'd MMMM', full: 'EEEE d MMMM' };
 const MONTH_PATTERNS = { short: 'MMM', long: 'MMMM', full: 'MMMM yyyy' };
+const MAX_YEARLESS_DAY_COUNT = 360;
+/** A longer range, such as "2 Feb – 15 Jan", would seem to run backwards. */
+const MAX_YEARLESS_DAY_COUNT_ACROSS_YEARS = 100;
 const RELATIVE_DAY_BY_OFFSET = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
   [-1, 'yesterday'],
   [0, 'today'],
@@ -30,7 +33,7 @@ export interface DateFormatter {
   formatDay: (date: LocalDate, length?: keyof typeof DATE_PATTERNS) => string;
   /** "Sunday", or "Sun" when `short`. */
   formatWeekday: (date: LocalDate, length?: 'short' | 'long') => string;
-  /** "25 Dec – 24 Jan". The years are stated unless the range is under a year long and touches this year. */
+  /** "25 Dec – 24 Jan". The years are stated unless the range is short and touches this year. */
   formatDateRange: (range: DateRange) => string;
   /** "Aug" (`short`), "August" (`long`) or "August 2027" (`full`, the default). */
   formatMonth: (month: Month, length?: keyof typeof MONTH_PATTERNS) => string;
@@ -58,7 +61,9 @@ export function createDateFormatter(language: Language, timeZone: string, getNow
     formatWeekday: (date, length = 'long') => applyPattern(date, length === 'short' ? 'EEE' : 'EEEE'),
     formatDateRange: ({ startDate, endDate }) => {
       const dates = startDate === endDate ? [startDate] : [startDate, endDate];
-      const isYearImplied = dates.some(isInCurrentYear) && countDaysBetween(startDate, endDate) < 360;
+      const isWithinOneYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+      const maxDayCount = isWithinOneYear ? MAX_YEARLESS_DAY_COUNT : MAX_YEARLESS_DAY_COUNT_ACROSS_YEARS;
+      const isYearImplied = dates.some(isInCurrentYear) && countDaysBetween(startDate, endDate) < maxDayCount;
       const pattern = isYearImplied ? DATE_PATTERNS.short : `${DATE_PATTERNS.short} yyyy`;
       return dates.map((date) => applyPattern(date, pattern)).join(' – ');
     },

@@ -53,6 +53,12 @@ describe('dates', () => {
     expect(english.formatDateRange({ startDate: '2026-01-08', endDate: '2027-01-08' })).toBe('8 Jan 2026 – 8 Jan 2027');
   });
 
+  test('states the years of a long range that crosses into this year', () => {
+    expect(english.formatDateRange({ startDate: '2026-02-02', endDate: '2027-01-15' })).toBe(
+      '2 Feb 2026 – 15 Jan 2027',
+    );
+  });
+
   test('formats an instant in the given time zone', () => {
     expect(english.formatInstant(NOW)).toBe('today at 00:30');
   });

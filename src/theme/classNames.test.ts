@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { cssToReactNativeRuntime } from 'react-native-css-interop/dist/css-to-rn';
+import { cssToReactNativeRuntime } from 'react-native-css-interop/css-to-rn';
 import ts from 'typescript';
 
 import { listFiles } from '../../dev/cli/listFiles';
