@@ -29,6 +29,7 @@ import {
   StatusPill,
   Text,
   Touchable,
+  useIsStacked,
   WALLET_ICONS,
 } from '../../../src/components';
 import { useFormatter, useTranslation } from '../../../src/i18n';
@@ -56,13 +57,15 @@ function HeroCard(): ReactNode {
   return (
     <GradientCard>
       <View className="flex-row items-center justify-between">
-        <Text color="onPrimary">{selectText('Safe to spend today', 'المتاح للصرف اليوم')}</Text>
+        <Text color="onPrimary" className="shrink">
+          {selectText('Safe to spend today', 'المتاح للصرف اليوم')}
+        </Text>
         <Icon icon={Info} size={18} color="onPrimary" />
       </View>
       <MoneyText amountMinor={49_591} currency="EGP" size="hero" color="onPrimary" hasCurrencyLabel isAnimated />
       <View className="gap-2 pt-2">
         <ProgressBar ratio={0.36} tint="onPrimary" accessibilityLabel={selectText('Spent today', 'مصروف اليوم')} />
-        <View className="flex-row justify-between">
+        <View className="flex-row flex-wrap justify-between gap-x-3">
           <Text variant="label" color="onPrimary">
             {selectText('Spent today 185', 'مصروف اليوم 185')}
           </Text>
@@ -79,6 +82,7 @@ export function HomePage(): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatMoney, formatName, formatWeekday } = useFormatter();
   const selectText = useSampleText();
+  const isNarrow = useIsStacked(375);
   const pendingAmount = formatMoney(109_450, 'EGP');
   const seeAll = { label: t('common.actions.seeAll'), onPress: ignorePress };
 
@@ -113,10 +117,10 @@ export function HomePage(): ReactNode {
               key={tool.name}
               onPress={ignorePress}
               className="items-center gap-1 py-1"
-              style={{ width: '25%' }}
+              style={{ width: isNarrow ? '50%' : '25%' }}
             >
               <IconCircle icon={tool.icon} tint={tool.tint} size="tile" />
-              <Text variant="caption" color="foreground" numberOfLines={1}>
+              <Text variant="caption" color="foreground" numberOfLines={1} maxFontSizeMultiplier={1.7}>
                 {formatName(tool)}
               </Text>
             </Touchable>

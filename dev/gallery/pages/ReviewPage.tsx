@@ -62,8 +62,8 @@ function AlertCard({ alert }: { alert: (typeof ALERTS)[number] }): ReactNode {
         trailing={<MoneyText amountMinor={alert.amountMinor} currency="EGP" size="medium" />}
       />
       <HighlightedText text={alert.text} spans={spans} />
-      <View className="flex-row items-center gap-1.5">
-        <StatusPill label={selectText('Looks right', 'تبدو صحيحة')} tint="green" icon={Check} className="flex-1" />
+      <View className="flex-row flex-wrap items-center justify-end gap-1.5">
+        <StatusPill label={selectText('Looks right', 'تبدو صحيحة')} tint="green" icon={Check} className="grow" />
         <IconButton icon={X} accessibilityLabel={t('common.actions.discard')} onPress={ignorePress} />
         <IconButton icon={Pencil} accessibilityLabel={t('common.actions.edit')} onPress={ignorePress} />
         <Button label={t('common.actions.add')} size="small" onPress={ignorePress} />

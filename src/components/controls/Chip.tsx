@@ -20,7 +20,7 @@ export function Chip({ label, icon, trailingIcon, isSelected, ...touchableProps 
   const isStacked = useIsStacked();
   const color = isSelected ? 'onInverse' : 'foreground';
   return (
-    <Touchable aria-selected={isSelected} className="min-h-11 max-w-full justify-center" {...touchableProps}>
+    <Touchable aria-selected={isSelected} className="min-h-11 max-w-full justify-center py-1" {...touchableProps}>
       <View
         className={joinClasses(
           'min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-button border px-3 py-1',
