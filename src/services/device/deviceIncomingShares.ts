@@ -14,7 +14,7 @@ import { SHARED_DIRECTORY_NAME } from './deviceFiles';
 const FILE_URI = /^(content|file):\/\//;
 
 /** Copies a file, because `clearSharedPayloads` deletes the library's copy. */
-async function toSharedItem({ value, contentUri, originalName }: ResolvedSharePayload): Promise<SharedItem> {
+async function readSharedItem({ value, contentUri, originalName }: ResolvedSharePayload): Promise<SharedItem> {
   if (!contentUri || !FILE_URI.test(value)) return { kind: 'text', text: value };
   const source = new File(contentUri);
   const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
@@ -29,7 +29,7 @@ export const deviceIncomingShares: IncomingShares = {
     const values = getSharedPayloads().map(({ value }) => value);
     // Resolving a shared web link would request it.
     if (!values.some((value) => FILE_URI.test(value))) return values.map((text) => ({ kind: 'text', text }));
-    return Promise.all((await getResolvedSharedPayloadsAsync()).map(toSharedItem));
+    return Promise.all((await getResolvedSharedPayloadsAsync()).map(readSharedItem));
   },
   clearItems: clearSharedPayloads,
 };

@@ -1,6 +1,6 @@
 const RESERVED_CHARACTERS = /[/\\:*?"<>|]/g;
 
-/** An export's name can contain a wallet or trip name, which the user typed. */
+/** Replaces the characters that a file system reserves, path separators included. */
 export function sanitizeFileName(name: string): string {
   return name.replace(RESERVED_CHARACTERS, '-');
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, IconCircle, joinClasses, ProgressBar, Text } from '../../../components';
+import { FontScaleLimit, Icon, IconCircle, joinClasses, ProgressBar, Text, useIsStacked } from '../../../components';
 import type { WidgetBody, WidgetFigure, WidgetRow, WidgetTone } from '../../../services/widgetSnapshot';
 import { getFontFamily, type Tint } from '../../../theme';
 import { WIDGET_ICONS } from '../widgetIcons';
@@ -53,13 +53,14 @@ function FigurePreview({ figure, isHero }: { figure: WidgetFigure; isHero: boole
 }
 
 function RowPreview({ name, value, ratio, tone }: WidgetRow): ReactNode {
+  const isStacked = useIsStacked();
   return (
     <View className="gap-1">
-      <View className="flex-row items-center gap-2">
-        <Text variant="label" weight="regular" numberOfLines={1} className="flex-1">
+      <View className={joinClasses(!isStacked && 'flex-row items-center gap-2')}>
+        <Text variant="label" weight="regular" numberOfLines={1} className={joinClasses(!isStacked && 'flex-1')}>
           {name}
         </Text>
-        <Text variant="caption" className="max-w-[70%]">
+        <Text variant="caption" className={joinClasses(!isStacked && 'max-w-[70%]')}>
           {value}
         </Text>
       </View>
@@ -81,9 +82,11 @@ export function PreviewBody({ body, isHero }: { body: WidgetBody; isHero: boolea
         {body.actions.map(({ name, shortTitle }) => (
           <View key={name} className="flex-1 items-center gap-1.5">
             <IconCircle icon={WIDGET_ICONS[name]} tint="blue" size="large" />
-            <Text variant="caption" color="foreground" align="center">
-              {shortTitle}
-            </Text>
+            <FontScaleLimit maxScale={1.2}>
+              <Text variant="caption" color="foreground" align="center">
+                {shortTitle}
+              </Text>
+            </FontScaleLimit>
           </View>
         ))}
       </View>
