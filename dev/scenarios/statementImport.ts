@@ -71,7 +71,7 @@ export const scenarios: Scenario[] = [
   }),
   buildScenario('refusal', 'Dear customer'),
   buildScenario('history', FAULTY_STATEMENT, async ({ press, waitForText, t }) => {
-    await press(t('statementImport.preview.send', { total: 2 }));
+    await press(t('statementImport.preview.send', { count: 2 }));
     await waitForText(t('inbox.title'));
     await press(t('common.actions.back'));
     await waitForText(t('statementImport.history.title'));

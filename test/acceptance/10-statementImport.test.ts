@@ -35,7 +35,7 @@ test('three CSV rows become three pending captures, and "Add all that look right
       .map(({ rawText, state, confidence }) => [rawText, state, confidence >= 0.85])
       .sort();
 
-  await phone.press(phone.t('statementImport.preview.send', { total: 3 }));
+  await phone.press(phone.t('statementImport.preview.send', { count: 3 }));
 
   await waitUntil(async () =>
     expect(await readStates()).toEqual([
@@ -63,5 +63,5 @@ test.each([
 ])('the bundle loads the reader for %s on demand', async (fileName, content) => {
   const { phone } = await openPreview(fileName, content);
 
-  await phone.waitForText(phone.t('statementImport.preview.send', { total: 3 }));
+  await phone.waitForText(phone.t('statementImport.preview.send', { count: 3 }));
 });

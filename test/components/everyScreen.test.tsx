@@ -29,6 +29,10 @@ const PARAMS_BY_ROUTE: Record<string, object> = {
   CircleDetail: { circleId: data.circles[0]!.id },
   DebtDetail: { debtId: data.debts[0]!.id },
   GoalDetail: { goalId: data.goals[0]!.id },
+  ImportPreview: {
+    file: { uri: 'file:///missing.csv', name: 'missing.csv', sizeBytes: 1 },
+    walletId: data.wallets[0]!.id,
+  },
   InstallmentDetail: { planId: data.installmentPlans[0]!.id },
   Merchants: { period: 'quarter' },
   ProductPrices: { barcode: SAMPLE_BARCODES.milk },

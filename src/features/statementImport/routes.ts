@@ -1,9 +1,12 @@
 import type { LocalFile } from '../../services/files';
+import { ImportPreviewScreen } from './screens/ImportPreviewScreen';
 import { ImportScreen } from './screens/ImportScreen';
 
+/** An import pushes one route per choice (file, wallet), so that each back gesture reverts one choice. */
 export type StatementImportParamList = {
-  /** `file` is a statement that the user picked, or that another app shared. */
-  Import: { file?: LocalFile } | undefined;
+  /** With a `file`, which the user picked or another app shared, the screen asks for its wallet. */
+  Import: { file: LocalFile } | undefined;
+  ImportPreview: { file: LocalFile; walletId: string };
 };
 
-export const statementImportScreens = { Import: ImportScreen };
+export const statementImportScreens = { Import: ImportScreen, ImportPreview: ImportPreviewScreen };

@@ -1,8 +1,11 @@
+import { StackActions } from '@react-navigation/native';
 import { buildTestTransaction, buildTestWallet, type TestRecords } from '@safi/core/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { flushUpdates } from '../../../test/components/flushUpdates';
 import { pressText } from '../../../test/components/pressText';
 import { renderApp } from '../../../test/components/renderApp';
+import { navigationRef } from '../../navigation/navigationRef';
 
 // The React Native presets cannot run `import()`, so these tests read every file as UTF-8 CSV.
 jest.mock('../../../packages/core/src/statements/reading/readStatementFile', () => {
@@ -25,9 +28,9 @@ async function openImport(records: TestRecords = {}) {
     await pressText('Current');
   }
 
-  async function sendRows(total: number) {
-    await pressText(app.t('statementImport.preview.send', { total }));
-    await screen.findByText(app.t('statementImport.preview.sent', { count: total, total }));
+  async function sendRows(count: number) {
+    await pressText(app.t('statementImport.preview.send', { count }));
+    await screen.findByText(app.t('statementImport.preview.sent', { count }));
     await app.navigate('Import');
   }
 
@@ -64,7 +67,7 @@ test('counts a recorded payment as already in Safi', async () => {
 
   await openFile(STATEMENT);
 
-  expect(await screen.findByText(t('statementImport.preview.knownRows', { total: 1 }))).toBeTruthy();
+  expect(await screen.findByText(t('statementImport.preview.knownRows', { count: 1 }))).toBeTruthy();
 });
 
 test('remembers the date order for the next file of the layout', async () => {
@@ -111,6 +114,27 @@ test('undoes a past import', async () => {
 
   await screen.findByText(t('statementImport.history.undone'));
   expect(await listCaptures()).toEqual([]);
+});
+
+test('the back gesture returns from the preview to the choice of wallet', async () => {
+  const { t, openFile } = await openImport();
+  await openFile(STATEMENT);
+  await screen.findByText(t('statementImport.preview.title'));
+
+  act(() => navigationRef.dispatch(StackActions.pop()));
+  await flushUpdates();
+
+  expect(screen.getByText(t('statementImport.wallet.title'))).toBeTruthy();
+});
+
+test('sending the rows removes the stages of the file from the stack', async () => {
+  const { t, openFile } = await openImport();
+  await openFile(STATEMENT);
+
+  await pressText(t('statementImport.preview.send', { count: 3 }));
+  await screen.findByText(t('statementImport.preview.sent', { count: 3 }));
+
+  expect(navigationRef.getRootState()?.routes.map(({ name }) => name)).toEqual(['Tabs', 'Import', 'ReviewInbox']);
 });
 
 test('cancelling a slow read returns to the start', async () => {

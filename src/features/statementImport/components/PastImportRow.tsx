@@ -7,13 +7,14 @@ import type { ReactNode } from 'react';
 
 import { IconButton, ListRow } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePersonalAccountData } from '../../../storage';
-import { formatCount } from '../formatCount';
 import { useImportActions } from '../hooks/useImportActions';
 
 export function PastImportRow({ pastImport }: { pastImport: PastImport }): ReactNode {
   const { t } = useTranslation();
   const { formatDateRange, formatDetails } = useFormatter();
+  const navigation = useAppNavigation();
   const { confirmUndoImport } = useImportActions();
   const { walletId, range, rowCount, waitingCount } = pastImport;
   const wallet = findWallet(usePersonalAccountData(), walletId);
@@ -26,8 +27,8 @@ export function PastImportRow({ pastImport }: { pastImport: PastImport }): React
       title={formatDateRange(range)}
       subtitle={formatDetails(
         wallet?.name,
-        t('statementImport.rowCount', { count: rowCount, total: formatCount(rowCount) }),
-        isWaiting ? t('statementImport.history.waiting', { total: formatCount(waitingCount) }) : undefined,
+        t('statementImport.rowCount', { count: rowCount }),
+        isWaiting ? t('statementImport.history.waiting', { count: waitingCount }) : undefined,
       )}
       control={
         <IconButton
@@ -36,6 +37,7 @@ export function PastImportRow({ pastImport }: { pastImport: PastImport }): React
           onPress={() => confirmUndoImport(pastImport)}
         />
       }
+      onPress={isWaiting ? () => navigation.navigate('ReviewInbox') : undefined}
     />
   );
 }

@@ -3,8 +3,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 
 import { Button, EmptyState } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { formatCount } from '../formatCount';
+import { useFormatter, useTranslation } from '../../../i18n';
 import { useImportActions } from '../hooks/useImportActions';
 import { StageScreen, type StageProps } from './StageScreen';
 
@@ -14,6 +13,7 @@ interface RefusalStageProps extends StageProps {
 
 export function RefusalStage({ reason, ...stage }: RefusalStageProps): ReactNode {
   const { t } = useTranslation();
+  const { formatCount } = useFormatter();
   const { pickFile } = useImportActions();
   const limits = { megabytes: MAX_STATEMENT_MEGABYTES, rows: formatCount(MAX_STATEMENT_ROW_COUNT) };
   return (

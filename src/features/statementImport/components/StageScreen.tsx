@@ -7,7 +7,6 @@ import { useTranslation } from '../../../i18n';
 export interface StageProps {
   fileName: string;
   walletName?: string;
-  onBack: () => void;
 }
 
 /** The frame of the stages between choosing a file and its preview. */

@@ -43,7 +43,7 @@ export function StartStage(): ReactNode {
         <Text variant="callout" color="secondary" align="center" className="max-w-[300px]">
           {t('statementImport.start.message')}
         </Text>
-        <View className="mt-1 flex-row gap-2">
+        <View className="mt-1 flex-row flex-wrap justify-center gap-2">
           {FORMATS.map((format) => (
             <StatusPill key={format.label} {...format} />
           ))}

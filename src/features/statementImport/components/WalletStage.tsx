@@ -1,21 +1,18 @@
 import { listPaymentWallets } from '@safi/core/ledger';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button, ListCard, ListRow, useWalletOptions } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import type { LocalFile } from '../../../services/files';
 import { useAccountData, usePersonalAccountData } from '../../../storage';
-import { useImportActions } from '../hooks/useImportActions';
-import { FileStages } from './FileStages';
 import { Prompt } from './Prompt';
 import { StageScreen } from './StageScreen';
 
 export function WalletStage({ file }: { file: LocalFile }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { closeFile } = useImportActions();
   const data = usePersonalAccountData();
   // The wallet form writes to the active ledger, and a statement needs a personal wallet.
   const canAddWallet = useAccountData().ledger.id === data.ledger.id;
@@ -24,12 +21,9 @@ export function WalletStage({ file }: { file: LocalFile }): ReactNode {
     (first, second) => Number(first.type === 'cash') - Number(second.type === 'cash'),
   );
   const options = useWalletOptions(wallets);
-  const [walletId, setWalletId] = useState<string>();
-  const wallet = wallets.find(({ id }) => id === walletId);
 
-  if (wallet) return <FileStages file={file} wallet={wallet} onBack={() => setWalletId(undefined)} />;
   return (
-    <StageScreen fileName={file.name} onBack={closeFile}>
+    <StageScreen fileName={file.name}>
       <Prompt
         title={t('statementImport.wallet.title')}
         message={t(wallets.length > 0 ? 'statementImport.wallet.message' : 'statementImport.wallet.none')}
@@ -44,7 +38,7 @@ export function WalletStage({ file }: { file: LocalFile }): ReactNode {
               title={label}
               subtitle={description}
               hasChevron
-              onPress={() => setWalletId(value)}
+              onPress={() => navigation.navigate('ImportPreview', { file, walletId: value })}
             />
           ))}
         </ListCard>

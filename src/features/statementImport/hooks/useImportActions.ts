@@ -1,22 +1,27 @@
+import { CommonActions, type NavigationAction, type NavigationState } from '@react-navigation/native';
 import { planUndoImport } from '@safi/core/captures';
 import { getLayoutKey, planPreviewedImport, type PastImport } from '@safi/core/statements';
 
 import { requestConfirmation, showToast } from '../../../components';
-import { yieldToEventLoop } from '../../../components/createProgressListener';
+import { waitForRender } from '../../../components/waitForRender';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useServices } from '../../../services/services';
 import { useRecordStore } from '../../../storage';
-import { formatCount } from '../formatCount';
 import type { ReadyResult } from '../services/createPreviewLoader';
 import { addLayout, rememberedLayouts } from '../services/rememberedLayouts';
 
 interface ImportActions {
   pickFile: () => Promise<void>;
-  /** Returns to the start of Import, and changes no record. */
+  /** Returns to the screen from which the file was opened, and changes no record. */
   closeFile: () => void;
   commitImport: (result: ReadyResult) => Promise<void>;
   confirmUndoImport: (pastImport: PastImport) => Promise<void>;
+}
+
+function createCloseFileAction(state: NavigationState): NavigationAction {
+  const routes = state.routes.filter(({ name, params }) => name !== 'ImportPreview' && !(name === 'Import' && params));
+  return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
 }
 
 export function useImportActions(): ImportActions {
@@ -25,23 +30,26 @@ export function useImportActions(): ImportActions {
   const navigation = useAppNavigation();
   const store = useRecordStore();
 
-  async function pickFile(): Promise<void> {
-    const file = await files.pickDocument();
-    if (file) navigation.setParams({ file });
+  function closeFile(): void {
+    navigation.dispatch(createCloseFileAction);
   }
 
-  function closeFile(): void {
-    navigation.setParams({ file: undefined });
+  async function pickFile(): Promise<void> {
+    const file = await files.pickDocument();
+    if (!file) return;
+    closeFile();
+    navigation.push('Import', { file });
   }
 
   async function undoImport(importId: string): Promise<void> {
+    showToast({ kind: 'info', message: t('statementImport.history.undoing') });
+    await waitForRender();
     await store.commitPersonalChanges((data) => planUndoImport(data, importId, clock.getNow()));
     showToast({ message: t('statementImport.history.undone') });
   }
 
   async function commitImport({ table, preview, settings }: ReadyResult): Promise<void> {
-    // A large commit blocks the thread, so the button's spinner renders first.
-    await yieldToEventLoop();
+    await waitForRender();
     await store.commitPersonalChanges((data) => planPreviewedImport(data, preview, clock.getNow()));
     const layout = { walletId: preview.target.wallet.id, layoutKey: getLayoutKey(table), settings };
     // The rows are saved. If this write fails, the next import only repeats its questions.
@@ -51,10 +59,7 @@ export function useImportActions(): ImportActions {
     closeFile();
     navigation.navigate('ReviewInbox');
     showToast({
-      message: t('statementImport.preview.sent', {
-        count: preview.newRows.length,
-        total: formatCount(preview.newRows.length),
-      }),
+      message: t('statementImport.preview.sent', { count: preview.newRows.length }),
       onUndo: () => undoImport(preview.plan.importId),
     });
   }

@@ -3,6 +3,7 @@ import type { StatementSettings } from '@safi/core/statements';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { createProgressListener } from '../../../components/createProgressListener';
+import { waitForRender } from '../../../components/waitForRender';
 import type { LocalFile } from '../../../services/files';
 import { useServices } from '../../../services/services';
 import { usePersonalAccountData, useRecordStore } from '../../../storage';
@@ -32,9 +33,8 @@ export function usePreview(file: LocalFile, wallet: Wallet): Preview {
     }
     const onProgress = createProgressListener(signal, (ratio) => showState({ status: 'loading', ratio }));
     const target = { data, wallet, now: clock.getNow() };
-    rememberedLayouts
-      .read(storage, userId)
-      .then((layouts) => loadPreview({ ...requestAnswers, target, layouts, onProgress }))
+    Promise.all([rememberedLayouts.read(storage, userId), waitForRender()])
+      .then(([layouts]) => loadPreview({ ...requestAnswers, target, layouts, onProgress }))
       .then(showState, () => showState({ status: 'refused', reason: 'unavailable' }));
   });
 

@@ -6,5 +6,5 @@ import { WalletStage } from '../components/WalletStage';
 
 export function ImportScreen({ route }: ScreenProps<'Import'>): ReactNode {
   const file = route.params?.file;
-  return file ? <WalletStage key={file.uri} file={file} /> : <StartStage />;
+  return file ? <WalletStage file={file} /> : <StartStage />;
 }

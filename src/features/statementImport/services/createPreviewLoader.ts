@@ -46,7 +46,8 @@ interface DecodedFile extends Pick<StatementSettings, 'encoding'> {
   sheets: Sheet[];
 }
 
-const READING_SHARE = 0.4;
+/** The part of the progress range that decoding the file takes. */
+const DECODING_PROGRESS_RATIO = 0.4;
 
 /** A remembered encoding applies only to a file that is not valid UTF-8. */
 async function decodeFile(
@@ -54,7 +55,7 @@ async function decodeFile(
   { settings, password, layouts, onProgress }: PreviewRequest,
 ): Promise<DecodedFile> {
   async function readWithEncoding(encoding: DecodedFile['encoding']): Promise<DecodedFile> {
-    const options = { encoding, password, onProgress: scaleProgress(onProgress, 0, READING_SHARE) };
+    const options = { encoding, password, onProgress: scaleProgress(onProgress, 0, DECODING_PROGRESS_RATIO) };
     return { encoding, sheets: await readStatementFile(bytes, options) };
   }
   try {
@@ -85,7 +86,12 @@ export function createPreviewLoader(
       const layoutKey = getLayoutKey(table);
       const remembered = layouts.find((layout) => layout.layoutKey === layoutKey)?.settings;
       const settings = { ...remembered, ...answers, encoding: decodedFile.encoding };
-      const preview = await previewImport(table, target, settings, scaleProgress(onProgress, READING_SHARE, 1));
+      const preview = await previewImport(
+        table,
+        target,
+        settings,
+        scaleProgress(onProgress, DECODING_PROGRESS_RATIO, 1),
+      );
       return { status: 'ready', table, preview, settings };
     } catch (error) {
       if (error instanceof AmbiguityError) return { status: 'question', question: error.question, table };

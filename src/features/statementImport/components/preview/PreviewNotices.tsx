@@ -7,18 +7,18 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
-import { formatCount } from '../../formatCount';
+import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 
 interface PreviewNoticesProps {
   preview: ImportPreview;
   onShowSkipped: () => void;
-  onChangeWallet: () => void;
 }
 
 /** Warns about everything that can make the imported totals differ from the statement's. */
-export function PreviewNotices({ preview, onShowSkipped, onChangeWallet }: PreviewNoticesProps): ReactNode {
+export function PreviewNotices({ preview, onShowSkipped }: PreviewNoticesProps): ReactNode {
   const { t, language } = useTranslation();
   const { formatDate } = useFormatter();
+  const navigation = useAppNavigation();
   const { rows, balanceCheck, skippedRows, target } = preview;
   const unreadableCount = skippedRows.filter(isUnreadableRow).length;
   const foreignCount = skippedRows.filter(({ reason }) => reason === 'otherCurrency').length;
@@ -40,7 +40,7 @@ export function PreviewNotices({ preview, onShowSkipped, onChangeWallet }: Previ
         <Notice
           tint="amber"
           icon={TriangleAlert}
-          message={t('statementImport.preview.unreadable', { total: formatCount(unreadableCount) })}
+          message={t('statementImport.preview.unreadable', { count: unreadableCount })}
           action={{ label: t('statementImport.preview.show'), onPress: onShowSkipped }}
         />
       )}
@@ -48,11 +48,11 @@ export function PreviewNotices({ preview, onShowSkipped, onChangeWallet }: Previ
         <Notice
           tint="amber"
           icon={Coins}
-          title={t('statementImport.preview.foreign', { total: formatCount(foreignCount) })}
+          title={t('statementImport.preview.foreign', { count: foreignCount })}
           message={t('statementImport.preview.foreignHint', {
             currency: getCurrencyName(target.wallet.currency, language),
           })}
-          action={{ label: t('statementImport.preview.changeWallet'), onPress: onChangeWallet }}
+          action={{ label: t('statementImport.preview.changeWallet'), onPress: () => navigation.goBack() }}
         />
       )}
     </>

@@ -7,7 +7,6 @@ import { View } from 'react-native';
 
 import { Button, Chip, ChipRow, ListCardItem, Notice, Screen, ScreenList } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
-import { formatCount } from '../../formatCount';
 import { useImportActions } from '../../hooks/useImportActions';
 import type { ReadyResult } from '../../services/createPreviewLoader';
 import { MappingSheet } from './MappingSheet';
@@ -18,12 +17,11 @@ import { PreviewSummary } from './PreviewSummary';
 interface PreviewStageProps {
   result: ReadyResult;
   onChangeSettings: (changes: StatementSettings) => void;
-  onBack: () => void;
 }
 
 const ROW_GROUPS = ['newRows', 'knownRows', 'skippedRows'] as const;
 
-export function PreviewStage({ result, onChangeSettings, onBack }: PreviewStageProps): ReactNode {
+export function PreviewStage({ result, onChangeSettings }: PreviewStageProps): ReactNode {
   const { t } = useTranslation();
   const { commitImport, pickFile } = useImportActions();
   const { preview } = result;
@@ -50,12 +48,12 @@ export function PreviewStage({ result, onChangeSettings, onBack }: PreviewStageP
           message={t(knownRows.length > 0 ? 'statementImport.preview.nothingNew' : 'statementImport.preview.noRows')}
         />
       )}
-      <PreviewNotices preview={preview} onShowSkipped={() => setSelectedGroup('skippedRows')} onChangeWallet={onBack} />
+      <PreviewNotices preview={preview} onShowSkipped={() => setSelectedGroup('skippedRows')} />
       <ChipRow>
         {groups.map((group) => (
           <Chip
             key={group}
-            label={t(`statementImport.preview.${group}`, { total: formatCount(preview[group].length) })}
+            label={t(`statementImport.preview.${group}`, { count: preview[group].length })}
             isSelected={group === selectedGroup}
             onPress={() => setSelectedGroup(group)}
           />
@@ -67,7 +65,6 @@ export function PreviewStage({ result, onChangeSettings, onBack }: PreviewStageP
   return (
     <Screen
       title={t('statementImport.preview.title')}
-      onBack={onBack}
       isScrollable={false}
       actions={
         <Chip icon={Columns3} label={t('statementImport.mapping.title')} onPress={() => setIsMappingOpen(true)} />
@@ -76,7 +73,7 @@ export function PreviewStage({ result, onChangeSettings, onBack }: PreviewStageP
         newRows.length > 0 ? (
           <Button
             icon={Inbox}
-            label={t('statementImport.preview.send', { total: formatCount(newRows.length) })}
+            label={t('statementImport.preview.send', { count: newRows.length })}
             onPress={() => commitImport(result)}
           />
         ) : (

@@ -3,9 +3,8 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { GradientCard, Icon, MoneyText, StatTile, Text } from '../../../../components';
+import { Columns, GradientCard, Icon, MoneyText, StatTile, Text } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
-import { formatCount } from '../../formatCount';
 
 export function PreviewSummary({ preview }: { preview: ImportPreview }): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +20,7 @@ export function PreviewSummary({ preview }: { preview: ImportPreview }): ReactNo
           {formatDetails(name, currency)}
         </Text>
         <Text variant="title" color="onPrimary">
-          {t('statementImport.preview.transactionCount', { count: rows.length, total: formatCount(rows.length) })}
+          {t('statementImport.preview.transactionCount', { count: rows.length })}
         </Text>
         <Text variant="callout" color="onPrimary">
           {formatDateRange(range)}
@@ -35,7 +34,7 @@ export function PreviewSummary({ preview }: { preview: ImportPreview }): ReactNo
           </View>
         )}
       </GradientCard>
-      <View className="flex-row gap-2.5">
+      <Columns>
         <StatTile
           label={t('statementImport.roles.debit')}
           value={<MoneyText amountMinor={debitMinor} currency={currency} size="medium" />}
@@ -44,7 +43,7 @@ export function PreviewSummary({ preview }: { preview: ImportPreview }): ReactNo
           label={t('statementImport.roles.credit')}
           value={<MoneyText amountMinor={creditMinor} currency={currency} size="medium" color="income" />}
         />
-      </View>
+      </Columns>
     </>
   );
 }
