@@ -28,7 +28,7 @@ export const dataExport: ArabicMessages<typeof english> = {
   income: 'الدخل',
   spent: 'الإنفاق',
   empty: 'لا معاملات هنا. جرّب فترة أو محفظة أخرى.',
-  tooLong: 'يتسع ملف PDF حتى {{limit}} صف. اختر فترة أقصر أو جدول بيانات.',
+  tooLong: 'الحد الأقصى لملف PDF هو {{count}} صف. اختر فترة أقصر أو جدول بيانات.',
   missingRate: 'بعض المبالغ بلا سعر صرف. تظهر في القائمة ولا تدخل في المجاميع.',
   paidInInstallments: 'يُسدَّد بالتقسيط',
   columns: {
@@ -55,7 +55,8 @@ export const dataExport: ArabicMessages<typeof english> = {
     broughtForward: 'رصيد منقول',
     carriedForward: 'رصيد مُرحَّل',
     byCategory: 'الإنفاق حسب الفئة',
-    includesFee: 'يشمل رسومًا {{amount}}',
+    includesFee: 'يشمل رسومًا قدرها {{amount}}',
+    afterFee: 'بعد خصم رسوم قدرها {{amount}}',
     page: 'صفحة {{number}} من {{total}} لهذه المحفظة',
     footnote: 'أُعدّ في صافي يوم {{date}} من سجلاتك، وليس صادرًا عن بنك. ما تنقله بين محافظك لا يُحسب دخلًا ولا إنفاقًا.',
   },

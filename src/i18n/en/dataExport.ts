@@ -25,7 +25,7 @@ export const dataExport = {
   income: 'Income',
   spent: 'Spent',
   empty: 'No transactions here. Try other dates or wallets.',
-  tooLong: 'A PDF holds up to {{limit}} rows. Choose fewer dates, or a spreadsheet.',
+  tooLong: 'A PDF holds up to {{count}} rows. Choose fewer dates, or a spreadsheet.',
   missingRate: 'Some amounts have no exchange rate. They are listed, but left out of the totals.',
   paidInInstallments: 'Paid in installments',
   columns: {
@@ -52,7 +52,8 @@ export const dataExport = {
     broughtForward: 'Brought forward',
     carriedForward: 'Carried forward',
     byCategory: 'Spending by category',
-    includesFee: 'includes {{amount}} fee',
+    includesFee: 'Includes a fee of {{amount}}',
+    afterFee: 'After a fee of {{amount}}',
     page: 'Page {{number}} of {{total}} for this wallet',
     footnote:
       'Made with Safi on {{date}} from your own records, not issued by a bank. Money moved between your wallets is neither income nor spending.',

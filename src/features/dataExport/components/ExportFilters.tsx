@@ -10,13 +10,18 @@ import type { ExportSelectionControl } from '../hooks/useExportSelection';
 
 const PRESETS = ['thisMonth', 'lastMonth', 'last3Months', 'thisYear', 'allTime'] as const;
 
-export function ExportFilters({ report, dates, setDates, walletIds, setWalletIds }: ExportSelectionControl): ReactNode {
+export function ExportFilters({
+  filter: { dates, walletIds },
+  updateFilter,
+  report,
+}: ExportSelectionControl): ReactNode {
   const { t } = useTranslation();
   const wallets = listExportWallets(useAccountData());
   const [isRangeOpen, setIsRangeOpen] = useState(false);
 
   function toggleWallet(walletId: string): void {
-    setWalletIds(walletIds.includes(walletId) ? walletIds.filter((id) => id !== walletId) : [...walletIds, walletId]);
+    const otherIds = walletIds.filter((id) => id !== walletId);
+    updateFilter({ walletIds: walletIds.includes(walletId) ? otherIds : [...otherIds, walletId] });
   }
 
   return (
@@ -28,7 +33,7 @@ export function ExportFilters({ report, dates, setDates, walletIds, setWalletIds
             key={preset}
             label={t(`transactions.filters.presets.${preset}`)}
             isSelected={dates === preset}
-            onPress={() => setDates(preset)}
+            onPress={() => updateFilter({ dates: preset })}
           />
         ))}
         <Chip
@@ -40,13 +45,21 @@ export function ExportFilters({ report, dates, setDates, walletIds, setWalletIds
       </ChipRow>
       <SectionHeader title={t('dataExport.wallets')} />
       <ChipRow>
-        <Chip label={t('dataExport.allWallets')} isSelected={walletIds.length === 0} onPress={() => setWalletIds([])} />
+        <Chip
+          label={t('dataExport.allWallets')}
+          isSelected={walletIds.length === 0}
+          onPress={() => updateFilter({ walletIds: [] })}
+        />
         {wallets.map(({ id, name }) => (
           <Chip key={id} label={name} isSelected={walletIds.includes(id)} onPress={() => toggleWallet(id)} />
         ))}
       </ChipRow>
       {isRangeOpen && (
-        <DateRangeSheet initialRange={report.range} onApply={setDates} onClose={() => setIsRangeOpen(false)} />
+        <DateRangeSheet
+          initialRange={report.range}
+          onApply={(range) => updateFilter({ dates: range })}
+          onClose={() => setIsRangeOpen(false)}
+        />
       )}
     </>
   );

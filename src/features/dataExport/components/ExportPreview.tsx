@@ -4,7 +4,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Divider, KeyValueRow, ListRow, MoneyText, Text } from '../../../components';
+import { Columns, Divider, KeyValueRow, ListRow, MoneyText, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import type { ExportFormat } from '../hooks/useShareExport';
@@ -13,7 +13,7 @@ const FORMAT_ICONS = { pdf: { icon: FileText, tint: 'rose' }, csv: { icon: FileS
 
 export function ExportPreview({ report, format }: { report: ExportReport; format: ExportFormat }): ReactNode {
   const { t } = useTranslation();
-  const { formatDateRange, formatMoney } = useFormatter();
+  const { formatCount, formatDateRange, formatMoney } = useFormatter();
   const { currency } = useAccountData().ledger;
   const totals = [
     { label: t('dataExport.income'), amountMinor: report.totals.incomeMinor, color: 'income' },
@@ -28,14 +28,14 @@ export function ExportPreview({ report, format }: { report: ExportReport; format
         title={formatDateRange(report.range)}
         subtitle={t('transactions.list.count', { count: report.transactionCount })}
       />
-      <View className="flex-row gap-2.5">
+      <Columns>
         {totals.map(({ label, ...amountProps }) => (
-          <View key={label} className="flex-1 rounded-inset bg-background px-3 py-2.5">
+          <View key={label} className="rounded-inset bg-background px-3 py-2.5">
             <Text variant="caption">{label}</Text>
             <MoneyText {...amountProps} currency={currency} hasCurrencyLabel />
           </View>
         ))}
-      </View>
+      </Columns>
       <Divider />
       <View>
         <Text variant="label">{t(`dataExport.formats.${format}.walletFigure`)}</Text>
@@ -43,7 +43,11 @@ export function ExportPreview({ report, format }: { report: ExportReport; format
           <KeyValueRow
             key={wallet.id}
             label={wallet.name}
-            value={format === 'pdf' ? formatMoney(closingMinor, wallet.currency, { fraction: 'always' }) : lines.length}
+            value={
+              format === 'pdf'
+                ? formatMoney(closingMinor, wallet.currency, { fraction: 'always' })
+                : formatCount(lines.length)
+            }
           />
         ))}
       </View>

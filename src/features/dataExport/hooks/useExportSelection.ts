@@ -1,29 +1,47 @@
 import type { DateRange } from '@safi/core/calendar';
 import { buildExportReport, getFullRange, listExportWallets, type ExportReport } from '@safi/core/dataExport';
 import { getPresetRange, type DatePreset } from '@safi/core/transactions';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
 
-export interface ExportSelectionControl {
-  report: ExportReport;
+interface ExportFilter {
   dates: DatePreset | DateRange;
-  setDates: (dates: DatePreset | DateRange) => void;
   /** Empty for every wallet. */
   walletIds: readonly string[];
-  setWalletIds: (walletIds: readonly string[]) => void;
+}
+
+export interface ExportSelectionControl {
+  filter: ExportFilter;
+  updateFilter: (changes: Partial<ExportFilter>) => void;
+  report: ExportReport;
+  /** True while `report` still describes the previous `filter`. */
+  isReportStale: boolean;
 }
 
 export function useExportSelection(initialWalletId: string | undefined): ExportSelectionControl {
   const data = useAccountData();
   const today = useToday();
-  const [dates, setDates] = useState<DatePreset | DateRange>('thisMonth');
-  const [walletIds, setWalletIds] = useState<readonly string[]>(initialWalletId === undefined ? [] : [initialWalletId]);
+  const [filter, setFilter] = useState<ExportFilter>(() => ({
+    dates: 'thisMonth',
+    walletIds: listExportWallets(data)
+      .map(({ id }) => id)
+      .filter((id) => id === initialWalletId),
+  }));
+  // The report of a long history blocks the thread, so the new filter and the busy state render first.
+  const reportFilter = useDeferredValue(filter);
   const report = useMemo(() => {
+    const { dates, walletIds } = reportFilter;
     const range = typeof dates === 'string' ? getPresetRange(dates, today, data.ledger.monthStartDay) : dates;
     const wallets = listExportWallets(data).filter(({ id }) => walletIds.length === 0 || walletIds.includes(id));
     return buildExportReport(data, { range: range ?? getFullRange(data, today), wallets });
-  }, [data, dates, today, walletIds]);
-  return { report, dates, setDates, walletIds, setWalletIds };
+  }, [data, reportFilter, today]);
+
+  return {
+    filter,
+    updateFilter: (changes) => setFilter({ ...filter, ...changes }),
+    report,
+    isReportStale: reportFilter !== filter,
+  };
 }

@@ -26,7 +26,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
   const { isUnlocked, openPro } = useProFeature(format === 'pdf' ? 'pdfStatements' : 'csvExport');
   const selection = useExportSelection(route.params?.walletId);
   const shareExport = useShareExport();
-  const { report } = selection;
+  const { report, isReportStale } = selection;
   const preview = <ExportPreview report={report} format={format} />;
 
   if (!isUnlocked) {
@@ -47,10 +47,11 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
   const footer = (
     <>
       {isEmptyCsv && <Notice message={t('dataExport.empty')} />}
-      {isTooLong && <Notice tint="amber" message={t('dataExport.tooLong', { limit: MAX_STATEMENT_LINE_COUNT })} />}
+      {isTooLong && <Notice tint="amber" message={t('dataExport.tooLong', { count: MAX_STATEMENT_LINE_COUNT })} />}
       <Button
         icon={Share}
         label={t(`dataExport.formats.${format}.share`)}
+        isBusy={isReportStale}
         isDisabled={isEmptyCsv || isTooLong}
         onPress={() => shareExport(report, format)}
       />

@@ -124,6 +124,23 @@ describe('PDF statement', () => {
     expect(pages.map((page) => page.includes('Description'))).toEqual([true, true, true]);
   });
 
+  test('shrinks an amount of billions to its column', () => {
+    const { html } = exportJanuary([{ amountMinor: 1_234_567_890_00 }]);
+
+    expect(html).toContain('font-size: 83%"><bdi>1,234,567,890.00');
+  });
+
+  test.each([
+    ['debit', 'Includes a fee of 0.50'],
+    ['credit', 'After a fee of 0.50'],
+  ] as const)('explains the fee of a %s', (direction, expected) => {
+    expect(exportJanuary([{ direction, feeMinor: 50 }]).html).toContain(expected);
+  });
+
+  test.each(['en', 'ar'] as const)('gives a plain transaction no line of details in %s', (language) => {
+    expect(exportJanuary([{}], language).html).not.toContain('single-line secondary');
+  });
+
   test('runs right to left in Arabic', () => {
     expect(exportJanuary([], 'ar').html).toContain('dir="rtl"');
   });

@@ -57,7 +57,7 @@ export function buildStatementHtml(
   const tiles = [
     { label: t('dataExport.income'), value: formatter.formatMoney(report.totals.incomeMinor, currency, FULL_FRACTION) },
     { label: t('dataExport.spent'), value: formatter.formatMoney(report.totals.spentMinor, currency, FULL_FRACTION) },
-    { label: t('transactions.title'), value: String(report.transactionCount) },
+    { label: t('transactions.title'), value: formatter.formatCount(report.transactionCount) },
   ];
   const activeStatements = report.statements.filter(({ lines }) => lines.length > 0);
 

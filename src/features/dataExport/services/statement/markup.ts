@@ -14,6 +14,9 @@ export interface StatementContext {
 
 export const FULL_FRACTION = { fraction: 'always' } as const;
 
+/** The number of digits that an amount column holds at the full font size. */
+const FULL_SIZE_DIGIT_COUNT = 10;
+
 /** Escapes `text` and isolates its direction. */
 export function renderText(text: string): string {
   return `<bdi>${escapeHtml(text)}</bdi>`;
@@ -21,6 +24,13 @@ export function renderText(text: string): string {
 
 export function renderCell(text: string, className = ''): string {
   return `<td class="${className}"><div class="clamped">${renderText(text)}</div></td>`;
+}
+
+/** Shrinks a long `amount` to its column, so that it never wraps. */
+export function renderAmountCell(amount: string, className = ''): string {
+  const digitCount = Math.max(amount.replace(/\D/g, '').length, FULL_SIZE_DIGIT_COUNT);
+  const sizePercent = Math.floor((FULL_SIZE_DIGIT_COUNT / digitCount) * 100);
+  return `<td class="number amount ${className}" style="font-size: ${sizePercent}%">${renderText(amount)}</td>`;
 }
 
 export function renderHeaderCell(text: string, widthPercent: number, className = ''): string {

@@ -22,8 +22,11 @@ footer { margin-top: 8pt; font-size: 8pt; color: ${secondary}; }
 .tiles { display: flex; gap: 6pt; margin-top: 10pt; }
 .tile { flex: 1; padding: 8pt 10pt; border-radius: 8pt; background: ${background}; }
 .tile strong { display: block; font-size: 11pt; font-weight: 600; overflow-wrap: anywhere; }
-.lines td { height: 24pt; font-size: 8.5pt; line-height: 11pt; }
+.lines { font-size: 8.5pt; }
+.lines td { height: 24pt; line-height: 11pt; }
 .clamped { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; }
+.single-line { -webkit-line-clamp: 1; }
+.amount { white-space: nowrap; }
 .number { text-align: right; font-variant-numeric: tabular-nums; }
 .total td { font-weight: 600; background: ${background}; }
 .bar { height: 5pt; border-radius: 3pt; background: ${primary}; }

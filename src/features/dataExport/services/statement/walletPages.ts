@@ -1,7 +1,15 @@
 import type { WalletStatement } from '@safi/core/dataExport';
 import { splitIntoChunks } from '@safi/core/lists';
 
-import { FULL_FRACTION, renderCell, renderHeaderCell, renderText, renderTiles, type StatementContext } from './markup';
+import {
+  FULL_FRACTION,
+  renderAmountCell,
+  renderCell,
+  renderHeaderCell,
+  renderText,
+  renderTiles,
+  type StatementContext,
+} from './markup';
 
 // WebKit does not repeat a table header when it prints, so each page gets a table of its own.
 const FIRST_PAGE_LINE_COUNT = 21;
@@ -9,27 +17,36 @@ const PAGE_LINE_COUNT = 24;
 
 export const BALANCE_FIELDS = ['openingMinor', 'moneyInMinor', 'moneyOutMinor', 'closingMinor'] as const;
 
+/** `details` has a line of its own, so that a long `description` cannot hide it. */
+function renderDescriptionCell(description: string, details: string): string {
+  if (details === '') return renderCell(description);
+  return `<td>
+    <div class="clamped single-line">${renderText(description)}</div>
+    <div class="clamped single-line secondary">${renderText(details)}</div>
+  </td>`;
+}
+
 function renderLine({ entry, balanceMinor }: WalletStatement['lines'][number], context: StatementContext): string {
   const { t, formatter, describeEntry } = context;
   const { transaction, wallet, amountMinor, changeMinor, feeMinor } = entry;
   const { description, category, kind } = describeEntry(entry);
   const formatAmount = (minor: number): string => formatter.formatAmount(minor, wallet.currency, FULL_FRACTION);
   const isInInstallments = transaction.installmentPlanId !== undefined;
+  const feeKey = changeMinor > 0 ? 'dataExport.statement.afterFee' : 'dataExport.statement.includesFee';
   const details = formatter.formatDetails(
-    description,
     (isInInstallments || transaction.isRefund) && kind,
     (isInInstallments || transaction.currency !== wallet.currency) &&
       formatter.formatMoney(transaction.amountMinor, transaction.currency),
-    feeMinor > 0 && t('dataExport.statement.includesFee', { amount: formatAmount(feeMinor) }),
+    feeMinor > 0 && t(feeKey, { amount: formatAmount(feeMinor) }),
     amountMinor === undefined && t('transactions.row.rateMissing'),
   );
   const cells = [
     renderCell(formatter.formatDate(transaction.localDate, 'short'), 'secondary'),
-    renderCell(details),
+    renderDescriptionCell(description, details),
     renderCell(category, 'secondary'),
-    renderCell(changeMinor > 0 ? formatAmount(changeMinor) : '', 'number income'),
-    renderCell(changeMinor < 0 ? formatAmount(-changeMinor) : '', 'number'),
-    renderCell(formatAmount(balanceMinor), 'number'),
+    renderAmountCell(changeMinor > 0 ? formatAmount(changeMinor) : '', 'income'),
+    renderAmountCell(changeMinor < 0 ? formatAmount(-changeMinor) : ''),
+    renderAmountCell(formatAmount(balanceMinor)),
   ];
   return `<tr>${cells.join('')}</tr>`;
 }
@@ -61,7 +78,7 @@ export function renderWalletPages(statement: WalletStatement, context: Statement
   function renderBalanceAfterPage(label: string, pageIndex: number): string {
     const balanceMinor = pages[pageIndex]?.at(-1)?.balanceMinor ?? openingMinor;
     const balance = formatter.formatAmount(balanceMinor, wallet.currency, FULL_FRACTION);
-    return `<tr class="total"><td colspan="5">${renderText(label)}</td>${renderCell(balance, 'number')}</tr>`;
+    return `<tr class="total"><td colspan="5">${renderText(label)}</td>${renderAmountCell(balance)}</tr>`;
   }
 
   const sections = pages.map((pageLines, index) => {
