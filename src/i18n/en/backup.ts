@@ -11,9 +11,10 @@ export const backup = {
   privacyTitle: 'Keep it private',
   privacyHint: 'The file has no password, and holds your bank texts too.',
   lockedTitle: 'A copy that you keep',
-  lockedMessage: 'Save your records and receipt photos to iCloud Drive, Google Drive or anywhere else.',
+  lockedMessage:
+    'Your account already backs up your records. Pro adds a file for your own cloud drive, receipt photos included.',
   omitted: {
-    title: 'Photos left out: {{photoCount}}',
+    title: 'Photos left out: {{count}}',
     message: 'They are on another phone, or past the {{limit}} MB limit. Their transactions are still included.',
   },
   restore: {
@@ -28,13 +29,13 @@ export const backup = {
     removed: 'To delete, as in the backup',
     photos: 'Receipt photos to add',
     kept: 'Already here',
-    deletedTitle: 'Bring back deleted records ({{recordCount}})',
+    deletedTitle: 'Bring back deleted records ({{count}})',
     deletedHint: 'You deleted them after this backup. Otherwise they stay deleted.',
     mergeRule: 'Where a record is in both places, the newer one stays. What you’ve added since isn’t touched.',
     otherAccount: 'This backup is from another account. Its records will be added to yours.',
     needsPro:
-      'Records that need Pro: {{recordCount}}. Receipts, trips and asset wallets are left out. Restore this file again with Pro to add them.',
-    noLedger: 'Records left out: {{recordCount}}. They belong to a shared ledger that this account can’t restore.',
+      'Your transactions come back, but receipts, trips and asset wallets need Pro. Restore this file again with Pro to add them.',
+    noLedger: 'Records left out: {{count}}. They belong to a shared ledger that this account can’t restore.',
     otherCurrency:
       'The backup’s main currency is {{currency}}. Yours stays as it is, so some amounts will need an exchange rate.',
     confirm: 'Restore',

@@ -14,7 +14,7 @@ import {
   TEST_PRO_ENTITLEMENT,
   TEST_USER_ID,
 } from '../testing';
-import { assertBackupSize, BackupError, planRestore, readBackup, writeBackup } from '.';
+import { assertBackupSize, BackupError, countBackupContents, planRestore, readBackup, writeBackup } from '.';
 
 const RESTORED_AT = TEST_NOW + 9000;
 const lunch = buildTestTransaction({ id: 'lunch' });
@@ -241,4 +241,15 @@ test('reads back a collection that was written in several chunks', () => {
   const records = createTestAccount({ transactions }).getRecords();
 
   expect(runTaskSync(readBackup(writeFile(records))).records).toEqual(records);
+});
+
+test('countBackupContents omits deleted records', () => {
+  const deletedTransaction = buildTestTransaction({ deleted: true, receiptPath: 'user1/receipts/b.jpg' });
+  const account = createTestAccount({ ...proRecords, transactions: [...proRecords.transactions, deletedTransaction] });
+
+  expect(countBackupContents(account.getRecords(), TEST_USER_ID)).toEqual({
+    transactionCount: 1,
+    walletCount: 1,
+    receiptCount: 1,
+  });
 });

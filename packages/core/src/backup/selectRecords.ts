@@ -1,4 +1,4 @@
-import { COLLECTIONS, getPersonalLedgerId, type StoredRecord } from '../records';
+import { COLLECTIONS, getPersonalLedgerId, type CollectionName, type StoredRecord } from '../records';
 
 /** Keeps what `userId` may write: no server-written record, no shared ledger's own document, nothing of another user. */
 export function selectBackupRecords(records: readonly StoredRecord[], userId: string): StoredRecord[] {
@@ -20,4 +20,19 @@ export function listReceiptPaths(records: readonly StoredRecord[]): string[] {
     .sort((first, second) => second.occurredAt - first.occurredAt)
     .map(({ path }) => path);
   return [...new Set(paths)];
+}
+
+/** Counts what a backup of `userId` would hold, without deleted records. */
+export function countBackupContents(
+  records: readonly StoredRecord[],
+  userId: string,
+): { transactionCount: number; walletCount: number; receiptCount: number } {
+  const liveRecords = selectBackupRecords(records, userId).filter(({ record }) => !record.deleted);
+  const countRecords = (name: CollectionName): number =>
+    liveRecords.filter(({ collection }) => collection === name).length;
+  return {
+    transactionCount: countRecords('transactions'),
+    walletCount: countRecords('wallets'),
+    receiptCount: listReceiptPaths(liveRecords).length,
+  };
 }

@@ -1,27 +1,23 @@
+import { countBackupContents } from '@safi/core/backup';
 import type { Instant } from '@safi/core/calendar';
-import { listReceiptPaths, selectBackupRecords } from '@safi/core/backup';
-import type { CollectionName, StoredRecord } from '@safi/core/records';
 import FileArchive from 'lucide-react-native/icons/file-archive';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { GradientCard, Icon, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { usePersonalAccountData, useRecordStore } from '../../../storage';
 
-function countRecords(records: readonly StoredRecord[], name: CollectionName): number {
-  return records.filter(({ collection, record }) => collection === name && !record.deleted).length;
-}
-
 export function BackupCard({ lastCreatedAt }: { lastCreatedAt: Instant | undefined }): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant } = useFormatter();
-  const { profile } = usePersonalAccountData();
-  const records = selectBackupRecords(useRecordStore().listRecords(), profile.id);
+  const { formatCount, formatInstant } = useFormatter();
+  const store = useRecordStore();
+  const data = usePersonalAccountData();
+  const contents = useMemo(() => countBackupContents(store.listRecords(), data.profile.id), [store, data]);
   const figures = [
-    { label: t('transactions.title'), count: countRecords(records, 'transactions') },
-    { label: t('common.tabs.wallets'), count: countRecords(records, 'wallets') },
-    { label: t('backup.receipts'), count: listReceiptPaths(records).length },
+    { label: t('transactions.title'), count: contents.transactionCount },
+    { label: t('common.tabs.wallets'), count: contents.walletCount },
+    { label: t('backup.receipts'), count: contents.receiptCount },
   ];
 
   return (
@@ -43,7 +39,7 @@ export function BackupCard({ lastCreatedAt }: { lastCreatedAt: Instant | undefin
         {figures.map(({ label, count }) => (
           <View key={label} accessible>
             <Text variant="title" color="onPrimary">
-              {count}
+              {formatCount(count)}
             </Text>
             <Text variant="caption" color="onPrimary">
               {label}

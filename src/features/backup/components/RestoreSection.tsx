@@ -13,6 +13,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button, Card, ListRow, Notice } from '../../../components';
 import { createProgressListener } from '../../../components/createProgressListener';
+import { waitForRender } from '../../../components/waitForRender';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import { useRecordStore } from '../../../storage';
@@ -31,6 +32,7 @@ export function RestoreSection(): ReactNode {
     const file = await services.files.pickDocument();
     if (!file) return;
     setErrorReason(undefined);
+    await waitForRender();
     try {
       assertBackupSize(file.sizeBytes);
       const bytes = await services.files.readBytes(file.uri);

@@ -17,7 +17,7 @@ interface RestoreSheetProps {
 
 export function RestoreSheet({ backup, plan, onClose }: RestoreSheetProps): ReactNode {
   const { t, language } = useTranslation();
-  const { formatInstant } = useFormatter();
+  const { formatCount, formatInstant } = useFormatter();
   const services = useServices();
   const store = useRecordStore();
   const [restoresDeleted, setRestoresDeleted] = useState(false);
@@ -47,24 +47,24 @@ export function RestoreSheet({ backup, plan, onClose }: RestoreSheetProps): Reac
     >
       {plan.isOtherAccount && <Notice message={t('backup.restore.otherAccount')} />}
       <Card>
-        <KeyValueRow isTotal label={t('backup.restore.added')} value={added} />
-        <KeyValueRow label={t('backup.restore.updated')} value={updated} />
-        {removed > 0 && <KeyValueRow label={t('backup.restore.removed')} value={removed} />}
-        <KeyValueRow label={t('backup.restore.photos')} value={plan.photos.length} />
-        <KeyValueRow label={t('backup.restore.kept')} value={kept} />
+        <KeyValueRow isTotal label={t('backup.restore.added')} value={formatCount(added)} />
+        <KeyValueRow label={t('backup.restore.updated')} value={formatCount(updated)} />
+        {removed > 0 && <KeyValueRow label={t('backup.restore.removed')} value={formatCount(removed)} />}
+        <KeyValueRow label={t('backup.restore.photos')} value={formatCount(plan.photos.length)} />
+        <KeyValueRow label={t('backup.restore.kept')} value={formatCount(kept)} />
       </Card>
       {deletedSince > 0 && (
         <ListCard>
           <SwitchRow
-            title={t('backup.restore.deletedTitle', { recordCount: deletedSince })}
+            title={t('backup.restore.deletedTitle', { count: deletedSince })}
             subtitle={t('backup.restore.deletedHint')}
             value={restoresDeleted}
             onChange={setRestoresDeleted}
           />
         </ListCard>
       )}
-      {needsPro > 0 && <Notice tint="amber" message={t('backup.restore.needsPro', { recordCount: needsPro })} />}
-      {noLedger > 0 && <Notice tint="amber" message={t('backup.restore.noLedger', { recordCount: noLedger })} />}
+      {needsPro > 0 && <Notice tint="amber" message={t('backup.restore.needsPro')} />}
+      {noLedger > 0 && <Notice tint="amber" message={t('backup.restore.noLedger', { count: noLedger })} />}
       {plan.otherCurrency !== undefined && (
         <Notice
           tint="amber"

@@ -5,6 +5,7 @@ import { instantSchema } from '@safi/core/records';
 
 import { requestConfirmation, showToast } from '../../../components';
 import { createProgressListener } from '../../../components/createProgressListener';
+import { waitForRender } from '../../../components/waitForRender';
 import { useTranslation } from '../../../i18n';
 import { defineLocalValue, useLocalValue } from '../../../preferences';
 import { useServices } from '../../../services/services';
@@ -23,13 +24,14 @@ export function useCreateBackup(): { lastCreatedAt: Instant | undefined; createB
 
   function confirmOmission(photoCount: number): Promise<boolean> {
     return requestConfirmation({
-      title: t('backup.omitted.title', { photoCount }),
+      title: t('backup.omitted.title', { count: photoCount }),
       message: t('backup.omitted.message', { limit: MAX_PHOTO_MEGABYTES }),
       confirmLabel: t('common.actions.continue'),
     });
   }
 
   async function createBackup(): Promise<void> {
+    await waitForRender();
     const { backup, omittedPhotoCount } = await collectBackup(services, store);
     if (omittedPhotoCount > 0 && !(await confirmOmission(omittedPhotoCount))) return;
     try {
