@@ -80,8 +80,16 @@ export const scenarios: Scenario[] = [
     },
   },
   { ...detail, name: 'pending', prepare: () => window.safi.services.mediaStore.setDiskFull(true), steps: addReceipt },
+  {
+    ...detail,
+    name: 'cameraDenied',
+    prepare: () => window.safi.services.photos.setPermission('denied'),
+    steps: addReceipt,
+  },
+  { ...detail, name: 'missing', route: ['Receipt', { transactionId: 'kettle' }] },
   { ...detail, name: 'otherPhone', route: ['TransactionDetail', { transactionId: 'phone' }] },
   { ...detail, name: 'warrantySheet', steps: ({ press, t }) => press(t('receipts.warranty.add')) },
   { name: 'warranties', account: 'empty', records, route: 'Warranties' },
+  { name: 'warrantiesFree', account: 'empty', records: freeRecords, route: 'Warranties' },
   { name: 'warrantiesEmpty', account: 'empty', route: 'Warranties' },
 ];

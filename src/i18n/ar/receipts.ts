@@ -17,7 +17,7 @@ export const receipts: ArabicMessages<typeof english> = {
   absentTitle: 'الإيصال على هاتف آخر',
   absentHint: 'استعد ملفًا احتياطيًا من ذلك الهاتف لتراه هنا.',
   absentMemberHint: 'لا يراه إلا من أضافه.',
-  missingTitle: 'لا صورة إيصال هنا',
+  missingTitle: 'لا توجد صورة للإيصال',
   tooLarge: 'حجم الصورة يتجاوز {{limit}} ميغابايت. اختر صورة أصغر.',
   cameraDeniedTitle: 'لا يستطيع صافي استخدام الكاميرا',
   cameraDeniedMessage: 'اسمح بالكاميرا من إعدادات هاتفك، أو اختر من صورك.',
@@ -45,6 +45,14 @@ export const receipts: ArabicMessages<typeof english> = {
       few: 'بقيت {{count}} أيام',
       many: 'بقي {{count}} يومًا',
       other: 'بقي {{count}} يوم',
+    },
+    monthsLeft: {
+      zero: 'بقي أقل من شهر',
+      one: 'بقي شهر واحد',
+      two: 'بقي شهران',
+      few: 'بقيت {{count}} أشهر',
+      many: 'بقي {{count}} شهرًا',
+      other: 'بقي {{count}} شهر',
     },
     yearCount: {
       zero: '{{count}} سنة',

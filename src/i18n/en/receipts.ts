@@ -36,6 +36,7 @@ export const receipts = {
     endedOn: 'Ended on {{date}}',
     lastDay: 'Last day',
     daysLeft: { one: '1 day left', other: '{{count}} days left' },
+    monthsLeft: { one: '1 month left', other: '{{count}} months left' },
     yearCount: { one: '1 year', other: '{{count}} years' },
     emptyTitle: 'Know what’s still covered',
     emptyMessage: 'Open a purchase and add its warranty. It will show here with the time that’s left.',

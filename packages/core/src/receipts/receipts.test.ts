@@ -14,6 +14,12 @@ test('lists running warranties by end date, then expired ones', () => {
   ]);
 });
 
+test('a new one-year warranty has 12 months left', () => {
+  const data = buildTestData({ transactions: [buildTestTransaction({ warrantyUntil: '2028-01-15' })] });
+
+  expect(listWarranties(data, '2027-01-15')[0]?.remainingMonthCount).toBe(12);
+});
+
 describe('listExpiredReceiptPaths', () => {
   const deleted = buildTestTransaction({ receiptPath: 'a.jpg', deleted: true });
 

@@ -3,6 +3,7 @@ import { getCategory, isOwnMovement } from '../ledger';
 import { memoizeByPartition, type AccountData, type MonthPartition, type Transaction } from '../records';
 
 const ENDING_SOON_DAY_COUNT = 30;
+const MEAN_DAYS_PER_MONTH = 365.25 / 12;
 
 export interface Warranty {
   transaction: Transaction;
@@ -10,6 +11,8 @@ export interface Warranty {
   endDate: LocalDate;
   /** 0 on `endDate`, negative after it. */
   remainingDayCount: number;
+  /** Rounded to the nearest month. */
+  remainingMonthCount: number;
   remainingRatio: number;
   status: 'active' | 'endingSoon' | 'expired';
 }
@@ -35,7 +38,15 @@ export function findWarranty(transaction: Transaction, today: LocalDate): Warran
   const remainingDayCount = countDaysBetween(today, endDate);
   const totalDayCount = Math.max(countDaysBetween(transaction.localDate, endDate), remainingDayCount, 1);
   const remainingRatio = Math.max(remainingDayCount, 0) / totalDayCount;
-  return { transaction, endDate, remainingDayCount, remainingRatio, status: getStatus(remainingDayCount) };
+  const remainingMonthCount = Math.round(remainingDayCount / MEAN_DAYS_PER_MONTH);
+  return {
+    transaction,
+    endDate,
+    remainingDayCount,
+    remainingMonthCount,
+    remainingRatio,
+    status: getStatus(remainingDayCount),
+  };
 }
 
 const listCoveredPurchases = memoizeByPartition(({ records }: MonthPartition<Transaction>) =>

@@ -5,11 +5,20 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card, ListRow, MoneyText, ProgressBar, StatusPill, Text } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
+import { useFormatter, useTranslation, type Translator } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../storage';
 
 export const WARRANTY_TINTS = { active: 'green', endingSoon: 'amber', expired: 'neutral' } as const;
+
+const MAX_DISPLAYED_DAY_COUNT = 60;
+
+function formatRemainingTime({ remainingDayCount, remainingMonthCount }: Warranty, t: Translator): string {
+  if (remainingDayCount > MAX_DISPLAYED_DAY_COUNT)
+    return t('receipts.warranty.monthsLeft', { count: remainingMonthCount });
+  if (remainingDayCount > 0) return t('receipts.warranty.daysLeft', { count: remainingDayCount });
+  return t('receipts.warranty.lastDay');
+}
 
 export function WarrantyCard({ warranty }: { warranty: Warranty }): ReactNode {
   const { t } = useTranslation();
@@ -20,10 +29,7 @@ export function WarrantyCard({ warranty }: { warranty: Warranty }): ReactNode {
   const name = formatName(getPurchaseName(useAccountData(), transaction));
   const tint = WARRANTY_TINTS[status];
   const isExpired = status === 'expired';
-  const remainingLabel =
-    remainingDayCount > 0
-      ? t('receipts.warranty.daysLeft', { count: remainingDayCount })
-      : t('receipts.warranty.lastDay');
+  const remainingLabel = formatRemainingTime(warranty, t);
 
   return (
     <Card className="mb-3 gap-3" onPress={() => navigation.navigate('TransactionDetail', { transactionId })}>

@@ -1,8 +1,10 @@
 import { listWarranties } from '@safi/core/receipts';
+import Plus from 'lucide-react-native/icons/plus';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { EmptyState, Screen, ScreenList } from '../../../components';
+import { EmptyState, IconButton, Screen, ScreenList } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useToday } from '../../../session';
@@ -14,8 +16,11 @@ export function WarrantiesScreen({ navigation }: ScreenProps<'Warranties'>): Rea
   const { t } = useTranslation();
   const warranties = listWarranties(useAccountData(), useToday());
 
+  function openPurchases(): void {
+    navigation.navigate('TransactionList', { title: t('receipts.warranty.findPurchase'), kind: 'spending' });
+  }
+
   if (warranties.length === 0) {
-    const label = t('receipts.warranty.findPurchase');
     return (
       <Screen title={t('receipts.warranty.listTitle')}>
         <EmptyState
@@ -24,17 +29,25 @@ export function WarrantiesScreen({ navigation }: ScreenProps<'Warranties'>): Rea
           scene="progress"
           title={t('receipts.warranty.emptyTitle')}
           message={t('receipts.warranty.emptyMessage')}
-          action={{ label, onPress: () => navigation.navigate('TransactionList', { title: label, kind: 'spending' }) }}
+          action={{ label: t('receipts.warranty.findPurchase'), onPress: openPurchases }}
         />
       </Screen>
     );
   }
 
   return (
-    <Screen title={t('receipts.warranty.listTitle')} isScrollable={false}>
-      <ReminderNotice />
+    <Screen
+      title={t('receipts.warranty.listTitle')}
+      isScrollable={false}
+      actions={<IconButton icon={Plus} accessibilityLabel={t('receipts.warranty.add')} onPress={openPurchases} />}
+    >
       <ScreenList
         data={warranties}
+        ListHeaderComponent={
+          <View className="pb-3">
+            <ReminderNotice />
+          </View>
+        }
         keyExtractor={({ transaction }) => transaction.id}
         renderItem={({ item }) => <WarrantyCard warranty={item} />}
       />
