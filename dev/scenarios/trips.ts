@@ -1,9 +1,14 @@
-import { TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
+import { buildTestTransaction, TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
 
 import type { Scenario } from '../automation/scenario';
 import { TRIP_RECORDS } from '../fixtures/tripRecords';
 
 const entitlements = [TEST_PRO_ENTITLEMENT];
+const longTrip = {
+  ...TRIP_RECORDS.trips[0]!,
+  name: 'Umrah and two weeks in Istanbul with the whole family',
+  currency: 'EGP',
+};
 
 export const scenarios: Scenario[] = [
   { name: 'list', route: 'Trips', records: { trips: TRIP_RECORDS.trips } },
@@ -17,6 +22,23 @@ export const scenarios: Scenario[] = [
     name: 'missingRate',
     account: 'empty',
     records: { ...TRIP_RECORDS, entitlements },
+    route: ['TripDetail', { tripId: 'trip' }],
+  },
+  {
+    name: 'longValues',
+    account: 'empty',
+    records: {
+      ...TRIP_RECORDS,
+      entitlements,
+      trips: [longTrip],
+      transactions: [buildTestTransaction({ tripId: 'trip', categoryId: 'travel', amountMinor: 12_345_678_90 })],
+    },
+    route: ['TripDetail', { tripId: 'trip' }],
+  },
+  {
+    name: 'noSpending',
+    account: 'empty',
+    records: { trips: TRIP_RECORDS.trips, entitlements },
     route: ['TripDetail', { tripId: 'trip' }],
   },
   { name: 'form', route: 'TripForm', steps: ({ press, t }) => press(t('common.actions.save')) },

@@ -1,8 +1,9 @@
 import { isLedgerOwner } from '@safi/core/ledger';
 import type { Transaction } from '@safi/core/records';
 import { canChangeTransaction } from '@safi/core/transactions';
-import { canJoinTrip, findTrip, listTrips, planAssignTrip } from '@safi/core/trips';
+import { canJoinTrip, findPurchaseTrip, findTrip, listTrips, planAssignTrip } from '@safi/core/trips';
 import Plane from 'lucide-react-native/icons/plane';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
 import { Button, ListCard, ListRow, PickerSheet, ProPill, type PickerOption } from '../../components';
@@ -19,16 +20,22 @@ export function TripSection({ transaction }: { transaction: Transaction }): Reac
   const { commitChanges } = useRecordStore();
   const data = useAccountData();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const trip = findTrip(data, transaction.tripId);
+  const assignedTrip = findTrip(data, transaction.tripId);
+  const trip = assignedTrip ?? findPurchaseTrip(data, transaction);
   const canChange = canChangeTransaction(data, transaction);
   const hasTrips = data.trips.length > 0;
   const canAssign = canChange && canJoinTrip(transaction) && (hasTrips || isLedgerOwner(data));
   if (!trip && !canAssign) return null;
 
+  function openTripForm(): void {
+    setIsPickerOpen(false);
+    navigation.navigate('TripForm', { transactionId: transaction.id });
+  }
+
   function startAssignment(): void {
     if (!isUnlocked) openPro();
     else if (hasTrips) setIsPickerOpen(true);
-    else navigation.navigate('TripForm', { transactionId: transaction.id });
+    else openTripForm();
   }
 
   async function assignTrip(tripId: string | undefined): Promise<void> {
@@ -43,6 +50,13 @@ export function TripSection({ transaction }: { transaction: Transaction }): Reac
     icon: Plane,
     tint: 'teal',
   }));
+  const canCreateTrip = isUnlocked && isLedgerOwner(data);
+  const pickerFooter = (canCreateTrip || trip) && (
+    <>
+      {canCreateTrip && <Button icon={Plus} variant="tonal" label={t('trips.create')} onPress={openTripForm} />}
+      {trip && <Button variant="plain" label={t('trips.unassign')} onPress={() => assignTrip(undefined)} />}
+    </>
+  );
 
   return (
     <>
@@ -54,7 +68,7 @@ export function TripSection({ transaction }: { transaction: Transaction }): Reac
             title={trip.name}
             subtitle={formatDateRange(trip)}
             control={
-              canChange ? (
+              canChange && assignedTrip ? (
                 <Button size="small" variant="tonal" label={t('trips.change')} onPress={() => setIsPickerOpen(true)} />
               ) : undefined
             }
@@ -78,7 +92,7 @@ export function TripSection({ transaction }: { transaction: Transaction }): Reac
         options={options}
         value={trip?.id}
         onSelect={(tripId) => (tripId === trip?.id ? undefined : assignTrip(tripId))}
-        footer={trip && <Button variant="tonal" label={t('trips.unassign')} onPress={() => assignTrip(undefined)} />}
+        footer={pickerFooter}
       />
     </>
   );

@@ -1,5 +1,6 @@
 import { findInPartitions } from '@safi/core/records';
 import { TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
+import { findTrip } from '@safi/core/trips';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { TRIP_RECORDS } from '../../../dev/fixtures/tripRecords';
@@ -54,6 +55,18 @@ test('assigns a trip from the transaction', async () => {
   await pressText('Dubai');
 
   expect(findInPartitions((await getServerData()).transactions, 'hotel')?.tripId).toBe('trip');
+});
+
+test('starts another trip from the transaction', async () => {
+  const { t, getServerData } = await renderApp({ records, route: ['TransactionDetail', { transactionId: 'hotel' }] });
+
+  await pressText(t('trips.assign'));
+  await pressText(t('trips.create'));
+  fireEvent.changeText(screen.getByLabelText(t('trips.form.name')), 'Siwa');
+  await pressText(t('common.actions.save'));
+
+  const data = await getServerData();
+  expect(findTrip(data, findInPartitions(data.transactions, 'hotel')?.tripId)?.name).toBe('Siwa');
 });
 
 test('marks a total that lacks a rate', async () => {

@@ -19,6 +19,7 @@ export const trips: ArabicMessages<typeof english> = {
   lapsed: 'هذه الرحلات باقية هنا. إضافة رحلات أو مصروفات إليها تحتاج إلى برو.',
   noSpendingTitle: 'لا شيء في هذه الرحلة بعد',
   noSpendingMessage: 'سنقترح هنا ما تنفقه في أيامها، ويمكنك أيضًا فتح أي معاملة وإضافتها.',
+  findSpending: 'البحث عن معاملة',
   startsIn: {
     zero: 'تبدأ اليوم',
     one: 'تبدأ غدًا',
@@ -33,10 +34,18 @@ export const trips: ArabicMessages<typeof english> = {
   afterTrip: 'بعد الرحلة',
   byCategory: 'أين ذهب المال',
   byDay: 'يومًا بيوم',
-  dailyAverage: 'متوسط يوم الرحلة',
+  dailyAverage: 'متوسط الإنفاق اليومي',
   incompleteTotal: 'المجموع ناقص: يلزم سعر صرف',
   noRate: 'بلا سعر صرف',
-  missingRate: 'لن تُحسب بالعملتين حتى يتوفر سعر صرف.',
+  missingRateTitle: {
+    zero: 'لا معاملات تحتاج إلى سعر صرف',
+    one: 'معاملة واحدة تحتاج إلى سعر صرف',
+    two: 'معاملتان تحتاجان إلى سعر صرف',
+    few: '{{count}} معاملات تحتاج إلى سعر صرف',
+    many: '{{count}} معاملة تحتاج إلى سعر صرف',
+    other: '{{count}} معاملة تحتاج إلى سعر صرف',
+  },
+  missingRate: 'أدخله لترى تكلفة الرحلة كاملة بالعملتين.',
   suggestions: {
     title: 'هل تخص هذه الرحلة؟',
     hint: 'ما أنفقته في أيامها، ومصروفات السفر القريبة منها.',
@@ -44,6 +53,7 @@ export const trips: ArabicMessages<typeof english> = {
     added: 'أُضيفت إلى الرحلة',
   },
   form: {
+    unnamed: 'إلى أين؟',
     name: 'الاسم',
     startDate: 'اليوم الأول',
     endDate: 'اليوم الأخير',

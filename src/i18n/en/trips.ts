@@ -16,6 +16,7 @@ export const trips = {
   lapsed: 'These trips stay here. Adding trips or spending to them needs Pro.',
   noSpendingTitle: 'Nothing in this trip yet',
   noSpendingMessage: 'Spending on its dates is suggested here. You can also open any transaction and add it.',
+  findSpending: 'Find a transaction',
   startsIn: { one: 'starts tomorrow', other: 'in {{count}} days' },
   day: 'Day {{dayNumber}}',
   dayOf: 'day {{dayNumber}} of {{dayCount}}',
@@ -26,7 +27,11 @@ export const trips = {
   dailyAverage: 'Average per trip day',
   incompleteTotal: 'Incomplete: an exchange rate is missing',
   noRate: 'No rate',
-  missingRate: 'Not counted in both currencies until there is an exchange rate.',
+  missingRateTitle: {
+    one: '1 transaction needs an exchange rate',
+    other: '{{count}} transactions need an exchange rate',
+  },
+  missingRate: 'Enter it to see the whole trip in both currencies.',
   suggestions: {
     title: 'Part of this trip?',
     hint: 'Spending on its dates, and travel around them.',
@@ -34,6 +39,7 @@ export const trips = {
     added: 'Added to the trip',
   },
   form: {
+    unnamed: 'Where to?',
     name: 'Name',
     startDate: 'First day',
     endDate: 'Last day',

@@ -4,7 +4,7 @@ import { groupBy, sumBy } from '../lists';
 import { convertAmount, scaleAmount } from '../money';
 import type { AccountData, Transaction, Trip } from '../records';
 import { findMissingRate } from '../transactions';
-import { countTripDays, listTripTransactions, MAX_TRIP_DAY_COUNT } from './tripTransactions';
+import { countTripDays, listTripTransactions, MAX_TRIP_DAY_COUNT, omitInstallmentPlan } from './tripTransactions';
 
 /** Spending in the trip's currency and in the ledger's. Each leaves out the amounts that have no rate to it. */
 export interface TripAmounts {
@@ -23,6 +23,8 @@ export interface TripGroup extends TripAmounts {
 export interface TripSummary {
   transactions: Transaction[];
   total: TripAmounts;
+  /** False when `total.tripMinor` leaves out a transaction. */
+  isTripTotalComplete: boolean;
   /** Earliest first. Includes dates outside the trip, such as that of a booking. */
   days: TripGroup[];
   /** Largest first. */
@@ -75,16 +77,17 @@ export function getTripSummary(data: AccountData, trip: Trip): TripSummary {
   const tripPair = { asset: trip.currency, currency: data.ledger.currency };
   const parts: TripPart[] = [];
   const missingRates: TripSummary['missingRates'] = [];
+  let isTripTotalComplete = true;
 
-  for (const transaction of transactions) {
-    const { spending, isRateMissing } = getTransactionEffect(transaction, data.ledger.currency);
-    const tripSpending =
-      trip.currency === data.ledger.currency ? spending : findSpending(data, transaction, trip.currency);
-    for (const { categoryId, amountMinor } of spending)
+  for (const transaction of transactions.map(omitInstallmentPlan)) {
+    const ledgerSpending = findSpending(data, transaction, data.ledger.currency);
+    const tripSpending = findSpending(data, transaction, trip.currency);
+    for (const { categoryId, amountMinor } of ledgerSpending ?? [])
       parts.push({ transaction, categoryId, tripMinor: 0, ledgerMinor: amountMinor });
     for (const { categoryId, amountMinor } of tripSpending ?? [])
       parts.push({ transaction, categoryId, tripMinor: amountMinor, ledgerMinor: 0 });
-    if (isRateMissing || !tripSpending)
+    if (!tripSpending) isTripTotalComplete = false;
+    if (!ledgerSpending || !tripSpending)
       missingRates.push({ ...(findMissingRate(data, transaction) ?? tripPair), date: transaction.localDate });
   }
 
@@ -93,6 +96,7 @@ export function getTripSummary(data: AccountData, trip: Trip): TripSummary {
   return {
     transactions,
     total: sumAmounts(parts),
+    isTripTotalComplete,
     days: days.sort((first, second) => (first.key < second.key ? -1 : 1)),
     categories: categories.sort((first, second) => second.ratio - first.ratio),
     missingRates,

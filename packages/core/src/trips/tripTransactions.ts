@@ -1,6 +1,13 @@
 import { addDays, countDaysBetween, isDateInRange, type DateRange } from '../calendar';
 import { getMovementKind, getTransactionsInRange } from '../ledger';
-import { memoizeByPartition, type AccountData, type MonthPartition, type Transaction, type Trip } from '../records';
+import {
+  findInPartitions,
+  memoizeByPartition,
+  type AccountData,
+  type MonthPartition,
+  type Transaction,
+  type Trip,
+} from '../records';
 
 export const MAX_TRIP_DAY_COUNT = 366;
 const BOOKING_DAY_COUNT = 60;
@@ -17,6 +24,12 @@ export function findTrip(data: Pick<AccountData, 'trips'>, tripId: string | unde
   return data.trips.find(({ id }) => id === tripId);
 }
 
+/** Returns the trip of the purchase that `refund` refunds. */
+export function findPurchaseTrip(data: AccountData, refund: Pick<Transaction, 'refundOfId'>): Trip | undefined {
+  if (refund.refundOfId === undefined) return undefined;
+  return findTrip(data, findInPartitions(data.transactions, refund.refundOfId)?.tripId);
+}
+
 /** Latest start first. */
 export function listTrips(data: Pick<AccountData, 'trips'>): Trip[] {
   return [...data.trips].sort((first, second) => countDaysBetween(first.startDate, second.startDate));
@@ -30,21 +43,33 @@ const listAssignedOrRefunds = memoizeByPartition(({ records }: MonthPartition<Tr
   records.filter(({ tripId, refundOfId }) => tripId !== undefined || refundOfId !== undefined),
 );
 
+/** Removes the installment payments whose purchase is also in `transactions`, which would count it twice. */
+function omitCoveredPayments(transactions: Transaction[]): Transaction[] {
+  const planIds = new Set(transactions.map(({ installmentPlanId }) => installmentPlanId));
+  return transactions.filter(({ link }) => !(link?.kind === 'installment' && planIds.has(link.id)));
+}
+
 /** Newest first. Includes a refund that arrived after its purchase was assigned. */
 export function listTripTransactions(data: AccountData, tripId: string): Transaction[] {
   const candidates = data.transactions.flatMap((partition) => listAssignedOrRefunds(partition));
   const assignedIds = new Set<string | undefined>(
     candidates.filter((candidate) => candidate.tripId === tripId).map(({ id }) => id),
   );
-  return candidates.filter(
+  const transactions = candidates.filter(
     (candidate) =>
       assignedIds.has(candidate.id) || (assignedIds.has(candidate.refundOfId) && !findTrip(data, candidate.tripId)),
   );
+  return omitCoveredPayments(transactions);
+}
+
+/** Budgets count the payments of an installment plan. A trip counts the whole purchase, on its date. */
+export function omitInstallmentPlan(transaction: Transaction): Transaction {
+  return { ...transaction, installmentPlanId: undefined };
 }
 
 /** True when the transaction would change a trip's total. */
 export function canJoinTrip(transaction: Transaction): boolean {
-  const kind = getMovementKind(transaction);
+  const kind = getMovementKind(omitInstallmentPlan(transaction));
   return kind === 'spending' || kind === 'refund' || transaction.feeMinor !== undefined;
 }
 

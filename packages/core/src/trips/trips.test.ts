@@ -9,7 +9,14 @@ import {
   type TestRecords,
 } from '../testing';
 import { planCountAsRefund } from '../transactions';
-import { getDailySpending, getTripSummary, planAssignTrip, planDeleteTrip, suggestTripTransactions } from '.';
+import {
+  findPurchaseTrip,
+  getDailySpending,
+  getTripSummary,
+  planAssignTrip,
+  planDeleteTrip,
+  suggestTripTransactions,
+} from '.';
 
 const trips = [
   {
@@ -22,6 +29,7 @@ const trips = [
   },
 ];
 const inDollars = { currency: 'USD', amountMinor: 1000, billedCurrency: 'EGP', billedMinor: 51_000 };
+const installmentPayment = { amountMinor: 2500, link: { kind: 'installment', id: 'plan' } } as const;
 const rates = [buildTestRate()];
 
 function setUpTrip(transactions: Partial<Transaction>[], records: TestRecords = {}) {
@@ -58,10 +66,35 @@ test.each([
   expect(summarizeTrip([fields])).toMatchObject({ total, missingRates: [{ asset: 'USD', currency: 'EGP' }] });
 });
 
+test.each([
+  ['complete when only the ledger currency', { ...inDollars, billedMinor: undefined }, true],
+  ['incomplete when the trip currency', {}, false],
+])('the trip total is %s lacks a rate', (_, fields, expected) => {
+  expect(summarizeTrip([fields]).isTripTotalComplete).toBe(expected);
+});
+
 test('subtracts a refund', () => {
   const refund = { direction: 'credit', isRefund: true, amountMinor: 2500 } as const;
 
   expect(summarizeTrip([{}, refund], { rates }).total).toEqual({ tripMinor: 150, ledgerMinor: 7500 });
+});
+
+test('counts a purchase in installments in full', () => {
+  expect(summarizeTrip([{ installmentPlanId: 'plan' }]).total.ledgerMinor).toBe(10_000);
+});
+
+test('converts a foreign purchase in installments at the stored rate', () => {
+  const purchase = { installmentPlanId: 'plan', currency: 'USD', amountMinor: 1000 };
+
+  expect(summarizeTrip([purchase], { rates }).total).toEqual({ tripMinor: 1000, ledgerMinor: 50_000 });
+});
+
+test('does not add an installment payment to its purchase', () => {
+  expect(summarizeTrip([{ installmentPlanId: 'plan' }, installmentPayment]).total.ledgerMinor).toBe(10_000);
+});
+
+test('counts an installment payment whose purchase is not in the trip', () => {
+  expect(summarizeTrip([installmentPayment]).total.ledgerMinor).toBe(2500);
 });
 
 test('totals a split by category, largest first', () => {
@@ -86,6 +119,7 @@ test.each<[string, Partial<Transaction>, boolean | undefined]>([
   ['preselects spending in the trip currency', inDollars, true],
   ['offers other spending on its dates', {}, false],
   ['offers an earlier booking', { categoryId: 'travel', localDate: '2026-12-20' }, false],
+  ['offers a purchase in installments', { installmentPlanId: 'plan' }, false],
   ['omits other earlier spending', { localDate: '2027-01-13' }, undefined],
   ['omits a recurring bill', { link: { kind: 'rule', id: 'rent' } }, undefined],
   ['omits income', { type: 'income', direction: 'credit' }, undefined],
@@ -111,6 +145,12 @@ test('counts a refund that arrives after its purchase was assigned', () => {
   const { data, trip } = setUpTrip([{ id: 'purchase', tripId: 'trip' }, refund]);
 
   expect(getTripSummary(data, trip).total.ledgerMinor).toBe(6000);
+});
+
+test('findPurchaseTrip returns the trip of the refunded purchase', () => {
+  const { data, trip } = setUpTrip([{ id: 'purchase', tripId: 'trip' }]);
+
+  expect(findPurchaseTrip(data, { refundOfId: 'purchase' })).toBe(trip);
 });
 
 test('income counted as a refund joins the trip without a tripId, which the rules refuse after Pro lapses', () => {

@@ -1,24 +1,23 @@
 import { countDaysBetween } from '@safi/core/calendar';
 import type { Trip } from '@safi/core/records';
-import { countTripDays, type TripAmounts } from '@safi/core/trips';
-import Plane from 'lucide-react-native/icons/plane';
+import { countTripDays, type TripSummary } from '@safi/core/trips';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { GradientCard, Icon, MoneyText, ProgressBar, Text } from '../../../components';
+import { GradientCard, MoneyText, ProgressBar, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
 import type { Tint } from '../../../theme';
+import { TripCardHeader } from './TripCardHeader';
 
 interface TripCardProps {
   trip: Pick<Trip, 'name' | 'startDate' | 'endDate' | 'currency'>;
-  total: TripAmounts;
-  hasMissingRate?: boolean;
+  summary: Pick<TripSummary, 'total' | 'isTripTotalComplete' | 'missingRates'>;
   onPress?: () => void;
 }
 
-export function TripCard({ trip, total, hasMissingRate, onPress }: TripCardProps): ReactNode {
+export function TripCard({ trip, summary, onPress }: TripCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDateRange, formatDetails, formatMoney } = useFormatter();
   const ledgerCurrency = useAccountData().ledger.currency;
@@ -32,33 +31,23 @@ export function TripCard({ trip, total, hasMissingRate, onPress }: TripCardProps
   }
   const { label, tint, ratio } = getStatus();
 
+  const tripTotal = { amountMinor: summary.total.tripMinor, currency: trip.currency };
+  const ledgerTotal = { amountMinor: summary.total.ledgerMinor, currency: ledgerCurrency };
+  const [primaryTotal, secondaryTotal] = summary.isTripTotalComplete
+    ? [tripTotal, ledgerTotal]
+    : [ledgerTotal, tripTotal];
+
   return (
     <GradientCard tint={tint} className="gap-4" onPress={onPress}>
-      <View className="flex-row items-start gap-3">
-        <View className="flex-1">
-          <Text variant="heading" color="onPrimary" numberOfLines={2}>
-            {trip.name}
-          </Text>
-          <Text variant="caption" color="onPrimary">
-            {formatDetails(formatDateRange(trip), label)}
-          </Text>
-        </View>
-        <Icon icon={Plane} size={24} color="onPrimary" />
-      </View>
+      <TripCardHeader name={trip.name} details={formatDetails(formatDateRange(trip), label)} />
       <View>
-        <MoneyText
-          amountMinor={total.tripMinor}
-          currency={trip.currency}
-          size="large"
-          color="onPrimary"
-          hasCurrencyLabel
-        />
+        <MoneyText {...primaryTotal} size="large" color="onPrimary" hasCurrencyLabel />
         {trip.currency !== ledgerCurrency && (
           <Text variant="callout" color="onPrimary">
-            {formatMoney(total.ledgerMinor, ledgerCurrency)}
+            {formatMoney(secondaryTotal.amountMinor, secondaryTotal.currency)}
           </Text>
         )}
-        {hasMissingRate && (
+        {summary.missingRates.length > 0 && (
           <Text variant="caption" color="onPrimary">
             {t('trips.incompleteTotal')}
           </Text>

@@ -27,7 +27,7 @@ export function TripNotices({ trip, summary }: { trip: Trip; summary: TripSummar
         <Notice
           tint="amber"
           icon={CircleAlert}
-          title={t('transactions.list.count', { count: summary.missingRates.length })}
+          title={t('trips.missingRateTitle', { count: summary.missingRates.length })}
           message={t('trips.missingRate')}
           action={{ label: t('transactions.detail.enterRate'), onPress: () => setOpenSheet('rate') }}
         />

@@ -8,7 +8,11 @@ import { useAccountData } from '../../../storage';
 import { useProFeature } from '../../pro/hooks/useProFeature';
 import { TripCard } from './TripCard';
 
-const SAMPLE_TOTAL = { tripMinor: 842_000, ledgerMinor: 842_000 };
+const SAMPLE_SUMMARY = {
+  total: { tripMinor: 842_000, ledgerMinor: 842_000 },
+  isTripTotalComplete: true,
+  missingRates: [],
+};
 
 export function TripsLockedState(): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +29,7 @@ export function TripsLockedState(): ReactNode {
     <ProLockedState
       title={t('trips.emptyTitle')}
       message={t('trips.emptyMessage')}
-      preview={<TripCard trip={sampleTrip} total={SAMPLE_TOTAL} />}
+      preview={<TripCard trip={sampleTrip} summary={SAMPLE_SUMMARY} />}
       onSeePro={openPro}
     />
   );

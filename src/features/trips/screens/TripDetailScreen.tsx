@@ -36,6 +36,10 @@ export function TripDetailScreen({ route, navigation }: ScreenProps<'TripDetail'
     navigation.goBack();
   }
 
+  function openSpending(): void {
+    navigation.navigate('TransactionList', { title: t('trips.findSpending'), kind: 'spending' });
+  }
+
   const summary = getTripSummary(data, trip);
   const transactionIds = summary.transactions.map(({ id }) => id);
   const actions = isLedgerOwner(data) && (
@@ -51,7 +55,7 @@ export function TripDetailScreen({ route, navigation }: ScreenProps<'TripDetail'
 
   return (
     <Screen title={t('trips.detailTitle')} actions={actions}>
-      <TripCard trip={trip} total={summary.total} hasMissingRate={summary.missingRates.length > 0} />
+      <TripCard trip={trip} summary={summary} />
       <TripNotices trip={trip} summary={summary} />
       {summary.categories.length > 0 && <TripBreakdown trip={trip} summary={summary} />}
       {transactionIds.length === 0 ? (
@@ -60,6 +64,7 @@ export function TripDetailScreen({ route, navigation }: ScreenProps<'TripDetail'
           tint="teal"
           title={t('trips.noSpendingTitle')}
           message={t('trips.noSpendingMessage')}
+          action={{ label: t('trips.findSpending'), onPress: openSpending }}
         />
       ) : (
         <>

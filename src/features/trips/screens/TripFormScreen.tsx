@@ -1,14 +1,14 @@
-import { addDays } from '@safi/core/calendar';
+import { addDays, countDaysBetween, type LocalDate } from '@safi/core/calendar';
 import { findInPartitions, MAX_NAME_LENGTH, tripSchema } from '@safi/core/records';
 import { countTripDays, findTrip, MAX_TRIP_DAY_COUNT, planAssignTrip, planSaveTrip } from '@safi/core/trips';
-import Plane from 'lucide-react-native/icons/plane';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import {
   Button,
   DateTimeField,
-  Illustration,
+  DateTimeInput,
   Screen,
   SelectField,
   TextField,
@@ -23,6 +23,7 @@ import { useServices } from '../../../services/services';
 import { useToday } from '../../../session';
 import { useAccountData, useRecordStore } from '../../../storage';
 import { useProFeature } from '../../pro/hooks/useProFeature';
+import { TripFormPreview } from '../components/TripFormPreview';
 import { TripsLockedState } from '../components/TripsLockedState';
 
 const DEFAULT_NIGHT_COUNT = 6;
@@ -50,17 +51,29 @@ export function TripFormScreen({ route, navigation }: ScreenProps<'TripForm'>): 
   const { tripId, transactionId } = route.params ?? {};
   const trip = findTrip(data, tripId);
   const transaction = transactionId === undefined ? undefined : findInPartitions(data.transactions, transactionId);
-  const startDate = trip?.startDate ?? transaction?.localDate ?? today;
-  const { control, formState, handleSubmit } = useZodForm(formSchema, {
+  // Created once, so that a repeated save updates the same trip.
+  const [id] = useState(() => tripId ?? idGenerator.createId());
+  const initialStartDate = trip?.startDate ?? transaction?.localDate ?? today;
+  const { control, formState, handleSubmit, setValue } = useZodForm(formSchema, {
     name: trip?.name ?? '',
-    startDate,
-    endDate: trip?.endDate ?? addDays(startDate, DEFAULT_NIGHT_COUNT),
+    startDate: initialStartDate,
+    endDate: trip?.endDate ?? addDays(initialStartDate, DEFAULT_NIGHT_COUNT),
     currency: (trip ?? transaction ?? data.ledger).currency,
   });
   const { disableGuard } = useDiscardGuard(formState.isDirty);
+  const [name, startDate, endDate, currency] = useWatch({
+    control,
+    name: ['name', 'startDate', 'endDate', 'currency'],
+  });
+
+  /** A start date after `endDate` moves the whole range. */
+  function changeStartDate(date: LocalDate): void {
+    setValue('startDate', date, { shouldDirty: true });
+    const nextEndDate = date > endDate ? addDays(date, countDaysBetween(startDate, endDate)) : endDate;
+    setValue('endDate', nextEndDate, { shouldDirty: true, shouldValidate: true });
+  }
 
   async function saveTrip(values: z.output<typeof formSchema>): Promise<void> {
-    const id = tripId ?? idGenerator.createId();
     await commitChanges((latestData) => [
       ...planSaveTrip(latestData, { ...values, id }),
       ...planAssignTrip(latestData, transaction ? [transaction.id] : [], id),
@@ -83,16 +96,23 @@ export function TripFormScreen({ route, navigation }: ScreenProps<'TripForm'>): 
       title={t(trip ? 'trips.edit' : 'trips.create')}
       footer={<Button label={t('common.actions.save')} onPress={handleSubmit(saveTrip)} />}
     >
-      <Illustration icon={Plane} tint="teal" scene="calendar" />
+      <TripFormPreview trip={{ name, startDate, endDate, currency }} />
       <TextField
         control={control}
         name="name"
         label={t('trips.form.name')}
         placeholder={t('trips.sampleName')}
         maxLength={MAX_NAME_LENGTH}
+        returnKeyType="done"
       />
-      <DateTimeField control={control} name="startDate" mode="date" label={t('trips.form.startDate')} />
-      <DateTimeField control={control} name="endDate" mode="date" label={t('trips.form.endDate')} />
+      <DateTimeInput mode="date" label={t('trips.form.startDate')} value={startDate} onChange={changeStartDate} />
+      <DateTimeField
+        control={control}
+        name="endDate"
+        mode="date"
+        label={t('trips.form.endDate')}
+        minimumDate={startDate}
+      />
       <SelectField
         control={control}
         name="currency"

@@ -55,18 +55,14 @@ export function TripsScreen({ navigation }: ScreenProps<'Trips'>): ReactNode {
           action={{ label: t('common.actions.seePro'), onPress: openPro }}
         />
       )}
-      {trips.map((trip) => {
-        const { total, missingRates } = getTripSummary(data, trip);
-        return (
-          <TripCard
-            key={trip.id}
-            trip={trip}
-            total={total}
-            hasMissingRate={missingRates.length > 0}
-            onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
-          />
-        );
-      })}
+      {trips.map((trip) => (
+        <TripCard
+          key={trip.id}
+          trip={trip}
+          summary={getTripSummary(data, trip)}
+          onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+        />
+      ))}
     </Screen>
   );
 }

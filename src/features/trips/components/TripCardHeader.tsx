@@ -1,0 +1,21 @@
+import Plane from 'lucide-react-native/icons/plane';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, Text } from '../../../components';
+
+export function TripCardHeader({ name, details }: { name: string; details: string }): ReactNode {
+  return (
+    <View className="flex-row items-start gap-3">
+      <View className="flex-1">
+        <Text variant="heading" color="onPrimary" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="caption" color="onPrimary">
+          {details}
+        </Text>
+      </View>
+      <Icon icon={Plane} size={24} color="onPrimary" />
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import { getCurrencyName } from '@safi/core/countries';
+import type { Trip } from '@safi/core/records';
+import { countTripDays } from '@safi/core/trips';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { GradientCard, Text } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
+import { TripCardHeader } from './TripCardHeader';
+
+/** Summarizes the form's current values. */
+export function TripFormPreview({
+  trip,
+}: {
+  trip: Pick<Trip, 'name' | 'startDate' | 'endDate' | 'currency'>;
+}): ReactNode {
+  const { t, language } = useTranslation();
+  const { formatDateRange } = useFormatter();
+  return (
+    <GradientCard tint="teal" className="gap-4">
+      <TripCardHeader name={trip.name.trim() || t('trips.form.unnamed')} details={formatDateRange(trip)} />
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text variant="title" color="onPrimary">
+          {t('common.dates.dayCount', { count: Math.max(countTripDays(trip), 0) })}
+        </Text>
+        <Text variant="callout" color="onPrimary">
+          {getCurrencyName(trip.currency, language)}
+        </Text>
+      </View>
+    </GradientCard>
+  );
+}
