@@ -5,6 +5,7 @@ import {
   buildTestPlanEntry,
   buildTestTransaction,
   buildTestWallet,
+  TEST_NOW,
   TEST_PRO_ENTITLEMENT,
 } from '@safi/core/testing';
 
@@ -67,6 +68,17 @@ export const scenarios: Scenario[] = [
   { name: 'goal', route: ['GoalDetail', { goalId: PLAN_IDS.goal }] },
   { name: 'goal-overdue', route: ['GoalDetail', { goalId: 'overdue' }], records: VARIED_RECORDS },
   { name: 'goal-reached', route: ['GoalDetail', { goalId: 'reached' }], records: VARIED_RECORDS },
+  {
+    name: 'goal-spent',
+    route: ['GoalDetail', { goalId: 'goal' }],
+    records: {
+      goals: [buildTestGoal()],
+      planEntries: [
+        buildTestPlanEntry({ planId: 'goal', amountMinor: 40_000_00, occurredAt: TEST_NOW - 1 }),
+        buildTestPlanEntry({ planId: 'goal', amountMinor: -40_000_00 }),
+      ],
+    },
+  },
   {
     name: 'goal-contribution',
     route: ['GoalDetail', { goalId: PLAN_IDS.goal }],

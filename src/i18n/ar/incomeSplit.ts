@@ -7,7 +7,7 @@ export const incomeSplit: ArabicMessages<typeof english> = {
   lockedTitle: 'ضع خطة لكل راتب',
   lapsed: 'تقسيمك محفوظ، وتعديله يتطلب برو.',
   emptyTitle: 'ابدأ بدخلك',
-  emptyMessage: 'حين يعرف صافي دخلك الشهري، يقسّمه إلى ضروريات وكماليات وادخار.',
+  emptyMessage: 'أدخل دخلك الشهري ليُقسَّم إلى ضروريات وكماليات وادخار.',
   enterIncome: 'أدخل دخلك',
   income: 'الدخل الشهري',
   estimatedIncome: 'متوسط دخلك الشهري',

@@ -87,10 +87,10 @@ export const installments: ArabicMessages<typeof english> = {
     priorPaymentCount: 'أقساط دفعتها من قبل',
     priorPaymentHint: 'تُعدّ مدفوعة ولا تغيّر أرصدة محافظك.',
     firstDate: 'موعد القسط الأول',
-    nextDate: 'موعد القسط الذي يليها',
+    nextDate: 'موعد القسط {{number}}',
     monthly: 'كل شهر',
     previewHint: 'أدخل السعر وعدد الأقساط لتعرف كم ستدفع كل شهر ومتى ينتهي السداد.',
-    summary: 'الإجمالي {{total}}، والقسط الأخير {{last}} في {{date}}.',
+    summary: 'الإجمالي {{total}} حتى {{date}}.\nالقسط الأخير {{last}}.',
     feeHint: 'الإجمالي على مدة الخطة كلها.',
   },
   errors: {

@@ -13,9 +13,9 @@ export const zakat: ArabicMessages<typeof english> = {
     due: 'الزكاة المستحقة',
     incomplete: 'الزكاة حتى الآن، وما زال ينقصنا سعر',
     reached: 'ربع العُشر من {{eligible}}، وقد بلغ النصاب وهو {{threshold}}.',
-    below: 'مالك البالغ {{eligible}} دون النصاب وهو {{threshold}}.',
+    below: 'مالُك البالغ {{eligible}} دون النصاب وهو {{threshold}}.',
     noPriceTitle: 'ابدأ بسعر الذهب اليوم',
-    noPrice: 'تجب الزكاة إذا بلغ مالك النصاب، وهو قيمة 85 جرامًا من الذهب.',
+    noPrice: 'تجب الزكاة إذا بلغ مالُك النصاب، وهو قيمة 85 جرامًا من الذهب.',
   },
   price: { title: 'جرام الذهب عيار 24', update: 'تحديث', stale: 'مضى عليه أكثر من أسبوع' },
   lines: {

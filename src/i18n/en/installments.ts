@@ -71,10 +71,10 @@ export const installments = {
     priorPaymentCount: 'Payments already made',
     priorPaymentHint: 'They count as paid and don’t change your wallets.',
     firstDate: 'First payment',
-    nextDate: 'Next one after those',
+    nextDate: 'Payment {{number}}',
     monthly: 'Each month',
     previewHint: 'Enter the price and the number of payments to see what you’ll pay and when it ends.',
-    summary: '{{total}} in all. The last payment is {{last}}, on {{date}}.',
+    summary: '{{total}} in all, until {{date}}.\nThe last payment is {{last}}.',
     feeHint: 'The total over the whole plan.',
   },
   errors: {

@@ -54,6 +54,19 @@ test.each([
 });
 
 test.each([
+  ['reached', 40_000_00, 40_000_00],
+  ['active', 40_000_00, 10_000_00],
+  ['active', 10_000_00, 10_000_00],
+])('is %s after %d was saved and %d withdrawn', (status, savedMinor, withdrawnMinor) => {
+  const planEntries = [
+    buildTestPlanEntry({ planId: 'goal', amountMinor: savedMinor, occurredAt: TEST_NOW - 1 }),
+    buildTestPlanEntry({ planId: 'goal', amountMinor: -withdrawnMinor }),
+  ];
+
+  expect(getProgress({ planEntries }).status).toBe(status);
+});
+
+test.each([
   ['divides over whole months', 15_000_00, 'EGP', '2027-06-30', 3_000_00],
   ['rounds up to a major unit', 100_000, 'KWD', '2027-04-15', 34_000],
   ['is the remainder in the last month', 250_50, 'EGP', '2027-01-20', 250_50],

@@ -19,6 +19,8 @@ export interface GoalProgress extends GoalFigures {
   /** Newest first. */
   movements: PlanMovement[];
   savedMinor: number;
+  /** The target was reached and everything was then withdrawn. The status stays `reached`. */
+  isSpent: boolean;
 }
 
 function countWholeMonths(startDate: LocalDate, endDate: LocalDate): number {
@@ -54,11 +56,23 @@ export function calculateGoalFigures(
   return { ...figures, status: 'active', monthlyMinor };
 }
 
+function calculatePeakBalance(newestFirstMovements: readonly PlanMovement[]): number {
+  let balanceMinor = 0;
+  let peakMinor = 0;
+  for (const { amountMinor } of [...newestFirstMovements].reverse()) {
+    balanceMinor += amountMinor;
+    peakMinor = Math.max(peakMinor, balanceMinor);
+  }
+  return peakMinor;
+}
+
 export function getGoalProgress(data: AccountData, goal: Goal, today: LocalDate): GoalProgress {
   const movements = listMovements(data, goal);
   // Deleting a contribution can leave more withdrawn than contributed.
   const savedMinor = Math.max(0, sumMovements(movements));
-  return { ...calculateGoalFigures(goal, savedMinor, today), goal, movements, savedMinor };
+  const isSpent = savedMinor === 0 && calculatePeakBalance(movements) >= goal.targetMinor;
+  const figures = calculateGoalFigures(goal, isSpent ? goal.targetMinor : savedMinor, today);
+  return { ...figures, goal, movements, savedMinor, isSpent };
 }
 
 /** Oldest first, with reached goals last. */

@@ -2,7 +2,7 @@ import type { GoalProgress } from '@safi/core/goals';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 
-import { Card, CategoryIcon, ListRow, MoneyText, Span, StatusPill } from '../../../components';
+import { Card, CategoryIcon, ListRow, MoneyText, Span, StatusPill, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { ProgressFooter } from '../../planLayout/ProgressFooter';
@@ -13,7 +13,7 @@ export function GoalCard({ progress }: { progress: GoalProgress }): ReactNode {
   const { formatAmount, formatDate } = useFormatter();
   const formatDueMonth = useFormatDueMonth();
   const navigation = useAppNavigation();
-  const { goal, status, savedMinor, remainingMinor, monthlyMinor, ratio } = progress;
+  const { goal, status, savedMinor, remainingMinor, monthlyMinor, ratio, isSpent } = progress;
   const { currency, dueDate } = goal;
 
   function renderSubtitle(): ReactNode {
@@ -34,7 +34,11 @@ export function GoalCard({ progress }: { progress: GoalProgress }): ReactNode {
         trailing={status === 'reached' && <StatusPill icon={Check} tint="green" label={t('goals.reached')} />}
       />
       <ProgressFooter ratio={ratio} tint={goal.tint} totalMinor={goal.targetMinor} currency={currency}>
-        <MoneyText amountMinor={savedMinor} currency={currency} fraction="auto" />
+        {isSpent ? (
+          <Text variant="label">{t('goals.spent')}</Text>
+        ) : (
+          <MoneyText amountMinor={savedMinor} currency={currency} fraction="auto" />
+        )}
       </ProgressFooter>
     </Card>
   );

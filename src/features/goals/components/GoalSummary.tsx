@@ -12,18 +12,20 @@ const MAX_LARGE_AMOUNT_LENGTH = 10;
 export function GoalSummary({ progress }: { progress: GoalProgress }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDate, formatMoney, formatPercent } = useFormatter();
-  const { goal, status, savedMinor, remainingMinor, monthlyMinor, ratio } = progress;
+  const { goal, status, savedMinor, remainingMinor, monthlyMinor, ratio, isSpent } = progress;
   const { currency, tint } = goal;
+  const gaugeLabel = t(isSpent ? 'goals.spent' : 'goals.detail.saved');
+  const gaugeMinor = isSpent ? goal.targetMinor : savedMinor;
   const date = goal.dueDate === undefined ? t('goals.detail.noDate') : formatDate(goal.dueDate, 'short');
 
   return (
     <>
-      <ArcGauge ratio={ratio} tint={tint} accessibilityLabel={t('goals.detail.saved')}>
-        <Text variant="caption">{t('goals.detail.saved')}</Text>
+      <ArcGauge ratio={ratio} tint={tint} accessibilityLabel={gaugeLabel}>
+        <Text variant="caption">{gaugeLabel}</Text>
         <MoneyText
-          amountMinor={savedMinor}
+          amountMinor={gaugeMinor}
           currency={currency}
-          size={formatAmount(savedMinor, currency).length > MAX_LARGE_AMOUNT_LENGTH ? 'medium' : 'large'}
+          size={formatAmount(gaugeMinor, currency).length > MAX_LARGE_AMOUNT_LENGTH ? 'medium' : 'large'}
           fraction="auto"
           align="center"
           isAnimated
@@ -41,7 +43,7 @@ export function GoalSummary({ progress }: { progress: GoalProgress }): ReactNode
           tint="green"
           icon={PartyPopper}
           title={t('goals.detail.reachedTitle')}
-          message={t('goals.detail.reached')}
+          message={t(isSpent ? 'goals.detail.spent' : 'goals.detail.reached')}
         />
       ) : (
         <Columns>

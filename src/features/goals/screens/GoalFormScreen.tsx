@@ -83,7 +83,7 @@ export function GoalFormScreen({ route }: ScreenProps<'GoalForm'>): ReactNode {
         />
         <ListRow
           title={t('goals.form.appearance')}
-          accessory={<CategoryIcon category={{ icon, tint }} />}
+          leading={<CategoryIcon category={{ icon, tint }} />}
           hasChevron
           onPress={() => setIsIconSheetOpen(true)}
         />

@@ -37,6 +37,7 @@ export function ProjectionChart({
           currency={currency}
           size="large"
           align="start"
+          fraction="auto"
           hasCurrencyLabel
           isAnimated
         />

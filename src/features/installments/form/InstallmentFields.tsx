@@ -32,6 +32,9 @@ export function InstallmentFields({
     name: ['currency', 'categoryId', 'paymentCount', 'priorPaymentCount'],
   });
   const categoryOptions = useCategoryKindOptions(data, ['expense'], categoryId);
+  const nextNumber = parseInteger(priorPaymentCount) + 1;
+  const dueDateLabel =
+    nextNumber > 1 ? t('installments.form.nextDate', { number: nextNumber }) : t('installments.form.firstDate');
   const countProps = { control, inputMode: 'numeric', maxLength: 3, selectTextOnFocus: true } as const;
 
   function selectWalletCurrency(walletId: string): void {
@@ -81,13 +84,7 @@ export function InstallmentFields({
         />
       )}
       <ListCard>
-        <DateTimeField
-          control={control}
-          name="dueDate"
-          mode="date"
-          label={t(parseInteger(priorPaymentCount) > 0 ? 'installments.form.nextDate' : 'installments.form.firstDate')}
-          isRow
-        />
+        <DateTimeField control={control} name="dueDate" mode="date" label={dueDateLabel} isRow />
         <WalletField
           control={control}
           name="walletId"
