@@ -9,7 +9,7 @@ import {
   TEST_USER_ID,
   createTestAccount,
 } from '@safi/core/testing';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { flushUpdates } from '../../../test/components/flushUpdates';
 import { pressText } from '../../../test/components/pressText';

@@ -24,7 +24,7 @@ export function WarrantyCard({ warranty }: { warranty: Warranty }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatDetails, formatName } = useFormatter();
   const navigation = useAppNavigation();
-  const { transaction, endDate, status, remainingDayCount, remainingRatio } = warranty;
+  const { transaction, endDate, status, remainingRatio } = warranty;
   const { id: transactionId, merchant, localDate, amountMinor, currency } = transaction;
   const name = formatName(getPurchaseName(useAccountData(), transaction));
   const tint = WARRANTY_TINTS[status];
