@@ -44,25 +44,27 @@ export function ListPage(): ReactNode {
             ),
           )}
         </ChipRow>
-        <Columns>
-          <StatTile
-            label={selectText('Money in', 'الوارد')}
-            value={<MoneyText amountMinor={93_000_000_000} currency="EGP" size="medium" color="income" />}
-          />
-          <StatTile
-            label={selectText('Spent', 'المصروف')}
-            value={<MoneyText amountMinor={742_050} currency="EGP" size="medium" />}
-          />
-        </Columns>
         <ScreenList
           data={rows}
           onRefresh={ignorePress}
           ListHeaderComponent={
-            <SectionHeader
-              isListItem
-              title={t('common.dates.today')}
-              trailing={<MoneyText amountMinor={18_500} currency="EGP" size="small" color="secondary" />}
-            />
+            <>
+              <Columns>
+                <StatTile
+                  label={selectText('Money in', 'الوارد')}
+                  value={<MoneyText amountMinor={93_000_000_000} currency="EGP" size="medium" color="income" />}
+                />
+                <StatTile
+                  label={selectText('Spent', 'المصروف')}
+                  value={<MoneyText amountMinor={742_050} currency="EGP" size="medium" />}
+                />
+              </Columns>
+              <SectionHeader
+                isListItem
+                title={t('common.dates.today')}
+                trailing={<MoneyText amountMinor={18_500} currency="EGP" size="small" color="secondary" />}
+              />
+            </>
           }
           renderItem={({ item, index }) => (
             <ListCardItem isFirst={index === 0} isLast={index === rows.length - 1}>

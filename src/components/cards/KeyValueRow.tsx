@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { joinClasses } from '../joinClasses';
 import { useIsStacked } from '../layout/useIsStacked';
 import { Text } from '../text/Text';
 
@@ -19,7 +18,7 @@ export function KeyValueRow({ label, value, isTotal }: KeyValueRowProps): ReactN
   return (
     <View
       accessible
-      className={joinClasses('py-0.5', isStacked ? 'items-start' : 'flex-row items-center justify-between gap-4')}
+      className={isStacked ? 'items-start py-1.5' : 'flex-row items-center justify-between gap-4 py-0.5'}
     >
       <Text variant={variant} color={isTotal ? 'foreground' : 'secondary'} className="shrink">
         {label}

@@ -13,6 +13,8 @@ import { Text } from '../text/Text';
 
 /** Under this width, which 200% text leaves on a small phone, the title needs the room of `icon`. */
 const MIN_WINDOW_WIDTH_WITH_ICON = 180;
+/** `leading` may carry meaning and stays, so there a long word fits only up to this scale. */
+const MAX_TITLE_SCALE_BESIDE_LEADING = 1.75;
 
 export interface ListRowProps extends Partial<Omit<TouchableProps, 'children' | 'className' | 'style'>> {
   title: string;
@@ -78,7 +80,12 @@ export function ListRow({
           <View
             className={isStacked ? 'self-stretch' : joinClasses('shrink grow', canWrap ? 'basis-[100px]' : 'basis-0')}
           >
-            <Text variant="bodyStrong" color={titleColor} numberOfLines={maxLineCount}>
+            <Text
+              variant="bodyStrong"
+              color={titleColor}
+              maxFontSizeMultiplier={isIconHidden && leading ? MAX_TITLE_SCALE_BESIDE_LEADING : undefined}
+              numberOfLines={maxLineCount}
+            >
               {title}
             </Text>
             {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
+import { useFullLineFontScale } from '../text/fontScale';
 import { Text } from '../text/Text';
-import { MAX_CHART_FONT_SCALE } from './ChartFrame';
 
 const MAX_AXIS_LABEL_COUNT = 7;
 
 /** Shows every label when they fit, otherwise the first, middle and last. `isCentered` puts each under its bar. */
 export function ChartAxis({ labels, isCentered }: { labels: readonly string[]; isCentered?: boolean }): ReactNode {
+  const maxFontScale = useFullLineFontScale();
   const hasRoomForAll = labels.length <= MAX_AXIS_LABEL_COUNT;
   const visibleLabels = hasRoomForAll ? labels : [labels[0], labels[Math.floor(labels.length / 2)], labels.at(-1)];
   const hasEqualColumns = (isCentered && hasRoomForAll) || labels.length === 1;
@@ -20,7 +21,7 @@ export function ChartAxis({ labels, isCentered }: { labels: readonly string[]; i
           variant="caption"
           align="center"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScale}
           className={hasEqualColumns ? 'flex-1' : 'shrink'}
         >
           {label}

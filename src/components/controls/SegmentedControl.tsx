@@ -42,7 +42,7 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => selectValue(option.value)}
-            className="min-h-11 shrink grow py-1"
+            className="min-h-11 min-w-11 shrink grow py-1"
           >
             <View className={joinClasses('grow justify-center rounded-hero px-2.5 py-1', isSelected && 'bg-inverse')}>
               <Text variant="label" align="center" color={isSelected ? 'onInverse' : 'foreground'}>

@@ -35,10 +35,10 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const smallVariant = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 'bodyStrong' : 'heading';
-  const isStacked = useIsStacked();
+  const largeVariant = useIsStacked() ? 'heading' : 'title';
   const hasBackButton = onBack !== undefined && backButton !== 'none';
   if (!title && !hasBackButton && !actions) return null;
-  const isTitleLarge = !isStacked && overline === undefined && title.length <= MAX_LARGE_TITLE_LENGTH;
+  const isTitleLarge = overline === undefined && title.length <= MAX_LARGE_TITLE_LENGTH;
 
   return (
     <View className="min-h-[62px] flex-row items-center gap-2 px-gutter pb-3 pt-1.5">
@@ -58,7 +58,7 @@ export function ScreenHeader({
             </Text>
           )}
           {title !== '' && (
-            <Text role="heading" variant={isTitleLarge ? 'title' : smallVariant} numberOfLines={2}>
+            <Text role="heading" variant={isTitleLarge ? largeVariant : smallVariant} numberOfLines={2}>
               {title}
             </Text>
           )}

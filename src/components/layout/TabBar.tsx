@@ -6,14 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { SHADOWS, useTheme } from '../../theme';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../icons/Icon';
+import { useFullLineFontScale } from '../text/fontScale';
 import { Text } from '../text/Text';
 import { AddButton, type AddButtonProps } from './AddButton';
 import { useBottomPadding } from './useBottomPadding';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 export const TAB_BAR_HEIGHT = 64;
-// The bar has a fixed height; at larger text sizes iOS shows the label in its large content viewer.
-const MAX_LABEL_FONT_SCALE = 1.2;
 
 interface TabBarProps<Key> extends AddButtonProps {
   tabs: readonly { key: Key; label: string; icon: LucideIcon }[];
@@ -30,6 +29,8 @@ export function TabBar<Key extends string>({
 }: TabBarProps<Key>): ReactNode {
   const { colors } = useTheme();
   const paddingBottom = useBottomPadding();
+  // At larger text sizes iOS shows the label in its large content viewer.
+  const maxFontScale = useFullLineFontScale();
   if (useIsKeyboardVisible()) return null;
 
   return (
@@ -58,7 +59,7 @@ export function TabBar<Key extends string>({
                 className="flex-1 items-center justify-center gap-0.5"
               >
                 <Icon icon={icon} color={color} strokeWidth={key === activeKey ? 2.2 : 1.8} />
-                <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+                <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={maxFontScale}>
                   {label}
                 </Text>
               </Touchable>

@@ -9,7 +9,6 @@ import { useTranslation } from '../../i18n';
 import { IconButton } from '../controls/IconButton';
 import { joinClasses } from '../joinClasses';
 import { FormScrollView } from '../layout/FormScrollView';
-import { MAX_HEADER_FONT_SCALE } from '../layout/ScreenHeader';
 import { useBottomPadding } from '../layout/useBottomPadding';
 import { useInitialKeyboardOverlap } from '../layout/useInitialKeyboardOverlap';
 import { FontScaleLimit } from '../text/fontScale';
@@ -18,6 +17,8 @@ import { LayerTitle } from './LayerTitle';
 
 const DISMISS_DISTANCE = 90;
 const TOP_GAP = 12;
+/** The header does not scroll, so it leaves the height to the content. */
+const MAX_HEADER_FONT_SCALE = 1.5;
 
 export interface SheetPanelProps extends PropsWithChildren {
   title: string;

@@ -7,6 +7,7 @@ const MAX_FONT_SCALE = 2;
 /** Large type grows less than body text, as in the system type scales of iOS and Android. */
 const MAX_FONT_SIZE_INCREASE = 15;
 const MAX_SCALED_FONT_SIZE = 38;
+const MIN_WINDOW_WIDTH = 320;
 
 const FontScaleLimitContext = createContext(MAX_FONT_SCALE);
 
@@ -24,6 +25,11 @@ export function useFontScale(): number {
 export function useMaxFontScale(fontSize: number): number {
   const maxFontSize = Math.min(fontSize + MAX_FONT_SIZE_INCREASE, MAX_SCALED_FONT_SIZE);
   return Math.max(1, Math.min(maxFontSize / fontSize, useContext(FontScaleLimitContext)));
+}
+
+/** Returns the `maxFontSizeMultiplier` for labels that fill one line of the smallest phone at the default size. */
+export function useFullLineFontScale(): number {
+  return Math.max(1, useWindowMetrics().width / MIN_WINDOW_WIDTH);
 }
 
 /**
