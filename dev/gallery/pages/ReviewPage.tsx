@@ -64,9 +64,11 @@ function AlertCard({ alert }: { alert: (typeof ALERTS)[number] }): ReactNode {
       <HighlightedText text={alert.text} spans={spans} />
       <View className="flex-row flex-wrap items-center justify-end gap-1.5">
         <StatusPill label={selectText('Looks right', 'تبدو صحيحة')} tint="green" icon={Check} className="grow" />
-        <IconButton icon={X} accessibilityLabel={t('common.actions.discard')} onPress={ignorePress} />
-        <IconButton icon={Pencil} accessibilityLabel={t('common.actions.edit')} onPress={ignorePress} />
-        <Button label={t('common.actions.add')} size="small" onPress={ignorePress} />
+        <View className="flex-row items-center gap-1.5">
+          <IconButton icon={X} accessibilityLabel={t('common.actions.discard')} onPress={ignorePress} />
+          <IconButton icon={Pencil} accessibilityLabel={t('common.actions.edit')} onPress={ignorePress} />
+          <Button label={t('common.actions.add')} size="small" onPress={ignorePress} />
+        </View>
       </View>
     </Card>
   );

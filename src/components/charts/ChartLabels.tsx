@@ -2,14 +2,18 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
+import { useIsStacked } from '../layout/useIsStacked';
 import { useFullLineFontScale } from '../text/fontScale';
 import { Text } from '../text/Text';
 
 const MAX_AXIS_LABEL_COUNT = 7;
+/** Six Arabic month names need this width at the caption size. */
+const MIN_WINDOW_WIDTH_FOR_CAPTIONS = 360;
 
 /** Shows every label when they fit, otherwise the first, middle and last. `isCentered` puts each under its bar. */
 export function ChartAxis({ labels, isCentered }: { labels: readonly string[]; isCentered?: boolean }): ReactNode {
   const maxFontScale = useFullLineFontScale();
+  const isNarrow = useIsStacked(MIN_WINDOW_WIDTH_FOR_CAPTIONS);
   const hasRoomForAll = labels.length <= MAX_AXIS_LABEL_COUNT;
   const visibleLabels = hasRoomForAll ? labels : [labels[0], labels[Math.floor(labels.length / 2)], labels.at(-1)];
   const hasEqualColumns = (isCentered && hasRoomForAll) || labels.length === 1;
@@ -18,7 +22,9 @@ export function ChartAxis({ labels, isCentered }: { labels: readonly string[]; i
       {visibleLabels.map((label, index) => (
         <Text
           key={index}
-          variant="caption"
+          variant={isNarrow ? 'micro' : 'caption'}
+          weight="regular"
+          color="secondary"
           align="center"
           numberOfLines={1}
           maxFontSizeMultiplier={maxFontScale}
