@@ -53,7 +53,7 @@ export function FieldFrame({
             {label}
           </Text>
           {isOptional && <Text variant="caption">{t('common.fields.optional')}</Text>}
-          {labelAction && <LinkButton {...labelAction} className="-my-3 justify-end" />}
+          {labelAction && <LinkButton {...labelAction} className="-my-3 justify-end py-3" />}
         </View>
       )}
       {children}

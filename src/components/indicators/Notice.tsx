@@ -52,7 +52,7 @@ export function Notice({ message, title, tint = 'neutral', icon, action, onDismi
         <Text variant="label" weight="regular">
           {message}
         </Text>
-        {action && <LinkButton {...action} className="-mb-2.5 -mt-1.5 self-start" />}
+        {action && <LinkButton {...action} className="-mb-2.5 -mt-1.5 self-start py-3" />}
       </View>
       {onDismiss && (
         <IconButton

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { detectTextDirection } from '../../i18n/bidi';
-import { HIDDEN_AMOUNT } from '../../i18n/numberFormatter';
+import { HIDDEN_AMOUNT, NO_BREAK_SPACE } from '../../i18n/numberFormatter';
 import { usePreferences } from '../../preferences';
 import { getFontFamily } from '../../theme';
 import { joinClasses } from '../joinClasses';
@@ -12,6 +12,13 @@ import { Span, Text } from './Text';
 
 const NUMBER = /\p{Nd}+(?:[.,٫٬]\p{Nd}+)*/gu;
 const SURFACE_CLASSES = { background: 'bg-background', tonal: 'bg-tonal' };
+/** A span of this length fits on one line of a small phone at 200% text. */
+const MAX_UNBROKEN_SPAN_LENGTH = 13;
+
+/** Keeps a short span, such as "EGP 644.50", on one line. */
+function preventLineBreaks(spanText: string): string {
+  return spanText.length <= MAX_UNBROKEN_SPAN_LENGTH ? spanText.replaceAll(' ', NO_BREAK_SPACE) : spanText;
+}
 
 interface HighlightedTextProps {
   text: string;
@@ -48,7 +55,7 @@ export function HighlightedText({
             if (!segment.isInSpan) return segmentText;
             return (
               <Span key={index} color="onPrimarySoft" className="rounded-md bg-primarySoft px-1">
-                {segmentText}
+                {preventLineBreaks(segmentText)}
               </Span>
             );
           })}
