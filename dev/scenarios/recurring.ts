@@ -48,6 +48,7 @@ export const scenarios: Scenario[] = [
   { name: 'formErrors', route: 'RuleForm', height: 1100, steps: ({ press, t }) => press(t('common.actions.save')) },
   {
     name: 'formOverlap',
+    height: 1200,
     route: 'RuleForm',
     steps: async ({ fill, t }, { language }) => {
       await fill(t('recurring.form.name'), { en: 'Rent', ar: 'إيجار' }[language]);

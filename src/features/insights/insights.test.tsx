@@ -11,6 +11,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { UNREADABLE_CAPTURE } from '../../../dev/fixtures/inboxRecords';
 import { flushUpdates } from '../../../test/components/flushUpdates';
+import { pressText } from '../../../test/components/pressText';
 import { renderApp } from '../../../test/components/renderApp';
 import { navigationRef } from '../../navigation/navigationRef';
 
@@ -24,11 +25,6 @@ const chargeAndCredit = [
   buildTestTransaction({ ...charge, localDate: '2027-01-05' }),
   buildTestTransaction({ ...charge, type: 'income', direction: 'credit' }),
 ];
-
-async function pressText(text: string) {
-  fireEvent.press(await screen.findByText(text));
-  await flushUpdates();
-}
 
 async function sendQuestion(question: string) {
   await renderApp({ route: 'Ask', records: proRecords });

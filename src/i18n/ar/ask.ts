@@ -4,7 +4,7 @@ import type { ArabicMessages } from '../messageTypes';
 export const ask: ArabicMessages<typeof english> = {
   title: 'اسأل',
   field: 'سؤالك',
-  placeholder: 'اسأل عن أموالك',
+  placeholder: 'اكتب سؤالك',
   send: 'إرسال',
   unlock: 'اكتب أسئلتك بنفسك مع برو',
   clear: 'ابدأ من جديد',

@@ -6,7 +6,7 @@ export const places: ArabicMessages<typeof english> = {
   locating: 'جارٍ تحديد موقعك…',
   chooseCity: 'اختر مدينة',
   chooseAnotherCity: 'جرّب مدينة أخرى',
-  searchCities: 'ابحث بالعربية أو الإنجليزية',
+  searchCities: 'ابحث عن مدينة',
   useLocation: 'استخدام موقعي',
   noCity: 'راجع الإملاء، أو جرّب أقرب مدينة كبيرة.',
   cityCredit: 'أسماء المدن من GeoNames بترخيص CC BY 4.0',

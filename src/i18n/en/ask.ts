@@ -1,7 +1,7 @@
 export const ask = {
   title: 'Ask',
   field: 'Your question',
-  placeholder: 'Ask about your money',
+  placeholder: 'Ask a question',
   send: 'Send',
   unlock: 'Type your own questions with Pro',
   clear: 'Start over',

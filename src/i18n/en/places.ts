@@ -3,7 +3,7 @@ export const places = {
   locating: 'Finding you…',
   chooseCity: 'Choose a city',
   chooseAnotherCity: 'Try another city',
-  searchCities: 'Search in English or Arabic',
+  searchCities: 'Search cities',
   useLocation: 'Use my location',
   noCity: 'Check the spelling, or try the nearest larger city.',
   cityCredit: 'City names from GeoNames (CC BY 4.0)',

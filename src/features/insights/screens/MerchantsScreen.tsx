@@ -2,8 +2,8 @@ import { getReportRange, rankMerchants } from '@safi/core/insights';
 import { getTransactionsInRange } from '@safi/core/ledger';
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { ListCardItem, NoResultsState, Screen, ScreenList } from '../../../components';
-import { useTranslation } from '../../../i18n';
+import { ListCardItem, NoResultsState, Screen, ScreenList, Text } from '../../../components';
+import { useFormatter, useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
@@ -14,6 +14,7 @@ import { LockedReport } from '../components/report/LockedReport';
 
 export function MerchantsScreen({ route }: ScreenProps<'Merchants'>): ReactNode {
   const { t } = useTranslation();
+  const { formatDateRange } = useFormatter();
   const data = useAccountData();
   const today = useToday();
   const { isUnlocked } = useProFeature('advancedInsights');
@@ -33,6 +34,7 @@ export function MerchantsScreen({ route }: ScreenProps<'Merchants'>): ReactNode 
   return (
     <Screen title={title} isScrollable={false}>
       <PeriodChips period={period} onSelect={setPeriod} />
+      <Text variant="caption">{formatDateRange(range)}</Text>
       <ScreenList
         key={period}
         data={merchants}

@@ -61,8 +61,8 @@ export function RuleFormScreen({ route, navigation }: ScreenProps<'RuleForm'>): 
       footer={<Button label={t('common.actions.save')} onPress={form.handleSubmit(saveRule)} />}
     >
       <RulePreview form={form} />
-      <OverlapNotice form={form} ruleId={ruleId} />
       <TemplateFields form={form} isBlank={!initial} />
+      <OverlapNotice form={form} ruleId={ruleId} />
       <ScheduleFields form={form} initial={initial} />
     </Screen>
   );

@@ -56,3 +56,11 @@ test.each(['when is payday', 'المرتب هينزل امتى', 'متى ينز�
     expect(answerQuestion(question, { recurringRules })?.date).toBe('2027-01-27');
   },
 );
+
+test('a category counts in full when an entry has its name with the article', () => {
+  const transactions = ['المواصلات', 'Uber'].map((merchant) =>
+    buildTestTransaction({ merchant, categoryId: 'transport' }),
+  );
+
+  expect(answerQuestion('صرفت كام على المواصلات', { transactions })?.count).toBe(2);
+});

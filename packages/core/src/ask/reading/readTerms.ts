@@ -10,7 +10,7 @@ import { hasRole, readCount, type Role, type Token } from '../../quickAdd/parsin
 import { listHintedWallets } from '../../quickAdd/preview/selectWallet';
 import { createLexicon, type Lexicon } from '../../quickAdd/vocabulary/lexicon';
 import type { AccountData } from '../../records';
-import { findMeaning, listStems } from '../vocabulary/lexicon';
+import { findCategoryMeaning, findMeaning, listStems } from '../vocabulary/lexicon';
 import { findNamedMerchant } from './findMerchants';
 import type { Term, TermMeaning } from './term';
 
@@ -34,7 +34,8 @@ function findPhraseMeaning(data: AccountData, phraseKey: string): TermMeaning | 
     const meaning = findMeaning(data.categories, key);
     if (meaning) return meaning;
     const merchant = findNamedMerchant(data, key);
-    if (merchant) return { kind: 'merchant', merchants: [merchant] };
+    // With the article too, the name of a category comes before a merchant's: "الراتب".
+    if (merchant) return findCategoryMeaning(data.categories, key) ?? { kind: 'merchant', merchants: [merchant] };
   }
   return undefined;
 }

@@ -4,7 +4,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CategoryIcon, ListRow, MoneyText, StatusPill, Text } from '../../../../components';
+import { CategoryIcon, ListRow, MoneyText, StatusPill, Text, useIsStacked } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../../storage';
@@ -14,6 +14,7 @@ export function SubscriptionRow({ subscription }: { subscription: Subscription }
   const { formatAmount, formatDate } = useFormatter();
   const navigation = useAppNavigation();
   const data = useAccountData();
+  const isStacked = useIsStacked();
   const { id, merchant, categoryId, status, amountMinor, currency, charges } = subscription;
   const isActive = status === 'active';
 
@@ -27,7 +28,7 @@ export function SubscriptionRow({ subscription }: { subscription: Subscription }
           : t('recurring.subscriptions.lastOn', { date: formatDate(charges[0].localDate, 'short') })
       }
       trailing={
-        <View className="items-end">
+        <View className={isStacked ? 'items-start' : 'items-end'}>
           <MoneyText
             amountMinor={amountMinor}
             currency={currency}
