@@ -18,6 +18,7 @@ import { navigationRef } from '../../navigation/navigationRef';
 import { usePreferences } from '../../preferences';
 import { getCurrentEntry } from '../../services/widgetSnapshot';
 import { resetAccountStores } from '../../session/accountStores';
+import { useQuickAddStore } from '../quickAdd/quickAddStore';
 
 const t = createTranslator('en');
 const records = { wallets: [buildTestWallet()], budgets: [buildTestBudget({ monthlyLimitMinor: 340_000 })] };
@@ -77,6 +78,15 @@ describe('deep links', () => {
 
     expect(screen.getByText(/^Save 1 entry/)).toBeTruthy();
     expect((await getServerData()).transactions).toEqual([]);
+  });
+
+  test('a link to a screen closes Quick Add and keeps its draft', async () => {
+    const { services } = await renderApp({ records });
+    await runEvent(() => services.links.receiveUrl('safi://add?text=coffee%2045'));
+
+    await runEvent(() => services.links.receiveUrl('safi://inbox'));
+
+    expect(useQuickAddStore.getState()).toMatchObject({ isOpen: false, draft: { text: 'coffee 45' } });
   });
 
   test('a link waits for sign-in, and an unknown URL does not replace it', async () => {

@@ -7,11 +7,14 @@ import type { LinkDestination } from '../../../navigation/deepLinks';
 import { navigationRef } from '../../../navigation/navigationRef';
 import { useRecordStore } from '../../../storage';
 import type { RecordStore } from '../../../storage/recordStore';
-import { openQuickAdd } from '../../quickAdd/quickAddStore';
+import { openQuickAdd, useQuickAddStore } from '../../quickAdd/quickAddStore';
 import { usePendingLink } from '../pendingLink';
 
 async function openDestination(store: RecordStore, destination: LinkDestination): Promise<void> {
   if ('quickAdd' in destination) return openQuickAdd(destination.quickAdd);
+  // The Quick Add sheet would cover the destination. Its draft is kept.
+  useQuickAddStore.setState({ isOpen: false, dictation: undefined });
+
   const ledger = store.state.getState().data?.ledgers.find(({ id }) => id === destination.ledgerId);
   if (ledger) await store.setActiveLedger(ledger.id);
 
