@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FontScaleLimit, Icon, IconCircle, joinClasses, ProgressBar, Text, useIsStacked } from '../../../components';
+import { FontScaleLimit, Icon, joinClasses, ProgressBar, Text, useIsStacked } from '../../../components';
 import type { WidgetBody, WidgetFigure, WidgetRow, WidgetTone } from '../../../services/widgetSnapshot';
 import { getFontFamily, type Tint } from '../../../theme';
 import { WIDGET_ICONS } from '../widgetIcons';
@@ -81,7 +81,9 @@ export function PreviewBody({ body, isHero }: { body: WidgetBody; isHero: boolea
       <View className="grow flex-row items-center">
         {body.actions.map(({ name, shortTitle }) => (
           <View key={name} className="flex-1 items-center gap-1.5">
-            <IconCircle icon={WIDGET_ICONS[name]} tint="blue" size="large" />
+            <View className="rounded-full bg-primarySoft p-3.5">
+              <Icon icon={WIDGET_ICONS[name]} size={24} color="link" />
+            </View>
             <FontScaleLimit maxScale={1.2}>
               <Text variant="caption" color="foreground" align="center">
                 {shortTitle}

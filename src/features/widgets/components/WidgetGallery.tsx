@@ -47,9 +47,11 @@ export function WidgetGallery({ contents }: { contents: WidgetEntry['widgets'] }
       <Text variant="caption">{t('widgets.gallery.freshness')}</Text>
 
       <SectionHeader title={t('widgets.gallery.pro')} trailing={<ProPill />} />
-      {renderPreview('Budgets', isUnlocked)}
-      {renderPreview('Goals', isUnlocked)}
-      {renderPreview('QuickLog', isUnlocked)}
+      <View className="gap-3">
+        {renderPreview('Budgets', isUnlocked)}
+        {renderPreview('Goals', isUnlocked)}
+        {renderPreview('QuickLog', isUnlocked)}
+      </View>
       {!isUnlocked && <Button label={t('common.actions.seePro')} onPress={openPro} />}
 
       <SectionHeader title={t('widgets.gallery.setUp')} />

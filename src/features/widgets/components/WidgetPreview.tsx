@@ -26,7 +26,7 @@ export function WidgetPreview({ content, sample }: WidgetPreviewProps): ReactNod
       accessibilityLabel={t('widgets.gallery.previewLabel', { name: title, summary })}
       className="grow !rounded-hero !p-3.5"
     >
-      <View className={joinClasses('grow gap-2', !sample && 'min-h-[124px]')}>
+      <View className={joinClasses('grow gap-2', !sample && !('rows' in content) && 'min-h-[124px]')}>
         <View className="flex-row flex-wrap items-center justify-between gap-x-1">
           <Text variant="label" color={isHero ? 'onPrimary' : 'foreground'}>
             {title}
