@@ -9,34 +9,28 @@ export interface FakeFiles extends Files {
   queueDocument: (name: string, content: string | Uint8Array) => void;
 }
 
-interface FileEntry {
-  file: LocalFile;
-  bytes: Uint8Array;
-}
-
 export function createFakeFiles(): FakeFiles {
-  const entriesByUri = new Map<string, FileEntry>();
+  const bytesByUri = new Map<string, Uint8Array>();
   const queuedDocuments: LocalFile[] = [];
   const sharedFiles: OutgoingFile[] = [];
   const sharedPdfs: OutgoingPdf[] = [];
 
   function addFile(name: string, content: string | Uint8Array): LocalFile {
     const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-    const file = { uri: `file:///cache/${entriesByUri.size}/${name}`, name, sizeBytes: bytes.length };
-    entriesByUri.set(file.uri, { file, bytes });
+    const file = { uri: `file:///cache/${bytesByUri.size}/${name}`, name, sizeBytes: bytes.length };
+    bytesByUri.set(file.uri, bytes);
     return file;
   }
 
-  function getEntry(uri: string): FileEntry {
-    const entry = entriesByUri.get(uri);
-    if (!entry) throw new Error(`No file exists at "${uri}".`);
-    return entry;
+  function getBytes(uri: string): Uint8Array {
+    const bytes = bytesByUri.get(uri);
+    if (!bytes) throw new Error(`No file exists at "${uri}".`);
+    return bytes;
   }
 
   return {
     pickDocument: () => Promise.resolve(queuedDocuments.shift()),
-    getFileInfo: (uri) => getEntry(uri).file,
-    readBytes: (uri) => new Promise((resolve) => resolve(getEntry(uri).bytes)),
+    readBytes: (uri) => new Promise((resolve) => resolve(getBytes(uri))),
     shareFile: (file) => {
       sharedFiles.push(file);
       return Promise.resolve();
@@ -45,7 +39,7 @@ export function createFakeFiles(): FakeFiles {
       sharedPdfs.push(pdf);
       return Promise.resolve();
     },
-    deleteTemporaryFiles: () => entriesByUri.clear(),
+    deleteTemporaryFiles: () => bytesByUri.clear(),
 
     sharedFiles,
     sharedPdfs,

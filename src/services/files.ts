@@ -20,8 +20,6 @@ export interface OutgoingPdf {
 export interface Files {
   /** Offers every file type, because providers label CSV files inconsistently. Resolves to undefined on cancel. */
   pickDocument: () => Promise<LocalFile | undefined>;
-  /** Describes a file that another app handed over. Throws when it does not exist. */
-  getFileInfo: (uri: string) => LocalFile;
   readBytes: (uri: string) => Promise<Uint8Array>;
   /** Resolves when the share sheet closes. Neither platform reports whether the user saved the file. */
   shareFile: (file: OutgoingFile) => Promise<void>;

@@ -35,7 +35,6 @@ export const deviceFiles: Files = {
     // The cached copy has a generated name, and a provider may omit `asset.size`.
     return asset && { ...getFileInfo(asset.uri), name: asset.name };
   },
-  getFileInfo,
   readBytes: async (uri) => new File(uri).bytes(),
   shareFile,
   sharePdf: async ({ name, html }) => {
