@@ -10,12 +10,14 @@ export interface WidgetGoal {
   currency: string;
 }
 
-/** In display order. */
+/** In display order. Omits a spent goal, whose `savedMinor` of 0 would draw an empty bar. */
 export function listWidgetGoals(data: AccountData, today: LocalDate): WidgetGoal[] {
-  return listGoalProgress(data, today).map(({ goal: { name, targetMinor, currency }, savedMinor }) => ({
-    name,
-    savedMinor,
-    targetMinor,
-    currency,
-  }));
+  return listGoalProgress(data, today)
+    .filter(({ isSpent }) => !isSpent)
+    .map(({ goal: { name, targetMinor, currency }, savedMinor }) => ({
+      name,
+      savedMinor,
+      targetMinor,
+      currency,
+    }));
 }
