@@ -1,19 +1,17 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useTranslation } from '../../i18n';
 import { IconButton } from '../controls/IconButton';
 import type { AsyncHandler } from '../controls/useAsyncHandler';
-import { FontScaleLimit } from '../text/fontScale';
+import { FontScaleLimit, useFontScale } from '../text/fontScale';
 import { Text } from '../text/Text';
-import { useIsStacked } from './useIsStacked';
+import { chooseTitleVariant } from './chooseTitleVariant';
 
 /** A header does not scroll, so it leaves the height to the content. */
 export const MAX_HEADER_FONT_SCALE = 1.3;
-const MAX_LARGE_TITLE_LENGTH = 18;
-const NARROW_WINDOW_WIDTH = 350;
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -26,6 +24,26 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
+function HeaderTitle({ title, overline }: { title: string; overline?: string }): ReactNode {
+  const [width, setWidth] = useState(Infinity);
+  const variant = chooseTitleVariant(title, { width: width / useFontScale(), hasOverline: overline !== undefined });
+  return (
+    // A hidden screen reports a width of 0.
+    <View className="flex-1" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
+      {overline !== undefined && (
+        <Text variant="caption" numberOfLines={1}>
+          {overline}
+        </Text>
+      )}
+      {title !== '' && (
+        <Text role="heading" variant={variant} numberOfLines={2}>
+          {title}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 export function ScreenHeader({
   title = '',
   overline,
@@ -34,11 +52,8 @@ export function ScreenHeader({
   actions,
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const smallVariant = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 'bodyStrong' : 'heading';
-  const largeVariant = useIsStacked() ? 'heading' : 'title';
   const hasBackButton = onBack !== undefined && backButton !== 'none';
   if (!title && !hasBackButton && !actions) return null;
-  const isTitleLarge = overline === undefined && title.length <= MAX_LARGE_TITLE_LENGTH;
 
   return (
     <View className="min-h-[62px] flex-row items-center gap-2 px-gutter pb-3 pt-1.5">
@@ -51,18 +66,7 @@ export function ScreenHeader({
         />
       )}
       <FontScaleLimit maxScale={MAX_HEADER_FONT_SCALE}>
-        <View className="flex-1">
-          {overline !== undefined && (
-            <Text variant="caption" numberOfLines={1}>
-              {overline}
-            </Text>
-          )}
-          {title !== '' && (
-            <Text role="heading" variant={isTitleLarge ? largeVariant : smallVariant} numberOfLines={2}>
-              {title}
-            </Text>
-          )}
-        </View>
+        <HeaderTitle title={title} overline={overline} />
         {actions}
       </FontScaleLimit>
       {hasBackButton && backButton === 'close' && (
