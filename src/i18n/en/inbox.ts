@@ -77,7 +77,7 @@ export const inbox = {
   pair: {
     title: 'A transfer between your wallets?',
     message: 'For now this counts as both spending and income.',
-    accept: 'It’s one transfer',
+    accept: 'One transfer',
     dismiss: 'Keep apart',
     accepted: 'Joined as one transfer',
     dismissed: 'Kept as two transactions',

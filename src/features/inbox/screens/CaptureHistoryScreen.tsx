@@ -42,7 +42,7 @@ function HistoryCard({ capture }: { capture: Capture }): ReactNode {
   return (
     <Card className="mb-2.5 gap-2">
       <CaptureRow capture={capture} subtitle={formatOrigin(capture)} tint={isPosted ? 'blue' : 'neutral'} />
-      <HighlightedText text={capture.rawText} spans={capture.parsed?.spans} numberOfLines={3} />
+      <HighlightedText text={capture.rawText} spans={capture.parsed?.spans} />
       <LinkButton
         icon={RotateCcw}
         label={t('inbox.history.restore')}

@@ -8,8 +8,7 @@ import {
 } from '../../ledger';
 import { movementSchema, type AccountData, type Draft, type Movement, type Transaction } from '../../records';
 import { hasEqualAmount } from '../matching/match';
-import { hasExactTime, orderSides } from '../matching/transferSides';
-import { findSharedInstant } from '../matching/transferSides';
+import { findSharedInstant, hasExactTime, orderSides } from '../matching/transferSides';
 import { isGenericType, type Posting } from './preparePosting';
 
 const MOVEMENT_FIELDS = movementSchema.keyof().options;

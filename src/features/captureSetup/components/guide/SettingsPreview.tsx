@@ -24,10 +24,13 @@ function SettingRow({ label, icon, value, note, isChecked, copyText }: PreviewRo
         {label}
       </Text>
       {value !== undefined && (
-        <View className="my-1.5 ms-auto shrink rounded-md bg-primarySoft px-1.5">
-          <Text variant="callout" weight="semibold" color="link">
-            {value}
-          </Text>
+        <View className="ms-auto shrink flex-row items-center">
+          <View className="my-1.5 shrink rounded-md bg-primarySoft px-1.5">
+            <Text variant="callout" weight="semibold" color="link">
+              {value}
+            </Text>
+          </View>
+          {copyText !== undefined && <CopyButton name={label} text={copyText} />}
         </View>
       )}
       {note !== undefined && (
@@ -38,11 +41,6 @@ function SettingRow({ label, icon, value, note, isChecked, copyText }: PreviewRo
       {isChecked && (
         <View className="ms-auto">
           <Icon icon={CircleCheck} size={20} color="link" />
-        </View>
-      )}
-      {copyText !== undefined && (
-        <View className="-ms-2">
-          <CopyButton name={label} text={copyText} />
         </View>
       )}
     </View>
