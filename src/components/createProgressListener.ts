@@ -3,7 +3,7 @@ import type { ProgressListener } from '@safi/core/progress';
 const MAX_BLOCKING_MS = 50;
 
 /** Resolves after React has rendered and pending touches have been handled. */
-export function yieldToEventLoop(): Promise<void> {
+function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 

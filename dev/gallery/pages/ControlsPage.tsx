@@ -41,8 +41,7 @@ export function ControlsPage(): ReactNode {
   return (
     <Screen
       title={selectText('Controls', 'عناصر التحكم')}
-      backButton="close"
-      onBack={ignorePress}
+
       actions={<Logo size={44} />}
     >
       <Button testID="openMenu" label={t('common.actions.more')} onPress={() => setIsMenuOpen(true)} />

@@ -66,7 +66,7 @@ export function FormPage(): ReactNode {
   return (
     <Screen
       title={selectText('Form', 'نموذج')}
-      onBack={ignorePress}
+
       footer={<Button testID="submit" label={t('common.actions.save')} onPress={submitForm} />}
     >
       <AmountField control={control} name="amount" label={selectText('Amount', 'المبلغ')} currency={currency} isLarge />

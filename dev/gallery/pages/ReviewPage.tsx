@@ -79,7 +79,7 @@ export function ReviewPage(): ReactNode {
   return (
     <Screen
       title={selectText('Review', 'المراجعة')}
-      onBack={ignorePress}
+
       actions={
         <IconButton icon={ClipboardPaste} accessibilityLabel={selectText('Paste', 'لصق')} onPress={ignorePress} />
       }

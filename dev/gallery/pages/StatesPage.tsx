@@ -19,7 +19,7 @@ const SCENES = ['card', 'message', 'progress', 'calendar'] as const;
 export function StatesPage(): ReactNode {
   const selectText = useSampleText();
   return (
-    <Screen title={selectText('States', 'الحالات')} onBack={ignorePress}>
+    <Screen title={selectText('States', 'الحالات')}>
       <EmptyState
         icon={Check}
         tint="green"

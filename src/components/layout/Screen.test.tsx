@@ -7,6 +7,7 @@ import { renderComponent } from '../../../test/components/renderComponent';
 import { Button } from '../controls/Button';
 import { useDiscardGuard } from '../overlays/useDiscardGuard';
 import { Screen } from './Screen';
+import { useHardwareBack } from './useHardwareBack';
 
 const Stack = createNativeStackNavigator();
 
@@ -22,6 +23,11 @@ function EditorScreen() {
   return <Screen title="Edit wallet" footer={<Button label="Save" onPress={saveChanges} />} />;
 }
 
+function SelectionScreen({ onBack }: { onBack: () => void }) {
+  useHardwareBack(onBack);
+  return <Screen title="Select" />;
+}
+
 function renderEditor() {
   return renderComponent(
     <NavigationContainer initialState={{ routes: [{ name: 'Root' }, { name: 'Editor' }] }}>
@@ -35,11 +41,11 @@ function renderEditor() {
 
 afterEach(() => jest.restoreAllMocks());
 
-test("runs onBack on Android's back button", async () => {
+test("useHardwareBack runs onBack on Android's back button", async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   const onBack = jest.fn();
-  await renderComponent(<Screen title="Import" onBack={onBack} />);
+  await renderComponent(<SelectionScreen onBack={onBack} />);
   const [, pressBackButton] = addEventListener.mock.lastCall ?? [];
 
   act(() => void pressBackButton?.({ type: 'hardwareBackPress', timeStamp: 0 }));

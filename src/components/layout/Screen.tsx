@@ -14,7 +14,6 @@ import { FormScrollView } from './FormScrollView';
 import { MAX_HEADER_FONT_SCALE, ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { TAB_BAR_HEIGHT } from './TabBar';
 import { useBottomPadding } from './useBottomPadding';
-import { useHardwareBack } from './useHardwareBack';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useIsOnline } from './useIsOnline';
 import { useIsScreenFocused } from './useIsScreenFocused';
@@ -28,7 +27,7 @@ export const ContentPaddingContext = createContext(0);
 /** Content that a navigator puts under the header of each of its screens. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
 
-interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
+interface ScreenProps extends Omit<ScreenHeaderProps, 'onBack'>, PropsWithChildren {
   /** Set it to false when `children` include a `ScreenList`. */
   isScrollable?: boolean;
   onRefresh?: AsyncHandler;
@@ -45,7 +44,6 @@ export function Screen({
   onRefresh,
   footer,
   hasOfflineBanner = true,
-  onBack,
   testID,
   children,
   ...headerProps
@@ -61,7 +59,6 @@ export function Screen({
   const isKeyboardVisible = useIsKeyboardVisible();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
-  useHardwareBack(onBack);
   // `navigation.canGoBack()` describes the whole stack, so it is true even for a covered first screen.
   const canGoBack = !isTabScreen && navigation?.getState().routes[0]?.key !== route?.key;
 
@@ -76,7 +73,7 @@ export function Screen({
   return (
     <View testID={testID} className="flex-1 bg-background">
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top }}>
-        <ScreenHeader onBack={onBack ?? (canGoBack ? () => navigation?.goBack() : undefined)} {...headerProps} />
+        <ScreenHeader onBack={canGoBack ? () => navigation?.goBack() : undefined} {...headerProps} />
         <FontScaleLimit maxScale={MAX_HEADER_FONT_SCALE}>
           {Boolean(banner) && <View className="px-gutter pb-3">{banner}</View>}
           {hasOfflineBanner && !isOnline && (
