@@ -16,30 +16,30 @@ describe.each([
   beforeEach(async () => {
     collectionPath = randomUUID();
     path = `${collectionPath}/first`;
-    await database.setDocument(path, { tags: ['a'] });
+    await database.setDocument(path, { memberIds: ['a'] });
   });
 
   test('createDocument leaves an existing document alone', async () => {
-    expect(await database.createDocument(path, { tags: [] })).toBe(false);
-    expect(await database.getDocument(path)).toEqual({ tags: ['a'] });
+    expect(await database.createDocument(path, { memberIds: [] })).toBe(false);
+    expect(await database.getDocument(path)).toEqual({ memberIds: ['a'] });
   });
 
   test('incrementField loses no concurrent increment', async () => {
     await Promise.all(Array.from({ length: 20 }, () => database.incrementField(path, 'count', { isMerged: true })));
 
-    expect(await database.getDocument(path)).toEqual({ tags: ['a'], count: 20, isMerged: true });
+    expect(await database.getDocument(path)).toEqual({ memberIds: ['a'], count: 20, isMerged: true });
   });
 
   test('listDocuments applies the filter', async () => {
-    await database.setDocument(`${collectionPath}/second`, { tags: ['b'] });
+    await database.setDocument(`${collectionPath}/second`, { memberIds: ['b'] });
 
     const documents = await database.listDocuments(collectionPath, {
-      field: 'tags',
+      field: 'memberIds',
       operator: 'array-contains',
       value: 'b',
     });
 
-    expect(documents).toEqual([{ id: 'second', data: { tags: ['b'] } }]);
+    expect(documents).toEqual([{ id: 'second', data: { memberIds: ['b'] } }]);
   });
 
   test('listDocuments filters by a nested field', async () => {
@@ -77,7 +77,7 @@ describe.each([
     });
 
     await expect(result).rejects.toThrow('refused');
-    expect(await database.getDocument(path)).toEqual({ tags: ['a'] });
+    expect(await database.getDocument(path)).toEqual({ memberIds: ['a'] });
   });
 
   test('a server change raises updatedAt past a stored value from the future', async () => {

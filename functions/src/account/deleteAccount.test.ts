@@ -103,6 +103,16 @@ describe('the deletion job', () => {
     expect(server.getRecords()).toMatchObject([{ record: { memberIds: ['user2'] } }, SHARED_TRANSACTION]);
   });
 
+  test('also deletes the sign-in when the operator starts the job', async () => {
+    const { services, createClient } = createBackend();
+    await services.database.setDocument(`${DELETION_JOBS_PATH}/${TEST_USER_ID}`, { requestedAt: TEST_NOW });
+
+    await runDeletionPass(services, TEST_USER_ID);
+
+    const signIn = createClient().auth.signIn({ provider: 'password', ...LOGIN });
+    await expect(signIn).rejects.toMatchObject({ reason: 'wrongCredentials' });
+  });
+
   test('deletes nothing without a request', async () => {
     const { server, services } = createBackend();
 

@@ -2,13 +2,11 @@ import { hashSecret } from '@safi/core/api';
 import { instantSchema } from '@safi/core/records';
 import { z } from 'zod';
 
-import type { Database } from '../shared/database';
+import type { Database, DocumentReader } from '../shared/database';
 import { purchaseReferenceSchema, subscriptionStateSchema, type PurchaseReference } from './storeApi';
 
 export const PURCHASES_PATH = 'purchases';
 const BILLING_ACCOUNTS_PATH = 'billingAccounts';
-
-type DocumentReader = Pick<Database, 'getDocument'>;
 
 export const purchaseSchema = subscriptionStateSchema.extend({
   reference: purchaseReferenceSchema,

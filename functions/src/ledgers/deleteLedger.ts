@@ -2,8 +2,9 @@ import { COLLECTION_NAMES, COLLECTIONS } from '@safi/core/records';
 
 import type { ServerServices } from '../serverServices';
 import type { CallableHandler } from '../shared/callableHandler';
+import { deleteDocuments } from '../shared/deleteDocuments';
 import { getRecord } from '../shared/serverRecords';
-import { deleteInvites } from './inviteDocuments';
+import { INVITES_PATH } from './inviteDocuments';
 import { requireOwnership, saveLedger } from './ledgerAccess';
 
 const LEDGER_COLLECTIONS = COLLECTION_NAMES.filter((name) => COLLECTIONS[name].scope === 'ledger');
@@ -12,7 +13,7 @@ const LEDGER_COLLECTIONS = COLLECTION_NAMES.filter((name) => COLLECTIONS[name].s
 export async function eraseLedger(services: ServerServices, ledgerId: string, ownerId: string): Promise<void> {
   const { database, getNow } = services;
   // Invites and members go first, so that nobody joins or writes during the deletion.
-  await deleteInvites(database, 'ledgerId', ledgerId);
+  await deleteDocuments(database, INVITES_PATH, 'ledgerId', ledgerId);
   await database.runTransaction(async (transaction) => {
     const ledger = await getRecord(transaction, 'ledgers', { id: ledgerId }, ownerId);
     if (ledger) await saveLedger(transaction, { ...ledger, memberIds: [ownerId] }, getNow());

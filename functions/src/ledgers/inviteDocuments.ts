@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Database, DocumentData } from '../shared/database';
+import type { DocumentData } from '../shared/database';
 
 export const INVITES_PATH = 'invites';
 
@@ -22,13 +22,4 @@ export function getInvitePath(inviteId: string): string {
 /** A TTL policy in firestore.indexes.json deletes the document after `deleteAt`. */
 export function buildInviteDocument(invite: Invite): DocumentData {
   return { ...invite, deleteAt: new Date(invite.expiresAt) };
-}
-
-export async function deleteInvites(
-  database: Database,
-  field: 'ledgerId' | 'acceptedBy',
-  value: string,
-): Promise<void> {
-  const invites = await database.listDocuments(INVITES_PATH, { field, operator: '==', value });
-  await Promise.all(invites.map(({ id }) => database.deleteRecursively(getInvitePath(id))));
 }

@@ -2,11 +2,8 @@ import { ApiError } from '@safi/core/api';
 import type { Instant } from '@safi/core/calendar';
 import type { Ledger } from '@safi/core/records';
 
-import type { Database, DatabaseTransaction } from '../shared/database';
+import type { DatabaseTransaction, DocumentReader } from '../shared/database';
 import { commitServerChanges, getRecord } from '../shared/serverRecords';
-
-/** The database or a transaction. */
-export type DocumentReader = Pick<Database, 'getDocument'>;
 
 /** Throws the same error for a missing ledger, a personal one, and one that `userId` does not belong to. */
 export async function requireMembership(reader: DocumentReader, ledgerId: string, userId: string): Promise<Ledger> {

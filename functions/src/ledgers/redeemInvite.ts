@@ -5,10 +5,11 @@ import { MAX_MEMBER_COUNT, type Ledger } from '@safi/core/records';
 import { findMemberName } from '@safi/core/sharedLedgers';
 
 import type { CallableHandler } from '../shared/callableHandler';
+import type { DocumentReader } from '../shared/database';
 import { enforceRateLimit, type RateLimit } from '../shared/rateLimit';
 import { getRecord } from '../shared/serverRecords';
 import { buildInviteDocument, getInvitePath, inviteSchema, type Invite } from './inviteDocuments';
-import { saveLedger, type DocumentReader } from './ledgerAccess';
+import { saveLedger } from './ledgerAccess';
 import { addMember, getJoinedLedgersPath } from './membership';
 
 /** Previewing and accepting share one counter, because either reveals whether a code exists. */

@@ -1,6 +1,7 @@
 import type { ServerServices } from '../serverServices';
+import { deleteDocuments } from '../shared/deleteDocuments';
 import { getRecord } from '../shared/serverRecords';
-import { deleteInvites } from './inviteDocuments';
+import { INVITES_PATH } from './inviteDocuments';
 import { saveLedger } from './ledgerAccess';
 import { getJoinedLedgersPath, removeMemberName, revokeMembership } from './membership';
 
@@ -20,5 +21,5 @@ export async function removeMemberships({ database, getNow }: ServerServices, us
       await saveLedger(transaction, removeMemberName(revokeMembership(ledger, userId), userId), getNow());
     });
   }
-  await deleteInvites(database, 'acceptedBy', userId);
+  await deleteDocuments(database, INVITES_PATH, 'acceptedBy', userId);
 }

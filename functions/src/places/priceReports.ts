@@ -6,6 +6,7 @@ import type { z } from 'zod';
 
 import type { ServerServices } from '../serverServices';
 import type { Database } from '../shared/database';
+import { deleteDocuments } from '../shared/deleteDocuments';
 import { listValidDocuments } from '../shared/listValidDocuments';
 
 export const PRICE_REPORTS_PATH = 'priceReports';
@@ -41,6 +42,5 @@ export function listPriceReports(database: Database, barcode: string, position: 
 }
 
 export async function deletePriceReports({ database }: ServerServices, userId: string): Promise<void> {
-  const reports = await database.listDocuments(PRICE_REPORTS_PATH, { field: 'userId', operator: '==', value: userId });
-  for (const { id } of reports) await database.deleteRecursively(`${PRICE_REPORTS_PATH}/${id}`);
+  await deleteDocuments(database, PRICE_REPORTS_PATH, 'userId', userId);
 }

@@ -3,11 +3,10 @@ import { z } from 'zod';
 
 import type { AiPrompt, AiProvider } from '../ai/aiProvider';
 import { parseJson } from '../shared/parseJson';
+import { isSecretEmpty } from './isSecretEmpty';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 const TOO_MANY_REQUESTS = 429;
-
-const unconfiguredSchema = z.strictObject({});
 
 const settingsSchema = z.object({
   url: z.url({ protocol: /^https?$/ }),
@@ -50,7 +49,7 @@ async function requestCompletion(settings: Settings, prompt: AiPrompt, signal: A
 export function createHttpAiProvider(readSettings: () => unknown): AiProvider {
   return {
     getName() {
-      if (unconfiguredSchema.safeParse(readSettings()).success) return undefined;
+      if (isSecretEmpty(readSettings())) return undefined;
       const { name, url } = settingsSchema.parse(readSettings());
       return name ?? new URL(url).hostname;
     },

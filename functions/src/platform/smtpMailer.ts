@@ -2,10 +2,9 @@ import { createTransport } from 'nodemailer';
 import { z } from 'zod';
 
 import type { Mailer } from '../shared/mailer';
+import { isSecretEmpty } from './isSecretEmpty';
 
 const TIMEOUT_MS = 10_000;
-
-const unconfiguredSchema = z.strictObject({});
 
 const settingsSchema = z.object({
   host: z.string(),
@@ -22,7 +21,7 @@ export function createSmtpMailer(readSettings: () => unknown): Mailer {
   return {
     async sendMail({ to, ...content }) {
       const settings = readSettings();
-      if (unconfiguredSchema.safeParse(settings).success) return false;
+      if (isSecretEmpty(settings)) return false;
 
       const { host, port, security, user, password, from } = settingsSchema.parse(settings);
       const transport = createTransport({

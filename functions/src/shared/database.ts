@@ -5,9 +5,26 @@ export interface DatabaseDocument {
   data: DocumentData;
 }
 
+/** Each relies on its automatic index, so `firestore.indexes.json` must not exempt it. Dots separate nested fields. */
+export const FILTER_FIELDS = [
+  'acceptedBy',
+  'accountToken',
+  'cellKeys',
+  'deleted',
+  'isOpen',
+  'ledgerId',
+  'link.id',
+  'memberIds',
+  'ownerId',
+  'status',
+  'tokenHash',
+  'userId',
+] as const;
+
+export type FilterField = (typeof FILTER_FIELDS)[number];
+
 export interface DocumentFilter {
-  /** Dots separate the names of nested fields. */
-  field: string;
+  field: FilterField;
   operator: '==' | 'array-contains';
   value: string | number | boolean;
 }
@@ -52,3 +69,6 @@ export interface Database {
   /** `update` runs again after a conflict, so it must have no other side effect. */
   runTransaction: <Result>(update: (transaction: DatabaseTransaction) => Promise<Result>) => Promise<Result>;
 }
+
+/** The database or a transaction. */
+export type DocumentReader = Pick<Database, 'getDocument'>;

@@ -10,7 +10,7 @@ import {
   type RecordOf,
 } from '@safi/core/records';
 
-import type { Database, DatabaseTransaction } from './database';
+import type { Database, DatabaseTransaction, DocumentReader } from './database';
 
 export const SERVER_DEVICE_ID = 'server';
 
@@ -20,9 +20,9 @@ interface ServerAuthor {
   now: Instant;
 }
 
-/** Returns undefined for a missing or deleted record. `reader` is the database or a transaction. */
+/** Returns undefined for a missing or deleted record. */
 export async function getRecord<Name extends CollectionName>(
-  reader: Pick<Database, 'getDocument'>,
+  reader: DocumentReader,
   collection: Name,
   key: RecordAddress['record'],
   userId: string,
