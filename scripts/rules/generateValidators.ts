@@ -18,7 +18,7 @@ interface Condition {
 }
 
 /** Rules have no loops, and ten maps would exceed the limit. The app validates every item that it pulls. */
-const MAX_CHECKED_ITEM_COUNT = 2;
+export const MAX_CHECKED_ITEM_COUNT = 2;
 const UNIT_SEPARATOR = '\u001f';
 
 function toPascalCase(name: string): string {

@@ -1,14 +1,12 @@
-import { collection, getDocs, query, where } from 'firebase/firestore';
+import { collection, doc, getDoc, getDocs, query, where } from 'firebase/firestore';
 
-import { buildDocument, setUpRulesEnvironment } from './rulesEnvironment';
+import { buildDocument, isAllowed, PERSONAL_LEDGER, setUpRulesEnvironment } from './rulesEnvironment';
 
 const { getClient, seedDocuments, canWrite } = setUpRulesEnvironment('demo-rules-ledgers');
 
 describe('creating a ledger', () => {
-  const personalLedger = { id: 'personal_owner', memberIds: ['owner'], isShared: false };
-
   test("allows the user's personal ledger", async () => {
-    expect(await canWrite('owner', buildDocument('ledgers', personalLedger))).toBe(true);
+    expect(await canWrite('owner', buildDocument('ledgers', PERSONAL_LEDGER))).toBe(true);
   });
 
   test.each([
@@ -17,8 +15,39 @@ describe('creating a ledger', () => {
     { isShared: true },
     { memberIds: ['owner', 'otherUser'] },
     { ownerId: 'otherUser' },
+    { createdBy: 'otherUser' },
   ])('denies %j', async (overrides) => {
-    expect(await canWrite('owner', buildDocument('ledgers', { ...personalLedger, ...overrides }))).toBe(false);
+    expect(await canWrite('owner', buildDocument('ledgers', { ...PERSONAL_LEDGER, ...overrides }))).toBe(false);
+  });
+});
+
+describe('updating a ledger', () => {
+  test.each([
+    ['a stale version', { updatedAt: 999 }],
+    ['an invalid field', { updatedAt: 2000, monthStartDay: 29 }],
+  ])('denies %s', async (_, overrides) => {
+    expect(await canWrite('owner', buildDocument('ledgers', overrides))).toBe(false);
+  });
+
+  test('denies a creator who is not the owner', async () => {
+    await seedDocuments(buildDocument('ledgers', { createdBy: 'member' }));
+
+    expect(await canWrite('member', buildDocument('ledgers', { createdBy: 'member', updatedAt: 2000 }))).toBe(false);
+  });
+});
+
+describe.each(['member', 'otherUser', 'signedOut'] as const)("in the owner's personal ledger, %s", (actor) => {
+  const transaction = buildDocument('transactions', { ledgerId: PERSONAL_LEDGER.id, createdBy: actor });
+  const ledger = buildDocument('ledgers', PERSONAL_LEDGER);
+
+  beforeEach(() => seedDocuments(ledger));
+
+  test.each([ledger.path, transaction.path])('cannot read %s', async (path) => {
+    expect(await isAllowed(getDoc(doc(getClient(actor), path)))).toBe(false);
+  });
+
+  test('cannot create a transaction', async () => {
+    expect(await canWrite(actor, transaction)).toBe(false);
   });
 });
 
@@ -46,6 +75,12 @@ describe('membership', () => {
     const { docs } = await getDocs(query(ledgers, where('memberIds', 'array-contains', 'member')));
 
     expect(docs.map(({ id }) => id)).toEqual(['household']);
+  });
+
+  test("another user cannot list a member's ledgers", async () => {
+    const ledgers = collection(getClient('otherUser'), 'ledgers');
+
+    expect(await isAllowed(getDocs(query(ledgers, where('memberIds', 'array-contains', 'member'))))).toBe(false);
   });
 });
 

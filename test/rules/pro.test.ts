@@ -50,6 +50,15 @@ describe('a free user', () => {
   });
 });
 
+test.each([
+  ['the free plan and a future expiry', { plan: 'free' }],
+  ['no expiry', { plan: 'pro', proExpiresAt: undefined }],
+])('an entitlement with %s grants no Pro feature', async (_, overrides) => {
+  await seedDocuments(buildDocument('entitlements', overrides));
+
+  expect(await canWrite('owner', buildDocument('wallets', { type: 'gold' }))).toBe(false);
+});
+
 describe("after the owner's Pro lapses", () => {
   beforeEach(() => seedDocuments(buildEntitlement('owner', -1)));
 

@@ -9,7 +9,7 @@ const rules = generateRules({
 });
 const { seedDocuments, canWrite } = setUpRulesEnvironment('demo-rules-requires-pro', rules);
 
-describe.each(['trips', 'activeDays'] as const)('%s with requiresPro', (name) => {
+describe.each(['trips', 'incomeSplits', 'activeDays'] as const)('%s with requiresPro', (name) => {
   test('a Pro user creates a record', async () => {
     expect(await canWrite('owner', buildDocument(name))).toBe(true);
   });

@@ -13,6 +13,9 @@ export type Actor = (typeof ACTORS)[number];
 
 const SHARED_LEDGER_ID = 'household';
 
+/** The overrides that give the only ledger that `owner` can create. */
+export const PERSONAL_LEDGER = { id: 'personal_owner', memberIds: ['owner'], isShared: false };
+
 export interface TestDocument {
   path: string;
   record: Fields;

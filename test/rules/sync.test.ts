@@ -25,6 +25,12 @@ describe('a write over updatedAt 1000 from phoneB', () => {
   });
 });
 
+test.each(['users', 'captures', 'wallets'] as const)('denies an older edit in %s', async (name) => {
+  await seedDocuments(buildDocument(name, { updatedAt: 1000 }));
+
+  expect(await canWrite('owner', buildDocument(name, { updatedAt: 999 }))).toBe(false);
+});
+
 test('allows a record that was deleted before its first upload', async () => {
   expect(await canWrite('owner', buildDocument('transactions', { deleted: true }))).toBe(true);
 });

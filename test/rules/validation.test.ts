@@ -1,8 +1,10 @@
 import { COLLECTION_NAMES, COLLECTIONS } from '@safi/core/records';
 
-import { buildDocument, setUpRulesEnvironment } from './rulesEnvironment';
+import type { Fields } from './largestRecord';
+import { listRecordViolations } from './recordViolations';
+import { buildDocument, PERSONAL_LEDGER, setUpRulesEnvironment } from './rulesEnvironment';
 
-const { seedDocuments, canWrite } = setUpRulesEnvironment('demo-rules-validation');
+const { seedDocuments, resetDatabase, canWrite } = setUpRulesEnvironment('demo-rules-validation');
 
 describe.each(COLLECTION_NAMES.filter((name) => COLLECTIONS[name].scope !== 'server'))('%s', (name) => {
   test('a retry of the largest record stays within the expression limit', async () => {
@@ -22,8 +24,18 @@ describe.each(COLLECTION_NAMES.filter((name) => COLLECTIONS[name].scope !== 'ser
     expect(await canWrite('owner', document)).toBe(true);
   });
 
-  test('denies an unknown field', async () => {
-    expect(await canWrite('owner', buildDocument(name, { updatedAt: 2000, unknownField: true }))).toBe(false);
+  test('denies each violation of its schema', async () => {
+    const { path, record } = buildDocument(name, name === 'ledgers' ? PERSONAL_LEDGER : {});
+    const allowedViolations = [];
+
+    for (const { description, value } of listRecordViolations(name, record)) {
+      if (!(await canWrite('owner', { path, record: value as Fields }))) continue;
+      allowedViolations.push(description);
+      await resetDatabase();
+    }
+
+    expect(allowedViolations).toEqual([]);
+    expect(await canWrite('owner', { path, record })).toBe(true);
   });
 });
 
