@@ -38,6 +38,7 @@ export const scenarios: Scenario[] = [
     prepare: () => window.safi.getMemoryFakes().storage.failReads('deviceId'),
   },
   { name: 'synced', account: 'empty', route: 'SyncStatus' },
+  { name: 'syncOffline', route: 'SyncStatus', steps: ({ page }) => page.evaluate(setOffline) },
   { name: 'refused', account: 'new', prepare: refuseWallets, steps: openRefusedRecords },
   {
     name: 'discardRefused',

@@ -6,16 +6,24 @@ async function openPasswordReset({ fill, press, t }: AppDriver): Promise<void> {
   await press(t('auth.forgotPassword'));
 }
 
+async function submitPassword({ fill, press, t }: AppDriver): Promise<void> {
+  await fill(t('auth.email'), 'mona@example.com');
+  await fill(t('auth.password'), 'password');
+  await press(t('auth.signIn'));
+}
+
 export const scenarios: Scenario[] = [
+  { name: 'signIn', account: 'signedOut' },
+  {
+    name: 'offline',
+    account: 'signedOut',
+    prepare: () => window.safi.services.connectivity.setOnline(false),
+    steps: submitPassword,
+  },
   {
     name: 'wrongPassword',
     account: 'signedOut',
-    async steps({ fill, press, waitForText, t }) {
-      await fill(t('auth.email'), 'mona@example.com');
-      await fill(t('auth.password'), 'password');
-      await press(t('auth.signIn'));
-      await waitForText(t('auth.errors.wrongCredentials'));
-    },
+    steps: submitPassword,
   },
   {
     name: 'signUp',

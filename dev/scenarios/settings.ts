@@ -3,7 +3,21 @@ import { getCurrencyName } from '@safi/core/countries';
 import type { Scenario } from '../automation/scenario';
 
 export const scenarios: Scenario[] = [
-  { name: 'all', route: 'Settings', height: 2400 },
+  { name: 'all', route: 'Settings', height: 2500 },
+  {
+    name: 'long-name',
+    route: 'Settings',
+    account: 'empty',
+    records: ({ data }) => ({
+      users: [
+        {
+          ...data.profile,
+          displayName: 'Abdelrahman Mohamed El-Sharkawy',
+          email: 'abdelrahman.mohamed.elsharkawy@example.com',
+        },
+      ],
+    }),
+  },
   { name: 'name', route: 'Settings', steps: ({ press }) => press('pro@example.com') },
   { name: 'month-start', route: 'Settings', steps: ({ press, t }) => press(t('settings.money.monthStart')) },
   {

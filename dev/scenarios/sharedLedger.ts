@@ -122,6 +122,17 @@ export const scenarios: Scenario[] = [
     steps: ({ page }) => page.evaluate(() => window.safi.services.connectivity.setOnline(false)),
   },
   { name: 'monthStart', route: DETAIL, steps: ({ press, t }) => press(t('settings.money.monthStart')) },
+  { name: 'rename', route: DETAIL, steps: ({ press, t }) => press(t('sharedLedger.fields.name')) },
+  {
+    name: 'renameSelf',
+    route: DETAIL,
+    async steps({ press, t }) {
+      await press(t('sharedLedger.member.you'));
+      await press(t('sharedLedger.member.rename'));
+    },
+  },
+  { name: 'delete', route: DETAIL, steps: ({ press, t }) => press(t('sharedLedger.delete.action')) },
+  { name: 'missing', account: 'empty', route: DETAIL },
   { name: 'member', route: DETAIL, prepare: transferOwnership },
   {
     name: 'memberMenu',

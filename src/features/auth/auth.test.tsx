@@ -69,6 +69,14 @@ describe('sign-in', () => {
     expect(services.auth.passwordResetEmails).toEqual([TEST_LOGIN.email]);
   });
 
+  test('opens the privacy policy before an account exists', async () => {
+    const { services } = await renderApp({ isSignedIn: false });
+
+    await pressText(t('pro.privacy'));
+
+    expect(services.links.openedUrls).toEqual([services.billing.privacyUrl]);
+  });
+
   test('switches to Arabic', async () => {
     await renderApp({ isSignedIn: false });
 
@@ -110,6 +118,17 @@ describe('onboarding', () => {
     await flushUpdates();
   }
 
+  async function selectOption(currentLabel: string, optionLabel: string) {
+    await pressText(currentLabel);
+    fireEvent.changeText(screen.getByLabelText(t('common.actions.search')), optionLabel);
+    await pressText(optionLabel);
+  }
+
+  async function pressBack() {
+    fireEvent.press(screen.getByLabelText(t('common.actions.back')));
+    await flushUpdates();
+  }
+
   test('follows sign-up', async () => {
     await renderApp({ isSignedIn: false });
 
@@ -133,14 +152,26 @@ describe('onboarding', () => {
 
   test('another country changes the currency of the ledger and the wallet', async () => {
     const { getServerData } = await renderApp({ account: 'new' });
-    await pressText('Egypt');
-    fireEvent.changeText(screen.getByLabelText(t('common.actions.search')), 'Saudi');
-    await pressText('Saudi Arabia');
+    await selectOption('Egypt', 'Saudi Arabia');
     await fillSteps();
 
     await pressText(t('onboarding.wallet.finish'));
 
     expect(await getServerData()).toMatchObject({ ledger: { currency: 'SAR' }, wallets: [{ currency: 'SAR' }] });
+  });
+
+  test('another country clears the bank that was chosen before', async () => {
+    const { getServerData } = await renderApp({ account: 'new' });
+    await fillSteps();
+    await selectOption(t('common.fields.choose'), 'Banque Misr');
+    await pressBack();
+    await pressBack();
+
+    await selectOption('Egypt', 'Saudi Arabia');
+    await fillSteps();
+    await pressText(t('onboarding.wallet.finish'));
+
+    expect((await getServerData()).wallets.map(({ institutionId }) => institutionId)).toEqual([undefined]);
   });
 
   test('saves nothing before the last step is finished', async () => {
@@ -155,7 +186,7 @@ describe('onboarding', () => {
     await renderApp({ account: 'new' });
     await fillSteps();
 
-    fireEvent.press(screen.getByLabelText(t('common.actions.back')));
+    await pressBack();
     await pressText(t('common.actions.continue'));
 
     expect(screen.getByLabelText(t('wallets.form.name'))).toHaveDisplayValue('Salary');

@@ -1,7 +1,9 @@
 import { buildTestBudget, buildTestData, buildTestTransaction, buildTestWallet } from '@safi/core/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { TEST_LOGIN } from '../../../dev/preview/previewAccounts';
 import { flushUpdates } from '../../../test/components/flushUpdates';
+import { pressText } from '../../../test/components/pressText';
 import { renderApp } from '../../../test/components/renderApp';
 import { createTranslator } from '../../i18n';
 import { usePreferences } from '../../preferences';
@@ -11,11 +13,6 @@ import { openQuickAdd } from '../quickAdd/quickAddStore';
 const t = createTranslator('en');
 const route = 'Settings';
 
-async function pressText(text: string) {
-  fireEvent.press(await screen.findByText(text));
-  await flushUpdates();
-}
-
 test('saves a new name', async () => {
   const { getServerData } = await renderApp({ route });
 
@@ -24,6 +21,15 @@ test('saves a new name', async () => {
   await pressText(t('common.actions.save'));
 
   expect((await getServerData()).profile.displayName).toBe('Salma');
+});
+
+test('sends the link that changes the password to the email of the account', async () => {
+  const { services } = await renderApp({ route });
+
+  await pressText(t('settings.changePassword'));
+  await pressText(t('auth.reset.send'));
+
+  expect(services.auth.passwordResetEmails).toEqual([TEST_LOGIN.email]);
 });
 
 test('a new language applies to the app and the profile', async () => {

@@ -12,6 +12,7 @@ const MESSAGE_KEYS: Partial<Record<ApiErrorCode, PlainTranslationKey>> = {
   proRequired: 'sharedLedger.errors.proRequired',
   rateLimited: 'sharedLedger.errors.rateLimited',
   tooManyLedgers: 'sharedLedger.errors.tooManyLedgers',
+  unauthenticated: 'account.signInAgain.required',
 };
 
 export function getErrorMessageKey(error: unknown): PlainTranslationKey {

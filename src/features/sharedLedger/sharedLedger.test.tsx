@@ -79,6 +79,15 @@ describe('an invitee', () => {
 
     expect(await screen.findByText(t(`sharedLedger.errors.${errorCode}`))).toBeOnTheScreen();
   });
+
+  test('is told to sign in again after an expiry', async () => {
+    const { navigate, services } = await renderLedger('invitee');
+    await runAndFlush(() => services.auth.signOut());
+
+    await navigate(['JoinLedger', { code: 'AAAABBBBCCCC' }]);
+
+    expect(await screen.findByText(t('account.signInAgain.required'))).toBeOnTheScreen();
+  });
 });
 
 describe('the owner', () => {
@@ -122,6 +131,16 @@ describe('the owner', () => {
     await pressText(t('common.actions.save'));
 
     expect((await getServerData(ledgerId)).ledger.name).toBe('Flat 14');
+  });
+
+  test('changes the month start of a ledger that is not active', async () => {
+    const { getServerData, ledgerId } = await renderLedger('owner');
+    await pressText(t('settings.money.monthStart'));
+    await pressText('5');
+
+    await pressText(t('common.actions.save'));
+
+    expect((await getServerData(ledgerId)).ledger.monthStartDay).toBe(5);
   });
 
   test('still reads the ledger after Pro has ended', async () => {

@@ -15,6 +15,7 @@ export const settings: ArabicMessages<typeof english> = {
     title: 'المال',
     monthStart: 'بداية الشهر',
     monthStartHint: 'اختر يوم راتبك. يُعاد تقسيم الأشهر السابقة وفقًا له.',
+    sharedMonthStartHint: 'تسري على الجميع في «{{name}}»، ويُعاد تقسيم الأشهر السابقة وفقًا لها.',
     sharedOwner: 'تسري هذه الإعدادات على الجميع في «{{name}}».',
     sharedMember: 'لا يغيّر هذه الإعدادات إلا مالك «{{name}}».',
   },
@@ -58,5 +59,6 @@ export const settings: ArabicMessages<typeof english> = {
   },
   data: 'بياناتك',
   account: 'الحساب',
+  changePassword: 'تغيير كلمة المرور',
   version: 'صافي {{version}}',
 };

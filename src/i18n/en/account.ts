@@ -44,6 +44,7 @@ export const account = {
   signInAgain: {
     action: 'Sign in again',
     message: 'Everything you added on this phone is still here, and is backed up as soon as you’re in.',
+    required: 'Your sign-in has ended. Choose “Sign in again” on Home, then try again.',
     done: 'Signed in. Backup is on again.',
   },
   signOut: {

@@ -12,6 +12,7 @@ export const settings = {
     title: 'Money',
     monthStart: 'Month starts',
     monthStartHint: 'Pick your payday. Past months regroup to match.',
+    sharedMonthStartHint: 'Applies to everyone in “{{name}}”. Past months regroup to match.',
     sharedOwner: 'These apply to everyone in “{{name}}”.',
     sharedMember: 'Only the owner of “{{name}}” can change these.',
   },
@@ -54,5 +55,6 @@ export const settings = {
   },
   data: 'Your data',
   account: 'Account',
+  changePassword: 'Change password',
   version: 'Safi {{version}}',
 } as const;

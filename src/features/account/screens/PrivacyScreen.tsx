@@ -7,7 +7,6 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Mic from 'lucide-react-native/icons/mic';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import Trash from 'lucide-react-native/icons/trash';
 import Tag from 'lucide-react-native/icons/tag';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -15,7 +14,8 @@ import { Fragment, type ReactNode } from 'react';
 
 import { IconCircle, ListCard, ListRow, Screen, SectionHeader } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import type { ScreenProps } from '../../../navigation/routes';
+import { PolicyLinks } from '../../auth/components/PolicyLinks';
+import { DeleteAccountRow } from '../components/DeleteAccountRow';
 import { SummaryCard } from '../components/SummaryCard';
 
 /** `docs/privacy.md` states the same facts. */
@@ -51,7 +51,7 @@ const SECTIONS = [
   },
 ] as const;
 
-export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactNode {
+export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen title={t('account.privacy.title')} hasOfflineBanner={false}>
@@ -77,15 +77,9 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactNode
         </Fragment>
       ))}
       <ListCard>
-        <ListRow
-          icon={Trash}
-          tint="red"
-          title={t('account.deletion.title')}
-          titleColor="danger"
-          hasChevron
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
+        <DeleteAccountRow />
       </ListCard>
+      <PolicyLinks />
     </Screen>
   );
 }

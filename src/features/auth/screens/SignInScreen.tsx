@@ -5,6 +5,7 @@ import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import { useSession } from '../../../session';
 import { EmailSignInForm } from '../components/EmailSignInForm';
+import { PolicyLinks } from '../components/PolicyLinks';
 import { SignInHero } from '../components/SignInHero';
 import { SocialButtons } from '../components/SocialButtons';
 import { useSocialProviders } from '../hooks/useSocialProviders';
@@ -29,12 +30,13 @@ export function SignInScreen(): ReactNode {
       {wasAccountDeleted && <Notice tint="green" message={t('account.deletion.done')} />}
       <EmailSignInForm isSignUp={isSignUp} />
       <SocialButtons providers={providers} onSubmit={signIn} />
-      <Touchable onPress={() => setIsSignUp(!isSignUp)} className="-my-2 min-h-11 justify-center">
+      <Touchable onPress={() => setIsSignUp(!isSignUp)} className="-mb-1 -mt-2 min-h-11 justify-center">
         <Text variant="callout" color="secondary" align="center">
           {t(isSignUp ? 'auth.hasAccount' : 'auth.hasNoAccount')}{' '}
           <Span color="link">{t(isSignUp ? 'auth.switchToSignIn' : 'auth.switchToSignUp')}</Span>
         </Text>
       </Touchable>
+      <PolicyLinks />
     </Screen>
   );
 }

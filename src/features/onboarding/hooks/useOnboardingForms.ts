@@ -1,6 +1,7 @@
+import { trimmedNameSchema } from '@safi/core/api';
 import { COUNTRIES, getCountry } from '@safi/core/countries';
 import { planOnboarding } from '@safi/core/onboarding';
-import { getPersonalLedgerId, ledgerSchema, nameSchema, profileSchema } from '@safi/core/records';
+import { getPersonalLedgerId, ledgerSchema, profileSchema } from '@safi/core/records';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -20,7 +21,7 @@ import {
 } from '../../wallets/form';
 
 const profileFormSchema = z.object({
-  displayName: z.string().trim().pipe(nameSchema),
+  displayName: trimmedNameSchema,
   country: profileSchema.shape.country,
   currency: ledgerSchema.shape.currency,
   monthStartDay: ledgerSchema.shape.monthStartDay,
@@ -56,8 +57,11 @@ export function useOnboardingForms(): OnboardingForms {
   const walletForm = useZodForm(createWalletFormSchema, getWalletFormDefaults(region));
 
   function prepareWalletForm(): void {
-    walletForm.setValue('country', profileForm.getValues('country'));
-    walletForm.setValue('currency', profileForm.getValues('currency'));
+    const { country, currency } = profileForm.getValues();
+    // The form lists only the banks of `country`, so a bank of the previous one would be saved unseen.
+    if (country !== walletForm.getValues('country')) walletForm.setValue('institutionId', '');
+    walletForm.setValue('country', country);
+    walletForm.setValue('currency', currency);
   }
 
   async function saveAccount(walletOutput: WalletFormOutput): Promise<void> {

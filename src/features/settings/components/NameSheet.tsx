@@ -1,18 +1,24 @@
-import { MAX_NAME_LENGTH, nameSchema } from '@safi/core/records';
+import { trimmedNameSchema } from '@safi/core/api';
+import { MAX_NAME_LENGTH, type Profile } from '@safi/core/records';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button, Sheet, TextField, useZodForm } from '../../../components';
+import { Button, Sheet, TextField, useAsyncHandler, useZodForm } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useSaveProfile } from '../../account/hooks/useSaveProfile';
+import { ProfileCard } from './ProfileCard';
 
-const nameFormSchema = z.object({ displayName: z.string().trim().pipe(nameSchema) });
+const nameFormSchema = z.object({ displayName: trimmedNameSchema });
 
-export function NameSheet({ displayName, onClose }: { displayName: string; onClose: () => void }): ReactNode {
+export function NameSheet({ profile, onClose }: { profile: Profile; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const saveProfile = useSaveProfile();
-  const form = useZodForm(nameFormSchema, { displayName });
-  const submitForm = form.handleSubmit((changes) => saveProfile(changes).then(onClose));
+  const form = useZodForm(nameFormSchema, { displayName: profile.displayName });
+  const typedName = useWatch({ control: form.control, name: 'displayName' });
+  const { isPending, runHandler: submitForm } = useAsyncHandler(
+    form.handleSubmit((changes) => saveProfile(changes).then(onClose)),
+  );
 
   return (
     <Sheet
@@ -20,8 +26,9 @@ export function NameSheet({ displayName, onClose }: { displayName: string; onClo
       onClose={onClose}
       title={t('settings.profile.title')}
       hasUnsavedChanges={form.formState.isDirty}
-      footer={<Button label={t('common.actions.save')} onPress={submitForm} />}
+      footer={<Button label={t('common.actions.save')} isBusy={isPending} onPress={submitForm} />}
     >
+      <ProfileCard displayName={typedName.trim()} email={profile.email} />
       <TextField
         control={form.control}
         name="displayName"
@@ -30,6 +37,8 @@ export function NameSheet({ displayName, onClose }: { displayName: string; onClo
         autoComplete="name"
         maxLength={MAX_NAME_LENGTH}
         autoFocus
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
       />
     </Sheet>
   );

@@ -1,47 +1,46 @@
 import type { Profile } from '@safi/core/records';
 import Pencil from 'lucide-react-native/icons/pencil';
 import User from 'lucide-react-native/icons/user';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { GradientCard, Icon, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
-import { NameSheet } from './NameSheet';
 
-export function ProfileCard({ profile: { displayName, email } }: { profile: Profile }): ReactNode {
+interface ProfileCardProps extends Pick<Profile, 'displayName' | 'email'> {
+  onEdit?: () => void;
+}
+
+export function ProfileCard({ displayName, email, onEdit }: ProfileCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDetails } = useFormatter();
-  const [isEditing, setIsEditing] = useState(false);
-  const [initial] = displayName.trim().toUpperCase();
+  const [initial] = displayName.toUpperCase();
 
   return (
-    <>
-      <GradientCard
-        accessibilityLabel={formatDetails(displayName, email, t('settings.profile.edit'))}
-        className="flex-row items-center gap-3.5"
-        onPress={() => setIsEditing(true)}
-      >
-        <View aria-hidden className="h-14 w-14 items-center justify-center">
-          <View className="absolute inset-0 rounded-full bg-onPrimary opacity-20" />
-          {initial ? (
-            <Text variant="title" color="onPrimary" maxFontSizeMultiplier={1.2}>
-              {initial}
-            </Text>
-          ) : (
-            <Icon icon={User} size={24} color="onPrimary" />
-          )}
-        </View>
-        <View className="flex-1">
-          <Text variant="heading" color="onPrimary" numberOfLines={2}>
-            {displayName || t('settings.profile.name')}
+    <GradientCard
+      accessibilityLabel={onEdit && formatDetails(displayName, email, t('settings.profile.edit'))}
+      className="flex-row items-center gap-3.5"
+      onPress={onEdit}
+    >
+      <View aria-hidden className="h-14 w-14 items-center justify-center">
+        <View className="absolute inset-0 rounded-full bg-onPrimary opacity-20" />
+        {initial ? (
+          <Text variant="title" color="onPrimary" maxFontSizeMultiplier={1.2}>
+            {initial}
           </Text>
-          <Text variant="callout" color="onPrimary" numberOfLines={1} ellipsizeMode="middle">
-            {email}
-          </Text>
-        </View>
-        <Icon icon={Pencil} size={18} color="onPrimary" />
-      </GradientCard>
-      {isEditing && <NameSheet displayName={displayName} onClose={() => setIsEditing(false)} />}
-    </>
+        ) : (
+          <Icon icon={User} size={24} color="onPrimary" />
+        )}
+      </View>
+      <View className="flex-1">
+        <Text variant="heading" color="onPrimary" numberOfLines={2}>
+          {displayName || t('settings.profile.name')}
+        </Text>
+        <Text variant="callout" color="onPrimary" numberOfLines={1} ellipsizeMode="middle">
+          {email}
+        </Text>
+      </View>
+      {onEdit && <Icon icon={Pencil} size={18} color="onPrimary" />}
+    </GradientCard>
   );
 }

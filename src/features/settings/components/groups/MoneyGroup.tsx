@@ -7,8 +7,8 @@ import { ListRow } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../../storage';
+import { MonthStartRow } from '../../../account/components/MonthStartRow';
 import { CurrencyRow } from '../ledger/CurrencyRow';
-import { MonthStartRow } from '../ledger/MonthStartRow';
 import { TimeZoneRow } from '../ledger/TimeZoneRow';
 import { SettingsGroup } from '../SettingsGroup';
 
@@ -22,7 +22,7 @@ export function MoneyGroup(): ReactNode {
   return (
     <SettingsGroup title={t('settings.money.title')} footnote={isShared ? sharedNote : undefined}>
       <CurrencyRow />
-      <MonthStartRow />
+      <MonthStartRow ledger={data.ledger} />
       <TimeZoneRow />
       <ListRow
         icon={Shapes}

@@ -1,6 +1,6 @@
 import Globe from 'lucide-react-native/icons/globe';
 import Languages from 'lucide-react-native/icons/languages';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { ListCard, useCountryOptions } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
@@ -9,6 +9,7 @@ import { useSavePreferences } from '../../../../preferences';
 import { useAccountData } from '../../../../storage';
 import { useSaveProfile } from '../../../account/hooks/useSaveProfile';
 import { PlanRow } from '../../../pro/components/PlanRow';
+import { NameSheet } from '../NameSheet';
 import { PickerRow } from '../PickerRow';
 import { ProfileCard } from '../ProfileCard';
 
@@ -18,10 +19,12 @@ export function ProfileGroup(): ReactNode {
   const saveProfile = useSaveProfile();
   const savePreferences = useSavePreferences();
   const countryOptions = useCountryOptions(profile.country);
+  const [isEditingName, setIsEditingName] = useState(false);
 
   return (
     <>
-      <ProfileCard profile={profile} />
+      <ProfileCard displayName={profile.displayName} email={profile.email} onEdit={() => setIsEditingName(true)} />
+      {isEditingName && <NameSheet profile={profile} onClose={() => setIsEditingName(false)} />}
       <ListCard>
         <PlanRow />
         <PickerRow

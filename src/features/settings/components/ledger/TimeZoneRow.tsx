@@ -8,7 +8,7 @@ import { useTranslation } from '../../../../i18n';
 import { useServices } from '../../../../services/services';
 import { useClockValue, useNow } from '../../../../session';
 import { useAccountData } from '../../../../storage';
-import { useSaveLedger } from '../../hooks/useSaveLedger';
+import { useSaveLedger } from '../../../account/hooks/useSaveLedger';
 
 /** Offers the phone's time zone when the ledger's differs. Transactions store their date, so past totals stay. */
 export function TimeZoneRow(): ReactNode {
@@ -16,7 +16,7 @@ export function TimeZoneRow(): ReactNode {
   const { deviceInfo } = useServices();
   const data = useAccountData();
   const now = useNow();
-  const saveLedger = useSaveLedger();
+  const saveLedger = useSaveLedger(data.ledger.id);
   const deviceTimeZone = useClockValue(() => deviceInfo.getTimeZone());
   const isDifferent = deviceTimeZone !== data.ledger.timeZone;
   const canSwitch = isDifferent && isLedgerOwner(data);

@@ -11,6 +11,7 @@ import { useFormatter, useTranslation } from '../../../../i18n';
 import { useMemberActions } from '../../hooks/useMemberActions';
 import { useMemberName } from '../../hooks/useMemberName';
 import { getMemberTint, MemberAvatar } from '../MemberAvatar';
+import { MemberPreview } from './MemberPreview';
 import { RenameSheet } from './RenameSheet';
 
 export function MemberRow({ data, member }: { data: AccountData; member: MemberSpending }): ReactNode {
@@ -64,6 +65,7 @@ export function MemberRow({ data, member }: { data: AccountData; member: MemberS
           title={t('sharedLedger.member.rename')}
           label={t('sharedLedger.fields.displayName')}
           name={storedName ?? ''}
+          renderPreview={(displayName) => <MemberPreview ledger={ledger} userId={userId} displayName={displayName} />}
           onSave={renameSelf}
           onClose={() => setIsRenaming(false)}
         />

@@ -9,6 +9,7 @@ import { Button, Sheet, TextField, toErrorMessage, useZodForm } from '../../../.
 import { useTranslation } from '../../../../i18n';
 import { useServices } from '../../../../services/services';
 import { ErrorNotice } from '../ErrorNotice';
+import { LedgerPreview } from '../LedgerPreview';
 import { InviteCodeSheet } from './InviteCodeSheet';
 
 const formSchema = z.object({
@@ -36,6 +37,7 @@ export function InviteSheet({ ledger, onCreated, onClose }: InviteSheetProps): R
   const email = creation.variables?.email;
   const isSendingMail = creation.isPending && email !== undefined;
   const isCreatingCode = creation.isPending && email === undefined;
+  const submitForm = form.handleSubmit((recipient) => creation.mutate(recipient));
 
   if (creation.data) {
     return <InviteCodeSheet ledgerName={ledger.name} invite={creation.data} email={email} onClose={onClose} />;
@@ -54,7 +56,7 @@ export function InviteSheet({ ledger, onCreated, onClose }: InviteSheetProps): R
             label={t('sharedLedger.invite.send')}
             isBusy={isSendingMail}
             isDisabled={isCreatingCode}
-            onPress={form.handleSubmit((recipient) => creation.mutate(recipient))}
+            onPress={submitForm}
           />
           <Button
             variant="tonal"
@@ -67,6 +69,7 @@ export function InviteSheet({ ledger, onCreated, onClose }: InviteSheetProps): R
         </>
       }
     >
+      <LedgerPreview ledger={ledger} />
       <ErrorNotice error={creation.error} />
       <TextField
         control={form.control}
@@ -75,7 +78,10 @@ export function InviteSheet({ ledger, onCreated, onClose }: InviteSheetProps): R
         placeholder="name@example.com"
         inputMode="email"
         autoCapitalize="none"
+        autoComplete="off"
         autoCorrect={false}
+        returnKeyType="send"
+        onSubmitEditing={creation.isPending ? undefined : () => void submitForm()}
       />
     </Sheet>
   );

@@ -3,6 +3,7 @@ import { getGivenName } from '@safi/core/home';
 import { currencySchema, MAX_NAME_LENGTH } from '@safi/core/records';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button, SelectField, Sheet, TextField, useCurrencyOptions, useZodForm } from '../../../../components';
@@ -13,8 +14,18 @@ import { usePersonalAccountData } from '../../../../storage';
 import { useSyncNow } from '../../../../sync';
 import { DisplayNameField } from '../DisplayNameField';
 import { ErrorNotice } from '../ErrorNotice';
+import { LedgerPreview } from '../LedgerPreview';
 
 const formSchema = z.object({ name: trimmedNameSchema, displayName: trimmedNameSchema, currency: currencySchema });
+
+type FormValues = z.output<typeof formSchema>;
+
+function NewLedgerPreview({ control, userId }: { control: Control<FormValues>; userId: string }): ReactNode {
+  const { t } = useTranslation();
+  const [typedName, displayName, currency] = useWatch({ control, name: ['name', 'displayName', 'currency'] });
+  const name = typedName.trim() || t('sharedLedger.fields.namePlaceholder');
+  return <LedgerPreview ledger={{ name, currency, memberIds: [userId], memberNames: [{ userId, displayName }] }} />;
+}
 
 export function CreateLedgerSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +39,7 @@ export function CreateLedgerSheet({ onClose }: { onClose: () => void }): ReactNo
   const form = useZodForm(formSchema, { name: '', displayName: getGivenName(profile.displayName), currency });
 
   const creation = useMutation({
-    async mutationFn(values: z.output<typeof formSchema>) {
+    async mutationFn(values: FormValues) {
       const request = {
         ...values,
         requestId,
@@ -62,6 +73,7 @@ export function CreateLedgerSheet({ onClose }: { onClose: () => void }): ReactNo
         />
       }
     >
+      <NewLedgerPreview control={form.control} userId={profile.id} />
       <ErrorNotice error={creation.error} />
       <TextField
         control={form.control}

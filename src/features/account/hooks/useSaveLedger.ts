@@ -1,0 +1,15 @@
+import type { Ledger } from '@safi/core/records';
+
+import { useRecordStore } from '../../../storage';
+
+type LedgerSettings = Pick<Ledger, 'name' | 'monthStartDay' | 'timeZone'>;
+
+/** `ledgerId` need not be the active ledger. */
+export function useSaveLedger(ledgerId: string): (changes: Partial<LedgerSettings>) => Promise<void> {
+  const { commitChanges } = useRecordStore();
+  return (changes) =>
+    commitChanges(({ ledgers }) => {
+      const ledger = ledgers.find(({ id }) => id === ledgerId);
+      return ledger ? [{ collection: 'ledgers', record: { ...ledger, ...changes } }] : [];
+    });
+}

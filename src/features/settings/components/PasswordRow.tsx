@@ -1,0 +1,23 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useState, type ReactNode } from 'react';
+
+import { ListRow } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { PasswordResetSheet } from '../../auth/components/PasswordResetSheet';
+
+export function PasswordRow({ email }: { email: string }): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon={KeyRound}
+        tint="amber"
+        title={t('settings.changePassword')}
+        hasChevron
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <PasswordResetSheet initialEmail={email} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
