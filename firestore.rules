@@ -57,6 +57,12 @@ service cloud.firestore {
         || (collection == 'transactions' && (addsField('receiptPath') || addsField('tripId')));
     }
 
+    // Joining two transactions moves a receipt that was added under Pro. A missing source fails the lookup.
+    function onlyMovesReceipt(ledgerId, record) {
+      let source = get(/databases/$(database)/documents/ledgers/$(ledgerId)/transactions/$(record.receiptSourceId)).data;
+      return source.receiptPath == record.receiptPath && !addsField('tripId');
+    }
+
     // Firestore denies whatever no block allows: every delete, and every other collection.
 
     match /users/{userId} {
@@ -100,7 +106,7 @@ service cloud.firestore {
       return (collection == 'transactions' ? isLedgerMember(ledgerId) : isLedgerOwner(ledgerId))
         && request.resource.data.ledgerId == ledgerId
         && isSyncWrite(recordId)
-        && (!needsPro || hasProInLedger(ledgerId));
+        && (!needsPro || hasProInLedger(ledgerId) || onlyMovesReceipt(ledgerId, request.resource.data));
     }
 
     // Conditions that every client write meets. A signed-out request fails wherever `request.auth.uid` is read.

@@ -30,3 +30,9 @@ function addsProFeature(collection) {
   return (collection == 'wallets' && addsAssetWallet())
     || (collection == 'transactions' && (addsField('receiptPath') || addsField('tripId')));
 }
+
+// Joining two transactions moves a receipt that was added under Pro. A missing source fails the lookup.
+function onlyMovesReceipt(ledgerId, record) {
+  let source = get(/databases/$(database)/documents/ledgers/$(ledgerId)/transactions/$(record.receiptSourceId)).data;
+  return source.receiptPath == record.receiptPath && !addsField('tripId');
+}

@@ -11,5 +11,5 @@ function canWriteLedgerRecord(ledgerId, collection, recordId, requiresPro) {
   return (collection == 'transactions' ? isLedgerMember(ledgerId) : isLedgerOwner(ledgerId))
     && request.resource.data.ledgerId == ledgerId
     && isSyncWrite(recordId)
-    && (!needsPro || hasProInLedger(ledgerId));
+    && (!needsPro || hasProInLedger(ledgerId) || onlyMovesReceipt(ledgerId, request.resource.data));
 }

@@ -84,6 +84,39 @@ describe("after the owner's Pro lapses", () => {
     expect(await canWrite('owner', buildDocument('transactions', { updatedAt: 2000 }))).toBe(false);
   });
 
+  describe.each(['owner', 'member'] as const)('a receipt that the %s moves from another transaction', (createdBy) => {
+    const source = { id: 'source', createdBy, receiptPath: 'receipt.jpg' };
+    const target = { createdBy, receiptPath: 'receipt.jpg', receiptSourceId: 'source', tripId: undefined };
+
+    test.each([false, true])('is allowed on a new transaction when the source has deleted: %s', async (deleted) => {
+      await seedDocuments(buildDocument('transactions', { ...source, deleted }));
+
+      expect(await canWrite(createdBy, buildDocument('transactions', target))).toBe(true);
+    });
+
+    test('is allowed on the largest existing transaction', async () => {
+      await seedDocuments(
+        buildEntitlement('member', -1),
+        buildDocument('transactions', source),
+        buildDocument('transactions', { createdBy, receiptPath: undefined }),
+      );
+      const transaction = buildDocument('transactions', { ...target, tripId: 'trip1', deviceId: 'phoneC' });
+
+      expect(await canWrite(createdBy, transaction)).toBe(true);
+    });
+
+    test.each([
+      ['another path', { receiptPath: 'other.jpg' }],
+      ['a missing source', { receiptSourceId: 'missing' }],
+      ['no source', { receiptSourceId: undefined }],
+      ['a new trip', { tripId: 'trip1' }],
+    ])('is denied with %s', async (_, overrides) => {
+      await seedDocuments(buildDocument('transactions', source));
+
+      expect(await canWrite(createdBy, buildDocument('transactions', { ...target, ...overrides }))).toBe(false);
+    });
+  });
+
   test('a member still reads the shared ledger', async () => {
     expect(await isAllowed(getDoc(doc(getClient('member'), buildDocument('wallets').path)))).toBe(true);
   });
