@@ -21,7 +21,8 @@ export const auth = {
   switchToSignIn: 'Sign in instead',
   reset: {
     title: 'Reset your password',
-    hint: 'We’ll email you a link to choose a new one.',
+    heading: 'We’ll email you a link',
+    message: 'Open it to choose a new password. Your records stay as they are.',
     send: 'Send the link',
     sentTitle: 'Check your email',
     sentMessage: 'If {{email}} has a Safi account, a link is on its way. Look in spam too.',

@@ -1,7 +1,8 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState, type ReactNode } from 'react';
 
-import { Button, EmptyState, Notice, Sheet, useAsyncHandler, useZodForm } from '../../../components';
+import { Button, EmptyState, ListCard, ListRow, Notice, Sheet, useAsyncHandler, useZodForm } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import { emailFormSchema } from '../credentialSchemas';
@@ -48,13 +49,12 @@ export function PasswordResetSheet({ initialEmail, onClose }: PasswordResetSheet
           message={t('auth.reset.sentMessage', { email: recipient })}
         />
       ) : (
-        <EmailField
-          control={form.control}
-          name="email"
-          hint={t('auth.reset.hint')}
-          returnKeyType="send"
-          onSubmitEditing={submitForm}
-        />
+        <>
+          <ListCard>
+            <ListRow icon={KeyRound} tint="amber" title={t('auth.reset.heading')} subtitle={t('auth.reset.message')} />
+          </ListCard>
+          <EmailField control={form.control} name="email" returnKeyType="send" onSubmitEditing={submitForm} />
+        </>
       )}
       {formError !== undefined && <Notice tint="red" message={formError} />}
     </Sheet>
