@@ -48,6 +48,14 @@ export const scenarios: Scenario[] = [
   }),
   {
     ...PRO_SCREEN,
+    name: 'signInExpired',
+    steps: async ({ page, press }) => {
+      await page.evaluate(() => window.safi.services.auth.signOut());
+      await press(SUBSCRIBE_LABEL);
+    },
+  },
+  {
+    ...PRO_SCREEN,
     name: 'success',
     steps: async ({ press, waitForText, t }) => {
       await press(SUBSCRIBE_LABEL);

@@ -3,7 +3,7 @@ import { getCurrencyName } from '@safi/core/countries';
 import type { Scenario } from '../automation/scenario';
 
 export const scenarios: Scenario[] = [
-  { name: 'all', route: 'Settings', height: 2500 },
+  { name: 'all', route: 'Settings', height: 2600 },
   {
     name: 'long-name',
     route: 'Settings',

@@ -101,6 +101,16 @@ describe('purchase', () => {
     expect((await getServerData()).entitlement).toMatchObject({ plan: 'pro', subscription: { period: 'monthly' } });
   });
 
+  test('with an expired sign-in asks for a new one and charges nothing', async () => {
+    const { t, billing, services } = await renderPro();
+    await act(() => services.auth.signOut());
+
+    await subscribeYearly();
+
+    expect(screen.getByText(t('pro.outcomes.signInExpired.message'))).toBeOnTheScreen();
+    expect(billing.purchases).toEqual([]);
+  });
+
   test.each(['pending', 'cancelled', 'failed', 'storeUnavailable'] as const)(
     'with outcome %s is explained and grants nothing',
     async (outcome) => {

@@ -100,6 +100,7 @@ export const sharedLedger: ArabicMessages<typeof english> = {
     invalidEmail: 'أدخل عنوان بريد إلكتروني واحدًا صحيحًا.',
     send: 'إرسال الدعوة',
     createCode: 'إنشاء رمز للمشاركة',
+    emailTitle: 'دعوة بالبريد',
     codeTitle: 'رمز الدعوة',
     sent: 'أرسلنا هذا الرمز إلى {{email}}.',
     notSent: 'تعذّر إرسال البريد. الرمز صالح، فشاركه بنفسك.',

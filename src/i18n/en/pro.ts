@@ -91,6 +91,10 @@ export const pro = {
     },
     offline: { title: 'No connection', message: 'You haven’t been charged. Connect and try again.' },
     storeUnavailable: { title: 'Pro can’t be bought right now', message: 'You haven’t been charged. Try again later.' },
+    signInExpired: {
+      title: 'Your sign-in has ended',
+      message: 'You weren’t charged. Choose “Sign in again” on Home, then try again.',
+    },
     otherAccount: {
       title: 'Bought with another Safi account',
       message: 'This phone’s store account already pays for Pro. Sign in to that Safi account to use it.',

@@ -79,6 +79,7 @@ export const sharedLedger = {
     invalidEmail: 'Enter one email address, like name@example.com.',
     send: 'Send invite',
     createCode: 'Get a code to share',
+    emailTitle: 'Email invite',
     codeTitle: 'Invite code',
     sent: 'We emailed this code to {{email}}.',
     notSent: 'The email couldn’t be sent. The code works, so share it yourself.',

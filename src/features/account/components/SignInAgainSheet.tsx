@@ -1,3 +1,4 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 
 import { Sheet, showToast, Text } from '../../../components';
@@ -7,6 +8,7 @@ import { useSyncNow } from '../../../sync';
 import { IdentityForm } from '../../auth/components/IdentityForm';
 import { useSignInAgain } from '../../auth/hooks/useSignInAgain';
 import type { Identity } from '../../auth/identity';
+import { DeviceCloudDiagram } from './DeviceCloudDiagram';
 
 /** Renews an expired sign-in without leaving the account, so the outbox stays and uploads. */
 export function SignInAgainSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }): ReactNode {
@@ -24,7 +26,8 @@ export function SignInAgainSheet({ isOpen, onClose }: { isOpen: boolean; onClose
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('account.signInAgain.action')} subtitle={user?.email}>
-      <Text variant="callout" color="secondary">
+      <DeviceCloudDiagram icon={KeyRound} tint="amber" />
+      <Text variant="callout" color="secondary" align="center">
         {t('account.signInAgain.message')}
       </Text>
       <IdentityForm submitLabel={t('auth.signIn')} onSubmit={resumeSync} />

@@ -31,7 +31,7 @@ function WelcomeCard({ control }: Pick<ProfileForm, 'control'>): ReactNode {
 
   return (
     <GradientCard className="min-h-32 justify-end gap-0.5">
-      <Text variant="title" color="onPrimary" numberOfLines={1}>
+      <Text variant="title" color="onPrimary" numberOfLines={2}>
         {name ? t('onboarding.profile.namedWelcome', { name }) : t('onboarding.profile.welcome')}
       </Text>
       <Text variant="callout" color="onPrimary">

@@ -1,25 +1,22 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { LinkButton } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useServices } from '../../../services/services';
+import { PolicyLinks } from '../../auth/components/PolicyLinks';
 
-/** `children` are further links at the start of the row. */
+/** `PolicyLinks`, with the Privacy screen in place of a policy whose URL the build lacks. */
 export function LegalLinks({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { billing, links } = useServices();
-  const { termsUrl, privacyUrl } = billing;
+  const { privacyUrl } = useServices().billing;
   return (
-    <View className="-my-2 flex-row flex-wrap items-center justify-center gap-x-7">
+    <PolicyLinks>
       {children}
-      {termsUrl !== undefined && <LinkButton label={t('pro.terms')} onPress={() => links.openUrl(termsUrl)} />}
-      <LinkButton
-        label={t('pro.privacy')}
-        onPress={() => (privacyUrl ? links.openUrl(privacyUrl) : navigation.navigate('Privacy'))}
-      />
-    </View>
+      {privacyUrl === undefined && (
+        <LinkButton label={t('pro.privacy')} onPress={() => navigation.navigate('Privacy')} />
+      )}
+    </PolicyLinks>
   );
 }

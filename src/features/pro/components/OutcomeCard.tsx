@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import SearchX from 'lucide-react-native/icons/search-x';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
@@ -22,6 +23,7 @@ const OUTCOME_ICONS: Record<UnsuccessfulOutcome, { icon: LucideIcon; tint: Tint 
   cancelled: { icon: Undo2, tint: 'neutral' },
   noPurchase: { icon: SearchX, tint: 'neutral' },
   offline: { icon: CloudOff, tint: 'amber' },
+  signInExpired: { icon: KeyRound, tint: 'amber' },
   storeUnavailable: { icon: Store, tint: 'amber' },
   otherAccount: { icon: UserRound, tint: 'amber' },
   failed: { icon: CircleAlert, tint: 'red' },

@@ -6,7 +6,7 @@ import type { PurchaseResult, StorePurchase } from '../../../services/billing';
 import { submitPurchases, type PurchaseServices, type SubmissionOutcome } from './submitPurchases';
 
 export type PurchaseOutcome =
-  SubmissionOutcome | 'cancelled' | 'failed' | 'restoreFailed' | 'offline' | 'storeUnavailable';
+  SubmissionOutcome | 'cancelled' | 'failed' | 'restoreFailed' | 'offline' | 'signInExpired' | 'storeUnavailable';
 
 export interface PurchaseState {
   /** The operation that the user is waiting for. */
@@ -34,6 +34,7 @@ export function isInProgress(outcome: PurchaseOutcome | undefined): boolean {
 function getPurchaseFailure(error: unknown): PurchaseOutcome {
   const code = error instanceof ApiError ? error.code : undefined;
   if (code === 'network') return 'offline';
+  if (code === 'unauthenticated') return 'signInExpired';
   return code === 'billingUnavailable' ? 'storeUnavailable' : 'failed';
 }
 

@@ -33,7 +33,7 @@ export function ProfileCard({ displayName, email, onEdit }: ProfileCardProps): R
         )}
       </View>
       <View className="flex-1">
-        <Text variant="heading" color="onPrimary" numberOfLines={2}>
+        <Text variant="heading" color="onPrimary" numberOfLines={3}>
           {displayName || t('settings.profile.name')}
         </Text>
         <Text variant="callout" color="onPrimary" numberOfLines={1} ellipsizeMode="middle">

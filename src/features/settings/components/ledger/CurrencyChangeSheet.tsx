@@ -5,10 +5,9 @@ import { invertPair, orientPair, planChangeLedgerCurrency } from '@safi/core/rat
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { z } from 'zod';
 
-import { Button, Notice, Sheet, StatTile, Text, useZodForm } from '../../../../components';
+import { Button, Columns, Notice, Sheet, StatTile, Text, useZodForm } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useToday } from '../../../../session';
 import { useAccountData } from '../../../../storage';
@@ -72,13 +71,13 @@ export function CurrencyChangeSheet({ currency, onClose }: { currency: string; o
         labelAction={{ label: t('rates.swap'), icon: ArrowUpDown, onPress: swapPair }}
         isLarge
       />
-      <View className="flex-row gap-2.5">
+      <Columns>
         <StatTile label={t('settings.currency.before')} value={formatMoney(example.amountMinor, example.currency)} />
         <StatTile
           label={t('settings.currency.after')}
           value={typedPrice ? formatMoney(convertAmount(example, currency, getUnitPrice(typedPrice)), currency) : '—'}
         />
-      </View>
+      </Columns>
       <Text variant="caption">{t('settings.currency.effect')}</Text>
       {!countsForeignWallets && <Notice tint="amber" message={t('settings.currency.freeWarning')} />}
     </Sheet>

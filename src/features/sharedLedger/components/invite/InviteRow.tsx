@@ -3,7 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 
-import { LinkButton, ListRow, requestConfirmation, showToast } from '../../../../components';
+import { ListRow, requestConfirmation, showToast, Text } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useServices } from '../../../../services/services';
 import { useErrorToast } from '../../hooks/useErrorToast';
@@ -36,9 +36,20 @@ export function InviteRow({ ledgerId, invite, onRevoked }: InviteRowProps): Reac
   return (
     <ListRow
       icon={invite.email === undefined ? Ticket : Mail}
-      title={invite.email ?? t('sharedLedger.invite.codeTitle')}
+      title={t(invite.email === undefined ? 'sharedLedger.invite.codeTitle' : 'sharedLedger.invite.emailTitle')}
       subtitle={t('sharedLedger.invite.expires', { date: formatInstant(invite.expiresAt) })}
-      control={<LinkButton label={t('sharedLedger.invite.revoke')} onPress={() => revokeInvite().catch(showError)} />}
-    />
+      trailing={
+        <Text variant="label" color="link">
+          {t('sharedLedger.invite.revoke')}
+        </Text>
+      }
+      onPress={() => revokeInvite().catch(showError)}
+    >
+      {invite.email !== undefined && (
+        <Text variant="callout" numberOfLines={1} ellipsizeMode="middle">
+          {invite.email}
+        </Text>
+      )}
+    </ListRow>
   );
 }

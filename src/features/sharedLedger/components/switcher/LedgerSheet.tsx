@@ -47,7 +47,7 @@ export function LedgerSheet({ onClose, onManage }: LedgerSheetProps): ReactNode 
                 ? t('sharedLedger.memberCount', { count: ledger.memberIds.length })
                 : t('sharedLedger.personalHint')
             }
-            trailing={<SelectionMark isSelected={ledger.id === data.ledger.id} />}
+            accessory={<SelectionMark isSelected={ledger.id === data.ledger.id} />}
             onPress={() => setActiveLedger(ledger.id).then(onClose)}
           />
         ))}
