@@ -78,7 +78,7 @@ export const scenarios: Scenario[] = [
       await driver.press(driver.t('account.signInAgain.action'));
     },
   },
-  { name: 'privacy', account: 'empty', route: 'Privacy', height: 1320 },
+  { name: 'privacy', account: 'empty', route: 'Privacy', height: 1560 },
   {
     name: 'deletion',
     account: 'empty',

@@ -78,6 +78,7 @@ export const account: ArabicMessages<typeof english> = {
       other: '{{count}} تغيير',
     },
     lastSync: 'آخر مزامنة',
+    lastSyncTime: 'اكتملت {{time}}',
     devices: 'المزامنة بين الهواتف',
     devicesFree: 'الخطة المجانية تُحدّث هاتفًا واحدًا',
     devicesPro: 'مفعّلة على كل هاتف تسجّل الدخول منه',

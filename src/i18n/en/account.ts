@@ -87,6 +87,7 @@ export const account = {
     noChanges: 'Nothing',
     changeCount: { one: '1 change', other: '{{count}} changes' },
     lastSync: 'Last sync',
+    lastSyncTime: 'Finished {{time}}',
     devices: 'Sync across phones',
     devicesFree: 'The free plan keeps one phone up to date',
     devicesPro: 'On for every phone you sign in to',

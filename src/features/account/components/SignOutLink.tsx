@@ -10,7 +10,7 @@ export function SignOutLink({ onPress }: { onPress: () => Promise<void> }): Reac
   const { t } = useTranslation();
   const { user } = useSession();
   return (
-    <View className="flex-row items-center justify-center gap-2">
+    <View className="flex-row flex-wrap items-center justify-center gap-x-2">
       <Text variant="caption" numberOfLines={1} className="shrink">
         {user?.email}
       </Text>

@@ -33,7 +33,11 @@ function SyncDetails(): ReactNode {
         }
       />
       {lastSyncedAt !== undefined && (
-        <ListRow icon={Clock} title={t('account.sync.lastSync')} subtitle={formatInstant(lastSyncedAt)} />
+        <ListRow
+          icon={Clock}
+          title={t('account.sync.lastSync')}
+          subtitle={t('account.sync.lastSyncTime', { time: formatInstant(lastSyncedAt) })}
+        />
       )}
       <ListRow
         icon={TabletSmartphone}

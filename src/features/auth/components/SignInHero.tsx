@@ -3,7 +3,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Chip, HighlightedText, IconCircle, ListRow, Logo, MoneyText, Text } from '../../../components';
+import { Chip, HighlightedText, IconCircle, ListRow, Logo, MoneyText, Text, useIsStacked } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { LANGUAGE_NAMES } from '../../../i18n/languageNames';
 import { useSavePreferences } from '../../../preferences';
@@ -48,6 +48,7 @@ export function SignInHero(): ReactNode {
   const { t, language } = useTranslation();
   const savePreferences = useSavePreferences();
   const { height } = useWindowDimensions();
+  const hasIllustration = !useIsStacked() && height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
   const otherLanguage = language === 'en' ? 'ar' : 'en';
   return (
     <View className="gap-4 pb-2 pt-3">
@@ -62,7 +63,7 @@ export function SignInHero(): ReactNode {
       <Text role="heading" variant="display" maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}>
         {t('auth.headline')}
       </Text>
-      {height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <CaptureIllustration />}
+      {hasIllustration && <CaptureIllustration />}
     </View>
   );
 }

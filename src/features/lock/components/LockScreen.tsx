@@ -21,6 +21,7 @@ export function LockScreen(): ReactNode {
   const method = useUnlockMethod();
   const controller = useLockController();
   const { isActive, isPromptDue, isPromptOpen, outcome } = useStore(controller.state);
+  const hasFailed = outcome === 'failed' || outcome === 'lockedOut';
 
   async function unlockApp(): Promise<void> {
     await controller.authenticateUser({ message: t('lock.prompts.unlock'), cancelLabel: t('common.actions.cancel') });
@@ -38,18 +39,20 @@ export function LockScreen(): ReactNode {
 
   return (
     <PrivacyCover>
-      <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 px-8 pt-6">
-        <Text role="heading" variant="title" align="center">
-          {t('lock.title')}
-        </Text>
-        <Text color="secondary" align="center">
-          {t('lock.message')}
-        </Text>
+      <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow justify-between gap-3 px-gutter pt-6">
+        <View className="gap-2 px-3.5">
+          <Text role="heading" variant="title" align="center">
+            {t('lock.title')}
+          </Text>
+          {!hasFailed && (
+            <Text color="secondary" align="center">
+              {t('lock.message')}
+            </Text>
+          )}
+        </View>
+        {hasFailed && <Notice tint="red" message={t(`lock.errors.${outcome}`)} />}
       </ScrollView>
-      <View className="gap-3 px-gutter pt-3" style={{ paddingBottom }}>
-        {(outcome === 'failed' || outcome === 'lockedOut') && (
-          <Notice tint="red" message={t(`lock.errors.${outcome}`)} />
-        )}
+      <View className="px-gutter pt-3" style={{ paddingBottom }}>
         <Button icon={UNLOCK_METHOD_ICONS[method]} label={t('lock.unlock')} onPress={unlockApp} />
       </View>
     </PrivacyCover>

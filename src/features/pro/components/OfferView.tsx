@@ -3,7 +3,7 @@ import type { BillingPeriod } from '@safi/core/records';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { Screen } from '../../../components';
+import { Screen, useIsStacked } from '../../../components';
 import { useServices } from '../../../services/services';
 import { usePlan } from '../hooks/usePlan';
 import { usePurchases } from '../hooks/usePurchases';
@@ -12,8 +12,9 @@ import { isInProgress } from '../services/purchaseController';
 import { BenefitList } from './BenefitList';
 import { ManageButton } from './ManageButton';
 import { MissingPrices } from './MissingPrices';
-import { OfferFooter } from './OfferFooter';
+import { OfferButton } from './OfferButton';
 import { OfferHeader } from './OfferHeader';
+import { OfferTerms } from './OfferTerms';
 import { OutcomeCard } from './OutcomeCard';
 import { ProductOptions } from './ProductOptions';
 
@@ -30,6 +31,8 @@ export function OfferView({ feature }: { feature?: ProFeature }): ReactNode {
   const selectedProduct = products.find(({ period }) => period === preferredPeriod) ?? products[0];
   const canBuy = !isInProgress(outcome);
   const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  // With large text, terms in the footer would cover half of the screen.
+  const hasLargeText = useIsStacked();
   // The screen has room for two of the outcome, the benefits and the prices.
   const benefits = (!outcome || !canBuy) && <BenefitList leadingFeature={feature} />;
 
@@ -37,7 +40,12 @@ export function OfferView({ feature }: { feature?: ProFeature }): ReactNode {
     <Screen
       backButton="close"
       hasOfflineBanner={false}
-      footer={<OfferFooter storeProducts={storeProducts} selectedProduct={selectedProduct} />}
+      footer={
+        <>
+          <OfferButton storeProducts={storeProducts} selectedProduct={selectedProduct} />
+          {!hasLargeText && <OfferTerms />}
+        </>
+      }
     >
       <OfferHeader feature={feature} />
       {outcome && outcome !== 'succeeded' && <OutcomeCard outcome={outcome} />}
@@ -54,6 +62,7 @@ export function OfferView({ feature }: { feature?: ProFeature }): ReactNode {
       {!isWindowTall && benefits}
       {/* A subscription that is paused or on hold resumes in the store. */}
       {kind === 'lapsed' && <ManageButton store={billing.store} variant="plain" />}
+      {hasLargeText && <OfferTerms />}
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import type { BillingPeriod } from '@safi/core/records';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, SelectionMark, StatusPill, Text, Touchable } from '../../../components';
+import { Card, SelectionMark, StatusPill, Text, Touchable, useIsStacked } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import type { StoreProduct } from '../../../services/billing';
 
@@ -29,6 +29,10 @@ function ProductOption({
   const { formatPercent } = useFormatter();
   const { period, displayPrice, displayPricePerMonth } = product;
   const isSelected = period === selectedPeriod;
+  const isStacked = useIsStacked();
+  const savingPill = savingRatio > 0 && (
+    <StatusPill label={t('pro.saving', { percent: formatPercent(savingRatio) })} tint="green" />
+  );
   return (
     <Touchable role="radio" aria-checked={isSelected} isDisabled={isDisabled} onPress={() => onSelect(period)}>
       <Card isSelected={isSelected} className="flex-row items-center gap-3">
@@ -43,15 +47,10 @@ function ProductOption({
           <Text variant="bodyStrong" weight="bold">
             {displayPrice}
           </Text>
+          {isStacked && savingPill}
         </View>
       </Card>
-      {savingRatio > 0 && (
-        <StatusPill
-          label={t('pro.saving', { percent: formatPercent(savingRatio) })}
-          tint="green"
-          className="absolute -top-3.5 end-3 rounded-full bg-background"
-        />
-      )}
+      {!isStacked && <View className="absolute -top-3.5 end-3 rounded-full bg-background">{savingPill}</View>}
     </Touchable>
   );
 }

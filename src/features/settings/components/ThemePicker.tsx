@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { joinClasses, Text, Touchable } from '../../../components';
+import { Columns, joinClasses, Text, Touchable } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { usePreferences, useSavePreferences } from '../../../preferences';
 import { COLORS, type ColorScheme } from '../../../theme';
@@ -30,32 +30,34 @@ export function ThemePicker(): ReactNode {
   const savePreferences = useSavePreferences();
 
   return (
-    <View role="radiogroup" accessibilityLabel={t('settings.appearance.theme')} className="flex-row gap-2 p-3">
-      {THEMES.map(({ theme, schemes }) => (
-        <Touchable
-          key={theme}
-          role="radio"
-          aria-checked={theme === selectedTheme}
-          className="flex-1 gap-1"
-          onPress={() => savePreferences({ theme })}
-        >
-          <View
-            className={joinClasses(
-              'rounded-card border-2 p-0.5',
-              theme === selectedTheme ? 'border-primary' : 'border-card',
-            )}
+    <View role="radiogroup" accessibilityLabel={t('settings.appearance.theme')} className="p-3">
+      <Columns>
+        {THEMES.map(({ theme, schemes }) => (
+          <Touchable
+            key={theme}
+            role="radio"
+            aria-checked={theme === selectedTheme}
+            className="gap-1"
+            onPress={() => savePreferences({ theme })}
           >
-            <View className="flex-row overflow-hidden rounded-inset border border-outline">
-              {schemes.map((scheme) => (
-                <SchemePreview key={scheme} scheme={scheme} />
-              ))}
+            <View
+              className={joinClasses(
+                'rounded-card border-2 p-0.5',
+                theme === selectedTheme ? 'border-primary' : 'border-card',
+              )}
+            >
+              <View className="flex-row overflow-hidden rounded-inset border border-outline">
+                {schemes.map((scheme) => (
+                  <SchemePreview key={scheme} scheme={scheme} />
+                ))}
+              </View>
             </View>
-          </View>
-          <Text variant="label" align="center" color={theme === selectedTheme ? 'link' : 'secondary'}>
-            {t(`settings.appearance.themes.${theme}`)}
-          </Text>
-        </Touchable>
-      ))}
+            <Text variant="label" align="center" color={theme === selectedTheme ? 'link' : 'secondary'}>
+              {t(`settings.appearance.themes.${theme}`)}
+            </Text>
+          </Touchable>
+        ))}
+      </Columns>
     </View>
   );
 }

@@ -1,20 +1,18 @@
 import type { ReactNode } from 'react';
 
-import { Button, LinkButton, Text } from '../../../components';
+import { Button } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { StoreProduct } from '../../../services/billing';
-import { useServices } from '../../../services/services';
 import { usePurchases } from '../hooks/usePurchases';
 import type { StoreProducts } from '../hooks/useStoreProducts';
 import { isInProgress } from '../services/purchaseController';
-import { LegalLinks } from './LegalLinks';
 
-interface OfferFooterProps {
+interface OfferButtonProps {
   storeProducts: StoreProducts;
   selectedProduct?: StoreProduct;
 }
 
-function MainButton({ storeProducts, selectedProduct }: OfferFooterProps): ReactNode {
+export function OfferButton({ storeProducts, selectedProduct }: OfferButtonProps): ReactNode {
   const { t } = useTranslation();
   const { operation, outcome, buyProduct, submitUnfinishedPurchases } = usePurchases();
   if (isInProgress(outcome)) {
@@ -32,22 +30,5 @@ function MainButton({ storeProducts, selectedProduct }: OfferFooterProps): React
       isDisabled={operation === 'restore'}
       onPress={() => buyProduct(selectedProduct.id)}
     />
-  );
-}
-
-export function OfferFooter(props: OfferFooterProps): ReactNode {
-  const { t } = useTranslation();
-  const { billing } = useServices();
-  const { operation, restorePurchases } = usePurchases();
-  return (
-    <>
-      <MainButton {...props} />
-      <Text variant="caption" align="center">
-        {t('pro.renewalTerms', { store: t(`pro.stores.${billing.store}`) })}
-      </Text>
-      <LegalLinks>
-        <LinkButton label={t(operation === 'restore' ? 'pro.restoring' : 'pro.restore')} onPress={restorePurchases} />
-      </LegalLinks>
-    </>
   );
 }
