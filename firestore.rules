@@ -131,7 +131,7 @@ service cloud.firestore {
 
     function isValidUsersPinnedTools(value) {
       return value is list && value.size() <= 7
-        && value.concat([""]).join("/").matches("(([^/]{1,200})/)*");
+        && value.concat([""]).join("/").matches("(([^/]{1,200})/)*") && value.hasOnly(value.join("/").split("/").concat([""]));
     }
 
     function isValidUsers(value) {
@@ -156,7 +156,7 @@ service cloud.firestore {
     function isValidLedgersMemberIds(value) {
       return value is list && value.size() <= 10
         && value.size() >= 1
-        && value.concat([""]).join("/").matches("(([^/]{1,200})/)*");
+        && value.concat([""]).join("/").matches("(([^/]{1,200})/)*") && value.hasOnly(value.join("/").split("/").concat([""]));
     }
 
     function isValidLedgersMemberNamesItem(value) {
@@ -394,12 +394,12 @@ service cloud.firestore {
 
     function isValidWalletsSenderPatterns(value) {
       return value is list && value.size() <= 20
-        && value.concat([""]).join("\u001f").matches("(([^\u001f]{1,120})\u001f)*");
+        && value.concat([""]).join("\u001f").matches("(([^\u001f]{1,120})\u001f)*") && value.hasOnly(value.join("\u001f").split("\u001f").concat([""]));
     }
 
     function isValidWalletsLast4(value) {
       return value is list && value.size() <= 20
-        && value.concat([""]).join("/").matches("((\\d{2,4})/)*");
+        && value.concat([""]).join("/").matches("((\\d{2,4})/)*") && value.hasOnly(value.join("/").split("/").concat([""]));
     }
 
     function isValidWalletsUnitHistoryItem(value) {
@@ -458,7 +458,7 @@ service cloud.firestore {
 
     function isValidTransactionsMatchedCaptureIds(value) {
       return value is list && value.size() <= 10
-        && value.concat([""]).join("/").matches("(([^/]{1,200})/)*");
+        && value.concat([""]).join("/").matches("(([^/]{1,200})/)*") && value.hasOnly(value.join("/").split("/").concat([""]));
     }
 
     function isValidTransactionsLink(value) {
@@ -596,7 +596,7 @@ service cloud.firestore {
 
     function isValidRecurringRulesSkippedDates(value) {
       return value is list && value.size() <= 12
-        && value.concat([""]).join("/").matches("((\\d{4}-\\d{2}-\\d{2})/)*");
+        && value.concat([""]).join("/").matches("((\\d{4}-\\d{2}-\\d{2})/)*") && value.hasOnly(value.join("/").split("/").concat([""]));
     }
 
     function isValidRecurringRules(value) {
@@ -757,7 +757,7 @@ service cloud.firestore {
 
     function isValidCirclesMemberNames(value) {
       return value is list && value.size() <= 60
-        && value.concat([""]).join("\u001f").matches("(([^\u001f]{0,120})\u001f)*");
+        && value.concat([""]).join("\u001f").matches("(([^\u001f]{0,120})\u001f)*") && value.hasOnly(value.join("\u001f").split("\u001f").concat([""]));
     }
 
     function isValidCircles(value) {
@@ -843,7 +843,7 @@ service cloud.firestore {
 
     function isValidIncomeSplitsNeedsCategoryIds(value) {
       return value is list && value.size() <= 200
-        && value.concat([""]).join("/").matches("(([^/]{1,200})/)*");
+        && value.concat([""]).join("/").matches("(([^/]{1,200})/)*") && value.hasOnly(value.join("/").split("/").concat([""]));
     }
 
     function isValidIncomeSplitsMonthlyIncome(value) {

@@ -31,7 +31,11 @@ function generateJoinedItemsCheck(itemSchema: JsonSchema): string | undefined {
   const terminator = itemSchema.pattern === undefined ? UNIT_SEPARATOR : '/';
   const itemPattern = getStringPattern(itemSchema, `[^${terminator}]`)?.replace(/^\^|\$$/g, '');
   if (itemPattern === undefined) return undefined;
-  return generateMatch(`value.concat([""]).join(${JSON.stringify(terminator)})`, `((${itemPattern})${terminator})*`);
+  const literal = JSON.stringify(terminator);
+  const patternCheck = generateMatch(`value.concat([""]).join(${literal})`, `((${itemPattern})${terminator})*`);
+  // `join` converts an item of another type to a string, which then differs from the item.
+  const typeCheck = `value.hasOnly(value.join(${literal}).split(${literal}).concat([""]))`;
+  return `${patternCheck} && ${typeCheck}`;
 }
 
 function generateListConditions({ items, minItems = 0, maxItems }: JsonSchema, name: string): Condition[] {

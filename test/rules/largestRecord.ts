@@ -15,18 +15,20 @@ function buildLargestString({ pattern, maxLength = 0 }: JsonSchema) {
   return sample;
 }
 
-function buildLargestValue(schema: JsonSchema): unknown {
+function buildLargestValue(schema: JsonSchema, itemCount?: number): unknown {
   if (schema.const !== undefined || schema.enum) return schema.const ?? schema.enum?.at(-1);
   switch (schema.type) {
     case 'object':
       return Object.fromEntries(
         Object.entries(schema.properties ?? {}).map(([field, value]) => [
           field,
-          buildLargestValue(value as JsonSchema),
+          buildLargestValue(value as JsonSchema, itemCount),
         ]),
       );
     case 'array':
-      return Array.from({ length: schema.maxItems ?? 0 }, () => buildLargestValue(schema.items as JsonSchema));
+      return Array.from({ length: Math.max(schema.minItems ?? 0, itemCount ?? schema.maxItems ?? 0) }, () =>
+        buildLargestValue(schema.items as JsonSchema, itemCount),
+      );
     case 'string':
       return buildLargestString(schema);
     case 'boolean':
@@ -36,7 +38,10 @@ function buildLargestValue(schema: JsonSchema): unknown {
   }
 }
 
-/** Returns a record with every optional field and the longest strings and lists: the costliest one to validate. */
-export function buildLargestRecord(collection: CollectionName): Fields {
-  return buildLargestValue(z.toJSONSchema(COLLECTIONS[collection].schema) as JsonSchema) as Fields;
+/**
+ * Returns a record with every optional field and the longest strings and lists: the costliest one to validate.
+ * `itemCount` shortens every list, but not below its minimum.
+ */
+export function buildLargestRecord(collection: CollectionName, itemCount?: number): Fields {
+  return buildLargestValue(z.toJSONSchema(COLLECTIONS[collection].schema) as JsonSchema, itemCount) as Fields;
 }

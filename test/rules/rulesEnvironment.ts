@@ -22,10 +22,10 @@ export interface TestDocument {
 }
 
 /** Returns the largest record of `collection`, created by `owner` in the owner's account or the shared ledger. */
-export function buildDocument(collection: CollectionName, overrides: Fields = {}): TestDocument {
+export function buildDocument(collection: CollectionName, overrides: Fields = {}, itemCount?: number): TestDocument {
   const { scope } = COLLECTIONS[collection];
   const fields = {
-    ...buildLargestRecord(collection),
+    ...buildLargestRecord(collection, itemCount),
     id: scope === 'user' || scope === 'ledger' ? 'record1' : 'owner',
     createdBy: 'owner',
     updatedAt: 1000,

@@ -7,6 +7,8 @@ import { buildDocument, PERSONAL_LEDGER, setUpRulesEnvironment } from './rulesEn
 const { seedDocuments, resetDatabase, canWrite } = setUpRulesEnvironment('demo-rules-validation');
 
 describe.each(COLLECTION_NAMES.filter((name) => COLLECTIONS[name].scope !== 'server'))('%s', (name) => {
+  const creationOverrides = name === 'ledgers' ? PERSONAL_LEDGER : {};
+
   test('a retry of the largest record stays within the expression limit', async () => {
     await seedDocuments(buildDocument(name));
 
@@ -24,8 +26,12 @@ describe.each(COLLECTION_NAMES.filter((name) => COLLECTIONS[name].scope !== 'ser
     expect(await canWrite('owner', document)).toBe(true);
   });
 
+  test.each([0, 1])('allows a record whose lists have %i items, or their minimum', async (itemCount) => {
+    expect(await canWrite('owner', buildDocument(name, creationOverrides, itemCount))).toBe(true);
+  });
+
   test('denies each violation of its schema', async () => {
-    const { path, record } = buildDocument(name, name === 'ledgers' ? PERSONAL_LEDGER : {});
+    const { path, record } = buildDocument(name, creationOverrides);
     const allowedViolations = [];
 
     for (const { description, value } of listRecordViolations(name, record)) {
@@ -75,6 +81,6 @@ test.each([
   expect(await canWrite('owner', document)).toBe(COLLECTIONS[name].schema.safeParse(document.record).success);
 });
 
-test('allows a wallet with empty lists', async () => {
-  expect(await canWrite('owner', buildDocument('wallets', { last4: [], senderPatterns: [] }))).toBe(true);
+test('allows a list with empty strings where the schema does', async () => {
+  expect(await canWrite('owner', buildDocument('circles', { memberNames: ['', 'Omar', '', ''] }))).toBe(true);
 });
