@@ -97,9 +97,10 @@ export const scenarios: Scenario[] = [
   ...['طلبات', 'zzz'].map((query, index): Scenario => ({
     name: index === 0 ? 'search' : 'searchEmpty',
     route: ACTIVITY,
-    steps: async ({ fill, press, t }) => {
+    steps: async ({ fill, press, t, waitForNoText }) => {
       await press(t('common.actions.search'));
       await fill(t('transactions.list.searchPlaceholder'), query);
+      await waitForNoText('Uber');
     },
   })),
   {

@@ -76,6 +76,16 @@ test('saves the suggested target', async () => {
   expect(await screen.findByText('of EGP 440')).toBeOnTheScreen();
 });
 
+test('previews the daily figure of a typed target', async () => {
+  const { t } = await renderBudgets();
+  await pressTexts('Set a monthly target');
+
+  fireEvent.changeText(screen.getByLabelText(t('budgets.editor.target.field')), '1800');
+  await flushUpdates();
+
+  expect(screen.getByTestId('targetPreview')).toHaveAccessibleName('100.00 EGP');
+});
+
 test('an invalid limit shows its error and keeps the text', async () => {
   const { t } = await renderBudgets();
 

@@ -87,6 +87,12 @@ describe('Activity', () => {
     expect(await listSaved()).toHaveLength(2);
   });
 
+  test('shows the fee of a foreign purchase, which the total includes', async () => {
+    await renderRoute(ACTIVITY, [{ ...FOREIGN_LUNCH, billedMinor: 51_000, feeMinor: 1_500 }]);
+
+    expect(screen.getByText('+ 15 fee')).toBeOnTheScreen();
+  });
+
   test('shows the fee as the amount of a row in the Fees list', async () => {
     await renderRoute(['TransactionList', { categoryId: 'fees' }], [{ ...LUNCH, feeMinor: 300 }]);
 
@@ -199,6 +205,14 @@ describe('Transaction detail', () => {
     await pressControl('Save');
 
     expect((await findSaved('lunch'))?.billedMinor).toBe(50_000);
+  });
+
+  test("lists the merchant's other transactions", async () => {
+    await renderRoute(DETAIL, [LUNCH, { ...LUNCH, id: 'earlier', localDate: '2025-03-01' }, RIDE]);
+
+    await pressControl(/History/);
+
+    expect(within(screen.getByTestId('spentTile')).getByLabelText('200.00 EGP')).toBeOnTheScreen();
   });
 
   test('reports an unknown id', async () => {

@@ -11,7 +11,8 @@ export const budgets: ArabicMessages<typeof english> = {
     choose: 'اختر الشهر',
     label: 'الشهر: {{range}}',
     current: 'هذا الشهر',
-    target: 'الميزانية {{amount}}',
+    spent: 'صرفت {{spent}}',
+    spentOfTarget: 'صرفت {{spent}} من {{target}}',
   },
   gauge: {
     spent: 'المصروف',
@@ -79,6 +80,7 @@ export const budgets: ArabicMessages<typeof english> = {
       other: 'أُضيف {{count}} حد بحسب مصروفك السابق',
     },
     effectivePeriod: 'يسري ابتداءً من هذا الشهر.',
+    dailyAmount: 'المتاح للصرف يوميًا',
     history: 'ما صرفته من قبل',
     applySuggestion: 'استخدم {{amount}}',
     saved: 'تم الحفظ. {{name}}: {{amount}}',

@@ -8,7 +8,8 @@ export const budgets = {
     choose: 'Choose a month',
     label: 'Month: {{range}}',
     current: 'This month',
-    target: 'Target {{amount}}',
+    spent: 'Spent {{spent}}',
+    spentOfTarget: 'Spent {{spent}} of {{target}}',
   },
   gauge: {
     spent: 'Spent',
@@ -65,6 +66,7 @@ export const budgets = {
     applySuggestions: 'Suggest limits',
     suggestionsApplied: { one: 'Added 1 limit from your history', other: 'Added {{count}} limits from your history' },
     effectivePeriod: 'Applies from this month on.',
+    dailyAmount: 'Safe to spend a day',
     history: 'What you spent before',
     applySuggestion: 'Use {{amount}}',
     saved: '{{name}} set to {{amount}}',

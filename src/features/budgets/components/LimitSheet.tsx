@@ -3,6 +3,7 @@ import { getPeriod } from '@safi/core/calendar';
 import { getCategory, getRangeTotals } from '@safi/core/ledger';
 import { formatDecimal } from '@safi/core/money';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { AmountField, Button, createAmountSchema, Sheet, useZodForm } from '../../../components';
@@ -12,6 +13,7 @@ import { useAccountData } from '../../../storage';
 import { useNotificationPermission } from '../../reminders/hooks/useNotificationPermission';
 import { useUndoableCommit } from '../../undo/useUndoableCommit';
 import { SuggestionCard } from './SuggestionCard';
+import { TargetPreview } from './TargetPreview';
 
 interface LimitSheetProps {
   /** Undefined edits the monthly target. */
@@ -37,6 +39,7 @@ export function LimitSheet({ categoryId, onClose }: LimitSheetProps): ReactNode 
   const form = useZodForm(z.object({ limit: createAmountSchema(currency) }), {
     limit: currentMinor === undefined ? '' : formatDecimal(currentMinor, currency),
   });
+  const limitText = useWatch({ control: form.control, name: 'limit' });
 
   async function commitLimit(limitMinor: number, message: string): Promise<void> {
     await commitWithUndo((latestData) => planBudget(latestData, { categoryId, limitMinor }, today), message);
@@ -67,6 +70,7 @@ export function LimitSheet({ categoryId, onClose }: LimitSheetProps): ReactNode 
         isLarge
         autoFocus={!suggestion}
       />
+      {kind === 'target' && <TargetPreview targetText={limitText} />}
       {suggestion && (
         <SuggestionCard
           suggestion={suggestion}

@@ -6,9 +6,9 @@ import { useState, type ReactNode } from 'react';
 
 import { Notice } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../storage';
 import { RateSheet } from '../../rates/components/RateSheet';
+import { MissingRatesNotice } from '../../transactions/components/list/MissingRatesNotice';
 
 interface MissingRateNoticesProps {
   period: DateRange;
@@ -19,7 +19,6 @@ interface MissingRateNoticesProps {
 /** States what the figures of `period` leave out for lack of an exchange rate, each with a way to enter it. */
 export function MissingRateNotices({ period, transactionCount, bills = [] }: MissingRateNoticesProps): ReactNode {
   const { t, language } = useTranslation();
-  const navigation = useAppNavigation();
   const data = useAccountData();
   const [editedCurrency, setEditedCurrency] = useState<string>();
   const limitCurrency = findUnconvertedLimitCurrency(data, period);
@@ -27,17 +26,7 @@ export function MissingRateNotices({ period, transactionCount, bills = [] }: Mis
 
   return (
     <>
-      {transactionCount > 0 && (
-        <Notice
-          tint="amber"
-          message={t('budgets.missingRate.transactions', { count: transactionCount })}
-          action={{
-            label: t('budgets.missingRate.showTransactions'),
-            onPress: () =>
-              navigation.navigate('TransactionList', { range: period, scope: 'budget', isRateMissing: true }),
-          }}
-        />
-      )}
+      <MissingRatesNotice count={transactionCount} filter={{ range: period, scope: 'budget' }} />
       {bill && (
         <Notice
           tint="amber"

@@ -1,5 +1,6 @@
 import { findLimit, listBudgetPeriods } from '@safi/core/budgets';
 import type { DateRange } from '@safi/core/calendar';
+import { getRangeTotals } from '@safi/core/ledger';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -19,7 +20,7 @@ interface PeriodSwitcherProps {
 
 export function PeriodSwitcher({ period, periodIndex, onSelect }: PeriodSwitcherProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDateRange, formatDetails, formatMoney } = useFormatter();
+  const { formatAmount, formatDateRange, formatDetails } = useFormatter();
   const data = useAccountData();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
@@ -27,10 +28,12 @@ export function PeriodSwitcher({ period, periodIndex, onSelect }: PeriodSwitcher
   const isNarrow = useIsStacked(375);
   const label = isNarrow && periodIndex === 0 ? t('budgets.period.current') : formatPeriod(period);
 
-  function formatTarget(range: DateRange): string {
+  function formatSpending(range: DateRange): string {
+    const { currency } = data.ledger;
+    const spent = formatAmount(getRangeTotals(data, range, 'budget').spentMinor, currency);
     const targetMinor = findLimit(data, range);
-    if (targetMinor === undefined) return t('budgets.gauge.noTarget');
-    return t('budgets.period.target', { amount: formatMoney(targetMinor, data.ledger.currency) });
+    if (targetMinor === undefined) return t('budgets.period.spent', { spent });
+    return t('budgets.period.spentOfTarget', { spent, target: formatAmount(targetMinor, currency) });
   }
 
   return (
@@ -49,7 +52,7 @@ export function PeriodSwitcher({ period, periodIndex, onSelect }: PeriodSwitcher
           options={listBudgetPeriods(data, today).map((range, index) => ({
             value: index,
             label: formatDateRange(range),
-            description: formatDetails(index === 0 && t('budgets.period.current'), formatTarget(range)),
+            description: formatDetails(index === 0 && t('budgets.period.current'), formatSpending(range)),
           }))}
           value={periodIndex}
           onSelect={onSelect}

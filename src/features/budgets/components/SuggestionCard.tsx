@@ -24,7 +24,9 @@ export function SuggestionCard({ suggestion, currency, onApply }: SuggestionCard
   return (
     <Card className="gap-2">
       <View className="-mt-1.5 flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text variant="label">{t('budgets.editor.history')}</Text>
+        <Text variant="label" className="py-1.5">
+          {t('budgets.editor.history')}
+        </Text>
         <Chip
           icon={Sparkles}
           label={t('budgets.editor.applySuggestion', { amount: formatMoney(limitMinor, currency) })}

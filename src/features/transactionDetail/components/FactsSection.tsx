@@ -1,4 +1,5 @@
 import { findWallet, isOwnMovement } from '@safi/core/ledger';
+import { getMerchantKey } from '@safi/core/merchants';
 import { getCategoryKind } from '@safi/core/transactions';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactNode } from 'react';
@@ -9,6 +10,7 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../storage';
 import { AuthorRow } from '../../sharedLedger/components/AuthorRow';
 import { CategoryRow } from './CategoryRow';
+import { MerchantRow } from './MerchantRow';
 import type { SectionProps } from './sectionProps';
 
 /** The category, the wallets in the order that the money moved, and the note. */
@@ -17,7 +19,7 @@ export function FactsSection({ transaction }: SectionProps): ReactNode {
   const { formatDetails, formatLast4 } = useFormatter();
   const navigation = useAppNavigation();
   const data = useAccountData();
-  const { direction, walletId, counterpartWalletId, splits, note } = transaction;
+  const { direction, walletId, counterpartWalletId, merchant = '', splits, note } = transaction;
   const isMovement = isOwnMovement(transaction);
 
   function renderWallet(id: string | undefined, labelKey: 'wallet' | 'from' | 'to'): ReactNode {
@@ -41,6 +43,7 @@ export function FactsSection({ transaction }: SectionProps): ReactNode {
       {!isMovement && renderWallet(walletId, 'wallet')}
       {isMovement && renderWallet(direction === 'debit' ? walletId : counterpartWalletId, 'from')}
       {isMovement && renderWallet(direction === 'debit' ? counterpartWalletId : walletId, 'to')}
+      {getMerchantKey(merchant) !== '' && !isMovement && <MerchantRow merchant={merchant} />}
       {data.ledger.isShared && <AuthorRow createdBy={transaction.createdBy} />}
       {Boolean(note) && (
         <ListRow icon={StickyNote} title={t('transactions.form.note')} subtitle={formatDetails(note)} />

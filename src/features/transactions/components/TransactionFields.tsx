@@ -42,7 +42,11 @@ export function TransactionFields({ form, data, hiddenFields = [], categoryHint 
           control={control}
           name="merchant"
           label={t(kind === 'income' ? 'transactions.form.payer' : 'transactions.form.merchant')}
+          placeholder={t(
+            kind === 'income' ? 'transactions.form.payerPlaceholder' : 'transactions.form.merchantPlaceholder',
+          )}
           autoCapitalize="words"
+          autoCorrect={false}
           maxLength={MAX_NAME_LENGTH}
           isOptional
         />

@@ -4,7 +4,7 @@ import { calculateFilteredTotals, findMissingRate, type TransactionFilter } from
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '../../../components';
+import { Text, useIsStacked } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import { TransactionAmount } from './TransactionAmount';
@@ -15,6 +15,7 @@ export interface TransactionRowAmountProps extends Pick<TransactionFilter, 'wall
 
 interface RowFigure extends Omit<ComponentProps<typeof TransactionAmount>, 'transaction'> {
   caption?: string;
+  feeCaption?: string;
 }
 
 /** Under a category or wallet, the figure is the part that counts there, so that the rows sum to its total. */
@@ -48,19 +49,23 @@ function useRowFigure({ transaction, walletId, categoryId }: TransactionRowAmoun
   }
 
   const ledgerMinor = currency === ledgerCurrency ? undefined : getLedgerAmount(transaction, ledgerCurrency);
-  if (ledgerMinor !== undefined) return { caption: formatMoney(ledgerMinor, ledgerCurrency) };
-  return feeMinor ? { caption: t('transactions.row.fee', { amount: formatFigure(feeMinor, billedCurrency) }) } : {};
+  return {
+    caption: ledgerMinor === undefined ? undefined : formatMoney(ledgerMinor, ledgerCurrency),
+    feeCaption: feeMinor ? t('transactions.row.fee', { amount: formatFigure(feeMinor, billedCurrency) }) : undefined,
+  };
 }
 
 export function TransactionRowAmount(props: TransactionRowAmountProps): ReactNode {
   const { ledger } = useAccountData();
+  const isStacked = useIsStacked();
   const { transaction } = props;
-  const { caption, ...figure } = useRowFigure(props);
+  const { caption, feeCaption, ...figure } = useRowFigure(props);
   const isForeign = (figure.currency ?? transaction.currency) !== ledger.currency;
   return (
-    <View className="items-end">
+    <View className={isStacked ? 'items-start' : 'items-end'}>
       <TransactionAmount transaction={transaction} hasCurrencyLabel={isForeign} {...figure} />
       {caption !== undefined && <Text variant="caption">{caption}</Text>}
+      {feeCaption !== undefined && <Text variant="caption">{feeCaption}</Text>}
     </View>
   );
 }

@@ -1,25 +1,17 @@
 import { findWallet } from '../../ledger';
 import {
+  findDeletedInPartitions,
   findInPartitions,
   type AccountData,
-  type Capture,
-  type MonthPartitions,
   type RecordChange,
   type Transaction,
 } from '../../records';
 import { canChangeTransaction, listChangeableTransactions } from './planUpdateTransaction';
 
-function findDeletedRecord<Value extends Transaction | Capture>(
-  partitions: MonthPartitions<Value>,
-  recordId: string,
-): Value | undefined {
-  return partitions.flatMap(({ deletedRecords }) => deletedRecords.filter(({ id }) => id === recordId))[0];
-}
-
 /** False once the capture is back in the inbox or joined to another transaction: restoring would count it twice. */
 function ownsCapture(data: AccountData, { id, captureId }: Transaction): boolean {
   if (captureId === undefined) return true;
-  const capture = findInPartitions(data.captures, captureId) ?? findDeletedRecord(data.captures, captureId);
+  const capture = findInPartitions(data.captures, captureId) ?? findDeletedInPartitions(data.captures, captureId);
   return capture === undefined || (capture.state === 'posted' && capture.transactionId === id);
 }
 
@@ -41,7 +33,7 @@ export function planDeleteTransactions(data: AccountData, transactionIds: readon
 /** Returns no change for an id that cannot be restored. */
 export function planRestoreTransactions(data: AccountData, transactionIds: readonly string[]): RecordChange[] {
   return transactionIds
-    .flatMap((id) => findDeletedRecord(data.transactions, id) ?? [])
+    .flatMap((id) => findDeletedInPartitions(data.transactions, id) ?? [])
     .filter((transaction) => canChangeTransaction(data, transaction) && ownsCapture(data, transaction))
     .filter((transaction) => hasValidWallets(data, transaction))
     .map((transaction) => ({ collection: 'transactions', record: { ...transaction, deleted: false } }));

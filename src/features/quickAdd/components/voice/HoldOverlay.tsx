@@ -4,7 +4,7 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, joinClasses, StatusPill, Text } from '../../../../components';
+import { FontScaleLimit, Icon, joinClasses, StatusPill, Text } from '../../../../components';
 import { TAB_BAR_HEIGHT } from '../../../../components/layout/TabBar';
 import { useBottomPadding } from '../../../../components/layout/useBottomPadding';
 import { useTranslation } from '../../../../i18n';
@@ -45,9 +45,11 @@ export function HoldOverlay(): ReactNode {
       >
         <View className="flex-1 flex-row items-center justify-center gap-1">
           {!isCancelling && <Icon icon={ChevronLeft} size={18} color="onInverse" />}
-          <Text variant="callout" weight="semibold" color="onInverse" numberOfLines={1} className="shrink">
-            {t(isCancelling ? 'quickAdd.voice.releaseToCancel' : 'quickAdd.voice.slideToCancel')}
-          </Text>
+          <FontScaleLimit maxScale={1.3}>
+            <Text variant="callout" weight="semibold" color="onInverse" numberOfLines={1} className="shrink">
+              {t(isCancelling ? 'quickAdd.voice.releaseToCancel' : 'quickAdd.voice.slideToCancel')}
+            </Text>
+          </FontScaleLimit>
         </View>
         <View
           className={joinClasses('h-14 w-14 items-center justify-center rounded-full', !isCancelling && 'bg-primary')}

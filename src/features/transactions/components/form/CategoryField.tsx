@@ -14,19 +14,31 @@ import {
   PickerSheet,
   Text,
   Touchable,
+  useIsStacked,
 } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useCategoryKindOptions } from '../../hooks/useCategoryKindOptions';
 import type { TransactionForm } from '../../hooks/useTransactionForm';
 
-/** With the "More" tile, they fill two rows of four. */
-const TILE_COUNT = 7;
-const TILE_CLASSES = 'w-1/4 items-center gap-1 rounded-inset border-2 pb-1 pt-1.5';
+const ROW_COUNT = 2;
+const TILE_CLASSES = 'items-center gap-1 rounded-inset border-2 pb-1 pt-1.5';
+
+/** Returns the most columns in which the longest built-in name fits. */
+function useColumnCount(): number {
+  const isNarrow = useIsStacked(385);
+  const isVeryNarrow = useIsStacked(300);
+  if (isVeryNarrow) return 2;
+  return isNarrow ? 3 : 4;
+}
 
 /** `selected` replaces the last tile when it is not among the most frequent. */
-function listTiles(frequentCategories: CategoryDefinition[], selected: CategoryDefinition): CategoryDefinition[] {
-  const tiles = frequentCategories.slice(0, TILE_COUNT);
-  return tiles.some(({ id }) => id === selected.id) ? tiles : [...tiles.slice(0, TILE_COUNT - 1), selected];
+function listTiles(
+  frequentCategories: CategoryDefinition[],
+  selected: CategoryDefinition,
+  tileCount: number,
+): CategoryDefinition[] {
+  const tiles = frequentCategories.slice(0, tileCount);
+  return tiles.some(({ id }) => id === selected.id) ? tiles : [...tiles.slice(0, tileCount - 1), selected];
 }
 
 interface CategoryFieldProps {
@@ -44,6 +56,10 @@ export function CategoryField({ form, data, hint }: CategoryFieldProps): ReactNo
   const kind = getEntryCategoryKind(entryKind);
   const options = useCategoryKindOptions(data, [kind], categoryId);
   const frequentCategories = useMemo(() => listFrequentCategories(data, kind), [data, kind]);
+  const columnCount = useColumnCount();
+  // The last cell is the "More" tile.
+  const tileCount = columnCount * ROW_COUNT - 1;
+  const tileStyle = { width: `${Math.floor(100 / columnCount)}%` } as const;
   const label = t('transactions.form.category');
 
   function selectCategory(id: string): void {
@@ -53,7 +69,7 @@ export function CategoryField({ form, data, hint }: CategoryFieldProps): ReactNo
   return (
     <FieldFrame label={label} hint={hint}>
       <View role="radiogroup" className="flex-row flex-wrap rounded-card border border-outline bg-card p-1.5">
-        {listTiles(frequentCategories, getCategory(data, categoryId)).map((category) => {
+        {listTiles(frequentCategories, getCategory(data, categoryId), tileCount).map((category) => {
           const isSelected = category.id === categoryId;
           return (
             <Touchable
@@ -61,6 +77,7 @@ export function CategoryField({ form, data, hint }: CategoryFieldProps): ReactNo
               role="radio"
               aria-checked={isSelected}
               className={joinClasses(TILE_CLASSES, isSelected ? 'border-primary' : 'border-card')}
+              style={tileStyle}
               onPress={() => selectCategory(category.id)}
             >
               <CategoryIcon category={category} />
@@ -70,8 +87,12 @@ export function CategoryField({ form, data, hint }: CategoryFieldProps): ReactNo
             </Touchable>
           );
         })}
-        {frequentCategories.length >= TILE_COUNT && (
-          <Touchable className={joinClasses(TILE_CLASSES, 'border-card')} onPress={() => setIsPickerOpen(true)}>
+        {frequentCategories.length >= tileCount && (
+          <Touchable
+            className={joinClasses(TILE_CLASSES, 'border-card')}
+            style={tileStyle}
+            onPress={() => setIsPickerOpen(true)}
+          >
             <IconCircle icon={Ellipsis} />
             <Text variant="micro" color="foreground" align="center" numberOfLines={1}>
               {t('transactions.form.moreCategories')}

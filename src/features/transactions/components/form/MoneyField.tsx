@@ -5,7 +5,14 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { AmountField, getCategoryIcon, Icon, PickerSheet, useCurrencyOptions } from '../../../../components';
+import {
+  AmountField,
+  getCategoryIcon,
+  Icon,
+  PickerSheet,
+  useCurrencyOptions,
+  useIsStacked,
+} from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useTheme } from '../../../../theme';
 import type { TransactionForm } from '../../hooks/useTransactionForm';
@@ -15,6 +22,7 @@ export function MoneyField({ form, data }: { form: TransactionForm; data: Accoun
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { tints } = useTheme();
+  const isStacked = useIsStacked();
   const [kind, categoryId, currency] = useWatch({ control: form.control, name: ['kind', 'categoryId', 'currency'] });
   const category = getCategory(data, categoryId);
   const tint = kind === 'transfer' || category.tint === 'neutral' ? 'blue' : category.tint;
@@ -24,9 +32,11 @@ export function MoneyField({ form, data }: { form: TransactionForm; data: Accoun
       className="flex-row items-center gap-3 rounded-hero px-4 pb-3 pt-4"
       style={{ backgroundColor: tints[tint].background }}
     >
-      <View className="h-[48px] w-[48px] items-center justify-center rounded-full bg-card">
-        <Icon icon={kind === 'transfer' ? ArrowLeftRight : getCategoryIcon(category.icon)} size={24} tint={tint} />
-      </View>
+      {!isStacked && (
+        <View className="h-[48px] w-[48px] items-center justify-center rounded-full bg-card">
+          <Icon icon={kind === 'transfer' ? ArrowLeftRight : getCategoryIcon(category.icon)} size={24} tint={tint} />
+        </View>
+      )}
       <AmountField
         control={form.control}
         name="amount"

@@ -1,3 +1,4 @@
+import { countDaysInRange } from '@safi/core/budgets';
 import type { DateRange, LocalDate } from '@safi/core/calendar';
 import { useState, type ReactNode } from 'react';
 
@@ -33,6 +34,7 @@ export function DateRangeSheet({ initialRange, onApply, onClose }: DateRangeShee
       isOpen
       onClose={onClose}
       title={t('transactions.filters.customRange')}
+      subtitle={t('common.dates.dayCount', { count: countDaysInRange(range) })}
       footer={<Button label={t('common.actions.apply')} onPress={applyRange} />}
     >
       <DateTimeInput

@@ -1,3 +1,4 @@
+import { getCategory } from '@safi/core/ledger';
 import type { FilterResult, TransactionFilter } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,7 +11,9 @@ import { MissingRatesNotice } from './MissingRatesNotice';
 export function ListSummary({ result, filter }: { result: FilterResult; filter: TransactionFilter }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useFormatter();
-  const { currency } = useAccountData().ledger;
+  const data = useAccountData();
+  const { currency } = data.ledger;
+  const categoryKind = filter.categoryId === undefined ? undefined : getCategory(data, filter.categoryId).kind;
   const { incomeMinor, spentMinor, missingRateCount } = result.getTotals();
   const excludedMinor = result.getExcludedAmount();
   const excludedCaption = t('transactions.list.excluded', { amount: formatAmount(excludedMinor, currency) });
@@ -18,24 +21,29 @@ export function ListSummary({ result, filter }: { result: FilterResult; filter: 
   return (
     <View className="gap-2.5">
       <Columns>
-        <StatTile
-          testID="moneyInTile"
-          label={t('transactions.list.moneyIn')}
-          value={
-            <MoneyText
-              amountMinor={incomeMinor}
-              currency={currency}
-              size="medium"
-              color={incomeMinor > 0 ? 'income' : 'secondary'}
-            />
-          }
-        />
-        <StatTile
-          testID="spentTile"
-          label={t(spentMinor < 0 ? 'transactions.list.refunded' : 'transactions.list.spent')}
-          value={<MoneyText amountMinor={spentMinor} currency={currency} size="medium" sign="never" />}
-          caption={excludedMinor === 0 || filter.isExcludedFromBudget ? undefined : excludedCaption}
-        />
+        {categoryKind !== 'expense' && (
+          <StatTile
+            testID="moneyInTile"
+            label={t('transactions.list.moneyIn')}
+            value={
+              <MoneyText
+                amountMinor={incomeMinor}
+                currency={currency}
+                size="medium"
+                color={incomeMinor > 0 ? 'income' : 'secondary'}
+              />
+            }
+          />
+        )}
+        {categoryKind !== 'income' && (
+          <StatTile
+            testID="spentTile"
+            label={t(spentMinor < 0 ? 'transactions.list.refunded' : 'transactions.list.spent')}
+            value={<MoneyText amountMinor={spentMinor} currency={currency} size="medium" sign="never" />}
+            caption={excludedMinor === 0 || filter.isExcludedFromBudget ? undefined : excludedCaption}
+          />
+        )}
+        {categoryKind && <StatTile label={t('transactions.title')} value={result.transactionCount} />}
       </Columns>
       <MissingRatesNotice count={missingRateCount} filter={filter} />
     </View>

@@ -20,8 +20,8 @@ export function MissingRatesNotice({ count, filter }: { count: number; filter: T
     <Notice
       tint="amber"
       icon={CircleAlert}
-      message={t('transactions.list.missingRates', { count })}
-      action={{ label: t('transactions.list.showMissingRates'), onPress: showMissingRates }}
+      message={t('budgets.missingRate.transactions', { count })}
+      action={{ label: t('budgets.missingRate.showTransactions'), onPress: showMissingRates }}
     />
   );
 }

@@ -1,0 +1,32 @@
+import { calculateSafeToSpend } from '@safi/core/budgets';
+import { getHomeFigures } from '@safi/core/home';
+import Sun from 'lucide-react-native/icons/sun';
+import { useMemo, type ReactNode } from 'react';
+
+import { createAmountSchema, ListCard, ListRow, MoneyText } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useToday } from '../../../session';
+import { useAccountData } from '../../../storage';
+
+/** The figure that Home shows once the typed `targetText` is saved. */
+export function TargetPreview({ targetText }: { targetText: string }): ReactNode {
+  const { t } = useTranslation();
+  const data = useAccountData();
+  const today = useToday();
+  const { safeToSpend } = useMemo(() => getHomeFigures(data, today), [data, today]);
+  const { currency } = data.ledger;
+  const targetMinor = createAmountSchema(currency).safeParse(targetText).data ?? 0;
+  const amountMinor = calculateSafeToSpend({ ...safeToSpend, targetMinor });
+
+  return (
+    <ListCard>
+      <ListRow
+        icon={Sun}
+        tint="blue"
+        title={t('budgets.editor.dailyAmount')}
+        subtitle={t('home.hero.daysLeft', { count: safeToSpend.remainingDayCount })}
+        trailing={<MoneyText testID="targetPreview" amountMinor={amountMinor} currency={currency} size="medium" />}
+      />
+    </ListCard>
+  );
+}
