@@ -9,7 +9,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import { getCategoryIcon } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
+import { useFormatter, useTranslation, type PlainTranslationKey } from '../../../i18n';
 
 export interface TransactionDisplay {
   title: string;
@@ -19,6 +19,12 @@ export interface TransactionDisplay {
   description: string;
   /** Undefined when `title` or `description` leaves no need or room for it. */
   walletName?: string;
+}
+
+/** Names the plan that keeps `transaction` out of spending and income. */
+function getPlanTitleKey({ installmentPlanId, link }: Draft<Transaction>): PlainTranslationKey {
+  if (installmentPlanId !== undefined) return 'installments.title';
+  return link?.kind === 'goal' ? 'goals.title' : 'circles.title';
 }
 
 export function useTransactionDisplay(
@@ -66,7 +72,7 @@ export function useTransactionDisplay(
     return { title, icon: Undo2, tint: 'green', description };
   }
 
-  const description = kind === 'neutral' ? neutralLabel : categoryLabel;
+  const description = kind === 'neutral' ? formatDetails(t(getPlanTitleKey(transaction)), neutralLabel) : categoryLabel;
   const icon = getCategoryIcon(category.icon);
   return { title, icon, tint: category.tint, description: description === title ? '' : description, walletName };
 }
