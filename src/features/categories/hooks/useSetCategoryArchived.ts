@@ -1,20 +1,19 @@
 import { planArchiveCategory } from '@safi/core/categories';
 import type { CategoryDefinition } from '@safi/core/ledger';
 
-import { showToast } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
-import { useRecordStore } from '../../../storage';
+import { useUndoableCommit } from '../../undo/useUndoableCommit';
 
 /** Returns a function that archives or restores a category and offers Undo. */
 export function useSetCategoryArchived(): (category: CategoryDefinition, isArchived: boolean) => Promise<void> {
   const { t } = useTranslation();
   const { formatName } = useFormatter();
-  const { commitChanges } = useRecordStore();
-  return async (category, isArchived) => {
-    await commitChanges((data) => planArchiveCategory(data, category.id, isArchived));
-    showToast({
-      message: t(isArchived ? 'categories.archived' : 'categories.restored', { name: formatName(category) }),
-      onUndo: () => commitChanges((data) => planArchiveCategory(data, category.id, !isArchived)),
-    });
-  };
+  const commitWithUndo = useUndoableCommit();
+
+  return (category, isArchived) =>
+    commitWithUndo(
+      (data) => planArchiveCategory(data, category.id, isArchived),
+      t(isArchived ? 'categories.archived' : 'categories.restored', { name: formatName(category) }),
+      (data) => planArchiveCategory(data, category.id, !isArchived),
+    );
 }

@@ -3,29 +3,27 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, ListCard, ListRow, showToast } from '../../../components';
+import { Button, ListCard, ListRow } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
-import { useAccountData, useRecordStore } from '../../../storage';
+import { useAccountData } from '../../../storage';
 import { TransactionRow } from '../../transactions/components/TransactionRow';
+import { useUndoableCommit } from '../../undo/useUndoableCommit';
 import type { SectionProps } from './sectionProps';
 
 export function DoubleChargeSection({ transaction }: SectionProps): ReactNode {
   const { t } = useTranslation();
   const { formatInstant } = useFormatter();
-  const { commitChanges } = useRecordStore();
+  const commitWithUndo = useUndoableCommit();
   const data = useAccountData();
   const original = findDoubleCharge(data, transaction)?.original;
   if (!original) return null;
 
-  function setDismissed(isDoubleChargeDismissed: boolean): Promise<void> {
-    return commitChanges((latestData) =>
-      planUpdateTransaction(latestData, transaction.id, { isDoubleChargeDismissed }),
+  function dismissDoubleCharge(): Promise<void> {
+    return commitWithUndo(
+      (latestData) => planUpdateTransaction(latestData, transaction.id, { isDoubleChargeDismissed: true }),
+      t('transactions.detail.doubleChargeDismissed'),
+      (latestData) => planUpdateTransaction(latestData, transaction.id, { isDoubleChargeDismissed: false }),
     );
-  }
-
-  async function dismissDoubleCharge(): Promise<void> {
-    await setDismissed(true);
-    showToast({ message: t('transactions.detail.doubleChargeDismissed'), onUndo: () => setDismissed(false) });
   }
 
   return (

@@ -1,5 +1,4 @@
 import { getCategory } from '@safi/core/ledger';
-import type { AccountData, RecordChange } from '@safi/core/records';
 import {
   listRecategorizable,
   planDeleteTransactions,
@@ -8,9 +7,9 @@ import {
   planUndoRecategorize,
 } from '@safi/core/transactions';
 
-import { showToast } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
-import { useAccountData, useRecordStore } from '../../../storage';
+import { useAccountData } from '../../../storage';
+import { useUndoableCommit } from '../../undo/useUndoableCommit';
 
 interface TransactionActions {
   deleteTransactions: (transactionIds: readonly string[]) => Promise<void>;
@@ -21,32 +20,26 @@ interface TransactionActions {
 export function useTransactionActions(): TransactionActions {
   const { t } = useTranslation();
   const { formatName } = useFormatter();
-  const { commitChanges } = useRecordStore();
+  const commitWithUndo = useUndoableCommit();
   const renderedData = useAccountData();
 
-  async function deleteTransactions(transactionIds: readonly string[]): Promise<void> {
-    await commitChanges((data) => planDeleteTransactions(data, transactionIds));
-    showToast({
-      message: t('transactions.deleted', { count: transactionIds.length }),
-      onUndo: () => commitChanges((data) => planRestoreTransactions(data, transactionIds)),
-    });
+  function deleteTransactions(transactionIds: readonly string[]): Promise<void> {
+    return commitWithUndo(
+      (data) => planDeleteTransactions(data, transactionIds),
+      (changes) => t('transactions.deleted', { count: changes.length }),
+      (data) => planRestoreTransactions(data, transactionIds),
+    );
   }
 
-  async function recategorizeTransactions(transactionIds: readonly string[], categoryId: string): Promise<void> {
-    let previousData: AccountData = renderedData;
-    let changes: RecordChange[] = [];
-    await commitChanges((data) => {
-      previousData = data;
-      changes = planRecategorize(data, transactionIds, categoryId);
-      return changes;
-    });
-    showToast({
-      message: t('transactions.selection.recategorized', {
-        count: listRecategorizable(previousData, transactionIds, categoryId).length,
-        category: formatName(getCategory(previousData, categoryId)),
+  function recategorizeTransactions(transactionIds: readonly string[], categoryId: string): Promise<void> {
+    return commitWithUndo(
+      (data) => planRecategorize(data, transactionIds, categoryId),
+      t('transactions.selection.recategorized', {
+        count: listRecategorizable(renderedData, transactionIds, categoryId).length,
+        category: formatName(getCategory(renderedData, categoryId)),
       }),
-      onUndo: () => commitChanges((data) => planUndoRecategorize(data, previousData, changes)),
-    });
+      (data, { previousData, changes }) => planUndoRecategorize(data, previousData, changes),
+    );
   }
 
   return { deleteTransactions, recategorizeTransactions };
