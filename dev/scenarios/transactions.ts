@@ -100,7 +100,7 @@ export const scenarios: Scenario[] = [
     steps: async ({ fill, press, t, waitForNoText }) => {
       await press(t('common.actions.search'));
       await fill(t('transactions.list.searchPlaceholder'), query);
-      await waitForNoText('Uber');
+      await waitForNoText(t('transactions.list.showAllTime'));
     },
   })),
   {

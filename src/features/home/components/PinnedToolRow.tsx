@@ -4,7 +4,7 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { IconButton, ListRow } from '../../../components';
+import { IconButton, ListRow, useIsStacked } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { Tool } from '../tools';
 
@@ -18,10 +18,11 @@ interface PinnedToolRowProps {
 
 export function PinnedToolRow({ tool, isFirst, isLast, onMove, onUnpin }: PinnedToolRowProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsStacked(360);
   const name = t(tool.label);
   return (
     <ListRow
-      icon={tool.icon}
+      icon={isNarrow ? undefined : tool.icon}
       tint={tool.tint}
       title={name}
       control={

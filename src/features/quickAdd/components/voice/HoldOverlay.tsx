@@ -26,7 +26,7 @@ export function HoldOverlay(): ReactNode {
     <View pointerEvents="none" className="absolute inset-0 justify-end gap-3 px-gutter" style={{ paddingBottom }}>
       <View className="absolute inset-0 opacity-60" style={{ backgroundColor: colors.scrim }} />
       <View className="gap-2 rounded-sheet border border-border bg-card p-4">
-        <View className="flex-row items-center justify-between gap-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           <StatusPill label={LANGUAGE_NAMES[language]} tint="blue" icon={Mic} />
           {!isCancelling && (
             <Text variant="caption" className="shrink">
