@@ -17,7 +17,7 @@ export function useClockValue<Value extends string | number | boolean>(selectVal
         unsubscribeFromLifecycle();
       };
     },
-    [appLifecycle],
+    [clock, appLifecycle],
   );
   return useSyncExternalStore(subscribeToTicks, () => selectValue(clock.getNow()));
 }
