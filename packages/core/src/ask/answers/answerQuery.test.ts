@@ -57,10 +57,12 @@ test.each(['when is payday', 'المرتب هينزل امتى', 'متى ينز�
   },
 );
 
-test('a category counts in full when an entry has its name with the article', () => {
-  const transactions = ['المواصلات', 'Uber'].map((merchant) =>
-    buildTestTransaction({ merchant, categoryId: 'transport' }),
-  );
+test.each([
+  ['صرفت كام على المواصلات', 'المواصلات'],
+  ['صرفت كام على المواصلات؟', 'المواصلات'],
+  ['How much on transport?', 'Transport'],
+])('"%s" counts the whole category beside an entry named "%s"', (question, name) => {
+  const transactions = [name, 'Uber'].map((merchant) => buildTestTransaction({ merchant, categoryId: 'transport' }));
 
-  expect(answerQuestion('صرفت كام على المواصلات', { transactions })?.count).toBe(2);
+  expect(answerQuestion(question, { transactions })?.count).toBe(2);
 });

@@ -15,6 +15,8 @@ import { findNamedMerchant } from './findMerchants';
 import type { Term, TermMeaning } from './term';
 
 const WEEK_DAY_COUNT = 7;
+/** A merchant key ignores punctuation, so "food ?" would be a longer match than the category "food". */
+const EDGE_PUNCTUATION = /^\p{P}|\p{P}$/u;
 /** Quick Add's date and number readers need these roles, whatever the phrase means in a question. */
 const STRUCTURAL_ROLES: readonly Role[] = ['past', 'ago', 'origin', 'period', 'conjunction'];
 const VALUE_ROLES: readonly Role[] = [
@@ -33,7 +35,7 @@ function findPhraseMeaning(data: AccountData, phraseKey: string): TermMeaning | 
   for (const key of [phraseKey, ...listStems(phraseKey)]) {
     const meaning = findMeaning(data.categories, key);
     if (meaning) return meaning;
-    const merchant = findNamedMerchant(data, key);
+    const merchant = !EDGE_PUNCTUATION.test(key) && findNamedMerchant(data, key);
     // With the article too, the name of a category comes before a merchant's: "الراتب".
     if (merchant) return findCategoryMeaning(data.categories, key) ?? { kind: 'merchant', merchants: [merchant] };
   }
