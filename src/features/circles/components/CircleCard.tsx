@@ -1,7 +1,7 @@
 import type { CircleProgress } from '@safi/core/circles';
 import type { ReactNode } from 'react';
 
-import { Card, ListRow, Text } from '../../../components';
+import { Card, ListRow } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { PLAN_ICONS } from '../../planLayout/planIcons';
