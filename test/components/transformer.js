@@ -13,7 +13,7 @@ const BABEL_SOURCE_PATTERN = /@flow|codegenNative|\buse(AnimatedStyle|DerivedVal
 const PARSER_BY_EXTENSION = { '.ts': { syntax: 'typescript' }, '.tsx': { syntax: 'typescript', tsx: true } };
 const JAVASCRIPT_PARSER = { syntax: 'ecmascript', jsx: true };
 
-const transformerHash = createHash('sha1').update(readFileSync(__filename)).digest('hex');
+const transformerHash = createHash('sha1').update(readFileSync(module.filename)).digest('hex');
 
 function requiresBabel(sourceText, sourcePath) {
   return BABEL_PATH_PATTERN.test(sourcePath) || BABEL_SOURCE_PATTERN.test(sourceText);
