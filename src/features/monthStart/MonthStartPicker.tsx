@@ -4,12 +4,21 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { joinClasses, ListCard, ListRow, Text, Touchable, useMonthStartDayOptions } from '../../components';
+import {
+  joinClasses,
+  ListCard,
+  ListRow,
+  Text,
+  Touchable,
+  useIsStacked,
+  useMonthStartDayOptions,
+} from '../../components';
 import { useFormatter, useTranslation } from '../../i18n';
 import { useServices } from '../../services/services';
 import { useToday } from '../../session';
 
-const COLUMN_COUNT = 7;
+/** In a narrower window, each of seven columns is under the minimum touch target. */
+const MIN_SEVEN_COLUMN_WIDTH = 360;
 const MAX_DAY_FONT_SCALE = 1.5;
 
 interface MonthStartPickerProps {
@@ -19,7 +28,8 @@ interface MonthStartPickerProps {
 
 function DayGrid({ selectedDay, onSelect }: MonthStartPickerProps): ReactNode {
   const { t } = useTranslation();
-  const rows = splitIntoChunks(useMonthStartDayOptions(), COLUMN_COUNT);
+  const columnCount = useIsStacked(MIN_SEVEN_COLUMN_WIDTH) ? 4 : 7;
+  const rows = splitIntoChunks(useMonthStartDayOptions(), columnCount);
   return (
     <View role="radiogroup" accessibilityLabel={t('onboarding.monthStart.title')} className="px-1 py-2.5">
       {rows.map((options, rowIndex) => (
