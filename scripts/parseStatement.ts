@@ -100,6 +100,8 @@ async function printStatement(): Promise<void> {
   console.log(JSON.stringify({ rows, balanceCheck: statement.balanceCheck.status }, null, 2));
   for (const { rowNumber, reason, text } of statement.skippedRows)
     console.error(`skipped row ${rowNumber} (${reason}): ${text}`);
+  if (statement.balanceCheck.status === 'differs')
+    console.error(`the rows differ from the stated balance at row ${statement.balanceCheck.firstRowNumber}`);
 }
 
 printStatement().catch((error: Error) => {

@@ -56,7 +56,10 @@ export const statementImport = {
       title: 'Which sheet should be imported?',
       message: 'More than one has transactions. You can import the others afterwards.',
     },
-    sourceWallet: { title: 'Which rows go into this wallet?', message: 'This file has rows from several wallets.' },
+    sourceWallet: {
+      title: 'Which rows go into this wallet?',
+      message: 'This file has rows from several accounts or wallets.',
+    },
     columns: {
       title: 'What is in each column?',
       message: 'Safi isn’t sure about this layout. Tap a column to change it.',
@@ -126,7 +129,7 @@ export const statementImport = {
     cancelled: 'Declined or cancelled',
     noAmount: 'No amount',
     otherCurrency: 'In another currency',
-    otherWallet: 'From another wallet',
+    otherWallet: 'From another account',
     unreadableDate: 'The date can’t be read',
     unreadableAmount: 'The amount can’t be read',
     unknownDirection: 'Doesn’t say in or out',

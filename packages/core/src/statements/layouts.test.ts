@@ -135,6 +135,24 @@ const LAYOUTS: [name: string, currency: string, text: string][] = [
     21 Mar 2026, D/D, "Rent", "-1,250.75", 836.75, Select`,
   ],
   [
+    'Ireland: a date printed once a day, and payments out and in',
+    'EUR',
+    `Date,Transaction details,Payments - out,Payments - in,Balance
+    02 Mar 2026,Balance forward,,,100.00
+    ,Bakery,12.50,,87.50
+    14 Mar 2026,Payroll,,2000.00,2087.50
+    21 Mar 2026,Rent,1250.75,,836.75
+    ,Total,1263.25,,836.75`,
+  ],
+  [
+    'Egypt: instant transfers with a service fee',
+    'EGP',
+    `Date,Beneficiary,Amount,Service Fee
+    02/03/2026,Bakery,-12.00,0.50
+    14/03/2026,Payroll,2000.00,0
+    21/03/2026,Rent,-1249.50,1.25`,
+  ],
+  [
     'Ireland: fees on top of the amount, and a reverted row',
     'EUR',
     `Type,Started Date,Completed Date,Description,Amount,Fee,Currency,State,Balance

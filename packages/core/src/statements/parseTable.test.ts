@@ -115,6 +115,12 @@ describe('direction', () => {
     ).rejects.toMatchObject(askedAbout('isPositiveDebit'));
   });
 
+  test('asks about a card with one purchase, a repayment and a refund', async () => {
+    const csv = buildCsv('2026-03-14,Shop,50', '2026-03-15,Autopay,-90', '2026-03-16,Shop,-50');
+
+    await expect(parseTestStatement(csv, { type: 'card' })).rejects.toMatchObject(askedAbout('isPositiveDebit'));
+  });
+
   test('reads unmarked amounts as money out when only credits are marked', async () => {
     expect(await listTestRows(buildCsv('2026-03-14,A,5.00', '2026-03-15,B,6.00CR'))).toEqual([
       '2026-03-14 -5.00 A',
@@ -184,6 +190,12 @@ describe('skipped rows', () => {
     expect(await listSkipReasons(buildBalanceCsv('2026-03-14,A,-5.00,95.00', row))).toEqual(['misaligned']);
   });
 
+  test('reports a dated total of both amount columns as a summary', async () => {
+    const csv = 'Date,Description,Debit,Credit\n2026-03-14,A,5,\n2026-03-15,B,,6\n2026-03-31,Total movements,5,6';
+
+    expect(await listSkipReasons(csv)).toEqual(['summary']);
+  });
+
   test.each(['TOTAL', 'TotalEnergies Maadi', 'NEW BALANCE', 'Balance transfer fee'])(
     'keeps a purchase described as "%s"',
     async (description) => {
@@ -249,6 +261,7 @@ describe('further columns', () => {
   test.each([
     ['Status,Balance Impact', 'Completed,Debit', 'Completed,Memo', 'pending'],
     ['Status', 'Settled', 'Authorized', 'pending'],
+    ['Posting date', '2026-03-15', 'Pending', 'pending'],
     ['Pending', 'false', 'true', 'pending'],
     ['State,Status', 'NY,Posted', 'NY,Declined', 'cancelled'],
     ['Result', 'Successful', 'Unsuccessful', 'cancelled'],

@@ -6,20 +6,25 @@ import { decideDirections } from './decisions/decideDirections';
 import { decideSourceWallet } from './decisions/decideSourceWallet';
 import { resolveDates } from './decisions/resolveDates';
 import type { DirectionByEntry } from './decisions/statedDirections';
-
 import { MAX_STATEMENT_ROW_COUNT, StatementError } from './errors';
 import { createRowReader, type RowFields } from './rows/createRowReader';
-import { buildBalanceStep, buildEntry, type Entry } from './rows/entry';
+import { buildBalanceStep, buildEntry, type Entry, type EntryStep } from './rows/entry';
+import { fillRepeatedDates } from './rows/fillRepeatedDates';
 import { joinWrappedRows } from './rows/joinWrappedRows';
-import { checkRunningBalance, compareBalances, type BalanceStep } from './rows/runningBalance';
+import { reconcileSteps } from './rows/reconcileSteps';
+import { compareBalances } from './rows/runningBalance';
+import { findStatedBalances } from './rows/statedBalances';
 import type { StatementSettings } from './settings';
 import {
+  joinCells,
   skipRow,
   type SkippedRow,
+  type SkipReason,
   type Statement,
   type StatementContext,
   type StatementRow,
   type Table,
+  type TableRow,
 } from './statement';
 import { mapColumns } from './table/mapColumns';
 
@@ -29,17 +34,29 @@ function listChronologies(entries: Entry[], dates: readonly (LocalDate | undefin
   return [firstDate < lastDate ? entries : entries.toReversed()];
 }
 
-/** Returns one step per entry. A fee is charged on top of the amount, unless the running balance shows that it is included. */
-function listBalanceSteps(entries: readonly Entry[], directions: DirectionByEntry): BalanceStep[] {
-  const steps = entries.map((entry) => buildBalanceStep(entry, directions.get(entry), true));
-  if (entries.every(({ feeMinor }) => feeMinor === 0)) return steps;
-  const stepsWithoutFees = entries.map((entry) => buildBalanceStep(entry, directions.get(entry), false));
-  return compareBalances(stepsWithoutFees).matchCount > compareBalances(steps).matchCount ? stepsWithoutFees : steps;
+/** A fee is charged on top of the amount, unless the running balance shows that it is included or refunded. */
+function listBalanceSteps(entries: readonly Entry[], directions: DirectionByEntry): EntryStep[] {
+  const buildSteps = (getDeductedMinor: (feeMinor: number) => number): EntryStep[] =>
+    entries.map((entry) => buildBalanceStep(entry, directions.get(entry), getDeductedMinor(entry.feeMinor)));
+  const stepsWithFees = buildSteps(Math.abs);
+  if (entries.every(({ feeMinor }) => feeMinor === 0)) return stepsWithFees;
+  const stepsWithoutFees = buildSteps(() => 0);
+  const stepsWithSignedFees = buildSteps((feeMinor) => feeMinor);
+  return [stepsWithFees, stepsWithoutFees, stepsWithSignedFees].reduce((bestSteps, steps) =>
+    compareBalances(steps).matchCount > compareBalances(bestSteps).matchCount ? steps : bestSteps,
+  );
+}
+
+/** Lists the titles and the rows that are not transactions, in the order of the file. */
+function listOtherLines(table: Table, rows: readonly TableRow[], transactions: readonly RowFields[]): string[] {
+  const transactionRows = new Set(transactions.map(({ row }) => row));
+  const otherRows = rows.filter((row) => !transactionRows.has(row));
+  return [...table.surroundingText.split('\n'), ...otherRows.map(({ cells }) => joinCells(cells))];
 }
 
 function buildRow(
-  { row, fields, skipReason, writtenMinor }: Entry,
-  { date, changeMinor, hasDirection }: { date?: LocalDate; changeMinor?: number; hasDirection: boolean },
+  { entry: { row, fields, writtenMinor }, changeMinor }: EntryStep,
+  { date, skipReason, hasDirection }: { date?: LocalDate; skipReason?: SkipReason; hasDirection: boolean },
 ): StatementRow | SkippedRow {
   if (skipReason) return skipRow(row, skipReason);
   if (!date) return skipRow(row, 'unreadableDate');
@@ -63,12 +80,10 @@ export async function parseTable(
 ): Promise<Statement> {
   const { currency } = wallet;
   const columns = settings.columns ?? mapColumns(table, currency);
-  const sourceWallet = columns.includes('wallet')
-    ? (settings.sourceWallet ?? decideSourceWallet(table, columns, wallet.name))
-    : '';
+  const sourceWallet = settings.sourceWallet ?? decideSourceWallet(table, columns, wallet);
 
   const readRow = createRowReader(table, columns, { currency, sourceWallet });
-  const tableRows = joinWrappedRows(table.rows, columns);
+  const tableRows = fillRepeatedDates(joinWrappedRows(table.rows, columns), columns);
   const readRows = (await mapWithProgress(tableRows, readRow, scaleProgress(onProgress, 0, 0.5))).filter(
     (row) => row !== undefined,
   );
@@ -96,18 +111,21 @@ export async function parseTable(
     hasCardTitle,
   });
   const steps = listBalanceSteps(entries, directions);
-  const results = entries.map((entry, index) =>
-    buildRow(entry, {
+  const statedBalances = findStatedBalances(listOtherLines(table, tableRows, transactions), currency, separator);
+  const { balanceCheck, skippedSteps } = reconcileSteps(steps, statedBalances, isCard);
+  const skipReasons = new Map(skippedSteps);
+  const results = steps.map((step, index) =>
+    buildRow(step, {
       date: dates[index],
-      changeMinor: steps[index]?.changeMinor,
-      hasDirection: directions.get(entry) !== undefined,
+      skipReason: step.entry.skipReason ?? skipReasons.get(step),
+      hasDirection: directions.get(step.entry) !== undefined,
     }),
   );
 
   return {
     rows: results.filter((row) => 'date' in row),
     skippedRows: results.filter((row) => 'reason' in row),
-    balanceCheck: checkRunningBalance(steps, isCard),
+    balanceCheck,
     columns,
     isPositiveDebit,
   };

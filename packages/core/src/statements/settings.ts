@@ -31,7 +31,7 @@ export const statementSettingsSchema = z
     sheetName: z.string(),
     /** One role per column of the table. */
     columns: z.array(z.enum(COLUMN_ROLES)),
-    /** The value of the wallet column whose rows are read. The empty string selects every row. */
+    /** The wallet or account whose rows are read. The empty string selects every row. */
     sourceWallet: z.string(),
     dateOrder: z.enum(DATE_ORDERS),
     /** The year of the latest row, for dates that have none. */

@@ -22,6 +22,8 @@ export interface TableRow {
   section?: Section;
   /** The ISO codes that the title above the row's table allows. */
   currencies?: readonly string[];
+  /** The account number in the title above the row's table. */
+  account?: string;
   /** An unquoted delimiter has moved cells into other columns. */
   isMisaligned?: boolean;
 }
@@ -63,12 +65,12 @@ export interface SkippedRow {
   text: string;
 }
 
-export type RunningBalanceCheck = { status: 'absent' | 'matches' } | { status: 'differs'; firstRowNumber: number };
+export type BalanceCheck = { status: 'absent' | 'matches' } | { status: 'differs'; firstRowNumber: number };
 
 export interface Statement {
   rows: StatementRow[];
   skippedRows: SkippedRow[];
-  balanceCheck: RunningBalanceCheck;
+  balanceCheck: BalanceCheck;
   columns: ColumnRole[];
   /** Absent when no row takes its direction from its sign. */
   isPositiveDebit?: boolean;
@@ -92,6 +94,11 @@ export function isFilledCell(cell: Cell | undefined): cell is Cell {
 
 export function joinCells(cells: readonly (Cell | undefined)[], separator = ' '): string {
   return cells.filter(isFilledCell).join(separator);
+}
+
+/** Returns the wallet or account that the file names for `row`, or the empty string. */
+export function getRowWallet({ cells, account = '' }: TableRow, columns: readonly ColumnRole[]): string {
+  return columns.includes('wallet') ? String(cells[columns.indexOf('wallet')] ?? '') : account;
 }
 
 export function skipRow({ rowNumber, cells }: TableRow, reason: SkipReason): SkippedRow {

@@ -1,14 +1,15 @@
-/** Text and its left edge in points. */
-type TestPdfText = readonly [left: number, text: string];
+/** Text with its left edge and font size in points. */
+type TestPdfText = readonly [left: number, text: string, fontSize?: number];
 
 const PAGE_HEIGHT = 842;
 const LINE_HEIGHT = 12;
+const FONT_SIZE = 9;
 
 function buildContent(lines: readonly (readonly TestPdfText[])[]): string {
   const commands = lines.flatMap((texts, lineIndex) =>
     texts.map(
-      ([left, text]) =>
-        `BT /F1 9 Tf ${left} ${PAGE_HEIGHT - (lineIndex + 4) * LINE_HEIGHT} Td (${text.replace(/[()\\]/g, '\\$&')}) Tj ET`,
+      ([left, text, fontSize = FONT_SIZE]) =>
+        `BT /F1 ${fontSize} Tf ${left} ${PAGE_HEIGHT - (lineIndex + 4) * LINE_HEIGHT} Td (${text.replace(/[()\\]/g, '\\$&')}) Tj ET`,
     ),
   );
   const stream = commands.join('\n');
@@ -16,11 +17,15 @@ function buildContent(lines: readonly (readonly TestPdfText[])[]): string {
 }
 
 /** Returns the lines of a table. The cells of a row are separated by "|", and start at `columnLefts`. */
-export function layOutTestRows(columnLefts: readonly number[], rows: readonly string[]): TestPdfText[][] {
-  return rows.map((row) => row.split('|').map((text, index) => [columnLefts[index] ?? 0, text]));
+export function layOutTestRows(
+  columnLefts: readonly number[],
+  rows: readonly string[],
+  fontSize?: number,
+): TestPdfText[][] {
+  return rows.map((row) => row.split('|').map((text, index) => [columnLefts[index] ?? 0, text, fontSize]));
 }
 
-/** Writes a PDF of ASCII text in 9-point Helvetica. Each page is a list of evenly spaced lines. */
+/** Writes a PDF of ASCII text in Helvetica. Each page is a list of evenly spaced lines. */
 export function buildTestPdf(pages: readonly (readonly (readonly TestPdfText[])[])[]): Uint8Array {
   const getPageId = (pageIndex: number): number => 4 + pageIndex * 2;
   const objects = [

@@ -25,6 +25,7 @@ const AMOUNT = new RegExp(`^(${AFFIX})(${DIGITS})(${AFFIX})$`);
 const SCIENTIFIC_NOTATION = /^[-+]?\d(?:\.\d+)?e[-+]\d+$/i;
 const BINARY_FLOAT = /^-?\d+[.,]\d{10,}$/;
 const AMBIGUOUS_DIGITS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const FRACTION = /[.,]\d{2,3}(?!\d)/;
 const NEGATIVE_AFFIX = /[-\u2010-\u2014\u2212]|[()].*[()]/;
 const AFFIX_PUNCTUATION = /[-+\u2010-\u2014\u2212()*\s]+/;
 const PLACEHOLDER = /^(?:[$£€]? ?[-\u2010-\u2014.*]*|n\/?a|null|nil|none)$/i;
@@ -81,6 +82,11 @@ export function parseAmountCell(cell: Cell | undefined): AmountCell | undefined 
   return affixes && { digits, decimalSeparator, ...affixes };
 }
 
+/** Returns true for an amount with decimals, which a reference number is not. */
+export function isPrintedAmount(text: string): boolean {
+  return FRACTION.test(normalizeDigits(text)) && parseAmountCell(text) !== undefined;
+}
+
 export function isAmbiguousAmount({ digits, decimalSeparator }: AmountCell): boolean {
   return !decimalSeparator && AMBIGUOUS_DIGITS.test(digits);
 }
@@ -94,4 +100,13 @@ export function getSignedMinor(
   const result = parseAmount(amount.digits, currency, amount.decimalSeparator ?? fileSeparator);
   if (!result.isValid) return undefined;
   return amount.sign === '-' ? -result.amountMinor : result.amountMinor;
+}
+
+/** A balance with a debit mark is negative. */
+export function getBalanceMinor(
+  balance: AmountCell,
+  currency: string,
+  fileSeparator?: DecimalSeparator,
+): number | undefined {
+  return getSignedMinor(balance.mark === 'debit' ? { ...balance, sign: '-' } : balance, currency, fileSeparator);
 }

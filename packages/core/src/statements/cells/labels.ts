@@ -106,6 +106,12 @@ export function isAmbiguousSummaryLabel(text: string): boolean {
   return !isSummaryQualifier(nextWord) && !parseCurrencyName(nextWord);
 }
 
+/** Returns true when a summary word and a known word open the text: "Total fees", but not "TOTAL" or "Total Maadi". */
+export function isQualifiedSummaryLabel(text: string): boolean {
+  const [firstWord = '', secondWord = ''] = normalizeWords(text).split(' ');
+  return hasSummaryWord(firstWord) && isSummaryQualifier(secondWord);
+}
+
 /** Returns true for the text of a page header or footer: "Call us on 19555", "Page 1 of 2". */
 export function isMarginLabel(text: string): boolean {
   return equalsMarginLabel(normalizeWords(text));

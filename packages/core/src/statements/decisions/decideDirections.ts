@@ -23,6 +23,9 @@ interface SignEvidence {
   hasCardTitle: boolean;
 }
 
+/** In a quiet month, a card's repayment and refunds can outnumber its purchases by less than this. */
+const MIN_CARD_MAJORITY_COUNT = 3;
+
 const hasCardRepaymentPhrase = createContainsMatcher(CARD_REPAYMENT_PHRASES);
 
 function getSignDirection(entry: Entry, isPositiveDebit: boolean): Direction {
@@ -45,7 +48,7 @@ function inferFromLabels(stated: DirectionByEntry, hasNegative: boolean): boolea
 
 function inferFromBalance({ chronologies }: SignEvidence): boolean | undefined {
   const stepLists = chronologies.map((entries) =>
-    entries.map((entry) => buildBalanceStep(entry, getSignDirection(entry, false), false)),
+    entries.map((entry) => buildBalanceStep(entry, getSignDirection(entry, false))),
   );
   const answers = [false, true].filter((isPositiveDebit) =>
     stepLists
@@ -64,7 +67,9 @@ function inferFromSigns(unlabelled: readonly Entry[], evidence: SignEvidence): b
   const balanceAnswer = evidence.isCard ? undefined : inferFromBalance(evidence);
   if (balanceAnswer !== undefined && positiveCount < negativeEntries.length) return balanceAnswer;
   if (negativeEntries.some(isRepayment)) return balanceAnswer || undefined;
-  const isDoubtful = isMostlyPositive || (evidence.isCard && positiveCount === negativeEntries.length);
+  const hasClearMajority = negativeEntries.length - positiveCount >= MIN_CARD_MAJORITY_COUNT;
+  const isDoubtfulCard = evidence.isCard && !hasClearMajority && !unlabelled.some(isRepayment);
+  const isDoubtful = isMostlyPositive || isDoubtfulCard;
   return balanceAnswer ?? (isDoubtful ? undefined : false);
 }
 

@@ -2,10 +2,16 @@ import type { Direction } from '../../records';
 import { isBlankAmount, parseAmountCell, type AmountCell } from '../cells/amountCell';
 import { findHeaderCurrencies, parseCurrencyName } from '../cells/currencyNames';
 import { parseDateColumnCell, type DateReadings } from '../cells/dateCell';
-import { isAmbiguousSummaryLabel, isBalanceLabel, isSummaryLabel, parseStatus } from '../cells/labels';
-
+import {
+  isAmbiguousSummaryLabel,
+  isBalanceLabel,
+  isSummaryLabel,
+  parseDirectionMark,
+  parseStatus,
+} from '../cells/labels';
 import { isAmountRole, type ColumnRole } from '../settings';
 import {
+  getRowWallet,
   isFilledCell,
   isSkippedSection,
   joinCells,
@@ -14,7 +20,7 @@ import {
   type Table,
   type TableRow,
 } from '../statement';
-import { hasDateAndAmount } from '../table/rowKinds';
+import { hasDateAndAmount, parseHeader } from '../table/rowKinds';
 
 /** A transaction whose date order, decimal separator and sign are still undecided. */
 export interface RowFields {
@@ -67,6 +73,13 @@ function explainUndatedRow(
   return parseStatus(dateText) ?? (isSummary ? 'summary' : 'unreadableDate');
 }
 
+/** Finds a second column of "DR" and "CR", which follows the balance and gives its sign. */
+function findBalanceMarkIndex({ sampleRows }: Table, columns: readonly ColumnRole[]): number | undefined {
+  const index = columns.indexOf('balance') + 1;
+  if (!columns.includes('direction') || columns[index] !== 'ignored') return undefined;
+  return sampleRows.every((cells) => parseDirectionMark(String(cells[index]))) ? index : undefined;
+}
+
 /** Returns a function that extracts the fields of one row, or undefined for a row without data. */
 export function createRowReader(
   table: Table,
@@ -80,7 +93,9 @@ export function createRowReader(
   const descriptionIndexes = listIndexes((role) => role === 'description');
   const fallbackIndexes = listIndexes((role) => role === 'fallbackDescription');
   const statusIndexes = listIndexes((role) => role === 'status');
+  const dateIndexes = table.headers.flatMap((header, index) => (parseHeader(header)?.role === 'date' ? [index] : []));
   const headerCurrencies = table.headers.map(findHeaderCurrencies);
+  const balanceMarkIndex = findBalanceMarkIndex(table, columns);
 
   const readingsByText = new Map<string, DateReadings | undefined>();
 
@@ -96,10 +111,18 @@ export function createRowReader(
     );
   }
 
+  function getBalance(row: TableRow): AmountCell | undefined {
+    const balance = parseAmountCell(getCell(row, 'balance'));
+    if (!balance || balance.mark || balanceMarkIndex === undefined) return balance;
+    return { ...balance, mark: parseDirectionMark(String(row.cells[balanceMarkIndex] ?? '')) };
+  }
+
   function findExclusion(row: TableRow): SkipReason | undefined {
     if (isSkippedSection(row.section)) return row.section;
-    if (sourceWallet && String(getCell(row, 'wallet')) !== sourceWallet) return 'otherWallet';
-    return statusIndexes
+    if (sourceWallet && getRowWallet(row, columns) !== sourceWallet) return 'otherWallet';
+    // A posting date may read "Pending".
+    const wordedDateIndexes = dateIndexes.filter((index) => !/\d/.test(String(row.cells[index])));
+    return [...statusIndexes, ...wordedDateIndexes]
       .map((index) => parseStatus(String(row.cells[index] ?? ''), table.headers[index]))
       .find(Boolean);
   }
@@ -127,14 +150,17 @@ export function createRowReader(
     if (!readingsByText.has(dateText)) readingsByText.set(dateText, parseDateColumnCell(dateText));
     const dateReadings = readingsByText.get(dateText);
     const description = getDescription(row);
-    const balance = parseAmountCell(getCell(row, 'balance'));
+    const balance = getBalance(row);
     const amounts = amountIndexes
       .filter((index) => !isBlankAmount(row.cells[index]))
       .map((index) => ({ index, amount: parseAmountCell(row.cells[index]) }))
       .filter(({ amount }) => !isZeroAmount(amount));
 
-    if (isBalanceLabel(description)) return { row, reason: 'summary', balance };
     const exclusion = findExclusion(row);
+    const isTotalOfBothColumns = amounts.length > 1 && isSummaryLabel(description);
+    if (isTotalOfBothColumns) return { row, reason: 'summary' };
+    if (isBalanceLabel(description))
+      return { row, reason: 'summary', balance: exclusion === 'otherWallet' ? undefined : balance };
     if (!dateReadings) {
       const reason = explainUndatedRow(
         row,

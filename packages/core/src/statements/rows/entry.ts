@@ -1,6 +1,6 @@
 import type { DecimalSeparator } from '../../money';
 import type { Direction } from '../../records';
-import { getSignedMinor } from '../cells/amountCell';
+import { getBalanceMinor, getSignedMinor } from '../cells/amountCell';
 import type { SkipReason, TableRow } from '../statement';
 import type { RejectedRow, RowFields } from './createRowReader';
 import type { BalanceStep } from './runningBalance';
@@ -12,15 +12,18 @@ export interface Entry {
   skipReason?: SkipReason;
   /** Signed as in the file. 0 for a skipped row. */
   writtenMinor: number;
+  /** Signed as in the file. */
   feeMinor: number;
   balanceMinor?: number;
 }
 
+export interface EntryStep extends BalanceStep {
+  entry: Entry;
+}
+
 export function buildEntry(fields: RowFields | RejectedRow, currency: string, separator?: DecimalSeparator): Entry {
   const { row, balance } = fields;
-  const writtenBalanceMinor = balance && getSignedMinor(balance, currency, separator);
-  const balanceMinor =
-    writtenBalanceMinor && balance?.mark === 'debit' ? -Math.abs(writtenBalanceMinor) : writtenBalanceMinor;
+  const balanceMinor = balance && getBalanceMinor(balance, currency, separator);
   if ('reason' in fields) return { row, skipReason: fields.reason, writtenMinor: 0, feeMinor: 0, balanceMinor };
 
   const writtenMinor = getSignedMinor(fields.amount, currency, separator);
@@ -28,11 +31,11 @@ export function buildEntry(fields: RowFields | RejectedRow, currency: string, se
   if (writtenMinor === undefined || feeMinor === undefined) {
     return { row, skipReason: 'unreadableAmount', writtenMinor: 0, feeMinor: 0 };
   }
-  return { row, fields, writtenMinor, feeMinor: Math.abs(feeMinor), balanceMinor };
+  return { row, fields, writtenMinor, feeMinor, balanceMinor };
 }
 
-export function buildBalanceStep(entry: Entry, direction: Direction | undefined, isFeeDeducted: boolean): BalanceStep {
+export function buildBalanceStep(entry: Entry, direction: Direction | undefined, deductedFeeMinor = 0): EntryStep {
   const magnitudeMinor = direction ? Math.abs(entry.writtenMinor) : 0;
-  const changeMinor = (direction === 'debit' ? -magnitudeMinor : magnitudeMinor) - (isFeeDeducted ? entry.feeMinor : 0);
-  return { rowNumber: entry.row.rowNumber, changeMinor, balanceMinor: entry.balanceMinor };
+  const changeMinor = (direction === 'debit' ? -magnitudeMinor : magnitudeMinor) - deductedFeeMinor;
+  return { entry, rowNumber: entry.row.rowNumber, changeMinor, balanceMinor: entry.balanceMinor };
 }

@@ -1,4 +1,4 @@
-import type { RunningBalanceCheck } from '../statement';
+import type { BalanceCheck } from '../statement';
 
 export interface BalanceStep {
   rowNumber: number;
@@ -11,10 +11,12 @@ export interface BalanceStep {
 interface BalanceComparison {
   matchCount: number;
   mismatchedRowNumbers: number[];
+  /** The steps in the order in which they were compared. */
+  steps: readonly BalanceStep[];
 }
 
 export function compareInOrder(steps: readonly BalanceStep[], changeSign: 1 | -1): BalanceComparison {
-  const comparison: BalanceComparison = { matchCount: 0, mismatchedRowNumbers: [] };
+  const comparison: BalanceComparison = { matchCount: 0, mismatchedRowNumbers: [], steps };
   let previousMinor: number | undefined;
   let pendingChangeMinor: number | undefined;
   for (const { rowNumber, changeMinor, balanceMinor } of steps) {
@@ -41,13 +43,37 @@ export function compareBalances(steps: readonly BalanceStep[], changeSign: 1 | -
   return selectBetter(comparison, compareInOrder(steps.toReversed(), changeSign));
 }
 
+/** Finds the first transaction after a balance that moved without one: a second account, or a row whose amount was lost. */
+function findStepAfterJump(steps: readonly BalanceStep[]): BalanceStep | undefined {
+  let hasTransaction = false;
+  let balancesSinceTransaction: number[] = [];
+  for (const step of steps) {
+    if (step.changeMinor !== 0) {
+      if (hasTransaction && balancesSinceTransaction[0] !== balancesSinceTransaction.at(-1)) return step;
+      hasTransaction = true;
+      balancesSinceTransaction = [];
+    }
+    if (step.balanceMinor !== undefined) balancesSinceTransaction.push(step.balanceMinor);
+  }
+  return undefined;
+}
+
+/** Finds the first transaction that no later balance includes: a pending row or a footer. */
+function findStepAfterLastBalance(steps: readonly BalanceStep[]): BalanceStep | undefined {
+  const lastIndex = steps.findLastIndex(({ balanceMinor }) => balanceMinor !== undefined);
+  return steps.slice(lastIndex + 1).find(({ changeMinor }) => changeMinor !== 0);
+}
+
 /** A card's statement may print the debt as a positive balance. */
-export function checkRunningBalance(steps: readonly BalanceStep[], isCard: boolean): RunningBalanceCheck {
+export function checkRunningBalance(steps: readonly BalanceStep[], isCard: boolean): BalanceCheck {
   const comparison = compareBalances(steps);
-  const { matchCount, mismatchedRowNumbers } = isCard
-    ? selectBetter(comparison, compareBalances(steps, -1))
-    : comparison;
-  const [firstRowNumber] = mismatchedRowNumbers;
-  if (firstRowNumber === undefined) return { status: matchCount > 0 ? 'matches' : 'absent' };
-  return { status: 'differs', firstRowNumber };
+  const {
+    matchCount,
+    mismatchedRowNumbers,
+    steps: orderedSteps,
+  } = isCard ? selectBetter(comparison, compareBalances(steps, -1)) : comparison;
+  if (matchCount === 0 && mismatchedRowNumbers.length === 0) return { status: 'absent' };
+  const firstRowNumber =
+    mismatchedRowNumbers[0] ?? (findStepAfterJump(orderedSteps) ?? findStepAfterLastBalance(orderedSteps))?.rowNumber;
+  return firstRowNumber === undefined ? { status: 'matches' } : { status: 'differs', firstRowNumber };
 }

@@ -1,7 +1,9 @@
+import { isBlankAmount, parseAmountCell } from '../cells/amountCell';
 import { parseDateColumnCell } from '../cells/dateCell';
+import { parseSectionHeading } from '../cells/labels';
 import { normalizeWords } from '../cells/phrases';
 import { AmbiguityError, StatementError } from '../errors';
-import type { Cell, Sheet, Table, TableRow } from '../statement';
+import { isDirectionSection, type Cell, type Sheet, type Table, type TableRow } from '../statement';
 import { convertChequeList } from './convertChequeList';
 import { hasDateAndAmount, parseHeader } from './rowKinds';
 import { splitSegments, type Segment } from './splitSegments';
@@ -10,6 +12,18 @@ const SAMPLE_ROW_COUNT = 200;
 
 function hasDescription({ headers }: Segment): boolean {
   return headers.some((header) => parseHeader(header)?.role === 'description');
+}
+
+/** Some statements head the descriptions with the name of their section, such as "Payments and credits". */
+function nameDescriptionColumn(segment: Segment): Segment {
+  if (!segment.headers.some((header) => parseHeader(header)?.role === 'amount')) return segment;
+  const firstCells = segment.rows.find(({ cells }) => hasDateAndAmount(cells))?.cells ?? [];
+  const headers = segment.headers.map((header, index) => {
+    const cell = firstCells[index];
+    const hasText = !isBlankAmount(cell) && !parseAmountCell(cell);
+    return hasText && isDirectionSection(parseSectionHeading(header)) ? 'Description' : header;
+  });
+  return { ...segment, headers };
 }
 
 /** Returns keys that are equal for the columns of two segments that hold the same field. */
@@ -52,7 +66,8 @@ function selectSampleRows({ headers, rows }: Segment): Cell[][] {
 }
 
 function buildCandidate({ name, rows }: Sheet): { name: string; table: Table; hasKnownHeader: boolean } {
-  const { segments, surroundingLines, hasKnownHeader } = splitSegments(rows);
+  const { segments: writtenSegments, surroundingLines, hasKnownHeader } = splitSegments(rows);
+  const segments = writtenSegments.map(nameDescriptionColumn);
   const describedSegments = segments.filter(hasDescription);
   const segment = mergeSegments(segments.map((other) => convertChequeList(other, describedSegments)));
   const sampleRows = selectSampleRows(segment);

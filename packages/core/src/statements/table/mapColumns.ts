@@ -5,7 +5,7 @@ import { normalizeWords } from '../cells/phrases';
 import { AmbiguityError } from '../errors';
 import { COLUMN_ROLES, hasRequiredRoles, type ColumnRole } from '../settings';
 import { joinCells, type Table } from '../statement';
-import { BILLING_AMOUNT_RANK, FOREIGN_AMOUNT_RANK, NET_AMOUNT_RANK } from '../vocabulary/headers';
+import { ACCOUNT_RANK, BILLING_AMOUNT_RANK, FOREIGN_AMOUNT_RANK, NET_AMOUNT_RANK } from '../vocabulary/headers';
 import {
   describeColumns,
   findDirectionColumn,
@@ -17,6 +17,7 @@ import {
 import { inferAmountColumns, type AmountColumns } from './inferAmountColumns';
 
 const TYPE_HEADER = /type|direction|نوع/i;
+const MAX_ACCOUNT_COUNT = 8;
 
 /** Returns the columns of `role` that share the lowest rank. */
 function listBestColumns(columns: readonly Column[], role: ColumnRole): Column[] {
@@ -82,6 +83,15 @@ function isDoubtfulNetAmount(columns: readonly Column[], { amount }: AmountColum
   return columns.some((other) => other !== amount && other.role === 'amount' && other.rank !== FOREIGN_AMOUNT_RANK);
 }
 
+/** An account column with blank cells or with many values names the other party. */
+function findWalletColumn(columns: readonly Column[], { sampleRows }: Table): Column | undefined {
+  return listBestColumns(columns, 'wallet').find(({ rank, values }) => {
+    if (rank !== ACCOUNT_RANK) return true;
+    const accountCount = new Set(values).size;
+    return values.length === sampleRows.length && accountCount > 1 && accountCount <= MAX_ACCOUNT_COUNT;
+  });
+}
+
 /** Joins only numbered columns such as "Description1" and "Description2". */
 function listDescriptionColumns(columns: readonly Column[]): Column[] {
   const textColumns = columns.filter((column) => column.values.length > 0 && !hasMostly(column, parseDateCell));
@@ -114,7 +124,7 @@ export function mapColumns(table: Table, currency: string): ColumnRole[] {
     direction: layout.amount && direction,
     fee: layout.amount?.rank === NET_AMOUNT_RANK ? undefined : listBestColumns(columns, 'fee')[0],
     currency: findCurrencyColumn(otherColumns, layout),
-    wallet: listBestColumns(columns, 'wallet')[0],
+    wallet: findWalletColumn(columns, table),
   };
   const findRole = (column: Column): ColumnRole | undefined =>
     COLUMN_ROLES.find((role) => columnByRole[role]?.index === column.index) ??

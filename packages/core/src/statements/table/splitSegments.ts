@@ -11,6 +11,7 @@ import {
   type Section,
   type TableRow,
 } from '../statement';
+import { findTitleAccount } from './findTitleAccount';
 import { findTitleCurrencies } from './findTitleCurrencies';
 import { hasDateAndAmount, hasNumericCell, isHeaderRow, parseHeader } from './rowKinds';
 
@@ -19,6 +20,7 @@ export interface Segment {
   headers: string[];
   rows: TableRow[];
   currencies?: readonly string[];
+  account?: string;
 }
 
 export interface SegmentedSheet {
@@ -92,29 +94,40 @@ export function splitSegments(rows: readonly Cell[][]): SegmentedSheet {
   let section: Section | undefined;
   let hasSectionRows = false;
   let currencies: readonly string[] | undefined;
+  let account: string | undefined;
 
   rows.forEach((cells, index) => {
     const filledCells = cells.filter(isFilledCell);
     if (filledCells.length === 0) return;
-    if (index === unknownHeader?.startIndex) segments.push({ headers: unknownHeader.headers, rows: [], currencies });
+    if (index === unknownHeader?.startIndex)
+      segments.push({ headers: unknownHeader.headers, rows: [], currencies, account });
     const segment = segments.at(-1);
 
     if (segment?.rows.length === 0 && isHeaderContinuation(cells)) {
       segment.headers = joinHeaderRows(segment.headers, cells);
     } else if (isHeaderRow(cells)) {
       if (hasSectionRows && endsSkippedSection(section, cells, segment)) section = undefined;
-      segments.push({ headers: cells.map(String), rows: [], currencies });
+      segments.push({ headers: cells.map(String), rows: [], currencies, account });
     } else {
       if (!segment || filledCells.length === 1) surroundingLines.push(joinCells(cells));
       const isTitle = !segment || (filledCells.length <= 2 && !filledCells.some(parseDateCell));
-      if (isTitle) currencies = findTitleCurrencies(joinCells(cells)) ?? currencies;
+      if (isTitle) {
+        currencies = findTitleCurrencies(joinCells(cells)) ?? currencies;
+        account = findTitleAccount(joinCells(cells), account) ?? account;
+      }
       const heading = filledCells.length === 1 ? parseSectionHeading(joinCells(cells)) : undefined;
       if (endsDirectionSection(section, filledCells)) section = undefined;
       section = heading ?? section;
       hasSectionRows = !heading && (hasSectionRows || /\d/.test(joinCells(cells)));
       if (section && SECTION_TOTAL.test(String(filledCells[0])) && !hasDateAndAmount(cells)) section = undefined;
       const rowSection = isCardSummaryRow(filledCells, rows[index - 1]) ? 'summary' : section;
-      segment?.rows.push({ rowNumber: index + 1, cells, section: rowSection, currencies: segment.currencies });
+      segment?.rows.push({
+        rowNumber: index + 1,
+        cells,
+        section: rowSection,
+        currencies: segment.currencies,
+        account: segment.account,
+      });
     }
   });
 

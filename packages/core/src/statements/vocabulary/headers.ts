@@ -8,6 +8,8 @@ export const NET_AMOUNT_RANK = 1;
 export const BILLING_AMOUNT_RANK = 2;
 /** The rank of the date from which a transaction earns interest. */
 export const VALUE_DATE_RANK = 4;
+/** The rank of a bank's account column, which may also hold the account of the other party. */
+export const ACCOUNT_RANK = 2;
 
 /** Comma-separated phrases in the header of a column of cheque numbers. */
 export const CHEQUE_NUMBER_HEADERS = 'check, cheque, chq, serial';
@@ -67,7 +69,11 @@ export const HEADER_RULES: readonly HeaderRule[] = [
     role: 'ignored',
     contains: 'foreign, original currency, local currency, devise d origine, العملة الأصلية, العملة الأجنبية',
   },
-  { role: 'fee', equals: 'fee, fees, fee amount, frais, الرسوم' },
+  {
+    role: 'fee',
+    equals: `fee, fees, fee amount, service fee, service fees, transaction fee, transaction fees, transfer fee, transfer fees,
+      frais, الرسوم, رسوم الخدمة, رسوم التحويل, رسوم العملية`,
+  },
   {
     role: 'amount',
     rank: 4,
@@ -76,13 +82,13 @@ export const HEADER_RULES: readonly HeaderRule[] = [
   {
     role: 'debit',
     contains: `debit, debits, debited, withdrawal, withdrawals, withdrawn, money out, paid out, amount out, outflow, spent,
-      subtractions, retrait, retraits, sortie, sorties, depenses, مدين, مدينة, سحب, سحوبات, مسحوبات, خصم`,
+      payments out, subtractions, retrait, retraits, sortie, sorties, depenses, مدين, مدينة, سحب, سحوبات, مسحوبات, خصم`,
     equals: 'dr, dr amount, amount dr, out, charges, expense, expenses, منه, صادر, مصروف, مصروفات, soll',
   },
   {
     role: 'credit',
     contains: `credit, credits, credited, deposit, deposits, money in, paid in, inflow, received, additions, lodgement,
-      lodgements, versement, entree, entrees, recettes, دائن, دائنة, إيداع, إيداعات, إضافة`,
+      lodgements, payments in, versement, entree, entrees, recettes, دائن, دائنة, إيداع, إيداعات, إضافة`,
     equals: 'cr, cr amount, amount cr, in, amount in, income, receipts, له, وارد, دخل, haben',
   },
   { role: 'amount', rank: NET_AMOUNT_RANK, contains: 'net, صافي' },
@@ -98,6 +104,12 @@ export const HEADER_RULES: readonly HeaderRule[] = [
   { role: 'currency', rank: 2, contains: 'currency, ccy, curr, devise, العملة' },
   { role: 'status', contains: 'status, statut, etat, الحالة', equals: 'state' },
   { role: 'wallet', equals: 'wallet, المحفظة' },
+  {
+    role: 'wallet',
+    rank: ACCOUNT_RANK,
+    equals:
+      'account, account name, account number, account no, posted account, product, الحساب, رقم الحساب, اسم الحساب',
+  },
   {
     role: 'description',
     equals: 'merchant, merchant name, payee, payee name, counter party, counterparty, other party, التاجر, اسم التاجر',

@@ -1,6 +1,6 @@
 // Comma-separated phrases. Matching ignores case, accents, punctuation, digits and the Arabic article.
 
-export const DEBIT_MARKS = 'dr, db, d, debit, مدين';
+export const DEBIT_MARKS = 'dr, db, d, od, debit, مدين';
 export const CREDIT_MARKS = 'cr, c, credit, دائن';
 
 /** Values of a type column. "Payment" and "transfer" are absent, because they go both ways. */
@@ -24,12 +24,17 @@ export const CANCELLED_STATUSES = `declined, denied, failed, rejected, reverted,
   unsuccessful, not successful, not completed, failure, expired, echec, echoue, rejete, rejetee, refuse, refusee,
   annule, annulee, مرفوض, مرفوضة, ملغي, ملغاة, ملغية, فشل, فشلت, فاشلة, غير ناجح, غير ناجحة, غير مكتملة, لم تتم`;
 
+export const OPENING_BALANCE_LABELS = `opening balance, beginning balance, starting balance, start balance, previous balance,
+  previous statement balance, ancien solde, solde initial, solde precedent, الرصيد الافتتاحي, الرصيد السابق, رصيد أول المدة,
+  رصيد بداية الفترة`;
+const CLOSING_BALANCE_LABELS = `closing balance, ending balance, end balance, nouveau solde, solde final, الرصيد الختامي,
+  رصيد آخر المدة, رصيد الإغلاق, رصيد نهاية الفترة`;
+/** Outside the transactions, "New balance" is no shop. */
+export const CLOSING_BALANCE_TITLES = `${CLOSING_BALANCE_LABELS}, new balance`;
 /** A dated row is a balance line only when its description is one of these: Total and New Balance are also shops. */
-export const BALANCE_LABELS = `opening balance, closing balance, beginning balance, ending balance, starting balance,
-  start balance, end balance, previous balance, statement balance, balance forward, balance brought forward,
-  balance carried forward, brought forward, carried forward, balance b f, balance c f, b f, c f, ancien solde, nouveau solde,
-  solde, solde initial, solde final, solde precedent, الرصيد الافتتاحي, الرصيد الختامي, الرصيد السابق, الرصيد المرحل,
-  رصيد منقول, رصيد أول المدة, رصيد آخر المدة, رصيد الإغلاق, رصيد بداية الفترة, رصيد نهاية الفترة`;
+export const BALANCE_LABELS = `${OPENING_BALANCE_LABELS}, ${CLOSING_BALANCE_LABELS}, statement balance, balance forward,
+  balance brought forward, balance carried forward, brought forward, carried forward, balance b f, balance c f, b f, c f,
+  solde, الرصيد المرحل, رصيد منقول`;
 export const TOTAL_LABELS = `totals, subtotal, grand total, total debit, total debits, total credit, total credits, total deposits,
   total withdrawals, total amount, total des operations, الإجمالي, المجموع, إجمالي المدين, إجمالي الدائن`;
 export const BALANCE_LABEL_SUFFIXES = 'as, on, at, from, au, crediteur, debiteur, في, بتاريخ';

@@ -1,8 +1,9 @@
+import { isPrintedAmount } from '../../cells/amountCell';
 import { parseDateCell, parseDateColumnCell } from '../../cells/dateCell';
 import { isAmountRole, type ColumnRole } from '../../settings';
 import { joinCells } from '../../statement';
 import { getOverlap, type Line, type Phrase } from './buildLines';
-import { isPrintedAmount, splitLeadingDate } from './splitTextLine';
+import { splitLeadingDate } from './splitTextLine';
 
 export interface PdfColumn extends Phrase {
   role?: ColumnRole;
@@ -11,6 +12,7 @@ export interface PdfColumn extends Phrase {
 type Alignment = 'left' | 'right' | undefined;
 
 const DETACHED_SIGN = /^[-+\u2212]$/;
+const TIME_OR_SERIAL_NUMBER = /^[\d:]{1,8}$/;
 
 export function isMoneyColumn({ role }: PdfColumn): boolean {
   return isAmountRole(role) || role === 'balance' || role === 'fee';
@@ -39,7 +41,7 @@ function findColumn(phrase: Phrase, columns: readonly PdfColumn[], alignment: Al
       columns.filter(({ role }) => role === 'date' || role === undefined),
     );
   if (!isPrintedAmount(phrase.text)) {
-    if (nearestColumn && /^[\d:]{1,8}$/.test(phrase.text)) return nearestColumn;
+    if (nearestColumn && TIME_OR_SERIAL_NUMBER.test(phrase.text)) return nearestColumn;
     return (
       findNearestColumn(
         phrase,

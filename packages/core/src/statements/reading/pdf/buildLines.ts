@@ -19,6 +19,8 @@ export interface Line {
   phrases: Phrase[];
   /** The distance from the previous baseline in font sizes. Infinite for the first line of a page. */
   gapAbove: number;
+  /** The size of the line's largest text. */
+  fontSize: number;
 }
 
 // Distances in font sizes.
@@ -100,6 +102,7 @@ export function buildLines(items: readonly TextItem[]): Line[] {
     return {
       phrases: splitBefore(sortedItems, startsPhrase).map(buildPhrase),
       gapAbove: (baseline - previousBaseline) / fontSize,
+      fontSize: Math.max(...lineItems.map((item) => item.fontSize)),
     };
   });
 }

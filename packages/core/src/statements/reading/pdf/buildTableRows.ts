@@ -1,4 +1,4 @@
-import { parseDateColumnCell } from '../../cells/dateCell';
+import { parseDateCell, parseDateColumnCell } from '../../cells/dateCell';
 import { isAmbiguousSummaryLabel, isFeeDetail, isSummaryLabel } from '../../cells/labels';
 import { isAmountRole } from '../../settings';
 import { joinCells } from '../../statement';
@@ -9,6 +9,7 @@ import { listTexts, type Line, type Phrase } from './buildLines';
 import { describeLine, describeLines, type TableLine } from './describeLines';
 import { findMarginGroups } from './findMarginGroups';
 import { groupLines, type LineGroup } from './groupLines';
+import { removeSidebar } from './removeSidebar';
 import { joinProse, splitTextLine } from './splitTextLine';
 
 function joinLines(lines: readonly TableLine[], columns: readonly PdfColumn[]): string[] {
@@ -44,6 +45,12 @@ function continuesTransactions(group: LineGroup | undefined): boolean {
   return group.some(({ hasAmount }) => hasAmount) && !isSummaryLabel(joinCells(group.flatMap(({ cells }) => cells)));
 }
 
+/** Returns true for a date on a line of its own, above the undated transactions of that day. */
+function isDateHeading(group: LineGroup, nextGroup: LineGroup | undefined): boolean {
+  const isLoneDate = group[0].hasDate && parseDateCell(joinCells(group.flatMap(({ cells }) => cells))) !== undefined;
+  return isLoneDate && continuesTransactions(nextGroup) && !nextGroup?.some(({ hasDate }) => hasDate);
+}
+
 /** Classifies the `text` of a row that has an amount, but neither a date nor a balance. */
 function isUndatedTransaction(text: string, nextGroup: LineGroup | undefined): boolean {
   if (isFeeDetail(text)) return false;
@@ -56,10 +63,11 @@ function isUndatedTransaction(text: string, nextGroup: LineGroup | undefined): b
  */
 export function buildTableRows(lines: readonly Line[], headers: readonly Phrase[], previousRow?: string[]): string[][] {
   const columns = headers.map((header) => ({ ...header, role: parseHeader(header.text)?.role }));
-  const groups = groupLines(describeLines(lines, columns));
-  const marginGroups = findMarginGroups(groups);
+  const groups = groupLines(describeLines(removeSidebar(lines, columns), columns));
+  const marginGroups = findMarginGroups(groups, headers);
+  const dateHeadings = new Set(groups.filter((group, index) => isDateHeading(group, groups[index + 1])));
   // Under a lone amount column, an undated figure may be a subtotal or a foreign amount.
-  const canInheritDate = columns.filter(isMoneyColumn).length > 1;
+  const canInheritDate = columns.filter(isMoneyColumn).length > 1 || dateHeadings.size > 0;
   let datedRow = previousRow;
   let isInsideTable = true;
 
@@ -75,6 +83,13 @@ export function buildTableRows(lines: readonly Line[], headers: readonly Phrase[
       isInsideTable = true;
       return datedRow;
     }
+    if (dateHeadings.has(group)) {
+      datedRow = cells;
+      isInsideTable = true;
+      return [];
+    }
+    // A page's footer does not end a table that continues at the top of the next page.
+    if (hasAmount && !Number.isFinite(group[0].gapAbove)) isInsideTable = true;
     if (isProse && datedRow !== previousRow) isInsideTable = false;
     if (isProse || !isInsideTable || !(hasAmount || hasBalance))
       return hasAmount && hasBalance && hasUnreadableDate(cells, columns) ? cells : [joinProse(texts)];

@@ -1,8 +1,8 @@
+import { isPrintedAmount } from '../../cells/amountCell';
 import { parseDateCell } from '../../cells/dateCell';
 import { parseSectionHeading } from '../../cells/labels';
 import { hasNumericCell, isHeaderRow, parseHeader } from '../../table/rowKinds';
 import { listTexts, MAX_WRAPPED_LINE_GAP, mergePhrases, splitBefore, type Line, type Phrase } from './buildLines';
-import { isPrintedAmount } from './splitTextLine';
 
 const MAX_HEADER_LINE_COUNT = 4;
 

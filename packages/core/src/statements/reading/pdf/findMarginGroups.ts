@@ -1,13 +1,18 @@
-import { parseAmountCell } from '../../cells/amountCell';
-import { parseDateColumnCell } from '../../cells/dateCell';
+import { isPrintedAmount, parseAmountCell } from '../../cells/amountCell';
+import { parseDateCell, parseDateColumnCell } from '../../cells/dateCell';
 import { isMarginLabel } from '../../cells/labels';
 import { joinCells } from '../../statement';
-import { listTexts, MAX_WRAPPED_LINE_GAP, splitBefore } from './buildLines';
+import { listTexts, MAX_WRAPPED_LINE_GAP, splitBefore, type Phrase } from './buildLines';
+import type { TableLine } from './describeLines';
 import type { LineGroup } from './groupLines';
-import { isPrintedAmount } from './splitTextLine';
 
 const DECIMALS = /[.,]\d{2,3}$/;
 const ZERO_PADDED_DECIMALS = /(?:[.,]\d|\.\d{2})0$/;
+const PADDED_INTEGER = /(?:[.,]00|\.000)$/;
+/** In points. */
+const ALIGNMENT_TOLERANCE = 1.5;
+const FONT_SIZE_TOLERANCE = 0.5;
+const MIN_BODY_ROW_COUNT = 2;
 /** How much larger than the median spacing of rows the spacing above a footer is, at least. */
 const MARGIN_GAP_FACTOR = 1.3;
 
@@ -59,11 +64,46 @@ function listDetachedGroups(groups: readonly LineGroup[]): LineGroup[] {
   return hasFixedDecimals ? blocks.filter((block) => !block.some(hasDecimals)).flat() : [];
 }
 
+function isAligned(first: Phrase, second: Phrase): boolean {
+  const [leftOffset, rightOffset] = [first.left - second.left, first.right - second.right];
+  const centerOffset = (leftOffset + rightOffset) / 2;
+  return [leftOffset, rightOffset, centerOffset].some((offset) => Math.abs(offset) <= ALIGNMENT_TOLERANCE);
+}
+
+/** Lists the dated amounts that end a page, or that open a page which does not start with the column headers. */
+function listEdgeGroups(groups: readonly LineGroup[]): LineGroup[] {
+  return splitBefore(groups, ([{ gapAbove }]) => !Number.isFinite(gapAbove)).flatMap((pageGroups, pageIndex) => {
+    const datedGroups = pageGroups.filter(isDatedAmount);
+    return datedGroups.filter((_, index) => index === datedGroups.length - 1 || (index === 0 && pageIndex > 0));
+  });
+}
+
+/** Rows share their font size, their alignment and their number format. A line at a page's edge that does not is no row. */
+function listIrregularGroups(groups: readonly LineGroup[], headers: readonly Phrase[]): LineGroup[] {
+  const edgeGroups = new Set(listEdgeGroups(groups));
+  const bodyGroups = groups.filter((group) => isDatedAmount(group) && !edgeGroups.has(group));
+  if (bodyGroups.length < MIN_BODY_ROW_COUNT) return [];
+  const bodyLines = bodyGroups.flat();
+  const tablePhrases = [...headers, ...bodyLines.flatMap(({ phrases }) => phrases)];
+  const padsIntegers =
+    bodyGroups.every(hasDecimals) && bodyGroups.some((group) => hasMoneyDigits(group, PADDED_INTEGER));
+
+  const hasRowFontSize = ({ fontSize }: TableLine): boolean =>
+    bodyLines.some((line) => line.hasAmount && Math.abs(line.fontSize - fontSize) <= FONT_SIZE_TOLERANCE);
+  // A footer's date starts at the page margin, as the dates of the rows do.
+  const hasAlignedText = ({ phrases }: TableLine): boolean =>
+    phrases.some((phrase) => !parseDateCell(phrase.text) && tablePhrases.some((other) => isAligned(phrase, other)));
+  return [...edgeGroups].filter(
+    (group) => !group.some(hasRowFontSize) || !group.some(hasAlignedText) || (padsIntegers && !hasDecimals(group)),
+  );
+}
+
 /** Finds the page headers and footers whose date and number would otherwise be read as a transaction. */
-export function findMarginGroups(groups: readonly LineGroup[]): Set<LineGroup> {
+export function findMarginGroups(groups: readonly LineGroup[], headers: readonly Phrase[]): Set<LineGroup> {
   return new Set([
     ...groups.filter(isBrowserMargin),
     ...groups.filter(isLabelledMargin),
     ...listDetachedGroups(groups).filter(isDatedAmount),
+    ...listIrregularGroups(groups, headers),
   ]);
 }

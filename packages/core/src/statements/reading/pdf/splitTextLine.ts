@@ -1,5 +1,4 @@
-import { normalizeDigits } from '../../../text';
-import { parseAmountCell } from '../../cells/amountCell';
+import { isPrintedAmount } from '../../cells/amountCell';
 import { parseDateCell } from '../../cells/dateCell';
 import { parseSectionHeading } from '../../cells/labels';
 import { isDirectionSection } from '../../statement';
@@ -10,13 +9,7 @@ export const TEXT_LINE_HEADERS = ['Date', 'Description', 'Amount', 'Balance'];
 const DATE_WORD_COUNTS = [3, 2, 1];
 const AMOUNT_WORD_COUNTS = [1, 2];
 const MIN_NOTE_WORD_COUNT = 5;
-const FRACTION = /[.,]\d{2,3}(?!\d)/;
 const DETACHED_PREFIX = /(^| )([-+]?[$£€]|[-+]) (?=[$£€]?\d)/g;
-
-/** Returns true for an amount with decimals, which a reference number is not. */
-export function isPrintedAmount(text: string): boolean {
-  return FRACTION.test(normalizeDigits(text)) && parseAmountCell(text) !== undefined;
-}
 
 /** Joins the phrases of a line outside the table. A section heading drops the sentence that is printed beside it. */
 export function joinProse(texts: readonly string[]): string {
