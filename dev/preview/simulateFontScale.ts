@@ -47,14 +47,19 @@ function scaleTextElements(styleElement: HTMLStyleElement, fontScale: number): v
   }
 }
 
+function affectsText({ type, target }: MutationRecord): boolean {
+  return type !== 'attributes' || (target instanceof Element && target.matches(TEXT_SELECTOR));
+}
+
 /** Imitates the phone's text size setting, which react-native-web does not have. */
 export function simulateFontScale(fontScale: number): void {
   Dimensions.get('window').fontScale = fontScale;
   const styleElement = document.head.appendChild(document.createElement('style'));
   styleElement.textContent = STYLE;
-  const observer = new MutationObserver(() => {
+  const observer = new MutationObserver((records) => {
+    if (!records.some(affectsText)) return;
     scaleTextElements(styleElement, fontScale);
     observer.takeRecords();
   });
-  observer.observe(document.body, { subtree: true, childList: true, characterData: true });
+  observer.observe(document.body, { subtree: true, childList: true, characterData: true, attributeFilter: ['style'] });
 }
