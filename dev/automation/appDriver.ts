@@ -14,11 +14,11 @@ export interface AppDriver {
   t: Translator;
   /** Locates the visible elements with this text or accessibility label. */
   locateText: (text: TextMatcher) => Locator;
-  press: (text: TextMatcher) => Promise<void>;
-  fill: (label: TextMatcher, value: string) => Promise<void>;
+  pressText: (text: TextMatcher) => Promise<void>;
+  fillField: (label: TextMatcher, value: string) => Promise<void>;
   waitForText: (text: TextMatcher) => Promise<void>;
   waitForNoText: (text: TextMatcher) => Promise<void>;
-  navigate: (route: AppRoute) => Promise<void>;
+  openRoute: (route: AppRoute) => Promise<void>;
 }
 
 export function createAppDriver(page: Page, language: Language): AppDriver {
@@ -34,11 +34,11 @@ export function createAppDriver(page: Page, language: Language): AppDriver {
     page,
     t: createTranslator(language),
     locateText,
-    press: (text) => locateText(text).last().click(),
-    fill: (label, value) => locateText(label).and(page.locator('input, textarea')).last().fill(value),
+    pressText: (text) => locateText(text).last().click(),
+    fillField: (label, value) => locateText(label).and(page.locator('input, textarea')).last().fill(value),
     waitForText: (text) => locateText(text).last().waitFor(),
     waitForNoText: (text) => locateText(text).last().waitFor({ state: 'detached' }),
-    navigate: async (route) => {
+    openRoute: async (route) => {
       await page.waitForFunction((target) => window.safi.tryNavigate(target), route);
     },
   };

@@ -2,7 +2,7 @@ import type { AppDriver } from './appDriver';
 
 /** Picks a file on the Import screen. A string is encoded as UTF-8. */
 export async function chooseStatement(
-  { page, press, t }: AppDriver,
+  { page, pressText, t }: AppDriver,
   name: string,
   content: string | Uint8Array,
 ): Promise<void> {
@@ -15,5 +15,5 @@ export async function chooseStatement(
       ),
     { name, base64 },
   );
-  await press(t('statementImport.chooseFile'));
+  await pressText(t('statementImport.chooseFile'));
 }

@@ -39,7 +39,7 @@ export async function runScenario(
   scenario: Scenario,
   appearance: Appearance,
 ): Promise<void> {
-  const { account = scenario.gallery ? 'new' : 'pro', records = {}, prepare, route, steps } = scenario;
+  const { account = scenario.gallery ? 'new' : 'pro', records = {}, prepareFakes, route, runSteps } = scenario;
   const { language } = appearance;
   const now = scenario.now ? Date.parse(scenario.now) : TEST_NOW;
   const seed = buildPreviewAccount(account === 'signedOut' ? 'new' : account, now, language);
@@ -57,14 +57,14 @@ export async function runScenario(
     (storedRecords) => window.safi.writeServerRecords(storedRecords),
     buildStoredRecords(typeof records === 'function' ? records(context) : records, seed.userId, now),
   );
-  if (prepare) await page.evaluate(prepare);
-  await page.evaluate(() => window.safi.start());
+  if (prepareFakes) await page.evaluate(prepareFakes);
+  await page.evaluate(() => window.safi.startApp());
   await page.waitForFunction(() => document.body.innerText.trim() !== '');
 
   const driver = createAppDriver(page, language);
-  if (route) await driver.navigate(typeof route === 'function' ? route(context) : route);
+  if (route) await driver.openRoute(typeof route === 'function' ? route(context) : route);
   await page.evaluate(waitUntilSettled);
-  if (!steps) return;
-  await steps(driver, context);
+  if (!runSteps) return;
+  await runSteps(driver, context);
   await page.evaluate(waitUntilSettled);
 }

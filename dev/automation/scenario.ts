@@ -22,9 +22,9 @@ export interface Scenario extends Pick<PreviewOptions, 'account' | 'gallery' | '
   /** Added to the seed data. A record replaces the seed record that has its id. */
   records?: TestRecords | ((context: ScenarioContext) => TestRecords);
   /** Runs in the page before the app starts. It can use `window.safi`, but no import or outer variable. */
-  prepare?: () => Promise<void> | void;
+  prepareFakes?: () => Promise<void> | void;
   route?: AppRoute | ((context: ScenarioContext) => AppRoute);
-  steps?: (driver: AppDriver, context: ScenarioContext) => Promise<void>;
+  runSteps?: (driver: AppDriver, context: ScenarioContext) => Promise<void>;
   /** The viewport height in points, to show the whole of a scrolling screen. */
   height?: number;
 }

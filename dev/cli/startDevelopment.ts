@@ -53,7 +53,7 @@ async function startDevelopment(): Promise<number> {
   const host = isLan ? getLanAddress() : LOOPBACK_HOST;
 
   const smtpServer = await startSmtpServer(LOCAL_SMTP_SETTINGS.port, printMail);
-  addCleanup(smtpServer.close);
+  addCleanup(smtpServer.closeServer);
 
   console.log('Starting the Firebase emulators…');
   const emulators = await startEmulators(EMULATOR_NAMES, { isLan });

@@ -10,10 +10,10 @@ export function createFakeAppLifecycle(): FakeAppLifecycle {
   let state: AppLifecycleState = 'active';
   return {
     getState: () => state,
-    subscribe: changes.subscribe,
+    subscribeToState: changes.addListener,
     setState: (nextState) => {
       state = nextState;
-      changes.emit(state);
+      changes.emitEvent(state);
     },
   };
 }

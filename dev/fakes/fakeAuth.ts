@@ -76,7 +76,7 @@ export function createFakeAuth({ accounts, signedInUserId, isOnline }: FakeAuthO
     return setUser(toAuthUser(createAccount({ provider, idToken, email: `${provider}@example.com` })));
   }
 
-  function reauthenticate(credential: AuthCredential): void {
+  function reauthenticateUser(credential: AuthCredential): void {
     if (!currentUser) throw new AuthError('signedOut');
     const account = accounts.find((candidate) => matchesCredential(candidate, credential));
     if (!account && credential.provider === 'password') throw new AuthError('wrongCredentials');
@@ -90,7 +90,7 @@ export function createFakeAuth({ accounts, signedInUserId, isOnline }: FakeAuthO
   return {
     passwordResetEmails,
     getUser: () => currentUser,
-    subscribe(listener) {
+    subscribeToUser(listener) {
       listeners.add(listener);
       // Firebase also reports the restored session asynchronously.
       void Promise.resolve().then(() => listeners.has(listener) && listener(currentUser));
@@ -98,7 +98,7 @@ export function createFakeAuth({ accounts, signedInUserId, isOnline }: FakeAuthO
     },
     signUp: (email, password) => sendRequest(() => signUp(email.toLowerCase(), password)),
     signIn: (credential) => sendRequest(() => signIn(credential)),
-    reauthenticate: (credential) => sendRequest(() => reauthenticate(credential)),
+    reauthenticateUser: (credential) => sendRequest(() => reauthenticateUser(credential)),
     sendPasswordReset: (email) =>
       sendRequest(() => {
         passwordResetEmails.push(email);

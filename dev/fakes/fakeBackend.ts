@@ -64,8 +64,8 @@ export function createFakeBackend(options: FakeBackendOptions = {}): FakeBackend
       remoteStore.setConnection({ isOnline: isOnline(), isSignedIn: auth.getUser() !== undefined });
     }
     updateConnection();
-    auth.subscribe(updateConnection);
-    connectivity?.subscribe(updateConnection);
+    auth.subscribeToUser(updateConnection);
+    connectivity?.subscribeToStatus(updateConnection);
 
     return {
       auth,

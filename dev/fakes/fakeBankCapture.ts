@@ -54,7 +54,7 @@ export function createFakeBankCapture(platform: DevicePlatform, clock: Clock): F
     if (!settings || result === 'reject') return;
     queue.addEntry(settings.accountId, JSON.stringify(message));
     if (result === 'enqueueWithBanner') fake.shownBannerTitles.push(settings.banner.title);
-    arrivals.emit();
+    arrivals.emitEvent();
   }
 
   function enqueueTest(bannerTitle: string): Promise<string> {
@@ -101,7 +101,7 @@ export function createFakeBankCapture(platform: DevicePlatform, clock: Clock): F
       settings = undefined;
       return Promise.resolve();
     },
-    subscribeToArrivals: arrivals.subscribe,
+    subscribeToArrivals: arrivals.addListener,
     smsPermission,
     installedApps: [],
     hasNotificationAccess: false,

@@ -79,7 +79,7 @@ export function createFakeBilling({ platform, getLanguageCode }: DeviceInfo): Fa
       for (const purchase of purchases) if (purchase.id === purchaseId) purchase.state = 'finished';
       return Promise.resolve();
     },
-    subscribeToUpdates: updates.subscribe,
+    subscribeToUpdates: updates.addListener,
     setOutcome: (nextOutcome) => {
       outcome = nextOutcome;
     },
@@ -90,7 +90,7 @@ export function createFakeBilling({ platform, getLanguageCode }: DeviceInfo): Fa
       recordPurchase(state, createFakeProof(period, accountToken)),
     approvePendingPurchases() {
       for (const purchase of purchases) if (purchase.state === 'pending') purchase.state = 'unfinished';
-      updates.emit();
+      updates.emitEvent();
     },
   };
 }

@@ -45,14 +45,14 @@ export function createFakeLinks(): FakeLinks {
       initialUrl = undefined;
       return url;
     },
-    subscribeToUrls: incomingUrls.subscribe,
+    subscribeToUrls: incomingUrls.addListener,
     setHandlerInstalled: (isInstalled) => {
       isHandlerInstalled = isInstalled;
     },
     setInitialUrl: (url) => {
       initialUrl = url;
     },
-    receiveUrl: incomingUrls.emit,
+    receiveUrl: incomingUrls.emitEvent,
   };
   return links;
 }

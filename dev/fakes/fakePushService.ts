@@ -51,7 +51,7 @@ export function createFakePushService(): FakePushService {
       initialUrl = undefined;
       return url;
     },
-    subscribeToTaps: taps.subscribe,
+    subscribeToTaps: taps.addListener,
 
     shownNotifications,
     getScheduledNotifications: () =>
@@ -59,7 +59,7 @@ export function createFakePushService(): FakePushService {
     tapNotification: (id) => {
       const notification = shownNotifications.findLast((shown) => shown.id === id) ?? scheduledById.get(id);
       if (!notification) throw new Error(`No notification has the id "${id}".`);
-      taps.emit(notification.url);
+      taps.emitEvent(notification.url);
     },
     setInitialUrl: (url) => {
       initialUrl = url;

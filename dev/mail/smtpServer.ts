@@ -13,7 +13,7 @@ export interface ReceivedMail extends ParsedMail {
 
 export interface RunningSmtpServer {
   port: number;
-  close: () => Promise<void>;
+  closeServer: () => Promise<void>;
 }
 
 /** Starts a server on loopback that accepts every mail and relays none. A `port` of 0 selects a free one. */
@@ -33,7 +33,7 @@ export async function startSmtpServer(port: number, onMail: (mail: ReceivedMail)
   await once(listener, 'listening');
   return {
     port: (listener.address() as AddressInfo).port,
-    close: () => new Promise((resolve) => smtpServer.close(resolve)),
+    closeServer: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
 }
 

@@ -12,8 +12,8 @@ interface PreviewHandle {
   /** Writes to the in-memory backend, with no access rules. */
   writeServerRecords: (records: readonly StoredRecord[]) => void;
   tryNavigate: typeof tryNavigate;
-  /** Renders the app when the URL has `start=manual`. */
-  start: () => Promise<void>;
+  /** Renders the app when the URL has `startApp=manual`. */
+  startApp: () => Promise<void>;
 }
 
 declare global {
@@ -22,7 +22,10 @@ declare global {
   }
 }
 
-export function createPreviewHandle({ services, memory }: PreviewServices, start: () => Promise<void>): PreviewHandle {
+export function createPreviewHandle(
+  { services, memory }: PreviewServices,
+  startApp: () => Promise<void>,
+): PreviewHandle {
   function getMemoryFakes(): MemoryFakes {
     if (!memory) throw new Error('The in-memory backend requires the URL parameter "account"');
     return memory;
@@ -33,6 +36,6 @@ export function createPreviewHandle({ services, memory }: PreviewServices, start
     getMemoryFakes,
     writeServerRecords: (records) => getMemoryFakes().backend.server.writeRecords(records),
     tryNavigate,
-    start,
+    startApp,
   };
 }

@@ -16,7 +16,7 @@ const previewOptionsSchema = z.object({
   fontScale: z.enum(['1', '1.3', '2']).optional(),
   /** Starts the clock at this time, such as `2027-01-15T10:00:00Z`. */
   now: z.iso.datetime({ offset: true }).optional(),
-  /** `manual` renders nothing until `safi.start()` is called, so that a script can configure the fakes first. */
+  /** `manual` renders nothing until `safi.startApp()` is called, so that a script can configure the fakes first. */
   start: z.literal('manual').optional(),
 });
 

@@ -16,35 +16,35 @@ function refuseWallets(): void {
 
 async function openRefusedRecords(driver: AppDriver): Promise<void> {
   await fillOnboarding(driver);
-  await driver.press(driver.t('onboarding.wallet.finish'));
-  await driver.navigate('SyncStatus');
+  await driver.pressText(driver.t('onboarding.wallet.finish'));
+  await driver.openRoute('SyncStatus');
 }
 
 export const scenarios: Scenario[] = [
   { name: 'unconfigured', gallery: 'unconfigured' },
   {
     name: 'restoring',
-    prepare() {
+    prepareFakes() {
       const { remoteStore } = window.safi.services;
       const { readDocuments } = remoteStore;
       remoteStore.readDocuments = (query, pageSize) =>
         query.collection === 'captures' ? new Promise(() => undefined) : readDocuments(query, pageSize);
     },
   },
-  { name: 'restoreOffline', account: 'empty', prepare: setOffline },
+  { name: 'restoreOffline', account: 'empty', prepareFakes: setOffline },
   {
     name: 'storageError',
     account: 'empty',
-    prepare: () => window.safi.getMemoryFakes().storage.failReads('deviceId'),
+    prepareFakes: () => window.safi.getMemoryFakes().storage.failReads('deviceId'),
   },
   { name: 'synced', account: 'empty', route: 'SyncStatus' },
-  { name: 'syncOffline', route: 'SyncStatus', steps: ({ page }) => page.evaluate(setOffline) },
-  { name: 'refused', account: 'new', prepare: refuseWallets, steps: openRefusedRecords },
+  { name: 'syncOffline', route: 'SyncStatus', runSteps: ({ page }) => page.evaluate(setOffline) },
+  { name: 'refused', account: 'new', prepareFakes: refuseWallets, runSteps: openRefusedRecords },
   {
     name: 'discardRefused',
     account: 'new',
-    prepare: refuseWallets,
-    async steps(driver) {
+    prepareFakes: refuseWallets,
+    async runSteps(driver) {
       await openRefusedRecords(driver);
       await driver.page.getByTestId('discardRefusedRecord').click();
     },
@@ -54,7 +54,7 @@ export const scenarios: Scenario[] = [
     account: 'empty',
     records: { wallets: [buildTestWallet()] },
     route: 'Tabs',
-    async steps(driver) {
+    async runSteps(driver) {
       const { page, waitForText, t } = driver;
       await page.waitForFunction(() =>
         window.safi
@@ -73,9 +73,9 @@ export const scenarios: Scenario[] = [
     name: 'signInAgain',
     account: 'empty',
     route: 'SyncStatus',
-    async steps(driver) {
+    async runSteps(driver) {
       await expireSignIn(driver);
-      await driver.press(driver.t('account.signInAgain.action'));
+      await driver.pressText(driver.t('account.signInAgain.action'));
     },
   },
   { name: 'privacy', account: 'empty', route: 'Privacy', height: 1560 },
@@ -101,6 +101,6 @@ export const scenarios: Scenario[] = [
     name: 'deletionConfirm',
     account: 'empty',
     route: 'DeleteAccount',
-    steps: ({ press, t }) => press(t('account.deletion.start')),
+    runSteps: ({ pressText, t }) => pressText(t('account.deletion.start')),
   },
 ];

@@ -1,15 +1,15 @@
 import type { AppDriver } from '../automation/appDriver';
 import type { Scenario } from '../automation/scenario';
 
-async function openPasswordReset({ fill, press, t }: AppDriver): Promise<void> {
-  await fill(t('auth.email'), 'mona@example.com');
-  await press(t('auth.forgotPassword'));
+async function openPasswordReset({ fillField, pressText, t }: AppDriver): Promise<void> {
+  await fillField(t('auth.email'), 'mona@example.com');
+  await pressText(t('auth.forgotPassword'));
 }
 
-async function submitPassword({ fill, press, t }: AppDriver): Promise<void> {
-  await fill(t('auth.email'), 'mona@example.com');
-  await fill(t('auth.password'), 'password');
-  await press(t('auth.signIn'));
+async function submitPassword({ fillField, pressText, t }: AppDriver): Promise<void> {
+  await fillField(t('auth.email'), 'mona@example.com');
+  await fillField(t('auth.password'), 'password');
+  await pressText(t('auth.signIn'));
 }
 
 export const scenarios: Scenario[] = [
@@ -17,27 +17,27 @@ export const scenarios: Scenario[] = [
   {
     name: 'offline',
     account: 'signedOut',
-    prepare: () => window.safi.services.connectivity.setOnline(false),
-    steps: submitPassword,
+    prepareFakes: () => window.safi.services.connectivity.setOnline(false),
+    runSteps: submitPassword,
   },
   {
     name: 'wrongPassword',
     account: 'signedOut',
-    steps: submitPassword,
+    runSteps: submitPassword,
   },
   {
     name: 'signUp',
     account: 'signedOut',
     platform: 'android',
-    steps: ({ press, t }) => press(t('auth.switchToSignUp')),
+    runSteps: ({ pressText, t }) => pressText(t('auth.switchToSignUp')),
   },
-  { name: 'reset', account: 'signedOut', steps: openPasswordReset },
+  { name: 'reset', account: 'signedOut', runSteps: openPasswordReset },
   {
     name: 'resetSent',
     account: 'signedOut',
-    async steps(driver) {
+    async runSteps(driver) {
       await openPasswordReset(driver);
-      await driver.press(driver.t('auth.reset.send'));
+      await driver.pressText(driver.t('auth.reset.send'));
     },
   },
 ];

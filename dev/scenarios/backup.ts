@@ -4,19 +4,19 @@ import type { Scenario } from '../automation/scenario';
 
 const FIXTURE_BYTES = [...readFileSync('packages/core/src/backup/fixtures/formatVersion1.zip')];
 
-function chooseFile(content: number[]): Scenario['steps'] {
-  return async ({ page, press, t }) => {
+function chooseFile(content: number[]): Scenario['runSteps'] {
+  return async ({ page, pressText, t }) => {
     await page.evaluate(
       (bytes) => window.safi.services.files.queueDocument('backup.zip', new Uint8Array(bytes)),
       content,
     );
-    await press(t('backup.restore.chooseFile'));
+    await pressText(t('backup.restore.chooseFile'));
   };
 }
 
 export const scenarios: Scenario[] = [
   { name: 'overview', route: 'Backup' },
   { name: 'locked', account: 'free', route: 'Backup' },
-  { name: 'preview', account: 'empty', route: 'Backup', steps: chooseFile(FIXTURE_BYTES) },
-  { name: 'damaged', route: 'Backup', steps: chooseFile(FIXTURE_BYTES.slice(0, 200)) },
+  { name: 'preview', account: 'empty', route: 'Backup', runSteps: chooseFile(FIXTURE_BYTES) },
+  { name: 'damaged', route: 'Backup', runSteps: chooseFile(FIXTURE_BYTES.slice(0, 200)) },
 ];

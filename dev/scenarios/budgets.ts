@@ -6,12 +6,12 @@ const route: Scenario['route'] = ['Tabs', { screen: 'Budgets' }];
 
 export const scenarios: Scenario[] = [
   { name: 'filled', route },
-  { name: 'periods', route, steps: ({ press }) => press(/25 .+ – 24/) },
+  { name: 'periods', route, runSteps: ({ pressText }) => pressText(/25 .+ – 24/) },
   {
     name: 'earlierPeriod',
     route,
-    steps: async ({ press, page }) => {
-      await press(/25 .+ – 24/);
+    runSteps: async ({ pressText, page }) => {
+      await pressText(/25 .+ – 24/);
       await page.getByRole('radio').nth(1).click();
     },
   },
@@ -46,14 +46,14 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'limits', route: 'BudgetLimits' },
-  { name: 'editTarget', route: 'BudgetLimits', steps: ({ press, t }) => press(t('budgets.target')) },
+  { name: 'editTarget', route: 'BudgetLimits', runSteps: ({ pressText, t }) => pressText(t('budgets.target')) },
   {
     name: 'invalidTarget',
     account: 'empty',
     route: 'BudgetLimits',
-    steps: async ({ press, t }) => {
-      await press(t('budgets.setTarget'));
-      await press(t('common.actions.save'));
+    runSteps: async ({ pressText, t }) => {
+      await pressText(t('budgets.setTarget'));
+      await pressText(t('common.actions.save'));
     },
   },
 ];

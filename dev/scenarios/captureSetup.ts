@@ -6,15 +6,15 @@ import type { Scenario } from '../automation/scenario';
 const IPHONE = { account: 'empty', route: 'CaptureSetup' } as const;
 const ANDROID = { ...IPHONE, platform: 'android' } as const;
 
-async function createToken({ press, t, waitForText }: AppDriver): Promise<void> {
-  await press(t('captureSetup.methods.url'));
-  await press(t('captureSetup.intake.create'));
+async function createToken({ pressText, t, waitForText }: AppDriver): Promise<void> {
+  await pressText(t('captureSetup.methods.url'));
+  await pressText(t('captureSetup.intake.create'));
   await waitForText(t('captureSetup.intake.replaceToken'));
 }
 
-async function agreeToSmsCapture({ press, t }: AppDriver): Promise<void> {
-  await press(t('captureSetup.sms.allow'));
-  await press(t('captureSetup.disclosure.agree'));
+async function agreeToSmsCapture({ pressText, t }: AppDriver): Promise<void> {
+  await pressText(t('captureSetup.sms.allow'));
+  await pressText(t('captureSetup.disclosure.agree'));
 }
 
 function fillSmsInbox(): void {
@@ -43,73 +43,73 @@ function installApps(): void {
 
 async function openPastTexts(driver: AppDriver): Promise<void> {
   await agreeToSmsCapture(driver);
-  await driver.navigate('PastTexts');
+  await driver.openRoute('PastTexts');
 }
 
 async function findPastTexts(driver: AppDriver): Promise<void> {
   await openPastTexts(driver);
-  await driver.press(driver.t('captureSetup.pastTexts.find'));
+  await driver.pressText(driver.t('captureSetup.pastTexts.find'));
 }
 
 export const scenarios: Scenario[] = [
-  { ...IPHONE, name: 'ios', steps: ({ press, t }) => press(t('common.actions.next')) },
+  { ...IPHONE, name: 'ios', runSteps: ({ pressText, t }) => pressText(t('common.actions.next')) },
   {
     name: 'ios-27-tested',
     route: 'CaptureSetup',
     osVersion: '27.1',
     height: 1150,
-    steps: async ({ press, t }) => {
-      await press(t('captureSetup.test.send'));
-      await press(t('captureSetup.steps.passMessage.title'));
+    runSteps: async ({ pressText, t }) => {
+      await pressText(t('captureSetup.test.send'));
+      await pressText(t('captureSetup.steps.passMessage.title'));
     },
   },
   {
     ...IPHONE,
     name: 'ios-url',
     height: 1260,
-    steps: async (driver) => {
+    runSteps: async (driver) => {
       await createToken(driver);
-      await driver.press(driver.t('captureSetup.steps.addUrlAction.title'));
+      await driver.pressText(driver.t('captureSetup.steps.addUrlAction.title'));
     },
   },
   { ...IPHONE, name: 'ios-notifications', route: 'NotificationCapture', osVersion: '27.1' },
   { ...ANDROID, name: 'android' },
-  { ...ANDROID, name: 'android-disclosure', steps: ({ press, t }) => press(t('captureSetup.sms.allow')) },
-  { ...ANDROID, name: 'android-banner', steps: agreeToSmsCapture },
+  { ...ANDROID, name: 'android-disclosure', runSteps: ({ pressText, t }) => pressText(t('captureSetup.sms.allow')) },
+  { ...ANDROID, name: 'android-banner', runSteps: agreeToSmsCapture },
   {
     ...ANDROID,
     name: 'android-denied',
-    prepare: () => window.safi.services.bankCapture.smsPermission.setPromptAnswer('denied'),
-    steps: agreeToSmsCapture,
+    prepareFakes: () => window.safi.services.bankCapture.smsPermission.setPromptAnswer('denied'),
+    runSteps: agreeToSmsCapture,
   },
   {
     ...ANDROID,
     name: 'android-url-offline',
-    steps: async ({ page, press, t }) => {
+    runSteps: async ({ page, pressText, t }) => {
       await page.evaluate(() => window.safi.services.connectivity.setOnline(false));
-      await press(t('captureSetup.methods.url'));
-      await press(t('captureSetup.test.send'));
+      await pressText(t('captureSetup.methods.url'));
+      await pressText(t('captureSetup.test.send'));
     },
   },
-  { ...ANDROID, name: 'bank-apps', route: 'NotificationCapture', prepare: installApps },
+  { ...ANDROID, name: 'bank-apps', route: 'NotificationCapture', prepareFakes: installApps },
   { ...ANDROID, name: 'bank-apps-empty', route: 'NotificationCapture' },
-  { ...ANDROID, name: 'past-texts', steps: openPastTexts },
+  { ...ANDROID, name: 'past-texts', runSteps: openPastTexts },
   {
     ...ANDROID,
     name: 'past-texts-reading',
-    prepare: () => {
+    prepareFakes: () => {
       const { sms } = window.safi.services.bankCapture;
       const firstPage = { entries: [], lastId: 200, scannedCount: 200, remainingCount: 300 };
       if (sms) sms.readPage = (_since, afterId) => new Promise((resolve) => afterId === 0 && resolve(firstPage));
     },
-    steps: findPastTexts,
+    runSteps: findPastTexts,
   },
   {
     ...ANDROID,
     name: 'past-texts-wallets',
     records: { wallets: [buildTestWallet({ name: 'Main account' })] },
-    prepare: fillSmsInbox,
-    steps: findPastTexts,
+    prepareFakes: fillSmsInbox,
+    runSteps: findPastTexts,
   },
   { name: 'home-hint', account: 'empty', records: { wallets: [buildTestWallet()] } },
 ];

@@ -15,6 +15,6 @@ const ARCHIVED_CATEGORY = {
 
 export const scenarios: Scenario[] = [
   { name: 'list', route: 'Categories', records: { categories: [ARCHIVED_CATEGORY] }, height: 1300 },
-  { name: 'new', route: 'CategoryForm', steps: ({ press, t }) => press(t('common.actions.save')) },
+  { name: 'new', route: 'CategoryForm', runSteps: ({ pressText, t }) => pressText(t('common.actions.save')) },
   { name: 'edit', route: ['CategoryForm', { categoryId: 'transport' }] },
 ];

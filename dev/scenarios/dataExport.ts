@@ -6,7 +6,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'emptyCsv',
     route: ['Export', { walletId: WALLET_IDS.dollars }],
-    steps: ({ press, t }) => press(t('dataExport.formats.csv.name')),
+    runSteps: ({ pressText, t }) => pressText(t('dataExport.formats.csv.name')),
   },
   { name: 'locked', account: 'free', route: 'Export' },
 ];

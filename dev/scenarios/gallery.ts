@@ -22,34 +22,35 @@ export const scenarios: Scenario[] = [
   {
     name: 'hold-cancelled',
     gallery: 'home',
-    steps: async ({ locateText, t, waitForText }, { language }) => {
+    runSteps: async ({ locateText, t, waitForText }, { language }) => {
       await dragHorizontally(locateText(t('common.tabs.add')), language === 'ar' ? 140 : -140, GESTURE_PAUSE_MS);
       await waitForText(t('common.actions.cancel'));
     },
   },
-  { name: 'review', gallery: 'review', steps: ({ page }) => page.getByTestId('showToast').click() },
+  { name: 'review', gallery: 'review', runSteps: ({ page }) => page.getByTestId('showToast').click() },
   {
     name: 'list',
     gallery: 'list',
-    steps: ({ page }, { language }) => dragHorizontally(page.getByTestId('groceries'), language === 'ar' ? 100 : -100),
+    runSteps: ({ page }, { language }) =>
+      dragHorizontally(page.getByTestId('groceries'), language === 'ar' ? 100 : -100),
   },
-  { name: 'charts', gallery: 'charts', height: 1240, steps: ({ page }) => page.getByTestId('barChart').click() },
+  { name: 'charts', gallery: 'charts', height: 1240, runSteps: ({ page }) => page.getByTestId('barChart').click() },
   { name: 'controls', gallery: 'controls', height: 1240 },
-  { name: 'menu', gallery: 'controls', steps: ({ page }) => page.getByTestId('openMenu').click() },
+  { name: 'menu', gallery: 'controls', runSteps: ({ page }) => page.getByTestId('openMenu').click() },
   {
     name: 'dialog',
     gallery: 'controls',
-    steps: async ({ page, press, t }) => {
+    runSteps: async ({ page, pressText, t }) => {
       await page.getByTestId('openMenu').click();
-      await press(t('common.actions.delete'));
+      await pressText(t('common.actions.delete'));
     },
   },
-  { name: 'form', gallery: 'form', height: 1240, steps: ({ page }) => page.getByTestId('submit').click() },
-  { name: 'picker', gallery: 'form', steps: ({ press, t }) => press(t('common.fields.choose')) },
+  { name: 'form', gallery: 'form', height: 1240, runSteps: ({ page }) => page.getByTestId('submit').click() },
+  { name: 'picker', gallery: 'form', runSteps: ({ pressText, t }) => pressText(t('common.fields.choose')) },
   {
     name: 'states',
     gallery: 'states',
     height: 1800,
-    prepare: () => window.safi.services.connectivity.setOnline(false),
+    prepareFakes: () => window.safi.services.connectivity.setOnline(false),
   },
 ];

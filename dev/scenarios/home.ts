@@ -7,14 +7,14 @@ const wallets = [buildTestWallet({ name: 'CIB', openingBalanceMinor: 12_000_00 }
 const budgets = [buildTestBudget({ monthlyLimitMinor: 9_000_00 })];
 
 export const scenarios: Scenario[] = [
-  { name: 'filled', prepare: grantNotifications },
+  { name: 'filled', prepareFakes: grantNotifications },
   { name: 'full', height: 1750 },
-  { name: 'breakdown', steps: ({ press, t }) => press(t('budgets.safeToSpend')) },
+  { name: 'breakdown', runSteps: ({ pressText, t }) => pressText(t('budgets.safeToSpend')) },
   { name: 'firstUse', account: 'empty', records: { wallets }, height: 1100 },
   {
     name: 'exhausted',
     account: 'empty',
-    prepare: () => window.safi.services.push.setPermission('denied'),
+    prepareFakes: () => window.safi.services.push.setPermission('denied'),
     records: {
       wallets,
       budgets,
@@ -47,7 +47,7 @@ export const scenarios: Scenario[] = [
       installmentPlans: [buildTestInstallmentPlan({ startDate: '2026-12-18', principalMinor: 12_000_00 })],
       transactions: [buildTestTransaction({ type: 'income', direction: 'credit', isRefund: true })],
     },
-    steps: ({ page }) => page.evaluate(() => window.safi.services.connectivity.setOnline(false)),
+    runSteps: ({ page }) => page.evaluate(() => window.safi.services.connectivity.setOnline(false)),
   },
   { name: 'allTools', route: 'AllTools' },
   { name: 'pinnedTools', route: 'PinnedTools', height: 1000 },

@@ -23,8 +23,8 @@ export const scenarios: Scenario[] = [
   {
     name: 'undo',
     route: 'ReviewInbox',
-    steps: async ({ press, waitForText, t }) => {
-      await press(t('inbox.accept'));
+    runSteps: async ({ pressText, waitForText, t }) => {
+      await pressText(t('inbox.accept'));
       await waitForText(t('common.actions.undo'));
     },
   },
@@ -33,7 +33,7 @@ export const scenarios: Scenario[] = [
     account: 'empty',
     route: 'ReviewInbox',
     records: { captures: buildQuotaCaptures(18) },
-    steps: ({ page }) => page.evaluate(() => window.safi.services.connectivity.setOnline(false)),
+    runSteps: ({ page }) => page.evaluate(() => window.safi.services.connectivity.setOnline(false)),
   },
   {
     name: 'overLimit',
@@ -79,15 +79,15 @@ export const scenarios: Scenario[] = [
       ],
     }),
   },
-  { name: 'options', route: 'ReviewInbox', steps: ({ press, t }) => press(t('common.actions.more')) },
-  { name: 'paste', route: 'ReviewInbox', steps: ({ press, t }) => press(t('inbox.paste.title')) },
+  { name: 'options', route: 'ReviewInbox', runSteps: ({ pressText, t }) => pressText(t('common.actions.more')) },
+  { name: 'paste', route: 'ReviewInbox', runSteps: ({ pressText, t }) => pressText(t('inbox.paste.title')) },
   {
     name: 'pasteResult',
     route: 'ReviewInbox',
-    steps: async ({ press, fill, waitForText, t }) => {
-      await press(t('inbox.paste.title'));
-      await fill(t('inbox.paste.label'), [PURCHASE.text, OTP_TEXT, TRANSFER_OUT.text].join('\n\n'));
-      await press(t('inbox.paste.submit'));
+    runSteps: async ({ pressText, fillField, waitForText, t }) => {
+      await pressText(t('inbox.paste.title'));
+      await fillField(t('inbox.paste.label'), [PURCHASE.text, OTP_TEXT, TRANSFER_OUT.text].join('\n\n'));
+      await pressText(t('inbox.paste.submit'));
       await waitForText(t('inbox.paste.skipped'));
     },
   },
@@ -97,8 +97,8 @@ export const scenarios: Scenario[] = [
     account: 'empty',
     route: ['TeachFormat', { captureId: UNREADABLE_CAPTURE.id }],
     records: UNREADABLE_RECORDS,
-    steps: async ({ press }) => {
-      for (const label of ['75.50', 'CORNER', 'SHOP']) await press(label);
+    runSteps: async ({ pressText }) => {
+      for (const label of ['75.50', 'CORNER', 'SHOP']) await pressText(label);
     },
   },
   {
@@ -108,7 +108,7 @@ export const scenarios: Scenario[] = [
     records: {
       captures: [{ ...UNREADABLE_CAPTURE, rawText: 'حركة رقم 12 بقيمة 75.50 جم طرف CORNER SHOP يوم 15/01.' }],
     },
-    steps: ({ press }) => press(/75\.50/),
+    runSteps: ({ pressText }) => pressText(/75\.50/),
   },
   {
     name: 'firstWithdrawal',
@@ -121,7 +121,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'swipe',
     route: 'ReviewInbox',
-    steps: async ({ page, waitForText, t }) => {
+    runSteps: async ({ page, waitForText, t }) => {
       await waitForText(t('inbox.accept'));
       const isRtl = await page.evaluate(() => document.dir === 'rtl');
       await page.mouse.move(isRtl ? 60 : 290, 145);

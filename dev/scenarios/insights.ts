@@ -15,9 +15,9 @@ const records = {
 
 export const scenarios: Scenario[] = [
   { name: 'pro', route: 'Insights', height: 2900 },
-  { name: 'halfYear', route: 'Insights', steps: ({ press, t }) => press(t('insights.periods.halfYear')) },
+  { name: 'halfYear', route: 'Insights', runSteps: ({ pressText, t }) => pressText(t('insights.periods.halfYear')) },
   { name: 'free', account: 'free', route: 'Insights', height: 1800 },
-  { name: 'doubleCharge', route: 'Insights', steps: ({ press }) => press(/twice|مرتين/) },
+  { name: 'doubleCharge', route: 'Insights', runSteps: ({ pressText }) => pressText(/twice|مرتين/) },
   { name: 'shortHistory', account: 'empty', route: 'Insights', records },
   { name: 'firstUse', account: 'empty', route: 'Insights' },
   { name: 'merchants', route: ['Merchants', { period: 'quarter' }] },

@@ -69,14 +69,14 @@ export const scenarios: Scenario[] = [
     name: 'menu',
     route: getDetailRoute('sofaPlan'),
     records,
-    steps: ({ press, t }) => press(t('common.actions.more')),
+    runSteps: ({ pressText, t }) => pressText(t('common.actions.more')),
   },
   {
     name: 'link',
     route: getDetailRoute('phonePlan'),
-    async steps({ press, t }) {
-      await press(t('installments.detail.payNext', { number: 6 }));
-      await press(t('recurring.payment.link'));
+    async runSteps({ pressText, t }) {
+      await pressText(t('installments.detail.payNext', { number: 6 }));
+      await pressText(t('recurring.payment.link'));
     },
   },
   { name: 'purchase', route: ['TransactionDetail', { transactionId: 'sofa' }], records, height: 1100 },
@@ -86,7 +86,7 @@ export const scenarios: Scenario[] = [
     route: 'InstallmentForm',
     account: 'empty',
     height: 1100,
-    steps: ({ press, t }) => press(t('common.actions.save')),
+    runSteps: ({ pressText, t }) => pressText(t('common.actions.save')),
   },
   { name: 'form', route: ['InstallmentForm', { planId: 'phonePlan' }], height: 1100 },
   { name: 'formPurchase', route: ['InstallmentForm', { planId: 'sofaPlan' }], records },

@@ -3,6 +3,6 @@ import type { Scenario } from '../automation/scenario';
 const records: Scenario['records'] = ({ data }) => ({ users: [{ ...data.profile, biometricLock: true }] });
 
 export const scenarios: Scenario[] = [
-  { name: 'locked', records, prepare: () => window.safi.services.biometrics.setOutcome('cancelled') },
-  { name: 'locked-out', records, prepare: () => window.safi.services.biometrics.setOutcome('lockedOut') },
+  { name: 'locked', records, prepareFakes: () => window.safi.services.biometrics.setOutcome('cancelled') },
+  { name: 'locked-out', records, prepareFakes: () => window.safi.services.biometrics.setOutcome('lockedOut') },
 ];

@@ -5,9 +5,10 @@ export const scenarios: Scenario[] = [
   {
     name: 'profile',
     account: 'new',
-    steps: ({ fill, t }, { language }) => fill(t('onboarding.profile.name'), language === 'ar' ? 'منى' : 'Mona'),
+    runSteps: ({ fillField, t }, { language }) =>
+      fillField(t('onboarding.profile.name'), language === 'ar' ? 'منى' : 'Mona'),
   },
-  { name: 'missingName', account: 'new', steps: ({ press, t }) => press(t('common.actions.continue')) },
-  { name: 'monthStart', account: 'new', steps: openMonthStartStep },
-  { name: 'wallet', account: 'new', steps: fillOnboarding, height: 960 },
+  { name: 'missingName', account: 'new', runSteps: ({ pressText, t }) => pressText(t('common.actions.continue')) },
+  { name: 'monthStart', account: 'new', runSteps: openMonthStartStep },
+  { name: 'wallet', account: 'new', runSteps: fillOnboarding, height: 960 },
 ];

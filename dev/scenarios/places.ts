@@ -24,32 +24,42 @@ const setOffline = (): void => window.safi.services.connectivity.setOnline(false
 
 export const scenarios: Scenario[] = [
   { name: 'inboxLinks', ...INBOX, height: 1000 },
-  { name: 'atmSheet', ...INBOX, steps: ({ press, t }) => press(t('atms.title')) },
-  { name: 'atms', route: 'NearbyAtms', steps: ({ press, t }) => press(t('atms.ownBankOnly')) },
+  { name: 'atmSheet', ...INBOX, runSteps: ({ pressText, t }) => pressText(t('atms.title')) },
+  { name: 'atms', route: 'NearbyAtms', runSteps: ({ pressText, t }) => pressText(t('atms.ownBankOnly')) },
   {
     name: 'atmsOffline',
     route: 'NearbyAtms',
-    steps: async ({ page, press, t }) => {
+    runSteps: async ({ page, pressText, t }) => {
       await page.evaluate(setOffline);
-      await press(t('places.nearYou'));
-      await press(/Giza|الجيزة/);
+      await pressText(t('places.nearYou'));
+      await pressText(/Giza|الجيزة/);
     },
   },
   {
     name: 'atmsLoading',
     route: 'NearbyAtms',
-    prepare: () => {
+    prepareFakes: () => {
       window.safi.services.location.getCurrentPosition = () => new Promise(() => undefined);
     },
   },
-  { name: 'cityPicker', ...INBOX, prepare: denyLocation, steps: ({ press, t }) => press(t('atms.title')) },
+  {
+    name: 'cityPicker',
+    ...INBOX,
+    prepareFakes: denyLocation,
+    runSteps: ({ pressText, t }) => pressText(t('atms.title')),
+  },
   {
     name: 'locationDenied',
     route: 'NearbyAtms',
-    prepare: denyLocation,
-    steps: ({ press, t }) => press(t('common.actions.close')),
+    prepareFakes: denyLocation,
+    runSteps: ({ pressText, t }) => pressText(t('common.actions.close')),
   },
-  { name: 'atmsEmpty', route: 'NearbyAtms', prepare: denyLocation, steps: ({ press }) => press(/Suez|السويس/) },
+  {
+    name: 'atmsEmpty',
+    route: 'NearbyAtms',
+    prepareFakes: denyLocation,
+    runSteps: ({ pressText }) => pressText(/Suez|السويس/),
+  },
   {
     name: 'transaction',
     height: 1100,
@@ -63,25 +73,25 @@ export const scenarios: Scenario[] = [
   {
     name: 'cameraDenied',
     route: 'PriceCompare',
-    prepare: () => window.safi.services.barcodeScanner.setPermission('denied'),
-    steps: async ({ fill, press, t }) => {
-      await fill(t('prices.barcode.label'), '2000000000016');
-      await press(t('prices.barcode.submit'));
+    prepareFakes: () => window.safi.services.barcodeScanner.setPermission('denied'),
+    runSteps: async ({ fillField, pressText, t }) => {
+      await fillField(t('prices.barcode.label'), '2000000000016');
+      await pressText(t('prices.barcode.submit'));
     },
   },
   {
     name: 'prices',
     route: MILK_ROUTE,
     height: 1000,
-    steps: async ({ fill, press, waitForText, t }) => {
-      await press(t('prices.report.title'));
-      await fill(t('prices.report.price'), '49.25');
-      await fill(t('prices.report.store'), 'Abou El Kheir Family Supermarket, Zamalek branch');
-      await press(t('prices.report.submit'));
+    runSteps: async ({ fillField, pressText, waitForText, t }) => {
+      await pressText(t('prices.report.title'));
+      await fillField(t('prices.report.price'), '49.25');
+      await fillField(t('prices.report.store'), 'Abou El Kheir Family Supermarket, Zamalek branch');
+      await pressText(t('prices.report.submit'));
       await waitForText(t('prices.report.added'));
     },
   },
   { name: 'pricesEmpty', route: ['ProductPrices', { barcode: SAMPLE_BARCODES.unlisted }] },
   { name: 'pricesError', route: ['ProductPrices', { barcode: '2000000000016' }] },
-  { name: 'reportPrice', route: MILK_ROUTE, steps: ({ press, t }) => press(t('prices.report.title')) },
+  { name: 'reportPrice', route: MILK_ROUTE, runSteps: ({ pressText, t }) => pressText(t('prices.report.title')) },
 ];

@@ -82,7 +82,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'goal-contribution',
     route: ['GoalDetail', { goalId: PLAN_IDS.goal }],
-    steps: ({ press, t }) => press(t('goals.contribute')),
+    runSteps: ({ pressText, t }) => pressText(t('goals.contribute')),
   },
   { name: 'goal-form', route: 'GoalForm' },
   { name: 'goal-edit', route: ['GoalForm', { goalId: PLAN_IDS.goal }] },
@@ -109,7 +109,7 @@ export const scenarios: Scenario[] = [
     records: { wallets: [buildTestWallet({ id: 'deposit', openingBalanceMinor: 12_000_000_00 })] },
   },
   { name: 'zakat-no-price', route: 'Zakat', account: 'free' },
-  { name: 'zakat-override', route: 'Zakat', steps: ({ press, t }) => press(t('zakat.lines.cash.title')) },
+  { name: 'zakat-override', route: 'Zakat', runSteps: ({ pressText, t }) => pressText(t('zakat.lines.cash.title')) },
   { name: 'split', route: 'IncomeSplit', height: 1400 },
   { name: 'split-locked', route: 'IncomeSplit', account: 'free' },
   { name: 'split-empty', route: 'IncomeSplit', account: 'empty', records: { entitlements: [TEST_PRO_ENTITLEMENT] } },
@@ -118,6 +118,6 @@ export const scenarios: Scenario[] = [
     name: 'link',
     route: ['TransactionDetail', { transactionId: TRANSFER.id }],
     records: { transactions: [TRANSFER] },
-    steps: ({ press, t }) => press(t('plans.link.title')),
+    runSteps: ({ pressText, t }) => pressText(t('plans.link.title')),
   },
 ];

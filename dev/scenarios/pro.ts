@@ -11,14 +11,14 @@ const SUBSCRIBE_LABEL = /Subscribe for|اشترك مقابل/;
 
 function buildOutcomeScenario(
   outcome: 'pending' | 'cancelled' | 'failed' | 'unverified' | 'otherAccount',
-  prepare: Scenario['prepare'],
+  prepareFakes: Scenario['prepareFakes'],
 ): Scenario {
   return {
     ...PRO_SCREEN,
     name: outcome,
-    prepare,
-    steps: async ({ press, waitForText, t }) => {
-      await press(SUBSCRIBE_LABEL);
+    prepareFakes,
+    runSteps: async ({ pressText, waitForText, t }) => {
+      await pressText(SUBSCRIBE_LABEL);
       await waitForText(t(`pro.outcomes.${outcome}.title`));
     },
   };
@@ -27,12 +27,16 @@ function buildOutcomeScenario(
 export const scenarios: Scenario[] = [
   { ...PRO_SCREEN, name: 'offer', route: ['Pro', { feature: 'unlimitedCapture' }], records: buildOverLimitRecords() },
   { ...PRO_SCREEN, name: 'feature', route: ['Pro', { feature: 'sharedLedger' }], platform: 'android' },
-  { ...PRO_SCREEN, name: 'loading', prepare: () => window.safi.services.billing.setAvailability('unresponsive') },
-  { ...PRO_SCREEN, name: 'unavailable', prepare: () => window.safi.services.billing.setAvailability('unavailable') },
+  { ...PRO_SCREEN, name: 'loading', prepareFakes: () => window.safi.services.billing.setAvailability('unresponsive') },
+  {
+    ...PRO_SCREEN,
+    name: 'unavailable',
+    prepareFakes: () => window.safi.services.billing.setAvailability('unavailable'),
+  },
   {
     ...PRO_SCREEN,
     name: 'offline',
-    steps: ({ page }) => page.evaluate(() => window.safi.services.connectivity.setOnline(false)),
+    runSteps: ({ page }) => page.evaluate(() => window.safi.services.connectivity.setOnline(false)),
   },
   buildOutcomeScenario('pending', () => window.safi.services.billing.setOutcome('pending')),
   buildOutcomeScenario('cancelled', () => window.safi.services.billing.setOutcome('cancelled')),
@@ -49,16 +53,16 @@ export const scenarios: Scenario[] = [
   {
     ...PRO_SCREEN,
     name: 'signInExpired',
-    steps: async ({ page, press }) => {
+    runSteps: async ({ page, pressText }) => {
       await page.evaluate(() => window.safi.services.auth.signOut());
-      await press(SUBSCRIBE_LABEL);
+      await pressText(SUBSCRIBE_LABEL);
     },
   },
   {
     ...PRO_SCREEN,
     name: 'success',
-    steps: async ({ press, waitForText, t }) => {
-      await press(SUBSCRIBE_LABEL);
+    runSteps: async ({ pressText, waitForText, t }) => {
+      await pressText(SUBSCRIBE_LABEL);
       await waitForText(t('pro.welcome.title'));
     },
   },
@@ -67,9 +71,9 @@ export const scenarios: Scenario[] = [
   {
     ...PLAY_MONTHLY_SCREEN,
     name: 'switchedPeriod',
-    prepare: () => void window.safi.services.billing.addPurchase('finished', undefined, 'monthly'),
-    steps: async ({ press, waitForText, t }) => {
-      await press(t('pro.switchPeriod.action.yearly'));
+    prepareFakes: () => void window.safi.services.billing.addPurchase('finished', undefined, 'monthly'),
+    runSteps: async ({ pressText, waitForText, t }) => {
+      await pressText(t('pro.switchPeriod.action.yearly'));
       await waitForText(t('pro.switchPeriod.done'));
     },
   },

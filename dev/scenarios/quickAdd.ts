@@ -16,9 +16,9 @@ const LINES = {
   spoken: { en: 'coffee forty five and taxi eighty', ar: 'قهوة بخمسة وأربعين وتاكسي بتمانين' },
 };
 
-async function typeLine({ press, fill, t }: AppDriver, line: string): Promise<void> {
-  await press(t('common.tabs.add'));
-  await fill(t('quickAdd.field'), line);
+async function typeLine({ pressText, fillField, t }: AppDriver, line: string): Promise<void> {
+  await pressText(t('common.tabs.add'));
+  await fillField(t('quickAdd.field'), line);
 }
 
 async function speakLine({ page }: AppDriver, line: string): Promise<void> {
@@ -38,51 +38,51 @@ async function holdAndSpeak(driver: AppDriver, line: string): Promise<void> {
   await speakLine(driver, line);
 }
 
-async function pressMicrophone({ press, t }: AppDriver): Promise<void> {
-  await press(t('common.tabs.add'));
-  await press(t('quickAdd.voice.speak'));
+async function pressMicrophone({ pressText, t }: AppDriver): Promise<void> {
+  await pressText(t('common.tabs.add'));
+  await pressText(t('quickAdd.voice.speak'));
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'empty', steps: ({ press, t }) => press(t('common.tabs.add')) },
-  { name: 'preview', steps: (driver, { language }) => typeLine(driver, LINES.preview[language]) },
-  { name: 'mixed', steps: (driver, { language }) => typeLine(driver, LINES.mixed[language]) },
-  { name: 'loans', steps: (driver, { language }) => typeLine(driver, LINES.loans[language]) },
+  { name: 'empty', runSteps: ({ pressText, t }) => pressText(t('common.tabs.add')) },
+  { name: 'preview', runSteps: (driver, { language }) => typeLine(driver, LINES.preview[language]) },
+  { name: 'mixed', runSteps: (driver, { language }) => typeLine(driver, LINES.mixed[language]) },
+  { name: 'loans', runSteps: (driver, { language }) => typeLine(driver, LINES.loans[language]) },
   {
     name: 'other-language',
-    steps: (driver, { language }) => typeLine(driver, LINES.preview[language === 'en' ? 'ar' : 'en']),
+    runSteps: (driver, { language }) => typeLine(driver, LINES.preview[language === 'en' ? 'ar' : 'en']),
   },
   {
     name: 'fix-row',
-    steps: async (driver, { language }) => {
+    runSteps: async (driver, { language }) => {
       await typeLine(driver, LINES.split[language]);
-      await driver.press(driver.t('quickAdd.fixes.missingAmount'));
+      await driver.pressText(driver.t('quickAdd.fixes.missingAmount'));
     },
   },
   {
     name: 'edit-row',
-    steps: async (driver) => {
+    runSteps: async (driver) => {
       await typeLine(driver, 'Zooba 210');
-      await driver.press('Zooba');
+      await driver.pressText('Zooba');
     },
   },
   {
     name: 'partly-saved',
-    steps: async (driver, { language }) => {
+    runSteps: async (driver, { language }) => {
       await typeLine(driver, LINES.preview[language]);
-      await driver.press(new RegExp(driver.t('quickAdd.save', { count: 2 })));
+      await driver.pressText(new RegExp(driver.t('quickAdd.save', { count: 2 })));
     },
   },
-  { name: 'listening', steps: pressMicrophone },
+  { name: 'listening', runSteps: pressMicrophone },
   {
     name: 'microphone-denied',
-    prepare: () => window.safi.services.speech.setPermission('denied'),
-    steps: pressMicrophone,
+    prepareFakes: () => window.safi.services.speech.setPermission('denied'),
+    runSteps: pressMicrophone,
   },
-  { name: 'hold', steps: (driver, { language }) => holdAndSpeak(driver, LINES.spoken[language]) },
+  { name: 'hold', runSteps: (driver, { language }) => holdAndSpeak(driver, LINES.spoken[language]) },
   {
     name: 'hold-cancelling',
-    steps: async (driver, { language }) => {
+    runSteps: async (driver, { language }) => {
       await holdAndSpeak(driver, LINES.spoken[language]);
       await driver.page.mouse.move(160, 500, { steps: 8 });
       await driver.waitForText(driver.t('quickAdd.voice.releaseToCancel'));
@@ -90,7 +90,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'hold-released',
-    steps: async (driver, { language }) => {
+    runSteps: async (driver, { language }) => {
       await holdAndSpeak(driver, LINES.spoken[language]);
       await driver.page.mouse.up();
       await driver.waitForText(new RegExp(driver.t('quickAdd.save', { count: 2 })));

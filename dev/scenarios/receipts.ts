@@ -61,34 +61,39 @@ async function queueDrawnReceipt(): Promise<void> {
   window.safi.services.photos.queuePhoto(new Uint8Array(await (await canvas.convertToBlob()).arrayBuffer()));
 }
 
-async function addReceipt({ page, press, t }: AppDriver): Promise<void> {
+async function addReceipt({ page, pressText, t }: AppDriver): Promise<void> {
   await page.evaluate(queueDrawnReceipt);
-  await press(t('receipts.add'));
-  await press(t('receipts.sources.camera'));
+  await pressText(t('receipts.add'));
+  await pressText(t('receipts.sources.camera'));
 }
 
 export const scenarios: Scenario[] = [
   { ...detail, name: 'locked', records: freeRecords },
-  { ...detail, name: 'sources', steps: ({ press, t }) => press(t('receipts.add')) },
-  { ...detail, name: 'stored', steps: addReceipt },
+  { ...detail, name: 'sources', runSteps: ({ pressText, t }) => pressText(t('receipts.add')) },
+  { ...detail, name: 'stored', runSteps: addReceipt },
   {
     ...detail,
     name: 'viewer',
-    steps: async (driver) => {
+    runSteps: async (driver) => {
       await addReceipt(driver);
-      await driver.press(driver.t('receipts.storedHint'));
+      await driver.pressText(driver.t('receipts.storedHint'));
     },
   },
-  { ...detail, name: 'pending', prepare: () => window.safi.services.mediaStore.setDiskFull(true), steps: addReceipt },
+  {
+    ...detail,
+    name: 'pending',
+    prepareFakes: () => window.safi.services.mediaStore.setDiskFull(true),
+    runSteps: addReceipt,
+  },
   {
     ...detail,
     name: 'cameraDenied',
-    prepare: () => window.safi.services.photos.setPermission('denied'),
-    steps: addReceipt,
+    prepareFakes: () => window.safi.services.photos.setPermission('denied'),
+    runSteps: addReceipt,
   },
   { ...detail, name: 'missing', route: ['Receipt', { transactionId: 'kettle' }] },
   { ...detail, name: 'otherPhone', route: ['TransactionDetail', { transactionId: 'phone' }] },
-  { ...detail, name: 'warrantySheet', steps: ({ press, t }) => press(t('receipts.warranty.add')) },
+  { ...detail, name: 'warrantySheet', runSteps: ({ pressText, t }) => pressText(t('receipts.warranty.add')) },
   { name: 'warranties', account: 'empty', records, route: 'Warranties' },
   { name: 'warrantiesFree', account: 'empty', records: freeRecords, route: 'Warranties' },
   { name: 'warrantiesEmpty', account: 'empty', route: 'Warranties' },

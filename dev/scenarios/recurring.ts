@@ -42,17 +42,22 @@ export const scenarios: Scenario[] = [
   { name: 'list', route: 'Recurring', records: { recurringRules }, height: 1100 },
   { name: 'empty', route: 'Recurring', ...EMPTY_ACCOUNT },
   { name: 'detail', route: RENT_DETAIL, height: 1100 },
-  { name: 'payment', route: RENT_DETAIL, steps: ({ press }) => press(/^1 (March|مارس)$/) },
+  { name: 'payment', route: RENT_DETAIL, runSteps: ({ pressText }) => pressText(/^1 (March|مارس)$/) },
   { name: 'transfer', route: ['RuleDetail', { ruleId: 'topUp' }], records: { recurringRules } },
   { name: 'paused', route: ['RuleDetail', { ruleId: 'school' }], records: { recurringRules } },
-  { name: 'formErrors', route: 'RuleForm', height: 1100, steps: ({ press, t }) => press(t('common.actions.save')) },
+  {
+    name: 'formErrors',
+    route: 'RuleForm',
+    height: 1100,
+    runSteps: ({ pressText, t }) => pressText(t('common.actions.save')),
+  },
   {
     name: 'formOverlap',
     height: 1200,
     route: 'RuleForm',
-    steps: async ({ fill, t }, { language }) => {
-      await fill(t('recurring.form.name'), { en: 'Rent', ar: 'إيجار' }[language]);
-      await fill(t('recurring.form.amount'), '4800');
+    runSteps: async ({ fillField, t }, { language }) => {
+      await fillField(t('recurring.form.name'), { en: 'Rent', ar: 'إيجار' }[language]);
+      await fillField(t('recurring.form.amount'), '4800');
     },
   },
   { name: 'missing', route: ['RuleDetail', { ruleId: 'removed' }] },

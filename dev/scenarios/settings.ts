@@ -18,16 +18,16 @@ export const scenarios: Scenario[] = [
       ],
     }),
   },
-  { name: 'name', route: 'Settings', steps: ({ press }) => press('pro@example.com') },
-  { name: 'month-start', route: 'Settings', steps: ({ press, t }) => press(t('settings.money.monthStart')) },
+  { name: 'name', route: 'Settings', runSteps: ({ pressText }) => pressText('pro@example.com') },
+  { name: 'month-start', route: 'Settings', runSteps: ({ pressText, t }) => pressText(t('settings.money.monthStart')) },
   {
     name: 'currency',
     route: 'Settings',
     account: 'free',
-    steps: async ({ press, page, t }, { language }) => {
-      await press(t('settings.currency.title'));
+    runSteps: async ({ pressText, page, t }, { language }) => {
+      await pressText(t('settings.currency.title'));
       await page.getByRole('dialog').locator('input').fill('USD');
-      await press(getCurrencyName('USD', language));
+      await pressText(getCurrencyName('USD', language));
       await page.getByPlaceholder('0').fill('48.5');
     },
   },
@@ -35,6 +35,6 @@ export const scenarios: Scenario[] = [
     name: 'time-zone',
     route: 'Settings',
     records: ({ data }) => ({ ledgers: [{ ...data.ledger, timeZone: 'Asia/Dubai' }] }),
-    steps: ({ press, t }) => press(t('settings.timeZone.title')),
+    runSteps: ({ pressText, t }) => pressText(t('settings.timeZone.title')),
   },
 ];

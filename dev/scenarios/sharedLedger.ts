@@ -14,18 +14,22 @@ import { HOUSEHOLD_LEDGER_ID, HOUSEHOLD_MEMBERS, HOUSEHOLD_NAME } from '../seed/
 const DETAIL: AppRoute = ['SharedLedgerDetail', { ledgerId: HOUSEHOLD_LEDGER_ID }];
 
 /** Switches to the shared ledger, and waits until the toast has gone. */
-async function activateHousehold({ press, waitForText, page, t }: AppDriver): Promise<void> {
-  await press(t('sharedLedger.detail.open'));
+async function activateHousehold({ pressText, waitForText, page, t }: AppDriver): Promise<void> {
+  await pressText(t('sharedLedger.detail.open'));
   await waitForText(t('sharedLedger.switcher.shared'));
   await page.getByTestId('toast').waitFor({ state: 'hidden' });
 }
 
-function defineActiveScenario(name: string, steps?: Scenario['steps'], prepare?: Scenario['prepare']): Scenario {
+function defineActiveScenario(
+  name: string,
+  steps?: Scenario['runSteps'],
+  prepareFakes?: Scenario['prepareFakes'],
+): Scenario {
   return {
     name,
-    prepare,
+    prepareFakes,
     route: DETAIL,
-    async steps(driver, context) {
+    async runSteps(driver, context) {
       await activateHousehold(driver);
       await steps?.(driver, context);
     },
@@ -79,7 +83,7 @@ function defineMemberPlanScenario(name: string, route: AppRoute): Scenario {
   const ledgerId = HOUSEHOLD_LEDGER_ID;
   const walletId = 'sharedCash';
   return {
-    ...defineActiveScenario(name, ({ navigate }) => navigate(route), transferOwnership),
+    ...defineActiveScenario(name, ({ openRoute }) => openRoute(route), transferOwnership),
     records: {
       goals: [buildTestGoal({ id: 'sharedGoal', ledgerId })],
       circles: [buildTestCircle({ id: 'sharedCircle', ledgerId, walletId })],
@@ -93,15 +97,15 @@ export const scenarios: Scenario[] = [
   { name: 'list', route: 'SharedLedgers' },
   { name: 'locked', account: 'free', route: 'SharedLedgers' },
   { name: 'empty', account: 'empty', records: { entitlements: [TEST_PRO_ENTITLEMENT] }, route: 'SharedLedgers' },
-  { name: 'create', route: 'SharedLedgers', steps: ({ press, t }) => press(t('sharedLedger.list.create')) },
-  { name: 'invite', route: DETAIL, steps: ({ press, t }) => press(t('sharedLedger.invite.action')) },
+  { name: 'create', route: 'SharedLedgers', runSteps: ({ pressText, t }) => pressText(t('sharedLedger.list.create')) },
+  { name: 'invite', route: DETAIL, runSteps: ({ pressText, t }) => pressText(t('sharedLedger.invite.action')) },
   {
     name: 'inviteSent',
     route: DETAIL,
-    async steps({ press, fill, waitForText, t }) {
-      await press(t('sharedLedger.invite.action'));
-      await fill(t('sharedLedger.invite.email'), 'nour@example.com');
-      await press(t('sharedLedger.invite.send'));
+    async runSteps({ pressText, fillField, waitForText, t }) {
+      await pressText(t('sharedLedger.invite.action'));
+      await fillField(t('sharedLedger.invite.email'), 'nour@example.com');
+      await pressText(t('sharedLedger.invite.send'));
       await waitForText(t('sharedLedger.invite.shownOnce'));
     },
   },
@@ -109,7 +113,7 @@ export const scenarios: Scenario[] = [
     name: 'owner',
     route: DETAIL,
     height: 1200,
-    async prepare() {
+    async prepareFakes() {
       const request = { ledgerId: 'shared_household', language: 'en', email: 'nour@example.com' } as const;
       await window.safi.getMemoryFakes().serverFunctions.callFunction('createInvite', request);
     },
@@ -119,39 +123,39 @@ export const scenarios: Scenario[] = [
     route: DETAIL,
     height: 1200,
     records: ({ data }) => ({ entitlements: [{ id: data.profile.id, plan: 'free' }] }),
-    steps: ({ page }) => page.evaluate(() => window.safi.services.connectivity.setOnline(false)),
+    runSteps: ({ page }) => page.evaluate(() => window.safi.services.connectivity.setOnline(false)),
   },
-  { name: 'monthStart', route: DETAIL, steps: ({ press, t }) => press(t('settings.money.monthStart')) },
-  { name: 'rename', route: DETAIL, steps: ({ press, t }) => press(t('sharedLedger.fields.name')) },
+  { name: 'monthStart', route: DETAIL, runSteps: ({ pressText, t }) => pressText(t('settings.money.monthStart')) },
+  { name: 'rename', route: DETAIL, runSteps: ({ pressText, t }) => pressText(t('sharedLedger.fields.name')) },
   {
     name: 'renameSelf',
     route: DETAIL,
-    async steps({ press, t }) {
-      await press(t('sharedLedger.member.you'));
-      await press(t('sharedLedger.member.rename'));
+    async runSteps({ pressText, t }) {
+      await pressText(t('sharedLedger.member.you'));
+      await pressText(t('sharedLedger.member.rename'));
     },
   },
-  { name: 'delete', route: DETAIL, steps: ({ press, t }) => press(t('sharedLedger.delete.action')) },
+  { name: 'delete', route: DETAIL, runSteps: ({ pressText, t }) => pressText(t('sharedLedger.delete.action')) },
   { name: 'missing', account: 'empty', route: DETAIL },
-  { name: 'member', route: DETAIL, prepare: transferOwnership },
+  { name: 'member', route: DETAIL, prepareFakes: transferOwnership },
   {
     name: 'memberMenu',
     route: DETAIL,
-    steps: ({ press }, { language }) => press(HOUSEHOLD_MEMBERS.seedOmar[language]),
+    runSteps: ({ pressText }, { language }) => pressText(HOUSEHOLD_MEMBERS.seedOmar[language]),
   },
   { name: 'joinInvalid', account: 'free', route: ['JoinLedger', { code: 'ABCD2345EFGH' }] },
   {
     name: 'joinPreview',
-    async steps({ page, navigate, waitForText, t }) {
-      await navigate(['JoinLedger', { code: await page.evaluate(removeUser) }]);
+    async runSteps({ page, openRoute, waitForText, t }) {
+      await openRoute(['JoinLedger', { code: await page.evaluate(removeUser) }]);
       await waitForText(t('sharedLedger.join.submit'));
     },
   },
-  { name: 'longNames', route: DETAIL, prepare: setLongNames, height: 1300 },
+  { name: 'longNames', route: DETAIL, prepareFakes: setLongNames, height: 1300 },
   {
     name: 'removed',
-    prepare: transferOwnership,
-    async steps({ page, waitForText, t }) {
+    prepareFakes: transferOwnership,
+    async runSteps({ page, waitForText, t }) {
       await waitForText(t('sharedLedger.personal'));
       await page.evaluate(
         (ledgerId) => window.safi.getMemoryFakes().serverFunctions.callFunction('leaveLedger', { ledgerId }),
@@ -161,16 +165,16 @@ export const scenarios: Scenario[] = [
     },
   },
   defineActiveScenario('home', undefined, transferOwnership),
-  defineActiveScenario('activity', ({ navigate }) => navigate(['Tabs', { screen: 'Activity' }])),
-  defineActiveScenario('budgets', ({ navigate }) => navigate(['Tabs', { screen: 'Budgets' }]), transferOwnership),
-  defineActiveScenario('transaction', ({ navigate }) =>
-    navigate(['TransactionDetail', { transactionId: 'household_0_0' }]),
+  defineActiveScenario('activity', ({ openRoute }) => openRoute(['Tabs', { screen: 'Activity' }])),
+  defineActiveScenario('budgets', ({ openRoute }) => openRoute(['Tabs', { screen: 'Budgets' }]), transferOwnership),
+  defineActiveScenario('transaction', ({ openRoute }) =>
+    openRoute(['TransactionDetail', { transactionId: 'household_0_0' }]),
   ),
   defineMemberPlanScenario('plans', 'Plans'),
   defineMemberPlanScenario('goal', ['GoalDetail', { goalId: 'sharedGoal' }]),
   defineMemberPlanScenario('circle', ['CircleDetail', { circleId: 'sharedCircle' }]),
   defineMemberPlanScenario('rule', ['RuleDetail', { ruleId: 'sharedRule' }]),
   defineMemberPlanScenario('zakat', 'Zakat'),
-  defineActiveScenario('quickAdd', ({ press, t }) => press(t('common.tabs.add'))),
-  defineActiveScenario('switcher', ({ press }, { language }) => press(HOUSEHOLD_NAME[language])),
+  defineActiveScenario('quickAdd', ({ pressText, t }) => pressText(t('common.tabs.add'))),
+  defineActiveScenario('switcher', ({ pressText }, { language }) => pressText(HOUSEHOLD_NAME[language])),
 ];

@@ -30,9 +30,9 @@ function buildScenario(
   return {
     name,
     route: 'Import',
-    steps: async (driver, { data }) => {
+    runSteps: async (driver, { data }) => {
       await chooseStatement(driver, `CIB statement January.${typeof content === 'string' ? 'csv' : 'pdf'}`, content);
-      await driver.press(data.wallets.find(({ type }) => type === 'bank')?.name ?? '');
+      await driver.pressText(data.wallets.find(({ type }) => type === 'bank')?.name ?? '');
       await steps?.(driver);
     },
   };
@@ -47,33 +47,33 @@ export const scenarios: Scenario[] = [
   {
     name: 'wallet',
     route: 'Import',
-    steps: (driver) => chooseStatement(driver, 'CIB statement January.csv', STATEMENT),
+    runSteps: (driver) => chooseStatement(driver, 'CIB statement January.csv', STATEMENT),
   },
   {
     ...buildScenario('progress', STATEMENT),
-    prepare: () => {
+    prepareFakes: () => {
       window.safi.services.files.readBytes = () => new Promise(() => {});
     },
   },
   buildScenario('preview', STATEMENT, waitForPreview),
-  buildScenario('mapping', STATEMENT, ({ press, t }) => press(t('statementImport.mapping.title'))),
+  buildScenario('mapping', STATEMENT, ({ pressText, t }) => pressText(t('statementImport.mapping.title'))),
   {
-    ...buildScenario('warnings', FAULTY_STATEMENT, ({ press, t }) => press(t('statementImport.preview.show'))),
+    ...buildScenario('warnings', FAULTY_STATEMENT, ({ pressText, t }) => pressText(t('statementImport.preview.show'))),
     height: 1100,
   },
   buildScenario('dateQuestion', 'Date,Description,Amount\n03/04/2026,BAKERY,-12.50'),
   buildScenario('signQuestion', 'Date,Description,Amount\n14/04/2026,DIWAN BOOKSTORE,642.00'),
   buildScenario('columnsQuestion', '14/04/2026,DIWAN BOOKSTORE,-642.00,12.00,A1'),
-  buildScenario('password', ENCRYPTED_PDF, async ({ fill, press, waitForText, t }) => {
-    await fill(t('statementImport.password.label'), '0000');
-    await press(t('statementImport.password.submit'));
+  buildScenario('password', ENCRYPTED_PDF, async ({ fillField, pressText, waitForText, t }) => {
+    await fillField(t('statementImport.password.label'), '0000');
+    await pressText(t('statementImport.password.submit'));
     await waitForText(t('statementImport.password.incorrect'));
   }),
   buildScenario('refusal', 'Dear customer'),
-  buildScenario('history', FAULTY_STATEMENT, async ({ press, waitForText, t }) => {
-    await press(t('statementImport.preview.send', { count: 2 }));
+  buildScenario('history', FAULTY_STATEMENT, async ({ pressText, waitForText, t }) => {
+    await pressText(t('statementImport.preview.send', { count: 2 }));
     await waitForText(t('inbox.title'));
-    await press(t('common.actions.back'));
+    await pressText(t('common.actions.back'));
     await waitForText(t('statementImport.history.title'));
   }),
 ];

@@ -1,3 +1,5 @@
 import type { Scenario } from '../automation/scenario';
 
-export const scenarios: Scenario[] = [{ name: 'lastTab', steps: ({ press, t }) => press(t('common.tabs.wallets')) }];
+export const scenarios: Scenario[] = [
+  { name: 'lastTab', runSteps: ({ pressText, t }) => pressText(t('common.tabs.wallets')) },
+];

@@ -85,21 +85,25 @@ export const scenarios: Scenario[] = [
     records,
     route: ['TransactionList', { categoryId: 'shopping', range: { startDate: '2026-12-25', endDate: '2027-01-24' } }],
   },
-  { name: 'listDates', route: ACTIVITY, steps: ({ press, t }) => press(t('transactions.filters.presets.thisMonth')) },
+  {
+    name: 'listDates',
+    route: ACTIVITY,
+    runSteps: ({ pressText, t }) => pressText(t('transactions.filters.presets.thisMonth')),
+  },
   {
     name: 'listCustomDates',
     route: ACTIVITY,
-    steps: async ({ press, t }) => {
-      await press(t('transactions.filters.presets.thisMonth'));
-      await press(t('transactions.filters.customRange'));
+    runSteps: async ({ pressText, t }) => {
+      await pressText(t('transactions.filters.presets.thisMonth'));
+      await pressText(t('transactions.filters.customRange'));
     },
   },
   ...['طلبات', 'zzz'].map((query, index): Scenario => ({
     name: index === 0 ? 'search' : 'searchEmpty',
     route: ACTIVITY,
-    steps: async ({ fill, press, t, waitForNoText }) => {
-      await press(t('common.actions.search'));
-      await fill(t('transactions.list.searchPlaceholder'), query);
+    runSteps: async ({ fillField, pressText, t, waitForNoText }) => {
+      await pressText(t('common.actions.search'));
+      await fillField(t('transactions.list.searchPlaceholder'), query);
       await waitForNoText(t('transactions.list.showAllTime'));
     },
   })),
@@ -107,11 +111,11 @@ export const scenarios: Scenario[] = [
     name: 'selection',
     route: ACTIVITY,
     records,
-    steps: async ({ press, t }) => {
-      await press(t('common.actions.more'));
-      await press(t('transactions.selection.start'));
-      await press('Booking.com');
-      await press('Carrefour');
+    runSteps: async ({ pressText, t }) => {
+      await pressText(t('common.actions.more'));
+      await pressText(t('transactions.selection.start'));
+      await pressText('Booking.com');
+      await pressText('Carrefour');
     },
   },
   { name: 'detailDouble', route: getDoubleChargeRoute, height: 1150 },
@@ -121,7 +125,7 @@ export const scenarios: Scenario[] = [
     name: 'detailEnterRate',
     route: ['TransactionDetail', { transactionId: 'unrated' }],
     records,
-    steps: ({ press, t }) => press(t('transactions.detail.enterRate')),
+    runSteps: ({ pressText, t }) => pressText(t('transactions.detail.enterRate')),
   },
   { name: 'detailRefund', route: (context) => getDetailRoute(context, ({ refundOfId }) => refundOfId), height: 1150 },
   { name: 'detailTransfer', route: (context) => getDetailRoute(context, ({ matchedCaptureIds }) => matchedCaptureIds) },
@@ -131,17 +135,17 @@ export const scenarios: Scenario[] = [
     route: ['TransactionDetail', { transactionId: 'split' }],
     records,
     height: 1150,
-    steps: async ({ page, press, t }) => {
+    runSteps: async ({ page, pressText, t }) => {
       await page.evaluate(() => window.safi.services.connectivity.setOnline(false));
-      await press(t('transactions.detail.exclude'));
+      await pressText(t('transactions.detail.exclude'));
     },
   },
   {
     name: 'detailCorrection',
     route: getDoubleChargeRoute,
-    steps: async ({ press, t, waitForText }, { data, language }) => {
-      await press(t('transactions.form.category'));
-      await press(getCategory(data, 'groceries')[language === 'ar' ? 'nameAr' : 'name']);
+    runSteps: async ({ pressText, t, waitForText }, { data, language }) => {
+      await pressText(t('transactions.form.category'));
+      await pressText(getCategory(data, 'groceries')[language === 'ar' ? 'nameAr' : 'name']);
       await waitForText(t('transactions.learning.confirm'));
     },
   },
@@ -149,7 +153,7 @@ export const scenarios: Scenario[] = [
     name: 'split',
     route: ['TransactionDetail', { transactionId: 'split' }],
     records,
-    steps: ({ press, t }) => press(t('common.actions.edit')),
+    runSteps: ({ pressText, t }) => pressText(t('common.actions.edit')),
   },
   { name: 'formNew', route: 'TransactionForm' },
   { name: 'formNoWallet', route: 'TransactionForm', account: 'empty' },
@@ -157,6 +161,6 @@ export const scenarios: Scenario[] = [
   {
     name: 'formTransferErrors',
     route: ['TransactionForm', { type: 'transfer' }],
-    steps: ({ press, t }) => press(t('common.actions.save')),
+    runSteps: ({ pressText, t }) => pressText(t('common.actions.save')),
   },
 ];

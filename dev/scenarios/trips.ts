@@ -16,7 +16,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'suggestions',
     route: ['TripDetail', { tripId: 'dubai' }],
-    steps: ({ press, t }) => press(t('trips.suggestions.title')),
+    runSteps: ({ pressText, t }) => pressText(t('trips.suggestions.title')),
   },
   {
     name: 'missingRate',
@@ -41,11 +41,11 @@ export const scenarios: Scenario[] = [
     records: { trips: TRIP_RECORDS.trips, entitlements },
     route: ['TripDetail', { tripId: 'trip' }],
   },
-  { name: 'form', route: 'TripForm', steps: ({ press, t }) => press(t('common.actions.save')) },
+  { name: 'form', route: 'TripForm', runSteps: ({ pressText, t }) => pressText(t('common.actions.save')) },
   {
     name: 'assign',
     route: ['TransactionDetail', { transactionId: 'dubai_1' }],
-    steps: ({ press, t }) => press(t('trips.change')),
+    runSteps: ({ pressText, t }) => pressText(t('trips.change')),
   },
   { name: 'empty', account: 'empty', records: { entitlements }, route: 'Trips' },
   { name: 'locked', account: 'empty', route: 'Trips' },

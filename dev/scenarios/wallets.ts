@@ -49,8 +49,8 @@ const LONG_NAME = 'Commercial International Bank joint savings account';
 
 export const scenarios: Scenario[] = [
   { name: 'overview', route: WALLETS_TAB },
-  { name: 'breakdown', route: WALLETS_TAB, steps: ({ press, t }) => press(t('wallets.netWorth.title')) },
-  { name: 'hidden', route: WALLETS_TAB, steps: ({ press, t }) => press(t('wallets.hideAmounts')) },
+  { name: 'breakdown', route: WALLETS_TAB, runSteps: ({ pressText, t }) => pressText(t('wallets.netWorth.title')) },
+  { name: 'hidden', route: WALLETS_TAB, runSteps: ({ pressText, t }) => pressText(t('wallets.hideAmounts')) },
   { name: 'empty', route: WALLETS_TAB, account: 'empty' },
   {
     name: 'freePlan',
@@ -94,14 +94,14 @@ export const scenarios: Scenario[] = [
   {
     name: 'adjustBalance',
     route: getDetailRoute(WALLET_IDS.card),
-    steps: ({ press, t }) => press(t('wallets.detail.adjust')),
+    runSteps: ({ pressText, t }) => pressText(t('wallets.detail.adjust')),
   },
   {
     name: 'archiveWithBalance',
     route: getDetailRoute(WALLET_IDS.mobile),
-    steps: async ({ press, t }) => {
-      await press(t('common.actions.more'));
-      await press(t('wallets.archive.action'));
+    runSteps: async ({ pressText, t }) => {
+      await pressText(t('common.actions.more'));
+      await pressText(t('wallets.archive.action'));
     },
   },
   { name: 'archivedList', route: 'ArchivedWallets', account: 'empty', records: { wallets: archivedWallets } },
@@ -111,11 +111,11 @@ export const scenarios: Scenario[] = [
     route: 'WalletForm',
     account: 'empty',
     height: 1340,
-    steps: async ({ press, fill, t }) => {
-      await press(t('common.walletTypes.card'));
-      await fill(t('wallets.form.owed'), '3250');
-      await fill(t('wallets.form.last4'), '9');
-      await press(t('common.actions.save'));
+    runSteps: async ({ pressText, fillField, t }) => {
+      await pressText(t('common.walletTypes.card'));
+      await fillField(t('wallets.form.owed'), '3250');
+      await fillField(t('wallets.form.last4'), '9');
+      await pressText(t('common.actions.save'));
     },
   },
   { name: 'formEdit', route: ['WalletForm', { walletId: WALLET_IDS.bank }], height: 1340 },
@@ -123,9 +123,9 @@ export const scenarios: Scenario[] = [
     name: 'formGold',
     route: 'WalletForm',
     height: 1080,
-    steps: async ({ press, fill, t }) => {
-      await press(t('common.walletTypes.gold'));
-      await fill(t('wallets.form.units.gold'), '12.5');
+    runSteps: async ({ pressText, fillField, t }) => {
+      await pressText(t('common.walletTypes.gold'));
+      await fillField(t('wallets.form.units.gold'), '12.5');
     },
   },
   { name: 'rates', route: 'Rates', records: unpricedRecords },
@@ -135,7 +135,7 @@ export const scenarios: Scenario[] = [
     route: 'Rates',
     account: 'empty',
     records: unpricedRecords,
-    steps: ({ press, t }) => press(t('rates.enter')),
+    runSteps: ({ pressText, t }) => pressText(t('rates.enter')),
   },
   { name: 'rateHistory', route: ['RateHistory', { asset: 'USD', currency: 'EGP' }] },
 ];

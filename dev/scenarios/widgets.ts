@@ -2,7 +2,7 @@ import { buildTestBudget, buildTestTransaction, buildTestWallet, TEST_PRO_ENTITL
 
 import type { Scenario } from '../automation/scenario';
 
-const openShortcuts: Scenario['steps'] = ({ press, t }) => press(t('widgets.tabs.shortcuts'));
+const openShortcuts: Scenario['runSteps'] = ({ pressText, t }) => pressText(t('widgets.tabs.shortcuts'));
 const entitlements = [TEST_PRO_ENTITLEMENT];
 
 export const scenarios: Scenario[] = [
@@ -21,6 +21,6 @@ export const scenarios: Scenario[] = [
       transactions: [buildTestTransaction({ amountMinor: 12_345_678_90 })],
     },
   },
-  { name: 'shortcuts-ios', route: 'Widgets', height: 1300, steps: openShortcuts },
-  { name: 'shortcuts-android', route: 'Widgets', platform: 'android', steps: openShortcuts },
+  { name: 'shortcuts-ios', route: 'Widgets', height: 1300, runSteps: openShortcuts },
+  { name: 'shortcuts-android', route: 'Widgets', platform: 'android', runSteps: openShortcuts },
 ];

@@ -10,11 +10,11 @@ export type LocalValueListener<Value> = (userId: string, value: Value) => void;
 export interface LocalValue<Value> {
   defaultValue: Value;
   /** Returns `defaultValue` when nothing valid is stored. */
-  read: (storage: KeyValueStorage, userId: string) => Promise<Value>;
+  readValue: (storage: KeyValueStorage, userId: string) => Promise<Value>;
   /** Updates run one at a time, so `getNextValue` always receives the latest value. */
-  update: (storage: KeyValueStorage, userId: string, getNextValue: (value: Value) => Value) => Promise<void>;
+  updateValue: (storage: KeyValueStorage, userId: string, getNextValue: (value: Value) => Value) => Promise<void>;
   /** Returns the function that unsubscribes. */
-  subscribe: (listener: LocalValueListener<Value>) => () => void;
+  subscribeToValue: (listener: LocalValueListener<Value>) => () => void;
 }
 
 function getKeyPrefix(userId: string): string {
@@ -36,14 +36,14 @@ export function defineLocalValue<Value>(
 
   return {
     defaultValue,
-    read: (storage, userId) => mutex.runExclusive(() => readValue(storage, userId)),
-    update: (storage, userId, getNextValue) =>
+    readValue: (storage, userId) => mutex.runExclusive(() => readValue(storage, userId)),
+    updateValue: (storage, userId, getNextValue) =>
       mutex.runExclusive(async () => {
         const value = getNextValue(await readValue(storage, userId));
         await storage.setItem(getKeyPrefix(userId) + name, JSON.stringify(value ?? null));
         listeners.forEach((listener) => listener(userId, value));
       }),
-    subscribe: (listener) => {
+    subscribeToValue: (listener) => {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },

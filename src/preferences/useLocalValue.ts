@@ -19,8 +19,8 @@ export function useLocalValue<Value>(localValue: LocalValue<Value>, userId: stri
     const applyValue: LocalValueListener<Value> = (ownerId, value) => {
       if (isSubscribed && ownerId === userId) setLoaded({ userId, value });
     };
-    const unsubscribe = localValue.subscribe(applyValue);
-    localValue.read(storage, userId).then(
+    const unsubscribe = localValue.subscribeToValue(applyValue);
+    localValue.readValue(storage, userId).then(
       (value) => applyValue(userId, value),
       () => applyValue(userId, localValue.defaultValue),
     );
@@ -31,7 +31,7 @@ export function useLocalValue<Value>(localValue: LocalValue<Value>, userId: stri
   }, [localValue, storage, userId]);
 
   const updateValue = useCallback(
-    (getNextValue: (value: Value) => Value) => localValue.update(storage, userId, getNextValue),
+    (getNextValue: (value: Value) => Value) => localValue.updateValue(storage, userId, getNextValue),
     [localValue, storage, userId],
   );
 

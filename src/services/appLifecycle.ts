@@ -8,13 +8,13 @@ export type AppLifecycleState = 'active' | 'inactive' | 'background';
 
 export interface AppLifecycle {
   getState: () => AppLifecycleState;
-  subscribe: Subscribe<AppLifecycleState>;
+  subscribeToState: Subscribe<AppLifecycleState>;
 }
 
 /** Calls `listener` when the app returns from the background, but not after `inactive` alone. */
 export function subscribeToForeground(appLifecycle: AppLifecycle, listener: () => void): () => void {
   let wasInBackground = appLifecycle.getState() === 'background';
-  return appLifecycle.subscribe((state) => {
+  return appLifecycle.subscribeToState((state) => {
     if (state === 'inactive') return;
     if (state === 'active' && wasInBackground) listener();
     wasInBackground = state === 'background';

@@ -49,11 +49,11 @@ export interface AuthService {
    * Calls `listener` once the stored session is restored, which can take a minute on a stalled network, and then
    * on every sign-in and sign-out. Returns the function that unsubscribes.
    */
-  subscribe: (listener: (user: AuthUser | undefined) => void) => () => void;
+  subscribeToUser: (listener: (user: AuthUser | undefined) => void) => () => void;
   signUp: (email: string, password: string) => Promise<AuthUser>;
   /** A Google or Apple credential creates the account on first use. */
   signIn: (credential: AuthCredential) => Promise<AuthUser>;
-  reauthenticate: (credential: AuthCredential) => Promise<void>;
+  reauthenticateUser: (credential: AuthCredential) => Promise<void>;
   /** Also resolves for an unknown `email`, so that it reveals no account. */
   sendPasswordReset: (email: string, language: Language) => Promise<void>;
   signOut: () => Promise<void>;

@@ -3,7 +3,7 @@ import { createConnectivityState } from './connectivity';
 test('reports only changes of state', () => {
   const connectivity = createConnectivityState();
   const listener = jest.fn();
-  connectivity.subscribe(listener);
+  connectivity.subscribeToStatus(listener);
 
   for (const isOnline of [true, false, false, true]) connectivity.setOnline(isOnline);
 
@@ -13,7 +13,7 @@ test('reports only changes of state', () => {
 test('reports nothing after unsubscribe', () => {
   const connectivity = createConnectivityState();
   const listener = jest.fn();
-  const unsubscribe = connectivity.subscribe(listener);
+  const unsubscribe = connectivity.subscribeToStatus(listener);
 
   unsubscribe();
   connectivity.setOnline(false);

@@ -4,7 +4,7 @@ export interface Connectivity {
   /** Whether the phone has a network connection. The server may still be unreachable. */
   isOnline: () => boolean;
   /** Reports each change of `isOnline`. */
-  subscribe: Subscribe<boolean>;
+  subscribeToStatus: Subscribe<boolean>;
 }
 
 export interface ConnectivityState extends Connectivity {
@@ -17,11 +17,11 @@ export function createConnectivityState(): ConnectivityState {
   let isOnline = true;
   return {
     isOnline: () => isOnline,
-    subscribe: changes.subscribe,
+    subscribeToStatus: changes.addListener,
     setOnline: (nextIsOnline) => {
       if (nextIsOnline === isOnline) return;
       isOnline = nextIsOnline;
-      changes.emit(isOnline);
+      changes.emitEvent(isOnline);
     },
   };
 }

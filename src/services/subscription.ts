@@ -2,19 +2,19 @@
 export type Subscribe<Value> = (listener: (value: Value) => void) => () => void;
 
 export interface Emitter<Value> {
-  subscribe: Subscribe<Value>;
-  emit: (value: Value) => void;
+  addListener: Subscribe<Value>;
+  emitEvent: (value: Value) => void;
 }
 
 export function createEmitter<Value>(): Emitter<Value> {
   const listeners = new Set<(value: Value) => void>();
   return {
-    subscribe: (listener) => {
+    addListener: (listener) => {
       listeners.add(listener);
       return () => {
         listeners.delete(listener);
       };
     },
-    emit: (value) => [...listeners].forEach((listener) => listener(value)),
+    emitEvent: (value) => [...listeners].forEach((listener) => listener(value)),
   };
 }

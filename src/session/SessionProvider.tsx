@@ -15,7 +15,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const [controller] = useState(() => createSessionController(services));
   const phase = useStore(controller.state, (state) => state.phase);
 
-  useEffect(() => controller.start(), [controller]);
+  useEffect(() => controller.startSession(), [controller]);
 
   if (phase === 'ready') return <SessionContext value={controller}>{children}</SessionContext>;
   return (

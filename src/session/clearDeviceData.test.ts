@@ -35,7 +35,7 @@ test('the end of a session erases the held shares', async () => {
 
   await clearDeviceData(services, { userId: TEST_USER_ID, scope: 'session' });
 
-  expect(await heldShares.read(services.storage, NEXT_USER_ID)).toEqual([]);
+  expect(await heldShares.readValue(services.storage, NEXT_USER_ID)).toEqual([]);
 });
 
 test('sign-out erases the intake token', async () => {

@@ -14,7 +14,7 @@ const RECEIPT_PATH = 'user1/receipts/a.jpg';
 
 async function startSession(services: Parameters<typeof createSessionController>[0]) {
   const session = createSessionController(services);
-  const stopSession = session.start();
+  const stopSession = session.startSession();
   await setImmediate();
   return { ...session, stopSession };
 }
@@ -47,7 +47,10 @@ async function createPhone() {
 test('starts from the cached user before the auth service answers', async () => {
   const { services } = await createPhone();
 
-  const session = await startSession({ ...services, auth: { ...services.auth, subscribe: () => () => undefined } });
+  const session = await startSession({
+    ...services,
+    auth: { ...services.auth, subscribeToUser: () => () => undefined },
+  });
 
   expect(session.state.getState()).toMatchObject({ phase: 'ready', user: { id: MONA.userId } });
 });

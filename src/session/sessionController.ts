@@ -18,7 +18,7 @@ export interface SessionState {
 export interface SessionController {
   state: ReadonlyStore<SessionState>;
   /** Returns the function that stops following the auth service. */
-  start: () => () => void;
+  startSession: () => () => void;
   /** Signs out and removes `scope` from the phone. After a kill or a failure, the next start completes it. */
   endSession: (scope: Cleanup['scope']) => Promise<void>;
 }
@@ -65,8 +65,8 @@ export function createSessionController(services: DeviceServices & { auth: AuthS
     else state.setState({ phase: 'ready', user });
   }
 
-  function start(): () => void {
-    const subscription = restoreSession().then(() => auth.subscribe(handleAuthChange));
+  function startSession(): () => void {
+    const subscription = restoreSession().then(() => auth.subscribeToUser(handleAuthChange));
     return () => void subscription.then((unsubscribe) => unsubscribe());
   }
 
@@ -75,5 +75,5 @@ export function createSessionController(services: DeviceServices & { auth: AuthS
     if (user) await runCleanup({ userId: user.id, scope });
   }
 
-  return { state, start, endSession };
+  return { state, startSession, endSession };
 }

@@ -11,7 +11,7 @@ export function useClockValue<Value extends string | number | boolean>(selectVal
   const subscribeToTicks = useCallback(
     (listener: () => void) => {
       const unsubscribeFromMinutes = subscribeToMinutes(clock.getNow, listener);
-      const unsubscribeFromLifecycle = appLifecycle.subscribe(listener);
+      const unsubscribeFromLifecycle = appLifecycle.subscribeToState(listener);
       return () => {
         unsubscribeFromMinutes();
         unsubscribeFromLifecycle();

@@ -36,7 +36,7 @@ export function AccountGate({ userId }: { userId: string }): ReactNode {
   if (result.status === 'failed') {
     return (
       <StandaloneScreen name="StorageError">
-        <StorageErrorScreen isNewerFormat={result.isNewerFormat} onRetry={result.retry} />
+        <StorageErrorScreen isNewerFormat={result.isNewerFormat} onRetry={result.retryOpen} />
       </StandaloneScreen>
     );
   }

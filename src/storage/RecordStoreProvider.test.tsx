@@ -71,7 +71,7 @@ test('a lookup with a gcTime of 0 is not stored while it is in use', async () =>
 
 test('no lookup is stored after the store has closed', async () => {
   const { storage, store } = await openTestStore();
-  await store.close();
+  await store.closeStore();
 
   const { result } = renderHook(() => useQuery({ queryKey: ['atms'], queryFn: () => 'Tahrir' }).data, {
     wrapper: createWrapper(storage, store),
@@ -109,7 +109,7 @@ describe('useOpenRecordStore', () => {
     await waitFor(() => expect(result.current.status).toBe('failed'));
     storage.clearFailures();
 
-    act((result.current as { retry: () => void }).retry);
+    act((result.current as { retryOpen: () => void }).retryOpen);
 
     await waitFor(() => expect(result.current.status).toBe('open'));
   });

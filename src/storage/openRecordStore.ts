@@ -108,7 +108,7 @@ export async function openRecordStore(services: RecordStoreServices, userId: str
     await database.eraseLedger(ledgerId);
   }
 
-  function close(): Promise<void> {
+  function closeStore(): Promise<void> {
     isClosed = true;
     return mutex.runExclusive(() => undefined);
   }
@@ -130,7 +130,7 @@ export async function openRecordStore(services: RecordStoreServices, userId: str
     getLedgerData: database.cache.getAccountData,
     setActiveLedger: (activeLedgerId) => enqueueWrite(() => updateMetadata({ activeLedgerId })),
     eraseLedger: (ledgerId) => enqueueWrite(() => eraseLedger(ledgerId)),
-    close,
+    closeStore,
     isClosed: () => isClosed,
     replica: {
       listUnsyncedRecords: database.outbox.listRecords,

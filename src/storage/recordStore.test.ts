@@ -218,7 +218,7 @@ describe('accounts', () => {
 
     await Promise.all([
       store.commitChanges([coffee]),
-      store.close().then(() => eraseStoredAccount(storage, store.userId)),
+      store.closeStore().then(() => eraseStoredAccount(storage, store.userId)),
     ]);
 
     expect(Object.keys(storage.getEntries())).toEqual(['deviceId', 'account/user10/v1/metadata']);
@@ -226,7 +226,7 @@ describe('accounts', () => {
 
   test('a closed store accepts no commit', async () => {
     const { store } = await openTestStore();
-    await store.close();
+    await store.closeStore();
 
     await expect(store.commitChanges([coffee])).rejects.toThrow('closed');
   });

@@ -60,6 +60,6 @@ export interface RecordStore {
   /** Removes the local copy of a ledger, unsynced writes included. */
   eraseLedger: (ledgerId: string) => Promise<void>;
   /** Waits for the queued writes. Later ones reject. */
-  close: () => Promise<void>;
+  closeStore: () => Promise<void>;
   isClosed: () => boolean;
 }

@@ -8,7 +8,7 @@ import type { RecordStore } from './recordStore';
 type OpenResult =
   | { status: 'opening' }
   | { status: 'open'; store: RecordStore }
-  | { status: 'failed'; isNewerFormat: boolean; retry: () => void };
+  | { status: 'failed'; isNewerFormat: boolean; retryOpen: () => void };
 
 const OPENING: OpenResult = { status: 'opening' };
 
@@ -21,7 +21,7 @@ export function useOpenRecordStore(userId: string): OpenResult {
   useEffect(() => {
     let isCurrent = true;
 
-    function retry(): void {
+    function retryOpen(): void {
       setRetryCount(retryCount + 1);
     }
 
@@ -31,7 +31,7 @@ export function useOpenRecordStore(userId: string): OpenResult {
         if (isCurrent) setResult({ status: 'open', store });
         return store;
       } catch (error) {
-        if (isCurrent) setResult({ status: 'failed', isNewerFormat: error instanceof NewerFormatError, retry });
+        if (isCurrent) setResult({ status: 'failed', isNewerFormat: error instanceof NewerFormatError, retryOpen });
         return undefined;
       }
     }
@@ -40,7 +40,7 @@ export function useOpenRecordStore(userId: string): OpenResult {
     return () => {
       isCurrent = false;
       setResult(OPENING);
-      void opening.then((store) => store?.close());
+      void opening.then((store) => store?.closeStore());
     };
   }, [storage, clock, idGenerator, userId, retryCount]);
 

@@ -17,7 +17,7 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactElemen
     () => createSyncEngine({ remoteStore, connectivity, clock }, store),
     [remoteStore, connectivity, clock, store],
   );
-  useEffect(() => engine.start(), [engine]);
+  useEffect(() => engine.startSync(), [engine]);
   // The system closes the connections of a suspended app without an event.
   useEffect(() => subscribeToForeground(appLifecycle, () => void engine.syncNow()), [appLifecycle, engine]);
   return <SyncEngineContext.Provider value={engine}>{children}</SyncEngineContext.Provider>;

@@ -28,7 +28,7 @@ interface SyncServices {
 export interface SyncEngine {
   status: ReadonlyStore<SyncStatus>;
   /** Syncs now, after each commit and on each reconnection. Returns the function that stops it. */
-  start: () => () => void;
+  startSync: () => () => void;
   /** Pushes the outbox, refused records included, and pulls. Never rejects: `status` holds the outcome. */
   syncNow: () => Promise<void>;
   /** Reverts an item of `refusedRecords` to the server's state. Rejects when that cannot be read. */
@@ -54,7 +54,7 @@ export function createSyncEngine({ remoteStore, connectivity, clock }: SyncServi
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
 
   /** Ends the subscriptions and the wait for a retry. The next run pulls and subscribes again. */
-  function disconnect(): void {
+  function disconnectFromServer(): void {
     clearTimeout(retryTimer);
     unsubscribeFromServer?.();
     unsubscribeFromServer = undefined;
@@ -62,7 +62,7 @@ export function createSyncEngine({ remoteStore, connectivity, clock }: SyncServi
   }
 
   function handleFailure(error: unknown): void {
-    disconnect();
+    disconnectFromServer();
     if (!isStarted || !connectivity.isOnline()) return;
     status.setState({ phase: hasRemoteErrorCode(error, 'unauthenticated') ? 'signInExpired' : 'failed' });
     retryTimer = setTimeout(() => void requestRun(), retryDelayMs);
@@ -70,7 +70,7 @@ export function createSyncEngine({ remoteStore, connectivity, clock }: SyncServi
   }
 
   async function pullAndListen(): Promise<void> {
-    disconnect();
+    disconnectFromServer();
     isPullRequested = false;
     const queries = await pullAccount(context);
     if (!isStarted) return;
@@ -103,7 +103,7 @@ export function createSyncEngine({ remoteStore, connectivity, clock }: SyncServi
   }
 
   function syncNow(): Promise<void> {
-    disconnect();
+    disconnectFromServer();
     if (!connectivity.isOnline()) {
       status.setState({ phase: 'offline' });
       return Promise.resolve();
@@ -119,22 +119,22 @@ export function createSyncEngine({ remoteStore, connectivity, clock }: SyncServi
     if (state.commitCount > previousState.commitCount) void requestRun();
   }
 
-  function start(): () => void {
+  function startSync(): () => void {
     const unsubscribeFromStore = store.state.subscribe(handleStoreChange);
-    const unsubscribeFromConnectivity = connectivity.subscribe(() => void syncNow());
+    const unsubscribeFromConnectivity = connectivity.subscribeToStatus(() => void syncNow());
     isStarted = true;
     void syncNow();
     return () => {
       isStarted = false;
       unsubscribeFromStore();
       unsubscribeFromConnectivity();
-      disconnect();
+      disconnectFromServer();
     };
   }
 
   return {
     status,
-    start,
+    startSync,
     syncNow,
     discardRefusedRecord: (refused) => mutex.runExclusive(() => discardRefusedRecord(context, refused)),
   };

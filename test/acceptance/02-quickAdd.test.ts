@@ -6,9 +6,9 @@ test('"coffee 45, taxi 80" adds two expenses that total 125 in Transactions', as
   const account = await createAccount({ records: { wallets: [buildTestWallet()] } });
   const phone = await openPhone(account, { route: ['Tabs', { screen: 'Activity' }] });
 
-  await phone.press(phone.t('common.tabs.add'));
-  await phone.fill(phone.t('quickAdd.field'), 'coffee 45, taxi 80');
-  await phone.press(/^Save 2 entries/);
+  await phone.pressText(phone.t('common.tabs.add'));
+  await phone.fillField(phone.t('quickAdd.field'), 'coffee 45, taxi 80');
+  await phone.pressText(/^Save 2 entries/);
   await phone.waitForNoText(phone.t('quickAdd.field'));
 
   await phone.waitForText('Coffee');

@@ -14,7 +14,7 @@ test('a confident bank text posts on arrival, and Undo returns it to pending', a
     expect(await account.readRecords('transactions')).toMatchObject([{ amountMinor: 140_00 }]),
   );
 
-  await phone.press(phone.t('common.actions.undo'));
+  await phone.pressText(phone.t('common.actions.undo'));
 
   await phone.waitForText(phone.t('inbox.acceptAll', { total: 1 }));
   await waitUntil(async () => expect(await account.readRecords('captures')).toMatchObject([{ state: 'pending' }]));

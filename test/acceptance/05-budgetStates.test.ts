@@ -7,18 +7,18 @@ test('a food budget of 1000 warns at 800 and is over at 1050, with one notificat
   const phone = await openPhone(account, { route: ['Tabs', { screen: 'Budgets' }], now: TEST_NOW });
 
   async function spendOnFood(amount: string) {
-    await phone.navigate('TransactionForm');
-    await phone.fill('Amount', amount);
-    await phone.fill(/Merchant/, 'Talabat');
-    await phone.press('Save');
+    await phone.openRoute('TransactionForm');
+    await phone.fillField('Amount', amount);
+    await phone.fillField(/Merchant/, 'Talabat');
+    await phone.pressText('Save');
   }
   const getNotificationTitles = () =>
     phone.page.evaluate(() => window.safi.services.push.shownNotifications.map(({ title }) => title));
 
-  await phone.press('Add a limit');
-  await phone.press('Food');
-  await phone.fill('Monthly limit', '1000');
-  await phone.press('Save');
+  await phone.pressText('Add a limit');
+  await phone.pressText('Food');
+  await phone.fillField('Monthly limit', '1000');
+  await phone.pressText('Save');
   await phone.waitForText('1,000 left');
 
   await spendOnFood('800');

@@ -7,9 +7,9 @@ test('a target of 3000 with 1000 spent and 10 days left gives a safe-to-spend of
   const account = await createAccount({ records: { wallets: [buildTestWallet()], transactions } });
   const phone = await openPhone(account, { now: Date.parse('2026-12-22T10:00:00Z') });
 
-  await phone.press('Set a monthly target');
-  await phone.fill(phone.t('budgets.editor.target.field'), '3000');
-  await phone.press('Save');
+  await phone.pressText('Set a monthly target');
+  await phone.fillField(phone.t('budgets.editor.target.field'), '3000');
+  await phone.pressText('Save');
 
   const figure = phone.page.getByTestId('safeToSpend');
   await waitUntil(async () => expect(await figure.textContent()).toBe('EGP\u00a0200.00'));

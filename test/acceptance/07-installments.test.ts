@@ -11,8 +11,8 @@ test('a purchase of 1000 in 12 installments has 11 payments of 83.33 and a last 
   });
   const { t, page } = phone;
 
-  await phone.press(t('installments.paymentCount', { count: 12 }));
-  await phone.press(/^Next payment/);
+  await phone.pressText(t('installments.paymentCount', { count: 12 }));
+  await phone.pressText(/^Next payment/);
 
   await phone.waitForText(t('installments.detail.schedule'));
   const amounts = await page.getByTestId('occurrenceAmount').allTextContents();

@@ -8,9 +8,9 @@ test('a transaction added in airplane mode reaches a second Pro phone after reco
   const secondPhone = await openPhone(account);
   const { t } = firstPhone;
   await firstPhone.setOnline(false);
-  await firstPhone.press(t('common.tabs.add'));
-  await firstPhone.fill(t('quickAdd.field'), 'koshari 65');
-  await firstPhone.press(/^Save 1 entry/);
+  await firstPhone.pressText(t('common.tabs.add'));
+  await firstPhone.fillField(t('quickAdd.field'), 'koshari 65');
+  await firstPhone.pressText(/^Save 1 entry/);
   await firstPhone.waitForText(/^Added 1 entry/);
   expect(await account.readRecords('transactions')).toEqual([]);
 

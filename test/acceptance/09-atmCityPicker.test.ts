@@ -7,10 +7,10 @@ test('Nearby ATMs on an ATM capture shows the city picker when location is denie
   const phone = await openPhone(account, { route: 'ReviewInbox' });
   await phone.page.evaluate(() => window.safi.services.location.setPermission('denied'));
 
-  await phone.press(phone.t('atms.title'));
+  await phone.pressText(phone.t('atms.title'));
 
   await phone.waitForText(phone.t('places.cityCredit'));
-  await phone.press('Alexandria');
+  await phone.pressText('Alexandria');
   await phone.waitForText(phone.t('atms.nearestToCenter'));
   expect(await phone.page.getByRole('button', { name: /^Directions to/ }).count()).toBe(8);
 });

@@ -17,7 +17,7 @@ async function openPreview(
   const account = await createAccount({ records: { wallets: [buildTestWallet({ name: 'Current' })], transactions } });
   const phone = await openPhone(account, { route: 'Import' });
   await chooseStatement(phone, fileName, content);
-  await phone.press('Current');
+  await phone.pressText('Current');
   return { account, phone };
 }
 
@@ -35,7 +35,7 @@ test('three CSV rows become three pending captures, and "Add all that look right
       .map(({ rawText, state, confidence }) => [rawText, state, confidence >= 0.85])
       .sort();
 
-  await phone.press(phone.t('statementImport.preview.send', { count: 3 }));
+  await phone.pressText(phone.t('statementImport.preview.send', { count: 3 }));
 
   await waitUntil(async () =>
     expect(await readStates()).toEqual([
@@ -45,7 +45,7 @@ test('three CSV rows become three pending captures, and "Add all that look right
     ]),
   );
 
-  await phone.press(phone.t('inbox.acceptAll', { total: 2 }));
+  await phone.pressText(phone.t('inbox.acceptAll', { total: 2 }));
 
   await waitUntil(async () =>
     expect(await readStates()).toEqual([

@@ -4,13 +4,13 @@ import { createAccount, openPhone } from '../browser';
 
 test('with the lock on, a reopened app hides its screen and its open sheet until authentication succeeds', async () => {
   const account = await createAccount({ records: { wallets: [buildTestWallet({ name: 'Payroll' })] } });
-  const { page, t, press, fill, locateText, waitForText, waitForNoText } = await openPhone(account);
-  await press(t('home.openSettings'));
-  await press(t('lock.setting'));
+  const { page, t, pressText, fillField, locateText, waitForText, waitForNoText } = await openPhone(account);
+  await pressText(t('home.openSettings'));
+  await pressText(t('lock.setting'));
   await page.waitForFunction(() => window.safi.services.screenPrivacy.isAppSwitcherProtected);
-  await press(t('common.actions.back'));
-  await press(t('common.tabs.add'));
-  await fill(t('quickAdd.field'), 'ring 9000');
+  await pressText(t('common.actions.back'));
+  await pressText(t('common.tabs.add'));
+  await fillField(t('quickAdd.field'), 'ring 9000');
 
   await page.evaluate(() => {
     const { appLifecycle, biometrics } = window.safi.services;

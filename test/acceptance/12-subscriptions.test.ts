@@ -8,8 +8,8 @@ test('monthly charges of 50, 50 and 60 are listed with a price rise and a yearly
   const phone = await openPhone(account, { now: TEST_NOW });
   const { t, page } = phone;
 
-  await phone.press(t('recurring.title'));
-  await phone.press(t('recurring.subscriptions.title'));
+  await phone.pressText(t('recurring.title'));
+  await phone.pressText(t('recurring.subscriptions.title'));
 
   const rowText = await page.getByRole('button', { name: /^Shahid Next/ }).textContent();
   expect(rowText).toContain(t('recurring.subscriptions.priceRise', { amount: '50' }));

@@ -15,8 +15,8 @@ test('an offline phone cannot reach the server after a restart, until it is onli
   const phone = await openPhone(await createAccount({ records: { wallets: [buildTestWallet()] } }));
 
   await phone.setOnline(false);
-  await phone.restart();
-  await phone.navigate('Tabs');
+  await phone.restartApp();
+  await phone.openRoute('Tabs');
   expect(await canReachServer(phone)).toBe(false);
 
   await phone.setOnline(true);

@@ -20,7 +20,7 @@ export interface Phone extends AppDriver {
   setOnline: (isOnline: boolean) => Promise<void>;
   setNow: (now: Instant) => Promise<void>;
   /** Kills and starts the app. Storage, the session, the clock and the network state remain. */
-  restart: () => Promise<void>;
+  restartApp: () => Promise<void>;
 }
 
 let browser: Promise<Browser> | undefined;
@@ -47,7 +47,7 @@ function createPhone(driver: AppDriver, previewUrl: string): Phone {
       await page.evaluate((value) => window.safi.services.connectivity.setOnline(value), isOnline);
     },
     setNow: (now) => page.evaluate((value) => window.safi.services.clock.setNow(value), now),
-    async restart() {
+    async restartApp() {
       const deviceState = await page.evaluate(() => {
         const { clock, connectivity } = window.safi.services;
         return { now: clock.getNow(), isOnline: connectivity.isOnline() };
@@ -56,7 +56,7 @@ function createPhone(driver: AppDriver, previewUrl: string): Phone {
       await page.evaluate(({ now, isOnline }) => {
         window.safi.services.clock.setNow(now);
         window.safi.services.connectivity.setOnline(isOnline);
-        return window.safi.start();
+        return window.safi.startApp();
       }, deviceState);
     },
   };
@@ -83,9 +83,9 @@ export async function openPhone(account?: TestAccount, options: PhoneOptions = {
     const credential = { provider: 'password', email: account.email, password: account.password } as const;
     await page.evaluate((value) => window.safi.services.auth.signIn(value), credential);
   }
-  await page.evaluate(() => window.safi.start());
+  await page.evaluate(() => window.safi.startApp());
 
   const phone = createPhone(createAppDriver(page, language), previewUrl);
-  if (route) await phone.navigate(route);
+  if (route) await phone.openRoute(route);
   return phone;
 }

@@ -6,12 +6,12 @@ import { openPhone, type Phone } from './openPhone';
 export async function signUpAndOnboard(): Promise<Phone> {
   const { email, password } = createLogin();
   const phone = await openPhone();
-  const { t, fill, press } = phone;
-  await press(t('auth.switchToSignUp'));
-  await fill(t('auth.email'), email);
-  await fill(t('auth.newPassword'), password);
-  await press(t('auth.signUp'));
+  const { t, fillField, pressText } = phone;
+  await pressText(t('auth.switchToSignUp'));
+  await fillField(t('auth.email'), email);
+  await fillField(t('auth.newPassword'), password);
+  await pressText(t('auth.signUp'));
   await fillOnboarding(phone);
-  await press(t('onboarding.wallet.finish'));
+  await pressText(t('onboarding.wallet.finish'));
   return phone;
 }

@@ -61,7 +61,7 @@ const OPTIONS_BY_STANDALONE_SCREEN: Record<StandaloneScreenName, RenderAppOption
   SignIn: { isSignedIn: false },
   Restore: { isOnline: false },
   Onboarding: { account: 'new' },
-  StorageError: { prepare: ({ services }) => services.storage.failReads('deviceId') },
+  StorageError: { prepareFakes: ({ services }) => services.storage.failReads('deviceId') },
 };
 
 const STACK_NAMES = Object.keys(SCREENS).filter((name) => name !== 'Tabs');
@@ -69,13 +69,13 @@ const STACK_NAMES = Object.keys(SCREENS).filter((name) => name !== 'Tabs');
 /** Returns the name of each screen that rendered. A screen that throws unmounts the navigator. */
 async function visitRoutes(routes: AppRoute[]) {
   // One app serves every route, because starting it costs more than rendering a screen.
-  const { navigate, t } = await renderApp({ account: 'pro' });
+  const { openRoute, t } = await renderApp({ account: 'pro' });
   const renderedNames = [];
   for (const route of routes) {
-    await navigate(route);
+    await openRoute(route);
     if (screen.queryByText(t('common.states.errorTitle'))) break;
     renderedNames.push(navigationRef.getCurrentRoute()?.name);
-    await navigate('Tabs');
+    await openRoute('Tabs');
   }
   return renderedNames;
 }

@@ -19,7 +19,7 @@ test('restarts offline from the same storage', async () => {
   const app = await renderApp();
   await app.setOnline(false);
 
-  await app.restart();
+  await app.restartApp();
 
   expect(screen.getByRole('tab', { name: app.t('common.tabs.home') })).toBeSelected();
 });

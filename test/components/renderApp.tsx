@@ -13,22 +13,22 @@ import { createTestServices, type TestServices, type TestServicesOptions } from 
 export interface RenderAppOptions extends TestServicesOptions {
   route?: AppRoute;
   /** Configures the fakes before the app starts. */
-  prepare?: (testServices: TestServices) => Promise<unknown> | void;
+  prepareFakes?: (testServices: TestServices) => Promise<unknown> | void;
 }
 
 export interface RenderedApp extends TestServices {
   t: Translator;
-  navigate: (route: AppRoute) => Promise<void>;
+  openRoute: (route: AppRoute) => Promise<void>;
   setOnline: (isOnline: boolean) => Promise<void>;
   /** Passes a bank text through the real intake. */
   sendAlert: (request: IntakeRequest) => Promise<IntakeResponse>;
   /** Returns what the server holds once pending work has finished. */
   getServerData: (ledgerId?: string) => Promise<AccountData>;
   /** Mounts the app again on the same storage. */
-  restart: () => Promise<void>;
+  restartApp: () => Promise<void>;
 }
 
-async function navigate(route: AppRoute): Promise<void> {
+async function openRoute(route: AppRoute): Promise<void> {
   await waitFor(() => {
     if (!tryNavigate(route)) throw new Error(`No mounted navigator has the route ${JSON.stringify(route)}`);
   });
@@ -47,14 +47,14 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<Rendere
     await flushUpdates();
   }
 
-  await options.prepare?.(testServices);
+  await options.prepareFakes?.(testServices);
   await startApp();
-  if (options.route) await navigate(options.route);
+  if (options.route) await openRoute(options.route);
 
   return {
     ...testServices,
     t: createTranslator(options.language ?? 'en'),
-    navigate,
+    openRoute,
     async setOnline(isOnline) {
       act(() => services.connectivity.setOnline(isOnline));
       await flushUpdates();
@@ -68,7 +68,7 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<Rendere
       await flushUpdates();
       return loadAccount(userId, backend.server.getRecords(), services.clock.getNow()).getData(ledgerId);
     },
-    async restart() {
+    async restartApp() {
       screen.unmount();
       await flushUpdates();
       await startApp();

@@ -18,11 +18,11 @@ test('a new phone restores a free account and takes over from the old one', asyn
 
 test('deleting the account signs out and erases the backup', async () => {
   const account = await createAccount({ records });
-  const { t, fill, press, waitForText } = await openPhone(account, { route: 'DeleteAccount' });
+  const { t, fillField, pressText, waitForText } = await openPhone(account, { route: 'DeleteAccount' });
 
-  await press(t('account.deletion.start'));
-  await fill(t('auth.password'), account.password);
-  await press(t('account.deletion.confirm'));
+  await pressText(t('account.deletion.start'));
+  await fillField(t('auth.password'), account.password);
+  await pressText(t('account.deletion.confirm'));
 
   await waitForText(t('account.deletion.done'));
   await waitUntil(async () => expect(await account.readRecords('wallets')).toEqual([]));

@@ -7,13 +7,13 @@ test('buying Pro unlocks a bank text that is over the free limit', async () => {
   const records = { wallets: INBOX_WALLETS, captures: buildQuotaCaptures(FREE_CAPTURE_LIMIT, Date.now()) };
   const account = await createAccount({ records });
   await account.sendAlert({ sender: 'CIB', text: 'Your card 2046 was charged EGP 140.00 at UBER' });
-  const { press, waitForText, t } = await openPhone(account, { route: 'ReviewInbox' });
+  const { pressText, waitForText, t } = await openPhone(account, { route: 'ReviewInbox' });
   await waitForText(t('inbox.status.overLimit'));
 
-  await press(t('common.actions.seePro'));
-  await press(/Subscribe for EGP\s799\.00 a year/);
-  await press(t('pro.welcome.continue'));
-  await press(t('inbox.accept'));
+  await pressText(t('common.actions.seePro'));
+  await pressText(/Subscribe for EGP\s799\.00 a year/);
+  await pressText(t('pro.welcome.continue'));
+  await pressText(t('inbox.accept'));
 
   await waitUntil(async () =>
     expect(await account.readRecords('transactions')).toMatchObject([{ amountMinor: 140_00 }]),

@@ -34,16 +34,16 @@ test('the scheduled function, run twice beside an offline phone, leaves one tran
   const phone = await openPhone(account, { now: START_AT, route: ['RuleDetail', { ruleId: 'linked' }] });
   const { t } = phone;
   await phone.setOnline(false);
-  await phone.press('1 February');
-  await phone.press(t('recurring.payment.link'));
-  await phone.press('Landlord');
+  await phone.pressText('1 February');
+  await phone.pressText(t('recurring.payment.link'));
+  await phone.pressText('Landlord');
   await phone.waitForText(t('recurring.link.linked', { name: 'linked' }));
-  await phone.navigate(['RuleDetail', { ruleId: 'paused' }]);
-  await phone.press(t('recurring.detail.pause'));
+  await phone.openRoute(['RuleDetail', { ruleId: 'paused' }]);
+  await phone.pressText(t('recurring.detail.pause'));
   await phone.waitForText(t('recurring.detail.resume'));
   await phone.setNow(DUE_AT);
-  await phone.restart();
-  await phone.navigate(['RuleDetail', { ruleId: 'posted' }]);
+  await phone.restartApp();
+  await phone.openRoute(['RuleDetail', { ruleId: 'posted' }]);
   await phone.waitForText(t('recurring.history'));
 
   await Promise.all([runScheduledFunction(DUE_AT), runScheduledFunction(DUE_AT)]);

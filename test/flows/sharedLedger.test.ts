@@ -13,27 +13,27 @@ beforeAll(async () => {
   smtpServer = await startSmtpServer(LOCAL_SMTP_SETTINGS.port, (mail) => mails.push(mail));
 });
 
-afterAll(() => smtpServer.close());
+afterAll(() => smtpServer.closeServer());
 
-async function createLedgerAndInvite({ press, fill, waitForText, t }: Phone, email: string) {
-  await press(t('sharedLedger.list.create'));
-  await fill(t('sharedLedger.fields.name'), LEDGER_NAME);
-  await press(t('sharedLedger.create.submit'));
-  await press(t('sharedLedger.invite.action'));
-  await fill(t('sharedLedger.invite.email'), email);
-  await press(t('sharedLedger.invite.send'));
+async function createLedgerAndInvite({ pressText, fillField, waitForText, t }: Phone, email: string) {
+  await pressText(t('sharedLedger.list.create'));
+  await fillField(t('sharedLedger.fields.name'), LEDGER_NAME);
+  await pressText(t('sharedLedger.create.submit'));
+  await pressText(t('sharedLedger.invite.action'));
+  await fillField(t('sharedLedger.invite.email'), email);
+  await pressText(t('sharedLedger.invite.send'));
   await waitForText(t('sharedLedger.invite.sent', { email }));
-  await press(t('common.actions.close'));
+  await pressText(t('common.actions.close'));
 }
 
-async function joinAndAddExpense({ press, fill, waitForText, t }: Phone, code: string) {
-  await fill(t('sharedLedger.invite.codeTitle'), code);
-  await press(t('common.actions.continue'));
-  await press(t('sharedLedger.join.submit'));
+async function joinAndAddExpense({ pressText, fillField, waitForText, t }: Phone, code: string) {
+  await fillField(t('sharedLedger.invite.codeTitle'), code);
+  await pressText(t('common.actions.continue'));
+  await pressText(t('sharedLedger.join.submit'));
   await waitForText(t('sharedLedger.switcher.shared'));
-  await press(t('common.tabs.add'));
-  await fill(t('quickAdd.field'), 'plumber 450');
-  await press(/^Save 1 entry/);
+  await pressText(t('common.tabs.add'));
+  await fillField(t('quickAdd.field'), 'plumber 450');
+  await pressText(/^Save 1 entry/);
 }
 
 function readStorage({ page }: Phone) {
@@ -54,9 +54,9 @@ test('a free user joins by mail, adds an expense, and loses the local copy on re
   await owner.waitForText(owner.t('sharedLedger.detail.transactionCount', { count: 1 }));
   expect(await readStorage(member)).toContain('Plumber');
 
-  await owner.press('Omar');
-  await owner.press(owner.t('sharedLedger.member.remove'));
-  await owner.press(owner.t('common.actions.remove'));
+  await owner.pressText('Omar');
+  await owner.pressText(owner.t('sharedLedger.member.remove'));
+  await owner.pressText(owner.t('common.actions.remove'));
 
   await member.waitForText(member.t('sharedLedger.removal.title', { name: LEDGER_NAME }));
   await waitUntil(async () => expect(await readStorage(member)).not.toMatch(/Plumber|Shared cash/));

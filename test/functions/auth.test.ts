@@ -18,7 +18,7 @@ describe.each([
   let auth: AuthService;
   let user: AuthUser;
 
-  const getReportedUser = () => new Promise((resolve) => auth.subscribe(resolve));
+  const getReportedUser = () => new Promise((resolve) => auth.subscribeToUser(resolve));
   const buildPasswordCredential = (password = PASSWORD) =>
     ({ provider: 'password', email: user.email, password }) as const;
 
@@ -44,14 +44,14 @@ describe.each([
   });
 
   test('reauthenticates with a password', async () => {
-    await expect(auth.reauthenticate(buildPasswordCredential())).resolves.toBeUndefined();
+    await expect(auth.reauthenticateUser(buildPasswordCredential())).resolves.toBeUndefined();
   });
 
   test.each(['google', 'apple'] as const)('signs in and reauthenticates with %s', async (provider) => {
     const credential = buildCredential(provider);
 
     expect((await auth.signIn(credential)).providers).toEqual([provider]);
-    await expect(auth.reauthenticate(credential)).resolves.toBeUndefined();
+    await expect(auth.reauthenticateUser(credential)).resolves.toBeUndefined();
   });
 
   test('answers a password reset alike for a known and an unknown email', async () => {
@@ -69,7 +69,7 @@ describe.each([
       'wrongCredentials',
       () => auth.signIn({ ...buildPasswordCredential(), email: generateEmail() }),
     ],
-    ["another user's credential", 'userMismatch', () => auth.reauthenticate(buildCredential('google'))],
+    ["another user's credential", 'userMismatch', () => auth.reauthenticateUser(buildCredential('google'))],
   ])('rejects %s with %s', async (_, reason, sendRequest) => {
     await expect(sendRequest()).rejects.toMatchObject({ reason });
   });

@@ -96,13 +96,13 @@ export async function createTestPhone(server: FakeRemoteServer, deviceId = 'phon
     getStatus: () => phone.engine.status.getState(),
     getState: () => phone.store.state.getState(),
     async startSync() {
-      stopSync = phone.engine.start();
+      stopSync = phone.engine.startSync();
       await flushPromises();
     },
     stopSync: () => stopSync?.(),
     async restartApp() {
       phone.stopSync();
-      await phone.store.close();
+      await phone.store.closeStore();
       services.storage.clearFailures();
       phone.store = await openRecordStore(services, TEST_USER_ID);
       phone.engine = createSyncEngine(services, phone.store);

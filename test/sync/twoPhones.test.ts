@@ -96,7 +96,7 @@ async function signInPhone({ userId, email, password }: Login) {
   const firestore = getFirestore(getApp(appName));
 
   async function startSync() {
-    const stopSync = engine.start();
+    const stopSync = engine.startSync();
     cleanups.push(() => {
       stopSync();
       return deleteApp(getApp(appName));

@@ -19,7 +19,7 @@ async function sendInvite({
   isConfigured = true,
 } = {}) {
   const mails: ReceivedMail[] = [];
-  const { port, close } = await startSmtpServer(0, (mail) => mails.push(mail));
+  const { port, closeServer } = await startSmtpServer(0, (mail) => mails.push(mail));
   try {
     const backend = createFakeBackend({ clock: { getNow: () => TEST_NOW } });
     backend.serverServices.mailer = createSmtpMailer(() =>
@@ -36,7 +36,7 @@ async function sendInvite({
     const invite = await callAs('owner', 'createInvite', { ledgerId, email, language });
     return { ...invite, callAs, ledgerId, mail: mails[0] };
   } finally {
-    await close();
+    await closeServer();
   }
 }
 

@@ -4,5 +4,5 @@ import { useServices } from '../../services/services';
 
 export function useIsOnline(): boolean {
   const { connectivity } = useServices();
-  return useSyncExternalStore(connectivity.subscribe, connectivity.isOnline);
+  return useSyncExternalStore(connectivity.subscribeToStatus, connectivity.isOnline);
 }

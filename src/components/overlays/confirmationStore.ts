@@ -10,18 +10,20 @@ interface Confirmation {
 }
 
 interface ConfirmationState {
-  pending?: Confirmation & { resolve: (isConfirmed: boolean) => void };
+  pending?: Confirmation & { resolveRequest: (isConfirmed: boolean) => void };
 }
 
 export const useConfirmationStore = create<ConfirmationState>(() => ({}));
 
 export function settleConfirmation(isConfirmed: boolean): void {
-  useConfirmationStore.getState().pending?.resolve(isConfirmed);
+  useConfirmationStore.getState().pending?.resolveRequest(isConfirmed);
   useConfirmationStore.setState({ pending: undefined });
 }
 
 /** Shows a dialog. Resolves to false when the user cancels or dismisses it, or when another one replaces it. */
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
   settleConfirmation(false);
-  return new Promise((resolve) => useConfirmationStore.setState({ pending: { ...confirmation, resolve } }));
+  return new Promise((resolveRequest) =>
+    useConfirmationStore.setState({ pending: { ...confirmation, resolveRequest } }),
+  );
 }

@@ -25,7 +25,7 @@ async function queueTransaction({ services }: TestServices) {
   const store = await reopenStore(services.storage);
   await store.replica.applyRemoteRecords(ACCOUNT_RECORDS);
   await store.commitChanges([buildTransactionChange({ merchant: 'Corner Bakery' })]);
-  await store.close();
+  await store.closeStore();
 }
 
 async function queueRefusedTransaction(testServices: TestServices) {
@@ -40,7 +40,7 @@ async function submitPassword(password: string, buttonLabel: string) {
 
 describe('sync status', () => {
   test('Home leads to a refused record, shown by its merchant', async () => {
-    await renderApp({ prepare: queueRefusedTransaction });
+    await renderApp({ prepareFakes: queueRefusedTransaction });
 
     await pressText(t('account.sync.seeRefused'));
 
@@ -49,7 +49,7 @@ describe('sync status', () => {
   });
 
   test('Retry uploads a refused record', async () => {
-    const { backend } = await renderApp({ prepare: queueRefusedTransaction, route: 'SyncStatus' });
+    const { backend } = await renderApp({ prepareFakes: queueRefusedTransaction, route: 'SyncStatus' });
     backend.server.setRefusal(() => false);
 
     await pressText(t('account.sync.retry'));
@@ -59,7 +59,7 @@ describe('sync status', () => {
   });
 
   test('discarding a refused record ends the warning', async () => {
-    await renderApp({ prepare: queueRefusedTransaction, route: 'SyncStatus' });
+    await renderApp({ prepareFakes: queueRefusedTransaction, route: 'SyncStatus' });
 
     fireEvent.press(screen.getByLabelText(t('account.discard.action', { name: 'Corner Bakery' })));
     await pressText(t('account.discard.confirm'));
@@ -71,7 +71,7 @@ describe('sync status', () => {
     ['background', 1],
     ['inactive', 0],
   ] as const)('a return from "%s" uploads %i refused records', async (state, uploadedCount) => {
-    const { backend, services } = await renderApp({ prepare: queueRefusedTransaction });
+    const { backend, services } = await renderApp({ prepareFakes: queueRefusedTransaction });
     backend.server.setRefusal(() => false);
 
     act(() => services.appLifecycle.setState(state));
@@ -82,7 +82,7 @@ describe('sync status', () => {
   });
 
   test('signing in again after an expiry uploads the outbox', async () => {
-    const { backend, services } = await renderApp({ prepare: queueRefusedTransaction });
+    const { backend, services } = await renderApp({ prepareFakes: queueRefusedTransaction });
     await act(() => services.auth.signOut());
     backend.server.setRefusal(() => false);
 
@@ -104,11 +104,11 @@ describe('sync status', () => {
 
   test('Home reports an unreadable value', async () => {
     const records = { wallets: [buildTestWallet()], transactions: [buildTestTransaction()] };
-    const { services, setOnline, restart } = await renderApp({ records });
+    const { services, setOnline, restartApp } = await renderApp({ records });
     findStorageKeys(services.storage, 'transactions').forEach(services.storage.failReads);
     await setOnline(false);
 
-    await restart();
+    await restartApp();
 
     expect(screen.getByText(t('account.unreadable.title'))).toBeOnTheScreen();
   });
@@ -116,7 +116,7 @@ describe('sync status', () => {
 
 describe('sign-out', () => {
   test('uploads the outbox before it asks', async () => {
-    const { backend } = await renderApp({ route: 'Settings', prepare: queueRefusedTransaction });
+    const { backend } = await renderApp({ route: 'Settings', prepareFakes: queueRefusedTransaction });
     backend.server.setRefusal(() => false);
 
     await pressText(t('account.signOut.action'));
@@ -126,7 +126,7 @@ describe('sign-out', () => {
   });
 
   test('warns of an unsynced change', async () => {
-    await renderApp({ route: 'Settings', prepare: queueTransaction, isOnline: false });
+    await renderApp({ route: 'Settings', prepareFakes: queueTransaction, isOnline: false });
 
     await pressText(t('account.signOut.action'));
 
@@ -154,7 +154,11 @@ describe('sign-out', () => {
   });
 
   test('keeps the outbox when the user stays', async () => {
-    const { backend, setOnline } = await renderApp({ route: 'Settings', prepare: queueTransaction, isOnline: false });
+    const { backend, setOnline } = await renderApp({
+      route: 'Settings',
+      prepareFakes: queueTransaction,
+      isOnline: false,
+    });
     await pressText(t('account.signOut.action'));
 
     await pressText(t('account.signOut.stay'));
@@ -191,7 +195,7 @@ describe('account deletion', () => {
     ['ownedLedger', buildSharedLedger([TEST_USER_ID, 'user2'])],
     ['joinedLedger', buildSharedLedger(['user2', TEST_USER_ID])],
   ] as const)('first says what happens to the %s', async (role, ledger) => {
-    await renderApp({ route: 'DeleteAccount', prepare: ({ backend }) => backend.server.writeRecords([ledger]) });
+    await renderApp({ route: 'DeleteAccount', prepareFakes: ({ backend }) => backend.server.writeRecords([ledger]) });
 
     expect(screen.getByText(t(`account.deletion.${role}.message`))).toBeOnTheScreen();
   });
@@ -206,7 +210,7 @@ describe('account deletion', () => {
   });
 
   test('starts the job and leaves nothing of the account on the phone', async () => {
-    const app = await renderApp({ route: 'DeleteAccount', prepare: queueRefusedTransaction });
+    const app = await renderApp({ route: 'DeleteAccount', prepareFakes: queueRefusedTransaction });
 
     await confirmDeletion(TEST_LOGIN.password);
 
@@ -232,9 +236,9 @@ describe('account deletion', () => {
 
 describe('analytics', () => {
   test('receives route names without their parameters', async () => {
-    const { services, navigate } = await renderApp({ route: 'Privacy' });
+    const { services, openRoute } = await renderApp({ route: 'Privacy' });
 
-    await navigate(['TransactionList', { title: 'Corner Bakery' }]);
+    await openRoute(['TransactionList', { title: 'Corner Bakery' }]);
 
     expect(services.analytics.screenViews.slice(-3)).toEqual(['Home', 'Privacy', 'TransactionList']);
   });

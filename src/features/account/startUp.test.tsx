@@ -33,7 +33,7 @@ describe('start-up', () => {
 
   test('a failed restore can be retried', async () => {
     const { services } = await renderApp({
-      prepare: ({ services }) =>
+      prepareFakes: ({ services }) =>
         void jest.spyOn(services.remoteStore, 'readDocuments').mockRejectedValue(new Error('unavailable')),
     });
     jest.mocked(services.remoteStore.readDocuments).mockRestore();
@@ -44,7 +44,7 @@ describe('start-up', () => {
   });
 
   test('a storage error can be retried', async () => {
-    const { services } = await renderApp({ prepare: ({ services }) => services.storage.failReads('deviceId') });
+    const { services } = await renderApp({ prepareFakes: ({ services }) => services.storage.failReads('deviceId') });
     services.storage.clearFailures();
 
     await pressText(t('common.actions.retry'));
@@ -54,7 +54,7 @@ describe('start-up', () => {
 
   test('signing out of a store in a newer format keeps it', async () => {
     const newerKey = `account/${TEST_USER_ID}/v2/outbox`;
-    const { services } = await renderApp({ prepare: ({ services }) => services.storage.setItem(newerKey, '[]') });
+    const { services } = await renderApp({ prepareFakes: ({ services }) => services.storage.setItem(newerKey, '[]') });
 
     await pressText(t('account.signOut.action'));
 
@@ -80,7 +80,7 @@ describe('the active phone', () => {
   }
 
   test('a new phone takes over', async () => {
-    const app = await renderApp({ prepare: claimFromOtherPhone });
+    const app = await renderApp({ prepareFakes: claimFromOtherPhone });
 
     expect(await isActivePhone(app)).toBe(true);
   });
@@ -88,7 +88,7 @@ describe('the active phone', () => {
   test('the old phone does not take over again after a restart', async () => {
     const app = await renderReplacedPhone();
 
-    await app.restart();
+    await app.restartApp();
 
     expect(await isActivePhone(app)).toBe(false);
   });

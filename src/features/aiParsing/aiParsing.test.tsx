@@ -26,7 +26,7 @@ test('is hidden when the operator has set no provider', async () => {
   const { t } = await renderApp({
     records: PRO_RECORDS,
     route: 'ReviewInbox',
-    prepare: ({ backend }) => {
+    prepareFakes: ({ backend }) => {
       backend.serverServices.aiProvider.getName = getName;
     },
   });
@@ -45,9 +45,9 @@ test('leads a free account to Pro', async () => {
 });
 
 test('needs a connection', async () => {
-  const { setOnline, navigate, t } = await renderApp({ records: PRO_RECORDS });
+  const { setOnline, openRoute, t } = await renderApp({ records: PRO_RECORDS });
   await setOnline(false);
-  await navigate('ReviewInbox');
+  await openRoute('ReviewInbox');
 
   await pressText(t('aiParsing.title'));
 

@@ -35,7 +35,10 @@ const file = runTaskSync(
 );
 
 async function chooseFile(bytes: Uint8Array) {
-  const app = await renderApp({ route: 'Backup', prepare: ({ services }) => services.push.setPermission('granted') });
+  const app = await renderApp({
+    route: 'Backup',
+    prepareFakes: ({ services }) => services.push.setPermission('granted'),
+  });
   app.services.files.queueDocument('backup.zip', bytes);
   await pressText(app.t('backup.restore.chooseFile'));
   return app;

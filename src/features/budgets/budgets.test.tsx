@@ -12,7 +12,7 @@ import { BudgetLimitsScreen } from './screens/BudgetLimitsScreen';
 function renderBudgets(spentMinor = 100_00) {
   return renderApp({
     route: ['Tabs', { screen: 'Budgets' }],
-    prepare: ({ services }) => services.push.setPermission('granted'),
+    prepareFakes: ({ services }) => services.push.setPermission('granted'),
     records: {
       wallets: [buildTestWallet()],
       budgets: [
@@ -106,10 +106,10 @@ test('Undo restores a removed limit', async () => {
 });
 
 test('a limit that is lowered below the spending notifies once, also after a restart', async () => {
-  const { services, restart } = await renderBudgets();
+  const { services, restartApp } = await renderBudgets();
 
   await saveFoodLimit('50');
-  await restart();
+  await restartApp();
 
   expect(services.push.shownNotifications).toMatchObject([{ title: 'Food: you’ve gone over' }]);
 });

@@ -144,17 +144,17 @@ describe('Android', () => {
     await renderApp({
       route: 'CaptureSetup',
       platform: 'android',
-      prepare: ({ services }) => void delete services.bankCapture.sms,
+      prepareFakes: ({ services }) => void delete services.bankCapture.sms,
     });
 
     expect(screen.getByTestId('intake-address')).toBeOnTheScreen();
   });
 
   test('creates a proposed wallet from past texts', async () => {
-    const { services, navigate, getServerData } = await renderApp({ route: 'CaptureSetup', platform: 'android' });
+    const { services, openRoute, getServerData } = await renderApp({ route: 'CaptureSetup', platform: 'android' });
     services.bankCapture.addInboxMessages([{ ...BANK_TEXT, receivedAt: TEST_NOW - 20 * DAY_MS }]);
     await agreeToSmsCapture();
-    await navigate('PastTexts');
+    await openRoute('PastTexts');
 
     await pressButton(t('captureSetup.pastTexts.find'));
     await pressButton(t('captureSetup.pastTexts.save'));
@@ -167,7 +167,7 @@ describe('Android', () => {
     const { services, getServerData } = await renderApp({
       route: 'NotificationCapture',
       platform: 'android',
-      prepare: (fakes) => void fakes.services.bankCapture.installedApps.push({ packageName, label: 'CIB Mobile' }),
+      prepareFakes: (fakes) => void fakes.services.bankCapture.installedApps.push({ packageName, label: 'CIB Mobile' }),
     });
     fireEvent.press(await screen.findByRole('switch', { name: 'CIB Mobile' }));
     await flushUpdates();

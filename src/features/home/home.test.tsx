@@ -21,7 +21,7 @@ jest.mock('../../../packages/core/src/bills/billSources', () => ({ BILL_SOURCES:
 function renderHome(records: TestRecords = {}, permission: PermissionStatus = 'granted') {
   return renderApp({
     records: { wallets: [buildTestWallet()], budgets: [buildTestBudget({ monthlyLimitMinor: 3_400_00 })], ...records },
-    prepare: ({ services }) => services.push.setPermission(permission),
+    prepareFakes: ({ services }) => services.push.setPermission(permission),
   });
 }
 
@@ -82,9 +82,9 @@ describe('bills', () => {
 
   test('the Bills screen separates overdue bills', async () => {
     mockBills = [buildTestBill({ dueDate: '2027-01-12' })];
-    const { navigate } = await renderHome();
+    const { openRoute } = await renderHome();
 
-    await navigate('Bills');
+    await openRoute('Bills');
 
     expect(screen.getByText('Overdue')).toBeOnTheScreen();
   });
@@ -100,11 +100,11 @@ describe('tools', () => {
   });
 
   test('a tool that is opened from All tools is pinned', async () => {
-    const { restart } = await renderHome();
+    const { restartApp } = await renderHome();
 
     await pressButton('All tools');
     await pressButton('Rates');
-    await restart();
+    await restartApp();
 
     expect(within(screen.getByTestId('pinnedTools')).getByText('Rates')).toBeOnTheScreen();
   });
@@ -115,8 +115,10 @@ describe('tools', () => {
     ['Move Limits up', ['limits', 'bills']],
   ])('"%s" saves the pins %j', async (buttonName, expectedIds) => {
     const { profile } = buildTestData();
-    const { navigate, getServerData } = await renderHome({ users: [{ ...profile, pinnedTools: ['bills', 'limits'] }] });
-    await navigate('PinnedTools');
+    const { openRoute, getServerData } = await renderHome({
+      users: [{ ...profile, pinnedTools: ['bills', 'limits'] }],
+    });
+    await openRoute('PinnedTools');
 
     await pressButton(buttonName);
 
@@ -124,8 +126,8 @@ describe('tools', () => {
   });
 
   test('the switch returns edited pins to automatic', async () => {
-    const { navigate, getServerData } = await renderHome({ users: [{ ...buildTestData().profile, pinnedTools: [] }] });
-    await navigate('PinnedTools');
+    const { openRoute, getServerData } = await renderHome({ users: [{ ...buildTestData().profile, pinnedTools: [] }] });
+    await openRoute('PinnedTools');
 
     fireEvent.press(screen.getByText('Pin my most used'));
 
@@ -159,13 +161,13 @@ describe('morning brief', () => {
   });
 
   test('stays dismissed until the next day', async () => {
-    const { services, restart } = await renderHome({}, 'denied');
+    const { services, restartApp } = await renderHome({}, 'denied');
 
     fireEvent.press(within(screen.getByTestId('inAppBrief')).getByRole('button', { name: 'Close' }));
     await flushUpdates();
     expect(screen.queryByText('Your morning brief')).toBeNull();
     services.clock.advanceTime(DAY_MS);
-    await restart();
+    await restartApp();
 
     expect(screen.getByText('Your morning brief')).toBeOnTheScreen();
   });

@@ -152,10 +152,10 @@ test('an accepted late pair becomes one movement', async () => {
 });
 
 test('a matched text can be separated from its transaction', async () => {
-  const { t, navigate, listTransactions } = await renderInbox(
+  const { t, openRoute, listTransactions } = await renderInbox(
     buildInboxRecords({ posted: [TRANSFER_OUT, TRANSFER_IN] }),
   );
-  await navigate(['TransactionDetail', { transactionId: (await listTransactions())[0]!.id }]);
+  await openRoute(['TransactionDetail', { transactionId: (await listTransactions())[0]!.id }]);
 
   await pressButton(t('inbox.source.separate'));
 
@@ -163,8 +163,8 @@ test('a matched text can be separated from its transaction', async () => {
 });
 
 test('the history returns an added text to the inbox', async () => {
-  const { t, navigate, listWaiting } = await renderInbox(buildInboxRecords({ posted: [PURCHASE] }));
-  await navigate('CaptureHistory');
+  const { t, openRoute, listWaiting } = await renderInbox(buildInboxRecords({ posted: [PURCHASE] }));
+  await openRoute('CaptureHistory');
 
   await pressButton(t('inbox.history.restore'));
   await pressButton(t('inbox.history.confirm'));
@@ -271,7 +271,7 @@ describe('an arrival', () => {
   test('behind the lock offers Undo only after the unlock', async () => {
     const { t, services, sendAlert } = await renderApp({
       records: { wallets: INBOX_WALLETS, users: [{ ...buildTestData().profile, autoPost: true, biometricLock: true }] },
-      prepare: (app) => app.services.biometrics.setOutcome('pending'),
+      prepareFakes: (app) => app.services.biometrics.setOutcome('pending'),
     });
     await sendAlert(INTAKE_REQUEST);
     expect(screen.queryByTestId('toast', { includeHiddenElements: true })).toBeNull();

@@ -43,10 +43,10 @@ export async function holdIncomingShares(services: ShareServices): Promise<void>
   const items = await readItems(services);
   if (items.length === 0) return;
   const shares = items.map((item) => ({ id: idGenerator.createId(), receivedAt: clock.getNow(), item }));
-  await heldShares.update(storage, NEXT_USER_ID, (earlierShares) => [...earlierShares, ...shares]);
+  await heldShares.updateValue(storage, NEXT_USER_ID, (earlierShares) => [...earlierShares, ...shares]);
   incomingShares.clearItems();
 }
 
 export function releaseShare(storage: KeyValueStorage, shareId: string): Promise<void> {
-  return heldShares.update(storage, NEXT_USER_ID, (shares) => shares.filter(({ id }) => id !== shareId));
+  return heldShares.updateValue(storage, NEXT_USER_ID, (shares) => shares.filter(({ id }) => id !== shareId));
 }

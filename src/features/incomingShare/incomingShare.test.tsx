@@ -11,7 +11,7 @@ import type { SharedItem } from '../../services/incomingShares';
 const BANK_TEXT = { kind: 'text', text: 'Your card 4417 was charged EGP 140.00 at UBER' } as const;
 
 function startWithShare(item: SharedItem, isSignedIn = true) {
-  return renderApp({ isSignedIn, prepare: ({ services }) => services.incomingShares.shareItems([item]) });
+  return renderApp({ isSignedIn, prepareFakes: ({ services }) => services.incomingShares.shareItems([item]) });
 }
 
 async function returnToApp({ services }: RenderedApp, items: SharedItem[] = []) {
@@ -42,7 +42,7 @@ test('files a text that is shared into the running app', async () => {
 
 test('holds a text across a restart until sign-in', async () => {
   const app = await startWithShare(BANK_TEXT, false);
-  await app.restart();
+  await app.restartApp();
 
   await act(() => app.services.auth.signIn({ provider: 'password', ...TEST_LOGIN }));
   await flushUpdates();
@@ -66,7 +66,7 @@ test('files a text once when the app restarts later', async () => {
   const app = await startWithShare(BANK_TEXT);
   app.services.clock.setNow(TEST_NOW + 60_000);
 
-  await app.restart();
+  await app.restartApp();
 
   expect(await listWaitingTexts(app)).toEqual([BANK_TEXT.text]);
 });

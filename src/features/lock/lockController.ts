@@ -81,7 +81,7 @@ export function createLockController(
 
   function startLocking(): () => void {
     state.setState({ isActive: appLifecycle.getState() === 'active' });
-    return appLifecycle.subscribe(handleLifecycleChange);
+    return appLifecycle.subscribeToState(handleLifecycleChange);
   }
 
   return { state, authenticateUser, startLocking };

@@ -42,7 +42,7 @@ async function openPhone() {
   const context = { store, clock };
   bankCapture.smsPermission.setPermission('granted');
   await bankCapture.saveSettings(SETTINGS);
-  await captureChoices.update(storage, TEST_USER_ID, () => CHOICES);
+  await captureChoices.updateValue(storage, TEST_USER_ID, () => CHOICES);
 
   return {
     store,

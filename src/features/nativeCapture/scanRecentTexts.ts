@@ -16,14 +16,14 @@ const lastScanInstant = defineLocalValue('lastSmsScanAt', z.int(), 0);
 /** Files the texts that the receiver missed, as it does after a force stop. Reads none from before the consent. */
 export async function scanRecentTexts(context: IngestContext, sms: SmsInbox, storage: KeyValueStorage): Promise<void> {
   const { store, clock } = context;
-  const { smsEnabledAt } = await captureChoices.read(storage, store.userId);
+  const { smsEnabledAt } = await captureChoices.readValue(storage, store.userId);
   if (smsEnabledAt === undefined || (await sms.getPermission()) !== 'granted') return;
 
   const startedAt = clock.getNow();
-  const lastScanAt = Math.min(await lastScanInstant.read(storage, store.userId), startedAt);
+  const lastScanAt = Math.min(await lastScanInstant.readValue(storage, store.userId), startedAt);
   await readInbox(sms, {
     since: Math.max(smsEnabledAt, lastScanAt - SCAN_OVERLAP_MS),
     onPage: (alerts) => ingestAlerts(context, alerts, 'history'),
   });
-  if (!store.isClosed()) await lastScanInstant.update(storage, store.userId, () => startedAt);
+  if (!store.isClosed()) await lastScanInstant.updateValue(storage, store.userId, () => startedAt);
 }

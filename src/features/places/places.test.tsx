@@ -7,7 +7,7 @@ import { renderApp } from '../../../test/components/renderApp';
 
 type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
 
-const denyLocation: RenderOptions['prepare'] = ({ services }) => services.location.setPermission('denied');
+const denyLocation: RenderOptions['prepareFakes'] = ({ services }) => services.location.setPermission('denied');
 
 async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
@@ -16,10 +16,10 @@ async function pressButton(name: string | RegExp) {
 
 describe('nearby ATMs', () => {
   test('sends a rounded position and nothing else', async () => {
-    const { services, navigate, t } = await renderApp();
+    const { services, openRoute, t } = await renderApp();
     const callFunction = jest.spyOn(services.serverFunctions, 'callFunction');
 
-    await navigate('NearbyAtms');
+    await openRoute('NearbyAtms');
     await screen.findByText(t('atms.nearest'));
 
     expect(callFunction.mock.calls).toEqual([['findAtms', { position: { latitude: 30.044, longitude: 31.236 } }]]);
@@ -34,18 +34,18 @@ describe('nearby ATMs', () => {
   });
 
   test('remembers the chosen city after a restart', async () => {
-    const { restart, navigate, t } = await renderApp({ route: 'NearbyAtms', prepare: denyLocation });
+    const { restartApp, openRoute, t } = await renderApp({ route: 'NearbyAtms', prepareFakes: denyLocation });
     fireEvent.press(await screen.findByText('Alexandria'));
     await flushUpdates();
 
-    await restart();
-    await navigate('NearbyAtms');
+    await restartApp();
+    await openRoute('NearbyAtms');
 
     expect(await screen.findByText(t('atms.nearestToCenter'))).toBeOnTheScreen();
   });
 
   test('says so when the area has no data', async () => {
-    const { t } = await renderApp({ route: 'NearbyAtms', prepare: denyLocation });
+    const { t } = await renderApp({ route: 'NearbyAtms', prepareFakes: denyLocation });
 
     fireEvent.press(await screen.findByText('Suez'));
 
@@ -53,9 +53,9 @@ describe('nearby ATMs', () => {
   });
 
   test('needs a connection, and loads when it returns', async () => {
-    const { setOnline, navigate, t } = await renderApp();
+    const { setOnline, openRoute, t } = await renderApp();
     await setOnline(false);
-    await navigate('NearbyAtms');
+    await openRoute('NearbyAtms');
     await screen.findByText(t('common.states.needsConnectionTitle'));
 
     await setOnline(true);
@@ -90,7 +90,7 @@ describe('price comparison', () => {
   ] as const)('with the camera denied, typing %s shows %s', async (barcode, messageKey) => {
     const { t } = await renderApp({
       route: 'PriceCompare',
-      prepare: ({ services }) => services.barcodeScanner.setPermission('denied'),
+      prepareFakes: ({ services }) => services.barcodeScanner.setPermission('denied'),
     });
 
     fireEvent.changeText(screen.getByLabelText(t('prices.barcode.label')), barcode);

@@ -47,14 +47,14 @@ describe('offer', () => {
   });
 
   test('cannot be bought before the prices load', async () => {
-    const { t } = await renderPro({ prepare: ({ services }) => services.billing.setAvailability('unresponsive') });
+    const { t } = await renderPro({ prepareFakes: ({ services }) => services.billing.setAvailability('unresponsive') });
 
     expect(screen.getByRole('button', { name: t('pro.subscribe') })).toBeDisabled();
   });
 
   test('loads the prices on retry after the store was unavailable', async () => {
     const { t, billing } = await renderPro({
-      prepare: ({ services }) => services.billing.setAvailability('unavailable'),
+      prepareFakes: ({ services }) => services.billing.setAvailability('unavailable'),
     });
     await screen.findByText(t('pro.missingPrices.storeUnavailable.title'));
     billing.setAvailability('available');
@@ -158,7 +158,7 @@ describe('purchase', () => {
   test('that completed while the app was closed is granted at start', async () => {
     const { getPlan } = await renderPro({
       route: undefined,
-      prepare: ({ services }) => void services.billing.addPurchase('unfinished'),
+      prepareFakes: ({ services }) => void services.billing.addPurchase('unfinished'),
     });
 
     expect(await getPlan()).toBe('pro');
@@ -174,7 +174,7 @@ describe('a paid purchase whose verification failed', () => {
   });
 
   test.each([
-    ['a restart', ({ restart }: ProApp) => restart()],
+    ['a restart', ({ restartApp }: ProApp) => restartApp()],
     ['"Check again"', ({ t }: ProApp) => pressText(t('pro.checkAgain'))],
     ['a reconnection', ({ setOnline }: ProApp) => setOnline(false).then(() => setOnline(true))],
     [

@@ -219,7 +219,7 @@ describe('voice', () => {
   });
 
   test('a denied microphone shows a toast', async () => {
-    await renderApp({ prepare: ({ services }) => services.speech.setPermission('denied') });
+    await renderApp({ prepareFakes: ({ services }) => services.speech.setPermission('denied') });
 
     await fireAddButtonEvent('longPress');
 

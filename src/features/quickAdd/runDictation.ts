@@ -44,7 +44,7 @@ export function runDictation(
   const unsubscribeFromStore = useQuickAddStore.subscribe(({ dictation }, previous) => {
     if (dictation?.status === 'stopping' && previous.dictation?.status !== 'stopping') session?.stopListening();
   });
-  const unsubscribeFromLifecycle = appLifecycle.subscribe((state) => {
+  const unsubscribeFromLifecycle = appLifecycle.subscribeToState((state) => {
     if (state === 'background' && session) applyResult({ status: 'failed', reason: 'interrupted' });
   });
   updateDictation(() => ({ transcript: '' }));

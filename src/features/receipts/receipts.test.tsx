@@ -14,7 +14,7 @@ async function openPurchase(fields: Partial<Transaction> = {}, isPro = true) {
       entitlements: isPro ? [TEST_PRO_ENTITLEMENT] : [],
     },
     route: ['TransactionDetail', { transactionId: 'kettle' }],
-    prepare: ({ services }) => services.push.setPermission('granted'),
+    prepareFakes: ({ services }) => services.push.setPermission('granted'),
   });
   const { t, services } = app;
   const getPurchase = async () => (await app.getServerData()).transactions[0]?.records[0];
@@ -151,9 +151,9 @@ test('schedules the future reminders of a warranty with Pro', async () => {
 });
 
 test('lists a warranty with its remaining days', async () => {
-  const { navigate } = await openPurchase({ warrantyUntil: '2027-02-01' });
+  const { openRoute } = await openPurchase({ warrantyUntil: '2027-02-01' });
 
-  await navigate('Warranties');
+  await openRoute('Warranties');
 
   expect(await screen.findByText('17 days left')).toBeOnTheScreen();
 });

@@ -46,10 +46,10 @@ test.each([
   [t('settings.appearance.themes.dark'), { theme: 'dark' }],
   [t('settings.privacy.hideAmounts'), { areAmountsHidden: true }],
 ])('"%s" survives a restart', async (label, expected) => {
-  const { restart } = await renderApp({ route });
+  const { restartApp } = await renderApp({ route });
 
   await pressText(label);
-  await restart();
+  await restartApp();
 
   expect(usePreferences.getState()).toMatchObject(expected);
 });
@@ -95,7 +95,7 @@ describe('app lock', () => {
     return renderApp({
       route,
       records: { users: [{ ...buildTestData().profile, biometricLock }] },
-      prepare: ({ services }) => services.biometrics.setOutcome(outcome),
+      prepareFakes: ({ services }) => services.biometrics.setOutcome(outcome),
     });
   }
 

@@ -23,12 +23,12 @@ async function runAndFlush(update: () => unknown) {
 async function renderLedger(role: 'owner' | 'member' | 'invitee') {
   const app = await renderApp({
     records: { wallets: [buildTestWallet()], budgets: [buildTestBudget()] },
-    prepare: ({ services }) => services.push.setPermission('granted'),
+    prepareFakes: ({ services }) => services.push.setPermission('granted'),
   });
   const ledger = await act(() => createSharedLedger(app.backend, role === 'owner' ? TEST_USER_ID : 'salma'));
   if (role !== 'invitee') {
     await runAndFlush(() => ledger.addMember(role === 'owner' ? 'omar' : TEST_USER_ID));
-    await app.navigate(['SharedLedgerDetail', { ledgerId: ledger.ledgerId }]);
+    await app.openRoute(['SharedLedgerDetail', { ledgerId: ledger.ledgerId }]);
   }
   const writeOnServer = (change: RecordChange) =>
     runAndFlush(() => app.backend.server.writeRecords([buildServerRecord(change)]));
@@ -72,19 +72,19 @@ describe('an invitee', () => {
     ['inviteInvalid', true],
     ['network', false],
   ] as const)('sees the %s error', async (errorCode, isOnline) => {
-    const { navigate, setOnline } = await renderLedger('invitee');
+    const { openRoute, setOnline } = await renderLedger('invitee');
     await setOnline(isOnline);
 
-    await navigate(['JoinLedger', { code: 'AAAABBBBCCCC' }]);
+    await openRoute(['JoinLedger', { code: 'AAAABBBBCCCC' }]);
 
     expect(await screen.findByText(t(`sharedLedger.errors.${errorCode}`))).toBeOnTheScreen();
   });
 
   test('is told to sign in again after an expiry', async () => {
-    const { navigate, services } = await renderLedger('invitee');
+    const { openRoute, services } = await renderLedger('invitee');
     await runAndFlush(() => services.auth.signOut());
 
-    await navigate(['JoinLedger', { code: 'AAAABBBBCCCC' }]);
+    await openRoute(['JoinLedger', { code: 'AAAABBBBCCCC' }]);
 
     expect(await screen.findByText(t('account.signInAgain.required'))).toBeOnTheScreen();
   });
@@ -113,8 +113,8 @@ describe('the owner', () => {
   });
 
   test('deletes the active ledger, which activates the personal one', async () => {
-    const { navigate, getServerData, ledgerId } = await renderActiveLedger('owner');
-    await navigate(['SharedLedgerDetail', { ledgerId }]);
+    const { openRoute, getServerData, ledgerId } = await renderActiveLedger('owner');
+    await openRoute(['SharedLedgerDetail', { ledgerId }]);
 
     await pressText(t('sharedLedger.delete.action'));
     await pressText(t('sharedLedger.delete.confirm'));
@@ -190,8 +190,8 @@ describe('a member', () => {
   });
 
   test('is taken from an open form to a notice on removal', async () => {
-    const { navigate, callAs, ledgerId } = await renderActiveLedger('member');
-    await navigate('TransactionForm');
+    const { openRoute, callAs, ledgerId } = await renderActiveLedger('member');
+    await openRoute('TransactionForm');
 
     await runAndFlush(() => callAs('salma', 'removeMember', { ledgerId, memberId: TEST_USER_ID }));
 
@@ -200,8 +200,8 @@ describe('a member', () => {
   });
 
   test('leaves with no local copy and no removal notice', async () => {
-    const { navigate, services, ledgerId } = await renderActiveLedger('member');
-    await navigate(['SharedLedgerDetail', { ledgerId }]);
+    const { openRoute, services, ledgerId } = await renderActiveLedger('member');
+    await openRoute(['SharedLedgerDetail', { ledgerId }]);
 
     await pressText(t('sharedLedger.leave.action'));
     await pressText(t('sharedLedger.leave.confirm'));

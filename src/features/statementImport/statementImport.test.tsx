@@ -31,7 +31,7 @@ async function openImport(records: TestRecords = {}) {
   async function sendRows(count: number) {
     await pressText(app.t('statementImport.preview.send', { count }));
     await screen.findByText(app.t('statementImport.preview.sent', { count }));
-    await app.navigate('Import');
+    await app.openRoute('Import');
   }
 
   async function listCaptures() {

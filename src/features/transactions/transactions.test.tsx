@@ -188,9 +188,9 @@ describe('Transaction detail', () => {
   });
 
   test('restores a deleted transaction', async () => {
-    const { navigate } = await renderRoute(DETAIL, [LUNCH]);
+    const { openRoute } = await renderRoute(DETAIL, [LUNCH]);
     await pressControl('Delete');
-    await navigate(DETAIL);
+    await openRoute(DETAIL);
 
     await pressControl('Restore it');
 

@@ -40,13 +40,13 @@ function getPublishedWidgets({ widgets }: FakeDeviceServices) {
 
 describe('deep links', () => {
   test.each(['links', 'push'] as const)('a cold start from %s opens the target', async (source) => {
-    await renderApp({ prepare: ({ services }) => services[source].setInitialUrl('safi://inbox') });
+    await renderApp({ prepareFakes: ({ services }) => services[source].setInitialUrl('safi://inbox') });
 
     expect(listStackRoutes()).toEqual(['Tabs', 'ReviewInbox']);
   });
 
   test('a cold start opens a tab', async () => {
-    await renderApp({ prepare: ({ services }) => services.links.setInitialUrl('safi://budgets') });
+    await renderApp({ prepareFakes: ({ services }) => services.links.setInitialUrl('safi://budgets') });
 
     expect(navigationRef.getCurrentRoute()?.name).toBe('Budgets');
   });
@@ -101,7 +101,7 @@ describe('deep links', () => {
   });
 
   test('a link waits for onboarding', async () => {
-    await renderApp({ account: 'new', prepare: ({ services }) => services.links.setInitialUrl('safi://inbox') });
+    await renderApp({ account: 'new', prepareFakes: ({ services }) => services.links.setInitialUrl('safi://inbox') });
 
     fireEvent.changeText(screen.getByLabelText(t('onboarding.profile.name')), 'Omar');
     await pressText(t('common.actions.continue'));
@@ -115,7 +115,7 @@ describe('deep links', () => {
   test('a link waits for the unlock', async () => {
     const { services } = await renderApp({
       records: { users: [{ ...buildTestData().profile, biometricLock: true }] },
-      prepare: ({ services }) => services.biometrics.setOutcome('pending'),
+      prepareFakes: ({ services }) => services.biometrics.setOutcome('pending'),
     });
 
     await runEvent(() => services.links.receiveUrl('safi://inbox'));

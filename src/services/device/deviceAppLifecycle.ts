@@ -8,7 +8,7 @@ function mapAppState(status: AppStateStatus): AppLifecycleState {
 
 export const deviceAppLifecycle: AppLifecycle = {
   getState: () => mapAppState(AppState.currentState),
-  subscribe: (listener) => {
+  subscribeToState: (listener) => {
     const subscription = AppState.addEventListener('change', (status) => listener(mapAppState(status)));
     return () => subscription.remove();
   },

@@ -57,7 +57,7 @@ function ignoreUnknownUser(error: unknown): void {
 
 export function createFirebaseAuth(auth: Auth): AuthService {
   return {
-    subscribe: (listener) => onAuthStateChanged(auth, (user) => listener(user ? toAuthUser(user) : undefined)),
+    subscribeToUser: (listener) => onAuthStateChanged(auth, (user) => listener(user ? toAuthUser(user) : undefined)),
     signUp: (email, password) =>
       runAuthRequest(async () => {
         const { user } = await createUserWithEmailAndPassword(auth, email, password);
@@ -68,7 +68,7 @@ export function createFirebaseAuth(auth: Auth): AuthService {
         const { user } = await signInWithCredential(auth, toFirebaseCredential(credential));
         return toAuthUser(user);
       }),
-    reauthenticate: (credential) =>
+    reauthenticateUser: (credential) =>
       runAuthRequest(async () => {
         if (!auth.currentUser) throw new AuthError('signedOut');
         await reauthenticateWithCredential(auth.currentUser, toFirebaseCredential(credential));

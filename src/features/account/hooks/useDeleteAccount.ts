@@ -24,7 +24,7 @@ export function useDeleteAccount(): (identity: Identity) => Promise<void> {
       hasUnansweredRequest.current = error instanceof ApiError && error.code === 'network';
       throw error;
     }
-    await store.close();
+    await store.closeStore();
     await endSession('account');
   };
 }

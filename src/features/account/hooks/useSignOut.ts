@@ -51,7 +51,7 @@ export function useSignOut(): () => Promise<void> {
     const disclosedCount = await countUnsavedChanges();
     if (!(await confirmSignOut(t, disclosedCount))) return;
 
-    await store.close();
+    await store.closeStore();
     // A bank text can arrive while the dialog is open. The records then stay until the user's next sign-in.
     const hasUndisclosedChanges = (await countUnsavedChanges()) > disclosedCount;
     await endSession(hasUndisclosedChanges ? 'session' : 'records');

@@ -8,7 +8,7 @@ export function useSignInAgain(): (credential: AuthCredential) => Promise<void> 
   const { user, isSignInExpired } = useSession();
 
   return async (credential) => {
-    if (!isSignInExpired) return auth.reauthenticate(credential);
+    if (!isSignInExpired) return auth.reauthenticateUser(credential);
     const { id } = await auth.signIn(credential);
     if (id !== user?.id) throw new AuthError('userMismatch');
   };

@@ -18,7 +18,7 @@ export function useArrivalBanner(): (postedCaptures: readonly Capture[]) => void
   const store = useRecordStore();
   const showPostedToast = usePostedToast();
   const showWaitingToast = useWaitingToast();
-  const lifecycleState = useSyncExternalStore(appLifecycle.subscribe, appLifecycle.getState);
+  const lifecycleState = useSyncExternalStore(appLifecycle.subscribeToState, appLifecycle.getState);
   const hasUndoToast = useToastStore(({ toast }) => toast?.onUndo !== undefined);
   const postedIds = useRef<string[]>([]);
   const waitingIds = useRef<string[]>([]);

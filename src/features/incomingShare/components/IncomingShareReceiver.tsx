@@ -15,7 +15,7 @@ export function IncomingShareReceiver(): ReactNode {
       void Promise.allSettled([mutex.runExclusive(() => holdIncomingShares(services))]);
     }
     receiveShares();
-    return services.appLifecycle.subscribe((state) => {
+    return services.appLifecycle.subscribeToState((state) => {
       if (state === 'active') receiveShares();
     });
   }, [services]);

@@ -18,7 +18,7 @@ export function PurchaseProvider({ children }: PropsWithChildren): ReactNode {
     const unsubscribers = [
       subscribeToForeground(appLifecycle, submitPurchases),
       billing.subscribeToUpdates(submitPurchases),
-      connectivity.subscribe((isOnline) => isOnline && submitPurchases()),
+      connectivity.subscribeToStatus((isOnline) => isOnline && submitPurchases()),
     ];
     submitPurchases();
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());

@@ -29,8 +29,8 @@ async function setPendingPhoto(
   { id, ledgerId }: TransactionAddress,
   photoId: string | undefined,
 ): Promise<void> {
-  const previous = (await pendingReceipts.read(storage, store.userId)).find((receipt) => receipt.id === id);
-  await pendingReceipts.update(storage, store.userId, (receipts) => [
+  const previous = (await pendingReceipts.readValue(storage, store.userId)).find((receipt) => receipt.id === id);
+  await pendingReceipts.updateValue(storage, store.userId, (receipts) => [
     ...receipts.filter((receipt) => receipt.id !== id),
     ...(photoId === undefined ? [] : [{ id, ledgerId, photoId }]),
   ]);
@@ -101,7 +101,7 @@ export function saveReceipt(
 export function retryPendingReceipts(services: ReceiptServices, store: RecordStore): Promise<SaveOutcome[]> {
   return mutex.runExclusive(async () => {
     const outcomes: SaveOutcome[] = [];
-    for (const receipt of await pendingReceipts.read(services.storage, store.userId))
+    for (const receipt of await pendingReceipts.readValue(services.storage, store.userId))
       outcomes.push(await attemptSave(services, store, receipt));
     return outcomes;
   });

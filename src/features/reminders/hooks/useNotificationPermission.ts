@@ -38,7 +38,7 @@ export function useNotificationSetup(): void {
       await refreshPermission(push);
     }
     runNotificationTask(configureNotifications);
-    return appLifecycle.subscribe((state) => {
+    return appLifecycle.subscribeToState((state) => {
       if (state === 'active') runNotificationTask(configureNotifications);
     });
   }, [push, appLifecycle, t]);

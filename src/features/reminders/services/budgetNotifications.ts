@@ -41,10 +41,10 @@ function buildNotification(data: AccountData, budget: BudgetProgress, context: M
 /** Logs the states of `data` and returns the new ones. The first log of a ledger has none: its states were restored. */
 async function logBudgetStates({ storage, clock }: BudgetServices, data: AccountData): Promise<BudgetProgress[]> {
   const { ledger, profile } = data;
-  const log = (await alertLogByLedger.read(storage, profile.id))[ledger.id];
+  const log = (await alertLogByLedger.readValue(storage, profile.id))[ledger.id];
   const { alerts, nextLog } = planBudgetAlerts(data, getLocalDate(clock.getNow(), ledger.timeZone), log ?? {});
   if (!log || alerts.length > 0)
-    await alertLogByLedger.update(storage, profile.id, (logs) => ({ ...logs, [ledger.id]: nextLog }));
+    await alertLogByLedger.updateValue(storage, profile.id, (logs) => ({ ...logs, [ledger.id]: nextLog }));
   return log ? alerts : [];
 }
 

@@ -54,7 +54,7 @@ export function useImportActions(): ImportActions {
     const layout = { walletId: preview.target.wallet.id, layoutKey: getLayoutKey(table), settings };
     // The rows are saved. If this write fails, the next import only repeats its questions.
     await Promise.allSettled([
-      rememberedLayouts.update(storage, store.userId, (layouts) => addLayout(layouts, layout)),
+      rememberedLayouts.updateValue(storage, store.userId, (layouts) => addLayout(layouts, layout)),
     ]);
     closeFile();
     navigation.navigate('ReviewInbox');

@@ -33,7 +33,7 @@ export function usePreview(file: LocalFile, wallet: Wallet): Preview {
     }
     const onProgress = createProgressListener(signal, (ratio) => showState({ status: 'loading', ratio }));
     const target = { data, wallet, now: clock.getNow() };
-    Promise.all([rememberedLayouts.read(storage, userId), waitForRender()])
+    Promise.all([rememberedLayouts.readValue(storage, userId), waitForRender()])
       .then(([layouts]) => loadPreview({ ...requestAnswers, target, layouts, onProgress }))
       .then(showState, () => showState({ status: 'refused', reason: 'unavailable' }));
   });

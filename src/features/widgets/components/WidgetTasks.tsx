@@ -19,7 +19,7 @@ export function WidgetTasks(): ReactNode {
       });
     }
     publishIfChanged();
-    return appLifecycle.subscribe(publishIfChanged);
+    return appLifecycle.subscribeToState(publishIfChanged);
   }, [widgets, appLifecycle, snapshot]);
 
   return null;
