@@ -12,7 +12,7 @@ interface PreviewHandle {
   /** Writes to the in-memory backend, with no access rules. */
   writeServerRecords: (records: readonly StoredRecord[]) => void;
   tryNavigate: typeof tryNavigate;
-  /** Renders the app when the URL has `startApp=manual`. */
+  /** Renders the app when the URL has `start=manual`. */
   startApp: () => Promise<void>;
 }
 
