@@ -4,6 +4,7 @@ import type { TextSpan } from '../text';
 import type { AlertAnalysis } from './analysis/analyzeAlert';
 import type { AccountMention } from './analysis/findAccounts';
 import { classifyTransaction } from './classification/classifyTransaction';
+import { readPayout } from './classification/directionFromSender';
 import { findDirection } from './classification/findDirection';
 import type { SenderIdentity } from './classification/identifySender';
 import { scoreConfidence } from './classification/scoreConfidence';
@@ -34,7 +35,7 @@ export function readTransaction(
   sender: SenderIdentity,
 ): TransactionReading | undefined {
   const money = readMoneyFields(analysis, sender.localCurrencies);
-  const direction = findDirection(analysis);
+  const direction = readPayout(analysis, sender) ?? findDirection(analysis);
   if (!money || !direction) return undefined;
 
   const { amount, billed, fee, balance, availableLimit } = money;

@@ -19,7 +19,7 @@ export interface Term {
   brandName?: string;
 }
 
-/** Maps term keys to terms. Hand-written terms are added last, so they replace a generated one with the same key. */
+/** Maps term keys to terms. The terms of the word lists are added last, so each replaces a generated one with the same key. */
 export const getTermIndex = createLazyGetter(() => {
   const index = new Map<string, Term>();
 

@@ -4,7 +4,8 @@ import { tokenizeAlert } from '../tokens/tokenizeAlert';
 import { assignRoles, type RoledAmount } from './assignRoles';
 import { findAccounts, type AccountMention } from './findAccounts';
 import { findAmounts } from './findAmounts';
-import { findNames, type NameMention } from './findNames';
+import { findNames } from './findNames';
+import type { NameMention } from './nameMention';
 import { readBalanceSides } from './readBalanceSides';
 import { hasAnyCue, isAdvertisement, mergeCues, readSentences, type Cue, type Sentence } from './readSentences';
 import { selectAmount, type AmountSelection } from './selectAmount';
@@ -34,9 +35,28 @@ function isStatusLine({ firstIndex, lastIndex, cues }: Sentence): boolean {
   return isShort && !cues.has('card') && hasAnyCue(cues, ['credit', 'debit', 'refund', 'reversal', 'cancelled']);
 }
 
+/** Matches "Cashback £0.23" after a purchase: a reward that has an amount of its own. */
+function isRewardRemark(sentence: Sentence, selection: AmountSelection, amounts: readonly RoledAmount[]): boolean {
+  if (!sentence.cues.has('earning') || sentence.firstIndex <= selection.sentence.lastIndex) return false;
+  return amounts.some(
+    ({ role, firstIndex, digits }) =>
+      role === 'transaction' &&
+      digits !== selection.amount.digits &&
+      firstIndex >= sentence.firstIndex &&
+      firstIndex <= sentence.lastIndex,
+  );
+}
+
 /** Returns the sentences up to the selected amount and the first movement, and any later status line. */
-function selectMainSentences(sentences: readonly Sentence[], selection: AmountSelection): Sentence[] {
-  const relevant = sentences.filter((sentence) => sentence === selection.sentence || !isAdvertisement(sentence));
+function selectMainSentences(
+  sentences: readonly Sentence[],
+  selection: AmountSelection,
+  amounts: readonly RoledAmount[],
+): Sentence[] {
+  const relevant = sentences.filter(
+    (sentence) =>
+      sentence === selection.sentence || !(isAdvertisement(sentence) || isRewardRemark(sentence, selection, amounts)),
+  );
   const lastIndex = Math.max(
     relevant.findIndex(({ cues }) => cues.has('movement')),
     relevant.indexOf(selection.sentence),
@@ -63,7 +83,7 @@ export function analyzeAlert(text: string): AlertAnalysis {
   const sentences = readSentences(tokens);
   const selection = selectAmount(tokens, amounts, sentences);
   const allCues = mergeCues(sentences);
-  const mainSentences = selection ? selectMainSentences(sentences, selection) : sentences;
+  const mainSentences = selection ? selectMainSentences(sentences, selection, amounts) : sentences;
   const remarkIndexes = findRemarkIndexes(sentences, selection);
   return {
     tokens,

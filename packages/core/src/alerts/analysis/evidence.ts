@@ -1,7 +1,7 @@
-import { hasAnyTag, type TokenKind } from '../tokens/token';
+import { findLabel, hasAnyTag, hasTag, type TokenKind } from '../tokens/token';
 import type { Tag } from '../vocabulary/tags';
 import type { AlertAnalysis } from './analyzeAlert';
-import type { NamePosition } from './findNames';
+import type { NamePosition } from './nameMention';
 
 export function hasNameAt({ names }: AlertAnalysis, ...positions: NamePosition[]): boolean {
   return names.some(({ position }) => positions.includes(position));
@@ -9,6 +9,15 @@ export function hasNameAt({ names }: AlertAnalysis, ...positions: NamePosition[]
 
 export function hasBalance({ amounts }: AlertAnalysis): boolean {
   return amounts.some(({ role }) => role === 'balance' || role === 'limit');
+}
+
+/** True when a word such as "amount" or "value" labels an amount. */
+export function hasLabelledAmount({ amounts, tokens }: AlertAnalysis): boolean {
+  return amounts.some(({ firstIndex }) => hasTag(findLabel(tokens, firstIndex), 'amount'));
+}
+
+export function hasFee({ amounts }: AlertAnalysis): boolean {
+  return amounts.some(({ role }) => role === 'fee');
 }
 
 export function hasAccountDigits({ accounts }: AlertAnalysis): boolean {

@@ -31,7 +31,12 @@ const PHRASE_END_TAGS: readonly Tag[] = [
   'reference',
   'identifier',
 ];
+/** A descriptor such as "ACME *4410" ends like a mask. */
+export const MERCHANT_NUMBER = /^\*\d/;
 const IBAN_START = /^(?!xx)[a-z]{2}\d/;
+const DIGIT_GROUP = /^\d{4}$/;
+const HIDDEN_GROUP = /^[x*•]{4} /;
+const MIN_GROUP_COUNT = 3;
 const LAST_DIGITS = /(\d{2,4})\D*$/;
 
 function isAccountNumber(tokens: readonly AlertToken[], token: AlertToken, index: number, hasNoun: boolean): boolean {
@@ -39,7 +44,8 @@ function isAccountNumber(tokens: readonly AlertToken[], token: AlertToken, index
   const label = findLabel(tokens, index);
   if (hasAnyTag(label, ['reference', 'identifier', 'bill'])) return false;
   if (token.kind === 'mask') {
-    const isInMerchantName = previous?.kind === 'word' && previous.tags.length === 0 && /^\*\d/.test(token.text);
+    const isInMerchantName =
+      previous?.kind === 'word' && previous.tags.length === 0 && MERCHANT_NUMBER.test(token.text);
     return hasNoun || hasAnyTag(label, PREPOSITION_TAGS) || !(isInMerchantName || IBAN_START.test(token.text));
   }
   if (!/^\d{2,}$/.test(token.text)) return false;
@@ -56,6 +62,14 @@ function isAccountNumber(tokens: readonly AlertToken[], token: AlertToken, index
 /** Returns the last two to four visible digits of a card or account number. */
 export function readLastDigits(accountNumber: string): string | undefined {
   return LAST_DIGITS.exec(accountNumber)?.[1];
+}
+
+/** Returns the last token of a number in groups, "1003 0771 2345 0001" or "4111 **** **** 4410", or else `index`. */
+function findLastGroupIndex(tokens: readonly AlertToken[], index: number): number {
+  let lastIndex = index - 1;
+  while (DIGIT_GROUP.test(tokens[lastIndex + 1]?.text ?? '')) lastIndex++;
+  if (lastIndex >= index && HIDDEN_GROUP.test(tokens[lastIndex + 1]?.text ?? '')) return lastIndex + 1;
+  return lastIndex - index + 1 >= MIN_GROUP_COUNT ? lastIndex : index;
 }
 
 function readLast4(token: AlertToken): AccountMention['last4'] {
@@ -88,7 +102,7 @@ export function findAccounts(tokens: readonly AlertToken[], amounts: readonly Am
     } else if (token.kind === 'mask' || token.kind === 'number') {
       const hasNoun = mentions.at(-1) === mention;
       if (!isAccountNumber(tokens, token, index, hasNoun)) return;
-      mention.last4 = readLast4(token);
+      mention.last4 = readLast4(tokens[findLastGroupIndex(tokens, index)] ?? token);
       if (!hasNoun) mentions.push(mention);
       mention = {};
     }

@@ -1,4 +1,5 @@
 import { findLabel, hasAnyTag, hasTag, isPhoneNumber, isProperNoun, type AlertToken } from '../tokens/token';
+import { FIELD_LABELS } from '../vocabulary/fieldLabels';
 import type { Tag } from '../vocabulary/tags';
 
 interface NameSearch {
@@ -52,10 +53,18 @@ const GRAMMAR_TAGS: readonly Tag[] = [
 /** Arabic has no capitals, so any other vocabulary word ends an Arabic name. */
 const ARABIC_NAME_TAGS: readonly Tag[] = ['promotion', 'chat', 'identifier', 'unit', 'bill', 'branch', 'business'];
 
+/** Matches "Place:", and الموقع before a Latin name. */
+export function isFieldLabel(token: AlertToken | undefined, next: AlertToken | undefined): boolean {
+  if (!token || !next) return false;
+  const isBeforeValue = next.text === ':' || (token.letterCase === 'none' && next.letterCase === 'upper');
+  return isBeforeValue && FIELD_LABELS.has(token.text);
+}
+
 function isArabicNameWord(token: AlertToken, next: AlertToken | undefined): boolean {
   // The name علي and the preposition على have the same normalized form.
   if (token.text === 'علي')
     return next?.kind !== 'number' && !hasAnyTag(next, ['account', 'card', 'digitsLink', 'atm']);
+  if (isFieldLabel(token, next)) return false;
   // A utility's name ends in its trade: الشركة الوطنية للغاز.
   if (token.text.startsWith('لل') && hasTag(token, 'bill')) return !hasTag(token, 'identifier');
   return (

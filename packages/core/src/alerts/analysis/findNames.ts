@@ -9,43 +9,31 @@ import {
   isProperNoun,
   isUnknownWord,
   type AlertToken,
-  type TokenRange,
 } from '../tokens/token';
 import type { Tag } from '../vocabulary/tags';
+import { MERCHANT_NUMBER } from './findAccounts';
 import type { AmountMention } from './findAmounts';
-import { findNameEnd } from './findNameEnd';
-
-const INTRODUCER_TAGS = ['nameLabel', 'at', 'from', 'to', 'with', 'by', 'for', 'in', 'on'] as const satisfies Tag[];
-
-/** What marks the words as a name: the preposition before them, or their position. */
-export type NamePosition =
-  | (typeof INTRODUCER_TAGS)[number]
-  | 'subject'
-  | 'object'
-  | 'afterAmount'
-  | 'afterCard'
-  | 'afterKind'
-  | 'beforeKind'
-  | 'line';
-
-export interface NameMention extends TokenRange {
-  position: NamePosition;
-}
-
-/** Elsewhere, only capitals tell a name from the rest of the sentence. */
-export const EXPLICIT_POSITIONS: readonly NamePosition[] = ['at', 'nameLabel', 'to', 'from', 'in', 'object', 'subject'];
+import { findNameEnd, isFieldLabel } from './findNameEnd';
+import { INTRODUCER_TAGS, type NameMention, type NamePosition } from './nameMention';
+import { refineNamePosition } from './refineNamePosition';
 
 const MAX_PREFIX_LENGTH = 5;
 const BILLER_CODE = /^0\d\d$/;
 const HEADING_SEPARATOR = /^[-:/]$/;
-const SPENDING_TAGS: readonly Tag[] = ['purchase', 'bill', 'transaction'];
-const SUBJECT_VERB_TAGS: readonly Tag[] = ['sentToUser', 'receivedFromUser', 'send', 'receive', 'refund'];
+const DESCRIPTOR_KIND_TAGS: readonly Tag[] = ['purchase', 'bill', 'transaction', 'payment', 'credit', 'refund'];
 
 /** Matches the first words of a statement line: "POS ACME", "Direct debit: ACME". */
 function isBeforeDescriptor(tokens: readonly AlertToken[], index: number): boolean {
-  if (!hasAnyTag(tokens[index], SPENDING_TAGS)) return false;
+  if (!hasAnyTag(tokens[index], DESCRIPTOR_KIND_TAGS)) return false;
   const word = tokens[tokens[index + 1]?.text === ':' ? index + 2 : index + 1];
   return isProperNoun(word) && (word?.letterCase === 'upper' || tokens[index]?.letterCase === 'upper');
+}
+
+/** Arabic has no capitals, but a name starts with a word such as شركة, or follows an indefinite فاتورة. */
+function getBusinessPosition(tokens: readonly AlertToken[], index: number): NamePosition | undefined {
+  const next = tokens[index + 1];
+  const isAfterBill = tokens[index]?.text === 'فاتوره' && !hasTag(next, 'identifier');
+  return isAfterBill || hasTag(next, 'business') ? 'business' : undefined;
 }
 
 function getPosition(
@@ -54,12 +42,14 @@ function getPosition(
   amountIndexes: ReadonlySet<number>,
 ): NamePosition | undefined {
   const token = tokens[index];
+  const next = tokens[index + 1];
+  if (isFieldLabel(token, next)) return 'field';
   if (!token || isUnknownWord(token)) return undefined;
   const isAfterHeading = token.text === ':' && tokens[index - 1]?.tags.length === 0;
   if (isAfterHeading || token.kind === 'break' || token.kind === 'date' || token.text === '·') return 'line';
-  const next = tokens[index + 1];
   if (next?.text === '@' && !next.isAttached) return undefined;
   if (amountIndexes.has(index)) return amountIndexes.has(index + 1) ? undefined : 'afterAmount';
+  if (next?.text === '(' && isPhoneNumber(token)) return 'field';
   if (token.text === '@') return token.isAttached ? undefined : 'at';
   if (token.kind === 'number' || token.kind === 'mask')
     return hasAnyTag(findLabel(tokens, index), next?.text === '-' ? ['card', 'account'] : ['card'])
@@ -67,7 +57,8 @@ function getPosition(
       : undefined;
   // French "à" is normalized to the English article.
   if (token.text === 'a' && amountIndexes.has(index - 1)) return 'to';
-  if (token.tags.length === 0 || hasTag(token, 'own')) return undefined;
+  if (token.tags.length === 0) return undefined;
+  if (hasTag(token, 'own')) return isProperNoun(next) ? 'beforeKind' : undefined;
   if (hasTag(token, 'purchase') && HEADING_SEPARATOR.test(next?.text ?? '')) return 'for';
   const introducer = findTag(token, INTRODUCER_TAGS);
   if (introducer) return introducer;
@@ -90,22 +81,10 @@ function isNamePrefix(token: AlertToken | undefined, next: AlertToken | undefine
   return hasAnyTag(token, ['digitsLink', 'wallet', 'identifier']) && !hasTag(token, 'own') && isPhoneNumber(next);
 }
 
-/** A line is a name only if it holds nothing else, or if a verb such as "sent you" follows. */
-function refineLinePosition(tokens: readonly AlertToken[], lastIndex: number): NamePosition | undefined {
-  const [next, second] = tokens
-    .slice(lastIndex + 1, lastIndex + 6)
-    .filter((token) => token.kind !== 'symbol' && !hasTag(token, 'link'));
-  if (hasTag(next, 'sentToUser')) return 'subject';
-  const isHeading = tokens[lastIndex + 1]?.kind === 'symbol';
-  if (!isHeading && hasTag(next, 'past') && hasAnyTag(next, SUBJECT_VERB_TAGS)) return 'subject';
-  if (hasAnyTag(tokens[lastIndex + 1], ['purchase', 'payment']) && !hasTag(next, 'past')) return 'beforeKind';
-  if (next && next.text !== '\n') return undefined;
-  return hasTag(second, 'sentToUser') ? 'subject' : 'line';
-}
-
-/** In "to Gold Rewards Card", the words name the user's own account. */
+/** In "to Gold Rewards Card" and "with Gold ••4410", the words name the user's own account. */
 function isAccountName(tokens: readonly AlertToken[], lastIndex: number, position: NamePosition): boolean {
   const next = tokens[lastIndex + 1];
+  if (position === 'with' && next?.kind === 'mask') return !MERCHANT_NUMBER.test(next.text);
   if (position === 'at' || position === 'nameLabel' || position === 'afterAmount' || next?.letterCase === 'none')
     return false;
   return hasAnyTag(next, ['account', 'card']) && tokens[lastIndex + 2]?.text !== ':';
@@ -117,7 +96,8 @@ export function findNames(tokens: readonly AlertToken[], amounts: readonly Amoun
   const isUppercaseText = isAllCapitals(tokens);
   const names: NameMention[] = [];
   for (let index = -1; index < tokens.length; index++) {
-    const start = index < 0 ? 'line' : getPosition(tokens, index, amountIndexes);
+    const start =
+      index < 0 ? 'line' : (getPosition(tokens, index, amountIndexes) ?? getBusinessPosition(tokens, index));
     if (!start) continue;
     let firstIndex = index + 1;
     while (
@@ -126,6 +106,7 @@ export function findNames(tokens: readonly AlertToken[], amounts: readonly Amoun
       isNamePrefix(tokens[firstIndex], tokens[firstIndex + 1], start)
     )
       firstIndex++;
+    if (isFieldLabel(tokens[firstIndex], tokens[firstIndex + 1])) continue;
     const isMerchantSlot = start === 'at' || start === 'nameLabel';
     const lastIndex = findNameEnd({
       tokens,
@@ -137,7 +118,7 @@ export function findNames(tokens: readonly AlertToken[], amounts: readonly Amoun
     if (lastIndex === undefined || isAccountName(tokens, lastIndex, start)) continue;
     // "From ACME BANK:" is the sender's signature.
     if (index === 0 && tokens[lastIndex + 1]?.text === ':') continue;
-    const position = start === 'line' ? refineLinePosition(tokens, lastIndex) : start;
+    const position = refineNamePosition(tokens, { position: start, firstIndex, lastIndex }, amounts[0]);
     if (!position) continue;
     names.push({ position, firstIndex, lastIndex });
     index = lastIndex - 1;

@@ -60,6 +60,13 @@ function startsAdvertisement(previous: AlertToken, token: AlertToken): boolean {
   return isAfterValue && token.kind === 'word' && hasTag(token, 'promotion');
 }
 
+/** The tokenizer takes the last full stop of "90 ج.م." for part of the abbreviation. */
+function isFullStopAfterAmount(tokens: readonly AlertToken[], index: number): boolean {
+  return (
+    tokens[index]?.text === '.' && tokens[index - 1]?.currencies !== undefined && tokens[index - 2]?.kind === 'number'
+  );
+}
+
 /** Splits `tokens` into sentences and lines, each with its cues. */
 export function readSentences(tokens: readonly AlertToken[]): Sentence[] {
   const sentences: Sentence[] = [];
@@ -68,7 +75,9 @@ export function readSentences(tokens: readonly AlertToken[]): Sentence[] {
   tokens.forEach((token, lastIndex) => {
     hasClosingField ||= token.kind === 'time' || hasTag(token, 'balance');
     const next = tokens[lastIndex + 1];
-    if (next && token.kind !== 'break' && !(hasClosingField && startsAdvertisement(token, next))) return;
+    const isReceiptEnd =
+      hasClosingField && next && (startsAdvertisement(token, next) || isFullStopAfterAmount(tokens, lastIndex));
+    if (next && token.kind !== 'break' && !isReceiptEnd) return;
     hasClosingField = false;
     let disclaimerIndex = firstIndex;
     while (disclaimerIndex <= lastIndex && !hasTag(tokens[disclaimerIndex], 'disclaimer')) disclaimerIndex++;

@@ -1,6 +1,6 @@
 import { hasAnyTag, hasTag, joinTokens, type AlertToken } from '../tokens/token';
 import type { Tag } from '../vocabulary/tags';
-import type { NameMention, NamePosition } from './findNames';
+import type { NameMention, NamePosition } from './nameMention';
 
 /** Words here can also be a heading or the kind of transaction. */
 const INDEFINITE_POSITIONS: readonly NamePosition[] = [
@@ -11,6 +11,8 @@ const INDEFINITE_POSITIONS: readonly NamePosition[] = [
   'afterCard',
   'afterKind',
   'beforeKind',
+  'business',
+  'field',
 ];
 /** Some banks state the kind of transaction only in the merchant's slot: "at NBE ATM12". */
 const RETAINED_TAGS: readonly Tag[] = ['atm', 'branch', 'salary', 'savingsPot', 'possibleRefund'];

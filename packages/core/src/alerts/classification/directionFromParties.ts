@@ -1,13 +1,20 @@
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
-import { hasAccount, hasAccountDigits, hasNameAt, hasOwnAccount } from '../analysis/evidence';
+import { hasAccount, hasAccountDigits, hasFee, hasNameAt, hasOwnAccount } from '../analysis/evidence';
 import { hasAnyCue } from '../analysis/readSentences';
 import { isCapitalized } from '../tokens/token';
 import { CREDIT, DEBIT, LIKELY_CREDIT, LIKELY_DEBIT, type DirectionReading } from './directionReading';
 
+/** With the digits of both sides, a debit of the source describes the transfer whichever account the alert is for. */
+function isTransferBetweenNumberedAccounts({ cues, accounts }: AlertAnalysis): boolean {
+  const sides = accounts.filter(({ last4 }) => last4).map(({ side }) => side);
+  return cues.has('transfer') && cues.has('completed') && sides.includes('from') && sides.includes('to');
+}
+
 export function readOwnAccountSide(analysis: AlertAnalysis): DirectionReading | undefined {
   const { cues } = analysis;
   const isToOwn = hasOwnAccount(analysis, 'to');
-  if (hasOwnAccount(analysis, 'from')) return isToOwn ? LIKELY_DEBIT : DEBIT;
+  if (hasOwnAccount(analysis, 'from'))
+    return isToOwn && !isTransferBetweenNumberedAccounts(analysis) ? LIKELY_DEBIT : DEBIT;
   if (!isToOwn) return undefined;
   // A fee or a plain "transaction" is also posted "to your account".
   if (hasNameAt(analysis, 'at') || cues.has('bill') || analysis.selection?.amount.role === 'fee') return LIKELY_DEBIT;
@@ -38,6 +45,8 @@ export function readTransferParties(analysis: AlertAnalysis): DirectionReading |
   if (isFromName)
     return isToAccount || (!isFromAccount && !cues.has('posted') && !cues.has('own')) ? CREDIT : LIKELY_CREDIT;
   if (isFromAccount) return isToAccount && !hasAnyCue(cues, ['completed', 'ownTransfer']) ? LIKELY_DEBIT : DEBIT;
+  // The sender of a transfer pays its fee.
+  if (cues.has('completed') && hasFee(analysis)) return DEBIT;
   if (isToAccount) return cues.has('completed') ? LIKELY_DEBIT : LIKELY_CREDIT;
   return cues.has('send') ? DEBIT : LIKELY_DEBIT;
 }
@@ -73,7 +82,7 @@ export function readContext(analysis: AlertAnalysis): DirectionReading | undefin
   if (hasNameAt(analysis, 'at', 'nameLabel'))
     return hasUnknownLead(analysis) && !cues.has('transaction') ? LIKELY_DEBIT : DEBIT;
   if (cues.has('transaction') && (hasAnyCue(allCues, ['card', 'atm']) || hasNameAt(analysis, 'with'))) return DEBIT;
-  if (allCues.has('card') && hasAccountDigits(analysis) && hasBareName) return DEBIT;
+  if ((allCues.has('card') || cues.has('with')) && hasAccountDigits(analysis) && hasBareName) return DEBIT;
   if (hasAccount(analysis, 'from')) return LIKELY_DEBIT;
   if (hasNameAt(analysis, 'from') && !allCues.has('card')) return LIKELY_CREDIT;
   return hasAnyCue(allCues, ['card', 'bill', 'transaction', 'atm']) || hasBareName || hasNameAt(analysis, 'to')

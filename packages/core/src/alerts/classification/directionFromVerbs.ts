@@ -4,6 +4,7 @@ import { hasAnyCue } from '../analysis/readSentences';
 import { hasAnyTag, isCapitalized, isPhoneNumber, isProperNoun } from '../tokens/token';
 import type { Tag } from '../vocabulary/tags';
 import { CREDIT, DEBIT, LIKELY_CREDIT, LIKELY_DEBIT, type DirectionReading } from './directionReading';
+import { isBankCharge } from './isBankCharge';
 import { isCardRepayment } from './isCardRepayment';
 import { isRefund } from './isRefund';
 
@@ -39,14 +40,25 @@ export function readRefund(analysis: AlertAnalysis): DirectionReading | undefine
   return isStatedFirst(analysis, ['debit', 'send'], ['refund', 'reversal']) ? LIKELY_DEBIT : LIKELY_CREDIT;
 }
 
+/** A fee, or interest on a credit card, is added to what the user owes. */
+export function readBankCharge(analysis: AlertAnalysis): DirectionReading | undefined {
+  const { cues } = analysis;
+  if (!isBankCharge(analysis) || cues.has('debit')) return undefined;
+  if (hasAnyCue(cues, INCOMING_TAGS) && !cues.has('added')) return undefined;
+  if (cues.has('creditCard')) return DEBIT;
+  // An agent's commission is added to an account too.
+  return cues.has('added') ? LIKELY_DEBIT : undefined;
+}
+
 /** A repayment debits the account that pays and credits the card; the alert is about the account if it names one. */
 export function readCardRepayment(analysis: AlertAnalysis): DirectionReading | undefined {
   if (!isCardRepayment(analysis)) return undefined;
   const { cues, accounts } = analysis;
   const isReceived = hasAnyCue(cues, [...INCOMING_TAGS, 'receivedFromUser']);
   const hasPayingAccount = accounts.some(({ last4, isCard, side }) => last4 && !isCard && side !== 'to');
-  if (cues.has('debit')) return DEBIT;
-  if (hasAccount(analysis, 'from') || hasPayingAccount) return isReceived ? LIKELY_CREDIT : DEBIT;
+  if (hasAccount(analysis, 'from') || hasPayingAccount) return isReceived && !cues.has('debit') ? LIKELY_CREDIT : DEBIT;
+  // Only the card's issuer states the limit after it collects a direct debit.
+  if (cues.has('debit')) return cues.has('bill') && analysis.allCues.has('limit') ? CREDIT : DEBIT;
   // A text that names no card can come from a biller.
   return cues.has('send') || !hasAnyCue(analysis.allCues, ['card', 'limit']) ? LIKELY_CREDIT : CREDIT;
 }
@@ -56,6 +68,7 @@ export function readOtherPersonsAction(analysis: AlertAnalysis): DirectionReadin
   const { cues } = analysis;
   if (cues.has('sentToUser') || (cues.has('toUser') && hasAnyCue(cues, ['send', 'transfer']))) return CREDIT;
   if (cues.has('receivedFromUser')) {
+    if (cues.has('order')) return LIKELY_DEBIT;
     if (hasAnyCue(cues, INCOME_TAGS) || hasNameAt(analysis, 'from')) return CREDIT;
     if (hasNameAt(analysis, 'subject') || hasAccount(analysis, 'from')) return DEBIT;
     // A biller and a card issuer both write "we received your payment".
@@ -71,7 +84,7 @@ export function readPostingVerb(analysis: AlertAnalysis): DirectionReading | und
   if (!hasAnyCue(cues, INCOMING_TAGS)) return cues.has('debit') ? DEBIT : undefined;
   if (isFromOwn && !isToOwn) {
     if (cues.has('debit')) return DEBIT;
-    return cues.has('completed') ? LIKELY_DEBIT : LIKELY_CREDIT;
+    return cues.has('completed') && !cues.has('topup') ? LIKELY_DEBIT : LIKELY_CREDIT;
   }
   if (cues.has('debit')) return isStatedFirst(analysis, ['debit'], INCOMING_TAGS) ? LIKELY_DEBIT : LIKELY_CREDIT;
   if (cues.has('purchase') && !cues.has('earning')) {

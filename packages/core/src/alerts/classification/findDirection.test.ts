@@ -17,7 +17,7 @@ test.each([
 
 test.each([
   'Transfer of SAR 50',
-  'AED 50 moved from your account 4410 to your account 5520',
+  'AED 50 moved from your current account to your account 5520',
   'We received your payment of $50',
   'Your salary of AED 50 has been reversed',
   'Purchase EGP 50.00+',

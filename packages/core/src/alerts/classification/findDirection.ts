@@ -9,6 +9,7 @@ import {
   readTransferParties,
 } from './directionFromParties';
 import {
+  readBankCharge,
   readCardRepayment,
   readIncome,
   readOtherPersonsAction,
@@ -25,6 +26,7 @@ const SPENDING_CUES: readonly Cue[] = ['card', 'transaction', 'payment'];
 /** Ordered from the strongest evidence to the weakest. */
 const DIRECTION_RULES = [
   readRefund,
+  readBankCharge,
   readCardRepayment,
   readOtherPersonsAction,
   readPostingVerb,

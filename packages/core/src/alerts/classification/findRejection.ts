@@ -1,7 +1,14 @@
 import type { RejectionReason } from '../alert';
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
-import { hasAccountDigits, hasBalance, hasNameAt, hasToken, isStatedFirst } from '../analysis/evidence';
-import { hasAnyCue } from '../analysis/readSentences';
+import {
+  hasAccountDigits,
+  hasBalance,
+  hasLabelledAmount,
+  hasNameAt,
+  hasToken,
+  isStatedFirst,
+} from '../analysis/evidence';
+import { hasAnyCue, isAdvertisement } from '../analysis/readSentences';
 import type { Tag } from '../vocabulary/tags';
 import type { SenderKind } from './identifySender';
 import { isOneTimeCode } from './isOneTimeCode';
@@ -50,6 +57,32 @@ function isAwaitedCredit({ cues, allCues }: AlertAnalysis): boolean {
   return hasAnyCue(cues, ['refund', 'earning']) && cues.has('completed') && allCues.has('future');
 }
 
+/** The bank reports a deposited cheque again when it clears. */
+function isUnclearedDeposit(analysis: AlertAnalysis): boolean {
+  const { cues } = analysis;
+  if (!cues.has('uncleared') || !cues.has('deposit') || cues.has('debit')) return false;
+  // After the balance, "subject to clearing" is a standard closing remark.
+  return isStatedFirst(analysis, ['uncleared'], ['balance']);
+}
+
+/** A shop or a courier states the price of an order. Its payment has an alert of its own. */
+function isOrderStatus(analysis: AlertAnalysis): boolean {
+  const { cues, allCues } = analysis;
+  const isAboutOrder =
+    allCues.has('delivery') ||
+    (cues.has('order') && cues.has('own') && !hasAnyCue(allCues, ['movement', 'card', 'account']));
+  return (
+    isAboutOrder && !hasAnyCue(allCues, ['posted', 'past']) && !hasAccountDigits(analysis) && !hasBalance(analysis)
+  );
+}
+
+/** In "500 MB was added. Get double for $5", the verb reports a quantity, and the only amount is advertised. */
+function isOfferAfterQuantity(analysis: AlertAnalysis): boolean {
+  const { cues, selection } = analysis;
+  if (!selection || !cues.has('unit') || selection.sentence.cues.has('unit')) return false;
+  return isAdvertisement(selection.sentence) && !hasAccountDigits(analysis) && !hasBalance(analysis);
+}
+
 /** Classifies a text that has no amount that could be a transaction's. */
 function classifyWithoutAmount(analysis: AlertAnalysis): RejectionReason {
   const { allCues, amounts } = analysis;
@@ -64,6 +97,8 @@ function classifyWithoutAmount(analysis: AlertAnalysis): RejectionReason {
   const hasOtherAmount = amounts.length > 0 && !allCues.has('balance');
   const hasPossibleMovement = allCues.has('movement') || hasNameAt(analysis, 'at');
   if (hasPossibleMovement && !isAnnouncement && (hasAccountDigits(analysis) || hasOtherAmount)) return 'unparseable';
+  // An amount beside a balance can belong to a verb that the vocabulary lacks.
+  if (amounts.length > 1 && !isAnnouncement && hasLabelledAmount(analysis)) return 'unparseable';
   return allCues.has('balance') && amounts.length > 0 ? 'balance' : 'notice';
 }
 
@@ -119,7 +154,9 @@ export function findRejection(analysis: AlertAnalysis, senderKind: SenderKind): 
   // A changed total may repeat a purchase that is already in the ledger, so the user decides.
   if (analysis.allCues.has('adjusted') && analysis.amounts.length > 0) return 'unparseable';
   if (!selection) return classifyWithoutAmount(analysis);
-  if (isSpendingSummary(analysis)) return 'notice';
+  if (isSpendingSummary(analysis) || isUnclearedDeposit(analysis)) return 'notice';
+  if (senderKind !== 'institution' && isOrderStatus(analysis)) return 'notice';
+  if (isOfferAfterQuantity(analysis)) return 'promotion';
   if (hasAnyCue(cues, ['posted', 'past'])) return undefined;
   if (cues.has('acknowledged') || isAwaitedCredit(analysis)) return 'notice';
   if (cues.has('request')) return analysis.allCues.has('completed') ? 'unparseable' : 'request';

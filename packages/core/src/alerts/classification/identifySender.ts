@@ -1,5 +1,5 @@
 import { getCountry } from '../../countries';
-import { findInstitution, normalizeSender } from '../../institutions';
+import { findInstitution, normalizeSender, type InstitutionKind } from '../../institutions';
 import { isPhoneNumber } from '../../text';
 import type { Alert, AlertContext } from '../alert';
 import { MESSAGING_PACKAGES } from '../vocabulary/messagingApps';
@@ -16,6 +16,7 @@ export type SenderKind = 'institution' | 'app' | 'person' | 'contactName' | 'unk
 export interface SenderIdentity {
   kind: SenderKind;
   institutionId: string | undefined;
+  institutionKind: InstitutionKind | undefined;
   /** The currency of the institution's country, then that of the user's. */
   localCurrencies: string[];
   timeZone: string;
@@ -55,6 +56,7 @@ export function identifySender(alert: Alert, context: AlertContext): SenderIdent
   return {
     kind: institution ? 'institution' : classifyUnlistedSender(alert, context),
     institutionId: institution?.id,
+    institutionKind: institution?.kind,
     localCurrencies: [institutionCountry?.currency, userCountry?.currency].filter((currency) => currency !== undefined),
     userCountry: context.country,
     timeZone: context.timeZone ?? userCountry?.timeZone ?? 'UTC',

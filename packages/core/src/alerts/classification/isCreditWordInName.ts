@@ -15,7 +15,7 @@ export const CREDIT_WORD_TAGS: readonly Tag[] = [
 ];
 
 const MAX_NAME_WORD_DISTANCE = 2;
-const VALUE_START = /[\d:#]/;
+const VALUE_CHARACTER = /[\d:#]/;
 /** What can stand between two words of a name: "Planet Tax Refund", "Deposit Of Dreams". */
 const NAME_FILLER_TAGS: readonly Tag[] = ['fee', 'link', 'promotion', 'bill'];
 
@@ -23,7 +23,7 @@ function isNameWord(tokens: readonly AlertToken[], index: number): boolean {
   const token = tokens[index];
   if (!token || !isCapitalized(token) || HEADING_WORDS.has(token.text)) return false;
   // "Store" and "Phone" are labels only before a value.
-  return isProperNoun(token) || (hasTag(token, 'identifier') && !VALUE_START.test(tokens[index + 1]?.text ?? ''));
+  return isProperNoun(token) || (hasTag(token, 'identifier') && !VALUE_CHARACTER.test(tokens[index + 1]?.text ?? ''));
 }
 
 function isNearNameWord(tokens: readonly AlertToken[], index: number, step: 1 | -1): boolean {

@@ -11,6 +11,7 @@ const CODE_DIGITS = /^\d{4,8}$/;
 const CODE_HALF = /^\d{3}$/;
 const USUAL_CODE_LENGTH = 6;
 const MAX_CODE_LENGTH = 8;
+const MAX_WARNING_DISTANCE = 6;
 
 /** Matches "482913", "482 913", "482-913" and "A7K2Q9". */
 function hasCodeShape(tokens: readonly AlertToken[], index: number): boolean {
@@ -52,6 +53,16 @@ function isUsedAsCode(tokens: readonly AlertToken[], index: number): boolean {
   );
 }
 
+/** Matches "Never share this: 1234". */
+function isCalledSecret(tokens: readonly AlertToken[], index: number): boolean {
+  if (tokens[index - 1]?.text !== ':') return false;
+  const nearestFirst = tokens.slice(Math.max(0, index - MAX_WARNING_DISTANCE), index).reverse();
+  return hasTag(
+    nearestFirst.find((token) => token.kind === 'break' || token.text === ',' || hasTag(token, 'secrecy')),
+    'secrecy',
+  );
+}
+
 /** True when a word with `tag` stands outside a warning such as "never share your PIN or OTP". */
 function isMentionedOutsideWarning(tokens: readonly AlertToken[], tag: Tag): boolean {
   let isInWarning = false;
@@ -85,7 +96,8 @@ export function isOneTimeCode(analysis: AlertAnalysis): boolean {
     if (!isUnexplained(tokens, index, nameIndexes.has(index))) return false;
     // A receipt can state a voucher's or a terminal's code.
     if (isReceipt) return isAboutOtp || (isCalledCode(tokens, index) && !hasBalance(analysis) && hasAdvice);
-    if (isCalledCode(tokens, index) || isUsedAsCode(tokens, index) || isAboutCode) return true;
+    if (isCalledCode(tokens, index) || isUsedAsCode(tokens, index) || isCalledSecret(tokens, index) || isAboutCode)
+      return true;
     return hasAdvice && (token.text.length === USUAL_CODE_LENGTH || !selection) && !allCues.has('promotion');
   });
 }

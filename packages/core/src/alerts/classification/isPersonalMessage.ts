@@ -38,10 +38,17 @@ function isWrittenAsChat({ tokens, selection }: AlertAnalysis): boolean {
   return hasChatOpening || tokens[selection.sentence.lastIndex]?.text === '?';
 }
 
+function countChatWords({ tokens }: AlertAnalysis): number {
+  return tokens.filter((token) => hasTag(token, 'chat')).length;
+}
+
 /** True for a text that may come from a person, and that mentions money but does not read like a bank's. */
 export function isPersonalMessage(analysis: AlertAnalysis, senderKind: SenderKind): boolean {
   const { cues, allCues, selection, tokens } = analysis;
-  if (BUSINESS_SENDER_KINDS.includes(senderKind) || hasAccountDigits(analysis)) return false;
+  if (BUSINESS_SENDER_KINDS.includes(senderKind)) return false;
+  // With account digits, one informal word is too little to discard a text on.
+  if (hasAccountDigits(analysis))
+    return senderKind === 'person' && isWrittenAsChat(analysis) && countChatWords(analysis) > 1;
   if (senderKind !== 'missing' && isWrittenAsChat(analysis)) return true;
   if (hasBalance(analysis)) return false;
 

@@ -1,6 +1,6 @@
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
 import { hasAccountDigits, hasBalance, hasNameAt, hasToken, isConversational } from '../analysis/evidence';
-import { EXPLICIT_POSITIONS } from '../analysis/findNames';
+import { EXPLICIT_POSITIONS } from '../analysis/nameMention';
 import { hasAnyCue, type Cue } from '../analysis/readSentences';
 import type { MoneyFields } from '../fields/readMoneyFields';
 import { collectIndexes, isCapitalized, isUnknownWord } from '../tokens/token';

@@ -9,15 +9,20 @@ interface SelectedAccounts {
 /** Decides which digits are the user's and which are the other side's. */
 export function selectAccounts(
   accounts: readonly AccountMention[],
-  { direction, type }: Pick<ParsedAlert, 'direction' | 'type'>,
+  { direction, type, categoryId }: Pick<ParsedAlert, 'direction' | 'type' | 'categoryId'>,
 ): SelectedAccounts {
   const ownSide = direction === 'debit' ? 'from' : 'to';
   const numbered = accounts.filter(({ last4 }) => last4);
   const isOpposite = ({ side }: AccountMention): boolean => side !== undefined && side !== ownSide;
   if (type !== 'transfer' && type !== 'topup') {
     const candidates = numbered.filter(({ isOtherParty }) => !isOtherParty);
+    // A bill's receipt also states the user's account with the biller.
+    const billPayer = categoryId === 'bills' ? candidates.find(({ side }) => side === ownSide) : undefined;
     const own =
-      candidates.find(({ isCard }) => isCard) ?? candidates.find((account) => !isOpposite(account)) ?? candidates[0];
+      candidates.find(({ isCard }) => isCard) ??
+      billPayer ??
+      candidates.find((account) => !isOpposite(account)) ??
+      candidates[0];
     return { own, counterpart: undefined };
   }
   const candidates = numbered.filter((account) => !isOpposite(account));

@@ -1,10 +1,11 @@
 import type { ParsedAlert } from '../../records';
 import type { TextSpan } from '../../text';
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
-import { EXPLICIT_POSITIONS, type NamePosition } from '../analysis/findNames';
+import { EXPLICIT_POSITIONS, type NamePosition } from '../analysis/nameMention';
+import { hasAnyCue } from '../analysis/readSentences';
 import { getRangeSpan, isCapitalized, isPhoneNumber, type AlertToken, type TokenRange } from '../tokens/token';
 
-type Movement = Pick<ParsedAlert, 'direction' | 'type' | 'isRefund'>;
+type Movement = Pick<ParsedAlert, 'direction' | 'type' | 'isRefund' | 'isCashDeposit'>;
 
 // Each list is ordered from the most reliable position to the least.
 const MERCHANT_POSITIONS: readonly NamePosition[] = [
@@ -12,6 +13,7 @@ const MERCHANT_POSITIONS: readonly NamePosition[] = [
   'nameLabel',
   'to',
   'from',
+  'field',
   'with',
   'object',
   'afterAmount',
@@ -23,34 +25,53 @@ const MERCHANT_POSITIONS: readonly NamePosition[] = [
   'on',
   'for',
   'beforeKind',
+  'business',
   'subject',
 ];
-const PAYEE_POSITIONS: readonly NamePosition[] = ['to', 'nameLabel', 'object', 'subject', 'line'];
-const PAYER_POSITIONS: readonly NamePosition[] = ['subject', 'from', 'nameLabel', 'object', 'by', 'at', 'line'];
+const PAYEE_POSITIONS: readonly NamePosition[] = ['to', 'nameLabel', 'object', 'subject', 'field', 'line'];
+const PAYER_POSITIONS: readonly NamePosition[] = [
+  'subject',
+  'from',
+  'nameLabel',
+  'object',
+  'by',
+  'at',
+  'field',
+  'line',
+  'afterKind',
+];
+/** A notification's title, or "Acme" in "your Acme purchase", is either the merchant or the sender's own name. */
+const BANK_NAME_POSITIONS: readonly NamePosition[] = ['line', 'beforeKind'];
 
 function hasCapitalizedWord(tokens: readonly AlertToken[], { firstIndex, lastIndex }: TokenRange): boolean {
   return tokens.slice(firstIndex, lastIndex + 1).some((token) => token.text.length > 2 && isCapitalized(token));
 }
 
-function getPositions({ direction, type, isRefund }: Movement): readonly NamePosition[] {
-  if (type === 'atm') return [];
+function getPositions(
+  { cues }: AlertAnalysis,
+  { direction, type, isRefund, isCashDeposit }: Movement,
+): readonly NamePosition[] {
+  if (type === 'atm' || isCashDeposit) return [];
   if (type === 'expense' || isRefund) return MERCHANT_POSITIONS;
-  return direction === 'debit' ? PAYEE_POSITIONS : PAYER_POSITIONS;
+  if (direction === 'debit') return PAYEE_POSITIONS;
+  // The subject of "Gift received" did not pay.
+  const isSubjectReceived = cues.has('receive') && !hasAnyCue(cues, ['sentToUser', 'send', 'thirdPerson']);
+  return isSubjectReceived ? PAYER_POSITIONS.filter((position) => position !== 'subject') : PAYER_POSITIONS;
 }
 
 /** Returns the span of the merchant or the other person. A phone number stands in for a missing name. */
 export function selectCounterparty(
-  { names, tokens }: AlertAnalysis,
+  analysis: AlertAnalysis,
   movement: Movement,
   isBankName: (span: TextSpan) => boolean,
 ): TextSpan | undefined {
-  const positions = getPositions(movement);
+  const { names, tokens } = analysis;
+  const positions = getPositions(analysis, movement);
   const candidates = names
     .filter(({ position }) => positions.includes(position))
     .sort((first, second) => positions.indexOf(first.position) - positions.indexOf(second.position))
     .filter((name) => EXPLICIT_POSITIONS.includes(name.position) || hasCapitalizedWord(tokens, name))
-    // A notification's title is either the merchant or the app's own name.
-    .filter((name) => name.position !== 'line' || !isBankName(getRangeSpan(tokens, name)));
+    .filter((name) => !BANK_NAME_POSITIONS.includes(name.position) || !isBankName(getRangeSpan(tokens, name)));
   const [best] = candidates;
   if (!best) return undefined;
   if (!isPhoneNumber(tokens[best.firstIndex])) return getRangeSpan(tokens, best);

@@ -26,7 +26,7 @@ const WHOLE_HOUR = `1?\\d[ap]m${WORD_END}`;
 
 const MASK_CHARACTER = '[x*•●·]';
 const HIDDEN_PREFIX_MASK = `(?:${MASK_CHARACTER}{2,16}[- ]?){0,4}(?:${MASK_CHARACTER}|\\+{2,8}|\\.{2,8})?`;
-const MASK_TAIL = `(?:-?${MASK_CHARACTER}{1,16}(?:-?\\d{1,12})?){1,4}`;
+const MASK_TAIL = `(?:-?(?:${MASK_CHARACTER}{1,16}|#{2,16})(?:-?\\d{1,12})?){1,4}`;
 const MASK_WITH_HIDDEN_START = `(?=\\D)${HIDDEN_PREFIX_MASK}\\d{2,12}(?!\\d|[.,]\\d)(?:${MASK_TAIL})?`;
 const MASK_WITH_VISIBLE_START = `\\d{1,12}(?:-\\d{1,8}){0,2}${MASK_TAIL}`;
 const NEW_ZEALAND_ACCOUNT = '\\d\\d-\\d{4}-\\d{7}-\\d{2,3}';

@@ -13,6 +13,7 @@ export const ENGLISH: Vocabulary = [
   [['credit'], `credit, cr transaction|txn|trx|amount|amt, incoming, inward, inbound, money in, income`],
   [['send', 'past'], `paid, settled, donated`],
   [['send', 'transfer', 'past'], `sent, transferred, transfered, remitted, wired, moved, cashed out`],
+  [['send', 'transfer', 'past', 'byUser'], `you transferred|moved, you ve|have transferred|moved, you cashed out`],
   [['receive', 'past'], `received, recieved, rcvd, you got`],
   [
     ['sentToUser', 'transfer', 'past'],
@@ -40,7 +41,10 @@ export const ENGLISH: Vocabulary = [
   [['payment'], `payment, payments, pmt, pymt, autopay, paying, payment request`],
   [['payment', 'settlement'], `repayment, settlement`],
   [['bill'], `bill, invoice, sadad, efawateercom, installment, instalment, emi, loan, mortgage, utility`],
-  [['bill', 'debit'], `direct|auto|ach debit, sepa dd, sepa direct debit`],
+  [
+    ['bill', 'debit'],
+    `direct|auto|ach debit, sepa dd, sepa direct debit, ach|electronic|automatic|preauthorized withdrawal`,
+  ],
   [['airtime'], `airtime, recharge, mobile|phone top up, mobile|phone topup, bundle`],
   [['airtime', 'past'], `recharged`],
   [
@@ -51,14 +55,16 @@ export const ENGLISH: Vocabulary = [
   [['ownTransfer'], `between your accounts, between your own accounts`],
   [['withdrawal'], `withdrawal, withdraw, wdl, withdrawl`],
   [['withdrawal', 'debit', 'past'], `withdrawn, withdrew, took out, dispensed`],
+  [['withdrawal', 'debit', 'past', 'byUser'], `you withdrew, you ve|have withdrawn`],
   [['atm'], `atm, cdm, ccdm, itm, cash machine, cashpoint`],
-  [['atm', 'withdrawal'], `cash withdrawal|advance|out|wdl, cashout`],
+  [['atm', 'withdrawal'], `cash withdrawal|advance|out|wdl, cashout, cardless cash|withdrawal`],
   [['atm', 'withdrawal', 'debit', 'past'], `successfully cashed out`],
-  [['atm', 'deposit'], `cash deposit|lodgement`],
+  [['atm', 'deposit'], `cash deposit|dep|lodgement`],
   [['deposit'], `deposit, lodgement, lodgment`],
   [['deposit', 'credit', 'past'], `deposited`],
   [['topup'], `top up, topup, funding, reload, load, add|adding money`],
   [['topup', 'credit'], `cash in, cashin`],
+  [['topup', 'credit', 'past'], `cashed in`],
   [['topup', 'past'], `topped up, loaded, reloaded, funded, you|money added`],
   [['salary'], `salary, salry, payroll, wages, wage, paycheck, pension, payday`],
   [['earning'], `cashback, cash back, dividend, dividends, interest, profit, allowance, direct deposit|credit, payout`],
@@ -68,8 +74,9 @@ export const ENGLISH: Vocabulary = [
     `refund, chargeback, merchant|statement credit, issued a credit, purchase|pos credit, a|your|merchandise return, pos return, return of|purchase|transaction`,
   ],
   [['refund', 'past'], `refunded, credited back, returned to, reimbursed`],
+  [['refund', 'past', 'to', 'own'], `is back in|on your`],
   [['reversal'], `reversal, reverse, void, purchase cancellation|return, correction, rev, rvsl`],
-  [['reversal', 'past'], `reversed, voided, reverted, was|been released`],
+  [['reversal', 'past'], `reversed, voided, reverted, was|been|hold released`],
   [
     ['cardRepayment', 'payment', 'card', 'creditCard'],
     `credit card payment|repayment|settlement, card repayment|settlement`,
@@ -80,12 +87,15 @@ export const ENGLISH: Vocabulary = [
   [['billed'], `equivalent, equiv, billed|billing|converted|local amount, billed as, approx, approximately`],
   [
     ['fee'],
-    `fee, fees, charges, commission, vat, tax, service|transfer|bank|monthly charge, stamp duty, account|monthly|quarterly|annual maintenance, maintenance fee|fees|charge|charges, markup, late fee|fees, late payment fee|fees|charge, service|bank|transfer charges`,
+    `fee, fees, charges, commission, vat, tax, service|transfer|bank|monthly charge, stamp duty, account|monthly|quarterly|annual maintenance, maintenance fee|fees|charge|charges, markup, late fee|fees, overdraft|annual|monthly|service|nsf fee, late payment fee|fees|charge, service|bank|transfer charges`,
   ],
-  [['balance'], `balance, bal, available, avl, avail, avbl, avlbl, left, remaining, available|avl|avail amount|funds`],
+  [
+    ['balance'],
+    `balance, bal, available, avl, avail, avbl, avlbl, left, remaining, available|avl|avail amount|funds, closing|ending balance|bal, that leaves`,
+  ],
   [
     ['limit'],
-    `limit, lmt, credit|cr limit|line|available, available|avl|avail credit, available to spend, open to buy, otb, overdraft|alert|spending limit`,
+    `limit, lmt, credit|cr limit|line|available, available|avl|avail credit, available to spend, you can still spend, open to buy, otb, overdraft|alert|spending limit`,
   ],
   [
     ['due', 'reminder'],
@@ -97,16 +107,19 @@ export const ENGLISH: Vocabulary = [
   ],
   [
     ['incidental'],
-    `rate, fx, remaining amount|loan|installments, loan|points|reward|rewards balance, saved, discount, round|rounded up, daily|monthly|international limit, tip, left to spend, left in|of your budget, total spent|spend|spending, so far, receive|received|receiving|payout amount, worth, last|previous payment|balance, next installment|instalment|payment, including|incl|includes|inc fee|fees|vat|tax|charges, inclusive of, including|includes a, last|previous|recent transactions|txns, last|previous transaction|txn|purchase`,
+    `rate, fx, remaining amount|loan|installments, loan|points|reward|rewards balance, saved, discount, and earned, payments|transactions|purchases totalling|totaling, round|rounded up, daily|monthly|international limit, tip, left to spend, left in|of your budget, total spent|spend|spending, so far, receive|received|receiving|payout amount, worth, last|previous payment|balance, opening|old|prior|prev balance|bal, previous bal, balance|bal before, receiver|recipient|beneficiary gets|receives, next installment|instalment|payment, including|incl|includes|inc fee|fees|vat|tax|charges, inclusive of, including|includes a, last|previous|recent transactions|txns, last|previous transaction|txn|purchase`,
   ],
-  [['period'], `this|last week|month|year|cycle|period, this|last billing|statement cycle|period, so far`],
+  [
+    ['period'],
+    `this|last week|month|year|cycle|period, this|last billing|statement cycle|period, so far, since payday|last`,
+  ],
   [
     ['unit'],
     `points, pts, miles, days, day, hours, hrs, minutes, mins, months, years, seconds, gb, mb, units, shares, business|working days`,
   ],
   [
     ['reference'],
-    `ref, reference, rrn, transaction|txn|trx|trans|transfer id|no|number|ref|code, approval|auth code, receipt no|number, confirmation number|no, conf`,
+    `ref, reference, rrn, transaction|txn|trx|trans|transfer id|no|number|ref|code, approval|auth code, receipt no|number, confirmation number|no, conf, auth`,
   ],
   [
     ['identifier'],
@@ -114,7 +127,7 @@ export const ENGLISH: Vocabulary = [
   ],
   [['digitsLink'], `no, number, num, ending, ends, ended, ending|ends|ended in|with|by, last 4|four digits`],
 
-  [['account'], `account, acct, acc, a c, ac, iban, checking, chk, savings, chequing`],
+  [['account'], `account, acct, acc, a c, ac, iban, checking, chk, ck, savings, chequing`],
   [
     ['card'],
     `card, visa, mastercard, cashback card, visa|mastercard classic|gold|platinum|titanium|signature|infinite|world`,
@@ -125,7 +138,7 @@ export const ENGLISH: Vocabulary = [
   ],
   [
     ['card', 'creditCard'],
-    `credit|cr|covered|charge card, cc, creditcard, visa|mastercard credit, cashback credit card, card credit`,
+    `credit|cr|covered|charge|store card, cc, creditcard, visa|mastercard credit, cashback credit card, card credit`,
   ],
   [['account', 'wallet'], `wallet, e wallet, ewallet`],
   [['own'], `your, ur, left your, hit your, is in your`],
@@ -153,14 +166,14 @@ export const ENGLISH: Vocabulary = [
   [['link'], `is, of, now, was, are, has, have, been, be, a, an, the, ve, s, just`],
   [
     ['boundary'],
-    `you, we, it, this, and your, please, pls, thank, thanks, dear, tap, country, current, new balance, linked, details, being, as, customer, name, apple|google|samsung|garmin pay|wallet, applepay, samsungpay, as requested, request, money, funds, qr code, chip and|& pin, pin|signature based`,
+    `you, we, it, this, and your, please, pls, thank, thanks, dear, tap, country, current, new balance, linked, details, being, as, customer, name, by self, apple|google|samsung|garmin pay|wallet, applepay, samsungpay, as requested, request, money, funds, qr code, chip and|& pin, pin|signature based`,
   ],
   [['balance'], `new balance`],
   [['negation'], `not, wasn t, hasn t, haven t, isn t, didn t, couldn t, can t, cannot, won t`],
   [['future'], `will, ll, shall, should, would, to be, about to, going to, due to be, expected, may take, once`],
   [
     ['disclaimer'],
-    `if, in case, not you, wasn t you, to dispute|report|block|avoid|stop|unsubscribe|opt|view|know|convert, for more|details|help|assistance|inquiries|enquiry|enquiries|queries|any|further|declined|failed|lost|disputes|complaints, don t recognize|recognise, didn t make|do, not recognized|recognised, carrier, data rates, beware, will never|not ask, subject to, view, visit, log in to, learn more, never, do not reply, reply|text|txt stop|help, stop to`,
+    `if, in case, not you, wasn t you, to dispute|report|block|avoid|stop|unsubscribe|opt|view|know|convert, for more|details|help|assistance|inquiries|enquiry|enquiries|queries|any|further|declined|failed|lost|disputes|complaints, don t recognize|recognise, didn t make|do, not recognized|recognised, carrier, data rates, beware, will never|not ask, subject to, view, visit, log in to, learn more, never, never call, do not reply, reply|text|txt stop|help, stop to`,
   ],
 
   [
@@ -180,7 +193,7 @@ export const ENGLISH: Vocabulary = [
   [['cancelled'], `cancelled, canceled`],
   [
     ['acknowledged'],
-    `request received|submitted|registered, received your request, request has been received|submitted|registered, under process|review, being processed, in progress, pre approved, converted to|into, been set up, been created, for clearing|collection, under clearing, on hold`,
+    `request received|submitted|registered, received your request, request has been received|submitted|registered, under process|review, pending review|verification, being processed, in progress, pre approved, converted to|into, been set up, been created, on hold`,
   ],
   [
     ['request'],
@@ -188,15 +201,15 @@ export const ENGLISH: Vocabulary = [
   ],
   [
     ['reminder'],
-    `reminder, remember to, statement, stmt, scheduled, upcoming, tomorrow, coming up, please|kindly pay|settle|ensure|fund, pay by|before|now, don t forget, is ready, renews, bill is, been issued|generated, billing alert, going|coming out, is set for, next week|month`,
+    `reminder, remember to, statement, stmt, scheduled, upcoming, tomorrow, coming up, please|kindly pay|settle|ensure|fund, pay by|before|now, don t forget, is ready, renews, bill is, been issued|generated, billing alert, going|coming out, is set for, next week|month, matures`,
   ],
   [
     ['promotion'],
-    `offer, offers, win, chance, enjoy, get, earn, save, up to, upto, apply now|today|for, t c|cs, terms, promo, promo code, discount, free, eligible, exclusive, limited time, pre approved|qualified, prequalified, double|triple your|the, bonus points, invite, refer a|friends, prize, voucher, starting from|at, as low as, off on|your|at, shop now, upgrade, hurry, congratulations, you won, claim, when you, unlock, don t miss, receive, per month|year|annum, %, convert, easy installments|instalments, valid until|till, redeem now, rewards waiting, split your, spread the cost`,
+    `offer, offers, win, chance, enjoy, get, earn, save, up to, upto, apply now|today|for|online|via, t c|cs, terms, promo, promo code, discount, free, eligible, exclusive, limited time, pre approved|qualified, prequalified, double|triple your|the, bonus points, invite, refer a|friends, prize, voucher, starting from|at, as low as, off on|your|at, shop now, upgrade, hurry, congratulations, you won, claim, when you, unlock, don t miss, receive, per month|year|annum, %, convert, easy installments|instalments, valid until|till, redeem now, rewards waiting, split your, spread the cost`,
   ],
   [
     ['notice'],
-    `activated, blocked, frozen, locked, updated, changed, increased, decreased, reduced, raised, expires, expired, expiring, login, logged|signed in, maintenance, dispatched, shipped, registered, opened, new device|payee|beneficiary, added to apple|google|samsung, added as, effective, summary, is set, been set, suspicious, unusual, went up|down, price, duplicate, budget`,
+    `activated, blocked, frozen, locked, updated, changed, increased, decreased, reduced, raised, expires, expired, expiring, login, logged|signed in, maintenance, dispatched, shipped, registered, opened, new device|payee|beneficiary, added to apple|google|samsung, added as, effective, summary, is set, been set, suspicious, unusual, went up|down, price, duplicate, budget, been|was waived`,
   ],
   [
     ['otp'],
@@ -206,11 +219,11 @@ export const ENGLISH: Vocabulary = [
   [['code'], `code, pin, password, token, key`],
   [
     ['codeInstruction'],
-    `valid for, expires|expire in|after, enter, use, to confirm|complete|verify|approve|authorize|authorise|authenticate|proceed|continue, to log|sign in, authorises, authorizes`,
+    `valid for, expires|expire in|after, enter, use, to confirm|complete|verify|approve|authorize|authorise|authenticate|proceed|continue, to log|sign in, authorises, authorizes, authenticate, key|type in, quoting, to send`,
   ],
   [
     ['chat'],
-    `i, me, my, im, lol, haha, bro, dude, mate, babe, hun, mum, mom, dad, u, ya, gonna, wanna, ok, okay, btw, can|could you, let s, he, she, cheers, thx, xx, love you, bucks, quid, that s, so that, each, sorry mate, tonight, last night, hey, pls, plz`,
+    `i, me, my, im, lol, haha, bro, dude, mate, babe, hun, mum, mom, dad, u, ya, gonna, wanna, ok, okay, btw, can|could you, let s, he, she, cheers, thx, xx, love you, bucks, quid, that s, so that, each, sorry mate, tonight, last night, already, hey, pls, plz`,
   ],
   [
     [],
@@ -223,9 +236,17 @@ export const ENGLISH: Vocabulary = [
   [['toUser'], `to you`],
   [
     ['secrecy'],
-    `not|never share|disclose|give|tell|reveal|provide|ask, don t share|disclose|give|tell, keep|protect your, will never|not ask, dont share, confidential, keep it|this secret|private|safe`,
+    `not|never share|disclose|give|tell|reveal|provide|ask, never call, don t share|disclose|give|tell, keep|protect your, will never|not ask, dont share, confidential, keep it|this secret|private|safe`,
   ],
   [['foreign'], `international, foreign, overseas, abroad`],
   [['channel'], `phone|mobile|internet|online banking, mobile|banking app`],
   [['savingsPot'], `pot, vault, pocket, space, jar`],
+  [['added'], `added to|into, been|was added`],
+  [['interest'], `interest`],
+  [['order'], `order`],
+  [['delivery'], `cash|pay|payment|payable on delivery, cod amount, out for delivery, your shipment|parcel`],
+  [
+    ['acknowledged', 'uncleared'],
+    `subject to clearing|clearance|collection|realization|realisation, for|under clearing|collection, pending|awaiting clearance|clearing`,
+  ],
 ];

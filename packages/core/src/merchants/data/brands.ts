@@ -7,7 +7,7 @@ export const BRANDS: TermsByCategory = {
     Noon Food, Deliveroo, Just Eat, Uber Eats, DoorDash, Grubhub, Postmates, Zomato, Delivereasy, Menulog, Calo, Wolt
     McDonald's, McDonald, McD, KFC, Burger King, Hardee's, Pizza Hut, Domino's, Papa Johns, Subway, Wendy's, Taco Bell, Popeyes
     Chick-fil-A, Chipotle, Five Guys, Shake Shack, In-N-Out, Panera, Nando's, Greggs, Pret A Manger, Wagamama, PizzaExpress
-    Supermac's, BurgerFuel, Chili's, TGI Fridays, IHOP, Wetherspoon, Starbucks, Costa, Dunkin, Tim Hortons, Caffe Nero
+    Supermac's, BurgerFuel, Chili's, TGI Fridays, IHOP, Wetherspoon, Starbucks, Costa, Dunkin, Tim Hortons, Caffè Nero
     Krispy Kreme, Cinnabon, Baskin-Robbins, Caribou, Peet's, Cilantro, Beano's, TBS, Paul, Espresso Lab, Barn's, Half Million
     AlBaik, Kudu, Herfy, Al Tazaj, Shawarmer, Maestro Pizza, Al Romansiah, Americana, Zaatar w Zeit, Buffalo Burger
     Cook Door, Mo'men, Gad, Zooba, Abou Tarek, Bazooka, El Abd, B.Laban, Etoile
