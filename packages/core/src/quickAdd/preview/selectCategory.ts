@@ -1,8 +1,9 @@
 import { findMerchantRule } from '../../captures';
 import { getCategory, listCategories, type CategoryDefinition } from '../../ledger';
-import { findCategoryId, splitIntoTokens } from '../../merchants';
+import { splitIntoTokens } from '../../merchants';
 import { memoizeByPartition, type AccountData, type Category } from '../../records';
 import { getEntryCategoryKind, suggestCategoryId, type TransactionEntry } from '../../transactions';
+import { findItemCategoryId } from '../findItemCategoryId';
 import type { QuickAddItem } from '../parsing/parseQuickAdd';
 import { listPastEntries } from './pastChoices';
 
@@ -26,7 +27,7 @@ function listCandidates(data: AccountData, description: string): CategoryDefinit
     listPastEntries(data, description).find(({ categoryId }) => categoryId !== 'other')?.categoryId,
     findMerchantRule(data, description)?.categoryId,
     ...namedIds.filter((id) => data.categories.some((category) => category.id === id)),
-    findCategoryId(description),
+    findItemCategoryId(description),
     ...namedIds,
   ]
     .flatMap((id) => (id === undefined ? [] : getCategory(data, id)))
