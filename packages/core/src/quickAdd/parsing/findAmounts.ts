@@ -1,5 +1,5 @@
 import { isQuantity, isSmallCount } from './isQuantity';
-import { hasRole, isDescription, isNumber, isVerb, readCount, type Token } from './token';
+import { hasRole, isDescription, isItemBoundary, isNumber, readCount, type Token } from './token';
 
 const MAX_MODEL_NUMBER = 365;
 
@@ -10,11 +10,27 @@ function isMeasure(clause: readonly Token[], index: number): boolean {
   return hasRole(nextToken, 'unit', 'period');
 }
 
+/** "2 cans" and "2 pounds of beef". */
+function isCount(clause: readonly Token[], index: number): boolean {
+  const [token, nextToken, thirdToken] = clause.slice(index, index + 3);
+  if (!token || !nextToken || nextToken.hasConjunction) return false;
+  if (nextToken.text === 'of') return token.currencies?.includes('GBP') === true;
+  return nextToken.role === 'countNoun' && isSmallCount(token) && !isDescription(thirdToken);
+}
+
+/** The 100 of "shoes 80 instead of 100". */
+function isComparedPrice(clause: readonly Token[], index: number): boolean {
+  const marker = clause[index - 1];
+  return marker?.role === 'comparison' && !marker.hasConjunction && clause.slice(0, index).some(isNumber);
+}
+
 /** The 15 of "iPhone 15 case", or a word such as مية where the other amounts are written differently. */
 function isUnlikelyAmount(clause: readonly Token[], token: Token): boolean {
   const index = clause.indexOf(token);
   const [previousToken, nextToken] = [clause[index - 1], clause[index + 1]];
+  if (isComparedPrice(clause, index)) return true;
   if (!nextToken || hasRole(previousToken, 'priceMarker')) return false;
+  if (isCount(clause, index)) return true;
   if (hasRole(previousToken, 'label'))
     return !nextToken.hasConjunction && readCount(token, MAX_MODEL_NUMBER) !== undefined;
   if (!token.isDoubtful) return false;
@@ -27,16 +43,19 @@ function scoreAmount(clause: readonly Token[], token: Token): number {
   if (token.currencies) return 3;
   const index = clause.indexOf(token);
   if (hasRole(clause[index - 1], 'priceMarker') || hasRole(clause[index + 1], 'each')) return 2;
+  if (token.isDoubtful) return -1;
   return isSmallCount(token) ? 0 : 1;
 }
 
-/** Two numbers belong to different items only when each can have a description, or a verb or "و" lies between them. */
+/** Two numbers belong to different items only when each can have a description, or a verb, "و" or "+" parts them. */
 function startsNewItem(clause: readonly Token[], previousAmount: Token, number: Token): boolean {
   const startIndex = clause.indexOf(previousAmount) + 1;
   const endIndex = clause.indexOf(number) + 1;
   const gap = clause.slice(startIndex, endIndex);
-  if (gap.some((token) => isVerb(token) || token.hasConjunction)) return true;
-  return gap.some(isDescription) && [...clause.slice(0, startIndex), ...clause.slice(endIndex)].some(isDescription);
+  if (gap.some(isItemBoundary)) return true;
+  // A doubtful number that is not an amount is a noun: the مية of "شاي ١٥ مية ١٠".
+  const hasNoun = gap.some((token) => isDescription(token) || (token !== number && token.isDoubtful));
+  return hasNoun && [...clause.slice(0, startIndex), ...clause.slice(endIndex)].some(isDescription);
 }
 
 function listCandidates(clause: readonly Token[]): Token[] {

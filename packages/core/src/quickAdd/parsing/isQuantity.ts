@@ -1,7 +1,9 @@
+import { findItemCategoryId } from '../findItemCategoryId';
 import { hasRole, isDescription, isNumber, isVerb, readCount, type Token } from './token';
 
 const MAX_SMALL_COUNT = 12;
 const MAX_BULK_COUNT = 500;
+const MIN_UNIT_PRICE = 4;
 const ENGLISH_PLURAL = /[a-rtv-z]s$/;
 
 export function isSmallCount(token: Token): boolean {
@@ -10,6 +12,14 @@ export function isSmallCount(token: Token): boolean {
 
 function startsNoun(token: Token | undefined): boolean {
   return (isDescription(token) || hasRole(token, 'times')) && !token?.hasConjunction;
+}
+
+/** "Zara" and "shirts" are one purchase. Groceries are left out, because people list them one by one. */
+function isOnePurchase(...descriptions: (readonly Token[])[]): boolean {
+  const [firstId, secondId] = descriptions.map((tokens) =>
+    findItemCategoryId(tokens.map(({ text }) => text).join(' ')),
+  );
+  return firstId === secondId && firstId !== undefined && firstId !== 'groceries';
 }
 
 /** Whether `number` counts the items that a later number pays for. `tokens` start after the previous amount. */
@@ -21,15 +31,24 @@ export function isQuantity(tokens: readonly Token[], number: Token, nextNumber: 
   if (!startsNoun(between[0]) || between.some(isVerb) || hasRole(before.at(-1), 'priceMarker')) return false;
 
   // "اتنين شاي وتلاتة قهوة ب١٢٠".
-  if (nextNumber.hasConjunction)
-    return isSmallCount(number) && isSmallCount(nextNumber) && after.some(({ role }) => role === 'priceMarker');
+  if (nextNumber.hasConjunction) {
+    const hasTotal =
+      after.some(({ role }) => role === 'priceMarker') ||
+      isNumber(after.filter((token) => isNumber(token) || isDescription(token)).at(-1));
+    return isSmallCount(number) && isSmallCount(nextNumber) && hasTotal;
+  }
 
   const isPlural = between.some(({ text }) => ENGLISH_PLURAL.test(text));
   const isNextMarked = hasRole(between.at(-1), 'priceMarker', 'purpose');
   // "Costa 2 teas for 90" is one item, and "tea 5 bus for 9" is two.
   if (before.some(isDescription)) {
+    if (!isSmallCount(number)) return false;
+    const followsCount = number.hasConjunction && before.some(isSmallCount);
+    if (followsCount || hasRole(before.at(-1), 'preposition', 'serviceNoun')) return true;
     const followsShop = before.some((token) => hasRole(token, 'origin', 'preposition'));
-    return isSmallCount(number) && isNextMarked && (isPlural || followsShop || number.hasConjunction === true);
+    if (isNextMarked) return isPlural || followsShop || number.hasConjunction === true;
+    const isPlausibleTotal = Number(nextNumber.text) >= MIN_UNIT_PRICE * Number(number.text);
+    return isPlural && isPlausibleTotal && isOnePurchase(before, between);
   }
   if (isNextMarked) return isSmallCount(number);
 

@@ -1,5 +1,6 @@
 import { hasRole, isDescription, isVerb, mergeTokens, type Token, type TokenMatch } from './token';
 
+const GROUP_SEPARATOR = /^[\s'’]$/;
 const SPACE_GROUPED_DIGITS = /^[1-9]\d{0,2}(?: \d{3})+(?:[.,]\d+)?$/;
 const HEAD_COUNT = /^[2-9]$/;
 const MAX_HOUR = 12;
@@ -21,7 +22,8 @@ function matchDigitGroups(source: string, tokens: readonly Token[], index: numbe
   let { text, end } = firstToken;
   let tokenCount = 1;
   for (const group of tokens.slice(index + 1)) {
-    if (!/^\s$/.test(source.slice(end, group.start)) || !SPACE_GROUPED_DIGITS.test(`${text} ${group.text}`)) break;
+    if (!GROUP_SEPARATOR.test(source.slice(end, group.start)) || !SPACE_GROUPED_DIGITS.test(`${text} ${group.text}`))
+      break;
     text = `${text} ${group.text}`;
     end = group.end;
     tokenCount += 1;
@@ -36,7 +38,7 @@ function matchDigitGroups(source: string, tokens: readonly Token[], index: numbe
   return startsItem ? undefined : { text, tokenCount };
 }
 
-/** Joins the `digits` tokens of a number whose thousands separator is a space: "1 250". */
+/** Joins the `digits` tokens of a number whose thousands separator is a space or an apostrophe: "1 250". */
 export function joinDigitGroups(source: string, tokens: readonly Token[]): Token[] {
   return mergeTokens(tokens, (index) => matchDigitGroups(source, tokens, index));
 }

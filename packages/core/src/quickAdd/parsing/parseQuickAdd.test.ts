@@ -57,6 +57,11 @@ describe('items', () => {
     ['tea 15 2 cakes 60', ['Tea=15', '2 cakes=60']],
     ['غدا ٥ شاي بدينارين', ['غدا=5', 'شاي=2']],
     ['باص مية شاي خمسين', ['باص=100', 'شاي=50']],
+    ['عصير ٢٥ مية ٨', ['عصير=25', 'مية=8']],
+    ['massage 90 + 12 tip', ['Massage=90', 'Tip=12']],
+    ['tea 4 sandals 70', ['Tea=4', 'Sandals=70']],
+    ['milk 3 diapers 26', ['Milk=3', 'Diapers=26']],
+    ['شاي ١٠ علبة مناديل ٢٢', ['شاي=10', 'علبة مناديل=22']],
   ])('speech without commas splits %j', (text, expected) => {
     expect(summarizeItems(text)).toEqual(expected);
   });
@@ -77,6 +82,19 @@ describe('items', () => {
     ['بنزين ٩٥ ب٧', 'بنزين ٩٥=7'],
     ['dafa3t 200 lel 7alla2', '7alla2=200'],
     ['socks 200 H&M', 'Socks H&M=200'],
+    ['بدل فاقد ١٢٠', 'بدل فاقد=120'],
+    ['aspirin 300mg 7', 'Aspirin 300mg=7'],
+    ['hose 5m 19', 'Hose 5m=19'],
+    ['3 pounds of lamb 27', '3 pounds of lamb=27'],
+    ['A54 cover 9', 'A54 cover=9'],
+    ['I-80 toll 6', 'I-80 toll=6'],
+    ['ferry 3 adults 2 kids 48', 'Ferry 3 adults 2 kids=48'],
+    ['تونة ٣ علبة ١٥٠', 'تونة ٣ علبة=150'],
+    ['حجز ٢ غرفة ٩٠٠', 'حجز ٢ غرفة=900'],
+    ['brunch with 3 cousins 75', 'Brunch with 3 cousins=75'],
+    ['Uniqlo 3 shirts 66', 'Uniqlo 3 shirts=66'],
+    ['٣ شاي و٢ عصير ٩٥', '٣ شاي و٢ عصير=95'],
+    ['coat 90 instead of 140', 'Coat instead of 140=90'],
   ])('a quantity or a part of a name is not the amount of %j', (text, expected) => {
     expect(summarizeItems(text)).toEqual([expected]);
   });
@@ -132,6 +150,13 @@ describe('items', () => {
     expect(parseItems(text).map(({ amount }) => amount)).toEqual([undefined]);
   });
 
+  test.each([
+    ['1. tea 15\n2. bus 9', ['Tea=15', 'Bus=9']],
+    ['15- tea', ['Tea=15']],
+  ])('the first number of a line is a list marker only before another number: %j', (text, expected) => {
+    expect(summarizeItems(text)).toEqual(expected);
+  });
+
   test('a clause with only a date, amount or wallet joins its neighbour', () => {
     expect(parseItems('yesterday, tea, 15, by card')).toMatchObject([
       { description: 'Tea', date: { value: '2027-01-14' }, wallet: { type: 'card' } },
@@ -162,8 +187,21 @@ describe('amounts', () => {
     ['٥ دنانير و٢٥٠ فلس', '5.25'],
     ['بدرهمين', '2'],
     ['b khamseen', '50'],
+    ['18/month', '18'],
+    ["2'400", '2 400'],
+    ['a couple hundred', '200'],
+    ['a dollar twenty', '1.2'],
+    ['دينارين و٧٥٠', '2.75'],
+    ['ثلاثة أرباع دينار', '0.75'],
   ])('reads %j as %s', (amountText, expected) => {
     expect(parseItems(`gift ${amountText}`)).toMatchObject([{ amount: { digits: expected } }]);
+  });
+
+  test.each([
+    ['nine dollars forty for soup', '9.4'],
+    ['٣ آلاف و٢٠٠ كنبة', '3200'],
+  ])('reads the amount that opens %j as %s', (text, expected) => {
+    expect(parseItems(text)).toMatchObject([{ amount: { digits: expected } }]);
   });
 
   test.each([
@@ -195,6 +233,7 @@ describe('dates', () => {
     ['on Friday', '2027-01-15'],
     ['last Friday', '2027-01-08'],
     ['on the 20th', '2026-12-20'],
+    ['يوم ٧', '2027-01-07'],
     ['on 28 Dec', '2026-12-28'],
     ['3/1', '2027-01-03'],
   ])('reads %j as %s', (dateText, value) => {
@@ -203,7 +242,7 @@ describe('dates', () => {
     ]);
   });
 
-  test.each(['tea 45 31/2', 'gym march 15', 'black friday tv 9000', 'غدا ١٥٠', 'تاكسي ٦ اكتوبر ١٥٠'])(
+  test.each(['tea 45 31/2', 'gym march 15', 'black friday tv 9000', 'غدا ١٥٠', 'باقة ٣٠ يوم ١٢', 'تاكسي ٦ اكتوبر ١٥٠'])(
     'finds no date in %j',
     (text) => {
       expect(parseItems(text)[0]?.date).toBeUndefined();
@@ -231,6 +270,16 @@ test.each([
   ['بعت لماما ٥٠٠', 'expense'],
   ['جالي فاتورة الغاز ٩٠', 'expense'],
   ['راتب السواق ٢٠٠٠', 'expense'],
+  ['مكافأة للسواق ٢٠٠', 'expense'],
+  ['استلمت شحنة ٢٤٠', 'expense'],
+  ['الدكتورة خدت ٤٥٠', undefined],
+  ['رجعت القميص وخدت ٣٥٠', 'refund'],
+  ['مصاريف سحب ٨', undefined],
+  ['salary paid 2800', undefined],
+  ['350 from my aunt', 'income'],
+  ['grandpa sent 60', 'income'],
+  ['pizza from Mama Rosa 18', undefined],
+  ['vinted sale 22', 'income'],
   ['noon refund 300', 'refund'],
   ['سحبت ٢٠٠٠', 'transfer'],
   ['credit card payment 900', 'transfer'],

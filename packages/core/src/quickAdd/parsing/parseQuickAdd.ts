@@ -11,10 +11,12 @@ import { readDescription } from './readDescription';
 import { readKind, type KindReading } from './readKind';
 import { readLastDigits } from './readLastDigits';
 import { readLoan, type LoanReading } from './readLoan';
+import { readModelCodes } from './readModelCodes';
 import { readNumbers } from './readNumbers';
 import { readSeparatedPayBack } from './readSeparatedPayBack';
 import { readTotal, type ItemAmount } from './readTotal';
 import { readTransportLabels } from './readTransportLabels';
+import { removeListMarkers } from './removeListMarkers';
 import { joinFragments, splitClauses } from './splitClauses';
 import { splitItems, type ItemTokens } from './splitItems';
 import { splitWords } from './splitWords';
@@ -69,8 +71,8 @@ export function parseQuickAdd(
 ): QuickAddItem[] {
   if (text.length > MAX_QUICK_ADD_LENGTH) throw new RangeError(`text.length must be at most ${MAX_QUICK_ADD_LENGTH}`);
   const { currency } = data.ledger;
-  const words = tagWords(splitWords(text), createLexicon(data.wallets, currency));
-  const groupedWords = joinDigitGroups(text, readTransportLabels(words));
+  const words = tagWords(removeListMarkers(text, splitWords(text)), createLexicon(data.wallets, currency));
+  const groupedWords = joinDigitGroups(text, readTransportLabels(readModelCodes(text, words)));
   const tokens = readSeparatedPayBack(readCurrencies(readNumbers(groupedWords, currency)));
   const clauses = splitClauses(readAbbreviatedWith(text, tokens))
     .map((clause) => readDates(clause, { today, isMonthFirst: data.profile.country === 'US' }))

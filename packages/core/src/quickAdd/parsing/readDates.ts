@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { addDays, addMonths, getWeekday, type LocalDate } from '../../calendar';
+import { DAY_OF_MONTH_WORD } from '../vocabulary/dates';
 import { hasRole, isNumber, mergeTokens, readCount, type Token, type TokenMatch } from './token';
 
 const WEEK_LENGTH = 7;
@@ -56,10 +57,11 @@ function matchElapsedDays([first, second, third]: readonly Token[], today: Local
   return createDateMatch(addDays(today, -count * (period.value ?? 1)), 3);
 }
 
-/** "5 Jan", "5th of January", "Jan 5th" and "the 5th". */
+/** "5 Jan", "5th of January", "Jan 5th", "the 5th" and "يوم ٥". */
 function matchDayOfMonth(tokens: readonly Token[], today: LocalDate): TokenMatch | undefined {
   const [first] = tokens;
-  const dayIndex = hasRole(first, 'month') || first?.text === 'the' ? 1 : 0;
+  const hasDayWord = first?.text === DAY_OF_MONTH_WORD;
+  const dayIndex = hasRole(first, 'month') || first?.text === 'the' || hasDayWord ? 1 : 0;
   const day = readCount(tokens[dayIndex], MAX_DAY_OF_MONTH);
   if (day === undefined) return undefined;
   const isOrdinal = ORDINAL_SUFFIX.test(tokens[dayIndex + 1]?.text ?? '');
@@ -69,7 +71,8 @@ function matchDayOfMonth(tokens: readonly Token[], today: LocalDate): TokenMatch
   const monthIndex = tokens[dayEndIndex]?.text === 'of' ? dayEndIndex + 1 : dayEndIndex;
   const month = tokens[monthIndex];
   if (month?.role === 'month') return createDateMatch(findPastDate(today, day, month.value), monthIndex + 1);
-  if (dayIndex === 0 || !isOrdinal || hasRole(tokens[dayEndIndex], 'word')) return undefined;
+  const isBareOrdinal = dayIndex > 0 && isOrdinal && !hasRole(tokens[dayEndIndex], 'word', 'label');
+  if (!isBareOrdinal && !hasDayWord) return undefined;
   const dates = [addMonths(today, 0, day), addMonths(today, -1, day)];
   return createDateMatch(
     dates.find((date) => date <= today),
@@ -91,7 +94,7 @@ function matchTime(tokens: readonly Token[], hasOtherNumber: boolean): TokenMatc
   return { role: 'time', text: `${padNumber(hour)}:${padNumber(minute)}`, tokenCount: hourIndex + (meridiem ? 2 : 1) };
 }
 
-function matchDate(tokens: readonly Token[], context: DateContext, hasOtherNumber: boolean): TokenMatch | undefined {
+function matchDate(tokens: readonly Token[], context: DateContext, allowsDayOfMonth: boolean): TokenMatch | undefined {
   const [token, nextToken] = tokens;
   const { today } = context;
   if (token?.role === 'relativeDay')
@@ -102,7 +105,7 @@ function matchDate(tokens: readonly Token[], context: DateContext, hasOtherNumbe
   return (
     matchWeekday(tokens, today) ??
     matchElapsedDays(tokens, today) ??
-    (hasOtherNumber ? matchDayOfMonth(tokens, today) : undefined)
+    (allowsDayOfMonth ? matchDayOfMonth(tokens, today) : undefined)
   );
 }
 
@@ -114,8 +117,10 @@ export function readDates(clause: readonly Token[], context: DateContext, needsA
   const hasOtherNumber = !needsAmount || clause.filter(isNumber).length > 1;
   return mergeTokens(clause, (index) => {
     const tokens = clause.slice(index, index + 5);
+    // "باقة ٣٠ يوم ٢٥" is a duration and a price.
+    const endsDuration = hasRole(tokens[0], 'period') && readCount(clause[index - 1], MAX_DAY_OF_MONTH) !== undefined;
+    const date = matchDate(tokens, context, hasOtherNumber && !endsDuration);
     // After "to", a date is the name of a district or street: "taxi to 6 October".
-    const date = matchDate(tokens, context, hasOtherNumber);
     if (date && isNumber(tokens[0]) && hasRole(clause[index - 1], 'destination')) return { ...date, role: 'word' };
     return date ?? matchTime(tokens, hasOtherNumber);
   });

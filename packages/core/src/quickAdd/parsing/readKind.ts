@@ -1,9 +1,9 @@
 import type { EntryKind } from '../../transactions';
-import { SOLD_OR_SENT_WORD } from '../vocabulary/grammar';
+import { PASSIVE_PAID_WORD, SOLD_OR_SENT_WORD } from '../vocabulary/grammar';
 import type { WalletHint } from '../vocabulary/meaning';
 import type { LoanReading } from './readLoan';
 import type { ItemTokens } from './splitItems';
-import { hasRole, type Role, type Token } from './token';
+import { hasRole, isDescription, isNamePart, type Role, type Token } from './token';
 
 /** A word with the preposition ل, but not لابتوب, لعبة or لبس. */
 const RECIPIENT = /^ل(?!اب ?توب|اب$|عب|بس)/;
@@ -50,21 +50,52 @@ function getLoanKind({ direction, isRepayment }: LoanReading): EntryKind {
   return isDebit ? 'expense' : 'income';
 }
 
-function readStatedKind({ tokens, amount }: ItemTokens, loan: LoanReading | undefined): EntryKind | undefined {
+/** Returns the first word that says whether money came in or went out. */
+function findDirectionWord(tokens: readonly Token[]): Token | undefined {
+  return tokens.find((token, index) => {
+    const isPassive = token.text === PASSIVE_PAID_WORD && isDescription(tokens[index - 1]);
+    return hasRole(token, 'expenseVerb', 'incomeVerb', 'incomeWord') && !isPassive;
+  });
+}
+
+/** "+200", "got 200" and "took 200", but not "the plumber took 200". */
+function isAmountReceived({ tokens, amount }: ItemTokens): boolean {
+  if (!amount) return false;
+  const previousTokens = tokens.slice(0, tokens.indexOf(amount));
+  const previousToken = previousTokens.at(-1);
+  if (previousToken?.text === '+') return previousToken.end === amount.start;
+  if (previousToken?.role === 'takeVerb')
+    return previousToken.hasConjunction === true || !previousTokens.some(isDescription);
+  return previousToken?.role === 'receiveVerb';
+}
+
+/** "500 from my dad", "dad sent 500" and "transfer from Sara". */
+function isFromPayer(tokens: readonly Token[]): boolean {
+  const words = tokens.filter(({ role }) => role !== 'filler');
+  if (words.some(({ role }) => role === 'destination')) return false;
+  const isTransfer = words.some(({ role }) => role === 'transferVerb');
+  return words.some((word, index) => {
+    const nextWord = words[index + 1];
+    if (word.role === 'payer') return hasRole(nextWord, 'transferVerb');
+    if (word.role !== 'origin') return false;
+    // After a description, the payer is part of a shop's name: "pizza from Mama Rosa".
+    return isTransfer ? isNamePart(nextWord) : hasRole(nextWord, 'payer') && !words.slice(0, index).some(isDescription);
+  });
+}
+
+function readStatedKind(item: ItemTokens, loan: LoanReading | undefined): EntryKind | undefined {
+  const { tokens, amount } = item;
   const includesRole = (...roles: Role[]): boolean => tokens.some((token) => hasRole(token, ...roles));
   if (includesRole('refundWord')) return 'refund';
-  if (loan) return getLoanKind(loan);
+  // "رجعت القميص وخدت ٣٥٠" returns goods and not a loan.
+  if (loan) return loan.isAmbiguous && isAmountReceived(item) ? 'refund' : getLoanKind(loan);
   if (isSentToRecipient(tokens, amount)) return 'expense';
 
-  const verb = tokens.find((token) => hasRole(token, 'expenseVerb', 'incomeVerb', 'incomeWord'));
-  if (verb?.role === 'incomeVerb' && includesRole('billWord')) return 'expense';
-  if (verb) return verb.role === 'expenseVerb' ? 'expense' : 'income';
-  const tokenBeforeAmount = amount && tokens[tokens.indexOf(amount) - 1];
-  const hasPlusSign = tokenBeforeAmount?.text === '+' && tokenBeforeAmount.end === amount?.start;
-  if (hasPlusSign || hasRole(tokenBeforeAmount, 'receiveVerb')) return 'income';
-  const hasPayer = tokens.some((token, index) => token.role === 'origin' && hasRole(tokens[index + 1], 'word'));
-  if (includesRole('transferVerb')) return hasPayer && !includesRole('destination') ? 'income' : 'expense';
-  return includesRole('expenseWord') ? 'expense' : undefined;
+  const directionWord = findDirectionWord(tokens);
+  if (directionWord?.role === 'incomeVerb' && includesRole('billWord')) return 'expense';
+  if (directionWord) return directionWord.role === 'expenseVerb' ? 'expense' : 'income';
+  if (isAmountReceived(item) || isFromPayer(tokens)) return 'income';
+  return includesRole('transferVerb', 'expenseWord') ? 'expense' : undefined;
 }
 
 export function readKind(item: ItemTokens, loan: LoanReading | undefined): KindReading {

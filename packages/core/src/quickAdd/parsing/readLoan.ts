@@ -3,7 +3,7 @@ import type { Debt } from '../../records';
 import { listPersonDebts, RECIPIENT_PREFIX } from '../personDebts';
 import { DEBT_NOUNS, RETURNED_OR_REPAID_WORD } from '../vocabulary/grammar';
 import type { ItemTokens } from './splitItems';
-import { hasRole, type Role, type Token } from './token';
+import { hasRole, isNamePart, type Role, type Token } from './token';
 
 export interface LoanReading {
   direction: Debt['direction'];
@@ -25,20 +25,15 @@ const LOAN_BY_ROLE: Partial<Record<Role, Pick<LoanReading, 'direction' | 'isRepa
 };
 
 function readPersonName(text: string, tokens: readonly Token[]): string {
-  const nameTokens = tokens.slice(
-    Math.max(
-      0,
-      tokens.findIndex(({ role }) => role === 'word'),
-    ),
-  );
-  const lastToken = nameTokens.find((token, index) => token.role === 'word' && !hasRole(nameTokens[index + 1], 'word'));
-  if (!lastToken) return '';
-  return text.slice(nameTokens[0]?.start, lastToken.end).replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());
+  const firstToken = tokens.find(isNamePart);
+  const lastToken = tokens.find((token, index) => isNamePart(token) && !isNamePart(tokens[index + 1]));
+  if (!firstToken || !lastToken) return '';
+  return text.slice(firstToken.start, lastToken.end).replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());
 }
 
 /** The subject is the debtor in "Omar borrowed 100" and "Omar repaid 40", but not in "mortgage repaid 900". */
 function isDebtorSubject(subject: Token | undefined, verb: Token, isKnownDebtor: boolean): boolean {
-  if (subject?.role !== 'word' || !hasRole(verb, 'borrowVerb', 'repayVerb')) return false;
+  if (!subject || !isNamePart(subject) || !hasRole(verb, 'borrowVerb', 'repayVerb')) return false;
   if (verb.role === 'borrowVerb' || isKnownDebtor) return true;
   const isPerson = !DEBT_NOUNS.includes(subject.text) && findCategoryId(subject.text) === undefined;
   return isPerson && verb.text !== RETURNED_OR_REPAID_WORD;

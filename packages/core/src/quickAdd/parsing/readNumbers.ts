@@ -54,8 +54,9 @@ function isNextTerm(tokens: readonly Token[], index: number, lastTerm: Big, valu
   const magnitude = getMagnitude(lastTerm);
   if (hasRole(tokens[index], 'digits')) {
     const nextToken = tokens[index + 1];
-    const startsItem =
+    const precedesDescription =
       !nextToken?.hasConjunction && (isDescription(nextToken) || hasRole(nextToken, 'purpose', 'unit'));
+    const startsItem = precedesDescription && tokens.slice(0, index).some(isDescription);
     return isJoined && magnitude >= 1000 && value.lt(magnitude) && !startsItem;
   }
   if (magnitude >= 100) return value.lt(magnitude);
@@ -130,19 +131,18 @@ function readNumber(tokens: readonly Token[], index: number, currency: string): 
   return { value: SPOKEN_DECIMAL_CURRENCIES.includes(currency) ? value.div(100) : value, endIndex: second.endIndex };
 }
 
+/** The digits of "d3", "S24" and "ps5", but not of "tea15". */
+function isModelSuffix(word: Token | undefined, digits: Token): boolean {
+  if (word?.end !== digits.start || !/[a-z]$/.test(word.text)) return false;
+  return isDescription(word) && (digits.text.length === 1 || word.text.length === 1);
+}
+
 function matchNumber(tokens: readonly Token[], index: number, currency: string): TokenMatch | undefined {
   const [previousToken, token] = [tokens[index - 1], tokens[index]];
   const number = readNumber(tokens, index, currency);
   const tokenCount = number ? number.endIndex - index : 1;
-  if (token?.role === 'digits' && tokenCount === 1) {
-    const endsLatinWord =
-      isDescription(previousToken) && previousToken?.end === token.start && /[a-z]$/.test(previousToken.text);
-    return {
-      role: 'number',
-      tokenCount,
-      isDoubtful: endsLatinWord && (token.text.length === 1 || previousToken.text.length === 1),
-    };
-  }
+  if (token?.role === 'digits' && tokenCount === 1)
+    return { role: 'number', tokenCount, isDoubtful: isModelSuffix(previousToken, token) };
   if (!token || !number) return undefined;
   const isDoubtful = tokenCount === 1 && (token.role === 'fraction' || getAmbiguousWords().has(token.text));
   return {

@@ -1,5 +1,5 @@
 import { findAmounts } from './findAmounts';
-import { hasRole, isDescription, isLinkingWord, isModifier, isVerb, type Token } from './token';
+import { hasRole, isDescription, isItemBoundary, isLinkingWord, isModifier, type Token } from './token';
 
 export interface ItemTokens {
   tokens: readonly Token[];
@@ -20,7 +20,7 @@ function countTrailingDetails(tokens: readonly Token[]): number {
 
 /** Returns the index at which the next item starts. `gap` follows an amount and ends with the next amount. */
 function findBoundary(gap: readonly Token[], isDescribed: boolean): number {
-  const markedIndex = gap.findIndex((token) => token.hasConjunction || isVerb(token) || token.text === '+');
+  const markedIndex = gap.findIndex(isItemBoundary);
   if (!isDescribed) return markedIndex >= 0 ? findLastConjunction(gap, markedIndex) : gap.length - 1;
   const detailCount = countTrailingDetails(gap);
   return markedIndex >= 0 && gap.slice(0, detailCount).some(isDescription) ? markedIndex : detailCount;

@@ -11,11 +11,13 @@ const DIGITS = String.raw`(?:${LEADING_POINT})?\d+(?:${DIGIT_GROUP})*`;
 const LATIN_WORD = `[a-z]+(?:(?:'|${ARABIZI_DIGIT}|22|33|77)[a-z]+)*`;
 const SYMBOL = String.raw`[\p{Sc}+&@=*×%#]|•+`;
 const SEPARATOR = String.raw`[,;\n!?]|(?<=[\p{L}]{3}|\d)\.(?= \D)`;
+/** Keeps the price of "45/month" apart from its unit. */
+const PER_SLASH = String.raw`(?<=\d)/(?=\p{L})`;
 const TOKEN = new RegExp(
-  String.raw`(${CLOCK_TIME})|(${NUMERIC_DATE})|(${DIGITS})|(${SEPARATOR})|${LATIN_WORD}|\p{L}+|${SYMBOL}`,
+  String.raw`(${CLOCK_TIME})|(${NUMERIC_DATE})|(${DIGITS})|(${SEPARATOR})|(${PER_SLASH})|${LATIN_WORD}|\p{L}+|${SYMBOL}`,
   'gu',
 );
-const ROLE_BY_GROUP: readonly Role[] = ['clockTime', 'numericDate', 'digits', 'separator'];
+const ROLE_BY_GROUP: readonly Role[] = ['clockTime', 'numericDate', 'digits', 'separator', 'filler'];
 
 /** Splits `source` into words, digits, symbols and separators. Other punctuation is skipped. */
 export function splitWords(source: string): Token[] {

@@ -4,10 +4,11 @@ import { normalizeForSearch } from '../../text';
 import { WAW_INITIAL_WORDS } from '../vocabulary/grammar';
 import type { Lexicon } from '../vocabulary/lexicon';
 import type { Meaning } from '../vocabulary/meaning';
-import { mergeTokens, type Role, type Token, type TokenMatch } from './token';
+import { hasRole, mergeTokens, type Role, type Token, type TokenMatch } from './token';
 
 const MAX_PHRASE_WORD_COUNT = 5;
 const MIN_STEM_LENGTH = 2;
+const MIN_CURRENCY_NAME_LENGTH = 4;
 const ARTICLE = /^ال/;
 /** The roles that can follow the article, or an attached ب or ل. */
 const ROLES_AFTER_ARTICLE: readonly Role[] = [
@@ -16,10 +17,12 @@ const ROLES_AFTER_ARTICLE: readonly Role[] = [
   'billWord',
   'expenseWord',
   'refundWord',
+  'payer',
   'label',
   'word',
 ];
 const ROLES_AFTER_BA: readonly Role[] = ['numberWord', 'scale', 'fraction', 'currency', 'wallet', 'relativeDay'];
+const ROLES_AFTER_LAM: readonly Role[] = ['wallet', 'expenseWord'];
 
 const getWawInitialWords = createLazyGetter(() => new Set(parseTermList(WAW_INITIAL_WORDS).map(normalizeForSearch)));
 
@@ -67,7 +70,9 @@ function splitPrefixes(token: Token, nextTokens: readonly Token[], lexicon: Lexi
   // ل absorbs the first letter of the article: للبنك.
   const word = prefix === 'ل' ? { ...stem, text: stem.text.replace(/^ل/, 'ال') } : stem;
   const role = matchPhrase([word, ...nextTokens], lexicon)?.role ?? 'word';
-  const isPrefixed = prefix === 'ب' ? ROLES_AFTER_BA.includes(role) : role === 'wallet';
+  // An abbreviation takes no prefix: بدل is a word, and not ب before the Libyan dinar's دل.
+  if (role === 'currency' && word.text.length < MIN_CURRENCY_NAME_LENGTH) return [token];
+  const isPrefixed = (prefix === 'ب' ? ROLES_AFTER_BA : ROLES_AFTER_LAM).includes(role);
   return isPrefixed ? [{ ...token, text: prefix, end: word.start }, word] : [token];
 }
 
@@ -80,15 +85,22 @@ function isOrdinaryLetter(tokens: readonly Token[], index: number, lexicon: Lexi
   );
 }
 
+/** The "m" of "2m cable 9" is metres and not a million, because a price follows. */
+function isMetreSymbol(tokens: readonly Token[], index: number): boolean {
+  if (tokens[index]?.text !== 'm') return false;
+  const priceIndex = hasRole(tokens[index + 1], 'word') ? index + 2 : index + 1;
+  return hasRole(tokens[priceIndex], 'digits') && !hasRole(tokens[priceIndex + 1], 'word');
+}
+
 /** Gives each phrase of the vocabulary one token with its meaning. */
 export function tagWords(tokens: readonly Token[], lexicon: Lexicon): Token[] {
   const words = mergeTokens(tokens, (index) => matchArabiziWord(tokens.slice(index, index + 2), lexicon));
   const stems = words.flatMap((word, index) =>
     splitPrefixes(word, words.slice(index + 1, index + MAX_PHRASE_WORD_COUNT), lexicon),
   );
-  return mergeTokens(stems, (index) =>
-    isOrdinaryLetter(stems, index, lexicon)
-      ? undefined
-      : matchPhrase(stems.slice(index, index + MAX_PHRASE_WORD_COUNT), lexicon),
-  );
+  return mergeTokens(stems, (index) => {
+    if (isOrdinaryLetter(stems, index, lexicon)) return undefined;
+    if (isMetreSymbol(stems, index)) return { role: 'unit', tokenCount: 1 };
+    return matchPhrase(stems.slice(index, index + MAX_PHRASE_WORD_COUNT), lexicon);
+  });
 }

@@ -25,6 +25,9 @@ export interface TokenMatch extends Partial<Token> {
 const DESCRIPTION_ROLES: readonly Role[] = [
   'word',
   'label',
+  'countNoun',
+  'serviceNoun',
+  'payer',
   'cardRepayment',
   'billWord',
   'expenseWord',
@@ -35,6 +38,7 @@ const VERB_ROLES: readonly Role[] = [
   'expenseVerb',
   'incomeVerb',
   'receiveVerb',
+  'takeVerb',
   'transferVerb',
   'withdrawalVerb',
   'lendVerb',
@@ -62,6 +66,10 @@ export function isDescription(token: Token | undefined): boolean {
   return hasRole(token, ...DESCRIPTION_ROLES);
 }
 
+export function isNamePart(token: Token | undefined): boolean {
+  return hasRole(token, 'word', 'payer');
+}
+
 export function isVerb(token: Token | undefined): boolean {
   return hasRole(token, ...VERB_ROLES);
 }
@@ -72,6 +80,11 @@ export function isLinkingWord(token: Token | undefined): boolean {
 
 export function isModifier(token: Token | undefined): boolean {
   return hasRole(token, ...MODIFIER_ROLES);
+}
+
+/** Whether `token` starts another item when it lies between two amounts. */
+export function isItemBoundary(token: Token): boolean {
+  return token.hasConjunction === true || isVerb(token) || token.text === '+';
 }
 
 export function isNumber(token: Token | undefined): boolean {

@@ -33,6 +33,7 @@ test.each([
   ['borrowed 100 from Sara Adel yesterday', 'Sara Adel', 'iOwe'],
   ['Sara lent me 100', 'Sara', 'iOwe'],
   ['استلفت ١٠٠ من سارة', 'سارة', 'iOwe'],
+  ['borrowed 100 from uncle Sami', 'Uncle Sami', 'iOwe'],
   ['borrowed 100', 'Loan', 'iOwe'],
 ])('%j starts a debt and is neither spending nor income', (text, name, direction) => {
   expect(saveTexts(text)).toEqual({ debts: [[name, direction, 10_000]], kinds: ['neutral'] });
@@ -66,6 +67,8 @@ test.each([
   ['رجعت لعمر ٤٠', 'neutral'],
   ['عمر ردلي ٤٠', 'neutral'],
   ['paid Ali back 200 for lunch', 'spending'],
+  ['paid mom back 200', 'neutral'],
+  ['paid 20 coming back', 'spending'],
   ['paid 300 back taxes', 'spending'],
   ['paid 50 for the way back', 'spending'],
   ['رجعت من الشغل ٥٠', 'spending'],

@@ -23,6 +23,12 @@ export type GrammarRole =
   | 'each'
   /** The number before it is a measure. */
   | 'unit'
+  /** A small number before it is a count, unless it starts a description: "2 cans", but not "2 can opener". */
+  | 'countNoun'
+  /** Takes an object, so a small number after it is a count: "حجز ٢ غرفة". */
+  | 'serviceNoun'
+  /** The number after it is a part of the price or another price: "including 10 tip". */
+  | 'comparison'
   /** The number after it is a model, size or position. */
   | 'label'
   | 'lastDigitsMarker'
@@ -33,6 +39,8 @@ export type GrammarRole =
   | 'incomeVerb'
   /** Means income only directly before the amount: "got 500", but not "got coffee". */
   | 'receiveVerb'
+  /** A `receiveVerb` unless it has a subject: "the plumber took 150". */
+  | 'takeVerb'
   /** Means income only with a payer: "transfer from Sara". */
   | 'transferVerb'
   | 'withdrawalVerb'
@@ -42,6 +50,8 @@ export type GrammarRole =
   | 'repayVerb'
   | 'repaidToMeVerb'
   | 'cardRepayment'
+  /** A person whose money is income: "500 from dad". */
+  | 'payer'
   /** Means an expense even when it is "received". Unlike a verb, it and the next three stay in the description. */
   | 'billWord'
   | 'expenseWord'

@@ -29,7 +29,7 @@ export const NUMBER_WORDS: Record<number, TermList> = {
   70: `seventy, سبعين, سبعون, sab3een, sab3in`,
   80: `eighty, ثمانين, ثمانون, تمانين, tamaneen, tamanin`,
   90: `ninety, تسعين, تسعون, tes3een, tes3in`,
-  200: `مئتين, مئتان, مائتين, مائتان, مئتي, مائتي, ميتين, متين, مياتين, meteen, miteen, metein, mitin`,
+  200: `couple hundred, couple of hundred, مئتين, مئتان, مائتين, مائتان, مئتي, مائتي, ميتين, متين, مياتين, meteen, miteen, metein, mitin`,
   300: `ثلاثمائة, ثلاثمئة, ثلاثمية, ثلثمية, تلتمية, تلاتمية, تلتميت, toltomeya, tultumeya`,
   400: `أربعمائة, أربعمئة, أربعمية, ربعمية, ربعميت, أربعميت, rob3omeya`,
   500: `خمسمائة, خمسمئة, خمسمية, خمسميت, khomsomeya, 5omsomeya, khamsmeya`,
@@ -37,7 +37,7 @@ export const NUMBER_WORDS: Record<number, TermList> = {
   700: `سبعمائة, سبعمئة, سبعمية, سبعميت, sob3omeya`,
   800: `ثمانمائة, ثمانمئة, ثمانمية, ثمنمية, تمنمية, تمانمية, تمنميت, tomnomeya`,
   900: `تسعمائة, تسعمئة, تسعمية, تسعميت, tos3omeya`,
-  2000: `ألفين, ألفان, ألفي, alfen, alfeen, alfein, alfin`,
+  2000: `couple thousand, couple of thousand, couple grand, ألفين, ألفان, ألفي, alfen, alfeen, alfein, alfin`,
   2_000_000: `مليونين, مليونان`,
 };
 
@@ -50,6 +50,7 @@ export const SCALE_WORDS: Record<number, TermList> = {
 export const FRACTION_WORDS: Record<number, TermList> = {
   0.25: `quarter, a quarter, ربع, rob3`,
   0.5: `half, a half, half a, نص, نصف, nos, noss, nus`,
+  0.75: `three quarters, ثلاثة أرباع, ثلاث أرباع, تلات أرباع, تلت أرباع`,
 };
 
 /** Number words that also mean "water", "lady", "pair", "price" or "a". */

@@ -10,6 +10,6 @@ export const FARE_WORDS: TermList = `fare, fares, ticket, tickets, price, ogra, 
   أجرة, الأجرة, أجرته, تذكرة, التذكرة, تذكرته, تذاكر, السعر`;
 
 export const FUEL_WORDS: TermList = `petrol, gas, gasoline, fuel, octane, unleaded, banzeen, banzin, benzeen, benzin
-  بنزين, البنزين, أوكتان`;
+  special, super, premium, regular, بنزين, البنزين, بانزين, بترول, وقود, أوكتان, ممتاز, خصوصي, سوبر`;
 
 export const OCTANE_RATINGS: readonly string[] = ['80', '87', '90', '91', '92', '93', '95', '98'];
