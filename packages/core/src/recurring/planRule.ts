@@ -101,12 +101,12 @@ export function planSetSkipped(
 
 /**
  * Makes a payment an ordinary transaction. Its occurrence is open again, or is posted when a rule has passed it.
- * It and its captures are marked as intended repeats, so that they are not linked again without the user.
+ * It and its captures get `isMatchRejected`, so that they are not linked again without the user.
  */
 export function planUnlinkPayment(data: AccountData, transactionId: string): RecordChange[] {
   const payment = findInPartitions(data.transactions, transactionId);
   if (payment?.link?.dueDate === undefined) return [];
-  const record = { ...payment, link: undefined, isDoubleChargeDismissed: true };
+  const record = { ...payment, link: undefined, isMatchRejected: true };
   const changes: RecordChange[] = [{ collection: 'transactions', record }];
 
   for (const captureId of [payment.captureId, ...(payment.matchedCaptureIds ?? [])]) {

@@ -1,9 +1,10 @@
 import { createLazyGetter } from '../lazy';
 import { splitIntoTokens } from '../merchants/splitIntoTokens';
 import { createKeySet } from '../merchants/termList';
-import { BILL_SYNONYMS, GENERIC_BILL_WORDS } from './billWords';
+import { BILL_MARKER_WORDS, BILL_SYNONYMS, GENERIC_BILL_WORDS, UNAMBIGUOUS_BILL_SUBJECTS } from './billWords';
 
 const getGenericWords = createLazyGetter(() => createKeySet(GENERIC_BILL_WORDS));
+const getMarkerWords = createLazyGetter(() => createKeySet(BILL_MARKER_WORDS));
 
 const getSubjectByWord = createLazyGetter(
   () =>
@@ -30,4 +31,12 @@ export function isNameOfBill(name: string, billName: string): boolean {
   const words = listSubjectWords(name);
   const billWords = listSubjectWords(billName);
   return words.length > 0 && words.every((word) => billWords.includes(word));
+}
+
+/** True when `name` cannot be that of a one-off purchase: "Rent" and "Water bill", but not "Water" or "Uber". */
+export function isUnambiguousBillName(name: string): boolean {
+  return (
+    splitIntoTokens(name).some((word) => getMarkerWords().has(word)) ||
+    listSubjectWords(name).some((word) => UNAMBIGUOUS_BILL_SUBJECTS.includes(word))
+  );
 }

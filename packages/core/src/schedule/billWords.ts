@@ -1,9 +1,14 @@
 import type { TermList } from '../merchants/termList';
 
+/** Words that distinguish a bill from a purchase at the same merchant. */
+export const BILL_MARKER_WORDS: TermList = `bill, bills, invoice, subscription, membership, fees
+  فاتورة, فواتير, اشتراك, رسوم`;
+
 /** Words that many bills share, so they identify none. */
-export const GENERIC_BILL_WORDS: TermList = `bill, bills, invoice, subscription, membership, payment, fee, fees, monthly, month, the, my, for, of
+export const GENERIC_BILL_WORDS: TermList = `${BILL_MARKER_WORDS}
+  payment, fee, monthly, month, the, my, for, of
   january, february, march, april, may, june, july, august, september, october, november, december
-  فاتورة, فواتير, اشتراك, رسوم, مصاريف, سداد, شحن, كارت, شهر
+  مصاريف, سداد, شحن, كارت, شهر
   يناير, فبراير, مارس, أبريل, مايو, يونيو, يوليو, أغسطس, سبتمبر, أكتوبر, نوفمبر, ديسمبر`;
 
 /** The other words for the subject of a common rule. */
@@ -17,3 +22,6 @@ export const BILL_SYNONYMS: Record<string, TermList> = {
   salary: `paycheck, wages, راتب, مرتب, معاش`,
   gym: `جيم`,
 };
+
+/** The keys of `BILL_SYNONYMS` that never name a purchase, as "water" and "phone" can. */
+export const UNAMBIGUOUS_BILL_SUBJECTS = ['electricity', 'rent', 'salary'];

@@ -29,10 +29,10 @@ export function getLatestCaptureId(inbox: TestInbox): string {
   return inbox.getData().captures[0]!.records[0]!.id;
 }
 
-/** Saves `text` through Quick Add. Its first entry has the id `typed_0`. */
-export function saveText(inbox: TestInbox, text: string, now = DUE_AT): void {
+/** Saves `text` through Quick Add. Its first entry has the id `{batchId}_0`. */
+export function saveText(inbox: TestInbox, text: string, now = DUE_AT, batchId = 'typed'): void {
   inbox.commitPlan(
-    (data) => planQuickAdd(data, previewQuickAdd(data, { ...EMPTY_DRAFT, text }, now), 'typed', now),
+    (data) => planQuickAdd(data, previewQuickAdd(data, { ...EMPTY_DRAFT, text }, now), batchId, now),
     now,
   );
 }

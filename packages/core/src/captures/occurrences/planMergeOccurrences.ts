@@ -54,7 +54,8 @@ function findLinkableCandidate(batch: Batch, transaction: Draft<Transaction>): O
   const candidate = listOccurrenceCandidates(batch, transaction).find(({ occurrence, payment }) =>
     payment ? isUnconfirmedPayment(payment) : occurrence.isOpen,
   );
-  return candidate && listSourceCaptures(batch, transaction).some(({ isMatchRejected }) => isMatchRejected)
+  return candidate &&
+    [transaction, ...listSourceCaptures(batch, transaction)].some(({ isMatchRejected }) => isMatchRejected)
     ? undefined
     : candidate;
 }
@@ -64,13 +65,13 @@ function findLinkableCandidate(batch: Batch, transaction: Draft<Transaction>): O
  * created the rule meant that date as the next payment.
  */
 function findLateCandidate(batch: Batch, transaction: Transaction): OccurrenceCandidate | undefined {
-  const { captureId, matchedCaptureIds, createdBy, isDoubleChargeDismissed, localDate } = transaction;
-  if (createdBy !== batch.data.profile.id) return undefined;
+  const { captureId, matchedCaptureIds, createdBy, isMatchRejected, localDate } = transaction;
+  if (createdBy !== batch.data.profile.id || isMatchRejected) return undefined;
   if (captureId !== undefined || matchedCaptureIds !== undefined) {
     const candidate = findLinkableCandidate(batch, transaction);
     if (!candidate || candidate.isCertain) return candidate;
   }
-  if (!isTypedEntry(transaction) || isDoubleChargeDismissed) return undefined;
+  if (!isTypedEntry(transaction)) return undefined;
   const candidate = findEntryCandidate(batch, transaction);
   return candidate && candidate.occurrence.dueDate <= addDays(localDate, MAX_TOLERANCE_DAY_COUNT)
     ? candidate

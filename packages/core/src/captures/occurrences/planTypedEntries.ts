@@ -4,16 +4,8 @@ import { isGeneratedRecord, type AccountData, type Draft, type RecordChange, typ
 import { findPayment, isUnconfirmedPayment, linkToOccurrence, type Occurrence } from '../../schedule';
 import { createBatch, listChanges, saveTransaction, type Batch } from '../batch/batch';
 import { joinTransactions } from '../posting/joinTransactions';
-import { isNearAmount } from './compareOccurrence';
 import { listOccurrenceCandidates, type OccurrenceCandidate } from './findScheduledOccurrence';
-
-/** A different amount needs both the payee and the category. It needs no wallet, since an entry often keeps the default. */
-function isCertainPayment(entry: Draft<Transaction>, candidate: OccurrenceCandidate): boolean {
-  const { occurrence, deviation, isCertain, isSamePayee, isNamedByUser } = candidate;
-  if (isNamedByUser) return true;
-  if (deviation === 0) return isCertain;
-  return isSamePayee && entry.categoryId === occurrence.categoryId && isNearAmount(occurrence, deviation);
-}
+import { isCertainEntry } from './isCertainEntry';
 
 /** A payment whose amount the user corrected is the real bill, so an entry of another amount is a second one. */
 function hasOtherCorrectedAmount(data: AccountData, entry: Draft<Transaction>, occurrence: Occurrence): boolean {
@@ -37,7 +29,7 @@ function canTakeEntry(
 /** Returns the occurrence that a typed or spoken entry certainly pays. */
 export function findEntryCandidate(batch: Batch, entry: Draft<Transaction>): OccurrenceCandidate | undefined {
   return listOccurrenceCandidates(batch, entry).find(
-    (candidate) => isCertainPayment(entry, candidate) && canTakeEntry(batch.data, entry, candidate),
+    (candidate) => isCertainEntry(batch.data, entry, candidate) && canTakeEntry(batch.data, entry, candidate),
   );
 }
 

@@ -1,6 +1,6 @@
 import { DAY_MS } from '../../calendar';
 import { planUnlinkPayment } from '../../recurring';
-import { buildTestRule, TEST_NOW } from '../../testing';
+import { buildTestRule, buildTestTransaction, TEST_NOW } from '../../testing';
 import { createTestInbox } from '../../testing/testInbox';
 import { buildCharge, DUE_AT, DUE_DATE, runCatchUp, saveText } from '../../testing/testOccurrence';
 import { planMergeOccurrences, suggestOccurrence } from '../index';
@@ -116,4 +116,23 @@ test('an entry that is unlinked before the due date stays unlinked', () => {
   runCatchUp(inbox);
 
   expect(inbox.getTotals().spent).toBe(1_020);
+});
+
+test('an unlinked entry gets no suggestion', () => {
+  const inbox = createTestInbox({ recurringRules: [buildBillRule()] });
+  saveText(inbox, 'electricity 620', TEST_NOW);
+
+  inbox.commitPlan((data) => planUnlinkPayment(data, 'typed_0'));
+
+  expect(suggestOccurrence(inbox.getData(), inbox.listTransactions()[0]!)).toBeUndefined();
+});
+
+test('a dismissed double charge is still linked to a later rule', () => {
+  const fields = { merchant: 'Electricity', categoryId: 'bills', amountMinor: 620_00 };
+  const transactions = [buildTestTransaction({ ...fields, isDoubleChargeDismissed: true })];
+  const inbox = createTestInbox({ recurringRules: [buildBillRule()], transactions });
+
+  runCatchUp(inbox);
+
+  expect(inbox.getTotals().spent).toBe(620);
 });

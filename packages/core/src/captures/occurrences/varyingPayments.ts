@@ -7,7 +7,7 @@ import { getGapDayCount } from './compareOccurrence';
 /** Under half of the shortest month, so a date is near one occurrence of a monthly rule at most. */
 export const VARYING_TOLERANCE_DAY_COUNT = 13;
 /** The factor by which a payment can exceed, or fall short of, the amount of its rule. */
-const MAX_AMOUNT_FACTOR = 2;
+export const MAX_AMOUNT_FACTOR = 2;
 /** A utility bill follows the season. */
 const MAX_UTILITY_AMOUNT_FACTOR = 4;
 

@@ -80,6 +80,8 @@ export const transactionSchema = ledgerRecordSchema.extend({
   captureId: idSchema.optional(),
   matchedCaptureIds: z.array(idSchema).max(10).optional(),
   link: transactionLinkSchema.optional(),
+  /** The user unlinked it from an occurrence, so it is not matched with one again. */
+  isMatchRejected: z.boolean().optional(),
   /** The `editedAt` of the rule version that posted it. */
   ruleEditedAt: instantSchema.optional(),
   /** Set on a purchase that was converted to installments. Its payments carry `link` instead. */
