@@ -13,6 +13,7 @@ import { createPreviewHandle } from './previewHandle';
 import { parsePreviewOptions } from './previewOptions';
 import { createPreviewServices } from './previewServices';
 import { simulateFontScale } from './simulateFontScale';
+import { simulateScrollOrigin } from './simulateScrollOrigin';
 
 const MAX_UNFRAMED_WIDTH = 500;
 
@@ -22,6 +23,7 @@ export function createBrowserRoot(): ComponentType {
 
   const options = parsePreviewOptions(window.location.search);
   if (options.fontScale) simulateFontScale(Number(options.fontScale));
+  simulateScrollOrigin();
   const previewServices = createPreviewServices(options);
   const { services } = previewServices;
   const useIsStarted = create(() => false);

@@ -19,6 +19,8 @@ const MAX_TITLE_SCALE_BESIDE_LEADING = 1.75;
 export interface ListRowProps extends Partial<Omit<TouchableProps, 'children' | 'className' | 'style'>> {
   title: string;
   titleColor?: ColorRole;
+  /** Lifts the limit of two lines, for a title that is a sentence. */
+  hasFullTitle?: boolean;
   /** A string, or strings and `Span` elements. */
   subtitle?: ReactNode;
   /** Drawn in an `IconCircle` of `tint`. Use `leading` for anything else. */
@@ -43,6 +45,7 @@ export interface ListRowProps extends Partial<Omit<TouchableProps, 'children' | 
 export function ListRow({
   title,
   titleColor,
+  hasFullTitle,
   subtitle,
   icon,
   tint,
@@ -84,7 +87,7 @@ export function ListRow({
               variant="bodyStrong"
               color={titleColor}
               maxFontSizeMultiplier={isIconHidden && leading ? MAX_TITLE_SCALE_BESIDE_LEADING : undefined}
-              numberOfLines={maxLineCount}
+              numberOfLines={hasFullTitle ? undefined : maxLineCount}
             >
               {title}
             </Text>

@@ -36,7 +36,7 @@ function HeaderTitle({ title, overline }: { title: string; overline?: string }):
         </Text>
       )}
       {title !== '' && (
-        <Text role="heading" variant={variant} numberOfLines={2}>
+        <Text role="heading" variant={variant} numberOfLines={variant === 'bodyStrong' ? 4 : 2}>
           {title}
         </Text>
       )}

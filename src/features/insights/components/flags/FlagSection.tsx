@@ -28,7 +28,7 @@ function FlagRow({ flag }: { flag: Flag }): ReactNode {
 
   return (
     <View>
-      <ListRow {...FLAG_ICONS[kind]} {...text} hasChevron onPress={() => setIsOpen(true)} />
+      <ListRow {...FLAG_ICONS[kind]} {...text} hasFullTitle hasChevron onPress={() => setIsOpen(true)} />
       {refundAction && (
         <View className="flex-row pb-2.5 pe-3.5 ps-16">
           <Button variant="tonal" size="small" {...refundAction} />
