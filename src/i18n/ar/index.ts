@@ -10,6 +10,7 @@ export { categories } from './categories';
 export { circles } from './circles';
 export { common } from './common';
 export { dataExport } from './dataExport';
+export { dateCorrection } from './dateCorrection';
 export { debts } from './debts';
 export { goals } from './goals';
 export { home } from './home';

@@ -17,7 +17,7 @@ import {
   type OccurrenceKey,
   type PostingData,
 } from '../schedule';
-import { findRule, getRuleOccurrence, isScheduledDate } from './ruleOccurrences';
+import { findRule, getPostingId, getRuleOccurrence, isScheduledDate } from './ruleOccurrences';
 
 /** Bounds one commit. A rule with a longer backlog stays due, and the next call continues it. */
 export const MAX_POSTING_COUNT = 200;
@@ -30,11 +30,12 @@ function hasWallets(data: PostingData, { template }: RecurringRule): boolean {
 function buildRuleTransaction(data: PostingData, rule: RecurringRule, dueDate: LocalDate): Draft<Transaction> {
   const { timeZone } = data.ledger;
   const isEditDate = getLocalDate(rule.editedAt, timeZone) === dueDate;
-  return buildOccurrenceTransaction(data, getRuleOccurrence(data, rule, dueDate), {
+  const transaction = buildOccurrenceTransaction(data, getRuleOccurrence(data, rule, dueDate), {
     source: 'recurring',
     occurredAt: isEditDate ? rule.editedAt : getInstant(dueDate, '00:00', timeZone),
     ruleEditedAt: rule.editedAt,
   });
+  return { ...transaction, id: getPostingId(data, rule, dueDate) };
 }
 
 /**

@@ -21,9 +21,18 @@ export function isScheduledDate(rule: RecurringRule, date: LocalDate): boolean {
   return getNextDueDate(rule, date) === date && !rule.skippedDates.includes(date);
 }
 
+/** Returns the id under which `rule` posts `dueDate`. A deleted id cannot be reused, so each retraction changes it. */
+export function getPostingId(data: TransactionData, rule: RecurringRule, dueDate: LocalDate): string {
+  const occurrenceId = getOccurrenceId({ kind: 'rule', sourceId: rule.id, dueDate });
+  const retractionCount = listLinkedTransactions(data, rule.id).filter(
+    ({ id, link }) => link?.dueDate === undefined && id.startsWith(occurrenceId),
+  ).length;
+  return retractionCount === 0 ? occurrenceId : `${occurrenceId}_${retractionCount}`;
+}
+
 /** True when a transaction settles `dueDate`, or when the one that the rule posted was deleted. */
 function isRecorded(data: TransactionData, rule: RecurringRule, dueDate: LocalDate): boolean {
-  const postedId = getOccurrenceId({ kind: 'rule', sourceId: rule.id, dueDate });
+  const postedId = getPostingId(data, rule, dueDate);
   return listLinkedTransactions(data, rule.id).some(
     ({ id, link, deleted }) => id === postedId || (!deleted && link?.dueDate === dueDate),
   );

@@ -5,6 +5,7 @@ import { Notice } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useSyncStatus } from '../../../sync';
+import { DateCorrectionNotice } from '../../dateCorrection/DateCorrectionNotice';
 import { useSyncState } from '../hooks/useSyncSummary';
 import { ReplacedDeviceCard } from './ReplacedDeviceCard';
 import { SignInAgainSheet } from './SignInAgainSheet';
@@ -30,6 +31,7 @@ export function AccountNotices(): ReactNode {
         />
       )}
       <StorageNotices />
+      <DateCorrectionNotice />
       {refusedRecords.length > 0 && (
         <Notice
           tint="amber"
