@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import type { ZodType } from 'zod';
 
-import type { KeyValueStorage } from '../services/keyValueStorage';
+import { throwWriteError, type KeyValueStorage } from '../services/keyValueStorage';
 import { readStoredJson } from './readStoredJson';
 
 export type LocalValueListener<Value> = (userId: string, value: Value) => void;
@@ -40,7 +40,7 @@ export function defineLocalValue<Value>(
     updateValue: (storage, userId, getNextValue) =>
       mutex.runExclusive(async () => {
         const value = getNextValue(await readValue(storage, userId));
-        await storage.setItem(getKeyPrefix(userId) + name, JSON.stringify(value ?? null));
+        await storage.setItem(getKeyPrefix(userId) + name, JSON.stringify(value ?? null)).catch(throwWriteError);
         listeners.forEach((listener) => listener(userId, value));
       }),
     subscribeToValue: (listener) => {

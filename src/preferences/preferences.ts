@@ -2,7 +2,7 @@ import { languageSchema } from '@safi/core/records';
 import { z } from 'zod';
 import { create } from 'zustand';
 
-import type { KeyValueStorage } from '../services/keyValueStorage';
+import { throwWriteError, type KeyValueStorage } from '../services/keyValueStorage';
 import { readStoredJson } from './readStoredJson';
 
 const STORAGE_KEY = 'preferences';
@@ -35,5 +35,5 @@ export async function loadPreferences(storage: KeyValueStorage, deviceLanguageCo
 /** Applies `changes` at once, then writes them. Rejects when the write fails. */
 export async function savePreferences(storage: KeyValueStorage, changes: Partial<Preferences>): Promise<void> {
   usePreferences.setState(changes);
-  await storage.setItem(STORAGE_KEY, JSON.stringify(usePreferences.getState()));
+  await storage.setItem(STORAGE_KEY, JSON.stringify(usePreferences.getState())).catch(throwWriteError);
 }

@@ -5,3 +5,10 @@ export interface KeyValueStorage {
   setItem: (key: string, value: string) => Promise<void>;
   removeItem: (key: string) => Promise<void>;
 }
+
+/** A write to `KeyValueStorage` failed, usually on a full disk. */
+export class StorageWriteError extends Error {}
+
+export function throwWriteError(cause: unknown): never {
+  throw new StorageWriteError(`storage write failed: ${String(cause)}`, { cause });
+}

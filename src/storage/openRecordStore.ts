@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import type { DeviceServices } from '../services/deviceServices';
+import { throwWriteError } from '../services/keyValueStorage';
 import { METADATA_KEY, readMetadata, type AccountMetadata, type PullCursor } from './accountMetadata';
 import { assertSupportedFormat, createAccountStorage } from './accountStorage';
 import { buildCommitRecords } from './buildCommitRecords';
@@ -64,7 +65,7 @@ export async function openRecordStore(services: RecordStoreServices, userId: str
   async function updateMetadata(changes: Partial<AccountMetadata>): Promise<void> {
     const nextMetadata = { ...metadata, ...changes };
     const value = JSON.stringify(nextMetadata);
-    if (value !== JSON.stringify(metadata)) await accountStorage.setItem(METADATA_KEY, value);
+    if (value !== JSON.stringify(metadata)) await accountStorage.setItem(METADATA_KEY, value).catch(throwWriteError);
     metadata = nextMetadata;
   }
 
@@ -72,7 +73,7 @@ export async function openRecordStore(services: RecordStoreServices, userId: str
     const author = { userId, deviceId, now: clock.getNow() };
     const records = buildCommitRecords(resolveChanges(input, data), database.cache.findRecord, author);
     if (records.length === 0) return;
-    await database.putLocalRecords(records);
+    await database.putLocalRecords(records).catch(throwWriteError);
     state.setState(({ commitCount }) => ({ ...deriveState(), commitCount: commitCount + 1 }));
     await tryFlushChanges();
   }

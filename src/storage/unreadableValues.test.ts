@@ -86,3 +86,13 @@ test('corrupt metadata leaves the account usable offline', async () => {
 
   expect((await reopenStore(storage)).state.getState().hasCompletedFirstPull).toBe(true);
 });
+
+test('a corrupt deviceId blocks no commit', async () => {
+  const { storage } = await openTestStore();
+  await corruptValue(storage, 'deviceId', 'not/an/id');
+  const store = await reopenStore(storage);
+
+  await store.commitChanges([coffee]);
+
+  expect(listTransactionIds(store)).toEqual(['coffee']);
+});

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 
 import { useTranslation } from '../../i18n';
 import { showToast } from '../overlays/toastStore';
+import { describeFailure } from './describeFailure';
 
 /** An event handler that may return a promise. */
 export type AsyncHandler = () => unknown;
@@ -18,8 +19,8 @@ export function useAsyncHandler(handler: AsyncHandler | undefined): { isPending:
     setIsPending(value);
   }
 
-  function showFailure(): void {
-    showToast({ message: t('common.errors.actionFailed'), kind: 'error' });
+  function showFailure(error: unknown): void {
+    showToast({ message: describeFailure(t, error), kind: 'error' });
   }
 
   function runHandler(): void {
@@ -29,9 +30,9 @@ export function useAsyncHandler(handler: AsyncHandler | undefined): { isPending:
       if (!(result instanceof Promise)) return;
       updatePending(true);
       result.catch(showFailure).finally(() => updatePending(false));
-    } catch {
+    } catch (error) {
       // An exception that leaves an event handler closes a release build.
-      showFailure();
+      showFailure(error);
     }
   }
 

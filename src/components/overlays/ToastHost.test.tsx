@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pressText } from '../../../test/components/pressText';
 import { renderComponent } from '../../../test/components/renderComponent';
 import { showToast } from './toastStore';
 
@@ -28,6 +29,15 @@ test('Undo runs the handler and dismisses the toast', () => {
 
   expect(undoChange).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Added Uber')).toBeNull();
+});
+
+test('a failed Undo can be pressed again', async () => {
+  undoChange.mockRejectedValueOnce(new Error('commit failed'));
+  await pressText('Undo');
+
+  await pressText('Undo');
+
+  expect(undoChange).toHaveBeenCalledTimes(2);
 });
 
 test('a replacement toast gets its own timeout', () => {

@@ -7,13 +7,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
 import { useServices } from '../../services/services';
 import { SHADOWS } from '../../theme';
+import { describeFailure } from '../controls/describeFailure';
 import { LinkButton } from '../controls/LinkButton';
 import { Icon } from '../icons/Icon';
 import { joinClasses } from '../joinClasses';
 import { useIsKeyboardVisible } from '../layout/useIsKeyboardVisible';
 import { useIsStacked } from '../layout/useIsStacked';
 import { Text } from '../text/Text';
-import { dismissToast, useToastStore } from './toastStore';
+import { dismissToast, showToast, useToastStore } from './toastStore';
 
 const ACTION_TIMEOUT_MS = 8000;
 const MESSAGE_TIMEOUT_MS = 4000;
@@ -44,11 +45,16 @@ export function ToastHost({ hasOpenLayer }: { hasOpenLayer: boolean }): ReactNod
       ? { top: insets.top + EDGE_GAP }
       : { bottom: Math.max(bottomClearance, insets.bottom) + EDGE_GAP };
 
-  function runAction(): unknown {
+  async function runAction(): Promise<void> {
     // A second tap can arrive before the dismissed toast unmounts.
     if (useToastStore.getState().toast !== toast) return;
     dismissToast();
-    return action?.onPress();
+    try {
+      await action?.onPress();
+    } catch (error) {
+      // The button stays, because no screen offers this action again.
+      showToast({ ...toast, kind: 'error', message: describeFailure(t, error) });
+    }
   }
 
   return (
