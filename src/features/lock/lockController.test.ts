@@ -37,6 +37,7 @@ test.each([
 test.each([
   [0, true],
   [HOUR_MS, false],
+  [-HOUR_MS, false],
 ])("returning %d ms after Android's passcode screen gives isAuthenticated %s", async (delayMs, expected) => {
   const { appLifecycle, clock, completePrompt, getState } = openPrompt('android');
 

@@ -1,3 +1,4 @@
+import type { Instant } from '@safi/core/calendar';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppLifecycleState } from '../../services/appLifecycle';
@@ -45,10 +46,15 @@ export function createLockController(
     isPromptOpen: false,
     isActive: appLifecycle.getState() === 'active',
   }));
-  let resumeDeadline = Infinity;
+  let backgroundSuccessAt: Instant | undefined;
 
   function lockApp(): void {
     state.setState({ isAuthenticated: false, isPromptDue: true, outcome: undefined });
+  }
+
+  /** A clock that was set back counts as a timeout too. */
+  function hasResumeTimedOut(): boolean {
+    return backgroundSuccessAt !== undefined && Math.abs(clock.getNow() - backgroundSuccessAt) > RESUME_TIMEOUT_MS;
   }
 
   function handleLifecycleChange(lifecycleState: AppLifecycleState): void {
@@ -59,8 +65,8 @@ export function createLockController(
       else lockApp();
     }
     if (lifecycleState === 'active') {
-      if (clock.getNow() > resumeDeadline) lockApp();
-      resumeDeadline = Infinity;
+      if (hasResumeTimedOut()) lockApp();
+      backgroundSuccessAt = undefined;
     }
     state.setState({ isActive: lifecycleState === 'active' });
   }
@@ -72,7 +78,7 @@ export function createLockController(
 
     // A new prompt is due when the user left the app during this one.
     if (isAccessGranted(outcome) && !state.getState().isPromptDue) {
-      if (appLifecycle.getState() === 'background') resumeDeadline = clock.getNow() + RESUME_TIMEOUT_MS;
+      if (appLifecycle.getState() === 'background') backgroundSuccessAt = clock.getNow();
       state.setState({ isAuthenticated: true });
     }
     state.setState({ isPromptOpen: false, outcome });

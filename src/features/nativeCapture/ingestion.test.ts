@@ -195,6 +195,18 @@ describe('scanRecentTexts', () => {
     expect(listCaptures(phone.store)).toHaveLength(1);
   });
 
+  test('finds a text that arrived after a scan with the clock a year ahead', async () => {
+    const phone = await openPhone();
+    phone.context.clock.setNow(TEST_NOW + 365 * DAY_MS);
+    await phone.scanInbox();
+    phone.context.clock.setNow(TEST_NOW);
+    phone.bankCapture.addInboxMessages([buildMessage(72)]);
+
+    await phone.scanInbox();
+
+    expect(listCaptures(phone.store)).toHaveLength(1);
+  });
+
   test('scans the same period again after a failed commit', async () => {
     const phone = await openPhone();
     phone.bankCapture.addInboxMessages([buildMessage(72)]);

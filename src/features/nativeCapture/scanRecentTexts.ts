@@ -20,7 +20,9 @@ export async function scanRecentTexts(context: IngestContext, sms: SmsInbox, sto
   if (smsEnabledAt === undefined || (await sms.getPermission()) !== 'granted') return;
 
   const startedAt = clock.getNow();
-  const lastScanAt = Math.min(await lastScanInstant.readValue(storage, store.userId), startedAt);
+  const storedScanAt = await lastScanInstant.readValue(storage, store.userId);
+  // After the clock is set back, the time of the last scan is unknown.
+  const lastScanAt = storedScanAt > startedAt ? 0 : storedScanAt;
   await readInbox(sms, {
     since: Math.max(smsEnabledAt, lastScanAt - SCAN_OVERLAP_MS),
     onPage: (alerts) => ingestAlerts(context, alerts, 'history'),
