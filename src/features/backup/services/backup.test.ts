@@ -11,6 +11,7 @@ import {
 
 import { createFakeDeviceServices } from '../../../../dev/fakes/fakeDeviceServices';
 import { buildSeedRecords, SEED_ACCOUNTS } from '../../../../dev/seed';
+import { listTransactions } from '../../../../test/sync/testPhone';
 import { openRecordStore } from '../../../storage/openRecordStore';
 import { collectBackup } from './collectBackup';
 import { restoreBackup } from './restoreBackup';
@@ -83,4 +84,21 @@ test.each(['photo', 'record'])('changes nothing when a %s cannot be written', as
   await expect(restoreBackup(services, store, backup)).rejects.toThrow();
 
   expect([store.state.getState().data?.transactions, services.mediaStore.getStoredPaths()]).toEqual([[], []]);
+});
+
+test('a second restore completes one that was killed at any write', async () => {
+  const backup = await createBackup(await openDeviceWithPhotos());
+  for (let writeCount = 0, isComplete = false; !isComplete; writeCount += 1) {
+    const { services, store } = await openDevice(createTestAccount({ entitlements }).getRecords());
+    services.storage.killAfterWrites(writeCount);
+    const [result] = await Promise.allSettled([restoreBackup(services, store, backup)]);
+    isComplete = result.status === 'fulfilled';
+    services.storage.clearFailures();
+    const restartedStore = await openRecordStore(services, TEST_USER_ID);
+
+    await restoreBackup(services, restartedStore, backup);
+
+    expect(listTransactions(restartedStore)).toHaveLength(transactions.length);
+    expect(await Promise.all(PATHS.map(services.mediaStore.getFile))).toEqual([PHOTO, PHOTO]);
+  }
 });

@@ -95,7 +95,12 @@ export function saveReceipt(
   store: RecordStore,
   receipt: PickedReceipt,
 ): Promise<SaveOutcome> {
-  return mutex.runExclusive(() => attemptSave(services, store, receipt));
+  return mutex.runExclusive(async () => {
+    // A pending photo is replaced first, or its retry after a kill would overwrite this one.
+    const receipts = await pendingReceipts.readValue(services.storage, store.userId);
+    if (receipts.some(({ id }) => id === receipt.id)) await setPendingPhoto(services, store, receipt, receipt.photoId);
+    return attemptSave(services, store, receipt);
+  });
 }
 
 export function retryPendingReceipts(services: ReceiptServices, store: RecordStore): Promise<SaveOutcome[]> {
@@ -113,8 +118,8 @@ export function removeReceipt(
   address: TransactionAddress,
 ): Promise<void> {
   return mutex.runExclusive(async () => {
-    await discardFile(services, await commitReceiptPath(services, store, address, undefined));
     await setPendingPhoto(services, store, address, undefined);
+    await discardFile(services, await commitReceiptPath(services, store, address, undefined));
   });
 }
 
