@@ -13,6 +13,8 @@ const TEMPORARY_DIRECTORY_NAMES = [SHARED_DIRECTORY_NAME, 'DocumentPicker', 'Ima
 const A4_SIZE_POINTS = { width: 595, height: 842 };
 /** Only iOS reads these. Android takes its margins from the document's `@page` rule. */
 const PAGE_MARGIN_POINTS = { top: 36, right: 36, bottom: 36, left: 36 };
+/** Without it, Android's WebView applies the phone's font scale to the page. */
+const TEXT_ZOOM_PERCENT = 100;
 
 function getFileInfo(uri: string): LocalFile {
   const file = new File(uri);
@@ -38,7 +40,12 @@ export const deviceFiles: Files = {
   readBytes: async (uri) => new File(uri).bytes(),
   shareFile,
   sharePdf: async ({ name, html }) => {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS, margins: PAGE_MARGIN_POINTS });
+    const { uri } = await printToFileAsync({
+      html,
+      ...A4_SIZE_POINTS,
+      margins: PAGE_MARGIN_POINTS,
+      textZoom: TEXT_ZOOM_PERCENT,
+    });
     await shareFile({ name, mimeType: 'application/pdf', content: await new File(uri).bytes() });
   },
   deleteTemporaryFiles: () => {

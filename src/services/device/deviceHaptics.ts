@@ -1,15 +1,18 @@
 import {
+  AndroidHaptics,
   impactAsync,
   ImpactFeedbackStyle,
   notificationAsync,
   NotificationFeedbackType,
+  performAndroidHapticsAsync,
   selectionAsync,
 } from 'expo-haptics';
+import { Platform } from 'react-native';
 
 import type { HapticFeedback, Haptics } from '../haptics';
 import { ignoreRejection } from './ignoreRejection';
 
-const FEEDBACK_EFFECTS: Record<HapticFeedback, () => Promise<void>> = {
+const IOS_EFFECTS: Record<HapticFeedback, () => Promise<void>> = {
   selection: selectionAsync,
   impact: () => impactAsync(ImpactFeedbackStyle.Light),
   success: () => notificationAsync(NotificationFeedbackType.Success),
@@ -17,6 +20,21 @@ const FEEDBACK_EFFECTS: Record<HapticFeedback, () => Promise<void>> = {
   error: () => notificationAsync(NotificationFeedbackType.Error),
 };
 
+/** On Android, `IOS_EFFECTS` would drive the vibrator directly instead of the system's touch feedback. */
+const ANDROID_EFFECTS: Record<HapticFeedback, AndroidHaptics> = {
+  selection: AndroidHaptics.Clock_Tick,
+  impact: AndroidHaptics.Virtual_Key,
+  success: AndroidHaptics.Confirm,
+  warning: AndroidHaptics.Long_Press,
+  error: AndroidHaptics.Reject,
+};
+
+function playAndroidEffect(effect: AndroidHaptics): Promise<void> {
+  // `Confirm` and `Reject` are unsupported before Android 11.
+  return performAndroidHapticsAsync(effect).catch(() => performAndroidHapticsAsync(AndroidHaptics.Long_Press));
+}
+
 export const deviceHaptics: Haptics = {
-  playFeedback: (feedback) => ignoreRejection(FEEDBACK_EFFECTS[feedback]()),
+  playFeedback: (feedback) =>
+    ignoreRejection(Platform.OS === 'android' ? playAndroidEffect(ANDROID_EFFECTS[feedback]) : IOS_EFFECTS[feedback]()),
 };
