@@ -6,6 +6,7 @@ import { InboxTasks } from '../features/inbox/components/InboxTasks';
 import { IncomingShareTasks } from '../features/incomingShare/components/IncomingShareTasks';
 import { AppLock } from '../features/lock/components/AppLock';
 import { NativeCaptureTasks } from '../features/nativeCapture/components/NativeCaptureTasks';
+import { DoubleTapGuard } from '../features/onboarding/components/DoubleTapGuard';
 import { PurchaseProvider } from '../features/pro/components/PurchaseProvider';
 import { QuickAddHost } from '../features/quickAdd/components/QuickAddHost';
 import { ReceiptTasks } from '../features/receipts/components/ReceiptTasks';
@@ -31,6 +32,7 @@ export function AccountApp({ isNewAccount }: { isNewAccount: boolean }): ReactNo
               <PurchaseProvider>
                 <StackNavigator />
               </PurchaseProvider>
+              {isNewAccount && <DoubleTapGuard />}
               <QuickAddHost />
               <AccountTasks />
               <InboxTasks />

@@ -108,6 +108,10 @@ describe('sign-in', () => {
 });
 
 describe('onboarding', () => {
+  afterEach(() => {
+    jest.useRealTimers();
+  });
+
   async function fillSteps() {
     fireEvent.changeText(screen.getByLabelText(t('onboarding.profile.name')), 'Omar');
     await pressText(t('common.actions.continue'));
@@ -172,6 +176,19 @@ describe('onboarding', () => {
     await pressText(t('onboarding.wallet.finish'));
 
     expect((await getServerData()).wallets.map(({ institutionId }) => institutionId)).toEqual([undefined]);
+  });
+
+  test('opens Capture Setup, which takes no touch until a double tap has ended', async () => {
+    await renderApp({ account: 'new' });
+    await fillSteps();
+    jest.useFakeTimers();
+
+    await pressText(t('onboarding.wallet.finish'));
+    expect(screen.getByText(t('captureSetup.title'))).toBeOnTheScreen();
+    expect(screen.getByTestId('doubleTapGuard')).toBeOnTheScreen();
+
+    await act(() => jest.advanceTimersByTimeAsync(500));
+    expect(screen.queryByTestId('doubleTapGuard')).toBeNull();
   });
 
   test('saves nothing before the last step is finished', async () => {
