@@ -68,3 +68,11 @@ test('an accepted pair with only a first name stores no name', () => {
 
   expect(inbox.getData().merchantRules).toEqual([]);
 });
+
+test('an accepted pair stores the name on a credit whose debit names the account', () => {
+  const credit = buildTestAlert('You received EGP 900.00 from NOHA SAMIR in your account 3308', 1, 'NBE');
+
+  const inbox = acceptSuggestedPair(replayTestAlerts([buildDebit('account 3308', 0), credit]));
+
+  expect(inbox.getData().merchantRules).toMatchObject([{ isOwnName: true }]);
+});

@@ -6,10 +6,10 @@ import { getRuleKey, planMerchantRule } from './merchantRules';
 
 /**
  * Stores the names on a pair that the user confirmed as spellings of the user's own name. A pair with one named side
- * stores none, since that person may have forwarded the money.
+ * stores none unless it names an own account, since that person may have forwarded the money.
  */
 export function planLearnOwnNames(batch: Batch, first: Draft<Transaction>, second: Draft<Transaction>): RecordChange[] {
-  if (first.merchant === undefined || second.merchant === undefined) return [];
+  if ([first, second].some((side) => side.merchant === undefined && side.counterpartWalletId === undefined)) return [];
   const names = [first, second]
     .filter((side) => !canBeOwnTransferSide(batch, side, side === first ? second : first))
     .map((side) => getStatedName(batch, side))

@@ -6,7 +6,7 @@ import { getForeignPaymentKey, listTransactionAmounts } from '../batch/indexKeys
 import { getRangeAround } from '../batch/recordIndex';
 import type { ParsedCapture } from '../captureFields';
 import { areNamesSimilar } from '../names/compareNames';
-import { getGapMs, hasEqualAmount, selectBestMatch, type TransactionMatch } from './match';
+import { getGapMs, hasEqualAmount, hasKnownCategory, selectBestMatch, type TransactionMatch } from './match';
 import { canBeOwnTransferSide } from './transferSides';
 
 /** A bank books a payment up to this many days after it was made. */
@@ -14,7 +14,6 @@ export const BOOKING_DAY_COUNT = 4;
 
 const MANUAL_ENTRY_WINDOW_MS = 3 * HOUR_MS;
 const MAX_RATE_DEVIATION = 0.1;
-const UNKNOWN_CATEGORY_IDS = ['other', 'otherIncome'];
 
 export type Certainty = 'certain' | 'suspected' | 'none';
 
@@ -30,10 +29,6 @@ export function listRecordedCandidates(
 
 function hasSimilarName(stated: Draft<Transaction>, recorded: Draft<Transaction>): boolean {
   return areNamesSimilar(stated.merchant, recorded.merchant ?? recorded.note);
-}
-
-export function hasKnownCategory({ categoryId }: Draft<Transaction>): boolean {
-  return !UNKNOWN_CATEGORY_IDS.includes(categoryId);
 }
 
 function hasSamePurpose(stated: Draft<Transaction>, recorded: Draft<Transaction>): boolean {

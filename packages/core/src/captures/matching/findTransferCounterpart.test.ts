@@ -39,14 +39,14 @@ describe.each([
   ],
   [
     'an instant transfer with one name in two scripts',
-    buildTestAlert(`${SENT} to NOHA SAMIR`),
-    buildTestAlert('تم استلام مبلغ 900 جنيه من نهى سمير', 1, 'VF-Cash'),
+    buildTestAlert(`${SENT} to MONA SAMIR`),
+    buildTestAlert('تم استلام مبلغ 900 جنيه من منى سمير', 1, 'VF-Cash'),
     BANK_TO_MOBILE,
   ],
   [
     'an instant transfer whose credit names the holder of the account',
     buildTestAlert(`${SENT} to account 3308`),
-    buildTestAlert('You received EGP 900.00 from NOHA SAMIR in your account 3308', 1, 'NBE'),
+    buildTestAlert('You received EGP 900.00 from MONA SAMIR in your account 3308', 1, 'NBE'),
     { bank: -900, savings: 900 },
   ],
   [
@@ -81,7 +81,7 @@ describe.each([
   ],
   [
     'a card repaid by an instant transfer to its holder',
-    buildTestAlert(`${SENT} to NOHA SAMIR`),
+    buildTestAlert(`${SENT} to MONA SAMIR`),
     buildTestAlert(REPAYMENT_RECEIVED, 1),
     { bank: -900, card: 900 },
   ],

@@ -18,6 +18,16 @@ function isCertainPair(batch: Batch, debit: Draft<Transaction>, credit: Draft<Tr
   return debit.source !== 'import' && credit.source !== 'import' && getGapMs(debit, credit) <= PAIR_WINDOW_MS;
 }
 
+function canBeOwnTransfer(batch: Batch, debit: Draft<Transaction>, credit: Draft<Transaction>): boolean {
+  const isOwnDebit = canBeOwnTransferSide(batch, debit, credit);
+  const isOwnCredit = canBeOwnTransferSide(batch, credit, debit);
+  if (debit.type !== 'transfer' || !hasSameReference(debit, credit)) return isOwnDebit && isOwnCredit;
+  // With one reference, a single named person is the user. Two people can both quote a flat or an invoice number.
+  const namesOnePerson =
+    !hasNameConflict(debit.merchant, credit.merchant) || isSamePerson(debit.merchant, credit.merchant);
+  return isOwnDebit || isOwnCredit || namesOnePerson;
+}
+
 /** The bank may spell the user's own name in another script, or state a transfer as a bare debit. */
 function isPlausiblePair(batch: Batch, debit: Draft<Transaction>, credit: Draft<Transaction>): boolean {
   const isPurchase = debit.type === 'expense' && (debit.merchant !== undefined || debit.captureId === undefined);
@@ -36,9 +46,7 @@ function matchSides(
   if ([stated, transaction].some(({ captureId }) => batch.captures.findById(captureId)?.isMatchRejected))
     return undefined;
   const [debit, credit] = orderSides(stated, transaction);
-  // With one reference on both sides, the person that they name is the user.
-  const isOneTransfer = debit.type === 'transfer' && hasSameReference(debit, credit);
-  if (isOneTransfer || (canBeOwnTransferSide(batch, debit, credit) && canBeOwnTransferSide(batch, credit, debit))) {
+  if (canBeOwnTransfer(batch, debit, credit)) {
     return { kind: 'counterpart', isCertain: isCertainPair(batch, debit, credit), transaction };
   }
   return isPlausiblePair(batch, debit, credit) ? { kind: 'counterpart', isCertain: false, transaction } : undefined;

@@ -1,11 +1,11 @@
 import { DAY_MS, MINUTE_MS } from '../../calendar';
-import { findWallet } from '../../ledger';
-import type { Draft, Transaction } from '../../records';
+import { convertOnDate } from '../../ledger';
+import type { AccountData, Draft, Transaction } from '../../records';
 import type { Batch } from '../batch/batch';
 import { getHourKey, listTransactionAmounts } from '../batch/indexKeys';
 import { getRangeAround } from '../batch/recordIndex';
-import { namesWallet } from '../routing/walletIdentity';
 import { getGapMs, hasEqualAmount, hasSameReference } from './match';
+import { namesOtherWallet } from './namesOtherWallet';
 import { findSharedInstant, hasExactTime, isConfirmedMovement, isStatedRepayment, orderSides } from './transferSides';
 
 export const PAIR_WINDOW_MS = 10 * MINUTE_MS;
@@ -14,6 +14,8 @@ export const LATE_PAIR_WINDOW_MS = 3 * DAY_MS;
 /** A payment to another bank's card can take a weekend and a holiday to clear. */
 export const CLEARING_WINDOW_MS = 5 * DAY_MS;
 const MAX_UNSTATED_FEE_RATIO = 0.02;
+/** The stored rate can be months old, or the official one of a country with a parallel market. */
+const MAX_RATE_FACTOR = 2;
 
 /** A side may already name the wallet of `otherSide`, as long as no capture of that wallet has confirmed it. */
 function isOpenSide(batch: Batch, side: Draft<Transaction>, otherSide: Draft<Transaction>): boolean {
@@ -23,22 +25,28 @@ function isOpenSide(batch: Batch, side: Draft<Transaction>, otherSide: Draft<Tra
   return counterpartWalletId === otherSide.walletId && captureId !== undefined && !isConfirmedMovement(batch, side);
 }
 
+/** True when each side is in its wallet's currency, and the amounts agree with the rate where one is known. */
+function isPlausibleExchange(data: AccountData, debit: Draft<Transaction>, credit: Draft<Transaction>): boolean {
+  if (debit.billedCurrency !== undefined || credit.billedCurrency !== undefined) return false;
+  const expectedMinor = convertOnDate(data, debit, credit.currency, debit.localDate) ?? credit.amountMinor;
+  return Math.max(expectedMinor, credit.amountMinor) <= Math.min(expectedMinor, credit.amountMinor) * MAX_RATE_FACTOR;
+}
+
 /** Two texts that name an account or share a reference can differ by an exchange, or by a fee within the debit. */
-function hasCompatibleAmount(debit: Draft<Transaction>, credit: Draft<Transaction>): boolean {
+function hasCompatibleAmount(data: AccountData, debit: Draft<Transaction>, credit: Draft<Transaction>): boolean {
   if (hasEqualAmount(debit, credit)) return true;
   if (![debit, credit].every(hasExactTime) || getGapMs(debit, credit) > PAIR_WINDOW_MS) return false;
   const namesAccount = debit.counterpartWalletId === credit.walletId || credit.counterpartWalletId === debit.walletId;
   if (!namesAccount && !hasSameReference(debit, credit)) return false;
+  if (debit.currency !== credit.currency) return isPlausibleExchange(data, debit, credit);
   const feeMinor = debit.amountMinor - credit.amountMinor;
-  return (
-    debit.currency !== credit.currency || (feeMinor > 0 && feeMinor <= credit.amountMinor * MAX_UNSTATED_FEE_RATIO)
-  );
+  return feeMinor > 0 && feeMinor <= credit.amountMinor * MAX_UNSTATED_FEE_RATIO;
 }
 
 function getMaxGapMs(batch: Batch, debit: Draft<Transaction>, credit: Draft<Transaction>): number {
-  const card = isStatedRepayment(batch, credit) ? findWallet(batch.data, credit.walletId) : undefined;
   const isCardPaid =
-    card && (isStatedRepayment(batch, debit) || namesWallet(debit.merchant, card, batch.data.profile.country));
+    isStatedRepayment(batch, credit) &&
+    (isStatedRepayment(batch, debit) || namesOtherWallet(batch.data, debit, credit));
   return isCardPaid ? CLEARING_WINDOW_MS : LATE_PAIR_WINDOW_MS;
 }
 
@@ -63,7 +71,7 @@ export function listOppositeSides(
     if (candidate.direction === stated.direction || candidate.walletId === stated.walletId) return false;
     const [debit, credit] = orderSides(stated, candidate);
     return (
-      hasCompatibleAmount(debit, credit) &&
+      hasCompatibleAmount(batch.data, debit, credit) &&
       getGapMs(debit, credit) <= getMaxGapMs(batch, debit, credit) &&
       isOpenSide(batch, debit, credit) &&
       isOpenSide(batch, credit, debit) &&

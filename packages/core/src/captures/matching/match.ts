@@ -4,6 +4,7 @@ import type { ParsedCapture } from '../captureFields';
 
 // A reference such as "RENT" is a label, not an identifier.
 const IDENTIFYING_REFERENCE = /(?:\d\D*){3}/;
+const UNKNOWN_CATEGORY_IDS = ['other', 'otherIncome'];
 
 /** Another text or notification states the same payment. */
 export interface DuplicateMatch {
@@ -37,6 +38,10 @@ export type CaptureMatch = DuplicateMatch | TransactionMatch | ScheduledMatch;
 /** True when posting with `match` adds a transaction instead of joining one. */
 export function createsTransaction(match: CaptureMatch | undefined): boolean {
   return match === undefined || match.kind === 'refund' || match.kind === 'scheduled';
+}
+
+export function hasKnownCategory({ categoryId }: Draft<Transaction>): boolean {
+  return !UNKNOWN_CATEGORY_IDS.includes(categoryId);
 }
 
 export function getGapMs(first: Draft<Transaction>, second: Draft<Transaction>): number {

@@ -4,9 +4,10 @@ import type { AccountData, Draft, Transaction } from '../../records';
 import { listSourceCaptures, type Batch } from '../batch/batch';
 import { findMerchantRule } from '../learning/merchantRules';
 import { includesName, isFullName } from '../names/compareNames';
-import { isSamePerson } from '../names/isSamePerson';
-import { contradictsLast4, hasLast4, namesWallet } from '../routing/walletIdentity';
-import { getGapMs, hasEqualAmount } from './match';
+import { hasSameFirstName, isAbbreviation, isSamePerson } from '../names/isSamePerson';
+import { contradictsLast4, hasLast4 } from '../routing/walletIdentity';
+import { getGapMs, hasEqualAmount, hasKnownCategory } from './match';
+import { namesOtherWallet } from './namesOtherWallet';
 
 const FUNDING_WINDOW_MS = 6 * HOUR_MS;
 /** Both banks report an instant transfer within this window. */
@@ -29,11 +30,12 @@ export function getStatedName(batch: Batch, side: Draft<Transaction>): string | 
   return batch.captures.findById(side.captureId)?.parsed?.merchant ?? side.merchant;
 }
 
-/** True when `side` has the profile's name in any spelling, or a name that the user confirmed. */
+/** True when `side` has the profile's full name in any spelling or word order, or a name that the user confirmed. */
 export function namesUser(batch: Batch, side: Draft<Transaction>): boolean {
   const { displayName } = batch.data.profile;
-  if (isFullName(displayName) && includesName(side.merchant, displayName)) return true;
-  if (isSamePerson(side.merchant, displayName)) return true;
+  // A child's name contains the father's, so one name inside the other is too little.
+  const hasSameWords = includesName(side.merchant, displayName) && includesName(displayName, side.merchant);
+  if (isFullName(side.merchant) && (hasSameWords || isSamePerson(side.merchant, displayName))) return true;
   return findMerchantRule(batch.data, getStatedName(batch, side))?.isOwnName === true;
 }
 
@@ -56,15 +58,20 @@ function areSimultaneous(first: Draft<Transaction>, second: Draft<Transaction>):
 function namesAccountHolder(batch: Batch, side: Draft<Transaction>, otherSide: Draft<Transaction>): boolean {
   const namesAccount = otherSide.counterpartWalletId === side.walletId;
   const namesSamePerson = isSamePerson(side.merchant, otherSide.merchant);
-  if (!areSimultaneous(side, otherSide)) return namesAccount && namesSamePerson;
-  return namesAccount || namesSamePerson || isStatedRepayment(batch, otherSide);
+  if (namesAccount && namesSamePerson) return true;
+  if (!areSimultaneous(side, otherSide)) return false;
+  const { displayName } = batch.data.profile;
+  if (isAbbreviation(side.merchant, displayName)) return true;
+  const canBeUser = displayName === '' || hasSameFirstName(side.merchant, displayName);
+  return canBeUser && (namesAccount || namesSamePerson || isStatedRepayment(batch, otherSide));
 }
 
 /** True when `otherSide` names the card of `purchase`. An operator can charge it under a company name. */
 function isFundingCharge(purchase: Draft<Transaction>, otherSide: Draft<Transaction>): boolean {
   if (otherSide.counterpartWalletId !== purchase.walletId) return false;
   if (purchase.merchant === undefined) return true;
-  return otherSide.type === 'topup' && areSimultaneous(purchase, otherSide) && hasEqualAmount(purchase, otherSide);
+  if (otherSide.type !== 'topup' || hasKnownCategory(purchase)) return false;
+  return areSimultaneous(purchase, otherSide) && hasEqualAmount(purchase, otherSide);
 }
 
 /** A top-up charges its funding card at once, so an alert of that card hours apart is another payment. */
@@ -79,15 +86,15 @@ export function canBeOwnTransferSide(batch: Batch, side: Draft<Transaction>, oth
   const { data } = batch;
   const otherWallet = findWallet(data, otherSide.walletId);
   if (!otherWallet || side.categoryId === 'salary' || side.isRefund) return false;
-  const namesOtherWallet = namesWallet(side.merchant, otherWallet, data.profile.country);
-  if (!namesOtherWallet && !isOwnMovement(side) && isOutsideFundingWindow(side, otherSide)) return false;
+  const isOtherWalletNamed = namesOtherWallet(data, side, otherSide);
+  if (!isOtherWalletNamed && !isOwnMovement(side) && isOutsideFundingWindow(side, otherSide)) return false;
   const parsed = batch.captures.findById(side.captureId)?.parsed;
   if (side.type === 'expense') {
     // A bank words a top-up by card as a purchase from the wallet's operator.
     return (
       (parsed?.isBareDebit === true && side.merchant === undefined) ||
       isFundingCharge(side, otherSide) ||
-      (namesOtherWallet && isOwnMovement(otherSide))
+      (isOtherWalletNamed && isOwnMovement(otherSide))
     );
   }
 
@@ -95,7 +102,7 @@ export function canBeOwnTransferSide(batch: Batch, side: Draft<Transaction>, oth
   if (contradictsLast4(otherWallet, parsed?.counterpartLast4)) return false;
   // The description of a transfer in a statement is not a person's name.
   if (side.source === 'import' && side.type === 'transfer') return true;
-  if (side.merchant === undefined || isOwnMovement(side) || namesOtherWallet) return true;
+  if (side.merchant === undefined || isOwnMovement(side) || isOtherWalletNamed) return true;
   return namesUser(batch, side) || namesAccountHolder(batch, side, otherSide);
 }
 

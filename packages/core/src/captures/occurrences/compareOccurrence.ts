@@ -2,7 +2,8 @@ import { countDaysBetween } from '../../calendar';
 import { isOwnMovement } from '../../ledger';
 import type { Draft, Transaction } from '../../records';
 import { MAX_TOLERANCE_DAY_COUNT, type Occurrence } from '../../schedule';
-import { hasKnownCategory, type Certainty } from '../matching/findRecordedTransaction';
+import type { Certainty } from '../matching/findRecordedTransaction';
+import { hasKnownCategory } from '../matching/match';
 
 /** A bill or a salary varies; an installment or a contribution differs only by rounding or a small charge. */
 const NEAR_DEVIATIONS: Record<Occurrence['kind'], number> = {

@@ -1,7 +1,7 @@
 import { isOwnMovement } from '../../ledger';
 import type { Draft, Transaction } from '../../records';
 import { isNameOfBill, type Occurrence } from '../../schedule';
-import { hasKnownCategory } from '../matching/findRecordedTransaction';
+import { hasKnownCategory } from '../matching/match';
 import { getGapDayCount } from './compareOccurrence';
 
 /** Under half of the shortest month, so a date is near one occurrence of a monthly rule at most. */

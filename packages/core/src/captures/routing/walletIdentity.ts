@@ -35,12 +35,17 @@ export function hasSenderPattern(wallet: Pick<Wallet, 'senderPatterns'>, sender:
   return senderKey !== '' && wallet.senderPatterns.some((pattern) => normalizeSender(pattern) === senderKey);
 }
 
-/** True when `text`, the other party of a payment, is the wallet or its institution. */
-export function namesWallet(text: string | undefined, wallet: Wallet, country: string): boolean {
+/** Returns the names of the wallet, its senders and its institutions. */
+export function listWalletNames(wallet: Wallet, country: string): string[] {
   const institutionNames = listInstitutionIds(wallet, country)
     .map((institutionId) => getInstitution(institutionId))
     .flatMap((institution) => [institution?.name, institution?.shortName, institution?.nameAr]);
-  return [wallet.name, ...wallet.senderPatterns, ...institutionNames].some((name) => includesName(text, name));
+  return [wallet.name, ...wallet.senderPatterns, ...institutionNames].filter((name) => name !== undefined);
+}
+
+/** True when `text`, the other party of a payment, contains a name of the wallet or its institution. */
+export function namesWallet(text: string | undefined, wallet: Wallet, country: string): boolean {
+  return listWalletNames(wallet, country).some((name) => includesName(text, name));
 }
 
 /** True for a "money received" text from a phone number that belongs to no bank and to none of the user's wallets. */
