@@ -18,7 +18,13 @@ const REPEATED_PURCHASE = buildTestAlert(PURCHASE.text, -299);
 const TRANSFER_OUT = buildTestAlert('Transfer of EGP 1,000 was sent from your account 2046', -200);
 const TRANSFER_IN = buildTestAlert('You received EGP 1,000 in your wallet', -199, 'VF-Cash');
 const UNROUTED_TRANSFER = buildTestAlert('Transfer of EGP 450 sent to KARIM A', -5, '');
+const PERSONAL_CREDIT = buildTestAlert('You received EGP 5,000 from AHMED SAMIR', -2, '+201001234567');
 const INTAKE_REQUEST = { sender: 'CIB', text: PURCHASE.text };
+
+function buildOverLimitRecords() {
+  const records = buildInboxRecords({ waiting: [PURCHASE] });
+  return { ...records, captures: [...records.captures!, ...buildQuotaCaptures(25)] };
+}
 
 async function pressButton(name: string | RegExp) {
   fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
@@ -107,18 +113,28 @@ describe('a card', () => {
   });
 
   test('a credit from a personal number has a warning', async () => {
-    const alert = buildTestAlert('You received EGP 5,000 from AHMED SAMIR', -2, '+201001234567');
-    const { t } = await renderInbox(buildInboxRecords({ waiting: [alert] }));
+    const { t } = await renderInbox(buildInboxRecords({ waiting: [PERSONAL_CREDIT] }));
 
     expect(await screen.findByText(t('inbox.card.personalNumberTitle'))).toBeOnTheScreen();
   });
 
   test('over the limit it has no Add button', async () => {
-    const records = buildInboxRecords({ waiting: [PURCHASE] });
-    const { t } = await renderInbox({ ...records, captures: [...records.captures!, ...buildQuotaCaptures(25)] });
+    const { t } = await renderInbox(buildOverLimitRecords());
 
     expect(await screen.findByText(t('inbox.status.overLimit'))).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: t('inbox.accept') })).toBeNull();
+  });
+
+  test.each([
+    ['a confident text', buildInboxRecords({ waiting: [PURCHASE] })],
+    ['an unsure wallet', buildInboxRecords({ waiting: [UNROUTED_TRANSFER] })],
+    ['a possible duplicate', buildInboxRecords({ posted: [PURCHASE], waiting: [REPEATED_PURCHASE] })],
+    ['a personal number', buildInboxRecords({ waiting: [PERSONAL_CREDIT] })],
+    ['a text over the limit', buildOverLimitRecords()],
+  ])('for %s shows its confidence', async (_name, records) => {
+    await renderInbox(records);
+
+    expect(await screen.findByText(/\d+%/)).toBeOnTheScreen();
   });
 });
 

@@ -43,6 +43,7 @@ export const inbox: ArabicMessages<typeof english> = {
     check: 'راجعها',
     overLimit: 'تجاوزت الحد',
     unreadable: 'لم تُقرأ',
+    confidence: 'نسبة الثقة في القراءة {{percent}}',
   },
   types: {
     expense: 'شراء',

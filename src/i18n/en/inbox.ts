@@ -26,6 +26,7 @@ export const inbox = {
     check: 'Check this',
     overLimit: 'Over limit',
     unreadable: 'Not read',
+    confidence: 'Read with {{percent}} confidence',
   },
   types: {
     expense: 'Purchase',

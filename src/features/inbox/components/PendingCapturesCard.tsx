@@ -2,16 +2,20 @@ import { getWaitingSummary, listPairSuggestions } from '@safi/core/captures';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useMemo, type ReactNode } from 'react';
 
-import { CountBadge, ListCard, ListRow } from '../../../components';
+import { CountBadge, ListCard, ListRow, useIsStacked } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useNow } from '../../../session';
 import { useAccountData, usePersonalAccountData } from '../../../storage';
 
+const MIN_WINDOW_WIDTH_WITH_CHEVRON = 375;
+
 function InboxLink({ title, subtitle, count }: { title: string; subtitle: string; count: number }): ReactNode {
   const { t } = useTranslation();
   const { isShared } = useAccountData().ledger;
   const navigation = useAppNavigation();
+  const isNarrow = useIsStacked(MIN_WINDOW_WIDTH_WITH_CHEVRON);
+  const badge = <CountBadge count={count} />;
   return (
     <ListCard>
       <ListRow
@@ -19,8 +23,7 @@ function InboxLink({ title, subtitle, count }: { title: string; subtitle: string
         tint="blue"
         title={title}
         subtitle={isShared ? t('sharedLedger.personalOnly') : subtitle}
-        trailing={<CountBadge count={count} />}
-        hasChevron
+        {...(isNarrow ? { accessory: badge } : { trailing: badge, hasChevron: true })}
         onPress={() => navigation.navigate('ReviewInbox')}
       />
     </ListCard>

@@ -6,11 +6,10 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { HighlightedText, ListCard, SwipeableRow, Text } from '../../../../components';
+import { HighlightedText, ListCard, SwipeableRow } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useNow } from '../../../../session';
 import { usePersonalAccountData } from '../../../../storage';
-import { useCaptureLabels } from '../../../captureSource/useCaptureLabels';
 import { useCaptureActions } from '../../hooks/useCaptureActions';
 import { useExitAnimation } from '../../hooks/useExitAnimation';
 import { CardActions } from './CardActions';
@@ -18,12 +17,12 @@ import { CardFooter } from './CardFooter';
 import { CardHeader } from './CardHeader';
 import { CardMatches } from './CardMatches';
 import { CardQuestion } from './CardQuestion';
+import { CardCaption } from './CardStatus';
 import { CardWarnings } from './CardWarnings';
 
 /** One waiting capture. In a recycling list, give it the capture's id as `key`. */
 export function CaptureCard({ capture }: { capture: Capture }): ReactNode {
   const { t } = useTranslation();
-  const { formatOrigin } = useCaptureLabels();
   const data = usePersonalAccountData();
   const now = useNow();
   const review = useMemo(() => reviewCapture(data, capture, now), [data, capture, now]);
@@ -35,7 +34,6 @@ export function CaptureCard({ capture }: { capture: Capture }): ReactNode {
   const acceptAction = { label: t('inbox.accept'), icon: Check, tint: 'green', onPress: handleAccept } as const;
   const discardAction = { label: t('common.actions.discard'), icon: X, tint: 'red', onPress: handleDiscard } as const;
   const canAccept = !review.question && !review.isOverLimit;
-  const needsOrigin = review.question !== undefined || review.isFromPersonalNumber;
 
   return (
     <Animated.View {...containerProps}>
@@ -45,7 +43,7 @@ export function CaptureCard({ capture }: { capture: Capture }): ReactNode {
             <View className="gap-2 px-3.5 py-3">
               <CardHeader capture={capture} review={review} />
               <HighlightedText text={capture.rawText} spans={capture.parsed?.spans} />
-              {needsOrigin && <Text variant="caption">{formatOrigin(capture)}</Text>}
+              <CardCaption capture={capture} review={review} />
               <CardWarnings capture={capture} review={review} />
               <CardMatches capture={capture} review={review} onAccept={handleAccept} />
               <CardQuestion capture={capture} review={review} onAccept={handleAccept} />

@@ -1,34 +1,14 @@
-import type { CaptureReview } from '@safi/core/captures';
-import Check from 'lucide-react-native/icons/check';
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, IconButton, StatusPill } from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
+import { Button, IconButton } from '../../../../components';
+import { useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useProFeature } from '../../../pro/hooks/useProFeature';
 import type { AcceptingSectionProps } from './cardProps';
-
-function ConfidencePill({ review }: { review: CaptureReview }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDetails, formatPercent } = useFormatter();
-  const percent = formatPercent(review.confidence);
-  if (review.isOverLimit) return <StatusPill label={t('inbox.status.overLimit')} tint="amber" icon={Lock} />;
-  if (review.looksRight)
-    return <StatusPill label={formatDetails(t('inbox.status.looksRight'), percent)} tint="green" icon={Check} />;
-
-  // A high parsing confidence beside a warning would read as reassurance.
-  const hasWarning = review.isPossibleDuplicate || review.isFromPersonalNumber;
-  const label =
-    review.question?.kind === 'unreadable'
-      ? t('inbox.status.unreadable')
-      : formatDetails(t('inbox.status.check'), !hasWarning && percent);
-  return <StatusPill label={label} tint="amber" icon={CircleQuestionMark} />;
-}
+import { CardStatusPill } from './CardStatus';
 
 function PrimaryButton({ capture, review, onAccept }: AcceptingSectionProps): ReactNode {
   const { t } = useTranslation();
@@ -65,7 +45,7 @@ export function CardActions({
   const { capture, review } = sectionProps;
   return (
     <View className="flex-row flex-wrap items-center gap-1.5">
-      <ConfidencePill review={review} />
+      <CardStatusPill review={review} />
       <View className="grow flex-row items-center justify-end gap-1">
         <IconButton icon={X} accessibilityLabel={t('common.actions.discard')} onPress={onDiscard} />
         {capture.parsed && !review.isOverLimit && (
