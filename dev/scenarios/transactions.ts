@@ -9,6 +9,7 @@ import type { AppRoute } from '../preview/appRoute';
 import { WALLET_IDS } from '../seed/data/wallets';
 
 const ACTIVITY: AppRoute = ['Tabs', { screen: 'Activity' }];
+const SWIPE_DISTANCE = 80;
 
 const UNUSUAL_TRANSACTIONS: Partial<Transaction>[] = [
   {
@@ -79,6 +80,19 @@ function getDoubleChargeRoute(context: ScenarioContext): AppRoute {
 export const scenarios: Scenario[] = [
   { name: 'list', route: ACTIVITY },
   { name: 'listUnusual', route: ACTIVITY, records },
+  {
+    name: 'listSwiped',
+    route: ACTIVITY,
+    runSteps: async ({ locateText, page, t, waitForText }, { language }) => {
+      const box = await locateText('Uber').first().boundingBox();
+      if (!box) throw new Error('the row "Uber" has no bounding box');
+      await page.mouse.move(box.x, box.y);
+      await page.mouse.down();
+      await page.mouse.move(box.x + (language === 'ar' ? SWIPE_DISTANCE : -SWIPE_DISTANCE), box.y, { steps: 5 });
+      await page.mouse.up();
+      await waitForText(t('common.actions.delete'));
+    },
+  },
   { name: 'listEmpty', route: ACTIVITY, account: 'empty', records: { wallets: [buildTestWallet()] } },
   {
     name: 'listCategory',

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -9,9 +9,18 @@ import { useAsyncHandler } from '../controls/useAsyncHandler';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
 
+const ACTION_WIDTH = 80;
 const MAX_LABEL_FONT_SCALE = 1.2;
 
 type SwipeAction = Required<Action> & { tint: Tint };
+
+/** The row that was swiped last. No other row is open. */
+let activeSwipeable: SwipeableMethods | null = null;
+
+function setActiveSwipeable(swipeable: SwipeableMethods | null): void {
+  if (activeSwipeable !== swipeable) activeSwipeable?.close();
+  activeSwipeable = swipeable;
+}
 
 /**
  * Swipeable's invisible right panel overlaps its left one. On Android, only Gesture Handler's hit test skips
@@ -24,8 +33,8 @@ function SwipeActionButton({ label, icon, tint, onPress }: SwipeAction): ReactNo
     <Pressable onPress={runHandler}>
       {({ pressed }) => (
         <View
-          className="w-20 grow items-center justify-center gap-1 px-1"
-          style={{ backgroundColor: background, opacity: pressed ? 0.6 : 1 }}
+          className="grow items-center justify-center gap-1 px-1"
+          style={{ width: ACTION_WIDTH, backgroundColor: background, opacity: pressed ? 0.6 : 1 }}
         >
           <Icon icon={icon} size={18} tint={tint} />
           <Text
@@ -46,24 +55,47 @@ function SwipeActionButton({ label, icon, tint, onPress }: SwipeAction): ReactNo
 interface SwipeableRowProps extends PropsWithChildren {
   /** Each action also needs a visible alternative, because screen readers skip these. */
   actions: readonly SwipeAction[];
+  /** In a recycling list, the id of the item. The row closes when it changes. */
+  recyclingKey?: string;
+  isDisabled?: boolean;
 }
 
-/** Reveals `actions` at the end edge. In a recycling list, give it the item's id as `key`. */
-export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactNode {
+/** Reveals `actions` at the end edge. Their buttons mount on the first swipe, which keeps a long list fast. */
+export function SwipeableRow({ actions, recyclingKey, isDisabled, children }: SwipeableRowProps): ReactNode {
   const { direction, isRtl } = useTheme();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiped, setIsSwiped] = useState(false);
+
+  // A new callback would make Swipeable rebuild its gesture on every render.
+  const handleSwipeStart = useCallback(() => {
+    setActiveSwipeable(swipeableRef.current);
+    setIsSwiped(true);
+  }, []);
+
+  useLayoutEffect(() => {
+    const swipeable = swipeableRef.current;
+    return () => {
+      setIsSwiped(false);
+      if (swipeable !== activeSwipeable) return;
+      // `reset` skips the animation, but only `close` stops Swipeable from intercepting taps.
+      swipeable?.reset();
+      setActiveSwipeable(null);
+    };
+  }, [recyclingKey, isDisabled]);
 
   const renderActions = (_progress: unknown, _translation: unknown, swipeable: SwipeableMethods): ReactNode => (
-    <View aria-hidden className="flex-row" style={{ direction }}>
-      {actions.map(({ onPress, ...action }) => (
-        <SwipeActionButton
-          key={action.label}
-          {...action}
-          onPress={() => {
-            swipeable.close();
-            return onPress();
-          }}
-        />
-      ))}
+    <View aria-hidden className="flex-row" style={{ direction, width: actions.length * ACTION_WIDTH }}>
+      {isSwiped &&
+        actions.map(({ onPress, ...action }) => (
+          <SwipeActionButton
+            key={action.label}
+            {...action}
+            onPress={() => {
+              swipeable.close();
+              return onPress();
+            }}
+          />
+        ))}
     </View>
   );
 
@@ -71,10 +103,13 @@ export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactNod
   return (
     <View style={{ direction: 'ltr' }}>
       <Swipeable
+        ref={swipeableRef}
+        enabled={!isDisabled}
         overshootLeft={false}
         overshootRight={false}
         renderLeftActions={isRtl ? renderActions : undefined}
         renderRightActions={isRtl ? undefined : renderActions}
+        onSwipeableOpenStartDrag={handleSwipeStart}
       >
         <View className="bg-card" style={{ direction }}>
           {children}

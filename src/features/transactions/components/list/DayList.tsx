@@ -1,14 +1,16 @@
 import type { Transaction } from '@safi/core/records';
 import { canChangeTransaction, type FilterResult, type TransactionDay } from '@safi/core/transactions';
 import type { FlashListRef } from '@shopify/flash-list';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, ListCardItem, ScreenList, Text } from '../../../../components';
+import { Button, ListCardItem, ScreenList, SwipeableRow, Text } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useAccountData } from '../../../../storage';
 import { useSyncNow } from '../../../../sync';
 import type { Selection } from '../../hooks/useSelection';
+import { useTransactionActions } from '../../hooks/useTransactionActions';
 import type { FilterControl } from '../../hooks/useTransactionFilter';
 import { TransactionRow } from '../TransactionRow';
 import { DayHeader } from './DayHeader';
@@ -41,6 +43,7 @@ export function DayList({ result, filter, updateFilter, selection }: DayListProp
   const { formatDetails } = useFormatter();
   const data = useAccountData();
   const syncNow = useSyncNow();
+  const { deleteTransactions } = useTransactionActions();
   const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
   const items = useMemo(() => result.listDays(rowCount).flatMap(toListItems), [result, rowCount]);
   const listRef = useRef<FlashListRef<ListItem>>(null);
@@ -52,20 +55,27 @@ export function DayList({ result, filter, updateFilter, selection }: DayListProp
   function renderItem({ item }: { item: ListItem }): ReactElement {
     if (item.type === 'header') return <DayHeader day={item.day} currency={data.ledger.currency} />;
     const { transaction, isFirst, isLast } = item;
-    const canSelect = canChangeTransaction(data, transaction);
+    const canChange = canChangeTransaction(data, transaction);
     const toggleRow = (): void => selection.toggleId(transaction.id);
     const selectionProps = selection.isActive
-      ? { isSelected: selection.isSelected(transaction.id), isDisabled: !canSelect, onPress: toggleRow }
+      ? { isSelected: selection.isSelected(transaction.id), isDisabled: !canChange, onPress: toggleRow }
       : undefined;
+    const deleteRow = (): Promise<void> => deleteTransactions([transaction.id]);
     return (
       <ListCardItem isFirst={isFirst} isLast={isLast}>
-        <TransactionRow
-          transaction={transaction}
-          walletId={filter.walletId}
-          categoryId={filter.categoryId}
-          onLongPress={canSelect ? toggleRow : undefined}
-          {...selectionProps}
-        />
+        <SwipeableRow
+          recyclingKey={transaction.id}
+          isDisabled={selection.isActive || !canChange}
+          actions={[{ label: t('common.actions.delete'), icon: Trash2, tint: 'red', onPress: deleteRow }]}
+        >
+          <TransactionRow
+            transaction={transaction}
+            walletId={filter.walletId}
+            categoryId={filter.categoryId}
+            onLongPress={canChange ? toggleRow : undefined}
+            {...selectionProps}
+          />
+        </SwipeableRow>
       </ListCardItem>
     );
   }
