@@ -54,6 +54,15 @@ describe('Activity', () => {
     expect(within(screen.getByTestId('spentTile')).getByLabelText('40.00 EGP')).toBeOnTheScreen();
   });
 
+  test("replaces a category's title when the category filter changes", async () => {
+    await renderRoute(['TransactionList', { title: 'Food', categoryId: 'food' }], [LUNCH, RIDE]);
+
+    await pressControl('Category: Food');
+    await pressControl('Transport', 'radio');
+
+    expect(screen.getByRole('heading', { name: 'Transactions' })).toBeOnTheScreen();
+  });
+
   test('searches beyond the current month', async () => {
     await renderRoute(ACTIVITY, [LUNCH, { ...RIDE, localDate: '2025-03-01' }]);
 
@@ -85,6 +94,15 @@ describe('Activity', () => {
     await pressControl('Undo');
 
     expect(await listSaved()).toHaveLength(2);
+  });
+
+  test('deletes only the swiped transaction', async () => {
+    const { listSaved } = await renderRoute(ACTIVITY, [LUNCH, RIDE]);
+    fireEvent(screen.getByText('Zooba'), 'swipeableOpenStartDrag');
+
+    fireEvent.press(screen.getByText('Delete', { includeHiddenElements: true }));
+
+    expect(await listSaved()).toMatchObject([{ id: 'ride' }]);
   });
 
   test('shows the fee of a foreign purchase, which the total includes', async () => {

@@ -19,7 +19,14 @@ import { SelectionActions } from './SelectionActions';
 /** Bounds the size of the one commit that a bulk action makes. */
 const MAX_SELECT_ALL_COUNT = 500;
 
+/** Returns whether `filter` still has the wallet and the category of `initialFilter`. */
+function hasInitialScope(filter: TransactionFilter, initialFilter: TransactionFilter): boolean {
+  const { walletId = filter.walletId, categoryId = filter.categoryId } = initialFilter;
+  return filter.walletId === walletId && filter.categoryId === categoryId;
+}
+
 interface TransactionBrowserProps {
+  /** Shown until the user replaces the wallet or the category of `initialFilter`. */
   title: string;
   initialFilter?: TransactionFilter;
   defaultPreset: DatePreset;
@@ -36,6 +43,7 @@ export function TransactionBrowser({ title, initialFilter = {}, defaultPreset }:
   const filter = useDeferredValue(filterControl.filter);
   const result = useFilteredTransactions(filter);
   const canFilter = !filter.transactionIds && !filter.isRateMissing;
+  const listTitle = hasInitialScope(filter, initialFilter) ? title : t('transactions.title');
 
   // A bulk action must never reach a row that the filter hides.
   const updateFilter: FilterControl['updateFilter'] = (changes) => {
@@ -66,7 +74,7 @@ export function TransactionBrowser({ title, initialFilter = {}, defaultPreset }:
         />
       )}
       <ListMenu
-        title={title}
+        title={listTitle}
         walletId={filter.walletId}
         canSelect={result.transactionCount > 0}
         onStartSelecting={() => selection.selectIds([])}
@@ -77,7 +85,9 @@ export function TransactionBrowser({ title, initialFilter = {}, defaultPreset }:
   return (
     <Screen
       isScrollable={false}
-      title={selection.isActive ? t('transactions.selection.title', { count: selection.transactions.length }) : title}
+      title={
+        selection.isActive ? t('transactions.selection.title', { count: selection.transactions.length }) : listTitle
+      }
       backButton={selection.isActive ? 'none' : 'back'}
       actions={selection.isActive ? selectionButtons : browsingButtons}
       footer={selection.isActive && <SelectionActions selection={selection} />}
