@@ -42,6 +42,12 @@ describe('safe to spend', () => {
     expect(screen.getByText('Set a monthly target')).toBeOnTheScreen();
   });
 
+  test("shows today's spending without a target", async () => {
+    await renderHome({ budgets: [], transactions: [buildTestTransaction({ amountMinor: 125_00 })] });
+
+    expect(screen.getByText('Spent today 125')).toBeOnTheScreen();
+  });
+
   test('opens a breakdown that subtracts the bills', async () => {
     mockBills = [buildTestBill({ amountMinor: 1_700_00 })];
     await renderHome();

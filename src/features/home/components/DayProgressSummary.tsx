@@ -6,12 +6,12 @@ import { ProgressBar, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 
-/** Today's spending against this morning's figure, on the hero card. */
+/** Today's spending on the hero card. With a target, a bar compares it with this morning's figure. */
 export function DayProgressSummary({ figures }: { figures: HomeFigures }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { currency, monthStartDay } = useAccountData().ledger;
-  const { remainingMinor, remainingDayCount, amountMinor } = figures.safeToSpend;
+  const { hasTarget, remainingMinor, remainingDayCount, amountMinor } = figures.safeToSpend;
   const { spentMinor, morningMinor, paidBillsMinor, excludedMinor, spentRatio, isExhausted } = figures.dayProgress;
   const formatMoney = (minorUnits: number): string => formatter.formatMoney(minorUnits, currency);
 
@@ -26,14 +26,16 @@ export function DayProgressSummary({ figures }: { figures: HomeFigures }): React
 
   return (
     <View className="gap-2 pt-2">
-      <ProgressBar
-        ratio={spentRatio}
-        tint="onPrimary"
-        accessibilityLabel={t('home.hero.progress', {
-          spent: formatMoney(spentMinor),
-          morning: formatMoney(morningMinor),
-        })}
-      />
+      {hasTarget && (
+        <ProgressBar
+          ratio={spentRatio}
+          tint="onPrimary"
+          accessibilityLabel={t('home.hero.progress', {
+            spent: formatMoney(spentMinor),
+            morning: formatMoney(morningMinor),
+          })}
+        />
+      )}
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="label" color="onPrimary">
           {t(spentMinor < 0 ? 'home.hero.refundedToday' : 'home.hero.spentToday', {
@@ -46,7 +48,9 @@ export function DayProgressSummary({ figures }: { figures: HomeFigures }): React
       </View>
       {paidBillsMinor > 0 && (
         <Text variant="caption" color="onPrimary">
-          {t('home.hero.paidBills', { amount: formatMoney(paidBillsMinor) })}
+          {t(hasTarget ? 'home.hero.paidBills' : 'home.hero.paidBillsWithoutTarget', {
+            amount: formatMoney(paidBillsMinor),
+          })}
         </Text>
       )}
       {excludedMinor > 0 && (

@@ -38,7 +38,8 @@ export function SafeToSpendCard({ figures }: { figures: HomeFigures }): ReactNod
           hasCurrencyLabel
           isAnimated
         />
-        {hasTarget ? <DayProgressSummary figures={figures} /> : <SetTargetPrompt />}
+        <DayProgressSummary figures={figures} />
+        {!hasTarget && <SetTargetPrompt />}
       </GradientCard>
       {openSheet === 'breakdown' && (
         <BreakdownSheet figures={figures} onEditTarget={() => setOpenSheet('target')} onClose={closeSheet} />
