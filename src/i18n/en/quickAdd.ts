@@ -13,8 +13,8 @@ export const quickAdd = {
   editTitle: 'Edit entry',
   amount: 'Amount',
   join: 'It’s part of the next entry',
-  newDebt: { owedToMe: 'Goes to Money owed: owed to you', iOwe: 'Goes to Money owed: you owe it' },
-  untrackedDebt: 'Not in Money owed, so only the wallet changes',
+  newDebt: { owedToMe: 'Adds to what you’re owed', iOwe: 'Adds to what you owe' },
+  untrackedDebt: 'No loan on record, so only the wallet changes',
   errors: {
     missingAmount: 'How much was it?',
     invalidAmount: 'Check the amount',
