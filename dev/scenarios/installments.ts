@@ -80,11 +80,13 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'purchase', route: ['TransactionDetail', { transactionId: 'sofa' }], records, height: 1100 },
+  { name: 'noWallet', route: 'InstallmentForm', account: 'empty' },
   { name: 'formNew', route: 'InstallmentForm', height: 1100 },
   {
     name: 'formErrors',
     route: 'InstallmentForm',
     account: 'empty',
+    records: { wallets: [buildTestWallet()] },
     height: 1100,
     runSteps: ({ pressText, t }) => pressText(t('common.actions.save')),
   },

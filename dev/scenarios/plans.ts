@@ -1,3 +1,4 @@
+import type { Draft, Transaction } from '@safi/core/records';
 import {
   buildTestCircle,
   buildTestDebt,
@@ -21,6 +22,16 @@ const TRANSFER = buildTestTransaction({
   categoryId: 'other',
   merchant: 'Omar Said',
 });
+
+function buildCirclePayment(): Draft<Transaction> {
+  return buildTestTransaction({
+    walletId: WALLET_IDS.bank,
+    merchant: 'Family',
+    categoryId: 'other',
+    amountMinor: 1_500_00,
+    link: { kind: 'circle', id: 'circle', dueDate: '2027-01-15' },
+  });
+}
 
 /** One plan in each state that the seed lacks. */
 const VARIED_RECORDS = {
@@ -100,6 +111,12 @@ export const scenarios: Scenario[] = [
   { name: 'circles-empty', route: 'Circles', account: 'empty' },
   { name: 'circle', route: ['CircleDetail', { circleId: PLAN_IDS.circle }], height: 1400 },
   { name: 'circle-collected', route: ['CircleDetail', { circleId: 'circle' }], records: VARIED_RECORDS },
+  {
+    name: 'circle-extra-payment',
+    route: ['CircleDetail', { circleId: 'circle' }],
+    records: { circles: [buildTestCircle()], transactions: [buildCirclePayment(), buildCirclePayment()] },
+  },
+  { name: 'circle-no-wallet', route: 'CircleForm', account: 'empty' },
   { name: 'circle-form', route: 'CircleForm' },
   { name: 'circle-edit', route: ['CircleForm', { circleId: PLAN_IDS.circle }], height: 1400 },
   { name: 'zakat', route: 'Zakat', height: 1400 },

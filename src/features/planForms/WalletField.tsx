@@ -21,6 +21,11 @@ export function WalletField<Values extends FieldValues, Output>(props: WalletFie
   const moneyWallets = useAccountData().wallets.filter((wallet) => !isAssetWallet(wallet));
   const options = useWalletOptions(moneyWallets, walletId);
   return (
-    <SelectField options={options} placeholder={props.isOptional ? t('plans.fields.noWallet') : undefined} {...props} />
+    <SelectField
+      options={options}
+      isDisabled={options.length === 0}
+      placeholder={props.isOptional ? t('plans.fields.noWallet') : undefined}
+      {...props}
+    />
   );
 }

@@ -87,6 +87,19 @@ describe('form previews', () => {
   });
 });
 
+test.each([
+  ['CircleForm', 'circles.form.wallet'],
+  ['InstallmentForm', 'installments.detail.wallet'],
+] as const)('%s adds a first wallet and selects it', async (routeName, labelKey) => {
+  const { t } = await renderApp({ route: routeName });
+
+  await pressText(t('transactions.form.addWallet'));
+  await fillField(t('wallets.form.name'), 'Payroll');
+  await pressText(t('common.actions.save'));
+
+  expect(screen.getByRole('button', { name: new RegExp(t(labelKey)) })).toHaveTextContent(/Payroll/);
+});
+
 describe('goals', () => {
   test('creates a goal', async () => {
     const { t, getServerData } = await renderRoute('GoalForm', { goals: [] });

@@ -46,6 +46,7 @@ export const circles: ArabicMessages<typeof english> = {
     circle: { settled: 'مدفوعة', prior: 'دُفعت سابقًا' },
     circlePayout: { settled: 'تم القبض', prior: 'قُبضت سابقًا' },
   },
+  extra: { title: 'دفعات إضافية', hint: 'تدخل في رصيدك ولا تُحتسب عن أي شهر. إن كانت إحداها مكررة فافتحها واحذفها.' },
   form: {
     name: 'الاسم',
     namePlaceholder: 'جمعية العائلة',

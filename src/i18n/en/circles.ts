@@ -36,6 +36,10 @@ export const circles = {
     circle: { settled: 'Paid', prior: 'Paid earlier' },
     circlePayout: { settled: 'Collected', prior: 'Collected earlier' },
   },
+  extra: {
+    title: 'Extra payments',
+    hint: 'Counted in your balance, but not toward any month. If one is a duplicate, open it and delete it.',
+  },
   form: {
     name: 'Name',
     namePlaceholder: 'Family gam’eya',

@@ -70,3 +70,24 @@ test('a payment keeps its month when the start date changes', () => {
 test('a payment past the new end is unlinked', () => {
   expect(getEditedProgress('2027-10-15', { memberCount: 5 }).contributedMinor).toBe(0);
 });
+
+test.each([
+  ['a second payment for one month', '2027-01-15'],
+  ['a payment for a date outside the schedule', '2027-01-10'],
+])('%s is listed as an extra transaction', (_, dueDate) => {
+  const transactions = [buildPayment('2027-01-15'), buildPayment(dueDate)];
+
+  const [progress] = listCircleProgress(buildTestData({ circles: [buildTestCircle()], transactions }));
+
+  expect(progress).toMatchObject({ extraTransactions: [{ link: { dueDate } }], contributedMinor: 3_000_00 });
+});
+
+test('a second payment for one month settles no other month when the start date changes', () => {
+  const transactions = [buildPayment('2027-01-15'), buildPayment('2027-01-15')];
+  const account = createTestAccount({ circles: [buildTestCircle()], transactions });
+
+  const edited = buildTestCircle({ startDate: '2026-12-15' });
+  account.commitChanges(planSaveCircle(account.getData(), edited, TEST_NOW), TEST_NOW);
+
+  expect(listCircleProgress(account.getData())[0]?.nextContribution?.monthNumber).toBe(2);
+});

@@ -24,6 +24,8 @@ export interface CircleProgress {
   payout: CircleTransfer;
   /** The earliest unpaid contribution. */
   nextContribution?: CircleTransfer;
+  /** Linked transactions that settle no transfer, such as a second payment for one month. They count in the balance. */
+  extraTransactions: Transaction[];
   movements: PlanMovement[];
   contributedMinor: number;
   remainingMinor: number;
@@ -78,11 +80,15 @@ export function getCircleProgress(data: AccountData, circle: Circle): CircleProg
   const { transfers, payout } = getCircleTransfers(data, circle);
   const movements = listCircleMovements(data, circle, transfers);
   const unpaidContributions = transfers.filter(({ kind, isSettled }) => kind === 'circle' && !isSettled);
+  const scheduledTransactions = new Set(transfers.map(({ transaction }) => transaction));
   return {
     circle,
     transfers,
     payout,
     nextContribution: unpaidContributions[0],
+    extraTransactions: listLiveTransactions(data, circle).filter(
+      (transaction) => !scheduledTransactions.has(transaction),
+    ),
     movements,
     contributedMinor: sumMovements(movements.filter(({ isIncrease }) => isIncrease)),
     remainingMinor: unpaidContributions.length * circle.contributionMinor,

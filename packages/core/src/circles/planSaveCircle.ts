@@ -1,20 +1,30 @@
-import type { Instant } from '../calendar';
+import type { Instant, LocalDate } from '../calendar';
 import { findPlan, getImmutableFields, type PlanInput } from '../plans';
-import type { AccountData, Circle, RecordChange } from '../records';
-import { getCircleTransfers } from './circleProgress';
+import type { AccountData, Circle, RecordChange, Transaction } from '../records';
+import { listPayments } from '../schedule';
 import { listCircleDueDates } from './circleSchedule';
 
 export type CircleInput = PlanInput<Circle>;
 
+/** An undefined `dueDate` unlinks the transaction. */
+function planRelink(transaction: Transaction, dueDate: LocalDate | undefined): RecordChange[] {
+  if (!transaction.link || transaction.link.dueDate === dueDate) return [];
+  const link = dueDate === undefined ? undefined : { ...transaction.link, dueDate };
+  return [{ collection: 'transactions', record: { ...transaction, link } }];
+}
+
 /** A contribution keeps its month number and the payout follows `payoutMonth`. One past the new end is unlinked. */
 function planRelinkTransactions(data: AccountData, original: Circle, edited: CircleInput): RecordChange[] {
   const dueDates = listCircleDueDates(edited);
-  return getCircleTransfers(data, original).transfers.flatMap(({ kind, monthNumber, transaction }) => {
-    const dueDate = dueDates[(kind === 'circle' ? monthNumber : edited.payoutMonth) - 1];
-    if (!transaction || transaction.link?.dueDate === dueDate) return [];
-    const link = dueDate === undefined ? undefined : { kind, id: original.id, dueDate };
-    return { collection: 'transactions', record: { ...transaction, link } };
+  const originalDueDates = listCircleDueDates(original);
+  const contributionChanges = listPayments(data, { kind: 'circle', sourceId: original.id }).flatMap((payment) => {
+    const monthIndex = originalDueDates.findIndex((dueDate) => dueDate === payment.link?.dueDate);
+    return monthIndex === -1 ? [] : planRelink(payment, dueDates[monthIndex]);
   });
+  const payoutChanges = listPayments(data, { kind: 'circlePayout', sourceId: original.id }).flatMap((payout) =>
+    planRelink(payout, dueDates[edited.payoutMonth - 1]),
+  );
+  return [...contributionChanges, ...payoutChanges];
 }
 
 /** Throws when `payoutMonth` exceeds `memberCount`. */

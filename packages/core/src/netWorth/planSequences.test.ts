@@ -14,7 +14,7 @@ import {
   planSaveInstallmentPlan,
   proposeInstallmentPlan,
 } from '../installments';
-import { findWallet } from '../ledger';
+import { buildTransaction, findWallet } from '../ledger';
 import { sumBy } from '../lists';
 import { canLinkToPlan, planAddMovement, planDeletePlan, planLinkTransaction, planUnlinkTransaction } from '../plans';
 import {
@@ -30,10 +30,12 @@ import {
   buildTestDebt,
   buildTestGoal,
   buildTestInstallmentPlan,
+  buildTestRate,
   buildTestTransaction,
   buildTestWallet,
   createTestAccount,
   TEST_NOW,
+  TEST_PRO_ENTITLEMENT,
 } from '../testing';
 import { planDeleteTransactions, planEditTransaction, planRestoreTransactions } from '../transactions';
 import { getWalletRestriction, planDeleteWallet } from '../wallets';
@@ -41,12 +43,14 @@ import { getNetWorth } from '.';
 
 const TODAY = '2027-01-15';
 const OPENING_MINOR = 50_000_00;
+const EGP_PER_USD = 50;
 const PARAMETERS = { seed: 2027, numRuns: 25 };
 
 /** The random arguments of one action. `index` selects among the records that the action applies to. */
 interface Step {
   index: number;
   amountMinor: number;
+  currency: string;
   count: number;
   date: string;
   flag: boolean;
@@ -61,8 +65,9 @@ const listTransactions = (data: AccountData) => data.transactions.flatMap(({ rec
 
 const LEDGER_ACTIONS: Record<string, Action> = {
   addPurchase: (data, step) => {
-    const { id, amountMinor } = step;
-    const record = buildTestTransaction({ id, amountMinor, walletId: selectWalletId(data, step) });
+    const { id, amountMinor, currency } = step;
+    const wallet = selectItem(data.wallets, step)!;
+    const record = buildTransaction(data, { ...buildTestTransaction({ id, amountMinor, currency }), wallet });
     return [{ collection: 'transactions', record }];
   },
   editTransaction: (data, step) => {
@@ -114,7 +119,7 @@ const INSTALLMENT_ACTIONS: Record<string, Action> = {
 
 const DEBT_ACTIONS: Record<string, Action> = {
   createDebt: (data, step) => {
-    const debt = buildTestDebt({ id: step.id, direction: step.flag ? 'iOwe' : 'owedToMe' });
+    const debt = buildTestDebt({ id: step.id, currency: step.currency, direction: step.flag ? 'iOwe' : 'owedToMe' });
     return planSaveDebt(data, { ...debt, loan: { ...step, walletId: selectWalletId(data, step) } }, step.now);
   },
   addMovement: (data, step) => {
@@ -134,8 +139,8 @@ const DEBT_ACTIONS: Record<string, Action> = {
 };
 
 const GOAL_ACTIONS: Record<string, Action> = {
-  createGoal: (data, { id, amountMinor, now }) =>
-    planSaveGoal(data, { ...buildTestGoal({ id }), openingMinor: amountMinor }, now),
+  createGoal: (data, { id, amountMinor, currency, now }) =>
+    planSaveGoal(data, { ...buildTestGoal({ id, currency }), openingMinor: amountMinor }, now),
   addTransfer: (data, step) => {
     const goal = selectItem(data.goals, step);
     const movement = { ...step, isIncrease: step.flag, walletId: 'bank', destinationWalletId: 'spare' };
@@ -148,11 +153,11 @@ const GOAL_ACTIONS: Record<string, Action> = {
 };
 
 const CIRCLE_ACTIONS: Record<string, Action> = {
-  saveCircle: (data, { index, amountMinor, count, date, flag, now }) => {
+  saveCircle: (data, { index, amountMinor, currency, count, date, flag, now }) => {
     const term = { memberCount: count, payoutMonth: (index % count) + 1, startDate: date };
     return planSaveCircle(
       data,
-      buildTestCircle({ ...term, contributionMinor: amountMinor, skipsOwnContribution: flag }),
+      buildTestCircle({ ...term, currency, contributionMinor: amountMinor, skipsOwnContribution: flag }),
       now,
     );
   },
@@ -170,8 +175,9 @@ function createSequenceArbitrary(actions: Record<string, Action>) {
   const stepArbitrary = fc.record({
     actionName: fc.constantFrom(...Object.keys(actions)),
     index: fc.nat(11),
-    // Every count divides every amount, so no payment is rounded.
+    // Every count times `EGP_PER_USD` divides every amount, so no payment or conversion is rounded.
     amountMinor: fc.integer({ min: 1, max: 50 }).map((factor) => factor * 12_00),
+    currency: fc.constantFrom('EGP', 'USD'),
     count: fc.constantFrom(2, 3, 4),
     date: fc.nat(90).map((dayCount) => addDays(TODAY, -dayCount)),
     flag: fc.boolean(),
@@ -182,7 +188,12 @@ function createSequenceArbitrary(actions: Record<string, Action>) {
 /** Commits each step, and returns the account's data before it, after it, and after its Undo. */
 function runSequence(actions: Record<string, Action>, steps: (Step & { actionName: string })[]) {
   const account = createTestAccount({
-    wallets: [buildTestWallet({ openingBalanceMinor: OPENING_MINOR }), buildTestWallet({ id: 'spare' })],
+    wallets: [
+      buildTestWallet({ openingBalanceMinor: OPENING_MINOR }),
+      buildTestWallet({ id: 'spare', currency: 'USD' }),
+    ],
+    rates: [buildTestRate({ price: String(EGP_PER_USD), date: '2026-01-01' })],
+    entitlements: [TEST_PRO_ENTITLEMENT],
     installmentPlans: [buildTestInstallmentPlan({ principalMinor: 1_200_00, paymentCount: 2 })],
   });
   return steps.map((step, stepIndex) => {
@@ -196,8 +207,14 @@ function runSequence(actions: Record<string, Action>, steps: (Step & { actionNam
   });
 }
 
+function convertToEgp(amountMinor: number, currency: string) {
+  return currency === 'USD' ? amountMinor * EGP_PER_USD : amountMinor;
+}
+
 function sumDebits(transactions: Transaction[]) {
-  return sumBy(transactions, ({ direction, amountMinor }) => (direction === 'debit' ? amountMinor : -amountMinor));
+  return sumBy(transactions, ({ direction, amountMinor, currency }) =>
+    convertToEgp(direction === 'debit' ? amountMinor : -amountMinor, currency),
+  );
 }
 
 /** The definition of net worth, computed from the records alone with no schedule. */
@@ -208,7 +225,8 @@ function calculateExpectedTotal(data: AccountData) {
   function getUnpaidAmount(plan: InstallmentPlan) {
     const purchase = transactions.find(({ installmentPlanId }) => installmentPlanId === plan.id);
     if (plan.purchaseId !== undefined && !purchase) return 0;
-    return Math.max(0, (purchase?.amountMinor ?? plan.principalMinor) + plan.feeMinor - sumLinkedDebits(plan));
+    const principalMinor = purchase ? sumDebits([purchase]) : convertToEgp(plan.principalMinor, plan.currency);
+    return Math.max(0, principalMinor + convertToEgp(plan.feeMinor, plan.currency) - sumLinkedDebits(plan));
   }
 
   const walletsMinor =
@@ -230,7 +248,7 @@ describe.each([
   ['debt', DEBT_ACTIONS],
   ['goal', GOAL_ACTIONS],
   ['circle', CIRCLE_ACTIONS],
-])('in any sequence of %s and transaction actions', (_, planActions) => {
+])('in any sequence of %s and transaction actions in two currencies', (_, planActions) => {
   const actions = { ...LEDGER_ACTIONS, ...planActions };
 
   test('net worth equals its definition after each action', () => {

@@ -13,6 +13,7 @@ import { PlanActions } from '../../planLayout/PlanActions';
 import { useFormatDueMonth } from '../../planLayout/useFormatDueMonth';
 import { CircleSchedule } from '../components/CircleSchedule';
 import { CircleSummary } from '../components/CircleSummary';
+import { ExtraTransactions } from '../components/ExtraTransactions';
 
 export function CircleDetailScreen({ route, navigation }: ScreenProps<'CircleDetail'>): ReactNode {
   const { t } = useTranslation();
@@ -43,6 +44,7 @@ export function CircleDetailScreen({ route, navigation }: ScreenProps<'CircleDet
       footer={footer}
     >
       <CircleSummary progress={progress} />
+      <ExtraTransactions transactions={progress.extraTransactions} />
       <SectionHeader title={t('circles.schedule.title')} />
       <CircleSchedule progress={progress} onSettle={setSelectedTransfer} />
       {selectedTransfer && (

@@ -1,5 +1,7 @@
 import { planSaveCircle } from '@safi/core/circles';
+import { listPaymentWallets } from '@safi/core/ledger';
 import { findPlan } from '@safi/core/plans';
+import type { Circle } from '@safi/core/records';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -8,6 +10,7 @@ import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
+import { NoWalletScreen } from '../../noWallet/NoWalletScreen';
 import { PlanAmountField } from '../../planForms/PlanAmountField';
 import { useScreenCommit } from '../../planForms/useFormCommit';
 import { useRecordId } from '../../planForms/useRecordId';
@@ -16,10 +19,9 @@ import { createCircleFormSchema, getCircleFormValues, memberCountSchema } from '
 import { CirclePreview } from '../components/CirclePreview';
 import { TurnFields } from '../components/TurnFields';
 
-export function CircleFormScreen({ route }: ScreenProps<'CircleForm'>): ReactNode {
+function CircleEditor({ circle }: { circle: Circle | undefined }): ReactNode {
   const { t } = useTranslation();
   const data = useAccountData();
-  const circle = findPlan(data.circles, route.params?.circleId);
   const id = useRecordId(circle?.id);
   const form = useZodForm(createCircleFormSchema, getCircleFormValues(data, circle, useToday()));
   const { control } = form;
@@ -85,4 +87,12 @@ export function CircleFormScreen({ route }: ScreenProps<'CircleForm'>): ReactNod
       />
     </Screen>
   );
+}
+
+export function CircleFormScreen({ route }: ScreenProps<'CircleForm'>): ReactNode {
+  const { t } = useTranslation();
+  const data = useAccountData();
+  const circle = findPlan(data.circles, route.params?.circleId);
+  if (!circle && listPaymentWallets(data).length === 0) return <NoWalletScreen title={t('circles.add')} />;
+  return <CircleEditor circle={circle} />;
 }

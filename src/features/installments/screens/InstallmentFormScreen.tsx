@@ -4,6 +4,7 @@ import {
   planSaveInstallmentPlan,
   proposeInstallmentPlan,
 } from '@safi/core/installments';
+import { listPaymentWallets } from '@safi/core/ledger';
 import { findInPartitions } from '@safi/core/records';
 import type { ReactNode } from 'react';
 
@@ -12,6 +13,7 @@ import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
+import { NoWalletScreen } from '../../noWallet/NoWalletScreen';
 import { useScreenCommit } from '../../planForms/useFormCommit';
 import { useRecordId } from '../../planForms/useRecordId';
 import { InstallmentFields } from '../form/InstallmentFields';
@@ -24,11 +26,10 @@ import {
 } from '../form/installmentForm';
 import { InstallmentPreview } from '../form/InstallmentPreview';
 
-export function InstallmentFormScreen({ route }: ScreenProps<'InstallmentForm'>): ReactNode {
+function InstallmentEditor({ planId, purchaseId }: { planId?: string; purchaseId?: string }): ReactNode {
   const { t } = useTranslation();
   const data = useAccountData();
   const today = useToday();
-  const { planId, purchaseId } = route.params ?? {};
   const progress = findInstallmentProgress(data, planId);
   const purchase = purchaseId === undefined ? undefined : findInPartitions(data.transactions, purchaseId);
   const initial = progress?.plan ?? (purchase && proposeInstallmentPlan(data, purchase, DEFAULT_PAYMENT_COUNT));
@@ -61,4 +62,13 @@ export function InstallmentFormScreen({ route }: ScreenProps<'InstallmentForm'>)
       />
     </Screen>
   );
+}
+
+export function InstallmentFormScreen({ route }: ScreenProps<'InstallmentForm'>): ReactNode {
+  const { t } = useTranslation();
+  const hasWallet = listPaymentWallets(useAccountData()).length > 0;
+  const { planId, purchaseId } = route.params ?? {};
+  const isBlank = planId === undefined && purchaseId === undefined;
+  if (isBlank && !hasWallet) return <NoWalletScreen title={t('installments.form.newTitle')} />;
+  return <InstallmentEditor planId={planId} purchaseId={purchaseId} />;
 }

@@ -1,7 +1,7 @@
 import { addDays, countDaysBetween, type LocalDate } from '@safi/core/calendar';
 import { findInPartitions, MAX_NAME_LENGTH, tripSchema } from '@safi/core/records';
 import { countTripDays, findTrip, MAX_TRIP_DAY_COUNT, planAssignTrip, planSaveTrip } from '@safi/core/trips';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -19,9 +19,9 @@ import {
 } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useServices } from '../../../services/services';
 import { useToday } from '../../../session';
 import { useAccountData, useRecordStore } from '../../../storage';
+import { useRecordId } from '../../planForms/useRecordId';
 import { useProFeature } from '../../pro/hooks/useProFeature';
 import { TripFormPreview } from '../components/TripFormPreview';
 import { TripsLockedState } from '../components/TripsLockedState';
@@ -42,7 +42,6 @@ const formSchema = tripSchema
 
 export function TripFormScreen({ route, navigation }: ScreenProps<'TripForm'>): ReactNode {
   const { t } = useTranslation();
-  const { idGenerator } = useServices();
   const { isUnlocked } = useProFeature('trips');
   const { commitChanges } = useRecordStore();
   const data = useAccountData();
@@ -51,8 +50,7 @@ export function TripFormScreen({ route, navigation }: ScreenProps<'TripForm'>): 
   const { tripId, transactionId } = route.params ?? {};
   const trip = findTrip(data, tripId);
   const transaction = transactionId === undefined ? undefined : findInPartitions(data.transactions, transactionId);
-  // Created once, so that a repeated save updates the same trip.
-  const [id] = useState(() => tripId ?? idGenerator.createId());
+  const id = useRecordId(tripId);
   const initialStartDate = trip?.startDate ?? transaction?.localDate ?? today;
   const { control, formState, handleSubmit, setValue } = useZodForm(formSchema, {
     name: trip?.name ?? '',

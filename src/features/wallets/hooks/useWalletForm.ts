@@ -2,7 +2,6 @@ import { findWallet } from '@safi/core/ledger';
 import { planSaveRate } from '@safi/core/rates';
 import type { Wallet } from '@safi/core/records';
 import { getAssetPair, planSaveWallet } from '@safi/core/wallets';
-import { useState } from 'react';
 
 import { showToast, useDiscardGuard, useZodForm } from '../../../components';
 import { useTranslation } from '../../../i18n';
@@ -10,6 +9,7 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useServices } from '../../../services/services';
 import { useToday } from '../../../session';
 import { useAccountData, useRecordStore } from '../../../storage';
+import { useRecordId } from '../../planForms/useRecordId';
 import {
   buildWallet,
   createWalletFormSchema,
@@ -22,11 +22,11 @@ import {
 export function useWalletForm(wallet: Wallet | undefined): { form: WalletForm; submitForm: () => Promise<void> } {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { clock, idGenerator } = useServices();
+  const { clock } = useServices();
   const { commitChanges } = useRecordStore();
   const { ledger, profile } = useAccountData();
   const today = useToday();
-  const [id] = useState(() => wallet?.id ?? idGenerator.createId());
+  const id = useRecordId(wallet?.id);
   const form = useZodForm(
     createWalletFormSchema,
     getWalletFormDefaults({ currency: ledger.currency, ...wallet, country: wallet?.country ?? profile.country }),

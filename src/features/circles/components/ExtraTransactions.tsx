@@ -1,0 +1,23 @@
+import type { Transaction } from '@safi/core/records';
+import type { ReactNode } from 'react';
+
+import { ListCard, SectionHeader, Text } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { TransactionRow } from '../../transactions/components/TransactionRow';
+
+/** Lists the transactions of a circle that have no row in its schedule. */
+export function ExtraTransactions({ transactions }: { transactions: readonly Transaction[] }): ReactNode {
+  const { t } = useTranslation();
+  if (transactions.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={t('circles.extra.title')} />
+      <ListCard>
+        {transactions.map((transaction) => (
+          <TransactionRow key={transaction.id} transaction={transaction} hasDate />
+        ))}
+      </ListCard>
+      <Text variant="caption">{t('circles.extra.hint')}</Text>
+    </>
+  );
+}
