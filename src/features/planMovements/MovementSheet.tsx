@@ -66,6 +66,8 @@ export function MovementSheet({
   const commitAndClose = useFormCommit(onClose);
   const id = useRecordId(entry?.id);
   const { currency } = plan;
+  // A write-off that is dated before its loan would cover nothing and leave the history.
+  const hasDateField = !entry?.isWriteOff;
   const { control, formState, handleSubmit } = useZodForm(
     createMovementSchema({ currency, maxMinor, needsDestination: !isDebt(plan) }),
     {
@@ -105,7 +107,9 @@ export function MovementSheet({
         isLarge
       />
       {!entry && <WalletFields plan={plan} control={control} />}
-      <DateTimeField control={control} name="date" mode="date" label={t('plans.fields.date')} maximumDate={today} />
+      {hasDateField && (
+        <DateTimeField control={control} name="date" mode="date" label={t('plans.fields.date')} maximumDate={today} />
+      )}
       <TextField control={control} name="note" label={t('plans.fields.note')} isOptional />
     </FormSheet>
   );

@@ -167,6 +167,17 @@ describe('money owed', () => {
     expect(screen.getByText(t('debts.settled'))).toBeOnTheScreen();
   });
 
+  test('a write-off has no editable date', async () => {
+    const { t } = await renderRoute(DEBT_ROUTE);
+    await pressText(t('debts.settle'));
+    await pressText(t('debts.writeOff'));
+
+    await pressText(t('debts.writtenOff'));
+
+    expect(screen.getByLabelText(t('plans.fields.amount'))).toBeOnTheScreen();
+    expect(screen.queryByText(t('plans.fields.date'))).toBeNull();
+  });
+
   test('a transfer that is marked as a repayment stops being income', async () => {
     const { t, getServerData } = await renderRoute(TRANSFER_ROUTE);
 
@@ -218,6 +229,17 @@ describe('circles', () => {
 
     expect(screen.getByText(t('circles.recordPayment', { month: 'February' }))).toBeOnTheScreen();
   });
+});
+
+test('refuses installments whose price and fee together exceed the largest amount', async () => {
+  const { t } = await renderRoute('InstallmentForm');
+
+  await fillField(t('installments.form.name'), 'Tower');
+  await fillField(t('installments.detail.price'), '999999999999');
+  await fillField(t('installments.detail.fee'), '1');
+  await pressText(t('common.actions.save'));
+
+  expect(screen.getByText(t('common.errors.amount.tooLarge'))).toBeOnTheScreen();
 });
 
 describe('zakat', () => {

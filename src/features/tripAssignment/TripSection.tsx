@@ -20,8 +20,9 @@ export function TripSection({ transaction }: { transaction: Transaction }): Reac
   const { commitChanges } = useRecordStore();
   const data = useAccountData();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const assignedTrip = findTrip(data, transaction.tripId);
-  const trip = assignedTrip ?? findPurchaseTrip(data, transaction);
+  // A refund cannot leave the trip of its purchase.
+  const purchaseTrip = findPurchaseTrip(data, transaction);
+  const trip = findTrip(data, transaction.tripId) ?? purchaseTrip;
   const canChange = canChangeTransaction(data, transaction);
   const hasTrips = data.trips.length > 0;
   const canAssign = canChange && canJoinTrip(transaction) && (hasTrips || isLedgerOwner(data));
@@ -68,7 +69,7 @@ export function TripSection({ transaction }: { transaction: Transaction }): Reac
             title={trip.name}
             subtitle={formatDateRange(trip)}
             control={
-              canChange && assignedTrip ? (
+              canChange && trip !== purchaseTrip ? (
                 <Button size="small" variant="tonal" label={t('trips.change')} onPress={() => setIsPickerOpen(true)} />
               ) : undefined
             }

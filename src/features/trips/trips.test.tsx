@@ -1,5 +1,5 @@
 import { findInPartitions } from '@safi/core/records';
-import { TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
+import { buildTestTransaction, TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
 import { findTrip } from '@safi/core/trips';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -55,6 +55,21 @@ test('assigns a trip from the transaction', async () => {
   await pressText('Dubai');
 
   expect(findInPartitions((await getServerData()).transactions, 'hotel')?.tripId).toBe('trip');
+});
+
+test('a refund offers no change from the trip of its purchase', async () => {
+  const transactions = [
+    buildTestTransaction({ id: 'purchase', tripId: 'trip' }),
+    buildTestTransaction({ id: 'refund', tripId: 'trip', direction: 'credit', isRefund: true, refundOfId: 'purchase' }),
+  ];
+
+  const { t } = await renderApp({
+    records: { ...records, transactions },
+    route: ['TransactionDetail', { transactionId: 'refund' }],
+  });
+
+  expect(screen.getByText('Dubai')).toBeOnTheScreen();
+  expect(screen.queryByText(t('trips.change'))).toBeNull();
 });
 
 test('starts another trip from the transaction', async () => {

@@ -1,7 +1,7 @@
 import { addMonths, type LocalDate } from '@safi/core/calendar';
 import { getInstallmentDate } from '@safi/core/installments';
 import { listPaymentWallets } from '@safi/core/ledger';
-import { formatDecimal } from '@safi/core/money';
+import { formatDecimal, MAX_AMOUNT_MINOR } from '@safi/core/money';
 import {
   idSchema,
   localDateSchema,
@@ -95,6 +95,10 @@ export function createInstallmentFormSchema(
       ),
       priorPaymentCount: priorPaymentCountSchema,
       dueDate: localDateSchema,
+    })
+    .refine(({ principal, fee = 0 }) => principal + fee <= MAX_AMOUNT_MINOR, {
+      path: ['fee'],
+      message: toErrorMessage('common.errors.amount.tooLarge'),
     })
     .refine(({ principal, paymentCount }) => paymentCount <= principal, {
       path: ['paymentCount'],
