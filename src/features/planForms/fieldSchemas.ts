@@ -2,7 +2,7 @@ import { parseAmount } from '@safi/core/money';
 import { normalizeDigits } from '@safi/core/text';
 import { z } from 'zod';
 
-import { toErrorMessage } from '../../components';
+import { toErrorMessage } from '../../components/forms/toErrorMessage';
 import type { PlainTranslationKey } from '../../i18n';
 
 /** Returns NaN unless `text` is a whole number, in any digits that `normalizeDigits` reads. */
