@@ -17,6 +17,7 @@ test.each([
   [['biggest food expense', 'and fuel?', 'last month'], { measure: 'largest', categoryId: 'fuel', range: DECEMBER }],
   [['صرفت كام على الأكل', 'طب والشهر اللي فات'], { categoryId: 'food', range: DECEMBER }],
   [['كم صرفت على المطاعم الشهر الماضي', 'والبنزين؟'], { categoryId: 'fuel', range: DECEMBER }],
+  [['income last month', 'what about food'], { measure: 'spending', categoryId: 'food', range: DECEMBER }],
   [['food last month', 'how much on fuel'], { categoryId: 'fuel', range: JANUARY }],
   [['كم صرفت على المطاعم الشهر الماضي', 'وريني البنزين'], { categoryId: 'fuel', range: JANUARY }],
 ])('%j ends in %j', (questions, query) => {

@@ -95,7 +95,9 @@ export function readQuestion(data: AccountData, question: string, today: LocalDa
   if (hasDanglingLink(phrases)) return { isRead: false, unknownPhrases };
   const statedTerms = phrases.filter(({ kind }) => !LINKING_KINDS.includes(kind)).map(readNextAsDue);
   const terms =
-    previous?.isRead && isFollowUp(question, statedTerms) ? completeFollowUp(previous.terms, statedTerms) : statedTerms;
+    previous?.isRead && isFollowUp(question, statedTerms)
+      ? completeFollowUp(data, previous.terms, statedTerms)
+      : statedTerms;
   const query = findQuery(context, terms);
   if (!query || (query.measure === 'affordability' && hasQuantity(words))) return { isRead: false, unknownPhrases };
   if (query.measure === 'budget' && isAboutCoveringBills(terms)) return { isRead: false, unknownPhrases };
