@@ -55,6 +55,12 @@ describe('rules', () => {
     expect((await getServerData()).recurringRules).toEqual([]);
   });
 
+  test('the form asks for a wallet when the ledger has none', async () => {
+    const { t } = await renderRoute('RuleForm', { wallets: [] });
+
+    expect(screen.getByText(t('transactions.form.noWalletTitle'))).toBeOnTheScreen();
+  });
+
   test('the category follows the typed name', async () => {
     const { t } = await renderRoute('RuleForm');
 

@@ -1,3 +1,4 @@
+import { listPaymentWallets } from '@safi/core/ledger';
 import { findInPartitions } from '@safi/core/records';
 import {
   findRule,
@@ -15,13 +16,14 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { useServices } from '../../../services/services';
 import { useToday } from '../../../session';
 import { useAccountData, useRecordStore } from '../../../storage';
+import { NoWalletScreen } from '../../noWallet/NoWalletScreen';
 import { OverlapNotice } from '../form/OverlapNotice';
 import { createRuleFormSchema, getBlankRuleValues, toRuleValues, type RuleFormValues } from '../form/ruleForm';
 import { RulePreview } from '../form/RulePreview';
 import { ScheduleFields } from '../form/ScheduleFields';
 import { TemplateFields } from '../form/TemplateFields';
 
-export function RuleFormScreen({ route, navigation }: ScreenProps<'RuleForm'>): ReactNode {
+function RuleEditor({ route, navigation }: ScreenProps<'RuleForm'>): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { clock, idGenerator } = useServices();
@@ -66,4 +68,13 @@ export function RuleFormScreen({ route, navigation }: ScreenProps<'RuleForm'>): 
       <ScheduleFields form={form} initial={initial} />
     </Screen>
   );
+}
+
+export function RuleFormScreen(props: ScreenProps<'RuleForm'>): ReactNode {
+  const { t } = useTranslation();
+  const data = useAccountData();
+  const isNewRule = props.route.params?.ruleId === undefined;
+  if (isNewRule && listPaymentWallets(data).length === 0)
+    return <NoWalletScreen title={t('recurring.form.newTitle')} />;
+  return <RuleEditor {...props} />;
 }
