@@ -7,7 +7,15 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CategoryIcon, ListCard, ListRow, MoneyText, SectionHeader, StatusPill } from '../../../../components';
+import {
+  CategoryIcon,
+  ListCard,
+  ListRow,
+  MoneyText,
+  SectionHeader,
+  StatusPill,
+  useIsStacked,
+} from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../../storage';
@@ -16,17 +24,21 @@ import { CashFlowSection } from './CashFlowSection';
 import { StorySection } from './StorySection';
 
 const PREVIEW_ROW_COUNT = 4;
+/** In a narrower window, the longer pills would wrap under their titles. The sign still shows the direction. */
+const MIN_WINDOW_WIDTH_WITH_TREND_ICON = 350;
 
 function ChangeRow({ change, range }: { change: CategoryChange; range: DateRange }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatName } = useFormatter();
   const navigation = useAppNavigation();
   const data = useAccountData();
+  const isIconHidden = useIsStacked(MIN_WINDOW_WIDTH_WITH_TREND_ICON);
   const { currency } = data.ledger;
   const { categoryId, amountMinor, previousMinor, changeMinor } = change;
   const category = getCategory(data, categoryId);
   const title = formatName(category);
   const isRise = changeMinor > 0;
+  const trendIcon = isRise ? TrendingUp : TrendingDown;
   return (
     <ListRow
       leading={<CategoryIcon category={category} />}
@@ -38,7 +50,7 @@ function ChangeRow({ change, range }: { change: CategoryChange; range: DateRange
       trailing={
         <View>
           <StatusPill
-            icon={isRise ? TrendingUp : TrendingDown}
+            icon={isIconHidden ? undefined : trendIcon}
             tint={isRise ? 'amber' : 'green'}
             label={formatAmount(changeMinor, currency, { sign: 'always' })}
           />
