@@ -1,8 +1,9 @@
 import { DAY_MS } from '@safi/core/calendar';
 import type { AccountData } from '@safi/core/records';
 import { buildTestRule, buildTestTransaction, buildTestWallet, TEST_NOW } from '@safi/core/testing';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { flushUpdates } from '../../test/components/flushUpdates';
 import { pressText } from '../../test/components/pressText';
 import { renderApp } from '../../test/components/renderApp';
 
@@ -23,6 +24,24 @@ test('a Save on a full disk names the cause, and succeeds once there is space', 
   await pressText(t('common.actions.save'));
 
   expect(listAmounts(await getServerData())).toEqual([45_00]);
+});
+
+test('offline, rent that failed on a full disk posts on the next return to the app', async () => {
+  const { services, setOnline } = await renderApp({ records: { wallets, recurringRules: [buildTestRule()] } });
+  async function returnToApp() {
+    act(() => services.appLifecycle.setState('background'));
+    act(() => services.appLifecycle.setState('active'));
+    await flushUpdates();
+  }
+  await setOnline(false);
+  services.storage.setCapacityBytes(0);
+  services.clock.advanceTime(30 * DAY_MS);
+  await returnToApp();
+  services.storage.setCapacityBytes(Infinity);
+
+  await returnToApp();
+
+  expect(Object.values(services.storage.getEntries()).join()).toContain('rent_2027-02-01');
 });
 
 test('the app restores its records when every stored value is corrupt', async () => {

@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { showToast } from '../../../components';
 import { useTranslation } from '../../../i18n';
+import { subscribeToForeground } from '../../../services/appLifecycle';
 import { useServices } from '../../../services/services';
 import { useToday } from '../../../session';
 import { useRecordStore } from '../../../storage';
@@ -13,10 +14,11 @@ import { useSyncStatus } from '../../../sync';
 /** Posts the due rules of one ledger and merges its duplicate payments. It waits for a pull, which may bring them. */
 export function useCatchUp({ ledger, recurringRules, transactions, wallets }: AccountData): void {
   const { t } = useTranslation();
-  const { clock } = useServices();
+  const { appLifecycle, clock } = useServices();
   const store = useRecordStore();
   const today = useToday();
-  const isSyncing = useSyncStatus().phase === 'syncing';
+  const { phase } = useSyncStatus();
+  const isSyncing = phase === 'syncing';
 
   const runCatchUp = useEffectEvent(async () => {
     try {
@@ -34,4 +36,9 @@ export function useCatchUp({ ledger, recurringRules, transactions, wallets }: Ac
   useEffect(() => {
     if (!isSyncing) void runCatchUp();
   }, [isSyncing, today, recurringRules, transactions, wallets]);
+
+  // Offline, no sync follows a return to the app, so nothing else would retry a failed commit.
+  useEffect(() => {
+    if (phase === 'offline') return subscribeToForeground(appLifecycle, () => void runCatchUp());
+  }, [appLifecycle, phase]);
 }

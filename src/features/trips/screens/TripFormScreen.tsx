@@ -11,6 +11,7 @@ import {
   DateTimeInput,
   Screen,
   SelectField,
+  showToast,
   TextField,
   toErrorMessage,
   useCurrencyOptions,
@@ -76,6 +77,7 @@ export function TripFormScreen({ route, navigation }: ScreenProps<'TripForm'>): 
       ...planSaveTrip(latestData, { ...values, id }),
       ...planAssignTrip(latestData, transaction ? [transaction.id] : [], id),
     ]);
+    showToast({ message: t('common.states.saved') });
     disableGuard();
     if (trip) navigation.goBack();
     else navigation.replace('TripDetail', { tripId: id });
