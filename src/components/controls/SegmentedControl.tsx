@@ -22,6 +22,7 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactNode {
   const { haptics } = useServices();
   const isStacked = useIsStacked();
+  const hasTwoColumns = isStacked && options.length === 4;
 
   function selectValue(nextValue: Value): unknown {
     haptics.playFeedback('selection');
@@ -42,7 +43,7 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => selectValue(option.value)}
-            className="min-h-11 min-w-11 shrink grow py-1"
+            className={joinClasses('min-h-11 shrink grow py-1', hasTwoColumns ? 'min-w-[49%]' : 'min-w-11')}
           >
             <View className={joinClasses('grow justify-center rounded-hero px-2.5 py-1', isSelected && 'bg-inverse')}>
               <Text variant="label" align="center" color={isSelected ? 'onInverse' : 'foreground'}>

@@ -3,13 +3,17 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FieldFrame, Icon, Touchable } from '../../../components';
+import { FieldFrame, Icon, joinClasses, Touchable } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { useTheme } from '../../../theme';
+import { useTheme, useWindowMetrics } from '../../../theme';
+
+/** In a narrower window, each of eight columns is under the minimum touch target. */
+const MIN_SINGLE_ROW_WIDTH = 388;
 
 export function TintPicker({ value, onChange }: { value: Tint; onChange: (tint: Tint) => void }): ReactNode {
   const { t } = useTranslation();
   const { tints } = useTheme();
+  const isSingleRow = useWindowMetrics().width >= MIN_SINGLE_ROW_WIDTH;
   return (
     <FieldFrame label={t('categories.tint')}>
       <View role="radiogroup" accessibilityLabel={t('categories.tint')} className="flex-row flex-wrap">
@@ -19,11 +23,11 @@ export function TintPicker({ value, onChange }: { value: Tint; onChange: (tint: 
             role="radio"
             aria-checked={tint === value}
             accessibilityLabel={t(`categories.tints.${tint}`)}
-            className="h-11 w-[12.5%] min-w-11 items-center justify-center"
+            className={joinClasses('h-11 items-center justify-center', isSingleRow ? 'w-[12.5%]' : 'w-1/4')}
             onPress={() => onChange(tint)}
           >
             <View
-              className="h-9 w-9 items-center justify-center rounded-full"
+              className={joinClasses('h-9 items-center justify-center rounded-full', isSingleRow ? 'w-9' : 'w-[88%]')}
               style={{ backgroundColor: tints[tint].fill }}
             >
               {tint === value && <Icon icon={Check} size={18} color="card" strokeWidth={3} />}
