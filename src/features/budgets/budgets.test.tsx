@@ -68,6 +68,14 @@ test('an earlier period shows the limit that it had', async () => {
   expect(screen.getByText('434 of 500')).toBeOnTheScreen();
 });
 
+test('an earlier period calls the rest of a limit unspent', async () => {
+  await renderBudgets();
+
+  await pressTexts('1 Jan – 31 Jan', '1 Dec 2026 – 31 Dec 2026');
+
+  expect(screen.getByText('66 unspent')).toBeOnTheScreen();
+});
+
 test('saves the suggested target', async () => {
   await renderBudgets();
 

@@ -38,6 +38,7 @@ export const budgets: ArabicMessages<typeof english> = {
     unlimited: 'بلا حد',
     ok: 'بقي {{amount}}',
     warning: 'بقي {{amount}} فقط',
+    unspent: 'فائض {{amount}}',
     exhausted: 'لم يبقَ شيء',
     over: 'زيادة {{amount}}',
     spentOfLimit: '{{spent}} من {{limit}}',

@@ -35,6 +35,7 @@ export const budgets = {
     unlimited: 'Without a limit',
     ok: '{{amount}} left',
     warning: 'Only {{amount}} left',
+    unspent: '{{amount}} unspent',
     exhausted: 'Nothing left',
     over: '{{amount}} over',
     spentOfLimit: '{{spent}} of {{limit}}',

@@ -10,6 +10,7 @@ import { BUDGET_STATE_STYLES } from '../budgetStateStyles';
 
 interface CategoryBudgetRowProps {
   budget: CategoryProgress;
+  /** Undefined for a period that has ended. */
   paceRatio: number | undefined;
   onPress: () => void;
 }
@@ -23,15 +24,19 @@ export function CategoryBudgetRow({ budget, paceRatio, onPress }: CategoryBudget
   const { state, remainingMinor, spentRatio } = budget;
   const category = getCategory(data, budget.categoryId);
   const { tint, color, icon } = BUDGET_STATE_STYLES[state];
-  const status =
-    remainingMinor === 0
-      ? t('budgets.categories.exhausted')
-      : t(`budgets.categories.${state}`, { amount: formatAmount(remainingMinor, currency, { sign: 'never' }) });
+
+  function formatStatus(): string {
+    if (remainingMinor === 0) return t('budgets.categories.exhausted');
+    const amount = formatAmount(remainingMinor, currency, { sign: 'never' });
+    if (paceRatio === undefined && state !== 'over') return t('budgets.categories.unspent', { amount });
+    return t(`budgets.categories.${state}`, { amount });
+  }
+
   const statusLabel = (
     <View className="flex-row items-center gap-1">
       {state !== 'ok' && <Icon icon={icon} size={14} color={color} />}
       <Text variant="label" color={color} className="shrink">
-        {status}
+        {formatStatus()}
       </Text>
     </View>
   );

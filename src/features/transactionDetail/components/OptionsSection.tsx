@@ -23,7 +23,7 @@ export function OptionsSection({ transaction }: SectionProps): ReactNode {
   const { commitChanges } = useRecordStore();
   const data = useAccountData();
   const [isSplitOpen, setIsSplitOpen] = useState(false);
-  const { id, splits, feeMinor, isExcludedFromBudget = false } = transaction;
+  const { id, splits, feeMinor, isRefund, isExcludedFromBudget = false } = transaction;
   const isExpense = getCategoryKind(transaction) === 'expense';
 
   if (!canChangeTransaction(data, transaction))
@@ -60,7 +60,7 @@ export function OptionsSection({ transaction }: SectionProps): ReactNode {
         <SwitchRow
           icon={CircleMinus}
           title={t('transactions.detail.exclude')}
-          subtitle={t('transactions.detail.excludeHint')}
+          subtitle={t(isRefund ? 'transactions.detail.excludeRefundHint' : 'transactions.detail.excludeHint')}
           value={isExcludedFromBudget}
           onChange={setExcluded}
         />
