@@ -18,8 +18,9 @@ export function findLayoutFaults(): LayoutFault[] {
   /** Whether the text passes a side of the window, or of an ancestor that is painted or clips. */
   function isOverflowing(element: HTMLElement, textBounds: DOMRect): boolean {
     for (let ancestor = element.parentElement; ancestor; ancestor = ancestor.parentElement) {
-      const { overflowX, backgroundColor } = getComputedStyle(ancestor);
-      if (overflowX === 'auto' || overflowX === 'scroll') return false;
+      const { overflowX, backgroundColor, transform } = getComputedStyle(ancestor);
+      const isSwiped = new DOMMatrix(transform).m41 !== 0;
+      if (overflowX === 'auto' || overflowX === 'scroll' || isSwiped) return false;
       if (overflowX === 'visible' && backgroundColor === 'rgba(0, 0, 0, 0)') continue;
       const { left, right } = ancestor.getBoundingClientRect();
       if (textBounds.left < left - TOLERANCE || textBounds.right > right + TOLERANCE) return true;

@@ -6,12 +6,13 @@ export type AmountTarget = TextSpan & { kind: 'amount'; currency: string };
 export type FormatTarget = AmountTarget | (TextSpan & { kind: 'word' | 'other' });
 
 const WORD_TOKEN_KINDS: readonly AlertToken['kind'][] = ['word', 'code', 'url'];
+const SEPARATOR_TOKEN = /^[\n.,،]$/;
 
 export function hasOverlap(first: TextSpan, second: TextSpan | undefined): boolean {
   return second !== undefined && first.start < second.end && second.start < first.end;
 }
 
-/** Returns the parts of `text` in order. An amount includes its stated currency. */
+/** Returns the parts of `text` in order, without separators. An amount includes its stated currency. */
 export function listFormatTargets(text: string, defaultCurrency: string): FormatTarget[] {
   const amounts = findAmountCandidates(text, defaultCurrency).map(({ start, end, currency }): FormatTarget => ({
     kind: 'amount',
@@ -20,7 +21,7 @@ export function listFormatTargets(text: string, defaultCurrency: string): Format
     currency,
   }));
   const others = tokenizeAlert(text)
-    .filter((token) => token.text !== '\n' && !amounts.some((amount) => hasOverlap(token, amount)))
+    .filter((token) => !SEPARATOR_TOKEN.test(token.text) && !amounts.some((amount) => hasOverlap(token, amount)))
     .map(({ kind, start, end }): FormatTarget => ({
       kind: WORD_TOKEN_KINDS.includes(kind) ? 'word' : 'other',
       start,

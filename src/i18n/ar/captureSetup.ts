@@ -27,7 +27,8 @@ export const captureSetup: ArabicMessages<typeof english> = {
     },
   },
   intake: {
-    summary: 'تُرسل الرسائل التي تحوي كلمتك إلى خادم صافي، فلا يحتفظ إلا برسائل البنك. يتطلب ذلك اتصالًا بالإنترنت.',
+    summary:
+      'تُرسل الرسائل التي تحوي الكلمة المختارة إلى خادم صافي، فلا يحتفظ إلا برسائل البنك. يتطلب ذلك اتصالًا بالإنترنت.',
     address: 'العنوان',
     token: 'المفتاح',
     tokenPurpose: 'يتيح للأتمتة إضافة الرسائل فقط',
@@ -203,7 +204,7 @@ export const captureSetup: ArabicMessages<typeof english> = {
   },
   hints: {
     notSetUp: {
-      title: 'دع صافي يكتب عنك',
+      title: 'دع صافي يسجّل بدلًا منك',
       message: 'إعداد لمرة واحدة، وتتحول رسائل البنك إلى معاملات.',
       action: 'إعداد رسائل البنك',
     },

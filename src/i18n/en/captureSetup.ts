@@ -24,7 +24,8 @@ export const captureSetup = {
     },
   },
   intake: {
-    summary: 'Texts that contain your word go to Safi’s server, which keeps only bank texts. It needs a connection.',
+    summary:
+      'Texts that contain the word you choose go to Safi’s server, which keeps only bank texts. It needs a connection.',
     address: 'Address',
     token: 'Token',
     tokenPurpose: 'Lets your automation add texts, and nothing else',

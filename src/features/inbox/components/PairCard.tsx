@@ -13,7 +13,7 @@ import { useUndoableCommit } from '../../undo/useUndoableCommit';
 
 function PairSide({ transaction }: { transaction: Draft<Transaction> }): ReactNode {
   const { t } = useTranslation();
-  const { formatDetails, formatInstant } = useFormatter();
+  const { formatDay, formatDetails, formatTime } = useFormatter();
   const data = usePersonalAccountData();
   const wallet = findWallet(data, transaction.walletId);
   return (
@@ -21,7 +21,11 @@ function PairSide({ transaction }: { transaction: Draft<Transaction> }): ReactNo
       isFlush
       {...WALLET_ICONS[wallet?.type ?? 'bank']}
       title={wallet?.name ?? t('transactions.row.otherAccount')}
-      subtitle={formatDetails(transaction.merchant, formatInstant(transaction.occurredAt))}
+      subtitle={formatDetails(
+        transaction.merchant,
+        formatDay(transaction.localDate),
+        formatTime(transaction.occurredAt),
+      )}
       trailing={
         <TransactionAmount transaction={transaction} hasCurrencyLabel={transaction.currency !== data.ledger.currency} />
       }

@@ -3,11 +3,15 @@ import Check from 'lucide-react-native/icons/check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { StatusPill, Text } from '../../../../components';
+import { StatusPill, Text, useIsStacked } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useCaptureLabels } from '../../../captureSource/useCaptureLabels';
 import type { CardSectionProps } from './cardProps';
+
+/** In a narrower window, the full label would push the card's buttons onto a second line. */
+const MIN_WINDOW_WIDTH_WITH_FULL_LABEL = 385;
 
 /** Beside a warning, a bare percentage would read as quota usage or as reassurance, so the caption labels it instead. */
 function hasWarning({ isOverLimit, isPossibleDuplicate, isFromPersonalNumber }: CaptureReview): boolean {
@@ -17,15 +21,21 @@ function hasWarning({ isOverLimit, isPossibleDuplicate, isFromPersonalNumber }: 
 export function CardStatusPill({ review }: { review: CaptureReview }): ReactNode {
   const { t } = useTranslation();
   const { formatDetails, formatPercent } = useFormatter();
+  const isNarrow = useIsStacked(MIN_WINDOW_WIDTH_WITH_FULL_LABEL);
   if (review.isOverLimit) return <StatusPill label={t('inbox.status.overLimit')} tint="amber" icon={Lock} />;
   if (review.question?.kind === 'unreadable')
     return <StatusPill label={t('inbox.status.unreadable')} tint="amber" icon={CircleQuestionMark} />;
 
-  const percent = !hasWarning(review) && formatPercent(review.confidence);
-  return review.looksRight ? (
-    <StatusPill label={formatDetails(t('inbox.status.looksRight'), percent)} tint="green" icon={Check} />
-  ) : (
-    <StatusPill label={formatDetails(t('inbox.status.check'), percent)} tint="amber" icon={CircleQuestionMark} />
+  const percent = formatPercent(review.confidence);
+  if (!review.looksRight) {
+    const label = formatDetails(t('inbox.status.check'), !hasWarning(review) && percent);
+    return <StatusPill label={label} tint="amber" icon={CircleQuestionMark} />;
+  }
+  const fullLabel = formatDetails(t('inbox.status.looksRight'), percent);
+  return (
+    <View accessible accessibilityLabel={fullLabel}>
+      <StatusPill label={isNarrow ? percent : fullLabel} tint="green" icon={Check} />
+    </View>
   );
 }
 
