@@ -64,7 +64,7 @@ export const circles: ArabicMessages<typeof english> = {
     priorPayout: 'قبضتُ بالفعل',
     skipOwn: 'لا أدفع في شهر دوري',
     skipOwnHint: 'يقل مبلغ القبض بمقدار دفعة واحدة',
-    wallet: 'تُدفع عادةً من',
+    wallet: 'تُدفع من',
     organizer: 'لمن تدفع',
     organizerHint: 'كما يرد الاسم في رسائل البنك، لتسهيل مطابقة التحويلات.',
     members: 'المشتركون',

@@ -163,6 +163,7 @@ export const wallets: ArabicMessages<typeof english> = {
     cardHolds: 'لي رصيد',
     balance: 'الرصيد الآن',
     owed: 'المستحق عليك الآن',
+    debitCardHint: 'إن كانت تسحب من حساب بنكي أضفته، فأضف أرقامها إلى ذلك الحساب حتى لا يُحسب المال مرتين.',
     owedHint: 'ما أنفقته ولم تسدّده بعد، وليس حدّ البطاقة.',
     openingBalance: 'الرصيد الافتتاحي',
     openingOwed: 'المستحق عند البداية',

@@ -23,6 +23,7 @@ export const incomeSplit = {
     caption: 'Saving {{amount}} a month grows to',
     deposited: 'You put in',
     real: 'In today’s money',
+    realTotal: 'Result in today’s money',
     tooLarge: 'That grows too large to show. Try fewer years or a lower return.',
     disclaimer: 'An illustration, not a promise: it assumes the same deposit every month and a steady return.',
   },

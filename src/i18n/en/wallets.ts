@@ -153,6 +153,8 @@ export const wallets = {
     cardHolds: 'I have money',
     balance: 'Balance now',
     owed: 'What you owe now',
+    debitCardHint:
+      'If it spends from a bank account you’ve added, add its digits to that account instead, so the money counts once.',
     owedHint: 'What you’ve spent and not yet repaid. Not your limit.',
     openingBalance: 'Starting balance',
     openingOwed: 'Owed at the start',

@@ -34,8 +34,8 @@ export const zakat = {
     },
     debtsDue: {
       title: 'Debts due',
-      source: 'Cards, loans, gam’eya and a year of installments',
-      hint: 'What you must pay now or within the coming lunar year.',
+      source: 'From your cards and plans',
+      hint: 'Cards, loans, gam’eya and the installments of the coming lunar year.',
     },
   },
   metals: {

@@ -1,5 +1,5 @@
 import { buildTestData, buildTestInstallmentPlan, buildTestTransaction } from '../testing';
-import { getInstallmentCommitment } from '.';
+import { estimateMonthlyIncome, getInstallmentCommitment } from '.';
 
 test('the commitment is a share of the income of the last periods', () => {
   const salary = buildTestTransaction({
@@ -16,4 +16,13 @@ test('the commitment is a share of the income of the last periods', () => {
   expect(getInstallmentCommitment(data, '2027-01-15').months.map(({ incomeRatio }) => incomeRatio)).toEqual([
     0.25, 0.25, 0.25, 0.25, 0, 0,
   ]);
+});
+
+test('the mean income is rounded to a major unit', () => {
+  const transactions = [
+    buildTestTransaction({ type: 'income', direction: 'credit', amountMinor: 1_000_00, localDate: '2026-11-25' }),
+    buildTestTransaction({ type: 'income', direction: 'credit', amountMinor: 1_201_50, localDate: '2026-12-25' }),
+  ];
+
+  expect(estimateMonthlyIncome(buildTestData({ transactions }), '2027-01-15')).toBe(1_101_00);
 });

@@ -1,7 +1,7 @@
 import { getPeriod, shiftPeriod, type LocalDate, type Month, getMonth } from '../calendar';
 import { convertOnDate, getRangeTotals } from '../ledger';
 import { sumBy } from '../lists';
-import { scaleAmount, type Money } from '../money';
+import { getCurrencyExponent, scaleAmount, type Money } from '../money';
 import type { AccountData } from '../records';
 import { getMonthlyRuleTotals } from '../recurring';
 import { listInstallmentOccurrences, listInstallmentProgress } from './installmentProgress';
@@ -25,19 +25,17 @@ export interface InstallmentCommitment {
   isRateMissing: boolean;
 }
 
-/** Returns the mean of the last three periods that had income, else the income rules, else the current period. */
+/** Returns the rounded mean of the last three periods that had income, else the income rules, else the current period. */
 export function estimateMonthlyIncome(data: AccountData, today: LocalDate): number {
   const period = getPeriod(today, data.ledger.monthStartDay);
   const incomes = INCOME_PERIOD_OFFSETS.map((offset) => getRangeTotals(data, shiftPeriod(period, offset))).filter(
     ({ incomeMinor }) => incomeMinor > 0,
   );
-  if (incomes.length > 0)
-    return scaleAmount(
-      sumBy(incomes, ({ incomeMinor }) => incomeMinor),
-      1,
-      incomes.length,
-    );
-  return getMonthlyRuleTotals(data, today).incomeMinor || getRangeTotals(data, period).incomeMinor;
+  if (incomes.length === 0)
+    return getMonthlyRuleTotals(data, today).incomeMinor || getRangeTotals(data, period).incomeMinor;
+  const totalMinor = sumBy(incomes, ({ incomeMinor }) => incomeMinor);
+  const unitMinor = 10 ** getCurrencyExponent(data.ledger.currency);
+  return scaleAmount(totalMinor, 1, incomes.length * unitMinor) * unitMinor;
 }
 
 export function getInstallmentCommitment(data: AccountData, today: LocalDate): InstallmentCommitment {

@@ -66,7 +66,7 @@ export function CircleSchedule({
         icon={Gift}
         tint="amber"
         title={t('circles.payout')}
-        subtitle={formatDetails(status, formatDate(transfer.dueDate))}
+        subtitle={formatDetails(status, formatDate(transfer.dueDate, 'short'))}
         trailing={<MoneyText amountMinor={amountMinor} currency={currency} sign="always" />}
         onPress={getPressHandler(transfer)}
       />

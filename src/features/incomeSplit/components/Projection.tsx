@@ -18,7 +18,8 @@ export function ProjectionChart({
   currency,
   settings,
   yearCount,
-}: ProjectionProps & { yearCount: number }): ReactNode {
+  hasTotals,
+}: ProjectionProps & { yearCount: number; hasTotals?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const points = projectSavings({ amountMinor: monthlyMinor, currency }, settings).slice(0, yearCount + 1);
@@ -55,18 +56,20 @@ export function ProjectionChart({
         height={130}
         hasArea
       />
-      <Divider />
-      <View>
-        <KeyValueRow
-          label={t('incomeSplit.projection.deposited')}
-          value={formatMoney(endPoint.depositedMinor, currency)}
-        />
-        <KeyValueRow
-          label={t('incomeSplit.projection.real')}
-          value={formatMoney(endPoint.realMinor, currency)}
-          isTotal
-        />
-      </View>
+      {hasTotals && (
+        <View>
+          <Divider className="mb-3" />
+          <KeyValueRow
+            label={t('incomeSplit.projection.deposited')}
+            value={formatMoney(endPoint.depositedMinor, currency)}
+          />
+          <KeyValueRow
+            label={t('incomeSplit.projection.realTotal')}
+            value={formatMoney(endPoint.realMinor, currency)}
+            isTotal
+          />
+        </View>
+      )}
     </>
   );
 }
@@ -85,7 +88,7 @@ export function Projection(props: ProjectionProps): ReactNode {
         value={yearCount}
         onChange={setYearCount}
       />
-      <ProjectionChart {...props} yearCount={yearCount} />
+      <ProjectionChart {...props} yearCount={yearCount} hasTotals />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { SHARE_NAMES, type SplitSettings } from '@safi/core/incomeSplit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '../../../components';
+import { Columns, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useTheme } from '../../../theme';
 import { SHARE_ICONS } from '../shareIcons';
@@ -25,17 +25,17 @@ export function ShareBar({ percents }: Pick<SplitSettings, 'percents'>): ReactNo
             <View key={name} className="basis-0 rounded-full" style={{ flexGrow: percent, backgroundColor }} />
           ))}
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-3">
+      <Columns>
         {segments.map(({ name, percent, backgroundColor }) => (
-          <View key={name} accessible className="flex-row items-center gap-1.5">
-            <View className="h-2 w-2 rounded-full" style={{ backgroundColor }} />
-            <Text variant="caption">{t(`incomeSplit.shares.${name}`)}</Text>
-            <Text variant="caption" weight="bold" color="foreground">
-              {formatPercent(percent / 100)}
-            </Text>
+          <View key={name} accessible>
+            <View className="flex-row items-center gap-1.5">
+              <View className="h-2 w-2 rounded-full" style={{ backgroundColor }} />
+              <Text variant="caption">{t(`incomeSplit.shares.${name}`)}</Text>
+            </View>
+            <Text variant="bodyStrong">{formatPercent(percent / 100)}</Text>
           </View>
         ))}
-      </View>
+      </Columns>
     </View>
   );
 }

@@ -21,7 +21,7 @@ export function InstallmentCard({ progress }: { progress: InstallmentProgress })
   function renderStatus(): ReactNode {
     if (!nextInstallment)
       return t(status === 'cancelled' ? 'installments.card.cancelled' : 'installments.card.completed');
-    const date = formatDate(nextInstallment.dueDate, 'long');
+    const date = formatDate(nextInstallment.dueDate, 'short');
     if (nextInstallment.dueDate >= today) return t('installments.card.next', { date });
     return (
       <Span color="warning" weight="semibold">

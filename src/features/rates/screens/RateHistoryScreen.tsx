@@ -52,7 +52,7 @@ export function RateHistoryScreen({ route: { params: pair } }: ScreenProps<'Rate
               <ListRow
                 title={formatPrice(price, pair.currency)}
                 subtitle={formatDetails(formatDate(date), rate.source === 'alert' && t('rates.fromAlert'))}
-                control={
+                accessory={
                   canEdit && (
                     <IconButton
                       icon={Trash}

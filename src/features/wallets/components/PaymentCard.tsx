@@ -41,8 +41,8 @@ export function PaymentCard({
       onPress={onPress}
       className={joinClasses('min-h-[156px] justify-between gap-2', className)}
     >
-      <View className="flex-row items-center gap-3">
-        <Text variant="bodyStrong" color="onPrimary" className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="bodyStrong" color="onPrimary" className="shrink">
           {name.trim() || typeLabel}
         </Text>
         {last4 ? (

@@ -35,6 +35,7 @@ export function OpeningBalanceFields({ control, openingBalanceAt }: OpeningBalan
           control={control}
           name="cardBalanceKind"
           label={t('wallets.form.cardKind')}
+          hint={isOwed ? undefined : t('wallets.form.debitCardHint')}
           options={[
             { value: 'owed', label: t('wallets.form.creditCard') },
             { value: 'held', label: t('wallets.form.prepaidCard') },

@@ -46,7 +46,7 @@ export function WalletTypeGrid({ types, lock, value, onChange }: WalletTypeGridP
           {label}
         </Text>
         {isLocked && (
-          <View className="absolute end-1.5 top-1.5">
+          <View className="absolute end-1 top-1">
             <Icon icon={Lock} size={12} color="secondary" />
           </View>
         )}

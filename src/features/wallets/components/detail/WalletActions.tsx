@@ -7,7 +7,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactNode } from 'react';
 
-import { Columns, Icon, Text, Touchable, type Action } from '../../../../components';
+import { Columns, Icon, joinClasses, Text, Touchable, useIsStacked, type Action } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../../storage';
@@ -16,13 +16,23 @@ import { useTransferAction } from '../../hooks/useTransferAction';
 import { AdjustBalanceSheet } from './AdjustBalanceSheet';
 
 function ActionTile({ icon, label, onPress }: Required<Action>): ReactNode {
+  const isStacked = useIsStacked();
   return (
     <Touchable
       onPress={onPress}
-      className="grow items-center gap-1 rounded-card border border-border bg-card px-1.5 py-3"
+      className={joinClasses(
+        'grow items-center rounded-card border border-border bg-card py-3',
+        isStacked ? 'flex-row gap-3 px-3.5' : 'gap-1 px-1.5',
+      )}
     >
       <Icon icon={icon} size={20} color="link" />
-      <Text variant="caption" weight="semibold" color="foreground" align="center">
+      <Text
+        variant="caption"
+        weight="semibold"
+        color="foreground"
+        align={isStacked ? 'start' : 'center'}
+        className="shrink"
+      >
         {label}
       </Text>
     </Touchable>

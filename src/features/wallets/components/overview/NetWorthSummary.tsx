@@ -19,13 +19,21 @@ export function NetWorthSummary(figures: NetWorthFigures): ReactNode {
   return (
     <View className="gap-1">
       <Touchable accessibilityHint={t('wallets.netWorth.explain')} onPress={() => setIsBreakdownOpen(true)}>
-        <View className="min-h-7 flex-row flex-wrap items-center justify-between gap-x-3">
-          <View className="flex-row items-center gap-1.5">
-            <Text variant="callout" color="secondary">
-              {t('wallets.netWorth.title')}
-            </Text>
-            <Icon icon={Info} size={14} color="secondary" />
-          </View>
+        <View className="flex-row items-center gap-1.5">
+          <Text variant="callout" color="secondary">
+            {t('wallets.netWorth.title')}
+          </Text>
+          <Icon icon={Info} size={14} color="secondary" />
+        </View>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <MoneyText
+            testID="netWorth"
+            amountMinor={netWorth.totalMinor}
+            currency={currency}
+            size="large"
+            hasCurrencyLabel
+            isAnimated
+          />
           {trend.changeMinor !== 0 && (
             <StatusPill
               icon={hasGrown ? TrendingUp : TrendingDown}
@@ -36,14 +44,6 @@ export function NetWorthSummary(figures: NetWorthFigures): ReactNode {
             />
           )}
         </View>
-        <MoneyText
-          testID="netWorth"
-          amountMinor={netWorth.totalMinor}
-          currency={currency}
-          size="large"
-          hasCurrencyLabel
-          isAnimated
-        />
       </Touchable>
       <TrendChart title={t('wallets.netWorth.chart')} points={trend.points} currency={currency} interval="month" />
       {isBreakdownOpen && <NetWorthSheet {...figures} onClose={() => setIsBreakdownOpen(false)} />}
