@@ -52,8 +52,7 @@ export function FieldButton({
         accessibilityLabel={`${label}: ${text}`}
         aria-expanded={isOpen}
         className={joinClasses(
-          'min-h-[46px] flex-1 flex-row items-center gap-x-2',
-          isStacked && 'py-2',
+          'min-h-[46px] flex-1 flex-row items-center gap-x-2 py-2',
           isStacked && isRow && 'flex-wrap',
         )}
         {...touchableProps}

@@ -16,6 +16,7 @@ import {
   ProgressBar,
   SectionHeader,
   Text,
+  useIsStacked,
 } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -29,12 +30,13 @@ function GroupRow({ group, currency, ...rowProps }: GroupRowProps): ReactNode {
   const navigation = useAppNavigation();
   const { formatMoney } = useFormatter();
   const ledgerCurrency = useAccountData().ledger.currency;
+  const isStacked = useIsStacked();
   const { tripMinor, ledgerMinor, transactionIds } = group;
   return (
     <ListRow
       {...rowProps}
       trailing={
-        <View className="items-end">
+        <View className={isStacked ? 'items-start' : 'items-end'}>
           {tripMinor === 0 && ledgerMinor !== 0 ? (
             <Text color="warning">{t('trips.noRate')}</Text>
           ) : (

@@ -4,7 +4,7 @@ import { listRecentTransactions } from '@safi/core/wallets';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ListRow, MoneyText, Text, WALLET_ICONS } from '../../../components';
+import { ListRow, MoneyText, Text, useIsStacked, WALLET_ICONS } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../storage';
@@ -21,6 +21,7 @@ export function WalletRow({ wallet }: { wallet: Wallet }): ReactNode {
   const formatQuantity = useFormatQuantity();
   const navigation = useAppNavigation();
   const data = useAccountData();
+  const isStacked = useIsStacked();
   const { amountMinor, ledgerMinor, exchangeRate, unitPrice, missingRate, isLocked } = useWalletValuation(wallet);
 
   const isForeign = wallet.currency !== data.ledger.currency;
@@ -60,7 +61,7 @@ export function WalletRow({ wallet }: { wallet: Wallet }): ReactNode {
       subtitle={getSubtitle()}
       onPress={() => navigation.navigate('WalletDetail', { walletId: wallet.id })}
       trailing={
-        <View className="items-end">
+        <View className={isStacked ? 'items-start' : 'items-end'}>
           {isOwed && <Text variant="caption">{t('wallets.youOwe')}</Text>}
           {shownMinor !== undefined && (
             <MoneyText
