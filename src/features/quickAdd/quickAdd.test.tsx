@@ -97,6 +97,15 @@ describe('typing', () => {
     expect(await listTransactions(app)).toEqual([]);
   });
 
+  test('names the recurring bill that an entry pays', async () => {
+    const recurringRules = [buildTestRule({ startDate: '2027-01-15' })];
+    await typeLine('rent 4500', { records: { wallets, recurringRules } });
+
+    await pressButton(/^Save 1 entry/);
+
+    expect(screen.getByText('Added 1 entry · Linked to Rent')).toBeOnTheScreen();
+  });
+
   test('Undo restores the posted bill that an entry replaced', async () => {
     const recurringRules = [buildTestRule({ startDate: '2027-01-15' })];
     const app = await typeLine('rent 4500', { records: { wallets, recurringRules } });

@@ -6,6 +6,7 @@ import { useState } from 'react';
 
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
+import { useFormatSavedMessage } from '../../transactions/hooks/useFormatSavedMessage';
 import { useUndoableCommit } from '../../undo/useUndoableCommit';
 import { resetQuickAdd, updateDraft } from '../quickAddStore';
 
@@ -30,6 +31,7 @@ export function useSaveDraft(): (draft: QuickAddDraft) => Promise<void> {
   const { t } = useTranslation();
   const { clock, idGenerator } = useServices();
   const commitWithUndo = useUndoableCommit();
+  const formatSavedMessage = useFormatSavedMessage();
   const [batchId, setBatchId] = useState(() => idGenerator.createId());
 
   return async (draft) => {
@@ -40,7 +42,8 @@ export function useSaveDraft(): (draft: QuickAddDraft) => Promise<void> {
         rows = previewQuickAdd(data, draft, now);
         return planQuickAdd(data, rows, batchId, now);
       },
-      (changes) => t('quickAdd.added', { count: listAddedIds(changes, 'transactions').length }),
+      (changes) =>
+        formatSavedMessage(t('quickAdd.added', { count: listAddedIds(changes, 'transactions').length }), changes),
       (data, { changes }) => planUndoSave(data, changes),
     );
 

@@ -1,5 +1,5 @@
 import { findCapturedDuplicate } from '@safi/core/captures';
-import { findInPartitions } from '@safi/core/records';
+import { findInPartitions, type RecordChange } from '@safi/core/records';
 import {
   buildNewTransaction,
   planCreateTransaction,
@@ -14,6 +14,7 @@ import { useServices } from '../../../../services/services';
 import { useNow } from '../../../../session';
 import { useAccountData, useRecordStore } from '../../../../storage';
 import { getBlankFormValues, getRefundFormValues, type FormDefaults } from '../../form/formValues';
+import { useFormatSavedMessage } from '../../hooks/useFormatSavedMessage';
 import { TransactionFormLayout } from './TransactionFormLayout';
 
 interface NewTransactionFormProps extends FormDefaults {
@@ -25,6 +26,7 @@ export function NewTransactionForm({ refundOfId, ...defaults }: NewTransactionFo
   const { formatInstant, formatMoney } = useFormatter();
   const { clock, idGenerator } = useServices();
   const { commitChanges } = useRecordStore();
+  const formatSavedMessage = useFormatSavedMessage();
   const data = useAccountData();
   const now = useNow();
   // One id per form, so that a second tap on Save during the closing transition adds nothing.
@@ -47,9 +49,14 @@ export function NewTransactionForm({ refundOfId, ...defaults }: NewTransactionFo
   async function saveEntry(entry: TransactionEntry, closeForm: () => void): Promise<void> {
     const newTransaction = { id, entry, refundOfId };
     if (!(await confirmNotDuplicate(newTransaction))) return;
-    await commitChanges((latestData) => planCreateTransaction(latestData, newTransaction, clock.getNow()));
+    let changes: RecordChange[] = [];
+    await commitChanges((latestData) => {
+      changes = planCreateTransaction(latestData, newTransaction, clock.getNow());
+      return changes;
+    });
     closeForm();
-    showToast({ message: t('transactions.form.added', { amount: formatMoney(entry.amountMinor, entry.currency) }) });
+    const message = t('transactions.form.added', { amount: formatMoney(entry.amountMinor, entry.currency) });
+    showToast({ message: formatSavedMessage(message, changes) });
   }
 
   return (
