@@ -1,3 +1,4 @@
+import { getCurrencyLabel } from '@safi/core/countries';
 import type { CategoryDefinition } from '@safi/core/ledger';
 import type { Wallet } from '@safi/core/records';
 
@@ -25,14 +26,18 @@ export function useCategoryOptions(categories: readonly CategoryDefinition[], cu
 
 /** Offers the unarchived `wallets`, and `currentId` even when it is archived. */
 export function useWalletOptions(wallets: readonly Wallet[], currentId?: string): PickerOption[] {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const { formatDetails, formatLast4 } = useFormatter();
   return wallets
     .filter((wallet) => !wallet.archived || wallet.id === currentId)
     .map(({ id, name, type, currency, last4 }) => ({
       value: id,
       label: name,
-      description: formatDetails(t(`common.walletTypes.${type}`), last4[0] && formatLast4(last4[0]), currency),
+      description: formatDetails(
+        t(`common.walletTypes.${type}`),
+        last4[0] && formatLast4(last4[0]),
+        getCurrencyLabel(currency, language),
+      ),
       ...WALLET_ICONS[type],
     }));
 }

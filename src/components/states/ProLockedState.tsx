@@ -6,6 +6,7 @@ import { useTranslation } from '../../i18n';
 import { Card } from '../cards/Card';
 import { Button } from '../controls/Button';
 import { StatusPill } from '../indicators/StatusPill';
+import { useIsStacked } from '../layout/useIsStacked';
 import { Text } from '../text/Text';
 import { Illustration, type IllustrationProps } from './Illustration';
 
@@ -27,15 +28,19 @@ export function ProLockedState({
   scene = 'chart',
 }: ProLockedStateProps): ReactNode {
   const { t } = useTranslation();
+  // Under large text, `preview` can fill the window and hide the offer.
+  const isOfferFirst = useIsStacked() && Boolean(preview);
+  const visual = preview ? (
+    <View aria-hidden pointerEvents="none" className="gap-3 opacity-50">
+      {preview}
+    </View>
+  ) : (
+    <Illustration icon={icon} tint={tint} scene={scene} />
+  );
+
   return (
     <Card className="gap-4">
-      {preview ? (
-        <View aria-hidden pointerEvents="none" className="gap-3 opacity-50">
-          {preview}
-        </View>
-      ) : (
-        <Illustration icon={icon} tint={tint} scene={scene} />
-      )}
+      {!isOfferFirst && visual}
       <View className="items-center gap-1.5 px-2">
         <StatusPill label={t('common.states.safiPro')} tint="amber" icon={Crown} />
         <Text role="heading" variant="heading" align="center">
@@ -46,6 +51,7 @@ export function ProLockedState({
         </Text>
       </View>
       <Button label={t('common.actions.seePro')} onPress={onSeePro} />
+      {isOfferFirst && visual}
     </Card>
   );
 }

@@ -10,7 +10,7 @@ import { useFormatter, useTranslation } from '../../../../i18n';
 import { useCaptureLabels } from '../../../captureSource/useCaptureLabels';
 import type { CardSectionProps } from './cardProps';
 
-/** In a narrower window, the full label would push the card's buttons onto a second line. */
+/** In a narrower window, the full label would push the Add button and its neighbours onto a second line. */
 const MIN_WINDOW_WIDTH_WITH_FULL_LABEL = 385;
 
 /** Beside a warning, a bare percentage would read as quota usage or as reassurance, so the caption labels it instead. */
@@ -26,15 +26,18 @@ export function CardStatusPill({ review }: { review: CaptureReview }): ReactNode
   if (review.question?.kind === 'unreadable')
     return <StatusPill label={t('inbox.status.unreadable')} tint="amber" icon={CircleQuestionMark} />;
 
-  const percent = formatPercent(review.confidence);
-  if (!review.looksRight) {
-    const label = formatDetails(t('inbox.status.check'), !hasWarning(review) && percent);
-    return <StatusPill label={label} tint="amber" icon={CircleQuestionMark} />;
-  }
-  const fullLabel = formatDetails(t('inbox.status.looksRight'), percent);
+  if (hasWarning(review)) return <StatusPill label={t('inbox.status.check')} tint="amber" icon={CircleQuestionMark} />;
+
+  const { confidence, looksRight, question } = review;
+  const percent = formatPercent(confidence);
+  const fullLabel = formatDetails(t(looksRight ? 'inbox.status.looksRight' : 'inbox.status.check'), percent);
   return (
-    <View accessible accessibilityLabel={fullLabel}>
-      <StatusPill label={isNarrow ? percent : fullLabel} tint="green" icon={Check} />
+    <View accessible accessibilityLabel={fullLabel} className="max-w-full">
+      <StatusPill
+        label={isNarrow && !question ? percent : fullLabel}
+        tint={looksRight ? 'green' : 'amber'}
+        icon={looksRight ? Check : CircleQuestionMark}
+      />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { getCurrencyLabel } from '@safi/core/countries';
 import type { ImportPreview } from '@safi/core/statements';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
@@ -7,7 +8,7 @@ import { Columns, GradientCard, Icon, MoneyText, StatTile, Text } from '../../..
 import { useFormatter, useTranslation } from '../../../../i18n';
 
 export function PreviewSummary({ preview }: { preview: ImportPreview }): ReactNode {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const { formatDateRange, formatDetails } = useFormatter();
   const { rows, range, balanceCheck, debitMinor, creditMinor, target } = preview;
   const { name, currency } = target.wallet;
@@ -17,7 +18,7 @@ export function PreviewSummary({ preview }: { preview: ImportPreview }): ReactNo
     <>
       <GradientCard>
         <Text variant="callout" color="onPrimary">
-          {formatDetails(name, currency)}
+          {formatDetails(name, getCurrencyLabel(currency, language))}
         </Text>
         <Text variant="title" color="onPrimary">
           {t('statementImport.preview.transactionCount', { count: rows.length })}
