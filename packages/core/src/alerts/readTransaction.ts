@@ -4,7 +4,7 @@ import type { TextSpan } from '../text';
 import type { AlertAnalysis } from './analysis/analyzeAlert';
 import type { AccountMention } from './analysis/findAccounts';
 import { classifyTransaction } from './classification/classifyTransaction';
-import { readPayout } from './classification/directionFromSender';
+import { readSenderDirection } from './classification/directionFromSender';
 import { findDirection } from './classification/findDirection';
 import type { SenderIdentity } from './classification/identifySender';
 import { scoreConfidence } from './classification/scoreConfidence';
@@ -35,11 +35,14 @@ export function readTransaction(
   sender: SenderIdentity,
 ): TransactionReading | undefined {
   const money = readMoneyFields(analysis, sender.localCurrencies);
-  const direction = readPayout(analysis, sender) ?? findDirection(analysis);
+  const direction = readSenderDirection(analysis, sender) ?? findDirection(analysis);
   if (!money || !direction) return undefined;
 
   const { amount, billed, fee, balance, availableLimit } = money;
-  const movement = { direction: direction.direction, ...classifyTransaction(analysis, direction.direction) };
+  const movement = {
+    direction: direction.direction,
+    ...classifyTransaction(analysis, direction.direction, sender.institutionKind),
+  };
   const { own, counterpart } = selectAccounts(analysis.accounts, movement);
   const isBankName = ({ start, end }: TextSpan): boolean =>
     findInstitution(text.slice(start, end), sender.userCountry) !== undefined;

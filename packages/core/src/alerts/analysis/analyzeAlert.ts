@@ -10,6 +10,7 @@ import { readBalanceSides } from './readBalanceSides';
 import { hasAnyCue, isAdvertisement, mergeCues, readSentences, type Cue, type Sentence } from './readSentences';
 import { selectAmount, type AmountSelection } from './selectAmount';
 import { untagDescriptors } from './untagDescriptors';
+import { untagMemo } from './untagMemo';
 import { untagNames } from './untagNames';
 
 /** What a text states, before any decision about it. It depends on neither the sender nor the user. */
@@ -76,7 +77,7 @@ function findRemarkIndexes(sentences: readonly Sentence[], selection: AmountSele
 export function analyzeAlert(text: string): AlertAnalysis {
   const taggedTokens = tagPhrases(tokenizeAlert(text));
   const mentions = findAmounts(taggedTokens);
-  const descriptorTokens = untagDescriptors(taggedTokens, mentions);
+  const descriptorTokens = untagDescriptors(untagMemo(taggedTokens, mentions), mentions);
   const names = findNames(descriptorTokens, mentions);
   const nameTokens = untagNames(descriptorTokens, names);
   const { tokens, amounts } = readBalanceSides(nameTokens, assignRoles(nameTokens, mentions));

@@ -1,4 +1,4 @@
-import { findLabel, hasAnyTag, hasTag, type TokenKind } from '../tokens/token';
+import { findLabel, hasAnyTag, hasTag, isProperNoun, type TokenKind } from '../tokens/token';
 import type { Tag } from '../vocabulary/tags';
 import type { AlertAnalysis } from './analyzeAlert';
 import type { NamePosition } from './nameMention';
@@ -32,6 +32,16 @@ export function hasOwnAccount({ accounts }: AlertAnalysis, side: 'from' | 'to'):
 /** True when the account on `side` is the user's or, like the user's, is shown by its digits. */
 export function hasAccount({ accounts }: AlertAnalysis, side: 'from' | 'to'): boolean {
   return accounts.some((account) => account.side === side && !account.isOtherParty && (account.isOwn ?? account.last4));
+}
+
+/** Matches "to your bank", "vers votre compte bancaire" and إلى حسابك البنكي. */
+export function isToOwnBank({ cues, tokens }: AlertAnalysis): boolean {
+  if (!cues.has('bank')) return false;
+  return tokens.some((token, index) => {
+    if (!hasTag(token, 'bank') || isProperNoun(tokens[index + 1])) return false;
+    const ownIndex = hasTag(token, 'own') ? index : index - 1;
+    return hasTag(tokens[ownIndex], 'own') && (hasTag(token, 'to') || hasTag(tokens[ownIndex - 1], 'to'));
+  });
 }
 
 export function hasToken({ tokens }: AlertAnalysis, kind: TokenKind): boolean {

@@ -47,7 +47,8 @@ function getPosition(
   if (!token || isUnknownWord(token)) return undefined;
   const isAfterHeading = token.text === ':' && tokens[index - 1]?.tags.length === 0;
   if (isAfterHeading || token.kind === 'break' || token.kind === 'date' || token.text === '·') return 'line';
-  if (next?.text === '@' && !next.isAttached) return undefined;
+  // "@" means "at", except in a handle after a preposition: "to @sam".
+  if (next?.text === '@' && !next.isAttached) return findTag(token, ['from', 'to']);
   if (amountIndexes.has(index)) return amountIndexes.has(index + 1) ? undefined : 'afterAmount';
   if (next?.text === '(' && isPhoneNumber(token)) return 'field';
   if (token.text === '@') return token.isAttached ? undefined : 'at';

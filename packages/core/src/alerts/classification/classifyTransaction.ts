@@ -1,6 +1,7 @@
+import type { InstitutionKind } from '../../institutions';
 import type { ParsedAlert } from '../../records';
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
-import { hasAccount, hasNameAt, hasOwnAccount } from '../analysis/evidence';
+import { hasAccount, hasNameAt, hasOwnAccount, isToOwnBank } from '../analysis/evidence';
 import { hasAnyCue } from '../analysis/readSentences';
 import { hasTag } from '../tokens/token';
 import { isBankCharge } from './isBankCharge';
@@ -52,10 +53,19 @@ function isWalletLoad({ cues, tokens }: AlertAnalysis): boolean {
   );
 }
 
-function classifyDebit(analysis: AlertAnalysis): Classification {
+/** A payment app writes "You paid Sam" and "Sam received your $5" of a person, and "at" or "to" of a merchant. */
+function isPaymentToPerson(analysis: AlertAnalysis): boolean {
+  const { cues } = analysis;
+  if (hasAnyCue(cues, ['card', 'order'])) return false;
+  return hasNameAt(analysis, cues.has('receivedFromUser') ? 'subject' : 'object');
+}
+
+function classifyDebit(analysis: AlertAnalysis, institutionKind: InstitutionKind | undefined): Classification {
   const { cues, allCues } = analysis;
   if (isCardRepayment(analysis)) return CARD_REPAYMENT;
   if (isBankCharge(analysis)) return { type: 'expense', categoryId: 'fees' };
+  if (isToOwnBank(analysis) && !cues.has('purchase') && !hasNameAt(analysis, 'at')) return { type: 'transfer' };
+  if (institutionKind === 'paymentApp' && isPaymentToPerson(analysis)) return { type: 'transfer' };
   if (cues.has('atm') && !cues.has('transfer')) return { type: 'atm' };
   // A payment app calls a payout to the user's bank a withdrawal.
   if (cues.has('byUser') && hasOwnAccount(analysis, 'to')) return { type: 'transfer' };
@@ -79,6 +89,10 @@ function classifyDebit(analysis: AlertAnalysis): Classification {
     : { type: 'expense', isBareDebit: true };
 }
 
-export function classifyTransaction(analysis: AlertAnalysis, direction: ParsedAlert['direction']): Classification {
-  return direction === 'credit' ? classifyCredit(analysis) : classifyDebit(analysis);
+export function classifyTransaction(
+  analysis: AlertAnalysis,
+  direction: ParsedAlert['direction'],
+  institutionKind?: InstitutionKind,
+): Classification {
+  return direction === 'credit' ? classifyCredit(analysis) : classifyDebit(analysis, institutionKind);
 }

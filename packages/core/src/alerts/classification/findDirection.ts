@@ -20,6 +20,7 @@ import {
 } from './directionFromVerbs';
 import { LIKELY_CREDIT, LIKELY_DEBIT, type DirectionReading } from './directionReading';
 import { CREDIT_WORD_TAGS, isCreditWordInName } from './isCreditWordInName';
+import { isRefund } from './isRefund';
 
 const SPENDING_CUES: readonly Cue[] = ['card', 'transaction', 'payment'];
 
@@ -46,6 +47,12 @@ function isPaymentFromAccount(analysis: AlertAnalysis): boolean {
   return cues.has('payment') && !cues.has('posted') && hasAccount(analysis, 'from') && !hasAccount(analysis, 'to');
 }
 
+/** A withdrawal or a spending verb speaks against a credit, unless the text returns or rewards it. */
+function hasOutgoingWording(analysis: AlertAnalysis): boolean {
+  const { cues } = analysis;
+  return hasAnyCue(cues, ['withdrawal', 'spend']) && !cues.has('earning') && !isRefund(analysis);
+}
+
 function applyDirectionRules(analysis: AlertAnalysis): DirectionReading | undefined {
   for (const readDirection of DIRECTION_RULES) {
     const reading = readDirection(analysis);
@@ -70,7 +77,7 @@ function readWording(analysis: AlertAnalysis): DirectionReading | undefined {
     const isBareRefund = hasAnyCue(analysis.cues, ['refund', 'reversal']) && !analysis.cues.has('past');
     return isBareRefund ? LIKELY_CREDIT : LIKELY_DEBIT;
   }
-  return isPaymentFromAccount(analysis) ? LIKELY_CREDIT : reading;
+  return isPaymentFromAccount(analysis) || hasOutgoingWording(analysis) ? LIKELY_CREDIT : reading;
 }
 
 export function findDirection(analysis: AlertAnalysis): DirectionReading | undefined {

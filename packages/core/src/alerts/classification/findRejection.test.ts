@@ -13,6 +13,16 @@ test.each([
   ['Tip added\nA $4.00 tip was included at Willow', 'unparseable'],
   ['Tip added: $4.00 at Willow', 'unparseable'],
   ['Willow Market\n$31.40\n2% Daily Cash', 'unparseable'],
+  ['Dalia wants $50 for pizza', 'unparseable'],
+  ['A payment of $50 to Dalia was skipped', 'unparseable'],
+  ['You spent £50 in Willow today', 'unparseable'],
+  ['Purchase of USD 10 converted to AED 36.70 at Willow on card 4410', 'unparseable'],
+  ['Payment of £5 to Willow Post for your parcel was successful', 'unparseable'],
+  ['Purchase of AED 50 at Willow was successful. Sorry for the late alert', 'unparseable'],
+  ['Inactive account fee AED 50. Balance AED 900', 'unparseable'],
+  ['ما تمت عملية الشراء بمبلغ 50 ريال', 'declined'],
+  ["We've held your payment of £50 to Dalia", 'unparseable'],
+  ['Your $50 refund from Willow has been issued', 'unparseable'],
 ])('rejects %j as %s', (text, reason) => {
   expect(findRejection(analyzeAlert(text), 'unknown')).toBe(reason);
 });

@@ -1,79 +1,18 @@
 import type { RejectionReason } from '../alert';
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
-import {
-  hasAccountDigits,
-  hasBalance,
-  hasLabelledAmount,
-  hasNameAt,
-  hasToken,
-  isStatedFirst,
-} from '../analysis/evidence';
+import { hasAccount, hasAccountDigits, hasBalance, hasLabelledAmount, hasNameAt, hasToken } from '../analysis/evidence';
 import { hasAnyCue, isAdvertisement } from '../analysis/readSentences';
-import type { Tag } from '../vocabulary/tags';
 import type { SenderKind } from './identifySender';
+import { isDeclined, isFailureDisputed } from './isDeclined';
 import { isOneTimeCode } from './isOneTimeCode';
 import { isPersonalMessage } from './isPersonalMessage';
-
-const FAILURE_TAGS: readonly Tag[] = ['declined', 'cancelled', 'negation'];
-
-function isDeclined(analysis: AlertAnalysis): boolean {
-  const { cues, allCues } = analysis;
-  // A failed payment whose money came back is a refund.
-  if (
-    allCues.has('returned') ||
-    (hasAnyCue(cues, ['refund', 'reversal']) && !hasAnyCue(cues, ['declined', 'negated', 'cancelled']))
-  )
-    return false;
-  // A cancelled card purchase returns money; a cancelled transfer or order moves none.
-  if (cues.has('cancelled') && !hasAnyCue(allCues, ['credit', 'refund', 'reversal', 'card', 'purchase'])) return true;
-  // A receipt can warn of failures in its closing remarks, or charge a fee for one.
-  if (cues.has('posted')) return cues.has('declined') && !cues.has('fee');
-  if (cues.has('past') && hasBalance(analysis)) return cues.has('declined');
-  return allCues.has('declined') || (cues.has('negated') && !cues.has('past'));
-}
-
-/** In "was charged … for a declined cheque" and "Reversal of failed purchase", what failed is another transaction. */
-function isFailureDisputed(analysis: AlertAnalysis): boolean {
-  if (isStatedFirst(analysis, ['refund', 'reversal'], FAILURE_TAGS)) return true;
-  return analysis.cues.has('posted') && isStatedFirst(analysis, ['debit', 'credit'], FAILURE_TAGS);
-}
-
-/** "You spent £400 last month" repeats what other alerts have reported. */
-function isSpendingSummary(analysis: AlertAnalysis): boolean {
-  const { cues, selection, amounts } = analysis;
-  // In "£4.20 🛍 You've spent £31 today", the total only follows the purchase.
-  if (amounts.length > 1 && selection?.amount.firstIndex === selection?.sentence.firstIndex) return false;
-  return (
-    cues.has('spend') &&
-    hasAnyCue(cues, ['period', 'today']) &&
-    !hasAnyCue(cues, ['at', 'with']) &&
-    !hasAccountDigits(analysis)
-  );
-}
+import { isReportedElsewhere } from './isReportedElsewhere';
+import { isUnknownProse } from './movementEvidence';
 
 /** True for a refund or a reward that is promised but has not arrived. */
 function isAwaitedCredit({ cues, allCues }: AlertAnalysis): boolean {
   if (cues.has('inTransit')) return !hasAnyCue(cues, ['send', 'transfer', 'payment']);
   return hasAnyCue(cues, ['refund', 'earning']) && cues.has('completed') && allCues.has('future');
-}
-
-/** The bank reports a deposited cheque again when it clears. */
-function isUnclearedDeposit(analysis: AlertAnalysis): boolean {
-  const { cues } = analysis;
-  if (!cues.has('uncleared') || !cues.has('deposit') || cues.has('debit')) return false;
-  // After the balance, "subject to clearing" is a standard closing remark.
-  return isStatedFirst(analysis, ['uncleared'], ['balance']);
-}
-
-/** A shop or a courier states the price of an order. Its payment has an alert of its own. */
-function isOrderStatus(analysis: AlertAnalysis): boolean {
-  const { cues, allCues } = analysis;
-  const isAboutOrder =
-    allCues.has('delivery') ||
-    (cues.has('order') && cues.has('own') && !hasAnyCue(allCues, ['movement', 'card', 'account']));
-  return (
-    isAboutOrder && !hasAnyCue(allCues, ['posted', 'past']) && !hasAccountDigits(analysis) && !hasBalance(analysis)
-  );
 }
 
 /** In "500 MB was added. Get double for $5", the verb reports a quantity, and the only amount is advertised. */
@@ -137,11 +76,22 @@ function classifyWithoutCompletion(analysis: AlertAnalysis): RejectionReason | u
   // An advertisement in another sentence says nothing about a labelled amount.
   const isLabelledMovement = cues.has('movement') && cues.has('amount') && !hasAnyCue(cues, ['promotion', 'notice']);
   if (isLabelledMovement && !relevantCues.has('reminder')) return undefined;
-  if (relevantCues.has('reminder')) return 'reminder';
+  if (relevantCues.has('reminder')) return cues.has('refund') ? 'unparseable' : 'reminder';
   if (relevantCues.has('promotion')) return hasIrregularFraction(analysis) ? 'unparseable' : 'promotion';
   if (isReceiptLike) return undefined;
   if (cues.has('notice')) return cues.has('movement') && hasNameAt(analysis, 'at') ? 'unparseable' : 'notice';
-  return cues.has('bill') && cues.has('own') && !allCues.has('movement') ? 'reminder' : undefined;
+  const isUnpaidBill = cues.has('bill') && cues.has('own') && !allCues.has('movement') && !hasAccount(analysis, 'from');
+  return isUnpaidBill ? 'reminder' : undefined;
+}
+
+/** A text that reads as a notice is kept for the user when it also has the marks of a receipt. */
+function classifyNotice(analysis: AlertAnalysis): RejectionReason {
+  const { cues } = analysis;
+  if (!cues.has('movement') || hasAnyCue(cues, ['period', 'uncleared', 'planned'])) return 'notice';
+  const isCardPurchase = hasAccountDigits(analysis) && hasNameAt(analysis, 'at') && !cues.has('bill');
+  const isCompletedPayment =
+    cues.has('completed') && !cues.has('acknowledged') && hasNameAt(analysis, 'to', 'in', 'on', 'business');
+  return hasBalance(analysis) || isCardPurchase || isCompletedPayment ? 'unparseable' : 'notice';
 }
 
 /** Returns why the text is not a transaction, or undefined when it may be one. */
@@ -154,11 +104,11 @@ export function findRejection(analysis: AlertAnalysis, senderKind: SenderKind): 
   // A changed total may repeat a purchase that is already in the ledger, so the user decides.
   if (analysis.allCues.has('adjusted') && analysis.amounts.length > 0) return 'unparseable';
   if (!selection) return classifyWithoutAmount(analysis);
-  if (isSpendingSummary(analysis) || isUnclearedDeposit(analysis)) return 'notice';
-  if (senderKind !== 'institution' && isOrderStatus(analysis)) return 'notice';
+  if (isReportedElsewhere(analysis, senderKind)) return classifyNotice(analysis);
   if (isOfferAfterQuantity(analysis)) return 'promotion';
   if (hasAnyCue(cues, ['posted', 'past'])) return undefined;
-  if (cues.has('acknowledged') || isAwaitedCredit(analysis)) return 'notice';
+  if (cues.has('acknowledged') || isAwaitedCredit(analysis)) return classifyNotice(analysis);
   if (cues.has('request')) return analysis.allCues.has('completed') ? 'unparseable' : 'request';
-  return cues.has('completed') ? undefined : classifyWithoutCompletion(analysis);
+  if (cues.has('completed')) return undefined;
+  return classifyWithoutCompletion(analysis) ?? (isUnknownProse(analysis) ? 'unparseable' : undefined);
 }

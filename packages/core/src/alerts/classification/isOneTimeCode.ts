@@ -1,39 +1,11 @@
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
-import { hasBalance, hasToken } from '../analysis/evidence';
-import { collectIndexes, findLabel, hasAnyTag, hasTag, type AlertToken } from '../tokens/token';
+import { hasAccountDigits, hasBalance, hasToken } from '../analysis/evidence';
+import { findLabel, hasAnyTag, hasTag, isUnknownCommonWord, type AlertToken } from '../tokens/token';
 import type { Tag } from '../vocabulary/tags';
+import { CODE_TAGS, isCodeCandidate, isFreeStandingNumber, USUAL_CODE_LENGTH } from './codeCandidates';
 
-const CODE_TAGS: readonly Tag[] = ['otp', 'code'];
 const ADVICE_TAGS: readonly Tag[] = ['secrecy', 'codeInstruction'];
-const FIGURE_LABELS: readonly Tag[] = ['reference', 'balance', 'limit', 'amount'];
-const IDENTIFIER_LABELS: readonly Tag[] = ['account', 'card', 'identifier', 'dateLabel'];
-const CODE_DIGITS = /^\d{4,8}$/;
-const CODE_HALF = /^\d{3}$/;
-const USUAL_CODE_LENGTH = 6;
-const MAX_CODE_LENGTH = 8;
 const MAX_WARNING_DISTANCE = 6;
-
-/** Matches "482913", "482 913", "482-913" and "A7K2Q9". */
-function hasCodeShape(tokens: readonly AlertToken[], index: number): boolean {
-  const token = tokens[index];
-  if (token?.kind === 'code') return token.text.length <= MAX_CODE_LENGTH;
-  if (token?.kind !== 'number') return false;
-  const secondHalf = tokens[tokens[index + 1]?.text === '-' ? index + 2 : index + 1];
-  return CODE_DIGITS.test(token.text) || (CODE_HALF.test(token.text) && CODE_HALF.test(secondHalf?.text ?? ''));
-}
-
-/** True for a number that belongs to no other field. */
-function isUnexplained(tokens: readonly AlertToken[], index: number, isInName: boolean): boolean {
-  const label = findLabel(tokens, index);
-  if (hasAnyTag(label, FIGURE_LABELS)) return false;
-  // In "the OTP for your card is 1234", the noun before "is" labels nothing.
-  if (hasAnyTag(label, CODE_TAGS) || hasTag(tokens[tokens[index - 1]?.text === ':' ? index - 2 : index - 1], 'link'))
-    return true;
-  if (hasAnyTag(label, IDENTIFIER_LABELS)) return false;
-  const isDigitGroup = CODE_DIGITS.test(tokens[index + 1]?.text ?? '');
-  if (isDigitGroup || tokens[index]?.text.length === USUAL_CODE_LENGTH) return true;
-  return !hasAnyTag(label, ['at', 'from', 'to', 'via', 'by']) && !isInName;
-}
 
 /** Matches "code: 1234" and "1234 is your Acme code". */
 function isCalledCode(tokens: readonly AlertToken[], index: number): boolean {
@@ -53,6 +25,11 @@ function isUsedAsCode(tokens: readonly AlertToken[], index: number): boolean {
   );
 }
 
+/** Matches "enter 1234 to confirm". */
+function isBetweenInstructions(tokens: readonly AlertToken[], index: number): boolean {
+  return hasTag(tokens[index - 1], 'codeInstruction') && hasTag(tokens[index + 1], 'codeInstruction');
+}
+
 /** Matches "Never share this: 1234". */
 function isCalledSecret(tokens: readonly AlertToken[], index: number): boolean {
   if (tokens[index - 1]?.text !== ':') return false;
@@ -61,6 +38,31 @@ function isCalledSecret(tokens: readonly AlertToken[], index: number): boolean {
     nearestFirst.find((token) => token.kind === 'break' || token.text === ',' || hasTag(token, 'secrecy')),
     'secrecy',
   );
+}
+
+/** Matches "… is 4821", "never share 4821" and "48210937 releases …", where the number is no field's value. */
+function isSentenceTopic(tokens: readonly AlertToken[], index: number): boolean {
+  const previous = tokens[index - 1];
+  if (!previous || hasAnyTag(previous, ['link', 'secrecy'])) return true;
+  return (previous.kind === 'break' || previous.text === ':') && isUnknownCommonWord(tokens[index + 1]);
+}
+
+/** A record can have fields that the vocabulary lacks, such as "Trace: 482913". */
+function canBeRecordField(analysis: AlertAnalysis, index: number): boolean {
+  const previous = analysis.tokens[index - 1];
+  if (previous?.letterCase === 'lower') return false;
+  if (previous?.text === ':' && analysis.allCues.has('amount')) return true;
+  return hasAccountDigits(analysis) || hasToken(analysis, 'date');
+}
+
+/** A number of another length than `USUAL_CODE_LENGTH` can also be a card's digits or a phone number. */
+function isUnnamedCode(analysis: AlertAnalysis, index: number): boolean {
+  const { tokens, selection, allCues } = analysis;
+  // With no selected amount, the number can be an amount that lacks its currency.
+  if (!selection || allCues.has('completed') || hasToken(analysis, 'time')) return false;
+  if (!isFreeStandingNumber(analysis, index)) return false;
+  if (isSentenceTopic(tokens, index)) return true;
+  return tokens[index]?.text.length === USUAL_CODE_LENGTH && !canBeRecordField(analysis, index);
 }
 
 /** True when a word with `tag` stands outside a warning such as "never share your PIN or OTP". */
@@ -83,21 +85,20 @@ export function isOneTimeCode(analysis: AlertAnalysis): boolean {
   const isSecretApproval = allCues.has('approvalCode') && tokens.some((token) => hasTag(token, 'secrecy'));
   if (isSecretApproval && !isReceipt && !hasToken(analysis, 'time')) return true;
 
+  if (hasBalance(analysis) && isReceipt && !isAboutOtp) return false;
   const isAboutCode = allCues.has('code') && isMentionedOutsideWarning(tokens, 'code');
   // The tokens are read instead of the cues because advice often follows a disclaimer.
   const hasAdvice = tokens.some((token) => hasAnyTag(token, ADVICE_TAGS));
-  const hasCodeWord = tokens.some((token) => hasAnyTag(token, CODE_TAGS));
-  if (!hasAdvice && !hasCodeWord) return !isReceipt && hasCodeShape(tokens, 0) && isUsedAsCode(tokens, 0);
+  if (isReceipt && !hasAdvice && !isAboutOtp) return false;
 
-  const moneyIndexes = collectIndexes(analysis.amounts.filter(({ currencies }) => currencies.length > 0));
-  const nameIndexes = collectIndexes(analysis.names);
   return tokens.some((token, index) => {
-    if (moneyIndexes.has(index) || !hasCodeShape(tokens, index)) return false;
-    if (!isUnexplained(tokens, index, nameIndexes.has(index))) return false;
+    if (!isCodeCandidate(analysis, index)) return false;
     // A receipt can state a voucher's or a terminal's code.
-    if (isReceipt) return isAboutOtp || (isCalledCode(tokens, index) && !hasBalance(analysis) && hasAdvice);
+    if (isReceipt) return isAboutOtp || isCalledCode(tokens, index) || isBetweenInstructions(tokens, index);
     if (isCalledCode(tokens, index) || isUsedAsCode(tokens, index) || isCalledSecret(tokens, index) || isAboutCode)
       return true;
-    return hasAdvice && (token.text.length === USUAL_CODE_LENGTH || !selection) && !allCues.has('promotion');
+    if (allCues.has('promotion')) return false;
+    if (hasAdvice && (token.text.length === USUAL_CODE_LENGTH || !selection)) return true;
+    return isUnnamedCode(analysis, index);
   });
 }

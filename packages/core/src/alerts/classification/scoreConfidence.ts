@@ -1,11 +1,11 @@
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
 import { hasAccountDigits, hasBalance, hasNameAt, hasToken, isConversational } from '../analysis/evidence';
-import { EXPLICIT_POSITIONS } from '../analysis/nameMention';
 import { hasAnyCue, type Cue } from '../analysis/readSentences';
 import type { MoneyFields } from '../fields/readMoneyFields';
-import { collectIndexes, isCapitalized, isUnknownWord } from '../tokens/token';
+import { isFreeStandingNumber, USUAL_CODE_LENGTH } from './codeCandidates';
 import type { DirectionReading } from './directionReading';
 import type { SenderKind } from './identifySender';
+import { hasMovementEvidence } from './movementEvidence';
 
 interface Evidence {
   analysis: AlertAnalysis;
@@ -15,7 +15,6 @@ interface Evidence {
 }
 
 const OTHER_PURPOSE_CUES: readonly Cue[] = ['promotion', 'notice', 'reminder'];
-const MAX_UNKNOWN_WORD_COUNT = 3;
 const UNAMBIGUOUS_PERCENT = 87;
 const PERCENT_PER_BANK_SIGNAL = 3;
 const ONE_DOUBT_PERCENT = 70;
@@ -52,11 +51,22 @@ function isPossiblyPersonal({ analysis, senderKind }: Evidence): boolean {
 /** True when something in the text speaks against money having moved just now. */
 function hasContraryWording({ cues, allCues, tokens, selection }: AlertAnalysis): boolean {
   const isPending = hasAnyCue(cues, ['request', 'acknowledged']) || (cues.has('planned') && !cues.has('posted'));
-  const hasFailure = allCues.has('declined') || (cues.has('posted') ? cues : allCues).has('negated');
+  // A pending card purchase already holds the money; a pending transfer may never happen.
+  const isPendingTransfer =
+    allCues.has('pending') && !cues.has('at') && hasAnyCue(cues, ['transfer', 'payment', 'deposit', 'withdrawal']);
+  const hasFailure =
+    hasAnyCue(allCues, ['declined', 'memoFailure']) || (cues.has('posted') ? cues : allCues).has('negated');
   const isQuestion = tokens[selection?.sentence.lastIndex ?? -1]?.text === '?';
   const isSummary = cues.has('spend') && cues.has('period');
   const isWithinAccount = cues.has('savingsPot') && hasAnyCue(cues, ['transfer', 'withdrawal', 'topup']);
-  return isPending || (hasFailure && !allCues.has('returned')) || isQuestion || isSummary || isWithinAccount;
+  return (
+    isPending ||
+    isPendingTransfer ||
+    (hasFailure && !allCues.has('returned')) ||
+    isQuestion ||
+    isSummary ||
+    isWithinAccount
+  );
 }
 
 /** A decline can use a receipt's template, so without a verb that posts the money, any sign of trouble counts. */
@@ -68,15 +78,13 @@ function hasPossibleFailure({ cues, allCues, tokens }: AlertAnalysis): boolean {
   return hasAnyCue(cues.has('completed') ? cues : allCues, ['possibleFailure', 'negation']);
 }
 
-/** True when no verb reports a finished movement, and enough words are unknown to hide the text's purpose. */
-function hasUnfamiliarWording({ cues, tokens, names, remarkIndexes }: AlertAnalysis): boolean {
-  if (cues.has('completed')) return false;
-  const nameIndexes = collectIndexes(names.filter(({ position }) => EXPLICIT_POSITIONS.includes(position)));
-  const unknownWords = tokens.filter(
-    (token, index) =>
-      isUnknownWord(token) && !isCapitalized(token) && !nameIndexes.has(index) && !remarkIndexes.has(index),
+/** Beside account digits or a time, a stray number is usually a reference or a phone number. */
+function hasPossibleCode(analysis: AlertAnalysis): boolean {
+  if (hasToken(analysis, 'time')) return false;
+  const isAnyLength = !hasAccountDigits(analysis);
+  return analysis.tokens.some(
+    ({ text }, index) => (isAnyLength || text.length === USUAL_CODE_LENGTH) && isFreeStandingNumber(analysis, index),
   );
-  return unknownWords.length > MAX_UNKNOWN_WORD_COUNT;
 }
 
 /** The weaker the verb, or the more the wording fits an offer or a reminder, the more details a receipt needs. */
@@ -87,7 +95,7 @@ function lacksReceiptDetails(analysis: AlertAnalysis): boolean {
     return hasOtherPurpose && !hasBalance(analysis) && !(hasAccountDigits(analysis) && hasToken(analysis, 'date'));
   }
   if (hasBalance(analysis)) return hasOtherPurpose && !hasToken(analysis, 'time');
-  if (hasAnyCue(allCues, ['code', 'otp', 'codeInstruction'])) return true;
+  if (hasAnyCue(allCues, ['code', 'otp', 'codeInstruction']) || hasPossibleCode(analysis)) return true;
   if (hasAccountDigits(analysis)) return hasOtherPurpose;
   const hasDetail =
     selection?.amount.sign !== undefined ||
@@ -108,7 +116,7 @@ export function scoreConfidence(evidence: Evidence): number {
     signalCount === 0,
     isPossiblyPersonal(evidence),
     hasContraryWording(analysis) || hasPossibleFailure(analysis),
-    hasUnfamiliarWording(analysis),
+    !hasMovementEvidence(analysis),
     lacksReceiptDetails(analysis),
   ].filter(Boolean).length;
   if (doubtCount === 0) return (UNAMBIGUOUS_PERCENT + PERCENT_PER_BANK_SIGNAL * signalCount) / 100;

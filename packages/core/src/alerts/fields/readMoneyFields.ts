@@ -4,7 +4,7 @@ import type { TextSpan } from '../../text';
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
 import type { AmountRole, RoledAmount } from '../analysis/assignRoles';
 import { isWordLikeCode } from '../analysis/findCurrency';
-import { collectIndexes, getRangeSpan, isProperNoun } from '../tokens/token';
+import { getRangeSpan, isProperNoun, isInRange } from '../tokens/token';
 import { WORD_LIKE_CURRENCY_CODES } from '../vocabulary/currencies';
 import { resolveMoney, type ResolvedMoney } from './resolveMoney';
 
@@ -30,9 +30,11 @@ function listLikelyCurrencies(
   { tokens, names, remarkIndexes }: AlertAnalysis,
   localCurrencies: readonly string[],
 ): string[] {
-  const nameIndexes = collectIndexes(names);
   const stated = tokens
-    .filter(({ currencies }, index) => currencies?.length === 1 && !nameIndexes.has(index) && !remarkIndexes.has(index))
+    .filter(
+      ({ currencies }, index) =>
+        currencies?.length === 1 && !remarkIndexes.has(index) && !names.some((name) => isInRange(name, index)),
+    )
     .flatMap(({ currencies }) => currencies ?? []);
   return [...stated.filter((code) => !WORD_LIKE_CURRENCY_CODES.has(code)), ...localCurrencies];
 }

@@ -1,4 +1,5 @@
 import type { TextSpan } from '../../text';
+import { HEADING_WORDS } from '../vocabulary/headingWords';
 import type { Tag } from '../vocabulary/tags';
 
 /** A `mask` is a partly hidden number or an IBAN, a `code` mixes letters and digits, a `break` ends a sentence or line. */
@@ -77,6 +78,10 @@ export function getRangeSpan(tokens: readonly AlertToken[], range: TokenRange): 
   return { start: tokens[range.firstIndex]?.start ?? 0, end: tokens[range.lastIndex]?.end ?? 0 };
 }
 
+export function isInRange({ firstIndex, lastIndex }: TokenRange, index: number): boolean {
+  return index >= firstIndex && index <= lastIndex;
+}
+
 export function collectIndexes(ranges: readonly TokenRange[]): Set<number> {
   const indexes = new Set<number>();
   for (const { firstIndex, lastIndex } of ranges) {
@@ -107,6 +112,11 @@ export function isUnknownWord(token: AlertToken | undefined): boolean {
 /** True for a capitalized word that the vocabulary does not know. */
 export function isProperNoun(token: AlertToken | undefined): boolean {
   return isCapitalized(token) && isUnknownWord(token);
+}
+
+/** True for a word that is neither capitalized, nor in the vocabulary, nor one of `HEADING_WORDS`. */
+export function isUnknownCommonWord(token: AlertToken | undefined): boolean {
+  return isUnknownWord(token) && !isCapitalized(token) && !HEADING_WORDS.has(token?.text ?? '');
 }
 
 const DECIMAL_ENDING = /[.,]\d{1,3}$/;

@@ -3,16 +3,19 @@ import type { Vocabulary } from './tags';
 export const ENGLISH: Vocabulary = [
   [
     ['debit', 'past'],
-    `debited, deducted, charged, spent, taken from|out, was|been taken, came|gone|went out, left your, has left, auto debited, autodebited, ve|have taken, we took, recovered from, billed on|to, was|been billed, been dr, is|was dr with|by`,
+    `debited, deducted, charged, spent, taken from|out, was|been taken, came|gone|went out, left your, has left, auto debited, autodebited, ve|have taken, we ve|have taken, we took, recovered from, billed on|to, was|been billed, been dr, is|was dr with|by`,
   ],
   [['debit'], `debit, dr transaction|txn|trx|amount|amt, deduction, outgoing, outward, outbound, money out`],
   [
     ['credit', 'past'],
-    `credited, added to|into, been|was added, you|money|funds added, landed, arrived, paid in|into, lodged, came|gone|went into, hit your, is in your, disbursed, been cr, is|was cr with|by`,
+    `credited, added to|into, been|was added, you|money|funds added, we ve|have added, landed, arrived, paid in|into, lodged, came|gone|went into, hit your, is in your, disbursed, been cr, is|was cr with|by`,
   ],
   [['credit'], `credit, cr transaction|txn|trx|amount|amt, incoming, inward, inbound, money in, income`],
   [['send', 'past'], `paid, settled, donated`],
-  [['send', 'transfer', 'past'], `sent, transferred, transfered, remitted, wired, moved, cashed out`],
+  [
+    ['send', 'transfer', 'past'],
+    `sent, transferred, transfered, remitted, wired, moved, cashed out, you|thanks for remitting|transferring`,
+  ],
   [['send', 'transfer', 'past', 'byUser'], `you transferred|moved, you ve|have transferred|moved, you cashed out`],
   [['receive', 'past'], `received, recieved, rcvd, you got`],
   [
@@ -74,7 +77,7 @@ export const ENGLISH: Vocabulary = [
     `refund, chargeback, merchant|statement credit, issued a credit, purchase|pos credit, a|your|merchandise return, pos return, return of|purchase|transaction`,
   ],
   [['refund', 'past'], `refunded, credited back, returned to, reimbursed`],
-  [['refund', 'past', 'to', 'own'], `is back in|on your`],
+  [['refund', 'past', 'to', 'own'], `is|are back in|on your`],
   [['reversal'], `reversal, reverse, void, purchase cancellation|return, correction, rev, rvsl`],
   [['reversal', 'past'], `reversed, voided, reverted, was|been|hold released`],
   [
@@ -119,7 +122,7 @@ export const ENGLISH: Vocabulary = [
   ],
   [
     ['reference'],
-    `ref, reference, rrn, transaction|txn|trx|trans|transfer id|no|number|ref|code, approval|auth code, receipt no|number, confirmation number|no, conf, auth`,
+    `ref, reference, rrn, transaction|txn|trx|trans|transfer id|no|number|ref|code, approval|auth code, receipt no|number, confirmation number|no, conf, auth, trace no|number|id`,
   ],
   [
     ['identifier'],
@@ -157,7 +160,7 @@ export const ENGLISH: Vocabulary = [
   [['for'], `for, used for`],
   [['at'], `used at`],
   [['by'], `by`],
-  [['via'], `via, through, using, thru`],
+  [['via'], `via, through, using, thru, via|through payment link, via|through a|your payment link`],
   [
     ['nameLabel'],
     `merchant, merch, merchant name, provider, biller, vendor, retailer, point of sale, description, desc, location`,
@@ -166,10 +169,13 @@ export const ENGLISH: Vocabulary = [
   [['link'], `is, of, now, was, are, has, have, been, be, a, an, the, ve, s, just`],
   [
     ['boundary'],
-    `you, we, it, this, and your, please, pls, thank, thanks, dear, tap, country, current, new balance, linked, details, being, as, customer, name, by self, apple|google|samsung|garmin pay|wallet, applepay, samsungpay, as requested, request, money, funds, qr code, chip and|& pin, pin|signature based`,
+    `you, we, it, this, and your, please, pls, thank, thanks, dear, tap, country, current, new balance, linked, details, being, as, customer, name, by self, apple|google|samsung|garmin pay|wallet, applepay, samsungpay, as requested, per your request, request, money, funds, qr code, chip and|& pin, pin|signature based`,
   ],
   [['balance'], `new balance`],
-  [['negation'], `not, wasn t, hasn t, haven t, isn t, didn t, couldn t, can t, cannot, won t`],
+  [
+    ['negation'],
+    `not, wasn t, hasn t, haven t, isn t, didn t, couldn t, can t, cannot, won t, nothing, no money|funds`,
+  ],
   [['future'], `will, ll, shall, should, would, to be, about to, going to, due to be, expected, may take, once`],
   [
     ['disclaimer'],
@@ -178,7 +184,7 @@ export const ENGLISH: Vocabulary = [
 
   [
     ['success'],
-    `successful, successfully, success, completed, approved, processed, posted, made, done, executed, confirmed, accepted, cleared, placed, occurred, authorized, authorised, collected, renewed, applied, levied, assessed, complete, went|gone through, honoured, honored`,
+    `successful, successfully, success, completed, approved, processed, posted, made, done, executed, confirmed, accepted, cleared, placed, occurred, authorized, authorised, collected, renewed, applied, levied, assessed, complete, went|gone through, honoured, honored, effected, performed, conducted, carried out, actioned, finalised, finalized, recorded, incurred, succeeded, was|been booked, was|been delivered`,
   ],
   [
     ['declined'],
@@ -187,13 +193,13 @@ export const ENGLISH: Vocabulary = [
   [['refund', 'past', 'to'], `was|been returned to`],
   [
     ['possibleFailure'],
-    `reason, invalid, incorrect, wrong, error, expired, blocked, locked, frozen, restricted, suspended, disabled, stopped, removed, lifted, unavailable, unauthorized, unauthorised, incomplete, mismatch, problem, try again, tried, trying, exceeds|exceeded limit|daily|monthly|card|credit|withdrawal|maximum`,
+    `reason, invalid, incorrect, wrong, error, expired, blocked, locked, frozen, restricted, suspended, disabled, stopped, removed, lifted, unavailable, unauthorized, unauthorised, incomplete, mismatch, problem, try again, tried, trying, exceeds|exceeded your|the daily|monthly|available|withdrawal|maximum, exceeds|exceeded limit|daily|monthly|card|credit|withdrawal|maximum`,
   ],
   [['adjusted'], `tip added, tip was added, added a tip, new|updated total`],
   [['cancelled'], `cancelled, canceled`],
   [
     ['acknowledged'],
-    `request received|submitted|registered, received your request, request has been received|submitted|registered, under process|review, pending review|verification, being processed, in progress, pre approved, converted to|into, been set up, been created, on hold`,
+    `request received|submitted|registered, received your request, request has been received|submitted|registered, under process|review, pending review|verification, being processed, in progress, pre approved, your request to|for, set up a, stop payment placed|request|order, converted to|into, been set up, been created, on hold`,
   ],
   [
     ['request'],
@@ -241,7 +247,7 @@ export const ENGLISH: Vocabulary = [
   [['foreign'], `international, foreign, overseas, abroad`],
   [['channel'], `phone|mobile|internet|online banking, mobile|banking app`],
   [['savingsPot'], `pot, vault, pocket, space, jar`],
-  [['added'], `added to|into, been|was added`],
+  [['added'], `added to|into, been|was added, we ve|have added`],
   [['interest'], `interest`],
   [['order'], `order`],
   [['delivery'], `cash|pay|payment|payable on delivery, cod amount, out for delivery, your shipment|parcel`],
@@ -249,4 +255,11 @@ export const ENGLISH: Vocabulary = [
     ['acknowledged', 'uncleared'],
     `subject to clearing|clearance|collection|realization|realisation, for|under clearing|collection, pending|awaiting clearance|clearing`,
   ],
+  [['auxiliary'], `is, are, was, were, been, being`],
+  [['auxiliary', 'boundary'], `we ve|have`],
+  [['statusLabel'], `status, result`],
+  [['pending'], `pending`],
+  [['payment', 'pending'], `payment link`],
+  [['bank'], `bank`],
+  [['cash'], `cash deposit|dep|lodgement`],
 ];

@@ -4,3 +4,10 @@ export const FIELD_LABELS: ReadonlySet<string> = new Set(
   enseigne libelle lieu magasin
   الاسم البيان التفاصيل المتجر المكان الموقع الوصف مزود`.split(/\s+/),
 );
+
+/** Normalized labels of the free text that a payer adds to a transfer. */
+export const MEMO_LABELS: ReadonlySet<string> = new Set(
+  `comment description memo message narration narrative note notes purpose ref reference remark remarks
+  libelle motif objet
+  البيان الغرض الملاحظه الملاحظات الوصف رساله ملاحظه ملاحظات`.split(/\s+/),
+);

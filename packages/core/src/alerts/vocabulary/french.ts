@@ -6,7 +6,8 @@ export const FRENCH: Vocabulary = [
   [['debit', 'bill'], `prélèvement`],
   [['credit', 'past'], `crédité, créditée, crédités, ajouté, en votre faveur`],
   [['credit'], `entrant, au crédit, mouvement|mvt créditeur`],
-  [['send', 'past'], `payé, payée, réglé, réglée, venez de payer|régler`],
+  // Without its accent, "payée" is the English noun.
+  [['send', 'past'], `payé, été|est|facture payée, payée le|par|avec|à, réglé, réglée, venez de payer|régler`],
   [['send', 'transfer', 'past'], `envoyé, transféré, viré`],
   [['receive', 'past'], `reçu, reçue, réception`],
   [['sentToUser', 'transfer', 'past'], `vous a envoyé|transféré|viré|payé`],
@@ -60,14 +61,14 @@ export const FRENCH: Vocabulary = [
   [['nameLabel'], `commerçant`],
   [['dateLabel'], `le`],
   [['link'], `est, été, est le, d, un, une, nouveau, avez`],
-  [['boundary'], `vous, nous, merci, cher, motif, argent`],
+  [['boundary'], `vous, nous, merci, cher, motif, argent, à votre demande`],
   [['negation'], `pas, non`],
   [['future'], `sera, seront, va être`],
   [['disclaimer'], `si, en cas, pour plus|toute`],
 
   [
     ['success'],
-    `effectué, effectuée, exécuté, réalisé, réalisée, réalisation, succès, accepté, acceptée, réussi, réussie, confirmé`,
+    `effectué, effectuée, exécuté, réalisé, réalisée, réalisation, succès, accepté, acceptée, réussi, réussie, confirmé, confirmée, exécutée, mouvementé, opéré, opérée, été validé|validée|comptabilisé|comptabilisée`,
   ],
   [
     ['declined'],
@@ -75,7 +76,7 @@ export const FRENCH: Vocabulary = [
   ],
   [['possibleFailure'], `erreur, erroné, invalide, expirée, atteint, dépassé, dépassement, opposition, suspendue`],
   [['cancelled'], `annulé, annulée, annulation`],
-  [['acknowledged'], `en cours, votre demande, mis|mise en place`],
+  [['acknowledged'], `en cours|attente, votre demande, mis|mise en place`],
   [['request'], `vous demande, demande de paiement, validez, confirmez, veuillez valider|confirmer`],
   [['reminder'], `rappel, relevé, avant le, prévu, programmé, demain`],
   [['promotion'], `offre, profitez, gagnez, bénéficiez, jusqu à, gratuit, gratuite, découvrez, réduction`],
@@ -99,4 +100,7 @@ export const FRENCH: Vocabulary = [
   [['order'], `commande`],
   [['delivery'], `paiement|payer à la livraison, expédiée, votre colis`],
   [['acknowledged', 'uncleared'], `sous réserve d encaissement, sauf bonne fin`],
+  [['auxiliary'], `est, été`],
+  [['statusLabel'], `statut`],
+  [['account', 'bank'], `compte bancaire`],
 ];

@@ -26,6 +26,7 @@ type KindTag =
   | 'ownTransfer'
   | 'withdrawal'
   | 'atm'
+  | 'cash'
   | 'deposit'
   | 'topup'
   | 'salary'
@@ -65,6 +66,7 @@ type AccountTag =
   | 'payer'
   | 'otherParty'
   | 'branch'
+  | 'bank'
   | 'business'
   | 'channel'
   | 'savingsPot';
@@ -84,6 +86,8 @@ type GrammarTag =
   | 'dateLabel'
   | 'link'
   | 'boundary'
+  | 'auxiliary' // A verb or a state follows it: "was", تم.
+  | 'statusLabel'
   | 'negation'
   | 'future'
   | 'disclaimer';
@@ -93,7 +97,9 @@ type StatusTag =
   | 'success'
   | 'declined'
   | 'possibleFailure'
+  | 'memoFailure' // Replaces one of `FAILURE_TAGS` in what seems to be a memo.
   | 'cancelled'
+  | 'pending'
   | 'adjusted'
   | 'acknowledged'
   | 'uncleared'
@@ -139,3 +145,5 @@ export const MOVEMENT_TAGS: readonly Tag[] = [
   'reversal',
   'cardRepayment',
 ];
+
+export const FAILURE_TAGS: readonly Tag[] = ['declined', 'cancelled', 'negation'];
