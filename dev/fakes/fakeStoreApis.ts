@@ -18,8 +18,10 @@ function createFakeStoreApi(store: StoreName, getNow: () => Instant): StoreApi {
     fetchSubscription({ id }) {
       const [periodName, accountToken, replacedProof] = id.split(':');
       const period = billingPeriodSchema.parse(periodName);
-      const endsAt = getNow() + DAY_COUNTS[period] * DAY_MS;
       const replacedId = replacedProof ? decodeURIComponent(replacedProof) : undefined;
+      // A replacement keeps the renewal date of the purchase that it replaces.
+      const paidPeriod = billingPeriodSchema.parse((replacedId ?? id).split(':')[0]);
+      const endsAt = getNow() + DAY_COUNTS[paidPeriod] * DAY_MS;
       return Promise.resolve({ period, status: 'renewing', endsAt, accountToken, replacedId });
     },
   };

@@ -102,7 +102,7 @@ describe('the owner', () => {
     expect(await callAs('nour', 'previewInvite', { code })).toMatchObject({ name: LEDGER_NAME });
   });
 
-  test('withdraws an invite', async () => {
+  test('revokes an invite', async () => {
     const { callAs, ledgerId, createCode, addMember } = await renderLedger('owner');
     await runAndFlush(() => createCode().then(() => addMember('nour')));
 

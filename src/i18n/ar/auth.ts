@@ -13,7 +13,7 @@ export const auth: ArabicMessages<typeof english> = {
   email: 'البريد الإلكتروني',
   password: 'كلمة المرور',
   newPassword: 'اختر كلمة مرور',
-  passwordHint: '8 أحرف على الأقل، وغير كلمة مرور البنك.',
+  passwordHint: '8 أحرف على الأقل. لا تستخدم كلمة مرور البنك.',
   forgotPassword: 'نسيتها؟',
   signIn: 'تسجيل الدخول',
   signUp: 'إنشاء الحساب',

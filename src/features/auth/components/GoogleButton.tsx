@@ -35,7 +35,7 @@ export function GoogleButton({ onPress }: { onPress: () => void }): ReactNode {
   return (
     <Touchable
       onPress={onPress}
-      className="min-h-[52px] flex-row items-center justify-center gap-2.5 rounded-full border px-5 py-2"
+      className="min-h-[52px] flex-row items-center justify-center gap-2.5 rounded-button border px-5 py-2"
       style={BUTTON_COLORS[colorScheme]}
     >
       <Svg width={19} height={19} viewBox="0 0 48 48">

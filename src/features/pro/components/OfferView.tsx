@@ -18,7 +18,7 @@ import { OfferTerms } from './OfferTerms';
 import { OutcomeCard } from './OutcomeCard';
 import { ProductOptions } from './ProductOptions';
 
-/** In a shorter window the prices precede the benefits, so that both periods are visible without scrolling. */
+/** In a shorter window, and with large text, the benefits would push the prices out of view, so they follow them. */
 const MIN_TALL_WINDOW_HEIGHT = 800;
 
 export function OfferView({ feature }: { feature?: ProFeature }): ReactNode {
@@ -30,14 +30,16 @@ export function OfferView({ feature }: { feature?: ProFeature }): ReactNode {
   const { status, products } = storeProducts;
   const selectedProduct = products.find(({ period }) => period === preferredPeriod) ?? products[0];
   const canBuy = !isInProgress(outcome);
-  const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   // With large text, terms in the footer would cover half of the screen.
   const hasLargeText = useIsStacked();
+  const areBenefitsFirst = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT && !hasLargeText;
   // The screen has room for two of the outcome, the benefits and the prices.
   const benefits = (!outcome || !canBuy) && <BenefitList leadingFeature={feature} />;
 
   return (
     <Screen
+      // Resets the scroll offset, which could hide a new outcome.
+      key={outcome}
       backButton="close"
       hasOfflineBanner={false}
       footer={
@@ -49,7 +51,7 @@ export function OfferView({ feature }: { feature?: ProFeature }): ReactNode {
     >
       <OfferHeader feature={feature} />
       {outcome && outcome !== 'succeeded' && <OutcomeCard outcome={outcome} />}
-      {isWindowTall && benefits}
+      {areBenefitsFirst && benefits}
       {canBuy && status !== 'ready' && <MissingPrices status={status} />}
       {canBuy && selectedProduct && (
         <ProductOptions
@@ -59,7 +61,7 @@ export function OfferView({ feature }: { feature?: ProFeature }): ReactNode {
           onSelect={setPreferredPeriod}
         />
       )}
-      {!isWindowTall && benefits}
+      {!areBenefitsFirst && benefits}
       {/* A subscription that is paused or on hold resumes in the store. */}
       {kind === 'lapsed' && <ManageButton store={billing.store} variant="plain" />}
       {hasLargeText && <OfferTerms />}

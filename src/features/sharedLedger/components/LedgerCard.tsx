@@ -22,7 +22,7 @@ export function LedgerCard({ ledger, spentMinor, periodLabel, isActive, onPress 
   return (
     <GradientCard tint="purple" className="gap-4" onPress={onPress}>
       <View className="flex-row items-center gap-1.5">
-        <Text variant="heading" color="onPrimary" numberOfLines={2} className="flex-1">
+        <Text variant="heading" color="onPrimary" className="flex-1">
           {ledger.name}
         </Text>
         {isActive && (

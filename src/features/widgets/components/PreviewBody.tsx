@@ -7,7 +7,9 @@ import { getFontFamily, type Tint } from '../../../theme';
 import { WIDGET_ICONS } from '../widgetIcons';
 
 const TONE_TINTS: Record<WidgetTone, Tint> = { accent: 'blue', ok: 'green', warning: 'amber', over: 'red' };
-const MAX_AMOUNT_FONT_SIZE = 32;
+const AMOUNT_FONT_SIZE = 32;
+const STACKED_AMOUNT_FONT_SIZE = 48;
+const LINE_HEIGHT_RATIO = 1.25;
 /** The width of a digit as a share of the font size. */
 const DIGIT_WIDTH_RATIO = 0.6;
 const BIDI_ISOLATES = /[\u2066-\u2069]/g;
@@ -16,7 +18,8 @@ function FigurePreview({ figure, isHero }: { figure: WidgetFigure; isHero: boole
   const { amount, caption, ratio, columnRatios } = figure;
   const [width, setWidth] = useState(0);
   const fittedFontSize = width / (amount.replace(BIDI_ISOLATES, '').length * DIGIT_WIDTH_RATIO);
-  const fontSize = width > 0 ? Math.min(MAX_AMOUNT_FONT_SIZE, fittedFontSize) : MAX_AMOUNT_FONT_SIZE;
+  const maxFontSize = useIsStacked() ? STACKED_AMOUNT_FONT_SIZE : AMOUNT_FONT_SIZE;
+  const fontSize = width > 0 ? Math.min(maxFontSize, fittedFontSize) : maxFontSize;
 
   return (
     <View className="grow justify-end gap-1.5" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
@@ -25,7 +28,7 @@ function FigurePreview({ figure, isHero }: { figure: WidgetFigure; isHero: boole
         color={isHero ? 'onPrimary' : 'foreground'}
         numberOfLines={1}
         allowFontScaling={false}
-        style={{ fontSize, lineHeight: 40, fontFamily: getFontFamily('ltr', 'semibold') }}
+        style={{ fontSize, lineHeight: maxFontSize * LINE_HEIGHT_RATIO, fontFamily: getFontFamily('ltr', 'semibold') }}
       >
         {amount}
       </Text>
@@ -43,7 +46,9 @@ function FigurePreview({ figure, isHero }: { figure: WidgetFigure; isHero: boole
           ))}
         </View>
       ) : (
-        <ProgressBar ratio={ratio} tint={isHero ? 'onPrimary' : 'blue'} accessibilityLabel={caption} />
+        <View className="h-6 justify-end">
+          <ProgressBar ratio={ratio} tint={isHero ? 'onPrimary' : 'blue'} accessibilityLabel={caption} />
+        </View>
       )}
       <Text variant="micro" weight="regular" color={isHero ? 'onPrimary' : 'secondary'}>
         {caption}

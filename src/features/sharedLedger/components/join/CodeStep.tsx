@@ -4,7 +4,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { Button, EmptyState, Screen, TextField, toErrorMessage, useZodForm } from '../../../../components';
+import {
+  Button,
+  EmptyState,
+  Screen,
+  Text,
+  TextField,
+  toErrorMessage,
+  useIsStacked,
+  useZodForm,
+} from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useServices } from '../../../../services/services';
 import { ErrorNotice } from '../ErrorNotice';
@@ -23,6 +32,8 @@ interface CodeStepProps {
 export function CodeStep({ initialCode, isBusy, error, onSubmit }: CodeStepProps): ReactNode {
   const { t } = useTranslation();
   const { clipboard } = useServices();
+  // With large text, the illustration would push the field out of view.
+  const hasLargeText = useIsStacked();
   const form = useZodForm(formSchema, { code: initialCode ? formatInviteCode(initialCode) : '' });
   const submitForm = form.handleSubmit(({ code }) => onSubmit(code));
 
@@ -39,15 +50,21 @@ export function CodeStep({ initialCode, isBusy, error, onSubmit }: CodeStepProps
       hasOfflineBanner={false}
       footer={<Button label={t('common.actions.continue')} isBusy={isBusy} onPress={submitForm} />}
     >
-      <View>
-        <EmptyState
-          icon={Ticket}
-          tint="purple"
-          scene="message"
-          title={t('sharedLedger.join.heading')}
-          message={t('sharedLedger.join.message')}
-        />
-      </View>
+      {hasLargeText ? (
+        <Text variant="callout" color="secondary">
+          {t('sharedLedger.join.message')}
+        </Text>
+      ) : (
+        <View>
+          <EmptyState
+            icon={Ticket}
+            tint="purple"
+            scene="message"
+            title={t('sharedLedger.join.heading')}
+            message={t('sharedLedger.join.message')}
+          />
+        </View>
+      )}
       <ErrorNotice error={error} />
       <TextField
         control={form.control}
