@@ -3,7 +3,7 @@ export const ask = {
   field: 'Your question',
   placeholder: 'Ask a question',
   send: 'Send',
-  unlock: 'Type your own questions with Pro',
+  unlock: 'Type a question with Pro',
   clear: 'Start over',
   intro: {
     title: 'Ask about your money',
