@@ -1,4 +1,4 @@
-import { startTransition, useContext, useRef, useState, type ReactNode, type Ref } from 'react';
+import { startTransition, useContext, useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { getFontFamily, TEXT_SIZES, useTheme } from '../../theme';
@@ -42,6 +42,11 @@ export function Input({
   const [typedText, setTypedText] = useState<string>();
   const [fontSize] = TEXT_SIZES[isLarge ? 'display' : 'body'];
   const maxFontScale = useMaxFontScale(fontSize);
+
+  // An error that appears under the focused field can start below the visible area.
+  useEffect(() => {
+    if (hasError && isFocused) setFocusedField?.(box.current);
+  }, [hasError, isFocused, setFocusedField]);
 
   // State held outside a sheet reaches `value` one render late, and a stale `value` would move the caret.
   function changeText(text: string): void {

@@ -5,6 +5,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LogOut from 'lucide-react-native/icons/log-out';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -20,6 +21,7 @@ const DIRECTIONAL_ICONS = new Set([
   ChevronRight,
   LogOut,
   SendHorizontal,
+  SkipForward,
   TrendingDown,
   TrendingUp,
   Undo2,

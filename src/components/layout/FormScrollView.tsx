@@ -1,10 +1,11 @@
 import { createContext, useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 
+import { useFontScale } from '../text/fontScale';
 import { useTabReselection } from './useTabReselection';
 
-/** Room for the error line under a field. */
-const FIELD_CLEARANCE = 36;
+/** Room for an error of two lines under a field, at the default text size. */
+const FIELD_CLEARANCE = 48;
 
 /** A field passes its view when it gains focus, and null when it loses it. */
 export const FocusedFieldContext = createContext<((field: View | null) => void) | undefined>(undefined);
@@ -19,18 +20,22 @@ export function FormScrollView({ paddingBottom, children, ...scrollProps }: Form
   const content = useRef<View>(null);
   const focusedField = useRef<View>(null);
   const viewport = useRef({ offset: 0, height: 0 });
+  const clearance = FIELD_CLEARANCE * useFontScale();
   useTabReselection(() => scrollView.current?.scrollTo({ y: 0 }));
 
-  const revealField = useCallback((field: View | null) => {
-    focusedField.current = field;
-    if (!field || !content.current) return;
-    field.measureLayout(content.current, (_left, top, _width, height) => {
-      const minimumOffset = Math.min(top, top + height + FIELD_CLEARANCE - viewport.current.height);
-      if (viewport.current.height > 0 && minimumOffset > viewport.current.offset) {
-        scrollView.current?.scrollTo({ y: minimumOffset });
-      }
-    });
-  }, []);
+  const revealField = useCallback(
+    (field: View | null) => {
+      focusedField.current = field;
+      if (!field || !content.current) return;
+      field.measureLayout(content.current, (_left, top, _width, height) => {
+        const minimumOffset = Math.min(top, top + height + clearance - viewport.current.height);
+        if (viewport.current.height > 0 && minimumOffset > viewport.current.offset) {
+          scrollView.current?.scrollTo({ y: minimumOffset });
+        }
+      });
+    },
+    [clearance],
+  );
 
   return (
     <ScrollView

@@ -59,6 +59,7 @@ function QuoteRow({ quote, ratio, isLowest, catalogName }: QuoteRowProps): React
       icon={isReported ? UserRound : Store}
       tint={isLowest ? 'green' : 'neutral'}
       title={store}
+      hasFullTitle
       subtitle={formatDetails(
         describeDistance(),
         isReported ? t('prices.shopperSource') : catalogName,
