@@ -1,9 +1,10 @@
 /** A phone measures a horizontal scroll offset from the left edge, whereas a right-to-left page uses the right edge. */
 export function simulateScrollOrigin(): void {
+  const scrollElement: (options: ScrollToOptions) => void = Element.prototype.scroll;
+
   function scrollFromLeftEdge(this: Element, options: ScrollToOptions): void {
-    const isMirrored = options.left !== undefined && getComputedStyle(this).direction === 'rtl';
-    const maxOffset = this.scrollWidth - this.clientWidth;
-    this.scrollTo(isMirrored ? { ...options, left: (options.left ?? 0) - maxOffset } : options);
+    const origin = getComputedStyle(this).direction === 'rtl' ? this.scrollWidth - this.clientWidth : 0;
+    scrollElement.call(this, { ...options, left: options.left === undefined ? undefined : options.left - origin });
   }
 
   // The `scrollTo` of react-native-web calls `Element.scroll`.
