@@ -19,4 +19,5 @@ test('a confident bank text posts on arrival, and Undo returns it to pending', a
   await phone.waitForText(phone.t('inbox.acceptAll', { total: 1 }));
   await waitUntil(async () => expect(await account.readRecords('captures')).toMatchObject([{ state: 'pending' }]));
   await waitUntil(async () => expect(await account.readRecords('transactions')).toEqual([]));
+  expect((await account.readRecords('captures'))[0]?.confidence).toBeGreaterThanOrEqual(0.9);
 });

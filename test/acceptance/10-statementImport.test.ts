@@ -8,6 +8,8 @@ import { createAccount, openPhone, waitUntil } from '../browser';
 
 const DATE = getLocalDate(Date.now() - 5 * DAY_MS, TEST_TIME_ZONE);
 const ROWS = ['Date|Description|Amount', `${DATE}|CARREFOUR|-412.50`, `${DATE}|UBER|-85.00`, `${DATE}|TALABAT|-60.00`];
+/** The merchants are in the column `Shop`, so the user must map it in place of `Description`. */
+const CSV_ROWS = ['Date|Shop|Amount|Description', ...ROWS.slice(1).map((row) => `${row}|POS`)];
 
 async function openPreview(
   fileName: string,
@@ -21,7 +23,7 @@ async function openPreview(
   return { account, phone };
 }
 
-test('three CSV rows become three pending captures, and "Add all that look right" posts the confident ones', async () => {
+test('three mapped CSV rows become three pending captures, and "Add all that look right" posts the confident ones', async () => {
   const similarEntry = buildTestTransaction({
     amountMinor: 60_00,
     merchant: 'Pharmacy',
@@ -29,13 +31,21 @@ test('three CSV rows become three pending captures, and "Add all that look right
     localDate: addDays(DATE, -1),
     occurredAt: Date.now() - 6 * DAY_MS,
   });
-  const { account, phone } = await openPreview('statement.csv', ROWS.join('\n').replaceAll('|', ','), [similarEntry]);
+  const csv = CSV_ROWS.join('\n').replaceAll('|', ',');
+  const { account, phone } = await openPreview('statement.csv', csv, [similarEntry]);
   const readStates = async () =>
     (await account.readRecords('captures'))
       .map(({ rawText, state, confidence }) => [rawText, state, confidence >= 0.85])
       .sort();
 
+  await phone.pressText(phone.t('statementImport.mapping.title'));
+  await phone.pressText('Shop');
+  await phone.pressText(phone.t('statementImport.roles.description'));
+  await phone.pressText('POS');
+  await phone.pressText(phone.t('statementImport.roles.ignored'));
+  await phone.pressText(phone.t('common.actions.apply'));
   await phone.pressText(phone.t('statementImport.preview.send', { count: 3 }));
+  for (const merchant of ['Carrefour', 'Uber', 'Talabat']) await phone.waitForText(merchant);
 
   await waitUntil(async () =>
     expect(await readStates()).toEqual([

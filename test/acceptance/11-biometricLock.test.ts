@@ -14,12 +14,14 @@ test('with the lock on, a reopened app hides its screen and its open sheet until
 
   await page.evaluate(() => {
     const { appLifecycle, biometrics } = window.safi.services;
-    biometrics.setOutcome('pending');
+    biometrics.setOutcome('failed');
     appLifecycle.setState('background');
     appLifecycle.setState('active');
   });
 
-  await waitForText(t('lock.title'));
+  await waitForText(t('lock.errors.failed'));
+  await page.evaluate(() => window.safi.services.biometrics.setOutcome('pending'));
+  await pressText(t('lock.unlock'));
   expect(await page.locator('body').ariaSnapshot()).not.toMatch(/Payroll|9,?000/);
   expect(await page.locator('textarea').evaluate((field) => field.checkVisibility({ opacityProperty: true }))).toBe(
     false,
