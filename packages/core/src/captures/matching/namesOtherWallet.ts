@@ -18,5 +18,6 @@ export function namesOtherWallet(data: AccountData, side: Draft<Transaction>, ot
   const { country } = data.profile;
   const wallet = findWallet(data, otherSide.walletId);
   if (!wallet || !namesWallet(side.merchant, wallet, country)) return false;
-  return wallet.type !== 'card' || side.direction === 'credit' || isCardPayee(side, wallet, country);
+  const isRepayment = wallet.type === 'card' && side.direction === 'debit' && otherSide.type !== 'topup';
+  return !isRepayment || isCardPayee(side, wallet, country);
 }

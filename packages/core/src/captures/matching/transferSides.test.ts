@@ -79,8 +79,21 @@ describe.each([
 test.each([
   ["the user's initial", 'M ADEL'],
   ["the user's family name first", 'ADEL MONA'],
+  ["the user's name with a title", 'MISS MONA ADEL'],
 ])('an instant transfer to %s pairs', (_name, payee) => {
   expect(replayTestAlerts([buildTransfer(payee), UNNAMED_CREDIT]).getTotals()).toEqual({ bank: -900, mobile: 900 });
+});
+
+test("a prepaid card's top-up pairs with a charge that adds words to its name", () => {
+  const prepaidCard = buildTestWallet({ id: 'prepaid', name: 'Telda', type: 'card', senderPatterns: ['Telda'] });
+  const alerts = [
+    buildPurchase('TELDA APP LOAD'),
+    buildTestAlert('Wallet top-up of EGP 900.00 was successful. Your balance is EGP 900.00', 1, 'Telda'),
+  ];
+
+  const inbox = replayTestAlerts(alerts, { wallets: [...TEST_WALLETS, prepaidCard] });
+
+  expect(inbox.getTotals()).toEqual({ bank: -900, prepaid: 900 });
 });
 
 test('an exchange near the known rate pairs', () => {

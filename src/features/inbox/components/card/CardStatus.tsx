@@ -45,16 +45,16 @@ export function CardStatusPill({ review }: { review: CaptureReview }): ReactNode
 /** States the origin of a doubtful text, and the confidence where the pill omits it. */
 export function CardCaption({ capture, review }: CardSectionProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDetails, formatPercent } = useFormatter();
+  const { formatPercent } = useFormatter();
   const { formatOrigin } = useCaptureLabels();
   const needsOrigin = review.question !== undefined || review.isFromPersonalNumber;
   if (!needsOrigin && !hasWarning(review)) return null;
   return (
-    <Text variant="caption">
-      {formatDetails(
-        needsOrigin && formatOrigin(capture),
-        hasWarning(review) && t('inbox.status.confidence', { percent: formatPercent(review.confidence) }),
+    <View>
+      {needsOrigin && <Text variant="caption">{formatOrigin(capture)}</Text>}
+      {hasWarning(review) && (
+        <Text variant="caption">{t('inbox.status.confidence', { percent: formatPercent(review.confidence) })}</Text>
       )}
-    </Text>
+    </View>
   );
 }
