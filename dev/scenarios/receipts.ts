@@ -68,9 +68,9 @@ async function addReceipt({ page, pressText, t }: AppDriver): Promise<void> {
 }
 
 export const scenarios: Scenario[] = [
-  { ...detail, name: 'locked', records: freeRecords },
+  { ...detail, name: 'locked', height: 1100, records: freeRecords },
   { ...detail, name: 'sources', runSteps: ({ pressText, t }) => pressText(t('receipts.add')) },
-  { ...detail, name: 'stored', runSteps: addReceipt },
+  { ...detail, name: 'stored', height: 1100, runSteps: addReceipt },
   {
     ...detail,
     name: 'viewer',
@@ -82,6 +82,7 @@ export const scenarios: Scenario[] = [
   {
     ...detail,
     name: 'pending',
+    height: 1100,
     prepareFakes: () => window.safi.services.mediaStore.setDiskFull(true),
     runSteps: addReceipt,
   },
@@ -92,7 +93,7 @@ export const scenarios: Scenario[] = [
     runSteps: addReceipt,
   },
   { ...detail, name: 'missing', route: ['Receipt', { transactionId: 'kettle' }] },
-  { ...detail, name: 'otherPhone', route: ['TransactionDetail', { transactionId: 'phone' }] },
+  { ...detail, name: 'otherPhone', height: 1100, route: ['TransactionDetail', { transactionId: 'phone' }] },
   { ...detail, name: 'warrantySheet', runSteps: ({ pressText, t }) => pressText(t('receipts.warranty.add')) },
   { name: 'warranties', account: 'empty', records, route: 'Warranties' },
   { name: 'warrantiesFree', account: 'empty', records: freeRecords, route: 'Warranties' },

@@ -118,6 +118,16 @@ export const scenarios: Scenario[] = [
       await pressText(t('common.actions.save'));
     },
   },
+  {
+    name: 'formDebitCard',
+    route: 'WalletForm',
+    account: 'empty',
+    height: 1100,
+    runSteps: async ({ pressText, t }) => {
+      await pressText(t('common.walletTypes.card'));
+      await pressText(t('wallets.form.prepaidCard'));
+    },
+  },
   { name: 'formEdit', route: ['WalletForm', { walletId: WALLET_IDS.bank }], height: 1340 },
   {
     name: 'formGold',

@@ -35,7 +35,7 @@ export const trips: ArabicMessages<typeof english> = {
   byCategory: 'أين ذهب المال',
   byDay: 'يومًا بيوم',
   dailyAverage: 'متوسط الإنفاق اليومي',
-  incompleteTotal: 'المجموع ناقص: يلزم سعر صرف',
+  incompleteTotal: 'قد يكون المجموع ناقصًا: يلزم سعر صرف',
   noRate: 'بلا سعر صرف',
   missingRateTitle: {
     zero: 'لا معاملات تحتاج إلى سعر صرف',

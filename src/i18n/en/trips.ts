@@ -25,7 +25,7 @@ export const trips = {
   byCategory: 'Where it went',
   byDay: 'Day by day',
   dailyAverage: 'Average per trip day',
-  incompleteTotal: 'Incomplete: an exchange rate is missing',
+  incompleteTotal: 'May be incomplete: a rate is missing',
   noRate: 'No rate',
   missingRateTitle: {
     one: '1 transaction needs an exchange rate',

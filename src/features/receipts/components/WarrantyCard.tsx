@@ -44,7 +44,9 @@ export function WarrantyCard({ warranty }: { warranty: Warranty }): ReactNode {
       {!isExpired && <ProgressBar ratio={remainingRatio} tint={tint} accessibilityLabel={remainingLabel} />}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="caption">
-          {t(isExpired ? 'receipts.warranty.endedOn' : 'receipts.warranty.until', { date: formatDate(endDate) })}
+          {t(isExpired ? 'receipts.warranty.endedOn' : 'receipts.warranty.until', {
+            date: formatDate(endDate, 'short'),
+          })}
         </Text>
         {!isExpired && <StatusPill label={remainingLabel} tint={tint} />}
       </View>

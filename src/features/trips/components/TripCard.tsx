@@ -33,21 +33,20 @@ export function TripCard({ trip, summary, onPress }: TripCardProps): ReactNode {
 
   const tripTotal = { amountMinor: summary.total.tripMinor, currency: trip.currency };
   const ledgerTotal = { amountMinor: summary.total.ledgerMinor, currency: ledgerCurrency };
-  const [primaryTotal, secondaryTotal] = summary.isTripTotalComplete
-    ? [tripTotal, ledgerTotal]
-    : [ledgerTotal, tripTotal];
+  const primaryTotal = summary.isTripTotalComplete ? tripTotal : ledgerTotal;
+  const isRateMissing = summary.missingRates.length > 0;
 
   return (
     <GradientCard tint={tint} className="gap-4" onPress={onPress}>
       <TripCardHeader name={trip.name} details={formatDetails(formatDateRange(trip), label)} />
       <View>
         <MoneyText {...primaryTotal} size="large" color="onPrimary" hasCurrencyLabel />
-        {trip.currency !== ledgerCurrency && (
+        {trip.currency !== ledgerCurrency && !isRateMissing && (
           <Text variant="callout" color="onPrimary">
-            {formatMoney(secondaryTotal.amountMinor, secondaryTotal.currency)}
+            {formatMoney(ledgerTotal.amountMinor, ledgerTotal.currency)}
           </Text>
         )}
-        {summary.missingRates.length > 0 && (
+        {isRateMissing && (
           <Text variant="caption" color="onPrimary">
             {t('trips.incompleteTotal')}
           </Text>

@@ -6,16 +6,16 @@ import { Icon, Text } from '../../../components';
 
 export function TripCardHeader({ name, details }: { name: string; details: string }): ReactNode {
   return (
-    <View className="flex-row items-start gap-3">
-      <View className="flex-1">
-        <Text variant="heading" color="onPrimary" numberOfLines={2}>
+    <View>
+      <View className="flex-row items-start gap-3">
+        <Text variant="heading" color="onPrimary" className="flex-1">
           {name}
         </Text>
-        <Text variant="caption" color="onPrimary">
-          {details}
-        </Text>
+        <Icon icon={Plane} size={24} color="onPrimary" />
       </View>
-      <Icon icon={Plane} size={24} color="onPrimary" />
+      <Text variant="caption" color="onPrimary">
+        {details}
+      </Text>
     </View>
   );
 }
