@@ -16,7 +16,7 @@ interface Fiber {
 
 /** react-native-web does not forward these props to the DOM. A nested text inherits them, as it does on a phone. */
 function findScalingProps(element: HTMLElement): ScalingProps {
-  let fiber: Fiber | null = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
+  let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1] as Fiber | null;
   for (; fiber; fiber = fiber.return) {
     const props = fiber.memoizedProps;
     if (props?.maxFontSizeMultiplier !== undefined || props?.allowFontScaling === false) return props;

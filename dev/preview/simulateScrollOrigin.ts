@@ -1,6 +1,7 @@
 /** A phone measures a horizontal scroll offset from the left edge, whereas a right-to-left page uses the right edge. */
 export function simulateScrollOrigin(): void {
-  const scrollElement: (options: ScrollToOptions) => void = Element.prototype.scroll;
+  const elementPrototype: { scroll: (this: Element, options: ScrollToOptions) => void } = Element.prototype;
+  const scrollElement = elementPrototype.scroll;
 
   function scrollFromLeftEdge(this: Element, options: ScrollToOptions): void {
     const origin = getComputedStyle(this).direction === 'rtl' ? this.scrollWidth - this.clientWidth : 0;
@@ -8,5 +9,5 @@ export function simulateScrollOrigin(): void {
   }
 
   // The `scrollTo` of react-native-web calls `Element.scroll`.
-  Object.assign(Element.prototype, { scroll: scrollFromLeftEdge });
+  elementPrototype.scroll = scrollFromLeftEdge;
 }
