@@ -77,19 +77,24 @@ function readLast4(token: AlertToken): AccountMention['last4'] {
   return digits === undefined ? undefined : { digits, start: token.start, end: token.end };
 }
 
+/** Sets every field, because property access is fastest on objects of one shape. */
+function createMention(side?: AccountMention['side'], isOtherParty?: boolean): AccountMention {
+  return { side, isOtherParty, isOwn: undefined, isCard: undefined, isCreditCard: undefined, last4: undefined };
+}
+
 function startMention(token: AlertToken): AccountMention {
-  if (hasTag(token, 'to')) return { side: 'to', isOtherParty: hasTag(token, 'otherParty') };
-  return hasTag(token, 'from') ? { side: 'from' } : {};
+  if (hasTag(token, 'to')) return createMention('to', hasTag(token, 'otherParty'));
+  return createMention(hasTag(token, 'from') ? 'from' : undefined);
 }
 
 /** Reads each phrase of the form "[from|to] [your] [card|account] [digits]". */
 export function findAccounts(tokens: readonly AlertToken[], amounts: readonly AmountMention[]): AccountMention[] {
   const amountIndexes = collectIndexes(amounts);
   const mentions: AccountMention[] = [];
-  let mention: AccountMention = {};
+  let mention = createMention();
   tokens.forEach((token, index) => {
     if (amountIndexes.has(index) || token.kind === 'break' || token.kind === 'date') {
-      mention = {};
+      mention = createMention();
     } else if (token.tags.length > 0) {
       if (hasAnyTag(token, PHRASE_END_TAGS)) mention = startMention(token);
       if (!hasAnyTag(token, ACCOUNT_WORD_TAGS)) return;
@@ -104,7 +109,7 @@ export function findAccounts(tokens: readonly AlertToken[], amounts: readonly Am
       if (!isAccountNumber(tokens, token, index, hasNoun)) return;
       mention.last4 = readLast4(tokens[findLastGroupIndex(tokens, index)] ?? token);
       if (!hasNoun) mentions.push(mention);
-      mention = {};
+      mention = createMention();
     }
   });
   return mentions;

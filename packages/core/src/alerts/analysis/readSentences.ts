@@ -26,11 +26,11 @@ const MODIFIER_TAGS: readonly Tag[] = ['future', 'negation'];
 const RETURNING_TAGS: readonly Tag[] = ['credit', 'refund', 'reversal'];
 const POSTING_TAGS: readonly Tag[] = [...RETURNING_TAGS, 'debit', 'send', 'receive', 'transfer', 'withdrawal'];
 
-function collectCues(tokens: readonly AlertToken[]): Set<Cue> {
+function collectCues(tokens: readonly AlertToken[], firstIndex: number, endIndex: number): Set<Cue> {
   const cues = new Set<Cue>();
   let modifier: 'planned' | 'negated' | undefined;
   let modifierEndIndex = -1;
-  for (let index = 0; index < tokens.length; index++) {
+  for (let index = firstIndex; index < endIndex; index++) {
     const token = tokens[index];
     if (!token?.tags.length) continue;
     if (hasAnyTag(token, MODIFIER_TAGS)) {
@@ -43,7 +43,7 @@ function collectCues(tokens: readonly AlertToken[]): Set<Cue> {
     }
     if (
       hasAnyTag(token, POSTING_TAGS) &&
-      (hasTag(token, 'past') || (index > 0 && hasTag(tokens[index - 1], 'success')))
+      (hasTag(token, 'past') || (index > firstIndex && hasTag(tokens[index - 1], 'success')))
     ) {
       cues.add('posted');
       if (hasAnyTag(token, RETURNING_TAGS) && !hasTag(token, 'deposit')) cues.add('returned');
@@ -85,7 +85,7 @@ export function readSentences(tokens: readonly AlertToken[]): Sentence[] {
       firstIndex,
       lastIndex,
       disclaimerIndex,
-      cues: collectCues(tokens.slice(firstIndex, disclaimerIndex)),
+      cues: collectCues(tokens, firstIndex, disclaimerIndex),
     });
     firstIndex = lastIndex + 1;
   });
@@ -94,8 +94,8 @@ export function readSentences(tokens: readonly AlertToken[]): Sentence[] {
 
 export function mergeCues(sentences: readonly Sentence[]): Set<Cue> {
   if (sentences.length === 1 && sentences[0]) return sentences[0].cues;
-  const cues = new Set<Cue>();
-  for (const sentence of sentences) sentence.cues.forEach((cue) => cues.add(cue));
+  const cues = new Set<Cue>(sentences[0]?.cues);
+  for (const sentence of sentences.slice(1)) sentence.cues.forEach((cue) => cues.add(cue));
   return cues;
 }
 

@@ -95,10 +95,12 @@ export function untagDescriptors(
   if (isAllCapitals(tokens)) return tokens;
   const amountIndexes = collectIndexes(amounts);
   const untaggedTokens = [...tokens];
-  tokens.forEach((introducer, introducerIndex) => {
-    const slot = getSlot(introducer);
+  tokens.forEach((firstToken, firstIndex) => {
+    if (firstToken.kind !== 'word' || firstToken.letterCase === 'lower') return;
+    if (firstToken.letterCase === 'none' && !hasTag(firstToken, 'business')) return;
+    const introducer = tokens[tokens[firstIndex - 1]?.text === ':' ? firstIndex - 2 : firstIndex - 1];
+    const slot = introducer && getSlot(introducer);
     if (!slot) return;
-    const firstIndex = introducerIndex + (tokens[introducerIndex + 1]?.text === ':' ? 2 : 1);
     const endIndex = findDescriptorEnd(tokens, firstIndex, slot, amountIndexes);
     for (let index = firstIndex; index < endIndex; index++) {
       const token = tokens[index];

@@ -39,8 +39,10 @@ function isIncomingTransfer(tokens: readonly AlertToken[]): boolean {
 
 /** Returns the index of the memo's first token, or -1. After "Sam paid you $5", a memo needs no label. */
 function findMemoIndex(tokens: readonly AlertToken[], amount: AmountMention): number {
-  const verb = tokens.find((token) => hasTag(token, 'past'));
-  const isPersonTransfer = hasAnyTag(verb, PERSON_TRANSFER_TAGS);
+  const verbIndex = tokens.findIndex(({ tags }) => tags.includes('past'));
+  const verb = tokens[verbIndex];
+  // The passive "was paid for …" is the bank's own wording.
+  const isPersonTransfer = hasAnyTag(verb, PERSON_TRANSFER_TAGS) && !hasTag(tokens[verbIndex - 1], 'auxiliary');
   if (hasTag(verb, 'sentToUser') && MEMO_SEPARATOR.test(tokens[amount.lastIndex + 1]?.text ?? ''))
     return amount.lastIndex + 2;
   for (let index = amount.lastIndex + 2; index < tokens.length; index++) {

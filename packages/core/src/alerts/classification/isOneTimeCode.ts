@@ -92,7 +92,7 @@ export function isOneTimeCode(analysis: AlertAnalysis): boolean {
   if (isReceipt && !hasAdvice && !isAboutOtp) return false;
 
   return tokens.some((token, index) => {
-    if (!isCodeCandidate(analysis, index)) return false;
+    if (token.kind === 'word' || !isCodeCandidate(analysis, index)) return false;
     // A receipt can state a voucher's or a terminal's code.
     if (isReceipt) return isAboutOtp || isCalledCode(tokens, index) || isBetweenInstructions(tokens, index);
     if (isCalledCode(tokens, index) || isUsedAsCode(tokens, index) || isCalledSecret(tokens, index) || isAboutCode)

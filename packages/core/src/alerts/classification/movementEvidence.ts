@@ -23,6 +23,7 @@ function countUnknownWords(analysis: AlertAnalysis): number {
   let wordCount = 0;
   for (let index = 0; index <= lastIndex; index++) {
     const token = analysis.tokens[index];
+    if (token?.kind !== 'word' || token.tags.length > 0) continue;
     if (isUnknownCommonWord(token) && isOutsideNamesAndRemarks(analysis, index)) wordCount++;
   }
   return wordCount;

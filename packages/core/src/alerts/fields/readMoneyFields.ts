@@ -35,7 +35,7 @@ function listLikelyCurrencies(
       ({ currencies }, index) =>
         currencies?.length === 1 && !remarkIndexes.has(index) && !names.some((name) => isInRange(name, index)),
     )
-    .flatMap(({ currencies }) => currencies ?? []);
+    .map(({ currencies }) => currencies?.[0] ?? '');
   return [...stated.filter((code) => !WORD_LIKE_CURRENCY_CODES.has(code)), ...localCurrencies];
 }
 

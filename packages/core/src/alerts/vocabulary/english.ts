@@ -169,12 +169,12 @@ export const ENGLISH: Vocabulary = [
   [['link'], `is, of, now, was, are, has, have, been, be, a, an, the, ve, s, just`],
   [
     ['boundary'],
-    `you, we, it, this, and your, please, pls, thank, thanks, dear, tap, country, current, new balance, linked, details, being, as, customer, name, by self, apple|google|samsung|garmin pay|wallet, applepay, samsungpay, as requested, per your request, request, money, funds, qr code, chip and|& pin, pin|signature based`,
+    `you, we, it, this, and your, please, pls, thank, thanks, dear, tap, country, current, new balance, linked, details, being, as, customer, name, by self, apple|google|samsung|garmin pay|wallet, applepay, samsungpay, as requested, request, money, funds, qr code, chip and|& pin, pin|signature based`,
   ],
   [['balance'], `new balance`],
   [
     ['negation'],
-    `not, wasn t, hasn t, haven t, isn t, didn t, couldn t, can t, cannot, won t, nothing, no money|funds`,
+    `not, wasn t, hasn t, haven t, isn t, didn t, couldn t, can t, cannot, won t, nothing was|has, no money|funds`,
   ],
   [['future'], `will, ll, shall, should, would, to be, about to, going to, due to be, expected, may take, once`],
   [
@@ -199,7 +199,7 @@ export const ENGLISH: Vocabulary = [
   [['cancelled'], `cancelled, canceled`],
   [
     ['acknowledged'],
-    `request received|submitted|registered, received your request, request has been received|submitted|registered, under process|review, pending review|verification, being processed, in progress, pre approved, your request to|for, set up a, stop payment placed|request|order, converted to|into, been set up, been created, on hold`,
+    `request received|submitted|registered, received your request, request has been received|submitted|registered, under process|review, pending review|verification, being processed, in progress, pre approved, stop payment placed|request|order, converted to|into, been set up, been created, on hold`,
   ],
   [
     ['request'],

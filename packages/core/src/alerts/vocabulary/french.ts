@@ -76,7 +76,7 @@ export const FRENCH: Vocabulary = [
   ],
   [['possibleFailure'], `erreur, erroné, invalide, expirée, atteint, dépassé, dépassement, opposition, suspendue`],
   [['cancelled'], `annulé, annulée, annulation`],
-  [['acknowledged'], `en cours|attente, votre demande, mis|mise en place`],
+  [['acknowledged'], `en cours, votre demande, mis|mise en place`],
   [['request'], `vous demande, demande de paiement, validez, confirmez, veuillez valider|confirmer`],
   [['reminder'], `rappel, relevé, avant le, prévu, programmé, demain`],
   [['promotion'], `offre, profitez, gagnez, bénéficiez, jusqu à, gratuit, gratuite, découvrez, réduction`],
@@ -101,6 +101,7 @@ export const FRENCH: Vocabulary = [
   [['delivery'], `paiement|payer à la livraison, expédiée, votre colis`],
   [['acknowledged', 'uncleared'], `sous réserve d encaissement, sauf bonne fin`],
   [['auxiliary'], `est, été`],
+  [['pending'], `en attente`],
   [['statusLabel'], `statut`],
   [['account', 'bank'], `compte bancaire`],
 ];
