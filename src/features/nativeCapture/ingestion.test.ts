@@ -207,6 +207,19 @@ describe('scanRecentTexts', () => {
     expect(listCaptures(phone.store)).toHaveLength(1);
   });
 
+  test('finds a text that arrived after consent was given with the clock a year ahead', async () => {
+    const phone = await openPhone();
+    const choices = { ...CHOICES, smsEnabledAt: TEST_NOW + 365 * DAY_MS };
+    await captureChoices.updateValue(phone.storage, TEST_USER_ID, () => choices);
+    await phone.scanInbox();
+    phone.context.clock.setNow(TEST_NOW + DAY_MS);
+    phone.bankCapture.addInboxMessages([{ ...buildMessage(), receivedAt: TEST_NOW + HOUR_MS }]);
+
+    await phone.scanInbox();
+
+    expect(listCaptures(phone.store)).toHaveLength(1);
+  });
+
   test('scans the same period again after a failed commit', async () => {
     const phone = await openPhone();
     phone.bankCapture.addInboxMessages([buildMessage(72)]);

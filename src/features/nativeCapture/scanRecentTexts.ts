@@ -20,6 +20,12 @@ export async function scanRecentTexts(context: IngestContext, sms: SmsInbox, sto
   if (smsEnabledAt === undefined || (await sms.getPermission()) !== 'granted') return;
 
   const startedAt = clock.getNow();
+  // Consent that was given with the clock ahead would block every scan until that time.
+  if (smsEnabledAt > startedAt) {
+    await captureChoices.updateValue(storage, store.userId, (choices) => ({ ...choices, smsEnabledAt: startedAt }));
+    return;
+  }
+
   const storedScanAt = await lastScanInstant.readValue(storage, store.userId);
   // After the clock is set back, the time of the last scan is unknown.
   const lastScanAt = storedScanAt > startedAt ? 0 : storedScanAt;
