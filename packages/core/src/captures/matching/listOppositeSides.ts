@@ -10,7 +10,7 @@ import { findSharedInstant, hasExactTime, isConfirmedMovement, isStatedRepayment
 
 export const PAIR_WINDOW_MS = 10 * MINUTE_MS;
 /** A card repayment pairs within this window. Any other pair is only suggested. */
-export const LATE_PAIR_WINDOW_MS = 3 * DAY_MS;
+const LATE_PAIR_WINDOW_MS = 3 * DAY_MS;
 /** A payment to another bank's card can take a weekend and a holiday to clear. */
 export const CLEARING_WINDOW_MS = 5 * DAY_MS;
 const MAX_UNSTATED_FEE_RATIO = 0.02;
