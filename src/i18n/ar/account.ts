@@ -152,7 +152,7 @@ export const account: ArabicMessages<typeof english> = {
       analytics: { title: 'إحصاءات الاستخدام', message: 'أسماء الشاشات فقط، بلا مبالغ أو متاجر أو رسائل.' },
       records: {
         title: 'ملفك الشخصي ودفترك',
-        message: 'يُنسخان احتياطيًا لدى Google Firebase، ولا يطّلع عليهما أي مستخدم آخر.',
+        message: 'يُنسخان احتياطيًا لدى Google Firebase مع رمز عشوائي لهذا الهاتف، ولا يطّلع عليهما أي مستخدم آخر.',
       },
       texts: {
         title: 'الرسائل البنكية',
@@ -160,7 +160,7 @@ export const account: ArabicMessages<typeof english> = {
       },
       sharing: {
         title: 'الدفاتر المشتركة',
-        message: 'يرى الأعضاء ذلك الدفتر وحده، لا دفترك الشخصي ولا رسائلك البنكية.',
+        message: 'يرى الأعضاء ذلك الدفتر وحده، لا دفترك الشخصي ولا رسائلك البنكية. ويُحفظ بريد المدعو حتى تنتهي الدعوة.',
       },
       ai: {
         title: 'القراءة بالذكاء الاصطناعي',

@@ -157,7 +157,7 @@ export const account = {
       analytics: { title: 'Usage counts', message: 'Screen names only. Never an amount, a shop or a text.' },
       records: {
         title: 'Your profile and ledger',
-        message: 'Backed up with Google Firebase. No other user can read them.',
+        message: 'Backed up with Google Firebase, with a random code for this phone. No other user can read them.',
       },
       texts: {
         title: 'Bank texts',
@@ -166,7 +166,8 @@ export const account = {
       },
       sharing: {
         title: 'Shared ledgers',
-        message: 'Members see that ledger, never your personal one or your bank texts.',
+        message:
+          'Members see that ledger, never your personal one or your bank texts. An invited address is kept until the invite ends.',
       },
       ai: { title: 'AI reading', message: 'The one text you choose goes to an AI service. Never your ledger.' },
       location: {
