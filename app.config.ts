@@ -153,6 +153,7 @@ const config: ExpoConfig = {
   },
   plugins,
   extra: {
+    eas: { projectId: readSetting('EAS_PROJECT_ID') },
     firebase: {
       apiKey: readSetting('FIREBASE_API_KEY'),
       projectId: readSetting('FIREBASE_PROJECT_ID'),
