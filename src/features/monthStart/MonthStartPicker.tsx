@@ -1,21 +1,13 @@
 import { getPeriod } from '@safi/core/calendar';
-import { splitIntoChunks } from '@safi/core/lists';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import {
-  joinClasses,
-  ListCard,
-  ListRow,
-  Text,
-  Touchable,
-  useIsStacked,
-  useMonthStartDayOptions,
-} from '../../components';
+import { joinClasses, ListCard, ListRow, Text, Touchable, useMonthStartDayOptions } from '../../components';
 import { useFormatter, useTranslation } from '../../i18n';
 import { useServices } from '../../services/services';
 import { useToday } from '../../session';
+import { useWindowMetrics } from '../../theme';
 
 /** In a narrower window, each of seven columns is under the minimum touch target. */
 const MIN_SEVEN_COLUMN_WIDTH = 360;
@@ -28,39 +20,39 @@ interface MonthStartPickerProps {
 
 function DayGrid({ selectedDay, onSelect }: MonthStartPickerProps): ReactNode {
   const { t } = useTranslation();
-  const columnCount = useIsStacked(MIN_SEVEN_COLUMN_WIDTH) ? 4 : 7;
-  const rows = splitIntoChunks(useMonthStartDayOptions(), columnCount);
+  const options = useMonthStartDayOptions();
+  const hasSevenColumns = useWindowMetrics().width >= MIN_SEVEN_COLUMN_WIDTH;
   return (
-    <View role="radiogroup" accessibilityLabel={t('onboarding.monthStart.title')} className="px-1 py-2.5">
-      {rows.map((options, rowIndex) => (
-        <View key={rowIndex} className="flex-row">
-          {options.map(({ value: day, label }) => (
-            <Touchable
-              key={day}
-              role="radio"
-              aria-checked={day === selectedDay}
-              accessibilityLabel={label}
-              onPress={() => onSelect(day)}
-              className="h-[52px] flex-1 items-center justify-center"
+    <View
+      role="radiogroup"
+      accessibilityLabel={t('onboarding.monthStart.title')}
+      className="flex-row flex-wrap px-1 py-2.5"
+    >
+      {options.map(({ value: day, label }) => (
+        <Touchable
+          key={day}
+          role="radio"
+          aria-checked={day === selectedDay}
+          accessibilityLabel={label}
+          onPress={() => onSelect(day)}
+          className={joinClasses('h-[52px] items-center justify-center', hasSevenColumns ? 'w-[14.28%]' : 'w-[16.66%]')}
+        >
+          <View
+            className={joinClasses(
+              'h-10 w-10 justify-center rounded-full',
+              day === selectedDay ? 'bg-primary' : 'bg-card',
+            )}
+          >
+            <Text
+              variant="bodyStrong"
+              align="center"
+              color={day === selectedDay ? 'onPrimary' : 'foreground'}
+              maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
             >
-              <View
-                className={joinClasses(
-                  'h-10 w-10 justify-center rounded-full',
-                  day === selectedDay ? 'bg-primary' : 'bg-card',
-                )}
-              >
-                <Text
-                  variant="bodyStrong"
-                  align="center"
-                  color={day === selectedDay ? 'onPrimary' : 'foreground'}
-                  maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
-                >
-                  {day}
-                </Text>
-              </View>
-            </Touchable>
-          ))}
-        </View>
+              {day}
+            </Text>
+          </View>
+        </Touchable>
       ))}
     </View>
   );
