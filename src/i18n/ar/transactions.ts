@@ -212,6 +212,7 @@ export const transactions: ArabicMessages<typeof english> = {
     totalReceived: 'صافي المستلَم',
     exclude: 'استبعاد من الميزانية',
     excludeHint: 'تبقى محسوبة في مصروفاتك',
+    excludeFeeHint: 'تبقى الرسوم محسوبة في مصروفاتك',
     excludeRefundHint: 'يبقى مخصومًا من مصروفاتك',
     readOnly: 'لا يعدّل هذه المعاملة إلا من أضافها.',
     rateMissingTitle: 'لم تُحسب بعد',

@@ -153,6 +153,7 @@ export const transactions = {
     totalReceived: 'Total received',
     exclude: 'Exclude from budget',
     excludeHint: 'It still counts as spending',
+    excludeFeeHint: 'The fee still counts as spending',
     excludeRefundHint: 'It still reduces your spending',
     readOnly: 'Only the person who added this can change it.',
     rateMissingTitle: 'Not counted yet',

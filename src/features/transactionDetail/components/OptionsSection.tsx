@@ -30,6 +30,11 @@ export function OptionsSection({ transaction }: SectionProps): ReactNode {
     return <Notice icon={Lock} message={t('transactions.detail.readOnly')} />;
   if (!isExpense && !feeMinor && !isExcludedFromBudget) return null;
 
+  function getExclusionHint(): string | undefined {
+    if (isExpense) return t(isRefund ? 'transactions.detail.excludeRefundHint' : 'transactions.detail.excludeHint');
+    return feeMinor ? t('transactions.detail.excludeFeeHint') : undefined;
+  }
+
   function setExcluded(isExcluded: boolean): Promise<void> {
     return commitChanges((latestData) => planUpdateTransaction(latestData, id, { isExcludedFromBudget: isExcluded }));
   }
@@ -60,7 +65,7 @@ export function OptionsSection({ transaction }: SectionProps): ReactNode {
         <SwitchRow
           icon={CircleMinus}
           title={t('transactions.detail.exclude')}
-          subtitle={t(isRefund ? 'transactions.detail.excludeRefundHint' : 'transactions.detail.excludeHint')}
+          subtitle={getExclusionHint()}
           value={isExcludedFromBudget}
           onChange={setExcluded}
         />
