@@ -5,11 +5,12 @@ import { buildTestTransaction, buildTestWallet, TEST_NOW, type TestRecords } fro
 import { findDoubleCharge } from '@safi/core/transactions';
 
 import type { Scenario, ScenarioContext } from '../automation/scenario';
+import { swipeElement } from '../automation/swipeElement';
 import type { AppRoute } from '../preview/appRoute';
 import { WALLET_IDS } from '../seed/data/wallets';
 
 const ACTIVITY: AppRoute = ['Tabs', { screen: 'Activity' }];
-const SWIPE_DISTANCE = 80;
+const SWIPE_DISTANCE = 100;
 
 const UNUSUAL_TRANSACTIONS: Partial<Transaction>[] = [
   {
@@ -83,13 +84,10 @@ export const scenarios: Scenario[] = [
   {
     name: 'listSwiped',
     route: ACTIVITY,
-    runSteps: async ({ locateText, page, t, waitForText }, { language }) => {
-      const box = await locateText('Uber').first().boundingBox();
-      if (!box) throw new Error('the row "Uber" has no bounding box');
-      await page.mouse.move(box.x, box.y);
-      await page.mouse.down();
-      await page.mouse.move(box.x + (language === 'ar' ? SWIPE_DISTANCE : -SWIPE_DISTANCE), box.y, { steps: 5 });
-      await page.mouse.up();
+    records,
+    runSteps: async ({ locateText, t, waitForText }, { language }) => {
+      await waitForText(t('transactions.list.moneyIn'));
+      await swipeElement(locateText('Booking.com').last(), language === 'ar' ? SWIPE_DISTANCE : -SWIPE_DISTANCE);
       await waitForText(t('common.actions.delete'));
     },
   },
