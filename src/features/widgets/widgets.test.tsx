@@ -39,6 +39,10 @@ function getPublishedWidgets({ widgets }: FakeDeviceServices) {
 }
 
 describe('deep links', () => {
+  afterEach(() => {
+    jest.useRealTimers();
+  });
+
   test.each(['links', 'push'] as const)('a cold start from %s opens the target', async (source) => {
     await renderApp({ prepareFakes: ({ services }) => services[source].setInitialUrl('safi://inbox') });
 
@@ -107,6 +111,7 @@ describe('deep links', () => {
     await pressText(t('common.actions.continue'));
     await pressText(t('common.actions.continue'));
     fireEvent.changeText(screen.getByLabelText(t('wallets.form.name')), 'Bank');
+    jest.useFakeTimers();
     await pressText(t('onboarding.wallet.finish'));
 
     expect(listStackRoutes()).toEqual(['Tabs', 'CaptureSetup', 'ReviewInbox']);

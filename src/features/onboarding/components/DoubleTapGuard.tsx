@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-const DOUBLE_TAP_TIMEOUT_MS = 500;
+const DOUBLE_TAP_TIMEOUT_MS = 800;
 
 /**
  * Intercepts touches just after it mounts. Capture Setup replaces the last step without a transition, so the second
