@@ -8,9 +8,11 @@ import {
   TEST_PRO_ENTITLEMENT,
   TEST_USER_ID,
   createTestAccount,
+  type TestRecords,
 } from '@safi/core/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildInboxRecords, buildTestAlert } from '../../../dev/fixtures/inboxRecords';
 import { flushUpdates } from '../../../test/components/flushUpdates';
 import { pressText } from '../../../test/components/pressText';
 import { renderApp } from '../../../test/components/renderApp';
@@ -25,14 +27,18 @@ const records = {
 };
 const proRecords = { ...records, entitlements: [TEST_PRO_ENTITLEMENT] };
 const receiptRecords = { ...proRecords, transactions: [buildTestTransaction({ receiptPath: 'user1/receipts/a.jpg' })] };
-const file = runTaskSync(
-  writeBackup({
-    createdAt: TEST_NOW,
-    userId: TEST_USER_ID,
-    records: createTestAccount(records).getRecords(),
-    photosByFileName: new Map(),
-  }),
-);
+const file = buildBackupFile(records);
+
+function buildBackupFile(testRecords: TestRecords) {
+  return runTaskSync(
+    writeBackup({
+      createdAt: TEST_NOW,
+      userId: TEST_USER_ID,
+      records: createTestAccount(testRecords).getRecords(),
+      photosByFileName: new Map(),
+    }),
+  );
+}
 
 async function chooseFile(bytes: Uint8Array) {
   const app = await renderApp({
@@ -44,8 +50,8 @@ async function chooseFile(bytes: Uint8Array) {
   return app;
 }
 
-async function restoreFile() {
-  const app = await chooseFile(file);
+async function restoreFile(bytes = file) {
+  const app = await chooseFile(bytes);
   await pressText(app.t('backup.restore.confirm'));
   await screen.findByText(app.t('backup.restore.done'));
   await flushUpdates();
@@ -99,6 +105,15 @@ test('a restore sends no budget notification', async () => {
   const { services } = await restoreFile();
 
   expect(services.push.shownNotifications).toEqual([]);
+});
+
+test.each(['posted', 'waiting'])('a restore shows no arrival banner for a %s bank text', async (captureState) => {
+  const alert = buildTestAlert('Your card 2046 was charged EGP 140.00 at UBER');
+
+  const { t } = await restoreFile(buildBackupFile(buildInboxRecords({ [captureState]: [alert] })));
+
+  expect(screen.queryByText(/^(Added|New bank text:) .*Uber/)).toBeNull();
+  expect(screen.getByText(t('backup.restore.done'))).toBeOnTheScreen();
 });
 
 test('names the fault of a damaged file', async () => {

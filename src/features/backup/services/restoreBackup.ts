@@ -3,6 +3,7 @@ import type { AccountData } from '@safi/core/records';
 
 import type { DeviceServices } from '../../../services/deviceServices';
 import type { RecordStore } from '../../../storage/recordStore';
+import { restoreWithoutArrivalBanner } from '../../inbox/backupRestores';
 import { restoreWithoutBudgetNotifications } from '../../reminders/services/budgetNotifications';
 
 type RestoreServices = Pick<DeviceServices, 'mediaStore' | 'clock' | 'push' | 'storage'>;
@@ -48,7 +49,9 @@ export async function restoreBackup(
     try {
       for (const { path, bytes } of photos) await mediaStore.putFile(path, bytes);
       // Planned again inside the commit queue, because sync may have changed a record in the meantime.
-      await store.commitPersonalChanges(() => planStoreRestore(services, store, backup, restoresDeleted).changes);
+      await restoreWithoutArrivalBanner(store, () =>
+        store.commitPersonalChanges(() => planStoreRestore(services, store, backup, restoresDeleted).changes),
+      );
     } catch (error) {
       await Promise.allSettled(photos.map(({ path }) => mediaStore.deleteFile(path)));
       throw error;

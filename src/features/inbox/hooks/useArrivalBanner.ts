@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useRef, useSyncExternalStore } from 'react';
 import { useToastStore } from '../../../components/overlays/toastStore';
 import { useServices } from '../../../services/services';
 import { useRecordStore } from '../../../storage';
+import { isRestoringBackup } from '../backupRestores';
 import { findCaptures } from '../storedCaptures';
 import { usePostedToast } from './usePostedToast';
 import { useWaitingToast } from './useWaitingToast';
@@ -26,7 +27,7 @@ export function useArrivalBanner(): (postedCaptures: readonly Capture[]) => void
   useEffect(
     () =>
       store.state.subscribe((state, previousState) => {
-        if (!state.personalData || !previousState.personalData) return;
+        if (!state.personalData || !previousState.personalData || isRestoringBackup(store)) return;
         // A capture that syncs in as posted was announced by the device that posted it.
         const isLocalCommit = state.commitCount > previousState.commitCount;
         for (const capture of listArrivedCaptures(previousState.personalData, state.personalData)) {
