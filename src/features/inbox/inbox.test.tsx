@@ -308,3 +308,22 @@ describe('an arrival', () => {
     expect(screen.getByText(t('inbox.toast.discarded', { count: 1 }))).toBeOnTheScreen();
   });
 });
+
+describe('statement rows', () => {
+  const records = buildInboxRecords({ waiting: [PURCHASE, LATER_PURCHASE] });
+  const captures = records.captures!.map((capture) => ({ ...capture, channel: 'import' as const }));
+
+  test('Home counts them as transactions', async () => {
+    await renderApp({ records: { ...records, captures } });
+
+    expect(await screen.findByText('2 transactions to review')).toBeOnTheScreen();
+  });
+
+  test('the toast of Add all counts them as transactions', async () => {
+    await renderInbox({ ...records, captures });
+
+    await pressButton(/^Add all that look right/);
+
+    expect(await screen.findByText('Added 2 transactions')).toBeOnTheScreen();
+  });
+});

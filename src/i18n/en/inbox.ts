@@ -10,6 +10,7 @@ export const inbox = {
   },
   summary: {
     waiting: { one: '1 bank text to review', other: '{{count}} bank texts to review' },
+    waitingTransactions: { one: '1 transaction to review', other: '{{count}} transactions to review' },
     uncounted: '{{amount}} not counted yet',
     uncountedAtLeast: 'At least {{amount}} not counted yet',
     notCounted: 'Not counted yet',
@@ -87,6 +88,7 @@ export const inbox = {
     addedOne: 'Added {{name}}, {{amount}}',
     matchedOne: 'Matched {{name}}, {{amount}}. It counts once.',
     added: { one: 'Added 1 bank text', other: 'Added {{count}} bank texts' },
+    addedTransactions: { one: 'Added 1 transaction', other: 'Added {{count}} transactions' },
     merged: 'Counted once',
     nothingAdded: 'These need a closer look, so nothing was added.',
     discarded: { one: 'Text discarded', other: '{{count}} texts discarded' },

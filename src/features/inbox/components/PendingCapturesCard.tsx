@@ -46,14 +46,16 @@ export function PendingCapturesCard(): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const data = usePersonalAccountData();
-  const { waitingCount, uncountedMinor, isRateMissing } = getWaitingSummary(data, useNow());
+  const { waitingCount, hasStatementRows, uncountedMinor, isRateMissing } = getWaitingSummary(data, useNow());
   if (waitingCount === 0) return <PairSuggestionsLink />;
 
   const amount = formatMoney(uncountedMinor, data.ledger.currency);
   const uncountedLabel = t(isRateMissing ? 'inbox.summary.uncountedAtLeast' : 'inbox.summary.uncounted', { amount });
   return (
     <InboxLink
-      title={t('inbox.summary.waiting', { count: waitingCount })}
+      title={t(hasStatementRows ? 'inbox.summary.waitingTransactions' : 'inbox.summary.waiting', {
+        count: waitingCount,
+      })}
       subtitle={uncountedMinor > 0 ? uncountedLabel : t('inbox.summary.notCounted')}
       count={waitingCount}
     />

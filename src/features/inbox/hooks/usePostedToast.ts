@@ -16,9 +16,14 @@ export function usePostedToast(): (captures: readonly Capture[], waitingCount?: 
   const { clock } = useServices();
   const store = useRecordStore();
 
+  function describeCount(captures: readonly Capture[]): string {
+    const hasStatementRows = captures.some(({ channel }) => channel === 'import');
+    return t(hasStatementRows ? 'inbox.toast.addedTransactions' : 'inbox.toast.added', { count: captures.length });
+  }
+
   function describeCapture(capture: Capture): string {
     const transaction = findCaptureTransaction(store, capture.id);
-    if (!transaction) return t('inbox.toast.added', { count: 1 });
+    if (!transaction) return describeCount([capture]);
     return t(isMatchedCapture(capture) ? 'inbox.toast.matchedOne' : 'inbox.toast.addedOne', {
       name: formatTitle(capture),
       amount: formatMoney(transaction.amountMinor, transaction.currency, { fraction: 'auto' }),
@@ -27,7 +32,7 @@ export function usePostedToast(): (captures: readonly Capture[], waitingCount?: 
 
   return (captures, waitingCount = 0) => {
     const onlyCapture = captures.length === 1 ? captures[0] : undefined;
-    const added = onlyCapture ? describeCapture(onlyCapture) : t('inbox.toast.added', { count: captures.length });
+    const added = onlyCapture ? describeCapture(onlyCapture) : describeCount(captures);
     const captureIds = captures.map(({ id }) => id);
     showToast({
       message: waitingCount > 0 ? t('inbox.toast.addedAndWaiting', { added, total: waitingCount }) : added,

@@ -9,6 +9,7 @@ import { BOOKING_DAY_COUNT } from '../matching/findRecordedTransaction';
 
 export interface WaitingSummary {
   waitingCount: number;
+  hasStatementRows: boolean;
   /** The spending that waits, in the ledger's currency. */
   uncountedMinor: number;
   /** `uncountedMinor` leaves out an amount whose exchange rate is missing. */
@@ -103,8 +104,10 @@ export function getWaitingSummary(
   const amounts = sumWaitingSpending(data.captures).map((money) =>
     convertOnDate(data, money, data.ledger.currency, today),
   );
+  const summaries = data.captures.map((partition) => summarizePartition(partition));
   return {
-    waitingCount: sumBy(data.captures, (partition) => summarizePartition(partition).captures.length),
+    waitingCount: sumBy(summaries, ({ captures }) => captures.length),
+    hasStatementRows: summaries.some(({ captures, alerts }) => captures.length > alerts.length),
     uncountedMinor: sumBy(amounts, (amountMinor) => amountMinor ?? 0),
     isRateMissing: amounts.includes(undefined),
   };
