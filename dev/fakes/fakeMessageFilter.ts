@@ -1,4 +1,4 @@
-import { normalizeSender } from '@safi/core/institutions';
+import { getSenderKey } from '@safi/core/institutions';
 import { normalizeForSearch } from '@safi/core/text';
 
 import type { MessageFilter } from '../../src/services/bankCapture';
@@ -7,7 +7,7 @@ export type FilterResult = 'reject' | 'enqueue' | 'enqueueWithBanner';
 
 /** Mirrors MessageFilter.kt and MessageFilter.swift. */
 export function classifyMessage(filter: MessageFilter, sender: string, text: string): FilterResult {
-  const normalizedSender = normalizeSender(sender);
+  const normalizedSender = getSenderKey(sender);
   const isListedSender = filter.senders.includes(normalizedSender);
   const matchesPattern = filter.senderPatterns.some((pattern) => new RegExp(pattern, 'u').test(normalizedSender));
   if (!isListedSender && !matchesPattern) return 'reject';

@@ -1,10 +1,10 @@
 import type { Widgets } from '../../src/services/widgets';
-import type { WidgetName, WidgetSnapshot } from '../../src/services/widgetSnapshot';
+import type { WidgetKind, WidgetSnapshot } from '../../src/services/widgetSnapshot';
 
 export interface FakeWidgets extends Widgets {
   publishCount: number;
   latestSnapshot?: WidgetSnapshot;
-  pinnedNames: WidgetName[];
+  pinnedNames: WidgetKind[];
   isPinSupported: boolean;
 }
 

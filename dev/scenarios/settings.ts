@@ -1,4 +1,4 @@
-import { getCurrencyName } from '@safi/core/countries';
+import { getLocalizedCurrencyName } from '@safi/core/countries';
 
 import type { Scenario } from '../automation/scenario';
 
@@ -27,7 +27,7 @@ export const scenarios: Scenario[] = [
     runSteps: async ({ pressText, page, t }, { language }) => {
       await pressText(t('settings.currency.title'));
       await page.getByRole('dialog').locator('input').fill('USD');
-      await pressText(getCurrencyName('USD', language));
+      await pressText(getLocalizedCurrencyName('USD', language));
       await page.getByPlaceholder('0').fill('48.5');
     },
   },

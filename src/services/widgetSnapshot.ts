@@ -7,8 +7,8 @@ import type { QuickAction, QuickActionName } from './quickActions';
 export const WIDGET_SNAPSHOT_KEY = 'widgetSnapshot.v1';
 
 /** The Android provider class names and the iOS widget kinds. Renaming one removes it from users' home screens. */
-export const WIDGET_NAMES = ['SafeToSpend', 'SpentToday', 'Budgets', 'Goals', 'QuickLog'] as const;
-export type WidgetName = (typeof WIDGET_NAMES)[number];
+export const WIDGET_KINDS = ['SafeToSpend', 'SpentToday', 'Budgets', 'Goals', 'QuickLog'] as const;
+export type WidgetKind = (typeof WIDGET_KINDS)[number];
 
 export type WidgetIconName = QuickActionName | 'lock' | 'refresh' | 'target';
 export type WidgetTone = 'accent' | 'ok' | 'warning' | 'over';
@@ -58,7 +58,7 @@ export type WidgetContent = WidgetBody & {
 
 export interface WidgetEntry {
   startsAt: Instant;
-  widgets: Record<WidgetName, WidgetContent>;
+  widgets: Record<WidgetKind, WidgetContent>;
   /** Siri's answer to "What's safe to spend?". */
   spokenAnswer: string;
 }

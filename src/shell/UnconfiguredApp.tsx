@@ -2,7 +2,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useEffect, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Card, EmptyState, Text } from '../components';
+import { Card, EmptyMessage, Text } from '../components';
 import { useTranslation } from '../i18n';
 import { loadPreferences } from '../preferences';
 import type { DeviceServices } from '../services/deviceServices';
@@ -26,7 +26,7 @@ export function UnconfiguredApp({ services, missingVariableNames }: Unconfigured
     <ThemeProvider systemUi={systemUi}>
       <ScrollView contentContainerClassName="grow justify-center px-gutter py-12">
         <View>
-          <EmptyState
+          <EmptyMessage
             icon={Wrench}
             tint="amber"
             title={t('account.unconfigured.title')}

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { createTranslator } from '../../src/i18n/translator';
 import { MAX_LINK_TEXT_LENGTH, parseDeepLinkUrl } from '../../src/navigation/deepLinks';
 import { QUICK_ACTION_NAMES } from '../../src/services/quickActions';
-import { WIDGET_NAMES, WIDGET_SNAPSHOT_KEY } from '../../src/services/widgetSnapshot';
+import { WIDGET_KINDS, WIDGET_SNAPSHOT_KEY } from '../../src/services/widgetSnapshot';
 import {
   APPLICATION_ID,
   getProjectPath,
@@ -18,7 +18,7 @@ const LAUNCHER_DIRECTORY = 'modules/launcher/android/src/main';
 describe('Android', () => {
   const manifest = readProjectFile(`${APP_DIRECTORY}/AndroidManifest.xml`);
 
-  test.each(WIDGET_NAMES)('declares the widget %s', (name) => {
+  test.each(WIDGET_KINDS)('declares the widget %s', (name) => {
     expect(manifest).toContain(`android:name=".widget.${name}"`);
   });
 
@@ -30,7 +30,7 @@ describe('Android', () => {
   ])('%s has the %s of every widget', (filePath, field) => {
     const strings = readProjectFile(`${APP_DIRECTORY}/res/${filePath}`);
 
-    expect(WIDGET_NAMES.filter((name) => !strings.includes(`"widget_${name.toLowerCase()}_${field}"`))).toEqual([]);
+    expect(WIDGET_KINDS.filter((name) => !strings.includes(`"widget_${name.toLowerCase()}_${field}"`))).toEqual([]);
   });
 
   test('removes the image provider that any app can read', () => {
@@ -66,7 +66,7 @@ describe('iOS', () => {
     );
   });
 
-  test.each(WIDGET_NAMES)('declares the widget %s', (name) => {
+  test.each(WIDGET_KINDS)('declares the widget %s', (name) => {
     expect(readProjectFile('targets/widgets/SafiWidgets.swift')).toContain(`kind: "${name}"`);
   });
 

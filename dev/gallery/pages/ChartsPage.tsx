@@ -3,17 +3,17 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
 
 import {
+  AmountText,
   ArcGauge,
   BarChart,
   Card,
   Divider,
   EmphasizedText,
+  ItemRow,
   KeyValueRow,
   LineChart,
-  ListCard,
-  ListRow,
-  MoneyText,
   ProgressBar,
+  RowGroup,
   Screen,
   StatusPill,
   StepProgressBar,
@@ -47,25 +47,25 @@ export function ChartsPage(): ReactNode {
     <Screen title={selectText('Charts', 'الرسوم')}>
       <ArcGauge ratio={0.41} paceRatio={0.48} accessibilityLabel={spent}>
         <Text variant="caption">{spent}</Text>
-        <MoneyText amountMinor={742_050} currency="EGP" size="large" />
+        <AmountText amountMinor={742_050} currency="EGP" size="large" />
         <Text variant="caption">{`${selectText('of', 'من')} ${formatMoney(1_800_000, 'EGP')}`}</Text>
         <StatusPill label={selectText('On track', 'ضمن الخطة')} tint="green" icon={Check} className="mt-3" />
       </ArcGauge>
       <Card className="gap-1">
         <KeyValueRow
           label={selectText('Bills still to pay', 'فواتير لم تُدفع')}
-          value={<MoneyText amountMinor={-214_900} currency="EGP" size="small" />}
+          value={<AmountText amountMinor={-214_900} currency="EGP" size="small" />}
         />
         <KeyValueRow label={selectText('Days left', 'الأيام المتبقية')} value="17" />
         <Divider />
         <KeyValueRow
           isTotal
           label={selectText('Safe to spend today', 'المتاح للصرف اليوم')}
-          value={<MoneyText amountMinor={49_591} currency="EGP" hasCurrencyLabel />}
+          value={<AmountText amountMinor={49_591} currency="EGP" hasCurrencyLabel />}
         />
       </Card>
-      <ListCard>
-        <ListRow
+      <RowGroup>
+        <ItemRow
           icon={Utensils}
           tint="amber"
           title={selectText('Food', 'طعام')}
@@ -76,11 +76,11 @@ export function ChartsPage(): ReactNode {
           }
         >
           <ProgressBar ratio={0.84} paceRatio={0.48} tint="amber" accessibilityLabel={spent} />
-        </ListRow>
-        <ListRow {...WALLET_ICONS.mobile} title={selectText('Phone', 'الهاتف')}>
+        </ItemRow>
+        <ItemRow {...WALLET_ICONS.mobile} title={selectText('Phone', 'الهاتف')}>
           <StepProgressBar stepCount={12} completedCount={5} tint="orange" accessibilityLabel={spent} />
-        </ListRow>
-      </ListCard>
+        </ItemRow>
+      </RowGroup>
       <LineChart points={points} hasArea accessibilityLabel={spent} />
       <EmphasizedText
         variant="heading"

@@ -6,16 +6,16 @@ import { useState, type ReactNode } from 'react';
 
 import {
   ActionMenu,
+  AmountText,
   Button,
   Card,
   GradientCard,
-  ListCard,
-  ListRow,
+  ItemRow,
   Logo,
-  MoneyText,
   Notice,
   ProPill,
   requestConfirmation,
+  RowGroup,
   Screen,
   SelectionMark,
   SwitchRow,
@@ -48,7 +48,7 @@ export function ControlsPage(): ReactNode {
       <Button label={t('common.actions.continue')} variant="outline" onPress={ignorePress} />
       <Button label={t('common.actions.save')} variant="inverse" isBusy onPress={ignorePress} />
       <Button label={t('common.actions.save')} isDisabled onPress={ignorePress} />
-      <ListCard>
+      <RowGroup>
         <SwitchRow icon={Bell} tint="purple" title={title} value={isEnabled} onChange={setIsEnabled} />
         <SwitchRow
           title={title}
@@ -56,26 +56,26 @@ export function ControlsPage(): ReactNode {
           value={!isEnabled}
           onChange={(value) => setIsEnabled(!value)}
         />
-        <ListRow
+        <ItemRow
           icon={Languages}
           title={selectText('Language', 'اللغة')}
           value={selectText('English', 'العربية')}
           hasChevron
           onPress={ignorePress}
         />
-        <ListRow title={title} trailing={<ProPill />} hasChevron onPress={ignorePress} />
-        <ListRow
+        <ItemRow title={title} trailing={<ProPill />} hasChevron onPress={ignorePress} />
+        <ItemRow
           icon={Bell}
           title={title}
           control={<Button label={t('common.actions.edit')} variant="tonal" size="small" onPress={ignorePress} />}
         />
-      </ListCard>
+      </RowGroup>
       <Card isSelected onPress={ignorePress}>
-        <ListRow
+        <ItemRow
           isFlush
           leading={<SelectionMark isSelected />}
           title={selectText('Yearly', 'سنوي')}
-          trailing={<MoneyText amountMinor={79_900} currency="EGP" hasCurrencyLabel />}
+          trailing={<AmountText amountMinor={79_900} currency="EGP" hasCurrencyLabel />}
         />
       </Card>
       <Notice
@@ -87,7 +87,7 @@ export function ControlsPage(): ReactNode {
       />
       <Notice tint="red" message={t('common.errors.actionFailed')} />
       <GradientCard tint="rose">
-        <MoneyText amountMinor={-1_234_567_890_125} currency="KWD" size="hero" color="onPrimary" hasCurrencyLabel />
+        <AmountText amountMinor={-1_234_567_890_125} currency="KWD" size="hero" color="onPrimary" hasCurrencyLabel />
       </GradientCard>
       <ActionMenu
         isOpen={isMenuOpen}

@@ -15,15 +15,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import {
+  AmountText,
   CountBadge,
   GradientCard,
   Icon,
   IconButton,
   IconCircle,
-  ListCard,
-  ListRow,
-  MoneyText,
+  ItemRow,
   ProgressBar,
+  RowGroup,
   Screen,
   SectionHeader,
   StatusPill,
@@ -62,7 +62,7 @@ function HeroCard(): ReactNode {
         </Text>
         <Icon icon={Info} size={18} color="onPrimary" />
       </View>
-      <MoneyText amountMinor={49_591} currency="EGP" size="hero" color="onPrimary" hasCurrencyLabel isAnimated />
+      <AmountText amountMinor={49_591} currency="EGP" size="hero" color="onPrimary" hasCurrencyLabel isAnimated />
       <View className="gap-2 pt-2">
         <ProgressBar ratio={0.36} tint="onPrimary" accessibilityLabel={selectText('Spent today', 'مصروف اليوم')} />
         <View className="flex-row flex-wrap justify-between gap-x-3">
@@ -100,8 +100,8 @@ export function HomePage(): ReactNode {
         }
       >
         <HeroCard />
-        <ListCard>
-          <ListRow
+        <RowGroup>
+          <ItemRow
             icon={Inbox}
             tint="blue"
             title={selectText('3 bank texts to review', '3 رسائل بنكية للمراجعة')}
@@ -110,7 +110,7 @@ export function HomePage(): ReactNode {
             hasChevron
             onPress={ignorePress}
           />
-        </ListCard>
+        </RowGroup>
         <View className="flex-row flex-wrap">
           {TOOLS.map((tool) => (
             <Touchable
@@ -127,22 +127,26 @@ export function HomePage(): ReactNode {
           ))}
         </View>
         <SectionHeader title={selectText('Due in 7 days', 'مستحق خلال 7 أيام')} action={seeAll} />
-        <ListCard>
+        <RowGroup>
           {BILLS.map((bill) => (
-            <ListRow
+            <ItemRow
               key={bill.name}
               icon={bill.icon}
               tint={bill.tint}
               title={formatName(bill)}
               subtitle={formatWeekday(bill.date)}
-              trailing={<MoneyText amountMinor={bill.amountMinor} currency="EGP" />}
+              trailing={<AmountText amountMinor={bill.amountMinor} currency="EGP" />}
             />
           ))}
-        </ListCard>
+        </RowGroup>
         <SectionHeader title={t('common.tabs.wallets')} action={seeAll} />
-        <ListCard>
-          <ListRow {...WALLET_ICONS.bank} title="CIB" trailing={<MoneyText amountMinor={4_821_075} currency="EGP" />} />
-        </ListCard>
+        <RowGroup>
+          <ItemRow
+            {...WALLET_ICONS.bank}
+            title="CIB"
+            trailing={<AmountText amountMinor={4_821_075} currency="EGP" />}
+          />
+        </RowGroup>
       </Screen>
     </SampleTabs>
   );

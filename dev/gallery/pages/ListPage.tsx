@@ -4,13 +4,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import {
-  CategoryIcon,
+  AmountText,
+  CategoryAvatar,
   Chip,
   ChipRow,
   Columns,
-  ListCardItem,
-  ListRow,
-  MoneyText,
+  ItemRow,
+  RowGroupItem,
   Screen,
   ScreenList,
   SectionHeader,
@@ -52,36 +52,36 @@ export function ListPage(): ReactNode {
               <Columns>
                 <StatTile
                   label={selectText('Money in', 'الوارد')}
-                  value={<MoneyText amountMinor={93_000_000_000} currency="EGP" size="medium" color="income" />}
+                  value={<AmountText amountMinor={93_000_000_000} currency="EGP" size="medium" color="income" />}
                 />
                 <StatTile
                   label={selectText('Spent', 'المصروف')}
-                  value={<MoneyText amountMinor={742_050} currency="EGP" size="medium" />}
+                  value={<AmountText amountMinor={742_050} currency="EGP" size="medium" />}
                 />
               </Columns>
               <SectionHeader
                 isListItem
                 title={t('common.dates.today')}
-                trailing={<MoneyText amountMinor={18_500} currency="EGP" size="small" color="secondary" />}
+                trailing={<AmountText amountMinor={18_500} currency="EGP" size="small" color="secondary" />}
               />
             </>
           }
           renderItem={({ item, index }) => (
-            <ListCardItem isFirst={index === 0} isLast={index === rows.length - 1}>
+            <RowGroupItem isFirst={index === 0} isLast={index === rows.length - 1}>
               <SwipeableRow
                 key={item.category.id}
                 actions={[{ label: t('common.actions.delete'), icon: Trash, tint: 'red', onPress: ignorePress }]}
               >
-                <ListRow
+                <ItemRow
                   testID={item.category.id}
-                  leading={<CategoryIcon category={item.category} hasCaptureBadge={index % 2 === 0} />}
+                  leading={<CategoryAvatar category={item.category} hasCaptureBadge={index % 2 === 0} />}
                   title={item.title}
                   subtitle={formatTransfer('CIB', t('common.walletTypes.cash'))}
-                  trailing={<MoneyText amountMinor={item.amountMinor} currency="EGP" />}
+                  trailing={<AmountText amountMinor={item.amountMinor} currency="EGP" />}
                   onPress={() => showToast({ message: item.title })}
                 />
               </SwipeableRow>
-            </ListCardItem>
+            </RowGroupItem>
           )}
         />
       </Screen>

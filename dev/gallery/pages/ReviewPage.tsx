@@ -9,12 +9,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import {
+  AmountText,
   Button,
   Card,
   HighlightedText,
   IconButton,
-  ListRow,
-  MoneyText,
+  ItemRow,
   Screen,
   showToast,
   StatusPill,
@@ -53,13 +53,13 @@ function AlertCard({ alert }: { alert: (typeof ALERTS)[number] }): ReactNode {
 
   return (
     <Card className="gap-2">
-      <ListRow
+      <ItemRow
         isFlush
         icon={alert.icon}
         tint={alert.tint}
         title={formatName(alert)}
         subtitle={formatDetails(t('common.walletTypes.card'), 'CIB', formatLast4('4417'))}
-        trailing={<MoneyText amountMinor={alert.amountMinor} currency="EGP" size="medium" />}
+        trailing={<AmountText amountMinor={alert.amountMinor} currency="EGP" size="medium" />}
       />
       <HighlightedText text={alert.text} spans={spans} />
       <View className="flex-row flex-wrap items-center justify-end gap-1.5">

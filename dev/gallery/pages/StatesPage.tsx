@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import {
-  EmptyState,
+  EmptyMessage,
   Illustration,
   LoadingState,
   PermissionDeniedState,
@@ -20,7 +20,7 @@ export function StatesPage(): ReactNode {
   const selectText = useSampleText();
   return (
     <Screen title={selectText('States', 'الحالات')}>
-      <EmptyState
+      <EmptyMessage
         icon={Check}
         tint="green"
         title={selectText('All caught up', 'لا شيء للمراجعة')}

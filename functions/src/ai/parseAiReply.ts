@@ -1,5 +1,5 @@
 import { aiReadingSchema, type AiReading } from '@safi/core/aiParsing';
-import { findAmountCandidates } from '@safi/core/alerts';
+import { findCandidateAmounts } from '@safi/core/alerts';
 import { ApiError } from '@safi/core/api';
 import { currencySchema, last4Schema, nameSchema } from '@safi/core/records';
 import { normalizeDigits, type TextSpan } from '@safi/core/text';
@@ -30,8 +30,8 @@ const replySchema = z.discriminatedUnion('isTransaction', [
 ]);
 
 function findAmountSpan(text: string, amountText: string, defaultCurrency: string): TextSpan | undefined {
-  const matches = findAmountCandidates(text, defaultCurrency).filter(
-    ({ amountMinor, currency }) => findAmountCandidates(amountText, currency)[0]?.amountMinor === amountMinor,
+  const matches = findCandidateAmounts(text, defaultCurrency).filter(
+    ({ amountMinor, currency }) => findCandidateAmounts(amountText, currency)[0]?.amountMinor === amountMinor,
   );
   // Of equal numbers, the longest span is the one that includes a currency.
   const [match] = matches.sort((first, second) => second.end - second.start - (first.end - first.start));

@@ -5,7 +5,7 @@ import type { CallableHandler } from '../shared/callableHandler';
 import { deleteDocuments } from '../shared/deleteDocuments';
 import { getRecord } from '../shared/serverRecords';
 import { INVITES_PATH } from './inviteDocuments';
-import { requireOwnership, saveLedger } from './ledgerAccess';
+import { requireOwnership, writeLedger } from './ledgerAccess';
 
 const LEDGER_COLLECTIONS = COLLECTION_NAMES.filter((name) => COLLECTIONS[name].scope === 'ledger');
 
@@ -16,7 +16,7 @@ export async function eraseLedger(services: ServerServices, ledgerId: string, ow
   await deleteDocuments(database, INVITES_PATH, 'ledgerId', ledgerId);
   await database.runTransaction(async (transaction) => {
     const ledger = await getRecord(transaction, 'ledgers', { id: ledgerId }, ownerId);
-    if (ledger) await saveLedger(transaction, { ...ledger, memberIds: [ownerId] }, getNow());
+    if (ledger) await writeLedger(transaction, { ...ledger, memberIds: [ownerId] }, getNow());
   });
   // The ledger document goes last: after a failure, it is the only way to find the remaining records.
   for (const collection of LEDGER_COLLECTIONS) await database.deleteRecursively(`ledgers/${ledgerId}/${collection}`);

@@ -19,6 +19,6 @@ export async function requireOwnership(reader: DocumentReader, ledgerId: string,
 }
 
 /** It reads before it writes: call it after the other reads of `transaction` and before its other writes. */
-export function saveLedger(transaction: DatabaseTransaction, record: Ledger, now: Instant): Promise<void> {
+export function writeLedger(transaction: DatabaseTransaction, record: Ledger, now: Instant): Promise<void> {
   return commitServerChanges(transaction, [{ collection: 'ledgers', record }], { userId: record.ownerId, now });
 }

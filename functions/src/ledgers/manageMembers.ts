@@ -1,11 +1,11 @@
 import type { CallableHandler } from '../shared/callableHandler';
-import { requireMembership, requireOwnership, saveLedger } from './ledgerAccess';
+import { requireMembership, requireOwnership, writeLedger } from './ledgerAccess';
 import { revokeMembership, setMemberName } from './membership';
 
 export const renameMember: CallableHandler<'renameMember'> = async (request, { userId }, { database, getNow }) => {
   await database.runTransaction(async (transaction) => {
     const ledger = await requireMembership(transaction, request.ledgerId, userId);
-    await saveLedger(transaction, setMemberName(ledger, userId, request.displayName), getNow());
+    await writeLedger(transaction, setMemberName(ledger, userId, request.displayName), getNow());
   });
   return {};
 };
@@ -13,7 +13,7 @@ export const renameMember: CallableHandler<'renameMember'> = async (request, { u
 export const leaveLedger: CallableHandler<'leaveLedger'> = async ({ ledgerId }, { userId }, { database, getNow }) => {
   await database.runTransaction(async (transaction) => {
     const ledger = await requireMembership(transaction, ledgerId, userId);
-    await saveLedger(transaction, revokeMembership(ledger, userId), getNow());
+    await writeLedger(transaction, revokeMembership(ledger, userId), getNow());
   });
   return {};
 };
@@ -21,7 +21,7 @@ export const leaveLedger: CallableHandler<'leaveLedger'> = async ({ ledgerId }, 
 export const removeMember: CallableHandler<'removeMember'> = async (request, { userId }, { database, getNow }) => {
   await database.runTransaction(async (transaction) => {
     const ledger = await requireOwnership(transaction, request.ledgerId, userId);
-    await saveLedger(transaction, revokeMembership(ledger, request.memberId), getNow());
+    await writeLedger(transaction, revokeMembership(ledger, request.memberId), getNow());
   });
   return {};
 };

@@ -9,7 +9,7 @@ import type { DocumentReader } from '../shared/database';
 import { enforceRateLimit, type RateLimit } from '../shared/rateLimit';
 import { getRecord } from '../shared/serverRecords';
 import { buildInviteDocument, getInvitePath, inviteSchema, type Invite } from './inviteDocuments';
-import { saveLedger } from './ledgerAccess';
+import { writeLedger } from './ledgerAccess';
 import { addMember, getJoinedLedgersPath } from './membership';
 
 /** Previewing and accepting share one counter, because either reveals whether a code exists. */
@@ -55,7 +55,7 @@ export const acceptInvite: CallableHandler<'acceptInvite'> = async ({ code, disp
     const now = services.getNow();
     const { invite, ledger, isMember } = await resolveInvite(transaction, code, userId, now);
     if (!isMember) {
-      await saveLedger(transaction, addMember(ledger, userId, displayName), now);
+      await writeLedger(transaction, addMember(ledger, userId, displayName), now);
       const usedInvite = { ...invite, email: undefined, acceptedBy: userId };
       transaction.setDocument(getInvitePath(invite.id), buildInviteDocument(usedInvite));
       transaction.setDocument(`${getJoinedLedgersPath(userId)}/${ledger.id}`, { joinedAt: now });

@@ -2,7 +2,7 @@ import type { ServerServices } from '../serverServices';
 import { deleteDocuments } from '../shared/deleteDocuments';
 import { getRecord } from '../shared/serverRecords';
 import { INVITES_PATH } from './inviteDocuments';
-import { saveLedger } from './ledgerAccess';
+import { writeLedger } from './ledgerAccess';
 import { getJoinedLedgersPath, removeMemberName, revokeMembership } from './membership';
 
 /**
@@ -18,7 +18,7 @@ export async function removeMemberships({ database, getNow }: ServerServices, us
     await database.runTransaction(async (transaction) => {
       const ledger = await getRecord(transaction, 'ledgers', { id: ledgerId }, userId);
       if (!ledger || ledger.ownerId === userId) return;
-      await saveLedger(transaction, removeMemberName(revokeMembership(ledger, userId), userId), getNow());
+      await writeLedger(transaction, removeMemberName(revokeMembership(ledger, userId), userId), getNow());
     });
   }
   await deleteDocuments(database, INVITES_PATH, 'acceptedBy', userId);

@@ -6,7 +6,7 @@ import { Text } from '../text/Text';
 
 interface KeyValueRowProps {
   label: string;
-  /** A string, or an element such as `MoneyText`. */
+  /** A string, or an element such as `AmountText`. */
   value: ReactNode;
   /** Emphasizes the result line of a breakdown. */
   isTotal?: boolean;

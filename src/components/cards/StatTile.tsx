@@ -5,7 +5,7 @@ import { Card, type CardProps } from './Card';
 
 interface StatTileProps extends Pick<CardProps, 'onPress' | 'testID'> {
   label: string;
-  /** A string, or a `MoneyText` of size `medium`. */
+  /** A string, or a `AmountText` of size `medium`. */
   value: ReactNode;
   caption?: string;
 }

@@ -3,10 +3,10 @@ import { Switch, View } from 'react-native';
 
 import { useServices } from '../../services/services';
 import { useTheme } from '../../theme';
-import { ListRow, type ListRowProps } from './ListRow';
+import { ItemRow, type ItemRowProps } from './ItemRow';
 
 interface SwitchRowProps extends Pick<
-  ListRowProps,
+  ItemRowProps,
   'title' | 'subtitle' | 'icon' | 'tint' | 'leading' | 'isFlush' | 'isDisabled' | 'testID'
 > {
   value: boolean;
@@ -24,7 +24,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
   }
 
   return (
-    <ListRow
+    <ItemRow
       role="switch"
       aria-checked={value}
       onPress={toggleValue}

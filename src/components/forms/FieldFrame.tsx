@@ -16,7 +16,7 @@ export interface FieldFrameProps {
   isOptional?: boolean;
   /** A link opposite the label. */
   labelAction?: Action;
-  /** Draws a picked field as a row of a `ListCard`, with the label beside the value. */
+  /** Draws a picked field as a row of a `RowGroup`, with the label beside the value. */
   isRow?: boolean;
   className?: string;
 }

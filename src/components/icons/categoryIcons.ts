@@ -103,6 +103,6 @@ const ICON_BY_NAME = new Map<string, LucideIcon>([
 export const CATEGORY_ICON_NAMES: readonly string[] = [...ICON_BY_NAME.keys()];
 
 /** Returns the icon of the "Other" category for an unknown `iconName`. */
-export function getCategoryIcon(iconName: string): LucideIcon {
+export function resolveCategoryIcon(iconName: string): LucideIcon {
   return ICON_BY_NAME.get(iconName) ?? Shapes;
 }

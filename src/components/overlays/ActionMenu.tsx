@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { ListCard } from '../cards/ListCard';
-import { ListRow, type ListRowProps } from '../cards/ListRow';
+import { ItemRow, type ItemRowProps } from '../cards/ItemRow';
+import { RowGroup } from '../cards/RowGroup';
 import type { Action } from '../controls/Button';
 import { Sheet, type SheetProps } from './Sheet';
 
-export interface MenuAction extends Action, Pick<ListRowProps, 'subtitle' | 'tint' | 'trailing' | 'isDisabled'> {
+export interface MenuAction extends Action, Pick<ItemRowProps, 'subtitle' | 'tint' | 'trailing' | 'isDisabled'> {
   isDestructive?: boolean;
 }
 
@@ -17,9 +17,9 @@ interface ActionMenuProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title
 export function ActionMenu({ actions, ...sheetProps }: ActionMenuProps): ReactNode {
   return (
     <Sheet {...sheetProps}>
-      <ListCard>
+      <RowGroup>
         {actions.map(({ label, onPress, isDestructive, tint, ...rowProps }) => (
-          <ListRow
+          <ItemRow
             key={label}
             title={label}
             titleColor={isDestructive ? 'danger' : undefined}
@@ -31,7 +31,7 @@ export function ActionMenu({ actions, ...sheetProps }: ActionMenuProps): ReactNo
             {...rowProps}
           />
         ))}
-      </ListCard>
+      </RowGroup>
     </Sheet>
   );
 }

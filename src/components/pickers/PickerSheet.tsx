@@ -2,8 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
-import { ListCard, ListCardItem } from '../cards/ListCard';
-import { ListRow } from '../cards/ListRow';
+import { ItemRow } from '../cards/ItemRow';
+import { RowGroup, RowGroupItem } from '../cards/RowGroup';
 import { SearchInput } from '../forms/SearchInput';
 import { Icon } from '../icons/Icon';
 import { Sheet, type SheetProps } from '../overlays/Sheet';
@@ -34,9 +34,9 @@ function SearchableList<Value extends PickerValue>({ options, renderOption }: Se
         windowSize={5}
         ListEmptyComponent={<NoResultsState />}
         renderItem={({ item, index }) => (
-          <ListCardItem isFirst={index === 0} isLast={index === matches.length - 1}>
+          <RowGroupItem isFirst={index === 0} isLast={index === matches.length - 1}>
             {renderOption(item)}
-          </ListCardItem>
+          </RowGroupItem>
         )}
       />
     </>
@@ -63,7 +63,7 @@ export function PickerSheet<Value extends PickerValue>({
   const isSearchable = options.length > MAX_UNSEARCHED_OPTION_COUNT;
 
   const renderOption = (option: PickerOption<Value>): ReactNode => (
-    <ListRow
+    <ItemRow
       key={option.value}
       role="radio"
       aria-checked={option.value === value}
@@ -84,7 +84,7 @@ export function PickerSheet<Value extends PickerValue>({
       {isSearchable ? (
         <SearchableList options={options} renderOption={renderOption} />
       ) : (
-        <ListCard>{options.map(renderOption)}</ListCard>
+        <RowGroup>{options.map(renderOption)}</RowGroup>
       )}
     </Sheet>
   );

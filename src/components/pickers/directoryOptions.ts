@@ -1,4 +1,4 @@
-import { COUNTRIES, getCountry, getCurrencyName } from '@safi/core/countries';
+import { COUNTRIES, getCountry, getLocalizedCurrencyName } from '@safi/core/countries';
 import { searchInstitutions } from '@safi/core/institutions';
 import { isCurrencyCode } from '@safi/core/money';
 import type { Language } from '@safi/core/records';
@@ -31,9 +31,9 @@ export function useCurrencyOptions(preferredCurrency?: string): PickerOption[] {
     const currencies = new Set([preferredCurrency ?? '', ...COUNTRIES.map((country) => country.currency)]);
     const options = [...currencies].filter(isCurrencyCode).map((currency) => ({
       value: currency,
-      label: getCurrencyName(currency, language),
+      label: getLocalizedCurrencyName(currency, language),
       description: currency,
-      keywords: getCurrencyName(currency, language === 'ar' ? 'en' : 'ar'),
+      keywords: getLocalizedCurrencyName(currency, language === 'ar' ? 'en' : 'ar'),
     }));
     return sortOptions(options, language, [preferredCurrency, ...COMMON_CURRENCIES]);
   }, [language, preferredCurrency]);

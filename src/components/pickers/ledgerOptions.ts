@@ -3,7 +3,7 @@ import type { CategoryDefinition } from '@safi/core/ledger';
 import type { Wallet } from '@safi/core/records';
 
 import { useFormatter, useTranslation } from '../../i18n';
-import { getCategoryIcon } from '../icons/categoryIcons';
+import { resolveCategoryIcon } from '../icons/categoryIcons';
 import { WALLET_ICONS } from '../icons/walletIcons';
 import type { PickerOption } from './pickerOptions';
 
@@ -18,7 +18,7 @@ export function useCategoryOptions(categories: readonly CategoryDefinition[], cu
     .map((category) => ({
       value: category.id,
       label: formatName(category),
-      icon: getCategoryIcon(category.icon),
+      icon: resolveCategoryIcon(category.icon),
       tint: category.tint,
       keywords: [category.name, category.nameAr].join(),
     }));

@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { useTranslation } from '../../i18n';
-import { ListCard } from '../cards/ListCard';
+import { RowGroup } from '../cards/RowGroup';
 import { joinClasses } from '../joinClasses';
 
 const PULSE_DURATION_MS = 800;
@@ -42,7 +42,7 @@ export function LoadingState({ rowCount = 4, hasHero }: { rowCount?: number; has
   return (
     <View accessible aria-busy role="progressbar" accessibilityLabel={t('common.states.loading')} className="gap-3">
       {hasHero && <Skeleton className="h-40 rounded-hero" />}
-      <ListCard>
+      <RowGroup>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} className="h-[60px] flex-row items-center gap-3 px-3.5">
             <Skeleton className="h-[38px] w-[38px] rounded-full" />
@@ -53,7 +53,7 @@ export function LoadingState({ rowCount = 4, hasHero }: { rowCount?: number; has
             <Skeleton className="h-3 w-14 rounded-full" />
           </View>
         ))}
-      </ListCard>
+      </RowGroup>
     </View>
   );
 }

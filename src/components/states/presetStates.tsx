@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from '../../i18n';
 import { useServices } from '../../services/services';
 import type { AsyncHandler } from '../controls/useAsyncHandler';
-import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { EmptyMessage, type EmptyMessageProps } from './EmptyMessage';
 
 interface RetryStateProps {
   title?: string;
@@ -14,10 +14,10 @@ interface RetryStateProps {
   onRetry: AsyncHandler;
 }
 
-export function NoResultsState({ message, action }: Partial<Pick<EmptyStateProps, 'message' | 'action'>>): ReactNode {
+export function NoResultsState({ message, action }: Partial<Pick<EmptyMessageProps, 'message' | 'action'>>): ReactNode {
   const { t } = useTranslation();
   return (
-    <EmptyState
+    <EmptyMessage
       icon={Search}
       tint="neutral"
       title={t('common.states.noResultsTitle')}
@@ -30,7 +30,7 @@ export function NoResultsState({ message, action }: Partial<Pick<EmptyStateProps
 export function ErrorState({ title, message, onRetry }: RetryStateProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <EmptyState
+    <EmptyMessage
       icon={TriangleAlert}
       tint="red"
       title={title ?? t('common.states.errorTitle')}
@@ -43,7 +43,7 @@ export function ErrorState({ title, message, onRetry }: RetryStateProps): ReactN
 export function NeedsConnectionState({ message, onRetry }: Omit<RetryStateProps, 'title'>): ReactNode {
   const { t } = useTranslation();
   return (
-    <EmptyState
+    <EmptyMessage
       icon={CloudOff}
       tint="neutral"
       scene="progress"
@@ -55,11 +55,11 @@ export function NeedsConnectionState({ message, onRetry }: Omit<RetryStateProps,
 }
 
 /** Its button opens the phone's settings. `secondaryAction` is the way to continue without the permission. */
-export function PermissionDeniedState(props: Omit<EmptyStateProps, 'action'>): ReactNode {
+export function PermissionDeniedState(props: Omit<EmptyMessageProps, 'action'>): ReactNode {
   const { t } = useTranslation();
   const { links } = useServices();
   return (
-    <EmptyState
+    <EmptyMessage
       tint="amber"
       action={{ label: t('common.actions.openSettings'), onPress: links.openAppSettings }}
       {...props}

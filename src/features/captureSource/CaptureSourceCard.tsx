@@ -4,7 +4,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { HighlightedText, LinkButton, ListCard, Text } from '../../components';
+import { HighlightedText, LinkButton, RowGroup, Text } from '../../components';
 import { useTranslation } from '../../i18n';
 import { usePersonalAccountData } from '../../storage';
 import { useCaptureLabels } from './useCaptureLabels';
@@ -19,7 +19,7 @@ export function CaptureSourceCard({ transaction }: { transaction: Transaction })
   if (captures.length === 0) return null;
 
   return (
-    <ListCard>
+    <RowGroup>
       {captures.map((capture) => (
         <View key={capture.id} className="gap-2 p-3.5">
           <Text variant="caption">{formatOrigin(capture)}</Text>
@@ -34,6 +34,6 @@ export function CaptureSourceCard({ transaction }: { transaction: Transaction })
           )}
         </View>
       ))}
-    </ListCard>
+    </RowGroup>
   );
 }

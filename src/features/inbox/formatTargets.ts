@@ -1,4 +1,4 @@
-import { findAmountCandidates, tokenizeAlert, type AlertToken } from '@safi/core/alerts';
+import { findCandidateAmounts, tokenizeAlert, type AlertToken } from '@safi/core/alerts';
 import type { TextSpan } from '@safi/core/text';
 
 export type AmountTarget = TextSpan & { kind: 'amount'; currency: string };
@@ -14,7 +14,7 @@ export function hasOverlap(first: TextSpan, second: TextSpan | undefined): boole
 
 /** Returns the parts of `text` in order, without separators. An amount includes its stated currency. */
 export function listFormatTargets(text: string, defaultCurrency: string): FormatTarget[] {
-  const amounts = findAmountCandidates(text, defaultCurrency).map(({ start, end, currency }): FormatTarget => ({
+  const amounts = findCandidateAmounts(text, defaultCurrency).map(({ start, end, currency }): FormatTarget => ({
     kind: 'amount',
     start,
     end,

@@ -3,7 +3,7 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { joinClasses, ListCard, ListRow, Text, Touchable, useMonthStartDayOptions } from '../../components';
+import { ItemRow, joinClasses, RowGroup, Text, Touchable, useMonthStartDayOptions } from '../../components';
 import { useFormatter, useTranslation } from '../../i18n';
 import { useServices } from '../../services/services';
 import { useToday } from '../../session';
@@ -71,14 +71,14 @@ export function MonthStartPicker({ selectedDay, onSelect }: MonthStartPickerProp
   }
 
   return (
-    <ListCard>
-      <ListRow
+    <RowGroup>
+      <ItemRow
         icon={CalendarRange}
         tint="blue"
         title={formatDateRange(period)}
         subtitle={t('onboarding.monthStart.currentPeriod')}
       />
       <DayGrid selectedDay={selectedDay} onSelect={selectDay} />
-    </ListCard>
+    </RowGroup>
   );
 }

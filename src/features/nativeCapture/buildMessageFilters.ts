@@ -1,5 +1,5 @@
 import { listFinancialKeywords, listOneTimeCodeKeywords } from '@safi/core/alerts';
-import { listInstitutions, normalizeSender } from '@safi/core/institutions';
+import { getSenderKey, listInstitutions } from '@safi/core/institutions';
 import { createLazyGetter } from '@safi/core/lazy';
 import type { Wallet } from '@safi/core/records';
 
@@ -33,7 +33,7 @@ function listBankSenders({ country, wallets }: FilterInput): string[] {
     .filter((institution) => institution.country === country || walletInstitutionIds.has(institution.id))
     .flatMap(({ senderIds, name, shortName }) => [...senderIds, name, shortName]);
   const walletSenders = wallets.flatMap(({ senderPatterns }) => senderPatterns);
-  return [...new Set([...directorySenders, ...walletSenders].map(normalizeSender))].filter(Boolean);
+  return [...new Set([...directorySenders, ...walletSenders].map(getSenderKey))].filter(Boolean);
 }
 
 export function buildMessageFilters(input: FilterInput): Pick<CaptureSettings, 'smsFilter' | 'notificationFilter'> {
@@ -46,6 +46,6 @@ export function buildMessageFilters(input: FilterInput): Pick<CaptureSettings, '
   const { smsEnabledAt, packageNames } = input.choices;
   return {
     smsFilter: smsEnabledAt === undefined ? buildFilter([]) : buildFilter(listBankSenders(input), senderPatterns),
-    notificationFilter: buildFilter(packageNames.map(normalizeSender)),
+    notificationFilter: buildFilter(packageNames.map(getSenderKey)),
   };
 }

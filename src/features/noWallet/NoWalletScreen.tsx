@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 
-import { EmptyState, Screen } from '../../components';
+import { EmptyMessage, Screen } from '../../components';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAccountData } from '../../storage';
@@ -16,7 +16,7 @@ export function NoWalletScreen({ title }: { title: string }): ReactNode {
   const openWalletForm = (): void => navigation.navigate('WalletForm');
   return (
     <Screen title={title}>
-      <EmptyState
+      <EmptyMessage
         icon={Wallet}
         scene="card"
         title={t('transactions.form.noWalletTitle')}

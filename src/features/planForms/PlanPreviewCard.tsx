@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { GradientCard, Icon, MoneyText, ProgressBar, Text } from '../../components';
+import { AmountText, GradientCard, Icon, ProgressBar, Text } from '../../components';
 import type { Tint } from '../../theme';
 
 interface PlanPreviewCardProps extends Money {
@@ -26,7 +26,7 @@ export function PlanPreviewCard({ icon, tint, label, ratio, caption, ...money }:
         </Text>
         <Icon icon={icon} size={22} color="onPrimary" />
       </View>
-      <MoneyText {...money} size="large" color="onPrimary" align="start" fraction="auto" hasCurrencyLabel />
+      <AmountText {...money} size="large" color="onPrimary" align="start" fraction="auto" hasCurrencyLabel />
       {ratio !== undefined && <ProgressBar ratio={ratio} tint="onPrimary" accessibilityLabel={caption} />}
       <Text variant="caption" color="onPrimary">
         {caption}

@@ -1,7 +1,7 @@
 import type { Money } from '@safi/core/money';
 import type { ReactNode } from 'react';
 
-import { MoneyText, StatTile } from '../../components';
+import { AmountText, StatTile } from '../../components';
 import { useAccountData } from '../../storage';
 import type { ColorRole } from '../../theme';
 
@@ -15,7 +15,7 @@ interface MoneyTileProps extends Money {
 export function MoneyTile({ label, caption, onPress, ...moneyProps }: MoneyTileProps): ReactNode {
   const hasCurrencyLabel = moneyProps.currency !== useAccountData().ledger.currency;
   const value = (
-    <MoneyText size="medium" fraction="auto" align="start" hasCurrencyLabel={hasCurrencyLabel} {...moneyProps} />
+    <AmountText size="medium" fraction="auto" align="start" hasCurrencyLabel={hasCurrencyLabel} {...moneyProps} />
   );
   return <StatTile label={label} caption={caption} onPress={onPress} value={value} />;
 }

@@ -3,7 +3,7 @@ import type { PlanCollection } from '@safi/core/plans';
 import Plus from 'lucide-react-native/icons/plus';
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { EmptyState, IconButton, Screen } from '../../components';
+import { EmptyMessage, IconButton, Screen } from '../../components';
 import { useTranslation } from '../../i18n';
 import { useAccountData } from '../../storage';
 import { useSyncNow } from '../../sync';
@@ -34,7 +34,7 @@ export function PlanListScreen({
       {data[collection].length > 0 ? (
         children
       ) : (
-        <EmptyState
+        <EmptyMessage
           {...ILLUSTRATIONS[collection]}
           title={t(`${collection}.emptyTitle`)}
           message={t(addAction ? `${collection}.emptyMessage` : 'plans.ownerOnly')}

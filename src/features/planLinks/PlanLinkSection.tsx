@@ -4,7 +4,7 @@ import type { Transaction } from '@safi/core/records';
 import { canChangeTransaction } from '@safi/core/transactions';
 import { useState, type ReactNode } from 'react';
 
-import { ActionMenu, Button, ListCard, ListRow } from '../../components';
+import { ActionMenu, Button, ItemRow, RowGroup } from '../../components';
 import { useTranslation } from '../../i18n';
 import { useAccountData } from '../../storage';
 import { PLAN_ICONS } from '../planLayout/planIcons';
@@ -30,23 +30,23 @@ export function PlanLinkSection({ transaction }: { transaction: Transaction }): 
       <Button variant="tonal" size="small" label={t('recurring.link.unlink')} onPress={unlinkTransaction} />
     );
     return (
-      <ListCard>
-        <ListRow {...linkedPlan} control={unlinkButton} />
-      </ListCard>
+      <RowGroup>
+        <ItemRow {...linkedPlan} control={unlinkButton} />
+      </RowGroup>
     );
   }
   if (actions.length === 0) return null;
   return (
     <>
-      <ListCard>
-        <ListRow
+      <RowGroup>
+        <ItemRow
           {...PLAN_ICONS[isOwnMovement(transaction) ? 'goal' : 'debt']}
           title={t('plans.link.title')}
           subtitle={t(isOwnMovement(transaction) ? 'plans.link.goalHint' : 'plans.link.hint')}
           hasChevron
           onPress={() => setIsMenuOpen(true)}
         />
-      </ListCard>
+      </RowGroup>
       <ActionMenu
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}

@@ -6,7 +6,7 @@ import type { Circle, Debt, Goal, Transaction, TransactionLink } from '@safi/cor
 import { getOccurrenceLink } from '@safi/core/schedule';
 import Plus from 'lucide-react-native/icons/plus';
 
-import { getCategoryIcon, type MenuAction } from '../../components';
+import { resolveCategoryIcon, type MenuAction } from '../../components';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useToday } from '../../session';
@@ -52,7 +52,7 @@ export function useLinkActions(transaction: Transaction): MenuAction[] {
     // The direction of a movement between own wallets does not say which of them holds the savings.
     const withdrawalFlags = isOwnMovement(transaction) ? [false, true] : [direction === 'credit'];
     return withdrawalFlags.map((isWithdrawal) => ({
-      icon: getCategoryIcon(icon),
+      icon: resolveCategoryIcon(icon),
       tint,
       label: t(isWithdrawal ? 'plans.link.withdrawal' : 'plans.link.contribution', { name }),
       onPress: () => linkTransaction(name, { kind: 'goal', id, isWithdrawal }),

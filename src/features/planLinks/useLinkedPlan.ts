@@ -2,7 +2,7 @@ import { UNTRACKED_DEBT_ID } from '@safi/core/ledger';
 import { findPlan, getLoanDirection } from '@safi/core/plans';
 import type { Transaction } from '@safi/core/records';
 
-import type { ListRowProps } from '../../components/cards/ListRow';
+import type { ItemRowProps } from '../../components/cards/ItemRow';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAccountData } from '../../storage';
@@ -11,7 +11,7 @@ import { useFormatDueMonth } from '../planLayout/useFormatDueMonth';
 import { getMovementLabel } from '../planMovements/movementLabel';
 
 /** Returns the row of the goal, debt or circle that `transaction` is linked to, also after that plan was deleted. */
-export function useLinkedPlan({ link, direction, localDate }: Transaction): ListRowProps | undefined {
+export function useLinkedPlan({ link, direction, localDate }: Transaction): ItemRowProps | undefined {
   const { t } = useTranslation();
   const formatDueMonth = useFormatDueMonth();
   const navigation = useAppNavigation();

@@ -6,11 +6,11 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
-import { Card, ListRow, MoneyText, SectionHeader, Text } from '../../components';
+import { AmountText, Card, ItemRow, SectionHeader, Text } from '../../components';
 import { useFormatter, useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAccountData } from '../../storage';
-import { PagedListCard } from '../planLayout/PagedListCard';
+import { PagedRowGroup } from '../planLayout/PagedRowGroup';
 import { MissingRates } from '../rates/components/MissingRates';
 import { getMovementLabel } from './movementLabel';
 import { MovementSheet, type MovementRequest } from './MovementSheet';
@@ -48,7 +48,7 @@ export function MovementHistory({ plan, movements }: { plan: BalancePlan; moveme
     }
 
     return (
-      <ListRow
+      <ItemRow
         key={id}
         icon={isIncrease ? Plus : Minus}
         tint={isIncrease ? 'blue' : 'neutral'}
@@ -59,7 +59,7 @@ export function MovementHistory({ plan, movements }: { plan: BalancePlan; moveme
           (transaction ?? entry)?.note,
         )}
         trailing={
-          <MoneyText
+          <AmountText
             amountMinor={money.amountMinor}
             currency={money.currency}
             hasCurrencyLabel={missingRate !== undefined}
@@ -81,7 +81,7 @@ export function MovementHistory({ plan, movements }: { plan: BalancePlan; moveme
           </Text>
         </Card>
       ) : (
-        <PagedListCard items={movements} renderItem={renderMovement} />
+        <PagedRowGroup items={movements} renderItem={renderMovement} />
       )}
       {request && <MovementSheet plan={plan} request={request} onClose={() => setRequest(undefined)} />}
     </>

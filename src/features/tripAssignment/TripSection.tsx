@@ -6,7 +6,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
-import { Button, ListCard, ListRow, PickerSheet, ProPill, type PickerOption } from '../../components';
+import { Button, ItemRow, PickerSheet, ProPill, RowGroup, type PickerOption } from '../../components';
 import { useFormatter, useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAccountData, useRecordStore } from '../../storage';
@@ -61,9 +61,9 @@ export function TripSection({ transaction }: { transaction: Transaction }): Reac
 
   return (
     <>
-      <ListCard>
+      <RowGroup>
         {trip ? (
-          <ListRow
+          <ItemRow
             icon={Plane}
             tint="teal"
             title={trip.name}
@@ -76,7 +76,7 @@ export function TripSection({ transaction }: { transaction: Transaction }): Reac
             onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
           />
         ) : (
-          <ListRow
+          <ItemRow
             icon={Plane}
             tint="teal"
             title={t('trips.assign')}
@@ -85,7 +85,7 @@ export function TripSection({ transaction }: { transaction: Transaction }): Reac
             onPress={startAssignment}
           />
         )}
-      </ListCard>
+      </RowGroup>
       <PickerSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}

@@ -1,9 +1,9 @@
 import type { Translator } from '../../i18n';
-import type { WidgetBody, WidgetName } from '../../services/widgetSnapshot';
+import type { WidgetBody, WidgetKind } from '../../services/widgetSnapshot';
 import { listQuickActions } from '../shortcuts/listQuickActions';
 
 /** Returns an illustration of a Pro widget for a free account. It contains no amount. */
-export function getSampleBody(t: Translator, name: WidgetName): WidgetBody {
+export function getSampleBody(t: Translator, name: WidgetKind): WidgetBody {
   if (name === 'QuickLog') return { actions: listQuickActions(t) };
   if (name === 'Goals') {
     return {

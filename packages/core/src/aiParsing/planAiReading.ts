@@ -1,4 +1,4 @@
-import { findAmountCandidates } from '../alerts';
+import { findCandidateAmounts } from '../alerts';
 import { UNSURE_CONFIDENCE } from '../captures/confidence';
 import { CaptureError } from '../captures/posting/captureError';
 import { findInstitution } from '../institutions';
@@ -15,7 +15,7 @@ export function planAiReading(data: AccountData, captureId: string, reading: AiR
   if (capture?.state !== 'failed') return [];
 
   const { amountSpan, merchantSpan, currency = data.ledger.currency, ...fields } = reading;
-  const amount = findAmountCandidates(capture.rawText, currency).find(({ start }) => start === amountSpan.start);
+  const amount = findCandidateAmounts(capture.rawText, currency).find(({ start }) => start === amountSpan.start);
   if (!amount) throw new CaptureError('missingAmount', captureId);
 
   const merchant = merchantSpan && cleanMerchantName(capture.rawText.slice(merchantSpan.start, merchantSpan.end));

@@ -3,11 +3,11 @@ import type { ParsedAlert } from '../records';
 import type { TextSpan } from '../text';
 import type { AlertAnalysis } from './analysis/analyzeAlert';
 import type { AccountMention } from './analysis/findAccounts';
+import { calculateConfidence } from './classification/calculateConfidence';
 import { classifyTransaction } from './classification/classifyTransaction';
 import { readSenderDirection } from './classification/directionFromSender';
 import { findDirection } from './classification/findDirection';
 import type { SenderIdentity } from './classification/identifySender';
-import { scoreConfidence } from './classification/scoreConfidence';
 import type { AlertFields } from './fields/buildParsedAlert';
 import { readMoneyFields } from './fields/readMoneyFields';
 import { selectAccounts } from './fields/selectAccounts';
@@ -68,6 +68,6 @@ export function readTransaction(
       last4: own?.last4,
       merchant: selectCounterparty(analysis, movement, isBankName),
     },
-    confidence: scoreConfidence({ analysis, money, direction, senderKind: sender.kind }),
+    confidence: calculateConfidence({ analysis, money, direction, senderKind: sender.kind }),
   };
 }

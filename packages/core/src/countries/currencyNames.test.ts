@@ -1,11 +1,11 @@
 import { CURRENCY_CODES } from '../money';
-import { getCurrencyLabel, getCurrencyName } from './currencyNames';
+import { getCurrencyLabel, getLocalizedCurrencyName } from './currencyNames';
 
 test.each([
   ['en', 'Saudi Riyal'],
   ['ar', 'ريال سعودي'],
 ] as const)('names a currency in %s', (language, expected) => {
-  expect(getCurrencyName('SAR', language)).toBe(expected);
+  expect(getLocalizedCurrencyName('SAR', language)).toBe(expected);
 });
 
 test.each([

@@ -5,7 +5,7 @@ import currencyRows from './currencies.generated.json';
 const NAMES_BY_CURRENCY = new Map(currencyRows.map(({ code, name, nameAr }) => [code, { en: name, ar: nameAr }]));
 
 /** Returns "Egyptian Pound" or "جنيه مصري", or `currency` itself when it is unknown. */
-export function getCurrencyName(currency: string, language: Language): string {
+export function getLocalizedCurrencyName(currency: string, language: Language): string {
   return NAMES_BY_CURRENCY.get(currency)?.[language] ?? currency;
 }
 

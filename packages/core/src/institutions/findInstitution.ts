@@ -6,14 +6,14 @@ import type { Institution } from './institution';
 const IGNORED_SENDER_CHARACTERS = /[\s_+-]/g;
 
 /** Returns the form in which sender ids are compared: "BanK-AlAhly" and "Bank AlAhly" are equal. */
-export const normalizeSender = memoizeByText((sender): string =>
+export const getSenderKey = memoizeByText((sender): string =>
   normalizeForSearch(sender).replace(IGNORED_SENDER_CHARACTERS, ''),
 );
 
 function indexInstitutions(listSenders: (institution: Institution) => readonly string[]): Map<string, Institution[]> {
   const index = new Map<string, Institution[]>();
   for (const institution of listInstitutions()) {
-    for (const key of new Set(listSenders(institution).map(normalizeSender))) {
+    for (const key of new Set(listSenders(institution).map(getSenderKey))) {
       index.set(key, [...(index.get(key) ?? []), institution]);
     }
   }
@@ -32,7 +32,7 @@ const getNameIndex = createLazyGetter(() =>
  * Outside `userCountry` a name counts only for a known app, because many bank names repeat across countries.
  */
 export function findInstitution(sender: string, userCountry: string): Institution | undefined {
-  const key = normalizeSender(sender);
+  const key = getSenderKey(sender);
   if (key === '') return undefined;
 
   const senderMatches = getSenderIndex().get(key) ?? [];

@@ -6,7 +6,7 @@ import { MAX_AMOUNT_MINOR } from './money';
 
 export type DecimalSeparator = '.' | ',';
 export type AmountError = 'empty' | 'malformed' | 'tooPrecise' | 'tooLarge';
-export type AmountResult = { isValid: true; amountMinor: number } | { isValid: false; reason: AmountError };
+export type AmountParseResult = { isValid: true; amountMinor: number } | { isValid: false; reason: AmountError };
 
 const BIDI_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const PLAIN_NUMBER = /^[\d.,]+$/;
@@ -50,7 +50,7 @@ export function parseDecimal(text: string): string | undefined {
  * Reads a signed amount in any digit script and grouping, and never rounds.
  * Without `decimalSeparator`, "1,250" is 1250 and "1.250" is 1.25.
  */
-export function parseAmount(text: string, currency: string, decimalSeparator?: DecimalSeparator): AmountResult {
+export function parseAmount(text: string, currency: string, decimalSeparator?: DecimalSeparator): AmountParseResult {
   const signedNumber = cleanNumberText(text);
   if (signedNumber === '') return { isValid: false, reason: 'empty' };
 

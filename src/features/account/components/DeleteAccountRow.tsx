@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
-import { ListRow } from '../../../components';
+import { ItemRow } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 
@@ -9,7 +9,7 @@ export function DeleteAccountRow(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <ListRow
+    <ItemRow
       icon={Trash}
       tint="red"
       title={t('account.deletion.title')}

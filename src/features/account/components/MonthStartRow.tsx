@@ -3,7 +3,7 @@ import type { Ledger } from '@safi/core/records';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState, type ReactNode } from 'react';
 
-import { Button, ListRow, Sheet } from '../../../components';
+import { Button, ItemRow, Sheet } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useToday } from '../../../session';
 import { useRecordStore } from '../../../storage';
@@ -12,7 +12,7 @@ import { useSaveLedger } from '../hooks/useSaveLedger';
 
 function MonthStartSheet({ ledger, onClose }: { ledger: Ledger; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const saveLedger = useSaveLedger(ledger.id);
+  const writeLedger = useSaveLedger(ledger.id);
   const [monthStartDay, setMonthStartDay] = useState(ledger.monthStartDay);
   const { isShared, name } = ledger;
   return (
@@ -21,7 +21,7 @@ function MonthStartSheet({ ledger, onClose }: { ledger: Ledger; onClose: () => v
       onClose={onClose}
       title={t('settings.money.monthStart')}
       subtitle={isShared ? t('settings.money.sharedMonthStartHint', { name }) : t('settings.money.monthStartHint')}
-      footer={<Button label={t('common.actions.save')} onPress={() => saveLedger({ monthStartDay }).then(onClose)} />}
+      footer={<Button label={t('common.actions.save')} onPress={() => writeLedger({ monthStartDay }).then(onClose)} />}
     >
       <MonthStartPicker selectedDay={monthStartDay} onSelect={setMonthStartDay} />
     </Sheet>
@@ -39,7 +39,7 @@ export function MonthStartRow({ ledger }: { ledger: Ledger }): ReactNode {
 
   return (
     <>
-      <ListRow
+      <ItemRow
         icon={CalendarRange}
         tint="orange"
         title={t('settings.money.monthStart')}

@@ -11,9 +11,9 @@ import type { ComponentProps, ReactNode } from 'react';
 
 import {
   IconButton,
-  ListCard,
-  ListRow,
+  ItemRow,
   requestConfirmation,
+  RowGroup,
   SectionHeader,
   showToast,
   Text,
@@ -24,7 +24,7 @@ import { useDiscardRefusedRecord } from '../../../sync';
 
 const MAX_ROW_COUNT = 30;
 
-type RecordDescription = Pick<ComponentProps<typeof ListRow>, 'icon' | 'title'> & { detail?: string };
+type RecordDescription = Pick<ComponentProps<typeof ItemRow>, 'icon' | 'title'> & { detail?: string };
 
 function useRecordDescription({ collection, record }: StoredRecord): RecordDescription {
   const { t } = useTranslation();
@@ -73,7 +73,7 @@ function RefusedRecordRow({ storedRecord }: { storedRecord: StoredRecord }): Rea
   }
 
   return (
-    <ListRow
+    <ItemRow
       {...rowProps}
       subtitle={formatDetails(storedRecord.record.deleted && t('account.records.deleted'), detail)}
       control={
@@ -96,15 +96,15 @@ export function RefusedRecordList({ records }: { records: readonly StoredRecord[
   return (
     <>
       <SectionHeader title={t('account.sync.refusedTitle')} />
-      <ListCard>
+      <RowGroup>
         {records.slice(0, MAX_ROW_COUNT).map((storedRecord) => (
           <RefusedRecordRow
             key={getRecordPath(storedRecord, storedRecord.record.createdBy)}
             storedRecord={storedRecord}
           />
         ))}
-        {hiddenCount > 0 && <ListRow title={t('account.sync.otherRefused')} value={String(hiddenCount)} />}
-      </ListCard>
+        {hiddenCount > 0 && <ItemRow title={t('account.sync.otherRefused')} value={String(hiddenCount)} />}
+      </RowGroup>
       <Text variant="caption">{t('account.sync.refusedHelp')}</Text>
     </>
   );

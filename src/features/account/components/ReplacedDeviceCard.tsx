@@ -2,7 +2,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, Card, ListRow, showToast, useIsOnline } from '../../../components';
+import { Button, Card, ItemRow, showToast, useIsOnline } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useSyncNow } from '../../../sync';
 import { useProFeature } from '../../pro/hooks/useProFeature';
@@ -27,7 +27,7 @@ export function ReplacedDeviceCard(): ReactNode {
 
   return (
     <Card className="gap-3">
-      <ListRow
+      <ItemRow
         isFlush
         icon={Smartphone}
         tint="amber"

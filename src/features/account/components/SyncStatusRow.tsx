@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ListRow } from '../../../components';
+import { ItemRow } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useSyncSummary } from '../hooks/useSyncSummary';
@@ -10,7 +10,7 @@ export function SyncStatusRow(): ReactNode {
   const navigation = useAppNavigation();
   const { title, icon, tint } = useSyncSummary();
   return (
-    <ListRow
+    <ItemRow
       title={t('account.sync.title')}
       subtitle={title}
       icon={icon}

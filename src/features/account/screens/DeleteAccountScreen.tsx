@@ -8,10 +8,10 @@ import { useState, type ReactNode } from 'react';
 
 import {
   Button,
+  ItemRow,
   LinkButton,
-  ListCard,
-  ListRow,
   Notice,
+  RowGroup,
   Screen,
   SectionHeader,
   Sheet,
@@ -29,7 +29,7 @@ function SharedLedgerRow({ ledger, userId }: { ledger: Ledger; userId: string })
   const { t } = useTranslation();
   const role = ledger.ownerId === userId ? 'ownedLedger' : 'joinedLedger';
   return (
-    <ListRow
+    <ItemRow
       icon={Users}
       tint="teal"
       title={t(`account.deletion.${role}.title`, { name: ledger.name })}
@@ -43,7 +43,7 @@ function SubscriptionRow(): ReactNode {
   const { t } = useTranslation();
   const { billing, deviceInfo, links } = useServices();
   return (
-    <ListRow
+    <ItemRow
       icon={Crown}
       tint="amber"
       title={t('account.deletion.subscription.title')}
@@ -55,7 +55,7 @@ function SubscriptionRow(): ReactNode {
         onPress={() => links.openUrl(SUBSCRIPTIONS_URLS[billing.store])}
         className="-my-2 self-start"
       />
-    </ListRow>
+    </ItemRow>
   );
 }
 
@@ -84,18 +84,18 @@ export function DeleteAccountScreen(): ReactNode {
       <Text variant="callout" color="secondary">
         {t('account.deletion.intro')}
       </Text>
-      <ListCard>
+      <RowGroup>
         <SubscriptionRow />
-      </ListCard>
+      </RowGroup>
       <SectionHeader title={t('account.deletion.consequences')} />
-      <ListCard>
-        <ListRow
+      <RowGroup>
+        <ItemRow
           icon={Smartphone}
           tint="red"
           title={t('account.deletion.device.title')}
           subtitle={t('account.deletion.device.message')}
         />
-        <ListRow
+        <ItemRow
           icon={CloudOff}
           tint="red"
           title={t('account.deletion.cloud.title')}
@@ -104,7 +104,7 @@ export function DeleteAccountScreen(): ReactNode {
         {sharedLedgers.map((ledger) => (
           <SharedLedgerRow key={ledger.id} ledger={ledger} userId={profile.id} />
         ))}
-      </ListCard>
+      </RowGroup>
       <Sheet
         isOpen={isConfirmationOpen}
         onClose={() => setIsConfirmationOpen(false)}

@@ -12,7 +12,7 @@ import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { Fragment, type ReactNode } from 'react';
 
-import { IconCircle, ListCard, ListRow, Screen, SectionHeader } from '../../../components';
+import { IconCircle, ItemRow, RowGroup, Screen, SectionHeader } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { PolicyLinks } from '../../auth/components/PolicyLinks';
 import { DeleteAccountRow } from '../components/DeleteAccountRow';
@@ -63,9 +63,9 @@ export function PrivacyScreen(): ReactNode {
       {SECTIONS.map((section) => (
         <Fragment key={section.name}>
           <SectionHeader title={t(`account.privacy.sections.${section.name}`)} />
-          <ListCard>
+          <RowGroup>
             {section.topics.map(({ name, icon }) => (
-              <ListRow
+              <ItemRow
                 key={name}
                 icon={icon}
                 tint={section.tint}
@@ -73,12 +73,12 @@ export function PrivacyScreen(): ReactNode {
                 subtitle={t(`account.privacy.topics.${name}.message`)}
               />
             ))}
-          </ListCard>
+          </RowGroup>
         </Fragment>
       ))}
-      <ListCard>
+      <RowGroup>
         <DeleteAccountRow />
-      </ListCard>
+      </RowGroup>
       <PolicyLinks />
     </Screen>
   );

@@ -3,7 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { EmptyState, ErrorState, NeedsConnectionState, ProgressBar, Screen, Text } from '../../../components';
+import { EmptyMessage, ErrorState, NeedsConnectionState, ProgressBar, Screen, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useRecordStoreState } from '../../../storage';
 import { useSyncNow, useSyncStatus } from '../../../sync';
@@ -68,7 +68,7 @@ function RestoreContent({ onSignIn }: { onSignIn: () => void }): ReactNode {
       return <RestoreError />;
     case 'signInExpired':
       return (
-        <EmptyState
+        <EmptyMessage
           icon={KeyRound}
           tint="amber"
           title={t('account.restore.signInExpired.title')}

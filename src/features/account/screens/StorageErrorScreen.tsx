@@ -1,7 +1,7 @@
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import type { ReactNode } from 'react';
 
-import { EmptyState, ErrorState, Screen } from '../../../components';
+import { EmptyMessage, ErrorState, Screen } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useSession } from '../../../session';
 import { SignOutLink } from '../components/SignOutLink';
@@ -20,7 +20,7 @@ export function StorageErrorScreen({ isNewerFormat, onRetry }: StorageErrorScree
   return (
     <Screen hasOfflineBanner={false} footer={<SignOutLink onPress={signOut} />}>
       {isNewerFormat ? (
-        <EmptyState
+        <EmptyMessage
           icon={CircleArrowUp}
           tint="blue"
           scene="progress"

@@ -3,7 +3,7 @@ import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 
-import { Button, ListCard, ListRow, ProPill, Screen } from '../../../components';
+import { Button, ItemRow, ProPill, RowGroup, Screen } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useRecordStoreState } from '../../../storage';
 import { useSyncNow, useSyncStatus } from '../../../sync';
@@ -24,8 +24,8 @@ function SyncDetails(): ReactNode {
   const { isUnlocked, openPro } = useProFeature('multiDeviceSync');
 
   return (
-    <ListCard>
-      <ListRow
+    <RowGroup>
+      <ItemRow
         icon={Upload}
         title={t('account.sync.waiting')}
         subtitle={
@@ -33,20 +33,20 @@ function SyncDetails(): ReactNode {
         }
       />
       {lastSyncedAt !== undefined && (
-        <ListRow
+        <ItemRow
           icon={Clock}
           title={t('account.sync.lastSync')}
           subtitle={t('account.sync.lastSyncTime', { time: formatInstant(lastSyncedAt) })}
         />
       )}
-      <ListRow
+      <ItemRow
         icon={TabletSmartphone}
         title={t('account.sync.devices')}
         subtitle={t(isUnlocked ? 'account.sync.devicesPro' : 'account.sync.devicesFree')}
         trailing={!isUnlocked && <ProPill />}
         onPress={isUnlocked ? undefined : openPro}
       />
-    </ListCard>
+    </RowGroup>
   );
 }
 

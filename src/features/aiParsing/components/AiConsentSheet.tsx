@@ -13,10 +13,10 @@ import {
   Button,
   Card,
   HighlightedText,
-  ListCard,
-  ListRow,
+  ItemRow,
   NeedsConnectionState,
   Notice,
+  RowGroup,
   Sheet,
   showToast,
   Text,
@@ -50,21 +50,21 @@ function Disclosure({ text, providerName }: { text: string; providerName: string
         <Text variant="label">{t('aiParsing.sentText')}</Text>
         <HighlightedText text={text} />
       </Card>
-      <ListCard>
-        <ListRow
+      <RowGroup>
+        <ItemRow
           icon={Send}
           tint="purple"
           title={t('aiParsing.recipient', { providerName })}
           subtitle={t('aiParsing.recipientHint')}
         />
-        <ListRow
+        <ItemRow
           icon={ShieldCheck}
           tint="green"
           title={t('aiParsing.nothingElse')}
           subtitle={t('aiParsing.nothingElseHint')}
         />
-        <ListRow icon={Eye} tint="blue" title={t('aiParsing.review')} subtitle={t('aiParsing.reviewHint')} />
-      </ListCard>
+        <ItemRow icon={Eye} tint="blue" title={t('aiParsing.review')} subtitle={t('aiParsing.reviewHint')} />
+      </RowGroup>
     </>
   );
 }

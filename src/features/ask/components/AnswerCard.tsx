@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { EmphasizedText, IconCircle, LinkButton, MoneyText, Notice, Text } from '../../../components';
+import { AmountText, EmphasizedText, IconCircle, LinkButton, Notice, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useNow } from '../../../session';
@@ -53,7 +53,7 @@ export function AnswerCard({ query }: { query: Query }): ReactNode {
             </View>
           )}
           {amountMinor !== undefined && (
-            <MoneyText
+            <AmountText
               amountMinor={amountMinor}
               currency={currency}
               size="large"

@@ -2,7 +2,7 @@ import type { Answer } from '@safi/core/ask';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ListRow, MoneyText, ProgressBar } from '../../../components';
+import { AmountText, ItemRow, ProgressBar } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../storage';
@@ -49,10 +49,10 @@ export function AnswerRows({ answer }: { answer: Answer }): ReactNode {
   return (
     <>
       {answer.comparedRanges?.map(({ range, amountMinor, ratio }, index) => (
-        <ListRow
+        <ItemRow
           key={index}
           title={formatDateRange(range)}
-          trailing={<MoneyText amountMinor={amountMinor} currency={currency} />}
+          trailing={<AmountText amountMinor={amountMinor} currency={currency} />}
           onPress={() => navigation.navigate('TransactionList', { ...filter, range })}
         >
           <ProgressBar
@@ -60,7 +60,7 @@ export function AnswerRows({ answer }: { answer: Answer }): ReactNode {
             tint={index === 0 ? 'blue' : 'neutral'}
             accessibilityLabel={formatDateRange(range)}
           />
-        </ListRow>
+        </ItemRow>
       ))}
       {answer.transactions?.map((transaction) => (
         <TransactionRow key={transaction.id} transaction={transaction} categoryId={filter.categoryId} hasDate />

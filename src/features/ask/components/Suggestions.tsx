@@ -10,7 +10,7 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 
-import { Chip, ChipRow, ListCard, ListRow } from '../../../components';
+import { Chip, ChipRow, ItemRow, RowGroup } from '../../../components';
 import { useTranslation } from '../../../i18n';
 
 const SUGGESTIONS = [
@@ -33,12 +33,12 @@ export interface AskProps {
 export function SuggestionList({ onAsk, rowCount }: AskProps & { rowCount?: number }): ReactNode {
   const { t } = useTranslation();
   return (
-    <ListCard>
+    <RowGroup>
       {SUGGESTIONS.slice(0, rowCount).map(({ name, icon, tint }) => {
         const question = t(`ask.suggestions.${name}`);
-        return <ListRow key={name} icon={icon} tint={tint} title={question} onPress={() => onAsk(question)} />;
+        return <ItemRow key={name} icon={icon} tint={tint} title={question} onPress={() => onAsk(question)} />;
       })}
-    </ListCard>
+    </RowGroup>
   );
 }
 

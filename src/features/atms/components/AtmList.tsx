@@ -5,7 +5,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { GradientCard, IconButton, ListCard, ListRow, StatusPill, Text, useIsStacked } from '../../../components';
+import { GradientCard, IconButton, ItemRow, RowGroup, StatusPill, Text, useIsStacked } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAtmDisplay } from '../hooks/useAtmDisplay';
 import { AtmRadar } from './AtmRadar';
@@ -36,7 +36,7 @@ function AtmRow({ atm }: { atm: MarkedAtm }): ReactNode {
   const { formatDetails } = useFormatter();
   const { name, distance, openDirections } = useAtmDisplay(atm);
   return (
-    <ListRow
+    <ItemRow
       icon={atm.isOwnBank ? Landmark : Banknote}
       tint={atm.isOwnBank ? 'green' : 'neutral'}
       title={name}
@@ -59,7 +59,7 @@ function AtmRow({ atm }: { atm: MarkedAtm }): ReactNode {
           <StatusPill tint="green" label={t('atms.ownBank')} />
         </View>
       )}
-    </ListRow>
+    </ItemRow>
   );
 }
 
@@ -80,11 +80,11 @@ export function AtmList({ atms, center, isCityCenter }: AtmListProps): ReactNode
           <AtmRadar center={center} atms={atms} />
         </NearestAtmCard>
       )}
-      <ListCard>
+      <RowGroup>
         {atms.map((atm) => (
           <AtmRow key={atm.id} atm={atm} />
         ))}
-      </ListCard>
+      </RowGroup>
     </>
   );
 }

@@ -3,7 +3,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 
-import { Chip, ChipRow, EmptyState } from '../../../components';
+import { Chip, ChipRow, EmptyMessage } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { usePersonalAccountData } from '../../../storage';
 import { AreaChip } from '../../places/components/AreaChip';
@@ -34,7 +34,7 @@ export function NearbyAtms(): ReactNode {
     if (!lookup.data || !area.position) return <LookupState area={area} lookup={lookup} />;
     if (atms.length > 0) return <AtmList atms={listedAtms} center={area.position} isCityCenter={Boolean(area.city)} />;
     return (
-      <EmptyState
+      <EmptyMessage
         icon={MapPin}
         tint="teal"
         title={t('atms.empty.title')}

@@ -2,7 +2,16 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState, type ReactNode } from 'react';
 
-import { Button, EmptyState, ListCard, ListRow, Notice, Sheet, useAsyncHandler, useZodForm } from '../../../components';
+import {
+  Button,
+  EmptyMessage,
+  ItemRow,
+  Notice,
+  RowGroup,
+  Sheet,
+  useAsyncHandler,
+  useZodForm,
+} from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import { emailFormSchema } from '../credentialSchemas';
@@ -41,7 +50,7 @@ export function PasswordResetSheet({ initialEmail, onClose }: PasswordResetSheet
   return (
     <Sheet isOpen onClose={onClose} title={t('auth.reset.title')} footer={footer}>
       {recipient ? (
-        <EmptyState
+        <EmptyMessage
           icon={MailCheck}
           tint="green"
           scene="message"
@@ -50,9 +59,9 @@ export function PasswordResetSheet({ initialEmail, onClose }: PasswordResetSheet
         />
       ) : (
         <>
-          <ListCard>
-            <ListRow icon={KeyRound} tint="amber" title={t('auth.reset.heading')} subtitle={t('auth.reset.message')} />
-          </ListCard>
+          <RowGroup>
+            <ItemRow icon={KeyRound} tint="amber" title={t('auth.reset.heading')} subtitle={t('auth.reset.message')} />
+          </RowGroup>
           <EmailField control={form.control} name="email" returnKeyType="send" onSubmitEditing={submitForm} />
         </>
       )}

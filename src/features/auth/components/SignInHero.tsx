@@ -3,7 +3,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Chip, HighlightedText, IconCircle, ListRow, Logo, MoneyText, Text, useIsStacked } from '../../../components';
+import { AmountText, Chip, HighlightedText, IconCircle, ItemRow, Logo, Text, useIsStacked } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { LANGUAGE_NAMES } from '../../../i18n/languageNames';
 import { useSavePreferences } from '../../../preferences';
@@ -33,11 +33,11 @@ function CaptureIllustration(): ReactNode {
         className="-mt-3.5 ms-[17%] rounded-card border border-border bg-card"
         style={{ boxShadow: SHADOWS.raised }}
       >
-        <ListRow
+        <ItemRow
           title={t('auth.example.title')}
           subtitle={t('auth.example.category')}
           leading={<IconCircle icon={CarTaxiFront} tint="orange" hasCaptureBadge />}
-          trailing={<MoneyText {...EXAMPLE_AMOUNT} hasCurrencyLabel={false} />}
+          trailing={<AmountText {...EXAMPLE_AMOUNT} hasCurrencyLabel={false} />}
         />
       </View>
     </View>

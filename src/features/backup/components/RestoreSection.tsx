@@ -11,7 +11,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactNode } from 'react';
 
-import { Button, Card, ListRow, Notice } from '../../../components';
+import { Button, Card, ItemRow, Notice } from '../../../components';
 import { createProgressListener } from '../../../components/createProgressListener';
 import { waitForRender } from '../../../components/waitForRender';
 import { useTranslation } from '../../../i18n';
@@ -46,7 +46,7 @@ export function RestoreSection(): ReactNode {
 
   return (
     <Card className="gap-3">
-      <ListRow
+      <ItemRow
         isFlush
         icon={ArchiveRestore}
         tint="teal"

@@ -1,8 +1,8 @@
 import type { Backup, RestorePlan } from '@safi/core/backup';
-import { getCurrencyName } from '@safi/core/countries';
+import { getLocalizedCurrencyName } from '@safi/core/countries';
 import { useState, type ReactNode } from 'react';
 
-import { Button, Card, KeyValueRow, ListCard, Notice, Sheet, showToast, SwitchRow, Text } from '../../../components';
+import { Button, Card, KeyValueRow, Notice, RowGroup, Sheet, showToast, SwitchRow, Text } from '../../../components';
 import { waitForRender } from '../../../components/waitForRender';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
@@ -54,21 +54,23 @@ export function RestoreSheet({ backup, plan, onClose }: RestoreSheetProps): Reac
         <KeyValueRow label={t('backup.restore.kept')} value={formatCount(kept)} />
       </Card>
       {deletedSince > 0 && (
-        <ListCard>
+        <RowGroup>
           <SwitchRow
             title={t('backup.restore.deletedTitle', { count: deletedSince })}
             subtitle={t('backup.restore.deletedHint')}
             value={restoresDeleted}
             onChange={setRestoresDeleted}
           />
-        </ListCard>
+        </RowGroup>
       )}
       {needsPro > 0 && <Notice tint="amber" message={t('backup.restore.needsPro')} />}
       {noLedger > 0 && <Notice tint="amber" message={t('backup.restore.noLedger', { count: noLedger })} />}
       {plan.otherCurrency !== undefined && (
         <Notice
           tint="amber"
-          message={t('backup.restore.otherCurrency', { currency: getCurrencyName(plan.otherCurrency, language) })}
+          message={t('backup.restore.otherCurrency', {
+            currency: getLocalizedCurrencyName(plan.otherCurrency, language),
+          })}
         />
       )}
       <Text variant="caption">{t('backup.restore.mergeRule')}</Text>

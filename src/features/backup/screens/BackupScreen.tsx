@@ -4,7 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
 
-import { Button, ListCard, ListRow, ProLockedState, Screen } from '../../../components';
+import { Button, ItemRow, ProLockedState, RowGroup, Screen } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useProFeature } from '../../pro/hooks/useProFeature';
 import { BackupCard } from '../components/BackupCard';
@@ -22,15 +22,15 @@ export function BackupScreen(): ReactNode {
       {isUnlocked ? (
         <>
           {card}
-          <ListCard>
-            <ListRow
+          <RowGroup>
+            <ItemRow
               icon={Images}
               tint="purple"
               title={t('backup.photosTitle')}
               subtitle={t('backup.photosHint', { photoLimit: MAX_PHOTO_MEGABYTES, fileLimit: MAX_BACKUP_MEGABYTES })}
             />
-            <ListRow icon={LockOpen} tint="amber" title={t('backup.privacyTitle')} subtitle={t('backup.privacyHint')} />
-          </ListCard>
+            <ItemRow icon={LockOpen} tint="amber" title={t('backup.privacyTitle')} subtitle={t('backup.privacyHint')} />
+          </RowGroup>
           <Button icon={CloudUpload} label={t('backup.create')} onPress={createBackup} />
         </>
       ) : (

@@ -3,7 +3,7 @@ import { getCategory } from '@safi/core/ledger';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CategoryIcon, Icon, ListRow, ProgressBar, Text, useIsStacked } from '../../../components';
+import { CategoryAvatar, Icon, ItemRow, ProgressBar, Text, useIsStacked } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import { BUDGET_STATE_STYLES } from '../budgetStateStyles';
@@ -42,8 +42,8 @@ export function CategoryBudgetRow({ budget, paceRatio, onPress }: CategoryBudget
   );
 
   return (
-    <ListRow
-      leading={<CategoryIcon category={category} />}
+    <ItemRow
+      leading={<CategoryAvatar category={category} />}
       title={formatName(category)}
       onPress={onPress}
       trailing={!isNarrow && statusLabel}
@@ -63,6 +63,6 @@ export function CategoryBudgetRow({ budget, paceRatio, onPress }: CategoryBudget
         </Text>
         {isNarrow && statusLabel}
       </View>
-    </ListRow>
+    </ItemRow>
   );
 }

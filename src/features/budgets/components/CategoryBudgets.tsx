@@ -3,7 +3,7 @@ import { getCategory } from '@safi/core/ledger';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
 
-import { CategoryIcon, ListCard, ListRow, MoneyText, SectionHeader } from '../../../components';
+import { AmountText, CategoryAvatar, ItemRow, RowGroup, SectionHeader } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../storage';
@@ -28,7 +28,7 @@ export function CategoryBudgets({ overview, canEdit }: { overview: BudgetOvervie
       {(canEdit || categories.length > 0) && (
         <>
           <SectionHeader title={t('budgets.categories.title')} action={canEdit ? editAction : undefined} />
-          <ListCard>
+          <RowGroup>
             {categories.map((budget) => (
               <CategoryBudgetRow
                 key={budget.categoryId}
@@ -38,7 +38,7 @@ export function CategoryBudgets({ overview, canEdit }: { overview: BudgetOvervie
               />
             ))}
             {categories.length === 0 && (
-              <ListRow
+              <ItemRow
                 icon={SlidersHorizontal}
                 tint="green"
                 title={t('budgets.categories.emptyTitle')}
@@ -47,23 +47,23 @@ export function CategoryBudgets({ overview, canEdit }: { overview: BudgetOvervie
                 onPress={editAction.onPress}
               />
             )}
-          </ListCard>
+          </RowGroup>
         </>
       )}
       {unlimitedCategories.length > 0 && (
         <>
           <SectionHeader title={t('budgets.categories.unlimited')} />
-          <ListCard>
+          <RowGroup>
             {unlimitedCategories.map(({ categoryId, amountMinor }) => (
-              <ListRow
+              <ItemRow
                 key={categoryId}
-                leading={<CategoryIcon category={getCategory(data, categoryId)} />}
+                leading={<CategoryAvatar category={getCategory(data, categoryId)} />}
                 title={formatName(getCategory(data, categoryId))}
-                trailing={<MoneyText amountMinor={amountMinor} currency={data.ledger.currency} />}
+                trailing={<AmountText amountMinor={amountMinor} currency={data.ledger.currency} />}
                 onPress={() => openTransactions(categoryId)}
               />
             ))}
-          </ListCard>
+          </RowGroup>
         </>
       )}
     </>

@@ -2,7 +2,7 @@ import type { BudgetOverview } from '@safi/core/budgets';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import type { ReactNode } from 'react';
 
-import { ListCard, ListRow, MoneyText } from '../../../components';
+import { AmountText, ItemRow, RowGroup } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../storage';
@@ -16,14 +16,14 @@ export function ExcludedSpending({ overview: { period, excludedMinor } }: { over
   const title = t('budgets.excluded.title');
 
   return (
-    <ListCard>
-      <ListRow
+    <RowGroup>
+      <ItemRow
         icon={CircleMinus}
         title={title}
         subtitle={t('budgets.excluded.hint')}
-        trailing={<MoneyText amountMinor={excludedMinor} currency={currency} color="secondary" />}
+        trailing={<AmountText amountMinor={excludedMinor} currency={currency} color="secondary" />}
         onPress={() => navigation.navigate('TransactionList', { title, range: period, isExcludedFromBudget: true })}
       />
-    </ListCard>
+    </RowGroup>
   );
 }

@@ -1,7 +1,7 @@
 import type { Bill } from '@safi/core/bills';
 import { findUnconvertedLimitCurrency } from '@safi/core/budgets';
 import type { DateRange } from '@safi/core/calendar';
-import { getCurrencyName } from '@safi/core/countries';
+import { getLocalizedCurrencyName } from '@safi/core/countries';
 import { useState, type ReactNode } from 'react';
 
 import { Notice } from '../../../components';
@@ -32,7 +32,7 @@ export function MissingRateNotices({ period, transactionCount, bills = [] }: Mis
           tint="amber"
           message={t('budgets.missingRate.bill', {
             name: bill.name,
-            currency: getCurrencyName(bill.currency, language),
+            currency: getLocalizedCurrencyName(bill.currency, language),
           })}
           action={{ label: t('budgets.missingRate.addRate'), onPress: () => setEditedCurrency(bill.currency) }}
         />
@@ -40,7 +40,7 @@ export function MissingRateNotices({ period, transactionCount, bills = [] }: Mis
       {limitCurrency !== undefined && (
         <Notice
           tint="amber"
-          message={t('budgets.missingRate.limits', { currency: getCurrencyName(limitCurrency, language) })}
+          message={t('budgets.missingRate.limits', { currency: getLocalizedCurrencyName(limitCurrency, language) })}
           action={{ label: t('budgets.missingRate.addRate'), onPress: () => setEditedCurrency(limitCurrency) }}
         />
       )}

@@ -1,7 +1,7 @@
 import type { SafeToSpend } from '@safi/core/budgets';
 import type { ReactNode } from 'react';
 
-import { Card, Divider, KeyValueRow, MoneyText } from '../../../components';
+import { AmountText, Card, Divider, KeyValueRow } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 
 interface SafeToSpendBreakdownProps {
@@ -34,7 +34,7 @@ export function SafeToSpendBreakdown({ safeToSpend, currency, isExpanded }: Safe
       <KeyValueRow
         isTotal
         label={t('budgets.safeToSpend')}
-        value={<MoneyText amountMinor={safeToSpend.amountMinor} currency={currency} hasCurrencyLabel={isExpanded} />}
+        value={<AmountText amountMinor={safeToSpend.amountMinor} currency={currency} hasCurrencyLabel={isExpanded} />}
       />
     </Card>
   );

@@ -3,7 +3,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, Chip, KeyValueRow, MoneyText, ProgressBar, Text } from '../../../components';
+import { AmountText, Card, Chip, KeyValueRow, ProgressBar, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useFormatPeriod } from '../hooks/useFormatPeriod';
 
@@ -37,7 +37,7 @@ export function SuggestionCard({ suggestion, currency, onApply }: SuggestionCard
         <View key={period.startDate} className="gap-0.5">
           <KeyValueRow
             label={formatPeriod(period)}
-            value={<MoneyText amountMinor={spentMinor} currency={currency} size="small" />}
+            value={<AmountText amountMinor={spentMinor} currency={currency} size="small" />}
           />
           <ProgressBar ratio={spentMinor / scaleMinor} accessibilityLabel={formatPeriod(period)} />
         </View>

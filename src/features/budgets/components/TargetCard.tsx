@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { GradientCard, Icon, MoneyText, ProgressBar, Text } from '../../../components';
+import { AmountText, GradientCard, Icon, ProgressBar, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { SetTargetPrompt } from './SetTargetPrompt';
 
@@ -31,7 +31,7 @@ export function TargetCard({ overview, currency, onPress }: TargetCardProps): Re
       </View>
       {target ? (
         <View className="gap-2">
-          <MoneyText
+          <AmountText
             amountMinor={target.limitMinor}
             currency={currency}
             size="large"

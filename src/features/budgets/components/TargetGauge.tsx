@@ -1,7 +1,7 @@
 import { getTargetStatus, type BudgetOverview, type BudgetState, type TargetStatus } from '@safi/core/budgets';
 import type { ReactNode } from 'react';
 
-import { ArcGauge, MoneyText, StatusPill, Text } from '../../../components';
+import { AmountText, ArcGauge, StatusPill, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { BUDGET_STATE_STYLES } from '../budgetStateStyles';
 
@@ -33,7 +33,7 @@ export function TargetGauge({ overview, currency }: { overview: BudgetOverview; 
       accessibilityLabel={t('budgets.target')}
     >
       <Text variant="caption">{t('budgets.gauge.spent')}</Text>
-      <MoneyText amountMinor={spentMinor} currency={currency} size={isAmountLong ? 'medium' : 'large'} isAnimated />
+      <AmountText amountMinor={spentMinor} currency={currency} size={isAmountLong ? 'medium' : 'large'} isAnimated />
       <Text variant="caption" align="center">
         {target
           ? t('budgets.gauge.ofTarget', { amount: formatMoney(target.limitMinor, currency) })

@@ -3,7 +3,7 @@ import { getHomeFigures } from '@safi/core/home';
 import Sun from 'lucide-react-native/icons/sun';
 import { useMemo, type ReactNode } from 'react';
 
-import { createAmountSchema, ListCard, ListRow, MoneyText } from '../../../components';
+import { AmountText, createAmountSchema, ItemRow, RowGroup } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
@@ -19,14 +19,14 @@ export function TargetPreview({ targetText }: { targetText: string }): ReactNode
   const amountMinor = calculateSafeToSpend({ ...safeToSpend, targetMinor });
 
   return (
-    <ListCard>
-      <ListRow
+    <RowGroup>
+      <ItemRow
         icon={Sun}
         tint="blue"
         title={t('budgets.editor.dailyAmount')}
         subtitle={t('home.hero.daysLeft', { count: safeToSpend.remainingDayCount })}
-        trailing={<MoneyText testID="targetPreview" amountMinor={amountMinor} currency={currency} size="medium" />}
+        trailing={<AmountText testID="targetPreview" amountMinor={amountMinor} currency={currency} size="medium" />}
       />
-    </ListCard>
+    </RowGroup>
   );
 }

@@ -4,11 +4,11 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';
 
 import {
-  CategoryIcon,
-  ListCard,
-  ListRow,
-  MoneyText,
+  AmountText,
+  CategoryAvatar,
+  ItemRow,
   Notice,
+  RowGroup,
   Screen,
   SectionHeader,
   type Action,
@@ -51,11 +51,11 @@ export function BudgetLimitsScreen(): ReactNode {
         onPress={canEdit ? () => setEditedLimit({}) : undefined}
       />
       <SectionHeader title={t('budgets.editor.categories')} action={canSuggest ? suggestAction : undefined} />
-      <ListCard>
+      <RowGroup>
         {rows.map(({ category, limitMinor, suggestedMinor }) => (
-          <ListRow
+          <ItemRow
             key={category.id}
-            leading={<CategoryIcon category={category} />}
+            leading={<CategoryAvatar category={category} />}
             title={formatName(category)}
             subtitle={
               suggestedMinor !== undefined &&
@@ -63,13 +63,13 @@ export function BudgetLimitsScreen(): ReactNode {
             }
             value={limitMinor === undefined ? t('budgets.editor.notSet') : undefined}
             trailing={
-              limitMinor !== undefined && <MoneyText amountMinor={limitMinor} currency={currency} fraction="auto" />
+              limitMinor !== undefined && <AmountText amountMinor={limitMinor} currency={currency} fraction="auto" />
             }
             hasChevron={canEdit}
             onPress={canEdit ? () => setEditedLimit({ categoryId: category.id }) : undefined}
           />
         ))}
-      </ListCard>
+      </RowGroup>
       {editedLimit && <LimitSheet categoryId={editedLimit.categoryId} onClose={() => setEditedLimit(undefined)} />}
     </Screen>
   );

@@ -13,8 +13,8 @@ import { CategoryBudgets } from '../components/CategoryBudgets';
 import { ExcludedSpending } from '../components/ExcludedSpending';
 import { LimitSheet } from '../components/LimitSheet';
 import { MissingRateNotices } from '../components/MissingRateNotices';
-import { PeriodSummary } from '../components/PeriodSummary';
-import { PeriodSwitcher } from '../components/PeriodSwitcher';
+import { PeriodOverview } from '../components/PeriodOverview';
+import { PeriodStepper } from '../components/PeriodStepper';
 
 export function BudgetsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -34,12 +34,12 @@ export function BudgetsScreen(): ReactNode {
       onRefresh={syncNow}
       actions={
         <>
-          <PeriodSwitcher period={period} periodIndex={periodIndex} onSelect={setPeriodIndex} />
+          <PeriodStepper period={period} periodIndex={periodIndex} onSelect={setPeriodIndex} />
           {canEdit && <AddLimitButton />}
         </>
       }
     >
-      <PeriodSummary overview={overview} onSetTarget={() => setIsTargetOpen(true)} />
+      <PeriodOverview overview={overview} onSetTarget={() => setIsTargetOpen(true)} />
       <MissingRateNotices
         period={period}
         transactionCount={overview.missingRateCount}

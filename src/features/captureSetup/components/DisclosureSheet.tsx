@@ -3,7 +3,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
-import { Button, ListCard, ListRow, Sheet } from '../../../components';
+import { Button, ItemRow, RowGroup, Sheet } from '../../../components';
 import { useTranslation } from '../../../i18n';
 
 interface DisclosureSheetProps {
@@ -34,26 +34,26 @@ export function DisclosureSheet({ source, isOpen, onClose, onAgree }: Disclosure
         </>
       }
     >
-      <ListCard>
-        <ListRow
+      <RowGroup>
+        <ItemRow
           icon={MessageSquareText}
           tint="blue"
           title={t('captureSetup.disclosure.readsTitle')}
           subtitle={t(`captureSetup.disclosure.${source}.reads`)}
         />
-        <ListRow
+        <ItemRow
           icon={CloudUpload}
           tint="purple"
           title={t('captureSetup.disclosure.storesTitle')}
           subtitle={t('captureSetup.disclosure.stores')}
         />
-        <ListRow
+        <ItemRow
           icon={ShieldCheck}
           tint="green"
           title={t('captureSetup.disclosure.skipsTitle')}
           subtitle={t('captureSetup.disclosure.skips')}
         />
-      </ListCard>
+      </RowGroup>
     </Sheet>
   );
 }

@@ -3,7 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, LinkButton, ListCard, ListRow, Notice, Text, useIsOnline } from '../../../components';
+import { Button, ItemRow, LinkButton, Notice, RowGroup, Text, useIsOnline } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import type { IntakeToken } from '../hooks/useIntakeToken';
@@ -31,10 +31,10 @@ export function IntakeCard({ token, isLoaded, isIssued, createToken }: IntakeTok
   return (
     <>
       {!isOnline && <Notice icon={CloudOff} message={t('captureSetup.intake.offline')} />}
-      <ListCard>
+      <RowGroup>
         <ValueRow name={t('captureSetup.intake.address')} value={intakeUrl} testID="intake-address" />
         {token === undefined ? (
-          <ListRow
+          <ItemRow
             icon={KeyRound}
             tint="blue"
             title={t('captureSetup.intake.token')}
@@ -58,7 +58,7 @@ export function IntakeCard({ token, isLoaded, isIssued, createToken }: IntakeTok
             className="mx-3.5 self-start"
           />
         )}
-      </ListCard>
+      </RowGroup>
       <Text variant="caption" className="px-0.5">
         {t('captureSetup.intake.summary')}
       </Text>

@@ -2,7 +2,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 
-import { Button, ListCard, ListRow, Notice } from '../../../components';
+import { Button, ItemRow, Notice, RowGroup } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import { useNotificationPermission } from '../../reminders/hooks/useNotificationPermission';
@@ -29,8 +29,8 @@ export function ShortcutGuide(): ReactNode {
       )}
       <AutomationGuide stepIds={listAutomationSteps(deviceInfo, 'phone')} />
       {permission === 'undetermined' && (
-        <ListCard>
-          <ListRow
+        <RowGroup>
+          <ItemRow
             icon={BellRing}
             tint="blue"
             title={t('captureSetup.banner.step')}
@@ -39,7 +39,7 @@ export function ShortcutGuide(): ReactNode {
               <Button label={t('captureSetup.banner.allow')} variant="tonal" size="small" onPress={requestPermission} />
             }
           />
-        </ListCard>
+        </RowGroup>
       )}
       {permission === 'denied' && <Notice message={t('captureSetup.banner.denied')} action={openSettings} />}
     </>

@@ -4,7 +4,7 @@ import Radio from 'lucide-react-native/icons/radio';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, ListCard, ListRow } from '../../../components';
+import { Button, ItemRow, RowGroup } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import { usePersonalAccountData } from '../../../storage';
@@ -17,14 +17,14 @@ function TestResultRow({ outcome, testedAt }: TestResult): ReactNode {
   return (
     <View aria-live="polite">
       {outcome === 'passed' ? (
-        <ListRow
+        <ItemRow
           icon={FlaskConical}
           tint="blue"
           title={t('captureSetup.test.passed', { time: formatInstant(testedAt) })}
           subtitle={t('captureSetup.test.passedMessage')}
         />
       ) : (
-        <ListRow
+        <ItemRow
           icon={CircleAlert}
           tint="amber"
           title={t('captureSetup.test.failed')}
@@ -49,8 +49,8 @@ export function StatusCard({ sendTest }: { sendTest: () => Promise<TestOutcome> 
   }
 
   return (
-    <ListCard>
-      <ListRow
+    <RowGroup>
+      <ItemRow
         icon={Radio}
         tint={hasArrival ? 'green' : 'neutral'}
         title={t(hasArrival ? 'captureSetup.status.last' : 'captureSetup.status.none')}
@@ -58,6 +58,6 @@ export function StatusCard({ sendTest }: { sendTest: () => Promise<TestOutcome> 
         control={<Button label={t('captureSetup.test.send')} variant="tonal" size="small" onPress={runTest} />}
       />
       {testResult && <TestResultRow {...testResult} />}
-    </ListCard>
+    </RowGroup>
   );
 }

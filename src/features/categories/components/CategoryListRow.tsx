@@ -3,7 +3,7 @@ import type { CategoryDefinition } from '@safi/core/ledger';
 import { createTransactionSelector } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 
-import { Button, CategoryIcon, ListRow } from '../../../components';
+import { Button, CategoryAvatar, ItemRow } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useToday } from '../../../session';
@@ -29,8 +29,8 @@ export function CategoryListRow({ category, canEdit }: { category: CategoryDefin
   );
 
   return (
-    <ListRow
-      leading={<CategoryIcon category={category} />}
+    <ItemRow
+      leading={<CategoryAvatar category={category} />}
       title={formatName(category)}
       subtitle={count > 0 && t('categories.usage', { count })}
       hasChevron={canEdit && !category.archived}

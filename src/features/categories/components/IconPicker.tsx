@@ -2,7 +2,7 @@ import type { Tint } from '@safi/core/records';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CATEGORY_ICON_NAMES, FieldFrame, getCategoryIcon, Icon, Touchable } from '../../../components';
+import { CATEGORY_ICON_NAMES, FieldFrame, Icon, resolveCategoryIcon, Touchable } from '../../../components';
 import { useTranslation, type PlainTranslationKey } from '../../../i18n';
 import { useTheme } from '../../../theme';
 
@@ -36,7 +36,7 @@ export function IconPicker({ value, tint, onChange }: IconPickerProps): ReactNod
               className="h-11 w-11 items-center justify-center rounded-full"
               style={iconName === value ? selectedStyle : undefined}
             >
-              <Icon icon={getCategoryIcon(iconName)} size={21} tint={iconName === value ? tint : 'neutral'} />
+              <Icon icon={resolveCategoryIcon(iconName)} size={21} tint={iconName === value ? tint : 'neutral'} />
             </View>
           </Touchable>
         ))}

@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
-import { IconButton, ListCard, Notice, Screen, SectionHeader, SegmentedControl, Text } from '../../../components';
+import { IconButton, Notice, RowGroup, Screen, SectionHeader, SegmentedControl, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAccountData } from '../../../storage';
@@ -42,11 +42,11 @@ export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>): Rea
         value={kind}
         onChange={setKind}
       />
-      <ListCard>{renderRows(false)}</ListCard>
+      <RowGroup>{renderRows(false)}</RowGroup>
       {categories.some(({ archived }) => archived) && (
         <>
           <SectionHeader title={t('categories.archivedTitle')} />
-          <ListCard>{renderRows(true)}</ListCard>
+          <RowGroup>{renderRows(true)}</RowGroup>
           <Text variant="caption">{t('categories.archiveHint')}</Text>
         </>
       )}

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import {
   Button,
-  CategoryIcon,
+  CategoryAvatar,
   Columns,
   Screen,
   SegmentedField,
@@ -74,7 +74,7 @@ export function CategoryFormScreen({ route, navigation }: ScreenProps<'CategoryF
       }
     >
       <View className="items-center">
-        <CategoryIcon category={{ icon, tint }} size="large" />
+        <CategoryAvatar category={{ icon, tint }} size="large" />
       </View>
       <TextField
         control={control}

@@ -1,7 +1,7 @@
 import type { CircleProgress } from '@safi/core/circles';
 import type { ReactNode } from 'react';
 
-import { Card, ListRow } from '../../../components';
+import { Card, ItemRow } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { PLAN_ICONS } from '../../planLayout/planIcons';
@@ -19,7 +19,7 @@ export function CircleCard({ progress }: { progress: CircleProgress }): ReactNod
   );
   return (
     <Card className="gap-2.5" onPress={() => navigation.navigate('CircleDetail', { circleId: id })}>
-      <ListRow isFlush {...PLAN_ICONS.circle} title={name} subtitle={subtitle} hasChevron />
+      <ItemRow isFlush {...PLAN_ICONS.circle} title={name} subtitle={subtitle} hasChevron />
       <CircleTrack progress={progress} />
     </Card>
   );

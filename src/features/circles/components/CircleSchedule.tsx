@@ -3,7 +3,7 @@ import { isLedgerOwner } from '@safi/core/ledger';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactNode } from 'react';
 
-import { ListCard, ListRow, MoneyText } from '../../../components';
+import { AmountText, ItemRow, RowGroup } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useToday } from '../../../session';
@@ -61,17 +61,17 @@ export function CircleSchedule({
         onPress={getPressHandler(transfer)}
       />
     ) : (
-      <ListRow
+      <ItemRow
         key={transfer.kind}
         icon={Gift}
         tint="amber"
         title={t('circles.payout')}
         subtitle={formatDetails(status, formatDate(transfer.dueDate, 'short'))}
-        trailing={<MoneyText amountMinor={amountMinor} currency={currency} sign="always" />}
+        trailing={<AmountText amountMinor={amountMinor} currency={currency} sign="always" />}
         onPress={getPressHandler(transfer)}
       />
     );
   }
 
-  return <ListCard>{transfers.map(renderTransfer)}</ListCard>;
+  return <RowGroup>{transfers.map(renderTransfer)}</RowGroup>;
 }

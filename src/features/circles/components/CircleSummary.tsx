@@ -1,7 +1,7 @@
 import type { CircleProgress } from '@safi/core/circles';
 import type { ReactNode } from 'react';
 
-import { Card, Columns, GradientCard, MoneyText, Text } from '../../../components';
+import { AmountText, Card, Columns, GradientCard, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { MoneyTile } from '../../planLayout/MoneyTile';
 import { MissingRates } from '../../rates/components/MissingRates';
@@ -19,7 +19,7 @@ export function CircleSummary({ progress }: { progress: CircleProgress }): React
         <Text variant="label" color="onPrimary">
           {t(`circles.balance.${state}.label`)}
         </Text>
-        <MoneyText
+        <AmountText
           amountMinor={balanceMinor}
           currency={currency}
           size="large"

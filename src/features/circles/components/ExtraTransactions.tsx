@@ -1,7 +1,7 @@
 import type { Transaction } from '@safi/core/records';
 import type { ReactNode } from 'react';
 
-import { ListCard, SectionHeader, Text } from '../../../components';
+import { RowGroup, SectionHeader, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { TransactionRow } from '../../transactions/components/TransactionRow';
 
@@ -12,11 +12,11 @@ export function ExtraTransactions({ transactions }: { transactions: readonly Tra
   return (
     <>
       <SectionHeader title={t('circles.extra.title')} />
-      <ListCard>
+      <RowGroup>
         {transactions.map((transaction) => (
           <TransactionRow key={transaction.id} transaction={transaction} hasDate />
         ))}
-      </ListCard>
+      </RowGroup>
       <Text variant="caption">{t('circles.extra.hint')}</Text>
     </>
   );

@@ -5,7 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { ListCard, SelectField, SwitchRow } from '../../../components';
+import { RowGroup, SelectField, SwitchRow } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
@@ -57,7 +57,7 @@ export function TurnFields({ form: { control, setValue }, memberCount, circle }:
   }));
 
   return (
-    <ListCard>
+    <RowGroup>
       <View className="p-3.5">
         <CircleTimeline memberCount={memberCount} payoutMonth={payoutMonth} paidMonths={paidMonths} />
       </View>
@@ -91,6 +91,6 @@ export function TurnFields({ form: { control, setValue }, memberCount, circle }:
         value={skipsOwnContribution}
         onChange={(value) => setValue('skipsOwnContribution', value, { shouldDirty: true })}
       />
-    </ListCard>
+    </RowGroup>
   );
 }

@@ -5,7 +5,7 @@ import type { Circle } from '@safi/core/records';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Button, DateTimeField, ListCard, Screen, TextField, useZodForm } from '../../../components';
+import { Button, DateTimeField, RowGroup, Screen, TextField, useZodForm } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useToday } from '../../../session';
@@ -58,7 +58,7 @@ function CircleEditor({ circle }: { circle: Circle | undefined }): ReactNode {
         inputMode="numeric"
         maxLength={2}
       />
-      <ListCard>
+      <RowGroup>
         <DateTimeField
           control={control}
           name="startDate"
@@ -68,7 +68,7 @@ function CircleEditor({ circle }: { circle: Circle | undefined }): ReactNode {
           isRow
         />
         <WalletField control={control} name="walletId" label={t('circles.form.wallet')} isRow />
-      </ListCard>
+      </RowGroup>
       {memberCount !== undefined && <TurnFields form={form} memberCount={memberCount} circle={circle} />}
       <TextField
         control={control}

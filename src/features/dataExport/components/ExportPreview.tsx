@@ -4,7 +4,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Columns, Divider, KeyValueRow, ListRow, MoneyText, Text } from '../../../components';
+import { AmountText, Columns, Divider, ItemRow, KeyValueRow, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import type { ExportFormat } from '../hooks/useShareExport';
@@ -22,7 +22,7 @@ export function ExportPreview({ report, format }: { report: ExportReport; format
 
   return (
     <View className="gap-3">
-      <ListRow
+      <ItemRow
         isFlush
         {...FORMAT_ICONS[format]}
         title={formatDateRange(report.range)}
@@ -32,7 +32,7 @@ export function ExportPreview({ report, format }: { report: ExportReport; format
         {totals.map(({ label, ...amountProps }) => (
           <View key={label} className="rounded-inset bg-background px-3 py-2.5">
             <Text variant="caption">{label}</Text>
-            <MoneyText {...amountProps} currency={currency} hasCurrencyLabel />
+            <AmountText {...amountProps} currency={currency} hasCurrencyLabel />
           </View>
         ))}
       </Columns>

@@ -1,7 +1,7 @@
 import type { DebtProgress } from '@safi/core/debts';
 import type { ReactNode } from 'react';
 
-import { ListRow, MoneyText, ProgressBar, Span } from '../../../components';
+import { AmountText, ItemRow, ProgressBar, Span } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../storage';
@@ -20,14 +20,14 @@ export function DebtRow({ progress }: { progress: DebtProgress }): ReactNode {
   const repaidLabel = t('debts.repaid', { amount: formatAmount(repaidMinor, debt.currency) });
 
   return (
-    <ListRow
+    <ItemRow
       leading={<DebtIcon progress={progress} />}
       title={debt.name}
       subtitle={
         tint === 'amber' ? <Span color="warning">{label}</Span> : formatDetails(label, isPartlyRepaid && repaidLabel)
       }
       trailing={
-        <MoneyText
+        <AmountText
           amountMinor={isSettled ? principalMinor : remainingMinor}
           currency={debt.currency}
           color={isSettled ? 'secondary' : 'foreground'}
@@ -37,6 +37,6 @@ export function DebtRow({ progress }: { progress: DebtProgress }): ReactNode {
       onPress={() => navigation.navigate('DebtDetail', { debtId: debt.id })}
     >
       {isPartlyRepaid && <ProgressBar ratio={ratio} tint="green" accessibilityLabel={repaidLabel} />}
-    </ListRow>
+    </ItemRow>
   );
 }

@@ -2,7 +2,7 @@ import type { DebtProgress } from '@safi/core/debts';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, MoneyText, StatusPill, Text } from '../../../components';
+import { AmountText, Card, StatusPill, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { ProgressFooter } from '../../planLayout/ProgressFooter';
 import { useDebtStatus } from '../useDebtStatus';
@@ -21,7 +21,7 @@ export function DebtSummary({ progress }: { progress: DebtProgress }): ReactNode
       <View className="items-center gap-1.5 pt-1">
         <DebtIcon progress={progress} size="large" />
         <Text variant="caption">{t(status === 'settled' ? 'debts.nothingOwed' : `debts.${direction}.total`)}</Text>
-        <MoneyText
+        <AmountText
           amountMinor={remainingMinor}
           currency={currency}
           size="large"

@@ -7,8 +7,8 @@ import { useWatch } from 'react-hook-form';
 import {
   Button,
   DateTimeField,
-  ListCard,
   Notice,
+  RowGroup,
   Screen,
   SegmentedField,
   TextField,
@@ -77,7 +77,7 @@ export function DebtFormScreen({ route }: ScreenProps<'DebtForm'>): ReactNode {
           onChangeCurrency={(code) => setValue('currency', code, { shouldDirty: true })}
         />
       )}
-      <ListCard>
+      <RowGroup>
         {loanValues && (
           <WalletField
             control={control}
@@ -108,7 +108,7 @@ export function DebtFormScreen({ route }: ScreenProps<'DebtForm'>): ReactNode {
           isOptional
           isRow
         />
-      </ListCard>
+      </RowGroup>
       <TextField control={control} name="note" label={t('plans.fields.note')} isOptional />
       {debt && <Notice message={t('debts.form.amountHint')} />}
     </Screen>

@@ -2,7 +2,7 @@ import { listDebtProgress } from '@safi/core/debts';
 import { groupBy } from '@safi/core/lists';
 import { Fragment, type ReactNode } from 'react';
 
-import { ListCard, SectionHeader } from '../../../components';
+import { RowGroup, SectionHeader } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useToday } from '../../../session';
@@ -23,11 +23,11 @@ export function DebtsScreen({ navigation }: ScreenProps<'Debts'>): ReactNode {
       {SECTION_NAMES.filter((name) => debtsBySection.has(name)).map((name) => (
         <Fragment key={name}>
           <SectionHeader title={t(`debts.sections.${name}`)} />
-          <ListCard>
+          <RowGroup>
             {debtsBySection.get(name)?.map((progress) => (
               <DebtRow key={progress.debt.id} progress={progress} />
             ))}
-          </ListCard>
+          </RowGroup>
         </Fragment>
       ))}
     </PlanListScreen>

@@ -2,7 +2,7 @@ import type { GoalProgress } from '@safi/core/goals';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 
-import { Card, CategoryIcon, ListRow, MoneyText, Span, StatusPill, Text } from '../../../components';
+import { AmountText, Card, CategoryAvatar, ItemRow, Span, StatusPill, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { ProgressFooter } from '../../planLayout/ProgressFooter';
@@ -26,9 +26,9 @@ export function GoalCard({ progress }: { progress: GoalProgress }): ReactNode {
 
   return (
     <Card className="gap-2.5" onPress={() => navigation.navigate('GoalDetail', { goalId: goal.id })}>
-      <ListRow
+      <ItemRow
         isFlush
-        leading={<CategoryIcon category={goal} />}
+        leading={<CategoryAvatar category={goal} />}
         title={goal.name}
         subtitle={renderSubtitle()}
         trailing={status === 'reached' && <StatusPill icon={Check} tint="green" label={t('goals.reached')} />}
@@ -37,7 +37,7 @@ export function GoalCard({ progress }: { progress: GoalProgress }): ReactNode {
         {isSpent ? (
           <Text variant="label">{t('goals.spent')}</Text>
         ) : (
-          <MoneyText amountMinor={savedMinor} currency={currency} fraction="auto" />
+          <AmountText amountMinor={savedMinor} currency={currency} fraction="auto" />
         )}
       </ProgressFooter>
     </Card>

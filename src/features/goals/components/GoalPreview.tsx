@@ -3,7 +3,7 @@ import type { Goal } from '@safi/core/records';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { getCategoryIcon } from '../../../components';
+import { resolveCategoryIcon } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
@@ -26,7 +26,7 @@ export function GoalPreview({ control, goal }: GoalPreviewProps): ReactNode {
     control,
     name: ['targetMinor', 'openingMinor', 'dueDate', 'currency', 'icon', 'tint'],
   });
-  const cardProps = { icon: getCategoryIcon(icon), tint, currency };
+  const cardProps = { icon: resolveCategoryIcon(icon), tint, currency };
   const targetMinor = parsePreviewAmount(targetText, currency);
   if (targetMinor <= 0)
     return (

@@ -2,7 +2,16 @@ import type { GoalProgress } from '@safi/core/goals';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import type { ReactNode } from 'react';
 
-import { ArcGauge, Columns, getCategoryIcon, MoneyText, Notice, StatTile, StatusPill, Text } from '../../../components';
+import {
+  AmountText,
+  ArcGauge,
+  Columns,
+  Notice,
+  resolveCategoryIcon,
+  StatTile,
+  StatusPill,
+  Text,
+} from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { MoneyTile } from '../../planLayout/MoneyTile';
 
@@ -22,7 +31,7 @@ export function GoalSummary({ progress }: { progress: GoalProgress }): ReactNode
     <>
       <ArcGauge ratio={ratio} tint={tint} accessibilityLabel={gaugeLabel}>
         <Text variant="caption">{gaugeLabel}</Text>
-        <MoneyText
+        <AmountText
           amountMinor={gaugeMinor}
           currency={currency}
           size={formatAmount(gaugeMinor, currency).length > MAX_LARGE_AMOUNT_LENGTH ? 'medium' : 'large'}
@@ -33,7 +42,7 @@ export function GoalSummary({ progress }: { progress: GoalProgress }): ReactNode
         <Text variant="caption" align="center">
           {t('plans.ofTotal', { amount: formatMoney(goal.targetMinor, currency) })}
         </Text>
-        <StatusPill className="mt-2" icon={getCategoryIcon(goal.icon)} tint={tint} label={formatPercent(ratio)} />
+        <StatusPill className="mt-2" icon={resolveCategoryIcon(goal.icon)} tint={tint} label={formatPercent(ratio)} />
       </ArcGauge>
       {status === 'overdue' && (
         <Notice tint="amber" title={t('plans.wasDue', { date })} message={t('goals.detail.overdue')} />

@@ -6,10 +6,10 @@ import { useWatch } from 'react-hook-form';
 import {
   AmountField,
   Button,
-  CategoryIcon,
+  CategoryAvatar,
   DateTimeField,
-  ListCard,
-  ListRow,
+  ItemRow,
+  RowGroup,
   Screen,
   Sheet,
   TextField,
@@ -70,7 +70,7 @@ export function GoalFormScreen({ route }: ScreenProps<'GoalForm'>): ReactNode {
           isOptional
         />
       )}
-      <ListCard>
+      <RowGroup>
         <DateTimeField
           control={control}
           name="dueDate"
@@ -81,13 +81,13 @@ export function GoalFormScreen({ route }: ScreenProps<'GoalForm'>): ReactNode {
           isOptional
           isRow
         />
-        <ListRow
+        <ItemRow
           title={t('goals.form.appearance')}
-          leading={<CategoryIcon category={{ icon, tint }} />}
+          leading={<CategoryAvatar category={{ icon, tint }} />}
           hasChevron
           onPress={() => setIsIconSheetOpen(true)}
         />
-      </ListCard>
+      </RowGroup>
       <Sheet
         isOpen={isIconSheetOpen}
         onClose={() => setIsIconSheetOpen(false)}

@@ -4,7 +4,7 @@ import { getCategory } from '@safi/core/ledger';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CategoryIcon, ListCard, ListRow, MoneyText, Span, Text } from '../../../components';
+import { AmountText, CategoryAvatar, ItemRow, RowGroup, Span, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useToday } from '../../../session';
@@ -35,16 +35,16 @@ export function BillRow({ bill }: { bill: Bill }): ReactNode {
   );
 
   return (
-    <ListRow
+    <ItemRow
       icon={icon}
       tint={tint}
-      leading={<CategoryIcon category={getCategory(data, bill.categoryId)} />}
+      leading={<CategoryAvatar category={getCategory(data, bill.categoryId)} />}
       title={bill.name}
       subtitle={dayOffset < 0 ? <Span color="warning">{details}</Span> : details}
       onPress={() => openRoute(navigation, getRoute(bill))}
       trailing={
         <View className="items-end">
-          <MoneyText
+          <AmountText
             amountMinor={bill.amountMinor}
             currency={currency}
             hasCurrencyLabel={currency !== data.ledger.currency}
@@ -62,10 +62,10 @@ export function BillRow({ bill }: { bill: Bill }): ReactNode {
 
 export function BillList({ bills }: { bills: readonly Bill[] }): ReactNode {
   return (
-    <ListCard>
+    <RowGroup>
       {bills.map((bill) => (
         <BillRow key={`${bill.kind} ${bill.sourceId} ${bill.dueDate}`} bill={bill} />
       ))}
-    </ListCard>
+    </RowGroup>
   );
 }

@@ -3,7 +3,7 @@ import type { DateRange } from '@safi/core/calendar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { GradientCard, MoneyText, ProgressBar, Text } from '../../../components';
+import { AmountText, GradientCard, ProgressBar, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 
@@ -24,7 +24,7 @@ export function BillsSummaryCard({ period, bills }: { period: DateRange; bills: 
     <GradientCard>
       <Text color="onPrimary">{t('home.bills.setAside', { date: formatDate(period.endDate) })}</Text>
       <View className="gap-2">
-        <MoneyText amountMinor={unpaidMinor} currency={currency} size="large" color="onPrimary" hasCurrencyLabel />
+        <AmountText amountMinor={unpaidMinor} currency={currency} size="large" color="onPrimary" hasCurrencyLabel />
         <ProgressBar ratio={paidRatio} tint="onPrimary" accessibilityLabel={t('home.bills.title')} />
         <Text variant="label" color="onPrimary">
           {progress}

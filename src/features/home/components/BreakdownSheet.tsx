@@ -2,7 +2,7 @@ import type { HomeFigures } from '@safi/core/home';
 import { isLedgerOwner } from '@safi/core/ledger';
 import type { ReactNode } from 'react';
 
-import { Button, Columns, MoneyText, Sheet, StatTile } from '../../../components';
+import { AmountText, Button, Columns, Sheet, StatTile } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import { SafeToSpendBreakdown } from '../../budgets/components/SafeToSpendBreakdown';
@@ -34,11 +34,11 @@ export function BreakdownSheet({ figures, onEditTarget, onClose }: BreakdownShee
       <Columns>
         <StatTile
           label={t('home.breakdown.morning')}
-          value={<MoneyText amountMinor={dayProgress.morningMinor} currency={currency} size="medium" />}
+          value={<AmountText amountMinor={dayProgress.morningMinor} currency={currency} size="medium" />}
         />
         <StatTile
           label={t('home.breakdown.spentToday')}
-          value={<MoneyText amountMinor={dayProgress.spentMinor} currency={currency} size="medium" />}
+          value={<AmountText amountMinor={dayProgress.spentMinor} currency={currency} size="medium" />}
         />
       </Columns>
     </Sheet>

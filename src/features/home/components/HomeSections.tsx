@@ -4,7 +4,7 @@ import { groupWallets } from '@safi/core/wallets';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { EmptyState, ListCard, SectionHeader } from '../../../components';
+import { EmptyMessage, RowGroup, SectionHeader } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../storage';
@@ -46,11 +46,11 @@ export function WalletsSection(): ReactNode {
   if (wallets.length === 0) return null;
   return (
     <Section title={t('common.tabs.wallets')} route={['Tabs', { screen: 'Wallets' }]}>
-      <ListCard>
+      <RowGroup>
         {wallets.map((wallet) => (
           <WalletRow key={wallet.id} wallet={wallet} />
         ))}
-      </ListCard>
+      </RowGroup>
     </Section>
   );
 }
@@ -60,7 +60,7 @@ export function RecentActivitySection({ transactions }: { transactions: readonly
   const navigation = useAppNavigation();
   if (transactions.length === 0) {
     return (
-      <EmptyState
+      <EmptyMessage
         icon={ReceiptText}
         tint="blue"
         scene="list"
@@ -72,11 +72,11 @@ export function RecentActivitySection({ transactions }: { transactions: readonly
   }
   return (
     <Section title={t('home.recentActivity')} route={['Tabs', { screen: 'Activity' }]}>
-      <ListCard>
+      <RowGroup>
         {transactions.map((transaction) => (
           <TransactionRow key={transaction.id} transaction={transaction} hasDate />
         ))}
-      </ListCard>
+      </RowGroup>
     </Section>
   );
 }

@@ -4,7 +4,7 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { IconButton, ListRow, useIsStacked } from '../../../components';
+import { IconButton, ItemRow, useIsStacked } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { Tool } from '../tools';
 
@@ -21,7 +21,7 @@ export function PinnedToolRow({ tool, isFirst, isLast, onMove, onUnpin }: Pinned
   const isNarrow = useIsStacked(360);
   const name = t(tool.label);
   return (
-    <ListRow
+    <ItemRow
       icon={isNarrow ? undefined : tool.icon}
       tint={tool.tint}
       title={name}

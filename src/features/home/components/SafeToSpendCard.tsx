@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { GradientCard, Icon, MoneyText, Text } from '../../../components';
+import { AmountText, GradientCard, Icon, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import { LimitSheet } from '../../budgets/components/LimitSheet';
@@ -29,7 +29,7 @@ export function SafeToSpendCard({ figures }: { figures: HomeFigures }): ReactNod
           </Text>
           {hasTarget && <Icon icon={Info} size={18} color="onPrimary" />}
         </View>
-        <MoneyText
+        <AmountText
           testID="safeToSpend"
           amountMinor={amountMinor}
           currency={data.ledger.currency}

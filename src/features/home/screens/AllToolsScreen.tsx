@@ -1,7 +1,7 @@
 import Pin from 'lucide-react-native/icons/pin';
 import { Fragment, type ReactNode } from 'react';
 
-import { Chip, ListCard, Screen, SectionHeader } from '../../../components';
+import { Chip, RowGroup, Screen, SectionHeader } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { ToolGrid, ToolTile } from '../components/ToolGrid';
@@ -24,7 +24,7 @@ export function AllToolsScreen(): ReactNode {
         .map(({ group, groupTools }) => (
           <Fragment key={group}>
             <SectionHeader title={t(`home.tools.groups.${group}`)} />
-            <ListCard className="px-1 py-2.5">
+            <RowGroup className="px-1 py-2.5">
               <ToolGrid>
                 {groupTools.map((tool) => (
                   <ToolTile
@@ -35,7 +35,7 @@ export function AllToolsScreen(): ReactNode {
                   />
                 ))}
               </ToolGrid>
-            </ListCard>
+            </RowGroup>
           </Fragment>
         ))}
     </Screen>

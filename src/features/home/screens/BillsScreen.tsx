@@ -7,7 +7,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, type ReactNode } from 'react';
 
-import { EmptyState, IconButton, MoneyText, Screen, SectionHeader } from '../../../components';
+import { AmountText, EmptyMessage, IconButton, Screen, SectionHeader } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useToday } from '../../../session';
@@ -40,7 +40,7 @@ export function BillsScreen({ navigation }: ScreenProps<'Bills'>): ReactNode {
     >
       <BillsSummaryCard period={period} bills={bills} />
       {bills.length === 0 && (
-        <EmptyState
+        <EmptyMessage
           icon={CalendarCheck}
           tint="green"
           scene="calendar"
@@ -55,7 +55,7 @@ export function BillsScreen({ navigation }: ScreenProps<'Bills'>): ReactNode {
             title={t(`home.bills.${section}`)}
             trailing={
               sectionBills.every(({ ledgerMinor }) => ledgerMinor !== undefined) && (
-                <MoneyText
+                <AmountText
                   amountMinor={sumBills(sectionBills)}
                   currency={currency}
                   size="small"

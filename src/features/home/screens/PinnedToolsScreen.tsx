@@ -4,7 +4,7 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
-import { Icon, ListCard, ListRow, Notice, Screen, SectionHeader, SwitchRow, Text } from '../../../components';
+import { Icon, ItemRow, Notice, RowGroup, Screen, SectionHeader, SwitchRow, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { PinnedToolRow } from '../components/PinnedToolRow';
 import { useTools } from '../hooks/useTools';
@@ -19,7 +19,7 @@ export function PinnedToolsScreen(): ReactNode {
 
   return (
     <Screen title={t('home.tools.pinned')}>
-      <ListCard>
+      <RowGroup>
         <SwitchRow
           icon={Sparkles}
           tint="blue"
@@ -28,13 +28,13 @@ export function PinnedToolsScreen(): ReactNode {
           value={isAutomatic}
           onChange={(isEnabled) => updatePins((ids) => (isEnabled ? undefined : ids))}
         />
-      </ListCard>
+      </RowGroup>
 
       <SectionHeader title={t('home.tools.onHome')} trailing={<Text variant="caption">{pinCount}</Text>} />
       {pinnedTools.length === 0 ? (
         <Notice message={t('home.tools.empty')} />
       ) : (
-        <ListCard>
+        <RowGroup>
           {pinnedTools.map((tool, index) => (
             <PinnedToolRow
               key={tool.id}
@@ -45,14 +45,14 @@ export function PinnedToolsScreen(): ReactNode {
               onUnpin={() => togglePin(tool.id)}
             />
           ))}
-        </ListCard>
+        </RowGroup>
       )}
 
       <SectionHeader title={t('home.tools.more')} />
       {isFull && <Notice message={t('home.tools.full')} />}
-      <ListCard>
+      <RowGroup>
         {unpinnedTools.map(({ id, icon, tint, label }) => (
-          <ListRow
+          <ItemRow
             key={id}
             icon={icon}
             tint={tint}
@@ -63,7 +63,7 @@ export function PinnedToolsScreen(): ReactNode {
             onPress={() => togglePin(id)}
           />
         ))}
-      </ListCard>
+      </RowGroup>
     </Screen>
   );
 }

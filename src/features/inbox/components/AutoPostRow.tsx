@@ -5,7 +5,7 @@ import { SwitchRow } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { usePersonalAccountData, useRecordStore } from '../../../storage';
 
-/** A row for a `ListCard`. `InboxTasks` posts the waiting captures when it turns on. */
+/** A row for a `RowGroup`. `InboxTasks` posts the waiting captures when it turns on. */
 export function AutoPostRow(): ReactNode {
   const { t } = useTranslation();
   const { commitPersonalChanges } = useRecordStore();

@@ -4,7 +4,7 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactNode } from 'react';
 
-import { ListRow, MoneyText } from '../../../components';
+import { AmountText, ItemRow } from '../../../components';
 import { usePersonalAccountData } from '../../../storage';
 import { useCaptureLabels } from '../../captureSource/useCaptureLabels';
 
@@ -13,7 +13,7 @@ const DIRECTION_ICONS = { debit: ArrowUpRight, credit: ArrowDownLeft };
 function StatedAmount({ parsed: { amountMinor, currency, direction } }: { parsed: ParsedAlert }): ReactNode {
   const { ledger } = usePersonalAccountData();
   return (
-    <MoneyText
+    <AmountText
       amountMinor={amountMinor}
       currency={currency}
       size="medium"
@@ -36,7 +36,7 @@ export function CaptureRow({
   const { formatTitle } = useCaptureLabels();
   const { parsed } = capture;
   return (
-    <ListRow
+    <ItemRow
       isFlush
       icon={parsed ? DIRECTION_ICONS[parsed.direction] : MessageSquareText}
       title={formatTitle(capture)}

@@ -2,7 +2,7 @@ import { findLatestAlert } from '@safi/core/captures';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '../../../components';
+import { EmptyMessage } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { usePersonalAccountData } from '../../../storage';
 
@@ -11,7 +11,7 @@ export function EmptyInbox({ onPaste }: { onPaste: () => void }): ReactNode {
   const { formatInstant } = useFormatter();
   const latestAlert = findLatestAlert(usePersonalAccountData());
   return (
-    <EmptyState
+    <EmptyMessage
       icon={Check}
       tint="green"
       title={t('inbox.empty.title')}

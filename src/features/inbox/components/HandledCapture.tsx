@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 
-import { EmptyState, Screen } from '../../../components';
+import { EmptyMessage, Screen } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 
@@ -11,7 +11,7 @@ export function HandledCapture(): ReactNode {
   const navigation = useAppNavigation();
   return (
     <Screen title={t('inbox.bankText')}>
-      <EmptyState
+      <EmptyMessage
         icon={Check}
         tint="green"
         scene="message"

@@ -4,7 +4,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactNode } from 'react';
 
-import { IconButton, ListCard, ListRow, Sheet } from '../../../components';
+import { IconButton, ItemRow, RowGroup, Sheet } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { AutoPostRow } from './AutoPostRow';
@@ -49,12 +49,12 @@ export function InboxOptions(): ReactNode {
     <>
       <IconButton icon={Ellipsis} accessibilityLabel={t('common.actions.more')} onPress={() => setIsOpen(true)} />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('inbox.options.title')}>
-        <ListCard>
+        <RowGroup>
           <AutoPostRow />
-        </ListCard>
-        <ListCard>
+        </RowGroup>
+        <RowGroup>
           {LINKS.map(({ route, icon, tint, titleKey, hintKey }) => (
-            <ListRow
+            <ItemRow
               key={route}
               icon={icon}
               tint={tint}
@@ -64,7 +64,7 @@ export function InboxOptions(): ReactNode {
               onPress={() => openRoute(route)}
             />
           ))}
-        </ListCard>
+        </RowGroup>
         <DiscardAllButton onConfirm={() => setIsOpen(false)} />
       </Sheet>
     </>

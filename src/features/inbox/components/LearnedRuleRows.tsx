@@ -8,7 +8,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CategoryIcon, HighlightedText, IconButton, IconCircle, ListRow } from '../../../components';
+import { CategoryAvatar, HighlightedText, IconButton, IconCircle, ItemRow } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { usePersonalAccountData } from '../../../storage';
 import { useCaptureLabels } from '../../captureSource/useCaptureLabels';
@@ -35,9 +35,9 @@ export function MerchantRuleRow({ rule }: { rule: MerchantRule }): ReactNode {
   const name = rule.merchant ?? rule.merchantKey;
   const category = rule.categoryId === undefined ? undefined : getCategory(data, rule.categoryId);
   return (
-    <ListRow
+    <ItemRow
       leading={
-        category ? <CategoryIcon category={category} /> : <IconCircle icon={rule.isOwnName ? UserRound : Store} />
+        category ? <CategoryAvatar category={category} /> : <IconCircle icon={rule.isOwnName ? UserRound : Store} />
       }
       title={name}
       subtitle={formatDetails(
@@ -79,7 +79,7 @@ export function SenderFormatRow({ format }: { format: SenderFormat }): ReactNode
   const name = formatSender(format.sender) || t('inbox.rules.pastedTexts');
   return (
     <>
-      <ListRow
+      <ItemRow
         icon={MessageSquareText}
         tint="purple"
         title={name}

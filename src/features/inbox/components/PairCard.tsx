@@ -4,7 +4,7 @@ import type { Draft, Transaction } from '@safi/core/records';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, Card, ListRow, Text, WALLET_ICONS } from '../../../components';
+import { Button, Card, ItemRow, Text, WALLET_ICONS } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import { usePersonalAccountData } from '../../../storage';
@@ -17,7 +17,7 @@ function PairSide({ transaction }: { transaction: Draft<Transaction> }): ReactNo
   const data = usePersonalAccountData();
   const wallet = findWallet(data, transaction.walletId);
   return (
-    <ListRow
+    <ItemRow
       isFlush
       {...WALLET_ICONS[wallet?.type ?? 'bank']}
       title={wallet?.name ?? t('transactions.row.otherAccount')}

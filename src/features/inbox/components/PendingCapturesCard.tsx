@@ -2,7 +2,7 @@ import { getWaitingSummary, listPairSuggestions } from '@safi/core/captures';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useMemo, type ReactNode } from 'react';
 
-import { CountBadge, ListCard, ListRow, useIsStacked } from '../../../components';
+import { CountBadge, ItemRow, RowGroup, useIsStacked } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useNow } from '../../../session';
@@ -17,8 +17,8 @@ function InboxLink({ title, subtitle, count }: { title: string; subtitle: string
   const isNarrow = useIsStacked(MIN_WINDOW_WIDTH_WITH_CHEVRON);
   const badge = <CountBadge count={count} />;
   return (
-    <ListCard>
-      <ListRow
+    <RowGroup>
+      <ItemRow
         icon={Inbox}
         tint="blue"
         title={title}
@@ -26,7 +26,7 @@ function InboxLink({ title, subtitle, count }: { title: string; subtitle: string
         {...(isNarrow ? { accessory: badge } : { trailing: badge, hasChevron: true })}
         onPress={() => navigation.navigate('ReviewInbox')}
       />
-    </ListCard>
+    </RowGroup>
   );
 }
 

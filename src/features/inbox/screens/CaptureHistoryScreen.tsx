@@ -5,7 +5,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 
 import {
   Card,
-  EmptyState,
+  EmptyMessage,
   HighlightedText,
   LinkButton,
   requestConfirmation,
@@ -68,7 +68,7 @@ export function CaptureHistoryScreen(): ReactNode {
         onChange={setState}
       />
       {recentCaptures.length === 0 ? (
-        <EmptyState
+        <EmptyMessage
           icon={RotateCcw}
           tint="teal"
           scene="message"

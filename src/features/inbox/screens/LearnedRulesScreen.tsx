@@ -2,7 +2,7 @@ import type { MerchantRule, SenderFormat } from '@safi/core/records';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactElement, ReactNode } from 'react';
 
-import { EmptyState, ListCardItem, Screen, ScreenList, SectionHeader, Text } from '../../../components';
+import { EmptyMessage, RowGroupItem, Screen, ScreenList, SectionHeader, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { usePersonalAccountData } from '../../../storage';
@@ -26,9 +26,9 @@ function renderItem({ item: { record, sectionTitle, isFirst, isLast } }: { item:
   return (
     <>
       {isFirst && <SectionHeader isListItem title={sectionTitle} />}
-      <ListCardItem isFirst={isFirst} isLast={isLast}>
+      <RowGroupItem isFirst={isFirst} isLast={isLast}>
         {'merchantKey' in record ? <MerchantRuleRow rule={record} /> : <SenderFormatRow format={record} />}
-      </ListCardItem>
+      </RowGroupItem>
     </>
   );
 }
@@ -44,7 +44,7 @@ export function LearnedRulesScreen({ navigation }: ScreenProps<'LearnedRules'>):
   return (
     <Screen title={t('inbox.rules.title')} isScrollable={items.length === 0}>
       {items.length === 0 ? (
-        <EmptyState
+        <EmptyMessage
           icon={GraduationCap}
           tint="purple"
           scene="message"

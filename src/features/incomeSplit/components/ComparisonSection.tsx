@@ -2,7 +2,7 @@ import { getPeriod, shiftPeriod } from '@safi/core/calendar';
 import { compareShares, type ShareComparison } from '@safi/core/incomeSplit';
 import { useState, type ReactNode } from 'react';
 
-import { ListCard, ListRow, ProgressBar, SectionHeader, SegmentedControl, Text } from '../../../components';
+import { ItemRow, ProgressBar, RowGroup, SectionHeader, SegmentedControl, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
@@ -26,10 +26,10 @@ function ShareRow({ share, currency }: { share: ShareComparison; currency: strin
     </Text>
   );
   return (
-    <ListRow {...SHARE_ICONS[name]} title={t(`incomeSplit.shares.${name}`)} trailing={status}>
+    <ItemRow {...SHARE_ICONS[name]} title={t(`incomeSplit.shares.${name}`)} trailing={status}>
       <ProgressBar ratio={ratio} tint={SHARE_ICONS[name].tint} accessibilityLabel={summary} />
       <Text variant="caption">{summary}</Text>
-    </ListRow>
+    </ItemRow>
   );
 }
 
@@ -54,11 +54,11 @@ export function ComparisonSection({ incomeMinor }: { incomeMinor: number }): Rea
         value={periodOffset}
         onChange={setPeriodOffset}
       />
-      <ListCard>
+      <RowGroup>
         {shares.map((share) => (
           <ShareRow key={share.name} share={share} currency={data.ledger.currency} />
         ))}
-      </ListCard>
+      </RowGroup>
       <MissingRateNotices period={period} transactionCount={missingRateCount} />
     </>
   );

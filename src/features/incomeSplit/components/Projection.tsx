@@ -2,7 +2,7 @@ import { projectSavings, type SplitSettings } from '@safi/core/incomeSplit';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Divider, KeyValueRow, LineChart, MoneyText, Notice, SegmentedControl, Text } from '../../../components';
+import { AmountText, Divider, KeyValueRow, LineChart, Notice, SegmentedControl, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 
 const HORIZON_YEAR_COUNTS = [5, 10, 20];
@@ -33,7 +33,7 @@ export function ProjectionChart({
     <>
       <View>
         <Text variant="caption">{caption}</Text>
-        <MoneyText
+        <AmountText
           amountMinor={endPoint.nominalMinor}
           currency={currency}
           size="large"

@@ -3,7 +3,7 @@ import Percent from 'lucide-react-native/icons/percent';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, ListCard, ListRow, MoneyText, SectionHeader, Text } from '../../../components';
+import { AmountText, Card, ItemRow, RowGroup, SectionHeader, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import { AssumptionsSheet } from './AssumptionsSheet';
@@ -27,7 +27,7 @@ export function SplitOverview({ incomeMinor, canEdit }: { incomeMinor: number; c
           <Text variant="caption">
             {t(settings.monthlyIncome ? 'incomeSplit.income' : 'incomeSplit.estimatedIncome')}
           </Text>
-          <MoneyText
+          <AmountText
             amountMinor={incomeMinor}
             currency={currency}
             size="large"
@@ -47,8 +47,8 @@ export function SplitOverview({ incomeMinor, canEdit }: { incomeMinor: number; c
           settings={settings}
         />
       </Card>
-      <ListCard>
-        <ListRow
+      <RowGroup>
+        <ItemRow
           icon={Percent}
           tint="teal"
           title={t('incomeSplit.assumptions.title')}
@@ -59,7 +59,7 @@ export function SplitOverview({ incomeMinor, canEdit }: { incomeMinor: number; c
           hasChevron={canEdit}
           onPress={canEdit ? () => setIsSheetOpen(true) : undefined}
         />
-      </ListCard>
+      </RowGroup>
       <Text variant="caption">{t('incomeSplit.projection.disclaimer')}</Text>
       {isSheetOpen && <AssumptionsSheet settings={settings} onClose={() => setIsSheetOpen(false)} />}
     </>

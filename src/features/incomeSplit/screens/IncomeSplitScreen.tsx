@@ -3,7 +3,7 @@ import { isLedgerOwner } from '@safi/core/ledger';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 
-import { EmptyState, IconButton, Notice, ProLockedState, Screen } from '../../../components';
+import { EmptyMessage, IconButton, Notice, ProLockedState, Screen } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useToday } from '../../../session';
@@ -67,7 +67,7 @@ export function IncomeSplitScreen({ navigation }: ScreenProps<'IncomeSplit'>): R
       {incomeMinor > 0 ? (
         <SplitOverview incomeMinor={incomeMinor} canEdit={canEdit} />
       ) : (
-        <EmptyState
+        <EmptyMessage
           {...PLAN_ICONS.incomeSplit}
           scene="chart"
           title={t('incomeSplit.emptyTitle')}

@@ -3,18 +3,18 @@ import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Compass from 'lucide-react-native/icons/compass';
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { ListCard, ListRow, ProPill, SectionHeader } from '../../../components';
+import { ItemRow, ProPill, RowGroup, SectionHeader } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
 import { useProFeature } from '../../pro/hooks/useProFeature';
 import { MissingRatesNotice } from '../../transactions/components/list/MissingRatesNotice';
+import { FlagSection } from './flags/FlagSection';
+import { NormalMerchantsRow } from './flags/NormalMerchantsRow';
 import { Headline } from './Headline';
 import { PeriodChips } from './PeriodChips';
 import { CategoryRankRow } from './RankRows';
-import { FlagSection } from './flags/FlagSection';
-import { NormalMerchantsRow } from './flags/NormalMerchantsRow';
 import { LockedReport } from './report/LockedReport';
 import { ReportSections } from './report/ReportSections';
 
@@ -40,22 +40,22 @@ export function InsightSections(): ReactNode {
         title={t('insights.ranking.title')}
         action={{ label: t('insights.merchants.title'), onPress: () => navigation.navigate('Merchants', { period }) }}
       />
-      <ListCard>
+      <RowGroup>
         {categories.map((entry) => (
           <CategoryRankRow key={entry.categoryId} entry={entry} filter={{ range }} />
         ))}
         {categories.length === 0 && (
-          <ListRow
+          <ItemRow
             icon={ChartPie}
             tint="neutral"
             title={t('insights.ranking.emptyTitle')}
             subtitle={t('insights.ranking.emptyMessage')}
           />
         )}
-      </ListCard>
+      </RowGroup>
       {isUnlocked ? <ReportSections summary={summary} report={report} /> : <LockedReport months={report.months} />}
-      <ListCard>
-        <ListRow
+      <RowGroup>
+        <ItemRow
           icon={Compass}
           tint="green"
           title={t('insights.coach.title')}
@@ -65,7 +65,7 @@ export function InsightSections(): ReactNode {
           onPress={() => navigation.navigate('Coach')}
         />
         {data.normalMerchants.length > 0 && <NormalMerchantsRow />}
-      </ListCard>
+      </RowGroup>
     </>
   );
 }

@@ -4,7 +4,7 @@ import type { TransactionFilter } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CategoryIcon, ListRow, MoneyText, ProgressBar } from '../../../components';
+import { AmountText, CategoryAvatar, ItemRow, ProgressBar } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../storage';
@@ -25,17 +25,17 @@ function RankRow({
   const data = useAccountData();
   const category = getCategory(data, entry.categoryId);
   return (
-    <ListRow
-      leading={<CategoryIcon category={category} />}
+    <ItemRow
+      leading={<CategoryAvatar category={category} />}
       title={title}
       subtitle={subtitle}
-      trailing={<MoneyText amountMinor={entry.amountMinor} currency={data.ledger.currency} />}
+      trailing={<AmountText amountMinor={entry.amountMinor} currency={data.ledger.currency} />}
       onPress={() => navigation.navigate('TransactionList', { ...filter, title })}
     >
       <View aria-hidden>
         <ProgressBar ratio={entry.ratio} tint={category.tint} accessibilityLabel={title} />
       </View>
-    </ListRow>
+    </ItemRow>
   );
 }
 

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Compass from 'lucide-react-native/icons/compass';
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { EmptyState, ListCard, ProLockedState, Screen, SectionHeader } from '../../../components';
+import { EmptyMessage, ProLockedState, RowGroup, Screen, SectionHeader } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useNow } from '../../../session';
@@ -63,7 +63,7 @@ export function CoachScreen(): ReactNode {
   return (
     <Screen title={t('insights.coach.title')}>
       {firstCard ?? (
-        <EmptyState
+        <EmptyMessage
           icon={CircleCheck}
           tint="green"
           scene="progress"
@@ -75,11 +75,11 @@ export function CoachScreen(): ReactNode {
       {otherSteps.length > 0 && (
         <>
           <SectionHeader title={t('insights.coach.next')} />
-          <ListCard>
+          <RowGroup>
             {otherSteps.map((step) => (
               <CoachStepCard key={JSON.stringify([step.kind, step.action])} step={step} onAction={runAction} />
             ))}
-          </ListCard>
+          </RowGroup>
         </>
       )}
       {editedLimit && <LimitSheet categoryId={editedLimit.categoryId} onClose={() => setEditedLimit(undefined)} />}

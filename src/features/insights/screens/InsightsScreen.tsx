@@ -4,7 +4,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { EmptyState, Icon, Screen, Text, Touchable } from '../../../components';
+import { EmptyMessage, Icon, Screen, Text, Touchable } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../storage';
@@ -36,7 +36,7 @@ export function InsightsScreen(): ReactNode {
       {hasTransactions ? (
         <InsightSections />
       ) : (
-        <EmptyState
+        <EmptyMessage
           icon={ChartPie}
           scene="chart"
           title={t('insights.empty.title')}

@@ -2,7 +2,7 @@ import { getReportRange, rankMerchants } from '@safi/core/insights';
 import { getTransactionsInRange } from '@safi/core/ledger';
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { ListCardItem, NoResultsState, Screen, ScreenList, Text } from '../../../components';
+import { NoResultsState, RowGroupItem, Screen, ScreenList, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useToday } from '../../../session';
@@ -41,9 +41,9 @@ export function MerchantsScreen({ route }: ScreenProps<'Merchants'>): ReactNode 
         keyExtractor={({ merchantKey }) => merchantKey}
         ListEmptyComponent={<NoResultsState message={t('insights.merchants.empty')} />}
         renderItem={({ item, index }) => (
-          <ListCardItem isFirst={index === 0} isLast={index === merchants.length - 1}>
+          <RowGroupItem isFirst={index === 0} isLast={index === merchants.length - 1}>
             <MerchantRankRow entry={item} filter={{ range }} />
-          </ListCardItem>
+          </RowGroupItem>
         )}
       />
     </Screen>

@@ -2,7 +2,7 @@ import { getInstallmentCommitment, type MonthCommitment } from '@safi/core/insta
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { BarChart, Card, EmphasizedText, FontScaleLimit, MoneyText, Text } from '../../../components';
+import { AmountText, BarChart, Card, EmphasizedText, FontScaleLimit, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
@@ -67,7 +67,7 @@ export function CommitmentCard(): ReactNode {
     <Card className="gap-3">
       <View>
         <Text variant="caption">{t('installments.remaining')}</Text>
-        <MoneyText amountMinor={remainingMinor} currency={currency} size="large" hasCurrencyLabel isAnimated />
+        <AmountText amountMinor={remainingMinor} currency={currency} size="large" hasCurrencyLabel isAnimated />
         {firstCommitment && <CommitmentSentence commitment={firstCommitment} currency={currency} />}
       </View>
       {firstCommitment && (

@@ -2,7 +2,7 @@ import type { InstallmentProgress } from '@safi/core/installments';
 import { getCategory } from '@safi/core/ledger';
 import type { ReactNode } from 'react';
 
-import { Card, CategoryIcon, ListRow, MoneyText, Span } from '../../../components';
+import { AmountText, Card, CategoryAvatar, ItemRow, Span } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useToday } from '../../../session';
@@ -32,13 +32,13 @@ export function InstallmentCard({ progress }: { progress: InstallmentProgress })
 
   return (
     <Card className="gap-3" onPress={() => navigation.navigate('InstallmentDetail', { planId: plan.id })}>
-      <ListRow
+      <ItemRow
         isFlush
-        leading={<CategoryIcon category={getCategory(data, plan.categoryId)} />}
+        leading={<CategoryAvatar category={getCategory(data, plan.categoryId)} />}
         title={plan.name}
         subtitle={renderStatus()}
         trailing={
-          <MoneyText
+          <AmountText
             amountMinor={nextInstallment?.amountMinor ?? totalMinor}
             currency={plan.currency}
             hasCurrencyLabel={plan.currency !== data.ledger.currency}

@@ -9,7 +9,7 @@ import type { Transaction } from '@safi/core/records';
 import { canChangeTransaction } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 
-import { Card, Chip, ListRow, SectionHeader, Text } from '../../../components';
+import { Card, Chip, ItemRow, SectionHeader, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../storage';
@@ -47,7 +47,7 @@ export function InstallmentsSection({ transaction }: { transaction: Transaction 
 
   return (
     <Card className="gap-1.5 pb-2.5">
-      <ListRow
+      <ItemRow
         isFlush
         {...PLAN_ICONS.installment}
         title={t('installments.convert.title')}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { AmountField, DateTimeField, ListCard, SelectField, TextField } from '../../../components';
+import { AmountField, DateTimeField, RowGroup, SelectField, TextField } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import { parseInteger } from '../../planForms/fieldSchemas';
@@ -83,7 +83,7 @@ export function InstallmentFields({
           isOptional
         />
       )}
-      <ListCard>
+      <RowGroup>
         <DateTimeField control={control} name="dueDate" mode="date" label={dueDateLabel} isRow />
         <WalletField
           control={control}
@@ -101,7 +101,7 @@ export function InstallmentFields({
             isRow
           />
         )}
-      </ListCard>
+      </RowGroup>
     </>
   );
 }

@@ -2,13 +2,13 @@ import { findInstallmentProgress, getInstallmentOccurrence, type Installment } f
 import { isLedgerOwner } from '@safi/core/ledger';
 import { useState, type ReactNode } from 'react';
 
-import { Button, ListCard, Screen, SectionHeader } from '../../../components';
+import { Button, RowGroup, Screen, SectionHeader } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAccountData } from '../../../storage';
 import { MissingSource } from '../../occurrences/components/MissingSource';
 import { PaymentSheet } from '../../occurrences/components/PaymentSheet';
-import { PagedListCard } from '../../planLayout/PagedListCard';
+import { PagedRowGroup } from '../../planLayout/PagedRowGroup';
 import { TransactionRow } from '../../transactions/components/TransactionRow';
 import { InstallmentMenu } from '../components/detail/InstallmentMenu';
 import { InstallmentRow } from '../components/detail/InstallmentRow';
@@ -36,7 +36,7 @@ export function InstallmentDetailScreen({ route }: ScreenProps<'InstallmentDetai
       {installments.length > 0 && (
         <>
           <SectionHeader title={t('installments.detail.schedule')} />
-          <PagedListCard
+          <PagedRowGroup
             items={installments}
             renderItem={(installment) => (
               <InstallmentRow
@@ -52,9 +52,9 @@ export function InstallmentDetailScreen({ route }: ScreenProps<'InstallmentDetai
       {purchase && (
         <>
           <SectionHeader title={t('installments.detail.purchase')} />
-          <ListCard>
+          <RowGroup>
             <TransactionRow transaction={purchase} hasDate />
-          </ListCard>
+          </RowGroup>
         </>
       )}
       {selectedInstallment && (

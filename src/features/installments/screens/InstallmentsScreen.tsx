@@ -4,7 +4,7 @@ import { groupBy } from '@safi/core/lists';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, type ReactNode } from 'react';
 
-import { EmptyState, IconButton, Screen, SectionHeader } from '../../../components';
+import { EmptyMessage, IconButton, Screen, SectionHeader } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAccountData } from '../../../storage';
@@ -34,7 +34,7 @@ export function InstallmentsScreen({ navigation }: ScreenProps<'Installments'>):
       onRefresh={syncNow}
     >
       {plansBySection.size === 0 && (
-        <EmptyState
+        <EmptyMessage
           {...PLAN_ICONS.installment}
           scene="progress"
           title={t('installments.emptyTitle')}

@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 import { useServices } from '../../../services/services';
 import { LockContext, useIsLockEnabled } from '../hooks/useLock';
 import { createLockController } from '../lockController';
-import { LockScreen } from './LockScreen';
 import { PrivacyCover } from './PrivacyCover';
+import { UnlockScreen } from './UnlockScreen';
 
 /** Hides `children` until the user authenticates. They stay mounted, so screens and typed text survive. */
 export function AppLock({ children }: { children: (isLocked: boolean) => ReactNode }): ReactNode {
@@ -41,7 +41,7 @@ export function AppLock({ children }: { children: (isLocked: boolean) => ReactNo
       >
         {children(isLocked)}
       </View>
-      {isLocked ? <LockScreen /> : isHidden && <PrivacyCover />}
+      {isLocked ? <UnlockScreen /> : isHidden && <PrivacyCover />}
     </LockContext>
   );
 }

@@ -7,7 +7,7 @@ import { useIsLockEnabled, useLockController } from '../hooks/useLock';
 import { UNLOCK_METHOD_ICONS, useUnlockMethod } from '../hooks/useUnlockMethod';
 import { isAccessGranted } from '../lockController';
 
-/** A row for a `ListCard`. A phone with no screen lock can turn the lock off, but not on. */
+/** A row for a `RowGroup`. A phone with no screen lock can turn the lock off, but not on. */
 export function LockRow(): ReactNode {
   const { t } = useTranslation();
   const { authenticateUser } = useLockController();

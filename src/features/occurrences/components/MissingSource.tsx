@@ -1,7 +1,7 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactNode } from 'react';
 
-import { EmptyState, Screen } from '../../../components';
+import { EmptyMessage, Screen } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 
@@ -11,7 +11,7 @@ export function MissingSource({ title }: { title: string }): ReactNode {
   const navigation = useAppNavigation();
   return (
     <Screen title={title}>
-      <EmptyState
+      <EmptyMessage
         icon={CalendarX}
         tint="neutral"
         scene="calendar"

@@ -6,7 +6,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, IconCircle, ListRow, MoneyText, Text } from '../../../components';
+import { AmountText, Icon, IconCircle, ItemRow, Text } from '../../../components';
 import { useFormatter } from '../../../i18n';
 
 export type OccurrenceState = 'paid' | 'skipped' | 'overdue' | 'next' | 'upcoming';
@@ -49,12 +49,12 @@ export function OccurrenceRow({ occurrence, state, ...rowProps }: OccurrenceRowP
   );
 
   return (
-    <ListRow
+    <ItemRow
       leading={leading}
       title={formatDay(dueDate, 'long')}
       trailing={
         state !== 'skipped' && (
-          <MoneyText
+          <AmountText
             testID="occurrenceAmount"
             amountMinor={amountMinor}
             currency={currency}

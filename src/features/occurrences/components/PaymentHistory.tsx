@@ -1,7 +1,7 @@
 import type { Transaction } from '@safi/core/records';
 import type { ReactNode } from 'react';
 
-import { ListCard, SectionHeader } from '../../../components';
+import { RowGroup, SectionHeader } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { TransactionRow } from '../../transactions/components/TransactionRow';
@@ -22,11 +22,11 @@ export function PaymentHistory({ name, payments }: { name: string; payments: rea
         title={t('recurring.history')}
         action={payments.length > VISIBLE_PAYMENT_COUNT ? seeAllAction : undefined}
       />
-      <ListCard>
+      <RowGroup>
         {payments.slice(0, VISIBLE_PAYMENT_COUNT).map((payment) => (
           <TransactionRow key={payment.id} transaction={payment} hasDate />
         ))}
-      </ListCard>
+      </RowGroup>
     </>
   );
 }

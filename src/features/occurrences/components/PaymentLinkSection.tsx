@@ -10,7 +10,7 @@ import Link2 from 'lucide-react-native/icons/link-2';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 
-import { Button, ListCard, ListRow, Notice } from '../../../components';
+import { Button, ItemRow, Notice, RowGroup } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../storage';
@@ -71,8 +71,8 @@ export function PaymentLinkSection({ transaction }: { transaction: Transaction }
   );
 
   return (
-    <ListCard>
-      <ListRow
+    <RowGroup>
+      <ItemRow
         icon={rule ? Repeat : CalendarClock}
         tint={rule ? 'purple' : 'orange'}
         title={source.name}
@@ -85,6 +85,6 @@ export function PaymentLinkSection({ transaction }: { transaction: Transaction }
             : navigation.navigate('InstallmentDetail', { planId: link.id })
         }
       />
-    </ListCard>
+    </RowGroup>
   );
 }

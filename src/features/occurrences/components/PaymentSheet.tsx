@@ -6,7 +6,7 @@ import Check from 'lucide-react-native/icons/check';
 import Link2 from 'lucide-react-native/icons/link-2';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 
-import { ListCard, ListRow, NoResultsState, Sheet } from '../../../components';
+import { ItemRow, NoResultsState, RowGroup, Sheet } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import { useToday } from '../../../session';
@@ -59,7 +59,7 @@ export function PaymentSheet({ occurrence, title, onClose, children }: PaymentSh
             action={{ label: t('common.actions.back'), onPress: () => setIsLinking(false) }}
           />
         ) : (
-          <ListCard>
+          <RowGroup>
             {candidates.map((transaction) => (
               <TransactionRow
                 key={transaction.id}
@@ -68,7 +68,7 @@ export function PaymentSheet({ occurrence, title, onClose, children }: PaymentSh
                 onPress={() => linkTransaction(transaction.id)}
               />
             ))}
-          </ListCard>
+          </RowGroup>
         )}
       </Sheet>
     );
@@ -76,8 +76,8 @@ export function PaymentSheet({ occurrence, title, onClose, children }: PaymentSh
 
   return (
     <Sheet isOpen onClose={onClose} title={title} subtitle={subtitle}>
-      <ListCard>
-        <ListRow
+      <RowGroup>
+        <ItemRow
           icon={Check}
           tint="green"
           title={t(direction === 'debit' ? 'recurring.payment.paidToday' : 'recurring.payment.receivedToday')}
@@ -85,14 +85,14 @@ export function PaymentSheet({ occurrence, title, onClose, children }: PaymentSh
           onPress={() => payOccurrence()}
         />
         {dueDate < today && (
-          <ListRow
+          <ItemRow
             icon={CalendarCheck}
             tint="teal"
             title={t('recurring.payment.paidOn', { date: formatDate(dueDate) })}
             onPress={() => payOccurrence(getInstant(dueDate, '12:00', data.ledger.timeZone))}
           />
         )}
-        <ListRow
+        <ItemRow
           icon={Link2}
           tint="blue"
           title={t('recurring.payment.link')}
@@ -101,7 +101,7 @@ export function PaymentSheet({ occurrence, title, onClose, children }: PaymentSh
           onPress={() => setIsLinking(true)}
         />
         {children}
-      </ListCard>
+      </RowGroup>
     </Sheet>
   );
 }

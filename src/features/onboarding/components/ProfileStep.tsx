@@ -1,4 +1,4 @@
-import { getCountry, getCurrencyName } from '@safi/core/countries';
+import { getCountry, getLocalizedCurrencyName } from '@safi/core/countries';
 import { MAX_NAME_LENGTH } from '@safi/core/records';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -35,7 +35,7 @@ function WelcomeCard({ control }: Pick<ProfileForm, 'control'>): ReactNode {
         {name ? t('onboarding.profile.namedWelcome', { name }) : t('onboarding.profile.welcome')}
       </Text>
       <Text variant="callout" color="onPrimary">
-        {formatDetails(country && formatName(country), currency && getCurrencyName(currency, language))}
+        {formatDetails(country && formatName(country), currency && getLocalizedCurrencyName(currency, language))}
       </Text>
     </GradientCard>
   );

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { Button } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { PaymentCard } from '../../wallets/components/PaymentCard';
+import { WalletCardFace } from '../../wallets/components/WalletCardFace';
 import { getPreviewBalance, WalletFields, type WalletForm } from '../../wallets/form';
 import { StepScreen } from './StepScreen';
 
@@ -13,7 +13,7 @@ export function WalletStep({ form, onFinish }: { form: WalletForm; onFinish: () 
 
   return (
     <StepScreen step="wallet" footer={<Button label={t('onboarding.wallet.finish')} onPress={onFinish} />}>
-      <PaymentCard
+      <WalletCardFace
         name={values.name.trim() || t('onboarding.wallet.unnamed')}
         type={values.type}
         currency={values.currency}

@@ -6,7 +6,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
-import { Icon, ListCard, ListCardItem, ListRow, NoResultsState, SearchInput, Sheet, Text } from '../../../components';
+import { Icon, ItemRow, NoResultsState, RowGroup, RowGroupItem, SearchInput, Sheet, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { usePersonalAccountData } from '../../../storage';
 import type { SearchArea } from '../hooks/useSearchArea';
@@ -20,7 +20,7 @@ function CityRow({ city, area }: { city: City; area: SearchArea }): ReactNode {
   const country = getCountry(city.country);
   const isSelected = area.city !== undefined && getCityId(area.city) === getCityId(city);
   return (
-    <ListRow
+    <ItemRow
       role="radio"
       aria-checked={isSelected}
       icon={MapPin}
@@ -42,15 +42,15 @@ function CitySearch({ area }: { area: SearchArea }): ReactNode {
     <>
       <SearchInput value={query} onChangeText={setQuery} placeholder={t('places.searchCities')} />
       {query === '' && (
-        <ListCard>
-          <ListRow
+        <RowGroup>
+          <ItemRow
             icon={LocateFixed}
             tint="blue"
             title={t('places.useLocation')}
             titleColor="link"
             onPress={area.selectDevicePosition}
           />
-        </ListCard>
+        </RowGroup>
       )}
       <FlatList
         data={cities}
@@ -59,9 +59,9 @@ function CitySearch({ area }: { area: SearchArea }): ReactNode {
         showsVerticalScrollIndicator={false}
         ListEmptyComponent={<NoResultsState message={t('places.noCity')} />}
         renderItem={({ item, index }) => (
-          <ListCardItem isFirst={index === 0} isLast={index === cities.length - 1}>
+          <RowGroupItem isFirst={index === 0} isLast={index === cities.length - 1}>
             <CityRow city={item} area={area} />
-          </ListCardItem>
+          </RowGroupItem>
         )}
       />
       <Text variant="caption" align="center">

@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 
-import { EmptyState, ErrorState, LoadingState, NeedsConnectionState, useIsOnline } from '../../../components';
+import { EmptyMessage, ErrorState, LoadingState, NeedsConnectionState, useIsOnline } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import type { SearchArea } from '../hooks/useSearchArea';
@@ -17,7 +17,7 @@ function MissingAreaState({ area }: { area: SearchArea }): ReactNode {
     unavailable: { label: t('common.actions.retry'), onPress: area.selectDevicePosition },
   };
   return (
-    <EmptyState
+    <EmptyMessage
       icon={MapPinOff}
       tint="amber"
       title={t(`places.${reason}.title`)}

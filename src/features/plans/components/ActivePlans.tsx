@@ -3,7 +3,7 @@ import { listGoalProgress } from '@safi/core/goals';
 import { listInstallmentProgress } from '@safi/core/installments';
 import type { ReactNode } from 'react';
 
-import { ListCard, ListRow } from '../../../components';
+import { ItemRow, RowGroup } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useToday } from '../../../session';
@@ -52,9 +52,9 @@ export function ActivePlans(): ReactNode {
       ))}
       <DebtTotals onPress={() => navigation.navigate('Debts')} />
       {finishedLists.length > 0 && (
-        <ListCard>
+        <RowGroup>
           {finishedLists.map(({ kind, route, title, finishedCount }) => (
-            <ListRow
+            <ItemRow
               key={kind}
               {...PLAN_ICONS[kind]}
               title={title}
@@ -63,7 +63,7 @@ export function ActivePlans(): ReactNode {
               onPress={() => navigation.navigate(route)}
             />
           ))}
-        </ListCard>
+        </RowGroup>
       )}
     </>
   );

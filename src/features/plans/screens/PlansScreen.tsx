@@ -2,7 +2,7 @@ import { isLedgerOwner } from '@safi/core/ledger';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
-import { ActionMenu, EmptyState, IconButton, ListCard, ListRow, ProPill, Screen } from '../../../components';
+import { ActionMenu, EmptyMessage, IconButton, ItemRow, ProPill, RowGroup, Screen } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAccountData } from '../../../storage';
@@ -33,7 +33,7 @@ export function PlansScreen({ navigation }: ScreenProps<'Plans'>): ReactNode {
       {hasPlans ? (
         <ActivePlans />
       ) : (
-        <EmptyState
+        <EmptyMessage
           {...PLAN_ICONS.goal}
           scene="progress"
           title={t('plans.emptyTitle')}
@@ -41,21 +41,21 @@ export function PlansScreen({ navigation }: ScreenProps<'Plans'>): ReactNode {
         />
       )}
       {!hasPlans && isOwner && (
-        <ListCard>
+        <RowGroup>
           {createActions.map(({ label, ...rowProps }) => (
-            <ListRow key={label} title={label} hasChevron {...rowProps} />
+            <ItemRow key={label} title={label} hasChevron {...rowProps} />
           ))}
-        </ListCard>
+        </RowGroup>
       )}
-      <ListCard>
-        <ListRow
+      <RowGroup>
+        <ItemRow
           {...PLAN_ICONS.zakat}
           title={t('zakat.title')}
           subtitle={t('zakat.subtitle')}
           hasChevron
           onPress={() => navigation.navigate('Zakat')}
         />
-        <ListRow
+        <ItemRow
           {...PLAN_ICONS.incomeSplit}
           title={t('incomeSplit.title')}
           subtitle={t('incomeSplit.subtitle')}
@@ -63,7 +63,7 @@ export function PlansScreen({ navigation }: ScreenProps<'Plans'>): ReactNode {
           hasChevron
           onPress={() => navigation.navigate('IncomeSplit')}
         />
-      </ListCard>
+      </RowGroup>
       <ActionMenu
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}

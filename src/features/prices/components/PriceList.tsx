@@ -3,7 +3,7 @@ import Store from 'lucide-react-native/icons/store';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 
-import { GradientCard, ListCard, ListRow, MoneyText, ProgressBar, SectionHeader, Text } from '../../../components';
+import { AmountText, GradientCard, ItemRow, ProgressBar, RowGroup, SectionHeader, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { NO_BREAK_SPACE } from '../../../i18n/numberFormatter';
 import { useFormatDistance } from '../../places/hooks/useFormatDistance';
@@ -18,7 +18,7 @@ function LowestPriceCard({ comparison }: { comparison: PriceComparison }): React
       <Text variant="callout" color="onPrimary">
         {t(rows.length > 1 ? 'prices.lowest' : 'prices.onlyPrice')}
       </Text>
-      <MoneyText
+      <AmountText
         amountMinor={amountMinor}
         currency={currency}
         size="hero"
@@ -55,7 +55,7 @@ function QuoteRow({ quote, ratio, isLowest, catalogName }: QuoteRowProps): React
   }
 
   return (
-    <ListRow
+    <ItemRow
       icon={isReported ? UserRound : Store}
       tint={isLowest ? 'green' : 'neutral'}
       title={store}
@@ -66,7 +66,7 @@ function QuoteRow({ quote, ratio, isLowest, catalogName }: QuoteRowProps): React
         formatDate(observedOn, 'short').replaceAll(' ', NO_BREAK_SPACE),
       )}
       trailing={
-        <MoneyText
+        <AmountText
           amountMinor={amountMinor}
           currency={currency}
           fraction="always"
@@ -81,7 +81,7 @@ function QuoteRow({ quote, ratio, isLowest, catalogName }: QuoteRowProps): React
           accessibilityLabel={t('prices.shareOfHighest', { percent: formatPercent(ratio) })}
         />
       )}
-    </ListRow>
+    </ItemRow>
   );
 }
 
@@ -98,11 +98,11 @@ export function PriceList({
     <>
       <LowestPriceCard comparison={comparison} />
       <SectionHeader title={t('prices.priceCount', { count: rows.length })} />
-      <ListCard>
+      <RowGroup>
         {rows.map((row, index) => (
           <QuoteRow key={index} {...row} isLowest={index === 0} catalogName={catalogName} />
         ))}
-      </ListCard>
+      </RowGroup>
     </>
   );
 }

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactNode } from 'react';
 
-import { Button, ChipRow, EmptyState, ListCard, ListRow, Screen } from '../../../components';
+import { Button, ChipRow, EmptyMessage, ItemRow, RowGroup, Screen } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { AreaChip } from '../../places/components/AreaChip';
@@ -38,12 +38,12 @@ export function ProductPricesScreen({ route }: ScreenProps<'ProductPrices'>): Re
       <ChipRow>
         <AreaChip area={area} />
       </ChipRow>
-      <ListCard>
-        <ListRow icon={Barcode} tint="purple" title={productName ?? t('prices.unnamedProduct')} subtitle={barcode} />
-      </ListCard>
+      <RowGroup>
+        <ItemRow icon={Barcode} tint="purple" title={productName ?? t('prices.unnamedProduct')} subtitle={barcode} />
+      </RowGroup>
       {!lookup.data && <LookupState area={area} lookup={lookup} />}
       {lookup.data && !comparison && (
-        <EmptyState
+        <EmptyMessage
           icon={Tag}
           tint="green"
           title={t('prices.empty.title')}

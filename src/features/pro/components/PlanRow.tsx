@@ -1,7 +1,7 @@
 import Crown from 'lucide-react-native/icons/crown';
 import type { ReactNode } from 'react';
 
-import { ListRow } from '../../../components';
+import { ItemRow } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePlan } from '../hooks/usePlan';
@@ -11,7 +11,7 @@ export function PlanRow(): ReactNode {
   const navigation = useAppNavigation();
   const { kind, isPro, summary } = usePlan();
   return (
-    <ListRow
+    <ItemRow
       title={t(isPro ? 'common.states.safiPro' : 'pro.getPro')}
       subtitle={summary}
       icon={Crown}

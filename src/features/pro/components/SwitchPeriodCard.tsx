@@ -3,7 +3,7 @@ import type { BillingPeriod } from '@safi/core/records';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import type { ReactNode } from 'react';
 
-import { Button, Card, ListRow, Notice, StatusPill, Text } from '../../../components';
+import { Button, Card, ItemRow, Notice, StatusPill, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { usePurchases } from '../hooks/usePurchases';
 import { useStoreProducts } from '../hooks/useStoreProducts';
@@ -27,7 +27,7 @@ export function SwitchPeriodCard({ currentPeriod }: { currentPeriod: BillingPeri
     <>
       {outcome && <OutcomeCard outcome={outcome} />}
       <Card className="gap-3">
-        <ListRow
+        <ItemRow
           isFlush
           icon={CalendarSync}
           tint="blue"

@@ -1,7 +1,7 @@
 import { getPairKey, type RatePair } from '@safi/core/ledger';
 import type { ReactNode } from 'react';
 
-import { ListCard } from '../../../components';
+import { RowGroup } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { RateRow } from './RateRow';
 
@@ -11,10 +11,10 @@ export function MissingRates({ pairs }: { pairs: readonly RatePair[] }): ReactNo
   if (pairs.length === 0) return null;
   const pairsByKey = new Map(pairs.map((pair) => [getPairKey(pair.asset, pair.currency), pair]));
   return (
-    <ListCard>
+    <RowGroup>
       {[...pairsByKey].map(([key, pair]) => (
         <RateRow key={key} pair={pair} missingReason={t('plans.missingRate')} />
       ))}
-    </ListCard>
+    </RowGroup>
   );
 }

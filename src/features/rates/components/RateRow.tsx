@@ -2,7 +2,7 @@ import { findPrice, type RatePair } from '@safi/core/ledger';
 import { getRateKind } from '@safi/core/rates';
 import { useState, type ReactNode } from 'react';
 
-import { Button, ListRow, Text, WALLET_ICONS } from '../../../components';
+import { Button, ItemRow, Text, WALLET_ICONS } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useToday } from '../../../session';
@@ -33,7 +33,7 @@ export function RateRow({ pair: { asset, currency }, missingReason }: RateRowPro
   return (
     <>
       {latest && missingReason === undefined ? (
-        <ListRow
+        <ItemRow
           {...iconProps}
           title={name}
           subtitle={formatDetails(formatUnit(asset), formatDay(latest.date, 'short'))}
@@ -41,7 +41,7 @@ export function RateRow({ pair: { asset, currency }, missingReason }: RateRowPro
           onPress={() => navigation.navigate('RateHistory', { asset, currency })}
         />
       ) : (
-        <ListRow
+        <ItemRow
           {...iconProps}
           title={currency === data.ledger.currency ? name : formatTransfer(name, formatAssetName(currency))}
           subtitle={missingReason ?? t('rates.noPrice')}

@@ -3,7 +3,7 @@ import { isCurrencyCode } from '@safi/core/money';
 import type { MissingRate } from '@safi/core/rates';
 import type { ReactNode } from 'react';
 
-import { ListCard, Notice, SectionHeader } from '../../../components';
+import { Notice, RowGroup, SectionHeader } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { RateRow } from './RateRow';
 
@@ -18,11 +18,11 @@ function RateSection({
   return (
     <>
       <SectionHeader title={title} />
-      <ListCard>
+      <RowGroup>
         {rows.map((row) => (
           <RateRow key={row.asset + row.currency} pair={row} missingReason={row.missingReason} />
         ))}
-      </ListCard>
+      </RowGroup>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { getCurrencyLabel, getCurrencyName } from '@safi/core/countries';
+import { getCurrencyLabel, getLocalizedCurrencyName } from '@safi/core/countries';
 import { findWallet, type DatedPrice } from '@safi/core/ledger';
 import { getRateKind } from '@safi/core/rates';
 
@@ -45,7 +45,7 @@ export function useRateFormatter(): RateFormatter {
       t('rates.latest', { price: formatPrice(price, currency), date: formatDate(date) }),
     formatAssetName: (asset) => {
       const kind = getRateKind(data, asset) ?? 'fund';
-      if (kind === 'currency') return getCurrencyName(asset, language);
+      if (kind === 'currency') return getLocalizedCurrencyName(asset, language);
       return kind === 'gold' || kind === 'silver'
         ? t(`common.walletTypes.${kind}`)
         : (findWallet(data, asset)?.name ?? '');

@@ -4,7 +4,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
-import { Button, EmptyState, IconButton, ListCardItem, ListRow, Screen, ScreenList } from '../../../components';
+import { Button, EmptyMessage, IconButton, ItemRow, RowGroupItem, Screen, ScreenList } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAccountData } from '../../../storage';
@@ -35,7 +35,7 @@ export function RateHistoryScreen({ route: { params: pair } }: ScreenProps<'Rate
     >
       {isSheetOpen && <RateSheet {...pair} onClose={() => setIsSheetOpen(false)} />}
       {prices.length === 0 ? (
-        <EmptyState
+        <EmptyMessage
           icon={Tag}
           tint="teal"
           scene="chart"
@@ -48,8 +48,8 @@ export function RateHistoryScreen({ route: { params: pair } }: ScreenProps<'Rate
           keyExtractor={({ rate }) => rate.id}
           ListHeaderComponent={<PriceSummary pair={pair} prices={prices} />}
           renderItem={({ item: { price, date, rate }, index }) => (
-            <ListCardItem isFirst={index === 0} isLast={index === prices.length - 1}>
-              <ListRow
+            <RowGroupItem isFirst={index === 0} isLast={index === prices.length - 1}>
+              <ItemRow
                 title={formatPrice(price, pair.currency)}
                 subtitle={formatDetails(formatDate(date), rate.source === 'alert' && t('rates.fromAlert'))}
                 accessory={
@@ -64,7 +64,7 @@ export function RateHistoryScreen({ route: { params: pair } }: ScreenProps<'Rate
                   )
                 }
               />
-            </ListCardItem>
+            </RowGroupItem>
           )}
         />
       )}

@@ -4,7 +4,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
-import { EmptyState, IconButton, PickerSheet, Screen, useCurrencyOptions } from '../../../components';
+import { EmptyMessage, IconButton, PickerSheet, Screen, useCurrencyOptions } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useNow } from '../../../session';
 import { useAccountData } from '../../../storage';
@@ -32,7 +32,7 @@ export function RatesScreen(): ReactNode {
       }
     >
       {isEmpty ? (
-        <EmptyState
+        <EmptyMessage
           icon={ArrowLeftRight}
           tint="teal"
           scene="chart"

@@ -5,7 +5,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactNode } from 'react';
 import { Image } from 'react-native';
 
-import { Button, ListRow, ProPill, Skeleton } from '../../../components';
+import { Button, ItemRow, ProPill, Skeleton } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useProFeature } from '../../pro/hooks/useProFeature';
@@ -26,11 +26,11 @@ export function ReceiptRow({ transaction, canChange }: { transaction: Transactio
   const openViewer = (): void => navigation.navigate('Receipt', { transactionId: transaction.id });
 
   if (photo.status === 'loading')
-    return <ListRow title={t('receipts.title')} leading={<Skeleton className="h-[50px] w-[38px]" />} />;
+    return <ItemRow title={t('receipts.title')} leading={<Skeleton className="h-[50px] w-[38px]" />} />;
 
   if (photo.status === 'pending') {
     return (
-      <ListRow
+      <ItemRow
         icon={CircleAlert}
         tint="amber"
         title={t('receipts.title')}
@@ -50,7 +50,7 @@ export function ReceiptRow({ transaction, canChange }: { transaction: Transactio
 
   if (photo.status === 'stored') {
     return (
-      <ListRow
+      <ItemRow
         title={t('receipts.title')}
         subtitle={t('receipts.storedHint')}
         leading={<Image source={{ uri: photo.uri }} resizeMethod="resize" style={THUMBNAIL_STYLE} />}
@@ -63,7 +63,7 @@ export function ReceiptRow({ transaction, canChange }: { transaction: Transactio
   return (
     <>
       {photo.status === 'absent' ? (
-        <ListRow
+        <ItemRow
           icon={Smartphone}
           tint="neutral"
           title={t('receipts.absentTitle')}
@@ -72,7 +72,7 @@ export function ReceiptRow({ transaction, canChange }: { transaction: Transactio
           onPress={canChange ? openMenu : undefined}
         />
       ) : (
-        <ListRow
+        <ItemRow
           icon={Camera}
           tint="blue"
           title={t('receipts.add')}

@@ -4,7 +4,7 @@ import { canChangeTransaction } from '@safi/core/transactions';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 
-import { ListCard, ListRow } from '../../../components';
+import { ItemRow, RowGroup } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
@@ -25,10 +25,10 @@ export function ReceiptSection({ transaction }: { transaction: Transaction }): R
   const dateKey = warranty?.status === 'expired' ? 'receipts.warranty.endedOn' : 'receipts.warranty.until';
   return (
     <>
-      <ListCard>
+      <RowGroup>
         {hasReceiptRow && <ReceiptRow transaction={transaction} canChange={canChange} />}
         {hasWarrantyRow && (
-          <ListRow
+          <ItemRow
             icon={ShieldCheck}
             tint={WARRANTY_TINTS[warranty?.status ?? 'active']}
             title={t(warranty ? 'receipts.warranty.title' : 'receipts.warranty.add')}
@@ -37,7 +37,7 @@ export function ReceiptSection({ transaction }: { transaction: Transaction }): R
             onPress={canChange ? () => setIsSheetOpen(true) : undefined}
           />
         )}
-      </ListCard>
+      </RowGroup>
       {isSheetOpen && <WarrantySheet transaction={transaction} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

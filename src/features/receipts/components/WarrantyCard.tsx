@@ -4,7 +4,7 @@ import ShieldOff from 'lucide-react-native/icons/shield-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, ListRow, MoneyText, ProgressBar, StatusPill, Text } from '../../../components';
+import { AmountText, Card, ItemRow, ProgressBar, StatusPill, Text } from '../../../components';
 import { useFormatter, useTranslation, type Translator } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../storage';
@@ -33,13 +33,13 @@ export function WarrantyCard({ warranty }: { warranty: Warranty }): ReactNode {
 
   return (
     <Card className="mb-3 gap-3" onPress={() => navigation.navigate('TransactionDetail', { transactionId })}>
-      <ListRow
+      <ItemRow
         isFlush
         icon={isExpired ? ShieldOff : ShieldCheck}
         tint={tint}
         title={name}
         subtitle={formatDetails(merchant !== name && merchant, formatDate(localDate, 'short'))}
-        trailing={<MoneyText amountMinor={amountMinor} currency={currency} fraction="auto" hasCurrencyLabel />}
+        trailing={<AmountText amountMinor={amountMinor} currency={currency} fraction="auto" hasCurrencyLabel />}
       />
       {!isExpired && <ProgressBar ratio={remainingRatio} tint={tint} accessibilityLabel={remainingLabel} />}
       <View className="flex-row flex-wrap items-center justify-between gap-2">

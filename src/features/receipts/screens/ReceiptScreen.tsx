@@ -5,7 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 
-import { EmptyState, IconButton, Screen, Skeleton, Text } from '../../../components';
+import { EmptyMessage, IconButton, Screen, Skeleton, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -19,7 +19,7 @@ function MissingReceipt(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen title={t('receipts.title')}>
-      <EmptyState
+      <EmptyMessage
         icon={ImageOff}
         tint="neutral"
         title={t('receipts.missingTitle')}

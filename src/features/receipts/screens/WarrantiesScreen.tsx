@@ -4,7 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { EmptyState, IconButton, Screen, ScreenList } from '../../../components';
+import { EmptyMessage, IconButton, Screen, ScreenList } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useToday } from '../../../session';
@@ -23,7 +23,7 @@ export function WarrantiesScreen({ navigation }: ScreenProps<'Warranties'>): Rea
   if (warranties.length === 0) {
     return (
       <Screen title={t('receipts.warranty.listTitle')}>
-        <EmptyState
+        <EmptyMessage
           icon={ShieldCheck}
           tint="green"
           scene="progress"

@@ -2,7 +2,7 @@ import type { Money } from '@safi/core/money';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { MoneyText, Text } from '../../../components';
+import { AmountText, Text } from '../../../components';
 
 interface AmountHeaderProps extends PropsWithChildren {
   money: Money;
@@ -15,7 +15,7 @@ export function AmountHeader({ money, caption, isIncome, children }: AmountHeade
   return (
     <View className="items-center gap-1 pb-1">
       {children}
-      <MoneyText
+      <AmountText
         amountMinor={money.amountMinor}
         currency={money.currency}
         size="large"

@@ -4,7 +4,7 @@ import { canMakeRecurring } from '@safi/core/recurring';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 
-import { ListCard, ListRow } from '../../../components';
+import { ItemRow, RowGroup } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../storage';
@@ -15,8 +15,8 @@ export function MakeRecurringSection({ transaction }: { transaction: Transaction
   const data = useAccountData();
   if (!isLedgerOwner(data) || !canMakeRecurring(data, transaction)) return null;
   return (
-    <ListCard>
-      <ListRow
+    <RowGroup>
+      <ItemRow
         icon={Repeat}
         tint="purple"
         title={t('recurring.makeRecurring')}
@@ -24,6 +24,6 @@ export function MakeRecurringSection({ transaction }: { transaction: Transaction
         hasChevron
         onPress={() => navigation.navigate('RuleForm', { transactionId: transaction.id })}
       />
-    </ListCard>
+    </RowGroup>
   );
 }

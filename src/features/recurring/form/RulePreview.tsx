@@ -3,7 +3,7 @@ import { getYearlyAmount } from '@safi/core/recurring';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Card, Divider, KeyValueRow, ListRow, MoneyText } from '../../../components';
+import { AmountText, Card, Divider, ItemRow, KeyValueRow } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { RuleIcon } from '../components/rules/RuleIcon';
 import type { RuleForm } from './ruleForm';
@@ -21,7 +21,7 @@ export function RulePreview({ form: { control } }: { form: RuleForm }): ReactNod
 
   return (
     <Card className="gap-2.5">
-      <ListRow
+      <ItemRow
         isFlush
         leading={<RuleIcon template={{ kind, categoryId }} />}
         title={name.trim() || t(`recurring.form.unnamed.${kind}`)}
@@ -34,7 +34,7 @@ export function RulePreview({ form: { control } }: { form: RuleForm }): ReactNod
       <KeyValueRow
         label={t('recurring.perYear')}
         value={
-          <MoneyText
+          <AmountText
             amountMinor={yearlyMinor}
             currency={currency}
             size="medium"

@@ -8,7 +8,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 
-import { Columns, IconButton, ListCard, ListRow, MoneyText, Notice, Screen, StatTile } from '../../../components';
+import { AmountText, Columns, IconButton, ItemRow, Notice, RowGroup, Screen, StatTile } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useServices } from '../../../services/services';
@@ -48,7 +48,7 @@ function RuleOverview({ rule }: { rule: RecurringRule }): ReactNode {
         <StatTile
           label={t('recurring.perYear')}
           value={
-            <MoneyText
+            <AmountText
               amountMinor={getYearlyAmount(template.amountMinor, rule)}
               currency={template.currency}
               size="medium"
@@ -108,9 +108,9 @@ export function RuleDetailScreen({ route, navigation }: ScreenProps<'RuleDetail'
         <Notice tint="blue" icon={Info} message={t('recurring.detail.noHistory')} />
       )}
       {isOwner && (
-        <ListCard>
+        <RowGroup>
           {isActive && (
-            <ListRow
+            <ItemRow
               icon={Pause}
               tint="amber"
               title={t('recurring.detail.pause')}
@@ -118,7 +118,7 @@ export function RuleDetailScreen({ route, navigation }: ScreenProps<'RuleDetail'
               onPress={() => setStatus('paused')}
             />
           )}
-          <ListRow
+          <ItemRow
             icon={Trash2}
             tint="red"
             titleColor="danger"
@@ -126,7 +126,7 @@ export function RuleDetailScreen({ route, navigation }: ScreenProps<'RuleDetail'
             subtitle={t('recurring.detail.deleteHint')}
             onPress={() => setStatus('removed')}
           />
-        </ListCard>
+        </RowGroup>
       )}
     </Screen>
   );

@@ -2,7 +2,7 @@ import { findWallet, getCategory, isLedgerOwner } from '@safi/core/ledger';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ReactNode } from 'react';
 
-import { CategoryIcon, Columns, MoneyText, Notice, Screen, StatTile } from '../../../components';
+import { AmountText, CategoryAvatar, Columns, Notice, Screen, StatTile } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAccountData } from '../../../storage';
@@ -33,7 +33,7 @@ export function SubscriptionDetailScreen({ route }: ScreenProps<'SubscriptionDet
           findWallet(data, latestCharge.walletId)?.name,
         )}
       >
-        <CategoryIcon category={getCategory(data, categoryId)} size="large" />
+        <CategoryAvatar category={getCategory(data, categoryId)} size="large" />
       </AmountHeader>
       {status === 'lapsed' && <Notice icon={CirclePause} message={t('recurring.subscriptions.lapsedMessage')} />}
       <Columns>
@@ -43,7 +43,7 @@ export function SubscriptionDetailScreen({ route }: ScreenProps<'SubscriptionDet
         />
         <StatTile
           label={t('recurring.perYear')}
-          value={<MoneyText amountMinor={yearlyCostMinor} currency={currency} size="medium" fraction="auto" />}
+          value={<AmountText amountMinor={yearlyCostMinor} currency={currency} size="medium" fraction="auto" />}
         />
       </Columns>
       <PriceHistory subscription={subscription} />

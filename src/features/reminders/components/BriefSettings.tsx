@@ -3,7 +3,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
 
-import { DateTimeInput, ListCard, Notice, SectionHeader, showToast, SwitchRow } from '../../../components';
+import { DateTimeInput, Notice, RowGroup, SectionHeader, showToast, SwitchRow } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import { useAccountData } from '../../../storage';
@@ -32,7 +32,7 @@ export function BriefSettings(): ReactNode {
   return (
     <>
       <SectionHeader title={t('reminders.settings.title')} />
-      <ListCard>
+      <RowGroup>
         <SwitchRow
           icon={Sunrise}
           tint="amber"
@@ -50,7 +50,7 @@ export function BriefSettings(): ReactNode {
             isRow
           />
         )}
-      </ListCard>
+      </RowGroup>
       {permission === 'undetermined' && (
         <Notice
           tint="blue"

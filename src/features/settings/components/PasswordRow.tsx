@@ -1,7 +1,7 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
 
-import { ListRow } from '../../../components';
+import { ItemRow } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { PasswordResetSheet } from '../../auth/components/PasswordResetSheet';
 
@@ -10,7 +10,7 @@ export function PasswordRow({ email }: { email: string }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <ListRow
+      <ItemRow
         icon={KeyRound}
         tint="amber"
         title={t('settings.changePassword')}

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
-import { ListRow, PickerSheet, type PickerOption } from '../../../components';
-import type { ListRowProps } from '../../../components/cards/ListRow';
+import { ItemRow, PickerSheet, type PickerOption } from '../../../components';
+import type { ItemRowProps } from '../../../components/cards/ItemRow';
 import { useFormatter } from '../../../i18n';
 
-interface PickerRowProps<Value extends string | number> extends Pick<ListRowProps, 'title' | 'icon' | 'tint'> {
+interface PickerRowProps<Value extends string | number> extends Pick<ItemRowProps, 'title' | 'icon' | 'tint'> {
   options: readonly PickerOption<Value>[];
   value: Value;
   onSelect: (value: Value) => unknown;
@@ -29,7 +29,7 @@ export function PickerRow<Value extends string | number>({
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <ListRow
+      <ItemRow
         subtitle={formatDetails(options.find((option) => option.value === value)?.label, note)}
         hasChevron={!isReadOnly}
         onPress={isReadOnly ? undefined : () => setIsOpen(true)}

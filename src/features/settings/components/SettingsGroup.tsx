@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { ListCard, SectionHeader, Text } from '../../../components';
+import { RowGroup, SectionHeader, Text } from '../../../components';
 
 interface SettingsGroupProps extends PropsWithChildren {
   title: string;
@@ -12,7 +12,7 @@ export function SettingsGroup({ title, footnote, children }: SettingsGroupProps)
   return (
     <>
       <SectionHeader title={title} />
-      <ListCard>{children}</ListCard>
+      <RowGroup>{children}</RowGroup>
       {footnote !== undefined && <Text variant="caption">{footnote}</Text>}
     </>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ListRow } from '../../../components';
+import { ItemRow } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import { useMemberName } from '../hooks/useMemberName';
@@ -12,7 +12,7 @@ export function AuthorRow({ createdBy }: { createdBy: string }): ReactNode {
   const data = useAccountData();
   const name = useMemberName(data, createdBy);
   return (
-    <ListRow
+    <ItemRow
       leading={<MemberAvatar ledger={data.ledger} userId={createdBy} />}
       title={name}
       subtitle={t('sharedLedger.member.addedBy')}

@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { GradientCard, Icon, MoneyText, Text } from '../../../components';
+import { AmountText, GradientCard, Icon, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { MemberAvatarStack, type LedgerMembers } from './MemberAvatar';
 
@@ -38,7 +38,7 @@ export function LedgerCard({ ledger, spentMinor, periodLabel, isActive, onPress 
         <Text variant="caption" color="onPrimary">
           {formatDetails(t('sharedLedger.detail.spent'), periodLabel)}
         </Text>
-        <MoneyText
+        <AmountText
           amountMinor={spentMinor}
           currency={ledger.currency}
           size="large"

@@ -1,4 +1,4 @@
-import { getCurrencyName } from '@safi/core/countries';
+import { getLocalizedCurrencyName } from '@safi/core/countries';
 import type { Ledger } from '@safi/core/records';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -17,7 +17,7 @@ export function LedgerPreview({ ledger }: { ledger: LedgerMembers & Pick<Ledger,
           {ledger.name}
         </Text>
         <Text variant="caption" color="onPrimary">
-          {getCurrencyName(ledger.currency, language)}
+          {getLocalizedCurrencyName(ledger.currency, language)}
         </Text>
       </View>
       <MemberAvatarStack ledger={ledger} />

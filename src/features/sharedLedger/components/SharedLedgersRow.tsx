@@ -1,7 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
-import { ListRow } from '../../../components';
+import { ItemRow } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 
@@ -9,7 +9,7 @@ export function SharedLedgersRow(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <ListRow
+    <ItemRow
       icon={Users}
       tint="purple"
       title={t('sharedLedger.title')}

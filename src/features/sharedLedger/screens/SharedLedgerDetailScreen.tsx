@@ -2,7 +2,7 @@ import { isLedgerOwner } from '@safi/core/ledger';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
-import { Button, EmptyState, Notice, Screen } from '../../../components';
+import { Button, EmptyMessage, Notice, Screen } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAccountData, useLedgerData } from '../../../storage';
@@ -26,7 +26,7 @@ export function SharedLedgerDetailScreen({ route }: ScreenProps<'SharedLedgerDet
     return (
       <Screen title={t('sharedLedger.detail.title')}>
         <AccountNotices />
-        <EmptyState
+        <EmptyMessage
           icon={Users}
           tint="purple"
           title={t('sharedLedger.detail.missingTitle')}

@@ -4,7 +4,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 
-import { Button, EmptyState, ListCard, ListRow, Notice, ProLockedState, ProPill, Screen } from '../../../components';
+import { Button, EmptyMessage, ItemRow, Notice, ProLockedState, ProPill, RowGroup, Screen } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { usePersonalAccountData } from '../../../storage';
@@ -35,7 +35,7 @@ export function SharedLedgersScreen({ navigation }: ScreenProps<'SharedLedgers'>
       {sharedLedgers.map(({ id }) => (
         <LedgerListItem key={id} ledgerId={id} />
       ))}
-      {isEmpty && isUnlocked && <EmptyState icon={Users} tint="purple" scene="list" {...introduction} />}
+      {isEmpty && isUnlocked && <EmptyMessage icon={Users} tint="purple" scene="list" {...introduction} />}
       {isEmpty && !isUnlocked && (
         <ProLockedState
           {...introduction}
@@ -43,8 +43,8 @@ export function SharedLedgersScreen({ navigation }: ScreenProps<'SharedLedgers'>
           onSeePro={openPro}
         />
       )}
-      <ListCard>
-        <ListRow
+      <RowGroup>
+        <ItemRow
           icon={Ticket}
           tint="teal"
           title={t('sharedLedger.list.join')}
@@ -53,7 +53,7 @@ export function SharedLedgersScreen({ navigation }: ScreenProps<'SharedLedgers'>
           onPress={() => navigation.navigate('JoinLedger')}
         />
         {!isEmpty && !isUnlocked && (
-          <ListRow
+          <ItemRow
             icon={Plus}
             tint="purple"
             title={t('sharedLedger.list.create')}
@@ -61,7 +61,7 @@ export function SharedLedgersScreen({ navigation }: ScreenProps<'SharedLedgers'>
             onPress={openPro}
           />
         )}
-      </ListCard>
+      </RowGroup>
       <Notice icon={Lock} message={t('sharedLedger.list.privacy')} />
       {isCreating && <CreateLedgerSheet onClose={() => setIsCreating(false)} />}
     </Screen>

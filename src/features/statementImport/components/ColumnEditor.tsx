@@ -2,7 +2,7 @@ import { assignColumnRole, COLUMN_ROLES, hasRequiredRoles, type ColumnRole, type
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ListCard, ListRow, Notice, PickerSheet, StatusPill } from '../../../components';
+import { ItemRow, Notice, PickerSheet, RowGroup, StatusPill } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { isolateNumber } from '../../../i18n/bidi';
 
@@ -33,9 +33,9 @@ export function ColumnEditor({ table, columns, onChange }: ColumnEditorProps): R
   return (
     <>
       {!hasRequiredRoles(columns) && <Notice tint="amber" message={t('statementImport.mapping.incomplete')} />}
-      <ListCard>
+      <RowGroup>
         {columns.map((role, index) => (
-          <ListRow
+          <ItemRow
             key={index}
             title={getColumnName(index)}
             subtitle={getExample(index)}
@@ -48,7 +48,7 @@ export function ColumnEditor({ table, columns, onChange }: ColumnEditorProps): R
             onPress={() => setEditedIndex(index)}
           />
         ))}
-      </ListCard>
+      </RowGroup>
       {editedIndex !== undefined && (
         <PickerSheet
           isOpen

@@ -1,7 +1,7 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 
-import { ListRow } from '../../../components';
+import { ItemRow } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 
@@ -9,7 +9,7 @@ export function ImportSettingsRow(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <ListRow
+    <ItemRow
       icon={FileUp}
       tint="teal"
       title={t('statementImport.settingsTitle')}

@@ -5,7 +5,7 @@ import FileClock from 'lucide-react-native/icons/file-clock';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 
-import { IconButton, ListRow } from '../../../components';
+import { IconButton, ItemRow } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePersonalAccountData } from '../../../storage';
@@ -21,7 +21,7 @@ export function PastImportRow({ pastImport }: { pastImport: PastImport }): React
   const isWaiting = waitingCount > 0;
 
   return (
-    <ListRow
+    <ItemRow
       icon={isWaiting ? FileClock : FileCheck}
       tint={isWaiting ? 'amber' : 'green'}
       title={formatDateRange(range)}

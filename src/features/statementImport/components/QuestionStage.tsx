@@ -10,7 +10,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ListCard, ListRow, Text } from '../../../components';
+import { ItemRow, RowGroup, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { isolateNumber } from '../../../i18n/bidi';
 import { Prompt } from './Prompt';
@@ -27,7 +27,7 @@ export function QuestionStage({ question, currency, onAnswer, ...stage }: Questi
   const { formatDate } = useFormatter();
   const { setting, example, options } = question;
 
-  function describeOption({ answer, reading }: QuestionOption): ComponentProps<typeof ListRow> {
+  function describeOption({ answer, reading }: QuestionOption): ComponentProps<typeof ItemRow> {
     if (answer.year) return { icon: CalendarDays, title: String(answer.year), subtitle: formatDate(reading, 'full') };
     if (answer.dateOrder) {
       return {
@@ -72,9 +72,9 @@ export function QuestionStage({ question, currency, onAnswer, ...stage }: Questi
           </Text>
         </View>
       )}
-      <ListCard>
+      <RowGroup>
         {options.map((option, index) => (
-          <ListRow
+          <ItemRow
             key={index}
             tint="purple"
             {...describeOption(option)}
@@ -82,7 +82,7 @@ export function QuestionStage({ question, currency, onAnswer, ...stage }: Questi
             onPress={() => onAnswer(option.answer)}
           />
         ))}
-      </ListCard>
+      </RowGroup>
     </StageScreen>
   );
 }

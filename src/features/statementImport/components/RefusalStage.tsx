@@ -2,7 +2,7 @@ import { MAX_STATEMENT_MEGABYTES, MAX_STATEMENT_ROW_COUNT, type RefusalReason } 
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 
-import { Button, EmptyState } from '../../../components';
+import { Button, EmptyMessage } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useImportActions } from '../hooks/useImportActions';
 import { StageScreen, type StageProps } from './StageScreen';
@@ -18,7 +18,7 @@ export function RefusalStage({ reason, ...stage }: RefusalStageProps): ReactNode
   const limits = { megabytes: MAX_STATEMENT_MEGABYTES, rows: formatCount(MAX_STATEMENT_ROW_COUNT) };
   return (
     <StageScreen {...stage} footer={<Button label={t('statementImport.chooseAnotherFile')} onPress={pickFile} />}>
-      <EmptyState
+      <EmptyMessage
         icon={FileX}
         tint="red"
         scene="list"

@@ -1,7 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ComponentProps, ReactNode } from 'react';
 
-import { ListCard, ListRow, Screen } from '../../../components';
+import { ItemRow, RowGroup, Screen } from '../../../components';
 import { useTranslation } from '../../../i18n';
 
 export interface StageProps {
@@ -19,9 +19,9 @@ export function StageScreen({
   const { t } = useTranslation();
   return (
     <Screen title={t('statementImport.title')} {...screenProps}>
-      <ListCard>
-        <ListRow icon={FileText} tint="blue" title={fileName} subtitle={walletName} />
-      </ListCard>
+      <RowGroup>
+        <ItemRow icon={FileText} tint="blue" title={fileName} subtitle={walletName} />
+      </RowGroup>
       {children}
     </Screen>
   );

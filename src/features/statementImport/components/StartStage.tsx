@@ -6,7 +6,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, Illustration, ListCard, ListRow, Screen, SectionHeader, StatusPill, Text } from '../../../components';
+import { Button, Illustration, ItemRow, RowGroup, Screen, SectionHeader, StatusPill, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { usePersonalAccountData } from '../../../storage';
 import { useImportActions } from '../hooks/useImportActions';
@@ -50,18 +50,18 @@ export function StartStage(): ReactNode {
         </View>
       </View>
       {imports.length > 0 && <SectionHeader title={t('statementImport.history.title')} />}
-      <ListCard>
+      <RowGroup>
         {imports.length > 0
           ? imports.map((pastImport) => <PastImportRow key={pastImport.importId} pastImport={pastImport} />)
           : HINTS.map(({ name, ...iconProps }) => (
-              <ListRow
+              <ItemRow
                 key={name}
                 {...iconProps}
                 title={t(`statementImport.start.${name}.title`)}
                 subtitle={t(`statementImport.start.${name}.hint`)}
               />
             ))}
-      </ListCard>
+      </RowGroup>
     </Screen>
   );
 }

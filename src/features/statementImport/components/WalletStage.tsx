@@ -2,7 +2,7 @@ import { listPaymentWallets } from '@safi/core/ledger';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-import { Button, ListCard, ListRow, useWalletOptions } from '../../../components';
+import { Button, ItemRow, RowGroup, useWalletOptions } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import type { LocalFile } from '../../../services/files';
@@ -29,9 +29,9 @@ export function WalletStage({ file }: { file: LocalFile }): ReactNode {
         message={t(wallets.length > 0 ? 'statementImport.wallet.message' : 'statementImport.wallet.none')}
       />
       {wallets.length > 0 && (
-        <ListCard>
+        <RowGroup>
           {options.map(({ value, label, description, icon, tint }) => (
-            <ListRow
+            <ItemRow
               key={value}
               icon={icon}
               tint={tint}
@@ -41,7 +41,7 @@ export function WalletStage({ file }: { file: LocalFile }): ReactNode {
               onPress={() => navigation.navigate('ImportPreview', { file, walletId: value })}
             />
           ))}
-        </ListCard>
+        </RowGroup>
       )}
       {canAddWallet && (
         <Button

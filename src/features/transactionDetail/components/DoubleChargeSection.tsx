@@ -3,7 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, ListCard, ListRow } from '../../../components';
+import { Button, ItemRow, RowGroup } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import { TransactionRow } from '../../transactions/components/TransactionRow';
@@ -27,8 +27,8 @@ export function DoubleChargeSection({ transaction }: SectionProps): ReactNode {
   }
 
   return (
-    <ListCard>
-      <ListRow
+    <RowGroup>
+      <ItemRow
         icon={Copy}
         tint="amber"
         title={t('transactions.row.chargedTwice')}
@@ -45,8 +45,8 @@ export function DoubleChargeSection({ transaction }: SectionProps): ReactNode {
             />
           </View>
         )}
-      </ListRow>
+      </ItemRow>
       <TransactionRow transaction={original} hasDate />
-    </ListCard>
+    </RowGroup>
   );
 }

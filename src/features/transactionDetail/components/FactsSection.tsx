@@ -4,12 +4,12 @@ import { getCategoryKind } from '@safi/core/transactions';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactNode } from 'react';
 
-import { ListCard, ListRow, WALLET_ICONS } from '../../../components';
+import { ItemRow, RowGroup, WALLET_ICONS } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../storage';
 import { AuthorRow } from '../../sharedLedger/components/AuthorRow';
-import { CategoryRow } from './CategoryRow';
+import { CategoryPickerRow } from './CategoryPickerRow';
 import { MerchantRow } from './MerchantRow';
 import type { SectionProps } from './sectionProps';
 
@@ -26,7 +26,7 @@ export function FactsSection({ transaction }: SectionProps): ReactNode {
     const wallet = findWallet(data, id);
     if (!wallet) return null;
     return (
-      <ListRow
+      <ItemRow
         {...WALLET_ICONS[wallet.type]}
         title={wallet.name}
         subtitle={t(`transactions.form.${labelKey}`)}
@@ -38,16 +38,16 @@ export function FactsSection({ transaction }: SectionProps): ReactNode {
   }
 
   return (
-    <ListCard>
-      {getCategoryKind(transaction) && !splits && <CategoryRow transaction={transaction} />}
+    <RowGroup>
+      {getCategoryKind(transaction) && !splits && <CategoryPickerRow transaction={transaction} />}
       {!isMovement && renderWallet(walletId, 'wallet')}
       {isMovement && renderWallet(direction === 'debit' ? walletId : counterpartWalletId, 'from')}
       {isMovement && renderWallet(direction === 'debit' ? counterpartWalletId : walletId, 'to')}
       {getMerchantKey(merchant) !== '' && !isMovement && <MerchantRow merchant={merchant} />}
       {data.ledger.isShared && <AuthorRow createdBy={transaction.createdBy} />}
       {Boolean(note) && (
-        <ListRow icon={StickyNote} title={t('transactions.form.note')} subtitle={formatDetails(note)} />
+        <ItemRow icon={StickyNote} title={t('transactions.form.note')} subtitle={formatDetails(note)} />
       )}
-    </ListCard>
+    </RowGroup>
   );
 }

@@ -2,7 +2,7 @@ import { getMerchantKey } from '@safi/core/merchants';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 
-import { ListRow } from '../../../components';
+import { ItemRow } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 
@@ -11,7 +11,7 @@ export function MerchantRow({ merchant }: { merchant: string }): ReactNode {
   const navigation = useAppNavigation();
 
   return (
-    <ListRow
+    <ItemRow
       icon={Store}
       title={t('transactions.detail.history')}
       subtitle={t('transactions.detail.historyHint', { merchant })}

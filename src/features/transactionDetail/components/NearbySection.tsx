@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ListCard, ListRow } from '../../../components';
+import { ItemRow, RowGroup } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useNearbyAtmsAction } from '../../atms/hooks/useNearbyAtmsAction';
 import { useComparePricesAction } from '../../prices/hooks/useComparePricesAction';
@@ -14,8 +14,8 @@ export function NearbySection({ transaction }: SectionProps): ReactNode {
   if (!action) return null;
   return (
     <>
-      <ListCard>
-        <ListRow
+      <RowGroup>
+        <ItemRow
           icon={action.icon}
           tint="teal"
           title={action.label}
@@ -23,7 +23,7 @@ export function NearbySection({ transaction }: SectionProps): ReactNode {
           hasChevron
           onPress={action.onPress}
         />
-      </ListCard>
+      </RowGroup>
       {atmsAction?.sheet}
     </>
   );

@@ -10,7 +10,7 @@ import Split from 'lucide-react-native/icons/split';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 
-import { ListCard, ListRow, Notice, SwitchRow } from '../../../components';
+import { ItemRow, Notice, RowGroup, SwitchRow } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData, useRecordStore } from '../../../storage';
@@ -41,9 +41,9 @@ export function OptionsSection({ transaction }: SectionProps): ReactNode {
 
   return (
     <>
-      <ListCard>
+      <RowGroup>
         {isExpense && !splits && transaction.installmentPlanId === undefined && (
-          <ListRow
+          <ItemRow
             icon={Split}
             tint="purple"
             title={t('transactions.split.action')}
@@ -53,7 +53,7 @@ export function OptionsSection({ transaction }: SectionProps): ReactNode {
           />
         )}
         {isExpense && transaction.direction === 'debit' && getUnrefundedAmount(data, transaction) > 0 && (
-          <ListRow
+          <ItemRow
             icon={Undo2}
             tint="green"
             title={t('transactions.refunds.add')}
@@ -69,7 +69,7 @@ export function OptionsSection({ transaction }: SectionProps): ReactNode {
           value={isExcludedFromBudget}
           onChange={setExcluded}
         />
-      </ListCard>
+      </RowGroup>
       {isSplitOpen && <SplitSheet transaction={transaction} onClose={() => setIsSplitOpen(false)} />}
     </>
   );

@@ -3,7 +3,7 @@ import { findInPartitions } from '@safi/core/records';
 import { canChangeTransaction } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 
-import { ListCard, requestConfirmation, SectionHeader } from '../../../components';
+import { requestConfirmation, RowGroup, SectionHeader } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAccountData, useRecordStore } from '../../../storage';
 import { TransactionRow } from '../../transactions/components/TransactionRow';
@@ -33,9 +33,9 @@ export function PurchaseSection({ transaction }: SectionProps): ReactNode {
         title={t('transactions.refunds.purchase')}
         action={canChangeTransaction(data, transaction) ? unlinkAction : undefined}
       />
-      <ListCard>
+      <RowGroup>
         <TransactionRow transaction={purchase} hasDate />
-      </ListCard>
+      </RowGroup>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { getUnrefundedAmount, listRefunds } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 
-import { ListCard, SectionHeader, Text } from '../../../components';
+import { RowGroup, SectionHeader, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import { TransactionRow } from '../../transactions/components/TransactionRow';
@@ -22,11 +22,11 @@ export function RefundsSection({ transaction }: SectionProps): ReactNode {
   return (
     <>
       <SectionHeader title={t('transactions.refunds.title')} trailing={<Text variant="caption">{status}</Text>} />
-      <ListCard>
+      <RowGroup>
         {refunds.map((refund) => (
           <TransactionRow key={refund.id} transaction={refund} hasDate />
         ))}
-      </ListCard>
+      </RowGroup>
     </>
   );
 }

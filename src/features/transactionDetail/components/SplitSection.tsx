@@ -2,7 +2,7 @@ import { getCategory } from '@safi/core/ledger';
 import { canChangeTransaction } from '@safi/core/transactions';
 import { useState, type ReactNode } from 'react';
 
-import { Card, CategoryIcon, ListRow, MoneyText, SectionHeader } from '../../../components';
+import { AmountText, Card, CategoryAvatar, ItemRow, SectionHeader } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import type { SectionProps } from './sectionProps';
@@ -27,12 +27,12 @@ export function SplitSection({ transaction }: SectionProps): ReactNode {
       <Card className="gap-2.5">
         <SplitBar parts={splits} />
         {splits.map(({ categoryId, amountMinor }) => (
-          <ListRow
+          <ItemRow
             key={categoryId}
             isFlush
-            leading={<CategoryIcon category={getCategory(data, categoryId)} />}
+            leading={<CategoryAvatar category={getCategory(data, categoryId)} />}
             title={formatName(getCategory(data, categoryId))}
-            trailing={<MoneyText amountMinor={amountMinor} currency={currency} />}
+            trailing={<AmountText amountMinor={amountMinor} currency={currency} />}
           />
         ))}
       </Card>

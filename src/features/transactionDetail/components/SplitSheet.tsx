@@ -8,11 +8,11 @@ import { View } from 'react-native';
 
 import {
   AmountField,
+  AmountText,
   Button,
   Card,
-  CategoryIcon,
-  ListRow,
-  MoneyText,
+  CategoryAvatar,
+  ItemRow,
   PickerSheet,
   Sheet,
   showToast,
@@ -71,14 +71,14 @@ export function SplitSheet({ transaction, onClose }: SectionProps & { onClose: (
     >
       <Card className="gap-2.5">
         <SplitBar parts={parts} />
-        <ListRow
+        <ItemRow
           isFlush
           hasChevron
-          leading={<CategoryIcon category={getCategory(data, mainCategoryId)} />}
+          leading={<CategoryAvatar category={getCategory(data, mainCategoryId)} />}
           title={formatName(getCategory(data, mainCategoryId))}
           subtitle={t('transactions.split.remainder')}
           trailing={
-            <MoneyText amountMinor={mainMinor} currency={currency} color={mainMinor > 0 ? 'foreground' : 'danger'} />
+            <AmountText amountMinor={mainMinor} currency={currency} color={mainMinor > 0 ? 'foreground' : 'danger'} />
           }
           onPress={() => setPickerTarget('mainPart')}
         />
@@ -93,7 +93,7 @@ export function SplitSheet({ transaction, onClose }: SectionProps & { onClose: (
           currency={currency}
           trailing={
             <View className="pe-2">
-              <CategoryIcon category={getCategory(data, categoryId)} size="small" />
+              <CategoryAvatar category={getCategory(data, categoryId)} size="small" />
             </View>
           }
         />

@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 
-import { EmptyState, Screen } from '../../../components';
+import { EmptyMessage, Screen } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData, useRecordStore } from '../../../storage';
@@ -17,7 +17,7 @@ export function MissingTransaction({ transactionId }: { transactionId: string })
   return (
     <Screen title={t('transactions.detail.title')}>
       {canRestore ? (
-        <EmptyState
+        <EmptyMessage
           icon={Trash2}
           tint="neutral"
           title={t('transactions.detail.deletedTitle')}
@@ -28,7 +28,7 @@ export function MissingTransaction({ transactionId }: { transactionId: string })
           }}
         />
       ) : (
-        <EmptyState
+        <EmptyMessage
           icon={SearchX}
           tint="neutral"
           title={t('transactions.detail.unknownTitle')}

@@ -2,9 +2,9 @@ import { getMovementKind, isOwnMovement } from '@safi/core/ledger';
 import type { Draft, Transaction } from '@safi/core/records';
 import type { ComponentProps, ReactNode } from 'react';
 
-import { MoneyText } from '../../../components';
+import { AmountText } from '../../../components';
 
-interface TransactionAmountProps extends Partial<ComponentProps<typeof MoneyText>> {
+interface TransactionAmountProps extends Partial<ComponentProps<typeof AmountText>> {
   transaction: Draft<Transaction>;
 }
 
@@ -13,7 +13,7 @@ export function TransactionAmount({ transaction, ...moneyProps }: TransactionAmo
   const isCredit = transaction.direction === 'credit' && !isOwnMovement(transaction);
   const countedColor = isCredit ? 'income' : 'foreground';
   return (
-    <MoneyText
+    <AmountText
       amountMinor={transaction.amountMinor}
       currency={transaction.currency}
       color={getMovementKind(transaction) === 'neutral' ? 'secondary' : countedColor}

@@ -3,7 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, IconCircle, ListRow, SelectionMark, Span } from '../../../components';
+import { Icon, IconCircle, ItemRow, SelectionMark, Span } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData, useIsRecordUnsynced } from '../../../storage';
@@ -22,7 +22,7 @@ interface TransactionRowProps extends TransactionRowAmountProps {
   onLongPress?: () => void;
 }
 
-/** A transaction of the active ledger, for a `ListCard` or a `ListCardItem`. */
+/** A transaction of the active ledger, for a `RowGroup` or a `RowGroupItem`. */
 export function TransactionRow({
   transaction,
   walletId,
@@ -62,7 +62,7 @@ export function TransactionRow({
   );
 
   return (
-    <ListRow
+    <ItemRow
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
       title={title}

@@ -8,7 +8,7 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import Scale from 'lucide-react-native/icons/scale';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
-import { getCategoryIcon } from '../../../components';
+import { resolveCategoryIcon } from '../../../components';
 import { useFormatter, useTranslation, type PlainTranslationKey } from '../../../i18n';
 
 export interface TransactionDisplay {
@@ -73,6 +73,6 @@ export function useTransactionDisplay(
   }
 
   const description = kind === 'neutral' ? formatDetails(t(getPlanTitleKey(transaction)), neutralLabel) : categoryLabel;
-  const icon = getCategoryIcon(category.icon);
+  const icon = resolveCategoryIcon(category.icon);
   return { title, icon, tint: category.tint, description: description === title ? '' : description, walletName };
 }

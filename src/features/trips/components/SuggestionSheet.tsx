@@ -1,7 +1,7 @@
 import { planAssignTrip, type TripSuggestion } from '@safi/core/trips';
 import { useState, type ReactNode } from 'react';
 
-import { Button, ListCardItem, ScreenList, Sheet } from '../../../components';
+import { Button, RowGroupItem, ScreenList, Sheet } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { TransactionRow } from '../../transactions/components/TransactionRow';
 import { useUndoableCommit } from '../../undo/useUndoableCommit';
@@ -46,7 +46,7 @@ export function SuggestionSheet({ tripId, suggestions, onClose }: SuggestionShee
         data={rows}
         keyExtractor={({ transaction }) => transaction.id}
         renderItem={({ item, index }) => (
-          <ListCardItem isFirst={index === 0} isLast={index === rows.length - 1}>
+          <RowGroupItem isFirst={index === 0} isLast={index === rows.length - 1}>
             <TransactionRow
               {...item}
               hasDate
@@ -54,7 +54,7 @@ export function SuggestionSheet({ tripId, suggestions, onClose }: SuggestionShee
                 setOverridesById((overrides) => ({ ...overrides, [item.transaction.id]: !item.isSelected }))
               }
             />
-          </ListCardItem>
+          </RowGroupItem>
         )}
       />
     </Sheet>

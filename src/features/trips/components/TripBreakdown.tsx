@@ -6,14 +6,14 @@ import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import {
+  AmountText,
   BarChart,
   Card,
-  CategoryIcon,
+  CategoryAvatar,
+  ItemRow,
   KeyValueRow,
-  ListCard,
-  ListRow,
-  MoneyText,
   ProgressBar,
+  RowGroup,
   SectionHeader,
   Text,
   useIsStacked,
@@ -23,7 +23,7 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
 
-type GroupRowProps = ComponentProps<typeof ListRow> & { group: TripGroup; currency: string };
+type GroupRowProps = ComponentProps<typeof ItemRow> & { group: TripGroup; currency: string };
 
 function GroupRow({ group, currency, ...rowProps }: GroupRowProps): ReactNode {
   const { t } = useTranslation();
@@ -33,14 +33,14 @@ function GroupRow({ group, currency, ...rowProps }: GroupRowProps): ReactNode {
   const isStacked = useIsStacked();
   const { tripMinor, ledgerMinor, transactionIds } = group;
   return (
-    <ListRow
+    <ItemRow
       {...rowProps}
       trailing={
         <View className={isStacked ? 'items-start' : 'items-end'}>
           {tripMinor === 0 && ledgerMinor !== 0 ? (
             <Text color="warning">{t('trips.noRate')}</Text>
           ) : (
-            <MoneyText amountMinor={tripMinor} currency={currency} hasCurrencyLabel />
+            <AmountText amountMinor={tripMinor} currency={currency} hasCurrencyLabel />
           )}
           {currency !== ledgerCurrency && (
             <Text variant="caption">
@@ -70,7 +70,7 @@ export function TripBreakdown({ trip, summary }: { trip: Trip; summary: TripSumm
   return (
     <>
       <SectionHeader title={t('trips.byCategory')} />
-      <ListCard>
+      <RowGroup>
         {summary.categories.map((group) => {
           const category = getCategory(data, group.key);
           return (
@@ -80,13 +80,13 @@ export function TripBreakdown({ trip, summary }: { trip: Trip; summary: TripSumm
               currency={trip.currency}
               title={formatName(category)}
               subtitle={formatPercent(group.ratio)}
-              leading={<CategoryIcon category={category} />}
+              leading={<CategoryAvatar category={category} />}
             >
               <ProgressBar ratio={group.ratio} tint={category.tint} accessibilityLabel={formatPercent(group.ratio)} />
             </GroupRow>
           );
         })}
-      </ListCard>
+      </RowGroup>
       <SectionHeader title={t('trips.byDay')} />
       {points.length > 1 && averageMinor > 0 && (
         <Card className="gap-3">
@@ -102,7 +102,7 @@ export function TripBreakdown({ trip, summary }: { trip: Trip; summary: TripSumm
           />
         </Card>
       )}
-      <ListCard>
+      <RowGroup>
         {summary.days.map((group) => (
           <GroupRow
             key={group.key}
@@ -112,7 +112,7 @@ export function TripBreakdown({ trip, summary }: { trip: Trip; summary: TripSumm
             subtitle={getDayLabel(group.key)}
           />
         ))}
-      </ListCard>
+      </RowGroup>
     </>
   );
 }

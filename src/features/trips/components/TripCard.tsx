@@ -4,7 +4,7 @@ import { countTripDays, type TripSummary } from '@safi/core/trips';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { GradientCard, MoneyText, ProgressBar, Text } from '../../../components';
+import { AmountText, GradientCard, ProgressBar, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
@@ -40,7 +40,7 @@ export function TripCard({ trip, summary, onPress }: TripCardProps): ReactNode {
     <GradientCard tint={tint} className="gap-4" onPress={onPress}>
       <TripCardHeader name={trip.name} details={formatDetails(formatDateRange(trip), label)} />
       <View>
-        <MoneyText {...primaryTotal} size="large" color="onPrimary" hasCurrencyLabel />
+        <AmountText {...primaryTotal} size="large" color="onPrimary" hasCurrencyLabel />
         {trip.currency !== ledgerCurrency && !isRateMissing && (
           <Text variant="callout" color="onPrimary">
             {formatMoney(ledgerTotal.amountMinor, ledgerTotal.currency)}

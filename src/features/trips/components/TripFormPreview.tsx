@@ -1,4 +1,4 @@
-import { getCurrencyName } from '@safi/core/countries';
+import { getLocalizedCurrencyName } from '@safi/core/countries';
 import type { Trip } from '@safi/core/records';
 import { countTripDays } from '@safi/core/trips';
 import type { ReactNode } from 'react';
@@ -24,7 +24,7 @@ export function TripFormPreview({
           {t('common.dates.dayCount', { count: Math.max(countTripDays(trip), 0) })}
         </Text>
         <Text variant="callout" color="onPrimary">
-          {getCurrencyName(trip.currency, language)}
+          {getLocalizedCurrencyName(trip.currency, language)}
         </Text>
       </View>
     </GradientCard>

@@ -4,7 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactNode } from 'react';
 
-import { ListCard, ListRow, Notice } from '../../../components';
+import { ItemRow, Notice, RowGroup } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import { useProFeature } from '../../pro/hooks/useProFeature';
@@ -33,8 +33,8 @@ export function TripNotices({ trip, summary }: { trip: Trip; summary: TripSummar
         />
       )}
       {suggestions.length > 0 && (
-        <ListCard>
-          <ListRow
+        <RowGroup>
+          <ItemRow
             icon={ListChecks}
             tint="blue"
             title={t('trips.suggestions.title')}
@@ -42,7 +42,7 @@ export function TripNotices({ trip, summary }: { trip: Trip; summary: TripSummar
             hasChevron
             onPress={() => setOpenSheet('suggestions')}
           />
-        </ListCard>
+        </RowGroup>
       )}
       {openSheet === 'rate' && missingRate && <RateSheet {...missingRate} onClose={closeSheet} />}
       {openSheet === 'suggestions' && (

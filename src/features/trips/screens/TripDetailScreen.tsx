@@ -5,7 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 
-import { EmptyState, IconButton, ListCard, Screen, SectionHeader } from '../../../components';
+import { EmptyMessage, IconButton, RowGroup, Screen, SectionHeader } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAccountData } from '../../../storage';
@@ -26,7 +26,7 @@ export function TripDetailScreen({ route, navigation }: ScreenProps<'TripDetail'
   if (!trip) {
     return (
       <Screen title={t('trips.detailTitle')}>
-        <EmptyState icon={Trash2} tint="neutral" title={t('trips.deleted')} message={t('trips.deletedMessage')} />
+        <EmptyMessage icon={Trash2} tint="neutral" title={t('trips.deleted')} message={t('trips.deletedMessage')} />
       </Screen>
     );
   }
@@ -59,7 +59,7 @@ export function TripDetailScreen({ route, navigation }: ScreenProps<'TripDetail'
       <TripNotices trip={trip} summary={summary} />
       {summary.categories.length > 0 && <TripBreakdown trip={trip} summary={summary} />}
       {transactionIds.length === 0 ? (
-        <EmptyState
+        <EmptyMessage
           icon={Luggage}
           tint="teal"
           title={t('trips.noSpendingTitle')}
@@ -75,11 +75,11 @@ export function TripDetailScreen({ route, navigation }: ScreenProps<'TripDetail'
               onPress: () => navigation.navigate('TransactionList', { title: trip.name, transactionIds }),
             }}
           />
-          <ListCard>
+          <RowGroup>
             {summary.transactions.slice(0, RECENT_TRANSACTION_COUNT).map((transaction) => (
               <TransactionRow key={transaction.id} transaction={transaction} hasDate />
             ))}
-          </ListCard>
+          </RowGroup>
         </>
       )}
     </Screen>

@@ -5,7 +5,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-import { EmptyState, IconButton, Notice, Screen } from '../../../components';
+import { EmptyMessage, IconButton, Notice, Screen } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAccountData } from '../../../storage';
@@ -27,7 +27,7 @@ export function TripsScreen({ navigation }: ScreenProps<'Trips'>): ReactNode {
         {isOwner && !isUnlocked ? (
           <TripsLockedState />
         ) : (
-          <EmptyState
+          <EmptyMessage
             icon={Plane}
             tint="teal"
             scene="calendar"

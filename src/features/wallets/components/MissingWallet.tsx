@@ -1,14 +1,14 @@
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 
-import { EmptyState, Screen } from '../../../components';
+import { EmptyMessage, Screen } from '../../../components';
 import { useTranslation } from '../../../i18n';
 
 export function MissingWallet(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen title={t('common.tabs.wallets')}>
-      <EmptyState
+      <EmptyMessage
         icon={Wallet}
         tint="neutral"
         scene="card"

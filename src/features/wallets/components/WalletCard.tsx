@@ -14,13 +14,13 @@ import { useBalanceCheck } from '../hooks/useBalanceCheck';
 import { useFormatQuantity } from '../hooks/useFormatQuantity';
 import { useWalletTint } from '../hooks/useWalletTint';
 import { useWalletValuation } from '../hooks/useWalletValuation';
-import { PaymentCard, type PaymentCardProps } from './PaymentCard';
+import { WalletCardFace, type WalletCardFaceProps } from './WalletCardFace';
 
 /** The payment card of a wallet in the active ledger, with its balance and the result of the balance check. */
 export function WalletCard({
   wallet,
   ...cardProps
-}: { wallet: Wallet } & Pick<PaymentCardProps, 'className' | 'onPress'>): ReactNode {
+}: { wallet: Wallet } & Pick<WalletCardFaceProps, 'className' | 'onPress'>): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDay, formatDetails, formatName, formatTime } = useFormatter();
   const formatQuantity = useFormatQuantity();
@@ -31,7 +31,7 @@ export function WalletCard({
   const tint = useWalletTint(wallet);
   const { name, type, currency, last4 } = wallet;
 
-  function getStatus(): PaymentCardProps['status'] {
+  function getStatus(): WalletCardFaceProps['status'] {
     if (isAssetWallet(wallet)) return { icon: WALLET_ICONS[type].icon, label: formatQuantity(wallet) };
     if (!check) {
       const institution = getInstitution(wallet.institutionId ?? '');
@@ -48,7 +48,7 @@ export function WalletCard({
   }
 
   return (
-    <PaymentCard
+    <WalletCardFace
       name={name}
       type={type}
       currency={currency}

@@ -4,16 +4,16 @@ import { listRecentTransactions } from '@safi/core/wallets';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ListRow, MoneyText, Text, useIsStacked, WALLET_ICONS } from '../../../components';
+import { AmountText, ItemRow, Text, useIsStacked, WALLET_ICONS } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../storage';
-import { useRateFormatter } from '../../rates/hooks/useRateFormatter';
 import { getCurrencyIcon } from '../../rates/currencyIcons';
+import { useRateFormatter } from '../../rates/hooks/useRateFormatter';
 import { useFormatQuantity } from '../hooks/useFormatQuantity';
 import { useWalletValuation } from '../hooks/useWalletValuation';
 
-/** A wallet of the active ledger with its balance, for a `ListCard`. Opens the wallet. */
+/** A wallet of the active ledger with its balance, for a `RowGroup`. Opens the wallet. */
 export function WalletRow({ wallet }: { wallet: Wallet }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatDetails, formatLast4, formatMoney } = useFormatter();
@@ -55,7 +55,7 @@ export function WalletRow({ wallet }: { wallet: Wallet }): ReactNode {
 
   const warning = getWarning();
   return (
-    <ListRow
+    <ItemRow
       {...(isForeign && wallet.type === 'cash' ? getCurrencyIcon(wallet.currency) : WALLET_ICONS[wallet.type])}
       title={wallet.name}
       subtitle={getSubtitle()}
@@ -64,7 +64,7 @@ export function WalletRow({ wallet }: { wallet: Wallet }): ReactNode {
         <View className={isStacked ? 'items-start' : 'items-end'}>
           {isOwed && <Text variant="caption">{t('wallets.youOwe')}</Text>}
           {shownMinor !== undefined && (
-            <MoneyText
+            <AmountText
               amountMinor={shownMinor}
               currency={isConverted ? data.ledger.currency : wallet.currency}
               sign={isOwed ? 'never' : 'negative'}

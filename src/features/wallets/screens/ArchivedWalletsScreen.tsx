@@ -2,7 +2,7 @@ import { groupWallets } from '@safi/core/wallets';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
 
-import { EmptyState, ListCard, Notice, Screen } from '../../../components';
+import { EmptyMessage, Notice, RowGroup, Screen } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import { WalletRow } from '../components/WalletRow';
@@ -13,7 +13,7 @@ export function ArchivedWalletsScreen(): ReactNode {
   return (
     <Screen title={t('wallets.archive.title')}>
       {archived.length === 0 ? (
-        <EmptyState
+        <EmptyMessage
           icon={Archive}
           tint="neutral"
           scene="card"
@@ -22,11 +22,11 @@ export function ArchivedWalletsScreen(): ReactNode {
         />
       ) : (
         <>
-          <ListCard>
+          <RowGroup>
             {archived.map((wallet) => (
               <WalletRow key={wallet.id} wallet={wallet} />
             ))}
-          </ListCard>
+          </RowGroup>
           <Notice tint="neutral" message={t('wallets.archive.rule')} />
         </>
       )}

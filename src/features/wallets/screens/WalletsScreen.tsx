@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 
-import { EmptyState, IconButton, Screen } from '../../../components';
+import { EmptyMessage, IconButton, Screen } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePreferences, useSavePreferences } from '../../../preferences';
@@ -39,7 +39,7 @@ export function WalletsScreen(): ReactNode {
       {data.wallets.length > 0 ? (
         <WalletsOverview />
       ) : (
-        <EmptyState
+        <EmptyMessage
           icon={Wallet}
           scene="card"
           title={t('wallets.empty.title')}

@@ -6,7 +6,7 @@ import ToggleRight from 'lucide-react-native/icons/toggle-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, ListRow, Text } from '../../../components';
+import { Card, ItemRow, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import type { Tint } from '../../../theme';
@@ -31,7 +31,7 @@ export function GuideCard({ name }: { name: GuideName }): ReactNode {
 
   return (
     <Card className="gap-2.5">
-      <ListRow
+      <ItemRow
         isFlush
         icon={icon}
         tint={tint}

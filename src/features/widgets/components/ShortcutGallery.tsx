@@ -3,7 +3,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, Icon, ListRow, Logo, Notice, Text } from '../../../components';
+import { Card, Icon, ItemRow, Logo, Notice, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import { listQuickActions } from '../../shortcuts/listQuickActions';
@@ -29,7 +29,7 @@ function IconMenuCard(): ReactNode {
   const { t } = useTranslation();
   return (
     <Card className="gap-2.5">
-      <ListRow
+      <ItemRow
         isFlush
         leading={<Logo size={38} />}
         title={t('widgets.iconMenu.title')}
@@ -57,7 +57,7 @@ export function ShortcutGallery({ spokenAnswer }: { spokenAnswer: string }): Rea
     <>
       {isIos && (
         <Card className="gap-3">
-          <ListRow
+          <ItemRow
             isFlush
             icon={AudioLines}
             tint="purple"

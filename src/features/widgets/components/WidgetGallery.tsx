@@ -2,11 +2,11 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, Columns, ListCard, ProPill, SectionHeader, showToast, SwitchRow, Text } from '../../../components';
+import { Button, Columns, ProPill, RowGroup, SectionHeader, showToast, SwitchRow, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { usePreferences, useSavePreferences } from '../../../preferences';
 import { useServices } from '../../../services/services';
-import type { WidgetEntry, WidgetName } from '../../../services/widgetSnapshot';
+import type { WidgetEntry, WidgetKind } from '../../../services/widgetSnapshot';
 import { useProFeature } from '../../pro/hooks/useProFeature';
 import { getSampleBody } from '../sampleBodies';
 import { GuideCard } from './GuideCard';
@@ -20,11 +20,11 @@ export function WidgetGallery({ contents }: { contents: WidgetEntry['widgets'] }
   const savePreferences = useSavePreferences();
   const isAndroid = deviceInfo.platform === 'android';
 
-  async function pinWidget(name: WidgetName): Promise<void> {
+  async function pinWidget(name: WidgetKind): Promise<void> {
     if (!(await widgets.requestPin(name))) showToast({ message: t('widgets.gallery.pinUnsupported'), kind: 'info' });
   }
 
-  function renderPreview(name: WidgetName, isAvailable: boolean): ReactNode {
+  function renderPreview(name: WidgetKind, isAvailable: boolean): ReactNode {
     return (
       <View className="grow">
         <WidgetPreview content={contents[name]} sample={isAvailable ? undefined : getSampleBody(t, name)} />
@@ -57,7 +57,7 @@ export function WidgetGallery({ contents }: { contents: WidgetEntry['widgets'] }
       <SectionHeader title={t('widgets.gallery.setUp')} />
       <GuideCard name={isAndroid ? 'androidHome' : 'iosHome'} />
       {!isAndroid && <GuideCard name="iosLock" />}
-      <ListCard>
+      <RowGroup>
         <SwitchRow
           icon={EyeOff}
           tint="neutral"
@@ -66,7 +66,7 @@ export function WidgetGallery({ contents }: { contents: WidgetEntry['widgets'] }
           value={areAmountsHidden}
           onChange={(value) => savePreferences({ areAmountsHidden: value })}
         />
-      </ListCard>
+      </RowGroup>
     </>
   );
 }

@@ -6,7 +6,7 @@ import { getLanguageDirection } from '../../../i18n/bidi';
 import { createFormatter } from '../../../i18n/formatter';
 import { createTranslator, type Translator } from '../../../i18n/translator';
 import type { Preferences } from '../../../preferences/preferences';
-import { WIDGET_NAMES, type WidgetEntry, type WidgetSnapshot } from '../../../services/widgetSnapshot';
+import { WIDGET_KINDS, type WidgetEntry, type WidgetSnapshot } from '../../../services/widgetSnapshot';
 import { buildMessageContent, type MessageName } from './content';
 import { buildSafeToSpendContent, buildSpentTodayContent, buildSpokenAnswer } from './freeContent';
 import { getPalettes } from './palettes';
@@ -26,7 +26,7 @@ function createSnapshot({ language, theme }: Appearance, entries: WidgetEntry[])
 }
 
 function buildMessageEntry(t: Translator, messageName: MessageName, startsAt: Instant): WidgetEntry {
-  const contents = WIDGET_NAMES.map((name) => [name, buildMessageContent(t, name, messageName)]);
+  const contents = WIDGET_KINDS.map((name) => [name, buildMessageContent(t, name, messageName)]);
   return {
     startsAt,
     widgets: Object.fromEntries(contents) as WidgetEntry['widgets'],

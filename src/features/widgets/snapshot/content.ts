@@ -4,7 +4,7 @@ import type { WidgetFigures } from '@safi/core/widgets';
 import type { Formatter } from '../../../i18n/formatter';
 import type { Translator } from '../../../i18n/translator';
 import { createDeepLinkUrl, type DeepLink } from '../../../navigation/deepLinks';
-import type { WidgetContent, WidgetIconName, WidgetName } from '../../../services/widgetSnapshot';
+import type { WidgetContent, WidgetIconName, WidgetKind } from '../../../services/widgetSnapshot';
 
 export interface ContentContext {
   data: AccountData;
@@ -25,7 +25,7 @@ const MESSAGES = {
 
 export type MessageName = keyof typeof MESSAGES;
 
-export function buildMessageContent(t: Translator, widgetName: WidgetName, messageName: MessageName): WidgetContent {
+export function buildMessageContent(t: Translator, widgetName: WidgetKind, messageName: MessageName): WidgetContent {
   const { icon, link } = MESSAGES[messageName];
   const text = t(`widgets.messages.${messageName}`);
   return {

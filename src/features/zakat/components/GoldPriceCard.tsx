@@ -2,7 +2,7 @@ import { isLedgerOwner } from '@safi/core/ledger';
 import type { ZakatCalculation } from '@safi/core/zakat';
 import { useState, type ReactNode } from 'react';
 
-import { Button, ListCard, ListRow, Text, WALLET_ICONS } from '../../../components';
+import { Button, ItemRow, RowGroup, Text, WALLET_ICONS } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import { RateSheet } from '../../rates/components/RateSheet';
@@ -18,8 +18,8 @@ export function GoldPriceCard({ goldPrice }: Pick<ZakatCalculation, 'goldPrice'>
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <ListCard>
-        <ListRow
+      <RowGroup>
+        <ItemRow
           {...WALLET_ICONS.gold}
           title={t('zakat.price.title')}
           subtitle={
@@ -43,8 +43,8 @@ export function GoldPriceCard({ goldPrice }: Pick<ZakatCalculation, 'goldPrice'>
               {t('zakat.price.stale')}
             </Text>
           )}
-        </ListRow>
-      </ListCard>
+        </ItemRow>
+      </RowGroup>
       {isSheetOpen && <RateSheet asset="gold" currency={currency} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

@@ -4,7 +4,7 @@ import { getGradeKey, type MetalGrade, type MetalLine } from '@safi/core/zakat';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
-import { ActionMenu, ListCard, ListRow, MoneyText, SectionHeader, WALLET_ICONS } from '../../../components';
+import { ActionMenu, AmountText, ItemRow, RowGroup, SectionHeader, WALLET_ICONS } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import { useFormatQuantity } from '../../wallets/hooks/useFormatQuantity';
@@ -36,9 +36,9 @@ export function MetalSection({ lines }: { lines: readonly MetalLine[] }): ReactN
   return (
     <>
       <SectionHeader title={t('zakat.sections.metals')} />
-      <ListCard>
+      <RowGroup>
         {lines.map((line) => (
-          <ListRow
+          <ItemRow
             key={getGradeKey(line)}
             {...WALLET_ICONS[line.metal]}
             title={formatGrade(line)}
@@ -49,7 +49,7 @@ export function MetalSection({ lines }: { lines: readonly MetalLine[] }): ReactN
             value={line.missingRates.length > 0 ? t('rates.noPrice') : undefined}
             trailing={
               line.missingRates.length === 0 && (
-                <MoneyText amountMinor={line.amountMinor} currency={data.ledger.currency} />
+                <AmountText amountMinor={line.amountMinor} currency={data.ledger.currency} />
               )
             }
             hasChevron={isOwner}
@@ -57,7 +57,7 @@ export function MetalSection({ lines }: { lines: readonly MetalLine[] }): ReactN
           />
         ))}
         {isOwner && (
-          <ListRow
+          <ItemRow
             icon={Plus}
             tint="blue"
             titleColor="link"
@@ -65,7 +65,7 @@ export function MetalSection({ lines }: { lines: readonly MetalLine[] }): ReactN
             onPress={() => setIsMenuOpen(true)}
           />
         )}
-      </ListCard>
+      </RowGroup>
       <ActionMenu
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}

@@ -5,7 +5,7 @@ import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 
-import { AmountField, createAmountSchema, ListRow, MoneyText, useZodForm, WALLET_ICONS } from '../../../components';
+import { AmountField, AmountText, createAmountSchema, ItemRow, useZodForm, WALLET_ICONS } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import { FormSheet } from '../../planForms/FormSheet';
@@ -64,11 +64,11 @@ export function MoneyLineRow({ line }: { line: MoneyLine }): ReactNode {
   const isOwner = isLedgerOwner(data);
   return (
     <>
-      <ListRow
+      <ItemRow
         {...LINE_ICONS[line.name]}
         title={t(`zakat.lines.${line.name}.title`)}
         subtitle={t(line.isOverridden ? 'zakat.overridden' : `zakat.lines.${line.name}.source`)}
-        trailing={<MoneyText amountMinor={line.amountMinor} currency={data.ledger.currency} />}
+        trailing={<AmountText amountMinor={line.amountMinor} currency={data.ledger.currency} />}
         hasChevron={isOwner}
         onPress={isOwner ? () => setIsEditing(true) : undefined}
       />

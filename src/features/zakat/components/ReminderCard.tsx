@@ -3,7 +3,7 @@ import { getNextLunarAnniversary, getWorksheet, planUpdateWorksheet } from '@saf
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 
-import { DateTimeInput, ListCard, Notice, SwitchRow } from '../../../components';
+import { DateTimeInput, Notice, RowGroup, SwitchRow } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import { useToday } from '../../../session';
@@ -31,7 +31,7 @@ export function ReminderCard(): ReactNode {
 
   return (
     <>
-      <ListCard>
+      <RowGroup>
         <SwitchRow
           icon={Bell}
           tint="green"
@@ -40,7 +40,7 @@ export function ReminderCard(): ReactNode {
           value={isEnabled}
           onChange={toggleReminder}
         />
-      </ListCard>
+      </RowGroup>
       {isEnabled && (
         <DateTimeInput
           mode="date"

@@ -1,7 +1,7 @@
 import type { ZakatCalculation } from '@safi/core/zakat';
 import type { ReactNode } from 'react';
 
-import { Card, Divider, KeyValueRow, MoneyText } from '../../../components';
+import { AmountText, Card, Divider, KeyValueRow } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 
@@ -27,7 +27,7 @@ export function ZakatBreakdown({ calculation }: { calculation: ZakatCalculation 
           <KeyValueRow
             isTotal
             label={t(assessment.isThresholdReached ? 'zakat.breakdown.due' : 'zakat.breakdown.notDue')}
-            value={<MoneyText amountMinor={assessment.dueMinor} currency={currency} />}
+            value={<AmountText amountMinor={assessment.dueMinor} currency={currency} />}
           />
         </>
       )}

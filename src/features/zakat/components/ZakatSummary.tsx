@@ -1,7 +1,7 @@
 import type { ZakatCalculation } from '@safi/core/zakat';
 import type { ReactNode } from 'react';
 
-import { GradientCard, MoneyText, ProgressBar, Text } from '../../../components';
+import { AmountText, GradientCard, ProgressBar, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 
@@ -37,7 +37,7 @@ export function ZakatSummary({
       <Text variant="label" color="onPrimary">
         {t(missingRates.length > 0 ? 'zakat.summary.incomplete' : 'zakat.summary.due')}
       </Text>
-      <MoneyText
+      <AmountText
         amountMinor={dueMinor}
         currency={currency}
         size="hero"

@@ -1,7 +1,7 @@
 import { calculateZakat } from '@safi/core/zakat';
 import type { ReactNode } from 'react';
 
-import { ListCard, Screen, SectionHeader, Text } from '../../../components';
+import { RowGroup, Screen, SectionHeader, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
@@ -25,16 +25,16 @@ export function ZakatScreen(): ReactNode {
       <GoldPriceCard goldPrice={goldPrice} />
       <MissingRates pairs={missingRates.filter(({ asset }) => asset !== 'gold' || goldPrice)} />
       <SectionHeader title={t('zakat.sections.assets')} />
-      <ListCard>
+      <RowGroup>
         {assetLines.map((line) => (
           <MoneyLineRow key={line.name} line={line} />
         ))}
-      </ListCard>
+      </RowGroup>
       <MetalSection lines={metalLines} />
       <SectionHeader title={t('zakat.sections.debts')} />
-      <ListCard>
+      <RowGroup>
         <MoneyLineRow line={debtLine} />
-      </ListCard>
+      </RowGroup>
       <SectionHeader title={t('zakat.sections.breakdown')} />
       <ZakatBreakdown calculation={calculation} />
       {!data.ledger.isShared && <ReminderCard />}

@@ -4,7 +4,7 @@ import { registerWidgetTaskHandler, requestPinWidget, requestWidgetUpdate } from
 
 import { readStoredJson } from '../../../preferences/readStoredJson';
 import type { Widgets } from '../../widgets';
-import { WIDGET_NAMES, WIDGET_SNAPSHOT_KEY, type WidgetSnapshot } from '../../widgetSnapshot';
+import { WIDGET_KINDS, WIDGET_SNAPSHOT_KEY, type WidgetSnapshot } from '../../widgetSnapshot';
 import { getLauncherModule } from '../launcherModule';
 import { renderAndroidWidget } from './renderAndroidWidget';
 
@@ -19,7 +19,7 @@ export const androidWidgets: Widgets = {
     const now = Date.now();
     scheduleNextRefresh(snapshot, now);
     await Promise.all(
-      WIDGET_NAMES.map((widgetName) =>
+      WIDGET_KINDS.map((widgetName) =>
         requestWidgetUpdate({ widgetName, renderWidget: (info) => renderAndroidWidget(snapshot, info, now) }),
       ),
     );

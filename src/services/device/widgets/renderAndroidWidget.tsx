@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FlexWidget, type WidgetInfo } from 'react-native-android-widget';
 
 import { RADII, type ColorScheme } from '../../../theme/tokens';
-import { getCurrentEntry, type WidgetContent, type WidgetName, type WidgetSnapshot } from '../../widgetSnapshot';
+import { getCurrentEntry, type WidgetContent, type WidgetKind, type WidgetSnapshot } from '../../widgetSnapshot';
 import { ActionsBody, FigureBody, MessageBody, RowsBody } from './widgetBodies';
 import { Label, LabelPair, LINE_HEIGHT, type LayoutProps, type WidgetLayout } from './widgetPrimitives';
 
@@ -47,7 +47,7 @@ export function renderAndroidWidget(
   { widgetName, width, height }: Pick<WidgetInfo, 'widgetName' | 'width' | 'height'>,
   now: number,
 ): Record<ColorScheme, ReactElement> {
-  const content = getCurrentEntry(snapshot, now).widgets[widgetName as WidgetName];
+  const content = getCurrentEntry(snapshot, now).widgets[widgetName as WidgetKind];
   const isNarrow = width < MIN_REGULAR_WIDTH;
   const padding = isNarrow ? NARROW_PADDING : PADDING;
   const getLayout = (colorScheme: ColorScheme): WidgetLayout => ({

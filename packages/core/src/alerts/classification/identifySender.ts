@@ -1,5 +1,5 @@
 import { getCountry } from '../../countries';
-import { findInstitution, normalizeSender, type InstitutionKind } from '../../institutions';
+import { findInstitution, getSenderKey, type InstitutionKind } from '../../institutions';
 import { isPhoneNumber } from '../../text';
 import type { Alert, AlertContext } from '../alert';
 import { MESSAGING_PACKAGES } from '../vocabulary/messagingApps';
@@ -34,7 +34,7 @@ function isContactName(sender: string, { country, walletSenders = [] }: AlertCon
   if (SENDER_ID_SPELLING.test(sender) || INSTITUTION_WORD.test(sender)) return false;
   // A bank often signs with its name alone: "Boubyan" for Boubyan Bank.
   if (findInstitution(`${sender} Bank`, country) ?? findInstitution(`Bank ${sender}`, country)) return false;
-  return !walletSenders.map(normalizeSender).includes(normalizeSender(sender));
+  return !walletSenders.map(getSenderKey).includes(getSenderKey(sender));
 }
 
 function classifyUnlistedSender({ sender, channel }: Alert, context: AlertContext): SenderKind {

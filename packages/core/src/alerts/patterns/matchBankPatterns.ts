@@ -1,5 +1,5 @@
 import { getCountry } from '../../countries';
-import { normalizeSender } from '../../institutions';
+import { getSenderKey } from '../../institutions';
 import { isCurrencyCode, type Money } from '../../money';
 import type { TextSpan } from '../../text';
 import type { Alert } from '../alert';
@@ -28,7 +28,7 @@ function getPatternsBySender(serverPatterns: readonly BankPattern[]): PatternsBy
   if (cachedIndex) return cachedIndex;
   const index: PatternsBySender = new Map();
   for (const pattern of mergeBankPatterns(BUNDLED_BANK_PATTERNS, serverPatterns)) {
-    for (const sender of pattern.senderIds.map(normalizeSender))
+    for (const sender of pattern.senderIds.map(getSenderKey))
       index.set(sender, [...(index.get(sender) ?? []), pattern]);
   }
   indexByServerPatterns.set(serverPatterns, index);
@@ -81,7 +81,7 @@ function readFields(
 /** Returns the fields of the first of the sender's patterns that matches with a valid amount. */
 export function matchBankPatterns(alert: Alert, serverPatterns = NO_PATTERNS): AlertFields | undefined {
   const patternsBySender = getPatternsBySender(serverPatterns.length > 0 ? serverPatterns : NO_PATTERNS);
-  for (const pattern of patternsBySender.get(normalizeSender(alert.sender)) ?? []) {
+  for (const pattern of patternsBySender.get(getSenderKey(alert.sender)) ?? []) {
     const fields = readFields(pattern, matchGroups(pattern, normalizeAlertText(alert.text)));
     if (fields) return fields;
   }

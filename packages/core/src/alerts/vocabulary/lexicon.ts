@@ -1,4 +1,4 @@
-import { getCurrencyName } from '../../countries';
+import { getLocalizedCurrencyName } from '../../countries';
 import { createLazyGetter } from '../../lazy';
 import { CURRENCY_CODES } from '../../money';
 import { normalizeForSearch } from '../../text';
@@ -58,7 +58,7 @@ function insertPhrase(lexicon: Lexicon, words: readonly string[], tags: readonly
 }
 
 function listFullArabicCurrencyNames(): typeof CURRENCY_NAMES {
-  return CURRENCY_CODES.map((code) => [code, getCurrencyName(code, 'ar')] as const).filter(([, name]) =>
+  return CURRENCY_CODES.map((code) => [code, getLocalizedCurrencyName(code, 'ar')] as const).filter(([, name]) =>
     name.includes(' '),
   );
 }

@@ -1,5 +1,5 @@
 import { tokenizeAlert, type AlertToken } from '../../alerts';
-import { normalizeSender } from '../../institutions';
+import { getSenderKey } from '../../institutions';
 import { cleanMerchantName } from '../../merchants';
 import { parseAmount } from '../../money';
 import {
@@ -61,7 +61,7 @@ export function buildSenderFormat(capture: Draft<Capture>, sample: FormatSample)
   const wordingHash = hashWording(tokens, merchantSpan);
   const suffixToken = merchantSpan && tokens.find(({ start }) => start >= merchantSpan.end);
   return {
-    id: deriveId(normalizeSender(capture.sender), wordingHash),
+    id: deriveId(getSenderKey(capture.sender), wordingHash),
     sender: capture.sender,
     amountPrefix: getPrefix(tokens, amountSpan.start),
     amountIndex: getOccurrenceIndex(tokens, amountSpan),
@@ -116,7 +116,7 @@ export function applySenderFormats(
   formats: readonly Draft<SenderFormat>[],
 ): ParsedCapture | undefined {
   return formats
-    .filter(({ sender }) => normalizeSender(sender) === normalizeSender(capture.sender))
+    .filter(({ sender }) => getSenderKey(sender) === getSenderKey(capture.sender))
     .map((format) => applyFormat(capture, format))
     .filter(isParsedCapture)
     .sort((first, second) => second.confidence - first.confidence)[0];

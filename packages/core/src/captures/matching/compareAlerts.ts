@@ -1,5 +1,5 @@
 import { DAY_MS, getLocalDate, HOUR_MS, MINUTE_MS } from '../../calendar';
-import { normalizeSender } from '../../institutions';
+import { getSenderKey } from '../../institutions';
 import type { Money } from '../../money';
 import type { AccountData } from '../../records';
 import { normalizeForSearch } from '../../text';
@@ -38,7 +38,7 @@ export function hasSameText(first: ParsedCapture, second: ParsedCapture): boolea
 }
 
 function hasSameSender(first: ParsedCapture, second: ParsedCapture): boolean {
-  return first.sender === second.sender || normalizeSender(first.sender) === normalizeSender(second.sender);
+  return first.sender === second.sender || getSenderKey(first.sender) === getSenderKey(second.sender);
 }
 
 /** One source sends one alert per payment. The intake URL and the phone are two sources only for the same text. */

@@ -1,5 +1,5 @@
 import type { Instant } from '../../calendar';
-import { normalizeSender } from '../../institutions';
+import { getSenderKey } from '../../institutions';
 import { listPaymentWallets } from '../../ledger';
 import { groupBy } from '../../lists';
 import { type AccountData, type Capture, type Draft, type Wallet } from '../../records';
@@ -25,7 +25,7 @@ interface TextGroup {
 }
 
 function getIssuer(data: AccountData, capture: ParsedCapture): string {
-  return getSenderInstitutionId(capture, data.profile.country) ?? normalizeSender(capture.sender);
+  return getSenderInstitutionId(capture, data.profile.country) ?? getSenderKey(capture.sender);
 }
 
 function hasIssuer(data: AccountData, wallet: Wallet, issuer: string): boolean {

@@ -1,4 +1,4 @@
-import { findInstitution, getInstitution, normalizeSender } from '../../institutions';
+import { findInstitution, getInstitution, getSenderKey } from '../../institutions';
 import { memoizeByPartition, type AccountData, type Wallet } from '../../records';
 import { isPhoneNumber } from '../../text';
 import type { ParsedCapture } from '../captureFields';
@@ -31,8 +31,8 @@ export function getSenderInstitutionId(capture: ParsedCapture, country: string):
 }
 
 export function hasSenderPattern(wallet: Pick<Wallet, 'senderPatterns'>, sender: string): boolean {
-  const senderKey = normalizeSender(sender);
-  return senderKey !== '' && wallet.senderPatterns.some((pattern) => normalizeSender(pattern) === senderKey);
+  const senderKey = getSenderKey(sender);
+  return senderKey !== '' && wallet.senderPatterns.some((pattern) => getSenderKey(pattern) === senderKey);
 }
 
 /** Returns the names of the wallet, its senders and its institutions. */

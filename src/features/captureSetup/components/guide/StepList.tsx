@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, joinClasses, ListCard, SectionHeader, Text, Touchable } from '../../../../components';
+import { Icon, joinClasses, RowGroup, SectionHeader, Text, Touchable } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 
 export interface Step {
@@ -80,7 +80,7 @@ export function StepList({ steps, currentIndex, onSelect }: StepListProps): Reac
         title={t('captureSetup.guide.progress', { number: currentIndex + 1, total: steps.length })}
         action={currentIndex < steps.length - 1 ? nextAction : undefined}
       />
-      <ListCard>
+      <RowGroup>
         {steps.map((step, index) => (
           <StepRow
             key={step.title}
@@ -90,7 +90,7 @@ export function StepList({ steps, currentIndex, onSelect }: StepListProps): Reac
             onPress={() => onSelect(index)}
           />
         ))}
-      </ListCard>
+      </RowGroup>
     </>
   );
 }

@@ -6,11 +6,11 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import {
   Button,
-  EmptyState,
+  EmptyMessage,
   ErrorState,
-  ListCard,
   LoadingState,
   PickerSheet,
+  RowGroup,
   SectionHeader,
   SwitchRow,
 } from '../../../../components';
@@ -42,7 +42,7 @@ function AppSwitches({ apps }: { apps: InstalledApp[] }): ReactNode {
   return (
     <>
       {listedApps.length === 0 ? (
-        <EmptyState
+        <EmptyMessage
           icon={Landmark}
           scene="list"
           title={t('captureSetup.notifications.noAppsTitle')}
@@ -52,7 +52,7 @@ function AppSwitches({ apps }: { apps: InstalledApp[] }): ReactNode {
       ) : (
         <>
           <SectionHeader title={t('captureSetup.notifications.apps')} />
-          <ListCard>
+          <RowGroup>
             {listedApps.map((app) => (
               <SwitchRow
                 key={app.packageName}
@@ -63,7 +63,7 @@ function AppSwitches({ apps }: { apps: InstalledApp[] }): ReactNode {
                 onChange={(isOn) => setAppChosen(app.packageName, isOn)}
               />
             ))}
-          </ListCard>
+          </RowGroup>
           <Button variant="tonal" {...addAction} />
         </>
       )}

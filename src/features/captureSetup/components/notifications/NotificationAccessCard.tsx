@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useState, type ReactNode } from 'react';
 
-import { Button, ListCard, ListRow } from '../../../../components';
+import { Button, ItemRow, RowGroup } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import type { NotificationAccess } from '../../../../services/bankCapture';
 import { useCaptureAccess } from '../../../nativeCapture/hooks/useCaptureAccess';
@@ -15,9 +15,9 @@ export function NotificationAccessCard({ notificationAccess }: { notificationAcc
   const title = t('captureSetup.notifications.access');
   return (
     <>
-      <ListCard>
+      <RowGroup>
         {hasNotificationAccess ? (
-          <ListRow
+          <ItemRow
             icon={Bell}
             tint="green"
             title={title}
@@ -26,7 +26,7 @@ export function NotificationAccessCard({ notificationAccess }: { notificationAcc
             onPress={notificationAccess.openSettings}
           />
         ) : (
-          <ListRow
+          <ItemRow
             icon={BellOff}
             tint="neutral"
             title={title}
@@ -36,7 +36,7 @@ export function NotificationAccessCard({ notificationAccess }: { notificationAcc
             }
           />
         )}
-      </ListCard>
+      </RowGroup>
       <DisclosureSheet
         source="notifications"
         isOpen={isDisclosureOpen}

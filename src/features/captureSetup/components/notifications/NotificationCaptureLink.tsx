@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 
-import { ListCard, ListRow, StatusPill } from '../../../../components';
+import { ItemRow, RowGroup, StatusPill } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useCaptureAccess } from '../../../nativeCapture/hooks/useCaptureAccess';
@@ -13,8 +13,8 @@ export function NotificationCaptureLink(): ReactNode {
   const { hasNotificationAccess } = useCaptureAccess();
   const isAccessMissing = useCaptureChoices().choices.packageNames.length > 0 && !hasNotificationAccess;
   return (
-    <ListCard>
-      <ListRow
+    <RowGroup>
+      <ItemRow
         icon={Bell}
         tint="purple"
         title={t('captureSetup.notifications.title')}
@@ -23,6 +23,6 @@ export function NotificationCaptureLink(): ReactNode {
         hasChevron
         onPress={() => navigation.navigate('NotificationCapture')}
       />
-    </ListCard>
+    </RowGroup>
   );
 }

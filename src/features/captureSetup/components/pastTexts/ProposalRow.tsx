@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ListRow, MoneyText, PickerSheet, StatusPill, WALLET_ICONS, type PickerOption } from '../../../../components';
+import { AmountText, ItemRow, PickerSheet, StatusPill, WALLET_ICONS, type PickerOption } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { usePersonalAccountData } from '../../../../storage';
 
@@ -43,7 +43,7 @@ export function ProposalRow({ proposal, targetWalletId, onChange }: ProposalRowP
 
   return (
     <>
-      <ListRow
+      <ItemRow
         {...WALLET_ICONS[wallet.type]}
         title={wallet.name}
         subtitle={formatDetails(
@@ -53,14 +53,14 @@ export function ProposalRow({ proposal, targetWalletId, onChange }: ProposalRowP
         trailing={
           hasStatedBalance &&
           targetWalletId === wallet.id && (
-            <MoneyText amountMinor={wallet.openingBalanceMinor} currency={wallet.currency} hasCurrencyLabel />
+            <AmountText amountMinor={wallet.openingBalanceMinor} currency={wallet.currency} hasCurrencyLabel />
           )
         }
         hasChevron
         onPress={() => setIsPickerOpen(true)}
       >
         <View className="flex-row">{selectedOption && <StatusPill {...selectedOption} />}</View>
-      </ListRow>
+      </ItemRow>
       <PickerSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}

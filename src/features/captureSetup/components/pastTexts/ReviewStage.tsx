@@ -2,7 +2,7 @@ import { getLocalDate } from '@safi/core/calendar';
 import type { WalletDecision, WalletProposal } from '@safi/core/captures';
 import { useState, type ReactNode } from 'react';
 
-import { Button, GradientCard, ListCard, SectionHeader, Text } from '../../../../components';
+import { Button, GradientCard, RowGroup, SectionHeader, Text } from '../../../../components';
 import { useFormatter, useTimeZone, useTranslation } from '../../../../i18n';
 import type { PastTextsProgress } from '../../../nativeCapture/pastTexts';
 import type { FoundTexts } from '../../hooks/usePastTexts';
@@ -64,7 +64,7 @@ export function ReviewStage({ captures, proposals, progress, onSave, onCancel }:
       {proposals.length > 0 && (
         <>
           <SectionHeader title={t('captureSetup.pastTexts.wallets')} />
-          <ListCard>
+          <RowGroup>
             {proposals.map((proposal) => (
               <ProposalRow
                 key={proposal.wallet.id}
@@ -73,7 +73,7 @@ export function ReviewStage({ captures, proposals, progress, onSave, onCancel }:
                 onChange={(targetId) => setChosenTargetIds({ ...chosenTargetIds, [proposal.wallet.id]: targetId })}
               />
             ))}
-          </ListCard>
+          </RowGroup>
           <Text variant="caption" className="px-0.5">
             {t('captureSetup.pastTexts.walletsHint')}
           </Text>

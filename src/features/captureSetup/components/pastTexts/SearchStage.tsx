@@ -3,7 +3,7 @@ import { subMonths } from 'date-fns/subMonths';
 import History from 'lucide-react-native/icons/history';
 import { useState, type ReactNode } from 'react';
 
-import { Button, EmptyState, SegmentedControl, Text } from '../../../../components';
+import { Button, EmptyMessage, SegmentedControl, Text } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useServices } from '../../../../services/services';
 import type { PastTextsProgress } from '../../../nativeCapture/pastTexts';
@@ -56,7 +56,7 @@ export function SearchStage({ progress, hasEmptyResult, onSearch, onCancel }: Se
 
   return (
     <PastTextsLayout footer={footer}>
-      <EmptyState
+      <EmptyMessage
         icon={History}
         scene="message"
         tint={hasEmptyResult ? 'neutral' : 'blue'}

@@ -6,7 +6,7 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { HighlightedText, ListCard, SwipeableRow } from '../../../../components';
+import { HighlightedText, RowGroup, SwipeableRow } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useNow } from '../../../../session';
 import { usePersonalAccountData } from '../../../../storage';
@@ -38,7 +38,7 @@ export function CaptureCard({ capture }: { capture: Capture }): ReactNode {
   return (
     <Animated.View {...containerProps}>
       <View testID="captureCard" className="pb-2.5">
-        <ListCard>
+        <RowGroup>
           <SwipeableRow actions={canAccept ? [discardAction, acceptAction] : [discardAction]}>
             <View className="gap-2 px-3.5 py-3">
               <CardHeader capture={capture} review={review} />
@@ -51,7 +51,7 @@ export function CaptureCard({ capture }: { capture: Capture }): ReactNode {
               <CardFooter capture={capture} review={review} />
             </View>
           </SwipeableRow>
-        </ListCard>
+        </RowGroup>
       </View>
     </Animated.View>
   );

@@ -2,7 +2,7 @@ import { isOwnMovement } from '@safi/core/ledger';
 import type { Draft, Transaction } from '@safi/core/records';
 import type { ReactNode } from 'react';
 
-import { ListRow } from '../../../../components';
+import { ItemRow } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useToday } from '../../../../session';
 import { usePersonalAccountData } from '../../../../storage';
@@ -28,7 +28,7 @@ function TransactionPreview({ transaction }: { transaction: Draft<Transaction> }
   const feeLabel = feeMinor ? t('transactions.row.fee', { amount: formatMoney(feeMinor, billedCurrency) }) : undefined;
 
   return (
-    <ListRow
+    <ItemRow
       isFlush
       icon={icon}
       tint={tint}

@@ -5,7 +5,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import Link2 from 'lucide-react-native/icons/link-2';
 import type { ReactNode } from 'react';
 
-import { Card, HighlightedText, ListCard, ListRow, SectionHeader, Text } from '../../../../components';
+import { Card, HighlightedText, ItemRow, RowGroup, SectionHeader, Text } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import type { PastedMessage } from '../../hooks/useIngestPaste';
 
@@ -30,9 +30,9 @@ export function PasteResult({ messages }: { messages: readonly PastedMessage[] }
   return (
     <>
       {keptOutcomes.length > 0 && (
-        <ListCard>
+        <RowGroup>
           {keptOutcomes.map(({ status, icon, tint }) => (
-            <ListRow
+            <ItemRow
               key={status}
               icon={icon}
               tint={tint}
@@ -40,12 +40,12 @@ export function PasteResult({ messages }: { messages: readonly PastedMessage[] }
               value={String(messagesByStatus.get(status)?.length)}
             />
           ))}
-        </ListCard>
+        </RowGroup>
       )}
       {skippedByReason.size > 0 && <SectionHeader title={t('inbox.paste.skipped')} />}
       {[...skippedByReason].map(([reason, skipped]) => (
         <Card key={reason} className="gap-2">
-          <ListRow isFlush title={t(`inbox.paste.reasons.${reason}`)} value={String(skipped.length)} />
+          <ItemRow isFlush title={t(`inbox.paste.reasons.${reason}`)} value={String(skipped.length)} />
           {skipped.slice(0, MAX_SAMPLE_COUNT).map(({ text }, index) => (
             <HighlightedText key={index} text={text} numberOfLines={2} />
           ))}

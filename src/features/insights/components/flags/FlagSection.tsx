@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, ListCard, ListRow, SectionHeader } from '../../../../components';
+import { Button, ItemRow, RowGroup, SectionHeader } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useAccountData } from '../../../../storage';
 import { FLAG_ICONS } from '../../flagIcons';
@@ -28,7 +28,7 @@ function FlagRow({ flag }: { flag: Flag }): ReactNode {
 
   return (
     <View>
-      <ListRow {...FLAG_ICONS[kind]} {...text} hasFullTitle hasChevron onPress={() => setIsOpen(true)} />
+      <ItemRow {...FLAG_ICONS[kind]} {...text} hasFullTitle hasChevron onPress={() => setIsOpen(true)} />
       {refundAction && (
         <View className="flex-row pb-2.5 pe-3.5 ps-16">
           <Button variant="tonal" size="small" {...refundAction} />
@@ -54,19 +54,19 @@ export function FlagSection({ flags }: { flags: readonly Flag[] }): ReactNode {
         title={t('insights.flags.title')}
         action={flags.length > COLLAPSED_FLAG_COUNT ? toggle : undefined}
       />
-      <ListCard>
+      <RowGroup>
         {visibleFlags.map((flag) => (
           <FlagRow key={`${flag.kind} ${flag.transaction.id}`} flag={flag} />
         ))}
         {flags.length === 0 && (
-          <ListRow
+          <ItemRow
             icon={CircleCheck}
             tint="green"
             title={t('insights.flags.noneTitle')}
             subtitle={t('insights.flags.noneMessage')}
           />
         )}
-      </ListCard>
+      </RowGroup>
     </>
   );
 }

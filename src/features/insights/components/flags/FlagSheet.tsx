@@ -1,7 +1,7 @@
 import type { Flag } from '@safi/core/insights';
 import type { ReactNode } from 'react';
 
-import { Button, ListCard, Sheet, Text, type Action } from '../../../../components';
+import { Button, RowGroup, Sheet, Text, type Action } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { TransactionRow } from '../../../transactions/components/TransactionRow';
@@ -25,10 +25,10 @@ export function FlagSheet({ flag, refundAction, onClose }: FlagSheetProps): Reac
   return (
     <Sheet isOpen onClose={onClose} {...text}>
       <Text variant="callout">{t(`insights.flags.explanations.${kind}`)}</Text>
-      <ListCard>
+      <RowGroup>
         <TransactionRow transaction={transaction} hasDate />
         {earlier && <TransactionRow transaction={earlier} hasDate />}
-      </ListCard>
+      </RowGroup>
       {refundAction && <Button {...refundAction} />}
       {kind === 'priceRise' && (
         <Button

@@ -2,7 +2,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
 
-import { Button, ListCard, ListRow, Sheet } from '../../../../components';
+import { Button, ItemRow, RowGroup, Sheet } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useAccountData } from '../../../../storage';
 import { useFlagActions } from '../../hooks/useFlagActions';
@@ -17,7 +17,7 @@ export function NormalMerchantsRow(): ReactNode {
 
   return (
     <>
-      <ListRow
+      <ItemRow
         icon={BellOff}
         tint="neutral"
         title={title}
@@ -26,9 +26,9 @@ export function NormalMerchantsRow(): ReactNode {
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title} subtitle={t('insights.normal.message')}>
-        <ListCard>
+        <RowGroup>
           {names.map((name) => (
-            <ListRow
+            <ItemRow
               key={name}
               icon={Store}
               tint="neutral"
@@ -43,7 +43,7 @@ export function NormalMerchantsRow(): ReactNode {
               }
             />
           ))}
-        </ListCard>
+        </RowGroup>
       </Sheet>
     </>
   );

@@ -2,7 +2,7 @@ import type { CashFlow, Report } from '@safi/core/insights';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { BarChart, Card, KeyValueRow, MoneyText, SectionHeader, Text } from '../../../../components';
+import { AmountText, BarChart, Card, KeyValueRow, SectionHeader, Text } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useAccountData } from '../../../../storage';
 import { useFormatPeriodMonth } from '../../hooks/useFormatPeriodMonth';
@@ -50,16 +50,16 @@ export function CashFlowSection({ cashFlow, months }: Pick<Report, 'cashFlow' | 
           <Text variant="label">{formatDateRange(cashFlow.range)}</Text>
           <KeyValueRow
             label={t('insights.cashFlow.moneyIn')}
-            value={<MoneyText amountMinor={cashFlow.incomeMinor} currency={currency} color="income" />}
+            value={<AmountText amountMinor={cashFlow.incomeMinor} currency={currency} color="income" />}
           />
           <KeyValueRow
             label={t('insights.cashFlow.spent')}
-            value={<MoneyText amountMinor={cashFlow.spentMinor} currency={currency} />}
+            value={<AmountText amountMinor={cashFlow.spentMinor} currency={currency} />}
           />
           <KeyValueRow
             isTotal
             label={t('insights.cashFlow.net')}
-            value={<MoneyText amountMinor={cashFlow.netMinor} currency={currency} />}
+            value={<AmountText amountMinor={cashFlow.netMinor} currency={currency} />}
           />
         </View>
       </Card>

@@ -8,10 +8,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import {
-  CategoryIcon,
-  ListCard,
-  ListRow,
-  MoneyText,
+  AmountText,
+  CategoryAvatar,
+  ItemRow,
+  RowGroup,
   SectionHeader,
   StatusPill,
   useIsStacked,
@@ -40,8 +40,8 @@ function ChangeRow({ change, range }: { change: CategoryChange; range: DateRange
   const isRise = changeMinor > 0;
   const trendIcon = isRise ? TrendingUp : TrendingDown;
   return (
-    <ListRow
-      leading={<CategoryIcon category={category} />}
+    <ItemRow
+      leading={<CategoryAvatar category={category} />}
       title={title}
       subtitle={t('insights.changes.amounts', {
         amount: formatAmount(amountMinor, currency),
@@ -68,8 +68,8 @@ function FeesCard({ fees, range }: { fees: Report['fees']; range: DateRange }): 
   const { currency } = useAccountData().ledger;
   const title = t('insights.fees.title');
   return (
-    <ListCard>
-      <ListRow
+    <RowGroup>
+      <ItemRow
         icon={Percent}
         tint="neutral"
         title={title}
@@ -78,10 +78,10 @@ function FeesCard({ fees, range }: { fees: Report['fees']; range: DateRange }): 
             ? t('insights.fees.none')
             : t('insights.fees.year', { amount: formatMoney(fees.yearMinor, currency) })
         }
-        trailing={<MoneyText amountMinor={fees.amountMinor} currency={currency} />}
+        trailing={<AmountText amountMinor={fees.amountMinor} currency={currency} />}
         onPress={() => navigation.navigate('TransactionList', { range, categoryId: 'fees', title })}
       />
-    </ListCard>
+    </RowGroup>
   );
 }
 
@@ -100,11 +100,11 @@ export function ReportSections({ summary, report }: { summary: Summary; report: 
       {changes.length > 0 && (
         <>
           <SectionHeader title={t('insights.changes.title')} />
-          <ListCard>
+          <RowGroup>
             {changes.map((change) => (
               <ChangeRow key={change.categoryId} change={change} range={range} />
             ))}
-          </ListCard>
+          </RowGroup>
         </>
       )}
       {merchants.length > 0 && (
@@ -113,11 +113,11 @@ export function ReportSections({ summary, report }: { summary: Summary; report: 
             title={t('insights.merchants.top')}
             action={{ label: t('common.actions.seeAll'), onPress: () => navigation.navigate('Merchants', { period }) }}
           />
-          <ListCard>
+          <RowGroup>
             {merchants.map((entry) => (
               <MerchantRankRow key={entry.merchantKey} entry={entry} filter={{ range }} />
             ))}
-          </ListCard>
+          </RowGroup>
         </>
       )}
     </>

@@ -8,7 +8,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import type { ReactNode } from 'react';
 
-import { EmphasizedText, IconCircle, ListCard, SectionHeader, Touchable, useIsStacked } from '../../../../components';
+import { EmphasizedText, IconCircle, RowGroup, SectionHeader, Touchable, useIsStacked } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../../storage';
@@ -77,11 +77,11 @@ export function StorySection({ facts }: { facts: readonly StoryFact[] }): ReactN
   return (
     <>
       <SectionHeader title={t('insights.story.title')} />
-      <ListCard>
+      <RowGroup>
         {facts.map((fact) => (
           <FactRow key={fact.kind} fact={fact} />
         ))}
-      </ListCard>
+      </RowGroup>
     </>
   );
 }

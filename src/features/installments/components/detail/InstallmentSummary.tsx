@@ -7,7 +7,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, Divider, KeyValueRow, MoneyText, Notice, StatusPill, Text } from '../../../../components';
+import { AmountText, Card, Divider, KeyValueRow, Notice, StatusPill, Text } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useAccountData } from '../../../../storage';
 import { InstallmentTrack } from '../InstallmentTrack';
@@ -41,7 +41,7 @@ export function InstallmentSummary({ progress }: { progress: InstallmentProgress
         <View>
           <Text variant="caption">{t('installments.remaining')}</Text>
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-            <MoneyText amountMinor={remainingMinor} currency={currency} size="large" hasCurrencyLabel isAnimated />
+            <AmountText amountMinor={remainingMinor} currency={currency} size="large" hasCurrencyLabel isAnimated />
             {status === 'completed' && (
               <StatusPill tint="green" icon={Check} label={t('installments.card.completed')} />
             )}

@@ -3,7 +3,7 @@ import Merge from 'lucide-react-native/icons/merge';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { AmountField, createAmountSchema, ListCard, ListRow, Sheet, useZodForm } from '../../../../components';
+import { AmountField, createAmountSchema, ItemRow, RowGroup, Sheet, useZodForm } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useAccountData } from '../../../../storage';
 import { RowSheetButtons } from './RowSheetButtons';
@@ -41,15 +41,15 @@ export function FixRowSheet({ row, nextRow, draft, onApply, onRemove, onClose }:
         autoFocus
       />
       {nextRow && error === 'missingAmount' && (
-        <ListCard>
-          <ListRow
+        <RowGroup>
+          <ItemRow
             icon={Merge}
             tint="blue"
             title={t('quickAdd.join')}
             subtitle={formatDetails(item.description, nextRow.item.description)}
             onPress={() => onApply(joinItems(draft, item, nextRow.item))}
           />
-        </ListCard>
+        </RowGroup>
       )}
     </Sheet>
   );

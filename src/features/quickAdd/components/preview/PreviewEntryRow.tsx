@@ -4,7 +4,7 @@ import { includeCashWallet, type EntryRow } from '@safi/core/quickAdd';
 import { findMissingRate } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 
-import { ListRow, Text } from '../../../../components';
+import { ItemRow, Text } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useAccountData } from '../../../../storage';
 import { TransactionAmount } from '../../../transactions/components/TransactionAmount';
@@ -35,7 +35,7 @@ export function PreviewEntryRow({ row: { transaction, newDebt }, onPress }: Prev
   const caption = warning ?? getDebtCaption();
 
   return (
-    <ListRow
+    <ItemRow
       icon={icon}
       tint={tint}
       title={title}
@@ -51,6 +51,6 @@ export function PreviewEntryRow({ row: { transaction, newDebt }, onPress }: Prev
           {caption}
         </Text>
       )}
-    </ListRow>
+    </ItemRow>
   );
 }

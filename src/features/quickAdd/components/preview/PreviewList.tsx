@@ -1,7 +1,7 @@
 import { keepItems, type QuickAddDraft, type QuickAddRow } from '@safi/core/quickAdd';
 import { useState, type ReactNode } from 'react';
 
-import { ListCard } from '../../../../components';
+import { RowGroup } from '../../../../components';
 import { updateDraft } from '../../quickAddStore';
 import { EditRowSheet } from './EditRowSheet';
 import { FixRowSheet } from './FixRowSheet';
@@ -29,7 +29,7 @@ export function PreviewList({ draft, rows }: { draft: QuickAddDraft; rows: reado
 
   return (
     <>
-      <ListCard>
+      <RowGroup>
         {rows.map((row, index) =>
           row.error ? (
             <PreviewErrorRow key={index} row={row} onPress={() => setOpenIndex(index)} />
@@ -37,7 +37,7 @@ export function PreviewList({ draft, rows }: { draft: QuickAddDraft; rows: reado
             <PreviewEntryRow key={index} row={row} onPress={() => setOpenIndex(index)} />
           ),
         )}
-      </ListCard>
+      </RowGroup>
       {openRow?.transaction && <EditRowSheet row={openRow} {...sheetProps} />}
       {openRow?.error && <FixRowSheet row={openRow} nextRow={nextRow} {...sheetProps} />}
     </>

@@ -3,7 +3,7 @@ import type { RuleTemplate } from '@safi/core/records';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactNode } from 'react';
 
-import { CategoryIcon, IconCircle } from '../../../../components';
+import { CategoryAvatar, IconCircle } from '../../../../components';
 import { useAccountData } from '../../../../storage';
 
 interface RuleIconProps {
@@ -14,5 +14,5 @@ interface RuleIconProps {
 export function RuleIcon({ template, size }: RuleIconProps): ReactNode {
   const data = useAccountData();
   if (template.kind === 'transfer') return <IconCircle icon={ArrowLeftRight} tint="blue" size={size} />;
-  return <CategoryIcon category={getCategory(data, template.categoryId)} size={size} />;
+  return <CategoryAvatar category={getCategory(data, template.categoryId)} size={size} />;
 }

@@ -2,7 +2,7 @@ import type { RecurringRule } from '@safi/core/records';
 import { findNextOpenDate } from '@safi/core/recurring';
 import type { ReactNode } from 'react';
 
-import { ListRow, MoneyText } from '../../../../components';
+import { AmountText, ItemRow } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useAccountData, useIsRecordUnsynced } from '../../../../storage';
@@ -19,7 +19,7 @@ export function RuleRow({ rule }: { rule: RecurringRule }): ReactNode {
   const activeColor = kind === 'income' ? 'income' : 'foreground';
 
   return (
-    <ListRow
+    <ItemRow
       leading={<RuleIcon template={rule.template} />}
       title={rule.name}
       subtitle={formatDetails(
@@ -28,7 +28,7 @@ export function RuleRow({ rule }: { rule: RecurringRule }): ReactNode {
         isUnsynced && t('common.states.unsynced'),
       )}
       trailing={
-        <MoneyText
+        <AmountText
           amountMinor={amountMinor}
           currency={currency}
           color={nextDate ? activeColor : 'secondary'}

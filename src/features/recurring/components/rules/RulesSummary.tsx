@@ -2,7 +2,7 @@ import { getMonthlyRuleTotals } from '@safi/core/recurring';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, Divider, FontScaleLimit, MoneyText, StatusPill, Text } from '../../../../components';
+import { AmountText, Card, Divider, FontScaleLimit, StatusPill, Text } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useToday } from '../../../../session';
 import { useAccountData } from '../../../../storage';
@@ -19,7 +19,7 @@ export function RulesSummary(): ReactNode {
       <View>
         <Text variant="caption">{t('recurring.rules.monthlyBills')}</Text>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <MoneyText
+          <AmountText
             amountMinor={expenseMinor}
             currency={data.ledger.currency}
             size="large"

@@ -4,7 +4,7 @@ import { listRulesByNextDate } from '@safi/core/recurring';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { Fragment, type ReactNode } from 'react';
 
-import { EmptyState, ListCard, SectionHeader } from '../../../../components';
+import { EmptyMessage, RowGroup, SectionHeader } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../../storage';
@@ -24,7 +24,7 @@ export function RulesTab(): ReactNode {
   if (rulesBySection.size === 0) {
     const addAction = { label: t('recurring.rules.add'), onPress: () => navigation.navigate('RuleForm') };
     return (
-      <EmptyState
+      <EmptyMessage
         icon={Repeat}
         tint="purple"
         scene="calendar"
@@ -41,11 +41,11 @@ export function RulesTab(): ReactNode {
       {SECTIONS.filter((section) => rulesBySection.has(section)).map((section) => (
         <Fragment key={section}>
           <SectionHeader title={t(`recurring.rules.sections.${section}`)} />
-          <ListCard>
+          <RowGroup>
             {rulesBySection.get(section)?.map((rule) => (
               <RuleRow key={rule.id} rule={rule} />
             ))}
-          </ListCard>
+          </RowGroup>
         </Fragment>
       ))}
     </>

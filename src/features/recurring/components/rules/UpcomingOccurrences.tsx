@@ -6,7 +6,7 @@ import { findPayment, listNextDueDates } from '@safi/core/schedule';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useState, type ReactNode } from 'react';
 
-import { Button, ListCard, ListRow, SectionHeader } from '../../../../components';
+import { Button, ItemRow, RowGroup, SectionHeader } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useServices } from '../../../../services/services';
@@ -83,14 +83,14 @@ export function UpcomingOccurrences({ rule }: { rule: RecurringRule }): ReactNod
   return (
     <>
       <SectionHeader title={t('recurring.detail.upcoming')} />
-      <ListCard>{listNextDueDates(rule, rule.nextDate, VISIBLE_DATE_COUNT).map(renderOccurrence)}</ListCard>
+      <RowGroup>{listNextDueDates(rule, rule.nextDate, VISIBLE_DATE_COUNT).map(renderOccurrence)}</RowGroup>
       {selectedDate !== undefined && (
         <PaymentSheet
           occurrence={getRuleOccurrence(data, rule, selectedDate)}
           title={rule.name}
           onClose={() => setSelectedDate(undefined)}
         >
-          <ListRow
+          <ItemRow
             icon={SkipForward}
             title={t('recurring.detail.skip')}
             subtitle={t('recurring.detail.skipHint')}

@@ -4,7 +4,7 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
 
-import { BarChart, Card, Divider, ListRow, SectionHeader, StatusPill, Text } from '../../../../components';
+import { BarChart, Card, Divider, ItemRow, SectionHeader, StatusPill, Text } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 
 const CHART_CHARGE_COUNT = 6;
@@ -37,7 +37,7 @@ export function PriceHistory({ subscription }: { subscription: Subscription }): 
         <Divider />
         {changes.length === 0 && <Text variant="caption">{t('recurring.subscriptions.samePrice')}</Text>}
         {changes.map(({ date, previousAmountMinor, amountMinor, changeRatio }) => (
-          <ListRow
+          <ItemRow
             key={date}
             isFlush
             title={t(changeRatio > 0 ? 'recurring.subscriptions.wentUp' : 'recurring.subscriptions.wentDown', {

@@ -4,7 +4,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 
-import { ListCard, ListRow } from '../../../../components';
+import { ItemRow, RowGroup } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useServices } from '../../../../services/services';
@@ -34,8 +34,8 @@ export function SubscriptionActions({ subscription }: { subscription: Subscripti
   }
 
   return (
-    <ListCard>
-      <ListRow
+    <RowGroup>
+      <ItemRow
         icon={Repeat}
         tint="purple"
         title={t(`recurring.subscriptions.${ruleAction}.title`)}
@@ -43,12 +43,12 @@ export function SubscriptionActions({ subscription }: { subscription: Subscripti
         hasChevron
         onPress={openRule}
       />
-      <ListRow
+      <ItemRow
         icon={isDismissed ? Eye : EyeOff}
         title={t(`recurring.subscriptions.${visibilityAction}.title`)}
         subtitle={t(`recurring.subscriptions.${visibilityAction}.hint`)}
         onPress={toggleDismissal}
       />
-    </ListCard>
+    </RowGroup>
   );
 }

@@ -4,7 +4,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CategoryIcon, ListRow, MoneyText, StatusPill, Text, useIsStacked } from '../../../../components';
+import { AmountText, CategoryAvatar, ItemRow, StatusPill, Text, useIsStacked } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../../storage';
@@ -19,8 +19,8 @@ export function SubscriptionRow({ subscription }: { subscription: Subscription }
   const isActive = status === 'active';
 
   return (
-    <ListRow
-      leading={<CategoryIcon category={getCategory(data, categoryId)} />}
+    <ItemRow
+      leading={<CategoryAvatar category={getCategory(data, categoryId)} />}
       title={merchant}
       subtitle={
         isActive
@@ -29,7 +29,7 @@ export function SubscriptionRow({ subscription }: { subscription: Subscription }
       }
       trailing={
         <View className={isStacked ? 'items-start' : 'items-end'}>
-          <MoneyText
+          <AmountText
             amountMinor={amountMinor}
             currency={currency}
             color={isActive ? 'foreground' : 'secondary'}
@@ -57,6 +57,6 @@ export function SubscriptionRow({ subscription }: { subscription: Subscription }
           />
         </View>
       )}
-    </ListRow>
+    </ItemRow>
   );
 }

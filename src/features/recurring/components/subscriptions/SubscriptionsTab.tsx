@@ -3,7 +3,7 @@ import { sumSubscriptions, type Subscription } from '@safi/core/subscriptions';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { Fragment, type ReactNode } from 'react';
 
-import { EmptyState, GradientCard, ListCard, MoneyText, Notice, SectionHeader, Text } from '../../../../components';
+import { AmountText, EmptyMessage, GradientCard, Notice, RowGroup, SectionHeader, Text } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../../storage';
@@ -23,7 +23,7 @@ function SubscriptionsSummary({ subscriptions }: { subscriptions: readonly Subsc
         <Text variant="callout" color="onPrimary">
           {t('recurring.subscriptions.yearlyTotal')}
         </Text>
-        <MoneyText
+        <AmountText
           amountMinor={yearlyMinor}
           currency={currency}
           size="hero"
@@ -55,7 +55,7 @@ export function SubscriptionsTab(): ReactNode {
       {activeSubscriptions ? (
         <SubscriptionsSummary subscriptions={activeSubscriptions} />
       ) : (
-        <EmptyState
+        <EmptyMessage
           icon={ScanSearch}
           tint="teal"
           scene="list"
@@ -70,11 +70,11 @@ export function SubscriptionsTab(): ReactNode {
       {SECTIONS.filter((status) => subscriptionsByStatus.has(status)).map((status) => (
         <Fragment key={status}>
           <SectionHeader title={t(`recurring.subscriptions.sections.${status}`)} />
-          <ListCard>
+          <RowGroup>
             {subscriptionsByStatus.get(status)?.map((subscription) => (
               <SubscriptionRow key={subscription.id} subscription={subscription} />
             ))}
-          </ListCard>
+          </RowGroup>
         </Fragment>
       ))}
     </>

@@ -1,7 +1,7 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 
-import { ListRow } from '../../../../components';
+import { ItemRow } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useSession } from '../../../../session';
 import { DeleteAccountRow } from '../../../account/components/DeleteAccountRow';
@@ -17,7 +17,7 @@ export function AccountGroup(): ReactNode {
   return (
     <SettingsGroup title={t('settings.account')}>
       {user?.providers.includes('password') && <PasswordRow email={user.email} />}
-      <ListRow icon={LogOut} tint="neutral" title={t('account.signOut.action')} onPress={signOut} />
+      <ItemRow icon={LogOut} tint="neutral" title={t('account.signOut.action')} onPress={signOut} />
       <DeleteAccountRow />
     </SettingsGroup>
   );

@@ -2,7 +2,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactNode } from 'react';
 
-import { ListRow } from '../../../../components';
+import { ItemRow } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { AutoPostRow } from '../../../inbox/components/AutoPostRow';
@@ -14,7 +14,7 @@ export function CaptureGroup(): ReactNode {
 
   return (
     <SettingsGroup title={t('settings.capture.title')}>
-      <ListRow
+      <ItemRow
         icon={MessageSquareText}
         tint="green"
         title={t('captureSetup.title')}
@@ -23,7 +23,7 @@ export function CaptureGroup(): ReactNode {
         onPress={() => navigation.navigate('CaptureSetup')}
       />
       <AutoPostRow />
-      <ListRow
+      <ItemRow
         icon={GraduationCap}
         tint="purple"
         title={t('inbox.rules.title')}

@@ -2,7 +2,7 @@ import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import type { ReactNode } from 'react';
 
-import { ListRow } from '../../../../components';
+import { ItemRow } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { SyncStatusRow } from '../../../account/components/SyncStatusRow';
@@ -18,7 +18,7 @@ export function DataGroup(): ReactNode {
       <SyncStatusRow />
       <SharedLedgersRow />
       <ImportSettingsRow />
-      <ListRow
+      <ItemRow
         icon={FileOutput}
         tint="rose"
         title={t('dataExport.title')}
@@ -26,7 +26,7 @@ export function DataGroup(): ReactNode {
         hasChevron
         onPress={() => navigation.navigate('Export')}
       />
-      <ListRow
+      <ItemRow
         icon={FileArchive}
         tint="blue"
         title={t('backup.title')}

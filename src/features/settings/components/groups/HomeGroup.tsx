@@ -2,7 +2,7 @@ import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Pin from 'lucide-react-native/icons/pin';
 import type { ReactNode } from 'react';
 
-import { ListRow } from '../../../../components';
+import { ItemRow } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { SettingsGroup } from '../SettingsGroup';
@@ -13,7 +13,7 @@ export function HomeGroup(): ReactNode {
 
   return (
     <SettingsGroup title={t('settings.home.title')}>
-      <ListRow
+      <ItemRow
         icon={Pin}
         tint="blue"
         title={t('home.tools.pinned')}
@@ -21,7 +21,7 @@ export function HomeGroup(): ReactNode {
         hasChevron
         onPress={() => navigation.navigate('PinnedTools')}
       />
-      <ListRow
+      <ItemRow
         icon={LayoutDashboard}
         tint="purple"
         title={t('widgets.title')}

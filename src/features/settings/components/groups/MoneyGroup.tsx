@@ -3,12 +3,12 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Shapes from 'lucide-react-native/icons/shapes';
 import type { ReactNode } from 'react';
 
-import { ListRow } from '../../../../components';
+import { ItemRow } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../../storage';
 import { MonthStartRow } from '../../../account/components/MonthStartRow';
-import { CurrencyRow } from '../ledger/CurrencyRow';
+import { MainCurrencyRow } from '../ledger/MainCurrencyRow';
 import { TimeZoneRow } from '../ledger/TimeZoneRow';
 import { SettingsGroup } from '../SettingsGroup';
 
@@ -21,17 +21,17 @@ export function MoneyGroup(): ReactNode {
 
   return (
     <SettingsGroup title={t('settings.money.title')} footnote={isShared ? sharedNote : undefined}>
-      <CurrencyRow />
+      <MainCurrencyRow />
       <MonthStartRow ledger={data.ledger} />
       <TimeZoneRow />
-      <ListRow
+      <ItemRow
         icon={Shapes}
         tint="rose"
         title={t('categories.title')}
         hasChevron
         onPress={() => navigation.navigate('Categories')}
       />
-      <ListRow
+      <ItemRow
         icon={ChartLine}
         tint="amber"
         title={t('rates.title')}

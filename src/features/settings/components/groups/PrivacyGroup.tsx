@@ -2,7 +2,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
-import { ListRow, SwitchRow } from '../../../../components';
+import { ItemRow, SwitchRow } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { usePreferences, useSavePreferences } from '../../../../preferences';
@@ -26,7 +26,7 @@ export function PrivacyGroup(): ReactNode {
         value={areAmountsHidden}
         onChange={(isHidden) => savePreferences({ areAmountsHidden: isHidden })}
       />
-      <ListRow
+      <ItemRow
         icon={ShieldCheck}
         tint="blue"
         title={t('account.privacy.title')}

@@ -2,7 +2,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactNode } from 'react';
 
-import { ListCard, useCountryOptions } from '../../../../components';
+import { RowGroup, useCountryOptions } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { LANGUAGE_OPTIONS } from '../../../../i18n/languageNames';
 import { useSavePreferences } from '../../../../preferences';
@@ -25,7 +25,7 @@ export function ProfileGroup(): ReactNode {
     <>
       <ProfileCard displayName={profile.displayName} email={profile.email} onEdit={() => setIsEditingName(true)} />
       {isEditingName && <NameSheet profile={profile} onClose={() => setIsEditingName(false)} />}
-      <ListCard>
+      <RowGroup>
         <PlanRow />
         <PickerRow
           icon={Languages}
@@ -45,7 +45,7 @@ export function ProfileGroup(): ReactNode {
           value={profile.country}
           onSelect={(country) => saveProfile({ country })}
         />
-      </ListCard>
+      </RowGroup>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { getCurrencyLabel, getCurrencyName } from '@safi/core/countries';
+import { getCurrencyLabel, getLocalizedCurrencyName } from '@safi/core/countries';
 import { findPrice } from '@safi/core/ledger';
 import { convertAmount, getCurrencyExponent, invertRate } from '@safi/core/money';
 import { invertPair, orientPair, planChangeLedgerCurrency } from '@safi/core/rates';
@@ -40,7 +40,7 @@ export function CurrencyChangeSheet({ currency, onClose }: { currency: string; o
     amountMinor: EXAMPLE_UNIT_COUNT * 10 ** getCurrencyExponent(data.ledger.currency),
     currency: data.ledger.currency,
   };
-  const name = getCurrencyName(currency, language);
+  const name = getLocalizedCurrencyName(currency, language);
 
   function swapPair(): void {
     setPair(invertPair);

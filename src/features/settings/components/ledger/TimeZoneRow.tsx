@@ -3,7 +3,7 @@ import { isLedgerOwner } from '@safi/core/ledger';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 
-import { ListRow, requestConfirmation } from '../../../../components';
+import { ItemRow, requestConfirmation } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useServices } from '../../../../services/services';
 import { useClockValue, useNow } from '../../../../session';
@@ -16,7 +16,7 @@ export function TimeZoneRow(): ReactNode {
   const { deviceInfo } = useServices();
   const data = useAccountData();
   const now = useNow();
-  const saveLedger = useSaveLedger(data.ledger.id);
+  const writeLedger = useSaveLedger(data.ledger.id);
   const deviceTimeZone = useClockValue(() => deviceInfo.getTimeZone());
   const isDifferent = deviceTimeZone !== data.ledger.timeZone;
   const canSwitch = isDifferent && isLedgerOwner(data);
@@ -27,11 +27,11 @@ export function TimeZoneRow(): ReactNode {
       message: t('settings.timeZone.confirmMessage', { time: getLocalTime(now, deviceTimeZone) }),
       confirmLabel: t('settings.timeZone.confirm'),
     });
-    if (isConfirmed) await saveLedger({ timeZone: deviceTimeZone });
+    if (isConfirmed) await writeLedger({ timeZone: deviceTimeZone });
   }
 
   return (
-    <ListRow
+    <ItemRow
       icon={Clock}
       tint="teal"
       title={t('settings.timeZone.title')}

@@ -3,7 +3,7 @@ import Crown from 'lucide-react-native/icons/crown';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 
-import { ListCard, ListRow, Notice, ProPill, SectionHeader, Skeleton, useIsOnline } from '../../../../components';
+import { ItemRow, Notice, ProPill, RowGroup, SectionHeader, Skeleton, useIsOnline } from '../../../../components';
 import { useTranslation, type PlainTranslationKey } from '../../../../i18n';
 import { useProFeature } from '../../../pro/hooks/useProFeature';
 import { useInvites } from '../../hooks/useInvites';
@@ -36,8 +36,8 @@ export function InvitesSection({ ledger }: { ledger: Ledger }): ReactNode {
           message={t('sharedLedger.detail.lapsedMessage')}
         />
       )}
-      <ListCard>
-        <ListRow
+      <RowGroup>
+        <ItemRow
           icon={UserPlus}
           tint="blue"
           title={t('sharedLedger.invite.action')}
@@ -50,7 +50,7 @@ export function InvitesSection({ ledger }: { ledger: Ledger }): ReactNode {
         {data?.invites.map((invite) => (
           <InviteRow key={invite.id} ledgerId={ledger.id} invite={invite} onRevoked={reloadInvites} />
         ))}
-      </ListCard>
+      </RowGroup>
       {isError && isOnline && (
         <Notice
           tint="red"

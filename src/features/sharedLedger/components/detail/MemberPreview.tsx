@@ -1,7 +1,7 @@
 import type { Ledger } from '@safi/core/records';
 import type { ReactNode } from 'react';
 
-import { ListCard, ListRow } from '../../../../components';
+import { ItemRow, RowGroup } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { MemberAvatar } from '../MemberAvatar';
 
@@ -18,12 +18,12 @@ export function MemberPreview({ ledger, userId, displayName }: MemberPreviewProp
     member.userId === userId ? { userId, displayName } : member,
   );
   return (
-    <ListCard>
-      <ListRow
+    <RowGroup>
+      <ItemRow
         leading={<MemberAvatar ledger={{ ...ledger, memberNames }} userId={userId} />}
         title={displayName}
         subtitle={t('sharedLedger.fields.displayNameHint')}
       />
-    </ListCard>
+    </RowGroup>
   );
 }

@@ -6,7 +6,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState, type ReactNode } from 'react';
 
-import { ActionMenu, ListRow, MoneyText, ProgressBar } from '../../../../components';
+import { ActionMenu, AmountText, ItemRow, ProgressBar } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useMemberActions } from '../../hooks/useMemberActions';
 import { useMemberName } from '../../hooks/useMemberName';
@@ -45,7 +45,7 @@ export function MemberRow({ data, member }: { data: AccountData; member: MemberS
 
   return (
     <>
-      <ListRow
+      <ItemRow
         leading={<MemberAvatar ledger={ledger} userId={userId} />}
         title={name}
         subtitle={formatDetails(
@@ -53,12 +53,12 @@ export function MemberRow({ data, member }: { data: AccountData; member: MemberS
           !isMember && storedName !== undefined && t('sharedLedger.member.former'),
           t('sharedLedger.detail.transactionCount', { count: transactionIds.length }),
         )}
-        trailing={<MoneyText amountMinor={spentMinor} currency={ledger.currency} />}
+        trailing={<AmountText amountMinor={spentMinor} currency={ledger.currency} />}
         hasChevron={actions.length > 0}
         onPress={actions.length > 0 ? () => setIsMenuOpen(true) : undefined}
       >
         <ProgressBar ratio={ratio} tint={getMemberTint(ledger, userId)} accessibilityLabel={formatPercent(ratio)} />
-      </ListRow>
+      </ItemRow>
       <ActionMenu isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} title={name} actions={actions} />
       {isRenaming && (
         <RenameSheet

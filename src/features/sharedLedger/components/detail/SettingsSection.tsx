@@ -2,7 +2,7 @@ import type { Ledger } from '@safi/core/records';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 
-import { ListCard, ListRow, SectionHeader } from '../../../../components';
+import { ItemRow, RowGroup, SectionHeader } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { MonthStartRow } from '../../../account/components/MonthStartRow';
 import { useSaveLedger } from '../../../account/hooks/useSaveLedger';
@@ -11,14 +11,14 @@ import { RenameSheet } from './RenameSheet';
 
 export function SettingsSection({ ledger }: { ledger: Ledger }): ReactNode {
   const { t } = useTranslation();
-  const saveLedger = useSaveLedger(ledger.id);
+  const writeLedger = useSaveLedger(ledger.id);
   const [isRenaming, setIsRenaming] = useState(false);
 
   return (
     <>
       <SectionHeader title={t('sharedLedger.detail.settings')} />
-      <ListCard>
-        <ListRow
+      <RowGroup>
+        <ItemRow
           icon={Pencil}
           tint="purple"
           title={t('sharedLedger.fields.name')}
@@ -27,14 +27,14 @@ export function SettingsSection({ ledger }: { ledger: Ledger }): ReactNode {
           onPress={() => setIsRenaming(true)}
         />
         <MonthStartRow ledger={ledger} />
-      </ListCard>
+      </RowGroup>
       {isRenaming && (
         <RenameSheet
           title={t('sharedLedger.detail.rename')}
           label={t('sharedLedger.fields.name')}
           name={ledger.name}
           renderPreview={(name) => <LedgerPreview ledger={{ ...ledger, name }} />}
-          onSave={(name) => saveLedger({ name })}
+          onSave={(name) => writeLedger({ name })}
           onClose={() => setIsRenaming(false)}
         />
       )}

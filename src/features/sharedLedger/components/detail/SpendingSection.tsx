@@ -1,7 +1,7 @@
 import type { AccountData } from '@safi/core/records';
 import { useState, type ReactNode } from 'react';
 
-import { ListCard, Notice, SectionHeader, SegmentedControl } from '../../../../components';
+import { Notice, RowGroup, SectionHeader, SegmentedControl } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useLedgerSpending } from '../../hooks/useLedgerSpending';
 import { LedgerCard } from '../LedgerCard';
@@ -33,11 +33,11 @@ export function SpendingSection({ data, isActive }: { data: AccountData; isActiv
         <Notice tint="amber" message={t('sharedLedger.detail.missingRates', { count: missingRateCount })} />
       )}
       <SectionHeader title={t('sharedLedger.detail.members')} />
-      <ListCard>
+      <RowGroup>
         {members.map((member) => (
           <MemberRow key={member.userId} data={data} member={member} />
         ))}
-      </ListCard>
+      </RowGroup>
     </>
   );
 }

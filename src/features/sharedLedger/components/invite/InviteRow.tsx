@@ -3,7 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 
-import { ListRow, requestConfirmation, showToast, Text } from '../../../../components';
+import { ItemRow, requestConfirmation, showToast, Text } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useServices } from '../../../../services/services';
 import { useErrorToast } from '../../hooks/useErrorToast';
@@ -34,7 +34,7 @@ export function InviteRow({ ledgerId, invite, onRevoked }: InviteRowProps): Reac
   }
 
   return (
-    <ListRow
+    <ItemRow
       icon={invite.email === undefined ? Ticket : Mail}
       title={t(invite.email === undefined ? 'sharedLedger.invite.codeTitle' : 'sharedLedger.invite.emailTitle')}
       subtitle={t('sharedLedger.invite.expires', { date: formatInstant(invite.expiresAt) })}
@@ -50,6 +50,6 @@ export function InviteRow({ ledgerId, invite, onRevoked }: InviteRowProps): Reac
           {invite.email}
         </Text>
       )}
-    </ListRow>
+    </ItemRow>
   );
 }

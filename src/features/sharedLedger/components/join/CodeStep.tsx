@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import {
   Button,
-  EmptyState,
+  EmptyMessage,
   Screen,
   Text,
   TextField,
@@ -56,7 +56,7 @@ export function CodeStep({ initialCode, isBusy, error, onSubmit }: CodeStepProps
         </Text>
       ) : (
         <View>
-          <EmptyState
+          <EmptyMessage
             icon={Ticket}
             tint="purple"
             scene="message"

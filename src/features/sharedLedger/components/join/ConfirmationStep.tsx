@@ -6,7 +6,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { Button, GradientCard, ListCard, ListRow, Notice, Screen, Text, useZodForm } from '../../../../components';
+import { Button, GradientCard, ItemRow, Notice, RowGroup, Screen, Text, useZodForm } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useServices } from '../../../../services/services';
 import { useAccountData } from '../../../../storage';
@@ -74,20 +74,20 @@ export function ConfirmationStep({ code, invite, onCancel }: ConfirmationStepPro
         <Notice tint="green" message={t('sharedLedger.join.alreadyMember')} />
       ) : (
         <>
-          <ListCard>
-            <ListRow
+          <RowGroup>
+            <ItemRow
               icon={ReceiptText}
               tint="purple"
               title={t('sharedLedger.join.canAdd')}
               subtitle={t('sharedLedger.join.canAddHint')}
             />
-            <ListRow
+            <ItemRow
               icon={Lock}
               tint="green"
               title={t('sharedLedger.join.staysPrivate')}
               subtitle={t('sharedLedger.list.privacy')}
             />
-          </ListCard>
+          </RowGroup>
           <DisplayNameField control={form.control} name="displayName" />
         </>
       )}

@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
-import { Button, ListCard, ListRow, SelectionMark, Sheet } from '../../../../components';
+import { Button, ItemRow, RowGroup, SelectionMark, Sheet } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useAccountData, useRecordStore } from '../../../../storage';
 import { useLedgerName } from '../../hooks/useLedgerName';
@@ -33,9 +33,9 @@ export function LedgerSheet({ onClose, onManage }: LedgerSheetProps): ReactNode 
       subtitle={t('sharedLedger.switcher.hint')}
       footer={onManage && <Button variant="tonal" label={t('sharedLedger.switcher.manage')} onPress={openManagement} />}
     >
-      <ListCard>
+      <RowGroup>
         {ledgers.map((ledger) => (
-          <ListRow
+          <ItemRow
             key={ledger.id}
             role="radio"
             aria-checked={ledger.id === data.ledger.id}
@@ -51,7 +51,7 @@ export function LedgerSheet({ onClose, onManage }: LedgerSheetProps): ReactNode 
             onPress={() => setActiveLedger(ledger.id).then(onClose)}
           />
         ))}
-      </ListCard>
+      </RowGroup>
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
-import { ListRow, MoneyText } from '../../../../components';
+import { AmountText, ItemRow } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { isolateNumber } from '../../../../i18n/bidi';
 
@@ -29,7 +29,7 @@ export function PreviewListRow({ item, currency }: { item: PreviewRow | SkippedR
 
   if ('reason' in item) {
     return (
-      <ListRow
+      <ItemRow
         {...ROW_ICONS[isUnreadableRow(item) ? 'unreadable' : 'skipped']}
         title={t(`statementImport.skipReasons.${item.reason}`)}
         subtitle={isolateNumber(item.text.slice(0, MAX_TEXT_LENGTH), language)}
@@ -40,7 +40,7 @@ export function PreviewListRow({ item, currency }: { item: PreviewRow | SkippedR
   const { row, status } = item;
   const isCredit = row.direction === 'credit';
   return (
-    <ListRow
+    <ItemRow
       {...ROW_ICONS[status === 'new' ? row.direction : status]}
       title={row.description.slice(0, MAX_TEXT_LENGTH) || t(`statementImport.roles.${row.direction}`)}
       subtitle={formatDetails(
@@ -48,7 +48,7 @@ export function PreviewListRow({ item, currency }: { item: PreviewRow | SkippedR
         status === 'new' ? undefined : t(`statementImport.statuses.${status}`),
       )}
       trailing={
-        <MoneyText
+        <AmountText
           amountMinor={row.amountMinor}
           currency={currency}
           hasCurrencyLabel={false}

@@ -1,4 +1,4 @@
-import { getCurrencyName } from '@safi/core/countries';
+import { getLocalizedCurrencyName } from '@safi/core/countries';
 import { isUnreadableRow, type ImportPreview } from '@safi/core/statements';
 import Coins from 'lucide-react-native/icons/coins';
 import Scale from 'lucide-react-native/icons/scale';
@@ -50,7 +50,7 @@ export function PreviewNotices({ preview, onShowSkipped }: PreviewNoticesProps):
           icon={Coins}
           title={t('statementImport.preview.foreign', { count: foreignCount })}
           message={t('statementImport.preview.foreignHint', {
-            currency: getCurrencyName(target.wallet.currency, language),
+            currency: getLocalizedCurrencyName(target.wallet.currency, language),
           })}
           action={{ label: t('statementImport.preview.changeWallet'), onPress: () => navigation.goBack() }}
         />

@@ -5,7 +5,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, Chip, ChipRow, ListCardItem, Notice, Screen, ScreenList } from '../../../../components';
+import { Button, Chip, ChipRow, Notice, RowGroupItem, Screen, ScreenList } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useImportActions } from '../../hooks/useImportActions';
 import type { ReadyResult } from '../../services/createPreviewLoader';
@@ -88,9 +88,9 @@ export function PreviewStage({ result, onChangeSettings }: PreviewStageProps): R
         data={items}
         ListHeaderComponent={header}
         renderItem={({ item, index }) => (
-          <ListCardItem isFirst={index === 0} isLast={index === items.length - 1}>
+          <RowGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
             <PreviewListRow item={item} currency={target.wallet.currency} />
-          </ListCardItem>
+          </RowGroupItem>
         )}
       />
     </Screen>

@@ -4,7 +4,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Columns, GradientCard, Icon, MoneyText, StatTile, Text } from '../../../../components';
+import { AmountText, Columns, GradientCard, Icon, StatTile, Text } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 
 export function PreviewSummary({ preview }: { preview: ImportPreview }): ReactNode {
@@ -38,11 +38,11 @@ export function PreviewSummary({ preview }: { preview: ImportPreview }): ReactNo
       <Columns>
         <StatTile
           label={t('statementImport.roles.debit')}
-          value={<MoneyText amountMinor={debitMinor} currency={currency} size="medium" />}
+          value={<AmountText amountMinor={debitMinor} currency={currency} size="medium" />}
         />
         <StatTile
           label={t('statementImport.roles.credit')}
-          value={<MoneyText amountMinor={creditMinor} currency={currency} size="medium" color="income" />}
+          value={<AmountText amountMinor={creditMinor} currency={currency} size="medium" color="income" />}
         />
       </Columns>
     </>

@@ -7,7 +7,7 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import {
-  CategoryIcon,
+  CategoryAvatar,
   FieldFrame,
   IconCircle,
   joinClasses,
@@ -80,7 +80,7 @@ export function CategoryField({ form, data, hint }: CategoryFieldProps): ReactNo
               style={tileStyle}
               onPress={() => selectCategory(category.id)}
             >
-              <CategoryIcon category={category} />
+              <CategoryAvatar category={category} />
               <Text variant="micro" color={isSelected ? 'link' : 'foreground'} align="center" numberOfLines={1}>
                 {formatName(category)}
               </Text>

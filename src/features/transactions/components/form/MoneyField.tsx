@@ -7,9 +7,9 @@ import { View } from 'react-native';
 
 import {
   AmountField,
-  getCategoryIcon,
   Icon,
   PickerSheet,
+  resolveCategoryIcon,
   useCurrencyOptions,
   useIsStacked,
 } from '../../../../components';
@@ -34,7 +34,11 @@ export function MoneyField({ form, data }: { form: TransactionForm; data: Accoun
     >
       {!isStacked && (
         <View className="h-[48px] w-[48px] items-center justify-center rounded-full bg-card">
-          <Icon icon={kind === 'transfer' ? ArrowLeftRight : getCategoryIcon(category.icon)} size={24} tint={tint} />
+          <Icon
+            icon={kind === 'transfer' ? ArrowLeftRight : resolveCategoryIcon(category.icon)}
+            size={24}
+            tint={tint}
+          />
         </View>
       )}
       <AmountField

@@ -5,7 +5,7 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { ListCard, SelectField, useWalletOptions } from '../../../../components';
+import { RowGroup, SelectField, useWalletOptions } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { UNTRACKED_WALLET_ID } from '../../form/formValues';
 import { getFieldCurrencies } from '../../form/transactionSchema';
@@ -44,7 +44,7 @@ export function WalletFields({ form, data, hasCounterpartAmount, children }: Wal
 
   return (
     <>
-      <ListCard>
+      <RowGroup>
         <SelectField
           control={control}
           name="walletId"
@@ -62,7 +62,7 @@ export function WalletFields({ form, data, hasCounterpartAmount, children }: Wal
           />
         )}
         {children}
-      </ListCard>
+      </RowGroup>
       {currencies.billedCurrency !== undefined && (
         <ConvertedAmountField
           form={form}

@@ -1,7 +1,7 @@
 import type { TransactionDay } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 
-import { MoneyText, SectionHeader } from '../../../../components';
+import { AmountText, SectionHeader } from '../../../../components';
 import { useFormatter } from '../../../../i18n';
 
 /** Income, and refunds that exceed the day's spending, are green with a plus, as in their rows. */
@@ -15,9 +15,9 @@ export function DayHeader({ day, currency }: { day: TransactionDay; currency: st
       title={formatDay(date)}
       trailing={
         <>
-          {incomeMinor > 0 && <MoneyText amountMinor={incomeMinor} {...creditProps} />}
-          {spentMinor < 0 && <MoneyText amountMinor={Math.abs(spentMinor)} {...creditProps} />}
-          {spentMinor > 0 && <MoneyText amountMinor={spentMinor} currency={currency} size="small" color="secondary" />}
+          {incomeMinor > 0 && <AmountText amountMinor={incomeMinor} {...creditProps} />}
+          {spentMinor < 0 && <AmountText amountMinor={Math.abs(spentMinor)} {...creditProps} />}
+          {spentMinor > 0 && <AmountText amountMinor={spentMinor} currency={currency} size="small" color="secondary" />}
         </>
       }
     />

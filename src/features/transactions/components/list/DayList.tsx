@@ -5,7 +5,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, ListCardItem, ScreenList, SwipeableRow, Text } from '../../../../components';
+import { Button, RowGroupItem, ScreenList, SwipeableRow, Text } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useAccountData } from '../../../../storage';
 import { useSyncNow } from '../../../../sync';
@@ -62,7 +62,7 @@ export function DayList({ result, filter, updateFilter, selection }: DayListProp
       : undefined;
     const deleteRow = (): Promise<void> => deleteTransactions([transaction.id]);
     return (
-      <ListCardItem isFirst={isFirst} isLast={isLast}>
+      <RowGroupItem isFirst={isFirst} isLast={isLast}>
         <SwipeableRow
           recyclingKey={transaction.id}
           isDisabled={selection.isActive || !canChange}
@@ -76,7 +76,7 @@ export function DayList({ result, filter, updateFilter, selection }: DayListProp
             {...selectionProps}
           />
         </SwipeableRow>
-      </ListCardItem>
+      </RowGroupItem>
     );
   }
 

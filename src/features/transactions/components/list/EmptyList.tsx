@@ -3,7 +3,7 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 
-import { EmptyState, NoResultsState } from '../../../../components';
+import { EmptyMessage, NoResultsState } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../../storage';
@@ -18,12 +18,12 @@ export function EmptyList({ filter, updateFilter }: Omit<FilterControl, 'dates'>
 
   if (filter.isRateMissing) {
     const title = t('transactions.list.allCountedTitle');
-    return <EmptyState icon={Check} tint="green" title={title} message={t('transactions.list.allCountedMessage')} />;
+    return <EmptyMessage icon={Check} tint="green" title={title} message={t('transactions.list.allCountedMessage')} />;
   }
-  if (filter.transactionIds) return <EmptyState {...noMatchProps} message={t('transactions.list.goneMessage')} />;
+  if (filter.transactionIds) return <EmptyMessage {...noMatchProps} message={t('transactions.list.goneMessage')} />;
   if (!hasHistory) {
     return (
-      <EmptyState
+      <EmptyMessage
         icon={ReceiptText}
         title={t('transactions.list.emptyTitle')}
         message={t('transactions.list.emptyMessage')}
@@ -48,5 +48,5 @@ export function EmptyList({ filter, updateFilter }: Omit<FilterControl, 'dates'>
 
   if (filter.query) return <NoResultsState action={action} />;
   const message = t(hasChipFilter ? 'transactions.list.noMatchMessage' : 'transactions.list.emptyRangeMessage');
-  return <EmptyState {...noMatchProps} message={message} action={action} />;
+  return <EmptyMessage {...noMatchProps} message={message} action={action} />;
 }

@@ -3,7 +3,7 @@ import type { FilterResult, TransactionFilter } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Columns, MoneyText, StatTile } from '../../../../components';
+import { AmountText, Columns, StatTile } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useAccountData } from '../../../../storage';
 import { MissingRatesNotice } from './MissingRatesNotice';
@@ -26,7 +26,7 @@ export function ListSummary({ result, filter }: { result: FilterResult; filter: 
             testID="moneyInTile"
             label={t('transactions.list.moneyIn')}
             value={
-              <MoneyText
+              <AmountText
                 amountMinor={incomeMinor}
                 currency={currency}
                 size="medium"
@@ -39,7 +39,7 @@ export function ListSummary({ result, filter }: { result: FilterResult; filter: 
           <StatTile
             testID="spentTile"
             label={t(spentMinor < 0 ? 'transactions.list.refunded' : 'transactions.list.spent')}
-            value={<MoneyText amountMinor={spentMinor} currency={currency} size="medium" sign="never" />}
+            value={<AmountText amountMinor={spentMinor} currency={currency} size="medium" sign="never" />}
             caption={excludedMinor === 0 || filter.isExcludedFromBudget ? undefined : excludedCaption}
           />
         )}

@@ -5,7 +5,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 
-import { Button, Card, ListRow, Text } from '../../../../components';
+import { Button, Card, ItemRow, Text } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useBalanceCheck } from '../../hooks/useBalanceCheck';
@@ -26,7 +26,7 @@ export function BalanceCheckCard({ wallet }: { wallet: Wallet }): ReactNode {
   if (check.status === 'matches') {
     return (
       <Card>
-        <ListRow isFlush icon={BadgeCheck} tint="green" title={t('wallets.check.matches')} subtitle={statement} />
+        <ItemRow isFlush icon={BadgeCheck} tint="green" title={t('wallets.check.matches')} subtitle={statement} />
       </Card>
     );
   }
@@ -37,7 +37,7 @@ export function BalanceCheckCard({ wallet }: { wallet: Wallet }): ReactNode {
   if (check.status === 'waiting') {
     return (
       <Card className="gap-3">
-        <ListRow isFlush icon={Inbox} tint="blue" title={title} subtitle={t('wallets.check.waiting')} />
+        <ItemRow isFlush icon={Inbox} tint="blue" title={title} subtitle={t('wallets.check.waiting')} />
         <Button
           label={t('wallets.check.review')}
           variant="tonal"
@@ -51,7 +51,7 @@ export function BalanceCheckCard({ wallet }: { wallet: Wallet }): ReactNode {
   if (check.status === 'rateMissing') {
     return (
       <Card className="gap-3">
-        <ListRow isFlush icon={Globe} tint="amber" title={title} subtitle={t('wallets.check.rateMissing')} />
+        <ItemRow isFlush icon={Globe} tint="amber" title={title} subtitle={t('wallets.check.rateMissing')} />
         <Button
           label={t('wallets.check.enterAmount')}
           variant="tonal"
@@ -64,7 +64,7 @@ export function BalanceCheckCard({ wallet }: { wallet: Wallet }): ReactNode {
 
   return (
     <Card className="gap-3">
-      <ListRow isFlush icon={Scale} tint="amber" title={title} subtitle={statement} />
+      <ItemRow isFlush icon={Scale} tint="amber" title={title} subtitle={statement} />
       <Text variant="callout">
         {t('wallets.check.appeared', {
           start: formatInstant(check.appearedAfter),

@@ -5,7 +5,7 @@ import Equal from 'lucide-react-native/icons/equal';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 
-import { ListCard, ListRow, MoneyText, Text } from '../../../../components';
+import { AmountText, ItemRow, RowGroup, Text } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useAccountData } from '../../../../storage';
 import { RateRow } from '../../../rates/components/RateRow';
@@ -23,9 +23,9 @@ export function WalletPrices({ wallet }: { wallet: Wallet }): ReactNode {
 
   const pricedUnits = getPricedUnits(wallet);
   return (
-    <ListCard>
+    <RowGroup>
       {wallet.type === 'gold' && pricedUnits !== wallet.units && (
-        <ListRow
+        <ItemRow
           icon={Scale}
           tint="neutral"
           title={t('wallets.detail.pureGold')}
@@ -36,13 +36,13 @@ export function WalletPrices({ wallet }: { wallet: Wallet }): ReactNode {
       {isAssetWallet(wallet) && <RateRow pair={getAssetPair(wallet)} />}
       {isForeign && <RateRow pair={{ asset: wallet.currency, currency }} />}
       {isForeign && ledgerMinor !== undefined && (
-        <ListRow
+        <ItemRow
           icon={Equal}
           tint="blue"
           title={t('wallets.detail.worth')}
-          trailing={<MoneyText amountMinor={ledgerMinor} currency={currency} hasCurrencyLabel />}
+          trailing={<AmountText amountMinor={ledgerMinor} currency={currency} hasCurrencyLabel />}
         />
       )}
-    </ListCard>
+    </RowGroup>
   );
 }

@@ -3,7 +3,7 @@ import { listRecentTransactions } from '@safi/core/wallets';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 
-import { EmptyState, ListCard, SectionHeader } from '../../../../components';
+import { EmptyMessage, RowGroup, SectionHeader } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useAccountData } from '../../../../storage';
@@ -17,7 +17,7 @@ export function WalletTransactions({ wallet }: { wallet: Wallet }): ReactNode {
   const transactions = listRecentTransactions(useAccountData(), wallet.id, MAX_ROW_COUNT);
   if (transactions.length === 0)
     return (
-      <EmptyState
+      <EmptyMessage
         icon={ReceiptText}
         scene="list"
         title={t('wallets.detail.emptyTitle')}
@@ -32,11 +32,11 @@ export function WalletTransactions({ wallet }: { wallet: Wallet }): ReactNode {
         title={t('wallets.detail.transactions')}
         action={{ label: t('common.actions.seeAll'), onPress: openList }}
       />
-      <ListCard>
+      <RowGroup>
         {transactions.map((transaction) => (
           <TransactionRow key={transaction.id} transaction={transaction} walletId={wallet.id} hasDate />
         ))}
-      </ListCard>
+      </RowGroup>
     </>
   );
 }

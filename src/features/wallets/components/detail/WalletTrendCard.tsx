@@ -4,7 +4,7 @@ import { getRecentFlows, getWalletTrend } from '@safi/core/wallets';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, Columns, MoneyText, SectionHeader, Text } from '../../../../components';
+import { AmountText, Card, Columns, SectionHeader, Text } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useToday } from '../../../../session';
 import { useAccountData } from '../../../../storage';
@@ -33,11 +33,11 @@ export function WalletTrendCard({ wallet }: { wallet: Wallet }): ReactNode {
           <Columns>
             <View accessible>
               <Text variant="caption">{t('wallets.detail.moneyIn')}</Text>
-              <MoneyText amountMinor={inflowMinor} currency={currency} size="medium" color="income" sign="always" />
+              <AmountText amountMinor={inflowMinor} currency={currency} size="medium" color="income" sign="always" />
             </View>
             <View accessible>
               <Text variant="caption">{t('wallets.detail.moneyOut')}</Text>
-              <MoneyText amountMinor={outflowMinor} currency={currency} size="medium" />
+              <AmountText amountMinor={outflowMinor} currency={currency} size="medium" />
             </View>
           </Columns>
         )}

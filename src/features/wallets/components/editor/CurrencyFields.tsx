@@ -3,7 +3,7 @@ import { hasInstitution } from '@safi/core/wallets';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { ListCard, SelectField, useCountryOptions, useCurrencyOptions } from '../../../../components';
+import { RowGroup, SelectField, useCountryOptions, useCurrencyOptions } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useAccountData } from '../../../../storage';
 import { useProFeature } from '../../../pro/hooks/useProFeature';
@@ -32,7 +32,7 @@ export function CurrencyFields({ form, isNewWallet, isCurrencyFixed }: CurrencyF
   }
 
   return (
-    <ListCard>
+    <RowGroup>
       {hasInstitution(type) && (
         <SelectField
           control={control}
@@ -52,6 +52,6 @@ export function CurrencyFields({ form, isNewWallet, isCurrencyFixed }: CurrencyF
         hint={isCurrencyFixed ? t('wallets.form.currencyFixed') : planHint}
         isRow
       />
-    </ListCard>
+    </RowGroup>
   );
 }

@@ -8,7 +8,7 @@ import { useTranslation } from '../../../../i18n';
 import type { WalletFormValues } from '../../form/walletFormSchema';
 import { getPreviewAssetValue, getPreviewBalance } from '../../form/walletFormValues';
 import { useKnownPrice, type EditedWallet } from '../../hooks/useKnownPrice';
-import { PaymentCard } from '../PaymentCard';
+import { WalletCardFace } from '../WalletCardFace';
 
 export function WalletPreview({ control, walletId }: EditedWallet): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export function WalletPreview({ control, walletId }: EditedWallet): ReactNode {
   const { name, type, currency, last4 } = values;
   const openingStatus = { icon: Flag, label: t('wallets.form.openingBalance') };
   return (
-    <PaymentCard
+    <WalletCardFace
       name={name}
       type={type}
       currency={currency}

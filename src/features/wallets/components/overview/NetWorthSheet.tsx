@@ -2,7 +2,7 @@ import type { NetWorth, NetWorthTrend } from '@safi/core/netWorth';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, Divider, KeyValueRow, MoneyText, Notice, ProgressBar, Sheet } from '../../../../components';
+import { AmountText, Card, Divider, KeyValueRow, Notice, ProgressBar, Sheet } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 
 export interface NetWorthFigures {
@@ -28,7 +28,7 @@ export function NetWorthSheet({
           <View key={name} className="gap-1">
             <KeyValueRow
               label={t(`wallets.netWorth.parts.${name}`)}
-              value={<MoneyText amountMinor={amountMinor} currency={currency} />}
+              value={<AmountText amountMinor={amountMinor} currency={currency} />}
             />
             <ProgressBar
               ratio={share}
@@ -42,12 +42,12 @@ export function NetWorthSheet({
           <KeyValueRow
             isTotal
             label={t('wallets.netWorth.total')}
-            value={<MoneyText amountMinor={netWorth.totalMinor} currency={currency} size="medium" hasCurrencyLabel />}
+            value={<AmountText amountMinor={netWorth.totalMinor} currency={currency} size="medium" hasCurrencyLabel />}
           />
           <KeyValueRow
             label={t('wallets.netWorth.monthChange')}
             value={
-              <MoneyText
+              <AmountText
                 amountMinor={trend.changeMinor}
                 currency={currency}
                 size="small"

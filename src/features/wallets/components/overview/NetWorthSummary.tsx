@@ -4,7 +4,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, MoneyText, StatusPill, Text, Touchable } from '../../../../components';
+import { AmountText, Icon, StatusPill, Text, Touchable } from '../../../../components';
 import { useFormatter, useTranslation } from '../../../../i18n';
 import { TrendChart } from '../TrendChart';
 import { NetWorthSheet, type NetWorthFigures } from './NetWorthSheet';
@@ -26,7 +26,7 @@ export function NetWorthSummary(figures: NetWorthFigures): ReactNode {
           <Icon icon={Info} size={14} color="secondary" />
         </View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-          <MoneyText
+          <AmountText
             testID="netWorth"
             amountMinor={netWorth.totalMinor}
             currency={currency}

@@ -3,7 +3,7 @@ import Crown from 'lucide-react-native/icons/crown';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, Card, KeyValueRow, ListRow, MoneyText } from '../../../../components';
+import { AmountText, Button, Card, ItemRow, KeyValueRow } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useProFeature } from '../../../pro/hooks/useProFeature';
 
@@ -15,7 +15,7 @@ export function ProPreviewCard({ netWorth, currency }: { netWorth: NetWorth; cur
 
   return (
     <Card className="gap-3">
-      <ListRow
+      <ItemRow
         isFlush
         icon={Crown}
         tint="amber"
@@ -26,7 +26,7 @@ export function ProPreviewCard({ netWorth, currency }: { netWorth: NetWorth; cur
         <View className="rounded-inset bg-background px-3 py-2">
           <KeyValueRow
             label={t('wallets.pro.preview')}
-            value={<MoneyText amountMinor={proTotalMinor} currency={currency} hasCurrencyLabel />}
+            value={<AmountText amountMinor={proTotalMinor} currency={currency} hasCurrencyLabel />}
           />
         </View>
       )}

@@ -5,7 +5,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useMemo, type ReactNode } from 'react';
 
-import { ListCard, ListRow, Notice, SectionHeader } from '../../../../components';
+import { ItemRow, Notice, RowGroup, SectionHeader } from '../../../../components';
 import { useTranslation } from '../../../../i18n';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useNow } from '../../../../session';
@@ -47,18 +47,18 @@ export function WalletsOverview(): ReactNode {
       {cashAndAssets.length > 0 && (
         <>
           <SectionHeader title={t('wallets.cashAndAssets')} />
-          <ListCard>
+          <RowGroup>
             {cashAndAssets.map((wallet) => (
               <WalletRow key={wallet.id} wallet={wallet} />
             ))}
-          </ListCard>
+          </RowGroup>
         </>
       )}
       {netWorth.lockedHoldings.length > 0 && <ProPreviewCard netWorth={netWorth} currency={currency} />}
-      <ListCard>
-        <ListRow icon={ArrowLeftRight} tint="teal" title={t('rates.title')} hasChevron onPress={openRates} />
+      <RowGroup>
+        <ItemRow icon={ArrowLeftRight} tint="teal" title={t('rates.title')} hasChevron onPress={openRates} />
         {archived.length > 0 && (
-          <ListRow
+          <ItemRow
             icon={Archive}
             tint="neutral"
             title={t('wallets.archive.title')}
@@ -67,7 +67,7 @@ export function WalletsOverview(): ReactNode {
             onPress={() => navigation.navigate('ArchivedWallets')}
           />
         )}
-      </ListCard>
+      </RowGroup>
     </>
   );
 }

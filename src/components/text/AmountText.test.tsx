@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { renderComponent } from '../../../test/components/renderComponent';
 import { usePreferences } from '../../preferences';
+import { AmountText } from './AmountText';
 import { HighlightedText } from './HighlightedText';
-import { MoneyText } from './MoneyText';
 
 function hideAmounts() {
   act(() => usePreferences.setState({ areAmountsHidden: true }));
@@ -14,19 +14,19 @@ test.each([
   [-1_250_500, 'KWD', '−1,250.500'],
   [900, 'JPY', '900'],
 ])('shows %i minor units of %s as %s', async (amountMinor, currency, expected) => {
-  await renderComponent(<MoneyText amountMinor={amountMinor} currency={currency} />);
+  await renderComponent(<AmountText amountMinor={amountMinor} currency={currency} />);
 
   expect(screen.getByLabelText(`${expected} ${currency}`)).toHaveTextContent(expected);
 });
 
 test('isolates the digits and puts the label after them in Arabic', async () => {
-  await renderComponent(<MoneyText amountMinor={-49_591} currency="EGP" hasCurrencyLabel />, { language: 'ar' });
+  await renderComponent(<AmountText amountMinor={-49_591} currency="EGP" hasCurrencyLabel />, { language: 'ar' });
 
   expect(screen.getByText('\u2066−495.91\u2069 ج.م')).toBeOnTheScreen();
 });
 
 test('masks a hidden amount on screen and for screen readers', async () => {
-  const { t } = await renderComponent(<MoneyText amountMinor={49_591} currency="EGP" />);
+  const { t } = await renderComponent(<AmountText amountMinor={49_591} currency="EGP" />);
 
   hideAmounts();
 

@@ -3,12 +3,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { GradientCard, Icon, MoneyText, Text, WALLET_ICONS } from '../../../components';
+import { AmountText, GradientCard, Icon, Text, WALLET_ICONS } from '../../../components';
 import { joinClasses } from '../../../components/joinClasses';
 import { useFormatter, useTranslation } from '../../../i18n';
 import type { Tint } from '../../../theme';
 
-export interface PaymentCardProps extends Pick<Wallet, 'name' | 'type' | 'currency'> {
+export interface WalletCardFaceProps extends Pick<Wallet, 'name' | 'type' | 'currency'> {
   /** Undefined for an asset without a price. A card's negative balance is shown as money owed. */
   balanceMinor: number | undefined;
   last4?: string;
@@ -19,7 +19,7 @@ export interface PaymentCardProps extends Pick<Wallet, 'name' | 'type' | 'curren
   onPress?: () => void;
 }
 
-export function PaymentCard({
+export function WalletCardFace({
   name,
   type,
   currency,
@@ -29,7 +29,7 @@ export function PaymentCard({
   tint,
   className,
   onPress,
-}: PaymentCardProps): ReactNode {
+}: WalletCardFaceProps): ReactNode {
   const { t } = useTranslation();
   const { formatLast4 } = useFormatter();
   const typeLabel = t(`common.walletTypes.${type}`);
@@ -62,7 +62,7 @@ export function PaymentCard({
             {t('wallets.needsPrice')}
           </Text>
         ) : (
-          <MoneyText
+          <AmountText
             amountMinor={balanceMinor}
             currency={currency}
             size="large"

@@ -3,18 +3,18 @@ import { isLedgerOwner } from '@safi/core/ledger';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 
-import { Card, EmptyState, KeyValueRow, MoneyText, Text } from '../../../components';
+import { AmountText, Card, EmptyMessage, KeyValueRow, Text } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import { SafeToSpendBreakdown } from './SafeToSpendBreakdown';
 import { TargetGauge } from './TargetGauge';
 
-interface PeriodSummaryProps {
+interface PeriodOverviewProps {
   overview: BudgetOverview;
   onSetTarget: () => void;
 }
 
-export function PeriodSummary({ overview, onSetTarget }: PeriodSummaryProps): ReactNode {
+export function PeriodOverview({ overview, onSetTarget }: PeriodOverviewProps): ReactNode {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatter();
   const data = useAccountData();
@@ -24,7 +24,7 @@ export function PeriodSummary({ overview, onSetTarget }: PeriodSummaryProps): Re
   if (current && !target) {
     const canEdit = isLedgerOwner(data);
     return (
-      <EmptyState
+      <EmptyMessage
         icon={Target}
         tint="blue"
         scene="progress"
@@ -46,7 +46,7 @@ export function PeriodSummary({ overview, onSetTarget }: PeriodSummaryProps): Re
             <KeyValueRow
               isTotal
               label={t(target.state === 'over' ? 'budgets.breakdown.overspent' : 'budgets.breakdown.unspent')}
-              value={<MoneyText amountMinor={target.remainingMinor} currency={currency} sign="never" />}
+              value={<AmountText amountMinor={target.remainingMinor} currency={currency} sign="never" />}
             />
           )}
         </Card>

@@ -8,7 +8,7 @@ import { useAccountData } from '../../../../storage';
 import { PickerRow } from '../PickerRow';
 import { CurrencyChangeSheet } from './CurrencyChangeSheet';
 
-export function CurrencyRow(): ReactNode {
+export function MainCurrencyRow(): ReactNode {
   const { t } = useTranslation();
   const data = useAccountData();
   const { currency } = data.ledger;

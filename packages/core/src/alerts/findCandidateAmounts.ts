@@ -6,10 +6,10 @@ import { tagPhrases } from './tokens/tagPhrases';
 import { collectIndexes, getRangeSpan } from './tokens/token';
 import { tokenizeAlert } from './tokens/tokenizeAlert';
 
-type AmountCandidate = Money & TextSpan;
+type CandidateAmount = Money & TextSpan;
 
 /** Returns every positive number of `text` that a user could mark as the amount. A span includes a stated currency. */
-export function findAmountCandidates(text: string, defaultCurrency: string): AmountCandidate[] {
+export function findCandidateAmounts(text: string, defaultCurrency: string): CandidateAmount[] {
   const tokens = tagPhrases(tokenizeAlert(text));
   const amounts = findAmounts(tokens);
   const amountIndexes = collectIndexes(amounts);

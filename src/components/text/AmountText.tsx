@@ -15,7 +15,7 @@ import { ARABIC_LINE_HEIGHT_RATIO, Text, type TextProps } from './Text';
 
 const LINE_HEIGHT_RATIO = 1.3;
 
-export interface MoneyTextProps extends AmountFormat, Pick<TextProps, 'align' | 'className' | 'testID'> {
+export interface AmountTextProps extends AmountFormat, Pick<TextProps, 'align' | 'className' | 'testID'> {
   amountMinor: number;
   currency: string;
   size?: MoneySize;
@@ -25,7 +25,7 @@ export interface MoneyTextProps extends AmountFormat, Pick<TextProps, 'align' | 
   isAnimated?: boolean;
 }
 
-export function MoneyText({
+export function AmountText({
   amountMinor,
   currency,
   size = 'body',
@@ -34,7 +34,7 @@ export function MoneyText({
   hasCurrencyLabel = false,
   isAnimated = false,
   ...textProps
-}: MoneyTextProps): ReactNode {
+}: AmountTextProps): ReactNode {
   const { t, language } = useTranslation();
   const { direction, isRtl } = useTheme();
   const { width: windowWidth } = useWindowMetrics();

@@ -16,7 +16,7 @@ const MIN_WINDOW_WIDTH_WITH_ICON = 180;
 /** `leading` may carry meaning and stays, so there a long word fits only up to this scale. */
 const MAX_TITLE_SCALE_BESIDE_LEADING = 1.75;
 
-export interface ListRowProps extends Partial<Omit<TouchableProps, 'children' | 'className' | 'style'>> {
+export interface ItemRowProps extends Partial<Omit<TouchableProps, 'children' | 'className' | 'style'>> {
   title: string;
   titleColor?: ColorRole;
   /** Lifts the limit of two lines, for a title that is a sentence. */
@@ -42,7 +42,7 @@ export interface ListRowProps extends Partial<Omit<TouchableProps, 'children' | 
   children?: ReactNode;
 }
 
-export function ListRow({
+export function ItemRow({
   title,
   titleColor,
   hasFullTitle,
@@ -60,7 +60,7 @@ export function ListRow({
   onPress,
   testID,
   ...touchableProps
-}: ListRowProps): ReactNode {
+}: ItemRowProps): ReactNode {
   const isStacked = useIsStacked();
   const isIconHidden = useIsStacked(MIN_WINDOW_WIDTH_WITH_ICON);
   const maxLineCount = isStacked ? undefined : 2;

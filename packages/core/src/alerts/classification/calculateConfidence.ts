@@ -106,7 +106,7 @@ function lacksReceiptDetails(analysis: AlertAnalysis): boolean {
 }
 
 /** Returns 0.85 or more only when nothing about the amount, the currency or the direction is in doubt. */
-export function scoreConfidence(evidence: Evidence): number {
+export function calculateConfidence(evidence: Evidence): number {
   const { analysis, money, direction } = evidence;
   const signalCount = countBankSignals(evidence);
   const doubtCount = [

@@ -8,7 +8,7 @@ import { useIsStacked } from '../layout/useIsStacked';
 import { Text } from '../text/Text';
 import { Illustration, type IllustrationProps } from './Illustration';
 
-export interface EmptyStateProps extends IllustrationProps {
+export interface EmptyMessageProps extends IllustrationProps {
   title: string;
   message: string;
   action?: Action & { variant?: ButtonVariant };
@@ -16,13 +16,13 @@ export interface EmptyStateProps extends IllustrationProps {
 }
 
 /** Centres itself in the free height of its parent. */
-export function EmptyState({
+export function EmptyMessage({
   title,
   message,
   action,
   secondaryAction,
   ...illustrationProps
-}: EmptyStateProps): ReactNode {
+}: EmptyMessageProps): ReactNode {
   const isStacked = useIsStacked();
   return (
     <View className={joinClasses('grow items-center justify-center py-6', !isStacked && 'px-4')}>

@@ -2,14 +2,14 @@ import { getCategory } from '@safi/core/ledger';
 import { canChangeTransaction, getCategoryKind } from '@safi/core/transactions';
 import { useState, type ReactNode } from 'react';
 
-import { CategoryIcon, ListRow, PickerSheet } from '../../../components';
+import { CategoryAvatar, ItemRow, PickerSheet } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAccountData } from '../../../storage';
 import { useCategoryKindOptions } from '../../transactions/hooks/useCategoryKindOptions';
 import { useEditTransaction } from '../../transactions/hooks/useEditTransaction';
 import type { SectionProps } from './sectionProps';
 
-export function CategoryRow({ transaction }: SectionProps): ReactNode {
+export function CategoryPickerRow({ transaction }: SectionProps): ReactNode {
   const { t } = useTranslation();
   const { formatName } = useFormatter();
   const data = useAccountData();
@@ -21,8 +21,8 @@ export function CategoryRow({ transaction }: SectionProps): ReactNode {
 
   return (
     <>
-      <ListRow
-        leading={<CategoryIcon category={category} />}
+      <ItemRow
+        leading={<CategoryAvatar category={category} />}
         title={formatName(category)}
         subtitle={t('transactions.form.category')}
         hasChevron={canChange}

@@ -15,7 +15,7 @@ function leaveApp(): boolean {
   return true;
 }
 
-export function LockScreen(): ReactNode {
+export function UnlockScreen(): ReactNode {
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
   const method = useUnlockMethod();

@@ -8,7 +8,7 @@ export function Divider({ className }: { className?: string }): ReactNode {
 }
 
 /** Groups its direct children in one card, with a divider between them. */
-export function ListCard({ children, className }: PropsWithChildren<{ className?: string }>): ReactNode {
+export function RowGroup({ children, className }: PropsWithChildren<{ className?: string }>): ReactNode {
   return (
     <View className={joinClasses('overflow-hidden rounded-card border border-border bg-card', className)}>
       {Children.toArray(children).map((row, index) => (
@@ -21,8 +21,8 @@ export function ListCard({ children, className }: PropsWithChildren<{ className?
   );
 }
 
-/** One row of a virtualized list. Consecutive items look like one `ListCard`. */
-export function ListCardItem({
+/** One row of a virtualized list. Consecutive items look like one `RowGroup`. */
+export function RowGroupItem({
   isFirst,
   isLast,
   children,

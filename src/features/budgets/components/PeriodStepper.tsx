@@ -11,14 +11,14 @@ import { useToday } from '../../../session';
 import { useAccountData } from '../../../storage';
 import { useFormatPeriod } from '../hooks/useFormatPeriod';
 
-interface PeriodSwitcherProps {
+interface PeriodStepperProps {
   period: DateRange;
   /** 0 is the current period, 1 the one before it. */
   periodIndex: number;
   onSelect: (periodIndex: number) => void;
 }
 
-export function PeriodSwitcher({ period, periodIndex, onSelect }: PeriodSwitcherProps): ReactNode {
+export function PeriodStepper({ period, periodIndex, onSelect }: PeriodStepperProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDateRange, formatDetails } = useFormatter();
   const data = useAccountData();
