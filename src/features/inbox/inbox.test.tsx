@@ -319,11 +319,11 @@ describe('statement rows', () => {
     expect(await screen.findByText('2 transactions to review')).toBeOnTheScreen();
   });
 
-  test('the toast of Add all counts them as transactions', async () => {
+  test('the toast of Add all counts them as entries', async () => {
     await renderInbox({ ...records, captures });
 
     await pressButton(/^Add all that look right/);
 
-    expect(await screen.findByText('Added 2 transactions')).toBeOnTheScreen();
+    expect(await screen.findByText('Added 2 entries')).toBeOnTheScreen();
   });
 });

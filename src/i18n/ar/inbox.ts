@@ -118,14 +118,6 @@ export const inbox: ArabicMessages<typeof english> = {
       many: 'أُضيفت {{count}} رسالة بنكية',
       other: 'أُضيفت {{count}} رسالة بنكية',
     },
-    addedTransactions: {
-      zero: 'لم تُضف أي معاملة',
-      one: 'أُضيفت معاملة واحدة',
-      two: 'أُضيفت معاملتان',
-      few: 'أُضيفت {{count}} معاملات',
-      many: 'أُضيفت {{count}} معاملة',
-      other: 'أُضيفت {{count}} معاملة',
-    },
     merged: 'حُسبت مرة واحدة',
     nothingAdded: 'هذه الرسائل تحتاج إلى مراجعتك، فلم يُضف شيء.',
     discarded: {

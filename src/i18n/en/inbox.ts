@@ -88,7 +88,6 @@ export const inbox = {
     addedOne: 'Added {{name}}, {{amount}}',
     matchedOne: 'Matched {{name}}, {{amount}}. It counts once.',
     added: { one: 'Added 1 bank text', other: 'Added {{count}} bank texts' },
-    addedTransactions: { one: 'Added 1 transaction', other: 'Added {{count}} transactions' },
     merged: 'Counted once',
     nothingAdded: 'These need a closer look, so nothing was added.',
     discarded: { one: 'Text discarded', other: '{{count}} texts discarded' },

@@ -18,7 +18,7 @@ export function usePostedToast(): (captures: readonly Capture[], waitingCount?: 
 
   function describeCount(captures: readonly Capture[]): string {
     const hasStatementRows = captures.some(({ channel }) => channel === 'import');
-    return t(hasStatementRows ? 'inbox.toast.addedTransactions' : 'inbox.toast.added', { count: captures.length });
+    return t(hasStatementRows ? 'quickAdd.added' : 'inbox.toast.added', { count: captures.length });
   }
 
   function describeCapture(capture: Capture): string {
