@@ -4,8 +4,8 @@ import { buildTestRule, buildTestTransaction, buildTestWallet, TEST_NOW } from '
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { flushUpdates } from '../../test/components/flushUpdates';
-import { pressText } from '../../test/components/pressText';
 import { renderApp } from '../../test/components/renderApp';
+import { pressText } from '../../test/components/userActions';
 
 const wallets = [buildTestWallet({ last4: ['4417'] })];
 

@@ -5,9 +5,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TEST_LOGIN } from '../../../dev/preview/previewAccounts';
 import { DELETION_JOBS_PATH } from '../../../functions/src/account/deletionJob';
 import { flushUpdates } from '../../../test/components/flushUpdates';
-import { pressText } from '../../../test/components/pressText';
 import { renderApp } from '../../../test/components/renderApp';
 import type { TestServices } from '../../../test/components/testServices';
+import { pressText } from '../../../test/components/userActions';
 import {
   ACCOUNT_RECORDS,
   buildSharedLedger,

@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 
 import { UNREADABLE_CAPTURE } from '../../../dev/fixtures/inboxRecords';
 import { flushUpdates } from '../../../test/components/flushUpdates';
-import { pressText } from '../../../test/components/pressText';
 import { renderApp } from '../../../test/components/renderApp';
+import { pressText } from '../../../test/components/userActions';
 
 const PRO_RECORDS = { captures: [UNREADABLE_CAPTURE], entitlements: [TEST_PRO_ENTITLEMENT] };
 

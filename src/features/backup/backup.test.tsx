@@ -4,18 +4,18 @@ import {
   buildTestBudget,
   buildTestTransaction,
   buildTestWallet,
+  createTestAccount,
   TEST_NOW,
   TEST_PRO_ENTITLEMENT,
   TEST_USER_ID,
-  createTestAccount,
   type TestRecords,
 } from '@safi/core/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildInboxRecords, buildTestAlert } from '../../../dev/fixtures/inboxRecords';
 import { flushUpdates } from '../../../test/components/flushUpdates';
-import { pressText } from '../../../test/components/pressText';
 import { renderApp } from '../../../test/components/renderApp';
+import { pressText } from '../../../test/components/userActions';
 
 const records = {
   wallets: [buildTestWallet(), buildTestWallet({ id: 'cash', name: 'Pocket' })],

@@ -5,6 +5,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { flushUpdates } from '../../../test/components/flushUpdates';
 import { renderApp } from '../../../test/components/renderApp';
+import { pressControl } from '../../../test/components/userActions';
 import { createTranslator } from '../../i18n';
 import { getIntakeTokenKey } from '../../session/intakeTokenKey';
 
@@ -14,11 +15,6 @@ const BANK_TEXT = {
   text: 'Your card 4417 was charged EGP 140.00 at UBER. Available balance EGP 860.00',
 };
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
-  await flushUpdates();
-}
-
 async function openUrlMethod() {
   const app = await renderApp({ route: 'CaptureSetup' });
   fireEvent.press(screen.getByRole('radio', { name: t('captureSetup.methods.url') }));
@@ -27,37 +23,37 @@ async function openUrlMethod() {
 }
 
 async function agreeToSmsCapture() {
-  await pressButton(t('captureSetup.sms.allow'));
-  await pressButton(t('captureSetup.disclosure.agree'));
+  await pressControl(t('captureSetup.sms.allow'));
+  await pressControl(t('captureSetup.disclosure.agree'));
 }
 
 describe('intake URL', () => {
   test('copies the token that it keeps in secure storage', async () => {
     const { services, readToken } = await openUrlMethod();
-    await pressButton(t('captureSetup.intake.create'));
+    await pressControl(t('captureSetup.intake.create'));
 
-    await pressButton('Copy Token');
+    await pressControl('Copy Token');
 
     expect(await services.clipboard.readText()).toBe(await readToken());
   });
 
   test('replaces the token only after a confirmation', async () => {
     const { readToken } = await openUrlMethod();
-    await pressButton(t('captureSetup.intake.create'));
+    await pressControl(t('captureSetup.intake.create'));
     const firstToken = await readToken();
 
-    await pressButton(t('captureSetup.intake.replaceToken'));
+    await pressControl(t('captureSetup.intake.replaceToken'));
     expect(await readToken()).toBe(firstToken);
 
-    await pressButton(t('captureSetup.intake.replace'));
+    await pressControl(t('captureSetup.intake.replace'));
     expect(await readToken()).not.toBe(firstToken);
   });
 
   test('shows a passed test apart from real arrivals', async () => {
     await openUrlMethod();
-    await pressButton(t('captureSetup.intake.create'));
+    await pressControl(t('captureSetup.intake.create'));
 
-    await pressButton(t('captureSetup.test.send'));
+    await pressControl(t('captureSetup.test.send'));
 
     expect(screen.getByText(/^Test arrived/)).toBeOnTheScreen();
     expect(screen.getByText(t('captureSetup.status.none'))).toBeOnTheScreen();
@@ -65,10 +61,10 @@ describe('intake URL', () => {
 
   test('explains a test whose token another phone replaced', async () => {
     const { services } = await openUrlMethod();
-    await pressButton(t('captureSetup.intake.create'));
+    await pressControl(t('captureSetup.intake.create'));
     await act(() => services.serverFunctions.callFunction('createIntakeToken', {}));
 
-    await pressButton(t('captureSetup.test.send'));
+    await pressControl(t('captureSetup.test.send'));
 
     expect(screen.getByText(t('captureSetup.test.failures.revokedToken'))).toBeOnTheScreen();
   });
@@ -103,7 +99,7 @@ describe('iPhone', () => {
   test('sends a test through the queue, with a banner and no arrival', async () => {
     const { services } = await renderApp({ route: 'CaptureSetup', platform: 'ios' });
 
-    await pressButton(t('captureSetup.test.send'));
+    await pressControl(t('captureSetup.test.send'));
 
     expect(screen.getByText(/^Test arrived/)).toBeOnTheScreen();
     expect(screen.getByText(t('captureSetup.status.none'))).toBeOnTheScreen();
@@ -114,9 +110,9 @@ describe('iPhone', () => {
 describe('Android', () => {
   test('shows no permission prompt when the disclosure is declined', async () => {
     const { services } = await renderApp({ route: 'CaptureSetup', platform: 'android' });
-    await pressButton(t('captureSetup.sms.allow'));
+    await pressControl(t('captureSetup.sms.allow'));
 
-    await pressButton(t('common.actions.notNow'));
+    await pressControl(t('common.actions.notNow'));
 
     expect(await services.bankCapture.smsPermission.getPermission()).toBe('undetermined');
   });
@@ -135,7 +131,7 @@ describe('Android', () => {
     services.bankCapture.smsPermission.setPromptAnswer('denied');
     await agreeToSmsCapture();
 
-    await pressButton(t('common.actions.openSettings'));
+    await pressControl(t('common.actions.openSettings'));
 
     expect(services.links.settingsOpenCount).toBe(1);
   });
@@ -156,8 +152,8 @@ describe('Android', () => {
     await agreeToSmsCapture();
     await openRoute('PastTexts');
 
-    await pressButton(t('captureSetup.pastTexts.find'));
-    await pressButton(t('captureSetup.pastTexts.save'));
+    await pressControl(t('captureSetup.pastTexts.find'));
+    await pressControl(t('captureSetup.pastTexts.save'));
 
     expect((await getServerData()).wallets).toMatchObject([{ last4: ['4417'], openingBalanceMinor: 86_000 }]);
   });

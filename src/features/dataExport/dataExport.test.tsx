@@ -1,8 +1,8 @@
 import { buildTestTransaction, buildTestWallet, TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressText } from '../../../test/components/pressText';
 import { renderApp } from '../../../test/components/renderApp';
+import { pressText } from '../../../test/components/userActions';
 
 const proRecords = {
   entitlements: [TEST_PRO_ENTITLEMENT],

@@ -2,8 +2,8 @@ import { DAY_MS } from '@safi/core/calendar';
 import { buildTestRule, buildTestWallet, TEST_NOW } from '@safi/core/testing';
 import { screen } from '@testing-library/react-native';
 
-import { pressText } from '../../../test/components/pressText';
 import { renderApp } from '../../../test/components/renderApp';
+import { pressText } from '../../../test/components/userActions';
 
 test('confirming the date removes the rent that was posted while the clock was a year ahead', async () => {
   const { t, services, restartApp, getServerData } = await renderApp({

@@ -12,6 +12,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { flushUpdates } from '../../../test/components/flushUpdates';
 import { renderApp } from '../../../test/components/renderApp';
+import { pressControl } from '../../../test/components/userActions';
 import type { PermissionStatus } from '../../services/permission';
 
 let mockBills: Bill[] = [];
@@ -23,11 +24,6 @@ function renderHome(records: TestRecords = {}, permission: PermissionStatus = 'g
     records: { wallets: [buildTestWallet()], budgets: [buildTestBudget({ monthlyLimitMinor: 3_400_00 })], ...records },
     prepareFakes: ({ services }) => services.push.setPermission(permission),
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
 }
 
 beforeEach(() => {
@@ -52,7 +48,7 @@ describe('safe to spend', () => {
     mockBills = [buildTestBill({ amountMinor: 1_700_00 })];
     await renderHome();
 
-    await pressButton(/Safe to spend today/);
+    await pressControl(/Safe to spend today/);
 
     expect(screen.getByText('−1,700.00')).toBeOnTheScreen();
   });
@@ -108,8 +104,8 @@ describe('tools', () => {
   test('a tool that is opened from All tools is pinned', async () => {
     const { restartApp } = await renderHome();
 
-    await pressButton('All tools');
-    await pressButton('Rates');
+    await pressControl('All tools');
+    await pressControl('Rates');
     await restartApp();
 
     expect(within(screen.getByTestId('pinnedTools')).getByText('Rates')).toBeOnTheScreen();
@@ -126,7 +122,7 @@ describe('tools', () => {
     });
     await openRoute('PinnedTools');
 
-    await pressButton(buttonName);
+    await pressControl(buttonName);
 
     expect((await getServerData()).profile.pinnedTools).toEqual(expectedIds);
   });
@@ -146,9 +142,9 @@ describe('morning brief', () => {
     const { t, services } = await renderHome({ budgets: [] }, 'undetermined');
     expect(await services.push.getPermission()).toBe('undetermined');
 
-    await pressButton(/Set a monthly target/);
+    await pressControl(/Set a monthly target/);
     fireEvent.changeText(screen.getByLabelText(t('budgets.editor.target.field')), '1600');
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(services.push.getScheduledNotifications()[0]?.title).toBe('EGP\u00a0100 is safe to spend today');
   });

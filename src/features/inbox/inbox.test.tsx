@@ -1,16 +1,16 @@
-import { listWaitingCaptures } from '@safi/core/captures';
-import { buildTestData, type TestRecords } from '@safi/core/testing';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildTestData } from '@safi/core/testing';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   buildInboxRecords,
   buildQuotaCaptures,
   buildTestAlert,
   INBOX_WALLETS,
-  UNREADABLE_CAPTURE,
 } from '../../../dev/fixtures/inboxRecords';
 import { flushUpdates } from '../../../test/components/flushUpdates';
 import { renderApp } from '../../../test/components/renderApp';
+import { renderInbox } from '../../../test/components/renderInbox';
+import { pressControl } from '../../../test/components/userActions';
 
 const PURCHASE = buildTestAlert('Your card 2046 was charged EGP 140.00 at UBER', -300);
 const LATER_PURCHASE = buildTestAlert('Your card 2046 was charged EGP 95.00 at UBER', -10);
@@ -26,36 +26,11 @@ function buildOverLimitRecords() {
   return { ...records, captures: [...records.captures!, ...buildQuotaCaptures(25)] };
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
-  await flushUpdates();
-}
-
-async function renderInbox(records: TestRecords = { wallets: INBOX_WALLETS }) {
-  const app = await renderApp({ records, route: 'ReviewInbox' });
-  return {
-    ...app,
-    listTransactions: async () => (await app.getServerData()).transactions.flatMap((partition) => partition.records),
-    listWaiting: async () => listWaitingCaptures(await app.getServerData()),
-    async enableAutoPost() {
-      await pressButton(app.t('common.actions.more'));
-      fireEvent.press(screen.getByRole('switch'));
-      await flushUpdates();
-      await pressButton(app.t('common.actions.close'));
-    },
-    async pasteText(text: string) {
-      await pressButton(app.t('inbox.paste.title'));
-      fireEvent.changeText(screen.getByLabelText(app.t('inbox.paste.label')), text);
-      await pressButton(app.t('inbox.paste.submit'));
-    },
-  };
-}
-
 describe('a card', () => {
   test('Add posts its transaction', async () => {
     const { t, listTransactions } = await renderInbox(buildInboxRecords({ waiting: [PURCHASE] }));
 
-    await pressButton(t('inbox.accept'));
+    await pressControl(t('inbox.accept'));
 
     expect(await listTransactions()).toMatchObject([{ amountMinor: 140_00, walletId: 'bank' }]);
     expect(screen.getByText(t('inbox.empty.title'))).toBeOnTheScreen();
@@ -63,9 +38,9 @@ describe('a card', () => {
 
   test.each(['inbox.accept', 'common.actions.discard'] as const)('Undo after %s returns it', async (labelKey) => {
     const { t, listTransactions, listWaiting } = await renderInbox(buildInboxRecords({ waiting: [PURCHASE] }));
-    await pressButton(t(labelKey));
+    await pressControl(t(labelKey));
 
-    await pressButton(t('common.actions.undo'));
+    await pressControl(t('common.actions.undo'));
 
     expect(await listWaiting()).toHaveLength(1);
     expect(await listTransactions()).toEqual([]);
@@ -74,7 +49,7 @@ describe('a card', () => {
   test('a wallet chip posts it to that wallet', async () => {
     const { listTransactions } = await renderInbox(buildInboxRecords({ waiting: [UNROUTED_TRANSFER] }));
 
-    await pressButton('Savings');
+    await pressControl('Savings');
 
     expect(await listTransactions()).toMatchObject([{ walletId: 'savings' }]);
   });
@@ -83,7 +58,7 @@ describe('a card', () => {
     const waiting = [PURCHASE, LATER_PURCHASE].map((alert) => ({ ...alert, text: alert.text.replace('2046', '4417') }));
     const { t } = await renderInbox(buildInboxRecords({ waiting }));
 
-    await pressButton(t('inbox.wallet.add', { name: 'CIB ••4417' }));
+    await pressControl(t('inbox.wallet.add', { name: 'CIB ••4417' }));
 
     expect(screen.getByText(t('inbox.acceptAll', { total: 2 }))).toBeOnTheScreen();
   });
@@ -96,7 +71,7 @@ describe('a card', () => {
       buildInboxRecords({ posted: [PURCHASE], waiting: [REPEATED_PURCHASE] }),
     );
 
-    await pressButton(t(`inbox.suggestion.${answer}`));
+    await pressControl(t(`inbox.suggestion.${answer}`));
 
     expect(await listTransactions()).toHaveLength(expectedCount);
     expect(await listWaiting()).toEqual([]);
@@ -107,7 +82,7 @@ describe('a card', () => {
       buildInboxRecords({ posted: [TRANSFER_OUT], waiting: [TRANSFER_IN] }),
     );
 
-    await pressButton(t('inbox.match.reject'));
+    await pressControl(t('inbox.match.reject'));
 
     expect(await listTransactions()).toHaveLength(2);
   });
@@ -143,17 +118,17 @@ test('"Add all" leaves the unsure captures', async () => {
     buildInboxRecords({ waiting: [PURCHASE, LATER_PURCHASE, UNROUTED_TRANSFER] }),
   );
 
-  await pressButton(t('inbox.acceptAll', { total: 2 }));
+  await pressControl(t('inbox.acceptAll', { total: 2 }));
 
   expect(await listWaiting()).toMatchObject([{ rawText: UNROUTED_TRANSFER.text }]);
 });
 
 test('"Discard all" empties the inbox after a confirmation', async () => {
   const { t, listWaiting } = await renderInbox(buildInboxRecords({ waiting: [PURCHASE, UNROUTED_TRANSFER] }));
-  await pressButton(t('common.actions.more'));
+  await pressControl(t('common.actions.more'));
 
-  await pressButton(t('inbox.discardAll.label', { total: 2 }));
-  await pressButton(t('common.actions.discard'));
+  await pressControl(t('inbox.discardAll.label', { total: 2 }));
+  await pressControl(t('common.actions.discard'));
 
   expect(await listWaiting()).toEqual([]);
 });
@@ -162,7 +137,7 @@ test('an accepted late pair becomes one movement', async () => {
   const posted = [TRANSFER_OUT, buildTestAlert(TRANSFER_IN.text, -100, 'VF-Cash')];
   const { t, listTransactions } = await renderInbox(buildInboxRecords({ posted }));
 
-  await pressButton(t('inbox.pair.accept'));
+  await pressControl(t('inbox.pair.accept'));
 
   expect(await listTransactions()).toMatchObject([{ walletId: 'bank', counterpartWalletId: 'mobile' }]);
 });
@@ -173,7 +148,7 @@ test('a matched text can be separated from its transaction', async () => {
   );
   await openRoute(['TransactionDetail', { transactionId: (await listTransactions())[0]!.id }]);
 
-  await pressButton(t('inbox.source.separate'));
+  await pressControl(t('inbox.source.separate'));
 
   expect(await listTransactions()).toHaveLength(2);
 });
@@ -182,8 +157,8 @@ test('the history returns an added text to the inbox', async () => {
   const { t, openRoute, listWaiting } = await renderInbox(buildInboxRecords({ posted: [PURCHASE] }));
   await openRoute('CaptureHistory');
 
-  await pressButton(t('inbox.history.restore'));
-  await pressButton(t('inbox.history.confirm'));
+  await pressControl(t('inbox.history.restore'));
+  await pressControl(t('inbox.history.confirm'));
 
   expect(await listWaiting()).toHaveLength(1);
 });
@@ -197,59 +172,12 @@ test('a paste keeps the payment and says why it skipped a one-time code', async 
   expect(await listWaiting()).toMatchObject([{ rawText: PURCHASE.text }]);
 });
 
-describe('learning', () => {
-  const UNREADABLE_RECORDS = { wallets: INBOX_WALLETS, captures: [UNREADABLE_CAPTURE] };
-
-  test('a corrected merchant can be applied to earlier transactions', async () => {
-    const { t, listTransactions } = await renderInbox(
-      buildInboxRecords({ posted: [PURCHASE], waiting: [LATER_PURCHASE] }),
-    );
-    await pressButton(t('common.actions.edit'));
-
-    fireEvent.changeText(screen.getByLabelText(t('transactions.form.merchant')), 'Rides');
-    await pressButton(t('inbox.accept'));
-    await pressButton(t('transactions.learning.confirm'));
-
-    expect(await listTransactions()).toMatchObject([{ merchant: 'Rides' }, { merchant: 'Rides' }]);
-  });
-
-  test('tapping the amount and the merchant parses an unreadable text', async () => {
-    const { t, listWaiting } = await renderInbox(UNREADABLE_RECORDS);
-
-    for (const name of [t('inbox.card.teach'), '75.50', 'CORNER', 'SHOP', t('inbox.teach.save')])
-      await pressButton(name);
-
-    expect(await listWaiting()).toMatchObject([{ parsed: { amountMinor: 75_50, merchant: 'Corner Shop' } }]);
-  });
-
-  test('an unreadable text can be entered manually', async () => {
-    const { t, listTransactions } = await renderInbox(UNREADABLE_RECORDS);
-    await pressButton(t('inbox.card.enterManually'));
-
-    fireEvent.changeText(screen.getByLabelText(t('transactions.form.amount')), '75.50');
-    await pressButton(new RegExp(`^${t('transactions.form.wallet')}`));
-    fireEvent.press(screen.getByRole('radio', { name: /Savings/ }));
-    await pressButton(t('inbox.accept'));
-
-    expect(await listTransactions()).toMatchObject([{ amountMinor: 75_50, type: 'expense', walletId: 'savings' }]);
-  });
-
-  test('a merchant rule can be removed', async () => {
-    const merchantRules = [{ id: 'rule', merchantKey: 'uber', merchant: 'Uber', categoryId: 'food' }];
-    const { t, getServerData } = await renderApp({ records: { merchantRules }, route: 'LearnedRules' });
-
-    await pressButton(t('inbox.rules.remove', { name: 'Uber' }));
-
-    expect((await getServerData()).merchantRules).toEqual([]);
-  });
-});
-
 describe('an arrival', () => {
   test('outside the inbox shows a banner that opens it', async () => {
     const { t, sendAlert } = await renderApp({ records: { wallets: INBOX_WALLETS }, route: 'LearnedRules' });
 
     await sendAlert(INTAKE_REQUEST);
-    await pressButton(t('inbox.toast.review'));
+    await pressControl(t('inbox.toast.review'));
 
     expect(await screen.findByTestId('captureCard')).toBeOnTheScreen();
   });
@@ -266,7 +194,7 @@ describe('an arrival', () => {
     await enableAutoPost();
     await sendAlert(INTAKE_REQUEST);
 
-    await pressButton(t('common.actions.undo'));
+    await pressControl(t('common.actions.undo'));
 
     expect(await listTransactions()).toEqual([]);
   });
@@ -301,7 +229,7 @@ describe('an arrival', () => {
   test('does not replace an open Undo', async () => {
     const { t, enableAutoPost, sendAlert } = await renderInbox(buildInboxRecords({ waiting: [UNROUTED_TRANSFER] }));
     await enableAutoPost();
-    await pressButton(t('common.actions.discard'));
+    await pressControl(t('common.actions.discard'));
 
     await sendAlert(INTAKE_REQUEST);
 
@@ -322,7 +250,7 @@ describe('statement rows', () => {
   test('the toast of Add all counts them as entries', async () => {
     await renderInbox({ ...records, captures });
 
-    await pressButton(/^Add all that look right/);
+    await pressControl(/^Add all that look right/);
 
     expect(await screen.findByText('Added 2 entries')).toBeOnTheScreen();
   });

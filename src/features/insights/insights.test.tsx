@@ -11,8 +11,8 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { UNREADABLE_CAPTURE } from '../../../dev/fixtures/inboxRecords';
 import { flushUpdates } from '../../../test/components/flushUpdates';
-import { pressText } from '../../../test/components/pressText';
 import { renderApp } from '../../../test/components/renderApp';
+import { pressText } from '../../../test/components/userActions';
 import { navigationRef } from '../../navigation/navigationRef';
 
 const charge = { merchant: 'Talabat', amountMinor: 280_00 };

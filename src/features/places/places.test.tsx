@@ -4,15 +4,11 @@ import { SAMPLE_BARCODES } from '../../../dev/catalogs/sampleCatalogs';
 import { buildInboxRecords, buildTestAlert } from '../../../dev/fixtures/inboxRecords';
 import { flushUpdates } from '../../../test/components/flushUpdates';
 import { renderApp } from '../../../test/components/renderApp';
+import { pressControl } from '../../../test/components/userActions';
 
 type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
 
 const denyLocation: RenderOptions['prepareFakes'] = ({ services }) => services.location.setPermission('denied');
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushUpdates();
-}
 
 describe('nearby ATMs', () => {
   test('sends a rounded position and nothing else', async () => {
@@ -28,7 +24,7 @@ describe('nearby ATMs', () => {
   test("hands directions to the phone's maps app", async () => {
     const { services } = await renderApp({ route: 'NearbyAtms' });
 
-    await pressButton(/^Directions to NBE/);
+    await pressControl(/^Directions to NBE/);
 
     expect(services.links.openedDestinations).toEqual([{ latitude: expect.closeTo(30.0468, 4), longitude: 31.2357 }]);
   });
@@ -71,7 +67,7 @@ describe('price comparison', () => {
     });
     const { t } = await renderApp({ records, route: 'ReviewInbox' });
 
-    await pressButton(t('prices.title'));
+    await pressControl(t('prices.title'));
 
     expect(screen.getByText(t('prices.scan.hint'))).toBeOnTheScreen();
   });
@@ -94,19 +90,19 @@ describe('price comparison', () => {
     });
 
     fireEvent.changeText(screen.getByLabelText(t('prices.barcode.label')), barcode);
-    await pressButton(t('prices.barcode.submit'));
+    await pressControl(t('prices.barcode.submit'));
 
     expect(await screen.findByText(t(messageKey))).toBeOnTheScreen();
   });
 
   test('a report that fails offline keeps what was typed', async () => {
     const { setOnline, t } = await renderApp({ route: ['ProductPrices', { barcode: SAMPLE_BARCODES.unlisted }] });
-    await pressButton(t('prices.report.title'));
+    await pressControl(t('prices.report.title'));
     fireEvent.changeText(screen.getByLabelText(t('prices.report.price')), '12.50');
     fireEvent.changeText(screen.getByLabelText(t('prices.report.store')), 'Kiosk');
     await setOnline(false);
 
-    await pressButton(t('prices.report.submit'));
+    await pressControl(t('prices.report.submit'));
 
     expect(await screen.findByText(t('prices.report.errors.network'))).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Kiosk')).toBeOnTheScreen();

@@ -15,8 +15,8 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 
 import type { AppRoute } from '../../../dev/preview/appRoute';
 import { flushUpdates } from '../../../test/components/flushUpdates';
-import { pressText } from '../../../test/components/pressText';
 import { renderApp } from '../../../test/components/renderApp';
+import { fillField, pressText } from '../../../test/components/userActions';
 
 const JANUARY = { startDate: '2027-01-01', endDate: '2027-01-31' };
 const RECORDS = {
@@ -45,12 +45,7 @@ function renderRoute(route: AppRoute, records: TestRecords = {}) {
   return renderApp({ route, records: { ...RECORDS, ...records } });
 }
 
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await flushUpdates();
-}
-
-async function pressButton(name: string | RegExp) {
+async function pressFirstButton(name: string | RegExp) {
   fireEvent.press(screen.getAllByRole('button', { name }).at(0)!);
   await flushUpdates();
 }
@@ -199,7 +194,7 @@ describe('money owed', () => {
 
   test('Undo restores a deleted debt', async () => {
     const { t, getServerData } = await renderRoute(DEBT_ROUTE);
-    await pressButton(t('common.actions.delete'));
+    await pressFirstButton(t('common.actions.delete'));
     await pressText(t('common.actions.delete'));
     expect((await getServerData()).debts).toHaveLength(0);
 

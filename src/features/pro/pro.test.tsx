@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildOverLimitRecords, buildSubscriberRecords, LAPSED_RECORDS } from '../../../dev/fixtures/proRecords';
 import { flushUpdates } from '../../../test/components/flushUpdates';
-import { pressText } from '../../../test/components/pressText';
 import { renderApp } from '../../../test/components/renderApp';
+import { pressText } from '../../../test/components/userActions';
 import { SUBSCRIPTIONS_URLS } from '../../services/billing';
 
 const SUBSCRIBE_YEARLY = 'Subscribe for EGP 799.00 a year';

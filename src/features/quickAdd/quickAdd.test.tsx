@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { flushUpdates } from '../../../test/components/flushUpdates';
 import { renderApp } from '../../../test/components/renderApp';
+import { pressControl } from '../../../test/components/userActions';
 import { createTranslator } from '../../i18n';
 import { openQuickAdd } from './quickAddStore';
 
@@ -12,18 +13,13 @@ const wallets = [buildTestWallet()];
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushUpdates();
-}
-
 function getField() {
   return screen.getByLabelText(t('quickAdd.field'));
 }
 
 async function typeLine(text: string, options: Parameters<typeof renderApp>[0] = { records: { wallets } }) {
   const app = await renderApp(options);
-  await pressButton(t('common.tabs.add'));
+  await pressControl(t('common.tabs.add'));
   fireEvent.changeText(getField(), text);
   return app;
 }
@@ -36,7 +32,7 @@ describe('typing', () => {
   test('Save posts every row', async () => {
     const app = await typeLine('tea 15, bus 9');
 
-    await pressButton(/^Save 2 entries · EGP\s24$/);
+    await pressControl(/^Save 2 entries · EGP\s24$/);
 
     expect(await listTransactions(app)).toMatchObject([
       { merchant: 'Tea', amountMinor: 15_00, categoryId: 'food', source: 'manual' },
@@ -47,19 +43,19 @@ describe('typing', () => {
   test('Save leaves a row without an amount in the sheet', async () => {
     await typeLine('tea 15, pharmacy');
 
-    await pressButton(/^Save 1 entry/);
+    await pressControl(/^Save 1 entry/);
 
     expect(getField()).toHaveDisplayValue('pharmacy');
   });
 
   test('a row that is fixed after a save is added beside the saved one', async () => {
     const app = await typeLine('tea 15, pharmacy');
-    await pressButton(/^Save 1 entry/);
+    await pressControl(/^Save 1 entry/);
 
-    await pressButton(t('quickAdd.fixes.missingAmount'));
+    await pressControl(t('quickAdd.fixes.missingAmount'));
     fireEvent.changeText(screen.getByLabelText(t('quickAdd.amount')), '١٢٠');
-    await pressButton(t('common.actions.done'));
-    await pressButton(/^Save 1 entry/);
+    await pressControl(t('common.actions.done'));
+    await pressControl(/^Save 1 entry/);
 
     expect((await listTransactions(app)).map(({ merchant }) => merchant).sort()).toEqual(['Pharmacy', 'Tea']);
   });
@@ -70,29 +66,29 @@ describe('typing', () => {
   ])('%s on an error row rewrites the text', async (action, expected) => {
     await typeLine('salt and pepper 30');
 
-    await pressButton(t('quickAdd.fixes.missingAmount'));
-    await pressButton(action);
+    await pressControl(t('quickAdd.fixes.missingAmount'));
+    await pressControl(action);
 
     expect(getField()).toHaveDisplayValue(expected);
   });
 
   test("a row's edit survives further typing", async () => {
     const app = await typeLine('tea 15');
-    await pressButton(/^Tea/);
+    await pressControl(/^Tea/);
     fireEvent.changeText(screen.getByLabelText(t('transactions.form.note')), 'With Sara');
-    await pressButton(t('common.actions.done'));
+    await pressControl(t('common.actions.done'));
 
     fireEvent.changeText(getField(), 'bus 9, tea 15');
-    await pressButton(/^Save 2 entries/);
+    await pressControl(/^Save 2 entries/);
 
     expect((await listTransactions(app)).map(({ note }) => note)).toEqual([undefined, 'With Sara']);
   });
 
   test('Undo deletes the saved rows', async () => {
     const app = await typeLine('tea 15, bus 9');
-    await pressButton(/^Save 2 entries/);
+    await pressControl(/^Save 2 entries/);
 
-    await pressButton(t('common.actions.undo'));
+    await pressControl(t('common.actions.undo'));
 
     expect(await listTransactions(app)).toEqual([]);
   });
@@ -101,7 +97,7 @@ describe('typing', () => {
     const recurringRules = [buildTestRule({ startDate: '2027-01-15' })];
     await typeLine('rent 4500', { records: { wallets, recurringRules } });
 
-    await pressButton(/^Save 1 entry/);
+    await pressControl(/^Save 1 entry/);
 
     expect(screen.getByText('Added 1 entry · Linked to Rent')).toBeOnTheScreen();
   });
@@ -109,10 +105,10 @@ describe('typing', () => {
   test('Undo restores the posted bill that an entry replaced', async () => {
     const recurringRules = [buildTestRule({ startDate: '2027-01-15' })];
     const app = await typeLine('rent 4500', { records: { wallets, recurringRules } });
-    await pressButton(/^Save 1 entry/);
+    await pressControl(/^Save 1 entry/);
     expect(await listTransactions(app)).toMatchObject([{ source: 'manual' }]);
 
-    await pressButton(t('common.actions.undo'));
+    await pressControl(t('common.actions.undo'));
 
     expect(await listTransactions(app)).toMatchObject([{ source: 'recurring' }]);
   });
@@ -120,9 +116,9 @@ describe('typing', () => {
   test('Undo deletes the debt that a loan started', async () => {
     const app = await typeLine('lent Omar 100');
     expect(await screen.findByText(t('quickAdd.newDebt.owedToMe'))).toBeOnTheScreen();
-    await pressButton(/^Save 1 entry/);
+    await pressControl(/^Save 1 entry/);
 
-    await pressButton(t('common.actions.undo'));
+    await pressControl(t('common.actions.undo'));
 
     expect((await app.getServerData()).debts).toEqual([]);
   });
@@ -146,7 +142,7 @@ describe('typing', () => {
   test('closing asks before it discards the text', async () => {
     await typeLine('tea 15');
 
-    await pressButton(t('common.actions.close'));
+    await pressControl(t('common.actions.close'));
 
     expect(screen.getByText(t('common.discardChanges.title'))).toBeOnTheScreen();
   });
@@ -154,7 +150,7 @@ describe('typing', () => {
   test('links to the full form', async () => {
     await typeLine('');
 
-    await pressButton(t('quickAdd.fullForm'));
+    await pressControl(t('quickAdd.fullForm'));
 
     expect(await screen.findByText(t('transactions.form.newTitle'))).toBeOnTheScreen();
   });
@@ -194,7 +190,7 @@ describe('voice', () => {
     const app = await holdAndSpeak('tea fifteen');
 
     await fireAddButtonEvent('pressOut');
-    await pressButton(/^Save 1 entry/);
+    await pressControl(/^Save 1 entry/);
 
     expect(await listTransactions(app)).toMatchObject([{ amountMinor: 15_00, source: 'voice' }]);
   });
@@ -237,17 +233,17 @@ describe('voice', () => {
 
   test("the sheet's microphone adds to the typed text", async () => {
     const { services } = await typeLine('tea 15');
-    await pressButton(t('quickAdd.voice.speak'));
+    await pressControl(t('quickAdd.voice.speak'));
 
     act(() => services.speech.speakText('bus nine'));
-    await pressButton(t('common.actions.done'));
+    await pressControl(t('common.actions.done'));
 
     expect(getField()).toHaveDisplayValue('tea 15, bus nine');
   });
 
   test('listens in Arabic while the app is in English', async () => {
     const { services } = await typeLine('');
-    await pressButton(t('quickAdd.voice.speak'));
+    await pressControl(t('quickAdd.voice.speak'));
 
     fireEvent.press(screen.getByText('العربية'));
     await flushUpdates();

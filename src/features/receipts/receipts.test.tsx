@@ -3,8 +3,8 @@ import { buildTestTransaction, buildTestWallet, TEST_PRO_ENTITLEMENT } from '@sa
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { flushUpdates } from '../../../test/components/flushUpdates';
-import { pressText } from '../../../test/components/pressText';
 import { renderApp } from '../../../test/components/renderApp';
+import { pressText } from '../../../test/components/userActions';
 
 async function openPurchase(fields: Partial<Transaction> = {}, isPro = true) {
   const app = await renderApp({

@@ -7,11 +7,11 @@ import {
   buildTestWallet,
   type TestRecords,
 } from '@safi/core/testing';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { AppRoute } from '../../../dev/preview/appRoute';
-import { flushUpdates } from '../../../test/components/flushUpdates';
 import { renderApp } from '../../../test/components/renderApp';
+import { fillField, pressControl } from '../../../test/components/userActions';
 
 const RENT_DETAIL: AppRoute = ['RuleDetail', { ruleId: 'rent' }];
 const PURCHASE_DETAIL: AppRoute = ['TransactionDetail', { transactionId: 'purchase' }];
@@ -22,16 +22,6 @@ const listTransactions = (data: AccountData) => data.transactions.flatMap(({ rec
 
 function renderRoute(route: AppRoute, records: TestRecords = {}) {
   return renderApp({ route, records: { wallets: [buildTestWallet()], ...records } });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushUpdates();
-}
-
-async function fillField(label: string | RegExp, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await flushUpdates();
 }
 
 describe('rules', () => {
@@ -49,7 +39,7 @@ describe('rules', () => {
   test('an incomplete form saves nothing', async () => {
     const { t, getServerData } = await renderRoute('RuleForm');
 
-    await pressButton(t('common.actions.save'));
+    await pressControl(t('common.actions.save'));
 
     expect(screen.getByText(t('common.errors.amount.empty'))).toBeOnTheScreen();
     expect((await getServerData()).recurringRules).toEqual([]);
@@ -80,8 +70,8 @@ describe('rules', () => {
   test('Make recurring repeats a transaction from the next month', async () => {
     const { t, getServerData } = await renderRoute(PURCHASE_DETAIL, { transactions: [PURCHASE] });
 
-    await pressButton(/^Make recurring/);
-    await pressButton(t('common.actions.save'));
+    await pressControl(/^Make recurring/);
+    await pressControl(t('common.actions.save'));
 
     const data = await getServerData();
     expect(data.recurringRules).toMatchObject([{ name: 'Ironworks', nextDate: '2027-02-15' }]);
@@ -93,7 +83,7 @@ describe('rules', () => {
     const { t, getServerData } = await renderRoute(['RuleForm', { ruleId: 'rent' }], { recurringRules: [rule] });
 
     await fillField(t('recurring.form.amount'), '5000');
-    await pressButton(t('common.actions.save'));
+    await pressControl(t('common.actions.save'));
 
     expect((await getServerData()).recurringRules).toMatchObject([
       { anchorDay: 31, template: { amountMinor: 5_000_00 } },
@@ -103,8 +93,8 @@ describe('rules', () => {
   test('an occurrence can be skipped', async () => {
     const { getServerData } = await renderRoute(RENT_DETAIL, { recurringRules: [buildTestRule()] });
 
-    await pressButton(/1 March/);
-    await pressButton(/^Skip this one/);
+    await pressControl(/1 March/);
+    await pressControl(/^Skip this one/);
 
     expect((await getServerData()).recurringRules).toMatchObject([{ skippedDates: ['2027-03-01'] }]);
   });
@@ -116,17 +106,17 @@ describe('rules', () => {
       transactions: [payment],
     });
 
-    await pressButton(t('recurring.detail.useAmount'));
+    await pressControl(t('recurring.detail.useAmount'));
 
     expect((await getServerData()).recurringRules).toMatchObject([{ template: { amountMinor: 4_700_00 } }]);
   });
 
   test('Undo restores a deleted rule', async () => {
     const { t, getServerData } = await renderRoute(RENT_DETAIL, { recurringRules: [buildTestRule()] });
-    await pressButton(/^Delete/);
+    await pressControl(/^Delete/);
     expect((await getServerData()).recurringRules).toMatchObject([{ status: 'removed' }]);
 
-    await pressButton(t('common.actions.undo'));
+    await pressControl(t('common.actions.undo'));
 
     expect((await getServerData()).recurringRules).toMatchObject([{ status: 'active' }]);
   });
@@ -134,7 +124,7 @@ describe('rules', () => {
   test('a bill opens its rule', async () => {
     const { t } = await renderRoute('Bills', { recurringRules: [buildTestRule()] });
 
-    await pressButton(/^Rent/);
+    await pressControl(/^Rent/);
 
     expect(screen.getByText(t('recurring.detail.pause'))).toBeOnTheScreen();
   });
@@ -145,14 +135,14 @@ describe('subscriptions', () => {
     const app = await renderRoute(['Recurring', { tab: 'subscriptions' }], {
       transactions: buildMonthlyCharges([50_00, 50_00, 60_00]),
     });
-    await pressButton(/^Shahid/);
+    await pressControl(/^Shahid/);
     return app;
   }
 
   test('a dismissed subscription leaves the active list', async () => {
     const { t } = await openSubscription();
 
-    await pressButton(/^Not a subscription/);
+    await pressControl(/^Not a subscription/);
 
     expect(screen.getByText(t('recurring.subscriptions.emptyTitle'))).toBeOnTheScreen();
   });
@@ -160,8 +150,8 @@ describe('subscriptions', () => {
   test('a subscription becomes a rule at its latest price', async () => {
     const { t, getServerData } = await openSubscription();
 
-    await pressButton(/^Add to my bills/);
-    await pressButton(t('common.actions.save'));
+    await pressControl(/^Add to my bills/);
+    await pressControl(t('common.actions.save'));
 
     expect((await getServerData()).recurringRules).toMatchObject([
       { nextDate: '2027-02-10', template: { amountMinor: 60_00 } },
@@ -172,11 +162,11 @@ describe('subscriptions', () => {
 describe('installments', () => {
   test('Other takes any count and a fee', async () => {
     const { t, getServerData } = await renderRoute(PURCHASE_DETAIL, { transactions: [PURCHASE] });
-    await pressButton(t('installments.convert.other'));
+    await pressControl(t('installments.convert.other'));
 
     await fillField(t('installments.form.paymentCount'), '١٨');
     await fillField(/^Interest and fees/, '80');
-    await pressButton(t('common.actions.save'));
+    await pressControl(t('common.actions.save'));
 
     expect((await getServerData()).installmentPlans).toMatchObject([
       { purchaseId: 'purchase', paymentCount: 18, feeMinor: 80_00 },
@@ -189,7 +179,7 @@ describe('installments', () => {
     await fillField(t('installments.form.name'), 'Fridge');
     await fillField(t('installments.detail.price'), '24000');
     await fillField(/^Payments already made/, '5');
-    await pressButton(t('common.actions.save'));
+    await pressControl(t('common.actions.save'));
 
     expect((await getServerData()).installmentPlans).toMatchObject([{ startDate: '2026-09-15', priorPaymentCount: 5 }]);
   });
@@ -200,17 +190,17 @@ describe('installments', () => {
     });
 
     await fillField(t('installments.form.paymentCount'), '1');
-    await pressButton(t('common.actions.save'));
+    await pressControl(t('common.actions.save'));
 
     expect(screen.getByText(t('installments.errors.paymentCount'))).toBeOnTheScreen();
   });
 
   test('a payment is recorded by hand', async () => {
     const { t, getServerData } = await renderRoute('Installments', { installmentPlans: [buildTestInstallmentPlan()] });
-    await pressButton(/^Phone/);
+    await pressControl(/^Phone/);
 
-    await pressButton(t('installments.detail.payNext', { number: 1 }));
-    await pressButton(/^Paid today/);
+    await pressControl(t('installments.detail.payNext', { number: 1 }));
+    await pressControl(/^Paid today/);
 
     expect(listTransactions(await getServerData())).toMatchObject([
       { amountMinor: 83_33, link: { dueDate: '2027-02-01' } },
@@ -223,8 +213,8 @@ describe('installments', () => {
       installmentPlans: [buildTestInstallmentPlan({ purchaseId: 'purchase' })],
     });
 
-    await pressButton(t('common.actions.more'));
-    await pressButton(/^Undo installments/);
+    await pressControl(t('common.actions.more'));
+    await pressControl(/^Undo installments/);
 
     expect(listTransactions(await getServerData()).map(({ installmentPlanId }) => installmentPlanId)).toEqual([
       undefined,

@@ -5,8 +5,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createSharedLedger } from '../../../dev/fixtures/sharedLedger';
 import { flushUpdates } from '../../../test/components/flushUpdates';
-import { pressText } from '../../../test/components/pressText';
 import { renderApp } from '../../../test/components/renderApp';
+import { pressText } from '../../../test/components/userActions';
 import { buildServerRecord, buildTransactionChange, findStorageKeys } from '../../../test/sync/testPhone';
 import { createTranslator } from '../../i18n';
 

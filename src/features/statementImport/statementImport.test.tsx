@@ -3,8 +3,8 @@ import { buildTestTransaction, buildTestWallet, type TestRecords } from '@safi/c
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { flushUpdates } from '../../../test/components/flushUpdates';
-import { pressText } from '../../../test/components/pressText';
 import { renderApp } from '../../../test/components/renderApp';
+import { pressText } from '../../../test/components/userActions';
 import { navigationRef } from '../../navigation/navigationRef';
 
 // The React Native presets cannot run `import()`, so these tests read every file as UTF-8 CSV.

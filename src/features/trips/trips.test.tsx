@@ -5,8 +5,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { TRIP_RECORDS } from '../../../dev/fixtures/tripRecords';
 import { flushUpdates } from '../../../test/components/flushUpdates';
-import { pressText } from '../../../test/components/pressText';
 import { renderApp } from '../../../test/components/renderApp';
+import { pressText } from '../../../test/components/userActions';
 
 const entitlements = [TEST_PRO_ENTITLEMENT];
 const records = { ...TRIP_RECORDS, entitlements };

@@ -6,11 +6,11 @@ import {
   TEST_PRO_ENTITLEMENT,
   type TestRecords,
 } from '@safi/core/testing';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildBankTextRecords } from '../../../dev/fixtures/bankTextRecords';
-import { flushUpdates } from '../../../test/components/flushUpdates';
 import { renderApp } from '../../../test/components/renderApp';
+import { fillField, pressControl } from '../../../test/components/userActions';
 
 const entitlements = [TEST_PRO_ENTITLEMENT];
 const bank = buildTestWallet({ openingBalanceMinor: 1_000_00 });
@@ -24,16 +24,6 @@ const dollars = buildTestWallet({
 
 const renderTab = (records: TestRecords) => renderApp({ records, route: ['Tabs', { screen: 'Wallets' }] });
 const renderDetail = (records: TestRecords) => renderApp({ records, route: ['WalletDetail', { walletId: 'bank' }] });
-
-async function pressControl(name: string, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
-}
-
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await flushUpdates();
-}
 
 describe('Wallets tab', () => {
   test('adds a first wallet from the empty state', async () => {

@@ -1,16 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { flushUpdates } from '../../../../test/components/flushUpdates';
 import { renderComponent } from '../../../../test/components/renderComponent';
+import { pressText } from '../../../../test/components/userActions';
 import { openTestStore } from '../../../../test/sync/testPhone';
 import { RecordStoreProvider } from '../../../storage';
 import { BriefSettings } from './BriefSettings';
 import { ReminderTasks } from './ReminderTasks';
-
-async function pressText(text: string) {
-  fireEvent.press(screen.getByText(text));
-  await flushUpdates();
-}
 
 async function renderAndAnswerPrompt(answer: 'granted' | 'denied') {
   const { store } = await openTestStore();

@@ -73,7 +73,7 @@ function findCandidate(
   occurrence: Occurrence,
 ): OccurrenceCandidate | undefined {
   const deviation = getAmountDeviation(batch.data, stated, occurrence);
-  // A bank text names a payee that also sells other things, whereas a typed entry names the bill itself.
+  // A bank text names a payee that also sells other products, whereas a typed entry names the bill itself.
   const isVarying =
     (isTypedEntry(stated) || isUtilityBill(occurrence)) &&
     fitsVaryingPayment(stated, occurrence, getPaidAmount(batch.data, stated, occurrence.currency));
