@@ -4,16 +4,19 @@ import type { ReactNode } from 'react';
 import { Card, ItemRow } from '../../../components';
 import { useFormatter, useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAccountData } from '../../../storage';
 import { PLAN_ICONS } from '../../planLayout/planIcons';
 import { CircleTrack } from './CircleTrack';
 
 export function CircleCard({ progress }: { progress: CircleProgress }): ReactNode {
   const { t } = useTranslation();
-  const { formatAmount, formatDetails } = useFormatter();
+  const { formatAmount, formatDetails, formatMoney } = useFormatter();
   const navigation = useAppNavigation();
   const { id, name, contributionMinor, currency, memberCount } = progress.circle;
+  const { ledger } = useAccountData();
+  const formatContribution = currency === ledger.currency ? formatAmount : formatMoney;
   const subtitle = formatDetails(
-    t('plans.perMonth', { amount: formatAmount(contributionMinor, currency) }),
+    t('plans.perMonth', { amount: formatContribution(contributionMinor, currency) }),
     t('circles.card.memberCount', { count: memberCount }),
     progress.isCompleted && t('circles.completed'),
   );
