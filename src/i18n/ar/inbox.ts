@@ -121,12 +121,12 @@ export const inbox: ArabicMessages<typeof english> = {
     merged: 'حُسبت مرة واحدة',
     nothingAdded: 'هذه الرسائل تحتاج إلى مراجعتك، فلم يُضف شيء.',
     discarded: {
-      zero: 'لم تُتجاهل أي رسالة',
-      one: 'تم تجاهل الرسالة',
-      two: 'تم تجاهل رسالتين',
-      few: 'تم تجاهل {{count}} رسائل',
-      many: 'تم تجاهل {{count}} رسالة',
-      other: 'تم تجاهل {{count}} رسالة',
+      zero: 'لم تُتجاهل أي معاملة',
+      one: 'تم تجاهل المعاملة',
+      two: 'تم تجاهل معاملتين',
+      few: 'تم تجاهل {{count}} معاملات',
+      many: 'تم تجاهل {{count}} معاملة',
+      other: 'تم تجاهل {{count}} معاملة',
     },
     arrivedOne: 'رسالة بنكية جديدة: {{name}}، {{amount}}',
     arrived: {

@@ -90,7 +90,7 @@ export const inbox = {
     added: { one: 'Added 1 bank text', other: 'Added {{count}} bank texts' },
     merged: 'Counted once',
     nothingAdded: 'These need a closer look, so nothing was added.',
-    discarded: { one: 'Text discarded', other: '{{count}} texts discarded' },
+    discarded: { one: 'Entry discarded', other: '{{count}} entries discarded' },
     arrivedOne: 'New bank text: {{name}}, {{amount}}',
     arrived: { one: '1 new bank text to review', other: '{{count}} new bank texts to review' },
     addedAndWaiting: '{{added}} · {{total}} more to review',
