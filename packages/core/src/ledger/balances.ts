@@ -68,24 +68,25 @@ function listEarlierInstallmentTransactions(
     .filter(({ walletId, occurredAt }) => walletId === wallet.id && occurredAt < wallet.openingBalanceAt);
 }
 
+function subtractPayments(purchase: Transaction, transactions: readonly Transaction[]): number {
+  const payments = transactions.filter(({ link }) => link?.id === purchase.installmentPlanId);
+  return (getWalletAmount(purchase) ?? 0) - sumBy(payments, (payment) => getWalletAmount(payment) ?? 0);
+}
+
 /** Returns the amount of a converted `purchase`, less its payments from before the opening balance of `wallet`. */
 export function getDeferredAmount(
   data: Pick<AccountData, 'transactions'>,
   wallet: Draft<Wallet>,
   purchase: Transaction,
 ): number {
-  const payments = listEarlierInstallmentTransactions(data, wallet).filter(
-    ({ link }) => link?.id === purchase.installmentPlanId,
-  );
-  return (getWalletAmount(purchase) ?? 0) - sumBy(payments, (payment) => getWalletAmount(payment) ?? 0);
+  return subtractPayments(purchase, listEarlierInstallmentTransactions(data, wallet));
 }
 
 /** The stated opening balance includes the debit of every earlier purchase, also of one that is now paid in installments. */
 function getOpeningBalance(data: Pick<AccountData, 'transactions'>, wallet: Draft<Wallet>): number {
-  const purchases = listEarlierInstallmentTransactions(data, wallet).filter(
-    ({ installmentPlanId }) => installmentPlanId !== undefined,
-  );
-  return wallet.openingBalanceMinor + sumBy(purchases, (purchase) => getDeferredAmount(data, wallet, purchase));
+  const transactions = listEarlierInstallmentTransactions(data, wallet);
+  const purchases = transactions.filter(({ installmentPlanId }) => installmentPlanId !== undefined);
+  return wallet.openingBalanceMinor + sumBy(purchases, (purchase) => subtractPayments(purchase, transactions));
 }
 
 /** Returns the balance in the wallet's currency, after every transaction up to and including `instant`. */
