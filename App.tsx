@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { IncomingShareReceiver } from './src/features/incomingShare/components/IncomingShareReceiver';
-import { DeepLinkListener } from './src/features/shortcuts/components/DeepLinkListener';
-import type { Services } from './src/services/services';
-import { AppProviders } from './src/session/AppProviders';
-import { SessionProvider } from './src/session/SessionProvider';
-import { SessionGate } from './src/shell/SessionGate';
+import { IncomingShareReceiver } from '@/features/capture';
+import { DeepLinkListener } from '@/features/quickAdd';
+import type { Services } from '@/services/services';
+import { AppProviders } from '@/session/AppProviders';
+import { SessionProvider } from '@/session/SessionProvider';
+import { SessionGate } from '@/shell/SessionGate';
 
 export function App({ services }: { services: Services }): ReactNode {
   return (

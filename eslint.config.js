@@ -2,12 +2,18 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
 
+const layersConfig = require('./eslint.layers');
+
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 const PHONE_FILES = ['src/**', 'packages/**', 'modules/**', 'App.tsx', 'index.tsx'];
 
 const DEV_IMPORTS = {
-  regex: '^(\\.\\.?/)+(dev|test)/|/testing(/|$)',
+  regex: '^((\\.\\.?/)+|~/)(dev|test)/|/testing(/|$)',
   message: 'Only dev/ and tests may import dev/ or test helpers.',
+};
+const DEEP_RELATIVE_IMPORTS = {
+  regex: '^(\\.\\./){3}',
+  message: 'Use a tsconfig path: @/ for src, ~/ for the repository root.',
 };
 const PLATFORM_IMPORTS = {
   regex: '^(react|expo|@expo|@react-|firebase|@firebase|node:)',
@@ -51,7 +57,11 @@ const SYNTAX_MISSING_ON_HERMES = [
 ];
 
 function restrictImports(files, patterns) {
-  return { files, ignores: TEST_FILES, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: [DEEP_RELATIVE_IMPORTS, ...patterns] }] },
+  };
 }
 
 module.exports = defineConfig([
@@ -85,6 +95,8 @@ module.exports = defineConfig([
       'no-restricted-syntax': ['error', ...SYNTAX_MISSING_ON_HERMES],
     },
   },
+  layersConfig,
+  { rules: { 'no-restricted-imports': ['error', { patterns: [DEEP_RELATIVE_IMPORTS] }] } },
   restrictImports(['src/**', 'App.tsx'], [DEV_IMPORTS, CAPABILITY_IMPORTS, ICON_INDEX_IMPORT]),
   restrictImports(['src/services/{firebase,device}/**', 'functions/**', 'modules/**', 'index.tsx'], [DEV_IMPORTS]),
   restrictImports(['packages/core/**'], [DEV_IMPORTS, PLATFORM_IMPORTS]),

@@ -2,15 +2,15 @@ import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { loadPreferences } from '@/preferences';
+import { createDeviceServices } from '@/services/device/createDeviceServices';
+import { registerAndroidWidgetTask } from '@/services/device/widgets/androidWidgets';
+import { createAuthPersistence } from '@/services/firebase/authPersistence';
+import { createFirebaseServices } from '@/services/firebase/createFirebaseServices';
+import { readFirebaseSettings } from '@/services/firebase/readFirebaseSettings';
+import { buildSignedOutSnapshot } from '@/services/widgetMessages';
+import { UnconfiguredApp } from '@/shell/UnconfiguredApp';
 import { App } from './App';
-import { buildSignedOutSnapshot } from './src/features/widgets/snapshot/buildSnapshot';
-import { loadPreferences } from './src/preferences';
-import { createDeviceServices } from './src/services/device/createDeviceServices';
-import { registerAndroidWidgetTask } from './src/services/device/widgets/androidWidgets';
-import { createAuthPersistence } from './src/services/firebase/authPersistence';
-import { createFirebaseServices } from './src/services/firebase/createFirebaseServices';
-import { readFirebaseSettings } from './src/services/firebase/readFirebaseSettings';
-import { UnconfiguredApp } from './src/shell/UnconfiguredApp';
 
 const deviceServices = createDeviceServices();
 const appElement = createAppElement();

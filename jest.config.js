@@ -12,6 +12,8 @@ const ES_MODULE_PACKAGES = [
   'geokdbush',
   'tinyqueue',
 ].join('|');
+/** The `paths` of tsconfig.json. */
+const PATH_ALIASES = { '^@/(.*)$': '<rootDir>/src/$1', '^~/(.*)$': '<rootDir>/$1' };
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
 
 function createNodeProject(displayName, testMatch) {
@@ -19,8 +21,13 @@ function createNodeProject(displayName, testMatch) {
     displayName,
     testMatch,
     testEnvironment: 'node',
+    moduleNameMapper: PATH_ALIASES,
     modulePathIgnorePatterns: GENERATED_DIRECTORIES,
-    transform: { '\\.m?[jt]s$': '@swc/jest' },
+    transform: {
+      // An index loads each module on first use, so importing a feature's function loads none of its screens.
+      '/src/(features/)?\\w+/index\\.ts$': ['@swc/jest', { module: { lazy: { patterns: ['.*'] } } }],
+      '\\.m?[jt]s$': '@swc/jest',
+    },
     transformIgnorePatterns: ['/node_modules/(?!(d3-|@exodus|unpdf|kdbush|geokdbush|tinyqueue))'],
   };
 }
@@ -36,8 +43,9 @@ function createComponentProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
     testMatch,
-    // Metro reads this module from its source. In the CommonJS build, Babel recognizes only some of its worklets.
     moduleNameMapper: {
+      ...PATH_ALIASES,
+      // Metro reads this module from its source. In the CommonJS build, Babel recognizes only some of its worklets.
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
@@ -62,7 +70,7 @@ module.exports = {
     // Android repeats the tests whose code differs by platform; test/components renders every screen.
     createComponentProject('android', [
       '<rootDir>/{src/components,src/services,test/components}/**/*.test.tsx',
-      '<rootDir>/src/features/{auth,captureSetup,widgets}/**/*.test.tsx',
+      '<rootDir>/src/features/{account/auth,capture/setup,widgets}/**/*.test.tsx',
     ]),
     // `npm run test:integration` starts the emulators and the web build that this project needs.
     createNodeProject('integration', ['<rootDir>/test/!(native)/**/*.test.ts']),

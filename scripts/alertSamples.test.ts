@@ -1,8 +1,8 @@
-import { listFinancialKeywords, parseAlert } from '@safi/core/alerts';
-import { findInstitution } from '@safi/core/institutions';
+import { listFinancialKeywords, parseAlert } from '@safi/core/capture';
+import { normalizeForSearch } from '@safi/core/language';
 import { formatDecimal } from '@safi/core/money';
 import { parsedAlertSchema } from '@safi/core/records';
-import { normalizeForSearch } from '@safi/core/text';
+import { findInstitution } from '@safi/core/reference';
 import fc from 'fast-check';
 
 import { readAlertSamples } from './alertSamples';

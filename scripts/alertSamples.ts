@@ -1,12 +1,11 @@
-import { join } from 'node:path';
-
-import type { Alert } from '@safi/core/alerts';
+import type { Alert } from '@safi/core/capture';
 import { captureSchema, countrySchema } from '@safi/core/records';
+import { join } from 'node:path';
 import { z } from 'zod';
 
 import { readJsonLines } from './jsonLines';
 
-const SAMPLES_DIRECTORY = 'packages/core/src/alerts/samples';
+const SAMPLES_DIRECTORY = 'packages/core/src/capture/alerts/samples';
 const RECEIVED_AT = Date.parse('2026-12-31T12:00:00Z');
 
 const sampleSchema = z.object({

@@ -1,4 +1,4 @@
-import type { AlertResult } from '@safi/core/alerts';
+import type { AlertResult } from '@safi/core/capture';
 import { formatDecimal, type Money } from '@safi/core/money';
 
 function formatAmount(money: Money | undefined): string | null {

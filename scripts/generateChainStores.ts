@@ -1,10 +1,8 @@
 // Writes the chain store table of @safi/core/merchants. Usage: see docs/data.md.
+import { splitIntoTokens } from '@safi/core/language';
+import { groupBy } from '@safi/core/primitives';
+import { listInstitutions, type BuiltInCategoryId } from '@safi/core/reference';
 import { join } from 'node:path';
-
-import { listInstitutions } from '@safi/core/institutions';
-import type { BuiltInCategoryId } from '@safi/core/ledger';
-import { groupBy } from '@safi/core/lists';
-import { splitIntoTokens } from '@safi/core/merchants';
 
 import { readJsonFile, writeGeneratedTable } from './generatedTable';
 
@@ -72,16 +70,16 @@ const stores = Object.entries(nsi).flatMap(([path, { items }]) => {
     .map((name) => ({ key: name.replaceAll(' ', ''), categoryId }));
 });
 
-const unambiguousStores = [...groupBy(stores, ({ key }) => key).values()].flatMap((namesakes) => {
+const unambiguousStores = [...groupBy(stores, ({ key }) => key).values()].flatMap((storesWithKey) => {
   // A fuel brand is also listed for its shop and its car wash.
-  const fuelStation = namesakes.find(({ categoryId }) => categoryId === 'fuel');
-  const categoryIds = new Set(namesakes.map(({ categoryId }) => categoryId));
+  const fuelStation = storesWithKey.find(({ categoryId }) => categoryId === 'fuel');
+  const categoryIds = new Set(storesWithKey.map(({ categoryId }) => categoryId));
   if (fuelStation) return [fuelStation];
-  return categoryIds.size === 1 ? namesakes.slice(0, 1) : [];
+  return categoryIds.size === 1 ? storesWithKey.slice(0, 1) : [];
 });
 
 writeGeneratedTable(
-  'packages/core/src/merchants/data/chainStores.generated.json',
+  'packages/core/src/reference/merchants/data/chainStores.generated.json',
   [...groupBy(unambiguousStores, ({ categoryId }) => categoryId)].map(([categoryId, categoryStores]) => ({
     categoryId,
     keys: categoryStores

@@ -1,10 +1,8 @@
 // Writes the city table of @safi/core/cities from GeoNames data. Usage: see docs/places.md.
+import { getCityKey, listInstitutions } from '@safi/core/reference';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { listInstitutions } from '@safi/core/institutions';
-
-import { getCityKey } from '../packages/core/src/cities/getCityKey';
 import { writeGeneratedTable } from './generatedTable';
 import { ARABIC_CITY_NAMES } from './places/arabicCityNames';
 
@@ -94,4 +92,4 @@ const rows = readFileSync(join(packageDirectory, 'dist/cities500.txt'), 'utf8')
   .sort((first, second) => second.population - first.population)
   .map(formatRow);
 
-writeGeneratedTable('packages/core/src/cities/cities.generated.json', rows);
+writeGeneratedTable('packages/core/src/reference/cities/cities.generated.json', rows);

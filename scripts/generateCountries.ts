@@ -70,5 +70,5 @@ const currencies = CURRENCY_CODES.map((code) => {
   return { code, name, nameAr };
 });
 
-writeGeneratedTable('packages/core/src/countries/countries.generated.json', countries);
-writeGeneratedTable('packages/core/src/countries/currencies.generated.json', currencies);
+writeGeneratedTable('packages/core/src/reference/countries/countries.generated.json', countries);
+writeGeneratedTable('packages/core/src/reference/countries/currencies.generated.json', currencies);

@@ -1,8 +1,7 @@
 // Writes the price catalogue of the functions from an Open Prices export. Usage: see docs/places.md.
-import { join } from 'node:path';
-
 import { getLocalDate } from '@safi/core/calendar';
-import { listInstitutions } from '@safi/core/institutions';
+import { listInstitutions } from '@safi/core/reference';
+import { join } from 'node:path';
 
 import { PRICE_CATALOG_FILE } from '../functions/src/places/catalogFiles';
 import { buildPriceCatalog } from './places/buildPriceCatalog';

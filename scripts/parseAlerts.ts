@@ -1,4 +1,4 @@
-import { parseAlert } from '@safi/core/alerts';
+import { parseAlert } from '@safi/core/capture';
 import { captureSchema, countrySchema } from '@safi/core/records';
 import { z } from 'zod';
 

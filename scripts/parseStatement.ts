@@ -1,8 +1,4 @@
-import { readFileSync, statSync } from 'node:fs';
-import { parseArgs } from 'node:util';
-
 import { getLocalDate } from '@safi/core/calendar';
-import { formatDecimal, isCurrencyCode } from '@safi/core/money';
 import {
   AmbiguityError,
   assertStatementSize,
@@ -15,7 +11,10 @@ import {
   type Question,
   type Statement,
   type StatementSettings,
-} from '@safi/core/statements';
+} from '@safi/core/capture';
+import { formatDecimal, isCurrencyCode } from '@safi/core/money';
+import { readFileSync, statSync } from 'node:fs';
+import { parseArgs } from 'node:util';
 
 const USAGE = `Usage: parse:statement FILE --currency CODE [--date-order DMY|MDY|YMD] [--year YEAR]
   [--positive-is-debit | --positive-is-credit] [--decimal-separator .|,] [--encoding NAME] [--columns ROLE,ROLE,...]

@@ -1,7 +1,7 @@
-import { planIngestAlerts } from '@safi/core/captures';
-import { getCountry } from '@safi/core/countries';
+import { planIngestAlerts } from '@safi/core/capture';
+import { parseAmount } from '@safi/core/language';
 import { calculateTotals, getWalletBalance, planNewAccount } from '@safi/core/ledger';
-import { formatDecimal, parseAmount } from '@safi/core/money';
+import { formatDecimal } from '@safi/core/money';
 import {
   countrySchema,
   createMemoryAccount,
@@ -11,6 +11,7 @@ import {
   type MemoryAccount,
   type RecordChange,
 } from '@safi/core/records';
+import { getCountry } from '@safi/core/reference';
 import { z } from 'zod';
 
 import { transformJsonLines } from './jsonLines';

@@ -1,6 +1,5 @@
+import { findInstitution, listInstitutions } from '@safi/core/reference';
 import { readFileSync, writeFileSync } from 'node:fs';
-
-import { findInstitution, listInstitutions } from '@safi/core/institutions';
 
 import { readAlertSamples } from './alertSamples';
 

@@ -1,7 +1,7 @@
 import type { Language } from '@safi/core/records';
 import type { Locator, Page } from 'playwright-core';
 
-import { createTranslator, type Translator } from '../../src/i18n/translator';
+import { createTranslator, type Translator } from '@/i18n/translator';
 import type { AppRoute } from '../preview/appRoute';
 
 /** A string matches the whole text; use a regular expression to match a part. */

@@ -1,8 +1,8 @@
 import type { Language } from '@safi/core/records';
 import type { Page } from 'playwright-core';
 
-import * as arabicMessages from '../../src/i18n/ar';
-import * as englishMessages from '../../src/i18n/en';
+import * as arabicMessages from '@/i18n/ar';
+import * as englishMessages from '@/i18n/en';
 import { findLayoutFaults, type LayoutFault } from './findLayoutFaults';
 
 const MIN_FRAGMENT_LENGTH = 10;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '../../src/components';
-import { useTranslation } from '../../src/i18n';
-import type { AppleButtonProps } from '../../src/services/socialSignIn';
+import { Button } from '@/components';
+import { useTranslation } from '@/i18n';
+import type { AppleButtonProps } from '@/services/socialSignIn';
 
 const LABELS = { en: 'Continue with Apple', ar: 'المتابعة باستخدام Apple' };
 

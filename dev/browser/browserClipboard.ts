@@ -1,4 +1,4 @@
-import type { Clipboard } from '../../src/services/clipboard';
+import type { Clipboard } from '@/services/clipboard';
 
 /** Uses `fallback` when the browser denies clipboard access, as headless Chromium does. */
 export function createBrowserClipboard(fallback: Clipboard): Clipboard {

@@ -1,4 +1,4 @@
-import type { DeviceServices } from '../../src/services/deviceServices';
+import type { DeviceServices } from '@/services/deviceServices';
 import { createFakeBankCapture } from '../fakes/fakeBankCapture';
 import { createFakeClock } from '../fakes/fakeClock';
 import { createFakeDeviceServices, type FakeDeviceOptions, type FakeDeviceServices } from '../fakes/fakeDeviceServices';

@@ -1,4 +1,4 @@
-import type { LocalFile, OutgoingFile } from '../../src/services/files';
+import type { LocalFile, OutgoingFile } from '@/services/files';
 import type { FakeFiles } from '../fakes/fakeFiles';
 import type { FakeMediaStore } from '../fakes/fakeMediaStore';
 import type { FakePhotos } from '../fakes/fakePhotos';

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../../src/services/keyValueStorage';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 const STORE_NAME = 'entries';
 

@@ -1,6 +1,6 @@
 import { addDays, getLocalDate, type Instant, type LocalDate } from '@safi/core/calendar';
-import { getInstitution } from '@safi/core/institutions';
-import type { CatalogSource, Coordinates } from '@safi/core/places';
+import type { CatalogSource } from '@safi/core/places';
+import { getInstitution, type Coordinates } from '@safi/core/reference';
 
 import type { AtmCatalog, PriceCatalog } from '../../functions/src/places/catalogFiles';
 import { createCatalogs, type Catalogs } from '../../functions/src/places/catalogs';

@@ -1,5 +1,5 @@
 const PRODUCTION_ENTRY = '/index.tsx';
-const DEVELOPMENT_DIRECTORIES = ['/dev/', '/test/', '/packages/core/src/testing/'];
+const DEVELOPMENT_DIRECTORIES = ['/dev/', '/test/', '/packages/core/testing/'];
 
 /** `sources` is the module list of a source map, in which `/` is the repository root. */
 export function findDevelopmentSources(sources: readonly string[]): string[] {

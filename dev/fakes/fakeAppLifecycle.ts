@@ -1,5 +1,5 @@
-import type { AppLifecycle, AppLifecycleState } from '../../src/services/appLifecycle';
-import { createEmitter } from '../../src/services/subscription';
+import type { AppLifecycle, AppLifecycleState } from '@/services/appLifecycle';
+import { createEmitter } from '@/services/subscription';
 
 export interface FakeAppLifecycle extends AppLifecycle {
   setState: (state: AppLifecycleState) => void;

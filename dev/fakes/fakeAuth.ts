@@ -1,10 +1,4 @@
-import {
-  AuthError,
-  type AuthCredential,
-  type AuthProvider,
-  type AuthService,
-  type AuthUser,
-} from '../../src/services/auth';
+import { AuthError, type AuthCredential, type AuthProvider, type AuthService, type AuthUser } from '@/services/auth';
 
 /** Firebase's default password policy. */
 const MIN_PASSWORD_LENGTH = 6;

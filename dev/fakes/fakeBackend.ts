@@ -1,11 +1,11 @@
 import type { IntakeRequest, IntakeResponse } from '@safi/core/api';
 import type { StoredRecord } from '@safi/core/records';
 
+import type { BackendServices } from '@/services/backendServices';
+import type { Clock } from '@/services/clock';
+import type { Connectivity } from '@/services/connectivity';
 import { createAlertReceiver } from '../../functions/src/intake/receiveAlert';
 import type { ServerServices } from '../../functions/src/serverServices';
-import type { BackendServices } from '../../src/services/backendServices';
-import type { Clock } from '../../src/services/clock';
-import type { Connectivity } from '../../src/services/connectivity';
 import { createFakeAuth, type FakeAccount, type FakeAuth } from './fakeAuth';
 import { createFakeRemoteServer, type FakeRemoteServer } from './fakeRemoteServer';
 import { createFakeRemoteStore, type FakeRemoteStore } from './fakeRemoteStore';

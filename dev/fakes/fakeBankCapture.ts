@@ -7,10 +7,10 @@ import type {
   InboxPage,
   InstalledApp,
   NativeMessage,
-} from '../../src/services/bankCapture';
-import type { Clock } from '../../src/services/clock';
-import type { DevicePlatform } from '../../src/services/deviceInfo';
-import { createEmitter } from '../../src/services/subscription';
+} from '@/services/bankCapture';
+import type { Clock } from '@/services/clock';
+import type { DevicePlatform } from '@/services/deviceInfo';
+import { createEmitter } from '@/services/subscription';
 import { createFakeCaptureQueue, type FakeCaptureQueue } from './fakeCaptureQueue';
 import { classifyMessage, type FilterResult } from './fakeMessageFilter';
 import { createFakePermission, type FakePermission } from './fakePermission';

@@ -1,4 +1,4 @@
-import type { BarcodeCameraProps, BarcodeScanner } from '../../src/services/barcodeScanner';
+import type { BarcodeCameraProps, BarcodeScanner } from '@/services/barcodeScanner';
 import { createFakeComponent } from './fakeComponent';
 import { createFakePermission, type FakePermission } from './fakePermission';
 

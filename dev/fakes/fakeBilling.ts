@@ -1,8 +1,8 @@
 import type { BillingPeriod } from '@safi/core/records';
 
-import type { Billing, PurchaseResult, StoreProduct, StorePurchase } from '../../src/services/billing';
-import type { DeviceInfo } from '../../src/services/deviceInfo';
-import { createEmitter } from '../../src/services/subscription';
+import type { Billing, PurchaseResult, StoreProduct, StorePurchase } from '@/services/billing';
+import type { DeviceInfo } from '@/services/deviceInfo';
+import { createEmitter } from '@/services/subscription';
 import { createFakeProof } from './fakeStoreApis';
 
 type PurchaseOutcome = PurchaseResult['outcome'] | 'failed';

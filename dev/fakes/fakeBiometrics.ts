@@ -1,9 +1,4 @@
-import type {
-  AuthenticationOutcome,
-  AuthenticationPrompt,
-  Biometrics,
-  UnlockMethod,
-} from '../../src/services/biometrics';
+import type { AuthenticationOutcome, AuthenticationPrompt, Biometrics, UnlockMethod } from '@/services/biometrics';
 
 export interface FakeBiometrics extends Biometrics {
   shownPrompts: AuthenticationPrompt[];

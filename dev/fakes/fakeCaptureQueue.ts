@@ -1,4 +1,4 @@
-import type { CaptureQueue } from '../../src/services/bankCapture';
+import type { CaptureQueue } from '@/services/bankCapture';
 
 export interface FakeCaptureQueue extends Omit<CaptureQueue, 'enqueueTest'> {
   /** Writes `content` as it is, valid or not. Returns the entry id. */

@@ -1,4 +1,4 @@
-import type { Clipboard } from '../../src/services/clipboard';
+import type { Clipboard } from '@/services/clipboard';
 
 export function createFakeClipboard(): Clipboard {
   let clipboardText = '';

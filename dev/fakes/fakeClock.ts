@@ -1,6 +1,6 @@
 import type { Instant } from '@safi/core/calendar';
 
-import type { Clock } from '../../src/services/clock';
+import type { Clock } from '@/services/clock';
 
 export interface FakeClock extends Clock {
   setNow: (now: Instant) => void;

@@ -1,4 +1,4 @@
-import type { DatePicker, DatePickerProps } from '../../src/services/datePicker';
+import type { DatePicker, DatePickerProps } from '@/services/datePicker';
 import { createFakeComponent } from './fakeComponent';
 
 export interface FakeDatePicker extends DatePicker {

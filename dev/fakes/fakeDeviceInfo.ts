@@ -1,6 +1,6 @@
 import { TEST_TIME_ZONE } from '@safi/core/testing';
 
-import type { DeviceInfo, DevicePlatform } from '../../src/services/deviceInfo';
+import type { DeviceInfo, DevicePlatform } from '@/services/deviceInfo';
 
 export interface FakeDeviceInfoOptions {
   platform?: DevicePlatform;

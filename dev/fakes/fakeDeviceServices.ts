@@ -1,8 +1,8 @@
 import type { Instant } from '@safi/core/calendar';
 import { TEST_NOW } from '@safi/core/testing';
 
-import { createConnectivityState, type ConnectivityState } from '../../src/services/connectivity';
-import type { DeviceServices } from '../../src/services/deviceServices';
+import { createConnectivityState, type ConnectivityState } from '@/services/connectivity';
+import type { DeviceServices } from '@/services/deviceServices';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './fakeAppLifecycle';
 import { createFakeBankCapture, type FakeBankCapture } from './fakeBankCapture';
 import { createFakeBarcodeScanner, type FakeBarcodeScanner } from './fakeBarcodeScanner';

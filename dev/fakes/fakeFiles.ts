@@ -1,4 +1,4 @@
-import type { Files, LocalFile, OutgoingFile, OutgoingPdf } from '../../src/services/files';
+import type { Files, LocalFile, OutgoingFile, OutgoingPdf } from '@/services/files';
 
 export interface FakeFiles extends Files {
   sharedFiles: OutgoingFile[];

@@ -1,4 +1,4 @@
-import type { IncomingShares, SharedItem } from '../../src/services/incomingShares';
+import type { IncomingShares, SharedItem } from '@/services/incomingShares';
 
 export interface FakeIncomingShares extends IncomingShares {
   /** Replaces the previous share. A running app reads it when it next becomes active. */

@@ -1,6 +1,6 @@
-import type { Links } from '../../src/services/links';
-import type { Coordinates } from '../../src/services/location';
-import { createEmitter } from '../../src/services/subscription';
+import type { Links } from '@/services/links';
+import type { Coordinates } from '@/services/location';
+import { createEmitter } from '@/services/subscription';
 
 export interface FakeLinks extends Links {
   openedUrls: string[];

@@ -1,4 +1,4 @@
-import type { Coordinates, LocationService } from '../../src/services/location';
+import type { Coordinates, LocationService } from '@/services/location';
 import { createFakePermission, type FakePermission } from './fakePermission';
 
 const CENTRAL_CAIRO: Coordinates = { latitude: 30.0444, longitude: 31.2357 };

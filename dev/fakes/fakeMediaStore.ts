@@ -1,4 +1,4 @@
-import { validateMediaPath, type MediaStore } from '../../src/services/mediaStore';
+import { validateMediaPath, type MediaStore } from '@/services/mediaStore';
 
 export interface FakeMediaStore extends MediaStore {
   getStoredPaths: () => string[];

@@ -1,7 +1,7 @@
-import { getSenderKey } from '@safi/core/institutions';
-import { normalizeForSearch } from '@safi/core/text';
+import { normalizeForSearch } from '@safi/core/language';
+import { getSenderKey } from '@safi/core/reference';
 
-import type { MessageFilter } from '../../src/services/bankCapture';
+import type { MessageFilter } from '@/services/bankCapture';
 
 export type FilterResult = 'reject' | 'enqueue' | 'enqueueWithBanner';
 

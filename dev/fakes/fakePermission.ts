@@ -1,4 +1,4 @@
-import type { PermissionControl, PermissionStatus } from '../../src/services/permission';
+import type { PermissionControl, PermissionStatus } from '@/services/permission';
 
 export interface FakePermission extends PermissionControl {
   /** Acts as the system settings do. */

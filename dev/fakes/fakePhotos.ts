@@ -1,4 +1,4 @@
-import type { Photos } from '../../src/services/photos';
+import type { Photos } from '@/services/photos';
 import { createFakePermission, type FakePermission } from './fakePermission';
 
 export interface FakePhotos extends Photos, FakePermission {

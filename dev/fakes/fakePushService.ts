@@ -1,5 +1,5 @@
-import type { LocalNotification, PushService, ScheduledNotification } from '../../src/services/pushService';
-import { createEmitter } from '../../src/services/subscription';
+import type { LocalNotification, PushService, ScheduledNotification } from '@/services/pushService';
+import { createEmitter } from '@/services/subscription';
 import { createFakePermission, type FakePermission } from './fakePermission';
 
 const IOS_SCHEDULED_LIMIT = 64;

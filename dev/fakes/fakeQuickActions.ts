@@ -1,4 +1,4 @@
-import type { QuickAction, QuickActions } from '../../src/services/quickActions';
+import type { QuickAction, QuickActions } from '@/services/quickActions';
 import type { FakeLinks } from './fakeLinks';
 
 export interface FakeQuickActions extends QuickActions {

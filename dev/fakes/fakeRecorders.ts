@@ -1,7 +1,7 @@
-import type { Analytics } from '../../src/services/analytics';
-import type { HapticFeedback, Haptics } from '../../src/services/haptics';
-import type { ScreenPrivacy } from '../../src/services/screenPrivacy';
-import type { SystemUi } from '../../src/services/systemUi';
+import type { Analytics } from '@/services/analytics';
+import type { HapticFeedback, Haptics } from '@/services/haptics';
+import type { ScreenPrivacy } from '@/services/screenPrivacy';
+import type { SystemUi } from '@/services/systemUi';
 
 // These capabilities return nothing to the app, so their fakes only record calls.
 

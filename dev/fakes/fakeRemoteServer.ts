@@ -7,7 +7,7 @@ import {
   type StoredRecord,
 } from '@safi/core/records';
 
-import type { Clock } from '../../src/services/clock';
+import type { Clock } from '@/services/clock';
 import {
   compareSyncPositions,
   isPagedCollection,
@@ -15,7 +15,7 @@ import {
   RemoteStoreError,
   type RemoteDocument,
   type RemoteQuery,
-} from '../../src/services/remoteStore';
+} from '@/services/remoteStore';
 
 interface ServerDocument extends RemoteDocument {
   collection: StoredRecord['collection'];

@@ -4,7 +4,7 @@ import {
   type RemoteListener,
   type RemoteQuery,
   type RemoteStore,
-} from '../../src/services/remoteStore';
+} from '@/services/remoteStore';
 import { createFakeRemoteServer, type FakeRemoteServer } from './fakeRemoteServer';
 
 interface FakeConnection {

@@ -1,4 +1,4 @@
-import type { SecureStorage } from '../../src/services/secureStorage';
+import type { SecureStorage } from '@/services/secureStorage';
 
 const SECURE_STORE_KEY_PATTERN = /^[\w.-]+$/;
 

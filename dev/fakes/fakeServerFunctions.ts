@@ -1,9 +1,9 @@
 import { ApiError, FUNCTIONS_REGION } from '@safi/core/api';
 
+import type { ServerFunctions } from '@/services/serverFunctions';
 import type { AlertReceiver } from '../../functions/src/intake/receiveAlert';
 import { runCallable } from '../../functions/src/runCallable';
 import type { ServerServices } from '../../functions/src/serverServices';
-import type { ServerFunctions } from '../../src/services/serverFunctions';
 import { PROJECT_ID } from '../emulators/emulatorConfig';
 import type { FakeAuth } from './fakeAuth';
 

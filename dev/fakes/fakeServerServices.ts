@@ -1,5 +1,5 @@
+import type { Clock } from '@/services/clock';
 import type { ServerServices } from '../../functions/src/serverServices';
-import type { Clock } from '../../src/services/clock';
 import { createSampleCatalogs } from '../catalogs/sampleCatalogs';
 import { createFakeAiProvider } from './fakeAiProvider';
 import { createFakeAppleSignInApi } from './fakeAppleSignInApi';

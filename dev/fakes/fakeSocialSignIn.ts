@@ -1,5 +1,5 @@
-import type { DevicePlatform } from '../../src/services/deviceInfo';
-import type { AppleButtonProps, SocialProvider, SocialSignIn } from '../../src/services/socialSignIn';
+import type { DevicePlatform } from '@/services/deviceInfo';
+import type { AppleButtonProps, SocialProvider, SocialSignIn } from '@/services/socialSignIn';
 import { createFakeComponent } from './fakeComponent';
 
 interface SocialAccount {

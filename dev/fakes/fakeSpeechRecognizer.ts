@@ -4,7 +4,7 @@ import type {
   SpeechRequest,
   SpeechResult,
   SpeechSession,
-} from '../../src/services/speechRecognizer';
+} from '@/services/speechRecognizer';
 import { createFakePermission, type FakePermission } from './fakePermission';
 
 const SPEAKING_VOLUME = 0.7;

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../../src/services/keyValueStorage';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 const MEGABYTE = 1024 * 1024;
 /** Android stores a larger value and then cannot read it. */

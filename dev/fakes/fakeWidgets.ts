@@ -1,5 +1,5 @@
-import type { Widgets } from '../../src/services/widgets';
-import type { WidgetKind, WidgetSnapshot } from '../../src/services/widgetSnapshot';
+import type { Widgets } from '@/services/widgets';
+import type { WidgetKind, WidgetSnapshot } from '@/services/widgetSnapshot';
 
 export interface FakeWidgets extends Widgets {
   publishCount: number;

@@ -2,8 +2,8 @@ import { getApp } from 'firebase/app';
 import { connectAuthEmulator, getAuth, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 
-import type { BackendServices } from '../../src/services/backendServices';
-import { createFirebaseServices } from '../../src/services/firebase/createFirebaseServices';
+import type { BackendServices } from '@/services/backendServices';
+import { createFirebaseServices } from '@/services/firebase/createFirebaseServices';
 import { EMULATOR_PORTS, getFunctionsUrl, PROJECT_ID } from '../emulators/emulatorConfig';
 
 interface EmulatorOptions {

@@ -3,9 +3,9 @@ import '../../global.css';
 import type { ComponentType, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { OverlayProvider } from '../../src/components';
-import { useServices } from '../../src/services/services';
-import { ThemeProvider } from '../../src/theme';
+import { OverlayProvider } from '@/components';
+import { useServices } from '@/services/services';
+import { ThemeProvider } from '@/theme';
 import { ChartsPage } from './pages/ChartsPage';
 import { ControlsPage } from './pages/ControlsPage';
 import { FormPage } from './pages/FormPage';

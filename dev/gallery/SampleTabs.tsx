@@ -5,8 +5,8 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { showToast, TabBar } from '../../src/components';
-import { useTranslation } from '../../src/i18n';
+import { showToast, TabBar } from '@/components';
+import { useTranslation } from '@/i18n';
 import { ignorePress } from './useSampleText';
 
 const TABS = [

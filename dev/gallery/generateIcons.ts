@@ -1,7 +1,7 @@
 import path from 'node:path';
 
-import { LOGO_CORNER_RADIUS, LOGO_PATH, LOGO_VIEW_SIZE } from '../../src/components/icons/logoShape';
-import { COLORS } from '../../src/theme/tokens';
+import { LOGO_CORNER_RADIUS, LOGO_PATH, LOGO_VIEW_SIZE } from '@/components/icons/logoShape';
+import { COLORS } from '@/theme/tokens';
 import { launchChromium } from '../automation/chromium';
 import { REPOSITORY_ROOT } from '../cli/paths';
 import { addCleanup, runCli } from '../cli/runCli';

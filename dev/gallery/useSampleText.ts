@@ -1,4 +1,4 @@
-import { useTranslation } from '../../src/i18n';
+import { useTranslation } from '@/i18n';
 
 /** Returns a function that selects sample text by app language. Sample text stays out of the app's translations. */
 export function useSampleText(): (english: string, arabic: string) => string {

@@ -1,8 +1,8 @@
 import { useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getLanguageDirection } from '../../src/i18n/bidi';
-import { usePreferences } from '../../src/preferences';
+import { getLanguageDirection } from '@/i18n/bidi';
+import { usePreferences } from '@/preferences';
 
 /** Sets `dir` on the document, which modals inherit, and on a view, from which react-native-web resolves `start`. */
 export function DocumentDirection({ children }: PropsWithChildren): ReactElement {

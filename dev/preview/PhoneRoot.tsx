@@ -2,9 +2,9 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { createDeviceServices } from '@/services/device/createDeviceServices';
+import { createAuthPersistence } from '@/services/firebase/authPersistence';
 import { App } from '../../App';
-import { createDeviceServices } from '../../src/services/device/createDeviceServices';
-import { createAuthPersistence } from '../../src/services/firebase/authPersistence';
 import { LOOPBACK_HOST } from '../emulators/emulatorConfig';
 import { createFakeBilling } from '../fakes/fakeBilling';
 import { createEmulatorServices } from '../firebase/emulatorServices';

@@ -1,7 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 
-import { navigationRef } from '../../src/navigation/navigationRef';
-import type { RootStackParamList } from '../../src/navigation/routes';
+import { navigationRef } from '@/navigation/navigationRef';
+import type { RootStackParamList } from '@/navigation/routes';
 
 /** A screen name, or a name with its parameters: `'ReviewInbox'`, `['Tabs', { screen: 'Activity' }]`. */
 export type AppRoute = {

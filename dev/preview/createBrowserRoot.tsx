@@ -1,9 +1,9 @@
 import type { ComponentType } from 'react';
 import { create } from 'zustand';
 
+import { loadPreferences, savePreferences } from '@/preferences';
+import { ServicesProvider } from '@/services/services';
 import { App } from '../../App';
-import { loadPreferences, savePreferences } from '../../src/preferences';
-import { ServicesProvider } from '../../src/services/services';
 import { Gallery } from '../gallery/Gallery';
 import { DocumentDirection } from './DocumentDirection';
 import { PhoneFrame } from './PhoneFrame';

@@ -1,6 +1,6 @@
 import { browserLocalPersistence } from 'firebase/auth';
 
-import type { BackendServices } from '../../src/services/backendServices';
+import type { BackendServices } from '@/services/backendServices';
 import { createBrowserDeviceServices, type BrowserDeviceServices } from '../browser/browserDeviceServices';
 import { createFakeBackend, type FakeBackend, type FakeBackendClient } from '../fakes/fakeBackend';
 import { createFakeSecureStorage } from '../fakes/fakeSecureStorage';

@@ -1,6 +1,6 @@
 import type { Language } from '@safi/core/records';
 
-import type { ask } from '../../src/i18n/en/ask';
+import type { ask } from '@/i18n/en/ask';
 import type { Scenario } from '../automation/scenario';
 
 function askSuggestions(...names: (keyof typeof ask.suggestions)[]): Scenario['runSteps'] {

@@ -1,4 +1,4 @@
-import { listWaitingCaptures } from '@safi/core/captures';
+import { listWaitingCaptures } from '@safi/core/capture';
 
 import type { Scenario } from '../automation/scenario';
 import {

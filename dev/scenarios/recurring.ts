@@ -1,4 +1,4 @@
-import { detectSubscriptions } from '@safi/core/subscriptions';
+import { detectSubscriptions } from '@safi/core/plans';
 import { buildMonthlyCharges, buildTestRule, buildTestTransaction, buildTestWallet } from '@safi/core/testing';
 
 import type { Scenario } from '../automation/scenario';

@@ -1,4 +1,4 @@
-import { getLocalizedCurrencyName } from '@safi/core/countries';
+import { getLocalizedCurrencyName } from '@safi/core/reference';
 
 import type { Scenario } from '../automation/scenario';
 

@@ -20,7 +20,7 @@ const FAULTY_STATEMENT = `Date,Description,Amount,Currency,Balance
 2026-11-07,BAKERY,12..5,EGP,4703.15
 2026-11-09,SALE OF APARTMENT,12500000.00,EGP,12504000.00`;
 
-const ENCRYPTED_PDF = readFileSync('packages/core/src/statements/fixtures/encrypted.pdf');
+const ENCRYPTED_PDF = readFileSync('packages/core/src/capture/statementFiles/fixtures/encrypted.pdf');
 
 function buildScenario(
   name: string,

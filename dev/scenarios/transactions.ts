@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@safi/core/calendar';
-import { getCategory } from '@safi/core/ledger';
 import type { Transaction } from '@safi/core/records';
+import { getCategory } from '@safi/core/reference';
 import { buildTestTransaction, buildTestWallet, TEST_NOW, type TestRecords } from '@safi/core/testing';
 import { findDoubleCharge } from '@safi/core/transactions';
 

@@ -1,5 +1,5 @@
 import { addDays, countDaysBetween, getLocalDate, getPeriod } from '@safi/core/calendar';
-import { checkBalance, getQuotaUsage, listWaitingCaptures } from '@safi/core/captures';
+import { checkBalance, getQuotaUsage, listWaitingCaptures } from '@safi/core/capture';
 import { getRangeTotals, getTransactionsInRange, getWalletBalance } from '@safi/core/ledger';
 
 import { buildSeedAccount, buildSeedRecords } from './buildSeedRecords';

@@ -1,5 +1,5 @@
 import type { Instant } from '@safi/core/calendar';
-import { createCapture } from '@safi/core/captures';
+import { createCapture } from '@safi/core/capture';
 import type { RecordChange } from '@safi/core/records';
 
 import { SEED_TIME_ZONE } from './seedContext';

@@ -1,4 +1,4 @@
-import { hasPro } from '@safi/core/pro';
+import { hasPro } from '@safi/core/account';
 import type { Entitlement, StoreName } from '@safi/core/records';
 import { TEST_NOW } from '@safi/core/testing';
 

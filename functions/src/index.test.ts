@@ -1,10 +1,9 @@
+import { CALLABLE_NAMES } from '@safi/core/api';
+import { declaredParams } from 'firebase-functions/params';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { CALLABLE_NAMES } from '@safi/core/api';
-import { declaredParams } from 'firebase-functions/params';
-
-import productionFunctions from './index';
+import productionFunctions from '.';
 
 test('the production entry defines the callables and the intake while no secret has a value', () => {
   expect(Object.keys(productionFunctions)).toEqual(expect.arrayContaining([...CALLABLE_NAMES, 'receiveAlert']));

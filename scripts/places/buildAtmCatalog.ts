@@ -1,4 +1,5 @@
-import { coordinatesSchema, listBankNameKeys } from '@safi/core/places';
+import { listBankNameKeys } from '@safi/core/places';
+import { coordinatesSchema } from '@safi/core/reference';
 import { z } from 'zod';
 
 import type { AtmCatalog, CatalogAtm } from '../../functions/src/places/catalogFiles';

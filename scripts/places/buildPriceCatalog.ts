@@ -1,7 +1,8 @@
 import type { LocalDate } from '@safi/core/calendar';
-import { parseAmount } from '@safi/core/money';
-import { coordinatesSchema, parseBarcode } from '@safi/core/places';
+import { parseAmount } from '@safi/core/language';
+import { parseBarcode } from '@safi/core/places';
 import { currencySchema } from '@safi/core/records';
+import { coordinatesSchema } from '@safi/core/reference';
 import { z } from 'zod';
 
 import type { CatalogPrice, CatalogStore, PriceCatalog } from '../../functions/src/places/catalogFiles';

@@ -1,4 +1,4 @@
-import type { ProgressListener } from '@safi/core/progress';
+import type { ProgressListener } from '@safi/core/primitives';
 
 const MAX_BLOCKING_MS = 50;
 

@@ -1,6 +1,6 @@
-import { getCurrencyLabel } from '@safi/core/countries';
 import { formatMoney as formatDigits } from '@safi/core/money';
 import type { Language } from '@safi/core/records';
+import { getCurrencyLabel } from '@safi/core/reference';
 
 import { isolateNumber } from './bidi';
 import { formatCount } from './formatCount';

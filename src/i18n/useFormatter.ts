@@ -1,7 +1,7 @@
 import { createContext, useContext, useMemo } from 'react';
 
-import { usePreferences } from '../preferences';
-import { useServices } from '../services/services';
+import { usePreferences } from '@/preferences';
+import { useServices } from '@/services/services';
 import { createFormatter, type Formatter } from './formatter';
 
 /** The time zone in which dates are shown. Without a provider it is the device's. */

@@ -1,6 +1,6 @@
 import type { Language } from '@safi/core/records';
 
-import { usePreferences } from '../preferences';
+import { usePreferences } from '@/preferences';
 import { createTranslator, type Translator } from './translator';
 
 const TRANSLATORS: Record<Language, Translator> = { en: createTranslator('en'), ar: createTranslator('ar') };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { StackRoute } from '../features/home/stackRoute';
+import type { StackRoute } from '@/features/home';
 
 export const MAX_URL_LENGTH = 8192;
 export const MAX_LINK_TEXT_LENGTH = 500;

@@ -1,36 +1,30 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { AccountParamList } from '../features/account/routes';
-import type { AskParamList } from '../features/ask/routes';
-import type { AtmsParamList } from '../features/atms/routes';
-import type { BackupParamList } from '../features/backup/routes';
-import type { BudgetsParamList } from '../features/budgets/routes';
-import type { CaptureSetupParamList } from '../features/captureSetup/routes';
-import type { CategoriesParamList } from '../features/categories/routes';
-import type { CirclesParamList } from '../features/circles/routes';
-import type { DataExportParamList } from '../features/dataExport/routes';
-import type { DebtsParamList } from '../features/debts/routes';
-import type { GoalsParamList } from '../features/goals/routes';
-import type { HomeParamList } from '../features/home/routes';
-import type { InboxParamList } from '../features/inbox/routes';
-import type { IncomeSplitParamList } from '../features/incomeSplit/routes';
-import type { InsightsParamList } from '../features/insights/routes';
-import type { InstallmentsParamList } from '../features/installments/routes';
-import type { PlansParamList } from '../features/plans/routes';
-import type { PricesParamList } from '../features/prices/routes';
-import type { ProParamList } from '../features/pro/routes';
-import type { ReceiptsParamList } from '../features/receipts/routes';
-import type { RecurringParamList } from '../features/recurring/routes';
-import type { SettingsParamList } from '../features/settings/routes';
-import type { SharedLedgerParamList } from '../features/sharedLedger/routes';
-import type { StatementImportParamList } from '../features/statementImport/routes';
-import type { TransactionDetailParamList } from '../features/transactionDetail/routes';
-import type { TransactionsParamList } from '../features/transactions/routes';
-import type { TripsParamList } from '../features/trips/routes';
-import type { WalletsParamList } from '../features/wallets/routes';
-import type { WidgetsParamList } from '../features/widgets/routes';
-import type { ZakatParamList } from '../features/zakat/routes';
+import type { AccountParamList, ProParamList } from '@/features/account';
+import type { BackupParamList, DataExportParamList } from '@/features/backup';
+import type { BudgetsParamList, IncomeSplitParamList } from '@/features/budgets';
+import type { CaptureSetupParamList, InboxParamList, StatementImportParamList } from '@/features/capture';
+import type { HomeParamList } from '@/features/home';
+import type { AskParamList, InsightsParamList } from '@/features/insights';
+import type { AtmsParamList, PricesParamList } from '@/features/places';
+import type {
+  CirclesParamList,
+  DebtsParamList,
+  GoalsParamList,
+  InstallmentsParamList,
+  PlansParamList,
+  RecurringParamList,
+  ZakatParamList,
+} from '@/features/plans';
+import type { ReceiptsParamList } from '@/features/receipts';
+import type { SettingsParamList } from '@/features/settings';
+import type { SharedLedgerParamList } from '@/features/sharedLedger';
+import type { TransactionDetailParamList } from '@/features/transactionDetail';
+import type { CategoriesParamList, TransactionsParamList } from '@/features/transactions';
+import type { TripsParamList } from '@/features/trips';
+import type { WalletsParamList } from '@/features/wallets';
+import type { WidgetsParamList } from '@/features/widgets';
 
 export type TabParamList = { Home: undefined; Activity: undefined; Budgets: undefined; Wallets: undefined };
 

@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import { useTheme } from '../theme';
+import { useTheme } from '@/theme';
 
 export function useNavigationTheme(): Theme {
   const { colorScheme, colors } = useTheme();

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createFakeStorage } from '../../dev/fakes/fakeStorage';
+import { createFakeStorage } from '~/dev/fakes/fakeStorage';
 import { clearLocalValues, defineLocalValue } from './localValue';
 
 const openCount = defineLocalValue('openCount', z.number(), 0);

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import type { ZodType } from 'zod';
 
-import { throwWriteError, type KeyValueStorage } from '../services/keyValueStorage';
+import { throwWriteError, type KeyValueStorage } from '@/services/keyValueStorage';
 import { readStoredJson } from './readStoredJson';
 
 export type LocalValueListener<Value> = (userId: string, value: Value) => void;

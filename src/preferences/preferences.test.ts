@@ -1,4 +1,4 @@
-import { createFakeStorage } from '../../dev/fakes/fakeStorage';
+import { createFakeStorage } from '~/dev/fakes/fakeStorage';
 import { loadPreferences, savePreferences } from './preferences';
 
 test.each([

@@ -2,7 +2,7 @@ import { languageSchema } from '@safi/core/records';
 import { z } from 'zod';
 import { create } from 'zustand';
 
-import { throwWriteError, type KeyValueStorage } from '../services/keyValueStorage';
+import { throwWriteError, type KeyValueStorage } from '@/services/keyValueStorage';
 import { readStoredJson } from './readStoredJson';
 
 const STORAGE_KEY = 'preferences';

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../services/keyValueStorage';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 /** Returns undefined when `key` is absent or its value is not JSON. Rejects when `storage` fails. */
 export async function readStoredJson(storage: KeyValueStorage, key: string): Promise<unknown> {

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { useServices } from '../services/services';
+import { useServices } from '@/services/services';
 import type { LocalValue, LocalValueListener } from './localValue';
 
 interface LocalValueState<Value> {

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { useServices } from '../services/services';
+import { useServices } from '@/services/services';
 import { savePreferences, type Preferences } from './preferences';
 
 export function useSavePreferences(): (changes: Partial<Preferences>) => Promise<void> {

@@ -1,4 +1,4 @@
-import type { RootStackParamList, StandaloneScreenName, TabParamList } from '../navigation/routes';
+import type { RootStackParamList, StandaloneScreenName, TabParamList } from '@/navigation/routes';
 
 type ScreenName = keyof RootStackParamList | keyof TabParamList | StandaloneScreenName;
 

@@ -1,7 +1,7 @@
 // targets/widgets/_shared/WidgetSnapshot.swift decodes these types. An incompatible change needs a new key in both.
 import type { Instant } from '@safi/core/calendar';
 
-import type { Direction } from '../i18n/bidi';
+import type { Direction } from '@/i18n/bidi';
 import type { QuickAction, QuickActionName } from './quickActions';
 
 export const WIDGET_SNAPSHOT_KEY = 'widgetSnapshot.v1';

@@ -1,12 +1,12 @@
-import '../../global.css';
+import '~/global.css';
 
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { ErrorBoundary } from '../components';
-import { loadPreferences } from '../preferences';
-import { ServicesProvider, type Services } from '../services/services';
-import { ThemeProvider } from '../theme';
+import { ErrorBoundary } from '@/components';
+import { loadPreferences } from '@/preferences';
+import { ServicesProvider, type Services } from '@/services/services';
+import { ThemeProvider } from '@/theme';
 
 /** The providers that need no account. Renders `children` once the preferences and fonts have loaded. */
 export function AppProviders({ services, children }: PropsWithChildren<{ services: Services }>): ReactNode {

@@ -2,9 +2,9 @@ import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'rea
 import { ActivityIndicator, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useTranslation } from '../i18n';
-import { useServices } from '../services/services';
-import { useTheme } from '../theme';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
+import { useTheme } from '@/theme';
 import { createSessionController } from './sessionController';
 import { SessionContext } from './useSession';
 

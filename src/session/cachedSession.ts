@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { readStoredJson } from '../preferences/readStoredJson';
-import type { KeyValueStorage } from '../services/keyValueStorage';
+import { readStoredJson } from '@/preferences/readStoredJson';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 const STORAGE_KEY = 'session';
 

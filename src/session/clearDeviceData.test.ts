@@ -1,7 +1,7 @@
 import { TEST_USER_ID } from '@safi/core/testing';
 
-import { createFakeDeviceServices } from '../../dev/fakes/fakeDeviceServices';
-import { heldShares, holdIncomingShares } from '../features/incomingShare/heldShares';
+import { heldShares, holdIncomingShares } from '@/features/capture/incomingShare/heldShares';
+import { createFakeDeviceServices } from '~/dev/fakes/fakeDeviceServices';
 import { clearDeviceData } from './clearDeviceData';
 import { getIntakeTokenKey } from './intakeTokenKey';
 import { NEXT_USER_ID } from './nextUserId';

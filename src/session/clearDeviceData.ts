@@ -1,8 +1,8 @@
-import { buildSignedOutSnapshot } from '../features/widgets/snapshot/buildSnapshot';
-import { clearLocalValues } from '../preferences/localValue';
-import { usePreferences } from '../preferences/preferences';
-import type { DeviceServices } from '../services/deviceServices';
-import { eraseStoredAccount } from '../storage/eraseStoredAccount';
+import { clearLocalValues } from '@/preferences/localValue';
+import { usePreferences } from '@/preferences/preferences';
+import type { DeviceServices } from '@/services/deviceServices';
+import { buildSignedOutSnapshot } from '@/services/widgetMessages';
+import { eraseStoredAccount } from '@/storage/eraseStoredAccount';
 import { resetAccountStores } from './accountStores';
 import type { Cleanup } from './cachedSession';
 import { getIntakeTokenKey } from './intakeTokenKey';

@@ -1,10 +1,9 @@
+import { TEST_NOW } from '@safi/core/testing';
 import { setImmediate } from 'node:timers/promises';
 
-import { TEST_NOW } from '@safi/core/testing';
-
-import { createFakeBackend } from '../../dev/fakes/fakeBackend';
-import { createFakeDeviceServices } from '../../dev/fakes/fakeDeviceServices';
-import { createAccountStorage } from '../storage/accountStorage';
+import { createAccountStorage } from '@/storage/accountStorage';
+import { createFakeBackend } from '~/dev/fakes/fakeBackend';
+import { createFakeDeviceServices } from '~/dev/fakes/fakeDeviceServices';
 import { createAccountStore } from './accountStores';
 import { createSessionController } from './sessionController';
 

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { AuthService, AuthUser } from '../services/auth';
-import type { DeviceServices } from '../services/deviceServices';
-import type { ReadonlyStore } from '../storage/recordStore';
+import type { AuthService, AuthUser } from '@/services/auth';
+import type { DeviceServices } from '@/services/deviceServices';
+import type { ReadonlyStore } from '@/storage/recordStore';
 import { readCachedSession, writeCachedSession, type Cleanup } from './cachedSession';
 import { clearDeviceData } from './clearDeviceData';
 

@@ -1,8 +1,8 @@
 import { getLocalDate, MINUTE_MS, type Instant, type LocalDate } from '@safi/core/calendar';
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { useTimeZone } from '../i18n';
-import { useServices } from '../services/services';
+import { useTimeZone } from '@/i18n';
+import { useServices } from '@/services/services';
 import { subscribeToMinutes } from './subscribeToMinutes';
 
 /** Returns `selectValue(now)`, and renders again when it differs after a minute or a return to the foreground. */

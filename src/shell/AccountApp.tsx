@@ -1,24 +1,19 @@
 import type { ReactNode } from 'react';
 
-import { OverlayProvider } from '../components';
-import { AccountTasks } from '../features/account/components/AccountTasks';
-import { InboxTasks } from '../features/inbox/components/InboxTasks';
-import { IncomingShareTasks } from '../features/incomingShare/components/IncomingShareTasks';
-import { AppLock } from '../features/lock/components/AppLock';
-import { NativeCaptureTasks } from '../features/nativeCapture/components/NativeCaptureTasks';
-import { DoubleTapGuard } from '../features/onboarding/components/DoubleTapGuard';
-import { PurchaseProvider } from '../features/pro/components/PurchaseProvider';
-import { QuickAddHost } from '../features/quickAdd/components/QuickAddHost';
-import { ReceiptTasks } from '../features/receipts/components/ReceiptTasks';
-import { RecurringTasks } from '../features/recurring/components/RecurringTasks';
-import { ReminderTasks } from '../features/reminders/components/ReminderTasks';
-import { SharedLedgerTasks } from '../features/sharedLedger/components/SharedLedgerTasks';
-import { ShortcutTasks } from '../features/shortcuts/components/ShortcutTasks';
-import { WidgetTasks } from '../features/widgets/components/WidgetTasks';
-import { TimeZoneContext } from '../i18n';
-import { NavigationRoot } from '../navigation/NavigationRoot';
-import { StackNavigator } from '../navigation/StackNavigator';
-import { useRecordStoreState } from '../storage';
+import { OverlayProvider } from '@/components';
+import { AccountTasks, AppLock, PurchaseProvider } from '@/features/account';
+import { InboxTasks, IncomingShareTasks, NativeCaptureTasks } from '@/features/capture';
+import { DoubleTapGuard } from '@/features/onboarding';
+import { RecurringTasks } from '@/features/plans';
+import { QuickAddHost, ShortcutTasks } from '@/features/quickAdd';
+import { ReceiptTasks } from '@/features/receipts';
+import { ReminderTasks } from '@/features/reminders';
+import { SharedLedgerTasks } from '@/features/sharedLedger';
+import { WidgetTasks } from '@/features/widgets';
+import { TimeZoneContext } from '@/i18n';
+import { useRecordStoreState } from '@/storage';
+import { NavigationRoot } from './NavigationRoot';
+import { StackNavigator } from './StackNavigator';
 
 /** The app of an onboarded account. Each `…Tasks` component runs a feature's work that belongs to no screen. */
 export function AccountApp({ isNewAccount }: { isNewAccount: boolean }): ReactNode {

@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
-import { RestoreScreen } from '../features/account/screens/RestoreScreen';
-import { StorageErrorScreen } from '../features/account/screens/StorageErrorScreen';
-import { OnboardingScreen } from '../features/onboarding/screens/OnboardingScreen';
-import { RecordStoreProvider, useOpenRecordStore, useRecordStoreState } from '../storage';
-import { SyncProvider } from '../sync';
+import { RestoreScreen, StorageErrorScreen } from '@/features/account';
+import { OnboardingScreen } from '@/features/onboarding';
+import { RecordStoreProvider, useOpenRecordStore, useRecordStoreState } from '@/storage';
+import { SyncProvider } from '@/sync';
 import { AccountApp } from './AccountApp';
 import { StandaloneScreen } from './StandaloneScreen';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { SignInScreen } from '../features/auth/screens/SignInScreen';
-import { useSession } from '../session';
+import { SignInScreen } from '@/features/account';
+import { useSession } from '@/session';
 import { AccountGate } from './AccountGate';
 import { StandaloneScreen } from './StandaloneScreen';
 

@@ -1,8 +1,8 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 
-import { OverlayProvider } from '../components';
-import type { StandaloneScreenName } from '../navigation/routes';
-import { useServices } from '../services/services';
+import { OverlayProvider } from '@/components';
+import type { StandaloneScreenName } from '@/navigation/routes';
+import { useServices } from '@/services/services';
 
 /** Hosts a screen that comes before the navigator. */
 export function StandaloneScreen({ name, children }: PropsWithChildren<{ name: StandaloneScreenName }>): ReactNode {

@@ -2,11 +2,11 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useEffect, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Card, EmptyMessage, Text } from '../components';
-import { useTranslation } from '../i18n';
-import { loadPreferences } from '../preferences';
-import type { DeviceServices } from '../services/deviceServices';
-import { ThemeProvider } from '../theme';
+import { Card, EmptyMessage, Text } from '@/components';
+import { useTranslation } from '@/i18n';
+import { loadPreferences } from '@/preferences';
+import type { DeviceServices } from '@/services/deviceServices';
+import { ThemeProvider } from '@/theme';
 
 interface UnconfiguredAppProps {
   services: DeviceServices;

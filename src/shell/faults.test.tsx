@@ -3,9 +3,9 @@ import type { AccountData } from '@safi/core/records';
 import { buildTestRule, buildTestTransaction, buildTestWallet, TEST_NOW } from '@safi/core/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { flushUpdates } from '../../test/components/flushUpdates';
-import { renderApp } from '../../test/components/renderApp';
-import { pressText } from '../../test/components/userActions';
+import { flushUpdates } from '~/test/components/flushUpdates';
+import { renderApp } from '~/test/components/renderApp';
+import { pressText } from '~/test/components/userActions';
 
 const wallets = [buildTestWallet({ last4: ['4417'] })];
 

@@ -4,8 +4,8 @@ import { QueryClient, type Query } from '@tanstack/react-query';
 import { PersistQueryClientProvider, type PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import type { KeyValueStorage } from '../services/keyValueStorage';
-import { useServices } from '../services/services';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
+import { useServices } from '@/services/services';
 import { createAccountStorage } from './accountStorage';
 import type { RecordStore } from './recordStore';
 

@@ -3,11 +3,11 @@ import { useQuery } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 
-import { createFakeBackend } from '../../dev/fakes/fakeBackend';
-import { createFakeDeviceServices } from '../../dev/fakes/fakeDeviceServices';
-import { createFakeStorage, type FakeStorage } from '../../dev/fakes/fakeStorage';
-import { buildTransactionChange, openTestStore } from '../../test/sync/testPhone';
-import { ServicesProvider } from '../services/services';
+import { ServicesProvider } from '@/services/services';
+import { createFakeBackend } from '~/dev/fakes/fakeBackend';
+import { createFakeDeviceServices } from '~/dev/fakes/fakeDeviceServices';
+import { createFakeStorage, type FakeStorage } from '~/dev/fakes/fakeStorage';
+import { buildTransactionChange, openTestStore } from '~/test/sync/testPhone';
 import { RecordStoreProvider, useAccountData, useIsRecordUnsynced, useOpenRecordStore, type RecordStore } from '.';
 
 const coffee = buildTransactionChange({ id: 'coffee' });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { KeyValueStorage } from '../services/keyValueStorage';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { readJson } from './chunks';
 
 export const METADATA_KEY = 'metadata';

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../services/keyValueStorage';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 /** Part of every key, so that no corrupt value can hide it. A change to the stored format raises it. */
 const FORMAT_VERSION = 1;

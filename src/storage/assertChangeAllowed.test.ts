@@ -1,7 +1,7 @@
 import type { RecordChange } from '@safi/core/records';
 import { buildTestBudget, buildTestRate, buildTestWallet, TEST_USER_ID } from '@safi/core/testing';
 
-import { buildServerRecord, buildSharedLedger, buildTransactionChange, openTestStore } from '../../test/sync/testPhone';
+import { buildServerRecord, buildSharedLedger, buildTransactionChange, openTestStore } from '~/test/sync/testPhone';
 
 const ledgerId = 'household';
 const JOINED_LEDGER = buildSharedLedger(['user2', TEST_USER_ID]);

@@ -1,4 +1,4 @@
-import { groupBy } from '@safi/core/lists';
+import { groupBy } from '@safi/core/primitives';
 import { isNewerRecord, isPartitionedCollection, type StoredRecord, type SyncedRecord } from '@safi/core/records';
 import type { QueryClient } from '@tanstack/react-query';
 

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../services/keyValueStorage';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 /** In UTF-16 code units, each at most 3 bytes of UTF-8, so a value stays under 256 KB in any script. */
 const MAX_CHUNK_LENGTH = 64_000;

@@ -1,6 +1,6 @@
 import { COLLECTIONS, type StoredRecord } from '@safi/core/records';
 
-import type { KeyValueStorage } from '../services/keyValueStorage';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { removeByPrefix } from './accountStorage';
 import { readChunks, splitByLength, writeChunk, type Chunk } from './chunks';
 import { isSyncedRecord } from './partition';

@@ -1,7 +1,7 @@
 import { idSchema } from '@safi/core/records';
 
-import type { IdGenerator } from '../services/idGenerator';
-import type { KeyValueStorage } from '../services/keyValueStorage';
+import type { IdGenerator } from '@/services/idGenerator';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 const DEVICE_ID_KEY = 'deviceId';
 

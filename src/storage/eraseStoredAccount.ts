@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../services/keyValueStorage';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { METADATA_KEY } from './accountMetadata';
 import { createAccountStorage, getAccountPrefix, removeByPrefix } from './accountStorage';
 

@@ -1,6 +1,6 @@
 import { TEST_NOW } from '@safi/core/testing';
 
-import { createFakeStorage, type FakeStorage } from '../../dev/fakes/fakeStorage';
+import { createFakeStorage, type FakeStorage } from '~/dev/fakes/fakeStorage';
 import {
   buildServerRecord,
   buildTransactionChange,
@@ -11,7 +11,7 @@ import {
   listTransactions,
   openTestStore,
   reopenStore,
-} from '../../test/sync/testPhone';
+} from '~/test/sync/testPhone';
 import type { RecordStore } from './recordStore';
 
 type Operation = (store: RecordStore) => Promise<void>;

@@ -1,6 +1,6 @@
 import { COLLECTIONS, isNewerRecord, type RecordAddress, type StoredRecord } from '@safi/core/records';
 
-import type { KeyValueStorage } from '../services/keyValueStorage';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { createPrefixedStorage } from './accountStorage';
 import { openRecordCache, type RecordCache } from './recordCache';
 import { openRecordQueue, type RecordQueue } from './recordQueue';

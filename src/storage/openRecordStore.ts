@@ -2,8 +2,8 @@ import { getPersonalLedgerId, type AccountData, type RecordChange, type StoredRe
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import type { DeviceServices } from '../services/deviceServices';
-import { throwWriteError } from '../services/keyValueStorage';
+import type { DeviceServices } from '@/services/deviceServices';
+import { throwWriteError } from '@/services/keyValueStorage';
 import { METADATA_KEY, readMetadata, type AccountMetadata, type PullCursor } from './accountMetadata';
 import { assertSupportedFormat, createAccountStorage } from './accountStorage';
 import { buildCommitRecords } from './buildCommitRecords';

@@ -1,9 +1,9 @@
-import { groupBy } from '@safi/core/lists';
+import { groupBy } from '@safi/core/primitives';
 import type { SyncedRecord } from '@safi/core/records';
 import { dehydrate, QueryClient } from '@tanstack/react-query';
 import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
 
-import type { KeyValueStorage } from '../services/keyValueStorage';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { readChunks, writeChunk, type Chunk } from './chunks';
 import { createPartition, isSyncedRecord, listPartitionRecords, type Partition, type PartitionKey } from './partition';
 import { planChunkWrites } from './planChunkWrites';

@@ -1,4 +1,4 @@
-import { groupBy } from '@safi/core/lists';
+import { groupBy } from '@safi/core/primitives';
 import {
   COLLECTION_NAMES,
   createAccountData,
@@ -12,7 +12,7 @@ import {
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { KeyValueStorage } from '../services/keyValueStorage';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { removeByPrefix } from './accountStorage';
 import { createCachedCollection, type CachedCollection } from './cachedCollection';
 import { findLedgerId, getLedgerPathPrefix, type PartitionKey } from './partition';

@@ -1,6 +1,6 @@
 import { getRecordPath, isNewerRecord, type RecordAddress, type StoredRecord } from '@safi/core/records';
 
-import type { KeyValueStorage } from '../services/keyValueStorage';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { writeChunk } from './chunks';
 import { openCommitLog, type LogEntry } from './commitLog';
 

@@ -2,7 +2,7 @@ import { DAY_MS } from '@safi/core/calendar';
 import type { AccountData } from '@safi/core/records';
 import { TEST_LEDGER_ID, TEST_NOW, TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
 
-import { createFakeStorage } from '../../dev/fakes/fakeStorage';
+import { createFakeStorage } from '~/dev/fakes/fakeStorage';
 import {
   buildServerRecord,
   buildSharedLedger,
@@ -14,9 +14,9 @@ import {
   listTransactions,
   openTestStore,
   reopenStore,
-} from '../../test/sync/testPhone';
-import { eraseStoredAccount } from './eraseStoredAccount';
+} from '~/test/sync/testPhone';
 import { loadDeviceId } from './deviceId';
+import { eraseStoredAccount } from './eraseStoredAccount';
 
 const coffee = buildTransactionChange({ id: 'coffee' });
 

@@ -1,5 +1,5 @@
-import { createFakeStorage } from '../../dev/fakes/fakeStorage';
-import { reopenStore } from '../../test/sync/testPhone';
+import { createFakeStorage } from '~/dev/fakes/fakeStorage';
+import { reopenStore } from '~/test/sync/testPhone';
 import { NewerFormatError } from './accountStorage';
 import formatVersion1 from './fixtures/formatVersion1.json';
 

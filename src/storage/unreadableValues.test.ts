@@ -1,6 +1,6 @@
 import { TEST_NOW } from '@safi/core/testing';
 
-import type { FakeStorage } from '../../dev/fakes/fakeStorage';
+import type { FakeStorage } from '~/dev/fakes/fakeStorage';
 import {
   buildServerRecord,
   buildTransactionChange,
@@ -9,7 +9,7 @@ import {
   listTransactions,
   openTestStore,
   reopenStore,
-} from '../../test/sync/testPhone';
+} from '~/test/sync/testPhone';
 
 const TRUNCATED_JSON = '[{"id":"cof';
 const coffee = buildTransactionChange({ id: 'coffee' });

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '../services/services';
+import { useServices } from '@/services/services';
 import { NewerFormatError } from './accountStorage';
 import { openRecordStore } from './openRecordStore';
 import type { RecordStore } from './recordStore';

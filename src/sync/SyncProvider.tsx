@@ -1,9 +1,9 @@
 import { createContext, useContext, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { subscribeToForeground } from '../services/appLifecycle';
-import { useServices } from '../services/services';
-import { useRecordStore } from '../storage';
+import { subscribeToForeground } from '@/services/appLifecycle';
+import { useServices } from '@/services/services';
+import { useRecordStore } from '@/storage';
 import type { SyncStatus } from './syncContext';
 import { createSyncEngine, type SyncEngine } from './syncEngine';
 

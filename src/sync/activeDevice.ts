@@ -1,7 +1,7 @@
-import { hasPro } from '@safi/core/pro';
+import { hasPro } from '@safi/core/account';
 import { ledgerSchema } from '@safi/core/records';
 
-import type { RemoteDocument } from '../services/remoteStore';
+import type { RemoteDocument } from '@/services/remoteStore';
 import type { SyncContext } from './syncContext';
 
 /** A free account has one active phone. Every phone of a Pro account, or of an unclaimed one, is active. */

@@ -1,8 +1,8 @@
-import { planOnboarding } from '@safi/core/onboarding';
+import { planOnboarding } from '@safi/core/account';
 import { buildTestWallet, TEST_NOW, TEST_TIME_ZONE, TEST_USER_ID } from '@safi/core/testing';
 
-import { createFakeRemoteServer } from '../../dev/fakes/fakeRemoteServer';
-import { buildTransactionChange, getData, listTransactionIds, startTestPhone } from '../../test/sync/testPhone';
+import { createFakeRemoteServer } from '~/dev/fakes/fakeRemoteServer';
+import { buildTransactionChange, getData, listTransactionIds, startTestPhone } from '~/test/sync/testPhone';
 
 const ACCOUNT = {
   userId: TEST_USER_ID,

@@ -1,7 +1,7 @@
 import { MINUTE_MS, type Instant } from '@safi/core/calendar';
 
-import { compareSyncPositions, MICROSECONDS_PER_MILLISECOND, type SyncPosition } from '../services/remoteStore';
-import type { PullCursor } from '../storage/accountMetadata';
+import { compareSyncPositions, MICROSECONDS_PER_MILLISECOND, type SyncPosition } from '@/services/remoteStore';
+import type { PullCursor } from '@/storage/accountMetadata';
 
 /** `syncedAt` is the time at which a write began, so a document can appear this long after later ones. */
 export const OVERLAP_MS = 5 * MINUTE_MS;

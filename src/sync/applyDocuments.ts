@@ -1,6 +1,6 @@
 import { COLLECTIONS, type RecordAddress, type StoredRecord } from '@safi/core/records';
 
-import type { RemoteDocument, RemoteQuery } from '../services/remoteStore';
+import type { RemoteDocument, RemoteQuery } from '@/services/remoteStore';
 import type { SyncContext } from './syncContext';
 
 type DocumentSource = Pick<RemoteQuery, 'collection' | 'ledgerId'>;

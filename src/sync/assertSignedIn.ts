@@ -1,4 +1,4 @@
-import { hasRemoteErrorCode, RemoteStoreError } from '../services/remoteStore';
+import { hasRemoteErrorCode, RemoteStoreError } from '@/services/remoteStore';
 import type { SyncContext } from './syncContext';
 
 /**

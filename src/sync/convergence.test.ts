@@ -11,7 +11,7 @@ import {
   listServerTransactions,
   startTestPhone,
   type TestPhone,
-} from '../../test/sync/testPhone';
+} from '~/test/sync/testPhone';
 
 const DEVICE_IDS = ['phoneA', 'phoneB', 'phoneC'];
 

@@ -2,7 +2,8 @@ import { DAY_MS } from '@safi/core/calendar';
 import type { RecordChange } from '@safi/core/records';
 import { TEST_NOW } from '@safi/core/testing';
 
-import { createFakeRemoteServer } from '../../dev/fakes/fakeRemoteServer';
+import { RemoteStoreError } from '@/services/remoteStore';
+import { createFakeRemoteServer } from '~/dev/fakes/fakeRemoteServer';
 import {
   ACCOUNT_RECORDS,
   buildServerRecord,
@@ -11,8 +12,7 @@ import {
   listTransactionIds,
   listTransactions,
   startTestPhone,
-} from '../../test/sync/testPhone';
-import { RemoteStoreError } from '../services/remoteStore';
+} from '~/test/sync/testPhone';
 
 const serverCoffee = buildServerRecord(buildTransactionChange({ id: 'coffee', amountMinor: 4500 }), TEST_NOW - DAY_MS);
 const editedCoffee = buildTransactionChange({ id: 'coffee', amountMinor: 9000, localDate: '2026-12-20' });

@@ -1,4 +1,4 @@
-import type { RemoteChanges, RemoteQuery } from '../services/remoteStore';
+import type { RemoteChanges, RemoteQuery } from '@/services/remoteStore';
 import { filterJoinedLedgers, isActiveDevice } from './activeDevice';
 import { applyDocuments } from './applyDocuments';
 import type { SyncContext } from './syncContext';

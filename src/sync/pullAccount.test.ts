@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@safi/core/calendar';
 import { buildTestData, TEST_NOW } from '@safi/core/testing';
 
-import { createFakeRemoteServer } from '../../dev/fakes/fakeRemoteServer';
+import { createFakeRemoteServer } from '~/dev/fakes/fakeRemoteServer';
 import {
   ACCOUNT_RECORDS,
   buildServerRecord,
@@ -16,7 +16,7 @@ import {
   listTransactions,
   startTestPhone,
   type TestPhone,
-} from '../../test/sync/testPhone';
+} from '~/test/sync/testPhone';
 import { OVERLAP_MS } from './advanceCursor';
 
 const coffee = buildServerRecord(buildTransactionChange({ id: 'coffee' }));

@@ -1,7 +1,7 @@
-import { sumBy } from '@safi/core/lists';
+import { sumBy } from '@safi/core/primitives';
 import { getPersonalLedgerId } from '@safi/core/records';
 
-import { hasRemoteErrorCode, type RemoteDocument, type RemoteQuery } from '../services/remoteStore';
+import { hasRemoteErrorCode, type RemoteDocument, type RemoteQuery } from '@/services/remoteStore';
 import { filterJoinedLedgers, isActiveDevice } from './activeDevice';
 import { applyDocuments } from './applyDocuments';
 import { assertSignedIn } from './assertSignedIn';

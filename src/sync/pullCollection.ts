@@ -1,6 +1,6 @@
 import { getCollectionPath } from '@safi/core/records';
 
-import type { RemoteDocument, RemoteQuery } from '../services/remoteStore';
+import type { RemoteDocument, RemoteQuery } from '@/services/remoteStore';
 import { advanceCursor } from './advanceCursor';
 import { applyDocuments } from './applyDocuments';
 import type { SyncContext } from './syncContext';

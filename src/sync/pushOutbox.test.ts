@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@safi/core/calendar';
 import type { RecordChange } from '@safi/core/records';
 import { TEST_NOW, TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
 
-import { createFakeRemoteServer } from '../../dev/fakes/fakeRemoteServer';
+import { createFakeRemoteServer } from '~/dev/fakes/fakeRemoteServer';
 import {
   ACCOUNT_RECORDS,
   buildServerRecord,
@@ -15,7 +15,7 @@ import {
   listServerTransactions,
   listTransactions,
   startTestPhone,
-} from '../../test/sync/testPhone';
+} from '~/test/sync/testPhone';
 
 const coffee = buildTransactionChange({ id: 'coffee' });
 const taxi = buildTransactionChange({ id: 'taxi' });

@@ -1,7 +1,7 @@
-import { groupBy, splitIntoChunks } from '@safi/core/lists';
+import { groupBy, splitIntoChunks } from '@safi/core/primitives';
 import { COLLECTIONS, type RecordAddress, type StoredRecord } from '@safi/core/records';
 
-import { hasRemoteErrorCode } from '../services/remoteStore';
+import { hasRemoteErrorCode } from '@/services/remoteStore';
 import { assertSignedIn } from './assertSignedIn';
 import { resolveDenial } from './resolveDenial';
 import type { SyncContext } from './syncContext';

@@ -1,6 +1,6 @@
 import { COLLECTION_NAMES, COLLECTIONS, type CollectionDefinition } from '@safi/core/records';
 
-import type { RemoteQuery } from '../services/remoteStore';
+import type { RemoteQuery } from '@/services/remoteStore';
 
 /** Returns one query for each collection of `scope`. */
 export function listQueries(scope: CollectionDefinition['scope'], userId: string, ledgerId?: string): RemoteQuery[] {

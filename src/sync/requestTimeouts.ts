@@ -1,4 +1,4 @@
-import { RemoteStoreError, type RemoteStore } from '../services/remoteStore';
+import { RemoteStoreError, type RemoteStore } from '@/services/remoteStore';
 
 export const REQUEST_TIMEOUT_MS = 30_000;
 

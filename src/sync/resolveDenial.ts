@@ -1,6 +1,6 @@
 import { isNewerRecord, type Ledger, type RecordAddress, type StoredRecord } from '@safi/core/records';
 
-import { hasRemoteErrorCode } from '../services/remoteStore';
+import { hasRemoteErrorCode } from '@/services/remoteStore';
 import { parseDocument } from './applyDocuments';
 import type { SyncContext } from './syncContext';
 

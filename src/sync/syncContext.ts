@@ -1,10 +1,10 @@
-import type { StoredRecord } from '@safi/core/records';
 import type { Instant } from '@safi/core/calendar';
+import type { StoredRecord } from '@safi/core/records';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Clock } from '../services/clock';
-import type { RemoteStore } from '../services/remoteStore';
-import type { RecordStore } from '../storage/recordStore';
+import type { Clock } from '@/services/clock';
+import type { RemoteStore } from '@/services/remoteStore';
+import type { RecordStore } from '@/storage/recordStore';
 
 export interface SyncStatus {
   /** `failed` and `signInExpired` are retried with backoff. The outbox is kept in every phase. */

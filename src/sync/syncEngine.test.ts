@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@safi/core/calendar';
 import type { Entitlement } from '@safi/core/records';
 import { TEST_NOW, TEST_PRO_ENTITLEMENT, TEST_USER_ID } from '@safi/core/testing';
 
+import { RemoteStoreError } from '@/services/remoteStore';
 import {
   buildServerRecord,
   buildSharedLedger,
@@ -12,8 +13,7 @@ import {
   listServerTransactions,
   listTransactionIds,
   startTestPhone,
-} from '../../test/sync/testPhone';
-import { RemoteStoreError } from '../services/remoteStore';
+} from '~/test/sync/testPhone';
 import { REQUEST_TIMEOUT_MS } from './requestTimeouts';
 
 const coffee = buildTransactionChange({ id: 'coffee' });

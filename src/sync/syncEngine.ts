@@ -3,10 +3,10 @@ import type { StoredRecord } from '@safi/core/records';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import type { Clock } from '../services/clock';
-import type { Connectivity } from '../services/connectivity';
-import { hasRemoteErrorCode, type RemoteStore } from '../services/remoteStore';
-import type { ReadonlyStore, RecordStore, RecordStoreState } from '../storage/recordStore';
+import type { Clock } from '@/services/clock';
+import type { Connectivity } from '@/services/connectivity';
+import { hasRemoteErrorCode, type RemoteStore } from '@/services/remoteStore';
+import type { ReadonlyStore, RecordStore, RecordStoreState } from '@/storage/recordStore';
 import { isActiveDevice } from './activeDevice';
 import { adoptOnboardedAccount } from './adoptOnboardedAccount';
 import { discardRefusedRecord } from './discardRefusedRecord';

@@ -4,8 +4,8 @@ import { vars } from 'nativewind';
 import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions, View } from 'react-native';
 
-import { usePreferences } from '../preferences';
-import type { SystemUi } from '../services/systemUi';
+import { usePreferences } from '@/preferences';
+import type { SystemUi } from '@/services/systemUi';
 import { FONT_SOURCES } from './fonts';
 import type { Colors } from './tokens';
 import { createTheme, ThemeContext } from './useTheme';

@@ -4,8 +4,8 @@ import path from 'node:path';
 import { cssToReactNativeRuntime } from 'react-native-css-interop/css-to-rn';
 import ts from 'typescript';
 
-import { listFiles } from '../../dev/cli/listFiles';
-import { REPOSITORY_ROOT } from '../../dev/cli/paths';
+import { listFiles } from '~/dev/cli/listFiles';
+import { REPOSITORY_ROOT } from '~/dev/cli/paths';
 
 const SOURCE_DIRECTORY = path.join(REPOSITORY_ROOT, 'src');
 /** The name of a prop, property or variable that holds classes. */

@@ -4,7 +4,7 @@ import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium';
 import { Manrope_600SemiBold } from '@expo-google-fonts/manrope/600SemiBold';
 import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
 
-import type { Direction } from '../i18n/bidi';
+import type { Direction } from '@/i18n/bidi';
 
 export type FontWeight = 'regular' | 'semibold' | 'bold';
 

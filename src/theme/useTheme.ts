@@ -1,7 +1,7 @@
 import type { Language } from '@safi/core/records';
 import { createContext, useContext } from 'react';
 
-import { getLanguageDirection, type Direction } from '../i18n/bidi';
+import { getLanguageDirection, type Direction } from '@/i18n/bidi';
 import { COLORS, TINTS, type Colors, type ColorScheme, type Tint, type TintColors } from './tokens';
 
 interface Theme {

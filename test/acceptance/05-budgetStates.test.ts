@@ -1,6 +1,6 @@
 import { buildTestWallet, TEST_NOW } from '@safi/core/testing';
 
-import { TINTS } from '../../src/theme/tokens';
+import { TINTS } from '@/theme/tokens';
 import { createAccount, openPhone, waitUntil, type Phone } from '../browser';
 
 /** Returns the fill of the progress bar with the accessibility label `label`, as `#RRGGBB`. */

@@ -1,9 +1,14 @@
 import { utils, write } from '@e965/xlsx';
 import { addDays, DAY_MS, getLocalDate } from '@safi/core/calendar';
-import { buildTestTransaction, buildTestWallet, TEST_TIME_ZONE } from '@safi/core/testing';
+import {
+  buildTestPdf,
+  buildTestTransaction,
+  buildTestWallet,
+  layOutTestRows,
+  TEST_TIME_ZONE,
+} from '@safi/core/testing';
 
 import { chooseStatement } from '../../dev/automation/importSteps';
-import { buildTestPdf, layOutTestRows } from '../../packages/core/src/testing/testPdf';
 import { createAccount, openPhone, waitUntil } from '../browser';
 
 const DATE = getLocalDate(Date.now() - 5 * DAY_MS, TEST_TIME_ZONE);

@@ -1,16 +1,16 @@
 import { getLocalDate } from '@safi/core/calendar';
-import { listWaitingCaptures } from '@safi/core/captures';
-import { detectSubscriptions } from '@safi/core/subscriptions';
+import { listWaitingCaptures } from '@safi/core/capture';
+import { detectSubscriptions } from '@safi/core/plans';
 import { TEST_NOW } from '@safi/core/testing';
 import { screen } from '@testing-library/react-native';
 
+import { navigationRef } from '@/navigation/navigationRef';
+import type { RootStackParamList, StandaloneScreenName, TabParamList } from '@/navigation/routes';
+import { SCREENS } from '@/shell/screens';
 import { loadAccount } from '../../dev/automation/testRecords';
 import { SAMPLE_BARCODES } from '../../dev/catalogs/sampleCatalogs';
 import type { AppRoute } from '../../dev/preview/appRoute';
 import { buildSeedRecords, SEED_ACCOUNTS } from '../../dev/seed';
-import { navigationRef } from '../../src/navigation/navigationRef';
-import type { RootStackParamList, StandaloneScreenName, TabParamList } from '../../src/navigation/routes';
-import { SCREENS } from '../../src/navigation/screens';
 import { renderApp, type RenderAppOptions } from './renderApp';
 
 type RequiredParams = {

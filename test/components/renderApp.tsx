@@ -2,11 +2,11 @@ import type { IntakeRequest, IntakeResponse } from '@safi/core/api';
 import type { AccountData } from '@safi/core/records';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 
+import { createTranslator, type Translator } from '@/i18n';
+import { resetAccountStores } from '@/session/accountStores';
 import { App } from '../../App';
 import { loadAccount } from '../../dev/automation/testRecords';
 import { tryNavigate, type AppRoute } from '../../dev/preview/appRoute';
-import { createTranslator, type Translator } from '../../src/i18n';
-import { resetAccountStores } from '../../src/session/accountStores';
 import { flushUpdates } from './flushUpdates';
 import { createTestServices, type TestServices, type TestServicesOptions } from './testServices';
 

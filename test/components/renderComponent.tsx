@@ -1,9 +1,9 @@
 import { render } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { OverlayProvider } from '../../src/components';
-import { createTranslator, type Translator } from '../../src/i18n';
-import { AppProviders } from '../../src/session/AppProviders';
+import { OverlayProvider } from '@/components';
+import { createTranslator, type Translator } from '@/i18n';
+import { AppProviders } from '@/session/AppProviders';
 import { flushUpdates } from './flushUpdates';
 import { createTestServices, type TestServices, type TestServicesOptions } from './testServices';
 

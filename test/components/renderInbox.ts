@@ -1,5 +1,5 @@
-import { listWaitingCaptures } from '@safi/core/captures';
-import { type TestRecords } from '@safi/core/testing';
+import { listWaitingCaptures } from '@safi/core/capture';
+import type { TestRecords } from '@safi/core/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { INBOX_WALLETS } from '../../dev/fixtures/inboxRecords';

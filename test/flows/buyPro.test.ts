@@ -1,4 +1,4 @@
-import { FREE_CAPTURE_LIMIT } from '@safi/core/captures';
+import { FREE_CAPTURE_LIMIT } from '@safi/core/capture';
 
 import { buildQuotaCaptures, INBOX_WALLETS } from '../../dev/fixtures/inboxRecords';
 import { createAccount, openPhone, waitUntil } from '../browser';

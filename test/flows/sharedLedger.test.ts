@@ -1,4 +1,4 @@
-import { parseInviteCode } from '@safi/core/sharedLedgers';
+import { parseInviteCode } from '@safi/core/account';
 
 import { startSmtpServer, type ReceivedMail, type RunningSmtpServer } from '../../dev/mail/smtpServer';
 import { LOCAL_SMTP_SETTINGS } from '../../dev/mail/smtpSettings';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import type { AuthService, AuthUser } from '@/services/auth';
 import { createFakeBackend } from '../../dev/fakes/fakeBackend';
-import type { AuthService, AuthUser } from '../../src/services/auth';
 import { createEmulatorClient, deleteApps, generateEmail, PASSWORD } from './emulatorClient';
 
 afterAll(deleteApps);

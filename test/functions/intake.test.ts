@@ -3,10 +3,10 @@ import { captureSchema, intakeStatusSchema, type CollectionName } from '@safi/co
 import { initializeApp } from 'firebase/app';
 import { getFunctions } from 'firebase/functions';
 
+import type { BackendServices } from '@/services/backendServices';
+import { createFirebaseServerFunctions } from '@/services/firebase/firebaseServerFunctions';
 import { getFunctionsUrl, PROJECT_ID } from '../../dev/emulators/emulatorConfig';
 import { postAlert } from '../../dev/emulators/emulatorIntake';
-import type { BackendServices } from '../../src/services/backendServices';
-import { createFirebaseServerFunctions } from '../../src/services/firebase/firebaseServerFunctions';
 import { createEmulatorClient, deleteApps, generateEmail, PASSWORD } from './emulatorClient';
 
 const BURST_SIZE = 20;

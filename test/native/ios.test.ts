@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { createTranslator } from '../../src/i18n/translator';
+import { createTranslator } from '@/i18n/translator';
 import {
   APPLICATION_ID,
   getProjectPath,

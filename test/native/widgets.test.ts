@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 
-import { createTranslator } from '../../src/i18n/translator';
-import { MAX_LINK_TEXT_LENGTH, parseDeepLinkUrl } from '../../src/navigation/deepLinks';
-import { QUICK_ACTION_NAMES } from '../../src/services/quickActions';
-import { WIDGET_KINDS, WIDGET_SNAPSHOT_KEY } from '../../src/services/widgetSnapshot';
+import { createTranslator } from '@/i18n/translator';
+import { MAX_LINK_TEXT_LENGTH, parseDeepLinkUrl } from '@/navigation/deepLinks';
+import { QUICK_ACTION_NAMES } from '@/services/quickActions';
+import { WIDGET_KINDS, WIDGET_SNAPSHOT_KEY } from '@/services/widgetSnapshot';
 import {
   APPLICATION_ID,
   getProjectPath,

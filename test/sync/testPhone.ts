@@ -1,14 +1,14 @@
 import type { AccountData, RecordChange, StoredRecord, Transaction } from '@safi/core/records';
 import { buildTestTransaction, buildTestWallet, createTestAccount, TEST_NOW, TEST_USER_ID } from '@safi/core/testing';
 
+import { createConnectivityState } from '@/services/connectivity';
+import { openRecordStore } from '@/storage/openRecordStore';
+import type { RecordStore } from '@/storage/recordStore';
+import { createSyncEngine } from '@/sync/syncEngine';
 import { createFakeClock } from '../../dev/fakes/fakeClock';
 import { createFakeRemoteServer, type FakeRemoteServer } from '../../dev/fakes/fakeRemoteServer';
 import { createFakeRemoteStore } from '../../dev/fakes/fakeRemoteStore';
 import { createFakeStorage, type FakeStorage } from '../../dev/fakes/fakeStorage';
-import { createConnectivityState } from '../../src/services/connectivity';
-import { openRecordStore } from '../../src/storage/openRecordStore';
-import type { RecordStore } from '../../src/storage/recordStore';
-import { createSyncEngine } from '../../src/sync/syncEngine';
 
 export type TestPhone = Awaited<ReturnType<typeof createTestPhone>>;
 

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { planRestore, selectBackupRecords } from '@safi/core/backup';
 import { DAY_MS } from '@safi/core/calendar';
 import { getPersonalLedgerId, type StoredRecord, type Transaction } from '@safi/core/records';
@@ -7,16 +5,17 @@ import { createTestAccount } from '@safi/core/testing';
 import { deleteApp, getApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import { disableNetwork, enableNetwork, getFirestore, setLogLevel } from 'firebase/firestore';
+import { randomUUID } from 'node:crypto';
 
+import { createConnectivityState } from '@/services/connectivity';
+import type { RemoteQuery, RemoteStore } from '@/services/remoteStore';
+import { openRecordStore } from '@/storage/openRecordStore';
+import { createSyncEngine } from '@/sync/syncEngine';
 import { createEmulatorAccount, writeEmulatorRecords, type Login } from '../../dev/emulators/emulatorAdmin';
 import { LOOPBACK_HOST } from '../../dev/emulators/emulatorConfig';
 import { createFakeStorage } from '../../dev/fakes/fakeStorage';
 import { createEmulatorServices } from '../../dev/firebase/emulatorServices';
 import { buildSeedRecords, SEED_ACCOUNTS } from '../../dev/seed';
-import { createConnectivityState } from '../../src/services/connectivity';
-import type { RemoteQuery, RemoteStore } from '../../src/services/remoteStore';
-import { openRecordStore } from '../../src/storage/openRecordStore';
-import { createSyncEngine } from '../../src/sync/syncEngine';
 import { waitUntil } from '../browser/waitUntil';
 import {
   buildServerRecord,

@@ -1,8 +1,8 @@
 import type { CSSProperties, ReactElement } from 'react';
 
-import type { DatePickerProps } from '../../../src/services/datePicker';
-import { FONT_FAMILIES } from '../../../src/theme/fonts';
-import { COLORS } from '../../../src/theme/tokens';
+import type { DatePickerProps } from '@/services/datePicker';
+import { FONT_FAMILIES } from '@/theme/fonts';
+import { COLORS } from '@/theme/tokens';
 import { MonthCalendar } from './MonthCalendar';
 import { TimeStepper } from './TimeStepper';
 

@@ -9,7 +9,7 @@ import {
 } from '@safi/core/calendar';
 import { useState, type CSSProperties, type ReactElement } from 'react';
 
-import type { DatePickerProps } from '../../../src/services/datePicker';
+import type { DatePickerProps } from '@/services/datePicker';
 import { ChevronButton, ROUND_BUTTON_STYLE } from './ChevronButton';
 
 const GRID_STYLE: CSSProperties = { display: 'grid', gridTemplateColumns: 'repeat(7, 1fr)', justifyItems: 'center' };

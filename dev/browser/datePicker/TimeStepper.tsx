@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@safi/core/calendar';
 import type { CSSProperties, ReactElement } from 'react';
 
-import type { DatePickerProps } from '../../../src/services/datePicker';
+import type { DatePickerProps } from '@/services/datePicker';
 import { ChevronButton } from './ChevronButton';
 
 const DIGITS_STYLE: CSSProperties = {

@@ -19,8 +19,8 @@ import {
   StepProgressBar,
   Text,
   WALLET_ICONS,
-} from '../../../src/components';
-import { useFormatter } from '../../../src/i18n';
+} from '@/components';
+import { useFormatter } from '@/i18n';
 import { useSampleText } from '../useSampleText';
 
 const MONTHLY_TOTALS = Object.entries({

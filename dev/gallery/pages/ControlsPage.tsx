@@ -19,8 +19,8 @@ import {
   Screen,
   SelectionMark,
   SwitchRow,
-} from '../../../src/components';
-import { useTranslation } from '../../../src/i18n';
+} from '@/components';
+import { useTranslation } from '@/i18n';
 import { ignorePress, useSampleText } from '../useSampleText';
 
 export function ControlsPage(): ReactNode {

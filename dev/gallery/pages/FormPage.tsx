@@ -1,4 +1,4 @@
-import { BUILT_IN_CATEGORIES } from '@safi/core/ledger';
+import { BUILT_IN_CATEGORIES } from '@safi/core/reference';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -20,8 +20,8 @@ import {
   useCurrencyOptions,
   useMonthStartDayOptions,
   useZodForm,
-} from '../../../src/components';
-import { useFormatter, useTranslation } from '../../../src/i18n';
+} from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
 import { ignorePress, useSampleText } from '../useSampleText';
 
 const WALLET_TYPES = ['cash', 'bank', 'mobile'] as const;

@@ -31,8 +31,8 @@ import {
   Touchable,
   useIsStacked,
   WALLET_ICONS,
-} from '../../../src/components';
-import { useFormatter, useTranslation } from '../../../src/i18n';
+} from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
 import { SampleTabs } from '../SampleTabs';
 import { ignorePress, useSampleText } from '../useSampleText';
 

@@ -1,4 +1,4 @@
-import { BUILT_IN_CATEGORIES } from '@safi/core/ledger';
+import { BUILT_IN_CATEGORIES } from '@safi/core/reference';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -17,8 +17,8 @@ import {
   showToast,
   StatTile,
   SwipeableRow,
-} from '../../../src/components';
-import { useFormatter, useTranslation } from '../../../src/i18n';
+} from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
 import { SampleTabs } from '../SampleTabs';
 import { ignorePress, useSampleText } from '../useSampleText';
 

@@ -18,8 +18,8 @@ import {
   Screen,
   showToast,
   StatusPill,
-} from '../../../src/components';
-import { useFormatter, useTranslation } from '../../../src/i18n';
+} from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
 import { ignorePress, useSampleText } from '../useSampleText';
 
 const ALERTS = [

@@ -4,14 +4,7 @@ import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import {
-  EmptyMessage,
-  Illustration,
-  LoadingState,
-  PermissionDeniedState,
-  ProLockedState,
-  Screen,
-} from '../../../src/components';
+import { EmptyMessage, Illustration, LoadingState, PermissionDeniedState, ProLockedState, Screen } from '@/components';
 import { ignorePress, useSampleText } from '../useSampleText';
 
 const SCENES = ['card', 'message', 'progress', 'calendar'] as const;

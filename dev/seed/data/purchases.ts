@@ -1,4 +1,4 @@
-import type { BuiltInCategoryId } from '@safi/core/ledger';
+import type { BuiltInCategoryId } from '@safi/core/reference';
 
 import type { SeedText } from '../seedText';
 import { WALLET_IDS } from './wallets';

@@ -1,7 +1,7 @@
-import { listUnpaidBills, sumBills } from '@safi/core/bills';
 import { planBudget } from '@safi/core/budgets';
 import { countDaysBetween, getPeriod, type LocalDate } from '@safi/core/calendar';
 import { getRangeTotals } from '@safi/core/ledger';
+import { listUnpaidBills, sumBills } from '@safi/core/plans';
 import type { AccountData, RecordChange } from '@safi/core/records';
 
 import { PAYDAY } from '../data/monthlyTransactions';

@@ -1,6 +1,6 @@
 import { countDaysBetween, shiftPeriod, type DateRange } from '@safi/core/calendar';
 import { getBalanceChange, getTransactionsInRange } from '@safi/core/ledger';
-import { sumBy } from '@safi/core/lists';
+import { sumBy } from '@safi/core/primitives';
 import type { AccountData, RecordChange } from '@safi/core/records';
 
 import { WALLET_IDS } from '../data/wallets';

@@ -1,10 +1,13 @@
 import { addDays, addMonths, getInstant, type Instant, type LocalDate } from '@safi/core/calendar';
-import { listCircleOccurrences, planSaveCircle } from '@safi/core/circles';
-import { planSaveDebt } from '@safi/core/debts';
-import { planSaveGoal } from '@safi/core/goals';
-import { planAddMovement } from '@safi/core/plans';
+import {
+  buildOccurrenceTransaction,
+  listCircleOccurrences,
+  planAddMovement,
+  planSaveCircle,
+  planSaveDebt,
+  planSaveGoal,
+} from '@safi/core/plans';
 import type { RecordChange } from '@safi/core/records';
-import { buildOccurrenceTransaction } from '@safi/core/schedule';
 
 import { WALLET_IDS } from '../data/wallets';
 import { SEED_TIME_ZONE, type SeedContext } from '../seedContext';

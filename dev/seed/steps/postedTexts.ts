@@ -1,8 +1,8 @@
 import type { Instant } from '@safi/core/calendar';
-import { listWaitingCaptures, planAcceptAll, planAcceptCapture } from '@safi/core/captures';
+import { listWaitingCaptures, planAcceptAll, planAcceptCapture } from '@safi/core/capture';
 import { getWalletBalance } from '@safi/core/ledger';
-import { sumBy } from '@safi/core/lists';
 import { formatMoney } from '@safi/core/money';
+import { sumBy } from '@safi/core/primitives';
 import type { RecordChange } from '@safi/core/records';
 
 import { WALLET_IDS } from '../data/wallets';

@@ -1,8 +1,13 @@
 import { addDays, addMonths, getInstant } from '@safi/core/calendar';
-import { getInstallmentOccurrence, listInstallmentProgress } from '@safi/core/installments';
+import {
+  buildOccurrenceTransaction,
+  getInstallmentOccurrence,
+  getOccurrenceLink,
+  listInstallmentProgress,
+  planSaveRule,
+  proposeRule,
+} from '@safi/core/plans';
 import type { RecordChange } from '@safi/core/records';
-import { planSaveRule, proposeRule } from '@safi/core/recurring';
-import { buildOccurrenceTransaction, getOccurrenceLink } from '@safi/core/schedule';
 
 import { WALLET_IDS } from '../data/wallets';
 import { SEED_TIME_ZONE, type SeedContext } from '../seedContext';

@@ -1,7 +1,7 @@
 import { addDays } from '@safi/core/calendar';
 import { planRate } from '@safi/core/ledger';
 import type { RecordChange } from '@safi/core/records';
-import { planSaveTrip } from '@safi/core/trips';
+import { planSaveTrip } from '@safi/core/transactions';
 
 import { WALLET_IDS } from '../data/wallets';
 import { getPastInstant, type SeedContext } from '../seedContext';

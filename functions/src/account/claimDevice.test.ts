@@ -1,6 +1,6 @@
 import { createTestAccount, TEST_NOW, TEST_PRO_ENTITLEMENT, TEST_USER_ID, type TestRecords } from '@safi/core/testing';
 
-import { createFakeBackend } from '../../../dev/fakes/fakeBackend';
+import { createFakeBackend } from '~/dev/fakes/fakeBackend';
 import { claimDevice } from './claimDevice';
 
 const CALLER = { userId: TEST_USER_ID, email: '', authenticatedAt: TEST_NOW };

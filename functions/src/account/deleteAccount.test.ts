@@ -8,9 +8,9 @@ import {
   TEST_USER_ID,
 } from '@safi/core/testing';
 
-import { createFakeBackend } from '../../../dev/fakes/fakeBackend';
-import { createFakeClock } from '../../../dev/fakes/fakeClock';
-import { buildServerRecord, buildSharedLedger, buildTransactionChange } from '../../../test/sync/testPhone';
+import { createFakeBackend } from '~/dev/fakes/fakeBackend';
+import { createFakeClock } from '~/dev/fakes/fakeClock';
+import { buildServerRecord, buildSharedLedger, buildTransactionChange } from '~/test/sync/testPhone';
 import { createIntakeToken } from '../intake/createIntakeToken';
 import { findTokenOwner } from '../intake/intakeTokens';
 import { deleteAccount, MAX_SIGN_IN_AGE_MS } from './deleteAccount';

@@ -1,8 +1,7 @@
-import { aiReadingSchema, type AiReading } from '@safi/core/aiParsing';
-import { findCandidateAmounts } from '@safi/core/alerts';
 import { ApiError } from '@safi/core/api';
+import { aiReadingSchema, findCandidateAmounts, type AiReading } from '@safi/core/capture';
+import { normalizeDigits, type TextSpan } from '@safi/core/language';
 import { currencySchema, last4Schema, nameSchema } from '@safi/core/records';
-import { normalizeDigits, type TextSpan } from '@safi/core/text';
 import { z } from 'zod';
 
 import { parseJson } from '../shared/parseJson';

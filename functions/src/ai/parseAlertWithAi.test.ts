@@ -1,12 +1,11 @@
+import { createTestAccount, TEST_NOW, TEST_PRO_ENTITLEMENT, TEST_USER_ID } from '@safi/core/testing';
 import { once } from 'node:events';
 import { createServer, type Server, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
-import { createTestAccount, TEST_NOW, TEST_PRO_ENTITLEMENT, TEST_USER_ID } from '@safi/core/testing';
-
-import { LOOPBACK_HOST } from '../../../dev/emulators/emulatorConfig';
-import { createFakeBackend } from '../../../dev/fakes/fakeBackend';
+import { LOOPBACK_HOST } from '~/dev/emulators/emulatorConfig';
+import { createFakeBackend } from '~/dev/fakes/fakeBackend';
 import { createHttpAiProvider } from '../platform/httpAiProvider';
 import { runCallable } from '../runCallable';
 import { AI_INSTRUCTIONS } from './instructions';

@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS } from '@safi/core/calendar';
 import { storeNameSchema } from '@safi/core/records';
 
-import { startBillingBackend } from '../../../dev/stores/billingBackend';
-import { PERIOD_END } from '../../../dev/stores/storeCatalog';
+import { startBillingBackend } from '~/dev/stores/billingBackend';
+import { PERIOD_END } from '~/dev/stores/storeCatalog';
 import { claimDevice } from '../account/claimDevice';
 import { createDeletionJob, runDeletionPass } from '../account/deletionJob';
 import { recheckPurchases } from './recheckPurchases';

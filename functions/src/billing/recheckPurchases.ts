@@ -1,5 +1,5 @@
 import { DAY_MS, type Instant } from '@safi/core/calendar';
-import { splitIntoChunks } from '@safi/core/lists';
+import { splitIntoChunks } from '@safi/core/primitives';
 
 import type { ServerServices } from '../serverServices';
 import { listValidDocuments } from '../shared/listValidDocuments';

@@ -1,5 +1,4 @@
-import type { Alert, AlertContext } from '@safi/core/alerts';
-import { createCapture, deriveCaptureId } from '@safi/core/captures';
+import { createCapture, deriveCaptureId, type Alert, type AlertContext } from '@safi/core/capture';
 
 import type { ServerServices } from '../serverServices';
 import { createRecordIfAbsent } from '../shared/serverRecords';

@@ -1,4 +1,4 @@
-import type { AlertContext } from '@safi/core/alerts';
+import type { AlertContext } from '@safi/core/capture';
 import { getPersonalLedgerId, type Language } from '@safi/core/records';
 
 import type { Database } from '../shared/database';

@@ -4,7 +4,7 @@ import type { NewAccount } from '@safi/core/ledger';
 import { captureSchema, type StoredRecord } from '@safi/core/records';
 import { buildTestData, TEST_NOW, TEST_USER_ID } from '@safi/core/testing';
 
-import { createFakeBackend } from '../../../dev/fakes/fakeBackend';
+import { createFakeBackend } from '~/dev/fakes/fakeBackend';
 import { getRecord } from '../shared/serverRecords';
 import { createAlertReceiver } from './receiveAlert';
 

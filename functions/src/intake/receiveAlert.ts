@@ -1,6 +1,6 @@
-import { bankPatternSchema, type Alert } from '@safi/core/alerts';
 import { INTAKE_TEST_TEXT, intakeRequestSchema, type IntakeResponse } from '@safi/core/api';
 import { HOUR_MS, MINUTE_MS } from '@safi/core/calendar';
+import { bankPatternSchema, type Alert } from '@safi/core/capture';
 
 import type { ServerServices } from '../serverServices';
 import { cacheResult } from '../shared/cacheResult';

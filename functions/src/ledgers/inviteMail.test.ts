@@ -1,11 +1,11 @@
+import { formatInviteCode } from '@safi/core/account';
 import type { Language } from '@safi/core/records';
-import { formatInviteCode } from '@safi/core/sharedLedgers';
 import { TEST_NOW } from '@safi/core/testing';
 
-import { createFakeBackend } from '../../../dev/fakes/fakeBackend';
-import { createSharedLedger, LEDGER_REQUEST } from '../../../dev/fixtures/sharedLedger';
-import { startSmtpServer, type ReceivedMail } from '../../../dev/mail/smtpServer';
-import { LOCAL_SMTP_SETTINGS } from '../../../dev/mail/smtpSettings';
+import { createFakeBackend } from '~/dev/fakes/fakeBackend';
+import { createSharedLedger, LEDGER_REQUEST } from '~/dev/fixtures/sharedLedger';
+import { startSmtpServer, type ReceivedMail } from '~/dev/mail/smtpServer';
+import { LOCAL_SMTP_SETTINGS } from '~/dev/mail/smtpSettings';
 import { createSmtpMailer } from '../platform/smtpMailer';
 
 const EMAIL = 'omar@example.com';

@@ -1,6 +1,6 @@
+import { createInviteUrl, formatInviteCode } from '@safi/core/account';
+import { escapeHtml } from '@safi/core/primitives';
 import type { Language } from '@safi/core/records';
-import { createInviteUrl, formatInviteCode } from '@safi/core/sharedLedgers';
-import { escapeHtml } from '@safi/core/text';
 
 import type { Mail } from '../shared/mailer';
 import { INVITE_MAIL_MESSAGES } from './inviteMailMessages';

@@ -1,5 +1,5 @@
+import { INVITE_LIFETIME_DAY_COUNT } from '@safi/core/account';
 import type { Language } from '@safi/core/records';
-import { INVITE_LIFETIME_DAY_COUNT } from '@safi/core/sharedLedgers';
 
 interface InviteMailMessages {
   appName: string;

@@ -1,12 +1,12 @@
+import { INVITE_LIFETIME_DAY_COUNT } from '@safi/core/account';
 import { hashSecret } from '@safi/core/api';
 import { DAY_MS } from '@safi/core/calendar';
 import { MAX_MEMBER_COUNT } from '@safi/core/records';
-import { INVITE_LIFETIME_DAY_COUNT } from '@safi/core/sharedLedgers';
 import { TEST_NOW } from '@safi/core/testing';
 
-import { createFakeBackend } from '../../../dev/fakes/fakeBackend';
-import { createFakeClock } from '../../../dev/fakes/fakeClock';
-import { createSharedLedger } from '../../../dev/fixtures/sharedLedger';
+import { createFakeBackend } from '~/dev/fakes/fakeBackend';
+import { createFakeClock } from '~/dev/fakes/fakeClock';
+import { createSharedLedger } from '~/dev/fixtures/sharedLedger';
 import { INVITE_LIMIT } from './manageInvites';
 import { CODE_ATTEMPT_LIMIT } from './redeemInvite';
 

@@ -2,9 +2,9 @@ import { MAX_OWNED_LEDGER_COUNT } from '@safi/core/api';
 import { MAX_MEMBER_NAME_COUNT } from '@safi/core/records';
 import { buildTestData, TEST_LEDGER_ID, TEST_NOW, TEST_USER_ID } from '@safi/core/testing';
 
-import { createFakeBackend } from '../../../dev/fakes/fakeBackend';
-import { createSharedLedger, LEDGER_REQUEST } from '../../../dev/fixtures/sharedLedger';
-import { ACCOUNT_RECORDS } from '../../../test/sync/testPhone';
+import { createFakeBackend } from '~/dev/fakes/fakeBackend';
+import { createSharedLedger, LEDGER_REQUEST } from '~/dev/fixtures/sharedLedger';
+import { ACCOUNT_RECORDS } from '~/test/sync/testPhone';
 import { DELETION_STEPS } from '../account/deletionSteps';
 import { addMember } from './membership';
 

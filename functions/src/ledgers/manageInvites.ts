@@ -1,7 +1,7 @@
+import { deriveInviteCode, findMemberName, INVITE_LIFETIME_DAY_COUNT } from '@safi/core/account';
 import { ApiError, hashSecret } from '@safi/core/api';
 import { DAY_MS } from '@safi/core/calendar';
 import { MAX_MEMBER_COUNT } from '@safi/core/records';
-import { deriveInviteCode, findMemberName, INVITE_LIFETIME_DAY_COUNT } from '@safi/core/sharedLedgers';
 
 import type { ServerServices } from '../serverServices';
 import type { CallableHandler } from '../shared/callableHandler';

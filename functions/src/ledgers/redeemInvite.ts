@@ -1,8 +1,7 @@
+import { findMemberName, hasPro } from '@safi/core/account';
 import { ApiError, hashSecret } from '@safi/core/api';
 import { HOUR_MS, type Instant } from '@safi/core/calendar';
-import { hasPro } from '@safi/core/pro';
 import { MAX_MEMBER_COUNT, type Ledger } from '@safi/core/records';
-import { findMemberName } from '@safi/core/sharedLedgers';
 
 import type { CallableHandler } from '../shared/callableHandler';
 import type { DocumentReader } from '../shared/database';

@@ -1,4 +1,5 @@
-import type { CatalogSource, Coordinates, NearbyAtm, PriceQuote } from '@safi/core/places';
+import type { CatalogSource, NearbyAtm, PriceQuote } from '@safi/core/places';
+import type { Coordinates } from '@safi/core/reference';
 
 export type CatalogAtm = Omit<NearbyAtm, 'distanceKm'>;
 export type CatalogStore = Coordinates & { name: string };

@@ -1,7 +1,8 @@
 import type { ResponseOf } from '@safi/core/api';
 import type { LocalDate } from '@safi/core/calendar';
-import { createLazyGetter } from '@safi/core/lazy';
-import type { Coordinates, PriceQuote } from '@safi/core/places';
+import type { PriceQuote } from '@safi/core/places';
+import { createLazyGetter } from '@safi/core/primitives';
+import type { Coordinates } from '@safi/core/reference';
 
 import type { CatalogLoaders } from './catalogFiles';
 import { createSpatialIndex } from './spatialIndex';

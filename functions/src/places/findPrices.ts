@@ -1,5 +1,6 @@
 import { addDays, getLocalDate, HOUR_MS, type LocalDate } from '@safi/core/calendar';
-import { SEARCH_RADIUS_KM, type Coordinates, type PriceQuote } from '@safi/core/places';
+import { SEARCH_RADIUS_KM, type PriceQuote } from '@safi/core/places';
+import type { Coordinates } from '@safi/core/reference';
 
 import type { CallableHandler } from '../shared/callableHandler';
 import { enforceRateLimit, type RateLimit } from '../shared/rateLimit';

@@ -1,10 +1,9 @@
-import { join } from 'node:path';
-
 import { DAY_MS, getLocalDate } from '@safi/core/calendar';
 import { TEST_NOW } from '@safi/core/testing';
+import { join } from 'node:path';
 
-import { SAMPLE_BARCODES } from '../../../dev/catalogs/sampleCatalogs';
-import { createFakeBackend } from '../../../dev/fakes/fakeBackend';
+import { SAMPLE_BARCODES } from '~/dev/catalogs/sampleCatalogs';
+import { createFakeBackend } from '~/dev/fakes/fakeBackend';
 import { createDeletionJob, runDeletionPass } from '../account/deletionJob';
 import { createFileCatalogLoaders } from '../platform/fileCatalogLoaders';
 import { runCallable } from '../runCallable';

@@ -1,7 +1,7 @@
 import { CALLABLES } from '@safi/core/api';
-import type { Coordinates } from '@safi/core/places';
+import { normalizeForSearch } from '@safi/core/language';
 import { instantSchema } from '@safi/core/records';
-import { normalizeForSearch } from '@safi/core/text';
+import type { Coordinates } from '@safi/core/reference';
 import type { z } from 'zod';
 
 import type { ServerServices } from '../serverServices';

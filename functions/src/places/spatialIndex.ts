@@ -1,4 +1,5 @@
-import { SEARCH_RADIUS_KM, type Coordinates } from '@safi/core/places';
+import { SEARCH_RADIUS_KM } from '@safi/core/places';
+import type { Coordinates } from '@safi/core/reference';
 import { around, distance } from 'geokdbush';
 import KDBush from 'kdbush';
 

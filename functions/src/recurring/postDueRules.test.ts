@@ -8,8 +8,8 @@ import {
   type TestRecords,
 } from '@safi/core/testing';
 
-import { createFakeBackend } from '../../../dev/fakes/fakeBackend';
-import { indexes } from '../../../firestore.indexes.json';
+import { createFakeBackend } from '~/dev/fakes/fakeBackend';
+import { indexes } from '~/firestore.indexes.json';
 import { DUE_RULES_QUERY, postDueRules, RULE_PAGE_SIZE } from './postDueRules';
 
 /** Midnight on 1 February in Cairo. */

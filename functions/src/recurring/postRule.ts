@@ -1,4 +1,5 @@
 import { getLocalDate, type Instant } from '@safi/core/calendar';
+import { planRulePostings, type PostingData } from '@safi/core/plans';
 import {
   createMonthPartitions,
   getCollectionPath,
@@ -10,8 +11,6 @@ import {
   type Ledger,
   type RecurringRule,
 } from '@safi/core/records';
-import { planRulePostings } from '@safi/core/recurring';
-import type { PostingData } from '@safi/core/schedule';
 
 import type { Database } from '../shared/database';
 import { listValidDocuments } from '../shared/listValidDocuments';

@@ -1,6 +1,6 @@
 import { COLLECTION_NAMES } from '@safi/core/records';
 
-import { fieldOverrides } from '../../../firestore.indexes.json';
+import { fieldOverrides } from '~/firestore.indexes.json';
 import { FILTER_FIELDS } from './database';
 
 /** The fields that `firestoreRemoteStore` filters or orders by. */

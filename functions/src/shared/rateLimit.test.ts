@@ -1,4 +1,4 @@
-import { createFakeBackend } from '../../../dev/fakes/fakeBackend';
+import { createFakeBackend } from '~/dev/fakes/fakeBackend';
 import type { ServerServices } from '../serverServices';
 import { admitRequest, enforceRateLimit } from './rateLimit';
 

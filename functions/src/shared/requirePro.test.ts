@@ -1,6 +1,6 @@
 import type { Entitlement } from '@safi/core/records';
 
-import { createFakeBackend } from '../../../dev/fakes/fakeBackend';
+import { createFakeBackend } from '~/dev/fakes/fakeBackend';
 import { requirePro } from './requirePro';
 import { commitServerChanges } from './serverRecords';
 

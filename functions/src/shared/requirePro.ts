@@ -1,5 +1,5 @@
+import { hasPro } from '@safi/core/account';
 import { ApiError } from '@safi/core/api';
-import { hasPro } from '@safi/core/pro';
 
 import type { ServerServices } from '../serverServices';
 import { getRecord } from './serverRecords';

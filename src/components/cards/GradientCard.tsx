@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GRADIENTS, type Tint } from '../../theme';
+import { GRADIENTS, type Tint } from '@/theme';
 import { joinClasses } from '../joinClasses';
 import { CardFrame, type CardProps } from './Card';
 

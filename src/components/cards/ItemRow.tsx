@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { ColorRole, Tint } from '../../theme';
+import type { ColorRole, Tint } from '@/theme';
 import { Touchable, type TouchableProps } from '../controls/Touchable';
 import { Icon } from '../icons/Icon';
 import { IconCircle } from '../icons/IconCircle';

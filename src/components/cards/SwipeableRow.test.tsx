@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 
-import { renderComponent } from '../../../test/components/renderComponent';
+import { renderComponent } from '~/test/components/renderComponent';
 import { Text } from '../text/Text';
 import { SwipeableRow } from './SwipeableRow';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { useTheme, type Tint } from '../../theme';
+import { useTheme, type Tint } from '@/theme';
 import type { Action } from '../controls/Button';
 import { useAsyncHandler } from '../controls/useAsyncHandler';
 import { Icon } from '../icons/Icon';

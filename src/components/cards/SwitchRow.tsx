@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 
-import { useServices } from '../../services/services';
-import { useTheme } from '../../theme';
+import { useServices } from '@/services/services';
+import { useTheme } from '@/theme';
 import { ItemRow, type ItemRowProps } from './ItemRow';
 
 interface SwitchRowProps extends Pick<

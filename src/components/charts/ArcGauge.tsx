@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { useTheme, type Tint } from '../../theme';
+import { useTheme, type Tint } from '@/theme';
 import { MIRRORED_STYLE } from '../icons/Icon';
 import { useAnimatedNumber } from '../motion/useAnimatedNumber';
 import { FontScaleLimit } from '../text/fontScale';

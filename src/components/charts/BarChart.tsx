@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { G, Line, Rect } from 'react-native-svg';
 
-import { useTheme, type Tint } from '../../theme';
+import { useTheme, type Tint } from '@/theme';
 import { ChartFrame, type ChartDatum } from './ChartFrame';
 import { createValueScale } from './chartGeometry';
 import { ChartAxis, ChartLegend } from './ChartLabels';

@@ -2,8 +2,8 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { useServices } from '../../services/services';
-import { useTheme } from '../../theme';
+import { useServices } from '@/services/services';
+import { useTheme } from '@/theme';
 import { MIRRORED_STYLE } from '../icons/Icon';
 import { Text } from '../text/Text';
 import { findNearestIndex } from './chartGeometry';

@@ -3,7 +3,7 @@ import { useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { useTheme, type Tint } from '../../theme';
+import { useTheme, type Tint } from '@/theme';
 import { Text } from '../text/Text';
 import { ChartAnnotation, ChartFrame, MAX_CHART_FONT_SCALE, type ChartDatum } from './ChartFrame';
 import { clampRatio, createValueScale, type Point } from './chartGeometry';

@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { useTheme, type Tint } from '../../theme';
+import { useTheme, type Tint } from '@/theme';
 import { joinClasses } from '../joinClasses';
 import { SWEEP_DURATION_MS } from '../motion/useAnimatedNumber';
 import { clampRatio } from './chartGeometry';

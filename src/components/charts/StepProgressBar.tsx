@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTheme, type Tint } from '../../theme';
+import { useTheme, type Tint } from '@/theme';
 import { getProgressAccessibilityProps } from './ProgressBar';
 
 interface StepProgressBarProps {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { renderComponent } from '../../../test/components/renderComponent';
+import { renderComponent } from '~/test/components/renderComponent';
 import { Button } from './Button';
 
 test('ignores a second tap while the handler is pending', async () => {

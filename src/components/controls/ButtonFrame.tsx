@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { useTheme } from '../../theme';
+import { useTheme } from '@/theme';
 import { joinClasses } from '../joinClasses';
 import { BUTTON_VARIANTS, type ButtonVariant } from './buttonVariants';
 import { Touchable } from './Touchable';

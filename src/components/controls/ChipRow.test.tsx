@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
-import { renderComponent } from '../../../test/components/renderComponent';
-import { setWindowMetrics } from '../../../test/components/setWindowMetrics';
+import { renderComponent } from '~/test/components/renderComponent';
+import { setWindowMetrics } from '~/test/components/setWindowMetrics';
 import { Chip } from './Chip';
 import { ChipRow } from './ChipRow';
 

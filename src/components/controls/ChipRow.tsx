@@ -10,7 +10,7 @@ import {
 } from 'react';
 import { ScrollView, View, type LayoutRectangle, type ViewProps } from 'react-native';
 
-import { SCREEN_MARGIN, useTheme, useWindowMetrics } from '../../theme';
+import { SCREEN_MARGIN, useTheme, useWindowMetrics } from '@/theme';
 
 const ScrollViewContext = createContext<RefObject<ScrollView | null> | undefined>(undefined);
 

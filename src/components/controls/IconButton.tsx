@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
-import type { ColorRole } from '../../theme';
+import type { ColorRole } from '@/theme';
 import { Icon } from '../icons/Icon';
 import { joinClasses } from '../joinClasses';
 import { ButtonFrame, type BaseButtonProps } from './ButtonFrame';

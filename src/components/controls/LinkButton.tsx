@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { ColorRole } from '../../theme';
+import type { ColorRole } from '@/theme';
 import { Icon } from '../icons/Icon';
 import { joinClasses } from '../joinClasses';
 import { Text } from '../text/Text';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useServices } from '../../services/services';
+import { useServices } from '@/services/services';
 import { joinClasses } from '../joinClasses';
 import { useIsStacked } from '../layout/useIsStacked';
 import { Text } from '../text/Text';

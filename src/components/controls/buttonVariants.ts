@@ -1,4 +1,4 @@
-import type { ColorRole } from '../../theme';
+import type { ColorRole } from '@/theme';
 
 export const BUTTON_VARIANTS = {
   primary: { className: 'bg-primary', color: 'onPrimary' },

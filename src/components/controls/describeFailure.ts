@@ -1,5 +1,5 @@
-import type { Translator } from '../../i18n';
-import { StorageWriteError } from '../../services/keyValueStorage';
+import type { Translator } from '@/i18n';
+import { StorageWriteError } from '@/services/keyValueStorage';
 
 /** Returns the message for an action that failed with `error`. */
 export function describeFailure(t: Translator, error: unknown): string {

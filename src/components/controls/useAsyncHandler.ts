@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { useTranslation } from '../../i18n';
+import { useTranslation } from '@/i18n';
 import { showToast } from '../overlays/toastStore';
 import { describeFailure } from './describeFailure';
 

@@ -1,11 +1,12 @@
-import { getCurrencyLabel } from '@safi/core/countries';
-import { formatDecimal, parseAmount } from '@safi/core/money';
+import { parseAmount } from '@safi/core/language';
+import { formatDecimal } from '@safi/core/money';
+import { getCurrencyLabel } from '@safi/core/reference';
 import Diff from 'lucide-react-native/icons/diff';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { useTranslation } from '../../i18n';
-import { isolateNumber } from '../../i18n/bidi';
+import { useTranslation } from '@/i18n';
+import { isolateNumber } from '@/i18n/bidi';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../text/Text';
 import { TextField, type TextFieldProps } from './TextField';

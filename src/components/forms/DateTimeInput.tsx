@@ -4,10 +4,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useFormatter, useTimeZone, useTranslation } from '../../i18n';
-import type { DatePickerProps } from '../../services/datePicker';
-import { useServices } from '../../services/services';
-import { useTheme } from '../../theme';
+import { useFormatter, useTimeZone, useTranslation } from '@/i18n';
+import type { DatePickerProps } from '@/services/datePicker';
+import { useServices } from '@/services/services';
+import { useTheme } from '@/theme';
 import { FieldButton } from './FieldButton';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 

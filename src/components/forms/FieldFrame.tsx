@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTranslation } from '../../i18n';
+import { useTranslation } from '@/i18n';
 import type { Action } from '../controls/Button';
 import { LinkButton } from '../controls/LinkButton';
 import { joinClasses } from '../joinClasses';

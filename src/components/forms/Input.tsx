@@ -1,7 +1,7 @@
 import { startTransition, useContext, useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { getFontFamily, TEXT_SIZES, useTheme } from '../../theme';
+import { getFontFamily, TEXT_SIZES, useTheme } from '@/theme';
 import { joinClasses } from '../joinClasses';
 import { FocusedFieldContext } from '../layout/FormScrollView';
 import { useMaxFontScale } from '../text/fontScale';

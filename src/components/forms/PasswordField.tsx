@@ -3,7 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { useTranslation } from '../../i18n';
+import { useTranslation } from '@/i18n';
 import { IconButton } from '../controls/IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 

@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
-import { useTranslation } from '../../i18n';
+import { useTranslation } from '@/i18n';
 import { IconButton } from '../controls/IconButton';
 import { Icon } from '../icons/Icon';
 import { Input, type InputProps } from './Input';

@@ -1,4 +1,4 @@
-import { parseAmount, type AmountError } from '@safi/core/money';
+import { parseAmount, type AmountError } from '@safi/core/language';
 import { z } from 'zod';
 
 import { toErrorMessage } from './toErrorMessage';

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { z } from 'zod';
 
-import { flushUpdates } from '../../../test/components/flushUpdates';
-import { renderComponent } from '../../../test/components/renderComponent';
+import { flushUpdates } from '~/test/components/flushUpdates';
+import { renderComponent } from '~/test/components/renderComponent';
 import { Button } from '../controls/Button';
 import { useCurrencyOptions } from '../pickers/directoryOptions';
 import { AmountField } from './AmountField';

@@ -1,6 +1,6 @@
 import { useController, type Control, type FieldPath, type FieldValues, type RefCallBack } from 'react-hook-form';
 
-import { resolveMessage, useTranslation } from '../../i18n';
+import { resolveMessage, useTranslation } from '@/i18n';
 
 /** The props that connect a field to react-hook-form. */
 export interface FieldBinding<Values extends FieldValues, Output> {

@@ -1,4 +1,4 @@
-import type { CategoryDefinition } from '@safi/core/ledger';
+import type { CategoryDefinition } from '@safi/core/reference';
 import type { ReactNode } from 'react';
 
 import { resolveCategoryIcon } from './categoryIcons';

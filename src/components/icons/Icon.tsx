@@ -12,7 +12,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTheme, type ColorRole, type Tint } from '../../theme';
+import { useTheme, type ColorRole, type Tint } from '@/theme';
 
 const DIRECTIONAL_ICONS = new Set([
   ArrowLeft,

@@ -3,7 +3,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTheme, type Tint } from '../../theme';
+import { useTheme, type Tint } from '@/theme';
 import { joinClasses } from '../joinClasses';
 import { Icon } from './Icon';
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { useTranslation } from '../../i18n';
-import { useTheme } from '../../theme';
+import { useTranslation } from '@/i18n';
+import { useTheme } from '@/theme';
 import { LOGO_CORNER_RADIUS, LOGO_PATH, LOGO_VIEW_SIZE } from './logoShape';
 
 export function Logo({ size = 52 }: { size?: number }): ReactNode {

@@ -9,7 +9,7 @@ import Gem from 'lucide-react-native/icons/gem';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 
-import type { Tint } from '../../theme';
+import type { Tint } from '@/theme';
 
 /** The `IconCircle` props of each wallet type. */
 export const WALLET_ICONS: Record<Wallet['type'], { icon: LucideIcon; tint: Tint }> = {

@@ -7,8 +7,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTranslation } from '../../i18n';
-import { useTheme, type Tint } from '../../theme';
+import { useTranslation } from '@/i18n';
+import { useTheme, type Tint } from '@/theme';
 import type { Action } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
 import { LinkButton } from '../controls/LinkButton';

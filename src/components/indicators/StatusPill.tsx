@@ -3,8 +3,8 @@ import Crown from 'lucide-react-native/icons/crown';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTranslation } from '../../i18n';
-import { useTheme, type Tint } from '../../theme';
+import { useTranslation } from '@/i18n';
+import { useTheme, type Tint } from '@/theme';
 import { Icon } from '../icons/Icon';
 import { joinClasses } from '../joinClasses';
 import { Text } from '../text/Text';

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderComponent } from '../../../test/components/renderComponent';
+import { renderComponent } from '~/test/components/renderComponent';
 import { AddButton } from './AddButton';
 
 function fireTouch(eventName: string, pageX: number) {

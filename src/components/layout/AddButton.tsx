@@ -3,8 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState, type ReactNode } from 'react';
 import { Pressable, type GestureResponderEvent } from 'react-native';
 
-import { useTranslation } from '../../i18n';
-import { useServices } from '../../services/services';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
 import { Icon } from '../icons/Icon';
 
 const HOLD_DELAY_MS = 350;

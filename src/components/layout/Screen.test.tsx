@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
-import { renderComponent } from '../../../test/components/renderComponent';
+import { renderComponent } from '~/test/components/renderComponent';
 import { Button } from '../controls/Button';
 import { useDiscardGuard } from '../overlays/useDiscardGuard';
 import { Screen } from './Screen';

@@ -5,7 +5,7 @@ import { createContext, useContext, useEffect, useState, type PropsWithChildren,
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTranslation } from '../../i18n';
+import { useTranslation } from '@/i18n';
 import type { AsyncHandler } from '../controls/useAsyncHandler';
 import { Notice } from '../indicators/Notice';
 import { useToastStore } from '../overlays/toastStore';

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTranslation } from '../../i18n';
+import { useTranslation } from '@/i18n';
 import { IconButton } from '../controls/IconButton';
 import type { AsyncHandler } from '../controls/useAsyncHandler';
 import { FontScaleLimit, useFontScale } from '../text/fontScale';

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useContext, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 
-import { SCREEN_MARGIN } from '../../theme';
+import { SCREEN_MARGIN } from '@/theme';
 import type { AsyncHandler } from '../controls/useAsyncHandler';
 import { ContentPaddingContext } from './Screen';
 import { useRefreshControl } from './useRefreshControl';

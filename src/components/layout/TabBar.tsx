@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SHADOWS, useTheme } from '../../theme';
+import { SHADOWS, useTheme } from '@/theme';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../icons/Icon';
 import { useFullLineFontScale } from '../text/fontScale';

@@ -1,4 +1,4 @@
-import { TEXT_SIZES } from '../../theme/tokens';
+import { TEXT_SIZES } from '@/theme/tokens';
 
 const CHARACTER_WIDTH_EM = 0.56;
 const MAX_LARGE_TITLE_LENGTH = 18;

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import { useServices } from '../../services/services';
+import { useServices } from '@/services/services';
 
 export function useIsOnline(): boolean {
   const { connectivity } = useServices();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderComponent } from '../../../test/components/renderComponent';
-import { setWindowMetrics } from '../../../test/components/setWindowMetrics';
+import { renderComponent } from '~/test/components/renderComponent';
+import { setWindowMetrics } from '~/test/components/setWindowMetrics';
 import { Text } from '../text/Text';
 import { useIsStacked } from './useIsStacked';
 

@@ -1,4 +1,4 @@
-import { useWindowMetrics } from '../../theme';
+import { useWindowMetrics } from '@/theme';
 import { useFontScale } from '../text/fontScale';
 
 /** A 390 pt window falls under it at 145% text, and a 320 pt window at 120%. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
-import { useTheme } from '../../theme';
+import { useTheme } from '@/theme';
 import { useAsyncHandler, type AsyncHandler } from '../controls/useAsyncHandler';
 
 /** The control spins until the promise of `onRefresh` settles. */

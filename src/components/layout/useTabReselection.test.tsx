@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 
-import { renderComponent } from '../../../test/components/renderComponent';
-import { pressText } from '../../../test/components/userActions';
+import { renderComponent } from '~/test/components/renderComponent';
+import { pressText } from '~/test/components/userActions';
 import { useTabReselection } from './useTabReselection';
 
 const Tab = createBottomTabNavigator();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { useTranslation } from '../../i18n';
+import { useTranslation } from '@/i18n';
 import { Button } from '../controls/Button';
 import { Text } from '../text/Text';
 import { settleConfirmation, useConfirmationStore } from './confirmationStore';

@@ -6,7 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { useTheme } from '../../theme';
+import { useTheme } from '@/theme';
 import { TRANSITION_DURATION_MS, type LayerStore } from './layerStore';
 
 // react-native-animatable replaces a duration of 0 with its default of one second.

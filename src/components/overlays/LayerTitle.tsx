@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import type { Text as NativeText } from 'react-native';
 
-import { useServices } from '../../services/services';
+import { useServices } from '@/services/services';
 import { Text } from '../text/Text';
 import { TRANSITION_DURATION_MS } from './layerStore';
 

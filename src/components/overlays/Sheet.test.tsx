@@ -3,8 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 
-import { flushUpdates } from '../../../test/components/flushUpdates';
-import { renderComponent } from '../../../test/components/renderComponent';
+import { flushUpdates } from '~/test/components/flushUpdates';
+import { renderComponent } from '~/test/components/renderComponent';
 import { Input } from '../forms/Input';
 import { SelectInput } from '../forms/SelectInput';
 import { Text } from '../text/Text';

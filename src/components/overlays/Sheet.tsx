@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useTranslation } from '../../i18n';
+import { useTranslation } from '@/i18n';
 import type { Action } from '../controls/Button';
 import { LayerPortal } from './LayerPortal';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';

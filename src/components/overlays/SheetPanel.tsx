@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTranslation } from '../../i18n';
+import { useTranslation } from '@/i18n';
 import { IconButton } from '../controls/IconButton';
 import { joinClasses } from '../joinClasses';
 import { FormScrollView } from '../layout/FormScrollView';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { renderComponent } from '../../../test/components/renderComponent';
-import { pressText } from '../../../test/components/userActions';
+import { renderComponent } from '~/test/components/renderComponent';
+import { pressText } from '~/test/components/userActions';
 import { showToast } from './toastStore';
 
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTranslation } from '../../i18n';
-import { useServices } from '../../services/services';
-import { SHADOWS } from '../../theme';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
+import { SHADOWS } from '@/theme';
 import { describeFailure } from '../controls/describeFailure';
 import { LinkButton } from '../controls/LinkButton';
 import { Icon } from '../icons/Icon';

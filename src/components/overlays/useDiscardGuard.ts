@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { useTranslation, type Translator } from '../../i18n';
+import { useTranslation, type Translator } from '@/i18n';
 import { requestConfirmation } from './confirmationStore';
 
 export function confirmDiscard(t: Translator): Promise<boolean> {

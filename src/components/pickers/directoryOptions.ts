@@ -1,10 +1,9 @@
-import { COUNTRIES, getCountry, getLocalizedCurrencyName } from '@safi/core/countries';
-import { searchInstitutions } from '@safi/core/institutions';
 import { isCurrencyCode } from '@safi/core/money';
 import type { Language } from '@safi/core/records';
+import { COUNTRIES, getCountry, getLocalizedCurrencyName, searchInstitutions } from '@safi/core/reference';
 import { useMemo } from 'react';
 
-import { useFormatter, useTranslation } from '../../i18n';
+import { useFormatter, useTranslation } from '@/i18n';
 import { WALLET_ICONS } from '../icons/walletIcons';
 import type { PickerOption } from './pickerOptions';
 

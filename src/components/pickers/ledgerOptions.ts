@@ -1,8 +1,7 @@
-import { getCurrencyLabel } from '@safi/core/countries';
-import type { CategoryDefinition } from '@safi/core/ledger';
 import type { Wallet } from '@safi/core/records';
+import { getCurrencyLabel, type CategoryDefinition } from '@safi/core/reference';
 
-import { useFormatter, useTranslation } from '../../i18n';
+import { useFormatter, useTranslation } from '@/i18n';
 import { resolveCategoryIcon } from '../icons/categoryIcons';
 import { WALLET_ICONS } from '../icons/walletIcons';
 import type { PickerOption } from './pickerOptions';

@@ -1,7 +1,7 @@
-import { normalizeForSearch } from '@safi/core/text';
+import { normalizeForSearch } from '@safi/core/language';
 import type { LucideIcon } from 'lucide-react-native';
 
-import type { Tint } from '../../theme';
+import type { Tint } from '@/theme';
 
 export type PickerValue = string | number;
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
 
-import { RADII, useTheme, type Tint } from '../../theme';
+import { RADII, useTheme, type Tint } from '@/theme';
 import { MIRRORED_STYLE } from '../icons/Icon';
 import { IconCircle } from '../icons/IconCircle';
 import { ILLUSTRATION_HEIGHT, ILLUSTRATION_SCENES, ILLUSTRATION_WIDTH, type ShapeRole } from './illustrationScenes';

@@ -2,7 +2,7 @@ import Crown from 'lucide-react-native/icons/crown';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTranslation } from '../../i18n';
+import { useTranslation } from '@/i18n';
 import { Card } from '../cards/Card';
 import { Button } from '../controls/Button';
 import { StatusPill } from '../indicators/StatusPill';

@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useTranslation } from '../../i18n';
+import { useTranslation } from '@/i18n';
 import { RowGroup } from '../cards/RowGroup';
 import { joinClasses } from '../joinClasses';
 

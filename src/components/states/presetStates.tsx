@@ -3,8 +3,8 @@ import Search from 'lucide-react-native/icons/search';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
-import { useTranslation } from '../../i18n';
-import { useServices } from '../../services/services';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
 import type { AsyncHandler } from '../controls/useAsyncHandler';
 import { EmptyMessage, type EmptyMessageProps } from './EmptyMessage';
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { renderComponent } from '../../../test/components/renderComponent';
-import { usePreferences } from '../../preferences';
+import { usePreferences } from '@/preferences';
+import { renderComponent } from '~/test/components/renderComponent';
 import { AmountText } from './AmountText';
 import { HighlightedText } from './HighlightedText';
 

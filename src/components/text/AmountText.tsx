@@ -1,12 +1,12 @@
-import { getCurrencyLabel } from '@safi/core/countries';
+import { getCurrencyLabel } from '@safi/core/reference';
 import type { ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 
-import { useTranslation } from '../../i18n';
-import { LEFT_TO_RIGHT_ISOLATE, POP_ISOLATE } from '../../i18n/bidi';
-import { formatSignedDigits, HIDDEN_AMOUNT, NO_BREAK_SPACE, type AmountFormat } from '../../i18n/numberFormatter';
-import { usePreferences } from '../../preferences';
-import { FONT_FAMILIES, getFontFamily, useTheme, useWindowMetrics, type ColorRole } from '../../theme';
+import { useTranslation } from '@/i18n';
+import { LEFT_TO_RIGHT_ISOLATE, POP_ISOLATE } from '@/i18n/bidi';
+import { formatSignedDigits, HIDDEN_AMOUNT, NO_BREAK_SPACE, type AmountFormat } from '@/i18n/numberFormatter';
+import { usePreferences } from '@/preferences';
+import { FONT_FAMILIES, getFontFamily, useTheme, useWindowMetrics, type ColorRole } from '@/theme';
 import { useIsStacked } from '../layout/useIsStacked';
 import { useAnimatedNumber } from '../motion/useAnimatedNumber';
 import { useFixedFontScale, useMaxFontScale } from './fontScale';

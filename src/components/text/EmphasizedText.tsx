@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { ColorRole } from '../../theme';
+import type { ColorRole } from '@/theme';
 import { Span, Text, type TextProps } from './Text';
 
 interface EmphasizedTextProps extends Omit<TextProps, 'children'> {

@@ -1,11 +1,11 @@
-import type { TextSpan } from '@safi/core/text';
+import type { TextSpan } from '@safi/core/language';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { detectTextDirection } from '../../i18n/bidi';
-import { HIDDEN_AMOUNT, NO_BREAK_SPACE } from '../../i18n/numberFormatter';
-import { usePreferences } from '../../preferences';
-import { getFontFamily } from '../../theme';
+import { detectTextDirection } from '@/i18n/bidi';
+import { HIDDEN_AMOUNT, NO_BREAK_SPACE } from '@/i18n/numberFormatter';
+import { usePreferences } from '@/preferences';
+import { getFontFamily } from '@/theme';
 import { joinClasses } from '../joinClasses';
 import { splitBySpans } from './splitBySpans';
 import { Span, Text } from './Text';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { renderComponent } from '../../../test/components/renderComponent';
-import { setWindowMetrics } from '../../../test/components/setWindowMetrics';
+import { renderComponent } from '~/test/components/renderComponent';
+import { setWindowMetrics } from '~/test/components/setWindowMetrics';
 import { FontScaleLimit } from './fontScale';
 import { Text } from './Text';
 

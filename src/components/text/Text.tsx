@@ -1,8 +1,8 @@
 import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { getScriptDirection, type Direction } from '../../i18n/bidi';
-import { getFontFamily, TEXT_SIZES, useTheme, type ColorRole, type FontWeight } from '../../theme';
+import { getScriptDirection, type Direction } from '@/i18n/bidi';
+import { getFontFamily, TEXT_SIZES, useTheme, type ColorRole, type FontWeight } from '@/theme';
 import { joinClasses } from '../joinClasses';
 import { useFixedFontScale, useMaxFontScale } from './fontScale';
 

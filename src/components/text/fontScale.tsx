@@ -1,7 +1,7 @@
 import { createContext, useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import { useWindowMetrics } from '../../theme';
+import { useWindowMetrics } from '@/theme';
 
 const MAX_FONT_SCALE = 2;
 /** Large type grows less than body text, as in the system type scales of iOS and Android. */

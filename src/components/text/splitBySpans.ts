@@ -1,4 +1,4 @@
-import type { TextSpan } from '@safi/core/text';
+import type { TextSpan } from '@safi/core/language';
 
 interface TextSegment {
   text: string;

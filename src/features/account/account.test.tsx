@@ -2,12 +2,13 @@ import { ApiError } from '@safi/core/api';
 import { buildTestTransaction, buildTestWallet, TEST_USER_ID } from '@safi/core/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { TEST_LOGIN } from '../../../dev/preview/previewAccounts';
-import { DELETION_JOBS_PATH } from '../../../functions/src/account/deletionJob';
-import { flushUpdates } from '../../../test/components/flushUpdates';
-import { renderApp } from '../../../test/components/renderApp';
-import type { TestServices } from '../../../test/components/testServices';
-import { pressText } from '../../../test/components/userActions';
+import { createTranslator } from '@/i18n';
+import { TEST_LOGIN } from '~/dev/preview/previewAccounts';
+import { DELETION_JOBS_PATH } from '~/functions/src/account/deletionJob';
+import { flushUpdates } from '~/test/components/flushUpdates';
+import { renderApp } from '~/test/components/renderApp';
+import type { TestServices } from '~/test/components/testServices';
+import { pressText } from '~/test/components/userActions';
 import {
   ACCOUNT_RECORDS,
   buildSharedLedger,
@@ -15,8 +16,7 @@ import {
   findStorageKeys,
   listServerTransactions,
   reopenStore,
-} from '../../../test/sync/testPhone';
-import { createTranslator } from '../../i18n';
+} from '~/test/sync/testPhone';
 
 const t = createTranslator('en');
 

@@ -1,13 +1,13 @@
 import { TEST_PRO_ENTITLEMENT, TEST_USER_ID } from '@safi/core/testing';
 import { act, render, screen } from '@testing-library/react-native';
 
-import { flushUpdates } from '../../../test/components/flushUpdates';
-import { renderApp, type RenderedApp } from '../../../test/components/renderApp';
-import { createTestServices, type TestServices } from '../../../test/components/testServices';
-import { pressText } from '../../../test/components/userActions';
-import { findStorageKeys } from '../../../test/sync/testPhone';
-import { createTranslator } from '../../i18n';
-import { UnconfiguredApp } from '../../shell/UnconfiguredApp';
+import { createTranslator } from '@/i18n';
+import { UnconfiguredApp } from '@/shell/UnconfiguredApp';
+import { flushUpdates } from '~/test/components/flushUpdates';
+import { renderApp, type RenderedApp } from '~/test/components/renderApp';
+import { createTestServices, type TestServices } from '~/test/components/testServices';
+import { pressText } from '~/test/components/userActions';
+import { findStorageKeys } from '~/test/sync/testPhone';
 
 const t = createTranslator('en');
 

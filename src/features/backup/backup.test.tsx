@@ -1,5 +1,5 @@
 import { readBackup, writeBackup } from '@safi/core/backup';
-import { runTaskSync } from '@safi/core/progress';
+import { runTaskSync } from '@safi/core/primitives';
 import {
   buildTestBudget,
   buildTestTransaction,
@@ -12,10 +12,10 @@ import {
 } from '@safi/core/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildInboxRecords, buildTestAlert } from '../../../dev/fixtures/inboxRecords';
-import { flushUpdates } from '../../../test/components/flushUpdates';
-import { renderApp } from '../../../test/components/renderApp';
-import { pressText } from '../../../test/components/userActions';
+import { buildInboxRecords, buildTestAlert } from '~/dev/fixtures/inboxRecords';
+import { flushUpdates } from '~/test/components/flushUpdates';
+import { renderApp } from '~/test/components/renderApp';
+import { pressText } from '~/test/components/userActions';
 
 const records = {
   wallets: [buildTestWallet(), buildTestWallet({ id: 'cash', name: 'Pocket' })],

@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import type { ColorRole, Tint } from '../../theme';
+import type { ColorRole, Tint } from '@/theme';
 
 export const BUDGET_STATE_STYLES: Record<BudgetState, { tint: Tint; color: ColorRole; icon: LucideIcon }> = {
   ok: { tint: 'green', color: 'secondary', icon: Check },

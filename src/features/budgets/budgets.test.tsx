@@ -1,11 +1,11 @@
 import { buildTestBudget, buildTestTransaction, buildTestWallet, TEST_USER_ID } from '@safi/core/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { flushUpdates } from '../../../test/components/flushUpdates';
-import { renderApp } from '../../../test/components/renderApp';
-import { renderComponent } from '../../../test/components/renderComponent';
-import { buildSharedLedger, openTestStore } from '../../../test/sync/testPhone';
-import { RecordStoreProvider } from '../../storage';
+import { RecordStoreProvider } from '@/storage';
+import { flushUpdates } from '~/test/components/flushUpdates';
+import { renderApp } from '~/test/components/renderApp';
+import { renderComponent } from '~/test/components/renderComponent';
+import { buildSharedLedger, openTestStore } from '~/test/sync/testPhone';
 import { BudgetLimitsScreen } from './screens/BudgetLimitsScreen';
 
 /** The food limit was 500 in December and is 1,000 now. */

@@ -1,4 +1,4 @@
-import type { Bill } from '@safi/core/bills';
+import type { Bill } from '@safi/core/plans';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Users from 'lucide-react-native/icons/users';
 

@@ -1,5 +1,5 @@
-import type { Bill } from '@safi/core/bills';
 import { DAY_MS } from '@safi/core/calendar';
+import type { Bill } from '@safi/core/plans';
 import {
   buildTestBill,
   buildTestBudget,
@@ -10,13 +10,13 @@ import {
 } from '@safi/core/testing';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import { flushUpdates } from '../../../test/components/flushUpdates';
-import { renderApp } from '../../../test/components/renderApp';
-import { pressControl } from '../../../test/components/userActions';
-import type { PermissionStatus } from '../../services/permission';
+import type { PermissionStatus } from '@/services/permission';
+import { flushUpdates } from '~/test/components/flushUpdates';
+import { renderApp } from '~/test/components/renderApp';
+import { pressControl } from '~/test/components/userActions';
 
 let mockBills: Bill[] = [];
-jest.mock('../../../packages/core/src/bills/billSources', () => ({ BILL_SOURCES: [() => mockBills] }));
+jest.mock('~/packages/core/src/plans/bills/billSources', () => ({ BILL_SOURCES: [() => mockBills] }));
 
 /** The target allows 200 on each of the 17 remaining days. */
 function renderHome(records: TestRecords = {}, permission: PermissionStatus = 'granted') {

@@ -1,7 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 
-import type { RootStackParamList } from '../../navigation/routes';
-import type { AppNavigation } from '../../navigation/useAppNavigation';
+import type { RootStackParamList } from '@/navigation/routes';
+import type { AppNavigation } from '@/navigation/useAppNavigation';
 
 /** A screen name, with the parameters that the screen takes. */
 export type StackRoute = {

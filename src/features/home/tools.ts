@@ -24,9 +24,9 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import WalletCards from 'lucide-react-native/icons/wallet-cards';
 
-import type { PlainTranslationKey } from '../../i18n';
-import type { Tint } from '../../theme';
-import { PLAN_ICONS } from '../planLayout/planIcons';
+import type { PlainTranslationKey } from '@/i18n';
+import { PLAN_ICONS } from '@/shared';
+import type { Tint } from '@/theme';
 import type { StackRoute } from './stackRoute';
 
 export const TOOL_GROUPS = ['track', 'plan', 'explore', 'manage'] as const;

@@ -5,7 +5,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
-import type { Tint } from '../../theme';
+import type { Tint } from '@/theme';
 
 export const FLAG_ICONS: Record<Flag['kind'], { icon: LucideIcon; tint: Tint }> = {
   doubleCharge: { icon: Copy, tint: 'amber' },

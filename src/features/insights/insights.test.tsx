@@ -9,11 +9,11 @@ import {
 } from '@safi/core/testing';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { UNREADABLE_CAPTURE } from '../../../dev/fixtures/inboxRecords';
-import { flushUpdates } from '../../../test/components/flushUpdates';
-import { renderApp } from '../../../test/components/renderApp';
-import { pressText } from '../../../test/components/userActions';
-import { navigationRef } from '../../navigation/navigationRef';
+import { navigationRef } from '@/navigation/navigationRef';
+import { UNREADABLE_CAPTURE } from '~/dev/fixtures/inboxRecords';
+import { flushUpdates } from '~/test/components/flushUpdates';
+import { renderApp } from '~/test/components/renderApp';
+import { pressText } from '~/test/components/userActions';
 
 const charge = { merchant: 'Talabat', amountMinor: 280_00 };
 const freeRecords = {

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { SAMPLE_BARCODES } from '../../../dev/catalogs/sampleCatalogs';
-import { buildInboxRecords, buildTestAlert } from '../../../dev/fixtures/inboxRecords';
-import { flushUpdates } from '../../../test/components/flushUpdates';
-import { renderApp } from '../../../test/components/renderApp';
-import { pressControl } from '../../../test/components/userActions';
+import { SAMPLE_BARCODES } from '~/dev/catalogs/sampleCatalogs';
+import { buildInboxRecords, buildTestAlert } from '~/dev/fixtures/inboxRecords';
+import { flushUpdates } from '~/test/components/flushUpdates';
+import { renderApp } from '~/test/components/renderApp';
+import { pressControl } from '~/test/components/userActions';
 
 type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
 

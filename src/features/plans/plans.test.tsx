@@ -13,10 +13,10 @@ import {
 } from '@safi/core/testing';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import type { AppRoute } from '../../../dev/preview/appRoute';
-import { flushUpdates } from '../../../test/components/flushUpdates';
-import { renderApp } from '../../../test/components/renderApp';
-import { fillField, pressText } from '../../../test/components/userActions';
+import type { AppRoute } from '~/dev/preview/appRoute';
+import { flushUpdates } from '~/test/components/flushUpdates';
+import { renderApp } from '~/test/components/renderApp';
+import { fillField, pressText } from '~/test/components/userActions';
 
 const JANUARY = { startDate: '2027-01-01', endDate: '2027-01-31' };
 const RECORDS = {

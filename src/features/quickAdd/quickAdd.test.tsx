@@ -2,10 +2,10 @@ import { MAX_QUICK_ADD_LENGTH } from '@safi/core/quickAdd';
 import { buildTestRule, buildTestTransaction, buildTestWallet } from '@safi/core/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { flushUpdates } from '../../../test/components/flushUpdates';
-import { renderApp } from '../../../test/components/renderApp';
-import { pressControl } from '../../../test/components/userActions';
-import { createTranslator } from '../../i18n';
+import { createTranslator } from '@/i18n';
+import { flushUpdates } from '~/test/components/flushUpdates';
+import { renderApp } from '~/test/components/renderApp';
+import { pressControl } from '~/test/components/userActions';
 import { openQuickAdd } from './quickAddStore';
 
 const t = createTranslator('en');

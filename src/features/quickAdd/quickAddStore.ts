@@ -1,6 +1,6 @@
 import { appendDraftText, EMPTY_DRAFT, type QuickAddDraft } from '@safi/core/quickAdd';
 
-import { createAccountStore } from '../../session';
+import { createAccountStore } from '@/session';
 
 export interface Dictation {
   /** `hold` lasts while the add button is held. `sheet` is hands-free, inside the sheet. */

@@ -1,5 +1,5 @@
-import type { Services } from '../../services/services';
-import type { SpeechFailureReason, SpeechRequest, SpeechResult, SpeechSession } from '../../services/speechRecognizer';
+import type { Services } from '@/services/services';
+import type { SpeechFailureReason, SpeechRequest, SpeechResult, SpeechSession } from '@/services/speechRecognizer';
 import { cancelDictation, previewTranscript, startDictation, updateDictation, useQuickAddStore } from './quickAddStore';
 
 export const LEVEL_COUNT = 14;

@@ -2,9 +2,9 @@ import type { Transaction } from '@safi/core/records';
 import { buildTestTransaction, buildTestWallet, TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { flushUpdates } from '../../../test/components/flushUpdates';
-import { renderApp } from '../../../test/components/renderApp';
-import { pressText } from '../../../test/components/userActions';
+import { flushUpdates } from '~/test/components/flushUpdates';
+import { renderApp } from '~/test/components/renderApp';
+import { pressText } from '~/test/components/userActions';
 
 async function openPurchase(fields: Partial<Transaction> = {}, isPro = true) {
   const app = await renderApp({

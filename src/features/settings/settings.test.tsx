@@ -1,14 +1,14 @@
 import { buildTestBudget, buildTestData, buildTestTransaction, buildTestWallet } from '@safi/core/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { TEST_LOGIN } from '../../../dev/preview/previewAccounts';
-import { flushUpdates } from '../../../test/components/flushUpdates';
-import { renderApp } from '../../../test/components/renderApp';
-import { pressText } from '../../../test/components/userActions';
-import { createTranslator } from '../../i18n';
-import { usePreferences } from '../../preferences';
-import type { AuthenticationOutcome } from '../../services/biometrics';
-import { openQuickAdd } from '../quickAdd/quickAddStore';
+import { openQuickAdd } from '@/features/quickAdd/quickAddStore';
+import { createTranslator } from '@/i18n';
+import { usePreferences } from '@/preferences';
+import type { AuthenticationOutcome } from '@/services/biometrics';
+import { TEST_LOGIN } from '~/dev/preview/previewAccounts';
+import { flushUpdates } from '~/test/components/flushUpdates';
+import { renderApp } from '~/test/components/renderApp';
+import { pressText } from '~/test/components/userActions';
 
 const t = createTranslator('en');
 const route = 'Settings';

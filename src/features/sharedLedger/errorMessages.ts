@@ -1,6 +1,6 @@
 import { ApiError, type ApiErrorCode } from '@safi/core/api';
 
-import type { PlainTranslationKey } from '../../i18n';
+import type { PlainTranslationKey } from '@/i18n';
 
 const MESSAGE_KEYS: Partial<Record<ApiErrorCode, PlainTranslationKey>> = {
   inviteExpired: 'sharedLedger.errors.inviteExpired',

@@ -1,14 +1,14 @@
+import { createInviteUrl, parseInviteCode } from '@safi/core/account';
 import type { RecordChange } from '@safi/core/records';
-import { createInviteUrl, parseInviteCode } from '@safi/core/sharedLedgers';
 import { buildTestBudget, buildTestRate, buildTestWallet, TEST_USER_ID } from '@safi/core/testing';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createSharedLedger } from '../../../dev/fixtures/sharedLedger';
-import { flushUpdates } from '../../../test/components/flushUpdates';
-import { renderApp } from '../../../test/components/renderApp';
-import { pressText } from '../../../test/components/userActions';
-import { buildServerRecord, buildTransactionChange, findStorageKeys } from '../../../test/sync/testPhone';
-import { createTranslator } from '../../i18n';
+import { createTranslator } from '@/i18n';
+import { createSharedLedger } from '~/dev/fixtures/sharedLedger';
+import { flushUpdates } from '~/test/components/flushUpdates';
+import { renderApp } from '~/test/components/renderApp';
+import { pressText } from '~/test/components/userActions';
+import { buildServerRecord, buildTransactionChange, findStorageKeys } from '~/test/sync/testPhone';
 
 const t = createTranslator('en');
 const LEDGER_NAME = 'Flat 12';

@@ -2,9 +2,9 @@ import { DAY_MS, HOUR_MS } from '@safi/core/calendar';
 import { TEST_NOW, type TestRecords } from '@safi/core/testing';
 import { screen, within } from '@testing-library/react-native';
 
-import type { AppRoute } from '../../../dev/preview/appRoute';
-import { renderTransactions } from '../../../test/components/renderTransactions';
-import { fillField, pressControl } from '../../../test/components/userActions';
+import type { AppRoute } from '~/dev/preview/appRoute';
+import { renderTransactions } from '~/test/components/renderTransactions';
+import { fillField, pressControl } from '~/test/components/userActions';
 
 const DETAIL: AppRoute = ['TransactionDetail', { transactionId: 'lunch' }];
 const LUNCH = { id: 'lunch', merchant: 'Zooba' };

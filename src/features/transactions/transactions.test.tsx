@@ -1,9 +1,9 @@
 import { buildTestWallet, TEST_NOW } from '@safi/core/testing';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import type { AppRoute } from '../../../dev/preview/appRoute';
-import { renderTransactions } from '../../../test/components/renderTransactions';
-import { fillField, pressControl } from '../../../test/components/userActions';
+import type { AppRoute } from '~/dev/preview/appRoute';
+import { renderTransactions } from '~/test/components/renderTransactions';
+import { fillField, pressControl } from '~/test/components/userActions';
 
 const ACTIVITY: AppRoute = ['Tabs', { screen: 'Activity' }];
 const EDIT_FORM: AppRoute = ['TransactionForm', { transactionId: 'lunch' }];

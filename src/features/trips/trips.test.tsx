@@ -1,12 +1,12 @@
 import { findInPartitions } from '@safi/core/records';
 import { buildTestTransaction, TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
-import { findTrip } from '@safi/core/trips';
+import { findTrip } from '@safi/core/transactions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { TRIP_RECORDS } from '../../../dev/fixtures/tripRecords';
-import { flushUpdates } from '../../../test/components/flushUpdates';
-import { renderApp } from '../../../test/components/renderApp';
-import { pressText } from '../../../test/components/userActions';
+import { TRIP_RECORDS } from '~/dev/fixtures/tripRecords';
+import { flushUpdates } from '~/test/components/flushUpdates';
+import { renderApp } from '~/test/components/renderApp';
+import { pressText } from '~/test/components/userActions';
 
 const entitlements = [TEST_PRO_ENTITLEMENT];
 const records = { ...TRIP_RECORDS, entitlements };

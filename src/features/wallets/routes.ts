@@ -1,7 +1,6 @@
 import type { RatePair } from '@safi/core/ledger';
 
-import { RateHistoryScreen } from '../rates/screens/RateHistoryScreen';
-import { RatesScreen } from '../rates/screens/RatesScreen';
+import { RateHistoryScreen, RatesScreen } from '@/features/transactions';
 import { ArchivedWalletsScreen } from './screens/ArchivedWalletsScreen';
 import { WalletDetailScreen } from './screens/WalletDetailScreen';
 import { WalletFormScreen } from './screens/WalletFormScreen';

@@ -8,9 +8,9 @@ import {
 } from '@safi/core/testing';
 import { screen } from '@testing-library/react-native';
 
-import { buildBankTextRecords } from '../../../dev/fixtures/bankTextRecords';
-import { renderApp } from '../../../test/components/renderApp';
-import { fillField, pressControl } from '../../../test/components/userActions';
+import { buildBankTextRecords } from '~/dev/fixtures/bankTextRecords';
+import { renderApp } from '~/test/components/renderApp';
+import { fillField, pressControl } from '~/test/components/userActions';
 
 const entitlements = [TEST_PRO_ENTITLEMENT];
 const bank = buildTestWallet({ openingBalanceMinor: 1_000_00 });

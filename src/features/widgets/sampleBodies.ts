@@ -1,6 +1,6 @@
-import type { Translator } from '../../i18n';
-import type { WidgetBody, WidgetKind } from '../../services/widgetSnapshot';
-import { listQuickActions } from '../shortcuts/listQuickActions';
+import { listQuickActions } from '@/features/quickAdd';
+import type { Translator } from '@/i18n';
+import type { WidgetBody, WidgetKind } from '@/services/widgetSnapshot';
 
 /** Returns an illustration of a Pro widget for a free account. It contains no amount. */
 export function getSampleBody(t: Translator, name: WidgetKind): WidgetBody {

@@ -7,7 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Target from 'lucide-react-native/icons/target';
 
-import type { WidgetIconName } from '../../services/widgetSnapshot';
+import type { WidgetIconName } from '@/services/widgetSnapshot';
 
 export const WIDGET_ICONS: Record<WidgetIconName, LucideIcon> = {
   add: Plus,

@@ -8,17 +8,17 @@ import {
 } from '@safi/core/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import type { FakeDeviceServices } from '../../../dev/fakes/fakeDeviceServices';
-import { TEST_LOGIN } from '../../../dev/preview/previewAccounts';
-import { flushUpdates } from '../../../test/components/flushUpdates';
-import { renderApp } from '../../../test/components/renderApp';
-import { pressText } from '../../../test/components/userActions';
-import { createTranslator } from '../../i18n';
-import { navigationRef } from '../../navigation/navigationRef';
-import { usePreferences } from '../../preferences';
-import { getCurrentEntry } from '../../services/widgetSnapshot';
-import { resetAccountStores } from '../../session/accountStores';
-import { useQuickAddStore } from '../quickAdd/quickAddStore';
+import { useQuickAddStore } from '@/features/quickAdd/quickAddStore';
+import { createTranslator } from '@/i18n';
+import { navigationRef } from '@/navigation/navigationRef';
+import { usePreferences } from '@/preferences';
+import { getCurrentEntry } from '@/services/widgetSnapshot';
+import { resetAccountStores } from '@/session/accountStores';
+import type { FakeDeviceServices } from '~/dev/fakes/fakeDeviceServices';
+import { TEST_LOGIN } from '~/dev/preview/previewAccounts';
+import { flushUpdates } from '~/test/components/flushUpdates';
+import { renderApp } from '~/test/components/renderApp';
+import { pressText } from '~/test/components/userActions';
 
 const t = createTranslator('en');
 const records = { wallets: [buildTestWallet()], budgets: [buildTestBudget({ monthlyLimitMinor: 340_000 })] };

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { createFakeStorage } from '../../../dev/fakes/fakeStorage';
+import { createFakeStorage } from '~/dev/fakes/fakeStorage';
 import { createLocalAnalytics } from './localAnalytics';
 
 test('counts concurrent views of one screen', async () => {

@@ -2,10 +2,10 @@ import { AutoRenewStatus, Environment, Status } from '@apple/app-store-server-li
 import { DAY_MS } from '@safi/core/calendar';
 import { TEST_NOW } from '@safi/core/testing';
 
-import { startBillingBackend } from '../../../../dev/stores/billingBackend';
-import { createCertificateChain } from '../../../../dev/stores/certificateChain';
-import type { AppStoreSubscription } from '../../../../dev/stores/mockAppStore';
-import { PERIOD_END, PRODUCT_IDS } from '../../../../dev/stores/storeCatalog';
+import { startBillingBackend } from '~/dev/stores/billingBackend';
+import { createCertificateChain } from '~/dev/stores/certificateChain';
+import type { AppStoreSubscription } from '~/dev/stores/mockAppStore';
+import { PERIOD_END, PRODUCT_IDS } from '~/dev/stores/storeCatalog';
 import { handleStoreNotification } from '../../billing/handleStoreNotification';
 
 const untrustedChain = createCertificateChain();

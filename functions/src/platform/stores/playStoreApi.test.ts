@@ -1,7 +1,7 @@
 import { TEST_NOW } from '@safi/core/testing';
 
-import { startBillingBackend } from '../../../../dev/stores/billingBackend';
-import { APPLICATION_ID, PERIOD_END, PRODUCT_IDS } from '../../../../dev/stores/storeCatalog';
+import { startBillingBackend } from '~/dev/stores/billingBackend';
+import { APPLICATION_ID, PERIOD_END, PRODUCT_IDS } from '~/dev/stores/storeCatalog';
 import { handleStoreNotification } from '../../billing/handleStoreNotification';
 
 const TOKEN = 'first.AO-J1_token';

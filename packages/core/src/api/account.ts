@@ -1,6 +1,6 @@
+import { idSchema } from '@safi/core/records';
 import { z } from 'zod';
 
-import { idSchema } from '../records';
 import type { CallableContracts } from './callableContract';
 
 const MAX_AUTHORIZATION_CODE_LENGTH = 1000;

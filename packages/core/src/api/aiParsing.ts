@@ -1,7 +1,7 @@
+import { aiReadingSchema } from '@safi/core/capture';
+import { MAX_ALERT_LENGTH } from '@safi/core/records';
 import { z } from 'zod';
 
-import { aiReadingSchema } from '../aiParsing';
-import { MAX_ALERT_LENGTH } from '../records';
 import type { CallableContracts } from './callableContract';
 
 export const AI_CALLABLES = {

@@ -1,6 +1,6 @@
+import { storeNameSchema } from '@safi/core/records';
 import { z } from 'zod';
 
-import { storeNameSchema } from '../records';
 import type { CallableContracts } from './callableContract';
 
 /** A signed App Store transaction, with its certificate chain, has about 6,000 characters. */

@@ -1,6 +1,20 @@
-export * from './apiError';
-export * from './callables';
-export * from './hashSecret';
-export * from './intake';
-export * from './ledgers';
-export * from './omitUndefined';
+export { ApiError, isApiErrorCode, type ApiErrorCode } from './apiError';
+export {
+  CALLABLE_NAMES,
+  CALLABLES,
+  FUNCTIONS_REGION,
+  type CallableName,
+  type RequestOf,
+  type ResponseOf,
+} from './callables';
+export { hashSecret } from './hashSecret';
+export {
+  INTAKE_TEST_TEXT,
+  intakeLocaleSchema,
+  intakeRequestSchema,
+  type IntakeLocale,
+  type IntakeRequest,
+  type IntakeResponse,
+} from './intake';
+export { inviteEmailSchema, MAX_OWNED_LEDGER_COUNT, trimmedNameSchema } from './ledgers';
+export { omitUndefined } from './omitUndefined';

@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import {
   countrySchema,
   instantSchema,
@@ -7,7 +5,9 @@ import {
   ledgerSchema,
   MAX_ALERT_LENGTH,
   MAX_NAME_LENGTH,
-} from '../records';
+} from '@safi/core/records';
+import { z } from 'zod';
+
 import type { CallableContracts } from './callableContract';
 
 /** The intake records this text as `lastTestAt` and creates no capture from it. */

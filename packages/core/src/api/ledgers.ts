@@ -1,7 +1,7 @@
+import { INVITE_CODE_PATTERN } from '@safi/core/account';
+import { idSchema, instantSchema, languageSchema, ledgerSchema, nameSchema } from '@safi/core/records';
 import { z } from 'zod';
 
-import { idSchema, instantSchema, languageSchema, ledgerSchema, nameSchema } from '../records';
-import { INVITE_CODE_PATTERN } from '../sharedLedgers';
 import type { CallableContracts } from './callableContract';
 
 export const MAX_OWNED_LEDGER_COUNT = 5;

@@ -1,14 +1,14 @@
-import { z } from 'zod';
-
 import {
   catalogSourceSchema,
-  coordinatesSchema,
   isCanonicalBarcode,
   isPublishableName,
   MAX_PUBLIC_NAME_LENGTH,
   nearbyAtmSchema,
   priceQuoteSchema,
-} from '../places';
+} from '@safi/core/places';
+import { coordinatesSchema } from '@safi/core/reference';
+import { z } from 'zod';
+
 import type { CallableContracts } from './callableContract';
 
 const barcodeSchema = z.string().max(14, { abort: true }).refine(isCanonicalBarcode);

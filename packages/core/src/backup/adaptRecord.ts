@@ -1,12 +1,12 @@
-import { isAssetWallet } from '../ledger';
-import { getReceiptFileName, getReceiptPath } from '../receipts';
+import { isAssetWallet } from '@safi/core/ledger';
 import {
   COLLECTIONS,
   getPersonalLedgerId,
   type AccountData,
   type CollectionDefinition,
   type StoredRecord,
-} from '../records';
+} from '@safi/core/records';
+import { getReceiptFileName, getReceiptPath } from '@safi/core/transactions';
 
 export interface RestoreTarget {
   /** The personal ledger of the account that receives the records. */

@@ -1,10 +1,5 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-
-import { runTaskSync } from '../progress';
-import { findInPartitions, type MemoryAccount, type StoredRecord } from '../records';
+import { runTaskSync } from '@safi/core/primitives';
+import { findInPartitions, type MemoryAccount, type StoredRecord } from '@safi/core/records';
 import {
   buildTestTransaction,
   buildTestWallet,
@@ -13,8 +8,16 @@ import {
   TEST_NOW,
   TEST_PRO_ENTITLEMENT,
   TEST_USER_ID,
-} from '../testing';
-import { assertBackupSize, BackupError, countBackupContents, planRestore, readBackup, writeBackup } from '.';
+} from '@safi/core/testing';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { assertBackupSize, BackupError } from './format';
+import { planRestore } from './planRestore';
+import { readBackup } from './readBackup';
+import { countBackupContents } from './selectRecords';
+import { writeBackup } from './writeBackup';
 
 const RESTORED_AT = TEST_NOW + 9000;
 const lunch = buildTestTransaction({ id: 'lunch' });

@@ -1,7 +1,6 @@
+import type { Instant } from '@safi/core/calendar';
+import { idSchema, instantSchema, type StoredRecord } from '@safi/core/records';
 import { z } from 'zod';
-
-import type { Instant } from '../calendar';
-import { idSchema, instantSchema, type StoredRecord } from '../records';
 
 export const FORMAT_NAME = 'safi-backup';
 export const FORMAT_VERSION = 1;

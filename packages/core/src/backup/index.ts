@@ -1,6 +1,21 @@
-export { assertBackupSize, BackupError, BYTES_PER_MEGABYTE, MAX_BACKUP_MEGABYTES, MAX_PHOTO_MEGABYTES } from './format';
-export type { Backup } from './format';
-export * from './planRestore';
-export * from './readBackup';
-export * from './selectRecords';
-export * from './writeBackup';
+export { escapeCsvText, serializeCsv } from './dataExport/csv';
+export {
+  buildExportReport,
+  getFullRange,
+  listExportWallets,
+  type ExportEntry,
+  type ExportReport,
+  type WalletStatement,
+} from './dataExport/exportReport';
+export {
+  assertBackupSize,
+  BackupError,
+  BYTES_PER_MEGABYTE,
+  MAX_BACKUP_MEGABYTES,
+  MAX_PHOTO_MEGABYTES,
+  type Backup,
+} from './format';
+export { planRestore, type RestorePlan } from './planRestore';
+export { readBackup } from './readBackup';
+export { countBackupContents, listReceiptPaths, selectBackupRecords } from './selectRecords';
+export { writeBackup } from './writeBackup';

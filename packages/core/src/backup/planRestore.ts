@@ -1,7 +1,14 @@
-import type { Instant } from '../calendar';
-import { hasPro } from '../pro';
-import { getReceiptFileName } from '../receipts';
-import { getRecordPath, type AccountData, type RecordChange, type StoredRecord, type SyncedRecord } from '../records';
+import { hasPro } from '@safi/core/account';
+import type { Instant } from '@safi/core/calendar';
+import {
+  getRecordPath,
+  type AccountData,
+  type RecordChange,
+  type StoredRecord,
+  type SyncedRecord,
+} from '@safi/core/records';
+import { getReceiptFileName } from '@safi/core/transactions';
+
 import { limitToFreePlan, mapToAccount } from './adaptRecord';
 import type { Backup } from './format';
 import { listReceiptPaths, selectBackupRecords } from './selectRecords';

@@ -1,9 +1,9 @@
+import { mapInChunks, type Task } from '@safi/core/primitives';
+import { COLLECTION_NAMES, COLLECTIONS, type StoredRecord } from '@safi/core/records';
 import { buf as calculateCrc32 } from 'crc-32';
 import { strFromU8, unzipSync, type Unzipped } from 'fflate';
 import type { z } from 'zod';
 
-import { mapInChunks, type Task } from '../progress';
-import { COLLECTION_NAMES, COLLECTIONS, type StoredRecord } from '../records';
 import {
   assertBackupSize,
   BackupError,

@@ -1,4 +1,4 @@
-import { COLLECTIONS, getPersonalLedgerId, type CollectionName, type StoredRecord } from '../records';
+import { COLLECTIONS, getPersonalLedgerId, type CollectionName, type StoredRecord } from '@safi/core/records';
 
 /** Keeps what `userId` may write: no server-written record, no shared ledger's own document, nothing of another user. */
 export function selectBackupRecords(records: readonly StoredRecord[], userId: string): StoredRecord[] {

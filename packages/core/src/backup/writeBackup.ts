@@ -1,8 +1,7 @@
+import { groupBy, splitIntoChunks, sumBy, type Task } from '@safi/core/primitives';
+import type { StoredRecord } from '@safi/core/records';
 import { strToU8, Zip, ZipPassThrough } from 'fflate';
 
-import { groupBy, splitIntoChunks, sumBy } from '../lists';
-import type { Task } from '../progress';
-import type { StoredRecord } from '../records';
 import { assertBackupSize, FORMAT_NAME, FORMAT_VERSION, MANIFEST_ENTRY, type Backup, type Manifest } from './format';
 
 const RECORDS_PER_CHUNK = 250;

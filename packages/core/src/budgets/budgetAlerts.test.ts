@@ -1,4 +1,5 @@
-import { buildTestBudget, buildTestData, buildTestTransaction } from '../testing';
+import { buildTestBudget, buildTestData, buildTestTransaction } from '@safi/core/testing';
+
 import { planBudgetAlerts, type BudgetAlertLog } from './budgetAlerts';
 
 const TODAY = '2027-01-15';

@@ -1,7 +1,7 @@
+import { getPeriod, isDateInRange, type LocalDate } from '@safi/core/calendar';
+import { localDateSchema, type AccountData } from '@safi/core/records';
 import { z } from 'zod';
 
-import { getPeriod, isDateInRange, type LocalDate } from '../calendar';
-import { localDateSchema, type AccountData } from '../records';
 import { listBudgetProgress, type BudgetProgress } from './budgetProgress';
 import { getBudgetKey } from './limits';
 

@@ -1,5 +1,6 @@
-import { getPeriod } from '../calendar';
-import { buildTestBudget, buildTestData, buildTestTransaction } from '../testing';
+import { getPeriod } from '@safi/core/calendar';
+import { buildTestBudget, buildTestData, buildTestTransaction } from '@safi/core/testing';
+
 import { getBudgetOverview } from './budgetOverview';
 import { getBudgetState } from './budgetProgress';
 import { listBudgetPeriods } from './periods';

@@ -1,8 +1,9 @@
-import { listUnpaidBills, sumBillPayments, type Bill } from '../bills';
-import { getPeriod, isDateInRange, type DateRange, type LocalDate } from '../calendar';
-import { getExcludedAmount, getRangeTotals, type CategoryAmount } from '../ledger';
-import { sumBy } from '../lists';
-import type { AccountData } from '../records';
+import { getPeriod, isDateInRange, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { getExcludedAmount, getRangeTotals, type CategoryAmount } from '@safi/core/ledger';
+import { listUnpaidBills, sumBillPayments, type Bill } from '@safi/core/plans';
+import { sumBy } from '@safi/core/primitives';
+import type { AccountData } from '@safi/core/records';
+
 import { listBudgetProgress, type BudgetProgress } from './budgetProgress';
 import { countDaysInRange } from './periods';
 import { getSafeToSpend, type SafeToSpend } from './safeToSpend';

@@ -1,6 +1,7 @@
-import { getRangeTotals, type Totals } from '../ledger';
-import type { DateRange } from '../calendar';
-import type { AccountData } from '../records';
+import type { DateRange } from '@safi/core/calendar';
+import { getRangeTotals, type Totals } from '@safi/core/ledger';
+import type { AccountData } from '@safi/core/records';
+
 import { listLimits, type Limit } from './limits';
 
 export type BudgetState = 'ok' | 'warning' | 'over';

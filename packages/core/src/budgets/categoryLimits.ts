@@ -1,6 +1,7 @@
-import { getPeriod, type LocalDate } from '../calendar';
-import { listCategories, type CategoryDefinition } from '../ledger';
-import type { AccountData, RecordChange } from '../records';
+import { getPeriod, type LocalDate } from '@safi/core/calendar';
+import type { AccountData, RecordChange } from '@safi/core/records';
+import { listCategories, type CategoryDefinition } from '@safi/core/reference';
+
 import { listLimits, planBudget } from './limits';
 import { suggestLimit } from './suggestLimit';
 

@@ -1,9 +1,27 @@
-export * from './budgetAlerts';
-export * from './budgetOverview';
-export * from './budgetProgress';
-export * from './categoryLimits';
-export * from './limits';
-export * from './periods';
-export * from './safeToSpend';
-export * from './suggestLimit';
-export * from './targetStatus';
+export { budgetAlertLogSchema, planBudgetAlerts } from './budgetAlerts';
+export { getBudgetOverview, type BudgetOverview, type CategoryProgress } from './budgetOverview';
+export { getSpentAmount, listBudgetProgress, type BudgetProgress, type BudgetState } from './budgetProgress';
+export { listCategoryLimits, planSuggestedLimits } from './categoryLimits';
+export { projectSavings } from './incomeSplit/projectSavings';
+export { allocateIncome, compareShares, getSplitIncome, type ShareComparison } from './incomeSplit/shares';
+export {
+  DEFAULT_SPLIT_SETTINGS,
+  getSplitSettings,
+  planResetSplit,
+  planSaveSplit,
+  SHARE_NAMES,
+  sumPercents,
+  type ShareName,
+  type SplitSettings,
+} from './incomeSplit/splitSettings';
+export { findLimit, findUnconvertedLimitCurrency, getBudgetKey, planBudget } from './limits';
+export { countDaysInRange, findFirstTransactionDate, listBudgetPeriods } from './periods';
+export {
+  calculateSafeToSpend,
+  getDayProgress,
+  getSafeToSpend,
+  type DayProgress,
+  type SafeToSpend,
+} from './safeToSpend';
+export { suggestLimit, type LimitSuggestion } from './suggestLimit';
+export { getTargetStatus, type TargetStatus } from './targetStatus';

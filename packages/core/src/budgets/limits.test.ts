@@ -1,7 +1,8 @@
-import { getPeriod } from '../calendar';
-import type { Ledger, MemoryAccount } from '../records';
-import { buildTestBudget, createTestAccount, TEST_NOW } from '../testing';
-import { planRate } from '../ledger';
+import { getPeriod } from '@safi/core/calendar';
+import { planRate } from '@safi/core/ledger';
+import type { Ledger, MemoryAccount } from '@safi/core/records';
+import { buildTestBudget, createTestAccount, TEST_NOW } from '@safi/core/testing';
+
 import { findLimit, findUnconvertedLimitCurrency, planBudget } from './limits';
 
 function setTarget(account: MemoryAccount, limitMinor: number, today: string) {

@@ -1,6 +1,6 @@
-import { getPeriod, type DateRange, type LocalDate } from '../calendar';
-import { convertOnDate } from '../ledger';
-import type { AccountData, Budget, RecordChange } from '../records';
+import { getPeriod, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { convertOnDate } from '@safi/core/ledger';
+import type { AccountData, Budget, RecordChange } from '@safi/core/records';
 
 export interface Limit {
   /** Undefined for the monthly target. */

@@ -1,5 +1,5 @@
-import { countDaysBetween, getPeriod, shiftPeriod, type DateRange, type LocalDate } from '../calendar';
-import type { AccountData } from '../records';
+import { countDaysBetween, getPeriod, shiftPeriod, type DateRange, type LocalDate } from '@safi/core/calendar';
+import type { AccountData } from '@safi/core/records';
 
 /** Both ends count. */
 export function countDaysInRange({ startDate, endDate }: DateRange): number {

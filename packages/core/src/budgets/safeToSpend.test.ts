@@ -1,5 +1,6 @@
-import type { Transaction } from '../records';
-import { buildTestBill, buildTestBudget, buildTestData, buildTestTransaction } from '../testing';
+import type { Transaction } from '@safi/core/records';
+import { buildTestBill, buildTestBudget, buildTestData, buildTestTransaction } from '@safi/core/testing';
+
 import { getDayProgress, getSafeToSpend } from './safeToSpend';
 
 /** 10 days of January remain. */

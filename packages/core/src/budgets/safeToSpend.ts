@@ -1,7 +1,8 @@
-import { listBudgetedBills, sumBillPayments, sumBills, type Bill } from '../bills';
-import { getPeriod, type DateRange, type LocalDate } from '../calendar';
-import { getExcludedAmount, getRangeTotals } from '../ledger';
-import type { AccountData } from '../records';
+import { getPeriod, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { getExcludedAmount, getRangeTotals } from '@safi/core/ledger';
+import { listBudgetedBills, sumBillPayments, sumBills, type Bill } from '@safi/core/plans';
+import type { AccountData } from '@safi/core/records';
+
 import { findLimit } from './limits';
 import { countDaysInRange } from './periods';
 

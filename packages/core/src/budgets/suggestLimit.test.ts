@@ -1,4 +1,5 @@
-import { buildTestBudget, buildTestData, buildTestTransaction } from '../testing';
+import { buildTestBudget, buildTestData, buildTestTransaction } from '@safi/core/testing';
+
 import { planSuggestedLimits } from './categoryLimits';
 import { suggestLimit } from './suggestLimit';
 

@@ -1,8 +1,9 @@
-import { addDays, getPeriod, shiftPeriod, type DateRange, type LocalDate } from '../calendar';
-import { getRangeTotals } from '../ledger';
-import { sumBy } from '../lists';
-import { getCurrencyExponent, MAX_AMOUNT_MINOR } from '../money';
-import type { AccountData } from '../records';
+import { addDays, getPeriod, shiftPeriod, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { getRangeTotals } from '@safi/core/ledger';
+import { getCurrencyExponent, MAX_AMOUNT_MINOR } from '@safi/core/money';
+import { sumBy } from '@safi/core/primitives';
+import type { AccountData } from '@safi/core/records';
+
 import { getSpentAmount } from './budgetProgress';
 import { findFirstTransactionDate } from './periods';
 

@@ -1,5 +1,6 @@
-import { getPeriod } from '../calendar';
-import { buildTestBudget, buildTestData, buildTestRule, buildTestTransaction } from '../testing';
+import { getPeriod } from '@safi/core/calendar';
+import { buildTestBudget, buildTestData, buildTestRule, buildTestTransaction } from '@safi/core/testing';
+
 import { getBudgetOverview } from './budgetOverview';
 import { getTargetStatus } from './targetStatus';
 

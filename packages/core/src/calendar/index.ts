@@ -1,3 +1,17 @@
-export * from './localDate';
-export * from './period';
-export * from './timeZone';
+export {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  DAY_MS,
+  getDayOfMonth,
+  getMonth,
+  getWeekday,
+  HOUR_MS,
+  isDateInRange,
+  MINUTE_MS,
+  type DateRange,
+  type LocalDate,
+  type Month,
+} from './localDate';
+export { getPeriod, shiftPeriod } from './period';
+export { getInstant, getLocalDate, getLocalTime, type Instant } from './timeZone';

@@ -1,7 +1,7 @@
-import { filterBillsByDueDate, listUnpaidBills, type Bill } from '../bills';
-import { getSafeToSpend, type SafeToSpend } from '../budgets';
-import { addDays, getPeriod, shiftPeriod, type DateRange, type LocalDate } from '../calendar';
-import type { AccountData } from '../records';
+import { getSafeToSpend, type SafeToSpend } from '@safi/core/budgets';
+import { addDays, getPeriod, shiftPeriod, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { filterBillsByDueDate, listUnpaidBills, type Bill } from '@safi/core/plans';
+import type { AccountData } from '@safi/core/records';
 
 const DUE_SOON_DAY_COUNT = 7;
 

@@ -1,17 +1,17 @@
-import fc from 'fast-check';
-
-import { getBudgetOverview } from '../budgets';
-import { addDays, type DateRange } from '../calendar';
-import { sumBy } from '../lists';
-import type { AccountData, Transaction } from '../records';
+import { getBudgetOverview } from '@safi/core/budgets';
+import { addDays, type DateRange } from '@safi/core/calendar';
+import { sumBy } from '@safi/core/primitives';
+import type { AccountData, Transaction } from '@safi/core/records';
 import {
   buildTestBudget,
   buildTestData,
   buildTestInstallmentPlan,
   buildTestTransaction,
   buildTestWallet,
-} from '../testing';
-import { createTransactionSelector, getPresetRange, type TransactionFilter } from '../transactions';
+} from '@safi/core/testing';
+import { createTransactionSelector, getPresetRange, type TransactionFilter } from '@safi/core/transactions';
+import fc from 'fast-check';
+
 import { listDayForecasts } from './dayForecasts';
 import { getHomeFigures } from './homeFigures';
 

@@ -1,11 +1,12 @@
-import type { Bill } from '../bills';
-import type { DateRange } from '../calendar';
-import { buildTestBill, buildTestBudget, buildTestData, buildTestTransaction } from '../testing';
+import type { DateRange } from '@safi/core/calendar';
+import type { Bill } from '@safi/core/plans';
+import { buildTestBill, buildTestBudget, buildTestData, buildTestTransaction } from '@safi/core/testing';
+
 import { listDayForecasts } from './dayForecasts';
 import { getHomeFigures } from './homeFigures';
 
 let mockBills: Bill[] = [];
-jest.mock('../bills/billSources', () => ({
+jest.mock('../plans/bills/billSources', () => ({
   BILL_SOURCES: [
     (_data: unknown, range: DateRange) =>
       mockBills.filter(({ dueDate }) => dueDate >= range.startDate && dueDate <= range.endDate),

@@ -1,7 +1,8 @@
-import { filterBillsByDueDate, listUnpaidBills, type Bill } from '../bills';
-import { getDayProgress, getSafeToSpend, type DayProgress } from '../budgets';
-import { addDays, getPeriod, shiftPeriod, type LocalDate } from '../calendar';
-import type { AccountData, Transaction } from '../records';
+import { getDayProgress, getSafeToSpend, type DayProgress } from '@safi/core/budgets';
+import { addDays, getPeriod, shiftPeriod, type LocalDate } from '@safi/core/calendar';
+import { filterBillsByDueDate, listUnpaidBills, type Bill } from '@safi/core/plans';
+import type { AccountData, Transaction } from '@safi/core/records';
+
 import { getDueRange, type DayForecast } from './dayForecasts';
 import { countStreakDays } from './streak';
 

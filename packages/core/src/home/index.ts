@@ -1,4 +1,6 @@
-export * from './dayForecasts';
-export * from './givenName';
-export * from './homeFigures';
-export * from './pinnedTools';
+export { listDayForecasts, type DayForecast } from './dayForecasts';
+export { getGivenName } from './givenName';
+export { getHomeFigures, listOpenBills, type HomeFigures } from './homeFigures';
+export { movePinnedTool, selectPinnedToolIds, togglePinnedTool } from './pinnedTools';
+export { listWidgetGoals, type WidgetGoal } from './widgets/widgetGoals';
+export { getWidgetTimeline, type WidgetFigures } from './widgets/widgetTimeline';

@@ -1,4 +1,4 @@
-import { MAX_PINNED_TOOL_COUNT, type Profile } from '../records';
+import { MAX_PINNED_TOOL_COUNT, type Profile } from '@safi/core/records';
 
 /**
  * Returns the user's pins that are in `toolIds`. Until the user edits them, returns the most used tools in the order of

@@ -1,5 +1,5 @@
-import { addDays, type LocalDate } from '../calendar';
-import { memoizeByPartition, type ActiveDay } from '../records';
+import { addDays, type LocalDate } from '@safi/core/calendar';
+import { memoizeByPartition, type ActiveDay } from '@safi/core/records';
 
 /** Counts the consecutive active days up to `today`. An inactive `today` is not missed until it ends. */
 export const countStreakDays = memoizeByPartition((activeDays: readonly ActiveDay[], today: LocalDate): number => {

@@ -1,7 +1,8 @@
-import { getRangeTotals } from '../ledger';
-import type { AccountData, Transaction } from '../records';
-import { buildTestData, buildTestTransaction, createTestAccount, TEST_NOW } from '../testing';
-import { listDoubleCharges, planCountAsRefund, planSetMerchantNormal } from '../transactions';
+import { getRangeTotals } from '@safi/core/ledger';
+import type { AccountData, Transaction } from '@safi/core/records';
+import { buildTestData, buildTestTransaction, createTestAccount, TEST_NOW } from '@safi/core/testing';
+import { listDoubleCharges, planCountAsRefund, planSetMerchantNormal } from '@safi/core/transactions';
+
 import { listFlags } from './flags';
 
 const TODAY = '2027-01-15';

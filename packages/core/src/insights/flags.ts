@@ -1,8 +1,9 @@
-import { addDays, type DateRange, type LocalDate } from '../calendar';
-import { getMovementKind, getTransactionsInRange } from '../ledger';
-import { findInPartitions, type AccountData, type Transaction } from '../records';
-import { detectSubscriptions, type Subscription } from '../subscriptions';
-import { isNormalMerchant, listDoubleCharges, listPossibleRefunds } from '../transactions';
+import { addDays, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { getMovementKind, getTransactionsInRange } from '@safi/core/ledger';
+import { detectSubscriptions, type Subscription } from '@safi/core/plans';
+import { findInPartitions, type AccountData, type Transaction } from '@safi/core/records';
+import { isNormalMerchant, listDoubleCharges, listPossibleRefunds } from '@safi/core/transactions';
+
 import { listUnusualCharges, type UnusualCharge } from './unusualCharges';
 
 const FLAG_DAY_COUNT = 60;

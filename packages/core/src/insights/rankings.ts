@@ -4,10 +4,10 @@ import {
   getMovementKind,
   getTransactionEffect,
   type CategoryAmount,
-} from '../ledger';
-import { getMerchantKey } from '../merchants';
-import type { AccountData, Transaction } from '../records';
-import type { TransactionFilter } from '../transactions';
+} from '@safi/core/ledger';
+import type { AccountData, Transaction } from '@safi/core/records';
+import { getMerchantKey } from '@safi/core/reference';
+import type { TransactionFilter } from '@safi/core/transactions';
 
 /** `ratio` compares the amount with the largest one, from 0 to 1. */
 export type Ranked<Entry> = Entry & { ratio: number };

@@ -1,6 +1,7 @@
-import { sumBy } from '../lists';
-import { buildTestData, buildTestTransaction } from '../testing';
-import { createTransactionSelector, type TransactionFilter } from '../transactions';
+import { sumBy } from '@safi/core/primitives';
+import { buildTestData, buildTestTransaction } from '@safi/core/testing';
+import { createTransactionSelector, type TransactionFilter } from '@safi/core/transactions';
+
 import { getReport, getSummary } from './report';
 import { getPreviousReportRange } from './reportRange';
 

@@ -1,7 +1,8 @@
-import { getSpentAmount } from '../budgets';
-import { shiftPeriod, type DateRange, type LocalDate } from '../calendar';
-import { getRangeTotals, getTransactionsInRange, sumTotals, type CategoryAmount, type Totals } from '../ledger';
-import type { AccountData } from '../records';
+import { getSpentAmount } from '@safi/core/budgets';
+import { shiftPeriod, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { getRangeTotals, getTransactionsInRange, sumTotals, type CategoryAmount, type Totals } from '@safi/core/ledger';
+import type { AccountData } from '@safi/core/records';
+
 import { listLargestExpenses, rankCategories, rankMerchants, type MerchantSpending, type Ranked } from './rankings';
 import {
   getElapsedRange,

@@ -1,6 +1,6 @@
-import { findFirstTransactionDate } from '../budgets';
-import { addDays, addMonths, getPeriod, shiftPeriod, type DateRange, type LocalDate } from '../calendar';
-import type { AccountData } from '../records';
+import { findFirstTransactionDate } from '@safi/core/budgets';
+import { addDays, addMonths, getPeriod, shiftPeriod, type DateRange, type LocalDate } from '@safi/core/calendar';
+import type { AccountData } from '@safi/core/records';
 
 export const REPORT_PERIODS = ['thisMonth', 'lastMonth', 'quarter', 'halfYear', 'year'] as const;
 export type ReportPeriod = (typeof REPORT_PERIODS)[number];

@@ -1,8 +1,9 @@
-import type { Transaction } from '../records';
-import type { TransactionFilter } from '../transactions';
+import type { CategoryAmount } from '@safi/core/ledger';
+import type { Transaction } from '@safi/core/records';
+import type { TransactionFilter } from '@safi/core/transactions';
+
 import type { Expense, MerchantSpending } from './rankings';
 import type { CashFlow } from './trends';
-import type { CategoryAmount } from '../ledger';
 
 const MIN_HABIT_PAYMENT_COUNT = 3;
 

@@ -1,8 +1,8 @@
-import { countDaysInRange, findFirstTransactionDate } from '../budgets';
-import { addDays, getPeriod, shiftPeriod, type DateRange, type LocalDate } from '../calendar';
-import { getRangeTotals, type Totals } from '../ledger';
-import type { AccountData } from '../records';
-import { createTransactionSelector } from '../transactions';
+import { countDaysInRange, findFirstTransactionDate } from '@safi/core/budgets';
+import { addDays, getPeriod, shiftPeriod, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { getRangeTotals, type Totals } from '@safi/core/ledger';
+import type { AccountData } from '@safi/core/records';
+import { createTransactionSelector } from '@safi/core/transactions';
 
 export interface CashFlow {
   range: DateRange;

@@ -1,8 +1,8 @@
-import { addMonths, type DateRange } from '../calendar';
-import { getLedgerAmount, getMovementKind, getTransactionsInRange } from '../ledger';
-import { getMerchantKey } from '../merchants';
-import type { AccountData, Transaction } from '../records';
-import { getUnrefundedAmount } from '../transactions';
+import { addMonths, type DateRange } from '@safi/core/calendar';
+import { getLedgerAmount, getMovementKind, getTransactionsInRange } from '@safi/core/ledger';
+import type { AccountData, Transaction } from '@safi/core/records';
+import { getMerchantKey } from '@safi/core/reference';
+import { getUnrefundedAmount } from '@safi/core/transactions';
 
 const HISTORY_MONTH_COUNT = 4;
 /** A charge must exceed the largest earlier one by this factor. */

@@ -1,6 +1,7 @@
-import { DAY_MS } from '../calendar';
-import type { Transaction } from '../records';
-import { buildTestData, buildTestTransaction, buildTestWallet, TEST_NOW } from '../testing';
+import { DAY_MS } from '@safi/core/calendar';
+import type { Transaction } from '@safi/core/records';
+import { buildTestData, buildTestTransaction, buildTestWallet, TEST_NOW } from '@safi/core/testing';
+
 import { getWalletBalance } from './balances';
 
 const wallet = buildTestWallet({ openingBalanceMinor: 100_000, openingBalanceAt: TEST_NOW });

@@ -1,5 +1,5 @@
-import type { Instant } from '../calendar';
-import { sumBy } from '../lists';
+import type { Instant } from '@safi/core/calendar';
+import { sumBy } from '@safi/core/primitives';
 import {
   memoizeByPartition,
   type AccountData,
@@ -7,7 +7,8 @@ import {
   type MonthPartition,
   type Transaction,
   type Wallet,
-} from '../records';
+} from '@safi/core/records';
+
 import { getWalletAmount } from './spending';
 
 /** Returns the signed change of one wallet's balance, fee included, in that wallet's currency. */

@@ -1,4 +1,5 @@
-import { buildTestTransaction, buildTestWallet, createTestAccount, TEST_LEDGER_ID, TEST_NOW } from '../testing';
+import { buildTestTransaction, buildTestWallet, createTestAccount, TEST_LEDGER_ID, TEST_NOW } from '@safi/core/testing';
+
 import { buildTransaction } from './buildTransaction';
 import { planRate } from './rates';
 

@@ -1,6 +1,7 @@
-import { getLocalDate } from '../calendar';
-import { calculateRate } from '../money';
-import type { AccountData, Draft, Transaction, Wallet } from '../records';
+import { getLocalDate } from '@safi/core/calendar';
+import { calculateRate } from '@safi/core/money';
+import type { AccountData, Draft, Transaction, Wallet } from '@safi/core/records';
+
 import { convertOnDate, findPrice } from './rates';
 
 type WalletReference = Pick<Wallet, 'id' | 'currency'>;

@@ -1,5 +1,5 @@
-import type { Instant } from '../calendar';
-import { getPersonalLedgerId, type Ledger, type Profile, type RecordChange } from '../records';
+import type { Instant } from '@safi/core/calendar';
+import { getPersonalLedgerId, type Ledger, type Profile, type RecordChange } from '@safi/core/records';
 
 const DEFAULT_BRIEF_TIME = '08:30';
 

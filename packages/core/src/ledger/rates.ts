@@ -1,7 +1,7 @@
-import type { LocalDate } from '../calendar';
-import { groupBy } from '../lists';
-import { convertAmount, invertRate, type Money } from '../money';
-import { memoizeByPartition, type AccountData, type Rate, type RecordChange } from '../records';
+import type { LocalDate } from '@safi/core/calendar';
+import { convertAmount, invertRate, type Money } from '@safi/core/money';
+import { groupBy } from '@safi/core/primitives';
+import { memoizeByPartition, type AccountData, type Rate, type RecordChange } from '@safi/core/records';
 
 export interface DatedPrice {
   price: string;

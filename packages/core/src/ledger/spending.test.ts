@@ -1,6 +1,7 @@
-import { sumBy } from '../lists';
-import type { Transaction } from '../records';
-import { buildTestTransaction } from '../testing';
+import { sumBy } from '@safi/core/primitives';
+import type { Transaction } from '@safi/core/records';
+import { buildTestTransaction } from '@safi/core/testing';
+
 import { getMovementKind, getTransactionEffect, sumTransactionEffects } from './spending';
 
 function getEffect(overrides: Partial<Transaction>) {

@@ -1,6 +1,6 @@
-import { sumBy } from '../lists';
-import { convertAmount, scaleAmount } from '../money';
-import type { Draft, Transaction } from '../records';
+import { convertAmount, scaleAmount } from '@safi/core/money';
+import { sumBy } from '@safi/core/primitives';
+import type { Draft, Transaction } from '@safi/core/records';
 
 /** `neutral` moves money without spending or earning it. */
 export type MovementKind = 'spending' | 'refund' | 'income' | 'neutral';

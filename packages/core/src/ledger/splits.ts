@@ -1,6 +1,7 @@
-import { sumBy } from '../lists';
-import { scaleAmount } from '../money';
-import type { Transaction } from '../records';
+import { scaleAmount } from '@safi/core/money';
+import { sumBy } from '@safi/core/primitives';
+import type { Transaction } from '@safi/core/records';
+
 import type { CategoryAmount } from './spending';
 
 type CategoryFields = Pick<Transaction, 'categoryId' | 'splits'>;

@@ -1,4 +1,5 @@
-import { buildTestData, buildTestTransaction } from '../testing';
+import { buildTestData, buildTestTransaction } from '@safi/core/testing';
+
 import { getRangeTotals } from './totals';
 
 const PERIOD = { startDate: '2026-12-25', endDate: '2027-01-24' };

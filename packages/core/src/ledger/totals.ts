@@ -1,5 +1,6 @@
-import { getMonth, isDateInRange, type DateRange, type LocalDate } from '../calendar';
-import { memoizeByPartition, type AccountData, type MonthPartition, type Transaction } from '../records';
+import { getMonth, isDateInRange, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { memoizeByPartition, type AccountData, type MonthPartition, type Transaction } from '@safi/core/records';
+
 import { getTransactionEffect } from './spending';
 
 /** In the ledger's currency. */

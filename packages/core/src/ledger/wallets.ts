@@ -1,4 +1,4 @@
-import type { AccountData, Draft, RecordChange, Wallet } from '../records';
+import type { AccountData, Draft, RecordChange, Wallet } from '@safi/core/records';
 
 export const AUTOMATIC_CASH_WALLET_ID = 'cash';
 

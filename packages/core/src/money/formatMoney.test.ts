@@ -1,6 +1,8 @@
+import { parseAmount } from '@safi/core/language';
 import fc from 'fast-check';
 
-import { CURRENCY_CODES, formatDecimal, formatMoney, parseAmount } from '.';
+import { CURRENCY_CODES } from './currency';
+import { formatDecimal, formatMoney } from './formatMoney';
 
 test.each([
   [125_050, 'EGP', '1,250.50'],

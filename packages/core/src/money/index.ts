@@ -1,5 +1,4 @@
-export * from './convertAmount';
-export * from './currency';
-export * from './formatMoney';
-export * from './money';
-export * from './parseAmount';
+export { calculateRate, convertAmount, invertRate, multiplyRates, scaleAmount } from './convertAmount';
+export { CURRENCY_CODES, getCurrencyExponent, isCurrencyCode } from './currency';
+export { formatDecimal, formatMoney } from './formatMoney';
+export { MAX_AMOUNT_MINOR, type Money } from './money';

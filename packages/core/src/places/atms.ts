@@ -1,6 +1,7 @@
-import { findInstitution, getInstitution, type Institution } from '../institutions';
-import { splitIntoTokens } from '../merchants';
-import type { Wallet } from '../records';
+import { splitIntoTokens } from '@safi/core/language';
+import type { Wallet } from '@safi/core/records';
+import { findInstitution, getInstitution, type Institution } from '@safi/core/reference';
+
 import { GENERIC_ATM_WORDS } from './atmNameWords';
 import type { NearbyAtm } from './schemas';
 

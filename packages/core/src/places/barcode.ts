@@ -1,4 +1,4 @@
-import { normalizeDigits } from '../text';
+import { normalizeDigits } from '@safi/core/language';
 
 type BarcodeResult = { isValid: true; barcode: string } | { isValid: false; reason: 'length' | 'checkDigit' };
 

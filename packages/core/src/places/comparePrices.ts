@@ -1,4 +1,5 @@
-import { groupBy } from '../lists';
+import { groupBy } from '@safi/core/primitives';
+
 import type { PriceQuote } from './schemas';
 
 export interface PriceComparison {

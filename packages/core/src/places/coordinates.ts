@@ -1,4 +1,4 @@
-import type { Coordinates } from './schemas';
+import type { Coordinates } from '@safi/core/reference';
 
 export const SEARCH_RADIUS_KM = 25;
 

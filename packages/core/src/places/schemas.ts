@@ -1,6 +1,6 @@
+import { currencySchema, localDateSchema, positiveMinorSchema } from '@safi/core/records';
+import { coordinatesSchema } from '@safi/core/reference';
 import { z } from 'zod';
-
-import { currencySchema, localDateSchema, positiveMinorSchema } from '../records';
 
 export const MAX_PUBLIC_NAME_LENGTH = 60;
 
@@ -11,12 +11,6 @@ const CONTACT_DETAIL = /:\/\/|www\.|@|\p{Nd}{7}/iu;
 export function isPublishableName(name: string): boolean {
   return !HIDDEN_CHARACTER.test(name) && !CONTACT_DETAIL.test(name);
 }
-
-export const coordinatesSchema = z.object({
-  latitude: z.number().min(-90).max(90),
-  longitude: z.number().min(-180).max(180),
-});
-export type Coordinates = z.infer<typeof coordinatesSchema>;
 
 export const catalogSourceSchema = z.object({
   name: z.string(),

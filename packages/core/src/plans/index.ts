@@ -1,4 +1,95 @@
-export * from './movements';
-export * from './planLinks';
-export * from './planMovements';
-export * from './planRecords';
+export { filterBillsByDueDate, listBudgetedBills, sumBills, type Bill } from './bills/bill';
+export { listOccurrences } from './bills/listOccurrences';
+export { listUnpaidBills } from './bills/listUnpaidBills';
+export { summarizePeriodBills } from './bills/periodBills';
+export { sumBillPayments } from './bills/sumBillPayments';
+export { findNearestOccurrence, listCircleOccurrences, toCircleOccurrence } from './circles/circleOccurrences';
+export {
+  getCircleProgress,
+  getCircleTransfers,
+  listCircleProgress,
+  type CircleProgress,
+  type CircleTransfer,
+} from './circles/circleProgress';
+export { calculatePayout, countElapsedMonths, listCircleDueDates } from './circles/circleSchedule';
+export { planSaveCircle, type CircleInput } from './circles/planSaveCircle';
+export { getDebtProgress, listDebtProgress, type DebtProgress } from './debts/debtProgress';
+export { planSaveDebt, planWriteOffDebt, suggestDebtWalletId, type DebtInput } from './debts/planDebts';
+export { calculateGoalFigures, getGoalProgress, listGoalProgress, type GoalProgress } from './goals/goalProgress';
+export { planSaveGoal, type GoalInput } from './goals/planSaveGoal';
+export { estimateMonthlyIncome, getInstallmentCommitment, type MonthCommitment } from './installments/commitment';
+export {
+  findInstallmentProgress,
+  getInstallmentOccurrence,
+  listInstallmentProgress,
+  type InstallmentProgress,
+} from './installments/installmentProgress';
+export { getInstallmentDate, type Installment } from './installments/installmentSchedule';
+export {
+  canConvertToInstallments,
+  getLastRecordedNumber,
+  planDeleteInstallmentPlan,
+  planPayOffInstallments,
+  planSaveInstallmentPlan,
+  proposeInstallmentPlan,
+} from './installments/planInstallments';
+export { getPaymentTerms } from './installments/splitIntoPayments';
+export {
+  getLoanDirection,
+  isDebt,
+  listMovements,
+  sumMovements,
+  type BalancePlan,
+  type PlanMovement,
+} from './movements/movements';
+export { canLinkToPlan, planLinkTransaction, planUnlinkTransaction } from './movements/planLinks';
+export { planAddMovement, planDeleteEntry, planEditEntry, type MovementInput } from './movements/planMovements';
+export { findPlan, planDeletePlan, type PlanCollection } from './movements/planRecords';
+export { findRuleOverlap } from './recurring/findRuleOverlap';
+export { buildPassedPosting, planCatchUp, planRulePostings } from './recurring/planPostings';
+export { planRetractions } from './recurring/planRetractions';
+export {
+  planLinkRuleOrigin,
+  planSaveRule,
+  planSetRuleAmount,
+  planSetRuleStatus,
+  planSetSkipped,
+  planUnlinkPayment,
+  toRuleInput,
+} from './recurring/planRule';
+export { canMakeRecurring, proposeRule, type RuleInput } from './recurring/proposeRule';
+export { findRule, getRuleOccurrence, listRuleOccurrences, listRules } from './recurring/ruleOccurrences';
+export {
+  findChangedAmount,
+  findNextOpenDate,
+  getMonthlyRuleTotals,
+  getYearlyAmount,
+  listRulesByNextDate,
+} from './recurring/ruleSummary';
+export { isNameOfBill, isUnambiguousBillName, omitGenericBillWords } from './schedule/billNames';
+export { listNextDueDates, resolveAnchorDay } from './schedule/dueDates';
+export { canSettleOccurrence, getAmountDeviation, getPaidAmount, listLinkCandidates } from './schedule/linkCandidates';
+export {
+  getLinkKey,
+  getOccurrenceLink,
+  MAX_TOLERANCE_DAY_COUNT,
+  type Occurrence,
+  type OccurrenceKey,
+} from './schedule/occurrence';
+export {
+  findPayment,
+  isBuiltFromOccurrence,
+  isUnconfirmedPayment,
+  listAllPayments,
+  listLinkedTransactions,
+  listPayments,
+} from './schedule/payments';
+export {
+  buildOccurrenceTransaction,
+  linkToOccurrence,
+  planLinkPayment,
+  planPayOccurrence,
+  type PostingData,
+} from './schedule/planPayments';
+export { detectSubscriptions, type Subscription } from './subscriptions/detectSubscriptions';
+export { listPriceChanges, planSetDismissed, sumSubscriptions } from './subscriptions/subscriptionSummary';

@@ -1,16 +1,16 @@
+import { buildTestData, buildTestWallet, TEST_NOW, TEST_TIME_ZONE } from '@safi/core/testing';
+import { toTransactionEntry, type TransactionEntry } from '@safi/core/transactions';
+
 import {
   changeDraftText,
   editItem,
   EMPTY_DRAFT,
   joinItems,
   keepItems,
-  previewQuickAdd,
   setItemAmount,
-  type EntryRow,
   type QuickAddDraft,
-} from '.';
-import { buildTestData, buildTestWallet, TEST_NOW, TEST_TIME_ZONE } from '../testing';
-import { toTransactionEntry, type TransactionEntry } from '../transactions';
+} from './draft';
+import { previewQuickAdd, type EntryRow } from './preview/previewQuickAdd';
 
 const data = buildTestData({
   wallets: [buildTestWallet(), buildTestWallet({ id: 'card', name: 'Gold', type: 'card' })],

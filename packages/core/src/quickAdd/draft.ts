@@ -1,6 +1,7 @@
-import { formatDecimal, parseDecimal, type Money } from '../money';
-import type { TextSpan } from '../text';
-import { getEntryChanges, type TransactionEntry } from '../transactions';
+import { parseDecimal, type TextSpan } from '@safi/core/language';
+import { formatDecimal, type Money } from '@safi/core/money';
+import { getEntryChanges, type TransactionEntry } from '@safi/core/transactions';
+
 import type { QuickAddItem } from './parsing/parseQuickAdd';
 import { getEditedFields, isEditOfItem, moveEdits, type RowEdit } from './preview/rowEdits';
 

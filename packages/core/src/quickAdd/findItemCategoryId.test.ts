@@ -1,5 +1,6 @@
-import { findCategoryId } from '../merchants';
-import { parseTermList } from '../merchants/termList';
+import { parseTermList } from '@safi/core/language';
+import { findCategoryId } from '@safi/core/reference';
+
 import { findItemCategoryId } from './findItemCategoryId';
 import { ARABIC_ITEMS } from './vocabulary/items/arabic';
 import { ENGLISH_ITEMS } from './vocabulary/items/english';

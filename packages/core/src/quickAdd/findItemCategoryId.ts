@@ -1,8 +1,13 @@
-import { createLazyGetter } from '../lazy';
-import { BUILT_IN_CATEGORIES, type BuiltInCategoryId } from '../ledger';
-import { findCategoryIdByLookup } from '../merchants';
-import { getTermIndex, type Term } from '../merchants/termIndex';
-import { createKeySet } from '../merchants/termList';
+import { createKeySet } from '@safi/core/language';
+import { createLazyGetter } from '@safi/core/primitives';
+import {
+  BUILT_IN_CATEGORIES,
+  findCategoryIdByLookup,
+  getTermIndex,
+  type BuiltInCategoryId,
+  type Term,
+} from '@safi/core/reference';
+
 import { ARABIC_ITEMS } from './vocabulary/items/arabic';
 import { ENGLISH_ITEMS } from './vocabulary/items/english';
 import { GENERIC_ITEMS } from './vocabulary/items/generic';

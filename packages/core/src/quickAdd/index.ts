@@ -1,6 +1,14 @@
-export * from './draft';
-export { MAX_QUICK_ADD_LENGTH, type QuickAddItem } from './parsing/parseQuickAdd';
-export * from './planQuickAdd';
+export {
+  appendDraftText,
+  changeDraftText,
+  editItem,
+  EMPTY_DRAFT,
+  joinItems,
+  keepItems,
+  setItemAmount,
+  type QuickAddDraft,
+} from './draft';
+export { MAX_QUICK_ADD_LENGTH } from './parsing/parseQuickAdd';
+export { planQuickAdd } from './planQuickAdd';
 export { getItemCurrency } from './preview/buildItemEntry';
-export * from './preview/previewQuickAdd';
-export { includeCashWallet } from './preview/selectWallet';
+export { previewQuickAdd, sumRows, type EntryRow, type ErrorRow, type QuickAddRow } from './preview/previewQuickAdd';

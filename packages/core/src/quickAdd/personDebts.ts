@@ -1,5 +1,5 @@
-import { splitIntoTokens } from '../merchants';
-import type { Debt } from '../records';
+import { splitIntoTokens } from '@safi/core/language';
+import type { Debt } from '@safi/core/records';
 
 /** The attached preposition of "رجعت لعمر". */
 export const RECIPIENT_PREFIX = /^ل+/;

@@ -1,7 +1,8 @@
-import type { Instant } from '../calendar';
-import { planTypedEntries } from '../captures';
-import { planActiveDay, planCashWallet } from '../ledger';
-import { deriveId, type AccountData, type Draft, type RecordChange, type Transaction } from '../records';
+import type { Instant } from '@safi/core/calendar';
+import { planTypedEntries } from '@safi/core/capture';
+import { planActiveDay, planCashWallet } from '@safi/core/ledger';
+import { deriveId, type AccountData, type Draft, type RecordChange, type Transaction } from '@safi/core/records';
+
 import type { QuickAddRow } from './preview/previewQuickAdd';
 
 /** Rows that lend to the same person share one new debt. */

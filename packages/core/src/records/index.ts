@@ -1,26 +1,110 @@
-export * from './accountData';
-export * from './collections';
-export * from './deriveId';
-export * from './memoryAccount';
-export * from './monthPartition';
-export * from './planUndoChanges';
-export * from './recordChange';
-export * from './recordPath';
-export * from './schemas/budget';
-export * from './schemas/capture';
-export * from './schemas/category';
-export * from './schemas/entitlement';
-export * from './schemas/fields';
-export * from './schemas/incomeSplit';
-export * from './schemas/installmentPlan';
-export * from './schemas/intakeStatus';
-export * from './schemas/learning';
-export * from './schemas/ledger';
-export * from './schemas/parsedAlert';
-export * from './schemas/plans';
-export * from './schemas/profile';
-export * from './schemas/recurring';
-export * from './schemas/transaction';
-export * from './schemas/trip';
-export * from './schemas/wallet';
-export * from './schemas/zakatWorksheet';
+export { createAccountData, isPartitionedCollection, type AccountData, type CollectionData } from './accountData';
+export {
+  COLLECTION_NAMES,
+  COLLECTIONS,
+  type CollectionDefinition,
+  type CollectionName,
+  type RecordOf,
+  type StoredRecord,
+} from './collections';
+export { deriveId } from './deriveId';
+export { createMemoryAccount, type MemoryAccount } from './memoryAccount';
+export {
+  createMonthPartition,
+  createMonthPartitions,
+  findDeletedInPartitions,
+  findInPartitions,
+  getPartitionMonth,
+  memoizeByPartition,
+  type MonthPartition,
+  type MonthPartitions,
+} from './monthPartition';
+export { planUndoChanges } from './planUndoChanges';
+export {
+  applyChange,
+  GENERATED_UPDATED_AT,
+  isGeneratedRecord,
+  isNewerRecord,
+  type ChangeAuthor,
+  type Draft,
+  type RecordChange,
+} from './recordChange';
+export { getCollectionPath, getPersonalLedgerId, getRecordPath, type RecordAddress } from './recordPath';
+export type { Budget } from './schemas/budget';
+export { captureSchema, MAX_ALERT_LENGTH, movementSchema, type Capture, type Movement } from './schemas/capture';
+export { categorySchema, tintSchema, type Category, type Tint } from './schemas/category';
+export {
+  billingPeriodSchema,
+  renewalStatusSchema,
+  storeNameSchema,
+  type BillingPeriod,
+  type Entitlement,
+  type RenewalStatus,
+  type StoreName,
+} from './schemas/entitlement';
+export {
+  countrySchema,
+  currencySchema,
+  idSchema,
+  instantSchema,
+  last4Schema,
+  localDateSchema,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  nameSchema,
+  noteSchema,
+  positiveMinorSchema,
+  syncedRecordSchema,
+  type SyncedRecord,
+} from './schemas/fields';
+export { incomeSplitSchema, type IncomeSplit } from './schemas/incomeSplit';
+export { MAX_PAYMENT_COUNT, MIN_PAYMENT_COUNT, type InstallmentPlan } from './schemas/installmentPlan';
+export { intakeStatusSchema, type IntakeStatus } from './schemas/intakeStatus';
+export type { MerchantRule, SenderFormat } from './schemas/learning';
+export { ledgerSchema, MAX_MEMBER_COUNT, MAX_MEMBER_NAME_COUNT, type Ledger } from './schemas/ledger';
+export { parsedAlertSchema, type AlertField, type ParsedAlert } from './schemas/parsedAlert';
+export {
+  debtSchema,
+  MAX_CIRCLE_MEMBER_COUNT,
+  MIN_CIRCLE_MEMBER_COUNT,
+  type Circle,
+  type Debt,
+  type Goal,
+  type PlanEntry,
+  type PlanRecord,
+} from './schemas/plans';
+export {
+  languageSchema,
+  MAX_PINNED_TOOL_COUNT,
+  profileSchema,
+  type ActiveDay,
+  type Language,
+  type Profile,
+} from './schemas/profile';
+export {
+  frequencySchema,
+  MAX_RULE_INTERVAL,
+  MAX_SKIPPED_DATE_COUNT,
+  recurringRuleSchema,
+  type Frequency,
+  type RecurringRule,
+  type RuleTemplate,
+} from './schemas/recurring';
+export {
+  directionSchema,
+  MAX_SPLIT_COUNT,
+  transactionSchema,
+  type Direction,
+  type Transaction,
+  type TransactionLink,
+} from './schemas/transaction';
+export { tripSchema, type Trip } from './schemas/trip';
+export {
+  MAX_UNIT_HISTORY_LENGTH,
+  MAX_WALLET_IDENTIFIER_COUNT,
+  rateSchema,
+  walletSchema,
+  type Rate,
+  type Wallet,
+} from './schemas/wallet';
+export type { MetalWeight, ZakatLineName, ZakatWorksheet } from './schemas/zakatWorksheet';

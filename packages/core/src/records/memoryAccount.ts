@@ -1,5 +1,6 @@
-import type { Instant } from '../calendar';
-import { groupBy } from '../lists';
+import type { Instant } from '@safi/core/calendar';
+import { groupBy } from '@safi/core/primitives';
+
 import { createAccountData, isPartitionedCollection, type AccountData, type CollectionData } from './accountData';
 import { COLLECTION_NAMES, type CollectionName, type StoredRecord } from './collections';
 import { createMonthPartitions } from './monthPartition';

@@ -1,5 +1,6 @@
-import { getMonth, type Instant, type Month } from '../calendar';
-import { groupBy } from '../lists';
+import { getMonth, type Instant, type Month } from '@safi/core/calendar';
+import { groupBy } from '@safi/core/primitives';
+
 import type { Capture } from './schemas/capture';
 import type { Transaction } from './schemas/transaction';
 

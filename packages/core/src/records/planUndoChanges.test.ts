@@ -1,5 +1,6 @@
-import { buildTestData, buildTestTransaction } from '../testing';
-import { planUndoChanges } from '.';
+import { buildTestData, buildTestTransaction } from '@safi/core/testing';
+
+import { planUndoChanges } from './planUndoChanges';
 
 test('restores the fields of a transaction that was already deleted', () => {
   const purchase = buildTestTransaction({ deleted: true, installmentPlanId: 'plan' });

@@ -1,4 +1,5 @@
-import { DAY_MS, type Instant } from '../calendar';
+import { DAY_MS, type Instant } from '@safi/core/calendar';
+
 import { COLLECTIONS, type CollectionName, type RecordOf, type StoredRecord } from './collections';
 import type { SyncedRecord } from './schemas/fields';
 

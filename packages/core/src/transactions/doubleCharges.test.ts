@@ -1,6 +1,7 @@
-import { DAY_MS, HOUR_MS } from '../calendar';
-import type { Transaction } from '../records';
-import { buildTestData, buildTestTransaction, TEST_NOW } from '../testing';
+import { DAY_MS, HOUR_MS } from '@safi/core/calendar';
+import type { Transaction } from '@safi/core/records';
+import { buildTestData, buildTestTransaction, TEST_NOW } from '@safi/core/testing';
+
 import { listDoubleCharges } from './doubleCharges';
 
 function listPairs(...charges: Partial<Transaction>[]) {

@@ -1,8 +1,9 @@
-import { addDays, DAY_MS, type DateRange } from '../calendar';
-import { getMovementKind, getPartitionsInRange, getTransactionsInRange } from '../ledger';
-import { groupBy } from '../lists';
-import { getMerchantKey } from '../merchants';
-import { memoizeByPartition, type AccountData, type MonthPartition, type Transaction } from '../records';
+import { addDays, DAY_MS, type DateRange } from '@safi/core/calendar';
+import { getMovementKind, getPartitionsInRange, getTransactionsInRange } from '@safi/core/ledger';
+import { groupBy } from '@safi/core/primitives';
+import { memoizeByPartition, type AccountData, type MonthPartition, type Transaction } from '@safi/core/records';
+import { getMerchantKey } from '@safi/core/reference';
+
 import { isNormalMerchant } from './normalMerchants';
 import { getUnrefundedAmount } from './refunds';
 

@@ -1,17 +1,57 @@
-export * from './doubleCharges';
-export * from './editing/entry';
-export * from './editing/planCreateTransaction';
-export * from './editing/planDeleteTransactions';
-export * from './editing/planEditTransaction';
-export * from './editing/planRecategorize';
+export {
+  canArchiveCategory,
+  findCategory,
+  findDuplicateCategory,
+  planArchiveCategory,
+  planSaveCategory,
+  type CategoryInput,
+} from './categories/planCategory';
+export { findDoubleCharge, listDoubleCharges } from './doubleCharges';
+export {
+  classifyEntry,
+  ENTRY_KINDS,
+  getEntryChanges,
+  getEntryInstant,
+  toTransactionEntry,
+  type EntryKind,
+  type TransactionEntry,
+} from './editing/entry';
+export { buildNewTransaction, planCreateTransaction, type NewTransaction } from './editing/planCreateTransaction';
+export { planDeleteTransactions, planRestoreTransactions } from './editing/planDeleteTransactions';
+export { planCorrectEarlier, planEditTransaction } from './editing/planEditTransaction';
+export {
+  getCategoryKind,
+  listRecategorizable,
+  planRecategorize,
+  planUndoRecategorize,
+} from './editing/planRecategorize';
 export { canChangeTransaction, planUpdateTransaction } from './editing/planUpdateTransaction';
 export { getUnassignedAmount, planSplitTransaction } from './editing/splits';
-export * from './editing/suggestCategory';
-export * from './list/datePresets';
+export { getEntryCategoryKind, listFrequentCategories, suggestCategoryId } from './editing/suggestCategory';
+export { DATE_PRESETS, getPresetRange, type DatePreset } from './list/datePresets';
 export type { TransactionFilter } from './list/filter';
-export * from './list/selectTransactions';
-export * from './missingRate';
-export * from './normalMerchants';
-export * from './possibleRefunds';
-export * from './refunds';
-export * from './sources';
+export {
+  calculateFilteredTotals,
+  createTransactionSelector,
+  type FilterResult,
+  type TransactionDay,
+} from './list/selectTransactions';
+export { findMissingRate } from './missingRate';
+export { isNormalMerchant, planSetMerchantNormal } from './normalMerchants';
+export { listPossibleRefunds, planCountAsRefund } from './possibleRefunds';
+export { getReceiptFileName, getReceiptPath, listExpiredReceiptPaths } from './receipts/receiptPaths';
+export { canHaveWarranty, findWarranty, getPurchaseName, listWarranties, type Warranty } from './receipts/warranties';
+export { getUnrefundedAmount, listRefunds } from './refunds';
+export { countSourceCaptures, isCaptured } from './sources';
+export { planAssignTrip, planDeleteTrip, planSaveTrip } from './trips/planTrips';
+export { getDailySpending, getTripSummary, type TripGroup, type TripSummary } from './trips/tripSummary';
+export {
+  canJoinTrip,
+  countTripDays,
+  findPurchaseTrip,
+  findTrip,
+  listTrips,
+  MAX_TRIP_DAY_COUNT,
+  suggestTripTransactions,
+  type TripSuggestion,
+} from './trips/tripTransactions';

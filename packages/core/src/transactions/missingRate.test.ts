@@ -1,5 +1,6 @@
-import type { Transaction } from '../records';
-import { buildTestData, buildTestTransaction, buildTestWallet } from '../testing';
+import type { Transaction } from '@safi/core/records';
+import { buildTestData, buildTestTransaction, buildTestWallet } from '@safi/core/testing';
+
 import { findMissingRate } from './missingRate';
 
 const data = buildTestData({ wallets: [buildTestWallet(), buildTestWallet({ id: 'dollars', currency: 'USD' })] });

@@ -1,5 +1,5 @@
-import { findWallet, getTransactionEffect } from '../ledger';
-import type { AccountData, Draft, Rate, Transaction } from '../records';
+import { findWallet, getTransactionEffect } from '@safi/core/ledger';
+import type { AccountData, Draft, Rate, Transaction } from '@safi/core/records';
 
 /** Returns the first currency pair whose missing rate keeps `transaction` out of a balance or a total. */
 export function findMissingRate(

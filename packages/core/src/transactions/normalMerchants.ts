@@ -1,5 +1,5 @@
-import { getMerchantKey } from '../merchants';
-import { deriveId, type AccountData, type RecordChange } from '../records';
+import { deriveId, type AccountData, type RecordChange } from '@safi/core/records';
+import { getMerchantKey } from '@safi/core/reference';
 
 export function isNormalMerchant(data: Pick<AccountData, 'normalMerchants'>, name = ''): boolean {
   return data.normalMerchants.some(({ merchantKey }) => merchantKey === getMerchantKey(name));

@@ -1,7 +1,8 @@
-import { addDays, type DateRange } from '../calendar';
-import { getMovementKind, getPartitionsInRange, getTransactionsInRange } from '../ledger';
-import { getMerchantKey } from '../merchants';
-import type { AccountData, RecordChange, Transaction } from '../records';
+import { addDays, type DateRange } from '@safi/core/calendar';
+import { getMovementKind, getPartitionsInRange, getTransactionsInRange } from '@safi/core/ledger';
+import type { AccountData, RecordChange, Transaction } from '@safi/core/records';
+import { getMerchantKey } from '@safi/core/reference';
+
 import { getChargeKey, groupByAmount } from './doubleCharges';
 import { getChangeableTransaction, getRefundSplits } from './editing/planUpdateTransaction';
 import { isNormalMerchant } from './normalMerchants';

@@ -1,6 +1,12 @@
-import { groupBy, sumBy } from '../lists';
-import { scaleAmount } from '../money';
-import { memoizeByPartition, type AccountData, type Draft, type MonthPartition, type Transaction } from '../records';
+import { scaleAmount } from '@safi/core/money';
+import { groupBy, sumBy } from '@safi/core/primitives';
+import {
+  memoizeByPartition,
+  type AccountData,
+  type Draft,
+  type MonthPartition,
+  type Transaction,
+} from '@safi/core/records';
 
 type TransactionData = Pick<AccountData, 'transactions'>;
 

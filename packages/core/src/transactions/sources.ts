@@ -1,4 +1,4 @@
-import type { Draft, Transaction } from '../records';
+import type { Draft, Transaction } from '@safi/core/records';
 
 /** True when a bank text or notification created the transaction or was matched to it. */
 export function isCaptured({ source, matchedCaptureIds = [] }: Draft<Transaction>): boolean {

@@ -1,6 +1,40 @@
-export * from './planAdjustBalance';
-export * from './planWallet';
-export * from './valuation';
-export * from './walletGroups';
-export * from './walletHistory';
-export * from './walletRestriction';
+export { getDebtTotals } from './netWorth/debtTotals';
+export {
+  countsProHoldings,
+  getNetWorth,
+  getNetWorthTrend,
+  type NetWorth,
+  type NetWorthTrend,
+} from './netWorth/netWorth';
+export { isProWallet } from './netWorth/walletParts';
+export { planAdjustBalance } from './planAdjustBalance';
+export { planCloseWallet, planDeleteWallet, planSaveWallet, planSetArchived } from './planWallet';
+export { listMissingRates, type MissingRate } from './rates/missingRates';
+export { canChangeLedgerCurrency, planChangeLedgerCurrency } from './rates/planChangeLedgerCurrency';
+export { planCompleteTransactions, planSaveRate } from './rates/planSaveRate';
+export { getRateKind, invertPair, listRatePairs, orientPair } from './rates/ratePairs';
+export {
+  calculateAssetValue,
+  getAssetPair,
+  getCurrentCutoff,
+  getPricedUnits,
+  getWalletValuation,
+  PURE_GOLD_KARAT,
+  type Valuation,
+} from './valuation';
+export { groupWallets, hasInstitution } from './walletGroups';
+export { getRecentFlows, getWalletTrend, listRecentTransactions, type TrendPoint } from './walletHistory';
+export { createLexicon, includeCashWallet, listHintedWallets } from './walletNames';
+export { getWalletRestriction, type WalletRestriction } from './walletRestriction';
+export { calculateZakat, type ZakatCalculation } from './zakat/calculateZakat';
+export { getNextLunarAnniversary } from './zakat/lunarYear';
+export type { MetalLine } from './zakat/metalLines';
+export type { MoneyLine } from './zakat/moneyLines';
+export {
+  getGradeKey,
+  getWorksheet,
+  planOverrideAmount,
+  planOverrideMetal,
+  planUpdateWorksheet,
+  type MetalGrade,
+} from './zakat/worksheet';

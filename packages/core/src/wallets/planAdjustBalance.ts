@@ -1,7 +1,7 @@
-import type { Instant } from '../calendar';
-import { checkBalance, planBalanceFix } from '../captures';
-import { buildTransaction, findWallet, getWalletBalance } from '../ledger';
-import type { AccountData, RecordChange } from '../records';
+import type { Instant } from '@safi/core/calendar';
+import { checkBalance, planBalanceFix } from '@safi/core/capture';
+import { buildTransaction, findWallet, getWalletBalance } from '@safi/core/ledger';
+import type { AccountData, RecordChange } from '@safi/core/records';
 
 interface BalanceAdjustment {
   transactionId: string;

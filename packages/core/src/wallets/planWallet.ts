@@ -1,6 +1,13 @@
-import type { Instant } from '../calendar';
-import { findWallet, isAssetWallet } from '../ledger';
-import { MAX_UNIT_HISTORY_LENGTH, type AccountData, type Draft, type RecordChange, type Wallet } from '../records';
+import type { Instant } from '@safi/core/calendar';
+import { findWallet, isAssetWallet } from '@safi/core/ledger';
+import {
+  MAX_UNIT_HISTORY_LENGTH,
+  type AccountData,
+  type Draft,
+  type RecordChange,
+  type Wallet,
+} from '@safi/core/records';
+
 import { planAdjustBalance } from './planAdjustBalance';
 import { getWalletRestriction } from './walletRestriction';
 

@@ -1,9 +1,8 @@
+import { addDays, getInstant, type Instant, type LocalDate } from '@safi/core/calendar';
+import { findPrice, getWalletBalance, isAssetWallet, type DatedPrice, type RatePair } from '@safi/core/ledger';
+import { convertAmount, getCurrencyExponent, MAX_AMOUNT_MINOR, type Money } from '@safi/core/money';
+import type { AccountData, Draft, Wallet } from '@safi/core/records';
 import Big from 'big.js';
-
-import { addDays, getInstant, type Instant, type LocalDate } from '../calendar';
-import { findPrice, getWalletBalance, isAssetWallet, type DatedPrice, type RatePair } from '../ledger';
-import { convertAmount, getCurrencyExponent, MAX_AMOUNT_MINOR, type Money } from '../money';
-import type { AccountData, Draft, Wallet } from '../records';
 
 export const PURE_GOLD_KARAT = 24;
 

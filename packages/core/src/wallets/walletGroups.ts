@@ -1,4 +1,4 @@
-import { walletSchema, type AccountData, type Wallet } from '../records';
+import { walletSchema, type AccountData, type Wallet } from '@safi/core/records';
 
 export interface WalletGroups {
   /** Bank accounts, cards and mobile wallets. */

@@ -1,7 +1,14 @@
-import { addDays, addMonths, type DateRange, type LocalDate } from '../calendar';
-import { getBalanceChange, getTransactionsInRange, isAssetWallet } from '../ledger';
-import { sumBy } from '../lists';
-import { memoizeByPartition, type AccountData, type MonthPartition, type Transaction, type Wallet } from '../records';
+import { addDays, addMonths, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { getBalanceChange, getTransactionsInRange, isAssetWallet } from '@safi/core/ledger';
+import { sumBy } from '@safi/core/primitives';
+import {
+  memoizeByPartition,
+  type AccountData,
+  type MonthPartition,
+  type Transaction,
+  type Wallet,
+} from '@safi/core/records';
+
 import { getCurrentCutoff, getEndOfDayCutoff, getWalletValuation, type Cutoff } from './valuation';
 
 const TREND_MONTH_COUNT = 6;

@@ -1,6 +1,7 @@
-import { AUTOMATIC_CASH_WALLET_ID } from '../ledger';
-import type { AccountData } from '../records';
-import { listRules } from '../recurring';
+import { AUTOMATIC_CASH_WALLET_ID } from '@safi/core/ledger';
+import { listRules } from '@safi/core/plans';
+import type { AccountData } from '@safi/core/records';
+
 import { listRecentTransactions } from './walletHistory';
 
 /** Why a wallet can be neither deleted nor moved to another currency. */

@@ -1,5 +1,4 @@
-import { getRangeTotals, getWalletBalance } from '../ledger';
-import { getNetWorth } from '../netWorth';
+import { getRangeTotals, getWalletBalance } from '@safi/core/ledger';
 import {
   buildTestData,
   buildTestRate,
@@ -8,16 +7,13 @@ import {
   createTestAccount,
   TEST_NOW,
   TEST_PRO_ENTITLEMENT,
-} from '../testing';
-import {
-  getRecentFlows,
-  getWalletRestriction,
-  getWalletTrend,
-  planAdjustBalance,
-  planCloseWallet,
-  planDeleteWallet,
-  planSaveWallet,
-} from '.';
+} from '@safi/core/testing';
+
+import { getNetWorth } from './netWorth/netWorth';
+import { planAdjustBalance } from './planAdjustBalance';
+import { planCloseWallet, planDeleteWallet, planSaveWallet } from './planWallet';
+import { getRecentFlows, getWalletTrend } from './walletHistory';
+import { getWalletRestriction } from './walletRestriction';
 
 const TODAY = '2027-01-15';
 const bank = buildTestWallet({ openingBalanceMinor: 1_000_00 });

@@ -1,11 +1,11 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
 
-import { Notice } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useSyncStatus } from '../../../sync';
-import { DateCorrectionNotice } from '../../dateCorrection/DateCorrectionNotice';
+import { Notice } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useSyncStatus } from '@/sync';
+import { DateCorrectionNotice } from '../dateCorrection/DateCorrectionNotice';
 import { useSyncState } from '../hooks/useSyncSummary';
 import { ReplacedDeviceCard } from './ReplacedDeviceCard';
 import { SignInAgainSheet } from './SignInAgainSheet';

@@ -3,8 +3,8 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { IconCircle } from '../../../components';
-import { useTheme, type Tint } from '../../../theme';
+import { IconCircle } from '@/components';
+import { useTheme, type Tint } from '@/theme';
 
 const DOT_OPACITIES = [0.2, 0.35, 0.5, 0.65, 0.8, 1];
 

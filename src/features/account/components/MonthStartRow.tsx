@@ -3,11 +3,11 @@ import type { Ledger } from '@safi/core/records';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState, type ReactNode } from 'react';
 
-import { Button, ItemRow, Sheet } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useToday } from '../../../session';
-import { useRecordStore } from '../../../storage';
-import { MonthStartPicker } from '../../monthStart/MonthStartPicker';
+import { Button, ItemRow, Sheet } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useToday } from '@/session';
+import { MonthStartPicker } from '@/shared';
+import { useRecordStore } from '@/storage';
 import { useSaveLedger } from '../hooks/useSaveLedger';
 
 function MonthStartSheet({ ledger, onClose }: { ledger: Ledger; onClose: () => void }): ReactNode {

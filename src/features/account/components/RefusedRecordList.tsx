@@ -18,9 +18,9 @@ import {
   showToast,
   Text,
   useIsOnline,
-} from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useDiscardRefusedRecord } from '../../../sync';
+} from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useDiscardRefusedRecord } from '@/sync';
 
 const MAX_ROW_COUNT = 30;
 

@@ -2,11 +2,11 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, Card, ItemRow, showToast, useIsOnline } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useSyncNow } from '../../../sync';
-import { useProFeature } from '../../pro/hooks/useProFeature';
+import { Button, Card, ItemRow, showToast, useIsOnline } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useSyncNow } from '@/sync';
 import { useClaimDevice, useIsDeviceReplaced } from '../hooks/useDeviceClaim';
+import { useProFeature } from '../pro/hooks/useProFeature';
 
 /** Renders nothing unless another phone has taken over a free account. */
 export function ReplacedDeviceCard(): ReactNode {

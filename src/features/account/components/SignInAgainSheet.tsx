@@ -1,13 +1,13 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 
-import { Sheet, showToast, Text } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useSession } from '../../../session';
-import { useSyncNow } from '../../../sync';
-import { IdentityForm } from '../../auth/components/IdentityForm';
-import { useSignInAgain } from '../../auth/hooks/useSignInAgain';
-import type { Identity } from '../../auth/identity';
+import { Sheet, showToast, Text } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useSession } from '@/session';
+import { useSyncNow } from '@/sync';
+import { IdentityForm } from '../auth/components/IdentityForm';
+import { useSignInAgain } from '../auth/hooks/useSignInAgain';
+import type { Identity } from '../auth/identity';
 import { DeviceCloudDiagram } from './DeviceCloudDiagram';
 
 /** Renews an expired sign-in without leaving the account, so the outbox stays and uploads. */

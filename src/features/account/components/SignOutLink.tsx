@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { LinkButton, Text } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useSession } from '../../../session';
+import { LinkButton, Text } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useSession } from '@/session';
 
 /** Names the signed-in account, for the screens that come before Settings is reachable. */
 export function SignOutLink({ onPress }: { onPress: () => Promise<void> }): ReactNode {

@@ -1,10 +1,10 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactNode } from 'react';
 
-import { Notice } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useRecordStoreState } from '../../../storage';
-import { useSyncNow, useSyncStatus } from '../../../sync';
+import { Notice } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useRecordStoreState } from '@/storage';
+import { useSyncNow, useSyncStatus } from '@/sync';
 
 /** Warns of each condition under which the records on this phone may be incomplete. */
 export function StorageNotices(): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Card, Text } from '../../../components';
+import { Card, Text } from '@/components';
 
 interface SummaryCardProps {
   illustration: ReactNode;

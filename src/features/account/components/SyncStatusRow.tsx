@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { ItemRow } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { ItemRow } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useSyncSummary } from '../hooks/useSyncSummary';
 
 export function SyncStatusRow(): ReactNode {

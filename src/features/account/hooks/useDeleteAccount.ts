@@ -1,11 +1,11 @@
 import { ApiError } from '@safi/core/api';
 import { useRef } from 'react';
 
-import { useServices } from '../../../services/services';
-import { useSession } from '../../../session';
-import { useRecordStore } from '../../../storage';
-import { useSignInAgain } from '../../auth/hooks/useSignInAgain';
-import type { Identity } from '../../auth/identity';
+import { useServices } from '@/services/services';
+import { useSession } from '@/session';
+import { useRecordStore } from '@/storage';
+import { useSignInAgain } from '../auth/hooks/useSignInAgain';
+import type { Identity } from '../auth/identity';
 
 /** Returns the function that deletes the account. It clears the phone only after the server has accepted. */
 export function useDeleteAccount(): (identity: Identity) => Promise<void> {

@@ -1,10 +1,10 @@
 import { useCallback, useEffect } from 'react';
 import { z } from 'zod';
 
-import { defineLocalValue, useLocalValue } from '../../../preferences';
-import { useServices } from '../../../services/services';
-import { useRecordStore, useRecordStoreState } from '../../../storage';
-import { useSyncStatus } from '../../../sync';
+import { defineLocalValue, useLocalValue } from '@/preferences';
+import { useServices } from '@/services/services';
+import { useRecordStore, useRecordStoreState } from '@/storage';
+import { useSyncStatus } from '@/sync';
 
 /** True once this phone has been the account's active one. Sign-out removes it. */
 const hasClaimedValue = defineLocalValue('hasClaimedDevice', z.boolean(), false);

@@ -1,6 +1,6 @@
 import type { Ledger } from '@safi/core/records';
 
-import { useRecordStore } from '../../../storage';
+import { useRecordStore } from '@/storage';
 
 type LedgerSettings = Pick<Ledger, 'name' | 'monthStartDay' | 'timeZone'>;
 

@@ -1,6 +1,6 @@
 import type { Profile } from '@safi/core/records';
 
-import { useRecordStore } from '../../../storage';
+import { useRecordStore } from '@/storage';
 
 export function useSaveProfile(): (changes: Partial<Profile>) => Promise<void> {
   const { commitPersonalChanges } = useRecordStore();

@@ -1,9 +1,9 @@
-import { requestConfirmation } from '../../../components';
-import { useTranslation, type Translator } from '../../../i18n';
-import { useServices } from '../../../services/services';
-import { useSession } from '../../../session';
-import { useRecordStore } from '../../../storage';
-import { useSyncNow } from '../../../sync';
+import { requestConfirmation } from '@/components';
+import { useTranslation, type Translator } from '@/i18n';
+import { useServices } from '@/services/services';
+import { useSession } from '@/session';
+import { useRecordStore } from '@/storage';
+import { useSyncNow } from '@/sync';
 
 /** On a stalled network a sync takes much longer than the user should wait for a dialog. */
 const UPLOAD_TIMEOUT_MS = 5000;

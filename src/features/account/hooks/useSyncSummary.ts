@@ -4,11 +4,11 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 
-import { useTranslation } from '../../../i18n';
-import { useSession } from '../../../session';
-import { useRecordStoreState } from '../../../storage';
-import { useSyncStatus } from '../../../sync';
-import type { Tint } from '../../../theme';
+import { useTranslation } from '@/i18n';
+import { useSession } from '@/session';
+import { useRecordStoreState } from '@/storage';
+import { useSyncStatus } from '@/sync';
+import type { Tint } from '@/theme';
 import { useIsDeviceReplaced } from './useDeviceClaim';
 
 const APPEARANCE_BY_STATE = {

@@ -17,12 +17,12 @@ import {
   Sheet,
   Text,
   useIsOnline,
-} from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { SUBSCRIPTIONS_URLS } from '../../../services/billing';
-import { useServices } from '../../../services/services';
-import { useAccountData } from '../../../storage';
-import { IdentityForm } from '../../auth/components/IdentityForm';
+} from '@/components';
+import { useTranslation } from '@/i18n';
+import { SUBSCRIPTIONS_URLS } from '@/services/billing';
+import { useServices } from '@/services/services';
+import { useAccountData } from '@/storage';
+import { IdentityForm } from '../auth/components/IdentityForm';
 import { useDeleteAccount } from '../hooks/useDeleteAccount';
 
 function SharedLedgerRow({ ledger, userId }: { ledger: Ledger; userId: string }): ReactNode {

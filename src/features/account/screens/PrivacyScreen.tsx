@@ -12,9 +12,9 @@ import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { Fragment, type ReactNode } from 'react';
 
-import { IconCircle, ItemRow, RowGroup, Screen, SectionHeader } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { PolicyLinks } from '../../auth/components/PolicyLinks';
+import { IconCircle, ItemRow, RowGroup, Screen, SectionHeader } from '@/components';
+import { useTranslation } from '@/i18n';
+import { PolicyLinks } from '../auth/components/PolicyLinks';
 import { DeleteAccountRow } from '../components/DeleteAccountRow';
 import { SummaryCard } from '../components/SummaryCard';
 

@@ -3,11 +3,11 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { EmptyMessage, ErrorState, NeedsConnectionState, ProgressBar, Screen, Text } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useRecordStoreState } from '../../../storage';
-import { useSyncNow, useSyncStatus } from '../../../sync';
-import { useTheme } from '../../../theme';
+import { EmptyMessage, ErrorState, NeedsConnectionState, ProgressBar, Screen, Text } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useRecordStoreState } from '@/storage';
+import { useSyncNow, useSyncStatus } from '@/sync';
+import { useTheme } from '@/theme';
 import { DeviceCloudDiagram } from '../components/DeviceCloudDiagram';
 import { SignInAgainSheet } from '../components/SignInAgainSheet';
 import { SignOutLink } from '../components/SignOutLink';

@@ -1,9 +1,9 @@
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import type { ReactNode } from 'react';
 
-import { EmptyMessage, ErrorState, Screen } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useSession } from '../../../session';
+import { EmptyMessage, ErrorState, Screen } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useSession } from '@/session';
 import { SignOutLink } from '../components/SignOutLink';
 
 interface StorageErrorScreenProps {

@@ -3,11 +3,10 @@ import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 
-import { Button, ItemRow, ProPill, RowGroup, Screen } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useRecordStoreState } from '../../../storage';
-import { useSyncNow, useSyncStatus } from '../../../sync';
-import { useProFeature } from '../../pro/hooks/useProFeature';
+import { Button, ItemRow, ProPill, RowGroup, Screen } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useRecordStoreState } from '@/storage';
+import { useSyncNow, useSyncStatus } from '@/sync';
 import { DeviceCloudDiagram } from '../components/DeviceCloudDiagram';
 import { RefusedRecordList } from '../components/RefusedRecordList';
 import { ReplacedDeviceCard } from '../components/ReplacedDeviceCard';
@@ -15,6 +14,7 @@ import { SignInAgainSheet } from '../components/SignInAgainSheet';
 import { StorageNotices } from '../components/StorageNotices';
 import { SummaryCard } from '../components/SummaryCard';
 import { useSyncState, useSyncSummary } from '../hooks/useSyncSummary';
+import { useProFeature } from '../pro/hooks/useProFeature';
 
 function SyncDetails(): ReactNode {
   const { t } = useTranslation();

@@ -4,9 +4,9 @@ import FileArchive from 'lucide-react-native/icons/file-archive';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { GradientCard, Icon, Text } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { usePersonalAccountData, useRecordStore } from '../../../storage';
+import { GradientCard, Icon, Text } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { usePersonalAccountData, useRecordStore } from '@/storage';
 
 export function BackupCard({ lastCreatedAt }: { lastCreatedAt: Instant | undefined }): ReactNode {
   const { t } = useTranslation();

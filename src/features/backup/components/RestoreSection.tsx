@@ -6,17 +6,17 @@ import {
   type Backup,
   type RestorePlan,
 } from '@safi/core/backup';
-import { runTask } from '@safi/core/progress';
+import { runTask } from '@safi/core/primitives';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactNode } from 'react';
 
-import { Button, Card, ItemRow, Notice } from '../../../components';
-import { createProgressListener } from '../../../components/createProgressListener';
-import { waitForRender } from '../../../components/waitForRender';
-import { useTranslation } from '../../../i18n';
-import { useServices } from '../../../services/services';
-import { useRecordStore } from '../../../storage';
+import { Button, Card, ItemRow, Notice } from '@/components';
+import { createProgressListener } from '@/components/createProgressListener';
+import { waitForRender } from '@/components/waitForRender';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
+import { useRecordStore } from '@/storage';
 import { previewRestore } from '../services/restoreBackup';
 import { RestoreSheet } from './RestoreSheet';
 

@@ -1,12 +1,12 @@
 import type { Backup, RestorePlan } from '@safi/core/backup';
-import { getLocalizedCurrencyName } from '@safi/core/countries';
+import { getLocalizedCurrencyName } from '@safi/core/reference';
 import { useState, type ReactNode } from 'react';
 
-import { Button, Card, KeyValueRow, Notice, RowGroup, Sheet, showToast, SwitchRow, Text } from '../../../components';
-import { waitForRender } from '../../../components/waitForRender';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useServices } from '../../../services/services';
-import { useRecordStore } from '../../../storage';
+import { Button, Card, KeyValueRow, Notice, RowGroup, Sheet, showToast, SwitchRow, Text } from '@/components';
+import { waitForRender } from '@/components/waitForRender';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
+import { useRecordStore } from '@/storage';
 import { restoreBackup } from '../services/restoreBackup';
 
 interface RestoreSheetProps {

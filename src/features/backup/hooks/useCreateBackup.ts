@@ -1,16 +1,16 @@
 import { BackupError, MAX_BACKUP_MEGABYTES, MAX_PHOTO_MEGABYTES, writeBackup } from '@safi/core/backup';
 import type { Instant } from '@safi/core/calendar';
-import { runTask } from '@safi/core/progress';
+import { runTask } from '@safi/core/primitives';
 import { instantSchema } from '@safi/core/records';
 
-import { requestConfirmation, showToast } from '../../../components';
-import { createProgressListener } from '../../../components/createProgressListener';
-import { waitForRender } from '../../../components/waitForRender';
-import { useTranslation } from '../../../i18n';
-import { defineLocalValue, useLocalValue } from '../../../preferences';
-import { useServices } from '../../../services/services';
-import { useToday } from '../../../session';
-import { useRecordStore } from '../../../storage';
+import { requestConfirmation, showToast } from '@/components';
+import { createProgressListener } from '@/components/createProgressListener';
+import { waitForRender } from '@/components/waitForRender';
+import { useTranslation } from '@/i18n';
+import { defineLocalValue, useLocalValue } from '@/preferences';
+import { useServices } from '@/services/services';
+import { useToday } from '@/session';
+import { useRecordStore } from '@/storage';
 import { collectBackup } from '../services/collectBackup';
 
 const lastBackupInstant = defineLocalValue('lastBackupFileAt', instantSchema.optional(), undefined);

@@ -4,9 +4,9 @@ import Images from 'lucide-react-native/icons/images';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
 
-import { Button, ItemRow, ProLockedState, RowGroup, Screen } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useProFeature } from '../../pro/hooks/useProFeature';
+import { Button, ItemRow, ProLockedState, RowGroup, Screen } from '@/components';
+import { useProFeature } from '@/features/account';
+import { useTranslation } from '@/i18n';
 import { BackupCard } from '../components/BackupCard';
 import { RestoreSection } from '../components/RestoreSection';
 import { useCreateBackup } from '../hooks/useCreateBackup';

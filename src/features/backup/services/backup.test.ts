@@ -1,5 +1,5 @@
 import { readBackup, selectBackupRecords, writeBackup } from '@safi/core/backup';
-import { runTaskSync } from '@safi/core/progress';
+import { runTaskSync } from '@safi/core/primitives';
 import { COLLECTIONS, getRecordPath, type StoredRecord } from '@safi/core/records';
 import {
   buildTestTransaction,
@@ -9,10 +9,10 @@ import {
   TEST_USER_ID,
 } from '@safi/core/testing';
 
-import { createFakeDeviceServices } from '../../../../dev/fakes/fakeDeviceServices';
-import { buildSeedRecords, SEED_ACCOUNTS } from '../../../../dev/seed';
-import { listTransactions } from '../../../../test/sync/testPhone';
-import { openRecordStore } from '../../../storage/openRecordStore';
+import { openRecordStore } from '@/storage/openRecordStore';
+import { createFakeDeviceServices } from '~/dev/fakes/fakeDeviceServices';
+import { buildSeedRecords, SEED_ACCOUNTS } from '~/dev/seed';
+import { listTransactions } from '~/test/sync/testPhone';
 import { collectBackup } from './collectBackup';
 import { restoreBackup } from './restoreBackup';
 

@@ -5,10 +5,10 @@ import {
   selectBackupRecords,
   type Backup,
 } from '@safi/core/backup';
-import { getReceiptFileName } from '@safi/core/receipts';
+import { getReceiptFileName } from '@safi/core/transactions';
 
-import type { DeviceServices } from '../../../services/deviceServices';
-import type { RecordStore } from '../../../storage/recordStore';
+import type { DeviceServices } from '@/services/deviceServices';
+import type { RecordStore } from '@/storage/recordStore';
 
 export interface CollectedBackup {
   backup: Backup;

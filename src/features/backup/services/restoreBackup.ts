@@ -1,10 +1,10 @@
 import { planRestore, type Backup, type RestorePlan } from '@safi/core/backup';
 import type { AccountData } from '@safi/core/records';
 
-import type { DeviceServices } from '../../../services/deviceServices';
-import type { RecordStore } from '../../../storage/recordStore';
-import { restoreWithoutArrivalBanner } from '../../inbox/backupRestores';
-import { restoreWithoutBudgetNotifications } from '../../reminders/services/budgetNotifications';
+import { restoreWithoutArrivalBanner } from '@/features/capture';
+import { restoreWithoutBudgetNotifications } from '@/features/reminders';
+import type { DeviceServices } from '@/services/deviceServices';
+import type { RecordStore } from '@/storage/recordStore';
 
 type RestoreServices = Pick<DeviceServices, 'mediaStore' | 'clock' | 'push' | 'storage'>;
 

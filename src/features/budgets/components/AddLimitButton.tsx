@@ -1,10 +1,10 @@
-import { listCategories } from '@safi/core/ledger';
+import { listCategories } from '@safi/core/reference';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
-import { IconButton, PickerSheet, useCategoryOptions } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
+import { IconButton, PickerSheet, useCategoryOptions } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { LimitSheet } from './LimitSheet';
 
 export function AddLimitButton(): ReactNode {

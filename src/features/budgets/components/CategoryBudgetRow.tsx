@@ -1,11 +1,11 @@
 import type { CategoryProgress } from '@safi/core/budgets';
-import { getCategory } from '@safi/core/ledger';
+import { getCategory } from '@safi/core/reference';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CategoryAvatar, Icon, ItemRow, ProgressBar, Text, useIsStacked } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
+import { CategoryAvatar, Icon, ItemRow, ProgressBar, Text, useIsStacked } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { BUDGET_STATE_STYLES } from '../budgetStateStyles';
 
 interface CategoryBudgetRowProps {

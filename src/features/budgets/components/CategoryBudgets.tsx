@@ -1,12 +1,12 @@
 import type { BudgetOverview } from '@safi/core/budgets';
-import { getCategory } from '@safi/core/ledger';
+import { getCategory } from '@safi/core/reference';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
 
-import { AmountText, CategoryAvatar, ItemRow, RowGroup, SectionHeader } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useAccountData } from '../../../storage';
+import { AmountText, CategoryAvatar, ItemRow, RowGroup, SectionHeader } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAccountData } from '@/storage';
 import { CategoryBudgetRow } from './CategoryBudgetRow';
 
 /** Every category with a limit or with spending, so that the rows add up to the period's total. */

@@ -2,10 +2,10 @@ import type { BudgetOverview } from '@safi/core/budgets';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import type { ReactNode } from 'react';
 
-import { AmountText, ItemRow, RowGroup } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useAccountData } from '../../../storage';
+import { AmountText, ItemRow, RowGroup } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAccountData } from '@/storage';
 
 /** The difference between the period's spending here and in Activity. */
 export function ExcludedSpending({ overview: { period, excludedMinor } }: { overview: BudgetOverview }): ReactNode {

@@ -1,17 +1,18 @@
 import { findLimit, getSpentAmount, planBudget, suggestLimit } from '@safi/core/budgets';
 import { getPeriod } from '@safi/core/calendar';
-import { getCategory, getRangeTotals } from '@safi/core/ledger';
+import { getRangeTotals } from '@safi/core/ledger';
 import { formatDecimal } from '@safi/core/money';
+import { getCategory } from '@safi/core/reference';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { AmountField, Button, createAmountSchema, Sheet, useZodForm } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useToday } from '../../../session';
-import { useAccountData } from '../../../storage';
-import { useNotificationPermission } from '../../reminders/hooks/useNotificationPermission';
-import { useUndoableCommit } from '../../undo/useUndoableCommit';
+import { AmountField, Button, createAmountSchema, Sheet, useZodForm } from '@/components';
+import { useNotificationPermission } from '@/features/reminders';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useToday } from '@/session';
+import { useUndoableCommit } from '@/shared';
+import { useAccountData } from '@/storage';
 import { SuggestionCard } from './SuggestionCard';
 import { TargetPreview } from './TargetPreview';
 

@@ -1,14 +1,13 @@
-import type { Bill } from '@safi/core/bills';
 import { findUnconvertedLimitCurrency } from '@safi/core/budgets';
 import type { DateRange } from '@safi/core/calendar';
-import { getLocalizedCurrencyName } from '@safi/core/countries';
+import type { Bill } from '@safi/core/plans';
+import { getLocalizedCurrencyName } from '@safi/core/reference';
 import { useState, type ReactNode } from 'react';
 
-import { Notice } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
-import { RateSheet } from '../../rates/components/RateSheet';
-import { MissingRatesNotice } from '../../transactions/components/list/MissingRatesNotice';
+import { Notice } from '@/components';
+import { MissingRatesNotice, RateSheet } from '@/features/transactions';
+import { useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 
 interface MissingRateNoticesProps {
   period: DateRange;

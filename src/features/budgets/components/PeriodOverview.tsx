@@ -3,9 +3,9 @@ import { isLedgerOwner } from '@safi/core/ledger';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 
-import { AmountText, Card, EmptyMessage, KeyValueRow, Text } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
+import { AmountText, Card, EmptyMessage, KeyValueRow, Text } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { SafeToSpendBreakdown } from './SafeToSpendBreakdown';
 import { TargetGauge } from './TargetGauge';
 

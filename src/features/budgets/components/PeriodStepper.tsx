@@ -5,10 +5,10 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Chip, PickerSheet, useIsStacked } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useToday } from '../../../session';
-import { useAccountData } from '../../../storage';
+import { Chip, PickerSheet, useIsStacked } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useToday } from '@/session';
+import { useAccountData } from '@/storage';
 import { useFormatPeriod } from '../hooks/useFormatPeriod';
 
 interface PeriodStepperProps {

@@ -1,8 +1,8 @@
 import type { SafeToSpend } from '@safi/core/budgets';
 import type { ReactNode } from 'react';
 
-import { AmountText, Card, Divider, KeyValueRow } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
+import { AmountText, Card, Divider, KeyValueRow } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
 
 interface SafeToSpendBreakdownProps {
   safeToSpend: SafeToSpend;

@@ -3,9 +3,9 @@ import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, Text } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
+import { Icon, Text } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 
 /** The call to action inside a tappable `GradientCard` while there is no monthly target. */
 export function SetTargetPrompt(): ReactNode {

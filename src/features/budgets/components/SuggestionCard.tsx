@@ -3,8 +3,8 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AmountText, Card, Chip, KeyValueRow, ProgressBar, Text } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
+import { AmountText, Card, Chip, KeyValueRow, ProgressBar, Text } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
 import { useFormatPeriod } from '../hooks/useFormatPeriod';
 
 interface SuggestionCardProps {

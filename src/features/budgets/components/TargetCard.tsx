@@ -3,8 +3,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AmountText, GradientCard, Icon, ProgressBar, Text } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
+import { AmountText, GradientCard, Icon, ProgressBar, Text } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
 import { SetTargetPrompt } from './SetTargetPrompt';
 
 interface TargetCardProps {

@@ -1,8 +1,8 @@
 import { getTargetStatus, type BudgetOverview, type BudgetState, type TargetStatus } from '@safi/core/budgets';
 import type { ReactNode } from 'react';
 
-import { AmountText, ArcGauge, StatusPill, Text } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
+import { AmountText, ArcGauge, StatusPill, Text } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
 import { BUDGET_STATE_STYLES } from '../budgetStateStyles';
 
 /** A greater amount does not fit inside the arc at the large size. */

@@ -3,10 +3,10 @@ import { getHomeFigures } from '@safi/core/home';
 import Sun from 'lucide-react-native/icons/sun';
 import { useMemo, type ReactNode } from 'react';
 
-import { AmountText, createAmountSchema, ItemRow, RowGroup } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useToday } from '../../../session';
-import { useAccountData } from '../../../storage';
+import { AmountText, createAmountSchema, ItemRow, RowGroup } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useToday } from '@/session';
+import { useAccountData } from '@/storage';
 
 /** The figure that Home shows once the typed `targetText` is saved. */
 export function TargetPreview({ targetText }: { targetText: string }): ReactNode {

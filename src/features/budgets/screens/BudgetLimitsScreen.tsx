@@ -12,11 +12,11 @@ import {
   Screen,
   SectionHeader,
   type Action,
-} from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useToday } from '../../../session';
-import { useAccountData } from '../../../storage';
-import { useUndoableCommit } from '../../undo/useUndoableCommit';
+} from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useToday } from '@/session';
+import { useUndoableCommit } from '@/shared';
+import { useAccountData } from '@/storage';
 import { LimitSheet } from '../components/LimitSheet';
 import { TargetCard } from '../components/TargetCard';
 

@@ -3,11 +3,11 @@ import { getPeriod, shiftPeriod } from '@safi/core/calendar';
 import { isLedgerOwner } from '@safi/core/ledger';
 import { useState, type ReactNode } from 'react';
 
-import { Screen } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useToday } from '../../../session';
-import { useAccountData } from '../../../storage';
-import { useSyncNow } from '../../../sync';
+import { Screen } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useToday } from '@/session';
+import { useAccountData } from '@/storage';
+import { useSyncNow } from '@/sync';
 import { AddLimitButton } from '../components/AddLimitButton';
 import { CategoryBudgets } from '../components/CategoryBudgets';
 import { ExcludedSpending } from '../components/ExcludedSpending';

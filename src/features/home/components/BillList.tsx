@@ -1,14 +1,14 @@
-import type { Bill } from '@safi/core/bills';
 import { countDaysBetween } from '@safi/core/calendar';
-import { getCategory } from '@safi/core/ledger';
+import type { Bill } from '@safi/core/plans';
+import { getCategory } from '@safi/core/reference';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AmountText, CategoryAvatar, ItemRow, RowGroup, Span, Text } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useToday } from '../../../session';
-import { useAccountData } from '../../../storage';
+import { AmountText, CategoryAvatar, ItemRow, RowGroup, Span, Text } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useToday } from '@/session';
+import { useAccountData } from '@/storage';
 import { BILL_KIND_DISPLAYS } from '../billKinds';
 import { openRoute } from '../stackRoute';
 

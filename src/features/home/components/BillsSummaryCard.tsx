@@ -1,11 +1,11 @@
-import { summarizePeriodBills, type Bill } from '@safi/core/bills';
 import type { DateRange } from '@safi/core/calendar';
+import { summarizePeriodBills, type Bill } from '@safi/core/plans';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AmountText, GradientCard, ProgressBar, Text } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
+import { AmountText, GradientCard, ProgressBar, Text } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 
 /** What safe-to-spend sets aside for the bills of `period`, and how much of them is paid. */
 export function BillsSummaryCard({ period, bills }: { period: DateRange; bills: readonly Bill[] }): ReactNode {

@@ -2,10 +2,10 @@ import type { HomeFigures } from '@safi/core/home';
 import { isLedgerOwner } from '@safi/core/ledger';
 import type { ReactNode } from 'react';
 
-import { AmountText, Button, Columns, Sheet, StatTile } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
-import { SafeToSpendBreakdown } from '../../budgets/components/SafeToSpendBreakdown';
+import { AmountText, Button, Columns, Sheet, StatTile } from '@/components';
+import { SafeToSpendBreakdown } from '@/features/budgets';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 
 interface BreakdownSheetProps {
   figures: HomeFigures;

@@ -2,9 +2,9 @@ import type { HomeFigures } from '@safi/core/home';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ProgressBar, Text } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
+import { ProgressBar, Text } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 
 /** Today's spending on the hero card. With a target, a bar compares it with this morning's figure. */
 export function DayProgressSummary({ figures }: { figures: HomeFigures }): ReactNode {

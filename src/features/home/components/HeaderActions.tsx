@@ -3,9 +3,9 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, StatusPill, Text, Touchable, useIsStacked } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { Icon, StatusPill, Text, Touchable, useIsStacked } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 interface HeaderActionsProps {
   displayName: string;

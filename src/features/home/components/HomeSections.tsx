@@ -1,15 +1,15 @@
-import type { Bill } from '@safi/core/bills';
+import type { Bill } from '@safi/core/plans';
 import type { Transaction } from '@safi/core/records';
 import { groupWallets } from '@safi/core/wallets';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { EmptyMessage, RowGroup, SectionHeader } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useAccountData } from '../../../storage';
-import { TransactionRow } from '../../transactions/components/TransactionRow';
-import { WalletRow } from '../../wallets/components/WalletRow';
+import { EmptyMessage, RowGroup, SectionHeader } from '@/components';
+import { TransactionRow } from '@/features/transactions';
+import { WalletRow } from '@/features/wallets';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAccountData } from '@/storage';
 import { openRoute, type StackRoute } from '../stackRoute';
 import { BillList } from './BillList';
 

@@ -2,7 +2,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useTools } from '../hooks/useTools';
 import { ToolGrid, ToolTile } from './ToolGrid';
 

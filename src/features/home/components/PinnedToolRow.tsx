@@ -4,8 +4,8 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { IconButton, ItemRow, useIsStacked } from '../../../components';
-import { useTranslation } from '../../../i18n';
+import { IconButton, ItemRow, useIsStacked } from '@/components';
+import { useTranslation } from '@/i18n';
 import type { Tool } from '../tools';
 
 interface PinnedToolRowProps {

@@ -4,11 +4,10 @@ import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AmountText, GradientCard, Icon, Text } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
-import { LimitSheet } from '../../budgets/components/LimitSheet';
-import { SetTargetPrompt } from '../../budgets/components/SetTargetPrompt';
+import { AmountText, GradientCard, Icon, Text } from '@/components';
+import { LimitSheet, SetTargetPrompt } from '@/features/budgets';
+import { useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { BreakdownSheet } from './BreakdownSheet';
 import { DayProgressSummary } from './DayProgressSummary';
 

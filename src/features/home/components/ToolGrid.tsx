@@ -2,8 +2,8 @@ import Pin from 'lucide-react-native/icons/pin';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, IconCircle, Text, Touchable, useIsStacked } from '../../../components';
-import { useTranslation } from '../../../i18n';
+import { Icon, IconCircle, Text, Touchable, useIsStacked } from '@/components';
+import { useTranslation } from '@/i18n';
 import type { Tool } from '../tools';
 
 interface ToolTileProps {

@@ -2,9 +2,9 @@ import { getLocalTime } from '@safi/core/calendar';
 import { getGivenName } from '@safi/core/home';
 import { useWindowDimensions } from 'react-native';
 
-import { useTranslation } from '../../../i18n';
-import { useClockValue } from '../../../session';
-import { usePersonalAccountData } from '../../../storage';
+import { useTranslation } from '@/i18n';
+import { useClockValue } from '@/session';
+import { usePersonalAccountData } from '@/storage';
 
 /** The width that the margins, the streak and the avatar take from the header. */
 const HEADER_ACTIONS_WIDTH = 186;

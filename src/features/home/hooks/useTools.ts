@@ -2,9 +2,9 @@ import { selectPinnedToolIds } from '@safi/core/home';
 import { isLedgerOwner } from '@safi/core/ledger';
 import { z } from 'zod';
 
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { defineLocalValue, useLocalValue } from '../../../preferences';
-import { useAccountData, useRecordStore } from '../../../storage';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { defineLocalValue, useLocalValue } from '@/preferences';
+import { useAccountData, useRecordStore } from '@/storage';
 import { openRoute } from '../stackRoute';
 import { TOOLS, type Tool } from '../tools';
 

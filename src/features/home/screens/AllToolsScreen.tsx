@@ -1,9 +1,9 @@
 import Pin from 'lucide-react-native/icons/pin';
 import { Fragment, type ReactNode } from 'react';
 
-import { Chip, RowGroup, Screen, SectionHeader } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { Chip, RowGroup, Screen, SectionHeader } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { ToolGrid, ToolTile } from '../components/ToolGrid';
 import { useTools } from '../hooks/useTools';
 import { TOOL_GROUPS } from '../tools';

@@ -1,17 +1,17 @@
-import { sumBills, type Bill } from '@safi/core/bills';
 import { getPeriod } from '@safi/core/calendar';
 import { listOpenBills } from '@safi/core/home';
 import { isLedgerOwner } from '@safi/core/ledger';
-import { groupBy } from '@safi/core/lists';
+import { sumBills, type Bill } from '@safi/core/plans';
+import { groupBy } from '@safi/core/primitives';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, type ReactNode } from 'react';
 
-import { AmountText, EmptyMessage, IconButton, Screen, SectionHeader } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import type { ScreenProps } from '../../../navigation/routes';
-import { useToday } from '../../../session';
-import { useAccountData } from '../../../storage';
+import { AmountText, EmptyMessage, IconButton, Screen, SectionHeader } from '@/components';
+import { useTranslation } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
+import { useToday } from '@/session';
+import { useAccountData } from '@/storage';
 import { BillList } from '../components/BillList';
 import { BillsSummaryCard } from '../components/BillsSummaryCard';
 

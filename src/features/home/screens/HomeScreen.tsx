@@ -1,17 +1,16 @@
 import { getHomeFigures } from '@safi/core/home';
 import { useMemo, type ReactNode } from 'react';
 
-import { Screen } from '../../../components';
-import { useFormatter } from '../../../i18n';
-import { useToday } from '../../../session';
-import { useAccountData } from '../../../storage';
-import { useSyncNow } from '../../../sync';
-import { AccountNotices } from '../../account/components/AccountNotices';
-import { MissingRateNotices } from '../../budgets/components/MissingRateNotices';
-import { CaptureHint } from '../../captureSetup/components/CaptureHint';
-import { PendingCapturesCard } from '../../inbox/components/PendingCapturesCard';
-import { InAppBrief } from '../../reminders/components/InAppBrief';
-import { RemovalNotices } from '../../sharedLedger/components/RemovalNotices';
+import { Screen } from '@/components';
+import { AccountNotices } from '@/features/account';
+import { MissingRateNotices } from '@/features/budgets';
+import { CaptureHint, PendingCapturesCard } from '@/features/capture';
+import { InAppBrief } from '@/features/reminders';
+import { RemovalNotices } from '@/features/sharedLedger';
+import { useFormatter } from '@/i18n';
+import { useToday } from '@/session';
+import { useAccountData } from '@/storage';
+import { useSyncNow } from '@/sync';
 import { HeaderActions } from '../components/HeaderActions';
 import { DueBillsSection, RecentActivitySection, WalletsSection } from '../components/HomeSections';
 import { PinnedToolGrid } from '../components/PinnedToolGrid';

@@ -4,8 +4,8 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
-import { Icon, ItemRow, Notice, RowGroup, Screen, SectionHeader, SwitchRow, Text } from '../../../components';
-import { useTranslation } from '../../../i18n';
+import { Icon, ItemRow, Notice, RowGroup, Screen, SectionHeader, SwitchRow, Text } from '@/components';
+import { useTranslation } from '@/i18n';
 import { PinnedToolRow } from '../components/PinnedToolRow';
 import { useTools } from '../hooks/useTools';
 

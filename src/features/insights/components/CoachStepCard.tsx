@@ -1,5 +1,5 @@
-import type { CoachAction, CoachStep, CoachStepKind } from '@safi/core/coach';
-import { getCategory } from '@safi/core/ledger';
+import type { CoachAction, CoachStep, CoachStepKind } from '@safi/core/insights';
+import { getCategory } from '@safi/core/reference';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Coins from 'lucide-react-native/icons/coins';
@@ -13,10 +13,10 @@ import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, GradientCard, Icon, IconCircle, Text, useIsStacked } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
-import type { Tint } from '../../../theme';
+import { Button, GradientCard, Icon, IconCircle, Text, useIsStacked } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
+import type { Tint } from '@/theme';
 import { FLAG_ICONS } from '../flagIcons';
 
 const STEP_ICONS: Record<CoachStepKind, { icon: LucideIcon; tint: Tint }> = {

@@ -3,9 +3,9 @@ import type { Report, Summary } from '@safi/core/insights';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { EmphasizedText, LineChart, Text } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
+import { EmphasizedText, LineChart, Text } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { MonthlyBars } from './MonthlyBars';
 
 interface HeadlineProps {

@@ -1,9 +1,9 @@
 import type { DateRange } from '@safi/core/calendar';
 import type { ReactNode } from 'react';
 
-import { BarChart } from '../../../components';
-import { useFormatter } from '../../../i18n';
-import { useAccountData } from '../../../storage';
+import { BarChart } from '@/components';
+import { useFormatter } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { useFormatPeriodMonth } from '../hooks/useFormatPeriodMonth';
 
 interface MonthlyBarsProps {

@@ -1,8 +1,8 @@
 import { REPORT_PERIODS, type ReportPeriod } from '@safi/core/insights';
 import type { ReactNode } from 'react';
 
-import { Chip, ChipRow } from '../../../components';
-import { useTranslation } from '../../../i18n';
+import { Chip, ChipRow } from '@/components';
+import { useTranslation } from '@/i18n';
 
 interface PeriodChipsProps {
   period: ReportPeriod;

@@ -1,13 +1,14 @@
 import type { MerchantSpending, Ranked } from '@safi/core/insights';
-import { getCategory, type CategoryAmount } from '@safi/core/ledger';
+import type { CategoryAmount } from '@safi/core/ledger';
+import { getCategory } from '@safi/core/reference';
 import type { TransactionFilter } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AmountText, CategoryAvatar, ItemRow, ProgressBar } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useAccountData } from '../../../storage';
+import { AmountText, CategoryAvatar, ItemRow, ProgressBar } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAccountData } from '@/storage';
 
 interface RankRowProps<Entry> {
   entry: Ranked<Entry>;

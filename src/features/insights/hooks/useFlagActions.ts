@@ -1,7 +1,7 @@
 import { planCountAsRefund, planSetMerchantNormal } from '@safi/core/transactions';
 
-import { useTranslation } from '../../../i18n';
-import { useUndoableCommit } from '../../undo/useUndoableCommit';
+import { useTranslation } from '@/i18n';
+import { useUndoableCommit } from '@/shared';
 
 interface FlagActions {
   countAsRefund: (transactionId: string) => Promise<void>;

@@ -1,9 +1,9 @@
 import { HOUR_MS, MINUTE_MS } from '@safi/core/calendar';
 import type { Flag } from '@safi/core/insights';
-import { getCategory } from '@safi/core/ledger';
+import { getCategory } from '@safi/core/reference';
 
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 
 export function useFlagText(flag: Flag): { title: string; subtitle: string } {
   const { t } = useTranslation();

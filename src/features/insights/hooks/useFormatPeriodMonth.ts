@@ -1,6 +1,6 @@
 import { addDays, getMonth, type DateRange } from '@safi/core/calendar';
 
-import { useFormatter } from '../../../i18n';
+import { useFormatter } from '@/i18n';
 
 const HALF_MONTH_DAY_COUNT = 15;
 

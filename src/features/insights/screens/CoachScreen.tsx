@@ -1,15 +1,15 @@
-import { listCoachSteps, type CoachAction } from '@safi/core/coach';
+import { listCoachSteps, type CoachAction } from '@safi/core/insights';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Compass from 'lucide-react-native/icons/compass';
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { EmptyMessage, ProLockedState, RowGroup, Screen, SectionHeader } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useNow } from '../../../session';
-import { useAccountData } from '../../../storage';
-import { LimitSheet } from '../../budgets/components/LimitSheet';
-import { useProFeature } from '../../pro/hooks/useProFeature';
+import { EmptyMessage, ProLockedState, RowGroup, Screen, SectionHeader } from '@/components';
+import { useProFeature } from '@/features/account';
+import { LimitSheet } from '@/features/budgets';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useNow } from '@/session';
+import { useAccountData } from '@/storage';
 import { CoachStepCard } from '../components/CoachStepCard';
 import { useFlagActions } from '../hooks/useFlagActions';
 

@@ -4,12 +4,12 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { EmptyMessage, Icon, Screen, Text, Touchable } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useAccountData } from '../../../storage';
-import { useSyncNow } from '../../../sync';
-import { openQuickAdd } from '../../quickAdd/quickAddStore';
+import { EmptyMessage, Icon, Screen, Text, Touchable } from '@/components';
+import { openQuickAdd } from '@/features/quickAdd';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAccountData } from '@/storage';
+import { useSyncNow } from '@/sync';
 import { InsightSections } from '../components/InsightSections';
 
 export function InsightsScreen(): ReactNode {

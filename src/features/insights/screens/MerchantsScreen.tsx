@@ -2,12 +2,12 @@ import { getReportRange, rankMerchants } from '@safi/core/insights';
 import { getTransactionsInRange } from '@safi/core/ledger';
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { NoResultsState, RowGroupItem, Screen, ScreenList, Text } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import type { ScreenProps } from '../../../navigation/routes';
-import { useToday } from '../../../session';
-import { useAccountData } from '../../../storage';
-import { useProFeature } from '../../pro/hooks/useProFeature';
+import { NoResultsState, RowGroupItem, Screen, ScreenList, Text } from '@/components';
+import { useProFeature } from '@/features/account';
+import { useFormatter, useTranslation } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
+import { useToday } from '@/session';
+import { useAccountData } from '@/storage';
 import { PeriodChips } from '../components/PeriodChips';
 import { MerchantRankRow } from '../components/RankRows';
 import { LockedReport } from '../components/report/LockedReport';

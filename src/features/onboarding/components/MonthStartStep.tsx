@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Button, Text } from '../../../components';
-import { useTranslation } from '../../../i18n';
+import { Button, Text } from '@/components';
+import { useTranslation } from '@/i18n';
+import { MonthStartPicker } from '@/shared';
 import type { ProfileForm } from '../hooks/useOnboardingForms';
-import { MonthStartPicker } from '../../monthStart/MonthStartPicker';
 import { StepScreen } from './StepScreen';
 
 export function MonthStartStep({ form, onNext }: { form: ProfileForm; onNext: () => void }): ReactNode {

@@ -1,5 +1,5 @@
-import { getCountry, getLocalizedCurrencyName } from '@safi/core/countries';
 import { MAX_NAME_LENGTH } from '@safi/core/records';
+import { getCountry, getLocalizedCurrencyName } from '@safi/core/reference';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -13,12 +13,11 @@ import {
   TextField,
   useCountryOptions,
   useCurrencyOptions,
-} from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { LANGUAGE_OPTIONS } from '../../../i18n/languageNames';
-import { useSavePreferences } from '../../../preferences';
-import { SignOutLink } from '../../account/components/SignOutLink';
-import { useSignOut } from '../../account/hooks/useSignOut';
+} from '@/components';
+import { SignOutLink, useSignOut } from '@/features/account';
+import { useFormatter, useTranslation } from '@/i18n';
+import { LANGUAGE_OPTIONS } from '@/i18n/languageNames';
+import { useSavePreferences } from '@/preferences';
 import type { ProfileForm } from '../hooks/useOnboardingForms';
 import { StepScreen } from './StepScreen';
 

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Screen, StepProgressBar, Text } from '../../../components';
-import { useTranslation } from '../../../i18n';
+import { Screen, StepProgressBar, Text } from '@/components';
+import { useTranslation } from '@/i18n';
 import { STEP_NAMES, type StepName } from '../steps';
 
 interface StepScreenProps extends PropsWithChildren {

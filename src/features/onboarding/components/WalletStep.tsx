@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Button } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { WalletCardFace } from '../../wallets/components/WalletCardFace';
-import { getPreviewBalance, WalletFields, type WalletForm } from '../../wallets/form';
+import { Button } from '@/components';
+import { getPreviewBalance, WalletCardFace, WalletFields, type WalletForm } from '@/features/wallets';
+import { useTranslation } from '@/i18n';
 import { StepScreen } from './StepScreen';
 
 export function WalletStep({ form, onFinish }: { form: WalletForm; onFinish: () => Promise<void> }): ReactNode {

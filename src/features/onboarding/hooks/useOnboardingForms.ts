@@ -1,24 +1,24 @@
+import { planOnboarding } from '@safi/core/account';
 import { trimmedNameSchema } from '@safi/core/api';
-import { COUNTRIES, getCountry } from '@safi/core/countries';
-import { planOnboarding } from '@safi/core/onboarding';
 import { getPersonalLedgerId, ledgerSchema, profileSchema } from '@safi/core/records';
+import { COUNTRIES, getCountry } from '@safi/core/reference';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useZodForm } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import type { DeviceInfo } from '../../../services/deviceInfo';
-import { useServices } from '../../../services/services';
-import { useSession } from '../../../session';
-import { useRecordStore } from '../../../storage';
-import { useProviderNameStore } from '../../auth/providerNameStore';
+import { useZodForm } from '@/components';
+import { useProviderNameStore } from '@/features/account';
 import {
   buildWallet,
   createWalletFormSchema,
   getWalletFormDefaults,
   type WalletForm,
   type WalletFormOutput,
-} from '../../wallets/form';
+} from '@/features/wallets';
+import { useTranslation } from '@/i18n';
+import type { DeviceInfo } from '@/services/deviceInfo';
+import { useServices } from '@/services/services';
+import { useSession } from '@/session';
+import { useRecordStore } from '@/storage';
 
 const profileFormSchema = z.object({
   displayName: trimmedNameSchema,

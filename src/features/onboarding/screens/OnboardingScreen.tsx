@@ -2,8 +2,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
-import { useNavigationTheme } from '../../../navigation/useNavigationTheme';
-import { useTheme } from '../../../theme';
+import { useNavigationTheme } from '@/navigation/useNavigationTheme';
+import { useTheme } from '@/theme';
 import { MonthStartStep } from '../components/MonthStartStep';
 import { ProfileStep } from '../components/ProfileStep';
 import { WalletStep } from '../components/WalletStep';

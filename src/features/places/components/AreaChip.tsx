@@ -3,8 +3,8 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 
-import { Chip } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
+import { Chip } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
 import type { SearchArea } from '../hooks/useSearchArea';
 import { CityPickerSheet } from './CityPickerSheet';
 

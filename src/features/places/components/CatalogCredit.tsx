@@ -2,9 +2,9 @@ import type { CatalogSource } from '@safi/core/places';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text, Touchable } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useServices } from '../../../services/services';
+import { Text, Touchable } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
 
 export function CatalogCredit({ source }: { source: CatalogSource | undefined }): ReactNode {
   const { t } = useTranslation();

@@ -1,14 +1,13 @@
-import { searchCities, type City } from '@safi/core/cities';
-import { getCountry } from '@safi/core/countries';
+import { getCountry, searchCities, type City } from '@safi/core/reference';
 import Check from 'lucide-react-native/icons/check';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
-import { Icon, ItemRow, NoResultsState, RowGroup, RowGroupItem, SearchInput, Sheet, Text } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { usePersonalAccountData } from '../../../storage';
+import { Icon, ItemRow, NoResultsState, RowGroup, RowGroupItem, SearchInput, Sheet, Text } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { usePersonalAccountData } from '@/storage';
 import type { SearchArea } from '../hooks/useSearchArea';
 
 function getCityId({ name, latitude, longitude }: City): string {

@@ -3,9 +3,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 
-import { EmptyMessage, ErrorState, LoadingState, NeedsConnectionState, useIsOnline } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useServices } from '../../../services/services';
+import { EmptyMessage, ErrorState, LoadingState, NeedsConnectionState, useIsOnline } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
 import type { SearchArea } from '../hooks/useSearchArea';
 
 function MissingAreaState({ area }: { area: SearchArea }): ReactNode {

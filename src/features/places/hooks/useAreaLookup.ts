@@ -1,8 +1,8 @@
 import type { RequestOf, ResponseOf } from '@safi/core/api';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useIsOnline } from '../../../components';
-import { useServices } from '../../../services/services';
+import { useIsOnline } from '@/components';
+import { useServices } from '@/services/services';
 
 /** Waits for `request` and for a connection. The result is dropped on unmount, so no history of positions builds up. */
 export function useAreaLookup<Name extends 'findAtms' | 'findPrices'>(

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { subscribeToForeground } from '../../../services/appLifecycle';
-import type { LocationService, PositionResult } from '../../../services/location';
-import { useServices } from '../../../services/services';
+import { subscribeToForeground } from '@/services/appLifecycle';
+import type { LocationService, PositionResult } from '@/services/location';
+import { useServices } from '@/services/services';
 
 interface DevicePosition {
   /** Undefined until the first attempt ends. */

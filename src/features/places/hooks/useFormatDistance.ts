@@ -1,5 +1,5 @@
-import { useTranslation } from '../../../i18n';
-import { usePersonalAccountData } from '../../../storage';
+import { useTranslation } from '@/i18n';
+import { usePersonalAccountData } from '@/storage';
 
 const MILE_COUNTRIES = ['GB', 'US'];
 const KM_PER_MILE = 1.609344;

@@ -1,14 +1,14 @@
-import { citySchema, type City } from '@safi/core/cities';
-import { roundCoordinates, SEARCH_DECIMAL_COUNT, type Coordinates } from '@safi/core/places';
+import { roundCoordinates, SEARCH_DECIMAL_COUNT } from '@safi/core/places';
+import { citySchema, type City, type Coordinates } from '@safi/core/reference';
 import { useState } from 'react';
 
-import { showToast } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { defineLocalValue, useLocalValue } from '../../../preferences';
-import type { PositionResult } from '../../../services/location';
-import { useServices } from '../../../services/services';
-import { createAccountStore } from '../../../session';
-import { useRecordStore } from '../../../storage';
+import { showToast } from '@/components';
+import { useTranslation } from '@/i18n';
+import { defineLocalValue, useLocalValue } from '@/preferences';
+import type { PositionResult } from '@/services/location';
+import { useServices } from '@/services/services';
+import { createAccountStore } from '@/session';
+import { useRecordStore } from '@/storage';
 import { useDevicePosition } from './useDevicePosition';
 
 export interface SearchArea {

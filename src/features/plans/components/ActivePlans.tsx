@@ -1,18 +1,16 @@
-import { listCircleProgress } from '@safi/core/circles';
-import { listGoalProgress } from '@safi/core/goals';
-import { listInstallmentProgress } from '@safi/core/installments';
+import { listCircleProgress, listGoalProgress, listInstallmentProgress } from '@safi/core/plans';
 import type { ReactNode } from 'react';
 
-import { ItemRow, RowGroup } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useToday } from '../../../session';
-import { useAccountData } from '../../../storage';
-import { CircleCard } from '../../circles/components/CircleCard';
-import { DebtTotals } from '../../debts/components/DebtTotals';
-import { GoalCard } from '../../goals/components/GoalCard';
-import { InstallmentCard } from '../../installments/components/InstallmentCard';
-import { PLAN_ICONS } from '../../planLayout/planIcons';
+import { ItemRow, RowGroup } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useToday } from '@/session';
+import { PLAN_ICONS } from '@/shared';
+import { useAccountData } from '@/storage';
+import { CircleCard } from '../circles/components/CircleCard';
+import { DebtTotals } from '../debts/components/DebtTotals';
+import { GoalCard } from '../goals/components/GoalCard';
+import { InstallmentCard } from '../installments/components/InstallmentCard';
 
 /** A card for each running plan, and a row for each list that has finished ones. */
 export function ActivePlans(): ReactNode {

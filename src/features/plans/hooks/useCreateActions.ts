@@ -1,7 +1,7 @@
-import type { MenuAction } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { PLAN_ICONS } from '../../planLayout/planIcons';
+import type { MenuAction } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { PLAN_ICONS } from '@/shared';
 
 const FORM_ROUTES = [
   ['goal', 'GoalForm'],

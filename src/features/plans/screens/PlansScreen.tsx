@@ -2,13 +2,13 @@ import { isLedgerOwner } from '@safi/core/ledger';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
-import { ActionMenu, EmptyMessage, IconButton, ItemRow, ProPill, RowGroup, Screen } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import type { ScreenProps } from '../../../navigation/routes';
-import { useAccountData } from '../../../storage';
-import { useSyncNow } from '../../../sync';
-import { PLAN_ICONS } from '../../planLayout/planIcons';
-import { useProFeature } from '../../pro/hooks/useProFeature';
+import { ActionMenu, EmptyMessage, IconButton, ItemRow, ProPill, RowGroup, Screen } from '@/components';
+import { useProFeature } from '@/features/account';
+import { useTranslation } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
+import { PLAN_ICONS } from '@/shared';
+import { useAccountData } from '@/storage';
+import { useSyncNow } from '@/sync';
 import { ActivePlans } from '../components/ActivePlans';
 import { useCreateActions } from '../hooks/useCreateActions';
 

@@ -1,15 +1,15 @@
+import type { TextSpan } from '@safi/core/language';
 import { changeDraftText } from '@safi/core/quickAdd';
-import type { TextSpan } from '@safi/core/text';
 import Mic from 'lucide-react-native/icons/mic';
 import { useState, type ReactNode } from 'react';
 import { Text as NativeText, TextInput, View, type TextStyle } from 'react-native';
 
-import { IconButton, useMaxFontScale } from '../../../components';
-import { getFieldBoxClasses } from '../../../components/forms/FieldFrame';
-import { splitBySpans } from '../../../components/text/splitBySpans';
-import { useTranslation } from '../../../i18n';
-import { getScriptDirection } from '../../../i18n/bidi';
-import { getFontFamily, TEXT_SIZES, useTheme } from '../../../theme';
+import { IconButton, useMaxFontScale } from '@/components';
+import { getFieldBoxClasses } from '@/components/forms/FieldFrame';
+import { splitBySpans } from '@/components/text/splitBySpans';
+import { useTranslation } from '@/i18n';
+import { getScriptDirection } from '@/i18n/bidi';
+import { getFontFamily, TEXT_SIZES, useTheme } from '@/theme';
 import { startDictation, updateDraft, useQuickAddStore } from '../quickAddStore';
 
 const [FONT_SIZE] = TEXT_SIZES.body;

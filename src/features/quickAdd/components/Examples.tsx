@@ -2,8 +2,8 @@ import { changeDraftText } from '@safi/core/quickAdd';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Chip, ChipRow, Text } from '../../../components';
-import { useTranslation } from '../../../i18n';
+import { Chip, ChipRow, Text } from '@/components';
+import { useTranslation } from '@/i18n';
 import { updateDraft } from '../quickAddStore';
 
 const EXAMPLE_NAMES = ['date', 'wallet', 'income'] as const;

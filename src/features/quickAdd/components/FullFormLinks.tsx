@@ -4,9 +4,9 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { LinkButton } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { navigationRef } from '../../../navigation/navigationRef';
+import { LinkButton } from '@/components';
+import { useTranslation } from '@/i18n';
+import { navigationRef } from '@/navigation/navigationRef';
 import { resetQuickAdd } from '../quickAddStore';
 
 function openFullForm(type: EntryKind): void {

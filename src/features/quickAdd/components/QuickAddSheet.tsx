@@ -1,11 +1,11 @@
 import { MAX_QUICK_ADD_LENGTH, previewQuickAdd } from '@safi/core/quickAdd';
 import { useMemo, type ReactNode } from 'react';
 
-import { Notice, Sheet } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useNow } from '../../../session';
-import { useAccountData } from '../../../storage';
-import { LedgerSwitcher } from '../../sharedLedger/components/switcher/LedgerSwitcher';
+import { Notice, Sheet } from '@/components';
+import { LedgerSwitcher } from '@/features/sharedLedger';
+import { useTranslation } from '@/i18n';
+import { useNow } from '@/session';
+import { useAccountData } from '@/storage';
 import { resetQuickAdd, useQuickAddStore } from '../quickAddStore';
 import { DraftInput } from './DraftInput';
 import { Examples } from './Examples';

@@ -1,8 +1,8 @@
 import { sumRows, type QuickAddDraft, type QuickAddRow } from '@safi/core/quickAdd';
 import type { ReactNode } from 'react';
 
-import { Button } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
+import { Button } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
 import { useSaveDraft } from '../hooks/useSaveDraft';
 
 export function SaveButton({ draft, rows }: { draft: QuickAddDraft; rows: readonly QuickAddRow[] }): ReactNode {

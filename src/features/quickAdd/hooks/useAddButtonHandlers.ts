@@ -1,4 +1,4 @@
-import type { AddButtonProps } from '../../../components/layout/AddButton';
+import type { AddButtonProps } from '@/components/layout/AddButton';
 import { cancelDictation, openQuickAdd, startDictation, stopDictation, updateDictation } from '../quickAddStore';
 
 export function useAddButtonHandlers(): AddButtonProps {

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { showToast } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useServices } from '../../../services/services';
-import type { SpeechFailureReason } from '../../../services/speechRecognizer';
-import { useRecordStoreState } from '../../../storage';
-import { useIsLocked } from '../../lock/hooks/useLock';
+import { showToast } from '@/components';
+import { useIsLocked } from '@/features/account';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
+import type { SpeechFailureReason } from '@/services/speechRecognizer';
+import { useRecordStoreState } from '@/storage';
 import { useQuickAddStore } from '../quickAddStore';
 import { runDictation } from '../runDictation';
 import { useSpeechLanguage } from './useSpeechLanguage';

@@ -4,10 +4,10 @@ import type { AccountData, RecordChange } from '@safi/core/records';
 import { planDeleteTransactions, planRestoreTransactions } from '@safi/core/transactions';
 import { useState } from 'react';
 
-import { useTranslation } from '../../../i18n';
-import { useServices } from '../../../services/services';
-import { useFormatSavedMessage } from '../../transactions/hooks/useFormatSavedMessage';
-import { useUndoableCommit } from '../../undo/useUndoableCommit';
+import { useFormatSavedMessage } from '@/features/transactions';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
+import { useUndoableCommit } from '@/shared';
 import { resetQuickAdd, updateDraft } from '../quickAddStore';
 
 function listAddedIds(changes: readonly RecordChange[], collection: RecordChange['collection']): string[] {

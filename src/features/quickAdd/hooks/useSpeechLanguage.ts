@@ -1,8 +1,8 @@
 import { languageSchema, type Language } from '@safi/core/records';
 
-import { useTranslation } from '../../../i18n';
-import { defineLocalValue, useLocalValue } from '../../../preferences';
-import { useRecordStore } from '../../../storage';
+import { useTranslation } from '@/i18n';
+import { defineLocalValue, useLocalValue } from '@/preferences';
+import { useRecordStore } from '@/storage';
 
 const speechLanguage = defineLocalValue('speechLanguage', languageSchema.nullable(), null);
 

@@ -4,9 +4,9 @@ import Images from 'lucide-react-native/icons/images';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 
-import { ActionMenu, ProPill } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useProFeature } from '../../pro/hooks/useProFeature';
+import { ActionMenu, ProPill } from '@/components';
+import { useProFeature } from '@/features/account';
+import { useTranslation } from '@/i18n';
 import { useReceiptActions } from '../hooks/useReceiptActions';
 
 const SOURCES = [

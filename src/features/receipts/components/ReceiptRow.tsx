@@ -5,10 +5,10 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactNode } from 'react';
 import { Image } from 'react-native';
 
-import { Button, ItemRow, ProPill, Skeleton } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useProFeature } from '../../pro/hooks/useProFeature';
+import { Button, ItemRow, ProPill, Skeleton } from '@/components';
+import { useProFeature } from '@/features/account';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useReceiptActions } from '../hooks/useReceiptActions';
 import { useReceiptPhoto } from '../hooks/useReceiptPhoto';
 import { ReceiptMenu } from './ReceiptMenu';

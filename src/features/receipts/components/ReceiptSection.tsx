@@ -1,13 +1,12 @@
-import { canHaveWarranty, findWarranty } from '@safi/core/receipts';
 import type { Transaction } from '@safi/core/records';
-import { canChangeTransaction } from '@safi/core/transactions';
+import { canChangeTransaction, canHaveWarranty, findWarranty } from '@safi/core/transactions';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 
-import { ItemRow, RowGroup } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useToday } from '../../../session';
-import { useAccountData } from '../../../storage';
+import { ItemRow, RowGroup } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useToday } from '@/session';
+import { useAccountData } from '@/storage';
 import { ReceiptRow } from './ReceiptRow';
 import { WARRANTY_TINTS } from './WarrantyCard';
 import { WarrantySheet } from './WarrantySheet';

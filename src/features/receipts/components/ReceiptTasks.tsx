@@ -1,10 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
 
-import { showToast } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { subscribeToForeground } from '../../../services/appLifecycle';
-import { useServices } from '../../../services/services';
-import { useRecordStore } from '../../../storage';
+import { showToast } from '@/components';
+import { useTranslation } from '@/i18n';
+import { subscribeToForeground } from '@/services/appLifecycle';
+import { useServices } from '@/services/services';
+import { useRecordStore } from '@/storage';
 import { deleteExpiredReceipts, retryPendingReceipts } from '../services/receiptFiles';
 
 /** Retries failed photo writes and deletes expired photos, at start and on each return to the foreground. */

@@ -3,11 +3,11 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Crown from 'lucide-react-native/icons/crown';
 import type { ReactNode } from 'react';
 
-import { Notice } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useServices } from '../../../services/services';
-import { useProFeature } from '../../pro/hooks/useProFeature';
-import { useNotificationPermission } from '../../reminders/hooks/useNotificationPermission';
+import { Notice } from '@/components';
+import { useProFeature } from '@/features/account';
+import { useNotificationPermission } from '@/features/reminders';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
 
 export function ReminderNotice(): ReactNode {
   const { t } = useTranslation();

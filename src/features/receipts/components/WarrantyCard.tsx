@@ -1,13 +1,13 @@
-import { getPurchaseName, type Warranty } from '@safi/core/receipts';
+import { getPurchaseName, type Warranty } from '@safi/core/transactions';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AmountText, Card, ItemRow, ProgressBar, StatusPill, Text } from '../../../components';
-import { useFormatter, useTranslation, type Translator } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useAccountData } from '../../../storage';
+import { AmountText, Card, ItemRow, ProgressBar, StatusPill, Text } from '@/components';
+import { useFormatter, useTranslation, type Translator } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAccountData } from '@/storage';
 
 export const WARRANTY_TINTS = { active: 'green', endingSoon: 'amber', expired: 'neutral' } as const;
 

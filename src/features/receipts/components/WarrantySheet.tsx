@@ -3,11 +3,11 @@ import type { Transaction } from '@safi/core/records';
 import { planUpdateTransaction } from '@safi/core/transactions';
 import { useState, type ReactNode } from 'react';
 
-import { Button, Chip, ChipRow, DateTimeInput, Sheet } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useProFeature } from '../../pro/hooks/useProFeature';
-import { useNotificationPermission } from '../../reminders/hooks/useNotificationPermission';
-import { useUndoableCommit } from '../../undo/useUndoableCommit';
+import { Button, Chip, ChipRow, DateTimeInput, Sheet } from '@/components';
+import { useProFeature } from '@/features/account';
+import { useNotificationPermission } from '@/features/reminders';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useUndoableCommit } from '@/shared';
 
 const MONTHS_PER_YEAR = 12;
 const MONTH_COUNTS = [6, 12, 24, 36];

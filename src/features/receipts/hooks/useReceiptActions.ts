@@ -1,11 +1,11 @@
 import { BYTES_PER_MEGABYTE } from '@safi/core/backup';
 import type { Transaction } from '@safi/core/records';
 
-import { requestConfirmation, showToast } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import type { PhotoSource } from '../../../services/photos';
-import { useServices } from '../../../services/services';
-import { useRecordStore } from '../../../storage';
+import { requestConfirmation, showToast } from '@/components';
+import { useTranslation } from '@/i18n';
+import type { PhotoSource } from '@/services/photos';
+import { useServices } from '@/services/services';
+import { useRecordStore } from '@/storage';
 import { removeReceipt, saveReceipt } from '../services/receiptFiles';
 
 const MAX_RECEIPT_MEGABYTES = 15;

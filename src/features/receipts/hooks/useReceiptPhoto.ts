@@ -1,9 +1,9 @@
 import type { Transaction } from '@safi/core/records';
 import { useEffect, useState } from 'react';
 
-import { useLocalValue } from '../../../preferences';
-import { useServices } from '../../../services/services';
-import { useRecordStore } from '../../../storage';
+import { useLocalValue } from '@/preferences';
+import { useServices } from '@/services/services';
+import { useRecordStore } from '@/storage';
 import { pendingReceipts } from '../services/receiptFiles';
 
 /** `absent`: the transaction has a receipt, and its file is not on this device. */

@@ -5,12 +5,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 
-import { EmptyMessage, IconButton, Screen, Skeleton, Text } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import type { ScreenProps } from '../../../navigation/routes';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useServices } from '../../../services/services';
-import { useAccountData } from '../../../storage';
+import { EmptyMessage, IconButton, Screen, Skeleton, Text } from '@/components';
+import { useTranslation } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useServices } from '@/services/services';
+import { useAccountData } from '@/storage';
 import { ReceiptMenu } from '../components/ReceiptMenu';
 import { ZoomablePhoto } from '../components/ZoomablePhoto';
 import { useReceiptPhoto } from '../hooks/useReceiptPhoto';

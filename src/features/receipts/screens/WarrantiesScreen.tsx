@@ -1,14 +1,14 @@
-import { listWarranties } from '@safi/core/receipts';
+import { listWarranties } from '@safi/core/transactions';
 import Plus from 'lucide-react-native/icons/plus';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { EmptyMessage, IconButton, Screen, ScreenList } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import type { ScreenProps } from '../../../navigation/routes';
-import { useToday } from '../../../session';
-import { useAccountData } from '../../../storage';
+import { EmptyMessage, IconButton, Screen, ScreenList } from '@/components';
+import { useTranslation } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
+import { useToday } from '@/session';
+import { useAccountData } from '@/storage';
 import { ReminderNotice } from '../components/ReminderNotice';
 import { WarrantyCard } from '../components/WarrantyCard';
 

@@ -1,13 +1,13 @@
 import { TEST_LEDGER_ID, TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
 
-import { createFakeDeviceServices } from '../../../../dev/fakes/fakeDeviceServices';
+import { createFakeDeviceServices } from '~/dev/fakes/fakeDeviceServices';
 import {
   buildServerRecord,
   buildTransactionChange,
   listTransactions,
   openTestStore,
   reopenStore,
-} from '../../../../test/sync/testPhone';
+} from '~/test/sync/testPhone';
 import { retryPendingReceipts, saveReceipt } from './receiptFiles';
 
 const PURCHASE = { id: 'kettle', ledgerId: TEST_LEDGER_ID };

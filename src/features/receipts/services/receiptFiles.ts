@@ -1,12 +1,12 @@
-import { hasPro } from '@safi/core/pro';
-import { getReceiptPath, listExpiredReceiptPaths } from '@safi/core/receipts';
+import { hasPro } from '@safi/core/account';
 import { findInPartitions, type Transaction } from '@safi/core/records';
+import { getReceiptPath, listExpiredReceiptPaths } from '@safi/core/transactions';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
-import { defineLocalValue } from '../../../preferences/localValue';
-import type { DeviceServices } from '../../../services/deviceServices';
-import type { RecordStore } from '../../../storage/recordStore';
+import { defineLocalValue } from '@/preferences/localValue';
+import type { DeviceServices } from '@/services/deviceServices';
+import type { RecordStore } from '@/storage/recordStore';
 
 type ReceiptServices = Pick<DeviceServices, 'photos' | 'mediaStore' | 'storage' | 'idGenerator' | 'clock'>;
 type TransactionAddress = Pick<Transaction, 'id' | 'ledgerId'>;

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { flushUpdates } from '../../../../test/components/flushUpdates';
-import { renderComponent } from '../../../../test/components/renderComponent';
-import { pressText } from '../../../../test/components/userActions';
-import { openTestStore } from '../../../../test/sync/testPhone';
-import { RecordStoreProvider } from '../../../storage';
+import { RecordStoreProvider } from '@/storage';
+import { flushUpdates } from '~/test/components/flushUpdates';
+import { renderComponent } from '~/test/components/renderComponent';
+import { pressText } from '~/test/components/userActions';
+import { openTestStore } from '~/test/sync/testPhone';
 import { BriefSettings } from './BriefSettings';
 import { ReminderTasks } from './ReminderTasks';
 

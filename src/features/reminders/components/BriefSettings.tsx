@@ -3,11 +3,11 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
 
-import { DateTimeInput, Notice, RowGroup, SectionHeader, showToast, SwitchRow } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useServices } from '../../../services/services';
-import { useAccountData } from '../../../storage';
-import { useSaveProfile } from '../../account/hooks/useSaveProfile';
+import { DateTimeInput, Notice, RowGroup, SectionHeader, showToast, SwitchRow } from '@/components';
+import { useSaveProfile } from '@/features/account';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
+import { useAccountData } from '@/storage';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
 
 /** A group of Settings, with its header. Each part is a direct child of the parent's column. */

@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { Notice } from '../../../components';
-import { defineLocalValue, useLocalValue } from '../../../preferences';
-import { useClockValue } from '../../../session';
-import { useAccountData } from '../../../storage';
+import { Notice } from '@/components';
+import { defineLocalValue, useLocalValue } from '@/preferences';
+import { useClockValue } from '@/session';
+import { useAccountData } from '@/storage';
 import { useMessageContext } from '../hooks/useMessageContext';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
 import { describeDueBills } from '../services/describeDueBills';

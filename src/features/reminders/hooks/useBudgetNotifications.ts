@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
-import { useServices } from '../../../services/services';
-import { useToday } from '../../../session';
-import { useAccountData, usePersonalAccountData } from '../../../storage';
+import { useServices } from '@/services/services';
+import { useToday } from '@/session';
+import { useAccountData, usePersonalAccountData } from '@/storage';
 import { notifyBudgetChanges } from '../services/budgetNotifications';
 import { runNotificationTask } from '../services/runNotificationTask';
 import { useMessageContext } from './useMessageContext';

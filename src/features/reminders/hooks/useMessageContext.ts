@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { useFormatter, useTranslation } from '../../../i18n';
-import { usePreferences } from '../../../preferences';
+import { useFormatter, useTranslation } from '@/i18n';
+import { usePreferences } from '@/preferences';
 import type { MessageContext } from '../services/reminder';
 
 export function useMessageContext(): MessageContext {

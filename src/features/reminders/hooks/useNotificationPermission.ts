@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
-import type { PermissionStatus } from '../../../services/permission';
-import type { PushService } from '../../../services/pushService';
-import { useTranslation } from '../../../i18n';
-import { useServices } from '../../../services/services';
-import { createAccountStore } from '../../../session';
+import { useTranslation } from '@/i18n';
+import type { PermissionStatus } from '@/services/permission';
+import type { PushService } from '@/services/pushService';
+import { useServices } from '@/services/services';
+import { createAccountStore } from '@/session';
 import { runNotificationTask } from '../services/runNotificationTask';
 
 interface NotificationPermission {

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
-import { useServices } from '../../../services/services';
-import { useToday } from '../../../session';
-import { useAccountData, usePersonalAccountData } from '../../../storage';
+import { useServices } from '@/services/services';
+import { useToday } from '@/session';
+import { useAccountData, usePersonalAccountData } from '@/storage';
 import { REMINDER_SOURCES } from '../services/reminderSources';
 import { runNotificationTask } from '../services/runNotificationTask';
 import { applySchedule, planReminders } from '../services/scheduler';

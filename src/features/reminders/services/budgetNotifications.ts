@@ -1,14 +1,14 @@
 import { budgetAlertLogSchema, getBudgetKey, planBudgetAlerts, type BudgetProgress } from '@safi/core/budgets';
 import { getLocalDate } from '@safi/core/calendar';
-import { getCategory } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
+import { getCategory } from '@safi/core/reference';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
-import { createDeepLinkUrl } from '../../../navigation/deepLinks';
-import { defineLocalValue } from '../../../preferences/localValue';
-import type { DeviceServices } from '../../../services/deviceServices';
-import type { LocalNotification } from '../../../services/pushService';
+import { createDeepLinkUrl } from '@/navigation/deepLinks';
+import { defineLocalValue } from '@/preferences/localValue';
+import type { DeviceServices } from '@/services/deviceServices';
+import type { LocalNotification } from '@/services/pushService';
 import type { MessageContext } from './reminder';
 
 type BudgetServices = Pick<DeviceServices, 'push' | 'storage' | 'clock'>;

@@ -1,5 +1,5 @@
-import { sumBills } from '@safi/core/bills';
 import type { DayForecast } from '@safi/core/home';
+import { sumBills } from '@safi/core/plans';
 
 import type { MessageContext } from './reminder';
 

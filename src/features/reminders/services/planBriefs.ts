@@ -1,8 +1,8 @@
 import { addDays, getInstant, getLocalDate } from '@safi/core/calendar';
 import { listDayForecasts, type DayForecast } from '@safi/core/home';
 
-import { createDeepLinkUrl } from '../../../navigation/deepLinks';
-import type { ScheduledNotification } from '../../../services/pushService';
+import { createDeepLinkUrl } from '@/navigation/deepLinks';
+import type { ScheduledNotification } from '@/services/pushService';
 import { describeDueBills } from './describeDueBills';
 import type { ReminderContext } from './reminder';
 

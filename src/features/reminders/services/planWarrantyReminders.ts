@@ -1,10 +1,10 @@
+import { hasPro } from '@safi/core/account';
 import { addDays, getInstant, getLocalDate } from '@safi/core/calendar';
-import { hasPro } from '@safi/core/pro';
-import { getPurchaseName, listWarranties } from '@safi/core/receipts';
 import type { AccountData } from '@safi/core/records';
+import { getPurchaseName, listWarranties } from '@safi/core/transactions';
 
-import { createDeepLinkUrl } from '../../../navigation/deepLinks';
-import type { ScheduledNotification } from '../../../services/pushService';
+import { createDeepLinkUrl } from '@/navigation/deepLinks';
+import type { ScheduledNotification } from '@/services/pushService';
 import type { ReminderContext } from './reminder';
 
 const LEAD_DAY_COUNTS = [30, 7, 1];

@@ -1,8 +1,8 @@
 import { addDays, getInstant, getLocalDate } from '@safi/core/calendar';
-import { getNextLunarAnniversary, getWorksheet } from '@safi/core/zakat';
+import { getNextLunarAnniversary, getWorksheet } from '@safi/core/wallets';
 
-import { createDeepLinkUrl } from '../../../navigation/deepLinks';
-import type { ScheduledNotification } from '../../../services/pushService';
+import { createDeepLinkUrl } from '@/navigation/deepLinks';
+import type { ScheduledNotification } from '@/services/pushService';
 import type { ReminderContext } from './reminder';
 
 const DELIVERY_TIME = '10:00';

@@ -1,9 +1,9 @@
 import type { Instant } from '@safi/core/calendar';
 import type { AccountData } from '@safi/core/records';
 
-import type { Formatter } from '../../../i18n/formatter';
-import type { Translator } from '../../../i18n/translator';
-import type { ScheduledNotification } from '../../../services/pushService';
+import type { Formatter } from '@/i18n/formatter';
+import type { Translator } from '@/i18n/translator';
+import type { ScheduledNotification } from '@/services/pushService';
 
 export interface MessageContext {
   t: Translator;

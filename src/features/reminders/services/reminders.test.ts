@@ -1,19 +1,19 @@
-import type { Bill } from '@safi/core/bills';
 import { HOUR_MS } from '@safi/core/calendar';
+import type { Bill } from '@safi/core/plans';
 import type { AccountData, Language } from '@safi/core/records';
 import { buildTestBill, buildTestBudget, buildTestData, buildTestTransaction, TEST_NOW } from '@safi/core/testing';
 
-import { createFakePushService } from '../../../../dev/fakes/fakePushService';
-import { createFakeStorage } from '../../../../dev/fakes/fakeStorage';
-import { createFormatter } from '../../../i18n/formatter';
-import { createTranslator } from '../../../i18n/translator';
-import type { ScheduledNotification } from '../../../services/pushService';
+import { createFormatter } from '@/i18n/formatter';
+import { createTranslator } from '@/i18n/translator';
+import type { ScheduledNotification } from '@/services/pushService';
+import { createFakePushService } from '~/dev/fakes/fakePushService';
+import { createFakeStorage } from '~/dev/fakes/fakeStorage';
 import { notifyBudgetChanges, restoreWithoutBudgetNotifications } from './budgetNotifications';
 import { planBriefs } from './planBriefs';
 import { applySchedule, planReminders } from './scheduler';
 
 let mockBills: Bill[] = [];
-jest.mock('../../../../packages/core/src/bills/billSources', () => ({ BILL_SOURCES: [() => mockBills] }));
+jest.mock('~/packages/core/src/plans/bills/billSources', () => ({ BILL_SOURCES: [() => mockBills] }));
 
 const { signal } = new AbortController();
 const budgets = [buildTestBudget()];

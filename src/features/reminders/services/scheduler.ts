@@ -1,7 +1,7 @@
 import { deriveId } from '@safi/core/records';
 import { Mutex } from 'async-mutex';
 
-import type { PushService, ScheduledNotification } from '../../../services/pushService';
+import type { PushService, ScheduledNotification } from '@/services/pushService';
 import type { ReminderContext, ReminderSource } from './reminder';
 
 /** iOS keeps 64. Later reminders are scheduled as earlier ones pass. */

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button, Sheet, TextField, useAsyncHandler, useZodForm } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useSaveProfile } from '../../account/hooks/useSaveProfile';
+import { Button, Sheet, TextField, useAsyncHandler, useZodForm } from '@/components';
+import { useSaveProfile } from '@/features/account';
+import { useTranslation } from '@/i18n';
 import { ProfileCard } from './ProfileCard';
 
 const nameFormSchema = z.object({ displayName: trimmedNameSchema });

@@ -1,9 +1,9 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
 
-import { ItemRow } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { PasswordResetSheet } from '../../auth/components/PasswordResetSheet';
+import { ItemRow } from '@/components';
+import { PasswordResetSheet } from '@/features/account';
+import { useTranslation } from '@/i18n';
 
 export function PasswordRow({ email }: { email: string }): ReactNode {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
-import { ItemRow, PickerSheet, type PickerOption } from '../../../components';
-import type { ItemRowProps } from '../../../components/cards/ItemRow';
-import { useFormatter } from '../../../i18n';
+import { ItemRow, PickerSheet, type PickerOption } from '@/components';
+import type { ItemRowProps } from '@/components/cards/ItemRow';
+import { useFormatter } from '@/i18n';
 
 interface PickerRowProps<Value extends string | number> extends Pick<ItemRowProps, 'title' | 'icon' | 'tint'> {
   options: readonly PickerOption<Value>[];

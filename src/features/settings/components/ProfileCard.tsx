@@ -4,8 +4,8 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { GradientCard, Icon, Text, useIsStacked } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
+import { GradientCard, Icon, Text, useIsStacked } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
 
 function ProfileAvatar({ displayName }: Pick<Profile, 'displayName'>): ReactNode {
   const [initial] = displayName.toUpperCase();

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { RowGroup, SectionHeader, Text } from '../../../components';
+import { RowGroup, SectionHeader, Text } from '@/components';
 
 interface SettingsGroupProps extends PropsWithChildren {
   title: string;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Columns, joinClasses, Text, Touchable } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { usePreferences, useSavePreferences } from '../../../preferences';
-import { COLORS, type ColorScheme } from '../../../theme';
+import { Columns, joinClasses, Text, Touchable } from '@/components';
+import { useTranslation } from '@/i18n';
+import { usePreferences, useSavePreferences } from '@/preferences';
+import { COLORS, type ColorScheme } from '@/theme';
 
 const THEMES = [
   { theme: 'system', schemes: ['light', 'dark'] },

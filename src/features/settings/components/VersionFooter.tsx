@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Logo, Text } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useServices } from '../../../services/services';
+import { Logo, Text } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
 
 export function VersionFooter(): ReactNode {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { BriefSettings } from '../../reminders/components/BriefSettings';
+import { Screen } from '@/components';
+import { BriefSettings } from '@/features/reminders';
+import { useTranslation } from '@/i18n';
 import { AccountGroup } from '../components/groups/AccountGroup';
 import { AppearanceGroup } from '../components/groups/AppearanceGroup';
 import { CaptureGroup } from '../components/groups/CaptureGroup';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { ItemRow } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
+import { ItemRow } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { useMemberName } from '../hooks/useMemberName';
 import { MemberAvatar } from './MemberAvatar';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Notice } from '../../../components';
-import { useTranslation } from '../../../i18n';
+import { Notice } from '@/components';
+import { useTranslation } from '@/i18n';
 import { getErrorMessageKey } from '../errorMessages';
 
 export function ErrorNotice({ error }: { error: Error | null }): ReactNode {

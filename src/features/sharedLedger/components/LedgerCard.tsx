@@ -4,8 +4,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AmountText, GradientCard, Icon, Text } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
+import { AmountText, GradientCard, Icon, Text } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
 import { MemberAvatarStack, type LedgerMembers } from './MemberAvatar';
 
 interface LedgerCardProps {

@@ -1,10 +1,10 @@
-import { getLocalizedCurrencyName } from '@safi/core/countries';
 import type { Ledger } from '@safi/core/records';
+import { getLocalizedCurrencyName } from '@safi/core/reference';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { GradientCard, Text } from '../../../components';
-import { useTranslation } from '../../../i18n';
+import { GradientCard, Text } from '@/components';
+import { useTranslation } from '@/i18n';
 import { MemberAvatarStack, type LedgerMembers } from './MemberAvatar';
 
 /** A `LedgerCard` without figures, short enough for a sheet above the keyboard. */

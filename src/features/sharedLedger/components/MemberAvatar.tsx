@@ -1,11 +1,11 @@
+import { findMemberName } from '@safi/core/account';
 import type { Ledger } from '@safi/core/records';
-import { findMemberName } from '@safi/core/sharedLedgers';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { IconCircle, Text } from '../../../components';
-import { useTheme, type Tint } from '../../../theme';
+import { IconCircle, Text } from '@/components';
+import { useTheme, type Tint } from '@/theme';
 
 const MEMBER_TINTS: readonly Tint[] = ['blue', 'orange', 'teal', 'rose', 'green', 'amber', 'purple'];
 const MAX_STACKED_AVATAR_COUNT = 4;

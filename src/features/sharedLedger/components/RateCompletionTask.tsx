@@ -1,7 +1,7 @@
-import { planCompleteTransactions } from '@safi/core/rates';
+import { planCompleteTransactions } from '@safi/core/wallets';
 import { useEffect, type ReactNode } from 'react';
 
-import { useLedgerData, useRecordStore } from '../../../storage';
+import { useLedgerData, useRecordStore } from '@/storage';
 
 /** The owner enters rates but cannot change a member's transactions, so the member's phone applies each new rate. */
 export function RateCompletionTask({ ledgerId }: { ledgerId: string }): ReactNode {

@@ -1,9 +1,9 @@
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactNode } from 'react';
 
-import { Notice } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
+import { Notice } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { useJoinedLedgerNames } from '../hooks/useJoinedLedgerNames';
 
 export function RemovalNotices(): ReactNode {

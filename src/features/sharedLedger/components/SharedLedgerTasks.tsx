@@ -1,9 +1,9 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactNode } from 'react';
 
-import { dismissToast } from '../../../components/overlays/toastStore';
-import { navigationRef } from '../../../navigation/navigationRef';
-import { useAccountData, useRecordStore } from '../../../storage';
+import { dismissToast } from '@/components/overlays/toastStore';
+import { navigationRef } from '@/navigation/navigationRef';
+import { useAccountData, useRecordStore } from '@/storage';
 import { useSaveJoinedLedgerNames } from '../hooks/useJoinedLedgerNames';
 import { RateCompletionTask } from './RateCompletionTask';
 

@@ -1,9 +1,9 @@
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
-import { ItemRow } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { ItemRow } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function SharedLedgersRow(): ReactNode {
   const { t } = useTranslation();

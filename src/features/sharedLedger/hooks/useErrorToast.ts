@@ -1,5 +1,5 @@
-import { showToast } from '../../../components';
-import { useTranslation } from '../../../i18n';
+import { showToast } from '@/components';
+import { useTranslation } from '@/i18n';
 import { getErrorMessageKey } from '../errorMessages';
 
 /** Returns a rejection handler that says why the server refused. */

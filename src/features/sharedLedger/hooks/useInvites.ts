@@ -2,7 +2,7 @@ import type { ResponseOf } from '@safi/core/api';
 import type { Ledger } from '@safi/core/records';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useServices } from '../../../services/services';
+import { useServices } from '@/services/services';
 
 export function useInvites({ id, memberIds }: Ledger, isEnabled: boolean): UseQueryResult<ResponseOf<'listInvites'>> {
   const { serverFunctions } = useServices();

@@ -2,8 +2,8 @@ import type { Ledger } from '@safi/core/records';
 import { useEffect } from 'react';
 import { z } from 'zod';
 
-import { defineLocalValue, useLocalValue } from '../../../preferences';
-import { useRecordStore } from '../../../storage';
+import { defineLocalValue, useLocalValue } from '@/preferences';
+import { useRecordStore } from '@/storage';
 
 /** By ledger id. A name outlives its erased ledger until the user has dismissed the notice of the removal. */
 const joinedLedgerNames = defineLocalValue('joinedLedgerNames', z.record(z.string(), z.string()), {});

@@ -1,6 +1,6 @@
 import type { Ledger } from '@safi/core/records';
 
-import { useTranslation } from '../../../i18n';
+import { useTranslation } from '@/i18n';
 
 export function useLedgerName(): (ledger: Ledger) => string {
   const { t } = useTranslation();

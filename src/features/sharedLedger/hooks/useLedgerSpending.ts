@@ -1,9 +1,9 @@
+import { getSpendingByMember, type LedgerSpending } from '@safi/core/account';
 import { getLocalDate, getPeriod, shiftPeriod, type DateRange } from '@safi/core/calendar';
 import type { AccountData } from '@safi/core/records';
-import { getSpendingByMember, type LedgerSpending } from '@safi/core/sharedLedgers';
 import { useMemo } from 'react';
 
-import { useClockValue } from '../../../session';
+import { useClockValue } from '@/session';
 
 /** `periodOffset` is 0 for the ledger's current period and -1 for the previous one. */
 export function useLedgerSpending(data: AccountData, periodOffset: number): LedgerSpending & { period: DateRange } {

@@ -1,12 +1,12 @@
+import type { MemberSpending } from '@safi/core/account';
 import type { Ledger } from '@safi/core/records';
-import type { MemberSpending } from '@safi/core/sharedLedgers';
 
-import { requestConfirmation, showToast } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useServices } from '../../../services/services';
-import { useAccountData, useRecordStore } from '../../../storage';
-import { useSyncNow } from '../../../sync';
+import { requestConfirmation, showToast } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useServices } from '@/services/services';
+import { useAccountData, useRecordStore } from '@/storage';
+import { useSyncNow } from '@/sync';
 import { useErrorToast } from './useErrorToast';
 
 interface MemberActions {

@@ -1,7 +1,7 @@
+import { findMemberName } from '@safi/core/account';
 import type { AccountData } from '@safi/core/records';
-import { findMemberName } from '@safi/core/sharedLedgers';
 
-import { useTranslation } from '../../../i18n';
+import { useTranslation } from '@/i18n';
 
 type LedgerViewer = Pick<AccountData, 'ledger' | 'profile'>;
 

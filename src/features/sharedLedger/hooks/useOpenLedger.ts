@@ -1,7 +1,7 @@
-import { showToast } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useRecordStore } from '../../../storage';
+import { showToast } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useRecordStore } from '@/storage';
 
 /** Returns a function that activates a shared ledger and shows its Home, or its detail while it has not arrived. */
 export function useOpenLedger(): (ledgerId: string) => Promise<void> {

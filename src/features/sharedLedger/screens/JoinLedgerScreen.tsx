@@ -1,9 +1,9 @@
-import { parseInviteCode } from '@safi/core/sharedLedgers';
+import { parseInviteCode } from '@safi/core/account';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 
-import type { ScreenProps } from '../../../navigation/routes';
-import { useServices } from '../../../services/services';
+import type { ScreenProps } from '@/navigation/routes';
+import { useServices } from '@/services/services';
 import { CodeStep } from '../components/join/CodeStep';
 import { ConfirmationStep } from '../components/join/ConfirmationStep';
 

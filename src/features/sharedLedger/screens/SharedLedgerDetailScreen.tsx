@@ -2,12 +2,12 @@ import { isLedgerOwner } from '@safi/core/ledger';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
-import { Button, EmptyMessage, Notice, Screen } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import type { ScreenProps } from '../../../navigation/routes';
-import { useAccountData, useLedgerData } from '../../../storage';
-import { useSyncNow } from '../../../sync';
-import { AccountNotices } from '../../account/components/AccountNotices';
+import { Button, EmptyMessage, Notice, Screen } from '@/components';
+import { AccountNotices } from '@/features/account';
+import { useTranslation } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
+import { useAccountData, useLedgerData } from '@/storage';
+import { useSyncNow } from '@/sync';
 import { ExitButton } from '../components/detail/ExitButton';
 import { InvitesSection } from '../components/detail/InvitesSection';
 import { SettingsSection } from '../components/detail/SettingsSection';

@@ -4,12 +4,12 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 
-import { Button, EmptyMessage, ItemRow, Notice, ProLockedState, ProPill, RowGroup, Screen } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import type { ScreenProps } from '../../../navigation/routes';
-import { usePersonalAccountData } from '../../../storage';
-import { useSyncNow } from '../../../sync';
-import { useProFeature } from '../../pro/hooks/useProFeature';
+import { Button, EmptyMessage, ItemRow, Notice, ProLockedState, ProPill, RowGroup, Screen } from '@/components';
+import { useProFeature } from '@/features/account';
+import { useTranslation } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
+import { usePersonalAccountData } from '@/storage';
+import { useSyncNow } from '@/sync';
 import { CreateLedgerSheet } from '../components/list/CreateLedgerSheet';
 import { LedgerListItem } from '../components/list/LedgerListItem';
 import { SampleLedgerCard } from '../components/list/SampleLedgerCard';

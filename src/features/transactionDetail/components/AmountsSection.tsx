@@ -1,11 +1,11 @@
-import { getCurrencyLabel } from '@safi/core/countries';
 import { findWallet, getBalanceChange, getLedgerAmount, getWalletAmount } from '@safi/core/ledger';
+import { getCurrencyLabel } from '@safi/core/reference';
 import type { ReactNode } from 'react';
 
-import { Card, Divider, KeyValueRow } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { isolateNumber } from '../../../i18n/bidi';
-import { useAccountData } from '../../../storage';
+import { Card, Divider, KeyValueRow } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { isolateNumber } from '@/i18n/bidi';
+import { useAccountData } from '@/storage';
 import type { SectionProps } from './sectionProps';
 
 const RATE_SIGNIFICANT_DIGITS = 6;

@@ -1,12 +1,11 @@
-import { getCategory } from '@safi/core/ledger';
+import { getCategory } from '@safi/core/reference';
 import { canChangeTransaction, getCategoryKind } from '@safi/core/transactions';
 import { useState, type ReactNode } from 'react';
 
-import { CategoryAvatar, ItemRow, PickerSheet } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
-import { useCategoryKindOptions } from '../../transactions/hooks/useCategoryKindOptions';
-import { useEditTransaction } from '../../transactions/hooks/useEditTransaction';
+import { CategoryAvatar, ItemRow, PickerSheet } from '@/components';
+import { useCategoryKindOptions, useEditTransaction } from '@/features/transactions';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import type { SectionProps } from './sectionProps';
 
 export function CategoryPickerRow({ transaction }: SectionProps): ReactNode {

@@ -3,11 +3,11 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, ItemRow, RowGroup } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
-import { TransactionRow } from '../../transactions/components/TransactionRow';
-import { useUndoableCommit } from '../../undo/useUndoableCommit';
+import { Button, ItemRow, RowGroup } from '@/components';
+import { TransactionRow } from '@/features/transactions';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useUndoableCommit } from '@/shared';
+import { useAccountData } from '@/storage';
 import type { SectionProps } from './sectionProps';
 
 export function DoubleChargeSection({ transaction }: SectionProps): ReactNode {

@@ -1,14 +1,14 @@
 import { findWallet, isOwnMovement } from '@safi/core/ledger';
-import { getMerchantKey } from '@safi/core/merchants';
+import { getMerchantKey } from '@safi/core/reference';
 import { getCategoryKind } from '@safi/core/transactions';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactNode } from 'react';
 
-import { ItemRow, RowGroup, WALLET_ICONS } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useAccountData } from '../../../storage';
-import { AuthorRow } from '../../sharedLedger/components/AuthorRow';
+import { ItemRow, RowGroup, WALLET_ICONS } from '@/components';
+import { AuthorRow } from '@/features/sharedLedger';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAccountData } from '@/storage';
 import { CategoryPickerRow } from './CategoryPickerRow';
 import { MerchantRow } from './MerchantRow';
 import type { SectionProps } from './sectionProps';

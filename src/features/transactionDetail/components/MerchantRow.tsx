@@ -1,10 +1,10 @@
-import { getMerchantKey } from '@safi/core/merchants';
+import { getMerchantKey } from '@safi/core/reference';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 
-import { ItemRow } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { ItemRow } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function MerchantRow({ merchant }: { merchant: string }): ReactNode {
   const { t } = useTranslation();

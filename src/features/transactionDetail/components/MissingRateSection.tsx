@@ -1,12 +1,12 @@
-import { getCurrencyLabel } from '@safi/core/countries';
+import { getCurrencyLabel } from '@safi/core/reference';
 import { canChangeTransaction, findMissingRate } from '@safi/core/transactions';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactNode } from 'react';
 
-import { Notice } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
-import { RateSheet } from '../../rates/components/RateSheet';
+import { Notice } from '@/components';
+import { RateSheet } from '@/features/transactions';
+import { useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import type { SectionProps } from './sectionProps';
 
 export function MissingRateSection({ transaction }: SectionProps): ReactNode {

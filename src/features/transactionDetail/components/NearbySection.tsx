@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { ItemRow, RowGroup } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useNearbyAtmsAction } from '../../atms/hooks/useNearbyAtmsAction';
-import { useComparePricesAction } from '../../prices/hooks/useComparePricesAction';
+import { ItemRow, RowGroup } from '@/components';
+import { useComparePricesAction, useNearbyAtmsAction } from '@/features/places';
+import { useTranslation } from '@/i18n';
 import type { SectionProps } from './sectionProps';
 
 export function NearbySection({ transaction }: SectionProps): ReactNode {

@@ -10,10 +10,10 @@ import Split from 'lucide-react-native/icons/split';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 
-import { ItemRow, Notice, RowGroup, SwitchRow } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useAccountData, useRecordStore } from '../../../storage';
+import { ItemRow, Notice, RowGroup, SwitchRow } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAccountData, useRecordStore } from '@/storage';
 import type { SectionProps } from './sectionProps';
 import { SplitSheet } from './SplitSheet';
 

@@ -1,12 +1,12 @@
-import { planUnlinkRefund } from '@safi/core/captures';
+import { planUnlinkRefund } from '@safi/core/capture';
 import { findInPartitions } from '@safi/core/records';
 import { canChangeTransaction } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 
-import { requestConfirmation, RowGroup, SectionHeader } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAccountData, useRecordStore } from '../../../storage';
-import { TransactionRow } from '../../transactions/components/TransactionRow';
+import { requestConfirmation, RowGroup, SectionHeader } from '@/components';
+import { TransactionRow } from '@/features/transactions';
+import { useTranslation } from '@/i18n';
+import { useAccountData, useRecordStore } from '@/storage';
 import type { SectionProps } from './sectionProps';
 
 /** The purchase that a refund returns. */

@@ -1,10 +1,10 @@
 import { getUnrefundedAmount, listRefunds } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 
-import { RowGroup, SectionHeader, Text } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
-import { TransactionRow } from '../../transactions/components/TransactionRow';
+import { RowGroup, SectionHeader, Text } from '@/components';
+import { TransactionRow } from '@/features/transactions';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import type { SectionProps } from './sectionProps';
 
 export function RefundsSection({ transaction }: SectionProps): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Card, KeyValueRow } from '../../../components';
-import { useTranslation } from '../../../i18n';
+import { Card, KeyValueRow } from '@/components';
+import { useTranslation } from '@/i18n';
 import type { SectionProps } from './sectionProps';
 
 /** The source of a transaction that has a capture is left to `CaptureSourceCard`. */

@@ -1,9 +1,10 @@
-import { getCategory, type CategoryAmount } from '@safi/core/ledger';
+import type { CategoryAmount } from '@safi/core/ledger';
+import { getCategory } from '@safi/core/reference';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useAccountData } from '../../../storage';
-import { useTheme } from '../../../theme';
+import { useAccountData } from '@/storage';
+import { useTheme } from '@/theme';
 
 /** Decorative: the rows beside it state each part. */
 export function SplitBar({ parts }: { parts: readonly CategoryAmount[] }): ReactNode {

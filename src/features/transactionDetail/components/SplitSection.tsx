@@ -1,10 +1,10 @@
-import { getCategory } from '@safi/core/ledger';
+import { getCategory } from '@safi/core/reference';
 import { canChangeTransaction } from '@safi/core/transactions';
 import { useState, type ReactNode } from 'react';
 
-import { AmountText, Card, CategoryAvatar, ItemRow, SectionHeader } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
+import { AmountText, Card, CategoryAvatar, ItemRow, SectionHeader } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import type { SectionProps } from './sectionProps';
 import { SplitBar } from './SplitBar';
 import { SplitSheet } from './SplitSheet';

@@ -1,5 +1,6 @@
-import { getCategory, type CategoryAmount } from '@safi/core/ledger';
+import type { CategoryAmount } from '@safi/core/ledger';
 import { MAX_SPLIT_COUNT } from '@safi/core/records';
+import { getCategory } from '@safi/core/reference';
 import { planSplitTransaction } from '@safi/core/transactions';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -17,16 +18,16 @@ import {
   Sheet,
   showToast,
   useZodForm,
-} from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAccountData, useRecordStore } from '../../../storage';
+} from '@/components';
 import {
   createSplitSchema,
   getSplitParts,
   toSplitFormValues,
+  useCategoryKindOptions,
   type SplitFormValues,
-} from '../../transactions/form/splitSchema';
-import { useCategoryKindOptions } from '../../transactions/hooks/useCategoryKindOptions';
+} from '@/features/transactions';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAccountData, useRecordStore } from '@/storage';
 import type { SectionProps } from './sectionProps';
 import { SplitBar } from './SplitBar';
 

@@ -5,11 +5,10 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { IconCircle, StatusPill, Text } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAccountData, useIsRecordUnsynced } from '../../../storage';
-import { useTransactionDisplay } from '../../transactions/hooks/useTransactionDisplay';
-import { TransactionAmount } from '../../transactions/components/TransactionAmount';
+import { IconCircle, StatusPill, Text } from '@/components';
+import { TransactionAmount, useTransactionDisplay } from '@/features/transactions';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAccountData, useIsRecordUnsynced } from '@/storage';
 import type { SectionProps } from './sectionProps';
 
 export function SummarySection({ transaction }: SectionProps): ReactNode {

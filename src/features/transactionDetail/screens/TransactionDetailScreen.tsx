@@ -4,17 +4,15 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 
-import { IconButton, Screen } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import type { ScreenProps } from '../../../navigation/routes';
-import { useAccountData } from '../../../storage';
-import { CaptureSourceCard } from '../../captureSource/CaptureSourceCard';
-import { InstallmentsSection } from '../../installments/components/InstallmentsSection';
-import { PaymentLinkSection } from '../../occurrences/components/PaymentLinkSection';
-import { PlanLinkSection } from '../../planLinks/PlanLinkSection';
-import { MakeRecurringSection } from '../../recurring/components/MakeRecurringSection';
-import { ReceiptSection } from '../../receipts/components/ReceiptSection';
-import { TripSection } from '../../tripAssignment/TripSection';
+import { IconButton, Screen } from '@/components';
+import { CaptureSourceCard } from '@/features/capture';
+import { InstallmentsSection, MakeRecurringSection, PaymentLinkSection, PlanLinkSection } from '@/features/plans';
+import { ReceiptSection } from '@/features/receipts';
+import { MissingTransaction, useTransactionActions } from '@/features/transactions';
+import { TripSection } from '@/features/trips';
+import { useTranslation } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
+import { useAccountData } from '@/storage';
 import { AmountsSection } from '../components/AmountsSection';
 import { DoubleChargeSection } from '../components/DoubleChargeSection';
 import { FactsSection } from '../components/FactsSection';
@@ -26,8 +24,6 @@ import { RefundsSection } from '../components/RefundsSection';
 import { SourceSection } from '../components/SourceSection';
 import { SplitSection } from '../components/SplitSection';
 import { SummarySection } from '../components/SummarySection';
-import { MissingTransaction } from '../../transactions/components/MissingTransaction';
-import { useTransactionActions } from '../../transactions/hooks/useTransactionActions';
 
 /** Each section takes the transaction and returns null when it has nothing to show for it. */
 export function TransactionDetailScreen({ route, navigation }: ScreenProps<'TransactionDetail'>): ReactNode {

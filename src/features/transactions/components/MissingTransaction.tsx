@@ -3,10 +3,10 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 
-import { EmptyMessage, Screen } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useAccountData, useRecordStore } from '../../../storage';
+import { EmptyMessage, Screen } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAccountData, useRecordStore } from '@/storage';
 
 /** The screen for a `transactionId` that is deleted or unknown. */
 export function MissingTransaction({ transactionId }: { transactionId: string }): ReactNode {

@@ -2,7 +2,7 @@ import { getMovementKind, isOwnMovement } from '@safi/core/ledger';
 import type { Draft, Transaction } from '@safi/core/records';
 import type { ComponentProps, ReactNode } from 'react';
 
-import { AmountText } from '../../../components';
+import { AmountText } from '@/components';
 
 interface TransactionAmountProps extends Partial<ComponentProps<typeof AmountText>> {
   transaction: Draft<Transaction>;

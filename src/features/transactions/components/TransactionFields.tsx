@@ -3,8 +3,8 @@ import { ENTRY_KINDS } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { SegmentedControl, TextField } from '../../../components';
-import { useTranslation } from '../../../i18n';
+import { SegmentedControl, TextField } from '@/components';
+import { useTranslation } from '@/i18n';
 import type { TransactionForm } from '../hooks/useTransactionForm';
 import { CategoryField } from './form/CategoryField';
 import { DateTimeFields } from './form/DateTimeFields';

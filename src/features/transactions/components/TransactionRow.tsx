@@ -3,11 +3,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, IconCircle, ItemRow, SelectionMark, Span } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useAccountData, useIsRecordUnsynced } from '../../../storage';
-import { useAuthorLabel } from '../../sharedLedger/hooks/useMemberName';
+import { Icon, IconCircle, ItemRow, SelectionMark, Span } from '@/components';
+import { useAuthorLabel } from '@/features/sharedLedger';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAccountData, useIsRecordUnsynced } from '@/storage';
 import { useTransactionDisplay } from '../hooks/useTransactionDisplay';
 import { TransactionRowAmount, type TransactionRowAmountProps } from './TransactionRowAmount';
 

@@ -4,9 +4,9 @@ import { calculateFilteredTotals, findMissingRate, type TransactionFilter } from
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text, useIsStacked } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
+import { Text, useIsStacked } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { TransactionAmount } from './TransactionAmount';
 
 export interface TransactionRowAmountProps extends Pick<TransactionFilter, 'walletId' | 'categoryId'> {

@@ -1,5 +1,6 @@
-import { findWallet, getCategory } from '@safi/core/ledger';
+import { findWallet } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
+import { getCategory } from '@safi/core/reference';
 import { getEntryCategoryKind, suggestCategoryId } from '@safi/core/transactions';
 
 import type { TransactionFormValues } from './formValues';

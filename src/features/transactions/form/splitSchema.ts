@@ -4,8 +4,8 @@ import type { Transaction } from '@safi/core/records';
 import { getUnassignedAmount } from '@safi/core/transactions';
 import { z } from 'zod';
 
-import { createAmountSchema } from '../../../components/forms/amountSchema';
-import { toErrorMessage } from '../../../components/forms/toErrorMessage';
+import { createAmountSchema } from '@/components/forms/amountSchema';
+import { toErrorMessage } from '@/components/forms/toErrorMessage';
 
 /** The main category takes what the other parts leave, so the parts always sum to the amount. */
 export interface SplitFormValues {

@@ -3,8 +3,8 @@ import { directionSchema, MAX_NAME_LENGTH, MAX_NOTE_LENGTH, type AccountData } f
 import { ENTRY_KINDS, type TransactionEntry } from '@safi/core/transactions';
 import { z } from 'zod';
 
-import { createAmountSchema, createOptionalAmountSchema } from '../../../components/forms/amountSchema';
-import { toErrorMessage } from '../../../components/forms/toErrorMessage';
+import { createAmountSchema, createOptionalAmountSchema } from '@/components/forms/amountSchema';
+import { toErrorMessage } from '@/components/forms/toErrorMessage';
 import { UNTRACKED_WALLET_ID, type TransactionFormValues } from './formValues';
 
 interface FieldCurrencies {

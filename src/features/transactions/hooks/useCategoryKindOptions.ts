@@ -1,7 +1,7 @@
-import { listCategories } from '@safi/core/ledger';
 import type { AccountData, Category } from '@safi/core/records';
+import { listCategories } from '@safi/core/reference';
 
-import { useCategoryOptions, type PickerOption } from '../../../components';
+import { useCategoryOptions, type PickerOption } from '@/components';
 
 /** Offers the categories of `kinds`, and `currentId` whatever its kind. */
 export function useCategoryKindOptions(

@@ -1,11 +1,11 @@
-import { getMerchantCorrection } from '@safi/core/captures';
+import { getMerchantCorrection } from '@safi/core/capture';
 import { findInPartitions, type Transaction } from '@safi/core/records';
 import { planEditTransaction, type TransactionEntry } from '@safi/core/transactions';
 
-import { showToast } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useServices } from '../../../services/services';
-import { useRecordStore } from '../../../storage';
+import { showToast } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
+import { useRecordStore } from '@/storage';
 import { useOfferCorrection } from './useOfferCorrection';
 
 /** `onSaved` runs after the commit and before any question or toast. */

@@ -1,7 +1,7 @@
 import { createTransactionSelector, type FilterResult, type TransactionFilter } from '@safi/core/transactions';
 import { useMemo } from 'react';
 
-import { useAccountData } from '../../../storage';
+import { useAccountData } from '@/storage';
 
 /** `filter` must keep its identity between renders, or every render filters the whole history again. */
 export function useFilteredTransactions(filter: TransactionFilter): FilterResult {

@@ -1,8 +1,8 @@
+import { findRule } from '@safi/core/plans';
 import type { RecordChange } from '@safi/core/records';
-import { findRule } from '@safi/core/recurring';
 
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 
 /**
  * Returns a function that appends to `message` the recurring rule that a new entry in `changes` pays.

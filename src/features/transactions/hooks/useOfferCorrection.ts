@@ -1,11 +1,11 @@
-import { getMerchantCorrection } from '@safi/core/captures';
+import { getMerchantCorrection } from '@safi/core/capture';
 import type { Draft, Transaction } from '@safi/core/records';
 import { planCorrectEarlier } from '@safi/core/transactions';
 
-import { requestConfirmation, showToast } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useServices } from '../../../services/services';
-import { useRecordStore } from '../../../storage';
+import { requestConfirmation, showToast } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
+import { useRecordStore } from '@/storage';
 
 /** Resolves to false, having shown nothing, when no other transaction would change. */
 type OfferCorrection = (original: Draft<Transaction>, edited: Transaction) => Promise<boolean>;

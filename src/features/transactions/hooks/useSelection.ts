@@ -1,9 +1,9 @@
 import { findInPartitions, type Transaction } from '@safi/core/records';
 import { useState } from 'react';
 
-import { useHardwareBack } from '../../../components';
-import { useServices } from '../../../services/services';
-import { useAccountData } from '../../../storage';
+import { useHardwareBack } from '@/components';
+import { useServices } from '@/services/services';
+import { useAccountData } from '@/storage';
 
 export interface Selection {
   isActive: boolean;

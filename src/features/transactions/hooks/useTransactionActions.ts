@@ -1,4 +1,4 @@
-import { getCategory } from '@safi/core/ledger';
+import { getCategory } from '@safi/core/reference';
 import {
   listRecategorizable,
   planDeleteTransactions,
@@ -7,9 +7,9 @@ import {
   planUndoRecategorize,
 } from '@safi/core/transactions';
 
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
-import { useUndoableCommit } from '../../undo/useUndoableCommit';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useUndoableCommit } from '@/shared';
+import { useAccountData } from '@/storage';
 
 interface TransactionActions {
   deleteTransactions: (transactionIds: readonly string[]) => Promise<void>;

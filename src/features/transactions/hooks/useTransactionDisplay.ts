@@ -1,5 +1,6 @@
-import { findWallet, getCategory, getMovementKind, isOwnMovement } from '@safi/core/ledger';
+import { findWallet, getMovementKind, isOwnMovement } from '@safi/core/ledger';
 import type { AccountData, Draft, Tint, Transaction } from '@safi/core/records';
+import { getCategory } from '@safi/core/reference';
 import { countSourceCaptures } from '@safi/core/transactions';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
@@ -8,8 +9,8 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import Scale from 'lucide-react-native/icons/scale';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
-import { resolveCategoryIcon } from '../../../components';
-import { useFormatter, useTranslation, type PlainTranslationKey } from '../../../i18n';
+import { resolveCategoryIcon } from '@/components';
+import { useFormatter, useTranslation, type PlainTranslationKey } from '@/i18n';
 
 export interface TransactionDisplay {
   title: string;

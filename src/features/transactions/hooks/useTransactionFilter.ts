@@ -2,8 +2,8 @@ import type { DateRange } from '@safi/core/calendar';
 import { getPresetRange, type DatePreset, type TransactionFilter } from '@safi/core/transactions';
 import { useMemo, useState } from 'react';
 
-import { useToday } from '../../../session';
-import { useAccountData } from '../../../storage';
+import { useToday } from '@/session';
+import { useAccountData } from '@/storage';
 
 /** A preset follows the calendar while the screen stays open. */
 export type DateChoice = DatePreset | DateRange;

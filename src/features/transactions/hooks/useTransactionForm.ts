@@ -3,7 +3,7 @@ import type { TransactionEntry } from '@safi/core/transactions';
 import { useEffect, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
-import { useZodForm } from '../../../components';
+import { useZodForm } from '@/components';
 import { DEPENDENT_FIELDS, getDependentValues } from '../form/dependentValues';
 import type { TransactionFormValues } from '../form/formValues';
 import { createTransactionSchema } from '../form/transactionSchema';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
+import { useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { TransactionBrowser } from '../components/list/TransactionBrowser';
 
 export function ActivityScreen(): ReactNode {

@@ -2,10 +2,10 @@ import { listPaymentWallets } from '@safi/core/ledger';
 import { findInPartitions } from '@safi/core/records';
 import type { ReactNode } from 'react';
 
-import { useTranslation } from '../../../i18n';
-import type { ScreenProps } from '../../../navigation/routes';
-import { useAccountData } from '../../../storage';
-import { NoWalletScreen } from '../../noWallet/NoWalletScreen';
+import { useTranslation } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
+import { NoWalletScreen } from '@/shared';
+import { useAccountData } from '@/storage';
 import { EditTransactionForm } from '../components/form/EditTransactionForm';
 import { NewTransactionForm } from '../components/form/NewTransactionForm';
 import { MissingTransaction } from '../components/MissingTransaction';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { useTranslation } from '../../../i18n';
-import type { ScreenProps } from '../../../navigation/routes';
+import { useTranslation } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
 import { TransactionBrowser } from '../components/list/TransactionBrowser';
 
 export function TransactionListScreen({ route }: ScreenProps<'TransactionList'>): ReactNode {

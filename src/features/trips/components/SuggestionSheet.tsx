@@ -1,10 +1,10 @@
-import { planAssignTrip, type TripSuggestion } from '@safi/core/trips';
+import { planAssignTrip, type TripSuggestion } from '@safi/core/transactions';
 import { useState, type ReactNode } from 'react';
 
-import { Button, RowGroupItem, ScreenList, Sheet } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { TransactionRow } from '../../transactions/components/TransactionRow';
-import { useUndoableCommit } from '../../undo/useUndoableCommit';
+import { Button, RowGroupItem, ScreenList, Sheet } from '@/components';
+import { TransactionRow } from '@/features/transactions';
+import { useTranslation } from '@/i18n';
+import { useUndoableCommit } from '@/shared';
 
 interface SuggestionSheetProps {
   tripId: string;

@@ -1,7 +1,7 @@
 import { countDaysBetween } from '@safi/core/calendar';
-import { getCategory } from '@safi/core/ledger';
 import type { Trip } from '@safi/core/records';
-import { getDailySpending, type TripGroup, type TripSummary } from '@safi/core/trips';
+import { getCategory } from '@safi/core/reference';
+import { getDailySpending, type TripGroup, type TripSummary } from '@safi/core/transactions';
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -17,11 +17,11 @@ import {
   SectionHeader,
   Text,
   useIsStacked,
-} from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useToday } from '../../../session';
-import { useAccountData } from '../../../storage';
+} from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useToday } from '@/session';
+import { useAccountData } from '@/storage';
 
 type GroupRowProps = ComponentProps<typeof ItemRow> & { group: TripGroup; currency: string };
 

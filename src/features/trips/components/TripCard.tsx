@@ -1,14 +1,14 @@
 import { countDaysBetween } from '@safi/core/calendar';
 import type { Trip } from '@safi/core/records';
-import { countTripDays, type TripSummary } from '@safi/core/trips';
+import { countTripDays, type TripSummary } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AmountText, GradientCard, ProgressBar, Text } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useToday } from '../../../session';
-import { useAccountData } from '../../../storage';
-import type { Tint } from '../../../theme';
+import { AmountText, GradientCard, ProgressBar, Text } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useToday } from '@/session';
+import { useAccountData } from '@/storage';
+import type { Tint } from '@/theme';
 import { TripCardHeader } from './TripCardHeader';
 
 interface TripCardProps {

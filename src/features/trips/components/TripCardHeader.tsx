@@ -2,7 +2,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, Text } from '../../../components';
+import { Icon, Text } from '@/components';
 
 export function TripCardHeader({ name, details }: { name: string; details: string }): ReactNode {
   return (

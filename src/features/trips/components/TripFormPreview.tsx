@@ -1,11 +1,11 @@
-import { getLocalizedCurrencyName } from '@safi/core/countries';
 import type { Trip } from '@safi/core/records';
-import { countTripDays } from '@safi/core/trips';
+import { getLocalizedCurrencyName } from '@safi/core/reference';
+import { countTripDays } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { GradientCard, Text } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
+import { GradientCard, Text } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
 import { TripCardHeader } from './TripCardHeader';
 
 /** Summarizes the form's current values. */

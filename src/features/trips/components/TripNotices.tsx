@@ -1,14 +1,14 @@
 import type { Trip } from '@safi/core/records';
-import { suggestTripTransactions, type TripSummary } from '@safi/core/trips';
+import { suggestTripTransactions, type TripSummary } from '@safi/core/transactions';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactNode } from 'react';
 
-import { ItemRow, Notice, RowGroup } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
-import { useProFeature } from '../../pro/hooks/useProFeature';
-import { RateSheet } from '../../rates/components/RateSheet';
+import { ItemRow, Notice, RowGroup } from '@/components';
+import { useProFeature } from '@/features/account';
+import { RateSheet } from '@/features/transactions';
+import { useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { SuggestionSheet } from './SuggestionSheet';
 
 /** Shows what the trip's total lacks: exchange rates and suggested transactions. */

@@ -1,11 +1,11 @@
 import { addDays } from '@safi/core/calendar';
 import type { ReactNode } from 'react';
 
-import { ProLockedState } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useToday } from '../../../session';
-import { useAccountData } from '../../../storage';
-import { useProFeature } from '../../pro/hooks/useProFeature';
+import { ProLockedState } from '@/components';
+import { useProFeature } from '@/features/account';
+import { useTranslation } from '@/i18n';
+import { useToday } from '@/session';
+import { useAccountData } from '@/storage';
 import { TripCard } from './TripCard';
 
 const SAMPLE_SUMMARY = {

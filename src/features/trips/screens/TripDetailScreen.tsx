@@ -1,16 +1,16 @@
 import { isLedgerOwner } from '@safi/core/ledger';
-import { findTrip, getTripSummary, planDeleteTrip } from '@safi/core/trips';
+import { findTrip, getTripSummary, planDeleteTrip } from '@safi/core/transactions';
 import Luggage from 'lucide-react-native/icons/luggage';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 
-import { EmptyMessage, IconButton, RowGroup, Screen, SectionHeader } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import type { ScreenProps } from '../../../navigation/routes';
-import { useAccountData } from '../../../storage';
-import { TransactionRow } from '../../transactions/components/TransactionRow';
-import { useUndoableCommit } from '../../undo/useUndoableCommit';
+import { EmptyMessage, IconButton, RowGroup, Screen, SectionHeader } from '@/components';
+import { TransactionRow } from '@/features/transactions';
+import { useTranslation } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
+import { useUndoableCommit } from '@/shared';
+import { useAccountData } from '@/storage';
 import { TripBreakdown } from '../components/TripBreakdown';
 import { TripCard } from '../components/TripCard';
 import { TripNotices } from '../components/TripNotices';

@@ -1,6 +1,6 @@
 import { addDays, countDaysBetween, type LocalDate } from '@safi/core/calendar';
 import { findInPartitions, MAX_NAME_LENGTH, tripSchema } from '@safi/core/records';
-import { countTripDays, findTrip, MAX_TRIP_DAY_COUNT, planAssignTrip, planSaveTrip } from '@safi/core/trips';
+import { countTripDays, findTrip, MAX_TRIP_DAY_COUNT, planAssignTrip, planSaveTrip } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -17,13 +17,13 @@ import {
   useCurrencyOptions,
   useDiscardGuard,
   useZodForm,
-} from '../../../components';
-import { useTranslation } from '../../../i18n';
-import type { ScreenProps } from '../../../navigation/routes';
-import { useToday } from '../../../session';
-import { useAccountData, useRecordStore } from '../../../storage';
-import { useRecordId } from '../../planForms/useRecordId';
-import { useProFeature } from '../../pro/hooks/useProFeature';
+} from '@/components';
+import { useProFeature } from '@/features/account';
+import { useTranslation } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
+import { useToday } from '@/session';
+import { useRecordId } from '@/shared';
+import { useAccountData, useRecordStore } from '@/storage';
 import { TripFormPreview } from '../components/TripFormPreview';
 import { TripsLockedState } from '../components/TripsLockedState';
 

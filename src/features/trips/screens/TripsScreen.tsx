@@ -1,15 +1,15 @@
 import { isLedgerOwner } from '@safi/core/ledger';
-import { getTripSummary, listTrips } from '@safi/core/trips';
+import { getTripSummary, listTrips } from '@safi/core/transactions';
 import Crown from 'lucide-react-native/icons/crown';
 import Plane from 'lucide-react-native/icons/plane';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-import { EmptyMessage, IconButton, Notice, Screen } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import type { ScreenProps } from '../../../navigation/routes';
-import { useAccountData } from '../../../storage';
-import { useProFeature } from '../../pro/hooks/useProFeature';
+import { EmptyMessage, IconButton, Notice, Screen } from '@/components';
+import { useProFeature } from '@/features/account';
+import { useTranslation } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
+import { useAccountData } from '@/storage';
 import { TripCard } from '../components/TripCard';
 import { TripsLockedState } from '../components/TripsLockedState';
 

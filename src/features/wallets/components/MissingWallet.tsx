@@ -1,8 +1,8 @@
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 
-import { EmptyMessage, Screen } from '../../../components';
-import { useTranslation } from '../../../i18n';
+import { EmptyMessage, Screen } from '@/components';
+import { useTranslation } from '@/i18n';
 
 export function MissingWallet(): ReactNode {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { TrendPoint } from '@safi/core/wallets';
 import type { ReactNode } from 'react';
 
-import { LineChart } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import type { Tint } from '../../../theme';
+import { LineChart } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import type { Tint } from '@/theme';
 
 interface TrendChartProps {
   /** Starts the spoken summary. */

@@ -1,15 +1,15 @@
 import { getLocalDate } from '@safi/core/calendar';
-import { getInstitution } from '@safi/core/institutions';
 import { isAssetWallet } from '@safi/core/ledger';
 import type { Wallet } from '@safi/core/records';
+import { getInstitution } from '@safi/core/reference';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Inbox from 'lucide-react-native/icons/inbox';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
-import { WALLET_ICONS } from '../../../components';
-import { useFormatter, useTimeZone, useTranslation } from '../../../i18n';
-import { useToday } from '../../../session';
+import { WALLET_ICONS } from '@/components';
+import { useFormatter, useTimeZone, useTranslation } from '@/i18n';
+import { useToday } from '@/session';
 import { useBalanceCheck } from '../hooks/useBalanceCheck';
 import { useFormatQuantity } from '../hooks/useFormatQuantity';
 import { useWalletTint } from '../hooks/useWalletTint';

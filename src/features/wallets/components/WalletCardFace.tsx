@@ -3,10 +3,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AmountText, GradientCard, Icon, Text, WALLET_ICONS } from '../../../components';
-import { joinClasses } from '../../../components/joinClasses';
-import { useFormatter, useTranslation } from '../../../i18n';
-import type { Tint } from '../../../theme';
+import { AmountText, GradientCard, Icon, Text, WALLET_ICONS } from '@/components';
+import { joinClasses } from '@/components/joinClasses';
+import { useFormatter, useTranslation } from '@/i18n';
+import type { Tint } from '@/theme';
 
 export interface WalletCardFaceProps extends Pick<Wallet, 'name' | 'type' | 'currency'> {
   /** Undefined for an asset without a price. A card's negative balance is shown as money owed. */

@@ -4,12 +4,11 @@ import { listRecentTransactions } from '@safi/core/wallets';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AmountText, ItemRow, Text, useIsStacked, WALLET_ICONS } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useAccountData } from '../../../storage';
-import { getCurrencyIcon } from '../../rates/currencyIcons';
-import { useRateFormatter } from '../../rates/hooks/useRateFormatter';
+import { AmountText, ItemRow, Text, useIsStacked, WALLET_ICONS } from '@/components';
+import { getCurrencyIcon, useRateFormatter } from '@/features/transactions';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAccountData } from '@/storage';
 import { useFormatQuantity } from '../hooks/useFormatQuantity';
 import { useWalletValuation } from '../hooks/useWalletValuation';
 

@@ -2,8 +2,8 @@ import type { Instant } from '@safi/core/calendar';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { AmountField, SegmentedField } from '../../../components';
-import { useFormatter, useTranslation } from '../../../i18n';
+import { AmountField, SegmentedField } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
 import { isOwedBalance, type WalletForm } from './walletFormSchema';
 
 interface OpeningBalanceFieldsProps {

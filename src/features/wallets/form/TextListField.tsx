@@ -3,9 +3,9 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
 
-import { FieldFrame, IconButton, Input } from '../../../components';
-import { useField } from '../../../components/forms/useField';
-import { useTranslation } from '../../../i18n';
+import { FieldFrame, IconButton, Input } from '@/components';
+import { useField } from '@/components/forms/useField';
+import { useTranslation } from '@/i18n';
 import type { WalletForm, WalletFormOutput, WalletFormValues } from './walletFormSchema';
 
 interface TextListFieldProps extends Pick<TextInputProps, 'inputMode' | 'maxLength'> {

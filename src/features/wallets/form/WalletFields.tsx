@@ -1,13 +1,13 @@
 import type { Instant } from '@safi/core/calendar';
-import { getInstitution } from '@safi/core/institutions';
 import { isAssetWallet } from '@safi/core/ledger';
 import { MAX_NAME_LENGTH, type Wallet } from '@safi/core/records';
+import { getInstitution } from '@safi/core/reference';
 import { hasInstitution } from '@safi/core/wallets';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { SelectField, TextField, useBankOptions } from '../../../components';
-import { useTranslation } from '../../../i18n';
+import { SelectField, TextField, useBankOptions } from '@/components';
+import { useTranslation } from '@/i18n';
 import { OpeningBalanceFields } from './OpeningBalanceFields';
 import { TextListField } from './TextListField';
 import type { WalletForm } from './walletFormSchema';

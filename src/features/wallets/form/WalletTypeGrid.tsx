@@ -1,12 +1,12 @@
-import { splitIntoChunks } from '@safi/core/lists';
+import { splitIntoChunks } from '@safi/core/primitives';
 import type { Wallet } from '@safi/core/records';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, IconCircle, Text, Touchable, useIsStacked, WALLET_ICONS } from '../../../components';
-import { joinClasses } from '../../../components/joinClasses';
-import { useTranslation } from '../../../i18n';
+import { Icon, IconCircle, Text, Touchable, useIsStacked, WALLET_ICONS } from '@/components';
+import { joinClasses } from '@/components/joinClasses';
+import { useTranslation } from '@/i18n';
 
 const COLUMN_COUNT = 4;
 const STACKED_COLUMN_COUNT = 2;

@@ -1,14 +1,14 @@
+import { normalizeDigits } from '@safi/core/language';
 import { isAssetWallet } from '@safi/core/ledger';
 import { last4Schema, MAX_NAME_LENGTH, walletSchema, type Wallet } from '@safi/core/records';
-import { normalizeDigits } from '@safi/core/text';
 import { hasInstitution } from '@safi/core/wallets';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-import { createOptionalAmountSchema } from '../../../components/forms/amountSchema';
-import { toErrorMessage } from '../../../components/forms/toErrorMessage';
-import { createOptionalSchema } from '../../planForms/fieldSchemas';
-import { createDecimalSchema } from '../../rates/decimalSchema';
+import { createOptionalAmountSchema } from '@/components/forms/amountSchema';
+import { toErrorMessage } from '@/components/forms/toErrorMessage';
+import { createDecimalSchema } from '@/features/transactions';
+import { createOptionalSchema } from '@/shared';
 
 /** A card's balance is typed without a sign: `owed` stores it as negative, `held` as positive. */
 export const cardBalanceKindSchema = z.enum(['owed', 'held']);

@@ -1,8 +1,9 @@
-import { formatDecimal, parseDecimal } from '@safi/core/money';
+import { parseDecimal } from '@safi/core/language';
+import { formatDecimal } from '@safi/core/money';
 import type { Draft, Wallet } from '@safi/core/records';
 import { calculateAssetValue, hasInstitution } from '@safi/core/wallets';
 
-import { parsePreviewAmount } from '../../planForms/fieldSchemas';
+import { parsePreviewAmount } from '@/shared';
 import { isOwedBalance, type WalletFormOutput, type WalletFormValues } from './walletFormSchema';
 
 const DEFAULT_KARAT = 21;

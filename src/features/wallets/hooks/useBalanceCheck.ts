@@ -1,8 +1,8 @@
-import { checkBalance, type BalanceCheck } from '@safi/core/captures';
+import { checkBalance, type BalanceCheck } from '@safi/core/capture';
 import type { Wallet } from '@safi/core/records';
 import { useMemo } from 'react';
 
-import { useAccountData } from '../../../storage';
+import { useAccountData } from '@/storage';
 
 /** Undefined for an archived wallet, in a shared ledger, and when no bank text states the wallet's balance. */
 export function useBalanceCheck(wallet: Wallet): BalanceCheck | undefined {

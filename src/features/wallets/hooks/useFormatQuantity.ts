@@ -1,9 +1,9 @@
 import type { Wallet } from '@safi/core/records';
 
-import { useFormatter, useTranslation } from '../../../i18n';
-import { isolateNumber } from '../../../i18n/bidi';
-import { HIDDEN_AMOUNT } from '../../../i18n/numberFormatter';
-import { usePreferences } from '../../../preferences';
+import { useFormatter, useTranslation } from '@/i18n';
+import { isolateNumber } from '@/i18n/bidi';
+import { HIDDEN_AMOUNT } from '@/i18n/numberFormatter';
+import { usePreferences } from '@/preferences';
 
 const UNITS_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 4 });
 

@@ -2,9 +2,9 @@ import { findPrice, type DatedPrice } from '@safi/core/ledger';
 import { getAssetPair } from '@safi/core/wallets';
 import { useWatch } from 'react-hook-form';
 
-import { useToday } from '../../../session';
-import { useAccountData } from '../../../storage';
-import type { WalletForm } from '../form';
+import { useToday } from '@/session';
+import { useAccountData } from '@/storage';
+import type { WalletForm } from '../form/walletFormSchema';
 
 export interface EditedWallet {
   control: WalletForm['control'];

@@ -1,10 +1,10 @@
 import { getWalletBalance } from '@safi/core/ledger';
 import type { Wallet } from '@safi/core/records';
 
-import type { Action } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useAccountData } from '../../../storage';
+import type { Action } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAccountData } from '@/storage';
 
 /** Opens a transfer out of the wallet, or into it while its balance is negative. */
 export function useTransferAction(wallet: Wallet): Omit<Action, 'icon'> {

@@ -1,9 +1,9 @@
 import type { Wallet } from '@safi/core/records';
 import { planAdjustBalance, planCloseWallet, planDeleteWallet, planSetArchived } from '@safi/core/wallets';
 
-import { useTranslation } from '../../../i18n';
-import { useServices } from '../../../services/services';
-import { useUndoableCommit } from '../../undo/useUndoableCommit';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
+import { useUndoableCommit } from '@/shared';
 
 interface WalletActions {
   adjustBalance: (balanceMinor: number) => Promise<void>;
@@ -18,24 +18,24 @@ interface WalletActions {
 export function useWalletActions({ id: walletId, name }: Wallet): WalletActions {
   const { t } = useTranslation();
   const { clock, idGenerator } = useServices();
-  const commitUndoably = useUndoableCommit();
+  const commitWithUndo = useUndoableCommit();
   const archivedMessage = t('wallets.archive.done', { name });
 
   return {
     adjustBalance: (balanceMinor) =>
-      commitUndoably(
+      commitWithUndo(
         (data) =>
           planAdjustBalance(data, { walletId, balanceMinor, transactionId: idGenerator.createId() }, clock.getNow()),
         (changes) => t(changes.length > 0 ? 'wallets.adjust.done' : 'wallets.adjust.unchanged'),
       ),
-    archiveWallet: () => commitUndoably((data) => planSetArchived(data, walletId, true), archivedMessage),
+    archiveWallet: () => commitWithUndo((data) => planSetArchived(data, walletId, true), archivedMessage),
     closeWallet: () =>
-      commitUndoably(
+      commitWithUndo(
         (data) => planCloseWallet(data, { walletId, transactionId: idGenerator.createId() }, clock.getNow()),
         archivedMessage,
       ),
     restoreWallet: () =>
-      commitUndoably((data) => planSetArchived(data, walletId, false), t('wallets.archive.restored', { name })),
-    deleteWallet: () => commitUndoably((data) => planDeleteWallet(data, walletId), t('wallets.remove.done', { name })),
+      commitWithUndo((data) => planSetArchived(data, walletId, false), t('wallets.archive.restored', { name })),
+    deleteWallet: () => commitWithUndo((data) => planDeleteWallet(data, walletId), t('wallets.remove.done', { name })),
   };
 }

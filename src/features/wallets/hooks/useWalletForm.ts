@@ -1,22 +1,16 @@
 import { findWallet } from '@safi/core/ledger';
-import { planSaveRate } from '@safi/core/rates';
 import type { Wallet } from '@safi/core/records';
-import { getAssetPair, planSaveWallet } from '@safi/core/wallets';
+import { getAssetPair, planSaveRate, planSaveWallet } from '@safi/core/wallets';
 
-import { showToast, useDiscardGuard, useZodForm } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useServices } from '../../../services/services';
-import { useToday } from '../../../session';
-import { useAccountData, useRecordStore } from '../../../storage';
-import { useRecordId } from '../../planForms/useRecordId';
-import {
-  buildWallet,
-  createWalletFormSchema,
-  getWalletFormDefaults,
-  type WalletForm,
-  type WalletFormOutput,
-} from '../form';
+import { showToast, useDiscardGuard, useZodForm } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useServices } from '@/services/services';
+import { useToday } from '@/session';
+import { useRecordId } from '@/shared';
+import { useAccountData, useRecordStore } from '@/storage';
+import { createWalletFormSchema, type WalletForm, type WalletFormOutput } from '../form/walletFormSchema';
+import { buildWallet, getWalletFormDefaults } from '../form/walletFormValues';
 
 /** Edits `wallet`, or creates one without it. `submitForm` saves and leaves the screen. */
 export function useWalletForm(wallet: Wallet | undefined): { form: WalletForm; submitForm: () => Promise<void> } {

@@ -1,9 +1,9 @@
 import type { Wallet } from '@safi/core/records';
 import { groupWallets } from '@safi/core/wallets';
 
-import { WALLET_ICONS } from '../../../components';
-import { useAccountData } from '../../../storage';
-import type { Tint } from '../../../theme';
+import { WALLET_ICONS } from '@/components';
+import { useAccountData } from '@/storage';
+import type { Tint } from '@/theme';
 
 const ALTERNATE_TINTS: readonly Tint[] = ['teal', 'orange', 'neutral', 'green'];
 

@@ -1,9 +1,14 @@
-import { countsProHoldings, isProWallet } from '@safi/core/netWorth';
 import type { Wallet } from '@safi/core/records';
-import { getCurrentCutoff, getWalletValuation, type Valuation } from '@safi/core/wallets';
+import {
+  countsProHoldings,
+  getCurrentCutoff,
+  getWalletValuation,
+  isProWallet,
+  type Valuation,
+} from '@safi/core/wallets';
 
-import { useClockValue, useToday } from '../../../session';
-import { useAccountData } from '../../../storage';
+import { useClockValue, useToday } from '@/session';
+import { useAccountData } from '@/storage';
 
 /** `isLocked`: the free plan leaves the wallet out of net worth. */
 export function useWalletValuation(wallet: Wallet): Valuation & { isLocked: boolean } {

@@ -2,9 +2,9 @@ import { groupWallets } from '@safi/core/wallets';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
 
-import { EmptyMessage, Notice, RowGroup, Screen } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAccountData } from '../../../storage';
+import { EmptyMessage, Notice, RowGroup, Screen } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { WalletRow } from '../components/WalletRow';
 
 export function ArchivedWalletsScreen(): ReactNode {

@@ -1,11 +1,11 @@
 import { findWallet, isAssetWallet, isLedgerOwner } from '@safi/core/ledger';
 import type { ReactNode } from 'react';
 
-import { Screen } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import type { ScreenProps } from '../../../navigation/routes';
-import { useAccountData } from '../../../storage';
-import { useSyncNow } from '../../../sync';
+import { Screen } from '@/components';
+import { useTranslation } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
+import { useAccountData } from '@/storage';
+import { useSyncNow } from '@/sync';
 import { BalanceCheckCard } from '../components/balanceCheck/BalanceCheckCard';
 import { WalletActions } from '../components/detail/WalletActions';
 import { WalletMenu } from '../components/detail/WalletMenu';

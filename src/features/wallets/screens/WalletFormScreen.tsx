@@ -1,10 +1,10 @@
 import { findWallet } from '@safi/core/ledger';
 import type { ReactNode } from 'react';
 
-import type { ScreenProps } from '../../../navigation/routes';
-import { useAccountData } from '../../../storage';
-import { MissingWallet } from '../components/MissingWallet';
+import type { ScreenProps } from '@/navigation/routes';
+import { useAccountData } from '@/storage';
 import { WalletEditor } from '../components/editor/WalletEditor';
+import { MissingWallet } from '../components/MissingWallet';
 
 export function WalletFormScreen({ route }: ScreenProps<'WalletForm'>): ReactNode {
   const walletId = route.params?.walletId;

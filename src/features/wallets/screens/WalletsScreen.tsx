@@ -5,12 +5,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 
-import { EmptyMessage, IconButton, Screen } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { usePreferences, useSavePreferences } from '../../../preferences';
-import { useAccountData } from '../../../storage';
-import { useSyncNow } from '../../../sync';
+import { EmptyMessage, IconButton, Screen } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { usePreferences, useSavePreferences } from '@/preferences';
+import { useAccountData } from '@/storage';
+import { useSyncNow } from '@/sync';
 import { WalletsOverview } from '../components/overview/WalletsOverview';
 
 export function WalletsScreen(): ReactNode {

@@ -6,10 +6,10 @@ import ToggleRight from 'lucide-react-native/icons/toggle-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, ItemRow, Text } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useServices } from '../../../services/services';
-import type { Tint } from '../../../theme';
+import { Card, ItemRow, Text } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
+import type { Tint } from '@/theme';
 
 type GuideName = 'iosHome' | 'iosLock' | 'control' | 'actionButton' | 'androidHome' | 'tile';
 

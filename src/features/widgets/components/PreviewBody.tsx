@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FontScaleLimit, Icon, joinClasses, ProgressBar, Text, useIsStacked } from '../../../components';
-import type { WidgetBody, WidgetFigure, WidgetRow, WidgetTone } from '../../../services/widgetSnapshot';
-import { getFontFamily, type Tint } from '../../../theme';
+import { FontScaleLimit, Icon, joinClasses, ProgressBar, Text, useIsStacked } from '@/components';
+import type { WidgetBody, WidgetFigure, WidgetRow, WidgetTone } from '@/services/widgetSnapshot';
+import { getFontFamily, type Tint } from '@/theme';
 import { WIDGET_ICONS } from '../widgetIcons';
 
 const TONE_TINTS: Record<WidgetTone, Tint> = { accent: 'blue', ok: 'green', warning: 'amber', over: 'red' };

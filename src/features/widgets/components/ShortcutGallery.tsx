@@ -3,10 +3,10 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, Icon, ItemRow, Logo, Notice, Text } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { useServices } from '../../../services/services';
-import { listQuickActions } from '../../shortcuts/listQuickActions';
+import { Card, Icon, ItemRow, Logo, Notice, Text } from '@/components';
+import { listQuickActions } from '@/features/quickAdd';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
 import { WIDGET_ICONS } from '../widgetIcons';
 import { GuideCard } from './GuideCard';
 

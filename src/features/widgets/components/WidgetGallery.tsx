@@ -2,12 +2,12 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, Columns, ProPill, RowGroup, SectionHeader, showToast, SwitchRow, Text } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { usePreferences, useSavePreferences } from '../../../preferences';
-import { useServices } from '../../../services/services';
-import type { WidgetEntry, WidgetKind } from '../../../services/widgetSnapshot';
-import { useProFeature } from '../../pro/hooks/useProFeature';
+import { Button, Columns, ProPill, RowGroup, SectionHeader, showToast, SwitchRow, Text } from '@/components';
+import { useProFeature } from '@/features/account';
+import { useTranslation } from '@/i18n';
+import { usePreferences, useSavePreferences } from '@/preferences';
+import { useServices } from '@/services/services';
+import type { WidgetEntry, WidgetKind } from '@/services/widgetSnapshot';
 import { getSampleBody } from '../sampleBodies';
 import { GuideCard } from './GuideCard';
 import { WidgetPreview } from './WidgetPreview';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, GradientCard, joinClasses, StatusPill, Text } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import type { WidgetBody, WidgetContent } from '../../../services/widgetSnapshot';
-import { receiveLinkUrl } from '../../shortcuts/pendingLink';
+import { Card, GradientCard, joinClasses, StatusPill, Text } from '@/components';
+import { receiveLinkUrl } from '@/features/quickAdd';
+import { useTranslation } from '@/i18n';
+import type { WidgetBody, WidgetContent } from '@/services/widgetSnapshot';
 import { WIDGET_ICONS } from '../widgetIcons';
 import { PreviewBody } from './PreviewBody';
 

@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 
-import { useServices } from '../../../services/services';
+import { useServices } from '@/services/services';
 import { useWidgetSnapshot } from '../hooks/useWidgetSnapshot';
 
 /** Publishes each snapshot that differs from the last. A failure is retried when the app's state next changes. */

@@ -1,10 +1,10 @@
-import { listWidgetGoals } from '@safi/core/widgets';
+import { listWidgetGoals } from '@safi/core/home';
 import { useDeferredValue, useMemo } from 'react';
 
-import { usePreferences } from '../../../preferences';
-import type { WidgetSnapshot } from '../../../services/widgetSnapshot';
-import { useToday } from '../../../session';
-import { useAccountData } from '../../../storage';
+import { usePreferences } from '@/preferences';
+import type { WidgetSnapshot } from '@/services/widgetSnapshot';
+import { useToday } from '@/session';
+import { useAccountData } from '@/storage';
 import { buildSnapshot } from '../snapshot/buildSnapshot';
 
 /** The snapshot of the active ledger, which is the one that Home shows. */

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
-import { Screen, SegmentedControl } from '../../../components';
-import { useTranslation } from '../../../i18n';
-import { getCurrentEntry } from '../../../services/widgetSnapshot';
-import { useNow } from '../../../session';
+import { Screen, SegmentedControl } from '@/components';
+import { useTranslation } from '@/i18n';
+import { getCurrentEntry } from '@/services/widgetSnapshot';
+import { useNow } from '@/session';
 import { ShortcutGallery } from '../components/ShortcutGallery';
 import { WidgetGallery } from '../components/WidgetGallery';
 import { useWidgetSnapshot } from '../hooks/useWidgetSnapshot';

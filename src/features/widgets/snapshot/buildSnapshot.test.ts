@@ -8,10 +8,10 @@ import {
   type TestRecords,
 } from '@safi/core/testing';
 
-import { parseDeepLinkUrl } from '../../../navigation/deepLinks';
-import type { Preferences } from '../../../preferences/preferences';
-import { getCurrentEntry } from '../../../services/widgetSnapshot';
-import { COLORS } from '../../../theme/tokens';
+import { parseDeepLinkUrl } from '@/navigation/deepLinks';
+import type { Preferences } from '@/preferences/preferences';
+import { getCurrentEntry } from '@/services/widgetSnapshot';
+import { COLORS } from '@/theme/tokens';
 import { buildSnapshot } from './buildSnapshot';
 
 const RECORDS: TestRecords = {

@@ -1,41 +1,20 @@
 import { getInstant, type Instant, type LocalDate } from '@safi/core/calendar';
+import { getWidgetTimeline, type WidgetGoal } from '@safi/core/home';
 import type { AccountData } from '@safi/core/records';
-import { getWidgetTimeline, type WidgetGoal } from '@safi/core/widgets';
 
-import { getLanguageDirection } from '../../../i18n/bidi';
-import { createFormatter } from '../../../i18n/formatter';
-import { createTranslator, type Translator } from '../../../i18n/translator';
-import type { Preferences } from '../../../preferences/preferences';
-import { WIDGET_KINDS, type WidgetEntry, type WidgetSnapshot } from '../../../services/widgetSnapshot';
-import { buildMessageContent, type MessageName } from './content';
+import { createFormatter } from '@/i18n/formatter';
+import { createTranslator } from '@/i18n/translator';
+import type { Preferences } from '@/preferences/preferences';
+import { buildMessageEntry, createSnapshot, type Appearance } from '@/services/widgetMessages';
+import type { WidgetSnapshot } from '@/services/widgetSnapshot';
 import { buildSafeToSpendContent, buildSpentTodayContent, buildSpokenAnswer } from './freeContent';
-import { getPalettes } from './palettes';
 import { buildBudgetsContent, buildGoalsContent, buildQuickLogContent } from './proContent';
-
-type Appearance = Pick<Preferences, 'language' | 'theme'>;
 
 interface SnapshotInput {
   data: AccountData;
   goals: readonly WidgetGoal[];
   preferences: Appearance & Pick<Preferences, 'areAmountsHidden'>;
   today: LocalDate;
-}
-
-function createSnapshot({ language, theme }: Appearance, entries: WidgetEntry[]): WidgetSnapshot {
-  return { direction: getLanguageDirection(language), palettes: getPalettes(theme), entries };
-}
-
-function buildMessageEntry(t: Translator, messageName: MessageName, startsAt: Instant): WidgetEntry {
-  const contents = WIDGET_KINDS.map((name) => [name, buildMessageContent(t, name, messageName)]);
-  return {
-    startsAt,
-    widgets: Object.fromEntries(contents) as WidgetEntry['widgets'],
-    spokenAnswer: t(`widgets.messages.${messageName}`),
-  };
-}
-
-export function buildSignedOutSnapshot(appearance: Appearance): WidgetSnapshot {
-  return createSnapshot(appearance, [buildMessageEntry(createTranslator(appearance.language), 'signedOut', 0)]);
 }
 
 /** The result holds no hidden amount, and no Pro content for a time without Pro. */

@@ -1,16 +1,11 @@
-import { getCurrencyLabel } from '@safi/core/countries';
-import type { WidgetFigures } from '@safi/core/widgets';
+import type { WidgetFigures } from '@safi/core/home';
+import { getCurrencyLabel } from '@safi/core/reference';
 
-import { clampRatio } from '../../../components/charts/chartGeometry';
-import { createDeepLinkUrl } from '../../../navigation/deepLinks';
-import type { WidgetContent } from '../../../services/widgetSnapshot';
-import {
-  addLedgerName,
-  buildMessageContent,
-  describeRemainingDays,
-  findRateWarning,
-  type ContentContext,
-} from './content';
+import { clampRatio } from '@/components/charts/chartGeometry';
+import { createDeepLinkUrl } from '@/navigation/deepLinks';
+import { buildMessageContent } from '@/services/widgetMessages';
+import type { WidgetContent } from '@/services/widgetSnapshot';
+import { addLedgerName, describeRemainingDays, findRateWarning, type ContentContext } from './content';
 
 function buildFigureHeader(
   context: ContentContext,

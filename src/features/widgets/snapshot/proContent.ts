@@ -1,18 +1,13 @@
 import type { BudgetProgress } from '@safi/core/budgets';
-import { getCategory } from '@safi/core/ledger';
-import type { WidgetFigures, WidgetGoal } from '@safi/core/widgets';
+import type { WidgetFigures, WidgetGoal } from '@safi/core/home';
+import { getCategory } from '@safi/core/reference';
 
-import { clampRatio } from '../../../components/charts/chartGeometry';
-import { createDeepLinkUrl } from '../../../navigation/deepLinks';
-import type { WidgetContent, WidgetRow } from '../../../services/widgetSnapshot';
-import { listQuickActions } from '../../shortcuts/listQuickActions';
-import {
-  addLedgerName,
-  buildMessageContent,
-  describeRemainingDays,
-  findRateWarning,
-  type ContentContext,
-} from './content';
+import { clampRatio } from '@/components/charts/chartGeometry';
+import { listQuickActions } from '@/features/quickAdd';
+import { createDeepLinkUrl } from '@/navigation/deepLinks';
+import { buildMessageContent } from '@/services/widgetMessages';
+import type { WidgetContent, WidgetRow } from '@/services/widgetSnapshot';
+import { addLedgerName, describeRemainingDays, findRateWarning, type ContentContext } from './content';
 
 const MAX_ROW_COUNT = 12;
 const SUMMARY_ROW_COUNT = 3;

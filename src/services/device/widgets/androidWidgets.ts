@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Instant } from '@safi/core/calendar';
 import { registerWidgetTaskHandler, requestPinWidget, requestWidgetUpdate } from 'react-native-android-widget';
 
-import { readStoredJson } from '../../../preferences/readStoredJson';
+import { readStoredJson } from '@/preferences/readStoredJson';
 import type { Widgets } from '../../widgets';
 import { WIDGET_KINDS, WIDGET_SNAPSHOT_KEY, type WidgetSnapshot } from '../../widgetSnapshot';
 import { getLauncherModule } from '../launcherModule';

@@ -3,7 +3,7 @@ import { buildTestData, TEST_NOW, TEST_PRO_ENTITLEMENT } from '@safi/core/testin
 import { render, screen } from '@testing-library/react-native';
 import { TextWidget } from 'react-native-android-widget';
 
-import { buildSnapshot } from '../../../features/widgets/snapshot/buildSnapshot';
+import { buildSnapshot } from '@/features/widgets/snapshot/buildSnapshot';
 import { renderAndroidWidget } from './renderAndroidWidget';
 
 const goals = Array.from({ length: 8 }, () => ({ name: 'Laptop', savedMinor: 100, targetMinor: 400, currency: 'EGP' }));

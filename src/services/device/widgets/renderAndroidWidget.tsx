@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlexWidget, type WidgetInfo } from 'react-native-android-widget';
 
-import { RADII, type ColorScheme } from '../../../theme/tokens';
+import { RADII, type ColorScheme } from '@/theme/tokens';
 import { getCurrentEntry, type WidgetContent, type WidgetKind, type WidgetSnapshot } from '../../widgetSnapshot';
 import { ActionsBody, FigureBody, MessageBody, RowsBody } from './widgetBodies';
 import { Label, LabelPair, LINE_HEIGHT, type LayoutProps, type WidgetLayout } from './widgetPrimitives';

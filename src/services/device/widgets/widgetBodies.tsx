@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlexWidget, type FlexWidgetStyle } from 'react-native-android-widget';
 
-import { getFontFamily } from '../../../theme/fonts';
+import { getFontFamily } from '@/theme/fonts';
 import type { QuickAction } from '../../quickActions';
 import type { WidgetFigure, WidgetMessage, WidgetRow } from '../../widgetSnapshot';
 import {

@@ -7,8 +7,8 @@ import {
   type TextWidgetStyle,
 } from 'react-native-android-widget';
 
-import { getScriptDirection, type Direction } from '../../../i18n/bidi';
-import { getFontFamily } from '../../../theme/fonts';
+import { getScriptDirection, type Direction } from '@/i18n/bidi';
+import { getFontFamily } from '@/theme/fonts';
 import type { WidgetIconName, WidgetPalette, WidgetTone } from '../../widgetSnapshot';
 import { buildIconSvg } from './widgetIcons';
 

@@ -1,5 +1,6 @@
+import { hasRole, isDescription, isItemBoundary, isNumber, readCount, type Token } from '@safi/core/language';
+
 import { isQuantity, isSmallCount } from './isQuantity';
-import { hasRole, isDescription, isItemBoundary, isNumber, readCount, type Token } from './token';
 
 const MAX_MODEL_NUMBER = 365;
 

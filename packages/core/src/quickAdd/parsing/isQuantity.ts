@@ -1,5 +1,6 @@
+import { hasRole, isDescription, isNumber, isVerb, readCount, type Token } from '@safi/core/language';
+
 import { findItemCategoryId } from '../findItemCategoryId';
-import { hasRole, isDescription, isNumber, isVerb, readCount, type Token } from './token';
 
 const MAX_SMALL_COUNT = 12;
 const MAX_BULK_COUNT = 500;

@@ -1,4 +1,5 @@
-import { buildTestData } from '../../testing';
+import { buildTestData } from '@safi/core/testing';
+
 import { parseQuickAdd } from './parseQuickAdd';
 
 /** A Friday. */

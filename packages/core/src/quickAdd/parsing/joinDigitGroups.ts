@@ -1,4 +1,4 @@
-import { hasRole, isDescription, isVerb, mergeTokens, type Token, type TokenMatch } from './token';
+import { hasRole, isDescription, isVerb, mergeTokens, type Token, type TokenMatch } from '@safi/core/language';
 
 const GROUP_SEPARATOR = /^[\s'’]$/;
 const SPACE_GROUPED_DIGITS = /^[1-9]\d{0,2}(?: \d{3})+(?:[.,]\d+)?$/;

@@ -1,6 +1,6 @@
+import { buildTestData } from '@safi/core/testing';
 import fc from 'fast-check';
 
-import { buildTestData } from '../../testing';
 import { MAX_QUICK_ADD_LENGTH, parseQuickAdd } from './parseQuickAdd';
 
 /** A Friday. */

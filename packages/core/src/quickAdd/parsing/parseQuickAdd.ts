@@ -1,27 +1,32 @@
-import type { LocalDate } from '../../calendar';
-import { listPaymentWallets } from '../../ledger';
-import type { AccountData, Debt } from '../../records';
-import type { TextSpan } from '../../text';
-import { createLexicon } from '../vocabulary/lexicon';
+import type { LocalDate } from '@safi/core/calendar';
+import {
+  isLinkingWord,
+  isVerb,
+  readCurrencies,
+  readDates,
+  readNumbers,
+  splitWords,
+  tagWords,
+  type TextSpan,
+  type Token,
+} from '@safi/core/language';
+import { listPaymentWallets } from '@safi/core/ledger';
+import type { AccountData, Debt } from '@safi/core/records';
+import { createLexicon } from '@safi/core/wallets';
+
 import { joinDigitGroups } from './joinDigitGroups';
 import { readAbbreviatedWith } from './readAbbreviatedWith';
-import { readCurrencies } from './readCurrencies';
-import { readDates } from './readDates';
 import { readDescription } from './readDescription';
 import { readKind, type KindReading } from './readKind';
 import { readLastDigits } from './readLastDigits';
 import { readLoan, type LoanReading } from './readLoan';
 import { readModelCodes } from './readModelCodes';
-import { readNumbers } from './readNumbers';
 import { readSeparatedPayBack } from './readSeparatedPayBack';
 import { readTotal, type ItemAmount } from './readTotal';
 import { readTransportLabels } from './readTransportLabels';
 import { removeListMarkers } from './removeListMarkers';
 import { joinFragments, splitClauses } from './splitClauses';
 import { splitItems, type ItemTokens } from './splitItems';
-import { splitWords } from './splitWords';
-import { tagWords } from './tagWords';
-import { isLinkingWord, isVerb, type Token } from './token';
 
 export const MAX_QUICK_ADD_LENGTH = 1000;
 

@@ -1,5 +1,5 @@
-import { findCategoryId } from '../../merchants';
-import { hasRole, isDescription, isNumber, isVerb, type Token } from './token';
+import { hasRole, isDescription, isNumber, isVerb, type Token } from '@safi/core/language';
+import { findCategoryId } from '@safi/core/reference';
 
 const ARABIZI_SPELLING = /\d[a-z]/;
 

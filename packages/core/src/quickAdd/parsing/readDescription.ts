@@ -1,6 +1,7 @@
-import { MAX_NAME_LENGTH } from '../../records';
+import { hasRole, isLinkingWord, isModifier, isVerb, type Token } from '@safi/core/language';
+import { MAX_NAME_LENGTH } from '@safi/core/records';
+
 import type { ItemTokens } from './splitItems';
-import { hasRole, isLinkingWord, isModifier, isVerb, type Token } from './token';
 
 function isContent(token: Token): boolean {
   return !isLinkingWord(token) && !hasRole(token, 'times');

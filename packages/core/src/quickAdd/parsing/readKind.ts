@@ -1,9 +1,17 @@
-import type { EntryKind } from '../../transactions';
-import { PASSIVE_PAID_WORD, SOLD_OR_SENT_WORD } from '../vocabulary/grammar';
-import type { WalletHint } from '../vocabulary/meaning';
+import {
+  hasRole,
+  isDescription,
+  isNamePart,
+  PASSIVE_PAID_WORD,
+  SOLD_OR_SENT_WORD,
+  type Role,
+  type Token,
+  type WalletHint,
+} from '@safi/core/language';
+import type { EntryKind } from '@safi/core/transactions';
+
 import type { LoanReading } from './readLoan';
 import type { ItemTokens } from './splitItems';
-import { hasRole, isDescription, isNamePart, type Role, type Token } from './token';
 
 /** A word with the preposition ل, but not لابتوب, لعبة or لبس. */
 const RECIPIENT = /^ل(?!اب ?توب|اب$|عب|بس)/;

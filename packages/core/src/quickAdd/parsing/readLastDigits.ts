@@ -1,5 +1,5 @@
-import type { Wallet } from '../../records';
-import { hasRole, isLinkingWord, isNumber, type Token } from './token';
+import { hasRole, isLinkingWord, isNumber, type Token } from '@safi/core/language';
+import type { Wallet } from '@safi/core/records';
 
 /** Whether the number after `previousTokens`, nearest first, identifies a card or account. */
 function isLastDigits(digits: string, isKnown: boolean, [first, second]: readonly Token[]): boolean {

@@ -1,9 +1,9 @@
-import { findCategoryId } from '../../merchants';
-import type { Debt } from '../../records';
+import { DEBT_NOUNS, hasRole, isNamePart, RETURNED_OR_REPAID_WORD, type Role, type Token } from '@safi/core/language';
+import type { Debt } from '@safi/core/records';
+import { findCategoryId } from '@safi/core/reference';
+
 import { listPersonDebts, RECIPIENT_PREFIX } from '../personDebts';
-import { DEBT_NOUNS, RETURNED_OR_REPAID_WORD } from '../vocabulary/grammar';
 import type { ItemTokens } from './splitItems';
-import { hasRole, isNamePart, type Role, type Token } from './token';
 
 export interface LoanReading {
   direction: Debt['direction'];

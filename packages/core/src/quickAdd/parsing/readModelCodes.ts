@@ -1,4 +1,4 @@
-import { hasRole, mergeTokens, type Token, type TokenMatch } from './token';
+import { hasRole, mergeTokens, type Token, type TokenMatch } from '@safi/core/language';
 
 /** An attached "a" needs no hyphen, since it would otherwise be the article. */
 const MODEL_CODE = /^(?:[a-z]{1,2}-|a)\d+$/i;

@@ -1,5 +1,12 @@
-import { PAY_BACK_PARTICLE, PAY_BACK_ROLES } from '../vocabulary/grammar';
-import { hasRole, isNamePart, isNumber, type Role, type Token } from './token';
+import {
+  hasRole,
+  isNamePart,
+  isNumber,
+  PAY_BACK_PARTICLE,
+  PAY_BACK_ROLES,
+  type Role,
+  type Token,
+} from '@safi/core/language';
 
 /**
  * Only a name and then an amount can precede the particle, and no word follows it.

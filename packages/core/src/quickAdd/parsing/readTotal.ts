@@ -1,7 +1,6 @@
-import type { TextSpan } from '../../text';
-import { formatValue, readValue } from './readNumbers';
+import { formatValue, hasRole, isNumber, readCount, readValue, type TextSpan, type Token } from '@safi/core/language';
+
 import type { ItemTokens } from './splitItems';
-import { hasRole, isNumber, readCount, type Token } from './token';
 
 const MAX_QUANTITY = 999;
 

@@ -1,8 +1,7 @@
-import { createLazyGetter } from '../../lazy';
-import { parseTermList, type TermList } from '../../merchants/termList';
-import { getPhraseKey } from '../vocabulary/lexicon';
+import { getPhraseKey, hasRole, isLinkingWord, parseTermList, type TermList, type Token } from '@safi/core/language';
+import { createLazyGetter } from '@safi/core/primitives';
+
 import { FARE_WORDS, FUEL_WORDS, LONG_DISTANCE_WORDS, OCTANE_RATINGS, TRANSIT_WORDS } from '../vocabulary/transport';
-import { hasRole, isLinkingWord, type Token } from './token';
 
 const ROUTE_NUMBER = /^\d{1,4}$/;
 /** Four digits may identify a card instead: "gas 90 4417". */

@@ -1,4 +1,4 @@
-import type { Token } from './token';
+import type { Token } from '@safi/core/language';
 
 /** The "1." or "2)" that opens a line of a numbered list. */
 const LIST_MARKER = /^[ \t]*\p{Nd}{1,2}[.)](?= *\p{L}.*\p{Nd})/gmu;

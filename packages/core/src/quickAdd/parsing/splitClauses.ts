@@ -1,4 +1,13 @@
-import { hasRole, isDescription, isLinkingWord, isModifier, isNumber, isVerb, readCount, type Token } from './token';
+import {
+  hasRole,
+  isDescription,
+  isLinkingWord,
+  isModifier,
+  isNumber,
+  isVerb,
+  readCount,
+  type Token,
+} from '@safi/core/language';
 
 const MAX_ORDER_COUNT = 5;
 

@@ -1,5 +1,6 @@
+import { hasRole, isDescription, isItemBoundary, isLinkingWord, isModifier, type Token } from '@safi/core/language';
+
 import { findAmounts } from './findAmounts';
-import { hasRole, isDescription, isItemBoundary, isLinkingWord, isModifier, type Token } from './token';
 
 export interface ItemTokens {
   tokens: readonly Token[];

@@ -1,13 +1,15 @@
-import { resolveMoney } from '../../alerts/fields/resolveMoney';
-import { getLocalDate, getLocalTime, type Instant } from '../../calendar';
-import { getCountry } from '../../countries';
-import { findWallet } from '../../ledger';
-import type { Money } from '../../money';
-import type { AccountData, Wallet } from '../../records';
-import type { TransactionEntry } from '../../transactions';
+import { getLocalDate, getLocalTime, type Instant } from '@safi/core/calendar';
+import { resolveMoney } from '@safi/core/capture';
+import { findWallet } from '@safi/core/ledger';
+import type { Money } from '@safi/core/money';
+import type { AccountData, Wallet } from '@safi/core/records';
+import { getCountry } from '@safi/core/reference';
+import type { TransactionEntry } from '@safi/core/transactions';
+import { listHintedWallets } from '@safi/core/wallets';
+
 import type { QuickAddItem } from '../parsing/parseQuickAdd';
 import { selectCategory } from './selectCategory';
-import { listHintedWallets, selectWallet } from './selectWallet';
+import { selectWallet } from './selectWallet';
 
 export type QuickAddError = 'missingAmount' | 'invalidAmount' | 'missingWallet';
 

@@ -1,13 +1,13 @@
-import { getMovementKind } from '../../ledger';
-import { groupBy } from '../../lists';
-import { getMerchantKey } from '../../merchants';
+import { getMovementKind } from '@safi/core/ledger';
+import { groupBy } from '@safi/core/primitives';
 import {
   memoizeByPartition,
   type AccountData,
   type Direction,
   type MonthPartition,
   type Transaction,
-} from '../../records';
+} from '@safi/core/records';
+import { getMerchantKey } from '@safi/core/reference';
 
 /** Bounds the work of a keystroke, however long the history is. */
 const SEARCHED_MONTH_COUNT = 6;

@@ -1,7 +1,4 @@
-import fc from 'fast-check';
-
-import { EMPTY_DRAFT, planQuickAdd, previewQuickAdd, sumRows } from '..';
-import type { AccountData } from '../../records';
+import type { AccountData } from '@safi/core/records';
 import {
   buildTestData,
   buildTestTransaction,
@@ -10,7 +7,12 @@ import {
   TEST_LEDGER_ID,
   TEST_NOW,
   type TestRecords,
-} from '../../testing';
+} from '@safi/core/testing';
+import fc from 'fast-check';
+
+import { EMPTY_DRAFT } from '../draft';
+import { planQuickAdd } from '../planQuickAdd';
+import { previewQuickAdd, sumRows } from './previewQuickAdd';
 
 const bank = buildTestWallet({ name: 'Everyday', last4: ['2046'], institutionId: 'eg-cib' });
 const wallets = [

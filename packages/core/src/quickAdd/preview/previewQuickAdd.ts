@@ -1,15 +1,17 @@
-import { getLocalDate, type Instant } from '../../calendar';
-import { findWallet, getCategory, UNTRACKED_DEBT_ID } from '../../ledger';
-import { sumBy } from '../../lists';
-import { MAX_AMOUNT_MINOR, type Money } from '../../money';
-import type { AccountData, Debt, Draft, Transaction } from '../../records';
-import { buildNewTransaction, suggestCategoryId, type TransactionEntry } from '../../transactions';
+import { getLocalDate, type Instant } from '@safi/core/calendar';
+import { findWallet, UNTRACKED_DEBT_ID } from '@safi/core/ledger';
+import { MAX_AMOUNT_MINOR, type Money } from '@safi/core/money';
+import { sumBy } from '@safi/core/primitives';
+import type { AccountData, Debt, Draft, Transaction } from '@safi/core/records';
+import { getCategory } from '@safi/core/reference';
+import { buildNewTransaction, suggestCategoryId, type TransactionEntry } from '@safi/core/transactions';
+import { includeCashWallet } from '@safi/core/wallets';
+
 import type { QuickAddDraft } from '../draft';
 import { parseQuickAdd, type QuickAddItem } from '../parsing/parseQuickAdd';
 import { buildItemEntry, type QuickAddError } from './buildItemEntry';
 import { getEditedFields } from './rowEdits';
 import { isUntrackedLoan, selectDebt } from './selectDebt';
-import { includeCashWallet } from './selectWallet';
 
 export interface EntryRow {
   item: QuickAddItem;

@@ -1,5 +1,6 @@
-import type { TextSpan } from '../../text';
-import type { TransactionEntry } from '../../transactions';
+import type { TextSpan } from '@safi/core/language';
+import type { TransactionEntry } from '@safi/core/transactions';
+
 import type { QuickAddItem } from '../parsing/parseQuickAdd';
 
 /** What the user changed in one row of the preview. */

@@ -1,8 +1,9 @@
-import { findMerchantRule } from '../../captures';
-import { getCategory, listCategories, type CategoryDefinition } from '../../ledger';
-import { splitIntoTokens } from '../../merchants';
-import { memoizeByPartition, type AccountData, type Category } from '../../records';
-import { getEntryCategoryKind, suggestCategoryId, type TransactionEntry } from '../../transactions';
+import { findMerchantRule } from '@safi/core/capture';
+import { splitIntoTokens } from '@safi/core/language';
+import { memoizeByPartition, type AccountData, type Category } from '@safi/core/records';
+import { getCategory, listCategories, type CategoryDefinition } from '@safi/core/reference';
+import { getEntryCategoryKind, suggestCategoryId, type TransactionEntry } from '@safi/core/transactions';
+
 import { findItemCategoryId } from '../findItemCategoryId';
 import type { QuickAddItem } from '../parsing/parseQuickAdd';
 import { listPastEntries } from './pastChoices';

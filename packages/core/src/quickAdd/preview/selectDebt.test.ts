@@ -1,8 +1,11 @@
-import { editItem, EMPTY_DRAFT, planQuickAdd, previewQuickAdd } from '..';
-import { listDebtProgress } from '../../debts';
-import { getMovementKind } from '../../ledger';
-import { buildTestData, buildTestWallet, createTestAccount, TEST_NOW } from '../../testing';
-import { toTransactionEntry } from '../../transactions';
+import { getMovementKind } from '@safi/core/ledger';
+import { listDebtProgress } from '@safi/core/plans';
+import { buildTestData, buildTestWallet, createTestAccount, TEST_NOW } from '@safi/core/testing';
+import { toTransactionEntry } from '@safi/core/transactions';
+
+import { editItem, EMPTY_DRAFT } from '../draft';
+import { planQuickAdd } from '../planQuickAdd';
+import { previewQuickAdd } from './previewQuickAdd';
 
 const wallets = [buildTestWallet()];
 

@@ -1,7 +1,8 @@
-import type { Instant } from '../../calendar';
-import { isLedgerOwner } from '../../ledger';
-import { deriveId, MAX_NAME_LENGTH, type AccountData, type Debt, type Draft } from '../../records';
-import { suggestCategoryId, type TransactionEntry } from '../../transactions';
+import type { Instant } from '@safi/core/calendar';
+import { isLedgerOwner } from '@safi/core/ledger';
+import { deriveId, MAX_NAME_LENGTH, type AccountData, type Debt, type Draft } from '@safi/core/records';
+import { suggestCategoryId, type TransactionEntry } from '@safi/core/transactions';
+
 import type { QuickAddItem } from '../parsing/parseQuickAdd';
 import { getPersonKey, listPersonDebts } from '../personDebts';
 

@@ -1,6 +1,8 @@
-import { isLedgerOwner, listPaymentWallets, planCashWallet } from '../../ledger';
-import { GENERATED_UPDATED_AT, memoizeByPartition, type AccountData, type Direction, type Wallet } from '../../records';
-import type { WalletHint } from '../vocabulary/meaning';
+import type { WalletHint } from '@safi/core/language';
+import { listPaymentWallets } from '@safi/core/ledger';
+import type { AccountData, Direction, Wallet } from '@safi/core/records';
+import { listHintedWallets } from '@safi/core/wallets';
+
 import { isTypedBy, listHabitualWalletIds, listPastEntries } from './pastChoices';
 
 interface WalletQuery {
@@ -8,23 +10,6 @@ interface WalletQuery {
   currency: string;
   direction: Direction;
   description: string;
-}
-
-/** Returns `data` with the Cash wallet that saving would create. A member of a shared ledger cannot create one. */
-export const includeCashWallet = memoizeByPartition((data: AccountData): AccountData => {
-  const { wallet, changes } = planCashWallet(data, data.ledger.currency);
-  if (changes.length === 0 || !isLedgerOwner(data)) return data;
-  const { createdBy, deviceId } = data.ledger;
-  const cashWallet = { ...wallet, createdBy, deviceId, updatedAt: GENERATED_UPDATED_AT, deleted: false };
-  return { ...data, wallets: [...data.wallets.filter(({ id }) => id !== wallet.id), cashWallet] };
-});
-
-/** A debit card is a bank wallet, so "card" falls back to one. */
-export function listHintedWallets(data: AccountData, hint: WalletHint | undefined): Wallet[] {
-  if (!hint) return [];
-  const wallets = listPaymentWallets(includeCashWallet(data));
-  const matches = wallets.filter(({ id, type }) => (hint.id === undefined ? type === hint.type : id === hint.id));
-  return matches.length === 0 && hint.type === 'card' ? listHintedWallets(data, { type: 'bank' }) : matches;
 }
 
 /** Card payments arrive as bank texts, so a typed expense follows only typed ones, and is otherwise cash. */

@@ -1,4 +1,4 @@
-import type { TermList } from '../../merchants/termList';
+import type { TermList } from '@safi/core/language';
 
 /** Vehicles that are known by a route number, and whose fare is seldom in the thousands. */
 export const TRANSIT_WORDS: TermList = `bus, tram, metro, subway, minibus, otobis, otobees, autobis

@@ -1,6 +1,5 @@
+import { isCurrencyCode, MAX_AMOUNT_MINOR } from '@safi/core/money';
 import { z } from 'zod';
-
-import { isCurrencyCode, MAX_AMOUNT_MINOR } from '../../money';
 
 export const MAX_NAME_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 1000;

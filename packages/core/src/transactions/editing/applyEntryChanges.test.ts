@@ -1,9 +1,9 @@
+import { getMovementKind } from '@safi/core/ledger';
+import { sumBy } from '@safi/core/primitives';
+import { transactionSchema, type Transaction } from '@safi/core/records';
+import { buildTestData, buildTestTransaction, buildTestWallet, TEST_LEDGER_ID, TEST_NOW } from '@safi/core/testing';
 import fc from 'fast-check';
 
-import { getMovementKind } from '../../ledger';
-import { sumBy } from '../../lists';
-import { transactionSchema, type Transaction } from '../../records';
-import { buildTestData, buildTestTransaction, buildTestWallet, TEST_LEDGER_ID, TEST_NOW } from '../../testing';
 import { applyEntryChanges } from './applyEntryChanges';
 import type { TransactionEntry } from './entry';
 

@@ -1,7 +1,8 @@
-import type { Instant } from '../../calendar';
-import { findWallet, rescaleSplits } from '../../ledger';
-import { scaleAmount } from '../../money';
-import type { AccountData, Draft, Transaction } from '../../records';
+import type { Instant } from '@safi/core/calendar';
+import { findWallet, rescaleSplits } from '@safi/core/ledger';
+import { scaleAmount } from '@safi/core/money';
+import type { AccountData, Draft, Transaction } from '@safi/core/records';
+
 import { buildEntryTransaction } from './buildEntryTransaction';
 import { getEntryInstant, toTransactionEntry, type TransactionEntry } from './entry';
 

@@ -1,5 +1,6 @@
-import { buildTransaction, findWallet } from '../../ledger';
-import type { AccountData, Draft, Transaction } from '../../records';
+import { buildTransaction, findWallet } from '@safi/core/ledger';
+import type { AccountData, Draft, Transaction } from '@safi/core/records';
+
 import { classifyEntry, type TransactionEntry } from './entry';
 
 type BaseFields = Partial<Draft<Transaction>> & Pick<Transaction, 'id' | 'source' | 'occurredAt'>;

@@ -1,4 +1,5 @@
-import { buildTestTransaction, TEST_NOW, TEST_TIME_ZONE } from '../../testing';
+import { buildTestTransaction, TEST_NOW, TEST_TIME_ZONE } from '@safi/core/testing';
+
 import { getEntryChanges, getEntryInstant, toTransactionEntry } from './entry';
 
 const entry = toTransactionEntry(buildTestTransaction({ note: 'Lunch', billedMinor: 500 }), TEST_TIME_ZONE);

@@ -1,6 +1,6 @@
-import { getInstant, getLocalDate, getLocalTime, MINUTE_MS, type Instant, type LocalDate } from '../../calendar';
-import { isOwnMovement } from '../../ledger';
-import type { Direction, Draft, Transaction } from '../../records';
+import { getInstant, getLocalDate, getLocalTime, MINUTE_MS, type Instant, type LocalDate } from '@safi/core/calendar';
+import { isOwnMovement } from '@safi/core/ledger';
+import type { Direction, Draft, Transaction } from '@safi/core/records';
 
 export const ENTRY_KINDS = ['expense', 'income', 'refund', 'transfer'] as const;
 /** `transfer` is a movement between own accounts. A transfer to another person is an `expense`. */

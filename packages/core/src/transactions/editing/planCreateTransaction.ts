@@ -1,8 +1,15 @@
-import type { Instant } from '../../calendar';
-import { planTypedEntries } from '../../captures';
-import { findWallet, planActiveDay } from '../../ledger';
-import { scaleAmount } from '../../money';
-import { findInPartitions, type AccountData, type Draft, type RecordChange, type Transaction } from '../../records';
+import type { Instant } from '@safi/core/calendar';
+import { planTypedEntries } from '@safi/core/capture';
+import { findWallet, planActiveDay } from '@safi/core/ledger';
+import { scaleAmount } from '@safi/core/money';
+import {
+  findInPartitions,
+  type AccountData,
+  type Draft,
+  type RecordChange,
+  type Transaction,
+} from '@safi/core/records';
+
 import { buildEntryTransaction } from './buildEntryTransaction';
 import { getEntryInstant, type TransactionEntry } from './entry';
 import { getRefundSplits } from './planUpdateTransaction';

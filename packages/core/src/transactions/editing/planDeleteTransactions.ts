@@ -1,11 +1,12 @@
-import { findWallet } from '../../ledger';
+import { findWallet } from '@safi/core/ledger';
 import {
   findDeletedInPartitions,
   findInPartitions,
   type AccountData,
   type RecordChange,
   type Transaction,
-} from '../../records';
+} from '@safi/core/records';
+
 import { canChangeTransaction, listChangeableTransactions } from './planUpdateTransaction';
 
 /** False once the capture is back in the inbox or joined to another transaction: restoring would count it twice. */

@@ -1,12 +1,19 @@
-import { getMonth, type Instant } from '../../calendar';
+import { getMonth, type Instant } from '@safi/core/calendar';
 import {
   getMerchantCorrection,
   planApplyToEarlier,
   planLearnMerchant,
   planMarkOwnTransfer,
   type MerchantCorrection,
-} from '../../captures';
-import { createMonthPartition, type AccountData, type Draft, type RecordChange, type Transaction } from '../../records';
+} from '@safi/core/capture';
+import {
+  createMonthPartition,
+  type AccountData,
+  type Draft,
+  type RecordChange,
+  type Transaction,
+} from '@safi/core/records';
+
 import { applyEntryChanges } from './applyEntryChanges';
 import type { TransactionEntry } from './entry';
 import { getChangeableTransaction, planReplaceTransaction } from './planUpdateTransaction';

@@ -1,5 +1,5 @@
-import { getMerchantCorrection, planLearnMerchant } from '../../captures';
-import { getCategory, getMovementKind, rescaleSplits } from '../../ledger';
+import { getMerchantCorrection, planLearnMerchant } from '@safi/core/capture';
+import { getMovementKind, rescaleSplits } from '@safi/core/ledger';
 import {
   findInPartitions,
   type AccountData,
@@ -7,7 +7,9 @@ import {
   type Draft,
   type RecordChange,
   type Transaction,
-} from '../../records';
+} from '@safi/core/records';
+import { getCategory } from '@safi/core/reference';
+
 import { listChangeableTransactions, planReplaceTransaction } from './planUpdateTransaction';
 
 /** Returns the kind of category that `transaction` takes, or undefined when it is neither spending nor income. */

@@ -1,5 +1,12 @@
-import { planUnlinkRefund } from '../../captures';
-import { findInPartitions, type AccountData, type Draft, type RecordChange, type Transaction } from '../../records';
+import { planUnlinkRefund } from '@safi/core/capture';
+import {
+  findInPartitions,
+  type AccountData,
+  type Draft,
+  type RecordChange,
+  type Transaction,
+} from '@safi/core/records';
+
 import { listRefunds } from '../refunds';
 import { getEntryKind } from './entry';
 

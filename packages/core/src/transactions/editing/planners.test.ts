@@ -1,8 +1,9 @@
-import { DAY_MS } from '../../calendar';
-import { planAcceptCapture, planIngestAlerts, planUndoCaptures } from '../../captures';
-import { findWallet, getRangeTotals, getWalletBalance } from '../../ledger';
-import { findInPartitions, type AccountData, type RecordChange, type Transaction } from '../../records';
-import { buildTestTransaction, buildTestWallet, createTestAccount, TEST_NOW, TEST_TIME_ZONE } from '../../testing';
+import { DAY_MS } from '@safi/core/calendar';
+import { planAcceptCapture, planIngestAlerts, planUndoCaptures } from '@safi/core/capture';
+import { findWallet, getRangeTotals, getWalletBalance } from '@safi/core/ledger';
+import { findInPartitions, type AccountData, type RecordChange, type Transaction } from '@safi/core/records';
+import { buildTestTransaction, buildTestWallet, createTestAccount, TEST_NOW, TEST_TIME_ZONE } from '@safi/core/testing';
+
 import { toTransactionEntry } from './entry';
 import { planCreateTransaction } from './planCreateTransaction';
 import { planDeleteTransactions, planRestoreTransactions } from './planDeleteTransactions';

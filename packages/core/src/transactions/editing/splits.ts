@@ -1,6 +1,7 @@
-import { toCategoryFields, type CategoryAmount } from '../../ledger';
-import { sumBy } from '../../lists';
-import type { AccountData, RecordChange } from '../../records';
+import { toCategoryFields, type CategoryAmount } from '@safi/core/ledger';
+import { sumBy } from '@safi/core/primitives';
+import type { AccountData, RecordChange } from '@safi/core/records';
+
 import { getChangeableTransaction, planReplaceTransaction } from './planUpdateTransaction';
 
 /** Negative when `parts` exceed `totalMinor`. */

@@ -1,5 +1,6 @@
-import { getCategory } from '../../ledger';
-import { buildTestData, buildTestTransaction, TEST_LEDGER_ID } from '../../testing';
+import { getCategory } from '@safi/core/reference';
+import { buildTestData, buildTestTransaction, TEST_LEDGER_ID } from '@safi/core/testing';
+
 import { listFrequentCategories, suggestCategoryId } from './suggestCategory';
 
 test('does not suggest an expense category for income', () => {

@@ -1,7 +1,8 @@
-import { getCategory, getMovementKind, listCategories, type CategoryDefinition } from '../../ledger';
-import { groupBy } from '../../lists';
-import { findCategoryId } from '../../merchants';
-import type { AccountData, Category } from '../../records';
+import { getMovementKind } from '@safi/core/ledger';
+import { groupBy } from '@safi/core/primitives';
+import type { AccountData, Category } from '@safi/core/records';
+import { findCategoryId, getCategory, listCategories, type CategoryDefinition } from '@safi/core/reference';
+
 import type { EntryKind } from './entry';
 
 const RECENT_MONTH_COUNT = 3;

@@ -1,4 +1,4 @@
-import { addDays, getPeriod, shiftPeriod, type DateRange, type LocalDate } from '../../calendar';
+import { addDays, getPeriod, shiftPeriod, type DateRange, type LocalDate } from '@safi/core/calendar';
 
 export const DATE_PRESETS = ['thisMonth', 'lastMonth', 'last7Days', 'last3Months', 'thisYear', 'allTime'] as const;
 export type DatePreset = (typeof DATE_PRESETS)[number];

@@ -1,6 +1,7 @@
-import type { DateRange } from '../../calendar';
-import { getMovementKind, getTransactionEffect, type MovementKind, type TotalsScope } from '../../ledger';
-import { getMerchantKey } from '../../merchants';
+import type { DateRange } from '@safi/core/calendar';
+import { getMovementKind, getTransactionEffect, type MovementKind, type TotalsScope } from '@safi/core/ledger';
+import { getMerchantKey } from '@safi/core/reference';
+
 import { hasCategory } from './hasCategory';
 import { createSearchPredicates, type SearchData, type TransactionPredicate } from './search';
 

@@ -1,5 +1,5 @@
-import { getMovementKind } from '../../ledger';
-import type { Transaction } from '../../records';
+import { getMovementKind } from '@safi/core/ledger';
+import type { Transaction } from '@safi/core/records';
 
 /** True when the amount, a split or the fee counts toward one of `categoryIds`. */
 export function hasCategory(transaction: Transaction, categoryIds: ReadonlySet<string>): boolean {

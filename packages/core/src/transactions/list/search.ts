@@ -1,29 +1,18 @@
-import { listCategories } from '../../ledger';
-import { getCurrencyExponent, parseAmount } from '../../money';
-import { memoizeByPartition, type AccountData, type Ledger, type Transaction } from '../../records';
-import { normalizeForSearch } from '../../text';
+import { createTransliterationPredicate, normalizeForSearch, parseAmount } from '@safi/core/language';
+import { getCurrencyExponent } from '@safi/core/money';
+import { memoizeByText } from '@safi/core/primitives';
+import { memoizeByPartition, type AccountData, type Ledger, type Transaction } from '@safi/core/records';
+import { listCategories } from '@safi/core/reference';
+
 import { hasCategory } from './hasCategory';
-import { createTransliterationPredicate } from './transliteration';
 
 export type SearchData = Pick<AccountData, 'ledger' | 'categories'>;
 export type TransactionPredicate = (transaction: Transaction) => boolean;
 
-type TextFunction<Result> = (text: string) => Result;
-
-function memoizeByText<Result extends NonNullable<unknown>>(compute: TextFunction<Result>): TextFunction<Result> {
-  const resultByText = new Map<string, Result>();
-  return (text) => {
-    let result = resultByText.get(text);
-    if (result === undefined) {
-      result = compute(text);
-      resultByText.set(text, result);
-    }
-    return result;
-  };
-}
-
 /** Each distinct merchant and note is normalized once, and the cache is released with the ledger record. */
-const getNormalizer = memoizeByPartition<Ledger, [], TextFunction<string>>(() => memoizeByText(normalizeForSearch));
+const getNormalizer = memoizeByPartition<Ledger, [], (text: string) => string>(() =>
+  memoizeByText(normalizeForSearch, Infinity),
+);
 
 /** "280" matches 280.00 to 280.99, and "280.5" matches 280.50 only. `endMinor` is exclusive. */
 function getAmountRange(term: string, currency: string): { startMinor: number; endMinor: number } {
@@ -47,13 +36,14 @@ function createAmountPredicate(term: string): TransactionPredicate {
 
 function createTermPredicate(data: SearchData, term: string): TransactionPredicate {
   const normalizeText = getNormalizer(data.ledger);
-  const includesTerm = memoizeByText((text) => normalizeText(text).includes(term));
+  const includesTerm = memoizeByText((text) => normalizeText(text).includes(term), Infinity);
   const categories = listCategories(data).filter(({ name, nameAr }) => includesTerm(name) || includesTerm(nameAr));
   const categoryIds = categories.length > 0 ? new Set(categories.map(({ id }) => id)) : undefined;
   // A term that names a category is not transliterated, so that unrelated merchants stay out of its total.
   const hasTransliteration = categoryIds ? undefined : createTransliterationPredicate(term);
   const matchesMerchant = memoizeByText(
     (name) => includesTerm(name) || hasTransliteration?.(normalizeText(name)) === true,
+    Infinity,
   );
   const matchesAmount = /\d/.test(term) ? createAmountPredicate(term) : undefined;
 

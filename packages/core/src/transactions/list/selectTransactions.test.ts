@@ -1,5 +1,6 @@
-import { getRangeTotals } from '../../ledger';
-import { buildTestData, buildTestTransaction } from '../../testing';
+import { getRangeTotals } from '@safi/core/ledger';
+import { buildTestData, buildTestTransaction } from '@safi/core/testing';
+
 import type { TransactionFilter } from './filter';
 import { createTransactionSelector } from './selectTransactions';
 

@@ -1,7 +1,8 @@
-import { isDateInRange, type LocalDate } from '../../calendar';
-import { getPartitionsInRange, getTransactionEffect, sumTransactionEffects, type Totals } from '../../ledger';
-import { groupBy, sumBy } from '../../lists';
-import { memoizeByPartition, type MonthPartition, type MonthPartitions, type Transaction } from '../../records';
+import { isDateInRange, type LocalDate } from '@safi/core/calendar';
+import { getPartitionsInRange, getTransactionEffect, sumTransactionEffects, type Totals } from '@safi/core/ledger';
+import { groupBy, sumBy } from '@safi/core/primitives';
+import { memoizeByPartition, type MonthPartition, type MonthPartitions, type Transaction } from '@safi/core/records';
+
 import { createFilterPredicates, type TransactionFilter } from './filter';
 import type { SearchData } from './search';
 

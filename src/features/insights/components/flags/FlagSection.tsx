@@ -4,9 +4,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, ItemRow, RowGroup, SectionHeader } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAccountData } from '../../../../storage';
+import { Button, ItemRow, RowGroup, SectionHeader } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { FLAG_ICONS } from '../../flagIcons';
 import { useFlagActions } from '../../hooks/useFlagActions';
 import { useFlagText } from '../../hooks/useFlagText';

@@ -1,10 +1,10 @@
 import type { Flag } from '@safi/core/insights';
 import type { ReactNode } from 'react';
 
-import { Button, RowGroup, Sheet, Text, type Action } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
-import { TransactionRow } from '../../../transactions/components/TransactionRow';
+import { Button, RowGroup, Sheet, Text, type Action } from '@/components';
+import { TransactionRow } from '@/features/transactions';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useFlagActions } from '../../hooks/useFlagActions';
 import { useFlagText } from '../../hooks/useFlagText';
 

@@ -2,9 +2,9 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
 
-import { Button, ItemRow, RowGroup, Sheet } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAccountData } from '../../../../storage';
+import { Button, ItemRow, RowGroup, Sheet } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { useFlagActions } from '../../hooks/useFlagActions';
 
 export function NormalMerchantsRow(): ReactNode {

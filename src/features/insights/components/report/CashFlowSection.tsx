@@ -2,9 +2,9 @@ import type { CashFlow, Report } from '@safi/core/insights';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AmountText, BarChart, Card, KeyValueRow, SectionHeader, Text } from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
-import { useAccountData } from '../../../../storage';
+import { AmountText, BarChart, Card, KeyValueRow, SectionHeader, Text } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { useFormatPeriodMonth } from '../../hooks/useFormatPeriodMonth';
 import { describeBars } from '../MonthlyBars';
 

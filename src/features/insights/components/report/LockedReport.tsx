@@ -1,9 +1,9 @@
 import type { CashFlow } from '@safi/core/insights';
 import type { ReactNode } from 'react';
 
-import { ProLockedState } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useProFeature } from '../../../pro/hooks/useProFeature';
+import { ProLockedState } from '@/components';
+import { useProFeature } from '@/features/account';
+import { useTranslation } from '@/i18n';
 import { CashFlowChart } from './CashFlowSection';
 
 /** With more than one month, the preview is the shape of the user's own cash flow. */

@@ -1,24 +1,16 @@
 import type { DateRange } from '@safi/core/calendar';
 import type { CategoryChange, Report, Summary } from '@safi/core/insights';
-import { getCategory } from '@safi/core/ledger';
+import { getCategory } from '@safi/core/reference';
 import Percent from 'lucide-react-native/icons/percent';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import {
-  AmountText,
-  CategoryAvatar,
-  ItemRow,
-  RowGroup,
-  SectionHeader,
-  StatusPill,
-  useIsStacked,
-} from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
-import { useAccountData } from '../../../../storage';
+import { AmountText, CategoryAvatar, ItemRow, RowGroup, SectionHeader, StatusPill, useIsStacked } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAccountData } from '@/storage';
 import { MerchantRankRow } from '../RankRows';
 import { CashFlowSection } from './CashFlowSection';
 import { StorySection } from './StorySection';

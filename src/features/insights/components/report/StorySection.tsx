@@ -1,5 +1,5 @@
 import type { StoryFact } from '@safi/core/insights';
-import { getCategory } from '@safi/core/ledger';
+import { getCategory } from '@safi/core/reference';
 import type { LucideIcon } from 'lucide-react-native';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
@@ -8,11 +8,11 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import type { ReactNode } from 'react';
 
-import { EmphasizedText, IconCircle, RowGroup, SectionHeader, Touchable, useIsStacked } from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
-import { useAccountData } from '../../../../storage';
-import type { Tint } from '../../../../theme';
+import { EmphasizedText, IconCircle, RowGroup, SectionHeader, Touchable, useIsStacked } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAccountData } from '@/storage';
+import type { Tint } from '@/theme';
 
 const FACT_ICONS: Record<StoryFact['kind'], { icon: LucideIcon; tint: Tint }> = {
   surplus: { icon: PiggyBank, tint: 'green' },

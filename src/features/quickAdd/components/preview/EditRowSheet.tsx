@@ -1,13 +1,12 @@
-import { editItem, includeCashWallet, type EntryRow } from '@safi/core/quickAdd';
+import { editItem, type EntryRow } from '@safi/core/quickAdd';
 import { toTransactionEntry } from '@safi/core/transactions';
+import { includeCashWallet } from '@safi/core/wallets';
 import { useState, type ReactNode } from 'react';
 
-import { Sheet } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAccountData } from '../../../../storage';
-import { TransactionFields } from '../../../transactions/components/TransactionFields';
-import { toFormValues } from '../../../transactions/form/formValues';
-import { useTransactionForm } from '../../../transactions/hooks/useTransactionForm';
+import { Sheet } from '@/components';
+import { toFormValues, TransactionFields, useTransactionForm } from '@/features/transactions';
+import { useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { RowSheetButtons } from './RowSheetButtons';
 import type { RowSheetProps } from './rowSheetProps';
 

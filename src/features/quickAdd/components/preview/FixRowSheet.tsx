@@ -3,9 +3,9 @@ import Merge from 'lucide-react-native/icons/merge';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { AmountField, createAmountSchema, ItemRow, RowGroup, Sheet, useZodForm } from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
-import { useAccountData } from '../../../../storage';
+import { AmountField, createAmountSchema, ItemRow, RowGroup, Sheet, useZodForm } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { RowSheetButtons } from './RowSheetButtons';
 import type { RowSheetProps } from './rowSheetProps';
 

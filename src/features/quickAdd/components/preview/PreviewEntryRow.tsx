@@ -1,14 +1,14 @@
-import { findCapturedDuplicate } from '@safi/core/captures';
+import { findCapturedDuplicate } from '@safi/core/capture';
 import { findWallet, isOwnMovement, UNTRACKED_DEBT_ID } from '@safi/core/ledger';
-import { includeCashWallet, type EntryRow } from '@safi/core/quickAdd';
+import type { EntryRow } from '@safi/core/quickAdd';
 import { findMissingRate } from '@safi/core/transactions';
+import { includeCashWallet } from '@safi/core/wallets';
 import type { ReactNode } from 'react';
 
-import { ItemRow, Text } from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
-import { useAccountData } from '../../../../storage';
-import { TransactionAmount } from '../../../transactions/components/TransactionAmount';
-import { useTransactionDisplay } from '../../../transactions/hooks/useTransactionDisplay';
+import { ItemRow, Text } from '@/components';
+import { TransactionAmount, useTransactionDisplay } from '@/features/transactions';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 
 interface PreviewEntryRowProps {
   row: EntryRow;

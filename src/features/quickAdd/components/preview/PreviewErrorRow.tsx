@@ -2,8 +2,8 @@ import type { ErrorRow } from '@safi/core/quickAdd';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 
-import { Chip, ItemRow, Span } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
+import { Chip, ItemRow, Span } from '@/components';
+import { useTranslation } from '@/i18n';
 
 export function PreviewErrorRow({ row, onPress }: { row: ErrorRow; onPress: () => void }): ReactNode {
   const { t } = useTranslation();

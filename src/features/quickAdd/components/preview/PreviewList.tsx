@@ -1,7 +1,7 @@
 import { keepItems, type QuickAddDraft, type QuickAddRow } from '@safi/core/quickAdd';
 import { useState, type ReactNode } from 'react';
 
-import { RowGroup } from '../../../../components';
+import { RowGroup } from '@/components';
 import { updateDraft } from '../../quickAddStore';
 import { EditRowSheet } from './EditRowSheet';
 import { FixRowSheet } from './FixRowSheet';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Button, Columns } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
+import { Button, Columns } from '@/components';
+import { useTranslation } from '@/i18n';
 
 export function RowSheetButtons({ onRemove, onDone }: { onRemove: () => void; onDone: () => unknown }): ReactNode {
   const { t } = useTranslation();

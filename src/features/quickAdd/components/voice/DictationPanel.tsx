@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Button, Card, Columns, SegmentedControl } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { LANGUAGE_OPTIONS } from '../../../../i18n/languageNames';
+import { Button, Card, Columns, SegmentedControl } from '@/components';
+import { useTranslation } from '@/i18n';
+import { LANGUAGE_OPTIONS } from '@/i18n/languageNames';
 import { useSpeechLanguage } from '../../hooks/useSpeechLanguage';
 import { cancelDictation, stopDictation, useQuickAddStore } from '../../quickAddStore';
 import { LiveTranscript } from './LiveTranscript';

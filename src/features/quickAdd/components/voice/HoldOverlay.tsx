@@ -4,12 +4,12 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FontScaleLimit, Icon, joinClasses, StatusPill, Text } from '../../../../components';
-import { TAB_BAR_HEIGHT } from '../../../../components/layout/TabBar';
-import { useBottomPadding } from '../../../../components/layout/useBottomPadding';
-import { useTranslation } from '../../../../i18n';
-import { LANGUAGE_NAMES } from '../../../../i18n/languageNames';
-import { useTheme } from '../../../../theme';
+import { FontScaleLimit, Icon, joinClasses, StatusPill, Text } from '@/components';
+import { TAB_BAR_HEIGHT } from '@/components/layout/TabBar';
+import { useBottomPadding } from '@/components/layout/useBottomPadding';
+import { useTranslation } from '@/i18n';
+import { LANGUAGE_NAMES } from '@/i18n/languageNames';
+import { useTheme } from '@/theme';
 import { useSpeechLanguage } from '../../hooks/useSpeechLanguage';
 import { useQuickAddStore } from '../../quickAddStore';
 import { LiveTranscript } from './LiveTranscript';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { joinClasses } from '../../../../components';
+import { joinClasses } from '@/components';
 import { LEVEL_COUNT } from '../../runDictation';
 
 const MIN_BAR_HEIGHT = 4;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '../../../../components';
-import { createTranslator, useTranslation } from '../../../../i18n';
+import { Text } from '@/components';
+import { createTranslator, useTranslation } from '@/i18n';
 import { useSpeechLanguage } from '../../hooks/useSpeechLanguage';
 import { useQuickAddStore } from '../../quickAddStore';
 import { LevelMeter } from './LevelMeter';

@@ -1,11 +1,10 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 
-import { ItemRow } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useSession } from '../../../../session';
-import { DeleteAccountRow } from '../../../account/components/DeleteAccountRow';
-import { useSignOut } from '../../../account/hooks/useSignOut';
+import { ItemRow } from '@/components';
+import { DeleteAccountRow, useSignOut } from '@/features/account';
+import { useTranslation } from '@/i18n';
+import { useSession } from '@/session';
 import { PasswordRow } from '../PasswordRow';
 import { SettingsGroup } from '../SettingsGroup';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useTranslation } from '../../../../i18n';
+import { useTranslation } from '@/i18n';
 import { SettingsGroup } from '../SettingsGroup';
 import { ThemePicker } from '../ThemePicker';
 

@@ -2,10 +2,10 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactNode } from 'react';
 
-import { ItemRow } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
-import { AutoPostRow } from '../../../inbox/components/AutoPostRow';
+import { ItemRow } from '@/components';
+import { AutoPostRow } from '@/features/capture';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { SettingsGroup } from '../SettingsGroup';
 
 export function CaptureGroup(): ReactNode {

@@ -2,12 +2,12 @@ import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import type { ReactNode } from 'react';
 
-import { ItemRow } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
-import { SyncStatusRow } from '../../../account/components/SyncStatusRow';
-import { SharedLedgersRow } from '../../../sharedLedger/components/SharedLedgersRow';
-import { ImportSettingsRow } from '../../../statementImport/components/ImportSettingsRow';
+import { ItemRow } from '@/components';
+import { SyncStatusRow } from '@/features/account';
+import { ImportSettingsRow } from '@/features/capture';
+import { SharedLedgersRow } from '@/features/sharedLedger';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { SettingsGroup } from '../SettingsGroup';
 
 export function DataGroup(): ReactNode {

@@ -2,9 +2,9 @@ import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Pin from 'lucide-react-native/icons/pin';
 import type { ReactNode } from 'react';
 
-import { ItemRow } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
+import { ItemRow } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { SettingsGroup } from '../SettingsGroup';
 
 export function HomeGroup(): ReactNode {

@@ -3,11 +3,11 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Shapes from 'lucide-react-native/icons/shapes';
 import type { ReactNode } from 'react';
 
-import { ItemRow } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
-import { useAccountData } from '../../../../storage';
-import { MonthStartRow } from '../../../account/components/MonthStartRow';
+import { ItemRow } from '@/components';
+import { MonthStartRow } from '@/features/account';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAccountData } from '@/storage';
 import { MainCurrencyRow } from '../ledger/MainCurrencyRow';
 import { TimeZoneRow } from '../ledger/TimeZoneRow';
 import { SettingsGroup } from '../SettingsGroup';

@@ -2,11 +2,11 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
-import { ItemRow, SwitchRow } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
-import { usePreferences, useSavePreferences } from '../../../../preferences';
-import { LockRow } from '../../../lock/components/LockRow';
+import { ItemRow, SwitchRow } from '@/components';
+import { LockRow } from '@/features/account';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { usePreferences, useSavePreferences } from '@/preferences';
 import { SettingsGroup } from '../SettingsGroup';
 
 export function PrivacyGroup(): ReactNode {

@@ -1,20 +1,19 @@
-import { getCurrencyLabel, getLocalizedCurrencyName } from '@safi/core/countries';
 import { findPrice } from '@safi/core/ledger';
 import { convertAmount, getCurrencyExponent, invertRate } from '@safi/core/money';
-import { invertPair, orientPair, planChangeLedgerCurrency } from '@safi/core/rates';
+import { getCurrencyLabel, getLocalizedCurrencyName } from '@safi/core/reference';
+import { invertPair, orientPair, planChangeLedgerCurrency } from '@safi/core/wallets';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button, Columns, Notice, Sheet, StatTile, Text, useZodForm } from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
-import { useToday } from '../../../../session';
-import { useAccountData } from '../../../../storage';
-import { useProFeature } from '../../../pro/hooks/useProFeature';
-import { DecimalField } from '../../../rates/components/DecimalField';
-import { createDecimalSchema } from '../../../rates/decimalSchema';
-import { useUndoableCommit } from '../../../undo/useUndoableCommit';
+import { Button, Columns, Notice, Sheet, StatTile, Text, useZodForm } from '@/components';
+import { useProFeature } from '@/features/account';
+import { createDecimalSchema, DecimalField } from '@/features/transactions';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useToday } from '@/session';
+import { useUndoableCommit } from '@/shared';
+import { useAccountData } from '@/storage';
 
 const EXAMPLE_UNIT_COUNT = 1000;
 /** The inverse of the largest accepted rate. */

@@ -1,10 +1,10 @@
-import { canChangeLedgerCurrency } from '@safi/core/rates';
+import { canChangeLedgerCurrency } from '@safi/core/wallets';
 import Coins from 'lucide-react-native/icons/coins';
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { useCurrencyOptions } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAccountData } from '../../../../storage';
+import { useCurrencyOptions } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { PickerRow } from '../PickerRow';
 import { CurrencyChangeSheet } from './CurrencyChangeSheet';
 

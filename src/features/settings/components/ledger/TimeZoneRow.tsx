@@ -3,12 +3,12 @@ import { isLedgerOwner } from '@safi/core/ledger';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 
-import { ItemRow, requestConfirmation } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useServices } from '../../../../services/services';
-import { useClockValue, useNow } from '../../../../session';
-import { useAccountData } from '../../../../storage';
-import { useSaveLedger } from '../../../account/hooks/useSaveLedger';
+import { ItemRow, requestConfirmation } from '@/components';
+import { useSaveLedger } from '@/features/account';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
+import { useClockValue, useNow } from '@/session';
+import { useAccountData } from '@/storage';
 
 /** Offers the phone's time zone when the ledger's differs. Transactions store their date, so past totals stay. */
 export function TimeZoneRow(): ReactNode {

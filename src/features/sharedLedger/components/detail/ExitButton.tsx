@@ -4,12 +4,12 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 
-import { Button, requestConfirmation, showToast } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
-import { useServices } from '../../../../services/services';
-import { useRecordStore } from '../../../../storage';
-import { useSyncNow } from '../../../../sync';
+import { Button, requestConfirmation, showToast } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useServices } from '@/services/services';
+import { useRecordStore } from '@/storage';
+import { useSyncNow } from '@/sync';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useJoinedLedgerNames } from '../../hooks/useJoinedLedgerNames';
 

@@ -3,9 +3,9 @@ import Crown from 'lucide-react-native/icons/crown';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 
-import { ItemRow, Notice, ProPill, RowGroup, SectionHeader, Skeleton, useIsOnline } from '../../../../components';
-import { useTranslation, type PlainTranslationKey } from '../../../../i18n';
-import { useProFeature } from '../../../pro/hooks/useProFeature';
+import { ItemRow, Notice, ProPill, RowGroup, SectionHeader, Skeleton, useIsOnline } from '@/components';
+import { useProFeature } from '@/features/account';
+import { useTranslation, type PlainTranslationKey } from '@/i18n';
 import { useInvites } from '../../hooks/useInvites';
 import { InviteRow } from '../invite/InviteRow';
 import { InviteSheet } from '../invite/InviteSheet';

@@ -1,8 +1,8 @@
 import type { Ledger } from '@safi/core/records';
 import type { ReactNode } from 'react';
 
-import { ItemRow, RowGroup } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
+import { ItemRow, RowGroup } from '@/components';
+import { useTranslation } from '@/i18n';
 import { MemberAvatar } from '../MemberAvatar';
 
 interface MemberPreviewProps {

@@ -1,13 +1,13 @@
+import { findMemberName, type MemberSpending } from '@safi/core/account';
 import { isLedgerOwner } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
-import { findMemberName, type MemberSpending } from '@safi/core/sharedLedgers';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState, type ReactNode } from 'react';
 
-import { ActionMenu, AmountText, ItemRow, ProgressBar } from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
+import { ActionMenu, AmountText, ItemRow, ProgressBar } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
 import { useMemberActions } from '../../hooks/useMemberActions';
 import { useMemberName } from '../../hooks/useMemberName';
 import { getMemberTint, MemberAvatar } from '../MemberAvatar';

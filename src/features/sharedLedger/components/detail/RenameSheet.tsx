@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button, Sheet, TextField, useZodForm } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
+import { Button, Sheet, TextField, useZodForm } from '@/components';
+import { useTranslation } from '@/i18n';
 import { ErrorNotice } from '../ErrorNotice';
 
 const formSchema = z.object({ name: trimmedNameSchema });

@@ -2,10 +2,9 @@ import type { Ledger } from '@safi/core/records';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 
-import { ItemRow, RowGroup, SectionHeader } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { MonthStartRow } from '../../../account/components/MonthStartRow';
-import { useSaveLedger } from '../../../account/hooks/useSaveLedger';
+import { ItemRow, RowGroup, SectionHeader } from '@/components';
+import { MonthStartRow, useSaveLedger } from '@/features/account';
+import { useTranslation } from '@/i18n';
 import { LedgerPreview } from '../LedgerPreview';
 import { RenameSheet } from './RenameSheet';
 

@@ -1,8 +1,8 @@
 import type { AccountData } from '@safi/core/records';
 import { useState, type ReactNode } from 'react';
 
-import { Notice, RowGroup, SectionHeader, SegmentedControl } from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
+import { Notice, RowGroup, SectionHeader, SegmentedControl } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
 import { useLedgerSpending } from '../../hooks/useLedgerSpending';
 import { LedgerCard } from '../LedgerCard';
 import { MemberRow } from './MemberRow';

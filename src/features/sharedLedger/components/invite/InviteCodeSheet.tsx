@@ -1,12 +1,12 @@
+import { createInviteUrl, formatInviteCode } from '@safi/core/account';
 import type { ResponseOf } from '@safi/core/api';
-import { createInviteUrl, formatInviteCode } from '@safi/core/sharedLedgers';
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 
-import { Button, GradientCard, Notice, Sheet, showToast, Text } from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
-import { useServices } from '../../../../services/services';
+import { Button, GradientCard, Notice, Sheet, showToast, Text } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
 
 interface InviteCodeSheetProps {
   ledgerName: string;

@@ -3,9 +3,9 @@ import Mail from 'lucide-react-native/icons/mail';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 
-import { ItemRow, requestConfirmation, showToast, Text } from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
-import { useServices } from '../../../../services/services';
+import { ItemRow, requestConfirmation, showToast, Text } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
 import { useErrorToast } from '../../hooks/useErrorToast';
 
 interface InviteRowProps {

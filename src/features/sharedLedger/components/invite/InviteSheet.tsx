@@ -5,9 +5,9 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { Button, Sheet, TextField, toErrorMessage, useZodForm } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useServices } from '../../../../services/services';
+import { Button, Sheet, TextField, toErrorMessage, useZodForm } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
 import { ErrorNotice } from '../ErrorNotice';
 import { LedgerPreview } from '../LedgerPreview';
 import { InviteCodeSheet } from './InviteCodeSheet';

@@ -1,21 +1,12 @@
-import { formatInviteCode, parseInviteCode } from '@safi/core/sharedLedgers';
+import { formatInviteCode, parseInviteCode } from '@safi/core/account';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import {
-  Button,
-  EmptyMessage,
-  Screen,
-  Text,
-  TextField,
-  toErrorMessage,
-  useIsStacked,
-  useZodForm,
-} from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useServices } from '../../../../services/services';
+import { Button, EmptyMessage, Screen, Text, TextField, toErrorMessage, useIsStacked, useZodForm } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
 import { ErrorNotice } from '../ErrorNotice';
 
 const MALFORMED_CODE_MESSAGE = toErrorMessage('sharedLedger.errors.malformedCode');

@@ -6,11 +6,11 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { Button, GradientCard, ItemRow, Notice, RowGroup, Screen, Text, useZodForm } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useServices } from '../../../../services/services';
-import { useAccountData } from '../../../../storage';
-import { useSyncNow } from '../../../../sync';
+import { Button, GradientCard, ItemRow, Notice, RowGroup, Screen, Text, useZodForm } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
+import { useAccountData } from '@/storage';
+import { useSyncNow } from '@/sync';
 import { useOpenLedger } from '../../hooks/useOpenLedger';
 import { DisplayNameField } from '../DisplayNameField';
 import { ErrorNotice } from '../ErrorNotice';

@@ -6,12 +6,12 @@ import { useState, type ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button, SelectField, Sheet, TextField, useCurrencyOptions, useZodForm } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
-import { useServices } from '../../../../services/services';
-import { usePersonalAccountData } from '../../../../storage';
-import { useSyncNow } from '../../../../sync';
+import { Button, SelectField, Sheet, TextField, useCurrencyOptions, useZodForm } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useServices } from '@/services/services';
+import { usePersonalAccountData } from '@/storage';
+import { useSyncNow } from '@/sync';
 import { DisplayNameField } from '../DisplayNameField';
 import { ErrorNotice } from '../ErrorNotice';
 import { LedgerPreview } from '../LedgerPreview';

@@ -1,9 +1,9 @@
 import type { AccountData } from '@safi/core/records';
 import type { ReactNode } from 'react';
 
-import { useFormatter } from '../../../../i18n';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
-import { useAccountData, useLedgerData } from '../../../../storage';
+import { useFormatter } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAccountData, useLedgerData } from '@/storage';
 import { useLedgerSpending } from '../../hooks/useLedgerSpending';
 import { LedgerCard } from '../LedgerCard';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useTranslation } from '../../../../i18n';
+import { useTranslation } from '@/i18n';
 import { LedgerCard } from '../LedgerCard';
 
 const SAMPLE_MEMBER_IDS = ['first', 'second', 'third'] as const;

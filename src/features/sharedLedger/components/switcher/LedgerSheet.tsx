@@ -2,9 +2,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
-import { Button, ItemRow, RowGroup, SelectionMark, Sheet } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAccountData, useRecordStore } from '../../../../storage';
+import { Button, ItemRow, RowGroup, SelectionMark, Sheet } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAccountData, useRecordStore } from '@/storage';
 import { useLedgerName } from '../../hooks/useLedgerName';
 
 export interface LedgerSheetProps {

@@ -3,10 +3,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, Text, Touchable } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAccountData } from '../../../../storage';
-import { useTheme } from '../../../../theme';
+import { Icon, Text, Touchable } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
+import { useTheme } from '@/theme';
 import { useLedgerName } from '../../hooks/useLedgerName';
 import { MemberAvatarStack } from '../MemberAvatar';
 import { LedgerSheet, type LedgerSheetProps } from './LedgerSheet';

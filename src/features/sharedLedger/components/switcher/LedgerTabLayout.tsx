@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { ScreenBannerContext } from '../../../../components/layout/Screen';
-import { navigationRef } from '../../../../navigation/navigationRef';
-import { useRecordStoreState } from '../../../../storage';
+import { ScreenBannerContext } from '@/components/layout/Screen';
+import { navigationRef } from '@/navigation/navigationRef';
+import { useRecordStoreState } from '@/storage';
 import { LedgerSwitcher } from './LedgerSwitcher';
 
 const SWITCHER = <LedgerSwitcher onManage={() => navigationRef.navigate('SharedLedgers')} />;

@@ -1,5 +1,5 @@
-import { getCategory, type CategoryDefinition } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
+import { getCategory, type CategoryDefinition } from '@safi/core/reference';
 import { getEntryCategoryKind, listFrequentCategories } from '@safi/core/transactions';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -15,8 +15,8 @@ import {
   Text,
   Touchable,
   useIsStacked,
-} from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
+} from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
 import { useCategoryKindOptions } from '../../hooks/useCategoryKindOptions';
 import type { TransactionForm } from '../../hooks/useTransactionForm';
 

@@ -3,8 +3,8 @@ import type { AccountData } from '@safi/core/records';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { AmountField } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
+import { AmountField } from '@/components';
+import { useTranslation } from '@/i18n';
 import type { TransactionForm } from '../../hooks/useTransactionForm';
 
 interface ConvertedAmountFieldProps {

@@ -4,9 +4,9 @@ import { getEntryInstant } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { DateTimeField, Divider } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useToday } from '../../../../session';
+import { DateTimeField, Divider } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useToday } from '@/session';
 import type { TransactionForm } from '../../hooks/useTransactionForm';
 
 /** An instant cannot be negative, so a date before the epoch could not be saved. */

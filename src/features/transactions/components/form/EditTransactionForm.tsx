@@ -2,8 +2,8 @@ import type { Transaction } from '@safi/core/records';
 import { getCategoryKind, getEntryChanges, toTransactionEntry } from '@safi/core/transactions';
 import { useState, type ReactNode } from 'react';
 
-import { useTranslation } from '../../../../i18n';
-import { useAccountData } from '../../../../storage';
+import { useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { toFormValues } from '../../form/formValues';
 import { useEditTransaction } from '../../hooks/useEditTransaction';
 import type { TransactionFieldsProps } from '../TransactionFields';

@@ -4,8 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { AmountField, Chip, ChipRow } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
+import { AmountField, Chip, ChipRow } from '@/components';
+import { useTranslation } from '@/i18n';
 import type { TransactionForm } from '../../hooks/useTransactionForm';
 
 /** Most transactions have no fee, so the field starts as a chip. */

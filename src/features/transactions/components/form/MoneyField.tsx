@@ -1,20 +1,13 @@
-import { getCategory } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
+import { getCategory } from '@safi/core/reference';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import {
-  AmountField,
-  Icon,
-  PickerSheet,
-  resolveCategoryIcon,
-  useCurrencyOptions,
-  useIsStacked,
-} from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useTheme } from '../../../../theme';
+import { AmountField, Icon, PickerSheet, resolveCategoryIcon, useCurrencyOptions, useIsStacked } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useTheme } from '@/theme';
 import type { TransactionForm } from '../../hooks/useTransactionForm';
 
 /** The amount on a card in its category's tint, with a link that changes its currency. */

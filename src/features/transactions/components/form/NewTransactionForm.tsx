@@ -1,4 +1,4 @@
-import { findCapturedDuplicate } from '@safi/core/captures';
+import { findCapturedDuplicate } from '@safi/core/capture';
 import { findInPartitions, type RecordChange } from '@safi/core/records';
 import {
   buildNewTransaction,
@@ -8,11 +8,11 @@ import {
 } from '@safi/core/transactions';
 import { useState, type ReactNode } from 'react';
 
-import { requestConfirmation, showToast } from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
-import { useServices } from '../../../../services/services';
-import { useNow } from '../../../../session';
-import { useAccountData, useRecordStore } from '../../../../storage';
+import { requestConfirmation, showToast } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
+import { useNow } from '@/session';
+import { useAccountData, useRecordStore } from '@/storage';
 import { getBlankFormValues, getRefundFormValues, type FormDefaults } from '../../form/formValues';
 import { useFormatSavedMessage } from '../../hooks/useFormatSavedMessage';
 import { TransactionFormLayout } from './TransactionFormLayout';

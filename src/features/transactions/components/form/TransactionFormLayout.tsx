@@ -1,10 +1,10 @@
 import type { TransactionEntry } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 
-import { Button, Screen, useDiscardGuard } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
-import { useAccountData } from '../../../../storage';
+import { Button, Screen, useDiscardGuard } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAccountData } from '@/storage';
 import type { TransactionFormValues } from '../../form/formValues';
 import { useTransactionForm } from '../../hooks/useTransactionForm';
 import { TransactionFields, type TransactionFieldsProps } from '../TransactionFields';

@@ -1,12 +1,12 @@
-import { getCurrencyLabel } from '@safi/core/countries';
 import { isAssetWallet } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
+import { getCurrencyLabel } from '@safi/core/reference';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { RowGroup, SelectField, useWalletOptions } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
+import { RowGroup, SelectField, useWalletOptions } from '@/components';
+import { useTranslation } from '@/i18n';
 import { UNTRACKED_WALLET_ID } from '../../form/formValues';
 import { getFieldCurrencies } from '../../form/transactionSchema';
 import type { TransactionForm } from '../../hooks/useTransactionForm';

@@ -2,10 +2,10 @@ import { getPeriod } from '@safi/core/calendar';
 import { DATE_PRESETS, getPresetRange, type DatePreset } from '@safi/core/transactions';
 import { useState, type ReactNode } from 'react';
 
-import { Chip, PickerSheet, type PickerOption } from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
-import { useToday } from '../../../../session';
-import { useAccountData } from '../../../../storage';
+import { Chip, PickerSheet, type PickerOption } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useToday } from '@/session';
+import { useAccountData } from '@/storage';
 import type { FilterControl } from '../../hooks/useTransactionFilter';
 import { DateRangeSheet } from './DateRangeSheet';
 

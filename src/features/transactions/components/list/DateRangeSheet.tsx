@@ -2,8 +2,8 @@ import { countDaysInRange } from '@safi/core/budgets';
 import type { DateRange, LocalDate } from '@safi/core/calendar';
 import { useState, type ReactNode } from 'react';
 
-import { Button, DateTimeInput, Sheet } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
+import { Button, DateTimeInput, Sheet } from '@/components';
+import { useTranslation } from '@/i18n';
 
 interface DateRangeSheetProps {
   initialRange: DateRange;

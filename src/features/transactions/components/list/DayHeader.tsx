@@ -1,8 +1,8 @@
 import type { TransactionDay } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 
-import { AmountText, SectionHeader } from '../../../../components';
-import { useFormatter } from '../../../../i18n';
+import { AmountText, SectionHeader } from '@/components';
+import { useFormatter } from '@/i18n';
 
 /** Income, and refunds that exceed the day's spending, are green with a plus, as in their rows. */
 export function DayHeader({ day, currency }: { day: TransactionDay; currency: string }): ReactNode {

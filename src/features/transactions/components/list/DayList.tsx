@@ -5,10 +5,10 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, RowGroupItem, ScreenList, SwipeableRow, Text } from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
-import { useAccountData } from '../../../../storage';
-import { useSyncNow } from '../../../../sync';
+import { Button, RowGroupItem, ScreenList, SwipeableRow, Text } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
+import { useSyncNow } from '@/sync';
 import type { Selection } from '../../hooks/useSelection';
 import { useTransactionActions } from '../../hooks/useTransactionActions';
 import type { FilterControl } from '../../hooks/useTransactionFilter';

@@ -3,10 +3,10 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 
-import { EmptyMessage, NoResultsState } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
-import { useAccountData } from '../../../../storage';
+import { EmptyMessage, NoResultsState } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAccountData } from '@/storage';
 import type { FilterControl } from '../../hooks/useTransactionFilter';
 
 /** Says why no transaction is listed, and offers the step that widens the list. */

@@ -1,13 +1,14 @@
-import { isAssetWallet, listCategories, type MovementKind } from '@safi/core/ledger';
+import { isAssetWallet, type MovementKind } from '@safi/core/ledger';
+import { listCategories } from '@safi/core/reference';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 
-import { ChipRow, useCategoryOptions, useWalletOptions, type PickerOption } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAccountData } from '../../../../storage';
+import { ChipRow, useCategoryOptions, useWalletOptions, type PickerOption } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import type { FilterControl } from '../../hooks/useTransactionFilter';
 import { DateFilterChip } from './DateFilterChip';
 import { FilterChip } from './FilterChip';

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState, type ReactNode } from 'react';
 
-import { Chip, PickerSheet, type PickerOption } from '../../../../components';
+import { Chip, PickerSheet, type PickerOption } from '@/components';
 
 interface FilterChipProps<Value extends string> {
   label: string;

@@ -6,9 +6,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState, type ReactNode } from 'react';
 
-import { ActionMenu, IconButton } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
+import { ActionMenu, IconButton } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 interface ListMenuProps {
   title: string;

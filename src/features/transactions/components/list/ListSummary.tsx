@@ -1,11 +1,11 @@
-import { getCategory } from '@safi/core/ledger';
+import { getCategory } from '@safi/core/reference';
 import type { FilterResult, TransactionFilter } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AmountText, Columns, StatTile } from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
-import { useAccountData } from '../../../../storage';
+import { AmountText, Columns, StatTile } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { MissingRatesNotice } from './MissingRatesNotice';
 
 export function ListSummary({ result, filter }: { result: FilterResult; filter: TransactionFilter }): ReactNode {

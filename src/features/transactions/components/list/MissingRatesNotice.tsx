@@ -2,9 +2,9 @@ import type { TransactionFilter } from '@safi/core/transactions';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 
-import { Notice } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
+import { Notice } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function MissingRatesNotice({ count, filter }: { count: number; filter: TransactionFilter }): ReactNode {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import Tag from 'lucide-react-native/icons/tag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 
-import { Button, Columns, PickerSheet } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAccountData } from '../../../../storage';
+import { Button, Columns, PickerSheet } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { useCategoryKindOptions } from '../../hooks/useCategoryKindOptions';
 import type { Selection } from '../../hooks/useSelection';
 import { useTransactionActions } from '../../hooks/useTransactionActions';

@@ -4,9 +4,9 @@ import X from 'lucide-react-native/icons/x';
 import { useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { IconButton, LinkButton, Screen, SearchInput } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAccountData } from '../../../../storage';
+import { IconButton, LinkButton, Screen, SearchInput } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { useFilteredTransactions } from '../../hooks/useFilteredTransactions';
 import { useSelection } from '../../hooks/useSelection';
 import { useTransactionFilter, type FilterControl } from '../../hooks/useTransactionFilter';

@@ -5,9 +5,9 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 
-import { Button, Card, ItemRow, Text } from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
+import { Button, Card, ItemRow, Text } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useBalanceCheck } from '../../hooks/useBalanceCheck';
 import { BalanceFixButtons } from './BalanceFixButtons';
 

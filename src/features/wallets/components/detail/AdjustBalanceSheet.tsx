@@ -4,17 +4,9 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import {
-  AmountField,
-  Button,
-  createAmountSchema,
-  Notice,
-  SegmentedField,
-  Sheet,
-  useZodForm,
-} from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
-import { useAccountData } from '../../../../storage';
+import { AmountField, Button, createAmountSchema, Notice, SegmentedField, Sheet, useZodForm } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { cardBalanceKindSchema, isOwedBalance } from '../../form/walletFormSchema';
 import { getSignedBalance } from '../../form/walletFormValues';
 import { useBalanceCheck } from '../../hooks/useBalanceCheck';

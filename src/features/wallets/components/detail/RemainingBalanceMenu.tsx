@@ -5,8 +5,8 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactNode } from 'react';
 
-import { ActionMenu } from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
+import { ActionMenu } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
 import { useTransferAction } from '../../hooks/useTransferAction';
 import { useWalletActions } from '../../hooks/useWalletActions';
 

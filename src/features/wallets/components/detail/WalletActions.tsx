@@ -7,11 +7,11 @@ import Scale from 'lucide-react-native/icons/scale';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactNode } from 'react';
 
-import { Columns, Icon, joinClasses, Text, Touchable, useIsStacked, type Action } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
-import { useAccountData } from '../../../../storage';
-import { RateSheet } from '../../../rates/components/RateSheet';
+import { Columns, Icon, joinClasses, Text, Touchable, useIsStacked, type Action } from '@/components';
+import { RateSheet } from '@/features/transactions';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAccountData } from '@/storage';
 import { useTransferAction } from '../../hooks/useTransferAction';
 import { AdjustBalanceSheet } from './AdjustBalanceSheet';
 

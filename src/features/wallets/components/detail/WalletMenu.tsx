@@ -7,10 +7,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
-import { ActionMenu, IconButton } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
-import { useAccountData } from '../../../../storage';
+import { ActionMenu, IconButton } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAccountData } from '@/storage';
 import { useWalletActions } from '../../hooks/useWalletActions';
 import { useWalletValuation } from '../../hooks/useWalletValuation';
 import { RemainingBalanceMenu } from './RemainingBalanceMenu';

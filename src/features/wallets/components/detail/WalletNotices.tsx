@@ -5,10 +5,10 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Crown from 'lucide-react-native/icons/crown';
 import type { ReactNode } from 'react';
 
-import { Notice, StatusPill } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAccountData, useIsRecordUnsynced } from '../../../../storage';
-import { useProFeature } from '../../../pro/hooks/useProFeature';
+import { Notice, StatusPill } from '@/components';
+import { useProFeature } from '@/features/account';
+import { useTranslation } from '@/i18n';
+import { useAccountData, useIsRecordUnsynced } from '@/storage';
 import { useWalletActions } from '../../hooks/useWalletActions';
 import { useWalletValuation } from '../../hooks/useWalletValuation';
 

@@ -5,10 +5,10 @@ import Equal from 'lucide-react-native/icons/equal';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 
-import { AmountText, ItemRow, RowGroup, Text } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAccountData } from '../../../../storage';
-import { RateRow } from '../../../rates/components/RateRow';
+import { AmountText, ItemRow, RowGroup, Text } from '@/components';
+import { RateRow } from '@/features/transactions';
+import { useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { useFormatQuantity } from '../../hooks/useFormatQuantity';
 import { useWalletValuation } from '../../hooks/useWalletValuation';
 

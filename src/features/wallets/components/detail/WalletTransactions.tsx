@@ -3,11 +3,11 @@ import { listRecentTransactions } from '@safi/core/wallets';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 
-import { EmptyMessage, RowGroup, SectionHeader } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
-import { useAccountData } from '../../../../storage';
-import { TransactionRow } from '../../../transactions/components/TransactionRow';
+import { EmptyMessage, RowGroup, SectionHeader } from '@/components';
+import { TransactionRow } from '@/features/transactions';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAccountData } from '@/storage';
 
 const MAX_ROW_COUNT = 10;
 

@@ -4,10 +4,10 @@ import { getRecentFlows, getWalletTrend } from '@safi/core/wallets';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AmountText, Card, Columns, SectionHeader, Text } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useToday } from '../../../../session';
-import { useAccountData } from '../../../../storage';
+import { AmountText, Card, Columns, SectionHeader, Text } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useToday } from '@/session';
+import { useAccountData } from '@/storage';
 import { useWalletTint } from '../../hooks/useWalletTint';
 import { TrendChart } from '../TrendChart';
 

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { SegmentedField } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { DecimalField } from '../../../rates/components/DecimalField';
-import { useRateFormatter } from '../../../rates/hooks/useRateFormatter';
+import { SegmentedField } from '@/components';
+import { DecimalField, useRateFormatter } from '@/features/transactions';
+import { useTranslation } from '@/i18n';
 import { ASSET_TYPES } from '../../form/WalletTypeGrid';
 import { useKnownPrice, type EditedWallet } from '../../hooks/useKnownPrice';
 

@@ -1,13 +1,13 @@
-import { getCountry } from '@safi/core/countries';
+import { getCountry } from '@safi/core/reference';
 import { hasInstitution } from '@safi/core/wallets';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { RowGroup, SelectField, useCountryOptions, useCurrencyOptions } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAccountData } from '../../../../storage';
-import { useProFeature } from '../../../pro/hooks/useProFeature';
-import type { WalletForm } from '../../form';
+import { RowGroup, SelectField, useCountryOptions, useCurrencyOptions } from '@/components';
+import { useProFeature } from '@/features/account';
+import { useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
+import type { WalletForm } from '../../form/walletFormSchema';
 
 interface CurrencyFieldsProps {
   form: WalletForm;

@@ -4,12 +4,12 @@ import { getWalletRestriction, hasInstitution, type WalletRestriction } from '@s
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Button, Screen } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAccountData } from '../../../../storage';
-import { useProFeature } from '../../../pro/hooks/useProFeature';
-import { WalletFields } from '../../form';
+import { Button, Screen } from '@/components';
+import { useProFeature } from '@/features/account';
+import { useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 import { TextListField } from '../../form/TextListField';
+import { WalletFields } from '../../form/WalletFields';
 import { ASSET_TYPES, PAYMENT_TYPES } from '../../form/WalletTypeGrid';
 import { useWalletForm } from '../../hooks/useWalletForm';
 import { AssetFields } from './AssetFields';

@@ -4,7 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { useTranslation } from '../../../../i18n';
+import { useTranslation } from '@/i18n';
 import type { WalletFormValues } from '../../form/walletFormSchema';
 import { getPreviewAssetValue, getPreviewBalance } from '../../form/walletFormValues';
 import { useKnownPrice, type EditedWallet } from '../../hooks/useKnownPrice';

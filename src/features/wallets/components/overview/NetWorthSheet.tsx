@@ -1,9 +1,9 @@
-import type { NetWorth, NetWorthTrend } from '@safi/core/netWorth';
+import type { NetWorth, NetWorthTrend } from '@safi/core/wallets';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AmountText, Card, Divider, KeyValueRow, Notice, ProgressBar, Sheet } from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
+import { AmountText, Card, Divider, KeyValueRow, Notice, ProgressBar, Sheet } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
 
 export interface NetWorthFigures {
   netWorth: NetWorth;

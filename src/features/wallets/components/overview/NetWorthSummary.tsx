@@ -4,8 +4,8 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AmountText, Icon, StatusPill, Text, Touchable } from '../../../../components';
-import { useFormatter, useTranslation } from '../../../../i18n';
+import { AmountText, Icon, StatusPill, Text, Touchable } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
 import { TrendChart } from '../TrendChart';
 import { NetWorthSheet, type NetWorthFigures } from './NetWorthSheet';
 

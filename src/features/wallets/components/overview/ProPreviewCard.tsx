@@ -1,11 +1,11 @@
-import type { NetWorth } from '@safi/core/netWorth';
+import type { NetWorth } from '@safi/core/wallets';
 import Crown from 'lucide-react-native/icons/crown';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AmountText, Button, Card, ItemRow, KeyValueRow } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useProFeature } from '../../../pro/hooks/useProFeature';
+import { AmountText, Button, Card, ItemRow, KeyValueRow } from '@/components';
+import { useProFeature } from '@/features/account';
+import { useTranslation } from '@/i18n';
 
 /** Shows a free account what its net worth would be with the wallets that only Pro counts. */
 export function ProPreviewCard({ netWorth, currency }: { netWorth: NetWorth; currency: string }): ReactNode {

@@ -2,8 +2,8 @@ import type { Wallet } from '@safi/core/records';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { useIsStacked } from '../../../../components';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
+import { useIsStacked } from '@/components';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { WalletCard } from '../WalletCard';
 
 const CARD_WIDTH = 264;

@@ -1,15 +1,13 @@
-import { getNetWorth, getNetWorthTrend } from '@safi/core/netWorth';
-import { listMissingRates } from '@safi/core/rates';
-import { groupWallets } from '@safi/core/wallets';
+import { getNetWorth, getNetWorthTrend, groupWallets, listMissingRates } from '@safi/core/wallets';
 import Archive from 'lucide-react-native/icons/archive';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useMemo, type ReactNode } from 'react';
 
-import { ItemRow, Notice, RowGroup, SectionHeader } from '../../../../components';
-import { useTranslation } from '../../../../i18n';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
-import { useNow } from '../../../../session';
-import { useAccountData } from '../../../../storage';
+import { ItemRow, Notice, RowGroup, SectionHeader } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useNow } from '@/session';
+import { useAccountData } from '@/storage';
 import { WalletRow } from '../WalletRow';
 import { NetWorthSummary } from './NetWorthSummary';
 import { ProPreviewCard } from './ProPreviewCard';

@@ -1,4 +1,4 @@
-import type { TermsByCategory } from '../../../merchants/termList';
+import type { TermsByCategory } from '@safi/core/reference';
 
 /** Standard, Egyptian, Gulf and Levantine Arabic. Each topic starts a line. A regular dual or plural needs no entry. */
 export const ARABIC_ITEMS: TermsByCategory = {

@@ -1,4 +1,4 @@
-import type { TermsByCategory } from '../../../merchants/termList';
+import type { TermsByCategory } from '@safi/core/reference';
 
 /** English, and Arabic in Latin letters. Each topic starts a line. A plural needs no entry. */
 export const ENGLISH_ITEMS: TermsByCategory = {

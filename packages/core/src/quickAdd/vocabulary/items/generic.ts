@@ -1,4 +1,4 @@
-import type { TermsByCategory } from '../../../merchants/termList';
+import type { TermsByCategory } from '@safi/core/reference';
 
 /** These decide only when no other term matches: "birthday cake" is food, and "birthday" alone is a gift. */
 export const GENERIC_ITEMS: TermsByCategory = {

@@ -1,0 +1,13 @@
+export { planOnboarding } from './planOnboarding';
+export { getPlanStatus, hasPro, type PlanStatus } from './pro/planStatus';
+export { listProBenefits, type ProBenefit, type ProFeature } from './pro/proFeatures';
+export { calculateYearlySaving } from './pro/yearlySaving';
+export {
+  createInviteUrl,
+  deriveInviteCode,
+  formatInviteCode,
+  INVITE_CODE_PATTERN,
+  INVITE_LIFETIME_DAY_COUNT,
+  parseInviteCode,
+} from './sharedLedgers/inviteCode';
+export { findMemberName, getSpendingByMember, type LedgerSpending, type MemberSpending } from './sharedLedgers/members';

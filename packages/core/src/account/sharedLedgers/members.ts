@@ -1,0 +1,50 @@
+import type { DateRange } from '@safi/core/calendar';
+import { calculateTotals, getTransactionsInRange } from '@safi/core/ledger';
+import { groupBy, sumBy } from '@safi/core/primitives';
+import type { AccountData, Ledger } from '@safi/core/records';
+
+export interface MemberSpending {
+  userId: string;
+  /** In the ledger's currency. Negative when refunds exceed purchases. */
+  spentMinor: number;
+  /** The member's part of all positive spending, from 0 to 1. */
+  ratio: number;
+  transactionIds: string[];
+}
+
+export interface LedgerSpending {
+  spentMinor: number;
+  missingRateCount: number;
+  /** Every member, and each former member with a transaction in the range. Highest spending first. */
+  members: MemberSpending[];
+}
+
+/** Returns undefined for a user who deleted their account. */
+export function findMemberName(ledger: Pick<Ledger, 'memberNames'>, userId: string): string | undefined {
+  return ledger.memberNames?.find((member) => member.userId === userId)?.displayName;
+}
+
+export function getSpendingByMember(
+  data: Pick<AccountData, 'ledger' | 'transactions'>,
+  range: DateRange,
+): LedgerSpending {
+  const transactionsByUser = groupBy(getTransactionsInRange(data, range), ({ createdBy }) => createdBy);
+  const rows = [...new Set([...data.ledger.memberIds, ...transactionsByUser.keys()])].map((userId) => {
+    const transactions = transactionsByUser.get(userId) ?? [];
+    return { userId, transactions, ...calculateTotals(transactions, data.ledger.currency) };
+  });
+  const positiveTotalMinor = sumBy(rows, ({ spentMinor }) => Math.max(0, spentMinor));
+
+  return {
+    spentMinor: sumBy(rows, ({ spentMinor }) => spentMinor),
+    missingRateCount: sumBy(rows, ({ missingRateCount }) => missingRateCount),
+    members: rows
+      .map(({ userId, spentMinor, transactions }) => ({
+        userId,
+        spentMinor,
+        ratio: spentMinor > 0 ? spentMinor / positiveTotalMinor : 0,
+        transactionIds: transactions.map(({ id }) => id),
+      }))
+      .sort((first, second) => second.spentMinor - first.spentMinor),
+  };
+}

@@ -1,2 +1,0 @@
-export * from './aiReading';
-export * from './planAiReading';

@@ -1,0 +1,81 @@
+import type { TextSpan } from '@safi/core/language';
+import type { ParsedAlert } from '@safi/core/records';
+
+import type { AlertAnalysis } from '../analysis/analyzeAlert';
+import { EXPLICIT_POSITIONS, type NamePosition } from '../analysis/nameMention';
+import { hasAnyCue } from '../analysis/readSentences';
+import { getRangeSpan, isCapitalized, isPhoneNumber, type AlertToken, type TokenRange } from '../tokens/token';
+
+type Movement = Pick<ParsedAlert, 'direction' | 'type' | 'isRefund' | 'isCashDeposit'>;
+
+// Each list is ordered from the most reliable position to the least.
+const MERCHANT_POSITIONS: readonly NamePosition[] = [
+  'at',
+  'nameLabel',
+  'to',
+  'from',
+  'field',
+  'with',
+  'object',
+  'afterAmount',
+  'in',
+  'by',
+  'afterCard',
+  'afterKind',
+  'line',
+  'on',
+  'for',
+  'beforeKind',
+  'business',
+  'subject',
+];
+const PAYEE_POSITIONS: readonly NamePosition[] = ['to', 'nameLabel', 'object', 'subject', 'field', 'line'];
+const PAYER_POSITIONS: readonly NamePosition[] = [
+  'subject',
+  'from',
+  'nameLabel',
+  'object',
+  'by',
+  'at',
+  'field',
+  'line',
+  'afterKind',
+];
+/** A notification's title, or "Acme" in "your Acme purchase", is either the merchant or the sender's own name. */
+const BANK_NAME_POSITIONS: readonly NamePosition[] = ['line', 'beforeKind'];
+
+function hasCapitalizedWord(tokens: readonly AlertToken[], { firstIndex, lastIndex }: TokenRange): boolean {
+  return tokens.slice(firstIndex, lastIndex + 1).some((token) => token.text.length > 2 && isCapitalized(token));
+}
+
+function getPositions(
+  { cues }: AlertAnalysis,
+  { direction, type, isRefund, isCashDeposit }: Movement,
+): readonly NamePosition[] {
+  if (type === 'atm' || isCashDeposit) return [];
+  if (type === 'expense' || isRefund) return MERCHANT_POSITIONS;
+  if (direction === 'debit') return PAYEE_POSITIONS;
+  // The subject of "Gift received" did not pay.
+  const isSubjectReceived = cues.has('receive') && !hasAnyCue(cues, ['sentToUser', 'send', 'thirdPerson']);
+  return isSubjectReceived ? PAYER_POSITIONS.filter((position) => position !== 'subject') : PAYER_POSITIONS;
+}
+
+/** Returns the span of the merchant or the other person. A phone number stands in for a missing name. */
+export function selectCounterparty(
+  analysis: AlertAnalysis,
+  movement: Movement,
+  isBankName: (span: TextSpan) => boolean,
+): TextSpan | undefined {
+  const { names, tokens } = analysis;
+  const positions = getPositions(analysis, movement);
+  const candidates = names
+    .filter(({ position }) => positions.includes(position))
+    .sort((first, second) => positions.indexOf(first.position) - positions.indexOf(second.position))
+    .filter((name) => EXPLICIT_POSITIONS.includes(name.position) || hasCapitalizedWord(tokens, name))
+    .filter((name) => !BANK_NAME_POSITIONS.includes(name.position) || !isBankName(getRangeSpan(tokens, name)));
+  const [best] = candidates;
+  if (!best) return undefined;
+  if (!isPhoneNumber(tokens[best.firstIndex])) return getRangeSpan(tokens, best);
+  const name = candidates.find(({ firstIndex, position }) => position !== 'line' && !isPhoneNumber(tokens[firstIndex]));
+  return getRangeSpan(tokens, name ?? best);
+}

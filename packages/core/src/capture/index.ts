@@ -1,0 +1,90 @@
+export { aiReadingSchema, type AiReading } from './aiParsing/aiReading';
+export { planAiReading } from './aiParsing/planAiReading';
+export type { Alert, AlertContext, AlertResult } from './alerts/alert';
+export { resolveMoney } from './alerts/fields/resolveMoney';
+export { findCandidateAmounts } from './alerts/findCandidateAmounts';
+export { parseAlert } from './alerts/parseAlert';
+export { bankPatternSchema, type BankPattern } from './alerts/patterns/bankPattern';
+export type { AlertToken } from './alerts/tokens/token';
+export { tokenizeAlert } from './alerts/tokens/tokenizeAlert';
+export { listFinancialKeywords, listOneTimeCodeKeywords } from './alerts/vocabulary/keywords';
+export { checkBalance, type BalanceCheck } from './balanceCheck/checkBalance';
+export { planBalanceFix, type BalanceFix } from './balanceCheck/planBalanceFix';
+export { isAutomaticArrival, isMatchedCapture, isWaitingCapture } from './captureFields';
+export { buildAlertContext, createCapture, deriveCaptureId } from './intake/createCapture';
+export { planAutoPost, planIngestAlerts, type AlertOutcome, type IngestOptions } from './intake/planIngestAlerts';
+export { MAX_PASTE_LENGTH, splitPastedText } from './intake/splitPastedText';
+export { findMerchantRule, type MerchantCorrection } from './learning/merchantRules';
+export { getMerchantCorrection, planApplyToEarlier, planLearnMerchant } from './learning/planLearnMerchant';
+export { planTeachFormat } from './learning/planTeachFormat';
+export { previewFormat, type FormatSample } from './learning/senderFormats';
+export { findCapturedDuplicate } from './matching/findCapturedDuplicate';
+export type { CaptureMatch } from './matching/match';
+export { planAddWalletForCapture, planLinkWalletToCapture } from './newWallets/planCaptureWallet';
+export { planWalletDecisions, type WalletDecision } from './newWallets/planWalletDecisions';
+export { proposeWallets, type WalletProposal } from './newWallets/proposeWallets';
+export { planMergeOccurrences, suggestOccurrence } from './occurrences/planMergeOccurrences';
+export { planTypedEntries } from './occurrences/planTypedEntries';
+export type { CaptureEdits } from './posting/captureEdits';
+export { CaptureError } from './posting/captureError';
+export { FREE_CAPTURE_LIMIT, getQuotaUsage, type QuotaUsage } from './quota';
+export {
+  createCaptureLookup,
+  findLatestAlert,
+  listArrivedCaptures,
+  listRecentCaptures,
+  type HandledState,
+} from './review/captureHistory';
+export { planAcceptAll, planAcceptCapture } from './review/planAcceptCapture';
+export {
+  listPairSuggestions,
+  planAcceptPair,
+  planDismissPair,
+  planMarkOwnTransfer,
+  planSeparateCapture,
+  planUnlinkRefund,
+  type PairSuggestion,
+} from './review/planMatchCorrections';
+export { listPostedCaptureIds, planDiscardCaptures, planUndoCaptures } from './review/planUndoCaptures';
+export {
+  countConfidentCaptures,
+  getStatedTransaction,
+  listTransactionCaptures,
+  reviewCapture,
+  type CaptureQuestion,
+  type CaptureReview,
+} from './review/reviewCapture';
+export { getWaitingSummary, listWaitingCaptures } from './review/waitingCaptures';
+export {
+  AmbiguityError,
+  assertStatementSize,
+  MAX_STATEMENT_MEGABYTES,
+  MAX_STATEMENT_ROW_COUNT,
+  StatementError,
+  type Question,
+  type QuestionOption,
+  type RefusalReason,
+} from './statementFiles/errors';
+export { listImports, type PastImport } from './statementFiles/listImports';
+export { parseTable } from './statementFiles/parseTable';
+export {
+  planPreviewedImport,
+  previewImport,
+  type ImportPreview,
+  type PreviewRow,
+} from './statementFiles/previewImport';
+export { readStatementFile } from './statementFiles/reading/readStatementFile';
+export {
+  assignColumnRole,
+  COLUMN_ROLES,
+  DATE_ORDERS,
+  ENCODINGS,
+  hasRequiredRoles,
+  statementSettingsSchema,
+  type ColumnRole,
+  type StatementSettings,
+} from './statementFiles/settings';
+export { isUnreadableRow, type Sheet, type SkippedRow, type Statement, type Table } from './statementFiles/statement';
+export { findTable, getLayoutKey } from './statementFiles/table/findTable';
+export type { ImportRow } from './statementRows/parseStatementRow';
+export { planImportRows, planUndoImport } from './statementRows/planImportRows';

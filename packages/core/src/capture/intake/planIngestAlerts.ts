@@ -1,0 +1,70 @@
+import type { Instant } from '@safi/core/calendar';
+import type { AccountData, Capture, Draft, RecordChange } from '@safi/core/records';
+
+import type { Alert, AlertContext } from '../alerts/alert';
+import { createBatch, listGeneratedChanges, stageCapture, type Batch } from '../batch/batch';
+import { isMatchedCapture } from '../captureFields';
+import { listRelatedPendingCaptures, processCaptures } from '../posting/processCaptures';
+import { listWaitingAlerts } from '../review/waitingCaptures';
+import { buildAlertContext, createCapture, type CaptureRejection, type CaptureResult } from './createCapture';
+
+export type IngestOptions = Pick<AlertContext, 'bankPatterns'> & Pick<Capture, 'deviceSource'>;
+
+/**
+ * - `posted`: it created a transaction.
+ * - `matched`: it joined an existing transaction.
+ * - `duplicate`: the account already had this alert.
+ */
+export type AlertOutcome =
+  | { status: 'posted' | 'matched' | 'duplicate' | 'pending' | 'failed'; captureId: string }
+  | { status: 'ignored'; reason: CaptureRejection };
+
+export interface IngestPlan {
+  changes: RecordChange[];
+  /** One per alert, in the order of the alerts. */
+  outcomes: AlertOutcome[];
+}
+
+function getOutcome(batch: Batch, result: CaptureResult, newCaptures: ReadonlySet<Draft<Capture>>): AlertOutcome {
+  if (!result.isKept) return { status: 'ignored', reason: result.reason };
+  const capture = batch.captures.findById(result.capture.id) ?? result.capture;
+  const { id: captureId, state } = capture;
+  if (!newCaptures.has(result.capture) || state === 'merged' || state === 'discarded')
+    return { status: 'duplicate', captureId };
+  return { status: isMatchedCapture(capture) ? 'matched' : state, captureId };
+}
+
+/** Files a batch of texts and notifications. An alert that was filed before changes nothing. */
+export function planIngestAlerts(
+  data: AccountData,
+  alerts: readonly Alert[],
+  now: Instant,
+  options: IngestOptions = {},
+): IngestPlan {
+  const batch = createBatch(data, now);
+  const context = buildAlertContext(data, options.bankPatterns);
+  const newCaptures = new Set<Draft<Capture>>();
+  const results = alerts.map((alert): CaptureResult => {
+    const result = createCapture(alert, context);
+    if (!result.isKept || batch.captures.findById(result.capture.id)) return result;
+    const capture = { ...result.capture, deviceSource: options.deviceSource };
+    stageCapture(batch, capture);
+    newCaptures.add(capture);
+    return { isKept: true, capture };
+  });
+  processCaptures(
+    batch,
+    [...newCaptures].flatMap((capture) => [capture, ...listRelatedPendingCaptures(batch, capture)]),
+  );
+  return {
+    changes: listGeneratedChanges(batch),
+    outcomes: results.map((result) => getOutcome(batch, result, newCaptures)),
+  };
+}
+
+/** Processes the waiting texts, such as those that the intake function filed. Every device plans the same changes. */
+export function planAutoPost(data: AccountData, now: Instant): RecordChange[] {
+  const batch = createBatch(data, now);
+  processCaptures(batch, listWaitingAlerts(data));
+  return listGeneratedChanges(batch);
+}

@@ -1,0 +1,67 @@
+import type { Instant } from '@safi/core/calendar';
+import { MAX_ALERT_LENGTH } from '@safi/core/records';
+
+import type { Alert, AlertContext } from '../alerts/alert';
+import { parseAlert } from '../alerts/parseAlert';
+import { AUTO_POST_CONFIDENCE } from '../confidence';
+
+export const MAX_PASTE_LENGTH = 100_000;
+
+const BLANK_LINES = /\n\s*\n/;
+/** A line of a multi-line alert, such as "Amount: SAR 50". */
+const FIELD_LINE = /^[^:\p{Nd}]{1,30}:(?:\s*\S+){0,4}$/u;
+const MIN_MESSAGE_WORD_COUNT = 4;
+
+/** `detail` is a part that is no message on its own, such as a title, a balance or an advertisement. */
+type PartKind = 'transaction' | 'otherMessage' | 'detail';
+type Classifier = (text: string) => PartKind;
+
+function classifyPart(text: string, receivedAt: Instant, context: AlertContext, minConfidence: number): PartKind {
+  if (text.length > MAX_ALERT_LENGTH) return 'otherMessage';
+  const result = parseAlert({ text, sender: '', channel: 'share', receivedAt }, context);
+  if (result.isTransaction) return result.confidence >= minConfidence ? 'transaction' : 'detail';
+  return result.reason === 'otp' || result.reason === 'declined' || result.reason === 'unparseable'
+    ? 'otherMessage'
+    : 'detail';
+}
+
+/** Starts a message at each part that is one. A detail joins the message before it, or else the first message. */
+function joinParts(parts: string[], separator: string, classify: Classifier): string[] {
+  const messages: string[][] = [[]];
+  let hasMessage = false;
+  for (const part of parts.map((text) => text.trim()).filter(Boolean)) {
+    const isMessage = classify(part) !== 'detail';
+    if (isMessage && hasMessage) messages.push([]);
+    hasMessage ||= isMessage;
+    messages.at(-1)?.push(part);
+  }
+  return messages.map((message) => message.join(separator)).filter(Boolean);
+}
+
+function isSentence(line: string): boolean {
+  return line.split(/\s+/).length >= MIN_MESSAGE_WORD_COUNT && !FIELD_LINE.test(line);
+}
+
+/**
+ * Returns the one or many messages of a paste, separated by blank lines or one on each line.
+ * Throws a `RangeError` for a text longer than `MAX_PASTE_LENGTH`.
+ */
+export function splitPastedText(text: string, now: Instant, context: AlertContext): Alert[] {
+  if (text.length > MAX_PASTE_LENGTH) throw new RangeError(`text.length must be at most ${MAX_PASTE_LENGTH}`);
+  const classifyParagraph: Classifier = (paragraph) => classifyPart(paragraph, now, context, 0);
+  const classifyLine: Classifier = (line) =>
+    isSentence(line) ? classifyPart(line, now, context, AUTO_POST_CONFIDENCE) : 'detail';
+  const messages = joinParts(text.replace(/\r\n?/g, '\n').split(BLANK_LINES), '\n\n', classifyParagraph).flatMap(
+    (message) => {
+      const lineMessages = joinParts(message.split('\n'), '\n', classifyLine);
+      return lineMessages.length > 1 ? lineMessages : [message];
+    },
+  );
+  // Distinct times keep the order, and give two equal messages distinct capture ids.
+  return messages.map((message, index) => ({
+    text: message,
+    sender: '',
+    channel: 'share',
+    receivedAt: now - (messages.length - 1 - index),
+  }));
+}

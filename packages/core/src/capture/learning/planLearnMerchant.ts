@@ -1,0 +1,100 @@
+import type { Instant } from '@safi/core/calendar';
+import { findWallet, isOwnMovement } from '@safi/core/ledger';
+import { groupBy } from '@safi/core/primitives';
+import {
+  findInPartitions,
+  memoizeByPartition,
+  type AccountData,
+  type Capture,
+  type Draft,
+  type MonthPartition,
+  type RecordChange,
+  type Transaction,
+} from '@safi/core/records';
+import { getCategory } from '@safi/core/reference';
+
+import { createBatch, findLiveTransaction } from '../batch/batch';
+import { isParsedCapture, type ParsedCapture } from '../captureFields';
+import { routeWallet } from '../routing/routeWallet';
+import { getRuleKey, planMerchantRule, type MerchantCorrection } from './merchantRules';
+
+const groupByRuleKey = memoizeByPartition(({ records }: MonthPartition<Draft<Capture>>) =>
+  groupBy(records.filter(isParsedCapture), ({ parsed }) => getRuleKey(parsed.merchant)),
+);
+
+/** Returns the name that the bank stated, which a rename of the transaction does not change. */
+function getStatedMerchant(data: AccountData, { captureId, merchant }: Draft<Transaction>): string | undefined {
+  const capture = captureId === undefined ? undefined : findInPartitions(data.captures, captureId);
+  return capture?.parsed?.merchant ?? merchant;
+}
+
+/** Returns the fields of a captured transaction that an edit corrected, or undefined when there is nothing to learn. */
+export function getMerchantCorrection(
+  original: Draft<Transaction>,
+  edited: Draft<Transaction>,
+): MerchantCorrection | undefined {
+  if (original.captureId === undefined || original.merchant === undefined || isOwnMovement(edited)) return undefined;
+  const correction = {
+    displayName: edited.merchant === original.merchant ? undefined : edited.merchant,
+    categoryId: edited.categoryId === original.categoryId ? undefined : edited.categoryId,
+    walletId: edited.walletId === original.walletId ? undefined : edited.walletId,
+  };
+  return Object.values(correction).some((value) => value !== undefined) ? correction : undefined;
+}
+
+/** Makes later captures from the merchant of `transaction` follow `correction`. */
+export function planLearnMerchant(
+  data: AccountData,
+  transaction: Draft<Transaction>,
+  correction: MerchantCorrection,
+): RecordChange[] {
+  return planMerchantRule(data, getStatedMerchant(data, transaction), correction);
+}
+
+/** As for a later capture, the text's own digits and sender outrank the corrected wallet. */
+function chooseWalletId(
+  data: AccountData,
+  transaction: Draft<Transaction>,
+  capture: ParsedCapture,
+  walletId?: string,
+): string {
+  if (walletId === undefined) return transaction.walletId;
+  const { wallet } = routeWallet(data, { ...capture, walletId: undefined }, walletId);
+  const canMove = wallet?.id === walletId && wallet.currency === findWallet(data, transaction.walletId)?.currency;
+  return canMove ? walletId : transaction.walletId;
+}
+
+function chooseCategoryId(
+  data: AccountData,
+  transaction: Draft<Transaction>,
+  categoryId = transaction.categoryId,
+): string {
+  const isSameKind = getCategory(data, categoryId).kind === getCategory(data, transaction.categoryId).kind;
+  return isSameKind ? categoryId : transaction.categoryId;
+}
+
+/** Returns one change for each other captured transaction of the merchant that `correction` alters. */
+export function planApplyToEarlier(
+  data: AccountData,
+  corrected: Draft<Transaction>,
+  correction: MerchantCorrection,
+  now: Instant,
+): RecordChange[] {
+  const ruleKey = getRuleKey(getStatedMerchant(data, corrected));
+  if (ruleKey === '') return [];
+  const batch = createBatch(data, now);
+  return data.captures
+    .flatMap((partition) => groupByRuleKey(partition).get(ruleKey) ?? [])
+    .flatMap((capture): RecordChange[] => {
+      const transaction = findLiveTransaction(batch, capture.transactionId);
+      if (transaction?.captureId !== capture.id || transaction.id === corrected.id || isOwnMovement(transaction))
+        return [];
+      const record = {
+        ...transaction,
+        merchant: correction.displayName ?? transaction.merchant,
+        categoryId: chooseCategoryId(data, transaction, correction.categoryId),
+        walletId: chooseWalletId(data, transaction, capture, correction.walletId),
+      };
+      return getMerchantCorrection(transaction, record) ? [{ collection: 'transactions', record }] : [];
+    });
+}

@@ -1,0 +1,150 @@
+import { countDaysBetween, DAY_MS, HOUR_MS } from '@safi/core/calendar';
+import { getBalanceChange, isOwnMovement } from '@safi/core/ledger';
+import type { Draft, Transaction } from '@safi/core/records';
+
+import { listSourceCaptures, type Batch } from '../batch/batch';
+import { getForeignPaymentKey, listTransactionAmounts } from '../batch/indexKeys';
+import { getRangeAround } from '../batch/recordIndex';
+import type { ParsedCapture } from '../captureFields';
+import { areNamesSimilar } from '../names/compareNames';
+import { getGapMs, hasEqualAmount, hasKnownCategory, selectBestMatch, type TransactionMatch } from './match';
+import { canBeOwnTransferSide } from './transferSides';
+
+/** A bank books a payment up to this many days after it was made. */
+export const BOOKING_DAY_COUNT = 4;
+
+const MANUAL_ENTRY_WINDOW_MS = 3 * HOUR_MS;
+const MAX_RATE_DEVIATION = 0.1;
+
+export type Certainty = 'certain' | 'suspected' | 'none';
+
+/** Returns the transactions near `occurredAt` that have one of `amounts` or are foreign payments to `merchant`. */
+export function listRecordedCandidates(
+  batch: Batch,
+  amounts: number[],
+  { occurredAt, merchant }: Pick<Transaction, 'occurredAt' | 'merchant'>,
+): Draft<Transaction>[] {
+  const range = getRangeAround(occurredAt, (BOOKING_DAY_COUNT + 1) * DAY_MS);
+  return batch.transactions.listByKeys([...amounts, getForeignPaymentKey(merchant)], range);
+}
+
+function hasSimilarName(stated: Draft<Transaction>, recorded: Draft<Transaction>): boolean {
+  return areNamesSimilar(stated.merchant, recorded.merchant ?? recorded.note);
+}
+
+function hasSamePurpose(stated: Draft<Transaction>, recorded: Draft<Transaction>): boolean {
+  return (hasKnownCategory(stated) && stated.categoryId === recorded.categoryId) || hasSimilarName(stated, recorded);
+}
+
+function hasPurposeConflict(stated: Draft<Transaction>, recorded: Draft<Transaction>): boolean {
+  const isKnown = (transaction: Draft<Transaction>): boolean =>
+    hasKnownCategory(transaction) || transaction.type === 'atm';
+  const areBothWithdrawals = stated.type === 'atm' && recorded.type === 'atm';
+  return isKnown(stated) && isKnown(recorded) && !areBothWithdrawals && !hasSamePurpose(stated, recorded);
+}
+
+/** A statement has the settled amount of a foreign purchase, for which the text gave an estimate or nothing. */
+function isSettledAmount(row: Draft<Transaction>, purchase: Draft<Transaction>): boolean {
+  if (row.source !== 'import' || purchase.billedCurrency !== row.currency || !hasSimilarName(row, purchase))
+    return false;
+  return Math.abs((purchase.billedMinor ?? row.amountMinor) - row.amountMinor) <= row.amountMinor * MAX_RATE_DEVIATION;
+}
+
+/** A statement can list a fee as a row of its own. */
+export function isFeeRow({ channel, parsed }: ParsedCapture, { feeMinor, amountMinor }: Draft<Transaction>): boolean {
+  return (
+    channel === 'import' && parsed.direction === 'debit' && parsed.amountMinor === feeMinor && feeMinor !== amountMinor
+  );
+}
+
+function hasMatchingAmount(capture: ParsedCapture, stated: Draft<Transaction>, recorded: Draft<Transaction>): boolean {
+  if (hasEqualAmount(stated, recorded)) return true;
+  const changeMinor = getBalanceChange(stated, stated.walletId);
+  if (changeMinor !== 0 && changeMinor === getBalanceChange(recorded, stated.walletId)) return true;
+  return stated.walletId === recorded.walletId && (isFeeRow(capture, recorded) || isSettledAmount(stated, recorded));
+}
+
+/** Each side of a transaction takes one text and one statement row, which keeps matching one-to-one. */
+export function findCompetingCapture(
+  batch: Batch,
+  capture: ParsedCapture,
+  stated: Draft<Transaction>,
+  recorded: Draft<Transaction>,
+): ParsedCapture | undefined {
+  return listSourceCaptures(batch, recorded).find(
+    (source) =>
+      source.id !== capture.id &&
+      source.state !== 'merged' &&
+      (source.channel === 'import') === (capture.channel === 'import') &&
+      isFeeRow(source, recorded) === isFeeRow(capture, recorded) &&
+      (recorded.counterpartWalletId === undefined || source.walletId === stated.walletId),
+  );
+}
+
+/** `stated` is on the other side of a movement that the ledger has from one text or from a manual transfer. */
+function compareCounterpartSide(batch: Batch, stated: Draft<Transaction>, recorded: Draft<Transaction>): Certainty {
+  if (canBeOwnTransferSide(batch, stated, recorded)) return 'certain';
+  return stated.source === 'import' || stated.merchant === undefined ? 'suspected' : 'none';
+}
+
+export function compareSameSide(stated: Draft<Transaction>, recorded: Draft<Transaction>): Certainty {
+  const isSameDay = stated.localDate === recorded.localDate || getGapMs(stated, recorded) <= MANUAL_ENTRY_WINDOW_MS;
+  if (stated.walletId !== recorded.walletId) {
+    // A typed entry often keeps the default wallet.
+    return recorded.captureId === undefined && isSameDay && hasSamePurpose(stated, recorded) ? 'suspected' : 'none';
+  }
+  if (isSameDay || stated.source === 'import' || recorded.source === 'import') {
+    const isAfterBooking =
+      recorded.source === 'import' && stated.source !== 'share' && stated.localDate > recorded.localDate;
+    if (isAfterBooking) return 'none';
+    return hasPurposeConflict(stated, recorded) ? 'suspected' : 'certain';
+  }
+  const areBothOwnMovements = isOwnMovement(stated) && isOwnMovement(recorded);
+  return areBothOwnMovements || hasSamePurpose(stated, recorded) ? 'suspected' : 'none';
+}
+
+function compareRecorded(
+  batch: Batch,
+  capture: ParsedCapture,
+  stated: Draft<Transaction>,
+  recorded: Draft<Transaction>,
+): Certainty {
+  const isSameSide = recorded.direction === stated.direction;
+  const isSameWallet = stated.walletId === (isSameSide ? recorded.walletId : recorded.counterpartWalletId);
+  if (recorded.id === stated.id || (!isSameSide && !isSameWallet)) return 'none';
+  if (!hasMatchingAmount(capture, stated, recorded)) return 'none';
+  if (Math.abs(countDaysBetween(stated.localDate, recorded.localDate)) > BOOKING_DAY_COUNT) return 'none';
+
+  const competitor = findCompetingCapture(batch, capture, stated, recorded);
+  if (competitor) {
+    // The same statement in another file format words its rows differently.
+    const isFromOtherFile = competitor.importId !== capture.importId && competitor.rawText !== capture.rawText;
+    return isFromOtherFile && isSameWallet && competitor.receivedAt === capture.receivedAt ? 'suspected' : 'none';
+  }
+  return isSameSide ? compareSameSide(stated, recorded) : compareCounterpartSide(batch, stated, recorded);
+}
+
+/** Returns the transactions that may already record `stated`, the transaction that `capture` would create. */
+export function listRecordedMatches(
+  batch: Batch,
+  capture: ParsedCapture,
+  stated: Draft<Transaction>,
+): TransactionMatch[] {
+  return listRecordedCandidates(batch, listTransactionAmounts(stated), stated).flatMap((transaction) => {
+    const certainty = compareRecorded(batch, capture, stated, transaction);
+    return certainty === 'none' ? [] : { kind: 'recorded', isCertain: certainty === 'certain', transaction };
+  });
+}
+
+export function findRecordedTransaction(
+  batch: Batch,
+  capture: ParsedCapture,
+  stated: Draft<Transaction>,
+): TransactionMatch | undefined {
+  return selectBestMatch(listRecordedMatches(batch, capture, stated), (recorded) => getMatchCost(stated, recorded));
+}
+
+/** A similar name outweighs any difference in time. */
+export function getMatchCost(stated: Draft<Transaction>, recorded: Draft<Transaction>): number {
+  return getGapMs(stated, recorded) + (hasSimilarName(stated, recorded) ? 0 : 2 * BOOKING_DAY_COUNT * DAY_MS);
+}

@@ -1,0 +1,82 @@
+import type { Occurrence } from '@safi/core/plans';
+import type { Draft, Transaction } from '@safi/core/records';
+
+import type { ParsedCapture } from '../captureFields';
+
+// A reference such as "RENT" is a label, not an identifier.
+const IDENTIFYING_REFERENCE = /(?:\d\D*){3}/;
+const UNKNOWN_CATEGORY_IDS = ['other', 'otherIncome'];
+
+/** Another text or notification states the same payment. */
+export interface DuplicateMatch {
+  kind: 'duplicate';
+  isCertain: boolean;
+  capture: ParsedCapture;
+}
+
+export interface TransactionMatch {
+  /**
+   * - `recorded`: the ledger already has this payment, from a manual entry, a statement or a text.
+   * - `counterpart`: the other side of a movement between own wallets.
+   * - `refund`: the payment that this one returns.
+   */
+  kind: 'recorded' | 'counterpart' | 'refund';
+  isCertain: boolean;
+  transaction: Draft<Transaction>;
+}
+
+/** The capture pays an occurrence of a rule, plan or circle that has no transaction yet. */
+export interface ScheduledMatch {
+  kind: 'scheduled';
+  isCertain: boolean;
+  occurrence: Occurrence;
+  /** The capture's own transaction, linked to `occurrence`. */
+  transaction: Draft<Transaction>;
+}
+
+export type CaptureMatch = DuplicateMatch | TransactionMatch | ScheduledMatch;
+
+/** True when posting with `match` adds a transaction instead of joining one. */
+export function createsTransaction(match: CaptureMatch | undefined): boolean {
+  return match === undefined || match.kind === 'refund' || match.kind === 'scheduled';
+}
+
+export function hasKnownCategory({ categoryId }: Draft<Transaction>): boolean {
+  return !UNKNOWN_CATEGORY_IDS.includes(categoryId);
+}
+
+export function getGapMs(first: Draft<Transaction>, second: Draft<Transaction>): number {
+  return Math.abs(first.occurredAt - second.occurredAt);
+}
+
+/** Prefers a certain match, then the lowest cost. The id breaks a tie, so that every device selects the same. */
+export function selectBestMatch(
+  matches: readonly (TransactionMatch | undefined)[],
+  getCost: (transaction: Draft<Transaction>) => number,
+): TransactionMatch | undefined {
+  return matches
+    .filter((match) => match !== undefined)
+    .sort(
+      (first, second) =>
+        Number(second.isCertain) - Number(first.isCertain) ||
+        getCost(first.transaction) - getCost(second.transaction) ||
+        (first.transaction.id < second.transaction.id ? -1 : 1),
+    )[0];
+}
+
+/** Compares the original amounts, or the original amount of one with the billed amount of the other. */
+export function hasEqualAmount(first: Draft<Transaction>, second: Draft<Transaction>): boolean {
+  if (first.currency === second.currency) return first.amountMinor === second.amountMinor;
+  return (
+    (first.billedCurrency === second.currency && first.billedMinor === second.amountMinor) ||
+    (second.billedCurrency === first.currency && second.billedMinor === first.amountMinor)
+  );
+}
+
+export function hasSameReference(
+  first: Pick<Transaction, 'reference'>,
+  second: Pick<Transaction, 'reference'>,
+): boolean {
+  if (first.reference === undefined || !IDENTIFYING_REFERENCE.test(first.reference)) return false;
+  return first.reference.toLowerCase() === second.reference?.toLowerCase();
+}

@@ -1,0 +1,129 @@
+import type { Instant } from '@safi/core/calendar';
+import { planActiveDay } from '@safi/core/ledger';
+import type { AccountData, Capture, Draft, RecordChange, Transaction } from '@safi/core/records';
+
+import {
+  addChanges,
+  createBatch,
+  findLiveTransaction,
+  hasRemainingQuota,
+  listChanges,
+  stageCapture,
+  stageTransaction,
+  type Batch,
+} from '../batch/batch';
+import { compareArrival, isWaitingCapture, type ParsedCapture } from '../captureFields';
+import { UNSURE_CONFIDENCE } from '../confidence';
+import { planMerchantRule } from '../learning/merchantRules';
+import { planLearnOwnNames } from '../learning/planLearnOwnNames';
+import type { CaptureMatch } from '../matching/match';
+import type { MatchResult } from '../matching/matchCapture';
+import { applyEdits, type CaptureEdits } from '../posting/captureEdits';
+import { CaptureError } from '../posting/captureError';
+import { evaluateCapture } from '../posting/evaluateCapture';
+import { preparePosting } from '../posting/preparePosting';
+import { findPendingCapture, listRelatedPendingCaptures } from '../posting/processCaptures';
+import { replaceAssumedRepayment } from '../posting/replaceAssumedRepayment';
+import { consumesQuota, stagePosting } from '../posting/stagePosting';
+import { listWaitingCaptures } from './waitingCaptures';
+
+function learnFromEdits(batch: Batch, capture: ParsedCapture, { merchant, categoryId, walletId }: CaptureEdits): void {
+  const { route, parsed } = preparePosting(batch, capture);
+  const correction = {
+    displayName: merchant === route.merchant ? undefined : merchant,
+    categoryId: categoryId === route.categoryId ? undefined : categoryId,
+    walletId: walletId === route.wallet?.id ? undefined : walletId,
+  };
+  addChanges(batch, planMerchantRule(batch.data, parsed.merchant, correction));
+}
+
+/** The user's labels outrank those of a matched transaction. */
+function applyLabels(batch: Batch, transaction: Draft<Transaction>, edits: CaptureEdits): void {
+  const { merchant = transaction.merchant, categoryId = transaction.categoryId, note = transaction.note } = edits;
+  if (merchant === transaction.merchant && categoryId === transaction.categoryId && note === transaction.note) return;
+  stageTransaction(batch, { ...transaction, merchant, categoryId, note });
+}
+
+/** Posts the waiting other side, and the waiting statement row or text, of the same transaction. The nearest wins. */
+function postRelatedCaptures(batch: Batch, capture: ParsedCapture, transactionId: string): void {
+  const getGapMs = ({ receivedAt }: ParsedCapture): number => Math.abs(receivedAt - capture.receivedAt);
+  const relatedCaptures = listRelatedPendingCaptures(batch, capture);
+  for (const related of relatedCaptures.sort((first, second) => getGapMs(first) - getGapMs(second))) {
+    const { posting, match, isFromPersonalNumber } = evaluateCapture(batch, related);
+    const isSameMovement = match?.kind === 'counterpart' || match?.kind === 'recorded';
+    if (isSameMovement && match.transaction.id === transactionId && !isFromPersonalNumber)
+      stagePosting(batch, posting, match);
+  }
+}
+
+function selectMatch({ match, suggestion }: MatchResult, { matchDecision }: CaptureEdits): CaptureMatch | undefined {
+  if (matchDecision === 'reject') return undefined;
+  return matchDecision === 'confirm' ? (suggestion ?? match) : match;
+}
+
+function acceptCapture(batch: Batch, capture: ParsedCapture, edits: CaptureEdits): void {
+  const evaluation = evaluateCapture(batch, capture, edits);
+  const match = selectMatch(evaluation, edits);
+  if (consumesQuota(batch, capture, match) && !hasRemainingQuota(batch))
+    throw new CaptureError('overLimit', capture.id);
+  const stated = evaluation.posting.transaction;
+  if (stated && match?.kind === 'counterpart' && !match.isCertain)
+    addChanges(batch, planLearnOwnNames(batch, stated, match.transaction));
+  stagePosting(batch, evaluation.posting, match);
+
+  const pendingOriginal = match?.kind === 'duplicate' && match.isCertain && findPendingCapture(batch, match.capture.id);
+  if (pendingOriginal) return acceptCapture(batch, pendingOriginal, edits);
+  const transaction = findLiveTransaction(batch, batch.captures.findById(capture.id)?.transactionId);
+  if (!transaction) return;
+  applyLabels(batch, transaction, edits);
+  replaceAssumedRepayment(batch, capture);
+  if (edits.matchDecision !== 'reject') postRelatedCaptures(batch, capture, transaction.id);
+}
+
+/**
+ * Posts one waiting capture and learns a merchant rule from `edits`. Returns no change when it no longer waits.
+ * Throws a `CaptureError` when it lacks an amount, a wallet or a quota slot.
+ */
+export function planAcceptCapture(
+  data: AccountData,
+  captureId: string,
+  now: Instant,
+  edits: CaptureEdits = {},
+): RecordChange[] {
+  const batch = createBatch(data, now);
+  const stored = batch.captures.findById(captureId);
+  if (!stored || stored.deleted || !isWaitingCapture(stored)) return [];
+  const parsed = stored.parsed ?? applyEdits(undefined, edits);
+  if (!parsed) throw new CaptureError('missingAmount', captureId);
+
+  const capture = { ...stored, parsed, isMatchRejected: edits.matchDecision === 'reject' || stored.isMatchRejected };
+  learnFromEdits(batch, capture, edits);
+  acceptCapture(batch, capture, edits);
+  return [...listChanges(batch), ...planActiveDay(data, now)];
+}
+
+/** Posts each of `captures` that looks right, oldest first, while slots last. Returns how many it posted. */
+export function postConfidentCaptures(batch: Batch, captures: readonly Draft<Capture>[]): number {
+  let postedCount = 0;
+  for (const { id } of [...captures].sort(compareArrival)) {
+    const capture = findPendingCapture(batch, id);
+    if (!capture) continue;
+    const { posting, match, looksRight, isOverLimit } = evaluateCapture(batch, capture);
+    if (looksRight && !isOverLimit) {
+      stagePosting(batch, posting, match);
+      replaceAssumedRepayment(batch, capture);
+      postedCount += 1;
+    } else if (capture.channel === 'import' && capture.confidence > UNSURE_CONFIDENCE) {
+      // Statement rows are counted by their stored confidence.
+      stageCapture(batch, { ...capture, confidence: UNSURE_CONFIDENCE });
+    }
+  }
+  return postedCount;
+}
+
+/** "Add all that look right". */
+export function planAcceptAll(data: AccountData, now: Instant): RecordChange[] {
+  const batch = createBatch(data, now);
+  if (postConfidentCaptures(batch, listWaitingCaptures(data)) > 0) addChanges(batch, planActiveDay(data, now));
+  return listChanges(batch);
+}

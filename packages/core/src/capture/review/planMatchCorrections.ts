@@ -1,0 +1,130 @@
+import { addDays, getLocalDate, type Instant } from '@safi/core/calendar';
+import { getTransactionsInRange } from '@safi/core/ledger';
+import {
+  findInPartitions,
+  type AccountData,
+  type Draft,
+  type RecordChange,
+  type Transaction,
+} from '@safi/core/records';
+
+import { addChanges, createBatch, findLiveTransaction, listChanges } from '../batch/batch';
+import { isParsedCapture } from '../captureFields';
+import { planLearnOwnNames } from '../learning/planLearnOwnNames';
+import { findTransferCounterpart } from '../matching/findTransferCounterpart';
+import { listOppositeSides } from '../matching/listOppositeSides';
+import { getGapMs } from '../matching/match';
+import { canBeOwnTransferSide } from '../matching/transferSides';
+import { rebuildTransaction } from '../posting/combineTransactions';
+import { joinTransactions } from '../posting/joinTransactions';
+import { isGenericType } from '../posting/preparePosting';
+import { repostCapture, unpostCapture } from '../posting/unpostCapture';
+
+/** Two posted transactions that may be the sides of one own transfer. */
+export interface PairSuggestion {
+  debit: Draft<Transaction>;
+  credit: Draft<Transaction>;
+}
+
+const SUGGESTION_DAY_COUNT = 30;
+
+/** Takes a matched capture out of its transaction and posts it as a payment of its own. */
+export function planSeparateCapture(data: AccountData, captureId: string, now: Instant): RecordChange[] {
+  const batch = createBatch(data, now);
+  const capture = batch.captures.findById(captureId);
+  if (!isParsedCapture(capture) || (capture.state !== 'posted' && capture.state !== 'merged')) return [];
+  if (findLiveTransaction(batch, capture.transactionId)?.captureId === captureId) return [];
+  unpostCapture(batch, capture);
+  repostCapture(batch, { ...capture, isMatchRejected: true });
+  return listChanges(batch);
+}
+
+/** Returns the late or doubtful pairs of the last 30 days, newest first. A transaction is in at most one. */
+export function listPairSuggestions(data: AccountData, now: Instant): PairSuggestion[] {
+  const batch = createBatch(data, now);
+  const endDate = getLocalDate(now, data.ledger.timeZone);
+  const suggestions: PairSuggestion[] = [];
+  for (const credit of getTransactionsInRange(data, { startDate: addDays(endDate, -SUGGESTION_DAY_COUNT), endDate })) {
+    if (credit.direction !== 'credit' || credit.captureId === undefined) continue;
+    const debit = findTransferCounterpart(batch, credit)?.transaction;
+    if (!debit) continue;
+    suggestions.push({ debit, credit });
+    batch.transactions.putRecord({ ...debit, counterpartWalletId: credit.walletId });
+  }
+  return suggestions;
+}
+
+/** Joins the two sides in the debit's transaction. `planSeparateCapture` with the credit's `captureId` reverses it. */
+export function planAcceptPair(data: AccountData, suggestion: PairSuggestion, now: Instant): RecordChange[] {
+  const batch = createBatch(data, now);
+  const debit = findLiveTransaction(batch, suggestion.debit.id);
+  const credit = findLiveTransaction(batch, suggestion.credit.id);
+  if (debit && credit?.captureId && findTransferCounterpart(batch, credit, [debit])) {
+    addChanges(batch, planLearnOwnNames(batch, debit, credit));
+    joinTransactions(batch, debit, credit);
+  }
+  return listChanges(batch);
+}
+
+export function planDismissPair(data: AccountData, { credit }: PairSuggestion): RecordChange[] {
+  const capture = credit.captureId === undefined ? undefined : findInPartitions(data.captures, credit.captureId);
+  return capture ? [{ collection: 'captures', record: { ...capture, isMatchRejected: true } }] : [];
+}
+
+/**
+ * Stops counting a transaction as spending or income. Leave out `counterpartWalletId` for an untracked account.
+ * Where that wallet's side was captured too, the two are joined, so that its balance does not change twice.
+ */
+export function planMarkOwnTransfer(
+  data: AccountData,
+  transactionId: string,
+  now: Instant,
+  counterpartWalletId?: string,
+): RecordChange[] {
+  const batch = createBatch(data, now);
+  const transaction = findLiveTransaction(batch, transactionId);
+  if (!transaction) return [];
+  if (counterpartWalletId === transaction.walletId)
+    throw new RangeError('counterpartWalletId must differ from walletId');
+
+  const [otherSide] = listOppositeSides(batch, transaction)
+    .filter(({ walletId, captureId }) => walletId === counterpartWalletId && captureId !== undefined)
+    .filter(
+      (side) => side.type !== 'expense' || canBeOwnTransferSide(batch, side, { ...transaction, counterpartWalletId }),
+    )
+    .sort((first, second) => getGapMs(transaction, first) - getGapMs(transaction, second));
+  if (otherSide) {
+    joinTransactions(batch, transaction, otherSide);
+    return listChanges(batch);
+  }
+
+  const record = rebuildTransaction(data, {
+    ...transaction,
+    type: isGenericType(transaction.type) ? 'transfer' : transaction.type,
+    isOwnTransfer: true,
+    counterpartWalletId,
+    counterpartAmountMinor: undefined,
+    isRefund: undefined,
+    refundOfId: undefined,
+  });
+  return [{ collection: 'transactions', record }];
+}
+
+/** Unlinks a refund from its purchase. A credit that the bank did not word as a refund becomes income. */
+export function planUnlinkRefund(data: AccountData, transactionId: string): RecordChange[] {
+  const refund = findInPartitions(data.transactions, transactionId);
+  if (refund?.refundOfId === undefined) return [];
+  const capture = refund.captureId === undefined ? undefined : findInPartitions(data.captures, refund.captureId);
+  const isIncome = capture !== undefined && !capture.parsed?.isRefund;
+  const record = rebuildTransaction(data, {
+    ...refund,
+    ...(isIncome && { isRefund: undefined, categoryId: 'otherIncome' }),
+    type: 'income',
+    refundOfId: undefined,
+    isOwnTransfer: undefined,
+    counterpartWalletId: undefined,
+  });
+  const changes: RecordChange[] = [{ collection: 'transactions', record }];
+  if (capture) changes.push({ collection: 'captures', record: { ...capture, isMatchRejected: true } });
+  return changes;
+}

@@ -1,0 +1,148 @@
+import type { Instant } from '@safi/core/calendar';
+import { getTransactionEffect, getWalletAmount } from '@safi/core/ledger';
+import {
+  findInPartitions,
+  memoizeByPartition,
+  type AccountData,
+  type Capture,
+  type Draft,
+  type Transaction,
+  type Wallet,
+} from '@safi/core/records';
+
+import { createBatch, type Batch } from '../batch/batch';
+import { isParsedCapture } from '../captureFields';
+import { findRefundedPurchase, REFUND_WINDOW_MS } from '../matching/findRefundedPurchase';
+import { findTransferCounterpart } from '../matching/findTransferCounterpart';
+import { CLEARING_WINDOW_MS } from '../matching/listOppositeSides';
+import type { CaptureMatch } from '../matching/match';
+import { listPendingOpposites } from '../matching/matchCapture';
+import { getNewWalletName, isFromUntrackedInstitution } from '../newWallets/buildWallet';
+import { joinSides, linkRefund } from '../posting/combineTransactions';
+import { evaluateCapture, type Evaluation } from '../posting/evaluateCapture';
+import { preparePosting } from '../posting/preparePosting';
+import { getCalendarMonth } from '../quota';
+import { postConfidentCaptures } from './planAcceptCapture';
+import { countConfidentRows, listWaitingAlerts } from './waitingCaptures';
+
+/** What the card asks before the capture can be added. `possibleDuplicate` is about the review's `suggestion`. */
+export type CaptureQuestion =
+  | { kind: 'unreadable' }
+  | { kind: 'possibleDuplicate' }
+  | { kind: 'wallet'; newWalletName?: string; walletOptions: Wallet[] }
+  | { kind: 'unknownLast4'; last4: string; newWalletName: string; walletOptions: Wallet[] };
+
+/** Everything that the card of one waiting capture shows. */
+export interface CaptureReview extends Omit<Evaluation, 'posting'> {
+  /** Under the auto-post threshold while the wallet is unsure. */
+  confidence: number;
+  question?: CaptureQuestion;
+  wallet?: Wallet;
+  categoryId?: string;
+  merchant?: string;
+  /** The transaction as it would be after accepting. Its Cash wallet may not exist yet. */
+  transaction?: Draft<Transaction>;
+  /** The other texts and notifications for the same payment. */
+  mergedCaptures: Draft<Capture>[];
+  isRateMissing: boolean;
+}
+
+const UNREADABLE_REVIEW: CaptureReview = {
+  confidence: 0,
+  question: { kind: 'unreadable' },
+  mergedCaptures: [],
+  looksRight: false,
+  isPossibleDuplicate: false,
+  isFromPersonalNumber: false,
+  isOverLimit: false,
+  isRateMissing: false,
+};
+
+/** The cards of one snapshot share its indexes. Nothing is saved to this batch. */
+const getSharedBatch = memoizeByPartition((data: AccountData) => createBatch(data, 0));
+
+function getQuestion(data: AccountData, { posting, isPossibleDuplicate }: Evaluation): CaptureQuestion | undefined {
+  const { wallet, walletOptions, unknownLast4 } = posting.route;
+  if (wallet) return isPossibleDuplicate ? { kind: 'possibleDuplicate' } : undefined;
+  const capture = { ...posting.capture, parsed: posting.parsed };
+  const newWalletName = getNewWalletName(data, capture);
+  if (unknownLast4 !== undefined) return { kind: 'unknownLast4', last4: unknownLast4, newWalletName, walletOptions };
+  return { kind: 'wallet', walletOptions, ...(isFromUntrackedInstitution(data, capture) && { newWalletName }) };
+}
+
+/** Accepting either side of a waiting pair posts both. */
+function findPendingCounterpart(batch: Batch, { posting }: Evaluation): CaptureMatch | undefined {
+  if (!posting.transaction) return undefined;
+  const match = findTransferCounterpart(
+    batch,
+    posting.transaction,
+    listPendingOpposites(batch, posting, CLEARING_WINDOW_MS),
+  );
+  return match?.isCertain ? match : undefined;
+}
+
+/** A refund links to a waiting purchase once both are posted. */
+function findPendingPurchase(batch: Batch, { posting }: Evaluation): CaptureMatch | undefined {
+  const { capture, transaction } = posting;
+  if (transaction?.direction !== 'credit' || capture.isMatchRejected) return undefined;
+  return findRefundedPurchase(batch, transaction, listPendingOpposites(batch, posting, REFUND_WINDOW_MS));
+}
+
+function previewTransaction(
+  data: AccountData,
+  stated: Draft<Transaction>,
+  match: CaptureMatch | undefined,
+): Draft<Transaction> {
+  if (match?.kind === 'counterpart') return joinSides(data, match.transaction, stated);
+  if (match?.kind === 'refund') return linkRefund(data, stated, match.transaction);
+  return match?.kind === 'recorded' || match?.kind === 'scheduled' ? match.transaction : stated;
+}
+
+/** Call it for the visible cards only. */
+export function reviewCapture(data: AccountData, capture: Draft<Capture>, now: Instant): CaptureReview {
+  if (!isParsedCapture(capture)) return UNREADABLE_REVIEW;
+  const batch = { ...getSharedBatch(data), now, month: getCalendarMonth(now, data.ledger.timeZone) };
+  const evaluation = evaluateCapture(batch, capture);
+  const { posting, ...flags } = evaluation;
+  const match = evaluation.match ?? findPendingCounterpart(batch, evaluation) ?? findPendingPurchase(batch, evaluation);
+  const transaction = posting.transaction && previewTransaction(data, posting.transaction, match);
+  return {
+    ...flags,
+    match,
+    confidence: posting.confidence,
+    question: getQuestion(data, evaluation),
+    wallet: posting.route.wallet,
+    categoryId: transaction?.categoryId ?? posting.route.categoryId,
+    merchant: posting.route.merchant,
+    transaction,
+    mergedCaptures: posting.mergedCaptures,
+    isRateMissing:
+      transaction !== undefined &&
+      (getWalletAmount(transaction) === undefined ||
+        getTransactionEffect(transaction, data.ledger.currency).isRateMissing),
+  };
+}
+
+/** Returns the transaction that `capture` states before any match, or undefined while it lacks an amount or a wallet. */
+export function getStatedTransaction(
+  data: AccountData,
+  capture: Draft<Capture>,
+  walletId?: string,
+): Draft<Transaction> | undefined {
+  return isParsedCapture(capture) ? preparePosting(getSharedBatch(data), capture, { walletId }).transaction : undefined;
+}
+
+/** Returns the count for "Add all that look right". Statement rows are counted without matching. */
+export function countConfidentCaptures(data: AccountData, now: Instant): number {
+  return countConfidentRows(data) + postConfidentCaptures(createBatch(data, now), listWaitingAlerts(data));
+}
+
+/** Returns the capture that created `transaction`, then those matched to it. The matched ones can be separated. */
+export function listTransactionCaptures(
+  data: Pick<AccountData, 'captures'>,
+  transaction: Draft<Transaction>,
+): Capture[] {
+  return [transaction.captureId, ...(transaction.matchedCaptureIds ?? [])]
+    .map((captureId) => (captureId === undefined ? undefined : findInPartitions(data.captures, captureId)))
+    .filter((capture) => capture !== undefined);
+}

@@ -1,0 +1,62 @@
+import { isPhoneNumber } from '@safi/core/language';
+import { memoizeByPartition, type AccountData, type Wallet } from '@safi/core/records';
+import { findInstitution, getInstitution, getSenderKey } from '@safi/core/reference';
+
+import type { ParsedCapture } from '../captureFields';
+import { includesName } from '../names/compareNames';
+
+/** Banks show two, three or four digits of the same number. */
+export function isSameLast4(first: string, second: string): boolean {
+  return first.endsWith(second) || second.endsWith(first);
+}
+
+export function hasLast4(wallet: Wallet, last4: string | undefined): boolean {
+  return last4 !== undefined && wallet.last4.some((digits) => isSameLast4(digits, last4));
+}
+
+/** A wallet that lists no digits contradicts none. */
+export function contradictsLast4(wallet: Wallet, last4: string | undefined): boolean {
+  return last4 !== undefined && wallet.last4.length > 0 && !hasLast4(wallet, last4);
+}
+
+/** Returns the institutions that the wallet's link, senders or name stand for. */
+export const listInstitutionIds = memoizeByPartition((wallet: Wallet, country: string): string[] =>
+  [
+    wallet.institutionId,
+    ...[...wallet.senderPatterns, wallet.name].map((name) => findInstitution(name, country)?.id),
+  ].filter((institutionId) => institutionId !== undefined),
+);
+
+export function getSenderInstitutionId(capture: ParsedCapture, country: string): string | undefined {
+  return capture.parsed.institutionId ?? findInstitution(capture.sender, country)?.id;
+}
+
+export function hasSenderPattern(wallet: Pick<Wallet, 'senderPatterns'>, sender: string): boolean {
+  const senderKey = getSenderKey(sender);
+  return senderKey !== '' && wallet.senderPatterns.some((pattern) => getSenderKey(pattern) === senderKey);
+}
+
+/** Returns the names of the wallet, its senders and its institutions. */
+export function listWalletNames(wallet: Wallet, country: string): string[] {
+  const institutionNames = listInstitutionIds(wallet, country)
+    .map((institutionId) => getInstitution(institutionId))
+    .flatMap((institution) => [institution?.name, institution?.shortName, institution?.nameAr]);
+  return [wallet.name, ...wallet.senderPatterns, ...institutionNames].filter((name) => name !== undefined);
+}
+
+/** True when `text`, the other party of a payment, contains a name of the wallet or its institution. */
+export function namesWallet(text: string | undefined, wallet: Wallet, country: string): boolean {
+  return listWalletNames(wallet, country).some((name) => includesName(text, name));
+}
+
+/** True for a "money received" text from a phone number that belongs to no bank and to none of the user's wallets. */
+export function isCreditFromPersonalNumber(
+  data: Pick<AccountData, 'wallets' | 'profile'>,
+  capture: ParsedCapture,
+): boolean {
+  const { sender, parsed } = capture;
+  if (parsed.direction !== 'credit' || !isPhoneNumber(sender)) return false;
+  return (
+    !findInstitution(sender, data.profile.country) && !data.wallets.some((wallet) => hasSenderPattern(wallet, sender))
+  );
+}

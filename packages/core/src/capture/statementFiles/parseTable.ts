@@ -1,0 +1,133 @@
+import type { LocalDate } from '@safi/core/calendar';
+import { mapWithProgress, scaleProgress, type ProgressListener } from '@safi/core/primitives';
+
+import { isCardStatementText } from './cells/labels';
+import { decideDecimalSeparator } from './decisions/decideDecimalSeparator';
+import { decideDirections } from './decisions/decideDirections';
+import { decideSourceWallet } from './decisions/decideSourceWallet';
+import { resolveDates } from './decisions/resolveDates';
+import type { DirectionByEntry } from './decisions/statedDirections';
+import { MAX_STATEMENT_ROW_COUNT, StatementError } from './errors';
+import { createRowReader, type RowFields } from './rows/createRowReader';
+import { buildBalanceStep, buildEntry, type Entry, type EntryStep } from './rows/entry';
+import { fillRepeatedDates } from './rows/fillRepeatedDates';
+import { joinWrappedRows } from './rows/joinWrappedRows';
+import { reconcileSteps } from './rows/reconcileSteps';
+import { compareBalances } from './rows/runningBalance';
+import { findStatedBalances } from './rows/statedBalances';
+import type { StatementSettings } from './settings';
+import {
+  joinCells,
+  skipRow,
+  type SkippedRow,
+  type SkipReason,
+  type Statement,
+  type StatementContext,
+  type StatementRow,
+  type Table,
+  type TableRow,
+} from './statement';
+import { mapColumns } from './table/mapColumns';
+
+function listChronologies(entries: Entry[], dates: readonly (LocalDate | undefined)[]): Entry[][] {
+  const [firstDate = '', lastDate = ''] = [dates.find(Boolean), dates.findLast(Boolean)];
+  if (firstDate === lastDate) return [entries, entries.toReversed()];
+  return [firstDate < lastDate ? entries : entries.toReversed()];
+}
+
+/** A fee is charged on top of the amount, unless the running balance shows that it is included or refunded. */
+function listBalanceSteps(entries: readonly Entry[], directions: DirectionByEntry): EntryStep[] {
+  const buildSteps = (getDeductedMinor: (feeMinor: number) => number): EntryStep[] =>
+    entries.map((entry) => buildBalanceStep(entry, directions.get(entry), getDeductedMinor(entry.feeMinor)));
+  const stepsWithFees = buildSteps(Math.abs);
+  if (entries.every(({ feeMinor }) => feeMinor === 0)) return stepsWithFees;
+  const stepsWithoutFees = buildSteps(() => 0);
+  const stepsWithSignedFees = buildSteps((feeMinor) => feeMinor);
+  return [stepsWithFees, stepsWithoutFees, stepsWithSignedFees].reduce((bestSteps, steps) =>
+    compareBalances(steps).matchCount > compareBalances(bestSteps).matchCount ? steps : bestSteps,
+  );
+}
+
+/** Lists the titles and the rows that are not transactions, in the order of the file. */
+function listOtherLines(table: Table, rows: readonly TableRow[], transactions: readonly RowFields[]): string[] {
+  const transactionRows = new Set(transactions.map(({ row }) => row));
+  const otherRows = rows.filter((row) => !transactionRows.has(row));
+  return [...table.surroundingText.split('\n'), ...otherRows.map(({ cells }) => joinCells(cells))];
+}
+
+function buildRow(
+  { entry: { row, fields, writtenMinor }, changeMinor }: EntryStep,
+  { date, skipReason, hasDirection }: { date?: LocalDate; skipReason?: SkipReason; hasDirection: boolean },
+): StatementRow | SkippedRow {
+  if (skipReason) return skipRow(row, skipReason);
+  if (!date) return skipRow(row, 'unreadableDate');
+  if (writtenMinor !== 0 && !hasDirection) return skipRow(row, 'unknownDirection');
+  if (!changeMinor) return skipRow(row, 'noAmount');
+  return {
+    rowNumber: row.rowNumber,
+    date,
+    direction: changeMinor < 0 ? 'debit' : 'credit',
+    amountMinor: Math.abs(changeMinor),
+    description: fields?.description ?? '',
+  };
+}
+
+/** Reads the transactions of `table`. Rejects with `AmbiguityError` for what neither the file nor `settings` decides. */
+export async function parseTable(
+  table: Table,
+  { wallet, today }: StatementContext,
+  settings: StatementSettings,
+  onProgress?: ProgressListener,
+): Promise<Statement> {
+  const { currency } = wallet;
+  const columns = settings.columns ?? mapColumns(table, currency);
+  const sourceWallet = settings.sourceWallet ?? decideSourceWallet(table, columns, wallet);
+
+  const readRow = createRowReader(table, columns, { currency, sourceWallet });
+  const tableRows = fillRepeatedDates(joinWrappedRows(table.rows, columns), columns);
+  const readRows = (await mapWithProgress(tableRows, readRow, scaleProgress(onProgress, 0, 0.5))).filter(
+    (row) => row !== undefined,
+  );
+  const transactions = readRows.filter((row): row is RowFields => !('reason' in row));
+  if (transactions.length > MAX_STATEMENT_ROW_COUNT) throw new StatementError('tooManyRows');
+
+  const getDate = resolveDates(transactions, table, settings, today);
+  const amounts = [...transactions.map(({ amount }) => amount), ...readRows.map(({ balance }) => balance)].filter(
+    (amount) => amount !== undefined,
+  );
+  const separator = decideDecimalSeparator(amounts, currency, settings.decimalSeparator);
+  const entries = await mapWithProgress(
+    readRows,
+    (row) => buildEntry(row, currency, separator),
+    scaleProgress(onProgress, 0.5, 1),
+  );
+
+  const dates = entries.map(({ fields }) => fields && getDate(fields));
+  const hasCardTitle = isCardStatementText(table.surroundingText);
+  const isCard = hasCardTitle || wallet.type === 'card';
+  const { directions, isPositiveDebit } = decideDirections(entries, {
+    answer: settings.isPositiveDebit,
+    chronologies: listChronologies(entries, dates),
+    isCard,
+    hasCardTitle,
+  });
+  const steps = listBalanceSteps(entries, directions);
+  const statedBalances = findStatedBalances(listOtherLines(table, tableRows, transactions), currency, separator);
+  const { balanceCheck, skippedSteps } = reconcileSteps(steps, statedBalances, isCard);
+  const skipReasons = new Map(skippedSteps);
+  const results = steps.map((step, index) =>
+    buildRow(step, {
+      date: dates[index],
+      skipReason: step.entry.skipReason ?? skipReasons.get(step),
+      hasDirection: directions.get(step.entry) !== undefined,
+    }),
+  );
+
+  return {
+    rows: results.filter((row) => 'date' in row),
+    skippedRows: results.filter((row) => 'reason' in row),
+    balanceCheck,
+    columns,
+    isPositiveDebit,
+  };
+}

@@ -1,0 +1,12 @@
+import type { ProgressListener } from '@safi/core/primitives';
+
+import { MAX_STATEMENT_ROW_COUNT } from '../errors';
+import type { StatementSettings } from '../settings';
+
+/** Where a reader stops. It leaves room for titles and totals; the exact limit applies to the transactions. */
+export const MAX_SHEET_ROW_COUNT = MAX_STATEMENT_ROW_COUNT + 1000;
+
+export interface ReadOptions extends Pick<StatementSettings, 'encoding'> {
+  password?: string;
+  onProgress?: ProgressListener;
+}

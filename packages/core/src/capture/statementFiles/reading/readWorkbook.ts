@@ -1,0 +1,65 @@
+import { read, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
+import { mapWithProgress, type ProgressListener } from '@safi/core/primitives';
+import { decodeHTMLStrict } from 'entities/decode';
+
+import { cleanCellText } from '../cells/cleanCellText';
+import { StatementError } from '../errors';
+import type { Cell, Sheet } from '../statement';
+import { MAX_SHEET_ROW_COUNT } from './readOptions';
+
+const MAX_COLUMN_COUNT = 200;
+/** A date cell is a binary fraction of a day, so midnight can be stored as an instant just before it. */
+const DATE_ROUNDING_MS = 500;
+
+function parseWorkbook(content: Uint8Array | string): WorkBook {
+  try {
+    return read(content, {
+      type: typeof content === 'string' ? 'string' : 'array',
+      dense: true,
+      cellDates: true,
+      UTC: true,
+      // Keeps the text of an HTML table, whose dates would otherwise be read month first.
+      raw: true,
+      cellText: false,
+      cellHTML: false,
+      cellFormula: false,
+      sheetRows: MAX_SHEET_ROW_COUNT + 1,
+    });
+  } catch (error) {
+    throw new StatementError(/password|encrypt/i.test(String(error)) ? 'encryptedWorkbook' : 'corrupt');
+  }
+}
+
+function convertCell(cell: CellObject | undefined): Cell {
+  if (cell?.t === 'e') return '#ERROR';
+  const value = cell?.v ?? '';
+  if (typeof value === 'number') return value;
+  if (typeof value !== 'object') return cleanCellText(String(value));
+  return Number.isNaN(value.getTime())
+    ? '#ERROR'
+    : new Date(value.getTime() + DATE_ROUNDING_MS).toISOString().slice(0, 10);
+}
+
+/** SheetJS decodes only a few named entities, and leaves ones such as `&pound;` in the text. */
+function decodeEntities(cell: Cell): Cell {
+  return typeof cell === 'string' ? cleanCellText(decodeHTMLStrict(cell)) : cell;
+}
+
+function readRows(worksheet: WorkSheet | undefined, onProgress?: ProgressListener): Promise<Cell[][]> {
+  const rows: (CellObject[] | undefined)[] = worksheet?.['!data'] ?? [];
+  if (rows.length > MAX_SHEET_ROW_COUNT) throw new StatementError('tooManyRows');
+  return mapWithProgress(rows, (cells = []) => Array.from(cells.slice(0, MAX_COLUMN_COUNT), convertCell), onProgress);
+}
+
+/** Reads the visible sheets of XLSX or XLS bytes, or of the HTML or XML text that some banks save as ".xls". */
+export async function readWorkbook(content: Uint8Array | string, onProgress?: ProgressListener): Promise<Sheet[]> {
+  const workbook = parseWorkbook(content);
+  const sheets: Sheet[] = [];
+  for (const [index, name] of workbook.SheetNames.entries()) {
+    const isHidden = Boolean(workbook.Workbook?.Sheets?.[index]?.Hidden);
+    if (!isHidden) sheets.push({ name, rows: await readRows(workbook.Sheets[name], onProgress) });
+  }
+  if (workbook.bookType !== 'html') return sheets;
+  // The tables of one HTML page are parts of one statement.
+  return [{ name: '', rows: sheets.flatMap(({ rows }) => rows).map((cells) => cells.map(decodeEntities)) }];
+}

@@ -1,0 +1,53 @@
+import { findLiveTransaction, stageCapture, type Batch } from '../batch/batch';
+import type { ParsedCapture } from '../captureFields';
+import { UNSURE_CONFIDENCE } from '../confidence';
+import {
+  findRecordedTransaction,
+  getMatchCost,
+  isFeeRow,
+  listRecordedCandidates,
+  listRecordedMatches,
+} from '../matching/findRecordedTransaction';
+import { preparePosting, type Posting } from '../posting/preparePosting';
+import { findPendingCapture } from '../posting/processCaptures';
+import { stagePosting } from '../posting/stagePosting';
+import { findMaximumMatching, type Edge } from './findMaximumMatching';
+
+interface RowEdge extends Edge {
+  posting: Posting;
+  transactionId: string;
+  isCertain: boolean;
+}
+
+/** Lists the transactions that may record the row. */
+export function listEdges(batch: Batch, capture: ParsedCapture): RowEdge[] {
+  const { amountMinor, merchant } = capture.parsed;
+  if (listRecordedCandidates(batch, [amountMinor], { occurredAt: capture.receivedAt, merchant }).length === 0)
+    return [];
+  const posting = preparePosting(batch, capture);
+  const stated = posting.transaction;
+  if (!stated) return [];
+  return listRecordedMatches(batch, capture, stated).map(({ transaction, isCertain }) => ({
+    rowId: capture.id,
+    targetId: isFeeRow(capture, transaction) ? `${transaction.id} fee` : transaction.id,
+    cost: getMatchCost(stated, transaction),
+    posting,
+    transactionId: transaction.id,
+    isCertain,
+  }));
+}
+
+/** Joins each row to the transaction that records it, and lowers the confidence of a row that only may repeat one. */
+export function matchRows(batch: Batch, edges: readonly RowEdge[]): void {
+  for (const { posting, transactionId } of findMaximumMatching(edges.filter(({ isCertain }) => isCertain))) {
+    const transaction = findLiveTransaction(batch, transactionId);
+    if (transaction) stagePosting(batch, posting, { kind: 'recorded', isCertain: true, transaction });
+  }
+
+  const suspectedPostings = new Set(edges.filter(({ isCertain }) => !isCertain).map(({ posting }) => posting));
+  for (const { capture, transaction: stated } of suspectedPostings) {
+    const isStillSuspected =
+      stated && findPendingCapture(batch, capture.id) && findRecordedTransaction(batch, capture, stated);
+    if (isStillSuspected) stageCapture(batch, { ...capture, confidence: UNSURE_CONFIDENCE });
+  }
+}

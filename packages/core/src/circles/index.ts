@@ -1,4 +1,0 @@
-export * from './circleOccurrences';
-export * from './circleProgress';
-export * from './circleSchedule';
-export * from './planSaveCircle';

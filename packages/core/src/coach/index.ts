@@ -1,2 +1,0 @@
-export * from './coachStep';
-export * from './listCoachSteps';

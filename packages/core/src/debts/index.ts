@@ -1,2 +1,0 @@
-export * from './debtProgress';
-export * from './planDebts';

@@ -1,2 +1,0 @@
-export * from './goalProgress';
-export * from './planSaveGoal';

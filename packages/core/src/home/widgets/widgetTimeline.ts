@@ -1,0 +1,64 @@
+import { hasPro } from '@safi/core/account';
+import {
+  getDayProgress,
+  listBudgetProgress,
+  type BudgetProgress,
+  type DayProgress,
+  type SafeToSpend,
+} from '@safi/core/budgets';
+import { addDays, getInstant, type DateRange, type Instant, type LocalDate } from '@safi/core/calendar';
+import type { AccountData } from '@safi/core/records';
+
+import { listDayForecasts } from '../dayForecasts';
+
+/** Today included. Later figures would ignore too much unrecorded spending to be useful. */
+export const TIMELINE_DAY_COUNT = 7;
+const PAST_DAY_COUNT = 6;
+
+/** The figures from `startsAt` on, if nothing is recorded until then. Amounts are in the ledger's currency. */
+export interface WidgetFigures {
+  startsAt: Instant;
+  isPro: boolean;
+  safeToSpend: SafeToSpend;
+  dayProgress: DayProgress;
+  /** The spending of the seven days that end with this one, oldest first. */
+  dailySpentMinor: number[];
+  /** The monthly target, then the category limits with the highest `spentRatio` first. */
+  budgets: BudgetProgress[];
+}
+
+export interface WidgetTimeline {
+  /** Earliest first: one per midnight in the ledger's time zone, and one at the expiry of Pro. */
+  entries: WidgetFigures[];
+  expiresAt: Instant;
+}
+
+function listRankedBudgets(data: AccountData, period: DateRange): BudgetProgress[] {
+  const getRank = ({ categoryId, spentRatio }: BudgetProgress): number =>
+    categoryId === undefined ? Number.MAX_VALUE : spentRatio;
+  return listBudgetProgress(data, period).sort((first, second) => getRank(second) - getRank(first));
+}
+
+export function getWidgetTimeline(data: AccountData, today: LocalDate): WidgetTimeline {
+  const { timeZone } = data.ledger;
+  const getMidnight = (dayIndex: number): Instant => getInstant(addDays(today, dayIndex), '00:00', timeZone);
+  const proExpiresAt = data.entitlement?.proExpiresAt ?? 0;
+  const days = listDayForecasts(data, addDays(today, -PAST_DAY_COUNT), PAST_DAY_COUNT + TIMELINE_DAY_COUNT).map(
+    ({ safeToSpend }) => ({ safeToSpend, dayProgress: getDayProgress(data, safeToSpend) }),
+  );
+  const spentAmounts = days.map(({ dayProgress }) => dayProgress.spentMinor);
+
+  const entries = days.slice(PAST_DAY_COUNT).flatMap((day, dayIndex) => {
+    const startsAt = getMidnight(dayIndex);
+    const figures: WidgetFigures = {
+      ...day,
+      startsAt,
+      isPro: hasPro(data, startsAt),
+      dailySpentMinor: spentAmounts.slice(dayIndex, dayIndex + PAST_DAY_COUNT + 1),
+      budgets: listRankedBudgets(data, day.safeToSpend.period),
+    };
+    const isLastProDay = figures.isPro && proExpiresAt < getMidnight(dayIndex + 1);
+    return isLastProDay ? [figures, { ...figures, startsAt: proExpiresAt, isPro: false }] : [figures];
+  });
+  return { entries, expiresAt: getMidnight(TIMELINE_DAY_COUNT) };
+}

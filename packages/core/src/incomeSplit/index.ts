@@ -1,3 +1,0 @@
-export * from './projectSavings';
-export * from './shares';
-export * from './splitSettings';

@@ -1,0 +1,107 @@
+import { addMonths, getPeriod, type Instant, type LocalDate } from '@safi/core/calendar';
+import { listOpenBills } from '@safi/core/home';
+import { findWallet, getWalletBalance, listPaymentWallets } from '@safi/core/ledger';
+import {
+  detectSubscriptions,
+  listRuleOccurrences,
+  listUnpaidBills,
+  sumBills,
+  sumSubscriptions,
+} from '@safi/core/plans';
+import { sumBy } from '@safi/core/primitives';
+import type { AccountData } from '@safi/core/records';
+import { getMerchantKey } from '@safi/core/reference';
+import { getCurrentCutoff, getNetWorth, getWalletValuation } from '@safi/core/wallets';
+
+import type { Query } from '../query';
+import type { Answer } from './answer';
+
+/** A yearly rule has a due date within this many months. */
+const LOOKAHEAD_MONTH_COUNT = 12;
+
+export function answerBalance(data: AccountData, { walletId }: Query, today: LocalDate): Answer {
+  const wallet = findWallet(data, walletId);
+  if (wallet) {
+    return {
+      outcome: 'walletBalance',
+      amountMinor: getWalletBalance(data, wallet),
+      currency: wallet.currency,
+      wallets: [wallet],
+      filter: { walletId },
+    };
+  }
+  const wallets = listPaymentWallets(data);
+  const amounts = wallets.map((candidate) => getWalletValuation(data, candidate, getCurrentCutoff(today)).ledgerMinor);
+  return {
+    outcome: 'totalBalance',
+    amountMinor: sumBy(amounts, (amountMinor) => amountMinor ?? 0),
+    isRateMissing: amounts.includes(undefined),
+    wallets,
+  };
+}
+
+export function answerNetWorth(data: AccountData, now: Instant): Answer {
+  const { totalMinor, unpricedHoldings } = getNetWorth(data, now);
+  return { outcome: 'netWorth', amountMinor: totalMinor, isRateMissing: unpricedHoldings.length > 0 };
+}
+
+/** Without a range, the bills that are overdue or due by the end of this month. */
+export function answerBills(data: AccountData, { range }: Query, today: LocalDate): Answer {
+  const { endDate } = getPeriod(today, data.ledger.monthStartDay);
+  const bills = range
+    ? listUnpaidBills(data, range)
+    : listOpenBills(data, today).filter(({ dueDate }) => dueDate <= endDate);
+  if (bills.length === 0) return { outcome: 'noBills' };
+  const isRateMissing = bills.some(({ ledgerMinor }) => ledgerMinor === undefined);
+  return { outcome: 'bills', amountMinor: sumBills(bills), count: bills.length, isRateMissing, bills };
+}
+
+/** The merchant's earliest unpaid bill, else the next charge of its subscription. */
+export function answerNextPayment(data: AccountData, { merchants = [] }: Query, today: LocalDate): Answer {
+  const isQueried = (name: string): boolean =>
+    merchants.some(({ merchantKey }) => merchantKey === getMerchantKey(name));
+  const laterBills = listUnpaidBills(data, { startDate: today, endDate: addMonths(today, LOOKAHEAD_MONTH_COUNT) });
+  const bill = [...listOpenBills(data, today), ...laterBills].find(({ name }) => isQueried(name));
+  if (bill) {
+    const { amountMinor, currency, dueDate } = bill;
+    return { outcome: 'nextPayment', amountMinor, currency, date: dueDate, bills: [bill] };
+  }
+
+  const subscription = detectSubscriptions(data, today).find(
+    ({ status, merchant }) => status === 'active' && isQueried(merchant),
+  );
+  if (!subscription) return { outcome: 'noNextPayment' };
+  const { amountMinor, currency, nextChargeDate } = subscription;
+  return { outcome: 'nextPayment', amountMinor, currency, date: nextChargeDate, subscriptions: [subscription] };
+}
+
+export function answerNextIncome(data: AccountData, { categoryId = 'salary' }: Query, today: LocalDate): Answer {
+  const [next] = listRuleOccurrences(data, { startDate: today, endDate: addMonths(today, LOOKAHEAD_MONTH_COUNT) })
+    .filter(
+      (occurrence) => occurrence.isOpen && occurrence.direction === 'credit' && occurrence.categoryId === categoryId,
+    )
+    .sort((first, second) => first.dueDate.localeCompare(second.dueDate));
+  if (!next) return { outcome: 'noNextIncome' };
+  return { outcome: 'nextIncome', amountMinor: next.amountMinor, currency: next.currency, date: next.dueDate };
+}
+
+export function answerSubscriptions(data: AccountData, { unit }: Query, today: LocalDate): Answer {
+  const subscriptions = detectSubscriptions(data, today).filter(({ status }) => status === 'active');
+  if (subscriptions.length === 0) return { outcome: 'noSubscriptions' };
+  const { monthlyMinor, yearlyMinor, isRateMissing } = sumSubscriptions(subscriptions);
+  return unit === 'year'
+    ? {
+        outcome: 'yearlySubscriptions',
+        amountMinor: yearlyMinor,
+        detailMinor: monthlyMinor,
+        isRateMissing,
+        subscriptions,
+      }
+    : {
+        outcome: 'monthlySubscriptions',
+        amountMinor: monthlyMinor,
+        detailMinor: yearlyMinor,
+        isRateMissing,
+        subscriptions,
+      };
+}

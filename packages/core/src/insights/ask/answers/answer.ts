@@ -1,0 +1,102 @@
+import type { BudgetProgress } from '@safi/core/budgets';
+import type { DateRange, LocalDate } from '@safi/core/calendar';
+import type { CategoryAmount } from '@safi/core/ledger';
+import type {
+  Bill,
+  CircleProgress,
+  DebtProgress,
+  GoalProgress,
+  InstallmentProgress,
+  Subscription,
+} from '@safi/core/plans';
+import type { Transaction, Wallet } from '@safi/core/records';
+import type { TransactionFilter } from '@safi/core/transactions';
+
+import type { MerchantSpending, Ranked } from '../../rankings';
+
+/** Selects the sentence that explains the figure. */
+export type Outcome =
+  | 'noTransactions'
+  | 'total'
+  | 'merchantTotal'
+  | 'listTotal'
+  | 'totalWithout'
+  | 'more'
+  | 'less'
+  | 'same'
+  | 'shortHistory'
+  | 'surplus'
+  | 'deficit'
+  | 'largest'
+  | 'ranking'
+  | 'paymentCount'
+  | 'lastPayment'
+  | 'nextPayment'
+  | 'noNextPayment'
+  | 'nextIncome'
+  | 'noNextIncome'
+  | 'average'
+  | 'walletBalance'
+  | 'totalBalance'
+  | 'netWorth'
+  | 'noLimit'
+  | 'noTarget'
+  | 'withinLimit'
+  | 'overLimit'
+  | 'safeToSpend'
+  | 'affordableToday'
+  | 'affordableThisMonth'
+  | 'exceedsLimit'
+  | 'unaffordable'
+  | 'bills'
+  | 'noBills'
+  | 'monthlySubscriptions'
+  | 'yearlySubscriptions'
+  | 'noSubscriptions'
+  | 'debts'
+  | 'owedToMe'
+  | 'iOwe'
+  | 'noDebts'
+  | 'goals'
+  | 'noGoals'
+  | 'installments'
+  | 'noInstallments'
+  | 'circles'
+  | 'noCircles'
+  | 'circlePayout'
+  | 'noCirclePayout';
+
+export interface RangeAmount {
+  range: DateRange;
+  amountMinor: number;
+}
+
+/** Amounts are in the ledger's currency unless `currency` is set. */
+export interface Answer {
+  outcome: Outcome;
+  /** The main figure. */
+  amountMinor?: number;
+  currency?: string;
+  /** The second figure, the count and the date that the sentence of `outcome` names. */
+  detailMinor?: number;
+  count?: number;
+  date?: LocalDate;
+  /** An amount is left out for lack of an exchange rate. */
+  isRateMissing?: boolean;
+  /** Selects the transactions behind the figure. */
+  filter?: TransactionFilter;
+  /** The latest months, for a chart. */
+  trend?: RangeAmount[];
+  comparedRanges?: Ranked<RangeAmount>[];
+  progress?: BudgetProgress;
+  transactions?: Transaction[];
+  categories?: Ranked<CategoryAmount>[];
+  merchants?: Ranked<MerchantSpending>[];
+  wallets?: Wallet[];
+  bills?: Bill[];
+  subscriptions?: Subscription[];
+  debts?: DebtProgress[];
+  goals?: GoalProgress[];
+  installments?: InstallmentProgress[];
+  circles?: CircleProgress[];
+}

@@ -1,0 +1,70 @@
+import { getLocalDate, type Instant } from '@safi/core/calendar';
+import type { AccountData } from '@safi/core/records';
+
+import type { Measure, Query } from '../query';
+import {
+  answerBalance,
+  answerBills,
+  answerNetWorth,
+  answerNextIncome,
+  answerNextPayment,
+  answerSubscriptions,
+} from './accountAnswers';
+import type { Answer } from './answer';
+import { answerAffordability, answerBudget, answerSafeToSpend } from './budgetAnswers';
+import {
+  answerCirclePayout,
+  answerCircles,
+  answerDebts,
+  answerDebtTotal,
+  answerGoals,
+  answerInstallments,
+  answerNextInstallment,
+} from './planAnswers';
+import {
+  answerCategories,
+  answerLargest,
+  answerLastPayment,
+  answerMerchants,
+  answerPaymentCount,
+} from './rankingAnswers';
+import type { Answerer } from './selection';
+import { answerAverage, answerNet, answerTotal, answerTotalWithout, answerWithdrawals } from './totalAnswers';
+
+const ANSWERERS: Record<Exclude<Measure, 'netWorth'>, Answerer> = {
+  spending: answerTotal,
+  spendingWithout: answerTotalWithout,
+  income: answerTotal,
+  refunds: answerTotal,
+  net: answerNet,
+  averageSpending: answerAverage,
+  averageIncome: answerAverage,
+  largest: answerLargest,
+  categories: answerCategories,
+  merchants: answerMerchants,
+  paymentCount: answerPaymentCount,
+  lastPayment: answerLastPayment,
+  nextPayment: answerNextPayment,
+  lastIncome: answerLastPayment,
+  nextIncome: answerNextIncome,
+  withdrawals: answerWithdrawals,
+  budget: answerBudget,
+  safeToSpend: answerSafeToSpend,
+  affordability: answerAffordability,
+  balance: answerBalance,
+  bills: answerBills,
+  subscriptions: answerSubscriptions,
+  debts: answerDebts,
+  owedToMe: answerDebtTotal,
+  iOwe: answerDebtTotal,
+  goals: answerGoals,
+  installments: answerInstallments,
+  nextInstallment: answerNextInstallment,
+  circles: answerCircles,
+  circlePayout: answerCirclePayout,
+};
+
+export function answerQuery(data: AccountData, query: Query, now: Instant): Answer {
+  if (query.measure === 'netWorth') return answerNetWorth(data, now);
+  return ANSWERERS[query.measure](data, query, getLocalDate(now, data.ledger.timeZone));
+}

@@ -1,0 +1,76 @@
+import { calculateSafeToSpend, listBudgetProgress, type BudgetProgress } from '@safi/core/budgets';
+import { getPeriod, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { getHomeFigures } from '@safi/core/home';
+import { getRangeTotals } from '@safi/core/ledger';
+import type { AccountData } from '@safi/core/records';
+
+import type { Query } from '../query';
+import type { Answer } from './answer';
+
+function findProgress(
+  data: AccountData,
+  period: DateRange,
+  categoryId: string | undefined,
+): BudgetProgress | undefined {
+  return listBudgetProgress(data, period).find((progress) => progress.categoryId === categoryId);
+}
+
+function getBudgetSource(
+  data: AccountData,
+  range: DateRange,
+  categoryId?: string,
+): Pick<Answer, 'filter' | 'isRateMissing'> {
+  return {
+    filter: { range, categoryId, scope: 'budget' },
+    isRateMissing: getRangeTotals(data, range, 'budget').missingRateCount > 0,
+  };
+}
+
+export function answerBudget(data: AccountData, query: Query, today: LocalDate): Answer {
+  const { categoryId, range = getPeriod(today, data.ledger.monthStartDay) } = query;
+  const progress = findProgress(data, range, categoryId);
+  if (!progress) return { outcome: categoryId === undefined ? 'noTarget' : 'noLimit' };
+  return {
+    ...getBudgetSource(data, range, categoryId),
+    outcome: progress.state === 'over' ? 'overLimit' : 'withinLimit',
+    amountMinor: Math.abs(progress.remainingMinor),
+    detailMinor: progress.limitMinor,
+    progress,
+  };
+}
+
+export function answerSafeToSpend(data: AccountData, _query: Query, today: LocalDate): Answer {
+  const { hasTarget, amountMinor, period, remainingMinor } = getHomeFigures(data, today).safeToSpend;
+  if (!hasTarget) return { outcome: 'noTarget' };
+  return {
+    ...getBudgetSource(data, period),
+    outcome: 'safeToSpend',
+    amountMinor,
+    detailMinor: Math.max(0, remainingMinor),
+  };
+}
+
+/** Weighs the price against what the target leaves after unpaid bills, then against the category's limit. */
+export function answerAffordability(
+  data: AccountData,
+  { amountMinor = 0, categoryId }: Query,
+  today: LocalDate,
+): Answer {
+  const { safeToSpend } = getHomeFigures(data, today);
+  const { hasTarget, period, remainingMinor, unpaidBillsMinor, spentMinor } = safeToSpend;
+  if (!hasTarget) return { outcome: 'noTarget' };
+  const source = getBudgetSource(data, period, categoryId);
+
+  const shortfallMinor = amountMinor - (remainingMinor - unpaidBillsMinor);
+  if (shortfallMinor > 0) return { ...source, outcome: 'unaffordable', detailMinor: shortfallMinor };
+
+  const limit = categoryId === undefined ? undefined : findProgress(data, period, categoryId);
+  if (limit && amountMinor > limit.remainingMinor) {
+    return { ...source, outcome: 'exceedsLimit', detailMinor: amountMinor - limit.remainingMinor };
+  }
+  return {
+    ...source,
+    outcome: amountMinor <= safeToSpend.amountMinor ? 'affordableToday' : 'affordableThisMonth',
+    detailMinor: calculateSafeToSpend({ ...safeToSpend, spentMinor: spentMinor + amountMinor }),
+  };
+}

@@ -1,0 +1,63 @@
+import type { DateRange } from '@safi/core/calendar';
+
+export type Measure =
+  | 'spending'
+  | 'spendingWithout'
+  | 'income'
+  | 'net'
+  | 'refunds'
+  | 'largest'
+  | 'categories'
+  | 'merchants'
+  | 'paymentCount'
+  | 'lastPayment'
+  | 'nextPayment'
+  | 'lastIncome'
+  | 'nextIncome'
+  | 'withdrawals'
+  | 'averageSpending'
+  | 'averageIncome'
+  | 'balance'
+  | 'netWorth'
+  | 'budget'
+  | 'safeToSpend'
+  | 'affordability'
+  | 'bills'
+  | 'subscriptions'
+  | 'debts'
+  | 'owedToMe'
+  | 'iOwe'
+  | 'goals'
+  | 'installments'
+  | 'nextInstallment'
+  | 'circles'
+  | 'circlePayout';
+
+export type TimeUnit = 'day' | 'week' | 'month' | 'year';
+
+export interface Merchant {
+  merchantKey: string;
+  name: string;
+}
+
+/** Everything that a question states. */
+export interface Query {
+  measure: Measure;
+  /** Undefined for a measure of the present, such as a balance. */
+  range?: DateRange;
+  comparisonRange?: DateRange;
+  /** `spendingWithout` leaves out `categoryId` or `merchants`; every other measure is limited to them. */
+  categoryId?: string;
+  merchants?: Merchant[];
+  /** Limits `categories` to several of them. */
+  categoryIds?: string[];
+  /** The name of a goal, or of the other party of a debt. */
+  planName?: string;
+  walletId?: string;
+  /** What an average is per. */
+  unit?: TimeUnit;
+  /** The price in an `affordability` question, in the ledger's currency. */
+  amountMinor?: number;
+  /** The length of a ranking. */
+  rowCount?: number;
+}

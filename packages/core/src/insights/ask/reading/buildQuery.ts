@@ -1,0 +1,112 @@
+import { getCategory } from '@safi/core/reference';
+
+import type { Measure, Query, TimeUnit } from '../query';
+import type { Cue } from '../vocabulary/cues';
+import type { MeasureRule } from '../vocabulary/measureRule';
+import { COMPARISON_CUES, MEASURE_RULES } from '../vocabulary/measures';
+import { getRecentPeriod, getUnitPeriod, type QuestionContext } from './periodRanges';
+import { findComparedRanges, fitsTense, getAverageRange } from './selectRanges';
+import type { Period, Term, TermKind } from './term';
+
+const MAX_ROW_COUNT = 20;
+const AVERAGE_MEASURES: readonly Measure[] = ['averageSpending', 'averageIncome'];
+/** The only rates at which these measures are known. */
+const UNITS_BY_MEASURE: Partial<Record<Measure, TimeUnit[]>> = {
+  safeToSpend: ['day'],
+  budget: ['month'],
+  subscriptions: ['month', 'year'],
+};
+
+interface QuestionParts {
+  cues: Cue[];
+  periods: Period[];
+  slots: Term[];
+}
+
+function findSlot({ slots }: QuestionParts, ...kinds: TermKind[]): Term | undefined {
+  return slots.find(({ kind }) => kinds.includes(kind));
+}
+
+function groupParts({ data }: QuestionContext, terms: readonly Term[]): QuestionParts {
+  const makeCue = terms.some(({ cue }) => cue === 'item') ? 'spent' : 'income';
+  const cues = terms.flatMap(({ cue }) => (cue === 'make' ? makeCue : (cue ?? [])));
+  const hasIncomeCategory = terms.some(
+    ({ kind, id = '' }) => kind === 'category' && getCategory(data, id).kind === 'income',
+  );
+  return {
+    cues: hasIncomeCategory ? [...cues, 'income'] : cues,
+    periods: terms.flatMap(({ period }) => period ?? []),
+    slots: terms.filter(({ kind }) => kind !== 'cue' && kind !== 'period'),
+  };
+}
+
+/** True for "what's the difference", which names nothing to compare. */
+function isEmptyComparison({ cues, periods, slots }: QuestionParts): boolean {
+  return periods.length === 0 && slots.length === 0 && cues.every((cue) => COMPARISON_CUES.includes(cue));
+}
+
+/** True for "food and Uber", which asks for a sum where a filter would give the intersection. */
+function hasMixedList({ slots }: QuestionParts): boolean {
+  return slots.slice(1).some(({ followsConjunction }) => followsConjunction);
+}
+
+function matchesRule(context: QuestionContext, parts: QuestionParts, rule: MeasureRule): boolean {
+  const { cues, periods, slots } = parts;
+  const allowedCues = [...rule.cueSets.flat(), ...rule.optionalCues];
+  const unit = findSlot(parts, 'rate')?.unit;
+  return (
+    rule.cueSets.some((cueSet) => cueSet.every((cue) => cues.includes(cue))) &&
+    cues.every((cue) => allowedCues.includes(cue)) &&
+    slots.every((slot) => rule.slots.some((kind) => findSlot(parts, kind) === slot)) &&
+    (!rule.requiredSlot || findSlot(parts, rule.requiredSlot) !== undefined) &&
+    (!unit || (UNITS_BY_MEASURE[rule.measure]?.includes(unit) ?? true)) &&
+    periods.every(({ range }) => fitsTense(context, range, rule.tense))
+  );
+}
+
+function findTimeFields(
+  context: QuestionContext,
+  parts: QuestionParts,
+  { measure, tense }: MeasureRule,
+): Partial<Query> | undefined {
+  const { cues, periods } = parts;
+  const isComparison = cues.some((cue) => COMPARISON_CUES.includes(cue));
+  if (isComparison && (measure === 'spending' || measure === 'income')) return findComparedRanges(context, periods);
+  if (periods.length > 1 || (isComparison && cues.includes('net'))) return undefined;
+
+  const range = periods[0]?.range;
+  const unit = findSlot(parts, 'rate')?.unit;
+  if (AVERAGE_MEASURES.includes(measure)) {
+    const defaultRange = unit === 'year' ? getRecentPeriod(context, unit, 1).range : getAverageRange(context);
+    return { range: range ?? defaultRange, unit: unit ?? 'month' };
+  }
+  const needsRange = tense === 'past' || tense === 'month';
+  return { range: range ?? (needsRange ? getUnitPeriod(context, 'month').range : undefined), unit };
+}
+
+function findNumberFields(number: Term | undefined, measure: Measure): Partial<Query> | undefined {
+  if (!number) return {};
+  const { amountMinor, value } = number;
+  if (measure === 'affordability') return amountMinor ? { amountMinor } : undefined;
+  return value && value <= MAX_ROW_COUNT ? { rowCount: value } : undefined;
+}
+
+/** Returns undefined unless one measure accounts for every term. */
+export function buildQuery(context: QuestionContext, terms: readonly Term[]): Query | undefined {
+  const parts = groupParts(context, terms);
+  const rule = MEASURE_RULES.find((candidate) => matchesRule(context, parts, candidate));
+  if (!rule || isEmptyComparison(parts) || hasMixedList(parts)) return undefined;
+  const timeFields = findTimeFields(context, parts, rule);
+  const numberFields = findNumberFields(findSlot(parts, 'number'), rule.measure);
+  if (!timeFields || !numberFields) return undefined;
+  return {
+    measure: rule.measure,
+    categoryId: findSlot(parts, 'category', 'exclusion')?.id,
+    categoryIds: findSlot(parts, 'categoryList')?.categoryIds,
+    merchants: findSlot(parts, 'merchant', 'merchantList', 'exclusion')?.merchants,
+    planName: findSlot(parts, 'person', 'goal')?.planName,
+    walletId: findSlot(parts, 'wallet')?.id,
+    ...timeFields,
+    ...numberFields,
+  };
+}

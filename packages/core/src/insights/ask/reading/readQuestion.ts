@@ -1,0 +1,106 @@
+import type { LocalDate } from '@safi/core/calendar';
+import type { AccountData } from '@safi/core/records';
+
+import type { Query } from '../query';
+import { findCategoryMeaning } from '../vocabulary/lexicon';
+import { buildQuery } from './buildQuery';
+import { completeFollowUp, isFollowUp } from './completeFollowUp';
+import { joinSubjects } from './joinSubjects';
+import type { QuestionContext } from './periodRanges';
+import { readNames } from './readNames';
+import { readPeriods } from './readPeriods';
+import { readTerms } from './readTerms';
+import type { Term, TermKind } from './term';
+
+export const MAX_QUESTION_LENGTH = 200;
+/** Emoji, which the tokenizer would skip like punctuation. */
+const PICTOGRAPH = /\p{So}/u;
+const RECENT_MONTH_COUNT = 4;
+const MAX_QUANTITY = 99;
+const LINKING_KINDS: TermKind[] = ['since', 'from', 'until', 'this', 'merchantMarker'];
+
+/** `unknownPhrases` is empty when every word is known and no measure fits them together. */
+export type Reading = { isRead: true; query: Query; terms: Term[] } | { isRead: false; unknownPhrases: string[] };
+
+/** True for a linking word with nothing after it, for "until 10 January", which has no start, and for "to my card". */
+function hasDanglingLink(terms: readonly Term[]): boolean {
+  const isComparison = terms.some(({ cue }) => cue === 'compare');
+  return terms.some(({ kind }, index) => {
+    const nextTerm = terms[index + 1];
+    if (!nextTerm) return LINKING_KINDS.includes(kind);
+    return kind === 'until' && (nextTerm.kind === 'wallet' || (nextTerm.kind === 'period' && !isComparison));
+  });
+}
+
+/** True for "2 pizzas" and "iPhone 15", whose number is not a price. */
+function hasQuantity(terms: readonly Term[]): boolean {
+  const isGoods = (term: Term | undefined): boolean => term?.kind === 'product' || term?.kind === 'category';
+  return terms.some(
+    ({ kind, value = Infinity }, index) =>
+      kind === 'number' && value <= MAX_QUANTITY && (isGoods(terms[index - 1]) || isGoods(terms[index + 1])),
+  );
+}
+
+/** True for "can I pay my bills", which the budget of the Bills category does not answer. */
+function isAboutCoveringBills(terms: readonly Term[]): boolean {
+  return terms.some(({ cue }) => cue === 'can') && terms.some(({ cue }) => cue === 'bills');
+}
+
+/** Outside a period, "next" asks what is due: "my next bills". */
+function readNextAsDue(term: Term): Term {
+  return term.kind === 'next' ? { ...term, kind: 'cue', cue: 'due' } : term;
+}
+
+function readCueAsCategory(data: AccountData, term: Term): Term {
+  const meaning = term.cue && findCategoryMeaning(data.categories, term.text);
+  return meaning ? { ...meaning, text: term.text, followsConjunction: term.followsConjunction } : term;
+}
+
+/** The merchants of the whole history are indexed only for a question that appears to name one. */
+function readWords(data: AccountData, question: string, today: LocalDate): Term[] {
+  const terms = readTerms({ ...data, transactions: data.transactions.slice(0, RECENT_MONTH_COUNT) }, question, today);
+  const hasName = terms.some(({ kind }) => kind === 'unknown' || kind === 'merchant' || kind === 'merchantMarker');
+  return hasName ? readNames(data, readTerms(data, question, today)) : terms;
+}
+
+/** Drops fillers and conjunctions, and marks the term after each conjunction. */
+function omitFillers(words: readonly Term[]): Term[] {
+  const terms: Term[] = [];
+  let followsConjunction = false;
+  for (const word of words) {
+    followsConjunction ||= word.kind === 'conjunction' || word.followsConjunction === true;
+    if (word.kind === 'filler' || word.kind === 'conjunction') continue;
+    terms.push({ ...word, followsConjunction });
+    followsConjunction = false;
+  }
+  return terms;
+}
+
+function findQuery(context: QuestionContext, terms: readonly Term[]): Query | undefined {
+  const { data } = context;
+  const categoryTerms = terms.map((term) => readCueAsCategory(data, term));
+  return buildQuery(context, joinSubjects(data, terms)) ?? buildQuery(context, joinSubjects(data, categoryTerms));
+}
+
+/** Reads `question` only when every part of it is understood. `previous` completes a follow-up: "and last month?". */
+export function readQuestion(data: AccountData, question: string, today: LocalDate, previous?: Reading): Reading {
+  if (question.length > MAX_QUESTION_LENGTH || PICTOGRAPH.test(question)) return { isRead: false, unknownPhrases: [] };
+  const words = readWords(data, question, today);
+  const unknownPhrases = words
+    .filter(({ kind }) => kind === 'unknown' || kind === 'unsupported')
+    .map(({ text }) => text);
+  if (unknownPhrases.length > 0) return { isRead: false, unknownPhrases };
+
+  const context = { data, today };
+  const phrases = readPeriods(context, omitFillers(words));
+  if (hasDanglingLink(phrases)) return { isRead: false, unknownPhrases };
+  const statedTerms = phrases.filter(({ kind }) => !LINKING_KINDS.includes(kind)).map(readNextAsDue);
+  const terms =
+    previous?.isRead && isFollowUp(question, statedTerms)
+      ? completeFollowUp(data, previous.terms, statedTerms)
+      : statedTerms;
+  const query = findQuery(context, terms);
+  if (!query || (query.measure === 'affordability' && hasQuantity(words))) return { isRead: false, unknownPhrases };
+  if (query.measure === 'budget' && isAboutCoveringBills(terms)) return { isRead: false, unknownPhrases };
+  return { isRead: true, query, terms };
+}

@@ -1,0 +1,89 @@
+import type { TermList } from '@safi/core/language';
+
+/** The phrases that select a measure. Each list has English, then standard Arabic, then the dialects. */
+export const CUE_PHRASES = {
+  spend: `spend, pay, paying, cost, costs, costing, charge, buy, order, blow, visit, go to, goes to, goes on, use, spnd, spen, sepnd, spedn
+    أنفق, إنفاق, إنفاقه, أدفع, أشتري, شراء, تكلفة, تكلفني, يكلفني
+    صرف, أصرف, أصرفه, بصرف, باصرف, بنصرف, بدفع, بدفعله, بتكلفني, بيكلفني, أجيب`,
+  /** Money that is already gone, so a "can I" beside it is only a polite request. */
+  spent: `spent, spending, spendings, expenses, paid, charged, bought, ordered, blew, went out, outgoings, money out, visited
+    went to, went on, used, spnt, sepnt, spended, payed, expences
+    أنفقت, أنفقته, أنفقنا, إنفاقي, نفقات, نفقاتي, دفعت, دفعته, دفعنا, اشتريت, كلفني, كلفتني, مصروفات, مصروفاتي, طلبت
+    صرفت, صرفته, صرفتها, صرفنا, صرفي, صارف, مصاريف, مصاريفي, مصروفي, اشتريته, اشتريتها, شريت, دفعتها, دفعتله, صرفيتي, صرفياتي, مصاريفنا`,
+  item: `expense, purchase, purchases, payment, payments, orders, transaction, transactions, charges, thing, things, rides
+    مصروف, عملية, عمليات, معاملة, معاملات, دفعة, مدفوعات, مدفوعاتي, مشترياتي
+    حاجة, حاجات, شي, شيء, إشي`,
+  income: `income, earn, earned, earning, earnings, receive, received, came in, come in, money in, get paid, got paid
+    pay me, paid me, was i paid, am i paid, i was paid, i been paid, my pay
+    دخل, دخلي, كسبت, أكسب, استلمت, إيرادات, إيراداتي
+    قبضت, بقبض, بكسب, دخلي فلوس, دخللي, دخلني, جالي, جاني, إجاني, وصلني, نزل لي`,
+  /** Spending beside an `item` ("payments I made"), else income. */
+  make: `make, made`,
+  withdrawal: `withdraw, withdrew, withdrawn, withdrawal, withdrawals, atm, atms, cash withdrawal, cash withdrawals
+    cash did i withdraw, cash have i withdrawn, cash did i get, cash did i take out
+    سحبت, سحوبات, سحوباتي, صراف, الصراف الآلي, سحبت كاش, سحبت كام كاش`,
+  net: `save, saved, saving, keep, kept, cash flow, cashflow
+    وفرت, أوفر, ادخرت, أدخر, توفير, ادخار, التدفق النقدي
+    حوشت, بحوش, بوفر, صمدت, جمعت`,
+  refund: `refund, refunds, refunded, get back, got back, استرداد, مستردات, مستردة, استرددت, استرجعت, مرتجعات, رجعلي, رجع لي`,
+  largest: `largest, biggest, highest, top, most expensive, priciest, أكبر, أغلى, أعلى`,
+  most: `most, mostly, معظم, أغلب, الأكثر`,
+  /** In Arabic one word means both "more" and "most". */
+  moreOrMost: `أكثر, أكتر`,
+  where: `where, go, going, went, goes, gone, أين, ذهبت, تذهب, فين, وين, راحت, راح, بتروح, تروح
+    على ماذا, فيم, على إيه, في إيه, على شو, على وش, على إيش`,
+  category: `category, categories, breakdown, break down, summary, summarize, summarise, overview, report
+    فئة, فئات, تصنيف, تصنيفات, بند, بنود, توزيع, ملخص, تقرير, لخص, لخصلي`,
+  merchant: `merchant, merchants, shop, shops, store, stores, place, places, متجر, متاجر, تاجر, تجار, محل, محلات, مكان, أماكن`,
+  /** Asks for merchants only beside a word for spending: "who did I pay". */
+  who: `who, مين, لمين, منو`,
+  average: `average, avg, on average, usually, typically, normally, typical, متوسط, في المتوسط, معدل, عادة, بالعادة`,
+  count: `how many, how often, times, number of, عدد, مرة, مرات`,
+  when: `when, متى, إمتى, إيمتى, وقتيش`,
+  latest: `last time, latest, did i last, when did i, when did i last, when did my, last payment, آخر مرة, آخر دفعة`,
+  compare: `compare, compared, compared to, comparison, vs, versus, against, than, more, less, higher, lower, or, difference
+    go up, gone up, going up, go down, gone down, increase, increased, decrease, decreased, changed
+    قارن, مقارنة, مقابل, أقل من, أم أقل, أو أقل, أكثر من, أم, أو, فرق, زاد, زادت, قل, قلت
+    أكتر من, ولا, ولا أقل, قارنلي`,
+  /** Also means coins, so it compares only beside a measure or a category. */
+  change: `change`,
+  balance: `balance, balances, owe on, رصيد, رصيدي, رصيدي الحالي, الرصيد الحالي, أرصدة, أرصدتي`,
+  have: `do i have, i have, have i got, do we have, is in, what's in, is on, لدي, أملك, عندي, معي, معايا, فيها`,
+  netWorth: `net worth, networth, am i worth, صافي الثروة, صافي ثروتي, ثروتي`,
+  budget: `budget, budgets, limit, target, over budget, within budget, on budget, on track, overspending, how am i doing
+    spending too much, until payday, till payday, before payday
+    ميزانية, ميزانيتي, حد, تجاوزت, عديت, تعديت, بادجت
+    حتى الراتب, لين الراتب, لين المعاش, لحد المرتب, لحد القبض, كيف ميزانيتي, كيف وضعي, شلون ميزانيتي, شلون وضعي`,
+  remaining: `left, remaining, remains, remain, متبقي, تبقى, بقي, باقي, فاضل, فاضلي, باقيلي, ضايل, ضل, ظل`,
+  can: `can i, can we, could i, may i, afford, afford to, afford a new, buy a new, safe, safe to, safely, ok to, okay to
+    is it ok to, is it okay to, is it safe to, do i have to spend
+    أستطيع, يمكنني, بإمكاني, أتحمل, تحمل, متاح, آمن, تسمح
+    أقدر, بقدر, فيني, ينفع, يمديني, ممكن`,
+  /** Needs a price: no measure says whether the user's money covers bills or a category. */
+  enough: `enough, يكفي`,
+  bills: `bill, bills, فواتير, فواتيري, فاتورة`,
+  due: `due, upcoming, coming up, unpaid, have to pay, do i have to pay, need to pay, left to pay
+    مستحق, مستحقة, مستحقات, تستحق, التزامات, التزاماتي, غير المدفوعة, لازم أدفع, لازم أدفعها`,
+  dueDate: `due date, renew, renews, موعد, ميعاد, معاد, يتجدد`,
+  owe: `عليا`,
+  /** In either direction. */
+  debt: `debt, debts, ديون, مديون, مديونة`,
+  iOwe: `i owe, i still owe, debt do i have, ديوني, علي ديون, أنا مديون, أنا مديونة, مديونيتي`,
+  owedToMe: `owes me, owe me, owed to me, am i owed, i am owed, i'm owed, مدين لي, يدين لي, مديون لي, مديون ليا
+    عليه فلوس, عليه كام, عليها كام, ليا عند, ليا كام عند, ليا فلوس عند, لي عند, لي فلوس عند`,
+  anyone: `anyone, anybody, anything, people, أحد, ناس`,
+  /** Income that is still to come. Its past tense asks about the last one instead. */
+  payday: `payday, pay day, when do i get paid, when will i get paid, when am i paid, when is my salary
+    سأقبض, سأستلم, ينزل, هينزل, حينزل, بينزل, هقبض, حقبض, أقبض, أستلم, هستلم`,
+  goal: `goal, goals, savings goal, savings goals, أهداف, أهدافي, هدف الادخار, أهداف الادخار`,
+  /** In Arabic one word names both a savings goal and the monthly target. */
+  goalOrTarget: `هدف, هدفي`,
+  progress: `how close, how far, progress, وصلت, وصلت لفين, وين وصلت`,
+  installment: `installment, instalment, قسط`,
+  installments: `installments, instalments, أقساط, أقساطي, تقسيط`,
+  circle: `gam'eya, gameya, gamiya, savings circle, circle, جمعية, جمعيتي, جمعيات`,
+  turn: `my turn, payout, collect, دوري`,
+  subscriptions: `subscription, subscriptions, subscribed to, subs, اشتراك, اشتراكات, اشتراكاتي, مشترك`,
+} satisfies Record<string, TermList>;
+
+export type Cue = keyof typeof CUE_PHRASES;

@@ -1,0 +1,96 @@
+import type { TermList } from '@safi/core/language';
+
+import type { TimeUnit } from '../query';
+
+export const GRAMMAR_PHRASES = {
+  /** Leaving one out never changes what a question asks. */
+  filler: `how much, how, how's, what, what's, whats, which, i, i've, i'm, we, we've, my, our, me, us, the, a, an, of, for, in, on, by, with
+    did, do, does, doing, have, has, had, is, are, was, were, am, been, get, got, there, any, all, all of, total, in total, to date, until now, overall, altogether
+    so far, still, now, right now, currently, money, amount, show, tell, give, list, please, can you, could you, hi, hey, safi
+    during, using, via, account, accounts, wallet, wallets, out of, yet, or not, can i see, can i get my
+    about, toward, towards, roughly, exactly, hw, wat, pls, plz
+    كم, ما, ماذا, هو, هي, هل, أي, في, على, عن, مع, ب, لي, أن, أنا, التي, الذي, كان, كانت, يبلغ, بلغ, بلغت, إجمالي, مجموع, مبلغ, مبالغ
+    قيمة, مال, مالي, أموالي, نقودي, الآن, حاليا, حتى الآن, حتى اليوم, خلال, اعرض, أظهر, أخبرني, أريد, أعرف, من فضلك, لو سمحت, حسب, حساب, حساباتي, جميع, عليها, عليه
+    كام, بكام, قد إيه, أد إيه, إيه, اللي, فلوس, فلوسي, لسه, دلوقتي, لحد دلوقتي, وريني, قولي, عايز, عايزة, بتاعي, بتاعتي, ليا, ف, ع
+    بكم, وش, إيش, شنو, شكثر, جم, الحين, للحين, أبي, أبغى, أبغا, حقي, عطني, طيب, طب, تقريبا, بالضبط, بالظبط
+    قديش, أديش, شقد, شو, هلأ, هلق, لهلق, مصاري, مصرياتي, بدي, فرجيني, عم
+    شكد, شحال, قداش, ولا لسه, ولا لا, ممكن أعرف, أقدر أعرف, ممكن تقولي`,
+  /** The word after it is a name, even one that is also in the vocabulary: "at Total". */
+  merchantMarker: `at, عند`,
+  /** The category or merchant after it is left out. */
+  except: `except, excluding, without, besides, not counting, not including, apart from, other than
+    غير, من غير, بدون, دون, عدا, باستثناء`,
+  /** These change the question in a way that a query cannot express, or use a filler as a name (the carrier WE). */
+  unsupported: `not, no, never, but, why, will, if, before, after, over, under, above, below, it, that, them
+    st, nd, rd, th, get from, got from, which account, which wallet, how many accounts, how many wallets
+    what do i spend more, what did i spend more, what do i spend less, what did i spend less, was in, كان رصيدي
+    لا, لم, لن, ليس, إلا, لماذا, لو, إذا, بعد, مش, مو, ليه, ليش
+    أقل, آخر الأسبوع, آخر الشهر, آخر السنة, أي حساب, عدد حساباتي
+    how do i, how can i, how to, on we, to we, for we, pay we, paid we, على we, في we, الطب, الطيب`,
+  this: `this, current, هذا, هذه, حالي, حالية, جاري, ده, دا, دي, هذي, هاد, هاي, هيدا, هال`,
+  past: `last, previous, ماضي, ماضية, سابق, سابقة, فائت, اللي فات, اللي فاتت, اللي فاتوا, فايت, فايتة, اللي طاف, اللي راح, اللي قبله, ماضيين
+    اللي طافت, اللي راحت, اللي قبلها, الي فات, الي فاتت, الي راح, الي طاف, lst`,
+  recent: `past, the last, over the last, over the past, آخر, أخير, أخيرة`,
+  next: `next, coming, قادم, قادمة, مقبل, مقبلة, جاي, جاية, اللي جاي`,
+  ago: `ago, قبل`,
+  since: `since, between, منذ, من, بين`,
+  /** Starts a span only when an end follows: "expenses from May" are those of May. */
+  from: `from`,
+  until: `to, until, till, through, إلى, حتى, لحد, لغاية, لين, ل`,
+  weekend: `weekend, عطلة نهاية الأسبوع, ويك إند, ويكند`,
+  tomorrow: `tomorrow, غدا, بكرة, بكرا, باكر, باجر`,
+  allTime: `ever, all time, على الإطلاق, منذ البداية, من البداية, من الأول`,
+} satisfies Record<string, TermList>;
+
+export type GrammarKind = keyof typeof GRAMMAR_PHRASES;
+
+/** `rate` is "per unit", `dual` is two units and `current` is "this unit" in one phrase. */
+export const UNIT_PHRASES: Record<TimeUnit, Record<'unit' | 'rate' | 'dual' | 'current', TermList>> = {
+  day: {
+    unit: `day, days, يوم, يوما, أيام, تيام`,
+    rate: `a day, per day, each day, every day, daily, يوميا, يومي, يومية, في اليوم, باليوم, كل يوم`,
+    dual: `يومين`,
+    current: `this day`,
+  },
+  week: {
+    unit: `week, weeks, أسبوع, أسابيع`,
+    rate: `a week, per week, each week, every week, weekly, أسبوعيا, أسبوعي, أسبوعية, في الأسبوع, بالأسبوع, كل أسبوع`,
+    dual: `fortnight, أسبوعين`,
+    current: `هالأسبوع, من أول الأسبوع, من بداية الأسبوع, منذ بداية الأسبوع`,
+  },
+  month: {
+    unit: `month, months, month's, mnth, mth, شهر, شهرا, أشهر, شهور`,
+    rate: `a month, per month, each month, every month, monthly, شهريا, شهري, شهرية, في الشهر, بالشهر, كل شهر`,
+    dual: `شهرين`,
+    current: `month to date, هالشهر, من أول الشهر, من بداية الشهر, منذ بداية الشهر, لآخر الشهر
+      لحد آخر الشهر, لنهاية الشهر, حتى نهاية الشهر, لين نهاية الشهر`,
+  },
+  year: {
+    unit: `year, years, سنة, سنوات, سنين, عام, أعوام`,
+    rate: `a year, per year, each year, every year, yearly, annually, annual, سنويا, سنوي, سنوية, في السنة, بالسنة, كل سنة`,
+    dual: `سنتين, عامين`,
+    current: `year to date, ytd, هالسنة, السنادي, من أول السنة, من بداية السنة, منذ بداية السنة, منذ بداية العام`,
+  },
+};
+
+/** The first day of the week, 0 for Sunday, of the countries in which it is not Monday. */
+export const FIRST_WEEKDAY_BY_COUNTRY: Partial<Record<string, number>> = {
+  BH: 6,
+  DZ: 6,
+  EG: 6,
+  IQ: 6,
+  JO: 6,
+  KW: 6,
+  LY: 6,
+  OM: 6,
+  PS: 6,
+  QA: 6,
+  SD: 6,
+  SY: 6,
+  SA: 0,
+  US: 0,
+  YE: 0,
+};
+
+/** Elsewhere the weekend is Saturday and Sunday. */
+export const FRIDAY_WEEKEND_COUNTRIES = 'BH DZ EG IQ JO KW LY OM PS QA SA SD SY YE'.split(' ');

@@ -1,0 +1,52 @@
+import { getBudgetOverview, suggestLimit, type BudgetOverview, type BudgetProgress } from '@safi/core/budgets';
+import type { LocalDate } from '@safi/core/calendar';
+import { isLedgerOwner } from '@safi/core/ledger';
+import type { AccountData } from '@safi/core/records';
+
+import type { CoachStep } from './coachStep';
+
+/** A limit does not help with these: their amounts are fixed, or they have no common subject. */
+const UNLIMITABLE_CATEGORY_IDS = ['housing', 'bills', 'education', 'fees', 'other'];
+
+function listProgressSteps({ period, current }: BudgetOverview, progress: BudgetProgress): CoachStep[] {
+  const { categoryId, remainingMinor, state, spentRatio } = progress;
+  const action = { type: 'listTransactions', filter: { range: period, categoryId, scope: 'budget' } } as const;
+  if (state === 'over') {
+    return [
+      { kind: categoryId === undefined ? 'overTarget' : 'overLimit', amountMinor: -remainingMinor, categoryId, action },
+    ];
+  }
+  if (state === 'ok' || categoryId === undefined || !current || spentRatio <= current.elapsedRatio) return [];
+  return [
+    {
+      kind: 'nearLimit',
+      amountMinor: remainingMinor,
+      categoryId,
+      count: current.safeToSpend.remainingDayCount,
+      action,
+    },
+  ];
+}
+
+function listSetupSteps(data: AccountData, overview: BudgetOverview, today: LocalDate): CoachStep[] {
+  if (!overview.target)
+    return [{ kind: 'missingTarget', amountMinor: overview.spentMinor, action: { type: 'editLimit' } }];
+
+  const categoryId = overview.unlimitedCategories
+    .map((category) => category.categoryId)
+    .find((id) => !UNLIMITABLE_CATEGORY_IDS.includes(id));
+  const suggestion = categoryId === undefined ? undefined : suggestLimit(data, today, categoryId);
+  if (!suggestion) return [];
+  return [
+    { kind: 'missingLimit', amountMinor: suggestion.limitMinor, categoryId, action: { type: 'editLimit', categoryId } },
+  ];
+}
+
+export function listBudgetSteps(data: AccountData, today: LocalDate): CoachStep[] {
+  const overview = getBudgetOverview(data, today);
+  const budgets = overview.target ? [overview.target, ...overview.categories] : overview.categories;
+  return [
+    ...budgets.flatMap((progress) => listProgressSteps(overview, progress)),
+    ...(isLedgerOwner(data) ? listSetupSteps(data, overview, today) : []),
+  ];
+}

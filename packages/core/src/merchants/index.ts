@@ -1,4 +1,0 @@
-export * from './cleanMerchantName';
-export * from './findCategoryId';
-export * from './getMerchantKey';
-export * from './splitIntoTokens';

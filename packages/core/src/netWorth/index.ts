@@ -1,3 +1,0 @@
-export * from './netWorth';
-export { isProWallet } from './walletParts';
-export * from './planHoldings';

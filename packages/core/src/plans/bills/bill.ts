@@ -1,0 +1,43 @@
+import { isDateInRange, type DateRange, type LocalDate } from '@safi/core/calendar';
+import type { Money } from '@safi/core/money';
+import { sumBy } from '@safi/core/primitives';
+import type { AccountData } from '@safi/core/records';
+
+/** The `link.kind` of the transaction that pays a bill. */
+export const BILL_KINDS = ['rule', 'installment', 'circle'] as const;
+
+/** One unpaid occurrence of a recurring expense, an installment plan or a circle, in its own currency. */
+export interface BillOccurrence extends Money {
+  kind: (typeof BILL_KINDS)[number];
+  /** The id of the rule, plan or circle. */
+  sourceId: string;
+  name: string;
+  categoryId: string;
+  dueDate: LocalDate;
+  /** The position in a finite series. `number` starts at 1. */
+  sequence?: { number: number; count: number };
+  /** The bill is listed as due and does not reduce safe-to-spend. */
+  isExcludedFromBudget?: boolean;
+}
+
+export interface Bill extends BillOccurrence {
+  /** The amount in the ledger's currency, or undefined when the exchange rate is missing. */
+  ledgerMinor: number | undefined;
+}
+
+/** Returns the unpaid occurrences with a `dueDate` in `range`, past dates included. */
+export type BillSource = (data: AccountData, range: DateRange) => BillOccurrence[];
+
+export function filterBillsByDueDate(bills: readonly Bill[], range: DateRange): Bill[] {
+  return bills.filter(({ dueDate }) => isDateInRange(dueDate, range));
+}
+
+/** Returns the bills that reduce safe-to-spend in `period`. */
+export function listBudgetedBills(bills: readonly Bill[], period: DateRange): Bill[] {
+  return filterBillsByDueDate(bills, period).filter((bill) => !bill.isExcludedFromBudget);
+}
+
+/** Returns the total in the ledger's currency, without the bills whose exchange rate is missing. */
+export function sumBills(bills: readonly Bill[]): number {
+  return sumBy(bills, ({ ledgerMinor }) => ledgerMinor ?? 0);
+}

@@ -1,0 +1,111 @@
+import { addMonths, getDayOfMonth, type Instant } from '@safi/core/calendar';
+import { getMovementKind, getWalletAmount } from '@safi/core/ledger';
+import {
+  deriveId,
+  findInPartitions,
+  type AccountData,
+  type Draft,
+  type InstallmentPlan,
+  type RecordChange,
+  type Transaction,
+} from '@safi/core/records';
+import { getCategory } from '@safi/core/reference';
+
+import { isUnconfirmedPayment } from '../schedule/payments';
+import { planPayOccurrence } from '../schedule/planPayments';
+import {
+  findInstallmentProgress,
+  getInstallmentOccurrence,
+  getPurchaseTerms,
+  type InstallmentProgress,
+} from './installmentProgress';
+import { getInstallmentDate } from './installmentSchedule';
+
+export function canConvertToInstallments(transaction: Transaction): boolean {
+  return getMovementKind(transaction) === 'spending' && !transaction.link && Boolean(getWalletAmount(transaction));
+}
+
+/** Returns the plan with no fee that starts a month after `purchase`. Its id is derived, so a purchase has one plan. */
+export function proposeInstallmentPlan(
+  data: AccountData,
+  purchase: Transaction,
+  paymentCount: number,
+): Draft<InstallmentPlan> {
+  const { name, nameAr = name } = getCategory(data, purchase.categoryId);
+  return {
+    ...getPurchaseTerms(purchase),
+    id: deriveId('installmentPlan', purchase.id),
+    ledgerId: purchase.ledgerId,
+    purchaseId: purchase.id,
+    walletId: purchase.walletId,
+    name: purchase.merchant ?? (data.profile.language === 'ar' ? nameAr : name),
+    feeMinor: 0,
+    paymentCount,
+    priorPaymentCount: 0,
+    startDate: addMonths(purchase.localDate, 1),
+    anchorDay: getDayOfMonth(purchase.localDate),
+  };
+}
+
+/** Returns the number of the last scheduled installment that has a transaction, or 0. `paymentCount` cannot go below it. */
+export function getLastRecordedNumber(progress: InstallmentProgress | undefined): number {
+  if (!progress) return 0;
+  const lastNumber = progress.installments.filter(({ payment }) => payment).at(-1)?.number ?? 0;
+  return Math.min(lastNumber, progress.plan.paymentCount);
+}
+
+function planConversion(data: AccountData, { id, purchaseId }: Draft<InstallmentPlan>): RecordChange[] {
+  if (purchaseId === undefined) return [];
+  const purchase = findInPartitions(data.transactions, purchaseId);
+  if (purchase?.installmentPlanId === id) return [];
+  if (!purchase || !canConvertToInstallments(purchase))
+    throw new RangeError(`purchaseId "${purchaseId}" cannot be converted`);
+  return [{ collection: 'transactions', record: { ...purchase, installmentPlanId: id } }];
+}
+
+/** Creates or edits a plan and converts its purchase. Each payment keeps its number when the due dates change. */
+export function planSaveInstallmentPlan(data: AccountData, plan: Draft<InstallmentPlan>): RecordChange[] {
+  const progress = findInstallmentProgress(data, plan.id);
+  if (plan.paymentCount < getLastRecordedNumber(progress)) {
+    throw new RangeError(`paymentCount ${plan.paymentCount} is below the number of a recorded payment`);
+  }
+  const movedPayments = (progress?.installments ?? []).flatMap(({ number, payment }): RecordChange[] => {
+    const dueDate = getInstallmentDate(plan, number - 1);
+    if (!payment?.link || payment.link.dueDate === dueDate) return [];
+    return [{ collection: 'transactions', record: { ...payment, link: { ...payment.link, dueDate } } }];
+  });
+  return [{ collection: 'installmentPlans', record: plan }, ...planConversion(data, plan), ...movedPayments];
+}
+
+/**
+ * Deletes a plan. A converted purchase counts in full again, so the payments that were only marked as paid go with it.
+ * Every other payment stays as an ordinary expense.
+ */
+export function planDeleteInstallmentPlan(data: AccountData, planId: string): RecordChange[] {
+  const progress = findInstallmentProgress(data, planId);
+  if (!progress) return [];
+  const { plan, purchase, installments } = progress;
+  const transactions: Draft<Transaction>[] = installments.flatMap(({ payment }) => {
+    if (!payment) return [];
+    return purchase && isUnconfirmedPayment(payment) ? { ...payment, deleted: true } : { ...payment, link: undefined };
+  });
+  // A deleted purchase is released too, so that restoring it counts it.
+  const converted =
+    purchase ??
+    data.transactions
+      .flatMap(({ deletedRecords }) => deletedRecords)
+      .find(({ installmentPlanId }) => installmentPlanId === planId);
+  if (converted) transactions.push({ ...converted, installmentPlanId: undefined });
+  return [
+    { collection: 'installmentPlans', record: { ...plan, deleted: true } },
+    ...transactions.map((record): RecordChange => ({ collection: 'transactions', record })),
+  ];
+}
+
+/** Records one payment of everything that is left. */
+export function planPayOffInstallments(data: AccountData, planId: string, now: Instant): RecordChange[] {
+  const progress = findInstallmentProgress(data, planId);
+  if (!progress?.nextInstallment) return [];
+  const payoff = { ...progress.nextInstallment, amountMinor: progress.remainingMinor };
+  return planPayOccurrence(data, getInstallmentOccurrence(progress, payoff), now);
+}

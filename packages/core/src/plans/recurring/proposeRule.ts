@@ -1,0 +1,49 @@
+import { addDays, getDayOfMonth, type LocalDate } from '@safi/core/calendar';
+import { getMovementKind, isOwnMovement } from '@safi/core/ledger';
+import type { AccountData, Draft, RecurringRule, RuleTemplate, Transaction } from '@safi/core/records';
+
+import { getNextDueDate } from '../schedule/dueDates';
+import { findRule } from './ruleOccurrences';
+
+/** What the user states about a rule. `anchorDay` defaults to the day of `nextDate`. */
+export interface RuleInput extends Pick<RecurringRule, 'name' | 'template' | 'frequency' | 'interval' | 'nextDate'> {
+  anchorDay?: number;
+}
+
+/** A transfer rule debits a tracked wallet, so a credit from an untracked account cannot become one. */
+export function canMakeRecurring(data: AccountData, transaction: Draft<Transaction>): boolean {
+  const { link, isRefund } = transaction;
+  const isLinked = link !== undefined && (link.kind !== 'rule' || findRule(data, link.id) !== undefined);
+  if (isLinked || isRefund) return false;
+  if (isOwnMovement(transaction))
+    return transaction.direction === 'debit' || transaction.counterpartWalletId !== undefined;
+  return getMovementKind(transaction) !== 'neutral';
+}
+
+function buildTemplate(transaction: Draft<Transaction>): RuleTemplate {
+  const {
+    direction,
+    amountMinor,
+    currency,
+    categoryId,
+    walletId,
+    counterpartWalletId,
+    merchant,
+    isExcludedFromBudget,
+  } = transaction;
+  const fields = { amountMinor, currency, categoryId, walletId, counterpartWalletId, merchant, isExcludedFromBudget };
+  if (!isOwnMovement(transaction)) return { ...fields, kind: direction === 'debit' ? 'expense' : 'income' };
+  if (direction === 'debit' || counterpartWalletId === undefined) return { ...fields, kind: 'transfer' };
+  return { ...fields, kind: 'transfer', walletId: counterpartWalletId, counterpartWalletId: walletId };
+}
+
+/** Returns the monthly rule that repeats `transaction`. It starts after today, so saving it posts nothing at once. */
+export function proposeRule(transaction: Draft<Transaction>, today: LocalDate): RuleInput {
+  const { localDate, merchant = '' } = transaction;
+  const recurrence = { frequency: 'monthly', interval: 1, anchorDay: getDayOfMonth(localDate) } as const;
+  const nextDate = getNextDueDate(
+    { ...recurrence, startDate: localDate },
+    addDays(localDate > today ? localDate : today, 1),
+  );
+  return { ...recurrence, name: merchant, template: buildTemplate(transaction), nextDate };
+}

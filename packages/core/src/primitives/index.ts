@@ -1,0 +1,13 @@
+export { escapeHtml } from './escapeHtml';
+export { groupBy, splitIntoChunks, sumBy } from './lists';
+export { createLazyGetter, memoizeByText } from './memoize';
+export { padNumber } from './padNumber';
+export {
+  mapInChunks,
+  mapWithProgress,
+  runTask,
+  runTaskSync,
+  scaleProgress,
+  type ProgressListener,
+  type Task,
+} from './task';

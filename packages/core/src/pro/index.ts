@@ -1,3 +1,0 @@
-export * from './planStatus';
-export * from './proFeatures';
-export * from './yearlySaving';

@@ -1,2 +1,0 @@
-export * from './receiptPaths';
-export * from './warranties';

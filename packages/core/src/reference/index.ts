@@ -1,0 +1,21 @@
+export {
+  BUILT_IN_CATEGORIES,
+  getCategory,
+  listCategories,
+  type BuiltInCategoryId,
+  type CategoryDefinition,
+} from './categories';
+export { coordinatesSchema, type Coordinates } from './cities/coordinates';
+export { getCityKey } from './cities/getCityKey';
+export { citySchema, searchCities, type City } from './cities/searchCities';
+export { COUNTRIES, getCountry } from './countries/countries';
+export { getCurrencyLabel, getLocalizedCurrencyName } from './countries/currencyNames';
+export { getInstitution, listInstitutions } from './institutions/directory';
+export { findInstitution, getSenderKey } from './institutions/findInstitution';
+export type { Institution, InstitutionKind } from './institutions/institution';
+export { searchInstitutions } from './institutions/searchInstitutions';
+export { cleanMerchantName } from './merchants/cleanMerchantName';
+export { findCategoryId, findCategoryIdByLookup } from './merchants/findCategoryId';
+export { getMerchantKey } from './merchants/getMerchantKey';
+export { getTermIndex, type Term } from './merchants/termIndex';
+export type { TermsByCategory } from './merchants/termsByCategory';

@@ -1,0 +1,97 @@
+import { MAX_NAME_LENGTH } from '@safi/core/records';
+import fc from 'fast-check';
+
+import { cleanMerchantName } from './cleanMerchantName';
+
+describe.each([
+  [
+    'removes a processor prefix',
+    [
+      ['SQ *BLUE DOOR CAFE', 'Blue Door Cafe'],
+      ['PAYMOB-ZOOBA', 'Zooba'],
+      ['Zettle_*Corner Deli', 'Corner Deli'],
+      ['UBER *TRIP', 'Uber Trip'],
+    ],
+  ],
+  [
+    'removes a terminal number and what follows it',
+    [
+      ['STARBUCKS #0912 TACOMA WA', 'Starbucks'],
+      ['AMAZON.COM*7Q2LM81Z0', 'Amazon'],
+      ['KAZYON-20417', 'Kazyon'],
+      ['صيدلية الشفاء 2041', 'صيدلية الشفاء'],
+    ],
+  ],
+  [
+    'removes a location and a legal form',
+    [
+      ['SEOUDI MARKET NEW CAIRO EG', 'Seoudi Market'],
+      ['PALM GROCERY L.L.C, ABU DHABI', 'Palm Grocery'],
+      ['Zooba - Zamalek', 'Zooba'],
+    ],
+  ],
+  [
+    'removes a web domain',
+    [
+      ['WWW.NETFLIX.COM', 'Netflix'],
+      ['APPLE.COM/BILL', 'Apple'],
+    ],
+  ],
+  [
+    'keeps a number, location or domain that is part of the name',
+    [
+      ['TASTE OF BEIRUT', 'Taste of Beirut'],
+      ['AIR CAIRO', 'Air Cairo'],
+      ['STUDIO 54', 'Studio 54'],
+      ['19011 PHARMACY', '19011 Pharmacy'],
+      ['BOOKING.COM', 'Booking.com'],
+      ['DUBAI', 'Dubai'],
+    ],
+  ],
+  [
+    'spells a known brand',
+    [
+      ['MCDONALDS TAHRIR', "McDonald's Tahrir"],
+      ['UBEREATS', 'Uber Eats'],
+      ['h & m', 'H&M'],
+      ['Ikea', 'IKEA'],
+    ],
+  ],
+  [
+    'applies title case',
+    [
+      ["O'NEILL'S BBQ", "O'Neill's BBQ"],
+      ['THE 5TH ST BAKERY', 'The 5th St Bakery'],
+      ['CAFÉ DE LA GARE', 'Café de La Gare'],
+      ['iStyle Center', 'iStyle Center'],
+    ],
+  ],
+  [
+    "keeps a person's name or address",
+    [
+      ['KARIM A', 'Karim A'],
+      ['SARA JORDAN', 'Sara Jordan'],
+      ['AHMED M*** H***', 'Ahmed M*** H***'],
+      ['محمد عبد الرحمن', 'محمد عبد الرحمن'],
+      ['mona.k@instapay', 'mona.k@instapay'],
+      ['+20 100 555 0199', '+20 100 555 0199'],
+    ],
+  ],
+])('%s', (_description, cases) => {
+  test.each(cases)('%s', (descriptor, expected) => {
+    expect(cleanMerchantName(descriptor)).toBe(expected);
+  });
+});
+
+test('returns an empty string for punctuation', () => {
+  expect(cleanMerchantName(' * - ')).toBe('');
+});
+
+test('returns a name that fits a record for any string', () => {
+  const descriptors = fc.string({ unit: 'binary', maxLength: 300, size: 'max' });
+
+  fc.assert(
+    fc.property(descriptors, (descriptor) => cleanMerchantName(descriptor).length <= MAX_NAME_LENGTH),
+    { seed: 1 },
+  );
+});

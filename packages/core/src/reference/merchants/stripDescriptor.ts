@@ -1,0 +1,78 @@
+import { createKeySet, getTermKey, parseTermList } from '@safi/core/language';
+import { createLazyGetter } from '@safi/core/primitives';
+import { MAX_NAME_LENGTH } from '@safi/core/records';
+
+import {
+  LEGAL_SUFFIXES,
+  LOCATION_CONNECTORS,
+  LOCATION_SUFFIXES,
+  PROCESSORS,
+  REGION_CODES,
+} from './data/descriptorWords';
+import { findLeadingBrand } from './findLeadingBrand';
+
+const MAX_SUFFIX_WORD_COUNT = 3;
+
+const BIDI_MARKS = /\p{Cf}/gu;
+const PREFIX_AND_SEPARATOR = /^([\w. ]{2,12}?)\s*[*_-][\s*_-]*(?=.*[^\s\d*_-]{2})/;
+// A run of asterisks masks part of a person's name, so only a single one separates words.
+const WORD_SEPARATOR = /(?:[\s_,>\\|]|(?<!\*)\*(?!\*))+/;
+const WEB_ADDRESS = /^(?:www\.)?([^@]+?)\.(?:com|net|org|co|io|ai|eu|ae|sa|eg|ie|fr|de|ma)(?:\.[a-z]{2})?(?:\/.*)?$/i;
+const NUMERIC_CODE = /^(?:#\w+|[(+*-]*\d[\d ().:*/-]{2,})$/;
+const ALPHANUMERIC_CODE = /^(?=(?:[a-z-]*\d){3}|(?:[a-z]*\d+[a-z]){2})[a-z\d-]{5,}$/i;
+const ATTACHED_NUMBER = /(?<=[a-z]{3})[#-]?\d{3,}$/i;
+const PUNCTUATION_ONLY = /^[-–—.:;/#،]+$/;
+const TRAILING_PUNCTUATION = /(?:[-:;/،]|(?<=[^.]{3})\.)+$/;
+
+const getVocabulary = createLazyGetter(() => ({
+  processors: createKeySet(PROCESSORS),
+  suffixes: createKeySet(`${LOCATION_SUFFIXES},${LEGAL_SUFFIXES}`),
+  connectors: createKeySet(LOCATION_CONNECTORS),
+  regionCodes: new Set(parseTermList(REGION_CODES)),
+}));
+
+function removeProcessorPrefix(descriptor: string): string {
+  const [prefix = '', processor = ''] = PREFIX_AND_SEPARATOR.exec(descriptor) ?? [];
+  return prefix && getVocabulary().processors.has(getTermKey(processor)) ? descriptor.slice(prefix.length) : descriptor;
+}
+
+function isTerminalCode(word: string): boolean {
+  return NUMERIC_CODE.test(word) || ALPHANUMERIC_CODE.test(word) || WEB_ADDRESS.test(word);
+}
+
+/** Returns the count of final words that form a location or a legal form. */
+function countSuffixWords(words: readonly string[]): number {
+  const { suffixes, connectors, regionCodes } = getVocabulary();
+  let suffixWordCount = regionCodes.has(words.at(-1) ?? '') ? 1 : 0;
+  let key = '';
+  for (let wordCount = 1; wordCount <= Math.min(words.length, MAX_SUFFIX_WORD_COUNT); wordCount += 1) {
+    key = getTermKey(words.at(-wordCount) ?? '') + key;
+    if (suffixes.has(key)) suffixWordCount = wordCount;
+  }
+  const isConnected = suffixWordCount > 0 && connectors.has(getTermKey(words.at(-suffixWordCount - 1) ?? ''));
+  return isConnected ? 0 : suffixWordCount;
+}
+
+function removeSuffixes(words: string[], minWordCount: number): string[] {
+  const suffixWordCount = PUNCTUATION_ONLY.test(words.at(-1) ?? '') ? 1 : countSuffixWords(words);
+  if (suffixWordCount === 0 || words.length - suffixWordCount < minWordCount) return words;
+  return removeSuffixes(words.slice(0, -suffixWordCount), minWordCount);
+}
+
+/** Returns the words of the name in a card descriptor, which has the form `PROCESSOR*NAME TERMINAL CITY COUNTRY`. */
+export function stripDescriptor(descriptor: string): string[] {
+  const text = removeProcessorPrefix(descriptor.replace(BIDI_MARKS, '').trim().slice(0, MAX_NAME_LENGTH));
+  const words = text.split(WORD_SEPARATOR).filter((word) => word !== '');
+  const brandWordCount = findLeadingBrand(words)?.wordCount ?? 0;
+  const minWordCount = Math.max(1, brandWordCount);
+
+  const terminalIndex = words.findIndex((word, index) => index >= minWordCount && isTerminalCode(word));
+  const isPhoneNumber = NUMERIC_CODE.test(text);
+  const nameWords = terminalIndex < 0 || isPhoneNumber ? words : words.slice(0, terminalIndex);
+
+  return removeSuffixes(nameWords, minWordCount).map((word, index, { length }) => {
+    if (index < brandWordCount) return word;
+    const bareWord = word.replace(WEB_ADDRESS, '$1');
+    return index === length - 1 ? bareWord.replace(TRAILING_PUNCTUATION, '').replace(ATTACHED_NUMBER, '') : bareWord;
+  });
+}

@@ -1,0 +1,1 @@
+export { needsDateCorrection, planDateCorrection } from './planDateCorrection';

@@ -1,2 +1,0 @@
-export * from './inviteCode';
-export * from './members';

@@ -1,2 +1,0 @@
-export * from './detectSubscriptions';
-export * from './subscriptionSummary';

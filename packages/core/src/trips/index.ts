@@ -1,3 +1,0 @@
-export * from './planTrips';
-export * from './tripSummary';
-export * from './tripTransactions';

@@ -1,2 +1,0 @@
-export * from './widgetGoals';
-export * from './widgetTimeline';

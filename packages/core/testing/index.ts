@@ -1,0 +1,44 @@
+export { buildTestAlert, createTestInbox, replayTestAlerts, TEST_WALLETS, type TestInbox } from './testInbox';
+export {
+  postDueOccurrences,
+  buildCharge,
+  DUE_AT,
+  DUE_DATE,
+  getLatestCaptureId,
+  GYM_RULE,
+  LINK,
+  saveText,
+} from './testOccurrence';
+export { buildTestPdf, layOutTestRows } from './testPdf';
+export {
+  buildMonthlyCharges,
+  buildTestBill,
+  buildTestBudget,
+  buildTestCircle,
+  buildTestData,
+  buildTestDebt,
+  buildTestGoal,
+  buildTestInstallmentPlan,
+  buildTestPlanEntry,
+  buildTestRate,
+  buildTestRule,
+  buildTestTransaction,
+  buildTestWallet,
+  createTestAccount,
+  TEST_LEDGER_ID,
+  TEST_NOW,
+  TEST_PRO_ENTITLEMENT,
+  TEST_TIME_ZONE,
+  TEST_USER_ID,
+  type TestRecords,
+} from './testRecords';
+export {
+  createRuleAccount,
+  getNoon,
+  getRule,
+  listDates,
+  listTransactions,
+  runCatchUp,
+  SAVINGS_TRANSFER,
+} from './testRuleAccount';
+export { listTestRows, parseTestStatement } from './testStatement';

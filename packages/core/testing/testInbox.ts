@@ -1,0 +1,93 @@
+import { MINUTE_MS, type Instant } from '@safi/core/calendar';
+import {
+  listWaitingCaptures,
+  planIngestAlerts,
+  reviewCapture,
+  type Alert,
+  type AlertOutcome,
+  type CaptureReview,
+  type IngestOptions,
+} from '@safi/core/capture';
+import { calculateTotals, getWalletBalance } from '@safi/core/ledger';
+import type { AccountData, MemoryAccount, RecordChange, Transaction } from '@safi/core/records';
+
+import { buildTestWallet, createTestAccount, TEST_NOW, TEST_PRO_ENTITLEMENT, type TestRecords } from './testRecords';
+
+export const TEST_WALLETS = [
+  buildTestWallet({ id: 'bank', name: 'Main', last4: ['2046', '7713'], senderPatterns: ['CIB'] }),
+  buildTestWallet({ id: 'card', name: 'Visa', type: 'card', last4: ['5590'], senderPatterns: ['CIB'] }),
+  buildTestWallet({ id: 'savings', name: 'Savings', last4: ['3308'], senderPatterns: ['NBE'] }),
+  buildTestWallet({ id: 'mobile', name: 'Vodafone Cash', type: 'mobile', senderPatterns: ['VF-Cash'] }),
+];
+
+interface TestInboxOptions extends TestRecords {
+  autoPost?: boolean;
+  isPro?: boolean;
+}
+
+export interface TestInbox extends Pick<MemoryAccount, 'getData' | 'getRecords'> {
+  commitPlan: (plan: (data: AccountData, now: Instant) => RecordChange[], now?: Instant) => RecordChange[];
+  /** Files the alerts one at a time, and returns their statuses. */
+  receiveAlerts: (alerts: readonly Alert[], options?: IngestOptions) => AlertOutcome['status'][];
+  /** `spent`, `income` and each wallet's balance by id, in pounds. Zeros are left out. */
+  getTotals: () => Record<string, number>;
+  /** Newest first. */
+  listTransactions: () => Transaction[];
+  /** Newest first. */
+  listReviews: (now?: Instant) => CaptureReview[];
+}
+
+/** A text from CIB, received `minute` minutes after `TEST_NOW`. */
+export function buildTestAlert(text: string, minute = 0, sender = 'CIB', channel: Alert['channel'] = 'sms'): Alert {
+  return { text, sender, channel, receivedAt: TEST_NOW + Math.round(minute * MINUTE_MS) };
+}
+
+/** By default a Pro account with auto-post on and `TEST_WALLETS`. */
+export function createTestInbox({ autoPost = true, isPro = true, ...records }: TestInboxOptions = {}): TestInbox {
+  const entitlements = isPro ? [TEST_PRO_ENTITLEMENT] : [];
+  const { commitChanges, getData, getRecords } = createTestAccount(
+    { wallets: TEST_WALLETS, entitlements, ...records },
+    { displayName: 'Mona Adel' },
+  );
+  commitChanges([{ collection: 'users', record: { ...getData().profile, autoPost } }], TEST_NOW);
+
+  function commitPlan(plan: (data: AccountData, now: Instant) => RecordChange[], now = TEST_NOW): RecordChange[] {
+    const changes = plan(getData(), now);
+    commitChanges(changes, now);
+    return changes;
+  }
+
+  function receiveAlerts(alerts: readonly Alert[], options?: IngestOptions): AlertOutcome['status'][] {
+    return alerts.flatMap((alert) => {
+      const { changes, outcomes } = planIngestAlerts(getData(), [alert], alert.receivedAt, options);
+      commitChanges(changes, alert.receivedAt);
+      return outcomes.map(({ status }) => status);
+    });
+  }
+
+  function listTransactions(): Transaction[] {
+    return getData().transactions.flatMap((partition) => partition.records);
+  }
+
+  function getTotals(): Record<string, number> {
+    const data = getData();
+    const { spentMinor, incomeMinor } = calculateTotals(listTransactions(), data.ledger.currency);
+    const balances = data.wallets.map((wallet) => [wallet.id, getWalletBalance(data, wallet)] as const);
+    const entries = [['spent', spentMinor] as const, ['income', incomeMinor] as const, ...balances];
+    return Object.fromEntries(entries.filter(([, minor]) => minor !== 0).map(([name, minor]) => [name, minor / 100]));
+  }
+
+  function listReviews(now = TEST_NOW): CaptureReview[] {
+    const data = getData();
+    return listWaitingCaptures(data).map((capture) => reviewCapture(data, capture, now));
+  }
+
+  return { getData, getRecords, commitPlan, receiveAlerts, getTotals, listTransactions, listReviews };
+}
+
+/** Returns an inbox that has received `alerts`. */
+export function replayTestAlerts(alerts: readonly Alert[], options?: TestInboxOptions): TestInbox {
+  const inbox = createTestInbox(options);
+  inbox.receiveAlerts(alerts);
+  return inbox;
+}

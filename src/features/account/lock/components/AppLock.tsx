@@ -1,0 +1,47 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useServices } from '@/services/services';
+import { LockContext, useIsLockEnabled } from '../hooks/useLock';
+import { createLockController } from '../lockController';
+import { PrivacyCover } from './PrivacyCover';
+import { UnlockScreen } from './UnlockScreen';
+
+/** Hides `children` until the user authenticates. They stay mounted, so screens and typed text survive. */
+export function AppLock({ children }: { children: (isLocked: boolean) => ReactNode }): ReactNode {
+  const services = useServices();
+  const { screenPrivacy } = services;
+  const isEnabled = useIsLockEnabled();
+  const [controller] = useState(() => createLockController(services, isEnabled));
+  const isLocked = useStore(controller.state, (state) => isEnabled && !state.isAuthenticated);
+  const isHidden = useStore(controller.state, (state) => isLocked || (isEnabled && !state.isActive));
+
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    // Where the system refuses the protection, `PrivacyCover` still hides the content.
+    const setProtection = (isProtected: boolean): void =>
+      void screenPrivacy.setAppSwitcherProtection(isProtected).catch(() => undefined);
+    const stopLocking = controller.startLocking();
+    setProtection(true);
+    return () => {
+      stopLocking();
+      setProtection(false);
+    };
+  }, [controller, screenPrivacy, isEnabled]);
+
+  return (
+    <LockContext value={controller}>
+      {/* `display: none` would destroy the native views, and their scroll positions with them. */}
+      <View
+        aria-hidden={isHidden}
+        collapsable={false}
+        pointerEvents={isHidden ? 'none' : 'auto'}
+        style={{ flex: 1, opacity: isHidden ? 0 : 1 }}
+      >
+        {children(isLocked)}
+      </View>
+      {isLocked ? <UnlockScreen /> : isHidden && <PrivacyCover />}
+    </LockContext>
+  );
+}

@@ -1,0 +1,37 @@
+import { planAutoPost } from '@safi/core/capture';
+import type { Capture } from '@safi/core/records';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { shallow } from 'zustand/shallow';
+
+import { showToast } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
+import { usePersonalAccountData, useRecordStore } from '@/storage';
+import { useSyncStatus } from '@/sync';
+import { commitCapturePlan } from '../storedCaptures';
+
+/** Runs `planAutoPost` on mount and after its inputs change. It waits for a pull, which may bring a matching record. */
+export function useAutoPost(onProcessed: (postedCaptures: Capture[]) => void): void {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const store = useRecordStore();
+  const { captures, wallets, merchantRules, senderFormats, recurringRules, entitlement, profile } =
+    usePersonalAccountData();
+  const isSyncing = useSyncStatus().phase === 'syncing';
+  const processedInputs = useRef<unknown[]>([]);
+
+  const processCaptures = useEffectEvent(async () => {
+    try {
+      onProcessed(await commitCapturePlan(store, (data) => planAutoPost(data, clock.getNow())));
+    } catch {
+      if (!store.isClosed()) showToast({ message: t('inbox.errors.autoPostFailed'), kind: 'error' });
+    }
+  });
+
+  useEffect(() => {
+    const inputs = [captures, wallets, merchantRules, senderFormats, recurringRules, entitlement, profile.autoPost];
+    if (isSyncing || shallow(inputs, processedInputs.current)) return;
+    processedInputs.current = inputs;
+    void processCaptures();
+  }, [isSyncing, captures, wallets, merchantRules, senderFormats, recurringRules, entitlement, profile.autoPost]);
+}

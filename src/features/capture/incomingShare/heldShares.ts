@@ -1,0 +1,52 @@
+import { MAX_PASTE_LENGTH } from '@safi/core/capture';
+import { z } from 'zod';
+
+import { defineLocalValue } from '@/preferences/localValue';
+import type { DeviceServices } from '@/services/deviceServices';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
+import { NEXT_USER_ID } from '@/session/nextUserId';
+
+const heldShareSchema = z.object({
+  id: z.string(),
+  receivedAt: z.int(),
+  item: z.discriminatedUnion('kind', [
+    z.object({ kind: z.literal('text'), text: z.string() }),
+    z.object({
+      kind: z.literal('file'),
+      file: z.object({ uri: z.string(), name: z.string(), sizeBytes: z.number() }),
+    }),
+    z.object({ kind: z.literal('oversizedText') }),
+    z.object({ kind: z.literal('unreadable') }),
+  ]),
+});
+export type HeldShare = z.infer<typeof heldShareSchema>;
+
+/** The shares that wait for a signed-in, unlocked app, oldest first. Stored under `NEXT_USER_ID`. */
+export const heldShares = defineLocalValue('heldShares', z.array(heldShareSchema), []);
+
+type ShareServices = Pick<DeviceServices, 'incomingShares' | 'storage' | 'clock' | 'idGenerator'>;
+
+async function readItems({ incomingShares }: ShareServices): Promise<HeldShare['item'][]> {
+  try {
+    const items = await incomingShares.readItems();
+    return items.map((item) =>
+      item.kind === 'text' && item.text.length > MAX_PASTE_LENGTH ? { kind: 'oversizedText' } : item,
+    );
+  } catch {
+    return [{ kind: 'unreadable' }];
+  }
+}
+
+/** Moves the system's share into storage. The system's copy is cleared only after the write. */
+export async function holdIncomingShares(services: ShareServices): Promise<void> {
+  const { incomingShares, storage, clock, idGenerator } = services;
+  const items = await readItems(services);
+  if (items.length === 0) return;
+  const shares = items.map((item) => ({ id: idGenerator.createId(), receivedAt: clock.getNow(), item }));
+  await heldShares.updateValue(storage, NEXT_USER_ID, (earlierShares) => [...earlierShares, ...shares]);
+  incomingShares.clearItems();
+}
+
+export function releaseShare(storage: KeyValueStorage, shareId: string): Promise<void> {
+  return heldShares.updateValue(storage, NEXT_USER_ID, (shares) => shares.filter(({ id }) => id !== shareId));
+}

@@ -1,0 +1,13 @@
+export { restoreWithoutArrivalBanner } from './inbox/backupRestores';
+export { AutoPostRow } from './inbox/components/AutoPostRow';
+export { InboxTasks } from './inbox/components/InboxTasks';
+export { PendingCapturesCard } from './inbox/components/PendingCapturesCard';
+export { inboxScreens, type InboxParamList } from './inbox/routes';
+export { IncomingShareReceiver } from './incomingShare/components/IncomingShareReceiver';
+export { IncomingShareTasks } from './incomingShare/components/IncomingShareTasks';
+export { NativeCaptureTasks } from './ingestion/components/NativeCaptureTasks';
+export { CaptureHint } from './setup/components/CaptureHint';
+export { captureSetupScreens, type CaptureSetupParamList } from './setup/routes';
+export { CaptureSourceCard } from './source/CaptureSourceCard';
+export { ImportSettingsRow } from './statementImport/components/ImportSettingsRow';
+export { statementImportScreens, type StatementImportParamList } from './statementImport/routes';

@@ -1,0 +1,48 @@
+import type { Alert } from '@safi/core/capture';
+import { splitIntoChunks } from '@safi/core/primitives';
+
+import type { CaptureQueue } from '@/services/bankCapture';
+import { decodeEntry } from './decodeEntry';
+import { ALERTS_PER_COMMIT, ingestAlerts, type IngestContext } from './ingestAlerts';
+
+interface QueueEntry {
+  id: string;
+  alerts: Alert[];
+}
+
+/** Omits the unreadable entries, which therefore stay in the queue. */
+async function readEntries(queue: CaptureQueue, accountId: string, entryIds: string[]): Promise<QueueEntry[]> {
+  const contents = await queue.readEntries(accountId, entryIds);
+  return entryIds.flatMap((id, index) => {
+    const alerts = decodeEntry(contents[index] ?? '');
+    return alerts ? [{ id, alerts }] : [];
+  });
+}
+
+/** Deletes `entries` only after their commit. Resolves to false when the commit fails. */
+async function tryFileEntries(context: IngestContext, queue: CaptureQueue, entries: QueueEntry[]): Promise<boolean> {
+  const alerts = entries.flatMap((entry) => entry.alerts);
+  const entryIds = entries.map(({ id }) => id);
+  try {
+    await ingestAlerts(context, alerts, 'queue');
+  } catch {
+    return false;
+  }
+  await queue.deleteEntries(context.store.userId, entryIds);
+  return true;
+}
+
+/** Files the queue of the store's account. `failedCount` readable entries could not be saved and stay queued. */
+export async function drainQueue(context: IngestContext, queue: CaptureQueue): Promise<{ failedCount: number }> {
+  const accountId = context.store.userId;
+  let failedCount = 0;
+  for (const entryIds of splitIntoChunks(await queue.listEntryIds(accountId), ALERTS_PER_COMMIT)) {
+    const entries = await readEntries(queue, accountId, entryIds);
+    if (await tryFileEntries(context, queue, entries)) continue;
+    // One entry that always fails must not block the rest of its batch.
+    for (const entry of entries) {
+      if (!(await tryFileEntries(context, queue, [entry]))) failedCount += 1;
+    }
+  }
+  return { failedCount };
+}

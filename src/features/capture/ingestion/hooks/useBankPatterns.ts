@@ -1,0 +1,22 @@
+import { DAY_MS } from '@safi/core/calendar';
+import { bankPatternSchema, type BankPattern } from '@safi/core/capture';
+import { useQuery } from '@tanstack/react-query';
+
+import { useServices } from '@/services/services';
+import { usePersonalAccountData } from '@/storage';
+
+function selectValidPatterns(documents: unknown[]): BankPattern[] {
+  return documents.flatMap((document) => bankPatternSchema.safeParse(document).data ?? []);
+}
+
+/** Returns the server's patterns for the user's country, from the lookup cache when offline. */
+export function useBankPatterns(): BankPattern[] | undefined {
+  const { remoteStore } = useServices();
+  const { country } = usePersonalAccountData().profile;
+  return useQuery({
+    queryKey: ['bankPatterns', country],
+    queryFn: () => remoteStore.readBankPatterns(country),
+    select: selectValidPatterns,
+    staleTime: DAY_MS,
+  }).data;
+}

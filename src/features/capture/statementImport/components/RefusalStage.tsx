@@ -1,0 +1,30 @@
+import { MAX_STATEMENT_MEGABYTES, MAX_STATEMENT_ROW_COUNT, type RefusalReason } from '@safi/core/capture';
+import FileX from 'lucide-react-native/icons/file-x';
+import type { ReactNode } from 'react';
+
+import { Button, EmptyMessage } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useImportActions } from '../hooks/useImportActions';
+import { StageScreen, type StageProps } from './StageScreen';
+
+interface RefusalStageProps extends StageProps {
+  reason: Exclude<RefusalReason, 'passwordRequired' | 'passwordIncorrect'> | 'unavailable';
+}
+
+export function RefusalStage({ reason, ...stage }: RefusalStageProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatCount } = useFormatter();
+  const { pickFile } = useImportActions();
+  const limits = { megabytes: MAX_STATEMENT_MEGABYTES, rows: formatCount(MAX_STATEMENT_ROW_COUNT) };
+  return (
+    <StageScreen {...stage} footer={<Button label={t('statementImport.chooseAnotherFile')} onPress={pickFile} />}>
+      <EmptyMessage
+        icon={FileX}
+        tint="red"
+        scene="list"
+        title={t(`statementImport.refusals.${reason}.title`, limits)}
+        message={t(`statementImport.refusals.${reason}.message`)}
+      />
+    </StageScreen>
+  );
+}

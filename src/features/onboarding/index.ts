@@ -1,0 +1,2 @@
+export { DoubleTapGuard } from './components/DoubleTapGuard';
+export { OnboardingScreen } from './screens/OnboardingScreen';

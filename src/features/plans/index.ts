@@ -1,0 +1,17 @@
+export { CircleCard } from './circles/components/CircleCard';
+export { circlesScreens, type CirclesParamList } from './circles/routes';
+export { DebtRow } from './debts/components/DebtRow';
+export { debtsScreens, type DebtsParamList } from './debts/routes';
+export { GoalCard } from './goals/components/GoalCard';
+export { goalsScreens, type GoalsParamList } from './goals/routes';
+export { InstallmentCard } from './installments/components/InstallmentCard';
+export { InstallmentsSection } from './installments/components/InstallmentsSection';
+export { installmentsScreens, type InstallmentsParamList } from './installments/routes';
+export { PlanLinkSection } from './links/PlanLinkSection';
+export { PaymentLinkSection } from './occurrences/components/PaymentLinkSection';
+export { MakeRecurringSection } from './recurring/components/MakeRecurringSection';
+export { RecurringTasks } from './recurring/components/RecurringTasks';
+export { SubscriptionRow } from './recurring/components/subscriptions/SubscriptionRow';
+export { recurringScreens, type RecurringParamList } from './recurring/routes';
+export { plansScreens, type PlansParamList } from './routes';
+export { zakatScreens, type ZakatParamList } from './zakat/routes';

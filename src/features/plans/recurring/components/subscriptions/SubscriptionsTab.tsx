@@ -1,0 +1,82 @@
+import { sumSubscriptions, type Subscription } from '@safi/core/plans';
+import { groupBy } from '@safi/core/primitives';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
+import { Fragment, type ReactNode } from 'react';
+
+import { AmountText, EmptyMessage, GradientCard, Notice, RowGroup, SectionHeader, Text } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAccountData } from '@/storage';
+import { useSubscriptions } from '../../hooks/useSubscriptions';
+import { SubscriptionRow } from './SubscriptionRow';
+
+const SECTIONS = ['active', 'lapsed', 'dismissed'] as const;
+
+function SubscriptionsSummary({ subscriptions }: { subscriptions: readonly Subscription[] }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDetails, formatMoney } = useFormatter();
+  const { currency } = useAccountData().ledger;
+  const { yearlyMinor, monthlyMinor, isRateMissing } = sumSubscriptions(subscriptions);
+  return (
+    <>
+      <GradientCard>
+        <Text variant="callout" color="onPrimary">
+          {t('recurring.subscriptions.yearlyTotal')}
+        </Text>
+        <AmountText
+          amountMinor={yearlyMinor}
+          currency={currency}
+          size="hero"
+          color="onPrimary"
+          fraction="auto"
+          hasCurrencyLabel
+          isAnimated
+        />
+        <Text variant="callout" color="onPrimary">
+          {formatDetails(
+            t('recurring.subscriptions.count', { count: subscriptions.length }),
+            t('recurring.subscriptions.monthlyCost', { amount: formatMoney(monthlyMinor, currency) }),
+          )}
+        </Text>
+      </GradientCard>
+      {isRateMissing && <Notice tint="amber" message={t('recurring.rateMissing')} />}
+    </>
+  );
+}
+
+export function SubscriptionsTab(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const subscriptionsByStatus = groupBy(useSubscriptions(), ({ status }) => status);
+  const activeSubscriptions = subscriptionsByStatus.get('active');
+
+  return (
+    <>
+      {activeSubscriptions ? (
+        <SubscriptionsSummary subscriptions={activeSubscriptions} />
+      ) : (
+        <EmptyMessage
+          icon={ScanSearch}
+          tint="teal"
+          scene="list"
+          title={t('recurring.subscriptions.emptyTitle')}
+          message={t('recurring.subscriptions.emptyMessage')}
+          action={{
+            label: t('recurring.subscriptions.emptyAction'),
+            onPress: () => navigation.navigate('CaptureSetup'),
+          }}
+        />
+      )}
+      {SECTIONS.filter((status) => subscriptionsByStatus.has(status)).map((status) => (
+        <Fragment key={status}>
+          <SectionHeader title={t(`recurring.subscriptions.sections.${status}`)} />
+          <RowGroup>
+            {subscriptionsByStatus.get(status)?.map((subscription) => (
+              <SubscriptionRow key={subscription.id} subscription={subscription} />
+            ))}
+          </RowGroup>
+        </Fragment>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import { detectSubscriptions, type Subscription } from '@safi/core/plans';
+import { useMemo } from 'react';
+
+import { useToday } from '@/session';
+import { useAccountData } from '@/storage';
+
+export function useSubscriptions(): Subscription[] {
+  const data = useAccountData();
+  const today = useToday();
+  return useMemo(() => detectSubscriptions(data, today), [data, today]);
+}

@@ -1,0 +1,3 @@
+export { ReceiptSection } from './components/ReceiptSection';
+export { ReceiptTasks } from './components/ReceiptTasks';
+export { receiptsScreens, type ReceiptsParamList } from './routes';

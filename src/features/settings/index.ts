@@ -1,0 +1,1 @@
+export { settingsScreens, type SettingsParamList } from './routes';

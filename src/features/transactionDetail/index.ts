@@ -1,0 +1,1 @@
+export { transactionDetailScreens, type TransactionDetailParamList } from './routes';

@@ -1,0 +1,2 @@
+export { TripSection } from './components/TripSection';
+export { tripsScreens, type TripsParamList } from './routes';

@@ -1,0 +1,2 @@
+export { WidgetTasks } from './components/WidgetTasks';
+export { widgetsScreens, type WidgetsParamList } from './routes';

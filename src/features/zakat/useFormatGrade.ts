@@ -1,8 +1,0 @@
-import type { MetalGrade } from '@safi/core/zakat';
-
-import { useTranslation } from '../../i18n';
-
-export function useFormatGrade(): (grade: MetalGrade) => string {
-  const { t } = useTranslation();
-  return ({ metal, karat }) => (metal === 'gold' ? t('zakat.metals.gold', { karat }) : t('common.walletTypes.silver'));
-}

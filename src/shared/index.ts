@@ -1,0 +1,17 @@
+export { MonthStartPicker } from './MonthStartPicker';
+export { NoWalletScreen } from './NoWalletScreen';
+export { createIntegerSchema, createOptionalSchema, parseInteger, parsePreviewAmount } from './planForms/fieldSchemas';
+export { FormSheet } from './planForms/FormSheet';
+export { PlanAmountField } from './planForms/PlanAmountField';
+export { PlanPreviewCard } from './planForms/PlanPreviewCard';
+export { useFormCommit, useScreenCommit } from './planForms/useFormCommit';
+export { useRecordId } from './planForms/useRecordId';
+export { WalletField } from './planForms/WalletField';
+export { MoneyTile } from './planLayout/MoneyTile';
+export { PagedRowGroup } from './planLayout/PagedRowGroup';
+export { PlanActions } from './planLayout/PlanActions';
+export { PLAN_ICONS } from './planLayout/planIcons';
+export { PlanListScreen } from './planLayout/PlanListScreen';
+export { ProgressFooter } from './planLayout/ProgressFooter';
+export { useFormatDueMonth } from './planLayout/useFormatDueMonth';
+export { useUndoableCommit } from './undo/useUndoableCommit';
