@@ -1,12 +1,12 @@
 export { buildTestAlert, createTestInbox, replayTestAlerts, TEST_WALLETS, type TestInbox } from './testInbox';
 export {
-  postDueOccurrences,
   buildCharge,
   DUE_AT,
   DUE_DATE,
   getLatestCaptureId,
   GYM_RULE,
   LINK,
+  postDueOccurrences,
   saveText,
 } from './testOccurrence';
 export { buildTestPdf, layOutTestRows } from './testPdf';
