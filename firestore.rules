@@ -222,6 +222,12 @@ service cloud.firestore {
         && value.currency.matches("^[A-Z]{3}$");
     }
 
+    function isValidCapturesParsedCreditLimit(value) {
+      return value.keys().hasOnly("amountMinor currency".split(" "))
+        && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
+        && value.currency.matches("^[A-Z]{3}$");
+    }
+
     function isValidCapturesParsedSpansItem(value) {
       return value.keys().hasOnly("field start end".split(" "))
         && value.field.matches("amount|billed|fee|last4|merchant|balance|availableLimit|reference|time")
@@ -236,7 +242,7 @@ service cloud.firestore {
     }
 
     function isValidCapturesParsed(value) {
-      return value.keys().hasOnly("direction type amountMinor currency billed fee last4 counterpartLast4 merchant balance availableLimit reference occurredAt institutionId categoryId isRefund isCardRepayment isCashDeposit isBareDebit isCreditCard spans".split(" "))
+      return value.keys().hasOnly("direction type amountMinor currency billed fee last4 counterpartLast4 merchant balance availableLimit creditLimit reference occurredAt institutionId categoryId isRefund isCardRepayment isCashDeposit isBareDebit isCreditCard isDebitCard isHold isDirectionUnsure spans".split(" "))
         && value.direction.matches("debit|credit")
         && value.type.matches("expense|income|transfer|topup|atm")
         && value.amountMinor is int && value.amountMinor >= 1 && value.amountMinor <= 99999999999999
@@ -248,6 +254,7 @@ service cloud.firestore {
         && value.get("merchant", "x").matches("(?s:.){1,120}")
         && ("balance" in value ? isValidCapturesParsedBalance(value.balance) : true)
         && ("availableLimit" in value ? isValidCapturesParsedAvailableLimit(value.availableLimit) : true)
+        && ("creditLimit" in value ? isValidCapturesParsedCreditLimit(value.creditLimit) : true)
         && value.get("reference", "x").matches("(?s:.){1,120}")
         && ("occurredAt" in value ? value.occurredAt is int && value.occurredAt >= 0 && value.occurredAt <= 253370764800000 : true)
         && ("institutionId" in value ? value.institutionId.matches("^[^/]{1,200}$") : true)
@@ -257,7 +264,56 @@ service cloud.firestore {
         && value.get("isCashDeposit", false) is bool
         && value.get("isBareDebit", false) is bool
         && value.get("isCreditCard", false) is bool
+        && value.get("isDebitCard", false) is bool
+        && value.get("isHold", false) is bool
+        && value.get("isDirectionUnsure", false) is bool
         && isValidCapturesParsedSpans(value.spans);
+    }
+
+    function isValidCapturesNoticeBalance(value) {
+      return value.keys().hasOnly("amountMinor currency".split(" "))
+        && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
+        && value.currency.matches("^[A-Z]{3}$");
+    }
+
+    function isValidCapturesNoticeAvailableLimit(value) {
+      return value.keys().hasOnly("amountMinor currency".split(" "))
+        && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
+        && value.currency.matches("^[A-Z]{3}$");
+    }
+
+    function isValidCapturesNoticeCreditLimit(value) {
+      return value.keys().hasOnly("amountMinor currency".split(" "))
+        && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
+        && value.currency.matches("^[A-Z]{3}$");
+    }
+
+    function isValidCapturesNoticeTotal(value) {
+      return value.keys().hasOnly("amountMinor currency".split(" "))
+        && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
+        && value.currency.matches("^[A-Z]{3}$");
+    }
+
+    function isValidCapturesNoticeMinimum(value) {
+      return value.keys().hasOnly("amountMinor currency".split(" "))
+        && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
+        && value.currency.matches("^[A-Z]{3}$");
+    }
+
+    function isValidCapturesNotice(value) {
+      return value.keys().hasOnly("kind last4 institutionId isCreditCard balance availableLimit creditLimit total minimum dueDate merchant occurredAt".split(" "))
+        && value.kind.matches("balance|cardStatement|dueNotice")
+        && ("last4" in value ? value.last4.matches("^\\d{2,4}$") : true)
+        && ("institutionId" in value ? value.institutionId.matches("^[^/]{1,200}$") : true)
+        && value.get("isCreditCard", false) is bool
+        && ("balance" in value ? isValidCapturesNoticeBalance(value.balance) : true)
+        && ("availableLimit" in value ? isValidCapturesNoticeAvailableLimit(value.availableLimit) : true)
+        && ("creditLimit" in value ? isValidCapturesNoticeCreditLimit(value.creditLimit) : true)
+        && ("total" in value ? isValidCapturesNoticeTotal(value.total) : true)
+        && ("minimum" in value ? isValidCapturesNoticeMinimum(value.minimum) : true)
+        && ("dueDate" in value ? value.dueDate.matches("^\\d{4}-\\d{2}-\\d{2}$") : true)
+        && value.get("merchant", "x").matches("(?s:.){1,120}")
+        && ("occurredAt" in value ? value.occurredAt is int && value.occurredAt >= 0 && value.occurredAt <= 253370764800000 : true);
     }
 
     function isValidCapturesPreviousMovement(value) {
@@ -283,7 +339,7 @@ service cloud.firestore {
     }
 
     function isValidCaptures(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted channel rawText sender receivedAt deviceSource importId parsed confidence state duplicateOfId walletId transactionId previousMovement isAutoPostBlocked isMatchRejected countsTowardQuota quotaMonth syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted channel rawText sender receivedAt deviceSource importId parsed notice confidence state duplicateOfId walletId transactionId previousMovement isAutoPostBlocked isMatchRejected countsTowardQuota quotaMonth syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -296,8 +352,9 @@ service cloud.firestore {
         && value.get("deviceSource", "queue").matches("queue|history")
         && ("importId" in value ? value.importId.matches("^[^/]{1,200}$") : true)
         && ("parsed" in value ? isValidCapturesParsed(value.parsed) : true)
+        && ("notice" in value ? isValidCapturesNotice(value.notice) : true)
         && value.confidence is number && value.confidence >= 0 && value.confidence <= 1
-        && value.state.matches("pending|posted|discarded|failed|merged")
+        && value.state.matches("pending|posted|discarded|failed|merged|informational")
         && ("duplicateOfId" in value ? value.duplicateOfId.matches("^[^/]{1,200}$") : true)
         && ("walletId" in value ? value.walletId.matches("^[^/]{1,200}$") : true)
         && ("transactionId" in value ? value.transactionId.matches("^[^/]{1,200}$") : true)

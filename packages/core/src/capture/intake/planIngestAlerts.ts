@@ -16,7 +16,7 @@ export type IngestOptions = Pick<AlertContext, 'bankPatterns'> & Pick<Capture, '
  * - `duplicate`: the account already had this alert.
  */
 export type AlertOutcome =
-  | { status: 'posted' | 'matched' | 'duplicate' | 'pending' | 'failed'; captureId: string }
+  | { status: 'posted' | 'matched' | 'duplicate' | 'pending' | 'failed' | 'informational'; captureId: string }
   | { status: 'ignored'; reason: CaptureRejection };
 
 export interface IngestPlan {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, instantSchema, MAX_NAME_LENGTH, syncedRecordSchema } from './fields';
-import { parsedAlertSchema } from './parsedAlert';
+import { alertNoticeSchema, parsedAlertSchema } from './parsedAlert';
 import { transactionSchema } from './transaction';
 
 export const MAX_ALERT_LENGTH = 4000;
@@ -41,10 +41,12 @@ export const captureSchema = syncedRecordSchema.extend({
   importId: idSchema.optional(),
   /** Absent when the text could not be read. */
   parsed: parsedAlertSchema.optional(),
+  /** Set in place of `parsed` for an `informational` capture, which has no banner, inbox row or quota. */
+  notice: alertNoticeSchema.optional(),
   confidence: z.number().min(0).max(1),
 
   /** A `merged` capture repeats the capture `duplicateOfId`, and is posted, undone or discarded through it. */
-  state: z.enum(['pending', 'posted', 'discarded', 'failed', 'merged']),
+  state: z.enum(['pending', 'posted', 'discarded', 'failed', 'merged', 'informational']),
   duplicateOfId: idSchema.optional(),
   /** The wallet that it was posted or imported to. */
   walletId: idSchema.optional(),

@@ -5,6 +5,7 @@ import {
   idSchema,
   instantSchema,
   last4Schema,
+  localDateSchema,
   nameSchema,
   positiveMinorSchema,
   signedMinorSchema,
@@ -43,6 +44,8 @@ export const parsedAlertSchema = z.object({
   merchant: nameSchema.optional(),
   balance: moneySchema.optional(),
   availableLimit: moneySchema.optional(),
+  /** The card's whole limit. `availableLimit` is its unused part. */
+  creditLimit: moneySchema.optional(),
   reference: nameSchema.optional(),
   /** Absent when the text states no date. */
   occurredAt: instantSchema.optional(),
@@ -56,7 +59,34 @@ export const parsedAlertSchema = z.object({
   isBareDebit: z.boolean().optional(),
   /** The text calls the user's card a credit card. */
   isCreditCard: z.boolean().optional(),
+  /** The text calls the user's card a debit or prepaid card, or names a debit scheme such as mada. */
+  isDebitCard: z.boolean().optional(),
+  /** A card authorization, or with `isRefund` its release. The final charge can have a text of its own. */
+  isHold: z.boolean().optional(),
+  /** Only the direction keeps the confidence below the auto-post threshold. */
+  isDirectionUnsure: z.boolean().optional(),
   /** Where each field is in the original text. */
   spans: z.array(z.object({ field: alertFieldSchema, start: z.int().min(0), end: z.int().min(0) })).max(12),
 });
 export type ParsedAlert = z.infer<typeof parsedAlertSchema>;
+
+/** What a text that moves no money states about an account, a card or a debt. */
+export const alertNoticeSchema = z.object({
+  /** A `dueNotice` announces an installment of a loan or a buy-now-pay-later plan. */
+  kind: z.enum(['balance', 'cardStatement', 'dueNotice']),
+  last4: last4Schema.optional(),
+  institutionId: idSchema.optional(),
+  isCreditCard: z.boolean().optional(),
+  balance: moneySchema.optional(),
+  availableLimit: moneySchema.optional(),
+  creditLimit: moneySchema.optional(),
+  /** A statement's total, negative when it is in the user's favour, or the installment that is due. */
+  total: moneySchema.optional(),
+  minimum: moneySchema.optional(),
+  dueDate: localDateSchema.optional(),
+  /** The shop that a due notice names. */
+  merchant: nameSchema.optional(),
+  /** The time of the balance or the date of the statement. Absent when the text states none. */
+  occurredAt: instantSchema.optional(),
+});
+export type AlertNotice = z.infer<typeof alertNoticeSchema>;
