@@ -339,7 +339,7 @@ service cloud.firestore {
     }
 
     function isValidCaptures(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted channel rawText sender receivedAt deviceSource importId parsed notice confidence state duplicateOfId walletId transactionId previousMovement isAutoPostBlocked isMatchRejected countsTowardQuota quotaMonth syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted channel rawText sender receivedAt deviceSource importId parsed notice confidence state duplicateOfId walletId transactionId previousMovement isAutoPostBlocked isMatchRejected isSenderUnconfirmed hasServerCopy countsTowardQuota quotaMonth syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -361,6 +361,8 @@ service cloud.firestore {
         && ("previousMovement" in value ? isValidCapturesPreviousMovement(value.previousMovement) : true)
         && value.get("isAutoPostBlocked", false) is bool
         && value.get("isMatchRejected", false) is bool
+        && value.get("isSenderUnconfirmed", false) is bool
+        && value.get("hasServerCopy", false) is bool
         && value.countsTowardQuota is bool
         && ("quotaMonth" in value ? value.quotaMonth.matches("^\\d{4}-\\d{2}$") : true);
     }

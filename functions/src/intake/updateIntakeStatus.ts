@@ -1,7 +1,6 @@
-import { getRecordPath, type IntakeStatus, type SyncedRecord } from '@safi/core/records';
+import { getRecordPath, SERVER_DEVICE_ID, type IntakeStatus, type SyncedRecord } from '@safi/core/records';
 
 import type { Database } from '../shared/database';
-import { SERVER_DEVICE_ID } from '../shared/serverRecords';
 
 /**
  * Merges `fields` into the user's status. Every text of a burst writes this one document, so it uses no

@@ -3,6 +3,7 @@ import {
   applyChange,
   COLLECTIONS,
   getRecordPath,
+  SERVER_DEVICE_ID,
   syncedRecordSchema,
   type CollectionName,
   type RecordAddress,
@@ -11,8 +12,6 @@ import {
 } from '@safi/core/records';
 
 import type { Database, DatabaseTransaction, DocumentReader } from './database';
-
-export const SERVER_DEVICE_ID = 'server';
 
 interface ServerAuthor {
   /** The user on whose behalf the server writes: the `createdBy` of a new record. */

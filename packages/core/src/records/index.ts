@@ -54,6 +54,7 @@ export {
   nameSchema,
   noteSchema,
   positiveMinorSchema,
+  SERVER_DEVICE_ID,
   syncedRecordSchema,
   type SyncedRecord,
 } from './schemas/fields';

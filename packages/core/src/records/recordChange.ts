@@ -1,6 +1,7 @@
 import { DAY_MS, type Instant } from '@safi/core/calendar';
 
 import { COLLECTIONS, type CollectionName, type RecordOf, type StoredRecord } from './collections';
+import { getLocalOnlyFields } from './localOnlyRecord';
 import type { SyncedRecord } from './schemas/fields';
 
 /** The `updatedAt` of a record generated without a user action, which therefore loses to every edit. */
@@ -42,6 +43,7 @@ export function applyChange(
   const minimumUpdatedAt = existingRecord ? existingRecord.updatedAt + 1 : GENERATED_UPDATED_AT;
   const record = COLLECTIONS[change.collection].schema.parse({
     ...change.record,
+    ...(change.collection === 'captures' && getLocalOnlyFields(change.record, existingRecord)),
     createdBy: existingRecord?.createdBy ?? author.userId,
     updatedAt: change.isGenerated ? minimumUpdatedAt : Math.max(change.updatedAt ?? author.now, minimumUpdatedAt),
     deviceId: author.deviceId,

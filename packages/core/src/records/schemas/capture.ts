@@ -58,6 +58,10 @@ export const captureSchema = syncedRecordSchema.extend({
   isAutoPostBlocked: z.boolean().optional(),
   /** The user said that it is a payment of its own. */
   isMatchRejected: z.boolean().optional(),
+  /** The user has not said yet that the sender is their bank. See `isLocalOnlyRecord`. */
+  isSenderUnconfirmed: z.boolean().optional(),
+  /** Set by `applyChange` on an unconfirmed capture that the server may hold, so that its changes still sync. */
+  hasServerCopy: z.boolean().optional(),
 
   countsTowardQuota: z.boolean(),
   /** The calendar month whose slot it uses. Defaults to the month of `receivedAt`. */

@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 export const MAX_NAME_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 1000;
+/** The `deviceId` of a record that a Cloud Function wrote last. */
+export const SERVER_DEVICE_ID = 'server';
 
 /** An id is one segment of a Firestore path. */
 export const idSchema = z.string().regex(/^[^/]{1,200}$/);
