@@ -1,13 +1,15 @@
+import { summarizeError } from '@safi/core/primitives';
 import * as logger from 'firebase-functions/logger';
 
-/** Logs the type, code and stack frames of `error`. Its message is omitted, because it can quote user data. */
+/** Logs the type, code and stack frames of `error` and of its causes, never a message. */
 export function logFailure(functionName: string, error: unknown): void {
-  const details = error instanceof Error && {
-    errorName: error.name,
-    errorCode: 'code' in error ? error.code : undefined,
-    stackFrames: error.stack?.replace(error.message, '').match(/^ {4}at .+$/gm),
-  };
-  logger.error(`${functionName} failed`, { ...details });
+  const [summary, ...causes] = summarizeError(error);
+  logger.error(`${functionName} failed`, {
+    errorName: summary?.type,
+    errorCode: summary?.code,
+    stackFrames: summary?.frames,
+    causes,
+  });
 }
 
 /**

@@ -1,6 +1,7 @@
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
+import { reportError } from '@/diagnostics';
 import { ErrorState } from './presetStates';
 
 interface ErrorBoundaryProps extends PropsWithChildren {
@@ -19,7 +20,8 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
     return { hasError: true };
   }
 
-  componentDidCatch(): void {
+  componentDidCatch(error: unknown): void {
+    reportError('render', error);
     this.props.onError?.();
   }
 

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
+import { persistErrorLog } from '@/diagnostics';
 import type { DeviceServices } from '../deviceServices';
 import { deviceAppLifecycle } from './deviceAppLifecycle';
 import { createDeviceBankCapture } from './deviceBankCapture';
@@ -26,11 +27,13 @@ import { createDeviceSystemUi } from './deviceSystemUi';
 import { getLauncherModule } from './launcherModule';
 import { createLocalAnalytics } from './localAnalytics';
 import { nativeDeviceInfo } from './nativeDeviceInfo';
+import { reportUncaughtErrors } from './reportUncaughtErrors';
 import { androidWidgets } from './widgets/androidWidgets';
 import { iosWidgets } from './widgets/iosWidgets';
 
 /** Call it once, before the first render: it holds the splash screen and registers process-wide listeners. */
 export function createDeviceServices(): DeviceServices {
+  reportUncaughtErrors(persistErrorLog(AsyncStorage));
   return {
     analytics: createLocalAnalytics(AsyncStorage),
     appLifecycle: deviceAppLifecycle,

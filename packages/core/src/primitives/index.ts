@@ -2,6 +2,7 @@ export { escapeHtml } from './escapeHtml';
 export { groupBy, splitIntoChunks, sumBy } from './lists';
 export { createLazyGetter, memoizeByText } from './memoize';
 export { padNumber } from './padNumber';
+export { summarizeError } from './summarizeError';
 export {
   mapInChunks,
   mapWithProgress,
