@@ -660,7 +660,7 @@ service cloud.firestore {
     }
 
     function isValidRecurringRules(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId name template frequency interval startDate anchorDay nextDate skippedDates status editedAt syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId name template frequency interval startDate anchorDay nextDate skippedDates waitsForBank hasVaryingAmount status editedAt syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -675,6 +675,8 @@ service cloud.firestore {
         && value.anchorDay is int && value.anchorDay >= 1 && value.anchorDay <= 31
         && value.nextDate.matches("^\\d{4}-\\d{2}-\\d{2}$")
         && isValidRecurringRulesSkippedDates(value.skippedDates)
+        && value.get("waitsForBank", false) is bool
+        && value.get("hasVaryingAmount", false) is bool
         && value.status.matches("active|paused|removed")
         && value.editedAt is int && value.editedAt >= 0 && value.editedAt <= 253370764800000;
     }

@@ -62,6 +62,7 @@ export { findRule, getRuleOccurrence, listRuleOccurrences, listRules } from './r
 export {
   findChangedAmount,
   findNextOpenDate,
+  getCurrentDueDate,
   getMonthlyRuleTotals,
   getYearlyAmount,
   listRulesByNextDate,

@@ -36,6 +36,7 @@ function buildRuleTransaction(data: PostingData, rule: RecurringRule, dueDate: L
 
 /**
  * Returns the transactions of the open occurrences that are due at `now`, then the rule with its `nextDate` advanced.
+ * A rule with `waitsForBank` only advances.
  * The phone and the scheduled function both call it. `data.transactions` must hold those linked to `rule`.
  */
 export function planRulePostings(data: PostingData, rule: RecurringRule, now: Instant): RecordChange[] {
@@ -44,7 +45,7 @@ export function planRulePostings(data: PostingData, rule: RecurringRule, now: In
   const dueDates = listDueDates(rule, { startDate: rule.nextDate, endDate: today }).slice(0, MAX_POSTING_COUNT);
   const nextDate = getNextDueDate(rule, addDays(dueDates.at(-1) ?? today, 1));
   const postings = dueDates
-    .filter((dueDate) => getRuleOccurrence(data, rule, dueDate).isOpen)
+    .filter((dueDate) => !rule.waitsForBank && getRuleOccurrence(data, rule, dueDate).isOpen)
     .map((dueDate): RecordChange => ({
       collection: 'transactions',
       record: buildRuleTransaction(data, rule, dueDate),
@@ -59,7 +60,8 @@ export function buildPassedPosting(
   { sourceId, dueDate }: Omit<OccurrenceKey, 'kind'>,
 ): Draft<Transaction> | undefined {
   const rule = findRule(data, sourceId);
-  if (!rule || dueDate >= rule.nextDate || !isScheduledDate(rule, dueDate) || !hasWallets(data, rule)) return undefined;
+  if (!rule || rule.waitsForBank) return undefined;
+  if (dueDate >= rule.nextDate || !isScheduledDate(rule, dueDate) || !hasWallets(data, rule)) return undefined;
   return buildRuleTransaction(data, rule, dueDate);
 }
 
@@ -78,7 +80,7 @@ function planStaleCorrections(data: PostingData, rule: RecurringRule): RecordCha
     .filter((payment) => isStalePosting(payment, rule))
     .map((payment) => {
       const dueDate = payment.link?.dueDate ?? payment.localDate;
-      const isStillDue = rule.status === 'active' && isScheduledDate(rule, dueDate);
+      const isStillDue = rule.status === 'active' && !rule.waitsForBank && isScheduledDate(rule, dueDate);
       const record = isStillDue ? buildRuleTransaction(data, rule, dueDate) : { ...payment, deleted: true };
       return { collection: 'transactions', record, isGenerated: true };
     });

@@ -25,14 +25,14 @@ function planEdit(rule: RecurringRule, fields: Partial<RecurringRule>, now: Inst
 
 /** Returns the fields with which the form of an existing rule starts. */
 export function toRuleInput(data: AccountData, rule: RecurringRule, today: LocalDate): RuleInput {
-  const { name, template, frequency, interval, anchorDay } = rule;
+  const { name, template, frequency, interval, anchorDay, waitsForBank, hasVaryingAmount } = rule;
   const nextDate = findNextOpenDate(data, rule) ?? getNextDueDate(rule, rule.nextDate < today ? today : rule.nextDate);
-  return { name, template, frequency, interval, anchorDay, nextDate };
+  return { name, template, frequency, interval, anchorDay, nextDate, waitsForBank, hasVaryingAmount };
 }
 
 /** Creates or edits a rule. Transactions that are already posted stay as they are. */
 export function planSaveRule(data: AccountData, ruleId: string, input: RuleInput, now: Instant): RecordChange[] {
-  const { name, template, frequency, interval, nextDate } = input;
+  const { name, template, frequency, interval, nextDate, waitsForBank, hasVaryingAmount } = input;
   if (template.counterpartWalletId === template.walletId)
     throw new RangeError('counterpartWalletId must differ from walletId');
   const rule = findRule(data, ruleId);
@@ -49,7 +49,7 @@ export function planSaveRule(data: AccountData, ruleId: string, input: RuleInput
   }
   const isSameSchedule =
     frequency === rule.frequency && interval === rule.interval && nextDate === findNextOpenDate(data, rule);
-  return planEdit(rule, isSameSchedule ? { name, template } : fields, now);
+  return planEdit(rule, isSameSchedule ? { name, template, waitsForBank, hasVaryingAmount } : fields, now);
 }
 
 /** Makes the transaction that a new rule repeats the first entry of that rule's history. */

@@ -6,7 +6,10 @@ import { getNextDueDate } from '../schedule/dueDates';
 import { findRule } from './ruleOccurrences';
 
 /** What the user states about a rule. `anchorDay` defaults to the day of `nextDate`. */
-export interface RuleInput extends Pick<RecurringRule, 'name' | 'template' | 'frequency' | 'interval' | 'nextDate'> {
+export interface RuleInput extends Pick<
+  RecurringRule,
+  'name' | 'template' | 'frequency' | 'interval' | 'nextDate' | 'waitsForBank' | 'hasVaryingAmount'
+> {
   anchorDay?: number;
 }
 
@@ -37,13 +40,17 @@ function buildTemplate(transaction: Draft<Transaction>): RuleTemplate {
   return { ...fields, kind: 'transfer', walletId: counterpartWalletId, counterpartWalletId: walletId };
 }
 
-/** Returns the monthly rule that repeats `transaction`. It starts after today, so saving it posts nothing at once. */
+/**
+ * Returns the monthly rule that repeats `transaction`. It starts after today, so saving it posts nothing at once.
+ * It waits for the bank when a bank alert stated `transaction`.
+ */
 export function proposeRule(transaction: Draft<Transaction>, today: LocalDate): RuleInput {
-  const { localDate, merchant = '' } = transaction;
+  const { localDate, merchant = '', source } = transaction;
   const recurrence = { frequency: 'monthly', interval: 1, anchorDay: getDayOfMonth(localDate) } as const;
   const nextDate = getNextDueDate(
     { ...recurrence, startDate: localDate },
     addDays(localDate > today ? localDate : today, 1),
   );
-  return { ...recurrence, name: merchant, template: buildTemplate(transaction), nextDate };
+  const waitsForBank = source === 'sms' || source === 'notification';
+  return { ...recurrence, name: merchant, template: buildTemplate(transaction), nextDate, waitsForBank };
 }

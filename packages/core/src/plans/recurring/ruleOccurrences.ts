@@ -43,7 +43,8 @@ function isRecorded(data: TransactionData, rule: RecurringRule, dueDate: LocalDa
 
 export function getRuleOccurrence(data: TransactionData, rule: RecurringRule, dueDate: LocalDate): Occurrence {
   const { kind, ...template } = rule.template;
-  const isExpected = rule.status === 'active' && dueDate >= rule.nextDate && !rule.skippedDates.includes(dueDate);
+  const isUnposted = rule.waitsForBank || dueDate >= rule.nextDate;
+  const isExpected = rule.status === 'active' && isUnposted && !rule.skippedDates.includes(dueDate);
   return {
     ...template,
     kind: 'rule',
@@ -52,6 +53,7 @@ export function getRuleOccurrence(data: TransactionData, rule: RecurringRule, du
     dueDate,
     direction: kind === 'income' ? 'credit' : 'debit',
     isOwnTransfer: kind === 'transfer' || undefined,
+    hasVaryingAmount: rule.hasVaryingAmount,
     isOpen: isExpected && !isRecorded(data, rule, dueDate),
     toleranceDayCount: rule.frequency === 'weekly' ? WEEKLY_TOLERANCE_DAY_COUNT : undefined,
   };

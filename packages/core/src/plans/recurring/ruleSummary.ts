@@ -4,7 +4,7 @@ import { scaleAmount } from '@safi/core/money';
 import { sumBy } from '@safi/core/primitives';
 import type { AccountData, Frequency, RecurringRule, RuleTemplate } from '@safi/core/records';
 
-import { getNextDueDate } from '../schedule/dueDates';
+import { getNextDueDate, getPreviousDueDate } from '../schedule/dueDates';
 import { listPayments } from '../schedule/payments';
 import { getRuleOccurrence, listRules } from './ruleOccurrences';
 
@@ -19,10 +19,16 @@ export interface MonthlyRuleTotals {
   isRateMissing: boolean;
 }
 
+/** Returns the date with which the schedule of `rule` continues: its last passed one while that awaits the bank. */
+export function getCurrentDueDate(data: AccountData, rule: RecurringRule): LocalDate {
+  const previousDate = getPreviousDueDate(rule, rule.nextDate);
+  return getRuleOccurrence(data, rule, previousDate).isOpen ? previousDate : getNextDueDate(rule, rule.nextDate);
+}
+
 /** Returns the first due date that is neither skipped nor paid early, or undefined for a paused rule. */
 export function findNextOpenDate(data: AccountData, rule: RecurringRule): LocalDate | undefined {
   if (rule.status !== 'active') return undefined;
-  let dueDate = getNextDueDate(rule, rule.nextDate);
+  let dueDate = getCurrentDueDate(data, rule);
   while (!getRuleOccurrence(data, rule, dueDate).isOpen) dueDate = getNextDueDate(rule, addDays(dueDate, 1));
   return dueDate;
 }
@@ -34,8 +40,10 @@ export function listRulesByNextDate(data: AccountData): RecurringRule[] {
     .map(({ rule }) => rule);
 }
 
-/** Returns the amount of the latest payment when it differs from the rule's and came after the rule's last edit. */
-export function findChangedAmount(data: AccountData, { id, template, editedAt }: RecurringRule): number | undefined {
+/** Returns the amount of the latest payment when it differs from a fixed rule's and came after the rule's last edit. */
+export function findChangedAmount(data: AccountData, rule: RecurringRule): number | undefined {
+  const { id, template, editedAt, hasVaryingAmount } = rule;
+  if (hasVaryingAmount) return undefined;
   const [payment] = listPayments(data, { kind: 'rule', sourceId: id });
   if (payment?.currency !== template.currency || payment.occurredAt <= editedAt) return undefined;
   return payment.amountMinor === template.amountMinor ? undefined : payment.amountMinor;

@@ -43,6 +43,11 @@ export function getNextDueDate(schedule: Schedule, minDate: LocalDate): LocalDat
   return getDueDate(schedule, getFirstIndex(schedule, minDate));
 }
 
+/** Returns the last due date before `date`, or `startDate` when none is. */
+export function getPreviousDueDate(schedule: Schedule, date: LocalDate): LocalDate {
+  return getDueDate(schedule, Math.max(0, getFirstIndex(schedule, date) - 1));
+}
+
 /** Returns the first `dateCount` due dates on or after `minDate`. */
 export function listNextDueDates(schedule: Schedule, minDate: LocalDate, dateCount: number): LocalDate[] {
   const firstIndex = getFirstIndex(schedule, minDate);

@@ -16,6 +16,8 @@ export interface Occurrence
   splits?: Transaction['splits'];
   /** Absent when any wallet can pay it. */
   walletId?: string;
+  /** `amountMinor` is an estimate. */
+  hasVaryingAmount?: boolean;
   /** False once it is paid, or when no payment is expected any more. */
   isOpen: boolean;
   /** Defaults to `MAX_TOLERANCE_DAY_COUNT`. It must be under half of the schedule's step. */

@@ -41,6 +41,10 @@ export const recurringRuleSchema = ledgerRecordSchema.extend({
   /** The earliest due date that is not yet processed. The scheduled function queries it. */
   nextDate: localDateSchema,
   skippedDates: z.array(localDateSchema).max(MAX_SKIPPED_DATE_COUNT),
+  /** The rule posts nothing. Each occurrence stays open until a bank text, an entry or the user settles it. */
+  waitsForBank: z.boolean().optional(),
+  /** `template.amountMinor` is an estimate, so another amount is no evidence against a match. */
+  hasVaryingAmount: z.boolean().optional(),
   /** A `removed` rule is hidden. It is kept to retract what was posted before the removal synced. */
   status: z.enum(['active', 'paused', 'removed']),
   /** The instant of the user's last change. Unlike `updatedAt`, advancing `nextDate` leaves it unchanged. */

@@ -31,6 +31,8 @@ export interface RuleFormValues
     Pick<RuleTemplate, 'kind' | 'currency' | 'categoryId' | 'walletId'> {
   amount: string;
   counterpartWalletId: string;
+  waitsForBank: boolean;
+  hasVaryingAmount: boolean;
 }
 
 export type RuleForm = UseFormReturn<RuleFormValues, unknown, RuleInput>;
@@ -49,13 +51,29 @@ export function getBlankRuleValues(data: AccountData): RuleFormValues {
     frequency: 'monthly',
     interval: 1,
     nextDate: '',
+    waitsForBank: false,
+    hasVaryingAmount: false,
   };
 }
 
-export function toRuleValues({ name, template, frequency, interval, nextDate }: RuleInput): RuleFormValues {
+export function toRuleValues(input: RuleInput): RuleFormValues {
+  const { name, template, frequency, interval, nextDate, waitsForBank = false, hasVaryingAmount = false } = input;
   const { kind, amountMinor, currency, categoryId, walletId, counterpartWalletId = '' } = template;
   const amount = formatDecimal(amountMinor, currency);
-  return { kind, name, amount, currency, categoryId, walletId, counterpartWalletId, frequency, interval, nextDate };
+  return {
+    kind,
+    name,
+    amount,
+    currency,
+    categoryId,
+    walletId,
+    counterpartWalletId,
+    frequency,
+    interval,
+    nextDate,
+    waitsForBank,
+    hasVaryingAmount,
+  };
 }
 
 /** The output keeps the fields of `initial` that the form does not show. */
@@ -73,6 +91,8 @@ export function createRuleFormSchema(
       categoryId: idSchema,
       walletId: idSchema,
       counterpartWalletId: z.string(),
+      waitsForBank: z.boolean(),
+      hasVaryingAmount: z.boolean(),
       frequency: frequencySchema,
       interval: recurringRuleSchema.shape.interval,
       nextDate: localDateSchema.refine(
@@ -84,17 +104,32 @@ export function createRuleFormSchema(
       path: ['counterpartWalletId'],
       message: toErrorMessage('recurring.errors.sameWallet'),
     })
-    .transform(({ name, frequency, interval, nextDate, amount, counterpartWalletId, ...fields }) => ({
-      name,
-      frequency,
-      interval,
-      nextDate,
-      anchorDay: initial?.anchorDay,
-      template: {
-        ...initial?.template,
-        ...fields,
-        amountMinor: amount,
-        counterpartWalletId: fields.kind === 'transfer' && counterpartWalletId !== '' ? counterpartWalletId : undefined,
-      },
-    }));
+    .transform(
+      ({
+        name,
+        frequency,
+        interval,
+        nextDate,
+        waitsForBank,
+        hasVaryingAmount,
+        amount,
+        counterpartWalletId,
+        ...fields
+      }) => ({
+        name,
+        frequency,
+        interval,
+        nextDate,
+        waitsForBank,
+        hasVaryingAmount,
+        anchorDay: initial?.anchorDay,
+        template: {
+          ...initial?.template,
+          ...fields,
+          amountMinor: amount,
+          counterpartWalletId:
+            fields.kind === 'transfer' && counterpartWalletId !== '' ? counterpartWalletId : undefined,
+        },
+      }),
+    );
 }

@@ -32,6 +32,7 @@ function RuleOverview({ rule }: { rule: RecurringRule }): ReactNode {
   const caption = formatDetails(
     t(`recurring.every.${rule.frequency}`, { count: rule.interval }),
     template.kind === 'transfer' ? formatTransfer(walletName, getWalletName(template.counterpartWalletId)) : walletName,
+    rule.hasVaryingAmount && t('recurring.detail.varies'),
   );
 
   return (
@@ -104,7 +105,11 @@ export function RuleDetailScreen({ route, navigation }: ScreenProps<'RuleDetail'
       )}
       {payments.length > 0 && <PaymentHistory name={name} payments={payments} />}
       {payments.length === 0 && isActive && (
-        <Notice tint="blue" icon={Info} message={t('recurring.detail.noHistory')} />
+        <Notice
+          tint="blue"
+          icon={Info}
+          message={t(rule.waitsForBank ? 'recurring.detail.waitsForBank' : 'recurring.detail.noHistory')}
+        />
       )}
       {isOwner && (
         <RowGroup>

@@ -10,6 +10,7 @@ import { useServices } from '@/services/services';
 import { useToday } from '@/session';
 import { NoWalletScreen } from '@/shared';
 import { useAccountData, useRecordStore } from '@/storage';
+import { BankFields } from '../form/BankFields';
 import { OverlapNotice } from '../form/OverlapNotice';
 import { createRuleFormSchema, getBlankRuleValues, toRuleValues, type RuleFormValues } from '../form/ruleForm';
 import { RulePreview } from '../form/RulePreview';
@@ -59,6 +60,7 @@ function RuleEditor({ route, navigation }: ScreenProps<'RuleForm'>): ReactNode {
       <TemplateFields form={form} isBlank={!initial} />
       <OverlapNotice form={form} ruleId={ruleId} />
       <ScheduleFields form={form} initial={initial} />
+      <BankFields form={form} />
     </Screen>
   );
 }

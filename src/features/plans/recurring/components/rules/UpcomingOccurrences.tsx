@@ -1,6 +1,13 @@
 import type { LocalDate } from '@safi/core/calendar';
 import { isLedgerOwner } from '@safi/core/ledger';
-import { findNextOpenDate, findPayment, getRuleOccurrence, listNextDueDates, planSetSkipped } from '@safi/core/plans';
+import {
+  findNextOpenDate,
+  findPayment,
+  getCurrentDueDate,
+  getRuleOccurrence,
+  listNextDueDates,
+  planSetSkipped,
+} from '@safi/core/plans';
 import type { RecurringRule } from '@safi/core/records';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useState, type ReactNode } from 'react';
@@ -11,6 +18,7 @@ import { PaymentSheet } from '@/features/plans/occurrences/components/PaymentShe
 import { useFormatter, useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useServices } from '@/services/services';
+import { useToday } from '@/session';
 import { useUndoableCommit } from '@/shared';
 import { useAccountData } from '@/storage';
 
@@ -22,6 +30,7 @@ export function UpcomingOccurrences({ rule }: { rule: RecurringRule }): ReactNod
   const navigation = useAppNavigation();
   const { clock } = useServices();
   const data = useAccountData();
+  const today = useToday();
   const commitWithUndo = useUndoableCommit();
   const [selectedDate, setSelectedDate] = useState<LocalDate>();
   const isOwner = isLedgerOwner(data);
@@ -67,12 +76,14 @@ export function UpcomingOccurrences({ rule }: { rule: RecurringRule }): ReactNod
         />
       );
     }
+    const isAwaitingBank = rule.waitsForBank && dueDate < today;
+    const upcomingState = dueDate === findNextOpenDate(data, rule) ? 'next' : 'upcoming';
     return (
       <OccurrenceRow
         key={dueDate}
         occurrence={occurrence}
-        state={dueDate === findNextOpenDate(data, rule) ? 'next' : 'upcoming'}
-        subtitle={formatWeekday(dueDate)}
+        state={isAwaitingBank ? 'overdue' : upcomingState}
+        subtitle={isAwaitingBank ? t('recurring.detail.awaitingBank') : formatWeekday(dueDate)}
         hasChevron={isOwner}
         onPress={isOwner ? () => setSelectedDate(dueDate) : undefined}
       />
@@ -82,7 +93,9 @@ export function UpcomingOccurrences({ rule }: { rule: RecurringRule }): ReactNod
   return (
     <>
       <SectionHeader title={t('recurring.detail.upcoming')} />
-      <RowGroup>{listNextDueDates(rule, rule.nextDate, VISIBLE_DATE_COUNT).map(renderOccurrence)}</RowGroup>
+      <RowGroup>
+        {listNextDueDates(rule, getCurrentDueDate(data, rule), VISIBLE_DATE_COUNT).map(renderOccurrence)}
+      </RowGroup>
       {selectedDate !== undefined && (
         <PaymentSheet
           occurrence={getRuleOccurrence(data, rule, selectedDate)}
