@@ -394,6 +394,26 @@ service cloud.firestore {
         && isValidMerchantRules(request.resource.data);
     }
 
+    function isValidMatchAnswers(value) {
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted kind verdict targetId label captureId syncedAt".split(" "))
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
+        && value.deleted is bool
+        && value.kind.matches("ownName|duplicate|transfer|repaymentSource|direction|wallet|scheduled|loan")
+        && value.verdict.matches("same|separate")
+        && ("targetId" in value ? value.targetId.matches("^[^/]{1,200}$") : true)
+        && value.get("label", "x").matches("(?s:.){1,120}")
+        && ("captureId" in value ? value.captureId.matches("^[^/]{1,200}$") : true);
+    }
+
+    match /users/{userId}/matchAnswers/{recordId} {
+      allow read: if isUser(userId);
+      allow create, update: if canWriteUserRecord(userId, recordId, false)
+        && isValidMatchAnswers(request.resource.data);
+    }
+
     function isValidSenderFormats(value) {
       return value.keys().hasOnly("id createdBy updatedAt deviceId deleted sender amountPrefix amountIndex merchantPrefix merchantIndex merchantSuffix wordingHash currency type direction syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")

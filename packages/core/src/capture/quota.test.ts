@@ -43,7 +43,7 @@ test('an unreadable text can be entered by hand over the limit', () => {
   expect(inbox.listTransactions()).toHaveLength(FREE_CAPTURE_LIMIT + 1);
 });
 
-test("an over-limit capture accepted next month uses that month's slot", () => {
+test("an over-limit capture accepted next month uses that month's quota", () => {
   const inbox = createOverLimitInbox();
 
   inbox.commitPlan((data, now) => planAcceptCapture(data, OVER_LIMIT_ID, now), NEXT_MONTH);
@@ -51,7 +51,7 @@ test("an over-limit capture accepted next month uses that month's slot", () => {
   expect(getQuotaUsage(inbox.getData(), NEXT_MONTH)).toEqual({ usedCount: 1, remainingCount: 24 });
 });
 
-test("an over-limit capture does not take next month's slot unasked", () => {
+test("an over-limit capture does not take next month's quota unasked", () => {
   expect(planAutoPost(createOverLimitInbox().getData(), NEXT_MONTH)).toEqual([]);
 });
 
@@ -76,7 +76,7 @@ test('the count for "Add all" stops at the limit', () => {
   expect(countConfidentCaptures(createOverLimitInbox(false).getData(), TEST_NOW)).toBe(FREE_CAPTURE_LIMIT);
 });
 
-test('Undo returns the slot', () => {
+test('Undo restores the quota', () => {
   const inbox = createOverLimitInbox();
 
   inbox.commitPlan((data, now) => planUndoCaptures(data, [deriveCaptureId(buildPurchase(0))], now));
@@ -84,7 +84,7 @@ test('Undo returns the slot', () => {
   expect(getQuotaUsage(inbox.getData(), TEST_NOW).remainingCount).toBe(1);
 });
 
-test('both sides of a transfer and a notification use one slot', () => {
+test('both sides of a transfer and a notification count once toward the quota', () => {
   const inbox = replayTestAlerts([
     buildTestAlert('Transfer of EGP 900.00 was sent from your account 2046'),
     buildTestAlert('Transfer sent\nYou sent EGP 900.00', 0.5, 'CIB', 'notification'),
@@ -94,7 +94,7 @@ test('both sides of a transfer and a notification use one slot', () => {
   expect(getQuotaUsage(inbox.getData(), TEST_NOW).usedCount).toBe(1);
 });
 
-test("of the texts in the phone's history, only those newer than the account use a slot", () => {
+test("of the texts in the phone's history, only those newer than the account count toward the quota", () => {
   const inbox = createTestInbox({ isPro: false });
   inbox.commitPlan(({ profile }) => [{ collection: 'users', record: { ...profile, createdAt: TEST_NOW + 1 } }]);
 

@@ -23,7 +23,7 @@ export function getCalendarMonth(instant: Instant, timeZone: string): Month {
   return getMonth(getLocalDate(instant, timeZone));
 }
 
-/** Returns the month whose slot `capture` holds, or undefined when it holds none. */
+/** Returns the month whose quota `capture` counts toward, if any. */
 export function getQuotaMonth(capture: Draft<Capture> | undefined, timeZone: string): Month | undefined {
   if (!capture?.countsTowardQuota) return undefined;
   return capture.quotaMonth ?? getCalendarMonth(capture.receivedAt, timeZone);
@@ -52,7 +52,7 @@ export function getQuotaUsage(
   return { usedCount, remainingCount: hasPro(data, now) ? Infinity : Math.max(0, FREE_CAPTURE_LIMIT - usedCount) };
 }
 
-/** Statement rows and past texts use no slot, nor does an unreadable text (confidence 0) that the user enters by hand. */
+/** Statement rows and past texts are exempt, as is an unreadable text (confidence 0) that the user enters by hand. */
 export function isQuotaExempt({ profile }: Pick<AccountData, 'profile'>, capture: Draft<Capture>): boolean {
   return capture.channel === 'import' || capture.confidence === 0 || isPastText(capture, profile.createdAt);
 }

@@ -7,7 +7,7 @@ import { entitlementSchema } from './schemas/entitlement';
 import { incomeSplitSchema } from './schemas/incomeSplit';
 import { installmentPlanSchema } from './schemas/installmentPlan';
 import { intakeStatusSchema } from './schemas/intakeStatus';
-import { merchantRuleSchema, normalMerchantSchema, senderFormatSchema } from './schemas/learning';
+import { matchAnswerSchema, merchantRuleSchema, normalMerchantSchema, senderFormatSchema } from './schemas/learning';
 import { ledgerSchema } from './schemas/ledger';
 import { circleSchema, debtSchema, goalSchema, planEntrySchema } from './schemas/plans';
 import { activeDaySchema, profileSchema } from './schemas/profile';
@@ -40,6 +40,7 @@ export const COLLECTIONS = {
 
   captures: { schema: captureSchema, scope: 'user' },
   merchantRules: { schema: merchantRuleSchema, scope: 'user' },
+  matchAnswers: { schema: matchAnswerSchema, scope: 'user' },
   senderFormats: { schema: senderFormatSchema, scope: 'user' },
   normalMerchants: { schema: normalMerchantSchema, scope: 'user' },
   activeDays: { schema: activeDaySchema, scope: 'user' },

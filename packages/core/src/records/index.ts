@@ -61,7 +61,7 @@ export {
 export { incomeSplitSchema, type IncomeSplit } from './schemas/incomeSplit';
 export { MAX_PAYMENT_COUNT, MIN_PAYMENT_COUNT, type InstallmentPlan } from './schemas/installmentPlan';
 export { intakeStatusSchema, type IntakeStatus } from './schemas/intakeStatus';
-export type { MerchantRule, SenderFormat } from './schemas/learning';
+export type { MatchAnswer, MerchantRule, SenderFormat } from './schemas/learning';
 export { ledgerSchema, MAX_MEMBER_COUNT, MAX_MEMBER_NAME_COUNT, type Ledger } from './schemas/ledger';
 export { parsedAlertSchema, type AlertField, type ParsedAlert } from './schemas/parsedAlert';
 export {

@@ -4,6 +4,7 @@ import {
   applyChange,
   type AccountData,
   type Capture,
+  type CollectionName,
   type Draft,
   type RecordChange,
   type Transaction,
@@ -14,6 +15,9 @@ import { countQuotaUsage, FREE_CAPTURE_LIMIT, getCalendarMonth, getQuotaMonth } 
 import { listCaptureAmounts, listCaptureKeys, listTransactionKeys } from './indexKeys';
 import { createRecordIndex, getRangeAround, type RecordIndex } from './recordIndex';
 
+/** The collections whose staged changes later steps read through `batch.data`. */
+const READ_COLLECTIONS = ['wallets', 'rates', 'senderFormats', 'matchAnswers'] as const;
+
 /** The working state of one planner call. Each step sees the changes of the steps before it. */
 export interface Batch {
   /** Has the batch's wallets, rates and rules. Read captures and transactions through the indexes. */
@@ -22,7 +26,7 @@ export interface Batch {
   readonly month: Month;
   readonly captures: RecordIndex<Draft<Capture>>;
   readonly transactions: RecordIndex<Draft<Transaction>>;
-  /** The slots of `month` that the batch took, less those that it returned. */
+  /** The change that the batch makes to the quota usage of `month`. */
   quotaUsageDelta: number;
   readonly changedCaptures: Map<string, Draft<Capture>>;
   readonly otherChanges: RecordChange[];
@@ -62,15 +66,20 @@ export function stageTransaction(batch: Batch, transaction: Draft<Transaction>):
   batch.otherChanges.push({ collection: 'transactions', record: transaction });
 }
 
+function isReadCollection(collection: CollectionName): collection is (typeof READ_COLLECTIONS)[number] {
+  return READ_COLLECTIONS.some((name) => name === collection);
+}
+
 /** Adds changes to collections other than captures and transactions. */
 export function addChanges(batch: Batch, changes: readonly RecordChange[]): void {
   for (const change of changes) {
     batch.otherChanges.push(change);
     const { collection } = change;
-    if (collection !== 'wallets' && collection !== 'rates' && collection !== 'senderFormats') continue;
+    if (!isReadCollection(collection)) continue;
     const author = { userId: batch.data.profile.id, deviceId: 'batch', now: batch.now };
     const otherRecords = batch.data[collection].filter(({ id }) => id !== change.record.id);
-    batch.data = { ...batch.data, [collection]: [...otherRecords, applyChange(change, undefined, author)?.record] };
+    const addedRecords = change.record.deleted ? [] : [applyChange(change, undefined, author)?.record];
+    batch.data = { ...batch.data, [collection]: [...otherRecords, ...addedRecords] };
   }
 }
 

@@ -14,6 +14,6 @@ export function findCapturedDuplicate(data: AccountData, entry: Draft<Transactio
       captured.localDate === entry.localDate &&
       captured.direction === entry.direction &&
       hasEqualAmount(captured, entry) &&
-      compareSameSide(captured, entry) !== 'none',
+      compareSameSide(captured, entry) !== 'separate',
   );
 }

@@ -55,7 +55,7 @@ test.each([
   const inbox = replayTestAlerts(alerts);
 
   expect(inbox.getTotals()).toEqual(ONE_PURCHASE);
-  expect(inbox.listReviews()).toMatchObject([{ isPossibleDuplicate: true, looksRight: false }]);
+  expect(inbox.listReviews()).toMatchObject([{ isPossibleDuplicate: true, isConfident: false }]);
 });
 
 test.each([

@@ -7,7 +7,7 @@ import { getRangeAround } from '../batch/recordIndex';
 import { compareArrival, hasClockTime, isParsedCapture, type ParsedCapture } from '../captureFields';
 import { routeWallet } from '../routing/routeWallet';
 import { compareAlerts, hasSameSource, isComparable } from './compareAlerts';
-import type { DuplicateMatch } from './match';
+import { compareVerdicts, type DuplicateMatch } from './match';
 
 /** A text can be pasted long after the phone captured it. */
 const DUPLICATE_WINDOW_MS = 90 * DAY_MS;
@@ -49,12 +49,12 @@ function matchGroup(
   group: ParsedCapture[],
 ): DuplicateMatch | undefined {
   const relations = group.map((member) => compareAlerts(batch.data, capture, member));
-  if (relations.includes('redelivery')) return { kind: 'duplicate', isCertain: true, capture: original };
+  if (relations.includes('redelivery')) return { kind: 'duplicate', verdict: 'same', capture: original };
   if (relations.includes('otherSource') && !group.some((member) => hasSameSource(member, capture))) {
     // The user may have discarded a notification in order to keep the text.
-    return { kind: 'duplicate', isCertain: original.state !== 'discarded', capture: original };
+    return { kind: 'duplicate', verdict: original.state === 'discarded' ? 'ask' : 'same', capture: original };
   }
-  return relations.includes('suspected') ? { kind: 'duplicate', isCertain: false, capture: original } : undefined;
+  return relations.includes('suspected') ? { kind: 'duplicate', verdict: 'ask', capture: original } : undefined;
 }
 
 /** Returns the text or notification that `capture` repeats. Of two pending captures, the later one is the duplicate. */
@@ -70,7 +70,5 @@ export function findDuplicate(batch: Batch, capture: ParsedCapture): DuplicateMa
     if (match && !isRepeatAfterReversal(batch, original, capture, others)) matches.push(match);
   }
   const getGapMs = (match: DuplicateMatch): number => Math.abs(match.capture.receivedAt - capture.receivedAt);
-  return matches.sort(
-    (first, second) => Number(second.isCertain) - Number(first.isCertain) || getGapMs(first) - getGapMs(second),
-  )[0];
+  return matches.sort((first, second) => compareVerdicts(first, second) || getGapMs(first) - getGapMs(second))[0];
 }

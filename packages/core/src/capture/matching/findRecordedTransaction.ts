@@ -7,7 +7,14 @@ import { getForeignPaymentKey, listTransactionAmounts } from '../batch/indexKeys
 import { getRangeAround } from '../batch/recordIndex';
 import type { ParsedCapture } from '../captureFields';
 import { areNamesSimilar } from '../names/compareNames';
-import { getGapMs, hasEqualAmount, hasKnownCategory, selectBestMatch, type TransactionMatch } from './match';
+import {
+  getGapMs,
+  hasEqualAmount,
+  hasKnownCategory,
+  selectBestMatch,
+  type TransactionMatch,
+  type Verdict,
+} from './match';
 import { canBeOwnTransferSide } from './transferSides';
 
 /** A bank books a payment up to this many days after it was made. */
@@ -15,8 +22,6 @@ export const BOOKING_DAY_COUNT = 4;
 
 const MANUAL_ENTRY_WINDOW_MS = 3 * HOUR_MS;
 const MAX_RATE_DEVIATION = 0.1;
-
-export type Certainty = 'certain' | 'suspected' | 'none';
 
 /** Returns the transactions near `occurredAt` that have one of `amounts` or are foreign payments to `merchant`. */
 export function listRecordedCandidates(
@@ -82,25 +87,25 @@ export function findCompetingCapture(
 }
 
 /** `stated` is on the other side of a movement that the ledger has from one text or from a manual transfer. */
-function compareCounterpartSide(batch: Batch, stated: Draft<Transaction>, recorded: Draft<Transaction>): Certainty {
-  if (canBeOwnTransferSide(batch, stated, recorded)) return 'certain';
-  return stated.source === 'import' || stated.merchant === undefined ? 'suspected' : 'none';
+function compareCounterpartSide(batch: Batch, stated: Draft<Transaction>, recorded: Draft<Transaction>): Verdict {
+  if (canBeOwnTransferSide(batch, stated, recorded)) return 'same';
+  return stated.source === 'import' || stated.merchant === undefined ? 'ask' : 'separate';
 }
 
-export function compareSameSide(stated: Draft<Transaction>, recorded: Draft<Transaction>): Certainty {
+export function compareSameSide(stated: Draft<Transaction>, recorded: Draft<Transaction>): Verdict {
   const isSameDay = stated.localDate === recorded.localDate || getGapMs(stated, recorded) <= MANUAL_ENTRY_WINDOW_MS;
   if (stated.walletId !== recorded.walletId) {
     // A typed entry often keeps the default wallet.
-    return recorded.captureId === undefined && isSameDay && hasSamePurpose(stated, recorded) ? 'suspected' : 'none';
+    return recorded.captureId === undefined && isSameDay && hasSamePurpose(stated, recorded) ? 'ask' : 'separate';
   }
   if (isSameDay || stated.source === 'import' || recorded.source === 'import') {
     const isAfterBooking =
       recorded.source === 'import' && stated.source !== 'share' && stated.localDate > recorded.localDate;
-    if (isAfterBooking) return 'none';
-    return hasPurposeConflict(stated, recorded) ? 'suspected' : 'certain';
+    if (isAfterBooking) return 'separate';
+    return hasPurposeConflict(stated, recorded) ? 'ask' : 'same';
   }
   const areBothOwnMovements = isOwnMovement(stated) && isOwnMovement(recorded);
-  return areBothOwnMovements || hasSamePurpose(stated, recorded) ? 'suspected' : 'none';
+  return areBothOwnMovements || hasSamePurpose(stated, recorded) ? 'ask' : 'separate';
 }
 
 function compareRecorded(
@@ -108,18 +113,18 @@ function compareRecorded(
   capture: ParsedCapture,
   stated: Draft<Transaction>,
   recorded: Draft<Transaction>,
-): Certainty {
+): Verdict {
   const isSameSide = recorded.direction === stated.direction;
   const isSameWallet = stated.walletId === (isSameSide ? recorded.walletId : recorded.counterpartWalletId);
-  if (recorded.id === stated.id || (!isSameSide && !isSameWallet)) return 'none';
-  if (!hasMatchingAmount(capture, stated, recorded)) return 'none';
-  if (Math.abs(countDaysBetween(stated.localDate, recorded.localDate)) > BOOKING_DAY_COUNT) return 'none';
+  if (recorded.id === stated.id || (!isSameSide && !isSameWallet)) return 'separate';
+  if (!hasMatchingAmount(capture, stated, recorded)) return 'separate';
+  if (Math.abs(countDaysBetween(stated.localDate, recorded.localDate)) > BOOKING_DAY_COUNT) return 'separate';
 
   const competitor = findCompetingCapture(batch, capture, stated, recorded);
   if (competitor) {
     // The same statement in another file format words its rows differently.
     const isFromOtherFile = competitor.importId !== capture.importId && competitor.rawText !== capture.rawText;
-    return isFromOtherFile && isSameWallet && competitor.receivedAt === capture.receivedAt ? 'suspected' : 'none';
+    return isFromOtherFile && isSameWallet && competitor.receivedAt === capture.receivedAt ? 'ask' : 'separate';
   }
   return isSameSide ? compareSameSide(stated, recorded) : compareCounterpartSide(batch, stated, recorded);
 }
@@ -131,8 +136,8 @@ export function listRecordedMatches(
   stated: Draft<Transaction>,
 ): TransactionMatch[] {
   return listRecordedCandidates(batch, listTransactionAmounts(stated), stated).flatMap((transaction) => {
-    const certainty = compareRecorded(batch, capture, stated, transaction);
-    return certainty === 'none' ? [] : { kind: 'recorded', isCertain: certainty === 'certain', transaction };
+    const verdict = compareRecorded(batch, capture, stated, transaction);
+    return verdict === 'separate' ? [] : { kind: 'recorded', verdict, transaction };
   });
 }
 

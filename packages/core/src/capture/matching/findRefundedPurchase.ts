@@ -95,5 +95,5 @@ export function findRefundedPurchase(
     .map((purchase) => ({ purchase, cost: getRefundMatchCost(credit, purchase) }))
     .sort((first, second) => first.cost - second.cost || (first.purchase.id < second.purchase.id ? -1 : 1))
     .find(({ purchase }) => fitsUnrefundedAmount(batch, credit, purchase));
-  return best && { kind: 'refund', isCertain: true, transaction: best.purchase };
+  return best && { kind: 'refund', verdict: 'same', transaction: best.purchase };
 }

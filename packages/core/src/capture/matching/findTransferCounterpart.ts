@@ -48,9 +48,9 @@ function matchSides(
     return undefined;
   const [debit, credit] = orderSides(stated, transaction);
   if (canBeOwnTransfer(batch, debit, credit)) {
-    return { kind: 'counterpart', isCertain: isCertainPair(batch, debit, credit), transaction };
+    return { kind: 'counterpart', verdict: isCertainPair(batch, debit, credit) ? 'same' : 'ask', transaction };
   }
-  return isPlausiblePair(batch, debit, credit) ? { kind: 'counterpart', isCertain: false, transaction } : undefined;
+  return isPlausiblePair(batch, debit, credit) ? { kind: 'counterpart', verdict: 'ask', transaction } : undefined;
 }
 
 /** Returns the other side of an own transfer, top-up or card repayment. `candidates` defaults to the ledger. */

@@ -7,10 +7,20 @@ import type { ParsedCapture } from '../captureFields';
 const IDENTIFYING_REFERENCE = /(?:\d\D*){3}/;
 const UNKNOWN_CATEGORY_IDS = ['other', 'otherIncome'];
 
+/**
+ * - `same`: there is positive evidence and none against, so posting applies the match.
+ * - `ask`: a near miss, which only the user can decide.
+ * - `separate`: two payments.
+ */
+export type Verdict = 'same' | 'ask' | 'separate';
+
+/** A matcher returns no match for `separate`. */
+export type MatchVerdict = Exclude<Verdict, 'separate'>;
+
 /** Another text or notification states the same payment. */
 export interface DuplicateMatch {
   kind: 'duplicate';
-  isCertain: boolean;
+  verdict: MatchVerdict;
   capture: ParsedCapture;
 }
 
@@ -21,14 +31,14 @@ export interface TransactionMatch {
    * - `refund`: the payment that this one returns.
    */
   kind: 'recorded' | 'counterpart' | 'refund';
-  isCertain: boolean;
+  verdict: MatchVerdict;
   transaction: Draft<Transaction>;
 }
 
 /** The capture pays an occurrence of a rule, plan or circle that has no transaction yet. */
 export interface ScheduledMatch {
   kind: 'scheduled';
-  isCertain: boolean;
+  verdict: MatchVerdict;
   occurrence: Occurrence;
   /** The capture's own transaction, linked to `occurrence`. */
   transaction: Draft<Transaction>;
@@ -49,7 +59,12 @@ export function getGapMs(first: Draft<Transaction>, second: Draft<Transaction>):
   return Math.abs(first.occurredAt - second.occurredAt);
 }
 
-/** Prefers a certain match, then the lowest cost. The id breaks a tie, so that every device selects the same. */
+/** Sorts `same` before `ask`. */
+export function compareVerdicts(first: { verdict: Verdict }, second: { verdict: Verdict }): number {
+  return Number(second.verdict === 'same') - Number(first.verdict === 'same');
+}
+
+/** Prefers `same`, then the lowest cost. The id breaks a tie, so that every device selects the same. */
 export function selectBestMatch(
   matches: readonly (TransactionMatch | undefined)[],
   getCost: (transaction: Draft<Transaction>) => number,
@@ -58,7 +73,7 @@ export function selectBestMatch(
     .filter((match) => match !== undefined)
     .sort(
       (first, second) =>
-        Number(second.isCertain) - Number(first.isCertain) ||
+        compareVerdicts(first, second) ||
         getCost(first.transaction) - getCost(second.transaction) ||
         (first.transaction.id < second.transaction.id ? -1 : 1),
     )[0];

@@ -43,10 +43,13 @@ function listTransactionMatches(batch: Batch, posting: Posting): (CaptureMatch |
 
 export function matchCapture(batch: Batch, posting: Posting): MatchResult {
   const duplicate = posting.capture.isMatchRejected ? undefined : findDuplicate(batch, posting.capture);
-  if (duplicate?.isCertain) return { match: duplicate };
+  if (duplicate?.verdict === 'same') return { match: duplicate };
   const matches = listTransactionMatches(batch, posting).filter((match) => match !== undefined);
-  const match = matches.find(({ isCertain }) => isCertain);
+  const match = matches.find(({ verdict }) => verdict === 'same');
   // A match that creates a transaction can still repeat one that the user typed.
   const canSuggest = createsTransaction(match);
-  return { match, suggestion: duplicate ?? (canSuggest ? matches.find(({ isCertain }) => !isCertain) : undefined) };
+  return {
+    match,
+    suggestion: duplicate ?? (canSuggest ? matches.find(({ verdict }) => verdict === 'ask') : undefined),
+  };
 }

@@ -3,8 +3,7 @@ import { isOwnMovement } from '@safi/core/ledger';
 import { MAX_TOLERANCE_DAY_COUNT, type Occurrence } from '@safi/core/plans';
 import type { Draft, Transaction } from '@safi/core/records';
 
-import type { Certainty } from '../matching/findRecordedTransaction';
-import { hasKnownCategory } from '../matching/match';
+import { hasKnownCategory, type Verdict } from '../matching/match';
 
 /** A bill or a salary varies; an installment or a contribution differs only by rounding or a small charge. */
 const NEAR_DEVIATIONS: Record<Occurrence['kind'], number> = {
@@ -36,56 +35,50 @@ export function isNearAmount({ kind }: Occurrence, deviation: number): boolean {
 }
 
 /** The text of either wallet can settle a transfer between them. */
-function compareOwnTransfer(
-  stated: Draft<Transaction>,
-  occurrence: Occurrence,
-  evidence: OccurrenceEvidence,
-): Certainty {
+function compareOwnTransfer(stated: Draft<Transaction>, occurrence: Occurrence, evidence: OccurrenceEvidence): Verdict {
   const walletIds = [occurrence.walletId, occurrence.counterpartWalletId];
   const isSameSide = stated.direction === occurrence.direction;
   const [walletId, otherWalletId] = isSameSide ? walletIds : walletIds.reverse();
   const { counterpartWalletId = otherWalletId, merchant, type } = stated;
-  if (stated.walletId !== walletId || counterpartWalletId !== otherWalletId) return 'none';
-  if (evidence.deviation > (isSameSide ? NEAR_DEVIATIONS.rule : 0)) return 'none';
-  if (stated.counterpartWalletId !== undefined || evidence.isSamePayee) return 'certain';
-  if ((type === 'expense' && merchant !== undefined) || stated.categoryId === 'salary') return 'none';
-  if (merchant === undefined) return evidence.deviation === 0 ? 'certain' : 'suspected';
-  return evidence.deviation === 0 ? 'suspected' : 'none';
+  if (stated.walletId !== walletId || counterpartWalletId !== otherWalletId) return 'separate';
+  if (evidence.deviation > (isSameSide ? NEAR_DEVIATIONS.rule : 0)) return 'separate';
+  if (stated.counterpartWalletId !== undefined || evidence.isSamePayee) return 'same';
+  if ((type === 'expense' && merchant !== undefined) || stated.categoryId === 'salary') return 'separate';
+  if (merchant === undefined) return evidence.deviation === 0 ? 'same' : 'ask';
+  return evidence.deviation === 0 ? 'ask' : 'separate';
 }
 
 /** Without a payee or a distinctive category, an equal amount is the only evidence. */
-function compareEqualAmount(stated: Draft<Transaction>, occurrence: Occurrence): Certainty {
+function compareEqualAmount(stated: Draft<Transaction>, occurrence: Occurrence): Verdict {
   if (hasKnownCategory(stated) && stated.categoryId !== occurrence.categoryId) {
     // A lender's category says nothing about what was bought.
-    return occurrence.kind === 'installment' ? 'suspected' : 'none';
+    return occurrence.kind === 'installment' ? 'ask' : 'separate';
   }
-  if (occurrence.kind === 'circlePayout') return 'certain';
+  if (occurrence.kind === 'circlePayout') return 'same';
   const isPaidToPerson = occurrence.kind === 'circle' || occurrence.categoryId === 'housing';
   const isTransfer = stated.type === 'transfer';
   const isUnnamedAndTimely =
     stated.merchant === undefined && getGapDayCount(stated, occurrence) <= UNNAMED_TOLERANCE_DAY_COUNT;
-  return (isTransfer && stated.direction === 'debit' ? isPaidToPerson : isUnnamedAndTimely) ? 'certain' : 'suspected';
+  return (isTransfer && stated.direction === 'debit' ? isPaidToPerson : isUnnamedAndTimely) ? 'same' : 'ask';
 }
 
 function comparePayment(
   stated: Draft<Transaction>,
   occurrence: Occurrence,
   { deviation, isSamePayee }: OccurrenceEvidence,
-): Certainty {
-  if (stated.direction !== occurrence.direction || isOwnMovement(stated)) return 'none';
+): Verdict {
+  if (stated.direction !== occurrence.direction || isOwnMovement(stated)) return 'separate';
   const isSameWallet = (occurrence.walletId ?? stated.walletId) === stated.walletId;
   const isSameCategory = hasKnownCategory(stated) && stated.categoryId === occurrence.categoryId;
   const isNear = isNearAmount(occurrence, deviation);
 
   if (isSamePayee || (isSameCategory && DISTINCTIVE_CATEGORY_IDS.includes(stated.categoryId))) {
-    if (deviation === 0 || (isNear && isSameWallet)) return 'certain';
-    return isNear || occurrence.kind === 'rule' ? 'suspected' : 'none';
+    if (deviation === 0 || (isNear && isSameWallet)) return 'same';
+    return isNear || occurrence.kind === 'rule' ? 'ask' : 'separate';
   }
-  if (!isSameWallet) return deviation === 0 && isSameCategory ? 'suspected' : 'none';
+  if (!isSameWallet) return deviation === 0 && isSameCategory ? 'ask' : 'separate';
   if (deviation === 0) return compareEqualAmount(stated, occurrence);
-  return isNear && stated.merchant === undefined && (isSameCategory || !hasKnownCategory(stated))
-    ? 'suspected'
-    : 'none';
+  return isNear && stated.merchant === undefined && (isSameCategory || !hasKnownCategory(stated)) ? 'ask' : 'separate';
 }
 
 /** Returns how sure it is that `stated` is the payment of `occurrence`. */
@@ -93,8 +86,8 @@ export function compareOccurrence(
   stated: Draft<Transaction>,
   occurrence: Occurrence,
   evidence: OccurrenceEvidence,
-): Certainty {
-  if (getGapDayCount(stated, occurrence) > (occurrence.toleranceDayCount ?? MAX_TOLERANCE_DAY_COUNT)) return 'none';
+): Verdict {
+  if (getGapDayCount(stated, occurrence) > (occurrence.toleranceDayCount ?? MAX_TOLERANCE_DAY_COUNT)) return 'separate';
   return occurrence.isOwnTransfer
     ? compareOwnTransfer(stated, occurrence, evidence)
     : comparePayment(stated, occurrence, evidence);

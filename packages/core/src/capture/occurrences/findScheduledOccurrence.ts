@@ -20,7 +20,13 @@ import { findLiveTransaction, listSourceCaptures, type Batch } from '../batch/ba
 import { getRangeAround } from '../batch/recordIndex';
 import type { ParsedCapture } from '../captureFields';
 import { findCompetingCapture } from '../matching/findRecordedTransaction';
-import { hasEqualAmount, type ScheduledMatch, type TransactionMatch } from '../matching/match';
+import {
+  compareVerdicts,
+  hasEqualAmount,
+  type MatchVerdict,
+  type ScheduledMatch,
+  type TransactionMatch,
+} from '../matching/match';
 import { hasNameConflict } from '../names/compareNames';
 import { compareOccurrence, getGapDayCount, MAX_DEVIATION, type OccurrenceEvidence } from './compareOccurrence';
 import {
@@ -36,7 +42,7 @@ const KNOWN_PAYEE_COUNT = 3;
 
 export interface OccurrenceCandidate extends OccurrenceEvidence {
   occurrence: Occurrence;
-  isCertain: boolean;
+  verdict: MatchVerdict;
   /** A typed entry has the name and the category of the rule, with an amount and a date that can be its payment's. */
   isNamedByUser: boolean;
   /** The transaction that settles `occurrence` so far. */
@@ -81,11 +87,11 @@ function findCandidate(
   if (deviation > MAX_DEVIATION && !isVarying) return undefined;
 
   const evidence = { deviation, isSamePayee: isKnownPayee(batch, stated, occurrence) };
-  const certainty = compareOccurrence(stated, occurrence, evidence);
+  const verdict = compareOccurrence(stated, occurrence, evidence);
   const isNamedByUser = isVarying && isTypedEntry(stated) && namesOccurrence(stated, occurrence);
-  if (certainty === 'none' && !isNamedByUser && !(isVarying && evidence.isSamePayee)) return undefined;
+  if (verdict === 'separate' && !isNamedByUser && !(isVarying && evidence.isSamePayee)) return undefined;
   const payment = findBatchPayment(batch, occurrence);
-  return { ...evidence, occurrence, isCertain: certainty === 'certain', isNamedByUser, payment };
+  return { ...evidence, occurrence, verdict: verdict === 'same' ? 'same' : 'ask', isNamedByUser, payment };
 }
 
 /** Returns the occurrences that `stated` may pay: the certain ones first, then by amount, then by date. */
@@ -95,7 +101,7 @@ export function listOccurrenceCandidates(batch: Batch, stated: Draft<Transaction
     .flatMap((occurrence) => findCandidate(batch, stated, occurrence) ?? [])
     .sort(
       (first, second) =>
-        Number(second.isCertain) - Number(first.isCertain) ||
+        compareVerdicts(first, second) ||
         first.deviation - second.deviation ||
         getGapDayCount(stated, first.occurrence) - getGapDayCount(stated, second.occurrence),
     );
@@ -110,17 +116,17 @@ export function findScheduledOccurrence(
   capture: ParsedCapture,
   stated: Draft<Transaction>,
 ): ScheduledMatch | TransactionMatch | undefined {
-  for (const { occurrence, isCertain, payment } of listOccurrenceCandidates(batch, stated)) {
+  for (const { occurrence, verdict, payment } of listOccurrenceCandidates(batch, stated)) {
     if (!payment)
       return {
         kind: 'scheduled',
-        isCertain,
+        verdict,
         occurrence,
         transaction: linkToOccurrence(batch.data, stated, occurrence),
       };
     if (payment.id === stated.id || findCompetingCapture(batch, capture, stated, payment)) continue;
     const isAmountAccepted = isUnconfirmedPayment(payment) || hasEqualAmount(stated, payment);
-    return { kind: 'recorded', isCertain: isCertain && isAmountAccepted, transaction: payment };
+    return { kind: 'recorded', verdict: isAmountAccepted ? verdict : 'ask', transaction: payment };
   }
   return undefined;
 }

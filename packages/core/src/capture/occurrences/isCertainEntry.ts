@@ -54,10 +54,10 @@ function isOnlyCharge(data: AccountData, entry: Entry, occurrence: Occurrence): 
  * expense from the totals. The wallet is not evidence, because an entry often keeps the default one.
  */
 export function isCertainEntry(data: AccountData, entry: Entry, candidate: OccurrenceCandidate): boolean {
-  const { occurrence, deviation, isCertain, isSamePayee, isNamedByUser } = candidate;
+  const { occurrence, deviation, verdict, isSamePayee, isNamedByUser } = candidate;
   const isNamedBill = isUnambiguousBillName(entry.merchant ?? '') || fitsUtilityBill(data, entry, candidate);
   if (isNamedByUser && (isNamedBill || deviation <= ROUNDING_DEVIATION)) return true;
-  if (deviation === 0) return isCertain && !namesOtherService(entry, candidate);
+  if (deviation === 0) return verdict === 'same' && !namesOtherService(entry, candidate);
   if (!isSamePayee || entry.categoryId !== occurrence.categoryId || !isNearAmount(occurrence, deviation)) return false;
   return occurrence.kind !== 'rule' || isOnlyCharge(data, entry, occurrence);
 }

@@ -70,7 +70,7 @@ function findLateCandidate(batch: Batch, transaction: Transaction): OccurrenceCa
   if (createdBy !== batch.data.profile.id || isMatchRejected) return undefined;
   if (captureId !== undefined || matchedCaptureIds !== undefined) {
     const candidate = findLinkableCandidate(batch, transaction);
-    if (!candidate || candidate.isCertain) return candidate;
+    if (!candidate || candidate.verdict === 'same') return candidate;
   }
   if (!isTypedEntry(transaction)) return undefined;
   const candidate = findEntryCandidate(batch, transaction);

@@ -13,7 +13,7 @@ export interface Evaluation extends MatchResult {
   isFromPersonalNumber: boolean;
   isOverLimit: boolean;
   /** It is confident and has no warning. The quota is a separate condition. */
-  looksRight: boolean;
+  isConfident: boolean;
 }
 
 /** Routes and matches one capture. The review card, auto-post and accept all act on this one result. */
@@ -31,6 +31,6 @@ export function evaluateCapture(batch: Batch, capture: ParsedCapture, edits?: Ca
     isPossibleDuplicate,
     isFromPersonalNumber,
     isOverLimit: consumesQuota(batch, capture, match) && !hasRemainingQuota(batch),
-    looksRight: posting.confidence >= AUTO_POST_CONFIDENCE && !needsAnswer && !isFromPersonalNumber,
+    isConfident: posting.confidence >= AUTO_POST_CONFIDENCE && !needsAnswer && !isFromPersonalNumber,
   };
 }

@@ -25,7 +25,7 @@ export function listRelatedPendingCaptures(batch: Batch, capture: Draft<Capture>
   return listEqualAmountCaptures(batch, capture, (BOOKING_DAY_COUNT + 1) * DAY_MS, ({ state }) => state === 'pending');
 }
 
-/** A capture left over from a full month waits for the user, so that it never takes the new month's slots unasked. */
+/** A capture left over from a full month waits for the user, so that it never uses the new month's quota unasked. */
 function isLeftFromFullMonth(batch: Batch, { posting: { capture }, match }: Evaluation): boolean {
   if (hasPro(batch.data, batch.now) || !consumesQuota(batch, capture, match)) return false;
   const month = getCalendarMonth(capture.receivedAt, batch.data.ledger.timeZone);
@@ -33,10 +33,10 @@ function isLeftFromFullMonth(batch: Batch, { posting: { capture }, match }: Eval
 }
 
 function canAutoPost(batch: Batch, evaluation: Evaluation): boolean {
-  const { posting, match, looksRight, isOverLimit } = evaluation;
+  const { posting, match, isConfident, isOverLimit } = evaluation;
   const isBlocked = [posting.capture, ...posting.mergedCaptures].some(({ isAutoPostBlocked }) => isAutoPostBlocked);
-  if (isBlocked || !looksRight) return false;
-  // A text for a payment that the ledger already has adds no transaction, so it needs neither auto-post nor a slot.
+  if (isBlocked || !isConfident) return false;
+  // A text for a payment that the ledger already has adds no transaction, so it needs neither auto-post nor quota.
   if (match?.kind === 'recorded') return true;
   return batch.data.profile.autoPost && !isOverLimit && !isLeftFromFullMonth(batch, evaluation);
 }
@@ -46,7 +46,7 @@ function pairRevisedTransaction(batch: Batch, duplicateId: string, transactionId
   const transaction = findLiveTransaction(batch, transactionId);
   if (!transaction || !batch.captures.findById(duplicateId)?.previousMovement) return;
   const counterpart = findTransferCounterpart(batch, transaction);
-  if (counterpart?.isCertain) joinTransactions(batch, transaction, counterpart.transaction);
+  if (counterpart?.verdict === 'same') joinTransactions(batch, transaction, counterpart.transaction);
 }
 
 function processPendingCapture(batch: Batch, captureId: string): void {

@@ -51,6 +51,6 @@ export function replaceAssumedRepayment(batch: Batch, capture: ParsedCapture): v
 
   unpostCapture(batch, assumedSide);
   const counterpart = findTransferCounterpart(batch, repayment);
-  if (counterpart?.isCertain) joinTransactions(batch, repayment, counterpart.transaction);
+  if (counterpart?.verdict === 'same') joinTransactions(batch, repayment, counterpart.transaction);
   repostCapture(batch, assumedSide);
 }

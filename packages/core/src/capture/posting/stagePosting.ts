@@ -73,14 +73,14 @@ function mergeDuplicate(batch: Batch, { capture, mergedCaptures }: Posting, orig
     const merged: ParsedCapture = { ...duplicate, state: 'merged', duplicateOfId: original.id };
     const recorded = findLiveTransaction(batch, original.transactionId);
     const posting = { ...preparePosting(batch, merged, { walletId: original.walletId }), mergedCaptures: [] };
-    // Neither a copy of the same text nor a doubtful reading may change what is posted.
+    // Neither a copy of the same text nor a low-confidence reading may change what is posted.
     if (hasSameText(merged, original) || merged.confidence < AUTO_POST_CONFIDENCE) posting.transaction = undefined;
     stageCapture(batch, { ...merged, previousMovement: recorded && addToTransaction(batch, recorded, posting) });
   }
   rematchLivePayment(batch, original.transactionId);
 }
 
-/** Only a capture that creates a transaction uses a slot. */
+/** Only a capture that creates a transaction counts toward the quota. */
 export function consumesQuota(batch: Batch, capture: ParsedCapture, match: CaptureMatch | undefined): boolean {
   return createsTransaction(match) && !isQuotaExempt(batch.data, capture);
 }

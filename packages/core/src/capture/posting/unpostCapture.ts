@@ -22,7 +22,7 @@ const PENDING_FIELDS = {
   previousMovement: undefined,
 } as const satisfies Partial<Capture>;
 
-/** Posts a capture that lost its transaction. It stays pending when it lacks a wallet or a slot. */
+/** Posts a capture that lost its transaction. It stays pending when it lacks a wallet or remaining quota. */
 export function repostCapture(batch: Batch, capture: ParsedCapture): void {
   const pendingCapture = { ...capture, ...PENDING_FIELDS };
   stageCapture(batch, pendingCapture);
@@ -36,8 +36,8 @@ export function reattachCapture(batch: Batch, capture: ParsedCapture, transactio
   const transaction = findLiveTransaction(batch, transactionId);
   const posting = preparePosting(batch, capture);
   if (isParsedCapture(original))
-    stagePosting(batch, posting, { kind: 'duplicate', isCertain: true, capture: original });
-  else if (transaction) stagePosting(batch, posting, { kind: 'recorded', isCertain: true, transaction });
+    stagePosting(batch, posting, { kind: 'duplicate', verdict: 'same', capture: original });
+  else if (transaction) stagePosting(batch, posting, { kind: 'recorded', verdict: 'same', transaction });
 }
 
 /** Restores `transaction` to its state before `removedSources`, the last of its source captures. */

@@ -67,11 +67,12 @@ function acceptCapture(batch: Batch, capture: ParsedCapture, edits: CaptureEdits
   if (consumesQuota(batch, capture, match) && !hasRemainingQuota(batch))
     throw new CaptureError('overLimit', capture.id);
   const stated = evaluation.posting.transaction;
-  if (stated && match?.kind === 'counterpart' && !match.isCertain)
+  if (stated && match?.kind === 'counterpart' && match.verdict === 'ask')
     addChanges(batch, planLearnOwnNames(batch, stated, match.transaction));
   stagePosting(batch, evaluation.posting, match);
 
-  const pendingOriginal = match?.kind === 'duplicate' && match.isCertain && findPendingCapture(batch, match.capture.id);
+  const pendingOriginal =
+    match?.kind === 'duplicate' && match.verdict === 'same' && findPendingCapture(batch, match.capture.id);
   if (pendingOriginal) return acceptCapture(batch, pendingOriginal, edits);
   const transaction = findLiveTransaction(batch, batch.captures.findById(capture.id)?.transactionId);
   if (!transaction) return;
@@ -82,7 +83,7 @@ function acceptCapture(batch: Batch, capture: ParsedCapture, edits: CaptureEdits
 
 /**
  * Posts one waiting capture and learns a merchant rule from `edits`. Returns no change when it no longer waits.
- * Throws a `CaptureError` when it lacks an amount, a wallet or a quota slot.
+ * Throws a `CaptureError` when it lacks an amount, a wallet or remaining quota.
  */
 export function planAcceptCapture(
   data: AccountData,
@@ -102,14 +103,14 @@ export function planAcceptCapture(
   return [...listChanges(batch), ...planActiveDay(data, now)];
 }
 
-/** Posts each of `captures` that looks right, oldest first, while slots last. Returns how many it posted. */
+/** Posts each of `captures` that is confident, oldest first, while quota remains. Returns how many it posted. */
 export function postConfidentCaptures(batch: Batch, captures: readonly Draft<Capture>[]): number {
   let postedCount = 0;
   for (const { id } of [...captures].sort(compareArrival)) {
     const capture = findPendingCapture(batch, id);
     if (!capture) continue;
-    const { posting, match, looksRight, isOverLimit } = evaluateCapture(batch, capture);
-    if (looksRight && !isOverLimit) {
+    const { posting, match, isConfident, isOverLimit } = evaluateCapture(batch, capture);
+    if (isConfident && !isOverLimit) {
       stagePosting(batch, posting, match);
       replaceAssumedRepayment(batch, capture);
       postedCount += 1;

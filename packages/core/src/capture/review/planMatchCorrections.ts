@@ -39,7 +39,7 @@ export function planSeparateCapture(data: AccountData, captureId: string, now: I
   return listChanges(batch);
 }
 
-/** Returns the late or doubtful pairs of the last 30 days, newest first. A transaction is in at most one. */
+/** Returns the late or ambiguous pairs of the last 30 days, newest first. A transaction is in at most one. */
 export function listPairSuggestions(data: AccountData, now: Instant): PairSuggestion[] {
   const batch = createBatch(data, now);
   const endDate = getLocalDate(now, data.ledger.timeZone);

@@ -2,6 +2,7 @@ import type { Instant } from '@safi/core/calendar';
 import { planActiveDay } from '@safi/core/ledger';
 import type { AccountData, RecordChange } from '@safi/core/records';
 
+import { planForgetAnswers } from '../answers/matchAnswers';
 import { addChanges, createBatch, listChanges, stageCapture } from '../batch/batch';
 import { isParsedCapture, isWaitingCapture } from '../captureFields';
 import { unpostCapture } from '../posting/unpostCapture';
@@ -22,9 +23,10 @@ export function planDiscardCaptures(data: AccountData, captureIds: readonly stri
   return listChanges(batch);
 }
 
-/** Returns posted, merged or discarded captures to the inbox, frees their slots and blocks them from auto-posting. */
+/** Returns posted, merged or discarded captures to the inbox, restores their quota and blocks them from auto-posting. */
 export function planUndoCaptures(data: AccountData, captureIds: readonly string[], now: Instant): RecordChange[] {
   const batch = createBatch(data, now);
+  addChanges(batch, planForgetAnswers(data, captureIds));
   for (const captureId of captureIds) {
     const capture = batch.captures.findById(captureId);
     if (capture?.state === 'discarded') {

@@ -51,7 +51,7 @@ const UNREADABLE_REVIEW: CaptureReview = {
   confidence: 0,
   question: { kind: 'unreadable' },
   mergedCaptures: [],
-  looksRight: false,
+  isConfident: false,
   isPossibleDuplicate: false,
   isFromPersonalNumber: false,
   isOverLimit: false,
@@ -78,7 +78,7 @@ function findPendingCounterpart(batch: Batch, { posting }: Evaluation): CaptureM
     posting.transaction,
     listPendingOpposites(batch, posting, CLEARING_WINDOW_MS),
   );
-  return match?.isCertain ? match : undefined;
+  return match?.verdict === 'same' ? match : undefined;
 }
 
 /** A refund links to a waiting purchase once both are posted. */

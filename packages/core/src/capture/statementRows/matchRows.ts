@@ -8,6 +8,7 @@ import {
   listRecordedCandidates,
   listRecordedMatches,
 } from '../matching/findRecordedTransaction';
+import type { MatchVerdict } from '../matching/match';
 import { preparePosting, type Posting } from '../posting/preparePosting';
 import { findPendingCapture } from '../posting/processCaptures';
 import { stagePosting } from '../posting/stagePosting';
@@ -16,7 +17,7 @@ import { findMaximumMatching, type Edge } from './findMaximumMatching';
 interface RowEdge extends Edge {
   posting: Posting;
   transactionId: string;
-  isCertain: boolean;
+  verdict: MatchVerdict;
 }
 
 /** Lists the transactions that may record the row. */
@@ -27,24 +28,24 @@ export function listEdges(batch: Batch, capture: ParsedCapture): RowEdge[] {
   const posting = preparePosting(batch, capture);
   const stated = posting.transaction;
   if (!stated) return [];
-  return listRecordedMatches(batch, capture, stated).map(({ transaction, isCertain }) => ({
+  return listRecordedMatches(batch, capture, stated).map(({ transaction, verdict }) => ({
     rowId: capture.id,
     targetId: isFeeRow(capture, transaction) ? `${transaction.id} fee` : transaction.id,
     cost: getMatchCost(stated, transaction),
     posting,
     transactionId: transaction.id,
-    isCertain,
+    verdict,
   }));
 }
 
 /** Joins each row to the transaction that records it, and lowers the confidence of a row that only may repeat one. */
 export function matchRows(batch: Batch, edges: readonly RowEdge[]): void {
-  for (const { posting, transactionId } of findMaximumMatching(edges.filter(({ isCertain }) => isCertain))) {
+  for (const { posting, transactionId } of findMaximumMatching(edges.filter(({ verdict }) => verdict === 'same'))) {
     const transaction = findLiveTransaction(batch, transactionId);
-    if (transaction) stagePosting(batch, posting, { kind: 'recorded', isCertain: true, transaction });
+    if (transaction) stagePosting(batch, posting, { kind: 'recorded', verdict: 'same', transaction });
   }
 
-  const suspectedPostings = new Set(edges.filter(({ isCertain }) => !isCertain).map(({ posting }) => posting));
+  const suspectedPostings = new Set(edges.filter(({ verdict }) => verdict === 'ask').map(({ posting }) => posting));
   for (const { capture, transaction: stated } of suspectedPostings) {
     const isStillSuspected =
       stated && findPendingCapture(batch, capture.id) && findRecordedTransaction(batch, capture, stated);

@@ -38,7 +38,7 @@ test('rows are never auto-posted', () => {
 
   inbox.commitPlan(planAutoPost);
 
-  expect(inbox.listReviews()).toMatchObject([{ looksRight: true }]);
+  expect(inbox.listReviews()).toMatchObject([{ isConfident: true }]);
 });
 
 test('equal rows in one file all stay, and use no quota', () => {

@@ -16,6 +16,19 @@ export const merchantRuleSchema = syncedRecordSchema.extend({
 });
 export type MerchantRule = z.infer<typeof merchantRuleSchema>;
 
+/** The user's answer to a matcher's question, which decides every case with the same `kind` and subject. */
+export const matchAnswerSchema = syncedRecordSchema.extend({
+  kind: z.enum(['ownName', 'duplicate', 'transfer', 'repaymentSource', 'direction', 'wallet', 'scheduled', 'loan']),
+  verdict: z.enum(['same', 'separate']),
+  /** What the user chose where the question offered several records, such as a wallet or a plan. */
+  targetId: idSchema.optional(),
+  /** The counterparty or sender as the bank states it, for display. */
+  label: nameSchema.optional(),
+  /** The capture whose acceptance gave the answer. Undoing that capture deletes the answer. */
+  captureId: idSchema.optional(),
+});
+export type MatchAnswer = z.infer<typeof matchAnswerSchema>;
+
 /** A format that the user taught for one sender: the word before each field. */
 export const senderFormatSchema = syncedRecordSchema.extend({
   sender: z.string().max(MAX_NAME_LENGTH),

@@ -28,15 +28,15 @@ export function CardStatusPill({ review }: { review: CaptureReview }): ReactNode
 
   if (hasWarning(review)) return <StatusPill label={t('inbox.status.check')} tint="amber" icon={CircleQuestionMark} />;
 
-  const { confidence, looksRight, question } = review;
+  const { confidence, isConfident, question } = review;
   const percent = formatPercent(confidence);
-  const fullLabel = formatDetails(t(looksRight ? 'inbox.status.looksRight' : 'inbox.status.check'), percent);
+  const fullLabel = formatDetails(t(isConfident ? 'inbox.status.looksRight' : 'inbox.status.check'), percent);
   return (
     <View accessible accessibilityLabel={fullLabel} className="max-w-full">
       <StatusPill
         label={isNarrow && !question ? percent : fullLabel}
-        tint={looksRight ? 'green' : 'amber'}
-        icon={looksRight ? Check : CircleQuestionMark}
+        tint={isConfident ? 'green' : 'amber'}
+        icon={isConfident ? Check : CircleQuestionMark}
       />
     </View>
   );
