@@ -439,6 +439,23 @@ service cloud.firestore {
         && isValidSenderFormats(request.resource.data);
     }
 
+    function isValidSenderDecisions(value) {
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted status sender syncedAt".split(" "))
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
+        && value.deleted is bool
+        && value.status.matches("confirmed|muted")
+        && value.get("sender", "x").matches("(?s:.){1,120}");
+    }
+
+    match /users/{userId}/senderDecisions/{recordId} {
+      allow read: if isUser(userId);
+      allow create, update: if canWriteUserRecord(userId, recordId, false)
+        && isValidSenderDecisions(request.resource.data);
+    }
+
     function isValidNormalMerchants(value) {
       return value.keys().hasOnly("id createdBy updatedAt deviceId deleted merchantKey name syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")

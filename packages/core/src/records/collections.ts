@@ -12,6 +12,7 @@ import { ledgerSchema } from './schemas/ledger';
 import { circleSchema, debtSchema, goalSchema, planEntrySchema } from './schemas/plans';
 import { activeDaySchema, profileSchema } from './schemas/profile';
 import { recurringRuleSchema, subscriptionDismissalSchema } from './schemas/recurring';
+import { senderDecisionSchema } from './schemas/senderDecision';
 import { transactionSchema } from './schemas/transaction';
 import { tripSchema } from './schemas/trip';
 import { rateSchema, walletSchema } from './schemas/wallet';
@@ -42,6 +43,7 @@ export const COLLECTIONS = {
   merchantRules: { schema: merchantRuleSchema, scope: 'user' },
   matchAnswers: { schema: matchAnswerSchema, scope: 'user' },
   senderFormats: { schema: senderFormatSchema, scope: 'user' },
+  senderDecisions: { schema: senderDecisionSchema, scope: 'user' },
   normalMerchants: { schema: normalMerchantSchema, scope: 'user' },
   activeDays: { schema: activeDaySchema, scope: 'user' },
 

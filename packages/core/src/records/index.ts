@@ -91,6 +91,7 @@ export {
   type RecurringRule,
   type RuleTemplate,
 } from './schemas/recurring';
+export type { SenderDecision } from './schemas/senderDecision';
 export {
   directionSchema,
   MAX_SPLIT_COUNT,

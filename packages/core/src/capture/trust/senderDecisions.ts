@@ -1,0 +1,35 @@
+import {
+  deriveId,
+  memoizeByPartition,
+  type AccountData,
+  type RecordChange,
+  type SenderDecision,
+} from '@safi/core/records';
+import { getSenderKey } from '@safi/core/reference';
+
+type DecisionData = Pick<AccountData, 'profile' | 'senderDecisions'>;
+
+/** `userId` salts the hash, so that one sender has a different id in every account. */
+export function deriveSenderDecisionId(userId: string, sender: string): string {
+  return deriveId('sender', userId, getSenderKey(sender));
+}
+
+const findDecision = memoizeByPartition((decisions: readonly SenderDecision[], userId: string, sender: string) => {
+  const decisionId = deriveSenderDecisionId(userId, sender);
+  return decisions.find(({ id }) => id === decisionId);
+});
+
+export function getSenderStatus(data: DecisionData, sender: string): SenderDecision['status'] | undefined {
+  return findDecision(data.senderDecisions, data.profile.id, sender)?.status;
+}
+
+/** Stores the answer alone. The empty sender stands for many senders, so it takes no answer. */
+export function planSenderDecision(
+  data: Pick<AccountData, 'profile'>,
+  sender: string,
+  status: SenderDecision['status'],
+): RecordChange[] {
+  if (getSenderKey(sender) === '') return [];
+  const id = deriveSenderDecisionId(data.profile.id, sender);
+  return [{ collection: 'senderDecisions', record: status === 'muted' ? { id, status } : { id, status, sender } }];
+}
