@@ -28,5 +28,6 @@ test('clearLocalValues resets only the given account', async () => {
 
   await clearLocalValues(storage, 'mona');
 
-  expect([await openCount.readValue(storage, 'mona'), await openCount.readValue(storage, 'mona2')]).toEqual([0, 1]);
+  expect(await openCount.readValue(storage, 'mona')).toBe(0);
+  expect(await openCount.readValue(storage, 'mona2')).toBe(1);
 });

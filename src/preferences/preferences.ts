@@ -1,3 +1,4 @@
+import { createErrorReporter } from '@/diagnostics';
 import { languageSchema } from '@safi/core/records';
 import { z } from 'zod';
 import { create } from 'zustand';
@@ -22,7 +23,7 @@ export const usePreferences = create<Preferences>(() => DEFAULT_PREFERENCES);
 
 /** Fills the store from `storage`. Never rejects: unreadable preferences must not stop the app from starting. */
 export async function loadPreferences(storage: KeyValueStorage, deviceLanguageCode?: string): Promise<Preferences> {
-  const storedValue = await readStoredJson(storage, STORAGE_KEY).catch(() => undefined);
+  const storedValue = await readStoredJson(storage, STORAGE_KEY).catch(createErrorReporter('loadPreferences'));
   const preferences: Preferences = {
     ...DEFAULT_PREFERENCES,
     language: languageSchema.catch(DEFAULT_PREFERENCES.language).parse(deviceLanguageCode),

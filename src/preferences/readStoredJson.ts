@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 /** Returns undefined when `key` is absent or its value is not JSON. Rejects when `storage` fails. */
@@ -6,7 +7,8 @@ export async function readStoredJson(storage: KeyValueStorage, key: string): Pro
   if (json === null) return undefined;
   try {
     return JSON.parse(json);
-  } catch {
+  } catch (error) {
+    reportError('parseStoredJson', error);
     return undefined;
   }
 }

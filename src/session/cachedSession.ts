@@ -1,3 +1,4 @@
+import { createErrorReporter, reportError } from '@/diagnostics';
 import { z } from 'zod';
 
 import { readStoredJson } from '@/preferences/readStoredJson';
@@ -30,13 +31,20 @@ type CachedSession = z.infer<typeof cachedSessionSchema>;
 
 /** Never rejects: without a readable copy, the app waits for the auth service instead. */
 export async function readCachedSession(storage: KeyValueStorage): Promise<CachedSession> {
-  return cachedSessionSchema.safeParse(await readStoredJson(storage, STORAGE_KEY).catch(() => undefined)).data ?? {};
+  return (
+    cachedSessionSchema.safeParse(
+      await readStoredJson(storage, STORAGE_KEY).catch(createErrorReporter('readCachedSession')),
+    ).data ?? {}
+  );
 }
 
 /** Never rejects. After a failed write it removes the outdated copy. */
 export function writeCachedSession(storage: KeyValueStorage, session: CachedSession): Promise<void> {
   return storage
     .setItem(STORAGE_KEY, JSON.stringify(session))
-    .catch(() => storage.removeItem(STORAGE_KEY))
-    .catch(() => undefined);
+    .catch((error: unknown) => {
+      reportError('writeCachedSession', error);
+      return storage.removeItem(STORAGE_KEY);
+    })
+    .catch(createErrorReporter('removeCachedSession'));
 }

@@ -1,3 +1,4 @@
+import { reportRejections } from '@/diagnostics';
 import { clearLocalValues } from '@/preferences/localValue';
 import { usePreferences } from '@/preferences/preferences';
 import type { DeviceServices } from '@/services/deviceServices';
@@ -38,6 +39,6 @@ const STEPS_BY_SCOPE: Record<Cleanup['scope'], CleanupStep[]> = {
 /** Removes an account from the phone. Every step runs even if another fails. Resolves to true when all succeed. */
 export async function clearDeviceData(services: DeviceServices, { userId, scope }: Cleanup): Promise<boolean> {
   resetAccountStores();
-  const results = await Promise.allSettled(STEPS_BY_SCOPE[scope].map(async (runStep) => runStep(services, userId)));
-  return results.every(({ status }) => status === 'fulfilled');
+  const steps = STEPS_BY_SCOPE[scope].map(async (runStep) => runStep(services, userId));
+  return reportRejections('clearDeviceData', steps);
 }

@@ -1,6 +1,7 @@
+import { createErrorReporter } from '@/diagnostics';
 import { DAY_MS } from '@safi/core/calendar';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 import { PersistQueryClientProvider, type PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
@@ -34,6 +35,8 @@ function createLookupCache(storage: KeyValueStorage): PersistQueryClientProvider
   return {
     // Offline, a lookup fails at once instead of pausing, so that its screen can say "Needs connection".
     client: new QueryClient({
+      queryCache: new QueryCache({ onError: createErrorReporter('runQuery') }),
+      mutationCache: new MutationCache({ onError: createErrorReporter('runMutation') }),
       defaultOptions: {
         queries: { gcTime: Infinity, networkMode: 'always', retry: false },
         mutations: { gcTime: 0, networkMode: 'always' },

@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 /** In UTF-16 code units, each at most 3 bytes of UTF-8, so a value stays under 256 KB in any script. */
@@ -41,7 +42,8 @@ export function writeChunk(storage: KeyValueStorage, { key, items }: Chunk<unkno
 export async function readJson(storage: KeyValueStorage, key: string): Promise<unknown> {
   try {
     return JSON.parse((await storage.getItem(key)) ?? '');
-  } catch {
+  } catch (error) {
+    reportError('parseChunk', error);
     return undefined;
   }
 }

@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import { COLLECTIONS, type StoredRecord } from '@safi/core/records';
 
 import type { KeyValueStorage } from '@/services/keyValueStorage';
@@ -30,8 +31,9 @@ async function discardCommit(storage: KeyValueStorage, commitNumber: number): Pr
   try {
     await removeByPrefix(storage, `${commitNumber}/`);
     await storage.removeItem(commitNumber + MARKER_SUFFIX);
-  } catch {
+  } catch (error) {
     // The marker remains, so the next start discards the commit.
+    reportError('discardCommit', error);
   }
 }
 

@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import { getPersonalLedgerId, type AccountData, type RecordChange, type StoredRecord } from '@safi/core/records';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
@@ -57,7 +58,8 @@ export async function openRecordStore(services: RecordStoreServices, userId: str
     try {
       await database.flushChanges();
       state.setState({ hasWriteError: false });
-    } catch {
+    } catch (error) {
+      reportError('flushChanges', error);
       state.setState({ hasWriteError: true });
     }
   }

@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/services/services';
@@ -31,6 +32,7 @@ export function useOpenRecordStore(userId: string): OpenResult {
         if (isCurrent) setResult({ status: 'open', store });
         return store;
       } catch (error) {
+        reportError('openRecordStore', error);
         if (isCurrent) setResult({ status: 'failed', isNewerFormat: error instanceof NewerFormatError, retryOpen });
         return undefined;
       }

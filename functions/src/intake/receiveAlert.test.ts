@@ -132,7 +132,8 @@ test('the test text is recorded apart from real arrivals', async () => {
   await intake.postBody({ text: INTAKE_TEST_TEXT });
 
   const status = await intake.getStatus();
-  expect([status?.lastTestAt, status?.lastReceivedAt]).toEqual([TEST_NOW, undefined]);
+  expect(status?.lastTestAt).toEqual(TEST_NOW);
+  expect(status?.lastReceivedAt).toBeUndefined();
 });
 
 describe('before onboarding has synced', () => {

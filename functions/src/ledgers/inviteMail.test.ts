@@ -85,6 +85,7 @@ test.each([
 ])('sends nothing and returns a valid code %s', async (_description, options) => {
   const { code, isMailSent, mail, callAs, ledgerId } = await sendInvite(options);
 
-  expect({ isMailSent, mail }).toEqual({ isMailSent: false, mail: undefined });
+  expect(isMailSent).toBe(false);
+  expect(mail).toBeUndefined();
   expect(await callAs('member', 'acceptInvite', { code, displayName: 'Omar' })).toEqual({ ledgerId });
 });

@@ -53,10 +53,8 @@ describe('catalogues', () => {
   test('a deployment with no import serves nothing', () => {
     const catalogs = createCatalogs(createFileCatalogLoaders(join(__dirname, 'missing')));
 
-    expect([catalogs.findAtms(CAIRO), catalogs.findPrices(REPORT.barcode, CAIRO, TODAY)]).toEqual([
-      { atms: [] },
-      { quotes: [] },
-    ]);
+    expect(catalogs.findAtms(CAIRO)).toEqual({ atms: [] });
+    expect(catalogs.findPrices(REPORT.barcode, CAIRO, TODAY)).toEqual({ quotes: [] });
   });
 
   test('loads only the catalogue that is used, once', () => {

@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import { useRef, useState } from 'react';
 
 import { useTranslation } from '@/i18n';
@@ -20,6 +21,7 @@ export function useAsyncHandler(handler: AsyncHandler | undefined): { isPending:
   }
 
   function showFailure(error: unknown): void {
+    reportError('runHandler', error);
     showToast({ message: describeFailure(t, error), kind: 'error' });
   }
 

@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -52,6 +53,7 @@ export function ToastHost({ hasOpenLayer }: { hasOpenLayer: boolean }): ReactNod
     try {
       await action?.onPress();
     } catch (error) {
+      reportError('runToastAction', error);
       // The button stays, because no screen offers this action again.
       showToast({ ...toast, kind: 'error', message: describeFailure(t, error) });
     }

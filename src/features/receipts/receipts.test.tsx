@@ -81,7 +81,8 @@ test('removes a photo after confirmation', async () => {
   await pressText(t('receipts.remove'));
   await pressText(t('common.actions.remove'));
 
-  expect([(await getPurchase())?.receiptPath, services.mediaStore.getStoredPaths()]).toEqual([undefined, []]);
+  expect((await getPurchase())?.receiptPath).toBeUndefined();
+  expect(services.mediaStore.getStoredPaths()).toEqual([]);
 });
 
 test('retries a failed write on the return to the foreground', async () => {
@@ -141,7 +142,8 @@ test('the free plan saves a warranty without reminders', async () => {
   await pressText('2 years');
   await pressText(t('common.actions.save'));
 
-  expect([(await getPurchase())?.warrantyUntil, listReminderTimes()]).toEqual(['2029-01-15', []]);
+  expect((await getPurchase())?.warrantyUntil).toBe('2029-01-15');
+  expect(listReminderTimes()).toEqual([]);
 });
 
 test('schedules the future reminders of a warranty with Pro', async () => {

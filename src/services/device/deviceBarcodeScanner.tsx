@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import { Camera, CameraView, type BarcodeSettings } from 'expo-camera';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -15,7 +16,10 @@ function BarcodeCamera({ isTorchOn, onBarcode, onError }: BarcodeCameraProps): R
       enableTorch={isTorchOn}
       barcodeScannerSettings={SCANNER_SETTINGS}
       onBarcodeScanned={({ data }) => onBarcode(data)}
-      onMountError={() => onError()}
+      onMountError={(error) => {
+        reportError('mountCamera', error);
+        onError();
+      }}
     />
   );
 }

@@ -1,8 +1,8 @@
+import { createErrorReporter } from '@/diagnostics';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
 import { createConnectivityState, type Connectivity } from '../connectivity';
-import { ignoreRejection } from './ignoreRejection';
 
 export function createDeviceConnectivity(): Connectivity {
   const { setOnline, ...connectivity } = createConnectivityState();
@@ -13,7 +13,7 @@ export function createDeviceConnectivity(): Connectivity {
 
   // iOS does not report a change that happened while the app was suspended.
   AppState.addEventListener('change', (state) => {
-    if (state === 'active') ignoreRejection(NetInfo.refresh());
+    if (state === 'active') void NetInfo.refresh().catch(createErrorReporter('refreshConnectivity'));
   });
 
   return connectivity;

@@ -1,9 +1,9 @@
+import { createErrorReporter, reportError } from '@/diagnostics';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import type { DatePicker, DatePickerProps } from '../datePicker';
-import { ignoreRejection } from './ignoreRejection';
 import { formatPickerValue, parsePickerValues } from './pickerValue';
 
 export function IosInlinePicker(props: DatePickerProps): ReactElement {
@@ -38,9 +38,12 @@ export function AndroidDialogPicker(props: DatePickerProps): null {
       mode,
       onValueChange: (_event, date) => handleClose(date),
       onDismiss: () => handleClose(),
-      onError: () => handleClose(),
+      onError: (error) => {
+        reportError('openDatePicker', error);
+        handleClose();
+      },
     });
-    return () => ignoreRejection(DateTimePickerAndroid.dismiss(mode));
+    return () => void DateTimePickerAndroid.dismiss(mode).catch(createErrorReporter('dismissDatePicker'));
   }, [mode]);
 
   return null;

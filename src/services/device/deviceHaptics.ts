@@ -1,3 +1,4 @@
+import { createErrorReporter } from '@/diagnostics';
 import {
   AndroidHaptics,
   impactAsync,
@@ -10,7 +11,6 @@ import {
 import { Platform } from 'react-native';
 
 import type { HapticFeedback, Haptics } from '../haptics';
-import { ignoreRejection } from './ignoreRejection';
 
 const IOS_EFFECTS: Record<HapticFeedback, () => Promise<void>> = {
   selection: selectionAsync,
@@ -35,6 +35,8 @@ function playAndroidEffect(effect: AndroidHaptics): Promise<void> {
 }
 
 export const deviceHaptics: Haptics = {
-  playFeedback: (feedback) =>
-    ignoreRejection(Platform.OS === 'android' ? playAndroidEffect(ANDROID_EFFECTS[feedback]) : IOS_EFFECTS[feedback]()),
+  playFeedback: (feedback) => {
+    const effect = Platform.OS === 'android' ? playAndroidEffect(ANDROID_EFFECTS[feedback]) : IOS_EFFECTS[feedback]();
+    effect.catch(createErrorReporter('playHaptics'));
+  },
 };

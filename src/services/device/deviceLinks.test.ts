@@ -22,7 +22,8 @@ function receiveUrl(url: string) {
 test('returns once a link that arrived without a subscriber', () => {
   receiveUrl('safi://speak');
 
-  expect([deviceLinks.consumeInitialUrl(), deviceLinks.consumeInitialUrl()]).toEqual(['safi://speak', undefined]);
+  expect(deviceLinks.consumeInitialUrl()).toBe('safi://speak');
+  expect(deviceLinks.consumeInitialUrl()).toBeUndefined();
 });
 
 test('does not return a link that a subscriber received', () => {

@@ -1,3 +1,4 @@
+import { createErrorReporter } from '@/diagnostics';
 import * as Linking from 'expo-linking';
 import { Share } from 'react-native';
 
@@ -7,7 +8,7 @@ import { nativeDeviceInfo } from './nativeDeviceInfo';
 
 // `canOpenURL` needs every scheme declared at build time; `openURL` rejects when there is no handler.
 function openUrl(url: string): Promise<boolean> {
-  return Linking.openURL(url).catch(() => false);
+  return Linking.openURL(url).catch(createErrorReporter('openUrl', false));
 }
 
 // `getInitialURL` misses a link that arrives just after the launch: that of an App Intent or a quick action on iOS,

@@ -1,3 +1,4 @@
+import { createErrorReporter } from '@/diagnostics';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
@@ -45,7 +46,7 @@ async function downscalePhoto({ uri, width, height }: ImagePicker.ImagePickerAss
 
 async function keepPhoto(asset: ImagePicker.ImagePickerAsset): Promise<PhotoResult> {
   // On a full disk the downscaled copy cannot be written. The original is kept instead: moving it needs no space.
-  const file = new File(await downscalePhoto(asset).catch(() => asset.uri));
+  const file = new File(await downscalePhoto(asset).catch(createErrorReporter('downscalePhoto', asset.uri)));
   const { name: photoId, size: sizeBytes } = file;
   new Directory(Paths.document, PHOTO_DIRECTORY_NAME).create({ idempotent: true });
   await file.move(getPhotoFile(photoId), { overwrite: true });

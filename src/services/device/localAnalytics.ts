@@ -1,8 +1,8 @@
+import { createErrorReporter } from '@/diagnostics';
 import { Mutex } from 'async-mutex';
 
 import type { Analytics } from '../analytics';
 import type { KeyValueStorage } from '../keyValueStorage';
-import { ignoreRejection } from './ignoreRejection';
 
 /** Counts the views of each screen in `storage`. Nothing leaves the phone. */
 export function createLocalAnalytics(storage: KeyValueStorage): Analytics {
@@ -15,6 +15,7 @@ export function createLocalAnalytics(storage: KeyValueStorage): Analytics {
   }
 
   return {
-    trackScreenView: (screenName) => ignoreRejection(mutex.runExclusive(() => incrementViewCount(screenName))),
+    trackScreenView: (screenName) =>
+      void mutex.runExclusive(() => incrementViewCount(screenName)).catch(createErrorReporter('trackScreenView')),
   };
 }

@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import type { ExpoSpeechRecognitionErrorCode, ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 
 import type { SpeechFailureReason, SpeechRequest, SpeechResult, SpeechSession } from '../speechRecognizer';
@@ -104,7 +105,8 @@ export function startSpeechSession(
     stopListening();
   }
 
-  pendingLocale.then(startEngine).catch(() => {
+  pendingLocale.then(startEngine).catch((error: unknown) => {
+    reportError('startSpeechRecognition', error);
     failureReason = 'unavailable';
     endSession();
   });

@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import type { Coordinates, PositionResult } from '../location';
 
 export const POSITION_TIMEOUT_MS = 15_000;
@@ -8,7 +9,10 @@ export function waitForPosition(pendingCoordinates: Promise<Coordinates>): Promi
     const timer = setTimeout(() => resolve({ status: 'unavailable' }), POSITION_TIMEOUT_MS);
     pendingCoordinates
       .then(({ latitude, longitude }) => resolve({ status: 'found', coordinates: { latitude, longitude } }))
-      .catch(() => resolve({ status: 'unavailable' }))
+      .catch((error: unknown) => {
+        reportError('getCurrentPosition', error);
+        resolve({ status: 'unavailable' });
+      })
       .finally(() => clearTimeout(timer));
   });
 }

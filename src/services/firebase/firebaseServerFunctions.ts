@@ -20,9 +20,11 @@ const intakeBodySchema = z.object({ message: z.string() });
 
 /** The server puts a code in the details of every error, so an SDK error without one never reached a handler. */
 function toApiError(error: unknown): ApiError {
-  if (!(error instanceof FunctionsError)) return new ApiError('internal');
+  if (!(error instanceof FunctionsError)) return new ApiError('internal', undefined, { cause: error });
   if (isApiErrorCode(error.details)) return new ApiError(error.details, error.message);
-  return new ApiError(error.code === 'functions/unauthenticated' ? 'unauthenticated' : 'network');
+  return new ApiError(error.code === 'functions/unauthenticated' ? 'unauthenticated' : 'network', undefined, {
+    cause: error,
+  });
 }
 
 async function postToIntake(intakeUrl: string, token: string, request: IntakeRequest): Promise<IntakeResponse> {
@@ -36,9 +38,9 @@ async function postToIntake(intakeUrl: string, token: string, request: IntakeReq
       signal: abortController.signal,
     });
     return { status: response.status, message: intakeBodySchema.parse(await response.json()).message };
-  } catch {
+  } catch (error) {
     // A body of another shape comes from a proxy or a captive portal, not from the intake.
-    throw new ApiError('network');
+    throw new ApiError('network', undefined, { cause: error });
   } finally {
     clearTimeout(timeoutId);
   }

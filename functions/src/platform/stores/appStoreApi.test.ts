@@ -96,7 +96,8 @@ describe('verification', () => {
 
     await otherUser.verifyPurchase('appStore', appStore.signTransaction());
 
-    expect([await buyer.hasPro(), await otherUser.hasPro()]).toEqual([false, true]);
+    expect(await buyer.hasPro()).toBe(false);
+    expect(await otherUser.hasPro()).toBe(true);
   });
 });
 

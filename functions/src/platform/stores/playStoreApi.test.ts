@@ -77,7 +77,8 @@ describe('verification', () => {
       code: 'purchaseOwnedByOtherAccount',
     });
 
-    expect([await buyer.hasPro(), await otherUser.hasPro()]).toEqual([true, false]);
+    expect(await buyer.hasPro()).toBe(true);
+    expect(await otherUser.hasPro()).toBe(false);
   });
 
   test('a token replayed after its replacement grants nothing', async () => {

@@ -21,8 +21,8 @@ const API_ERROR_CODES: readonly unknown[] = [
 export class ApiError extends Error {
   readonly code: ApiErrorCode;
 
-  constructor(code: ApiErrorCode, message = `request failed with code "${code}"`) {
-    super(message);
+  constructor(code: ApiErrorCode, message = `request failed with code "${code}"`, options?: ErrorOptions) {
+    super(message, options);
     this.name = 'ApiError';
     this.code = code;
   }

@@ -90,8 +90,10 @@ describe('readBackup', () => {
       }
     });
 
-    for (const backup of acceptedBackups)
-      expect([backup.records, backup.photosByFileName]).toEqual([records, photosByFileName]);
+    for (const backup of acceptedBackups) {
+      expect(backup.records).toEqual(records);
+      expect(backup.photosByFileName).toEqual(photosByFileName);
+    }
   });
 
   test.each([new Uint8Array(), strToU8('Date,Amount'), zipSync({ 'a.txt': strToU8('a') })])(
@@ -182,7 +184,8 @@ describe('planRestore', () => {
     const account = createTestAccount();
     const { counts, photos } = restoreAccount(createTestAccount(proRecords), account);
 
-    expect([counts.needsPro, photos]).toEqual([3, []]);
+    expect(counts.needsPro).toBe(3);
+    expect(photos).toEqual([]);
     expect(account.getData()).toMatchObject({ trips: [], wallets: [] });
     expect(findLunch(account)).toMatchObject(lunch);
     expect(findLunch(account)).not.toHaveProperty('tripId');
@@ -220,7 +223,8 @@ describe('planRestore', () => {
     const account = createTestAccount({ transactions }, { userId: 'user2', currency: 'USD' });
     const { otherCurrency } = restoreAccount(createOriginalAccount(), account);
 
-    expect([account.getData().ledger.currency, otherCurrency]).toEqual(['USD', 'EGP']);
+    expect(account.getData().ledger.currency).toBe('USD');
+    expect(otherCurrency).toBe('EGP');
   });
 
   test('skips the records of a shared ledger that the account does not have', () => {

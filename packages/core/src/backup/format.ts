@@ -34,8 +34,8 @@ type BackupErrorReason = 'notBackup' | 'damaged' | 'newerVersion' | 'tooLarge';
 export class BackupError extends Error {
   readonly reason: BackupErrorReason;
 
-  constructor(reason: BackupErrorReason) {
-    super(`the backup was refused with reason "${reason}"`);
+  constructor(reason: BackupErrorReason, options?: ErrorOptions) {
+    super(`the backup was refused with reason "${reason}"`, options);
     this.name = 'BackupError';
     this.reason = reason;
   }

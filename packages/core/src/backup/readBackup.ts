@@ -89,6 +89,6 @@ export function* readBackup(bytes: Uint8Array): Task<Backup> {
   try {
     return yield* parseEntries(extractEntries(bytes));
   } catch (error) {
-    throw error instanceof BackupError ? error : new BackupError('damaged');
+    throw error instanceof BackupError ? error : new BackupError('damaged', { cause: error });
   }
 }

@@ -34,13 +34,15 @@ test('a period before the first limit has none', () => {
 test('an earlier period keeps the limit that it had', () => {
   setTarget(account, 4_000_00, '2027-02-01');
 
-  expect([findTarget(account, '2027-01-31'), findTarget(account, '2027-02-01')]).toEqual([3_000_00, 4_000_00]);
+  expect(findTarget(account, '2027-01-31')).toBe(3_000_00);
+  expect(findTarget(account, '2027-02-01')).toBe(4_000_00);
 });
 
 test('a limit of 0 removes it from the current period onward', () => {
   setTarget(account, 0, '2027-02-10');
 
-  expect([findTarget(account, '2027-01-31'), findTarget(account, '2027-02-01')]).toEqual([3_000_00, undefined]);
+  expect(findTarget(account, '2027-01-31')).toBe(3_000_00);
+  expect(findTarget(account, '2027-02-01')).toBeUndefined();
 });
 
 test.each([5, 12, 25])('the limit survives a change of monthStartDay to %i', (monthStartDay) => {

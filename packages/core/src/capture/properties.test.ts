@@ -172,7 +172,8 @@ describe.each(SEEDS)('seed %i', (seed) => {
   test('alerts filed one at a time in any order give the true totals', () => {
     const inbox = replayTestAlerts(alerts);
 
-    expect([inbox.getTotals(), inbox.listReviews().length]).toEqual([expectedTotals, 0]);
+    expect(inbox.getTotals()).toEqual(expectedTotals);
+    expect(inbox.listReviews().length).toBe(0);
   });
 
   test('"Add all" gives the true totals', () => {
@@ -187,10 +188,8 @@ describe.each(SEEDS)('seed %i', (seed) => {
     const inbox = createTestInbox({ autoPost: seed % 2 === 0 });
     inbox.commitPlan((data, now) => planIngestAlerts(data, alerts, now).changes);
 
-    expect([
-      ...planIngestAlerts(inbox.getData(), alerts, TEST_NOW).changes,
-      ...planAutoPost(inbox.getData(), TEST_NOW),
-    ]).toEqual([]);
+    expect(planIngestAlerts(inbox.getData(), alerts, TEST_NOW).changes).toEqual([]);
+    expect(planAutoPost(inbox.getData(), TEST_NOW)).toEqual([]);
   });
 
   test('posting then undoing restores every total and the quota', () => {

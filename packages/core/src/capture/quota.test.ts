@@ -100,7 +100,8 @@ test("of the texts in the phone's history, only those newer than the account cou
 
   inbox.receiveAlerts([buildPurchase(0), buildPurchase(1)], { deviceSource: 'history' });
 
-  expect([inbox.listTransactions().length, getQuotaUsage(inbox.getData(), TEST_NOW).usedCount]).toEqual([2, 1]);
+  expect(inbox.listTransactions().length).toBe(2);
+  expect(getQuotaUsage(inbox.getData(), TEST_NOW).usedCount).toBe(1);
 });
 
 test("the month starts at midnight in the ledger's time zone", () => {

@@ -108,6 +108,7 @@ test('the flows of the last 30 days explain the change in the wallet trend', () 
 
   const points = data.wallets.flatMap((wallet) => getWalletTrend(data, wallet, TODAY));
 
-  expect([points[0]?.amountMinor, points.at(-1)?.amountMinor]).toEqual([900_00, 1_358_00]);
+  expect(points[0]?.amountMinor).toBe(900_00);
+  expect(points.at(-1)?.amountMinor).toBe(1_358_00);
   expect(getRecentFlows(data, 'bank', TODAY)).toEqual({ inflowMinor: 500_00, outflowMinor: 42_00 });
 });

@@ -1,3 +1,4 @@
+import { createErrorReporter } from '@/diagnostics';
 import { useCallback, useEffect } from 'react';
 import { z } from 'zod';
 
@@ -26,11 +27,11 @@ export function useFirstDeviceClaim(): void {
   useEffect(() => {
     if (!isLoaded || hasClaimed) return;
     // The end of the next sync repeats a step that fails.
-    if (holdsClaim) updateValue(() => true).catch(() => undefined);
+    if (holdsClaim) updateValue(() => true).catch(createErrorReporter('saveDeviceClaim'));
     else if (isSynced)
       claimDevice()
         .then(() => updateValue(() => true))
-        .catch(() => undefined);
+        .catch(createErrorReporter('claimDevice'));
   }, [isLoaded, hasClaimed, holdsClaim, isSynced, claimDevice, updateValue]);
 }
 

@@ -1,3 +1,4 @@
+import { createErrorReporter } from '@/diagnostics';
 import { requestConfirmation } from '@/components';
 import { useTranslation, type Translator } from '@/i18n';
 import { useServices } from '@/services/services';
@@ -42,7 +43,7 @@ export function useSignOut(): () => Promise<void> {
 
   /** A text in the native queue is not backed up either. A queue that cannot be listed must not block sign-out. */
   async function countUnsavedChanges(): Promise<number> {
-    const entryIds = await queue.listEntryIds(store.userId).catch(() => []);
+    const entryIds = await queue.listEntryIds(store.userId).catch(createErrorReporter('listQueueEntryIds', []));
     return store.state.getState().unsyncedCount + entryIds.length;
   }
 

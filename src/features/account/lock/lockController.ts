@@ -1,3 +1,4 @@
+import { createErrorReporter } from '@/diagnostics';
 import type { Instant } from '@safi/core/calendar';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -74,7 +75,7 @@ export function createLockController(
   async function authenticateUser(prompt: AuthenticationPrompt): Promise<AuthenticationOutcome> {
     if (state.getState().isPromptOpen) return 'cancelled';
     state.setState({ isPromptOpen: true, isPromptDue: false, outcome: undefined });
-    const outcome = await biometrics.authenticateUser(prompt).catch(() => 'failed' as const);
+    const outcome = await biometrics.authenticateUser(prompt).catch(createErrorReporter('authenticateUser', 'failed'));
 
     // A new prompt is due when the user left the app during this one.
     if (isAccessGranted(outcome) && !state.getState().isPromptDue) {

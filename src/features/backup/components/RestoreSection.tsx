@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import {
   assertBackupSize,
   BackupError,
@@ -40,6 +41,7 @@ export function RestoreSection(): ReactNode {
       setPreview({ backup, plan: await previewRestore(services, store, backup) });
     } catch (error) {
       if (!(error instanceof BackupError)) throw error;
+      reportError('readBackup', error);
       setErrorReason(error.reason);
     }
   }

@@ -72,7 +72,8 @@ test('keeps the newest photos within the limit', async () => {
 
   const { backup, omittedPhotoCount } = await collectBackup(services, store, PHOTO.length);
 
-  expect([[...backup.photosByFileName.keys()], omittedPhotoCount]).toEqual([['new.jpg'], 1]);
+  expect([...backup.photosByFileName.keys()]).toEqual(['new.jpg']);
+  expect(omittedPhotoCount).toBe(1);
 });
 
 test.each(['photo', 'record'])('changes nothing when a %s cannot be written', async (failingWrite) => {
@@ -83,7 +84,8 @@ test.each(['photo', 'record'])('changes nothing when a %s cannot be written', as
 
   await expect(restoreBackup(services, store, backup)).rejects.toThrow();
 
-  expect([store.state.getState().data?.transactions, services.mediaStore.getStoredPaths()]).toEqual([[], []]);
+  expect(store.state.getState().data?.transactions).toEqual([]);
+  expect(services.mediaStore.getStoredPaths()).toEqual([]);
 });
 
 test('a second restore completes one that was killed at any write', async () => {

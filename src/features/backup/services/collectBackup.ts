@@ -1,3 +1,4 @@
+import { createErrorReporter } from '@/diagnostics';
 import {
   BYTES_PER_MEGABYTE,
   listReceiptPaths,
@@ -27,7 +28,7 @@ export async function collectBackup(
   const photosByFileName = new Map<string, Uint8Array>();
   let totalBytes = 0;
   for (const path of paths) {
-    const bytes = await mediaStore.getFile(path).catch(() => undefined);
+    const bytes = await mediaStore.getFile(path).catch(createErrorReporter('readReceiptFile'));
     totalBytes += bytes?.length ?? 0;
     if (totalBytes > maxPhotoBytes) break;
     if (bytes) photosByFileName.set(getReceiptFileName(path), bytes);

@@ -1,3 +1,4 @@
+import { reportRejections } from '@/diagnostics';
 import { planRestore, type Backup, type RestorePlan } from '@safi/core/backup';
 import type { AccountData } from '@safi/core/records';
 
@@ -53,7 +54,10 @@ export async function restoreBackup(
         store.commitPersonalChanges(() => planStoreRestore(services, store, backup, restoresDeleted).changes),
       );
     } catch (error) {
-      await Promise.allSettled(photos.map(({ path }) => mediaStore.deleteFile(path)));
+      await reportRejections(
+        'deleteReceiptFile',
+        photos.map(({ path }) => mediaStore.deleteFile(path)),
+      );
       throw error;
     }
     return getStoreData(store, 'data');

@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import { MAX_PASTE_LENGTH } from '@safi/core/capture';
 import { z } from 'zod';
 
@@ -32,7 +33,8 @@ async function readItems({ incomingShares }: ShareServices): Promise<HeldShare['
     return items.map((item) =>
       item.kind === 'text' && item.text.length > MAX_PASTE_LENGTH ? { kind: 'oversizedText' } : item,
     );
-  } catch {
+  } catch (error) {
+    reportError('readIncomingShares', error);
     return [{ kind: 'unreadable' }];
   }
 }

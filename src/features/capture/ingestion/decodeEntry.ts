@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import { DAY_MS, MINUTE_MS, type Instant } from '@safi/core/calendar';
 import type { Alert } from '@safi/core/capture';
 
@@ -19,7 +20,8 @@ export function decodeEntry(content: string): Alert[] | undefined {
     const message = nativeMessageSchema.parse(JSON.parse(content));
     const { channel, sender, text } = message;
     return channel === 'test' ? [] : [{ channel, sender, text, receivedAt: selectInstant(message) }];
-  } catch {
+  } catch (error) {
+    reportError('decodeQueueEntry', error);
     return undefined;
   }
 }

@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import type { Alert } from '@safi/core/capture';
 import { splitIntoChunks } from '@safi/core/primitives';
 
@@ -25,7 +26,8 @@ async function tryFileEntries(context: IngestContext, queue: CaptureQueue, entri
   const entryIds = entries.map(({ id }) => id);
   try {
     await ingestAlerts(context, alerts, 'queue');
-  } catch {
+  } catch (error) {
+    reportError('ingestQueueEntries', error);
     return false;
   }
   await queue.deleteEntries(context.store.userId, entryIds);

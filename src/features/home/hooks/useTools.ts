@@ -1,3 +1,4 @@
+import { createErrorReporter } from '@/diagnostics';
 import { selectPinnedToolIds } from '@safi/core/home';
 import { isLedgerOwner } from '@safi/core/ledger';
 import { z } from 'zod';
@@ -41,7 +42,9 @@ export function useTools(): Tools {
     openTool: ({ id, route }) => {
       openRoute(navigation, route);
       // A count that fails to save must not report the opened tool as a failed action.
-      openCounts.updateValue((counts) => ({ ...counts, [id]: (counts[id] ?? 0) + 1 })).catch(() => undefined);
+      openCounts
+        .updateValue((counts) => ({ ...counts, [id]: (counts[id] ?? 0) + 1 }))
+        .catch(createErrorReporter('saveToolOpenCount'));
     },
     updatePins: (getNextIds) =>
       commitChanges(({ profile }) => {

@@ -1,3 +1,4 @@
+import { createErrorReporter } from '@/diagnostics';
 import { useEffect, useState } from 'react';
 
 import { subscribeToForeground } from '@/services/appLifecycle';
@@ -11,7 +12,7 @@ interface DevicePosition {
 }
 
 function readPosition(location: LocationService): Promise<PositionResult> {
-  return location.getCurrentPosition().catch(() => ({ status: 'unavailable' }));
+  return location.getCurrentPosition().catch(createErrorReporter('getCurrentPosition', { status: 'unavailable' }));
 }
 
 /** Prompts on mount when needed. After a visit to the phone's settings it reads again, without a prompt. */

@@ -1,3 +1,4 @@
+import { reportRejections } from '@/diagnostics';
 import { useEffect, type ReactNode } from 'react';
 
 import { showToast } from '@/components';
@@ -19,7 +20,8 @@ export function ReceiptTasks(): ReactNode {
       if (outcomes.includes('lost')) showToast({ kind: 'error', message: t('receipts.outcomes.lost') });
     }
     // A failed task leaves its work for the next run.
-    const runTasks = (): void => void Promise.allSettled([retryWrites(), deleteExpiredReceipts(services, store)]);
+    const runTasks = (): void =>
+      void reportRejections('runReceiptTasks', [retryWrites(), deleteExpiredReceipts(services, store)]);
     runTasks();
     return subscribeToForeground(services.appLifecycle, runTasks);
   }, [services, store, t]);

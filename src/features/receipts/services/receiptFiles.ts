@@ -1,3 +1,4 @@
+import { createErrorReporter, reportError } from '@/diagnostics';
 import { hasPro } from '@safi/core/account';
 import { findInPartitions, type Transaction } from '@safi/core/records';
 import { getReceiptPath, listExpiredReceiptPaths } from '@safi/core/transactions';
@@ -39,7 +40,7 @@ async function setPendingPhoto(
 
 /** A file that cannot be deleted only wastes space, so the failure is not reported. */
 async function discardFile({ mediaStore }: ReceiptServices, path: string | undefined): Promise<void> {
-  if (path !== undefined) await Promise.allSettled([mediaStore.deleteFile(path)]);
+  if (path !== undefined) await mediaStore.deleteFile(path).catch(createErrorReporter('deleteReceiptFile'));
 }
 
 /** Returns the path that is unused after the commit: the replaced one, or `receiptPath` if the transaction is gone. */
@@ -73,7 +74,8 @@ async function writeReceipt(
     await services.mediaStore.putFile(path, bytes);
     await discardFile(services, await commitReceiptPath(services, store, receipt, path));
     return 'saved';
-  } catch {
+  } catch (error) {
+    reportError('writeReceiptFile', error);
     await discardFile(services, path);
     return 'pending';
   }

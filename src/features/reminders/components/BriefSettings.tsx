@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Sunrise from 'lucide-react-native/icons/sunrise';
@@ -24,9 +25,10 @@ export function BriefSettings(): ReactNode {
   }
 
   function setBriefTime(time: string): void {
-    saveProfile({ briefTime: time }).catch(() =>
-      showToast({ message: t('common.errors.actionFailed'), kind: 'error' }),
-    );
+    saveProfile({ briefTime: time }).catch((error: unknown) => {
+      reportError('saveBriefTime', error);
+      showToast({ message: t('common.errors.actionFailed'), kind: 'error' });
+    });
   }
 
   return (

@@ -50,10 +50,8 @@ describe('planBriefs', () => {
   test('computes each brief for its own day', () => {
     const [first, second] = planBriefs(createContext());
 
-    expect([first?.title, second?.title]).toEqual([
-      'EGP\u00a0187.50 is safe to spend today',
-      'EGP\u00a0200 is safe to spend today',
-    ]);
+    expect(first?.title).toBe('EGP\u00a0187.50 is safe to spend today');
+    expect(second?.title).toBe('EGP\u00a0200 is safe to spend today');
   });
 
   test('describes the bills as of the day of the brief', () => {

@@ -1,3 +1,4 @@
+import { reportRejections } from '@/diagnostics';
 import { deriveId } from '@safi/core/records';
 import { Mutex } from 'async-mutex';
 
@@ -33,7 +34,15 @@ export function applySchedule(
     const staleIds = scheduledIds.filter((id) => !reminders.some((reminder) => reminder.id === id));
     const newReminders = reminders.filter(({ id }) => !scheduledIds.includes(id));
     // A refused request must not block the others. The next call finds the difference and repeats it.
-    if (!signal.aborted) await Promise.allSettled(staleIds.map((id) => push.cancelNotification(id)));
-    if (!signal.aborted) await Promise.allSettled(newReminders.map((reminder) => push.scheduleNotification(reminder)));
+    if (signal.aborted) return;
+    await reportRejections(
+      'cancelNotification',
+      staleIds.map((id) => push.cancelNotification(id)),
+    );
+    if (signal.aborted) return;
+    await reportRejections(
+      'scheduleNotification',
+      newReminders.map((reminder) => push.scheduleNotification(reminder)),
+    );
   });
 }

@@ -1,3 +1,4 @@
+import { createErrorReporter } from '@/diagnostics';
 import { planCompleteTransactions } from '@safi/core/wallets';
 import { useEffect, type ReactNode } from 'react';
 
@@ -13,7 +14,7 @@ export function RateCompletionTask({ ledgerId }: { ledgerId: string }): ReactNod
     commitChanges(() => {
       const data = getLedgerData(ledgerId);
       return data ? planCompleteTransactions(data).map((change) => ({ ...change, isGenerated: true })) : [];
-    }).catch(() => undefined);
+    }).catch(createErrorReporter('completeRates'));
   }, [commitChanges, getLedgerData, ledgerId, rates]);
   return null;
 }

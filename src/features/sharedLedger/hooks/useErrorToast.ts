@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import { showToast } from '@/components';
 import { useTranslation } from '@/i18n';
 import { getErrorMessageKey } from '../errorMessages';
@@ -5,5 +6,8 @@ import { getErrorMessageKey } from '../errorMessages';
 /** Returns a rejection handler that says why the server refused. */
 export function useErrorToast(): (error: unknown) => void {
   const { t } = useTranslation();
-  return (error) => showToast({ message: t(getErrorMessageKey(error)), kind: 'error' });
+  return (error) => {
+    reportError('changeSharedLedger', error);
+    showToast({ message: t(getErrorMessageKey(error)), kind: 'error' });
+  };
 }

@@ -1,3 +1,4 @@
+import { createErrorReporter } from '@/diagnostics';
 import type { Ledger } from '@safi/core/records';
 import { useEffect } from 'react';
 import { z } from 'zod';
@@ -29,6 +30,6 @@ export function useSaveJoinedLedgerNames(joinedLedgers: readonly Ledger[]): void
     if (joinedLedgers.length === 0) return;
     const currentNames = Object.fromEntries(joinedLedgers.map(({ id, name }) => [id, name]));
     // A failed write costs only the notice, and the next start repeats it.
-    updateValue((names) => ({ ...names, ...currentNames })).catch(() => undefined);
+    updateValue((names) => ({ ...names, ...currentNames })).catch(createErrorReporter('saveJoinedLedgerNames'));
   }, [joinedLedgers, updateValue]);
 }

@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import { useEffect, useRef, type ReactNode } from 'react';
 
 import { useServices } from '@/services/services';
@@ -14,7 +15,8 @@ export function WidgetTasks(): ReactNode {
     function publishIfChanged(): void {
       if (json === publishedJson.current) return;
       publishedJson.current = json;
-      widgets.publishSnapshot(snapshot).catch(() => {
+      widgets.publishSnapshot(snapshot).catch((error: unknown) => {
+        reportError('publishWidgetSnapshot', error);
         publishedJson.current = undefined;
       });
     }

@@ -53,7 +53,8 @@ test('auto-post leaves an edited transaction alone when it syncs before its capt
 
   inbox.commitPlan(planAutoPost);
 
-  expect([inbox.getTotals(), inbox.listReviews()]).toEqual([{ spent: 50, bank: -50 }, []]);
+  expect(inbox.getTotals()).toEqual({ spent: 50, bank: -50 });
+  expect(inbox.listReviews()).toEqual([]);
 });
 
 test.each([
@@ -90,7 +91,8 @@ describe('a deleted transaction', () => {
 
     inbox.receiveAlerts([referencedDebit, buildTestAlert(referencedDebit.text, 30)]);
 
-    expect([inbox.getTotals(), inbox.listReviews()]).toEqual([{}, []]);
+    expect(inbox.getTotals()).toEqual({});
+    expect(inbox.listReviews()).toEqual([]);
   });
 
   test('returns with both of its sides', () => {

@@ -34,7 +34,8 @@ test.each([
 ])('%s is one transaction with nothing to review', (_name, alerts) => {
   const inbox = replayTestAlerts(alerts);
 
-  expect([inbox.getTotals(), inbox.listReviews()]).toEqual([ONE_PURCHASE, []]);
+  expect(inbox.getTotals()).toEqual(ONE_PURCHASE);
+  expect(inbox.listReviews()).toEqual([]);
 });
 
 test.each([
@@ -143,7 +144,8 @@ test.each([
 
   inbox.commitPlan((data, now) => planAcceptCapture(data, deriveCaptureId(duplicate), now, { matchDecision }));
 
-  expect([inbox.getTotals(), inbox.listReviews()]).toEqual([expected, []]);
+  expect(inbox.getTotals()).toEqual(expected);
+  expect(inbox.listReviews()).toEqual([]);
 });
 
 test('a simultaneous notification with another name for the shop is a possible duplicate', () => {

@@ -24,7 +24,8 @@ test.each([
 test('linked refunds never exceed their purchase', () => {
   const [lastRefund] = replayTestAlerts([PURCHASE, buildRefund(400, 900), buildRefund(300, 1800)]).listTransactions();
 
-  expect([lastRefund?.amountMinor, lastRefund?.refundOfId]).toEqual([30_000, undefined]);
+  expect(lastRefund?.amountMinor).toBe(30_000);
+  expect(lastRefund?.refundOfId).toBeUndefined();
 });
 
 test('a reversal that repeats the reference of its purchase is not a duplicate', () => {

@@ -68,7 +68,8 @@ test('"Add all" leaves unsure and flagged captures waiting', () => {
 
   inbox.commitPlan(planAcceptAll);
 
-  expect([inbox.getTotals(), inbox.listReviews().length]).toEqual([{ spent: 120, bank: -120 }, 2]);
+  expect(inbox.getTotals()).toEqual({ spent: 120, bank: -120 });
+  expect(inbox.listReviews().length).toBe(2);
 });
 
 test('a rejected refund match stays unlinked', () => {

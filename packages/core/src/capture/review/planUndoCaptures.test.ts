@@ -27,7 +27,8 @@ test('an undone capture never auto-posts again', () => {
 
   inbox.commitPlan(planAutoPost);
 
-  expect([inbox.getTotals(), inbox.listReviews().length]).toEqual([{}, 1]);
+  expect(inbox.getTotals()).toEqual({});
+  expect(inbox.listReviews().length).toBe(1);
 });
 
 test('a notification for an undone text does not post it', () => {
@@ -41,7 +42,8 @@ test('a notification for an undone text does not post it', () => {
 test('a text and its notification return as one card', () => {
   const inbox = replayAndUndo([PURCHASE, NOTIFICATION], PURCHASE);
 
-  expect([inbox.getTotals(), inbox.listReviews().length]).toEqual([{}, 1]);
+  expect(inbox.getTotals()).toEqual({});
+  expect(inbox.listReviews().length).toBe(1);
 });
 
 test('an undone capture can be accepted', () => {

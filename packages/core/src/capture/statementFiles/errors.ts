@@ -21,8 +21,9 @@ export class StatementError extends Error {
   constructor(
     readonly reason: RefusalReason,
     detail?: string,
+    options?: ErrorOptions,
   ) {
-    super(detail ? `${REFUSAL_MESSAGES[reason]}: ${detail}` : REFUSAL_MESSAGES[reason]);
+    super(detail ? `${REFUSAL_MESSAGES[reason]}: ${detail}` : REFUSAL_MESSAGES[reason], options);
   }
 }
 

@@ -49,7 +49,8 @@ test('equal rows in one file all stay, and use no quota', () => {
     Array.from({ length: 30 }, () => buildRow()),
   );
 
-  expect([inbox.listTransactions().length, getQuotaUsage(inbox.getData(), TEST_NOW).usedCount]).toEqual([30, 0]);
+  expect(inbox.listTransactions().length).toBe(30);
+  expect(getQuotaUsage(inbox.getData(), TEST_NOW).usedCount).toBe(0);
 });
 
 test('the same file twice adds nothing', () => {
@@ -116,7 +117,8 @@ test('a waiting text and its row become one transaction', () => {
 
   importAndAccept(inbox, [buildRow()]);
 
-  expect([inbox.getTotals(), inbox.listReviews()]).toEqual([{ spent: 60, bank: -60 }, []]);
+  expect(inbox.getTotals()).toEqual({ spent: 60, bank: -60 });
+  expect(inbox.listReviews()).toEqual([]);
 });
 
 test.each([
@@ -151,7 +153,8 @@ test('the statements of both wallets match one transfer', () => {
   importAndAccept(inbox, [buildRow({ description: 'OUTGOING TRANSFER' })]);
   importAndAccept(inbox, [buildRow({ description: 'INCOMING TRANSFER', direction: 'credit' })], 'savings');
 
-  expect([inbox.getTotals(), inbox.listReviews()]).toEqual([{ bank: -60, savings: 60 }, []]);
+  expect(inbox.getTotals()).toEqual({ bank: -60, savings: 60 });
+  expect(inbox.listReviews()).toEqual([]);
 });
 
 test('a card repayment in two statements is one movement', () => {

@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { Button, Notice, PasswordField, useAsyncHandler, useZodForm } from '@/components';
@@ -24,6 +25,7 @@ export function EmailSignInForm({ isSignUp }: { isSignUp: boolean }): ReactNode 
       if (isSignUp) await auth.signUp(email, password);
       else await auth.signIn({ provider: 'password', email, password });
     } catch (error) {
+      reportError('signInWithEmail', error);
       const { field, messageKey } = describeAuthError(error);
       form.setError(field, { message: t(messageKey) });
     }

@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import { useState, type ReactNode } from 'react';
 
 import { Button, Notice, PasswordField, useAsyncHandler, useZodForm } from '@/components';
@@ -28,6 +29,7 @@ function PasswordForm({ email, submitLabel, isDestructive, onSubmit }: SubmitPro
     try {
       await onSubmit({ credential: { provider: 'password', email, password } });
     } catch (error) {
+      reportError('confirmIdentity', error);
       const { field, messageKey } = describeAuthError(error);
       if (field === 'password') form.setError(field, { message: t('auth.errors.wrongPassword') });
       else form.setError('root', { message: t(messageKey) });

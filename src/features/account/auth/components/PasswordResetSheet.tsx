@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState, type ReactNode } from 'react';
@@ -26,6 +27,7 @@ export function PasswordResetSheet({ initialEmail, onClose }: PasswordResetSheet
       await auth.sendPasswordReset(email, language);
       setRecipient(email);
     } catch (error) {
+      reportError('sendPasswordReset', error);
       const { field, messageKey } = describeAuthError(error);
       form.setError(field === 'email' ? field : 'root', { message: t(messageKey) });
     }

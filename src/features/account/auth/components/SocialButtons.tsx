@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -44,6 +45,7 @@ export function SocialButtons({ providers, onSubmit }: SocialButtonsProps): Reac
       const identity = await requestSocialIdentity(socialSignIn, provider);
       if (identity) await onSubmit(identity);
     } catch (error) {
+      reportError('signInWithProvider', error);
       const { field, messageKey } = describeAuthError(error);
       // The auth service reports a refused token like a wrong password.
       setErrorKey(field === 'password' ? 'auth.errors.unknown' : messageKey);

@@ -1,3 +1,4 @@
+import { createErrorReporter } from '@/diagnostics';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -21,7 +22,7 @@ export function AppLock({ children }: { children: (isLocked: boolean) => ReactNo
     if (!isEnabled) return undefined;
     // Where the system refuses the protection, `PrivacyCover` still hides the content.
     const setProtection = (isProtected: boolean): void =>
-      void screenPrivacy.setAppSwitcherProtection(isProtected).catch(() => undefined);
+      void screenPrivacy.setAppSwitcherProtection(isProtected).catch(createErrorReporter('setAppSwitcherProtection'));
     const stopLocking = controller.startLocking();
     setProtection(true);
     return () => {

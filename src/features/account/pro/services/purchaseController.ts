@@ -1,3 +1,4 @@
+import { createErrorReporter, reportError } from '@/diagnostics';
 import { ApiError } from '@safi/core/api';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -31,7 +32,8 @@ export function isInProgress(outcome: PurchaseOutcome | undefined): boolean {
   return outcome === 'unverified' || outcome === 'pending';
 }
 
-function getPurchaseFailure(error: unknown): PurchaseOutcome {
+function handlePurchaseError(error: unknown): PurchaseOutcome {
+  reportError('buyProduct', error);
   const code = error instanceof ApiError ? error.code : undefined;
   if (code === 'network') return 'offline';
   if (code === 'unauthenticated') return 'signInExpired';
@@ -89,7 +91,7 @@ export function createPurchaseController(
 
   async function submitUnfinishedPurchases(): Promise<void> {
     // An unreachable store keeps its purchases for the next attempt.
-    const purchases = await billing.getPurchases().catch(() => undefined);
+    const purchases = await billing.getPurchases().catch(createErrorReporter('getPurchases'));
     if (!purchases) return;
 
     // A store notification can complete the purchase in progress, which the store then lists as finished.
@@ -110,9 +112,10 @@ export function createPurchaseController(
 
   return {
     state,
-    buyProduct: (productId) => runOperation('buy', () => buyProduct(productId).catch(getPurchaseFailure)),
-    switchProduct: (productId) => runOperation('switch', () => switchProduct(productId).catch(getPurchaseFailure)),
-    restorePurchases: () => runOperation('restore', () => restorePurchases().catch(() => 'restoreFailed')),
+    buyProduct: (productId) => runOperation('buy', () => buyProduct(productId).catch(handlePurchaseError)),
+    switchProduct: (productId) => runOperation('switch', () => switchProduct(productId).catch(handlePurchaseError)),
+    restorePurchases: () =>
+      runOperation('restore', () => restorePurchases().catch(createErrorReporter('restorePurchases', 'restoreFailed'))),
     submitUnfinishedPurchases: () => mutex.runExclusive(submitUnfinishedPurchases),
     dismissOutcome() {
       if (!isInProgress(state.getState().outcome)) state.setState({ outcome: undefined });

@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import { ApiError } from '@safi/core/api';
 
 import type { Billing, StorePurchase } from '@/services/billing';
@@ -23,6 +24,7 @@ async function submitPurchase(
     if (state === 'unfinished') await billing.finishPurchase(id);
     return isActive ? 'succeeded' : 'noPurchase';
   } catch (error) {
+    reportError('verifyPurchase', error);
     const code = error instanceof ApiError ? error.code : undefined;
     if (code === 'purchaseOwnedByOtherAccount') return 'otherAccount';
     return code === 'invalidPurchase' ? 'invalid' : 'unverified';

@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import { planAutoPost } from '@safi/core/capture';
 import type { Capture } from '@safi/core/records';
 import { useEffect, useEffectEvent, useRef } from 'react';
@@ -23,7 +24,8 @@ export function useAutoPost(onProcessed: (postedCaptures: Capture[]) => void): v
   const processCaptures = useEffectEvent(async () => {
     try {
       onProcessed(await commitCapturePlan(store, (data) => planAutoPost(data, clock.getNow())));
-    } catch {
+    } catch (error) {
+      reportError('autoPostCaptures', error);
       if (!store.isClosed()) showToast({ message: t('inbox.errors.autoPostFailed'), kind: 'error' });
     }
   });

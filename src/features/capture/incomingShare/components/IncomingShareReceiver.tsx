@@ -1,3 +1,4 @@
+import { createErrorReporter } from '@/diagnostics';
 import { Mutex } from 'async-mutex';
 import { useEffect, type ReactNode } from 'react';
 
@@ -12,7 +13,7 @@ export function IncomingShareReceiver(): ReactNode {
     const mutex = new Mutex();
     function receiveShares(): void {
       // After a failed write the system still has the share, and the next activation retries.
-      void Promise.allSettled([mutex.runExclusive(() => holdIncomingShares(services))]);
+      mutex.runExclusive(() => holdIncomingShares(services)).catch(createErrorReporter('holdIncomingShares'));
     }
     receiveShares();
     return services.appLifecycle.subscribeToState((state) => {

@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 
 import { showToast } from '@/components';
@@ -37,7 +38,8 @@ export function IncomingShareTasks({ isLocked }: { isLocked: boolean }): ReactNo
   const startDelivery = useEffectEvent((share: HeldShare) => {
     if (activeShareId.current === share.id) return;
     activeShareId.current = share.id;
-    deliverShare(share).catch(() => {
+    deliverShare(share).catch((error: unknown) => {
+      reportError('deliverShare', error);
       activeShareId.current = undefined;
       showToast({ kind: 'error', message: t('captureSetup.saveFailed') });
     });

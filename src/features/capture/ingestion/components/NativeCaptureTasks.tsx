@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import { useIsRestoring } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
@@ -62,7 +63,12 @@ export function NativeCaptureTasks(): ReactNode {
     if (!context.store.isClosed()) showToast({ kind: 'error', message: t('captureSetup.saveFailed') });
   }
 
-  const scheduleSynchronization = useEffectEvent(() => void mutex.runExclusive(synchronizeCapture).catch(showFailure));
+  const scheduleSynchronization = useEffectEvent(() => {
+    mutex.runExclusive(synchronizeCapture).catch((error: unknown) => {
+      reportError('synchronizeCapture', error);
+      showFailure();
+    });
+  });
 
   useEffect(() => {
     if (isRestoringPatterns) return;

@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import { ApiError, INTAKE_TEST_TEXT } from '@safi/core/api';
 import { useEffect, useState } from 'react';
 
@@ -73,6 +74,7 @@ export function useIntakeToken(): IntakeToken {
       const { status } = await serverFunctions.postToIntake(token, { text: INTAKE_TEST_TEXT });
       return OUTCOME_BY_HTTP_STATUS[status] ?? 'unknown';
     } catch (error) {
+      reportError('sendIntakeTest', error);
       return error instanceof ApiError && error.code === 'network' ? 'offline' : 'unknown';
     }
   }

@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services/services';
 import { drainQueue } from '../../ingestion/drainQueue';
@@ -19,7 +20,8 @@ export function useQueueTest(): () => Promise<TestOutcome> {
       await drainQueue(context, queue);
       const remainingIds = await queue.listEntryIds(context.store.userId);
       return remainingIds.includes(entryId) ? 'unknown' : 'passed';
-    } catch {
+    } catch (error) {
+      reportError('sendQueueTest', error);
       return 'unknown';
     }
   };

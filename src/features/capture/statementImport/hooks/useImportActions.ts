@@ -1,3 +1,4 @@
+import { createErrorReporter } from '@/diagnostics';
 import { CommonActions, type NavigationAction, type NavigationState } from '@react-navigation/native';
 import { getLayoutKey, planPreviewedImport, planUndoImport, type PastImport } from '@safi/core/capture';
 
@@ -52,9 +53,9 @@ export function useImportActions(): ImportActions {
     await store.commitPersonalChanges((data) => planPreviewedImport(data, preview, clock.getNow()));
     const layout = { walletId: preview.target.wallet.id, layoutKey: getLayoutKey(table), settings };
     // The rows are saved. If this write fails, the next import only repeats its questions.
-    await Promise.allSettled([
-      rememberedLayouts.updateValue(storage, store.userId, (layouts) => addLayout(layouts, layout)),
-    ]);
+    await rememberedLayouts
+      .updateValue(storage, store.userId, (layouts) => addLayout(layouts, layout))
+      .catch(createErrorReporter('saveStatementLayout'));
     closeFile();
     navigation.navigate('ReviewInbox');
     showToast({

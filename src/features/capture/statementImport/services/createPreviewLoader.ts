@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import {
   AmbiguityError,
   assertStatementSize,
@@ -95,8 +96,9 @@ export function createPreviewLoader(
       return { status: 'ready', table, preview, settings };
     } catch (error) {
       if (error instanceof AmbiguityError) return { status: 'question', question: error.question, table };
-      if (error instanceof StatementError) return { status: 'refused', reason: error.reason };
-      throw error;
+      if (!(error instanceof StatementError)) throw error;
+      reportError('readStatement', error);
+      return { status: 'refused', reason: error.reason };
     }
   };
 }

@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import { planMergeOccurrences } from '@safi/core/capture';
 import { planCatchUp } from '@safi/core/plans';
 import type { AccountData } from '@safi/core/records';
@@ -28,7 +29,8 @@ export function useCatchUp({ ledger, recurringRules, transactions, wallets }: Ac
           return latestData ? planChanges(latestData, clock.getNow()) : [];
         });
       }
-    } catch {
+    } catch (error) {
+      reportError('postRecurringRules', error);
       if (!store.isClosed()) showToast({ message: t('recurring.errors.catchUpFailed'), kind: 'error' });
     }
   });

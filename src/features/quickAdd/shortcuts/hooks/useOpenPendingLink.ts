@@ -1,3 +1,4 @@
+import { reportError } from '@/diagnostics';
 import { CommonActions, StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 
@@ -32,8 +33,9 @@ export function useOpenPendingLink(isLocked: boolean): void {
   useEffect(() => {
     if (!destination || isLocked) return;
     usePendingLink.setState({ destination: undefined });
-    openDestination(store, destination).catch(() =>
-      showToast({ message: t('common.errors.actionFailed'), kind: 'error' }),
-    );
+    openDestination(store, destination).catch((error: unknown) => {
+      reportError('openLinkDestination', error);
+      showToast({ message: t('common.errors.actionFailed'), kind: 'error' });
+    });
   }, [store, t, destination, isLocked]);
 }

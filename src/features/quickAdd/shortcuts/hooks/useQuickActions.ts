@@ -1,3 +1,4 @@
+import { createErrorReporter } from '@/diagnostics';
 import { useEffect } from 'react';
 
 import { useTranslation } from '@/i18n';
@@ -10,6 +11,6 @@ export function useQuickActions(): void {
   const { t } = useTranslation();
 
   useEffect(() => {
-    quickActions.setActions(listQuickActions(t)).catch(() => undefined);
+    quickActions.setActions(listQuickActions(t)).catch(createErrorReporter('setQuickActions'));
   }, [quickActions, t]);
 }

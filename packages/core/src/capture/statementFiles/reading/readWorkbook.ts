@@ -26,7 +26,8 @@ function parseWorkbook(content: Uint8Array | string): WorkBook {
       sheetRows: MAX_SHEET_ROW_COUNT + 1,
     });
   } catch (error) {
-    throw new StatementError(/password|encrypt/i.test(String(error)) ? 'encryptedWorkbook' : 'corrupt');
+    const reason = /password|encrypt/i.test(String(error)) ? 'encryptedWorkbook' : 'corrupt';
+    throw new StatementError(reason, undefined, { cause: error });
   }
 }
 

@@ -34,7 +34,7 @@ async function readTextItems(pdf: PdfDocument, pageNumber: number): Promise<Text
 
 export async function readPdf(bytes: Uint8Array, { password, onProgress }: ReadOptions): Promise<Sheet> {
   function refuseFile(error: Error): never {
-    if (error.name !== 'PasswordException') throw new StatementError('corrupt');
+    if (error.name !== 'PasswordException') throw new StatementError('corrupt', undefined, { cause: error });
     throw new StatementError(password ? 'passwordIncorrect' : 'passwordRequired');
   }
 
