@@ -122,11 +122,32 @@ service cloud.firestore {
         || record.diff(stored).affectedKeys().hasOnly(['syncedAt']);
     }
 
-    // Only the creator of a record changes it, and `createdBy` never changes.
+    // An older app would drop the fields that it does not know. Version 1 has no `schemaVersion`.
+    function keepsSchemaVersion(record, stored) {
+      return record.get('schemaVersion', 1) >= stored.get('schemaVersion', 1);
+    }
+
+    // A clock that is ahead would win every conflict. 300000 is `MAX_CLOCK_SKEW_MS`.
+    function isWithinClockSkew(record, instant) {
+      return record.updatedAt <= instant + 300000;
+    }
+
+    // Only the creator of a record changes it. A stored record that is dated in the future stays editable.
+    function canReplaceRecord(record, stored) {
+      return stored.createdBy == request.auth.uid && isCurrentVersion(record, stored) && keepsSchemaVersion(record, stored)
+        && (isWithinClockSkew(record, request.time.toMillis()) || isWithinClockSkew(record, stored.updatedAt));
+    }
+
     function isSyncWrite(recordId) {
-      return isOwnRecord(request.resource.data, recordId)
-        && (resource == null
-          || (resource.data.createdBy == request.auth.uid && isCurrentVersion(request.resource.data, resource.data)));
+      let record = request.resource.data;
+      return isOwnRecord(record, recordId)
+        && (resource == null ? isWithinClockSkew(record, request.time.toMillis()) : canReplaceRecord(record, resource.data));
+    }
+
+    // A phone learns the server's time by writing this document and reading it back.
+    match /users/{userId}/serverTime/latest {
+      allow get: if isUser(userId);
+      allow create, update: if isUser(userId) && request.resource.data == {'syncedAt': request.time};
     }
 
     function isValidUsersPinnedTools(value) {
@@ -135,12 +156,13 @@ service cloud.firestore {
     }
 
     function isValidUsers(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted email displayName language country createdAt autoPost biometricLock isBriefEnabled briefTime pinnedTools syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion email displayName language country createdAt autoPost biometricLock isBriefEnabled briefTime pinnedTools syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.email.matches("(?s:.){0,320}")
         && value.displayName.matches("(?s:.){0,120}")
         && value.language.matches("en|ar")
@@ -172,12 +194,13 @@ service cloud.firestore {
     }
 
     function isValidLedgers(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ownerId memberIds memberNames isShared name currency timeZone monthStartDay syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ownerId memberIds memberNames isShared name currency timeZone monthStartDay syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.ownerId.matches("^[^/]{1,200}$")
         && isValidLedgersMemberIds(value.memberIds)
         && ("memberNames" in value ? isValidLedgersMemberNames(value.memberNames) : true)
@@ -198,122 +221,12 @@ service cloud.firestore {
       allow list: if isUser(resource.data.id);
     }
 
-    function isValidCapturesParsedBilled(value) {
-      return value.keys().hasOnly("amountMinor currency".split(" "))
-        && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
-        && value.currency.matches("^[A-Z]{3}$");
-    }
-
-    function isValidCapturesParsedFee(value) {
-      return value.keys().hasOnly("amountMinor currency".split(" "))
-        && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
-        && value.currency.matches("^[A-Z]{3}$");
-    }
-
-    function isValidCapturesParsedBalance(value) {
-      return value.keys().hasOnly("amountMinor currency".split(" "))
-        && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
-        && value.currency.matches("^[A-Z]{3}$");
-    }
-
-    function isValidCapturesParsedAvailableLimit(value) {
-      return value.keys().hasOnly("amountMinor currency".split(" "))
-        && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
-        && value.currency.matches("^[A-Z]{3}$");
-    }
-
-    function isValidCapturesParsedCreditLimit(value) {
-      return value.keys().hasOnly("amountMinor currency".split(" "))
-        && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
-        && value.currency.matches("^[A-Z]{3}$");
-    }
-
-    function isValidCapturesParsedSpansItem(value) {
-      return value.keys().hasOnly("field start end".split(" "))
-        && value.field.matches("amount|billed|fee|last4|merchant|balance|availableLimit|reference|time")
-        && value.start is int && value.start >= 0
-        && value.end is int && value.end >= 0;
-    }
-
-    function isValidCapturesParsedSpans(value) {
-      return value is list && value.size() <= 12
-        && (value.size() <= 0 || isValidCapturesParsedSpansItem(value[0]))
-        && (value.size() <= 1 || isValidCapturesParsedSpansItem(value[1]));
-    }
-
     function isValidCapturesParsed(value) {
-      return value.keys().hasOnly("direction type amountMinor currency billed fee last4 counterpartLast4 merchant balance availableLimit creditLimit reference occurredAt institutionId categoryId isRefund isCardRepayment isCashDeposit isBareDebit isCreditCard isDebitCard isHold isDirectionUnsure spans".split(" "))
-        && value.direction.matches("debit|credit")
-        && value.type.matches("expense|income|transfer|topup|atm")
-        && value.amountMinor is int && value.amountMinor >= 1 && value.amountMinor <= 99999999999999
-        && value.currency.matches("^[A-Z]{3}$")
-        && ("billed" in value ? isValidCapturesParsedBilled(value.billed) : true)
-        && ("fee" in value ? isValidCapturesParsedFee(value.fee) : true)
-        && ("last4" in value ? value.last4.matches("^\\d{2,4}$") : true)
-        && ("counterpartLast4" in value ? value.counterpartLast4.matches("^\\d{2,4}$") : true)
-        && value.get("merchant", "x").matches("(?s:.){1,120}")
-        && ("balance" in value ? isValidCapturesParsedBalance(value.balance) : true)
-        && ("availableLimit" in value ? isValidCapturesParsedAvailableLimit(value.availableLimit) : true)
-        && ("creditLimit" in value ? isValidCapturesParsedCreditLimit(value.creditLimit) : true)
-        && value.get("reference", "x").matches("(?s:.){1,120}")
-        && ("occurredAt" in value ? value.occurredAt is int && value.occurredAt >= 0 && value.occurredAt <= 253370764800000 : true)
-        && ("institutionId" in value ? value.institutionId.matches("^[^/]{1,200}$") : true)
-        && ("categoryId" in value ? value.categoryId.matches("^[^/]{1,200}$") : true)
-        && value.get("isRefund", false) is bool
-        && value.get("isCardRepayment", false) is bool
-        && value.get("isCashDeposit", false) is bool
-        && value.get("isBareDebit", false) is bool
-        && value.get("isCreditCard", false) is bool
-        && value.get("isDebitCard", false) is bool
-        && value.get("isHold", false) is bool
-        && value.get("isDirectionUnsure", false) is bool
-        && isValidCapturesParsedSpans(value.spans);
-    }
-
-    function isValidCapturesNoticeBalance(value) {
-      return value.keys().hasOnly("amountMinor currency".split(" "))
-        && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
-        && value.currency.matches("^[A-Z]{3}$");
-    }
-
-    function isValidCapturesNoticeAvailableLimit(value) {
-      return value.keys().hasOnly("amountMinor currency".split(" "))
-        && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
-        && value.currency.matches("^[A-Z]{3}$");
-    }
-
-    function isValidCapturesNoticeCreditLimit(value) {
-      return value.keys().hasOnly("amountMinor currency".split(" "))
-        && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
-        && value.currency.matches("^[A-Z]{3}$");
-    }
-
-    function isValidCapturesNoticeTotal(value) {
-      return value.keys().hasOnly("amountMinor currency".split(" "))
-        && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
-        && value.currency.matches("^[A-Z]{3}$");
-    }
-
-    function isValidCapturesNoticeMinimum(value) {
-      return value.keys().hasOnly("amountMinor currency".split(" "))
-        && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
-        && value.currency.matches("^[A-Z]{3}$");
+      return value.keys().hasOnly("direction type amountMinor currency billed fee last4 counterpartLast4 merchant balance availableLimit creditLimit reference occurredAt institutionId categoryId isRefund isCardRepayment isCashDeposit isBareDebit isCreditCard isDebitCard isHold isDirectionUnsure spans".split(" "));
     }
 
     function isValidCapturesNotice(value) {
-      return value.keys().hasOnly("kind last4 institutionId isCreditCard balance availableLimit creditLimit total minimum dueDate merchant occurredAt".split(" "))
-        && value.kind.matches("balance|cardStatement|dueNotice")
-        && ("last4" in value ? value.last4.matches("^\\d{2,4}$") : true)
-        && ("institutionId" in value ? value.institutionId.matches("^[^/]{1,200}$") : true)
-        && value.get("isCreditCard", false) is bool
-        && ("balance" in value ? isValidCapturesNoticeBalance(value.balance) : true)
-        && ("availableLimit" in value ? isValidCapturesNoticeAvailableLimit(value.availableLimit) : true)
-        && ("creditLimit" in value ? isValidCapturesNoticeCreditLimit(value.creditLimit) : true)
-        && ("total" in value ? isValidCapturesNoticeTotal(value.total) : true)
-        && ("minimum" in value ? isValidCapturesNoticeMinimum(value.minimum) : true)
-        && ("dueDate" in value ? value.dueDate.matches("^\\d{4}-\\d{2}-\\d{2}$") : true)
-        && value.get("merchant", "x").matches("(?s:.){1,120}")
-        && ("occurredAt" in value ? value.occurredAt is int && value.occurredAt >= 0 && value.occurredAt <= 253370764800000 : true);
+      return value.keys().hasOnly("kind last4 institutionId isCreditCard balance availableLimit creditLimit total minimum dueDate merchant occurredAt".split(" "));
     }
 
     function isValidCapturesPreviousMovement(value) {
@@ -339,12 +252,13 @@ service cloud.firestore {
     }
 
     function isValidCaptures(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted channel rawText sender receivedAt deviceSource importId parsed notice confidence state duplicateOfId walletId transactionId previousMovement isAutoPostBlocked isMatchRejected isSenderUnconfirmed hasServerCopy countsTowardQuota quotaMonth syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion channel rawText sender receivedAt deviceSource importId parsed notice confidence state duplicateOfId walletId transactionId previousMovement isAutoPostBlocked isMatchRejected isSenderUnconfirmed hasServerCopy countsTowardQuota quotaMonth syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.channel.matches("sms|notification|share|import")
         && value.rawText is string && value.rawText.size() >= 1 && value.rawText.size() <= 8000
         && value.sender.matches("(?s:.){0,120}")
@@ -374,12 +288,13 @@ service cloud.firestore {
     }
 
     function isValidMerchantRules(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted merchantKey merchant displayName categoryId walletId isOwnName syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion merchantKey merchant displayName categoryId walletId isOwnName syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.merchantKey.matches("(?s:.){1,120}")
         && value.get("merchant", "x").matches("(?s:.){1,120}")
         && value.get("displayName", "x").matches("(?s:.){1,120}")
@@ -395,12 +310,13 @@ service cloud.firestore {
     }
 
     function isValidMatchAnswers(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted kind verdict targetId label captureId syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion kind verdict targetId label captureId syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.kind.matches("ownName|duplicate|transfer|repaymentSource|direction|wallet|scheduled|loan")
         && value.verdict.matches("same|separate")
         && ("targetId" in value ? value.targetId.matches("^[^/]{1,200}$") : true)
@@ -415,12 +331,13 @@ service cloud.firestore {
     }
 
     function isValidSenderFormats(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted sender amountPrefix amountIndex merchantPrefix merchantIndex merchantSuffix wordingHash currency type direction syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion sender amountPrefix amountIndex merchantPrefix merchantIndex merchantSuffix wordingHash currency type direction syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.sender.matches("(?s:.){0,120}")
         && value.amountPrefix.matches("(?s:.){0,120}")
         && value.amountIndex is int && value.amountIndex >= 0
@@ -440,12 +357,13 @@ service cloud.firestore {
     }
 
     function isValidSenderDecisions(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted status sender syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion status sender syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.status.matches("confirmed|muted")
         && value.get("sender", "x").matches("(?s:.){1,120}");
     }
@@ -457,12 +375,13 @@ service cloud.firestore {
     }
 
     function isValidNormalMerchants(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted merchantKey name syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion merchantKey name syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.merchantKey.matches("(?s:.){1,120}")
         && value.name.matches("(?s:.){1,120}");
     }
@@ -474,12 +393,13 @@ service cloud.firestore {
     }
 
     function isValidActiveDays(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
-        && value.deleted is bool;
+        && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true);
     }
 
     match /users/{userId}/activeDays/{recordId} {
@@ -511,12 +431,13 @@ service cloud.firestore {
     }
 
     function isValidWallets(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId name type currency openingBalanceMinor openingBalanceAt senderPatterns last4 archived country institutionId units unitHistory karat syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId name type currency openingBalanceMinor openingBalanceAt senderPatterns last4 archived country institutionId units unitHistory karat syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.ledgerId.matches("^[^/]{1,200}$")
         && value.name.matches("(?s:.){1,120}")
         && value.type.matches("cash|bank|card|mobile|gold|silver|shares|fund")
@@ -539,17 +460,9 @@ service cloud.firestore {
         && isValidWallets(request.resource.data);
     }
 
-    function isValidTransactionsSplitsItem(value) {
-      return value.keys().hasOnly("categoryId amountMinor".split(" "))
-        && value.categoryId.matches("^[^/]{1,200}$")
-        && value.amountMinor is int && value.amountMinor >= 1 && value.amountMinor <= 99999999999999;
-    }
-
     function isValidTransactionsSplits(value) {
       return value is list && value.size() <= 10
-        && value.size() >= 2
-        && isValidTransactionsSplitsItem(value[0])
-        && isValidTransactionsSplitsItem(value[1]);
+        && value.size() >= 2;
     }
 
     function isValidTransactionsMatchedCaptureIds(value) {
@@ -566,12 +479,13 @@ service cloud.firestore {
     }
 
     function isValidTransactions(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor feeMinor fxRate fxCurrency counterpartWalletId counterpartAmountMinor isOwnTransfer merchant note reference isRefund refundOfId isExcludedFromBudget isDoubleChargeDismissed splits captureId matchedCaptureIds link isMatchRejected ruleEditedAt installmentPlanId tripId receiptPath receiptSourceId warrantyUntil syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor feeMinor fxRate fxCurrency counterpartWalletId counterpartAmountMinor isOwnTransfer merchant note reference isRefund refundOfId isExcludedFromBudget isDoubleChargeDismissed splits captureId matchedCaptureIds link isMatchRejected ruleEditedAt installmentPlanId tripId receiptPath receiptSourceId warrantyUntil syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.ledgerId.matches("^[^/]{1,200}$")
         && value.walletId.matches("^[^/]{1,200}$")
         && value.type.matches("expense|income|transfer|topup|atm|adjustment")
@@ -617,12 +531,13 @@ service cloud.firestore {
     }
 
     function isValidCategories(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId name nameAr icon tint kind archived syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId name nameAr icon tint kind archived syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.ledgerId.matches("^[^/]{1,200}$")
         && value.name.matches("(?s:.){1,120}")
         && value.nameAr.matches("(?s:.){1,120}")
@@ -639,12 +554,13 @@ service cloud.firestore {
     }
 
     function isValidBudgets(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId categoryId monthlyLimitMinor currency startDate syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId categoryId monthlyLimitMinor currency startDate syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.ledgerId.matches("^[^/]{1,200}$")
         && ("categoryId" in value ? value.categoryId.matches("^[^/]{1,200}$") : true)
         && value.monthlyLimitMinor is int && value.monthlyLimitMinor >= 0 && value.monthlyLimitMinor <= 99999999999999
@@ -659,12 +575,13 @@ service cloud.firestore {
     }
 
     function isValidRates(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId asset currency price date source syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId asset currency price date source syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.ledgerId.matches("^[^/]{1,200}$")
         && value.asset.matches("^[^/]{1,200}$")
         && value.currency.matches("^[A-Z]{3}$")
@@ -697,12 +614,13 @@ service cloud.firestore {
     }
 
     function isValidRecurringRules(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId name template frequency interval startDate anchorDay nextDate skippedDates waitsForBank hasVaryingAmount status editedAt syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId name template frequency interval startDate anchorDay nextDate skippedDates waitsForBank hasVaryingAmount status editedAt syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.ledgerId.matches("^[^/]{1,200}$")
         && value.name.matches("(?s:.){1,120}")
         && isValidRecurringRulesTemplate(value.template)
@@ -725,12 +643,13 @@ service cloud.firestore {
     }
 
     function isValidSubscriptionDismissals(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId dismissedAt syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId dismissedAt syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.ledgerId.matches("^[^/]{1,200}$")
         && value.dismissedAt is int && value.dismissedAt >= 0 && value.dismissedAt <= 253370764800000;
     }
@@ -742,12 +661,13 @@ service cloud.firestore {
     }
 
     function isValidInstallmentPlans(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId name purchaseId principalMinor currency categoryId feeMinor walletId paymentCount priorPaymentCount startDate anchorDay syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId name purchaseId principalMinor currency categoryId feeMinor walletId paymentCount priorPaymentCount startDate anchorDay syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.ledgerId.matches("^[^/]{1,200}$")
         && value.name.matches("(?s:.){1,120}")
         && ("purchaseId" in value ? value.purchaseId.matches("^[^/]{1,200}$") : true)
@@ -769,12 +689,13 @@ service cloud.firestore {
     }
 
     function isValidTrips(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId name startDate endDate currency syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId name startDate endDate currency syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.ledgerId.matches("^[^/]{1,200}$")
         && value.name.matches("(?s:.){1,120}")
         && value.startDate.matches("^\\d{4}-\\d{2}-\\d{2}$")
@@ -789,12 +710,13 @@ service cloud.firestore {
     }
 
     function isValidGoals(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId name currency createdAt targetMinor dueDate icon tint syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId name currency createdAt targetMinor dueDate icon tint syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.ledgerId.matches("^[^/]{1,200}$")
         && value.name.matches("(?s:.){1,120}")
         && value.currency.matches("^[A-Z]{3}$")
@@ -812,12 +734,13 @@ service cloud.firestore {
     }
 
     function isValidDebts(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId name currency createdAt direction dueDate note syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId name currency createdAt direction dueDate note syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.ledgerId.matches("^[^/]{1,200}$")
         && value.name.matches("(?s:.){1,120}")
         && value.currency.matches("^[A-Z]{3}$")
@@ -834,12 +757,13 @@ service cloud.firestore {
     }
 
     function isValidPlanEntries(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId planId amountMinor occurredAt note isWriteOff syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId planId amountMinor occurredAt note isWriteOff syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.ledgerId.matches("^[^/]{1,200}$")
         && value.planId.matches("^[^/]{1,200}$")
         && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
@@ -860,12 +784,13 @@ service cloud.firestore {
     }
 
     function isValidCircles(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId name currency createdAt memberCount contributionMinor startDate payoutMonth skipsOwnContribution priorPaymentCount hasPriorPayout walletId organizerName memberNames syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId name currency createdAt memberCount contributionMinor startDate payoutMonth skipsOwnContribution priorPaymentCount hasPriorPayout walletId organizerName memberNames syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.ledgerId.matches("^[^/]{1,200}$")
         && value.name.matches("(?s:.){1,120}")
         && value.currency.matches("^[A-Z]{3}$")
@@ -915,12 +840,13 @@ service cloud.firestore {
     }
 
     function isValidZakatWorksheets(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId amountOverrides metalOverrides reminderStartDate syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId amountOverrides metalOverrides reminderStartDate syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.ledgerId.matches("^[^/]{1,200}$")
         && isValidZakatWorksheetsAmountOverrides(value.amountOverrides)
         && isValidZakatWorksheetsMetalOverrides(value.metalOverrides)
@@ -952,12 +878,13 @@ service cloud.firestore {
     }
 
     function isValidIncomeSplits(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted ledgerId percents needsCategoryIds monthlyIncome returnPercent inflationPercent syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId percents needsCategoryIds monthlyIncome returnPercent inflationPercent syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.ledgerId.matches("^[^/]{1,200}$")
         && isValidIncomeSplitsPercents(value.percents)
         && isValidIncomeSplitsNeedsCategoryIds(value.needsCategoryIds)

@@ -11,9 +11,30 @@ function isCurrentVersion(record, stored) {
     || record.diff(stored).affectedKeys().hasOnly(['syncedAt']);
 }
 
-// Only the creator of a record changes it, and `createdBy` never changes.
+// An older app would drop the fields that it does not know. Version 1 has no `schemaVersion`.
+function keepsSchemaVersion(record, stored) {
+  return record.get('schemaVersion', 1) >= stored.get('schemaVersion', 1);
+}
+
+// A clock that is ahead would win every conflict. 300000 is `MAX_CLOCK_SKEW_MS`.
+function isWithinClockSkew(record, instant) {
+  return record.updatedAt <= instant + 300000;
+}
+
+// Only the creator of a record changes it. A stored record that is dated in the future stays editable.
+function canReplaceRecord(record, stored) {
+  return stored.createdBy == request.auth.uid && isCurrentVersion(record, stored) && keepsSchemaVersion(record, stored)
+    && (isWithinClockSkew(record, request.time.toMillis()) || isWithinClockSkew(record, stored.updatedAt));
+}
+
 function isSyncWrite(recordId) {
-  return isOwnRecord(request.resource.data, recordId)
-    && (resource == null
-      || (resource.data.createdBy == request.auth.uid && isCurrentVersion(request.resource.data, resource.data)));
+  let record = request.resource.data;
+  return isOwnRecord(record, recordId)
+    && (resource == null ? isWithinClockSkew(record, request.time.toMillis()) : canReplaceRecord(record, resource.data));
+}
+
+// A phone learns the server's time by writing this document and reading it back.
+match /users/{userId}/serverTime/latest {
+  allow get: if isUser(userId);
+  allow create, update: if isUser(userId) && request.resource.data == {'syncedAt': request.time};
 }

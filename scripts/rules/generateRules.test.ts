@@ -17,3 +17,19 @@ test.each([
 ])('refuses %s and names the field', (_, body, expectedMessage) => {
   expect(() => generateRules({ notes: { scope: 'user', schema: z.object({ body }) } })).toThrow(expectedMessage);
 });
+
+describe('a record with more values than the rules can check', () => {
+  const largeMap = z.object(
+    Object.fromEntries(Array.from({ length: 80 }, (_, index) => [`flag${index}`, z.boolean()])),
+  );
+  const schema = z.object({ largeMap, smallMap: z.object({ isPinned: z.boolean() }) });
+  const rules = generateRules({ notes: { scope: 'user', schema } });
+
+  test('loses the nested checks of its largest map', () => {
+    expect(rules).not.toContain('value.flag0 is bool');
+  });
+
+  test('keeps the nested checks that fit', () => {
+    expect(rules).toContain('value.isPinned is bool');
+  });
+});

@@ -1,7 +1,7 @@
 // Firestore evaluates at most 1,000 expressions for one write, and counts every operator, name and literal.
 // Each check therefore takes its cheapest form. test/rules writes the largest record of every collection.
 
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import {
   findValidDefault,
@@ -10,6 +10,7 @@ import {
   getStringPattern,
   type JsonSchema,
 } from './generateScalarCheck';
+import { MAX_CHECKED_ITEM_COUNT, selectCheckedSchema } from './selectCheckedSchema';
 
 /** A rules expression, with the source of the functions that it calls. */
 interface Condition {
@@ -17,8 +18,6 @@ interface Condition {
   functions?: string[];
 }
 
-/** Rules have no loops, and ten maps would exceed the limit. The app validates every item that it pulls. */
-export const MAX_CHECKED_ITEM_COUNT = 2;
 const UNIT_SEPARATOR = '\u001f';
 
 function toPascalCase(name: string): string {
@@ -46,6 +45,8 @@ function generateListConditions({ items, minItems = 0, maxItems }: JsonSchema, n
     ...(minItems > 0 ? [{ expression: `value.size() >= ${minItems}` }] : []),
   ];
 
+  if (!items) return listConditions;
+
   const joinedCheck = generateJoinedItemsCheck(itemSchema);
   if (joinedCheck !== undefined) return [...listConditions, { expression: joinedCheck }];
 
@@ -66,11 +67,14 @@ function generateOptionalFieldCondition(schema: JsonSchema, field: string, name:
   return { ...condition, expression: `("${field}" in value ? ${condition.expression} : true)` };
 }
 
-function generateMapConditions({ properties, required = [] }: JsonSchema, name: string): Condition[] {
-  if (!properties) throw new Error(`${name}: an object needs fixed keys`);
-  const fields = Object.keys(properties);
+function generateMapConditions(
+  { properties = {}, propertyNames, required = [] }: JsonSchema,
+  name: string,
+): Condition[] {
+  const fields = (propertyNames as JsonSchema | undefined)?.enum ?? Object.keys(properties);
+  if (fields.length === 0) throw new Error(`${name}: an object needs fixed keys`);
 
-  const fieldConditions = fields
+  const fieldConditions = Object.keys(properties)
     .filter((field) => field !== 'syncedAt')
     .map((field) => {
       const fieldSchema = properties[field] as JsonSchema;
@@ -106,6 +110,7 @@ export function getValidatorName(collection: string): string {
  * A `refine` has no equivalent in rules and is skipped. `syncedAt` is allowed here and checked in rules/sync.rules.
  */
 export function generateValidators(collection: string, recordSchema: z.ZodObject): string[] {
-  const schema = z.toJSONSchema(recordSchema.safeExtend({ syncedAt: z.unknown() })) as JsonSchema;
+  const checkedSchema = selectCheckedSchema(recordSchema);
+  const schema = { ...checkedSchema, properties: { ...checkedSchema.properties, syncedAt: {} } };
   return [...new Set(generateCondition(schema, 'value', getValidatorName(collection)).functions)];
 }

@@ -1,8 +1,7 @@
 import { COLLECTIONS, type CollectionName } from '@safi/core/records';
-import { z } from 'zod';
 
 import type { JsonSchema } from '../../scripts/rules/generateScalarCheck';
-import { MAX_CHECKED_ITEM_COUNT } from '../../scripts/rules/generateValidators';
+import { MAX_CHECKED_ITEM_COUNT, selectCheckedSchema } from '../../scripts/rules/selectCheckedSchema';
 import type { Fields } from './largestRecord';
 
 /** A copy of a valid value that violates one constraint. */
@@ -28,7 +27,7 @@ function listNumberViolations({ minimum = NaN, maximum = NaN, exclusiveMinimum, 
 }
 
 function listArrayViolations({ items, minItems }: JsonSchema, longestList: unknown[]): Violation[] {
-  const itemViolations = longestList.slice(0, MAX_CHECKED_ITEM_COUNT).flatMap((item, index) =>
+  const itemViolations = longestList.slice(0, items ? MAX_CHECKED_ITEM_COUNT : 0).flatMap((item, index) =>
     listViolations(items as JsonSchema, item).map(({ description, value }) => ({
       description: `${index} ${description}`,
       value: longestList.map((validItem, itemIndex) => (itemIndex === index ? value : validItem)),
@@ -67,7 +66,7 @@ function listViolations(schema: JsonSchema, validValue: unknown): Violation[] {
   }
 }
 
-/** Returns one invalid copy of `largestRecord` for each type, bound and pattern in the schema of `collection`. */
+/** Returns one invalid copy of `largestRecord` for each type, bound and pattern that the rules of `collection` check. */
 export function listRecordViolations(collection: CollectionName, largestRecord: Fields): Violation[] {
-  return listObjectViolations(z.toJSONSchema(COLLECTIONS[collection].schema) as JsonSchema, largestRecord);
+  return listObjectViolations(selectCheckedSchema(COLLECTIONS[collection].schema), largestRecord);
 }

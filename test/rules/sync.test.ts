@@ -1,6 +1,8 @@
-import { doc, serverTimestamp, writeBatch } from 'firebase/firestore';
+import { DAY_MS, MINUTE_MS } from '@safi/core/calendar';
+import { MAX_CLOCK_SKEW_MS } from '@safi/core/records';
+import { doc, getDoc, serverTimestamp, writeBatch } from 'firebase/firestore';
 
-import { buildDocument, isAllowed, setUpRulesEnvironment } from './rulesEnvironment';
+import { ACTORS, buildDocument, buildEntitlement, isAllowed, setUpRulesEnvironment } from './rulesEnvironment';
 
 const { getClient, seedDocuments, canWrite } = setUpRulesEnvironment('demo-rules-sync');
 
@@ -56,4 +58,70 @@ test("a member's batch of 25 transactions with every field stays within the limi
   }
 
   expect(await isAllowed(batch.commit())).toBe(true);
+});
+
+test.each([
+  [undefined, undefined, true],
+  [undefined, 2, true],
+  [2, 2, true],
+  [2, undefined, false],
+  [3, 2, false],
+])(
+  'over schemaVersion %s, a write of schemaVersion %s is allowed: %s',
+  async (storedVersion, schemaVersion, expected) => {
+    await seedDocuments(buildDocument('transactions', { schemaVersion: storedVersion }));
+
+    expect(await canWrite('owner', buildDocument('transactions', { schemaVersion, updatedAt: 2000 }))).toBe(expected);
+  },
+);
+
+describe('updatedAt in the future', () => {
+  const buildFutureWallet = (leadMs: number) => buildDocument('wallets', { updatedAt: Date.now() + leadMs });
+
+  test('is allowed within the clock skew', async () => {
+    expect(await canWrite('owner', buildFutureWallet(MAX_CLOCK_SKEW_MS - MINUTE_MS))).toBe(true);
+  });
+
+  test('is denied in a new record', async () => {
+    expect(await canWrite('owner', buildFutureWallet(MAX_CLOCK_SKEW_MS + MINUTE_MS))).toBe(false);
+  });
+
+  test('is denied in an edit', async () => {
+    await seedDocuments(buildDocument('wallets'));
+
+    expect(await canWrite('owner', buildFutureWallet(MAX_CLOCK_SKEW_MS + MINUTE_MS))).toBe(false);
+  });
+
+  test('is allowed in an edit of a record that is already in the future', async () => {
+    await seedDocuments(buildFutureWallet(DAY_MS));
+
+    expect(await canWrite('owner', buildFutureWallet(DAY_MS + 1))).toBe(true);
+  });
+});
+
+test("the costliest write, a member's tied edit that adds a trip under the owner's Pro, stays within the limit", async () => {
+  await seedDocuments(
+    buildEntitlement('member', -1),
+    buildDocument('transactions', { createdBy: 'member', tripId: undefined }),
+  );
+
+  expect(await canWrite('member', buildDocument('transactions', { createdBy: 'member', deviceId: 'phoneC' }))).toBe(
+    true,
+  );
+});
+
+describe('the server time document', () => {
+  const serverTime = { path: 'users/owner/serverTime/latest', record: {} };
+
+  test.each(ACTORS)('is written only by its owner: %s', async (actor) => {
+    expect(await canWrite(actor, serverTime)).toBe(actor === 'owner');
+  });
+
+  test.each(ACTORS)('is read only by its owner: %s', async (actor) => {
+    expect(await isAllowed(getDoc(doc(getClient(actor), serverTime.path)))).toBe(actor === 'owner');
+  });
+
+  test.each([{ syncedAt: new Date(0) }, { note: 'text' }])('refuses %j', async (record) => {
+    expect(await canWrite('owner', { ...serverTime, record })).toBe(false);
+  });
 });

@@ -3,6 +3,7 @@ import {
   applyChange,
   COLLECTIONS,
   getRecordPath,
+  migrateRecord,
   SERVER_DEVICE_ID,
   syncedRecordSchema,
   type CollectionName,
@@ -12,6 +13,8 @@ import {
 } from '@safi/core/records';
 
 import type { Database, DatabaseTransaction, DocumentReader } from './database';
+
+const existingRecordSchema = syncedRecordSchema.loose().optional();
 
 interface ServerAuthor {
   /** The user on whose behalf the server writes: the `createdBy` of a new record. */
@@ -26,9 +29,9 @@ export async function getRecord<Name extends CollectionName>(
   key: RecordAddress['record'],
   userId: string,
 ): Promise<RecordOf<Name> | undefined> {
-  const data = await reader.getDocument(getRecordPath({ collection, record: key }, userId));
+  const data = existingRecordSchema.parse(await reader.getDocument(getRecordPath({ collection, record: key }, userId)));
   if (!data || data.deleted) return undefined;
-  return COLLECTIONS[collection].schema.parse(data) as RecordOf<Name>;
+  return COLLECTIONS[collection].schema.parse(migrateRecord(collection, data)) as RecordOf<Name>;
 }
 
 /**
@@ -43,7 +46,7 @@ export async function commitServerChanges(
   const writes = await Promise.all(
     changes.map(async (change) => {
       const path = getRecordPath(change, author.userId);
-      const existingRecord = syncedRecordSchema.optional().parse(await transaction.getDocument(path));
+      const existingRecord = existingRecordSchema.parse(await transaction.getDocument(path));
       return { path, stored: applyChange(change, existingRecord, { ...author, deviceId: SERVER_DEVICE_ID }) };
     }),
   );

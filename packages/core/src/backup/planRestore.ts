@@ -2,6 +2,8 @@ import { hasPro } from '@safi/core/account';
 import type { Instant } from '@safi/core/calendar';
 import {
   getRecordPath,
+  getSchemaVersion,
+  overlayRecord,
   type AccountData,
   type RecordChange,
   type StoredRecord,
@@ -84,7 +86,8 @@ export function planRestore(backup: Backup, { data, records, now, restoresDelete
     const isUndeleted = outcome === 'deletedSince' && restoresDeleted;
     incrementCount(outcome);
     if (!isUndeleted && !WRITTEN_OUTCOMES.includes(outcome)) return;
-    changes.push({ ...allowed, updatedAt: isUndeleted ? now : allowed.record.updatedAt });
+    const restored = existing ? overlayRecord(allowed, existing.record, getSchemaVersion(allowed.record)) : allowed;
+    changes.push({ ...restored, updatedAt: isUndeleted ? now : allowed.record.updatedAt });
     recordsByPath.set(path, allowed);
   }
 

@@ -1,5 +1,13 @@
 import { mapInChunks, type Task } from '@safi/core/primitives';
-import { COLLECTION_NAMES, COLLECTIONS, type StoredRecord } from '@safi/core/records';
+import {
+  COLLECTION_NAMES,
+  COLLECTIONS,
+  getSchemaVersion,
+  isSyncedRecord,
+  migrateRecord,
+  SCHEMA_VERSION,
+  type StoredRecord,
+} from '@safi/core/records';
 import { buf as calculateCrc32 } from 'crc-32';
 import { strFromU8, unzipSync, type Unzipped } from 'fflate';
 import type { z } from 'zod';
@@ -59,7 +67,11 @@ function* parseRecords(entryName: string, bytes: Uint8Array): Task<StoredRecord[
   const strictSchema = schema.strict();
   const values: unknown = JSON.parse(strFromU8(bytes));
   if (!Array.isArray(values)) throw new BackupError('damaged');
-  const results = yield* mapInChunks(values, (value) => strictSchema.safeParse(value));
+  if (values.some((value) => isSyncedRecord(value) && getSchemaVersion(value) > SCHEMA_VERSION))
+    throw new BackupError('newerVersion');
+  const results = yield* mapInChunks(values, (value) =>
+    strictSchema.safeParse(isSyncedRecord(value) ? migrateRecord(collection, value) : value),
+  );
   const issues = results.flatMap(({ error }) => error?.issues ?? []);
   if (issues.length === 0) return results.map(({ data }) => ({ collection, record: data }) as StoredRecord);
   throw new BackupError(issues.every(({ code }) => code === 'unrecognized_keys') ? 'newerVersion' : 'damaged');

@@ -1,8 +1,16 @@
-import { COLLECTIONS, getPersonalLedgerId, type CollectionName, type StoredRecord } from '@safi/core/records';
+import {
+  COLLECTIONS,
+  getPersonalLedgerId,
+  isLocalOnlyRecord,
+  type CollectionName,
+  type StoredRecord,
+} from '@safi/core/records';
 
-/** Keeps what `userId` may write: no server-written record, no shared ledger's own document, nothing of another user. */
+/** Keeps what `userId` uploads: nothing local-only, server-written or of another user, and no shared ledger document. */
 export function selectBackupRecords(records: readonly StoredRecord[], userId: string): StoredRecord[] {
-  return records.filter(({ collection, record }) => {
+  return records.filter((storedRecord) => {
+    const { collection, record } = storedRecord;
+    if (isLocalOnlyRecord(storedRecord)) return false;
     if (collection === 'users') return record.id === userId;
     if (collection === 'ledgers') return record.id === getPersonalLedgerId(userId);
     return COLLECTIONS[collection].scope !== 'server' && record.createdBy === userId;

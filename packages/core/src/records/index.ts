@@ -8,6 +8,7 @@ export {
   type StoredRecord,
 } from './collections';
 export { deriveId } from './deriveId';
+export { isLocalOnlyRecord } from './localOnlyRecord';
 export { createMemoryAccount, type MemoryAccount } from './memoryAccount';
 export {
   createMonthPartition,
@@ -25,6 +26,7 @@ export {
   GENERATED_UPDATED_AT,
   isGeneratedRecord,
   isNewerRecord,
+  MAX_CLOCK_SKEW_MS,
   type ChangeAuthor,
   type Draft,
   type RecordChange,
@@ -110,3 +112,6 @@ export {
   type Wallet,
 } from './schemas/wallet';
 export type { MetalWeight, ZakatLineName, ZakatWorksheet } from './schemas/zakatWorksheet';
+export { isSyncedRecord, migrateRecord } from './versioning/migrateRecord';
+export { overlayRecord } from './versioning/overlayRecord';
+export { getSchemaVersion, SCHEMA_VERSION } from './versioning/schemaVersion';

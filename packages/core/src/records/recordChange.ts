@@ -1,11 +1,15 @@
-import { DAY_MS, type Instant } from '@safi/core/calendar';
+import { DAY_MS, MINUTE_MS, type Instant } from '@safi/core/calendar';
 
 import { COLLECTIONS, type CollectionName, type RecordOf, type StoredRecord } from './collections';
 import { getLocalOnlyFields } from './localOnlyRecord';
 import type { SyncedRecord } from './schemas/fields';
+import { overlayRecord } from './versioning/overlayRecord';
+import { SCHEMA_VERSION } from './versioning/schemaVersion';
 
 /** The `updatedAt` of a record generated without a user action, which therefore loses to every edit. */
 export const GENERATED_UPDATED_AT = 0;
+/** How far `updatedAt` may be ahead of the server's time. rules/sync.rules repeats the value. */
+export const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 /** A record before the store adds its sync fields. Set `deleted` to true to delete it. */
 export type Draft<Value extends SyncedRecord> = Omit<Value, 'createdBy' | 'updatedAt' | 'deviceId' | 'deleted'> &
@@ -31,7 +35,7 @@ export interface ChangeAuthor {
 
 /**
  * Returns the validated record that `change` produces, or undefined when it must be skipped.
- * Throws a `ZodError` for a record that the server would refuse.
+ * The fields that a newer app gave `existingRecord` are kept. Throws a `ZodError` for a record that the server would refuse.
  */
 export function applyChange(
   change: RecordChange,
@@ -48,8 +52,10 @@ export function applyChange(
     updatedAt: change.isGenerated ? minimumUpdatedAt : Math.max(change.updatedAt ?? author.now, minimumUpdatedAt),
     deviceId: author.deviceId,
     deleted: change.record.deleted ?? false,
+    schemaVersion: SCHEMA_VERSION,
   });
-  return { collection: change.collection, record } as StoredRecord;
+  const storedRecord = { collection: change.collection, record } as StoredRecord;
+  return existingRecord ? overlayRecord(storedRecord, existingRecord, SCHEMA_VERSION) : storedRecord;
 }
 
 /** True while no user action has changed the record. Each generated change raises `updatedAt` by only 1. */
@@ -61,4 +67,13 @@ export function isGeneratedRecord({ updatedAt }: SyncedRecord): boolean {
 export function isNewerRecord(record: SyncedRecord, otherRecord: SyncedRecord): boolean {
   if (record.updatedAt !== otherRecord.updatedAt) return record.updatedAt > otherRecord.updatedAt;
   return record.deviceId > otherRecord.deviceId;
+}
+
+/** True when the rules refuse the `updatedAt` of `record`. A `serverCopy` that is already in the future stays editable. */
+export function isFutureRecord(
+  record: SyncedRecord,
+  serverCopy: SyncedRecord | undefined,
+  serverNow: Instant,
+): boolean {
+  return record.updatedAt > Math.max(serverNow, serverCopy?.updatedAt ?? 0) + MAX_CLOCK_SKEW_MS;
 }

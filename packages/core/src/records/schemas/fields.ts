@@ -31,6 +31,8 @@ export const syncedRecordSchema = z.object({
   updatedAt: instantSchema,
   deviceId: idSchema,
   deleted: z.boolean(),
+  /** The newest `SCHEMA_VERSION` that has written the record. Absent in version 1. */
+  schemaVersion: z.int().min(1).optional(),
 });
 export type SyncedRecord = z.infer<typeof syncedRecordSchema>;
 
