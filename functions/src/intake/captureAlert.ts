@@ -1,10 +1,17 @@
-import { createCapture, deriveCaptureId, type Alert, type AlertContext } from '@safi/core/capture';
+import {
+  createCapture,
+  deriveCaptureId,
+  deriveSenderDecisionId,
+  isIgnoredCapture,
+  type Alert,
+  type AlertContext,
+} from '@safi/core/capture';
 
 import type { ServerServices } from '../serverServices';
-import { createRecordIfAbsent } from '../shared/serverRecords';
+import { createRecordIfAbsent, getRecord } from '../shared/serverRecords';
 import type { IntakeOutcome } from './intakeOutcomes';
 
-/** Stores the capture of `alert`, unless it is no transaction or the user already has it in any state. */
+/** Stores the capture of `alert`, unless it is no transaction, its sender is muted, or the user already has it in any state. */
 export async function captureAlert(
   { database, getNow }: ServerServices,
   userId: string,
@@ -14,6 +21,12 @@ export async function captureAlert(
   const now = getNow();
   const result = createCapture({ ...alert, receivedAt: Math.min(alert.receivedAt, now) }, context);
   if (!result.isKept) return result.reason === 'tooLong' ? 'textTooLong' : 'ignored';
+
+  const decisionKey = { id: deriveSenderDecisionId(userId, result.capture.sender) };
+  const decision = await getRecord(database, 'senderDecisions', decisionKey, userId);
+  const profile = { id: userId, country: context.country };
+  if (isIgnoredCapture({ profile, wallets: [], senderDecisions: decision ? [decision] : [] }, result.capture))
+    return 'ignored';
 
   // The id uses the unclamped `receivedAt`, so that a retry from a phone with a fast clock is a redelivery.
   const record = {

@@ -88,3 +88,5 @@ export { isUnreadableRow, type Sheet, type SkippedRow, type Statement, type Tabl
 export { findTable, getLayoutKey } from './statementFiles/table/findTable';
 export type { ImportRow } from './statementRows/parseStatementRow';
 export { planImportRows, planUndoImport } from './statementRows/planImportRows';
+export { isIgnoredCapture } from './trust/isTrustedCapture';
+export { deriveSenderDecisionId } from './trust/senderDecisions';

@@ -13,6 +13,7 @@ export { getCurrencyLabel, getLocalizedCurrencyName } from './countries/currency
 export { getInstitution, listInstitutions } from './institutions/directory';
 export { findInstitution, getSenderKey } from './institutions/findInstitution';
 export type { Institution, InstitutionKind } from './institutions/institution';
+export { findMobileOperator } from './institutions/mobileOperators';
 export { searchInstitutions } from './institutions/searchInstitutions';
 export { cleanMerchantName } from './merchants/cleanMerchantName';
 export { findCategoryId, findCategoryIdByLookup } from './merchants/findCategoryId';

@@ -15,7 +15,7 @@ import type { TimeRange } from '../batch/recordIndex';
 import { getOccurredAt, isParsedCapture, type ParsedCapture } from '../captureFields';
 import { listWaitingAlerts } from '../review/waitingCaptures';
 import { routeWallet } from '../routing/routeWallet';
-import { hasSenderPattern, isCreditFromPersonalNumber } from '../routing/walletIdentity';
+import { hasSenderPattern } from '../routing/walletIdentity';
 import { listBankOffsets } from './bankOffsets';
 
 export interface BalanceCheck {
@@ -58,7 +58,7 @@ const selectCaptures = memoizeByPartition(({ records }: MonthPartition<Draft<Cap
 
 function belongsToWallet(data: AccountData, capture: ParsedCapture, wallet: Wallet): boolean {
   const walletId = capture.walletId ?? routeWallet(data, capture).wallet?.id;
-  return walletId === wallet.id && !isCreditFromPersonalNumber(data, capture);
+  return walletId === wallet.id && !capture.isSenderUnconfirmed;
 }
 
 /** A redelivered text states the balance at the time of its original. */

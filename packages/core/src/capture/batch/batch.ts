@@ -12,11 +12,13 @@ import {
 
 import { compareArrival, isParsedCapture, type ParsedCapture } from '../captureFields';
 import { countQuotaUsage, FREE_CAPTURE_LIMIT, getCalendarMonth, getQuotaMonth } from '../quota';
+import { isSenderInQuestion } from '../trust/isTrustedCapture';
+import { markSenderTrust } from '../trust/markSenderTrust';
 import { listCaptureAmounts, listCaptureKeys, listTransactionKeys } from './indexKeys';
 import { createRecordIndex, getRangeAround, type RecordIndex } from './recordIndex';
 
 /** The collections whose staged changes later steps read through `batch.data`. */
-const READ_COLLECTIONS = ['wallets', 'rates', 'senderFormats', 'matchAnswers'] as const;
+const READ_COLLECTIONS = ['wallets', 'rates', 'senderFormats', 'senderDecisions', 'matchAnswers'] as const;
 
 /** The working state of one planner call. Each step sees the changes of the steps before it. */
 export interface Batch {
@@ -49,7 +51,8 @@ export function createBatch(data: AccountData, now: Instant): Batch {
   };
 }
 
-export function stageCapture(batch: Batch, capture: Draft<Capture>): void {
+export function stageCapture(batch: Batch, draft: Draft<Capture>): void {
+  const capture = markSenderTrust(batch.data, draft);
   const { timeZone } = batch.data.ledger;
   if (getQuotaMonth(batch.captures.findById(capture.id), timeZone) === batch.month) batch.quotaUsageDelta -= 1;
   if (getQuotaMonth(capture, timeZone) === batch.month) batch.quotaUsageDelta += 1;
@@ -101,7 +104,10 @@ export function findLiveTransaction(batch: Batch, transactionId: string | undefi
   return transaction?.deleted ? undefined : transaction;
 }
 
-/** Returns the other captures that state an amount of `capture` and satisfy `predicate`, in order of arrival. */
+/**
+ * Returns the other captures that state an amount of `capture` and satisfy `predicate`, in order of arrival.
+ * A text whose sender is in question is no evidence until it is posted.
+ */
 export function listEqualAmountCaptures(
   batch: Batch,
   capture: Draft<Capture>,
@@ -111,6 +117,7 @@ export function listEqualAmountCaptures(
   return batch.captures
     .listByKeys(listCaptureAmounts(capture), getRangeAround(capture.receivedAt, toleranceMs))
     .filter((other): other is ParsedCapture => isParsedCapture(other) && other.id !== capture.id && predicate(other))
+    .filter((other) => other.state === 'posted' || !isSenderInQuestion(batch.data, other))
     .sort(compareArrival);
 }
 

@@ -6,6 +6,9 @@ import { createBatch, listGeneratedChanges, stageCapture, type Batch } from '../
 import { isMatchedCapture } from '../captureFields';
 import { listRelatedPendingCaptures, processCaptures } from '../posting/processCaptures';
 import { listWaitingAlerts } from '../review/waitingCaptures';
+import { skipErasedIds } from '../trust/eraseCapture';
+import { isIgnoredCapture } from '../trust/isTrustedCapture';
+import { reconcileSenderTrust } from '../trust/reconcileSenderTrust';
 import { buildAlertContext, createCapture, type CaptureRejection, type CaptureResult } from './createCapture';
 
 export type IngestOptions = Pick<AlertContext, 'bankPatterns'> & Pick<Capture, 'deviceSource'>;
@@ -46,8 +49,11 @@ export function planIngestAlerts(
   const newCaptures = new Set<Draft<Capture>>();
   const results = alerts.map((alert): CaptureResult => {
     const result = createCapture(alert, context);
-    if (!result.isKept || batch.captures.findById(result.capture.id)) return result;
-    const capture = { ...result.capture, deviceSource: options.deviceSource };
+    if (!result.isKept) return result;
+    if (isIgnoredCapture(data, result.capture)) return { isKept: false, reason: 'notice' };
+    const id = skipErasedIds(batch, result.capture.id);
+    const capture = { ...result.capture, id, deviceSource: options.deviceSource };
+    if (batch.captures.findById(id)) return { isKept: true, capture };
     stageCapture(batch, capture);
     newCaptures.add(capture);
     return { isKept: true, capture };
@@ -65,6 +71,7 @@ export function planIngestAlerts(
 /** Processes the waiting texts, such as those that the intake function filed. Every device plans the same changes. */
 export function planAutoPost(data: AccountData, now: Instant): RecordChange[] {
   const batch = createBatch(data, now);
+  reconcileSenderTrust(batch);
   processCaptures(batch, listWaitingAlerts(data));
   return listGeneratedChanges(batch);
 }

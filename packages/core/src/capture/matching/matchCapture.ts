@@ -4,7 +4,6 @@ import { listEqualAmountCaptures, type Batch } from '../batch/batch';
 import type { ParsedCapture } from '../captureFields';
 import { findScheduledOccurrence } from '../occurrences/findScheduledOccurrence';
 import { preparePosting, type Posting } from '../posting/preparePosting';
-import { isCreditFromPersonalNumber } from '../routing/walletIdentity';
 import { findDuplicate } from './findDuplicate';
 import { findRecordedTransaction } from './findRecordedTransaction';
 import { findRefundedPurchase } from './findRefundedPurchase';
@@ -23,7 +22,6 @@ export function listPendingOpposites(batch: Batch, { capture }: Posting, toleran
   const isPendingOpposite = ({ state, parsed }: ParsedCapture): boolean =>
     state === 'pending' && parsed.direction !== capture.parsed.direction;
   return listEqualAmountCaptures(batch, capture, toleranceMs, isPendingOpposite)
-    .filter((other) => !isCreditFromPersonalNumber(batch.data, other))
     .map((other) => preparePosting(batch, other).transaction)
     .filter((transaction) => transaction !== undefined);
 }

@@ -11,7 +11,7 @@ import { getInstitution, type Institution } from '@safi/core/reference';
 
 import { getOccurredAt, type ParsedCapture } from '../captureFields';
 import { getAccountLast4, listSenderWallets } from '../routing/routeWallet';
-import { getSenderInstitutionId, isCreditFromPersonalNumber } from '../routing/walletIdentity';
+import { getSenderInstitutionId } from '../routing/walletIdentity';
 
 function findSenderInstitution(data: AccountData, capture: ParsedCapture): Institution | undefined {
   const institutionId = getSenderInstitutionId(capture, data.profile.country);
@@ -48,7 +48,7 @@ export function buildWallet(data: AccountData, capture: ParsedCapture): Draft<Wa
     currency: (balance ?? availableLimit ?? billed)?.currency ?? (canBeForeign ? data.ledger.currency : currency),
     openingBalanceMinor: 0,
     openingBalanceAt: getOccurredAt(capture, data.ledger.timeZone),
-    senderPatterns: sender === '' || isCreditFromPersonalNumber(data, capture) ? [] : [sender],
+    senderPatterns: sender === '' ? [] : [sender],
     last4: last4 ? [last4] : [],
     institutionId: getSenderInstitutionId(capture, data.profile.country),
     archived: false,

@@ -2,7 +2,7 @@ import { hasRemainingQuota, type Batch } from '../batch/batch';
 import type { ParsedCapture } from '../captureFields';
 import { AUTO_POST_CONFIDENCE } from '../confidence';
 import { matchCapture, type MatchResult } from '../matching/matchCapture';
-import { isCreditFromPersonalNumber } from '../routing/walletIdentity';
+import { isSenderInQuestion } from '../trust/isTrustedCapture';
 import type { CaptureEdits } from './captureEdits';
 import { preparePosting, type Posting } from './preparePosting';
 import { consumesQuota } from './stagePosting';
@@ -10,7 +10,8 @@ import { consumesQuota } from './stagePosting';
 export interface Evaluation extends MatchResult {
   posting: Posting;
   isPossibleDuplicate: boolean;
-  isFromPersonalNumber: boolean;
+  /** It waits under "Is this your bank?". */
+  isFromUnknownSender: boolean;
   isOverLimit: boolean;
   /** It is confident and has no warning. The quota is a separate condition. */
   isConfident: boolean;
@@ -21,7 +22,7 @@ export function evaluateCapture(batch: Batch, capture: ParsedCapture, edits?: Ca
   const posting = preparePosting(batch, capture, edits);
   const { match, suggestion } = matchCapture(batch, posting);
   const isPossibleDuplicate = suggestion?.kind === 'duplicate' || suggestion?.kind === 'recorded';
-  const isFromPersonalNumber = isCreditFromPersonalNumber(batch.data, capture);
+  const isFromUnknownSender = isSenderInQuestion(batch.data, capture);
   // Posted with no link, the payment of a bill would count again when its rule posts.
   const needsAnswer = isPossibleDuplicate || suggestion?.kind === 'scheduled';
   return {
@@ -29,8 +30,8 @@ export function evaluateCapture(batch: Batch, capture: ParsedCapture, edits?: Ca
     match,
     suggestion,
     isPossibleDuplicate,
-    isFromPersonalNumber,
+    isFromUnknownSender,
     isOverLimit: consumesQuota(batch, capture, match) && !hasRemainingQuota(batch),
-    isConfident: posting.confidence >= AUTO_POST_CONFIDENCE && !needsAnswer && !isFromPersonalNumber,
+    isConfident: posting.confidence >= AUTO_POST_CONFIDENCE && !needsAnswer && !isFromUnknownSender,
   };
 }

@@ -62,9 +62,9 @@ function processPendingCapture(batch: Batch, captureId: string): void {
   }
 
   const evaluation = evaluateCapture(batch, capture);
-  const { posting, match, isFromPersonalNumber } = evaluation;
+  const { posting, match, isFromUnknownSender } = evaluation;
   // Merging a misread AI reading would hide a payment that the user never saw.
-  const needsReview = isFromPersonalNumber || (capture.isAutoPostBlocked && capture.confidence < AUTO_POST_CONFIDENCE);
+  const needsReview = isFromUnknownSender || (capture.isAutoPostBlocked && capture.confidence < AUTO_POST_CONFIDENCE);
   if (match?.kind === 'duplicate' && !needsReview) {
     stagePosting(batch, posting, match);
     pairRevisedTransaction(batch, capture.id, match.capture.transactionId);
@@ -78,9 +78,10 @@ function processPendingCapture(batch: Batch, captureId: string): void {
 
 /** Does what needs no user action: reads taught formats, merges duplicates and auto-posts, oldest capture first. */
 export function processCaptures(batch: Batch, captures: readonly Draft<Capture>[]): void {
-  for (const capture of [...new Set(captures)].sort(compareArrival)) {
-    const parsedCapture = capture.state === 'failed' && applySenderFormats(capture, batch.data.senderFormats);
+  for (const { id } of [...new Set(captures)].sort(compareArrival)) {
+    const capture = batch.captures.findById(id);
+    const parsedCapture = capture?.state === 'failed' && applySenderFormats(capture, batch.data.senderFormats);
     if (parsedCapture) stageCapture(batch, parsedCapture);
-    processPendingCapture(batch, capture.id);
+    processPendingCapture(batch, id);
   }
 }

@@ -49,9 +49,9 @@ function postRelatedCaptures(batch: Batch, capture: ParsedCapture, transactionId
   const getGapMs = ({ receivedAt }: ParsedCapture): number => Math.abs(receivedAt - capture.receivedAt);
   const relatedCaptures = listRelatedPendingCaptures(batch, capture);
   for (const related of relatedCaptures.sort((first, second) => getGapMs(first) - getGapMs(second))) {
-    const { posting, match, isFromPersonalNumber } = evaluateCapture(batch, related);
+    const { posting, match, isFromUnknownSender } = evaluateCapture(batch, related);
     const isSameMovement = match?.kind === 'counterpart' || match?.kind === 'recorded';
-    if (isSameMovement && match.transaction.id === transactionId && !isFromPersonalNumber)
+    if (isSameMovement && match.transaction.id === transactionId && !isFromUnknownSender)
       stagePosting(batch, posting, match);
   }
 }

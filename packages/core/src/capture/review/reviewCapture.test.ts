@@ -9,7 +9,7 @@ const FOREIGN_PURCHASE = buildTestAlert('Your card 7713 was charged USD 10.00 at
 test('money received from a personal number gets a warning and is not posted', () => {
   const alert = buildTestAlert('EGP 5,000.00 was credited to your account 2046', 0, '+20 100 555 0142');
 
-  expect(replayTestAlerts([alert]).listReviews()).toMatchObject([{ isFromPersonalNumber: true, isConfident: false }]);
+  expect(replayTestAlerts([alert]).listReviews()).toMatchObject([{ isFromUnknownSender: true, isConfident: false }]);
 });
 
 test('flags a missing exchange rate', () => {

@@ -53,7 +53,7 @@ const UNREADABLE_REVIEW: CaptureReview = {
   mergedCaptures: [],
   isConfident: false,
   isPossibleDuplicate: false,
-  isFromPersonalNumber: false,
+  isFromUnknownSender: false,
   isOverLimit: false,
   isRateMissing: false,
 };

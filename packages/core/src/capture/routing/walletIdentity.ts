@@ -1,6 +1,5 @@
-import { isPhoneNumber } from '@safi/core/language';
-import { memoizeByPartition, type AccountData, type Wallet } from '@safi/core/records';
-import { findInstitution, getInstitution, getSenderKey } from '@safi/core/reference';
+import { memoizeByPartition, type Wallet } from '@safi/core/records';
+import { findInstitution, findMobileOperator, getInstitution, getSenderKey } from '@safi/core/reference';
 
 import type { ParsedCapture } from '../captureFields';
 import { includesName } from '../names/compareNames';
@@ -27,8 +26,11 @@ export const listInstitutionIds = memoizeByPartition((wallet: Wallet, country: s
   ].filter((institutionId) => institutionId !== undefined),
 );
 
-export function getSenderInstitutionId(capture: ParsedCapture, country: string): string | undefined {
-  return capture.parsed.institutionId ?? findInstitution(capture.sender, country)?.id;
+/** A mobile operator stands for its mobile wallet: its airtime texts are never stored. */
+export function getSenderInstitutionId({ parsed, sender }: ParsedCapture, country: string): string | undefined {
+  return (
+    parsed.institutionId ?? findInstitution(sender, country)?.id ?? findMobileOperator(sender)?.walletIds?.[country]
+  );
 }
 
 export function hasSenderPattern(wallet: Pick<Wallet, 'senderPatterns'>, sender: string): boolean {
@@ -47,16 +49,4 @@ export function listWalletNames(wallet: Wallet, country: string): string[] {
 /** True when `text`, the other party of a payment, contains a name of the wallet or its institution. */
 export function namesWallet(text: string | undefined, wallet: Wallet, country: string): boolean {
   return listWalletNames(wallet, country).some((name) => includesName(text, name));
-}
-
-/** True for a "money received" text from a phone number that belongs to no bank and to none of the user's wallets. */
-export function isCreditFromPersonalNumber(
-  data: Pick<AccountData, 'wallets' | 'profile'>,
-  capture: ParsedCapture,
-): boolean {
-  const { sender, parsed } = capture;
-  if (parsed.direction !== 'credit' || !isPhoneNumber(sender)) return false;
-  return (
-    !findInstitution(sender, data.profile.country) && !data.wallets.some((wallet) => hasSenderPattern(wallet, sender))
-  );
 }

@@ -1,31 +1,15 @@
 import { isPhoneNumber } from '@safi/core/language';
 import { listPaymentWallets } from '@safi/core/ledger';
-import { memoizeByText } from '@safi/core/primitives';
 import type { AccountData, Capture, Draft } from '@safi/core/records';
-import { findInstitution } from '@safi/core/reference';
+import { findInstitution, findMobileOperator } from '@safi/core/reference';
 
-import { analyzeAlert } from '../alerts/analysis/analyzeAlert';
-import { hasAccountDigits, hasBalance, hasLabelledAmount, hasNameAt } from '../alerts/analysis/evidence';
-import { hasAnyCue, type Cue } from '../alerts/analysis/readSentences';
 import { MESSAGING_PACKAGES } from '../alerts/vocabulary/messagingApps';
 import { contradictsLast4, hasLast4, hasSenderPattern } from '../routing/walletIdentity';
-import { getSenderStatus } from './senderDecisions';
+import { hasBankWording } from './bankWording';
+import { classifyOperatorText, type OperatorTextKind } from './operatorTexts';
+import { findSenderDecision, type DecisionData } from './senderDecisions';
 
-export type TrustData = Pick<AccountData, 'profile' | 'wallets' | 'senderDecisions'>;
-
-/** A person writes "transferred to your account" too, so neither of those words is among them. */
-const BANK_CUES: readonly Cue[] = ['card', 'purchase', 'withdrawal', 'reference', 'transaction', 'debit', 'fee'];
-
-const hasBankCues = memoizeByText((text): boolean => {
-  const analysis = analyzeAlert(text);
-  if (hasAccountDigits(analysis) || hasBalance(analysis) || hasLabelledAmount(analysis)) return true;
-  return hasAnyCue(analysis.cues, BANK_CUES) || hasNameAt(analysis, 'at');
-});
-
-/** True when the text has something that a bank's program writes and a person does not. */
-export function hasBankWording({ parsed, rawText }: Draft<Capture>): boolean {
-  return (parsed?.last4 ?? parsed?.balance ?? parsed?.reference) !== undefined || hasBankCues(rawText);
-}
+export type TrustData = DecisionData & Pick<AccountData, 'wallets'>;
 
 /** True when the text has a wallet's digits, or can belong to only one wallet. */
 function identifiesWallet(data: TrustData, { parsed, notice, walletId }: Draft<Capture>): boolean {
@@ -34,9 +18,8 @@ function identifiesWallet(data: TrustData, { parsed, notice, walletId }: Draft<C
   const wallets = listPaymentWallets(data).filter(
     (wallet) => wallet.type !== 'cash' && !contradictsLast4(wallet, last4),
   );
-  const accountCurrency = (parsed?.balance ?? parsed?.availableLimit ?? parsed?.billed ?? parsed ?? notice?.balance)
-    ?.currency;
-  return wallets.length === 1 || wallets.filter(({ currency }) => currency === accountCurrency).length === 1;
+  const accountMoney = parsed?.balance ?? parsed?.availableLimit ?? parsed?.billed ?? parsed ?? notice?.balance;
+  return wallets.length === 1 || wallets.filter(({ currency }) => currency === accountMoney?.currency).length === 1;
 }
 
 /** True when the directory lists `sender`, a wallet has it, or the user confirmed it. */
@@ -44,18 +27,48 @@ export function isTrustedSender(data: TrustData, sender: string): boolean {
   return (
     findInstitution(sender, data.profile.country) !== undefined ||
     data.wallets.some((wallet) => hasSenderPattern(wallet, sender)) ||
-    getSenderStatus(data, sender) === 'confirmed'
+    findSenderDecision(data, sender)?.status === 'confirmed'
   );
 }
 
-/** Notifications are read only from the apps that the user chose. People write those of a messenger. */
-function isFromChosenApp({ channel, sender }: Draft<Capture>): boolean {
-  return channel === 'notification' && !MESSAGING_PACKAGES.has(sender) && !isPhoneNumber(sender);
+/** True when the user shared or imported the text, or chose its app. People write a messenger's notifications. */
+export function isChosenByUser({ channel, sender }: Draft<Capture>): boolean {
+  if (channel === 'notification') return !MESSAGING_PACKAGES.has(sender) && !isPhoneNumber(sender);
+  return channel !== 'sms';
+}
+
+/** Returns undefined unless a mobile operator sent the text. */
+export function getOperatorTextKind(capture: Draft<Capture>, country: string): OperatorTextKind | undefined {
+  const { sender, rawText, parsed } = capture;
+  if (isChosenByUser(capture) || !findMobileOperator(sender) || findInstitution(sender, country)) return undefined;
+  return classifyOperatorText(rawText, parsed?.reference !== undefined);
 }
 
 /** Only a trusted text can look right, be an observation or leave the phone. */
 export function isTrustedCapture(data: TrustData, capture: Draft<Capture>): boolean {
-  const { channel, sender } = capture;
-  if (channel === 'share' || channel === 'import' || isFromChosenApp(capture)) return true;
-  return sender === '' ? hasBankWording(capture) && identifiesWallet(data, capture) : isTrustedSender(data, sender);
+  const { sender, state } = capture;
+  const { country } = data.profile;
+  if (isChosenByUser(capture)) return true;
+  if (sender === '') {
+    return state === 'posted' || state === 'merged' || (identifiesWallet(data, capture) && hasBankWording(capture));
+  }
+  const operatorTextKind = getOperatorTextKind(capture, country);
+  if (operatorTextKind === 'airtime') return false;
+  if (operatorTextKind === 'wallet' && findMobileOperator(sender)?.walletIds?.[country]) return true;
+  return isTrustedSender(data, sender);
+}
+
+/** True when the text waits under "Is this your bank?". A bank's text with no sender only lacks its wallet. */
+export function isSenderInQuestion(data: TrustData, capture: Draft<Capture>): boolean {
+  return !isTrustedCapture(data, capture) && (capture.sender !== '' || !hasBankWording(capture));
+}
+
+/** A mute spares the trusted texts of its sender, such as those of an operator's mobile wallet. */
+export function isMutedCapture(data: TrustData, capture: Draft<Capture>): boolean {
+  return findSenderDecision(data, capture.sender)?.status === 'muted' && !isTrustedCapture(data, capture);
+}
+
+/** True for a new text that is not stored at all: one about airtime, or one of a muted sender. */
+export function isIgnoredCapture(data: TrustData, capture: Draft<Capture>): boolean {
+  return getOperatorTextKind(capture, data.profile.country) === 'airtime' || isMutedCapture(data, capture);
 }

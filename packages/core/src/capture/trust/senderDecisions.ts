@@ -7,7 +7,9 @@ import {
 } from '@safi/core/records';
 import { getSenderKey } from '@safi/core/reference';
 
-type DecisionData = Pick<AccountData, 'profile' | 'senderDecisions'>;
+export interface DecisionData extends Pick<AccountData, 'senderDecisions'> {
+  profile: Pick<AccountData['profile'], 'id' | 'country'>;
+}
 
 /** `userId` salts the hash, so that one sender has a different id in every account. */
 export function deriveSenderDecisionId(userId: string, sender: string): string {
@@ -19,8 +21,8 @@ const findDecision = memoizeByPartition((decisions: readonly SenderDecision[], u
   return decisions.find(({ id }) => id === decisionId);
 });
 
-export function getSenderStatus(data: DecisionData, sender: string): SenderDecision['status'] | undefined {
-  return findDecision(data.senderDecisions, data.profile.id, sender)?.status;
+export function findSenderDecision(data: DecisionData, sender: string): SenderDecision | undefined {
+  return findDecision(data.senderDecisions, data.profile.id, sender);
 }
 
 /** Stores the answer alone. The empty sender stands for many senders, so it takes no answer. */

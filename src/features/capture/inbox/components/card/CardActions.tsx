@@ -29,7 +29,7 @@ function PrimaryButton({ capture, review, onAccept }: AcceptingSectionProps): Re
   return (
     <Button
       size="small"
-      variant={review.isFromPersonalNumber ? 'tonal' : 'primary'}
+      variant={review.isFromUnknownSender ? 'tonal' : 'primary'}
       label={t('inbox.accept')}
       onPress={onAccept}
     />

@@ -14,8 +14,8 @@ import type { CardSectionProps } from './cardProps';
 const MIN_WINDOW_WIDTH_WITH_FULL_LABEL = 385;
 
 /** Beside a warning, a bare percentage would read as quota usage or as reassurance, so the caption labels it instead. */
-function hasWarning({ isOverLimit, isPossibleDuplicate, isFromPersonalNumber }: CaptureReview): boolean {
-  return isOverLimit || isPossibleDuplicate || isFromPersonalNumber;
+function hasWarning({ isOverLimit, isPossibleDuplicate, isFromUnknownSender }: CaptureReview): boolean {
+  return isOverLimit || isPossibleDuplicate || isFromUnknownSender;
 }
 
 export function CardStatusPill({ review }: { review: CaptureReview }): ReactNode {
@@ -47,7 +47,7 @@ export function CardCaption({ capture, review }: CardSectionProps): ReactNode {
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
   const { formatOrigin } = useCaptureLabels();
-  const needsOrigin = review.question !== undefined || review.isFromPersonalNumber;
+  const needsOrigin = review.question !== undefined || review.isFromUnknownSender;
   if (!needsOrigin && !hasWarning(review)) return null;
   return (
     <View>

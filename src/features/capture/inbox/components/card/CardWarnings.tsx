@@ -44,7 +44,7 @@ export function CardWarnings({ capture, review }: CardSectionProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      {review.isFromPersonalNumber && (
+      {review.isFromUnknownSender && (
         <Notice
           tint="amber"
           icon={ShieldAlert}
