@@ -81,6 +81,39 @@ function acceptCapture(batch: Batch, capture: ParsedCapture, edits: CaptureEdits
   if (edits.matchDecision !== 'reject') postRelatedCaptures(batch, capture, transaction.id);
 }
 
+function acceptWaitingCapture(batch: Batch, captureId: string, edits: CaptureEdits): void {
+  const stored = batch.captures.findById(captureId);
+  if (!stored || stored.deleted || !isWaitingCapture(stored)) return;
+  const parsed = stored.parsed ?? applyEdits(undefined, edits);
+  if (!parsed) throw new CaptureError('missingAmount', captureId);
+
+  const capture = { ...stored, parsed, isMatchRejected: edits.matchDecision === 'reject' || stored.isMatchRejected };
+  learnFromEdits(batch, capture, edits);
+  acceptCapture(batch, capture, edits);
+}
+
+/** Gives one answer to several captures. Those that the quota or a missing wallet refuses keep waiting, unless all do. */
+export function planAcceptCaptures(
+  data: AccountData,
+  captureIds: readonly string[],
+  now: Instant,
+  edits: CaptureEdits = {},
+): RecordChange[] {
+  const batch = createBatch(data, now);
+  let refusal: CaptureError | undefined;
+  for (const captureId of captureIds) {
+    try {
+      acceptWaitingCapture(batch, captureId, edits);
+    } catch (error) {
+      if (!(error instanceof CaptureError)) throw error;
+      refusal ??= error;
+    }
+  }
+  if (batch.changedCaptures.size > 0) return [...listChanges(batch), ...planActiveDay(data, now)];
+  if (refusal) throw refusal;
+  return [];
+}
+
 /**
  * Posts one waiting capture and learns a merchant rule from `edits`. Returns no change when it no longer waits.
  * Throws a `CaptureError` when it lacks an amount, a wallet or remaining quota.
@@ -91,16 +124,7 @@ export function planAcceptCapture(
   now: Instant,
   edits: CaptureEdits = {},
 ): RecordChange[] {
-  const batch = createBatch(data, now);
-  const stored = batch.captures.findById(captureId);
-  if (!stored || stored.deleted || !isWaitingCapture(stored)) return [];
-  const parsed = stored.parsed ?? applyEdits(undefined, edits);
-  if (!parsed) throw new CaptureError('missingAmount', captureId);
-
-  const capture = { ...stored, parsed, isMatchRejected: edits.matchDecision === 'reject' || stored.isMatchRejected };
-  learnFromEdits(batch, capture, edits);
-  acceptCapture(batch, capture, edits);
-  return [...listChanges(batch), ...planActiveDay(data, now)];
+  return planAcceptCaptures(data, [captureId], now, edits);
 }
 
 /** Posts each of `captures` that is confident, oldest first, while quota remains. Returns how many it posted. */
