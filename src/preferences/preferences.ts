@@ -1,8 +1,8 @@
-import { createErrorReporter } from '@/diagnostics';
 import { languageSchema } from '@safi/core/records';
 import { z } from 'zod';
 import { create } from 'zustand';
 
+import { createErrorReporter } from '@/diagnostics';
 import { throwWriteError, type KeyValueStorage } from '@/services/keyValueStorage';
 import { readStoredJson } from './readStoredJson';
 

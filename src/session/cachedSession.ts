@@ -1,6 +1,6 @@
-import { createErrorReporter, reportError } from '@/diagnostics';
 import { z } from 'zod';
 
+import { createErrorReporter, reportError } from '@/diagnostics';
 import { readStoredJson } from '@/preferences/readStoredJson';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
@@ -31,11 +31,8 @@ type CachedSession = z.infer<typeof cachedSessionSchema>;
 
 /** Never rejects: without a readable copy, the app waits for the auth service instead. */
 export async function readCachedSession(storage: KeyValueStorage): Promise<CachedSession> {
-  return (
-    cachedSessionSchema.safeParse(
-      await readStoredJson(storage, STORAGE_KEY).catch(createErrorReporter('readCachedSession')),
-    ).data ?? {}
-  );
+  const storedValue = await readStoredJson(storage, STORAGE_KEY).catch(createErrorReporter('readCachedSession'));
+  return cachedSessionSchema.safeParse(storedValue).data ?? {};
 }
 
 /** Never rejects. After a failed write it removes the outdated copy. */

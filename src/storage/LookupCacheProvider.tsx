@@ -1,10 +1,10 @@
-import { createErrorReporter } from '@/diagnostics';
 import { DAY_MS } from '@safi/core/calendar';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { MutationCache, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 import { PersistQueryClientProvider, type PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
+import { createErrorReporter } from '@/diagnostics';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { useServices } from '@/services/services';
 import { createAccountStorage } from './accountStorage';

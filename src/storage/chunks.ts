@@ -41,9 +41,10 @@ export function writeChunk(storage: KeyValueStorage, { key, items }: Chunk<unkno
 /** Returns undefined for a value that is missing, cannot be read or is not JSON. */
 export async function readJson(storage: KeyValueStorage, key: string): Promise<unknown> {
   try {
-    return JSON.parse((await storage.getItem(key)) ?? '');
+    const json = await storage.getItem(key);
+    return json === null ? undefined : JSON.parse(json);
   } catch (error) {
-    reportError('parseChunk', error);
+    reportError('readStoredJson', error);
     return undefined;
   }
 }

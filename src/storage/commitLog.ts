@@ -1,6 +1,6 @@
-import { reportError } from '@/diagnostics';
 import { COLLECTIONS, type StoredRecord } from '@safi/core/records';
 
+import { reportError } from '@/diagnostics';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { removeByPrefix } from './accountStorage';
 import { readChunks, splitByLength, writeChunk, type Chunk } from './chunks';

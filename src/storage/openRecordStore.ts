@@ -1,8 +1,8 @@
-import { reportError } from '@/diagnostics';
 import { getPersonalLedgerId, type AccountData, type RecordChange, type StoredRecord } from '@safi/core/records';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
+import { reportError } from '@/diagnostics';
 import type { DeviceServices } from '@/services/deviceServices';
 import { throwWriteError } from '@/services/keyValueStorage';
 import { METADATA_KEY, readMetadata, type AccountMetadata, type PullCursor } from './accountMetadata';

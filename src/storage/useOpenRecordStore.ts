@@ -1,6 +1,6 @@
-import { reportError } from '@/diagnostics';
 import { useEffect, useState } from 'react';
 
+import { reportError } from '@/diagnostics';
 import { useServices } from '@/services/services';
 import { NewerFormatError } from './accountStorage';
 import { openRecordStore } from './openRecordStore';

@@ -1,6 +1,6 @@
-import { reportError } from '@/diagnostics';
 import { useRef, useState } from 'react';
 
+import { reportError } from '@/diagnostics';
 import { useTranslation } from '@/i18n';
 import { showToast } from '../overlays/toastStore';
 import { describeFailure } from './describeFailure';

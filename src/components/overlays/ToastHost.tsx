@@ -1,10 +1,10 @@
-import { reportError } from '@/diagnostics';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { reportError } from '@/diagnostics';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services/services';
 import { SHADOWS } from '@/theme';

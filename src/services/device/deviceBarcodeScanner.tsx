@@ -1,8 +1,8 @@
-import { reportError } from '@/diagnostics';
 import { Camera, CameraView, type BarcodeSettings } from 'expo-camera';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { reportError } from '@/diagnostics';
 import type { BarcodeCameraProps, BarcodeScanner } from '../barcodeScanner';
 import { createPermissionControl } from './permissionControl';
 

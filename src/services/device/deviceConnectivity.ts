@@ -1,7 +1,7 @@
-import { createErrorReporter } from '@/diagnostics';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
+import { createErrorReporter } from '@/diagnostics';
 import { createConnectivityState, type Connectivity } from '../connectivity';
 
 export function createDeviceConnectivity(): Connectivity {

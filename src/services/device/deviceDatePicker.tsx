@@ -1,8 +1,8 @@
-import { createErrorReporter, reportError } from '@/diagnostics';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
+import { createErrorReporter, reportError } from '@/diagnostics';
 import type { DatePicker, DatePickerProps } from '../datePicker';
 import { formatPickerValue, parsePickerValues } from './pickerValue';
 

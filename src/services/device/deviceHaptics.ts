@@ -1,4 +1,3 @@
-import { createErrorReporter } from '@/diagnostics';
 import {
   AndroidHaptics,
   impactAsync,
@@ -10,6 +9,7 @@ import {
 } from 'expo-haptics';
 import { Platform } from 'react-native';
 
+import { createErrorReporter } from '@/diagnostics';
 import type { HapticFeedback, Haptics } from '../haptics';
 
 const IOS_EFFECTS: Record<HapticFeedback, () => Promise<void>> = {

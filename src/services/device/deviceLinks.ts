@@ -1,7 +1,7 @@
-import { createErrorReporter } from '@/diagnostics';
 import * as Linking from 'expo-linking';
 import { Share } from 'react-native';
 
+import { createErrorReporter } from '@/diagnostics';
 import type { Links } from '../links';
 import { buildDirectionsUrl } from './directionsUrl';
 import { nativeDeviceInfo } from './nativeDeviceInfo';

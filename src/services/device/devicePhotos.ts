@@ -1,8 +1,8 @@
-import { createErrorReporter } from '@/diagnostics';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
+import { createErrorReporter } from '@/diagnostics';
 import type { PhotoResult, Photos } from '../photos';
 import { createPermissionControl } from './permissionControl';
 

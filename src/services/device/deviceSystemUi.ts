@@ -1,8 +1,8 @@
-import { createErrorReporter } from '@/diagnostics';
 import * as SplashScreen from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { AccessibilityInfo, Appearance } from 'react-native';
 
+import { createErrorReporter } from '@/diagnostics';
 import type { SystemUi } from '../systemUi';
 
 /** Must run before the first render, which would otherwise hide the splash screen. */

@@ -1,6 +1,6 @@
-import { createErrorReporter } from '@/diagnostics';
 import { Mutex } from 'async-mutex';
 
+import { createErrorReporter } from '@/diagnostics';
 import type { Analytics } from '../analytics';
 import type { KeyValueStorage } from '../keyValueStorage';
 

@@ -1,6 +1,6 @@
-import { reportError } from '@/diagnostics';
 import type { ExpoSpeechRecognitionErrorCode, ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 
+import { reportError } from '@/diagnostics';
 import type { SpeechFailureReason, SpeechRequest, SpeechResult, SpeechSession } from '../speechRecognizer';
 
 export type SpeechEngine = Pick<typeof ExpoSpeechRecognitionModule, 'start' | 'stop' | 'abort' | 'addListener'>;

@@ -4,6 +4,8 @@ export { normalizeDigits } from './normalizeDigits';
 export { normalizeForSearch } from './normalizeForSearch';
 export { normalizeText, type NormalizedText } from './normalizeText';
 export { parseAmount, parseDecimal, type AmountError, type DecimalSeparator } from './parseAmount';
+export { findLongestPhrase, type PhraseIndex } from './phrases/findLongestPhrase';
+export { containsPhrase, createPhraseSet } from './phrases/phraseSet';
 export { splitIntoTokens } from './splitIntoTokens';
 export { createKeySet, getTermKey, parseTermList, type TermList } from './termList';
 export type { TextSpan } from './textSpan';
@@ -51,3 +53,4 @@ export {
   SOLD_OR_SENT_WORD,
 } from './vocabulary/grammar';
 export { MONTH_NAMES } from './vocabulary/months';
+export { REFUND_WORDS, REVERSAL_WORDS, SALARY_WORDS } from './vocabulary/movements';

@@ -1,7 +1,7 @@
-import { createErrorReporter } from '@/diagnostics';
 import { useCallback, useEffect } from 'react';
 import { z } from 'zod';
 
+import { createErrorReporter } from '@/diagnostics';
 import { defineLocalValue, useLocalValue } from '@/preferences';
 import { useServices } from '@/services/services';
 import { useRecordStore, useRecordStoreState } from '@/storage';

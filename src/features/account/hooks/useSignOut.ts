@@ -1,5 +1,5 @@
-import { createErrorReporter } from '@/diagnostics';
 import { requestConfirmation } from '@/components';
+import { createErrorReporter } from '@/diagnostics';
 import { useTranslation, type Translator } from '@/i18n';
 import { useServices } from '@/services/services';
 import { useSession } from '@/session';

@@ -1,7 +1,7 @@
-import { createErrorReporter } from '@/diagnostics';
 import type { Instant } from '@safi/core/calendar';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createErrorReporter } from '@/diagnostics';
 import type { AppLifecycleState } from '@/services/appLifecycle';
 import type { AuthenticationOutcome, AuthenticationPrompt } from '@/services/biometrics';
 import type { DeviceServices } from '@/services/deviceServices';

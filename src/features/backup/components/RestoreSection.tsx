@@ -1,4 +1,3 @@
-import { reportError } from '@/diagnostics';
 import {
   assertBackupSize,
   BackupError,
@@ -15,6 +14,7 @@ import { useState, type ReactNode } from 'react';
 import { Button, Card, ItemRow, Notice } from '@/components';
 import { createProgressListener } from '@/components/createProgressListener';
 import { waitForRender } from '@/components/waitForRender';
+import { reportError } from '@/diagnostics';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services/services';
 import { useRecordStore } from '@/storage';

@@ -1,4 +1,3 @@
-import { createErrorReporter } from '@/diagnostics';
 import {
   BYTES_PER_MEGABYTE,
   listReceiptPaths,
@@ -8,6 +7,7 @@ import {
 } from '@safi/core/backup';
 import { getReceiptFileName } from '@safi/core/transactions';
 
+import { createErrorReporter } from '@/diagnostics';
 import type { DeviceServices } from '@/services/deviceServices';
 import type { RecordStore } from '@/storage/recordStore';
 

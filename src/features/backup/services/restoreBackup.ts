@@ -1,7 +1,7 @@
-import { reportRejections } from '@/diagnostics';
 import { planRestore, type Backup, type RestorePlan } from '@safi/core/backup';
 import type { AccountData } from '@safi/core/records';
 
+import { reportRejections } from '@/diagnostics';
 import { restoreWithoutArrivalBanner } from '@/features/capture';
 import { restoreWithoutBudgetNotifications } from '@/features/reminders';
 import type { DeviceServices } from '@/services/deviceServices';

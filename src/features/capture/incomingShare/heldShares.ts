@@ -1,7 +1,7 @@
-import { reportError } from '@/diagnostics';
 import { MAX_PASTE_LENGTH } from '@safi/core/capture';
 import { z } from 'zod';
 
+import { reportError } from '@/diagnostics';
 import { defineLocalValue } from '@/preferences/localValue';
 import type { DeviceServices } from '@/services/deviceServices';
 import type { KeyValueStorage } from '@/services/keyValueStorage';

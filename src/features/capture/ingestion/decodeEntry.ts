@@ -1,7 +1,7 @@
-import { reportError } from '@/diagnostics';
 import { DAY_MS, MINUTE_MS, type Instant } from '@safi/core/calendar';
 import type { Alert } from '@safi/core/capture';
 
+import { reportError } from '@/diagnostics';
 import { nativeMessageSchema, type NativeMessage } from '@/services/bankCapture';
 
 const MAX_CLOCK_SKEW_MS = 2 * MINUTE_MS;

@@ -1,7 +1,7 @@
-import { reportError } from '@/diagnostics';
 import type { Alert } from '@safi/core/capture';
 import { splitIntoChunks } from '@safi/core/primitives';
 
+import { reportError } from '@/diagnostics';
 import type { CaptureQueue } from '@/services/bankCapture';
 import { decodeEntry } from './decodeEntry';
 import { ALERTS_PER_COMMIT, ingestAlerts, type IngestContext } from './ingestAlerts';

@@ -1,8 +1,8 @@
-import { createErrorReporter } from '@/diagnostics';
 import { selectPinnedToolIds } from '@safi/core/home';
 import { isLedgerOwner } from '@safi/core/ledger';
 import { z } from 'zod';
 
+import { createErrorReporter } from '@/diagnostics';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { defineLocalValue, useLocalValue } from '@/preferences';
 import { useAccountData, useRecordStore } from '@/storage';

@@ -1,6 +1,6 @@
-import { createErrorReporter } from '@/diagnostics';
 import { useEffect, useState } from 'react';
 
+import { createErrorReporter } from '@/diagnostics';
 import { subscribeToForeground } from '@/services/appLifecycle';
 import type { LocationService, PositionResult } from '@/services/location';
 import { useServices } from '@/services/services';

@@ -1,7 +1,7 @@
-import { reportRejections } from '@/diagnostics';
 import { useEffect, type ReactNode } from 'react';
 
 import { showToast } from '@/components';
+import { reportRejections } from '@/diagnostics';
 import { useTranslation } from '@/i18n';
 import { subscribeToForeground } from '@/services/appLifecycle';
 import { useServices } from '@/services/services';

@@ -1,10 +1,10 @@
-import { createErrorReporter, reportError } from '@/diagnostics';
 import { hasPro } from '@safi/core/account';
 import { findInPartitions, type Transaction } from '@safi/core/records';
 import { getReceiptPath, listExpiredReceiptPaths } from '@safi/core/transactions';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
+import { createErrorReporter, reportError } from '@/diagnostics';
 import { defineLocalValue } from '@/preferences/localValue';
 import type { DeviceServices } from '@/services/deviceServices';
 import type { RecordStore } from '@/storage/recordStore';

@@ -1,10 +1,10 @@
-import { reportError } from '@/diagnostics';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
 
 import { DateTimeInput, Notice, RowGroup, SectionHeader, showToast, SwitchRow } from '@/components';
+import { reportError } from '@/diagnostics';
 import { useSaveProfile } from '@/features/account';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services/services';

@@ -1,7 +1,7 @@
-import { reportRejections } from '@/diagnostics';
 import { deriveId } from '@safi/core/records';
 import { Mutex } from 'async-mutex';
 
+import { reportRejections } from '@/diagnostics';
 import type { PushService, ScheduledNotification } from '@/services/pushService';
 import type { ReminderContext, ReminderSource } from './reminder';
 

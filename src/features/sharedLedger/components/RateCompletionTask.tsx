@@ -1,7 +1,7 @@
-import { createErrorReporter } from '@/diagnostics';
 import { planCompleteTransactions } from '@safi/core/wallets';
 import { useEffect, type ReactNode } from 'react';
 
+import { createErrorReporter } from '@/diagnostics';
 import { useLedgerData, useRecordStore } from '@/storage';
 
 /** The owner enters rates but cannot change a member's transactions, so the member's phone applies each new rate. */

@@ -1,5 +1,5 @@
-import { reportError } from '@/diagnostics';
 import { showToast } from '@/components';
+import { reportError } from '@/diagnostics';
 import { useTranslation } from '@/i18n';
 import { getErrorMessageKey } from '../errorMessages';
 

@@ -1,8 +1,8 @@
-import { createErrorReporter } from '@/diagnostics';
 import type { Ledger } from '@safi/core/records';
 import { useEffect } from 'react';
 import { z } from 'zod';
 
+import { createErrorReporter } from '@/diagnostics';
 import { defineLocalValue, useLocalValue } from '@/preferences';
 import { useRecordStore } from '@/storage';
 

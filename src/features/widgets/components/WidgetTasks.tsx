@@ -1,6 +1,6 @@
-import { reportError } from '@/diagnostics';
 import { useEffect, useRef, type ReactNode } from 'react';
 
+import { reportError } from '@/diagnostics';
 import { useServices } from '@/services/services';
 import { useWidgetSnapshot } from '../hooks/useWidgetSnapshot';
 

@@ -1,6 +1,7 @@
 import { createLazyGetter } from '@safi/core/primitives';
 
 import { normalizeForSearch } from '../normalizeForSearch';
+import { findLongestPhrase, type PhraseIndex } from '../phrases/findLongestPhrase';
 import { parseTermList } from '../termList';
 import { WAW_INITIAL_WORDS } from '../vocabulary/grammar';
 import type { Lexicon } from './lexicon';
@@ -34,16 +35,15 @@ function findMeaning(phraseKey: string, lexicon: Lexicon): Meaning | undefined {
   return meaning && ROLES_AFTER_ARTICLE.includes(meaning.role) ? meaning : undefined;
 }
 
-/** Returns the longest phrase that `tokens` start with. */
-function matchPhrase(tokens: readonly Token[], lexicon: Lexicon): TokenMatch | undefined {
-  let match: TokenMatch | undefined;
-  let text = '';
-  for (const [index, token] of tokens.entries()) {
-    text = index === 0 ? token.text : `${text} ${token.text}`;
-    const meaning = findMeaning(text, lexicon);
-    if (meaning) match = { ...meaning, text, tokenCount: index + 1 };
-  }
-  return match;
+type MeaningIndex = PhraseIndex<Token, string, Meaning>;
+
+function createMeaningIndex(lexicon: Lexicon): MeaningIndex {
+  return {
+    emptyPrefix: '',
+    maxWordCount: MAX_PHRASE_WORD_COUNT,
+    appendWord: (phraseKey, { text }) => (phraseKey === '' ? text : `${phraseKey} ${text}`),
+    findValue: (phraseKey) => findMeaning(phraseKey, lexicon),
+  };
 }
 
 /** Reads "3asha" as one word, and leaves "5k" and "2kg" as a number and its suffix. */
@@ -58,19 +58,19 @@ function removeFirstLetter(token: Token): Token {
 }
 
 /** Separates an attached و from any word, and an attached ب or ل from a word of the vocabulary. */
-function splitPrefixes(token: Token, nextTokens: readonly Token[], lexicon: Lexicon): Token[] {
+function splitPrefixes(token: Token, nextTokens: readonly Token[], meanings: MeaningIndex): Token[] {
   const [prefix = ''] = token.text;
-  if (!'وبل'.includes(prefix) || getWawInitialWords().has(token.text)) return [token];
-  if (matchPhrase([token, ...nextTokens], lexicon)) return [token];
+  if (!'وبل'.includes(prefix) || token.text === prefix || getWawInitialWords().has(token.text)) return [token];
+  if (findLongestPhrase(meanings, [token, ...nextTokens])) return [token];
 
   const stem = removeFirstLetter(token);
   if (prefix === 'و') {
-    const isStem = stem.text.length >= MIN_STEM_LENGTH || lexicon(stem.text);
-    return isStem ? splitPrefixes({ ...stem, hasConjunction: true }, nextTokens, lexicon) : [token];
+    const isStem = stem.text.length >= MIN_STEM_LENGTH || findLongestPhrase(meanings, [stem]);
+    return isStem ? splitPrefixes({ ...stem, hasConjunction: true }, nextTokens, meanings) : [token];
   }
   // ل absorbs the first letter of the article: للبنك.
   const word = prefix === 'ل' ? { ...stem, text: stem.text.replace(/^ل/, 'ال') } : stem;
-  const role = matchPhrase([word, ...nextTokens], lexicon)?.role ?? 'word';
+  const role = findLongestPhrase(meanings, [word, ...nextTokens])?.value.role ?? 'word';
   // An abbreviation takes no prefix: بدل is a word, and not ب before the Libyan dinar's دل.
   if (role === 'currency' && word.text.length < MIN_CURRENCY_NAME_LENGTH) return [token];
   const isPrefixed = (prefix === 'ب' ? ROLES_AFTER_BA : ROLES_AFTER_LAM).includes(role);
@@ -95,13 +95,15 @@ function isMetreSymbol(tokens: readonly Token[], index: number): boolean {
 
 /** Gives each phrase of the vocabulary one token with its meaning. */
 export function tagWords(tokens: readonly Token[], lexicon: Lexicon): Token[] {
+  const meanings = createMeaningIndex(lexicon);
   const words = mergeTokens(tokens, (index) => matchArabiziWord(tokens.slice(index, index + 2), lexicon));
   const stems = words.flatMap((word, index) =>
-    splitPrefixes(word, words.slice(index + 1, index + MAX_PHRASE_WORD_COUNT), lexicon),
+    splitPrefixes(word, words.slice(index + 1, index + MAX_PHRASE_WORD_COUNT), meanings),
   );
   return mergeTokens(stems, (index) => {
     if (isOrdinaryLetter(stems, index, lexicon)) return undefined;
     if (isMetreSymbol(stems, index)) return { role: 'unit', tokenCount: 1 };
-    return matchPhrase(stems.slice(index, index + MAX_PHRASE_WORD_COUNT), lexicon);
+    const match = findLongestPhrase(meanings, stems, index);
+    return match && { ...match.value, text: match.phrase, tokenCount: match.endIndex - index };
   });
 }

@@ -1,5 +1,6 @@
 import type { TermList } from '../termList';
 import type { GrammarRole } from '../typedText/meaning';
+import { REFUND_WORDS } from './movements';
 
 export const GRAMMAR_PHRASES: Record<GrammarRole, TermList> = {
   word: `7 eleven, seven eleven, 7 up, 7up, five guys, forever 21, circle k, o2, marks and spencer, pull and bear
@@ -115,7 +116,7 @@ export const GRAMMAR_PHRASES: Record<GrammarRole, TermList> = {
     أخدت سلفة, أخذت سلفة, أخدت قرض, أخذت قرض, sallefni`,
   repayVerb: `repaid, paid back, pay back, رجعت, رديت`,
   repaidToMeVerb: `repaid me, paid me back, ردلي, رد لي, ردت لي, سددلي, سدد لي`,
-  refundWord: `refund, refunded, returned, money back, remboursement, استرداد, استرجاع, استرجعت, مرتجع, رجعولي
+  refundWord: `${REFUND_WORDS}, refunded, returned, money back, استرجعت, رجعولي
     رجعلي, استرديت
     مسترد, استردت, استرددت`,
 };

@@ -1,4 +1,4 @@
-import { splitIntoTokens } from '@safi/core/language';
+import { findLongestPhrase, splitIntoTokens, type PhraseIndex } from '@safi/core/language';
 
 import type { BuiltInCategoryId } from '../categories';
 import { stripDescriptor } from './stripDescriptor';
@@ -7,12 +7,8 @@ import { getTermIndex, MAX_TERM_TOKEN_COUNT, type Term } from './termIndex';
 /** A Latin plural ending, or the Arabic conjunction و, on a stem of three letters or more. */
 const INFLECTED_KEY = /^(.{3,})s$|^و(.{3,})$/;
 
-interface TermMatch {
-  term: Term;
-  endIndex: number;
-}
-
 type TermLookup = (key: string) => Term | undefined;
+type TermPhraseIndex = PhraseIndex<string, string, Term>;
 
 /** Brands are not inflected. */
 function findInflectedKeyword(key: string, findTerm: TermLookup): Term | undefined {
@@ -21,27 +17,27 @@ function findInflectedKeyword(key: string, findTerm: TermLookup): Term | undefin
   return term?.scope === 'anywhere' && term.brandName === undefined ? term : undefined;
 }
 
-function findLongestMatch(tokens: readonly string[], startIndex: number, findTerm: TermLookup): TermMatch | undefined {
-  const maxEndIndex = Math.min(tokens.length, startIndex + MAX_TERM_TOKEN_COUNT);
-  let match: TermMatch | undefined;
-  let key = '';
-  for (let endIndex = startIndex + 1; endIndex <= maxEndIndex; endIndex += 1) {
-    key += tokens[endIndex - 1];
-    const term = findTerm(key) ?? findInflectedKeyword(key, findTerm);
-    if (!term || (term.scope !== 'anywhere' && startIndex > 0)) continue;
-    if (term.scope !== 'standalone' || endIndex === tokens.length) match = { term, endIndex };
-  }
-  return match;
+function createPhraseIndex(findTerm: TermLookup): TermPhraseIndex {
+  return {
+    emptyPrefix: '',
+    maxWordCount: MAX_TERM_TOKEN_COUNT,
+    appendWord: (key, token) => key + token,
+    findValue(key, startsText, endsText) {
+      const term = findTerm(key) ?? findInflectedKeyword(key, findTerm);
+      if (!term || term.scope === 'anywhere') return term;
+      return startsText && (term.scope === 'leading' || endsText) ? term : undefined;
+    },
+  };
 }
 
 /** Returns the first specific term, else the first generic one. */
-function findBestTerm(tokens: readonly string[], findTerm: TermLookup): Term | undefined {
+function findBestTerm(tokens: readonly string[], phraseIndex: TermPhraseIndex): Term | undefined {
   let genericTerm: Term | undefined;
   let index = 0;
   while (index < tokens.length) {
-    const match = findLongestMatch(tokens, index, findTerm);
-    if (match?.term.isGeneric) genericTerm ??= match.term;
-    else if (match?.term.categoryId) return match.term;
+    const match = findLongestPhrase(phraseIndex, tokens, index);
+    if (match?.value.isGeneric) genericTerm ??= match.value;
+    else if (match?.value.categoryId) return match.value;
     index = match?.endIndex ?? index + 1;
   }
   return genericTerm;
@@ -49,10 +45,11 @@ function findBestTerm(tokens: readonly string[], findTerm: TermLookup): Term | u
 
 /** Like `findCategoryId`, with the terms that `findTerm` returns for a term key. */
 export function findCategoryIdByLookup(text: string, findTerm: TermLookup): BuiltInCategoryId | undefined {
+  const phraseIndex = createPhraseIndex(findTerm);
   const name = stripDescriptor(text).join(' ');
-  const term = findBestTerm(splitIntoTokens(name), findTerm);
+  const term = findBestTerm(splitIntoTokens(name), phraseIndex);
   if (name === text || (term && !term.isGeneric)) return term?.categoryId;
-  return (findBestTerm(splitIntoTokens(text), findTerm) ?? term)?.categoryId;
+  return (findBestTerm(splitIntoTokens(text), phraseIndex) ?? term)?.categoryId;
 }
 
 /**
@@ -60,5 +57,6 @@ export function findCategoryIdByLookup(text: string, findTerm: TermLookup): Buil
  * The result may be an income category, so a caller that knows the direction must check its kind.
  */
 export function findCategoryId(text: string): BuiltInCategoryId | undefined {
-  return findCategoryIdByLookup(text, (key) => getTermIndex().get(key));
+  const termIndex = getTermIndex();
+  return findCategoryIdByLookup(text, (key) => termIndex.get(key));
 }

@@ -1,4 +1,4 @@
-import { getTermKey } from '@safi/core/language';
+import { findLongestPhrase, getTermKey, type PhraseIndex } from '@safi/core/language';
 
 import { getTermIndex, MAX_TERM_TOKEN_COUNT } from './termIndex';
 
@@ -7,19 +7,18 @@ interface BrandMatch {
   wordCount: number;
 }
 
+const BRAND_INDEX: PhraseIndex<string, string, string> = {
+  emptyPrefix: '',
+  maxWordCount: MAX_TERM_TOKEN_COUNT,
+  appendWord: (key, word) => key + getTermKey(word),
+  findValue(key, _startsText, endsText) {
+    const term = getTermIndex().get(key);
+    return term?.scope !== 'standalone' || endsText ? term?.brandName : undefined;
+  },
+};
+
 /** Returns the longest known brand that `words` start with. */
 export function findLeadingBrand(words: readonly string[]): BrandMatch | undefined {
-  let match: BrandMatch | undefined;
-  let key = '';
-  words.slice(0, MAX_TERM_TOKEN_COUNT).forEach((word, index) => {
-    const wordKey = getTermKey(word);
-    if (wordKey === '') return;
-    key += wordKey;
-    const term = getTermIndex().get(key);
-    const wordCount = index + 1;
-    if (term?.brandName && (term.scope !== 'standalone' || wordCount === words.length)) {
-      match = { brandName: term.brandName, wordCount };
-    }
-  });
-  return match;
+  const match = findLongestPhrase(BRAND_INDEX, words);
+  return match && { brandName: match.value, wordCount: match.endIndex };
 }

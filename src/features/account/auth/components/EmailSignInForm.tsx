@@ -1,7 +1,7 @@
-import { reportError } from '@/diagnostics';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { Button, Notice, PasswordField, useAsyncHandler, useZodForm } from '@/components';
+import { reportError } from '@/diagnostics';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services/services';
 import { signInSchema, signUpSchema } from '../credentialSchemas';

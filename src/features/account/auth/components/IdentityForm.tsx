@@ -1,7 +1,7 @@
-import { reportError } from '@/diagnostics';
 import { useState, type ReactNode } from 'react';
 
 import { Button, Notice, PasswordField, useAsyncHandler, useZodForm } from '@/components';
+import { reportError } from '@/diagnostics';
 import { useTranslation } from '@/i18n';
 import type { AuthProvider } from '@/services/auth';
 import { useSession } from '@/session';

@@ -1,9 +1,9 @@
-import { reportError } from '@/diagnostics';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState, type ReactNode } from 'react';
 
 import { Button, EmptyMessage, ItemRow, Notice, RowGroup, Sheet, useAsyncHandler, useZodForm } from '@/components';
+import { reportError } from '@/diagnostics';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services/services';
 import { emailFormSchema } from '../credentialSchemas';

@@ -1,8 +1,8 @@
-import { reportError } from '@/diagnostics';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Notice, useAsyncHandler } from '@/components';
+import { reportError } from '@/diagnostics';
 import { useTranslation, type PlainTranslationKey } from '@/i18n';
 import { useServices } from '@/services/services';
 import type { SocialProvider } from '@/services/socialSignIn';

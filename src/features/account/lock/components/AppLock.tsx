@@ -1,8 +1,8 @@
-import { createErrorReporter } from '@/diagnostics';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { createErrorReporter } from '@/diagnostics';
 import { useServices } from '@/services/services';
 import { LockContext, useIsLockEnabled } from '../hooks/useLock';
 import { createLockController } from '../lockController';

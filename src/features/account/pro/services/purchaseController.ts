@@ -1,8 +1,8 @@
-import { createErrorReporter, reportError } from '@/diagnostics';
 import { ApiError } from '@safi/core/api';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createErrorReporter, reportError } from '@/diagnostics';
 import type { PurchaseResult, StorePurchase } from '@/services/billing';
 import { submitPurchases, type PurchaseServices, type SubmissionOutcome } from './submitPurchases';
 

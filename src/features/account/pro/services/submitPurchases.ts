@@ -1,6 +1,6 @@
-import { reportError } from '@/diagnostics';
 import { ApiError } from '@safi/core/api';
 
+import { reportError } from '@/diagnostics';
 import type { Billing, StorePurchase } from '@/services/billing';
 import type { ServerFunctions } from '@/services/serverFunctions';
 

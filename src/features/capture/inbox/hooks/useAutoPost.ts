@@ -1,10 +1,10 @@
-import { reportError } from '@/diagnostics';
 import { planAutoPost } from '@safi/core/capture';
 import type { Capture } from '@safi/core/records';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { showToast } from '@/components';
+import { reportError } from '@/diagnostics';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services/services';
 import { usePersonalAccountData, useRecordStore } from '@/storage';

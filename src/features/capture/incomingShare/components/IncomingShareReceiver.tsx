@@ -1,7 +1,7 @@
-import { createErrorReporter } from '@/diagnostics';
 import { Mutex } from 'async-mutex';
 import { useEffect, type ReactNode } from 'react';
 
+import { createErrorReporter } from '@/diagnostics';
 import { useServices } from '@/services/services';
 import { holdIncomingShares } from '../heldShares';
 

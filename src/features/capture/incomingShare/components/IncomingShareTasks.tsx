@@ -1,7 +1,7 @@
-import { reportError } from '@/diagnostics';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 
 import { showToast } from '@/components';
+import { reportError } from '@/diagnostics';
 import { useTranslation } from '@/i18n';
 import { navigationRef } from '@/navigation/navigationRef';
 import { useLocalValue } from '@/preferences';

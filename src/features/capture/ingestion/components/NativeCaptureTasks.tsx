@@ -1,9 +1,9 @@
-import { reportError } from '@/diagnostics';
 import { useIsRestoring } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
 
 import { showToast } from '@/components';
+import { reportError } from '@/diagnostics';
 import { useTranslation } from '@/i18n';
 import { createDeepLinkUrl } from '@/navigation/deepLinks';
 import { subscribeToForeground } from '@/services/appLifecycle';

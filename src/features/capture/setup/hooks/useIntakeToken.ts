@@ -1,8 +1,8 @@
-import { reportError } from '@/diagnostics';
 import { ApiError, INTAKE_TEST_TEXT } from '@safi/core/api';
 import { useEffect, useState } from 'react';
 
 import { requestConfirmation, showToast } from '@/components';
+import { reportError } from '@/diagnostics';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services/services';
 import { getIntakeTokenKey } from '@/session/intakeTokenKey';

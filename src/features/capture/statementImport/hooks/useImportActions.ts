@@ -1,9 +1,9 @@
-import { createErrorReporter } from '@/diagnostics';
 import { CommonActions, type NavigationAction, type NavigationState } from '@react-navigation/native';
 import { getLayoutKey, planPreviewedImport, planUndoImport, type PastImport } from '@safi/core/capture';
 
 import { requestConfirmation, showToast } from '@/components';
 import { waitForRender } from '@/components/waitForRender';
+import { createErrorReporter } from '@/diagnostics';
 import { useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useServices } from '@/services/services';

@@ -1,4 +1,3 @@
-import { reportError } from '@/diagnostics';
 import {
   AmbiguityError,
   assertStatementSize,
@@ -16,6 +15,7 @@ import {
 } from '@safi/core/capture';
 import { scaleProgress, type ProgressListener } from '@safi/core/primitives';
 
+import { reportError } from '@/diagnostics';
 import type { Files, LocalFile } from '@/services/files';
 import type { RememberedLayout } from './rememberedLayouts';
 

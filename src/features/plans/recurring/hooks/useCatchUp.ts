@@ -1,10 +1,10 @@
-import { reportError } from '@/diagnostics';
 import { planMergeOccurrences } from '@safi/core/capture';
 import { planCatchUp } from '@safi/core/plans';
 import type { AccountData } from '@safi/core/records';
 import { useEffect, useEffectEvent } from 'react';
 
 import { showToast } from '@/components';
+import { reportError } from '@/diagnostics';
 import { useTranslation } from '@/i18n';
 import { subscribeToForeground } from '@/services/appLifecycle';
 import { useServices } from '@/services/services';

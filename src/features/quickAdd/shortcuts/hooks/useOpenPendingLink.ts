@@ -1,8 +1,8 @@
-import { reportError } from '@/diagnostics';
 import { CommonActions, StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { showToast } from '@/components';
+import { reportError } from '@/diagnostics';
 import { useTranslation } from '@/i18n';
 import type { LinkDestination } from '@/navigation/deepLinks';
 import { navigationRef } from '@/navigation/navigationRef';

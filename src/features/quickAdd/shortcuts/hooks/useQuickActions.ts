@@ -1,6 +1,6 @@
-import { createErrorReporter } from '@/diagnostics';
 import { useEffect } from 'react';
 
+import { createErrorReporter } from '@/diagnostics';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services/services';
 import { listQuickActions } from '../listQuickActions';
