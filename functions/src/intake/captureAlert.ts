@@ -36,5 +36,6 @@ export async function captureAlert(
   const change = { collection: 'captures', record, isGenerated: true } as const;
   const isCreated = await createRecordIfAbsent(database, change, { userId, now });
   if (!isCreated) return 'redelivered';
+  if (record.state === 'informational') return 'informational';
   return record.state === 'failed' ? 'unreadable' : 'captured';
 }

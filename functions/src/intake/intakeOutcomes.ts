@@ -9,6 +9,7 @@ const INTAKE_OUTCOMES = {
     en: 'Safi saved a text it couldn’t read. Open the app to review it.',
     ar: 'حفظ صافي رسالة لم يتمكن من قراءتها. افتح التطبيق لمراجعتها.',
   },
+  informational: { status: 200, en: 'Safi noted a balance or a due date.', ar: 'سجّل صافي رصيدًا أو موعد سداد.' },
   redelivered: { status: 200, en: 'Safi already has this text.', ar: 'هذه الرسالة موجودة في صافي بالفعل.' },
   ignored: { status: 200, en: 'Not a transaction. Nothing was saved.', ar: 'ليست معاملة مالية. لم يُحفظ شيء.' },
   tested: { status: 200, en: 'Your test reached Safi.', ar: 'وصلت رسالتك التجريبية إلى صافي.' },

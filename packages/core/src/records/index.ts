@@ -65,7 +65,7 @@ export { MAX_PAYMENT_COUNT, MIN_PAYMENT_COUNT, type InstallmentPlan } from './sc
 export { intakeStatusSchema, type IntakeStatus } from './schemas/intakeStatus';
 export type { MatchAnswer, MerchantRule, SenderFormat } from './schemas/learning';
 export { ledgerSchema, MAX_MEMBER_COUNT, MAX_MEMBER_NAME_COUNT, type Ledger } from './schemas/ledger';
-export { parsedAlertSchema, type AlertField, type ParsedAlert } from './schemas/parsedAlert';
+export { parsedAlertSchema, type AlertField, type AlertNotice, type ParsedAlert } from './schemas/parsedAlert';
 export {
   debtSchema,
   MAX_CIRCLE_MEMBER_COUNT,

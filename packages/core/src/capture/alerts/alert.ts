@@ -1,7 +1,9 @@
 import type { Instant } from '@safi/core/calendar';
-import type { Capture, ParsedAlert } from '@safi/core/records';
+import type { AlertNotice, Capture, ParsedAlert } from '@safi/core/records';
 
 import type { BankPattern } from './patterns/bankPattern';
+
+export type DayMonthOrder = 'dayFirst' | 'monthFirst';
 
 export interface Alert {
   /** A notification's text is `title\nbody`. */
@@ -9,7 +11,10 @@ export interface Alert {
   /** A sender id or an Android package. May be empty. */
   sender: string;
   channel: Capture['channel'];
+  /** For a pasted text, the time of the paste. */
   receivedAt: Instant;
+  /** The order that the other dates of the same paste show. */
+  dateOrder?: DayMonthOrder;
 }
 
 export interface AlertContext {
@@ -23,9 +28,10 @@ export interface AlertContext {
   walletSenders?: readonly string[];
 }
 
-/** Only an `unparseable` text is kept for the user. */
+/** An `unparseable` text waits for the user. Any other is kept only if it has a notice. */
 export type RejectionReason =
   'otp' | 'declined' | 'promotion' | 'reminder' | 'balance' | 'request' | 'notice' | 'unparseable';
 
 export type AlertResult =
-  { isTransaction: true; parsed: ParsedAlert; confidence: number } | { isTransaction: false; reason: RejectionReason };
+  | { isTransaction: true; parsed: ParsedAlert; confidence: number }
+  | { isTransaction: false; reason: RejectionReason; notice?: AlertNotice };

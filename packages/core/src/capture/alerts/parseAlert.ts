@@ -5,6 +5,7 @@ import { analyzeAlert } from './analysis/analyzeAlert';
 import { findRejection } from './classification/findRejection';
 import { identifySender } from './classification/identifySender';
 import { buildParsedAlert } from './fields/buildParsedAlert';
+import { readNotice } from './notices/readNotice';
 import { matchBankPatterns } from './patterns/matchBankPatterns';
 import { readTransaction } from './readTransaction';
 
@@ -19,7 +20,10 @@ export function parseAlert(alert: Alert, context: AlertContext): AlertResult {
 
   // A bank pattern overrules the general parser, except that it can never keep a one-time code.
   const patternFields = reason === 'otp' ? undefined : matchBankPatterns(alert, context.bankPatterns);
-  if (reason && !patternFields) return { isTransaction: false, reason };
+  if (reason && !patternFields) {
+    const notice = readNotice(alert, analysis, sender, reason);
+    return { isTransaction: false, reason, ...(notice && { notice }) };
+  }
   const reading = patternFields
     ? { ...patternFields, confidence: PATTERN_CONFIDENCE }
     : readTransaction(alert.text, analysis, sender);

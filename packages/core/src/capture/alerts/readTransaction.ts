@@ -1,6 +1,4 @@
-import type { TextSpan } from '@safi/core/language';
 import type { ParsedAlert } from '@safi/core/records';
-import { findInstitution } from '@safi/core/reference';
 
 import type { AlertAnalysis } from './analysis/analyzeAlert';
 import type { AccountMention } from './analysis/findAccounts';
@@ -45,8 +43,7 @@ export function readTransaction(
     ...classifyTransaction(analysis, direction.direction, sender.institutionKind),
   };
   const { own, counterpart } = selectAccounts(analysis.accounts, movement);
-  const isBankName = ({ start, end }: TextSpan): boolean =>
-    findInstitution(text.slice(start, end), sender.userCountry) !== undefined;
+  const isCreditCard = isOnCreditCard(analysis, own, movement);
   return {
     values: {
       amountMinor: amount.money.amountMinor,
@@ -57,7 +54,10 @@ export function readTransaction(
       availableLimit: availableLimit?.money,
       last4: own?.last4?.digits,
       counterpartLast4: counterpart?.last4?.digits,
-      isCreditCard: isOnCreditCard(analysis, own, movement) || undefined,
+      creditLimit: money.creditLimit?.money,
+      isCreditCard: isCreditCard || undefined,
+      isDebitCard: (!isCreditCard && analysis.allCues.has('debitCard')) || undefined,
+      isHold: analysis.cues.has('hold') || undefined,
       ...movement,
     },
     spans: {
@@ -67,7 +67,7 @@ export function readTransaction(
       balance: balance?.span,
       availableLimit: availableLimit?.span,
       last4: own?.last4,
-      merchant: selectCounterparty(analysis, movement, isBankName),
+      merchant: selectCounterparty(text, analysis, movement, sender.userCountry),
     },
     confidence: calculateConfidence({ analysis, money, direction, senderKind: sender.kind }),
   };

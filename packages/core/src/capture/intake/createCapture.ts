@@ -7,7 +7,7 @@ import {
   type Draft,
 } from '@safi/core/records';
 
-import type { Alert, AlertContext, RejectionReason } from '../alerts/alert';
+import type { Alert, AlertContext, AlertResult, RejectionReason } from '../alerts/alert';
 import { parseAlert } from '../alerts/parseAlert';
 
 export type CaptureRejection = Exclude<RejectionReason, 'unparseable'> | 'empty' | 'tooLong';
@@ -26,7 +26,15 @@ export function deriveCaptureId({ channel, sender, text, receivedAt }: Alert): s
   return deriveId(channel, sender.trim(), text.trim(), receivedAt);
 }
 
-/** Returns a pending capture, a failed one for a financial text that cannot be read, or the reason to keep nothing. */
+/** Returns the fields of a capture that follow from the parser's `result`. */
+export function getParserFields(result: AlertResult): Pick<Capture, 'state' | 'parsed' | 'notice' | 'confidence'> {
+  if (result.isTransaction) return { state: 'pending', parsed: result.parsed, confidence: result.confidence };
+  return result.notice
+    ? { state: 'informational', notice: result.notice, confidence: 0 }
+    : { state: 'failed', confidence: 0 };
+}
+
+/** Returns a pending, informational or failed capture, or the reason to keep nothing. */
 export function createCapture(alert: Alert, context: AlertContext): CaptureResult {
   const { channel, receivedAt } = alert;
   const text = alert.text.trim();
@@ -34,15 +42,10 @@ export function createCapture(alert: Alert, context: AlertContext): CaptureResul
   if (text.length > MAX_ALERT_LENGTH) return { isKept: false, reason: 'tooLong' };
 
   const sender = alert.sender.trim().slice(0, MAX_NAME_LENGTH);
-  const result = parseAlert({ text, sender, channel, receivedAt }, context);
-  if (!result.isTransaction && result.reason !== 'unparseable') return { isKept: false, reason: result.reason };
+  const result = parseAlert({ ...alert, text, sender }, context);
+  if (!result.isTransaction && !result.notice && result.reason !== 'unparseable')
+    return { isKept: false, reason: result.reason };
 
-  const id = deriveCaptureId(alert);
-  const fields = { id, channel, rawText: text, sender, receivedAt, countsTowardQuota: false };
-  return {
-    isKept: true,
-    capture: result.isTransaction
-      ? { ...fields, state: 'pending', parsed: result.parsed, confidence: result.confidence }
-      : { ...fields, state: 'failed', confidence: 0 },
-  };
+  const fields = { id: deriveCaptureId(alert), channel, rawText: text, sender, receivedAt, countsTowardQuota: false };
+  return { isKept: true, capture: { ...fields, ...getParserFields(result) } };
 }

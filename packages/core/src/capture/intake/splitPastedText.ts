@@ -2,6 +2,7 @@ import type { Instant } from '@safi/core/calendar';
 import { MAX_ALERT_LENGTH } from '@safi/core/records';
 
 import type { Alert, AlertContext } from '../alerts/alert';
+import { inferDateOrders } from '../alerts/fields/inferDateOrders';
 import { parseAlert } from '../alerts/parseAlert';
 import { AUTO_POST_CONFIDENCE } from '../confidence';
 
@@ -20,6 +21,8 @@ function classifyPart(text: string, receivedAt: Instant, context: AlertContext, 
   if (text.length > MAX_ALERT_LENGTH) return 'otherMessage';
   const result = parseAlert({ text, sender: '', channel: 'share', receivedAt }, context);
   if (result.isTransaction) return result.confidence >= minConfidence ? 'transaction' : 'detail';
+  // A balance with no account of its own is the last line of the message before it.
+  if (result.notice && (result.notice.last4 !== undefined || result.notice.kind === 'dueNotice')) return 'otherMessage';
   return result.reason === 'otp' || result.reason === 'declined' || result.reason === 'unparseable'
     ? 'otherMessage'
     : 'detail';
@@ -57,11 +60,13 @@ export function splitPastedText(text: string, now: Instant, context: AlertContex
       return lineMessages.length > 1 ? lineMessages : [message];
     },
   );
+  const dateOrders = inferDateOrders(messages);
   // Distinct times keep the order, and give two equal messages distinct capture ids.
   return messages.map((message, index) => ({
     text: message,
     sender: '',
     channel: 'share',
     receivedAt: now - (messages.length - 1 - index),
+    dateOrder: dateOrders[index],
   }));
 }

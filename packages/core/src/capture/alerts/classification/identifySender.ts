@@ -21,6 +21,8 @@ export interface SenderIdentity {
   localCurrencies: string[];
   timeZone: string;
   userCountry: string;
+  /** The institution's country, or else the user's. */
+  bankCountry: string;
 }
 
 const INTERNATIONAL_BANKS = /^(Revolut|Wise|N26|bunq)\b/;
@@ -59,6 +61,7 @@ export function identifySender(alert: Alert, context: AlertContext): SenderIdent
     institutionKind: institution?.kind,
     localCurrencies: [institutionCountry?.currency, userCountry?.currency].filter((currency) => currency !== undefined),
     userCountry: context.country,
+    bankCountry: institutionCountry?.code ?? context.country,
     timeZone: context.timeZone ?? userCountry?.timeZone ?? 'UTC',
   };
 }

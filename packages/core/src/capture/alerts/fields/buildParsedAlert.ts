@@ -27,8 +27,12 @@ function readText(text: string, { start, end }: TextSpan): string {
     .slice(0, MAX_NAME_LENGTH);
 }
 
+export function readMerchant(text: string, span: TextSpan | undefined): string | undefined {
+  return span && (cleanMerchantName(readText(text, span)) || undefined);
+}
+
 /** Firestore refuses `undefined` values. */
-function assignDefined(target: Record<string, unknown>, source: Record<string, unknown>): void {
+export function assignDefined(target: Record<string, unknown>, source: Record<string, unknown>): void {
   for (const key in source) {
     if (source[key] !== undefined) target[key] = source[key];
   }
@@ -50,7 +54,7 @@ export function buildParsedAlert(
   sender: SenderIdentity,
   { values, spans }: AlertFields,
 ): ParsedAlert {
-  const time = resolveTime(tokens, alert.receivedAt, sender.timeZone);
+  const time = resolveTime(tokens, alert, sender);
   const reference = findReference(tokens);
   const { direction, type, amountMinor, currency } = values;
   const parsed: ParsedAlert = {
@@ -62,7 +66,7 @@ export function buildParsedAlert(
   };
   assignDefined(parsed, values);
   assignDefined(parsed, {
-    merchant: spans.merchant && (cleanMerchantName(readText(alert.text, spans.merchant)) || undefined),
+    merchant: readMerchant(alert.text, spans.merchant),
     reference: reference && readText(alert.text, reference),
     occurredAt: time?.occurredAt,
     institutionId: sender.institutionId,

@@ -4,6 +4,7 @@ import { sumBy } from '@safi/core/primitives';
 
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
 import type { AmountRole, ClassifiedAmount } from '../analysis/assignRoles';
+import { collectLabelTags } from '../analysis/collectLabelTags';
 import { isWordLikeCode } from '../analysis/findCurrency';
 import { getRangeSpan, isInRange, isProperNoun } from '../tokens/token';
 import { resolveMoney, type ResolvedMoney } from './resolveMoney';
@@ -18,6 +19,7 @@ export interface MoneyFields {
   fee?: MoneyField;
   balance?: MoneyField;
   availableLimit?: MoneyField;
+  creditLimit?: MoneyField;
   /** The text has another amount that could be the transaction's. */
   hasCompetingAmount: boolean;
 }
@@ -67,13 +69,25 @@ function sumFees(fees: readonly MoneyField[]): MoneyField | undefined {
   return amountMinor <= MAX_AMOUNT_MINOR ? { ...firstFee, money: { amountMinor, currency } } : undefined;
 }
 
-/** Returns undefined when the selected amount is zero or malformed. */
-export function readMoneyFields(analysis: AlertAnalysis, localCurrencies: readonly string[]): MoneyFields | undefined {
-  const { tokens, amounts, selection } = analysis;
+/** Some receipts call the available credit "credit limit", so the whole limit counts only beside another figure. */
+function findCreditLimit({ tokens, amounts, allCues }: AlertAnalysis): ClassifiedAmount | undefined {
+  if (!allCues.has('creditLimit') || !allCues.has('available')) return undefined;
+  return amounts.find(({ role, firstIndex }, index) => {
+    const labels = collectLabelTags(tokens, firstIndex, (amounts[index - 1]?.lastIndex ?? -1) + 1);
+    return role === 'limit' && labels.has('creditLimit') && !labels.has('available');
+  });
+}
+
+/** The returned function gives undefined for a missing or malformed amount. */
+export function createMoneyReader(
+  analysis: AlertAnalysis,
+  localCurrencies: readonly string[],
+): (mention: ClassifiedAmount | undefined) => MoneyField | undefined {
+  const { tokens, amounts } = analysis;
   const hasOpenCurrency = amounts.some(({ currencies }) => currencies.length !== 1);
   const likelyCurrencies = hasOpenCurrency ? listLikelyCurrencies(analysis, localCurrencies) : localCurrencies;
 
-  function readField(mention: ClassifiedAmount | undefined): MoneyField | undefined {
+  return (mention) => {
     if (!mention) return undefined;
     const isAccountFigure = mention.role === 'balance' || mention.role === 'limit';
     // The balance after a foreign card purchase is in the card's currency.
@@ -88,7 +102,13 @@ export function readMoneyFields(analysis: AlertAnalysis, localCurrencies: readon
       isCertain: resolved.isCertain && isCodeCertain && !hasUnreadQualifier(analysis, mention),
       span: getRangeSpan(tokens, mention),
     };
-  }
+  };
+}
+
+/** Returns undefined when the selected amount is zero or malformed. */
+export function readMoneyFields(analysis: AlertAnalysis, localCurrencies: readonly string[]): MoneyFields | undefined {
+  const { amounts, selection } = analysis;
+  const readField = createMoneyReader(analysis, localCurrencies);
   const readRole = (role: AmountRole): MoneyField[] =>
     amounts
       .filter((mention) => mention.role === role && mention !== selection?.amount)
@@ -112,12 +132,14 @@ export function readMoneyFields(analysis: AlertAnalysis, localCurrencies: readon
   const hasCompetingAmount = alternatives.some(
     ({ money }) => ![amount.money, billed?.money, total].some((known) => isSameMoney(money, known)),
   );
+  const creditLimit = findCreditLimit(analysis);
   return {
     amount,
     billed: isPayout ? undefined : billed,
     fee,
     balance: readRole('balance')[0],
-    availableLimit: readRole('limit')[0],
+    availableLimit: readField(amounts.find((mention) => mention.role === 'limit' && mention !== creditLimit)),
+    creditLimit: readField(creditLimit),
     hasCompetingAmount,
   };
 }

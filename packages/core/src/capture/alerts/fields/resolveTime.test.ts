@@ -4,7 +4,11 @@ import { resolveTime } from './resolveTime';
 
 const parseRiyadhTime = (localTime: string) => Date.parse(`${localTime}+03:00`);
 const resolveText = (text: string) =>
-  resolveTime(tagPhrases(tokenizeAlert(text)), parseRiyadhTime('2026-12-05T20:30'), 'Asia/Riyadh');
+  resolveTime(
+    tagPhrases(tokenizeAlert(text)),
+    { channel: 'sms', receivedAt: parseRiyadhTime('2026-12-05T20:30') },
+    { userCountry: 'SA', timeZone: 'Asia/Riyadh' },
+  );
 
 test.each([
   ['05/12/26 14:00', '2026-12-05T14:00'],

@@ -7,75 +7,33 @@ import {
   type Instant,
   type LocalDate,
 } from '@safi/core/calendar';
-import { MONTH_NAMES, type TextSpan } from '@safi/core/language';
+import type { TextSpan } from '@safi/core/language';
 import { padNumber } from '@safi/core/primitives';
 
+import type { Alert, DayMonthOrder } from '../alert';
+import type { SenderIdentity } from '../classification/identifySender';
 import { findLabel, hasTag, type AlertToken } from '../tokens/token';
+import {
+  COMPACT_DATE,
+  getCountryDateOrder,
+  listDateCandidates,
+  listNumbers,
+  selectDates,
+  type DateCandidate,
+} from './dateCandidates';
 
 interface ResolvedTime extends TextSpan {
   occurredAt: Instant;
 }
 
-type DateParts = readonly [year: number, month: number, day: number];
+type Arrival = Pick<Alert, 'channel' | 'receivedAt' | 'dateOrder'>;
+type Locale = Pick<SenderIdentity, 'userCountry' | 'timeZone'>;
 
-const COMPACT_DATE = /^\d{8}$/;
 const YEARLESS_DATE = /^\d+[-/]\d+$/;
-const MONTH_PATTERNS = MONTH_NAMES.map((names) => new RegExp(names));
 /** The bank's clock or zone can be ahead of the phone's. */
 const MAX_CLOCK_SKEW_MS = 3 * HOUR_MS;
-const MAX_AGE_MS = 2 * 366 * DAY_MS;
-const ZERO_CHARACTER_CODE = '0'.charCodeAt(0);
-const MIN_MONTH_LENGTH = 28;
+const MAX_AGE_YEAR_COUNT = 2;
 const MAX_TIME_DISTANCE = 4;
-
-function listNumbers(text: string): number[] {
-  const numbers: number[] = [];
-  let value: number | undefined;
-  for (let index = 0; index < text.length; index++) {
-    const digit = text.charCodeAt(index) - ZERO_CHARACTER_CODE;
-    if (digit >= 0 && digit <= 9) {
-      value = (value ?? 0) * 10 + digit;
-    } else if (value !== undefined) {
-      numbers.push(value);
-      value = undefined;
-    }
-  }
-  if (value !== undefined) numbers.push(value);
-  return numbers;
-}
-
-/** Returns each order in which the numbers of `text` can be read. */
-function listDateParts(text: string, currentYear: number): DateParts[] {
-  if (COMPACT_DATE.test(text)) {
-    const separated = [text.replace(/(....)(..)(..)/, '$1-$2-$3'), text.replace(/(..)(..)(....)/, '$1-$2-$3')];
-    return separated.flatMap((date) => listDateParts(date, currentYear));
-  }
-  const [first = 0, second, third] = listNumbers(text);
-  const recentYears = [currentYear, currentYear - 1];
-  const namedMonth = /[^\d\s/.\\-]/.test(text) ? MONTH_PATTERNS.findIndex((pattern) => pattern.test(text)) + 1 : 0;
-  if (namedMonth > 0 || second === undefined) {
-    return (second === undefined ? recentYears : [second]).map((year) => [year, namedMonth, first]);
-  }
-  if (third === undefined)
-    return [
-      [currentYear, second, first],
-      [currentYear, first, second],
-      [currentYear - 1, second, first],
-      [currentYear - 1, first, second],
-    ];
-  return [
-    [third, second, first],
-    [third, first, second],
-    [first, second, third],
-  ];
-}
-
-function formatDate([year, month, day]: DateParts): LocalDate | undefined {
-  const fullYear = year < 100 ? 2000 + year : year;
-  if (fullYear < 2000 || month < 1 || month > 12 || day < 1) return undefined;
-  const isValid = day <= MIN_MONTH_LENGTH || new Date(Date.UTC(fullYear, month - 1, day)).getUTCDate() === day;
-  return isValid ? `${fullYear}-${padNumber(month)}-${padNumber(day)}` : undefined;
-}
 
 /** Returns the `HH:mm:ss` readings of `text`: two for a 12-hour clock with no AM or PM. */
 function listTimes(text: string): string[] {
@@ -88,7 +46,7 @@ function listTimes(text: string): string[] {
   return [formatTime(hour), formatTime((hour + 12) % 24)];
 }
 
-function isDateToken(token: AlertToken, index: number, tokens: readonly AlertToken[]): boolean {
+export function isDateToken(token: AlertToken, index: number, tokens: readonly AlertToken[]): boolean {
   if (token.kind !== 'date' && !(token.kind === 'number' && COMPACT_DATE.test(token.text))) return false;
   if (tokens.slice(Math.max(0, index - 3), index).some((previous) => hasTag(previous, 'reminder'))) return false;
   if (token.kind === 'date' && !YEARLESS_DATE.test(token.text)) return true;
@@ -110,28 +68,41 @@ function resolveInstant(date: LocalDate, times: readonly string[], receivedAt: I
   return Math.abs(receivedAt - otherInstant) <= HOUR_MS ? otherInstant : statedInstant;
 }
 
-/** Reads the first date of the text as the instant nearest before `receivedAt`. The result is never after it. */
+/** The time of a paste says nothing about an older text, so its date follows the other texts or else the country. */
+function getDateOrder(
+  { channel, dateOrder, receivedAt }: Arrival,
+  { userCountry, timeZone }: Locale,
+  candidates: readonly DateCandidate[],
+): DayMonthOrder | undefined {
+  if (channel !== 'share' || dateOrder) return dateOrder;
+  const pasteDate = getLocalDate(receivedAt, timeZone);
+  return candidates.some(({ date }) => date === pasteDate) ? undefined : getCountryDateOrder(userCountry);
+}
+
+/** Reads the date at `dateIndex` as the instant nearest before `alert.receivedAt`. The result is never after it. */
 export function resolveTime(
   tokens: readonly AlertToken[],
-  receivedAt: Instant,
-  timeZone: string,
+  alert: Arrival,
+  locale: Locale,
+  dateIndex = tokens.findIndex(isDateToken),
 ): ResolvedTime | undefined {
-  const dateIndex = tokens.findIndex(isDateToken);
   const dateToken = tokens[dateIndex];
   if (!dateToken) return undefined;
+  const { receivedAt } = alert;
+  const { timeZone } = locale;
   const latestDate = getLocalDate(receivedAt + MAX_CLOCK_SKEW_MS, timeZone);
-  const date = listDateParts(dateToken.text, Number(latestDate.slice(0, 4)))
-    .map(formatDate)
-    .filter((candidate) => candidate !== undefined && candidate <= latestDate)
-    .sort()
-    .at(-1);
+  const year = Number(latestDate.slice(0, 4));
+  const earliestDate = `${year - MAX_AGE_YEAR_COUNT}${latestDate.slice(4)}`;
+  const candidates = listDateCandidates(dateToken.text, [year, year - 1]).filter(
+    ({ date }) => date >= earliestDate && date <= latestDate,
+  );
+  const date = selectDates(candidates, getDateOrder(alert, locale, candidates)).at(-1);
   if (!date) return undefined;
 
   const timeToken = tokens
     .slice(Math.max(0, dateIndex - MAX_TIME_DISTANCE), dateIndex + MAX_TIME_DISTANCE + 1)
     .find(({ kind }) => kind === 'time');
   const instant = resolveInstant(date, timeToken ? listTimes(timeToken.text) : [], receivedAt, timeZone);
-  if (receivedAt - instant > MAX_AGE_MS) return undefined;
   const { start, end } = timeToken ?? dateToken;
   return {
     occurredAt: Math.min(instant, receivedAt),

@@ -1,10 +1,11 @@
 import type { TextSpan } from '@safi/core/language';
 import type { ParsedAlert } from '@safi/core/records';
+import { findInstitution } from '@safi/core/reference';
 
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
 import { EXPLICIT_POSITIONS, type NamePosition } from '../analysis/nameMention';
 import { hasAnyCue } from '../analysis/readSentences';
-import { getRangeSpan, isCapitalized, isPhoneNumber, type AlertToken, type TokenRange } from '../tokens/token';
+import { getRangeSpan, hasTag, isCapitalized, isPhoneNumber, type AlertToken, type TokenRange } from '../tokens/token';
 
 type Movement = Pick<ParsedAlert, 'direction' | 'type' | 'isRefund' | 'isCashDeposit'>;
 
@@ -41,6 +42,7 @@ const PAYER_POSITIONS: readonly NamePosition[] = [
   'line',
   'afterKind',
 ];
+const SHOP_POSITIONS: readonly NamePosition[] = ['at', 'nameLabel', 'from', 'to', 'with', 'for', 'beforeKind'];
 /** A notification's title, or "Acme" in "your Acme purchase", is either the merchant or the sender's own name. */
 const BANK_NAME_POSITIONS: readonly NamePosition[] = ['line', 'beforeKind'];
 
@@ -60,11 +62,27 @@ function getPositions(
   return isSubjectReceived ? PAYER_POSITIONS.filter((position) => position !== 'subject') : PAYER_POSITIONS;
 }
 
+function isInstitutionName(text: string, { start, end }: TextSpan, country: string): boolean {
+  return findInstitution(text.slice(start, end), country) !== undefined;
+}
+
+/** Returns the span of the shop that a lender's notice names. */
+export function selectShop(text: string, { names, tokens }: AlertAnalysis, country: string): TextSpan | undefined {
+  return names
+    .filter((name) => SHOP_POSITIONS.includes(name.position) && hasCapitalizedWord(tokens, name))
+    .filter(
+      ({ firstIndex, lastIndex }) => !tokens.slice(firstIndex, lastIndex + 2).some((token) => hasTag(token, 'loan')),
+    )
+    .map((name) => getRangeSpan(tokens, name))
+    .find((span) => !isInstitutionName(text, span, country));
+}
+
 /** Returns the span of the merchant or the other person. A phone number stands in for a missing name. */
 export function selectCounterparty(
+  text: string,
   analysis: AlertAnalysis,
   movement: Movement,
-  isBankName: (span: TextSpan) => boolean,
+  country: string,
 ): TextSpan | undefined {
   const { names, tokens } = analysis;
   const positions = getPositions(analysis, movement);
@@ -72,7 +90,10 @@ export function selectCounterparty(
     .filter(({ position }) => positions.includes(position))
     .sort((first, second) => positions.indexOf(first.position) - positions.indexOf(second.position))
     .filter((name) => EXPLICIT_POSITIONS.includes(name.position) || hasCapitalizedWord(tokens, name))
-    .filter((name) => !BANK_NAME_POSITIONS.includes(name.position) || !isBankName(getRangeSpan(tokens, name)));
+    .filter(
+      (name) =>
+        !BANK_NAME_POSITIONS.includes(name.position) || !isInstitutionName(text, getRangeSpan(tokens, name), country),
+    );
   const [best] = candidates;
   if (!best) return undefined;
   if (!isPhoneNumber(tokens[best.firstIndex])) return getRangeSpan(tokens, best);

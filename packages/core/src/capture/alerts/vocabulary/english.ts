@@ -39,7 +39,7 @@ export const ENGLISH: Vocabulary = [
   ],
   [
     ['purchase', 'past'],
-    `purchased, bought, was|been|is used, used for|at|on, you used, for using, swiped, utilised, utilized`,
+    `purchased, bought, was|been|is used, used for|at|on, you used, for using, swiped, utilised, utilized, reserved for`,
   ],
   [['payment'], `payment, payments, pmt, pymt, autopay, paying, payment request`],
   [['payment', 'settlement'], `repayment, settlement`],
@@ -86,7 +86,7 @@ export const ENGLISH: Vocabulary = [
   ],
   [['receivedFromUser', 'payment', 'past'], `for your payment, for sending|making your|a payment`],
 
-  [['amount'], `amount, amt, value, sum, total, amounting, totaling, totalling`],
+  [['amount'], `amount, amt, value, sum, total, amounting, totaling, totalling, tot`],
   [['billed'], `equivalent, equiv, billed|billing|converted|local amount, billed as, approx, approximately`],
   [
     ['fee'],
@@ -98,7 +98,7 @@ export const ENGLISH: Vocabulary = [
   ],
   [
     ['limit'],
-    `limit, lmt, credit|cr limit|line|available, available|avl|avail credit, available to spend, you can still spend, open to buy, otb, overdraft|alert|spending limit`,
+    `limit, lmt, credit|cr limit|line|available, available|avl|avail credit, available to spend, you can still spend, open to buy, otb, overdraft|alert|spending limit, total limit`,
   ],
   [
     ['due', 'reminder'],
@@ -137,7 +137,7 @@ export const ENGLISH: Vocabulary = [
   ],
   [
     ['card', 'debitCard'],
-    `mada, meeza, knet, debit|prepaid|atm|dr|eftpos|payroll|salary card, visa|mastercard debit, debit mastercard`,
+    `mada, meeza, knet, debit|prepaid|atm|dr|eftpos|payroll|salary card, visa|mastercard debit, debit mastercard, maestro, electron, naps, omannet, check card, pre paid card, debit visa`,
   ],
   [
     ['card', 'creditCard'],
@@ -207,7 +207,7 @@ export const ENGLISH: Vocabulary = [
   ],
   [
     ['reminder'],
-    `reminder, remember to, statement, stmt, scheduled, upcoming, tomorrow, coming up, please|kindly pay|settle|ensure|fund, pay by|before|now, don t forget, is ready, renews, bill is, been issued|generated, billing alert, going|coming out, is set for, next week|month, matures`,
+    `reminder, remember to, statement, stmt, scheduled, upcoming, tomorrow, coming up, please|kindly pay|settle|ensure|fund, pay by|before|now, don t forget, is ready, renews, bill is, been issued|generated, billing alert, going|coming out, is set for, next week|month, matures, estatement`,
   ],
   [
     ['promotion'],
@@ -262,4 +262,22 @@ export const ENGLISH: Vocabulary = [
   [['payment', 'pending'], `payment link`],
   [['bank'], `bank`],
   [['cash'], `cash deposit|dep|lodgement`],
+  [
+    ['hold'],
+    `hold, authorization, authorisation, pre auth|authorization|authorisation, was blocked on|from, hold released, reserved for`,
+  ],
+  [['loan'], `loan, mortgage, installment, instalment, emi, next installment|instalment`],
+  [['creditLimit'], `credit|cr limit|line, total limit`],
+  [
+    ['available'],
+    `available, avl, avail, avbl, avlbl, remaining, left, available|avl|avail amount|funds|credit, available to spend, you can still spend, open to buy, otb`,
+  ],
+  [['total'], `total, tot, statement|new|closing balance`],
+  [['minimum'], `minimum, min, minimum|min payment|amount|amt`],
+  [['deadline'], `due, by, before, pay by|before, payable, no later than`],
+  [['tomorrow'], `tomorrow`],
+  [['days'], `day, days`],
+  [['statement'], `statement, stmt, estatement, statement balance, billing alert`],
+  [['next'], `next installment|instalment|payment`],
+  [['due', 'reminder', 'dueToday'], `due today`],
 ];

@@ -104,4 +104,11 @@ export const FRENCH: Vocabulary = [
   [['pending'], `en attente`],
   [['statusLabel'], `statut`],
   [['account', 'bank'], `compte bancaire`],
+  [['hold', 'purchase'], `préautorisation, pré autorisation`],
+  [['loan'], `mensualité, votre prêt|crédit`],
+  [['available'], `disponible, dispo, il vous reste`],
+  [['deadline'], `échéance, avant le, au plus tard`],
+  [['tomorrow'], `demain`],
+  [['days'], `jours`],
+  [['statement'], `relevé`],
 ];

@@ -36,7 +36,9 @@ type KindTag =
   | 'refund'
   | 'reversal'
   | 'possibleRefund'
-  | 'cardRepayment';
+  | 'cardRepayment'
+  | 'hold'
+  | 'loan';
 
 /** What the neighbouring number is. */
 type NumberTag =
@@ -45,11 +47,20 @@ type NumberTag =
   | 'fee'
   | 'balance'
   | 'limit'
+  | 'creditLimit'
+  | 'available'
   | 'due'
+  | 'total'
+  | 'minimum'
+  | 'next'
+  | 'deadline'
   | 'threshold'
   | 'incidental'
   | 'period'
   | 'today'
+  | 'dueToday'
+  | 'tomorrow'
+  | 'days'
   | 'unit'
   | 'foreign'
   | 'reference'
@@ -107,6 +118,7 @@ type StatusTag =
   | 'delivery'
   | 'request'
   | 'reminder'
+  | 'statement'
   | 'promotion'
   | 'notice'
   | 'otp'
