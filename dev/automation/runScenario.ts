@@ -18,7 +18,7 @@ export interface Appearance {
 
 /** Runs in the page. Resolves when the fonts have loaded and the document has stopped changing. */
 async function waitUntilSettled(): Promise<void> {
-  const QUIET_PERIOD_MS = 150;
+  const IDLE_PERIOD_MS = 150;
   const deadline = performance.now() + 3000;
   let hasChanged = true;
   const observer = new MutationObserver(() => (hasChanged = true));
@@ -26,7 +26,7 @@ async function waitUntilSettled(): Promise<void> {
   while (hasChanged && performance.now() < deadline) {
     hasChanged = false;
     await document.fonts.ready;
-    await new Promise((resolve) => setTimeout(resolve, QUIET_PERIOD_MS));
+    await new Promise((resolve) => setTimeout(resolve, IDLE_PERIOD_MS));
     await new Promise(requestAnimationFrame);
   }
   observer.disconnect();

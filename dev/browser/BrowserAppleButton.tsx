@@ -6,7 +6,7 @@ import type { AppleButtonProps } from '@/services/socialSignIn';
 
 const LABELS = { en: 'Continue with Apple', ar: 'المتابعة باستخدام Apple' };
 
-/** Stands in for the system button, which also draws Apple's logo. */
+/** Replaces the system button, which also draws Apple's logo. */
 export function BrowserAppleButton({ onPress }: AppleButtonProps): ReactNode {
   const { language } = useTranslation();
   return <Button variant="inverse" label={LABELS[language]} onPress={onPress} />;

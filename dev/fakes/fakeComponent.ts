@@ -6,7 +6,7 @@ interface FakeComponent<Props> {
   getMountedProps: () => Props;
 }
 
-/** Stands in for a native view: it draws nothing and exposes its props, so that a test can call the callbacks. */
+/** Replaces a native view: it draws nothing and exposes its props, so that a test can call the callbacks. */
 export function createFakeComponent<Props>(componentName: string): FakeComponent<Props> {
   let mountedProps: Props | undefined;
 

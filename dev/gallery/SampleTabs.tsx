@@ -16,7 +16,7 @@ const TABS = [
   { key: 'wallets', icon: Wallet },
 ] as const;
 
-/** Stands in for the tab navigator. */
+/** Replaces the tab navigator. */
 export function SampleTabs({ activeKey, children }: PropsWithChildren<{ activeKey: string }>): ReactNode {
   const { t } = useTranslation();
   return (

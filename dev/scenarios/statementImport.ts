@@ -14,7 +14,7 @@ const STATEMENT = `Date,Description,Debit,Credit,Balance
 15/01/2027,UBER,140.00,,"47,665.30"
 ,Total,"2,459.70","2,125.00",`;
 
-const FAULTY_STATEMENT = `Date,Description,Amount,Currency,Balance
+const STATEMENT_WITH_INVALID_ROWS = `Date,Description,Amount,Currency,Balance
 2026-11-03,INTERNATIONAL SCHOOL OF NEW CAIRO TUITION SECOND TERM,-1284350.35,EGP,4715.65
 2026-11-05,SPOTIFY,-9.99,USD,
 2026-11-07,BAKERY,12..5,EGP,4703.15
@@ -58,7 +58,9 @@ export const scenarios: Scenario[] = [
   buildScenario('preview', STATEMENT, waitForPreview),
   buildScenario('mapping', STATEMENT, ({ pressText, t }) => pressText(t('statementImport.mapping.title'))),
   {
-    ...buildScenario('warnings', FAULTY_STATEMENT, ({ pressText, t }) => pressText(t('statementImport.preview.show'))),
+    ...buildScenario('warnings', STATEMENT_WITH_INVALID_ROWS, ({ pressText, t }) =>
+      pressText(t('statementImport.preview.show')),
+    ),
     height: 1100,
   },
   buildScenario('dateQuestion', 'Date,Description,Amount\n03/04/2026,BAKERY,-12.50'),
@@ -70,7 +72,7 @@ export const scenarios: Scenario[] = [
     await waitForText(t('statementImport.password.incorrect'));
   }),
   buildScenario('refusal', 'Dear customer'),
-  buildScenario('history', FAULTY_STATEMENT, async ({ pressText, waitForText, t }) => {
+  buildScenario('history', STATEMENT_WITH_INVALID_ROWS, async ({ pressText, waitForText, t }) => {
     await pressText(t('statementImport.preview.send', { count: 2 }));
     await waitForText(t('inbox.title'));
     await pressText(t('common.actions.back'));

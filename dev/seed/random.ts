@@ -5,7 +5,7 @@ const MULTIPLIER = 48_271;
 
 export interface Random {
   /** Both bounds are included. */
-  nextInteger: (min: number, max: number) => number;
+  generateInteger: (min: number, max: number) => number;
   pickValue: <Value>(values: readonly Value[]) => Value;
 }
 
@@ -13,16 +13,16 @@ export interface Random {
 export function createRandom(seed: string): Random {
   let state = (Number.parseInt(deriveId(seed).slice(0, 8), 16) % (MODULUS - 1)) + 1;
 
-  function nextInteger(min: number, max: number): number {
+  function generateInteger(min: number, max: number): number {
     state = (state * MULTIPLIER) % MODULUS;
     return min + Math.floor((state / MODULUS) * (max - min + 1));
   }
 
   function pickValue<Value>(values: readonly Value[]): Value {
-    const value = values[nextInteger(0, values.length - 1)];
+    const value = values[generateInteger(0, values.length - 1)];
     if (value === undefined) throw new RangeError('values must not be empty');
     return value;
   }
 
-  return { nextInteger, pickValue };
+  return { generateInteger, pickValue };
 }

@@ -40,6 +40,6 @@ export function planSeedTransaction(data: AccountData, transaction: SeedTransact
 export function generatePurchase(random: Random): TransactionTemplate {
   const { minPounds, maxPounds, ...purchase } = random.pickValue(YEARLY_PURCHASES);
   const stepMinor = purchase.walletId === WALLET_IDS.cash ? CASH_STEP_MINOR : CARD_STEP_MINOR;
-  const amountMinor = random.nextInteger(minPounds * 100, maxPounds * 100);
+  const amountMinor = random.generateInteger(minPounds * 100, maxPounds * 100);
   return { ...purchase, amountMinor: roundDown(amountMinor, stepMinor) };
 }

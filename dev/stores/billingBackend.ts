@@ -27,8 +27,8 @@ interface BillingBackend {
   otherUser: BillingUser;
 }
 
-const serverStoppers: (() => void)[] = [];
-afterEach(() => serverStoppers.splice(0).forEach((stopServer) => stopServer()));
+const shutdownCallbacks: (() => void)[] = [];
+afterEach(() => shutdownCallbacks.splice(0).forEach((stopServer) => stopServer()));
 
 function createBillingUser(userId: string, services: ServerServices): BillingUser {
   const caller = { userId, email: '', authenticatedAt: TEST_NOW };
@@ -47,7 +47,7 @@ function createBillingUser(userId: string, services: ServerServices): BillingUse
 /** Runs the real handlers and store adapters against mock stores, until the test ends. `settings` replaces both secrets. */
 export async function startBillingBackend(settings?: unknown): Promise<BillingBackend> {
   const [appStore, playStore] = await Promise.all([startMockAppStore(settings), startMockPlayStore(settings)]);
-  serverStoppers.push(appStore.stopServer, playStore.stopServer);
+  shutdownCallbacks.push(appStore.stopServer, playStore.stopServer);
 
   const clock = createFakeClock(() => TEST_NOW);
   const stores = { appStore: appStore.api, playStore: playStore.api };

@@ -64,7 +64,7 @@ async function readStores(rows: Rows, countries: ReadonlySet<string>): Promise<M
   return storesById;
 }
 
-function keepLatestPrice(prices: CatalogPrice[], price: CatalogPrice): void {
+function upsertLatestPrice(prices: CatalogPrice[], price: CatalogPrice): void {
   const storedPrice = prices.find(({ storeIndex }) => storeIndex === price.storeIndex);
   if (!storedPrice) prices.push(price);
   else if (price.observedOn >= storedPrice.observedOn) Object.assign(storedPrice, price);
@@ -90,7 +90,7 @@ export async function buildPriceCatalog(
 
     const product = (products[code.barcode] ??= { prices: [] });
     product.name ??= row.product_name;
-    keepLatestPrice(product.prices, { storeIndex, amountMinor: amount.amountMinor, currency, observedOn });
+    upsertLatestPrice(product.prices, { storeIndex, amountMinor: amount.amountMinor, currency, observedOn });
     if (observedOn > updatedOn) updatedOn = observedOn;
   }
   if (!updatedOn) throw new Error(`the export holds no usable price in ${[...countries].join(', ')}`);

@@ -1,6 +1,6 @@
 import { TEST_USER_ID } from '@safi/core/testing';
 
-import { heldShares, holdIncomingShares } from '@/features/capture/incomingShare/heldShares';
+import { queuedShares, enqueueIncomingShares } from '@/features/capture/incomingShare/queuedShares';
 import { createFakeDeviceServices } from '~/dev/fakes/fakeDeviceServices';
 import { clearDeviceData } from './clearDeviceData';
 import { getIntakeTokenKey } from './intakeTokenKey';
@@ -31,11 +31,11 @@ test('the end of a session stops native capture', async () => {
 test('the end of a session erases the held shares', async () => {
   const services = createFakeDeviceServices();
   services.incomingShares.shareItems([{ kind: 'text', text: 'You paid EGP 45' }]);
-  await holdIncomingShares(services);
+  await enqueueIncomingShares(services);
 
   await clearDeviceData(services, { userId: TEST_USER_ID, scope: 'session' });
 
-  expect(await heldShares.readValue(services.storage, NEXT_USER_ID)).toEqual([]);
+  expect(await queuedShares.readValue(services.storage, NEXT_USER_ID)).toEqual([]);
 });
 
 test('sign-out erases the intake token', async () => {

@@ -9,7 +9,7 @@ import { clearDeviceData } from './clearDeviceData';
 export interface SessionState {
   phase: 'starting' | 'ready' | 'ending';
   user: AuthUser | undefined;
-  /** The auth service no longer knows `user`. Local data stays usable, and syncs after the next sign-in. */
+  /** The auth service has no session for `user`. Local data stays usable, and syncs after the next sign-in. */
   isSignInExpired: boolean;
   /** The previous session ended with the deletion of its account. */
   wasAccountDeleted?: boolean;

@@ -45,7 +45,7 @@ export interface RecordStore {
   deviceId: string;
   state: ReadonlyStore<RecordStoreState>;
   replica: Replica;
-  /** Atomic. When it resolves, the changes survive a kill; when it rejects, nothing has changed. */
+  /** Atomic. When it resolves, the changes survive process termination; when it rejects, nothing has changed. */
   commitChanges: (input: CommitInput) => Promise<void>;
   /** Like `commitChanges`, but a function receives the personal ledger whichever ledger is active. */
   commitPersonalChanges: (input: CommitInput) => Promise<void>;

@@ -15,7 +15,7 @@ export interface SeedWallet extends Pick<Wallet, 'id' | 'type'>, Partial<Omit<Dr
   name: SeedText;
 }
 
-export const EVERYDAY_WALLETS: readonly SeedWallet[] = [
+export const BASE_WALLETS: readonly SeedWallet[] = [
   {
     id: WALLET_IDS.bank,
     type: 'bank',

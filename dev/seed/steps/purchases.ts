@@ -15,12 +15,12 @@ function generateDayPurchases(date: LocalDate): SeedTransaction[] {
   const random = createRandom(date);
   const purchases = Array.from({ length: random.pickValue([1, 1, 2]) }, () => generatePurchase(random));
   if (getWeekday(date) === FRIDAY)
-    purchases[0] = { ...WEEKLY_GROCERIES, amountMinor: random.nextInteger(520, 860) * 100 };
+    purchases[0] = { ...WEEKLY_GROCERIES, amountMinor: random.generateInteger(520, 860) * 100 };
   const noonAt = getInstant(date, '12:00', SEED_TIME_ZONE);
   return purchases.map((purchase, index) => ({
     ...purchase,
     id: `purchase_${date}_${index}`,
-    occurredAt: noonAt + index * 5 * HOUR_MS + random.nextInteger(0, 240) * MINUTE_MS,
+    occurredAt: noonAt + index * 5 * HOUR_MS + random.generateInteger(0, 240) * MINUTE_MS,
   }));
 }
 

@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { parseJson } from '../shared/parseJson';
 
-/** Stands in for an unstated currency while amounts are compared: its three decimals fit every amount. */
+/** Replaces an unstated currency while amounts are compared: its three decimals fit every amount. */
 const COMPARISON_CURRENCY = 'KWD';
 const REQUIRED_DIRECTIONS: Partial<Record<AiReading['type'], AiReading['direction']>> = {
   expense: 'debit',

@@ -5,7 +5,7 @@ import { bankPatternSchema, type Alert } from '@safi/core/capture';
 import type { ServerServices } from '../serverServices';
 import { cacheResult } from '../shared/cacheResult';
 import { listValidDocuments } from '../shared/listValidDocuments';
-import { admitRequest, type RateLimit } from '../shared/rateLimit';
+import { consumeRateLimit, type RateLimit } from '../shared/rateLimit';
 import { captureAlert } from './captureAlert';
 import { buildIntakeResponse, type IntakeOutcome } from './intakeOutcomes';
 import { findTokenOwner, type TokenOwner } from './intakeTokens';
@@ -56,7 +56,7 @@ export function createAlertReceiver(services: ServerServices): AlertReceiver {
       const isTextTooLong = error.issues.some(({ code, path }) => code === 'too_big' && path[0] === 'text');
       return isTextTooLong ? 'textTooLong' : 'invalidBody';
     }
-    if (!(await admitRequest(services, INTAKE_RATE_LIMIT, userId))) return 'rateLimited';
+    if (!(await consumeRateLimit(services, INTAKE_RATE_LIMIT, userId))) return 'rateLimited';
 
     const { text, sender, channel, receivedAt } = data;
     const alert = { text, sender: sender ?? '', channel: channel ?? 'sms', receivedAt: receivedAt ?? getNow() };

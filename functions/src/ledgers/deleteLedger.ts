@@ -18,7 +18,7 @@ export async function eraseLedger(services: ServerServices, ledgerId: string, ow
     const ledger = await getRecord(transaction, 'ledgers', { id: ledgerId }, ownerId);
     if (ledger) await writeLedger(transaction, { ...ledger, memberIds: [ownerId] }, getNow());
   });
-  // The ledger document goes last: after a failure, it is the only way to find the remaining records.
+  // The ledger document is deleted last: after a failure, it is the only way to find the remaining records.
   for (const collection of LEDGER_COLLECTIONS) await database.deleteRecursively(`ledgers/${ledgerId}/${collection}`);
   await database.deleteRecursively(`ledgers/${ledgerId}`);
 }

@@ -16,7 +16,7 @@ export interface Catalogs {
   findPrices: (barcode: string, position: Coordinates, earliestDate: LocalDate) => ResponseOf<'findPrices'>;
 }
 
-/** Loads and indexes each catalogue on its first lookup, so that no other function pays for it. */
+/** Loads and indexes each catalogue on its first lookup, so that no other function loads it. */
 export function createCatalogs({ loadAtmCatalog, loadPriceCatalog }: CatalogLoaders): Catalogs {
   const getAtmIndex = createLazyGetter(() => {
     const catalog = loadAtmCatalog();

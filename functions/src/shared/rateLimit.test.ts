@@ -1,6 +1,6 @@
 import { createFakeBackend } from '~/dev/fakes/fakeBackend';
 import type { ServerServices } from '../serverServices';
-import { admitRequest, enforceRateLimit } from './rateLimit';
+import { consumeRateLimit, enforceRateLimit } from './rateLimit';
 
 const LIMIT = { name: 'test', maxRequestCount: 1, windowMs: 1000 };
 
@@ -16,13 +16,13 @@ test('throws rateLimited past the limit', async () => {
 });
 
 test('admits a request in the next window', async () => {
-  expect(await admitRequest({ ...services, getNow: () => 1000 }, LIMIT, 'user1')).toBe(true);
+  expect(await consumeRateLimit({ ...services, getNow: () => 1000 }, LIMIT, 'user1')).toBe(true);
 });
 
 test('counts each user separately', async () => {
-  expect(await admitRequest(services, LIMIT, 'user2')).toBe(true);
+  expect(await consumeRateLimit(services, LIMIT, 'user2')).toBe(true);
 });
 
 test('counts each limit separately', async () => {
-  expect(await admitRequest(services, { ...LIMIT, name: 'other' }, 'user1')).toBe(true);
+  expect(await consumeRateLimit(services, { ...LIMIT, name: 'other' }, 'user1')).toBe(true);
 });

@@ -14,7 +14,7 @@ export interface RateLimit {
  * A transaction would make concurrent requests abort each other, so the counter is incremented and then read.
  * The limit is never exceeded; a burst that crosses it may be refused slightly early.
  */
-export async function admitRequest(
+export async function consumeRateLimit(
   { database, getNow }: ServerServices,
   { name, maxRequestCount, windowMs }: RateLimit,
   userId: string,
@@ -30,6 +30,6 @@ export async function admitRequest(
 
 /** Counts one request of `userId`, and throws `rateLimited` past `limit`. */
 export async function enforceRateLimit(services: ServerServices, limit: RateLimit, userId: string): Promise<void> {
-  if (await admitRequest(services, limit, userId)) return;
+  if (await consumeRateLimit(services, limit, userId)) return;
   throw new ApiError('rateLimited', `${limit.name} allows ${limit.maxRequestCount} requests in ${limit.windowMs} ms`);
 }

@@ -12,7 +12,7 @@ const GROUP_FILL_RATIO = 0.72;
 const BAR_FILL_RATIO = 0.86;
 
 interface BarChartProps {
-  /** `values` has one entry per series. A negative value hangs below the baseline. */
+  /** `values` has one entry per series. A negative value is drawn below the baseline. */
   groups: readonly (ChartDatum & { values: readonly number[] })[];
   /** A legend is shown for more than one series. */
   series: readonly { name: string; tint: Tint }[];

@@ -14,9 +14,9 @@ const MIN_WINDOW_WIDTH_FOR_CAPTIONS = 360;
 export function ChartAxis({ labels, isCentered }: { labels: readonly string[]; isCentered?: boolean }): ReactNode {
   const maxFontScale = useFullLineFontScale();
   const isNarrow = useIsStacked(MIN_WINDOW_WIDTH_FOR_CAPTIONS);
-  const hasRoomForAll = labels.length <= MAX_AXIS_LABEL_COUNT;
-  const visibleLabels = hasRoomForAll ? labels : [labels[0], labels[Math.floor(labels.length / 2)], labels.at(-1)];
-  const hasEqualColumns = (isCentered && hasRoomForAll) || labels.length === 1;
+  const showsAllLabels = labels.length <= MAX_AXIS_LABEL_COUNT;
+  const visibleLabels = showsAllLabels ? labels : [labels[0], labels[Math.floor(labels.length / 2)], labels.at(-1)];
+  const hasEqualColumns = (isCentered && showsAllLabels) || labels.length === 1;
   return (
     <View aria-hidden className="flex-row justify-between pt-1">
       {visibleLabels.map((label, index) => (

@@ -5,7 +5,7 @@ export function clampRatio(ratio: number): number {
   return Number.isNaN(ratio) ? 0 : Math.min(1, Math.max(0, ratio));
 }
 
-/** Maps the largest of `values` to `top` and the smallest to `bottom`. Equal values sit at `bottom` if 0, else midway. */
+/** Maps the largest of `values` to `top` and the smallest to `bottom`. Equal values map to `bottom` if 0, else midway. */
 export function createValueScale(values: readonly number[], top: number, bottom: number): (value: number) => number {
   const minimum = Math.min(...values);
   const range = Math.max(...values) - minimum;

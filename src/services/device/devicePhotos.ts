@@ -44,7 +44,7 @@ async function downscalePhoto({ uri, width, height }: ImagePicker.ImagePickerAss
   return result.uri;
 }
 
-async function keepPhoto(asset: ImagePicker.ImagePickerAsset): Promise<PhotoResult> {
+async function storePhoto(asset: ImagePicker.ImagePickerAsset): Promise<PhotoResult> {
   // On a full disk the downscaled copy cannot be written. The original is kept instead: moving it needs no space.
   const file = new File(await downscalePhoto(asset).catch(createErrorReporter('downscalePhoto', asset.uri)));
   const { name: photoId, size: sizeBytes } = file;
@@ -59,7 +59,7 @@ export const devicePhotos: Photos = {
     if (source === 'camera' && !(await cameraPermission.requestPermission())) return { status: 'denied' };
     const launchPicker = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
     const { assets } = await launchPicker(PICKER_OPTIONS);
-    return assets?.[0] ? keepPhoto(assets[0]) : { status: 'cancelled' };
+    return assets?.[0] ? storePhoto(assets[0]) : { status: 'cancelled' };
   },
   readPhoto: async (photoId) => {
     const file = getPhotoFile(photoId);

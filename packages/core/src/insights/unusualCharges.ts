@@ -14,7 +14,7 @@ const THRESHOLDS = {
 
 export interface UnusualCharge {
   transaction: Transaction;
-  /** What it was compared with: the category stands in for a merchant with too few payments. */
+  /** What it was compared with: the category replaces a merchant with too few payments. */
   basis: keyof typeof THRESHOLDS;
   /** Of the earlier payments, in the ledger's currency. */
   medianMinor: number;

@@ -6,7 +6,7 @@ import {
   editItem,
   EMPTY_DRAFT,
   joinItems,
-  keepItems,
+  retainItems,
   setItemAmount,
   type QuickAddDraft,
 } from './draft';
@@ -89,14 +89,14 @@ test('an edit from another ledger keeps its amount and drops its wallet and cate
   expect(getRow(draft, 0).transaction).toMatchObject({ amountMinor: 20_00, walletId: 'bank', categoryId: 'food' });
 });
 
-test('keepItems keeps the edits of the kept rows', () => {
+test('retainItems keeps the edits of the kept rows', () => {
   const draft = editRow('bus 9, tea 15', 1, { categoryId: 'gifts' });
 
-  expect(listCategoryIds(keepItems(draft, [getRow(draft, 1).item]))).toEqual(['gifts']);
+  expect(listCategoryIds(retainItems(draft, [getRow(draft, 1).item]))).toEqual(['gifts']);
 });
 
-test('keepItems keeps a date that came from a removed row', () => {
+test('retainItems keeps a date that came from a removed row', () => {
   const draft = createDraft('yesterday tea 15, pharmacy');
 
-  expect(keepItems(draft, [getRow(draft, 1).item]).text).toBe('pharmacy yesterday');
+  expect(retainItems(draft, [getRow(draft, 1).item]).text).toBe('pharmacy yesterday');
 });

@@ -77,7 +77,7 @@ export function joinItems(draft: QuickAddDraft, item: QuickAddItem, nextItem: Qu
 }
 
 /** Rewrites the text with only `items`. Each keeps its edits, and a date that it took from a removed item. */
-export function keepItems(draft: QuickAddDraft, items: readonly QuickAddItem[]): QuickAddDraft {
+export function retainItems(draft: QuickAddDraft, items: readonly QuickAddItem[]): QuickAddDraft {
   const sliceText = ({ start, end }: TextSpan): string => draft.text.slice(start, end);
   let keptDraft: QuickAddDraft = { ...draft, text: '', edits: [] };
   for (const item of items) {

@@ -4,7 +4,7 @@ export {
   editItem,
   EMPTY_DRAFT,
   joinItems,
-  keepItems,
+  retainItems,
   setItemAmount,
   type QuickAddDraft,
 } from './draft';

@@ -78,7 +78,7 @@ test('retries a failed commit on the next return to the app', async () => {
   const failingWrite = jest
     .spyOn(storage, 'setItem')
     .mockImplementation((key, value) =>
-      key.endsWith('heldShares') ? setItem(key, value) : Promise.reject(new Error('disk full')),
+      key.endsWith('queuedShares') ? setItem(key, value) : Promise.reject(new Error('disk full')),
     );
   await returnToApp(app, [BANK_TEXT]);
   expect(screen.getByText(app.t('captureSetup.saveFailed'))).toBeOnTheScreen();

@@ -21,7 +21,7 @@ async function readEntries(queue: CaptureQueue, accountId: string, entryIds: str
 }
 
 /** Deletes `entries` only after their commit. Resolves to false when the commit fails. */
-async function tryFileEntries(context: IngestContext, queue: CaptureQueue, entries: QueueEntry[]): Promise<boolean> {
+async function ingestEntries(context: IngestContext, queue: CaptureQueue, entries: QueueEntry[]): Promise<boolean> {
   const alerts = entries.flatMap((entry) => entry.alerts);
   const entryIds = entries.map(({ id }) => id);
   try {
@@ -34,16 +34,16 @@ async function tryFileEntries(context: IngestContext, queue: CaptureQueue, entri
   return true;
 }
 
-/** Files the queue of the store's account. `failedCount` readable entries could not be saved and stay queued. */
+/** Ingests the queue of the store's account. `failedCount` readable entries could not be saved and stay queued. */
 export async function drainQueue(context: IngestContext, queue: CaptureQueue): Promise<{ failedCount: number }> {
   const accountId = context.store.userId;
   let failedCount = 0;
   for (const entryIds of splitIntoChunks(await queue.listEntryIds(accountId), ALERTS_PER_COMMIT)) {
     const entries = await readEntries(queue, accountId, entryIds);
-    if (await tryFileEntries(context, queue, entries)) continue;
+    if (await ingestEntries(context, queue, entries)) continue;
     // One entry that always fails must not block the rest of its batch.
     for (const entry of entries) {
-      if (!(await tryFileEntries(context, queue, [entry]))) failedCount += 1;
+      if (!(await ingestEntries(context, queue, [entry]))) failedCount += 1;
     }
   }
   return { failedCount };

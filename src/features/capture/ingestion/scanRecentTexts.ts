@@ -13,7 +13,7 @@ const SCAN_OVERLAP_MS = DAY_MS;
 
 const lastScanInstant = defineLocalValue('lastSmsScanAt', z.int(), 0);
 
-/** Files the texts that the receiver missed, as it does after a force stop. Reads none from before the consent. */
+/** Ingests the texts that the receiver missed, as it does after a force stop. Reads none from before the consent. */
 export async function scanRecentTexts(context: IngestContext, sms: SmsInbox, storage: KeyValueStorage): Promise<void> {
   const { store, clock } = context;
   const { smsEnabledAt } = await captureChoices.readValue(storage, store.userId);

@@ -15,7 +15,7 @@ type StepProps = NativeStackScreenProps<StepParamList>;
 
 const Stack = createNativeStackNavigator<StepParamList>();
 
-/** The forms live above the stack, so going back loses nothing that was typed. */
+/** The form state is held outside the stack, so going back loses nothing that was typed. */
 export function OnboardingScreen(): ReactNode {
   const { direction } = useTheme();
   const theme = useNavigationTheme();

@@ -1,5 +1,5 @@
 import { planDeletePlan } from '@safi/core/plans';
-import { keepItems, planQuickAdd, previewQuickAdd, type QuickAddDraft, type QuickAddRow } from '@safi/core/quickAdd';
+import { retainItems, planQuickAdd, previewQuickAdd, type QuickAddDraft, type QuickAddRow } from '@safi/core/quickAdd';
 import type { AccountData, RecordChange } from '@safi/core/records';
 import { planDeleteTransactions, planRestoreTransactions } from '@safi/core/transactions';
 import { useState } from 'react';
@@ -49,7 +49,7 @@ export function useSaveDraft(): (draft: QuickAddDraft) => Promise<void> {
 
     const unsavedItems = rows.filter(({ error }) => error).map(({ item }) => item);
     if (unsavedItems.length === 0) return resetQuickAdd();
-    updateDraft(() => keepItems(draft, unsavedItems));
+    updateDraft(() => retainItems(draft, unsavedItems));
     setBatchId(idGenerator.createId());
   };
 }

@@ -161,7 +161,7 @@ describe('scheduler', () => {
 });
 
 describe('budget notifications', () => {
-  const overData = buildTestData({ budgets, transactions: [buildTestTransaction({ amountMinor: 3_050_00 })] });
+  const overBudgetData = buildTestData({ budgets, transactions: [buildTestTransaction({ amountMinor: 3_050_00 })] });
 
   /** Services that have logged the ledger with nothing spent. */
   async function createServices() {
@@ -177,7 +177,7 @@ describe('budget notifications', () => {
   ])('with areAmountsHidden %s the body is "%s"', async (areAmountsHidden, body) => {
     const services = await createServices();
 
-    await notifyBudgetChanges(services, overData, createContext({ areAmountsHidden }), signal);
+    await notifyBudgetChanges(services, overBudgetData, createContext({ areAmountsHidden }), signal);
 
     expect(services.push.shownNotifications).toMatchObject([{ body }]);
   });
@@ -185,7 +185,7 @@ describe('budget notifications', () => {
   test('concurrent calls notify once', async () => {
     const services = await createServices();
 
-    await Promise.all([1, 2].map(() => notifyBudgetChanges(services, overData, createContext(), signal)));
+    await Promise.all([1, 2].map(() => notifyBudgetChanges(services, overBudgetData, createContext(), signal)));
 
     expect(services.push.shownNotifications).toHaveLength(1);
   });
@@ -193,8 +193,8 @@ describe('budget notifications', () => {
   test('a state that a restore brings is not notified', async () => {
     const services = await createServices();
 
-    await restoreWithoutBudgetNotifications(services, () => Promise.resolve(overData));
-    await notifyBudgetChanges(services, overData, createContext(), signal);
+    await restoreWithoutBudgetNotifications(services, () => Promise.resolve(overBudgetData));
+    await notifyBudgetChanges(services, overBudgetData, createContext(), signal);
 
     expect(services.push.shownNotifications).toEqual([]);
   });

@@ -44,7 +44,7 @@ export function TransactionRow({
   const warning = isRateMissing
     ? t('transactions.row.rateMissing')
     : findDoubleCharge(data, transaction) && t('transactions.row.chargedTwice');
-  // The wallet gives way to anything more specific, so that the subtitle stays on one line.
+  // A more specific detail replaces the wallet, so that the subtitle stays on one line.
   const hasWalletName = walletId === undefined && !hasDate && !isRateMissing && !transaction.isExcludedFromBudget;
   const details = formatDetails(
     warning === undefined && !(authorLabel && hasDate) && description,

@@ -15,7 +15,7 @@ export const UNTRACKED_WALLET_ID = '/untracked';
 
 const RECENT_MONTH_COUNT = 3;
 
-/** Amounts are the typed text, and the empty string stands for no value. */
+/** Amounts are the typed text, and the empty string represents no value. */
 export interface TransactionFormValues extends Pick<
   TransactionEntry,
   'kind' | 'transferDirection' | 'currency' | 'walletId' | 'categoryId' | 'date' | 'time'

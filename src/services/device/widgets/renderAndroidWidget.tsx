@@ -34,7 +34,7 @@ function Frame({ content, layout }: LayoutProps & { content: WidgetContent }): R
       }}
     >
       <LabelPair layout={layout} trailingText={layout.isNarrow ? undefined : content.subtitle}>
-        <Label layout={layout} text={content.title} isStrong />
+        <Label layout={layout} text={content.title} isBold />
       </LabelPair>
       <Body content={content} layout={layout} />
     </FlexWidget>

@@ -55,7 +55,7 @@ export function FigureBody({ layout, figure }: LayoutProps & { figure: WidgetFig
       <Label
         layout={layout}
         text={figure.amount}
-        isStrong
+        isBold
         style={{
           width: 'match_parent',
           height: Math.min(MAX_AMOUNT_HEIGHT, Math.floor(bodyHeight * 0.4)),

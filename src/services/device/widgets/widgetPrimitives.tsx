@@ -44,13 +44,13 @@ export function Row({ layout, style, children }: RowProps): ReactElement {
 
 interface LabelProps extends LayoutProps {
   text: string;
-  isStrong?: boolean;
+  isBold?: boolean;
   maxLines?: number;
   style?: TextWidgetStyle;
 }
 
 /** Font scaling is off, because the row count is calculated from fixed heights. */
-export function Label({ layout, text, isStrong, maxLines = 1, style }: LabelProps): ReactElement {
+export function Label({ layout, text, isBold, maxLines = 1, style }: LabelProps): ReactElement {
   return (
     <TextWidget
       text={text}
@@ -58,9 +58,9 @@ export function Label({ layout, text, isStrong, maxLines = 1, style }: LabelProp
       truncate={style?.adjustsFontSizeToFit ? undefined : 'END'}
       allowFontScaling={false}
       style={{
-        color: isStrong ? layout.palette.foreground : layout.palette.secondary,
-        fontSize: isStrong ? 13 : 12,
-        fontFamily: getFontFamily(getScriptDirection(text) ?? layout.direction, isStrong ? 'semibold' : 'regular'),
+        color: isBold ? layout.palette.foreground : layout.palette.secondary,
+        fontSize: isBold ? 13 : 12,
+        fontFamily: getFontFamily(getScriptDirection(text) ?? layout.direction, isBold ? 'semibold' : 'regular'),
         textAlign: layout.direction === 'rtl' ? 'right' : 'left',
         ...style,
       }}

@@ -1,5 +1,5 @@
 /**
- * The sounds that a spelling between two consonants can stand for: a short vowel in lower case, a long vowel in upper
+ * The sounds that a spelling between two consonants can denote: a short vowel in lower case, a long vowel in upper
  * case, and "-" for no vowel. A spelling that is not listed has the sounds of all of its letters.
  */
 export const SOUNDS_BY_VOWEL_SPELLING: Readonly<Record<string, string>> = {

@@ -18,7 +18,7 @@ export function contradictsLast4(wallet: Wallet, last4: string | undefined): boo
   return last4 !== undefined && wallet.last4.length > 0 && !hasLast4(wallet, last4);
 }
 
-/** Returns the institutions that the wallet's link, senders or name stand for. */
+/** Returns the institutions that the wallet's link, senders or name represent. */
 export const listInstitutionIds = memoizeByPartition((wallet: Wallet, country: string): string[] =>
   [
     wallet.institutionId,
@@ -26,7 +26,7 @@ export const listInstitutionIds = memoizeByPartition((wallet: Wallet, country: s
   ].filter((institutionId) => institutionId !== undefined),
 );
 
-/** A mobile operator stands for its mobile wallet: its airtime texts are never stored. */
+/** A mobile operator represents its mobile wallet: its airtime texts are never stored. */
 export function getSenderInstitutionId({ parsed, sender }: ParsedCapture, country: string): string | undefined {
   return (
     parsed.institutionId ?? findInstitution(sender, country)?.id ?? findMobileOperator(sender)?.walletIds?.[country]

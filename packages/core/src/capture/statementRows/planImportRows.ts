@@ -117,7 +117,7 @@ export function* createImportTask(
   return { importId, changes: listChanges(batch), rowStatuses };
 }
 
-/** Files the rows of one statement. They use no quota, and no row creates a transaction until the user accepts it. */
+/** Ingests the rows of one statement. They use no quota, and no row creates a transaction until the user accepts it. */
 export function planImportRows(...parameters: Parameters<typeof createImportTask>): ImportPlan {
   return runTaskSync(createImportTask(...parameters));
 }

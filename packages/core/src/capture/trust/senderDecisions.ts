@@ -25,7 +25,7 @@ export function findSenderDecision(data: DecisionData, sender: string): SenderDe
   return findDecision(data.senderDecisions, data.profile.id, sender);
 }
 
-/** Stores the answer alone. The empty sender stands for many senders, so it takes no answer. */
+/** Stores the answer alone. The empty sender represents many senders, so it takes no answer. */
 export function planSenderDecision(
   data: Pick<AccountData, 'profile'>,
   sender: string,

@@ -83,7 +83,7 @@ export interface WalletHint {
 export interface Meaning {
   role: GrammarRole | NumericRole | 'currency' | 'wallet';
   value?: number;
-  /** The ISO codes that a currency name can stand for. */
+  /** The ISO codes that a currency name can denote. */
   currencies?: readonly string[];
   wallet?: WalletHint;
 }

@@ -15,7 +15,7 @@ function matchCurrency(tokens: readonly Token[], index: number): TokenMatch | un
     const prefixesNextNumber =
       isNumber(thirdToken) && nextToken.end === thirdToken?.start && token.end < nextToken.start;
     if (prefixesNextNumber || nextToken.value !== undefined) return undefined;
-    return { currencies: nextToken.currencies, isDoubtful: false, tokenCount: 2 };
+    return { currencies: nextToken.currencies, isAmbiguous: false, tokenCount: 2 };
   }
   if (token?.role !== 'currency') return undefined;
   if (token.value !== undefined) return { role: 'number', text: String(token.value), tokenCount: 1 };
@@ -54,7 +54,7 @@ function readRemainder(tokens: readonly Token[], startIndex: number): { value: B
   if (!token || !value || token.currencies || hasRole(nextToken, 'unit')) return undefined;
 
   if (nextToken?.role === 'subunit') return { value: value.div(nextToken.value ?? 1), endIndex: index + 2 };
-  if (token.isDoubtful && value.lt(1) && (isJoined || isSubtracted))
+  if (token.isAmbiguous && value.lt(1) && (isJoined || isSubtracted))
     return { value: isSubtracted ? value.neg() : value, endIndex: index + 1 };
   if (!endsAmount(tokens, index)) return undefined;
   if (isFilsCount(tokens[startIndex - 1], token)) return { value: value.div(FILS_PER_DINAR), endIndex: index + 1 };
@@ -67,7 +67,7 @@ function matchSubunits(tokens: readonly Token[], index: number): TokenMatch | un
   const value = readValue(token);
   if (!value) return undefined;
   if (nextToken?.role === 'subunit')
-    return { text: formatValue(value.div(nextToken.value ?? 1)), currencies: [], isDoubtful: false, tokenCount: 2 };
+    return { text: formatValue(value.div(nextToken.value ?? 1)), currencies: [], isAmbiguous: false, tokenCount: 2 };
   const remainder = token?.currencies && value.mod(1).eq(0) ? readRemainder(tokens, index + 1) : undefined;
   return remainder && { text: formatValue(value.plus(remainder.value)), tokenCount: remainder.endIndex - index };
 }

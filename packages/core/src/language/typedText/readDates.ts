@@ -68,8 +68,8 @@ function matchDayOfMonth(tokens: readonly Token[], today: LocalDate): TokenMatch
   const monthIndex = tokens[dayEndIndex]?.text === 'of' ? dayEndIndex + 1 : dayEndIndex;
   const month = tokens[monthIndex];
   if (month?.role === 'month') return createDateMatch(findPastDate(today, day, month.value), monthIndex + 1);
-  const isBareOrdinal = dayIndex > 0 && isOrdinal && !hasRole(tokens[dayEndIndex], 'word', 'label');
-  if (!isBareOrdinal && !hasDayWord) return undefined;
+  const isStandaloneOrdinal = dayIndex > 0 && isOrdinal && !hasRole(tokens[dayEndIndex], 'word', 'label');
+  if (!isStandaloneOrdinal && !hasDayWord) return undefined;
   const dates = [addMonths(today, 0, day), addMonths(today, -1, day)];
   return createDateMatch(
     dates.find((date) => date <= today),

@@ -142,14 +142,14 @@ function matchNumber(tokens: readonly Token[], index: number, currency: string):
   const number = readNumber(tokens, index, currency);
   const tokenCount = number ? number.endIndex - index : 1;
   if (token?.role === 'digits' && tokenCount === 1)
-    return { role: 'number', tokenCount, isDoubtful: isModelSuffix(previousToken, token) };
+    return { role: 'number', tokenCount, isAmbiguous: isModelSuffix(previousToken, token) };
   if (!token || !number) return undefined;
-  const isDoubtful = tokenCount === 1 && (token.role === 'fraction' || getAmbiguousWords().has(token.text));
+  const isAmbiguous = tokenCount === 1 && (token.role === 'fraction' || getAmbiguousWords().has(token.text));
   return {
     role: 'number',
     text: formatValue(number.value),
     tokenCount,
-    isDoubtful,
+    isAmbiguous,
     isSpelled: token.role !== 'digits',
   };
 }

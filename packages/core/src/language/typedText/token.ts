@@ -10,7 +10,7 @@ export interface Token extends TextSpan, Omit<Meaning, 'role'> {
   /** Normalized. For a `number` its digits, for a `date` `YYYY-MM-DD`, for a `time` `HH:mm`. */
   text: string;
   /** A `number` that may be an ordinary word or a part of one. */
-  isDoubtful?: boolean;
+  isAmbiguous?: boolean;
   /** A `number` that starts with a word. */
   isSpelled?: boolean;
   /** The conjunction و is attached to its front, outside the span. */

@@ -34,7 +34,7 @@ function isUnlikelyAmount(clause: readonly Token[], token: Token): boolean {
   if (isCount(clause, index)) return true;
   if (hasRole(previousToken, 'label'))
     return !nextToken.hasConjunction && readCount(token, MAX_MODEL_NUMBER) !== undefined;
-  if (!token.isDoubtful) return false;
+  if (!token.isAmbiguous) return false;
   const isPlainSpeech = clause.every((other) => other.role !== 'priceMarker' && (!isNumber(other) || other.isSpelled));
   return !isPlainSpeech || Number(token.text) < 100;
 }
@@ -44,7 +44,7 @@ function scoreAmount(clause: readonly Token[], token: Token): number {
   if (token.currencies) return 3;
   const index = clause.indexOf(token);
   if (hasRole(clause[index - 1], 'priceMarker') || hasRole(clause[index + 1], 'each')) return 2;
-  if (token.isDoubtful) return -1;
+  if (token.isAmbiguous) return -1;
   return isSmallCount(token) ? 0 : 1;
 }
 
@@ -54,8 +54,8 @@ function startsNewItem(clause: readonly Token[], previousAmount: Token, number: 
   const endIndex = clause.indexOf(number) + 1;
   const gap = clause.slice(startIndex, endIndex);
   if (gap.some(isItemBoundary)) return true;
-  // A doubtful number that is not an amount is a noun: the مية of "شاي ١٥ مية ١٠".
-  const hasNoun = gap.some((token) => isDescription(token) || (token !== number && token.isDoubtful));
+  // An ambiguous number that is not an amount is a noun: the مية of "شاي ١٥ مية ١٠".
+  const hasNoun = gap.some((token) => isDescription(token) || (token !== number && token.isAmbiguous));
   return hasNoun && [...clause.slice(0, startIndex), ...clause.slice(endIndex)].some(isDescription);
 }
 
@@ -64,7 +64,7 @@ function listCandidates(clause: readonly Token[]): Token[] {
   const likelyNumbers = numbers.filter((token) => !isUnlikelyAmount(clause, token));
   if (likelyNumbers.length > 0) return likelyNumbers;
   // "one coffee" has no amount.
-  return numbers.filter((token) => !token.isDoubtful || !isDescription(clause[clause.indexOf(token) + 1]));
+  return numbers.filter((token) => !token.isAmbiguous || !isDescription(clause[clause.indexOf(token) + 1]));
 }
 
 /** Returns one number per item of `clause`: its price. Speech has no commas, so a clause can hold several items. */

@@ -7,7 +7,7 @@ const MAX_QUANTITY = 999;
 export interface ItemAmount {
   /** As typed, so that the currency can settle what "1.250" means. */
   digits: string;
-  /** The ISO codes that the stated currency can stand for. Empty when none is stated. */
+  /** The ISO codes that the stated currency can denote. Empty when none is stated. */
   currencies: readonly string[];
   span: TextSpan;
 }

@@ -43,7 +43,7 @@ export function listPastEntries(data: HistoryData, description: string): Transac
 }
 
 /** Returns the wallets of the user's latest typed entries, most used first. */
-export function listHabitualWalletIds(data: HistoryData, direction: Direction): string[] {
+export function listFrequentWalletIds(data: HistoryData, direction: Direction): string[] {
   const entries = data.transactions
     .slice(0, SEARCHED_MONTH_COUNT)
     .flatMap((month) => listLatestTyped(month, data.profile.id, direction))

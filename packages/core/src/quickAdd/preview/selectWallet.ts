@@ -3,7 +3,7 @@ import { listPaymentWallets } from '@safi/core/ledger';
 import type { AccountData, Direction, Wallet } from '@safi/core/records';
 import { listHintedWallets } from '@safi/core/wallets';
 
-import { isTypedBy, listHabitualWalletIds, listPastEntries } from './pastChoices';
+import { isTypedBy, listFrequentWalletIds, listPastEntries } from './pastChoices';
 
 interface WalletQuery {
   hint?: WalletHint;
@@ -20,7 +20,7 @@ function listPreferredIds(data: AccountData, { direction, description }: WalletQ
   const defaultType = direction === 'debit' ? 'cash' : 'bank';
   return [
     ...(pastEntry ? [pastEntry.walletId] : []),
-    ...listHabitualWalletIds(data, direction),
+    ...listFrequentWalletIds(data, direction),
     ...data.wallets.filter(({ type }) => type === defaultType).map(({ id }) => id),
   ];
 }

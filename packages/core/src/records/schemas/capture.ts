@@ -64,7 +64,7 @@ export const captureSchema = syncedRecordSchema.extend({
   hasServerCopy: z.boolean().optional(),
 
   countsTowardQuota: z.boolean(),
-  /** The calendar month whose slot it uses. Defaults to the month of `receivedAt`. */
+  /** The calendar month whose quota it counts toward. Defaults to the month of `receivedAt`. */
   quotaMonth: z
     .string()
     .regex(/^\d{4}-\d{2}$/)

@@ -39,7 +39,7 @@ export const senderFormatSchema = syncedRecordSchema.extend({
   merchantIndex: z.int().min(0).optional(),
   /** The word after the merchant. Absent when no word follows it directly. */
   merchantSuffix: z.string().max(MAX_NAME_LENGTH).optional(),
-  /** A hash of the sample's fixed words, which tells a sender's formats apart when their prefixes are equal. */
+  /** A hash of the sample's fixed words, which distinguishes a sender's formats when their prefixes are equal. */
   wordingHash: idSchema,
   currency: currencySchema,
   type: transactionTypeSchema.exclude(['adjustment']),

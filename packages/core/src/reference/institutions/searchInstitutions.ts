@@ -26,7 +26,7 @@ const getSearchEntries = createLazyGetter(() =>
   }),
 );
 
-/** Each criterion outweighs all later ones together. */
+/** Each criterion takes precedence over all later ones. */
 function calculateRelevance({ institution, names }: SearchEntry, query: string, userCountry: string): number {
   const criteria = [
     institution.country === userCountry,

@@ -72,7 +72,9 @@ export function stripDescriptor(descriptor: string): string[] {
 
   return removeSuffixes(nameWords, minWordCount).map((word, index, { length }) => {
     if (index < brandWordCount) return word;
-    const bareWord = word.replace(WEB_ADDRESS, '$1');
-    return index === length - 1 ? bareWord.replace(TRAILING_PUNCTUATION, '').replace(ATTACHED_NUMBER, '') : bareWord;
+    const strippedWord = word.replace(WEB_ADDRESS, '$1');
+    return index === length - 1
+      ? strippedWord.replace(TRAILING_PUNCTUATION, '').replace(ATTACHED_NUMBER, '')
+      : strippedWord;
   });
 }

@@ -10,7 +10,7 @@ import { UNLOCK_METHOD_ICONS, useUnlockMethod } from '../hooks/useUnlockMethod';
 import { PrivacyCover } from './PrivacyCover';
 
 /** Android's back button would otherwise navigate the hidden screens. */
-function leaveApp(): boolean {
+function exitApp(): boolean {
   BackHandler.exitApp();
   return true;
 }
@@ -33,7 +33,7 @@ export function UnlockScreen(): ReactNode {
   }, [isActive, isPromptDue, isPromptOpen]);
 
   useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', leaveApp);
+    const subscription = BackHandler.addEventListener('hardwareBackPress', exitApp);
     return () => subscription.remove();
   }, []);
 

@@ -18,7 +18,7 @@ export function ActivePlanView(): ReactNode {
   const { billing } = useServices();
   const syncNow = useSyncNow();
   const { kind, subscription, summary } = usePlan();
-  const isManagedHere = subscription?.store === billing.store || subscription?.isBilledTwice;
+  const canManageOnDevice = subscription?.store === billing.store || subscription?.isBilledTwice;
   const canSwitchPeriod =
     billing.replacePurchase !== undefined &&
     kind === 'renewing' &&
@@ -28,7 +28,9 @@ export function ActivePlanView(): ReactNode {
 
   const footer = (
     <>
-      {isManagedHere && <ManageButton store={billing.store} variant={kind === 'gracePeriod' ? 'primary' : 'tonal'} />}
+      {canManageOnDevice && (
+        <ManageButton store={billing.store} variant={kind === 'gracePeriod' ? 'primary' : 'tonal'} />
+      )}
       <LegalLinks />
     </>
   );
@@ -51,7 +53,7 @@ export function ActivePlanView(): ReactNode {
       {kind === 'gracePeriod' && <Notice tint="red" message={t('pro.active.gracePeriod')} />}
       {kind === 'cancelled' && <Notice message={t('pro.active.cancelled')} />}
       {subscription?.isBilledTwice && <Notice tint="amber" message={t('pro.active.billedTwice')} />}
-      {subscription && !isManagedHere && <Notice message={t('pro.active.otherStore')} />}
+      {subscription && !canManageOnDevice && <Notice message={t('pro.active.otherStore')} />}
       {canSwitchPeriod && <SwitchPeriodCard currentPeriod={subscription.period} />}
       <SectionHeader title={t('pro.active.included')} />
       <Card>

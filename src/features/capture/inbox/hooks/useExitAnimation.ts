@@ -11,7 +11,7 @@ interface ExitAnimation {
   runWithExit: (removeRow: () => Promise<unknown>) => Promise<void>;
 }
 
-/** A recycling list also unmounts rows while it scrolls, so Reanimated's `exiting` cannot tell a removal. */
+/** A recycling list also unmounts rows while it scrolls, so Reanimated's `exiting` cannot detect a removal. */
 export function useExitAnimation(): ExitAnimation {
   const isMotionReduced = useReducedMotion();
   const [isExiting, setIsExiting] = useState(false);

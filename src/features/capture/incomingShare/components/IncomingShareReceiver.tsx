@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 
 import { createErrorReporter } from '@/diagnostics';
 import { useServices } from '@/services/services';
-import { holdIncomingShares } from '../heldShares';
+import { enqueueIncomingShares } from '../queuedShares';
 
 /** Mounted outside the session, so that a share is stored even while the app is locked or signed out. */
 export function IncomingShareReceiver(): ReactNode {
@@ -13,7 +13,7 @@ export function IncomingShareReceiver(): ReactNode {
     const mutex = new Mutex();
     function receiveShares(): void {
       // After a failed write the system still has the share, and the next activation retries.
-      mutex.runExclusive(() => holdIncomingShares(services)).catch(createErrorReporter('holdIncomingShares'));
+      mutex.runExclusive(() => enqueueIncomingShares(services)).catch(createErrorReporter('enqueueIncomingShares'));
     }
     receiveShares();
     return services.appLifecycle.subscribeToState((state) => {

@@ -10,18 +10,18 @@ import { useServices } from '@/services/services';
 import { NEXT_USER_ID } from '@/session/nextUserId';
 import { PasteResultSheet } from '../../inbox/components/paste/PasteResultSheet';
 import { useIngestPaste, type PastedMessage } from '../../inbox/hooks/useIngestPaste';
-import { heldShares, releaseShare, type HeldShare } from '../heldShares';
+import { queuedShares, releaseShare, type QueuedShare } from '../queuedShares';
 
 /** Delivers the held shares one at a time: a text to the Review Inbox, a file to Import. */
 export function IncomingShareTasks({ isLocked }: { isLocked: boolean }): ReactNode {
   const { t } = useTranslation();
   const { appLifecycle, storage } = useServices();
   const ingestPaste = useIngestPaste();
-  const [nextShare] = useLocalValue(heldShares, NEXT_USER_ID).value;
+  const [nextShare] = useLocalValue(queuedShares, NEXT_USER_ID).value;
   const activeShareId = useRef<string>(undefined);
   const [reportedMessages, setReportedMessages] = useState<PastedMessage[]>();
 
-  async function deliverShare({ id, item, receivedAt }: HeldShare): Promise<void> {
+  async function deliverShare({ id, item, receivedAt }: QueuedShare): Promise<void> {
     if (item.kind === 'text') {
       // The stored `receivedAt` gives a delivery that repeats after a kill the same capture ids.
       const messages = await ingestPaste(item.text, receivedAt);
@@ -35,7 +35,7 @@ export function IncomingShareTasks({ isLocked }: { isLocked: boolean }): ReactNo
     await releaseShare(storage, id);
   }
 
-  const startDelivery = useEffectEvent((share: HeldShare) => {
+  const startDelivery = useEffectEvent((share: QueuedShare) => {
     if (activeShareId.current === share.id) return;
     activeShareId.current = share.id;
     deliverShare(share).catch((error: unknown) => {

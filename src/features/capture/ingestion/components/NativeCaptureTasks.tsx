@@ -37,7 +37,7 @@ function useCaptureSettings(): CaptureSettings | undefined {
   }, [isLoaded, t, accountId, platform, country, wallets, choices]);
 }
 
-/** Hands the settings to native code, and files what it caught: on start, on foreground and on arrival. */
+/** Passes the settings to native code, and ingests its queue: on start, on foreground and on arrival. */
 export function NativeCaptureTasks(): ReactNode {
   const { t } = useTranslation();
   const { appLifecycle, bankCapture, storage } = useServices();

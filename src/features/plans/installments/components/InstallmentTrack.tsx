@@ -6,7 +6,7 @@ import { ProgressBar, StepProgressBar, Text } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useFormatDueMonth } from '@/shared';
 
-/** Above this count, the steps are too narrow to tell apart. */
+/** Above this count, the steps are too narrow to distinguish. */
 const MAX_STEP_COUNT = 24;
 const STATUS_TINTS = { active: 'orange', completed: 'green', cancelled: 'neutral' } as const;
 

@@ -24,7 +24,7 @@ export const DEFAULT_CATEGORY_IDS: Record<RuleTemplate['kind'], string> = {
   transfer: 'other',
 };
 
-/** `amount` is the typed text. An empty `counterpartWalletId` stands for an untracked account. */
+/** `amount` is the typed text. An empty `counterpartWalletId` represents an untracked account. */
 export interface RuleFormValues
   extends
     Pick<RuleInput, 'name' | 'frequency' | 'interval' | 'nextDate'>,

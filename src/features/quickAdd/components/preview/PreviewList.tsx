@@ -1,4 +1,4 @@
-import { keepItems, type QuickAddDraft, type QuickAddRow } from '@safi/core/quickAdd';
+import { retainItems, type QuickAddDraft, type QuickAddRow } from '@safi/core/quickAdd';
 import { useState, type ReactNode } from 'react';
 
 import { RowGroup } from '@/components';
@@ -23,7 +23,7 @@ export function PreviewList({ draft, rows }: { draft: QuickAddDraft; rows: reado
   const sheetProps: RowSheetProps = {
     draft,
     onApply: applyDraft,
-    onRemove: () => applyDraft(keepItems(draft, otherItems)),
+    onRemove: () => applyDraft(retainItems(draft, otherItems)),
     onClose: () => setOpenIndex(undefined),
   };
 

@@ -26,8 +26,8 @@ const TILE_CLASSES = 'items-center gap-1 rounded-inset border-2 pb-1 pt-1.5';
 /** Returns the most columns in which the longest built-in name fits. */
 function useColumnCount(): number {
   const isNarrow = useIsStacked(385);
-  const isVeryNarrow = useIsStacked(300);
-  if (isVeryNarrow) return 2;
+  const isCompactLayout = useIsStacked(300);
+  if (isCompactLayout) return 2;
   return isNarrow ? 3 : 4;
 }
 

@@ -16,7 +16,7 @@ export interface AlertToken extends TextSpan {
   /** `none` for anything but a Latin word. */
   letterCase: 'upper' | 'title' | 'lower' | 'none';
   tags: readonly Tag[];
-  /** The ISO codes that the token can stand for. */
+  /** The ISO codes that the token can denote. */
   currencies: readonly string[] | undefined;
 }
 

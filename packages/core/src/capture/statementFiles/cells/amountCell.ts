@@ -14,7 +14,7 @@ export interface AmountCell {
   isNumericCell?: boolean;
   sign?: '+' | '-';
   mark?: Direction;
-  /** The ISO codes that the cell's symbol can stand for. */
+  /** The ISO codes that the cell's symbol can denote. */
   currencies?: readonly string[];
 }
 
@@ -63,7 +63,7 @@ function parseAffixes(affixes: string): Pick<AmountCell, 'sign' | 'mark' | 'curr
   return { sign: NEGATIVE_AFFIX.test(affixes) ? '-' : plusSign, mark, currencies };
 }
 
-/** Returns true for an empty cell, and for the dash that stands for no amount. */
+/** Returns true for an empty cell, and for the dash that represents no amount. */
 export function isBlankAmount(cell: Cell | undefined): boolean {
   return cell === undefined || cell === '' || (typeof cell === 'string' && PLACEHOLDER.test(cell));
 }

@@ -20,7 +20,7 @@ const getCodesByName = createLazyGetter(
     ]),
 );
 
-/** Returns the ISO codes that a code, name or symbol can stand for. */
+/** Returns the ISO codes that a code, name or symbol can denote. */
 export function parseCurrencyName(name: string): readonly string[] | undefined {
   const code = name.toUpperCase();
   return isCurrencyCode(code) ? [code] : getCodesByName().get(getNameKey(name));

@@ -75,7 +75,7 @@ export function parseDirectionPhrase(text: string): Direction | undefined {
   return hasDebitWord ? 'debit' : 'credit';
 }
 
-/** Returns undefined for the status of a completed transaction. "Yes" stands for the status that `header` names. */
+/** Returns undefined for the status of a completed transaction. "Yes" represents the status that `header` names. */
 export function parseStatus(text: string, header = ''): 'pending' | 'cancelled' | undefined {
   const cellWords = normalizeWords(text);
   const words = isAffirmativeValue(cellWords) ? normalizeWords(header) : cellWords;

@@ -27,10 +27,10 @@ function assignRelativeYears<Value extends DateParts>(dates: readonly Value[]): 
   });
 }
 
-/** Each full date votes for the year of `latest` that puts it nearest to the rows. A tie decides nothing. */
+/** Returns the year of `latest` that puts the most `fullDates` nearest to the rows, or undefined on a tie. */
 function findLatestYear(earliest: FullDate, latest: FullDate, fullDates: readonly DateParts[]): number | undefined {
   const spannedDayCount = getDayOrdinal(latest) - getDayOrdinal(earliest);
-  const votes = fullDates.flatMap((date) => {
+  const nearestYears = fullDates.flatMap((date) => {
     function getDistance(year: number): number {
       const daysAfterLatest = getDayOrdinal(date) - getDayOrdinal({ ...latest, year });
       return Math.max(0, daysAfterLatest, -daysAfterLatest - spannedDayCount);
@@ -41,10 +41,10 @@ function findLatestYear(earliest: FullDate, latest: FullDate, fullDates: readonl
       .sort((first, second) => getDistance(first) - getDistance(second))
       .slice(0, 1);
   });
-  const [winner = [], runnerUp = []] = [...groupBy(votes, (year) => year).values()].sort(
+  const [largestGroup = [], secondLargestGroup = []] = [...groupBy(nearestYears, (year) => year).values()].sort(
     (first, second) => second.length - first.length,
   );
-  return winner.length > runnerUp.length ? winner[0] : undefined;
+  return largestGroup.length > secondLargestGroup.length ? largestGroup[0] : undefined;
 }
 
 /** Gives a year to each of `dates`, which have none and are in the order of the file. */

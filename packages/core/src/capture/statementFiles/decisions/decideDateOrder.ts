@@ -24,11 +24,11 @@ function countSpannedDays(dates: readonly DateSample[], order: DateOrder): numbe
 /** "14/08/26" has its year at either end. Reading the days as years spreads a statement over decades. */
 function removeImplausibleOrders(orders: readonly DateOrder[], dates: readonly DateSample[]): DateOrder[] {
   return orders.filter((order) => {
-    const rivals = orders.filter((other) => (other === 'YMD') !== (order === 'YMD'));
-    return rivals.every((rival) => {
+    const otherYearOrders = orders.filter((other) => (other === 'YMD') !== (order === 'YMD'));
+    return otherYearOrders.every((otherOrder) => {
       const dayCount = countSpannedDays(dates, order);
       return (
-        dayCount < MIN_IMPLAUSIBLE_DAY_COUNT || dayCount < IMPLAUSIBLE_SPAN_FACTOR * countSpannedDays(dates, rival)
+        dayCount < MIN_IMPLAUSIBLE_DAY_COUNT || dayCount < IMPLAUSIBLE_SPAN_FACTOR * countSpannedDays(dates, otherOrder)
       );
     });
   });
@@ -47,11 +47,11 @@ export function decideDateOrder(
   otherDates: readonly DateReadings[],
   { answer, exampleYear }: { answer?: DateOrder; exampleYear: number },
 ): DateOrder {
-  const fittingOrders = DATE_ORDERS.filter((order) => dates.every(({ dateReadings }) => dateReadings[order]));
-  if (answer && (fittingOrders.length === 0 || fittingOrders.includes(answer))) return answer;
-  if (fittingOrders[0] && !findAmbiguousDate(dates, fittingOrders)) return fittingOrders[0];
+  const validOrders = DATE_ORDERS.filter((order) => dates.every(({ dateReadings }) => dateReadings[order]));
+  if (answer && (validOrders.length === 0 || validOrders.includes(answer))) return answer;
+  if (validOrders[0] && !findAmbiguousDate(dates, validOrders)) return validOrders[0];
 
-  const plausibleOrders = removeImplausibleOrders(fittingOrders, dates);
+  const plausibleOrders = removeImplausibleOrders(validOrders, dates);
   const confirmedOrders = plausibleOrders.filter((order) => otherDates.every((readings) => readings[order]));
   const orders = [confirmedOrders, plausibleOrders].find(({ length }) => length > 0) ?? DATE_ORDERS;
   const example = findAmbiguousDate(dates, orders);

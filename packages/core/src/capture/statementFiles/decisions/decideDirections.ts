@@ -16,7 +16,7 @@ import {
 
 interface SignEvidence {
   answer?: boolean;
-  /** The entries oldest first: one list, or both orders of the file when its dates do not tell. */
+  /** The entries oldest first: one list, or both orders of the file when its dates fit both. */
   chronologies: readonly (readonly Entry[])[];
   /** The wallet or the statement is a card's, so a rising balance may be a rising debt. */
   isCard: boolean;
@@ -62,19 +62,19 @@ function inferFromBalance({ chronologies }: SignEvidence): boolean | undefined {
 function inferFromSigns(unlabelled: readonly Entry[], evidence: SignEvidence): boolean | undefined {
   const negativeEntries = unlabelled.filter(isNegativeEntry);
   const positiveCount = unlabelled.length - negativeEntries.length;
-  const isMostlyPositive = positiveCount > negativeEntries.length;
+  const hasPositiveMajority = positiveCount > negativeEntries.length;
   const isRepayment = ({ fields }: Entry): boolean => hasCardRepaymentPhrase(normalizeWords(fields?.description ?? ''));
-  if (evidence.hasCardTitle && (isMostlyPositive || negativeEntries.some(isRepayment))) return true;
+  if (evidence.hasCardTitle && (hasPositiveMajority || negativeEntries.some(isRepayment))) return true;
   const balanceAnswer = evidence.isCard ? undefined : inferFromBalance(evidence);
   if (balanceAnswer !== undefined && positiveCount < negativeEntries.length) return balanceAnswer;
   if (negativeEntries.some(isRepayment)) return balanceAnswer || undefined;
   const hasClearMajority = negativeEntries.length - positiveCount >= MIN_CARD_MAJORITY_COUNT;
-  const isDoubtfulCard = evidence.isCard && !hasClearMajority && !unlabelled.some(isRepayment);
-  const isDoubtful = isMostlyPositive || isDoubtfulCard;
-  return balanceAnswer ?? (isDoubtful ? undefined : false);
+  const isAmbiguousCard = evidence.isCard && !hasClearMajority && !unlabelled.some(isRepayment);
+  const isAmbiguous = hasPositiveMajority || isAmbiguousCard;
+  return balanceAnswer ?? (isAmbiguous ? undefined : false);
 }
 
-function askForSign(entries: readonly Entry[]): never {
+function throwSignAmbiguity(entries: readonly Entry[]): never {
   const entry = entries.find((candidate) => !isNegativeEntry(candidate)) ?? entries[0];
   const { dateText, description, amount } = entry?.fields ?? {};
   const options = [true, false].map((isPositiveDebit) => ({
@@ -115,7 +115,7 @@ export function decideDirections(
     evidence.answer ??
     labelAnswer ??
     (isSignMeaningful ? inferFromSigns(undecided, evidence) : undefined) ??
-    askForSign(undecided);
+    throwSignAmbiguity(undecided);
   for (const entry of undecided) directions.set(entry, getSignDirection(entry, isPositiveDebit));
   return { directions, isPositiveDebit };
 }

@@ -68,6 +68,8 @@ function readBalanceChanges(entries: readonly Entry[]): DirectionByEntry {
 
 /** Reads the direction of unsigned amounts from the running balance, in the order that explains the most rows. */
 export function readBalanceDirections(chronologies: readonly (readonly Entry[])[]): DirectionByEntry | undefined {
-  const [best, runnerUp] = chronologies.map(readBalanceChanges).sort((first, second) => second.size - first.size);
-  return best?.size === runnerUp?.size ? undefined : best;
+  const [best, secondLargestGroup] = chronologies
+    .map(readBalanceChanges)
+    .sort((first, second) => second.size - first.size);
+  return best?.size === secondLargestGroup?.size ? undefined : best;
 }

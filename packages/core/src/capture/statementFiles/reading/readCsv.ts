@@ -7,7 +7,7 @@ import type { Sheet } from '../statement';
 import { hasDateAndAmount, isHeaderRow } from '../table/rowKinds';
 import { MAX_SHEET_ROW_COUNT } from './readOptions';
 
-/** A tie goes to the earlier one, because commas also occur inside amounts and descriptions. */
+/** A tie selects the earlier one, because commas also occur inside amounts and descriptions. */
 const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_LENGTH = 16_000;
 const SAMPLE_ROW_COUNT = 80;

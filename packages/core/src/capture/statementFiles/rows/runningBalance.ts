@@ -32,7 +32,7 @@ export function compareInOrder(steps: readonly BalanceStep[], changeSign: 1 | -1
   return comparison;
 }
 
-function selectBetter(first: BalanceComparison, second: BalanceComparison): BalanceComparison {
+function selectByMatchCount(first: BalanceComparison, second: BalanceComparison): BalanceComparison {
   return second.matchCount > first.matchCount ? second : first;
 }
 
@@ -40,7 +40,7 @@ function selectBetter(first: BalanceComparison, second: BalanceComparison): Bala
 export function compareBalances(steps: readonly BalanceStep[], changeSign: 1 | -1 = 1): BalanceComparison {
   const comparison = compareInOrder(steps, changeSign);
   if (comparison.matchCount > 0 && comparison.mismatchedRowNumbers.length === 0) return comparison;
-  return selectBetter(comparison, compareInOrder(steps.toReversed(), changeSign));
+  return selectByMatchCount(comparison, compareInOrder(steps.toReversed(), changeSign));
 }
 
 /** Finds the first transaction after a balance that moved without one: a second account, or a row whose amount was lost. */
@@ -71,7 +71,7 @@ export function checkRunningBalance(steps: readonly BalanceStep[], isCard: boole
     matchCount,
     mismatchedRowNumbers,
     steps: orderedSteps,
-  } = isCard ? selectBetter(comparison, compareBalances(steps, -1)) : comparison;
+  } = isCard ? selectByMatchCount(comparison, compareBalances(steps, -1)) : comparison;
   if (matchCount === 0 && mismatchedRowNumbers.length === 0) return { status: 'absent' };
   const firstRowNumber =
     mismatchedRowNumbers[0] ?? (findStepAfterJump(orderedSteps) ?? findStepAfterLastBalance(orderedSteps))?.rowNumber;

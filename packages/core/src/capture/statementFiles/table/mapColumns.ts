@@ -79,7 +79,7 @@ function findCurrencyColumn(columns: readonly Column[], { amount, debit }: Amoun
 }
 
 /** Beside a second amount and without a fee column, "Net" may be the price before tax. */
-function isDoubtfulNetAmount(columns: readonly Column[], { amount }: AmountColumns): boolean {
+function isAmbiguousNetAmount(columns: readonly Column[], { amount }: AmountColumns): boolean {
   if (amount?.rank !== NET_AMOUNT_RANK || columns.some(({ role }) => role === 'fee' || role === 'balance'))
     return false;
   return columns.some((other) => other !== amount && other.role === 'amount' && other.rank !== FOREIGN_AMOUNT_RANK);
@@ -111,7 +111,7 @@ export function mapColumns(table: Table, currency: string): ColumnRole[] {
   const otherColumns = columns.filter((column) => column !== date);
   const namedLayout = findNamedAmountColumns(otherColumns, currency);
   const { layout, isCertain } = namedLayout
-    ? { layout: namedLayout, isCertain: !isDoubtfulNetAmount(otherColumns, namedLayout) }
+    ? { layout: namedLayout, isCertain: !isAmbiguousNetAmount(otherColumns, namedLayout) }
     : inferAmountColumns(table, otherColumns, currency);
 
   // Descriptions such as "Deposit" and "Fee" look like directions.

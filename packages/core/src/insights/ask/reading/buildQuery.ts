@@ -20,45 +20,45 @@ const UNITS_BY_MEASURE: Partial<Record<Measure, TimeUnit[]>> = {
 interface QuestionParts {
   cues: Cue[];
   periods: Period[];
-  slots: Term[];
+  parameters: Term[];
 }
 
-function findSlot({ slots }: QuestionParts, ...kinds: TermKind[]): Term | undefined {
-  return slots.find(({ kind }) => kinds.includes(kind));
+function findParameter({ parameters }: QuestionParts, ...kinds: TermKind[]): Term | undefined {
+  return parameters.find(({ kind }) => kinds.includes(kind));
 }
 
 function groupParts({ data }: QuestionContext, terms: readonly Term[]): QuestionParts {
-  const makeCue = terms.some(({ cue }) => cue === 'item') ? 'spent' : 'income';
-  const cues = terms.flatMap(({ cue }) => (cue === 'make' ? makeCue : (cue ?? [])));
+  const resolvedMakeCue = terms.some(({ cue }) => cue === 'item') ? 'spent' : 'income';
+  const cues = terms.flatMap(({ cue }) => (cue === 'make' ? resolvedMakeCue : (cue ?? [])));
   const hasIncomeCategory = terms.some(
     ({ kind, id = '' }) => kind === 'category' && getCategory(data, id).kind === 'income',
   );
   return {
     cues: hasIncomeCategory ? [...cues, 'income'] : cues,
     periods: terms.flatMap(({ period }) => period ?? []),
-    slots: terms.filter(({ kind }) => kind !== 'cue' && kind !== 'period'),
+    parameters: terms.filter(({ kind }) => kind !== 'cue' && kind !== 'period'),
   };
 }
 
 /** True for "what's the difference", which names nothing to compare. */
-function isEmptyComparison({ cues, periods, slots }: QuestionParts): boolean {
-  return periods.length === 0 && slots.length === 0 && cues.every((cue) => COMPARISON_CUES.includes(cue));
+function isEmptyComparison({ cues, periods, parameters }: QuestionParts): boolean {
+  return periods.length === 0 && parameters.length === 0 && cues.every((cue) => COMPARISON_CUES.includes(cue));
 }
 
 /** True for "food and Uber", which asks for a sum where a filter would give the intersection. */
-function hasMixedList({ slots }: QuestionParts): boolean {
-  return slots.slice(1).some(({ followsConjunction }) => followsConjunction);
+function hasMixedList({ parameters }: QuestionParts): boolean {
+  return parameters.slice(1).some(({ followsConjunction }) => followsConjunction);
 }
 
 function matchesRule(context: QuestionContext, parts: QuestionParts, rule: MeasureRule): boolean {
-  const { cues, periods, slots } = parts;
+  const { cues, periods, parameters } = parts;
   const allowedCues = [...rule.cueSets.flat(), ...rule.optionalCues];
-  const unit = findSlot(parts, 'rate')?.unit;
+  const unit = findParameter(parts, 'rate')?.unit;
   return (
     rule.cueSets.some((cueSet) => cueSet.every((cue) => cues.includes(cue))) &&
     cues.every((cue) => allowedCues.includes(cue)) &&
-    slots.every((slot) => rule.slots.some((kind) => findSlot(parts, kind) === slot)) &&
-    (!rule.requiredSlot || findSlot(parts, rule.requiredSlot) !== undefined) &&
+    parameters.every((parameter) => rule.parameters.some((kind) => findParameter(parts, kind) === parameter)) &&
+    (!rule.requiredParameter || findParameter(parts, rule.requiredParameter) !== undefined) &&
     (!unit || (UNITS_BY_MEASURE[rule.measure]?.includes(unit) ?? true)) &&
     periods.every(({ range }) => fitsTense(context, range, rule.tense))
   );
@@ -75,7 +75,7 @@ function findTimeFields(
   if (periods.length > 1 || (isComparison && cues.includes('net'))) return undefined;
 
   const range = periods[0]?.range;
-  const unit = findSlot(parts, 'rate')?.unit;
+  const unit = findParameter(parts, 'rate')?.unit;
   if (AVERAGE_MEASURES.includes(measure)) {
     const defaultRange = unit === 'year' ? getRecentPeriod(context, unit, 1).range : getAverageRange(context);
     return { range: range ?? defaultRange, unit: unit ?? 'month' };
@@ -97,15 +97,15 @@ export function buildQuery(context: QuestionContext, terms: readonly Term[]): Qu
   const rule = MEASURE_RULES.find((candidate) => matchesRule(context, parts, candidate));
   if (!rule || isEmptyComparison(parts) || hasMixedList(parts)) return undefined;
   const timeFields = findTimeFields(context, parts, rule);
-  const numberFields = findNumberFields(findSlot(parts, 'number'), rule.measure);
+  const numberFields = findNumberFields(findParameter(parts, 'number'), rule.measure);
   if (!timeFields || !numberFields) return undefined;
   return {
     measure: rule.measure,
-    categoryId: findSlot(parts, 'category', 'exclusion')?.id,
-    categoryIds: findSlot(parts, 'categoryList')?.categoryIds,
-    merchants: findSlot(parts, 'merchant', 'merchantList', 'exclusion')?.merchants,
-    planName: findSlot(parts, 'person', 'goal')?.planName,
-    walletId: findSlot(parts, 'wallet')?.id,
+    categoryId: findParameter(parts, 'category', 'exclusion')?.id,
+    categoryIds: findParameter(parts, 'categoryList')?.categoryIds,
+    merchants: findParameter(parts, 'merchant', 'merchantList', 'exclusion')?.merchants,
+    planName: findParameter(parts, 'person', 'goal')?.planName,
+    walletId: findParameter(parts, 'wallet')?.id,
     ...timeFields,
     ...numberFields,
   };

@@ -37,7 +37,7 @@ export function findNamedMerchant(data: AccountData, phrase: string): Merchant |
   return name === undefined ? undefined : { merchantKey, name };
 }
 
-/** Returns the entries whose names have every word of `phrase`, in either script. A whole name beats a part of one. */
+/** Returns the entries whose names have every word of `phrase`, in either script. Whole names take precedence. */
 export function searchByName<Entry extends { name: string }>(entries: readonly Entry[], phrase: string): Entry[] {
   const words = splitIntoTokens(phrase);
   if (!words.some((word) => word.length >= MIN_WORD_LENGTH)) return [];

@@ -48,7 +48,7 @@ function findPhraseMeaning(data: AccountData, phraseKey: string): TermMeaning | 
   return undefined;
 }
 
-/** Keeps Quick Add's numbers, dates and wallets, and makes one `word` token of each phrase that Ask knows. */
+/** Keeps Quick Add's numbers, dates and wallets, and makes one `word` token of each phrase in Ask's vocabulary. */
 function createQuestionLexicon(data: AccountData): Lexicon {
   const quickAddLexicon = createLexicon(data.wallets, data.ledger.currency);
   return (phraseKey) => {

@@ -17,13 +17,13 @@ function isSameRange(first: DateRange, second: DateRange): boolean {
 export function fitsTense({ data, today }: QuestionContext, range: DateRange, tense: Tense): boolean {
   const { monthStartDay } = data.ledger;
   const isToday = isSameRange(range, { startDate: today, endDate: today });
-  const hasBegun = range.startDate <= today;
+  const hasStarted = range.startDate <= today;
   return {
     none: false,
     today: isToday,
     present: isToday || isSameRange(range, getPeriod(today, monthStartDay)),
-    month: hasBegun && isSameRange(range, getPeriod(range.startDate, monthStartDay)),
-    past: hasBegun,
+    month: hasStarted && isSameRange(range, getPeriod(range.startDate, monthStartDay)),
+    past: hasStarted,
     future: range.endDate >= today,
   }[tense];
 }

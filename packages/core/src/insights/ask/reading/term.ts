@@ -3,10 +3,20 @@ import type { DateRange, LocalDate } from '@safi/core/calendar';
 import type { Merchant, TimeUnit } from '../query';
 import type { Cue } from '../vocabulary/cues';
 import type { GrammarKind } from '../vocabulary/grammar';
-import type { Slot } from '../vocabulary/measureRule';
+import type { Parameter } from '../vocabulary/measureRule';
 
 export type TermKind =
-  GrammarKind | Slot | 'conjunction' | 'cue' | 'unit' | 'dual' | 'current' | 'date' | 'month' | 'period' | 'unknown';
+  | GrammarKind
+  | Parameter
+  | 'conjunction'
+  | 'cue'
+  | 'unit'
+  | 'dual'
+  | 'current'
+  | 'date'
+  | 'month'
+  | 'period'
+  | 'unknown';
 
 export interface Period {
   range: DateRange;

@@ -1,7 +1,7 @@
 import type { Measure } from '../query';
 import type { Cue } from './cues';
 
-export type Slot =
+export type Parameter =
   | 'category'
   | 'categoryList'
   | 'merchant'
@@ -22,7 +22,7 @@ export interface MeasureRule {
   measure: Measure;
   cueSets: Cue[][];
   optionalCues: Cue[];
-  slots: Slot[];
-  requiredSlot?: Slot;
+  parameters: Parameter[];
+  requiredParameter?: Parameter;
   tense: Tense;
 }

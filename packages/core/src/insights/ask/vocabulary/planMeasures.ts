@@ -5,53 +5,53 @@ const DEBT_CUES: Cue[] = ['debt', 'who', 'anyone', 'have', 'remaining'];
 
 /** The rules for debts, goals, installments and circles. */
 export const PLAN_RULES: readonly MeasureRule[] = [
-  { measure: 'owedToMe', cueSets: [['owedToMe']], optionalCues: DEBT_CUES, slots: ['person'], tense: 'none' },
+  { measure: 'owedToMe', cueSets: [['owedToMe']], optionalCues: DEBT_CUES, parameters: ['person'], tense: 'none' },
   {
     measure: 'iOwe',
     cueSets: [['iOwe'], ['owe', 'who'], ['owe', 'anyone'], ['owe', 'debt']],
     optionalCues: DEBT_CUES,
-    slots: ['person'],
+    parameters: ['person'],
     tense: 'none',
   },
   {
     measure: 'iOwe',
     cueSets: [['owe']],
     optionalCues: ['remaining'],
-    slots: ['person'],
-    requiredSlot: 'person',
+    parameters: ['person'],
+    requiredParameter: 'person',
     tense: 'none',
   },
-  { measure: 'debts', cueSets: [['debt']], optionalCues: DEBT_CUES, slots: ['person'], tense: 'none' },
+  { measure: 'debts', cueSets: [['debt']], optionalCues: DEBT_CUES, parameters: ['person'], tense: 'none' },
   {
     measure: 'goals',
     cueSets: [['goal'], ['goalOrTarget', 'net']],
     optionalCues: ['progress', 'remaining', 'have'],
-    slots: [],
+    parameters: [],
     tense: 'none',
   },
   {
     measure: 'goals',
     cueSets: [[]],
     optionalCues: ['goal', 'goalOrTarget', 'net', 'progress', 'remaining', 'have'],
-    slots: ['goal'],
-    requiredSlot: 'goal',
+    parameters: ['goal'],
+    requiredParameter: 'goal',
     tense: 'none',
   },
   {
     measure: 'installments',
     cueSets: [['installments'], ['installment', 'remaining']],
     optionalCues: ['remaining', 'have', 'count', 'owe', 'iOwe', 'balance'],
-    slots: [],
+    parameters: [],
     tense: 'none',
   },
   {
     measure: 'nextInstallment',
     cueSets: [['installment'], ['installments', 'due'], ['installments', 'dueDate'], ['installments', 'when']],
     optionalCues: [],
-    slots: [],
+    parameters: [],
     tense: 'none',
   },
-  { measure: 'circles', cueSets: [['circle']], optionalCues: ['remaining', 'owe'], slots: [], tense: 'none' },
+  { measure: 'circles', cueSets: [['circle']], optionalCues: ['remaining', 'owe'], parameters: [], tense: 'none' },
   {
     measure: 'circlePayout',
     cueSets: [
@@ -59,7 +59,7 @@ export const PLAN_RULES: readonly MeasureRule[] = [
       ['circle', 'turn'],
     ],
     optionalCues: ['when'],
-    slots: [],
+    parameters: [],
     tense: 'none',
   },
 ];

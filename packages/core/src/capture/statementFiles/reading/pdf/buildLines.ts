@@ -69,10 +69,10 @@ function getGap(previousItem: TextItem | undefined, item: TextItem): number {
 }
 
 function buildPhrase(items: readonly TextItem[]): Phrase {
-  const pieces = items.flatMap((item, index) =>
+  const segments = items.flatMap((item, index) =>
     getGap(items[index - 1], item) > MIN_SPACE_WIDTH ? [' ', item.text] : [item.text],
   );
-  return mergePhrases(items, cleanCellText(joinGlyphs(pieces)));
+  return mergePhrases(items, cleanCellText(joinGlyphs(segments)));
 }
 
 /** Some generators draw text twice, slightly shifted, to make it bold. */

@@ -19,8 +19,8 @@ function joinLines(lines: readonly TableLine[], columns: readonly PdfColumn[]): 
   return columns.map(({ role }, index) => {
     const parts = (isAmountRole(role) ? linesWithoutConversions : lines).map(({ cells }) => cells[index]);
     const text = joinCells(parts);
-    const hasStrayText = role === 'date' && lines.length > 1 && !parseDateColumnCell(text);
-    return hasStrayText ? (parts.find(parseDateColumnCell) ?? text) : text;
+    const hasNonDateText = role === 'date' && lines.length > 1 && !parseDateColumnCell(text);
+    return hasNonDateText ? (parts.find(parseDateColumnCell) ?? text) : text;
   });
 }
 
@@ -47,8 +47,8 @@ function continuesTransactions(group: LineGroup | undefined): boolean {
 
 /** Returns true for a date on a line of its own, above the undated transactions of that day. */
 function isDateHeading(group: LineGroup, nextGroup: LineGroup | undefined): boolean {
-  const isLoneDate = group[0].hasDate && parseDateCell(joinCells(group.flatMap(({ cells }) => cells))) !== undefined;
-  return isLoneDate && continuesTransactions(nextGroup) && !nextGroup?.some(({ hasDate }) => hasDate);
+  const hasOnlyDate = group[0].hasDate && parseDateCell(joinCells(group.flatMap(({ cells }) => cells))) !== undefined;
+  return hasOnlyDate && continuesTransactions(nextGroup) && !nextGroup?.some(({ hasDate }) => hasDate);
 }
 
 /** Classifies the `text` of a row that has an amount, but neither a date nor a balance. */

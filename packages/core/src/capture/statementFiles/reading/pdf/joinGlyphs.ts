@@ -6,22 +6,22 @@ function isLeftToRight(text: string): boolean {
   return LEFT_TO_RIGHT_CHARACTER.test(text) && !ARABIC_LETTER.test(text);
 }
 
-/** Reverses the pieces, except within a run of Latin words and numbers. */
-function reverseRuns(pieces: readonly string[]): string[] {
+/** Reverses the segments, except within a run of Latin words and numbers. */
+function reverseRuns(segments: readonly string[]): string[] {
   const runs: string[] = [];
   let openRunIndex: number | undefined;
-  for (const piece of pieces) {
-    if (ARABIC_LETTER.test(piece)) openRunIndex = undefined;
-    else if (isLeftToRight(piece)) openRunIndex ??= runs.length;
-    const runStart = isLeftToRight(piece) && openRunIndex !== undefined ? runs.splice(openRunIndex).join('') : '';
-    runs.push(runStart + piece);
+  for (const segment of segments) {
+    if (ARABIC_LETTER.test(segment)) openRunIndex = undefined;
+    else if (isLeftToRight(segment)) openRunIndex ??= runs.length;
+    const runStart = isLeftToRight(segment) && openRunIndex !== undefined ? runs.splice(openRunIndex).join('') : '';
+    runs.push(runStart + segment);
   }
   return runs.reverse().map((run) => MIRRORED_BRACKETS[run] ?? run);
 }
 
-/** Joins pieces of text, given from left to right, in reading order. A PDF draws Arabic as single shaped glyphs. */
-export function joinGlyphs(pieces: readonly string[]): string {
-  const orderedPieces = pieces.some((piece) => ARABIC_LETTER.test(piece)) ? reverseRuns(pieces) : pieces;
+/** Joins segments of text, given from left to right, in reading order. A PDF draws Arabic as single shaped glyphs. */
+export function joinGlyphs(segments: readonly string[]): string {
+  const orderedSegments = segments.some((segment) => ARABIC_LETTER.test(segment)) ? reverseRuns(segments) : segments;
   // Fonts share glyphs between the Arabic letters and these Persian ones.
-  return orderedPieces.join('').normalize('NFKC').replaceAll('ی', 'ي').replaceAll('ھ', 'ه').replaceAll('ک', 'ك');
+  return orderedSegments.join('').normalize('NFKC').replaceAll('ی', 'ي').replaceAll('ھ', 'ه').replaceAll('ک', 'ك');
 }

@@ -7,7 +7,7 @@ import type { DeviceServices } from '@/services/deviceServices';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { NEXT_USER_ID } from '@/session/nextUserId';
 
-const heldShareSchema = z.object({
+const queuedShareSchema = z.object({
   id: z.string(),
   receivedAt: z.int(),
   item: z.discriminatedUnion('kind', [
@@ -20,14 +20,14 @@ const heldShareSchema = z.object({
     z.object({ kind: z.literal('unreadable') }),
   ]),
 });
-export type HeldShare = z.infer<typeof heldShareSchema>;
+export type QueuedShare = z.infer<typeof queuedShareSchema>;
 
 /** The shares that wait for a signed-in, unlocked app, oldest first. Stored under `NEXT_USER_ID`. */
-export const heldShares = defineLocalValue('heldShares', z.array(heldShareSchema), []);
+export const queuedShares = defineLocalValue('queuedShares', z.array(queuedShareSchema), []);
 
 type ShareServices = Pick<DeviceServices, 'incomingShares' | 'storage' | 'clock' | 'idGenerator'>;
 
-async function readItems({ incomingShares }: ShareServices): Promise<HeldShare['item'][]> {
+async function readItems({ incomingShares }: ShareServices): Promise<QueuedShare['item'][]> {
   try {
     const items = await incomingShares.readItems();
     return items.map((item) =>
@@ -40,15 +40,15 @@ async function readItems({ incomingShares }: ShareServices): Promise<HeldShare['
 }
 
 /** Moves the system's share into storage. The system's copy is cleared only after the write. */
-export async function holdIncomingShares(services: ShareServices): Promise<void> {
+export async function enqueueIncomingShares(services: ShareServices): Promise<void> {
   const { incomingShares, storage, clock, idGenerator } = services;
   const items = await readItems(services);
   if (items.length === 0) return;
   const shares = items.map((item) => ({ id: idGenerator.createId(), receivedAt: clock.getNow(), item }));
-  await heldShares.updateValue(storage, NEXT_USER_ID, (earlierShares) => [...earlierShares, ...shares]);
+  await queuedShares.updateValue(storage, NEXT_USER_ID, (earlierShares) => [...earlierShares, ...shares]);
   incomingShares.clearItems();
 }
 
 export function releaseShare(storage: KeyValueStorage, shareId: string): Promise<void> {
-  return heldShares.updateValue(storage, NEXT_USER_ID, (shares) => shares.filter(({ id }) => id !== shareId));
+  return queuedShares.updateValue(storage, NEXT_USER_ID, (shares) => shares.filter(({ id }) => id !== shareId));
 }
