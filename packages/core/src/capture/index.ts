@@ -20,6 +20,7 @@ export { planTeachFormat } from './learning/planTeachFormat';
 export { previewFormat, type FormatSample } from './learning/senderFormats';
 export { findCapturedDuplicate } from './matching/findCapturedDuplicate';
 export type { CaptureMatch } from './matching/match';
+export { mergeIdentifiers } from './newWallets/buildWallet';
 export { planAddWalletForCapture, planLinkWalletToCapture } from './newWallets/planCaptureWallet';
 export { planWalletDecisions, type WalletDecision } from './newWallets/planWalletDecisions';
 export { proposeWallets, type WalletProposal } from './newWallets/proposeWallets';
@@ -55,6 +56,10 @@ export {
   type CaptureReview,
 } from './review/reviewCapture';
 export { getWaitingSummary, listWaitingCaptures } from './review/waitingCaptures';
+export { isSameLast4 } from './routing/walletIdentity';
+export { listFilingSteps, type CommitStep } from './setup/filingSteps';
+export { proposeAccounts, type AccountProposal } from './setup/proposeAccounts';
+export { listPastCaptures, selectBankTexts, type SelectedTexts } from './setup/selectBankTexts';
 export {
   AmbiguityError,
   assertStatementSize,
@@ -88,5 +93,5 @@ export { isUnreadableRow, type Sheet, type SkippedRow, type Statement, type Tabl
 export { findTable, getLayoutKey } from './statementFiles/table/findTable';
 export type { ImportRow } from './statementRows/parseStatementRow';
 export { planImportRows, planUndoImport } from './statementRows/planImportRows';
-export { isIgnoredCapture } from './trust/isTrustedCapture';
+export { isIgnoredCapture, isSenderInQuestion } from './trust/isTrustedCapture';
 export { deriveSenderDecisionId } from './trust/senderDecisions';

@@ -1,6 +1,6 @@
 import { addDays, type DateRange, type LocalDate } from '@safi/core/calendar';
 import { getMovementKind, getTransactionsInRange } from '@safi/core/ledger';
-import { detectSubscriptions, type Subscription } from '@safi/core/plans';
+import { detectSubscriptions, type RepeatingPayment } from '@safi/core/plans';
 import { findInPartitions, type AccountData, type Transaction } from '@safi/core/records';
 import { isNormalMerchant, listDoubleCharges, listPossibleRefunds } from '@safi/core/transactions';
 
@@ -13,7 +13,7 @@ export type Flag = { transaction: Transaction; earlier?: Transaction } & (
   | { kind: 'doubleCharge'; earlier: Transaction }
   | { kind: 'possibleRefund'; earlier: Transaction }
   | { kind: 'refund' }
-  | { kind: 'priceRise'; subscription: Subscription }
+  | { kind: 'priceRise'; subscription: RepeatingPayment }
   | ({ kind: 'unusualCharge' } & UnusualCharge)
 );
 

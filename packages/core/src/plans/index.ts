@@ -92,5 +92,10 @@ export {
   planPayOccurrence,
   type PostingData,
 } from './schedule/planPayments';
-export { detectSubscriptions, type Subscription } from './subscriptions/detectSubscriptions';
+export {
+  detectRepeatingPayments,
+  detectSubscriptions,
+  type RepeatingPayment,
+} from './subscriptions/detectRepeatingPayments';
+export { planTrackPayment, proposeRepeatingRule, type PlanTerm } from './subscriptions/planTrackPayment';
 export { listPriceChanges, planSetDismissed, sumSubscriptions } from './subscriptions/subscriptionSummary';

@@ -21,6 +21,7 @@ export {
   type MonthPartitions,
 } from './monthPartition';
 export { planUndoChanges } from './planUndoChanges';
+export { previewChanges } from './previewChanges';
 export {
   applyChange,
   GENERATED_UPDATED_AT,

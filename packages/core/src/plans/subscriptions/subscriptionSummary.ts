@@ -3,7 +3,7 @@ import { scaleAmount } from '@safi/core/money';
 import { sumBy } from '@safi/core/primitives';
 import type { AccountData, RecordChange } from '@safi/core/records';
 
-import type { Subscription } from './detectSubscriptions';
+import type { RepeatingPayment } from './detectRepeatingPayments';
 
 /** In the ledger's currency. */
 export interface SubscriptionTotals {
@@ -21,7 +21,7 @@ export interface PriceChange {
 }
 
 /** Sums the active subscriptions. */
-export function sumSubscriptions(subscriptions: readonly Subscription[]): SubscriptionTotals {
+export function sumSubscriptions(subscriptions: readonly RepeatingPayment[]): SubscriptionTotals {
   const amounts = subscriptions
     .filter(({ status }) => status === 'active')
     .map(({ yearlyLedgerMinor }) => yearlyLedgerMinor);
@@ -30,7 +30,7 @@ export function sumSubscriptions(subscriptions: readonly Subscription[]): Subscr
 }
 
 /** Newest first. */
-export function listPriceChanges({ charges }: Subscription): PriceChange[] {
+export function listPriceChanges({ charges }: RepeatingPayment): PriceChange[] {
   return charges.flatMap(({ localDate, amountMinor }, index) => {
     const previousAmountMinor = charges[index + 1]?.amountMinor ?? amountMinor;
     if (previousAmountMinor === amountMinor) return [];

@@ -7,7 +7,7 @@ import type {
   DebtProgress,
   GoalProgress,
   InstallmentProgress,
-  Subscription,
+  RepeatingPayment,
 } from '@safi/core/plans';
 import type { Transaction, Wallet } from '@safi/core/records';
 import type { TransactionFilter } from '@safi/core/transactions';
@@ -94,7 +94,7 @@ export interface Answer {
   merchants?: Ranked<MerchantSpending>[];
   wallets?: Wallet[];
   bills?: Bill[];
-  subscriptions?: Subscription[];
+  subscriptions?: RepeatingPayment[];
   debts?: DebtProgress[];
   goals?: GoalProgress[];
   installments?: InstallmentProgress[];

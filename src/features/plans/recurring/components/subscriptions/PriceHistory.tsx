@@ -1,5 +1,5 @@
 import { getMonth } from '@safi/core/calendar';
-import { listPriceChanges, type Subscription } from '@safi/core/plans';
+import { listPriceChanges, type RepeatingPayment } from '@safi/core/plans';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
@@ -10,7 +10,7 @@ import { useFormatter, useTranslation } from '@/i18n';
 const CHART_CHARGE_COUNT = 6;
 const MAX_CHANGE_COUNT = 6;
 
-export function PriceHistory({ subscription }: { subscription: Subscription }): ReactNode {
+export function PriceHistory({ subscription }: { subscription: RepeatingPayment }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDate, formatDetails, formatMoney, formatMonth, formatPercent } = useFormatter();
   const { merchant, charges, currency } = subscription;

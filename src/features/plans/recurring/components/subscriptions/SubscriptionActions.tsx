@@ -1,4 +1,4 @@
-import { planSetDismissed, type Subscription } from '@safi/core/plans';
+import { planSetDismissed, type RepeatingPayment } from '@safi/core/plans';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -10,7 +10,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useServices } from '@/services/services';
 import { useUndoableCommit } from '@/shared';
 
-export function SubscriptionActions({ subscription }: { subscription: Subscription }): ReactNode {
+export function SubscriptionActions({ subscription }: { subscription: RepeatingPayment }): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const navigation = useAppNavigation();

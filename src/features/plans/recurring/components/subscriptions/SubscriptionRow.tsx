@@ -1,4 +1,4 @@
-import type { Subscription } from '@safi/core/plans';
+import type { RepeatingPayment } from '@safi/core/plans';
 import { getCategory } from '@safi/core/reference';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
@@ -9,7 +9,7 @@ import { useFormatter, useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAccountData } from '@/storage';
 
-export function SubscriptionRow({ subscription }: { subscription: Subscription }): ReactNode {
+export function SubscriptionRow({ subscription }: { subscription: RepeatingPayment }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormatter();
   const navigation = useAppNavigation();

@@ -1,4 +1,4 @@
-import { sumSubscriptions, type Subscription } from '@safi/core/plans';
+import { sumSubscriptions, type RepeatingPayment } from '@safi/core/plans';
 import { groupBy } from '@safi/core/primitives';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { Fragment, type ReactNode } from 'react';
@@ -12,7 +12,7 @@ import { SubscriptionRow } from './SubscriptionRow';
 
 const SECTIONS = ['active', 'lapsed', 'dismissed'] as const;
 
-function SubscriptionsSummary({ subscriptions }: { subscriptions: readonly Subscription[] }): ReactNode {
+function SubscriptionsSummary({ subscriptions }: { subscriptions: readonly RepeatingPayment[] }): ReactNode {
   const { t } = useTranslation();
   const { formatDetails, formatMoney } = useFormatter();
   const { currency } = useAccountData().ledger;

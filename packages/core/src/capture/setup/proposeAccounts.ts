@@ -1,0 +1,119 @@
+import type { Instant } from '@safi/core/calendar';
+import { listPaymentWallets } from '@safi/core/ledger';
+import {
+  deriveId,
+  MAX_NAME_LENGTH,
+  MAX_WALLET_IDENTIFIER_COUNT,
+  type AccountData,
+  type Capture,
+  type Draft,
+  type Wallet,
+} from '@safi/core/records';
+import { getInstitution } from '@safi/core/reference';
+
+import { listInstitutionIds } from '../routing/walletIdentity';
+import { getIssuer, readAccountText, sortByTime } from './accountTexts';
+import { mergeGroups } from './mergeGroups';
+import { groupTexts, hasIssuer, type TextGroup } from './textGroups';
+
+const NAME_WORDS = {
+  en: { account: 'Account', creditCard: 'Credit card', getCardName: (bankName: string) => `${bankName} credit card` },
+  ar: { account: 'حساب', creditCard: 'بطاقة ائتمان', getCardName: (bankName: string) => `بطاقة ائتمان ${bankName}` },
+};
+
+export interface AccountProposal {
+  /** A new wallet with the account's digits and senders. Its balance comes from the texts. */
+  wallet: Draft<Wallet>;
+  /** The user's wallet that has its digits or is probably the same account. */
+  existingWalletId: string | undefined;
+  /** Oldest first. */
+  captures: Draft<Capture>[];
+  /** The last balance or available credit that the bank stated. */
+  statedMinor: number | undefined;
+  /** No text tells a debit card from a credit card. It is proposed as credit, which adds no wealth. */
+  isCardKindUnknown: boolean;
+}
+
+/** A lender, or a payment app that names no card, moves the money of other accounts unless it states a balance. */
+function isAccount({ issuer, last4, texts, wallet }: TextGroup): boolean {
+  const kind = getInstitution(issuer)?.kind;
+  if (wallet || texts.some(({ statedBalance }) => statedBalance)) return true;
+  return kind !== 'bnpl' && (kind !== 'paymentApp' || last4.length > 0);
+}
+
+function buildName(data: AccountData, { issuer, last4: [digits], role, texts }: TextGroup): string {
+  const words = NAME_WORDS[data.profile.language];
+  const sender = texts.find(({ capture }) => capture.channel === 'sms' && capture.sender)?.capture.sender;
+  const bankName = getInstitution(issuer)?.shortName ?? sender;
+  const cardName = bankName ? words.getCardName(bankName) : words.creditCard;
+  const name = role === 'creditCard' ? cardName : (bankName ?? words.account);
+  return (digits ? `${name} ••${digits}` : name).slice(-MAX_NAME_LENGTH);
+}
+
+function buildProposal(data: AccountData, group: TextGroup, now: Instant): AccountProposal {
+  const { issuer, last4, role, currency } = group;
+  const institution = getInstitution(issuer);
+  const texts = sortByTime(group.texts);
+  const captures = texts.map(({ capture }) => capture);
+  const senders = captures.filter((capture) => getIssuer(data, capture) === issuer).map(({ sender }) => sender);
+  const statedBalance = texts.filter((text) => text.statedBalance?.currency === currency).at(-1)?.statedBalance;
+  const accountType = (institution?.kind ?? 'bank') === 'bank' ? 'bank' : 'mobile';
+  const isCardKindUnknown =
+    !group.wallet && !role && accountType === 'bank' && last4.length > 0 && statedBalance !== undefined;
+  const isCreditCard = role === 'creditCard' || isCardKindUnknown;
+  const wallet: Draft<Wallet> = {
+    id: deriveId('account', issuer, currency, last4[0] ?? role ?? ''),
+    ledgerId: data.ledger.id,
+    name: buildName(data, group),
+    type: isCreditCard ? 'card' : accountType,
+    openingBalanceMinor: 0,
+    currency,
+    openingBalanceAt: now,
+    senderPatterns: [...new Set(senders)].filter(Boolean).slice(0, MAX_WALLET_IDENTIFIER_COUNT),
+    last4: last4.slice(0, MAX_WALLET_IDENTIFIER_COUNT),
+    institutionId: institution?.id,
+    archived: false,
+  };
+  return {
+    wallet,
+    existingWalletId: group.wallet?.id,
+    captures,
+    statedMinor: statedBalance?.amountMinor,
+    isCardKindUnknown,
+  };
+}
+
+/** Prefers a wallet of the same issuer to one that has no identifier yet, such as the first wallet. */
+function findLikelyWallet(
+  data: AccountData,
+  issuer: string,
+  proposed: Draft<Wallet>,
+  wallets: Iterable<Wallet>,
+): Wallet | undefined {
+  const candidates = [...wallets].filter(
+    ({ type, currency, last4 }) =>
+      type === proposed.type && currency === proposed.currency && (type !== 'card' || last4.length === 0),
+  );
+  const hasNoIdentifier = (wallet: Wallet): boolean =>
+    [...wallet.last4, ...wallet.senderPatterns, ...listInstitutionIds(wallet, data.profile.country)].length === 0;
+  return candidates.find((wallet) => hasIssuer(data, wallet, issuer)) ?? candidates.find(hasNoIdentifier);
+}
+
+/** Returns the real accounts behind `bankTexts`, the one with the most texts first. */
+export function proposeAccounts(
+  data: AccountData,
+  bankTexts: readonly Draft<Capture>[],
+  now: Instant,
+): AccountProposal[] {
+  const texts = bankTexts.flatMap((capture) => readAccountText(data, capture) ?? []);
+  const groups = mergeGroups(groupTexts(data, texts)).filter(isAccount);
+  const unmatchedWallets = new Set(
+    listPaymentWallets(data).filter((wallet) => !groups.some((group) => group.wallet === wallet)),
+  );
+  return groups.map((group) => {
+    const proposal = buildProposal(data, group, now);
+    const likelyWallet = group.wallet ?? findLikelyWallet(data, group.issuer, proposal.wallet, unmatchedWallets);
+    if (likelyWallet) unmatchedWallets.delete(likelyWallet);
+    return { ...proposal, existingWalletId: likelyWallet?.id };
+  });
+}

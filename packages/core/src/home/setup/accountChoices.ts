@@ -1,0 +1,68 @@
+import type { Instant } from '@safi/core/calendar';
+import { mergeIdentifiers, type AccountProposal } from '@safi/core/capture';
+import { findWallet } from '@safi/core/ledger';
+import { groupBy } from '@safi/core/primitives';
+import type { AccountData, Draft, RecordChange, Wallet } from '@safi/core/records';
+
+import type { AccountChoice, SetupChoices } from './setup';
+
+type AccountChoices = SetupChoices['accounts'];
+
+export interface ChosenAccount {
+  account: AccountProposal;
+  choice: AccountChoice;
+}
+
+export function getDefaultAccountChoices(data: AccountData, accounts: readonly AccountProposal[]): AccountChoices {
+  return Object.fromEntries(
+    accounts.map(({ wallet, existingWalletId, isCardKindUnknown }) => {
+      const { id: targetWalletId, name, type } = findWallet(data, existingWalletId) ?? wallet;
+      return [wallet.id, { isIncluded: true, targetWalletId, name, type, isCardKindUnknown }];
+    }),
+  );
+}
+
+/** An account that joins another proposed one follows that one's target, and stands alone if that one is left out. */
+export function listChosenAccounts(accounts: readonly AccountProposal[], choices: AccountChoices): ChosenAccount[] {
+  return accounts.flatMap((account) => {
+    const choice = choices[account.wallet.id];
+    if (!choice) return [];
+    const target = choices[choice.targetWalletId] ?? choice;
+    return {
+      account,
+      choice: { ...choice, targetWalletId: target.isIncluded ? target.targetWalletId : account.wallet.id },
+    };
+  });
+}
+
+function applyChoice(wallet: Draft<Wallet>, choice: AccountChoice, now: Instant): Draft<Wallet> {
+  const { name, type, balanceMinor, creditLimitMinor } = choice;
+  return {
+    ...wallet,
+    name,
+    ...(type !== wallet.type && { type, cardKind: type === 'card' ? 'credit' : undefined }),
+    ...(balanceMinor !== undefined && { openingBalanceMinor: balanceMinor, openingBalanceAt: now }),
+    ...(creditLimitMinor !== undefined && { creditLimits: [{ amountMinor: creditLimitMinor, startAt: 0 }] }),
+  };
+}
+
+/** True unless the user joined the account to a wallet other than the one proposed for it. */
+export function isOwnLine({ account, choice }: ChosenAccount): boolean {
+  return [account.wallet.id, account.existingWalletId].includes(choice.targetWalletId);
+}
+
+export function planAccounts(
+  data: AccountData,
+  accounts: readonly AccountProposal[],
+  choices: AccountChoices,
+  now: Instant,
+): RecordChange[] {
+  const included = listChosenAccounts(accounts, choices).filter(({ choice }) => choice.isIncluded);
+  return [...groupBy(included, ({ choice }) => choice.targetWalletId)].flatMap(([walletId, group]): RecordChange[] => {
+    const main = group.find(isOwnLine);
+    const target = findWallet(data, walletId) ?? main?.account.wallet;
+    if (!target) return [];
+    const wallet = group.map(({ account }) => account.wallet).reduce(mergeIdentifiers, target);
+    return [{ collection: 'wallets', record: main ? applyChoice(wallet, main.choice, now) : wallet }];
+  });
+}

@@ -1,0 +1,60 @@
+import { getDayOfMonth } from '@safi/core/calendar';
+import { proposeRepeatingRule, type RepeatingPayment, type RuleInput } from '@safi/core/plans';
+import { ledgerSchema } from '@safi/core/records';
+
+import { getDefaultAccountChoices } from './accountChoices';
+import type { SetupChoices, SetupProposal } from './setup';
+
+const RULE_NAMES = {
+  en: { salary: 'Salary', rent: 'Rent', credit: 'Regular income', debit: 'Regular transfer' },
+  ar: { salary: 'الراتب', rent: 'الإيجار', credit: 'دخل منتظم', debit: 'تحويل منتظم' },
+};
+const MIN_RENT_INCOME_RATIO = 0.1;
+
+function isMonthly({ frequency, interval }: RepeatingPayment): boolean {
+  return frequency === 'monthly' && interval === 1;
+}
+
+/** Returns the income that the bank calls a salary, or else the largest. */
+export function findSalary(payments: readonly RepeatingPayment[]): RepeatingPayment | undefined {
+  return payments.find(({ kind }) => kind === 'salary') ?? payments.find(({ kind }) => kind === 'income');
+}
+
+/** Returns the largest payment if it is a fixed monthly transfer to nobody, and no other payment is for housing. */
+export function findLikelyRent(payments: readonly RepeatingPayment[]): RepeatingPayment | undefined {
+  const largest = payments.find(({ direction }) => direction === 'debit');
+  if (!largest || payments.some(({ categoryId }) => categoryId === 'housing')) return undefined;
+  const isLarge =
+    (largest.yearlyLedgerMinor ?? 0) >= (findSalary(payments)?.yearlyLedgerMinor ?? 0) * MIN_RENT_INCOME_RATIO;
+  const isUnnamed = largest.merchant === '' && largest.categoryId === 'other';
+  return isLarge && isUnnamed && isMonthly(largest) && !largest.hasVaryingAmount ? largest : undefined;
+}
+
+function proposeNamedRule({ data, payments }: SetupProposal, payment: RepeatingPayment): RuleInput {
+  const names = RULE_NAMES[data.profile.language];
+  const rule = proposeRepeatingRule(payment);
+  if (payment === findLikelyRent(payments))
+    return { ...rule, name: names.rent, template: { ...rule.template, categoryId: 'housing' } };
+  return { ...rule, name: payment.kind === 'salary' ? names.salary : rule.name || names[payment.direction] };
+}
+
+/** A month start that the user chose, or budgets by, stays. */
+function proposeMonthStartDay({ data, payments }: SetupProposal): number {
+  const salary = findSalary(payments);
+  const { monthStartDay } = data.ledger;
+  if (!salary || !isMonthly(salary) || monthStartDay !== 1 || data.budgets.length > 0) return monthStartDay;
+  return Math.min(getDayOfMonth(salary.nextChargeDate), ledgerSchema.shape.monthStartDay.maxValue ?? Infinity);
+}
+
+export function getDefaultChoices(proposal: SetupProposal): SetupChoices {
+  const { data, accounts, payments } = proposal;
+  return {
+    accounts: getDefaultAccountChoices(data, accounts),
+    payments: Object.fromEntries(
+      payments.map((payment) => [payment.id, { isIncluded: true, rule: proposeNamedRule(proposal, payment) }]),
+    ),
+    monthStartDay: proposeMonthStartDay(proposal),
+    // Someone who has been reviewing each text keeps doing so unless they say otherwise.
+    autoPost: data.profile.autoPost || data.transactions.length === 0,
+  };
+}

@@ -1,0 +1,52 @@
+import { planBudget } from '@safi/core/budgets';
+import { getLocalDate, type Instant } from '@safi/core/calendar';
+import { listFilingSteps, listWaitingCaptures, type CommitStep } from '@safi/core/capture';
+import { planTrackPayment } from '@safi/core/plans';
+import { findInPartitions, type AccountData, type RecordChange } from '@safi/core/records';
+
+import { planAccounts } from './accountChoices';
+import type { SetupChoices, SetupProposal } from './setup';
+import { summarizeSetup, type PaymentLine } from './summarizeSetup';
+
+function planSettings({ profile, ledger }: AccountData, { autoPost, monthStartDay }: SetupChoices): RecordChange[] {
+  const changes: RecordChange[] = [];
+  if (autoPost !== profile.autoPost) changes.push({ collection: 'users', record: { ...profile, autoPost } });
+  if (monthStartDay !== ledger.monthStartDay)
+    changes.push({ collection: 'ledgers', record: { ...ledger, monthStartDay } });
+  return changes;
+}
+
+/** Gives a line's past payments the category that its rule got. */
+function planPastCategories(data: AccountData, { payment, choice }: PaymentLine): RecordChange[] {
+  const { categoryId } = choice.rule.template;
+  return payment.charges.flatMap(({ id }): RecordChange[] => {
+    const transaction = findInPartitions(data.transactions, id);
+    const isChanged = categoryId !== payment.categoryId && transaction?.categoryId === payment.categoryId;
+    return isChanged ? [{ collection: 'transactions', record: { ...transaction, categoryId } }] : [];
+  });
+}
+
+/** Returns the commits of "Looks right": first the wallets, rules and target, then the history. */
+export function listSetupSteps(proposal: SetupProposal, choices: SetupChoices): CommitStep[] {
+  const { newTexts, targetMinor, ...summary } = summarizeSetup(proposal, choices);
+  const payments = summary.payments.filter(({ choice }) => choice.isIncluded);
+
+  function planRecords(data: AccountData, now: Instant): RecordChange[] {
+    return [
+      ...planSettings(data, choices),
+      ...planAccounts(data, proposal.accounts, choices.accounts, now),
+      ...payments.flatMap(({ payment, choice }) => planTrackPayment(data, { payment, ...choice }, now)),
+      ...planBudget(data, { limitMinor: targetMinor }, getLocalDate(now, data.ledger.timeZone)),
+    ];
+  }
+
+  return [
+    planRecords,
+    ...listFilingSteps({
+      newTexts,
+      waitingCaptures: listWaitingCaptures(proposal.data),
+      bankPatterns: proposal.bankPatterns,
+    }),
+    (data) => payments.flatMap((line) => planPastCategories(data, line)),
+  ];
+}

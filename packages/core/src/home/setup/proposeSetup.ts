@@ -1,0 +1,118 @@
+import { DAY_MS, getLocalDate, type Instant } from '@safi/core/calendar';
+import {
+  listFilingSteps,
+  listWaitingCaptures,
+  proposeAccounts,
+  selectBankTexts,
+  type AccountProposal,
+  type AlertContext,
+} from '@safi/core/capture';
+import { listPaymentWallets } from '@safi/core/ledger';
+import { detectRepeatingPayments, type RepeatingPayment } from '@safi/core/plans';
+import { groupBy, type Task } from '@safi/core/primitives';
+import { findInPartitions, previewChanges, type AccountData, type Capture, type Draft } from '@safi/core/records';
+
+import { getDefaultAccountChoices, planAccounts } from './accountChoices';
+import type { SetupProposal } from './setup';
+
+const WALLET_TYPE_ORDER = ['bank', 'card', 'mobile'];
+
+export interface SetupInput extends Pick<AlertContext, 'bankPatterns'> {
+  /** Texts from the phone's inbox or a paste. What the account already holds is always read too. */
+  captures: readonly Draft<Capture>[];
+  confirmedSenders?: readonly string[];
+}
+
+export function listUnstoredCaptures(data: AccountData, captures: readonly Draft<Capture>[]): Draft<Capture>[] {
+  return captures.filter(({ id }) => !findInPartitions(data.captures, id));
+}
+
+/** Adds the user's wallets that none of the texts belongs to. */
+function listAllAccounts(data: AccountData, proposals: AccountProposal[]): AccountProposal[] {
+  const capturesByWallet = groupBy(
+    data.captures.flatMap(({ records }) => records),
+    ({ walletId }) => walletId,
+  );
+  const otherAccounts = listPaymentWallets(data)
+    .filter(({ id, type }) => type !== 'cash' && !proposals.some(({ existingWalletId }) => existingWalletId === id))
+    .map((wallet) => ({
+      wallet,
+      existingWalletId: wallet.id,
+      captures: capturesByWallet.get(wallet.id)?.reverse() ?? [],
+      statedMinor: undefined,
+      isCardKindUnknown: false,
+    }));
+  return [...proposals, ...otherAccounts].sort(
+    (first, second) => WALLET_TYPE_ORDER.indexOf(first.wallet.type) - WALLET_TYPE_ORDER.indexOf(second.wallet.type),
+  );
+}
+
+/** True when Review still asks whether most of its payments went to, or came from, another own wallet. */
+function isPossibleOwnTransfer({ charges }: RepeatingPayment, waitingCaptures: readonly Capture[]): boolean {
+  const mirroredCharges = charges.filter(({ amountMinor, direction, occurredAt }) =>
+    waitingCaptures.some(
+      ({ parsed, receivedAt }) =>
+        parsed?.amountMinor === amountMinor &&
+        parsed.direction !== direction &&
+        Math.abs(receivedAt - occurredAt) < DAY_MS,
+    ),
+  );
+  return mirroredCharges.length > charges.length / 2;
+}
+
+function isInPlan(
+  { circles, installmentPlans }: AccountData,
+  { amountMinor, direction, kind }: RepeatingPayment,
+): boolean {
+  const planAmounts = [
+    ...circles.map(({ contributionMinor }) => contributionMinor),
+    ...installmentPlans.map((plan) => Math.round((plan.principalMinor + plan.feeMinor) / plan.paymentCount)),
+  ];
+  return direction === 'debit' && kind !== 'subscription' && planAmounts.includes(amountMinor);
+}
+
+function listUntrackedPayments(preview: AccountData, now: Instant): RepeatingPayment[] {
+  const waitingCaptures = listWaitingCaptures(preview);
+  return detectRepeatingPayments(preview, getLocalDate(now, preview.ledger.timeZone))
+    .filter(({ status, isPredictable, ruleId }) => status === 'active' && isPredictable && ruleId === undefined)
+    .filter((payment) => !isPossibleOwnTransfer(payment, waitingCaptures) && !isInPlan(preview, payment))
+    .sort(
+      (first, second) =>
+        Number(first.direction === 'debit') - Number(second.direction === 'debit') ||
+        (second.yearlyLedgerMinor ?? 0) - (first.yearlyLedgerMinor ?? 0),
+    );
+}
+
+/** Finds the accounts, then files the history into a copy of the account and reads the repeating money from that. */
+export function* proposeSetup(data: AccountData, input: SetupInput, now: Instant): Task<SetupProposal> {
+  const { bankPatterns } = input;
+  const waitingCaptures = listWaitingCaptures(data);
+  const capturesById = new Map([...waitingCaptures, ...input.captures].map((capture) => [capture.id, capture]));
+  const { bankTexts, otherTexts } = selectBankTexts(data, [...capturesById.values()], input.confirmedSenders);
+  const accounts = listAllAccounts(data, proposeAccounts(data, bankTexts, now));
+
+  let preview = previewChanges(
+    data,
+    [
+      ...planAccounts(data, accounts, getDefaultAccountChoices(data, accounts), now),
+      // Texts over the free quota show the user's money too.
+      { collection: 'entitlements', record: { id: data.profile.id, plan: 'pro', proExpiresAt: now + DAY_MS } },
+    ],
+    now,
+  );
+  const steps = listFilingSteps({ newTexts: listUnstoredCaptures(data, bankTexts), waitingCaptures, bankPatterns });
+  for (const [index, planStep] of steps.entries()) {
+    yield index / steps.length;
+    preview = previewChanges(preview, planStep(preview, now), now);
+  }
+  return {
+    data,
+    preview,
+    now,
+    bankPatterns,
+    bankTexts,
+    otherTexts,
+    accounts,
+    payments: listUntrackedPayments(preview, now),
+  };
+}

@@ -1,0 +1,44 @@
+import type { Instant } from '@safi/core/calendar';
+import type { AccountProposal, AlertContext, SelectedTexts } from '@safi/core/capture';
+import type { PlanTerm, RepeatingPayment, RuleInput } from '@safi/core/plans';
+import type { AccountData, Capture, Draft, Wallet } from '@safi/core/records';
+
+/** What set-up found. None of it is stored. */
+export interface SetupProposal extends SelectedTexts, Pick<AlertContext, 'bankPatterns'> {
+  /** The account as it is. */
+  data: AccountData;
+  /** The account as it would be with the proposed wallets and the history filed. */
+  preview: AccountData;
+  now: Instant;
+  accounts: AccountProposal[];
+  /** Income first, then the largest first. */
+  payments: RepeatingPayment[];
+}
+
+export interface AccountChoice extends Pick<Wallet, 'name' | 'type'> {
+  isIncluded: boolean;
+  /** The id of the proposed wallet to create it, or of the wallet that receives its digits and senders. */
+  targetWalletId: string;
+  isCardKindUnknown: boolean;
+  /** Today's balance of an account whose texts state none. */
+  balanceMinor?: number;
+  creditLimitMinor?: number;
+}
+
+export interface PaymentChoice {
+  isIncluded: boolean;
+  rule: RuleInput;
+  /** Makes a gam'eya or an installment plan in place of the rule. */
+  term?: PlanTerm;
+}
+
+export interface SetupChoices {
+  /** By the id of the proposed wallet. */
+  accounts: Record<string, AccountChoice>;
+  /** By the id of the repeating payment. */
+  payments: Record<string, PaymentChoice>;
+  monthStartDay: number;
+  /** Absent keeps the user's target, or else takes the suggested one. 0 sets none. */
+  targetMinor?: number;
+  autoPost: boolean;
+}

@@ -1,0 +1,87 @@
+import { addMonths, getDayOfMonth, type Instant } from '@safi/core/calendar';
+import { deriveId, type AccountData, type RecordChange, type RuleTemplate } from '@safi/core/records';
+
+import { planSaveCircle } from '../circles/planSaveCircle';
+import { planSaveInstallmentPlan } from '../installments/planInstallments';
+import { planSaveRule } from '../recurring/planRule';
+import type { RuleInput } from '../recurring/proposeRule';
+import type { RepeatingPayment } from './detectRepeatingPayments';
+import { getOldestPayment } from './series';
+
+/** What bank texts do not tell about a gam'eya or installments. Both counts include the payments found so far. */
+export interface PlanTerm {
+  paymentCount: number;
+  /** The month in which the user collects a gam'eya, from 1. */
+  payoutMonth: number;
+}
+
+/** Returns the plan that the payee suggests. Both kinds have a fixed monthly payment. */
+export function getSuggestedPlanKind(payment: RepeatingPayment): 'circle' | 'installment' | undefined {
+  const { kind, frequency, interval, hasVaryingAmount } = payment;
+  const isFixedMonthly = frequency === 'monthly' && interval === 1 && !hasVaryingAmount;
+  return isFixedMonthly && (kind === 'circle' || kind === 'installment') ? kind : undefined;
+}
+
+/** Returns the rule that expects the next payments. `name` is empty when the bank names nobody. */
+export function proposeRepeatingRule(payment: RepeatingPayment): RuleInput {
+  const { merchant, direction, expectedAmountMinor, currency, categoryId, frequency, interval, charges } = payment;
+  const [latest] = charges;
+  const template: RuleTemplate = {
+    kind: direction === 'debit' ? 'expense' : 'income',
+    amountMinor: expectedAmountMinor,
+    currency,
+    categoryId,
+    walletId: latest.walletId,
+    merchant: latest.merchant,
+    isExcludedFromBudget: latest.isExcludedFromBudget,
+  };
+  return {
+    name: merchant,
+    template,
+    frequency,
+    interval,
+    nextDate: payment.nextChargeDate,
+    waitsForBank: latest.captureId !== undefined,
+    hasVaryingAmount: payment.hasVaryingAmount,
+  };
+}
+
+/** Saves `rule` for `payment`, or with a `term` the gam'eya or installment plan that its payee suggests. */
+export function planTrackPayment(
+  data: AccountData,
+  { payment, rule, term }: { payment: RepeatingPayment; rule: RuleInput; term?: PlanTerm },
+  now: Instant,
+): RecordChange[] {
+  const id = deriveId('repeating', getOldestPayment(payment.charges).id);
+  const planKind = getSuggestedPlanKind(payment);
+  if (!term || !planKind) return planSaveRule(data, id, rule, now);
+
+  const { amountMinor, currency, categoryId, walletId } = rule.template;
+  const { paymentCount, payoutMonth } = term;
+  const priorPaymentCount = payment.charges.length;
+  if (paymentCount <= priorPaymentCount)
+    throw new RangeError(`paymentCount ${paymentCount} must exceed the ${priorPaymentCount} payments found`);
+  const startDate = addMonths(rule.nextDate, -priorPaymentCount);
+  const fields = { id, name: rule.name, currency, walletId, startDate, priorPaymentCount };
+  if (planKind === 'installment') {
+    return planSaveInstallmentPlan(data, {
+      ...fields,
+      ledgerId: data.ledger.id,
+      categoryId,
+      principalMinor: amountMinor * paymentCount,
+      feeMinor: 0,
+      paymentCount,
+      anchorDay: getDayOfMonth(rule.nextDate),
+    });
+  }
+  const circle = {
+    ...fields,
+    memberCount: paymentCount,
+    contributionMinor: amountMinor,
+    payoutMonth,
+    skipsOwnContribution: false,
+    hasPriorPayout: payoutMonth <= priorPaymentCount,
+    memberNames: [],
+  };
+  return planSaveCircle(data, circle, now);
+}

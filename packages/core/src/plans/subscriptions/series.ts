@@ -1,0 +1,95 @@
+import { addDays, countDaysBetween, DAY_MS, type LocalDate } from '@safi/core/calendar';
+import type { Transaction } from '@safi/core/records';
+
+import { addPeriods, CADENCES, countPeriodsBetween, estimatePeriodCount, type Cadence } from './cadences';
+
+/** Newest first. */
+export type SeriesPayments = [Transaction, Transaction, ...Transaction[]];
+
+export interface Series {
+  cadence: Cadence;
+  payments: SeriesPayments;
+}
+
+/** Each missing or extra payment must be outweighed by this many on schedule. */
+const IRREGULARITY_PAYMENT_COUNT = 2;
+const RECENT_PAYMENT_COUNT = 5;
+
+function isDoubleCharge(earlier: Transaction, later: Transaction): boolean {
+  return earlier.amountMinor === later.amountMinor && countDaysBetween(earlier.localDate, later.localDate) <= 1;
+}
+
+/** Returns `payments[startIndex]` with the payments that precede it period by period. A double charge counts once. */
+function listRun(
+  payments: readonly Transaction[],
+  startIndex: number,
+  cadence: Cadence,
+  allowsExtra: boolean,
+): Transaction[] {
+  const run: Transaction[] = [];
+  let irregularityCount = startIndex;
+  let acceptedLength = 0;
+  for (const payment of startIndex === 0 ? payments : payments.slice(startIndex)) {
+    const later = run.at(-1);
+    if (later && isDoubleCharge(payment, later)) continue;
+    const periodCount = later ? countPeriodsBetween(payment, later, cadence) : 1;
+    if (periodCount !== 1) irregularityCount += 1;
+    if (later && periodCount === 0) {
+      const isExtra = later.occurredAt - payment.occurredAt < cadence.dayCount * DAY_MS;
+      if (allowsExtra && isExtra && irregularityCount <= run.length) continue;
+      break;
+    }
+    run.push(payment);
+    const requiredLength = cadence.minPaymentCount + irregularityCount * IRREGULARITY_PAYMENT_COUNT;
+    if (irregularityCount === 0 || run.length >= requiredLength) acceptedLength = run.length;
+  }
+  return run.slice(0, acceptedLength);
+}
+
+/**
+ * Returns the longest run of two or more at the newest end of `payments`, which are newest first.
+ * `allowsExtra` lets a few payments fall between those of the run, or one after it.
+ */
+export function findLatestRun(payments: readonly Transaction[], allowsExtra: boolean): Series | undefined {
+  let longest: Series | undefined;
+  for (const cadence of payments.length > 1 ? CADENCES : []) {
+    for (const startIndex of allowsExtra ? [0, 1] : [0]) {
+      const run = listRun(payments, startIndex, cadence, allowsExtra);
+      if (run.length > (longest?.payments.length ?? 1)) longest = { cadence, payments: run as SeriesPayments };
+    }
+  }
+  return longest;
+}
+
+export function getOldestPayment(payments: SeriesPayments): Transaction {
+  return payments.at(-1) ?? payments[0];
+}
+
+function getMedian(values: readonly number[]): number {
+  return [...values].sort((first, second) => first - second)[Math.floor((values.length - 1) / 2)] ?? 0;
+}
+
+/** True when most payments differ from the one before. */
+export function hasVaryingAmount({ payments }: Series): boolean {
+  const changes = payments.slice(1).filter(({ amountMinor }, index) => amountMinor !== payments[index]?.amountMinor);
+  return changes.length > (payments.length - 1) / 2;
+}
+
+export function getExpectedAmount(series: Series): number {
+  if (!hasVaryingAmount(series)) return series.payments[0].amountMinor;
+  return getMedian(series.payments.slice(0, RECENT_PAYMENT_COUNT).map(({ amountMinor }) => amountMinor));
+}
+
+/** Returns the median of the dates that the recent payments predict, so that one late payment shifts nothing. */
+export function getExpectedDate({ cadence, payments }: Series): LocalDate {
+  const [latest] = payments;
+  const dayCounts = payments.slice(0, RECENT_PAYMENT_COUNT).map((payment) => {
+    const periodCount = estimatePeriodCount(payment, latest, cadence) + 1;
+    return countDaysBetween(latest.localDate, addPeriods(payment.localDate, cadence, periodCount));
+  });
+  return addDays(latest.localDate, getMedian(dayCounts));
+}
+
+export function hasLapsed({ cadence, payments }: Series, today: LocalDate): boolean {
+  return today > addDays(addPeriods(payments[0].localDate, cadence, 1), cadence.toleranceDayCount);
+}
