@@ -20,8 +20,10 @@ export function readJsonLines<Input>(inputPath: string, schema: z.ZodType<Input>
     });
 }
 
-/** Reads the JSON Lines file that the first command-line argument names, and prints one JSON line per input line. */
+/** Reads the JSON Lines file that the first positional argument names, and prints one JSON line per input line. */
 export function transformJsonLines<Input>(schema: z.ZodType<Input>, transformLine: (input: Input) => unknown): void {
-  const inputPath = process.argv[2] ?? exitWithError('Missing argument: the path of a JSON Lines file.');
+  const inputPath =
+    process.argv.slice(2).find((argument) => !argument.startsWith('--')) ??
+    exitWithError('Missing argument: the path of a JSON Lines file.');
   for (const input of readJsonLines(inputPath, schema)) console.log(JSON.stringify(transformLine(input)));
 }

@@ -1,4 +1,4 @@
-import { parseAlert } from '@safi/core/capture';
+import { explainAlert, parseAlert } from '@safi/core/capture';
 import { captureSchema, countrySchema } from '@safi/core/records';
 import { z } from 'zod';
 
@@ -13,6 +13,10 @@ const inputSchema = z.object({
   receivedAt: z.coerce.date().default(() => new Date()),
 });
 
-transformJsonLines(inputSchema, ({ text, sender, channel, country, receivedAt }) =>
-  formatAlertResult(parseAlert({ text, sender: sender ?? '', channel, receivedAt: receivedAt.getTime() }, { country })),
-);
+const shouldExplain = process.argv.includes('--explain');
+
+transformJsonLines(inputSchema, ({ text, sender, channel, country, receivedAt }) => {
+  const alert = { text, sender: sender ?? '', channel, receivedAt: receivedAt.getTime() };
+  const explanation = shouldExplain ? explainAlert(alert, { country }) : undefined;
+  return { ...formatAlertResult(parseAlert(alert, { country })), explanation };
+});

@@ -1,6 +1,7 @@
 export { aiReadingSchema, type AiReading } from './aiParsing/aiReading';
 export { planAiReading } from './aiParsing/planAiReading';
 export type { Alert, AlertContext, AlertResult } from './alerts/alert';
+export { explainAlert } from './alerts/explainAlert';
 export { resolveMoney } from './alerts/fields/resolveMoney';
 export { findCandidateAmounts } from './alerts/findCandidateAmounts';
 export { parseAlert } from './alerts/parseAlert';

@@ -2,35 +2,39 @@ import { MAX_ALERT_LENGTH } from '@safi/core/records';
 
 import type { Alert, AlertContext, AlertResult } from './alert';
 import { analyzeAlert } from './analysis/analyzeAlert';
-import { findRejection } from './classification/findRejection';
 import { identifySender } from './classification/identifySender';
 import { buildParsedAlert } from './fields/buildParsedAlert';
 import { readNotice } from './notices/readNotice';
 import { matchBankPatterns } from './patterns/matchBankPatterns';
 import { readTransaction } from './readTransaction';
+import { REJECTION_RULES } from './rules/rejectionRules';
 
 const PATTERN_CONFIDENCE = 0.95;
 
-/** Reads a bank's SMS or notification. Any text gives a result; one over `MAX_ALERT_LENGTH` is `unparseable`. */
-export function parseAlert(alert: Alert, context: AlertContext): AlertResult {
+/**
+ * Reads a bank's SMS or notification, and appends the ids of the deciding rules to `ruleIds`.
+ * Any text gives a result; one over `MAX_ALERT_LENGTH` is `unparseable`.
+ */
+export function parseAlert(alert: Alert, context: AlertContext, ruleIds: string[] = []): AlertResult {
   if (alert.text.length > MAX_ALERT_LENGTH) return { isTransaction: false, reason: 'unparseable' };
-  const analysis = analyzeAlert(alert.text);
   const sender = identifySender(alert, context);
-  const reason = findRejection(analysis, sender.kind);
+  const evidence = { sender, ruleIds, ...analyzeAlert(alert.text) };
+  const reason = REJECTION_RULES.findResult(evidence) ?? 'accepted';
 
   // A bank pattern overrules the general parser, except that it can never keep a one-time code.
   const patternFields = reason === 'otp' ? undefined : matchBankPatterns(alert, context.bankPatterns);
-  if (reason && !patternFields) {
-    const notice = readNotice(alert, analysis, sender, reason);
+  if (patternFields) ruleIds.push(`pattern.${patternFields.patternId}`);
+  else if (reason !== 'accepted') {
+    const notice = readNotice(alert, evidence, sender, reason);
     return { isTransaction: false, reason, ...(notice && { notice }) };
   }
   const reading = patternFields
     ? { ...patternFields, confidence: PATTERN_CONFIDENCE }
-    : readTransaction(alert.text, analysis, sender);
+    : readTransaction(alert.text, evidence, sender);
   if (!reading) return { isTransaction: false, reason: 'unparseable' };
   return {
     isTransaction: true,
-    parsed: buildParsedAlert(alert, analysis.tokens, sender, reading),
+    parsed: buildParsedAlert(alert, evidence.tokens, sender, reading),
     confidence: reading.confidence,
   };
 }

@@ -3,14 +3,15 @@ import type { ParsedAlert } from '@safi/core/records';
 import type { AlertAnalysis } from './analysis/analyzeAlert';
 import type { AccountMention } from './analysis/findAccounts';
 import { calculateConfidence } from './classification/calculateConfidence';
-import { classifyTransaction } from './classification/classifyTransaction';
-import { readSenderDirection } from './classification/directionFromSender';
 import { findDirection } from './classification/findDirection';
 import type { SenderIdentity } from './classification/identifySender';
 import type { AlertFields } from './fields/buildParsedAlert';
 import { readMoneyFields } from './fields/readMoneyFields';
 import { selectAccounts } from './fields/selectAccounts';
 import { selectCounterparty } from './fields/selectCounterparty';
+import type { Evidence } from './rules/ruleTable';
+import { CREDIT_TYPE_RULES, DEBIT_TYPE_RULES } from './rules/typeRules';
+import { hasTag } from './tokens/token';
 
 interface TransactionReading extends AlertFields {
   confidence: number;
@@ -19,31 +20,37 @@ interface TransactionReading extends AlertFields {
 function isOnCreditCard(
   { cues }: AlertAnalysis,
   own: AccountMention | undefined,
-  { direction, type }: Pick<ParsedAlert, 'direction' | 'type'>,
+  { direction, type, isCardRepayment }: Pick<ParsedAlert, 'direction' | 'type' | 'isCardRepayment'>,
 ): boolean {
   if (own?.isCreditCard) return true;
   // The credit card of an outgoing transfer is its destination.
   if (direction === 'debit' && type === 'transfer') return false;
-  return cues.has('creditCard') && (own === undefined || own.isCard === true);
+  return cues.has('creditCard') && (own === undefined || own.isCard === true || isCardRepayment === true);
+}
+
+function hasDebitCard({ allCues, tokens, remarkIndexes }: AlertAnalysis): boolean {
+  return (
+    allCues.has('debitCard') && tokens.some((token, index) => hasTag(token, 'debitCard') && !remarkIndexes.has(index))
+  );
 }
 
 /** Returns undefined when the amount or the direction cannot be read. */
 export function readTransaction(
   text: string,
-  analysis: AlertAnalysis,
+  evidence: Evidence,
   sender: SenderIdentity,
 ): TransactionReading | undefined {
-  const money = readMoneyFields(analysis, sender.localCurrencies);
-  const direction = readSenderDirection(analysis, sender) ?? findDirection(analysis);
-  if (!money || !direction) return undefined;
+  const money = readMoneyFields(evidence, sender.localCurrencies);
+  const direction = findDirection(evidence);
+  const typeRules = direction?.direction === 'credit' ? CREDIT_TYPE_RULES : DEBIT_TYPE_RULES;
+  const classification = direction && typeRules.findResult(evidence);
+  if (!money || !classification) return undefined;
 
   const { amount, billed, fee, balance, availableLimit } = money;
-  const movement = {
-    direction: direction.direction,
-    ...classifyTransaction(analysis, direction.direction, sender.institutionKind),
-  };
-  const { own, counterpart } = selectAccounts(analysis.accounts, movement);
-  const isCreditCard = isOnCreditCard(analysis, own, movement);
+  const { confidence, isDirectionUnsure } = calculateConfidence(evidence, money, direction);
+  const movement = { direction: direction.direction, ...classification };
+  const { own, counterpart } = selectAccounts(evidence.accounts, movement);
+  const isCreditCard = isOnCreditCard(evidence, own, movement);
   return {
     values: {
       amountMinor: amount.money.amountMinor,
@@ -56,8 +63,10 @@ export function readTransaction(
       counterpartLast4: counterpart?.last4?.digits,
       creditLimit: money.creditLimit?.money,
       isCreditCard: isCreditCard || undefined,
-      isDebitCard: (!isCreditCard && analysis.allCues.has('debitCard')) || undefined,
-      isHold: analysis.cues.has('hold') || undefined,
+      isDebitCard:
+        (!isCreditCard && !counterpart?.isCard && !movement.isCardRepayment && hasDebitCard(evidence)) || undefined,
+      isHold: evidence.cues.has('hold') || undefined,
+      isDirectionUnsure: isDirectionUnsure || undefined,
       ...movement,
     },
     spans: {
@@ -67,8 +76,8 @@ export function readTransaction(
       balance: balance?.span,
       availableLimit: availableLimit?.span,
       last4: own?.last4,
-      merchant: selectCounterparty(text, analysis, movement, sender.userCountry),
+      merchant: selectCounterparty(text, evidence, movement, sender.userCountry),
     },
-    confidence: calculateConfidence({ analysis, money, direction, senderKind: sender.kind }),
+    confidence,
   };
 }

@@ -1,6 +1,6 @@
 import type { TextSpan } from '@safi/core/language';
 
-import { collectIndexes, findLabel, hasAnyTag, hasTag, type AlertToken } from '../tokens/token';
+import { collectIndexes, findLabel, findTag, hasAnyTag, hasTag, type AlertToken } from '../tokens/token';
 import type { Tag } from '../vocabulary/tags';
 import type { AmountMention } from './findAmounts';
 
@@ -11,12 +11,17 @@ export interface AccountMention {
   isOwn?: boolean;
   /** The text calls it the beneficiary's. */
   isOtherParty?: boolean;
+  /** It follows "using" or "with". */
+  isInstrument?: boolean;
+  isIban?: boolean;
   isCard?: boolean;
   isCreditCard?: boolean;
   last4?: TextSpan & { digits: string };
 }
 
 const NOUN_TAGS: readonly Tag[] = ['account', 'card'];
+const SIDE_TAGS = ['to', 'from'] as const satisfies Tag[];
+const INSTRUMENT_TAGS: readonly Tag[] = ['via', 'with', 'by'];
 const PARTY_TAGS: readonly Tag[] = ['payer', 'otherParty'];
 const ACCOUNT_WORD_TAGS: readonly Tag[] = ['own', ...NOUN_TAGS, ...PARTY_TAGS];
 const PREPOSITION_TAGS: readonly Tag[] = ['from', 'to', 'via', 'by', 'on'];
@@ -79,27 +84,34 @@ function readLast4(token: AlertToken): AccountMention['last4'] {
 }
 
 /** Sets every field, because property access is fastest on objects of one shape. */
-function createMention(side?: AccountMention['side'], isOtherParty?: boolean): AccountMention {
-  return { side, isOtherParty, isOwn: undefined, isCard: undefined, isCreditCard: undefined, last4: undefined };
-}
-
-function startMention(token: AlertToken): AccountMention {
-  if (hasTag(token, 'to')) return createMention('to', hasTag(token, 'otherParty'));
-  return createMention(hasTag(token, 'from') ? 'from' : undefined);
+function startMention(preposition?: AlertToken): AccountMention {
+  return {
+    side: findTag(preposition, SIDE_TAGS),
+    isOtherParty: hasTag(preposition, 'to') && hasTag(preposition, 'otherParty'),
+    isInstrument: hasAnyTag(preposition, INSTRUMENT_TAGS),
+    isOwn: undefined,
+    isIban: undefined,
+    isCard: undefined,
+    isCreditCard: undefined,
+    last4: undefined,
+  };
 }
 
 /** Reads each phrase of the form "[from|to] [your] [card|account] [digits]". */
 export function findAccounts(tokens: readonly AlertToken[], amounts: readonly AmountMention[]): AccountMention[] {
   const amountIndexes = collectIndexes(amounts);
   const mentions: AccountMention[] = [];
-  let mention = createMention();
+  let mention = startMention();
   tokens.forEach((token, index) => {
     if (amountIndexes.has(index) || token.kind === 'break' || token.kind === 'date') {
-      mention = createMention();
+      mention = startMention();
     } else if (token.tags.length > 0) {
-      if (hasAnyTag(token, PHRASE_END_TAGS)) mention = startMention(token);
+      // In "règlement de votre carte", "de" means "of" and not "from".
+      const isGenitive = hasTag(token, 'link') && hasTag(tokens[index - 1], 'settlement');
+      if (hasAnyTag(token, PHRASE_END_TAGS)) mention = startMention(isGenitive ? undefined : token);
       if (!hasAnyTag(token, ACCOUNT_WORD_TAGS)) return;
       if (hasTag(token, 'own')) mention.isOwn = true;
+      if (hasTag(token, 'iban')) mention.isIban = true;
       if (hasTag(token, 'card')) mention.isCard = true;
       if (hasTag(token, 'creditCard')) mention.isCreditCard = true;
       // Arabic names the party after the noun: حساب المرسل.
@@ -108,9 +120,10 @@ export function findAccounts(tokens: readonly AlertToken[], amounts: readonly Am
     } else if (token.kind === 'mask' || token.kind === 'number') {
       const hasNoun = mentions.at(-1) === mention;
       if (!isAccountNumber(tokens, token, index, hasNoun)) return;
+      if (IBAN_START.test(token.text)) mention.isIban = true;
       mention.last4 = readLast4(tokens[findLastGroupIndex(tokens, index)] ?? token);
       if (!hasNoun) mentions.push(mention);
-      mention = createMention();
+      mention = startMention();
     }
   });
   return mentions;

@@ -1,6 +1,9 @@
 import { analyzeAlert } from '../analysis/analyzeAlert';
 import { findDirection } from './findDirection';
 
+const readDirection = (text: string) =>
+  findDirection({ ...analyzeAlert(text), sender: { kind: 'unknown' }, ruleIds: [] });
+
 test.each([
   ['تم تحويل 50 جم من حسابك', 'debit'],
   ['تم تحويل 50 جم إلى حسابك', 'credit'],
@@ -12,7 +15,7 @@ test.each([
   ['OMR 5 debited at Willow has been reversed', 'credit'],
   ['Transfer EGP 50.00+', 'credit'],
 ])('is certain that %j is a %s', (text, direction) => {
-  expect(findDirection(analyzeAlert(text))).toEqual({ direction, isCertain: true });
+  expect(readDirection(text)).toEqual({ direction, isCertain: true });
 });
 
 test.each([
@@ -22,5 +25,5 @@ test.each([
   'Your salary of AED 50 has been reversed',
   'Purchase EGP 50.00+',
 ])('is uncertain about %j', (text) => {
-  expect(findDirection(analyzeAlert(text))).toMatchObject({ isCertain: false });
+  expect(readDirection(text)).toMatchObject({ isCertain: false });
 });

@@ -15,8 +15,8 @@ export type SenderKind = 'institution' | 'app' | 'person' | 'contactName' | 'unk
 
 export interface SenderIdentity {
   kind: SenderKind;
-  institutionId: string | undefined;
-  institutionKind: InstitutionKind | undefined;
+  institutionId?: string;
+  institutionKind?: InstitutionKind;
   /** The currency of the institution's country, then that of the user's. */
   localCurrencies: string[];
   timeZone: string;

@@ -16,6 +16,7 @@ interface Group extends TextSpan {
   text: string;
 }
 
+type PatternMatch = AlertFields & { patternId: string };
 type PatternsBySender = Map<string, CompiledBankPattern[]>;
 
 const MAX_MATCHED_LENGTH = 1000;
@@ -78,11 +79,11 @@ function readFields(
 }
 
 /** Returns the fields of the first of the sender's patterns that matches with a valid amount. */
-export function matchBankPatterns(alert: Alert, serverPatterns = NO_PATTERNS): AlertFields | undefined {
+export function matchBankPatterns(alert: Alert, serverPatterns = NO_PATTERNS): PatternMatch | undefined {
   const patternsBySender = getPatternsBySender(serverPatterns.length > 0 ? serverPatterns : NO_PATTERNS);
   for (const pattern of patternsBySender.get(getSenderKey(alert.sender)) ?? []) {
     const fields = readFields(pattern, matchGroups(pattern, normalizeText(alert.text)));
-    if (fields) return fields;
+    if (fields) return { ...fields, patternId: pattern.id };
   }
   return undefined;
 }

@@ -42,7 +42,7 @@ export const ENGLISH: Vocabulary = [
     `purchased, bought, was|been|is used, used for|at|on, you used, for using, swiped, utilised, utilized, reserved for`,
   ],
   [['payment'], `payment, payments, pmt, pymt, autopay, paying, payment request`],
-  [['payment', 'settlement'], `repayment, settlement`],
+  [['payment', 'settlement'], `repayment, settlement, to settle|repay`],
   [['bill'], `bill, invoice, sadad, efawateercom, installment, instalment, emi, loan, mortgage, utility`],
   [
     ['bill', 'debit'],
@@ -280,4 +280,16 @@ export const ENGLISH: Vocabulary = [
   [['statement'], `statement, stmt, estatement, statement balance, billing alert`],
   [['next'], `next installment|instalment|payment`],
   [['due', 'reminder', 'dueToday'], `due today`],
+  [['iban'], `iban`],
+  [['incoming'], `incoming, inward, inbound, money in`],
+  [['limitChange'], `increased, decreased, reduced, raised, changed, updated, revised, enhanced`],
+  [
+    ['application'],
+    `request, application, complaint, instruction, dispute, received your request, request received|submitted|registered, request has been received|submitted|registered`,
+  ],
+  [
+    ['investment'],
+    `certificate, savings|investment certificate, certificate of deposit, time|fixed|term|wakala deposit, mutual|investment fund, treasury bill|bills, sukuk`,
+  ],
+  [['settlement'], `dues`],
 ];

@@ -111,4 +111,8 @@ export const FRENCH: Vocabulary = [
   [['tomorrow'], `demain`],
   [['days'], `jours`],
   [['statement'], `relevé`],
+  [['iban'], `rib`],
+  [['incoming'], `entrant, en votre faveur`],
+  [['investment'], `dépôt à terme, bon de caisse`],
+  [['settlement'], `règlement`],
 ];

@@ -6,6 +6,7 @@ type VerbTag =
   | 'send'
   | 'receive'
   | 'added' // Unlike "credited", it is also said of a fee.
+  | 'incoming' // Unlike "credited", it is never said of the payee.
   | 'byUser'
   | 'toUser'
   | 'thirdPerson'
@@ -38,6 +39,7 @@ type KindTag =
   | 'possibleRefund'
   | 'cardRepayment'
   | 'hold'
+  | 'investment'
   | 'loan';
 
 /** What the neighbouring number is. */
@@ -72,6 +74,7 @@ type AccountTag =
   | 'card'
   | 'creditCard'
   | 'debitCard'
+  | 'iban'
   | 'wallet'
   | 'own'
   | 'payer'
@@ -108,6 +111,7 @@ type StatusTag =
   | 'success'
   | 'declined'
   | 'possibleFailure'
+  | 'possibleExpiry'
   | 'memoFailure' // Replaces one of `FAILURE_TAGS` in what seems to be a memo.
   | 'cancelled'
   | 'pending'
@@ -116,6 +120,8 @@ type StatusTag =
   | 'uncleared'
   | 'inTransit'
   | 'delivery'
+  | 'application' // What the user asked of the bank.
+  | 'limitChange'
   | 'request'
   | 'reminder'
   | 'statement'

@@ -1,5 +1,9 @@
 import { analyzeAlert } from '../analysis/analyzeAlert';
-import { findRejection } from './findRejection';
+import type { SenderKind } from '../classification/identifySender';
+import { REJECTION_RULES } from './rejectionRules';
+
+const findRejection = (text: string, kind: SenderKind) =>
+  REJECTION_RULES.findResult({ ...analyzeAlert(text), sender: { kind }, ruleIds: [] }) ?? 'accepted';
 
 test.each([
   ['لم يتم خصم 50 جم من حسابك', 'declined'],
@@ -24,7 +28,7 @@ test.each([
   ["We've held your payment of £50 to Dalia", 'unparseable'],
   ['Your $50 refund from Willow has been issued', 'unparseable'],
 ])('rejects %j as %s', (text, reason) => {
-  expect(findRejection(analyzeAlert(text), 'unknown')).toBe(reason);
+  expect(findRejection(text, 'unknown')).toBe(reason);
 });
 
 test.each([
@@ -33,9 +37,9 @@ test.each([
   'Will Smith sent you $50',
   'AED 50 was debited. Keep funds in your account to avoid declined payments',
 ])('does not reject %j', (text) => {
-  expect(findRejection(analyzeAlert(text), 'unknown')).toBeUndefined();
+  expect(findRejection(text, 'unknown')).toBe('accepted');
 });
 
 test("rejects a person's chat about money", () => {
-  expect(findRejection(analyzeAlert('I sent you £20 mate'), 'person')).toBe('notice');
+  expect(findRejection('I sent you £20 mate', 'person')).toBe('notice');
 });

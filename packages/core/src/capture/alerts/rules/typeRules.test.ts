@@ -1,5 +1,8 @@
 import { analyzeAlert } from '../analysis/analyzeAlert';
-import { classifyTransaction } from './classifyTransaction';
+import type { Evidence } from './ruleTable';
+import { CREDIT_TYPE_RULES, DEBIT_TYPE_RULES } from './typeRules';
+
+const readEvidence = (text: string): Evidence => ({ ...analyzeAlert(text), sender: { kind: 'unknown' }, ruleIds: [] });
 
 test.each([
   ['تم خصم 50 جم عند CITY ATM12', { type: 'atm' }],
@@ -10,7 +13,7 @@ test.each([
   ['شحن رصيد جوال بمبلغ 50 ريال', { type: 'expense', categoryId: 'bills' }],
   ['تم خصم 50 درهم من حسابك لسداد بطاقتك', { type: 'transfer', isCardRepayment: true }],
 ])('classifies the debit %j', (text, expected) => {
-  expect(classifyTransaction(analyzeAlert(text), 'debit')).toEqual(expected);
+  expect(DEBIT_TYPE_RULES.findResult(readEvidence(text))).toEqual(expected);
 });
 
 test.each([
@@ -21,5 +24,5 @@ test.each([
   ['You received £50 from Dalia', { type: 'transfer' }],
   ['A payment of $50 to your credit card has posted', { type: 'transfer', isCardRepayment: true }],
 ])('classifies the credit %j', (text, expected) => {
-  expect(classifyTransaction(analyzeAlert(text), 'credit')).toEqual(expected);
+  expect(CREDIT_TYPE_RULES.findResult(readEvidence(text))).toEqual(expected);
 });

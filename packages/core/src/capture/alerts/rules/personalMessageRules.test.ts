@@ -1,5 +1,5 @@
 import { analyzeAlert } from '../analysis/analyzeAlert';
-import { isPersonalMessage } from './isPersonalMessage';
+import { isPersonalMessage } from './personalMessageRules';
 
 test.each([
   ['Paid the plumber £120 this morning', 'person'],
@@ -7,7 +7,7 @@ test.each([
   ['just spent $200 at costco', 'missing'],
   ['Mom sent you $50, did you get it?', 'missing'],
 ] as const)('treats %j with a sender of kind %s as personal', (text, senderKind) => {
-  expect(isPersonalMessage(analyzeAlert(text), senderKind)).toBe(true);
+  expect(isPersonalMessage({ ...analyzeAlert(text), sender: { kind: senderKind }, ruleIds: [] })).toBe(true);
 });
 
 test.each([
@@ -15,5 +15,5 @@ test.each([
   ['Dalia sent you $20.00 for my half of lunch', 'missing'],
   ['دفعت 350 جنيه يا بطل', 'unknown'],
 ] as const)("treats %j with a sender of kind %s as a bank's", (text, senderKind) => {
-  expect(isPersonalMessage(analyzeAlert(text), senderKind)).toBe(false);
+  expect(isPersonalMessage({ ...analyzeAlert(text), sender: { kind: senderKind }, ruleIds: [] })).toBe(false);
 });

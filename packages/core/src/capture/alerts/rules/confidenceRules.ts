@@ -1,0 +1,116 @@
+import type { AlertAnalysis } from '../analysis/analyzeAlert';
+import { hasAccountDigits, hasBalance } from '../analysis/evidence';
+import { isFreeStandingNumber, USUAL_CODE_LENGTH } from '../classification/codeCandidates';
+import { hasMovementEvidence } from '../classification/movementEvidence';
+import type { MoneyFields } from '../fields/readMoneyFields';
+import { hasTag } from '../tokens/token';
+import type { DirectionReading } from './directionReading';
+import { allOf, createRuleTable, noneOf, type Condition, type Evidence } from './ruleTable';
+import { hasDate, hasMinusSign, hasPlusSign, hasTime, isQuestion } from './wordingConditions';
+
+interface ConfidenceEvidence extends Evidence {
+  money: MoneyFields;
+  direction: DirectionReading;
+  /** The number of features that a bank's text has and a personal message lacks. */
+  signalCount: number;
+}
+
+/** What a reading is uncertain about. */
+type Uncertainty = 'amount' | 'direction' | 'sender' | 'movement';
+
+/** منتهية means "ending in" before digits, and "expired" at the end of a sentence. */
+function endsWithExpired({ tokens }: AlertAnalysis): boolean {
+  return tokens.some(
+    (token, index) => hasTag(token, 'possibleExpiry') && (tokens[index + 1]?.kind ?? 'break') === 'break',
+  );
+}
+
+/** Beside account digits, a stray number is usually a reference or a phone number. */
+function hasPossibleCode(analysis: AlertAnalysis): boolean {
+  const isAnyLength = !hasAccountDigits(analysis);
+  return analysis.tokens.some(
+    ({ text }, index) => (isAnyLength || text.length === USUAL_CODE_LENGTH) && isFreeStandingNumber(analysis, index),
+  );
+}
+
+const hasOtherPurpose: Condition = ['promotion', 'notice', allOf('reminder', noneOf(allOf('posted', 'due')))];
+const hasFailureWord: Condition = ['text:declined', 'text:memoFailure', 'negated', allOf('text:negated', '!posted')];
+/** The title of a bank's notification states the direction: "Money out". */
+const hasDirectionTitle = allOf(
+  'sender:institution',
+  ({ tokens }) => hasTag(tokens[0], 'movement') && tokens[1]?.text === '\n',
+);
+const hasDetail: Condition = [hasPlusSign, hasMinusSign, hasTime, hasDirectionTitle, 'text:amount', 'text:reference'];
+const hasParty: Condition = ['name:at', 'name:from', 'name:to', 'name:with'];
+
+/** Each group that applies lowers the confidence by one step. */
+export const CONFIDENCE_RULES = createRuleTable<Uncertainty, ConfidenceEvidence>('confidence', [
+  { id: 'amount', rules: [['guessed', 'amount', ({ money }) => !money.amount.isCertain]] },
+  { id: 'otherAmount', rules: [['competing', 'amount', ({ money }) => money.hasCompetingAmount]] },
+  {
+    id: 'direction',
+    rules: [
+      ['unsure', 'direction', ({ direction }) => !direction.isCertain],
+      ['refundWordInName', 'direction', 'text:possibleRefund', ({ direction }) => direction.direction === 'debit'],
+    ],
+  },
+  { id: 'style', rules: [['noBankSignal', 'sender', ({ signalCount }) => signalCount === 0]] },
+  {
+    id: 'sender',
+    rules: [
+      ['person', 'sender', 'sender:person'],
+      ['chat', 'sender', 'text:chat', noneOf('sender:institution', hasAccountDigits, hasBalance)],
+    ],
+  },
+  {
+    id: 'contraryWording',
+    rules: [
+      ['notYet', 'movement', ['request', 'acknowledged', allOf('planned', '!posted')]],
+      // A pending card purchase already holds the money; a pending transfer may never happen.
+      ['pendingTransfer', 'movement', 'text:pending', '!at', ['transfer', 'payment', 'deposit', 'withdrawal']],
+      ['failure', 'movement', hasFailureWord, '!text:returned'],
+      ['question', 'movement', isQuestion],
+      ['summary', 'movement', 'spend', 'period'],
+      ['savingsPot', 'movement', 'savingsPot', ['transfer', 'withdrawal', 'topup']],
+      // A decline can use a receipt's template, so without a verb that posts the money, any word for a fault counts.
+      [
+        'possibleFailure',
+        'movement',
+        [
+          'possibleFailure',
+          'negation',
+          allOf(['text:possibleFailure', 'text:negation'], '!completed'),
+          allOf('text:possibleExpiry', endsWithExpired),
+        ],
+        noneOf('posted', 'fee', 'refund', 'reversal'),
+      ],
+    ],
+  },
+  { id: 'verb', rules: [['unknown', 'movement', noneOf(hasMovementEvidence)]] },
+  {
+    // The weaker the verb, or the more the wording fits an offer or a reminder, the more fields a receipt needs.
+    id: 'otherPurpose',
+    when: allOf(hasOtherPurpose, ['completed', hasBalance]),
+    rules: [
+      ['withVerb', 'movement', 'completed', noneOf(hasBalance, allOf(hasAccountDigits, hasDate))],
+      ['withBalance', 'movement', noneOf('completed', hasTime)],
+    ],
+  },
+  {
+    id: 'noVerb',
+    when: noneOf('completed', hasBalance),
+    rules: [
+      [
+        'possibleCode',
+        'movement',
+        ['text:code', 'text:otp', 'text:codeInstruction', allOf(noneOf(hasTime), hasPossibleCode)],
+      ],
+      [
+        'otherPurpose',
+        'movement',
+        [hasOtherPurpose, allOf(['text:promotion', 'text:notice', 'text:reminder'], noneOf(hasAccountDigits))],
+      ],
+      ['noFields', 'movement', noneOf(hasAccountDigits, hasDetail, hasParty)],
+    ],
+  },
+]);

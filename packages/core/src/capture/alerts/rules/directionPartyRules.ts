@@ -1,0 +1,132 @@
+import type { AlertAnalysis } from '../analysis/analyzeAlert';
+import { hasAccountDigits, hasBalance, hasFee } from '../analysis/evidence';
+import { isCapitalized } from '../tokens/token';
+import {
+  isFromAccount,
+  isFromDigits,
+  isFromIban,
+  isFromOwnAccount,
+  isToAccount,
+  isToDigits,
+  isToIban,
+  isToOwnAccount,
+} from './accountConditions';
+import { CREDIT, DEBIT, LIKELY_CREDIT, LIKELY_DEBIT, type DirectionReading } from './directionReading';
+import { allOf, noneOf, type Condition, type RuleGroup } from './ruleTable';
+import { hasMerchant, hasMinusSign, hasPlusSign, isFeeAmount, isOwnPayment } from './wordingConditions';
+
+const hasBareName: Condition = ['name:line', 'name:afterAmount', 'name:afterCard'];
+const hasPayee: Condition = ['name:to', 'name:object'];
+const isSentByOtherPerson = allOf(
+  ['name:subject', 'name:by', 'thirdPerson'],
+  noneOf('name:at', 'name:to', isFromOwnAccount),
+);
+/** An alert is about the one account that it names, but that account can also be the payee's. */
+const hasOnlyDestination = allOf(
+  isToAccount,
+  noneOf(isFromAccount, isToIban, 'text:card', 'byUser', 'bill', isOwnPayment),
+);
+
+/** True when the amount's sentence opens with words that could be a verb that the vocabulary lacks. */
+function hasUnknownLead({ tokens, selection }: AlertAnalysis): boolean {
+  const lead = tokens.slice(selection?.sentence.firstIndex, selection?.amount.firstIndex);
+  return lead.some((token) => token.kind === 'word' && token.tags.length === 0 && !isCapitalized(token));
+}
+
+/** Rules for a text whose direction follows from who pays whom. */
+export const PARTY_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
+  {
+    id: 'fromOwnAccount',
+    when: isFromOwnAccount,
+    rules: [
+      ['toOwnAccount', LIKELY_DEBIT, isToOwnAccount, noneOf(allOf('transfer', 'completed', isFromDigits, isToDigits))],
+      ['plain', DEBIT],
+    ],
+  },
+  {
+    id: 'toOwnAccount',
+    when: isToOwnAccount,
+    rules: [
+      // A fee or a plain "transaction" is also posted "to your account".
+      ['charge', LIKELY_DEBIT, ['name:at', 'bill', isFeeAmount]],
+      ['unknownKind', LIKELY_CREDIT, noneOf('transfer', 'send', 'amount')],
+      // A source that is shown only by its digits can be another of the user's accounts.
+      ['fromDigits', LIKELY_CREDIT, isFromAccount, noneOf('name:from', isFromIban)],
+      ['plain', CREDIT],
+    ],
+  },
+  {
+    id: 'sign',
+    rules: [
+      ['minus', DEBIT, hasMinusSign],
+      ['plus', CREDIT, hasPlusSign],
+    ],
+  },
+  {
+    id: 'fromIban',
+    when: allOf(isFromIban, noneOf(isToIban, hasPayee)),
+    rules: [
+      ['withBalance', CREDIT, isToAccount, hasBalance],
+      ['plain', LIKELY_CREDIT, isToAccount],
+    ],
+  },
+  {
+    // A bank shows the user by account digits and the other party by name.
+    id: 'transfer',
+    when: 'transfer',
+    rules: [
+      ['byOtherPerson', LIKELY_CREDIT, isSentByOtherPerson],
+      ['betweenNames', LIKELY_DEBIT, hasPayee, 'name:from', '!send'],
+      ['toName', DEBIT, hasPayee],
+      ['fromName', CREDIT, 'name:from', [isToAccount, noneOf(isFromAccount, 'posted', 'own')]],
+      ['fromNamedAccount', LIKELY_CREDIT, 'name:from'],
+      ['betweenAccounts', LIKELY_DEBIT, isFromAccount, isToAccount, noneOf('completed', 'ownTransfer', isToIban)],
+      ['fromAccount', DEBIT, isFromAccount],
+      // The sender of a transfer pays its fee.
+      ['withFee', DEBIT, 'completed', hasFee],
+      ['toPayeeAccount', LIKELY_DEBIT, isToAccount, ['completed', isToIban]],
+      ['toAccount', LIKELY_CREDIT, isToAccount],
+      ['sent', DEBIT, 'send'],
+      ['plain', LIKELY_DEBIT],
+    ],
+  },
+  {
+    id: 'payment',
+    when: ['payment', 'send'],
+    rules: [
+      ['byOtherPerson', LIKELY_CREDIT, isSentByOtherPerson],
+      ['toAccount', LIKELY_CREDIT, hasOnlyDestination, noneOf(hasPayee, 'name:nameLabel')],
+      ['toPayee', DEBIT, ['bill', isFromAccount, hasMerchant, hasPayee]],
+      ['fromNamedAccount', DEBIT, 'name:from', ['send', 'card']],
+      ['ownFromName', LIKELY_DEBIT, 'name:from', ['own', 'success']],
+      ['fromName', LIKELY_CREDIT, 'name:from'],
+      [
+        'possibleRepayment',
+        LIKELY_CREDIT,
+        'card',
+        ['for', 'creditCard', isToAccount],
+        '!name:for',
+        '!name:afterAmount',
+      ],
+      ['noPayee', LIKELY_DEBIT, [isToAccount, allOf(['own', 'card'], '!send')]],
+      ['plain', DEBIT],
+    ],
+  },
+  {
+    id: 'noVerb',
+    rules: [
+      ['fee', DEBIT, isFeeAmount],
+      ['toAccount', LIKELY_CREDIT, hasOnlyDestination, '!name:to', '!completed'],
+      ['unknownWordAtMerchant', LIKELY_DEBIT, hasMerchant, '!transaction', hasUnknownLead],
+      ['atMerchant', DEBIT, hasMerchant],
+      ['cardTransaction', DEBIT, 'transaction', ['text:card', 'name:with']],
+      ['cardAndName', DEBIT, ['text:card', 'with'], hasAccountDigits, hasBareName],
+      ['fromName', LIKELY_CREDIT, 'name:from', noneOf('text:card', isFromAccount)],
+      [
+        'plain',
+        LIKELY_DEBIT,
+        [isFromAccount, 'text:card', 'text:bill', 'text:transaction', 'text:atm', 'investment', hasBareName, 'name:to'],
+      ],
+    ],
+  },
+];

@@ -1,0 +1,81 @@
+import { hasAccountDigits } from '../analysis/evidence';
+import { hasAnyCue } from '../analysis/readSentences';
+import { CREDIT_WORD_TAGS, isCreditWordInName } from '../classification/isCreditWordInName';
+import { isFromAccount, isToAccount, isToOwnAccount, isToOwnBank } from './accountConditions';
+import { PARTY_RULE_GROUPS } from './directionPartyRules';
+import { DEBIT, LIKELY_CREDIT, LIKELY_DEBIT, type DirectionReading } from './directionReading';
+import { VERB_RULE_GROUPS } from './directionVerbRules';
+import { allOf, createRuleTable, noneOf, type Evidence, type RuleGroup } from './ruleTable';
+import { isRefund } from './wordingConditions';
+
+/** Rules for wordings whose direction depends on the kind of sender. */
+const SENDER_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
+  {
+    // A sender that writes "to your bank account" does not hold that account, so the money leaves the sender.
+    id: 'toOwnBank',
+    when: allOf(
+      isToOwnBank,
+      noneOf(isRefund, 'salary', 'name:from', 'name:subject', 'name:by', 'receive', 'sentToUser'),
+    ),
+    rules: [
+      ['sentByWallet', DEBIT, 'institution:wallet', ['transfer', 'withdrawal']],
+      // The directory lists some wallets under their bank.
+      ['fromBank', LIKELY_CREDIT, 'institution:bank', noneOf('credit', hasAccountDigits)],
+      // Some payment apps hold no money, and report on the bank account itself.
+      ['sentByUser', DEBIT, 'sender:institution', '!institution:bank', ['byUser', 'withdrawal']],
+      ['payout', LIKELY_DEBIT, '!institution:bank', ['institution:wallet', 'transfer', 'withdrawal', 'text:wallet']],
+    ],
+  },
+  {
+    // "You transferred $5 to your account" is a credit when a bank writes it, and a payout when a payment app does.
+    id: 'userTransfer',
+    when: allOf('byUser', '!institution:bank', isToOwnAccount, noneOf('wallet', isFromAccount, 'name:from')),
+    rules: [
+      ['payout', DEBIT, 'sender:institution', hasAccountDigits],
+      ['plain', LIKELY_DEBIT],
+    ],
+  },
+  {
+    // A lender holds no money for the user, so what it receives, the user paid.
+    id: 'lender',
+    rules: [['receipt', LIKELY_DEBIT, 'institution:bnpl', 'receive', noneOf('earning', isRefund)]],
+  },
+];
+
+/** Ordered from the strongest evidence to the weakest. */
+export const DIRECTION_RULES = createRuleTable('direction', [
+  ...SENDER_RULE_GROUPS,
+  ...VERB_RULE_GROUPS,
+  ...PARTY_RULE_GROUPS,
+]);
+
+/** True when the text reads as spending once its words for a credit are taken as the merchant's name. */
+function isSpendingWithoutCreditWords(evidence: Evidence): boolean {
+  const cues = new Set(evidence.cues);
+  CREDIT_WORD_TAGS.forEach((tag) => cues.delete(tag));
+  const reading = DIRECTION_RULES.findResult({ ...evidence, cues, ruleIds: [] });
+  return (
+    reading?.direction === 'debit' &&
+    (reading.isCertain || hasAnyCue(evidence.allCues, ['card', 'transaction', 'payment']))
+  );
+}
+
+/** Overrides a credit that other words of the text contradict. */
+export const CREDIT_CONFLICT_RULES = createRuleTable<DirectionReading>('creditConflict', [
+  {
+    id: 'wordInName',
+    when: allOf(isCreditWordInName, isSpendingWithoutCreditWords),
+    rules: [
+      // With no verb, "Acme Refund" is more often a refund from Acme than a merchant.
+      ['refund', LIKELY_CREDIT, ['refund', 'reversal'], '!past'],
+      ['plain', LIKELY_DEBIT],
+    ],
+  },
+  {
+    id: 'outgoingWord',
+    rules: [
+      ['paymentFromAccount', LIKELY_CREDIT, 'payment', '!posted', isFromAccount, noneOf(isToAccount)],
+      ['spending', LIKELY_CREDIT, ['withdrawal', 'spend'], noneOf('earning', isRefund)],
+    ],
+  },
+]);

@@ -1,0 +1,80 @@
+import { hasAccount, isFromAccount, isFromCard, isToCard, isToOwnAccount } from './accountConditions';
+import { allOf, createRuleTable, noneOf, type Condition, type Evidence } from './ruleTable';
+import { hasAdjacentTags, hasMerchant, isBankCharge, isRefund, isStatedBefore, opensWith } from './wordingConditions';
+
+/** An account follows "from", or is the subject of "was debited". */
+export const hasPayingAccount: Condition = [
+  hasAccount(({ side, isCard, isOtherParty }) => side === 'from' && !isCard && !isOtherParty),
+  allOf(
+    ['debit', 'settlement'],
+    hasAccount(({ side, isCard }, index) => index === 0 && !isCard && side !== 'to'),
+  ),
+];
+const isPaidByCard: Condition = [isFromCard, hasAccount(({ isCard, isInstrument }) => isCard && isInstrument)];
+
+/** Decides whether the money repays a credit card. */
+export const REPAYMENT_RULES = createRuleTable<boolean>('repayment', [
+  {
+    id: 'excluded',
+    when: ['text:card', 'payment'],
+    rules: [
+      ['otherPurpose', false, ['purchase', 'earning', 'salary', isRefund, isBankCharge]],
+      [
+        'otherParty',
+        false,
+        [hasMerchant, 'name:from', 'name:to', 'name:subject', 'name:afterAmount'],
+        noneOf(allOf('creditCard', 'deposit', isToCard)),
+      ],
+    ],
+  },
+  {
+    // A payment has one source, so a card beside a paying account is the destination.
+    id: 'accountSide',
+    when: allOf('card', '!debitCard', hasPayingAccount, noneOf(isPaidByCard)),
+    rules: [
+      ['creditCard', true, 'creditCard', '!atm'],
+      ['settlement', true, ['settlement', allOf('payment', [isToCard, 'for'])], '!bill'],
+    ],
+  },
+  {
+    id: 'bill',
+    rules: [
+      [
+        'forCreditCard',
+        true,
+        'bill',
+        'payment',
+        'creditCard',
+        'for',
+        isStatedBefore(['payment'], ['creditCard']),
+        noneOf(isPaidByCard),
+      ],
+    ],
+  },
+  {
+    id: 'cardSide',
+    when: '!bill',
+    rules: [
+      ['named', true, 'text:cardRepayment'],
+      ['creditCardCredited', true, 'creditCard', ['credit', allOf(['deposit', 'send'], isToCard)]],
+      ['cardCredited', true, 'credit', isToCard, noneOf('debitCard', 'transfer', 'topup', 'deposit')],
+    ],
+  },
+  {
+    id: 'payment',
+    when: allOf('payment', '!bill', noneOf(isPaidByCard)),
+    rules: [
+      ['toCard', true, isToCard],
+      // A card issuer calls the card an account.
+      ['toCardAccount', true, isToOwnAccount, ['text:creditCard', allOf('!posted', hasAdjacentTags('own', 'payment'))]],
+      ['received', true, ['receivedFromUser', 'receive'], ['text:card', 'text:limit']],
+      ['cardHeading', true, opensWith('creditCard')],
+      ['settlement', true, 'settlement', [opensWith('card'), 'creditCard', allOf('card', 'text:limit')]],
+      ['withLimit', true, 'own', 'text:limit', '!card'],
+    ],
+  },
+]);
+
+export function isCardRepayment(evidence: Evidence): boolean {
+  return REPAYMENT_RULES.findResult(evidence) === true;
+}
