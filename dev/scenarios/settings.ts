@@ -18,6 +18,21 @@ export const scenarios: Scenario[] = [
       ],
     }),
   },
+  { name: 'diagnostics', route: 'Diagnostics', height: 960 },
+  {
+    name: 'diagnostics-errors',
+    route: 'Diagnostics',
+    height: 1240,
+    async runSteps({ page, pressText }) {
+      await page.evaluate(() => {
+        const { remoteStore, connectivity } = window.safi.services;
+        remoteStore.readDocuments = () => Promise.reject(new TypeError('documents is undefined'));
+        connectivity.setOnline(false);
+        connectivity.setOnline(true);
+      });
+      await pressText('runSync');
+    },
+  },
   { name: 'name', route: 'Settings', runSteps: ({ pressText }) => pressText('pro@example.com') },
   { name: 'month-start', route: 'Settings', runSteps: ({ pressText, t }) => pressText(t('settings.money.monthStart')) },
   {

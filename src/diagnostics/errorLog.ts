@@ -17,22 +17,29 @@ export type ErrorEntry = z.infer<typeof errorEntrySchema>;
 /** `entries` is ordered newest first. */
 export const errorLog = createStore<{ entries: ErrorEntry[] }>(() => ({ entries: [] }));
 
+/** Repetitions of one error have the same key. */
+export function getEntryKey({ operation, chain }: ErrorEntry): string {
+  return JSON.stringify([operation, chain]);
+}
+
+/** Combines the `entries` that have one key, so a retry loop does not evict other errors, and keeps the newest. */
+export function mergeEntries(entries: readonly ErrorEntry[]): ErrorEntry[] {
+  const entryByKey = new Map<string, ErrorEntry>();
+  for (const entry of entries) {
+    const key = getEntryKey(entry);
+    const newer = entryByKey.get(key);
+    entryByKey.set(key, newer ? { ...newer, occurrenceCount: newer.occurrenceCount + entry.occurrenceCount } : entry);
+  }
+  return [...entryByKey.values()].slice(0, MAX_ENTRY_COUNT);
+}
+
 /**
- * Records the type, code and stack frames of `error` and of its causes, never a message. `operation` is a constant that
- * names what failed. A repeated error updates its entry, so a retry loop does not evict the other entries.
+ * Records the type, code and stack frames of `error` and of its causes, never a message.
+ * `operation` must be a constant that names what failed.
  */
 export function reportError(operation: string, error: unknown): void {
-  const { entries } = errorLog.getState();
-  const chain = summarizeError(error);
-  const chainJson = JSON.stringify(chain);
-  const previous = entries.find((entry) => entry.operation === operation && JSON.stringify(entry.chain) === chainJson);
-  const latest = {
-    operation,
-    chain,
-    occurrenceCount: (previous?.occurrenceCount ?? 0) + 1,
-    lastOccurredAt: Date.now(),
-  };
-  errorLog.setState({ entries: [latest, ...entries.filter((entry) => entry !== previous)].slice(0, MAX_ENTRY_COUNT) });
+  const latest = { operation, chain: summarizeError(error), occurrenceCount: 1, lastOccurredAt: Date.now() };
+  errorLog.setState(({ entries }) => ({ entries: mergeEntries([latest, ...entries]) }));
 }
 
 /** Returns a handler for `Promise.catch` that reports the error and returns `fallback`. */

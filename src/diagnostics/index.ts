@@ -1,2 +1,2 @@
-export { createErrorReporter, errorLog, reportError, reportRejections, type ErrorEntry } from './errorLog';
+export { createErrorReporter, errorLog, getEntryKey, reportError, reportRejections, type ErrorEntry } from './errorLog';
 export { persistErrorLog } from './persistErrorLog';

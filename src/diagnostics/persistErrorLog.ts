@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
 import type { KeyValueStorage } from '@/services/keyValueStorage';
-import { createErrorReporter, errorEntrySchema, errorLog, MAX_ENTRY_COUNT } from './errorLog';
+import { createErrorReporter, errorEntrySchema, errorLog, mergeEntries } from './errorLog';
 
 const STORAGE_KEY = 'errorLog';
 const WRITE_OPERATION = 'writeErrorLog';
 
 async function loadEntries(storage: KeyValueStorage): Promise<void> {
   const storedEntries = z.array(errorEntrySchema).parse(JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '[]'));
-  errorLog.setState(({ entries }) => ({ entries: [...entries, ...storedEntries].slice(0, MAX_ENTRY_COUNT) }));
+  errorLog.setState(({ entries }) => ({ entries: mergeEntries([...entries, ...storedEntries]) }));
 }
 
 /** Loads the stored entries and writes each change. Returns a function that waits for the pending write. */

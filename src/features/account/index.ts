@@ -10,6 +10,7 @@ export { SyncStatusRow } from './components/SyncStatusRow';
 export { useSaveLedger } from './hooks/useSaveLedger';
 export { useSaveProfile } from './hooks/useSaveProfile';
 export { useSignOut } from './hooks/useSignOut';
+export { useSyncState, type SyncState } from './hooks/useSyncSummary';
 export { AppLock } from './lock/components/AppLock';
 export { LockRow } from './lock/components/LockRow';
 export { useIsLocked } from './lock/hooks/useLock';

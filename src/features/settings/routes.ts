@@ -1,7 +1,9 @@
+import { DiagnosticsScreen } from './diagnostics/DiagnosticsScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
 
 export type SettingsParamList = {
   Settings: undefined;
+  Diagnostics: undefined;
 };
 
-export const settingsScreens = { Settings: SettingsScreen };
+export const settingsScreens = { Settings: SettingsScreen, Diagnostics: DiagnosticsScreen };

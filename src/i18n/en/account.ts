@@ -155,6 +155,10 @@ export const account = {
       receipts: { title: 'Receipt photos', message: 'They leave only if you share one or save a backup file.' },
       statements: { title: 'Statement files', message: 'Read on the phone. Only the rows you import are saved.' },
       analytics: { title: 'Usage counts', message: 'Screen names only. Never an amount, a shop or a text.' },
+      errors: {
+        title: 'Error reports',
+        message: 'Where Safi went wrong, with no amounts or texts. Sent only if you share diagnostics.',
+      },
       records: {
         title: 'Your profile and ledger',
         message: 'Backed up with Google Firebase, with a random code for this phone. No other user can read them.',

@@ -2,7 +2,7 @@ export { escapeHtml } from './escapeHtml';
 export { groupBy, splitIntoChunks, sumBy } from './lists';
 export { createLazyGetter, memoizeByText } from './memoize';
 export { padNumber } from './padNumber';
-export { summarizeError } from './summarizeError';
+export { summarizeError, type ErrorSummary } from './summarizeError';
 export {
   mapInChunks,
   mapWithProgress,

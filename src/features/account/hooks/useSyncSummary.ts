@@ -21,7 +21,7 @@ const APPEARANCE_BY_STATE = {
   synced: { icon: CloudCheck, tint: 'green' },
 } as const;
 
-type SyncState = keyof typeof APPEARANCE_BY_STATE;
+export type SyncState = keyof typeof APPEARANCE_BY_STATE;
 
 /** Returns the most urgent fact about the backup. */
 export function useSyncState(): SyncState {

@@ -7,6 +7,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Mic from 'lucide-react-native/icons/mic';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Tag from 'lucide-react-native/icons/tag';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -27,6 +28,7 @@ const SECTIONS = [
       { name: 'receipts', icon: Image },
       { name: 'statements', icon: FileText },
       { name: 'analytics', icon: ChartNoAxesColumn },
+      { name: 'errors', icon: Stethoscope },
     ],
   },
   {

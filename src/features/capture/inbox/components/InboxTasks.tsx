@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useArrivalBanner } from '../hooks/useArrivalBanner';
-import { useAutoPost } from '../hooks/useAutoPost';
+import { useAutoPost } from '../../ingestion/hooks/useAutoPost';
 
 /** Mounts after the restore, so restored captures are never announced as arrivals. */
 export function InboxTasks(): ReactNode {

@@ -9,7 +9,7 @@ import { subscribeToForeground } from '@/services/appLifecycle';
 import { useServices } from '@/services/services';
 import { NEXT_USER_ID } from '@/session/nextUserId';
 import { PasteResultSheet } from '../../inbox/components/paste/PasteResultSheet';
-import { useIngestPaste, type PastedMessage } from '../../inbox/hooks/useIngestPaste';
+import { useIngestPaste, type PastedMessage } from '../../ingestion/hooks/useIngestPaste';
 import { queuedShares, releaseShare, type QueuedShare } from '../queuedShares';
 
 /** Delivers the held shares one at a time: a text to the Review Inbox, a file to Import. */

@@ -1,5 +1,6 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 
 import { ItemRow, SwitchRow } from '@/components';
@@ -33,6 +34,14 @@ export function PrivacyGroup(): ReactNode {
         subtitle={t('settings.privacy.privacyHint')}
         hasChevron
         onPress={() => navigation.navigate('Privacy')}
+      />
+      <ItemRow
+        icon={Stethoscope}
+        tint="teal"
+        title={t('settings.diagnostics.title')}
+        subtitle={t('settings.diagnostics.hint')}
+        hasChevron
+        onPress={() => navigation.navigate('Diagnostics')}
       />
     </SettingsGroup>
   );

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 
 import { Card, HighlightedText, ItemRow, RowGroup, SectionHeader, Text } from '@/components';
 import { useTranslation } from '@/i18n';
-import type { PastedMessage } from '../../hooks/useIngestPaste';
+import type { PastedMessage } from '../../../ingestion/hooks/useIngestPaste';
 
 const MAX_SAMPLE_COUNT = 3;
 const KEPT_OUTCOMES = [

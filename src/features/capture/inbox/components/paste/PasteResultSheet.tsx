@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button, Sheet } from '@/components';
 import { useTranslation } from '@/i18n';
-import type { PastedMessage } from '../../hooks/useIngestPaste';
+import type { PastedMessage } from '../../../ingestion/hooks/useIngestPaste';
 import { PasteResult } from './PasteResult';
 
 interface PasteResultSheetProps {

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { Button, Sheet, TextField, toErrorMessage, useZodForm } from '@/components';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services/services';
-import { useIngestPaste, type PastedMessage } from '../../hooks/useIngestPaste';
+import { useIngestPaste, type PastedMessage } from '../../../ingestion/hooks/useIngestPaste';
 import { PasteResultSheet } from './PasteResultSheet';
 
 const pasteSchema = z.object({

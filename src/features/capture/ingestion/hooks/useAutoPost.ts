@@ -9,9 +9,12 @@ import { useTranslation } from '@/i18n';
 import { useServices } from '@/services/services';
 import { usePersonalAccountData, useRecordStore } from '@/storage';
 import { useSyncStatus } from '@/sync';
-import { commitCapturePlan } from '../storedCaptures';
+import { commitCapturePlan } from '../../inbox/storedCaptures';
 
-/** Runs `planAutoPost` on mount and after its inputs change. It waits for a pull, which may bring a matching record. */
+/**
+ * Continues the path of each pending capture, including those that the intake function stored and a pull delivered.
+ * Runs on mount and after its inputs change, but not during a sync, which may deliver a matching record.
+ */
 export function useAutoPost(onProcessed: (postedCaptures: Capture[]) => void): void {
   const { t } = useTranslation();
   const { clock } = useServices();

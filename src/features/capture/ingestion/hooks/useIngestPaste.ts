@@ -3,9 +3,9 @@ import { buildAlertContext, planIngestAlerts, splitPastedText, type AlertOutcome
 
 import { useServices } from '@/services/services';
 import { useRecordStore } from '@/storage';
-import { useBankPatterns } from '../../ingestion/hooks/useBankPatterns';
-import { commitCapturePlan } from '../storedCaptures';
-import { usePostedToast } from './usePostedToast';
+import { useBankPatterns } from './useBankPatterns';
+import { commitCapturePlan } from '../../inbox/storedCaptures';
+import { usePostedToast } from '../../inbox/hooks/usePostedToast';
 
 export type PastedMessage = AlertOutcome & { text: string };
 
