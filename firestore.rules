@@ -471,11 +471,12 @@ service cloud.firestore {
     }
 
     function isValidTransactionsLink(value) {
-      return value.keys().hasOnly("kind id dueDate isWithdrawal".split(" "))
+      return value.keys().hasOnly("kind id dueDate isWithdrawal entryId".split(" "))
         && value.kind.matches("rule|installment|circle|circlePayout|goal|debt")
         && value.id.matches("^[^/]{1,200}$")
         && ("dueDate" in value ? value.dueDate.matches("^\\d{4}-\\d{2}-\\d{2}$") : true)
-        && value.get("isWithdrawal", false) is bool;
+        && value.get("isWithdrawal", false) is bool
+        && ("entryId" in value ? value.entryId.matches("^[^/]{1,200}$") : true);
     }
 
     function isValidTransactions(value) {

@@ -35,6 +35,7 @@ export {
 } from './installments/planInstallments';
 export { getPaymentTerms } from './installments/splitIntoPayments';
 export {
+  getEntryDirection,
   getLoanDirection,
   isDebt,
   listMovements,
@@ -88,7 +89,6 @@ export {
 export {
   buildOccurrenceTransaction,
   linkToOccurrence,
-  planLinkPayment,
   planPayOccurrence,
   type PostingData,
 } from './schedule/planPayments';

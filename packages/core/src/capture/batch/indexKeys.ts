@@ -19,6 +19,11 @@ export function getLinkedRefundKey(purchaseId: string): IndexKey {
   return `refundOf ${purchaseId}`;
 }
 
+/** Lists the transactions that are linked to one rule, plan, circle or debt. */
+export function getPlanKey(planId: string): IndexKey {
+  return `plan ${planId}`;
+}
+
 export function getCreditKey(amountMinor: number): IndexKey {
   return `credit ${amountMinor}`;
 }
@@ -59,7 +64,7 @@ export function listTransactionKeys(transaction: Draft<Transaction>): IndexKey[]
   const keys: IndexKey[] = listTransactionAmounts(transaction);
   if (transaction.billedCurrency !== undefined) keys.push(getForeignPaymentKey(transaction.merchant));
   if (transaction.captureId) keys.push(getHourKey(transaction.occurredAt));
-  if (transaction.link) keys.push(getLinkKey(transaction.link));
+  if (transaction.link) keys.push(getLinkKey(transaction.link), getPlanKey(transaction.link.id));
   if (transaction.refundOfId) keys.push(getLinkedRefundKey(transaction.refundOfId));
   if (transaction.isRefund && transaction.merchant) keys.push(getRefundKey(transaction.merchant));
   if (transaction.direction === 'credit' && (transaction.isRefund || transaction.merchant))

@@ -7,6 +7,7 @@ import { getForeignPaymentKey, listTransactionAmounts } from '../batch/indexKeys
 import { getRangeAround } from '../batch/recordIndex';
 import type { ParsedCapture } from '../captureFields';
 import { areNamesSimilar } from '../names/compareNames';
+import { isTypedLoan } from '../occurrences/typedLoans';
 import {
   getGapMs,
   hasEqualAmount,
@@ -141,12 +142,14 @@ export function listRecordedMatches(
   });
 }
 
+/** Leaves a typed loan to `findTypedLoan`, which also compares the person. */
 export function findRecordedTransaction(
   batch: Batch,
   capture: ParsedCapture,
   stated: Draft<Transaction>,
 ): TransactionMatch | undefined {
-  return selectBestMatch(listRecordedMatches(batch, capture, stated), (recorded) => getMatchCost(stated, recorded));
+  const matches = listRecordedMatches(batch, capture, stated).filter(({ transaction }) => !isTypedLoan(transaction));
+  return selectBestMatch(matches, (recorded) => getMatchCost(stated, recorded));
 }
 
 /** A similar name outweighs any difference in time. */

@@ -35,11 +35,11 @@ export interface TransactionMatch {
   transaction: Draft<Transaction>;
 }
 
-/** The capture pays an occurrence of a rule, plan or circle that has no transaction yet. */
+/** The capture pays an occurrence of a rule, plan or circle, or an entry of a debt, that has no transaction yet. */
 export interface ScheduledMatch {
   kind: 'scheduled';
   verdict: MatchVerdict;
-  occurrence: Occurrence;
+  occurrence: Pick<Occurrence, 'name' | 'amountMinor' | 'currency' | 'dueDate'>;
   /** The capture's own transaction, linked to `occurrence`. */
   transaction: Draft<Transaction>;
 }

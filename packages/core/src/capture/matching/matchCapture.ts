@@ -3,6 +3,7 @@ import type { Draft, Transaction } from '@safi/core/records';
 import { listEqualAmountCaptures, type Batch } from '../batch/batch';
 import type { ParsedCapture } from '../captureFields';
 import { findScheduledOccurrence } from '../occurrences/findScheduledOccurrence';
+import { findTypedLoan } from '../occurrences/typedLoans';
 import { preparePosting, type Posting } from '../posting/preparePosting';
 import { findDuplicate } from './findDuplicate';
 import { findRecordedTransaction } from './findRecordedTransaction';
@@ -33,6 +34,7 @@ function listTransactionMatches(batch: Batch, posting: Posting): (CaptureMatch |
   if (capture.isMatchRejected) return transaction.isRefund ? [findRefundedPurchase(batch, transaction)] : [];
   return [
     findRecordedTransaction(batch, capture, transaction),
+    findTypedLoan(batch, transaction),
     findTransferCounterpart(batch, transaction),
     findRefundedPurchase(batch, transaction),
     findScheduledOccurrence(batch, capture, transaction),

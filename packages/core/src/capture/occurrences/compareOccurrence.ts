@@ -1,94 +1,174 @@
-import { countDaysBetween } from '@safi/core/calendar';
-import { isOwnMovement } from '@safi/core/ledger';
-import { MAX_TOLERANCE_DAY_COUNT, type Occurrence } from '@safi/core/plans';
-import type { Draft, Transaction } from '@safi/core/records';
+import { isUnambiguousBillName, MAX_TOLERANCE_DAY_COUNT } from '@safi/core/plans';
 
-import { hasKnownCategory, type Verdict } from '../matching/match';
+import type { Verdict } from '../matching/match';
+import { isTypedEntry } from './comparePayees';
+import { CLOSE_DEVIATION, isNearAmount, type OccurrenceEvidence as Evidence } from './occurrenceEvidence';
 
-/** A bill or a salary varies; an installment or a contribution differs only by rounding or a small charge. */
-const NEAR_DEVIATIONS: Record<Occurrence['kind'], number> = {
-  rule: 0.1,
-  installment: 0.02,
-  circle: 0.02,
-  circlePayout: 0.02,
-};
-/** Up to this deviation, a rule's payment to its own payee is suggested. */
-export const MAX_DEVIATION = 0.5;
-/** A text with no name or category must be this close to the due date to be certain. */
-const UNNAMED_TOLERANCE_DAY_COUNT = 3;
-/** These have about one payment a month, so the category identifies it. */
-const DISTINCTIVE_CATEGORY_IDS = ['salary', 'housing'];
+/** The deviation of a rounded price, such as 70 for 69.99. */
+const ROUNDING_DEVIATION = 0.005;
+/** A weekend or a holiday moves a payment by up to this many days. */
+const DUE_DAY_TOLERANCE_COUNT = 3;
 
-export interface OccurrenceEvidence {
-  /** The difference between the amounts, as a share of the occurrence's. */
-  deviation: number;
-  /** The transaction names the occurrence, or the payee of an earlier payment. */
-  isSamePayee: boolean;
+interface MatchRule {
+  id: string;
+  verdict: Verdict;
+  applies: (evidence: Evidence) => boolean;
 }
 
-export function getGapDayCount(stated: Draft<Transaction>, { dueDate }: Occurrence): number {
-  return Math.abs(countDaysBetween(dueDate, stated.localDate));
+function isOnTime({ gapDayCount }: Evidence): boolean {
+  return gapDayCount <= MAX_TOLERANCE_DAY_COUNT;
 }
 
-export function isNearAmount({ kind }: Occurrence, deviation: number): boolean {
-  return deviation <= NEAR_DEVIATIONS[kind];
+function isOnDueDay({ gapDayCount }: Evidence): boolean {
+  return gapDayCount <= DUE_DAY_TOLERANCE_COUNT;
 }
+
+function isAsScheduled(evidence: Evidence): boolean {
+  return isOnTime(evidence) && evidence.isSameWallet;
+}
+
+function canVary({ occurrence }: Evidence): boolean {
+  const { kind, hasVaryingAmount, categoryId, direction } = occurrence;
+  return kind === 'rule' && (hasVaryingAmount === true || categoryId === 'bills' || direction === 'credit');
+}
+
+/** The payee identifies the source, or wording that fits one payment a month: "salary", "rent". */
+function isIdentified({ stated, payee, category }: Evidence): boolean {
+  if (payee === 'same') return true;
+  if (category !== 'same' || payee === 'other') return false;
+  const { categoryId, merchant } = stated;
+  return categoryId === 'salary' || (categoryId === 'housing' && (!merchant || isUnambiguousBillName(merchant)));
+}
+
+/** Counts which of amount, date and wallet differ from the schedule. A typed entry often keeps the default wallet. */
+function countDifferences(evidence: Evidence): number {
+  const { stated, occurrence, deviation, isSameWallet } = evidence;
+  const isTyped = isTypedEntry(stated);
+  const fitsAmount = isTyped ? deviation === 0 : occurrence.hasVaryingAmount || isNearAmount(evidence);
+  const fitsWallet = isSameWallet || isTyped || deviation === 0;
+  return [fitsAmount, isOnTime(evidence), fitsWallet].filter((fits) => !fits).length;
+}
+
+/** "Water bill" is the bill at any amount. "Water" for much less can be a bottle, and for much more a purchase. */
+function isTypedBill(evidence: Evidence): boolean {
+  const { stated, occurrence, namesRule, category, deviation, answer } = evidence;
+  if (!namesRule || category === 'other') return false;
+  if (isUnambiguousBillName(stated.merchant ?? '') || deviation <= ROUNDING_DEVIATION) return true;
+  const isHigherBill = stated.amountMinor > occurrence.amountMinor && deviation <= 1;
+  return answer !== 'separate' && canVary(evidence) && (isHigherBill || isNearAmount(evidence));
+}
+
+/** A bank can reword a payee, and a circle or a lender can have several. */
+function canBeNewPayee(evidence: Evidence): boolean {
+  const { occurrence, category, deviation, isRepeatedPayee } = evidence;
+  if (category === 'other' || !isAsScheduled(evidence)) return false;
+  if (isRepeatedPayee || (deviation === 0 && (category === 'same' || occurrence.kind !== 'rule'))) return true;
+  if (category !== 'same') return false;
+  return (
+    occurrence.categoryId === 'salary' || (canVary(evidence) && isNearAmount(evidence) && !occurrence.waitsForBank)
+  );
+}
+
+function isUsualUnnamedPayment(evidence: Evidence): boolean {
+  const { occurrence, payee, isUsuallyUnnamed, deviation } = evidence;
+  if (payee !== 'unnamed' || !isUsuallyUnnamed || !isAsScheduled(evidence)) return false;
+  if (!occurrence.hasVaryingAmount) return deviation === 0;
+  return isNearAmount(evidence) || (occurrence.direction === 'credit' && isOnDueDay(evidence));
+}
+
+/** Before a payee is known, the scheduled amount suffices for a transfer of rent or to a circle, or with no name. */
+function isFirstPayment(evidence: Evidence): boolean {
+  const { stated, occurrence, payee, hasKnownPayee, deviation } = evidence;
+  if (hasKnownPayee || deviation !== 0 || !isAsScheduled(evidence)) return false;
+  if (stated.type === 'transfer' && stated.direction === 'debit')
+    return occurrence.kind === 'circle' || occurrence.categoryId === 'housing';
+  return payee === 'unnamed' && isOnDueDay(evidence);
+}
+
+function isPlausibleText(evidence: Evidence): boolean {
+  const { stated, occurrence, payee, hasKnownPayee, category } = evidence;
+  if (isTypedEntry(stated) || !isAsScheduled(evidence) || (occurrence.waitsForBank && hasKnownPayee)) return false;
+  if (isNearAmount(evidence)) return payee === 'unnamed' || stated.type === 'transfer' || canVary(evidence);
+  return canVary(evidence) && (category === 'same' || (stated.direction === 'credit' && isOnDueDay(evidence)));
+}
+
+/** The first rule that applies decides. With none, the two are separate. */
+const MATCH_RULES: readonly MatchRule[] = [
+  { id: 'typedBill', verdict: 'same', applies: isTypedBill },
+  {
+    id: 'knownPayee',
+    verdict: 'same',
+    applies: (evidence) => evidence.payee === 'same' && countDifferences(evidence) === 0,
+  },
+  { id: 'answeredSeparate', verdict: 'separate', applies: ({ answer }) => answer === 'separate' },
+  {
+    id: 'answeredSame',
+    verdict: 'same',
+    applies: (evidence) =>
+      evidence.answer === 'same' && (isNearAmount(evidence) || (canVary(evidence) && isOnTime(evidence))),
+  },
+  {
+    id: 'identified',
+    verdict: 'same',
+    applies: (evidence) => isIdentified(evidence) && countDifferences(evidence) === 0,
+  },
+  {
+    id: 'identifiedNearMiss',
+    verdict: 'ask',
+    applies: (evidence) => isIdentified(evidence) && isNearAmount(evidence),
+  },
+  {
+    id: 'identifiedOtherAmount',
+    verdict: 'ask',
+    applies: (evidence) =>
+      isIdentified(evidence) &&
+      evidence.occurrence.kind === 'rule' &&
+      (!evidence.occurrence.waitsForBank || countDifferences(evidence) === 1),
+  },
+  { id: 'similarPayee', verdict: 'ask', applies: (evidence) => evidence.payee === 'similar' && isNearAmount(evidence) },
+  {
+    // A lender's name and category say nothing about what was bought.
+    id: 'lender',
+    verdict: 'ask',
+    applies: (evidence) =>
+      evidence.occurrence.kind === 'installment' &&
+      evidence.category === 'other' &&
+      evidence.deviation === 0 &&
+      isAsScheduled(evidence),
+  },
+  { id: 'newPayee', verdict: 'ask', applies: (evidence) => evidence.payee === 'other' && canBeNewPayee(evidence) },
+  {
+    id: 'contradicted',
+    verdict: 'separate',
+    applies: ({ payee, category }) => payee === 'other' || category === 'other',
+  },
+  { id: 'usualUnnamedPayment', verdict: 'same', applies: isUsualUnnamedPayment },
+  { id: 'firstPayment', verdict: 'same', applies: isFirstPayment },
+  {
+    id: 'closeAmount',
+    verdict: 'ask',
+    applies: (evidence) => evidence.deviation <= CLOSE_DEVIATION && (isOnTime(evidence) || evidence.isSameWallet),
+  },
+  { id: 'plausibleText', verdict: 'ask', applies: isPlausibleText },
+];
 
 /** The text of either wallet can settle a transfer between them. */
-function compareOwnTransfer(stated: Draft<Transaction>, occurrence: Occurrence, evidence: OccurrenceEvidence): Verdict {
+function compareOwnTransfer(evidence: Evidence): Verdict {
+  const { stated, occurrence, payee, deviation, answer } = evidence;
   const walletIds = [occurrence.walletId, occurrence.counterpartWalletId];
   const isSameSide = stated.direction === occurrence.direction;
   const [walletId, otherWalletId] = isSameSide ? walletIds : walletIds.reverse();
-  const { counterpartWalletId = otherWalletId, merchant, type } = stated;
+  const { counterpartWalletId = otherWalletId, type } = stated;
   if (stated.walletId !== walletId || counterpartWalletId !== otherWalletId) return 'separate';
-  if (evidence.deviation > (isSameSide ? NEAR_DEVIATIONS.rule : 0)) return 'separate';
-  if (stated.counterpartWalletId !== undefined || evidence.isSamePayee) return 'same';
-  if ((type === 'expense' && merchant !== undefined) || stated.categoryId === 'salary') return 'separate';
-  if (merchant === undefined) return evidence.deviation === 0 ? 'same' : 'ask';
-  return evidence.deviation === 0 ? 'ask' : 'separate';
+  if (deviation !== 0 && !(isSameSide && isNearAmount(evidence) && isOnTime(evidence))) return 'separate';
+  const timelyVerdict = isOnTime(evidence) ? 'same' : 'ask';
+  if (stated.counterpartWalletId !== undefined || payee === 'same') return timelyVerdict;
+  if ((type === 'expense' && payee !== 'unnamed') || stated.categoryId === 'salary') return 'separate';
+  if (payee === 'unnamed') return deviation === 0 ? timelyVerdict : 'ask';
+  return deviation === 0 && isOnTime(evidence) ? (answer ?? 'ask') : 'separate';
 }
 
-/** Without a payee or a distinctive category, an equal amount is the only evidence. */
-function compareEqualAmount(stated: Draft<Transaction>, occurrence: Occurrence): Verdict {
-  if (hasKnownCategory(stated) && stated.categoryId !== occurrence.categoryId) {
-    // A lender's category says nothing about what was bought.
-    return occurrence.kind === 'installment' ? 'ask' : 'separate';
-  }
-  if (occurrence.kind === 'circlePayout') return 'same';
-  const isPaidToPerson = occurrence.kind === 'circle' || occurrence.categoryId === 'housing';
-  const isTransfer = stated.type === 'transfer';
-  const isUnnamedAndTimely =
-    stated.merchant === undefined && getGapDayCount(stated, occurrence) <= UNNAMED_TOLERANCE_DAY_COUNT;
-  return (isTransfer && stated.direction === 'debit' ? isPaidToPerson : isUnnamedAndTimely) ? 'same' : 'ask';
-}
-
-function comparePayment(
-  stated: Draft<Transaction>,
-  occurrence: Occurrence,
-  { deviation, isSamePayee }: OccurrenceEvidence,
-): Verdict {
-  if (stated.direction !== occurrence.direction || isOwnMovement(stated)) return 'separate';
-  const isSameWallet = (occurrence.walletId ?? stated.walletId) === stated.walletId;
-  const isSameCategory = hasKnownCategory(stated) && stated.categoryId === occurrence.categoryId;
-  const isNear = isNearAmount(occurrence, deviation);
-
-  if (isSamePayee || (isSameCategory && DISTINCTIVE_CATEGORY_IDS.includes(stated.categoryId))) {
-    if (deviation === 0 || (isNear && isSameWallet)) return 'same';
-    return isNear || occurrence.kind === 'rule' ? 'ask' : 'separate';
-  }
-  if (!isSameWallet) return deviation === 0 && isSameCategory ? 'ask' : 'separate';
-  if (deviation === 0) return compareEqualAmount(stated, occurrence);
-  return isNear && stated.merchant === undefined && (isSameCategory || !hasKnownCategory(stated)) ? 'ask' : 'separate';
-}
-
-/** Returns how sure it is that `stated` is the payment of `occurrence`. */
-export function compareOccurrence(
-  stated: Draft<Transaction>,
-  occurrence: Occurrence,
-  evidence: OccurrenceEvidence,
-): Verdict {
-  if (getGapDayCount(stated, occurrence) > (occurrence.toleranceDayCount ?? MAX_TOLERANCE_DAY_COUNT)) return 'separate';
-  return occurrence.isOwnTransfer
-    ? compareOwnTransfer(stated, occurrence, evidence)
-    : comparePayment(stated, occurrence, evidence);
+export function compareOccurrence(evidence: Evidence): Verdict {
+  if (evidence.occurrence.isOwnTransfer) return compareOwnTransfer(evidence);
+  return MATCH_RULES.find(({ applies }) => applies(evidence))?.verdict ?? 'separate';
 }

@@ -17,7 +17,8 @@ import {
 import { planAcceptCapture } from '../review/planAcceptCapture';
 import { planSeparateCapture } from '../review/planMatchCorrections';
 import { planDiscardCaptures, planUndoCaptures } from '../review/planUndoCaptures';
-import { planMergeOccurrences, suggestOccurrence } from './planMergeOccurrences';
+import { planMergeOccurrences } from './planMergeOccurrences';
+import { suggestOccurrence } from './planPaymentAnswers';
 
 test('a merge keeps the edit of the posted transaction', () => {
   const inbox = createTestInbox({ recurringRules: [GYM_RULE] });

@@ -3,27 +3,23 @@ import { getTransactionsInRange, isLedgerOwner } from '@safi/core/ledger';
 import {
   getLinkKey,
   isBuiltFromOccurrence,
-  isUnconfirmedPayment,
   linkToOccurrence,
   listAllPayments,
   MAX_TOLERANCE_DAY_COUNT,
-  type Occurrence,
 } from '@safi/core/plans';
 import { groupBy } from '@safi/core/primitives';
 import {
   isGeneratedRecord,
   isNewerRecord,
   type AccountData,
-  type Draft,
   type RecordChange,
   type Transaction,
 } from '@safi/core/records';
 
 import { createBatch, listGeneratedChanges, listSourceCaptures, stageTransaction, type Batch } from '../batch/batch';
 import { joinTransactions } from '../posting/joinTransactions';
-import { listOccurrenceCandidates, type OccurrenceCandidate } from './findScheduledOccurrence';
-import { findEntryCandidate } from './planTypedEntries';
-import { isTypedEntry } from './varyingPayments';
+import type { OccurrenceCandidate } from './findScheduledOccurrence';
+import { findOpenCandidate } from './stagePayment';
 
 const LATE_LINK_DAY_COUNT = 14;
 
@@ -51,32 +47,15 @@ function mergeDuplicatePayments(batch: Batch): void {
   }
 }
 
-function findLinkableCandidate(batch: Batch, transaction: Draft<Transaction>): OccurrenceCandidate | undefined {
-  const candidate = listOccurrenceCandidates(batch, transaction).find(({ occurrence, payment }) =>
-    payment ? isUnconfirmedPayment(payment) : occurrence.isOpen,
-  );
-  return candidate &&
-    [transaction, ...listSourceCaptures(batch, transaction)].some(({ isMatchRejected }) => isMatchRejected)
-    ? undefined
-    : candidate;
-}
-
 /**
- * An entry that is dated over `MAX_TOLERANCE_DAY_COUNT` days before the due date is left alone: the user who then
+ * A payment that is dated over `MAX_TOLERANCE_DAY_COUNT` days before the due date is left alone: the user who then
  * created the rule meant that date as the next payment.
  */
 function findLateCandidate(batch: Batch, transaction: Transaction): OccurrenceCandidate | undefined {
-  const { captureId, matchedCaptureIds, createdBy, isMatchRejected, localDate } = transaction;
-  if (createdBy !== batch.data.profile.id || isMatchRejected) return undefined;
-  if (captureId !== undefined || matchedCaptureIds !== undefined) {
-    const candidate = findLinkableCandidate(batch, transaction);
-    if (!candidate || candidate.verdict === 'same') return candidate;
-  }
-  if (!isTypedEntry(transaction)) return undefined;
-  const candidate = findEntryCandidate(batch, transaction);
-  return candidate && candidate.occurrence.dueDate <= addDays(localDate, MAX_TOLERANCE_DAY_COUNT)
-    ? candidate
-    : undefined;
+  if (transaction.createdBy !== batch.data.profile.id) return undefined;
+  const candidate = findOpenCandidate(batch, transaction);
+  const maxDueDate = addDays(transaction.localDate, MAX_TOLERANCE_DAY_COUNT);
+  return candidate?.verdict === 'same' && candidate.occurrence.dueDate <= maxDueDate ? candidate : undefined;
 }
 
 /** Links the payments that were saved with no link: before the rule existed, or before an edit made them match. */
@@ -108,9 +87,4 @@ export function planMergeOccurrences(data: AccountData, now: Instant): RecordCha
   mergeDuplicatePayments(batch);
   if (data.recurringRules.length > 0) linkRecentPayments(batch);
   return listGeneratedChanges(batch);
-}
-
-/** Returns the occurrence that an unlinked transaction appears to pay, so that its screen can offer the link. */
-export function suggestOccurrence(data: AccountData, transaction: Draft<Transaction>): Occurrence | undefined {
-  return findLinkableCandidate(createBatch(data, transaction.occurredAt), transaction)?.occurrence;
 }

@@ -1,4 +1,6 @@
+import { DAY_MS } from '@safi/core/calendar';
 import { planUnlinkPayment } from '@safi/core/plans';
+import { EMPTY_DRAFT, planQuickAdd, previewQuickAdd } from '@safi/core/quickAdd';
 import {
   buildTestAlert,
   buildTestRule,
@@ -9,9 +11,10 @@ import {
   postDueOccurrences,
   saveText,
   TEST_NOW,
+  type TestInbox,
 } from '@safi/core/testing';
 
-import { planTypedEntries } from './planTypedEntries';
+import { matchEntries, planTypedEntries, type EntryAnswers } from './planTypedEntries';
 
 function createRentInbox() {
   return createTestInbox({ recurringRules: [buildTestRule({ startDate: DUE_DATE }, { amountMinor: 6_500_00 })] });
@@ -84,4 +87,55 @@ test('an unlinked entry counts beside the occurrence', () => {
   postDueOccurrences(inbox);
 
   expect(inbox.getTotals().spent).toBe(13_000);
+});
+
+describe('"netflix 240" against a rule of 165', () => {
+  const nextDueAt = DUE_AT + 31 * DAY_MS;
+
+  function createNetflixInbox() {
+    const template = { amountMinor: 165_00, categoryId: 'entertainment' };
+    return createTestInbox({ recurringRules: [buildTestRule({ name: 'Netflix', startDate: DUE_DATE }, template)] });
+  }
+
+  function saveEntry(inbox: TestInbox, now: number, answer?: EntryAnswers[string]) {
+    postDueOccurrences(inbox, now);
+    const data = inbox.getData();
+    const rows = previewQuickAdd(data, { ...EMPTY_DRAFT, text: 'netflix 240' }, now);
+    const { changes, questions } = matchEntries(data, planQuickAdd(data, rows, `${now}`, now), now, {
+      [`${now}_0`]: answer,
+    });
+    inbox.commitPlan(() => changes, now);
+    return questions;
+  }
+
+  test('raises a question', () => {
+    expect(saveEntry(createNetflixInbox(), DUE_AT)).toMatchObject([{ occurrence: { name: 'Netflix' } }]);
+  });
+
+  test.each([
+    ['same', 240],
+    ['separate', 405],
+  ] as const)('the answer "%s" leaves %i spent', (answer, expectedSpent) => {
+    const inbox = createNetflixInbox();
+
+    saveEntry(inbox, DUE_AT, answer);
+
+    expect(inbox.getTotals().spent).toBe(expectedSpent);
+  });
+
+  test.each(['same', 'separate'] as const)('the answer "%s" is not asked for in the next month', (answer) => {
+    const inbox = createNetflixInbox();
+    saveEntry(inbox, DUE_AT, answer);
+
+    expect(saveEntry(inbox, nextDueAt)).toEqual([]);
+  });
+
+  test('the answer "same" also links the entry of the month before', () => {
+    const inbox = createNetflixInbox();
+    saveEntry(inbox, DUE_AT);
+
+    saveEntry(inbox, nextDueAt, 'same');
+
+    expect(inbox.getTotals().spent).toBe(480);
+  });
 });

@@ -1,62 +1,110 @@
 import type { Instant } from '@safi/core/calendar';
 import { isLedgerOwner } from '@safi/core/ledger';
-import { findPayment, isUnconfirmedPayment, linkToOccurrence, type Occurrence } from '@safi/core/plans';
+import type { Occurrence } from '@safi/core/plans';
+import type { AccountData, Debt, Draft, MatchAnswer, RecordChange, Transaction } from '@safi/core/records';
+
+import { planAnswer } from '../answers/matchAnswers';
 import {
-  isGeneratedRecord,
-  type AccountData,
-  type Draft,
-  type RecordChange,
-  type Transaction,
-} from '@safi/core/records';
-
-import { createBatch, listChanges, stageTransaction, type Batch } from '../batch/batch';
+  addChanges,
+  createBatch,
+  findLiveTransaction,
+  listChanges,
+  stageCapture,
+  stageTransaction,
+  type Batch,
+} from '../batch/batch';
 import { joinTransactions } from '../posting/joinTransactions';
-import { listOccurrenceCandidates, type OccurrenceCandidate } from './findScheduledOccurrence';
-import { isCertainEntry } from './isCertainEntry';
+import { isTypedEntry } from './comparePayees';
+import { findOpenCandidate, stageOccurrenceAnswer, stagePayment } from './stagePayment';
+import { findLoanAnswerKey, findStatedLoan, toEntryLoan, toTransactionLoan, type TypedLoan } from './typedLoans';
 
-/** A payment whose amount the user corrected is the real bill, so an entry of another amount is a second one. */
-function hasOtherCorrectedAmount(data: AccountData, entry: Draft<Transaction>, occurrence: Occurrence): boolean {
-  const payment = findPayment(data, occurrence);
-  if (!payment || isGeneratedRecord(payment)) return false;
-  return payment.amountMinor !== occurrence.amountMinor && payment.amountMinor !== entry.amountMinor;
+/** Asks whether the new record `entryId` pays `occurrence`, or is the loan that the bank `stated` already. */
+export type EntryQuestion =
+  | { kind: 'occurrence'; entryId: string; entry: Draft<Transaction>; occurrence: Occurrence }
+  | { kind: 'loan'; entryId: string; stated: Draft<Transaction> };
+
+/** By `entryId`. */
+export type EntryAnswers = Partial<Record<string, MatchAnswer['verdict']>>;
+
+export interface MatchedEntries {
+  changes: RecordChange[];
+  /** The near misses that have no answer. `changes` saves each as a payment of its own. */
+  questions: EntryQuestion[];
 }
 
-/** A repeated save finds `entry` itself as the payment. */
-function canTakeEntry(
-  data: AccountData,
-  entry: Draft<Transaction>,
-  { occurrence, payment }: OccurrenceCandidate,
-): boolean {
-  if (!payment) return occurrence.isOpen;
-  return (
-    payment.id === entry.id || (isUnconfirmedPayment(payment) && !hasOtherCorrectedAmount(data, entry, occurrence))
-  );
+function matchOccurrence(batch: Batch, entry: Draft<Transaction>, answers: EntryAnswers): EntryQuestion | undefined {
+  const candidate = findOpenCandidate(batch, entry);
+  if (!candidate) return undefined;
+  const { occurrence } = candidate;
+  const answer = answers[entry.id];
+  const verdict = answer ?? candidate.verdict;
+  if (verdict === 'ask') return { kind: 'occurrence', entryId: entry.id, entry, occurrence };
+  if (answer) stageOccurrenceAnswer(batch, entry, occurrence, answer);
+  else stagePayment(batch, entry, occurrence);
+  return undefined;
 }
 
-/** Returns the occurrence that a typed or spoken entry certainly pays. */
-export function findEntryCandidate(batch: Batch, entry: Draft<Transaction>): OccurrenceCandidate | undefined {
-  return listOccurrenceCandidates(batch, entry).find(
-    (candidate) => isCertainEntry(batch.data, entry, candidate) && canTakeEntry(batch.data, entry, candidate),
-  );
+function matchLoan(batch: Batch, entryId: string, loan: TypedLoan, answers: EntryAnswers): EntryQuestion | undefined {
+  const match = findStatedLoan(batch, loan);
+  if (!match) return undefined;
+  const { stated } = match;
+  const answer = answers[entryId];
+  const verdict = answer ?? match.verdict;
+  if (verdict === 'ask') return { kind: 'loan', entryId, stated };
+  const answerKey = findLoanAnswerKey(batch, stated, loan.link.id);
+  if (answer && answerKey) addChanges(batch, [planAnswer(answerKey, { verdict: answer, label: stated.merchant })]);
+  if (verdict === 'separate') return undefined;
+  if (loan.transaction) joinTransactions(batch, loan.transaction, stated);
+  else stageTransaction(batch, { ...stated, link: loan.link });
+  return undefined;
 }
 
-function saveEntry(batch: Batch, entry: Draft<Transaction>): void {
-  const match = isLedgerOwner(batch.data) ? findEntryCandidate(batch, entry) : undefined;
-  const transaction = match ? linkToOccurrence(batch.data, entry, match.occurrence) : entry;
-  if (match?.payment && match.payment.id !== entry.id) joinTransactions(batch, transaction, match.payment);
-  else stageTransaction(batch, transaction);
+function matchEntry(
+  batch: Batch,
+  { collection, record }: RecordChange,
+  debts: readonly Draft<Debt>[],
+  answers: EntryAnswers,
+): EntryQuestion | undefined {
+  if (collection === 'planEntries' && !record.deleted && !record.isWriteOff) {
+    const debt = debts.find(({ id }) => id === record.planId);
+    return debt && matchLoan(batch, record.id, toEntryLoan(debt, record, batch.data.ledger.timeZone), answers);
+  }
+  // A later change can hold a newer version of `record`.
+  if (collection !== 'transactions' || !isTypedEntry(record) || findLiveTransaction(batch, record.id) !== record)
+    return undefined;
+  const loan = toTransactionLoan(debts, record);
+  return loan ? matchLoan(batch, record.id, loan, answers) : matchOccurrence(batch, record, answers);
 }
 
 /**
- * Saves new typed or spoken entries. One that certainly pays an occurrence is linked to it, and the transaction that
- * was built from that occurrence is deleted.
+ * Completes the `changes` of a form: links each typed entry to the occurrence that it pays, and each typed loan or
+ * repayment to its bank text, where the evidence or `answers` say that the two are the same.
  */
+export function matchEntries(
+  data: AccountData,
+  changes: readonly RecordChange[],
+  now: Instant,
+  answers: EntryAnswers = {},
+): MatchedEntries {
+  if (!isLedgerOwner(data)) return { changes: [...changes], questions: [] };
+  const batch = createBatch(data, now);
+  const debts: Draft<Debt>[] = [...data.debts];
+  for (const change of changes) {
+    if (change.collection === 'debts') debts.unshift(change.record);
+    if (change.collection === 'transactions') stageTransaction(batch, change.record);
+    else if (change.collection === 'captures') stageCapture(batch, change.record);
+    else addChanges(batch, [change]);
+  }
+  const questions = changes.flatMap((change) => matchEntry(batch, change, debts, answers) ?? []);
+  return { changes: listChanges(batch), questions };
+}
+
+/** Saves new typed or spoken entries, with the links that need no question. */
 export function planTypedEntries(
   data: AccountData,
   entries: readonly Draft<Transaction>[],
   now: Instant,
 ): RecordChange[] {
-  const batch = createBatch(data, now);
-  for (const entry of entries) saveEntry(batch, entry);
-  return listChanges(batch);
+  const changes = entries.map((record): RecordChange => ({ collection: 'transactions', record }));
+  return matchEntries(data, changes, now).changes;
 }

@@ -12,7 +12,8 @@ import {
   TEST_NOW,
 } from '@safi/core/testing';
 
-import { planMergeOccurrences, suggestOccurrence } from './planMergeOccurrences';
+import { planMergeOccurrences } from './planMergeOccurrences';
+import { suggestOccurrence } from './planPaymentAnswers';
 
 const buildBillRule = (name = 'Electricity') =>
   buildTestRule({ id: 'electricity', name, startDate: DUE_DATE }, { amountMinor: 400_00, categoryId: 'bills' });

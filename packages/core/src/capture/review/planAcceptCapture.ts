@@ -18,6 +18,7 @@ import { planMerchantRule } from '../learning/merchantRules';
 import { planLearnOwnNames } from '../learning/planLearnOwnNames';
 import type { CaptureMatch } from '../matching/match';
 import type { MatchResult } from '../matching/matchCapture';
+import { planPaymentAnswer } from '../occurrences/planPaymentAnswers';
 import { applyEdits, type CaptureEdits } from '../posting/captureEdits';
 import { CaptureError } from '../posting/captureError';
 import { evaluateCapture } from '../posting/evaluateCapture';
@@ -69,6 +70,7 @@ function acceptCapture(batch: Batch, capture: ParsedCapture, edits: CaptureEdits
   const stated = evaluation.posting.transaction;
   if (stated && match?.kind === 'counterpart' && match.verdict === 'ask')
     addChanges(batch, planLearnOwnNames(batch, stated, match.transaction));
+  addChanges(batch, planPaymentAnswer(batch, evaluation, edits.matchDecision));
   stagePosting(batch, evaluation.posting, match);
 
   const pendingOriginal =

@@ -32,7 +32,7 @@ export function planUndoCaptures(data: AccountData, captureIds: readonly string[
     if (capture?.state === 'discarded') {
       stageCapture(batch, { ...capture, state: capture.parsed ? 'pending' : 'failed', isAutoPostBlocked: true });
     } else if (isParsedCapture(capture) && (capture.state === 'posted' || capture.state === 'merged')) {
-      unpostCapture(batch, capture);
+      unpostCapture(batch, { ...capture, isMatchRejected: undefined });
     }
   }
   return listChanges(batch);

@@ -20,10 +20,18 @@ test('a transfer of another amount leaves the month unpaid', () => {
 });
 
 test('the bank text of the payout credits the wallet and is not income', () => {
+  const inbox = replayTestAlerts([buildTestAlert('Transfer of EGP 15,000.00 received from HODA S to account 2046')], {
+    circles: [buildTestCircle({ payoutMonth: 1, organizerName: 'Hoda' })],
+  });
+
+  expect(inbox.getTotals()).toEqual({ bank: 15_000 });
+});
+
+test("a credit of the payout's amount waits with a question while the organizer is unknown", () => {
   const inbox = replayTestAlerts(
     [buildTestAlert('Transfer of EGP 15,000.00 received from HODA S to account 2046')],
     RECORDS,
   );
 
-  expect(inbox.getTotals()).toEqual({ bank: 15_000 });
+  expect(inbox.listReviews()).toMatchObject([{ suggestion: { kind: 'scheduled' } }]);
 });

@@ -1,3 +1,4 @@
+import { planAnswerOccurrence } from '@safi/core/capture';
 import { DAY_MS } from '@safi/core/calendar';
 import { calculateTotals } from '@safi/core/ledger';
 import {
@@ -22,7 +23,7 @@ import { getNetWorth, getNetWorthTrend } from '@safi/core/wallets';
 import fc from 'fast-check';
 
 import { listUnpaidBills } from '../bills/listUnpaidBills';
-import { planLinkPayment, planPayOccurrence } from '../schedule/planPayments';
+import { planPayOccurrence } from '../schedule/planPayments';
 import { getInstallmentOccurrence, listInstallmentProgress } from './installmentProgress';
 import {
   planDeleteInstallmentPlan,
@@ -263,8 +264,8 @@ describe('the payment of a split purchase', () => {
     const progress = getProgress(account);
     const occurrence = getInstallmentOccurrence(progress, progress.nextInstallment!);
 
-    expect(planLinkPayment(account.getData(), occurrence, 'debit')).toMatchObject([
-      { record: { splits: expectedSplits } },
-    ]);
+    expect(
+      planAnswerOccurrence(account.getData(), { transactionId: 'debit', occurrence, verdict: 'same' }, TEST_NOW),
+    ).toMatchObject([{ record: { splits: expectedSplits } }]);
   });
 });

@@ -30,6 +30,11 @@ export function getLoanDirection({ direction }: Pick<Debt, 'direction'>): Direct
   return direction === 'owedToMe' ? 'debit' : 'credit';
 }
 
+/** Returns the direction of the transaction that would record `entry`. */
+export function getEntryDirection(debt: Pick<Debt, 'direction'>, entry: Pick<PlanEntry, 'amountMinor'>): Direction {
+  return entry.amountMinor > 0 === (getLoanDirection(debt) === 'debit') ? 'debit' : 'credit';
+}
+
 export function toTransactionMovement(
   data: AccountData,
   transaction: Transaction,
@@ -71,12 +76,16 @@ function limitWriteOffs(oldestFirstMovements: readonly PlanMovement[]): PlanMove
   return movements;
 }
 
-/** Returns the entries and live linked transactions of `plan`, newest first. */
+/** Returns the live linked transactions of `plan` and the entries that none of them replaces, newest first. */
 export function listMovements(data: AccountData, plan: BalancePlan): PlanMovement[] {
-  const entryMovements = data.planEntries.filter(({ planId }) => planId === plan.id).map(toEntryMovement);
-  const transactionMovements = listLinkedTransactions(data, plan.id)
-    .filter(({ deleted }) => !deleted)
-    .map((transaction) => toTransactionMovement(data, transaction, plan.currency, increasesBalance(plan, transaction)));
+  const transactions = listLinkedTransactions(data, plan.id).filter(({ deleted }) => !deleted);
+  const replacedIds = new Set(transactions.map(({ link }) => link?.entryId));
+  const entryMovements = data.planEntries
+    .filter(({ id, planId }) => planId === plan.id && !replacedIds.has(id))
+    .map(toEntryMovement);
+  const transactionMovements = transactions.map((transaction) =>
+    toTransactionMovement(data, transaction, plan.currency, increasesBalance(plan, transaction)),
+  );
   const oldestFirstMovements = [...entryMovements, ...transactionMovements].sort(
     (first, second) => first.occurredAt - second.occurredAt || Number(isWriteOff(first)) - Number(isWriteOff(second)),
   );

@@ -1,3 +1,4 @@
+import { planAnswerOccurrence } from '@safi/core/capture';
 import { planMergeOccurrences } from '@safi/core/capture';
 import { planUndoChanges, type MemoryAccount, type RecurringRule } from '@safi/core/records';
 import {
@@ -14,7 +15,7 @@ import {
 } from '@safi/core/testing';
 import { getWalletRestriction } from '@safi/core/wallets';
 
-import { planLinkPayment, planPayOccurrence } from '../schedule/planPayments';
+import { planPayOccurrence } from '../schedule/planPayments';
 import { planCatchUp } from './planPostings';
 import {
   planLinkRuleOrigin,
@@ -113,7 +114,14 @@ describe('settling by hand', () => {
   function createLinkedAccount(linkDate: string) {
     const account = createRuleAccount(buildTestRule(), { transactions: [entry] });
     runCatchUp(account, linkDate);
-    account.commitChanges(planLinkPayment(account.getData(), getOccurrence(account), 'entry'), getNoon(linkDate));
+    account.commitChanges(
+      planAnswerOccurrence(
+        account.getData(),
+        { transactionId: 'entry', occurrence: getOccurrence(account), verdict: 'same' },
+        TEST_NOW,
+      ),
+      getNoon(linkDate),
+    );
     runCatchUp(account, '2027-02-02');
     return account;
   }

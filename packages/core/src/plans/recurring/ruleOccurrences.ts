@@ -53,6 +53,7 @@ export function getRuleOccurrence(data: TransactionData, rule: RecurringRule, du
     dueDate,
     direction: kind === 'income' ? 'credit' : 'debit',
     isOwnTransfer: kind === 'transfer' || undefined,
+    waitsForBank: rule.waitsForBank,
     hasVaryingAmount: rule.hasVaryingAmount,
     isOpen: isExpected && !isRecorded(data, rule, dueDate),
     toleranceDayCount: rule.frequency === 'weekly' ? WEEKLY_TOLERANCE_DAY_COUNT : undefined,

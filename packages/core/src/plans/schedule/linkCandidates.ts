@@ -1,5 +1,6 @@
 import { addDays } from '@safi/core/calendar';
 import { convertOnDate, getTransactionsInRange, isOwnMovement } from '@safi/core/ledger';
+import type { Money } from '@safi/core/money';
 import type { AccountData, Draft, Transaction } from '@safi/core/records';
 
 import type { Occurrence } from './occurrence';
@@ -21,14 +22,14 @@ export function getPaidAmount(
   return convertOnDate(data, payment, currency, payment.localDate);
 }
 
-/** Returns the difference between the amounts as a share of the occurrence's; `Infinity` without an exchange rate. */
+/** Returns the difference between the amounts as a share of `expected`; `Infinity` without an exchange rate. */
 export function getAmountDeviation(
   data: Pick<AccountData, 'rates'>,
   transaction: Draft<Transaction>,
-  occurrence: Occurrence,
+  expected: Money,
 ): number {
-  const paidMinor = getPaidAmount(data, transaction, occurrence.currency) ?? Infinity;
-  return Math.abs(paidMinor - occurrence.amountMinor) / occurrence.amountMinor;
+  const paidMinor = getPaidAmount(data, transaction, expected.currency) ?? Infinity;
+  return Math.abs(paidMinor - expected.amountMinor) / expected.amountMinor;
 }
 
 /** Returns the user's transactions that can be linked to `occurrence` by hand, the closest amount first. */

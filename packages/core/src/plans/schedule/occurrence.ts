@@ -3,7 +3,7 @@ import type { AccountData, Transaction, TransactionLink } from '@safi/core/recor
 
 import type { BillOccurrence } from '../bills/bill';
 
-/** A payment can be this many days before or after its due date. */
+/** A payment within this many days of its due date is on time. */
 export const MAX_TOLERANCE_DAY_COUNT = 7;
 
 /** One due date of a rule, an installment plan or a circle, with the payment that is expected on it. */
@@ -16,11 +16,13 @@ export interface Occurrence
   splits?: Transaction['splits'];
   /** Absent when any wallet can pay it. */
   walletId?: string;
+  /** Nothing posts for it, so a payment that is not matched still counts once. */
+  waitsForBank?: boolean;
   /** `amountMinor` is an estimate. */
   hasVaryingAmount?: boolean;
   /** False once it is paid, or when no payment is expected any more. */
   isOpen: boolean;
-  /** Defaults to `MAX_TOLERANCE_DAY_COUNT`. It must be under half of the schedule's step. */
+  /** The most days between a payment and `dueDate`, for a schedule whose step is under a month. */
   toleranceDayCount?: number;
 }
 

@@ -9,7 +9,7 @@ import {
 } from '@safi/core/records';
 
 import { getOccurrenceId, getOccurrenceLink, type Occurrence } from './occurrence';
-import { findPayment, isUnconfirmedPayment } from './payments';
+import { findPayment } from './payments';
 
 export type PostingData = Pick<AccountData, 'ledger' | 'wallets' | 'rates' | 'transactions'>;
 
@@ -75,16 +75,4 @@ export function planPayOccurrence(
   // After a change of schedule, the payment of another due date can hold `baseId`.
   const id = findInPartitions(data.transactions, baseId) ? `${baseId}_${now}` : baseId;
   return [{ collection: 'transactions', record: { ...payment, id } }, ...planActiveDay(data, now)];
-}
-
-/** Makes an existing transaction the payment of `occurrence`, in place of an unconfirmed one. */
-export function planLinkPayment(data: PostingData, occurrence: Occurrence, transactionId: string): RecordChange[] {
-  const transaction = findInPartitions(data.transactions, transactionId);
-  const replaced = findPayment(data, occurrence);
-  if (!transaction || transaction.link || (replaced && !isUnconfirmedPayment(replaced))) return [];
-  const records = [
-    linkToOccurrence(data, transaction, occurrence),
-    ...(replaced ? [{ ...replaced, deleted: true }] : []),
-  ];
-  return records.map((record) => ({ collection: 'transactions', record }));
 }

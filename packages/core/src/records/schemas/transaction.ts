@@ -27,6 +27,8 @@ const transactionLinkSchema = z.object({
   dueDate: localDateSchema.optional(),
   /** The transaction takes money out of its goal. */
   isWithdrawal: z.boolean().optional(),
+  /** The entry of the debt that records the same movement. It does not count while the transaction does. */
+  entryId: idSchema.optional(),
 });
 export type TransactionLink = z.infer<typeof transactionLinkSchema>;
 

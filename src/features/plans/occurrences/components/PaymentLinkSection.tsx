@@ -1,12 +1,6 @@
-import { suggestOccurrence } from '@safi/core/capture';
+import { planAnswerOccurrence, planRejectPayment, suggestOccurrence } from '@safi/core/capture';
 import { isLedgerOwner } from '@safi/core/ledger';
-import {
-  findInstallmentProgress,
-  findRule,
-  isBuiltFromOccurrence,
-  planLinkPayment,
-  planUnlinkPayment,
-} from '@safi/core/plans';
+import { findInstallmentProgress, findRule, isBuiltFromOccurrence } from '@safi/core/plans';
 import type { Transaction } from '@safi/core/records';
 import { canChangeTransaction } from '@safi/core/transactions';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -17,12 +11,14 @@ import type { ReactNode } from 'react';
 import { Button, ItemRow, Notice, RowGroup } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useServices } from '@/services/services';
 import { useUndoableCommit } from '@/shared';
 import { useAccountData } from '@/storage';
 
 function LinkSuggestion({ transaction }: { transaction: Transaction }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
+  const { clock } = useServices();
   const commitWithUndo = useUndoableCommit();
   const occurrence = suggestOccurrence(useAccountData(), transaction);
   if (!occurrence) return null;
@@ -37,7 +33,12 @@ function LinkSuggestion({ transaction }: { transaction: Transaction }): ReactNod
         label: t('recurring.link.confirm'),
         onPress: () =>
           commitWithUndo(
-            (data) => planLinkPayment(data, occurrence, transaction.id),
+            (data) =>
+              planAnswerOccurrence(
+                data,
+                { transactionId: transaction.id, occurrence, verdict: 'same' },
+                clock.getNow(),
+              ),
             t('recurring.link.linked', { name }),
           ),
       }}
@@ -50,6 +51,7 @@ export function PaymentLinkSection({ transaction }: { transaction: Transaction }
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const navigation = useAppNavigation();
+  const { clock } = useServices();
   const data = useAccountData();
   const commitWithUndo = useUndoableCommit();
   const { id, link } = transaction;
@@ -67,7 +69,7 @@ export function PaymentLinkSection({ transaction }: { transaction: Transaction }
       label={t('recurring.link.unlink')}
       onPress={() =>
         commitWithUndo(
-          (latestData) => planUnlinkPayment(latestData, id),
+          (latestData) => planRejectPayment(latestData, id, clock.getNow()),
           t('recurring.link.unlinked', { name: source.name }),
         )
       }

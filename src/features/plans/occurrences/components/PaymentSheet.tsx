@@ -1,6 +1,7 @@
 import { getInstant, type Instant } from '@safi/core/calendar';
+import { planAnswerOccurrence } from '@safi/core/capture';
 import { findWallet } from '@safi/core/ledger';
-import { listLinkCandidates, planLinkPayment, planPayOccurrence, type Occurrence } from '@safi/core/plans';
+import { listLinkCandidates, planPayOccurrence, type Occurrence } from '@safi/core/plans';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Check from 'lucide-react-native/icons/check';
 import Link2 from 'lucide-react-native/icons/link-2';
@@ -43,7 +44,7 @@ export function PaymentSheet({ occurrence, title, onClose, children }: PaymentSh
 
   async function linkTransaction(transactionId: string): Promise<void> {
     await commitWithUndo(
-      (latestData) => planLinkPayment(latestData, occurrence, transactionId),
+      (latestData) => planAnswerOccurrence(latestData, { transactionId, occurrence, verdict: 'same' }, clock.getNow()),
       t('recurring.link.linked', { name: occurrence.name }),
     );
     onClose();
