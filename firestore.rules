@@ -100,10 +100,10 @@ service cloud.firestore {
       return isUser(userId) && isSyncWrite(recordId) && (!needsPro || hasPro(userId));
     }
 
-    // Members write transactions, and the owner writes every collection.
+    // Members write transactions and observations, and the owner writes every collection.
     function canWriteLedgerRecord(ledgerId, collection, recordId, requiresPro) {
       let needsPro = (requiresPro && resource == null) || addsProFeature(collection);
-      return (collection == 'transactions' ? isLedgerMember(ledgerId) : isLedgerOwner(ledgerId))
+      return (collection in ['transactions', 'observations'] ? isLedgerMember(ledgerId) : isLedgerOwner(ledgerId))
         && request.resource.data.ledgerId == ledgerId
         && isSyncWrite(recordId)
         && (!needsPro || hasProInLedger(ledgerId) || onlyMovesReceipt(ledgerId, request.resource.data));
@@ -418,6 +418,18 @@ service cloud.firestore {
         && value.concat([""]).join("/").matches("((\\d{2,4})/)*") && value.hasOnly(value.join("/").split("/").concat([""]));
     }
 
+    function isValidWalletsCreditLimitsItem(value) {
+      return value.keys().hasOnly("amountMinor startAt".split(" "))
+        && value.amountMinor is int && value.amountMinor >= 0 && value.amountMinor <= 99999999999999
+        && value.startAt is int && value.startAt >= 0 && value.startAt <= 253370764800000;
+    }
+
+    function isValidWalletsCreditLimits(value) {
+      return value is list && value.size() <= 40
+        && (value.size() <= 0 || isValidWalletsCreditLimitsItem(value[0]))
+        && (value.size() <= 1 || isValidWalletsCreditLimitsItem(value[1]));
+    }
+
     function isValidWalletsUnitHistoryItem(value) {
       return value.keys().hasOnly("units endedAt".split(" "))
         && value.units.matches("^\\d{1,15}(\\.\\d{1,24})?$")
@@ -431,7 +443,7 @@ service cloud.firestore {
     }
 
     function isValidWallets(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId name type currency openingBalanceMinor openingBalanceAt senderPatterns last4 archived country institutionId units unitHistory karat syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId name type currency openingBalanceMinor openingBalanceAt senderPatterns last4 archived country institutionId cardKind creditLimits units unitHistory karat syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -442,13 +454,15 @@ service cloud.firestore {
         && value.name.matches("(?s:.){1,120}")
         && value.type.matches("cash|bank|card|mobile|gold|silver|shares|fund")
         && value.currency.matches("^[A-Z]{3}$")
-        && value.openingBalanceMinor is int && value.openingBalanceMinor >= -99999999999999 && value.openingBalanceMinor <= 99999999999999
+        && ("openingBalanceMinor" in value ? value.openingBalanceMinor is int && value.openingBalanceMinor >= -99999999999999 && value.openingBalanceMinor <= 99999999999999 : true)
         && value.openingBalanceAt is int && value.openingBalanceAt >= 0 && value.openingBalanceAt <= 253370764800000
         && isValidWalletsSenderPatterns(value.senderPatterns)
         && isValidWalletsLast4(value.last4)
         && value.archived is bool
         && ("country" in value ? value.country.matches("^[A-Z]{2}$") : true)
         && ("institutionId" in value ? value.institutionId.matches("^[^/]{1,200}$") : true)
+        && value.get("cardKind", "credit").matches("credit|prepaid")
+        && ("creditLimits" in value ? isValidWalletsCreditLimits(value.creditLimits) : true)
         && ("units" in value ? value.units.matches("^\\d{1,15}(\\.\\d{1,24})?$") : true)
         && ("unitHistory" in value ? isValidWalletsUnitHistory(value.unitHistory) : true)
         && ("karat" in value ? value.karat is int && value.karat >= 1 && value.karat <= 24 : true);
@@ -458,6 +472,27 @@ service cloud.firestore {
       allow read: if isLedgerMember(ledgerId);
       allow create, update: if canWriteLedgerRecord(ledgerId, 'wallets', recordId, false)
         && isValidWallets(request.resource.data);
+    }
+
+    function isValidObservations(value) {
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId walletId kind amountMinor observedAt syncedAt".split(" "))
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
+        && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
+        && value.ledgerId.matches("^[^/]{1,200}$")
+        && value.walletId.matches("^[^/]{1,200}$")
+        && value.kind.matches("user|statement")
+        && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
+        && value.observedAt is int && value.observedAt >= 0 && value.observedAt <= 253370764800000;
+    }
+
+    match /ledgers/{ledgerId}/observations/{recordId} {
+      allow read: if isLedgerMember(ledgerId);
+      allow create, update: if canWriteLedgerRecord(ledgerId, 'observations', recordId, false)
+        && isValidObservations(request.resource.data);
     }
 
     function isValidTransactionsSplits(value) {

@@ -5,10 +5,10 @@ function canWriteUserRecord(userId, recordId, requiresPro) {
   return isUser(userId) && isSyncWrite(recordId) && (!needsPro || hasPro(userId));
 }
 
-// Members write transactions, and the owner writes every collection.
+// Members write transactions and observations, and the owner writes every collection.
 function canWriteLedgerRecord(ledgerId, collection, recordId, requiresPro) {
   let needsPro = (requiresPro && resource == null) || addsProFeature(collection);
-  return (collection == 'transactions' ? isLedgerMember(ledgerId) : isLedgerOwner(ledgerId))
+  return (collection in ['transactions', 'observations'] ? isLedgerMember(ledgerId) : isLedgerOwner(ledgerId))
     && request.resource.data.ledgerId == ledgerId
     && isSyncWrite(recordId)
     && (!needsPro || hasProInLedger(ledgerId) || onlyMovesReceipt(ledgerId, request.resource.data));

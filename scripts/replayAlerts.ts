@@ -46,7 +46,7 @@ transformJsonLines(sequenceSchema, (sequence) => {
   return {
     ...formatTotals(data),
     balances: Object.fromEntries(
-      data.wallets.map((wallet) => [wallet.name, formatDecimal(getWalletBalance(data, wallet), wallet.currency)]),
+      data.wallets.map((wallet) => [wallet.name, formatDecimal(getWalletBalance(data, wallet) ?? 0, wallet.currency)]),
     ),
   };
 });

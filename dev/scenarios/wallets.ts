@@ -92,9 +92,9 @@ export const scenarios: Scenario[] = [
   { name: 'gold', route: getDetailRoute(WALLET_IDS.gold) },
   { name: 'foreignCash', route: getDetailRoute(WALLET_IDS.dollars) },
   {
-    name: 'adjustBalance',
+    name: 'correctBalance',
     route: getDetailRoute(WALLET_IDS.card),
-    runSteps: ({ pressText, t }) => pressText(t('wallets.detail.adjust')),
+    runSteps: ({ pressText, t }) => pressText(t('wallets.correct.title')),
   },
   {
     name: 'archiveWithBalance',

@@ -1,6 +1,7 @@
 import { addDays, countDaysBetween, getLocalDate, getPeriod } from '@safi/core/calendar';
-import { checkBalance, getQuotaUsage, listWaitingCaptures } from '@safi/core/capture';
+import { getQuotaUsage, listWaitingCaptures } from '@safi/core/capture';
 import { getRangeTotals, getTransactionsInRange, getWalletBalance } from '@safi/core/ledger';
+import { getBalanceStatus } from '@safi/core/wallets';
 
 import { buildSeedAccount, buildSeedRecords } from './buildSeedRecords';
 import { WALLET_IDS } from './data/wallets';
@@ -48,7 +49,7 @@ describe.each([
   });
 
   test('overdraws no wallet but the credit card', () => {
-    expect(data.wallets.filter((wallet) => wallet.type !== 'card' && getWalletBalance(data, wallet) < 0)).toEqual([]);
+    expect(data.wallets.filter((wallet) => wallet.type !== 'card' && getWalletBalance(data, wallet)! < 0)).toEqual([]);
   });
 
   test('leaves three texts pending', () => {
@@ -60,7 +61,7 @@ describe.each([
   });
 
   test.each([WALLET_IDS.bank, WALLET_IDS.mobile])('states the balance of %s in its texts', (walletId) => {
-    expect(checkBalance(data, getSeedWallet(data, walletId))?.status).toBe('matches');
+    expect(getBalanceStatus(data, getSeedWallet(data, walletId), now).matchesBank).toBe(true);
   });
 
   test("posts yesterday's texts as a double charge, a linked refund and one top-up", () => {

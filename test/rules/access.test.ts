@@ -11,7 +11,8 @@ function getExpectedAccess(name: CollectionName) {
   const members = ['owner', 'member'];
   if (name === 'ledgers') return { get: members, list: [], create: [], update: owner };
   if (name === 'users') return { get: owner, list: [], create: owner, update: owner };
-  if (name === 'transactions') return { get: members, list: members, create: members, update: owner };
+  if (name === 'transactions' || name === 'observations')
+    return { get: members, list: members, create: members, update: owner };
   if (scope === 'server') return { get: owner, list: [], create: [], update: [] };
   if (scope === 'user') return { get: owner, list: owner, create: owner, update: owner };
   return { get: members, list: members, create: owner, update: owner };

@@ -69,7 +69,8 @@ export function seedReceivedTexts(context: SeedContext): RecordChange[] {
     const wallet = getSeedWallet(context.data, walletId);
     const appliedAlerts = alerts.filter((alert) => alert.walletId === walletId && alert.receivedAt <= receivedAt);
     const balanceMinor =
-      getWalletBalance(context.data, wallet, receivedAt) + sumBy(appliedAlerts, (alert) => alert.balanceChangeMinor);
+      (getWalletBalance(context.data, wallet, receivedAt) ?? 0) +
+      sumBy(appliedAlerts, (alert) => alert.balanceChangeMinor);
     return planSeedCapture(
       wallet.senderPatterns[0] ?? '',
       `${text} Your balance is ${formatPounds(balanceMinor)}.`,

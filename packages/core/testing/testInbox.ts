@@ -29,7 +29,7 @@ export interface TestInbox extends Pick<MemoryAccount, 'getData' | 'getRecords'>
   commitPlan: (plan: (data: AccountData, now: Instant) => RecordChange[], now?: Instant) => RecordChange[];
   /** Files the alerts one at a time, and returns their statuses. */
   receiveAlerts: (alerts: readonly Alert[], options?: IngestOptions) => AlertOutcome['status'][];
-  /** `spent`, `income` and each wallet's balance by id, in pounds. Zeros are left out. */
+  /** `spent`, `income` and each wallet's balance by id, in pounds. Zeros and unknown balances are left out. */
   getTotals: () => Record<string, number>;
   /** Newest first. */
   listTransactions: () => Transaction[];
@@ -72,7 +72,7 @@ export function createTestInbox({ autoPost = true, isPro = true, ...records }: T
   function getTotals(): Record<string, number> {
     const data = getData();
     const { spentMinor, incomeMinor } = calculateTotals(listTransactions(), data.ledger.currency);
-    const balances = data.wallets.map((wallet) => [wallet.id, getWalletBalance(data, wallet)] as const);
+    const balances = data.wallets.map((wallet) => [wallet.id, getWalletBalance(data, wallet) ?? 0] as const);
     const entries = [['spent', spentMinor] as const, ['income', incomeMinor] as const, ...balances];
     return Object.fromEntries(entries.filter(([, minor]) => minor !== 0).map(([name, minor]) => [name, minor / 100]));
   }

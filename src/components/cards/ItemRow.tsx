@@ -23,6 +23,8 @@ export interface ItemRowProps extends Partial<Omit<TouchableProps, 'children' | 
   hasFullTitle?: boolean;
   /** A string, or strings and `Span` elements. */
   subtitle?: ReactNode;
+  /** Colours the subtitle and puts a small icon before it. */
+  subtitleStatus?: { icon: LucideIcon; color: ColorRole };
   /** Drawn in an `IconCircle` of `tint`. Use `leading` for anything else. */
   icon?: LucideIcon;
   tint?: Tint;
@@ -47,6 +49,7 @@ export function ItemRow({
   titleColor,
   hasFullTitle,
   subtitle,
+  subtitleStatus,
   icon,
   tint,
   leading,
@@ -91,7 +94,16 @@ export function ItemRow({
             >
               {title}
             </Text>
-            {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
+            {subtitleStatus ? (
+              <View className="flex-row items-center gap-1">
+                <Icon icon={subtitleStatus.icon} size={13} color={subtitleStatus.color} />
+                <Text variant="caption" color={subtitleStatus.color} className="shrink">
+                  {subtitle}
+                </Text>
+              </View>
+            ) : (
+              Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>
+            )}
           </View>
           {value !== undefined && (
             <Text

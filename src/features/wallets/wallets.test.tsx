@@ -8,7 +8,6 @@ import {
 } from '@safi/core/testing';
 import { screen } from '@testing-library/react-native';
 
-import { buildBankTextRecords } from '~/dev/fixtures/bankTextRecords';
 import { renderApp } from '~/test/components/renderApp';
 import { fillField, pressControl } from '~/test/components/userActions';
 
@@ -116,33 +115,11 @@ describe('Wallet form', () => {
 });
 
 describe('Wallet detail', () => {
-  test('adds the missing expense with one tap', async () => {
-    const { t, getServerData } = await renderDetail(buildBankTextRecords('4,550.00'));
-
-    await pressControl(t('wallets.check.addExpense'));
-
-    expect(screen.getByText(t('wallets.check.matches'))).toBeOnTheScreen();
-    expect((await getServerData()).transactions[0]?.records).toContainEqual(
-      expect.objectContaining({ type: 'expense', amountMinor: 250_00 }),
-    );
-  });
-
-  test('stops offering the missing expense after a manual adjustment', async () => {
-    const { t } = await renderDetail(buildBankTextRecords('4,550.00'));
-
-    await pressControl(t('wallets.detail.adjust'));
-    await fillField(t('wallets.adjust.actual'), '4500');
-    await pressControl(t('common.actions.save'));
-
-    expect(screen.getByText(t('wallets.check.matches'))).toBeOnTheScreen();
-    expect(screen.getByLabelText('4,500.00 EGP')).toBeOnTheScreen();
-  });
-
-  test('adjusts a credit card by the amount owed', async () => {
+  test('corrects a credit card by the amount owed', async () => {
     const card = buildTestWallet({ type: 'card', openingBalanceMinor: -100_00 });
     const { t, getServerData } = await renderDetail({ wallets: [card] });
 
-    await pressControl(t('wallets.detail.adjust'));
+    await pressControl(t('wallets.correct.title'));
     await fillField(t('wallets.form.owed'), '340');
     await pressControl(t('common.actions.save'));
 

@@ -9,8 +9,6 @@ export { bankPatternSchema, type BankPattern } from './alerts/patterns/bankPatte
 export type { AlertToken } from './alerts/tokens/token';
 export { tokenizeAlert } from './alerts/tokens/tokenizeAlert';
 export { listFinancialKeywords, listOneTimeCodeKeywords } from './alerts/vocabulary/keywords';
-export { checkBalance, type BalanceCheck } from './balanceCheck/checkBalance';
-export { planBalanceFix, type BalanceFix } from './balanceCheck/planBalanceFix';
 export { isAutomaticArrival, isMatchedCapture, isWaitingCapture } from './captureFields';
 export { buildAlertContext, createCapture, deriveCaptureId } from './intake/createCapture';
 export { planAutoPost, planIngestAlerts, type AlertOutcome, type IngestOptions } from './intake/planIngestAlerts';

@@ -1,110 +1,104 @@
 import type { Instant } from '@safi/core/calendar';
+import { scaleAmount } from '@safi/core/money';
 import { sumBy } from '@safi/core/primitives';
 import {
   memoizeByPartition,
-  type AccountData,
   type Draft,
-  type MonthPartition,
+  type MonthPartitions,
   type Transaction,
   type Wallet,
 } from '@safi/core/records';
 
+import { getBalanceChange, listWalletTransactions, sumBalanceChanges } from './balanceChanges';
+import type { BankText } from './observations/bankText';
+import { getUnpaidPrincipal, includesFullDebit, listConvertedPurchases } from './observations/conversions';
+import { findObservation } from './observations/listObservations';
+import type { Observation } from './observations/observation';
+import {
+  getMonthTexts,
+  indexByTransaction,
+  listTextPartitions,
+  MAX_TEXT_DISTANCE_MS,
+  type BalanceData,
+} from './observations/walletTexts';
 import { getWalletAmount } from './spending';
 
-/** Returns the signed change of one wallet's balance, fee included, in that wallet's currency. */
-export function getBalanceChange(transaction: Draft<Transaction>, walletId: string): number {
-  const sign = transaction.direction === 'credit' ? 1 : -1;
-  let changeMinor = 0;
-  if (transaction.walletId === walletId) {
-    // The payments of an installment plan debit the wallet, and the purchase does not.
-    const amountMinor = transaction.installmentPlanId === undefined ? (getWalletAmount(transaction) ?? 0) : 0;
-    changeMinor += sign * amountMinor - (transaction.feeMinor ?? 0);
-  }
-  if (transaction.counterpartWalletId === walletId) changeMinor -= sign * (transaction.counterpartAmountMinor ?? 0);
-  return changeMinor;
-}
-
-const getChangesByWallet = memoizeByPartition(({ records }: MonthPartition<Transaction>) => {
-  const changesByWallet = new Map<string, number>();
-  function addChange(transaction: Transaction, walletId: string): void {
-    changesByWallet.set(walletId, (changesByWallet.get(walletId) ?? 0) + getBalanceChange(transaction, walletId));
-  }
-  for (const transaction of records) {
-    const { walletId, counterpartWalletId } = transaction;
-    addChange(transaction, walletId);
-    if (counterpartWalletId !== undefined && counterpartWalletId !== walletId)
-      addChange(transaction, counterpartWalletId);
-  }
-  return changesByWallet;
-});
-
-/** Sums the changes with `startAt <= occurredAt < endAt`. */
-function sumChanges(
-  partition: MonthPartition<Transaction>,
-  walletId: string,
-  startAt: Instant,
-  endAt: Instant,
-): number {
-  const newest = partition.records[0];
-  const oldest = partition.records.at(-1);
-  if (!newest || !oldest || newest.occurredAt < startAt || oldest.occurredAt >= endAt) return 0;
-  if (oldest.occurredAt >= startAt && newest.occurredAt < endAt)
-    return getChangesByWallet(partition).get(walletId) ?? 0;
-  const transactions = partition.records.filter(({ occurredAt }) => occurredAt >= startAt && occurredAt < endAt);
-  return sumBy(transactions, (transaction) => getBalanceChange(transaction, walletId));
-}
-
-const listInstallmentTransactions = memoizeByPartition(({ records }: MonthPartition<Transaction>) =>
-  records.filter(({ installmentPlanId, link }) => installmentPlanId !== undefined || link?.kind === 'installment'),
+/** Lists the changes whose text in the wallet has another time than their transaction, such as a transfer's arrival. */
+const createRetimedChangeReader = memoizeByPartition((transactions: MonthPartitions<Transaction>, walletId: string) =>
+  memoizeByPartition((texts: readonly BankText[]) => {
+    const textByTransactionId = indexByTransaction(texts);
+    const startAt = (texts[0]?.occurredAt ?? Infinity) - MAX_TEXT_DISTANCE_MS;
+    const endAt = (texts.at(-1)?.occurredAt ?? -Infinity) + MAX_TEXT_DISTANCE_MS;
+    return listWalletTransactions({ transactions }, walletId, { startAt, endAt }).flatMap((transaction) => {
+      const recordedAt = transaction.occurredAt;
+      const statedAt = textByTransactionId.get(transaction.id)?.occurredAt ?? recordedAt;
+      if (statedAt === recordedAt) return [];
+      return { recordedAt, statedAt, changeMinor: getBalanceChange(transaction, walletId) };
+    });
+  }),
 );
 
-/** Returns the converted purchases and installment payments of `wallet` from before its opening balance. */
-function listEarlierInstallmentTransactions(
-  data: Pick<AccountData, 'transactions'>,
-  wallet: Draft<Wallet>,
-): Transaction[] {
-  return data.transactions
-    .filter(({ records }) => (records.at(-1)?.occurredAt ?? Infinity) < wallet.openingBalanceAt)
-    .flatMap((partition) => listInstallmentTransactions(partition))
-    .filter(({ walletId, occurredAt }) => walletId === wallet.id && occurredAt < wallet.openingBalanceAt);
+/** Returns what the sum of the changes up to `instant` gains when each takes the time of its text in the wallet. */
+function getRetimingOffset(data: BalanceData, wallet: Draft<Wallet>, instant: Instant): number {
+  const listRetimedChanges = createRetimedChangeReader(data.transactions, wallet.id);
+  const changes = listTextPartitions(data, wallet, instant - MAX_TEXT_DISTANCE_MS)
+    .filter(({ records }) => (records.at(-1)?.receivedAt ?? 0) <= instant + MAX_TEXT_DISTANCE_MS)
+    .flatMap((partition) => listRetimedChanges(getMonthTexts(data, wallet, partition)));
+  return sumBy(
+    changes,
+    ({ recordedAt, statedAt, changeMinor }) =>
+      (statedAt <= instant ? changeMinor : 0) - (recordedAt <= instant ? changeMinor : 0),
+  );
 }
 
-function subtractPayments(purchase: Transaction, transactions: readonly Transaction[]): number {
-  const payments = transactions.filter(({ link }) => link?.id === purchase.installmentPlanId);
-  return (getWalletAmount(purchase) ?? 0) - sumBy(payments, (payment) => getWalletAmount(payment) ?? 0);
-}
-
-/** Returns the amount of a converted `purchase`, less its payments from before the opening balance of `wallet`. */
-export function getDeferredAmount(
-  data: Pick<AccountData, 'transactions'>,
+/** A converted purchase that the bank debited in full moves the wallet once, so its payments do not move it again. */
+function getConversionOffset(
+  data: BalanceData,
   wallet: Draft<Wallet>,
-  purchase: Transaction,
+  observation: Observation,
+  instant: Instant,
 ): number {
-  return subtractPayments(purchase, listEarlierInstallmentTransactions(data, wallet));
+  return sumBy(listConvertedPurchases(data, wallet.id), (purchase) => {
+    const paidMinor =
+      getUnpaidPrincipal(data, purchase, observation.observedAt) - getUnpaidPrincipal(data, purchase, instant);
+    if (paidMinor === 0 || !includesFullDebit(data, wallet, observation, purchase)) return 0;
+    return scaleAmount(paidMinor, getWalletAmount(purchase) ?? 0, purchase.amountMinor);
+  });
 }
 
-/** The stated opening balance includes the debit of every earlier purchase, also of one that is now paid in installments. */
-function getOpeningBalance(data: Pick<AccountData, 'transactions'>, wallet: Draft<Wallet>): number {
-  const transactions = listEarlierInstallmentTransactions(data, wallet);
-  const purchases = transactions.filter(({ installmentPlanId }) => installmentPlanId !== undefined);
-  return wallet.openingBalanceMinor + sumBy(purchases, (purchase) => subtractPayments(purchase, transactions));
-}
-
-/** Returns the balance in the wallet's currency, after every transaction up to and including `instant`. */
+/**
+ * Returns the balance in the wallet's currency after every transaction up to and including `instant`: its nearest
+ * observation and the transactions in between. Undefined when the wallet has no observation.
+ */
 export function getWalletBalance(
-  data: Pick<AccountData, 'transactions'>,
+  data: BalanceData,
   wallet: Draft<Wallet>,
   instant: Instant = Infinity,
+): number | undefined {
+  const observation = findObservation(data, wallet, instant);
+  if (!observation) return undefined;
+  const { amountMinor, observedAt } = observation;
+  const changeMinor =
+    instant < observedAt
+      ? -sumBalanceChanges(data, wallet.id, { startAt: instant, endAt: observedAt })
+      : sumBalanceChanges(data, wallet.id, { startAt: observedAt, endAt: instant });
+  const retimingMinor = getRetimingOffset(data, wallet, instant) - getRetimingOffset(data, wallet, observedAt);
+  return amountMinor + changeMinor + retimingMinor + getConversionOffset(data, wallet, observation, instant);
+}
+
+/** Returns the unpaid part of a converted `purchase` that its wallet's balance already includes, in its own currency. */
+export function getDebitedPrincipal(
+  data: BalanceData,
+  wallet: Draft<Wallet>,
+  purchase: Transaction,
+  instant: Instant,
 ): number {
-  const { id, openingBalanceAt } = wallet;
-  const openingBalanceMinor = getOpeningBalance(data, wallet);
-  const endAt = instant + 1;
-  if (endAt < openingBalanceAt) {
-    return (
-      openingBalanceMinor - sumBy(data.transactions, (partition) => sumChanges(partition, id, endAt, openingBalanceAt))
-    );
-  }
-  return (
-    openingBalanceMinor + sumBy(data.transactions, (partition) => sumChanges(partition, id, openingBalanceAt, endAt))
-  );
+  const observation = findObservation(data, wallet, instant);
+  const isDebited = observation !== undefined && includesFullDebit(data, wallet, observation, purchase);
+  return isDebited ? getUnpaidPrincipal(data, purchase, instant) : 0;
+}
+
+/** True when the wallet's latest observation already covers `instant`, so a movement then leaves today's balance alone. */
+export function isCoveredByObservation(data: BalanceData, wallet: Draft<Wallet>, instant: Instant): boolean {
+  return instant <= (findObservation(data, wallet)?.observedAt ?? -Infinity);
 }

@@ -1,5 +1,12 @@
-export { getBalanceChange, getDeferredAmount, getWalletBalance } from './balances';
+export { getBalanceChange, isFiledGap, listWalletTransactions, sumBalanceChanges } from './balanceChanges';
+export { getDebitedPrincipal, getWalletBalance } from './balances';
 export { buildTransaction, type TransactionInput } from './buildTransaction';
+export { findStatedAvailableCredit, getCreditLimit, isCreditWallet } from './observations/credit';
+export { GAP_CANCELLATION_MS, listDifferences, type Gap } from './observations/differences';
+export { listGaps } from './observations/gaps';
+export { findObservation, listRecordedObservations } from './observations/listObservations';
+export type { Observation } from './observations/observation';
+export { planObservation, setCreditLimit } from './observations/planObservation';
 export { planActiveDay } from './planActiveDay';
 export { planNewAccount, type NewAccount } from './planNewAccount';
 export { convertOnDate, findPrice, getPairKey, listPrices, planRate, type DatedPrice, type RatePair } from './rates';

@@ -9,6 +9,7 @@ import { installmentPlanSchema } from './schemas/installmentPlan';
 import { intakeStatusSchema } from './schemas/intakeStatus';
 import { matchAnswerSchema, merchantRuleSchema, normalMerchantSchema, senderFormatSchema } from './schemas/learning';
 import { ledgerSchema } from './schemas/ledger';
+import { observationSchema } from './schemas/observation';
 import { circleSchema, debtSchema, goalSchema, planEntrySchema } from './schemas/plans';
 import { activeDaySchema, profileSchema } from './schemas/profile';
 import { recurringRuleSchema, subscriptionDismissalSchema } from './schemas/recurring';
@@ -48,6 +49,7 @@ export const COLLECTIONS = {
   activeDays: { schema: activeDaySchema, scope: 'user' },
 
   wallets: { schema: walletSchema, scope: 'ledger' },
+  observations: { schema: observationSchema, scope: 'ledger' },
   transactions: { schema: transactionSchema, scope: 'ledger' },
   categories: { schema: categorySchema, scope: 'ledger' },
   budgets: { schema: budgetSchema, scope: 'ledger' },

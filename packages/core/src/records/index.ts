@@ -66,6 +66,7 @@ export { MAX_PAYMENT_COUNT, MIN_PAYMENT_COUNT, type InstallmentPlan } from './sc
 export { intakeStatusSchema, type IntakeStatus } from './schemas/intakeStatus';
 export type { MatchAnswer, MerchantRule, SenderFormat } from './schemas/learning';
 export { ledgerSchema, MAX_MEMBER_COUNT, MAX_MEMBER_NAME_COUNT, type Ledger } from './schemas/ledger';
+export type { ObservationRecord } from './schemas/observation';
 export { parsedAlertSchema, type AlertField, type AlertNotice, type ParsedAlert } from './schemas/parsedAlert';
 export {
   debtSchema,
@@ -105,6 +106,7 @@ export {
 } from './schemas/transaction';
 export { tripSchema, type Trip } from './schemas/trip';
 export {
+  MAX_CREDIT_LIMIT_COUNT,
   MAX_UNIT_HISTORY_LENGTH,
   MAX_WALLET_IDENTIFIER_COUNT,
   rateSchema,

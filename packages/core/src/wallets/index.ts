@@ -1,3 +1,6 @@
+export { getBalanceStatus, type BalanceStatus, type CreditStatus } from './balances/balanceStatus';
+export { planCorrectBalance, planCreditLimit } from './balances/planCorrectBalance';
+export { planFileGap, type GapFiling } from './balances/planFileGap';
 export { getDebtTotals } from './netWorth/debtTotals';
 export {
   countsProHoldings,
@@ -7,7 +10,7 @@ export {
   type NetWorthTrend,
 } from './netWorth/netWorth';
 export { isProWallet } from './netWorth/walletParts';
-export { planAdjustBalance } from './planAdjustBalance';
+export { isUsedByOtherMember, listMergeTargets, planMergeWallets } from './planMergeWallets';
 export { planCloseWallet, planDeleteWallet, planSaveWallet, planSetArchived } from './planWallet';
 export { listMissingRates, type MissingRate } from './rates/missingRates';
 export { canChangeLedgerCurrency, planChangeLedgerCurrency } from './rates/planChangeLedgerCurrency';
@@ -22,7 +25,7 @@ export {
   PURE_GOLD_KARAT,
   type Valuation,
 } from './valuation';
-export { groupWallets, hasInstitution } from './walletGroups';
+export { groupWallets, hasInstitution, listUnknownWallets, listWalletSections } from './walletGroups';
 export { getRecentFlows, getWalletTrend, listRecentTransactions, type TrendPoint } from './walletHistory';
 export { createLexicon, includeCashWallet, listHintedWallets } from './walletNames';
 export { getWalletRestriction, type WalletRestriction } from './walletRestriction';

@@ -8,7 +8,7 @@ import {
   type Wallet,
 } from '@safi/core/records';
 
-import { planAdjustBalance } from './planAdjustBalance';
+import { planCorrectBalance } from './balances/planCorrectBalance';
 import { getWalletRestriction } from './walletRestriction';
 
 function assertUnrestricted(data: AccountData, walletId: string): void {
@@ -32,14 +32,10 @@ export function planSetArchived(data: AccountData, walletId: string, archived: b
 }
 
 /** Archives the wallet and sets its balance or units to zero from `now`, which leaves past net worth unchanged. */
-export function planCloseWallet(
-  data: AccountData,
-  ids: { walletId: string; transactionId: string },
-  now: Instant,
-): RecordChange[] {
-  const wallet = findWallet(data, ids.walletId);
+export function planCloseWallet(data: AccountData, walletId: string, now: Instant): RecordChange[] {
+  const wallet = findWallet(data, walletId);
   if (wallet && isAssetWallet(wallet)) return planSaveWallet(data, { ...wallet, units: '0', archived: true }, now);
-  return [...planAdjustBalance(data, { ...ids, balanceMinor: 0 }, now), ...planSetArchived(data, ids.walletId, true)];
+  return [...planCorrectBalance(data, { walletId, balanceMinor: 0 }, now), ...planSetArchived(data, walletId, true)];
 }
 
 /** Throws for a restricted wallet. */

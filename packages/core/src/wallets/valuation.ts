@@ -13,11 +13,12 @@ export interface Cutoff {
 }
 
 export interface Valuation {
-  /** In the holding's own currency. Undefined for an asset without a price. */
+  /** In the holding's own currency. Undefined for an asset without a price, and for an unknown balance. */
   amountMinor?: number;
-  /** In the ledger's currency. Undefined exactly when `missingRate` is set. */
+  /** In the ledger's currency. Undefined without `amountMinor`, and when `missingRate` is set. */
   ledgerMinor?: number;
   missingRate?: RatePair;
+  isBalanceUnknown?: boolean;
   exchangeRate?: DatedPrice;
   unitPrice?: DatedPrice;
 }
@@ -80,5 +81,6 @@ function getAssetValuation(data: AccountData, wallet: Draft<Wallet>, { date, ins
 export function getWalletValuation(data: AccountData, wallet: Draft<Wallet>, cutoff: Cutoff): Valuation {
   if (isAssetWallet(wallet)) return getAssetValuation(data, wallet, cutoff);
   const amountMinor = getWalletBalance(data, wallet, cutoff.instant);
+  if (amountMinor === undefined) return { isBalanceUnknown: true };
   return getMoneyValuation(data, { amountMinor, currency: wallet.currency }, cutoff.date);
 }

@@ -10,38 +10,12 @@ import {
 } from '@safi/core/testing';
 
 import { getNetWorth } from './netWorth/netWorth';
-import { planAdjustBalance } from './planAdjustBalance';
 import { planCloseWallet, planDeleteWallet, planSaveWallet } from './planWallet';
 import { getRecentFlows, getWalletTrend } from './walletHistory';
 import { getWalletRestriction } from './walletRestriction';
 
 const TODAY = '2027-01-15';
 const bank = buildTestWallet({ openingBalanceMinor: 1_000_00 });
-const ids = { walletId: 'bank', transactionId: 'adjustment' };
-
-describe('planAdjustBalance', () => {
-  test.each([1_250_00, 0, -40_00])('brings the balance to %i', (balanceMinor) => {
-    const account = createTestAccount({ wallets: [bank], transactions: [buildTestTransaction()] });
-
-    account.commitChanges(planAdjustBalance(account.getData(), { ...ids, balanceMinor }, TEST_NOW), TEST_NOW);
-
-    expect(getWalletBalance(account.getData(), bank)).toBe(balanceMinor);
-  });
-
-  test('adds no spending', () => {
-    const account = createTestAccount({ wallets: [bank] });
-
-    account.commitChanges(planAdjustBalance(account.getData(), { ...ids, balanceMinor: 0 }, TEST_NOW), TEST_NOW);
-
-    expect(getRangeTotals(account.getData(), { startDate: TODAY, endDate: TODAY }).spentMinor).toBe(0);
-  });
-
-  test('changes nothing when the balance is already right', () => {
-    expect(planAdjustBalance(buildTestData({ wallets: [bank] }), { ...ids, balanceMinor: 1_000_00 }, TEST_NOW)).toEqual(
-      [],
-    );
-  });
-});
 
 describe('past net worth', () => {
   const silver = buildTestWallet({ id: 'coins', type: 'silver', units: '100' });
@@ -50,7 +24,7 @@ describe('past net worth', () => {
   test.each([bank, silver])('is unchanged by closing a $type wallet', (wallet) => {
     const account = createTestAccount({ ...records, wallets: [wallet] });
 
-    account.commitChanges(planCloseWallet(account.getData(), { ...ids, walletId: wallet.id }, TEST_NOW), TEST_NOW);
+    account.commitChanges(planCloseWallet(account.getData(), wallet.id, TEST_NOW), TEST_NOW);
 
     expect(getNetWorth(account.getData(), TEST_NOW, '2027-01-14').totalMinor).toBe(1_000_00);
     expect(getNetWorth(account.getData(), TEST_NOW).totalMinor).toBe(0);

@@ -1,22 +1,20 @@
+import { isAssetWallet } from '@safi/core/ledger';
 import type { Wallet } from '@safi/core/records';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AmountText, GradientCard, Icon, Text, WALLET_ICONS } from '@/components';
-import { joinClasses } from '@/components/joinClasses';
 import { useFormatter, useTranslation } from '@/i18n';
 import type { Tint } from '@/theme';
 
 export interface WalletCardFaceProps extends Pick<Wallet, 'name' | 'type' | 'currency'> {
-  /** Undefined for an asset without a price. A card's negative balance is shown as money owed. */
+  /** Undefined when unknown, or for an asset without a price. A card's negative balance is shown as money owed. */
   balanceMinor: number | undefined;
   last4?: string;
   /** The bottom line. Default: the wallet's type. */
   status?: { icon: LucideIcon; label: string };
   tint?: Tint;
-  className?: string;
-  onPress?: () => void;
 }
 
 export function WalletCardFace({
@@ -27,8 +25,6 @@ export function WalletCardFace({
   last4,
   status,
   tint,
-  className,
-  onPress,
 }: WalletCardFaceProps): ReactNode {
   const { t } = useTranslation();
   const { formatLast4 } = useFormatter();
@@ -36,11 +32,7 @@ export function WalletCardFace({
   const isOwed = type === 'card' && balanceMinor !== undefined && balanceMinor < 0;
 
   return (
-    <GradientCard
-      tint={tint ?? WALLET_ICONS[type].tint}
-      onPress={onPress}
-      className={joinClasses('min-h-[156px] justify-between gap-2', className)}
-    >
+    <GradientCard tint={tint ?? WALLET_ICONS[type].tint} className="min-h-[156px] justify-between gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="bodyStrong" color="onPrimary" className="shrink">
           {name.trim() || typeLabel}
@@ -59,7 +51,7 @@ export function WalletCardFace({
         )}
         {balanceMinor === undefined ? (
           <Text variant="heading" color="onPrimary">
-            {t('wallets.needsPrice')}
+            {t(isAssetWallet({ type }) ? 'wallets.needsPrice' : 'wallets.unknown.label')}
           </Text>
         ) : (
           <AmountText

@@ -4,16 +4,24 @@ import { listRecentTransactions } from '@safi/core/wallets';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AmountText, ItemRow, Text, useIsStacked, WALLET_ICONS } from '@/components';
+import { AmountText, ItemRow, ProgressBar, StatusPill, Text, useIsStacked, WALLET_ICONS } from '@/components';
 import { getCurrencyIcon, useRateFormatter } from '@/features/transactions';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAccountData } from '@/storage';
+import { useBalanceCaption } from '../hooks/useBalanceCaption';
+import { useBalanceStatus } from '../hooks/useBalanceStatus';
 import { useFormatQuantity } from '../hooks/useFormatQuantity';
 import { useWalletValuation } from '../hooks/useWalletValuation';
 
+interface WalletRowProps {
+  wallet: Wallet;
+  /** The section's header already says that the amount is owed. */
+  isUnderOwedHeader?: boolean;
+}
+
 /** A wallet of the active ledger with its balance, for a `RowGroup`. Opens the wallet. */
-export function WalletRow({ wallet }: { wallet: Wallet }): ReactNode {
+export function WalletRow({ wallet, isUnderOwedHeader }: WalletRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatDetails, formatLast4, formatMoney } = useFormatter();
   const { formatRate } = useRateFormatter();
@@ -21,12 +29,16 @@ export function WalletRow({ wallet }: { wallet: Wallet }): ReactNode {
   const navigation = useAppNavigation();
   const data = useAccountData();
   const isStacked = useIsStacked();
-  const { amountMinor, ledgerMinor, exchangeRate, unitPrice, missingRate, isLocked } = useWalletValuation(wallet);
+  const { amountMinor, ledgerMinor, exchangeRate, unitPrice, missingRate, isBalanceUnknown, isLocked } =
+    useWalletValuation(wallet);
+  const status = useBalanceStatus(wallet);
+  const caption = useBalanceCaption(wallet, status);
+  const { usedRatio, needsLimit } = status.credit ?? {};
 
   const isForeign = wallet.currency !== data.ledger.currency;
   const isConverted = exchangeRate !== undefined && !isLocked;
   const shownMinor = isConverted ? ledgerMinor : amountMinor;
-  const isOwed = wallet.type === 'card' && shownMinor !== undefined && shownMinor < 0;
+  const isOwed = (wallet.type === 'card' || isUnderOwedHeader) && shownMinor !== undefined && shownMinor < 0;
 
   function getSubtitle(): string {
     if (isAssetWallet(wallet))
@@ -39,6 +51,7 @@ export function WalletRow({ wallet }: { wallet: Wallet }): ReactNode {
         amount: formatMoney(amountMinor, wallet.currency, { sign: 'never' }),
         rate: formatRate(exchangeRate.price),
       });
+    if (caption) return caption.label;
     if (wallet.type !== 'cash')
       return formatDetails(t(`common.walletTypes.${wallet.type}`), wallet.last4[0] && formatLast4(wallet.last4[0]));
     const [latest] = listRecentTransactions(data, wallet.id, 1);
@@ -53,15 +66,20 @@ export function WalletRow({ wallet }: { wallet: Wallet }): ReactNode {
   }
 
   const warning = getWarning();
+  const hasLimitBar = isUnderOwedHeader && usedRatio !== undefined && !caption?.color;
   return (
     <ItemRow
       {...(isForeign && wallet.type === 'cash' ? getCurrencyIcon(wallet.currency) : WALLET_ICONS[wallet.type])}
       title={wallet.name}
-      subtitle={getSubtitle()}
+      subtitle={caption?.color ? caption.label : !hasLimitBar && getSubtitle()}
+      subtitleStatus={caption?.color && { icon: caption.icon, color: caption.color }}
       onPress={() => navigation.navigate('WalletDetail', { walletId: wallet.id })}
       trailing={
         <View className={isStacked ? 'items-start' : 'items-end'}>
-          {isOwed && <Text variant="caption">{t('wallets.youOwe')}</Text>}
+          {isBalanceUnknown && !wallet.archived && (
+            <StatusPill tint="blue" label={t(needsLimit ? 'wallets.unknown.addLimit' : 'wallets.unknown.addBalance')} />
+          )}
+          {isOwed && !isUnderOwedHeader && <Text variant="caption">{t('wallets.youOwe')}</Text>}
           {shownMinor !== undefined && (
             <AmountText
               amountMinor={shownMinor}
@@ -77,6 +95,13 @@ export function WalletRow({ wallet }: { wallet: Wallet }): ReactNode {
           )}
         </View>
       }
-    />
+    >
+      {hasLimitBar && (
+        <>
+          <ProgressBar ratio={usedRatio} tint="purple" accessibilityLabel={t('wallets.limit.title')} />
+          <Text variant="caption">{getSubtitle()}</Text>
+        </>
+      )}
+    </ItemRow>
   );
 }

@@ -21,7 +21,7 @@ export function OpeningBalanceFields({ control, openingBalanceAt }: OpeningBalan
     openingBalanceAt === undefined
       ? {
           label: t(isOwed ? 'wallets.form.owed' : 'wallets.form.balance'),
-          hint: isOwed ? t('wallets.form.owedHint') : undefined,
+          hint: type === 'cash' ? undefined : t(isOwed ? 'wallets.form.owedHint' : 'wallets.form.balanceHint'),
         }
       : {
           label: t(isOwed ? 'wallets.form.openingOwed' : 'wallets.form.openingBalance'),

@@ -8,23 +8,22 @@ import { isOwedBalance, type WalletFormOutput, type WalletFormValues } from './w
 
 const DEFAULT_KARAT = 21;
 
-/** Returns the fields that stand for the signed `balanceMinor` in a wallet of `type`. */
+/** Returns the fields that stand for the signed `balanceMinor` in a wallet of `type`. An unknown balance is blank. */
 export function getBalanceValues(
-  { type, currency }: Pick<Wallet, 'type' | 'currency'>,
-  balanceMinor: number,
+  { type, currency, cardKind }: Pick<Wallet, 'type' | 'currency' | 'cardKind'>,
+  balanceMinor: number | undefined,
 ): Pick<WalletFormValues, 'cardBalanceKind' | 'balance'> {
-  const typedMinor = type === 'card' ? Math.abs(balanceMinor) : balanceMinor;
-  return {
-    cardBalanceKind: balanceMinor > 0 ? 'held' : 'owed',
-    balance: typedMinor === 0 ? '' : formatDecimal(typedMinor, currency),
-  };
+  const isHeld = balanceMinor ? balanceMinor > 0 : cardKind === 'prepaid';
+  const cardBalanceKind = isHeld ? 'held' : 'owed';
+  if (balanceMinor === undefined) return { cardBalanceKind, balance: '' };
+  return { cardBalanceKind, balance: formatDecimal(type === 'card' ? Math.abs(balanceMinor) : balanceMinor, currency) };
 }
 
 /** Returns the values that edit `wallet`. For a new wallet, pass only its `currency` and `country`. */
 export function getWalletFormDefaults(
   wallet: Partial<Wallet> & { currency: string; country: string },
 ): WalletFormValues {
-  const { type = 'bank', currency, country, openingBalanceMinor = 0 } = wallet;
+  const { type = 'bank', currency, country, cardKind, openingBalanceMinor } = wallet;
   return {
     type,
     currency,
@@ -33,7 +32,7 @@ export function getWalletFormDefaults(
     institutionId: wallet.institutionId ?? '',
     last4: wallet.last4 ?? [],
     senderPatterns: wallet.senderPatterns ?? [],
-    ...getBalanceValues({ type, currency }, openingBalanceMinor),
+    ...getBalanceValues({ type, currency, cardKind }, openingBalanceMinor),
     units: wallet.units ?? '',
     karat: wallet.karat ?? DEFAULT_KARAT,
     price: '',
@@ -46,8 +45,9 @@ export function getSignedBalance(output: Pick<WalletFormOutput, 'type' | 'cardBa
   return isOwedBalance(output) ? -output.balance : output.balance;
 }
 
-/** Returns the signed balance for a live preview: 0 while the text is not an amount. */
-export function getPreviewBalance(values: WalletFormValues): number {
+/** Returns the signed balance for a live preview: undefined for a blank field, and 0 while the text is no amount. */
+export function getPreviewBalance(values: WalletFormValues): number | undefined {
+  if (values.balance.trim() === '' && values.type !== 'cash') return undefined;
   return getSignedBalance({ ...values, balance: parsePreviewAmount(values.balance, values.currency) });
 }
 
@@ -62,9 +62,10 @@ export function getPreviewAssetValue(values: WalletFormValues, knownPrice: strin
 /** Applies the form's output to `base`: an existing wallet, or the identity of a new one. */
 export function buildWallet(
   output: WalletFormOutput,
-  base: Pick<Wallet, 'id' | 'ledgerId' | 'openingBalanceAt'>,
+  base: Pick<Wallet, 'id' | 'ledgerId' | 'openingBalanceAt'> & Partial<Pick<Wallet, 'type' | 'creditLimits'>>,
 ): Draft<Wallet> {
   const { type, name, currency, last4, senderPatterns, units } = output;
+  const cardKind = isOwedBalance(output) ? 'credit' : 'prepaid';
   return {
     archived: false,
     ...base,
@@ -76,7 +77,10 @@ export function buildWallet(
     units,
     country: output.country || undefined,
     institutionId: (hasInstitution(type) && output.institutionId) || undefined,
-    openingBalanceMinor: getSignedBalance(output),
+    openingBalanceMinor: output.balance === undefined ? undefined : getSignedBalance(output),
+    cardKind: type === 'card' ? cardKind : undefined,
+    // A card's limit is no overdraft, and an overdraft no limit.
+    creditLimits: type === base.type ? base.creditLimits : undefined,
     karat: type === 'gold' ? output.karat : undefined,
   };
 }

@@ -1,4 +1,4 @@
-import { getWalletBalance } from '@safi/core/ledger';
+import { getWalletBalance, isCreditWallet } from '@safi/core/ledger';
 import type { Wallet } from '@safi/core/records';
 
 import type { Action } from '@/components';
@@ -10,7 +10,9 @@ import { useAccountData } from '@/storage';
 export function useTransferAction(wallet: Wallet): Omit<Action, 'icon'> {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isNegative = getWalletBalance(useAccountData(), wallet) < 0;
+  const data = useAccountData();
+  const balanceMinor = getWalletBalance(data, wallet);
+  const isNegative = balanceMinor === undefined ? isCreditWallet(data, wallet) : balanceMinor < 0;
   const side = isNegative ? { destinationWalletId: wallet.id } : { walletId: wallet.id };
   return {
     label: t(isNegative && wallet.type === 'card' ? 'wallets.detail.repay' : 'wallets.detail.transfer'),

@@ -1,12 +1,19 @@
 import type { Wallet } from '@safi/core/records';
-import { planAdjustBalance, planCloseWallet, planDeleteWallet, planSetArchived } from '@safi/core/wallets';
+import {
+  planCloseWallet,
+  planCorrectBalance,
+  planDeleteWallet,
+  planMergeWallets,
+  planSetArchived,
+} from '@safi/core/wallets';
 
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services/services';
 import { useUndoableCommit } from '@/shared';
 
 interface WalletActions {
-  adjustBalance: (balanceMinor: number) => Promise<void>;
+  correctBalance: (balanceMinor: number) => Promise<void>;
+  mergeWallet: (target: Wallet) => Promise<void>;
   archiveWallet: () => Promise<void>;
   /** Sets the wallet to zero and archives it. */
   closeWallet: () => Promise<void>;
@@ -17,23 +24,23 @@ interface WalletActions {
 /** Each action offers Undo. */
 export function useWalletActions({ id: walletId, name }: Wallet): WalletActions {
   const { t } = useTranslation();
-  const { clock, idGenerator } = useServices();
+  const { clock } = useServices();
   const commitWithUndo = useUndoableCommit();
   const archivedMessage = t('wallets.archive.done', { name });
 
   return {
-    adjustBalance: (balanceMinor) =>
+    correctBalance: (balanceMinor) =>
       commitWithUndo(
-        (data) =>
-          planAdjustBalance(data, { walletId, balanceMinor, transactionId: idGenerator.createId() }, clock.getNow()),
-        (changes) => t(changes.length > 0 ? 'wallets.adjust.done' : 'wallets.adjust.unchanged'),
+        (data) => planCorrectBalance(data, { walletId, balanceMinor }, clock.getNow()),
+        t('wallets.correct.done'),
+      ),
+    mergeWallet: (target) =>
+      commitWithUndo(
+        (data) => planMergeWallets(data, { sourceId: walletId, targetId: target.id }),
+        t('wallets.merge.done', { name, target: target.name }),
       ),
     archiveWallet: () => commitWithUndo((data) => planSetArchived(data, walletId, true), archivedMessage),
-    closeWallet: () =>
-      commitWithUndo(
-        (data) => planCloseWallet(data, { walletId, transactionId: idGenerator.createId() }, clock.getNow()),
-        archivedMessage,
-      ),
+    closeWallet: () => commitWithUndo((data) => planCloseWallet(data, walletId, clock.getNow()), archivedMessage),
     restoreWallet: () =>
       commitWithUndo((data) => planSetArchived(data, walletId, false), t('wallets.archive.restored', { name })),
     deleteWallet: () => commitWithUndo((data) => planDeleteWallet(data, walletId), t('wallets.remove.done', { name })),

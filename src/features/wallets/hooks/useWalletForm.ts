@@ -1,4 +1,4 @@
-import { findWallet } from '@safi/core/ledger';
+import { findWallet, isCreditWallet } from '@safi/core/ledger';
 import type { Wallet } from '@safi/core/records';
 import { getAssetPair, planSaveRate, planSaveWallet } from '@safi/core/wallets';
 
@@ -18,12 +18,19 @@ export function useWalletForm(wallet: Wallet | undefined): { form: WalletForm; s
   const navigation = useAppNavigation();
   const { clock } = useServices();
   const { commitChanges } = useRecordStore();
-  const { ledger, profile } = useAccountData();
+  const accountData = useAccountData();
+  const { ledger, profile } = accountData;
+  const cardKind = wallet?.type === 'card' && !isCreditWallet(accountData, wallet) ? 'prepaid' : 'credit';
   const today = useToday();
   const id = useRecordId(wallet?.id);
   const form = useZodForm(
     createWalletFormSchema,
-    getWalletFormDefaults({ currency: ledger.currency, ...wallet, country: wallet?.country ?? profile.country }),
+    getWalletFormDefaults({
+      currency: ledger.currency,
+      ...wallet,
+      cardKind,
+      country: wallet?.country ?? profile.country,
+    }),
   );
   const { disableGuard } = useDiscardGuard(form.formState.isDirty);
 

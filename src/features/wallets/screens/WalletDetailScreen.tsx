@@ -6,7 +6,7 @@ import { useTranslation } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAccountData } from '@/storage';
 import { useSyncNow } from '@/sync';
-import { BalanceCheckCard } from '../components/balanceCheck/BalanceCheckCard';
+import { BalanceSection } from '../components/balance/BalanceSection';
 import { WalletActions } from '../components/detail/WalletActions';
 import { WalletMenu } from '../components/detail/WalletMenu';
 import { WalletNotices } from '../components/detail/WalletNotices';
@@ -32,7 +32,7 @@ export function WalletDetailScreen({ route }: ScreenProps<'WalletDetail'>): Reac
       <WalletCard wallet={wallet} />
       <WalletNotices wallet={wallet} />
       {!wallet.archived && <WalletActions wallet={wallet} />}
-      <BalanceCheckCard wallet={wallet} />
+      {!wallet.archived && !isAssetWallet(wallet) && <BalanceSection wallet={wallet} />}
       <WalletPrices wallet={wallet} />
       <WalletTrendCard wallet={wallet} />
       {!isAssetWallet(wallet) && <WalletTransactions wallet={wallet} />}

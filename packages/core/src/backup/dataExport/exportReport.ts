@@ -89,7 +89,7 @@ function buildStatement(
   entries: ExportEntry[],
   endDate: LocalDate,
 ): WalletStatement {
-  const openingMinor = getWalletBalance(data, wallet) - sumBy(entries, ({ changeMinor }) => changeMinor);
+  const openingMinor = (getWalletBalance(data, wallet) ?? 0) - sumBy(entries, ({ changeMinor }) => changeMinor);
   let balanceMinor = openingMinor;
   const lines = entries
     .filter(({ transaction }) => transaction.localDate <= endDate)

@@ -10,24 +10,33 @@ import {
   ledgerRecordSchema,
   localDateSchema,
   nameSchema,
+  nonNegativeMinorSchema,
   signedMinorSchema,
 } from './fields';
 
 export const MAX_WALLET_IDENTIFIER_COUNT = 20;
+export const MAX_CREDIT_LIMIT_COUNT = 40;
 export const MAX_UNIT_HISTORY_LENGTH = 120;
 
 export const walletSchema = ledgerRecordSchema.extend({
   name: nameSchema,
   type: z.enum(['cash', 'bank', 'card', 'mobile', 'gold', 'silver', 'shares', 'fund']),
   currency: currencySchema,
-  openingBalanceMinor: signedMinorSchema,
-  /** Transactions before this instant shape the trend and leave today's balance alone. */
+  /** The balance just before `openingBalanceAt`. Absent when none was given. A 0 yields to any other observation. */
+  openingBalanceMinor: signedMinorSchema.optional(),
   openingBalanceAt: instantSchema,
   senderPatterns: z.array(nameSchema).max(MAX_WALLET_IDENTIFIER_COUNT),
   last4: z.array(last4Schema).max(MAX_WALLET_IDENTIFIER_COUNT),
   archived: z.boolean(),
   country: countrySchema.optional(),
   institutionId: idSchema.optional(),
+  /** `prepaid` covers every card that holds the user's own money. When absent, the card's texts decide. */
+  cardKind: z.enum(['credit', 'prepaid']).optional(),
+  /** A card's limits, or the overdrafts that an account's stated balances include. Oldest first. */
+  creditLimits: z
+    .array(z.object({ amountMinor: nonNegativeMinorSchema, startAt: instantSchema }))
+    .max(MAX_CREDIT_LIMIT_COUNT)
+    .optional(),
   /** Grams of metal, or shares or fund units. */
   units: decimalSchema.optional(),
   /** The earlier values of `units`, oldest first, so that buying or selling leaves past net worth unchanged. */

@@ -1,7 +1,7 @@
 import { isAssetWallet } from '@safi/core/ledger';
 import type { AccountData, Wallet } from '@safi/core/records';
 
-import { getWalletValuation } from '../valuation';
+import { getCountedValuation } from './countedValuation';
 import type { NetWorthPart } from './holding';
 
 type WalletPartName = 'money' | 'cards' | 'foreignMoney' | 'assets';
@@ -25,7 +25,7 @@ export function createWalletPart(partName: WalletPartName): NetWorthPart {
     data.wallets
       .filter((wallet) => getWalletPartName(data, wallet) === partName)
       .map((wallet) => ({
-        ...getWalletValuation(data, wallet, cutoff),
+        ...getCountedValuation(data, wallet, cutoff),
         name: wallet.name,
         requiresPro: isProWallet(data, wallet),
       }));

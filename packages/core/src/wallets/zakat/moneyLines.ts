@@ -4,6 +4,8 @@ import { listInstallmentProgress } from '@safi/core/plans';
 import { sumBy } from '@safi/core/primitives';
 import type { AccountData, ZakatLineName } from '@safi/core/records';
 
+import { getCountedValuation } from '../netWorth/countedValuation';
+import { subtractDebitedPrincipal } from '../netWorth/installmentHoldings';
 import { listCircleHoldings, listDebtHoldings } from '../netWorth/planHoldings';
 import { getCurrentCutoff, getMoneyValuation, getWalletValuation, type Valuation } from '../valuation';
 import { addLunarYears } from './lunarYear';
@@ -22,9 +24,10 @@ function listInstallmentValuations(data: AccountData, today: LocalDate): Valuati
   const endDate = addLunarYears(today, 1);
   return listInstallmentProgress(data)
     .filter(({ status }) => status === 'active')
-    .map(({ plan: { currency }, installments }) => {
+    .map(({ plan: { currency }, purchase, installments }) => {
       const dueInstallments = installments.filter(({ isPaid, dueDate }) => !isPaid && dueDate <= endDate);
-      const amountMinor = sumBy(dueInstallments, (installment) => installment.amountMinor);
+      const dueMinor = sumBy(dueInstallments, (installment) => installment.amountMinor);
+      const amountMinor = subtractDebitedPrincipal(data, dueMinor, purchase, getCurrentCutoff(today));
       return getMoneyValuation(data, { amountMinor, currency }, today);
     });
 }
@@ -34,7 +37,7 @@ function getLedgerValuations(data: AccountData, today: LocalDate): Record<ZakatL
   const isOwed = ({ amountMinor = 0 }: Valuation): boolean => amountMinor < 0;
   const investmentWallets = data.wallets.filter(({ type }) => type === 'shares' || type === 'fund');
   const moneyWallets = data.wallets.filter((wallet) => !isAssetWallet(wallet));
-  const walletBalances = moneyWallets.map((wallet) => getWalletValuation(data, wallet, cutoff));
+  const walletBalances = moneyWallets.map((wallet) => getCountedValuation(data, wallet, cutoff));
   const planBalances = [...listDebtHoldings(data, cutoff), ...listCircleHoldings(data, cutoff)];
   return {
     cash: walletBalances.filter((balance) => !isOwed(balance)),

@@ -13,7 +13,7 @@ import { useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAccountData } from '@/storage';
 import { useTransferAction } from '../../hooks/useTransferAction';
-import { AdjustBalanceSheet } from './AdjustBalanceSheet';
+import { CorrectBalanceSheet } from '../balance/CorrectBalanceSheet';
 
 function ActionTile({ icon, label, onPress }: Required<Action>): ReactNode {
   const isStacked = useIsStacked();
@@ -59,9 +59,13 @@ export function WalletActions({ wallet }: { wallet: Wallet }): ReactNode {
             onPress={() => navigation.push('TransactionForm', { walletId })}
           />
           <ActionTile icon={ArrowLeftRight} {...transferAction} />
-          <ActionTile icon={Scale} label={t('wallets.detail.adjust')} onPress={openSheet} />
+          <ActionTile
+            icon={Scale}
+            label={t(wallet.type === 'cash' ? 'wallets.correct.countCash' : 'wallets.correct.title')}
+            onPress={openSheet}
+          />
         </Columns>
-        {isSheetOpen && <AdjustBalanceSheet wallet={wallet} onClose={closeSheet} />}
+        {isSheetOpen && <CorrectBalanceSheet wallet={wallet} onClose={closeSheet} />}
       </>
     );
   }

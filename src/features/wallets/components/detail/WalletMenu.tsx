@@ -1,8 +1,11 @@
+import { isCreditWallet } from '@safi/core/ledger';
 import type { Wallet } from '@safi/core/records';
-import { getWalletRestriction } from '@safi/core/wallets';
+import { getWalletRestriction, listMergeTargets } from '@safi/core/wallets';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
@@ -13,18 +16,32 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAccountData } from '@/storage';
 import { useWalletActions } from '../../hooks/useWalletActions';
 import { useWalletValuation } from '../../hooks/useWalletValuation';
+import { CreditLimitSheet } from '../balance/CreditLimitSheet';
+import { MergeWalletSheet } from './MergeWalletSheet';
 import { RemainingBalanceMenu } from './RemainingBalanceMenu';
 
-/** The header buttons that edit, archive, restore and delete a wallet. */
+/** The header buttons that edit, merge, archive, restore and delete a wallet. */
 export function WalletMenu({ wallet }: { wallet: Wallet }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const restriction = getWalletRestriction(useAccountData(), wallet.id);
+  const data = useAccountData();
+  const restriction = getWalletRestriction(data, wallet.id);
   const { amountMinor = 0, isLocked } = useWalletValuation(wallet);
   const { archiveWallet, restoreWallet, deleteWallet } = useWalletActions(wallet);
-  const [openMenu, setOpenMenu] = useState<'options' | 'remainingBalance'>();
+  const [openMenu, setOpenMenu] = useState<'options' | 'remainingBalance' | 'limit' | 'merge'>();
   const closeMenu = (): void => setOpenMenu(undefined);
 
+  const limitAction = {
+    label: t(wallet.type === 'card' ? 'wallets.limit.title' : 'wallets.limit.overdraft'),
+    icon: Gauge,
+    onPress: () => setOpenMenu('limit'),
+  };
+  const mergeAction = {
+    label: t('wallets.merge.title'),
+    subtitle: t('wallets.merge.hint'),
+    icon: Merge,
+    onPress: () => setOpenMenu('merge'),
+  };
   const restoreAction = { label: t('wallets.archive.restore'), icon: ArchiveRestore, onPress: restoreWallet };
   const archiveAction = {
     label: t('wallets.archive.action'),
@@ -60,8 +77,15 @@ export function WalletMenu({ wallet }: { wallet: Wallet }): ReactNode {
         isOpen={openMenu === 'options'}
         onClose={closeMenu}
         title={wallet.name}
-        actions={[wallet.archived ? restoreAction : archiveAction, deleteAction]}
+        actions={[
+          ...(wallet.type === 'bank' || isCreditWallet(data, wallet) ? [limitAction] : []),
+          ...(listMergeTargets(data, wallet).length > 0 ? [mergeAction] : []),
+          wallet.archived ? restoreAction : archiveAction,
+          deleteAction,
+        ]}
       />
+      {openMenu === 'limit' && <CreditLimitSheet wallet={wallet} onClose={closeMenu} />}
+      {openMenu === 'merge' && <MergeWalletSheet wallet={wallet} onClose={closeMenu} />}
       {openMenu === 'remainingBalance' && (
         <RemainingBalanceMenu wallet={wallet} balanceMinor={amountMinor} onClose={closeMenu} />
       )}

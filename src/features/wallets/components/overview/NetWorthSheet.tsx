@@ -1,9 +1,10 @@
-import type { NetWorth, NetWorthTrend } from '@safi/core/wallets';
+import { listUnknownWallets, type NetWorth, type NetWorthTrend } from '@safi/core/wallets';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AmountText, Card, Divider, KeyValueRow, Notice, ProgressBar, Sheet } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
+import { useAccountData } from '@/storage';
 
 export interface NetWorthFigures {
   netWorth: NetWorth;
@@ -19,7 +20,10 @@ export function NetWorthSheet({
 }: NetWorthFigures & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { formatDetails } = useFormatter();
-  const uncountedNames = [...netWorth.lockedHoldings, ...netWorth.unpricedHoldings].map(({ name }) => name);
+  const unknownWallets = listUnknownWallets(useAccountData());
+  const uncountedNames = [...unknownWallets, ...netWorth.lockedHoldings, ...netWorth.unpricedHoldings].map(
+    ({ name }) => name,
+  );
 
   return (
     <Sheet isOpen onClose={onClose} title={t('wallets.netWorth.title')} subtitle={t('wallets.netWorth.subtitle')}>

@@ -1,32 +1,33 @@
-import { getNetWorth, getNetWorthTrend, groupWallets, listMissingRates } from '@safi/core/wallets';
+import { getNetWorth, getNetWorthTrend, groupWallets, listMissingRates, listWalletSections } from '@safi/core/wallets';
 import Archive from 'lucide-react-native/icons/archive';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import { useMemo, type ReactNode } from 'react';
+import { Fragment, useMemo, type ReactNode } from 'react';
 
-import { ItemRow, Notice, RowGroup, SectionHeader } from '@/components';
+import { AmountText, ItemRow, Notice, RowGroup, SectionHeader } from '@/components';
 import { useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useNow } from '@/session';
 import { useAccountData } from '@/storage';
+import { UnknownBalanceNotice } from '../balance/UnknownBalanceNotice';
 import { WalletRow } from '../WalletRow';
 import { NetWorthSummary } from './NetWorthSummary';
 import { ProPreviewCard } from './ProPreviewCard';
-import { WalletCarousel } from './WalletCarousel';
 
 export function WalletsOverview(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const data = useAccountData();
   const now = useNow();
-  const { netWorth, trend, missingRates } = useMemo(
+  const { netWorth, trend, missingRates, sections } = useMemo(
     () => ({
       netWorth: getNetWorth(data, now),
       trend: getNetWorthTrend(data, now),
       missingRates: listMissingRates(data, now),
+      sections: listWalletSections(data, now),
     }),
     [data, now],
   );
-  const { accounts, cashAndAssets, archived } = groupWallets(data);
+  const { archived } = groupWallets(data);
   const { currency } = data.ledger;
   const openRates = (): void => navigation.navigate('Rates');
 
@@ -41,17 +42,20 @@ export function WalletsOverview(): ReactNode {
           action={{ label: t('rates.enterRates'), onPress: openRates }}
         />
       )}
-      {accounts.length > 0 && <WalletCarousel wallets={accounts} />}
-      {cashAndAssets.length > 0 && (
-        <>
-          <SectionHeader title={t('wallets.cashAndAssets')} />
+      <UnknownBalanceNotice />
+      {sections.map(({ name, wallets, totalMinor }) => (
+        <Fragment key={name}>
+          <SectionHeader
+            title={t(`wallets.sections.${name}`)}
+            trailing={totalMinor > 0 && <AmountText amountMinor={totalMinor} currency={currency} />}
+          />
           <RowGroup>
-            {cashAndAssets.map((wallet) => (
-              <WalletRow key={wallet.id} wallet={wallet} />
+            {wallets.map((wallet) => (
+              <WalletRow key={wallet.id} wallet={wallet} isUnderOwedHeader={name === 'owed'} />
             ))}
           </RowGroup>
-        </>
-      )}
+        </Fragment>
+      ))}
       {netWorth.lockedHoldings.length > 0 && <ProPreviewCard netWorth={netWorth} currency={currency} />}
       <RowGroup>
         <ItemRow icon={ArrowLeftRight} tint="teal" title={t('rates.title')} hasChevron onPress={openRates} />

@@ -53,7 +53,7 @@ export function ProposalRow({ proposal, targetWalletId, onChange }: ProposalRowP
         trailing={
           hasStatedBalance &&
           targetWalletId === wallet.id && (
-            <AmountText amountMinor={wallet.openingBalanceMinor} currency={wallet.currency} hasCurrencyLabel />
+            <AmountText amountMinor={wallet.openingBalanceMinor ?? 0} currency={wallet.currency} hasCurrencyLabel />
           )
         }
         hasChevron

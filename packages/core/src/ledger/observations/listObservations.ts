@@ -1,0 +1,90 @@
+import { DAY_MS, type Instant } from '@safi/core/calendar';
+import { memoizeByPartition, type Draft, type MonthPartition, type Transaction, type Wallet } from '@safi/core/records';
+
+import { FILED_GAP_ID_PREFIX, sumBalanceChanges, type Interval } from '../balanceChanges';
+import { compareObservations, isBankObservation, type Observation } from './observation';
+import { findMonthReader } from './textObservations';
+import { listTextPartitions, mayHoldLaterText, type BalanceData } from './walletTexts';
+
+const listAdjustments = memoizeByPartition(({ records }: MonthPartition<Transaction>) =>
+  records.filter(({ id, type }) => type === 'adjustment' && !id.startsWith(FILED_GAP_ID_PREFIX)),
+);
+
+/** Format version 1 stored a correction as an adjustment: the difference from the opening balance and what followed. */
+function findAdjustedBalance(data: BalanceData, wallet: Draft<Wallet>): Observation | undefined {
+  const { openingBalanceMinor, openingBalanceAt } = wallet;
+  if (openingBalanceMinor === undefined) return undefined;
+  const adjustment = data.transactions
+    .flatMap((partition) => listAdjustments(partition))
+    .find(({ walletId, occurredAt }) => walletId === wallet.id && occurredAt >= openingBalanceAt);
+  if (!adjustment) return undefined;
+  const { id, occurredAt: observedAt } = adjustment;
+  const changeMinor = sumBalanceChanges(data, wallet.id, { startAt: openingBalanceAt - 1, endAt: observedAt });
+  return { id, kind: 'user', amountMinor: openingBalanceMinor + changeMinor, observedAt };
+}
+
+/** Cash with no starting balance starts at 0 at set-up, so earlier withdrawals add none. */
+function findOpeningBalance(data: BalanceData, wallet: Draft<Wallet>): Observation | undefined {
+  const { id, type, openingBalanceMinor: amountMinor, openingBalanceAt } = wallet;
+  if (amountMinor !== undefined)
+    return { id, kind: amountMinor === 0 ? 'assumed' : 'opening', amountMinor, observedAt: openingBalanceAt - 1 };
+  if (type !== 'cash') return undefined;
+  return { id, kind: 'assumed', amountMinor: 0, observedAt: Math.min(openingBalanceAt, data.profile.createdAt) - 1 };
+}
+
+/** Returns the observations of `wallet` that no text gives, oldest first. */
+export function listRecordedObservations(data: BalanceData, wallet: Draft<Wallet>): Observation[] {
+  const records = data.observations.filter(({ walletId }) => walletId === wallet.id);
+  return [findOpeningBalance(data, wallet), findAdjustedBalance(data, wallet), ...records]
+    .filter((observation) => observation !== undefined)
+    .sort(compareObservations);
+}
+
+/** Keeps the sorted `observations` in the interval, and the last one before it. */
+function selectInterval(observations: readonly Observation[], { startAt, endAt }: Interval): Observation[] {
+  const startIndex = observations.findLastIndex(({ observedAt }) => observedAt <= startAt);
+  const endIndex = observations.findLastIndex(({ observedAt }) => observedAt <= endAt);
+  return observations.slice(Math.max(0, startIndex), endIndex + 1);
+}
+
+/** The texts of a statement's closing date outrank its balance. */
+function isOutranked({ kind, observedAt }: Observation, observations: readonly Observation[]): boolean {
+  const isTextOfSameDay = (other: Observation): boolean =>
+    other.kind === 'text' && other.observedAt <= observedAt && observedAt - other.observedAt < DAY_MS;
+  return kind === 'statement' && observations.some(isTextOfSameDay);
+}
+
+/** Returns the observations in `interval` and the last one before it, oldest first. Reads no older month's captures. */
+export function listObservations(data: BalanceData, wallet: Draft<Wallet>, interval: Interval): Observation[] {
+  const readMonth = findMonthReader(data, wallet);
+  const recorded = listRecordedObservations(data, wallet);
+  const isStatedByBank = readMonth !== undefined || recorded.some(isBankObservation);
+  const groups = [recorded.filter(({ kind }) => kind !== 'assumed' || !isStatedByBank)];
+
+  const getStartAt = (group: readonly Observation[] = []): Instant =>
+    group.findLast(({ observedAt }) => observedAt <= interval.startAt)?.observedAt ?? -Infinity;
+  let startAt = getStartAt(groups[0]);
+  for (const partition of listTextPartitions(data, wallet)) {
+    if (!readMonth || !mayHoldLaterText(partition, startAt - DAY_MS)) continue;
+    groups.unshift(selectInterval(readMonth(partition), interval));
+    startAt = Math.max(startAt, getStartAt(groups[0]));
+  }
+
+  const observations = groups.flat().sort(compareObservations);
+  return selectInterval(
+    observations.filter((observation) => !isOutranked(observation, observations)),
+    interval,
+  );
+}
+
+/** Returns the observation that the balance at `instant` follows: the latest one up to it, else the first one after. */
+export function findObservation(
+  data: BalanceData,
+  wallet: Draft<Wallet>,
+  instant: Instant = Infinity,
+): Observation | undefined {
+  return (
+    listObservations(data, wallet, { startAt: instant, endAt: instant })[0] ??
+    listObservations(data, wallet, { startAt: instant, endAt: Infinity })[0]
+  );
+}

@@ -1,0 +1,123 @@
+import { AUTOMATIC_CASH_WALLET_ID, isAssetWallet, listRecordedObservations } from '@safi/core/ledger';
+import {
+  COLLECTION_NAMES,
+  COLLECTIONS,
+  deriveId,
+  isPartitionedCollection,
+  MAX_WALLET_IDENTIFIER_COUNT,
+  type AccountData,
+  type CollectionName,
+  type RecordChange,
+  type SyncedRecord,
+  type Wallet,
+} from '@safi/core/records';
+
+import { requireWallet } from './balances/planCorrectBalance';
+
+/** The names of the fields that can hold a wallet's id, at any depth of any record. */
+const WALLET_ID_FIELD = /^(walletId|\w+WalletId|targetId)$/;
+
+/** Returns `value` itself when it holds no reference to `sourceId`. */
+function replaceWalletId(value: unknown, sourceId: string, targetId: string, fieldName = ''): unknown {
+  if (value === sourceId) return WALLET_ID_FIELD.test(fieldName) ? targetId : value;
+  if (typeof value !== 'object' || value === null) return value;
+  let copy: object | undefined;
+  for (const [name, field] of Object.entries(value)) {
+    const replaced = replaceWalletId(field, sourceId, targetId, name);
+    if (replaced === field) continue;
+    copy = Object.assign(copy ?? (Array.isArray(value) ? [...value] : { ...value }), { [name]: replaced });
+  }
+  return copy ?? value;
+}
+
+/** The user's own collections, such as captures, name only the wallets of the personal ledger. */
+function listRecords(data: AccountData, collection: CollectionName): readonly SyncedRecord[] {
+  const { scope } = COLLECTIONS[collection];
+  if (scope !== 'ledger' && (scope !== 'user' || data.ledger.isShared)) return [];
+  if (isPartitionedCollection(collection))
+    return data[collection].flatMap(({ records }): readonly SyncedRecord[] => records);
+  return data[collection as keyof AccountData] as readonly SyncedRecord[];
+}
+
+function planMoveReferences(data: AccountData, sourceId: string, targetId: string): RecordChange[] {
+  return COLLECTION_NAMES.flatMap((collection) =>
+    listRecords(data, collection).flatMap((record) => {
+      if (collection === 'wallets' && (record.id === sourceId || record.id === targetId)) return [];
+      const moved = replaceWalletId(record, sourceId, targetId);
+      return moved === record ? [] : ({ collection, record: moved } as RecordChange);
+    }),
+  );
+}
+
+/** Turns the observations that are read from `wallet` itself into records, which outlive it. */
+function planKeepObservations(data: AccountData, wallet: Wallet, walletId: string): RecordChange[] {
+  return listRecordedObservations(data, wallet)
+    .filter(({ id, kind }) => kind !== 'assumed' && !data.observations.some((record) => record.id === id))
+    .map(({ id, amountMinor, observedAt }) => ({
+      collection: 'observations',
+      record: {
+        id: deriveId('observation', id, observedAt),
+        ledgerId: wallet.ledgerId,
+        walletId,
+        kind: 'user',
+        amountMinor,
+        observedAt: Math.max(0, observedAt),
+      },
+    }));
+}
+
+function mergeIdentifiers(first: string[], second: string[]): string[] {
+  return [...new Set([...first, ...second])].slice(0, MAX_WALLET_IDENTIFIER_COUNT);
+}
+
+/** Returns the wallets that `source` can be merged into: none when it is the automatic Cash wallet or an asset. */
+export function listMergeTargets(data: AccountData, source: Wallet): Wallet[] {
+  if (isAssetWallet(source) || source.id.startsWith(`${AUTOMATIC_CASH_WALLET_ID}_`)) return [];
+  return data.wallets.filter(
+    (wallet) =>
+      wallet.id !== source.id &&
+      wallet.currency === source.currency &&
+      !isAssetWallet(wallet) &&
+      (wallet.type === 'cash') === (source.type === 'cash'),
+  );
+}
+
+/** True when a merge would have to rewrite a record of another member of a shared ledger. */
+export function isUsedByOtherMember(data: AccountData, walletId: string): boolean {
+  const isForeign = ({ record }: RecordChange): boolean => (record as SyncedRecord).createdBy !== data.profile.id;
+  return data.ledger.isShared && planMoveReferences(data, walletId, '').some(isForeign);
+}
+
+/**
+ * Makes one wallet of two that stand for the same account. Every record that names the source moves to the target, which
+ * also takes its digits, senders and observations, so the later balance holds. The source is deleted.
+ */
+export function planMergeWallets(
+  data: AccountData,
+  { sourceId, targetId }: { sourceId: string; targetId: string },
+): RecordChange[] {
+  const source = requireWallet(data, sourceId);
+  const target = requireWallet(data, targetId);
+  if (!listMergeTargets(data, source).includes(target) || isUsedByOtherMember(data, sourceId))
+    throw new RangeError(`sourceId "${sourceId}" cannot be merged into targetId "${targetId}"`);
+
+  const observationChanges = [source, target].flatMap((wallet) => planKeepObservations(data, wallet, targetId));
+  const merged: Wallet = {
+    ...target,
+    openingBalanceMinor: observationChanges.length > 0 ? undefined : target.openingBalanceMinor,
+    last4: mergeIdentifiers(target.last4, source.last4),
+    senderPatterns: mergeIdentifiers(target.senderPatterns, source.senderPatterns),
+    institutionId: target.institutionId ?? source.institutionId,
+    archived: target.archived && source.archived,
+    ...(target.type === source.type && {
+      cardKind: target.cardKind ?? source.cardKind,
+      creditLimits: target.creditLimits ?? source.creditLimits,
+    }),
+  };
+  return [
+    { collection: 'wallets', record: merged },
+    ...observationChanges,
+    ...planMoveReferences(data, sourceId, targetId),
+    { collection: 'wallets', record: { ...source, deleted: true } },
+  ];
+}

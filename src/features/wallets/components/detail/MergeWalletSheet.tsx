@@ -1,0 +1,70 @@
+import type { Wallet } from '@safi/core/records';
+import { isUsedByOtherMember, listMergeTargets } from '@safi/core/wallets';
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { Button, ItemRow, Notice, RowGroup, SelectionMark, Sheet, WALLET_ICONS } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAccountData } from '@/storage';
+import { useWalletActions } from '../../hooks/useWalletActions';
+
+/** Merges `wallet` into the wallet that the user picks, and shows that one. */
+export function MergeWalletSheet({ wallet, onClose }: { wallet: Wallet; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDetails, formatLast4 } = useFormatter();
+  const navigation = useAppNavigation();
+  const data = useAccountData();
+  const { mergeWallet } = useWalletActions(wallet);
+  const [targetId, setTargetId] = useState<string>();
+  const isRefused = useMemo(() => isUsedByOtherMember(data, wallet.id), [data, wallet.id]);
+  const targets = listMergeTargets(data, wallet);
+  const target = targets.find(({ id }) => id === targetId);
+  const { name } = wallet;
+
+  async function mergeIntoTarget(): Promise<void> {
+    if (!target) return;
+    await mergeWallet(target);
+    navigation.replace('WalletDetail', { walletId: target.id });
+  }
+
+  if (isRefused) {
+    return (
+      <Sheet isOpen onClose={onClose} title={t('wallets.merge.title')}>
+        <Notice tint="amber" message={t('wallets.merge.usedByMember')} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={t('wallets.merge.title')}
+      subtitle={t('wallets.merge.question', { name })}
+      footer={
+        <>
+          {target && <Notice tint="blue" message={t('wallets.merge.result', { name, target: target.name })} />}
+          <Button label={t('wallets.merge.action')} isDisabled={!target} onPress={mergeIntoTarget} />
+        </>
+      }
+    >
+      <RowGroup>
+        {targets.map((option) => (
+          <ItemRow
+            key={option.id}
+            {...WALLET_ICONS[option.type]}
+            role="radio"
+            aria-checked={option === target}
+            title={option.name}
+            subtitle={formatDetails(
+              t(`common.walletTypes.${option.type}`),
+              ...option.last4.map((digits) => formatLast4(digits)),
+              option.archived && t('wallets.archive.label'),
+            )}
+            accessory={<SelectionMark isSelected={option === target} />}
+            onPress={() => setTargetId(option.id)}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}
