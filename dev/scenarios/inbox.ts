@@ -1,5 +1,7 @@
 import { listWaitingCaptures } from '@safi/core/capture';
 
+import type { Page } from 'playwright-core';
+
 import type { Scenario } from '../automation/scenario';
 import {
   buildInboxRecords,
@@ -18,12 +20,43 @@ const WAITING_PURCHASE = buildInboxRecords({ waiting: [PURCHASE] });
 const POSTED_PAIR = buildInboxRecords({ posted: [TRANSFER_OUT, buildTestAlert(TRANSFER_IN_TEXT, -199, 'VF-Cash')] });
 const UNREADABLE_RECORDS = { wallets: INBOX_WALLETS, captures: [UNREADABLE_CAPTURE] };
 
+const ROWS = {
+  account: 'empty',
+  route: 'ReviewInbox',
+  records: buildInboxRecords({
+    waiting: [
+      'Your card 2046 was charged EGP 550.00 at LC WAIKIKI. Available balance EGP 9,450.00',
+      'Your card 2046 was charged EGP 92.00 at UBER *TRIP. Available balance EGP 9,358.00',
+      'تم خصم مبلغ 103.50 جم من بطاقة الخصم المباشر المنتهية بـ 2046 عند EL EZABY PHARMACY. الرصيد المتاح 9,254.50 جم',
+      'ATM withdrawal of EGP 2,000.00 with your card 2046. Available balance EGP 7,254.50',
+      'Your card 2046 was charged USD 20.00 (EGP 1,030.00) at NETFLIX',
+      'Your card 2046 was charged EGP 644.50 at SEOUDI MARKET. Available balance EGP 5,580.00',
+    ].map((text, index) => buildTestAlert(text, 30 * index - 200)),
+  }),
+} as const;
+
+function openRow(page: Page): Promise<void> {
+  return page.getByRole('button', { name: /Seoudi/ }).click({ position: { x: 180, y: 10 } });
+}
+
 export const scenarios: Scenario[] = [
   { name: 'list', route: 'ReviewInbox' },
+  { ...ROWS, name: 'rows' },
+  { ...ROWS, name: 'openRow', runSteps: ({ page }) => openRow(page) },
   {
+    ...ROWS,
+    name: 'category',
+    runSteps: ({ page, t }) =>
+      page
+        .getByRole('button', { name: t('inbox.category.title') })
+        .first()
+        .click(),
+  },
+  {
+    ...ROWS,
     name: 'undo',
-    route: 'ReviewInbox',
-    runSteps: async ({ pressText, waitForText, t }) => {
+    runSteps: async ({ page, pressText, waitForText, t }) => {
+      await openRow(page);
       await pressText(t('inbox.accept'));
       await waitForText(t('common.actions.undo'));
     },
@@ -119,14 +152,14 @@ export const scenarios: Scenario[] = [
     }),
   },
   {
+    ...ROWS,
     name: 'swipe',
-    route: 'ReviewInbox',
     runSteps: async ({ page, waitForText, t }) => {
-      await waitForText(t('inbox.accept'));
+      await waitForText(t('inbox.sections.confident'));
       const isRtl = await page.evaluate(() => document.dir === 'rtl');
-      await page.mouse.move(isRtl ? 60 : 290, 145);
+      await page.mouse.move(isRtl ? 60 : 290, 165);
       await page.mouse.down();
-      await page.mouse.move(isRtl ? 260 : 90, 145, { steps: 10 });
+      await page.mouse.move(isRtl ? 260 : 90, 165, { steps: 10 });
       await page.mouse.up();
     },
   },

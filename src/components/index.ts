@@ -71,5 +71,5 @@ export { LoadingState, Skeleton } from './states/Skeleton';
 export { AmountText } from './text/AmountText';
 export { EmphasizedText } from './text/EmphasizedText';
 export { FontScaleLimit, useMaxFontScale } from './text/fontScale';
-export { HighlightedText } from './text/HighlightedText';
+export { HighlightedText, QuotedLine } from './text/HighlightedText';
 export { Span, Text } from './text/Text';

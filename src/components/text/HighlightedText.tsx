@@ -64,3 +64,22 @@ export function HighlightedText({
     </View>
   );
 }
+
+/** Quotes the start of a bank text on one line, masked and directed like `HighlightedText`. */
+export function QuotedLine({ text }: { text: string }): ReactNode {
+  const areAmountsHidden = usePreferences((preferences) => preferences.areAmountsHidden);
+  const direction = detectTextDirection(text);
+  const line = text.replace(/\s+/g, ' ');
+  return (
+    <View style={{ direction }}>
+      <Text
+        variant="micro"
+        color="secondary"
+        numberOfLines={1}
+        style={{ fontFamily: getFontFamily(direction, 'regular'), lineHeight: 18, writingDirection: direction }}
+      >
+        {areAmountsHidden ? line.replace(NUMBER, HIDDEN_AMOUNT) : line}
+      </Text>
+    </View>
+  );
+}

@@ -14,7 +14,7 @@ export { useEditTransaction } from './hooks/useEditTransaction';
 export { useFormatSavedMessage } from './hooks/useFormatSavedMessage';
 export { useOfferCorrection } from './hooks/useOfferCorrection';
 export { useTransactionActions } from './hooks/useTransactionActions';
-export { useTransactionDisplay } from './hooks/useTransactionDisplay';
+export { useTransactionDisplay, type TransactionDisplay } from './hooks/useTransactionDisplay';
 export { useTransactionForm } from './hooks/useTransactionForm';
 export { DecimalField } from './rates/components/DecimalField';
 export { MissingRates } from './rates/components/MissingRates';

@@ -10,6 +10,9 @@ export type { AlertToken } from './alerts/tokens/token';
 export { tokenizeAlert } from './alerts/tokens/tokenizeAlert';
 export { listFinancialKeywords, listOneTimeCodeKeywords } from './alerts/vocabulary/keywords';
 export { isAutomaticArrival, isMatchedCapture, isWaitingCapture } from './captureFields';
+export { createInboxIndex, type Inbox, type QuestionGroup } from './inbox/createInboxIndex';
+export { getInboxQuestion, type InboxQuestion } from './inbox/inboxQuestion';
+export { planCaptureCategory } from './inbox/planCaptureCategory';
 export { buildAlertContext, createCapture, deriveCaptureId } from './intake/createCapture';
 export { planAutoPost, planIngestAlerts, type AlertOutcome, type IngestOptions } from './intake/planIngestAlerts';
 export { MAX_PASTE_LENGTH, splitPastedText } from './intake/splitPastedText';
@@ -18,7 +21,7 @@ export { getMerchantCorrection, planApplyToEarlier, planLearnMerchant } from './
 export { planTeachFormat } from './learning/planTeachFormat';
 export { previewFormat, type FormatSample } from './learning/senderFormats';
 export { findCapturedDuplicate } from './matching/findCapturedDuplicate';
-export type { CaptureMatch } from './matching/match';
+export { createsTransaction, type CaptureMatch } from './matching/match';
 export { mergeIdentifiers } from './newWallets/buildWallet';
 export { planAddWalletForCapture, planLinkWalletToCapture } from './newWallets/planCaptureWallet';
 export { planWalletDecisions, type WalletDecision } from './newWallets/planWalletDecisions';
@@ -36,7 +39,7 @@ export {
   listRecentCaptures,
   type HandledState,
 } from './review/captureHistory';
-export { planAcceptAll, planAcceptCapture } from './review/planAcceptCapture';
+export { planAcceptAll, planAcceptCapture, planAcceptCaptures } from './review/planAcceptCapture';
 export {
   listPairSuggestions,
   planAcceptPair,
@@ -52,7 +55,6 @@ export {
   getStatedTransaction,
   listTransactionCaptures,
   reviewCapture,
-  type CaptureQuestion,
   type CaptureReview,
 } from './review/reviewCapture';
 export { getWaitingSummary, listWaitingCaptures } from './review/waitingCaptures';
@@ -94,4 +96,6 @@ export { findTable, getLayoutKey } from './statementFiles/table/findTable';
 export type { ImportRow } from './statementRows/parseStatementRow';
 export { planImportRows, planUndoImport } from './statementRows/planImportRows';
 export { isIgnoredCapture, isSenderInQuestion } from './trust/isTrustedCapture';
+export { countUploadedSenders, listUnlistedSenders, type UnlistedSender } from './trust/listUnlistedSenders';
+export { planConfirmSender, planEraseCapture, planMuteSender, planUnmuteSender } from './trust/planSenderAnswers';
 export { deriveSenderDecisionId } from './trust/senderDecisions';

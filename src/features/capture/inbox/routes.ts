@@ -2,6 +2,7 @@ import { CaptureEditScreen } from './screens/CaptureEditScreen';
 import { CaptureHistoryScreen } from './screens/CaptureHistoryScreen';
 import { LearnedRulesScreen } from './screens/LearnedRulesScreen';
 import { ReviewInboxScreen } from './screens/ReviewInboxScreen';
+import { SendersScreen } from './screens/SendersScreen';
 import { TeachFormatScreen } from './screens/TeachFormatScreen';
 
 export type InboxParamList = {
@@ -10,6 +11,7 @@ export type InboxParamList = {
   TeachFormat: { captureId: string };
   CaptureHistory: undefined;
   LearnedRules: undefined;
+  Senders: undefined;
 };
 
 export const inboxScreens = {
@@ -18,4 +20,5 @@ export const inboxScreens = {
   TeachFormat: TeachFormatScreen,
   CaptureHistory: CaptureHistoryScreen,
   LearnedRules: LearnedRulesScreen,
+  Senders: SendersScreen,
 };

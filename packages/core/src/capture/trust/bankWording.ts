@@ -13,6 +13,8 @@ export const hasBankWording = memoizeByPartition(({ parsed, notice, rawText }: D
   if ((parsed ?? notice)?.last4 ?? parsed?.reference) return true;
   if (hasAirtimeWording(rawText)) return false;
   if (notice ?? parsed?.balance) return true;
+  // A person writes neither a currency code nor the other party's name.
+  if (parsed?.merchant && rawText.includes(parsed.currency)) return true;
   const analysis = analyzeAlert(rawText);
   if (hasAccountDigits(analysis) || hasBalance(analysis) || hasLabelledAmount(analysis)) return true;
   return hasAnyCue(analysis.cues, BANK_CUES) || hasNameAt(analysis, 'at');

@@ -1,8 +1,8 @@
-import type { Capture, Draft, ParsedAlert, Tint } from '@safi/core/records';
+import type { Capture, Draft, ParsedAlert } from '@safi/core/records';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import { AmountText, ItemRow } from '@/components';
 import { usePersonalAccountData } from '@/storage';
@@ -28,11 +28,7 @@ function StatedAmount({ parsed: { amountMinor, currency, direction } }: { parsed
 export function CaptureRow({
   capture,
   ...rowProps
-}: {
-  capture: Draft<Capture>;
-  subtitle: string;
-  tint: Tint;
-}): ReactNode {
+}: { capture: Draft<Capture> } & Partial<ComponentProps<typeof ItemRow>>): ReactNode {
   const { formatTitle } = useCaptureLabels();
   const { parsed } = capture;
   return (

@@ -2,6 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import ShieldQuestionMark from 'lucide-react-native/icons/shield-question-mark';
 import { useState, type ReactNode } from 'react';
 
 import { IconButton, ItemRow, RowGroup, Sheet } from '@/components';
@@ -25,6 +26,7 @@ const LINKS = [
     titleKey: 'inbox.rules.title',
     hintKey: 'inbox.options.rulesHint',
   },
+  { route: 'Senders', icon: ShieldQuestionMark, tint: 'amber', titleKey: 'senders.title', hintKey: 'senders.hint' },
   {
     route: 'CaptureSetup',
     icon: MessageSquareText,

@@ -4,12 +4,13 @@ import type { Draft, Transaction } from '@safi/core/records';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, Card, ItemRow, Text, WALLET_ICONS } from '@/components';
+import { Card, ItemRow, Text, WALLET_ICONS } from '@/components';
 import { TransactionAmount } from '@/features/transactions';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useServices } from '@/services/services';
 import { useUndoableCommit } from '@/shared';
 import { usePersonalAccountData } from '@/storage';
+import { AnswerButtons } from './question/AnswerButtons';
 
 function PairSide({ transaction }: { transaction: Draft<Transaction> }): ReactNode {
   const { t } = useTranslation();
@@ -46,18 +47,20 @@ export function PairCard({ suggestion }: { suggestion: PairSuggestion }): ReactN
   return (
     <Card className="mb-2.5 gap-2.5">
       <View>
-        <Text variant="bodyStrong">{t('inbox.pair.title')}</Text>
-        <Text variant="caption">{t('inbox.pair.message')}</Text>
-      </View>
-      <View className="rounded-inset bg-background p-3">
         <PairSide transaction={suggestion.debit} />
         <View className="my-1 ms-[18px] h-3 w-0.5 rounded-full bg-outline" />
         <PairSide transaction={suggestion.credit} />
       </View>
-      <View className="flex-row flex-wrap justify-end gap-2">
-        <Button size="small" variant="tonal" label={t('inbox.pair.dismiss')} onPress={dismissPair} />
-        <Button size="small" label={t('inbox.pair.accept')} onPress={acceptPair} />
+      <View>
+        <Text variant="bodyStrong">{t('inbox.pair.title')}</Text>
+        <Text variant="caption">{t('inbox.pair.message')}</Text>
       </View>
+      <AnswerButtons
+        answers={[
+          { label: t('inbox.pair.accept'), isPrimary: true, onPress: acceptPair },
+          { label: t('inbox.pair.dismiss'), onPress: dismissPair },
+        ]}
+      />
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import { useFormatter, useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useNow } from '@/session';
 import { useAccountData, usePersonalAccountData } from '@/storage';
+import { UploadedSendersLink } from './UploadedSendersLink';
 
 const MIN_WINDOW_WIDTH_WITH_CHEVRON = 375;
 
@@ -35,13 +36,13 @@ function PairSuggestionsLink(): ReactNode {
   const data = usePersonalAccountData();
   const now = useNow();
   const count = useMemo(() => listPairSuggestions(data, now).length, [data, now]);
-  if (count === 0) return null;
+  if (count === 0) return <UploadedSendersLink />;
   return (
     <InboxLink title={t('inbox.summary.pairs', { count })} subtitle={t('inbox.summary.pairsHint')} count={count} />
   );
 }
 
-/** Links to the Review Inbox. Renders nothing when the inbox is empty. */
+/** Links to the Review Inbox. Renders nothing when there is nothing to check. */
 export function PendingCapturesCard(): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();

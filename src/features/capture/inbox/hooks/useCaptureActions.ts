@@ -2,7 +2,7 @@ import {
   CaptureError,
   isWaitingCapture,
   planAcceptAll,
-  planAcceptCapture,
+  planAcceptCaptures,
   planDiscardCaptures,
   planUndoCaptures,
   type CaptureEdits,
@@ -16,8 +16,8 @@ import { commitCapturePlan, findCaptures } from '../storedCaptures';
 import { usePostedToast } from './usePostedToast';
 
 interface CaptureActions {
-  /** Resolves to false after showing why the capture was refused. */
-  acceptCapture: (captureId: string, edits?: CaptureEdits) => Promise<boolean>;
+  /** Resolves to false after showing why the captures were refused. */
+  acceptCaptures: (captureIds: readonly string[], edits?: CaptureEdits) => Promise<boolean>;
   acceptConfidentCaptures: () => Promise<void>;
   discardCaptures: (captureIds: readonly string[]) => Promise<void>;
   /** Returns posted or discarded captures to the inbox. */
@@ -34,17 +34,17 @@ export function useCaptureActions(): CaptureActions {
     return store.commitPersonalChanges((data) => planUndoCaptures(data, captureIds, clock.getNow()));
   }
 
-  async function acceptCapture(captureId: string, edits?: CaptureEdits): Promise<boolean> {
-    if (!findCaptures(store, [captureId]).some(isWaitingCapture)) {
+  async function acceptCaptures(captureIds: readonly string[], edits?: CaptureEdits): Promise<boolean> {
+    if (!findCaptures(store, captureIds).some(isWaitingCapture)) {
       showToast({ message: t('inbox.edit.handledMessage'), kind: 'error' });
       return false;
     }
     try {
       const posted = await commitCapturePlan(store, (data) =>
-        planAcceptCapture(data, captureId, clock.getNow(), edits),
+        planAcceptCaptures(data, captureIds, clock.getNow(), edits),
       );
       if (posted.length > 0) showPostedToast(posted);
-      else showToast({ message: t('inbox.toast.merged'), onUndo: () => restoreCaptures([captureId]) });
+      else showToast({ message: t('inbox.toast.merged'), onUndo: () => restoreCaptures(captureIds) });
       return true;
     } catch (error) {
       if (!(error instanceof CaptureError)) throw error;
@@ -67,5 +67,5 @@ export function useCaptureActions(): CaptureActions {
     });
   }
 
-  return { acceptCapture, acceptConfidentCaptures, discardCaptures, restoreCaptures };
+  return { acceptCaptures, acceptConfidentCaptures, discardCaptures, restoreCaptures };
 }

@@ -26,12 +26,12 @@ function CaptureEditor({ capture }: { capture: Capture }): ReactNode {
   const [initialValues] = useState(() => getCaptureFormValues(data, capture));
   const form = useTransactionForm(data, initialValues);
   const { disableGuard } = useDiscardGuard(form.formState.isDirty);
-  const { acceptCapture } = useCaptureActions();
+  const { acceptCaptures } = useCaptureActions();
   const offerCorrection = useOfferCorrection();
 
   async function acceptEntry(entry: TransactionEntry): Promise<void> {
     const edits = getCaptureEdits(initialValues, entry, data.ledger.timeZone, clock.getNow());
-    if (!(await acceptCapture(capture.id, edits))) return;
+    if (!(await acceptCaptures([capture.id], edits))) return;
     disableGuard();
     navigation.goBack();
 

@@ -1,13 +1,6 @@
-import {
-  countConfidentCaptures,
-  getQuotaUsage,
-  listPairSuggestions,
-  listWaitingCaptures,
-  type PairSuggestion,
-} from '@safi/core/capture';
-import type { Capture } from '@safi/core/records';
+import { getQuotaUsage } from '@safi/core/capture';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { IconButton, Screen, ScreenList } from '@/components';
 import { useTranslation } from '@/i18n';
@@ -15,22 +8,21 @@ import { useNow } from '@/session';
 import { usePersonalAccountData } from '@/storage';
 import { useSyncNow } from '@/sync';
 import { AcceptAllButton } from '../components/AcceptAllButton';
-import { CaptureCard } from '../components/card/CaptureCard';
 import { EmptyInbox } from '../components/EmptyInbox';
 import { InboxOptions } from '../components/InboxOptions';
+import { InboxSectionHeader } from '../components/InboxSectionHeader';
 import { PairCard } from '../components/PairCard';
 import { PasteSheet } from '../components/paste/PasteSheet';
 import { QuotaMeter } from '../components/QuotaMeter';
-
-type InboxItem = Capture | PairSuggestion;
-
-function getItemKey(item: InboxItem): string {
-  return 'credit' in item ? item.credit.id : item.id;
-}
+import { UploadedSendersLink } from '../components/UploadedSendersLink';
+import { WaitingCapture } from '../components/WaitingCapture';
+import { useInbox } from '../hooks/useInbox';
+import { useInboxItems, type InboxItem } from '../hooks/useInboxItems';
 
 function renderItem({ item }: { item: InboxItem }): ReactElement {
-  const key = getItemKey(item);
-  return 'credit' in item ? <PairCard key={key} suggestion={item} /> : <CaptureCard key={key} capture={item} />;
+  if (item.kind === 'header') return <InboxSectionHeader item={item} />;
+  if (item.kind === 'pair') return <PairCard key={item.key} suggestion={item.suggestion} />;
+  return <WaitingCapture key={item.key} {...item.props} />;
 }
 
 export function ReviewInboxScreen(): ReactNode {
@@ -39,8 +31,8 @@ export function ReviewInboxScreen(): ReactNode {
   const now = useNow();
   const syncNow = useSyncNow();
   const [isPasteOpen, setIsPasteOpen] = useState(false);
-  const items = useMemo(() => [...listPairSuggestions(data, now), ...listWaitingCaptures(data)], [data, now]);
-  const confidentCount = useMemo(() => countConfidentCaptures(data, now), [data, now]);
+  const inbox = useInbox();
+  const items = useInboxItems(inbox);
   const usage = getQuotaUsage(data, now);
   const isQuotaExhausted = usage.remainingCount === 0;
   const openPaste = (): void => setIsPasteOpen(true);
@@ -57,20 +49,27 @@ export function ReviewInboxScreen(): ReactNode {
             <InboxOptions />
           </>
         }
-        footer={confidentCount > 0 && <AcceptAllButton confidentCount={confidentCount} />}
+        footer={inbox.acceptableCount > 0 && <AcceptAllButton confidentCount={inbox.acceptableCount} />}
       >
         {items.length === 0 ? (
           <>
+            <UploadedSendersLink />
             <EmptyInbox onPaste={openPaste} />
             <QuotaMeter usage={usage} />
           </>
         ) : (
           <ScreenList
             data={items}
-            keyExtractor={getItemKey}
+            keyExtractor={({ key }) => key}
+            getItemType={({ kind }) => kind}
             renderItem={renderItem}
             onRefresh={syncNow}
-            ListHeaderComponent={isQuotaExhausted ? <QuotaMeter usage={usage} className="mb-2.5" /> : null}
+            ListHeaderComponent={
+              <>
+                <UploadedSendersLink className="mb-2.5" />
+                {isQuotaExhausted && <QuotaMeter usage={usage} className="mb-2.5" />}
+              </>
+            }
             ListFooterComponent={isQuotaExhausted ? null : <QuotaMeter usage={usage} />}
           />
         )}

@@ -1,32 +1,31 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import X from 'lucide-react-native/icons/x';
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { LinkButton, type Action, type SheetAction } from '@/components';
+import { LinkButton, type SheetAction } from '@/components';
 import { useAiParsingAction } from '@/features/capture/aiParsing/hooks/useAiParsingAction';
 import { useComparePricesAction, useNearbyAtmsAction } from '@/features/places';
 import { useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { CardSectionProps } from './cardProps';
 
-function useManualEntryLink({ capture }: CardSectionProps): Action | undefined {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  if (capture.parsed) return undefined;
-  return {
-    label: t('inbox.card.enterManually'),
-    icon: Pencil,
-    onPress: () => navigation.navigate('CaptureEdit', { captureId: capture.id }),
-  };
+interface CardFooterProps extends CardSectionProps {
+  /** Adds Edit and Discard, for a card that has no buttons for them. */
+  onDiscard?: () => Promise<void>;
 }
 
 /** The links under a card. Each hook in `links` returns undefined for a capture that it does not apply to. */
-export function CardFooter(props: CardSectionProps): ReactNode {
+export function CardFooter({ capture, review, onDiscard }: CardFooterProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const openEditor = (): void => navigation.navigate('CaptureEdit', { captureId: capture.id });
   const links: SheetAction[] = [
-    useManualEntryLink(props),
-    useAiParsingAction(props.capture),
-    useNearbyAtmsAction(props.capture.parsed),
-    useComparePricesAction(props.review.categoryId),
+    onDiscard && capture.parsed && { label: t('common.actions.edit'), icon: Pencil, onPress: openEditor },
+    onDiscard && { label: t('common.actions.discard'), icon: X, onPress: onDiscard },
+    useAiParsingAction(capture),
+    useNearbyAtmsAction(capture.parsed),
+    useComparePricesAction(review.categoryId),
   ].filter((link) => link !== undefined);
   if (links.length === 0) return null;
   return (

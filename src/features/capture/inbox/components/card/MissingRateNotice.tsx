@@ -1,6 +1,5 @@
 import { getCurrencyLabel } from '@safi/core/reference';
 import { findMissingRate } from '@safi/core/transactions';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useState, type ReactNode } from 'react';
 
 import { Notice } from '@/components';
@@ -10,7 +9,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAccountData, usePersonalAccountData } from '@/storage';
 import type { CardSectionProps } from './cardProps';
 
-function MissingRateNotice({ capture, review: { transaction } }: CardSectionProps): ReactNode {
+export function MissingRateNotice({ capture, review: { transaction } }: CardSectionProps): ReactNode {
   const { t, language } = useTranslation();
   const navigation = useAppNavigation();
   const data = usePersonalAccountData();
@@ -36,23 +35,6 @@ function MissingRateNotice({ capture, review: { transaction } }: CardSectionProp
         action={{ label: t('transactions.detail.enterRate'), onPress: openRateEntry }}
       />
       {isSheetOpen && <RateSheet {...pair} date={transaction.localDate} onClose={() => setIsSheetOpen(false)} />}
-    </>
-  );
-}
-
-export function CardWarnings({ capture, review }: CardSectionProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      {review.isFromUnknownSender && (
-        <Notice
-          tint="amber"
-          icon={ShieldAlert}
-          title={t('inbox.card.personalNumberTitle')}
-          message={t('inbox.card.personalNumberMessage')}
-        />
-      )}
-      <MissingRateNotice capture={capture} review={review} />
     </>
   );
 }

@@ -1,0 +1,45 @@
+import { DAY_MS, type Instant } from '@safi/core/calendar';
+import type { AccountData, MonthPartitions } from '@safi/core/records';
+
+import { listCaptureAmounts, listTransactionAmounts } from '../batch/indexKeys';
+import type { InboxEntry } from './inboxEntry';
+
+/** What adding or discarding one capture changes. A change to anything else can change every review. */
+const TRACKED_KEYS: readonly string[] = ['captures', 'transactions', 'rates', 'activeDays', 'intakeStatus'];
+
+function getDayIndex(instant: Instant): number {
+  return Math.floor(instant / DAY_MS);
+}
+
+function listMissingRecords<Value>(partitions: MonthPartitions<Value>, others: MonthPartitions<Value>): Value[] {
+  return partitions
+    .filter((partition) => !others.includes(partition))
+    .flatMap(({ month, records }) => {
+      const otherRecords = new Set(others.find((other) => other.month === month)?.records);
+      return records.filter((record) => !otherRecords.has(record));
+    });
+}
+
+/** Returns the old and the new version of each changed record. */
+function listChangedRecords<Value>(previous: MonthPartitions<Value>, current: MonthPartitions<Value>): Value[] {
+  return [...listMissingRecords(previous, current), ...listMissingRecords(current, previous)];
+}
+
+/** Returns a test for the entries whose review can differ between `previousData` and `data`. */
+export function createStalenessTest(previousData: AccountData, data: AccountData): (entry: InboxEntry) => boolean {
+  const keys = Object.keys(data) as (keyof AccountData)[];
+  if (keys.some((key) => !TRACKED_KEYS.includes(key) && data[key] !== previousData[key])) return () => true;
+
+  const captures = listChangedRecords(previousData.captures, data.captures);
+  const transactions = listChangedRecords(previousData.transactions, data.transactions);
+  const amounts = new Set([...captures.flatMap(listCaptureAmounts), ...transactions.flatMap(listTransactionAmounts)]);
+  // Neighbouring texts confirm each other through their balances.
+  const dayIndexes = new Set(captures.map(({ receivedAt }) => getDayIndex(receivedAt)));
+  const hasNewRates = data.rates !== previousData.rates;
+
+  return ({ capture, question }) =>
+    question?.kind === 'match' ||
+    dayIndexes.has(getDayIndex(capture.receivedAt)) ||
+    listCaptureAmounts(capture).some((amountMinor) => amounts.has(amountMinor)) ||
+    (hasNewRates && capture.parsed?.currency !== data.ledger.currency);
+}

@@ -1,0 +1,94 @@
+import { createsTransaction } from '@safi/core/capture';
+import { getLedgerAmount, getMovementKind } from '@safi/core/ledger';
+import type { Draft, Transaction } from '@safi/core/records';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconCircle, joinClasses, QuotedLine, Text, Touchable, useIsStacked } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { usePersonalAccountData } from '@/storage';
+import { usePreviewLabels } from '../../hooks/usePreviewLabels';
+import { getReviewStatus } from '../../reviewStatus';
+import type { CardSectionProps } from '../card/cardProps';
+import { CategoryButton } from './CategoryButton';
+import { ConfidenceMark } from './ConfidenceMark';
+import { CountedAmount } from './CountedAmount';
+
+interface CompactRowProps extends CardSectionProps {
+  transaction: Draft<Transaction>;
+  onOpen: () => void;
+}
+
+/** Content that the row's own button stands for, to touches and to screen readers. */
+function Inert({ className, children }: PropsWithChildren<{ className?: string }>): ReactNode {
+  return (
+    <View aria-hidden pointerEvents="none" className={className}>
+      {children}
+    </View>
+  );
+}
+
+/** The row's button lies behind the content, because a screen reader cannot reach a button inside another. */
+export function CompactRow({ capture, review, transaction, onOpen }: CompactRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDetails, formatMoney, formatPercent } = useFormatter();
+  const { ledger } = usePersonalAccountData();
+  const isStacked = useIsStacked();
+  const { title, icon, tint, description, walletName } = usePreviewLabels(transaction);
+  const lineClasses = isStacked ? 'items-start' : 'flex-row items-center gap-2';
+  const growClasses = isStacked ? 'self-stretch' : 'flex-1';
+
+  // A refund or a bill takes the category of its match.
+  const hasOwnCategory = !review.match && getMovementKind(transaction) !== 'neutral';
+  const matchLabel = !createsTransaction(review.match) && t('inbox.toast.merged');
+  const statedAmount = formatMoney(transaction.amountMinor, transaction.currency);
+  const countedMinor =
+    transaction.currency === ledger.currency ? undefined : getLedgerAmount(transaction, ledger.currency);
+  const isConverted = countedMinor !== undefined;
+  const details = formatDetails(isConverted && statedAmount, matchLabel, !hasOwnCategory && description, walletName);
+  const accessibilityLabel = formatDetails(
+    title,
+    isConverted ? formatMoney(countedMinor, ledger.currency) : statedAmount,
+    details,
+    t(getReviewStatus(review).labelKey),
+    formatPercent(review.confidence),
+  );
+
+  return (
+    <View className="flex-row items-center gap-3 px-3.5 py-2.5">
+      <Touchable
+        accessibilityLabel={accessibilityLabel}
+        aria-expanded={false}
+        className="absolute inset-0 active:bg-tonal"
+        onPress={onOpen}
+      />
+      <Inert>
+        <IconCircle icon={icon} tint={tint} />
+      </Inert>
+      <View pointerEvents="box-none" className="flex-1">
+        <Inert className={lineClasses}>
+          <Text variant="bodyStrong" numberOfLines={isStacked ? undefined : 1} className={growClasses}>
+            {title}
+          </Text>
+          <CountedAmount transaction={transaction} />
+        </Inert>
+        <View pointerEvents="box-none" className={lineClasses}>
+          <View pointerEvents="box-none" className={joinClasses('flex-row items-center gap-1.5', growClasses)}>
+            {hasOwnCategory && <CategoryButton captureId={capture.id} transaction={transaction} />}
+            <Inert className="flex-1">
+              <Text variant="caption" numberOfLines={1}>
+                {details}
+              </Text>
+            </Inert>
+          </View>
+          <Inert>
+            <ConfidenceMark review={review} />
+          </Inert>
+        </View>
+        <Inert>
+          <QuotedLine text={capture.rawText} />
+        </Inert>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type { CaptureMatch } from '@safi/core/capture';
+import { findWallet } from '@safi/core/ledger';
+
+import { useFormatter } from '@/i18n';
+import { usePersonalAccountData } from '@/storage';
+import { useCaptureLabels } from '../../source/useCaptureLabels';
+
+/** Returns a function that names the other record of a match: "Uber · EGP 140.00 · today at 09:12". */
+export function useDescribeMatch(): (match: CaptureMatch) => string {
+  const { formatDay, formatDetails, formatInstant, formatMoney } = useFormatter();
+  const { formatOrigin, formatTitle } = useCaptureLabels();
+  const data = usePersonalAccountData();
+
+  return (match) => {
+    if (match.kind === 'duplicate') return formatDetails(formatTitle(match.capture), formatOrigin(match.capture));
+    if (match.kind === 'scheduled') {
+      const { name, amountMinor, currency, dueDate } = match.occurrence;
+      return formatDetails(name, formatMoney(amountMinor, currency), formatDay(dueDate));
+    }
+    const { merchant, walletId, amountMinor, currency, occurredAt } = match.transaction;
+    return formatDetails(
+      merchant,
+      findWallet(data, walletId)?.name,
+      formatMoney(amountMinor, currency),
+      formatInstant(occurredAt),
+    );
+  };
+}

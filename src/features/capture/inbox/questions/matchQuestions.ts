@@ -1,0 +1,19 @@
+import type { Answer, Presentation, QuestionContext, QuestionOf } from './questionContext';
+
+export function presentMatch(context: QuestionContext, { suggestion }: QuestionOf<'match'>): Presentation {
+  const { t, describeMatch, formatDay, formatMoney } = context;
+  const { kind } = suggestion;
+  const answers: Answer[] = [
+    { label: t(`questions.${kind}.confirm`), isPrimary: true, edits: { matchDecision: 'confirm' } },
+    { label: t(`questions.${kind}.reject`), edits: { matchDecision: 'reject' } },
+  ];
+  if (kind !== 'scheduled')
+    return { prompt: t(`questions.${kind}.prompt`), detail: describeMatch(suggestion), answers };
+
+  const { name, amountMinor, currency, dueDate } = suggestion.occurrence;
+  return {
+    prompt: t('questions.scheduled.prompt', { name, amount: formatMoney(amountMinor, currency, { fraction: 'auto' }) }),
+    detail: t('questions.scheduled.due', { day: formatDay(dueDate) }),
+    answers,
+  };
+}

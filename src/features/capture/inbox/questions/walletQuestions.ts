@@ -1,0 +1,45 @@
+import { planAddWalletForCapture, planLinkWalletToCapture } from '@safi/core/capture';
+import type { Wallet } from '@safi/core/records';
+
+import type { Answer, Presentation, QuestionContext, QuestionOf } from './questionContext';
+
+function buildNewWalletAnswer({ capture, t, commitAnswer }: QuestionContext, name: string): Answer {
+  return {
+    label: t('inbox.wallet.add', { name }),
+    isPrimary: true,
+    onPress: () =>
+      commitAnswer((data, now) => planAddWalletForCapture(data, capture.id, now), t('inbox.wallet.added', { name })),
+  };
+}
+
+export function presentWallet(context: QuestionContext, question: QuestionOf<'wallet'>): Presentation {
+  const { capture, t, openWalletForm } = context;
+  const answers = [
+    ...(question.newWalletName === undefined ? [] : [buildNewWalletAnswer(context, question.newWalletName)]),
+    ...question.walletOptions.map(({ id, name }) => ({ label: name, edits: { walletId: id } })),
+  ];
+  return {
+    prompt: t(capture.parsed?.direction === 'debit' ? 'inbox.wallet.askDebit' : 'inbox.wallet.askCredit'),
+    answers:
+      answers.length > 0
+        ? answers
+        : [{ label: t('transactions.form.addWallet'), isPrimary: true, onPress: openWalletForm }],
+  };
+}
+
+export function presentUnknownLast4(context: QuestionContext, question: QuestionOf<'unknownLast4'>): Presentation {
+  const { capture, t, formatLast4, commitAnswer } = context;
+  const digits = formatLast4(question.last4);
+  const buildLinkAnswer = ({ id, name }: Wallet): Answer => ({
+    label: t('inbox.wallet.link', { name }),
+    onPress: () =>
+      commitAnswer(
+        (data, now) => planLinkWalletToCapture(data, capture.id, id, now),
+        t('inbox.wallet.linked', { name, digits }),
+      ),
+  });
+  return {
+    prompt: t('inbox.wallet.unknownLast4', { digits }),
+    answers: [buildNewWalletAnswer(context, question.newWalletName), ...question.walletOptions.map(buildLinkAnswer)],
+  };
+}

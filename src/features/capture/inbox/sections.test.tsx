@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildInboxRecords, buildTestAlert } from '~/dev/fixtures/inboxRecords';
+import { renderInbox } from '~/test/components/renderInbox';
+import { pressControl } from '~/test/components/userActions';
+
+const RIDE = buildTestAlert('Your card 2046 was charged EGP 140.00 at UBER', -20);
+const ORDER = buildTestAlert('Your card 2046 was charged EGP 60.50 at TALABAT', -10);
+const REPEATS = buildInboxRecords({
+  posted: [-3000, -1500].map((minutes) => buildTestAlert(RIDE.text, minutes)),
+  waiting: [-2999, -1499].map((minutes) => buildTestAlert(RIDE.text, minutes)),
+});
+
+test('an older question comes before what looks right', async () => {
+  const question = buildTestAlert('Your card 4417 was charged EGP 75.00 at ZARA', -900);
+
+  await renderInbox(buildInboxRecords({ waiting: [question, RIDE] }));
+
+  expect((await screen.findAllByTestId('captureCard'))[0]).toHaveTextContent(/Zara/);
+});
+
+describe('what looks right', () => {
+  test('is headed by its count and total', async () => {
+    await renderInbox(buildInboxRecords({ waiting: [RIDE, ORDER] }));
+
+    expect(await screen.findByText(/2.* · .*200\.50/)).toBeOnTheScreen();
+  });
+
+  test('opens to a card that adds it', async () => {
+    const { t, listTransactions } = await renderInbox(buildInboxRecords({ waiting: [RIDE, ORDER] }));
+
+    await pressControl(/Uber/);
+    await pressControl(t('inbox.accept'));
+
+    expect(await listTransactions()).toMatchObject([{ amountMinor: 140_00 }]);
+  });
+
+  test('posts with the category that was changed in its row', async () => {
+    const { t, listTransactions } = await renderInbox(buildInboxRecords({ waiting: [RIDE, ORDER] }));
+
+    await pressControl(t('inbox.category.change', { category: 'Food' }));
+    await pressControl('Groceries', 'radio');
+    await pressControl(t('inbox.acceptAll', { total: 2 }));
+
+    expect(await listTransactions()).toMatchObject([{ categoryId: 'groceries' }, { categoryId: 'transport' }]);
+  });
+
+  test('shows the billed amount of a foreign payment', async () => {
+    const payment = buildTestAlert('Your card 2046 was charged USD 20.00 (EGP 1,030.00) at NETFLIX', -5);
+
+    await renderInbox(buildInboxRecords({ waiting: [RIDE, payment] }));
+
+    expect(await screen.findByRole('button', { name: /Netflix.*EGP.*1,030.*USD.*20/ })).toBeOnTheScreen();
+  });
+
+  test('gets its total when a long list has been reviewed', async () => {
+    const waiting = Array.from({ length: 100 }, (_, index) => buildTestAlert(RIDE.text, -1500 * index));
+
+    await renderInbox(buildInboxRecords({ waiting }));
+
+    expect(await screen.findByText(/14,000/)).toBeOnTheScreen();
+  });
+});
+
+describe('like questions', () => {
+  test('share one card', async () => {
+    await renderInbox(REPEATS);
+
+    expect(await screen.findAllByTestId('captureCard')).toHaveLength(1);
+  });
+
+  test('can all be shown', async () => {
+    const { t } = await renderInbox(REPEATS);
+
+    await pressControl(t('questions.like.show'));
+
+    expect(screen.getAllByTestId('captureCard')).toHaveLength(2);
+  });
+
+  test('can be answered at once', async () => {
+    const { t, listTransactions } = await renderInbox(REPEATS);
+
+    await pressControl(t('questions.like.answerAll', { count: 1 }), 'checkbox');
+    await pressControl(t('questions.duplicate.reject'));
+
+    expect(await listTransactions()).toHaveLength(4);
+  });
+});

@@ -1,0 +1,37 @@
+import type { questions as english } from '../en/questions';
+import type { ArabicMessages } from '../messageTypes';
+
+export const questions: ArabicMessages<typeof english> = {
+  duplicate: { prompt: 'هل هي تكرار لرسالة أخرى؟', confirm: 'العملية نفسها', reject: 'أضفها أيضًا' },
+  recorded: { prompt: 'هل أضفتها من قبل؟', confirm: 'نعم، احسبها مرة', reject: 'لا، أضفها أيضًا' },
+  counterpart: { prompt: 'هل نقلت هذا المبلغ بين محافظك؟', confirm: 'نعم، بين محافظي', reject: 'لا، شخص آخر' },
+  refund: { prompt: 'هل هي استرداد لهذا الشراء؟', confirm: 'نعم، استرداد', reject: 'شيء آخر' },
+  scheduled: {
+    prompt: 'هل هذه دفعة «{{name}}» البالغة {{amount}}؟',
+    due: 'موعدها: {{day}}',
+    confirm: 'نعم، هي',
+    reject: 'شيء آخر',
+  },
+  direction: { prompt: 'هل خرج هذا المبلغ أم دخل؟', debit: 'مبلغ خارج', credit: 'مبلغ وارد' },
+  reading: { prompt: 'هل قرأها صافي قراءة صحيحة؟', confirm: 'نعم، أضفها', reject: 'لا، سأصححها' },
+  like: {
+    answerAll: {
+      zero: 'لا رسائل أخرى مثلها',
+      one: 'الإجابة نفسها لرسالة أخرى',
+      two: 'الإجابة نفسها لرسالتين أخريين',
+      few: 'الإجابة نفسها لـ{{count}} رسائل أخرى',
+      many: 'الإجابة نفسها لـ{{count}} رسالة أخرى',
+      other: 'الإجابة نفسها لـ{{count}} رسالة أخرى',
+    },
+    covered: {
+      zero: 'لا رسائل أخرى مثلها',
+      one: 'رسالة أخرى مثلها',
+      two: 'رسالتان أخريان مثلها',
+      few: '{{count}} رسائل أخرى مثلها',
+      many: '{{count}} رسالة أخرى مثلها',
+      other: '{{count}} رسالة أخرى مثلها',
+    },
+    show: 'عرض',
+    hide: 'إخفاء',
+  },
+};
