@@ -51,7 +51,7 @@ function listSubjects({ id, sender, rawText, parsed }: Draft<Capture>, question:
       return [sender === '' && id];
     case 'match': {
       const { suggestion } = question;
-      const sourceId = suggestion.kind === 'scheduled' && suggestion.occurrence.sourceId;
+      const sourceId = suggestion.kind === 'scheduled' && suggestion.transaction.link?.id;
       return [suggestion.kind, sourceId, parsed?.direction, getRuleKey(parsed?.merchant)];
     }
     case 'unreadable':
