@@ -287,8 +287,15 @@ service cloud.firestore {
         && isValidCaptures(request.resource.data);
     }
 
+    function isValidMerchantRulesPrevious(value) {
+      return value.keys().hasOnly("displayName categoryId walletId".split(" "))
+        && value.get("displayName", "x").matches("(?s:.){1,120}")
+        && ("categoryId" in value ? value.categoryId.matches("^[^/]{1,200}$") : true)
+        && ("walletId" in value ? value.walletId.matches("^[^/]{1,200}$") : true);
+    }
+
     function isValidMerchantRules(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion merchantKey merchant displayName categoryId walletId isOwnName syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion merchantKey merchant displayName categoryId walletId captureId previous isOwnName syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -300,6 +307,8 @@ service cloud.firestore {
         && value.get("displayName", "x").matches("(?s:.){1,120}")
         && ("categoryId" in value ? value.categoryId.matches("^[^/]{1,200}$") : true)
         && ("walletId" in value ? value.walletId.matches("^[^/]{1,200}$") : true)
+        && ("captureId" in value ? value.captureId.matches("^[^/]{1,200}$") : true)
+        && ("previous" in value ? isValidMerchantRulesPrevious(value.previous) : true)
         && value.get("isOwnName", false) is bool;
     }
 

@@ -11,6 +11,7 @@ export { getBlankFormValues, toFormValues, UNTRACKED_WALLET_ID, type Transaction
 export { createSplitSchema, getSplitParts, toSplitFormValues, type SplitFormValues } from './form/splitSchema';
 export { useCategoryKindOptions } from './hooks/useCategoryKindOptions';
 export { useEditTransaction } from './hooks/useEditTransaction';
+export { useFormatLearnedMessage } from './hooks/useFormatLearnedMessage';
 export { useFormatSavedMessage } from './hooks/useFormatSavedMessage';
 export { useOfferCorrection } from './hooks/useOfferCorrection';
 export { useTransactionActions } from './hooks/useTransactionActions';

@@ -125,7 +125,20 @@ export const transactions: ArabicMessages<typeof english> = {
     other: 'حُذفت {{count}} معاملة',
   },
   learning: {
-    remembered: 'تم الحفظ. سيتذكر صافي ذلك مع {{merchant}}.',
+    remembered: '{{message}}. سيتذكر صافي ذلك مع {{subject}}.',
+    rememberedAll: '{{message}}. وسيسري ذلك على الرسائل الجديدة.',
+    offers: {
+      name: {
+        title: 'اعتماد «{{target}}» دائمًا؟',
+        message: 'يمكن لصافي أن يضع هذا الاسم على كل رسالة جديدة من {{subject}}.',
+      },
+      wallet: {
+        title: 'اعتماد {{target}} دائمًا؟',
+        message: 'يمكن لصافي أن يسجّل كل رسالة جديدة تخص {{subject}} في هذه المحفظة.',
+      },
+    },
+    always: 'دائمًا',
+    once: 'هذه المرة فقط',
     title: {
       zero: 'تغيير المعاملات الأخرى أيضًا؟',
       one: 'تغيير المعاملة الأخرى أيضًا؟',

@@ -80,7 +80,20 @@ export const transactions = {
   },
   deleted: { one: 'Transaction deleted', other: '{{count}} transactions deleted' },
   learning: {
-    remembered: 'Saved. Safi will remember this for {{merchant}}.',
+    remembered: '{{message}}. Safi will remember this for {{subject}}.',
+    rememberedAll: '{{message}}. New texts will follow.',
+    offers: {
+      name: {
+        title: 'Always use “{{target}}”?',
+        message: 'Safi can give this name to every new text from {{subject}}.',
+      },
+      wallet: {
+        title: 'Always use {{target}}?',
+        message: 'Safi can put every new text for {{subject}} in this wallet.',
+      },
+    },
+    always: 'Always',
+    once: 'Just this once',
     title: { one: 'Change the other one too?', other: 'Change the other {{count}} too?' },
     message: 'Saved. New texts from {{merchant}} will follow your change, and the ones you already have can too.',
     confirm: 'Change all',

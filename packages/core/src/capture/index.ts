@@ -17,7 +17,15 @@ export { buildAlertContext, createCapture, deriveCaptureId } from './intake/crea
 export { planAutoPost, planIngestAlerts, type AlertOutcome, type IngestOptions } from './intake/planIngestAlerts';
 export { MAX_PASTE_LENGTH, splitPastedText } from './intake/splitPastedText';
 export { findMerchantRule, type MerchantCorrection } from './learning/merchantRules';
-export { getMerchantCorrection, planApplyToEarlier, planLearnMerchant } from './learning/planLearnMerchant';
+export { planApplyToEarlier } from './learning/planApplyToEarlier';
+export {
+  findLearnedSubject,
+  getMerchantCorrection,
+  listRuleOffers,
+  planAcceptRuleOffers,
+  planLearnCorrection,
+  type RuleOffer,
+} from './learning/planLearnCorrection';
 export { planTeachFormat } from './learning/planTeachFormat';
 export { previewFormat, type FormatSample } from './learning/senderFormats';
 export { findCapturedDuplicate } from './matching/findCapturedDuplicate';

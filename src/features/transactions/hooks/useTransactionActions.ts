@@ -1,3 +1,4 @@
+import { findLearnedSubject } from '@safi/core/capture';
 import { getCategory } from '@safi/core/reference';
 import {
   listRecategorizable,
@@ -32,12 +33,14 @@ export function useTransactionActions(): TransactionActions {
   }
 
   function recategorizeTransactions(transactionIds: readonly string[], categoryId: string): Promise<void> {
+    const message = t('transactions.selection.recategorized', {
+      count: listRecategorizable(renderedData, transactionIds, categoryId).length,
+      category: formatName(getCategory(renderedData, categoryId)),
+    });
     return commitWithUndo(
       (data) => planRecategorize(data, transactionIds, categoryId),
-      t('transactions.selection.recategorized', {
-        count: listRecategorizable(renderedData, transactionIds, categoryId).length,
-        category: formatName(getCategory(renderedData, categoryId)),
-      }),
+      (changes) =>
+        findLearnedSubject(changes) === undefined ? message : t('transactions.learning.rememberedAll', { message }),
       (data, { previousData, changes }) => planUndoRecategorize(data, previousData, changes),
     );
   }

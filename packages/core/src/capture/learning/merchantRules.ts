@@ -25,11 +25,16 @@ export function findMerchantRule(data: RuleData, merchant: string | undefined): 
   return data.merchantRules.length === 0 ? undefined : indexRules(data.merchantRules).get(getRuleKey(merchant));
 }
 
+function pickCorrection({ displayName, categoryId, walletId }: MerchantCorrection): MerchantCorrection {
+  return { displayName, categoryId, walletId };
+}
+
 /** `merchant` is the name as the bank states it. Fields that `correction` leaves out keep their earlier correction. */
 export function planMerchantRule(
   data: RuleData,
   merchant: string | undefined,
   correction: MerchantCorrection,
+  captureId?: string,
 ): RecordChange[] {
   const merchantKey = getRuleKey(merchant);
   if (merchantKey === '' || Object.values(correction).every((value) => value === undefined)) return [];
@@ -38,10 +43,29 @@ export function planMerchantRule(
     id: deriveId(merchantKey),
     merchantKey,
     merchant,
+    captureId,
+    previous: rule && (rule.captureId === captureId ? rule.previous : pickCorrection(rule)),
     displayName: correction.displayName ?? rule?.displayName,
     categoryId: correction.categoryId ?? rule?.categoryId,
     walletId: correction.walletId ?? rule?.walletId,
     isOwnName: correction.isOwnName ?? rule?.isOwnName,
   };
   return [{ collection: 'merchantRules', record }];
+}
+
+/** Reverses what the corrections of `captureIds` taught. */
+export function planForgetMerchantRules({ merchantRules }: RuleData, captureIds: readonly string[]): RecordChange[] {
+  const undoneIds = new Set<string | undefined>(captureIds);
+  return merchantRules
+    .filter(({ captureId }) => undoneIds.has(captureId))
+    .map(({ previous, ...rule }) => ({
+      collection: 'merchantRules',
+      record: {
+        ...rule,
+        ...pickCorrection(previous ?? {}),
+        captureId: undefined,
+        previous: undefined,
+        deleted: !previous,
+      },
+    }));
 }

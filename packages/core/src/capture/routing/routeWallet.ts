@@ -2,6 +2,7 @@ import { findWallet, listPaymentWallets } from '@safi/core/ledger';
 import type { AccountData, ParsedAlert, Wallet } from '@safi/core/records';
 
 import type { ParsedCapture } from '../captureFields';
+import { findAnsweredWallet } from './walletAnswers';
 import {
   contradictsLast4,
   getSenderInstitutionId,
@@ -19,7 +20,7 @@ export interface WalletRoute {
   unknownLast4?: string;
 }
 
-type RoutingData = Pick<AccountData, 'wallets' | 'profile'>;
+type RoutingData = Pick<AccountData, 'wallets' | 'profile' | 'matchAnswers'>;
 
 /** Returns the currency of the account that sent the alert, as far as the text shows it. */
 function getAccountCurrency({ balance, availableLimit, billed, currency }: ParsedAlert): string {
@@ -111,7 +112,7 @@ function listWalletOptions(data: RoutingData, capture: ParsedCapture, candidates
 }
 
 export function routeWallet(data: RoutingData, capture: ParsedCapture, ruleWalletId?: string): WalletRoute {
-  const assignedWallet = findWallet(data, capture.walletId);
+  const assignedWallet = findWallet(data, capture.walletId) ?? findAnsweredWallet(data, capture);
   if (assignedWallet) return { wallet: assignedWallet, walletOptions: [] };
 
   const { parsed } = capture;

@@ -3,14 +3,22 @@ import { z } from 'zod';
 import { currencySchema, idSchema, MAX_NAME_LENGTH, nameSchema, syncedRecordSchema } from './fields';
 import { directionSchema, transactionTypeSchema } from './transaction';
 
+const merchantCorrectionSchema = z.object({
+  displayName: nameSchema.optional(),
+  categoryId: idSchema.optional(),
+  walletId: idSchema.optional(),
+});
+
 /** The user's correction for one merchant, which later captures follow. */
 export const merchantRuleSchema = syncedRecordSchema.extend({
   merchantKey: nameSchema,
   /** The name as the bank states it. */
   merchant: nameSchema.optional(),
-  displayName: nameSchema.optional(),
-  categoryId: idSchema.optional(),
-  walletId: idSchema.optional(),
+  ...merchantCorrectionSchema.shape,
+  /** The capture whose correction last changed the rule. Undoing that capture restores `previous`. */
+  captureId: idSchema.optional(),
+  /** Absent when `captureId` created the rule. */
+  previous: merchantCorrectionSchema.optional(),
   /** `merchant` is a bank's spelling of the user's own name. */
   isOwnName: z.boolean().optional(),
 });

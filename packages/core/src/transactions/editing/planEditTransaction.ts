@@ -1,8 +1,7 @@
 import { getMonth, type Instant } from '@safi/core/calendar';
 import {
-  getMerchantCorrection,
   planApplyToEarlier,
-  planLearnMerchant,
+  planLearnCorrection,
   planMarkOwnTransfer,
   type MerchantCorrection,
 } from '@safi/core/capture';
@@ -46,7 +45,7 @@ function planJoinOtherSide(
   return hasOtherSide ? changes : [];
 }
 
-/** Saves `changes`, and teaches the merchant rule when they correct a captured transaction. */
+/** Saves `changes`, and remembers a corrected category or wallet of a captured transaction. */
 export function planEditTransaction(
   data: AccountData,
   transactionId: string,
@@ -56,11 +55,10 @@ export function planEditTransaction(
   const original = getChangeableTransaction(data, transactionId);
   if (Object.keys(changes).length === 0) return [];
   const edited = applyEntryChanges(data, original, changes, now);
-  const correction = getMerchantCorrection(original, edited);
   return [
     ...planReplaceTransaction(data, original, edited),
     ...planJoinOtherSide(data, original, edited, now),
-    ...(correction ? planLearnMerchant(data, original, correction) : []),
+    ...planLearnCorrection(data, original, edited),
   ];
 }
 

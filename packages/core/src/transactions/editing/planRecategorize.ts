@@ -1,4 +1,4 @@
-import { getMerchantCorrection, planLearnMerchant } from '@safi/core/capture';
+import { planLearnCorrection } from '@safi/core/capture';
 import { getMovementKind, rescaleSplits } from '@safi/core/ledger';
 import {
   findInPartitions,
@@ -41,11 +41,7 @@ export function planRecategorize(
 ): RecordChange[] {
   return listRecategorizable(data, transactionIds, categoryId).flatMap((original) => {
     const edited = { ...original, categoryId, splits: undefined };
-    const correction = getMerchantCorrection(original, edited);
-    return [
-      ...planReplaceTransaction(data, original, edited),
-      ...(correction ? planLearnMerchant(data, original, correction) : []),
-    ];
+    return [...planReplaceTransaction(data, original, edited), ...planLearnCorrection(data, original, edited)];
   });
 }
 

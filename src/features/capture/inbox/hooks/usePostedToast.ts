@@ -2,6 +2,7 @@ import { isMatchedCapture, planUndoCaptures } from '@safi/core/capture';
 import type { Capture } from '@safi/core/records';
 
 import { showToast } from '@/components';
+import { useFormatLearnedMessage } from '@/features/transactions';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useServices } from '@/services/services';
 import { useRecordStore } from '@/storage';
@@ -15,6 +16,14 @@ export function usePostedToast(): (captures: readonly Capture[], waitingCount?: 
   const { formatTitle } = useCaptureLabels();
   const { clock } = useServices();
   const store = useRecordStore();
+  const formatLearnedMessage = useFormatLearnedMessage();
+
+  /** Returns the counterparty or the account of a rule or an answer that accepting `capture` stored. */
+  function findTaughtSubject({ id }: Capture): string | undefined {
+    const { merchantRules = [], matchAnswers = [] } = store.state.getState().personalData ?? {};
+    const isTaught = ({ captureId }: { captureId?: string }): boolean => captureId === id;
+    return matchAnswers.find(isTaught)?.label ?? merchantRules.find(isTaught)?.merchant;
+  }
 
   function describeCount(captures: readonly Capture[]): string {
     const hasStatementRows = captures.some(({ channel }) => channel === 'import');
@@ -32,7 +41,8 @@ export function usePostedToast(): (captures: readonly Capture[], waitingCount?: 
 
   return (captures, waitingCount = 0) => {
     const onlyCapture = captures.length === 1 ? captures[0] : undefined;
-    const added = onlyCapture ? describeCapture(onlyCapture) : describeCount(captures);
+    const subject = captures.map(findTaughtSubject).find((name) => name !== undefined);
+    const added = formatLearnedMessage(onlyCapture ? describeCapture(onlyCapture) : describeCount(captures), subject);
     const captureIds = captures.map(({ id }) => id);
     showToast({
       message: waitingCount > 0 ? t('inbox.toast.addedAndWaiting', { added, total: waitingCount }) : added,

@@ -2,7 +2,6 @@ import type { Instant } from '@safi/core/calendar';
 import { findWallet, isOwnMovement } from '@safi/core/ledger';
 import { groupBy } from '@safi/core/primitives';
 import {
-  findInPartitions,
   memoizeByPartition,
   type AccountData,
   type Capture,
@@ -16,40 +15,12 @@ import { getCategory } from '@safi/core/reference';
 import { createBatch, findLiveTransaction } from '../batch/batch';
 import { isParsedCapture, type ParsedCapture } from '../captureFields';
 import { routeWallet } from '../routing/routeWallet';
-import { getRuleKey, planMerchantRule, type MerchantCorrection } from './merchantRules';
+import { getRuleKey, type MerchantCorrection } from './merchantRules';
+import { findSourceCapture, getMerchantCorrection } from './planLearnCorrection';
 
 const groupByRuleKey = memoizeByPartition(({ records }: MonthPartition<Draft<Capture>>) =>
   groupBy(records.filter(isParsedCapture), ({ parsed }) => getRuleKey(parsed.merchant)),
 );
-
-/** Returns the name that the bank stated, which a rename of the transaction does not change. */
-function getStatedMerchant(data: AccountData, { captureId, merchant }: Draft<Transaction>): string | undefined {
-  const capture = captureId === undefined ? undefined : findInPartitions(data.captures, captureId);
-  return capture?.parsed?.merchant ?? merchant;
-}
-
-/** Returns the fields of a captured transaction that an edit corrected, or undefined when there is nothing to learn. */
-export function getMerchantCorrection(
-  original: Draft<Transaction>,
-  edited: Draft<Transaction>,
-): MerchantCorrection | undefined {
-  if (original.captureId === undefined || original.merchant === undefined || isOwnMovement(edited)) return undefined;
-  const correction = {
-    displayName: edited.merchant === original.merchant ? undefined : edited.merchant,
-    categoryId: edited.categoryId === original.categoryId ? undefined : edited.categoryId,
-    walletId: edited.walletId === original.walletId ? undefined : edited.walletId,
-  };
-  return Object.values(correction).some((value) => value !== undefined) ? correction : undefined;
-}
-
-/** Makes later captures from the merchant of `transaction` follow `correction`. */
-export function planLearnMerchant(
-  data: AccountData,
-  transaction: Draft<Transaction>,
-  correction: MerchantCorrection,
-): RecordChange[] {
-  return planMerchantRule(data, getStatedMerchant(data, transaction), correction);
-}
 
 /** As for a later capture, the text's own digits and sender outrank the corrected wallet. */
 function chooseWalletId(
@@ -80,7 +51,7 @@ export function planApplyToEarlier(
   correction: MerchantCorrection,
   now: Instant,
 ): RecordChange[] {
-  const ruleKey = getRuleKey(getStatedMerchant(data, corrected));
+  const ruleKey = getRuleKey(findSourceCapture(data, corrected)?.parsed.merchant);
   if (ruleKey === '') return [];
   const batch = createBatch(data, now);
   return data.captures
