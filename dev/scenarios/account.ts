@@ -78,7 +78,7 @@ export const scenarios: Scenario[] = [
       await driver.pressText(driver.t('account.signInAgain.action'));
     },
   },
-  { name: 'privacy', account: 'empty', route: 'Privacy', height: 1560 },
+  { name: 'privacy', account: 'empty', route: 'Privacy', height: 1720 },
   {
     name: 'deletion',
     account: 'empty',

@@ -27,7 +27,7 @@ interface TestInboxOptions extends TestRecords {
 
 export interface TestInbox extends Pick<MemoryAccount, 'getData' | 'getRecords'> {
   commitPlan: (plan: (data: AccountData, now: Instant) => RecordChange[], now?: Instant) => RecordChange[];
-  /** Files the alerts one at a time, and returns their statuses. */
+  /** Ingests the alerts one at a time, and returns their statuses. */
   receiveAlerts: (alerts: readonly Alert[], options?: IngestOptions) => AlertOutcome['status'][];
   /** `spent`, `income` and each wallet's balance by id, in pounds. Zeros and unknown balances are left out. */
   getTotals: () => Record<string, number>;

@@ -1,6 +1,6 @@
 import { buildTestBudget, buildTestData, buildTestTransaction } from '@safi/core/testing';
 
-import { planBudgetAlerts, type BudgetAlertLog } from './budgetAlerts';
+import { evaluateBudgetAlerts, type BudgetAlertLog } from './budgetAlerts';
 
 const TODAY = '2027-01-15';
 
@@ -18,7 +18,7 @@ test.each([
   let log: BudgetAlertLog = {};
 
   const states = spentAmounts.flatMap((spentMinor) => {
-    const { alerts, nextLog } = planBudgetAlerts(buildData(spentMinor), TODAY, log);
+    const { alerts, nextLog } = evaluateBudgetAlerts(buildData(spentMinor), TODAY, log);
     log = nextLog;
     return alerts.map(({ state }) => state);
   });
@@ -29,11 +29,11 @@ test.each([
 test('alerts again in a new period', () => {
   const log = { food: { state: 'over', date: '2026-12-31' } } as const;
 
-  expect(planBudgetAlerts(buildData(800_00), TODAY, log).alerts).toMatchObject([{ state: 'warning' }]);
+  expect(evaluateBudgetAlerts(buildData(800_00), TODAY, log).alerts).toMatchObject([{ state: 'warning' }]);
 });
 
 test('does not alert again after a change of monthStartDay', () => {
-  const { nextLog } = planBudgetAlerts(buildData(800_00), TODAY, {});
+  const { nextLog } = evaluateBudgetAlerts(buildData(800_00), TODAY, {});
 
-  expect(planBudgetAlerts(buildData(800_00, 25), TODAY, nextLog).alerts).toEqual([]);
+  expect(evaluateBudgetAlerts(buildData(800_00, 25), TODAY, nextLog).alerts).toEqual([]);
 });

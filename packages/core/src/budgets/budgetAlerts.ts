@@ -13,7 +13,7 @@ export const budgetAlertLogSchema = z.record(
 export type BudgetAlertLog = z.infer<typeof budgetAlertLogSchema>;
 
 /** Returns the budgets that reached a higher state than `log` has for this period, and `log` with them added. */
-export function planBudgetAlerts(
+export function evaluateBudgetAlerts(
   data: AccountData,
   today: LocalDate,
   log: BudgetAlertLog,

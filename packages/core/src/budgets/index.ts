@@ -1,4 +1,4 @@
-export { budgetAlertLogSchema, planBudgetAlerts } from './budgetAlerts';
+export { budgetAlertLogSchema, evaluateBudgetAlerts } from './budgetAlerts';
 export { getBudgetOverview, type BudgetOverview, type CategoryProgress } from './budgetOverview';
 export { getSpentAmount, listBudgetProgress, type BudgetProgress, type BudgetState } from './budgetProgress';
 export { listCategoryLimits, planSuggestedLimits } from './categoryLimits';

@@ -169,7 +169,7 @@ function runRandomStep(inbox: TestInbox, seed: number, step: number) {
 describe.each(SEEDS)('seed %i', (seed) => {
   const { alerts, expectedTotals } = generateSequence(seed);
 
-  test('alerts filed one at a time in any order give the true totals', () => {
+  test('alerts ingested one at a time in any order give the true totals', () => {
     const inbox = replayTestAlerts(alerts);
 
     expect(inbox.getTotals()).toEqual(expectedTotals);

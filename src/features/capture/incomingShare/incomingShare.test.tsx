@@ -32,7 +32,7 @@ test('opens the inbox with a text that starts the app', async () => {
   expect(navigationRef.getCurrentRoute()?.name).toBe('ReviewInbox');
 });
 
-test('files a text that is shared into the running app', async () => {
+test('ingests a text that is shared into the running app', async () => {
   const app = await renderApp();
 
   await returnToApp(app, [BANK_TEXT]);
@@ -62,7 +62,7 @@ test('holds a text until the app is unlocked', async () => {
   expect(await listWaitingTexts(app)).toEqual([BANK_TEXT.text]);
 });
 
-test('files a text once when the app restarts later', async () => {
+test('ingests a text once when the app restarts later', async () => {
   const app = await startWithShare(BANK_TEXT);
   app.services.clock.setNow(TEST_NOW + 60_000);
 

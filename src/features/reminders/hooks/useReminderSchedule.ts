@@ -5,7 +5,7 @@ import { useToday } from '@/session';
 import { useAccountData, usePersonalAccountData } from '@/storage';
 import { REMINDER_SOURCES } from '../services/reminderSources';
 import { runNotificationTask } from '../services/runNotificationTask';
-import { applySchedule, planReminders } from '../services/scheduler';
+import { applySchedule, listReminders } from '../services/scheduler';
 import { useMessageContext } from './useMessageContext';
 import { useNotificationPermission } from './useNotificationPermission';
 
@@ -22,7 +22,7 @@ export function useReminderSchedule(): void {
     if (permission === undefined) return undefined;
     return runNotificationTask(async (signal) => {
       const context = { ...messageContext, data, personalData, now: clock.getNow() };
-      await applySchedule(push, permission === 'granted' ? planReminders(REMINDER_SOURCES, context) : [], signal);
+      await applySchedule(push, permission === 'granted' ? listReminders(REMINDER_SOURCES, context) : [], signal);
     });
   }, [push, clock, permission, messageContext, data, personalData, today]);
 }

@@ -1,4 +1,4 @@
-import { budgetAlertLogSchema, getBudgetKey, planBudgetAlerts, type BudgetProgress } from '@safi/core/budgets';
+import { budgetAlertLogSchema, getBudgetKey, evaluateBudgetAlerts, type BudgetProgress } from '@safi/core/budgets';
 import { getLocalDate } from '@safi/core/calendar';
 import type { AccountData } from '@safi/core/records';
 import { getCategory } from '@safi/core/reference';
@@ -42,7 +42,7 @@ function buildNotification(data: AccountData, budget: BudgetProgress, context: M
 async function logBudgetStates({ storage, clock }: BudgetServices, data: AccountData): Promise<BudgetProgress[]> {
   const { ledger, profile } = data;
   const log = (await alertLogByLedger.readValue(storage, profile.id))[ledger.id];
-  const { alerts, nextLog } = planBudgetAlerts(data, getLocalDate(clock.getNow(), ledger.timeZone), log ?? {});
+  const { alerts, nextLog } = evaluateBudgetAlerts(data, getLocalDate(clock.getNow(), ledger.timeZone), log ?? {});
   if (!log || alerts.length > 0)
     await alertLogByLedger.updateValue(storage, profile.id, (logs) => ({ ...logs, [ledger.id]: nextLog }));
   return log ? alerts : [];

@@ -1,7 +1,7 @@
-import { planBriefs } from './planBriefs';
-import { planWarrantyReminders } from './planWarrantyReminders';
-import { planZakatReminders } from './planZakatReminders';
+import { listBriefs } from './listBriefs';
+import { listWarrantyReminders } from './listWarrantyReminders';
+import { listZakatReminders } from './listZakatReminders';
 import type { ReminderSource } from './reminder';
 
 /** Every dated notification comes from this list: the scheduler cancels any other. */
-export const REMINDER_SOURCES: readonly ReminderSource[] = [planBriefs, planWarrantyReminders, planZakatReminders];
+export const REMINDER_SOURCES: readonly ReminderSource[] = [listBriefs, listWarrantyReminders, listZakatReminders];

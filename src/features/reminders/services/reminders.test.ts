@@ -9,8 +9,8 @@ import type { ScheduledNotification } from '@/services/pushService';
 import { createFakePushService } from '~/dev/fakes/fakePushService';
 import { createFakeStorage } from '~/dev/fakes/fakeStorage';
 import { notifyBudgetChanges, restoreWithoutBudgetNotifications } from './budgetNotifications';
-import { planBriefs } from './planBriefs';
-import { applySchedule, planReminders } from './scheduler';
+import { listBriefs } from './listBriefs';
+import { applySchedule, listReminders } from './scheduler';
 
 let mockBills: Bill[] = [];
 jest.mock('~/packages/core/src/plans/bills/billSources', () => ({ BILL_SOURCES: [() => mockBills] }));
@@ -35,20 +35,20 @@ beforeEach(() => {
   mockBills = [];
 });
 
-describe('planBriefs', () => {
+describe('listBriefs', () => {
   test('plans 14 briefs', () => {
-    expect(planBriefs(createContext())).toHaveLength(14);
+    expect(listBriefs(createContext())).toHaveLength(14);
   });
 
   test.each([
     ['2027-01-15T06:29:00Z', 'brief_2027-01-15'],
     ['2027-01-15T06:30:00Z', 'brief_2027-01-16'],
   ])('at %s the first brief is %s', (now, expectedId) => {
-    expect(planBriefs(createContext({ now: Date.parse(now) }))[0]?.id).toBe(expectedId);
+    expect(listBriefs(createContext({ now: Date.parse(now) }))[0]?.id).toBe(expectedId);
   });
 
   test('computes each brief for its own day', () => {
-    const [first, second] = planBriefs(createContext());
+    const [first, second] = listBriefs(createContext());
 
     expect(first?.title).toBe('EGP\u00a0187.50 is safe to spend today');
     expect(second?.title).toBe('EGP\u00a0200 is safe to spend today');
@@ -58,7 +58,7 @@ describe('planBriefs', () => {
     mockBills = [buildTestBill({ dueDate: '2027-01-17' })];
 
     expect(
-      planBriefs(createContext())
+      listBriefs(createContext())
         .slice(0, 3)
         .map(({ body }) => body),
     ).toEqual([
@@ -71,30 +71,30 @@ describe('planBriefs', () => {
   test('reports an installment that is overdue from the previous period', () => {
     mockBills = [buildTestBill({ kind: 'installment', dueDate: '2026-12-28' })];
 
-    expect(planBriefs(createContext())[0]?.body).toBe('1 bill is overdue. EGP\u00a0500 in all. As of 15 Jan.');
+    expect(listBriefs(createContext())[0]?.body).toBe('1 bill is overdue. EGP\u00a0500 in all. As of 15 Jan.');
   });
 
   test('states no bill total when a rate is missing', () => {
     mockBills = [buildTestBill(), buildTestBill({ currency: 'USD' })];
 
-    expect(planBriefs(createContext())[0]?.body).toBe('2 bills due in the next 7 days. As of 15 Jan.');
+    expect(listBriefs(createContext())[0]?.body).toBe('2 bills due in the next 7 days. As of 15 Jan.');
   });
 
   test('states no amount when amounts are hidden', () => {
     mockBills = [buildTestBill()];
 
-    expect(planBriefs(createContext({ areAmountsHidden: true }))[0]).toMatchObject({
+    expect(listBriefs(createContext({ areAmountsHidden: true }))[0]).toMatchObject({
       title: 'Your morning brief',
       body: 'Open Safi to see what’s safe to spend today. 1 bill due in the next 7 days.',
     });
   });
 
   test('asks for a target when there is none', () => {
-    expect(planBriefs(createContext({ data: buildTestData() }))[0]?.body).toContain('Set a monthly target');
+    expect(listBriefs(createContext({ data: buildTestData() }))[0]?.body).toContain('Set a monthly target');
   });
 
   test('uses the app language', () => {
-    expect(planBriefs(createContext({ language: 'ar' }))[0]?.title).toContain('المتاح للصرف اليوم');
+    expect(listBriefs(createContext({ language: 'ar' }))[0]?.title).toContain('المتاح للصرف اليوم');
   });
 
   test.each([
@@ -103,7 +103,7 @@ describe('planBriefs', () => {
   ])('stays at 08:30 when daylight saving changes in %s', (timeZone, before, after) => {
     const context = createContext({ data: buildTestData({}, { timeZone }), now: Date.parse(before) - HOUR_MS });
 
-    expect(planBriefs(context).slice(0, 2)).toMatchObject([
+    expect(listBriefs(context).slice(0, 2)).toMatchObject([
       { deliverAt: Date.parse(before) },
       { deliverAt: Date.parse(after) },
     ]);
@@ -115,7 +115,7 @@ describe('scheduler', () => {
     const deliverAt = TEST_NOW + hourCount * HOUR_MS;
     return { id: `hour${hourCount}`, channelId: 'reminders', title: 'Title', body, url: 'safi://home', deliverAt };
   }
-  const planSchedule = (...reminders: ScheduledNotification[]) => planReminders([() => reminders], createContext());
+  const planSchedule = (...reminders: ScheduledNotification[]) => listReminders([() => reminders], createContext());
 
   test('keeps the 60 earliest reminders', () => {
     const reminders = planSchedule(...Array.from({ length: 70 }, (_, index) => buildReminder(70 - index)));

@@ -11,7 +11,7 @@ const MAX_SCHEDULED_COUNT = 60;
 const mutex = new Mutex();
 
 /** Returns the earliest future reminders. Each id ends in a hash of the content, so an equal id means no change. */
-export function planReminders(sources: readonly ReminderSource[], context: ReminderContext): ScheduledNotification[] {
+export function listReminders(sources: readonly ReminderSource[], context: ReminderContext): ScheduledNotification[] {
   return sources
     .flatMap((planSource) => planSource(context))
     .filter(({ deliverAt }) => deliverAt > context.now)

@@ -10,7 +10,7 @@ import type { ReminderContext } from './reminder';
 const LEAD_DAY_COUNTS = [30, 7, 1];
 const REMINDER_TIME = '10:00';
 
-function planLedgerReminders(data: AccountData, { now, t, formatter }: ReminderContext): ScheduledNotification[] {
+function listLedgerReminders(data: AccountData, { now, t, formatter }: ReminderContext): ScheduledNotification[] {
   const { id: ledgerId, timeZone } = data.ledger;
   return listWarranties(data, getLocalDate(now, timeZone))
     .filter(({ status }) => status !== 'expired')
@@ -27,9 +27,9 @@ function planLedgerReminders(data: AccountData, { now, t, formatter }: ReminderC
     .filter(({ deliverAt }) => deliverAt > now);
 }
 
-export function planWarrantyReminders(context: ReminderContext): ScheduledNotification[] {
+export function listWarrantyReminders(context: ReminderContext): ScheduledNotification[] {
   const { data, personalData, now } = context;
   if (!hasPro(personalData, now)) return [];
   const ledgers = data.ledger.isShared ? [personalData, data] : [personalData];
-  return ledgers.flatMap((ledgerData) => planLedgerReminders(ledgerData, context));
+  return ledgers.flatMap((ledgerData) => listLedgerReminders(ledgerData, context));
 }

@@ -31,7 +31,7 @@ function formatBrief(
 }
 
 /** The text of a notification is fixed when it is scheduled, so each day gets a notification of its own. */
-export function planBriefs(context: ReminderContext): ScheduledNotification[] {
+export function listBriefs(context: ReminderContext): ScheduledNotification[] {
   const { data, now, t, formatter } = context;
   const { isBriefEnabled, briefTime } = data.profile;
   const { timeZone } = data.ledger;

@@ -8,7 +8,7 @@ import type { ReminderContext } from './reminder';
 const DELIVERY_TIME = '10:00';
 
 /** Only the personal ledger has a reminder, because zakat is due on one person's wealth. */
-export function planZakatReminders({ personalData, now, t }: ReminderContext): ScheduledNotification[] {
+export function listZakatReminders({ personalData, now, t }: ReminderContext): ScheduledNotification[] {
   const { reminderStartDate } = getWorksheet(personalData);
   if (reminderStartDate === undefined) return [];
   const { id: ledgerId, timeZone } = personalData.ledger;
