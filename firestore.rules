@@ -93,6 +93,11 @@ service cloud.firestore {
       allow read: if request.auth != null;
     }
 
+    // An empty document whose id is a hash of a deleted user id. That user can no longer sign in to read it.
+    match /deletedAccounts/{tombstoneId} {
+      allow get: if true;
+    }
+
     // The generated match block of each `user` or `ledger` collection calls one of these functions.
 
     function canWriteUserRecord(userId, recordId, requiresPro) {
@@ -523,8 +528,14 @@ service cloud.firestore {
         && ("entryId" in value ? value.entryId.matches("^[^/]{1,200}$") : true);
     }
 
+    function isValidTransactionsDeferredProFields(value) {
+      return value.keys().hasOnly("tripId receiptPath".split(" "))
+        && ("tripId" in value ? value.tripId.matches("^[^/]{1,200}$") : true)
+        && value.get("receiptPath", "x").matches("(?s:.){1,300}");
+    }
+
     function isValidTransactions(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor feeMinor fxRate fxCurrency counterpartWalletId counterpartAmountMinor isOwnTransfer merchant note reference isRefund refundOfId isExcludedFromBudget isDoubleChargeDismissed splits captureId matchedCaptureIds link isMatchRejected ruleEditedAt installmentPlanId tripId receiptPath receiptSourceId warrantyUntil syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor feeMinor fxRate fxCurrency counterpartWalletId counterpartAmountMinor isOwnTransfer merchant note reference isRefund refundOfId isExcludedFromBudget isDoubleChargeDismissed splits captureId matchedCaptureIds link isMatchRejected ruleEditedAt installmentPlanId tripId receiptPath deferredProFields receiptSourceId warrantyUntil syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -565,6 +576,7 @@ service cloud.firestore {
         && ("installmentPlanId" in value ? value.installmentPlanId.matches("^[^/]{1,200}$") : true)
         && ("tripId" in value ? value.tripId.matches("^[^/]{1,200}$") : true)
         && value.get("receiptPath", "x").matches("(?s:.){1,300}")
+        && ("deferredProFields" in value ? isValidTransactionsDeferredProFields(value.deferredProFields) : true)
         && ("receiptSourceId" in value ? value.receiptSourceId.matches("^[^/]{1,200}$") : true)
         && ("warrantyUntil" in value ? value.warrantyUntil.matches("^\\d{4}-\\d{2}-\\d{2}$") : true);
     }

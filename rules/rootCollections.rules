@@ -27,3 +27,8 @@ match /ledgers/{ledgerId} {
 match /bankPatterns/{patternId} {
   allow read: if request.auth != null;
 }
+
+// An empty document whose id is a hash of a deleted user id. That user can no longer sign in to read it.
+match /deletedAccounts/{tombstoneId} {
+  allow get: if true;
+}

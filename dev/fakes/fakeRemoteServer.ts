@@ -1,10 +1,16 @@
+import { hasPro, listAddedProFields } from '@safi/core/account';
+import type { Instant } from '@safi/core/calendar';
 import {
   COLLECTIONS,
   getCollectionPath,
+  getSchemaVersion,
+  isFutureRecord,
   isNewerRecord,
+  type Entitlement,
   type Ledger,
   type RecordAddress,
   type StoredRecord,
+  type Transaction,
 } from '@safi/core/records';
 
 import type { Clock } from '@/services/clock';
@@ -40,6 +46,10 @@ export interface FakeRemoteServer {
   /** Deletes as a Cloud Function does, leaving no tombstone. */
   removeRecords: (isRemoved: (storedRecord: StoredRecord) => boolean) => void;
   getRecords: () => StoredRecord[];
+  /** The documents that are not records, by path. */
+  otherDocuments: Map<string, Record<string, unknown>>;
+  getNow: () => Instant;
+  isProUser: (userId: string) => boolean;
   /** Refuses the client writes for which `isRefused` returns true, in addition to the rules. */
   setRefusal: (isRefused: (storedRecord: StoredRecord) => boolean) => void;
   /** Calls `listener` after each write. Returns the function that unsubscribes. */
@@ -52,7 +62,7 @@ function convertDocument({ collection, data }: ServerDocument): StoredRecord {
 
 export function createFakeRemoteServer(
   seedRecords: readonly StoredRecord[] = [],
-  clock: Clock = { getNow: Date.now },
+  clock: Clock = { getNow: () => Date.now() },
 ): FakeRemoteServer {
   const collectionsByPath = new Map<string, Map<string, ServerDocument>>();
   const sortedDocumentCache = new Map<Map<string, ServerDocument>, ServerDocument[]>();
@@ -76,17 +86,31 @@ export function createFakeRemoteServer(
     return ledger?.memberIds.includes(userId) ? ledger : undefined;
   }
 
+  function isProUser(userId: string): boolean {
+    const entitlement = getDocumentsById({ collection: 'entitlements', userId }).get(userId)?.data;
+    return hasPro({ entitlement: entitlement as Entitlement | undefined }, clock.getNow());
+  }
+
+  function needsPro({ collection, record }: StoredRecord, existingRecord: unknown): boolean {
+    if (collection !== 'transactions') return false;
+    const addedFields = listAddedProFields(record, existingRecord as Transaction | undefined);
+    return addedFields.some((field) => field !== 'receiptPath' || record.receiptSourceId === undefined);
+  }
+
   function isWriteAllowed(storedRecord: StoredRecord, userId: string): boolean {
     const { collection, record } = storedRecord;
     const existingRecord = getSiblingDocuments(storedRecord, userId).get(record.id)?.data;
     if (COLLECTIONS[collection].scope === 'server' || isRefused(storedRecord)) return false;
     if (existingRecord && (existingRecord.createdBy !== userId || isNewerRecord(existingRecord, record))) return false;
+    if (existingRecord && getSchemaVersion(record) < getSchemaVersion(existingRecord)) return false;
+    if (isFutureRecord(record, existingRecord, clock.getNow())) return false;
     if (collection === 'ledgers' && existingRecord) {
       return record.memberIds.join() === (existingRecord as Ledger).memberIds.join();
     }
     if (COLLECTIONS[collection].scope !== 'ledger') return true;
     const ledger = findMemberLedger((record as RecordAddress['record']).ledgerId ?? '', userId);
-    return ledger !== undefined && (collection === 'transactions' || ledger.ownerId === userId);
+    if (!ledger || (needsPro(storedRecord, existingRecord) && ![userId, ledger.ownerId].some(isProUser))) return false;
+    return collection === 'transactions' || ledger.ownerId === userId;
   }
 
   function notifyChange(): void {
@@ -137,6 +161,9 @@ export function createFakeRemoteServer(
     writeRecords,
     removeRecords,
     queryDocuments,
+    otherDocuments: new Map(),
+    getNow: () => clock.getNow(),
+    isProUser,
     writeRecordsAsUser(records, userId) {
       if (!records.every((storedRecord) => isWriteAllowed(storedRecord, userId))) throw new RemoteStoreError('denied');
       writeRecords(records, { userId });

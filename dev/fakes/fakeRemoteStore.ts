@@ -1,3 +1,5 @@
+import { getAccountTombstonePath } from '@safi/core/records';
+
 import {
   RemoteStoreError,
   type RemoteDocument,
@@ -27,10 +29,10 @@ export function createFakeRemoteStore(server: FakeRemoteServer = createFakeRemot
   const connectionListeners = new Set<() => void>();
   let bankPatterns: readonly { country: string }[] = [];
 
-  function sendRequest<Result>(handleRequest: () => Result): Promise<Result> {
+  function sendRequest<Result>(handleRequest: () => Result, needsSignIn = true): Promise<Result> {
     return Promise.resolve().then(() => {
       if (!connection.isOnline) throw new RemoteStoreError('unavailable');
-      if (!connection.isSignedIn) throw new RemoteStoreError('denied');
+      if (needsSignIn && !connection.isSignedIn) throw new RemoteStoreError('denied');
       return handleRequest();
     });
   }
@@ -83,6 +85,8 @@ export function createFakeRemoteStore(server: FakeRemoteServer = createFakeRemot
       ),
     readDocuments: (query, pageSize) => sendRequest(() => server.queryDocuments(query).slice(0, pageSize)),
     countDocuments: (query) => sendRequest(() => server.queryDocuments(query).length),
+    readServerTime: () => sendRequest(server.getNow),
+    isAccountDeleted: (userId) => sendRequest(() => server.otherDocuments.has(getAccountTombstonePath(userId)), false),
     readBankPatterns: (country) => sendRequest(() => bankPatterns.filter((pattern) => pattern.country === country)),
     setConnection(changes) {
       Object.assign(connection, changes);

@@ -1,6 +1,6 @@
 import { getApp } from 'firebase/app';
 import { connectAuthEmulator, getAuth, type Persistence } from 'firebase/auth';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { connectFirestoreEmulator } from 'firebase/firestore';
 
 import type { BackendServices } from '@/services/backendServices';
 import { createFirebaseServices } from '@/services/firebase/createFirebaseServices';
@@ -22,11 +22,11 @@ export function createEmulatorServices({ host, authPersistence, appName }: Emula
     projectId: PROJECT_ID,
     functionsUrl: getFunctionsUrl(host),
   };
-  const services = createFirebaseServices(settings, authPersistence, appName);
+  const services = createFirebaseServices(settings, authPersistence, appName, (firestore) =>
+    connectFirestoreEmulator(firestore, host, EMULATOR_PORTS.firestore),
+  );
 
-  // Both calls must precede the first request, so nothing may be awaited before them.
-  const app = getApp(appName);
-  connectAuthEmulator(getAuth(app), `http://${host}:${EMULATOR_PORTS.auth}`, { disableWarnings: true });
-  connectFirestoreEmulator(getFirestore(app), host, EMULATOR_PORTS.firestore);
+  // This must precede the first request, so nothing may be awaited before it.
+  connectAuthEmulator(getAuth(getApp(appName)), `http://${host}:${EMULATOR_PORTS.auth}`, { disableWarnings: true });
   return services;
 }

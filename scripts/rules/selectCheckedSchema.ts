@@ -6,7 +6,7 @@ import type { JsonSchema } from './generateScalarCheck';
 /** Rules have no loops, and ten maps would exceed the limit. The app validates every item that it pulls. */
 export const MAX_CHECKED_ITEM_COUNT = 2;
 /** What Firestore's 1,000 expressions allow after the ownership, role and Pro checks. */
-const MAX_CHECKED_VALUE_COUNT = 52;
+const MAX_CHECKED_VALUE_COUNT = 58;
 
 function countCheckedValues({ items, properties = {} }: JsonSchema): number {
   if (items) return 1 + MAX_CHECKED_ITEM_COUNT * countCheckedValues(items as JsonSchema);

@@ -1,3 +1,4 @@
+import type { Instant } from '@safi/core/calendar';
 import { COLLECTIONS, type CollectionName, type RecordAddress, type StoredRecord } from '@safi/core/records';
 
 export const MICROSECONDS_PER_MILLISECOND = 1000;
@@ -59,6 +60,9 @@ export interface RemoteStore {
   countDocuments: (query: RemoteQuery) => Promise<number>;
   /** Reports the matching documents, then each change. Returns the function that unsubscribes. */
   subscribeToQuery: (query: RemoteQuery, listener: RemoteListener) => () => void;
+  readServerTime: (userId: string) => Promise<Instant>;
+  /** Needs no sign-in, which a deleted account no longer has. */
+  isAccountDeleted: (userId: string) => Promise<boolean>;
   /** Returns the unvalidated `bankPatterns` documents of `country`. */
   readBankPatterns: (country: string) => Promise<unknown[]>;
 }

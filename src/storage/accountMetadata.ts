@@ -1,3 +1,4 @@
+import { SCHEMA_VERSION } from '@safi/core/records';
 import { z } from 'zod';
 
 import type { KeyValueStorage } from '@/services/keyValueStorage';
@@ -13,6 +14,8 @@ const pullCursorSchema = z.object({
   /** The last document read, and the device time at which it was first read. */
   newest: syncPositionSchema,
   newestReadAt: z.number(),
+  /** Absent in a cursor of version 1, which stripped fields from the documents before it. */
+  schemaVersion: z.number().optional(),
 });
 export type PullCursor = z.infer<typeof pullCursorSchema>;
 
@@ -22,10 +25,19 @@ const accountMetadataSchema = z.object({
   cursorsByPath: z.record(z.string(), pullCursorSchema),
   /** The unreadable values that a full sync has made up for. */
   recoveredKeys: z.array(z.string()).readonly(),
+  /** Absent from version 1 until the first complete pull after the upgrade. */
+  schemaVersion: z.number().optional(),
+  /** When this phone first pulled an account that already existed. */
+  restoredAt: z.number().optional(),
 });
 export type AccountMetadata = z.infer<typeof accountMetadataSchema>;
 
-const INITIAL_METADATA: AccountMetadata = { hasCompletedFirstPull: false, cursorsByPath: {}, recoveredKeys: [] };
+const INITIAL_METADATA: AccountMetadata = {
+  hasCompletedFirstPull: false,
+  cursorsByPath: {},
+  recoveredKeys: [],
+  schemaVersion: SCHEMA_VERSION,
+};
 
 /** Metadata holds no record, so a missing or unreadable value costs one full pull and may be replaced. */
 export async function readMetadata(accountStorage: KeyValueStorage): Promise<AccountMetadata> {

@@ -1,10 +1,9 @@
-import { COLLECTIONS, type StoredRecord } from '@safi/core/records';
+import { COLLECTIONS, isSyncedRecord, migrateRecord, type StoredRecord } from '@safi/core/records';
 
 import { reportError } from '@/diagnostics';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { removeByPrefix } from './accountStorage';
 import { readChunks, splitByLength, writeChunk, type Chunk } from './chunks';
-import { isSyncedRecord } from './partition';
 
 /** Entries are `{commitNumber}/{entryIndex}`. While `{commitNumber}.incomplete` exists, they do not count. */
 const MARKER_SUFFIX = '.incomplete';
@@ -21,6 +20,14 @@ interface CommitLog {
 function isStoredRecord(value: unknown): value is StoredRecord {
   const { collection, record } = (value ?? {}) as Partial<StoredRecord>;
   return collection !== undefined && collection in COLLECTIONS && isSyncedRecord(record);
+}
+
+function migrateEntry({ key, items }: LogEntry): LogEntry {
+  const migratedItems = items.map(({ collection, record }) => ({
+    collection,
+    record: migrateRecord(collection, record),
+  }));
+  return { key, items: migratedItems as StoredRecord[] };
 }
 
 function getCommitNumber(key: string): number {
@@ -67,5 +74,5 @@ export async function openCommitLog(storage: KeyValueStorage): Promise<CommitLog
     return entries;
   }
 
-  return { restoredEntries: chunks, unreadableKeys, appendCommit };
+  return { restoredEntries: chunks.map(migrateEntry), unreadableKeys, appendCommit };
 }

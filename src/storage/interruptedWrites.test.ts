@@ -14,7 +14,7 @@ import {
 } from '~/test/sync/testPhone';
 import type { RecordStore } from './recordStore';
 
-type Operation = (store: RecordStore) => Promise<void>;
+type Operation = (store: RecordStore) => Promise<unknown>;
 type Fault = keyof Pick<FakeStorage, 'killAfterWrites' | 'failAfterWrites'>;
 
 const LONG_NOTE = 'x'.repeat(1000);

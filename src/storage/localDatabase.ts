@@ -1,4 +1,11 @@
-import { COLLECTIONS, isNewerRecord, type RecordAddress, type StoredRecord } from '@safi/core/records';
+import {
+  COLLECTIONS,
+  getSchemaVersion,
+  isLocalOnlyRecord,
+  isNewerRecord,
+  type RecordAddress,
+  type StoredRecord,
+} from '@safi/core/records';
 
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { createPrefixedStorage } from './accountStorage';
@@ -9,10 +16,16 @@ const RECORDS_PREFIX = 'records/';
 const OUTBOX_PREFIX = 'outbox/';
 const JOURNAL_PREFIX = 'journal/';
 
+/** A queued record, and the form in which the server should receive it. */
+export interface Revision {
+  queued: StoredRecord;
+  revised: StoredRecord;
+}
+
 /**
  * The record cache with its two write-ahead logs: the outbox for local writes and the journal for pulled ones.
  * A changed record stays in a log until its partition is saved, so opening repairs a kill between any two writes.
- * Calls must not overlap.
+ * A local-only record passes through the outbox for that reason alone. Calls must not overlap.
  */
 export interface LocalDatabase {
   cache: Pick<RecordCache, 'findRecord' | 'getAccountData' | 'listLedgerIds' | 'listRecords'>;
@@ -22,6 +35,8 @@ export interface LocalDatabase {
   putLocalRecords: (records: readonly StoredRecord[]) => Promise<void>;
   /** Keeps the newer version of each record, and dequeues the local writes that `records` confirm or supersede. */
   putRemoteRecords: (records: readonly StoredRecord[]) => Promise<void>;
+  /** Skips a revision whose queued record has left the outbox. */
+  reviseRecords: (revisions: readonly Revision[]) => Promise<void>;
   /** Changes only memory. Until `flushChanges` completes, a restart brings `queued` back. */
   revertRecord: (queued: StoredRecord, serverCopy: StoredRecord | undefined) => void;
   /** Saves the changed partitions, then drops from the logs what they no longer need. */
@@ -55,28 +70,53 @@ export async function openLocalDatabase(
     if (COLLECTIONS[storedRecord.collection].scope === 'server') {
       return JSON.stringify(storedRecord.record) !== JSON.stringify(cachedRecord);
     }
-    return isNewerRecord(storedRecord.record, cachedRecord);
+    if (isNewerRecord(cachedRecord, storedRecord.record)) return false;
+    // Of two copies of one write, the one that version 1 stored may lack fields.
+    return (
+      isNewerRecord(storedRecord.record, cachedRecord) ||
+      getSchemaVersion(storedRecord.record) > getSchemaVersion(cachedRecord)
+    );
+  }
+
+  /** A local-only record is never pushed, so it could not win a conflict on the server. */
+  function isRemoteRecordAdopted(storedRecord: StoredRecord): boolean {
+    const record = cache.findRecord(storedRecord);
+    if (!record) return true;
+    return isLocalOnlyRecord({ ...storedRecord, record } as StoredRecord) || supersedesCachedRecord(storedRecord);
   }
 
   function replayLogs(): void {
-    cache.putRecords(journal.listRecords().filter(supersedesCachedRecord));
+    cache.putRecords(journal.listRecords().filter(isRemoteRecordAdopted));
     cache.putRecords(outbox.listRecords().filter(supersedesCachedRecord));
     journal.releaseRecords(journal.listRecords());
+    outbox.releaseRecords(outbox.listRecords().filter(isLocalOnlyRecord));
   }
 
   /** An unreadable outbox entry could have held any record that this device wrote last. Pushing is idempotent. */
   function requeueOwnRecords(): Promise<void> {
     const ownRecords = cache.listRecords().filter(({ record }) => record.deviceId === deviceId);
-    return outbox.addRecords(ownRecords.filter((storedRecord) => !outbox.hasRecord(storedRecord)));
+    return outbox.addRecords(
+      ownRecords.filter((storedRecord) => !outbox.hasRecord(storedRecord) && !isLocalOnlyRecord(storedRecord)),
+    );
   }
 
   async function putLocalRecords(records: readonly StoredRecord[]): Promise<void> {
     await outbox.addRecords(records);
     cache.putRecords(records);
+    outbox.releaseRecords(records.filter(isLocalOnlyRecord));
+  }
+
+  async function reviseRecords(revisions: readonly Revision[]): Promise<void> {
+    const queuedRecords = new Set(outbox.listRecords());
+    const currentRevisions = revisions.filter(({ queued }) => queuedRecords.has(queued));
+    const revisedRecords = currentRevisions.map(({ revised }) => revised);
+    const replacedRecords = currentRevisions.map(({ queued }) => queued);
+    await outbox.addRecords(revisedRecords, replacedRecords);
+    cache.putRecords(revisedRecords);
   }
 
   async function putRemoteRecords(records: readonly StoredRecord[]): Promise<void> {
-    const newerRecords = records.filter(supersedesCachedRecord);
+    const newerRecords = records.filter(isRemoteRecordAdopted);
     // Only a replacement needs the journal, because a kill could remove the old version before the new one is saved.
     const replacements = newerRecords.filter((storedRecord) => cache.findRecord(storedRecord) !== undefined);
     await journal.addRecords(replacements);
@@ -117,6 +157,7 @@ export async function openLocalDatabase(
     ],
     putLocalRecords,
     putRemoteRecords,
+    reviseRecords,
     revertRecord,
     flushChanges,
     eraseLedger,

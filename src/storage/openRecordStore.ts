@@ -1,4 +1,10 @@
-import { getPersonalLedgerId, type AccountData, type RecordChange, type StoredRecord } from '@safi/core/records';
+import {
+  getPersonalLedgerId,
+  isLocalOnlyRecord,
+  SCHEMA_VERSION,
+  type RecordChange,
+  type StoredRecord,
+} from '@safi/core/records';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
@@ -8,18 +14,13 @@ import { throwWriteError } from '@/services/keyValueStorage';
 import { METADATA_KEY, readMetadata, type AccountMetadata, type PullCursor } from './accountMetadata';
 import { assertSupportedFormat, createAccountStorage } from './accountStorage';
 import { buildCommitRecords } from './buildCommitRecords';
+import { resolvePlan, type CommitFunction, type CommitGuard, type CommitInput, type CommitPlan } from './commit';
 import { loadDeviceId } from './deviceId';
-import { openLocalDatabase } from './localDatabase';
+import { openLocalDatabase, type Revision } from './localDatabase';
 import { findLedgerId } from './partition';
-import type { CommitInput, RecordStore, RecordStoreState } from './recordStore';
+import type { RecordStore, RecordStoreState } from './recordStore';
 
 export type RecordStoreServices = Pick<DeviceServices, 'storage' | 'clock' | 'idGenerator'>;
-
-function resolveChanges(input: CommitInput, data: AccountData | undefined): readonly RecordChange[] {
-  if (typeof input !== 'function') return input;
-  if (!data) throw new Error('commitChanges received a function before the profile and the ledger exist');
-  return input(data);
-}
 
 /** Rejects with `NewerFormatError` when a newer version of the app wrote the data of `userId`. */
 export async function openRecordStore(services: RecordStoreServices, userId: string): Promise<RecordStore> {
@@ -32,6 +33,7 @@ export async function openRecordStore(services: RecordStoreServices, userId: str
   const state = createStore<RecordStoreState>(() => ({ ...deriveState(), commitCount: 0, hasWriteError: false }));
   const mutex = new Mutex();
   let isClosed = false;
+  let commitGuard: CommitGuard | undefined;
 
   function deriveState(): Omit<RecordStoreState, 'commitCount' | 'hasWriteError'> {
     const personalLedgerId = getPersonalLedgerId(userId);
@@ -43,12 +45,13 @@ export async function openRecordStore(services: RecordStoreServices, userId: str
       personalData,
       // A pull stores the personal ledger last, so its presence proves as much as the flag.
       hasCompletedFirstPull: personalData !== undefined || (metadata.hasCompletedFirstPull && !hasUnreadableValues),
+      restoredAt: metadata.restoredAt,
       unsyncedCount: database.outbox.getSize(),
       hasUnreadableValues,
     };
   }
 
-  function enqueueWrite(write: () => Promise<void>): Promise<void> {
+  function enqueueWrite<Result>(write: () => Promise<Result>): Promise<Result> {
     if (isClosed) return Promise.reject(new Error('the record store is closed'));
     return mutex.runExclusive(() => write().finally(() => state.setState(deriveState())));
   }
@@ -71,13 +74,28 @@ export async function openRecordStore(services: RecordStoreServices, userId: str
     metadata = nextMetadata;
   }
 
-  async function commitChanges(input: CommitInput, data: AccountData | undefined): Promise<void> {
+  async function writeChanges(changes: readonly RecordChange[]): Promise<void> {
     const author = { userId, deviceId, now: clock.getNow() };
-    const records = buildCommitRecords(resolveChanges(input, data), database.cache.findRecord, author);
+    const records = buildCommitRecords(changes, database.cache.findRecord, author);
     if (records.length === 0) return;
     await database.putLocalRecords(records).catch(throwWriteError);
     state.setState(({ commitCount }) => ({ ...deriveState(), commitCount: commitCount + 1 }));
     await tryFlushChanges();
+  }
+
+  function createCommitFunction(target: 'data' | 'personalData'): CommitFunction {
+    async function commitInput(input: CommitInput, guard: CommitGuard | undefined): Promise<CommitPlan> {
+      const writtenPlan = await enqueueWrite(async () => {
+        const plan = resolvePlan(input, state.getState()[target]);
+        if (guard?.needsApproval(plan.changes)) return undefined;
+        await writeChanges(plan.changes);
+        return plan;
+      });
+      if (writtenPlan) return writtenPlan;
+      await guard?.requestApproval();
+      return commitInput(input, undefined);
+    }
+    return ((input: CommitInput) => commitInput(input, commitGuard)) as CommitFunction;
   }
 
   async function applyRemoteRecords(records: readonly StoredRecord[]): Promise<void> {
@@ -91,6 +109,12 @@ export async function openRecordStore(services: RecordStoreServices, userId: str
     await tryFlushChanges();
   }
 
+  async function reviseRecords(revisions: readonly Revision[]): Promise<void> {
+    if (revisions.length === 0) return;
+    await database.reviseRecords(revisions).catch(throwWriteError);
+    await tryFlushChanges();
+  }
+
   async function saveCursor(collectionPath: string, cursor: PullCursor): Promise<void> {
     await database.flushChanges();
     await updateMetadata({ cursorsByPath: { ...metadata.cursorsByPath, [collectionPath]: cursor } });
@@ -98,7 +122,13 @@ export async function openRecordStore(services: RecordStoreServices, userId: str
 
   async function markPullComplete(): Promise<void> {
     await database.flushChanges();
-    await updateMetadata({ hasCompletedFirstPull: true, recoveredKeys: database.unreadableKeys });
+    const isRestore = !metadata.hasCompletedFirstPull && state.getState().personalData !== undefined;
+    await updateMetadata({
+      hasCompletedFirstPull: true,
+      recoveredKeys: database.unreadableKeys,
+      schemaVersion: SCHEMA_VERSION,
+      restoredAt: isRestore ? clock.getNow() : metadata.restoredAt,
+    });
     state.setState({ hasWriteError: false });
   }
 
@@ -124,8 +154,12 @@ export async function openRecordStore(services: RecordStoreServices, userId: str
     userId,
     deviceId,
     state,
-    commitChanges: (input) => enqueueWrite(() => commitChanges(input, state.getState().data)),
-    commitPersonalChanges: (input) => enqueueWrite(() => commitChanges(input, state.getState().personalData)),
+    commitChanges: createCommitFunction('data'),
+    commitPersonalChanges: createCommitFunction('personalData'),
+    setCommitGuard(guard) {
+      commitGuard = guard;
+    },
+    hasRecord: (address) => database.cache.findRecord(address) !== undefined,
     listRecords: database.cache.listRecords,
     isRecordUnsynced: database.outbox.hasRecord,
     hasUnsyncedRecords: (ledgerId) =>
@@ -136,10 +170,13 @@ export async function openRecordStore(services: RecordStoreServices, userId: str
     closeStore,
     isClosed: () => isClosed,
     replica: {
-      listUnsyncedRecords: database.outbox.listRecords,
+      // A local-only record is in the outbox during its commit.
+      listUnsyncedRecords: () => database.outbox.listRecords().filter((queued) => !isLocalOnlyRecord(queued)),
       listLedgerIds: database.cache.listLedgerIds,
       applyRemoteRecords: (records) => enqueueWrite(() => applyRemoteRecords(records)),
       revertRecord: (queued, serverCopy) => enqueueWrite(() => revertRecord(queued, serverCopy)),
+      reviseRecords: (revisions) => enqueueWrite(() => reviseRecords(revisions)),
+      mayHaveStrippedFields: () => metadata.schemaVersion === undefined,
       getCursor: (collectionPath) => metadata.cursorsByPath[collectionPath],
       saveCursor: (collectionPath, cursor) => enqueueWrite(() => saveCursor(collectionPath, cursor)),
       markPullComplete: () => enqueueWrite(markPullComplete),

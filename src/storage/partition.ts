@@ -47,7 +47,3 @@ export function createPartition(month: string, records: readonly SyncedRecord[])
     deletedRecords: records.filter((record) => record.deleted),
   };
 }
-
-export function isSyncedRecord(value: unknown): value is SyncedRecord {
-  return typeof (value as Partial<SyncedRecord> | null | undefined)?.id === 'string';
-}

@@ -1,11 +1,17 @@
 import { groupBy } from '@safi/core/primitives';
-import type { SyncedRecord } from '@safi/core/records';
+import { isSyncedRecord, migrateRecord, type SyncedRecord } from '@safi/core/records';
 import { dehydrate, QueryClient } from '@tanstack/react-query';
 import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
 
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { readChunks, writeChunk, type Chunk } from './chunks';
-import { createPartition, isSyncedRecord, listPartitionRecords, type Partition, type PartitionKey } from './partition';
+import {
+  createPartition,
+  getCollectionName,
+  listPartitionRecords,
+  type Partition,
+  type PartitionKey,
+} from './partition';
 import { planChunkWrites } from './planChunkWrites';
 
 /** A key is `{collectionPath}:{month}:{chunkNumber}`. */
@@ -49,12 +55,17 @@ export function createPartitionPersister(storage: KeyValueStorage): PartitionPer
     const queryClient = createPartitionClient();
     for (const [partitionName, chunks] of groupBy(result.chunks, ({ key }) => splitLastSegment(key)[0])) {
       const [collectionPath, month] = splitLastSegment(partitionName);
-      const records = chunks.flatMap(({ items }) => items);
+      const collection = getCollectionName(collectionPath);
+      const migratedChunks = chunks.map(({ key, items }) => ({
+        key,
+        items: items.map((item) => migrateRecord(collection, item)),
+      }));
+      const records = migratedChunks.flatMap(({ items }) => items);
       const partition = createPartition(month, records);
       queryClient.setQueryData([collectionPath, month], partition);
       storedPartitions.set(partitionName, {
         partition,
-        chunksByKey: new Map(chunks.map((chunk) => [chunk.key, chunk])),
+        chunksByKey: new Map(migratedChunks.map((chunk) => [chunk.key, chunk])),
       });
     }
     unreadableKeys = result.unreadableKeys;

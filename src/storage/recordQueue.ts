@@ -10,8 +10,8 @@ export interface RecordQueue {
   getSize: () => number;
   hasRecord: (address: RecordAddress) => boolean;
   listRecords: () => StoredRecord[];
-  /** Atomic: when it rejects, the queue is unchanged. */
-  addRecords: (records: readonly StoredRecord[]) => Promise<void>;
+  /** Atomic: when it rejects, the queue is unchanged. `replacedRecords` are dequeued even if they are newer. */
+  addRecords: (records: readonly StoredRecord[], replacedRecords?: readonly StoredRecord[]) => Promise<void>;
   /** Dequeues each of `records` unless a newer version is queued. Storage keeps them until `compactEntries`. */
   releaseRecords: (records: readonly StoredRecord[]) => void;
   compactEntries: () => Promise<void>;
@@ -51,8 +51,13 @@ export async function openRecordQueue(storage: KeyValueStorage, userId: string):
     }
   }
 
-  async function addRecords(records: readonly StoredRecord[]): Promise<void> {
-    for (const entry of await appendCommit(records)) indexEntry(entry);
+  async function addRecords(
+    records: readonly StoredRecord[],
+    replacedRecords: readonly StoredRecord[] = [],
+  ): Promise<void> {
+    const entries = await appendCommit(records);
+    replacedRecords.forEach(releaseRecord);
+    entries.forEach(indexEntry);
   }
 
   async function compactEntries(): Promise<void> {

@@ -1,10 +1,10 @@
-import type { AccountData, RecordAddress, RecordChange, StoredRecord } from '@safi/core/records';
+import type { Instant } from '@safi/core/calendar';
+import type { AccountData, RecordAddress, StoredRecord } from '@safi/core/records';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { PullCursor } from './accountMetadata';
-
-/** The changes themselves, or a function that plans them from the latest data once earlier commits have finished. */
-export type CommitInput = readonly RecordChange[] | ((data: AccountData) => readonly RecordChange[]);
+import type { CommitFunction, CommitGuard } from './commit';
+import type { Revision } from './localDatabase';
 
 export type ReadonlyStore<State> = Omit<StoreApi<State>, 'setState'>;
 
@@ -14,7 +14,9 @@ export interface RecordStoreState {
   personalData: AccountData | undefined;
   /** Until this is true, missing data means "not restored yet" and must not start onboarding. */
   hasCompletedFirstPull: boolean;
-  /** The number of records that the server does not have yet. */
+  /** When this phone restored an existing account. Undefined on the phone that created it. */
+  restoredAt: Instant | undefined;
+  /** The number of records that wait for upload. Local-only records do not. */
   unsyncedCount: number;
   /** The number of commits since the store was opened. */
   commitCount: number;
@@ -32,6 +34,10 @@ export interface Replica {
   applyRemoteRecords: (records: readonly StoredRecord[]) => Promise<void>;
   /** Dequeues `queued` and replaces it with `serverCopy`, or removes it. Does nothing once it has left the outbox. */
   revertRecord: (queued: StoredRecord, serverCopy: StoredRecord | undefined) => Promise<void>;
+  /** Replaces queued records, also with an earlier `updatedAt`. A record that was edited since is left alone. */
+  reviseRecords: (revisions: readonly Revision[]) => Promise<void>;
+  /** True from an upgrade of version 1 until the first complete pull. */
+  mayHaveStrippedFields: () => boolean;
   getCursor: (collectionPath: string) => PullCursor | undefined;
   /** Rejects unless every applied record is saved, so that a cursor never passes a record that a restart loses. */
   saveCursor: (collectionPath: string, cursor: PullCursor) => Promise<void>;
@@ -46,9 +52,13 @@ export interface RecordStore {
   state: ReadonlyStore<RecordStoreState>;
   replica: Replica;
   /** Atomic. When it resolves, the changes survive process termination; when it rejects, nothing has changed. */
-  commitChanges: (input: CommitInput) => Promise<void>;
+  commitChanges: CommitFunction;
   /** Like `commitChanges`, but a function receives the personal ledger whichever ledger is active. */
-  commitPersonalChanges: (input: CommitInput) => Promise<void>;
+  commitPersonalChanges: CommitFunction;
+  /** Replaces the guard that later commits consult. */
+  setCommitGuard: (guard: CommitGuard | undefined) => void;
+  /** Includes deleted records. */
+  hasRecord: (address: RecordAddress) => boolean;
   /** Every record of every ledger on this device, deleted ones included. */
   listRecords: () => StoredRecord[];
   isRecordUnsynced: (address: RecordAddress) => boolean;

@@ -1,6 +1,6 @@
 import { COLLECTIONS, GENERATED_UPDATED_AT, isNewerRecord, type StoredRecord } from '@safi/core/records';
 
-import { readServerCopyIfAllowed } from './resolveDenial';
+import { readQueuedWrites } from './serverCopy';
 import type { SyncContext } from './syncContext';
 
 function isOnboardingRecord({ collection, record }: StoredRecord): boolean {
@@ -12,10 +12,10 @@ function isOnboardingRecord({ collection, record }: StoredRecord): boolean {
  * in use, so a queued one that would win the tie takes over the server's fields before it is sent.
  */
 export async function adoptOnboardedAccount(context: SyncContext): Promise<void> {
-  for (const queued of context.store.replica.listUnsyncedRecords().filter(isOnboardingRecord)) {
-    const serverCopy = await readServerCopyIfAllowed(context, queued);
-    if (serverCopy && isNewerRecord(queued.record, serverCopy.record)) {
-      await context.store.commitChanges([{ ...serverCopy, isGenerated: true }]);
+  const queuedRecords = context.store.replica.listUnsyncedRecords().filter(isOnboardingRecord);
+  for (const { queued, serverCopy } of await readQueuedWrites(context, queuedRecords)) {
+    if (serverCopy && isNewerRecord(queued.record, serverCopy.stored.record)) {
+      await context.store.commitChanges([{ ...serverCopy.stored, isGenerated: true }]);
     }
   }
 }

@@ -1,4 +1,4 @@
-import { COLLECTIONS, type RecordAddress, type StoredRecord } from '@safi/core/records';
+import { COLLECTIONS, parseRecord, type RecordAddress, type StoredRecord } from '@safi/core/records';
 
 import type { RemoteDocument, RemoteQuery } from '@/services/remoteStore';
 import type { SyncContext } from './syncContext';
@@ -8,8 +8,8 @@ type DocumentSource = Pick<RemoteQuery, 'collection' | 'ledgerId'>;
 /** Returns undefined when the fields break the schema or name another path than the document's own. */
 export function parseDocument(source: DocumentSource, { id, data }: RemoteDocument): StoredRecord | undefined {
   const { collection, ledgerId } = source;
-  const { schema, scope } = COLLECTIONS[collection];
-  const record: RecordAddress['record'] | undefined = schema.safeParse(data).data;
+  const { scope } = COLLECTIONS[collection];
+  const record: RecordAddress['record'] | undefined = parseRecord(collection, data);
   if (record?.id !== id || (scope === 'ledger' && record.ledgerId !== ledgerId)) return undefined;
   return { collection, record } as StoredRecord;
 }

@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@safi/core/calendar';
-import { isNewerRecord, type Transaction } from '@safi/core/records';
+import { isNewerRecord, MAX_CLOCK_SKEW_MS, type Transaction } from '@safi/core/records';
 import { TEST_NOW } from '@safi/core/testing';
 import fc from 'fast-check';
 
@@ -51,7 +51,7 @@ function getNewestById(versions: readonly Transaction[]) {
   return newestById;
 }
 
-function performAction(phone: TestPhone, action: Action) {
+function performAction(phone: TestPhone, action: Action, maxClockLeadMs: number) {
   switch (action.type) {
     case 'edit':
       // It does not wait for the push, so the next action overlaps it. After `killStorage` it may reject.
@@ -61,7 +61,7 @@ function performAction(phone: TestPhone, action: Action) {
     case 'dropAcknowledgements':
       return phone.remoteStore.setConnection({ dropsAcknowledgements: action.dropsAcknowledgements });
     case 'skewClock':
-      return phone.clock.setNow(Date.now() + action.offsetMs);
+      return phone.clock.setNow(Date.now() + Math.min(action.offsetMs, maxClockLeadMs));
     case 'wait':
       return jest.advanceTimersByTimeAsync(action.durationMs);
     case 'killStorage':
@@ -77,28 +77,48 @@ async function endAllFaults(phone: TestPhone) {
   await phone.restartApp();
 }
 
+/** Returns the phones once every fault has ended. No clock gets further ahead than `maxClockLeadMs`. */
+async function runSteps(steps: readonly [number, Action][], maxClockLeadMs: number) {
+  jest.useFakeTimers({ now: TEST_NOW });
+  const server = createTestServer();
+  const phones: TestPhone[] = [];
+  for (const deviceId of DEVICE_IDS) phones.push(await startTestPhone(server, deviceId));
+  const shownVersions: Transaction[] = [];
+
+  for (const [phoneIndex, action] of steps) {
+    await performAction(phones[phoneIndex]!, action, maxClockLeadMs);
+    shownVersions.push(...phones.flatMap(listAllVersions));
+  }
+  for (const phone of phones) await endAllFaults(phone);
+  await flushPromises();
+  return { serverVersions: new Set(listServerTransactions(server)), phones, shownVersions };
+}
+
+function expectSyncedPhones(phones: readonly TestPhone[], serverVersions: ReadonlySet<Transaction>) {
+  for (const phone of phones) {
+    expect(new Set(listAllVersions(phone))).toEqual(serverVersions);
+    expect(phone.getState().unsyncedCount).toBe(0);
+  }
+}
+
 test('three phones end with the newest version of every record that any of them ever showed', async () => {
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
-    jest.useFakeTimers({ now: TEST_NOW });
-    const server = createTestServer();
-    const phones: TestPhone[] = [];
-    for (const deviceId of DEVICE_IDS) phones.push(await startTestPhone(server, deviceId));
-    const shownVersions: Transaction[] = [];
+    const { serverVersions, phones, shownVersions } = await runSteps(steps, MAX_CLOCK_SKEW_MS - MINUTE_MS);
 
-    for (const [phoneIndex, action] of steps) {
-      await performAction(phones[phoneIndex]!, action);
-      shownVersions.push(...phones.flatMap(listAllVersions));
-    }
-    for (const phone of phones) await endAllFaults(phone);
-    await flushPromises();
-
-    const expectedVersions = new Set(Object.values(getNewestById(shownVersions)));
-    expect(new Set(listServerTransactions(server))).toEqual(expectedVersions);
-    for (const phone of phones) {
-      expect(new Set(listAllVersions(phone))).toEqual(expectedVersions);
-      expect(phone.getState().unsyncedCount).toBe(0);
-    }
+    expect(serverVersions).toEqual(new Set(Object.values(getNewestById(shownVersions))));
+    expectSyncedPhones(phones, serverVersions);
   });
 
-  await fc.assert(property, { seed: 2027, numRuns: 100 });
+  await fc.assert(property, { seed: 2027, numRuns: 60 });
+});
+
+test('three phones upload every record and agree when their clocks are days ahead', async () => {
+  const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
+    const { serverVersions, phones, shownVersions } = await runSteps(steps, Infinity);
+
+    expect(serverVersions.size).toBe(Object.keys(getNewestById(shownVersions)).length);
+    expectSyncedPhones(phones, serverVersions);
+  });
+
+  await fc.assert(property, { seed: 2027, numRuns: 60 });
 });

@@ -1,6 +1,6 @@
 import { COLLECTIONS, type StoredRecord } from '@safi/core/records';
 
-import { readServerCopy } from './resolveDenial';
+import { readServerCopy } from './serverCopy';
 import type { SyncContext } from './syncContext';
 
 /**
@@ -12,5 +12,5 @@ export async function discardRefusedRecord(context: SyncContext, refused: Stored
   if (!serverCopy && COLLECTIONS[refused.collection].scope === 'root') {
     throw new Error(`the only copy of a record of "${refused.collection}" cannot be discarded`);
   }
-  await context.store.replica.revertRecord(refused, serverCopy);
+  await context.store.replica.revertRecord(refused, serverCopy?.stored);
 }

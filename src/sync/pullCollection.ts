@@ -1,6 +1,7 @@
-import { getCollectionPath } from '@safi/core/records';
+import { getCollectionPath, SCHEMA_VERSION } from '@safi/core/records';
 
 import type { RemoteDocument, RemoteQuery } from '@/services/remoteStore';
+import type { PullCursor } from '@/storage/accountMetadata';
 import { advanceCursor } from './advanceCursor';
 import { applyDocuments } from './applyDocuments';
 import type { SyncContext } from './syncContext';
@@ -11,6 +12,12 @@ const DOCUMENTS_PER_SAVE = 10 * PAGE_SIZE;
 
 function getQueryPath({ collection, userId, ledgerId }: RemoteQuery): string {
   return getCollectionPath(collection, userId, ledgerId);
+}
+
+/** A cursor of version 1 is ignored, so that the pull brings back the fields that version 1 stripped. */
+function findCursor({ store }: SyncContext, query: RemoteQuery): PullCursor | undefined {
+  const cursor = store.replica.getCursor(getQueryPath(query));
+  return cursor?.schemaVersion === undefined ? undefined : cursor;
 }
 
 function addRestoreProgress({ status }: SyncContext, documentCount: number): void {
@@ -36,15 +43,15 @@ async function readPages(context: SyncContext, query: RemoteQuery): Promise<Remo
 }
 
 /** Returns the number of documents that `pullCollection` would read. */
-export function countUnpulledDocuments({ store, remoteStore }: SyncContext, query: RemoteQuery): Promise<number> {
-  return remoteStore.countDocuments({ ...query, after: store.replica.getCursor(getQueryPath(query))?.settled });
+export function countUnpulledDocuments(context: SyncContext, query: RemoteQuery): Promise<number> {
+  return context.remoteStore.countDocuments({ ...query, after: findCursor(context, query)?.settled });
 }
 
 /** Pulls a paged collection from its cursor to its end. Returns the query for the documents after that end. */
 export async function pullCollection(context: SyncContext, query: RemoteQuery): Promise<RemoteQuery> {
   const { store, clock } = context;
   const collectionPath = getQueryPath(query);
-  const initialCursor = store.replica.getCursor(collectionPath);
+  const initialCursor = findCursor(context, query);
   const startedAt = clock.getNow();
   let position = initialCursor?.settled;
   let hasInvalidDocuments = false;
@@ -59,7 +66,7 @@ export async function pullCollection(context: SyncContext, query: RemoteQuery): 
     // The cursor stays before an invalid document, so that an updated app still receives it.
     if (!hasInvalidDocuments) {
       const cursor = advanceCursor(initialCursor, { position, startedAt, now: clock.getNow() });
-      await store.replica.saveCursor(collectionPath, cursor);
+      await store.replica.saveCursor(collectionPath, { ...cursor, schemaVersion: SCHEMA_VERSION });
     }
   } while (documents.length === DOCUMENTS_PER_SAVE);
 

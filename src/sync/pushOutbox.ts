@@ -1,9 +1,11 @@
 import { groupBy, splitIntoChunks } from '@safi/core/primitives';
-import { COLLECTIONS, type RecordAddress, type StoredRecord } from '@safi/core/records';
+import { COLLECTIONS, isNewerRecord, type RecordAddress, type StoredRecord } from '@safi/core/records';
 
 import { hasRemoteErrorCode } from '@/services/remoteStore';
+import type { Revision } from '@/storage/localDatabase';
 import { assertSignedIn } from './assertSignedIn';
-import { resolveDenial } from './resolveDenial';
+import { reviseForFreePlan, reviseWrite, type ServerTime } from './reviseWrite';
+import { readQueuedWrites, type QueuedWrite } from './serverCopy';
 import type { SyncContext } from './syncContext';
 
 const MAX_BATCH_SIZE = 400;
@@ -21,27 +23,62 @@ function planBatches(records: readonly StoredRecord[]): StoredRecord[][] {
 }
 
 /** Resolves to false when the server denies the write. */
-async function tryWriteRecords({ store, remoteStore }: SyncContext, records: StoredRecord[]): Promise<boolean> {
+async function tryPushRecords({ store, remoteStore }: SyncContext, records: StoredRecord[]): Promise<boolean> {
   try {
     await remoteStore.writeRecords(records, store.userId);
-    return true;
   } catch (error) {
     if (hasRemoteErrorCode(error, 'denied')) return false;
     throw error;
   }
+  await store.replica.applyRemoteRecords(records);
+  return true;
+}
+
+async function readServerTime({ store, remoteStore, clock }: SyncContext): Promise<ServerTime> {
+  // Read first, so that latency dates an edit later rather than earlier.
+  const deviceNow = clock.getNow();
+  const serverNow = await remoteStore.readServerTime(store.userId);
+  return { serverNow, clockOffsetMs: deviceNow - serverNow };
+}
+
+/** Adopts each server copy that won, and corrects the other queued records. Returns the writes that remain. */
+async function reconcileWrites(context: SyncContext, records: StoredRecord[]): Promise<QueuedWrite[]> {
+  const serverTime = await readServerTime(context);
+  const remainingWrites: QueuedWrite[] = [];
+  const revisions: Revision[] = [];
+  const winningCopies: StoredRecord[] = [];
+  for (const write of await readQueuedWrites(context, records)) {
+    const { queued, serverCopy } = write;
+    const revised = reviseWrite(write, serverTime);
+    if (revised !== queued) revisions.push({ queued, revised });
+    if (serverCopy && !isNewerRecord(revised.record, serverCopy.stored.record)) winningCopies.push(serverCopy.stored);
+    else remainingWrites.push({ queued: revised, serverCopy });
+  }
+  await context.store.replica.reviseRecords(revisions);
+  await context.store.replica.applyRemoteRecords(winningCopies);
+  return remainingWrites;
+}
+
+/** Only the server knows whether Pro has lapsed, so the queued record stays whole until the limited one is accepted. */
+async function tryPushForFreePlan(context: SyncContext, write: QueuedWrite): Promise<boolean> {
+  const limited = reviseForFreePlan(write);
+  return limited !== write.queued && tryPushRecords(context, [limited]);
 }
 
 async function pushBatch(context: SyncContext, records: StoredRecord[]): Promise<void> {
-  const { applyRemoteRecords } = context.store.replica;
-  if (await tryWriteRecords(context, records)) return applyRemoteRecords(records);
+  if (await tryPushRecords(context, records)) return;
 
   await assertSignedIn(context);
+  const writes = await reconcileWrites(context, records);
+  const remainingRecords = writes.map(({ queued }) => queued);
+  if (remainingRecords.length > 1 && (await tryPushRecords(context, remainingRecords))) return;
+
   // One denied record fails its whole batch.
-  for (const storedRecord of records) {
-    const isWritten = records.length > 1 && (await tryWriteRecords(context, [storedRecord]));
-    if (isWritten) await applyRemoteRecords([storedRecord]);
-    else await resolveDenial(context, storedRecord);
+  for (const write of writes) {
+    if ((await tryPushRecords(context, [write.queued])) || (await tryPushForFreePlan(context, write))) continue;
+    context.status.setState(({ refusedRecords }) => ({ refusedRecords: [...refusedRecords, write.queued] }));
   }
+  pruneRefusedRecords(context);
 }
 
 /** Sends every queued record that is not marked refused. Rejects when the server cannot be reached. */

@@ -16,6 +16,8 @@ export function addRequestTimeouts(remoteStore: RemoteStore): RemoteStore {
     writeRecords: (records, userId) => rejectAfterTimeout(remoteStore.writeRecords(records, userId)),
     readDocument: (address, userId) => rejectAfterTimeout(remoteStore.readDocument(address, userId)),
     readDocuments: (query, pageSize) => rejectAfterTimeout(remoteStore.readDocuments(query, pageSize)),
+    readServerTime: (userId) => rejectAfterTimeout(remoteStore.readServerTime(userId)),
+    isAccountDeleted: (userId) => rejectAfterTimeout(remoteStore.isAccountDeleted(userId)),
     countDocuments: (query) => rejectAfterTimeout(remoteStore.countDocuments(query)),
   };
 }

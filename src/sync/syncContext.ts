@@ -11,6 +11,8 @@ export interface SyncStatus {
   phase: 'syncing' | 'idle' | 'offline' | 'failed' | 'signInExpired';
   /** False while another phone holds a free account. This one then uploads its outbox and pulls no records. */
   isActiveDevice: boolean;
+  /** The account was deleted, usually on another phone. Sync has stopped. */
+  isAccountDeleted: boolean;
   /** Queued records that the server refused. `syncNow` sends them again. */
   refusedRecords: readonly StoredRecord[];
   /** The server holds records that this version of the app cannot read. */

@@ -14,6 +14,8 @@ import { listenForChanges } from './listenForChanges';
 import { pullAccount } from './pullAccount';
 import { pruneRefusedRecords, pushOutbox } from './pushOutbox';
 import { addRequestTimeouts } from './requestTimeouts';
+import { restoreProFields } from './restoreProFields';
+import { restoreStrippedFields } from './restoreStrippedFields';
 import type { SyncContext, SyncStatus } from './syncContext';
 
 const FIRST_RETRY_DELAY_MS = 1000;
@@ -39,6 +41,7 @@ export function createSyncEngine({ remoteStore, connectivity, clock }: SyncServi
   const status = createStore<SyncStatus>(() => ({
     phase: connectivity.isOnline() ? 'syncing' : 'offline',
     isActiveDevice: isActiveDevice({ store, clock }),
+    isAccountDeleted: false,
     refusedRecords: [],
     hasInvalidRecords: false,
     restoreProgress: undefined,
@@ -78,6 +81,18 @@ export function createSyncEngine({ remoteStore, connectivity, clock }: SyncServi
       onAccessChange: () => void syncNow(),
       onError: handleFailure,
     });
+    await restoreProFields(context);
+  }
+
+  function stopForDeletion(): void {
+    isStarted = false;
+    disconnectFromServer();
+    status.setState({ isAccountDeleted: true });
+  }
+
+  function updateActiveDevice(): void {
+    const isActive = isActiveDevice(context);
+    if (isActive !== status.getState().isActiveDevice) status.setState({ isActiveDevice: isActive });
   }
 
   async function runSync(): Promise<void> {
@@ -86,7 +101,9 @@ export function createSyncEngine({ remoteStore, connectivity, clock }: SyncServi
     // A failure stays on show during the automatic retries.
     if (status.getState().phase === 'idle') status.setState({ phase: 'syncing' });
     try {
+      if (isPullRequested && (await context.remoteStore.isAccountDeleted(store.userId))) return stopForDeletion();
       await adoptOnboardedAccount(context);
+      await restoreStrippedFields(context);
       await pushOutbox(context);
       if (isPullRequested) await pullAndListen();
       retryDelayMs = FIRST_RETRY_DELAY_MS;
@@ -103,6 +120,8 @@ export function createSyncEngine({ remoteStore, connectivity, clock }: SyncServi
   }
 
   function syncNow(): Promise<void> {
+    // Pro can expire with no change to any record.
+    updateActiveDevice();
     disconnectFromServer();
     if (!connectivity.isOnline()) {
       status.setState({ phase: 'offline' });
@@ -114,8 +133,7 @@ export function createSyncEngine({ remoteStore, connectivity, clock }: SyncServi
 
   function handleStoreChange(state: RecordStoreState, previousState: RecordStoreState): void {
     pruneRefusedRecords(context);
-    const isActive = isActiveDevice(context);
-    if (isActive !== status.getState().isActiveDevice) status.setState({ isActiveDevice: isActive });
+    updateActiveDevice();
     if (state.commitCount > previousState.commitCount) void requestRun();
   }
 

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
 import { DAY_MS } from '@safi/core/calendar';
-import { COLLECTIONS, getRecordPath, type CollectionName } from '@safi/core/records';
+import { COLLECTIONS, getRecordPath, SCHEMA_VERSION, type CollectionName } from '@safi/core/records';
 import { doc, serverTimestamp, setDoc, setLogLevel, type Firestore } from 'firebase/firestore';
 
 import { RULES_FILE_PATH } from '../../scripts/rules/generateRules';
@@ -30,6 +30,7 @@ export function buildDocument(collection: CollectionName, overrides: Fields = {}
     createdBy: 'owner',
     updatedAt: 1000,
     deviceId: 'phoneB',
+    schemaVersion: SCHEMA_VERSION,
     ...(scope === 'ledger' && { ledgerId: SHARED_LEDGER_ID }),
     ...(collection === 'ledgers' && {
       id: SHARED_LEDGER_ID,

@@ -1,4 +1,5 @@
-import { getCollectionPath, getRecordPath, type StoredRecord } from '@safi/core/records';
+import type { Instant } from '@safi/core/calendar';
+import { getAccountTombstonePath, getCollectionPath, getRecordPath, type StoredRecord } from '@safi/core/records';
 import {
   collection,
   doc,
@@ -11,6 +12,7 @@ import {
   orderBy,
   query,
   serverTimestamp,
+  setDoc,
   startAfter,
   Timestamp,
   where,
@@ -25,6 +27,7 @@ import {
 
 import {
   isPagedCollection,
+  MICROSECONDS_PER_MILLISECOND,
   RemoteStoreError,
   type RemoteChanges,
   type RemoteDocument,
@@ -48,7 +51,7 @@ function convertError(error: unknown): RemoteStoreError {
   return new RemoteStoreError(ERROR_CODES[(error as FirestoreError).code] ?? 'unavailable', { cause: error });
 }
 
-function throwConvertedError(error: unknown): never {
+export function throwConvertedError(error: unknown): never {
   throw convertError(error);
 }
 
@@ -85,40 +88,46 @@ function buildQuery(firestore: Firestore, { collection: name, userId, ledgerId, 
   return after ? query(orderedQuery, startAfter(convertToTimestamp(after.syncedAt), after.id)) : orderedQuery;
 }
 
-export function createFirestoreRemoteStore(firestore: Firestore): RemoteStore {
+export function createFirestoreRemoteStore(getFirestore: () => Firestore): RemoteStore {
   async function writeRecords(records: readonly StoredRecord[], userId: string): Promise<void> {
-    const batch = writeBatch(firestore);
+    const batch = writeBatch(getFirestore());
     for (const storedRecord of records) {
       // The JSON round trip drops `undefined` fields, which Firestore refuses.
       const fields = JSON.parse(JSON.stringify(storedRecord.record)) as DocumentData;
-      batch.set(doc(firestore, getRecordPath(storedRecord, userId)), { ...fields, syncedAt: serverTimestamp() });
+      batch.set(doc(getFirestore(), getRecordPath(storedRecord, userId)), { ...fields, syncedAt: serverTimestamp() });
     }
     await batch.commit();
   }
 
   async function readDocument(path: string): Promise<RemoteDocument | undefined> {
-    const snapshot = await getDocFromServer(doc(firestore, path));
+    const snapshot = await getDocFromServer(doc(getFirestore(), path));
     return snapshot.exists() ? convertSnapshot(snapshot) : undefined;
   }
 
   async function readDocuments(remoteQuery: RemoteQuery, pageSize: number): Promise<RemoteDocument[]> {
-    const fullQuery = buildQuery(firestore, remoteQuery);
+    const fullQuery = buildQuery(getFirestore(), remoteQuery);
     const pageQuery = isPagedCollection(remoteQuery.collection) ? query(fullQuery, limit(pageSize)) : fullQuery;
     return (await getDocsFromServer(pageQuery)).docs.map(convertSnapshot);
   }
 
   async function countDocuments(remoteQuery: RemoteQuery): Promise<number> {
-    return (await getCountFromServer(buildQuery(firestore, remoteQuery))).data().count;
+    return (await getCountFromServer(buildQuery(getFirestore(), remoteQuery))).data().count;
+  }
+
+  async function readServerTime(userId: string): Promise<Instant> {
+    const reference = doc(getFirestore(), `users/${userId}/serverTime/latest`);
+    await setDoc(reference, { syncedAt: serverTimestamp() });
+    return Math.floor(convertSnapshot(await getDocFromServer(reference)).syncedAt / MICROSECONDS_PER_MILLISECOND);
   }
 
   async function readBankPatterns(country: string): Promise<unknown[]> {
-    const patternQuery = query(collection(firestore, 'bankPatterns'), where('country', '==', country));
+    const patternQuery = query(collection(getFirestore(), 'bankPatterns'), where('country', '==', country));
     return (await getDocsFromServer(patternQuery)).docs.map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }));
   }
 
   function subscribeToQuery(remoteQuery: RemoteQuery, listener: RemoteListener): () => void {
     return onSnapshot(
-      buildQuery(firestore, remoteQuery),
+      buildQuery(getFirestore(), remoteQuery),
       (snapshot) => listener.onChange(convertChanges(snapshot.docChanges())),
       (error) => listener.onError(convertError(error)),
     );
@@ -129,6 +138,8 @@ export function createFirestoreRemoteStore(firestore: Firestore): RemoteStore {
     readDocument: (address, userId) => readDocument(getRecordPath(address, userId)).catch(throwConvertedError),
     readDocuments: (remoteQuery, pageSize) => readDocuments(remoteQuery, pageSize).catch(throwConvertedError),
     countDocuments: (remoteQuery) => countDocuments(remoteQuery).catch(throwConvertedError),
+    readServerTime: (userId) => readServerTime(userId).catch(throwConvertedError),
+    isAccountDeleted: (userId) => readDocument(getAccountTombstonePath(userId)).then(Boolean, throwConvertedError),
     readBankPatterns: (country) => readBankPatterns(country).catch(throwConvertedError),
     subscribeToQuery,
   };

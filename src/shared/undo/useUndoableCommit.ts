@@ -1,14 +1,9 @@
 import { planUndoChanges, type AccountData, type RecordChange } from '@safi/core/records';
 
 import { showToast } from '@/components';
-import { useRecordStore } from '@/storage';
+import { useRecordStore, type CommitResult } from '@/storage';
 
-interface Commit {
-  previousData: AccountData;
-  changes: RecordChange[];
-}
-
-type UndoPlanner = (data: AccountData, commit: Commit) => RecordChange[];
+type UndoPlanner = (data: AccountData, commit: CommitResult) => RecordChange[];
 
 type UndoableCommit = (
   planChanges: (data: AccountData) => RecordChange[],
@@ -25,7 +20,7 @@ export function useUndoableCommit(target: 'active' | 'personal' = 'active'): Und
   const commitChanges = target === 'personal' ? store.commitPersonalChanges : store.commitChanges;
 
   /** Plans on the ledger of `commit`, because the user can switch ledgers while the toast is shown. */
-  function undoCommit(commit: Commit, planUndo: UndoPlanner): Promise<void> {
+  function undoCommit(commit: CommitResult, planUndo: UndoPlanner): Promise<unknown> {
     return commitChanges(() => {
       const data = store.getLedgerData(commit.previousData.ledger.id);
       return data ? planUndo(data, commit) : [];
@@ -33,13 +28,9 @@ export function useUndoableCommit(target: 'active' | 'personal' = 'active'): Und
   }
 
   return async (planChanges, message, planUndo = planRestoreRecords) => {
-    let changes: RecordChange[] = [];
-    let onUndo: (() => Promise<void>) | undefined;
-    await commitChanges((previousData) => {
-      changes = planChanges(previousData);
-      if (changes.length > 0) onUndo = () => undoCommit({ previousData, changes }, planUndo);
-      return changes;
-    });
+    const commit = await commitChanges(planChanges);
+    const { changes } = commit;
+    const onUndo = changes.length > 0 ? () => undoCommit(commit, planUndo) : undefined;
     showToast({ message: typeof message === 'string' ? message : message(changes), onUndo });
   };
 }

@@ -1,6 +1,7 @@
 export { planOnboarding } from './planOnboarding';
 export { getPlanStatus, hasPro, type PlanStatus } from './pro/planStatus';
 export { listProBenefits, type ProBenefit, type ProFeature } from './pro/proFeatures';
+export { applyDeferredProFields, deferProFields, listAddedProFields } from './pro/proFields';
 export { calculateYearlySaving } from './pro/yearlySaving';
 export {
   createInviteUrl,

@@ -1,3 +1,4 @@
+import { listAddedProFields } from '@safi/core/account';
 import { isAssetWallet } from '@safi/core/ledger';
 import {
   COLLECTIONS,
@@ -59,9 +60,7 @@ export function limitToFreePlan(stored: StoredRecord, existing: StoredRecord | u
   if (collection !== 'transactions') return stored;
 
   const existingTransaction = existing?.collection === 'transactions' ? existing.record : undefined;
-  const addedFields = (['receiptPath', 'tripId'] as const).filter(
-    (field) => record[field] !== undefined && existingTransaction?.[field] === undefined,
-  );
+  const addedFields = listAddedProFields(record, existingTransaction);
   if (addedFields.length === 0) return stored;
   const limitedRecord = { ...record, updatedAt: Math.max(record.updatedAt - 1, 0) };
   for (const field of addedFields) delete limitedRecord[field];

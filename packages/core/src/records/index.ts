@@ -25,6 +25,7 @@ export { previewChanges } from './previewChanges';
 export {
   applyChange,
   GENERATED_UPDATED_AT,
+  isFutureRecord,
   isGeneratedRecord,
   isNewerRecord,
   MAX_CLOCK_SKEW_MS,
@@ -32,7 +33,13 @@ export {
   type Draft,
   type RecordChange,
 } from './recordChange';
-export { getCollectionPath, getPersonalLedgerId, getRecordPath, type RecordAddress } from './recordPath';
+export {
+  getAccountTombstonePath,
+  getCollectionPath,
+  getPersonalLedgerId,
+  getRecordPath,
+  type RecordAddress,
+} from './recordPath';
 export type { Budget } from './schemas/budget';
 export { captureSchema, MAX_ALERT_LENGTH, movementSchema, type Capture, type Movement } from './schemas/capture';
 export { categorySchema, tintSchema, type Category, type Tint } from './schemas/category';
@@ -115,6 +122,6 @@ export {
   type Wallet,
 } from './schemas/wallet';
 export type { MetalWeight, ZakatLineName, ZakatWorksheet } from './schemas/zakatWorksheet';
-export { isSyncedRecord, migrateRecord } from './versioning/migrateRecord';
+export { isSyncedRecord, migrateRecord, parseRecord } from './versioning/migrateRecord';
 export { overlayRecord } from './versioning/overlayRecord';
-export { getSchemaVersion, SCHEMA_VERSION } from './versioning/schemaVersion';
+export { FIRST_SCHEMA_VERSION, getSchemaVersion, SCHEMA_VERSION } from './versioning/schemaVersion';

@@ -1,4 +1,5 @@
 import { COLLECTIONS, type CollectionName } from './collections';
+import { deriveId } from './deriveId';
 
 export interface RecordAddress {
   collection: CollectionName;
@@ -21,4 +22,9 @@ export function getCollectionPath(collection: CollectionName, userId: string, le
 /** Returns the Firestore path of a record, which is also its unique key. */
 export function getRecordPath({ collection, record }: RecordAddress, userId: string): string {
   return `${getCollectionPath(collection, userId, record.ledgerId)}/${record.id}`;
+}
+
+/** Returns the path of the empty document that tells other phones of a deletion. Its id is a hash of `userId`. */
+export function getAccountTombstonePath(userId: string): string {
+  return `deletedAccounts/${deriveId('deletedAccount', userId)}`;
 }

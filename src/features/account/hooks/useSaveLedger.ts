@@ -7,9 +7,10 @@ type LedgerSettings = Pick<Ledger, 'name' | 'monthStartDay' | 'timeZone'>;
 /** `ledgerId` need not be the active ledger. */
 export function useSaveLedger(ledgerId: string): (changes: Partial<LedgerSettings>) => Promise<void> {
   const { commitChanges } = useRecordStore();
-  return (changes) =>
-    commitChanges(({ ledgers }) => {
+  return async (changes) => {
+    await commitChanges(({ ledgers }) => {
       const ledger = ledgers.find(({ id }) => id === ledgerId);
       return ledger ? [{ collection: 'ledgers', record: { ...ledger, ...changes } }] : [];
     });
+  };
 }

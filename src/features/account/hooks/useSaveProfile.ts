@@ -2,7 +2,7 @@ import type { Profile } from '@safi/core/records';
 
 import { useRecordStore } from '@/storage';
 
-export function useSaveProfile(): (changes: Partial<Profile>) => Promise<void> {
+export function useSaveProfile(): (changes: Partial<Profile>) => Promise<unknown> {
   const { commitPersonalChanges } = useRecordStore();
   return (changes) =>
     commitPersonalChanges(({ profile }) => [{ collection: 'users', record: { ...profile, ...changes } }]);

@@ -9,7 +9,7 @@ export function isRestoringBackup(store: RecordStore): boolean {
 /** Runs `commitBackup` and announces none of its captures: the banner's Undo would delete their transactions. */
 export async function restoreWithoutArrivalBanner(
   store: RecordStore,
-  commitBackup: () => Promise<void>,
+  commitBackup: () => Promise<unknown>,
 ): Promise<void> {
   restoringStores.add(store);
   try {

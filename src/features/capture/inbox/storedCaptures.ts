@@ -7,7 +7,7 @@ import {
   type Transaction,
 } from '@safi/core/records';
 
-import type { RecordStore } from '@/storage/recordStore';
+import type { CommitResult, RecordStore } from '@/storage';
 
 type CapturePlanner = (data: AccountData) => RecordChange[];
 
@@ -24,14 +24,14 @@ export function findCaptureTransaction(store: RecordStore, captureId: string): T
   return transactionId === undefined ? undefined : findInPartitions(partitions, transactionId);
 }
 
+/** Returns the captures whose state `commit` changed to `posted`. */
+export function findPostedCaptures(store: RecordStore, { changes, previousData }: CommitResult): Capture[] {
+  const findPreviousCapture = createCaptureLookup(previousData);
+  const postedIds = listPostedCaptureIds(changes).filter((id) => findPreviousCapture(id)?.state !== 'posted');
+  return findCaptures(store, postedIds);
+}
+
 /** Commits to the personal ledger. Returns the captures whose state changed to `posted`. */
 export async function commitCapturePlan(store: RecordStore, planChanges: CapturePlanner): Promise<Capture[]> {
-  let postedIds: string[] = [];
-  await store.commitPersonalChanges((data) => {
-    const changes = planChanges(data);
-    const findPreviousCapture = createCaptureLookup(data);
-    postedIds = listPostedCaptureIds(changes).filter((id) => findPreviousCapture(id)?.state !== 'posted');
-    return changes;
-  });
-  return findCaptures(store, postedIds);
+  return findPostedCaptures(store, await store.commitPersonalChanges(planChanges));
 }

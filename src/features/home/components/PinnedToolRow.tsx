@@ -12,8 +12,8 @@ interface PinnedToolRowProps {
   tool: Tool;
   isFirst: boolean;
   isLast: boolean;
-  onMove: (offset: -1 | 1) => Promise<void>;
-  onUnpin: () => Promise<void>;
+  onMove: (offset: -1 | 1) => Promise<unknown>;
+  onUnpin: () => Promise<unknown>;
 }
 
 export function PinnedToolRow({ tool, isFirst, isLast, onMove, onUnpin }: PinnedToolRowProps): ReactNode {

@@ -21,7 +21,7 @@ interface Tools {
   isAutomatic: boolean;
   openTool: (tool: Tool) => void;
   /** `getNextIds` returns undefined to make the pins automatic. */
-  updatePins: (getNextIds: (pinnedIds: string[]) => string[] | undefined) => Promise<void>;
+  updatePins: (getNextIds: (pinnedIds: string[]) => string[] | undefined) => Promise<unknown>;
 }
 
 export function useTools(): Tools {

@@ -15,7 +15,7 @@ export function PinnedToolsScreen(): ReactNode {
   const unpinnedTools = tools.filter((tool) => !pinnedTools.includes(tool));
   const isFull = pinnedTools.length === MAX_PINNED_TOOL_COUNT;
   const pinCount = t('home.tools.pinCount', { number: pinnedTools.length, total: MAX_PINNED_TOOL_COUNT });
-  const togglePin = (toolId: string): Promise<void> => updatePins((ids) => togglePinnedTool(ids, toolId));
+  const togglePin = (toolId: string): Promise<unknown> => updatePins((ids) => togglePinnedTool(ids, toolId));
 
   return (
     <Screen title={t('home.tools.pinned')}>

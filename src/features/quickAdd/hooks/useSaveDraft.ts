@@ -1,5 +1,5 @@
 import { planDeletePlan } from '@safi/core/plans';
-import { retainItems, planQuickAdd, previewQuickAdd, type QuickAddDraft, type QuickAddRow } from '@safi/core/quickAdd';
+import { planQuickAdd, previewQuickAdd, retainItems, type QuickAddDraft } from '@safi/core/quickAdd';
 import type { AccountData, RecordChange } from '@safi/core/records';
 import { planDeleteTransactions, planRestoreTransactions } from '@safi/core/transactions';
 import { useState } from 'react';
@@ -8,6 +8,7 @@ import { useFormatSavedMessage } from '@/features/transactions';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services/services';
 import { useUndoableCommit } from '@/shared';
+import { useAccountData } from '@/storage';
 import { resetQuickAdd, updateDraft } from '../quickAddStore';
 
 function listAddedIds(changes: readonly RecordChange[], collection: RecordChange['collection']): string[] {
@@ -31,17 +32,15 @@ export function useSaveDraft(): (draft: QuickAddDraft) => Promise<void> {
   const { t } = useTranslation();
   const { clock, idGenerator } = useServices();
   const commitWithUndo = useUndoableCommit();
+  const shownData = useAccountData();
   const formatSavedMessage = useFormatSavedMessage();
   const [batchId, setBatchId] = useState(() => idGenerator.createId());
 
   return async (draft) => {
-    let rows: QuickAddRow[] = [];
+    const now = clock.getNow();
+    const rows = previewQuickAdd(shownData, draft, now);
     await commitWithUndo(
-      (data) => {
-        const now = clock.getNow();
-        rows = previewQuickAdd(data, draft, now);
-        return planQuickAdd(data, rows, batchId, now);
-      },
+      (data) => planQuickAdd(data, rows, batchId, now),
       (changes) =>
         formatSavedMessage(t('quickAdd.added', { count: listAddedIds(changes, 'transactions').length }), changes),
       (data, { changes }) => planUndoSave(data, changes),

@@ -1,5 +1,5 @@
 import { hasPro } from '@safi/core/account';
-import { findInPartitions, type Transaction } from '@safi/core/records';
+import { findInPartitions, type RecordChange, type Transaction } from '@safi/core/records';
 import { getReceiptPath, listExpiredReceiptPaths } from '@safi/core/transactions';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
@@ -50,13 +50,12 @@ async function commitReceiptPath(
   { id, ledgerId }: TransactionAddress,
   receiptPath: string | undefined,
 ): Promise<string | undefined> {
-  let unusedPath = receiptPath;
-  await store.commitChanges((data) => {
+  const { unusedPath } = await store.commitChanges((data) => {
     const transaction = findInPartitions(store.getLedgerData(ledgerId)?.transactions ?? [], id);
-    if (!transaction) return [];
+    if (!transaction) return { changes: [], unusedPath: receiptPath };
     if (receiptPath !== undefined && !hasPro(data, clock.getNow())) throw new Error('setting receiptPath requires Pro');
-    unusedPath = transaction.receiptPath;
-    return [{ collection: 'transactions', record: { ...transaction, receiptPath } }];
+    const changes: RecordChange[] = [{ collection: 'transactions', record: { ...transaction, receiptPath } }];
+    return { changes, unusedPath: transaction.receiptPath };
   });
   return unusedPath;
 }

@@ -35,7 +35,7 @@ export function OptionsSection({ transaction }: SectionProps): ReactNode {
     return feeMinor ? t('transactions.detail.excludeFeeHint') : undefined;
   }
 
-  function setExcluded(isExcluded: boolean): Promise<void> {
+  function setExcluded(isExcluded: boolean): Promise<unknown> {
     return commitChanges((latestData) => planUpdateTransaction(latestData, id, { isExcludedFromBudget: isExcluded }));
   }
 

@@ -32,6 +32,8 @@ const transactionLinkSchema = z.object({
 });
 export type TransactionLink = z.infer<typeof transactionLinkSchema>;
 
+const receiptPathSchema = z.string().min(1).max(300);
+
 export const transactionSchema = ledgerRecordSchema.extend({
   walletId: idSchema,
   type: transactionTypeSchema,
@@ -89,7 +91,9 @@ export const transactionSchema = ledgerRecordSchema.extend({
   /** Set on a purchase that was converted to installments. Its payments carry `link` instead. */
   installmentPlanId: idSchema.optional(),
   tripId: idSchema.optional(),
-  receiptPath: z.string().min(1).max(300).optional(),
+  receiptPath: receiptPathSchema.optional(),
+  /** What the server refused because Pro lapsed before the upload. It applies once Pro is active again. */
+  deferredProFields: z.object({ tripId: idSchema.optional(), receiptPath: receiptPathSchema.optional() }).optional(),
   /** The joined transaction that `receiptPath` came from. The access rules accept a moved receipt without Pro. */
   receiptSourceId: idSchema.optional(),
   warrantyUntil: localDateSchema.optional(),

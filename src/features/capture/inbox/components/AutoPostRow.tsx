@@ -11,7 +11,7 @@ export function AutoPostRow(): ReactNode {
   const { commitPersonalChanges } = useRecordStore();
   const { profile } = usePersonalAccountData();
 
-  function saveAutoPost(autoPost: boolean): Promise<void> {
+  function saveAutoPost(autoPost: boolean): Promise<unknown> {
     return commitPersonalChanges((data) => [{ collection: 'users', record: { ...data.profile, autoPost } }]);
   }
 

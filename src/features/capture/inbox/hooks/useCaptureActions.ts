@@ -30,8 +30,8 @@ export function useCaptureActions(): CaptureActions {
   const store = useRecordStore();
   const showPostedToast = usePostedToast();
 
-  function restoreCaptures(captureIds: readonly string[]): Promise<void> {
-    return store.commitPersonalChanges((data) => planUndoCaptures(data, captureIds, clock.getNow()));
+  async function restoreCaptures(captureIds: readonly string[]): Promise<void> {
+    await store.commitPersonalChanges((data) => planUndoCaptures(data, captureIds, clock.getNow()));
   }
 
   async function acceptCaptures(captureIds: readonly string[], edits?: CaptureEdits): Promise<boolean> {

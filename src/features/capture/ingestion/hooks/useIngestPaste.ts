@@ -4,7 +4,7 @@ import { buildAlertContext, planIngestAlerts, splitPastedText, type AlertOutcome
 import { useServices } from '@/services/services';
 import { useRecordStore } from '@/storage';
 import { useBankPatterns } from './useBankPatterns';
-import { commitCapturePlan } from '../../inbox/storedCaptures';
+import { findPostedCaptures } from '../../inbox/storedCaptures';
 import { usePostedToast } from '../../inbox/hooks/usePostedToast';
 
 export type PastedMessage = AlertOutcome & { text: string };
@@ -17,14 +17,14 @@ export function useIngestPaste(): (pastedText: string, receivedAt?: Instant) => 
   const showPostedToast = usePostedToast();
 
   return async (pastedText, receivedAt = clock.getNow()) => {
-    let messages: PastedMessage[] = [];
-    const posted = await commitCapturePlan(store, (data) => {
+    const commit = await store.commitPersonalChanges((data) => {
       const alerts = splitPastedText(pastedText, receivedAt, buildAlertContext(data, bankPatterns));
       const { changes, outcomes } = planIngestAlerts(data, alerts, clock.getNow(), { bankPatterns });
-      messages = outcomes.map((outcome, index) => ({ ...outcome, text: alerts[index]?.text ?? '' }));
-      return changes;
+      const messages = outcomes.map((outcome, index) => ({ ...outcome, text: alerts[index]?.text ?? '' }));
+      return { changes, messages };
     });
+    const posted = findPostedCaptures(store, commit);
     if (posted.length > 0) showPostedToast(posted);
-    return messages;
+    return commit.messages;
   };
 }

@@ -20,7 +20,7 @@ export function ReminderCard(): ReactNode {
   const { reminderStartDate } = getWorksheet(useAccountData());
   const isEnabled = reminderStartDate !== undefined;
 
-  function saveStartDate(date: LocalDate | undefined): Promise<void> {
+  function saveStartDate(date: LocalDate | undefined): Promise<unknown> {
     return commitChanges((data) => planUpdateWorksheet(data, { reminderStartDate: date }));
   }
 

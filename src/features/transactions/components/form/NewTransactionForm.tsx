@@ -1,5 +1,5 @@
 import { findCapturedDuplicate } from '@safi/core/capture';
-import { findInPartitions, type RecordChange } from '@safi/core/records';
+import { findInPartitions } from '@safi/core/records';
 import {
   buildNewTransaction,
   planCreateTransaction,
@@ -49,11 +49,9 @@ export function NewTransactionForm({ refundOfId, ...defaults }: NewTransactionFo
   async function saveEntry(entry: TransactionEntry, closeForm: () => void): Promise<void> {
     const newTransaction = { id, entry, refundOfId };
     if (!(await confirmNotDuplicate(newTransaction))) return;
-    let changes: RecordChange[] = [];
-    await commitChanges((latestData) => {
-      changes = planCreateTransaction(latestData, newTransaction, clock.getNow());
-      return changes;
-    });
+    const { changes } = await commitChanges((latestData) =>
+      planCreateTransaction(latestData, newTransaction, clock.getNow()),
+    );
     closeForm();
     const message = t('transactions.form.added', { amount: formatMoney(entry.amountMinor, entry.currency) });
     showToast({ message: formatSavedMessage(message, changes) });
