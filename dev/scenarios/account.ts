@@ -20,6 +20,13 @@ async function openRefusedRecords(driver: AppDriver): Promise<void> {
   await driver.openRoute('SyncStatus');
 }
 
+function stopSync(): void {
+  const { remoteStore, connectivity } = window.safi.services;
+  remoteStore.readDocuments = () => Promise.reject(new TypeError('documents is undefined'));
+  connectivity.setOnline(false);
+  connectivity.setOnline(true);
+}
+
 export const scenarios: Scenario[] = [
   { name: 'unconfigured', gallery: 'unconfigured' },
   {
@@ -39,6 +46,8 @@ export const scenarios: Scenario[] = [
   },
   { name: 'synced', account: 'empty', route: 'SyncStatus' },
   { name: 'syncOffline', route: 'SyncStatus', runSteps: ({ page }) => page.evaluate(setOffline) },
+  { name: 'restoreStopped', prepareFakes: stopSync },
+  { name: 'syncStopped', route: 'SyncStatus', runSteps: ({ page }) => page.evaluate(stopSync) },
   { name: 'refused', account: 'new', prepareFakes: refuseWallets, runSteps: openRefusedRecords },
   {
     name: 'discardRefused',

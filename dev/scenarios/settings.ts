@@ -26,7 +26,8 @@ export const scenarios: Scenario[] = [
     async runSteps({ page, pressText }) {
       await page.evaluate(() => {
         const { remoteStore, connectivity } = window.safi.services;
-        remoteStore.readDocuments = () => Promise.reject(new TypeError('documents is undefined'));
+        // A malformed response makes the app's own code throw, so the error has stack frames.
+        remoteStore.readDocuments = () => Promise.resolve(undefined as never);
         connectivity.setOnline(false);
         connectivity.setOnline(true);
       });

@@ -37,7 +37,8 @@ export interface RemoteListener {
   onError: (error: RemoteStoreError) => void;
 }
 
-export type RemoteStoreErrorCode = 'denied' | 'unauthenticated' | 'unavailable';
+/** `unexpected` is a programming or configuration error, which a retry would repeat. */
+export type RemoteStoreErrorCode = 'denied' | 'unauthenticated' | 'unavailable' | 'unexpected';
 
 export class RemoteStoreError extends Error {
   readonly code: RemoteStoreErrorCode;

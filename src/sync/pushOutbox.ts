@@ -15,7 +15,7 @@ function isRootRecord({ collection }: StoredRecord): boolean {
 }
 
 /** The rules look up a record's ledger, so ledgers are written first and no batch spans two of them. */
-function planBatches(records: readonly StoredRecord[]): StoredRecord[][] {
+function splitIntoBatches(records: readonly StoredRecord[]): StoredRecord[][] {
   const childRecords = records.filter((storedRecord) => !isRootRecord(storedRecord));
   const recordsByLedgerId = groupBy(childRecords, ({ record }: RecordAddress) => record.ledgerId);
   const groups = [records.filter(isRootRecord), ...recordsByLedgerId.values()];
@@ -85,7 +85,7 @@ async function pushBatch(context: SyncContext, records: StoredRecord[]): Promise
 export async function pushOutbox(context: SyncContext): Promise<void> {
   const refusedRecords = new Set(context.status.getState().refusedRecords);
   const records = context.store.replica.listUnsyncedRecords().filter((queued) => !refusedRecords.has(queued));
-  for (const batch of planBatches(records)) await pushBatch(context, batch);
+  for (const batch of splitIntoBatches(records)) await pushBatch(context, batch);
 }
 
 /** Drops the refusal of each record that has since been edited, superseded or erased. */

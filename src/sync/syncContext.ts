@@ -7,8 +7,8 @@ import type { RemoteStore } from '@/services/remoteStore';
 import type { RecordStore } from '@/storage/recordStore';
 
 export interface SyncStatus {
-  /** `failed` and `signInExpired` are retried with backoff. The outbox is kept in every phase. */
-  phase: 'syncing' | 'idle' | 'offline' | 'failed' | 'signInExpired';
+  /** `failed` and `signInExpired` are retried with backoff; `stopped` is not. The outbox is kept in every phase. */
+  phase: 'syncing' | 'idle' | 'offline' | 'failed' | 'stopped' | 'signInExpired';
   /** False while another phone holds a free account. This one then uploads its outbox and pulls no records. */
   isActiveDevice: boolean;
   /** The account was deleted, usually on another phone. Sync has stopped. */

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@safi/core/calendar';
 import type { Entitlement } from '@safi/core/records';
 import { TEST_NOW, TEST_PRO_ENTITLEMENT, TEST_USER_ID } from '@safi/core/testing';
 
+import { errorLog } from '@/diagnostics';
 import { RemoteStoreError } from '@/services/remoteStore';
 import {
   buildServerRecord,
@@ -55,6 +56,38 @@ test('the retry delay doubles up to one minute', async () => {
   await jest.advanceTimersByTimeAsync(4 * MINUTE_MS);
 
   expect(attemptSeconds).toEqual([0, 1, 3, 7, 15, 31, 63, 123, 183]);
+});
+
+describe('a programming error', () => {
+  async function failPushOnce() {
+    const server = createTestServer();
+    const phone = await startTestPhone(server);
+    const writeRecords = jest.spyOn(phone.remoteStore, 'writeRecords').mockRejectedValueOnce(new TypeError());
+    await phone.commitChanges([coffee]);
+    await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
+    return { server, phone, writeRecords };
+  }
+
+  test('is not retried', async () => {
+    const { phone, writeRecords } = await failPushOnce();
+
+    expect(writeRecords).toHaveBeenCalledTimes(1);
+    expect(phone.engine.status.getState().phase).toBe('stopped');
+  });
+
+  test('is reported', async () => {
+    await failPushOnce();
+
+    expect(errorLog.getState().entries[0]).toMatchObject({ operation: 'runSync', chain: [{ type: 'TypeError' }] });
+  });
+
+  test('keeps the outbox for the next requested sync', async () => {
+    const { server, phone } = await failPushOnce();
+
+    await phone.engine.syncNow();
+
+    expect(listServerTransactions(server)).toMatchObject([{ id: 'coffee' }]);
+  });
 });
 
 test('a record whose acknowledgement was lost leaves the outbox on the retry', async () => {

@@ -3,8 +3,10 @@ import type { StoredRecord } from '@safi/core/records';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
+import { reportError } from '@/diagnostics';
 import type { Clock } from '@/services/clock';
 import type { Connectivity } from '@/services/connectivity';
+import { StorageWriteError } from '@/services/keyValueStorage';
 import { hasRemoteErrorCode, type RemoteStore } from '@/services/remoteStore';
 import type { ReadonlyStore, RecordStore, RecordStoreState } from '@/storage/recordStore';
 import { isActiveDevice } from './activeDevice';
@@ -37,6 +39,13 @@ export interface SyncEngine {
   discardRefusedRecord: (refused: StoredRecord) => Promise<void>;
 }
 
+/** Only a failure of the server, the sign-in or the disk can end without a change to the app. */
+function getFailurePhase(error: unknown): SyncStatus['phase'] {
+  if (hasRemoteErrorCode(error, 'unauthenticated')) return 'signInExpired';
+  const isServerFailure = hasRemoteErrorCode(error, 'unavailable') || hasRemoteErrorCode(error, 'denied');
+  return isServerFailure || error instanceof StorageWriteError ? 'failed' : 'stopped';
+}
+
 export function createSyncEngine({ remoteStore, connectivity, clock }: SyncServices, store: RecordStore): SyncEngine {
   const status = createStore<SyncStatus>(() => ({
     phase: connectivity.isOnline() ? 'syncing' : 'offline',
@@ -65,9 +74,12 @@ export function createSyncEngine({ remoteStore, connectivity, clock }: SyncServi
   }
 
   function handleFailure(error: unknown): void {
+    reportError('runSync', error);
     disconnectFromServer();
     if (!isStarted || !connectivity.isOnline()) return;
-    status.setState({ phase: hasRemoteErrorCode(error, 'unauthenticated') ? 'signInExpired' : 'failed' });
+    const phase = getFailurePhase(error);
+    status.setState({ phase });
+    if (phase === 'stopped') return;
     retryTimer = setTimeout(() => void requestRun(), retryDelayMs);
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
@@ -98,7 +110,7 @@ export function createSyncEngine({ remoteStore, connectivity, clock }: SyncServi
   async function runSync(): Promise<void> {
     queuedRun = undefined;
     if (!isStarted || !connectivity.isOnline()) return;
-    // A failure stays on show during the automatic retries.
+    // A failure stays in `phase` during the automatic retries.
     if (status.getState().phase === 'idle') status.setState({ phase: 'syncing' });
     try {
       if (isPullRequested && (await context.remoteStore.isAccountDeleted(store.userId))) return stopForDeletion();

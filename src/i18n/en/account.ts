@@ -13,6 +13,10 @@ export const account = {
       title: 'We couldn’t finish loading',
       message: 'Anything you’ve backed up is safe. Safi will keep trying.',
     },
+    stopped: {
+      title: 'We couldn’t finish loading',
+      message: 'Anything you’ve backed up is safe. Try again, or update Safi.',
+    },
     signInExpired: { title: 'Your sign-in has ended', message: 'Sign in again to bring your records to this phone.' },
     offline: 'Connect once to bring your account to this phone. After that, Safi works offline.',
   },
@@ -69,6 +73,10 @@ export const account = {
       failed: {
         title: 'The backup didn’t finish',
         message: 'Your changes are safe on this phone. Safi will keep trying.',
+      },
+      stopped: {
+        title: 'The backup has stopped',
+        message: 'Something went wrong in Safi. Your changes are safe on this phone. Try again, or update Safi.',
       },
       refused: {
         title: 'Some changes aren’t backed up',

@@ -45,10 +45,13 @@ const ERROR_CODES: Partial<Record<FirestoreError['code'], RemoteStoreErrorCode>>
   'permission-denied': 'denied',
   'invalid-argument': 'denied',
   unauthenticated: 'unauthenticated',
+  'failed-precondition': 'unexpected',
+  unimplemented: 'unexpected',
 };
 
 function convertError(error: unknown): RemoteStoreError {
-  return new RemoteStoreError(ERROR_CODES[(error as FirestoreError).code] ?? 'unavailable', { cause: error });
+  const { code } = error as Partial<FirestoreError>;
+  return new RemoteStoreError(code ? (ERROR_CODES[code] ?? 'unavailable') : 'unexpected', { cause: error });
 }
 
 export function throwConvertedError(error: unknown): never {

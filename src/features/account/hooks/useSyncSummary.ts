@@ -14,6 +14,7 @@ import { useIsDeviceReplaced } from './useDeviceClaim';
 const APPEARANCE_BY_STATE = {
   signInExpired: { icon: CloudAlert, tint: 'amber' },
   refused: { icon: CloudAlert, tint: 'red' },
+  stopped: { icon: CloudAlert, tint: 'red' },
   failed: { icon: CloudAlert, tint: 'amber' },
   offline: { icon: CloudOff, tint: 'neutral' },
   syncing: { icon: CloudUpload, tint: 'blue' },

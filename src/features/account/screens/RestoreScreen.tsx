@@ -48,24 +48,26 @@ function RestoreProgress(): ReactNode {
   );
 }
 
-function RestoreError(): ReactNode {
+function RestoreError({ state }: { state: 'failed' | 'stopped' }): ReactNode {
   const { t } = useTranslation();
   const { hasInvalidRecords } = useSyncStatus();
   const hasWriteError = useRecordStoreState((state) => state.hasWriteError);
   const syncNow = useSyncNow();
-  const cause = (hasWriteError && 'diskFull') || (hasInvalidRecords && 'outdated') || 'restore.failed';
+  const cause = (hasWriteError && 'diskFull') || (hasInvalidRecords && 'outdated') || (`restore.${state}` as const);
   return <ErrorState title={t(`account.${cause}.title`)} message={t(`account.${cause}.message`)} onRetry={syncNow} />;
 }
 
 function RestoreContent({ onSignIn }: { onSignIn: () => void }): ReactNode {
   const { t } = useTranslation();
   const syncNow = useSyncNow();
+  const state = useSyncState();
 
-  switch (useSyncState()) {
+  switch (state) {
     case 'offline':
       return <NeedsConnectionState message={t('account.restore.offline')} onRetry={syncNow} />;
     case 'failed':
-      return <RestoreError />;
+    case 'stopped':
+      return <RestoreError state={state} />;
     case 'signInExpired':
       return (
         <EmptyMessage

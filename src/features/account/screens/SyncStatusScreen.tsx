@@ -1,10 +1,12 @@
 import Clock from 'lucide-react-native/icons/clock';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 
 import { Button, ItemRow, ProPill, RowGroup, Screen } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useRecordStoreState } from '@/storage';
 import { useSyncNow, useSyncStatus } from '@/sync';
 import { DeviceCloudDiagram } from '../components/DeviceCloudDiagram';
@@ -56,8 +58,9 @@ export function SyncStatusScreen(): ReactNode {
   const { title, message, icon, tint } = useSyncSummary();
   const { refusedRecords } = useSyncStatus();
   const syncNow = useSyncNow();
+  const navigation = useAppNavigation();
   const [isSignInOpen, setIsSignInOpen] = useState(false);
-  const hasFailed = state === 'failed' || state === 'refused';
+  const hasFailed = state === 'failed' || state === 'stopped' || state === 'refused';
 
   const footer =
     state === 'signInExpired' ? (
@@ -75,6 +78,18 @@ export function SyncStatusScreen(): ReactNode {
   return (
     <Screen title={t('account.sync.title')} hasOfflineBanner={false} onRefresh={syncNow} footer={footer}>
       <SummaryCard illustration={<DeviceCloudDiagram icon={icon} tint={tint} />} title={title} message={message} />
+      {state === 'stopped' && (
+        <RowGroup>
+          <ItemRow
+            icon={Stethoscope}
+            tint="teal"
+            title={t('settings.diagnostics.title')}
+            subtitle={t('settings.diagnostics.hint')}
+            hasChevron
+            onPress={() => navigation.navigate('Diagnostics')}
+          />
+        </RowGroup>
+      )}
       <StorageNotices />
       <ReplacedDeviceCard />
       {refusedRecords.length > 0 && <RefusedRecordList records={refusedRecords} />}
