@@ -9,6 +9,7 @@ export { TransactionFields } from './components/TransactionFields';
 export { TransactionRow } from './components/TransactionRow';
 export { getBlankFormValues, toFormValues, UNTRACKED_WALLET_ID, type TransactionFormValues } from './form/formValues';
 export { createSplitSchema, getSplitParts, toSplitFormValues, type SplitFormValues } from './form/splitSchema';
+export { useBalanceHint } from './hooks/useBalanceHint';
 export { useCategoryKindOptions } from './hooks/useCategoryKindOptions';
 export { useEditTransaction } from './hooks/useEditTransaction';
 export { useFormatLearnedMessage } from './hooks/useFormatLearnedMessage';

@@ -1,3 +1,4 @@
+export { UnknownBalanceNotice } from './components/balance/UnknownBalanceNotice';
 export { WalletCardFace } from './components/WalletCardFace';
 export { WalletRow } from './components/WalletRow';
 export { WalletFields } from './form/WalletFields';

@@ -114,6 +114,7 @@ export const ask: ArabicMessages<typeof english> = {
     nextIncome: 'يُتوقع وصوله في {{date}}.',
     noNextIncome: 'لا موعد مسجّل له. أضفه دخلًا متكررًا لأعرف موعده.',
     average: 'من مجموع قدره {{amount}}.',
+    unknownBalance: 'لا يعرف صافي رصيدها بعد. افتح المحفظة لتضيفه.',
     walletBalance: 'هذا رصيدها الآن.',
     totalBalance: 'في هذه المحافظ، بعد طرح ما عليك للبطاقات.',
     netWorth: 'ما تملكه بعد طرح ما عليك.',

@@ -52,6 +52,7 @@ export const dataExport: ArabicMessages<typeof english> = {
     moneyOutMinor: 'الصادر',
     closingMinor: 'الرصيد الختامي',
     balance: 'الرصيد',
+    correction: 'تغيّرات في الرصيد بلا معاملة',
     broughtForward: 'رصيد منقول',
     carriedForward: 'رصيد مُرحَّل',
     byCategory: 'الإنفاق حسب الفئة',

@@ -187,7 +187,6 @@ export const transactions: ArabicMessages<typeof english> = {
     payerPlaceholder: 'جهة العمل أو عميل أو شخص',
     payer: 'المرسِل',
     date: 'التاريخ',
-    openingBalanceHint: 'هذا قبل إضافتك للمحفظة، لذا لن يتغيّر رصيدها الحالي.',
     time: 'الوقت',
     note: 'ملاحظة',
     added: 'تمت إضافة {{amount}}',

@@ -77,6 +77,8 @@ export const wallets: ArabicMessages<typeof english> = {
     keepHint: 'تبقى ضمن صافي ثروتك',
     done: 'تمت أرشفة {{name}}',
     restore: 'استعادة',
+    restoreNamed: 'استعادة {{name}}',
+    textArrived: 'هذه الرسالة تخص {{name}}، وهي محفظة مؤرشفة.',
     restored: 'تمت استعادة {{name}}',
   },
   remove: {
@@ -173,6 +175,15 @@ export const wallets: ArabicMessages<typeof english> = {
     added: 'تمت إضافة {{amount}}',
     ignored: 'لن يُحتسب {{amount}} في مجاميعك',
     showAll: 'عرض الكل ({{total}})',
+  },
+  dateEffect: {
+    covered: 'هذا قبل آخر تأكيد لرصيد {{name}}، لذا لن يتغيّر رصيد اليوم.',
+    becomesCovered: 'تأكّد رصيد {{name}} بعد هذا الوقت، فهو يشمل هذه المعاملة. سيصبح رصيد اليوم {{amount}}.',
+    becomesUncovered: 'هذا بعد آخر تأكيد لرصيد {{name}}، لذا سيتغيّر به رصيد اليوم.',
+  },
+  conversion: {
+    unchanged: 'رصيد {{name}} يشمل عملية الشراء هذه بالفعل، ولن يتغيّر.',
+    changed: 'يعود رصيد {{name}} إلى {{amount}}، وتصبح الأقساط دَينًا عليك.',
   },
   merge: {
     title: 'دمج المحافظ',

@@ -93,6 +93,7 @@ export const ask = {
     nextIncome: 'It’s expected on {{date}}.',
     noNextIncome: 'None is scheduled. Add it as recurring income and I’ll know when it’s due.',
     average: 'From a total of {{amount}}.',
+    unknownBalance: 'Safi doesn’t know its balance yet. Open the wallet to add it.',
     walletBalance: 'That’s its balance now.',
     totalBalance: 'Across these wallets, after what you owe on cards.',
     netWorth: 'What you own, minus what you owe.',

@@ -49,6 +49,7 @@ export const dataExport = {
     moneyOutMinor: 'Money out',
     closingMinor: 'Closing balance',
     balance: 'Balance',
+    correction: 'Changes in the balance with no transaction',
     broughtForward: 'Brought forward',
     carriedForward: 'Carried forward',
     byCategory: 'Spending by category',

@@ -128,7 +128,6 @@ export const transactions = {
     payerPlaceholder: 'Employer, client or person',
     payer: 'Received from',
     date: 'Date',
-    openingBalanceHint: 'This is before you added the wallet, so its balance today won’t change.',
     time: 'Time',
     note: 'Note',
     added: 'Added {{amount}}',

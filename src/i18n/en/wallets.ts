@@ -67,6 +67,8 @@ export const wallets = {
     keepHint: 'It stays in your net worth',
     done: '{{name}} archived',
     restore: 'Restore',
+    restoreNamed: 'Restore {{name}}',
+    textArrived: 'This is for {{name}}, which you archived.',
     restored: '{{name}} restored',
   },
   remove: {
@@ -149,6 +151,16 @@ export const wallets = {
     added: '{{amount}} added',
     ignored: '{{amount}} left out of your totals',
     showAll: 'Show all {{total}}',
+  },
+  dateEffect: {
+    covered: 'This is before the balance of {{name}} was last confirmed, so today’s balance won’t change.',
+    becomesCovered:
+      'The balance of {{name}} was confirmed after this time, so it already includes this. Today’s balance becomes {{amount}}.',
+    becomesUncovered: 'This is after the balance of {{name}} was last confirmed, so it will now change today’s balance.',
+  },
+  conversion: {
+    unchanged: 'The balance of {{name}} already includes this purchase, and won’t change.',
+    changed: 'The balance of {{name}} goes back to {{amount}}, and you owe the payments instead.',
   },
   merge: {
     title: 'Merge wallets',

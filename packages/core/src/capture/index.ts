@@ -66,6 +66,7 @@ export {
   type CaptureReview,
 } from './review/reviewCapture';
 export { getWaitingSummary, listWaitingCaptures } from './review/waitingCaptures';
+export { findArchivedWallet } from './routing/findArchivedWallet';
 export { isSameLast4 } from './routing/walletIdentity';
 export { listFilingSteps, type CommitStep } from './setup/filingSteps';
 export { proposeAccounts, type AccountProposal } from './setup/proposeAccounts';

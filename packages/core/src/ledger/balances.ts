@@ -1,5 +1,4 @@
 import type { Instant } from '@safi/core/calendar';
-import { scaleAmount } from '@safi/core/money';
 import { sumBy } from '@safi/core/primitives';
 import {
   memoizeByPartition,
@@ -21,7 +20,6 @@ import {
   MAX_TEXT_DISTANCE_MS,
   type BalanceData,
 } from './observations/walletTexts';
-import { getWalletAmount } from './spending';
 
 /** Lists the changes whose text in the wallet has another time than their transaction, such as a transfer's arrival. */
 const createRetimedChangeReader = memoizeByPartition((transactions: MonthPartitions<Transaction>, walletId: string) =>
@@ -61,8 +59,7 @@ function getConversionOffset(
   return sumBy(listConvertedPurchases(data, wallet.id), (purchase) => {
     const paidMinor =
       getUnpaidPrincipal(data, purchase, observation.observedAt) - getUnpaidPrincipal(data, purchase, instant);
-    if (paidMinor === 0 || !includesFullDebit(data, wallet, observation, purchase)) return 0;
-    return scaleAmount(paidMinor, getWalletAmount(purchase) ?? 0, purchase.amountMinor);
+    return paidMinor !== 0 && includesFullDebit(data, wallet, observation, purchase) ? paidMinor : 0;
   });
 }
 
@@ -86,7 +83,7 @@ export function getWalletBalance(
   return amountMinor + changeMinor + retimingMinor + getConversionOffset(data, wallet, observation, instant);
 }
 
-/** Returns the unpaid part of a converted `purchase` that its wallet's balance already includes, in its own currency. */
+/** Returns the unpaid part of a converted `purchase` that its wallet's balance already includes. */
 export function getDebitedPrincipal(
   data: BalanceData,
   wallet: Draft<Wallet>,

@@ -1,5 +1,5 @@
 export { getBalanceChange, isFiledGap, listWalletTransactions, sumBalanceChanges } from './balanceChanges';
-export { getDebitedPrincipal, getWalletBalance } from './balances';
+export { getDebitedPrincipal, getWalletBalance, isCoveredByObservation } from './balances';
 export { buildTransaction, type TransactionInput } from './buildTransaction';
 export { findStatedAvailableCredit, getCreditLimit, isCreditWallet } from './observations/credit';
 export { GAP_CANCELLATION_MS, listDifferences, type Gap } from './observations/differences';

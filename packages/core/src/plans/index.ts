@@ -44,7 +44,13 @@ export {
   type PlanMovement,
 } from './movements/movements';
 export { canLinkToPlan, planLinkTransaction, planUnlinkTransaction } from './movements/planLinks';
-export { planAddMovement, planDeleteEntry, planEditEntry, type MovementInput } from './movements/planMovements';
+export {
+  getInstantOnDate,
+  planAddMovement,
+  planDeleteEntry,
+  planEditEntry,
+  type MovementInput,
+} from './movements/planMovements';
 export { findPlan, planDeletePlan, type PlanCollection } from './movements/planRecords';
 export { findRuleOverlap } from './recurring/findRuleOverlap';
 export { buildPassedPosting, planCatchUp, planRulePostings } from './recurring/planPostings';

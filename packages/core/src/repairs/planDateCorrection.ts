@@ -24,7 +24,7 @@ function estimateOpeningInstant(data: AccountData, wallet: Wallet, now: Instant)
   return Math.min(now, oldestTransaction?.occurredAt ?? now);
 }
 
-/** Reverts what a clock that ran ahead of `now` left in the ledger: rule postings and the time of opening balances. */
+/** Reverts what a clock that ran ahead of `now` left in the ledger: rule postings and the time of typed balances. */
 export function planDateCorrection(data: AccountData, now: Instant): RecordChange[] {
   if (!isLedgerOwner(data)) return [];
   const today = getLocalDate(now, data.ledger.timeZone);
@@ -34,7 +34,10 @@ export function planDateCorrection(data: AccountData, now: Instant): RecordChang
       collection: 'wallets',
       record: { ...wallet, openingBalanceAt: estimateOpeningInstant(data, wallet, now) },
     }));
-  return [...walletChanges, ...data.recurringRules.flatMap((rule) => planRetractions(data, rule, today))];
+  const observationChanges = data.observations
+    .filter(({ kind, createdBy, observedAt }) => kind === 'user' && createdBy === data.profile.id && observedAt > now)
+    .map((observation): RecordChange => ({ collection: 'observations', record: { ...observation, observedAt: now } }));
+  return [...walletChanges, ...observationChanges, ...data.recurringRules.flatMap((rule) => planRetractions(data, rule, today))];
 }
 
 /**

@@ -1,6 +1,8 @@
 export { getBalanceStatus, type BalanceStatus, type CreditStatus } from './balances/balanceStatus';
+export { getDateEffect, previewChangedBalance } from './balances/dateEffect';
 export { planCorrectBalance, planCreditLimit } from './balances/planCorrectBalance';
-export { planFileGap, type GapFiling } from './balances/planFileGap';
+export { planFileGap, planReplaceFiledGaps, type GapFiling } from './balances/planFileGap';
+export { getCountedValuation } from './netWorth/countedValuation';
 export { getDebtTotals } from './netWorth/debtTotals';
 export {
   countsProHoldings,

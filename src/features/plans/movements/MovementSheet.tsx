@@ -11,6 +11,7 @@ import { useToday } from '@/session';
 import { FormSheet, useFormCommit, useRecordId, WalletField } from '@/shared';
 import { useAccountData } from '@/storage';
 import { createMovementSchema, type MovementFormOutput, type MovementFormValues } from './movementSchema';
+import { useMovementBalanceHint } from './useMovementBalanceHint';
 
 export interface MovementRequest {
   title: string;
@@ -29,7 +30,10 @@ interface WalletFieldsProps {
 
 function WalletFields({ plan, control }: WalletFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const hasWallet = useWatch({ control, name: 'walletId' }) !== '';
+  const [walletId, destinationId, date] = useWatch({ control, name: ['walletId', 'destinationWalletId', 'date'] });
+  const balanceHint = useMovementBalanceHint(walletId, date);
+  const destinationHint = useMovementBalanceHint(destinationId, date);
+  const hasWallet = walletId !== '';
   const namespace = isDebt(plan) ? 'debts' : 'goals';
   return (
     <>
@@ -37,11 +41,11 @@ function WalletFields({ plan, control }: WalletFieldsProps): ReactNode {
         control={control}
         name="walletId"
         label={t(`${namespace}.wallet.label`)}
-        hint={t(`${namespace}.wallet.${hasWallet ? 'selectedHint' : 'emptyHint'}`)}
+        hint={balanceHint ?? t(`${namespace}.wallet.${hasWallet ? 'selectedHint' : 'emptyHint'}`)}
         isOptional
       />
       {hasWallet && !isDebt(plan) && (
-        <WalletField control={control} name="destinationWalletId" label={t('goals.wallet.destination')} />
+        <WalletField control={control} name="destinationWalletId" label={t('goals.wallet.destination')} hint={destinationHint} />
       )}
     </>
   );

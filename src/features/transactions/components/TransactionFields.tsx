@@ -18,10 +18,12 @@ export interface TransactionFieldsProps {
   data: AccountData;
   hiddenFields?: readonly ('kind' | 'categoryId' | 'merchant' | 'fee' | 'counterpartAmount')[];
   categoryHint?: string;
+  /** The saved transaction that the form edits. */
+  edited?: Transaction;
 }
 
 /** The fields of a transaction, as children of a `Screen` or a `Sheet`. */
-export function TransactionFields({ form, data, hiddenFields = [], categoryHint }: TransactionFieldsProps): ReactNode {
+export function TransactionFields({ form, data, hiddenFields = [], categoryHint, edited }: TransactionFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
@@ -55,7 +57,7 @@ export function TransactionFields({ form, data, hiddenFields = [], categoryHint 
         <CategoryField form={form} data={data} hint={categoryHint} />
       )}
       <WalletFields form={form} data={data} hasCounterpartAmount={!hiddenFields.includes('counterpartAmount')}>
-        <DateTimeFields form={form} data={data} />
+        <DateTimeFields form={form} data={data} edited={edited} />
       </WalletFields>
       {!hiddenFields.includes('fee') && <FeeField form={form} data={data} />}
       <TextField

@@ -13,7 +13,7 @@ function parseWallet(fields: Partial<WalletFormValues>) {
 }
 
 test.each<[string, Partial<WalletFormValues>, object]>([
-  ['a blank balance as 0', {}, { openingBalanceMinor: 0 }],
+  ['no balance for a blank field', {}, { openingBalanceMinor: undefined }],
   ['card debt as a negative balance', { type: 'card', balance: '1,200' }, { openingBalanceMinor: -1_200_00 }],
   [
     'a prepaid balance as positive',

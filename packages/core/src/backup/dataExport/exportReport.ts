@@ -1,4 +1,4 @@
-import type { DateRange, LocalDate } from '@safi/core/calendar';
+import { addDays, getInstant, type DateRange, type LocalDate } from '@safi/core/calendar';
 import {
   calculateTotals,
   getBalanceChange,
@@ -10,8 +10,6 @@ import {
 } from '@safi/core/ledger';
 import { groupBy, sumBy } from '@safi/core/primitives';
 import type { AccountData, Transaction, Wallet } from '@safi/core/records';
-
-const MAX_DATE = '9999-12-31';
 
 export interface ExportSelection {
   range: DateRange;
@@ -29,13 +27,16 @@ export interface ExportEntry {
   changeMinor: number;
 }
 
+/** Its balances are undefined while the wallet's is unknown. */
 export interface WalletStatement {
   wallet: Wallet;
-  openingMinor: number;
+  openingMinor: number | undefined;
   moneyInMinor: number;
   moneyOutMinor: number;
-  closingMinor: number;
-  lines: { entry: ExportEntry; balanceMinor: number }[];
+  /** The part of the change in the balance that no line explains. */
+  correctionMinor: number;
+  closingMinor: number | undefined;
+  lines: { entry: ExportEntry; balanceMinor: number | undefined }[];
 }
 
 export interface ExportReport {
@@ -82,36 +83,30 @@ function listEntries(transactions: readonly Transaction[], wallets: readonly Wal
   return entries;
 }
 
-/** `entries` run from the start of the range to the end of the history, so they lead back from today's balance. */
-function buildStatement(
-  data: AccountData,
-  wallet: Wallet,
-  entries: ExportEntry[],
-  endDate: LocalDate,
-): WalletStatement {
-  const openingMinor = (getWalletBalance(data, wallet) ?? 0) - sumBy(entries, ({ changeMinor }) => changeMinor);
+function buildStatement(data: AccountData, wallet: Wallet, entries: ExportEntry[], range: DateRange): WalletStatement {
+  const getBalanceBefore = (date: LocalDate): number | undefined =>
+    getWalletBalance(data, wallet, getInstant(date, '00:00', data.ledger.timeZone) - 1);
+  const openingMinor = getBalanceBefore(range.startDate);
+  const closingMinor = getBalanceBefore(addDays(range.endDate, 1));
   let balanceMinor = openingMinor;
-  const lines = entries
-    .filter(({ transaction }) => transaction.localDate <= endDate)
-    .map((entry) => {
-      balanceMinor += entry.changeMinor;
-      return { entry, balanceMinor };
-    });
+  const lines = entries.map((entry) => {
+    if (balanceMinor !== undefined) balanceMinor += entry.changeMinor;
+    return { entry, balanceMinor };
+  });
   return {
     wallet,
     openingMinor,
-    moneyInMinor: sumBy(lines, ({ entry }) => Math.max(entry.changeMinor, 0)),
-    moneyOutMinor: sumBy(lines, ({ entry }) => Math.max(-entry.changeMinor, 0)),
-    closingMinor: balanceMinor,
+    moneyInMinor: sumBy(entries, ({ changeMinor }) => Math.max(changeMinor, 0)),
+    moneyOutMinor: sumBy(entries, ({ changeMinor }) => Math.max(-changeMinor, 0)),
+    correctionMinor: (closingMinor ?? 0) - (balanceMinor ?? 0),
+    closingMinor,
     lines,
   };
 }
 
 export function buildExportReport(data: AccountData, { range, wallets }: ExportSelection): ExportReport {
-  const transactionsSinceStart = getTransactionsInRange(data, { ...range, endDate: MAX_DATE }).reverse();
-  const entriesSinceStart = listEntries(transactionsSinceStart, wallets);
-  const entriesByWallet = groupBy(entriesSinceStart, ({ wallet }) => wallet);
-  const entries = entriesSinceStart.filter(({ transaction }) => transaction.localDate <= range.endDate);
+  const entries = listEntries(getTransactionsInRange(data, range).reverse(), wallets);
+  const entriesByWallet = groupBy(entries, ({ wallet }) => wallet);
   const totals = calculateTotals(
     entries.filter(({ transaction, wallet }) => transaction.walletId === wallet.id).map((entry) => entry.transaction),
     data.ledger.currency,
@@ -119,7 +114,7 @@ export function buildExportReport(data: AccountData, { range, wallets }: ExportS
   return {
     range,
     entries,
-    statements: wallets.map((wallet) => buildStatement(data, wallet, entriesByWallet.get(wallet) ?? [], range.endDate)),
+    statements: wallets.map((wallet) => buildStatement(data, wallet, entriesByWallet.get(wallet) ?? [], range)),
     transactionCount: new Set(entries.map(({ transaction }) => transaction)).size,
     totals,
     hasMissingRate: totals.missingRateCount > 0 || entries.some(({ amountMinor }) => amountMinor === undefined),

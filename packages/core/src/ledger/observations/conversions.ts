@@ -9,7 +9,7 @@ import {
   type Wallet,
 } from '@safi/core/records';
 
-import { getWalletAmount } from '../spending';
+import { getLedgerAmount, getWalletAmount } from '../spending';
 import { listDifferences } from './differences';
 import type { Observation } from './observation';
 import type { BalanceData } from './walletTexts';
@@ -34,12 +34,16 @@ export function listConvertedPurchases(data: BalanceData, walletId: string): Tra
   return indexInstallments(data.transactions).purchases.filter((purchase) => purchase.walletId === walletId);
 }
 
-/** Returns the converted `purchase` less its payments up to `instant`, in its own currency and floored at 0. */
+/** Returns the converted `purchase` less its payments up to `instant`, in its wallet's currency and floored at 0. */
 export function getUnpaidPrincipal(data: BalanceData, purchase: Transaction, instant: Instant): number {
   if (purchase.occurredAt > instant) return 0;
   const payments = indexInstallments(data.transactions).paymentsByPlanId.get(purchase.installmentPlanId) ?? [];
-  const paidMinor = sumBy(payments, ({ occurredAt, amountMinor }) => (occurredAt <= instant ? amountMinor : 0));
-  return Math.max(0, purchase.amountMinor - paidMinor);
+  const currency = purchase.billedCurrency ?? purchase.currency;
+  const paidMinor = sumBy(
+    payments.filter(({ occurredAt }) => occurredAt <= instant),
+    (payment) => getLedgerAmount(payment, currency) ?? 0,
+  );
+  return Math.max(0, (getWalletAmount(purchase) ?? 0) - paidMinor);
 }
 
 /** The net worth trend asks once per cutoff, so the answer is kept per snapshot. */

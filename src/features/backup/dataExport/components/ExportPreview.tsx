@@ -20,6 +20,9 @@ export function ExportPreview({ report, format }: { report: ExportReport; format
     { label: t('dataExport.spent'), amountMinor: report.totals.spentMinor, color: 'foreground' },
   ] as const;
 
+  const formatBalance = (balanceMinor: number | undefined, walletCurrency: string): string =>
+    balanceMinor === undefined ? t('wallets.unknown.label') : formatMoney(balanceMinor, walletCurrency, { fraction: 'always' });
+
   return (
     <View className="gap-3">
       <ItemRow
@@ -45,7 +48,7 @@ export function ExportPreview({ report, format }: { report: ExportReport; format
             label={wallet.name}
             value={
               format === 'pdf'
-                ? formatMoney(closingMinor, wallet.currency, { fraction: 'always' })
+                ? formatBalance(closingMinor, wallet.currency)
                 : formatCount(lines.length)
             }
           />

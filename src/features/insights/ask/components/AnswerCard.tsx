@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { AmountText, EmphasizedText, IconCircle, LinkButton, Notice, Text } from '@/components';
 import { openRoute } from '@/features/home';
+import { UnknownBalanceNotice } from '@/features/wallets';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useNow } from '@/session';
@@ -66,6 +67,7 @@ export function AnswerCard({ query }: { query: Query }): ReactNode {
             emphasis={date ?? detail}
           />
           {answer.isRateMissing && <Notice tint="amber" icon={TriangleAlert} message={t('ask.rateMissing')} />}
+          {(outcome === 'totalBalance' || outcome === 'netWorth') && <UnknownBalanceNotice />}
           <AnswerChart answer={answer} />
         </View>
         <AnswerRows answer={answer} />

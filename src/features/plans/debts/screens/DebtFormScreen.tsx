@@ -9,6 +9,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useToday } from '@/session';
 import { PlanAmountField, useRecordId, useScreenCommit, WalletField } from '@/shared';
 import { useAccountData } from '@/storage';
+import { useMovementBalanceHint } from '../../movements/useMovementBalanceHint';
 import { DebtPreview } from '../components/DebtPreview';
 import { createDebtFormSchema, getDebtFormValues } from '../debtForm';
 
@@ -27,6 +28,7 @@ export function DebtFormScreen({ route }: ScreenProps<'DebtForm'>): ReactNode {
     getDebtFormValues({ debt, transaction, ledgerCurrency: ledger.currency, today }),
   );
   const [direction, currency, loanValues] = useWatch({ control, name: ['direction', 'currency', 'loan'] });
+  const balanceHint = useMovementBalanceHint(loanValues?.walletId, loanValues?.date ?? today);
   const commitAndClose = useScreenCommit(formState.isDirty);
   const saveDebt = handleSubmit((output) => {
     const loan = transaction ? { transactionId: transaction.id } : output.loan;
@@ -70,7 +72,7 @@ export function DebtFormScreen({ route }: ScreenProps<'DebtForm'>): ReactNode {
             control={control}
             name="loan.walletId"
             label={t('debts.wallet.label')}
-            hint={t(loanValues.walletId ? 'debts.wallet.selectedHint' : 'debts.wallet.emptyHint')}
+            hint={balanceHint ?? t(loanValues.walletId ? 'debts.wallet.selectedHint' : 'debts.wallet.emptyHint')}
             isOptional
             isRow
           />

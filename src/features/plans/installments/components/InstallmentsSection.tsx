@@ -14,6 +14,7 @@ import { useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { PLAN_ICONS, useUndoableCommit } from '@/shared';
 import { useAccountData } from '@/storage';
+import { ConversionNote } from './ConversionNote';
 import { InstallmentCard } from './InstallmentCard';
 import { PaymentCountChips } from './PaymentCountChips';
 
@@ -58,6 +59,7 @@ export function InstallmentsSection({ transaction }: { transaction: Transaction 
           onPress={() => navigation.navigate('InstallmentForm', { purchaseId: transaction.id })}
         />
       </PaymentCountChips>
+      <ConversionNote purchase={transaction} />
     </Card>
   );
 }

@@ -14,6 +14,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useToday } from '@/session';
 import { NoWalletScreen, useRecordId, useScreenCommit } from '@/shared';
 import { useAccountData } from '@/storage';
+import { ConversionNote } from '../components/ConversionNote';
 import { InstallmentFields } from '../form/InstallmentFields';
 import {
   createInstallmentFormSchema,
@@ -53,6 +54,7 @@ function InstallmentEditor({ planId, purchaseId }: { planId?: string; purchaseId
       footer={<Button label={t('common.actions.save')} onPress={savePlan} />}
     >
       <InstallmentPreview control={form.control} />
+      {purchase && !progress && <ConversionNote purchase={purchase} />}
       <InstallmentFields
         form={form}
         hasPurchase={initial?.purchaseId !== undefined}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { RowGroup, Screen, SectionHeader, Text } from '@/components';
 import { MissingRates } from '@/features/transactions';
+import { UnknownBalanceNotice } from '@/features/wallets';
 import { useTranslation } from '@/i18n';
 import { useToday } from '@/session';
 import { useAccountData } from '@/storage';
@@ -22,6 +23,7 @@ export function ZakatScreen(): ReactNode {
   return (
     <Screen title={t('zakat.title')}>
       <ZakatSummary calculation={calculation} />
+      <UnknownBalanceNotice />
       <GoldPriceCard goldPrice={goldPrice} />
       <MissingRates pairs={missingRates.filter(({ asset }) => asset !== 'gold' || goldPrice)} />
       <SectionHeader title={t('zakat.sections.assets')} />

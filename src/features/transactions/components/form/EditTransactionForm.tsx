@@ -27,6 +27,7 @@ export function EditTransactionForm({ transaction }: { transaction: Transaction 
     <TransactionFormLayout
       title={t('transactions.form.editTitle')}
       initialValues={toFormValues(data, transaction)}
+      edited={transaction}
       hiddenFields={getHiddenFields(transaction)}
       categoryHint={transaction.splits && t('transactions.form.splitHint')}
       onSave={(entry, closeForm) => editTransaction(getEntryChanges(initialEntry, entry), closeForm)}

@@ -9,7 +9,7 @@ import type { TransactionFormValues } from '../../form/formValues';
 import { useTransactionForm } from '../../hooks/useTransactionForm';
 import { TransactionFields, type TransactionFieldsProps } from '../TransactionFields';
 
-interface TransactionFormLayoutProps extends Pick<TransactionFieldsProps, 'hiddenFields' | 'categoryHint'> {
+interface TransactionFormLayoutProps extends Pick<TransactionFieldsProps, 'hiddenFields' | 'categoryHint' | 'edited'> {
   title: string;
   initialValues: TransactionFormValues;
   /** Calls `closeForm` once `entry` is saved. */

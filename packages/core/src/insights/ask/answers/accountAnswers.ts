@@ -11,7 +11,7 @@ import {
 import { sumBy } from '@safi/core/primitives';
 import type { AccountData } from '@safi/core/records';
 import { getMerchantKey } from '@safi/core/reference';
-import { getCurrentCutoff, getNetWorth, getWalletValuation } from '@safi/core/wallets';
+import { getCountedValuation, getCurrentCutoff, getNetWorth } from '@safi/core/wallets';
 
 import type { Query } from '../query';
 import type { Answer } from './answer';
@@ -22,16 +22,17 @@ const LOOKAHEAD_MONTH_COUNT = 12;
 export function answerBalance(data: AccountData, { walletId }: Query, today: LocalDate): Answer {
   const wallet = findWallet(data, walletId);
   if (wallet) {
+    const amountMinor = getWalletBalance(data, wallet);
     return {
-      outcome: 'walletBalance',
-      amountMinor: getWalletBalance(data, wallet),
+      outcome: amountMinor === undefined ? 'unknownBalance' : 'walletBalance',
+      amountMinor,
       currency: wallet.currency,
       wallets: [wallet],
       filter: { walletId },
     };
   }
   const wallets = listPaymentWallets(data);
-  const amounts = wallets.map((candidate) => getWalletValuation(data, candidate, getCurrentCutoff(today)).ledgerMinor);
+  const amounts = wallets.map((candidate) => getCountedValuation(data, candidate, getCurrentCutoff(today)).ledgerMinor);
   return {
     outcome: 'totalBalance',
     amountMinor: sumBy(amounts, (amountMinor) => amountMinor ?? 0),

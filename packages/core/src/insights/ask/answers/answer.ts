@@ -37,6 +37,7 @@ export type Outcome =
   | 'noNextIncome'
   | 'average'
   | 'walletBalance'
+  | 'unknownBalance'
   | 'totalBalance'
   | 'netWorth'
   | 'noLimit'

@@ -7,7 +7,7 @@ import { createTranslator } from '@/i18n/translator';
 import { createEntryDescriber, createFileFormatter } from '../describeEntry';
 import { FULL_FRACTION, renderCell, renderHeaderCell, renderText, renderTiles, type StatementContext } from './markup';
 import { STATEMENT_STYLES } from './styles';
-import { BALANCE_FIELDS, renderWalletPages } from './walletPages';
+import { BALANCE_FIELDS, formatBalance, renderWalletPages } from './walletPages';
 
 export const MAX_STATEMENT_LINE_COUNT = 5000;
 
@@ -15,7 +15,7 @@ function renderBalanceTable({ statements }: ExportReport, { t, formatter }: Stat
   const rows = statements.map((statement) => {
     const { name, currency } = statement.wallet;
     const cells = BALANCE_FIELDS.map((field) =>
-      renderCell(formatter.formatAmount(statement[field], currency, FULL_FRACTION), 'number'),
+      renderCell(formatBalance(statement[field], currency, { formatter }), 'number'),
     );
     return `<tr>${renderCell(name)}${renderCell(currency, 'secondary')}${cells.join('')}</tr>`;
   });

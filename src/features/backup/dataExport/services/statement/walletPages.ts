@@ -17,6 +17,15 @@ const PAGE_LINE_COUNT = 24;
 
 export const BALANCE_FIELDS = ['openingMinor', 'moneyInMinor', 'moneyOutMinor', 'closingMinor'] as const;
 
+/** An unknown balance is a dash. */
+export function formatBalance(
+  balanceMinor: number | undefined,
+  currency: string,
+  { formatter }: Pick<StatementContext, 'formatter'>,
+): string {
+  return balanceMinor === undefined ? '—' : formatter.formatAmount(balanceMinor, currency, FULL_FRACTION);
+}
+
 /** `details` has a line of its own, so that a long `description` cannot hide it. */
 function renderDescriptionCell(description: string, details: string): string {
   if (details === '') return renderCell(description);
@@ -46,7 +55,7 @@ function renderLine({ entry, balanceMinor }: WalletStatement['lines'][number], c
     renderCell(category, 'secondary'),
     renderAmountCell(changeMinor > 0 ? formatAmount(changeMinor) : '', 'income'),
     renderAmountCell(changeMinor < 0 ? formatAmount(-changeMinor) : ''),
-    renderAmountCell(formatAmount(balanceMinor)),
+    renderAmountCell(formatBalance(balanceMinor, wallet.currency, context)),
   ];
   return `<tr>${cells.join('')}</tr>`;
 }
@@ -64,26 +73,33 @@ function renderTableHead({ t }: StatementContext): string {
 }
 
 export function renderWalletPages(statement: WalletStatement, context: StatementContext): string {
-  const { t, formatter, rangeLabel } = context;
-  const { wallet, lines, openingMinor } = statement;
+  const { t, rangeLabel } = context;
+  const { wallet, lines, openingMinor, correctionMinor, closingMinor } = statement;
   const pages = [
     lines.slice(0, FIRST_PAGE_LINE_COUNT),
     ...splitIntoChunks(lines.slice(FIRST_PAGE_LINE_COUNT), PAGE_LINE_COUNT),
   ];
+  const isLastPageFull = pages.at(-1)?.length === (pages.length === 1 ? FIRST_PAGE_LINE_COUNT : PAGE_LINE_COUNT);
+  if (isLastPageFull && correctionMinor !== 0) pages.push([]);
   const tiles = BALANCE_FIELDS.map((field) => ({
     label: t(`dataExport.statement.${field}`),
-    value: formatter.formatAmount(statement[field], wallet.currency, FULL_FRACTION),
+    value: formatBalance(statement[field], wallet.currency, context),
   }));
 
-  function renderBalanceAfterPage(label: string, pageIndex: number): string {
-    const balanceMinor = pages[pageIndex]?.at(-1)?.balanceMinor ?? openingMinor;
-    const balance = formatter.formatAmount(balanceMinor, wallet.currency, FULL_FRACTION);
+  function renderTotal(label: string, amountMinor: number | undefined): string {
+    const balance = formatBalance(amountMinor, wallet.currency, context);
     return `<tr class="total"><td colspan="5">${renderText(label)}</td>${renderAmountCell(balance)}</tr>`;
   }
 
+  function renderBalanceAfterPage(label: string, pageIndex: number): string {
+    return renderTotal(label, pages[pageIndex]?.at(-1)?.balanceMinor ?? openingMinor);
+  }
+
+  const correctionRow = correctionMinor === 0 ? '' : renderTotal(t('dataExport.statement.correction'), correctionMinor);
+  const closingRows = correctionRow + renderTotal(t('dataExport.statement.closingMinor'), closingMinor);
   const sections = pages.map((pageLines, index) => {
     const firstLabel = t(`dataExport.statement.${index === 0 ? 'openingMinor' : 'broughtForward'}`);
-    const lastLabel = t(`dataExport.statement.${index === pages.length - 1 ? 'closingMinor' : 'carriedForward'}`);
+    const lastRows = index === pages.length - 1 ? closingRows : renderBalanceAfterPage(t('dataExport.statement.carriedForward'), index);
     return `<section class="page">
       <header>
         <h2>${renderText(wallet.name)}</h2>
@@ -94,7 +110,7 @@ export function renderWalletPages(statement: WalletStatement, context: Statement
         ${renderTableHead(context)}
         ${renderBalanceAfterPage(firstLabel, index - 1)}
         ${pageLines.map((line) => renderLine(line, context)).join('')}
-        ${renderBalanceAfterPage(lastLabel, index)}
+        ${lastRows}
       </table>
       <footer>${renderText(t('dataExport.statement.page', { number: index + 1, total: pages.length }))}</footer>
     </section>`;
