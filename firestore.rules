@@ -489,7 +489,7 @@ service cloud.firestore {
     }
 
     function isValidObservations(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId walletId kind amountMinor observedAt syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId walletId kind amountMinor observedAt importId syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -500,7 +500,8 @@ service cloud.firestore {
         && value.walletId.matches("^[^/]{1,200}$")
         && value.kind.matches("user|statement")
         && value.amountMinor is int && value.amountMinor >= -99999999999999 && value.amountMinor <= 99999999999999
-        && value.observedAt is int && value.observedAt >= 0 && value.observedAt <= 253370764800000;
+        && value.observedAt is int && value.observedAt >= 0 && value.observedAt <= 253370764800000
+        && ("importId" in value ? value.importId.matches("^[^/]{1,200}$") : true);
     }
 
     match /ledgers/{ledgerId}/observations/{recordId} {

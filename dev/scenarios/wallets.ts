@@ -8,7 +8,6 @@ import {
 } from '@safi/core/testing';
 
 import type { Scenario } from '../automation/scenario';
-import { buildBankTextRecords } from '../fixtures/bankTextRecords';
 import { WALLET_IDS } from '../seed/data/wallets';
 
 const WALLETS_TAB: Scenario['route'] = ['Tabs', { screen: 'Wallets' }];
@@ -36,15 +35,6 @@ const unpricedRecords = {
     buildTestTransaction({ walletId: 'euros', currency: 'EUR', amountMinor: 18_50, occurredAt: TEST_NOW - HOUR_MS }),
   ],
 };
-const bankDiffersRecords = buildBankTextRecords('4,550.00');
-const unconvertedPurchase = buildTestTransaction({
-  id: 'unconverted',
-  merchant: 'Steam',
-  amountMinor: 7_00,
-  currency: 'USD',
-  billedCurrency: 'EGP',
-  occurredAt: TEST_NOW - 5 * HOUR_MS,
-});
 const LONG_NAME = 'Commercial International Bank joint savings account';
 
 export const scenarios: Scenario[] = [
@@ -75,19 +65,6 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'bank', route: getDetailRoute(WALLET_IDS.bank), height: 1080 },
-  {
-    name: 'bankDiffers',
-    route: getDetailRoute('bank'),
-    account: 'empty',
-    records: bankDiffersRecords,
-    height: 1080,
-  },
-  {
-    name: 'bankRateMissing',
-    route: getDetailRoute('bank'),
-    account: 'empty',
-    records: { ...bankDiffersRecords, transactions: [...(bankDiffersRecords.transactions ?? []), unconvertedPurchase] },
-  },
   { name: 'creditCard', route: getDetailRoute(WALLET_IDS.card) },
   { name: 'gold', route: getDetailRoute(WALLET_IDS.gold) },
   { name: 'foreignCash', route: getDetailRoute(WALLET_IDS.dollars) },

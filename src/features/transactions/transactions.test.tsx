@@ -137,7 +137,7 @@ describe('Transaction form', () => {
       wallets: [buildTestWallet({ openingBalanceAt: TEST_NOW })],
     });
 
-    expect(screen.getByText(t('transactions.form.openingBalanceHint'))).toBeOnTheScreen();
+    expect(screen.getByText(t('wallets.dateEffect.covered', { name: 'Bank' }))).toBeOnTheScreen();
   });
 
   test('keeps the typed text when the amount is missing', async () => {

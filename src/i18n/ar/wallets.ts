@@ -79,6 +79,7 @@ export const wallets: ArabicMessages<typeof english> = {
     restore: 'استعادة',
     restoreNamed: 'استعادة {{name}}',
     textArrived: 'هذه الرسالة تخص {{name}}، وهي محفظة مؤرشفة.',
+    useOther: 'أضفها إلى {{name}}',
     restored: 'تمت استعادة {{name}}',
   },
   remove: {

@@ -69,6 +69,7 @@ export const wallets = {
     restore: 'Restore',
     restoreNamed: 'Restore {{name}}',
     textArrived: 'This is for {{name}}, which you archived.',
+    useOther: 'Add it to {{name}}',
     restored: '{{name}} restored',
   },
   remove: {
@@ -156,7 +157,8 @@ export const wallets = {
     covered: 'This is before the balance of {{name}} was last confirmed, so today’s balance won’t change.',
     becomesCovered:
       'The balance of {{name}} was confirmed after this time, so it already includes this. Today’s balance becomes {{amount}}.',
-    becomesUncovered: 'This is after the balance of {{name}} was last confirmed, so it will now change today’s balance.',
+    becomesUncovered:
+      'This is after the balance of {{name}} was last confirmed, so it will now change today’s balance.',
   },
   conversion: {
     unchanged: 'The balance of {{name}} already includes this purchase, and won’t change.',

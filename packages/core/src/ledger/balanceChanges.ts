@@ -18,15 +18,15 @@ export interface Interval {
 
 type TransactionData = Pick<AccountData, 'transactions'>;
 
-export const FILED_GAP_ID_PREFIX = 'gap_';
+export const POSTED_GAP_ID_PREFIX = 'gap_';
 
 export function isInInterval(instant: Instant, { startAt, endAt }: Interval): boolean {
   return instant > startAt && instant <= endAt;
 }
 
-/** True for a transaction that files a gap, until a capture is matched to it. */
-export function isFiledGap({ id, matchedCaptureIds }: Draft<Transaction>): boolean {
-  return id.startsWith(FILED_GAP_ID_PREFIX) && matchedCaptureIds === undefined;
+/** True for a transaction that posts a gap, until a capture is matched to it. */
+export function isPostedGap({ id, matchedCaptureIds }: Draft<Transaction>): boolean {
+  return id.startsWith(POSTED_GAP_ID_PREFIX) && matchedCaptureIds === undefined;
 }
 
 /** Returns the signed change of one wallet's balance, fee included, in that wallet's currency. */

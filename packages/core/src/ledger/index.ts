@@ -1,4 +1,4 @@
-export { getBalanceChange, isFiledGap, listWalletTransactions, sumBalanceChanges } from './balanceChanges';
+export { getBalanceChange, isPostedGap, listWalletTransactions, sumBalanceChanges } from './balanceChanges';
 export { getDebitedPrincipal, getWalletBalance, isCoveredByObservation } from './balances';
 export { buildTransaction, type TransactionInput } from './buildTransaction';
 export { findStatedAvailableCredit, getCreditLimit, isCreditWallet } from './observations/credit';

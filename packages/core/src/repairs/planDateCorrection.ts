@@ -37,7 +37,11 @@ export function planDateCorrection(data: AccountData, now: Instant): RecordChang
   const observationChanges = data.observations
     .filter(({ kind, createdBy, observedAt }) => kind === 'user' && createdBy === data.profile.id && observedAt > now)
     .map((observation): RecordChange => ({ collection: 'observations', record: { ...observation, observedAt: now } }));
-  return [...walletChanges, ...observationChanges, ...data.recurringRules.flatMap((rule) => planRetractions(data, rule, today))];
+  return [
+    ...walletChanges,
+    ...observationChanges,
+    ...data.recurringRules.flatMap((rule) => planRetractions(data, rule, today)),
+  ];
 }
 
 /**

@@ -1,7 +1,7 @@
 export { getBalanceStatus, type BalanceStatus, type CreditStatus } from './balances/balanceStatus';
 export { getDateEffect, previewChangedBalance } from './balances/dateEffect';
 export { planCorrectBalance, planCreditLimit } from './balances/planCorrectBalance';
-export { planFileGap, planReplaceFiledGaps, type GapFiling } from './balances/planFileGap';
+export { planPostGap, planReplacePostedGaps, type GapPosting } from './balances/planPostGap';
 export { getCountedValuation } from './netWorth/countedValuation';
 export { getDebtTotals } from './netWorth/debtTotals';
 export {

@@ -45,7 +45,12 @@ function WalletFields({ plan, control }: WalletFieldsProps): ReactNode {
         isOptional
       />
       {hasWallet && !isDebt(plan) && (
-        <WalletField control={control} name="destinationWalletId" label={t('goals.wallet.destination')} hint={destinationHint} />
+        <WalletField
+          control={control}
+          name="destinationWalletId"
+          label={t('goals.wallet.destination')}
+          hint={destinationHint}
+        />
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, type AccountData } from '@safi/core/records';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, type AccountData, type Transaction } from '@safi/core/records';
 import { ENTRY_KINDS } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -23,7 +23,13 @@ export interface TransactionFieldsProps {
 }
 
 /** The fields of a transaction, as children of a `Screen` or a `Sheet`. */
-export function TransactionFields({ form, data, hiddenFields = [], categoryHint, edited }: TransactionFieldsProps): ReactNode {
+export function TransactionFields({
+  form,
+  data,
+  hiddenFields = [],
+  categoryHint,
+  edited,
+}: TransactionFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });

@@ -77,6 +77,8 @@ function listCandidates(data: RoutingData, capture: ParsedCapture, ruleWalletId:
 
   const last4Wallets = wallets.filter((wallet) => hasLast4(wallet, last4));
   if (last4Wallets.length > 0) return narrowWallets(last4Wallets, (wallet) => senderWallets.includes(wallet));
+  // An archived wallet's text waits for the user to restore that wallet.
+  if (data.wallets.some((wallet) => hasLast4(wallet, last4))) return [];
   if (senderWallets.length > 0) {
     // The texts of an untracked credit card must not move the balance of the same bank's account.
     const isCardText = parsed.isCreditCard || parsed.isCardRepayment;

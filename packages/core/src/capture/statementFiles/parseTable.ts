@@ -11,6 +11,7 @@ import { MAX_STATEMENT_ROW_COUNT, StatementError } from './errors';
 import { createRowReader, type RowFields } from './rows/createRowReader';
 import { buildBalanceStep, buildEntry, type Entry, type EntryStep } from './rows/entry';
 import { fillRepeatedDates } from './rows/fillRepeatedDates';
+import { findClosingBalance } from './rows/findClosingBalance';
 import { joinWrappedRows } from './rows/joinWrappedRows';
 import { reconcileSteps } from './rows/reconcileSteps';
 import { compareBalances } from './rows/runningBalance';
@@ -123,10 +124,16 @@ export async function parseTable(
     }),
   );
 
+  const rows = results.filter((row) => 'date' in row);
+  const postedSteps = steps.filter((step) => !skipReasons.has(step));
+  if ((rows[0]?.date ?? '') > (rows.at(-1)?.date ?? '')) postedSteps.reverse();
+
   return {
-    rows: results.filter((row) => 'date' in row),
+    rows,
     skippedRows: results.filter((row) => 'reason' in row),
     balanceCheck,
+    closingBalanceMinor:
+      balanceCheck.status === 'matches' ? findClosingBalance(postedSteps, statedBalances, isCard) : undefined,
     columns,
     isPositiveDebit,
   };

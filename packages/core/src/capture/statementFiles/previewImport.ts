@@ -1,4 +1,5 @@
-import { getLocalDate, type DateRange, type Instant } from '@safi/core/calendar';
+import { addDays, getInstant, getLocalDate, type DateRange, type Instant } from '@safi/core/calendar';
+import { isCreditWallet, planObservation } from '@safi/core/ledger';
 import { runTask, scaleProgress, sumBy, type ProgressListener } from '@safi/core/primitives';
 import type { AccountData, Direction, RecordChange, Wallet } from '@safi/core/records';
 
@@ -68,11 +69,21 @@ export async function previewImport(
   };
 }
 
+/** The closing balance holds at the end of the last row's date. Today it holds now, though not before its rows at noon. */
+function planClosingBalance(data: AccountData, preview: ImportPreview, now: Instant): RecordChange[] {
+  const { target, plan, range, closingBalanceMinor: amountMinor } = preview;
+  // A credit card's statement can print its available credit as the balance.
+  if (amountMinor === undefined || !range || (amountMinor > 0 && isCreditWallet(data, target.wallet))) return [];
+  const { timeZone } = data.ledger;
+  const dayEndAt = getInstant(addDays(range.endDate, 1), '00:00', timeZone) - 1;
+  const observedAt = Math.min(dayEndAt, Math.max(now, getInstant(range.endDate, '12:00', timeZone)));
+  const { importId } = plan;
+  return [planObservation(data, { walletId: target.wallet.id, kind: 'statement', amountMinor, observedAt, importId })];
+}
+
 /** Matches the rows again when a text or an entry has arrived since the preview. */
-export function planPreviewedImport(
-  data: AccountData,
-  { target, plan, rows }: ImportPreview,
-  now: Instant,
-): RecordChange[] {
-  return (data === target.data ? plan : planImportRows(data, target.wallet.id, rows, now)).changes;
+export function planPreviewedImport(data: AccountData, preview: ImportPreview, now: Instant): RecordChange[] {
+  const { target, plan, rows } = preview;
+  const { changes } = data === target.data ? plan : planImportRows(data, target.wallet.id, rows, now);
+  return [...changes, ...planClosingBalance(data, preview, now)];
 }

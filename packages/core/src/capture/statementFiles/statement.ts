@@ -72,6 +72,8 @@ export interface Statement {
   rows: StatementRow[];
   skippedRows: SkippedRow[];
   balanceCheck: BalanceCheck;
+  /** The balance after the last row, where the rows agree with the statement's balances. A debt is negative. */
+  closingBalanceMinor?: number;
   columns: ColumnRole[];
   /** Absent when no row takes its direction from its sign. */
   isPositiveDebit?: boolean;

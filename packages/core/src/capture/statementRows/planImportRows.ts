@@ -122,7 +122,7 @@ export function planImportRows(...parameters: Parameters<typeof createImportTask
   return runTaskSync(createImportTask(...parameters));
 }
 
-/** Removes the rows of one import and the transactions that they created. The file can then be imported again. */
+/** Removes the rows and the balance of one import, and the rows' transactions. The file can then be imported again. */
 export function planUndoImport(data: AccountData, importId: string, now: Instant): RecordChange[] {
   const batch = createBatch(data, now);
   for (const { id } of listImportedRows(data, (capture) => capture.importId === importId)) {
@@ -131,5 +131,8 @@ export function planUndoImport(data: AccountData, importId: string, now: Instant
     if (capture.state === 'posted') unpostCapture(batch, capture);
     stageCapture(batch, { ...capture, state: 'discarded', deleted: true });
   }
-  return listChanges(batch);
+  const observationChanges = data.observations
+    .filter((observation) => observation.importId === importId)
+    .map((observation): RecordChange => ({ collection: 'observations', record: { ...observation, deleted: true } }));
+  return [...listChanges(batch), ...observationChanges];
 }

@@ -1,7 +1,7 @@
 import type { Instant } from '@safi/core/calendar';
 import type { Draft, Transaction, Wallet } from '@safi/core/records';
 
-import { getBalanceChange, isFiledGap, isInInterval, listWalletTransactions, type Interval } from '../balanceChanges';
+import { getBalanceChange, isPostedGap, isInInterval, listWalletTransactions, type Interval } from '../balanceChanges';
 import { getWalletAmount } from '../spending';
 import type { BankText } from './bankText';
 import { indexByTransaction, listBankTexts, MAX_TEXT_DISTANCE_MS, type BalanceData } from './walletTexts';
@@ -31,7 +31,7 @@ function getTextChange(text: BankText, transaction: Transaction | undefined, wal
 }
 
 /**
- * Returns the movements of `wallet` in `interval`, oldest first, without filed gaps. A text counts at the bank's own
+ * Returns the movements of `wallet` in `interval`, oldest first, without posted gaps. A text counts at the bank's own
  * amount and time, whatever became of its transaction.
  */
 export function listBankMovements(data: BalanceData, wallet: Draft<Wallet>, interval: Interval): BankMovement[] {
@@ -69,7 +69,7 @@ export function listBankMovements(data: BalanceData, wallet: Draft<Wallet>, inte
     .filter(({ occurredAt }) => isInInterval(occurredAt, interval));
   const recordedMovements = transactions
     .filter(({ id, occurredAt }) => isInInterval(occurredAt, interval) && !firstTexts.has(id))
-    .filter((transaction) => !isFiledGap(transaction))
+    .filter((transaction) => !isPostedGap(transaction))
     .map((transaction): BankMovement => ({
       occurredAt: transaction.occurredAt,
       changeMinor: getRecordedChange(transaction, wallet.id),

@@ -2,7 +2,7 @@ import { DAY_MS } from '@safi/core/calendar';
 import { sumBy } from '@safi/core/primitives';
 import type { Draft, Wallet } from '@safi/core/records';
 
-import { FILED_GAP_ID_PREFIX, type Interval } from '../balanceChanges';
+import { POSTED_GAP_ID_PREFIX, type Interval } from '../balanceChanges';
 import { listBankMovements, type BankMovement } from './bankMovements';
 import { getStatedKind, getCreditLimit } from './credit';
 import { listObservations } from './listObservations';
@@ -11,7 +11,7 @@ import { listBankTexts, MAX_TEXT_DISTANCE_MS, type BalanceData } from './walletT
 
 /** The part of the change between two consecutive observations that nothing explains. */
 export interface Gap extends Interval {
-  /** Derived from the later observation. The transaction that files the gap has this id. */
+  /** Derived from the later observation. The transaction that posts the gap has this id. */
   id: string;
   /** Negative when money left the wallet. */
   amountMinor: number;
@@ -44,7 +44,7 @@ function compareObservedChange(start: Observation, end: Observation, movements: 
   if (movements.some(({ changeMinor }) => changeMinor === undefined)) return [];
   const amountMinor = end.amountMinor - start.amountMinor - sumBy(movements, ({ changeMinor = 0 }) => changeMinor);
   return {
-    id: `${FILED_GAP_ID_PREFIX}${end.id}`,
+    id: `${POSTED_GAP_ID_PREFIX}${end.id}`,
     startAt: start.observedAt,
     endAt: end.observedAt,
     // More than an assumed start explains was there from the start.

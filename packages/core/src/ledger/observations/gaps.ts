@@ -2,13 +2,13 @@ import { DAY_MS, type Instant } from '@safi/core/calendar';
 import { sumBy } from '@safi/core/primitives';
 import type { Draft, Wallet } from '@safi/core/records';
 
-import { getBalanceChange, isFiledGap, listWalletTransactions } from '../balanceChanges';
+import { getBalanceChange, isPostedGap, listWalletTransactions } from '../balanceChanges';
 import { getWalletAmount } from '../spending';
 import { listConvertedPurchases } from './conversions';
 import { GAP_CANCELLATION_MS, listDifferences, type Difference, type Gap } from './differences';
 import { MAX_TEXT_DISTANCE_MS, type BalanceData } from './walletTexts';
 
-/** Older gaps are no longer offered for filing. */
+/** Older gaps are no longer offered for posting. */
 const MAX_GAP_AGE_MS = 60 * DAY_MS;
 
 /** True when one tentative movement, or all of them, did not happen, or when one went the other way. */
@@ -19,7 +19,7 @@ function isExplainedByTentative({ amountMinor, tentativeChanges }: Difference): 
   );
 }
 
-/** Returns the gaps of the last 60 days less what was filed for each, newest first. */
+/** Returns the gaps of the last 60 days less what was posted for each, newest first. */
 export function listGaps(data: BalanceData, wallet: Draft<Wallet>, now: Instant): Gap[] {
   const oldestAt = now - MAX_GAP_AGE_MS;
   const purchases = listConvertedPurchases(data, wallet.id);
@@ -30,9 +30,9 @@ export function listGaps(data: BalanceData, wallet: Draft<Wallet>, now: Instant)
     .filter((difference) => !isExplainedByTentative(difference) && !isReversedPurchase(difference));
   if (differences.length === 0) return [];
 
-  const filedChanges = new Map(
+  const postedChanges = new Map(
     listWalletTransactions(data, wallet.id, { startAt: oldestAt - MAX_TEXT_DISTANCE_MS, endAt: Infinity })
-      .filter(isFiledGap)
+      .filter(isPostedGap)
       .map((transaction) => [transaction.id, getBalanceChange(transaction, wallet.id)]),
   );
   return differences
@@ -40,7 +40,7 @@ export function listGaps(data: BalanceData, wallet: Draft<Wallet>, now: Instant)
       id,
       startAt,
       endAt,
-      amountMinor: amountMinor - (filedChanges.get(id) ?? 0),
+      amountMinor: amountMinor - (postedChanges.get(id) ?? 0),
     }))
     .filter(({ amountMinor }) => amountMinor !== 0)
     .reverse();

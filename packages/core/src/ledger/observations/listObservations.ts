@@ -1,13 +1,13 @@
 import { DAY_MS, type Instant } from '@safi/core/calendar';
 import { memoizeByPartition, type Draft, type MonthPartition, type Transaction, type Wallet } from '@safi/core/records';
 
-import { FILED_GAP_ID_PREFIX, sumBalanceChanges, type Interval } from '../balanceChanges';
+import { POSTED_GAP_ID_PREFIX, sumBalanceChanges, type Interval } from '../balanceChanges';
 import { compareObservations, isBankObservation, type Observation } from './observation';
 import { findMonthReader } from './textObservations';
 import { listTextPartitions, mayHoldLaterText, type BalanceData } from './walletTexts';
 
 const listAdjustments = memoizeByPartition(({ records }: MonthPartition<Transaction>) =>
-  records.filter(({ id, type }) => type === 'adjustment' && !id.startsWith(FILED_GAP_ID_PREFIX)),
+  records.filter(({ id, type }) => type === 'adjustment' && !id.startsWith(POSTED_GAP_ID_PREFIX)),
 );
 
 /** Format version 1 stored a correction as an adjustment: the difference from the opening balance and what followed. */

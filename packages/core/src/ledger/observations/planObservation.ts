@@ -12,11 +12,11 @@ import {
 /** A user has one record of each kind per wallet and date, so a second correction replaces a mistyped one. */
 export function planObservation(
   { ledger, profile }: Pick<AccountData, 'ledger' | 'profile'>,
-  observation: Pick<ObservationRecord, 'walletId' | 'kind' | 'amountMinor' | 'observedAt'>,
+  observation: Pick<ObservationRecord, 'walletId' | 'kind' | 'amountMinor' | 'observedAt' | 'importId'>,
 ): RecordChange {
-  const { walletId, kind, amountMinor, observedAt } = observation;
+  const { walletId, kind, observedAt } = observation;
   const id = deriveId('observation', profile.id, walletId, kind, getLocalDate(observedAt, ledger.timeZone));
-  return { collection: 'observations', record: { id, ledgerId: ledger.id, walletId, kind, amountMinor, observedAt } };
+  return { collection: 'observations', record: { ...observation, id, ledgerId: ledger.id } };
 }
 
 /** Returns `wallet` with a credit limit of `amountMinor` from `startAt` on. */

@@ -10,5 +10,7 @@ export const observationSchema = ledgerRecordSchema.extend({
   amountMinor: signedMinorSchema,
   /** The amount includes every movement up to and including this instant. */
   observedAt: instantSchema,
+  /** The import of the statement. Undoing it deletes the observation. */
+  importId: idSchema.optional(),
 });
 export type ObservationRecord = z.infer<typeof observationSchema>;

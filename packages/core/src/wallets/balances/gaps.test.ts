@@ -12,7 +12,7 @@ import {
 
 import { getBalanceStatus } from './balanceStatus';
 import { planCreditLimit } from './planCorrectBalance';
-import { planFileGap, planReplaceFiledGaps } from './planFileGap';
+import { planPostGap, planReplacePostedGaps } from './planPostGap';
 
 const NOW = TEST_NOW + 20 * DAY_MS;
 const first: TestText = { hour: 0, balance: 1_000, capture: { id: 'first' } };
@@ -38,8 +38,8 @@ const getTotals = ({ getData }: MemoryAccount) =>
     getData().transactions.flatMap(({ records }) => records),
     'EGP',
   );
-const planFiling = (account: MemoryAccount, kind: 'entry' | 'adjustment' = 'entry') =>
-  planFileGap(account.getData(), { walletId: 'bank', gapId: 'gap_last', kind }, NOW);
+const planPosting = (account: MemoryAccount, kind: 'entry' | 'adjustment' = 'entry') =>
+  planPostGap(account.getData(), { walletId: 'bank', gapId: 'gap_last', kind }, NOW);
 
 describe('between balances of 1,000 and 955', () => {
   test('45 is a gap', () => {
@@ -104,9 +104,9 @@ describe('between balances of 1,000 and 955', () => {
 describe.each([
   ['entry', 45_00],
   ['adjustment', 0],
-] as const)('a gap filed as an %s', (kind, spentMinor) => {
+] as const)('a gap posted as an %s', (kind, spentMinor) => {
   const account = createAccount([first, last]);
-  account.commitChanges(planFiling(account, kind), NOW);
+  account.commitChanges(planPosting(account, kind), NOW);
 
   test(`leaves ${spentMinor} spent`, () => {
     expect(getTotals(account).spentMinor).toBe(spentMinor);
@@ -117,11 +117,11 @@ describe.each([
   });
 });
 
-test('a gap that two phones file counts once', () => {
+test('a gap that two phones post counts once', () => {
   const account = createAccount([first, last]);
-  const otherPhoneChanges = planFiling(createAccount([first, last]));
+  const otherPhoneChanges = planPosting(createAccount([first, last]));
 
-  account.commitChanges(planFiling(account), NOW);
+  account.commitChanges(planPosting(account), NOW);
   account.commitChanges(otherPhoneChanges, NOW + 1);
 
   expect(getTotals(account).spentMinor).toBe(45_00);
@@ -132,23 +132,23 @@ test.each<[string, TestText]>([
   ['a late text for a part of it', { hour: 30, change: -20 }],
   ['a late text with a balance', { hour: 30, change: -45, balance: 955 }],
   ['a statement row dated after it', { hour: 100, change: -45, capture: { channel: 'import' } }],
-])('a filed gap and %s count once', (_description, text) => {
+])('a posted gap and %s count once', (_description, text) => {
   const account = createAccount([first, last, { hour: 150, balance: 955 }]);
-  account.commitChanges(planFiling(account), NOW);
+  account.commitChanges(planPosting(account), NOW);
   addTexts(account, [text]);
 
-  account.commitChanges(planReplaceFiledGaps(account.getData(), NOW), NOW);
+  account.commitChanges(planReplacePostedGaps(account.getData(), NOW), NOW);
 
   expect(getTotals(account).spentMinor).toBe(45_00);
 });
 
-test('a filed gap stays when the text that revealed it is discarded', () => {
+test('a posted gap stays when the text that revealed it is discarded', () => {
   const account = createAccount([first, last]);
-  account.commitChanges(planFiling(account), NOW);
+  account.commitChanges(planPosting(account), NOW);
 
   addTexts(account, [{ ...last, capture: { id: 'last', state: 'discarded' } }]);
 
-  expect(planReplaceFiledGaps(account.getData(), NOW)).toEqual([]);
+  expect(planReplacePostedGaps(account.getData(), NOW)).toEqual([]);
 });
 
 describe('a credit card whose available credit rises from 1,000 to 6,000', () => {
@@ -171,10 +171,10 @@ describe('a credit card whose available credit rises from 1,000 to 6,000', () =>
     expect(getStatus(account)).toMatchObject({ balanceMinor: -9_000_00, gaps: [] });
   });
 
-  test('files the rise as a repayment, not as income', () => {
+  test('posts the rise as a repayment, not as income', () => {
     const account = createCard();
 
-    account.commitChanges(planFiling(account), NOW);
+    account.commitChanges(planPosting(account), NOW);
 
     expect(getTotals(account).incomeMinor).toBe(0);
     expect(getWalletBalance(account.getData(), account.getData().wallets[0]!)).toBe(-4_000_00);

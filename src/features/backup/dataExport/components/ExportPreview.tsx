@@ -21,7 +21,9 @@ export function ExportPreview({ report, format }: { report: ExportReport; format
   ] as const;
 
   const formatBalance = (balanceMinor: number | undefined, walletCurrency: string): string =>
-    balanceMinor === undefined ? t('wallets.unknown.label') : formatMoney(balanceMinor, walletCurrency, { fraction: 'always' });
+    balanceMinor === undefined
+      ? t('wallets.unknown.label')
+      : formatMoney(balanceMinor, walletCurrency, { fraction: 'always' });
 
   return (
     <View className="gap-3">
@@ -46,11 +48,7 @@ export function ExportPreview({ report, format }: { report: ExportReport; format
           <KeyValueRow
             key={wallet.id}
             label={wallet.name}
-            value={
-              format === 'pdf'
-                ? formatBalance(closingMinor, wallet.currency)
-                : formatCount(lines.length)
-            }
+            value={format === 'pdf' ? formatBalance(closingMinor, wallet.currency) : formatCount(lines.length)}
           />
         ))}
       </View>

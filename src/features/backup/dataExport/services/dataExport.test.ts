@@ -3,6 +3,7 @@ import { runTaskSync } from '@safi/core/primitives';
 import type { Language, Transaction, Wallet } from '@safi/core/records';
 import {
   buildTestData,
+  buildTestTexts,
   buildTestTransaction,
   buildTestWallet,
   listTestRows,
@@ -53,6 +54,21 @@ describe('report', () => {
     });
 
     expect(report.statements[0]).toMatchObject({ openingMinor: 10_500, closingMinor: 500 });
+  });
+
+  test('shows no balance for a wallet whose balance is unknown', () => {
+    const { report } = exportJanuary([{}], 'en', { openingBalanceMinor: undefined });
+
+    expect(report.statements[0]).toMatchObject({ openingMinor: undefined, closingMinor: undefined });
+  });
+
+  test("ends at the bank's balance, with a line for what no transaction explains", () => {
+    const texts = buildTestTexts([{ hour: 0, change: -100, balance: 855 }]);
+    const data = buildTestData({ wallets: [buildTestWallet({ openingBalanceMinor: 1_000_00 })], ...texts });
+
+    const { statements } = buildExportReport(data, { range: JANUARY, wallets: data.wallets });
+
+    expect(statements[0]).toMatchObject({ openingMinor: 1_000_00, correctionMinor: -45_00, closingMinor: 855_00 });
   });
 
   test('counts an own transfer once and not as spending', () => {

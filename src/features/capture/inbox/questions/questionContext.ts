@@ -22,6 +22,7 @@ export interface Presentation {
 
 export interface QuestionContext
   extends SenderActions, ReturnType<typeof useFormatter>, ReturnType<typeof useCaptureLabels> {
+  data: AccountData;
   capture: Capture;
   review: CaptureReview;
   t: ReturnType<typeof useTranslation>['t'];
@@ -38,12 +39,12 @@ export function useQuestionContext(capture: Capture, review: CaptureReview): Que
   const { clock } = useServices();
   const navigation = useAppNavigation();
   const { setActiveLedger } = useRecordStore();
-  const { ledger } = usePersonalAccountData();
+  const personalData = usePersonalAccountData();
   const commitWithUndo = useUndoableCommit('personal');
 
   // WalletForm writes to the active ledger, and a capture posts only to the personal one.
   async function openWalletForm(): Promise<void> {
-    await setActiveLedger(ledger.id);
+    await setActiveLedger(personalData.ledger.id);
     navigation.navigate('WalletForm');
   }
 
@@ -51,6 +52,7 @@ export function useQuestionContext(capture: Capture, review: CaptureReview): Que
     ...useFormatter(),
     ...useCaptureLabels(),
     ...useSenderActions(),
+    data: personalData,
     capture,
     review,
     t: useTranslation().t,

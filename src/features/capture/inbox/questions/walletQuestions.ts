@@ -1,5 +1,6 @@
-import { planAddWalletForCapture, planLinkWalletToCapture } from '@safi/core/capture';
+import { findArchivedWallet, planAddWalletForCapture, planLinkWalletToCapture } from '@safi/core/capture';
 import type { Wallet } from '@safi/core/records';
+import { planSetArchived } from '@safi/core/wallets';
 
 import type { Answer, Presentation, QuestionContext, QuestionOf } from './questionContext';
 
@@ -12,19 +13,40 @@ function buildNewWalletAnswer({ capture, t, commitAnswer }: QuestionContext, nam
   };
 }
 
+/** Offers to restore the archived wallet that the text belongs to, if there is one. */
+function presentArchivedWallet(context: QuestionContext, walletOptions: readonly Wallet[]): Presentation | undefined {
+  const { t, commitAnswer } = context;
+  const wallet = findArchivedWallet(context.data, context.capture);
+  if (!wallet) return undefined;
+  const { name } = wallet;
+  const restoreAnswer: Answer = {
+    label: t('wallets.archive.restoreNamed', { name }),
+    isPrimary: true,
+    onPress: () =>
+      commitAnswer((data) => planSetArchived(data, wallet.id, false), t('wallets.archive.restored', { name })),
+  };
+  const otherAnswers = walletOptions.map((option) => ({
+    label: t('wallets.archive.useOther', { name: option.name }),
+    edits: { walletId: option.id },
+  }));
+  return { prompt: t('wallets.archive.textArrived', { name }), answers: [restoreAnswer, ...otherAnswers] };
+}
+
 export function presentWallet(context: QuestionContext, question: QuestionOf<'wallet'>): Presentation {
   const { capture, t, openWalletForm } = context;
   const answers = [
     ...(question.newWalletName === undefined ? [] : [buildNewWalletAnswer(context, question.newWalletName)]),
     ...question.walletOptions.map(({ id, name }) => ({ label: name, edits: { walletId: id } })),
   ];
-  return {
-    prompt: t(capture.parsed?.direction === 'debit' ? 'inbox.wallet.askDebit' : 'inbox.wallet.askCredit'),
-    answers:
-      answers.length > 0
-        ? answers
-        : [{ label: t('transactions.form.addWallet'), isPrimary: true, onPress: openWalletForm }],
-  };
+  return (
+    presentArchivedWallet(context, question.walletOptions) ?? {
+      prompt: t(capture.parsed?.direction === 'debit' ? 'inbox.wallet.askDebit' : 'inbox.wallet.askCredit'),
+      answers:
+        answers.length > 0
+          ? answers
+          : [{ label: t('transactions.form.addWallet'), isPrimary: true, onPress: openWalletForm }],
+    }
+  );
 }
 
 export function presentUnknownLast4(context: QuestionContext, question: QuestionOf<'unknownLast4'>): Presentation {
@@ -38,8 +60,10 @@ export function presentUnknownLast4(context: QuestionContext, question: Question
         t('inbox.wallet.linked', { name, digits }),
       ),
   });
-  return {
-    prompt: t('inbox.wallet.unknownLast4', { digits }),
-    answers: [buildNewWalletAnswer(context, question.newWalletName), ...question.walletOptions.map(buildLinkAnswer)],
-  };
+  return (
+    presentArchivedWallet(context, question.walletOptions) ?? {
+      prompt: t('inbox.wallet.unknownLast4', { digits }),
+      answers: [buildNewWalletAnswer(context, question.newWalletName), ...question.walletOptions.map(buildLinkAnswer)],
+    }
+  );
 }

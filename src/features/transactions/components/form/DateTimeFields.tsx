@@ -21,7 +21,10 @@ interface DateTimeFieldsProps {
 export function DateTimeFields({ form: { control }, data, edited }: DateTimeFieldsProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const [date, time, kind, walletId, counterpartWalletId] = useWatch({ control, name: ['date', 'time', 'kind', 'walletId', 'counterpartWalletId'] });
+  const [date, time, kind, walletId, counterpartWalletId] = useWatch({
+    control,
+    name: ['date', 'time', 'kind', 'walletId', 'counterpartWalletId'],
+  });
   // An unchanged minute keeps the saved instant.
   const occurredAt = getEntryInstant({ date, time }, data.ledger.timeZone, edited?.occurredAt ?? Infinity);
   const hints = [

@@ -1,6 +1,6 @@
 import { planActiveDay, type Gap } from '@safi/core/ledger';
 import type { Wallet } from '@safi/core/records';
-import { planFileGap, type CreditStatus, type GapFiling } from '@safi/core/wallets';
+import { planPostGap, type CreditStatus, type GapPosting } from '@safi/core/wallets';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -20,7 +20,7 @@ interface GapCardProps {
   onEnterLimit: () => void;
 }
 
-/** An unexplained change of the balance, with one tap to file it. */
+/** An unexplained change of the balance, with one tap to post it. */
 export function GapCard({ wallet, gap, credit, hasExplanation, onEnterLimit }: GapCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatInstant, formatMoney } = useFormatter();
@@ -29,12 +29,12 @@ export function GapCard({ wallet, gap, credit, hasExplanation, onEnterLimit }: G
   const describeGap = useDescribeGap(wallet);
   const amount = formatMoney(gap.amountMinor, wallet.currency, { sign: 'never' });
 
-  function fileGap(kind: GapFiling['kind']): Promise<void> {
+  function postGap(kind: GapPosting['kind']): Promise<void> {
     const note = kind === 'entry' ? t('wallets.gap.entryName') : undefined;
     const now = clock.getNow();
     return commitWithUndo(
       (data) => [
-        ...planFileGap(data, { walletId: wallet.id, gapId: gap.id, kind, note }, now),
+        ...planPostGap(data, { walletId: wallet.id, gapId: gap.id, kind, note }, now),
         ...planActiveDay(data, now),
       ],
       t(kind === 'entry' ? 'wallets.gap.added' : 'wallets.gap.ignored', { amount }),
@@ -55,7 +55,7 @@ export function GapCard({ wallet, gap, credit, hasExplanation, onEnterLimit }: G
         />
         <Columns>
           <Button label={t('wallets.limit.enterNew')} size="small" onPress={onEnterLimit} />
-          <Button label={inflowLabel} variant="tonal" size="small" onPress={() => fileGap('entry')} />
+          <Button label={inflowLabel} variant="tonal" size="small" onPress={() => postGap('entry')} />
         </Columns>
       </Card>
     );
@@ -75,9 +75,9 @@ export function GapCard({ wallet, gap, credit, hasExplanation, onEnterLimit }: G
         <Button
           label={isOutflow ? t('wallets.gap.addExpense') : inflowLabel}
           size="small"
-          onPress={() => fileGap('entry')}
+          onPress={() => postGap('entry')}
         />
-        <Button label={t('wallets.gap.ignore')} variant="tonal" size="small" onPress={() => fileGap('adjustment')} />
+        <Button label={t('wallets.gap.ignore')} variant="tonal" size="small" onPress={() => postGap('adjustment')} />
       </Columns>
     </Card>
   );

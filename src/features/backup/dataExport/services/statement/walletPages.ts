@@ -99,7 +99,10 @@ export function renderWalletPages(statement: WalletStatement, context: Statement
   const closingRows = correctionRow + renderTotal(t('dataExport.statement.closingMinor'), closingMinor);
   const sections = pages.map((pageLines, index) => {
     const firstLabel = t(`dataExport.statement.${index === 0 ? 'openingMinor' : 'broughtForward'}`);
-    const lastRows = index === pages.length - 1 ? closingRows : renderBalanceAfterPage(t('dataExport.statement.carriedForward'), index);
+    const lastRows =
+      index === pages.length - 1
+        ? closingRows
+        : renderBalanceAfterPage(t('dataExport.statement.carriedForward'), index);
     return `<section class="page">
       <header>
         <h2>${renderText(wallet.name)}</h2>
