@@ -5,13 +5,7 @@ import {
   listPastCaptures,
   listWaitingCaptures,
 } from '@safi/core/capture';
-import {
-  getDefaultChoices,
-  listSetupSteps,
-  proposeSetup,
-  type SetupChoices,
-  type SetupProposal,
-} from '@safi/core/home';
+import { resolveChoices, listSetupSteps, proposeSetup, type SetupChoices, type SetupProposal } from '@safi/core/home';
 import { getWalletBalance } from '@safi/core/ledger';
 import { formatDecimal } from '@safi/core/money';
 import { runTaskSync } from '@safi/core/primitives';
@@ -40,7 +34,7 @@ type History = z.infer<typeof historySchema>;
 
 /** An answer with no digits is for the account that has none and states no balance. */
 function enterAnswers(proposal: SetupProposal, answers: History['answers']): SetupChoices {
-  const choices = getDefaultChoices(proposal);
+  const choices = resolveChoices(proposal);
   for (const { last4, creditLimit, balance } of answers) {
     const wallet = proposal.accounts.find(({ wallet: { last4: allDigits }, statedMinor }) =>
       last4
@@ -69,7 +63,7 @@ function setUpAccount(history: History): MemoryAccount {
 }
 
 function formatBalance(data: AccountData, wallet: Wallet): string | null {
-  const balanceMinor: number | undefined = getWalletBalance(data, wallet);
+  const balanceMinor = getWalletBalance(data, wallet);
   return balanceMinor === undefined ? null : formatDecimal(balanceMinor, wallet.currency);
 }
 

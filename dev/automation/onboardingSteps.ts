@@ -1,8 +1,14 @@
 import type { AppDriver } from './appDriver';
 
-export async function openMonthStartStep({ fillField, pressText, t }: AppDriver): Promise<void> {
+export async function openStartStep({ fillField, pressText, t }: AppDriver): Promise<void> {
   await fillField(t('onboarding.profile.name'), 'Mona');
   await pressText(t('common.actions.continue'));
+}
+
+export async function openMonthStartStep(driver: AppDriver): Promise<void> {
+  const { pressText, t } = driver;
+  await openStartStep(driver);
+  await pressText(t('onboarding.start.type'));
   await pressText(t('common.fields.monthStartDay', { day: 25 }));
 }
 

@@ -17,38 +17,12 @@ async function agreeToSmsCapture({ pressText, t }: AppDriver): Promise<void> {
   await pressText(t('captureSetup.disclosure.agree'));
 }
 
-function fillSmsInbox(): void {
-  const { bankCapture, clock } = window.safi.services;
-  const messages = Array.from({ length: 80 }, (_, index) => {
-    const amount = `EGP ${45 + index * 7}.00`;
-    const receivedAt = clock.getNow() - (index + 1) * 86_400_000;
-    return [
-      ['CIB', `Your debit card 4417 was charged ${amount} at UBER. Available balance EGP 18,420.50`],
-      ['CIB', `Your credit card 9032 was charged ${amount} at CARREFOUR`],
-      ['VF-Cash', `You received ${amount} in your wallet. Your balance is EGP 1,320.00`],
-    ]
-      .slice(0, 1 + (index % 3))
-      .map(([sender = '', text = '']) => ({ sender, text, receivedAt }));
-  });
-  bankCapture.addInboxMessages(messages.flat());
-}
-
 function installApps(): void {
   window.safi.services.bankCapture.installedApps.push(
     { packageName: 'com.cibeg.ddc1.digitalbanking.live', label: 'CIB Mobile Banking' },
     { packageName: 'com.emeint.android.myservices', label: 'Ana Vodafone' },
     { packageName: 'com.example.notes', label: 'Notes' },
   );
-}
-
-async function openPastTexts(driver: AppDriver): Promise<void> {
-  await agreeToSmsCapture(driver);
-  await driver.openRoute('PastTexts');
-}
-
-async function findPastTexts(driver: AppDriver): Promise<void> {
-  await openPastTexts(driver);
-  await driver.pressText(driver.t('captureSetup.pastTexts.find'));
 }
 
 export const scenarios: Scenario[] = [
@@ -93,23 +67,5 @@ export const scenarios: Scenario[] = [
   },
   { ...ANDROID, name: 'bank-apps', route: 'NotificationCapture', prepareFakes: installApps },
   { ...ANDROID, name: 'bank-apps-empty', route: 'NotificationCapture' },
-  { ...ANDROID, name: 'past-texts', runSteps: openPastTexts },
-  {
-    ...ANDROID,
-    name: 'past-texts-reading',
-    prepareFakes: () => {
-      const { sms } = window.safi.services.bankCapture;
-      const firstPage = { entries: [], lastId: 200, scannedCount: 200, remainingCount: 300 };
-      if (sms) sms.readPage = (_since, afterId) => new Promise((resolve) => afterId === 0 && resolve(firstPage));
-    },
-    runSteps: findPastTexts,
-  },
-  {
-    ...ANDROID,
-    name: 'past-texts-wallets',
-    records: { wallets: [buildTestWallet({ name: 'Main account' })] },
-    prepareFakes: fillSmsInbox,
-    runSteps: findPastTexts,
-  },
   { name: 'home-hint', account: 'empty', records: { wallets: [buildTestWallet()] } },
 ];

@@ -4,6 +4,7 @@ export { createIntegerSchema, createOptionalSchema, parseInteger, parsePreviewAm
 export { FormSheet } from './planForms/FormSheet';
 export { PlanAmountField } from './planForms/PlanAmountField';
 export { PlanPreviewCard } from './planForms/PlanPreviewCard';
+export { PlanTermInputs } from './planForms/PlanTermInputs';
 export { useFormCommit, useScreenCommit } from './planForms/useFormCommit';
 export { useRecordId } from './planForms/useRecordId';
 export { WalletField } from './planForms/WalletField';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { OverlayProvider } from '@/components';
 import { AccountTasks, AppLock, PurchaseProvider } from '@/features/account';
-import { InboxTasks, IncomingShareTasks, NativeCaptureTasks } from '@/features/capture';
+import { getFirstRouteName, InboxTasks, IncomingShareTasks, NativeCaptureTasks } from '@/features/capture';
 import { DoubleTapGuard } from '@/features/onboarding';
 import { RecurringTasks } from '@/features/plans';
 import { QuickAddHost, ShortcutTasks } from '@/features/quickAdd';
@@ -20,7 +20,7 @@ export function AccountApp({ isNewAccount }: { isNewAccount: boolean }): ReactNo
   const timeZone = useRecordStoreState(({ data }) => data?.ledger.timeZone);
   return (
     <TimeZoneContext value={timeZone}>
-      <NavigationRoot startsWithCaptureSetup={isNewAccount}>
+      <NavigationRoot firstRouteName={isNewAccount ? getFirstRouteName() : undefined}>
         <AppLock>
           {(isLocked) => (
             <OverlayProvider isHidden={isLocked}>

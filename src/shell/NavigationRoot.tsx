@@ -2,17 +2,17 @@ import { NavigationContainer } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode } from 'react';
 
 import { navigationRef } from '@/navigation/navigationRef';
+import type { RootStackParamList } from '@/navigation/routes';
 import { useServices } from '@/services/services';
 import { useTheme } from '@/theme';
 import { useNavigationTheme } from '@/navigation/useNavigationTheme';
 
-const CAPTURE_SETUP_STATE = { routes: [{ name: 'Tabs' }, { name: 'CaptureSetup' }] };
-
 interface NavigationRootProps extends PropsWithChildren {
-  startsWithCaptureSetup: boolean;
+  /** A route that covers the tabs at first. */
+  firstRouteName?: keyof RootStackParamList;
 }
 
-export function NavigationRoot({ startsWithCaptureSetup, children }: NavigationRootProps): ReactNode {
+export function NavigationRoot({ firstRouteName, children }: NavigationRootProps): ReactNode {
   const { analytics, systemUi } = useServices();
   const { direction } = useTheme();
   const theme = useNavigationTheme();
@@ -32,7 +32,7 @@ export function NavigationRoot({ startsWithCaptureSetup, children }: NavigationR
       ref={navigationRef}
       theme={theme}
       direction={direction}
-      initialState={startsWithCaptureSetup ? CAPTURE_SETUP_STATE : undefined}
+      initialState={firstRouteName && { routes: [{ name: 'Tabs' }, { name: firstRouteName }] }}
       onReady={handleReady}
       onStateChange={trackCurrentScreen}
     >

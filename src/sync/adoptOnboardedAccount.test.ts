@@ -15,7 +15,7 @@ const ACCOUNT = {
 } as const;
 
 function planAccount(currency: string, walletName: string) {
-  return planOnboarding({ ...ACCOUNT, currency }, buildTestWallet({ name: walletName }), TEST_NOW);
+  return planOnboarding({ ...ACCOUNT, currency }, { wallet: buildTestWallet({ name: walletName }) }, TEST_NOW);
 }
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));

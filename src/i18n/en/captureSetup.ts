@@ -157,30 +157,13 @@ export const captureSetup = {
   pastTexts: {
     title: 'Past bank texts',
     step: 'Bring in past texts',
-    description: 'Start with your history and your wallets already in place.',
+    description: 'Start with your accounts, salary and bills already in place.',
     open: 'Choose how far back',
     heading: 'Start with your history',
-    message:
-      'Safi looks through the texts on this phone for payments. Nothing is saved until you’ve seen what it found.',
+    message: 'Safi finds your accounts, salary and bills. Nothing is saved until you’ve seen what it found.',
     free: 'Texts from before you joined don’t use your free captures.',
     range: 'How far back',
     all: 'All',
-    find: 'Find bank texts',
-    reading: 'Looking through your texts',
-    saving: 'Bringing in your texts',
-    foundCount: { one: '1 bank text found', other: '{{count}} bank texts found' },
-    savedCount: { one: '1 bank text brought in', other: '{{count}} bank texts brought in' },
-    since: 'Since {{date}}',
-    noneTitle: 'No bank texts found',
-    noneMessage: 'Try going further back. New texts are still caught as they arrive.',
-    wallets: 'Wallets in these texts',
-    walletsHint:
-      'A new wallet starts from the last balance your bank stated, or from zero. Tap a wallet to change what happens to it.',
-    textCount: { one: '1 text', other: '{{count}} texts' },
-    newWallet: 'New wallet',
-    sameAs: 'Same as {{name}}',
-    noWallet: 'Decide later',
-    save: 'Bring them in',
   },
   hints: {
     notSetUp: {

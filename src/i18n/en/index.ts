@@ -19,6 +19,7 @@ export { incomeSplit } from './incomeSplit';
 export { insights } from './insights';
 export { installments } from './installments';
 export { lock } from './lock';
+export { moneySetup } from './moneySetup';
 export { onboarding } from './onboarding';
 export { places } from './places';
 export { plans } from './plans';

@@ -1,16 +1,63 @@
-import type { Instant } from '@safi/core/calendar';
-import { planNewAccount, type NewAccount } from '@safi/core/ledger';
-import { deriveId, type Draft, type RecordChange, type Wallet } from '@safi/core/records';
+import { getInstant, getLocalDate, getPeriod, type Instant, type LocalDate } from '@safi/core/calendar';
+import { buildTransaction, planNewAccount, type NewAccount } from '@safi/core/ledger';
+import {
+  createMemoryAccount,
+  deriveId,
+  type AccountData,
+  type Draft,
+  type RecordChange,
+  type Wallet,
+} from '@safi/core/records';
+
+/** The transaction that stands for what the user spent in their first month before joining. */
+export const PRIOR_SPENDING_ID = 'priorSpending';
+
+const PRIOR_SPENDING_NAMES = { en: 'Spent before Safi', ar: 'مصروفات قبل صافي' };
+
+export interface TypedStart {
+  wallet: Omit<Draft<Wallet>, 'id'>;
+  priorSpendingMinor?: number;
+}
+
+export function isMidPeriod(today: LocalDate, monthStartDay: number): boolean {
+  return getPeriod(today, monthStartDay).startDate < today;
+}
+
+function planTypedStart(account: NewAccount, { wallet, priorSpendingMinor }: TypedStart, now: Instant): RecordChange[] {
+  const { timeZone, monthStartDay, language, currency } = account;
+  const walletId = deriveId('firstWallet', wallet.type, wallet.currency, wallet.name, ...wallet.last4);
+  const changes: RecordChange[] = [{ collection: 'wallets', record: { ...wallet, id: walletId } }];
+  const today = getLocalDate(now, timeZone);
+  if (!priorSpendingMinor || !isMidPeriod(today, monthStartDay)) return changes;
+
+  // Its date is before the wallet's opening balance, which therefore stays as typed.
+  const record = buildTransaction(buildDraftAccount(account, now), {
+    id: PRIOR_SPENDING_ID,
+    wallet: { ...wallet, id: walletId },
+    type: 'expense',
+    direction: 'debit',
+    amountMinor: priorSpendingMinor,
+    currency,
+    categoryId: 'other',
+    merchant: PRIOR_SPENDING_NAMES[language],
+    occurredAt: getInstant(getPeriod(today, monthStartDay).startDate, '12:00', timeZone),
+    source: 'manual',
+  });
+  return [...changes, { collection: 'transactions', record }];
+}
 
 /**
  * Returns the one commit that ends onboarding. Two phones can onboard one account, so every change is generated and
  * undoes no edit, and the same wallet gets the same id on both, so that its balance counts once.
  */
-export function planOnboarding(account: NewAccount, wallet: Omit<Draft<Wallet>, 'id'>, now: Instant): RecordChange[] {
-  const id = deriveId('firstWallet', wallet.type, wallet.currency, wallet.name, ...wallet.last4);
-  const changes: RecordChange[] = [
-    ...planNewAccount(account, now),
-    { collection: 'wallets', record: { ...wallet, id } },
-  ];
+export function planOnboarding(account: NewAccount, typedStart: TypedStart | undefined, now: Instant): RecordChange[] {
+  const changes = [...planNewAccount(account, now), ...(typedStart ? planTypedStart(account, typedStart, now) : [])];
   return changes.map((change) => ({ ...change, isGenerated: true }));
+}
+
+/** Returns the empty account on which set-up works before anything is stored. */
+export function buildDraftAccount(account: NewAccount, now: Instant): AccountData {
+  const memoryAccount = createMemoryAccount(account.userId);
+  memoryAccount.commitChanges(planNewAccount(account, now), now);
+  return memoryAccount.getData();
 }

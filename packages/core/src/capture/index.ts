@@ -32,8 +32,6 @@ export { findCapturedDuplicate } from './matching/findCapturedDuplicate';
 export { createsTransaction, type CaptureMatch } from './matching/match';
 export { mergeIdentifiers } from './newWallets/buildWallet';
 export { planAddWalletForCapture, planLinkWalletToCapture } from './newWallets/planCaptureWallet';
-export { planWalletDecisions, type WalletDecision } from './newWallets/planWalletDecisions';
-export { proposeWallets, type WalletProposal } from './newWallets/proposeWallets';
 export { planMergeOccurrences } from './occurrences/planMergeOccurrences';
 export { planAnswerOccurrence, planRejectPayment, suggestOccurrence } from './occurrences/planPaymentAnswers';
 export { planTypedEntries } from './occurrences/planTypedEntries';
@@ -68,9 +66,10 @@ export {
 export { getWaitingSummary, listWaitingCaptures } from './review/waitingCaptures';
 export { findArchivedWallet } from './routing/findArchivedWallet';
 export { isSameLast4 } from './routing/walletIdentity';
-export { listFilingSteps, type CommitStep } from './setup/filingSteps';
+export { ALERTS_PER_COMMIT, listIngestSteps, type CommitStep } from './setup/ingestSteps';
+export { isHistoryPaste, isHistoryStatement, listPastCaptures } from './setup/pastCaptures';
 export { proposeAccounts, type AccountProposal } from './setup/proposeAccounts';
-export { listPastCaptures, selectBankTexts, type SelectedTexts } from './setup/selectBankTexts';
+export { selectBankTexts, type SelectedTexts } from './setup/selectBankTexts';
 export {
   AmbiguityError,
   assertStatementSize,

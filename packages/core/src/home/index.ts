@@ -2,9 +2,17 @@ export { listDayForecasts, type DayForecast } from './dayForecasts';
 export { getGivenName } from './givenName';
 export { getHomeFigures, listOpenBills, type HomeFigures } from './homeFigures';
 export { movePinnedTool, selectPinnedToolIds, togglePinnedTool } from './pinnedTools';
-export { getDefaultChoices } from './setup/defaultChoices';
+export { resolveChoices } from './setup/defaultChoices';
 export { listSetupSteps } from './setup/listSetupSteps';
 export { proposeSetup } from './setup/proposeSetup';
-export type { SetupChoices, SetupProposal } from './setup/setup';
+export type { AccountChoice, PaymentChoice, SetupChoices, SetupProposal } from './setup/setup';
+export {
+  listSpendingCaptures,
+  summarizeSetup,
+  sumMonthlyCosts,
+  type AccountLine,
+  type PaymentLine,
+  type SetupSummary,
+} from './setup/summarizeSetup';
 export { listWidgetGoals, type WidgetGoal } from './widgets/widgetGoals';
 export { getWidgetTimeline, type WidgetFigures } from './widgets/widgetTimeline';

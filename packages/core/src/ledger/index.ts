@@ -1,11 +1,13 @@
 export { getBalanceChange, isPostedGap, listWalletTransactions, sumBalanceChanges } from './balanceChanges';
 export { getDebitedPrincipal, getWalletBalance, isCoveredByObservation } from './balances';
 export { buildTransaction, type TransactionInput } from './buildTransaction';
+export { getOccurredAt, type BankText, type TextWallet } from './observations/bankText';
 export { findStatedAvailableCredit, getCreditLimit, isCreditWallet } from './observations/credit';
 export { GAP_CANCELLATION_MS, listDifferences, type Gap } from './observations/differences';
 export { listGaps } from './observations/gaps';
 export { findObservation, listRecordedObservations } from './observations/listObservations';
 export type { Observation } from './observations/observation';
+export { orderBankTexts } from './observations/orderBankTexts';
 export { planObservation, setCreditLimit } from './observations/planObservation';
 export { planActiveDay } from './planActiveDay';
 export { planNewAccount, type NewAccount } from './planNewAccount';

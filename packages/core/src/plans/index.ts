@@ -98,10 +98,18 @@ export {
   planPayOccurrence,
   type PostingData,
 } from './schedule/planPayments';
+export { isMonthly } from './subscriptions/cadences';
 export {
   detectRepeatingPayments,
   detectSubscriptions,
   type RepeatingPayment,
 } from './subscriptions/detectRepeatingPayments';
-export { planTrackPayment, proposeRepeatingRule, type PlanTerm } from './subscriptions/planTrackPayment';
+export {
+  getSuggestedPlanKind,
+  listPaymentCounts,
+  planTrackPayment,
+  proposePlanTerm,
+  proposeRepeatingRule,
+  type PlanTerm,
+} from './subscriptions/planTrackPayment';
 export { listPriceChanges, planSetDismissed, sumSubscriptions } from './subscriptions/subscriptionSummary';

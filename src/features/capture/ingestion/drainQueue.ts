@@ -1,10 +1,10 @@
-import type { Alert } from '@safi/core/capture';
+import { ALERTS_PER_COMMIT, type Alert } from '@safi/core/capture';
 import { splitIntoChunks } from '@safi/core/primitives';
 
 import { reportError } from '@/diagnostics';
 import type { CaptureQueue } from '@/services/bankCapture';
 import { decodeEntry } from './decodeEntry';
-import { ALERTS_PER_COMMIT, ingestAlerts, type IngestContext } from './ingestAlerts';
+import { ingestAlerts, type IngestContext } from './ingestAlerts';
 
 interface QueueEntry {
   id: string;

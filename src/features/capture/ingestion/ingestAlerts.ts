@@ -3,9 +3,6 @@ import { planIngestAlerts, type Alert, type IngestOptions } from '@safi/core/cap
 import type { Clock } from '@/services/clock';
 import type { RecordStore } from '@/storage/recordStore';
 
-/** Bounds the time for which one commit blocks the JavaScript thread. */
-export const ALERTS_PER_COMMIT = 200;
-
 export interface IngestContext extends Pick<IngestOptions, 'bankPatterns'> {
   store: RecordStore;
   clock: Clock;

@@ -1,9 +1,8 @@
 import type { Instant } from '@safi/core/calendar';
-import type { Alert } from '@safi/core/capture';
+import { ALERTS_PER_COMMIT, type Alert } from '@safi/core/capture';
 
 import type { SmsInbox } from '@/services/bankCapture';
 import { decodeEntry } from './decodeEntry';
-import { ALERTS_PER_COMMIT } from './ingestAlerts';
 
 interface ReadInboxOptions {
   since: Instant;

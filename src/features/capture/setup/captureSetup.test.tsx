@@ -146,18 +146,6 @@ describe('Android', () => {
     expect(screen.getByTestId('intake-address')).toBeOnTheScreen();
   });
 
-  test('creates a proposed wallet from past texts', async () => {
-    const { services, openRoute, getServerData } = await renderApp({ route: 'CaptureSetup', platform: 'android' });
-    services.bankCapture.addInboxMessages([{ ...BANK_TEXT, receivedAt: TEST_NOW - 20 * DAY_MS }]);
-    await agreeToSmsCapture();
-    await openRoute('PastTexts');
-
-    await pressControl(t('captureSetup.pastTexts.find'));
-    await pressControl(t('captureSetup.pastTexts.save'));
-
-    expect((await getServerData()).wallets).toMatchObject([{ last4: ['4417'], openingBalanceMinor: 86_000 }]);
-  });
-
   test('files the notifications of a chosen bank app', async () => {
     const packageName = 'com.cibeg.ddc1.digitalbanking.live';
     const { services, getServerData } = await renderApp({

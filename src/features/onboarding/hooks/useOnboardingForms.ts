@@ -1,11 +1,12 @@
 import { planOnboarding } from '@safi/core/account';
 import { trimmedNameSchema } from '@safi/core/api';
+import type { NewAccount } from '@safi/core/ledger';
 import { getPersonalLedgerId, ledgerSchema, profileSchema } from '@safi/core/records';
 import { COUNTRIES, getCountry } from '@safi/core/reference';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useZodForm } from '@/components';
+import { createOptionalAmountSchema, useZodForm } from '@/components';
 import { useProviderNameStore } from '@/features/account';
 import {
   buildWallet,
@@ -24,17 +25,31 @@ const profileFormSchema = z.object({
   displayName: trimmedNameSchema,
   country: profileSchema.shape.country,
   currency: ledgerSchema.shape.currency,
-  monthStartDay: ledgerSchema.shape.monthStartDay,
 });
 type ProfileValues = z.infer<typeof profileFormSchema>;
 export type ProfileForm = UseFormReturn<ProfileValues, unknown, ProfileValues>;
 
+interface MonthValues<Amount> {
+  monthStartDay: number;
+  priorSpending: Amount;
+}
+export type MonthForm = UseFormReturn<MonthValues<string>, unknown, MonthValues<number | undefined>>;
+
+function createMonthSchema(currency: string): z.ZodType<MonthValues<number | undefined>, MonthValues<string>> {
+  return z.object({
+    monthStartDay: ledgerSchema.shape.monthStartDay,
+    priorSpending: createOptionalAmountSchema(currency, { canBeZero: true }),
+  });
+}
+
 interface OnboardingForms {
   profileForm: ProfileForm;
+  monthForm: MonthForm;
+  buildAccount: () => NewAccount;
   walletForm: WalletForm;
   /** Passes the chosen country and currency on to `walletForm`. */
   prepareWalletForm: () => void;
-  /** Validates `walletForm`, then saves both forms in one commit. */
+  /** Validates `walletForm`, then saves every form in one commit. */
   finishOnboarding: () => Promise<void>;
 }
 
@@ -53,7 +68,11 @@ export function useOnboardingForms(): OnboardingForms {
   const { userId, commitChanges } = useRecordStore();
   const providerName = useProviderNameStore(({ fullName }) => fullName) ?? user?.displayName ?? '';
   const region = detectRegion(deviceInfo);
-  const profileForm = useZodForm(profileFormSchema, { ...region, displayName: providerName, monthStartDay: 1 });
+  const profileForm = useZodForm(profileFormSchema, { ...region, displayName: providerName });
+  const monthForm = useZodForm(() => createMonthSchema(profileForm.getValues('currency')), {
+    monthStartDay: 1,
+    priorSpending: '',
+  });
   const walletForm = useZodForm(createWalletFormSchema, getWalletFormDefaults(region));
 
   function prepareWalletForm(): void {
@@ -64,15 +83,37 @@ export function useOnboardingForms(): OnboardingForms {
     walletForm.setValue('currency', currency);
   }
 
+  function buildAccount(monthStartDay = 1): NewAccount {
+    const profile = profileFormSchema.parse(profileForm.getValues());
+    return {
+      ...profile,
+      monthStartDay,
+      userId,
+      language,
+      email: user?.email ?? '',
+      timeZone: deviceInfo.getTimeZone(),
+    };
+  }
+
   async function saveAccount(walletOutput: WalletFormOutput): Promise<void> {
     const now = clock.getNow();
-    const profile = profileFormSchema.parse(profileForm.getValues());
-    const account = { ...profile, userId, language, email: user?.email ?? '', timeZone: deviceInfo.getTimeZone() };
+    const { monthStartDay, priorSpending } = createMonthSchema(profileForm.getValues('currency')).parse(
+      monthForm.getValues(),
+    );
     // `planOnboarding` derives the id.
     const wallet = buildWallet(walletOutput, { id: '', ledgerId: getPersonalLedgerId(userId), openingBalanceAt: now });
-    await commitChanges(planOnboarding(account, wallet, now));
+    await commitChanges(
+      planOnboarding(buildAccount(monthStartDay), { wallet, priorSpendingMinor: priorSpending }, now),
+    );
     haptics.playFeedback('success');
   }
 
-  return { profileForm, walletForm, prepareWalletForm, finishOnboarding: walletForm.handleSubmit(saveAccount) };
+  return {
+    profileForm,
+    monthForm,
+    walletForm,
+    buildAccount,
+    prepareWalletForm,
+    finishOnboarding: walletForm.handleSubmit(saveAccount),
+  };
 }

@@ -1,16 +1,19 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { useNavigationTheme } from '@/navigation/useNavigationTheme';
 import { useTheme } from '@/theme';
 import { MonthStartStep } from '../components/MonthStartStep';
 import { ProfileStep } from '../components/ProfileStep';
+import { StartStep } from '../components/StartStep';
+import { SummaryStep, type SummaryParams } from '../components/SummaryStep';
 import { WalletStep } from '../components/WalletStep';
 import { useOnboardingForms } from '../hooks/useOnboardingForms';
 import type { StepName } from '../steps';
 
-type StepParamList = Record<StepName, undefined>;
+type StepParamList = Record<StepName, undefined> & { summary: SummaryParams };
 type StepProps = NativeStackScreenProps<StepParamList>;
 
 const Stack = createNativeStackNavigator<StepParamList>();
@@ -19,7 +22,9 @@ const Stack = createNativeStackNavigator<StepParamList>();
 export function OnboardingScreen(): ReactNode {
   const { direction } = useTheme();
   const theme = useNavigationTheme();
-  const { profileForm, walletForm, prepareWalletForm, finishOnboarding } = useOnboardingForms();
+  const { profileForm, monthForm, walletForm, buildAccount, prepareWalletForm, finishOnboarding } =
+    useOnboardingForms();
+  const [country, currency] = useWatch({ control: profileForm.control, name: ['country', 'currency'] });
 
   function openWalletStep(navigation: StepProps['navigation']): void {
     prepareWalletForm();
@@ -31,12 +36,30 @@ export function OnboardingScreen(): ReactNode {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="profile">
           {({ navigation }: StepProps) => (
-            <ProfileStep form={profileForm} onNext={() => navigation.navigate('monthStart')} />
+            <ProfileStep form={profileForm} onNext={() => navigation.navigate('start')} />
+          )}
+        </Stack.Screen>
+        <Stack.Screen name="start">
+          {({ navigation }: StepProps) => (
+            <StartStep
+              country={country}
+              onSelect={(source) => navigation.navigate('summary', { account: buildAccount(), source })}
+              onType={() => navigation.navigate('monthStart')}
+            />
+          )}
+        </Stack.Screen>
+        <Stack.Screen name="summary">
+          {({ navigation, route }: NativeStackScreenProps<StepParamList, 'summary'>) => (
+            <SummaryStep
+              {...route.params}
+              onType={() => navigation.replace('monthStart')}
+              onCancel={() => navigation.goBack()}
+            />
           )}
         </Stack.Screen>
         <Stack.Screen name="monthStart">
           {({ navigation }: StepProps) => (
-            <MonthStartStep form={profileForm} onNext={() => openWalletStep(navigation)} />
+            <MonthStartStep form={monthForm} currency={currency} onNext={() => openWalletStep(navigation)} />
           )}
         </Stack.Screen>
         <Stack.Screen name="wallet">{() => <WalletStep form={walletForm} onFinish={finishOnboarding} />}</Stack.Screen>

@@ -1,9 +1,7 @@
-import type { Instant } from '@safi/core/calendar';
 import type { Money } from '@safi/core/money';
 import type { AccountData, AlertNotice, Capture, Draft, ParsedAlert } from '@safi/core/records';
 import { findInstitution, getSenderKey } from '@safi/core/reference';
 
-import { getOccurredAt, isParsedCapture } from '../captureFields';
 import { getAccountLast4 } from '../routing/routeWallet';
 
 /** What a text shows its digits to be. */
@@ -19,7 +17,6 @@ export interface AccountText {
   role: AccountRole | undefined;
   /** The balance or the available credit. */
   statedBalance: Money | undefined;
-  occurredAt: Instant;
 }
 
 /** The paying account's text of a card repayment calls the other side a credit card. */
@@ -30,13 +27,15 @@ export function isRepaymentDebit({ isCardRepayment, direction, counterpartLast4,
 function getPaymentRole(parsed: ParsedAlert): AccountRole | undefined {
   if (isRepaymentDebit(parsed)) return 'account';
   if (parsed.isCreditCard || parsed.isCardRepayment || parsed.creditLimit) return 'creditCard';
-  if (parsed.isDebitCard || parsed.type === 'atm') return 'debitCard';
+  if (parsed.isDebitCard) return 'debitCard';
+  if (parsed.availableLimit) return 'creditCard';
+  if (parsed.type === 'atm') return 'debitCard';
   const isAccountMovement = parsed.type === 'transfer' || parsed.categoryId === 'salary' || parsed.isCashDeposit;
   return isAccountMovement || parsed.isBareDebit ? 'account' : undefined;
 }
 
-function getNoticeRole({ kind, isCreditCard, creditLimit }: AlertNotice): AccountRole | undefined {
-  return kind === 'cardStatement' || isCreditCard || creditLimit ? 'creditCard' : undefined;
+function getNoticeRole({ kind, isCreditCard, creditLimit, availableLimit }: AlertNotice): AccountRole | undefined {
+  return kind === 'cardStatement' || isCreditCard || creditLimit || availableLimit ? 'creditCard' : undefined;
 }
 
 export function getIssuer(data: AccountData, { sender, parsed, notice }: Draft<Capture>): string {
@@ -45,19 +44,10 @@ export function getIssuer(data: AccountData, { sender, parsed, notice }: Draft<C
 
 /** Returns undefined for an unreadable text, a statement row and a lender's due notice. */
 export function readAccountText(data: AccountData, capture: Draft<Capture>): AccountText | undefined {
-  const { notice, receivedAt, channel } = capture;
-  const facts = capture.parsed ?? notice;
+  const { parsed, notice, channel } = capture;
+  const facts = parsed ?? notice;
   if (channel === 'import' || notice?.kind === 'dueNotice') return undefined;
   const fields = { capture, issuer: getIssuer(data, capture), statedBalance: facts?.balance ?? facts?.availableLimit };
-  if (isParsedCapture(capture)) {
-    const occurredAt = getOccurredAt(capture, data.ledger.timeZone);
-    return { ...fields, last4: getAccountLast4(capture.parsed), role: getPaymentRole(capture.parsed), occurredAt };
-  }
-  return notice && { ...fields, last4: notice.last4, role: getNoticeRole(notice), occurredAt: receivedAt };
-}
-
-export function sortByTime(texts: readonly AccountText[]): AccountText[] {
-  return [...texts].sort(
-    (first, second) => first.occurredAt - second.occurredAt || first.capture.receivedAt - second.capture.receivedAt,
-  );
+  if (parsed) return { ...fields, last4: getAccountLast4(parsed), role: getPaymentRole(parsed) };
+  return notice && { ...fields, last4: notice.last4, role: getNoticeRole(notice) };
 }

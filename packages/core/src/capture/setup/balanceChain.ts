@@ -1,41 +1,52 @@
 import { MINUTE_MS } from '@safi/core/calendar';
+import { orderBankTexts, type BankText, type TextWallet } from '@safi/core/ledger';
+import { memoizeByPartition } from '@safi/core/records';
 
-import { sortByTime, type AccountText } from './accountTexts';
+import type { AccountText } from './accountTexts';
 
 const MAX_COPY_DELAY_MS = 10 * MINUTE_MS;
 
-/** A foreign payment with no billed amount gives a wrong figure, which only breaks its own link. */
-function getSignedAmount({ capture: { parsed } }: AccountText): number {
-  if (!parsed) return 0;
-  const { amountMinor } = parsed.billed ?? parsed;
-  return (parsed.direction === 'credit' ? amountMinor : -amountMinor) - (parsed.fee?.amountMinor ?? 0);
+/** Returns `texts` in order, read as those of one wallet in `currency`. */
+export function orderAsOneAccount(texts: readonly AccountText[], currency: string, timeZone: string): BankText[] {
+  const wallet: TextWallet = { type: texts.some(({ role }) => role === 'creditCard') ? 'card' : 'bank', currency };
+  return orderBankTexts(
+    texts.map(({ capture }) => capture),
+    wallet,
+    timeZone,
+  );
 }
 
-function isCopy(text: AccountText, previous: AccountText | undefined): boolean {
-  if (!previous || getSignedAmount(previous) !== getSignedAmount(text)) return false;
-  if (previous.statedBalance && text.statedBalance)
-    return previous.statedBalance.amountMinor === text.statedBalance.amountMinor;
+/** Past texts are not matched yet, so a push beside its text, or a card's text beside its account's, is still there. */
+function isCopy(text: BankText, previous: BankText | undefined): boolean {
+  if (!previous || previous.changeMinor !== text.changeMinor) return false;
+  if (previous.statedMinor !== undefined && text.statedMinor !== undefined)
+    return previous.statedMinor === text.statedMinor;
   return text.occurredAt - previous.occurredAt <= MAX_COPY_DELAY_MS;
 }
 
 /** Counts the stated balances that follow from the one before and the amounts in between. */
-export function countChainLinks(texts: readonly AccountText[]): number {
+export const countChainLinks = memoizeByPartition((texts: readonly AccountText[], timeZone: string): number => {
+  const currency = texts.find(({ statedBalance }) => statedBalance)?.statedBalance?.currency;
   let linkCount = 0;
   let balanceMinor: number | undefined;
   let changeMinor = 0;
-  let previous: AccountText | undefined;
-  for (const text of sortByTime(texts)) {
-    if (!isCopy(text, previous)) changeMinor += getSignedAmount(text);
+  let previous: BankText | undefined;
+  for (const text of currency ? orderAsOneAccount(texts, currency, timeZone) : []) {
+    if (!isCopy(text, previous)) changeMinor += text.changeMinor ?? NaN;
     previous = text;
-    if (!text.statedBalance) continue;
-    if (changeMinor !== 0 && text.statedBalance.amountMinor - changeMinor === balanceMinor) linkCount += 1;
-    balanceMinor = text.statedBalance.amountMinor;
+    if (text.statedMinor === undefined) continue;
+    if (changeMinor !== 0 && text.statedMinor - changeMinor === balanceMinor) linkCount += 1;
+    balanceMinor = text.statedMinor;
     changeMinor = 0;
   }
   return linkCount;
-}
+});
 
 /** Positive when two sets of texts fill each other's gaps, negative when they break each other's chain. */
-export function getChainGain(first: readonly AccountText[], second: readonly AccountText[]): number {
-  return countChainLinks([...first, ...second]) - countChainLinks(first) - countChainLinks(second);
+export function getChainGain(first: readonly AccountText[], second: readonly AccountText[], timeZone: string): number {
+  return (
+    countChainLinks([...first, ...second], timeZone) -
+    countChainLinks(first, timeZone) -
+    countChainLinks(second, timeZone)
+  );
 }

@@ -26,11 +26,11 @@ function canMerge([first, second]: GroupPair): boolean {
 }
 
 /** Returns the two groups whose balances chain best. */
-function findChainedPair(groups: readonly TextGroup[]): GroupPair | undefined {
+function findChainedPair(groups: readonly TextGroup[], timeZone: string): GroupPair | undefined {
   return groups
     .flatMap((first, index) => groups.slice(index + 1).map((second): GroupPair => [first, second]))
     .filter(canMerge)
-    .map((pair) => ({ pair, gain: getChainGain(pair[0].texts, pair[1].texts) }))
+    .map((pair) => ({ pair, gain: getChainGain(pair[0].texts, pair[1].texts, timeZone) }))
     .filter(({ gain }) => gain > 0)
     .sort((first, second) => second.gain - first.gain)[0]?.pair;
 }
@@ -52,7 +52,7 @@ function listOwners(group: TextGroup, others: readonly TextGroup[]): TextGroup[]
 }
 
 /** Returns a debit card with its bank's only account, or texts with no digits with an account, unless balances object. */
-function findOwnedPair(groups: readonly TextGroup[]): GroupPair | undefined {
+function findOwnedPair(groups: readonly TextGroup[], timeZone: string): GroupPair | undefined {
   return [...groups]
     .sort((first, second) => first.last4.length - second.last4.length)
     .flatMap((group) =>
@@ -61,29 +61,29 @@ function findOwnedPair(groups: readonly TextGroup[]): GroupPair | undefined {
         groups.filter((other) => other !== group),
       ).map((owner): GroupPair => [owner, group]),
     )
-    .find((pair) => canMerge(pair) && getChainGain(pair[0].texts, pair[1].texts) >= 0);
+    .find((pair) => canMerge(pair) && getChainGain(pair[0].texts, pair[1].texts, timeZone) >= 0);
 }
 
 function sortBySize(groups: readonly TextGroup[]): TextGroup[] {
   return [...groups].sort((first, second) => second.texts.length - first.texts.length);
 }
 
-function mergePairs(groups: readonly TextGroup[]): readonly TextGroup[] {
-  const pair = findChainedPair(groups) ?? findOwnedPair(groups);
+function mergePairs(groups: readonly TextGroup[], timeZone: string): readonly TextGroup[] {
+  const pair = findChainedPair(groups, timeZone) ?? findOwnedPair(groups, timeZone);
   return pair
-    ? mergePairs(sortBySize([...groups.filter((group) => !pair.includes(group)), combineGroups(pair)]))
+    ? mergePairs(sortBySize([...groups.filter((group) => !pair.includes(group)), combineGroups(pair)]), timeZone)
     : groups;
 }
 
 /** Returns one group for each real account, the one with the most texts first. */
-export function mergeGroups(groups: readonly TextGroup[]): TextGroup[] {
+export function mergeGroups(groups: readonly TextGroup[], timeZone: string): TextGroup[] {
   const walletGroups = [...groupBy(groups, (group) => group.wallet ?? group).values()].map((sameWallet) =>
     sameWallet.reduce((first, second) => combineGroups([first, second])),
   );
   const bankGroups = groupBy(sortBySize(walletGroups), ({ issuer, currency }) => `${issuer} ${currency}`);
   return sortBySize(
     [...bankGroups.values()].flatMap((sameBank) => [
-      ...mergePairs(sameBank.slice(0, MAX_COMPARED_GROUP_COUNT)),
+      ...mergePairs(sameBank.slice(0, MAX_COMPARED_GROUP_COUNT), timeZone),
       ...sameBank.slice(MAX_COMPARED_GROUP_COUNT),
     ]),
   );

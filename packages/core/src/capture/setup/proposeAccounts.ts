@@ -12,7 +12,8 @@ import {
 import { getInstitution } from '@safi/core/reference';
 
 import { listInstitutionIds } from '../routing/walletIdentity';
-import { getIssuer, readAccountText, sortByTime } from './accountTexts';
+import { getIssuer, readAccountText } from './accountTexts';
+import { orderAsOneAccount } from './balanceChain';
 import { mergeGroups } from './mergeGroups';
 import { groupTexts, hasIssuer, type TextGroup } from './textGroups';
 
@@ -26,7 +27,7 @@ export interface AccountProposal {
   wallet: Draft<Wallet>;
   /** The user's wallet that has its digits or is probably the same account. */
   existingWalletId: string | undefined;
-  /** Oldest first. */
+  debitCardLast4: string[];
   captures: Draft<Capture>[];
   /** The last balance or available credit that the bank stated. */
   statedMinor: number | undefined;
@@ -51,22 +52,27 @@ function buildName(data: AccountData, { issuer, last4: [digits], role, texts }: 
 }
 
 function buildProposal(data: AccountData, group: TextGroup, now: Instant): AccountProposal {
-  const { issuer, last4, role, currency } = group;
+  const { issuer, last4, role, currency, texts } = group;
   const institution = getInstitution(issuer);
-  const texts = sortByTime(group.texts);
   const captures = texts.map(({ capture }) => capture);
   const senders = captures.filter((capture) => getIssuer(data, capture) === issuer).map(({ sender }) => sender);
-  const statedBalance = texts.filter((text) => text.statedBalance?.currency === currency).at(-1)?.statedBalance;
+  const statedMinor = orderAsOneAccount(texts, currency, data.ledger.timeZone)
+    .flatMap((text) => text.statedMinor ?? [])
+    .at(-1);
   const accountType = (institution?.kind ?? 'bank') === 'bank' ? 'bank' : 'mobile';
   const isCardKindUnknown =
-    !group.wallet && !role && accountType === 'bank' && last4.length > 0 && statedBalance !== undefined;
+    !group.wallet &&
+    !role &&
+    accountType === 'bank' &&
+    last4.length > 0 &&
+    texts.some(({ statedBalance }) => statedBalance);
   const isCreditCard = role === 'creditCard' || isCardKindUnknown;
   const wallet: Draft<Wallet> = {
     id: deriveId('account', issuer, currency, last4[0] ?? role ?? ''),
     ledgerId: data.ledger.id,
     name: buildName(data, group),
     type: isCreditCard ? 'card' : accountType,
-    openingBalanceMinor: 0,
+    cardKind: isCreditCard ? 'credit' : undefined,
     currency,
     openingBalanceAt: now,
     senderPatterns: [...new Set(senders)].filter(Boolean).slice(0, MAX_WALLET_IDENTIFIER_COUNT),
@@ -78,7 +84,8 @@ function buildProposal(data: AccountData, group: TextGroup, now: Instant): Accou
     wallet,
     existingWalletId: group.wallet?.id,
     captures,
-    statedMinor: statedBalance?.amountMinor,
+    statedMinor,
+    debitCardLast4: role === 'creditCard' ? [] : last4.slice(1),
     isCardKindUnknown,
   };
 }
@@ -106,7 +113,7 @@ export function proposeAccounts(
   now: Instant,
 ): AccountProposal[] {
   const texts = bankTexts.flatMap((capture) => readAccountText(data, capture) ?? []);
-  const groups = mergeGroups(groupTexts(data, texts)).filter(isAccount);
+  const groups = mergeGroups(groupTexts(data, texts), data.ledger.timeZone).filter(isAccount);
   const unmatchedWallets = new Set(
     listPaymentWallets(data).filter((wallet) => !groups.some((group) => group.wallet === wallet)),
   );

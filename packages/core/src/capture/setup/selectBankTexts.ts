@@ -3,8 +3,6 @@ import { groupBy } from '@safi/core/primitives';
 import type { AccountData, Capture, Draft } from '@safi/core/records';
 import { findCategoryId, getSenderKey } from '@safi/core/reference';
 
-import type { Alert, AlertContext } from '../alerts/alert';
-import { createCapture } from '../intake/createCapture';
 import { isSameLast4 } from '../routing/walletIdentity';
 import { isIgnoredCapture } from '../trust/isTrustedCapture';
 import { hasBankWording } from '../trust/bankWording';
@@ -23,13 +21,6 @@ export interface SelectedTexts {
   otherTexts: Draft<Capture>[];
 }
 
-/** Returns the alerts that are about money, as captures that are not stored. */
-export function listPastCaptures(alerts: readonly Alert[], context: AlertContext): Draft<Capture>[] {
-  return alerts
-    .map((alert) => createCapture(alert, context))
-    .flatMap((result) => (result.isKept ? [result.capture] : []));
-}
-
 /** `knownDigits` belong to other banks, so a sender that names them is a shop. */
 function isUnlistedBank(data: AccountData, captures: Draft<Capture>[], knownDigits: readonly string[]): boolean {
   const sender = captures[0]?.sender ?? '';
@@ -41,7 +32,7 @@ function isUnlistedBank(data: AccountData, captures: Draft<Capture>[], knownDigi
       length >= MIN_DIGIT_TEXT_COUNT &&
       !knownDigits.some((digits) => isSameLast4(digits, last4)),
   );
-  return hasOwnDigits || countChainLinks(texts) >= MIN_CHAIN_LINK_COUNT;
+  return hasOwnDigits || countChainLinks(texts, data.ledger.timeZone) >= MIN_CHAIN_LINK_COUNT;
 }
 
 /** Splits past texts by whether a bank sent them. The user vouches for `confirmedSenders`. */

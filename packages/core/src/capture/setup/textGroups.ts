@@ -46,8 +46,7 @@ function findRole(texts: readonly AccountText[], isRepaid: boolean): AccountRole
   const textsByRole = groupBy(texts, ({ role }) => role);
   const countTexts = (role: AccountRole): number => textsByRole.get(role)?.length ?? 0;
   const holdsOwnMoney = texts.some(({ capture: { parsed } }) => parsed?.isDebitCard || parsed?.categoryId === 'salary');
-  const statesCredit = texts.some(({ capture }) => (capture.parsed ?? capture.notice)?.availableLimit);
-  if (!holdsOwnMoney && (isRepaid || statesCredit || countTexts('creditCard') > 0)) return 'creditCard';
+  if (!holdsOwnMoney && (isRepaid || countTexts('creditCard') > 0)) return 'creditCard';
   if (countTexts('debitCard') > countTexts('account')) return 'debitCard';
   return countTexts('account') > 0 || texts.slice(0, WORDING_SAMPLE_COUNT).every(namesOnlyAccounts)
     ? 'account'

@@ -1,6 +1,6 @@
 import type { Instant } from '@safi/core/calendar';
 import { mergeIdentifiers, type AccountProposal } from '@safi/core/capture';
-import { findWallet } from '@safi/core/ledger';
+import { findWallet, planObservation, setCreditLimit } from '@safi/core/ledger';
 import { groupBy } from '@safi/core/primitives';
 import type { AccountData, Draft, RecordChange, Wallet } from '@safi/core/records';
 
@@ -35,15 +35,17 @@ export function listChosenAccounts(accounts: readonly AccountProposal[], choices
   });
 }
 
-function applyChoice(wallet: Draft<Wallet>, choice: AccountChoice, now: Instant): Draft<Wallet> {
+function planWallet(data: AccountData, wallet: Draft<Wallet>, choice: AccountChoice, now: Instant): RecordChange[] {
   const { name, type, balanceMinor, creditLimitMinor } = choice;
-  return {
-    ...wallet,
-    name,
-    ...(type !== wallet.type && { type, cardKind: type === 'card' ? 'credit' : undefined }),
-    ...(balanceMinor !== undefined && { openingBalanceMinor: balanceMinor, openingBalanceAt: now }),
-    ...(creditLimitMinor !== undefined && { creditLimits: [{ amountMinor: creditLimitMinor, startAt: 0 }] }),
-  };
+  let record = { ...wallet, name };
+  if (type !== wallet.type) record = { ...record, type, cardKind: type === 'card' ? 'credit' : undefined };
+  if (creditLimitMinor !== undefined) record = setCreditLimit(record, creditLimitMinor, now);
+  const changes: RecordChange[] = [{ collection: 'wallets', record }];
+  if (balanceMinor !== undefined)
+    changes.push(
+      planObservation(data, { walletId: wallet.id, kind: 'user', amountMinor: balanceMinor, observedAt: now }),
+    );
+  return changes;
 }
 
 /** True unless the user joined the account to a wallet other than the one proposed for it. */
@@ -63,6 +65,6 @@ export function planAccounts(
     const target = findWallet(data, walletId) ?? main?.account.wallet;
     if (!target) return [];
     const wallet = group.map(({ account }) => account.wallet).reduce(mergeIdentifiers, target);
-    return [{ collection: 'wallets', record: main ? applyChoice(wallet, main.choice, now) : wallet }];
+    return main ? planWallet(data, wallet, main.choice, now) : [{ collection: 'wallets', record: wallet }];
   });
 }

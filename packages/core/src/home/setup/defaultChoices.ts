@@ -1,5 +1,5 @@
 import { getDayOfMonth } from '@safi/core/calendar';
-import { proposeRepeatingRule, type RepeatingPayment, type RuleInput } from '@safi/core/plans';
+import { isMonthly, proposeRepeatingRule, type RepeatingPayment, type RuleInput } from '@safi/core/plans';
 import { ledgerSchema } from '@safi/core/records';
 
 import { getDefaultAccountChoices } from './accountChoices';
@@ -11,12 +11,8 @@ const RULE_NAMES = {
 };
 const MIN_RENT_INCOME_RATIO = 0.1;
 
-function isMonthly({ frequency, interval }: RepeatingPayment): boolean {
-  return frequency === 'monthly' && interval === 1;
-}
-
 /** Returns the income that the bank calls a salary, or else the largest. */
-export function findSalary(payments: readonly RepeatingPayment[]): RepeatingPayment | undefined {
+function findSalary(payments: readonly RepeatingPayment[]): RepeatingPayment | undefined {
   return payments.find(({ kind }) => kind === 'salary') ?? payments.find(({ kind }) => kind === 'income');
 }
 
@@ -46,15 +42,19 @@ function proposeMonthStartDay({ data, payments }: SetupProposal): number {
   return Math.min(getDayOfMonth(salary.nextChargeDate), ledgerSchema.shape.monthStartDay.maxValue ?? Infinity);
 }
 
-export function getDefaultChoices(proposal: SetupProposal): SetupChoices {
+/** Returns the default choices with the user's `edits` laid over them. */
+export function resolveChoices(proposal: SetupProposal, edits: Partial<SetupChoices> = {}): SetupChoices {
   const { data, accounts, payments } = proposal;
+  const paymentChoices = payments.map(
+    (payment) => [payment.id, { isIncluded: true, rule: proposeNamedRule(proposal, payment) }] as const,
+  );
+  // Someone who has been reviewing each text keeps doing so unless they say otherwise.
+  const hasReviewedTexts = data.captures.some(({ records }) => records.some(({ state }) => state === 'posted'));
   return {
-    accounts: getDefaultAccountChoices(data, accounts),
-    payments: Object.fromEntries(
-      payments.map((payment) => [payment.id, { isIncluded: true, rule: proposeNamedRule(proposal, payment) }]),
-    ),
     monthStartDay: proposeMonthStartDay(proposal),
-    // Someone who has been reviewing each text keeps doing so unless they say otherwise.
-    autoPost: data.profile.autoPost || data.transactions.length === 0,
+    autoPost: data.profile.autoPost || !hasReviewedTexts,
+    ...edits,
+    accounts: { ...getDefaultAccountChoices(data, accounts), ...edits.accounts },
+    payments: { ...Object.fromEntries(paymentChoices), ...edits.payments },
   };
 }

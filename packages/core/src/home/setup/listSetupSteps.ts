@@ -1,6 +1,6 @@
 import { planBudget } from '@safi/core/budgets';
 import { getLocalDate, type Instant } from '@safi/core/calendar';
-import { listFilingSteps, listWaitingCaptures, type CommitStep } from '@safi/core/capture';
+import { listIngestSteps, listWaitingCaptures, type CommitStep } from '@safi/core/capture';
 import { planTrackPayment } from '@safi/core/plans';
 import { findInPartitions, type AccountData, type RecordChange } from '@safi/core/records';
 
@@ -42,7 +42,7 @@ export function listSetupSteps(proposal: SetupProposal, choices: SetupChoices): 
 
   return [
     planRecords,
-    ...listFilingSteps({
+    ...listIngestSteps({
       newTexts,
       waitingCaptures: listWaitingCaptures(proposal.data),
       bankPatterns: proposal.bankPatterns,

@@ -1,6 +1,6 @@
 import { DAY_MS, getLocalDate, type Instant } from '@safi/core/calendar';
 import {
-  listFilingSteps,
+  listIngestSteps,
   listWaitingCaptures,
   proposeAccounts,
   selectBankTexts,
@@ -38,7 +38,8 @@ function listAllAccounts(data: AccountData, proposals: AccountProposal[]): Accou
     .map((wallet) => ({
       wallet,
       existingWalletId: wallet.id,
-      captures: capturesByWallet.get(wallet.id)?.reverse() ?? [],
+      captures: capturesByWallet.get(wallet.id) ?? [],
+      debitCardLast4: [],
       statedMinor: undefined,
       isCardKindUnknown: false,
     }));
@@ -83,7 +84,7 @@ function listUntrackedPayments(preview: AccountData, now: Instant): RepeatingPay
     );
 }
 
-/** Finds the accounts, then files the history into a copy of the account and reads the repeating money from that. */
+/** Finds the accounts, then ingests the history into a copy of the account and reads the repeating money from that. */
 export function* proposeSetup(data: AccountData, input: SetupInput, now: Instant): Task<SetupProposal> {
   const { bankPatterns } = input;
   const waitingCaptures = listWaitingCaptures(data);
@@ -100,7 +101,7 @@ export function* proposeSetup(data: AccountData, input: SetupInput, now: Instant
     ],
     now,
   );
-  const steps = listFilingSteps({ newTexts: listUnstoredCaptures(data, bankTexts), waitingCaptures, bankPatterns });
+  const steps = listIngestSteps({ newTexts: listUnstoredCaptures(data, bankTexts), waitingCaptures, bankPatterns });
   for (const [index, planStep] of steps.entries()) {
     yield index / steps.length;
     preview = previewChanges(preview, planStep(preview, now), now);
@@ -109,6 +110,7 @@ export function* proposeSetup(data: AccountData, input: SetupInput, now: Instant
     data,
     preview,
     now,
+    hasReadTexts: input.captures.length > 0,
     bankPatterns,
     bankTexts,
     otherTexts,

@@ -7,9 +7,11 @@ import type { AccountData, Capture, Draft, Wallet } from '@safi/core/records';
 export interface SetupProposal extends SelectedTexts, Pick<AlertContext, 'bankPatterns'> {
   /** The account as it is. */
   data: AccountData;
-  /** The account as it would be with the proposed wallets and the history filed. */
+  /** The account as it would be with the proposed wallets and the history ingested. */
   preview: AccountData;
   now: Instant;
+  /** False when it rests only on what the account holds. */
+  hasReadTexts: boolean;
   accounts: AccountProposal[];
   /** Income first, then the largest first. */
   payments: RepeatingPayment[];
@@ -27,6 +29,8 @@ export interface AccountChoice extends Pick<Wallet, 'name' | 'type'> {
 
 export interface PaymentChoice {
   isIncluded: boolean;
+  /** The user saved the line, so its name is no longer a guess. */
+  isConfirmed?: boolean;
   rule: RuleInput;
   /** Makes a gam'eya or an installment plan in place of the rule. */
   term?: PlanTerm;

@@ -23,6 +23,10 @@ export const CADENCES: readonly Cadence[] = [
 /** One payment in a row may be missing, as when its text was deleted. */
 const MAX_PERIOD_COUNT = 2;
 
+export function isMonthly({ frequency, interval }: Pick<Cadence, 'frequency' | 'interval'>): boolean {
+  return frequency === 'monthly' && interval === 1;
+}
+
 export function addPeriods(date: LocalDate, { frequency, interval }: Cadence, periodCount: number): LocalDate {
   return getDueDate({ frequency, interval, startDate: date }, periodCount);
 }

@@ -4,6 +4,7 @@ import { scaleAmount, type Money } from '@safi/core/money';
 import { deriveId, memoizeByPartition, type AccountData, type Direction, type RecurringRule } from '@safi/core/records';
 
 import { listRules } from '../recurring/ruleOccurrences';
+import { isMonthly } from './cadences';
 import { classifySeries, isPredictable, type RepeatingKind } from './classifySeries';
 import { joinRenamedSeries } from './joinRenamedSeries';
 import { listSeries } from './listSeries';
@@ -104,9 +105,9 @@ function describeSeries(data: AccountData, series: Series & { id: string }, toda
 }
 
 /** Three monthly charges from one merchant are a subscription whatever their amounts. Other series need more evidence. */
-function isEstablished({ isPredictable, frequency, interval, merchant, charges }: RepeatingPayment): boolean {
+function isEstablished(payment: RepeatingPayment): boolean {
   return (
-    isPredictable || (frequency === 'monthly' && interval === 1 && merchant !== '' && charges[0].type === 'expense')
+    payment.isPredictable || (isMonthly(payment) && payment.merchant !== '' && payment.charges[0].type === 'expense')
   );
 }
 

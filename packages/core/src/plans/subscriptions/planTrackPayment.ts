@@ -1,10 +1,17 @@
 import { addMonths, getDayOfMonth, type Instant } from '@safi/core/calendar';
-import { deriveId, type AccountData, type RecordChange, type RuleTemplate } from '@safi/core/records';
+import {
+  deriveId,
+  MAX_CIRCLE_MEMBER_COUNT,
+  type AccountData,
+  type RecordChange,
+  type RuleTemplate,
+} from '@safi/core/records';
 
 import { planSaveCircle } from '../circles/planSaveCircle';
 import { planSaveInstallmentPlan } from '../installments/planInstallments';
 import { planSaveRule } from '../recurring/planRule';
 import type { RuleInput } from '../recurring/proposeRule';
+import { isMonthly } from './cadences';
 import type { RepeatingPayment } from './detectRepeatingPayments';
 import { getOldestPayment } from './series';
 
@@ -17,9 +24,18 @@ export interface PlanTerm {
 
 /** Returns the plan that the payee suggests. Both kinds have a fixed monthly payment. */
 export function getSuggestedPlanKind(payment: RepeatingPayment): 'circle' | 'installment' | undefined {
-  const { kind, frequency, interval, hasVaryingAmount } = payment;
-  const isFixedMonthly = frequency === 'monthly' && interval === 1 && !hasVaryingAmount;
-  return isFixedMonthly && (kind === 'circle' || kind === 'installment') ? kind : undefined;
+  const { kind, hasVaryingAmount } = payment;
+  return isMonthly(payment) && !hasVaryingAmount && (kind === 'circle' || kind === 'installment') ? kind : undefined;
+}
+
+/** Returns the lengths that leave at least one payment to come. */
+export function listPaymentCounts({ charges }: RepeatingPayment): number[] {
+  return Array.from({ length: MAX_CIRCLE_MEMBER_COUNT - charges.length }, (_, index) => charges.length + index + 1);
+}
+
+export function proposePlanTerm({ charges }: RepeatingPayment): PlanTerm {
+  const paymentCount = (Math.floor(charges.length / 12) + 1) * 12;
+  return { paymentCount, payoutMonth: paymentCount };
 }
 
 /** Returns the rule that expects the next payments. `name` is empty when the bank names nobody. */

@@ -9,14 +9,17 @@ function selectValidPatterns(documents: unknown[]): BankPattern[] {
   return documents.flatMap((document) => bankPatternSchema.safeParse(document).data ?? []);
 }
 
-/** Returns the server's patterns for the user's country, from the lookup cache when offline. */
-export function useBankPatterns(): BankPattern[] | undefined {
+/** Returns the server's patterns for `country`, from the lookup cache when offline. */
+export function useCountryBankPatterns(country: string): BankPattern[] | undefined {
   const { remoteStore } = useServices();
-  const { country } = usePersonalAccountData().profile;
   return useQuery({
     queryKey: ['bankPatterns', country],
     queryFn: () => remoteStore.readBankPatterns(country),
     select: selectValidPatterns,
     staleTime: DAY_MS,
   }).data;
+}
+
+export function useBankPatterns(): BankPattern[] | undefined {
+  return useCountryBankPatterns(usePersonalAccountData().profile.country);
 }

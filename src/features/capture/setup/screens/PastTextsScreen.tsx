@@ -1,54 +1,97 @@
-import type { WalletDecision } from '@safi/core/capture';
-import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
-import type { ReactNode } from 'react';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import FileUp from 'lucide-react-native/icons/file-up';
+import History from 'lucide-react-native/icons/history';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
+import { useState, type ReactNode } from 'react';
 
-import { PermissionDeniedState, showToast } from '@/components';
+import { EmptyMessage, ItemRow, RowGroup, Screen, SegmentedControl, Text } from '@/components';
 import { useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import type { SmsInbox } from '@/services/bankCapture';
 import { useServices } from '@/services/services';
-import { PastTextsLayout } from '../components/pastTexts/PastTextsLayout';
-import { ReviewStage } from '../components/pastTexts/ReviewStage';
-import { SearchStage } from '../components/pastTexts/SearchStage';
-import { usePastTexts } from '../hooks/usePastTexts';
-import { useSmsCapture } from '../hooks/useSmsCapture';
+import { PasteForm } from '../../inbox/components/paste/PasteForm';
+import { FindTextsButton } from '../components/pastTexts/FindTextsButton';
+import { DEFAULT_MONTH_COUNT, type SetupSource } from '../hooks/useSetupProposal';
 
-function PastTextsFlow({ sms }: { sms: SmsInbox }): ReactNode {
+const MONTH_COUNTS = [3, 6, DEFAULT_MONTH_COUNT, Infinity];
+
+function InboxSearch({ onSelect }: { onSelect: (source: SetupSource) => void }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { found, progress, findTexts, saveTexts, resetSearch } = usePastTexts(sms);
-  const textCount = found?.captures.length ?? 0;
-
-  async function saveAndOpenInbox(decisions: WalletDecision[]): Promise<void> {
-    await saveTexts(decisions);
-    showToast({ message: t('captureSetup.pastTexts.savedCount', { count: textCount }) });
-    // Saving continues when the user leaves the screen.
-    if (navigation.isFocused()) navigation.replace('ReviewInbox');
-  }
-
-  if (found && textCount > 0) {
-    return <ReviewStage {...found} progress={progress} onSave={saveAndOpenInbox} onCancel={resetSearch} />;
-  }
-  const hasEmptyResult = found !== undefined && progress === undefined;
+  const [monthCount, setMonthCount] = useState(DEFAULT_MONTH_COUNT);
+  const options = MONTH_COUNTS.map((count) => ({
+    value: count,
+    label: count === Infinity ? t('captureSetup.pastTexts.all') : t('common.dates.monthCount', { count }),
+  }));
   return (
-    <SearchStage progress={progress} hasEmptyResult={hasEmptyResult} onSearch={findTexts} onCancel={resetSearch} />
+    <>
+      <SegmentedControl
+        accessibilityLabel={t('captureSetup.pastTexts.range')}
+        options={options}
+        value={monthCount}
+        onChange={setMonthCount}
+      />
+      <FindTextsButton
+        onAllowed={() => onSelect({ kind: 'inbox', monthCount: monthCount === Infinity ? undefined : monthCount })}
+      />
+      <Text variant="caption" align="center">
+        {t('captureSetup.pastTexts.free')}
+      </Text>
+    </>
   );
 }
 
 export function PastTextsScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { sms } = useServices().bankCapture;
-  const { status } = useSmsCapture();
-  if (status === 'loading') return <PastTextsLayout />;
-  if (sms && status === 'on') return <PastTextsFlow sms={sms} />;
+  const [isPasting, setIsPasting] = useState(false);
+
+  function openSummary(source: SetupSource): void {
+    setIsPasting(false);
+    navigation.navigate('MoneySetup', { source });
+  }
+
   return (
-    <PastTextsLayout>
-      <PermissionDeniedState
-        icon={MessageSquareOff}
+    <Screen title={t('moneySetup.sources.title')} footer={sms && <InboxSearch onSelect={openSummary} />}>
+      <EmptyMessage
+        icon={ScanSearch}
         scene="message"
-        title={t('captureSetup.sms.deniedTitle')}
-        message={t('captureSetup.sms.denied')}
+        tint="blue"
+        title={t('captureSetup.pastTexts.heading')}
+        message={t('captureSetup.pastTexts.message')}
       />
-    </PastTextsLayout>
+      <RowGroup>
+        <ItemRow
+          icon={ClipboardPaste}
+          tint="blue"
+          title={t('moneySetup.sources.paste')}
+          subtitle={t('moneySetup.sources.pasteHint')}
+          hasChevron
+          onPress={() => setIsPasting(true)}
+        />
+        <ItemRow
+          icon={FileUp}
+          tint="teal"
+          title={t('moneySetup.sources.import')}
+          subtitle={t('moneySetup.sources.importHint')}
+          hasChevron
+          onPress={() => navigation.navigate('Import')}
+        />
+        <ItemRow
+          icon={History}
+          tint="purple"
+          title={t('moneySetup.sources.stored')}
+          subtitle={t('moneySetup.sources.storedHint')}
+          hasChevron
+          onPress={() => openSummary({ kind: 'stored' })}
+        />
+      </RowGroup>
+      {isPasting && (
+        <PasteForm
+          subtitle={t('moneySetup.sources.pasteSubtitle')}
+          onSubmit={(text) => openSummary({ kind: 'paste', text })}
+          onClose={() => setIsPasting(false)}
+        />
+      )}
+    </Screen>
   );
 }

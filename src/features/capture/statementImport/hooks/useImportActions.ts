@@ -1,5 +1,11 @@
 import { CommonActions, type NavigationAction, type NavigationState } from '@react-navigation/native';
-import { getLayoutKey, planPreviewedImport, planUndoImport, type PastImport } from '@safi/core/capture';
+import {
+  getLayoutKey,
+  isHistoryStatement,
+  planPreviewedImport,
+  planUndoImport,
+  type PastImport,
+} from '@safi/core/capture';
 
 import { requestConfirmation, showToast } from '@/components';
 import { waitForRender } from '@/components/waitForRender';
@@ -58,6 +64,7 @@ export function useImportActions(): ImportActions {
       .catch(createErrorReporter('saveStatementLayout'));
     closeFile();
     navigation.navigate('ReviewInbox');
+    if (isHistoryStatement(preview.newRows.length, preview.range)) return navigation.navigate('MoneySetup');
     showToast({
       message: t('statementImport.preview.sent', { count: preview.newRows.length }),
       onUndo: () => undoImport(preview.plan.importId),

@@ -1,5 +1,6 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
 import type { ReactNode } from 'react';
 
 import { ItemRow } from '@/components';
@@ -21,6 +22,14 @@ export function CaptureGroup(): ReactNode {
         subtitle={t('settings.capture.setupHint')}
         hasChevron
         onPress={() => navigation.navigate('CaptureSetup')}
+      />
+      <ItemRow
+        icon={ScanSearch}
+        tint="teal"
+        title={t('moneySetup.sources.title')}
+        subtitle={t('moneySetup.sources.hint')}
+        hasChevron
+        onPress={() => navigation.navigate('PastTexts')}
       />
       <AutoPostRow />
       <ItemRow

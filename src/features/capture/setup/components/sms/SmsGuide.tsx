@@ -38,7 +38,6 @@ function useSmsSteps(): Step[] {
           label={t('captureSetup.pastTexts.open')}
           variant={hasReadPastTexts ? 'outline' : 'primary'}
           size="small"
-          isDisabled={!isCapturing}
           onPress={() => navigation.navigate('PastTexts')}
         />
       ),

@@ -1,6 +1,7 @@
+import { PRIOR_SPENDING_ID } from '@safi/core/account';
 import type { Instant } from '@safi/core/calendar';
 import { splitIntoChunks } from '@safi/core/primitives';
-import type { AccountData, Capture, Draft, RecordChange } from '@safi/core/records';
+import { findInPartitions, type AccountData, type Capture, type Draft, type RecordChange } from '@safi/core/records';
 
 import type { Alert, AlertContext } from '../alerts/alert';
 import { createBatch, listChanges } from '../batch/batch';
@@ -34,12 +35,26 @@ function planPostRows(data: AccountData, rows: readonly Draft<Capture>[], now: I
   return listChanges(batch);
 }
 
+/** Removes the total that the user typed for their first month once the bank's own records cover that month. */
+function planRemovePriorSpending(data: AccountData): RecordChange[] {
+  const estimate = findInPartitions(data.transactions, PRIOR_SPENDING_ID);
+  if (!estimate) return [];
+  const dates = data.transactions.flatMap(({ records }) =>
+    records.flatMap(({ captureId, occurredAt, localDate }) =>
+      captureId && occurredAt < data.profile.createdAt ? localDate : [],
+    ),
+  );
+  const isCovered =
+    dates.some((date) => date <= estimate.localDate) && dates.some((date) => date >= estimate.localDate);
+  return isCovered ? [{ collection: 'transactions', record: { ...estimate, deleted: true } }] : [];
+}
+
 function splitByArrival(captures: readonly Draft<Capture>[]): Draft<Capture>[][] {
   return splitIntoChunks([...captures].sort(compareArrival), ALERTS_PER_COMMIT);
 }
 
 /** Returns the commits that post all of a history that looks right, whether or not auto-post is on. */
-export function listFilingSteps({ newTexts, waitingCaptures, bankPatterns }: History): CommitStep[] {
+export function listIngestSteps({ newTexts, waitingCaptures, bankPatterns }: History): CommitStep[] {
   const options = { deviceSource: 'history', bankPatterns } as const;
   const rows = waitingCaptures.filter(({ channel, isAutoPostBlocked }) => channel === 'import' && !isAutoPostBlocked);
   return [
@@ -54,5 +69,6 @@ export function listFilingSteps({ newTexts, waitingCaptures, bankPatterns }: His
         (data, now) =>
           planPostRows(data, chunk, now),
     ),
+    planRemovePriorSpending,
   ];
 }

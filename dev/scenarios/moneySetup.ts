@@ -1,0 +1,67 @@
+import { HOUR_MS } from '@safi/core/calendar';
+import type { Alert } from '@safi/core/capture';
+
+import type { AppDriver } from '../automation/appDriver';
+import { openStartStep } from '../automation/onboardingSteps';
+import type { Scenario } from '../automation/scenario';
+import { fillSmsInbox, findInBankTexts } from '../automation/setupSteps';
+import { buildBankHistory } from '../fixtures/bankHistory';
+
+const NEW_ANDROID = { account: 'new', platform: 'android' } as const;
+
+async function searchInbox(driver: AppDriver, alerts: readonly Alert[] = []): Promise<void> {
+  await openStartStep(driver);
+  await fillSmsInbox(driver, alerts);
+  await findInBankTexts(driver);
+}
+
+function buildSummaryScenario(name: string, runSteps?: (driver: AppDriver) => Promise<void>): Scenario {
+  return {
+    ...NEW_ANDROID,
+    name,
+    runSteps: async (driver, { now }) => {
+      await searchInbox(driver, buildBankHistory(now).alerts);
+      await driver.waitForText(driver.t('moneySetup.title'));
+      await runSteps?.(driver);
+    },
+  };
+}
+
+function listUnclearTexts(now: number): Alert[] {
+  return [
+    { sender: 'CIB', text: 'Card 6120 was charged EGP 340.00 at UBER. Balance EGP 18,420.50' },
+    { sender: 'BanK-AlAhly', text: 'EGP 900.00 was transferred from your account 7788 to HANY SAMIR' },
+  ].map((message) => ({ ...message, channel: 'sms', receivedAt: now - HOUR_MS }));
+}
+
+export const scenarios: Scenario[] = [
+  buildSummaryScenario('summary'),
+  { ...buildSummaryScenario('expanded', ({ pressText }) => pressText(/3 more|دفعات أخرى/)), height: 1150 },
+  buildSummaryScenario('limit', ({ pressText, t }) => pressText(t('moneySetup.accounts.questions.creditLimit'))),
+  buildSummaryScenario('circle', async ({ pressText, t }) => {
+    await pressText(/Office Gameya.*1,500/);
+    await pressText(t('moneySetup.plans.circle.offer'));
+  }),
+  buildSummaryScenario('target', ({ pressText, t }) => pressText(new RegExp(t('moneySetup.target.title')))),
+  buildSummaryScenario('texts', ({ pressText, t }) => pressText(t('moneySetup.seeTexts'))),
+  buildSummaryScenario('other-senders', ({ pressText }) => pressText(/other senders|مرسلين آخرين/)),
+  buildSummaryScenario('home', async ({ page, pressText, t }) => {
+    await pressText(t('moneySetup.confirm'));
+    await page.getByTestId('safeToSpend').waitFor();
+  }),
+  { ...NEW_ANDROID, name: 'questions', runSteps: (driver, { now }) => searchInbox(driver, listUnclearTexts(now)) },
+  { ...NEW_ANDROID, name: 'none', runSteps: (driver) => searchInbox(driver) },
+  {
+    ...NEW_ANDROID,
+    name: 'reading',
+    prepareFakes: () => {
+      const { sms } = window.safi.services.bankCapture;
+      const firstPage = { entries: [], lastId: 200, scannedCount: 200, remainingCount: 300 };
+      if (sms) sms.readPage = (_since, afterId) => new Promise((resolve) => afterId === 0 && resolve(firstPage));
+    },
+    runSteps: (driver) => searchInbox(driver),
+  },
+  { name: 'progress', route: 'SetupProgress' },
+  { name: 'sources', route: 'PastTexts', platform: 'android' },
+  { name: 'stored', route: 'MoneySetup', runSteps: ({ t, waitForText }) => waitForText(t('moneySetup.title')) },
+];

@@ -1,0 +1,25 @@
+import { addMonths, type DateRange, type Instant } from '@safi/core/calendar';
+import type { Capture, Draft } from '@safi/core/records';
+
+import type { Alert, AlertContext } from '../alerts/alert';
+import { createCapture } from '../intake/createCapture';
+import { splitPastedText } from '../intake/splitPastedText';
+
+const MIN_HISTORY_TEXT_COUNT = 8;
+
+/** Returns the alerts that are about money, as captures that are not stored. */
+export function listPastCaptures(alerts: readonly Alert[], context: AlertContext): Draft<Capture>[] {
+  return alerts
+    .map((alert) => createCapture(alert, context))
+    .flatMap((result) => (result.isKept ? [result.capture] : []));
+}
+
+/** True for a paste that is worth a summary, as opposed to the last few payments. */
+export function isHistoryPaste(text: string, now: Instant, context: AlertContext): boolean {
+  return listPastCaptures(splitPastedText(text, now, context), context).length >= MIN_HISTORY_TEXT_COUNT;
+}
+
+/** True for a statement that is long enough to show a monthly payment three times. */
+export function isHistoryStatement(rowCount: number, range: DateRange | undefined): boolean {
+  return rowCount >= MIN_HISTORY_TEXT_COUNT && range !== undefined && addMonths(range.startDate, 2) <= range.endDate;
+}

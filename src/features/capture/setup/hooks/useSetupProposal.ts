@@ -1,0 +1,85 @@
+import { buildAlertContext, listPastCaptures, splitPastedText } from '@safi/core/capture';
+import { proposeSetup, type SetupProposal } from '@safi/core/home';
+import { runTask } from '@safi/core/primitives';
+import type { AccountData, Capture, Draft } from '@safi/core/records';
+import { subMonths } from 'date-fns/subMonths';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { createProgressListener } from '@/components/createProgressListener';
+import { reportError } from '@/diagnostics';
+import { useServices } from '@/services/services';
+import { useCountryBankPatterns } from '../../ingestion/hooks/useBankPatterns';
+import { useCaptureSettings } from '../../ingestion/hooks/useCaptureSettings';
+import { findPastTexts, type PastTextsProgress } from '../../ingestion/pastTexts';
+
+export const DEFAULT_MONTH_COUNT = 12;
+
+/** An `inbox` with no `monthCount` is read whole. `stored` adds nothing to what the account holds. */
+export type SetupSource = { kind: 'inbox'; monthCount?: number } | { kind: 'paste'; text: string } | { kind: 'stored' };
+
+type ProposalState =
+  | ({ status: 'texts' | 'patterns' } & PastTextsProgress)
+  | { status: 'failed' }
+  | { status: 'ready'; proposal: SetupProposal };
+
+interface SetupProposalResult {
+  state: ProposalState;
+  /** Reads the source again, with `sender` counted as a bank. */
+  confirmSender: (sender: string) => void;
+  retryReading: () => void;
+}
+
+/** Reads `source` on mount and proposes a set-up for `data`. Stores no record. */
+export function useSetupProposal(data: AccountData, source: SetupSource): SetupProposalResult {
+  const { bankCapture, clock } = useServices();
+  const bankPatterns = useCountryBankPatterns(data.profile.country);
+  const settings = useCaptureSettings(data);
+  const hasSettings = settings !== undefined;
+  const [request, setRequest] = useState<{ confirmedSenders: string[] }>({ confirmedSenders: [] });
+  const [state, setState] = useState<ProposalState>({ status: 'texts', ratio: 0, textCount: 0 });
+
+  async function readCaptures(signal: AbortSignal): Promise<Draft<Capture>[]> {
+    const alertContext = buildAlertContext(data, bankPatterns);
+    if (source.kind === 'paste')
+      return listPastCaptures(splitPastedText(source.text, clock.getNow(), alertContext), alertContext);
+    if (source.kind === 'stored' || !bankCapture.sms || !settings) return [];
+    // Native code filters the inbox by the saved settings, which a new account does not have yet.
+    await bankCapture.saveSettings(settings);
+    const since = source.monthCount === undefined ? 0 : subMonths(clock.getNow(), source.monthCount).getTime();
+    const onProgress = (progress: PastTextsProgress): void => setState({ status: 'texts', ...progress });
+    return findPastTexts(bankCapture.sms, { since, alertContext, signal, onProgress });
+  }
+
+  const loadProposal = useEffectEvent(async (confirmedSenders: string[], signal: AbortSignal) => {
+    try {
+      const captures = await readCaptures(signal);
+      const proposal = await runTask(
+        proposeSetup(data, { captures, bankPatterns, confirmedSenders }, clock.getNow()),
+        createProgressListener(signal, (ratio) => setState({ status: 'patterns', ratio, textCount: captures.length })),
+      );
+      setState({ status: 'ready', proposal });
+    } catch (error) {
+      if (signal.aborted) return;
+      reportError('proposeSetup', error);
+      setState({ status: 'failed' });
+    }
+  });
+
+  useEffect(() => {
+    if (!hasSettings) return undefined;
+    const controller = new AbortController();
+    void loadProposal(request.confirmedSenders, controller.signal);
+    return () => controller.abort();
+  }, [hasSettings, request]);
+
+  function restartReading(confirmedSenders: string[]): void {
+    setState({ status: 'texts', ratio: 0, textCount: 0 });
+    setRequest({ confirmedSenders });
+  }
+
+  return {
+    state,
+    confirmSender: (sender) => restartReading([...request.confirmedSenders, sender]),
+    retryReading: () => restartReading(request.confirmedSenders),
+  };
+}

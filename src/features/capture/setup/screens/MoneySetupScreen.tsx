@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+
+import { useTranslation } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
+import { usePersonalAccountData } from '@/storage';
+import { SetupFlow } from '../components/pastTexts/SetupFlow';
+
+export function MoneySetupScreen({ route, navigation }: ScreenProps<'MoneySetup'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SetupFlow
+      data={usePersonalAccountData()}
+      source={route.params?.source ?? { kind: 'stored' }}
+      emptyAction={{ label: t('common.actions.back'), onPress: () => navigation.goBack() }}
+      onCancel={() => navigation.goBack()}
+      onJobStart={() => navigation.replace('SetupProgress')}
+    />
+  );
+}

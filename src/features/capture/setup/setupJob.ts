@@ -1,0 +1,47 @@
+import type { CommitStep } from '@safi/core/capture';
+
+import { waitForRender } from '@/components/waitForRender';
+import { reportError } from '@/diagnostics';
+import { createAccountStore } from '@/session';
+import type { IngestContext } from '../ingestion/ingestAlerts';
+
+interface SetupJob {
+  status: 'idle' | 'running' | 'failed' | 'done';
+  steps: readonly CommitStep[];
+  completedCount: number;
+  textCount: number;
+  /** The account is new and catches no texts yet. */
+  leadsToCaptureSetup: boolean;
+}
+
+/** The job outlives its screen: the first commit of a new account replaces onboarding with the app. */
+export const useSetupJob = createAccountStore<SetupJob>(() => ({
+  status: 'idle',
+  steps: [],
+  completedCount: 0,
+  textCount: 0,
+  leadsToCaptureSetup: false,
+}));
+
+/** Returns the route on which the app opens after onboarding. */
+export function getFirstRouteName(): 'SetupProgress' | 'CaptureSetup' {
+  return useSetupJob.getState().status === 'idle' ? 'CaptureSetup' : 'SetupProgress';
+}
+
+/** Commits the remaining steps. A failure sets the status, and a second call continues from there. */
+export async function runSetupJob({ store, clock }: IngestContext): Promise<void> {
+  const { steps, completedCount } = useSetupJob.getState();
+  useSetupJob.setState({ status: 'running' });
+  try {
+    for (const [index, planStep] of steps.slice(completedCount).entries()) {
+      await waitForRender();
+      await store.commitPersonalChanges((data) => planStep(data, clock.getNow()));
+      if (store.isClosed()) return;
+      useSetupJob.setState({ completedCount: completedCount + index + 1 });
+    }
+    useSetupJob.setState({ status: 'done', steps: [] });
+  } catch (error) {
+    reportError('runSetupJob', error);
+    if (!store.isClosed()) useSetupJob.setState({ status: 'failed' });
+  }
+}

@@ -1,0 +1,59 @@
+import { listSpendingCaptures, type SetupProposal, type SetupSummary } from '@safi/core/home';
+import { formatDecimal } from '@safi/core/money';
+import { useMemo, type ReactNode } from 'react';
+import { z } from 'zod';
+
+import { AmountField, BarChart, Card, createAmountSchema, useZodForm } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+import { FormSheet } from '@/shared';
+import { TextsLink } from './TextsSheet';
+
+interface TargetSheetProps {
+  proposal: SetupProposal;
+  summary: SetupSummary;
+  subtitle: string;
+  /** 0 sets no target. */
+  onSave: (targetMinor: number) => void;
+  onClose: () => void;
+}
+
+export function TargetSheet({ proposal, summary, subtitle, onSave, onClose }: TargetSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateRange, formatDetails, formatAmount } = useFormatter();
+  const { currency } = proposal.data.ledger;
+  const { spending, targetMinor } = summary;
+  const title = t('moneySetup.target.title');
+  const captures = useMemo(() => listSpendingCaptures(proposal, summary), [proposal, summary]);
+  const { control, formState, handleSubmit } = useZodForm(z.object({ target: createAmountSchema(currency) }), {
+    target: targetMinor > 0 ? formatDecimal(targetMinor, currency) : '',
+  });
+  const groups = (spending?.history ?? []).map(({ period, spentMinor }) => ({
+    label: formatDateRange(period),
+    values: [spentMinor],
+    valueLabel: formatAmount(spentMinor, currency),
+  }));
+
+  return (
+    <FormSheet
+      title={title}
+      subtitle={subtitle}
+      hasUnsavedChanges={formState.isDirty}
+      secondaryAction={{ label: t('moneySetup.leaveOut'), onPress: () => onSave(0) }}
+      onSave={handleSubmit(({ target }) => onSave(target))}
+      onClose={onClose}
+    >
+      {groups.length > 0 && (
+        <Card>
+          <BarChart
+            groups={groups}
+            series={[{ name: title, tint: 'blue' }]}
+            height={96}
+            accessibilityLabel={formatDetails(...groups.map(({ label, valueLabel }) => `${label} ${valueLabel}`))}
+          />
+        </Card>
+      )}
+      <AmountField control={control} name="target" currency={currency} label={title} />
+      <TextsLink title={title} captures={captures} />
+    </FormSheet>
+  );
+}
