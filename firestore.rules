@@ -536,7 +536,7 @@ service cloud.firestore {
     }
 
     function isValidTransactions(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor feeMinor fxRate fxCurrency counterpartWalletId counterpartAmountMinor isOwnTransfer merchant note reference isRefund refundOfId isExcludedFromBudget isDoubleChargeDismissed splits captureId matchedCaptureIds link isMatchRejected ruleEditedAt installmentPlanId tripId receiptPath deferredProFields receiptSourceId warrantyUntil syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor feeMinor fxRate fxCurrency counterpartWalletId counterpartAmountMinor isOwnTransfer merchant note reference isRefund refundOfId isExcludedFromBudget isDoubleChargeDismissed splits captureId matchedCaptureIds link joinedToId isMatchRejected ruleEditedAt installmentPlanId tripId receiptPath deferredProFields receiptSourceId warrantyUntil syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -572,6 +572,7 @@ service cloud.firestore {
         && ("captureId" in value ? value.captureId.matches("^[^/]{1,200}$") : true)
         && ("matchedCaptureIds" in value ? isValidTransactionsMatchedCaptureIds(value.matchedCaptureIds) : true)
         && ("link" in value ? isValidTransactionsLink(value.link) : true)
+        && ("joinedToId" in value ? value.joinedToId.matches("^[^/]{1,200}$") : true)
         && value.get("isMatchRejected", false) is bool
         && ("ruleEditedAt" in value ? value.ruleEditedAt is int && value.ruleEditedAt >= 0 && value.ruleEditedAt <= 253370764800000 : true)
         && ("installmentPlanId" in value ? value.installmentPlanId.matches("^[^/]{1,200}$") : true)

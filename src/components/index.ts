@@ -53,7 +53,7 @@ export { useHardwareBack } from './layout/useHardwareBack';
 export { useIsOnline } from './layout/useIsOnline';
 export { useIsStacked } from './layout/useIsStacked';
 export { ActionMenu, type MenuAction } from './overlays/ActionMenu';
-export { requestConfirmation } from './overlays/confirmationStore';
+export { requestAnswer, requestConfirmation } from './overlays/confirmationStore';
 export { OverlayProvider } from './overlays/OverlayProvider';
 export { Sheet, type SheetAction } from './overlays/Sheet';
 export { showToast } from './overlays/toastStore';

@@ -34,6 +34,7 @@ const PARAMS_BY_ROUTE: Record<string, object> = {
     walletId: data.wallets[0]!.id,
   },
   InstallmentDetail: { planId: data.installmentPlans[0]!.id },
+  LinkTransaction: { transactionId },
   Merchants: { period: 'quarter' },
   ProductPrices: { barcode: SAMPLE_BARCODES.milk },
   RateHistory: { asset: 'USD', currency: 'EGP' },

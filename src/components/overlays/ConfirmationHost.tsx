@@ -14,7 +14,7 @@ export function ConfirmationHost(): ReactNode {
   if (!pending) return null;
 
   return (
-    <LayerPortal placement="center" onRequestClose={() => settleConfirmation(false)}>
+    <LayerPortal placement="center" onRequestClose={() => settleConfirmation(undefined)}>
       <View
         role="alertdialog"
         accessibilityLabel={pending.title}

@@ -12,6 +12,7 @@ export { createSplitSchema, getSplitParts, toSplitFormValues, type SplitFormValu
 export { useBalanceHint } from './hooks/useBalanceHint';
 export { useCategoryKindOptions } from './hooks/useCategoryKindOptions';
 export { useEditTransaction } from './hooks/useEditTransaction';
+export { useEntryQuestions } from './hooks/useEntryQuestions';
 export { useFormatLearnedMessage } from './hooks/useFormatLearnedMessage';
 export { useFormatSavedMessage } from './hooks/useFormatSavedMessage';
 export { useOfferCorrection } from './hooks/useOfferCorrection';

@@ -1,5 +1,6 @@
 import type { transactions as english } from '../en/transactions';
 import type { ArabicMessages } from '../messageTypes';
+import { linking } from './linking';
 
 export const transactions: ArabicMessages<typeof english> = {
   title: 'المعاملات',
@@ -124,6 +125,7 @@ export const transactions: ArabicMessages<typeof english> = {
     many: 'حُذفت {{count}} معاملة',
     other: 'حُذفت {{count}} معاملة',
   },
+  linking,
   learning: {
     remembered: '{{message}}. سيتذكر صافي ذلك مع {{subject}}.',
     rememberedAll: '{{message}}. وسيسري ذلك على الرسائل الجديدة.',
@@ -247,8 +249,7 @@ export const transactions: ArabicMessages<typeof english> = {
     whole: 'استُرد بالكامل',
     remaining: 'لم يُسترد {{amount}}',
     unlink: 'فك الربط',
-    unlinkTitle: 'ليس استردادًا لهذه العملية؟',
-    unlinkMessage: 'تبقى المعاملتان في قائمتك. وإن لم يذكر البنك أنه استرداد فسيُحسب دخلًا.',
+    unlinked: 'لم يعد مرتبطًا بعملية الشراء',
   },
   split: {
     title: 'التقسيم',

@@ -1,3 +1,5 @@
+import { linking } from './linking';
+
 export const transactions = {
   title: 'Transactions',
   kinds: { expense: 'Expense', income: 'Income', refund: 'Refund', transfer: 'Transfer' },
@@ -79,6 +81,7 @@ export const transactions = {
     recategorized: { one: 'Moved 1 to {{category}}', other: 'Moved {{count}} to {{category}}' },
   },
   deleted: { one: 'Transaction deleted', other: '{{count}} transactions deleted' },
+  linking,
   learning: {
     remembered: '{{message}}. Safi will remember this for {{subject}}.',
     rememberedAll: '{{message}}. New texts will follow.',
@@ -188,8 +191,7 @@ export const transactions = {
     whole: 'Fully refunded',
     remaining: '{{amount}} not refunded',
     unlink: 'Unlink',
-    unlinkTitle: 'Not a refund of this purchase?',
-    unlinkMessage: 'Both stay in your list. If your bank didn’t call it a refund, it will count as income.',
+    unlinked: 'No longer linked to that purchase',
   },
   split: {
     title: 'Split',

@@ -28,15 +28,23 @@ export {
 } from './learning/planLearnCorrection';
 export { planTeachFormat } from './learning/planTeachFormat';
 export { previewFormat, type FormatSample } from './learning/senderFormats';
+export { planJoinTransactions, planSeparateEntry } from './linking/planJoinTransactions';
+export { planLinkDebt } from './linking/planLinkDebt';
 export { findCapturedDuplicate } from './matching/findCapturedDuplicate';
 export { createsTransaction, type CaptureMatch } from './matching/match';
 export { mergeIdentifiers } from './newWallets/buildWallet';
 export { planAddWalletForCapture, planLinkWalletToCapture } from './newWallets/planCaptureWallet';
 export { planMergeOccurrences } from './occurrences/planMergeOccurrences';
-export { planAnswerOccurrence, planRejectPayment, suggestOccurrence } from './occurrences/planPaymentAnswers';
-export { planTypedEntries } from './occurrences/planTypedEntries';
+export {
+  planAnswerOccurrence,
+  planRejectPayment,
+  suggestOccurrence,
+  type OccurrenceAnswer,
+} from './occurrences/planPaymentAnswers';
+export { matchEntries, planTypedEntries, type EntryAnswers, type EntryQuestion } from './occurrences/planTypedEntries';
 export type { CaptureEdits } from './posting/captureEdits';
 export { CaptureError } from './posting/captureError';
+export { linkRefund } from './posting/combineTransactions';
 export { FREE_CAPTURE_LIMIT, getQuotaUsage, type QuotaUsage } from './quota';
 export {
   createCaptureLookup,

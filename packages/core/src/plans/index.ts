@@ -79,6 +79,7 @@ export { listNextDueDates, resolveAnchorDay } from './schedule/dueDates';
 export { canSettleOccurrence, getAmountDeviation, getPaidAmount, listLinkCandidates } from './schedule/linkCandidates';
 export {
   getLinkKey,
+  getOccurrenceId,
   getOccurrenceLink,
   MAX_TOLERANCE_DAY_COUNT,
   type Occurrence,

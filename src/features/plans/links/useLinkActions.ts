@@ -1,3 +1,4 @@
+import { planLinkDebt } from '@safi/core/capture';
 import { isOwnMovement } from '@safi/core/ledger';
 import {
   canLinkToPlan,
@@ -13,6 +14,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { resolveCategoryIcon, type MenuAction } from '@/components';
 import { useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useServices } from '@/services/services';
 import { useToday } from '@/session';
 import { PLAN_ICONS, useFormatDueMonth, useUndoableCommit } from '@/shared';
 import { useAccountData } from '@/storage';
@@ -22,6 +24,7 @@ export function useLinkActions(transaction: Transaction): MenuAction[] {
   const { t } = useTranslation();
   const formatDueMonth = useFormatDueMonth();
   const navigation = useAppNavigation();
+  const { clock } = useServices();
   const data = useAccountData();
   const today = useToday();
   const commitWithUndo = useUndoableCommit();
@@ -29,7 +32,10 @@ export function useLinkActions(transaction: Transaction): MenuAction[] {
 
   function linkTransaction(name: string, link: TransactionLink): Promise<void> {
     return commitWithUndo(
-      (latestData) => planLinkTransaction(latestData, transactionId, link),
+      (latestData) =>
+        link.kind === 'debt'
+          ? planLinkDebt(latestData, transactionId, link.id, clock.getNow())
+          : planLinkTransaction(latestData, transactionId, link),
       t('recurring.link.linked', { name }),
     );
   }

@@ -24,6 +24,7 @@ import { RefundsSection } from '../components/RefundsSection';
 import { SourceSection } from '../components/SourceSection';
 import { SplitSection } from '../components/SplitSection';
 import { SummarySection } from '../components/SummarySection';
+import { LinkSection } from '../linking/LinkSection';
 
 /** Each section takes the transaction and returns null when it has nothing to show for it. */
 export function TransactionDetailScreen({ route, navigation }: ScreenProps<'TransactionDetail'>): ReactNode {
@@ -62,6 +63,7 @@ export function TransactionDetailScreen({ route, navigation }: ScreenProps<'Tran
       <PurchaseSection transaction={transaction} />
       <RefundsSection transaction={transaction} />
       <CaptureSourceCard transaction={transaction} />
+      <LinkSection transaction={transaction} />
       <OptionsSection transaction={transaction} />
       <ReceiptSection transaction={transaction} />
       <TripSection transaction={transaction} />

@@ -84,6 +84,8 @@ export const transactionSchema = ledgerRecordSchema.extend({
   captureId: idSchema.optional(),
   matchedCaptureIds: z.array(idSchema).max(10).optional(),
   link: transactionLinkSchema.optional(),
+  /** Set on a deleted entry that the user linked to this transaction, which counts for both. */
+  joinedToId: idSchema.optional(),
   /** The user unlinked it from an occurrence, so it is not matched with one again. */
   isMatchRejected: z.boolean().optional(),
   /** The `editedAt` of the rule version that posted it. */

@@ -1,3 +1,4 @@
+import { planSeparateEntry } from '@safi/core/capture';
 import { findWallet } from '@safi/core/ledger';
 import {
   findDeletedInPartitions,
@@ -37,5 +38,9 @@ export function planRestoreTransactions(data: AccountData, transactionIds: reado
     .flatMap((id) => findDeletedInPartitions(data.transactions, id) ?? [])
     .filter((transaction) => canChangeTransaction(data, transaction) && ownsCapture(data, transaction))
     .filter((transaction) => hasValidWallets(data, transaction))
-    .map((transaction) => ({ collection: 'transactions', record: { ...transaction, deleted: false } }));
+    .flatMap((transaction): RecordChange[] =>
+      transaction.joinedToId === undefined
+        ? [{ collection: 'transactions', record: { ...transaction, deleted: false } }]
+        : planSeparateEntry(data, transaction.id),
+    );
 }

@@ -1,4 +1,4 @@
-import { planAnswerOccurrence, planRejectPayment, suggestOccurrence } from '@safi/core/capture';
+import { planAnswerOccurrence, planRejectPayment, suggestOccurrence, type OccurrenceAnswer } from '@safi/core/capture';
 import { isLedgerOwner } from '@safi/core/ledger';
 import { findInstallmentProgress, findRule, isBuiltFromOccurrence } from '@safi/core/plans';
 import type { Transaction } from '@safi/core/records';
@@ -23,6 +23,11 @@ function LinkSuggestion({ transaction }: { transaction: Transaction }): ReactNod
   const occurrence = suggestOccurrence(useAccountData(), transaction);
   if (!occurrence) return null;
   const { name, dueDate } = occurrence;
+  const saveAnswer = (verdict: OccurrenceAnswer['verdict'], message: string): Promise<unknown> =>
+    commitWithUndo(
+      (data) => planAnswerOccurrence(data, { transactionId: transaction.id, occurrence, verdict }, clock.getNow()),
+      message,
+    );
   return (
     <Notice
       tint="amber"
@@ -31,17 +36,9 @@ function LinkSuggestion({ transaction }: { transaction: Transaction }): ReactNod
       message={t('recurring.link.suggestionMessage', { date: formatDate(dueDate) })}
       action={{
         label: t('recurring.link.confirm'),
-        onPress: () =>
-          commitWithUndo(
-            (data) =>
-              planAnswerOccurrence(
-                data,
-                { transactionId: transaction.id, occurrence, verdict: 'same' },
-                clock.getNow(),
-              ),
-            t('recurring.link.linked', { name }),
-          ),
+        onPress: () => saveAnswer('same', t('recurring.link.linked', { name })),
       }}
+      onDismiss={() => saveAnswer('separate', t('transactions.linking.keptSeparate', { name }))}
     />
   );
 }

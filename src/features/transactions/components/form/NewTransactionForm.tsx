@@ -14,6 +14,7 @@ import { useServices } from '@/services/services';
 import { useNow } from '@/session';
 import { useAccountData, useRecordStore } from '@/storage';
 import { getBlankFormValues, getRefundFormValues, type FormDefaults } from '../../form/formValues';
+import { useEntryQuestions } from '../../hooks/useEntryQuestions';
 import { useFormatSavedMessage } from '../../hooks/useFormatSavedMessage';
 import { TransactionFormLayout } from './TransactionFormLayout';
 
@@ -26,6 +27,7 @@ export function NewTransactionForm({ refundOfId, ...defaults }: NewTransactionFo
   const { formatInstant, formatMoney } = useFormatter();
   const { clock, idGenerator } = useServices();
   const { commitChanges } = useRecordStore();
+  const askEntryQuestions = useEntryQuestions();
   const formatSavedMessage = useFormatSavedMessage();
   const data = useAccountData();
   const now = useNow();
@@ -49,9 +51,11 @@ export function NewTransactionForm({ refundOfId, ...defaults }: NewTransactionFo
   async function saveEntry(entry: TransactionEntry, closeForm: () => void): Promise<void> {
     const newTransaction = { id, entry, refundOfId };
     if (!(await confirmNotDuplicate(newTransaction))) return;
-    const { changes } = await commitChanges((latestData) =>
-      planCreateTransaction(latestData, newTransaction, clock.getNow()),
+    const planChanges = await askEntryQuestions((latestData, savedAt) =>
+      planCreateTransaction(latestData, newTransaction, savedAt),
     );
+    if (!planChanges) return;
+    const { changes } = await commitChanges(planChanges);
     closeForm();
     const message = t('transactions.form.added', { amount: formatMoney(entry.amountMinor, entry.currency) });
     showToast({ message: formatSavedMessage(message, changes) });

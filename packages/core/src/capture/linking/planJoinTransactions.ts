@@ -1,0 +1,91 @@
+import type { Instant } from '@safi/core/calendar';
+import { isOwnMovement, rescaleSplits } from '@safi/core/ledger';
+import {
+  findDeletedInPartitions,
+  findInPartitions,
+  type AccountData,
+  type Draft,
+  type RecordChange,
+  type Transaction,
+} from '@safi/core/records';
+
+import { createBatch, listChanges } from '../batch/batch';
+import { hasKnownCategory } from '../matching/match';
+import { joinSides, rebuildTransaction } from '../posting/combineTransactions';
+import { joinTransactions } from '../posting/joinTransactions';
+
+function isStatedByBank({ captureId, matchedCaptureIds }: Transaction): boolean {
+  return captureId !== undefined || matchedCaptureIds !== undefined;
+}
+
+/** An own movement has both wallets, and a bank's record has the true amount. Otherwise `first` is kept. */
+function orderSamePayment(first: Transaction, second: Transaction): [kept: Transaction, removed: Transaction] {
+  const getRank = (transaction: Transaction): number =>
+    2 * Number(isOwnMovement(transaction)) + Number(isStatedByBank(transaction));
+  return getRank(second) > getRank(first) ? [second, first] : [first, second];
+}
+
+/** A bank's side joins a typed one, because its capture stores what separating them must restore. */
+function orderTransferSides(first: Transaction, second: Transaction): [kept: Transaction, removed: Transaction] {
+  const [debit, credit] = first.direction === 'debit' ? [first, second] : [second, first];
+  return isStatedByBank(debit) && !isStatedByBank(credit) ? [credit, debit] : [debit, credit];
+}
+
+/** Returns `kept` with what the user said about `removed`. */
+function mergeLabels(kept: Transaction, removed: Transaction): Draft<Transaction> {
+  const takesCategory =
+    hasKnownCategory(removed) && !kept.splits && (!hasKnownCategory(kept) || !isStatedByBank(removed));
+  return {
+    ...kept,
+    ...(takesCategory && rescaleSplits(removed, kept.amountMinor)),
+    merchant: kept.merchant ?? removed.merchant,
+    link: kept.link ?? removed.link,
+    tripId: kept.tripId ?? removed.tripId,
+    isExcludedFromBudget: kept.isExcludedFromBudget ?? removed.isExcludedFromBudget,
+  };
+}
+
+/**
+ * Makes two transactions one: the same payment when their directions are equal, else a transfer between their wallets.
+ * `planSeparateCapture` reverses it for a bank's record, and `planSeparateEntry` for any other.
+ */
+export function planJoinTransactions(
+  data: AccountData,
+  first: Transaction,
+  second: Transaction,
+  now: Instant,
+): RecordChange[] {
+  const batch = createBatch(data, now);
+  const isSamePayment = first.direction === second.direction;
+  const [kept, removed] = isSamePayment ? orderSamePayment(first, second) : orderTransferSides(first, second);
+  if (isStatedByBank(removed)) {
+    joinTransactions(batch, isSamePayment ? mergeLabels(kept, removed) : kept, removed);
+  } else {
+    const joined = isSamePayment ? mergeLabels(kept, removed) : joinSides(data, kept, removed);
+    joinTransactions(batch, joined, { ...removed, joinedToId: kept.id });
+  }
+  return listChanges(batch);
+}
+
+function removeJoinedEntry(data: AccountData, kept: Transaction, entry: Transaction): Draft<Transaction> {
+  if (kept.direction === entry.direction)
+    return entry.link && entry.link.id === kept.link?.id ? { ...kept, link: undefined, isMatchRejected: true } : kept;
+  return rebuildTransaction(data, {
+    ...kept,
+    type: 'expense',
+    counterpartWalletId: undefined,
+    counterpartAmountMinor: undefined,
+  });
+}
+
+/** Makes the joined entry `entryId` a transaction of its own again. */
+export function planSeparateEntry(data: AccountData, entryId: string): RecordChange[] {
+  const entry = findDeletedInPartitions(data.transactions, entryId);
+  if (entry?.joinedToId === undefined) return [];
+  const kept = findInPartitions(data.transactions, entry.joinedToId);
+  const records = [
+    { ...entry, deleted: false, joinedToId: undefined },
+    ...(kept ? [removeJoinedEntry(data, kept, entry)] : []),
+  ];
+  return records.map((record) => ({ collection: 'transactions', record }));
+}

@@ -1,0 +1,88 @@
+import type { Instant } from '@safi/core/calendar';
+import { linkRefund, planJoinTransactions } from '@safi/core/capture';
+import { getMovementKind } from '@safi/core/ledger';
+import { canSettleOccurrence, getLinkKey } from '@safi/core/plans';
+import type { AccountData, RecordChange, Transaction } from '@safi/core/records';
+
+import { canChangeTransaction, getChangeableTransaction, getRefundSplits } from '../editing/planUpdateTransaction';
+import { getUnrefundedAmount } from '../refunds';
+
+export const RECORD_LINK_KINDS = ['samePayment', 'transfer', 'refund'] as const;
+export type RecordLinkKind = (typeof RECORD_LINK_KINDS)[number];
+
+export interface RecordLink {
+  kind: RecordLinkKind;
+  transactionId: string;
+  otherId: string;
+}
+
+interface LinkCondition {
+  acceptsSide: (transaction: Transaction) => boolean;
+  /** For opposite directions, `first` is the debit. */
+  acceptsPair: (data: AccountData, first: Transaction, second: Transaction) => boolean;
+}
+
+/** Amounts in different currencies are not compared. */
+function isWithinAmount(credit: Transaction, { currency }: Transaction, getMaxMinor: () => number): boolean {
+  return credit.currency !== currency || credit.amountMinor <= getMaxMinor();
+}
+
+const LINK_CONDITIONS: Record<RecordLinkKind, LinkCondition> = {
+  samePayment: {
+    acceptsSide: ({ type, installmentPlanId }) => type !== 'adjustment' && installmentPlanId === undefined,
+    acceptsPair: (_data, first, second) =>
+      !first.link || !second.link || getLinkKey(first.link) === getLinkKey(second.link),
+  },
+  transfer: {
+    acceptsSide: (transaction) => canSettleOccurrence(transaction) && transaction.counterpartWalletId === undefined,
+    acceptsPair: (_data, debit, credit) =>
+      debit.walletId !== credit.walletId && isWithinAmount(credit, debit, () => debit.amountMinor),
+  },
+  refund: {
+    acceptsSide: (transaction) =>
+      getMovementKind(transaction) !== 'neutral' &&
+      (transaction.direction === 'debit' || (!transaction.link && transaction.refundOfId === undefined)),
+    acceptsPair: (data, purchase, credit) =>
+      isWithinAmount(credit, purchase, () => getUnrefundedAmount(data, purchase)),
+  },
+};
+
+/** Returns the kinds of link that `transaction` can be one side of. */
+export function listRecordLinkKinds(transaction: Transaction): RecordLinkKind[] {
+  return RECORD_LINK_KINDS.filter((kind) => LINK_CONDITIONS[kind].acceptsSide(transaction));
+}
+
+export function canLinkRecords(
+  data: AccountData,
+  kind: RecordLinkKind,
+  first: Transaction,
+  second: Transaction,
+): boolean {
+  const { acceptsSide, acceptsPair } = LINK_CONDITIONS[kind];
+  const hasRequiredDirections = (first.direction === second.direction) === (kind === 'samePayment');
+  if (first.id === second.id || !hasRequiredDirections) return false;
+  if (![first, second].every((side) => canChangeTransaction(data, side) && acceptsSide(side))) return false;
+  return first.direction === 'debit' ? acceptsPair(data, first, second) : acceptsPair(data, second, first);
+}
+
+/** Links two transactions of any age, on the user's word. Throws when they cannot take a link of `kind`. */
+export function planLinkRecords(
+  data: AccountData,
+  { kind, transactionId, otherId }: RecordLink,
+  now: Instant,
+): RecordChange[] {
+  const first = getChangeableTransaction(data, transactionId);
+  const second = getChangeableTransaction(data, otherId);
+  if (!canLinkRecords(data, kind, first, second))
+    throw new RangeError(
+      `transactionId "${transactionId}" and otherId "${otherId}" cannot take a link of kind "${kind}"`,
+    );
+  if (kind !== 'refund') return planJoinTransactions(data, first, second, now);
+  const [purchase, refund] = first.direction === 'debit' ? [first, second] : [second, first];
+  return [
+    {
+      collection: 'transactions',
+      record: { ...linkRefund(data, refund, purchase), splits: getRefundSplits(refund, purchase) },
+    },
+  ];
+}
