@@ -26,7 +26,7 @@ export async function captureAlert(
   const decision = await getRecord(database, 'senderDecisions', decisionKey, userId);
   const profile = { id: userId, country: context.country };
   if (isIgnoredCapture({ profile, wallets: [], senderDecisions: decision ? [decision] : [] }, result.capture))
-    return 'ignored';
+    return 'senderIgnored';
 
   // The id uses the unclamped `receivedAt`, so that a retry from a phone with a fast clock is a redelivery.
   const record = {

@@ -12,6 +12,7 @@ const INTAKE_OUTCOMES = {
   informational: { status: 200, en: 'Safi noted a balance or a due date.', ar: 'سجّل صافي رصيدًا أو موعد سداد.' },
   redelivered: { status: 200, en: 'Safi already has this text.', ar: 'هذه الرسالة موجودة في صافي بالفعل.' },
   ignored: { status: 200, en: 'Not a transaction. Nothing was saved.', ar: 'ليست معاملة مالية. لم يُحفظ شيء.' },
+  senderIgnored: { status: 200, en: 'Not from a bank. Nothing was saved.', ar: 'ليست من بنك. لم يُحفظ شيء.' },
   tested: { status: 200, en: 'Your test reached Safi.', ar: 'وصلت رسالتك التجريبية إلى صافي.' },
   invalidBody: {
     status: 400,

@@ -1,8 +1,9 @@
 import { INTAKE_TEST_TEXT, type IntakeLocale } from '@safi/core/api';
 import { HOUR_MS } from '@safi/core/calendar';
+import { planSenderDecision } from '@safi/core/capture';
 import type { NewAccount } from '@safi/core/ledger';
 import { captureSchema, type StoredRecord } from '@safi/core/records';
-import { buildTestData, TEST_NOW, TEST_USER_ID } from '@safi/core/testing';
+import { buildTestData, createTestAccount, TEST_NOW, TEST_USER_ID } from '@safi/core/testing';
 
 import { createFakeBackend } from '~/dev/fakes/fakeBackend';
 import { getRecord } from '../shared/serverRecords';
@@ -205,4 +206,29 @@ test('an invalid bank pattern does not stop the intake', async () => {
   await intake.postBody(PURCHASE);
 
   expect(await intake.listCaptures()).toHaveLength(1);
+});
+
+describe('a sender that is no bank', () => {
+  async function createIntakeWithMute(sender: string) {
+    const account = createTestAccount();
+    account.commitChanges(planSenderDecision(account.getData(), sender, 'muted'), TEST_NOW);
+    return createIntake(account.getRecords());
+  }
+
+  test.each([
+    ['DELTA-CARE', 0],
+    ['FitHub', 1],
+  ])('with DeltaCare muted, a text from %s leaves %i captures', async (sender, expectedCount) => {
+    const { postBody, listCaptures } = await createIntakeWithMute('DeltaCare');
+
+    await postBody({ ...PURCHASE, sender });
+
+    expect(await listCaptures()).toHaveLength(expectedCount);
+  });
+
+  test("an operator's airtime text is not stored", async () => {
+    await intake.postBody({ sender: 'Etisalat', text: 'EGP 3.00 has been deducted. Your balance is EGP 11.20' });
+
+    expect(await intake.listCaptures()).toEqual([]);
+  });
 });

@@ -14,6 +14,7 @@ export const questions: ArabicMessages<typeof english> = {
   },
   direction: { prompt: 'هل خرج هذا المبلغ أم دخل؟', debit: 'مبلغ خارج', credit: 'مبلغ وارد' },
   reading: { prompt: 'هل قرأها صافي قراءة صحيحة؟', confirm: 'نعم، أضفها', reject: 'لا، سأصححها' },
+  moreAnswers: 'خيارات أخرى',
   like: {
     answerAll: {
       zero: 'لا رسائل أخرى مثلها',

@@ -15,6 +15,7 @@ export const questions = {
   },
   direction: { prompt: 'Did this money go out or come in?', debit: 'Money out', credit: 'Money in' },
   reading: { prompt: 'Did Safi read this right?', confirm: 'Yes, add it', reject: 'No, fix it' },
+  moreAnswers: 'More choices',
   like: {
     answerAll: { one: 'Same answer for 1 more', other: 'Same answer for {{count}} more' },
     covered: { one: '1 more text like this', other: '{{count}} more texts like this' },

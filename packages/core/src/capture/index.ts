@@ -114,4 +114,4 @@ export { planImportRows, planUndoImport } from './statementRows/planImportRows';
 export { isIgnoredCapture, isSenderInQuestion } from './trust/isTrustedCapture';
 export { countUploadedSenders, listUnlistedSenders, type UnlistedSender } from './trust/listUnlistedSenders';
 export { planConfirmSender, planEraseCapture, planMuteSender, planUnmuteSender } from './trust/planSenderAnswers';
-export { deriveSenderDecisionId } from './trust/senderDecisions';
+export { deriveSenderDecisionId, listConfirmedSenders, planSenderDecision } from './trust/senderDecisions';

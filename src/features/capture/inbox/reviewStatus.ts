@@ -5,10 +5,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 const REVIEW_STATUSES = {
-  overLimit: { icon: Lock, tint: 'amber', labelKey: 'inbox.status.overLimit' },
-  rateMissing: { icon: CircleAlert, tint: 'amber', labelKey: 'inbox.status.rateMissing' },
-  balanceConfirmed: { icon: ShieldCheck, tint: 'green', labelKey: 'inbox.status.balanceConfirmed' },
-  confident: { icon: Check, tint: 'green', labelKey: 'inbox.status.looksRight' },
+  overLimit: { icon: Lock, tint: 'amber', color: 'warning', labelKey: 'inbox.status.overLimit' },
+  rateMissing: { icon: CircleAlert, tint: 'amber', color: 'warning', labelKey: 'inbox.status.rateMissing' },
+  balanceConfirmed: { icon: ShieldCheck, tint: 'green', color: 'income', labelKey: 'inbox.status.balanceConfirmed' },
+  confident: { icon: Check, tint: 'green', color: 'secondary', labelKey: 'inbox.status.looksRight' },
 } as const;
 
 export function getReviewStatus(review: CaptureReview): (typeof REVIEW_STATUSES)[keyof typeof REVIEW_STATUSES] {

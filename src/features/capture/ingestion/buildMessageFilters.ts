@@ -1,6 +1,6 @@
-import { listFinancialKeywords, listOneTimeCodeKeywords } from '@safi/core/capture';
+import { listConfirmedSenders, listFinancialKeywords, listOneTimeCodeKeywords } from '@safi/core/capture';
 import { createLazyGetter } from '@safi/core/primitives';
-import type { Wallet } from '@safi/core/records';
+import type { SenderDecision, Wallet } from '@safi/core/records';
 import { getSenderKey, listInstitutions } from '@safi/core/reference';
 
 import type { CaptureSettings, MessageFilter } from '@/services/bankCapture';
@@ -11,6 +11,7 @@ interface FilterInput {
   platform: DevicePlatform;
   country: string;
   wallets: readonly Pick<Wallet, 'senderPatterns' | 'institutionId'>[];
+  senderDecisions?: readonly SenderDecision[];
   choices: Pick<CaptureChoices, 'smsEnabledAt' | 'packageNames'>;
 }
 
@@ -27,13 +28,13 @@ function buildFilter(senders: string[], senderPatterns: string[] = []): MessageF
   return { senders, senderPatterns, ...getKeywordLists() };
 }
 
-function listBankSenders({ country, wallets }: FilterInput): string[] {
+function listBankSenders({ country, wallets, senderDecisions = [] }: FilterInput): string[] {
   const walletInstitutionIds = new Set(wallets.map(({ institutionId }) => institutionId));
   const directorySenders = listInstitutions()
     .filter((institution) => institution.country === country || walletInstitutionIds.has(institution.id))
     .flatMap(({ senderIds, name, shortName }) => [...senderIds, name, shortName]);
-  const walletSenders = wallets.flatMap(({ senderPatterns }) => senderPatterns);
-  return [...new Set([...directorySenders, ...walletSenders].map(getSenderKey))].filter(Boolean);
+  const confirmedSenders = listConfirmedSenders(wallets, senderDecisions);
+  return [...new Set([...directorySenders, ...confirmedSenders].map(getSenderKey))].filter(Boolean);
 }
 
 export function buildMessageFilters(input: FilterInput): Pick<CaptureSettings, 'smsFilter' | 'notificationFilter'> {

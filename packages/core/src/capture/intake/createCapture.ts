@@ -9,6 +9,7 @@ import {
 
 import type { Alert, AlertContext, AlertResult, RejectionReason } from '../alerts/alert';
 import { parseAlert } from '../alerts/parseAlert';
+import { listConfirmedSenders } from '../trust/senderDecisions';
 
 export type CaptureRejection = Exclude<RejectionReason, 'unparseable'> | 'empty' | 'tooLong';
 export type CaptureResult = { isKept: true; capture: Draft<Capture> } | { isKept: false; reason: CaptureRejection };
@@ -18,7 +19,7 @@ export function buildAlertContext(data: AccountData, bankPatterns: AlertContext[
     country: data.profile.country,
     timeZone: data.ledger.timeZone,
     bankPatterns,
-    walletSenders: data.wallets.flatMap(({ senderPatterns }) => senderPatterns),
+    walletSenders: listConfirmedSenders(data.wallets, data.senderDecisions),
   };
 }
 

@@ -25,8 +25,8 @@ export interface WaitingSummary {
 
 type CaptureData = Pick<AccountData, 'captures'>;
 
-function listSpending({ parsed }: Capture): Money[] {
-  if (parsed?.direction !== 'debit') return [];
+function listSpending({ parsed, sender, isSenderUnconfirmed }: Capture): Money[] {
+  if (parsed?.direction !== 'debit' || (isSenderUnconfirmed && sender !== '')) return [];
   const isSpending = (parsed.type === 'expense' || parsed.type === 'transfer') && !parsed.isCardRepayment;
   return [isSpending ? (parsed.billed ?? parsed) : undefined, parsed.fee].filter((money) => money !== undefined);
 }

@@ -4,6 +4,7 @@ import {
   type AccountData,
   type RecordChange,
   type SenderDecision,
+  type Wallet,
 } from '@safi/core/records';
 import { getSenderKey } from '@safi/core/reference';
 
@@ -34,4 +35,15 @@ export function planSenderDecision(
   if (getSenderKey(sender) === '') return [];
   const id = deriveSenderDecisionId(data.profile.id, sender);
   return [{ collection: 'senderDecisions', record: status === 'muted' ? { id, status } : { id, status, sender } }];
+}
+
+/** Returns the senders that the user confirmed, by a wallet or by an answer. */
+export function listConfirmedSenders(
+  wallets: readonly Pick<Wallet, 'senderPatterns'>[],
+  decisions: readonly SenderDecision[],
+): string[] {
+  return [
+    ...wallets.flatMap(({ senderPatterns }) => senderPatterns),
+    ...decisions.flatMap(({ sender }) => sender ?? []),
+  ];
 }

@@ -8,6 +8,7 @@ import { useAiParsingAction } from '@/features/capture/aiParsing/hooks/useAiPars
 import { useComparePricesAction, useNearbyAtmsAction } from '@/features/places';
 import { useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useCategoryAction } from '../../hooks/useCategoryAction';
 import type { CardSectionProps } from './cardProps';
 
 interface CardFooterProps extends CardSectionProps {
@@ -19,10 +20,12 @@ interface CardFooterProps extends CardSectionProps {
 export function CardFooter({ capture, review, onDiscard }: CardFooterProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const categoryAction = useCategoryAction(capture.id, review);
   const openEditor = (): void => navigation.navigate('CaptureEdit', { captureId: capture.id });
   const links: SheetAction[] = [
     onDiscard && capture.parsed && { label: t('common.actions.edit'), icon: Pencil, onPress: openEditor },
     onDiscard && { label: t('common.actions.discard'), icon: X, onPress: onDiscard },
+    review.isConfident ? categoryAction : undefined,
     useAiParsingAction(capture),
     useNearbyAtmsAction(capture.parsed),
     useComparePricesAction(review.categoryId),

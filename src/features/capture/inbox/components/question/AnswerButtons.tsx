@@ -1,13 +1,22 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, type Action } from '@/components';
+import { Button, PickerSheet, type Action } from '@/components';
+import { useTranslation } from '@/i18n';
 
-/** Two buttons share a line where their labels fit. */
-export function AnswerButtons({ answers }: { answers: (Action & { isPrimary?: boolean })[] }): ReactNode {
+type AnswerAction = Action & { isPrimary?: boolean };
+
+const MAX_BUTTON_COUNT = 4;
+
+/** Two buttons share a line where their labels fit. In a long list, the last button opens all the answers. */
+export function AnswerButtons({ answers }: { answers: AnswerAction[] }): ReactNode {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const moreAction: AnswerAction = { label: t('questions.moreAnswers'), onPress: () => setIsSheetOpen(true) };
+  const actions = answers.length > MAX_BUTTON_COUNT ? [...answers.slice(0, MAX_BUTTON_COUNT - 1), moreAction] : answers;
   return (
     <View className="flex-row flex-wrap gap-2">
-      {answers.map(({ label, isPrimary, onPress }, index) => (
+      {actions.map(({ label, isPrimary, onPress }, index) => (
         <Button
           key={index}
           size="small"
@@ -17,6 +26,15 @@ export function AnswerButtons({ answers }: { answers: (Action & { isPrimary?: bo
           onPress={onPress}
         />
       ))}
+      {isSheetOpen && (
+        <PickerSheet
+          isOpen
+          title={moreAction.label}
+          options={answers.map(({ label }, index) => ({ value: index, label }))}
+          onSelect={(index) => answers[index]?.onPress()}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </View>
   );
 }

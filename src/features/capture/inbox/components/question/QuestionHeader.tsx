@@ -1,9 +1,11 @@
+import { getLocalDate } from '@safi/core/calendar';
 import type { InboxQuestion } from '@safi/core/capture';
 import ShieldQuestionMark from 'lucide-react-native/icons/shield-question-mark';
 import type { ReactNode } from 'react';
 
 import { useCaptureLabels } from '@/features/capture/source/useCaptureLabels';
 import { useFormatter } from '@/i18n';
+import { usePersonalAccountData } from '@/storage';
 import { CaptureRow } from '../CaptureRow';
 import type { CardSectionProps } from '../card/cardProps';
 import { TransactionPreview } from '../card/TransactionPreview';
@@ -14,17 +16,17 @@ export function QuestionHeader({
   review,
   question,
 }: CardSectionProps & { question: InboxQuestion }): ReactNode {
-  const { formatDay, formatDetails, formatInstant, formatPercent } = useFormatter();
+  const { formatDay, formatDetails, formatPercent, formatTime } = useFormatter();
   const { formatSender } = useCaptureLabels();
+  const { timeZone } = usePersonalAccountData().ledger;
   const { transaction, wallet, confidence } = review;
   const sender = formatSender(capture.sender);
   const percent = capture.parsed && formatPercent(confidence);
   if (question.kind === 'reading' && transaction)
     return <TransactionPreview transaction={transaction} lastDetail={percent} />;
 
-  // A statement row has a date and no time.
-  const time =
-    capture.channel === 'import' && transaction ? formatDay(transaction.localDate) : formatInstant(capture.receivedAt);
+  const day = formatDay(getLocalDate(capture.receivedAt, timeZone), 'short');
+  const time = formatDetails(day, capture.channel !== 'import' && formatTime(capture.receivedAt));
   if ((question.kind === 'sender' || question.kind === 'airtime') && sender !== '') {
     const subtitle = formatDetails(time, percent);
     return <CaptureRow capture={capture} tint="amber" icon={ShieldQuestionMark} title={sender} subtitle={subtitle} />;
@@ -33,7 +35,7 @@ export function QuestionHeader({
     <CaptureRow
       capture={capture}
       tint="amber"
-      subtitle={formatDetails(wallet?.name ?? sender, time, percent)}
+      subtitle={formatDetails(capture.parsed && (wallet?.name ?? sender), time, percent)}
       {...(transaction && !review.match && { trailing: <CountedAmount transaction={transaction} isLarge /> })}
     />
   );

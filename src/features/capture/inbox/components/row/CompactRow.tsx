@@ -1,12 +1,14 @@
 import { createsTransaction } from '@safi/core/capture';
-import { getLedgerAmount, getMovementKind } from '@safi/core/ledger';
+import { getLedgerAmount } from '@safi/core/ledger';
 import type { Draft, Transaction } from '@safi/core/records';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconCircle, joinClasses, QuotedLine, Text, Touchable, useIsStacked } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
+import { useToday } from '@/session';
 import { usePersonalAccountData } from '@/storage';
+import { useCategoryAction } from '../../hooks/useCategoryAction';
 import { usePreviewLabels } from '../../hooks/usePreviewLabels';
 import { getReviewStatus } from '../../reviewStatus';
 import type { CardSectionProps } from '../card/cardProps';
@@ -31,21 +33,28 @@ function Inert({ className, children }: PropsWithChildren<{ className?: string }
 /** The row's button lies behind the content, because a screen reader cannot reach a button inside another. */
 export function CompactRow({ capture, review, transaction, onOpen }: CompactRowProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDetails, formatMoney, formatPercent } = useFormatter();
+  const { formatDay, formatDetails, formatMoney, formatPercent } = useFormatter();
   const { ledger } = usePersonalAccountData();
   const isStacked = useIsStacked();
   const { title, icon, tint, description, walletName } = usePreviewLabels(transaction);
+  const categoryAction = useCategoryAction(capture.id, review);
+  const today = useToday();
   const lineClasses = isStacked ? 'items-start' : 'flex-row items-center gap-2';
   const growClasses = isStacked ? 'self-stretch' : 'flex-1';
 
-  // A refund or a bill takes the category of its match.
-  const hasOwnCategory = !review.match && getMovementKind(transaction) !== 'neutral';
+  const day = transaction.localDate !== today && formatDay(transaction.localDate, 'short');
   const matchLabel = !createsTransaction(review.match) && t('inbox.toast.merged');
   const statedAmount = formatMoney(transaction.amountMinor, transaction.currency);
   const countedMinor =
     transaction.currency === ledger.currency ? undefined : getLedgerAmount(transaction, ledger.currency);
   const isConverted = countedMinor !== undefined;
-  const details = formatDetails(isConverted && statedAmount, matchLabel, !hasOwnCategory && description, walletName);
+  const details = formatDetails(
+    isConverted && statedAmount,
+    !categoryAction && description,
+    matchLabel,
+    day,
+    walletName,
+  );
   const accessibilityLabel = formatDetails(
     title,
     isConverted ? formatMoney(countedMinor, ledger.currency) : statedAmount,
@@ -74,7 +83,7 @@ export function CompactRow({ capture, review, transaction, onOpen }: CompactRowP
         </Inert>
         <View pointerEvents="box-none" className={lineClasses}>
           <View pointerEvents="box-none" className={joinClasses('flex-row items-center gap-1.5', growClasses)}>
-            {hasOwnCategory && <CategoryButton captureId={capture.id} transaction={transaction} />}
+            {categoryAction && <CategoryButton categoryId={transaction.categoryId} action={categoryAction} />}
             <Inert className="flex-1">
               <Text variant="caption" numberOfLines={1}>
                 {details}

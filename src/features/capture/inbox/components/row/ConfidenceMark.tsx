@@ -10,19 +10,16 @@ import { getReviewStatus } from '../../reviewStatus';
 export function ConfidenceMark({ review }: { review: CaptureReview }): ReactNode {
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
-  const { icon, tint, labelKey } = getReviewStatus(review);
-  const color = tint === 'green' ? 'income' : 'warning';
+  const { icon, color, labelKey } = getReviewStatus(review);
+  const percent = formatPercent(review.confidence);
+  const isWarning = color === 'warning';
   return (
     <View className="flex-row items-center gap-1">
       <Icon icon={icon} size={13} color={color} strokeWidth={2.2} />
-      {tint !== 'green' && (
-        <Text variant="caption" weight="semibold" color={color}>
-          {t(labelKey)}
-        </Text>
-      )}
-      <Text variant="caption" color={color}>
-        {formatPercent(review.confidence)}
+      <Text variant="caption" weight={color === 'secondary' ? 'regular' : 'semibold'} color={color}>
+        {isWarning ? t(labelKey) : percent}
       </Text>
+      {isWarning && <Text variant="caption">{t('inbox.status.confidence', { percent })}</Text>}
     </View>
   );
 }
