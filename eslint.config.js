@@ -64,6 +64,11 @@ function restrictImports(files, patterns) {
   };
 }
 
+const DISCARDED_ERRORS = [
+  'CatchClause[param=null]',
+  "CallExpression[callee.property.name='catch'] > ArrowFunctionExpression[params.length=0]",
+].map((selector) => ({ selector, message: 'Pass the error to reportError, or rethrow it as a cause.' }));
+
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', '**/functions/lib/', 'android/', 'ios/', '**/*.generated.*'] },
   expoConfig,
@@ -92,7 +97,7 @@ module.exports = defineConfig([
       'no-console': 'error',
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'crypto'],
       'no-restricted-properties': ['error', ...MISSING_ON_HERMES],
-      'no-restricted-syntax': ['error', ...SYNTAX_MISSING_ON_HERMES],
+      'no-restricted-syntax': ['error', ...SYNTAX_MISSING_ON_HERMES, ...DISCARDED_ERRORS],
     },
   },
   layersConfig,

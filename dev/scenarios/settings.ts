@@ -3,7 +3,7 @@ import { getLocalizedCurrencyName } from '@safi/core/reference';
 import type { Scenario } from '../automation/scenario';
 
 export const scenarios: Scenario[] = [
-  { name: 'all', route: 'Settings', height: 2600 },
+  { name: 'all', route: 'Settings', height: 2800 },
   {
     name: 'long-name',
     route: 'Settings',
@@ -22,7 +22,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'diagnostics-errors',
     route: 'Diagnostics',
-    height: 1240,
+    height: 1280,
     async runSteps({ page, pressText }) {
       await page.evaluate(() => {
         const { remoteStore, connectivity } = window.safi.services;

@@ -4,7 +4,7 @@ import { normalizeDigits, type TextSpan } from '@safi/core/language';
 import { currencySchema, last4Schema, nameSchema } from '@safi/core/records';
 import { z } from 'zod';
 
-import { parseJson } from '../shared/parseJson';
+import { parseProviderJson } from './parseProviderJson';
 
 /** Replaces an unstated currency while amounts are compared: its three decimals fit every amount. */
 const COMPARISON_CURRENCY = 'KWD';
@@ -45,8 +45,7 @@ function findTextSpan(text: string, substring: string): TextSpan | undefined {
 /** Refuses a reply whose amount is not in `text`, and drops a merchant or card number that is not. */
 export function parseAiReply(replyText: string, text: string): AiReading {
   // Models often wrap the object in a code fence or a sentence.
-  const reply = parseJson(replySchema, replyText.slice(replyText.indexOf('{'), replyText.lastIndexOf('}') + 1));
-  if (!reply) throw new ApiError('aiInvalidReply', 'the reply does not match the requested JSON object');
+  const reply = parseProviderJson(replySchema, replyText.slice(replyText.indexOf('{'), replyText.lastIndexOf('}') + 1));
   if (!reply.isTransaction) throw new ApiError('aiNoTransaction');
 
   const { type, direction, amount, currency, merchant, last4 } = reply;

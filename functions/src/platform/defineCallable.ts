@@ -39,9 +39,10 @@ export function defineCallable(
     try {
       return omitUndefined(await runCallable(name, request.data, getCaller(request), services));
     } catch (error) {
-      if (error instanceof ApiError) throw toHttpsError(error);
-      logFailure(name, error);
-      throw toHttpsError(new ApiError('internal'));
+      const isApiError = error instanceof ApiError;
+      // An `ApiError` without a cause is an expected refusal.
+      if (!isApiError || error.cause) logFailure(name, error);
+      throw toHttpsError(isApiError ? error : new ApiError('internal'));
     }
   });
 }

@@ -2,7 +2,7 @@ import { ApiError } from '@safi/core/api';
 import { z } from 'zod';
 
 import type { AiPrompt, AiProvider } from '../ai/aiProvider';
-import { parseJson } from '../shared/parseJson';
+import { parseProviderJson } from '../ai/parseProviderJson';
 import { isSecretEmpty } from './isSecretEmpty';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
@@ -37,7 +37,7 @@ async function requestCompletion(settings: Settings, prompt: AiPrompt, signal: A
   // The log keeps an error's `code` and drops its message.
   if (!response.ok) throw Object.assign(new Error('the provider refused the request'), { code: response.status });
 
-  const content = parseJson(completionSchema, body)?.choices[0]?.message.content;
+  const content = parseProviderJson(completionSchema, body)?.choices[0]?.message.content;
   if (content === undefined) throw new ApiError('aiInvalidReply', 'the response body is not a chat completion');
   return content;
 }

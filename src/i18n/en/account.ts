@@ -76,7 +76,7 @@ export const account = {
       },
       stopped: {
         title: 'The backup has stopped',
-        message: 'Something went wrong in Safi. Your changes are safe on this phone. Try again, or update Safi.',
+        message: 'Your changes are safe on this phone. Try again, or update Safi.',
       },
       refused: {
         title: 'Some changes aren’t backed up',

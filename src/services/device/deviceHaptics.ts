@@ -9,7 +9,7 @@ import {
 } from 'expo-haptics';
 import { Platform } from 'react-native';
 
-import { createErrorReporter } from '@/diagnostics';
+import { createErrorReporter, reportError } from '@/diagnostics';
 import type { HapticFeedback, Haptics } from '../haptics';
 
 const IOS_EFFECTS: Record<HapticFeedback, () => Promise<void>> = {
@@ -31,7 +31,10 @@ const ANDROID_EFFECTS: Record<HapticFeedback, AndroidHaptics> = {
 
 function playAndroidEffect(effect: AndroidHaptics): Promise<void> {
   // `Confirm` and `Reject` are unsupported before Android 11.
-  return performAndroidHapticsAsync(effect).catch(() => performAndroidHapticsAsync(AndroidHaptics.Long_Press));
+  return performAndroidHapticsAsync(effect).catch((error: unknown) => {
+    reportError('playAndroidEffect', error);
+    return performAndroidHapticsAsync(AndroidHaptics.Long_Press);
+  });
 }
 
 export const deviceHaptics: Haptics = {

@@ -55,14 +55,18 @@ export function createAppStoreApi(
   async function verifyInAnyEnvironment<Payload>(
     verify: (verifier: SignedDataVerifier) => Promise<Payload>,
   ): Promise<Payload> {
+    let cause: unknown;
     for (const environment of ENVIRONMENTS) {
       try {
         return await verify(createVerifier(environment));
       } catch (error) {
         if (!isVerificationRefusal(error)) throw error;
+        cause ??= error;
       }
     }
-    throw new ApiError('invalidPurchase', 'the signature, bundleId or environment of the signed data is invalid');
+    throw new ApiError('invalidPurchase', 'the signature, bundleId or environment of the signed data is invalid', {
+      cause,
+    });
   }
 
   async function readProof(proof: string): Promise<PurchaseReference> {

@@ -41,7 +41,9 @@ async function requestSubscription(client: JWT, url: string): Promise<unknown> {
     return (await client.request({ url })).data;
   } catch (error) {
     if (!(error instanceof gaxios.GaxiosError) || !INVALID_TOKEN_STATUSES.includes(error.status)) throw error;
-    throw new ApiError('invalidPurchase', `Play refused the purchase token with status ${error.status}`);
+    throw new ApiError('invalidPurchase', `Play refused the purchase token with status ${error.status}`, {
+      cause: error,
+    });
   }
 }
 

@@ -216,7 +216,7 @@ describe.each(SEEDS)('seed %i', (seed) => {
       const captureIds = acceptRandomCapture(inbox, getSeededNumber(seed, 'undone', step));
       inbox.commitPlan((data, now) => planUndoCaptures(data, captureIds, now));
 
-      expect({ step, ...getAllTotals(inbox) }).toEqual({ step, ...totalsBefore });
+      expect(getAllTotals(inbox)).toEqual(totalsBefore);
     }
   });
 

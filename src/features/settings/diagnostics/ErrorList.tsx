@@ -3,19 +3,17 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Icon, ItemRow, RowGroup, Text } from '@/components';
 import { getEntryKey, type ErrorEntry } from '@/diagnostics';
 import { useFormatter, useTranslation } from '@/i18n';
 import { PagedRowGroup } from '@/shared';
-import { useTheme } from '@/theme';
 import { formatErrorChain } from './diagnosticsReport';
 
 function ErrorRow({ entry }: { entry: ErrorEntry }): ReactNode {
   const { t } = useTranslation();
   const { formatInstant } = useFormatter();
-  const { direction } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const { operation, chain, occurrenceCount, lastOccurredAt } = entry;
 
@@ -34,10 +32,12 @@ function ErrorRow({ entry }: { entry: ErrorEntry }): ReactNode {
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (
-        <View className="mx-3 mb-3 rounded-xl bg-background p-3">
-          <Text variant="caption" color="foreground" align={direction === 'rtl' ? 'end' : 'start'} selectable>
-            {formatErrorChain(chain)}
-          </Text>
+        <View className="mx-3 mb-3 rounded-xl bg-background" style={{ direction: 'ltr' }}>
+          <ScrollView horizontal contentContainerClassName="p-3">
+            <Text variant="caption" color="foreground" style={{ textAlign: 'left' }} selectable>
+              {formatErrorChain(chain)}
+            </Text>
+          </ScrollView>
         </View>
       )}
     </View>

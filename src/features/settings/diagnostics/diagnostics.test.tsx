@@ -66,3 +66,13 @@ test('the shared file states the app version', async () => {
 test('the shared file states the sync state', async () => {
   expect(await shareReport(await renderApp({ route }))).toContain('Sync: synced, 0 unsynced, 0 refused');
 });
+
+test('a sync that stopped with a programming error links to its report', async () => {
+  const { services } = await renderApp({ route: 'SyncStatus' });
+  jest.spyOn(services.remoteStore, 'readDocuments').mockRejectedValue(new TypeError());
+  await pressText(t('account.sync.syncNow'));
+
+  await pressText(t('settings.diagnostics.title'));
+
+  expect(screen.getByText('runSync')).toBeOnTheScreen();
+});
