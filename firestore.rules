@@ -227,7 +227,7 @@ service cloud.firestore {
     }
 
     function isValidCapturesParsed(value) {
-      return value.keys().hasOnly("direction type amountMinor currency billed fee last4 counterpartLast4 merchant balance availableLimit creditLimit reference occurredAt institutionId categoryId isRefund isCardRepayment isCashDeposit isBareDebit isCreditCard isDebitCard isHold isDirectionUnsure spans".split(" "));
+      return value.keys().hasOnly("direction type amountMinor currency billed fee last4 counterpartLast4 merchant balance availableLimit creditLimit reference occurredAt institutionId categoryId isReversed isRefund isCardRepayment isCashDeposit isBareDebit isCreditCard isDebitCard isHold isDirectionUnsure spans".split(" "));
     }
 
     function isValidCapturesNotice(value) {
@@ -235,7 +235,7 @@ service cloud.firestore {
     }
 
     function isValidCapturesPreviousMovement(value) {
-      return value.keys().hasOnly("walletId type direction amountMinor currency occurredAt localDate billedCurrency billedMinor feeMinor fxRate fxCurrency counterpartWalletId counterpartAmountMinor isOwnTransfer isRefund refundOfId merchant".split(" "))
+      return value.keys().hasOnly("walletId type direction amountMinor currency occurredAt localDate billedCurrency billedMinor feeMinor fxRate fxCurrency counterpartWalletId counterpartAmountMinor inferredWalletId isOwnTransfer isRefund refundOfId merchant".split(" "))
         && value.walletId.matches("^[^/]{1,200}$")
         && value.type.matches("expense|income|transfer|topup|atm|adjustment")
         && value.direction.matches("debit|credit")
@@ -250,6 +250,7 @@ service cloud.firestore {
         && ("fxCurrency" in value ? value.fxCurrency.matches("^[A-Z]{3}$") : true)
         && ("counterpartWalletId" in value ? value.counterpartWalletId.matches("^[^/]{1,200}$") : true)
         && ("counterpartAmountMinor" in value ? value.counterpartAmountMinor is int && value.counterpartAmountMinor >= 0 && value.counterpartAmountMinor <= 99999999999999 : true)
+        && ("inferredWalletId" in value ? value.inferredWalletId.matches("^[^/]{1,200}$") : true)
         && value.get("isOwnTransfer", false) is bool
         && value.get("isRefund", false) is bool
         && ("refundOfId" in value ? value.refundOfId.matches("^[^/]{1,200}$") : true)
@@ -332,7 +333,7 @@ service cloud.firestore {
         && value.deleted is bool
         && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.kind.matches("ownName|duplicate|transfer|repaymentSource|direction|wallet|scheduled|loan")
-        && value.verdict.matches("same|separate")
+        && value.verdict.matches("same|ask|separate")
         && ("targetId" in value ? value.targetId.matches("^[^/]{1,200}$") : true)
         && value.get("label", "x").matches("(?s:.){1,120}")
         && ("captureId" in value ? value.captureId.matches("^[^/]{1,200}$") : true);
@@ -536,7 +537,7 @@ service cloud.firestore {
     }
 
     function isValidTransactions(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor feeMinor fxRate fxCurrency counterpartWalletId counterpartAmountMinor isOwnTransfer merchant note reference isRefund refundOfId isExcludedFromBudget isDoubleChargeDismissed splits captureId matchedCaptureIds link joinedToId isMatchRejected ruleEditedAt installmentPlanId tripId receiptPath deferredProFields receiptSourceId warrantyUntil syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor isBilledByUser feeMinor fxRate fxCurrency counterpartWalletId counterpartAmountMinor inferredWalletId isOwnTransfer merchant note reference isRefund refundOfId isExcludedFromBudget isDoubleChargeDismissed splits captureId matchedCaptureIds link joinedToId isMatchRejected ruleEditedAt installmentPlanId tripId receiptPath deferredProFields receiptSourceId warrantyUntil syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -555,11 +556,13 @@ service cloud.firestore {
         && value.source.matches("sms|notification|share|import|manual|voice|recurring")
         && ("billedCurrency" in value ? value.billedCurrency.matches("^[A-Z]{3}$") : true)
         && ("billedMinor" in value ? value.billedMinor is int && value.billedMinor >= 0 && value.billedMinor <= 99999999999999 : true)
+        && value.get("isBilledByUser", false) is bool
         && ("feeMinor" in value ? value.feeMinor is int && value.feeMinor >= 1 && value.feeMinor <= 99999999999999 : true)
         && ("fxRate" in value ? value.fxRate.matches("^\\d{1,15}(\\.\\d{1,24})?$") : true)
         && ("fxCurrency" in value ? value.fxCurrency.matches("^[A-Z]{3}$") : true)
         && ("counterpartWalletId" in value ? value.counterpartWalletId.matches("^[^/]{1,200}$") : true)
         && ("counterpartAmountMinor" in value ? value.counterpartAmountMinor is int && value.counterpartAmountMinor >= 0 && value.counterpartAmountMinor <= 99999999999999 : true)
+        && ("inferredWalletId" in value ? value.inferredWalletId.matches("^[^/]{1,200}$") : true)
         && value.get("isOwnTransfer", false) is bool
         && value.get("merchant", "x").matches("(?s:.){1,120}")
         && value.get("note", "").matches("(?s:.){0,1000}")

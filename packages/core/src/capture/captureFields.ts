@@ -1,5 +1,6 @@
 import { getLocalDate, MINUTE_MS, type Instant } from '@safi/core/calendar';
-import type { Capture, Draft, ParsedAlert } from '@safi/core/records';
+import type { Money } from '@safi/core/money';
+import type { Capture, Direction, Draft, ParsedAlert } from '@safi/core/records';
 
 export type ParsedCapture = Draft<Capture> & { parsed: ParsedAlert };
 
@@ -27,6 +28,16 @@ export function isAutomaticArrival(capture: Draft<Capture>, accountCreatedAt: In
 /** A total order, so that every device processes captures in the same sequence. */
 export function compareArrival(first: Draft<Capture>, second: Draft<Capture>): number {
   return first.receivedAt - second.receivedAt || (first.id < second.id ? -1 : 1);
+}
+
+export function getOppositeDirection(direction: Direction): Direction {
+  return direction === 'debit' ? 'credit' : 'debit';
+}
+
+/** Returns the balance or the available credit that the text states. */
+export function getStatedBalance({ parsed, notice }: Draft<Capture>): Money | undefined {
+  const fields = parsed ?? notice;
+  return fields?.availableLimit ?? fields?.balance;
 }
 
 export function getTransactionId(capture: Pick<Capture, 'id'>): string {

@@ -1,24 +1,38 @@
 import { hasPro } from '@safi/core/account';
-import type { Instant, Month } from '@safi/core/calendar';
+import { DAY_MS, type Instant, type Month } from '@safi/core/calendar';
+import { getOccurredAt } from '@safi/core/ledger';
 import {
   applyChange,
+  GENERATED_UPDATED_AT,
+  memoizeByPartition,
   type AccountData,
   type Capture,
   type CollectionName,
+  type Direction,
   type Draft,
+  type MonthPartition,
   type RecordChange,
   type Transaction,
 } from '@safi/core/records';
 
-import { compareArrival, isParsedCapture, type ParsedCapture } from '../captureFields';
+import { isParsedCapture, type ParsedCapture } from '../captureFields';
 import { countQuotaUsage, FREE_CAPTURE_LIMIT, getCalendarMonth, getQuotaMonth } from '../quota';
-import { isSenderInQuestion } from '../trust/isTrustedCapture';
 import { markSenderTrust } from '../trust/markSenderTrust';
-import { listCaptureAmounts, listCaptureKeys, listTransactionKeys } from './indexKeys';
+import {
+  getMergedCaptureKey,
+  getSideKey,
+  listCaptureAmounts,
+  listCaptureKeys,
+  listTextKeys,
+  listTransactionKeys,
+} from './indexKeys';
 import { createRecordIndex, getRangeAround, type RecordIndex } from './recordIndex';
 
 /** The collections whose staged changes later steps read through `batch.data`. */
 const READ_COLLECTIONS = ['wallets', 'rates', 'senderFormats', 'senderDecisions', 'matchAnswers'] as const;
+
+/** A text can be pasted long after the phone captured it. */
+export const MAX_COPY_DELAY_MS = 90 * DAY_MS;
 
 /** The working state of one planner call. Each step sees the changes of the steps before it. */
 export interface Batch {
@@ -26,12 +40,31 @@ export interface Batch {
   data: AccountData;
   readonly now: Instant;
   readonly month: Month;
+  /** By time of arrival. */
   readonly captures: RecordIndex<Draft<Capture>>;
+  /** The captures other than statement rows, by the time that they state. */
+  readonly texts: RecordIndex<Draft<Capture>>;
   readonly transactions: RecordIndex<Draft<Transaction>>;
   /** The change that the batch makes to the quota usage of `month`. */
   quotaUsageDelta: number;
   readonly changedCaptures: Map<string, Draft<Capture>>;
   readonly otherChanges: RecordChange[];
+  /** The versions that bring back a capture's transaction after a join or an undo deleted it. */
+  readonly restoredTransactions: Set<object>;
+}
+
+const getEarliestStatedAt = memoizeByPartition(({ records }: MonthPartition<Draft<Capture>>, timeZone: string) =>
+  records.reduce((earliestAt, capture) => Math.min(earliestAt, getOccurredAt(capture, timeZone)), Infinity),
+);
+
+function createTextIndex({ captures, ledger: { timeZone } }: AccountData): RecordIndex<Draft<Capture>> {
+  return createRecordIndex<Draft<Capture>>(
+    captures,
+    (capture) => getOccurredAt(capture, timeZone),
+    listTextKeys,
+    (partition, { startAt, endAt }) =>
+      (partition.records[0]?.receivedAt ?? -Infinity) >= startAt && getEarliestStatedAt(partition, timeZone) <= endAt,
+  );
 }
 
 export function createBatch(data: AccountData, now: Instant): Batch {
@@ -40,6 +73,7 @@ export function createBatch(data: AccountData, now: Instant): Batch {
     now,
     month: getCalendarMonth(now, data.ledger.timeZone),
     captures: createRecordIndex<Draft<Capture>>(data.captures, ({ receivedAt }) => receivedAt, listCaptureKeys),
+    texts: createTextIndex(data),
     transactions: createRecordIndex<Draft<Transaction>>(
       data.transactions,
       ({ occurredAt }) => occurredAt,
@@ -48,6 +82,7 @@ export function createBatch(data: AccountData, now: Instant): Batch {
     quotaUsageDelta: 0,
     changedCaptures: new Map(),
     otherChanges: [],
+    restoredTransactions: new Set(),
   };
 }
 
@@ -57,6 +92,7 @@ export function stageCapture(batch: Batch, draft: Draft<Capture>): void {
   if (getQuotaMonth(batch.captures.findById(capture.id), timeZone) === batch.month) batch.quotaUsageDelta -= 1;
   if (getQuotaMonth(capture, timeZone) === batch.month) batch.quotaUsageDelta += 1;
   batch.captures.putRecord(capture);
+  batch.texts.putRecord(capture);
   batch.changedCaptures.set(capture.id, capture);
 }
 
@@ -65,6 +101,8 @@ export function stageCapture(batch: Batch, draft: Draft<Capture>): void {
  * outranks the unpaired version from a device that has seen only one text.
  */
 export function stageTransaction(batch: Batch, transaction: Draft<Transaction>): void {
+  if (transaction.captureId !== undefined && batch.transactions.findById(transaction.id)?.deleted)
+    batch.restoredTransactions.add(transaction);
   batch.transactions.putRecord(transaction);
   batch.otherChanges.push({ collection: 'transactions', record: transaction });
 }
@@ -91,8 +129,13 @@ export function listChanges(batch: Batch): RecordChange[] {
   return [...batch.otherChanges, ...captures.map((record): RecordChange => ({ collection: 'captures', record }))];
 }
 
+/** A generated change never restores a record, so a restoration gets the same `updatedAt` without that flag. */
 export function listGeneratedChanges(batch: Batch): RecordChange[] {
-  return listChanges(batch).map((change) => ({ ...change, isGenerated: true }));
+  return listChanges(batch).map((change) =>
+    batch.restoredTransactions.has(change.record)
+      ? { ...change, updatedAt: GENERATED_UPDATED_AT }
+      : { ...change, isGenerated: true },
+  );
 }
 
 export function hasRemainingQuota({ data, now, month, quotaUsageDelta }: Batch): boolean {
@@ -104,21 +147,36 @@ export function findLiveTransaction(batch: Batch, transactionId: string | undefi
   return transaction?.deleted ? undefined : transaction;
 }
 
-/**
- * Returns the other captures that state an amount of `capture` and satisfy `predicate`, in order of arrival.
- * A text whose sender is in question is no evidence until it is posted.
- */
-export function listEqualAmountCaptures(
+/** Returns the batch's version of a capture while it is still pending. */
+export function findPendingCapture(batch: Batch, captureId: string): ParsedCapture | undefined {
+  const capture = batch.captures.findById(captureId);
+  return isParsedCapture(capture) && capture.state === 'pending' ? capture : undefined;
+}
+
+export function getStatedAt({ data }: Batch, capture: Draft<Capture>): Instant {
+  return getOccurredAt(capture, data.ledger.timeZone);
+}
+
+/** Returns the nearest other pending captures that state an amount of `capture` in one of `directions`. */
+export function listEqualPendingCaptures(
   batch: Batch,
   capture: Draft<Capture>,
   toleranceMs: number,
-  predicate: (other: ParsedCapture) => boolean,
+  directions: readonly Direction[] = ['debit', 'credit'],
 ): ParsedCapture[] {
+  const keys = directions.flatMap((direction) =>
+    listCaptureAmounts(capture).map((amountMinor) => getSideKey(direction, amountMinor)),
+  );
   return batch.captures
-    .listByKeys(listCaptureAmounts(capture), getRangeAround(capture.receivedAt, toleranceMs))
-    .filter((other): other is ParsedCapture => isParsedCapture(other) && other.id !== capture.id && predicate(other))
-    .filter((other) => other.state === 'posted' || !isSenderInQuestion(batch.data, other))
-    .sort(compareArrival);
+    .listNearest(keys, capture.receivedAt, getRangeAround(capture.receivedAt, toleranceMs))
+    .filter(isParsedCapture)
+    .filter(({ id, isSenderUnconfirmed }) => id !== capture.id && !isSenderUnconfirmed);
+}
+
+/** Returns the captures that were merged into `capture`, in order of arrival. */
+export function listMergedCaptures(batch: Batch, capture: Draft<Capture>): ParsedCapture[] {
+  const range = getRangeAround(capture.receivedAt, MAX_COPY_DELAY_MS);
+  return batch.captures.listByKeys([getMergedCaptureKey(capture.id)], range).filter(isParsedCapture);
 }
 
 /** Returns the capture that created `transaction`, then those matched to it. */

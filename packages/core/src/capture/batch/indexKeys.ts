@@ -1,14 +1,44 @@
-import { HOUR_MS, type Instant } from '@safi/core/calendar';
 import { getWalletAmount } from '@safi/core/ledger';
 import { getLinkKey } from '@safi/core/plans';
-import type { Capture, Draft, Transaction } from '@safi/core/records';
+import type { Capture, Direction, Draft, Transaction } from '@safi/core/records';
 
+import { getOppositeDirection, getStatedBalance } from '../captureFields';
 import { getNamePrefix } from '../names/compareNames';
 import type { IndexKey } from './recordIndex';
 
-/** Lists the captured transactions of one clock hour, whatever their amounts. */
-export function getHourKey(instant: Instant): IndexKey {
-  return `hour ${Math.floor(instant / HOUR_MS)}`;
+export const PENDING_KEY: IndexKey = 'pending';
+
+/** Lists the debits or the credits of one amount. A movement between own wallets is both. */
+export function getSideKey(direction: Direction, amountMinor: number): IndexKey {
+  return `${direction} ${amountMinor}`;
+}
+
+/** Lists the captured debits or credits, whatever their amounts. */
+export function getCapturedSideKey(direction: Direction): IndexKey {
+  return `captured ${direction}`;
+}
+
+/** Lists the transactions of one amount that no text created. */
+export function getEnteredKey(amountMinor: number): IndexKey {
+  return `entered ${amountMinor}`;
+}
+
+/** Lists the transactions that move the wallet and that no text of it created. */
+export function getUnstatedSideKey(walletId: string): IndexKey {
+  return `unstated ${walletId}`;
+}
+
+/** Lists the texts of one wallet, or the pending ones that have none. */
+export function getWalletKey(walletId: string | undefined): IndexKey {
+  return `wallet ${walletId ?? ''}`;
+}
+
+export function getHoldKey(walletId: string): IndexKey {
+  return `hold ${walletId}`;
+}
+
+export function getUnbilledKey(walletId: string, currency: string): IndexKey {
+  return `unbilled ${walletId} ${currency}`;
 }
 
 export function getRefundKey(merchant: string | undefined): IndexKey {
@@ -25,7 +55,7 @@ export function getPlanKey(planId: string): IndexKey {
 }
 
 export function getCreditKey(amountMinor: number): IndexKey {
-  return `credit ${amountMinor}`;
+  return `returnable ${amountMinor}`;
 }
 
 export function getMergedCaptureKey(originalId: string): IndexKey {
@@ -44,9 +74,34 @@ export function listCaptureAmounts({ parsed }: Pick<Capture, 'parsed'>): number[
   return [parsed?.amountMinor, parsed?.billed?.amountMinor].filter((amountMinor) => amountMinor !== undefined);
 }
 
+/** The keys of `batch.captures`: a pending capture by its side, and a merged one by its original. */
 export function listCaptureKeys(capture: Draft<Capture>): IndexKey[] {
+  const { state, parsed, duplicateOfId } = capture;
+  if (duplicateOfId) return [getMergedCaptureKey(duplicateOfId)];
+  if (state !== 'pending' || !parsed) return [];
+  return listCaptureAmounts(capture).map((amountMinor) => getSideKey(parsed.direction, amountMinor));
+}
+
+/** Two reports of one payment share its amount. The narrower keys find them among many equal amounts. */
+export function listPaymentKeys(capture: Draft<Capture>): IndexKey[] {
   const keys: IndexKey[] = listCaptureAmounts(capture);
-  if (capture.duplicateOfId) keys.push(getMergedCaptureKey(capture.duplicateOfId));
+  const { amountMinor, reference, merchant } = capture.parsed ?? {};
+  for (const detail of [reference, getStatedBalance(capture)?.amountMinor, merchant])
+    if (amountMinor !== undefined && detail !== undefined) keys.push(`${amountMinor} ${detail}`);
+  return keys;
+}
+
+/** The keys of `batch.texts`. */
+export function listTextKeys(capture: Draft<Capture>): IndexKey[] {
+  const { channel, state, walletId, parsed, isSenderUnconfirmed } = capture;
+  if (channel === 'import') return [];
+  const keys = listPaymentKeys(capture);
+  if (state === 'discarded' || isSenderUnconfirmed) return keys;
+  if (state === 'pending') keys.push(PENDING_KEY);
+  if (walletId !== undefined || state === 'pending') keys.push(getWalletKey(walletId));
+  if (!parsed || walletId === undefined || state === 'merged') return keys;
+  if (!parsed.billed) keys.push(getUnbilledKey(walletId, parsed.currency));
+  if (parsed.isHold && parsed.direction === 'debit') keys.push(getHoldKey(walletId));
   return keys;
 }
 
@@ -61,14 +116,23 @@ export function listTransactionAmounts(transaction: Draft<Transaction>): number[
 }
 
 export function listTransactionKeys(transaction: Draft<Transaction>): IndexKey[] {
-  const keys: IndexKey[] = listTransactionAmounts(transaction);
+  const { direction, walletId, counterpartWalletId } = transaction;
+  const amounts = listTransactionAmounts(transaction);
+  const keys = amounts.map((amountMinor) => getSideKey(direction, amountMinor));
+  if (counterpartWalletId !== undefined) {
+    const oppositeKeys = amounts.map((amountMinor) => getSideKey(getOppositeDirection(direction), amountMinor));
+    keys.push(...oppositeKeys, getUnstatedSideKey(counterpartWalletId));
+  }
+  if (transaction.captureId === undefined || transaction.source === 'import')
+    keys.push(...amounts.map(getEnteredKey), getUnstatedSideKey(walletId));
+  keys.push(...amounts);
   if (transaction.billedCurrency !== undefined) keys.push(getForeignPaymentKey(transaction.merchant));
-  if (transaction.captureId) keys.push(getHourKey(transaction.occurredAt));
+  if (transaction.captureId) keys.push(getCapturedSideKey(direction));
   if (transaction.link) keys.push(getLinkKey(transaction.link), getPlanKey(transaction.link.id));
   if (transaction.refundOfId) keys.push(getLinkedRefundKey(transaction.refundOfId));
   if (transaction.isRefund && transaction.merchant) keys.push(getRefundKey(transaction.merchant));
   if (transaction.direction === 'credit' && (transaction.isRefund || transaction.merchant))
-    keys.push(...listTransactionAmounts(transaction).map(getCreditKey));
+    keys.push(...amounts.map(getCreditKey));
   if (transaction.direction === 'debit' && transaction.merchant) keys.push(getPurchaseKey(transaction.merchant));
   return keys;
 }

@@ -4,8 +4,9 @@ import type { AccountData, Capture, Draft, RecordChange } from '@safi/core/recor
 import type { Alert, AlertContext } from '../alerts/alert';
 import { createBatch, listGeneratedChanges, stageCapture, type Batch } from '../batch/batch';
 import { isMatchedCapture } from '../captureFields';
-import { listRelatedPendingCaptures, processCaptures } from '../posting/processCaptures';
+import { processCaptures } from '../posting/processCaptures';
 import { listWaitingAlerts } from '../review/waitingCaptures';
+import { listUnassignedNotices } from '../routing/assignWallet';
 import { skipErasedIds } from '../trust/eraseCapture';
 import { isIgnoredCapture } from '../trust/isTrustedCapture';
 import { reconcileSenderTrust } from '../trust/reconcileSenderTrust';
@@ -58,10 +59,7 @@ export function planIngestAlerts(
     newCaptures.add(capture);
     return { isKept: true, capture };
   });
-  processCaptures(
-    batch,
-    [...newCaptures].flatMap((capture) => [capture, ...listRelatedPendingCaptures(batch, capture)]),
-  );
+  processCaptures(batch, [...newCaptures]);
   return {
     changes: listGeneratedChanges(batch),
     outcomes: results.map((result) => getOutcome(batch, result, newCaptures)),
@@ -72,6 +70,6 @@ export function planIngestAlerts(
 export function planAutoPost(data: AccountData, now: Instant): RecordChange[] {
   const batch = createBatch(data, now);
   reconcileSenderTrust(batch);
-  processCaptures(batch, listWaitingAlerts(data));
+  processCaptures(batch, [...listWaitingAlerts(data), ...listUnassignedNotices(data)]);
   return listGeneratedChanges(batch);
 }

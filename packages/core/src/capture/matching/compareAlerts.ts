@@ -1,142 +1,269 @@
 import { DAY_MS, getLocalDate, HOUR_MS, MINUTE_MS } from '@safi/core/calendar';
-import { normalizeForSearch } from '@safi/core/language';
+import { findWallet } from '@safi/core/ledger';
 import type { Money } from '@safi/core/money';
-import type { AccountData } from '@safi/core/records';
 import { getSenderKey } from '@safi/core/reference';
 
-import { getOccurredAt, hasClockTime, type ParsedCapture } from '../captureFields';
+import { findAnswer, type AnswerKey } from '../answers/matchAnswers';
+import { getStatedAt, type Batch } from '../batch/batch';
+import { compareArrival, getStatedBalance, hasClockTime, type ParsedCapture } from '../captureFields';
+import { getRuleKey } from '../learning/merchantRules';
 import { areNamesSimilar, hasNameConflict } from '../names/compareNames';
-import { routeWallet } from '../routing/routeWallet';
+import { findBalanceStep, isExplained } from '../reconciliation/balanceSteps';
 import { isSameLast4 } from '../routing/walletIdentity';
-import { hasSameReference } from './match';
-
-/**
- * - `redelivery`: the texts themselves prove one payment.
- * - `otherSource`: one payment, provided that each source reports it once.
- * - `suspected`: only the user can tell.
- */
-export type AlertRelation = 'redelivery' | 'otherSource' | 'suspected' | 'distinct';
+import { canHaveSameSender, hasSameSource, hasSameText } from './alertSources';
+import { hasSameReference, selectVerdict, type MatchRule, type Verdict } from './match';
 
 interface AlertPair {
-  first: ParsedCapture;
-  second: ParsedCapture;
+  batch: Batch;
+  earlier: ParsedCapture;
+  later: ParsedCapture;
+  /** Between the stated times, or the arrivals where none is stated. */
   gapMs: number;
   isSameWallet: boolean;
+  isSameText: boolean;
+  isSameReference: boolean;
+  isSameSource: boolean;
+  /** The two come by different sources, and neither payment has a report from the other's source yet. */
+  isNewSource: boolean;
+  isPasted: boolean;
+  hasOtherName: boolean;
+  /** Absent unless both state a balance or available credit. */
+  balanceChangeMinor: number | undefined;
 }
 
 const SIMULTANEOUS_WINDOW_MS = MINUTE_MS / 2;
 const DOUBLE_WINDOW_MS = 2 * MINUTE_MS;
-const OTHER_SOURCE_WINDOW_MS = 10 * MINUTE_MS;
-const DELAYED_SOURCE_WINDOW_MS = HOUR_MS;
-const SUSPECTED_SOURCE_WINDOW_MS = 6 * HOUR_MS;
+const DELIVERY_WINDOW_MS = 10 * MINUTE_MS;
+const DELAYED_DELIVERY_WINDOW_MS = 12 * HOUR_MS;
 // A standing order can repeat its reference every week or month.
 const REFERENCE_WINDOW_MS = 6 * DAY_MS;
-const SUSPECTED_REFERENCE_WINDOW_MS = 20 * DAY_MS;
+const POSSIBLE_REFERENCE_WINDOW_MS = 20 * DAY_MS;
 
-export function hasSameText(first: ParsedCapture, second: ParsedCapture): boolean {
-  const normalizeText = ({ rawText }: ParsedCapture): string => normalizeForSearch(rawText).replace(/\s+/g, '');
-  return first.rawText === second.rawText || normalizeText(first) === normalizeText(second);
+function statesSameTime({ earlier, later }: AlertPair): boolean {
+  return earlier.parsed.occurredAt === later.parsed.occurredAt && hasClockTime(earlier);
 }
 
-function hasSameSender(first: ParsedCapture, second: ParsedCapture): boolean {
-  return first.sender === second.sender || getSenderKey(first.sender) === getSenderKey(second.sender);
+function hasOtherReference({ earlier, later, isSameSource }: AlertPair): boolean {
+  const [first, second] = [earlier.parsed.reference, later.parsed.reference];
+  return isSameSource && first !== undefined && second !== undefined && first !== second;
 }
 
-/** One source sends one alert per payment. The intake URL and the phone are two sources only for the same text. */
-export function hasSameSource(first: ParsedCapture, second: ParsedCapture): boolean {
-  if (first.channel !== second.channel) return false;
-  if (hasSameText(first, second)) return first.deviceSource === second.deviceSource && hasSameSender(first, second);
-  return first.sender === '' || second.sender === '' || hasSameSender(first, second);
+/** True when both state a time, and the times are too far apart for one payment. */
+function hasOtherTime({ earlier, later, gapMs }: AlertPair): boolean {
+  if (earlier.parsed.occurredAt === undefined || later.parsed.occurredAt === undefined) return false;
+  return gapMs > (hasClockTime(earlier) && hasClockTime(later) ? DOUBLE_WINDOW_MS : DAY_MS);
+}
+
+/** The balance came back in between, so the later text takes it down again. */
+function isRepeatByBalance(pair: AlertPair): boolean {
+  const { batch, earlier, later, balanceChangeMinor, isSameReference } = pair;
+  if (balanceChangeMinor !== 0 || isSameReference || statesSameTime(pair)) return false;
+  const wallet = findWallet(batch.data, later.walletId);
+  const step =
+    wallet && findBalanceStep(batch, wallet, { ...later, state: 'posted' }, [{ ...earlier, state: 'posted' }]);
+  return step !== undefined && isExplained(batch, step);
+}
+
+function isRepeatAfterReversal({ batch, earlier, later, isSameSource }: AlertPair): boolean {
+  if (!isSameSource) return false;
+  const range = { startAt: getStatedAt(batch, earlier), endAt: getStatedAt(batch, later) };
+  return batch.texts
+    .listNearest([later.parsed.amountMinor], range.endAt, range)
+    .some(({ walletId, parsed }) => walletId === earlier.walletId && parsed?.direction !== later.parsed.direction);
+}
+
+/** Nobody is paid one salary, or repays one card by one amount, twice in a day. */
+function isOneOffPayment(pair: AlertPair): boolean {
+  const isOneOff = ({ parsed }: ParsedCapture): boolean =>
+    parsed.categoryId === 'salary' || parsed.isCardRepayment === true;
+  return pair.isSameWallet && isOneOff(pair.earlier) && isOneOff(pair.later) && !pair.hasOtherName;
+}
+
+function hasSameContent({ isSameText, isSameWallet, earlier, later, gapMs }: AlertPair): boolean {
+  return (
+    isSameText ||
+    ((isSameWallet || gapMs <= HOUR_MS) && areNamesSimilar(earlier.parsed.merchant, later.parsed.merchant))
+  );
+}
+
+function isLateForStatedDate({ batch, earlier, later }: AlertPair): boolean {
+  if (earlier.parsed.occurredAt === undefined) return false;
+  const getDate = (instant: number): string => getLocalDate(instant, batch.data.ledger.timeZone);
+  const isSameStatedDate = getDate(getStatedAt(batch, earlier)) === getDate(getStatedAt(batch, later));
+  return isSameStatedDate && getDate(earlier.receivedAt) !== getDate(later.receivedAt);
+}
+
+function getArrivalGapMs({ earlier, later }: AlertPair): number {
+  return later.receivedAt - earlier.receivedAt;
+}
+
+/** The first rule that applies decides. Balances and references come before names and times. */
+const DUPLICATE_RULES: readonly MatchRule<AlertPair>[] = [
+  { id: 'repeatByBalance', verdict: 'separate', applies: isRepeatByBalance },
+  {
+    id: 'amountAgain',
+    verdict: 'separate',
+    applies: ({ balanceChangeMinor = 0, later: { parsed } }) =>
+      balanceChangeMinor !== 0 &&
+      balanceChangeMinor % ((parsed.billed ?? parsed).amountMinor + (parsed.fee?.amountMinor ?? 0)) === 0,
+  },
+  {
+    id: 'sameReference',
+    verdict: 'same',
+    applies: (pair) => pair.isSameReference && pair.gapMs <= REFERENCE_WINDOW_MS && !pair.balanceChangeMinor,
+  },
+  {
+    id: 'sameBalance',
+    verdict: 'same',
+    applies: (pair) =>
+      pair.balanceChangeMinor === 0 &&
+      !hasOtherReference(pair) &&
+      !hasOtherTime(pair) &&
+      (!pair.hasOtherName || (pair.isNewSource && pair.gapMs <= DELAYED_DELIVERY_WINDOW_MS)),
+  },
+  {
+    id: 'sameBalanceOtherDetails',
+    verdict: 'ask',
+    applies: (pair) => pair.balanceChangeMinor === 0 && pair.gapMs <= DAY_MS,
+  },
+  {
+    id: 'reusedReference',
+    verdict: 'ask',
+    applies: ({ isSameReference, isPasted, gapMs, balanceChangeMinor }) =>
+      isSameReference &&
+      (balanceChangeMinor ? gapMs <= REFERENCE_WINDOW_MS : isPasted || gapMs <= POSSIBLE_REFERENCE_WINDOW_MS),
+  },
+  {
+    id: 'otherBalanceByOtherSource',
+    verdict: 'ask',
+    applies: (pair) =>
+      pair.balanceChangeMinor !== undefined && pair.isNewSource && !pair.hasOtherName && pair.gapMs <= DOUBLE_WINDOW_MS,
+  },
+  { id: 'otherBalance', verdict: 'separate', applies: (pair) => pair.balanceChangeMinor !== undefined },
+  { id: 'otherReferenceOrTime', verdict: 'separate', applies: (pair) => hasOtherReference(pair) || hasOtherTime(pair) },
+  {
+    id: 'sameTextAndTime',
+    verdict: 'same',
+    applies: (pair) =>
+      pair.isSameText && statesSameTime(pair) && (pair.isNewSource || getArrivalGapMs(pair) > DOUBLE_WINDOW_MS),
+  },
+  { id: 'repeatAfterReversal', verdict: 'separate', applies: isRepeatAfterReversal },
+  { id: 'oneOffPayment', verdict: 'same', applies: (pair) => pair.gapMs <= DAY_MS && isOneOffPayment(pair) },
+  {
+    id: 'lateOneOffPayment',
+    verdict: 'ask',
+    applies: (pair) => pair.gapMs <= REFERENCE_WINDOW_MS && isOneOffPayment(pair),
+  },
+  {
+    // The time of a paste says nothing about the time of the payment.
+    id: 'pastedCopy',
+    verdict: 'ask',
+    applies: (pair) =>
+      pair.isPasted &&
+      (pair.isSameText
+        ? getArrivalGapMs(pair) > DELIVERY_WINDOW_MS
+        : pair.isNewSource &&
+          !pair.hasOtherName &&
+          pair.gapMs <= (hasSameContent(pair) ? DELAYED_DELIVERY_WINDOW_MS : DELIVERY_WINDOW_MS)),
+  },
+  {
+    id: 'sameContentByOtherSource',
+    verdict: 'same',
+    applies: (pair) => pair.isNewSource && pair.gapMs <= DELAYED_DELIVERY_WINDOW_MS && hasSameContent(pair),
+  },
+  {
+    id: 'otherSource',
+    verdict: 'same',
+    applies: (pair) =>
+      pair.isNewSource && !pair.hasOtherName && pair.gapMs <= (pair.isSameWallet ? HOUR_MS : DOUBLE_WINDOW_MS),
+  },
+  {
+    id: 'lateOtherSource',
+    verdict: 'ask',
+    applies: (pair) =>
+      pair.isNewSource &&
+      !pair.hasOtherName &&
+      pair.gapMs <= (pair.isSameWallet ? DELAYED_DELIVERY_WINDOW_MS : DELIVERY_WINDOW_MS),
+  },
+  {
+    // An app can show the brand, or an Arabic name, where the text has the card network's descriptor.
+    id: 'otherNameByOtherSource',
+    verdict: 'ask',
+    applies: (pair) => pair.isNewSource && pair.isSameWallet && pair.gapMs <= SIMULTANEOUS_WINDOW_MS,
+  },
+  {
+    id: 'possibleDoubleCharge',
+    verdict: 'ask',
+    applies: ({ isSameSource, gapMs, earlier, later }) =>
+      isSameSource && gapMs <= DOUBLE_WINDOW_MS && !hasOtherDigits(earlier.parsed.last4, later.parsed.last4),
+  },
+  { id: 'lateForStatedDate', verdict: 'ask', applies: (pair) => pair.isSameText && isLateForStatedDate(pair) },
+];
+
+function hasOtherDigits(first: string | undefined, second: string | undefined): boolean {
+  return first !== undefined && second !== undefined && !isSameLast4(first, second);
 }
 
 function isEqualMoney(first: Money | undefined, second: Money | undefined): boolean {
   return first !== undefined && first.amountMinor === second?.amountMinor && first.currency === second.currency;
 }
 
-function hasBalanceConflict({ first, second }: AlertPair): boolean {
-  const [firstBalance, secondBalance] = [first.parsed.balance, second.parsed.balance];
-  return firstBalance !== undefined && secondBalance !== undefined && !isEqualMoney(firstBalance, secondBalance);
+function canBeOnePayment({ parsed: first }: ParsedCapture, { parsed: second }: ParsedCapture): boolean {
+  if (first.direction !== second.direction && !first.isDirectionUnsure && !second.isDirectionUnsure) return false;
+  if (first.isHold !== second.isHold || hasOtherDigits(first.counterpartLast4, second.counterpartLast4)) return false;
+  return isEqualMoney(first, second) || isEqualMoney(first.billed, second) || isEqualMoney(first, second.billed);
 }
 
-function isEitherPasted(first: ParsedCapture, second: ParsedCapture): boolean {
-  return first.channel === 'share' || second.channel === 'share';
+/** An answer holds for the two sources and the names that they use. */
+export function getDuplicateKey(first: ParsedCapture, second: ParsedCapture): AnswerKey {
+  const describeSource = ({ channel, sender, parsed }: ParsedCapture): string =>
+    [channel, getSenderKey(sender), getRuleKey(parsed.merchant)].join(' ');
+  return { kind: 'duplicate', subject: [describeSource(first), describeSource(second)].sort() };
 }
 
-function compareEqualReferences(pair: AlertPair): AlertRelation {
-  if (pair.gapMs <= REFERENCE_WINDOW_MS) return hasBalanceConflict(pair) ? 'suspected' : 'redelivery';
-  return pair.gapMs <= SUSPECTED_REFERENCE_WINDOW_MS || isEitherPasted(pair.first, pair.second)
-    ? 'suspected'
-    : 'distinct';
+/** An answer about a source's habits says nothing about a paste, or against a balance or a reference. */
+function findAnsweredVerdict(pair: AlertPair): Verdict | undefined {
+  const { batch, earlier, later, isPasted, isSameReference, balanceChangeMinor } = pair;
+  if (isPasted || isSameReference || balanceChangeMinor !== undefined || batch.data.matchAnswers.length === 0)
+    return undefined;
+  return findAnswer(batch.data, getDuplicateKey(earlier, later))?.verdict;
 }
 
-function compareEqualTexts({ first, second, gapMs }: AlertPair, timeZone: string): AlertRelation {
-  const { balance, availableLimit, occurredAt } = first.parsed;
-  const statesBalance = (balance ?? availableLimit) !== undefined;
-  const arrivalGapMs = Math.abs(first.receivedAt - second.receivedAt);
-  const statesSameTime = hasClockTime(first) && occurredAt === second.parsed.occurredAt;
-
-  if (statesBalance && (statesSameTime || arrivalGapMs <= OTHER_SOURCE_WINDOW_MS)) return 'redelivery';
-  if (!hasSameSource(first, second) && (statesSameTime || arrivalGapMs <= OTHER_SOURCE_WINDOW_MS)) return 'otherSource';
-  if (arrivalGapMs <= DOUBLE_WINDOW_MS) return 'suspected';
-  if (statesSameTime) return 'redelivery';
-
-  // The time of a paste says nothing about the time of the payment.
-  if (isEitherPasted(first, second)) return 'suspected';
-  const getDate = (instant: number): string => getLocalDate(instant, timeZone);
-  const isLateForStatedDate =
-    occurredAt !== undefined &&
-    getDate(first.receivedAt) !== getDate(second.receivedAt) &&
-    getDate(getOccurredAt(first, timeZone)) === getDate(getOccurredAt(second, timeZone));
-  return isLateForStatedDate || (statesBalance && gapMs <= REFERENCE_WINDOW_MS) ? 'suspected' : 'distinct';
-}
-
-function compareSources(pair: AlertPair): AlertRelation {
-  const { first, second, gapMs, isSameWallet } = pair;
-  if (hasNameConflict(first.parsed.merchant, second.parsed.merchant)) {
-    // An app can show the brand, or an Arabic name, where the text has the card network's descriptor.
-    return isSameWallet && gapMs <= SIMULTANEOUS_WINDOW_MS ? 'suspected' : 'distinct';
-  }
-  const isSameMerchant = areNamesSimilar(first.parsed.merchant, second.parsed.merchant);
-  if (gapMs > (isSameMerchant ? SUSPECTED_SOURCE_WINDOW_MS : OTHER_SOURCE_WINDOW_MS)) return 'distinct';
-  if (isEitherPasted(first, second) || hasBalanceConflict(pair) || gapMs > DELAYED_SOURCE_WINDOW_MS) return 'suspected';
-  return isSameMerchant || isSameWallet || gapMs <= DOUBLE_WINDOW_MS ? 'otherSource' : 'suspected';
-}
-
-/** A cheap test that rules out most captures of a recurring amount, such as a daily fare. */
-export function isComparable(capture: ParsedCapture, other: ParsedCapture): boolean {
-  if (other.channel === 'import') return false;
-  const gapMs = Math.abs(
-    (capture.parsed.occurredAt ?? capture.receivedAt) - (other.parsed.occurredAt ?? other.receivedAt),
-  );
-  return (
-    gapMs <= REFERENCE_WINDOW_MS || isEitherPasted(capture, other) || hasSameReference(capture.parsed, other.parsed)
-  );
-}
-
-/** Decides whether two texts or notifications state one payment. */
-export function compareAlerts(data: AccountData, first: ParsedCapture, second: ParsedCapture): AlertRelation {
-  const { direction, billed, last4 } = first.parsed;
-  const other = second.parsed;
-  const isEqualAmount =
-    isEqualMoney(first.parsed, other) || isEqualMoney(billed, other) || isEqualMoney(first.parsed, other.billed);
-  if (direction !== other.direction || !isEqualAmount) return 'distinct';
-
-  const { timeZone } = data.ledger;
-  const gapMs = Math.abs(getOccurredAt(first, timeZone) - getOccurredAt(second, timeZone));
-  const isSameReference = hasSameReference(first.parsed, other);
+/**
+ * Decides whether two texts or notifications state one payment. `isSourceTaken`: one of the two payments already has a
+ * report from the source of the other.
+ */
+export function compareAlerts(
+  batch: Batch,
+  first: ParsedCapture,
+  second: ParsedCapture,
+  isSourceTaken = false,
+): Verdict {
+  if (!canBeOnePayment(first, second)) return 'separate';
   const isSameText = hasSameText(first, second);
-  if (gapMs > SUSPECTED_SOURCE_WINDOW_MS && !isSameReference && !isSameText) return 'distinct';
-
+  const hasWallets = first.walletId !== undefined && second.walletId !== undefined;
   // The user may have posted one copy of a text to another wallet than the one that it routes to.
-  const isCopy = isSameText && (first.sender === '' || second.sender === '' || hasSameSender(first, second));
-  const [firstWallet, secondWallet] = isCopy ? [] : [first, second].map((capture) => routeWallet(data, capture).wallet);
-  const isSameWallet = isCopy || (firstWallet !== undefined && firstWallet === secondWallet);
-  const hasLast4Conflict = last4 !== undefined && other.last4 !== undefined && !isSameLast4(last4, other.last4);
-  if (!isSameWallet && (hasLast4Conflict || (firstWallet && secondWallet))) return 'distinct';
+  const isSameWallet =
+    (hasWallets && first.walletId === second.walletId) || (isSameText && canHaveSameSender(first, second));
+  if (!isSameWallet && (hasWallets || hasOtherDigits(first.parsed.last4, second.parsed.last4))) return 'separate';
 
-  const pair = { first, second, gapMs, isSameWallet };
-  if (isSameReference) return compareEqualReferences(pair);
-  if (isSameText) return compareEqualTexts(pair, timeZone);
-  if (!hasSameSource(first, second)) return compareSources(pair);
-  return gapMs <= DOUBLE_WINDOW_MS && !hasLast4Conflict ? 'suspected' : 'distinct';
+  const [earlier, later] = compareArrival(first, second) < 0 ? [first, second] : [second, first];
+  const [earlierBalance, laterBalance] = [getStatedBalance(earlier), getStatedBalance(later)];
+  const isSameSource = hasSameSource(first, second);
+  const pair: AlertPair = {
+    batch,
+    earlier,
+    later,
+    gapMs: Math.abs(getStatedAt(batch, first) - getStatedAt(batch, second)),
+    isSameWallet,
+    isSameText,
+    isSameReference: hasSameReference(first.parsed, second.parsed),
+    isSameSource,
+    isNewSource: !isSameSource && !isSourceTaken,
+    isPasted: first.channel === 'share' || second.channel === 'share',
+    hasOtherName: hasNameConflict(first.parsed.merchant, second.parsed.merchant),
+    balanceChangeMinor: earlierBalance && laterBalance && laterBalance.amountMinor - earlierBalance.amountMinor,
+  };
+  const verdict = selectVerdict(DUPLICATE_RULES, pair);
+  return verdict === 'ask' ? (findAnsweredVerdict(pair) ?? verdict) : verdict;
 }

@@ -1,74 +1,105 @@
 import { DAY_MS } from '@safi/core/calendar';
-import { groupBy } from '@safi/core/primitives';
 
-import { listEqualAmountCaptures, type Batch } from '../batch/batch';
-import { getMergedCaptureKey } from '../batch/indexKeys';
+import { getStatedAt, listMergedCaptures, MAX_COPY_DELAY_MS, type Batch } from '../batch/batch';
+import { getWalletKey, listPaymentKeys } from '../batch/indexKeys';
 import { getRangeAround } from '../batch/recordIndex';
-import { compareArrival, hasClockTime, isParsedCapture, type ParsedCapture } from '../captureFields';
-import { routeWallet } from '../routing/routeWallet';
-import { compareAlerts, hasSameSource, isComparable } from './compareAlerts';
-import { compareVerdicts, type DuplicateMatch } from './match';
+import { compareArrival, getStatedBalance, isParsedCapture, type ParsedCapture } from '../captureFields';
+import { isSenderInQuestion } from '../trust/isTrustedCapture';
+import { hasSameSource } from './alertSources';
+import { compareAlerts } from './compareAlerts';
+import type { DuplicateMatch, Verdict } from './match';
 
-/** A text can be pasted long after the phone captured it. */
-const DUPLICATE_WINDOW_MS = 90 * DAY_MS;
+const REDELIVERY_WINDOW_MS = 31 * DAY_MS;
 
-/** Returns the captures that were merged into `capture`. */
-export function listMergedCaptures(batch: Batch, capture: ParsedCapture): ParsedCapture[] {
-  const range = getRangeAround(capture.receivedAt, DUPLICATE_WINDOW_MS);
-  return batch.captures
-    .listByKeys([getMergedCaptureKey(capture.id)], range)
+function getGapMs(batch: Batch, first: ParsedCapture, second: ParsedCapture): number {
+  return Math.abs(getStatedAt(batch, first) - getStatedAt(batch, second));
+}
+
+/**
+ * Returns the originals that `capture` may repeat, nearest first. Of two pending captures, the later one is the copy.
+ * A text whose sender is in question is no evidence until it is posted.
+ */
+function listOriginals(batch: Batch, capture: ParsedCapture): ParsedCapture[] {
+  const statedAt = getStatedAt(batch, capture);
+  const range = getRangeAround(statedAt, capture.channel === 'share' ? MAX_COPY_DELAY_MS : REDELIVERY_WINDOW_MS);
+  const candidates = batch.texts.listNearest(listPaymentKeys(capture), statedAt, range);
+  return [...new Set(candidates.map(({ id, duplicateOfId }) => duplicateOfId ?? id))]
+    .map(batch.captures.findById)
     .filter(isParsedCapture)
-    .sort(compareArrival);
+    .filter(
+      (original) =>
+        original.id !== capture.id && (original.state !== 'pending' || compareArrival(original, capture) < 0),
+    )
+    .filter((original) => original.state === 'posted' || !isSenderInQuestion(batch.data, original))
+    .map((original) => ({ original, gapMs: Math.abs(getStatedAt(batch, original) - statedAt) }))
+    .sort((first, second) => first.gapMs - second.gapMs || compareArrival(first.original, second.original))
+    .map(({ original }) => original);
 }
 
-/** True when the amount returned to the wallet between the two texts, and no time or reference ties them together. */
-function isRepeatAfterReversal(
-  batch: Batch,
-  original: ParsedCapture,
-  capture: ParsedCapture,
-  others: ParsedCapture[],
-): boolean {
-  const { reference, occurredAt, direction } = capture.parsed;
-  const isIdentified =
-    (reference !== undefined && reference === original.parsed.reference) ||
-    (hasClockTime(capture) && occurredAt === original.parsed.occurredAt);
-  if (isIdentified || !hasSameSource(original, capture)) return false;
-  return others.some(
-    (other) =>
-      other.parsed.direction !== direction &&
-      other.receivedAt > original.receivedAt === other.receivedAt < capture.receivedAt &&
-      routeWallet(batch.data, other).wallet === routeWallet(batch.data, original).wallet,
+/** Compares two originals, each with the captures merged into it. Each source reports a payment once. */
+function compareGroups(batch: Batch, group: ParsedCapture[], otherGroup: ParsedCapture[]): Verdict {
+  const isSourceTaken = group.some((member) => otherGroup.some((other) => hasSameSource(member, other)));
+  const verdicts = group.flatMap((member) =>
+    otherGroup.map((other) => compareAlerts(batch, member, other, isSourceTaken)),
   );
+  return verdicts.find((verdict) => verdict === 'same') ?? verdicts.find((verdict) => verdict === 'ask') ?? 'separate';
 }
 
-/** Compares `capture` with an original and the captures merged into it. Each source joins such a group once. */
-function matchGroup(
-  batch: Batch,
-  capture: ParsedCapture,
-  original: ParsedCapture,
-  group: ParsedCapture[],
-): DuplicateMatch | undefined {
-  const relations = group.map((member) => compareAlerts(batch.data, capture, member));
-  if (relations.includes('redelivery')) return { kind: 'duplicate', verdict: 'same', capture: original };
-  if (relations.includes('otherSource') && !group.some((member) => hasSameSource(member, capture))) {
-    // The user may have discarded a notification in order to keep the text.
-    return { kind: 'duplicate', verdict: original.state === 'discarded' ? 'ask' : 'same', capture: original };
-  }
-  return relations.includes('suspected') ? { kind: 'duplicate', verdict: 'ask', capture: original } : undefined;
+/** True when the two are one payment only because each of two sources reports it once. */
+function isPairedBySource(batch: Batch, first: ParsedCapture, second: ParsedCapture): boolean {
+  return compareAlerts(batch, first, second) === 'same' && compareAlerts(batch, first, second, true) !== 'same';
 }
 
-/** Returns the text or notification that `capture` repeats. Of two pending captures, the later one is the duplicate. */
+/** Returns the text or notification that `capture` repeats. */
 export function findDuplicate(batch: Batch, capture: ParsedCapture): DuplicateMatch | undefined {
-  if (capture.channel === 'import') return undefined;
-  const others = listEqualAmountCaptures(batch, capture, DUPLICATE_WINDOW_MS, (other) => isComparable(capture, other));
-  const matches: DuplicateMatch[] = [];
-  for (const [originalId, group] of groupBy(others, ({ id, duplicateOfId }) => duplicateOfId ?? id)) {
-    const original = batch.captures.findById(originalId);
-    if (!isParsedCapture(original) || originalId === capture.id) continue;
-    if (original.state === 'pending' && compareArrival(capture, original) < 0) continue;
-    const match = matchGroup(batch, capture, original, group);
-    if (match && !isRepeatAfterReversal(batch, original, capture, others)) matches.push(match);
+  if (capture.channel === 'import' || capture.isMatchRejected) return undefined;
+  const group = [capture, ...listMergedCaptures(batch, capture)];
+  let question: DuplicateMatch | undefined;
+  for (const original of listOriginals(batch, capture)) {
+    const verdict = compareGroups(batch, group, [original, ...listMergedCaptures(batch, original)]);
+    if (verdict === 'separate') continue;
+    // The user may have discarded a notification in order to keep the text.
+    const isReplacement = original.state === 'discarded' && isPairedBySource(batch, capture, original);
+    if (verdict === 'same' && !isReplacement) return { kind: 'duplicate', verdict, capture: original };
+    question ??= { kind: 'duplicate', verdict: 'ask', capture: original };
   }
-  const getGapMs = (match: DuplicateMatch): number => Math.abs(match.capture.receivedAt - capture.receivedAt);
-  return matches.sort((first, second) => compareVerdicts(first, second) || getGapMs(first) - getGapMs(second))[0];
+  return question;
+}
+
+/** Returns the copy in the group of `original` where `capture` is a nearer report from a source that the group has. */
+function findDisplacedCopy(batch: Batch, capture: ParsedCapture, original: ParsedCapture): ParsedCapture | undefined {
+  const [copy, ...otherCopies] = listMergedCaptures(batch, original);
+  if (!copy || otherCopies.length > 0) return undefined;
+  const [rival, partner] = hasSameSource(capture, copy) ? [copy, original] : [original, copy];
+  if (!hasSameSource(capture, rival) || getGapMs(batch, capture, partner) >= getGapMs(batch, rival, partner))
+    return undefined;
+  return isPairedBySource(batch, rival, partner) && compareAlerts(batch, capture, partner) === 'same'
+    ? copy
+    : undefined;
+}
+
+/** Returns the copies by equal balance that `capture`, a movement between them and their original, proves to be payments. */
+function listDisprovedCopies(batch: Batch, capture: ParsedCapture): ParsedCapture[] {
+  if (capture.walletId === undefined) return [];
+  const statedAt = getStatedAt(batch, capture);
+  const neighbours = batch.texts.listNearest(
+    [getWalletKey(capture.walletId)],
+    statedAt,
+    getRangeAround(statedAt, REDELIVERY_WINDOW_MS),
+  );
+  return neighbours.filter(isParsedCapture).filter((copy) => {
+    const original = batch.captures.findById(copy.duplicateOfId);
+    if (!isParsedCapture(original) || !getStatedBalance(copy) || !getStatedBalance(original)) return false;
+    const isBetween = getStatedAt(batch, copy) < statedAt !== getStatedAt(batch, original) < statedAt;
+    return isBetween && compareAlerts(batch, copy, original) === 'separate';
+  });
+}
+
+/** Returns the merged captures that would not have been merged so, had `capture` been filed before them. */
+export function listMismatchedCopies(batch: Batch, capture: ParsedCapture): ParsedCapture[] {
+  if (capture.isMatchRejected || listMergedCaptures(batch, capture).length > 0) return [];
+  const displaced = listOriginals(batch, capture).flatMap(
+    (original) => findDisplacedCopy(batch, capture, original) ?? [],
+  );
+  return [...displaced.slice(0, 1), ...listDisprovedCopies(batch, capture)];
 }

@@ -3,11 +3,18 @@ import { getBalanceChange, isOwnMovement } from '@safi/core/ledger';
 import type { Draft, Transaction } from '@safi/core/records';
 
 import { listSourceCaptures, type Batch } from '../batch/batch';
-import { getForeignPaymentKey, listTransactionAmounts } from '../batch/indexKeys';
+import {
+  getEnteredKey,
+  getForeignPaymentKey,
+  getPurchaseKey,
+  getUnstatedSideKey,
+  listTransactionAmounts,
+} from '../batch/indexKeys';
 import { getRangeAround } from '../batch/recordIndex';
 import type { ParsedCapture } from '../captureFields';
-import { areNamesSimilar } from '../names/compareNames';
+import { areNamesSimilar, hasNameConflict } from '../names/compareNames';
 import { isTypedLoan } from '../occurrences/typedLoans';
+import { identifyParty } from './identifyParty';
 import {
   getGapMs,
   hasEqualAmount,
@@ -16,13 +23,15 @@ import {
   type TransactionMatch,
   type Verdict,
 } from './match';
-import { canBeOwnTransferSide } from './transferSides';
+import { isConfirmedMovement } from './transferSides';
 
 /** A bank books a payment up to this many days after it was made. */
 export const BOOKING_DAY_COUNT = 4;
 
 const MANUAL_ENTRY_WINDOW_MS = 3 * HOUR_MS;
 const MAX_RATE_DEVIATION = 0.1;
+/** People round what they type. */
+const MAX_ROUNDING_DEVIATION = 0.05;
 
 /** Returns the transactions near `occurredAt` that have one of `amounts` or are foreign payments to `merchant`. */
 export function listRecordedCandidates(
@@ -32,6 +41,17 @@ export function listRecordedCandidates(
 ): Draft<Transaction>[] {
   const range = getRangeAround(occurredAt, (BOOKING_DAY_COUNT + 1) * DAY_MS);
   return batch.transactions.listByKeys([...amounts, getForeignPaymentKey(merchant)], range);
+}
+
+/** A statement's rows are matched together, so each needs every candidate. A text needs only the nearest. */
+function listCandidates(batch: Batch, stated: Draft<Transaction>): Draft<Transaction>[] {
+  const amounts = listTransactionAmounts(stated);
+  if (stated.source === 'import') return listRecordedCandidates(batch, amounts, stated);
+  const { occurredAt, walletId } = stated;
+  const keys = [...amounts.map(getEnteredKey), getUnstatedSideKey(walletId)];
+  if (stated.billedCurrency !== undefined) keys.push(getPurchaseKey(stated.merchant));
+  const range = getRangeAround(occurredAt, (BOOKING_DAY_COUNT + 1) * DAY_MS);
+  return batch.transactions.listNearest([...amounts, ...keys], occurredAt, range);
 }
 
 function hasSimilarName(stated: Draft<Transaction>, recorded: Draft<Transaction>): boolean {
@@ -46,7 +66,12 @@ function hasPurposeConflict(stated: Draft<Transaction>, recorded: Draft<Transact
   const isKnown = (transaction: Draft<Transaction>): boolean =>
     hasKnownCategory(transaction) || transaction.type === 'atm';
   const areBothWithdrawals = stated.type === 'atm' && recorded.type === 'atm';
-  return isKnown(stated) && isKnown(recorded) && !areBothWithdrawals && !hasSamePurpose(stated, recorded);
+  const namesOtherParty =
+    recorded.captureId === undefined &&
+    stated.source !== 'import' &&
+    hasNameConflict(stated.merchant, recorded.merchant);
+  const hasConflict = namesOtherParty || (isKnown(stated) && isKnown(recorded));
+  return hasConflict && !areBothWithdrawals && !hasSamePurpose(stated, recorded);
 }
 
 /** A statement has the settled amount of a foreign purchase, for which the text gave an estimate or nothing. */
@@ -67,7 +92,22 @@ function hasMatchingAmount(capture: ParsedCapture, stated: Draft<Transaction>, r
   if (hasEqualAmount(stated, recorded)) return true;
   const changeMinor = getBalanceChange(stated, stated.walletId);
   if (changeMinor !== 0 && changeMinor === getBalanceChange(recorded, stated.walletId)) return true;
-  return stated.walletId === recorded.walletId && (isFeeRow(capture, recorded) || isSettledAmount(stated, recorded));
+  if (stated.walletId !== recorded.walletId) return false;
+  return isFeeRow(capture, recorded) || isSettledAmount(stated, recorded) || isSettledAmount(recorded, stated);
+}
+
+/** True for a typed entry of the same day, wallet and shop whose amount is a little off. */
+export function isRoundedEntry(stated: Draft<Transaction>, entry: Draft<Transaction>): boolean {
+  if (entry.captureId !== undefined || entry.matchedCaptureIds || entry.link || stated.source === 'import')
+    return false;
+  const differenceMinor = Math.abs(entry.amountMinor - stated.amountMinor);
+  const isSameSide = entry.walletId === stated.walletId && entry.direction === stated.direction;
+  const isNear = entry.currency === stated.currency && differenceMinor <= stated.amountMinor * MAX_ROUNDING_DEVIATION;
+  const hasSameEffect =
+    differenceMinor === 0 || getBalanceChange(entry, entry.walletId) === getBalanceChange(stated, entry.walletId);
+  return (
+    isSameSide && isNear && !hasSameEffect && entry.localDate === stated.localDate && hasSimilarName(stated, entry)
+  );
 }
 
 /** Each side of a transaction takes one text and one statement row, which keeps matching one-to-one. */
@@ -89,8 +129,9 @@ export function findCompetingCapture(
 
 /** `stated` is on the other side of a movement that the ledger has from one text or from a manual transfer. */
 function compareCounterpartSide(batch: Batch, stated: Draft<Transaction>, recorded: Draft<Transaction>): Verdict {
-  if (canBeOwnTransferSide(batch, stated, recorded)) return 'same';
-  return stated.source === 'import' || stated.merchant === undefined ? 'ask' : 'separate';
+  const party = identifyParty(batch, stated, recorded);
+  if (party === 'own' || party === 'unnamed' || party === 'compatible') return 'same';
+  return party === 'namesake' || stated.source === 'import' || stated.merchant === undefined ? 'ask' : 'separate';
 }
 
 export function compareSameSide(stated: Draft<Transaction>, recorded: Draft<Transaction>): Verdict {
@@ -118,7 +159,10 @@ function compareRecorded(
   const isSameSide = recorded.direction === stated.direction;
   const isSameWallet = stated.walletId === (isSameSide ? recorded.walletId : recorded.counterpartWalletId);
   if (recorded.id === stated.id || (!isSameSide && !isSameWallet)) return 'separate';
-  if (!hasMatchingAmount(capture, stated, recorded)) return 'separate';
+  // `findTransferCounterpart` decides between two texts.
+  const areBothTexts = stated.source !== 'import' && recorded.captureId !== undefined && recorded.source !== 'import';
+  if (!isSameSide && areBothTexts && !recorded.link && !isConfirmedMovement(batch, recorded)) return 'separate';
+  if (!hasMatchingAmount(capture, stated, recorded)) return isRoundedEntry(stated, recorded) ? 'ask' : 'separate';
   if (Math.abs(countDaysBetween(stated.localDate, recorded.localDate)) > BOOKING_DAY_COUNT) return 'separate';
 
   const competitor = findCompetingCapture(batch, capture, stated, recorded);
@@ -136,7 +180,7 @@ export function listRecordedMatches(
   capture: ParsedCapture,
   stated: Draft<Transaction>,
 ): TransactionMatch[] {
-  return listRecordedCandidates(batch, listTransactionAmounts(stated), stated).flatMap((transaction) => {
+  return listCandidates(batch, stated).flatMap((transaction) => {
     const verdict = compareRecorded(batch, capture, stated, transaction);
     return verdict === 'separate' ? [] : { kind: 'recorded', verdict, transaction };
   });

@@ -4,7 +4,7 @@ import { sumBy } from '@safi/core/primitives';
 import type { Draft, Transaction } from '@safi/core/records';
 
 import type { Batch } from '../batch/batch';
-import { getLinkedRefundKey, getPurchaseKey } from '../batch/indexKeys';
+import { getLinkedRefundKey, getPurchaseKey, getSideKey } from '../batch/indexKeys';
 import type { IndexKey } from '../batch/recordIndex';
 import { areNamesSimilar, hasNameConflict, includesName } from '../names/compareNames';
 import { getGapMs, hasEqualAmount, hasSameReference, type TransactionMatch } from './match';
@@ -14,7 +14,10 @@ export const REFUND_WINDOW_MS = 120 * DAY_MS;
 /** A bank returns a failed withdrawal or transfer within this window. */
 const REVERSAL_WINDOW_MS = 21 * DAY_MS;
 /** The text of an instant reversal can arrive before that of its purchase. */
-const REORDER_TOLERANCE_MS = 10 * MINUTE_MS;
+export const REORDER_TOLERANCE_MS = 10 * MINUTE_MS;
+
+/** How many of a shop's latest purchases a refund can return. */
+const MAX_CANDIDATE_COUNT = 12;
 
 /** Returns the transactions with one of `keys` in the period in which `purchase` can be refunded. */
 export function listLaterRefunds(
@@ -23,7 +26,7 @@ export function listLaterRefunds(
   keys: readonly IndexKey[],
 ): Draft<Transaction>[] {
   const range = { startAt: occurredAt - REORDER_TOLERANCE_MS, endAt: occurredAt + REFUND_WINDOW_MS };
-  return batch.transactions.listByKeys(keys, range);
+  return batch.transactions.listNearest(keys, occurredAt, range, MAX_CANDIDATE_COUNT);
 }
 
 function getAmountIn(transaction: Draft<Transaction>, currency: string): number {
@@ -89,8 +92,10 @@ export function findRefundedPurchase(
 ): TransactionMatch | undefined {
   if (credit.direction !== 'credit' || credit.categoryId === 'salary' || credit.type === 'topup') return undefined;
   const range = { startAt: credit.occurredAt - REFUND_WINDOW_MS, endAt: credit.occurredAt + REORDER_TOLERANCE_MS };
-  const keys = credit.isRefund ? [credit.amountMinor, getPurchaseKey(credit.merchant)] : [credit.amountMinor];
-  const best = [...batch.transactions.listByKeys(keys, range), ...pendingPurchases]
+  const amountKey = getSideKey('debit', credit.amountMinor);
+  const keys = credit.isRefund ? [amountKey, getPurchaseKey(credit.merchant)] : [amountKey];
+  const purchases = batch.transactions.listNearest(keys, credit.occurredAt, range, MAX_CANDIDATE_COUNT);
+  const best = [...purchases, ...pendingPurchases]
     .filter((purchase) => canRefund(batch, credit, purchase))
     .map((purchase) => ({ purchase, cost: getRefundMatchCost(credit, purchase) }))
     .sort((first, second) => first.cost - second.cost || (first.purchase.id < second.purchase.id ? -1 : 1))

@@ -1,64 +1,67 @@
-import { findWallet } from '@safi/core/ledger';
 import type { Draft, Transaction } from '@safi/core/records';
 
-import type { Batch } from '../batch/batch';
-import { hasNameConflict, includesName } from '../names/compareNames';
-import { isSamePerson } from '../names/isSamePerson';
-import { listOppositeSides, PAIR_WINDOW_MS } from './listOppositeSides';
-import { getGapMs, hasSameReference, selectBestMatch, type TransactionMatch } from './match';
-import { canBeOwnTransferSide, isStatedRepayment, namesUser, orderSides } from './transferSides';
+import { listSourceCaptures, type Batch } from '../batch/batch';
+import type { ParsedCapture } from '../captureFields';
+import { preparePosting } from '../posting/preparePosting';
+import { compareSides, type SideComparison } from './compareSides';
+import { listOppositeSides, listSideCandidates } from './listOppositeSides';
+import { compareVerdicts, type TransactionMatch } from './match';
+import { INSTANT_WINDOW_MS } from './transferSides';
 
-function isCertainPair(batch: Batch, debit: Draft<Transaction>, credit: Draft<Transaction>): boolean {
-  // A typed entry stays what the user meant it to be.
-  if (debit.captureId === undefined || credit.captureId === undefined) return false;
-  if (debit.counterpartWalletId !== undefined || credit.counterpartWalletId !== undefined) return true;
-  const isCardCredited = findWallet(batch.data, credit.walletId)?.type === 'card';
-  if (isStatedRepayment(batch, credit)) return true;
-  if (isStatedRepayment(batch, debit)) return isCardCredited;
-  // A statement row has no time of day.
-  return debit.source !== 'import' && credit.source !== 'import' && getGapMs(debit, credit) <= PAIR_WINDOW_MS;
+type RankedMatch = TransactionMatch & Pick<SideComparison, 'cost'>;
+
+function matchSides(batch: Batch, stated: Draft<Transaction>, candidates: Draft<Transaction>[]): RankedMatch[] {
+  return listOppositeSides(batch, stated, candidates).flatMap((transaction) => {
+    const { verdict, cost } = compareSides(batch, stated, transaction);
+    return verdict === 'separate' ? [] : { kind: 'counterpart', verdict, cost, transaction };
+  });
 }
 
-function canBeOwnTransfer(batch: Batch, debit: Draft<Transaction>, credit: Draft<Transaction>): boolean {
-  const isOwnDebit = canBeOwnTransferSide(batch, debit, credit);
-  const isOwnCredit = canBeOwnTransferSide(batch, credit, debit);
-  if (debit.type !== 'transfer' || !hasSameReference(debit, credit)) return isOwnDebit && isOwnCredit;
-  // With one reference, a single named person is the user. Two people can both quote a flat or an invoice number.
-  const namesOnePerson =
-    !hasNameConflict(debit.merchant, credit.merchant) || isSamePerson(debit.merchant, credit.merchant);
-  return isOwnDebit || isOwnCredit || namesOnePerson;
+/** Returns the capture that created `transfer` and the one that joined it, or none unless these two are all it has. */
+export function listJoinedCaptures(batch: Batch, transfer: Draft<Transaction>): ParsedCapture[] {
+  if (transfer.captureId === undefined || transfer.counterpartWalletId === undefined || transfer.link) return [];
+  const captures = listSourceCaptures(batch, transfer).filter(({ state }) => state === 'posted');
+  return captures.length === 2 && captures[0]?.walletId !== captures[1]?.walletId ? captures : [];
 }
 
-/** The bank may spell the user's own name in another script, or state a transfer as a bare debit. */
-function isPlausiblePair(batch: Batch, debit: Draft<Transaction>, credit: Draft<Transaction>): boolean {
-  const isPurchase = debit.type === 'expense' && (debit.merchant !== undefined || debit.captureId === undefined);
-  if (isPurchase) return false;
-  if (includesName(debit.merchant, credit.merchant) || includesName(credit.merchant, debit.merchant)) return true;
-  if (isSamePerson(debit.merchant, credit.merchant)) return true;
-  if (getGapMs(debit, credit) > PAIR_WINDOW_MS) return false;
-  return !hasNameConflict(debit.merchant, credit.merchant) || namesUser(batch, debit) || namesUser(batch, credit);
+/** Returns the match by which the two captures would join again, which they do not if only the user joined them. */
+export function rematchCaptures(batch: Batch, capture: ParsedCapture, other: ParsedCapture): RankedMatch | undefined {
+  const [side, otherSide] = [capture, other].map((source) => preparePosting(batch, source).transaction);
+  return side && otherSide && matchSides(batch, side, [otherSide]).find(({ verdict }) => verdict === 'same');
 }
 
-function matchSides(
-  batch: Batch,
-  stated: Draft<Transaction>,
-  transaction: Draft<Transaction>,
-): TransactionMatch | undefined {
-  if ([stated, transaction].some(({ captureId }) => batch.captures.findById(captureId)?.isMatchRejected))
-    return undefined;
-  const [debit, credit] = orderSides(stated, transaction);
-  if (canBeOwnTransfer(batch, debit, credit)) {
-    return { kind: 'counterpart', verdict: isCertainPair(batch, debit, credit) ? 'same' : 'ask', transaction };
-  }
-  return isPlausiblePair(batch, debit, credit) ? { kind: 'counterpart', verdict: 'ask', transaction } : undefined;
+/** Returns the opposite side of `transfer` where `stated` fits it better than the side that it has. */
+function matchJoinedSide(batch: Batch, stated: Draft<Transaction>, transfer: Draft<Transaction>): RankedMatch[] {
+  const captures = listJoinedCaptures(batch, transfer);
+  const rivalWalletId = stated.direction === transfer.direction ? transfer.walletId : transfer.counterpartWalletId;
+  const rival = captures.find(({ walletId }) => walletId === rivalWalletId);
+  const opposite = captures.find((capture) => capture !== rival);
+  if (!rival || !opposite) return [];
+  // Rules out most candidates before their sides are built.
+  const rivalGapMs = Math.abs(rival.receivedAt - opposite.receivedAt);
+  if (rivalGapMs <= Math.min(INSTANT_WINDOW_MS, Math.abs(stated.occurredAt - opposite.receivedAt))) return [];
+
+  const current = rematchCaptures(batch, rival, opposite);
+  if (!current) return [];
+  return matchSides(batch, stated, [current.transaction])
+    .filter(({ verdict, cost }) => verdict === 'same' && cost < current.cost)
+    .map((match) => ({ ...match, displacedCapture: captures[1] }));
 }
 
-/** Returns the other side of an own transfer, top-up or card repayment. `candidates` defaults to the ledger. */
+/**
+ * Returns the other side of an own transfer, top-up or card repayment. `candidates` defaults to the ledger. The best
+ * match wins even where its side is taken, so that the pairs do not depend on the order of filing.
+ */
 export function findTransferCounterpart(
   batch: Batch,
   stated: Draft<Transaction>,
-  candidates?: Draft<Transaction>[],
+  candidates = listSideCandidates(batch, stated),
 ): TransactionMatch | undefined {
-  const matches = listOppositeSides(batch, stated, candidates).map((candidate) => matchSides(batch, stated, candidate));
-  return selectBestMatch(matches, (candidate) => getGapMs(stated, candidate));
+  const joinedSides = candidates.flatMap((candidate) => matchJoinedSide(batch, stated, candidate));
+  return [...matchSides(batch, stated, candidates), ...joinedSides].sort(
+    (first, second) =>
+      compareVerdicts(first, second) ||
+      first.cost - second.cost ||
+      (first.transaction.id < second.transaction.id ? -1 : 1),
+  )[0];
 }

@@ -17,6 +17,13 @@ export type Verdict = 'same' | 'ask' | 'separate';
 /** A matcher returns no match for `separate`. */
 export type MatchVerdict = Exclude<Verdict, 'separate'>;
 
+/** One row of a matcher's table. */
+export interface MatchRule<Evidence> {
+  id: string;
+  verdict: Verdict;
+  applies: (evidence: Evidence) => boolean;
+}
+
 /** Another text or notification states the same payment. */
 export interface DuplicateMatch {
   kind: 'duplicate';
@@ -26,13 +33,15 @@ export interface DuplicateMatch {
 
 export interface TransactionMatch {
   /**
-   * - `recorded`: the ledger already has this payment, from a manual entry, a statement or a text.
+   * - `recorded`: the ledger already has this payment, from a manual entry, a statement, a text or a hold.
    * - `counterpart`: the other side of a movement between own wallets.
    * - `refund`: the payment that this one returns.
    */
   kind: 'recorded' | 'counterpart' | 'refund';
   verdict: MatchVerdict;
   transaction: Draft<Transaction>;
+  /** The side is part of a weaker transfer, from which posting first detaches this capture. */
+  displacedCapture?: ParsedCapture;
 }
 
 /** The capture pays an occurrence of a rule, plan or circle, or an entry of a debt, that has no transaction yet. */
@@ -57,6 +66,11 @@ export function hasKnownCategory({ categoryId }: Draft<Transaction>): boolean {
 
 export function getGapMs(first: Draft<Transaction>, second: Draft<Transaction>): number {
   return Math.abs(first.occurredAt - second.occurredAt);
+}
+
+/** Returns the verdict of the first rule that applies, and `separate` where none does. */
+export function selectVerdict<Evidence>(rules: readonly MatchRule<Evidence>[], evidence: Evidence): Verdict {
+  return rules.find(({ applies }) => applies(evidence))?.verdict ?? 'separate';
 }
 
 /** Sorts `same` before `ask`. */

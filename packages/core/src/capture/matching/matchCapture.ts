@@ -1,15 +1,17 @@
 import type { Draft, Transaction } from '@safi/core/records';
 
-import { listEqualAmountCaptures, type Batch } from '../batch/batch';
-import type { ParsedCapture } from '../captureFields';
+import { listEqualPendingCaptures, type Batch } from '../batch/batch';
+import { getOppositeDirection } from '../captureFields';
 import { findScheduledOccurrence } from '../occurrences/findScheduledOccurrence';
 import { findTypedLoan } from '../occurrences/typedLoans';
 import { preparePosting, type Posting } from '../posting/preparePosting';
 import { findDuplicate } from './findDuplicate';
+import { findHold } from './findHold';
 import { findRecordedTransaction } from './findRecordedTransaction';
 import { findRefundedPurchase } from './findRefundedPurchase';
 import { findTransferCounterpart } from './findTransferCounterpart';
 import { createsTransaction, type CaptureMatch } from './match';
+import { CLEARING_WINDOW_MS } from './transferSides';
 
 export interface MatchResult {
   /** Posting applies it. */
@@ -20,11 +22,20 @@ export interface MatchResult {
 
 /** Returns the transactions that the pending captures of an equal amount and the opposite direction would create. */
 export function listPendingOpposites(batch: Batch, { capture }: Posting, toleranceMs: number): Draft<Transaction>[] {
-  const isPendingOpposite = ({ state, parsed }: ParsedCapture): boolean =>
-    state === 'pending' && parsed.direction !== capture.parsed.direction;
-  return listEqualAmountCaptures(batch, capture, toleranceMs, isPendingOpposite)
+  return listEqualPendingCaptures(batch, capture, toleranceMs, [getOppositeDirection(capture.parsed.direction)])
     .map((other) => preparePosting(batch, other).transaction)
     .filter((transaction) => transaction !== undefined);
+}
+
+/** Returns the waiting other side of a transfer. Posting either side posts both. */
+export function findPendingCounterpart(batch: Batch, posting: Posting): CaptureMatch | undefined {
+  if (!posting.transaction) return undefined;
+  const match = findTransferCounterpart(
+    batch,
+    posting.transaction,
+    listPendingOpposites(batch, posting, CLEARING_WINDOW_MS),
+  );
+  return match?.verdict === 'same' ? match : undefined;
 }
 
 /** In order of precedence. */
@@ -33,6 +44,7 @@ function listTransactionMatches(batch: Batch, posting: Posting): (CaptureMatch |
   if (!transaction) return [];
   if (capture.isMatchRejected) return transaction.isRefund ? [findRefundedPurchase(batch, transaction)] : [];
   return [
+    findHold(batch, capture, transaction),
     findRecordedTransaction(batch, capture, transaction),
     findTypedLoan(batch, transaction),
     findTransferCounterpart(batch, transaction),
@@ -42,14 +54,12 @@ function listTransactionMatches(batch: Batch, posting: Posting): (CaptureMatch |
 }
 
 export function matchCapture(batch: Batch, posting: Posting): MatchResult {
-  const duplicate = posting.capture.isMatchRejected ? undefined : findDuplicate(batch, posting.capture);
+  const duplicate = findDuplicate(batch, posting.capture);
   if (duplicate?.verdict === 'same') return { match: duplicate };
   const matches = listTransactionMatches(batch, posting).filter((match) => match !== undefined);
   const match = matches.find(({ verdict }) => verdict === 'same');
   // A match that creates a transaction can still repeat one that the user typed.
-  const canSuggest = createsTransaction(match);
-  return {
-    match,
-    suggestion: duplicate ?? (canSuggest ? matches.find(({ verdict }) => verdict === 'ask') : undefined),
-  };
+  const questions = createsTransaction(match) ? matches.filter(({ verdict }) => verdict === 'ask') : [];
+  // A possible transfer comes last, since it can also be asked after posting.
+  return { match, suggestion: duplicate ?? questions.find(({ kind }) => kind !== 'counterpart') ?? questions[0] };
 }

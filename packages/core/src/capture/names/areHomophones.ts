@@ -29,6 +29,27 @@ function listVowelSounds(spelling: string, word: string): string[] {
   return parts.flatMap((part) => [...(SOUNDS_BY_VOWEL_SPELLING[part] ?? '')]);
 }
 
+/** Returns the consonants of `word`, after an empty string where it starts with a vowel. */
+function listOnsets(word: string): string[] {
+  const [firstVowel, ...parts] = word.replace(DOUBLED_CONSONANT, '$1').split(CONSONANT);
+  const consonants = parts.filter((_part, index) => index % 2 === 0);
+  return firstVowel === '' ? consonants : ['', ...consonants];
+}
+
+/** True when `prefix`, an initial or the visible letters of a masked word, can start `word` in either script. */
+export function canStartWord(prefix: string, word: string): boolean {
+  if (LATIN_LETTER.test(prefix) === LATIN_LETTER.test(word)) return word.startsWith(prefix) || prefix.startsWith(word);
+  const wordOnsets = listOnsets(word);
+  const hasOnset = (group: readonly string[], onset: string): boolean =>
+    onset !== '' && group.some((spelling) => spelling.startsWith(onset));
+  return listOnsets(prefix).every((onset, index) => {
+    const wordOnset = wordOnsets[index] ?? onset;
+    return (
+      onset === wordOnset || CONSONANT_GROUPS.some((group) => hasOnset(group, onset) && hasOnset(group, wordOnset))
+    );
+  });
+}
+
 /**
  * Compares two words, normalized for search, in Latin or Arabic script. Vowels count, because "Mohamed" and "Mahmoud"
  * have the same consonants and are often brothers.

@@ -1,13 +1,18 @@
 import { normalizeForSearch } from '@safi/core/language';
+import { memoizeByText } from '@safi/core/primitives';
 
 import { GENERIC_NAME_WORDS } from './genericNameWords';
 
 const WORD = /\p{L}{2,}/gu;
 const MIN_PREFIX_LENGTH = 4;
 
+const splitName = memoizeByText((name) =>
+  (normalizeForSearch(name).match(WORD) ?? []).filter((word) => !GENERIC_NAME_WORDS.has(word)),
+);
+
 /** Returns the normalized words that identify a merchant, a person or a wallet. */
-export function listNameWords(name: string | undefined): string[] {
-  return (normalizeForSearch(name ?? '').match(WORD) ?? []).filter((word) => !GENERIC_NAME_WORDS.has(word));
+export function listNameWords(name: string | undefined): readonly string[] {
+  return splitName(name ?? '');
 }
 
 /** A first name alone is shared by too many people to identify one. */

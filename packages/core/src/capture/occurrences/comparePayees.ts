@@ -3,8 +3,8 @@ import type { Draft, Transaction } from '@safi/core/records';
 
 import type { Batch } from '../batch/batch';
 import { getRuleKey } from '../learning/merchantRules';
-import { hasNameConflict, isFullName, listNameWords } from '../names/compareNames';
-import { hasSameFirstName, isSamePerson } from '../names/isSamePerson';
+import { hasNameConflict, listNameWords } from '../names/compareNames';
+import { comparePersons } from '../names/comparePersons';
 
 /**
  * - `similar`: two full names share only their first name.
@@ -31,8 +31,7 @@ export function comparePayees(payee: string, knownPayee: string, isPerson: boole
   if (payee === knownPayee) return 'same';
   const numberCount = [payee, knownPayee].filter((name) => listNameWords(name).length === 0).length;
   if (numberCount === 1) return 'unknown';
-  if (isPerson && isSamePerson(payee, knownPayee)) return 'same';
-  if (isPerson && hasSameFirstName(payee, knownPayee))
-    return [payee, knownPayee].every(isFullName) ? 'similar' : 'same';
+  const relation = isPerson ? comparePersons(payee, knownPayee) : 'different';
+  if (relation !== 'different') return relation === 'namesake' ? 'similar' : 'same';
   return hasNameConflict(omitGenericBillWords(payee), omitGenericBillWords(knownPayee)) ? 'other' : 'same';
 }

@@ -1,9 +1,16 @@
 import { getLocalDate } from '@safi/core/calendar';
-import { buildTransaction, convertOnDate, findWallet, listPaymentWallets, planCashWallet } from '@safi/core/ledger';
+import {
+  buildTransaction,
+  convertOnDate,
+  findWallet,
+  getOccurredAt,
+  listPaymentWallets,
+  planCashWallet,
+} from '@safi/core/ledger';
 import { scaleAmount } from '@safi/core/money';
 import type { AccountData, Direction, Draft, ParsedAlert, Transaction, Wallet } from '@safi/core/records';
 
-import { getOccurredAt, getTransactionId, type ParsedCapture } from '../captureFields';
+import { getTransactionId, type ParsedCapture } from '../captureFields';
 import type { CaptureRoute } from '../routing/routeCapture';
 import { isIncomingTopUp } from '../routing/routeWallet';
 import { hasLast4 } from '../routing/walletIdentity';
@@ -75,6 +82,7 @@ export function buildCaptureTransaction(
     amountMinor: parsed.amountMinor,
     currency: parsed.currency,
     billedMinor: edits.billedMinor ?? getBilledMinor(parsed, wallet),
+    isBilledByUser: edits.billedMinor === undefined ? undefined : true,
     feeMinor: feeMinor === 0 ? undefined : feeMinor,
     occurredAt,
     categoryId: edits.categoryId ?? route.categoryId,

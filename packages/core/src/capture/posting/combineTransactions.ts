@@ -9,7 +9,7 @@ import {
 import { movementSchema, type AccountData, type Draft, type Movement, type Transaction } from '@safi/core/records';
 
 import { hasEqualAmount } from '../matching/match';
-import { findSharedInstant, hasExactTime, orderSides } from '../matching/transferSides';
+import { hasExactTime, orderSides } from '../matching/transferSides';
 import { isGenericType, type Posting } from './preparePosting';
 
 const MOVEMENT_FIELDS = movementSchema.keyof().options;
@@ -45,7 +45,7 @@ function chooseBilledMinor(
   return stated.currency === recorded.billedCurrency && !isAlreadyEqual ? stated.amountMinor : recorded.billedMinor;
 }
 
-/** Replaces the scheduled amount, wallet and date of `payment` with those that the bank states. */
+/** Replaces the scheduled, held or roughly typed amount, wallet and date of `payment` with those that the bank states. */
 export function confirmPayment(
   data: AccountData,
   payment: Draft<Transaction>,
@@ -96,7 +96,7 @@ export function completeTransaction(
     ...(canReclassify && classification),
     walletId: isFromAlert ? recorded.walletId : stated.walletId,
     occurredAt: hasExactTime(stated) && !isFromAlert ? stated.occurredAt : recorded.occurredAt,
-    billedMinor: chooseBilledMinor(recorded, stated, posting),
+    billedMinor: recorded.isBilledByUser ? recorded.billedMinor : chooseBilledMinor(recorded, stated, posting),
     feeMinor: recorded.feeMinor ?? (lacksFee ? stated.feeMinor : undefined),
     merchant: recorded.merchant ?? stated.merchant,
   });
@@ -117,17 +117,20 @@ export function joinSides(
     ? Math.min(debit.amountMinor, Math.max(1, creditedMinor ?? 0))
     : debit.amountMinor;
   const feeMinor = (debit.feeMinor ?? 0) + debit.amountMinor - amountMinor;
-  const sharedInstant = recorded.counterpartWalletId ? undefined : findSharedInstant(data, [debit, credit]);
   return rebuildTransaction(data, {
     ...recorded,
     ...pickMovement(debit),
     type: [debit.type, credit.type].find((type) => type === 'topup' || type === 'atm') ?? 'transfer',
     amountMinor,
     feeMinor: feeMinor > 0 ? feeMinor : undefined,
-    occurredAt: sharedInstant ?? recorded.occurredAt,
+    occurredAt:
+      recorded.captureId === undefined && recorded.counterpartWalletId ? recorded.occurredAt : debit.occurredAt,
     counterpartWalletId: credit.walletId,
     counterpartAmountMinor: creditedMinor && Math.max(0, creditedMinor),
     isOwnTransfer: undefined,
+    inferredWalletId: undefined,
+    // A transfer between own wallets pays no bill.
+    link: recorded.link?.kind === 'rule' && !recorded.counterpartWalletId ? undefined : recorded.link,
   });
 }
 

@@ -2,7 +2,7 @@ import type { Draft, Transaction } from '@safi/core/records';
 
 import { listSourceCaptures, stageTransaction, type Batch } from '../batch/batch';
 import { rematchRefunds } from './rematchRefunds';
-import { reattachCapture } from './unpostCapture';
+import { reattachCapture } from './detachCapture';
 
 /** Moves the captures, note, warranty and receipt of `removed` to `kept`, which becomes the one movement. */
 export function joinTransactions(batch: Batch, kept: Draft<Transaction>, removed: Draft<Transaction>): void {

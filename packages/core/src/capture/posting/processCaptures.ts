@@ -1,28 +1,84 @@
 import { hasPro } from '@safi/core/account';
 import { DAY_MS } from '@safi/core/calendar';
+import { findWallet } from '@safi/core/ledger';
 import type { Capture, Draft } from '@safi/core/records';
 
-import { findLiveTransaction, listEqualAmountCaptures, stageCapture, type Batch } from '../batch/batch';
+import {
+  findLiveTransaction,
+  findPendingCapture,
+  getStatedAt,
+  listEqualPendingCaptures,
+  stageCapture,
+  type Batch,
+} from '../batch/batch';
+import { PENDING_KEY } from '../batch/indexKeys';
+import { getRangeAround } from '../batch/recordIndex';
 import { compareArrival, getTransactionId, isParsedCapture, type ParsedCapture } from '../captureFields';
 import { AUTO_POST_CONFIDENCE } from '../confidence';
 import { applySenderFormats } from '../learning/senderFormats';
-import { BOOKING_DAY_COUNT } from '../matching/findRecordedTransaction';
-import { findTransferCounterpart } from '../matching/findTransferCounterpart';
+import { findDuplicate, listMismatchedCopies } from '../matching/findDuplicate';
 import { countQuotaUsage, FREE_CAPTURE_LIMIT, getCalendarMonth } from '../quota';
+import { isConfirmedByBalance } from '../reconciliation/balanceSteps';
+import { findTaughtDirection, reverseDirection } from '../reconciliation/directions';
+import { reconcileWallet, reviseUnbilledNeighbours } from '../reconciliation/reconcileWallet';
+import { listWaitingAlerts } from '../review/waitingCaptures';
+import { assignWallet, assignWalletByBalance } from '../routing/assignWallet';
+import { isSenderInQuestion } from '../trust/isTrustedCapture';
+import { detachCapture } from './detachCapture';
 import { evaluateCapture, type Evaluation } from './evaluateCapture';
-import { joinTransactions } from './joinTransactions';
-import { replaceAssumedRepayment } from './replaceAssumedRepayment';
-import { markPosted, consumesQuota, stagePosting } from './stagePosting';
+import { postCapture, rematchTransfer } from './postCapture';
+import { consumesQuota, markPosted, stageMerge } from './stagePosting';
 
-/** Returns the batch's version of a capture while it is still pending. */
-export function findPendingCapture(batch: Batch, captureId: string): ParsedCapture | undefined {
+/** A text can settle the question of a waiting one this far away. */
+const RELATED_WINDOW_MS = 31 * DAY_MS;
+
+function readTaughtFormat(batch: Batch, captureId: string): void {
   const capture = batch.captures.findById(captureId);
-  return isParsedCapture(capture) && capture.state === 'pending' ? capture : undefined;
+  const parsedCapture = capture?.state === 'failed' && applySenderFormats(capture, batch.data.senderFormats);
+  if (parsedCapture) stageCapture(batch, parsedCapture);
 }
 
-/** Returns the pending captures whose match can change when `capture` arrives or posts. */
-export function listRelatedPendingCaptures(batch: Batch, capture: Draft<Capture>): ParsedCapture[] {
-  return listEqualAmountCaptures(batch, capture, (BOOKING_DAY_COUNT + 1) * DAY_MS, ({ state }) => state === 'pending');
+/** Another device's transaction can sync before its capture does, and the user may have edited or deleted it since. */
+function hasSyncedTransaction(batch: Batch, capture: ParsedCapture): boolean {
+  return !capture.isAutoPostBlocked && batch.transactions.findById(getTransactionId(capture)) !== undefined;
+}
+
+function findPendingText(batch: Batch, captureId: string): ParsedCapture | undefined {
+  const capture = findPendingCapture(batch, captureId);
+  return capture?.channel === 'import' ? undefined : capture;
+}
+
+function mergeCopy(batch: Batch, captureId: string): void {
+  const capture = findPendingText(batch, captureId);
+  if (!capture || hasSyncedTransaction(batch, capture) || isSenderInQuestion(batch.data, capture)) return;
+  // Merging a misread AI reading would hide a payment that the user never saw.
+  if (capture.isAutoPostBlocked && capture.confidence < AUTO_POST_CONFIDENCE) return;
+
+  const releasedCopies = listMismatchedCopies(batch, capture);
+  for (const copy of releasedCopies) detachCapture(batch, copy);
+  const duplicate = findDuplicate(batch, capture);
+  if (duplicate?.verdict === 'same') {
+    stageMerge(batch, capture, duplicate.capture);
+    // The copy may state the wallet that the original lacked, or show that it is one side of a transfer.
+    assignWallet(batch, duplicate.capture.id);
+    if (batch.captures.findById(captureId)?.previousMovement) rematchTransfer(batch, duplicate.capture.transactionId);
+  }
+  for (const { id } of releasedCopies) mergeCopy(batch, id);
+}
+
+function checkBalances(batch: Batch, captureId: string): void {
+  const copy = batch.captures.findById(captureId);
+  const capture = batch.captures.findById(copy?.duplicateOfId) ?? copy;
+  if (capture && capture.channel !== 'import')
+    reconcileWallet(batch, capture.walletId, getStatedAt(batch, capture), capture.id);
+}
+
+function applyTaughtDirection(batch: Batch, captureId: string): void {
+  const capture = findPendingText(batch, captureId);
+  const direction = capture && findTaughtDirection(batch.data, capture);
+  if (!capture || direction === undefined || direction === capture.parsed.direction) return;
+  const wallet = findWallet(batch.data, capture.walletId);
+  if (wallet && !isConfirmedByBalance(batch, wallet, capture)) stageCapture(batch, reverseDirection(capture));
 }
 
 /** A capture left over from a full month waits for the user, so that it never uses the new month's quota unasked. */
@@ -33,55 +89,74 @@ function isLeftFromFullMonth(batch: Batch, { posting: { capture }, match }: Eval
 }
 
 function canAutoPost(batch: Batch, evaluation: Evaluation): boolean {
-  const { posting, match, isConfident, isOverLimit } = evaluation;
+  const { posting, match, isPostable, isOverLimit } = evaluation;
   const isBlocked = [posting.capture, ...posting.mergedCaptures].some(({ isAutoPostBlocked }) => isAutoPostBlocked);
-  if (isBlocked || !isConfident) return false;
+  if (isBlocked || !isPostable) return false;
   // A text for a payment that the ledger already has adds no transaction, so it needs neither auto-post nor quota.
   if (match?.kind === 'recorded') return true;
   return batch.data.profile.autoPost && !isOverLimit && !isLeftFromFullMonth(batch, evaluation);
 }
 
-/** A text can reveal that the transaction of its notification is one side of an own transfer. */
-function pairRevisedTransaction(batch: Batch, duplicateId: string, transactionId: string | undefined): void {
-  const transaction = findLiveTransaction(batch, transactionId);
-  if (!transaction || !batch.captures.findById(duplicateId)?.previousMovement) return;
-  const counterpart = findTransferCounterpart(batch, transaction);
-  if (counterpart?.verdict === 'same') joinTransactions(batch, transaction, counterpart.transaction);
+/** Posts a capture, and revises what its other side and its rate show about the payments around it. */
+export function postAndReconcile(batch: Batch, { posting, match }: Pick<Evaluation, 'posting' | 'match'>): void {
+  postCapture(batch, posting, match);
+  const capture = batch.captures.findById(posting.capture.id);
+  const transaction = findLiveTransaction(batch, capture?.transactionId);
+  if (!isParsedCapture(capture) || !transaction || capture.channel === 'import') return;
+  reconcileWallet(batch, transaction.counterpartWalletId, transaction.occurredAt);
+  if (transaction.billedCurrency !== undefined) reviseUnbilledNeighbours(batch, capture);
 }
 
-function processPendingCapture(batch: Batch, captureId: string): void {
-  const capture = findPendingCapture(batch, captureId);
-  if (!capture || capture.channel === 'import') return;
-
-  // Another device's transaction can sync before its capture does, and the user may have edited it since.
-  const syncedTransaction = batch.transactions.findById(getTransactionId(capture));
-  if (syncedTransaction && !capture.isAutoPostBlocked) {
-    const { id: transactionId, walletId, deleted } = syncedTransaction;
-    if (!deleted) markPosted(batch, { ...capture, transactionId, walletId });
+function autoPostCapture(batch: Batch, captureId: string): void {
+  const capture = findPendingText(batch, captureId);
+  if (!capture) return;
+  if (hasSyncedTransaction(batch, capture)) {
+    const synced = findLiveTransaction(batch, getTransactionId(capture));
+    if (!synced) return;
+    const isCounterpartSide = capture.walletId !== undefined && capture.walletId === synced.counterpartWalletId;
+    const walletId = isCounterpartSide ? capture.walletId : synced.walletId;
+    markPosted(batch, { ...capture, transactionId: synced.id, walletId });
     return;
   }
-
   const evaluation = evaluateCapture(batch, capture);
-  const { posting, match, isFromUnknownSender } = evaluation;
-  // Merging a misread AI reading would hide a payment that the user never saw.
-  const needsReview = isFromUnknownSender || (capture.isAutoPostBlocked && capture.confidence < AUTO_POST_CONFIDENCE);
-  if (match?.kind === 'duplicate' && !needsReview) {
-    stagePosting(batch, posting, match);
-    pairRevisedTransaction(batch, capture.id, match.capture.transactionId);
-    // The duplicate may state the wallet that the original lacked.
-    processPendingCapture(batch, match.capture.id);
-  } else if (canAutoPost(batch, evaluation)) {
-    stagePosting(batch, posting, match);
-    replaceAssumedRepayment(batch, capture);
-  }
+  if (canAutoPost(batch, evaluation)) postAndReconcile(batch, evaluation);
 }
 
-/** Does what needs no user action: reads taught formats, merges duplicates and auto-posts, oldest capture first. */
-export function processCaptures(batch: Batch, captures: readonly Draft<Capture>[]): void {
-  for (const { id } of [...new Set(captures)].sort(compareArrival)) {
-    const capture = batch.captures.findById(id);
-    const parsedCapture = capture?.state === 'failed' && applySenderFormats(capture, batch.data.senderFormats);
-    if (parsedCapture) stageCapture(batch, parsedCapture);
-    processPendingCapture(batch, id);
+/** Returns the ids of `captures` and of the pending captures whose evidence they can change, oldest first. */
+function listAffectedIds(batch: Batch, captures: readonly Draft<Capture>[]): string[] {
+  const affected = new Map(captures.map((capture) => [capture.id, capture]));
+  for (const capture of captures) {
+    const statedAt = getStatedAt(batch, capture);
+    const neighbours = batch.texts.listNearest([PENDING_KEY], statedAt, getRangeAround(statedAt, RELATED_WINDOW_MS));
+    for (const other of [...neighbours, ...listEqualPendingCaptures(batch, capture, RELATED_WINDOW_MS)])
+      affected.set(other.id, other);
   }
+  return [...affected.values()].sort(compareArrival).map(({ id }) => id);
+}
+
+/**
+ * Does what needs no user action. Each step runs for every capture before the next one starts, so that a batch is
+ * decided on all of its evidence.
+ */
+export function processCaptures(batch: Batch, captures: readonly Draft<Capture>[]): void {
+  const captureIds = listAffectedIds(batch, captures);
+  const runStep = (step: (batch: Batch, captureId: string) => void): void => {
+    for (const captureId of captureIds) step(batch, captureId);
+  };
+  const { wallets } = batch.data;
+  runStep(readTaughtFormat);
+  runStep(assignWallet);
+  runStep(mergeCopy);
+  runStep(assignWalletByBalance);
+  // New digits route the other texts that have them.
+  if (batch.data.wallets !== wallets) return processCaptures(batch, [...captures, ...listWaitingAlerts(batch.data)]);
+  runStep(checkBalances);
+  runStep(applyTaughtDirection);
+
+  // Merging can release copies. The second round is for the texts whose question a later posting settled.
+  const releasedIds = [...batch.changedCaptures.keys()];
+  const postingIds = [...new Set([...captureIds, ...releasedIds])];
+  const changeCount = batch.otherChanges.length;
+  for (const captureId of postingIds) autoPostCapture(batch, captureId);
+  if (batch.otherChanges.length > changeCount) for (const captureId of postingIds) autoPostCapture(batch, captureId);
 }

@@ -12,6 +12,7 @@ import {
 } from '../matching/findRefundedPurchase';
 import { isSameMovement, linkRefund, rebuildTransaction } from './combineTransactions';
 import { preparePosting } from './preparePosting';
+import { billRefund } from './stageBilledAmount';
 
 /** Returns what the capture of `credit` states before any match, or undefined when matching must not change `credit`. */
 function findStatedCredit(batch: Batch, credit: Draft<Transaction>): Draft<Transaction> | undefined {
@@ -58,7 +59,7 @@ function rematchCredit(
   const unlinked = unlinkRefund(batch, credit, stated);
   const purchase = findRefundedPurchase(batch, unlinked)?.transaction;
   if (credit.refundOfId !== payment.id && purchase?.id !== payment.id) return undefined;
-  const rematched = purchase ? linkRefund(batch.data, unlinked, purchase) : unlinked;
+  const rematched = purchase ? linkRefund(batch.data, billRefund(batch, unlinked, purchase), purchase) : unlinked;
   if (isSameMovement(credit, rematched)) return undefined;
 
   const { categoryId } = credit;

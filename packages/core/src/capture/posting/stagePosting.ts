@@ -3,11 +3,19 @@ import { calculateRate } from '@safi/core/money';
 import { isUnconfirmedPayment } from '@safi/core/plans';
 import type { Draft, Movement, Transaction } from '@safi/core/records';
 
-import { addChanges, findLiveTransaction, stageCapture, stageTransaction, type Batch } from '../batch/batch';
+import {
+  addChanges,
+  findLiveTransaction,
+  listMergedCaptures,
+  stageCapture,
+  stageTransaction,
+  type Batch,
+} from '../batch/batch';
 import type { ParsedCapture } from '../captureFields';
 import { AUTO_POST_CONFIDENCE } from '../confidence';
-import { hasSameText } from '../matching/compareAlerts';
-import { isFeeRow } from '../matching/findRecordedTransaction';
+import { hasSameText } from '../matching/alertSources';
+import { isOpenHold } from '../matching/findHold';
+import { isFeeRow, isRoundedEntry } from '../matching/findRecordedTransaction';
 import { createsTransaction, type CaptureMatch } from '../matching/match';
 import { isQuotaExempt } from '../quota';
 import { CaptureError } from './captureError';
@@ -21,6 +29,7 @@ import {
 } from './combineTransactions';
 import { preparePosting, type Posting } from './preparePosting';
 import { rematchLivePayment } from './rematchRefunds';
+import { billRefund, stageBilledRate } from './stageBilledAmount';
 
 /** Leaves room in `matchedCaptureIds` for the other side's text and for the statement rows of both sides. */
 const MAX_IDS_WITH_DUPLICATES = 6;
@@ -31,7 +40,7 @@ function addMatchedIds(transaction: Draft<Transaction>, captures: readonly Parse
   return ids.size === 0 ? transaction : { ...transaction, matchedCaptureIds: [...ids] };
 }
 
-/** Creates the Cash wallet on first use, and keeps the exchange rate of a text that states both amounts. */
+/** Creates the Cash wallet on first use, and keeps the exchange rate of a payment whose billed amount is known. */
 function addSupportingRecords(batch: Batch, { parsed, transaction }: Posting): void {
   if (!transaction) return;
   const { counterpartWalletId, localDate: date } = transaction;
@@ -42,7 +51,9 @@ function addSupportingRecords(batch: Batch, { parsed, transaction }: Posting): v
     addChanges(batch, planCashWallet(batch.data, parsed.currency).changes);
   }
   const { billed, currency: asset } = parsed;
-  if (billed && billed.amountMinor > 0 && billed.currency !== asset) {
+  if (transaction.isBilledByUser) {
+    stageBilledRate(batch, transaction);
+  } else if (billed && billed.amountMinor > 0 && billed.currency !== asset) {
     const price = calculateRate(parsed, billed);
     addChanges(batch, [
       planRate(batch.data.ledger.id, { asset, currency: billed.currency, price, date, source: 'alert' }),
@@ -56,7 +67,10 @@ function combineWithRecorded(batch: Batch, recorded: Draft<Transaction>, posting
   if (stated.direction !== recorded.direction) {
     return stated.walletId === recorded.walletId ? recorded : joinSides(batch.data, recorded, stated);
   }
-  if (isUnconfirmedPayment(recorded)) return confirmPayment(batch.data, recorded, stated);
+  if (posting.parsed.isHold && recorded.captureId !== undefined) return recorded;
+  const isProvisional =
+    isUnconfirmedPayment(recorded) || isOpenHold(batch, recorded) || isRoundedEntry(stated, recorded);
+  if (isProvisional) return confirmPayment(batch.data, recorded, stated);
   return completeTransaction(batch.data, recorded, stated, posting);
 }
 
@@ -68,9 +82,15 @@ function addToTransaction(batch: Batch, recorded: Draft<Transaction>, posting: P
   return isSameMovement(recorded, combined) ? undefined : pickMovement(recorded);
 }
 
-function mergeDuplicate(batch: Batch, { capture, mergedCaptures }: Posting, original: ParsedCapture): void {
-  for (const duplicate of [capture, ...mergedCaptures]) {
-    const merged: ParsedCapture = { ...duplicate, state: 'merged', duplicateOfId: original.id };
+/** Merges `capture` and its own copies into `original`. */
+export function stageMerge(batch: Batch, capture: ParsedCapture, original: ParsedCapture): void {
+  for (const duplicate of [capture, ...listMergedCaptures(batch, capture)]) {
+    const merged: ParsedCapture = {
+      ...duplicate,
+      state: 'merged',
+      duplicateOfId: original.id,
+      walletId: original.walletId ?? duplicate.walletId,
+    };
     const recorded = findLiveTransaction(batch, original.transactionId);
     const posting = { ...preparePosting(batch, merged, { walletId: original.walletId }), mergedCaptures: [] };
     // Neither a copy of the same text nor a low-confidence reading may change what is posted.
@@ -97,7 +117,7 @@ export function markPosted(batch: Batch, capture: ParsedCapture, match?: Capture
 
 /** Adds to `batch` the changes that post one capture: as a new transaction, or as part of what `match` names. */
 export function stagePosting(batch: Batch, posting: Posting, match: CaptureMatch | undefined): void {
-  if (match?.kind === 'duplicate') return mergeDuplicate(batch, posting, match.capture);
+  if (match?.kind === 'duplicate') return stageMerge(batch, posting.capture, match.capture);
   const { capture, transaction: stated } = posting;
   if (!stated) throw new CaptureError('missingWallet', capture.id);
   const { walletId } = stated;
@@ -109,7 +129,9 @@ export function stagePosting(batch: Batch, posting: Posting, match: CaptureMatch
   }
   addSupportingRecords(batch, posting);
   const transaction =
-    match?.kind === 'refund' ? linkRefund(batch.data, stated, match.transaction) : (match?.transaction ?? stated);
+    match?.kind === 'refund'
+      ? linkRefund(batch.data, billRefund(batch, stated, match.transaction), match.transaction)
+      : (match?.transaction ?? stated);
   stageTransaction(batch, addMatchedIds(transaction, posting.mergedCaptures));
   markPosted(batch, { ...capture, walletId, transactionId: transaction.id });
   rematchLivePayment(batch, transaction.direction === 'debit' ? transaction.id : transaction.refundOfId);

@@ -2,41 +2,31 @@ import type { Instant } from '@safi/core/calendar';
 import { planActiveDay } from '@safi/core/ledger';
 import type { AccountData, Capture, Draft, RecordChange, Transaction } from '@safi/core/records';
 
+import { applyAnswers, planCaptureAnswers } from '../answers/captureAnswers';
 import {
   addChanges,
   createBatch,
   findLiveTransaction,
+  findPendingCapture,
   hasRemainingQuota,
   listChanges,
+  listEqualPendingCaptures,
   stageCapture,
   stageTransaction,
   type Batch,
 } from '../batch/batch';
 import { compareArrival, isWaitingCapture, type ParsedCapture } from '../captureFields';
 import { UNSURE_CONFIDENCE } from '../confidence';
-import { planMerchantRule } from '../learning/merchantRules';
-import { planLearnOwnNames } from '../learning/planLearnOwnNames';
+import { learnFromEdits } from '../learning/planLearnCorrection';
 import type { CaptureMatch } from '../matching/match';
 import type { MatchResult } from '../matching/matchCapture';
-import { planPaymentAnswer } from '../occurrences/planPaymentAnswers';
+import { CLEARING_WINDOW_MS } from '../matching/transferSides';
 import { applyEdits, type CaptureEdits } from '../posting/captureEdits';
 import { CaptureError } from '../posting/captureError';
 import { evaluateCapture } from '../posting/evaluateCapture';
-import { preparePosting } from '../posting/preparePosting';
-import { findPendingCapture, listRelatedPendingCaptures } from '../posting/processCaptures';
-import { replaceAssumedRepayment } from '../posting/replaceAssumedRepayment';
-import { consumesQuota, stagePosting } from '../posting/stagePosting';
+import { postAndReconcile } from '../posting/processCaptures';
+import { consumesQuota } from '../posting/stagePosting';
 import { listWaitingCaptures } from './waitingCaptures';
-
-function learnFromEdits(batch: Batch, capture: ParsedCapture, { merchant, categoryId, walletId }: CaptureEdits): void {
-  const { route, parsed } = preparePosting(batch, capture);
-  const correction = {
-    displayName: merchant === route.merchant ? undefined : merchant,
-    categoryId: categoryId === route.categoryId ? undefined : categoryId,
-    walletId: walletId === route.wallet?.id ? undefined : walletId,
-  };
-  addChanges(batch, planMerchantRule(batch.data, parsed.merchant, correction));
-}
 
 /** The user's labels outrank those of a matched transaction. */
 function applyLabels(batch: Batch, transaction: Draft<Transaction>, edits: CaptureEdits): void {
@@ -48,12 +38,12 @@ function applyLabels(batch: Batch, transaction: Draft<Transaction>, edits: Captu
 /** Posts the waiting other side, and the waiting statement row or text, of the same transaction. The nearest wins. */
 function postRelatedCaptures(batch: Batch, capture: ParsedCapture, transactionId: string): void {
   const getGapMs = ({ receivedAt }: ParsedCapture): number => Math.abs(receivedAt - capture.receivedAt);
-  const relatedCaptures = listRelatedPendingCaptures(batch, capture);
+  const relatedCaptures = listEqualPendingCaptures(batch, capture, CLEARING_WINDOW_MS);
   for (const related of relatedCaptures.sort((first, second) => getGapMs(first) - getGapMs(second))) {
     const { posting, match, isFromUnknownSender } = evaluateCapture(batch, related);
     const isSameMovement = match?.kind === 'counterpart' || match?.kind === 'recorded';
     if (isSameMovement && match.transaction.id === transactionId && !isFromUnknownSender)
-      stagePosting(batch, posting, match);
+      postAndReconcile(batch, { posting, match });
   }
 }
 
@@ -67,11 +57,8 @@ function acceptCapture(batch: Batch, capture: ParsedCapture, edits: CaptureEdits
   const match = selectMatch(evaluation, edits);
   if (consumesQuota(batch, capture, match) && !hasRemainingQuota(batch))
     throw new CaptureError('overLimit', capture.id);
-  const stated = evaluation.posting.transaction;
-  if (stated && match?.kind === 'counterpart' && match.verdict === 'ask')
-    addChanges(batch, planLearnOwnNames(batch, stated, match.transaction));
-  addChanges(batch, planPaymentAnswer(batch, evaluation, edits.matchDecision));
-  stagePosting(batch, evaluation.posting, match);
+  addChanges(batch, planCaptureAnswers(batch, evaluation, edits));
+  postAndReconcile(batch, { posting: evaluation.posting, match });
 
   const pendingOriginal =
     match?.kind === 'duplicate' && match.verdict === 'same' && findPendingCapture(batch, match.capture.id);
@@ -79,7 +66,6 @@ function acceptCapture(batch: Batch, capture: ParsedCapture, edits: CaptureEdits
   const transaction = findLiveTransaction(batch, batch.captures.findById(capture.id)?.transactionId);
   if (!transaction) return;
   applyLabels(batch, transaction, edits);
-  replaceAssumedRepayment(batch, capture);
   if (edits.matchDecision !== 'reject') postRelatedCaptures(batch, capture, transaction.id);
 }
 
@@ -111,6 +97,7 @@ export function planAcceptCaptures(
       refusal ??= error;
     }
   }
+  applyAnswers(batch);
   if (batch.changedCaptures.size > 0) return [...listChanges(batch), ...planActiveDay(data, now)];
   if (refusal) throw refusal;
   return [];
@@ -137,8 +124,7 @@ export function postConfidentCaptures(batch: Batch, captures: readonly Draft<Cap
     if (!capture) continue;
     const { posting, match, isConfident, isOverLimit } = evaluateCapture(batch, capture);
     if (isConfident && !isOverLimit) {
-      stagePosting(batch, posting, match);
-      replaceAssumedRepayment(batch, capture);
+      postAndReconcile(batch, { posting, match });
       postedCount += 1;
     } else if (capture.channel === 'import' && capture.confidence > UNSURE_CONFIDENCE) {
       // Statement rows are counted by their stored confidence.

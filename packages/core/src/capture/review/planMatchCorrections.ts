@@ -8,17 +8,19 @@ import {
   type Transaction,
 } from '@safi/core/records';
 
+import { applyAnswers, withdrawAnswers } from '../answers/captureAnswers';
+import { planPairAnswers } from '../answers/transferAnswers';
 import { addChanges, createBatch, findLiveTransaction, listChanges } from '../batch/batch';
 import { isParsedCapture } from '../captureFields';
-import { planLearnOwnNames } from '../learning/planLearnOwnNames';
 import { findTransferCounterpart } from '../matching/findTransferCounterpart';
+import { identifyParty } from '../matching/identifyParty';
 import { listOppositeSides } from '../matching/listOppositeSides';
 import { getGapMs } from '../matching/match';
-import { canBeOwnTransferSide } from '../matching/transferSides';
 import { rebuildTransaction } from '../posting/combineTransactions';
 import { joinTransactions } from '../posting/joinTransactions';
+import { repostCapture } from '../posting/postCapture';
 import { isGenericType } from '../posting/preparePosting';
-import { repostCapture, unpostCapture } from '../posting/unpostCapture';
+import { unpostCapture } from '../posting/unpostCapture';
 
 /** Two posted transactions that may be the sides of one own transfer. */
 export interface PairSuggestion {
@@ -34,6 +36,7 @@ export function planSeparateCapture(data: AccountData, captureId: string, now: I
   const capture = batch.captures.findById(captureId);
   if (!isParsedCapture(capture) || (capture.state !== 'posted' && capture.state !== 'merged')) return [];
   if (findLiveTransaction(batch, capture.transactionId)?.captureId === captureId) return [];
+  withdrawAnswers(batch, [captureId]);
   unpostCapture(batch, capture);
   repostCapture(batch, { ...capture, isMatchRejected: true });
   return listChanges(batch);
@@ -46,10 +49,11 @@ export function listPairSuggestions(data: AccountData, now: Instant): PairSugges
   const suggestions: PairSuggestion[] = [];
   for (const credit of getTransactionsInRange(data, { startDate: addDays(endDate, -SUGGESTION_DAY_COUNT), endDate })) {
     if (credit.direction !== 'credit' || credit.captureId === undefined) continue;
-    const debit = findTransferCounterpart(batch, credit)?.transaction;
-    if (!debit) continue;
+    const match = findTransferCounterpart(batch, credit);
+    if (!match || match.displacedCapture) continue;
+    const debit = match.transaction;
     suggestions.push({ debit, credit });
-    batch.transactions.putRecord({ ...debit, counterpartWalletId: credit.walletId });
+    batch.transactions.putRecord({ ...debit, deleted: true });
   }
   return suggestions;
 }
@@ -60,15 +64,21 @@ export function planAcceptPair(data: AccountData, suggestion: PairSuggestion, no
   const debit = findLiveTransaction(batch, suggestion.debit.id);
   const credit = findLiveTransaction(batch, suggestion.credit.id);
   if (debit && credit?.captureId && findTransferCounterpart(batch, credit, [debit])) {
-    addChanges(batch, planLearnOwnNames(batch, debit, credit));
+    addChanges(batch, planPairAnswers(batch, debit, credit, { verdict: 'same', captureId: credit.captureId }));
     joinTransactions(batch, debit, credit);
+    applyAnswers(batch);
   }
   return listChanges(batch);
 }
 
-export function planDismissPair(data: AccountData, { credit }: PairSuggestion): RecordChange[] {
+export function planDismissPair(data: AccountData, { debit, credit }: PairSuggestion): RecordChange[] {
   const capture = credit.captureId === undefined ? undefined : findInPartitions(data.captures, credit.captureId);
-  return capture ? [{ collection: 'captures', record: { ...capture, isMatchRejected: true } }] : [];
+  if (!capture) return [];
+  const answers = planPairAnswers(createBatch(data, credit.occurredAt), debit, credit, {
+    verdict: 'separate',
+    captureId: capture.id,
+  });
+  return [{ collection: 'captures', record: { ...capture, isMatchRejected: true } }, ...answers];
 }
 
 /**
@@ -90,7 +100,8 @@ export function planMarkOwnTransfer(
   const [otherSide] = listOppositeSides(batch, transaction)
     .filter(({ walletId, captureId }) => walletId === counterpartWalletId && captureId !== undefined)
     .filter(
-      (side) => side.type !== 'expense' || canBeOwnTransferSide(batch, side, { ...transaction, counterpartWalletId }),
+      (side) =>
+        side.type !== 'expense' || identifyParty(batch, side, { ...transaction, counterpartWalletId }) !== 'excluded',
     )
     .sort((first, second) => getGapMs(transaction, first) - getGapMs(transaction, second));
   if (otherSide) {
@@ -104,6 +115,7 @@ export function planMarkOwnTransfer(
     isOwnTransfer: true,
     counterpartWalletId,
     counterpartAmountMinor: undefined,
+    inferredWalletId: undefined,
     isRefund: undefined,
     refundOfId: undefined,
   });

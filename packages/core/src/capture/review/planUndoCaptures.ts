@@ -2,9 +2,10 @@ import type { Instant } from '@safi/core/calendar';
 import { planActiveDay } from '@safi/core/ledger';
 import type { AccountData, RecordChange } from '@safi/core/records';
 
-import { planForgetAnswers } from '../answers/matchAnswers';
+import { withdrawAnswers } from '../answers/captureAnswers';
 import { addChanges, createBatch, listChanges, stageCapture } from '../batch/batch';
 import { isParsedCapture, isWaitingCapture } from '../captureFields';
+import { planForgetMerchantRules } from '../learning/merchantRules';
 import { unpostCapture } from '../posting/unpostCapture';
 
 /** Returns the ids that Undo needs after `changes` were committed. */
@@ -26,7 +27,8 @@ export function planDiscardCaptures(data: AccountData, captureIds: readonly stri
 /** Returns posted, merged or discarded captures to the inbox, restores their quota and blocks them from auto-posting. */
 export function planUndoCaptures(data: AccountData, captureIds: readonly string[], now: Instant): RecordChange[] {
   const batch = createBatch(data, now);
-  addChanges(batch, planForgetAnswers(data, captureIds));
+  withdrawAnswers(batch, captureIds);
+  addChanges(batch, planForgetMerchantRules(data, captureIds));
   for (const captureId of captureIds) {
     const capture = batch.captures.findById(captureId);
     if (capture?.state === 'discarded') {

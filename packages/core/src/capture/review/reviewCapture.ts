@@ -13,15 +13,15 @@ import {
 import { createBatch, type Batch } from '../batch/batch';
 import { isParsedCapture } from '../captureFields';
 import { findRefundedPurchase, REFUND_WINDOW_MS } from '../matching/findRefundedPurchase';
-import { findTransferCounterpart } from '../matching/findTransferCounterpart';
-import { CLEARING_WINDOW_MS } from '../matching/listOppositeSides';
 import type { CaptureMatch } from '../matching/match';
-import { listPendingOpposites } from '../matching/matchCapture';
+import { findPendingCounterpart, listPendingOpposites } from '../matching/matchCapture';
 import { getNewWalletName, isFromUntrackedInstitution } from '../newWallets/buildWallet';
 import { joinSides, linkRefund } from '../posting/combineTransactions';
 import { evaluateCapture, type Evaluation } from '../posting/evaluateCapture';
 import { preparePosting } from '../posting/preparePosting';
 import { getCalendarMonth } from '../quota';
+import { isConfirmedByBalance } from '../reconciliation/balanceSteps';
+import { findOnlyAccount } from '../routing/assignWallet';
 import { postConfidentCaptures } from './planAcceptCapture';
 import { countConfidentRows, listWaitingAlerts } from './waitingCaptures';
 
@@ -30,7 +30,8 @@ export type CaptureQuestion =
   | { kind: 'unreadable' }
   | { kind: 'possibleDuplicate' }
   | { kind: 'wallet'; newWalletName?: string; walletOptions: Wallet[] }
-  | { kind: 'unknownLast4'; last4: string; newWalletName: string; walletOptions: Wallet[] };
+  /** `likelyWallet` is the only account of the bank whose debit card the digits are. */
+  | { kind: 'unknownLast4'; last4: string; newWalletName: string; walletOptions: Wallet[]; likelyWallet?: Wallet };
 
 /** Everything that the card of one waiting capture shows. */
 export interface CaptureReview extends Omit<Evaluation, 'posting'> {
@@ -45,13 +46,18 @@ export interface CaptureReview extends Omit<Evaluation, 'posting'> {
   /** The other texts and notifications for the same payment. */
   mergedCaptures: Draft<Capture>[];
   isRateMissing: boolean;
+  /** The bank's balances before and after it differ by its amount. */
+  isBalanceConfirmed: boolean;
 }
 
 const UNREADABLE_REVIEW: CaptureReview = {
   confidence: 0,
   question: { kind: 'unreadable' },
   mergedCaptures: [],
+  repaymentWallets: [],
+  isPostable: false,
   isConfident: false,
+  isBalanceConfirmed: false,
   isPossibleDuplicate: false,
   isFromUnknownSender: false,
   isOverLimit: false,
@@ -66,19 +72,15 @@ function getQuestion(data: AccountData, { posting, isPossibleDuplicate }: Evalua
   if (wallet) return isPossibleDuplicate ? { kind: 'possibleDuplicate' } : undefined;
   const capture = { ...posting.capture, parsed: posting.parsed };
   const newWalletName = getNewWalletName(data, capture);
-  if (unknownLast4 !== undefined) return { kind: 'unknownLast4', last4: unknownLast4, newWalletName, walletOptions };
+  if (unknownLast4 !== undefined)
+    return {
+      kind: 'unknownLast4',
+      last4: unknownLast4,
+      newWalletName,
+      walletOptions,
+      likelyWallet: findOnlyAccount(data, capture),
+    };
   return { kind: 'wallet', walletOptions, ...(isFromUntrackedInstitution(data, capture) && { newWalletName }) };
-}
-
-/** Accepting either side of a waiting pair posts both. */
-function findPendingCounterpart(batch: Batch, { posting }: Evaluation): CaptureMatch | undefined {
-  if (!posting.transaction) return undefined;
-  const match = findTransferCounterpart(
-    batch,
-    posting.transaction,
-    listPendingOpposites(batch, posting, CLEARING_WINDOW_MS),
-  );
-  return match?.verdict === 'same' ? match : undefined;
 }
 
 /** A refund links to a waiting purchase once both are posted. */
@@ -104,18 +106,24 @@ export function reviewCapture(data: AccountData, capture: Draft<Capture>, now: I
   const batch = { ...getSharedBatch(data), now, month: getCalendarMonth(now, data.ledger.timeZone) };
   const evaluation = evaluateCapture(batch, capture);
   const { posting, ...flags } = evaluation;
-  const match = evaluation.match ?? findPendingCounterpart(batch, evaluation) ?? findPendingPurchase(batch, evaluation);
+  const { wallet } = posting.route;
+  const match = evaluation.match ?? findPendingCounterpart(batch, posting) ?? findPendingPurchase(batch, evaluation);
   const transaction = posting.transaction && previewTransaction(data, posting.transaction, match);
   return {
     ...flags,
     match,
     confidence: posting.confidence,
     question: getQuestion(data, evaluation),
-    wallet: posting.route.wallet,
+    wallet,
     categoryId: transaction?.categoryId ?? posting.route.categoryId,
     merchant: posting.route.merchant,
     transaction,
     mergedCaptures: posting.mergedCaptures,
+    isBalanceConfirmed:
+      wallet !== undefined &&
+      !flags.isFromUnknownSender &&
+      capture.channel !== 'import' &&
+      isConfirmedByBalance(batch, wallet, capture),
     isRateMissing:
       transaction !== undefined &&
       (getWalletAmount(transaction) === undefined ||

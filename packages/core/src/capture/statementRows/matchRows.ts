@@ -1,4 +1,4 @@
-import { findLiveTransaction, stageCapture, type Batch } from '../batch/batch';
+import { findLiveTransaction, findPendingCapture, stageCapture, type Batch } from '../batch/batch';
 import type { ParsedCapture } from '../captureFields';
 import { UNSURE_CONFIDENCE } from '../confidence';
 import {
@@ -10,7 +10,6 @@ import {
 } from '../matching/findRecordedTransaction';
 import type { MatchVerdict } from '../matching/match';
 import { preparePosting, type Posting } from '../posting/preparePosting';
-import { findPendingCapture } from '../posting/processCaptures';
 import { stagePosting } from '../posting/stagePosting';
 import { findMaximumMatching, type Edge } from './findMaximumMatching';
 

@@ -8,13 +8,15 @@ import {
   type TestInbox,
 } from '@safi/core/testing';
 
+import { deriveCaptureId } from '../intake/createCapture';
 import { planAutoPost } from '../intake/planIngestAlerts';
 import { getQuotaUsage } from '../quota';
-import { planAcceptAll } from '../review/planAcceptCapture';
+import { planAcceptAll, planAcceptCapture } from '../review/planAcceptCapture';
 import type { ImportRow } from './parseStatementRow';
 import { planImportRows, planUndoImport } from './planImportRows';
 
 const FARE_TEXT = buildTestAlert('Your card 7713 was charged EGP 60.00 at UBER');
+const FOREIGN_TEXT = buildTestAlert('Your card 7713 was charged USD 10.00 at STEAM');
 
 function buildRow(overrides: Partial<ImportRow> = {}): ImportRow {
   return { date: '2027-01-15', direction: 'debit', amountMinor: 6000, description: 'UBER TRIP', ...overrides };
@@ -138,11 +140,21 @@ test.each([
 });
 
 test('a row supplies the billed amount of a foreign purchase', () => {
-  const inbox = replayTestAlerts([buildTestAlert('Your card 7713 was charged USD 10.00 at STEAM')]);
+  const inbox = replayTestAlerts([FOREIGN_TEXT]);
+  inbox.commitPlan((data, now) => planAcceptCapture(data, deriveCaptureId(FOREIGN_TEXT), now));
 
   importAndAccept(inbox, [buildRow({ amountMinor: 51_200, description: 'STEAM GAMES' })]);
 
   expect(inbox.listTransactions()).toMatchObject([{ currency: 'USD', billedMinor: 51_200 }]);
+});
+
+test('a foreign text that waits for its rate joins its row', () => {
+  const inbox = replayTestAlerts([FOREIGN_TEXT]);
+  importAndAccept(inbox, [buildRow({ amountMinor: 51_200, description: 'STEAM GAMES' })]);
+
+  inbox.commitPlan(planAutoPost);
+
+  expect(inbox.listTransactions()).toMatchObject([{ matchedCaptureIds: [deriveCaptureId(FOREIGN_TEXT)] }]);
 });
 
 test('the statements of both wallets match one transfer', () => {

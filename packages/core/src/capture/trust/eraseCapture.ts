@@ -1,9 +1,9 @@
 import { deriveId, type Capture, type Draft } from '@safi/core/records';
 
-import { stageCapture, stageTransaction, type Batch } from '../batch/batch';
+import { stageCapture, stageTransaction, listMergedCaptures, type Batch } from '../batch/batch';
 import { getTransactionId, isParsedCapture } from '../captureFields';
-import { listMergedCaptures } from '../matching/findDuplicate';
-import { repostCapture, unpostCapture } from '../posting/unpostCapture';
+import { repostCapture } from '../posting/postCapture';
+import { unpostCapture } from '../posting/unpostCapture';
 import { isMutedCapture } from './isTrustedCapture';
 
 /** The schema needs a `rawText` of at least one character. */

@@ -22,6 +22,7 @@ export const movementSchema = transactionSchema.pick({
   fxCurrency: true,
   counterpartWalletId: true,
   counterpartAmountMinor: true,
+  inferredWalletId: true,
   isOwnTransfer: true,
   isRefund: true,
   refundOfId: true,
@@ -48,7 +49,7 @@ export const captureSchema = syncedRecordSchema.extend({
   /** A `merged` capture repeats the capture `duplicateOfId`, and is posted, undone or discarded through it. */
   state: z.enum(['pending', 'posted', 'discarded', 'failed', 'merged', 'informational']),
   duplicateOfId: idSchema.optional(),
-  /** The wallet that it was posted or imported to. */
+  /** The wallet that it was posted or imported to. A waiting or informational text has it once it is certain. */
   walletId: idSchema.optional(),
   /** The transaction that it created or was matched to. */
   transactionId: idSchema.optional(),

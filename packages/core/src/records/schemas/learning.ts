@@ -27,7 +27,8 @@ export type MerchantRule = z.infer<typeof merchantRuleSchema>;
 /** The user's answer to a matcher's question, which decides every case with the same `kind` and subject. */
 export const matchAnswerSchema = syncedRecordSchema.extend({
   kind: z.enum(['ownName', 'duplicate', 'transfer', 'repaymentSource', 'direction', 'wallet', 'scheduled', 'loan']),
-  verdict: z.enum(['same', 'separate']),
+  /** `ask` is a `direction` that the balances have shown only once. */
+  verdict: z.enum(['same', 'ask', 'separate']),
   /** What the user chose where the question offered several records, such as a wallet or a plan. */
   targetId: idSchema.optional(),
   /** The counterparty or sender as the bank states it, for display. */

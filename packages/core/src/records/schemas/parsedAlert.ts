@@ -52,6 +52,8 @@ export const parsedAlertSchema = z.object({
   institutionId: idSchema.optional(),
   /** A built-in category that the wording implies, such as salary or fees. */
   categoryId: idSchema.optional(),
+  /** The balances showed `direction`, which is the opposite of the parser's reading. */
+  isReversed: z.boolean().optional(),
   isRefund: z.boolean().optional(),
   isCardRepayment: z.boolean().optional(),
   isCashDeposit: z.boolean().optional(),

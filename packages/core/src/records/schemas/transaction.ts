@@ -52,6 +52,8 @@ export const transactionSchema = ledgerRecordSchema.extend({
   billedCurrency: currencySchema.optional(),
   /** The amount in `billedCurrency`. Absent while no rate is known. */
   billedMinor: nonNegativeMinorSchema.optional(),
+  /** The user typed `billedMinor`, so no balance revises it. */
+  isBilledByUser: z.boolean().optional(),
   /** In the wallet's currency. */
   feeMinor: positiveMinorSchema.optional(),
   /** The price of one unit of `currency` in `fxCurrency`, the ledger's currency at posting. */
@@ -62,6 +64,8 @@ export const transactionSchema = ledgerRecordSchema.extend({
   counterpartWalletId: idSchema.optional(),
   /** In the counterpart wallet's currency. Absent while no rate is known. */
   counterpartAmountMinor: nonNegativeMinorSchema.optional(),
+  /** The counterpart that no text named. Later evidence may change `counterpartWalletId` while the two are equal. */
+  inferredWalletId: idSchema.optional(),
   /** Marks a transfer between own wallets whose other side is unknown or not tracked. */
   isOwnTransfer: z.boolean().optional(),
 

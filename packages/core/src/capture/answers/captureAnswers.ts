@@ -1,0 +1,89 @@
+import type { Capture, Draft, MatchAnswer, RecordChange } from '@safi/core/records';
+
+import { addChanges, findLiveTransaction, type Batch } from '../batch/batch';
+import { isMatchedCapture, isParsedCapture, type ParsedCapture } from '../captureFields';
+import { compareAlerts, getDuplicateKey } from '../matching/compareAlerts';
+import { listJoinedCaptures, rematchCaptures } from '../matching/findTransferCounterpart';
+import { planPaymentAnswer } from '../occurrences/planPaymentAnswers';
+import type { CaptureEdits } from '../posting/captureEdits';
+import { detachCapture } from '../posting/detachCapture';
+import { evaluateCapture, type Evaluation } from '../posting/evaluateCapture';
+import { repostCapture } from '../posting/postCapture';
+import { processCaptures } from '../posting/processCaptures';
+import { getRepaymentKey } from '../reconciliation/inferCounterpart';
+import { listWaitingAlerts } from '../review/waitingCaptures';
+import { planAnswer, planForgetAnswers } from './matchAnswers';
+import { planPairAnswers, rematchPostedTransfers } from './transferAnswers';
+
+function planSuggestionAnswers(batch: Batch, capture: ParsedCapture, edits: CaptureEdits): RecordChange[] {
+  if (!edits.matchDecision) return [];
+  const { posting, suggestion } = evaluateCapture(batch, { ...capture, isMatchRejected: undefined }, edits);
+  const answer = { verdict: edits.matchDecision === 'confirm' ? 'same' : 'separate', captureId: capture.id } as const;
+  if (suggestion?.kind === 'duplicate' && capture.channel !== 'share' && suggestion.capture.channel !== 'share')
+    return [planAnswer(getDuplicateKey(capture, suggestion.capture), { ...answer, label: capture.parsed.merchant })];
+  if (suggestion?.kind !== 'counterpart' || !posting.transaction) return [];
+  return planPairAnswers(batch, posting.transaction, suggestion.transaction, answer);
+}
+
+/** `isOwnTransfer` with no wallet answers that the other side is an account that the user does not track. */
+function planRepaymentAnswer(
+  { posting }: Evaluation,
+  { counterpartWalletId: targetId, isOwnTransfer }: CaptureEdits,
+): RecordChange[] {
+  const { capture, parsed, transaction } = posting;
+  if (!transaction || !parsed.isCardRepayment || (targetId === undefined && !isOwnTransfer)) return [];
+  const verdict = targetId === undefined ? 'separate' : 'same';
+  return [planAnswer(getRepaymentKey(transaction), { verdict, targetId, captureId: capture.id })];
+}
+
+/** Returns the answers that accepting a capture with `edits` gives. Call it before the capture is posted. */
+export function planCaptureAnswers(batch: Batch, evaluation: Evaluation, edits: CaptureEdits): RecordChange[] {
+  return [
+    ...planSuggestionAnswers(batch, evaluation.posting.capture, edits),
+    ...planRepaymentAnswer(evaluation, edits),
+    ...planPaymentAnswer(batch, evaluation, edits.matchDecision),
+  ];
+}
+
+function listAnswerKinds(changes: readonly RecordChange[]): MatchAnswer['kind'][] {
+  return changes.flatMap(({ collection, record }) => (collection === 'matchAnswers' ? record.kind : []));
+}
+
+/** Applies the answers in the batch to the earlier cases: posted sides and waiting texts. */
+export function applyAnswers(batch: Batch): void {
+  const kinds = listAnswerKinds(batch.otherChanges);
+  if (kinds.includes('ownName') || kinds.includes('transfer')) rematchPostedTransfers(batch);
+  if (kinds.length > 0) processCaptures(batch, listWaitingAlerts(batch.data));
+}
+
+/** Returns the copies and the joined sides that the evidence alone would match again. */
+function listAutomaticMatches(batch: Batch): ParsedCapture[] {
+  const isAutomatic = (capture: ParsedCapture): boolean => {
+    const original = batch.captures.findById(capture.duplicateOfId);
+    if (isParsedCapture(original)) return compareAlerts(batch, capture, original) === 'same';
+    const transfer = isMatchedCapture(capture) ? findLiveTransaction(batch, capture.transactionId) : undefined;
+    const [creator] = transfer ? listJoinedCaptures(batch, transfer) : [];
+    return creator !== undefined && rematchCaptures(batch, capture, creator) !== undefined;
+  };
+  return batch.data.captures
+    .flatMap(({ records }): Draft<Capture>[] => [...records])
+    .filter(isParsedCapture)
+    .filter(isAutomatic);
+}
+
+/** Deletes the answers that accepting `captureIds` gave, and takes apart what only those answers matched. */
+export function withdrawAnswers(batch: Batch, captureIds: readonly string[]): void {
+  const deletions = planForgetAnswers(batch.data, captureIds);
+  const canMatchCaptures = listAnswerKinds(deletions).some((kind) =>
+    ['ownName', 'transfer', 'duplicate'].includes(kind),
+  );
+  const matchedBefore = canMatchCaptures ? listAutomaticMatches(batch) : [];
+  addChanges(batch, deletions);
+  if (matchedBefore.length === 0) return;
+  const stillMatched = new Set(listAutomaticMatches(batch));
+  for (const capture of matchedBefore) {
+    if (stillMatched.has(capture) || captureIds.includes(capture.id)) continue;
+    detachCapture(batch, capture);
+    if (capture.state === 'posted') repostCapture(batch, capture);
+  }
+}

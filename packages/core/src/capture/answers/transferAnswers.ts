@@ -1,0 +1,40 @@
+import type { Draft, RecordChange, Transaction } from '@safi/core/records';
+
+import type { Batch } from '../batch/batch';
+import { getRouteKey, isInstantPair } from '../matching/compareSides';
+import { getOwnNameKey, identifyParty, type Party } from '../matching/identifyParty';
+import { getStatedName, orderSides } from '../matching/transferSides';
+import { rematchTransfer } from '../posting/postCapture';
+import { planAnswer } from './matchAnswers';
+
+interface PairAnswer {
+  verdict: 'same' | 'separate';
+  captureId: string | undefined;
+}
+
+const QUESTIONED_PARTIES: readonly Party[] = ['namesake', 'other'];
+
+/** Remembers what made the pair a question: a name that was not known as the user's, or a delay between two wallets. */
+export function planPairAnswers(
+  batch: Batch,
+  first: Draft<Transaction>,
+  second: Draft<Transaction>,
+  answer: PairAnswer,
+): RecordChange[] {
+  const [debit, credit] = orderSides(first, second);
+  const names = [debit, credit]
+    .filter((side) => QUESTIONED_PARTIES.includes(identifyParty(batch, side, side === debit ? credit : debit)))
+    .flatMap((side) => getStatedName(batch, side) ?? []);
+  const nameAnswers = [...new Set(names)].map((label) => planAnswer(getOwnNameKey(label), { ...answer, label }));
+  const isAboutRoute = !isInstantPair(debit, credit) && (answer.verdict === 'same' || names.length === 0);
+  return isAboutRoute ? [...nameAnswers, planAnswer(getRouteKey(debit, credit), answer)] : nameAnswers;
+}
+
+/** Joins the posted sides, of any age, that the batch's answers make one transfer. */
+export function rematchPostedTransfers(batch: Batch): void {
+  for (const { records } of batch.data.transactions) {
+    for (const { id, direction, captureId, isRefund } of records) {
+      if (direction === 'credit' && captureId !== undefined && !isRefund) rematchTransfer(batch, id);
+    }
+  }
+}
