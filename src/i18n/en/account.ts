@@ -174,7 +174,7 @@ export const account = {
       texts: {
         title: 'Bank texts',
         message:
-          'Only those about money. One-time codes and other messages are dropped, even if your automation forwards them.',
+          'Only those about money. One-time codes and other messages are dropped, even if your automation forwards them. Texts that your phone catches from an unknown sender stay on it until you confirm the bank.',
       },
       sharing: {
         title: 'Shared ledgers',
