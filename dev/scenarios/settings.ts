@@ -22,7 +22,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'diagnostics-errors',
     route: 'Diagnostics',
-    height: 1280,
+    height: 1120,
     async runSteps({ page, pressText }) {
       await page.evaluate(() => {
         const { remoteStore, connectivity } = window.safi.services;

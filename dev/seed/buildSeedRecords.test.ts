@@ -56,7 +56,7 @@ describe.each([
     expect(listWaitingCaptures(data).map(({ state }) => state)).toEqual(['pending', 'pending', 'pending']);
   });
 
-  test('uses 18 quota slots', () => {
+  test('uses 18 units of quota', () => {
     expect(getQuotaUsage(data, now).usedCount).toBe(18);
   });
 

@@ -13,11 +13,11 @@ import { Span, Text } from './Text';
 const NUMBER = /\p{Nd}+(?:[.,٫٬]\p{Nd}+)*/gu;
 const SURFACE_CLASSES = { background: 'bg-background', tonal: 'bg-tonal' };
 /** A span of this length fits on one line of a small phone at 200% text. */
-const MAX_UNBROKEN_SPAN_LENGTH = 13;
+const MAX_NON_BREAKING_SPAN_LENGTH = 13;
 
 /** Keeps a short span, such as "EGP 644.50", on one line. */
 function preventLineBreaks(spanText: string): string {
-  return spanText.length <= MAX_UNBROKEN_SPAN_LENGTH ? spanText.replaceAll(' ', NO_BREAK_SPACE) : spanText;
+  return spanText.length <= MAX_NON_BREAKING_SPAN_LENGTH ? spanText.replaceAll(' ', NO_BREAK_SPACE) : spanText;
 }
 
 interface HighlightedTextProps {

@@ -9,7 +9,7 @@ import {
   type Wallet,
 } from '@safi/core/records';
 
-/** The transaction that stands for what the user spent in their first month before joining. */
+/** The transaction that represents what the user spent in their first month before joining. */
 export const PRIOR_SPENDING_ID = 'priorSpending';
 
 const PRIOR_SPENDING_NAMES = { en: 'Spent before Safi', ar: 'مصروفات قبل صافي' };

@@ -51,7 +51,7 @@ test("an over-limit capture accepted next month uses that month's quota", () => 
   expect(getQuotaUsage(inbox.getData(), NEXT_MONTH)).toEqual({ usedCount: 1, remainingCount: 24 });
 });
 
-test("an over-limit capture does not take next month's quota unasked", () => {
+test("an over-limit capture does not take next month's quota automatically", () => {
   expect(planAutoPost(createOverLimitInbox().getData(), NEXT_MONTH)).toEqual([]);
 });
 

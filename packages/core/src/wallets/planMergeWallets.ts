@@ -89,7 +89,7 @@ export function isUsedByOtherMember(data: AccountData, walletId: string): boolea
 }
 
 /**
- * Makes one wallet of two that stand for the same account. Every record that names the source moves to the target, which
+ * Makes one wallet of two that represent the same account. Every record that names the source moves to the target, which
  * also takes its digits, senders and observations, so the later balance holds. The source is deleted.
  */
 export function planMergeWallets(

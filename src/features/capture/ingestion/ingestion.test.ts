@@ -63,7 +63,7 @@ async function openPhone() {
 }
 
 describe('drainQueue', () => {
-  test('files a queue of 600 entries and empties it', async () => {
+  test('ingests a queue of 600 entries and empties it', async () => {
     const phone = await openPhone();
     buildMessages(600).forEach(phone.bankCapture.receiveMessage);
 
@@ -73,7 +73,7 @@ describe('drainQueue', () => {
     expect(await phone.listEntryIds()).toEqual([]);
   });
 
-  test('files each message once after a kill at any write', async () => {
+  test('ingests each message once after a kill at any write', async () => {
     const messages = buildMessages(ALERTS_PER_COMMIT + 2);
     for (let writeCount = 0, isComplete = false; !isComplete; writeCount += 1) {
       const phone = await openPhone();
@@ -85,7 +85,7 @@ describe('drainQueue', () => {
     }
   });
 
-  test('files a message once after a kill between the commit and the acknowledgement', async () => {
+  test('ingests a message once after a kill between the commit and the acknowledgement', async () => {
     const phone = await openPhone();
     phone.bankCapture.receiveMessage(buildMessage());
     jest.spyOn(phone.bankCapture.queue, 'deleteEntries').mockRejectedValueOnce(new Error('killed'));
@@ -155,7 +155,7 @@ describe('drainQueue', () => {
 });
 
 describe('scanRecentTexts', () => {
-  test('files a text that the receiver missed', async () => {
+  test('ingests a text that the receiver missed', async () => {
     const phone = await openPhone();
     phone.bankCapture.addInboxMessages([buildMessage(48)]);
 

@@ -117,7 +117,7 @@ describe('Android', () => {
     expect(await services.bankCapture.smsPermission.getPermission()).toBe('undetermined');
   });
 
-  test('files a text that arrives after the user agrees', async () => {
+  test('ingests a text that arrives after the user agrees', async () => {
     const { services, getServerData } = await renderApp({ route: 'CaptureSetup', platform: 'android' });
     await agreeToSmsCapture();
 
@@ -146,7 +146,7 @@ describe('Android', () => {
     expect(screen.getByTestId('intake-address')).toBeOnTheScreen();
   });
 
-  test('files the notifications of a chosen bank app', async () => {
+  test('ingests the notifications of a chosen bank app', async () => {
     const packageName = 'com.cibeg.ddc1.digitalbanking.live';
     const { services, getServerData } = await renderApp({
       route: 'NotificationCapture',

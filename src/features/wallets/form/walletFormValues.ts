@@ -8,7 +8,7 @@ import { isOwedBalance, type WalletFormOutput, type WalletFormValues } from './w
 
 const DEFAULT_KARAT = 21;
 
-/** Returns the fields that stand for the signed `balanceMinor` in a wallet of `type`. An unknown balance is blank. */
+/** Returns the fields that represent the signed `balanceMinor` in a wallet of `type`. An unknown balance is blank. */
 export function getBalanceValues(
   { type, currency, cardKind }: Pick<Wallet, 'type' | 'currency' | 'cardKind'>,
   balanceMinor: number | undefined,
@@ -39,7 +39,7 @@ export function getWalletFormDefaults(
   };
 }
 
-/** Returns the signed balance that the typed amount stands for. */
+/** Returns the signed balance that the typed amount represents. */
 export function getSignedBalance(output: Pick<WalletFormOutput, 'type' | 'cardBalanceKind' | 'balance'>): number {
   if (!output.balance) return 0;
   return isOwedBalance(output) ? -output.balance : output.balance;

@@ -38,7 +38,7 @@ function getOutcome(batch: Batch, result: CaptureResult, newCaptures: ReadonlySe
   return { status: isMatchedCapture(capture) ? 'matched' : state, captureId };
 }
 
-/** Files a batch of texts and notifications. An alert that was filed before changes nothing. */
+/** Ingests a batch of texts and notifications. An alert that was ingested before changes nothing. */
 export function planIngestAlerts(
   data: AccountData,
   alerts: readonly Alert[],
@@ -66,7 +66,7 @@ export function planIngestAlerts(
   };
 }
 
-/** Processes the waiting texts, such as those that the intake function filed. Every device plans the same changes. */
+/** Processes the waiting texts, such as those that the intake function stored. Every device plans the same changes. */
 export function planAutoPost(data: AccountData, now: Instant): RecordChange[] {
   const batch = createBatch(data, now);
   reconcileSenderTrust(batch);

@@ -70,10 +70,13 @@ export function findDuplicate(batch: Batch, capture: ParsedCapture): DuplicateMa
 function findDisplacedCopy(batch: Batch, capture: ParsedCapture, original: ParsedCapture): ParsedCapture | undefined {
   const [copy, ...otherCopies] = listMergedCaptures(batch, original);
   if (!copy || otherCopies.length > 0) return undefined;
-  const [rival, partner] = hasSameSource(capture, copy) ? [copy, original] : [original, copy];
-  if (!hasSameSource(capture, rival) || getGapMs(batch, capture, partner) >= getGapMs(batch, rival, partner))
+  const [sameSourceCopy, partner] = hasSameSource(capture, copy) ? [copy, original] : [original, copy];
+  if (
+    !hasSameSource(capture, sameSourceCopy) ||
+    getGapMs(batch, capture, partner) >= getGapMs(batch, sameSourceCopy, partner)
+  )
     return undefined;
-  return isPairedBySource(batch, rival, partner) && compareAlerts(batch, capture, partner) === 'same'
+  return isPairedBySource(batch, sameSourceCopy, partner) && compareAlerts(batch, capture, partner) === 'same'
     ? copy
     : undefined;
 }

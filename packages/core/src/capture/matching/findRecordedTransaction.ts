@@ -111,7 +111,7 @@ export function isRoundedEntry(stated: Draft<Transaction>, entry: Draft<Transact
 }
 
 /** Each side of a transaction takes one text and one statement row, which keeps matching one-to-one. */
-export function findCompetingCapture(
+export function findConflictingCapture(
   batch: Batch,
   capture: ParsedCapture,
   stated: Draft<Transaction>,
@@ -165,11 +165,12 @@ function compareRecorded(
   if (!hasMatchingAmount(capture, stated, recorded)) return isRoundedEntry(stated, recorded) ? 'ask' : 'separate';
   if (Math.abs(countDaysBetween(stated.localDate, recorded.localDate)) > BOOKING_DAY_COUNT) return 'separate';
 
-  const competitor = findCompetingCapture(batch, capture, stated, recorded);
-  if (competitor) {
+  const conflictingCapture = findConflictingCapture(batch, capture, stated, recorded);
+  if (conflictingCapture) {
     // The same statement in another file format words its rows differently.
-    const isFromOtherFile = competitor.importId !== capture.importId && competitor.rawText !== capture.rawText;
-    return isFromOtherFile && isSameWallet && competitor.receivedAt === capture.receivedAt ? 'ask' : 'separate';
+    const isFromOtherFile =
+      conflictingCapture.importId !== capture.importId && conflictingCapture.rawText !== capture.rawText;
+    return isFromOtherFile && isSameWallet && conflictingCapture.receivedAt === capture.receivedAt ? 'ask' : 'separate';
   }
   return isSameSide ? compareSameSide(stated, recorded) : compareCounterpartSide(batch, stated, recorded);
 }
@@ -196,7 +197,7 @@ export function findRecordedTransaction(
   return selectBestMatch(matches, (recorded) => getMatchCost(stated, recorded));
 }
 
-/** A similar name outweighs any difference in time. */
+/** A similar name takes precedence over any difference in time. */
 export function getMatchCost(stated: Draft<Transaction>, recorded: Draft<Transaction>): number {
   return getGapMs(stated, recorded) + (hasSimilarName(stated, recorded) ? 0 : 2 * BOOKING_DAY_COUNT * DAY_MS);
 }

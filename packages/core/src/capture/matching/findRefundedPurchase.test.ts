@@ -6,7 +6,7 @@ import { planUnlinkRefund } from '../review/planMatchCorrections';
 
 const DAY_MINUTES = 24 * 60;
 const PURCHASE = buildTestAlert('Your card 7713 was charged EGP 600.00 at JUMIA. Ref 771204');
-const UNWORDED_REFUND = buildTestAlert('You received EGP 600.00 from JUMIA in your account 2046', 900);
+const IMPLICIT_REFUND = buildTestAlert('You received EGP 600.00 from JUMIA in your account 2046', 900);
 
 function buildRefund(amount: number, minute: number) {
   return buildTestAlert(`A refund of EGP ${amount} from JUMIA was credited to your card 7713`, minute);
@@ -39,17 +39,17 @@ test('a refund with no known purchase reduces spending', () => {
 });
 
 test('income that repeats the amount and merchant of a purchase is a refund', () => {
-  expect(replayTestAlerts([PURCHASE, UNWORDED_REFUND]).getTotals()).toEqual({});
+  expect(replayTestAlerts([PURCHASE, IMPLICIT_REFUND]).getTotals()).toEqual({});
 });
 
 test('a refund is recognized while its purchase still waits', () => {
-  const [review] = replayTestAlerts([PURCHASE, UNWORDED_REFUND], { autoPost: false }).listReviews();
+  const [review] = replayTestAlerts([PURCHASE, IMPLICIT_REFUND], { autoPost: false }).listReviews();
 
   expect(review?.match?.kind).toBe('refund');
 });
 
 test('unlinking makes an inferred refund income', () => {
-  const inbox = replayTestAlerts([PURCHASE, UNWORDED_REFUND]);
+  const inbox = replayTestAlerts([PURCHASE, IMPLICIT_REFUND]);
 
   inbox.commitPlan((data) => planUnlinkRefund(data, inbox.listTransactions()[0]!.id));
 

@@ -33,15 +33,15 @@ export function rematchCaptures(batch: Batch, capture: ParsedCapture, other: Par
 /** Returns the opposite side of `transfer` where `stated` fits it better than the side that it has. */
 function matchJoinedSide(batch: Batch, stated: Draft<Transaction>, transfer: Draft<Transaction>): RankedMatch[] {
   const captures = listJoinedCaptures(batch, transfer);
-  const rivalWalletId = stated.direction === transfer.direction ? transfer.walletId : transfer.counterpartWalletId;
-  const rival = captures.find(({ walletId }) => walletId === rivalWalletId);
-  const opposite = captures.find((capture) => capture !== rival);
-  if (!rival || !opposite) return [];
+  const pairedWalletId = stated.direction === transfer.direction ? transfer.walletId : transfer.counterpartWalletId;
+  const pairedSide = captures.find(({ walletId }) => walletId === pairedWalletId);
+  const opposite = captures.find((capture) => capture !== pairedSide);
+  if (!pairedSide || !opposite) return [];
   // Rules out most candidates before their sides are built.
-  const rivalGapMs = Math.abs(rival.receivedAt - opposite.receivedAt);
-  if (rivalGapMs <= Math.min(INSTANT_WINDOW_MS, Math.abs(stated.occurredAt - opposite.receivedAt))) return [];
+  const pairedGapMs = Math.abs(pairedSide.receivedAt - opposite.receivedAt);
+  if (pairedGapMs <= Math.min(INSTANT_WINDOW_MS, Math.abs(stated.occurredAt - opposite.receivedAt))) return [];
 
-  const current = rematchCaptures(batch, rival, opposite);
+  const current = rematchCaptures(batch, pairedSide, opposite);
   if (!current) return [];
   return matchSides(batch, stated, [current.transaction])
     .filter(({ verdict, cost }) => verdict === 'same' && cost < current.cost)

@@ -17,7 +17,7 @@ import { memoizeByPartition, type AccountData, type Draft, type Transaction } fr
 import { findLiveTransaction, type Batch } from '../batch/batch';
 import { getRangeAround } from '../batch/recordIndex';
 import type { ParsedCapture } from '../captureFields';
-import { findCompetingCapture } from '../matching/findRecordedTransaction';
+import { findConflictingCapture } from '../matching/findRecordedTransaction';
 import {
   compareVerdicts,
   hasEqualAmount,
@@ -98,7 +98,7 @@ export function findScheduledOccurrence(
   for (const { occurrence, verdict, payment } of listOccurrenceCandidates(batch, stated)) {
     if (!payment)
       return { kind: 'scheduled', verdict, occurrence, transaction: linkToOccurrence(batch.data, stated, occurrence) };
-    if (payment.id === stated.id || findCompetingCapture(batch, capture, stated, payment)) continue;
+    if (payment.id === stated.id || findConflictingCapture(batch, capture, stated, payment)) continue;
     const isAmountAccepted = isUnconfirmedPayment(payment) || hasEqualAmount(stated, payment);
     return { kind: 'recorded', verdict: isAmountAccepted ? verdict : 'ask', transaction: payment };
   }

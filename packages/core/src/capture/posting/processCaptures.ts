@@ -81,7 +81,7 @@ function applyTaughtDirection(batch: Batch, captureId: string): void {
   if (wallet && !isConfirmedByBalance(batch, wallet, capture)) stageCapture(batch, reverseDirection(capture));
 }
 
-/** A capture left over from a full month waits for the user, so that it never uses the new month's quota unasked. */
+/** A capture left over from a full month waits for the user, so auto-post never uses the new month's quota for it. */
 function isLeftFromFullMonth(batch: Batch, { posting: { capture }, match }: Evaluation): boolean {
   if (hasPro(batch.data, batch.now) || !consumesQuota(batch, capture, match)) return false;
   const month = getCalendarMonth(capture.receivedAt, batch.data.ledger.timeZone);

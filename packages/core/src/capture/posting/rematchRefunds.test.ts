@@ -10,7 +10,7 @@ const TRANSFER = buildTestAlert('Transfer of EGP 900.00 was sent from your accou
 const REVERSAL = buildTestAlert('Transfer of EGP 900.00 from your account 2046 has been reversed', 30);
 const PURCHASE = buildTestAlert('Your card 7713 was charged EGP 600.00 at JUMIA');
 const REFUND = buildTestAlert('A refund of EGP 600.00 from JUMIA was credited to your card 7713', 900);
-const UNWORDED_REFUND = buildTestAlert('You received EGP 600.00 from JUMIA in your account 2046', 900);
+const IMPLICIT_REFUND = buildTestAlert('You received EGP 600.00 from JUMIA in your account 2046', 900);
 
 function replayAndUndo(alerts: Alert[], undoneAlert: Alert) {
   const inbox = replayTestAlerts(alerts);
@@ -25,28 +25,28 @@ test.each([
   expect(replayAndUndo(alerts, TRANSFER).getTotals()).toEqual(replayTestAlerts([REVERSAL]).getTotals());
 });
 
-test('an unworded refund filed before its purchase becomes a refund', () => {
-  expect(replayTestAlerts([UNWORDED_REFUND, PURCHASE]).getTotals()).toEqual({});
+test('an implicit refund ingested before its purchase becomes a refund', () => {
+  expect(replayTestAlerts([IMPLICIT_REFUND, PURCHASE]).getTotals()).toEqual({});
 });
 
 test('income that occurred before an equal purchase stays income', () => {
-  const inbox = replayTestAlerts([UNWORDED_REFUND, buildTestAlert(PURCHASE.text, 1800)]);
+  const inbox = replayTestAlerts([IMPLICIT_REFUND, buildTestAlert(PURCHASE.text, 1800)]);
 
   expect(inbox.getTotals()).toEqual({ spent: 600, income: 600 });
 });
 
-test('undoing a purchase makes its unworded refund income again', () => {
-  expect(replayAndUndo([UNWORDED_REFUND, PURCHASE], PURCHASE).getTotals()).toEqual({ income: 600, bank: 600 });
+test('undoing a purchase makes its implicit refund income again', () => {
+  expect(replayAndUndo([IMPLICIT_REFUND, PURCHASE], PURCHASE).getTotals()).toEqual({ income: 600, bank: 600 });
 });
 
 test('a refund that names the merchant takes its purchase from an unnamed reversal', () => {
   const reversal = buildTestAlert('Transfer of EGP 600.00 from your account 2046 has been reversed', 3000);
 
-  expect(replayTestAlerts([PURCHASE, reversal, UNWORDED_REFUND]).getTotals()).toEqual({ spent: -600, bank: 600 });
+  expect(replayTestAlerts([PURCHASE, reversal, IMPLICIT_REFUND]).getTotals()).toEqual({ spent: -600, bank: 600 });
 });
 
 test('a refund that the user unlinked stays income when a statement row joins the purchase', () => {
-  const inbox = replayTestAlerts([PURCHASE, UNWORDED_REFUND]);
+  const inbox = replayTestAlerts([PURCHASE, IMPLICIT_REFUND]);
   inbox.commitPlan((data) => planUnlinkRefund(data, inbox.listTransactions()[0]!.id));
   const row = { date: '2027-01-15', direction: 'debit', amountMinor: 60_000, description: 'POS JUMIA' } as const;
 
@@ -55,7 +55,7 @@ test('a refund that the user unlinked stays income when a statement row joins th
   expect(inbox.getTotals()).toEqual({ spent: 600, income: 600 });
 });
 
-test('a refund keeps the category that the user gave it when its purchase is filed', () => {
+test('a refund keeps the category that the user gave it when its purchase is ingested', () => {
   const inbox = replayTestAlerts([REFUND]);
   const record = { ...inbox.listTransactions()[0]!, categoryId: 'housing' };
   inbox.commitPlan(() => [{ collection: 'transactions', record }]);

@@ -32,7 +32,7 @@ export function eraseCapture(batch: Batch, capture: Draft<Capture>): void {
   for (const merged of mergedCaptures) if (!isMutedCapture(batch.data, merged)) repostCapture(batch, merged);
 }
 
-/** Returns the id under which an erased text is filed again, once its sender is no longer muted. */
+/** Returns the id under which an erased text is ingested again, once its sender is no longer muted. */
 export function skipErasedIds(batch: Batch, captureId: string): string {
   const capture = batch.captures.findById(captureId);
   return capture?.deleted && capture.rawText === ERASED_TEXT ? skipErasedIds(batch, deriveId(captureId)) : captureId;

@@ -9,7 +9,7 @@ import { usePostedToast } from '../../inbox/hooks/usePostedToast';
 
 export type PastedMessage = AlertOutcome & { text: string };
 
-/** Returns a function that files the messages of a pasted text, and resolves to the outcome of each. */
+/** Returns a function that ingests the messages of a pasted text, and resolves to the outcome of each. */
 export function useIngestPaste(): (pastedText: string, receivedAt?: Instant) => Promise<PastedMessage[]> {
   const { clock } = useServices();
   const store = useRecordStore();

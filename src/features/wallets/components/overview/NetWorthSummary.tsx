@@ -14,7 +14,7 @@ export function NetWorthSummary(figures: NetWorthFigures): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useFormatter();
   const [isBreakdownOpen, setIsBreakdownOpen] = useState(false);
-  const hasGrown = trend.changeMinor > 0;
+  const hasIncreased = trend.changeMinor > 0;
 
   return (
     <View className="gap-1">
@@ -36,8 +36,8 @@ export function NetWorthSummary(figures: NetWorthFigures): ReactNode {
           />
           {trend.changeMinor !== 0 && (
             <StatusPill
-              icon={hasGrown ? TrendingUp : TrendingDown}
-              tint={hasGrown ? 'green' : 'neutral'}
+              icon={hasIncreased ? TrendingUp : TrendingDown}
+              tint={hasIncreased ? 'green' : 'neutral'}
               label={t('wallets.netWorth.change', {
                 amount: formatAmount(trend.changeMinor, currency, { sign: 'always' }),
               })}

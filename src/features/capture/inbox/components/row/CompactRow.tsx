@@ -21,7 +21,7 @@ interface CompactRowProps extends CardSectionProps {
   onOpen: () => void;
 }
 
-/** Content that the row's own button stands for, to touches and to screen readers. */
+/** Content that the row's own button represents, to touches and to screen readers. */
 function Inert({ className, children }: PropsWithChildren<{ className?: string }>): ReactNode {
   return (
     <View aria-hidden pointerEvents="none" className={className}>
