@@ -1,7 +1,7 @@
-import { listFinancialKeywords, parseAlert } from '@safi/core/capture';
+import { explainAlert, listAlertRuleIds, listFinancialKeywords, parseAlert } from '@safi/core/capture';
 import { normalizeForSearch } from '@safi/core/language';
 import { formatDecimal } from '@safi/core/money';
-import { parsedAlertSchema } from '@safi/core/records';
+import { alertNoticeSchema, parsedAlertSchema } from '@safi/core/records';
 import { findInstitution } from '@safi/core/reference';
 import fc from 'fast-check';
 
@@ -10,7 +10,7 @@ import { formatAlertResult } from './formatAlertResult';
 
 const PROPERTY_OPTIONS = { seed: 2026, numRuns: 2000 };
 const institutionSamples = readAlertSamples('institutions');
-const samples = [...institutionSamples, ...readAlertSamples('wordings')];
+const samples = [...institutionSamples, ...readAlertSamples('wordings'), ...readAlertSamples('cards')];
 const anySample = fc.constantFrom(...samples);
 
 type Sample = (typeof samples)[number];
@@ -24,7 +24,17 @@ function expectSameResult(sample: Sample, text: string) {
 }
 
 test.each(samples)('reads $text', (sample) => {
-  expect(formatAlertResult(parseSample(sample))).toMatchObject(sample.expected);
+  const fields = new Map(Object.entries(formatAlertResult(parseSample(sample))));
+
+  expect(Object.fromEntries(Object.keys(sample.expected).map((key) => [key, fields.get(key) ?? null]))).toMatchObject(
+    sample.expected,
+  );
+});
+
+test('every rule decides a sample', () => {
+  const decidingRuleIds = new Set(samples.flatMap((sample) => explainAlert(sample, sample).rules));
+
+  expect(listAlertRuleIds().filter((id) => !decidingRuleIds.has(id))).toEqual([]);
 });
 
 test('knows the sender of every institution sample', () => {
@@ -33,9 +43,11 @@ test('knows the sender of every institution sample', () => {
   expect(unknownSamples.map(({ sender }) => sender)).toEqual([]);
 });
 
-test('finds a financial keyword in every transaction', () => {
+test('finds a financial keyword in every transaction and notice', () => {
   const keywords = listFinancialKeywords();
-  const texts = samples.filter(({ expected }) => expected.isTransaction).map(({ text }) => normalizeForSearch(text));
+  const texts = samples
+    .filter(({ expected }) => expected.isTransaction || expected.notice)
+    .map(({ text }) => normalizeForSearch(text));
 
   expect(texts.filter((text) => !keywords.some((keyword) => text.includes(keyword)))).toEqual([]);
 });
@@ -92,13 +104,14 @@ test('another amount changes only the amount', () => {
   fc.assert(property, PROPERTY_OPTIONS);
 });
 
-test('any mixture of words and characters gives a reason or a storable transaction', () => {
+test('any mixture of words and characters gives a reason or a storable record', () => {
   const anyWord = fc.constantFrom(...new Set(samples.flatMap(({ text }) => text.split(/(?<=\s)/))));
   const anyParts = fc.array(fc.oneof(anyWord, anyWord, fc.string({ unit: 'binary' })), { maxLength: 40, size: 'max' });
   const property = fc.property(anySample, anyParts, (sample, parts) => {
     const result = parseSample(sample, parts.join(''));
 
     if (result.isTransaction) expect(parsedAlertSchema.parse(result.parsed)).toStrictEqual(result.parsed);
+    else if (result.notice) expect(alertNoticeSchema.parse(result.notice)).toStrictEqual(result.notice);
     else expect(result.reason).toEqual(expect.any(String));
   });
 

@@ -13,14 +13,14 @@ const sampleSchema = z.object({
   sender: z.string().default(''),
   channel: captureSchema.shape.channel.default('sms'),
   text: z.string(),
-  /** A subset of what `npm run parse:alerts` prints. */
+  /** A subset of what `npm run parse:alerts` prints, with null for an absent field. */
   expected: z.record(z.string(), z.unknown()),
 });
 
 type AlertSample = z.infer<typeof sampleSchema> & Alert;
 
-/** `institutions` holds real banks' formats with invented values; `wordings` holds model-written texts. */
-export function readAlertSamples(name: 'institutions' | 'wordings'): AlertSample[] {
+/** `institutions` holds real banks' formats with invented values; the others hold model-written texts. */
+export function readAlertSamples(name: 'institutions' | 'wordings' | 'cards'): AlertSample[] {
   const samples = readJsonLines(join(SAMPLES_DIRECTORY, `${name}.jsonl`), sampleSchema);
   return samples.map((sample) => ({ ...sample, receivedAt: RECEIVED_AT }));
 }

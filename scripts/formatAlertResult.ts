@@ -1,4 +1,4 @@
-import type { AlertResult } from '@safi/core/capture';
+import { AUTO_POST_CONFIDENCE, type AlertResult } from '@safi/core/capture';
 import { formatDecimal, type Money } from '@safi/core/money';
 import type { AlertNotice } from '@safi/core/records';
 
@@ -30,7 +30,8 @@ function formatNotice({ balance, availableLimit, creditLimit, occurredAt, ...fie
 
 /** Returns `result` as one flat object, with amounts as decimal strings. */
 export function formatAlertResult(result: AlertResult): object {
-  if (!result.isTransaction) return { ...result, ...(result.notice && formatNotice(result.notice)) };
+  if (!result.isTransaction)
+    return { ...result, isConfident: false, ...(result.notice && formatNotice(result.notice)) };
   const { amountMinor, billed, fee, balance, availableLimit, creditLimit, occurredAt, spans, ...fields } =
     result.parsed;
   return {
@@ -44,5 +45,6 @@ export function formatAlertResult(result: AlertResult): object {
     creditLimit: formatAmount(creditLimit),
     occurredAt: formatInstant(occurredAt),
     confidence: result.confidence,
+    isConfident: result.confidence >= AUTO_POST_CONFIDENCE,
   };
 }

@@ -1,7 +1,7 @@
 export { aiReadingSchema, type AiReading } from './aiParsing/aiReading';
 export { planAiReading } from './aiParsing/planAiReading';
 export type { Alert, AlertContext, AlertResult } from './alerts/alert';
-export { explainAlert } from './alerts/explainAlert';
+export { explainAlert, listAlertRuleIds } from './alerts/explainAlert';
 export { resolveMoney } from './alerts/fields/resolveMoney';
 export { findCandidateAmounts } from './alerts/findCandidateAmounts';
 export { parseAlert } from './alerts/parseAlert';
@@ -10,6 +10,7 @@ export type { AlertToken } from './alerts/tokens/token';
 export { tokenizeAlert } from './alerts/tokens/tokenizeAlert';
 export { listFinancialKeywords, listOneTimeCodeKeywords } from './alerts/vocabulary/keywords';
 export { isAutomaticArrival, isMatchedCapture, isWaitingCapture } from './captureFields';
+export { AUTO_POST_CONFIDENCE } from './confidence';
 export { createInboxIndex, type Inbox, type QuestionGroup } from './inbox/createInboxIndex';
 export { getInboxQuestion, type InboxQuestion } from './inbox/inboxQuestion';
 export { planCaptureCategory } from './inbox/planCaptureCategory';

@@ -74,7 +74,13 @@ export { intakeStatusSchema, type IntakeStatus } from './schemas/intakeStatus';
 export type { MatchAnswer, MerchantRule, SenderFormat } from './schemas/learning';
 export { ledgerSchema, MAX_MEMBER_COUNT, MAX_MEMBER_NAME_COUNT, type Ledger } from './schemas/ledger';
 export type { ObservationRecord } from './schemas/observation';
-export { parsedAlertSchema, type AlertField, type AlertNotice, type ParsedAlert } from './schemas/parsedAlert';
+export {
+  alertNoticeSchema,
+  parsedAlertSchema,
+  type AlertField,
+  type AlertNotice,
+  type ParsedAlert,
+} from './schemas/parsedAlert';
 export {
   debtSchema,
   MAX_CIRCLE_MEMBER_COUNT,

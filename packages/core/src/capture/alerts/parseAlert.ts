@@ -18,7 +18,7 @@ const PATTERN_CONFIDENCE = 0.95;
 export function parseAlert(alert: Alert, context: AlertContext, ruleIds: string[] = []): AlertResult {
   if (alert.text.length > MAX_ALERT_LENGTH) return { isTransaction: false, reason: 'unparseable' };
   const sender = identifySender(alert, context);
-  const evidence = { sender, ruleIds, ...analyzeAlert(alert.text) };
+  const evidence = Object.assign(analyzeAlert(alert.text), { sender, ruleIds });
   const reason = REJECTION_RULES.findResult(evidence) ?? 'accepted';
 
   // A bank pattern overrules the general parser, except that it can never keep a one-time code.

@@ -9,9 +9,11 @@ import type { NameMention } from './nameMention';
 import { readBalanceSides } from './readBalanceSides';
 import { hasAnyCue, isAdvertisement, mergeCues, readSentences, type Cue, type Sentence } from './readSentences';
 import { selectAmount, type AmountSelection } from './selectAmount';
+import { splitToPrefixes } from './splitToPrefixes';
 import { untagDescriptors } from './untagDescriptors';
 import { untagMemo } from './untagMemo';
 import { untagNames } from './untagNames';
+import { untagReferences } from './untagReferences';
 
 /** What a text states, before any decision about it. It depends on neither the sender nor the user. */
 export interface AlertAnalysis {
@@ -75,7 +77,7 @@ function findRemarkIndexes(sentences: readonly Sentence[], selection: AmountSele
 }
 
 export function analyzeAlert(text: string): AlertAnalysis {
-  const taggedTokens = tagPhrases(tokenizeAlert(text));
+  const taggedTokens = untagReferences(splitToPrefixes(text, tagPhrases(tokenizeAlert(text))));
   const mentions = findAmounts(taggedTokens);
   const descriptorTokens = untagDescriptors(untagMemo(taggedTokens, mentions), mentions);
   const names = findNames(descriptorTokens, mentions);

@@ -26,3 +26,8 @@ export function hasAccountDigits({ accounts }: AlertAnalysis): boolean {
 export function hasToken({ tokens }: AlertAnalysis, kind: TokenKind): boolean {
   return tokens.some((token) => token.kind === kind);
 }
+
+/** True when the selected amount's sentence is a field such as "Amount: SAR 50". */
+export function isAmountField({ tokens, selection }: AlertAnalysis): boolean {
+  return hasTag(tokens[selection?.sentence.firstIndex ?? -1], 'amount');
+}

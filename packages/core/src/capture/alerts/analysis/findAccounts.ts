@@ -1,6 +1,7 @@
 import type { TextSpan } from '@safi/core/language';
 
 import { collectIndexes, findLabel, findTag, hasAnyTag, hasTag, type AlertToken } from '../tokens/token';
+import { FUNCTION_WORDS } from '../vocabulary/functionWords';
 import type { Tag } from '../vocabulary/tags';
 import type { AmountMention } from './findAmounts';
 
@@ -43,12 +44,15 @@ const IBAN_START = /^(?!xx)[a-z]{2}\d/;
 const DIGIT_GROUP = /^\d{4}$/;
 const HIDDEN_GROUP = /^[x*•]{4} /;
 const MIN_GROUP_COUNT = 3;
+/** A card's issuer prefix before a hidden rest, or a placeholder of zeros. */
+const NO_LAST_DIGITS = /^(\d{6,8}[x*#•]{4,}|0{6,})$/;
 const LAST_DIGITS = /(\d{2,4})\D*$/;
 
 function isAccountNumber(tokens: readonly AlertToken[], token: AlertToken, index: number, hasNoun: boolean): boolean {
   const previous = tokens[index - 1];
   const label = findLabel(tokens, index);
-  if (hasAnyTag(label, ['reference', 'identifier', 'bill'])) return false;
+  const isInEmailAddress = tokens[index + 1]?.text === '@' && tokens[index + 1]?.isAttached && token.isAttached;
+  if (isInEmailAddress || hasAnyTag(label, ['reference', 'identifier', 'bill'])) return false;
   if (token.kind === 'mask') {
     const isInMerchantName =
       previous?.kind === 'word' && previous.tags.length === 0 && MERCHANT_NUMBER.test(token.text);
@@ -61,13 +65,13 @@ function isAccountNumber(tokens: readonly AlertToken[], token: AlertToken, index
   return (
     isShort &&
     (hasAnyTag(label, PREPOSITION_TAGS) ||
-      (hasTag(previous, 'digitsLink') && previous?.text.startsWith('end') === true))
+      (hasTag(previous, 'digitsLink') && previous?.text.startsWith(FUNCTION_WORDS.endingPrefix) === true))
   );
 }
 
 /** Returns the last two to four visible digits of a card or account number. */
 export function readLastDigits(accountNumber: string): string | undefined {
-  return LAST_DIGITS.exec(accountNumber)?.[1];
+  return NO_LAST_DIGITS.test(accountNumber) ? undefined : LAST_DIGITS.exec(accountNumber)?.[1];
 }
 
 /** Returns the last token of a number in groups, "1003 0771 2345 0001" or "4111 **** **** 4410", or else `index`. */
@@ -84,7 +88,7 @@ function readLast4(token: AlertToken): AccountMention['last4'] {
 }
 
 /** Sets every field, because property access is fastest on objects of one shape. */
-function startMention(preposition?: AlertToken): AccountMention {
+function startMention(preposition: AlertToken | undefined): AccountMention {
   return {
     side: findTag(preposition, SIDE_TAGS),
     isOtherParty: hasTag(preposition, 'to') && hasTag(preposition, 'otherParty'),
@@ -101,15 +105,19 @@ function startMention(preposition?: AlertToken): AccountMention {
 export function findAccounts(tokens: readonly AlertToken[], amounts: readonly AmountMention[]): AccountMention[] {
   const amountIndexes = collectIndexes(amounts);
   const mentions: AccountMention[] = [];
-  let mention = startMention();
+  let preposition: AlertToken | undefined;
+  let mention: AccountMention | undefined;
   tokens.forEach((token, index) => {
     if (amountIndexes.has(index) || token.kind === 'break' || token.kind === 'date') {
-      mention = startMention();
+      preposition = mention = undefined;
     } else if (token.tags.length > 0) {
-      // In "règlement de votre carte", "de" means "of" and not "from".
-      const isGenitive = hasTag(token, 'link') && hasTag(tokens[index - 1], 'settlement');
-      if (hasAnyTag(token, PHRASE_END_TAGS)) mention = startMention(isGenitive ? undefined : token);
+      if (hasAnyTag(token, PHRASE_END_TAGS)) {
+        // In "règlement de votre carte", "de" means "of" and not "from".
+        preposition = hasTag(token, 'link') && hasTag(tokens[index - 1], 'settlement') ? undefined : token;
+        mention = undefined;
+      }
       if (!hasAnyTag(token, ACCOUNT_WORD_TAGS)) return;
+      mention ??= startMention(preposition);
       if (hasTag(token, 'own')) mention.isOwn = true;
       if (hasTag(token, 'iban')) mention.isIban = true;
       if (hasTag(token, 'card')) mention.isCard = true;
@@ -118,12 +126,13 @@ export function findAccounts(tokens: readonly AlertToken[], amounts: readonly Am
       const noun = hasAnyTag(token, PARTY_TAGS) ? tokens[index - 1] : token;
       if (hasAnyTag(noun, NOUN_TAGS) && mentions.at(-1) !== mention) mentions.push(mention);
     } else if (token.kind === 'mask' || token.kind === 'number') {
-      const hasNoun = mentions.at(-1) === mention;
+      const hasNoun = mention !== undefined && mentions.at(-1) === mention;
       if (!isAccountNumber(tokens, token, index, hasNoun)) return;
+      mention ??= startMention(preposition);
       if (IBAN_START.test(token.text)) mention.isIban = true;
       mention.last4 = readLast4(tokens[findLastGroupIndex(tokens, index)] ?? token);
       if (!hasNoun) mentions.push(mention);
-      mention = startMention();
+      preposition = mention = undefined;
     }
   });
   return mentions;

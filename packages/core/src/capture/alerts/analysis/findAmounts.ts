@@ -30,6 +30,12 @@ function isIdentifier(tokens: readonly AlertToken[], index: number): boolean {
   return /^0\d/.test(text) || tokens[index - 1]?.text === '#' || hasAnyTag(findLabel(tokens, index), IDENTIFIER_LABELS);
 }
 
+/** Matches the visible part of a masked balance: "X,120.55". */
+function isPartlyHidden(tokens: readonly AlertToken[], index: number): boolean {
+  if (!tokens[index]?.isAttached) return false;
+  return /^(x+|\*{2,})$/.test(tokens[tokens[index - 1]?.text === ',' ? index - 2 : index - 1]?.text ?? '');
+}
+
 function isQuantity(next: AlertToken | undefined): boolean {
   return next?.text === '%' || next?.text === '٪' || hasTag(next, 'unit');
 }
@@ -49,7 +55,15 @@ function isAmountWithoutCurrency(tokens: readonly AlertToken[], number: TokenRan
   if (isQuantity(next) || previous?.text === '%' || isIdentifier(tokens, number.firstIndex)) return false;
   if (isProperNoun(next) && hasTag(tokens[number.lastIndex + 2], 'unit')) return false;
   if (next?.isAttached && next.letterCase !== 'none' && next.tags.length === 0) return false;
-  const label = findLabel(tokens, number.firstIndex);
+  // One letter before the digits is a local currency symbol: "R250".
+  const hasLetterSymbol =
+    tokens[number.firstIndex]?.isAttached && previous?.letterCase === 'upper' && previous.text.length === 1;
+  const label = findLabel(
+    tokens,
+    hasLetterSymbol && hasAnyTag(tokens[number.firstIndex - 2], AMOUNT_LABELS)
+      ? number.firstIndex - 1
+      : number.firstIndex,
+  );
   if (hasAnyTag(label, AMOUNT_LABELS) || /[.,]\d{2,3}$/.test(digits)) return true;
   if (digits.length > MAX_UNLABELLED_DIGIT_COUNT || (hasTag(previous, 'digitsLink') && previous?.text !== 'ب'))
     return false;
@@ -88,7 +102,7 @@ function readAmount(tokens: readonly AlertToken[], number: TokenRange, minIndex:
 export function findAmounts(tokens: readonly AlertToken[]): AmountMention[] {
   const amounts: AmountMention[] = [];
   for (let index = 0; index < tokens.length; index++) {
-    if (tokens[index]?.kind !== 'number') continue;
+    if (tokens[index]?.kind !== 'number' || isPartlyHidden(tokens, index)) continue;
     const number = { firstIndex: index, lastIndex: findNumberEnd(tokens, index) };
     const amount = readAmount(tokens, number, (amounts.at(-1)?.lastIndex ?? -1) + 1);
     if (amount) amounts.push(amount);

@@ -1,5 +1,6 @@
 import { findLabel, hasAnyTag, hasTag, isPhoneNumber, isProperNoun, type AlertToken } from '../tokens/token';
 import { FIELD_LABELS } from '../vocabulary/fieldLabels';
+import { FUNCTION_WORDS, NAME_PARTICLES } from '../vocabulary/functionWords';
 import type { Tag } from '../vocabulary/tags';
 
 interface NameSearch {
@@ -9,12 +10,11 @@ interface NameSearch {
   isAllCapitals: boolean;
   firstIndex: number;
   /** The name follows "at" or "merchant", where even a vocabulary word starts a name. */
-  isMerchantSlot: boolean;
+  isMerchantField: boolean;
 }
 
 const MAX_NAME_TOKEN_COUNT = 16;
 const NAME_SYMBOLS = /^([-&'./#_+@%]|\*+|\.+)$/;
-const NAME_PARTICLES = new Set(['and', 'of', 'the', 'for', 'de', 'du', 'la', 'el', 'al', 'bin', 'n']);
 
 /** These end a name in any letter case. */
 const STATUS_TAGS: readonly Tag[] = [
@@ -50,6 +50,8 @@ const GRAMMAR_TAGS: readonly Tag[] = [
   'fee',
   'transaction',
 ];
+const FIELD_WORD_TAGS: readonly Tag[] = ['dateLabel', 'amount', 'limit', 'to'];
+const NAME_FOLLOWER_TAGS: readonly Tag[] = ['on', 'with', 'for', 'via', 'unit'];
 /** Arabic has no capitals, so any other vocabulary word ends an Arabic name. */
 const ARABIC_NAME_TAGS: readonly Tag[] = ['promotion', 'chat', 'identifier', 'unit', 'bill', 'branch', 'business'];
 
@@ -61,24 +63,25 @@ export function isFieldLabel(token: AlertToken | undefined, next: AlertToken | u
 }
 
 function isArabicNameWord(token: AlertToken, next: AlertToken | undefined): boolean {
-  // The name علي and the preposition على have the same normalized form.
-  if (token.text === 'علي')
+  if (token.text === FUNCTION_WORDS.aliOrOn)
     return next?.kind !== 'number' && !hasAnyTag(next, ['account', 'card', 'digitsLink', 'atm']);
   if (isFieldLabel(token, next)) return false;
   // A utility's name ends in its trade: الشركة الوطنية للغاز.
-  if (token.text.startsWith('لل') && hasTag(token, 'bill')) return !hasTag(token, 'identifier');
+  if (token.text.startsWith(FUNCTION_WORDS.toThePrefix) && hasTag(token, 'bill')) return !hasTag(token, 'identifier');
   return (
     token.tags.every((tag) => ARABIC_NAME_TAGS.includes(tag)) ||
     (next?.text.startsWith('*') === true && token.text.length === 1)
   );
 }
 
-/** A vocabulary word starts a name in the merchant's slot, or when the next word continues it: "to Credit Karma". */
-function canStartName({ tokens, firstIndex, isMerchantSlot, isAllCapitals }: NameSearch, token: AlertToken): boolean {
-  if (isMerchantSlot) return true;
+/** A vocabulary word starts a name in the merchant field, or when the next word continues it: "to Credit Karma". */
+function canStartName({ tokens, firstIndex, isMerchantField, isAllCapitals }: NameSearch, token: AlertToken): boolean {
+  if (isMerchantField) return true;
   const next = tokens[firstIndex + 1];
+  const isInitial = token.end - token.start === 1 && next?.text === '.' && isProperNoun(tokens[firstIndex + 2]);
+  if (isInitial) return true;
   // Capitals between lowercase words mark a name: "paid to DU through".
-  const isBetweenLowercase = tokens[firstIndex - 1]?.text === 'to' && next?.letterCase === 'lower';
+  const isBetweenLowercase = tokens[firstIndex - 1]?.text === FUNCTION_WORDS.to && next?.letterCase === 'lower';
   if (token.letterCase === 'upper' && isBetweenLowercase && hasTag(token, 'link')) return true;
   if (isAllCapitals || next?.letterCase !== token.letterCase) return false;
   if (!isProperNoun(next) && !NAME_PARTICLES.has(next.text)) return false;
@@ -87,18 +90,25 @@ function canStartName({ tokens, firstIndex, isMerchantSlot, isAllCapitals }: Nam
 }
 
 function canContinueName(
-  { tokens, amountIndexes, isMerchantSlot, isAllCapitals }: NameSearch,
+  { tokens, amountIndexes, isMerchantField, isAllCapitals }: NameSearch,
   token: AlertToken,
   index: number,
 ): boolean {
   const next = tokens[index + 1];
   // "Acme Payment of …" names the merchant and then the kind of transaction.
-  if (!isMerchantSlot && hasAnyTag(token, ['purchase', 'payment', 'transfer']) && next?.letterCase === 'lower')
+  if (!isMerchantField && hasAnyTag(token, ['purchase', 'payment', 'transfer']) && next?.letterCase === 'lower')
     return false;
   if (!hasAnyTag(token, GRAMMAR_TAGS))
     return !(isAllCapitals && hasAnyTag(token, ['link', 'for', 'in', 'by', 'negation']));
   const isLabel = amountIndexes.has(index + 1) || hasAnyTag(next, ['balance', 'limit']) || next?.kind === 'date';
-  return token.letterCase === 'upper' && !isAllCapitals && !isLabel;
+  if (isAllCapitals || isLabel) return false;
+  // A field's word with no value after it is no label: "Tea Time".
+  const hasNoValue =
+    !next || next.kind === 'break' || next.text === ',' || isProperNoun(next) || hasAnyTag(next, NAME_FOLLOWER_TAGS);
+  return (
+    token.letterCase === 'upper' ||
+    (hasNoValue && tokens[index - 1]?.letterCase === 'title' && hasAnyTag(token, FIELD_WORD_TAGS))
+  );
 }
 
 function isLowercaseNameWord({ tokens, firstIndex }: NameSearch, token: AlertToken, index: number): boolean {

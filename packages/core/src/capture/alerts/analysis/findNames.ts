@@ -10,6 +10,7 @@ import {
   isUnknownWord,
   type AlertToken,
 } from '../tokens/token';
+import { FUNCTION_WORDS, MESSAGE_NOUNS, PARTY_LABELS } from '../vocabulary/functionWords';
 import type { Tag } from '../vocabulary/tags';
 import { MERCHANT_NUMBER } from './findAccounts';
 import type { AmountMention } from './findAmounts';
@@ -32,8 +33,26 @@ function isBeforeDescriptor(tokens: readonly AlertToken[], index: number): boole
 /** Arabic has no capitals, but a name starts with a word such as شركة, or follows an indefinite فاتورة. */
 function getBusinessPosition(tokens: readonly AlertToken[], index: number): NamePosition | undefined {
   const next = tokens[index + 1];
-  const isAfterBill = tokens[index]?.text === 'فاتوره' && !hasTag(next, 'identifier');
+  const isAfterBill = tokens[index]?.text === FUNCTION_WORDS.bill && !hasTag(next, 'identifier');
   return isAfterBill || hasTag(next, 'business') ? 'business' : undefined;
+}
+
+/** After the amount, a name needs no label if it follows the time, or is in capitals that continue no Latin phrase. */
+function getDescriptorPosition(
+  tokens: readonly AlertToken[],
+  index: number,
+  amount: AmountMention | undefined,
+): NamePosition | undefined {
+  const token = tokens[index];
+  if (!token || token.letterCase !== 'none' || index < (amount?.lastIndex ?? Infinity)) return undefined;
+  const isBeforeCapitals = tokens[index + 1]?.letterCase === 'upper' && tokens[index + 2]?.letterCase === 'upper';
+  return token.kind === 'time' || (isBeforeCapitals && isProperNoun(tokens[index + 1])) ? 'descriptor' : undefined;
+}
+
+/** Matches "From ACME BANK:" and "Alert from Acme Bank". */
+function isSignature(tokens: readonly AlertToken[], index: number, lastIndex: number): boolean {
+  if (index === 0) return tokens[lastIndex + 1]?.text === ':';
+  return hasTag(tokens[index], 'from') && MESSAGE_NOUNS.has(tokens[index - 1]?.text ?? '');
 }
 
 function getPosition(
@@ -56,8 +75,7 @@ function getPosition(
     return hasAnyTag(findLabel(tokens, index), next?.text === '-' ? ['card', 'account'] : ['card'])
       ? 'afterCard'
       : undefined;
-  // French "à" is normalized to the English article.
-  if (token.text === 'a' && amountIndexes.has(index - 1)) return 'to';
+  if (token.text === FUNCTION_WORDS.frenchTo && amountIndexes.has(index - 1)) return 'to';
   if (token.tags.length === 0) return undefined;
   if (hasTag(token, 'own')) return isProperNoun(next) ? 'beforeKind' : undefined;
   if (hasTag(token, 'purchase') && HEADING_SEPARATOR.test(next?.text ?? '')) return 'for';
@@ -78,7 +96,7 @@ function isNamePrefix(token: AlertToken | undefined, next: AlertToken | undefine
   if (token?.kind === 'mask') return true;
   if (token?.kind === 'number')
     return token.text.length > 2 && !isPhoneNumber(token) && !(next?.isAttached && next.kind === 'word');
-  if (token?.text === 'customer' || token?.text === 'name') return true;
+  if (PARTY_LABELS.has(token?.text ?? '')) return true;
   return hasAnyTag(token, ['digitsLink', 'wallet', 'identifier']) && !hasTag(token, 'own') && isPhoneNumber(next);
 }
 
@@ -98,7 +116,11 @@ export function findNames(tokens: readonly AlertToken[], amounts: readonly Amoun
   const names: NameMention[] = [];
   for (let index = -1; index < tokens.length; index++) {
     const start =
-      index < 0 ? 'line' : (getPosition(tokens, index, amountIndexes) ?? getBusinessPosition(tokens, index));
+      index < 0
+        ? 'line'
+        : (getPosition(tokens, index, amountIndexes) ??
+          getBusinessPosition(tokens, index) ??
+          getDescriptorPosition(tokens, index, amounts[0]));
     if (!start) continue;
     let firstIndex = index + 1;
     while (
@@ -108,17 +130,16 @@ export function findNames(tokens: readonly AlertToken[], amounts: readonly Amoun
     )
       firstIndex++;
     if (isFieldLabel(tokens[firstIndex], tokens[firstIndex + 1])) continue;
-    const isMerchantSlot = start === 'at' || start === 'nameLabel';
+    const isMerchantField = start === 'at' || start === 'nameLabel';
     const lastIndex = findNameEnd({
       tokens,
       amountIndexes,
       isAllCapitals: isUppercaseText,
       firstIndex,
-      isMerchantSlot,
+      isMerchantField,
     });
     if (lastIndex === undefined || isAccountName(tokens, lastIndex, start)) continue;
-    // "From ACME BANK:" is the sender's signature.
-    if (index === 0 && tokens[lastIndex + 1]?.text === ':') continue;
+    if (isSignature(tokens, index, lastIndex)) continue;
     const position = refineNamePosition(tokens, { position: start, firstIndex, lastIndex }, amounts[0]);
     if (!position) continue;
     names.push({ position, firstIndex, lastIndex });

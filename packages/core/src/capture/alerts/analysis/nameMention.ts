@@ -24,6 +24,7 @@ export type NamePosition =
   | 'beforeKind'
   | 'business'
   | 'field'
+  | 'descriptor'
   | 'line';
 
 export interface NameMention extends TokenRange {

@@ -21,7 +21,8 @@ function readSide(tokens: readonly AlertToken[], index: number): BalanceSide | u
 
 /** The side stands between the label and the amount, or ends the sentence after the amount. */
 function findSide(tokens: readonly AlertToken[], { firstIndex, lastIndex }: ClassifiedAmount): BalanceSide | undefined {
-  const indexBefore = tokens[firstIndex - 1]?.text === ':' ? firstIndex - 2 : firstIndex - 1;
+  const previous = tokens[firstIndex - 1];
+  const indexBefore = previous?.text === ':' || hasTag(previous, 'link') ? firstIndex - 2 : firstIndex - 1;
   const sideBefore = hasTag(tokens[indexBefore - 1], 'balance') ? readSide(tokens, indexBefore) : undefined;
   const isAtSentenceEnd = (tokens[lastIndex + 2]?.kind ?? 'break') === 'break';
   return sideBefore ?? (isAtSentenceEnd ? readSide(tokens, lastIndex + 1) : undefined);

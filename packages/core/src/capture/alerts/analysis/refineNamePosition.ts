@@ -1,8 +1,10 @@
 import { hasAnyTag, hasTag, isProperNoun, type AlertToken, type TokenRange } from '../tokens/token';
+import { FUNCTION_WORDS } from '../vocabulary/functionWords';
 import type { Tag } from '../vocabulary/tags';
 import type { NameMention, NamePosition } from './nameMention';
 
 const MAX_AMOUNT_DISTANCE = 3;
+const MAX_UNLABELLED_WORD_COUNT = 3;
 const KIND_NOUN_TAGS: readonly Tag[] = ['purchase', 'payment', 'order'];
 const SUBJECT_VERB_TAGS: readonly Tag[] = ['sentToUser', 'receivedFromUser', 'send', 'receive', 'refund'];
 
@@ -17,9 +19,13 @@ function refineLinePosition(tokens: readonly AlertToken[], lastIndex: number): N
   if (hasAnyTag(tokens[lastIndex + 1], KIND_NOUN_TAGS) && !hasTag(next, 'past')) return 'beforeKind';
   if (hasTag(tokens[lastIndex + 1], 'debit') && hasTag(next, 'past')) return 'beforeKind';
   // "Willow Cafe has …" names a party, whatever the verb.
-  if (tokens[lastIndex + 1]?.text === 'has' && isProperNoun(tokens[lastIndex]) && isProperNoun(tokens[lastIndex - 1]))
+  if (
+    tokens[lastIndex + 1]?.text === FUNCTION_WORDS.has &&
+    isProperNoun(tokens[lastIndex]) &&
+    isProperNoun(tokens[lastIndex - 1])
+  )
     return 'line';
-  if (next && next.text !== '\n') return undefined;
+  if (next && next.text !== '\n' && next.text !== '|') return undefined;
   return hasTag(second, 'sentToUser') ? 'subject' : 'line';
 }
 
@@ -47,6 +53,11 @@ export function refineNamePosition(
 ): NamePosition | undefined {
   const { position, lastIndex } = name;
   if (position === 'beforeKind') return hasAnyTag(tokens[lastIndex + 1], KIND_NOUN_TAGS) ? position : undefined;
+  // Without capitals, only the last few words of the text can be an unlabelled name.
+  if (position === 'descriptor' && tokens[lastIndex]?.letterCase === 'none' && tokens[lastIndex].kind === 'word')
+    return lastIndex === tokens.length - 1 && lastIndex - name.firstIndex < MAX_UNLABELLED_WORD_COUNT
+      ? position
+      : undefined;
   if (position !== 'line') return position;
   return firstAmount && isBeforeAmount(tokens, name, firstAmount) ? position : refineLinePosition(tokens, lastIndex);
 }

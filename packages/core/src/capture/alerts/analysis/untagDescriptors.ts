@@ -10,8 +10,8 @@ import {
 import type { Tag } from '../vocabulary/tags';
 import type { AmountMention } from './findAmounts';
 
-/** A `merchant` slot follows "at". A `party` slot follows "from" or "to", and can also hold an account. */
-type Slot = 'merchant' | 'party';
+/** A `merchant` follows "at". A `party` follows "from" or "to", and can also be an account. */
+type NameKind = 'merchant' | 'party';
 
 const MAX_DESCRIPTOR_TOKEN_COUNT = 8;
 const MAX_ACRONYM_LENGTH = 3;
@@ -28,12 +28,12 @@ const NAME_END_TAGS: readonly Tag[] = [
   'negation',
   'disclaimer',
 ];
-const RETAINED_TAGS: Record<Slot, readonly Tag[]> = {
+const RETAINED_TAGS: Record<NameKind, readonly Tag[]> = {
   merchant: ['atm', 'branch', 'savingsPot', 'salary', 'channel'],
   party: ['atm', 'branch', 'savingsPot', 'salary', 'channel', 'account', 'own', 'otherParty', 'boundary', 'earning'],
 };
 
-function getSlot(token: AlertToken): Slot | undefined {
+function getNameKind(token: AlertToken): NameKind | undefined {
   if (token.tags.length === 0) return token.text === '@' && !token.isAttached ? 'merchant' : undefined;
   if (hasAnyTag(token, MERCHANT_INTRODUCER_TAGS)) return 'merchant';
   return hasAnyTag(token, PARTY_INTRODUCER_TAGS) && !hasAnyTag(token, ['account', 'card', 'own']) ? 'party' : undefined;
@@ -67,7 +67,7 @@ function isDelimiter(token: AlertToken | undefined): boolean {
 function findDescriptorEnd(
   tokens: readonly AlertToken[],
   firstIndex: number,
-  slot: Slot,
+  nameKind: NameKind,
   amountIndexes: ReadonlySet<number>,
 ): number {
   // Arabic has no capitals, but the word after شركة or مطعم belongs to the name.
@@ -79,7 +79,7 @@ function findDescriptorEnd(
   const lastWord = tokens[endIndex - 1];
   const isComplete =
     hasAnyTag(lastWord, REFUND_TAGS) || (isDelimiter(tokens[endIndex]) && !hasTag(lastWord, 'transfer'));
-  if (slot === 'merchant' && hasProperNoun && isComplete) return endIndex;
+  if (nameKind === 'merchant' && hasProperNoun && isComplete) return endIndex;
   while (endIndex > firstIndex && !isProperNoun(tokens[endIndex - 1])) endIndex--;
   return endIndex;
 }
@@ -99,12 +99,12 @@ export function untagDescriptors(
     if (firstToken.kind !== 'word' || firstToken.letterCase === 'lower') return;
     if (firstToken.letterCase === 'none' && !hasTag(firstToken, 'business')) return;
     const introducer = tokens[tokens[firstIndex - 1]?.text === ':' ? firstIndex - 2 : firstIndex - 1];
-    const slot = introducer && getSlot(introducer);
-    if (!slot) return;
-    const endIndex = findDescriptorEnd(tokens, firstIndex, slot, amountIndexes);
+    const nameKind = introducer && getNameKind(introducer);
+    if (!nameKind) return;
+    const endIndex = findDescriptorEnd(tokens, firstIndex, nameKind, amountIndexes);
     for (let index = firstIndex; index < endIndex; index++) {
       const token = tokens[index];
-      if (!token?.tags.length || hasAnyTag(token, RETAINED_TAGS[slot])) continue;
+      if (!token?.tags.length || hasAnyTag(token, RETAINED_TAGS[nameKind])) continue;
       untaggedTokens[index] = { ...token, tags: hasAnyTag(token, REFUND_TAGS) ? ['possibleRefund'] : [] };
     }
   });

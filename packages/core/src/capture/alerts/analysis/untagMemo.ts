@@ -7,7 +7,7 @@ const PERSON_TRANSFER_TAGS: readonly Tag[] = ['sentToUser', 'send'];
 const INCOMING_TAGS: readonly Tag[] = ['credit', 'receive'];
 const PAYER_TAGS: readonly Tag[] = ['transfer', 'from'];
 /** These would change the type of the transaction or reject it. */
-const MISLEADING_TAGS: readonly Tag[] = [
+const IGNORED_MEMO_TAGS: readonly Tag[] = [
   'refund',
   'deposit',
   'earning',
@@ -53,7 +53,7 @@ function findMemoIndex(tokens: readonly AlertToken[], amount: AmountMention): nu
   return -1;
 }
 
-/** Returns `tokens` without the misleading tags of a transfer's memo, which the payer writes and not the bank. */
+/** Returns `tokens` without the `IGNORED_MEMO_TAGS` of a transfer's memo, which the payer writes and not the bank. */
 export function untagMemo(tokens: readonly AlertToken[], amounts: readonly AmountMention[]): readonly AlertToken[] {
   const firstIndex = amounts[0] ? findMemoIndex(tokens, amounts[0]) : -1;
   if (firstIndex < 0) return tokens;
@@ -62,7 +62,7 @@ export function untagMemo(tokens: readonly AlertToken[], amounts: readonly Amoun
     const token = tokens[index];
     // In "the $5 you sent for rent was declined", the bank's own words resume at "was".
     if (!token || token.kind === 'break' || hasTag(token, 'auxiliary')) break;
-    if (hasAnyTag(token, MISLEADING_TAGS))
+    if (hasAnyTag(token, IGNORED_MEMO_TAGS))
       untaggedTokens[index] = { ...token, tags: hasAnyTag(token, FAILURE_TAGS) ? ['memoFailure'] : ['boundary'] };
   }
   return untaggedTokens;

@@ -13,8 +13,9 @@ const INDEFINITE_POSITIONS: readonly NamePosition[] = [
   'beforeKind',
   'business',
   'field',
+  'descriptor',
 ];
-/** Some banks state the kind of transaction only in the merchant's slot: "at NBE ATM12". */
+/** Some banks state the kind of transaction only in the merchant field: "at NBE ATM12". */
 const RETAINED_TAGS: readonly Tag[] = ['atm', 'branch', 'salary', 'savingsPot', 'possibleRefund'];
 
 function isOnlyPartOfName(token: AlertToken, index: number, name: NameMention): boolean {

@@ -1,4 +1,4 @@
-import { hasAccountDigits, hasBalance } from '../analysis/evidence';
+import { hasAccountDigits, hasBalance, hasToken } from '../analysis/evidence';
 import { hasAnyCue, type Cue } from '../analysis/readSentences';
 import type { MoneyFields } from '../fields/readMoneyFields';
 import { CONFIDENCE_RULES } from '../rules/confidenceRules';
@@ -35,7 +35,7 @@ function countBankSignals(evidence: Evidence): number {
     evidence.sender.kind === 'institution' || evidence.sender.kind === 'app',
     hasAccountDigits(evidence),
     hasBalance(evidence),
-    hasAnyCue(evidence.allCues, BANK_WORDING_CUES),
+    hasAnyCue(evidence.allCues, BANK_WORDING_CUES) || hasToken(evidence, 'date'),
   ].filter(Boolean).length;
 }
 
@@ -46,7 +46,7 @@ export function calculateConfidence(
   direction: DirectionReading,
 ): ConfidenceResult {
   const signalCount = countBankSignals(evidence);
-  const uncertainties = CONFIDENCE_RULES.listResults({ money, direction, signalCount, ...evidence });
+  const uncertainties = CONFIDENCE_RULES.listResults(Object.assign(evidence, { money, direction, signalCount }));
   const percent =
     uncertainties.length === 0
       ? CERTAIN_PERCENT + PERCENT_PER_BANK_SIGNAL * signalCount

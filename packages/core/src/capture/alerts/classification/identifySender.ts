@@ -2,6 +2,7 @@ import { isPhoneNumber } from '@safi/core/language';
 import { findInstitution, getCountry, getSenderKey, type InstitutionKind } from '@safi/core/reference';
 
 import type { Alert, AlertContext } from '../alert';
+import { INSTITUTION_WORD, INTERNATIONAL_BANKS } from '../vocabulary/functionWords';
 import { MESSAGING_PACKAGES } from '../vocabulary/messagingApps';
 
 /**
@@ -25,12 +26,10 @@ export interface SenderIdentity {
   bankCountry: string;
 }
 
-const INTERNATIONAL_BANKS = /^(Revolut|Wise|N26|bunq)\b/;
 const EMAIL_ADDRESS = /\S@\S/;
 const ANDROID_PACKAGE = /^[a-z]{2,3}(\.\w+)+$/;
 /** Matches "19777", "NXB" and "NewPay". */
 const SENDER_ID_SPELLING = /^\d+$|[A-Za-z][A-Z]/;
-const INSTITUTION_WORD = /bank|banq|pay|cash|wallet|بنك|مصرف|محفظ/i;
 
 function isContactName(sender: string, { country, walletSenders = [] }: AlertContext): boolean {
   if (SENDER_ID_SPELLING.test(sender) || INSTITUTION_WORD.test(sender)) return false;

@@ -1,11 +1,12 @@
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
-import { hasAccountDigits, hasBalance, hasNameAt, hasToken } from '../analysis/evidence';
+import { hasAccountDigits, hasBalance, hasNameAt, hasToken, isAmountField } from '../analysis/evidence';
 import { EXPLICIT_POSITIONS } from '../analysis/nameMention';
 import { hasAnyCue } from '../analysis/readSentences';
 import { hasAnyTag, hasTag, isInRange, isUnknownCommonWord, type AlertToken } from '../tokens/token';
+import { ADVERB } from '../vocabulary/functionWords';
 
-const ADVERB = /(ly|ment)$/;
 const MAX_UNKNOWN_WORD_COUNT = 3;
+const FULL_RECORD_FIELD_COUNT = 3;
 
 function isOutsideNamesAndRemarks({ names, remarkIndexes }: AlertAnalysis, index: number): boolean {
   if (remarkIndexes.has(index)) return false;
@@ -17,9 +18,18 @@ function getLastRelevantIndex({ cues, selection, tokens }: AlertAnalysis): numbe
   return selection && cues.has('completed') ? selection.sentence.lastIndex : tokens.length - 1;
 }
 
+/** A record that states its kind and enough fields goes on with other fields and remarks, in any words. */
+function isFullRecord(analysis: AlertAnalysis): boolean {
+  return (
+    analysis.cues.has('movement') &&
+    countRecordFields(analysis) + Number(hasBalance(analysis)) >= FULL_RECORD_FIELD_COUNT
+  );
+}
+
 /** Counts the words that are neither in the vocabulary nor part of a name. */
 function countUnknownWords(analysis: AlertAnalysis): number {
-  const lastIndex = getLastRelevantIndex(analysis);
+  const { selection } = analysis;
+  const lastIndex = selection && isFullRecord(analysis) ? selection.sentence.lastIndex : getLastRelevantIndex(analysis);
   let wordCount = 0;
   for (let index = 0; index <= lastIndex; index++) {
     const token = analysis.tokens[index];
@@ -65,13 +75,11 @@ function countRecordFields(analysis: AlertAnalysis): number {
 
 /** Any unknown word can change the meaning of a text with no verb, so each needs a record field against it. */
 function getUnknownWordLimit(analysis: AlertAnalysis): number {
-  const { cues, selection, tokens } = analysis;
-  if (cues.has('completed'))
+  if (analysis.cues.has('completed'))
     return hasBalance(analysis) || hasAccountDigits(analysis)
       ? Infinity
       : MAX_UNKNOWN_WORD_COUNT + countRecordFields(analysis);
-  const isAmountField = hasTag(tokens[selection?.sentence.firstIndex ?? -1], 'amount');
-  if (isAmountField || hasBalance(analysis)) return MAX_UNKNOWN_WORD_COUNT;
+  if (isAmountField(analysis) || hasBalance(analysis)) return MAX_UNKNOWN_WORD_COUNT;
   return Math.min(MAX_UNKNOWN_WORD_COUNT, countRecordFields(analysis));
 }
 

@@ -7,6 +7,7 @@ import type { AmountRole, ClassifiedAmount } from '../analysis/assignRoles';
 import { collectLabelTags } from '../analysis/collectLabelTags';
 import { isWordLikeCode } from '../analysis/findCurrency';
 import { getRangeSpan, isInRange, isProperNoun } from '../tokens/token';
+import { ARABIC_NATIONALITY, MULTIPLIER } from '../vocabulary/functionWords';
 import { resolveMoney, type ResolvedMoney } from './resolveMoney';
 
 interface MoneyField extends ResolvedMoney {
@@ -23,9 +24,6 @@ export interface MoneyFields {
   /** The text has another amount that could be the transaction's. */
   hasCompetingAmount: boolean;
 }
-
-const MULTIPLIER = /^(k|m|bn|thousand|million|الف|الاف|مليون)$/;
-const ARABIC_NATIONALITY = /يه?$/;
 
 /** Returns the currencies that can settle a missing or ambiguous one: first those of the text, then the local ones. */
 function listLikelyCurrencies(
@@ -51,7 +49,7 @@ function hasUnreadQualifier({ tokens, cues }: AlertAnalysis, amount: ClassifiedA
 }
 
 /** True when the code in `amount` can also be a word: "try 800", "COFFEE CUP 12.50". */
-function hasDoubtfulCode({ tokens }: AlertAnalysis, { firstIndex, lastIndex }: ClassifiedAmount): boolean {
+function hasAmbiguousCode({ tokens }: AlertAnalysis, { firstIndex, lastIndex }: ClassifiedAmount): boolean {
   const index = isWordLikeCode(tokens[firstIndex]) ? firstIndex : lastIndex;
   return isWordLikeCode(tokens[index]) && (tokens[index]?.letterCase !== 'upper' || isProperNoun(tokens[index - 1]));
 }
@@ -96,7 +94,7 @@ export function createMoneyReader(
     if (!resolved) return undefined;
     const { amountMinor, currency } = resolved.money;
     const money = isAccountFigure && mention.sign === '-' ? { amountMinor: 0 - amountMinor, currency } : resolved.money;
-    const isCodeCertain = localCurrencies.includes(currency) || !hasDoubtfulCode(analysis, mention);
+    const isCodeCertain = localCurrencies.includes(currency) || !hasAmbiguousCode(analysis, mention);
     return {
       money,
       isCertain: resolved.isCertain && isCodeCertain && !hasUnreadQualifier(analysis, mention),

@@ -13,6 +13,7 @@ import { padNumber } from '@safi/core/primitives';
 import type { Alert, DayMonthOrder } from '../alert';
 import type { SenderIdentity } from '../classification/identifySender';
 import { findLabel, hasTag, type AlertToken } from '../tokens/token';
+import { AFTERNOON_MARK, MORNING_MARK } from '../vocabulary/functionWords';
 import {
   COMPACT_DATE,
   getCountryDateOrder,
@@ -41,8 +42,8 @@ function listTimes(text: string): string[] {
   const formatTime = (fullHour: number): string => `${padNumber(fullHour)}:${padNumber(minute)}:${padNumber(second)}`;
   if (hour > 23) return [];
   if (hour > 12 || hour === 0) return [formatTime(hour)];
-  if (/am|ص/.test(text)) return [formatTime(hour % 12)];
-  if (/pm|م/.test(text)) return [formatTime((hour % 12) + 12)];
+  if (MORNING_MARK.test(text)) return [formatTime(hour % 12)];
+  if (AFTERNOON_MARK.test(text)) return [formatTime((hour % 12) + 12)];
   return [formatTime(hour), formatTime((hour + 12) % 24)];
 }
 

@@ -16,7 +16,7 @@ export function selectAccounts(
   const numbered = accounts.filter(({ last4 }) => last4);
   const isOpposite = ({ side }: AccountMention): boolean => side !== undefined && side !== ownSide;
   if (type !== 'transfer' && type !== 'topup') {
-    const candidates = numbered.filter(({ isOtherParty }) => !isOtherParty);
+    const candidates = numbered.filter((account) => !account.isOtherParty && !(account.isIban && isOpposite(account)));
     // A bill's receipt also states the user's account with the biller.
     const billPayer = categoryId === 'bills' ? candidates.find(({ side }) => side === ownSide) : undefined;
     const own =

@@ -29,8 +29,17 @@ const MERCHANT_POSITIONS: readonly NamePosition[] = [
   'beforeKind',
   'business',
   'subject',
+  'descriptor',
 ];
-const PAYEE_POSITIONS: readonly NamePosition[] = ['to', 'nameLabel', 'object', 'subject', 'field', 'line'];
+const PAYEE_POSITIONS: readonly NamePosition[] = [
+  'to',
+  'nameLabel',
+  'object',
+  'subject',
+  'field',
+  'line',
+  'descriptor',
+];
 const PAYER_POSITIONS: readonly NamePosition[] = [
   'subject',
   'from',
@@ -41,6 +50,7 @@ const PAYER_POSITIONS: readonly NamePosition[] = [
   'field',
   'line',
   'afterKind',
+  'descriptor',
 ];
 const SHOP_POSITIONS: readonly NamePosition[] = ['at', 'nameLabel', 'from', 'to', 'with', 'for', 'beforeKind'];
 /** A notification's title, or "Acme" in "your Acme purchase", is either the merchant or the sender's own name. */
@@ -89,7 +99,12 @@ export function selectCounterparty(
   const candidates = names
     .filter(({ position }) => positions.includes(position))
     .sort((first, second) => positions.indexOf(first.position) - positions.indexOf(second.position))
-    .filter((name) => EXPLICIT_POSITIONS.includes(name.position) || hasCapitalizedWord(tokens, name))
+    .filter(
+      (name) =>
+        EXPLICIT_POSITIONS.includes(name.position) ||
+        name.position === 'descriptor' ||
+        hasCapitalizedWord(tokens, name),
+    )
     .filter(
       (name) =>
         !BANK_NAME_POSITIONS.includes(name.position) || !isInstitutionName(text, getRangeSpan(tokens, name), country),

@@ -31,7 +31,7 @@ function getFigureRole(
   if (role === 'balance' && labels.has('available')) return 'balance';
   const isMinimumAfter = hasTag(tokens[lastIndex + 1], 'minimum') && hasTag(findLabel(tokens, firstIndex), 'own');
   if (labels.has('minimum') || isMinimumAfter) return 'minimum';
-  if (role === 'balance' && !labels.has('statement')) return 'balance';
+  if (role === 'balance') return 'balance';
   if (hasAnyCue(labels, ['total', 'statement'])) return 'total';
   return role === 'due' ? 'due' : 'unlabelled';
 }

@@ -48,7 +48,9 @@ function readCardStatement(source: NoticeSource): AlertNotice | undefined {
 
   const balance = source.figures.find(({ role, labels }) => role === 'balance' && !labels.has('available'));
   const payment = allCues.has('due') ? findFigure(source, 'unlabelled') : undefined;
-  const total = findFigure(source, 'total') ?? due ?? balance ?? payment;
+  const total =
+    findFigure(source, 'total') ??
+    (balance && hasAnyCue(balance.labels, ['total', 'statement']) ? balance : (due ?? balance ?? payment));
   // Beside a statement's total, a smaller "amount due" is the minimum.
   const minimum = statedMinimum ?? (due && total && due.money.amountMinor < total.money.amountMinor ? due : undefined);
   if (!total && !minimum && !dueDate) return undefined;

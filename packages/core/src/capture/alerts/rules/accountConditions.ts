@@ -1,6 +1,6 @@
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
 import type { AccountMention } from '../analysis/findAccounts';
-import { hasTag, isProperNoun } from '../tokens/token';
+import { findLabel, hasTag, isPhoneNumber, isProperNoun } from '../tokens/token';
 
 export function hasAccount(
   isMatch: (account: AccountMention, index: number) => unknown,
@@ -25,6 +25,20 @@ export const isToDigits = hasAccount(({ side, last4 }) => side === 'to' && last4
 /** A bank needs an IBAN only for an account at another bank. */
 export const isFromIban = hasAccount(({ side, isIban, isOwn }) => side === 'from' && isIban && !isOwn);
 export const isToIban = hasAccount(({ side, isIban, isOwn }) => side === 'to' && isIban && !isOwn);
+
+/** Matches "to account 4410 … Balance of account 4410". */
+export function isDestinationRepeated({ accounts }: AlertAnalysis): boolean {
+  const digits = accounts.find(({ side }) => side === 'to')?.last4?.digits;
+  return digits !== undefined && accounts.some(({ side, last4 }) => !side && last4?.digits === digits);
+}
+
+/** Matches في محفظة رقم 01001234567. */
+export function isToWalletNumber({ cues, tokens }: AlertAnalysis): boolean {
+  return (
+    !cues.has('from') &&
+    tokens.some((token, index) => isPhoneNumber(token) && hasTag(findLabel(tokens, index), 'wallet'))
+  );
+}
 
 /** Matches "to your bank", "vers votre compte bancaire" and إلى حسابك البنكي. */
 export function isToOwnBank({ cues, tokens }: AlertAnalysis): boolean {

@@ -6,7 +6,7 @@ import type { MoneyFields } from '../fields/readMoneyFields';
 import { hasTag } from '../tokens/token';
 import type { DirectionReading } from './directionReading';
 import { allOf, createRuleTable, noneOf, type Condition, type Evidence } from './ruleTable';
-import { hasDate, hasMinusSign, hasPlusSign, hasTime, isQuestion } from './wordingConditions';
+import { hasDate, hasMinusSign, hasPlusSign, hasTime, isBeforeAmount, isQuestion } from './wordingConditions';
 
 interface ConfidenceEvidence extends Evidence {
   money: MoneyFields;
@@ -25,7 +25,7 @@ function endsWithExpired({ tokens }: AlertAnalysis): boolean {
   );
 }
 
-/** Beside account digits, a stray number is usually a reference or a phone number. */
+/** Beside account digits, an unlabelled number is usually a reference or a phone number. */
 function hasPossibleCode(analysis: AlertAnalysis): boolean {
   const isAnyLength = !hasAccountDigits(analysis);
   return analysis.tokens.some(
@@ -33,11 +33,15 @@ function hasPossibleCode(analysis: AlertAnalysis): boolean {
   );
 }
 
-const hasOtherPurpose: Condition = ['promotion', 'notice', allOf('reminder', noneOf(allOf('posted', 'due')))];
+const hasOtherPurpose: Condition = [
+  'promotion',
+  'notice',
+  allOf('reminder', noneOf(allOf('completed', 'due', ['posted', 'payment']))),
+];
 const hasFailureWord: Condition = ['text:declined', 'text:memoFailure', 'negated', allOf('text:negated', '!posted')];
 /** The title of a bank's notification states the direction: "Money out". */
 const hasDirectionTitle = allOf(
-  'sender:institution',
+  ['sender:institution', allOf('sender:app', ['debit', 'incoming'])],
   ({ tokens }) => hasTag(tokens[0], 'movement') && tokens[1]?.text === '\n',
 );
 const hasDetail: Condition = [hasPlusSign, hasMinusSign, hasTime, hasDirectionTitle, 'text:amount', 'text:reference'];
@@ -63,12 +67,27 @@ export const CONFIDENCE_RULES = createRuleTable<Uncertainty, ConfidenceEvidence>
     ],
   },
   {
-    id: 'contraryWording',
+    id: 'conflictingWording',
     rules: [
-      ['notYet', 'movement', ['request', 'acknowledged', allOf('planned', '!posted')]],
+      [
+        'notYet',
+        'movement',
+        [
+          'request',
+          'acknowledged',
+          allOf('planned', '!posted'),
+          allOf('application', '!atm', [
+            '!completed',
+            allOf('send', '!success', isBeforeAmount('application'), noneOf(hasAccountDigits)),
+          ]),
+        ],
+      ],
       // A pending card purchase already holds the money; a pending transfer may never happen.
       ['pendingTransfer', 'movement', 'text:pending', '!at', ['transfer', 'payment', 'deposit', 'withdrawal']],
       ['failure', 'movement', hasFailureWord, '!text:returned'],
+      ['code', 'movement', ['otp', allOf('code', 'codeInstruction')], noneOf('posted', hasBalance)],
+      // In a payment app, a charge by another person is a request.
+      ['chargeByPerson', 'movement', 'institution:paymentApp', 'debit', 'toUser'],
       ['question', 'movement', isQuestion],
       ['summary', 'movement', 'spend', 'period'],
       ['savingsPot', 'movement', 'savingsPot', ['transfer', 'withdrawal', 'topup']],

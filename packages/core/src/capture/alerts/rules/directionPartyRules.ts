@@ -1,8 +1,9 @@
-import type { AlertAnalysis } from '../analysis/analyzeAlert';
-import { hasAccountDigits, hasBalance, hasFee } from '../analysis/evidence';
-import { isCapitalized } from '../tokens/token';
+import { hasAccountDigits, hasBalance, hasFee, isAmountField } from '../analysis/evidence';
+
 import {
+  isDestinationRepeated,
   isFromAccount,
+  isFromCard,
   isFromDigits,
   isFromIban,
   isFromOwnAccount,
@@ -13,9 +14,20 @@ import {
 } from './accountConditions';
 import { CREDIT, DEBIT, LIKELY_CREDIT, LIKELY_DEBIT, type DirectionReading } from './directionReading';
 import { allOf, noneOf, type Condition, type RuleGroup } from './ruleTable';
-import { hasMerchant, hasMinusSign, hasPlusSign, isFeeAmount, isOwnPayment } from './wordingConditions';
+import {
+  hasAdjacentTags,
+  hasMerchant,
+  hasMinusSign,
+  hasPlusSign,
+  hasUnknownWordBeforeAmount,
+  isFeeAmount,
+  isOwnPayment,
+  isStatedBefore,
+  opensWith,
+} from './wordingConditions';
 
-const hasBareName: Condition = ['name:line', 'name:afterAmount', 'name:afterCard'];
+const hasUnlabelledName: Condition = ['name:line', 'name:afterAmount', 'name:afterCard'];
+const isInAccount = hasAdjacentTags('in', 'account');
 const hasPayee: Condition = ['name:to', 'name:object'];
 const isSentByOtherPerson = allOf(
   ['name:subject', 'name:by', 'thirdPerson'],
@@ -27,11 +39,11 @@ const hasOnlyDestination = allOf(
   noneOf(isFromAccount, isToIban, 'text:card', 'byUser', 'bill', isOwnPayment),
 );
 
-/** True when the amount's sentence opens with words that could be a verb that the vocabulary lacks. */
-function hasUnknownLead({ tokens, selection }: AlertAnalysis): boolean {
-  const lead = tokens.slice(selection?.sentence.firstIndex, selection?.amount.firstIndex);
-  return lead.some((token) => token.kind === 'word' && token.tags.length === 0 && !isCapitalized(token));
-}
+/** A record with a labelled amount states its kind in a heading. */
+const hasUnknownKind: Condition = [
+  hasUnknownWordBeforeAmount,
+  allOf(isAmountField, '!text:movement', noneOf(opensWith('card'))),
+];
 
 /** Rules for a text whose direction follows from who pays whom. */
 export const PARTY_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
@@ -67,7 +79,7 @@ export const PARTY_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
     when: allOf(isFromIban, noneOf(isToIban, hasPayee)),
     rules: [
       ['withBalance', CREDIT, isToAccount, hasBalance],
-      ['plain', LIKELY_CREDIT, isToAccount],
+      ['plain', LIKELY_CREDIT],
     ],
   },
   {
@@ -76,16 +88,28 @@ export const PARTY_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
     when: 'transfer',
     rules: [
       ['byOtherPerson', LIKELY_CREDIT, isSentByOtherPerson],
-      ['betweenNames', LIKELY_DEBIT, hasPayee, 'name:from', '!send'],
+      [
+        'betweenNames',
+        LIKELY_DEBIT,
+        hasPayee,
+        [allOf('name:from', '!send'), allOf('name:by', isStatedBefore(['by'], ['to']), noneOf(isFromAccount))],
+      ],
       ['toName', DEBIT, hasPayee],
       ['fromName', CREDIT, 'name:from', [isToAccount, noneOf(isFromAccount, 'posted', 'own')]],
       ['fromNamedAccount', LIKELY_CREDIT, 'name:from'],
-      ['betweenAccounts', LIKELY_DEBIT, isFromAccount, isToAccount, noneOf('completed', 'ownTransfer', isToIban)],
+      ['destinationBalance', CREDIT, hasBalance, isDestinationRepeated],
+      [
+        'betweenAccounts',
+        LIKELY_DEBIT,
+        isFromAccount,
+        isToAccount,
+        [noneOf('completed', 'ownTransfer', isToIban, isFromCard), allOf(hasBalance, isStatedBefore(['to'], ['from']))],
+      ],
       ['fromAccount', DEBIT, isFromAccount],
       // The sender of a transfer pays its fee.
       ['withFee', DEBIT, 'completed', hasFee],
-      ['toPayeeAccount', LIKELY_DEBIT, isToAccount, ['completed', isToIban]],
-      ['toAccount', LIKELY_CREDIT, isToAccount],
+      ['toPayeeAccount', LIKELY_DEBIT, isToAccount, ['completed', 'name:descriptor', isToIban, isOwnPayment]],
+      ['toAccount', LIKELY_CREDIT, [isToAccount, isInAccount]],
       ['sent', DEBIT, 'send'],
       ['plain', LIKELY_DEBIT],
     ],
@@ -96,8 +120,8 @@ export const PARTY_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
     rules: [
       ['byOtherPerson', LIKELY_CREDIT, isSentByOtherPerson],
       ['toAccount', LIKELY_CREDIT, hasOnlyDestination, noneOf(hasPayee, 'name:nameLabel')],
-      ['toPayee', DEBIT, ['bill', isFromAccount, hasMerchant, hasPayee]],
-      ['fromNamedAccount', DEBIT, 'name:from', ['send', 'card']],
+      ['toPayee', DEBIT, [allOf('bill', '!name:from'), isFromAccount, hasMerchant, hasPayee]],
+      ['fromNamedAccount', DEBIT, 'name:from', ['send', 'card', allOf('bill', 'completed')]],
       ['ownFromName', LIKELY_DEBIT, 'name:from', ['own', 'success']],
       ['fromName', LIKELY_CREDIT, 'name:from'],
       [
@@ -116,16 +140,41 @@ export const PARTY_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
     id: 'noVerb',
     rules: [
       ['fee', DEBIT, isFeeAmount],
-      ['toAccount', LIKELY_CREDIT, hasOnlyDestination, '!name:to', '!completed'],
-      ['unknownWordAtMerchant', LIKELY_DEBIT, hasMerchant, '!transaction', hasUnknownLead],
+      [
+        'toAccount',
+        LIKELY_CREDIT,
+        [hasOnlyDestination, allOf(isInAccount, noneOf(hasMerchant, 'text:card'))],
+        '!name:to',
+        '!completed',
+      ],
+      // A credit has a description too.
+      ['describedIncome', LIKELY_CREDIT, 'text:description', 'text:salary'],
+      ['described', LIKELY_DEBIT, 'text:description', '!text:card', '!name:at'],
+      [
+        'unknownWordAtMerchant',
+        LIKELY_DEBIT,
+        hasMerchant,
+        ['bill', 'otp', 'text:planned', hasUnknownKind],
+        ['!transaction', isAmountField],
+      ],
       ['atMerchant', DEBIT, hasMerchant],
       ['cardTransaction', DEBIT, 'transaction', ['text:card', 'name:with']],
-      ['cardAndName', DEBIT, ['text:card', 'with'], hasAccountDigits, hasBareName],
+      ['cardAndName', DEBIT, ['text:card', 'with'], hasAccountDigits, hasUnlabelledName],
+      ['fromAccount', DEBIT, [allOf('transaction', 'completed'), 'loan'], isFromAccount, noneOf(isToAccount)],
       ['fromName', LIKELY_CREDIT, 'name:from', noneOf('text:card', isFromAccount)],
       [
         'plain',
         LIKELY_DEBIT,
-        [isFromAccount, 'text:card', 'text:bill', 'text:transaction', 'text:atm', 'investment', hasBareName, 'name:to'],
+        [
+          isFromAccount,
+          'text:card',
+          'text:bill',
+          'text:transaction',
+          'text:atm',
+          'investment',
+          hasUnlabelledName,
+          'name:to',
+        ],
       ],
     ],
   },

@@ -1,12 +1,24 @@
-import { hasAccountDigits } from '../analysis/evidence';
+import { hasAccountDigits, hasBalance } from '../analysis/evidence';
 import { hasAnyCue } from '../analysis/readSentences';
 import { CREDIT_WORD_TAGS, isCreditWordInName } from '../classification/isCreditWordInName';
-import { isFromAccount, isToAccount, isToOwnAccount, isToOwnBank } from './accountConditions';
+import {
+  hasAccount,
+  hasOwnAccount,
+  isFromAccount,
+  isFromCard,
+  isFromIban,
+  isToAccount,
+  isToIban,
+  isToOwnAccount,
+  isToOwnBank,
+  isToWalletNumber,
+} from './accountConditions';
 import { PARTY_RULE_GROUPS } from './directionPartyRules';
 import { DEBIT, LIKELY_CREDIT, LIKELY_DEBIT, type DirectionReading } from './directionReading';
 import { VERB_RULE_GROUPS } from './directionVerbRules';
+import { isCardRepayment } from './repaymentRules';
 import { allOf, createRuleTable, noneOf, type Evidence, type RuleGroup } from './ruleTable';
-import { isRefund } from './wordingConditions';
+import { hasTokenWithTags, isOwnPayment, isRefund, isStatedBefore } from './wordingConditions';
 
 /** Rules for wordings whose direction depends on the kind of sender. */
 const SENDER_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
@@ -60,6 +72,9 @@ function isSpendingWithoutCreditWords(evidence: Evidence): boolean {
   );
 }
 
+const hasOwnSubject = hasAccount(({ side, isOwn }) => !side && isOwn);
+const hasAccountWithoutSide = hasAccount(({ side, last4 }) => !side && last4);
+
 /** Overrides a credit that other words of the text contradict. */
 export const CREDIT_CONFLICT_RULES = createRuleTable<DirectionReading>('creditConflict', [
   {
@@ -74,8 +89,70 @@ export const CREDIT_CONFLICT_RULES = createRuleTable<DirectionReading>('creditCo
   {
     id: 'outgoingWord',
     rules: [
-      ['paymentFromAccount', LIKELY_CREDIT, 'payment', '!posted', isFromAccount, noneOf(isToAccount)],
       ['spending', LIKELY_CREDIT, ['withdrawal', 'spend'], noneOf('earning', isRefund)],
+      ['byUser', LIKELY_DEBIT, 'byUser', 'refund'],
+      ['loanPayment', LIKELY_DEBIT, 'loan', 'account', ['payment', 'text:due'], noneOf(isRefund)],
+    ],
+  },
+  {
+    // The text does not say that the money reached the user, and it names a source or another destination.
+    id: 'otherDestination',
+    when: noneOf(
+      isToOwnAccount,
+      'incoming',
+      'sentToUser',
+      'toUser',
+      'name:subject',
+      allOf(isRefund, 'text:returned'),
+      isCardRepayment,
+    ),
+    rules: [
+      [
+        'fromAccount',
+        LIKELY_DEBIT,
+        isFromAccount,
+        noneOf(
+          'credit',
+          'receive',
+          'refund',
+          'purchase',
+          'name:from',
+          'name:at',
+          isFromIban,
+          allOf(hasOwnSubject, ['wallet', isFromCard]),
+        ),
+      ],
+      [
+        'unknownDestination',
+        LIKELY_CREDIT,
+        'credit',
+        isFromAccount,
+        noneOf(isToAccount, isFromIban, hasOwnAccount, hasAccountWithoutSide, 'name:from'),
+      ],
+      ['paymentFromAccount', LIKELY_CREDIT, 'payment', '!posted', isFromAccount, noneOf(isToAccount)],
+      [
+        'receivedBy',
+        LIKELY_DEBIT,
+        'receive',
+        'by',
+        [noneOf('name:from'), hasTokenWithTags('from', 'by')],
+        noneOf(hasOwnAccount, isToAccount),
+      ],
+      ['iban', LIKELY_CREDIT, isToIban, '!name:from'],
+      ['phoneNumber', LIKELY_CREDIT, isToWalletNumber, noneOf(hasOwnAccount)],
+      [
+        'ownPayment',
+        LIKELY_DEBIT,
+        isOwnPayment,
+        noneOf(hasOwnAccount, hasBalance, isRefund, 'salary', 'earning', 'card', 'name:by'),
+      ],
+      [
+        'paidSalary',
+        LIKELY_CREDIT,
+        'salary',
+        isStatedBefore(['payment'], ['salary']),
+        noneOf('credit', 'receive', 'own', isToAccount),
+      ],
     ],
   },
 ]);

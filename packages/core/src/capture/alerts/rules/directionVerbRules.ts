@@ -17,7 +17,7 @@ import {
 import { CREDIT, DEBIT, LIKELY_CREDIT, LIKELY_DEBIT, type DirectionReading } from './directionReading';
 import { hasPayingAccount, isCardRepayment } from './repaymentRules';
 import { allOf, noneOf, type Condition, type RuleGroup } from './ruleTable';
-import { isBankCharge, isOwnPayment, isRefund, isStatedBefore } from './wordingConditions';
+import { hasUnknownWordBeforeAmount, isBankCharge, isOwnPayment, isRefund, isStatedBefore } from './wordingConditions';
 
 const INCOME: readonly Tag[] = ['salary', 'earning', 'deposit'];
 const INCOMING: readonly Tag[] = ['credit', 'receive'];
@@ -25,6 +25,11 @@ const INCOMING: readonly Tag[] = ['credit', 'receive'];
 const hasPhoneNumber: Condition = ({ tokens }) => tokens.some(isPhoneNumber);
 const opensWithSource = hasAccount(({ side }, index) => index === 0 && side === 'from');
 const opensWithOwnAccount = hasAccount(({ isOwn }, index) => index === 0 && isOwn);
+const isAccountSubject = allOf(
+  isStatedBefore(['account'], ['movement']),
+  'past',
+  hasAccount(({ side, last4 }, index) => index === 0 && !side && last4),
+);
 const isPaidOut: Condition = [allOf('debit', ['posted', isFromOwnAccount]), allOf('send', 'name:to')];
 
 /** Matches "Purchase $5 Rev Coffee", where the word that reads as a reversal stands among capitalized words. */
@@ -41,9 +46,10 @@ export const VERB_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
     id: 'refund',
     when: isRefund,
     rules: [
+      ['reversedIncome', LIKELY_DEBIT, ['reversal', 'cancelled'], '!purchase', '!refund', [INCOME, 'incoming']],
       // A cancelled purchase may never have been debited.
       ['cancelled', LIKELY_CREDIT, noneOf('text:refund', 'text:reversal', 'text:credit')],
-      ['reversedIncome', LIKELY_DEBIT, 'reversal', '!purchase', INCOME],
+
       ['reversedCredit', LIKELY_CREDIT, 'reversal', '!purchase', isStatedBefore(INCOMING, ['debit', 'reversal'])],
       ['returned', CREDIT, 'text:returned'],
       ['wordInName', LIKELY_DEBIT, isRefundWordInName, noneOf(INCOMING)],
@@ -58,7 +64,7 @@ export const VERB_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
     rules: [
       ['onCreditCard', DEBIT, 'creditCard'],
       // An agent's commission is added to an account too.
-      ['added', LIKELY_DEBIT, 'added'],
+      ['added', LIKELY_DEBIT, ['added', 'interest']],
     ],
   },
   {
@@ -73,7 +79,7 @@ export const VERB_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
         [allOf('debit', 'bill', noneOf(hasPayingAccount)), allOf('!debit', [INCOMING, 'receivedFromUser'])],
       ],
       ['debited', DEBIT, 'debit'],
-      ['receivedFromAccount', LIKELY_CREDIT, hasPayingAccount, [INCOMING, 'receivedFromUser']],
+      ['receivedFromAccount', LIKELY_CREDIT, hasPayingAccount, [INCOMING, 'receivedFromUser', 'topup']],
       ['fromAccount', DEBIT, [hasPayingAccount, hasAccount(({ last4, isCard, side }) => last4 && !isCard && !side)]],
       // A text that names no card can come from a biller.
       ['unknownSide', LIKELY_CREDIT, ['send', noneOf('text:card', 'text:limit')]],
@@ -99,13 +105,19 @@ export const VERB_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
   {
     // "Credited" and "received" are also said of the payee, so the account's owner decides.
     id: 'payeeCredited',
-    when: allOf(INCOMING, noneOf(isToOwnAccount, 'incoming', 'debit', 'name:from', isFromIban, INCOME)),
+    when: allOf(INCOMING, noneOf(isToOwnAccount, 'incoming', 'debit', 'name:from', isFromIban, 'salary', 'earning')),
     rules: [
-      ['ownPayment', DEBIT, isOwnPayment, isToIban],
+      ['paymentToIban', DEBIT, isToIban, [isOwnPayment, allOf('payment', 'past', noneOf(hasBalance))]],
       ['iban', LIKELY_DEBIT, isToIban, noneOf(hasBalance)],
-      ['ownTransfer', LIKELY_DEBIT, isOwnPayment, noneOf(hasOwnAccount, hasBalance)],
+      [
+        'ownTransfer',
+        LIKELY_DEBIT,
+        [isOwnPayment, allOf('send', 'name:to', '!name:subject')],
+        noneOf(hasOwnAccount, hasBalance),
+      ],
       ['beneficiary', LIKELY_DEBIT, 'otherParty', noneOf(hasOwnAccount)],
       ['namedPayee', LIKELY_DEBIT, 'own', ['name:to', 'name:by'], noneOf(hasOwnAccount)],
+      ['ownMoney', LIKELY_CREDIT, 'own', noneOf('deposit', 'topup', 'text:balance', hasOwnAccount, hasAccountDigits)],
       [
         'unknownOwner',
         LIKELY_CREDIT,
@@ -123,6 +135,8 @@ export const VERB_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
     rules: [
       // With the digits of both sides, a debit of the source describes the transfer whichever account the alert is for.
       ['fromOwnAccount', DEBIT, isFromOwnAccount, [noneOf(isToOwnAccount), allOf(isFromDigits, isToDigits)]],
+      ['subjectDebited', DEBIT, isAccountSubject, isStatedBefore(['debit'], INCOMING)],
+      ['subjectCredited', CREDIT, isAccountSubject, 'returned'],
       ['debitFirst', LIKELY_DEBIT, isStatedBefore(['debit'], INCOMING)],
       ['creditFirst', LIKELY_CREDIT],
     ],
@@ -137,23 +151,33 @@ export const VERB_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
       // "Credit" after "purchase" is the type of the card.
       ['cardType', DEBIT, 'purchase', '!earning', '!posted', isStatedBefore(['purchase'], INCOMING)],
       ['purchase', LIKELY_DEBIT, 'purchase', '!earning'],
-      ['receivedByBiller', LIKELY_DEBIT, 'receive', 'bill', noneOf(isToOwnAccount)],
+      [
+        'receivedByBiller',
+        LIKELY_DEBIT,
+        'receive',
+        ['bill', allOf('payment', 'for', 'own', '!name:from')],
+        noneOf(isToOwnAccount),
+      ],
       ['atMerchant', LIKELY_CREDIT, 'name:at', '!posted', '!deposit'],
       ['toOtherPerson', LIKELY_CREDIT, ['name:to', 'name:subject'], noneOf(hasOwnAccount, 'name:from')],
       ['plain', CREDIT],
     ],
   },
   { id: 'debit', rules: [['plain', DEBIT, 'debit']] },
+  { id: 'claim', rules: [['atm', LIKELY_CREDIT, 'application', 'atm']] },
   {
     id: 'income',
     when: allOf(INCOME, noneOf(isFromAccount)),
     rules: [
+      ['atAtm', CREDIT, 'deposit', 'atm', '!fee'],
       ['afterPurchase', LIKELY_DEBIT, 'purchase', isStatedBefore(['purchase'], INCOME)],
       ['beforePurchase', LIKELY_CREDIT, 'purchase'],
       ['depositAtMerchant', LIKELY_DEBIT, 'deposit', 'name:at', noneOf('atm', 'branch', 'account')],
       // A card's alert can name a merchant such as "Pension Roma".
       ['salaryOnCard', LIKELY_CREDIT, 'salary', 'card', noneOf(isToAccount)],
       ['owed', LIKELY_DEBIT, ['bill', isStatedBefore(['fee'], INCOME)]],
+      // With no verb, one word can reverse the noun: "salary advance recovery".
+      ['unknownWord', LIKELY_CREDIT, '!completed', hasUnknownWordBeforeAmount, noneOf(isToAccount)],
       ['paidToOtherPerson', LIKELY_CREDIT, ['name:to', 'name:object'], ['send', 'payment', 'transfer']],
       ['plain', CREDIT],
     ],
@@ -171,7 +195,7 @@ export const VERB_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
     id: 'airtime',
     when: 'airtime',
     rules: [
-      ['plain', DEBIT, [noneOf('wallet', 'card'), 'from', 'via', 'payment']],
+      ['plain', DEBIT, [noneOf('wallet', 'card'), 'from', 'via', 'payment', allOf('to', hasPhoneNumber)]],
       ['ownWallet', LIKELY_CREDIT, 'own'],
       ['wallet', LIKELY_DEBIT],
     ],
@@ -182,7 +206,15 @@ export const VERB_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
     rules: [
       ['toOwnAccount', CREDIT, isToOwnAccount],
       ['phoneFromAccount', DEBIT, hasPhoneNumber, opensWithSource],
-      ['paid', LIKELY_DEBIT, [hasPhoneNumber, opensWithSource, 'bill', 'name:at']],
+      ['paid', LIKELY_DEBIT, [hasPhoneNumber, opensWithSource, 'bill', 'name:at', 'name:to']],
+      // The bank that pays for a top-up and the wallet that receives it use the same words.
+      [
+        'fromBank',
+        LIKELY_DEBIT,
+        'wallet',
+        hasAccountDigits,
+        noneOf(hasOwnAccount, 'institution:wallet', 'institution:paymentApp', 'text:via'),
+      ],
       ['wallet', CREDIT, ['wallet', opensWithOwnAccount, hasAccountDigits]],
       ['plain', LIKELY_CREDIT],
     ],

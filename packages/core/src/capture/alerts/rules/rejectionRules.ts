@@ -1,6 +1,6 @@
 import type { RejectionReason } from '../alert';
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
-import { hasAccountDigits, hasBalance, hasLabelledAmount } from '../analysis/evidence';
+import { hasAccountDigits, hasBalance, hasLabelledAmount, isAmountField } from '../analysis/evidence';
 import { isAdvertisement } from '../analysis/readSentences';
 import { isOneTimeCode } from '../classification/isOneTimeCode';
 import { isUnknownProse } from '../classification/movementEvidence';
@@ -14,6 +14,7 @@ import {
   hasSelectedAmount,
   hasSeveralAmounts,
   hasTime,
+  isBeforeAmount,
   isFeeAmount,
   isStatedBefore,
   opensWithAmount,
@@ -83,6 +84,12 @@ const isAwaited = allOf('!posted', '!past', [
   allOf('inTransit', noneOf('send', 'transfer', 'payment')),
   allOf(['refund', 'earning'], '!inTransit', 'completed', 'text:future'),
 ]);
+const isApplicationReceived = allOf(
+  'application',
+  ['receive', 'receivedFromUser'],
+  isBeforeAmount('application'),
+  noneOf('debit', 'returned', 'name:from'),
+);
 const hasReceiptFields: Condition = [
   hasBalance,
   allOf(hasAccountDigits, 'name:at', '!bill'),
@@ -96,9 +103,9 @@ const isListReceipt = allOf('movement', hasAccountDigits, [
 ]);
 const isReceiptLike: Condition = [hasBalance, allOf('movement', [hasAccountDigits, hasTime])];
 /** Another sentence decides only when the amount's own says nothing. */
-const isBareAmount = noneOf(isReceiptLike, hasPartyBesideAmount);
-const isReminder: Condition = ['reminder', allOf('text:reminder', isBareAmount)];
-const isPromotion: Condition = ['promotion', allOf('text:promotion', isBareAmount)];
+const isUnexplainedAmount = noneOf(isReceiptLike, hasPartyBesideAmount);
+const isReminder: Condition = ['reminder', allOf('text:reminder', isUnexplainedAmount)];
+const isPromotion: Condition = ['promotion', allOf('text:promotion', isUnexplainedAmount)];
 
 /** Decides why a text is not a transaction. A text that no rule rejects may be one. */
 export const REJECTION_RULES = createRuleTable<RejectionReason | 'accepted'>('rejection', [
@@ -139,12 +146,20 @@ export const REJECTION_RULES = createRuleTable<RejectionReason | 'accepted'>('re
         noneOf('movement', 'fee', 'promotion', 'future', 'negation'),
       ],
       [
-        'application',
-        'notice',
-        'application',
-        ['receive', 'receivedFromUser'],
-        noneOf('debit', 'returned', 'name:from', hasBalance),
+        'paymentRequest',
+        'request',
+        'request',
+        ['receive', 'sentToUser'],
+        isBeforeAmount('request'),
+        noneOf('success', 'credit', hasBalance),
       ],
+      [
+        'completedApplication',
+        'unparseable',
+        isApplicationReceived,
+        ['name:subject', allOf('success', '!text:future')],
+      ],
+      ['application', 'notice', isApplicationReceived],
       // A changed total may repeat a purchase that is already in the ledger, so the user decides.
       ['changedTotal', 'unparseable', 'text:adjusted', hasAnyAmount],
     ],
@@ -197,13 +212,13 @@ export const REJECTION_RULES = createRuleTable<RejectionReason | 'accepted'>('re
       ['plannedOffer', 'promotion', 'planned', 'text:promotion', '!text:due'],
       ['planned', 'reminder', 'planned'],
       ['listReceipt', 'accepted', isListReceipt],
-      // With account digits, one stray word is too little to discard a text on.
-      ['strayWord', 'unparseable', 'movement', ['reminder', 'promotion'], '!due', hasAccountDigits],
+      // With account digits, one such word is too little to discard a text on.
+      ['receiptWithOtherPurpose', 'unparseable', 'movement', ['reminder', 'promotion'], '!due', hasAccountDigits],
       ['refundReminder', 'unparseable', isReminder, 'refund'],
       ['reminder', 'reminder', isReminder],
       // An advertisement in another sentence says nothing about a labelled amount.
       ['labelledAmount', 'accepted', 'movement', 'amount', '!promotion', '!notice'],
-      ['possibleReward', 'unparseable', isPromotion, hasIrregularFraction],
+      ['possibleReward', 'unparseable', isPromotion, [hasIrregularFraction, allOf('text:movement', isAmountField)]],
       ['promotion', 'promotion', isPromotion],
       ['receiptFields', 'accepted', isReceiptLike],
       ['noticeAtMerchant', 'unparseable', 'notice', 'movement', 'name:at'],

@@ -16,13 +16,17 @@ const isPaidByCard: Condition = [isFromCard, hasAccount(({ isCard, isInstrument 
 export const REPAYMENT_RULES = createRuleTable<boolean>('repayment', [
   {
     id: 'excluded',
-    when: ['text:card', 'payment'],
+
     rules: [
-      ['otherPurpose', false, ['purchase', 'earning', 'salary', isRefund, isBankCharge]],
+      [
+        'otherPurpose',
+        false,
+        [allOf('purchase', noneOf(allOf('payment', 'returned'))), 'earning', 'salary', isRefund, isBankCharge],
+      ],
       [
         'otherParty',
         false,
-        [hasMerchant, 'name:from', 'name:to', 'name:subject', 'name:afterAmount'],
+        [hasMerchant, 'name:from', 'name:to', 'name:subject', allOf('name:afterAmount', noneOf(isToCard))],
         noneOf(allOf('creditCard', 'deposit', isToCard)),
       ],
     ],
@@ -33,7 +37,7 @@ export const REPAYMENT_RULES = createRuleTable<boolean>('repayment', [
     when: allOf('card', '!debitCard', hasPayingAccount, noneOf(isPaidByCard)),
     rules: [
       ['creditCard', true, 'creditCard', '!atm'],
-      ['settlement', true, ['settlement', allOf('payment', [isToCard, 'for'])], '!bill'],
+      ['settlement', true, ['settlement', allOf(['payment', 'due'], [isToCard, 'for'])], '!bill'],
     ],
   },
   {
@@ -56,25 +60,37 @@ export const REPAYMENT_RULES = createRuleTable<boolean>('repayment', [
     when: '!bill',
     rules: [
       ['named', true, 'text:cardRepayment'],
-      ['creditCardCredited', true, 'creditCard', ['credit', allOf(['deposit', 'send'], isToCard)]],
+      [
+        'creditCardCredited',
+        true,
+        'creditCard',
+        ['credit', allOf(['deposit', 'send'], isToCard)],
+        noneOf(hasAccount(({ side, isCreditCard }) => side === 'from' && isCreditCard)),
+      ],
       ['cardCredited', true, 'credit', isToCard, noneOf('debitCard', 'transfer', 'topup', 'deposit')],
     ],
   },
   {
     id: 'payment',
-    when: allOf('payment', '!bill', noneOf(isPaidByCard)),
+    when: allOf('payment', '!bill', noneOf(isFromCard)),
     rules: [
       ['toCard', true, isToCard],
       // A card issuer calls the card an account.
       ['toCardAccount', true, isToOwnAccount, ['text:creditCard', allOf('!posted', hasAdjacentTags('own', 'payment'))]],
-      ['received', true, ['receivedFromUser', 'receive'], ['text:card', 'text:limit']],
+      ['received', true, ['receivedFromUser', 'receive'], ['text:card', 'text:limit'], noneOf(isPaidByCard)],
       ['cardHeading', true, opensWith('creditCard')],
-      ['settlement', true, 'settlement', [opensWith('card'), 'creditCard', allOf('card', 'text:limit')]],
+      [
+        'settlement',
+        true,
+        'settlement',
+        [opensWith('card'), allOf('card', ['creditCard', 'text:limit'], noneOf(isPaidByCard))],
+      ],
       ['withLimit', true, 'own', 'text:limit', '!card'],
     ],
   },
 ]);
 
 export function isCardRepayment(evidence: Evidence): boolean {
-  return REPAYMENT_RULES.findResult(evidence) === true;
+  const { cues, allCues } = evidence;
+  return (allCues.has('card') || cues.has('payment')) && REPAYMENT_RULES.findResult(evidence) === true;
 }

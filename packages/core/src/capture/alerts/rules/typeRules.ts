@@ -1,6 +1,7 @@
 import type { ParsedAlert } from '@safi/core/records';
 
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
+import { hasAccountDigits } from '../analysis/evidence';
 import type { NamePosition } from '../analysis/nameMention';
 import { hasAnyTag, hasTag } from '../tokens/token';
 import {
@@ -61,7 +62,7 @@ export const CREDIT_TYPE_RULES = createRuleTable<Classification>('type', [
       ['earning', INCOME, 'earning'],
       ['cashTopup', { ...TOPUP, isCashDeposit: true }, isWalletLoad, isFromCash],
       ['topup', TOPUP, isWalletLoad],
-      ['transfer', TRANSFER, ['transfer', isFromIban]],
+      ['transfer', TRANSFER, ['transfer', isFromIban, allOf('debit', isFromDigits)]],
       ['cashDeposit', { ...INCOME, isCashDeposit: true }, 'text:atm', noneOf(hasPayer)],
       // The user's own payment is never income.
       ['ownPayment', CARD_REPAYMENT, 'receivedFromUser', 'payment', '!name:from'],
@@ -71,7 +72,12 @@ export const CREDIT_TYPE_RULES = createRuleTable<Classification>('type', [
       [
         'fromPerson',
         TRANSFER,
-        ['receive', '!movement', allOf(hasPayer, ['completed', 'deposit', 'payment', 'account'])],
+        [
+          'receive',
+          'send',
+          allOf('!movement', noneOf(hasAccountDigits)),
+          allOf(hasPayer, ['!movement', 'completed', 'incoming', 'deposit', 'payment', 'account']),
+        ],
       ],
       ['plain', INCOME],
     ],
@@ -83,10 +89,20 @@ const isPaymentToPerson = allOf('institution:paymentApp', '!card', '!order', [
   allOf('receivedFromUser', 'name:subject'),
   allOf('!receivedFromUser', 'name:object'),
 ]);
-const isBareWithdrawal = allOf('withdrawal', '!purchase', '!transfer');
+const isPlainWithdrawal = allOf('withdrawal', '!purchase', '!transfer');
 const hasCashPoint: Condition = ['text:atm', 'text:branch', allOf('wallet', 'via')];
 const hasParty: Condition = [hasMerchant, 'name:to', 'name:from', 'name:in'];
-const hasPurpose: Condition = ['card', 'payment', 'topup', 'fee', hasParty, 'name:with', 'name:for', 'name:business'];
+const hasPurpose: Condition = [
+  'card',
+  'payment',
+  'topup',
+  'fee',
+  hasParty,
+  'name:with',
+  'name:for',
+  'name:business',
+  'name:descriptor',
+];
 
 export const DEBIT_TYPE_RULES = createRuleTable<Classification>('type', [
   {
@@ -103,15 +119,29 @@ export const DEBIT_TYPE_RULES = createRuleTable<Classification>('type', [
       [
         'toAccount',
         TRANSFER,
-        [isToIban, allOf(isFromDigits, isToDigits)],
+        [isToIban, allOf(isToDigits, [isFromDigits, allOf('credit', 'debit')])],
         noneOf('purchase', 'bill', 'airtime', 'topup', hasMerchant, isFromCard, isToCard),
       ],
       // Some banks call a card purchase a withdrawal.
-      ['withdrawalAtMerchant', EXPENSE, isBareWithdrawal, hasParty, noneOf(hasCashPoint)],
-      ['withdrawal', ATM, isBareWithdrawal],
+      [
+        'withdrawalAtMerchant',
+        EXPENSE,
+        isPlainWithdrawal,
+        [hasParty, allOf('name:afterAmount', '!past')],
+        noneOf(hasCashPoint),
+      ],
+      ['withdrawal', ATM, isPlainWithdrawal],
       ['walletLoad', TOPUP, 'topup', hasAdjacentTags('topup', 'wallet')],
       ['bill', { ...EXPENSE, categoryId: 'bills' }, ['airtime', 'bill']],
       ['transfer', TRANSFER, 'transfer', '!purchase', ['!name:at', opensWith('transfer')]],
+      [
+        'payeeCredited',
+        TRANSFER,
+        'past',
+        ['credit', 'receive'],
+        ['name:subject', 'otherParty', isFromAccount],
+        noneOf('payment', 'purchase', 'reversal', 'name:at'),
+      ],
       ['purchase', EXPENSE, ['purchase', hasPurpose, '!debit', '!text:account']],
       // A later field can state the purpose: "Narration: ONLINE TRANSFER".
       ['transferInField', TRANSFER, 'name:field', 'text:transfer'],

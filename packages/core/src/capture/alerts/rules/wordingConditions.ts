@@ -1,6 +1,6 @@
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
 import { hasToken } from '../analysis/evidence';
-import { hasAnyTag, hasTag } from '../tokens/token';
+import { hasAnyTag, hasTag, isInRange, isUnknownCommonWord } from '../tokens/token';
 import type { Tag } from '../vocabulary/tags';
 import { allOf, noneOf, type Condition } from './ruleTable';
 
@@ -36,8 +36,26 @@ export function hasAdjacentTags(firstTag: Tag, secondTag: Tag): TextPredicate {
   return ({ tokens }) => tokens.some((token, index) => hasTag(token, firstTag) && hasTag(tokens[index + 1], secondTag));
 }
 
+export function hasTokenWithTags(...tags: Tag[]): TextPredicate {
+  return ({ tokens }) => tokens.some((token) => tags.every((tag) => hasTag(token, tag)));
+}
+
+export function isBeforeAmount(tag: Tag): TextPredicate {
+  return ({ tokens, amounts }) => tokens.slice(0, amounts[0]?.firstIndex).some((token) => hasTag(token, tag));
+}
+
 export function opensWith(tag: Tag): TextPredicate {
   return ({ tokens }) => hasTag(tokens[0], tag);
+}
+
+/** True when a word before the amount could be a verb that the vocabulary lacks. */
+export function hasUnknownWordBeforeAmount({ tokens, selection, names }: AlertAnalysis): boolean {
+  return tokens
+    .slice(0, selection?.amount.firstIndex)
+    .some(
+      (token, index) =>
+        isUnknownCommonWord(token) && !names.some((name) => name.position !== 'line' && isInRange(name, index)),
+    );
 }
 
 /** Matches "your payment", "your international transfer" and حوالتك. */
@@ -59,8 +77,12 @@ export const isRefund: Condition = [
   allOf('text:returned', ['text:refund', 'text:reversal', 'text:declined', 'text:negated', 'text:cancelled']),
 ];
 
-/** A fee, or interest on a credit card. */
+/** A fee, or interest on a card. */
 export const isBankCharge: Condition = [
   isFeeAmount,
-  allOf('interest', 'creditCard', noneOf('payment', 'withdrawal', 'transfer', 'promotion', hasMerchant)),
+  allOf(
+    'interest',
+    'card',
+    noneOf('debitCard', 'investment', 'payment', 'withdrawal', 'transfer', 'promotion', hasMerchant),
+  ),
 ];

@@ -1,3 +1,11 @@
+import {
+  ARABIC_OWN_SUFFIXES,
+  ARABIC_PREFIXES,
+  ARABIC_SUFFIXES,
+  ARABIC_TO_PREFIX,
+  FUNCTION_WORDS,
+} from '../vocabulary/functionWords';
+
 export interface ArabicWord {
   /** The vocabulary's form of the word. */
   stem: string;
@@ -7,9 +15,6 @@ export interface ArabicWord {
   hasOwnSuffix: boolean;
 }
 
-const PREFIXES = ['', 'ال', 'و', 'ب', 'ل', 'لل', 'بال', 'وال', 'وب', 'ول', 'ولل'];
-const OWN_SUFFIXES = ['ك', 'كم'];
-const SUFFIXES = ['', ...OWN_SUFFIXES, 'ها', 'ه'];
 const MIN_STEM_LENGTH = 2;
 const MIN_SUFFIXED_STEM_LENGTH = 4;
 
@@ -26,10 +31,11 @@ function findStem(base: string, suffix: string, knownWords: ReadonlySet<string>)
 
 /** Removes clitics from the normalized `word` until it is in `knownWords`. */
 export function analyzeArabicWord(word: string, knownWords: ReadonlySet<string>): ArabicWord | undefined {
-  for (const prefix of PREFIXES.filter((candidate) => word.startsWith(candidate))) {
-    for (const suffix of SUFFIXES.filter((candidate) => word.endsWith(candidate))) {
+  for (const prefix of ARABIC_PREFIXES.filter((candidate) => word.startsWith(candidate))) {
+    for (const suffix of ARABIC_SUFFIXES.filter((candidate) => word.endsWith(candidate))) {
       const stem = findStem(word.slice(prefix.length), suffix, knownWords);
-      if (stem) return { stem, hasToPrefix: /^و?ل/.test(prefix), hasOwnSuffix: OWN_SUFFIXES.includes(suffix) };
+      if (stem)
+        return { stem, hasToPrefix: ARABIC_TO_PREFIX.test(prefix), hasOwnSuffix: ARABIC_OWN_SUFFIXES.includes(suffix) };
     }
   }
   return undefined;
@@ -41,7 +47,7 @@ const MAX_COMPOUND_LENGTH = 20;
 /** Reads two words that lack the space between them, such as الرصيدالمتاح and تمخصم. */
 export function splitArabicCompound(word: string, knownWords: ReadonlySet<string>): ArabicWord[] {
   if (word.length > MAX_COMPOUND_LENGTH) return [];
-  const minLength = word.startsWith('تم') ? MIN_STEM_LENGTH : MIN_PART_LENGTH;
+  const minLength = word.startsWith(FUNCTION_WORDS.wasDone) ? MIN_STEM_LENGTH : MIN_PART_LENGTH;
   for (let index = minLength; index <= word.length - minLength; index++) {
     const first = analyzeArabicWord(word.slice(0, index), knownWords);
     const second = first && analyzeArabicWord(word.slice(index), knownWords);

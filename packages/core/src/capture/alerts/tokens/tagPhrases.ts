@@ -1,20 +1,15 @@
-import { CURRENCY_BY_UPPERCASE_NAME } from '@safi/core/language';
+import { CURRENCY_BY_UPPERCASE_NAME, findLongestPhrase, type PhraseIndex } from '@safi/core/language';
 import { isCurrencyCode } from '@safi/core/money';
-import { memoizeByText } from '@safi/core/primitives';
+import { createLazyGetter, memoizeByText } from '@safi/core/primitives';
 
+import { COMPOUND_CODE_WORD } from '../vocabulary/functionWords';
 import { getLexicon, type PhraseNode } from '../vocabulary/lexicon';
 import type { Tag } from '../vocabulary/tags';
 import { analyzeArabicWord, splitArabicCompound, type ArabicWord } from './analyzeArabicWord';
 import type { AlertToken } from './token';
 
-interface PhraseMatch {
-  node: PhraseNode;
-  lastIndex: number;
-}
-
 const WORD_JOINERS = new Set(['.', '-', '/', "'", '&']);
 const NOUN_TAGS: readonly Tag[] = ['account', 'card', 'bill', 'digitsLink'];
-const COMPOUND_CODE_WORD = /^(?!post|bar|promo|zip)[a-z]{1,10}(code|pin|otp|pass)$/;
 
 /** Returns the known words that an Arabic word consists of: none, one, or the two of a compound. */
 const splitIntoKnownWords = memoizeByText((text): readonly ArabicWord[] => {
@@ -37,22 +32,20 @@ function findChild(node: PhraseNode, token: AlertToken): PhraseNode | undefined 
   return { tags: parts.flatMap(({ stem }) => node.children?.get(stem)?.tags ?? []) };
 }
 
-function matchLongestPhrase(
-  tokens: readonly AlertToken[],
-  firstIndex: number,
-  root: PhraseNode,
-): PhraseMatch | undefined {
-  let match: PhraseMatch | undefined;
-  let node: PhraseNode | undefined = root;
-  for (let index = firstIndex; node?.children; index++) {
-    if (index > firstIndex && isJoiner(tokens[index])) index++;
-    const token = tokens[index];
-    if (token?.kind !== 'word' && token?.kind !== 'symbol' && token?.text.length !== 1) break;
-    node = findChild(node, token);
-    if (node?.tags) match = { node, lastIndex: index };
-  }
-  return match;
+function appendToken(node: PhraseNode, token: AlertToken): PhraseNode | undefined {
+  if (!node.children) return undefined;
+  if (isJoiner(token) && node !== getLexicon().root) return node;
+  return token.kind === 'word' || token.kind === 'symbol' || token.text.length === 1
+    ? findChild(node, token)
+    : undefined;
 }
+
+const getPhraseIndex = createLazyGetter((): PhraseIndex<AlertToken, PhraseNode, readonly Tag[]> => ({
+  emptyPrefix: getLexicon().root,
+  maxWordCount: Infinity,
+  appendWord: appendToken,
+  findValue: ({ tags }) => tags,
+}));
 
 function isJoiner(token: AlertToken | undefined): boolean {
   return token?.kind === 'symbol' && token.isAttached && WORD_JOINERS.has(token.text);
@@ -69,7 +62,6 @@ function addCliticTags(token: AlertToken, tags: readonly Tag[]): readonly Tag[] 
   return [...tags, ...cliticTags];
 }
 
-/** Banks coin their own names for a one-time code: "Netcode", "SecurePIN". */
 function tagUnlistedWord(token: AlertToken): readonly Tag[] {
   return token.letterCase !== 'none' && token.text.length > 3 && COMPOUND_CODE_WORD.test(token.text)
     ? ['code']
@@ -86,7 +78,7 @@ function findUppercaseCurrency(token: AlertToken): string[] | undefined {
 /** Merges the words of each vocabulary phrase into one token that carries the phrase's tags and currencies. */
 export function tagPhrases(tokens: readonly AlertToken[]): AlertToken[] {
   const taggedTokens: AlertToken[] = [];
-  const { root } = getLexicon();
+  const phraseIndex = getPhraseIndex();
   let nextIndex = 0;
   tokens.forEach((token, index) => {
     if (index < nextIndex) return;
@@ -94,10 +86,10 @@ export function tagPhrases(tokens: readonly AlertToken[]): AlertToken[] {
       taggedTokens.push(token);
       return;
     }
-    const match = matchLongestPhrase(tokens, index, root);
-    nextIndex = (match?.lastIndex ?? index) + 1;
-    const currencies = match?.node.currencies ?? findUppercaseCurrency(token);
-    const tags = match?.node.tags ? addCliticTags(token, match.node.tags) : tagUnlistedWord(token);
+    const match = findLongestPhrase(phraseIndex, tokens, index);
+    nextIndex = match?.endIndex ?? index + 1;
+    const currencies = match?.phrase.currencies ?? findUppercaseCurrency(token);
+    const tags = match ? addCliticTags(token, match.value) : tagUnlistedWord(token);
     const { kind, text, start, isAttached, letterCase } = token;
     const { end } = tokens[nextIndex - 1] ?? token;
     // An object literal is several times faster than a spread, and this runs for every token.

@@ -1,6 +1,7 @@
 import { MONTH_NAMES, normalizeText } from '@safi/core/language';
 
 import { ABBREVIATIONS } from '../vocabulary/abbreviations';
+import { AFTERNOON_MARK, MORNING_MARK, ORDINAL_SUFFIX } from '../vocabulary/functionWords';
 import type { AlertToken, TokenKind } from './token';
 
 interface TokenRule {
@@ -15,13 +16,13 @@ const WORD_END = `(?![${LATIN}${ARABIC}])`;
 const NUMBER_END = '(?![\\d:]|[.,]\\d)';
 
 const MONTH = `(?:${MONTH_NAMES.join('|')})${WORD_END}`;
-const DAY = '\\d{1,2}(?:st|nd|rd|th)?';
+const DAY = `\\d{1,2}(?:${ORDINAL_SUFFIX.source})?`;
 const YEAR_FIRST_DATE = '20\\d\\d[-/.\\\\]\\d{1,2}[-/.\\\\ ]\\d{1,2}';
 const YEAR_LAST_DATE = '\\d{1,2}(?:[-/\\\\]\\d{1,2}[-/\\\\]|\\.\\d{1,2}\\.)(?:20\\d\\d|\\d{1,2}(?!\\d))';
 const YEARLESS_DATE = `\\d{1,2}[-/]\\d{1,2}${NUMBER_END}`;
 const DAY_AND_MONTH_NAME = `${DAY}[-/ ]?${MONTH}(?:,?[-/ ]?(?:20)?\\d\\d${NUMBER_END})?`;
 const MONTH_NAME_AND_DAY = `${MONTH}\\.?[- ]${DAY}(?:,? ?20\\d\\d)?${NUMBER_END}`;
-const TIME = `[0-2]?\\d[:h][0-5]\\d(?:[:m][0-5]\\ds?)?(?!\\d)(?: ?(?:am|pm|ص|م|صباحا|مساء)${WORD_END})?`;
+const TIME = `[0-2]?\\d[:h][0-5]\\d(?:[:m][0-5]\\ds?)?(?!\\d)(?: ?(?:${MORNING_MARK.source}|${AFTERNOON_MARK.source})${WORD_END})?`;
 const WHOLE_HOUR = `1?\\d[ap]m${WORD_END}`;
 
 const MASK_CHARACTER = '[x*•●·]';
@@ -29,11 +30,12 @@ const HIDDEN_PREFIX_MASK = `(?:${MASK_CHARACTER}{2,16}[- ]?){0,4}(?:${MASK_CHARA
 const MASK_TAIL = `(?:-?(?:${MASK_CHARACTER}{1,16}|#{2,16})(?:-?\\d{1,12})?){1,4}`;
 const MASK_WITH_HIDDEN_START = `(?=\\D)${HIDDEN_PREFIX_MASK}\\d{2,12}(?!\\d|[.,]\\d)(?:${MASK_TAIL})?`;
 const MASK_WITH_VISIBLE_START = `\\d{1,12}(?:-\\d{1,8}){0,2}${MASK_TAIL}`;
+const SPACED_MASK = '\\d{1,6} #{3,16} \\d{2,8}';
 const NEW_ZEALAND_ACCOUNT = '\\d\\d-\\d{4}-\\d{7}-\\d{2,3}';
 const IBAN = '[a-z]{2}\\d\\d[a-z\\d*]{12,28}\\d\\d';
 
 const NUMBER = "\\d+(?:[.,']\\d+)*";
-const SEPARATE_NUMBER = '(?:\\d{1,9}(?:,\\d{3}){0,3}\\.\\d{1,3}|\\d{3,20})(?=[ \\n]|$)';
+const SEPARATE_NUMBER = '(?:\\d{1,9}(?:,\\d{3}){0,3}\\.\\d{1,3}|\\d{3,20})(?=[ \\n](?!##)|$)';
 /** A word that starts with "x" can be a mask. */
 const PLAIN_WORD = '[a-w][a-z]{0,20}';
 const CODE = '(?:[a-z]{1,12}\\d{1,20}[a-z]{1,12}\\d|\\d{1,20}[a-z]{1,2}\\d)[a-z\\d]*';
@@ -49,7 +51,7 @@ const DIGIT_RULES = [
   createRule('number', SEPARATE_NUMBER),
   createRule('date', YEAR_FIRST_DATE, YEAR_LAST_DATE, YEARLESS_DATE, DAY_AND_MONTH_NAME),
   createRule('time', TIME, WHOLE_HOUR),
-  createRule('mask', MASK_WITH_VISIBLE_START, NEW_ZEALAND_ACCOUNT),
+  createRule('mask', MASK_WITH_VISIBLE_START, SPACED_MASK, NEW_ZEALAND_ACCOUNT),
   createRule('code', CODE),
   createRule('number', NUMBER),
 ];

@@ -35,24 +35,24 @@ export const ENGLISH: Vocabulary = [
   [['purchase', 'possibleFailure'], `was blocked on|from`],
   [
     ['purchase'],
-    `purchase, pos, point of sale, charge, chrge, spend, card|contactless|online payment, card transaction|txn|trx|usage, authorization, authorisation, pre auth|authorization|authorisation, hold, e commerce, ecommerce, ecom, eftpos, pay to merchant, merchant payment, subscription, donation, pin purchase|transaction|debit, pos|purchase credit union, checkcard`,
+    `purchase, pos, point of sale, charge, chrge, spend, card|contactless|online payment, card transaction|txn|trx|usage, authorization, authorisation, pre auth|authorization|authorisation, hold, e commerce, ecommerce, ecom, eftpos, pay to merchant, merchant payment, subscription, donation, pin purchase|transaction|debit, pos|purchase credit union, checkcard, security|safe|rental deposit`,
   ],
   [
     ['purchase', 'past'],
     `purchased, bought, was|been|is used, used for|at|on, you used, for using, swiped, utilised, utilized, reserved for`,
   ],
-  [['payment'], `payment, payments, pmt, pymt, autopay, paying, payment request`],
+  [['payment'], `payment, payments, pmt, pymt, autopay, paying, payment request, online payment`],
   [['payment', 'settlement'], `repayment, settlement, to settle|repay`],
   [['bill'], `bill, invoice, sadad, efawateercom, installment, instalment, emi, loan, mortgage, utility`],
   [
     ['bill', 'debit'],
     `direct|auto|ach debit, sepa dd, sepa direct debit, ach|electronic|automatic|preauthorized withdrawal`,
   ],
-  [['airtime'], `airtime, recharge, mobile|phone top up, mobile|phone topup, bundle`],
+  [['airtime'], `airtime, recharge, mobile|phone top up, mobile|phone topup, bundle, mobile|phone credit`],
   [['airtime', 'past'], `recharged`],
   [
     ['transfer'],
-    `transfer, transfers, trf, xfer, remittance, wire, zelle, ipn, instapay, cliq, wamd, fawri, fawran, aani, sarie, iburaq, swift, sepa, p2p, faster|instant payment, send money, tt`,
+    `transfer, transfers, trf, xfer, remittance, wire, zelle, ipn, instapay, cliq, wamd, fawri, fawran, aani, sarie, iburaq, swift, sepa, p2p, faster|instant payment, send money, tt, transfer you requested, neft, imps, rtgs, raast, ibft, t fer, tfr, sepa credit transfer, sepa instant credit transfer`,
   ],
   [['transfer', 'send'], `standing order|instruction, automatic payment`],
   [['ownTransfer'], `between your accounts, between your own accounts`],
@@ -69,16 +69,16 @@ export const ENGLISH: Vocabulary = [
   [['topup', 'credit'], `cash in, cashin`],
   [['topup', 'credit', 'past'], `cashed in`],
   [['topup', 'past'], `topped up, loaded, reloaded, funded, you|money added`],
-  [['salary'], `salary, salry, payroll, wages, wage, paycheck, pension, payday`],
+  [['salary'], `salry, wage, paycheck, pension, payday, wps, your employer`],
   [['earning'], `cashback, cash back, dividend, dividends, interest, profit, allowance, direct deposit|credit, payout`],
   [['earning', 'past'], `earned`],
   [
     ['refund'],
-    `refund, chargeback, merchant|statement credit, issued a credit, purchase|pos credit, a|your|merchandise return, pos return, return of|purchase|transaction`,
+    `chargeback, merchant|statement credit, issued a credit, purchase|pos credit, a|your|merchandise return, pos return, return of|purchase|transaction, rebate, reimbursement, waiver, returned outgoing|outward|transfer|remittance`,
   ],
   [['refund', 'past'], `refunded, credited back, returned to, reimbursed`],
   [['refund', 'past', 'to', 'own'], `is|are back in|on your`],
-  [['reversal'], `reversal, reverse, void, purchase cancellation|return, correction, rev, rvsl`],
+  [['reversal'], `reverse, void, purchase cancellation|return, correction, rev, rvsl`],
   [['reversal', 'past'], `reversed, voided, reverted, was|been|hold released`],
   [
     ['cardRepayment', 'payment', 'card', 'creditCard'],
@@ -90,7 +90,7 @@ export const ENGLISH: Vocabulary = [
   [['billed'], `equivalent, equiv, billed|billing|converted|local amount, billed as, approx, approximately`],
   [
     ['fee'],
-    `fee, fees, charges, commission, vat, tax, service|transfer|bank|monthly charge, stamp duty, account|monthly|quarterly|annual maintenance, maintenance fee|fees|charge|charges, markup, late fee|fees, overdraft|annual|monthly|service|nsf fee, late payment fee|fees|charge, service|bank|transfer charges`,
+    `fee, fees, charges, commission, vat, tax, service|transfer|bank|monthly charge, stamp duty, account|monthly|quarterly|annual maintenance, maintenance fee|fees|charge|charges, markup, late fee|fees, overdraft|annual|monthly|service|nsf fee, late payment fee|fees|charge, service|bank|transfer charges, overdraft|debit|loan|late|penal interest, penalty, finance|interest charge|charges`,
   ],
   [
     ['balance'],
@@ -106,7 +106,7 @@ export const ENGLISH: Vocabulary = [
   ],
   [
     ['threshold'],
-    `more|less|greater|higher|lower than, over, above, below, under, exceeds, exceeded, exceeding, threshold, at least, preset|alert|chosen|specified amount, pre set amount`,
+    `more|less|greater|higher|lower than, over, above, below, under, exceeds, exceeded, exceeding, threshold, at least, preset|alert|chosen|specified amount, pre set amount, at or below|above`,
   ],
   [
     ['incidental'],
@@ -126,7 +126,7 @@ export const ENGLISH: Vocabulary = [
   ],
   [
     ['identifier'],
-    `call, tel, contact, dial, phone, mobile number|no, sms, text, whatsapp, help, hotline, id, order, invoice, cheque, check, cheque|check no, inward|outward cheque, branch, store, terminal, meter, promo|sort|zip|merchant|branch|swift|biller|discount code`,
+    `call, tel, contact, dial, phone, mobile number|no, sms, text, whatsapp, help, hotline, id, order, invoice, cheque, check, cheque|check no, inward|outward cheque, branch, store, terminal, meter, promo|sort|zip|merchant|branch|swift|biller|discount code, assistance, support, enquiry, enquiries, inquiry, inquiries, helpline, customer care|service`,
   ],
   [['digitsLink'], `no, number, num, ending, ends, ended, ending|ends|ended in|with|by, last 4|four digits`],
 
@@ -176,7 +176,10 @@ export const ENGLISH: Vocabulary = [
     ['negation'],
     `not, wasn t, hasn t, haven t, isn t, didn t, couldn t, can t, cannot, won t, nothing was|has, no money|funds`,
   ],
-  [['future'], `will, ll, shall, should, would, to be, about to, going to, due to be, expected, may take, once`],
+  [
+    ['future'],
+    `will, ll, shall, should, would, to be, about to, going to, due to be, expected, may take, once, re|are getting`,
+  ],
   [
     ['disclaimer'],
     `if, in case, not you, wasn t you, to dispute|report|block|avoid|stop|unsubscribe|opt|view|know|convert, for more|details|help|assistance|inquiries|enquiry|enquiries|queries|any|further|declined|failed|lost|disputes|complaints, don t recognize|recognise, didn t make|do, not recognized|recognised, carrier, data rates, beware, will never|not ask, subject to, view, visit, log in to, learn more, never, never call, do not reply, reply|text|txt stop|help, stop to`,
@@ -199,15 +202,15 @@ export const ENGLISH: Vocabulary = [
   [['cancelled'], `cancelled, canceled`],
   [
     ['acknowledged'],
-    `request received|submitted|registered, received your request, request has been received|submitted|registered, under process|review, pending review|verification, being processed, in progress, pre approved, stop payment placed|request|order, converted to|into, been set up, been created, on hold`,
+    `request received|submitted|registered, received your request, request has been received|submitted|registered, under process|review, pending review|verification, being processed, in progress, pre approved, stop payment placed|request|order, converted to|into, been set up, been created, on hold, successfully set up, ready for pickup`,
   ],
   [
     ['request'],
-    `requested, requesting, requests, is asking, wants to split, asked you, payment|money request, request to pay, to verify|approve|authorize|authorise|authenticate, verify|approve|confirm|authorize|authorise a|your|this|the, awaiting|needs|requires|pending your, waiting for your, pending approval, did you, was this you, do you recognize|recognise, reply yes|y`,
+    `requested, requesting, requests, is asking, wants to split, asked you, payment|money request, request to pay, to verify|approve|authorize|authorise|authenticate, verify|approve|confirm|authorize|authorise a|your|this|the, awaiting|needs|requires|pending your, waiting for your, pending approval, did you, was this you, do you recognize|recognise, reply yes|y, sent you an|a invoice|bill|request|reminder, you charged, you sent a|an request|invoice|reminder`,
   ],
   [
     ['reminder'],
-    `reminder, remember to, statement, stmt, scheduled, upcoming, tomorrow, coming up, please|kindly pay|settle|ensure|fund, pay by|before|now, don t forget, is ready, renews, bill is, been issued|generated, billing alert, going|coming out, is set for, next week|month, matures, estatement`,
+    `reminder, remember to, statement, stmt, scheduled, upcoming, tomorrow, coming up, please|kindly pay|settle|ensure|fund, pay by|before|now, don t forget, is ready, renews, bill is, been issued|generated, billing alert, going|coming out, is set for, next week|month, matures, estatement, please|kindly deposit`,
   ],
   [
     ['promotion'],
@@ -215,7 +218,7 @@ export const ENGLISH: Vocabulary = [
   ],
   [
     ['notice'],
-    `activated, blocked, frozen, locked, updated, changed, increased, decreased, reduced, raised, expires, expired, expiring, login, logged|signed in, maintenance, dispatched, shipped, registered, opened, new device|payee|beneficiary, added to apple|google|samsung, added as, effective, summary, is set, been set, suspicious, unusual, went up|down, price, duplicate, budget, been|was waived`,
+    `activated, blocked, frozen, locked, updated, changed, increased, decreased, reduced, raised, expires, expired, expiring, login, logged|signed in, maintenance, dispatched, shipped, registered, opened, new device|payee|beneficiary, added to apple|google|samsung, added as, effective, summary, is set, been set, suspicious, unusual, went up|down, price, duplicate, budget, been|was waived, redeemed`,
   ],
   [
     ['otp'],
@@ -233,7 +236,7 @@ export const ENGLISH: Vocabulary = [
   ],
   [
     [],
-    `not present, was not present, paid off, credit money|union|agricole|libanais|suisse|one|mutuel|populaire|immobilier|europe|score, credit du maroc, cash app, can be used, no fee|fees, fee|interest|toll|duty free, refer stmt|statement, my account|card, due to, received a|an notification|message|alert, received a new notification|message`,
+    `not present, was not present, paid off, credit money|union|agricole|libanais|suisse|one|mutuel|populaire|immobilier|europe|score, credit du maroc, cash app, can be used, no fee|fees, fee|interest|toll|duty free, refer stmt|statement, my account|card, due to, received a|an notification|message|alert, received a new notification|message, non sterling`,
   ],
   [['branch'], `br, branch, bank, agent`],
   [['today'], `today, yesterday`],
@@ -248,7 +251,7 @@ export const ENGLISH: Vocabulary = [
   [['channel'], `phone|mobile|internet|online banking, mobile|banking app`],
   [['savingsPot'], `pot, vault, pocket, space, jar`],
   [['added'], `added to|into, been|was added, we ve|have added`],
-  [['interest'], `interest`],
+  [['interest'], `interest, profit`],
   [['order'], `order`],
   [['delivery'], `cash|pay|payment|payable on delivery, cod amount, out for delivery, your shipment|parcel`],
   [
@@ -292,4 +295,11 @@ export const ENGLISH: Vocabulary = [
     `certificate, savings|investment certificate, certificate of deposit, time|fixed|term|wakala deposit, mutual|investment fund, treasury bill|bills, sukuk`,
   ],
   [['settlement'], `dues`],
+  [['description'], `description, desc`],
+  [['atm', 'application'], `atm claim|claims`],
+  [['possibleRefund'], `returned`],
+  [['refund', 'past', 'byUser'], `you refunded`],
+  [['debit', 'past', 'notice'], `charged twice`],
+  [['debit', 'past', 'toUser'], `charged you`],
+  [['possibleRefund', 'at'], `back at`],
 ];

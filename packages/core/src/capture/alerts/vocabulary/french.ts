@@ -25,9 +25,8 @@ export const FRENCH: Vocabulary = [
   [['deposit', 'credit', 'past'], `versé, déposé`],
   [['topup'], `alimentation, rechargement`],
   [['topup', 'past'], `alimenté, alimentée, rechargée`],
-  [['salary'], `salaire, paie, retraite`],
+  [['salary'], `paie, retraite`],
   [['earning'], `intérêts, dividende`],
-  [['refund'], `remboursement`],
   [['refund', 'past'], `remboursé, remboursée, recrédité, recréditée`],
   [['reversal'], `extourne, contrepassation`],
 
@@ -76,7 +75,7 @@ export const FRENCH: Vocabulary = [
   ],
   [['possibleFailure'], `erreur, erroné, invalide, expirée, atteint, dépassé, dépassement, opposition, suspendue`],
   [['cancelled'], `annulé, annulée, annulation`],
-  [['acknowledged'], `en cours, votre demande, mis|mise en place`],
+  [['acknowledged'], `en cours, votre demande, mis|mise en place, à retirer`],
   [['request'], `vous demande, demande de paiement, validez, confirmez, veuillez valider|confirmer`],
   [['reminder'], `rappel, relevé, avant le, prévu, programmé, demain`],
   [['promotion'], `offre, profitez, gagnez, bénéficiez, jusqu à, gratuit, gratuite, découvrez, réduction`],
@@ -115,4 +114,6 @@ export const FRENCH: Vocabulary = [
   [['incoming'], `entrant, en votre faveur`],
   [['investment'], `dépôt à terme, bon de caisse`],
   [['settlement'], `règlement`],
+  [['application'], `votre demande, réclamation`],
+  [['debit', 'bill', 'loan'], `remboursement échéance|prêt|crédit, remboursement de votre prêt|crédit`],
 ];

@@ -1,4 +1,4 @@
-import { CURRENCY_NAMES, normalizeForSearch } from '@safi/core/language';
+import { CURRENCY_NAMES, normalizeForSearch, REFUND_WORDS, REVERSAL_WORDS, SALARY_WORDS } from '@safi/core/language';
 import { CURRENCY_CODES } from '@safi/core/money';
 import { createLazyGetter } from '@safi/core/primitives';
 import { getLocalizedCurrencyName } from '@safi/core/reference';
@@ -22,7 +22,14 @@ interface Lexicon {
   firstWords: Set<string>;
 }
 
-const VOCABULARY: Vocabulary = [...ENGLISH, ...ARABIC, ...FRENCH];
+const VOCABULARY: Vocabulary = [
+  ...ENGLISH,
+  ...ARABIC,
+  ...FRENCH,
+  [['refund'], REFUND_WORDS],
+  [['reversal'], REVERSAL_WORDS],
+  [['salary'], SALARY_WORDS],
+];
 
 function createNode(): PhraseNode {
   return { children: undefined, tags: undefined, currencies: undefined };

@@ -97,6 +97,7 @@ type GrammarTag =
   | 'by'
   | 'via'
   | 'nameLabel'
+  | 'description'
   | 'dateLabel'
   | 'link'
   | 'boundary'
