@@ -4,6 +4,7 @@ export { SignInScreen } from './auth/screens/SignInScreen';
 export { AccountNotices } from './components/AccountNotices';
 export { AccountTasks } from './components/AccountTasks';
 export { DeleteAccountRow } from './components/DeleteAccountRow';
+export { DiagnosticsRow } from './components/DiagnosticsRow';
 export { MonthStartRow } from './components/MonthStartRow';
 export { SignOutLink } from './components/SignOutLink';
 export { SyncStatusRow } from './components/SyncStatusRow';

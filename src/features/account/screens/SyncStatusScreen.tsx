@@ -1,15 +1,14 @@
 import Clock from 'lucide-react-native/icons/clock';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 
 import { Button, ItemRow, ProPill, RowGroup, Screen } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useRecordStoreState } from '@/storage';
 import { useSyncNow, useSyncStatus } from '@/sync';
 import { DeviceCloudDiagram } from '../components/DeviceCloudDiagram';
+import { DiagnosticsRow } from '../components/DiagnosticsRow';
 import { RefusedRecordList } from '../components/RefusedRecordList';
 import { ReplacedDeviceCard } from '../components/ReplacedDeviceCard';
 import { SignInAgainSheet } from '../components/SignInAgainSheet';
@@ -58,7 +57,6 @@ export function SyncStatusScreen(): ReactNode {
   const { title, message, icon, tint } = useSyncSummary();
   const { refusedRecords } = useSyncStatus();
   const syncNow = useSyncNow();
-  const navigation = useAppNavigation();
   const [isSignInOpen, setIsSignInOpen] = useState(false);
   const hasFailed = state === 'failed' || state === 'stopped' || state === 'refused';
 
@@ -80,14 +78,7 @@ export function SyncStatusScreen(): ReactNode {
       <SummaryCard illustration={<DeviceCloudDiagram icon={icon} tint={tint} />} title={title} message={message} />
       {state === 'stopped' && (
         <RowGroup>
-          <ItemRow
-            icon={Stethoscope}
-            tint="teal"
-            title={t('settings.diagnostics.title')}
-            subtitle={t('settings.diagnostics.hint')}
-            hasChevron
-            onPress={() => navigation.navigate('Diagnostics')}
-          />
+          <DiagnosticsRow />
         </RowGroup>
       )}
       <StorageNotices />

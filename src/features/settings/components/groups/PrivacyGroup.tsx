@@ -1,10 +1,9 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 
 import { ItemRow, SwitchRow } from '@/components';
-import { LockRow } from '@/features/account';
+import { DiagnosticsRow, LockRow } from '@/features/account';
 import { useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { usePreferences, useSavePreferences } from '@/preferences';
@@ -35,14 +34,7 @@ export function PrivacyGroup(): ReactNode {
         hasChevron
         onPress={() => navigation.navigate('Privacy')}
       />
-      <ItemRow
-        icon={Stethoscope}
-        tint="teal"
-        title={t('settings.diagnostics.title')}
-        subtitle={t('settings.diagnostics.hint')}
-        hasChevron
-        onPress={() => navigation.navigate('Diagnostics')}
-      />
+      <DiagnosticsRow />
     </SettingsGroup>
   );
 }
