@@ -182,6 +182,7 @@ export const inbox: ArabicMessages<typeof english> = {
     },
     skipped: 'تم تخطيها',
     moreSkipped: 'و{{total}} غيرها',
+    known: { discarded: 'سبق أن تجاهلتها. أعدها للمراجعة', waiting: 'اعرضها في المراجعة', posted: 'افتح معاملتها' },
     reasons: {
       duplicate: 'موجودة في صافي من قبل',
       otp: 'رمز تحقق، ولا يحفظه صافي أبدًا',

@@ -130,6 +130,11 @@ export const inbox = {
     },
     skipped: 'Skipped',
     moreSkipped: 'And {{total}} more',
+    known: {
+      discarded: 'You discarded it. Bring it back',
+      waiting: 'See it in Review',
+      posted: 'Open its transaction',
+    },
     reasons: {
       duplicate: 'Safi already has it',
       otp: 'A one-time code, which Safi never keeps',

@@ -29,6 +29,7 @@ export {
 } from './learning/planLearnCorrection';
 export { planTeachFormat } from './learning/planTeachFormat';
 export { previewFormat, type FormatSample } from './learning/senderFormats';
+export { buildLinkedRefund } from './linking/buildLinkedRefund';
 export { planJoinTransactions, planSeparateEntry } from './linking/planJoinTransactions';
 export { planLinkDebt } from './linking/planLinkDebt';
 export { findCapturedDuplicate } from './matching/findCapturedDuplicate';
@@ -45,7 +46,7 @@ export {
 export { matchEntries, planTypedEntries, type EntryAnswers, type EntryQuestion } from './occurrences/planTypedEntries';
 export type { CaptureEdits } from './posting/captureEdits';
 export { CaptureError } from './posting/captureError';
-export { linkRefund } from './posting/combineTransactions';
+export { planBilledRate } from './posting/stageBilledAmount';
 export { FREE_CAPTURE_LIMIT, getQuotaUsage, type QuotaUsage } from './quota';
 export {
   createCaptureLookup,

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 
 import { AmountField, DateTimeField, TextField, useZodForm } from '@/components';
+import { useEntryQuestions } from '@/features/transactions';
 import { useTranslation } from '@/i18n';
 import { useToday } from '@/session';
 import { FormSheet, useFormCommit, useRecordId, WalletField } from '@/shared';
@@ -69,6 +70,7 @@ export function MovementSheet({
   const { t } = useTranslation();
   const { timeZone } = useAccountData().ledger;
   const today = useToday();
+  const askEntryQuestions = useEntryQuestions();
   const commitAndClose = useFormCommit(onClose);
   const id = useRecordId(entry?.id);
   const { currency } = plan;
@@ -85,11 +87,13 @@ export function MovementSheet({
     },
   );
 
-  const saveMovement = handleSubmit((output) =>
-    commitAndClose((data, now) =>
-      entry ? planEditEntry(data, entry, output) : planAddMovement(data, plan, { ...output, id, isIncrease }, now),
-    ),
-  );
+  const saveMovement = handleSubmit(async (output) => {
+    if (entry) return commitAndClose((data) => planEditEntry(data, entry, output));
+    const planChanges = await askEntryQuestions((data, now) =>
+      planAddMovement(data, plan, { ...output, id, isIncrease }, now),
+    );
+    if (planChanges) await commitAndClose(planChanges);
+  });
   const deleteAction = entry && {
     label: t('common.actions.delete'),
     onPress: () => commitAndClose(() => planDeleteEntry(entry), t('plans.entryDeleted')),

@@ -221,3 +221,13 @@ describe('installments', () => {
     ]);
   });
 });
+
+test('the form makes a rule wait for the bank', async () => {
+  const records = { wallets: [buildTestWallet()], recurringRules: [buildTestRule()] };
+  const { getServerData } = await renderApp({ records, route: ['RuleForm', { ruleId: 'rent' }] });
+
+  await pressControl(/Wait for the bank/, 'switch');
+  await pressControl('Save');
+
+  expect((await getServerData()).recurringRules).toMatchObject([{ waitsForBank: true }]);
+});

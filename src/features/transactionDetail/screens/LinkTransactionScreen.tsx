@@ -1,3 +1,4 @@
+import { findLearnedSubject } from '@safi/core/capture';
 import { isLedgerOwner } from '@safi/core/ledger';
 import { canSettleOccurrence } from '@safi/core/plans';
 import { findInPartitions, type Transaction } from '@safi/core/records';
@@ -5,7 +6,7 @@ import { listRecordLinkKinds, type RecordLinkKind } from '@safi/core/transaction
 import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import { Chip, ChipRow, RowGroup, Screen, SearchInput, Text } from '@/components';
-import { MissingTransaction, TransactionRow } from '@/features/transactions';
+import { MissingTransaction, TransactionRow, useFormatLearnedMessage } from '@/features/transactions';
 import { useTranslation } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -25,13 +26,17 @@ function LinkPicker({ transaction }: { transaction: Transaction }): ReactNode {
   const { state } = useRecordStore();
   const data = useAccountData();
   const commitWithUndo = useUndoableCommit();
+  const formatLearnedMessage = useFormatLearnedMessage();
   const [selectedKind, setSelectedKind] = useState<LinkKind>('samePayment');
   const [query, setQuery] = useState('');
   const kinds: LinkKind[] = listRecordLinkKinds(transaction);
   if (isLedgerOwner(data) && canSettleOccurrence(transaction)) kinds.push('payment');
 
   const linkTransaction: CandidatesProps['onLink'] = async (planChanges, message, otherId = transaction.id) => {
-    await commitWithUndo((latestData) => planChanges(latestData, clock.getNow()), message);
+    await commitWithUndo(
+      (latestData) => planChanges(latestData, clock.getNow()),
+      (changes) => formatLearnedMessage(message, findLearnedSubject(changes)),
+    );
     const isKept = findInPartitions(state.getState().data?.transactions ?? [], transaction.id) !== undefined;
     navigation.popTo('TransactionDetail', { transactionId: isKept ? transaction.id : otherId });
   };

@@ -80,10 +80,10 @@ export function learnFromEdits(batch: Batch, capture: ParsedCapture, { categoryI
   addChanges(batch, planRules(batch.data, { ...capture, parsed }, correction));
 }
 
-/** Returns the merchant or the account that a rule in `changes` is for, so that the screen can say so. */
+/** Returns the counterparty or the account that a rule or an answer in `changes` is for, so that the screen can say so. */
 export function findLearnedSubject(changes: readonly RecordChange[]): string | undefined {
   for (const { collection, record } of changes) {
-    if (collection === 'matchAnswers' && record.kind === 'wallet') return record.label;
+    if (collection === 'matchAnswers' && record.label !== undefined) return record.label;
     if (collection === 'merchantRules') return record.merchant;
   }
   return undefined;

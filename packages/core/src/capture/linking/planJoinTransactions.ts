@@ -9,7 +9,9 @@ import {
   type Transaction,
 } from '@safi/core/records';
 
-import { createBatch, listChanges } from '../batch/batch';
+import { applyAnswers } from '../answers/captureAnswers';
+import { planPairAnswers } from '../answers/transferAnswers';
+import { addChanges, createBatch, listChanges } from '../batch/batch';
 import { hasKnownCategory } from '../matching/match';
 import { joinSides, rebuildTransaction } from '../posting/combineTransactions';
 import { joinTransactions } from '../posting/joinTransactions';
@@ -58,12 +60,15 @@ export function planJoinTransactions(
   const batch = createBatch(data, now);
   const isSamePayment = first.direction === second.direction;
   const [kept, removed] = isSamePayment ? orderSamePayment(first, second) : orderTransferSides(first, second);
+  if (!isSamePayment && kept.captureId && removed.captureId)
+    addChanges(batch, planPairAnswers(batch, kept, removed, { verdict: 'same', captureId: removed.captureId }));
   if (isStatedByBank(removed)) {
     joinTransactions(batch, isSamePayment ? mergeLabels(kept, removed) : kept, removed);
   } else {
     const joined = isSamePayment ? mergeLabels(kept, removed) : joinSides(data, kept, removed);
     joinTransactions(batch, joined, { ...removed, joinedToId: kept.id });
   }
+  applyAnswers(batch);
   return listChanges(batch);
 }
 

@@ -199,6 +199,7 @@ describe('a rule that waits for the bank', () => {
   test.each([
     ['an unnamed transfer 5 days late', unnamedRule, buildTransfer('5,000.00', 5, '')],
     ['a higher salary', salaryRule, buildText('Your salary of EGP 26,400.00 was credited to your account 2046', -2)],
+    ['a new price', { ...namedRule, hasVaryingAmount: false }, buildCharge('520.00', 2, 'GRIDCO')],
     ['an unnamed credit on payday', salaryRule, buildCredit('24,000.00', 1, '')],
     ['its payee with another amount', namedRule, buildCharge('910.00', 4, 'GRIDCO')],
   ])('is settled by %s with no question', (_, rule, alert) => {

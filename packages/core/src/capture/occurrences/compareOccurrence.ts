@@ -40,11 +40,21 @@ function isIdentified({ stated, payee, category }: Evidence): boolean {
   return categoryId === 'salary' || (categoryId === 'housing' && (!merchant || isUnambiguousBillName(merchant)));
 }
 
+/** With nothing posted, a wrong match changes no total, so a waiting rule also takes a bonus or a new price. */
+function fitsStatedAmount(evidence: Evidence): boolean {
+  const { stated, occurrence } = evidence;
+  if (occurrence.hasVaryingAmount || isNearAmount(evidence)) return true;
+  return (
+    occurrence.waitsForBank === true &&
+    (stated.direction === 'credit' || (stated.type === 'expense' && isOnDueDay(evidence)))
+  );
+}
+
 /** Counts which of amount, date and wallet differ from the schedule. A typed entry often keeps the default wallet. */
 function countDifferences(evidence: Evidence): number {
-  const { stated, occurrence, deviation, isSameWallet } = evidence;
+  const { stated, deviation, isSameWallet } = evidence;
   const isTyped = isTypedEntry(stated);
-  const fitsAmount = isTyped ? deviation === 0 : occurrence.hasVaryingAmount || isNearAmount(evidence);
+  const fitsAmount = isTyped ? deviation === 0 : fitsStatedAmount(evidence);
   const fitsWallet = isSameWallet || isTyped || deviation === 0;
   return [fitsAmount, isOnTime(evidence), fitsWallet].filter((fits) => !fits).length;
 }

@@ -52,11 +52,12 @@ export function applyEntryChanges(
   const occurredAt = isSameTime ? original.occurredAt : getEntryInstant(entry, timeZone, now);
   const rebuilt = buildEntryTransaction(data, entry, { ...original, occurredAt, fxRate: undefined });
 
+  const isBilledByUser = entry.billedMinor !== carriedAmounts.billedMinor;
   const keepsRate =
     original.fxRate !== undefined &&
     rebuilt.currency === original.currency &&
     rebuilt.billedCurrency === original.billedCurrency &&
-    entry.billedMinor === carriedAmounts.billedMinor;
+    !isBilledByUser;
   const keepsSplits = entry.categoryId === current.categoryId && (entry.kind === 'expense' || entry.kind === 'refund');
   const isSameKind = entry.kind === current.kind;
   const isSameCounterpart = isSameKind && entry.counterpartWalletId === current.counterpartWalletId;
@@ -64,6 +65,7 @@ export function applyEntryChanges(
   return {
     ...rebuilt,
     ...(isSameTime && { localDate: original.localDate }),
+    ...(isBilledByUser && { isBilledByUser }),
     ...(keepsRate && { fxRate: original.fxRate, fxCurrency: original.fxCurrency }),
     ...(keepsSplits ? rescaleSplits(original, entry.amountMinor) : { splits: undefined }),
     ...(isSameKind ? { type: original.type, isRefund: original.isRefund } : { refundOfId: undefined }),

@@ -1,34 +1,16 @@
-import { getMonth, type Instant } from '@safi/core/calendar';
+import type { Instant } from '@safi/core/calendar';
 import {
   planApplyToEarlier,
+  planBilledRate,
   planLearnCorrection,
   planMarkOwnTransfer,
   type MerchantCorrection,
 } from '@safi/core/capture';
-import {
-  createMonthPartition,
-  type AccountData,
-  type Draft,
-  type RecordChange,
-  type Transaction,
-} from '@safi/core/records';
+import { previewChanges, type AccountData, type Draft, type RecordChange, type Transaction } from '@safi/core/records';
 
 import { applyEntryChanges } from './applyEntryChanges';
 import type { TransactionEntry } from './entry';
 import { getChangeableTransaction, planReplaceTransaction } from './planUpdateTransaction';
-
-/** Returns a snapshot in which `transaction` replaces the record with its id, for a planner that runs after an edit. */
-function replaceTransaction(data: AccountData, original: Transaction, transaction: Transaction): AccountData {
-  const partitionByMonth = new Map(data.transactions.map((partition) => [partition.month, partition]));
-  for (const month of [getMonth(original.localDate), getMonth(transaction.localDate)]) {
-    const { records = [], deletedRecords = [] } = partitionByMonth.get(month) ?? {};
-    const monthRecords = [...records, ...deletedRecords].filter(({ id }) => id !== transaction.id);
-    if (month === getMonth(transaction.localDate)) monthRecords.push(transaction);
-    partitionByMonth.set(month, createMonthPartition(month, monthRecords));
-  }
-  const transactions = [...partitionByMonth.values()].sort((first, second) => (first.month < second.month ? 1 : -1));
-  return { ...data, transactions };
-}
 
 /** Joins the captured other side of a transaction that gained a counterpart, so that wallet does not change twice. */
 function planJoinOtherSide(
@@ -40,7 +22,8 @@ function planJoinOtherSide(
   const { id, counterpartWalletId } = edited;
   if (counterpartWalletId === undefined || counterpartWalletId === original.counterpartWalletId) return [];
   const singleSide = { ...original, ...edited, counterpartWalletId: undefined, counterpartAmountMinor: undefined };
-  const changes = planMarkOwnTransfer(replaceTransaction(data, original, singleSide), id, now, counterpartWalletId);
+  const editedData = previewChanges(data, [{ collection: 'transactions', record: singleSide }], now);
+  const changes = planMarkOwnTransfer(editedData, id, now, counterpartWalletId);
   const hasOtherSide = changes.some(({ record }) => record.deleted);
   return hasOtherSide ? changes : [];
 }
@@ -55,8 +38,11 @@ export function planEditTransaction(
   const original = getChangeableTransaction(data, transactionId);
   if (Object.keys(changes).length === 0) return [];
   const edited = applyEntryChanges(data, original, changes, now);
+  const replacements = planReplaceTransaction(data, original, edited);
+  const hasNewRate = edited.isBilledByUser && changes.billedMinor !== undefined;
   return [
-    ...planReplaceTransaction(data, original, edited),
+    ...replacements,
+    ...(hasNewRate ? planBilledRate(previewChanges(data, replacements, now), edited) : []),
     ...planJoinOtherSide(data, original, edited, now),
     ...planLearnCorrection(data, original, edited),
   ];

@@ -1,5 +1,5 @@
 import type { Instant } from '@safi/core/calendar';
-import { linkRefund, planJoinTransactions } from '@safi/core/capture';
+import { buildLinkedRefund, planJoinTransactions } from '@safi/core/capture';
 import { getMovementKind } from '@safi/core/ledger';
 import { canSettleOccurrence, getLinkKey } from '@safi/core/plans';
 import type { AccountData, RecordChange, Transaction } from '@safi/core/records';
@@ -82,7 +82,7 @@ export function planLinkRecords(
   return [
     {
       collection: 'transactions',
-      record: { ...linkRefund(data, refund, purchase), splits: getRefundSplits(refund, purchase) },
+      record: { ...buildLinkedRefund(data, refund, purchase), splits: getRefundSplits(refund, purchase) },
     },
   ];
 }

@@ -1,6 +1,7 @@
 import { findWallet } from '@safi/core/ledger';
-import type { MerchantRule, RecordChange, SenderFormat } from '@safi/core/records';
+import type { MatchAnswer, MerchantRule, RecordChange, SenderFormat } from '@safi/core/records';
 import { getCategory, getCurrencyLabel } from '@safi/core/reference';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Store from 'lucide-react-native/icons/store';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -48,6 +49,27 @@ export function MerchantRuleRow({ rule }: { rule: MerchantRule }): ReactNode {
       )}
       control={
         <RemoveButton name={name} deletion={{ collection: 'merchantRules', record: { ...rule, deleted: true } }} />
+      }
+    />
+  );
+}
+
+export function MatchAnswerRow({ answer }: { answer: MatchAnswer }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDetails } = useFormatter();
+  const { kind, verdict, targetId, label: name = t('transactions.linking.answers.unnamed') } = answer;
+  const wallet = findWallet(usePersonalAccountData(), targetId);
+  return (
+    <ItemRow
+      icon={CircleCheck}
+      tint="teal"
+      title={name}
+      subtitle={formatDetails(
+        t(`transactions.linking.answers.kinds.${kind}`),
+        wallet?.name ?? t(`transactions.linking.answers.${verdict === 'same' ? 'same' : 'separate'}`),
+      )}
+      control={
+        <RemoveButton name={name} deletion={{ collection: 'matchAnswers', record: { ...answer, deleted: true } }} />
       }
     />
   );

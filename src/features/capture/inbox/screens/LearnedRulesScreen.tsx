@@ -1,4 +1,4 @@
-import type { MerchantRule, SenderFormat } from '@safi/core/records';
+import type { MatchAnswer, MerchantRule, SenderFormat } from '@safi/core/records';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactElement, ReactNode } from 'react';
 
@@ -6,10 +6,10 @@ import { EmptyMessage, RowGroupItem, Screen, ScreenList, SectionHeader, Text } f
 import { useTranslation } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { usePersonalAccountData } from '@/storage';
-import { MerchantRuleRow, SenderFormatRow } from '../components/LearnedRuleRows';
+import { MatchAnswerRow, MerchantRuleRow, SenderFormatRow } from '../components/LearnedRuleRows';
 
 interface RuleItem {
-  record: MerchantRule | SenderFormat;
+  record: MerchantRule | SenderFormat | MatchAnswer;
   sectionTitle: string;
   isFirst: boolean;
   isLast: boolean;
@@ -22,12 +22,17 @@ function listSectionItems(sectionTitle: string, records: readonly RuleItem['reco
     .map((record, index) => ({ record, sectionTitle, isFirst: index === 0, isLast: index === records.length - 1 }));
 }
 
+function renderRow(record: RuleItem['record']): ReactElement {
+  if ('merchantKey' in record) return <MerchantRuleRow rule={record} />;
+  return 'verdict' in record ? <MatchAnswerRow answer={record} /> : <SenderFormatRow format={record} />;
+}
+
 function renderItem({ item: { record, sectionTitle, isFirst, isLast } }: { item: RuleItem }): ReactElement {
   return (
     <>
       {isFirst && <SectionHeader isListItem title={sectionTitle} />}
       <RowGroupItem isFirst={isFirst} isLast={isLast}>
-        {'merchantKey' in record ? <MerchantRuleRow rule={record} /> : <SenderFormatRow format={record} />}
+        {renderRow(record)}
       </RowGroupItem>
     </>
   );
@@ -35,9 +40,13 @@ function renderItem({ item: { record, sectionTitle, isFirst, isLast } }: { item:
 
 export function LearnedRulesScreen({ navigation }: ScreenProps<'LearnedRules'>): ReactNode {
   const { t } = useTranslation();
-  const { merchantRules, senderFormats } = usePersonalAccountData();
+  const { merchantRules, matchAnswers, senderFormats } = usePersonalAccountData();
   const items = [
     ...listSectionItems(t('inbox.rules.merchants'), merchantRules),
+    ...listSectionItems(
+      t('transactions.linking.answers.title'),
+      matchAnswers.filter(({ verdict }) => verdict !== 'ask'),
+    ),
     ...listSectionItems(t('inbox.rules.formats'), senderFormats),
   ];
 

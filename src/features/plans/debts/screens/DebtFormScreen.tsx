@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Button, DateTimeField, Notice, RowGroup, Screen, SegmentedField, TextField, useZodForm } from '@/components';
+import { useEntryQuestions } from '@/features/transactions';
 import { useTranslation } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { useToday } from '@/session';
@@ -29,10 +30,12 @@ export function DebtFormScreen({ route }: ScreenProps<'DebtForm'>): ReactNode {
   );
   const [direction, currency, loanValues] = useWatch({ control, name: ['direction', 'currency', 'loan'] });
   const balanceHint = useMovementBalanceHint(loanValues?.walletId, loanValues?.date ?? today);
+  const askEntryQuestions = useEntryQuestions();
   const commitAndClose = useScreenCommit(formState.isDirty);
-  const saveDebt = handleSubmit((output) => {
+  const saveDebt = handleSubmit(async (output) => {
     const loan = transaction ? { transactionId: transaction.id } : output.loan;
-    return commitAndClose((data, now) => planSaveDebt(data, { ...output, id, loan }, now));
+    const planChanges = await askEntryQuestions((data, now) => planSaveDebt(data, { ...output, id, loan }, now));
+    if (planChanges) await commitAndClose(planChanges);
   });
 
   return (

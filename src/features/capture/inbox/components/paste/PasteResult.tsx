@@ -3,11 +3,12 @@ import Check from 'lucide-react-native/icons/check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Link2 from 'lucide-react-native/icons/link-2';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 
 import { Card, HighlightedText, ItemRow, RowGroup, SectionHeader, Text } from '@/components';
 import { useTranslation } from '@/i18n';
 import type { PastedMessage } from '../../../ingestion/hooks/useIngestPaste';
+import { KnownTextLink } from './KnownTextLink';
 
 const MAX_SAMPLE_COUNT = 3;
 const KEPT_OUTCOMES = [
@@ -17,8 +18,13 @@ const KEPT_OUTCOMES = [
   { status: 'failed', icon: CircleQuestionMark, tint: 'amber' },
 ] as const;
 
+export interface PasteResultProps {
+  messages: readonly PastedMessage[];
+  onClose: () => void;
+}
+
 /** Counts the kept messages by outcome, and quotes the skipped ones under their reason. */
-export function PasteResult({ messages }: { messages: readonly PastedMessage[] }): ReactNode {
+export function PasteResult({ messages, onClose }: PasteResultProps): ReactNode {
   const { t } = useTranslation();
   const messagesByStatus = groupBy(messages, ({ status }) => status);
   const keptOutcomes = KEPT_OUTCOMES.filter(({ status }) => messagesByStatus.has(status));
@@ -46,8 +52,11 @@ export function PasteResult({ messages }: { messages: readonly PastedMessage[] }
       {[...skippedByReason].map(([reason, skipped]) => (
         <Card key={reason} className="gap-2">
           <ItemRow isFlush title={t(`inbox.paste.reasons.${reason}`)} value={String(skipped.length)} />
-          {skipped.slice(0, MAX_SAMPLE_COUNT).map(({ text }, index) => (
-            <HighlightedText key={index} text={text} numberOfLines={2} />
+          {skipped.slice(0, MAX_SAMPLE_COUNT).map((message, index) => (
+            <Fragment key={index}>
+              <HighlightedText text={message.text} numberOfLines={2} />
+              {message.status === 'duplicate' && <KnownTextLink captureId={message.captureId} onClose={onClose} />}
+            </Fragment>
           ))}
           {skipped.length > MAX_SAMPLE_COUNT && (
             <Text variant="caption">{t('inbox.paste.moreSkipped', { total: skipped.length - MAX_SAMPLE_COUNT })}</Text>

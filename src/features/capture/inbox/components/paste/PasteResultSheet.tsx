@@ -2,15 +2,9 @@ import type { ReactNode } from 'react';
 
 import { Button, Sheet } from '@/components';
 import { useTranslation } from '@/i18n';
-import type { PastedMessage } from '../../../ingestion/hooks/useIngestPaste';
-import { PasteResult } from './PasteResult';
+import { PasteResult, type PasteResultProps } from './PasteResult';
 
-interface PasteResultSheetProps {
-  messages: readonly PastedMessage[];
-  onClose: () => void;
-}
-
-export function PasteResultSheet({ messages, onClose }: PasteResultSheetProps): ReactNode {
+export function PasteResultSheet({ messages, onClose }: PasteResultProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Sheet
@@ -19,7 +13,7 @@ export function PasteResultSheet({ messages, onClose }: PasteResultSheetProps): 
       title={t('inbox.paste.resultTitle', { count: messages.length })}
       footer={<Button label={t('common.actions.done')} onPress={onClose} />}
     >
-      <PasteResult messages={messages} />
+      <PasteResult messages={messages} onClose={onClose} />
     </Sheet>
   );
 }
