@@ -5,6 +5,7 @@ import {
   getCollectionPath,
   getSchemaVersion,
   isFutureRecord,
+  isMemberCollection,
   isNewerRecord,
   type Entitlement,
   type Ledger,
@@ -110,7 +111,7 @@ export function createFakeRemoteServer(
     if (COLLECTIONS[collection].scope !== 'ledger') return true;
     const ledger = findMemberLedger((record as RecordAddress['record']).ledgerId ?? '', userId);
     if (!ledger || (needsPro(storedRecord, existingRecord) && ![userId, ledger.ownerId].some(isProUser))) return false;
-    return collection === 'transactions' || ledger.ownerId === userId;
+    return isMemberCollection(collection) || ledger.ownerId === userId;
   }
 
   function notifyChange(): void {

@@ -68,6 +68,7 @@ export const scenarios: Scenario[] = [
     account: 'empty',
     records: dayOneRecords,
     route: ['TransactionDetail', { transactionId: 'earlier' }],
+    height: 1100,
   },
   { name: 'archivedCardText', account: 'empty', records: archivedCardRecords, route: 'ReviewInbox' },
 ];

@@ -9,6 +9,7 @@ import { QuickAddHost, ShortcutTasks } from '@/features/quickAdd';
 import { ReceiptTasks } from '@/features/receipts';
 import { ReminderTasks } from '@/features/reminders';
 import { SharedLedgerTasks } from '@/features/sharedLedger';
+import { WalletTasks } from '@/features/wallets';
 import { WidgetTasks } from '@/features/widgets';
 import { TimeZoneContext } from '@/i18n';
 import { useRecordStoreState } from '@/storage';
@@ -37,6 +38,7 @@ export function AccountApp({ isNewAccount }: { isNewAccount: boolean }): ReactNo
               <ReceiptTasks />
               <ReminderTasks />
               <SharedLedgerTasks />
+              <WalletTasks />
               <WidgetTasks />
               <ShortcutTasks isLocked={isLocked} />
             </OverlayProvider>

@@ -25,6 +25,8 @@ interface LineChartProps {
   /** Spread evenly under the plot. Default: the labels of `points`. */
   axisLabels?: readonly string[];
   hasArea?: boolean;
+  /** Draws a line at the highest, middle and lowest value. */
+  hasGrid?: boolean;
   /** Shows the last point's `valueLabel` beside its marker. */
   hasEndLabel?: boolean;
   tint?: Tint;
@@ -39,6 +41,7 @@ export function LineChart({
   positionCount = 0,
   axisLabels,
   hasArea,
+  hasGrid,
   hasEndLabel,
   tint = 'blue',
   height = 110,
@@ -76,6 +79,10 @@ export function LineChart({
             <Stop offset="1" stopColor={color} stopOpacity={0} />
           </LinearGradient>
         </Defs>
+        {hasGrid &&
+          [INSET, height / 2, height - INSET].map((y) => (
+            <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={colors.border} />
+          ))}
         {hasArea && <Path d={generateArea(coordinates) ?? ''} fill={`url(#${gradientId})`} />}
         <Path
           d={generateLine(comparisonValues.map(getPoint)) ?? ''}

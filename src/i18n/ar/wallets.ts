@@ -151,7 +151,7 @@ export const wallets: ArabicMessages<typeof english> = {
     done: 'تم حفظ الحد',
     riseTitle: 'هل زاد حدّ بطاقتك؟',
     riseMessage: 'زاد المتاح بمقدار {{amount}} دون رسالة.',
-    enterNew: 'إدخال الحد الجديد',
+    enterNew: 'نعم، حدّثه',
   },
   gap: {
     out: 'خرج {{amount}} دون رسالة',

@@ -134,7 +134,7 @@ export const wallets = {
     done: 'Limit saved',
     riseTitle: 'Did your limit go up?',
     riseMessage: 'Your available credit rose by {{amount}} with no text.',
-    enterNew: 'Enter the new limit',
+    enterNew: 'Yes, update it',
   },
   gap: {
     out: '{{amount}} went out with no text',

@@ -2,7 +2,7 @@ export { getBalanceChange, isPostedGap, listWalletTransactions, sumBalanceChange
 export { getDebitedPrincipal, getWalletBalance, isCoveredByObservation } from './balances';
 export { buildTransaction, type TransactionInput } from './buildTransaction';
 export { getOccurredAt, type BankText, type TextWallet } from './observations/bankText';
-export { findStatedAvailableCredit, getCreditLimit, isCreditWallet } from './observations/credit';
+export { findAvailableCreditText, getCreditLimit, getTextCreditLimit, isCreditWallet } from './observations/credit';
 export { GAP_CANCELLATION_MS, listDifferences, type Gap } from './observations/differences';
 export { listGaps } from './observations/gaps';
 export { findObservation, listRecordedObservations } from './observations/listObservations';

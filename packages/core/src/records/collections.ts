@@ -71,5 +71,10 @@ export type RecordOf<Name extends CollectionName> = z.infer<(typeof COLLECTIONS)
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];
 
+/** True for a collection in which every member of a ledger creates records. Only its owner writes the others. */
+export function isMemberCollection(collection: CollectionName): boolean {
+  return collection === 'transactions' || collection === 'observations';
+}
+
 /** A record with the name of its collection. */
 export type StoredRecord = { [Name in CollectionName]: { collection: Name; record: RecordOf<Name> } }[CollectionName];

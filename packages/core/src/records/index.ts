@@ -2,6 +2,7 @@ export { createAccountData, isPartitionedCollection, type AccountData, type Coll
 export {
   COLLECTION_NAMES,
   COLLECTIONS,
+  isMemberCollection,
   type CollectionDefinition,
   type CollectionName,
   type RecordOf,

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@safi/core/calendar';
-import { getWalletBalance } from '@safi/core/ledger';
+import { getWalletBalance, planObservation } from '@safi/core/ledger';
 import type { MemoryAccount, Transaction } from '@safi/core/records';
 import {
   buildTestTransaction,
@@ -111,4 +111,14 @@ test.each([
 
   const data = account.getData();
   expect(getWalletBalance(data, data.wallets[0]!)).toBe(expectedMinor);
+});
+
+test('a balance typed under a clock that ran ahead moves back to now', () => {
+  const account = createTestAccount({ wallets: [buildTestWallet()] });
+  const observation = { walletId: 'bank', kind: 'user', amountMinor: 500_00, observedAt: NOW + 365 * DAY_MS } as const;
+  account.commitChanges([planObservation(account.getData(), observation)], NOW);
+
+  correctDates(account);
+
+  expect(account.getData().observations).toMatchObject([{ observedAt: NOW }]);
 });

@@ -28,7 +28,13 @@ export {
   type Valuation,
 } from './valuation';
 export { groupWallets, hasInstitution, listUnknownWallets, listWalletSections } from './walletGroups';
-export { getRecentFlows, getWalletTrend, listRecentTransactions, type TrendPoint } from './walletHistory';
+export {
+  getRecentFlows,
+  getWalletTrend,
+  listRecentTransactions,
+  listTrendTicks,
+  type TrendPoint,
+} from './walletHistory';
 export { createLexicon, includeCashWallet, listHintedWallets } from './walletNames';
 export { getWalletRestriction, type WalletRestriction } from './walletRestriction';
 export { calculateZakat, type ZakatCalculation } from './zakat/calculateZakat';

@@ -13,6 +13,7 @@ import {
 } from '@safi/core/records';
 
 import { requireWallet } from './balances/planCorrectBalance';
+import { groupWallets } from './walletGroups';
 
 /** The names of the fields that can hold a wallet's id, at any depth of any record. */
 const WALLET_ID_FIELD = /^(walletId|\w+WalletId|targetId)$/;
@@ -73,7 +74,8 @@ function mergeIdentifiers(first: string[], second: string[]): string[] {
 /** Returns the wallets that `source` can be merged into: none when it is the automatic Cash wallet or an asset. */
 export function listMergeTargets(data: AccountData, source: Wallet): Wallet[] {
   if (isAssetWallet(source) || source.id.startsWith(`${AUTOMATIC_CASH_WALLET_ID}_`)) return [];
-  return data.wallets.filter(
+  const { accounts, cashAndAssets, archived } = groupWallets(data);
+  return [...accounts, ...cashAndAssets, ...archived].filter(
     (wallet) =>
       wallet.id !== source.id &&
       wallet.currency === source.currency &&

@@ -1,5 +1,5 @@
 import { getLocalDate, type Instant } from '@safi/core/calendar';
-import { findObservation, isCreditWallet, listPaymentWallets } from '@safi/core/ledger';
+import { findObservation, isCreditWallet } from '@safi/core/ledger';
 import { sumBy } from '@safi/core/primitives';
 import { walletSchema, type AccountData, type Wallet } from '@safi/core/records';
 
@@ -60,5 +60,5 @@ export function listWalletSections(data: AccountData, now: Instant): WalletSecti
 
 /** Returns the unarchived wallets that every total leaves out because nothing has stated their balance. */
 export function listUnknownWallets(data: AccountData): Wallet[] {
-  return listPaymentWallets(data).filter((wallet) => !findObservation(data, wallet));
+  return groupWallets(data).accounts.filter((wallet) => !findObservation(data, wallet));
 }

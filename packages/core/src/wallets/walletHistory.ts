@@ -1,5 +1,6 @@
 import { addDays, addMonths, type DateRange, type LocalDate } from '@safi/core/calendar';
 import { getBalanceChange, getTransactionsInRange, isAssetWallet } from '@safi/core/ledger';
+import { getCurrencyExponent } from '@safi/core/money';
 import { sumBy } from '@safi/core/primitives';
 import {
   memoizeByPartition,
@@ -28,7 +29,7 @@ export function listMonthlyCutoffs(today: LocalDate, timeZone: string): Cutoff[]
   return [...monthEnds, getCurrentCutoff(today)];
 }
 
-/** Starts with the end of the day before the 30 days, so the trend's change equals the flows of `getRecentFlows`. */
+/** Starts with the end of the day before the 30 days, so the trend covers the same days as `getRecentFlows`. */
 function listDailyCutoffs(today: LocalDate, timeZone: string): Cutoff[] {
   const dayEnds = Array.from({ length: TREND_DAY_COUNT }, (_, index) =>
     getEndOfDayCutoff(addDays(today, index - TREND_DAY_COUNT), timeZone),
@@ -43,6 +44,16 @@ export function getWalletTrend(data: AccountData, wallet: Wallet, today: LocalDa
     const { amountMinor } = getWalletValuation(data, wallet, cutoff);
     return amountMinor === undefined ? [] : { date: cutoff.date, amountMinor };
   });
+}
+
+/** Returns the highest, middle and lowest amount of a trend, each rounded to a whole unit. Empty for a flat trend. */
+export function listTrendTicks(points: readonly TrendPoint[], currency: string): number[] {
+  const unitMinor = 10 ** getCurrencyExponent(currency);
+  const amounts = points.map(({ amountMinor }) => amountMinor);
+  const highMinor = Math.max(...amounts);
+  const lowMinor = Math.min(...amounts);
+  if (highMinor - lowMinor < 2 * unitMinor) return [];
+  return [highMinor, (highMinor + lowMinor) / 2, lowMinor].map((minor) => Math.round(minor / unitMinor) * unitMinor);
 }
 
 /** Sums what entered and left the wallet in the last 30 days, transfers and fees included. */

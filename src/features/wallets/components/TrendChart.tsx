@@ -1,9 +1,12 @@
-import type { TrendPoint } from '@safi/core/wallets';
+import { listTrendTicks, type TrendPoint } from '@safi/core/wallets';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { LineChart } from '@/components';
+import { LineChart, Text, useIsStacked } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
 import type { Tint } from '@/theme';
+
+const PLOT_HEIGHT = 96;
 
 interface TrendChartProps {
   /** Starts the spoken summary. */
@@ -16,7 +19,10 @@ interface TrendChartProps {
 
 export function TrendChart({ title, points, currency, interval, tint }: TrendChartProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDay, formatMoney, formatMonth } = useFormatter();
+  const { formatAmount, formatDay, formatMoney, formatMonth } = useFormatter();
+  const ticks = useIsStacked() ? [] : listTrendTicks(points, currency);
+  if (points.length === 0) return null;
+
   const chartPoints = points.map(({ date, amountMinor }) => ({
     label: interval === 'month' ? formatMonth(date, 'short') : formatDay(date, 'short'),
     value: amountMinor,
@@ -27,5 +33,27 @@ export function TrendChart({ title, points, currency, interval, tint }: TrendCha
     start: chartPoints[0]?.valueLabel ?? '',
     end: chartPoints.at(-1)?.valueLabel ?? '',
   });
-  return <LineChart points={chartPoints} tint={tint} height={96} hasArea accessibilityLabel={summary} />;
+  return (
+    <View className="flex-row gap-1.5">
+      <View className="flex-1">
+        <LineChart
+          points={chartPoints}
+          tint={tint}
+          height={PLOT_HEIGHT}
+          hasArea
+          hasGrid={ticks.length > 0}
+          accessibilityLabel={summary}
+        />
+      </View>
+      {ticks.length > 0 && (
+        <View aria-hidden className="items-end justify-between" style={{ height: PLOT_HEIGHT }}>
+          {ticks.map((amountMinor) => (
+            <Text key={amountMinor} variant="micro" weight="regular" color="secondary">
+              {formatAmount(amountMinor, currency)}
+            </Text>
+          ))}
+        </View>
+      )}
+    </View>
+  );
 }

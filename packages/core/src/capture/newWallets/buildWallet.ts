@@ -32,7 +32,7 @@ export function getNewWalletName(data: AccountData, capture: ParsedCapture): str
   return `${bankName} ${last4 ? `••${last4}` : ''}`.trim().slice(-MAX_NAME_LENGTH) || capture.parsed.currency;
 }
 
-/** Returns an empty wallet for the account that sent `capture`. */
+/** Returns a wallet for the account that sent `capture`. Its texts give its balance. */
 export function buildWallet(data: AccountData, capture: ParsedCapture): Draft<Wallet> {
   const { sender, parsed } = capture;
   const { isCreditCard, availableLimit, balance, billed, type, currency } = parsed;
@@ -46,7 +46,6 @@ export function buildWallet(data: AccountData, capture: ParsedCapture): Draft<Wa
     name: getNewWalletName(data, capture),
     type: isCreditCard || availableLimit ? 'card' : accountType,
     currency: (balance ?? availableLimit ?? billed)?.currency ?? (canBeForeign ? data.ledger.currency : currency),
-    openingBalanceMinor: 0,
     openingBalanceAt: getOccurredAt(capture, data.ledger.timeZone),
     senderPatterns: sender === '' ? [] : [sender],
     last4: last4 ? [last4] : [],

@@ -51,41 +51,47 @@ function equalsRecordedBalance(data: BalanceData, wallet: Draft<Wallet>, text: B
 
 /**
  * A card is a credit card unless evidence shows that it holds the user's money: its texts call it a debit card, it
- * opened with money on it, or a text's balance equals the sum of its transactions.
+ * opened with money on it, or the first balance of its first or last month equals the sum of its transactions.
  */
 export function isCreditWallet(data: BalanceData, wallet: Draft<Wallet>): boolean {
   if (wallet.type !== 'card') return false;
   if (wallet.cardKind !== undefined) return wallet.cardKind === 'credit';
   const { openingBalanceMinor = 0 } = wallet;
   if (openingBalanceMinor < 0 || getCreditLimit(wallet) !== undefined) return true;
+  const statedTexts: BankText[] = [];
   for (const partition of listTextPartitions(data, wallet)) {
     const { isCredit, isDebit, firstStatedText } = readCardEvidence(getMonthTexts(data, wallet, partition));
-    if (isCredit) return true;
-    if (isDebit || (firstStatedText && equalsRecordedBalance(data, wallet, firstStatedText))) return false;
+    if (isCredit || isDebit) return isCredit;
+    if (firstStatedText) statedTexts.push(firstStatedText);
   }
-  return openingBalanceMinor === 0;
+  const outerTexts = [...statedTexts.slice(0, 1), ...statedTexts.slice(-1)];
+  return openingBalanceMinor === 0 && !outerTexts.some((text) => equalsRecordedBalance(data, wallet, text));
 }
 
 /** One step alone can be a misread direction. */
 const MIN_DEBT_SCORE = 2;
+const MAX_EVIDENCE_TEXT_COUNT = 50;
 
 /** A credit card's figure is its available credit, unless its purchases raise it. */
 export function getStatedKind(data: BalanceData, wallet: Draft<Wallet>): StatedKind {
   if (!isCreditWallet(data, wallet)) return 'funds';
   let debtScore = 0;
+  let textCount = 0;
   for (const partition of listTextPartitions(data, wallet)) {
-    debtScore += readCardEvidence(getMonthTexts(data, wallet, partition)).debtScore;
-    if (Math.abs(debtScore) >= MIN_DEBT_SCORE) break;
+    const texts = getMonthTexts(data, wallet, partition);
+    debtScore += readCardEvidence(texts).debtScore;
+    textCount += texts.length;
+    if (Math.abs(debtScore) >= MIN_DEBT_SCORE || textCount >= MAX_EVIDENCE_TEXT_COUNT) break;
   }
   return debtScore >= MIN_DEBT_SCORE ? 'debt' : 'availableCredit';
 }
 
-/** Returns the available credit in the latest text of a credit card that states it. */
-export function findStatedAvailableCredit(data: BalanceData, wallet: Draft<Wallet>): number | undefined {
+/** Returns a credit card's latest text that states its available credit. */
+export function findAvailableCreditText(data: BalanceData, wallet: Draft<Wallet>): BankText | undefined {
   if (getStatedKind(data, wallet) !== 'availableCredit') return undefined;
   for (const partition of listTextPartitions(data, wallet)) {
     const text = getMonthTexts(data, wallet, partition).findLast(({ statedMinor }) => statedMinor !== undefined);
-    if (text) return text.statedMinor;
+    if (text) return text;
   }
   return undefined;
 }

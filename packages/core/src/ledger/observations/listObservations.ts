@@ -1,5 +1,12 @@
 import { DAY_MS, type Instant } from '@safi/core/calendar';
-import { memoizeByPartition, type Draft, type MonthPartition, type Transaction, type Wallet } from '@safi/core/records';
+import {
+  memoizeByPartition,
+  type Draft,
+  type MonthPartition,
+  type MonthPartitions,
+  type Transaction,
+  type Wallet,
+} from '@safi/core/records';
 
 import { POSTED_GAP_ID_PREFIX, sumBalanceChanges, type Interval } from '../balanceChanges';
 import { compareObservations, isBankObservation, type Observation } from './observation';
@@ -10,13 +17,17 @@ const listAdjustments = memoizeByPartition(({ records }: MonthPartition<Transact
   records.filter(({ id, type }) => type === 'adjustment' && !id.startsWith(POSTED_GAP_ID_PREFIX)),
 );
 
+const listAllAdjustments = memoizeByPartition((partitions: MonthPartitions<Transaction>) =>
+  partitions.flatMap((partition) => listAdjustments(partition)),
+);
+
 /** Format version 1 stored a correction as an adjustment: the difference from the opening balance and what followed. */
 function findAdjustedBalance(data: BalanceData, wallet: Draft<Wallet>): Observation | undefined {
   const { openingBalanceMinor, openingBalanceAt } = wallet;
   if (openingBalanceMinor === undefined) return undefined;
-  const adjustment = data.transactions
-    .flatMap((partition) => listAdjustments(partition))
-    .find(({ walletId, occurredAt }) => walletId === wallet.id && occurredAt >= openingBalanceAt);
+  const adjustment = listAllAdjustments(data.transactions).find(
+    ({ walletId, occurredAt }) => walletId === wallet.id && occurredAt >= openingBalanceAt,
+  );
   if (!adjustment) return undefined;
   const { id, occurredAt: observedAt } = adjustment;
   const changeMinor = sumBalanceChanges(data, wallet.id, { startAt: openingBalanceAt - 1, endAt: observedAt });
@@ -56,14 +67,15 @@ function isOutranked({ kind, observedAt }: Observation, observations: readonly O
 
 /** Returns the observations in `interval` and the last one before it, oldest first. Reads no older month's captures. */
 export function listObservations(data: BalanceData, wallet: Draft<Wallet>, interval: Interval): Observation[] {
-  const readMonth = findMonthReader(data, wallet);
-  const recorded = listRecordedObservations(data, wallet);
-  const isStatedByBank = readMonth !== undefined || recorded.some(isBankObservation);
-  const groups = [recorded.filter(({ kind }) => kind !== 'assumed' || !isStatedByBank)];
-
   const getStartAt = (group: readonly Observation[] = []): Instant =>
-    group.findLast(({ observedAt }) => observedAt <= interval.startAt)?.observedAt ?? -Infinity;
-  let startAt = getStartAt(groups[0]);
+    group.findLast(({ kind, observedAt }) => kind !== 'assumed' && observedAt <= interval.startAt)?.observedAt ??
+    -Infinity;
+  const recorded = listRecordedObservations(data, wallet);
+  let startAt = getStartAt(recorded);
+  const readMonth = findMonthReader(data, wallet, startAt - DAY_MS);
+  const isStatedByBank = readMonth !== undefined || recorded.some(isBankObservation);
+
+  const groups = [recorded.filter(({ kind }) => kind !== 'assumed' || !isStatedByBank)];
   for (const partition of listTextPartitions(data, wallet)) {
     if (!readMonth || !mayHoldLaterText(partition, startAt - DAY_MS)) continue;
     groups.unshift(selectInterval(readMonth(partition), interval));

@@ -1,3 +1,4 @@
+import type { Instant } from '@safi/core/calendar';
 import { memoizeByPartition, type Capture, type Draft, type MonthPartition, type Wallet } from '@safi/core/records';
 
 import { getAmountIn, type BankText } from './bankText';
@@ -46,10 +47,10 @@ const createObservationReader = memoizeByPartition((wallet: Draft<Wallet>, sourc
 );
 
 /**
- * Returns undefined when no text gives the wallet's balance. A card's statement totals serve only when no other text
- * does, because a statement leaves out what was spent since it closed.
+ * Returns undefined when no month since `startAt` gives the wallet's balance. A card's statement totals serve only when
+ * no other text does, because a statement leaves out what was spent since it closed.
  */
-export function findMonthReader(data: BalanceData, wallet: Draft<Wallet>): MonthReader | undefined {
+export function findMonthReader(data: BalanceData, wallet: Draft<Wallet>, startAt: Instant): MonthReader | undefined {
   const statedKind = getStatedKind(data, wallet);
   const sources = statedKind === 'funds' ? [statedKind] : [statedKind, 'cardStatement' as const];
   return sources
@@ -57,5 +58,7 @@ export function findMonthReader(data: BalanceData, wallet: Draft<Wallet>): Month
       const readObservations = createObservationReader(wallet, source);
       return (partition) => readObservations(getMonthTexts(data, wallet, partition));
     })
-    .find((readMonth) => listTextPartitions(data, wallet).some((partition) => readMonth(partition).length > 0));
+    .find((readMonth) =>
+      listTextPartitions(data, wallet, startAt).some((partition) => readMonth(partition).length > 0),
+    );
 }

@@ -10,6 +10,7 @@ import {
 } from '@safi/core/records';
 
 import { isInInterval, type Interval } from '../balanceChanges';
+import { isAssetWallet } from '../wallets';
 import type { BankText } from './bankText';
 import { orderBankTexts } from './orderBankTexts';
 
@@ -48,13 +49,13 @@ export function mayHoldLaterText({ records }: MonthPartition<Capture>, instant: 
   return (records[0]?.receivedAt ?? -Infinity) + DAY_MS > instant;
 }
 
-/** Newest first. Bank texts describe neither cash nor the wallets of a shared ledger. */
+/** Newest first. Bank texts describe no cash, no asset and no wallet of a shared ledger. */
 export function listTextPartitions(
   data: BalanceData,
   wallet: Draft<Wallet>,
   startAt = -Infinity,
 ): MonthPartition<Capture>[] {
-  if (data.ledger.isShared || wallet.type === 'cash') return [];
+  if (data.ledger.isShared || wallet.type === 'cash' || isAssetWallet(wallet)) return [];
   return data.captures.filter((partition) => mayHoldLaterText(partition, startAt));
 }
 

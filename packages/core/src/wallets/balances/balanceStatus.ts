@@ -1,8 +1,9 @@
 import { DAY_MS, type Instant } from '@safi/core/calendar';
 import {
+  findAvailableCreditText,
   findObservation,
-  findStatedAvailableCredit,
   getCreditLimit,
+  getTextCreditLimit,
   getWalletBalance,
   isCreditWallet,
   listGaps,
@@ -45,8 +46,9 @@ function getCreditStatus(
   balanceMinor: number | undefined,
   gaps: Gap[],
 ): CreditStatus {
-  const limitMinor = getCreditLimit(wallet);
-  const statedMinor = findStatedAvailableCredit(data, wallet);
+  const text = findAvailableCreditText(data, wallet);
+  const statedMinor = text?.statedMinor;
+  const limitMinor = getCreditLimit(wallet) ?? (text && getTextCreditLimit(wallet, text));
   if (!limitMinor) return { availableMinor: statedMinor, needsLimit: statedMinor !== undefined };
   const gap =
     statedMinor === undefined
