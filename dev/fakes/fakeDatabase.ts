@@ -35,7 +35,7 @@ function selectGroupPage(documents: GroupDocument[], query: GroupQuery): GroupDo
 
 /** The functions' view of `server`, plus the documents that no client can read. */
 export function createFakeDatabase(server: FakeRemoteServer): Database {
-  const serverOnlyDocuments = new Map<string, DocumentData>();
+  const serverOnlyDocuments = server.otherDocuments;
   const transactionMutex = new Mutex();
 
   function getDocumentsByPath(): Map<string, DocumentData> {

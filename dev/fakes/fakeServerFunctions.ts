@@ -1,4 +1,4 @@
-import { ApiError, FUNCTIONS_REGION } from '@safi/core/api';
+import { ApiError, FUNCTIONS_REGION, type IntakeResponse } from '@safi/core/api';
 
 import type { ServerFunctions } from '@/services/serverFunctions';
 import type { AlertReceiver } from '../../functions/src/intake/receiveAlert';
@@ -18,6 +18,11 @@ interface FakeServerFunctionsOptions {
 export function createFakeServerFunctions(options: FakeServerFunctionsOptions): ServerFunctions {
   const { services, alertReceiver, auth, isOnline } = options;
 
+  async function requestIntake(method: string, token: string, body?: unknown): Promise<IntakeResponse> {
+    if (!isOnline()) throw new ApiError('network');
+    return alertReceiver.receiveRequest({ method, authorization: `Bearer ${token}`, body });
+  }
+
   return {
     intakeUrl: `https://${FUNCTIONS_REGION}-${PROJECT_ID}.cloudfunctions.net/receiveAlert`,
     async callFunction(name, request) {
@@ -26,9 +31,7 @@ export function createFakeServerFunctions(options: FakeServerFunctionsOptions): 
       const caller = user && { userId: user.id, email: user.email, authenticatedAt: services.getNow() };
       return runCallable(name, request, caller, services);
     },
-    async postToIntake(token, request) {
-      if (!isOnline()) throw new ApiError('network');
-      return alertReceiver.receiveRequest({ method: 'POST', authorization: `Bearer ${token}`, body: request });
-    },
+    postToIntake: (token, request) => requestIntake('POST', token, request),
+    revokeIntakeToken: (token) => requestIntake('DELETE', token),
   };
 }

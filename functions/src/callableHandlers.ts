@@ -2,6 +2,7 @@ import type { CallableName } from '@safi/core/api';
 
 import { claimDevice } from './account/claimDevice';
 import { deleteAccount } from './account/deleteAccount';
+import { releaseDevice } from './account/releaseDevice';
 import { getAiStatus, parseAlertWithAi } from './ai/parseAlertWithAi';
 import { getAccountToken } from './billing/getAccountToken';
 import { verifyPurchase } from './billing/verifyPurchase';
@@ -20,6 +21,7 @@ import type { CallableHandler } from './shared/callableHandler';
 export const CALLABLE_HANDLERS: { [Name in CallableName]: CallableHandler<Name> } = {
   acceptInvite,
   claimDevice,
+  releaseDevice,
   createIntakeToken,
   createInvite,
   createLedger,

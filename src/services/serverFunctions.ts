@@ -7,4 +7,6 @@ export interface ServerFunctions {
   intakeUrl: string;
   /** Posts as an automation does. Resolves for every answer of the intake; otherwise rejects with an `ApiError`. */
   postToIntake: (token: string, request: IntakeRequest) => Promise<IntakeResponse>;
+  /** Needs no sign-in. Settles like `postToIntake`. */
+  revokeIntakeToken: (token: string) => Promise<IntakeResponse>;
 }

@@ -26,7 +26,11 @@ const cleanupSchema = z.object({
 export type Cleanup = z.infer<typeof cleanupSchema>;
 
 /** One value, so that a sign-in atomically replaces a pending cleanup. */
-const cachedSessionSchema = z.object({ user: userSchema.optional(), pendingCleanup: cleanupSchema.optional() });
+const cachedSessionSchema = z.object({
+  user: userSchema.optional(),
+  signedInAt: z.number().optional(),
+  pendingCleanup: cleanupSchema.optional(),
+});
 type CachedSession = z.infer<typeof cachedSessionSchema>;
 
 /** Never rejects: without a readable copy, the app waits for the auth service instead. */

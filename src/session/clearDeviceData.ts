@@ -6,13 +6,14 @@ import { buildSignedOutSnapshot } from '@/services/widgetMessages';
 import { eraseStoredAccount } from '@/storage/eraseStoredAccount';
 import { resetAccountStores } from './accountStores';
 import type { Cleanup } from './cachedSession';
-import { getIntakeTokenKey } from './intakeTokenKey';
+import { queueTokenRevocation } from './intakeTokenRevocation';
 import { NEXT_USER_ID } from './nextUserId';
 
 /** Must be idempotent: an interrupted cleanup runs again at the next start. */
 type CleanupStep = (services: DeviceServices, userId: string) => Promise<unknown> | void;
 
 const SESSION_STEPS: CleanupStep[] = [
+  queueTokenRevocation,
   ({ bankCapture }) => bankCapture.deleteSettings(),
   ({ storage }) => clearLocalValues(storage, NEXT_USER_ID),
   ({ push }) => push.clearNotifications(),
@@ -25,7 +26,6 @@ const RECORD_STEPS: CleanupStep[] = [
   ({ storage }, userId) => clearLocalValues(storage, userId),
   ({ photos }) => photos.deleteAllPhotos(),
   ({ bankCapture }, userId) => bankCapture.queue.deleteQueue(userId),
-  ({ secureStorage }, userId) => secureStorage.removeItem(getIntakeTokenKey(userId)),
 ];
 
 const ACCOUNT_STEPS: CleanupStep[] = [({ mediaStore }, userId) => mediaStore.deleteDirectory(userId)];

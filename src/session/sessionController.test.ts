@@ -20,8 +20,8 @@ async function startSession(services: Parameters<typeof createSessionController>
 
 /** Returns a phone that is signed in as Mona and holds a record, a receipt and a reminder of hers. */
 async function createPhone() {
-  const { auth } = createFakeBackend({ accounts: [MONA, OMAR] }).createClient({ signedInUserId: MONA.userId });
-  const services = { ...createFakeDeviceServices(), auth };
+  const client = createFakeBackend({ accounts: [MONA, OMAR] }).createClient({ signedInUserId: MONA.userId });
+  const services = { ...createFakeDeviceServices(), ...client };
   const { push, mediaStore } = services;
   const accountStorage = createAccountStorage(services.storage, MONA.userId);
   await accountStorage.setItem('record', '{}');

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { RestoreScreen, StorageErrorScreen } from '@/features/account';
+import { RestoreScreen, SessionTasks, StorageErrorScreen } from '@/features/account';
 import { OnboardingScreen } from '@/features/onboarding';
 import { RecordStoreProvider, useOpenRecordStore, useRecordStoreState } from '@/storage';
 import { SyncProvider } from '@/sync';
@@ -42,6 +42,7 @@ export function AccountGate({ userId }: { userId: string }): ReactNode {
   return (
     <RecordStoreProvider store={result.store}>
       <SyncProvider>
+        <SessionTasks />
         <RestoreGate />
       </SyncProvider>
     </RecordStoreProvider>

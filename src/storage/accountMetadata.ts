@@ -27,8 +27,6 @@ const accountMetadataSchema = z.object({
   recoveredKeys: z.array(z.string()).readonly(),
   /** Absent from version 1 until the first complete pull after the upgrade. */
   schemaVersion: z.number().optional(),
-  /** When this phone first pulled an account that already existed. */
-  restoredAt: z.number().optional(),
 });
 export type AccountMetadata = z.infer<typeof accountMetadataSchema>;
 

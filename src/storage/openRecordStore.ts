@@ -45,7 +45,6 @@ export async function openRecordStore(services: RecordStoreServices, userId: str
       personalData,
       // A pull stores the personal ledger last, so its presence proves as much as the flag.
       hasCompletedFirstPull: personalData !== undefined || (metadata.hasCompletedFirstPull && !hasUnreadableValues),
-      restoredAt: metadata.restoredAt,
       unsyncedCount: database.outbox.getSize(),
       hasUnreadableValues,
     };
@@ -122,12 +121,10 @@ export async function openRecordStore(services: RecordStoreServices, userId: str
 
   async function markPullComplete(): Promise<void> {
     await database.flushChanges();
-    const isRestore = !metadata.hasCompletedFirstPull && state.getState().personalData !== undefined;
     await updateMetadata({
       hasCompletedFirstPull: true,
       recoveredKeys: database.unreadableKeys,
       schemaVersion: SCHEMA_VERSION,
-      restoredAt: isRestore ? clock.getNow() : metadata.restoredAt,
     });
     state.setState({ hasWriteError: false });
   }

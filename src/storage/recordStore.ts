@@ -1,4 +1,3 @@
-import type { Instant } from '@safi/core/calendar';
 import type { AccountData, RecordAddress, StoredRecord } from '@safi/core/records';
 import type { StoreApi } from 'zustand/vanilla';
 
@@ -14,8 +13,6 @@ export interface RecordStoreState {
   personalData: AccountData | undefined;
   /** Until this is true, missing data means "not restored yet" and must not start onboarding. */
   hasCompletedFirstPull: boolean;
-  /** When this phone restored an existing account. Undefined on the phone that created it. */
-  restoredAt: Instant | undefined;
   /** The number of records that wait for upload. Local-only records do not. */
   unsyncedCount: number;
   /** The number of commits since the store was opened. */

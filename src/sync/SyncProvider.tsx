@@ -23,7 +23,7 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactElemen
   return <SyncEngineContext.Provider value={engine}>{children}</SyncEngineContext.Provider>;
 }
 
-function useSyncEngine(): SyncEngine {
+export function useSyncEngine(): SyncEngine {
   const engine = useContext(SyncEngineContext);
   if (!engine) throw new Error('useSyncEngine requires a SyncProvider');
   return engine;

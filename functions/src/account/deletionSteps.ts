@@ -1,4 +1,4 @@
-import { COLLECTION_NAMES, COLLECTIONS, getPersonalLedgerId } from '@safi/core/records';
+import { COLLECTION_NAMES, COLLECTIONS, getAccountTombstonePath, getPersonalLedgerId } from '@safi/core/records';
 
 import { deleteBillingData } from '../billing/deleteBillingData';
 import { eraseLedger } from '../ledgers/deleteLedger';
@@ -9,9 +9,10 @@ import type { ServerServices } from '../serverServices';
 /** Must be idempotent: every pass of a deletion job runs every step. */
 type DeletionStep = (services: ServerServices, userId: string) => Promise<void>;
 
-/** Stops new bank texts, sign-ins and token refreshes. ID tokens that were already issued stay valid. */
+/** Stops bank texts, sign-ins and token refreshes, and tells other phones. Issued ID tokens stay valid. */
 export const revokeAccess: DeletionStep = async ({ database, authAdmin }, userId) => {
   await database.deleteRecursively(`intakeTokens/${userId}`);
+  await database.setDocument(getAccountTombstonePath(userId), {});
   await authAdmin.deleteUser(userId);
 };
 

@@ -14,6 +14,7 @@ const INTAKE_OUTCOMES = {
   ignored: { status: 200, en: 'Not a transaction. Nothing was saved.', ar: 'ليست معاملة مالية. لم يُحفظ شيء.' },
   senderIgnored: { status: 200, en: 'Not from a bank. Nothing was saved.', ar: 'ليست من بنك. لم يُحفظ شيء.' },
   tested: { status: 200, en: 'Your test reached Safi.', ar: 'وصلت رسالتك التجريبية إلى صافي.' },
+  revoked: { status: 200, en: 'This key no longer works.', ar: 'لم يعد هذا المفتاح يعمل.' },
   invalidBody: {
     status: 400,
     en: 'Safi couldn’t read this request. Check the automation’s fields.',

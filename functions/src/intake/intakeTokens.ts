@@ -23,3 +23,11 @@ export async function findTokenOwner(database: Database, token: string): Promise
   });
   return document && { userId: document.id, locale: intakeLocaleSchema.optional().parse(document.data.locale) };
 }
+
+/** Does nothing once another token has replaced `token`. */
+export function deleteIntakeToken(database: Database, token: string, { userId }: TokenOwner): Promise<void> {
+  const path = `${COLLECTION_PATH}/${userId}`;
+  return database.runTransaction(async (transaction) => {
+    if ((await transaction.getDocument(path))?.tokenHash === hashSecret(token)) transaction.deleteDocument(path);
+  });
+}

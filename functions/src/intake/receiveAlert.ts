@@ -8,7 +8,7 @@ import { listValidDocuments } from '../shared/listValidDocuments';
 import { consumeRateLimit, type RateLimit } from '../shared/rateLimit';
 import { captureAlert } from './captureAlert';
 import { buildIntakeResponse, type IntakeOutcome } from './intakeOutcomes';
-import { findTokenOwner, type TokenOwner } from './intakeTokens';
+import { deleteIntakeToken, findTokenOwner, type TokenOwner } from './intakeTokens';
 import { loadUserLocale, type UserLocale } from './loadUserLocale';
 import { updateIntakeStatus } from './updateIntakeStatus';
 
@@ -24,7 +24,7 @@ interface IntakeHttpRequest {
 }
 
 export interface AlertReceiver {
-  /** Handles `POST /receiveAlert`, whose public contract is docs/intake.md. */
+  /** Handles `POST` and `DELETE /receiveAlert`, whose public contract is docs/intake.md. */
   receiveRequest: (request: IntakeHttpRequest) => Promise<IntakeResponse>;
   /** Handles the body of a request whose token is already verified. */
   receiveFromUser: (owner: TokenOwner, body: unknown) => Promise<IntakeResponse>;
@@ -69,11 +69,14 @@ export function createAlertReceiver(services: ServerServices): AlertReceiver {
   }
 
   async function receiveRequest({ method, authorization, body }: IntakeHttpRequest): Promise<IntakeResponse> {
-    if (method !== 'POST') return buildIntakeResponse('invalidMethod');
+    if (method !== 'POST' && method !== 'DELETE') return buildIntakeResponse('invalidMethod');
 
     const token = authorization?.match(BEARER_TOKEN_PATTERN)?.[1];
     const owner = token && (await findTokenOwner(database, token));
-    return owner ? receiveFromUser(owner, body) : buildIntakeResponse('invalidToken');
+    if (!owner) return buildIntakeResponse('invalidToken');
+    if (method === 'POST') return receiveFromUser(owner, body);
+    await deleteIntakeToken(database, token, owner);
+    return buildIntakeResponse('revoked');
   }
 
   return { receiveRequest, receiveFromUser };

@@ -219,6 +219,17 @@ describe('account deletion', () => {
     expect(screen.getByText(t('account.deletion.done'))).toBeOnTheScreen();
   });
 
+  test('a wrong password deletes nothing after a request that failed on the network', async () => {
+    const app = await renderApp({ route: 'DeleteAccount' });
+    jest.spyOn(app.services.serverFunctions, 'callFunction').mockRejectedValueOnce(new ApiError('network'));
+    await confirmDeletion(TEST_LOGIN.password);
+
+    await submitPassword('wrong', t('account.deletion.confirm'));
+
+    expect(screen.getByText(t('auth.errors.wrongPassword'))).toBeOnTheScreen();
+    expect(await listDeletionJobs(app)).toEqual([]);
+  });
+
   test('a second attempt completes a deletion whose response was lost', async () => {
     const { services } = await renderApp({ route: 'DeleteAccount' });
     const { callFunction } = services.serverFunctions;

@@ -6,6 +6,7 @@ export { AccountTasks } from './components/AccountTasks';
 export { DeleteAccountRow } from './components/DeleteAccountRow';
 export { DiagnosticsRow } from './components/DiagnosticsRow';
 export { MonthStartRow } from './components/MonthStartRow';
+export { SessionTasks } from './components/SessionTasks';
 export { SignOutLink } from './components/SignOutLink';
 export { SyncStatusRow } from './components/SyncStatusRow';
 export { useSaveLedger } from './hooks/useSaveLedger';

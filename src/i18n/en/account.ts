@@ -44,6 +44,13 @@ export const account = {
     activate: 'Use this phone',
     seePro: 'Use both with Pro',
     done: 'Safi is back on this phone',
+    takeoverTitle: 'Use Safi on this phone?',
+    takeoverMessage:
+      'Your other phone may have newer changes. Safi brings them here first, then saves this one. The other phone stops updating.',
+    notSaved: {
+      declined: 'Not saved. Make this change on your other phone.',
+      unreachable: 'Not saved. Connect to move Safi to this phone, then try again.',
+    },
   },
   signInAgain: {
     action: 'Sign in again',
@@ -58,6 +65,12 @@ export const account = {
     unsyncedTitle: { one: '1 change isn’t backed up', other: '{{count}} changes aren’t backed up' },
     unsyncedMessage:
       'Signing out now deletes what isn’t backed up, for good. To keep it, stay signed in until the backup finishes.',
+    unconfirmedTexts: {
+      one: '1 text from a sender you haven’t confirmed is only on this phone, and will be deleted. To keep it, confirm the sender in Review.',
+      other:
+        '{{count}} texts from senders you haven’t confirmed are only on this phone, and will be deleted. To keep them, confirm the senders in Review.',
+    },
+    automation: 'This phone’s key for forwarding texts will stop working. Remove the automation that uses it.',
     discard: 'Delete and sign out',
     stay: 'Stay signed in',
   },
@@ -137,7 +150,8 @@ export const account = {
     consequences: 'What happens',
     device: {
       title: 'This phone is cleared now',
-      message: 'Records, receipt photos, widgets and reminders. On any other phone, sign out to clear it.',
+      message:
+        'Records, receipt photos, widgets and reminders. Your other phones clear themselves when Safi next opens online.',
     },
     cloud: {
       title: 'Your backup is erased',

@@ -4,7 +4,6 @@ import {
   isApiErrorCode,
   omitUndefined,
   type CallableName,
-  type IntakeRequest,
   type IntakeResponse,
   type RequestOf,
   type ResponseOf,
@@ -27,14 +26,14 @@ function toApiError(error: unknown): ApiError {
   });
 }
 
-async function postToIntake(intakeUrl: string, token: string, request: IntakeRequest): Promise<IntakeResponse> {
+async function requestIntake(intakeUrl: string, token: string, { method, body }: RequestInit): Promise<IntakeResponse> {
   const abortController = new AbortController();
   const timeoutId = setTimeout(() => abortController.abort(), INTAKE_TIMEOUT_MS);
   try {
     const response = await fetch(intakeUrl, {
-      method: 'POST',
+      method,
       headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
-      body: JSON.stringify(request),
+      body,
       signal: abortController.signal,
     });
     return { status: response.status, message: intakeBodySchema.parse(await response.json()).message };
@@ -61,5 +60,11 @@ export function createFirebaseServerFunctions(functions: Functions, functionsUrl
     }
   }
 
-  return { callFunction, intakeUrl, postToIntake: (token, request) => postToIntake(intakeUrl, token, request) };
+  return {
+    callFunction,
+    intakeUrl,
+    postToIntake: (token, request) =>
+      requestIntake(intakeUrl, token, { method: 'POST', body: JSON.stringify(request) }),
+    revokeIntakeToken: (token) => requestIntake(intakeUrl, token, { method: 'DELETE' }),
+  };
 }

@@ -12,6 +12,12 @@ export const ACCOUNT_CALLABLES = {
     response: z.object({}),
     errorCodes: [],
   },
+  /** Ends the claim of `deviceId`, if it holds it, so that another phone can be the active one. */
+  releaseDevice: {
+    request: z.object({ deviceId: idSchema }),
+    response: z.object({}),
+    errorCodes: [],
+  },
   /** Once it resolves, the deletion completes with no further request. Repeating it is harmless. */
   deleteAccount: {
     request: z.object({ appleAuthorizationCode: z.string().max(MAX_AUTHORIZATION_CODE_LENGTH).optional() }),

@@ -9,7 +9,7 @@ export {
   type StoredRecord,
 } from './collections';
 export { deriveId } from './deriveId';
-export { isLocalOnlyRecord } from './localOnlyRecord';
+export { countLocalOnlyCaptures, isLocalOnlyRecord } from './localOnlyRecord';
 export { createMemoryAccount, type MemoryAccount } from './memoryAccount';
 export {
   createMonthPartition,

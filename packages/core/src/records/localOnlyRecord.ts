@@ -1,3 +1,6 @@
+import { sumBy } from '@safi/core/primitives';
+
+import type { AccountData } from './accountData';
 import type { StoredRecord } from './collections';
 import type { Capture } from './schemas/capture';
 import { SERVER_DEVICE_ID } from './schemas/fields';
@@ -18,4 +21,8 @@ export function getLocalOnlyFields(draft: Partial<Capture>, existingCapture?: Pa
   if (!existingCapture) return {};
   if (isLocalOnlyCapture(existingCapture)) return draft.deleted ? { isSenderUnconfirmed: true } : {};
   return draft.isSenderUnconfirmed ? { hasServerCopy: true } : {};
+}
+
+export function countLocalOnlyCaptures({ captures }: Pick<AccountData, 'captures'>): number {
+  return sumBy(captures, ({ records }) => records.filter(isLocalOnlyCapture).length);
 }

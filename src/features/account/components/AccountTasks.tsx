@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { useFirstDeviceClaim } from '../hooks/useDeviceClaim';
+import { useAutomaticDeviceClaim } from '../hooks/useDeviceClaim';
+import { useTakeoverGuard } from '../hooks/useTakeoverGuard';
 
 export function AccountTasks(): ReactNode {
-  useFirstDeviceClaim();
+  useAutomaticDeviceClaim();
+  useTakeoverGuard();
   return null;
 }

@@ -9,21 +9,28 @@ import type { Identity } from '../auth/identity';
 
 /** Returns the function that deletes the account. It clears the phone only after the server has accepted. */
 export function useDeleteAccount(): (identity: Identity) => Promise<void> {
-  const { serverFunctions } = useServices();
+  const { remoteStore, serverFunctions } = useServices();
   const { endSession } = useSession();
   const store = useRecordStore();
   const signInAgain = useSignInAgain();
   const hasUnansweredRequest = useRef(false);
 
-  return async ({ credential, appleAuthorizationCode }) => {
-    // An unanswered request may have deleted the sign-in. The server still checks the time of the last one.
-    if (!hasUnansweredRequest.current) await signInAgain(credential);
-    try {
-      await serverFunctions.callFunction('deleteAccount', { appleAuthorizationCode });
-    } catch (error) {
-      hasUnansweredRequest.current = error instanceof ApiError && error.code === 'network';
-      throw error;
-    }
+  /** An unanswered request may have deleted the account, and with it the means to check a credential. */
+  async function isAlreadyDeleted(): Promise<boolean> {
+    if (!hasUnansweredRequest.current) return false;
+    return remoteStore.isAccountDeleted(store.userId).catch((cause: unknown) => {
+      throw new ApiError('network', undefined, { cause });
+    });
+  }
+
+  async function requestDeletion({ credential, appleAuthorizationCode }: Identity): Promise<void> {
+    await signInAgain(credential);
+    hasUnansweredRequest.current = true;
+    await serverFunctions.callFunction('deleteAccount', { appleAuthorizationCode });
+  }
+
+  return async (identity) => {
+    if (!(await isAlreadyDeleted())) await requestDeletion(identity);
     await store.closeStore();
     await endSession('account');
   };

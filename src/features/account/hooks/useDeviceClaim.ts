@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { z } from 'zod';
 
 import { createErrorReporter } from '@/diagnostics';
@@ -16,23 +16,31 @@ export function useClaimDevice(): () => Promise<unknown> {
   return useCallback(() => serverFunctions.callFunction('claimDevice', { deviceId }), [serverFunctions, deviceId]);
 }
 
-/** Makes a newly signed-in phone the active one. After that, only the user moves the account back to it. */
-export function useFirstDeviceClaim(): void {
+/**
+ * Makes this phone the active one when it has just signed in, when no phone is, and at each start with Pro, so that
+ * the phone in use stays active if Pro lapses. Otherwise only the user moves the account back to it.
+ */
+export function useAutomaticDeviceClaim(): void {
   const { userId, deviceId } = useRecordStore();
-  const holdsClaim = useRecordStoreState(({ data }) => data?.entitlement?.activeDeviceId === deviceId);
+  const activeDeviceId = useRecordStoreState(({ data }) => data?.entitlement?.activeDeviceId);
   const { value: hasClaimed, isLoaded, updateValue } = useLocalValue(hasClaimedValue, userId);
-  const isSynced = useSyncStatus().phase === 'idle';
+  const { phase, isActiveDevice } = useSyncStatus();
   const claimDevice = useClaimDevice();
+  const hasClaimedSinceStart = useRef(false);
+  const isSynced = phase === 'idle';
 
   useEffect(() => {
-    if (!isLoaded || hasClaimed) return;
+    async function saveClaim(): Promise<void> {
+      hasClaimedSinceStart.current = true;
+      if (!hasClaimed) await updateValue(() => true);
+    }
+
+    if (!isLoaded) return;
+    const isClaimDue = !hasClaimed || activeDeviceId === undefined || (isActiveDevice && !hasClaimedSinceStart.current);
     // The end of the next sync repeats a step that fails.
-    if (holdsClaim) updateValue(() => true).catch(createErrorReporter('saveDeviceClaim'));
-    else if (isSynced)
-      claimDevice()
-        .then(() => updateValue(() => true))
-        .catch(createErrorReporter('claimDevice'));
-  }, [isLoaded, hasClaimed, holdsClaim, isSynced, claimDevice, updateValue]);
+    if (activeDeviceId === deviceId) saveClaim().catch(createErrorReporter('saveDeviceClaim'));
+    else if (isSynced && isClaimDue) claimDevice().then(saveClaim).catch(createErrorReporter('claimDevice'));
+  }, [isLoaded, hasClaimed, activeDeviceId, deviceId, isActiveDevice, isSynced, claimDevice, updateValue]);
 }
 
 /** True when another phone has taken over a free account from this one. */

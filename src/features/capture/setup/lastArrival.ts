@@ -7,9 +7,16 @@ const findPartitionArrival = memoizeByPartition(
     records.find((capture) => isAutomaticArrival(capture, accountCreatedAt))?.receivedAt,
 );
 
-/** Returns when a text last arrived by itself. Tests, pastes, statements and texts older than the account don't count. */
-export function findLastArrival({ captures, intakeStatus, profile }: AccountData): Instant | undefined {
+/**
+ * Returns when a text last arrived by itself. Tests, pastes, statements and texts older than the account don't count,
+ * nor do those from before `signedInAt`, which another phone received.
+ */
+export function findLastArrival(
+  { captures, intakeStatus, profile }: AccountData,
+  signedInAt: Instant = 0,
+): Instant | undefined {
   const captureInstants = captures.map((partition) => findPartitionArrival(partition, profile.createdAt));
   const instants = [intakeStatus?.lastReceivedAt, ...captureInstants].filter((instant) => instant !== undefined);
-  return instants.length > 0 ? Math.max(...instants) : undefined;
+  const lastArrivalAt = Math.max(...instants);
+  return lastArrivalAt >= signedInAt ? lastArrivalAt : undefined;
 }

@@ -4,16 +4,20 @@ import { useStore } from 'zustand';
 
 import { createErrorReporter } from '@/diagnostics';
 import { useServices } from '@/services/services';
-import { LockContext, useIsLockEnabled } from '../hooks/useLock';
+import { LockContext } from '../hooks/useLock';
+import { useLockSetting, type LockSetting } from '../hooks/useLockSetting';
 import { createLockController } from '../lockController';
 import { PrivacyCover } from './PrivacyCover';
 import { UnlockScreen } from './UnlockScreen';
 
-/** Hides `children` until the user authenticates. They stay mounted, so screens and typed text survive. */
-export function AppLock({ children }: { children: (isLocked: boolean) => ReactNode }): ReactNode {
+interface AppLockProps {
+  children: (isLocked: boolean) => ReactNode;
+}
+
+function LockedContent({ setting, children }: AppLockProps & { setting: LockSetting }): ReactNode {
   const services = useServices();
   const { screenPrivacy } = services;
-  const isEnabled = useIsLockEnabled();
+  const { isEnabled } = setting;
   const [controller] = useState(() => createLockController(services, isEnabled));
   const isLocked = useStore(controller.state, (state) => isEnabled && !state.isAuthenticated);
   const isHidden = useStore(controller.state, (state) => isLocked || (isEnabled && !state.isActive));
@@ -32,7 +36,7 @@ export function AppLock({ children }: { children: (isLocked: boolean) => ReactNo
   }, [controller, screenPrivacy, isEnabled]);
 
   return (
-    <LockContext value={controller}>
+    <LockContext value={{ ...controller, ...setting }}>
       {/* `display: none` would destroy the native views, and their scroll positions with them. */}
       <View
         aria-hidden={isHidden}
@@ -45,4 +49,10 @@ export function AppLock({ children }: { children: (isLocked: boolean) => ReactNo
       {isLocked ? <UnlockScreen /> : isHidden && <PrivacyCover />}
     </LockContext>
   );
+}
+
+/** Hides `children` until the user authenticates. They stay mounted, so screens and typed text survive. */
+export function AppLock({ children }: AppLockProps): ReactNode {
+  const setting = useLockSetting();
+  return setting && <LockedContent setting={setting}>{children}</LockedContent>;
 }

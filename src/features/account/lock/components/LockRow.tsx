@@ -2,17 +2,14 @@ import type { ReactNode } from 'react';
 
 import { showToast, SwitchRow } from '@/components';
 import { useTranslation } from '@/i18n';
-import { useSaveProfile } from '../../hooks/useSaveProfile';
-import { useIsLockEnabled, useLockController } from '../hooks/useLock';
+import { useLock } from '../hooks/useLock';
 import { UNLOCK_METHOD_ICONS, useUnlockMethod } from '../hooks/useUnlockMethod';
 import { isAccessGranted } from '../lockController';
 
 /** A row for a `RowGroup`. A phone with no screen lock can turn the lock off, but not on. */
 export function LockRow(): ReactNode {
   const { t } = useTranslation();
-  const { authenticateUser } = useLockController();
-  const saveProfile = useSaveProfile();
-  const isEnabled = useIsLockEnabled();
+  const { authenticateUser, isEnabled, saveIsEnabled } = useLock();
   const method = useUnlockMethod();
 
   async function setLockEnabled(biometricLock: boolean): Promise<void> {
@@ -20,7 +17,7 @@ export function LockRow(): ReactNode {
       message: t(biometricLock ? 'lock.prompts.enable' : 'lock.prompts.disable'),
       cancelLabel: t('common.actions.cancel'),
     });
-    if (outcome === 'success' || (!biometricLock && isAccessGranted(outcome))) await saveProfile({ biometricLock });
+    if (outcome === 'success' || (!biometricLock && isAccessGranted(outcome))) await saveIsEnabled(biometricLock);
     else if (outcome !== 'cancelled') showToast({ message: t(`lock.errors.${outcome}`), kind: 'error' });
   }
 

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { Button, Notice, Text } from '@/components';
 import { useBottomPadding } from '@/components/layout/useBottomPadding';
 import { useTranslation } from '@/i18n';
-import { useLockController } from '../hooks/useLock';
+import { useLock } from '../hooks/useLock';
 import { UNLOCK_METHOD_ICONS, useUnlockMethod } from '../hooks/useUnlockMethod';
 import { PrivacyCover } from './PrivacyCover';
 
@@ -19,7 +19,7 @@ export function UnlockScreen(): ReactNode {
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
   const method = useUnlockMethod();
-  const controller = useLockController();
+  const controller = useLock();
   const { isActive, isPromptDue, isPromptOpen, outcome } = useStore(controller.state);
   const hasFailed = outcome === 'failed' || outcome === 'lockedOut';
 

@@ -1,22 +1,20 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
-import { useRecordStoreState } from '@/storage';
 import type { LockController } from '../lockController';
+import type { LockSetting } from './useLockSetting';
 
-export const LockContext = createContext<LockController | undefined>(undefined);
+type Lock = LockController & LockSetting;
 
-export function useLockController(): LockController {
-  const controller = useContext(LockContext);
-  if (!controller) throw new Error('useLockController must be called inside AppLock');
-  return controller;
-}
+export const LockContext = createContext<Lock | undefined>(undefined);
 
-export function useIsLockEnabled(): boolean {
-  return useRecordStoreState(({ data }) => data?.profile.biometricLock === true);
+export function useLock(): Lock {
+  const lock = useContext(LockContext);
+  if (!lock) throw new Error('useLock must be called inside AppLock');
+  return lock;
 }
 
 export function useIsLocked(): boolean {
-  const isAuthenticated = useStore(useLockController().state, (state) => state.isAuthenticated);
-  return useIsLockEnabled() && !isAuthenticated;
+  const { state, isEnabled } = useLock();
+  return useStore(state, ({ isAuthenticated }) => isEnabled && !isAuthenticated);
 }

@@ -4,13 +4,19 @@ import { subscribeToForeground } from '@/services/appLifecycle';
 import { useServices } from '@/services/services';
 import { useSyncNow } from '@/sync';
 import { PurchaseContext } from '../hooks/usePurchases';
+import { useVerificationRetry } from '../hooks/useVerificationRetry';
 import { createPurchaseController } from '../services/purchaseController';
+import { addStoreTimeouts } from '../services/storeTimeouts';
 
 /** Submits unfinished purchases at start, in the foreground, on connection and when the store reports a change. */
 export function PurchaseProvider({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
   const syncNow = useSyncNow();
-  const controller = useMemo(() => createPurchaseController(services, syncNow), [services, syncNow]);
+  const controller = useMemo(
+    () => createPurchaseController({ ...services, billing: addStoreTimeouts(services.billing) }, syncNow),
+    [services, syncNow],
+  );
+  useVerificationRetry(controller);
 
   useEffect(() => {
     const { appLifecycle, billing, connectivity } = services;

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useIsOnline } from '@/components';
 import type { StoreProduct } from '@/services/billing';
 import { useServices } from '@/services/services';
+import { addStoreTimeouts } from '../services/storeTimeouts';
 
 export interface StoreProducts {
   status: 'loading' | 'offline' | 'storeUnavailable' | 'ready';
@@ -17,7 +18,8 @@ export function useStoreProducts(): StoreProducts {
   const isOnline = useIsOnline();
   const { data, isPending, isFetching, isError, refetch } = useQuery({
     queryKey: ['storeProducts'],
-    queryFn: () => billing.getProducts(),
+    queryFn: addStoreTimeouts(billing).getProducts,
+    retry: false,
     enabled: isOnline,
     gcTime: 0,
   });

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Button, ItemRow, RowGroup } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useServices } from '@/services/services';
+import { useSession } from '@/session';
 import { usePersonalAccountData } from '@/storage';
 import { findLastArrival } from '../lastArrival';
 import type { TestOutcome, TestResult } from '../testResult';
@@ -40,7 +41,7 @@ export function StatusCard({ sendTest }: { sendTest: () => Promise<TestOutcome> 
   const { t } = useTranslation();
   const { formatInstant } = useFormatter();
   const { clock } = useServices();
-  const lastArrival = findLastArrival(usePersonalAccountData());
+  const lastArrival = findLastArrival(usePersonalAccountData(), useSession().signedInAt);
   const hasArrival = lastArrival !== undefined;
   const [testResult, setTestResult] = useState<TestResult>();
 
