@@ -227,7 +227,7 @@ service cloud.firestore {
     }
 
     function isValidCapturesParsed(value) {
-      return value.keys().hasOnly("direction type amountMinor currency billed fee last4 counterpartLast4 merchant balance availableLimit creditLimit reference occurredAt institutionId categoryId isReversed isRefund isCardRepayment isCashDeposit isBareDebit isCreditCard isDebitCard isHold isDirectionUnsure spans".split(" "));
+      return value.keys().hasOnly("direction type amountMinor currency billed fee last4 counterpartLast4 merchant balance availableLimit creditLimit reference occurredAt institutionId categoryId isReversed isRefund isCardRepayment isCashDeposit isBareDebit isCreditCard isDebitCard isHold isDirectionUnsure patternId spans".split(" "));
     }
 
     function isValidCapturesNotice(value) {
@@ -258,7 +258,7 @@ service cloud.firestore {
     }
 
     function isValidCaptures(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion channel rawText sender receivedAt deviceSource importId parsed notice confidence state duplicateOfId walletId transactionId previousMovement isAutoPostBlocked isMatchRejected isSenderUnconfirmed hasServerCopy countsTowardQuota quotaMonth syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion channel rawText sender receivedAt deviceSource importId parsed notice confidence parserVersion patternsVersion state duplicateOfId walletId transactionId previousMovement isAutoPostBlocked isMatchRejected isSenderUnconfirmed hasServerCopy countsTowardQuota quotaMonth syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -274,6 +274,8 @@ service cloud.firestore {
         && ("parsed" in value ? isValidCapturesParsed(value.parsed) : true)
         && ("notice" in value ? isValidCapturesNotice(value.notice) : true)
         && value.confidence is number && value.confidence >= 0 && value.confidence <= 1
+        && ("parserVersion" in value ? value.parserVersion is int && value.parserVersion >= 0 : true)
+        && ("patternsVersion" in value ? value.patternsVersion is int && value.patternsVersion >= 0 : true)
         && value.state.matches("pending|posted|discarded|failed|merged|informational")
         && ("duplicateOfId" in value ? value.duplicateOfId.matches("^[^/]{1,200}$") : true)
         && ("walletId" in value ? value.walletId.matches("^[^/]{1,200}$") : true)

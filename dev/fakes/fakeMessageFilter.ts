@@ -15,5 +15,8 @@ export function classifyMessage(filter: MessageFilter, sender: string, text: str
   const normalizedText = normalizeForSearch(text);
   const containsAny = (keywords: string[]): boolean => keywords.some((keyword) => normalizedText.includes(keyword));
   if (!containsAny(filter.keywords)) return 'reject';
-  return isListedSender && !containsAny(filter.silentKeywords) ? 'enqueueWithBanner' : 'enqueue';
+  const isNotice = filter.noticeRules.some(
+    ({ keywords, exceptions }) => containsAny(keywords) && !containsAny(exceptions),
+  );
+  return isListedSender && !isNotice && !containsAny(filter.silentKeywords) ? 'enqueueWithBanner' : 'enqueue';
 }

@@ -14,6 +14,7 @@ import {
 const PURCHASE = buildTestAlert('Your card 2046 was charged EGP 349.00 at AMAZON EG', -300);
 const TRANSFER_OUT = buildTestAlert('Transfer of EGP 1,000 was sent from your account 2046', -200);
 const TRANSFER_IN_TEXT = 'You received EGP 1,000 in your wallet';
+const STATEMENT_TEXT = 'Your card 7713 statement: total due EGP 900.00 by 25/01/2027';
 const OTP_TEXT = 'Your OTP is 482913. Do not share it with anyone.';
 
 const WAITING_PURCHASE = buildInboxRecords({ waiting: [PURCHASE] });
@@ -119,7 +120,10 @@ export const scenarios: Scenario[] = [
     route: 'ReviewInbox',
     runSteps: async ({ pressText, fillField, waitForText, t }) => {
       await pressText(t('inbox.paste.title'));
-      await fillField(t('inbox.paste.label'), [PURCHASE.text, OTP_TEXT, TRANSFER_OUT.text].join('\n\n'));
+      await fillField(
+        t('inbox.paste.label'),
+        [PURCHASE.text, OTP_TEXT, STATEMENT_TEXT, TRANSFER_OUT.text].join('\n\n'),
+      );
       await pressText(t('inbox.paste.submit'));
       await waitForText(t('inbox.paste.skipped'));
     },

@@ -12,6 +12,8 @@ export interface MessageFilter {
   keywords: string[];
   /** A message that contains one of these shows no banner. */
   silentKeywords: string[];
+  /** Nor does a message that contains one of a rule's `keywords` and none of its `exceptions`. */
+  noticeRules: { keywords: string[]; exceptions: string[] }[];
 }
 
 export interface CaptureSettings {

@@ -54,6 +54,20 @@ beforeEach(async () => {
   intake = await createIntake();
 });
 
+describe('a card statement', () => {
+  const STATEMENT = { ...PURCHASE, text: 'Your card 4821 statement: total EGP 900.00, due by 25/01/2027' };
+
+  test('becomes an informational capture', async () => {
+    await intake.postBody(STATEMENT);
+
+    expect(await intake.listCaptures()).toMatchObject([{ state: 'informational', notice: { dueDate: '2027-01-25' } }]);
+  });
+
+  test('is not announced as a transaction', async () => {
+    expect(await intake.postBody(STATEMENT)).toEqual({ status: 200, message: 'Safi noted a balance or a due date.' });
+  });
+});
+
 describe('a bank text', () => {
   test('becomes a pending capture that loses to any edit', async () => {
     await intake.postBody(PURCHASE);

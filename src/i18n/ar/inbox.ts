@@ -179,6 +179,7 @@ export const inbox: ArabicMessages<typeof english> = {
       matched: 'طابقت معاملات مسجّلة',
       pending: 'بانتظار مراجعتك',
       failed: 'تعذّرت قراءتها، وتنتظرك',
+      informational: 'أرصدة ومواعيد سداد سُجّلت',
     },
     skipped: 'تم تخطيها',
     moreSkipped: 'و{{total}} غيرها',

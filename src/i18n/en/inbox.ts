@@ -127,6 +127,7 @@ export const inbox = {
       matched: 'Matched to what you already have',
       pending: 'Waiting for your review',
       failed: 'Couldn’t be read, waiting for you',
+      informational: 'Balances and due dates noted',
     },
     skipped: 'Skipped',
     moreSkipped: 'And {{total}} more',

@@ -1,4 +1,9 @@
-import { listConfirmedSenders, listFinancialKeywords, listOneTimeCodeKeywords } from '@safi/core/capture';
+import {
+  listConfirmedSenders,
+  listFinancialKeywords,
+  listNoticeRules,
+  listOneTimeCodeKeywords,
+} from '@safi/core/capture';
 import { createLazyGetter } from '@safi/core/primitives';
 import type { SenderDecision, Wallet } from '@safi/core/records';
 import { getSenderKey, listInstitutions } from '@safi/core/reference';
@@ -22,6 +27,7 @@ const ALPHANUMERIC_SENDER_PATTERN = '^[0-9]*\\p{L}[^@]*$';
 const getKeywordLists = createLazyGetter(() => ({
   keywords: listFinancialKeywords(),
   silentKeywords: listOneTimeCodeKeywords(),
+  noticeRules: listNoticeRules(),
 }));
 
 function buildFilter(senders: string[], senderPatterns: string[] = []): MessageFilter {

@@ -9,6 +9,8 @@ import { matchBankPatterns } from './patterns/matchBankPatterns';
 import { readTransaction } from './readTransaction';
 import { REJECTION_RULES } from './rules/rejectionRules';
 
+/** Raise it in a release that reads any text differently, so that waiting captures are parsed again. */
+export const PARSER_VERSION = 1;
 const PATTERN_CONFIDENCE = 0.95;
 
 /**
@@ -23,7 +25,7 @@ export function parseAlert(alert: Alert, context: AlertContext, ruleIds: string[
 
   // A bank pattern overrules the general parser, except that it can never keep a one-time code.
   const patternFields = reason === 'otp' ? undefined : matchBankPatterns(alert, context.bankPatterns);
-  if (patternFields) ruleIds.push(`pattern.${patternFields.patternId}`);
+  if (patternFields) ruleIds.push(`pattern.${patternFields.values.patternId}`);
   else if (reason !== 'accepted') {
     const notice = readNotice(alert, evidence, sender, reason);
     return { isTransaction: false, reason, ...(notice && { notice }) };

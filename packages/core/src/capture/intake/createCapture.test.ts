@@ -14,10 +14,22 @@ test('keeps a transaction as a pending capture', () => {
 
 test.each([
   ['otp', 'Your OTP is 551209 for a purchase of EGP 310.00'],
+  ['otp', 'Your card 7713 statement has a total due of EGP 900.00. Open it with the code 551209'],
+  ['otp', 'Balance of account 2046: EGP 900.00. Your verification code is 551209'],
   ['empty', ' \n '],
   ['tooLong', 'x'.repeat(MAX_ALERT_LENGTH + 1)],
 ])('keeps nothing for the reason %s', (reason, text) => {
   expect(createCapture(buildTestAlert(text), CONTEXT)).toEqual({ isKept: false, reason });
+});
+
+test.each([
+  ['balance', 'The available balance of account 2046 is EGP 900.00'],
+  ['cardStatement', 'Your card 7713 statement: total due EGP 900.00, minimum EGP 45.00'],
+  ['dueNotice', 'Your loan installment of EGP 900.00 is due tomorrow'],
+])('keeps a notice of the kind %s as an informational capture', (kind, text) => {
+  expect(createCapture(buildTestAlert(text), CONTEXT)).toMatchObject({
+    capture: { state: 'informational', notice: { kind }, countsTowardQuota: false },
+  });
 });
 
 test('the id ignores surrounding whitespace', () => {

@@ -1,3 +1,4 @@
+import { sumBy } from '@safi/core/primitives';
 import {
   deriveId,
   MAX_ALERT_LENGTH,
@@ -8,7 +9,7 @@ import {
 } from '@safi/core/records';
 
 import type { Alert, AlertContext, AlertResult, RejectionReason } from '../alerts/alert';
-import { parseAlert } from '../alerts/parseAlert';
+import { parseAlert, PARSER_VERSION } from '../alerts/parseAlert';
 import { listConfirmedSenders } from '../trust/senderDecisions';
 
 export type CaptureRejection = Exclude<RejectionReason, 'unparseable'> | 'empty' | 'tooLong';
@@ -25,6 +26,13 @@ export function buildAlertContext(data: AccountData, bankPatterns: AlertContext[
 
 export function deriveCaptureId({ channel, sender, text, receivedAt }: Alert): string {
   return deriveId(channel, sender.trim(), text.trim(), receivedAt);
+}
+
+/** A pattern's version only rises, so their sum orders the published sets. */
+export function getParserVersions({
+  bankPatterns = [],
+}: AlertContext): Required<Pick<Capture, 'parserVersion' | 'patternsVersion'>> {
+  return { parserVersion: PARSER_VERSION, patternsVersion: sumBy(bankPatterns, ({ version }) => version) };
 }
 
 /** Returns the fields of a capture that follow from the parser's `result`. */
@@ -48,5 +56,5 @@ export function createCapture(alert: Alert, context: AlertContext): CaptureResul
     return { isKept: false, reason: result.reason };
 
   const fields = { id: deriveCaptureId(alert), channel, rawText: text, sender, receivedAt, countsTowardQuota: false };
-  return { isKept: true, capture: { ...fields, ...getParserFields(result) } };
+  return { isKept: true, capture: { ...fields, ...getParserFields(result), ...getParserVersions(context) } };
 }

@@ -1,6 +1,8 @@
+import { getLocalDate } from '@safi/core/calendar';
 import { TEST_NOW } from '@safi/core/testing';
 
 import { deriveCaptureId } from './createCapture';
+import { parseAlert } from '../alerts/parseAlert';
 import { MAX_PASTE_LENGTH, splitPastedText } from './splitPastedText';
 
 const FIRST = 'Your card 7713 was charged EGP 310.00 at SEOUDI MARKET';
@@ -39,4 +41,52 @@ test('returns nothing for whitespace', () => {
 
 test('refuses a text over the limit', () => {
   expect(() => splitText('x'.repeat(MAX_PASTE_LENGTH + 1))).toThrow(RangeError);
+});
+
+describe('the date 12/11/2026 in a paste', () => {
+  function readFirstDate(country: string, dates: string[], pastedAt = '2027-01-08T12:00Z') {
+    const text = dates.map((date) => `Your card 7713 was charged EGP 90.00 at WILLOW on ${date}`).join('\n\n');
+    const [alert] = splitPastedText(text, Date.parse(pastedAt), { country });
+    const result = parseAlert(alert!, { country });
+    return result.isTransaction && getLocalDate(result.parsed.occurredAt!, 'UTC');
+  }
+
+  test.each([
+    ['EG', '2026-11-12'],
+    ['US', '2026-12-11'],
+  ])('follows the order of the country %s', (country, expectedDate) => {
+    expect(readFirstDate(country, ['12/11/2026'])).toBe(expectedDate);
+  });
+
+  test.each([
+    ['US', '25/11/2026', '2026-11-12'],
+    ['EG', '12/25/2026', '2026-12-11'],
+  ])('in %s follows its neighbour %s', (country, neighbour, expectedDate) => {
+    expect(readFirstDate(country, ['12/11/2026', neighbour])).toBe(expectedDate);
+  });
+
+  test('ignores a neighbour in another format', () => {
+    expect(readFirstDate('EG', ['12/11/2026', '12-25-2026'])).toBe('2026-11-12');
+  });
+
+  test('is the day of the paste when it can be and has no neighbour', () => {
+    expect(readFirstDate('EG', ['12/11/2026'], '2026-12-11T12:00Z')).toBe('2026-12-11');
+  });
+});
+
+test('a statement in a paste is a message of its own', () => {
+  const texts = [
+    'Your card 7713 was charged EGP 90.00 at WILLOW',
+    'Card 7713 statement: total due EGP 900.00 by 25/01/2027',
+  ];
+
+  const alerts = splitPastedText(texts.join('\n\n'), Date.parse('2027-01-08T12:00Z'), { country: 'EG' });
+
+  expect(alerts.map(({ text }) => text)).toEqual(texts);
+});
+
+test('a receipt keeps its balance line', () => {
+  const text = 'EGP 90.00 was debited from your account 2046 at WILLOW\nThe balance of account 2046 is EGP 400.00';
+
+  expect(splitPastedText(text, Date.parse('2027-01-08T12:00Z'), { country: 'EG' })).toHaveLength(1);
 });

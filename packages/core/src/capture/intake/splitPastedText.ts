@@ -17,12 +17,12 @@ const MIN_MESSAGE_WORD_COUNT = 4;
 type PartKind = 'transaction' | 'otherMessage' | 'detail';
 type Classifier = (text: string) => PartKind;
 
-function classifyPart(text: string, receivedAt: Instant, context: AlertContext, minConfidence: number): PartKind {
+function classifyPart(text: string, receivedAt: Instant, context: AlertContext, isLine: boolean): PartKind {
   if (text.length > MAX_ALERT_LENGTH) return 'otherMessage';
   const result = parseAlert({ text, sender: '', channel: 'share', receivedAt }, context);
-  if (result.isTransaction) return result.confidence >= minConfidence ? 'transaction' : 'detail';
-  // A balance with no account of its own is the last line of the message before it.
-  if (result.notice && (result.notice.last4 !== undefined || result.notice.kind === 'dueNotice')) return 'otherMessage';
+  if (result.isTransaction) return !isLine || result.confidence >= AUTO_POST_CONFIDENCE ? 'transaction' : 'detail';
+  // A line that states a balance or a due date belongs to the receipt above it.
+  if (result.notice && !isLine) return 'otherMessage';
   return result.reason === 'otp' || result.reason === 'declined' || result.reason === 'unparseable'
     ? 'otherMessage'
     : 'detail';
@@ -51,9 +51,8 @@ function isSentence(line: string): boolean {
  */
 export function splitPastedText(text: string, now: Instant, context: AlertContext): Alert[] {
   if (text.length > MAX_PASTE_LENGTH) throw new RangeError(`text.length must be at most ${MAX_PASTE_LENGTH}`);
-  const classifyParagraph: Classifier = (paragraph) => classifyPart(paragraph, now, context, 0);
-  const classifyLine: Classifier = (line) =>
-    isSentence(line) ? classifyPart(line, now, context, AUTO_POST_CONFIDENCE) : 'detail';
+  const classifyParagraph: Classifier = (paragraph) => classifyPart(paragraph, now, context, false);
+  const classifyLine: Classifier = (line) => (isSentence(line) ? classifyPart(line, now, context, true) : 'detail');
   const messages = joinParts(text.replace(/\r\n?/g, '\n').split(BLANK_LINES), '\n\n', classifyParagraph).flatMap(
     (message) => {
       const lineMessages = joinParts(message.split('\n'), '\n', classifyLine);

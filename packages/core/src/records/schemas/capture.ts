@@ -45,6 +45,9 @@ export const captureSchema = syncedRecordSchema.extend({
   /** Set in place of `parsed` for an `informational` capture, which has no banner, inbox row or quota. */
   notice: alertNoticeSchema.optional(),
   confidence: z.number().min(0).max(1),
+  /** The parser and the server's patterns that last read the text. Absent means 0. */
+  parserVersion: z.int().min(0).optional(),
+  patternsVersion: z.int().min(0).optional(),
 
   /** A `merged` capture repeats the capture `duplicateOfId`, and is posted, undone or discarded through it. */
   state: z.enum(['pending', 'posted', 'discarded', 'failed', 'merged', 'informational']),

@@ -67,6 +67,8 @@ export const parsedAlertSchema = z.object({
   isHold: z.boolean().optional(),
   /** Only the direction keeps the confidence below the auto-post threshold. */
   isDirectionUnsure: z.boolean().optional(),
+  /** The bank pattern that read the text. */
+  patternId: idSchema.optional(),
   /** Where each field is in the original text. */
   spans: z.array(z.object({ field: alertFieldSchema, start: z.int().min(0), end: z.int().min(0) })).max(12),
 });

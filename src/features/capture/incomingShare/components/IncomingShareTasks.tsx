@@ -26,7 +26,8 @@ export function IncomingShareTasks({ isLocked }: { isLocked: boolean }): ReactNo
       // The stored `receivedAt` gives a delivery that repeats after a kill the same capture ids.
       const messages = await ingestPaste(item.text, receivedAt);
       navigationRef.navigate('ReviewInbox');
-      if (messages.some(({ status }) => status === 'ignored' || status === 'duplicate')) setReportedMessages(messages);
+      if (messages.some(({ status }) => ['ignored', 'duplicate', 'informational'].includes(status)))
+        setReportedMessages(messages);
     } else if (item.kind === 'file') {
       navigationRef.navigate('Import', { file: item.file });
     } else {

@@ -10,11 +10,18 @@ interface SelectedAccounts {
 /** Decides which digits are the user's and which are the other side's. */
 export function selectAccounts(
   accounts: readonly AccountMention[],
-  { direction, type, categoryId }: Pick<ParsedAlert, 'direction' | 'type' | 'categoryId'>,
+  {
+    direction,
+    type,
+    categoryId,
+    isCardRepayment,
+  }: Pick<ParsedAlert, 'direction' | 'type' | 'categoryId' | 'isCardRepayment'>,
 ): SelectedAccounts {
   const ownSide = direction === 'debit' ? 'from' : 'to';
   const numbered = accounts.filter(({ last4 }) => last4);
-  const isOpposite = ({ side }: AccountMention): boolean => side !== undefined && side !== ownSide;
+  // A repaid card is the destination, with or without a preposition.
+  const isOpposite = ({ side, isCard, isInstrument }: AccountMention): boolean =>
+    (side ?? (isCardRepayment && isCard && !isInstrument ? 'to' : ownSide)) !== ownSide;
   if (type !== 'transfer' && type !== 'topup') {
     const candidates = numbered.filter((account) => !account.isOtherParty && !(account.isIban && isOpposite(account)));
     // A bill's receipt also states the user's account with the biller.

@@ -1,25 +1,25 @@
 import { addDays, type LocalDate } from '@safi/core/calendar';
 
 import type { DayMonthOrder } from '../alert';
-import type { AlertAnalysis } from '../analysis/analyzeAlert';
+
 import { listDateCandidates, selectDates } from '../fields/dateCandidates';
+import { isDateToken } from '../fields/resolveTime';
 import { findTag, hasTag, type AlertToken } from '../tokens/token';
 
 const MAX_LABEL_DISTANCE = 4;
 const MAX_OVERDUE_DAY_COUNT = 366;
 const MAX_NOTICE_DAY_COUNT = 62;
 
+function findDateLabel(tokens: readonly AlertToken[], index: number): 'deadline' | 'statement' | undefined {
+  return tokens
+    .slice(Math.max(0, index - MAX_LABEL_DISTANCE), index)
+    .map((token) => findTag(token, ['deadline', 'statement']))
+    .findLast(Boolean);
+}
+
 /** Returns the index of the first date whose nearest label is `label`, or -1. */
-export function findLabelledDateIndex(
-  tokens: readonly AlertToken[],
-  label: 'deadline' | 'statement' | undefined,
-): number {
-  const findNearestLabel = (index: number): typeof label =>
-    tokens
-      .slice(Math.max(0, index - MAX_LABEL_DISTANCE), index)
-      .map((token) => findTag(token, ['deadline', 'statement']))
-      .findLast(Boolean);
-  return tokens.findIndex(({ kind }, index) => kind === 'date' && findNearestLabel(index) === label);
+export function findLabelledDateIndex(tokens: readonly AlertToken[], label: 'deadline' | 'statement'): number {
+  return tokens.findIndex(({ kind }, index) => kind === 'date' && findDateLabel(tokens, index) === label);
 }
 
 /** Reads "today", "tomorrow" and "in 3 days". */
@@ -30,27 +30,28 @@ function findDayOffset(tokens: readonly AlertToken[]): number | undefined {
   return tokens.some((token) => hasTag(token, 'dueToday')) ? 0 : undefined;
 }
 
-interface DueDateOptions {
-  today: LocalDate;
-  dateOrder: DayMonthOrder;
-  /** A statement also has its own date, so only a date with a label such as "due" counts. */
-  isLabelRequired: boolean;
-}
-
+/** Returns the date after a label such as "due", else the first date after `today`, else a relative day. */
 export function findDueDate(
-  { tokens }: AlertAnalysis,
-  { today, dateOrder, isLabelRequired }: DueDateOptions,
+  tokens: readonly AlertToken[],
+  today: LocalDate,
+  dateOrder: DayMonthOrder,
 ): LocalDate | undefined {
-  const dateToken =
-    tokens[findLabelledDateIndex(tokens, 'deadline')] ??
-    (isLabelRequired ? undefined : tokens[findLabelledDateIndex(tokens, undefined)]);
-  if (!dateToken) {
-    const dayOffset = findDayOffset(tokens);
-    return dayOffset === undefined ? undefined : addDays(today, dayOffset);
-  }
   const year = Number(today.slice(0, 4));
-  const candidates = listDateCandidates(dateToken.text, [year - 1, year, year + 1]).filter(
-    ({ date }) => date >= addDays(today, -MAX_OVERDUE_DAY_COUNT) && date <= addDays(today, MAX_NOTICE_DAY_COUNT),
-  );
-  return selectDates(candidates, dateOrder).at(-1);
+  function readDate({ text }: AlertToken): LocalDate | undefined {
+    const range = { start: addDays(today, -MAX_OVERDUE_DAY_COUNT), end: addDays(today, MAX_NOTICE_DAY_COUNT) };
+    const candidates = listDateCandidates(text, [year - 1, year, year + 1]);
+    return selectDates(
+      candidates.filter(({ date }) => date >= range.start && date <= range.end),
+      dateOrder,
+    ).at(-1);
+  }
+
+  const labelledToken = tokens[findLabelledDateIndex(tokens, 'deadline')];
+  if (labelledToken) return readDate(labelledToken);
+  const futureDate = tokens
+    .filter(isDateToken)
+    .map(readDate)
+    .find((date) => date !== undefined && date > today);
+  const dayOffset = findDayOffset(tokens);
+  return futureDate ?? (dayOffset === undefined ? undefined : addDays(today, dayOffset));
 }

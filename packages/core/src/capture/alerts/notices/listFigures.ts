@@ -26,7 +26,8 @@ function getFigureRole(
   const isLimit = role === 'limit' || (labels.has('creditLimit') && !labels.has('movement'));
   if (isLimit && labels.has('available')) return 'availableLimit';
   if (isLimit) return labels.has('creditLimit') && !labels.has('threshold') ? 'creditLimit' : undefined;
-  if (role === 'fee' || role === 'threshold') return undefined;
+  const isFee = role === 'fee' || hasTag(tokens[lastIndex + 1], 'fee');
+  if (isFee || role === 'threshold') return undefined;
   if (role === 'incidental') return labels.has('next') ? 'due' : undefined;
   if (role === 'balance' && labels.has('available')) return 'balance';
   const isMinimumAfter = hasTag(tokens[lastIndex + 1], 'minimum') && hasTag(findLabel(tokens, firstIndex), 'own');

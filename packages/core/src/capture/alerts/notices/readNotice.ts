@@ -9,6 +9,7 @@ import { assignDefined, readMerchant } from '../fields/buildParsedAlert';
 import { getCountryDateOrder } from '../fields/dateCandidates';
 import { resolveTime } from '../fields/resolveTime';
 import { selectShop } from '../fields/selectCounterparty';
+import { isStatedBefore } from '../rules/wordingConditions';
 import { findDueDate, findLabelledDateIndex } from './findDueDate';
 import { listFigures, type Figure, type FigureRole } from './listFigures';
 
@@ -19,14 +20,16 @@ interface NoticeSource {
   figures: readonly Figure[];
 }
 
+const isOffer = isStatedBefore(['promotion'], ['reminder', 'balance', 'limit', 'future']);
+
 function findFigure({ figures }: NoticeSource, role: FigureRole): Figure | undefined {
   return figures.find((figure) => figure.role === role);
 }
 
-function readDueDate({ alert, analysis, sender }: NoticeSource, isLabelRequired: boolean): AlertNotice['dueDate'] {
+function readDueDate({ alert, analysis, sender }: NoticeSource): AlertNotice['dueDate'] {
   const today = getLocalDate(alert.receivedAt, sender.timeZone);
   const dateOrder = alert.dateOrder ?? getCountryDateOrder(sender.bankCountry);
-  return findDueDate(analysis, { today, dateOrder, isLabelRequired });
+  return findDueDate(analysis.tokens, today, dateOrder);
 }
 
 /** False for a bill or an installment that a card will pay. */
@@ -40,7 +43,7 @@ function readCardStatement(source: NoticeSource): AlertNotice | undefined {
   const { allCues, accounts, tokens } = analysis;
   const due = findFigure(source, 'due');
   const statedMinimum = findFigure(source, 'minimum');
-  const dueDate = readDueDate(source, true);
+  const dueDate = readDueDate(source);
   const isStatement = allCues.has('statement') || statedMinimum !== undefined;
   const isAboutCard = allCues.has('card') ? !allCues.has('debitCard') : statedMinimum && allCues.has('due');
   const isOtherDebt = sender.institutionKind === 'bnpl' || (!isStatement && !isCardDebt(source));
@@ -79,7 +82,7 @@ function readDueNotice(source: NoticeSource): AlertNotice | undefined {
   if (sender.institutionKind !== 'bnpl' && !analysis.allCues.has('loan')) return undefined;
   const total =
     source.figures.find(({ role }) => role === 'due' || role === 'unlabelled') ?? findFigure(source, 'total');
-  const dueDate = readDueDate(source, false);
+  const dueDate = readDueDate(source);
   if (!total?.money.amountMinor || !dueDate) return undefined;
   const merchant = readMerchant(alert.text, selectShop(alert.text, analysis, sender.userCountry));
   return { kind: 'dueNotice', total: total.money, dueDate, merchant };
@@ -93,6 +96,8 @@ function readBalance(source: NoticeSource): AlertNotice | undefined {
   // A mobile operator states a balance too, and a list of accounts states several.
   if ((last4 === undefined && !sender.institutionId) || (otherLast4 && otherBalance)) return undefined;
   if (hasAnyCue(allCues, ['planned', 'loan', 'savingsPot', 'unit'])) return undefined;
+  // A statement's closing balance is from an earlier day.
+  if (allCues.has('statement') && stated?.labels.has('total')) return undefined;
 
   const isCreditCard = hasAnyCue(allCues, ['creditCard', 'creditLimit']) || undefined;
   // A credit card's plain "balance" is its debt at some banks and its available credit at others.
@@ -114,7 +119,8 @@ export function readNotice(
   sender: SenderIdentity,
   reason: RejectionReason,
 ): AlertNotice | undefined {
-  if ((reason !== 'balance' && reason !== 'reminder') || sender.kind === 'person') return undefined;
+  if ((reason !== 'balance' && reason !== 'reminder') || sender.kind === 'person' || isOffer(analysis))
+    return undefined;
   const source = { alert, analysis, sender, figures: listFigures(analysis, sender.localCurrencies) };
   const fields = readCardStatement(source) ?? readDueNotice(source) ?? readBalance(source);
   if (!fields) return undefined;

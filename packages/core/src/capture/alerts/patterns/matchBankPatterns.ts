@@ -16,7 +16,6 @@ interface Group extends TextSpan {
   text: string;
 }
 
-type PatternMatch = AlertFields & { patternId: string };
 type PatternsBySender = Map<string, CompiledBankPattern[]>;
 
 const MAX_MATCHED_LENGTH = 1000;
@@ -55,7 +54,7 @@ function readCurrencies(name: string): readonly string[] | undefined {
 }
 
 function readFields(
-  { fieldsMap, country }: BankPattern,
+  { id, fieldsMap, country }: BankPattern,
   groups: readonly (Group | undefined)[],
 ): AlertFields | undefined {
   const { amount, currency, last4 = -1, merchant = -1, balance = -1, ...constants } = fieldsMap;
@@ -71,6 +70,7 @@ function readFields(
     values: {
       ...constants,
       ...money,
+      patternId: id,
       balance: readMoney(balance, []),
       last4: readLastDigits(groups[last4]?.text ?? ''),
     },
@@ -78,12 +78,15 @@ function readFields(
   };
 }
 
+export function listSenderPatterns(sender: string, serverPatterns = NO_PATTERNS): CompiledBankPattern[] {
+  return getPatternsBySender(serverPatterns.length > 0 ? serverPatterns : NO_PATTERNS).get(getSenderKey(sender)) ?? [];
+}
+
 /** Returns the fields of the first of the sender's patterns that matches with a valid amount. */
-export function matchBankPatterns(alert: Alert, serverPatterns = NO_PATTERNS): PatternMatch | undefined {
-  const patternsBySender = getPatternsBySender(serverPatterns.length > 0 ? serverPatterns : NO_PATTERNS);
-  for (const pattern of patternsBySender.get(getSenderKey(alert.sender)) ?? []) {
+export function matchBankPatterns(alert: Alert, serverPatterns = NO_PATTERNS): AlertFields | undefined {
+  for (const pattern of listSenderPatterns(alert.sender, serverPatterns)) {
     const fields = readFields(pattern, matchGroups(pattern, normalizeText(alert.text)));
-    if (fields) return { ...fields, patternId: pattern.id };
+    if (fields) return fields;
   }
   return undefined;
 }

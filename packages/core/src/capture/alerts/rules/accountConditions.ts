@@ -26,12 +26,6 @@ export const isToDigits = hasAccount(({ side, last4 }) => side === 'to' && last4
 export const isFromIban = hasAccount(({ side, isIban, isOwn }) => side === 'from' && isIban && !isOwn);
 export const isToIban = hasAccount(({ side, isIban, isOwn }) => side === 'to' && isIban && !isOwn);
 
-/** Matches "to account 4410 … Balance of account 4410". */
-export function isDestinationRepeated({ accounts }: AlertAnalysis): boolean {
-  const digits = accounts.find(({ side }) => side === 'to')?.last4?.digits;
-  return digits !== undefined && accounts.some(({ side, last4 }) => !side && last4?.digits === digits);
-}
-
 /** Matches في محفظة رقم 01001234567. */
 export function isToWalletNumber({ cues, tokens }: AlertAnalysis): boolean {
   return (

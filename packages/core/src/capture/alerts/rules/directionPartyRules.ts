@@ -1,7 +1,6 @@
 import { hasAccountDigits, hasBalance, hasFee, isAmountField } from '../analysis/evidence';
 
 import {
-  isDestinationRepeated,
   isFromAccount,
   isFromCard,
   isFromDigits,
@@ -97,7 +96,7 @@ export const PARTY_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
       ['toName', DEBIT, hasPayee],
       ['fromName', CREDIT, 'name:from', [isToAccount, noneOf(isFromAccount, 'posted', 'own')]],
       ['fromNamedAccount', LIKELY_CREDIT, 'name:from'],
-      ['destinationBalance', CREDIT, hasBalance, isDestinationRepeated],
+
       [
         'betweenAccounts',
         LIKELY_DEBIT,

@@ -135,7 +135,7 @@ export const REJECTION_RULES = createRuleTable<RejectionReason | 'accepted'>('re
         'reminder',
         'statement',
         ['text:due', 'text:minimum'],
-        '!debit',
+        noneOf('debit', allOf('send', '!transfer'), allOf('completed', isFromAccount)),
         isStatedBefore(['statement'], ['movement', 'fee']),
       ],
       [

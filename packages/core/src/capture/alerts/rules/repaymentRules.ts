@@ -1,3 +1,4 @@
+import { hasFee } from '../analysis/evidence';
 import { hasAccount, isFromAccount, isFromCard, isToCard, isToOwnAccount } from './accountConditions';
 import { allOf, createRuleTable, noneOf, type Condition, type Evidence } from './ruleTable';
 import { hasAdjacentTags, hasMerchant, isBankCharge, isRefund, isStatedBefore, opensWith } from './wordingConditions';
@@ -21,7 +22,13 @@ export const REPAYMENT_RULES = createRuleTable<boolean>('repayment', [
       [
         'otherPurpose',
         false,
-        [allOf('purchase', noneOf(allOf('payment', 'returned'))), 'earning', 'salary', isRefund, isBankCharge],
+        [
+          allOf('purchase', noneOf(allOf('payment', 'returned'), allOf(isFromAccount, isToCard))),
+          'earning',
+          'salary',
+          isRefund,
+          isBankCharge,
+        ],
       ],
       [
         'otherParty',
@@ -34,9 +41,21 @@ export const REPAYMENT_RULES = createRuleTable<boolean>('repayment', [
   {
     // A payment has one source, so a card beside a paying account is the destination.
     id: 'accountSide',
-    when: allOf('card', '!debitCard', hasPayingAccount, noneOf(isPaidByCard)),
+    when: allOf('card', '!debitCard', hasPayingAccount, ['!fee', hasFee], noneOf(isPaidByCard)),
     rules: [
-      ['creditCard', true, 'creditCard', '!atm'],
+      // "Acme Credit Card:" can be the signature of an issuer that calls the card an account.
+      [
+        'creditCard',
+        true,
+        'creditCard',
+        '!atm',
+        [
+          'payment',
+          'send',
+          'transfer',
+          hasAccount(({ isCreditCard, last4 }, index) => isCreditCard && (index > 0 || last4)),
+        ],
+      ],
       ['settlement', true, ['settlement', allOf(['payment', 'due'], [isToCard, 'for'])], '!bill'],
     ],
   },

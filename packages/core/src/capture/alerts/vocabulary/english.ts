@@ -3,7 +3,7 @@ import type { Vocabulary } from './tags';
 export const ENGLISH: Vocabulary = [
   [
     ['debit', 'past'],
-    `debited, deducted, charged, spent, taken from|out, was|been taken, came|gone|went out, left your, has left, auto debited, autodebited, ve|have taken, we ve|have taken, we took, recovered from, billed on|to, was|been billed, been dr, is|was dr with|by`,
+    `debited, deducted, charged, spent, taken from|out, was|been taken, came|gone|went out, left your, has left, auto debited, autodebited, ve|have taken, we ve|have taken, we took, recovered from, billed on|to, was|been billed, been dr, is|was dr with|by, we collected, we ve|have collected`,
   ],
   [['debit'], `debit, dr transaction|txn|trx|amount|amt, deduction, outgoing, outward, outbound, money out`],
   [
@@ -102,11 +102,11 @@ export const ENGLISH: Vocabulary = [
   ],
   [
     ['due', 'reminder'],
-    `due, overdue, outstanding, minimum|min payment|amount|amt, statement balance, payable, owe, owing, arrears`,
+    `due, overdue, outstanding, minimum|min payment|amount|amt, statement balance, payable, owe, owing, arrears, due to avoid fin|finance charges`,
   ],
   [
     ['threshold'],
-    `more|less|greater|higher|lower than, over, above, below, under, exceeds, exceeded, exceeding, threshold, at least, preset|alert|chosen|specified amount, pre set amount, at or below|above`,
+    `more|less|greater|higher|lower than, over, above, below, under, exceeds, exceeded, exceeding, threshold, at least, preset|alert|chosen|specified amount, pre set amount, at or below|above, minimum|min balance`,
   ],
   [
     ['incidental'],
@@ -302,4 +302,5 @@ export const ENGLISH: Vocabulary = [
   [['debit', 'past', 'notice'], `charged twice`],
   [['debit', 'past', 'toUser'], `charged you`],
   [['possibleRefund', 'at'], `back at`],
+  [['payment', 'own'], `to pay your, to pay off your`],
 ];

@@ -1,7 +1,21 @@
+import { CARD_KIND_WORDS } from './functionWords';
 import { getLexicon, type PhraseNode } from './lexicon';
 import { MOVEMENT_TAGS, type Tag } from './tags';
 
-const FINANCIAL_TAGS: readonly Tag[] = [...MOVEMENT_TAGS, 'amount', 'balance', 'fee', 'card', 'account'];
+const FINANCIAL_TAGS: readonly Tag[] = [
+  ...MOVEMENT_TAGS,
+  'amount',
+  'balance',
+  'limit',
+  'due',
+  'statement',
+  'loan',
+  'fee',
+  'card',
+  'account',
+];
+/** A bill also has the words for a payment, but not these. */
+const RECEIPT_TAGS: readonly Tag[] = ['debit', 'credit', 'receive', 'purchase', 'withdrawal', 'refund', 'reversal'];
 /** One or two letters would occur inside almost any text. */
 const SHORT_WORD = /^[a-zء-ي]{1,2}( |$)/;
 
@@ -17,7 +31,13 @@ function listPhrases(node: PhraseNode, isIncluded: (node: PhraseNode) => boolean
   );
 }
 
-/** Returns substrings of which a transaction's text, after `normalizeForSearch`, holds at least one. */
+function listTaggedPhrases(candidates: readonly Tag[]): string[] {
+  return listPhrases(getLexicon().root, ({ tags }) => candidates.some((tag) => tags?.includes(tag))).filter(
+    (phrase) => phrase.length > 2,
+  );
+}
+
+/** Returns substrings of which a transaction's or a notice's text, after `normalizeForSearch`, holds at least one. */
 export function listFinancialKeywords(): string[] {
   const isFinancial = ({ tags, currencies }: PhraseNode): boolean =>
     currencies !== undefined || FINANCIAL_TAGS.some((tag) => tags?.includes(tag));
@@ -29,5 +49,15 @@ export function listFinancialKeywords(): string[] {
  * only `parseAlert` may discard a text that also has a financial keyword.
  */
 export function listOneTimeCodeKeywords(): string[] {
-  return listPhrases(getLexicon().root, ({ tags }) => tags?.includes('otp') === true);
+  return listTaggedPhrases(['otp']);
+}
+
+/** Returns normalized substrings that mark a balance or a bill, each list with those that mark a receipt instead. */
+export function listNoticeRules(): { keywords: string[]; exceptions: string[] }[] {
+  const listExceptions = (tags: readonly Tag[]): string[] =>
+    listTaggedPhrases(tags).filter((phrase) => !CARD_KIND_WORDS.has(phrase));
+  return [
+    { keywords: listTaggedPhrases(['balance', 'limit']), exceptions: listExceptions(['movement', 'fee']) },
+    { keywords: listTaggedPhrases(['due', 'statement']), exceptions: listExceptions(RECEIPT_TAGS) },
+  ];
 }

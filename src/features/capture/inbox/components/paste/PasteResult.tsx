@@ -1,4 +1,5 @@
 import { groupBy } from '@safi/core/primitives';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -16,6 +17,7 @@ const KEPT_OUTCOMES = [
   { status: 'matched', icon: Link2, tint: 'teal' },
   { status: 'pending', icon: Inbox, tint: 'blue' },
   { status: 'failed', icon: CircleQuestionMark, tint: 'amber' },
+  { status: 'informational', icon: CalendarClock, tint: 'neutral' },
 ] as const;
 
 export interface PasteResultProps {
