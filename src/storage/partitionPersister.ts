@@ -12,7 +12,7 @@ import {
   type Partition,
   type PartitionKey,
 } from './partition';
-import { planChunkWrites } from './planChunkWrites';
+import { listChunkWrites } from './listChunkWrites';
 
 /** A key is `{collectionPath}:{month}:{chunkNumber}`. */
 const KEY_SEPARATOR = ':';
@@ -86,7 +86,7 @@ export function createPartitionPersister(storage: KeyValueStorage): PartitionPer
 
     const storedChunks = [...stored.chunksByKey.values()];
     const records = listPartitionRecords(partition);
-    for (const chunk of planChunkWrites(storedChunks, records, () => createChunkKey(partitionName))) {
+    for (const chunk of listChunkWrites(storedChunks, records, () => createChunkKey(partitionName))) {
       await writeChunk(storage, chunk);
       if (chunk.items.length === 0) stored.chunksByKey.delete(chunk.key);
       else stored.chunksByKey.set(chunk.key, chunk);

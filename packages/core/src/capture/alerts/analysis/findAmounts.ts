@@ -16,7 +16,7 @@ import { findSign, readSign, type Sign } from './findSign';
 export interface AmountMention extends TokenRange {
   digits: string;
   sign: Sign | undefined;
-  /** The ISO codes that the stated currency can stand for. Empty when none is stated. */
+  /** The ISO codes that the stated currency can denote. Empty when none is stated. */
   currencies: readonly string[];
 }
 

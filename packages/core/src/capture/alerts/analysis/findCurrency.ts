@@ -15,7 +15,7 @@ import type { Tag } from '../vocabulary/tags';
 
 interface CurrencyMention {
   index: number;
-  /** The ISO codes that the token at `index` can stand for. */
+  /** The ISO codes that the token at `index` can denote. */
   currencies: readonly string[];
 }
 

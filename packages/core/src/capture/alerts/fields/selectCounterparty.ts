@@ -87,7 +87,7 @@ export function selectShop(text: string, { names, tokens }: AlertAnalysis, count
     .find((span) => !isInstitutionName(text, span, country));
 }
 
-/** Returns the span of the merchant or the other person. A phone number stands in for a missing name. */
+/** Returns the span of the merchant or the other person. A phone number replaces a missing name. */
 export function selectCounterparty(
   text: string,
   analysis: AlertAnalysis,

@@ -1,4 +1,4 @@
-import { RE2JS } from 're2js';
+import { RE2JS, RE2JSException } from 're2js';
 
 import { bankPatternSchema, type BankPattern } from './bankPattern';
 
@@ -15,9 +15,10 @@ function compileBankPattern(candidate: unknown): CompiledBankPattern | undefined
   try {
     const compiledRegex = RE2JS.compile(pattern.regex, RE2JS.DOTALL);
     return compiledRegex.programSize() <= MAX_PROGRAM_SIZE ? { ...pattern, compiledRegex } : undefined;
-  } catch {
+  } catch (error) {
     // A syntax error in one server-written pattern must not stop the parser.
-    return undefined;
+    if (error instanceof RE2JSException) return undefined;
+    throw error;
   }
 }
 

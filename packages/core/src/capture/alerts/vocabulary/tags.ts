@@ -138,7 +138,7 @@ type StatusTag =
 export type Tag = VerbTag | KindTag | NumberTag | AccountTag | GrammarTag | StatusTag;
 
 /**
- * Tags and their comma-separated phrases. `a|b c` stands for "a c" and "b c". The longest phrase wins, so a phrase
+ * Tags and their comma-separated phrases. `a|b c` represents "a c" and "b c". The longest phrase wins, so a phrase
  * with other tags, or none, overrides the words in it.
  */
 export type Vocabulary = readonly (readonly [tags: readonly Tag[], phrases: string])[];

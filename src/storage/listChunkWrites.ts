@@ -4,7 +4,7 @@ import { splitByLength, type Chunk } from './chunks';
  * Returns the chunks to write so that `storedChunks` hold exactly `items`, which are compared by identity.
  * An unchanged item never leaves its chunk, so a kill between two writes can lose or double only changed items.
  */
-export function planChunkWrites<Item>(
+export function listChunkWrites<Item>(
   storedChunks: readonly Chunk<Item>[],
   items: readonly Item[],
   createKey: () => string,
