@@ -38,6 +38,14 @@ test('posts nothing before midnight in the time zone of the ledger', async () =>
   expect(listTransactions()).toEqual([]);
 });
 
+test('posts nothing for a rule that waits for the bank', async () => {
+  const { runFunction, listTransactions } = startServer([buildTestRule({ waitsForBank: true })]);
+
+  await runFunction();
+
+  expect(listTransactions()).toEqual([]);
+});
+
 test('pages through every due rule', async () => {
   const rules = Array.from({ length: RULE_PAGE_SIZE + 1 }, (_, index) => buildTestRule({ id: `rule${index}` }));
   const { runFunction, listTransactions } = startServer(rules);

@@ -23,7 +23,7 @@ export const linking: ArabicMessages<typeof english> = {
   keptSeparate: 'تبقى منفصلة عن {{name}}',
   questions: {
     occurrence: 'أدخلت {{amount}}، والدفعة المستحقة في {{date}} قدرها {{dueAmount}}.',
-    loanTitle: 'هل وصلتك رسالة البنك بها؟',
+    repeatTitle: 'هل وصلتك رسالة البنك بها؟',
     same: 'نعم، احسبها مرة واحدة',
     separate: 'لا، هذه معاملة أخرى',
   },

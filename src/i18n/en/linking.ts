@@ -1,6 +1,6 @@
 export const linking = {
   action: 'Link to another record',
-  actionHint: 'The same payment, a transfer, a refund or a bill',
+  actionHint: 'Same payment, transfer, refund or bill',
   title: 'Link',
   search: 'Search all dates',
   kinds: { samePayment: 'Same payment', transfer: 'Transfer', refund: 'Refund', payment: 'Bill or loan' },
@@ -20,7 +20,7 @@ export const linking = {
   keptSeparate: 'Kept apart from {{name}}',
   questions: {
     occurrence: 'You entered {{amount}}. The one due {{date}} is {{dueAmount}}.',
-    loanTitle: 'Did your bank already report this?',
+    repeatTitle: 'Did your bank already report this?',
     same: 'Yes, count it once',
     separate: 'No, it’s separate',
   },

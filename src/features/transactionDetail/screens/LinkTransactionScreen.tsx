@@ -58,9 +58,11 @@ function LinkPicker({ transaction }: { transaction: Transaction }): ReactNode {
         ))}
       </ChipRow>
       <SearchInput value={query} onChangeText={setQuery} placeholder={t('transactions.linking.search')} />
-      <Text variant="callout" color="secondary">
-        {t(`transactions.linking.hints.${selectedKind}`)}
-      </Text>
+      {query === '' && (
+        <Text variant="callout" color="secondary">
+          {t(`transactions.linking.hints.${selectedKind}`)}
+        </Text>
+      )}
       {selectedKind === 'payment' ? (
         <PaymentCandidates {...candidatesProps} />
       ) : (

@@ -20,10 +20,10 @@ export function useEntryQuestions(): AskEntryQuestions {
   const renderedData = useAccountData();
 
   function describeQuestion(question: EntryQuestion): { title: string; message: string } {
-    if (question.kind === 'loan') {
+    if (question.kind === 'repeat') {
       const { merchant, amountMinor, currency, occurredAt } = question.stated;
       const message = formatDetails(merchant, formatMoney(amountMinor, currency), formatInstant(occurredAt));
-      return { title: t('transactions.linking.questions.loanTitle'), message };
+      return { title: t('transactions.linking.questions.repeatTitle'), message };
     }
     const { entry, occurrence } = question;
     return {

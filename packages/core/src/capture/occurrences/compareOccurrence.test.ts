@@ -224,3 +224,26 @@ describe('a rule that waits for the bank', () => {
     expect(listUnpaidBills(inbox.getData(), { startDate: DUE_DATE, endDate: DUE_DATE })).toEqual([]);
   });
 });
+
+describe('two months of rent among near misses', () => {
+  const alerts = [
+    buildTransfer('4,950.00', -2, 'OMAR ZAKI'),
+    buildTransfer('5,000.00'),
+    buildTransfer('5,000.00', 30, 'ALSHIFA CLINIC'),
+    buildTransfer('5,200.00', 33),
+  ];
+
+  test.each([
+    ['one at a time', alerts.map((alert) => [alert])],
+    ['in reverse', alerts.map((alert) => [alert]).reverse()],
+    ['as one batch', [alerts]],
+  ])('give the same total when they arrive %s', (_, batches) => {
+    const now = DUE_AT + 34 * DAY_MS;
+    const inbox = createInbox({ ...RENT, template: { ...RENT.template, merchant: 'Hany Fawzy' } }, []);
+    postDueOccurrences(inbox, now);
+
+    for (const batch of batches) inbox.commitPlan((data) => planIngestAlerts(data, batch, now).changes, now);
+
+    expect(inbox.getTotals().spent).toBe(20_150);
+  });
+});

@@ -139,3 +139,25 @@ describe('"netflix 240" against a rule of 165', () => {
     expect(inbox.getTotals().spent).toBe(480);
   });
 });
+
+describe('rent that is typed two days after its text', () => {
+  function matchLateEntry(answers?: EntryAnswers) {
+    const inbox = createRentInbox();
+    inbox.receiveAlerts([buildTestAlert('Transfer of EGP 6,500.00 was sent from your account 2046')]);
+    const data = inbox.getData();
+    const rows = previewQuickAdd(data, { ...EMPTY_DRAFT, text: 'rent 6500' }, DUE_AT);
+    return { inbox, ...matchEntries(data, planQuickAdd(data, rows, 'typed', DUE_AT), DUE_AT, answers) };
+  }
+
+  test('raises a question', () => {
+    expect(matchLateEntry().questions).toMatchObject([{ kind: 'repeat' }]);
+  });
+
+  test('counts once after the answer "same"', () => {
+    const { inbox, changes } = matchLateEntry({ typed_0: 'same' });
+
+    inbox.commitPlan(() => changes, DUE_AT);
+
+    expect(inbox.getTotals().spent).toBe(6_500);
+  });
+});

@@ -9,19 +9,22 @@ import {
   createBatch,
   findLiveTransaction,
   listChanges,
+  listSourceCaptures,
   stageCapture,
   stageTransaction,
   type Batch,
 } from '../batch/batch';
+import { findCapturedDuplicate } from '../matching/findCapturedDuplicate';
 import { joinTransactions } from '../posting/joinTransactions';
 import { isTypedEntry } from './comparePayees';
+import { listOccurrenceCandidates } from './findScheduledOccurrence';
 import { findOpenCandidate, stageOccurrenceAnswer, stagePayment } from './stagePayment';
 import { findLoanAnswerKey, findStatedLoan, toEntryLoan, toTransactionLoan, type TypedLoan } from './typedLoans';
 
-/** Asks whether the new record `entryId` pays `occurrence`, or is the loan that the bank `stated` already. */
+/** Asks whether the new record `entryId` pays `occurrence`, or repeats what the bank `stated` already. */
 export type EntryQuestion =
   | { kind: 'occurrence'; entryId: string; entry: Draft<Transaction>; occurrence: Occurrence }
-  | { kind: 'loan'; entryId: string; stated: Draft<Transaction> };
+  | { kind: 'repeat'; entryId: string; stated: Draft<Transaction> };
 
 /** By `entryId`. */
 export type EntryAnswers = Partial<Record<string, MatchAnswer['verdict']>>;
@@ -32,9 +35,23 @@ export interface MatchedEntries {
   questions: EntryQuestion[];
 }
 
+/** Asks about an entry for a bill that a bank text has settled. The forms warn of a same-day duplicate themselves. */
+function matchSettledPayment(
+  batch: Batch,
+  entry: Draft<Transaction>,
+  answers: EntryAnswers,
+): EntryQuestion | undefined {
+  const stated = listOccurrenceCandidates(batch, entry).find(({ verdict }) => verdict === 'same')?.payment;
+  if (!stated || listSourceCaptures(batch, stated).length === 0 || findCapturedDuplicate(batch.data, entry))
+    return undefined;
+  const answer = answers[entry.id];
+  if (answer === 'same') joinTransactions(batch, stated, { ...entry, joinedToId: stated.id });
+  return answer ? undefined : { kind: 'repeat', entryId: entry.id, stated };
+}
+
 function matchOccurrence(batch: Batch, entry: Draft<Transaction>, answers: EntryAnswers): EntryQuestion | undefined {
   const candidate = findOpenCandidate(batch, entry);
-  if (!candidate) return undefined;
+  if (!candidate) return matchSettledPayment(batch, entry, answers);
   const { occurrence } = candidate;
   const answer = answers[entry.id];
   const verdict = answer ?? candidate.verdict;
@@ -50,7 +67,7 @@ function matchLoan(batch: Batch, entryId: string, loan: TypedLoan, answers: Entr
   const { stated } = match;
   const answer = answers[entryId];
   const verdict = answer ?? match.verdict;
-  if (verdict === 'ask') return { kind: 'loan', entryId, stated };
+  if (verdict === 'ask') return { kind: 'repeat', entryId, stated };
   const answerKey = findLoanAnswerKey(batch, stated, loan.link.id);
   if (answer && answerKey) addChanges(batch, [planAnswer(answerKey, { verdict: answer, label: stated.merchant })]);
   if (verdict === 'separate') return undefined;

@@ -84,7 +84,7 @@ test('saving asks about an earlier text with another name', () => {
   const inbox = createTestInbox({ debts: [DEBT] });
   inbox.receiveAlerts([buildTransfer('TAREK NOUR')]);
 
-  expect(typeMovement(inbox)).toMatchObject([{ kind: 'loan', stated: { merchant: 'Tarek Nour' } }]);
+  expect(typeMovement(inbox)).toMatchObject([{ kind: 'repeat', stated: { merchant: 'Tarek Nour' } }]);
 });
 
 test('a confirmed name is linked the next time', () => {
