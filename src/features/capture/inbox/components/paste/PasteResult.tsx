@@ -8,7 +8,7 @@ import { Fragment, type ReactNode } from 'react';
 
 import { Card, HighlightedText, ItemRow, RowGroup, SectionHeader, Text } from '@/components';
 import { useTranslation } from '@/i18n';
-import type { PastedMessage } from '../../../ingestion/hooks/useIngestPaste';
+import type { PastedMessage } from '@/features/capture/ingestion/hooks/useIngestPaste';
 import { KnownTextLink } from './KnownTextLink';
 
 const MAX_SAMPLE_COUNT = 3;
