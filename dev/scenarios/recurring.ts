@@ -10,6 +10,8 @@ const RENT_DETAIL: Scenario['route'] = ['RuleDetail', { ruleId: 'rentRule' }];
 const EMPTY_ACCOUNT = { account: 'empty', records: { wallets: [buildTestWallet()] } } as const;
 const walletId = WALLET_IDS.bank;
 
+const installmentCharges = buildMonthlyCharges([740_00, 740_00, 740_00], { merchant: 'Souhoola', walletId });
+
 const recurringRules = [
   buildTestRule(
     {
@@ -63,6 +65,14 @@ export const scenarios: Scenario[] = [
   { name: 'missing', route: ['RuleDetail', { ruleId: 'removed' }] },
   { name: 'formEdit', route: ['RuleForm', { ruleId: 'topUp' }], records: { recurringRules }, height: 1100 },
   { name: 'subscriptions', route: SUBSCRIPTIONS_TAB, records: { transactions: lapsedCharges } },
+  { name: 'noticedBills', route: SUBSCRIPTIONS_TAB, records: { transactions: installmentCharges }, height: 1000 },
+  {
+    name: 'noticedInstallments',
+    route: SUBSCRIPTIONS_TAB,
+    records: { transactions: installmentCharges },
+    runSteps: ({ pressText }) => pressText('Souhoola'),
+    height: 1000,
+  },
   { name: 'subscriptionsEmpty', route: SUBSCRIPTIONS_TAB, ...EMPTY_ACCOUNT },
   {
     name: 'subscription',

@@ -1,5 +1,6 @@
 export { MonthStartPicker } from './MonthStartPicker';
 export { NoWalletScreen } from './NoWalletScreen';
+export { PeriodSpendingBars } from './PeriodSpendingBars';
 export { createIntegerSchema, createOptionalSchema, parseInteger, parsePreviewAmount } from './planForms/fieldSchemas';
 export { FormSheet } from './planForms/FormSheet';
 export { PlanAmountField } from './planForms/PlanAmountField';
@@ -16,3 +17,4 @@ export { PlanListScreen } from './planLayout/PlanListScreen';
 export { ProgressFooter } from './planLayout/ProgressFooter';
 export { useFormatDueMonth } from './planLayout/useFormatDueMonth';
 export { useUndoableCommit } from './undo/useUndoableCommit';
+export { useFormatPeriod } from './useFormatPeriod';

@@ -77,6 +77,7 @@ export const moneySetup: ArabicMessages<typeof english> = {
     withCard: 'مع بطاقة الخصم {{digits}}',
     available: 'المتاح {{amount}}',
     sameAs: 'هو نفسه {{name}}',
+    separateCard: 'البطاقة {{digits}} ليست لهذا الحساب',
     separate: 'حساب مستقل',
     target: 'طريقة حفظه',
     questions: { cardKind: 'خصم أم ائتمان؟', creditLimit: 'أضف الحد', balance: 'أضف الرصيد' },
@@ -89,7 +90,7 @@ export const moneySetup: ArabicMessages<typeof english> = {
     creditLimitTooLow: 'هذا أقل بكثير من المتاح في البطاقة. راجع الرقم.',
     balance: 'الرصيد اليوم',
     debt: 'المستحق عليك اليوم',
-    balanceHint: 'رسائله لا تذكر الرصيد. تجده في تطبيق بنكك.',
+    balanceHint: 'رسائله لا تذكر رصيد اليوم. تجده في تطبيق بنكك.',
   },
   payments: {
     monthly: 'كل شهر',

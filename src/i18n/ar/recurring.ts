@@ -123,7 +123,7 @@ export const recurring: ArabicMessages<typeof english> = {
   subscriptions: {
     title: 'الاشتراكات',
     emptyTitle: 'لا اشتراكات نشطة',
-    emptyMessage: 'يكتشف صافي الاشتراك حين يخصم منك التاجر نفسه ثلاثة أشهر متتالية.',
+    emptyMessage: 'يكتشف صافي الاشتراك حين يخصم منك التاجر نفسه أسبوعًا بعد أسبوع، أو ثلاثة أشهر متتالية.',
     emptyAction: 'التحقق من رسائل البنك',
     yearlyTotal: 'اشتراكاتك في السنة',
     count: {
@@ -136,7 +136,8 @@ export const recurring: ArabicMessages<typeof english> = {
     },
     monthlyCost: '{{amount}} شهريًا',
     yearlyCost: '{{amount}} سنويًا',
-    sections: { active: 'النشطة', lapsed: 'المتوقفة', dismissed: 'المستبعدة' },
+    unnamed: 'تحويل منتظم',
+    sections: { active: 'النشطة', bills: 'فواتير لاحظها صافي', lapsed: 'المتوقفة', dismissed: 'المستبعدة' },
     nextOn: 'التالي {{date}}',
     lastOn: 'آخر خصم {{date}}',
     priceRise: 'ارتفع السعر من {{amount}}',
@@ -150,6 +151,8 @@ export const recurring: ArabicMessages<typeof english> = {
     makeRule: { title: 'إضافة إلى فواتيري', hint: 'احجز مبلغه من المتاح للإنفاق' },
     openRule: { title: 'ضمن فواتيرك', hint: 'اعرض مواعيده' },
     dismiss: { title: 'ليس اشتراكًا', hint: 'استبعده من الإجمالي', done: 'تم استبعاد {{name}}' },
+    dismissBill: { title: 'ليست فاتورة', hint: 'يتوقف صافي عن اقتراحها', done: 'تم استبعاد {{name}}' },
+    restoreBill: { title: 'إنها فاتورة', hint: 'اعرضها مع فواتيرك من جديد', done: 'عاد {{name}} إلى الفواتير' },
     restore: { title: 'إنه اشتراك', hint: 'احسبه في الإجمالي من جديد', done: 'عاد {{name}} إلى الاشتراكات' },
   },
   errors: {

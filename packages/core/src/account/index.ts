@@ -1,4 +1,4 @@
-export { buildDraftAccount, isMidPeriod, planOnboarding, PRIOR_SPENDING_ID } from './planOnboarding';
+export { buildDraftAccount, isMidPeriod, planOnboarding, PRIOR_SPENDING_ID, type TypedStart } from './planOnboarding';
 export { getPlanStatus, hasPro, type PlanStatus } from './pro/planStatus';
 export { listProBenefits, type ProBenefit, type ProFeature } from './pro/proFeatures';
 export { applyDeferredProFields, deferProFields, listAddedProFields } from './pro/proFields';

@@ -4,7 +4,7 @@ export { getHomeFigures, listOpenBills, type HomeFigures } from './homeFigures';
 export { movePinnedTool, selectPinnedToolIds, togglePinnedTool } from './pinnedTools';
 export { resolveChoices } from './setup/defaultChoices';
 export { listSetupSteps } from './setup/listSetupSteps';
-export { proposeSetup } from './setup/proposeSetup';
+export { proposeSetup, type SetupCorrections } from './setup/proposeSetup';
 export type { AccountChoice, PaymentChoice, SetupChoices, SetupProposal } from './setup/setup';
 export {
   listSpendingCaptures,

@@ -1,6 +1,6 @@
 import { addDays, type DateRange, type LocalDate } from '@safi/core/calendar';
 import { getMovementKind, getTransactionsInRange } from '@safi/core/ledger';
-import { detectSubscriptions, type RepeatingPayment } from '@safi/core/plans';
+import { detectRepeatingCharges, type RepeatingPayment } from '@safi/core/plans';
 import { findInPartitions, type AccountData, type Transaction } from '@safi/core/records';
 import { isNormalMerchant, listDoubleCharges, listPossibleRefunds } from '@safi/core/transactions';
 
@@ -18,8 +18,8 @@ export type Flag = { transaction: Transaction; earlier?: Transaction } & (
 );
 
 function listPriceRises(data: AccountData, today: LocalDate): Flag[] {
-  return detectSubscriptions(data, today)
-    .filter(({ status, hasPriceRise }) => status === 'active' && hasPriceRise)
+  return detectRepeatingCharges(data, today)
+    .filter(({ status, hasPriceRise, merchant }) => status === 'active' && hasPriceRise && merchant !== '')
     .map((subscription) => ({ kind: 'priceRise', transaction: subscription.charges[0], subscription }));
 }
 

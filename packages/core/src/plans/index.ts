@@ -101,6 +101,7 @@ export {
 } from './schedule/planPayments';
 export { isMonthly } from './subscriptions/cadences';
 export {
+  detectRepeatingCharges,
   detectRepeatingPayments,
   detectSubscriptions,
   type RepeatingPayment,
@@ -111,6 +112,7 @@ export {
   planTrackPayment,
   proposePlanTerm,
   proposeRepeatingRule,
+  proposeRuleFromHistory,
   type PlanTerm,
 } from './subscriptions/planTrackPayment';
 export { listPriceChanges, planSetDismissed, sumSubscriptions } from './subscriptions/subscriptionSummary';

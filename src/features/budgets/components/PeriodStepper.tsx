@@ -9,7 +9,7 @@ import { Chip, PickerSheet, useIsStacked } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useToday } from '@/session';
 import { useAccountData } from '@/storage';
-import { useFormatPeriod } from '../hooks/useFormatPeriod';
+import { useFormatPeriod } from '@/shared';
 
 interface PeriodStepperProps {
   period: DateRange;

@@ -3,9 +3,9 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AmountText, Card, Chip, KeyValueRow, ProgressBar, Text } from '@/components';
+import { Card, Chip, Text } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
-import { useFormatPeriod } from '../hooks/useFormatPeriod';
+import { PeriodSpendingBars } from '@/shared';
 
 interface SuggestionCardProps {
   suggestion: LimitSuggestion;
@@ -17,9 +17,7 @@ interface SuggestionCardProps {
 export function SuggestionCard({ suggestion, currency, onApply }: SuggestionCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
-  const formatPeriod = useFormatPeriod();
-  const { limitMinor, history } = suggestion;
-  const scaleMinor = Math.max(limitMinor, ...history.map(({ spentMinor }) => spentMinor));
+  const { limitMinor } = suggestion;
 
   return (
     <Card className="gap-2">
@@ -33,15 +31,7 @@ export function SuggestionCard({ suggestion, currency, onApply }: SuggestionCard
           onPress={onApply}
         />
       </View>
-      {history.map(({ period, spentMinor }) => (
-        <View key={period.startDate} className="gap-0.5">
-          <KeyValueRow
-            label={formatPeriod(period)}
-            value={<AmountText amountMinor={spentMinor} currency={currency} size="small" />}
-          />
-          <ProgressBar ratio={spentMinor / scaleMinor} accessibilityLabel={formatPeriod(period)} />
-        </View>
-      ))}
+      <PeriodSpendingBars suggestion={suggestion} currency={currency} />
     </Card>
   );
 }

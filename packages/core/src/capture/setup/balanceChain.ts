@@ -24,29 +24,29 @@ function isCopy(text: BankText, previous: BankText | undefined): boolean {
   return text.occurredAt - previous.occurredAt <= MAX_COPY_DELAY_MS;
 }
 
-/** Counts the stated balances that follow from the one before and the amounts in between. */
-export const countChainLinks = memoizeByPartition((texts: readonly AccountText[], timeZone: string): number => {
+/** Returns each two texts whose stated balances differ by exactly the amounts in between. */
+export const listChainLinks = memoizeByPartition((texts: readonly AccountText[], timeZone: string): BankText[][] => {
   const currency = texts.find(({ statedBalance }) => statedBalance)?.statedBalance?.currency;
-  let linkCount = 0;
-  let balanceMinor: number | undefined;
+  const links: BankText[][] = [];
   let changeMinor = 0;
+  let start: BankText | undefined;
   let previous: BankText | undefined;
   for (const text of currency ? orderAsOneAccount(texts, currency, timeZone) : []) {
     if (!isCopy(text, previous)) changeMinor += text.changeMinor ?? NaN;
     previous = text;
     if (text.statedMinor === undefined) continue;
-    if (changeMinor !== 0 && text.statedMinor - changeMinor === balanceMinor) linkCount += 1;
-    balanceMinor = text.statedMinor;
+    if (changeMinor !== 0 && text.statedMinor - changeMinor === start?.statedMinor) links.push([start, text]);
+    start = text;
     changeMinor = 0;
   }
-  return linkCount;
+  return links;
 });
 
 /** Positive when two sets of texts fill each other's gaps, negative when they break each other's chain. */
 export function getChainGain(first: readonly AccountText[], second: readonly AccountText[], timeZone: string): number {
   return (
-    countChainLinks([...first, ...second], timeZone) -
-    countChainLinks(first, timeZone) -
-    countChainLinks(second, timeZone)
+    listChainLinks([...first, ...second], timeZone).length -
+    listChainLinks(first, timeZone).length -
+    listChainLinks(second, timeZone).length
   );
 }

@@ -8,6 +8,7 @@ import { createBatch, listChanges } from '../batch/batch';
 import { compareArrival } from '../captureFields';
 import { planAutoPost, planIngestAlerts } from '../intake/planIngestAlerts';
 import { postConfidentCaptures } from '../review/planAcceptCapture';
+import { listWaitingAlerts } from '../review/waitingCaptures';
 
 /** Bounds the time for which one commit blocks the JavaScript thread. */
 export const ALERTS_PER_COMMIT = 200;
@@ -16,6 +17,8 @@ export const ALERTS_PER_COMMIT = 200;
 export type CommitStep = (data: AccountData, now: Instant) => RecordChange[];
 
 interface History extends Pick<AlertContext, 'bankPatterns'> {
+  /** The wallets that only a balance chain gives. Each holds where the wording leaves a choice. */
+  walletIdByCaptureId: ReadonlyMap<string, string>;
   newTexts: readonly Draft<Capture>[];
   /** The stored texts and statement rows that wait for review. */
   waitingCaptures: readonly Draft<Capture>[];
@@ -27,6 +30,15 @@ function toAlert({ rawText, sender, channel, receivedAt }: Draft<Capture>): Aler
 
 function enableAutoPost(data: AccountData): AccountData {
   return { ...data, profile: { ...data.profile, autoPost: true } };
+}
+
+function planAssignWallets(data: AccountData, walletIdByCaptureId: History['walletIdByCaptureId']): RecordChange[] {
+  return listWaitingAlerts(data).flatMap((capture): RecordChange[] => {
+    const walletId = walletIdByCaptureId.get(capture.id);
+    return walletId && !capture.walletId
+      ? [{ collection: 'captures', record: { ...capture, walletId }, isGenerated: true }]
+      : [];
+  });
 }
 
 function planPostRows(data: AccountData, rows: readonly Draft<Capture>[], now: Instant): RecordChange[] {
@@ -54,7 +66,12 @@ function splitByArrival(captures: readonly Draft<Capture>[]): Draft<Capture>[][]
 }
 
 /** Returns the commits that post all of a history that looks right, whether or not auto-post is on. */
-export function listIngestSteps({ newTexts, waitingCaptures, bankPatterns }: History): CommitStep[] {
+export function listIngestSteps({
+  newTexts,
+  waitingCaptures,
+  walletIdByCaptureId,
+  bankPatterns,
+}: History): CommitStep[] {
   const options = { deviceSource: 'history', bankPatterns } as const;
   const rows = waitingCaptures.filter(({ channel, isAutoPostBlocked }) => channel === 'import' && !isAutoPostBlocked);
   return [
@@ -63,6 +80,7 @@ export function listIngestSteps({ newTexts, waitingCaptures, bankPatterns }: His
         (data, now) =>
           planIngestAlerts(enableAutoPost(data), texts.map(toAlert), now, options).changes,
     ),
+    (data) => planAssignWallets(data, walletIdByCaptureId),
     (data, now) => planAutoPost(enableAutoPost(data), now),
     ...splitByArrival(rows).map(
       (chunk): CommitStep =>

@@ -43,11 +43,11 @@ function listOwners(group: TextGroup, others: readonly TextGroup[]): TextGroup[]
   // A mobile wallet has one balance, whatever digits its texts name.
   if (getInstitution(group.issuer)?.kind === 'wallet') return debitGroups;
   if (group.last4.length === 0) return group.role === 'account' ? debitGroups : [...debitGroups, ...creditCards];
-  // Texts with no sender can come from several banks.
-  if (group.role === 'account' || group.issuer === '') return [];
+  if (group.role === 'account') return [];
   if (group.role === undefined && group.texts.some(({ statedBalance }) => statedBalance)) return [];
   const accounts = debitGroups.filter(({ role }) => role === 'account');
-  if (accounts.length === 0) return debitGroups.filter(({ role }) => role === 'debitCard');
+  // Cards in texts with no sender can be from several banks.
+  if (accounts.length === 0 && group.issuer !== '') return debitGroups.filter(({ role }) => role === 'debitCard');
   return accounts.length === 1 ? accounts : [];
 }
 

@@ -1,5 +1,6 @@
 import type { Instant } from '@safi/core/calendar';
 import { listPaymentWallets } from '@safi/core/ledger';
+import { groupBy } from '@safi/core/primitives';
 import {
   deriveId,
   MAX_NAME_LENGTH,
@@ -13,7 +14,7 @@ import { getInstitution } from '@safi/core/reference';
 
 import { listInstitutionIds } from '../routing/walletIdentity';
 import { getIssuer, readAccountText } from './accountTexts';
-import { orderAsOneAccount } from './balanceChain';
+import { listChainLinks, orderAsOneAccount } from './balanceChain';
 import { mergeGroups } from './mergeGroups';
 import { groupTexts, hasIssuer, type TextGroup } from './textGroups';
 
@@ -29,17 +30,20 @@ export interface AccountProposal {
   existingWalletId: string | undefined;
   debitCardLast4: string[];
   captures: Draft<Capture>[];
+  /** The texts with no digits whose balances chain with the account's. */
+  chainedCaptureIds: string[];
   /** The last balance or available credit that the bank stated. */
   statedMinor: number | undefined;
   /** No text tells a debit card from a credit card. It is proposed as credit, which adds no wealth. */
   isCardKindUnknown: boolean;
 }
 
-/** A lender, or a payment app that names no card, moves the money of other accounts unless it states a balance. */
-function isAccount({ issuer, last4, texts, wallet }: TextGroup): boolean {
+/** Without a balance of its own, a lender, a payment app or a text with no identifier reports other accounts' money. */
+function isAccount({ issuer, last4, texts, wallet }: TextGroup, hasOtherAccounts: boolean): boolean {
   const kind = getInstitution(issuer)?.kind;
   if (wallet || texts.some(({ statedBalance }) => statedBalance)) return true;
-  return kind !== 'bnpl' && (kind !== 'paymentApp' || last4.length > 0);
+  if (kind === 'bnpl') return false;
+  return last4.length > 0 || !hasOtherAccounts || (kind !== 'paymentApp' && issuer !== '');
 }
 
 function buildName(data: AccountData, { issuer, last4: [digits], role, texts }: TextGroup): string {
@@ -84,6 +88,9 @@ function buildProposal(data: AccountData, group: TextGroup, now: Instant): Accou
     wallet,
     existingWalletId: group.wallet?.id,
     captures,
+    chainedCaptureIds: listChainLinks(texts, data.ledger.timeZone)
+      .flat()
+      .flatMap(({ capture }) => (capture.parsed && !capture.parsed.last4 ? capture.id : [])),
     statedMinor,
     debitCardLast4: role === 'creditCard' ? [] : last4.slice(1),
     isCardKindUnknown,
@@ -111,9 +118,18 @@ export function proposeAccounts(
   data: AccountData,
   bankTexts: readonly Draft<Capture>[],
   now: Instant,
+  separateLast4: readonly string[] = [],
 ): AccountProposal[] {
   const texts = bankTexts.flatMap((capture) => readAccountText(data, capture) ?? []);
-  const groups = mergeGroups(groupTexts(data, texts), data.ledger.timeZone).filter(isAccount);
+  const bySeparation = groupBy(groupTexts(data, texts), ({ last4 }) =>
+    last4.some((digits) => separateLast4.includes(digits)),
+  );
+  const allGroups = [
+    ...mergeGroups(bySeparation.get(false) ?? [], data.ledger.timeZone),
+    ...(bySeparation.get(true) ?? []),
+  ];
+  const hasOtherAccounts = allGroups.length > 1 || listPaymentWallets(data).some(({ type }) => type !== 'cash');
+  const groups = allGroups.filter((group) => isAccount(group, hasOtherAccounts));
   const unmatchedWallets = new Set(
     listPaymentWallets(data).filter((wallet) => !groups.some((group) => group.wallet === wallet)),
   );

@@ -8,7 +8,7 @@ import { isIgnoredCapture } from '../trust/isTrustedCapture';
 import { hasBankWording } from '../trust/bankWording';
 import { isTrustedCapture } from '../trust/isTrustedCapture';
 import { readAccountText } from './accountTexts';
-import { countChainLinks } from './balanceChain';
+import { listChainLinks } from './balanceChain';
 
 const MIN_DIGIT_TEXT_COUNT = 3;
 const MIN_CHAIN_LINK_COUNT = 2;
@@ -32,7 +32,7 @@ function isUnlistedBank(data: AccountData, captures: Draft<Capture>[], knownDigi
       length >= MIN_DIGIT_TEXT_COUNT &&
       !knownDigits.some((digits) => isSameLast4(digits, last4)),
   );
-  return hasOwnDigits || countChainLinks(texts, data.ledger.timeZone) >= MIN_CHAIN_LINK_COUNT;
+  return hasOwnDigits || listChainLinks(texts, data.ledger.timeZone).length >= MIN_CHAIN_LINK_COUNT;
 }
 
 /** Splits past texts by whether a bank sent them. The user vouches for `confirmedSenders`. */

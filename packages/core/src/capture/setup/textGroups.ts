@@ -1,3 +1,4 @@
+import { findWallet } from '@safi/core/ledger';
 import { groupBy } from '@safi/core/primitives';
 import type { AccountData, Wallet } from '@safi/core/records';
 import { getCountry, getInstitution } from '@safi/core/reference';
@@ -42,15 +43,21 @@ function namesOnlyAccounts({ capture }: AccountText): boolean {
   return accounts.length > 0 && !accounts.some(({ isCard }) => isCard);
 }
 
+function isCreditToCard({ capture: { parsed, rawText }, last4 }: AccountText): boolean {
+  if (parsed?.direction !== 'credit' || last4 === undefined) return false;
+  return analyzeAlert(rawText).accounts.some((mention) => mention.isCard && mention.last4?.digits === last4);
+}
+
 function findRole(texts: readonly AccountText[], isRepaid: boolean): AccountRole | undefined {
   const textsByRole = groupBy(texts, ({ role }) => role);
   const countTexts = (role: AccountRole): number => textsByRole.get(role)?.length ?? 0;
   const holdsOwnMoney = texts.some(({ capture: { parsed } }) => parsed?.isDebitCard || parsed?.categoryId === 'salary');
   if (!holdsOwnMoney && (isRepaid || countTexts('creditCard') > 0)) return 'creditCard';
   if (countTexts('debitCard') > countTexts('account')) return 'debitCard';
-  return countTexts('account') > 0 || texts.slice(0, WORDING_SAMPLE_COUNT).every(namesOnlyAccounts)
-    ? 'account'
-    : undefined;
+  const accountTexts = textsByRole.get('account')?.slice(0, WORDING_SAMPLE_COUNT) ?? [];
+  // Money that arrives on a card can be a repayment.
+  if (holdsOwnMoney || !accountTexts.every(isCreditToCard)) return 'account';
+  return texts.slice(0, WORDING_SAMPLE_COUNT).every(namesOnlyAccounts) ? 'account' : undefined;
 }
 
 export function hasIssuer(data: AccountData, wallet: Wallet, issuer: string): boolean {
@@ -59,8 +66,10 @@ export function hasIssuer(data: AccountData, wallet: Wallet, issuer: string): bo
 
 function findOwnWallet(
   data: AccountData,
-  { issuer, last4: [digits], role }: Omit<TextGroup, 'wallet'>,
+  { issuer, last4: [digits], role, texts }: Omit<TextGroup, 'wallet'>,
 ): Wallet | undefined {
+  const routedWallet = findWallet(data, texts.find(({ capture }) => capture.walletId)?.capture.walletId);
+  if (routedWallet) return routedWallet;
   const issuerWallets = data.wallets.filter((wallet) => hasIssuer(data, wallet, issuer));
   if (digits === undefined) return issuerWallets.find(({ type }) => (type === 'card') === (role === 'creditCard'));
   const isAtOtherBank = (wallet: Wallet): boolean =>

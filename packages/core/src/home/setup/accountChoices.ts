@@ -68,3 +68,12 @@ export function planAccounts(
     return main ? planWallet(data, wallet, main.choice, now) : [{ collection: 'wallets', record: wallet }];
   });
 }
+
+/** Returns the wallet id of each text that only its balance ties to an account. */
+export function assignChainedTexts(accounts: readonly ChosenAccount[]): Map<string, string> {
+  return new Map(
+    accounts.flatMap(({ account, choice }) =>
+      account.chainedCaptureIds.map((captureId) => [captureId, choice.targetWalletId]),
+    ),
+  );
+}

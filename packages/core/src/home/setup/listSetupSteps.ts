@@ -4,7 +4,7 @@ import { listIngestSteps, listWaitingCaptures, type CommitStep } from '@safi/cor
 import { planTrackPayment } from '@safi/core/plans';
 import { findInPartitions, type AccountData, type RecordChange } from '@safi/core/records';
 
-import { planAccounts } from './accountChoices';
+import { assignChainedTexts, planAccounts } from './accountChoices';
 import type { SetupChoices, SetupProposal } from './setup';
 import { summarizeSetup, type PaymentLine } from './summarizeSetup';
 
@@ -43,6 +43,7 @@ export function listSetupSteps(proposal: SetupProposal, choices: SetupChoices): 
   return [
     planRecords,
     ...listIngestSteps({
+      walletIdByCaptureId: assignChainedTexts(summary.accounts),
       newTexts,
       waitingCaptures: listWaitingCaptures(proposal.data),
       bankPatterns: proposal.bankPatterns,

@@ -12,15 +12,20 @@ import { detectRepeatingPayments, type RepeatingPayment } from '@safi/core/plans
 import { groupBy, type Task } from '@safi/core/primitives';
 import { findInPartitions, previewChanges, type AccountData, type Capture, type Draft } from '@safi/core/records';
 
-import { getDefaultAccountChoices, planAccounts } from './accountChoices';
+import { assignChainedTexts, getDefaultAccountChoices, listChosenAccounts, planAccounts } from './accountChoices';
 import type { SetupProposal } from './setup';
 
 const WALLET_TYPE_ORDER = ['bank', 'card', 'mobile'];
 
-export interface SetupInput extends Pick<AlertContext, 'bankPatterns'> {
+/** What the user said about a proposal that changes how its texts are grouped. */
+export interface SetupCorrections {
+  confirmedSenders: readonly string[];
+  separateLast4: readonly string[];
+}
+
+interface SetupInput extends Partial<SetupCorrections>, Pick<AlertContext, 'bankPatterns'> {
   /** Texts from the phone's inbox or a paste. What the account already holds is always read too. */
   captures: readonly Draft<Capture>[];
-  confirmedSenders?: readonly string[];
 }
 
 export function listUnstoredCaptures(data: AccountData, captures: readonly Draft<Capture>[]): Draft<Capture>[] {
@@ -40,6 +45,7 @@ function listAllAccounts(data: AccountData, proposals: AccountProposal[]): Accou
       existingWalletId: wallet.id,
       captures: capturesByWallet.get(wallet.id) ?? [],
       debitCardLast4: [],
+      chainedCaptureIds: [],
       statedMinor: undefined,
       isCardKindUnknown: false,
     }));
@@ -61,22 +67,11 @@ function isPossibleOwnTransfer({ charges }: RepeatingPayment, waitingCaptures: r
   return mirroredCharges.length > charges.length / 2;
 }
 
-function isInPlan(
-  { circles, installmentPlans }: AccountData,
-  { amountMinor, direction, kind }: RepeatingPayment,
-): boolean {
-  const planAmounts = [
-    ...circles.map(({ contributionMinor }) => contributionMinor),
-    ...installmentPlans.map((plan) => Math.round((plan.principalMinor + plan.feeMinor) / plan.paymentCount)),
-  ];
-  return direction === 'debit' && kind !== 'subscription' && planAmounts.includes(amountMinor);
-}
-
 function listUntrackedPayments(preview: AccountData, now: Instant): RepeatingPayment[] {
   const waitingCaptures = listWaitingCaptures(preview);
   return detectRepeatingPayments(preview, getLocalDate(now, preview.ledger.timeZone))
     .filter(({ status, isPredictable, ruleId }) => status === 'active' && isPredictable && ruleId === undefined)
-    .filter((payment) => !isPossibleOwnTransfer(payment, waitingCaptures) && !isInPlan(preview, payment))
+    .filter((payment) => !isPossibleOwnTransfer(payment, waitingCaptures) && !payment.isInPlan)
     .sort(
       (first, second) =>
         Number(first.direction === 'debit') - Number(second.direction === 'debit') ||
@@ -88,20 +83,28 @@ function listUntrackedPayments(preview: AccountData, now: Instant): RepeatingPay
 export function* proposeSetup(data: AccountData, input: SetupInput, now: Instant): Task<SetupProposal> {
   const { bankPatterns } = input;
   const waitingCaptures = listWaitingCaptures(data);
-  const capturesById = new Map([...waitingCaptures, ...input.captures].map((capture) => [capture.id, capture]));
+  // The stored copy of a text holds the wallet that the user chose for it.
+  const readCaptures = input.captures.map((capture) => findInPartitions(data.captures, capture.id) ?? capture);
+  const capturesById = new Map([...waitingCaptures, ...readCaptures].map((capture) => [capture.id, capture]));
   const { bankTexts, otherTexts } = selectBankTexts(data, [...capturesById.values()], input.confirmedSenders);
-  const accounts = listAllAccounts(data, proposeAccounts(data, bankTexts, now));
+  const accounts = listAllAccounts(data, proposeAccounts(data, bankTexts, now, input.separateLast4));
+  const choices = getDefaultAccountChoices(data, accounts);
 
   let preview = previewChanges(
     data,
     [
-      ...planAccounts(data, accounts, getDefaultAccountChoices(data, accounts), now),
+      ...planAccounts(data, accounts, choices, now),
       // Texts over the free quota show the user's money too.
       { collection: 'entitlements', record: { id: data.profile.id, plan: 'pro', proExpiresAt: now + DAY_MS } },
     ],
     now,
   );
-  const steps = listIngestSteps({ newTexts: listUnstoredCaptures(data, bankTexts), waitingCaptures, bankPatterns });
+  const steps = listIngestSteps({
+    walletIdByCaptureId: assignChainedTexts(listChosenAccounts(accounts, choices)),
+    newTexts: listUnstoredCaptures(data, bankTexts),
+    waitingCaptures,
+    bankPatterns,
+  });
   for (const [index, planStep] of steps.entries()) {
     yield index / steps.length;
     preview = previewChanges(preview, planStep(preview, now), now);

@@ -14,6 +14,8 @@ function createFlagStep(data: AccountData, flag: Flag): CoachStep | undefined {
   const amountMinor =
     kind === 'priceRise' ? flag.subscription.yearlyLedgerMinor : getLedgerAmount(transaction, data.ledger.currency);
   if (amountMinor === undefined || kind === 'refund') return undefined;
+  // A bill cannot be cancelled, so its price rise leaves nothing to decide.
+  if (kind === 'priceRise' && flag.subscription.kind !== 'subscription') return undefined;
 
   const step = { kind, amountMinor, merchant };
   if (kind === 'priceRise')

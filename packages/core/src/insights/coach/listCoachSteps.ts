@@ -3,7 +3,7 @@ import { countDaysBetween, getLocalDate, type Instant, type LocalDate } from '@s
 import { getWaitingSummary } from '@safi/core/capture';
 import { listOpenBills } from '@safi/core/home';
 import { getLedgerAmount, isLedgerOwner } from '@safi/core/ledger';
-import { detectSubscriptions, sumBills } from '@safi/core/plans';
+import { detectRepeatingCharges, isMonthly, sumBills } from '@safi/core/plans';
 import { groupBy } from '@safi/core/primitives';
 import type { AccountData } from '@safi/core/records';
 
@@ -52,8 +52,12 @@ function listQuarterSteps(data: AccountData, today: LocalDate): CoachStep[] {
 
 function listSubscriptionSteps(data: AccountData, today: LocalDate): CoachStep[] {
   if (!isLedgerOwner(data)) return [];
-  return detectSubscriptions(data, today)
-    .filter(({ status, ruleId, hasPriceRise }) => status === 'active' && ruleId === undefined && !hasPriceRise)
+  return detectRepeatingCharges(data, today)
+    .filter(
+      ({ status, kind, ruleId, hasPriceRise }) =>
+        status === 'active' && ruleId === undefined && !(hasPriceRise && kind === 'subscription'),
+    )
+    .filter((payment) => isMonthly(payment) && payment.merchant !== '' && !payment.isInPlan)
     .flatMap(({ merchant, charges: [latest] }) => {
       const amountMinor = getLedgerAmount(latest, data.ledger.currency);
       if (amountMinor === undefined) return [];

@@ -35,8 +35,11 @@ export function classifySeries({ payments }: Series): RepeatingKind {
 export function isPredictable(series: Series, kind: RepeatingKind): boolean {
   const { payments } = series;
   const [{ categoryId }] = payments;
-  if (!hasVaryingAmount(series) || kind === 'salary' || BILL_CATEGORY_IDS.includes(categoryId)) return true;
-  if (HABIT_CATEGORY_IDS.includes(categoryId)) return false;
+  // Two equal transfers and a third of another amount are often a coincidence.
+  const hasFixedPrice =
+    !hasVaryingAmount(series) && (kind === 'subscription' || payments.length > series.cadence.minPaymentCount);
+  if (hasFixedPrice || kind === 'salary' || BILL_CATEGORY_IDS.includes(categoryId)) return true;
+  if (HABIT_CATEGORY_IDS.includes(categoryId) && kind === 'subscription') return false;
   const amounts = payments.map(({ amountMinor }) => amountMinor);
   return (
     payments.length >= CERTAIN_PAYMENT_COUNT || Math.max(...amounts) <= Math.min(...amounts) * MAX_SIMILAR_AMOUNT_RATIO

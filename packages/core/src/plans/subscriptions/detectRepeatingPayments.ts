@@ -1,4 +1,4 @@
-import { countDaysBetween, getDayOfMonth, type LocalDate } from '@safi/core/calendar';
+import { addMonths, countDaysBetween, getDayOfMonth, type LocalDate } from '@safi/core/calendar';
 import { getLedgerAmount } from '@safi/core/ledger';
 import { scaleAmount, type Money } from '@safi/core/money';
 import { deriveId, memoizeByPartition, type AccountData, type Direction, type RecurringRule } from '@safi/core/records';
@@ -44,6 +44,15 @@ export interface RepeatingPayment extends Money, Pick<RecurringRule, 'frequency'
   charges: SeriesPayments;
   /** The recurring rule that covers it. */
   ruleId?: string;
+  /** A gam'eya or an installment plan has its amount and its day. */
+  isInPlan: boolean;
+}
+
+function isNearDay(dayOfMonth: number, date: LocalDate, { cadence }: Series): boolean {
+  return [-1, 0, 1].some(
+    (monthCount) =>
+      Math.abs(countDaysBetween(addMonths(date, monthCount, dayOfMonth), date)) <= cadence.toleranceDayCount,
+  );
 }
 
 /** A rule that the user typed has their own name for the payee, so its amount and day identify it too. */
@@ -59,10 +68,20 @@ function coversSeries({ id, name, template, frequency, anchorDay }: RecurringRul
   )
     return false;
   if (merchant === undefined) return true;
-  return (
-    template.merchant === undefined &&
-    Math.abs(anchorDay - getDayOfMonth(localDate)) <= series.cadence.toleranceDayCount
-  );
+  return template.merchant === undefined && isNearDay(anchorDay, localDate, series);
+}
+
+function isInPlan(data: AccountData, series: Series): boolean {
+  const [{ direction, amountMinor }] = series.payments;
+  if (direction !== 'debit' || !isMonthly(series.cadence)) return false;
+  const nextDate = getExpectedDate(series);
+  const plans = [
+    ...data.circles.filter(({ contributionMinor }) => contributionMinor === amountMinor),
+    ...data.installmentPlans.filter(
+      (plan) => scaleAmount(plan.principalMinor + plan.feeMinor, 1, plan.paymentCount) === amountMinor,
+    ),
+  ];
+  return plans.some(({ startDate }) => isNearDay(getDayOfMonth(startDate), nextDate, series));
 }
 
 function describeSeries(data: AccountData, series: Series & { id: string }, today: LocalDate): RepeatingPayment {
@@ -101,6 +120,7 @@ function describeSeries(data: AccountData, series: Series & { id: string }, toda
     nextChargeDate: getExpectedDate(series),
     charges: payments,
     ruleId: listRules(data).find((rule) => coversSeries(rule, series))?.id,
+    isInPlan: isInPlan(data, series),
   };
 }
 
@@ -131,6 +151,11 @@ export const detectRepeatingPayments = memoizeByPartition((data: AccountData, to
     .filter(isEstablished)
     .sort((first, second) => countDaysBetween(second.nextChargeDate, first.nextChargeDate));
 });
+
+/** Returns the subscriptions and the bills. */
+export function detectRepeatingCharges(data: AccountData, today: LocalDate): RepeatingPayment[] {
+  return detectRepeatingPayments(data, today).filter(({ direction }) => direction === 'debit');
+}
 
 export function detectSubscriptions(data: AccountData, today: LocalDate): RepeatingPayment[] {
   return detectRepeatingPayments(data, today).filter(({ kind }) => kind === 'subscription');

@@ -1,18 +1,20 @@
-import { addMonths, getDayOfMonth, type Instant } from '@safi/core/calendar';
+import { addDays, addMonths, getDayOfMonth, type Instant, type LocalDate } from '@safi/core/calendar';
 import {
   deriveId,
   MAX_CIRCLE_MEMBER_COUNT,
   type AccountData,
   type RecordChange,
   type RuleTemplate,
+  type Transaction,
 } from '@safi/core/records';
 
 import { planSaveCircle } from '../circles/planSaveCircle';
 import { planSaveInstallmentPlan } from '../installments/planInstallments';
 import { planSaveRule } from '../recurring/planRule';
-import type { RuleInput } from '../recurring/proposeRule';
+import { proposeRule, type RuleInput } from '../recurring/proposeRule';
+import { getNextDueDate } from '../schedule/dueDates';
 import { isMonthly } from './cadences';
-import type { RepeatingPayment } from './detectRepeatingPayments';
+import { detectRepeatingPayments, type RepeatingPayment } from './detectRepeatingPayments';
 import { getOldestPayment } from './series';
 
 /** What bank texts do not tell about a gam'eya or installments. Both counts include the payments found so far. */
@@ -57,9 +59,23 @@ export function proposeRepeatingRule(payment: RepeatingPayment): RuleInput {
     frequency,
     interval,
     nextDate: payment.nextChargeDate,
-    waitsForBank: latest.captureId !== undefined,
+    anchorDay: getDayOfMonth(latest.localDate),
+    waitsForBank: true,
     hasVaryingAmount: payment.hasVaryingAmount,
   };
+}
+
+/** Returns the rule that repeats `transaction`, on the schedule of its series if it has one. */
+export function proposeRuleFromHistory(data: AccountData, transaction: Transaction, today: LocalDate): RuleInput {
+  const payment = detectRepeatingPayments(data, today).find(
+    ({ status, charges }) => status === 'active' && charges.includes(transaction),
+  );
+  if (!payment) return proposeRule(transaction, today);
+  const rule = proposeRepeatingRule(payment);
+  if (transaction.captureId !== undefined) return rule;
+  // No bank reports it, so the rule posts it, and saving must post nothing at once.
+  const nextDate = getNextDueDate({ ...payment, startDate: rule.nextDate }, addDays(today, 1));
+  return { ...rule, nextDate, waitsForBank: false, hasVaryingAmount: false };
 }
 
 /** Saves `rule` for `payment`, or with a `term` the gam'eya or installment plan that its payee suggests. */

@@ -1,5 +1,6 @@
+import { DAY_MS } from '@safi/core/calendar';
 import { buildAlertContext, listPastCaptures, splitPastedText } from '@safi/core/capture';
-import { proposeSetup, type SetupProposal } from '@safi/core/home';
+import { proposeSetup, type SetupCorrections, type SetupProposal } from '@safi/core/home';
 import { runTask } from '@safi/core/primitives';
 import type { AccountData, Capture, Draft } from '@safi/core/records';
 import { subMonths } from 'date-fns/subMonths';
@@ -13,6 +14,8 @@ import { useCaptureSettings } from '../../ingestion/hooks/useCaptureSettings';
 import { findPastTexts, type PastTextsProgress } from '../../ingestion/pastTexts';
 
 export const DEFAULT_MONTH_COUNT = 12;
+/** Lets the oldest month be whole, and a yearly payment show twice. */
+const EXTRA_READING_MS = 31 * DAY_MS;
 
 /** An `inbox` with no `monthCount` is read whole. `stored` adds nothing to what the account holds. */
 export type SetupSource = { kind: 'inbox'; monthCount?: number } | { kind: 'paste'; text: string } | { kind: 'stored' };
@@ -26,6 +29,8 @@ interface SetupProposalResult {
   state: ProposalState;
   /** Reads the source again, with `sender` counted as a bank. */
   confirmSender: (sender: string) => void;
+  /** Reads the source again, with the card `last4` kept apart from every account. */
+  separateCard: (last4: string) => void;
   retryReading: () => void;
 }
 
@@ -35,7 +40,7 @@ export function useSetupProposal(data: AccountData, source: SetupSource): SetupP
   const bankPatterns = useCountryBankPatterns(data.profile.country);
   const settings = useCaptureSettings(data);
   const hasSettings = settings !== undefined;
-  const [request, setRequest] = useState<{ confirmedSenders: string[] }>({ confirmedSenders: [] });
+  const [corrections, setCorrections] = useState<SetupCorrections>({ confirmedSenders: [], separateLast4: [] });
   const [state, setState] = useState<ProposalState>({ status: 'texts', ratio: 0, textCount: 0 });
 
   async function readCaptures(signal: AbortSignal): Promise<Draft<Capture>[]> {
@@ -45,16 +50,17 @@ export function useSetupProposal(data: AccountData, source: SetupSource): SetupP
     if (source.kind === 'stored' || !bankCapture.sms || !settings) return [];
     // Native code filters the inbox by the saved settings, which a new account does not have yet.
     await bankCapture.saveSettings(settings);
-    const since = source.monthCount === undefined ? 0 : subMonths(clock.getNow(), source.monthCount).getTime();
+    const since =
+      source.monthCount === undefined ? 0 : subMonths(clock.getNow(), source.monthCount).getTime() - EXTRA_READING_MS;
     const onProgress = (progress: PastTextsProgress): void => setState({ status: 'texts', ...progress });
     return findPastTexts(bankCapture.sms, { since, alertContext, signal, onProgress });
   }
 
-  const loadProposal = useEffectEvent(async (confirmedSenders: string[], signal: AbortSignal) => {
+  const loadProposal = useEffectEvent(async (signal: AbortSignal) => {
     try {
       const captures = await readCaptures(signal);
       const proposal = await runTask(
-        proposeSetup(data, { captures, bankPatterns, confirmedSenders }, clock.getNow()),
+        proposeSetup(data, { captures, bankPatterns, ...corrections }, clock.getNow()),
         createProgressListener(signal, (ratio) => setState({ status: 'patterns', ratio, textCount: captures.length })),
       );
       setState({ status: 'ready', proposal });
@@ -68,18 +74,19 @@ export function useSetupProposal(data: AccountData, source: SetupSource): SetupP
   useEffect(() => {
     if (!hasSettings) return undefined;
     const controller = new AbortController();
-    void loadProposal(request.confirmedSenders, controller.signal);
+    void loadProposal(controller.signal);
     return () => controller.abort();
-  }, [hasSettings, request]);
+  }, [hasSettings, corrections]);
 
-  function restartReading(confirmedSenders: string[]): void {
+  function restartReading(changes: Partial<SetupCorrections>): void {
     setState({ status: 'texts', ratio: 0, textCount: 0 });
-    setRequest({ confirmedSenders });
+    setCorrections({ ...corrections, ...changes });
   }
 
   return {
     state,
-    confirmSender: (sender) => restartReading([...request.confirmedSenders, sender]),
-    retryReading: () => restartReading(request.confirmedSenders),
+    confirmSender: (sender) => restartReading({ confirmedSenders: [...corrections.confirmedSenders, sender] }),
+    separateCard: (last4) => restartReading({ separateLast4: [...corrections.separateLast4, last4] }),
+    retryReading: () => restartReading({}),
   };
 }

@@ -6,8 +6,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { AmountField, SegmentedField, SelectField, TextField, useZodForm, type PickerOption } from '@/components';
-import { useTranslation } from '@/i18n';
+import {
+  AmountField,
+  LinkButton,
+  SegmentedField,
+  SelectField,
+  TextField,
+  useZodForm,
+  type PickerOption,
+} from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
 import { FormSheet } from '@/shared';
 import { createAccountSchema, getAccountFormValues, getAmountFieldName, type AccountFormValues } from './accountForm';
 import { TextsLink } from './TextsSheet';
@@ -19,6 +27,7 @@ interface AccountSheetProps {
   line: AccountLine;
   lines: readonly AccountLine[];
   onChange: (choice: AccountChoice) => void;
+  onSeparateCard: (last4: string) => void;
   onClose: () => void;
 }
 
@@ -48,8 +57,9 @@ function useTargetOptions({ data, line, lines }: Pick<AccountSheetProps, 'data' 
   ];
 }
 
-export function AccountSheet({ onChange, onClose, ...props }: AccountSheetProps): ReactNode {
+export function AccountSheet({ onChange, onSeparateCard, onClose, ...props }: AccountSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { formatLast4 } = useFormatter();
   const { line, data } = props;
   const { account, choice, question } = line;
   const form = useZodForm((values: AccountFormValues) => createAccountSchema(line, values), getAccountFormValues(line));
@@ -110,6 +120,13 @@ export function AccountSheet({ onChange, onClose, ...props }: AccountSheetProps)
         />
       )}
       <TextsLink title={choice.name} captures={account.captures} />
+      {account.debitCardLast4.map((last4) => (
+        <LinkButton
+          key={last4}
+          label={t('moneySetup.accounts.separateCard', { digits: formatLast4(last4) })}
+          onPress={() => onSeparateCard(last4)}
+        />
+      ))}
     </FormSheet>
   );
 }

@@ -10,7 +10,6 @@ import { z } from 'zod';
 
 import {
   AmountField,
-  Columns,
   createAmountSchema,
   DateTimeField,
   RowGroup,
@@ -90,21 +89,19 @@ export function PaymentSheet({
       {term && <PlanTermInputs payment={payment} term={term} onChange={setTerm} />}
       <TextField control={control} name="name" label={t('moneySetup.payments.name')} maxLength={MAX_NAME_LENGTH} />
       <AmountField control={control} name="amountMinor" currency={currency} label={t('moneySetup.payments.amount')} />
-      <Columns>
-        <SelectField
-          control={control}
-          name="categoryId"
-          label={t('moneySetup.payments.category')}
-          options={categoryOptions}
-        />
-        <DateTimeField
-          control={control}
-          name="nextDate"
-          mode="date"
-          label={t('moneySetup.payments.nextDate')}
-          minimumDate={addDays(payment.charges[0].localDate, 1)}
-        />
-      </Columns>
+      <SelectField
+        control={control}
+        name="categoryId"
+        label={t('moneySetup.payments.category')}
+        options={categoryOptions}
+      />
+      <DateTimeField
+        control={control}
+        name="nextDate"
+        mode="date"
+        label={t('moneySetup.payments.nextDate')}
+        minimumDate={addDays(payment.charges[0].localDate, 1)}
+      />
       <TextsLink title={rule.name} captures={captures} />
     </FormSheet>
   );

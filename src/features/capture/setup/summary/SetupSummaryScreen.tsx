@@ -20,6 +20,7 @@ interface SetupSummaryScreenProps {
   edits: Partial<SetupChoices>;
   footnote: ReactNode;
   onEdit: (edits: Partial<SetupChoices>) => void;
+  onSeparateCard: (last4: string) => void;
   onConfirm: (choices: SetupChoices, newTextCount: number) => Promise<void>;
 }
 
@@ -39,6 +40,7 @@ export function SetupSummaryScreen({
   edits,
   footnote,
   onEdit,
+  onSeparateCard,
   onConfirm,
 }: SetupSummaryScreenProps): ReactNode {
   const { t } = useTranslation();
@@ -71,7 +73,7 @@ export function SetupSummaryScreen({
     <Screen
       testID="setupSummary"
       overline={
-        textCount > 0
+        proposal.hasReadTexts
           ? t('moneySetup.fromTexts', { count: textCount, month: formatMonth(getMonth(startDate)) })
           : t('moneySetup.fromHistory')
       }
@@ -100,6 +102,7 @@ export function SetupSummaryScreen({
           onChange={(choice) =>
             onEdit({ ...edits, accounts: { ...edits.accounts, [openLine.account.wallet.id]: choice } })
           }
+          onSeparateCard={onSeparateCard}
           onClose={() => setOpenWalletId(undefined)}
         />
       )}

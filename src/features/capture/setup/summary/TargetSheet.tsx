@@ -3,9 +3,9 @@ import { formatDecimal } from '@safi/core/money';
 import { useMemo, type ReactNode } from 'react';
 import { z } from 'zod';
 
-import { AmountField, BarChart, Card, createAmountSchema, useZodForm } from '@/components';
-import { useFormatter, useTranslation } from '@/i18n';
-import { FormSheet } from '@/shared';
+import { AmountField, Card, createAmountSchema, useZodForm } from '@/components';
+import { useTranslation } from '@/i18n';
+import { FormSheet, PeriodSpendingBars } from '@/shared';
 import { TextsLink } from './TextsSheet';
 
 interface TargetSheetProps {
@@ -19,7 +19,6 @@ interface TargetSheetProps {
 
 export function TargetSheet({ proposal, summary, subtitle, onSave, onClose }: TargetSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDateRange, formatDetails, formatAmount } = useFormatter();
   const { currency } = proposal.data.ledger;
   const { spending, targetMinor } = summary;
   const title = t('moneySetup.target.title');
@@ -27,11 +26,6 @@ export function TargetSheet({ proposal, summary, subtitle, onSave, onClose }: Ta
   const { control, formState, handleSubmit } = useZodForm(z.object({ target: createAmountSchema(currency) }), {
     target: targetMinor > 0 ? formatDecimal(targetMinor, currency) : '',
   });
-  const groups = (spending?.history ?? []).map(({ period, spentMinor }) => ({
-    label: formatDateRange(period),
-    values: [spentMinor],
-    valueLabel: formatAmount(spentMinor, currency),
-  }));
 
   return (
     <FormSheet
@@ -42,14 +36,9 @@ export function TargetSheet({ proposal, summary, subtitle, onSave, onClose }: Ta
       onSave={handleSubmit(({ target }) => onSave(target))}
       onClose={onClose}
     >
-      {groups.length > 0 && (
-        <Card>
-          <BarChart
-            groups={groups}
-            series={[{ name: title, tint: 'blue' }]}
-            height={96}
-            accessibilityLabel={formatDetails(...groups.map(({ label, valueLabel }) => `${label} ${valueLabel}`))}
-          />
+      {spending && (
+        <Card className="gap-2">
+          <PeriodSpendingBars suggestion={spending} currency={currency} />
         </Card>
       )}
       <AmountField control={control} name="target" currency={currency} label={title} />

@@ -1,5 +1,12 @@
 import { listPaymentWallets } from '@safi/core/ledger';
-import { findRule, planLinkRuleOrigin, planSaveRule, proposeRule, toRuleInput, type RuleInput } from '@safi/core/plans';
+import {
+  findRule,
+  planLinkRuleOrigin,
+  planSaveRule,
+  proposeRuleFromHistory,
+  toRuleInput,
+  type RuleInput,
+} from '@safi/core/plans';
 import { findInPartitions } from '@safi/core/records';
 import { useState, type ReactNode } from 'react';
 
@@ -31,7 +38,7 @@ function RuleEditor({ route, navigation }: ScreenProps<'RuleForm'>): ReactNode {
   const [initial] = useState(() => {
     if (rule) return toRuleInput(data, rule, today);
     const origin = transactionId === undefined ? undefined : findInPartitions(data.transactions, transactionId);
-    return origin && proposeRule(origin, today);
+    return origin && proposeRuleFromHistory(data, origin, today);
   });
   const form = useZodForm(
     ({ currency }: RuleFormValues) => createRuleFormSchema(currency, today, initial),

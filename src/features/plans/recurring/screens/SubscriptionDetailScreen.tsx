@@ -30,7 +30,7 @@ export function SubscriptionDetailScreen({ route }: ScreenProps<'SubscriptionDet
       <AmountHeader
         money={subscription}
         caption={formatDetails(
-          t('recurring.every.monthly', { count: 1 }),
+          t(`recurring.every.${subscription.frequency}`, { count: subscription.interval }),
           findWallet(data, latestCharge.walletId)?.name,
         )}
       >

@@ -2,6 +2,7 @@ import { addMonths, getPeriod, type Instant, type LocalDate } from '@safi/core/c
 import { listOpenBills } from '@safi/core/home';
 import { findWallet, getWalletBalance, listPaymentWallets } from '@safi/core/ledger';
 import {
+  detectRepeatingCharges,
   detectSubscriptions,
   listRuleOccurrences,
   listUnpaidBills,
@@ -68,7 +69,7 @@ export function answerNextPayment(data: AccountData, { merchants = [] }: Query, 
     return { outcome: 'nextPayment', amountMinor, currency, date: dueDate, bills: [bill] };
   }
 
-  const subscription = detectSubscriptions(data, today).find(
+  const subscription = detectRepeatingCharges(data, today).find(
     ({ status, merchant }) => status === 'active' && isQueried(merchant),
   );
   if (!subscription) return { outcome: 'noNextPayment' };

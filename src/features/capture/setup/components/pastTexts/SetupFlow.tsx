@@ -34,7 +34,7 @@ export function SetupFlow({ data, source, newAccount, emptyAction, onCancel, onJ
   const { clock, haptics } = useServices();
   const store = useRecordStore();
   const { saveChoices } = useCaptureChoices();
-  const { state, confirmSender, retryReading } = useSetupProposal(data, source);
+  const { state, confirmSender, separateCard, retryReading } = useSetupProposal(data, source);
   // Kept here, so that the edits outlast a second reading.
   const [edits, setEdits] = useState<Partial<SetupChoices>>({});
 
@@ -111,6 +111,7 @@ export function SetupFlow({ data, source, newAccount, emptyAction, onCancel, onJ
       edits={edits}
       footnote={otherSenders}
       onEdit={setEdits}
+      onSeparateCard={separateCard}
       onConfirm={(choices, textCount) => startJob(proposal, choices, textCount)}
     />
   );

@@ -1,4 +1,4 @@
-import { planSetDismissed, type RepeatingPayment } from '@safi/core/plans';
+import { getSuggestedPlanKind, planSetDismissed, type RepeatingPayment } from '@safi/core/plans';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -9,16 +9,18 @@ import { useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useServices } from '@/services/services';
 import { useUndoableCommit } from '@/shared';
+import { TrackPlanRow } from './TrackPlanRow';
 
 export function SubscriptionActions({ subscription }: { subscription: RepeatingPayment }): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const navigation = useAppNavigation();
   const commitWithUndo = useUndoableCommit();
-  const { id, merchant, status, ruleId, charges } = subscription;
+  const { id, kind, isInPlan, merchant, status, ruleId, charges } = subscription;
   const isDismissed = status === 'dismissed';
   const ruleAction = ruleId === undefined ? 'makeRule' : 'openRule';
-  const visibilityAction = isDismissed ? 'restore' : 'dismiss';
+  const visibilityAction = `${isDismissed ? 'restore' : 'dismiss'}${kind === 'subscription' ? '' : 'Bill'}` as const;
+  const planKind = getSuggestedPlanKind(subscription);
 
   function openRule(): void {
     if (ruleId === undefined) navigation.navigate('RuleForm', { transactionId: charges[0].id });
@@ -35,14 +37,17 @@ export function SubscriptionActions({ subscription }: { subscription: RepeatingP
 
   return (
     <RowGroup>
-      <ItemRow
-        icon={Repeat}
-        tint="purple"
-        title={t(`recurring.subscriptions.${ruleAction}.title`)}
-        subtitle={t(`recurring.subscriptions.${ruleAction}.hint`)}
-        hasChevron
-        onPress={openRule}
-      />
+      {planKind && ruleId === undefined && <TrackPlanRow payment={subscription} planKind={planKind} />}
+      {!isInPlan && (
+        <ItemRow
+          icon={Repeat}
+          tint="purple"
+          title={t(`recurring.subscriptions.${ruleAction}.title`)}
+          subtitle={t(`recurring.subscriptions.${ruleAction}.hint`)}
+          hasChevron
+          onPress={openRule}
+        />
+      )}
       <ItemRow
         icon={isDismissed ? Eye : EyeOff}
         title={t(`recurring.subscriptions.${visibilityAction}.title`)}

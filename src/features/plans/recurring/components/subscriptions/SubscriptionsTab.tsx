@@ -10,7 +10,7 @@ import { useAccountData } from '@/storage';
 import { useSubscriptions } from '../../hooks/useSubscriptions';
 import { SubscriptionRow } from './SubscriptionRow';
 
-const SECTIONS = ['active', 'lapsed', 'dismissed'] as const;
+const SECTIONS = ['active', 'bills', 'lapsed', 'dismissed'] as const;
 
 function SubscriptionsSummary({ subscriptions }: { subscriptions: readonly RepeatingPayment[] }): ReactNode {
   const { t } = useTranslation();
@@ -47,14 +47,15 @@ function SubscriptionsSummary({ subscriptions }: { subscriptions: readonly Repea
 export function SubscriptionsTab(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const subscriptionsByStatus = groupBy(useSubscriptions(), ({ status }) => status);
-  const activeSubscriptions = subscriptionsByStatus.get('active');
+  const paymentsBySection = groupBy(useSubscriptions(), ({ status, kind }) =>
+    status === 'active' && kind !== 'subscription' ? 'bills' : status,
+  );
+  const activeSubscriptions = paymentsBySection.get('active');
 
   return (
     <>
-      {activeSubscriptions ? (
-        <SubscriptionsSummary subscriptions={activeSubscriptions} />
-      ) : (
+      {activeSubscriptions && <SubscriptionsSummary subscriptions={activeSubscriptions} />}
+      {!activeSubscriptions && !paymentsBySection.has('bills') && (
         <EmptyMessage
           icon={ScanSearch}
           tint="teal"
@@ -67,11 +68,11 @@ export function SubscriptionsTab(): ReactNode {
           }}
         />
       )}
-      {SECTIONS.filter((status) => subscriptionsByStatus.has(status)).map((status) => (
-        <Fragment key={status}>
-          <SectionHeader title={t(`recurring.subscriptions.sections.${status}`)} />
+      {SECTIONS.filter((section) => paymentsBySection.has(section)).map((section) => (
+        <Fragment key={section}>
+          <SectionHeader title={t(`recurring.subscriptions.sections.${section}`)} />
           <RowGroup>
-            {subscriptionsByStatus.get(status)?.map((subscription) => (
+            {paymentsBySection.get(section)?.map((subscription) => (
               <SubscriptionRow key={subscription.id} subscription={subscription} />
             ))}
           </RowGroup>
