@@ -524,12 +524,13 @@ service cloud.firestore {
     }
 
     function isValidTransactionsLink(value) {
-      return value.keys().hasOnly("kind id dueDate isWithdrawal entryId".split(" "))
+      return value.keys().hasOnly("kind id dueDate isWithdrawal entryId answerId".split(" "))
         && value.kind.matches("rule|installment|circle|circlePayout|goal|debt")
         && value.id.matches("^[^/]{1,200}$")
         && ("dueDate" in value ? value.dueDate.matches("^\\d{4}-\\d{2}-\\d{2}$") : true)
         && value.get("isWithdrawal", false) is bool
-        && ("entryId" in value ? value.entryId.matches("^[^/]{1,200}$") : true);
+        && ("entryId" in value ? value.entryId.matches("^[^/]{1,200}$") : true)
+        && ("answerId" in value ? value.answerId.matches("^[^/]{1,200}$") : true);
     }
 
     function isValidTransactionsDeferredProFields(value) {

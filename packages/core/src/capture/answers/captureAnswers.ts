@@ -4,6 +4,7 @@ import { addChanges, findLiveTransaction, type Batch } from '../batch/batch';
 import { isMatchedCapture, isParsedCapture, type ParsedCapture } from '../captureFields';
 import { compareAlerts, getDuplicateKey } from '../matching/compareAlerts';
 import { listJoinedCaptures, rematchCaptures } from '../matching/findTransferCounterpart';
+import { linkAnsweredPayments, unlinkAnsweredPayments } from '../occurrences/answeredPayments';
 import { planPaymentAnswer } from '../occurrences/planPaymentAnswers';
 import type { CaptureEdits } from '../posting/captureEdits';
 import { detachCapture } from '../posting/detachCapture';
@@ -49,10 +50,11 @@ function listAnswerKinds(changes: readonly RecordChange[]): MatchAnswer['kind'][
   return changes.flatMap(({ collection, record }) => (collection === 'matchAnswers' ? record.kind : []));
 }
 
-/** Applies the answers in the batch to the earlier cases: posted sides and waiting texts. */
+/** Applies the answers in the batch to the earlier cases: posted sides and payments, and waiting texts. */
 export function applyAnswers(batch: Batch): void {
   const kinds = listAnswerKinds(batch.otherChanges);
   if (kinds.includes('ownName') || kinds.includes('transfer')) rematchPostedTransfers(batch);
+  if (kinds.includes('scheduled')) linkAnsweredPayments(batch);
   if (kinds.length > 0) processCaptures(batch, listWaitingAlerts(batch.data));
 }
 
@@ -79,6 +81,7 @@ export function withdrawAnswers(batch: Batch, captureIds: readonly string[]): vo
   );
   const matchedBefore = canMatchCaptures ? listAutomaticMatches(batch) : [];
   addChanges(batch, deletions);
+  unlinkAnsweredPayments(batch, deletions);
   if (matchedBefore.length === 0) return;
   const stillMatched = new Set(listAutomaticMatches(batch));
   for (const capture of matchedBefore) {

@@ -118,6 +118,33 @@ describe('once the landlord is known', () => {
   });
 });
 
+describe('a new landlord who is confirmed in the second month', () => {
+  const secondRent = buildTransfer('5,000.00', 59, 'RANIA GABR');
+
+  function createAnsweredInbox() {
+    const inbox = createInbox(RENT, [
+      buildTransfer('5,000.00'),
+      buildTransfer('5,000.00', 31, 'RANIA GABR'),
+      secondRent,
+    ]);
+    postDueOccurrences(inbox, secondRent.receivedAt);
+    answerQuestion(inbox, secondRent, 'confirm');
+    return inbox;
+  }
+
+  test('also settles the first month', () => {
+    expect(createAnsweredInbox().getTotals().spent).toBe(15_000);
+  });
+
+  test('is separate again in the first month after Undo', () => {
+    const inbox = createAnsweredInbox();
+
+    inbox.commitPlan((data, now) => planUndoCaptures(data, [deriveCaptureId(secondRent)], now), secondRent.receivedAt);
+
+    expect(inbox.getTotals().spent).toBe(20_000);
+  });
+});
+
 describe('a circle that is paid to Nadia', () => {
   function createCircleInbox(alert: Alert) {
     const fields = { organizerName: 'Nadia', startDate: DUE_DATE, payoutMonth: 1 };

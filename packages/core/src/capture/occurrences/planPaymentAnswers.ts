@@ -1,14 +1,28 @@
 import type { Instant } from '@safi/core/calendar';
-import { isUnconfirmedPayment, listOccurrences, planUnlinkPayment, type Occurrence } from '@safi/core/plans';
+import {
+  getOccurrenceLink,
+  isUnconfirmedPayment,
+  listOccurrences,
+  planUnlinkPayment,
+  type Occurrence,
+} from '@safi/core/plans';
 import type { AccountData, Draft, MatchAnswer, RecordChange, Transaction, TransactionLink } from '@safi/core/records';
 
 import { planAnswer, type AnswerKey } from '../answers/matchAnswers';
-import { createBatch, findLiveTransaction, listChanges, type Batch } from '../batch/batch';
+import {
+  addChanges,
+  createBatch,
+  findLiveTransaction,
+  listChanges,
+  stageTransaction,
+  type Batch,
+} from '../batch/batch';
 import type { CaptureEdits } from '../posting/captureEdits';
 import type { Evaluation } from '../posting/evaluateCapture';
+import { linkAnsweredPayments } from './answeredPayments';
 import { findBatchPayment } from './findScheduledOccurrence';
 import { findOccurrenceAnswerKey } from './occurrenceEvidence';
-import { findOpenCandidate, stageOccurrenceAnswer } from './stagePayment';
+import { findOpenCandidate, stagePayment } from './stagePayment';
 import { findLoanAnswerKey } from './typedLoans';
 
 function findLinkAnswerKey(batch: Batch, stated: Draft<Transaction>, link: TransactionLink): AnswerKey | undefined {
@@ -21,7 +35,7 @@ function findLinkAnswerKey(batch: Batch, stated: Draft<Transaction>, link: Trans
 }
 
 /** Remembers for the payee of `stated` whether it pays the occurrence or the debt of `link`. */
-function planLinkAnswer(
+export function planLinkAnswer(
   batch: Batch,
   stated: Draft<Transaction>,
   link: TransactionLink | undefined,
@@ -50,6 +64,19 @@ export function planPaymentAnswer(
 /** Returns the occurrence that an unlinked transaction appears to pay, so that its screen can ask. */
 export function suggestOccurrence(data: AccountData, transaction: Draft<Transaction>): Occurrence | undefined {
   return findOpenCandidate(createBatch(data, transaction.occurredAt), transaction)?.occurrence;
+}
+
+/** Applies the user's `verdict` to `stated`, remembers it for the payee, and applies it to the payee's other payments. */
+export function stageOccurrenceAnswer(
+  batch: Batch,
+  stated: Draft<Transaction>,
+  occurrence: Occurrence,
+  verdict: MatchAnswer['verdict'],
+): void {
+  if (verdict === 'same') stagePayment(batch, stated, occurrence);
+  else stageTransaction(batch, { ...stated, isMatchRejected: true });
+  addChanges(batch, planLinkAnswer(batch, stated, getOccurrenceLink(occurrence), verdict));
+  linkAnsweredPayments(batch);
 }
 
 export interface OccurrenceAnswer extends Pick<MatchAnswer, 'verdict'> {

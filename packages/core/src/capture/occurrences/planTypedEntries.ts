@@ -3,7 +3,6 @@ import { isLedgerOwner } from '@safi/core/ledger';
 import type { Occurrence } from '@safi/core/plans';
 import type { AccountData, Debt, Draft, MatchAnswer, RecordChange, Transaction } from '@safi/core/records';
 
-import { planAnswer } from '../answers/matchAnswers';
 import {
   addChanges,
   createBatch,
@@ -18,8 +17,9 @@ import { findCapturedDuplicate } from '../matching/findCapturedDuplicate';
 import { joinTransactions } from '../posting/joinTransactions';
 import { isTypedEntry } from './comparePayees';
 import { listOccurrenceCandidates } from './findScheduledOccurrence';
-import { findOpenCandidate, stageOccurrenceAnswer, stagePayment } from './stagePayment';
-import { findLoanAnswerKey, findStatedLoan, toEntryLoan, toTransactionLoan, type TypedLoan } from './typedLoans';
+import { planLinkAnswer, stageOccurrenceAnswer } from './planPaymentAnswers';
+import { findOpenCandidate, stagePayment } from './stagePayment';
+import { findStatedLoan, toEntryLoan, toTransactionLoan, type TypedLoan } from './typedLoans';
 
 /** Asks whether the new record `entryId` pays `occurrence`, or repeats what the bank `stated` already. */
 export type EntryQuestion =
@@ -68,8 +68,7 @@ function matchLoan(batch: Batch, entryId: string, loan: TypedLoan, answers: Entr
   const answer = answers[entryId];
   const verdict = answer ?? match.verdict;
   if (verdict === 'ask') return { kind: 'repeat', entryId, stated };
-  const answerKey = findLoanAnswerKey(batch, stated, loan.link.id);
-  if (answer && answerKey) addChanges(batch, [planAnswer(answerKey, { verdict: answer, label: stated.merchant })]);
+  if (answer) addChanges(batch, planLinkAnswer(batch, stated, loan.link, answer));
   if (verdict === 'separate') return undefined;
   if (loan.transaction) joinTransactions(batch, loan.transaction, stated);
   else stageTransaction(batch, { ...stated, link: loan.link });

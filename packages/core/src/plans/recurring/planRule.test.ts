@@ -1,5 +1,4 @@
-import { planAnswerOccurrence } from '@safi/core/capture';
-import { planMergeOccurrences } from '@safi/core/capture';
+import { planAnswerOccurrence, planMergeOccurrences } from '@safi/core/capture';
 import { planUndoChanges, type MemoryAccount, type RecurringRule } from '@safi/core/records';
 import {
   buildTestRule,

@@ -29,6 +29,8 @@ const transactionLinkSchema = z.object({
   isWithdrawal: z.boolean().optional(),
   /** The entry of the debt that records the same movement. It does not count while the transaction does. */
   entryId: idSchema.optional(),
+  /** The answer about another payment that made this link. Withdrawing that answer removes the link. */
+  answerId: idSchema.optional(),
 });
 export type TransactionLink = z.infer<typeof transactionLinkSchema>;
 
