@@ -67,7 +67,6 @@ export {
 } from './review/planMatchCorrections';
 export { listPostedCaptureIds, planDiscardCaptures, planUndoCaptures } from './review/planUndoCaptures';
 export {
-  countConfidentCaptures,
   getStatedTransaction,
   listTransactionCaptures,
   reviewCapture,

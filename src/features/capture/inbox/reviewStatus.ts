@@ -14,7 +14,5 @@ const REVIEW_STATUSES = {
 export function getReviewStatus(review: CaptureReview): (typeof REVIEW_STATUSES)[keyof typeof REVIEW_STATUSES] {
   if (review.isOverLimit) return REVIEW_STATUSES.overLimit;
   if (review.isRateMissing) return REVIEW_STATUSES.rateMissing;
-  return 'isBalanceConfirmed' in review && review.isBalanceConfirmed
-    ? REVIEW_STATUSES.balanceConfirmed
-    : REVIEW_STATUSES.confident;
+  return review.isBalanceConfirmed ? REVIEW_STATUSES.balanceConfirmed : REVIEW_STATUSES.confident;
 }

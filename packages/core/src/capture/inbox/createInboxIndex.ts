@@ -2,9 +2,9 @@ import type { Instant } from '@safi/core/calendar';
 import { groupBy, sumBy } from '@safi/core/primitives';
 import type { AccountData, Capture } from '@safi/core/records';
 
+import { createAffectedTest } from '../batch/createAffectedTest';
 import { getQuotaUsage } from '../quota';
 import { listWaitingCaptures } from '../review/waitingCaptures';
-import { createStalenessTest } from './createStalenessTest';
 import { estimateEntry, reviewEntry, type InboxEntry } from './inboxEntry';
 
 /** Captures whose questions are alike, newest first. */
@@ -58,7 +58,7 @@ export function createInboxIndex(): InboxIndex {
   let staleCaptures = new Set<Capture>();
 
   function updateEntries(data: AccountData): void {
-    const isStale = currentData && createStalenessTest(currentData, data);
+    const isAffected = currentData && createAffectedTest(currentData, data);
     const previousEntryById = entryById;
     const previousStaleCaptures = staleCaptures;
     currentData = data;
@@ -68,7 +68,9 @@ export function createInboxIndex(): InboxIndex {
       const previousEntry = previousEntryById.get(capture.id);
       const entry = previousEntry?.capture === capture ? previousEntry : undefined;
       entryById.set(capture.id, entry ?? estimateEntry(data, capture));
-      if (!entry || previousStaleCaptures.has(capture) || isStale?.(entry)) staleCaptures.add(capture);
+      // Any posting can take the record that a question suggests.
+      const isStale = !entry || entry.question?.kind === 'match' || isAffected?.(capture);
+      if (isStale || previousStaleCaptures.has(capture)) staleCaptures.add(capture);
     }
   }
 

@@ -3,6 +3,7 @@ import type { AccountData, Capture, Draft, RecordChange } from '@safi/core/recor
 
 import type { Alert, AlertContext } from '../alerts/alert';
 import { createBatch, listGeneratedChanges, stageCapture, type Batch } from '../batch/batch';
+import { createAffectedTest } from '../batch/createAffectedTest';
 import { isMatchedCapture } from '../captureFields';
 import { processCaptures } from '../posting/processCaptures';
 import { listWaitingAlerts } from '../review/waitingCaptures';
@@ -66,10 +67,14 @@ export function planIngestAlerts(
   };
 }
 
-/** Processes the waiting texts, such as those that the intake function stored. Every device plans the same changes. */
-export function planAutoPost(data: AccountData, now: Instant): RecordChange[] {
+/**
+ * Processes the waiting texts, such as those that the intake function stored. Every device plans the same changes.
+ * With `processedData`, the snapshot of the previous run, it skips the texts that no change since then affects.
+ */
+export function planAutoPost(data: AccountData, now: Instant, processedData?: AccountData): RecordChange[] {
   const batch = createBatch(data, now);
   reconcileSenderTrust(batch);
-  processCaptures(batch, [...listWaitingAlerts(data), ...listUnassignedNotices(data)]);
+  const captures = [...listWaitingAlerts(data), ...listUnassignedNotices(data)];
+  processCaptures(batch, processedData ? captures.filter(createAffectedTest(processedData, data)) : captures);
   return listGeneratedChanges(batch);
 }

@@ -1,5 +1,5 @@
 import { planAutoPost } from '@safi/core/capture';
-import type { Capture } from '@safi/core/records';
+import type { AccountData, Capture } from '@safi/core/records';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { shallow } from 'zustand/shallow';
 
@@ -9,7 +9,7 @@ import { useTranslation } from '@/i18n';
 import { useServices } from '@/services/services';
 import { usePersonalAccountData, useRecordStore } from '@/storage';
 import { useSyncStatus } from '@/sync';
-import { commitCapturePlan } from '../../inbox/storedCaptures';
+import { findPostedCaptures } from '../../inbox/storedCaptures';
 
 /**
  * Continues the path of each pending capture, including those that the intake function stored and a pull delivered.
@@ -19,14 +19,19 @@ export function useAutoPost(onProcessed: (postedCaptures: Capture[]) => void): v
   const { t } = useTranslation();
   const { clock } = useServices();
   const store = useRecordStore();
-  const { captures, wallets, merchantRules, senderFormats, recurringRules, entitlement, profile } =
+  const { captures, wallets, merchantRules, senderFormats, senderDecisions, recurringRules, entitlement, profile } =
     usePersonalAccountData();
   const isSyncing = useSyncStatus().phase === 'syncing';
   const processedInputs = useRef<unknown[]>([]);
+  const processedData = useRef<AccountData>(undefined);
 
   const processCaptures = useEffectEvent(async () => {
     try {
-      onProcessed(await commitCapturePlan(store, (data) => planAutoPost(data, clock.getNow())));
+      const commit = await store.commitPersonalChanges((data) =>
+        planAutoPost(data, clock.getNow(), processedData.current),
+      );
+      processedData.current = commit.previousData;
+      onProcessed(findPostedCaptures(store, commit));
     } catch (error) {
       reportError('autoPostCaptures', error);
       if (!store.isClosed()) showToast({ message: t('inbox.errors.autoPostFailed'), kind: 'error' });
@@ -34,9 +39,28 @@ export function useAutoPost(onProcessed: (postedCaptures: Capture[]) => void): v
   });
 
   useEffect(() => {
-    const inputs = [captures, wallets, merchantRules, senderFormats, recurringRules, entitlement, profile.autoPost];
+    const inputs = [
+      captures,
+      wallets,
+      merchantRules,
+      senderFormats,
+      senderDecisions,
+      recurringRules,
+      entitlement,
+      profile.autoPost,
+    ];
     if (isSyncing || shallow(inputs, processedInputs.current)) return;
     processedInputs.current = inputs;
     void processCaptures();
-  }, [isSyncing, captures, wallets, merchantRules, senderFormats, recurringRules, entitlement, profile.autoPost]);
+  }, [
+    isSyncing,
+    captures,
+    wallets,
+    merchantRules,
+    senderFormats,
+    senderDecisions,
+    recurringRules,
+    entitlement,
+    profile.autoPost,
+  ]);
 }

@@ -1,10 +1,9 @@
 import { DAY_MS, type Instant } from '@safi/core/calendar';
-import type { AccountData, MonthPartitions } from '@safi/core/records';
+import type { AccountData, Capture, Draft, MonthPartitions } from '@safi/core/records';
 
-import { listCaptureAmounts, listTransactionAmounts } from '../batch/indexKeys';
-import type { InboxEntry } from './inboxEntry';
+import { listCaptureAmounts, listTransactionAmounts } from './indexKeys';
 
-/** What adding or discarding one capture changes. A change to anything else can change every review. */
+/** What adding or discarding one capture changes. A change to anything else can affect every capture. */
 const TRACKED_KEYS: readonly string[] = ['captures', 'transactions', 'rates', 'activeDays', 'intakeStatus'];
 
 function getDayIndex(instant: Instant): number {
@@ -25,8 +24,8 @@ function listChangedRecords<Value>(previous: MonthPartitions<Value>, current: Mo
   return [...listMissingRecords(previous, current), ...listMissingRecords(current, previous)];
 }
 
-/** Returns a test for the entries whose review can differ between `previousData` and `data`. */
-export function createStalenessTest(previousData: AccountData, data: AccountData): (entry: InboxEntry) => boolean {
+/** Returns a test for the captures whose evaluation can differ between `previousData` and `data`. */
+export function createAffectedTest(previousData: AccountData, data: AccountData): (capture: Draft<Capture>) => boolean {
   const keys = Object.keys(data) as (keyof AccountData)[];
   if (keys.some((key) => !TRACKED_KEYS.includes(key) && data[key] !== previousData[key])) return () => true;
 
@@ -37,8 +36,7 @@ export function createStalenessTest(previousData: AccountData, data: AccountData
   const dayIndexes = new Set(captures.map(({ receivedAt }) => getDayIndex(receivedAt)));
   const hasNewRates = data.rates !== previousData.rates;
 
-  return ({ capture, question }) =>
-    question?.kind === 'match' ||
+  return (capture) =>
     dayIndexes.has(getDayIndex(capture.receivedAt)) ||
     listCaptureAmounts(capture).some((amountMinor) => amounts.has(amountMinor)) ||
     (hasNewRates && capture.parsed?.currency !== data.ledger.currency);
