@@ -53,6 +53,25 @@ describe('what looks right', () => {
     expect(await screen.findByRole('button', { name: /Netflix.*EGP.*1,030.*USD.*20/ })).toBeOnTheScreen();
   });
 
+  test('marks a text that its balance confirms', async () => {
+    const waiting = [
+      { ...RIDE, text: `${RIDE.text}. Available balance EGP 900.00` },
+      { ...ORDER, text: `${ORDER.text}. Available balance EGP 839.50` },
+    ];
+
+    await renderInbox(buildInboxRecords({ waiting }));
+
+    expect(await screen.findByRole('button', { name: /Talabat.*Balance agrees/ })).toBeOnTheScreen();
+  });
+
+  test('offers nearby ATMs in the row of a withdrawal', async () => {
+    const withdrawal = buildTestAlert('ATM withdrawal of EGP 2,000.00 with your card 2046', -5);
+
+    const { t } = await renderInbox(buildInboxRecords({ waiting: [RIDE, withdrawal] }));
+
+    expect(await screen.findByRole('button', { name: t('atms.title') })).toBeOnTheScreen();
+  });
+
   test('gets its total when a long list has been reviewed', async () => {
     const waiting = Array.from({ length: 100 }, (_, index) => buildTestAlert(RIDE.text, -1500 * index));
 

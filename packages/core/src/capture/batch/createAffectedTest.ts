@@ -1,10 +1,18 @@
 import { DAY_MS, type Instant } from '@safi/core/calendar';
 import type { AccountData, Capture, Draft, MonthPartitions } from '@safi/core/records';
 
+import { findMerchantRule } from '../learning/merchantRules';
 import { listCaptureAmounts, listTransactionAmounts } from './indexKeys';
 
-/** What adding or discarding one capture changes. A change to anything else can affect every capture. */
-const TRACKED_KEYS: readonly string[] = ['captures', 'transactions', 'rates', 'activeDays', 'intakeStatus'];
+/** What adding, discarding or recategorizing one capture changes. A change to anything else can affect every capture. */
+const TRACKED_KEYS: readonly string[] = [
+  'captures',
+  'transactions',
+  'rates',
+  'merchantRules',
+  'activeDays',
+  'intakeStatus',
+];
 
 function getDayIndex(instant: Instant): number {
   return Math.floor(instant / DAY_MS);
@@ -35,9 +43,13 @@ export function createAffectedTest(previousData: AccountData, data: AccountData)
   // Neighbouring texts confirm each other through their balances.
   const dayIndexes = new Set(captures.map(({ receivedAt }) => getDayIndex(receivedAt)));
   const hasNewRates = data.rates !== previousData.rates;
+  const hasNewRule = (merchant: string | undefined): boolean =>
+    data.merchantRules !== previousData.merchantRules &&
+    findMerchantRule(data, merchant) !== findMerchantRule(previousData, merchant);
 
   return (capture) =>
     dayIndexes.has(getDayIndex(capture.receivedAt)) ||
     listCaptureAmounts(capture).some((amountMinor) => amounts.has(amountMinor)) ||
+    hasNewRule(capture.parsed?.merchant) ||
     (hasNewRates && capture.parsed?.currency !== data.ledger.currency);
 }

@@ -9,7 +9,7 @@ import { buildMessageFilters } from '../buildMessageFilters';
 import { useCaptureChoices } from './useCaptureChoices';
 
 /** Returns undefined until the user's choices are loaded. */
-export function useCaptureSettings({ profile, wallets }: AccountData): CaptureSettings | undefined {
+export function useCaptureSettings({ profile, wallets, senderDecisions }: AccountData): CaptureSettings | undefined {
   const { t } = useTranslation();
   const { platform } = useServices().deviceInfo;
   const { id: accountId, country } = profile;
@@ -23,6 +23,6 @@ export function useCaptureSettings({ profile, wallets }: AccountData): CaptureSe
       url: createDeepLinkUrl({ target: 'inbox' }),
       channelName: t('reminders.channels.captures'),
     };
-    return { accountId, banner, ...buildMessageFilters({ platform, country, wallets, choices }) };
-  }, [isLoaded, t, accountId, platform, country, wallets, choices]);
+    return { accountId, banner, ...buildMessageFilters({ platform, country, wallets, senderDecisions, choices }) };
+  }, [isLoaded, t, accountId, platform, country, wallets, senderDecisions, choices]);
 }

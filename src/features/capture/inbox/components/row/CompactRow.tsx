@@ -1,10 +1,12 @@
 import { createsTransaction } from '@safi/core/capture';
 import { getLedgerAmount } from '@safi/core/ledger';
 import type { Draft, Transaction } from '@safi/core/records';
+import { getCategory } from '@safi/core/reference';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconCircle, joinClasses, QuotedLine, Text, Touchable, useIsStacked } from '@/components';
+import { useNearbyAtmsAction } from '@/features/places';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useToday } from '@/session';
 import { usePersonalAccountData } from '@/storage';
@@ -12,9 +14,9 @@ import { useCategoryAction } from '../../hooks/useCategoryAction';
 import { usePreviewLabels } from '../../hooks/usePreviewLabels';
 import { getReviewStatus } from '../../reviewStatus';
 import type { CardSectionProps } from '../card/cardProps';
-import { CategoryButton } from './CategoryButton';
 import { ConfidenceMark } from './ConfidenceMark';
 import { CountedAmount } from './CountedAmount';
+import { RowLink } from './RowLink';
 
 interface CompactRowProps extends CardSectionProps {
   transaction: Draft<Transaction>;
@@ -33,15 +35,21 @@ function Inert({ className, children }: PropsWithChildren<{ className?: string }
 /** The row's button lies behind the content, because a screen reader cannot reach a button inside another. */
 export function CompactRow({ capture, review, transaction, onOpen }: CompactRowProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDay, formatDetails, formatMoney, formatPercent } = useFormatter();
-  const { ledger } = usePersonalAccountData();
+  const { formatDay, formatDetails, formatMoney, formatName, formatPercent } = useFormatter();
+  const data = usePersonalAccountData();
+  const { ledger } = data;
   const isStacked = useIsStacked();
   const { title, icon, tint, description, walletName } = usePreviewLabels(transaction);
   const categoryAction = useCategoryAction(capture.id, review);
+  const atmsAction = useNearbyAtmsAction(capture.parsed);
   const today = useToday();
   const lineClasses = isStacked ? 'items-start' : 'flex-row items-center gap-2';
   const growClasses = isStacked ? 'self-stretch' : 'flex-1';
 
+  const category = formatName(getCategory(data, transaction.categoryId));
+  const link = categoryAction
+    ? { ...categoryAction, label: category, accessibilityLabel: t('inbox.category.change', { category }) }
+    : atmsAction;
   const day = transaction.localDate !== today && formatDay(transaction.localDate, 'short');
   const matchLabel = !createsTransaction(review.match) && t('inbox.toast.merged');
   const statedAmount = formatMoney(transaction.amountMinor, transaction.currency);
@@ -83,7 +91,7 @@ export function CompactRow({ capture, review, transaction, onOpen }: CompactRowP
         </Inert>
         <View pointerEvents="box-none" className={lineClasses}>
           <View pointerEvents="box-none" className={joinClasses('flex-row items-center gap-1.5', growClasses)}>
-            {categoryAction && <CategoryButton categoryId={transaction.categoryId} action={categoryAction} />}
+            {link && <RowLink {...link} />}
             <Inert className="flex-1">
               <Text variant="caption" numberOfLines={1}>
                 {details}
