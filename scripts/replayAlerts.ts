@@ -19,13 +19,15 @@ type Sequence = z.infer<typeof sequenceSchema>;
 
 /** The wallet opens before every alert. */
 function planWallet({ openingBalance, ...fields }: Sequence['wallets'][number], index: number): RecordChange {
+  const openingBalanceMinor = parseDecimal(openingBalance, fields.currency, `wallets[${index}].openingBalance`);
   return {
     collection: 'wallets',
     record: {
       ...fields,
       id: `wallet${index}`,
       ledgerId: getPersonalLedgerId(USER_ID),
-      openingBalanceMinor: parseDecimal(openingBalance, fields.currency, `wallets[${index}].openingBalance`),
+      openingBalanceMinor,
+      cardKind: fields.type === 'card' && openingBalanceMinor <= 0 ? 'credit' : undefined,
       openingBalanceAt: 0,
       archived: false,
     },

@@ -68,7 +68,7 @@ export const scenarios: Scenario[] = [
     account: 'empty',
     records: dayOneRecords,
     route: ['TransactionDetail', { transactionId: 'earlier' }],
-    height: 1100,
+    height: 1400,
   },
   { name: 'archivedCardText', account: 'empty', records: archivedCardRecords, route: 'ReviewInbox' },
 ];

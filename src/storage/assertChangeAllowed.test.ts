@@ -9,6 +9,10 @@ const OWNED_LEDGER = buildSharedLedger([TEST_USER_ID, 'user2']);
 const OWN_TRANSACTION = buildTransactionChange({ ledgerId });
 const OTHER_TRANSACTION = buildServerRecord(buildTransactionChange({ ledgerId, createdBy: 'user2' }));
 const WALLET: RecordChange = { collection: 'wallets', record: buildTestWallet({ ledgerId }) };
+const CORRECTION: RecordChange = {
+  collection: 'observations',
+  record: { id: 'count', ledgerId, walletId: 'bank', kind: 'user', amountMinor: 500_00, observedAt: 0 },
+};
 
 test.each<[string, RecordChange]>([
   ['a wallet', WALLET],
@@ -34,6 +38,7 @@ test("refuses the owner's change to a member's transaction", async () => {
 
 test.each([
   ["a member's own transaction", JOINED_LEDGER, OWN_TRANSACTION],
+  ["a member's correction of a balance", JOINED_LEDGER, CORRECTION],
   ["the owner's wallet", OWNED_LEDGER, WALLET],
 ])('queues %s', async (_description, ledger, change) => {
   const { store } = await openTestStore([ledger]);

@@ -20,7 +20,9 @@ function findLedgerViolation(change: RecordChange, findRecord: RecordFinder, use
   if (change.collection === 'transactions') {
     return change.record.captureId === undefined ? undefined : 'accepts a captureId only in the personal ledger';
   }
-  return isMemberCollection(collection) || ledger.ownerId === userId ? undefined : 'is written only by the owner of the ledger';
+  return isMemberCollection(collection) || ledger.ownerId === userId
+    ? undefined
+    : 'is written only by the owner of the ledger';
 }
 
 function findViolation(change: RecordChange, findRecord: RecordFinder, userId: string): string | undefined {

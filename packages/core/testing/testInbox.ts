@@ -15,7 +15,14 @@ import { buildTestWallet, createTestAccount, TEST_NOW, TEST_PRO_ENTITLEMENT, typ
 
 export const TEST_WALLETS = [
   buildTestWallet({ id: 'bank', name: 'Main', last4: ['2046', '7713'], senderPatterns: ['CIB'] }),
-  buildTestWallet({ id: 'card', name: 'Visa', type: 'card', last4: ['5590'], senderPatterns: ['CIB'] }),
+  buildTestWallet({
+    id: 'card',
+    name: 'Visa',
+    type: 'card',
+    cardKind: 'credit',
+    last4: ['5590'],
+    senderPatterns: ['CIB'],
+  }),
   buildTestWallet({ id: 'savings', name: 'Savings', last4: ['3308'], senderPatterns: ['NBE'] }),
   buildTestWallet({ id: 'mobile', name: 'Vodafone Cash', type: 'mobile', senderPatterns: ['VF-Cash'] }),
 ];

@@ -26,7 +26,7 @@ function replaceWalletId(value: unknown, sourceId: string, targetId: string, fie
   for (const [name, field] of Object.entries(value)) {
     const replaced = replaceWalletId(field, sourceId, targetId, name);
     if (replaced === field) continue;
-    copy = Object.assign(copy ?? (Array.isArray(value) ? [...value] : { ...value }), { [name]: replaced });
+    copy = Object.assign(copy ?? (Array.isArray(value) ? value.slice() : { ...value }), { [name]: replaced });
   }
   return copy ?? value;
 }

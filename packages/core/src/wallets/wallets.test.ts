@@ -1,4 +1,3 @@
-import { getRangeTotals, getWalletBalance } from '@safi/core/ledger';
 import {
   buildTestData,
   buildTestRate,

@@ -5,6 +5,7 @@ import type { Draft, Wallet } from '@safi/core/records';
 import { POSTED_GAP_ID_PREFIX, type Interval } from '../balanceChanges';
 import { listBankMovements, type BankMovement } from './bankMovements';
 import { getStatedKind, getCreditLimit } from './credit';
+import { holdsSeveralAccounts } from './holdsSeveralAccounts';
 import { listObservations } from './listObservations';
 import type { Observation } from './observation';
 import { listBankTexts, MAX_TEXT_DISTANCE_MS, type BalanceData } from './walletTexts';
@@ -28,7 +29,7 @@ export const GAP_CANCELLATION_MS = 7 * DAY_MS;
 /** Changes in available credit serve as observations also while the limit is unknown or outdated. */
 function listComparableObservations(data: BalanceData, wallet: Draft<Wallet>, interval: Interval): Observation[] {
   const texts =
-    getStatedKind(data, wallet) === 'availableCredit'
+    getStatedKind(data, wallet) === 'availableCredit' && !holdsSeveralAccounts(data, wallet)
       ? listBankTexts(data, wallet, interval.startAt - MAX_TEXT_DISTANCE_MS, interval.endAt)
       : [];
   const creditReadings = texts.flatMap(({ capture, statedMinor, occurredAt: observedAt }): Observation | [] => {

@@ -6,7 +6,7 @@ import type { Instant } from '@safi/core/calendar';
  * - `cardStatement`: the total in a card's statement text.
  * - `statement`: the closing balance of an imported statement.
  */
-export const OBSERVATION_KINDS = ['assumed', 'opening', 'cardStatement', 'statement', 'text', 'user'] as const;
+const OBSERVATION_KINDS = ['assumed', 'opening', 'cardStatement', 'statement', 'text', 'user'] as const;
 
 /** A wallet held `amountMinor` after every movement up to and including `observedAt`. A debt is negative. */
 export interface Observation {

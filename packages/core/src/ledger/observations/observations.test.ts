@@ -71,6 +71,21 @@ describe('a bank account', () => {
     expect(getBalance({}, [pastText, { hour: 1, change: -3, balance: 11.2, capture }])).toBe(26_049.25);
   });
 
+  test.each([
+    ['two accounts follows its transactions', [900, 4_900, 800, 4_800], 5_600],
+    ['an account and its debit card follows their texts', [900, 800, 700, 600], 600],
+  ])('with the digits of %s', (_description, balances, expected) => {
+    const last4 = ['4417', '5566'];
+    const texts = balances.map((balance, hour) => ({
+      hour: hour * 48,
+      change: -100,
+      balance,
+      parsed: { last4: last4[hour % 2] },
+    }));
+
+    expect(getBalance({ last4, openingBalanceMinor: 6_000_00 }, texts)).toBe(expected);
+  });
+
   test('subtracts an overdraft from the stated balance', () => {
     const creditLimits = [{ amountMinor: 5_000_00, startAt: 0 }];
 
@@ -149,8 +164,8 @@ describe('a card', () => {
     expect(getBalance(card, [statement, purchase])).toBe(-2_600);
   });
 
-  test('is unknown without a limit or a statement', () => {
-    expect(getBalance(card, [purchase])).toBeUndefined();
+  test.each([undefined, 0])('that started at %s is unknown without a limit or a statement', (openingBalanceMinor) => {
+    expect(getBalance({ ...card, openingBalanceMinor }, [purchase])).toBeUndefined();
   });
 
   test('takes no credit above its limit for money', () => {

@@ -19,7 +19,7 @@ function compareTimes(first: BankText, second: BankText): number {
   );
 }
 
-function continuesBalance(text: BankText, balanceMinor: number | undefined): boolean {
+export function continuesBalance(text: BankText, balanceMinor: number | undefined): boolean {
   const { statedMinor, changeMinor, capture } = text;
   if (balanceMinor === undefined || statedMinor === undefined || changeMinor === undefined) return false;
   const stepMinor = statedMinor - balanceMinor;

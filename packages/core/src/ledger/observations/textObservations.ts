@@ -3,6 +3,7 @@ import { memoizeByPartition, type Capture, type Draft, type MonthPartition, type
 
 import { getAmountIn, type BankText } from './bankText';
 import { getCreditLimit, getStatedKind, getTextCreditLimit, type StatedKind } from './credit';
+import { holdsSeveralAccounts } from './holdsSeveralAccounts';
 import type { Observation } from './observation';
 import { getMonthTexts, listTextPartitions, type BalanceData } from './walletTexts';
 
@@ -51,6 +52,7 @@ const createObservationReader = memoizeByPartition((wallet: Draft<Wallet>, sourc
  * no other text does, because a statement leaves out what was spent since it closed.
  */
 export function findMonthReader(data: BalanceData, wallet: Draft<Wallet>, startAt: Instant): MonthReader | undefined {
+  if (holdsSeveralAccounts(data, wallet)) return undefined;
   const statedKind = getStatedKind(data, wallet);
   const sources = statedKind === 'funds' ? [statedKind] : [statedKind, 'cardStatement' as const];
   return sources
