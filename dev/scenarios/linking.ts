@@ -18,7 +18,7 @@ import type { AppRoute } from '../preview/appRoute';
 import { WALLET_IDS } from '../seed/data/wallets';
 
 const walletId = WALLET_IDS.bank;
-const CHARGE = { ...buildCharge('800.00', 0, 'ZORBEX'), sender: '', channel: 'share' } as const;
+const CHARGE = buildCharge('800.00', 0, 'ZORBEX on 15/01/2027 11:20. Ref 558812');
 const SHAHID_RULE = buildTestRule(
   { id: 'shahid', name: 'Shahid', startDate: '2027-01-12', waitsForBank: true },
   { amountMinor: 165_00, categoryId: 'entertainment', walletId },
