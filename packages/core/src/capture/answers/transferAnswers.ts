@@ -4,7 +4,7 @@ import type { Batch } from '../batch/batch';
 import { getRouteKey, isInstantPair } from '../matching/compareSides';
 import { getOwnNameKey, identifyParty, type Party } from '../matching/identifyParty';
 import { getStatedName, orderSides } from '../matching/transferSides';
-import { rematchTransfer } from '../posting/postCapture';
+import { rematchTransaction } from '../posting/postCapture';
 import { planAnswer } from './matchAnswers';
 
 interface PairAnswer {
@@ -34,7 +34,7 @@ export function planPairAnswers(
 export function rematchPostedTransfers(batch: Batch): void {
   for (const { records } of batch.data.transactions) {
     for (const { id, direction, captureId, isRefund } of records) {
-      if (direction === 'credit' && captureId !== undefined && !isRefund) rematchTransfer(batch, id);
+      if (direction === 'credit' && captureId !== undefined && !isRefund) rematchTransaction(batch, id);
     }
   }
 }

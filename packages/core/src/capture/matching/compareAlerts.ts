@@ -61,7 +61,11 @@ function isRepeatByBalance(pair: AlertPair): boolean {
   const wallet = findWallet(batch.data, later.walletId);
   const step =
     wallet && findBalanceStep(batch, wallet, { ...later, state: 'posted' }, [{ ...earlier, state: 'posted' }]);
-  return step !== undefined && isExplained(batch, step);
+  if (!step?.startText) return false;
+  // Ordering by balance can move another text in between the two, which proves nothing.
+  const startAt = getStatedAt(batch, step.startText.capture);
+  const isBetween = startAt >= getStatedAt(batch, earlier) && startAt <= getStatedAt(batch, later) + DOUBLE_WINDOW_MS;
+  return isBetween && isExplained(batch, step);
 }
 
 function isRepeatAfterReversal({ batch, earlier, later, isSameSource }: AlertPair): boolean {

@@ -12,8 +12,9 @@ export function findCapturedDuplicate(data: AccountData, entry: Draft<Transactio
       captured.captureId !== undefined &&
       captured.id !== entry.id &&
       captured.localDate === entry.localDate &&
-      captured.direction === entry.direction &&
       hasEqualAmount(captured, entry) &&
-      compareSameSide(captured, entry) !== 'separate',
+      (captured.direction === entry.direction
+        ? compareSameSide(captured, entry) !== 'separate'
+        : captured.walletId === entry.counterpartWalletId),
   );
 }

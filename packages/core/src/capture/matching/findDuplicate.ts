@@ -38,11 +38,14 @@ function listOriginals(batch: Batch, capture: ParsedCapture): ParsedCapture[] {
 
 /** Compares two originals, each with the captures merged into it. Each source reports a payment once. */
 function compareGroups(batch: Batch, group: ParsedCapture[], otherGroup: ParsedCapture[]): Verdict {
-  const isSourceTaken = group.some((member) => otherGroup.some((other) => hasSameSource(member, other)));
-  const verdicts = group.flatMap((member) =>
-    otherGroup.map((other) => compareAlerts(batch, member, other, isSourceTaken)),
+  const pairs = group.flatMap((member) =>
+    otherGroup.map((other) => ({ member, other, isSameSource: hasSameSource(member, other) })),
   );
-  return verdicts.find((verdict) => verdict === 'same') ?? verdicts.find((verdict) => verdict === 'ask') ?? 'separate';
+  const isSourceTaken = pairs.some(({ isSameSource }) => isSameSource);
+  const verdicts = pairs.map(({ member, other }) => compareAlerts(batch, member, other, isSourceTaken));
+  if (verdicts.includes('same')) return 'same';
+  const isSeparateInOneSource = pairs.some(({ isSameSource }, index) => isSameSource && verdicts[index] === 'separate');
+  return verdicts.includes('ask') && !isSeparateInOneSource ? 'ask' : 'separate';
 }
 
 /** True when the two are one payment only because each of two sources reports it once. */
@@ -98,7 +101,7 @@ function listDisprovedCopies(batch: Batch, capture: ParsedCapture): ParsedCaptur
   });
 }
 
-/** Returns the merged captures that would not have been merged so, had `capture` been filed before them. */
+/** Returns the copies that would not have been merged so, had `capture`, which repeats none, been filed before them. */
 export function listMismatchedCopies(batch: Batch, capture: ParsedCapture): ParsedCapture[] {
   if (capture.isMatchRejected || listMergedCaptures(batch, capture).length > 0) return [];
   const displaced = listOriginals(batch, capture).flatMap(

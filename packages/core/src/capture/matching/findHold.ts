@@ -2,7 +2,7 @@ import { DAY_MS } from '@safi/core/calendar';
 import { getWalletAmount } from '@safi/core/ledger';
 import type { Draft, Transaction } from '@safi/core/records';
 
-import { listSourceCaptures, type Batch } from '../batch/batch';
+import { getStatedAt, listSourceCaptures, type Batch } from '../batch/batch';
 import { getHoldKey, getLinkedRefundKey, getPurchaseKey, getSideKey } from '../batch/indexKeys';
 import { isParsedCapture, type ParsedCapture } from '../captureFields';
 import { areNamesSimilar, hasNameConflict } from '../names/compareNames';
@@ -50,13 +50,27 @@ function buildMatch(verdict: Verdict, transaction: Draft<Transaction>): Transact
   return verdict === 'separate' ? undefined : { kind: 'recorded', verdict, transaction };
 }
 
+/** A charge replaces the latest hold before it, so `hold` takes it from an earlier one. */
+function matchCharge(batch: Batch, hold: Draft<Transaction>, charge: Draft<Transaction>): TransactionMatch | undefined {
+  if (charge.captureId === undefined || isOpenHold(batch, charge)) return undefined;
+  const match = buildMatch(compareCharge(batch, hold, charge), charge);
+  const captures = listSourceCaptures(batch, charge).filter(({ state }) => state === 'posted');
+  const otherHold = captures.find(isHoldCapture);
+  if (!otherHold) return match;
+  const canDisplace =
+    match?.verdict === 'same' &&
+    captures.length === 2 &&
+    getStatedAt(batch, otherHold) < hold.occurredAt &&
+    hold.occurredAt <= charge.occurredAt;
+  return canDisplace ? { ...match, displacedCapture: captures[1] } : undefined;
+}
+
 function listChargeMatches(batch: Batch, hold: Draft<Transaction>): (TransactionMatch | undefined)[] {
   const { occurredAt } = hold;
   const keys = [getPurchaseKey(hold.merchant), getSideKey('debit', hold.amountMinor)];
   return batch.transactions
     .listNearest(keys, occurredAt, { startAt: occurredAt - REORDER_TOLERANCE_MS, endAt: occurredAt + HOLD_WINDOW_MS })
-    .filter((charge) => charge.captureId !== undefined && !listSourceCaptures(batch, charge).some(isHoldCapture))
-    .map((charge) => buildMatch(compareCharge(batch, hold, charge), charge));
+    .map((charge) => matchCharge(batch, hold, charge));
 }
 
 /** A refund of the held amount releases a hold that its charge has replaced, unless it can return that charge. */
@@ -94,4 +108,11 @@ export function findHold(
 ): TransactionMatch | undefined {
   const matches = isHoldCapture(capture) ? listChargeMatches(batch, stated) : listHoldMatches(batch, capture, stated);
   return selectBestMatch(matches, (transaction) => getGapMs(stated, transaction));
+}
+
+/** Returns the posted charge that replaces `hold`, a posted transaction. */
+export function findFinalCharge(batch: Batch, hold: Draft<Transaction>): TransactionMatch | undefined {
+  return selectBestMatch(isOpenHold(batch, hold) ? listChargeMatches(batch, hold) : [], (charge) =>
+    getGapMs(hold, charge),
+  );
 }

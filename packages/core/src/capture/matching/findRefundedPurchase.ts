@@ -76,7 +76,7 @@ export function canRefund(batch: Batch, credit: Draft<Transaction>, purchase: Dr
 }
 
 /** Orders by reference, then name, then wallet, then amount, then time. */
-function getRefundMatchCost(credit: Draft<Transaction>, purchase: Draft<Transaction>): number {
+export function getRefundMatchCost(credit: Draft<Transaction>, purchase: Draft<Transaction>): number {
   const referenceCost = credit.reference !== undefined && credit.reference === purchase.reference ? 0 : 8;
   const nameCost = areNamesSimilar(credit.merchant, purchase.merchant) ? 0 : 4;
   const walletCost = credit.walletId === purchase.walletId ? 0 : 2;

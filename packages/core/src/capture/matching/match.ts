@@ -40,7 +40,7 @@ export interface TransactionMatch {
   kind: 'recorded' | 'counterpart' | 'refund';
   verdict: MatchVerdict;
   transaction: Draft<Transaction>;
-  /** The side is part of a weaker transfer, from which posting first detaches this capture. */
+  /** `transaction` is part of a weaker match, from which posting first detaches this capture. */
   displacedCapture?: ParsedCapture;
 }
 

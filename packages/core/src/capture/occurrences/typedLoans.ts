@@ -5,7 +5,7 @@ import type { Debt, Draft, PlanEntry, Transaction, TransactionLink } from '@safi
 
 import { findAnswer, type AnswerKey } from '../answers/matchAnswers';
 import type { Batch } from '../batch/batch';
-import { getPlanKey, listTransactionAmounts } from '../batch/indexKeys';
+import { getEnteredKey, getPlanKey, listTransactionAmounts } from '../batch/indexKeys';
 import { getRangeAround } from '../batch/recordIndex';
 import {
   compareVerdicts,
@@ -128,7 +128,7 @@ function listEntryLoans(batch: Batch, { occurredAt }: Draft<Transaction>): Typed
 /** Matches `stated`, the transaction that a capture would create, with a loan or repayment that was typed before it. */
 export function findTypedLoan(batch: Batch, stated: Draft<Transaction>): ScheduledMatch | TransactionMatch | undefined {
   const transactionLoans = batch.transactions
-    .listByKeys(listTransactionAmounts(stated), getRangeAround(stated.occurredAt, MAX_GAP_MS))
+    .listByKeys(listTransactionAmounts(stated).map(getEnteredKey), getRangeAround(stated.occurredAt, MAX_GAP_MS))
     .flatMap((transaction) => toTransactionLoan(batch.data.debts, transaction) ?? []);
   const loans = [...transactionLoans, ...listEntryLoans(batch, stated)];
   const match = selectLoanMatch(

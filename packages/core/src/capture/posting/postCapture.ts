@@ -1,5 +1,6 @@
 import { findLiveTransaction, stageCapture, type Batch } from '../batch/batch';
 import type { ParsedCapture } from '../captureFields';
+import { findFinalCharge } from '../matching/findHold';
 import { findTransferCounterpart } from '../matching/findTransferCounterpart';
 import type { CaptureMatch } from '../matching/match';
 import { matchCapture } from '../matching/matchCapture';
@@ -9,14 +10,14 @@ import { joinTransactions } from './joinTransactions';
 import type { Posting } from './preparePosting';
 import { stagePosting } from './stagePosting';
 
-/** Posts a capture with `match`. A side that the match takes from another transfer leaves its partner to match again. */
+/** Posts a capture with `match`. Where that takes a record from a weaker match, its former partner matches again. */
 export function postCapture(batch: Batch, posting: Posting, match: CaptureMatch | undefined): void {
-  const displaced = match?.kind === 'counterpart' ? match.displacedCapture : undefined;
+  const displaced = match?.kind === 'counterpart' || match?.kind === 'recorded' ? match.displacedCapture : undefined;
   if (!displaced) return stagePosting(batch, posting, match);
   detachCapture(batch, displaced);
   postCapture(batch, posting, matchCapture(batch, posting).match);
   repostCapture(batch, displaced);
-  rematchTransfer(batch, displaced.transactionId);
+  rematchTransaction(batch, displaced.transactionId);
 }
 
 /** Posts a capture that lost its transaction. It waits for the user when it lacks a wallet or remaining quota. */
@@ -27,15 +28,15 @@ export function repostCapture(batch: Batch, capture: ParsedCapture): void {
   if (posting.transaction && !isOverLimit) postCapture(batch, posting, match);
 }
 
-/** Joins a posted side with its other side, where a new text, an answer or an undo has made them one transfer. */
-export function rematchTransfer(batch: Batch, transactionId: string | undefined): void {
+/** Joins a posted side or hold with its partner, where a new text, an answer or an undo has made them one. */
+export function rematchTransaction(batch: Batch, transactionId: string | undefined): void {
   const side = findLiveTransaction(batch, transactionId);
-  const match = side && findTransferCounterpart(batch, side);
+  const match = side && (findFinalCharge(batch, side) ?? findTransferCounterpart(batch, side));
   if (!side || match?.verdict !== 'same') return;
   const displaced = match.displacedCapture;
   if (!displaced) return joinTransactions(batch, side, match.transaction);
   detachCapture(batch, displaced);
-  rematchTransfer(batch, transactionId);
+  rematchTransaction(batch, transactionId);
   repostCapture(batch, displaced);
-  rematchTransfer(batch, displaced.transactionId);
+  rematchTransaction(batch, displaced.transactionId);
 }

@@ -1,6 +1,6 @@
 import type { Draft, ParsedAlert, Transaction } from '@safi/core/records';
 
-import { listMergedCaptures, type Batch } from '../batch/batch';
+import { getStatedAt, listMergedCaptures, type Batch } from '../batch/batch';
 import type { ParsedCapture } from '../captureFields';
 import { UNSURE_CONFIDENCE } from '../confidence';
 import { omitMisreadFields } from '../reconciliation/directions';
@@ -70,6 +70,13 @@ export function preparePosting(batch: Batch, capture: ParsedCapture, edits: Capt
   const parsed = billedMinor
     ? { ...statedFields, billed: { amountMinor: billedMinor, currency: wallet.currency } }
     : statedFields;
-  const transaction = buildCaptureTransaction(batch.data, { ...capture, parsed }, { ...route, wallet }, edits);
+  const firstReport = mergedCaptures.find(({ receivedAt }) => receivedAt < capture.receivedAt);
+  const occurredAt = edits.occurredAt ?? (firstReport && getStatedAt(batch, firstReport));
+  const transaction = buildCaptureTransaction(
+    batch.data,
+    { ...capture, parsed },
+    { ...route, wallet },
+    { ...edits, occurredAt },
+  );
   return { capture, mergedCaptures, parsed, route, confidence, transaction };
 }

@@ -20,13 +20,14 @@ import { findDuplicate, listMismatchedCopies } from '../matching/findDuplicate';
 import { countQuotaUsage, FREE_CAPTURE_LIMIT, getCalendarMonth } from '../quota';
 import { isConfirmedByBalance } from '../reconciliation/balanceSteps';
 import { findTaughtDirection, reverseDirection } from '../reconciliation/directions';
-import { reconcileWallet, reviseUnbilledNeighbours } from '../reconciliation/reconcileWallet';
+import { reconcileWallet } from '../reconciliation/reconcileWallet';
+import { reviseUnbilledNeighbours } from '../reconciliation/reviseBilledAmount';
 import { listWaitingAlerts } from '../review/waitingCaptures';
 import { assignWallet, assignWalletByBalance } from '../routing/assignWallet';
 import { isSenderInQuestion } from '../trust/isTrustedCapture';
 import { detachCapture } from './detachCapture';
 import { evaluateCapture, type Evaluation } from './evaluateCapture';
-import { postCapture, rematchTransfer } from './postCapture';
+import { postCapture, rematchTransaction } from './postCapture';
 import { consumesQuota, markPosted, stageMerge } from './stagePosting';
 
 /** A text can settle the question of a waiting one this far away. */
@@ -54,16 +55,18 @@ function mergeCopy(batch: Batch, captureId: string): void {
   // Merging a misread AI reading would hide a payment that the user never saw.
   if (capture.isAutoPostBlocked && capture.confidence < AUTO_POST_CONFIDENCE) return;
 
-  const releasedCopies = listMismatchedCopies(batch, capture);
-  for (const copy of releasedCopies) detachCapture(batch, copy);
   const duplicate = findDuplicate(batch, capture);
   if (duplicate?.verdict === 'same') {
     stageMerge(batch, capture, duplicate.capture);
     // The copy may state the wallet that the original lacked, or show that it is one side of a transfer.
     assignWallet(batch, duplicate.capture.id);
-    if (batch.captures.findById(captureId)?.previousMovement) rematchTransfer(batch, duplicate.capture.transactionId);
+    if (batch.captures.findById(captureId)?.previousMovement)
+      rematchTransaction(batch, duplicate.capture.transactionId);
+    return;
   }
-  for (const { id } of releasedCopies) mergeCopy(batch, id);
+  const releasedCopies = listMismatchedCopies(batch, capture);
+  for (const copy of releasedCopies) detachCapture(batch, copy);
+  if (releasedCopies.length > 0) for (const { id } of [capture, ...releasedCopies]) mergeCopy(batch, id);
 }
 
 function checkBalances(batch: Batch, captureId: string): void {

@@ -8,6 +8,7 @@ import {
   canRefund,
   findRefundedPurchase,
   fitsUnrefundedAmount,
+  getRefundMatchCost,
   listLaterRefunds,
 } from '../matching/findRefundedPurchase';
 import { isSameMovement, linkRefund, rebuildTransaction } from './combineTransactions';
@@ -40,7 +41,11 @@ function unlinkRefund(batch: Batch, credit: Draft<Transaction>, stated: Draft<Tr
 }
 
 function needsRematch(batch: Batch, credit: Draft<Transaction>, payment: Draft<Transaction>): boolean {
-  if (credit.refundOfId !== payment.id) return canRefund(batch, credit, payment);
+  if (credit.refundOfId !== payment.id) {
+    const linked = findLiveTransaction(batch, credit.refundOfId);
+    const isWorse = linked !== undefined && getRefundMatchCost(credit, payment) > getRefundMatchCost(credit, linked);
+    return !isWorse && canRefund(batch, credit, payment);
+  }
   if (payment.deleted || isOwnMovement(payment) || isOwnMovement(credit)) return true;
   // Names are not compared again, since the user may have set the link or renamed the merchant.
   return !fitsUnrefundedAmount(batch, credit, payment);

@@ -1,11 +1,11 @@
 import { listPaymentWallets, planCashWallet, planRate } from '@safi/core/ledger';
 import { calculateRate } from '@safi/core/money';
-import { isUnconfirmedPayment } from '@safi/core/plans';
 import type { Draft, Movement, Transaction } from '@safi/core/records';
 
 import {
   addChanges,
   findLiveTransaction,
+  getStatedAt,
   listMergedCaptures,
   stageCapture,
   stageTransaction,
@@ -26,6 +26,7 @@ import {
   joinSides,
   linkRefund,
   pickMovement,
+  rebuildTransaction,
 } from './combineTransactions';
 import { preparePosting, type Posting } from './preparePosting';
 import { rematchLivePayment } from './rematchRefunds';
@@ -68,16 +69,25 @@ function combineWithRecorded(batch: Batch, recorded: Draft<Transaction>, posting
     return stated.walletId === recorded.walletId ? recorded : joinSides(batch.data, recorded, stated);
   }
   if (posting.parsed.isHold && recorded.captureId !== undefined) return recorded;
-  const isProvisional =
-    isUnconfirmedPayment(recorded) || isOpenHold(batch, recorded) || isRoundedEntry(stated, recorded);
+  const isUnconfirmedPayment =
+    recorded.link?.dueDate !== undefined && !recorded.captureId && !recorded.matchedCaptureIds;
+  const isProvisional = isUnconfirmedPayment || isOpenHold(batch, recorded) || isRoundedEntry(stated, recorded);
   if (isProvisional) return confirmPayment(batch.data, recorded, stated);
   return completeTransaction(batch.data, recorded, stated, posting);
+}
+
+/** A payment has the time of its first report, also where a later copy was filed first. */
+function applyFirstArrival(batch: Batch, recorded: Draft<Transaction>, copy: ParsedCapture): Draft<Transaction> {
+  const original = batch.captures.findById(copy.duplicateOfId);
+  if (!original || copy.receivedAt >= original.receivedAt || recorded.occurredAt !== getStatedAt(batch, original))
+    return recorded;
+  return rebuildTransaction(batch.data, { ...recorded, occurredAt: getStatedAt(batch, copy) });
 }
 
 /** Adds the capture of `posting` to `recorded`. Returns the fields to restore on Undo, where it changed any. */
 function addToTransaction(batch: Batch, recorded: Draft<Transaction>, posting: Posting): Movement | undefined {
   addSupportingRecords(batch, posting);
-  const combined = combineWithRecorded(batch, recorded, posting);
+  const combined = combineWithRecorded(batch, applyFirstArrival(batch, recorded, posting.capture), posting);
   stageTransaction(batch, addMatchedIds(combined, [posting.capture, ...posting.mergedCaptures]));
   return isSameMovement(recorded, combined) ? undefined : pickMovement(recorded);
 }

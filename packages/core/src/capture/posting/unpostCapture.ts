@@ -5,7 +5,7 @@ import { isGeneratedRecord, type Draft, type Transaction } from '@safi/core/reco
 import { stageTransaction, type Batch } from '../batch/batch';
 import type { ParsedCapture } from '../captureFields';
 import { detachCapture } from './detachCapture';
-import { rematchTransfer, repostCapture } from './postCapture';
+import { rematchTransaction, repostCapture } from './postCapture';
 import { rematchLivePayment, rematchRefunds } from './rematchRefunds';
 
 /** Posts the passed occurrence that lost `payment`, unless the user had deleted the transaction of its rule. */
@@ -25,7 +25,7 @@ export function unpostCapture(batch: Batch, capture: ParsedCapture): void {
   if (!transaction) return;
   for (const orphan of orphanedCaptures) repostCapture(batch, orphan);
   if (transaction.captureId === capture.id) repostOccurrence(batch, transaction);
-  rematchTransfer(batch, transaction.id);
+  rematchTransaction(batch, transaction.id);
   rematchRefunds(batch, transaction.id);
   rematchLivePayment(batch, transaction.refundOfId);
 }

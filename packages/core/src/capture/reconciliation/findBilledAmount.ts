@@ -19,8 +19,8 @@ const listKnownRates = memoizeByPartition((rates: readonly Rate[], date: LocalDa
   rates.filter((rate) => rate.source === 'user' || rate.date < date),
 );
 
-function isNear(amountMinor: number, referenceMinor: number | undefined): boolean {
-  return referenceMinor !== undefined && Math.abs(amountMinor - referenceMinor) <= referenceMinor * MAX_RATE_DEVIATION;
+export function isWithinRateDeviation(value: number, reference: number | undefined): boolean {
+  return reference !== undefined && Math.abs(value - reference) <= reference * MAX_RATE_DEVIATION;
 }
 
 /** Returns the amounts that close the gap around `capture`, with and without the transactions that have no text. */
@@ -58,7 +58,7 @@ export function findBilledAmount(batch: Batch, wallet: Wallet, capture: ParsedCa
   const statedAt = getStatedAt(batch, capture);
   const date = getLocalDate(statedAt, batch.data.ledger.timeZone);
   const knownMinor = convertOnDate({ rates: listKnownRates(batch.data.rates, date) }, parsed, wallet.currency, date);
-  const agreeingMinor = impliedAmounts.find((amountMinor) => isNear(amountMinor, knownMinor));
+  const agreeingMinor = impliedAmounts.find((amountMinor) => isWithinRateDeviation(amountMinor, knownMinor));
   if (agreeingMinor !== undefined) return agreeingMinor;
 
   const convertAtRateOf = (other: ParsedCapture): number[] =>
@@ -69,9 +69,9 @@ export function findBilledAmount(batch: Batch, wallet: Wallet, capture: ParsedCa
   const earlier = neighbours.filter((other) => getStatedAt(batch, other) <= statedAt).flatMap(convertAtRateOf);
   const later = neighbours.filter((other) => getStatedAt(batch, other) > statedAt).flatMap(convertAtRateOf);
   const supportedMinor = impliedAmounts.find((amountMinor) =>
-    [...earlier, ...later].some((referenceMinor) => isNear(amountMinor, referenceMinor)),
+    [...earlier, ...later].some((referenceMinor) => isWithinRateDeviation(amountMinor, referenceMinor)),
   );
-  const laterMinor = later[0] !== undefined && isNear(later[0], later[1]) ? later[0] : undefined;
+  const laterMinor = later[0] !== undefined && isWithinRateDeviation(later[0], later[1]) ? later[0] : undefined;
   const estimatedMinor = knownMinor ?? earlier[0] ?? laterMinor;
   if (supportedMinor !== undefined || estimatedMinor === undefined) return supportedMinor ?? impliedAmounts[0];
   // A refund takes the rate of its purchase.

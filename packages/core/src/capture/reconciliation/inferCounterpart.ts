@@ -5,6 +5,7 @@ import type { Draft, Transaction, Wallet } from '@safi/core/records';
 import { findAnswer, type AnswerKey } from '../answers/matchAnswers';
 import type { Batch } from '../batch/batch';
 import { identifyName } from '../matching/identifyParty';
+import { paysCardIssuer } from '../matching/namesOtherWallet';
 import { CLEARING_WINDOW_MS } from '../matching/transferSides';
 import { rebuildTransaction } from '../posting/combineTransactions';
 import { contradictsLast4 } from '../routing/walletIdentity';
@@ -34,44 +35,55 @@ function hasFittingGap(batch: Batch, wallet: Wallet, side: Draft<Transaction>): 
   );
 }
 
-/** A card is repaid from a bank account, or from a mobile wallet where the user has none. */
-function listRepaymentWallets(wallets: Wallet[], { direction }: Draft<Transaction>): Wallet[] {
+function selectCounterpart(
+  { data }: Batch,
+  side: Draft<Transaction>,
+  wallet: Wallet | undefined,
+): CounterpartInference {
+  if (wallet?.id === side.counterpartWalletId) return { transaction: side, walletOptions: [] };
+  const fields = { counterpartWalletId: wallet?.id, inferredWalletId: wallet?.id, counterpartAmountMinor: undefined };
+  return { transaction: rebuildTransaction(data, { ...side, ...fields, type: 'transfer' }), walletOptions: [] };
+}
+
+/** Returns the remembered wallet, none where the user said that it is untracked, and otherwise every possible one. */
+function listRepaymentWallets({ data }: Batch, side: Draft<Transaction>, wallets: Wallet[]): Wallet[] {
+  const answer = findAnswer(data, getRepaymentKey(side));
+  const remembered = wallets.filter(({ id }) => id === answer?.targetId);
+  if (remembered.length > 0 || answer?.verdict === 'separate') return remembered;
   const listByType = (walletType: Wallet['type']): Wallet[] => wallets.filter(({ type }) => type === walletType);
-  if (direction === 'debit') return listByType('card').filter(({ cardKind }) => cardKind !== 'prepaid');
+  if (side.direction === 'debit') return listByType('card').filter(({ cardKind }) => cardKind !== 'prepaid');
   return listByType('bank').length > 0 ? listByType('bank') : listByType('mobile');
 }
 
 /**
- * Finds the other wallet of a card repayment, or of a transfer in the user's name, that only one text states. It is the
- * wallet whose gap fits. For a repayment it is otherwise the remembered wallet, or the only one.
+ * Finds the other wallet of a movement that only one text states: a payment to a card's issuer, a transfer in the user's
+ * name that fills a gap, or a card repayment. A repayment's is the one whose gap fits, the remembered one or the only one.
  */
 export function inferCounterpart(batch: Batch, side: Draft<Transaction>): CounterpartInference {
   const { data } = batch;
-  const unchanged = { transaction: side, walletOptions: [] };
   const capture = batch.captures.findById(side.captureId);
-  if (!capture?.parsed || side.link || side.splits || side.counterpartWalletId !== side.inferredWalletId)
-    return unchanged;
+  const isDecided =
+    capture?.isMatchRejected === true || (side.link ?? side.splits ?? side.installmentPlanId) !== undefined;
+  if (!capture?.parsed || isDecided || side.counterpartWalletId !== side.inferredWalletId)
+    return { transaction: side, walletOptions: [] };
+
   const { isCardRepayment, merchant, counterpartLast4 } = capture.parsed;
   const isRepayment = isCardRepayment === true && side.isOwnTransfer === true;
-  if (!isRepayment && (side.type !== 'transfer' || identifyName(data, merchant) !== 'own')) return unchanged;
-
-  function selectWallet(wallet: Wallet | undefined): CounterpartInference {
-    const fields = { counterpartWalletId: wallet?.id, inferredWalletId: wallet?.id };
-    const transaction = rebuildTransaction(data, { ...side, ...fields, counterpartAmountMinor: undefined });
-    return { transaction, walletOptions: [] };
-  }
-
+  const isOwnMoney = isRepayment || (side.type === 'transfer' && identifyName(data, merchant) === 'own');
   const wallets = listPaymentWallets(data).filter(
     ({ id, currency }) => id !== side.walletId && currency === side.currency,
   );
-  const gapWallets = wallets.filter((wallet) => hasFittingGap(batch, wallet, side));
-  if (gapWallets.length === 1) return selectWallet(gapWallets[0]);
-  if (!isRepayment || capture.isMatchRejected) return selectWallet(undefined);
+  const provenWallets = wallets.filter(
+    (wallet) => paysCardIssuer(data, side, wallet) || (isOwnMoney && hasFittingGap(batch, wallet, side)),
+  );
+  if (provenWallets.length === 1) return selectCounterpart(batch, side, provenWallets[0]);
+  if (!isRepayment) return selectCounterpart(batch, side, undefined);
 
-  const possibleWallets = wallets.filter((wallet) => !contradictsLast4(wallet, counterpartLast4));
-  const answer = findAnswer(data, getRepaymentKey(side));
-  const rememberedWallet = possibleWallets.find(({ id }) => id === answer?.targetId);
-  if (rememberedWallet || answer?.verdict === 'separate') return selectWallet(rememberedWallet);
-  const walletOptions = listRepaymentWallets(possibleWallets, side);
-  return walletOptions.length > 1 ? { ...selectWallet(undefined), walletOptions } : selectWallet(walletOptions[0]);
+  const walletOptions = listRepaymentWallets(
+    batch,
+    side,
+    wallets.filter((wallet) => !contradictsLast4(wallet, counterpartLast4)),
+  );
+  if (walletOptions.length <= 1) return selectCounterpart(batch, side, walletOptions[0]);
+  return { ...selectCounterpart(batch, side, undefined), walletOptions };
 }

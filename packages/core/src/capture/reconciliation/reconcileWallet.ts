@@ -1,6 +1,6 @@
 import type { Instant } from '@safi/core/calendar';
 import { findWallet } from '@safi/core/ledger';
-import type { Draft, Transaction } from '@safi/core/records';
+import type { Draft, Transaction, Wallet } from '@safi/core/records';
 
 import {
   addChanges,
@@ -10,25 +10,36 @@ import {
   stageTransaction,
   type Batch,
 } from '../batch/batch';
-import { getSideKey, getUnstatedSideKey } from '../batch/indexKeys';
+import { getSideKey, getUnstatedSideKey, getWalletKey } from '../batch/indexKeys';
+import { getRangeAround } from '../batch/recordIndex';
 import { isParsedCapture, type ParsedCapture } from '../captureFields';
 import { findHold } from '../matching/findHold';
 import { CLEARING_WINDOW_MS } from '../matching/transferSides';
-import { rematchTransfer } from '../posting/postCapture';
+import { rematchTransaction } from '../posting/postCapture';
 import { preparePosting } from '../posting/preparePosting';
-import { stageBilledAmount } from '../posting/stageBilledAmount';
 import { rematchRefunds } from '../posting/rematchRefunds';
 import {
+  findBalanceStep,
   hasCapture,
+  isBalanced,
   isExplained,
   listBalanceSteps,
   listUnbilledTexts,
   MAX_STEP_MS,
   type BalanceStep,
 } from './balanceSteps';
-import { contradictsFormat, findReversedCapture, planDirectionAnswer, reverseDirection } from './directions';
-import { findBilledAmount, listUnbilledNeighbours } from './findBilledAmount';
+import {
+  contradictsFormat,
+  findReversedCapture,
+  findTaughtDirection,
+  planDirectionAnswer,
+  reverseDirection,
+} from './directions';
 import { inferCounterpart } from './inferCounterpart';
+import { reviseBilledAmount } from './reviseBilledAmount';
+
+/** On each side of a new text. */
+const REVISED_TEXT_COUNT = 3;
 
 /** True for a transaction that consists of its own text, which the user has not corrected, split or linked. */
 function isAsStated(batch: Batch, transaction: Draft<Transaction>, capture: ParsedCapture): boolean {
@@ -51,9 +62,18 @@ function stageReversal(batch: Batch, capture: ParsedCapture): boolean {
   const restated = posted && preparePosting(batch, reversed).transaction;
   if (!posted || !restated) return true;
   stageTransaction(batch, { ...posted, ...restated, note: posted.note, refundOfId: undefined });
-  rematchTransfer(batch, posted.id);
+  rematchTransaction(batch, posted.id);
   rematchRefunds(batch, posted.id);
   return true;
+}
+
+/** A missing text can make a gap look like a misread direction. Once it arrives, the parser's sure reading holds again. */
+function isReversalDisproved(batch: Batch, wallet: Wallet, capture: ParsedCapture): boolean {
+  const { isReversed, isDirectionUnsure, direction } = capture.parsed;
+  if (!isReversed || isDirectionUnsure) return false;
+  const step = findBalanceStep(batch, wallet, reverseDirection(capture));
+  if (!step || findReversedCapture(step)?.id === capture.id) return false;
+  return isBalanced(step) || findTaughtDirection(batch.data, capture) !== direction;
 }
 
 function learnDirections(batch: Batch, { texts }: BalanceStep): void {
@@ -65,26 +85,7 @@ function learnDirections(batch: Batch, { texts }: BalanceStep): void {
   }
 }
 
-/** A revised amount changes the rate against which the neighbouring payments were checked. */
-function reviseBilledAmount(batch: Batch, capture: ParsedCapture): void {
-  const payment = findLiveTransaction(batch, capture.transactionId);
-  const wallet = findWallet(batch.data, capture.walletId);
-  if (!payment || !wallet || payment.walletId !== wallet.id || payment.isBilledByUser) return;
-  if (payment.currency !== capture.parsed.currency || payment.amountMinor !== capture.parsed.amountMinor) return;
-  if (listSourceCaptures(batch, payment).some(({ channel, parsed }) => channel === 'import' || parsed.billed)) return;
-  const billedMinor = findBilledAmount(batch, wallet, capture);
-  if (billedMinor === undefined || billedMinor === payment.billedMinor) return;
-  stageBilledAmount(batch, payment, billedMinor);
-  reviseUnbilledNeighbours(batch, capture);
-}
-
-export function reviseUnbilledNeighbours(batch: Batch, capture: ParsedCapture): void {
-  if (capture.walletId === undefined) return;
-  for (const neighbour of listUnbilledNeighbours(batch, capture.walletId, capture))
-    reviseBilledAmount(batch, neighbour);
-}
-
-export function reviseCounterpart(batch: Batch, side: Draft<Transaction>): void {
+function reviseCounterpart(batch: Batch, side: Draft<Transaction>): void {
   const { transaction } = inferCounterpart(batch, side);
   if (transaction.counterpartWalletId !== side.counterpartWalletId) stageTransaction(batch, transaction);
 }
@@ -120,6 +121,15 @@ export function reconcileWallet(
 ): void {
   const wallet = findWallet(batch.data, walletId);
   if (!wallet) return;
+  const neighbours = batch.texts.listNearest(
+    [getWalletKey(wallet.id)],
+    instant,
+    getRangeAround(instant, MAX_STEP_MS),
+    REVISED_TEXT_COUNT,
+  );
+  for (const capture of neighbours.filter(isParsedCapture))
+    if (isReversalDisproved(batch, wallet, capture)) stageReversal(batch, capture);
+
   const steps = listBalanceSteps(batch, wallet, instant);
   const isAffected = (step: BalanceStep): boolean =>
     (step.startAt <= instant && step.endAt >= instant) ||

@@ -29,6 +29,12 @@ import { countConfidentRows, listWaitingAlerts } from './waitingCaptures';
 export type CaptureQuestion =
   | { kind: 'unreadable' }
   | { kind: 'possibleDuplicate' }
+  /** The other wallet of a card repayment. */
+  | { kind: 'repayment'; walletOptions: Wallet[] }
+  /** What a foreign payment cost in its wallet's currency. */
+  | { kind: 'billedAmount' }
+  /** Whether the release of a hold that the ledger lacks is a refund. */
+  | { kind: 'release' }
   | { kind: 'wallet'; newWalletName?: string; walletOptions: Wallet[] }
   /** `likelyWallet` is the only account of the bank whose debit card the digits are. */
   | { kind: 'unknownLast4'; last4: string; newWalletName: string; walletOptions: Wallet[]; likelyWallet?: Wallet };
@@ -67,9 +73,25 @@ const UNREADABLE_REVIEW: CaptureReview = {
 /** The cards of one snapshot share its indexes. Nothing is saved to this batch. */
 const getSharedBatch = memoizeByPartition((data: AccountData) => createBatch(data, 0));
 
-function getQuestion(data: AccountData, { posting, isPossibleDuplicate }: Evaluation): CaptureQuestion | undefined {
+function getPaymentQuestion({
+  posting,
+  match,
+  suggestion,
+  isPossibleDuplicate,
+  repaymentWallets,
+}: Evaluation): CaptureQuestion | undefined {
+  const { parsed, transaction } = posting;
+  if (isPossibleDuplicate) return { kind: 'possibleDuplicate' };
+  if (match ?? suggestion) return undefined;
+  if (repaymentWallets.length > 0) return { kind: 'repayment', walletOptions: repaymentWallets };
+  if (parsed.isHold && parsed.isRefund) return { kind: 'release' };
+  return transaction && getWalletAmount(transaction) === undefined ? { kind: 'billedAmount' } : undefined;
+}
+
+function getQuestion(data: AccountData, evaluation: Evaluation): CaptureQuestion | undefined {
+  const { posting } = evaluation;
   const { wallet, walletOptions, unknownLast4 } = posting.route;
-  if (wallet) return isPossibleDuplicate ? { kind: 'possibleDuplicate' } : undefined;
+  if (wallet) return getPaymentQuestion(evaluation);
   const capture = { ...posting.capture, parsed: posting.parsed };
   const newWalletName = getNewWalletName(data, capture);
   if (unknownLast4 !== undefined)

@@ -1,6 +1,7 @@
 import type { InboxQuestion } from '@safi/core/capture';
 
 import { presentMatch } from './matchQuestions';
+import { presentBilledAmount, presentRelease, presentRepayment } from './paymentQuestions';
 import type { Presentation, QuestionContext, QuestionOf } from './questionContext';
 import { presentDirection, presentReading, presentUnreadable } from './readingQuestions';
 import { presentAirtime, presentSender } from './senderQuestions';
@@ -15,6 +16,9 @@ const PRESENTERS: { [Kind in QuestionKind]: (context: QuestionContext, question:
   wallet: presentWallet,
   unknownLast4: presentUnknownLast4,
   match: presentMatch,
+  repayment: presentRepayment,
+  billedAmount: presentBilledAmount,
+  release: presentRelease,
   direction: presentDirection,
   reading: presentReading,
 };

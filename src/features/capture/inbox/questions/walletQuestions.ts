@@ -60,10 +60,18 @@ export function presentUnknownLast4(context: QuestionContext, question: Question
         t('inbox.wallet.linked', { name, digits }),
       ),
   });
-  return (
-    presentArchivedWallet(context, question.walletOptions) ?? {
-      prompt: t('inbox.wallet.unknownLast4', { digits }),
-      answers: [buildNewWalletAnswer(context, question.newWalletName), ...question.walletOptions.map(buildLinkAnswer)],
-    }
-  );
+  const { likelyWallet, walletOptions } = question;
+  const newWalletAnswer = buildNewWalletAnswer(context, question.newWalletName);
+  const otherAnswers = walletOptions.filter(({ id }) => id !== likelyWallet?.id).map(buildLinkAnswer);
+  const presentation = likelyWallet
+    ? {
+        prompt: t('questions.debitCard', { digits, name: likelyWallet.name }),
+        answers: [
+          { ...buildLinkAnswer(likelyWallet), isPrimary: true },
+          { ...newWalletAnswer, isPrimary: false },
+          ...otherAnswers,
+        ],
+      }
+    : { prompt: t('inbox.wallet.unknownLast4', { digits }), answers: [newWalletAnswer, ...otherAnswers] };
+  return presentArchivedWallet(context, walletOptions) ?? presentation;
 }

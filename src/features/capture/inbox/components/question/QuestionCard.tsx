@@ -43,7 +43,7 @@ export function QuestionCard({ question, likeGroup, onAccept, onDiscard, ...card
     <View className="gap-2.5 px-3.5 py-3">
       <QuestionHeader {...cardProps} question={question} />
       <HighlightedText text={capture.rawText} spans={capture.parsed?.spans} />
-      {question.kind === 'reading' && <MissingRateNotice {...cardProps} />}
+      {(question.kind === 'reading' || question.kind === 'billedAmount') && <MissingRateNotice {...cardProps} />}
       <View>
         <Text variant="bodyStrong">{prompt}</Text>
         {detail !== undefined && <Text variant="caption">{detail}</Text>}

@@ -1,0 +1,9 @@
+import type { Scenario } from '../automation/scenario';
+import { buildQuestionRecords } from '../fixtures/questionRecords';
+
+export const scenarios: Scenario[] = (['repayment', 'billedAmount', 'release', 'debitCard'] as const).map((name) => ({
+  name,
+  account: 'empty',
+  route: 'ReviewInbox',
+  records: buildQuestionRecords(name),
+}));

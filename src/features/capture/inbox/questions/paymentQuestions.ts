@@ -1,0 +1,41 @@
+import { planDiscardCaptures } from '@safi/core/capture';
+
+import type { Presentation, QuestionContext, QuestionOf } from './questionContext';
+
+export function presentRepayment(
+  { review, t }: QuestionContext,
+  { walletOptions }: QuestionOf<'repayment'>,
+): Presentation {
+  const direction = review.transaction?.direction ?? 'credit';
+  return {
+    prompt: t(`questions.repayment.${direction}.prompt`),
+    detail: t('questions.repayment.detail'),
+    answers: [
+      ...walletOptions.map(({ id, name }) => ({ label: name, edits: { counterpartWalletId: id } })),
+      { label: t(`questions.repayment.${direction}.untracked`), edits: { isOwnTransfer: true } },
+    ],
+  };
+}
+
+export function presentBilledAmount({ t, openRoute }: QuestionContext): Presentation {
+  return {
+    prompt: t('questions.billedAmount.prompt'),
+    answers: [
+      { label: t('questions.billedAmount.enter'), isPrimary: true, onPress: () => openRoute('CaptureEdit') },
+      { label: t('questions.billedAmount.skip'), edits: {} },
+    ],
+  };
+}
+
+export function presentRelease({ capture, t, commitAnswer }: QuestionContext): Presentation {
+  const discardCapture = (): Promise<void> =>
+    commitAnswer((data, now) => planDiscardCaptures(data, [capture.id], now), t('inbox.toast.discarded', { count: 1 }));
+  return {
+    prompt: t('questions.release.prompt'),
+    detail: t('questions.release.detail'),
+    answers: [
+      { label: t('questions.release.discard'), isPrimary: true, onPress: discardCapture },
+      { label: t('questions.release.add'), edits: {} },
+    ],
+  };
+}
