@@ -334,7 +334,7 @@ service cloud.firestore {
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
         && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
-        && value.kind.matches("ownName|duplicate|transfer|repaymentSource|direction|wallet|scheduled|loan")
+        && value.kind.matches("ownName|duplicate|transfer|repaymentSource|direction|wallet|scheduled|loan|dueNotice")
         && value.verdict.matches("same|ask|separate")
         && ("targetId" in value ? value.targetId.matches("^[^/]{1,200}$") : true)
         && value.get("label", "x").matches("(?s:.){1,120}")
@@ -460,7 +460,7 @@ service cloud.firestore {
     }
 
     function isValidWallets(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId name type currency openingBalanceMinor openingBalanceAt senderPatterns last4 archived country institutionId cardKind creditLimits units unitHistory karat syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId name type currency openingBalanceMinor openingBalanceAt senderPatterns last4 archived country institutionId cardKind creditLimits statementDay dueDay units unitHistory karat syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -480,6 +480,8 @@ service cloud.firestore {
         && ("institutionId" in value ? value.institutionId.matches("^[^/]{1,200}$") : true)
         && value.get("cardKind", "credit").matches("credit|prepaid")
         && ("creditLimits" in value ? isValidWalletsCreditLimits(value.creditLimits) : true)
+        && ("statementDay" in value ? value.statementDay is int && value.statementDay >= 1 && value.statementDay <= 31 : true)
+        && ("dueDay" in value ? value.dueDay is int && value.dueDay >= 1 && value.dueDay <= 31 : true)
         && ("units" in value ? value.units.matches("^\\d{1,15}(\\.\\d{1,24})?$") : true)
         && ("unitHistory" in value ? isValidWalletsUnitHistory(value.unitHistory) : true)
         && ("karat" in value ? value.karat is int && value.karat >= 1 && value.karat <= 24 : true);

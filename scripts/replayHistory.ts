@@ -1,3 +1,4 @@
+import { getLocalDate } from '@safi/core/calendar';
 import {
   buildAlertContext,
   isSameLast4,
@@ -8,6 +9,7 @@ import {
 import { resolveChoices, listSetupSteps, proposeSetup, type SetupChoices, type SetupProposal } from '@safi/core/home';
 import { getWalletBalance } from '@safi/core/ledger';
 import { formatDecimal } from '@safi/core/money';
+import { listUnpaidCardBills } from '@safi/core/plans';
 import { runTaskSync } from '@safi/core/primitives';
 import { isLocalOnlyRecord, type AccountData, type MemoryAccount, type Wallet } from '@safi/core/records';
 import { z } from 'zod';
@@ -88,6 +90,7 @@ transformJsonLines(historySchema, (history) => {
     history.alerts.filter(({ receivedAt }) => receivedAt >= history.installedAt),
   );
   const data = account.getData();
+  const today = getLocalDate(history.alerts.at(-1)?.receivedAt ?? history.installedAt, data.ledger.timeZone);
   return {
     ...formatTotals(data),
     balances: data.wallets.filter(({ type }) => type !== 'cash').map((wallet) => formatBalance(data, wallet)),
@@ -95,6 +98,10 @@ transformJsonLines(historySchema, (history) => {
     recurringAmounts: rules.map(({ template: { kind, amountMinor, currency } }) =>
       formatDecimal(kind === 'income' ? amountMinor : -amountMinor, currency),
     ),
+    cardBills: listUnpaidCardBills(data, today).map(({ totalMinor, wallet, dueDate }) => ({
+      amount: formatDecimal(totalMinor, wallet.currency),
+      dueDate,
+    })),
     syncedSenders: listSyncedSenders(account),
   };
 });

@@ -38,6 +38,10 @@ const DEEP_LINKS = {
   })),
   inbox: defineStaticLink({ route: ['ReviewInbox'] }),
   join: defineLink({ code: z.string().max(MAX_ID_LENGTH) }, (parameters) => ({ route: ['JoinLedger', parameters] })),
+  wallet: defineLink(
+    { walletId: z.string().max(MAX_ID_LENGTH), ledgerId: z.string().max(MAX_ID_LENGTH).optional() },
+    ({ walletId, ledgerId }) => ({ route: ['WalletDetail', { walletId }], ledgerId }),
+  ),
   goals: defineStaticLink({ route: ['Goals'] }),
   plans: defineStaticLink({ route: ['Plans'] }),
   debts: defineStaticLink({ route: ['Debts'] }),

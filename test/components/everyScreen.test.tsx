@@ -28,6 +28,7 @@ const PARAMS_BY_ROUTE: Record<string, object> = {
   CaptureEdit: { captureId },
   CircleDetail: { circleId: data.circles[0]!.id },
   DebtDetail: { debtId: data.debts[0]!.id },
+  DueNotice: { noticeId: 'unknown' },
   GoalDetail: { goalId: data.goals[0]!.id },
   ImportPreview: {
     file: { uri: 'file:///missing.csv', name: 'missing.csv', sizeBytes: 1 },

@@ -1,5 +1,6 @@
 import type { Bill } from '@safi/core/plans';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import Users from 'lucide-react-native/icons/users';
 
 import type { StackRoute } from './stackRoute';
@@ -19,4 +20,6 @@ export const BILL_KIND_DISPLAYS: Record<Bill['kind'], BillKindDisplay> = {
     getRoute: ({ sourceId }) => ['InstallmentDetail', { planId: sourceId }],
   },
   circle: { icon: Users, tint: 'purple', getRoute: ({ sourceId }) => ['CircleDetail', { circleId: sourceId }] },
+  card: { icon: CreditCard, tint: 'purple', getRoute: ({ sourceId }) => ['WalletDetail', { walletId: sourceId }] },
+  dueNotice: { icon: CalendarClock, tint: 'orange', getRoute: ({ sourceId }) => ['DueNotice', { noticeId: sourceId }] },
 };

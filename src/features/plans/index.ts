@@ -2,6 +2,7 @@ export { CircleCard } from './circles/components/CircleCard';
 export { circlesScreens, type CirclesParamList } from './circles/routes';
 export { DebtRow } from './debts/components/DebtRow';
 export { debtsScreens, type DebtsParamList } from './debts/routes';
+export { DueNoticeOffer } from './dueNotices/DueNoticeOffer';
 export { GoalCard } from './goals/components/GoalCard';
 export { goalsScreens, type GoalsParamList } from './goals/routes';
 export { InstallmentCard } from './installments/components/InstallmentCard';

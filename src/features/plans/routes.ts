@@ -1,7 +1,9 @@
+import { DueNoticeScreen } from './dueNotices/DueNoticeScreen';
 import { PlansScreen } from './screens/PlansScreen';
 
 export type PlansParamList = {
   Plans: undefined;
+  DueNotice: { noticeId: string };
 };
 
-export const plansScreens = { Plans: PlansScreen };
+export const plansScreens = { Plans: PlansScreen, DueNotice: DueNoticeScreen };

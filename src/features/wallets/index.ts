@@ -1,3 +1,5 @@
+export { BillPaymentSheet } from './cards/BillPaymentSheet';
+export { DuePill } from './cards/DuePill';
 export { UnknownBalanceNotice } from './components/balance/UnknownBalanceNotice';
 export { WalletCardFace } from './components/WalletCardFace';
 export { WalletRow } from './components/WalletRow';

@@ -6,6 +6,7 @@ export { auth } from './auth';
 export { backup } from './backup';
 export { budgets } from './budgets';
 export { captureSetup } from './captureSetup';
+export { cards } from './cards';
 export { categories } from './categories';
 export { circles } from './circles';
 export { common } from './common';

@@ -25,10 +25,11 @@ function isUnpaidOn({ kind, dueDate }: Bill, date: LocalDate): boolean {
 /** Returns the figures of `dayCount` days from `startDate`, each computed for its own day and period. */
 export function listDayForecasts(data: AccountData, startDate: LocalDate, dayCount: number): DayForecast[] {
   const { monthStartDay } = data.ledger;
-  const bills = listUnpaidBills(data, {
+  const range = {
     startDate: getDueRange(startDate, monthStartDay).startDate,
     endDate: getPeriod(addDays(startDate, dayCount + DUE_SOON_DAY_COUNT), monthStartDay).endDate,
-  });
+  };
+  const bills = listUnpaidBills(data, range, startDate);
   return Array.from({ length: dayCount }, (_, dayIndex) => {
     const date = addDays(startDate, dayIndex);
     return {

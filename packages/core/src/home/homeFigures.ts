@@ -20,10 +20,8 @@ export interface HomeFigures extends DayForecast {
 /** Returns the unpaid bills of the previous, current and next period, earliest first. */
 export function listOpenBills(data: AccountData, today: LocalDate): Bill[] {
   const period = getPeriod(today, data.ledger.monthStartDay);
-  return listUnpaidBills(data, {
-    startDate: shiftPeriod(period, -1).startDate,
-    endDate: shiftPeriod(period, 1).endDate,
-  });
+  const range = { startDate: shiftPeriod(period, -1).startDate, endDate: shiftPeriod(period, 1).endDate };
+  return listUnpaidBills(data, range, today);
 }
 
 function listLatestTransactions(data: AccountData, today: LocalDate): Transaction[] {

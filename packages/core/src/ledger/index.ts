@@ -1,7 +1,8 @@
 export { getBalanceChange, isPostedGap, listWalletTransactions, sumBalanceChanges } from './balanceChanges';
 export { getDebitedPrincipal, getWalletBalance, isCoveredByObservation } from './balances';
 export { buildTransaction, type TransactionInput } from './buildTransaction';
-export { getOccurredAt, type BankText, type TextWallet } from './observations/bankText';
+export { getAmountIn, getOccurredAt, type BankText, type TextWallet } from './observations/bankText';
+export { listCardStatements, type CardStatement } from './observations/cardStatements';
 export { findAvailableCreditText, getCreditLimit, getTextCreditLimit, isCreditWallet } from './observations/credit';
 export { GAP_CANCELLATION_MS, listDifferences, type Gap } from './observations/differences';
 export { listGaps } from './observations/gaps';
@@ -9,6 +10,7 @@ export { findObservation, listRecordedObservations } from './observations/listOb
 export type { Observation } from './observations/observation';
 export { orderBankTexts } from './observations/orderBankTexts';
 export { planObservation, setCreditLimit } from './observations/planObservation';
+export { indexByTransaction, listBankTexts, listTextPartitions } from './observations/walletTexts';
 export { planActiveDay } from './planActiveDay';
 export { planNewAccount, type NewAccount } from './planNewAccount';
 export { convertOnDate, findPrice, getPairKey, listPrices, planRate, type DatedPrice, type RatePair } from './rates';

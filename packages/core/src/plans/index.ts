@@ -3,6 +3,10 @@ export { listOccurrences } from './bills/listOccurrences';
 export { listUnpaidBills } from './bills/listUnpaidBills';
 export { summarizePeriodBills } from './bills/periodBills';
 export { sumBillPayments } from './bills/sumBillPayments';
+export { findCardBill, listUnpaidCardBills, type CardBill } from './cardBills/cardBill';
+export { getCardCycle } from './cardBills/cardCycle';
+export { getNextCardBill } from './cardBills/nextCardBill';
+export { findRepaymentWalletId } from './cardBills/repayments';
 export { findNearestOccurrence, listCircleOccurrences, toCircleOccurrence } from './circles/circleOccurrences';
 export {
   getCircleProgress,
@@ -15,6 +19,13 @@ export { calculatePayout, countElapsedMonths, listCircleDueDates } from './circl
 export { planSaveCircle, type CircleInput } from './circles/planSaveCircle';
 export { getDebtProgress, listDebtProgress, type DebtProgress } from './debts/debtProgress';
 export { planSaveDebt, planWriteOffDebt, suggestDebtWalletId, type DebtInput } from './debts/planDebts';
+export {
+  findNoticeBill,
+  listOfferedBills,
+  NOTICE_CATEGORY_ID,
+  planAnswerNotice,
+  type NoticeBill,
+} from './dueNotices/noticeBills';
 export { calculateGoalFigures, getGoalProgress, listGoalProgress, type GoalProgress } from './goals/goalProgress';
 export { planSaveGoal, type GoalInput } from './goals/planSaveGoal';
 export { estimateMonthlyIncome, getInstallmentCommitment, type MonthCommitment } from './installments/commitment';

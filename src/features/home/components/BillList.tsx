@@ -16,10 +16,10 @@ const WEEK_DAY_COUNT = 7;
 
 export function BillRow({ bill }: { bill: Bill }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatDay, formatDetails, formatWeekday } = useFormatter();
+  const { formatAmount, formatDate, formatDay, formatDetails, formatWeekday } = useFormatter();
   const navigation = useAppNavigation();
   const data = useAccountData();
-  const { kind, dueDate, sequence, currency } = bill;
+  const { kind, dueDate, sequence, currency, minimumMinor, isEstimate } = bill;
   const { icon, tint, getRoute } = BILL_KIND_DISPLAYS[kind];
   const dayOffset = countDaysBetween(useToday(), dueDate);
 
@@ -32,6 +32,8 @@ export function BillRow({ bill }: { bill: Bill }): ReactNode {
   const details = formatDetails(
     formatDueDate(),
     sequence && t(sequenceKey, { number: sequence.number, total: sequence.count }),
+    minimumMinor !== undefined && t('cards.bill.minimum', { amount: formatAmount(minimumMinor, currency) }),
+    isEstimate && t('cards.bill.estimate'),
   );
 
   return (

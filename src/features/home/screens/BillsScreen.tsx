@@ -8,6 +8,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, type ReactNode } from 'react';
 
 import { AmountText, EmptyMessage, IconButton, Screen, SectionHeader } from '@/components';
+import { DueNoticeOffer } from '@/features/plans';
 import { useTranslation } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { useToday } from '@/session';
@@ -39,6 +40,7 @@ export function BillsScreen({ navigation }: ScreenProps<'Bills'>): ReactNode {
       }
     >
       <BillsSummaryCard period={period} bills={bills} />
+      <DueNoticeOffer />
       {bills.length === 0 && (
         <EmptyMessage
           icon={CalendarCheck}

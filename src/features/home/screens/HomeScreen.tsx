@@ -5,6 +5,7 @@ import { Screen } from '@/components';
 import { AccountNotices } from '@/features/account';
 import { MissingRateNotices } from '@/features/budgets';
 import { CaptureHint, PendingCapturesCard } from '@/features/capture';
+import { DueNoticeOffer } from '@/features/plans';
 import { InAppBrief } from '@/features/reminders';
 import { RemovalNotices } from '@/features/sharedLedger';
 import { useFormatter } from '@/i18n';
@@ -42,6 +43,7 @@ export function HomeScreen(): ReactNode {
       <CaptureHint />
       <PinnedToolGrid />
       <InAppBrief figures={figures} />
+      <DueNoticeOffer />
       <DueBillsSection bills={figures.dueBills} />
       <WalletsSection />
       <RecentActivitySection transactions={figures.recentTransactions} />

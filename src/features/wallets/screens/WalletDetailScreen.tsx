@@ -1,4 +1,4 @@
-import { findWallet, isAssetWallet, isLedgerOwner } from '@safi/core/ledger';
+import { findWallet, isAssetWallet, isCreditWallet, isLedgerOwner } from '@safi/core/ledger';
 import type { ReactNode } from 'react';
 
 import { Screen } from '@/components';
@@ -6,6 +6,7 @@ import { useTranslation } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAccountData } from '@/storage';
 import { useSyncNow } from '@/sync';
+import { CreditCardDetail } from '../cards/CreditCardDetail';
 import { BalanceSection } from '../components/balance/BalanceSection';
 import { WalletActions } from '../components/detail/WalletActions';
 import { WalletMenu } from '../components/detail/WalletMenu';
@@ -22,6 +23,7 @@ export function WalletDetailScreen({ route }: ScreenProps<'WalletDetail'>): Reac
   const syncNow = useSyncNow();
   const wallet = findWallet(data, route.params.walletId);
   if (!wallet) return <MissingWallet />;
+  if (isCreditWallet(data, wallet)) return <CreditCardDetail wallet={wallet} />;
 
   return (
     <Screen

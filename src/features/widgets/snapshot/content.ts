@@ -21,6 +21,13 @@ export function findRateWarning({ t }: ContentContext, { safeToSpend }: WidgetFi
   return safeToSpend.missingRateCount > 0 ? t('widgets.rateMissing') : undefined;
 }
 
+export function describeCardBill({ t, formatter }: ContentContext, figures: WidgetFigures): string | undefined {
+  if (!figures.cardBill) return undefined;
+  const { name, dueDate } = figures.cardBill;
+  if (dueDate < figures.safeToSpend.date) return t('cards.widget.overdue', { name });
+  return t('cards.widget.due', { name, date: formatter.formatDate(dueDate, 'short') });
+}
+
 export function describeRemainingDays({ t, data }: ContentContext, { safeToSpend }: WidgetFigures): string {
   const key = data.ledger.monthStartDay === 1 ? 'home.hero.daysLeft' : 'home.hero.daysToPayday';
   return t(key, { count: safeToSpend.remainingDayCount });

@@ -5,7 +5,13 @@ import { clampRatio } from '@/components/charts/chartGeometry';
 import { createDeepLinkUrl } from '@/navigation/deepLinks';
 import { buildMessageContent } from '@/services/widgetMessages';
 import type { WidgetContent } from '@/services/widgetSnapshot';
-import { addLedgerName, describeRemainingDays, findRateWarning, type ContentContext } from './content';
+import {
+  addLedgerName,
+  describeCardBill,
+  describeRemainingDays,
+  findRateWarning,
+  type ContentContext,
+} from './content';
 
 function buildFigureHeader(
   context: ContentContext,
@@ -35,7 +41,7 @@ export function buildSafeToSpendContent(context: ContentContext, figures: Widget
       caption:
         findRateWarning(context, figures) ??
         t('home.hero.spentToday', { amount: formatter.formatAmount(dayProgress.spentMinor, currency) }),
-      detail: describeRemainingDays(context, figures),
+      detail: describeCardBill(context, figures) ?? describeRemainingDays(context, figures),
       ratio: clampRatio(dayProgress.spentRatio),
     },
   };
@@ -54,7 +60,7 @@ export function buildSpentTodayContent(context: ContentContext, figures: WidgetF
       caption:
         findRateWarning(context, figures) ??
         t('widgets.spentInPeriod', { amount: formatter.formatAmount(safeToSpend.spentMinor, currency) }),
-      detail: describeRemainingDays(context, figures),
+      detail: describeCardBill(context, figures) ?? describeRemainingDays(context, figures),
       ratio: clampRatio(dayProgress.spentRatio),
       columnRatios: dailySpentMinor.map((spentMinor) => clampRatio(spentMinor / maxSpentMinor)),
     },

@@ -7,7 +7,13 @@ import { listQuickActions } from '@/features/quickAdd';
 import { createDeepLinkUrl } from '@/navigation/deepLinks';
 import { buildMessageContent } from '@/services/widgetMessages';
 import type { WidgetContent, WidgetRow } from '@/services/widgetSnapshot';
-import { addLedgerName, describeRemainingDays, findRateWarning, type ContentContext } from './content';
+import {
+  addLedgerName,
+  describeCardBill,
+  describeRemainingDays,
+  findRateWarning,
+  type ContentContext,
+} from './content';
 
 const MAX_ROW_COUNT = 12;
 const SUMMARY_ROW_COUNT = 3;
@@ -32,7 +38,10 @@ export function buildBudgetsContent(context: ContentContext, figures: WidgetFigu
   const rows = figures.budgets.slice(0, MAX_ROW_COUNT).map((budget) => buildBudgetRow(context, budget));
   return {
     title: addLedgerName(context, context.t('widgets.titles.Budgets')),
-    subtitle: findRateWarning(context, figures) ?? describeRemainingDays(context, figures),
+    subtitle:
+      findRateWarning(context, figures) ??
+      describeCardBill(context, figures) ??
+      describeRemainingDays(context, figures),
     summary: summarizeRows(context, rows),
     url: createDeepLinkUrl({ target: 'budgets' }),
     rows,

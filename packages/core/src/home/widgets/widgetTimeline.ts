@@ -7,9 +7,11 @@ import {
   type SafeToSpend,
 } from '@safi/core/budgets';
 import { addDays, getInstant, type DateRange, type Instant, type LocalDate } from '@safi/core/calendar';
+import { filterBillsByDueDate, type Bill } from '@safi/core/plans';
 import type { AccountData } from '@safi/core/records';
 
-import { listDayForecasts } from '../dayForecasts';
+import { getDueRange, listDayForecasts } from '../dayForecasts';
+import { listOpenBills } from '../homeFigures';
 
 /** Today included. Later figures would ignore too much unrecorded spending to be useful. */
 export const TIMELINE_DAY_COUNT = 7;
@@ -25,6 +27,8 @@ export interface WidgetFigures {
   dailySpentMinor: number[];
   /** The monthly target, then the category limits with the highest `spentRatio` first. */
   budgets: BudgetProgress[];
+  /** The earliest card bill that is overdue or due soon. Unlike other bills, it is in none of the figures. */
+  cardBill?: Bill;
 }
 
 export interface WidgetTimeline {
@@ -40,13 +44,14 @@ function listRankedBudgets(data: AccountData, period: DateRange): BudgetProgress
 }
 
 export function getWidgetTimeline(data: AccountData, today: LocalDate): WidgetTimeline {
-  const { timeZone } = data.ledger;
+  const { timeZone, monthStartDay } = data.ledger;
   const getMidnight = (dayIndex: number): Instant => getInstant(addDays(today, dayIndex), '00:00', timeZone);
   const proExpiresAt = data.entitlement?.proExpiresAt ?? 0;
   const days = listDayForecasts(data, addDays(today, -PAST_DAY_COUNT), PAST_DAY_COUNT + TIMELINE_DAY_COUNT).map(
     ({ safeToSpend }) => ({ safeToSpend, dayProgress: getDayProgress(data, safeToSpend) }),
   );
   const spentAmounts = days.map(({ dayProgress }) => dayProgress.spentMinor);
+  const cardBills = listOpenBills(data, today).filter(({ kind }) => kind === 'card');
 
   const entries = days.slice(PAST_DAY_COUNT).flatMap((day, dayIndex) => {
     const startsAt = getMidnight(dayIndex);
@@ -56,6 +61,7 @@ export function getWidgetTimeline(data: AccountData, today: LocalDate): WidgetTi
       isPro: hasPro(data, startsAt),
       dailySpentMinor: spentAmounts.slice(dayIndex, dayIndex + PAST_DAY_COUNT + 1),
       budgets: listRankedBudgets(data, day.safeToSpend.period),
+      cardBill: filterBillsByDueDate(cardBills, getDueRange(day.safeToSpend.date, monthStartDay))[0],
     };
     const isLastProDay = figures.isPro && proExpiresAt < getMidnight(dayIndex + 1);
     return isLastProDay ? [figures, { ...figures, startsAt: proExpiresAt, isPro: false }] : [figures];

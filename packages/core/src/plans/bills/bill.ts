@@ -6,16 +6,20 @@ import type { AccountData } from '@safi/core/records';
 /** The `link.kind` of the transaction that pays a bill. */
 export const BILL_KINDS = ['rule', 'installment', 'circle'] as const;
 
-/** One unpaid occurrence of a recurring expense, an installment plan or a circle, in its own currency. */
+/** One unpaid occurrence of a recurring expense, a plan, a card's statement or a due notice, in its own currency. */
 export interface BillOccurrence extends Money {
-  kind: (typeof BILL_KINDS)[number];
-  /** The id of the rule, plan or circle. */
+  kind: (typeof BILL_KINDS)[number] | 'card' | 'dueNotice';
+  /** The id of the rule, plan, circle, card or notice. */
   sourceId: string;
   name: string;
   categoryId: string;
   dueDate: LocalDate;
   /** The position in a finite series. `number` starts at 1. */
   sequence?: { number: number; count: number };
+  /** The part of a card's minimum payment that is unpaid. */
+  minimumMinor?: number;
+  /** The amount is a card's debt on its statement day, and not the bank's figure. */
+  isEstimate?: boolean;
   /** The bill is listed as due and does not reduce safe-to-spend. */
   isExcludedFromBudget?: boolean;
 }
@@ -26,7 +30,7 @@ export interface Bill extends BillOccurrence {
 }
 
 /** Returns the unpaid occurrences with a `dueDate` in `range`, past dates included. */
-export type BillSource = (data: AccountData, range: DateRange) => BillOccurrence[];
+export type BillSource = (data: AccountData, range: DateRange, today: LocalDate) => BillOccurrence[];
 
 export function filterBillsByDueDate(bills: readonly Bill[], range: DateRange): Bill[] {
   return bills.filter(({ dueDate }) => isDateInRange(dueDate, range));

@@ -1,6 +1,8 @@
-import type { DateRange } from '@safi/core/calendar';
+import { isDateInRange, type DateRange, type LocalDate } from '@safi/core/calendar';
 import type { AccountData } from '@safi/core/records';
 
+import { listUnpaidCardBills } from '../cardBills/cardBill';
+import { listNoticeBills, NOTICE_CATEGORY_ID } from '../dueNotices/noticeBills';
 import type { BillOccurrence, BillSource } from './bill';
 import { listOccurrences } from './listOccurrences';
 
@@ -12,4 +14,36 @@ function listOpenExpenses(data: AccountData, range: DateRange): BillOccurrence[]
   });
 }
 
-export const BILL_SOURCES: readonly BillSource[] = [listOpenExpenses];
+/** A card's bill does not reduce safe-to-spend, because its purchases did. */
+function listCardOccurrences(data: AccountData, range: DateRange, today: LocalDate): BillOccurrence[] {
+  return listUnpaidCardBills(data, today)
+    .filter(({ dueDate }) => isDateInRange(dueDate, range))
+    .map(({ wallet, dueDate, remainingMinor, remainingMinimumMinor, isEstimate }) => ({
+      kind: 'card',
+      sourceId: wallet.id,
+      name: wallet.name,
+      categoryId: 'bills',
+      dueDate,
+      amountMinor: remainingMinor,
+      currency: wallet.currency,
+      minimumMinor: remainingMinimumMinor || undefined,
+      isEstimate,
+      isExcludedFromBudget: true,
+    }));
+}
+
+function listNoticeOccurrences(data: AccountData, range: DateRange): BillOccurrence[] {
+  return listNoticeBills(data, range)
+    .filter(({ payment }) => !payment)
+    .map(({ id, name, dueDate, amountMinor, currency }) => ({
+      kind: 'dueNotice',
+      sourceId: id,
+      name,
+      categoryId: NOTICE_CATEGORY_ID,
+      dueDate,
+      amountMinor,
+      currency,
+    }));
+}
+
+export const BILL_SOURCES: readonly BillSource[] = [listOpenExpenses, listCardOccurrences, listNoticeOccurrences];

@@ -2,6 +2,7 @@ import { isDateInRange, type DateRange } from '@safi/core/calendar';
 import { calculateTotals, getPartitionsInRange } from '@safi/core/ledger';
 import { memoizeByPartition, type AccountData, type MonthPartition, type Transaction } from '@safi/core/records';
 
+import { listNoticeBills } from '../dueNotices/noticeBills';
 import { BILL_KINDS } from './bill';
 
 function isBudgetedBillPayment({ link, isExcludedFromBudget }: Transaction): boolean {
@@ -19,7 +20,10 @@ const listBillPayments = memoizeByPartition(({ records }: MonthPartition<Transac
 export function sumBillPayments(data: AccountData, period: DateRange, range: DateRange = period): number {
   const payments = getPartitionsInRange(data, range)
     .flatMap((partition) => listBillPayments(partition))
-    .filter(({ localDate }) => isDateInRange(localDate, range))
-    .filter(({ link, localDate }) => isDateInRange(link?.dueDate ?? localDate, period));
+    .filter(({ link, localDate }) => isDateInRange(link?.dueDate ?? localDate, period))
+    .concat(
+      listNoticeBills(data, period).flatMap(({ payment }) => (payment && !payment.isExcludedFromBudget ? payment : [])),
+    )
+    .filter(({ localDate }) => isDateInRange(localDate, range));
   return calculateTotals(payments, data.ledger.currency).spentMinor;
 }

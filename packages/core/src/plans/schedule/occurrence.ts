@@ -1,7 +1,7 @@
 import type { DateRange } from '@safi/core/calendar';
 import type { AccountData, Transaction, TransactionLink } from '@safi/core/records';
 
-import type { BillOccurrence } from '../bills/bill';
+import type { BILL_KINDS, BillOccurrence } from '../bills/bill';
 
 /** A payment within this many days of its due date is on time. */
 export const MAX_TOLERANCE_DAY_COUNT = 7;
@@ -11,7 +11,7 @@ export interface Occurrence
   extends
     Omit<BillOccurrence, 'kind'>,
     Pick<Transaction, 'direction' | 'counterpartWalletId' | 'isOwnTransfer' | 'merchant'> {
-  kind: BillOccurrence['kind'] | 'circlePayout';
+  kind: (typeof BILL_KINDS)[number] | 'circlePayout';
   /** A payment is divided among categories in the proportions of these. */
   splits?: Transaction['splits'];
   /** Absent when any wallet can pay it. */

@@ -26,7 +26,17 @@ export type MerchantRule = z.infer<typeof merchantRuleSchema>;
 
 /** The user's answer to a matcher's question, which decides every case with the same `kind` and subject. */
 export const matchAnswerSchema = syncedRecordSchema.extend({
-  kind: z.enum(['ownName', 'duplicate', 'transfer', 'repaymentSource', 'direction', 'wallet', 'scheduled', 'loan']),
+  kind: z.enum([
+    'ownName',
+    'duplicate',
+    'transfer',
+    'repaymentSource',
+    'direction',
+    'wallet',
+    'scheduled',
+    'loan',
+    'dueNotice',
+  ]),
   /** `ask` is a `direction` that the balances have shown only once. */
   verdict: z.enum(['same', 'ask', 'separate']),
   /** What the user chose where the question offered several records, such as a wallet or a plan. */

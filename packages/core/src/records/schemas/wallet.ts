@@ -30,13 +30,16 @@ export const walletSchema = ledgerRecordSchema.extend({
   archived: z.boolean(),
   country: countrySchema.optional(),
   institutionId: idSchema.optional(),
-  /** `prepaid` covers every card that holds the user's own money. When absent, the card's texts decide. */
+  /** `prepaid` covers every card that spends the user's own money, a bank account's too. When absent, texts decide. */
   cardKind: z.enum(['credit', 'prepaid']).optional(),
   /** A card's limits, or the overdrafts that an account's stated balances include. Oldest first. */
   creditLimits: z
     .array(z.object({ amountMinor: nonNegativeMinorSchema, startAt: instantSchema }))
     .max(MAX_CREDIT_LIMIT_COUNT)
     .optional(),
+  /** A credit card's days of the month as the user typed them. When absent, its statements give them. */
+  statementDay: z.int().min(1).max(31).optional(),
+  dueDay: z.int().min(1).max(31).optional(),
   /** Grams of metal, or shares or fund units. */
   units: decimalSchema.optional(),
   /** The earlier values of `units`, oldest first, so that buying or selling leaves past net worth unchanged. */

@@ -51,7 +51,7 @@ export function answerNetWorth(data: AccountData, now: Instant): Answer {
 export function answerBills(data: AccountData, { range }: Query, today: LocalDate): Answer {
   const { endDate } = getPeriod(today, data.ledger.monthStartDay);
   const bills = range
-    ? listUnpaidBills(data, range)
+    ? listUnpaidBills(data, range, today)
     : listOpenBills(data, today).filter(({ dueDate }) => dueDate <= endDate);
   if (bills.length === 0) return { outcome: 'noBills' };
   const isRateMissing = bills.some(({ ledgerMinor }) => ledgerMinor === undefined);
