@@ -37,6 +37,7 @@ export const linking: ArabicMessages<typeof english> = {
       duplicate: 'دفعة واحدة برسالتين',
       transfer: 'تحويل بين محافظك',
       repaymentSource: 'سداد البطاقة من محفظة',
+      dueNotice: 'فاتورة من جهة تمويل',
       direction: 'وارد أو صادر',
       wallet: 'المحفظة',
       scheduled: 'دفعة مجدولة',

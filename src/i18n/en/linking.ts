@@ -34,6 +34,7 @@ export const linking = {
       duplicate: 'One payment reported twice',
       transfer: 'A transfer between your wallets',
       repaymentSource: 'Card repaid from a wallet',
+      dueNotice: 'A bill from a lender',
       direction: 'Money in or out',
       wallet: 'Wallet',
       scheduled: 'A scheduled payment',
