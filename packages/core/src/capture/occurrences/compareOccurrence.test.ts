@@ -9,6 +9,7 @@ import {
   DUE_AT,
   DUE_DATE,
   postDueOccurrences,
+  saveText,
   type TestInbox,
 } from '@safi/core/testing';
 
@@ -273,4 +274,14 @@ describe('two months of rent among near misses', () => {
 
     expect(inbox.getTotals().spent).toBe(20_150);
   });
+});
+
+test("a confirmed text gives a typed payment the bank's amount", () => {
+  const inbox = createInbox(RENT, []);
+  saveText(inbox, 'rent 5000');
+  inbox.receiveAlerts([buildTransfer('5,300.00', 1)]);
+
+  answerQuestion(inbox, buildTransfer('5,300.00', 1), 'confirm');
+
+  expect(inbox.getTotals()).toEqual({ spent: 5_300, bank: -5_300 });
 });
