@@ -10,6 +10,7 @@ import {
   INBOX_WALLETS,
   UNREADABLE_CAPTURE,
 } from '../fixtures/inboxRecords';
+import { PLAN_QUESTION_RECORDS } from '../fixtures/planQuestionRecords';
 
 const PURCHASE = buildTestAlert('Your card 2046 was charged EGP 349.00 at AMAZON EG', -300);
 const TRANSFER_OUT = buildTestAlert('Transfer of EGP 1,000 was sent from your account 2046', -200);
@@ -91,6 +92,18 @@ export const scenarios: Scenario[] = [
         buildTestAlert('Your card 5590 was charged USD 15.99 at NETFLIX', -3),
         buildTestAlert(PURCHASE.text, -299),
       ],
+    }),
+  },
+  { name: 'planQuestions', account: 'empty', route: 'ReviewInbox', records: PLAN_QUESTION_RECORDS },
+  {
+    name: 'likeQuestions',
+    account: 'empty',
+    route: 'ReviewInbox',
+    records: buildInboxRecords({
+      waiting: [300, 420, 150].flatMap((amount) => [
+        buildTestAlert(`Transfer EGP ${amount}.00, account 2046`, -amount),
+        buildTestAlert(`Transfer of EGP ${amount + 5} sent to KARIM A`, -2 * amount, ''),
+      ]),
     }),
   },
   {

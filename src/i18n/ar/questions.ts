@@ -7,7 +7,15 @@ export const questions: ArabicMessages<typeof english> = {
   counterpart: { prompt: 'هل نقلت هذا المبلغ بين محافظك؟', confirm: 'نعم، بين محافظي', reject: 'لا، شخص آخر' },
   refund: { prompt: 'هل هي استرداد لهذا الشراء؟', confirm: 'نعم، استرداد', reject: 'شيء آخر' },
   scheduled: {
-    prompt: 'هل هذه دفعة «{{name}}» البالغة {{amount}}؟',
+    prompts: {
+      rule: 'هل هذه دفعة «{{name}}» البالغة {{amount}}؟',
+      installment: 'هل هذا قسط «{{name}}» البالغ {{amount}}؟',
+      circle: 'هل هذا سهمك في «{{name}}» البالغ {{amount}}؟',
+      circlePayout: 'هل هذا ما قبضته من «{{name}}» وقدره {{amount}}؟',
+      goal: 'هل هذا ما ادّخرته لهدف «{{name}}» وقدره {{amount}}؟',
+      debt: 'هل هذا هو القرض أو السداد البالغ {{amount}} مع {{name}}؟',
+    },
+    entered: 'سجّلته بتاريخ: {{day}}',
     due: 'موعدها: {{day}}',
     confirm: 'نعم، هي',
     reject: 'شيء آخر',

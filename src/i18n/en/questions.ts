@@ -8,7 +8,15 @@ export const questions = {
   },
   refund: { prompt: 'Is this a refund of this purchase?', confirm: 'Yes, a refund', reject: 'Something else' },
   scheduled: {
-    prompt: 'Is this your {{name}} of {{amount}}?',
+    prompts: {
+      rule: 'Is this your {{name}} of {{amount}}?',
+      installment: 'Is this the installment of {{amount}} for {{name}}?',
+      circle: 'Is this your share of {{amount}} in {{name}}?',
+      circlePayout: 'Is this your payout of {{amount}} from {{name}}?',
+      goal: 'Is this the {{amount}} you put aside for {{name}}?',
+      debt: 'Is this the loan or repayment of {{amount}} with {{name}}?',
+    },
+    entered: 'You entered it: {{day}}',
     due: 'Due: {{day}}',
     confirm: 'Yes, that’s it',
     reject: 'Something else',

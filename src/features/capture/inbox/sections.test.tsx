@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildInboxRecords, buildTestAlert } from '~/dev/fixtures/inboxRecords';
+import { PLAN_QUESTION_RECORDS } from '~/dev/fixtures/planQuestionRecords';
 import { renderInbox } from '~/test/components/renderInbox';
 import { pressControl } from '~/test/components/userActions';
 
@@ -17,6 +18,25 @@ test('an older question comes before what looks right', async () => {
   await renderInbox(buildInboxRecords({ waiting: [question, RIDE] }));
 
   expect((await screen.findAllByTestId('captureCard'))[0]).toHaveTextContent(/Zara/);
+});
+
+test.each([
+  ['a bill', /Is this your .*Rent.* of .*4,500/],
+  ['a loan', /Is this the loan or repayment of .*700.* with .*Karim/],
+])('the question about %s names it', async (_name, expectedPrompt) => {
+  await renderInbox(PLAN_QUESTION_RECORDS);
+
+  expect(await screen.findByText(expectedPrompt)).toBeOnTheScreen();
+});
+
+test('a wallet beyond the buttons is among the further choices', async () => {
+  const waiting = [buildTestAlert('Your card 4417 was charged EGP 75.00 at ZARA')];
+  const { t } = await renderInbox(buildInboxRecords({ waiting }));
+
+  await pressControl(t('questions.moreAnswers'));
+  await pressControl(t('inbox.wallet.link', { name: 'Savings' }), 'radio');
+
+  expect(screen.getByText(t('inbox.acceptAll', { total: 1 }))).toBeOnTheScreen();
 });
 
 describe('what looks right', () => {

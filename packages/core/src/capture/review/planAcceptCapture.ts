@@ -11,12 +11,10 @@ import {
   hasRemainingQuota,
   listChanges,
   listEqualPendingCaptures,
-  stageCapture,
   stageTransaction,
   type Batch,
 } from '../batch/batch';
 import { compareArrival, isWaitingCapture, type ParsedCapture } from '../captureFields';
-import { UNSURE_CONFIDENCE } from '../confidence';
 import { learnFromEdits } from '../learning/planLearnCorrection';
 import type { CaptureMatch } from '../matching/match';
 import type { MatchResult } from '../matching/matchCapture';
@@ -126,9 +124,6 @@ export function postConfidentCaptures(batch: Batch, captures: readonly Draft<Cap
     if (isConfident && !isOverLimit) {
       postAndReconcile(batch, { posting, match });
       postedCount += 1;
-    } else if (capture.channel === 'import' && capture.confidence > UNSURE_CONFIDENCE) {
-      // Statement rows are counted by their stored confidence.
-      stageCapture(batch, { ...capture, confidence: UNSURE_CONFIDENCE });
     }
   }
   return postedCount;

@@ -22,8 +22,6 @@ import { preparePosting } from '../posting/preparePosting';
 import { getCalendarMonth } from '../quota';
 import { isConfirmedByBalance } from '../reconciliation/balanceSteps';
 import { findOnlyAccount } from '../routing/assignWallet';
-import { postConfidentCaptures } from './planAcceptCapture';
-import { countConfidentRows, listWaitingAlerts } from './waitingCaptures';
 
 /** What the card asks before the capture can be added. `possibleDuplicate` is about the review's `suggestion`. */
 export type CaptureQuestion =
@@ -160,11 +158,6 @@ export function getStatedTransaction(
   walletId?: string,
 ): Draft<Transaction> | undefined {
   return isParsedCapture(capture) ? preparePosting(getSharedBatch(data), capture, { walletId }).transaction : undefined;
-}
-
-/** Returns the count for "Add all that look right". Statement rows are counted without matching. */
-export function countConfidentCaptures(data: AccountData, now: Instant): number {
-  return countConfidentRows(data) + postConfidentCaptures(createBatch(data, now), listWaitingAlerts(data));
 }
 
 /** Returns the capture that created `transaction`, then those matched to it. The matched ones can be separated. */

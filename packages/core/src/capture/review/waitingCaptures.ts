@@ -11,7 +11,6 @@ import {
 } from '@safi/core/records';
 
 import { isWaitingCapture } from '../captureFields';
-import { AUTO_POST_CONFIDENCE } from '../confidence';
 import { BOOKING_DAY_COUNT } from '../matching/findRecordedTransaction';
 
 export interface WaitingSummary {
@@ -47,7 +46,6 @@ const summarizePartition = memoizeByPartition(({ records }: MonthPartition<Captu
   return {
     captures,
     alerts: captures.filter(({ channel }) => channel !== 'import'),
-    confidentRowCount: rows.filter(({ confidence }) => confidence >= AUTO_POST_CONFIDENCE).length,
     debitRowsByAmount: groupBy(
       rows.filter(({ parsed }) => parsed?.direction === 'debit'),
       ({ parsed }) => parsed?.amountMinor,
@@ -96,10 +94,6 @@ export function listWaitingCaptures(data: CaptureData): Capture[] {
 /** Returns the waiting captures other than statement rows, newest first. */
 export function listWaitingAlerts(data: CaptureData): Draft<Capture>[] {
   return data.captures.flatMap((partition) => summarizePartition(partition).alerts);
-}
-
-export function countConfidentRows(data: CaptureData): number {
-  return sumBy(data.captures, (partition) => summarizePartition(partition).confidentRowCount);
 }
 
 /** Reads only memoized sums and does no matching, so Home can call it after every edit. */

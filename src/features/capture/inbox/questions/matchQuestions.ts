@@ -11,9 +11,15 @@ export function presentMatch(context: QuestionContext, { suggestion }: QuestionO
     return { prompt: t(`questions.${kind}.prompt`), detail: describeMatch(suggestion), answers };
 
   const { name, amountMinor, currency, dueDate } = suggestion.occurrence;
+  const planKind = suggestion.transaction.link?.kind ?? 'rule';
   return {
-    prompt: t('questions.scheduled.prompt', { name, amount: formatMoney(amountMinor, currency, { fraction: 'auto' }) }),
-    detail: t('questions.scheduled.due', { day: formatDay(dueDate) }),
+    prompt: t(`questions.scheduled.prompts.${planKind}`, {
+      name,
+      amount: formatMoney(amountMinor, currency, { fraction: 'auto' }),
+    }),
+    detail: t(planKind === 'debt' ? 'questions.scheduled.entered' : 'questions.scheduled.due', {
+      day: formatDay(dueDate),
+    }),
     answers,
   };
 }
