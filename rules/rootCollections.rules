@@ -1,4 +1,4 @@
-// Firestore denies whatever no block allows: every delete, and every other collection.
+// Firestore denies whatever no block allows: the deletion of a record, and every other collection.
 
 match /users/{userId} {
   allow get: if isUser(userId);

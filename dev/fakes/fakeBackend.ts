@@ -7,6 +7,7 @@ import type { Connectivity } from '@/services/connectivity';
 import { createAlertReceiver } from '../../functions/src/intake/receiveAlert';
 import type { ServerServices } from '../../functions/src/serverServices';
 import { createFakeAuth, type FakeAccount, type FakeAuth } from './fakeAuth';
+import { createFakeRemoteMediaStore } from './fakeRemoteMediaStore';
 import { createFakeRemoteServer, type FakeRemoteServer } from './fakeRemoteServer';
 import { createFakeRemoteStore, type FakeRemoteStore } from './fakeRemoteStore';
 import { createFakeServerFunctions } from './fakeServerFunctions';
@@ -70,6 +71,7 @@ export function createFakeBackend(options: FakeBackendOptions = {}): FakeBackend
     return {
       auth,
       remoteStore,
+      remoteMediaStore: createFakeRemoteMediaStore(server, auth, isOnline),
       serverFunctions: createFakeServerFunctions({ services, alertReceiver, auth, isOnline }),
     };
   }

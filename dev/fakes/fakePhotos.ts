@@ -25,6 +25,7 @@ export function createFakePhotos(): FakePhotos {
     },
     readPhoto: (photoId) => Promise.resolve(bytesById.get(photoId)),
     getPhotoUri: (photoId) => `file:///pickedPhotos/${photoId}`,
+    compressPhoto: (_uri, limitBytes) => Promise.resolve(new Uint8Array(limitBytes - 1)),
     deletePhoto: (photoId) => void bytesById.delete(photoId),
     deleteAllPhotos: () => bytesById.clear(),
 

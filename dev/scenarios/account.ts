@@ -10,6 +10,19 @@ function expireSignIn({ page }: AppDriver): Promise<void> {
   return page.evaluate(() => window.safi.services.auth.signOut());
 }
 
+async function replacePhone({ page, waitForText, t }: AppDriver): Promise<void> {
+  await page.waitForFunction(() =>
+    window.safi
+      .getMemoryFakes()
+      .backend.server.getRecords()
+      .some(({ collection }) => collection === 'entitlements'),
+  );
+  await page.evaluate(() =>
+    window.safi.services.serverFunctions.callFunction('claimDevice', { deviceId: 'otherPhone' }),
+  );
+  await waitForText(t('account.replaced.title'));
+}
+
 function refuseWallets(): void {
   window.safi.getMemoryFakes().backend.server.setRefusal(({ collection }) => collection === 'wallets');
 }
@@ -64,19 +77,41 @@ export const scenarios: Scenario[] = [
     records: { wallets: [buildTestWallet()] },
     route: 'Tabs',
     async runSteps(driver) {
-      const { page, waitForText, t } = driver;
-      await page.waitForFunction(() =>
-        window.safi
-          .getMemoryFakes()
-          .backend.server.getRecords()
-          .some(({ collection }) => collection === 'entitlements'),
-      );
-      await page.evaluate(() =>
-        window.safi.services.serverFunctions.callFunction('claimDevice', { deviceId: 'otherPhone' }),
-      );
-      await waitForText(t('account.replaced.title'));
+      await replacePhone(driver);
       await expireSignIn(driver);
     },
+  },
+  {
+    name: 'takeover',
+    account: 'empty',
+    route: 'Tabs',
+    async runSteps(driver) {
+      await replacePhone(driver);
+      await driver.openRoute('Settings');
+      await driver.pressText(driver.t('inbox.options.autoPost'));
+    },
+  },
+  {
+    name: 'signOutWarnings',
+    account: 'empty',
+    route: 'Settings',
+    records: ({ now }) => ({
+      captures: [
+        {
+          id: 'text',
+          channel: 'sms',
+          sender: 'MOM',
+          rawText: 'I paid EGP 200',
+          receivedAt: now,
+          confidence: 0,
+          state: 'failed',
+          countsTowardQuota: false,
+          isSenderUnconfirmed: true,
+        },
+      ],
+    }),
+    prepareFakes: () => window.safi.services.secureStorage.setItem('intakeToken.user1', 'token'),
+    runSteps: ({ pressText, t }) => pressText(t('account.signOut.action')),
   },
   {
     name: 'signInAgain',

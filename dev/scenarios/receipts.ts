@@ -14,7 +14,7 @@ const freeRecords = {
       amountMinor: 52_000_00,
       localDate: '2026-02-02',
       warrantyUntil: '2027-02-02',
-      receiptPath: 'user/receipts/phone.jpg',
+      receiptPath: 'user1/receipts/phone.jpg',
     },
     {
       merchant: 'Raya',
@@ -38,6 +38,8 @@ const detail: Omit<Scenario, 'name'> = {
   records,
   route: ['TransactionDetail', { transactionId: 'kettle' }],
 };
+
+const setOffline = (): void => window.safi.services.connectivity.setOnline(false);
 
 /** Runs in the page. */
 async function queueDrawnReceipt(): Promise<void> {
@@ -76,7 +78,7 @@ export const scenarios: Scenario[] = [
     name: 'viewer',
     runSteps: async (driver) => {
       await addReceipt(driver);
-      await driver.pressText(driver.t('receipts.storedHint'));
+      await driver.pressText(driver.t('receipts.backedUpHint'));
     },
   },
   {
@@ -94,6 +96,22 @@ export const scenarios: Scenario[] = [
   },
   { ...detail, name: 'missing', route: ['Receipt', { transactionId: 'kettle' }] },
   { ...detail, name: 'otherPhone', height: 1100, route: ['TransactionDetail', { transactionId: 'phone' }] },
+  {
+    ...detail,
+    name: 'notBackedUp',
+    height: 1100,
+    runSteps: (driver) => driver.page.evaluate(setOffline).then(() => addReceipt(driver)),
+  },
+  {
+    ...detail,
+    name: 'unreachable',
+    height: 1100,
+    route: 'Tabs',
+    async runSteps({ page, openRoute }) {
+      await page.evaluate(setOffline);
+      await openRoute(['TransactionDetail', { transactionId: 'phone' }]);
+    },
+  },
   { ...detail, name: 'warrantySheet', runSteps: ({ pressText, t }) => pressText(t('receipts.warranty.add')) },
   { name: 'warranties', account: 'empty', records, route: 'Warranties' },
   { name: 'warrantiesFree', account: 'empty', records: freeRecords, route: 'Warranties' },

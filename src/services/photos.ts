@@ -16,6 +16,8 @@ export interface Photos extends PermissionControl {
   readPhoto: (photoId: string) => Promise<Uint8Array | undefined>;
   /** A URI for `Image`. Store `photoId`, not the URI: an app update can change it. */
   getPhotoUri: (photoId: string) => string;
+  /** Returns a JPEG of the image at `uri` with fewer than `limitBytes`. Rejects when that would be illegible. */
+  compressPhoto: (uri: string, limitBytes: number) => Promise<Uint8Array>;
   deletePhoto: (photoId: string) => void;
   deleteAllPhotos: () => void;
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { OverlayProvider } from '@/components';
-import { AccountTasks, AppLock, PurchaseProvider } from '@/features/account';
+import { AccountTasks, AppLock, PurchaseProvider, useLockSetting } from '@/features/account';
 import { getFirstRouteName, InboxTasks, IncomingShareTasks, NativeCaptureTasks } from '@/features/capture';
 import { DoubleTapGuard } from '@/features/onboarding';
 import { RecurringTasks } from '@/features/plans';
@@ -19,10 +19,12 @@ import { StackNavigator } from './StackNavigator';
 /** The app of an onboarded account. Each `…Tasks` component runs a feature's work that belongs to no screen. */
 export function AccountApp({ isNewAccount }: { isNewAccount: boolean }): ReactNode {
   const timeZone = useRecordStoreState(({ data }) => data?.ledger.timeZone);
+  const lockSetting = useLockSetting();
+  if (!lockSetting) return null;
   return (
     <TimeZoneContext value={timeZone}>
       <NavigationRoot firstRouteName={isNewAccount ? getFirstRouteName() : undefined}>
-        <AppLock>
+        <AppLock setting={lockSetting}>
           {(isLocked) => (
             <OverlayProvider isHidden={isLocked}>
               <PurchaseProvider>

@@ -16,6 +16,7 @@ export { useSyncState, type SyncState } from './hooks/useSyncSummary';
 export { AppLock } from './lock/components/AppLock';
 export { LockRow } from './lock/components/LockRow';
 export { useIsLocked } from './lock/hooks/useLock';
+export { useLockSetting } from './lock/hooks/useLockSetting';
 export { PlanRow } from './pro/components/PlanRow';
 export { PurchaseProvider } from './pro/components/PurchaseProvider';
 export { useProFeature } from './pro/hooks/useProFeature';

@@ -30,7 +30,7 @@ async function openPurchase(fields: Partial<Transaction> = {}, isPro = true) {
     takePhoto,
     addPhoto: () => pressText(t('receipts.add')).then(() => takePhoto(1)),
     openPhotoMenu: async () => {
-      await pressText(t('receipts.storedHint'));
+      await pressText(t('receipts.backedUpHint'));
       fireEvent.press(screen.getByRole('button', { name: t('receipts.change') }));
       await flushUpdates();
     },

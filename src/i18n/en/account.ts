@@ -155,7 +155,7 @@ export const account = {
     },
     cloud: {
       title: 'Your backup is erased',
-      message: 'Wallets, transactions, budgets and bank texts: usually within hours, always within 30 days.',
+      message: 'Wallets, transactions, budgets, bank texts and receipts: usually within hours, always within 30 days.',
     },
     ownedLedger: { title: '“{{name}}” is deleted', message: 'You own this shared ledger, so its members lose it too.' },
     joinedLedger: {
@@ -174,7 +174,10 @@ export const account = {
     summary: 'No ads and no data selling. Safi never asks for your banking password.',
     sections: { device: 'Stays on this phone', account: 'Saved to your account', request: 'Sent only when you ask' },
     topics: {
-      receipts: { title: 'Receipt photos', message: 'They leave only if you share one or save a backup file.' },
+      receipts: {
+        title: 'Receipt photos',
+        message: 'Backed up with Pro. Only you can see them, also in a shared ledger.',
+      },
       statements: { title: 'Statement files', message: 'Read on the phone. Only the rows you import are saved.' },
       analytics: { title: 'Usage counts', message: 'Screen names only. Never an amount, a shop or a text.' },
       errors: {

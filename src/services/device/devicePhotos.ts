@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import { createErrorReporter } from '@/diagnostics';
@@ -10,6 +10,10 @@ const PHOTO_DIRECTORY_NAME = 'pickedPhotos';
 /** Limits the area rather than the longer side, so that a long receipt stays legible. */
 const MAX_PIXEL_COUNT = 3_000_000;
 const JPEG_QUALITY = 0.6;
+/** Print survives a lower quality better than fewer pixels, so the quality drops first. */
+const COMPRESSED_JPEG_QUALITY = 0.45;
+const COMPRESSION_STEP_SCALE = 0.8;
+const MIN_PIXEL_COUNT = 800_000;
 
 const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
   mediaTypes: 'images',
@@ -31,17 +35,29 @@ function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
+/** Writes a JPEG to the cache directory. `width` resizes it in proportion. */
+async function saveJpeg(uri: string, quality: number, width?: number): Promise<ImageResult> {
+  const context = ImageManipulator.manipulate(uri);
+  if (width !== undefined) context.resize({ width: Math.round(width) });
+  const image = await context.renderAsync().finally(() => context.release());
+  return image.saveAsync({ format: SaveFormat.JPEG, compress: quality }).finally(() => image.release());
+}
+
 /** Returns the URI of a JPEG that replaces the file of `asset`. */
 async function downscalePhoto({ uri, width, height }: ImagePicker.ImagePickerAsset): Promise<string> {
   const scale = Math.sqrt(MAX_PIXEL_COUNT / (width * height));
-  const context = ImageManipulator.manipulate(uri);
-  if (scale < 1) context.resize({ width: Math.round(width * scale) });
-  const image = await context.renderAsync().finally(() => context.release());
-  const result = await image
-    .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
-    .finally(() => image.release());
+  const result = await saveJpeg(uri, JPEG_QUALITY, scale < 1 ? width * scale : undefined);
   deleteIfPresent(new File(uri));
   return result.uri;
+}
+
+async function compressPhoto(uri: string, limitBytes: number, width?: number): Promise<Uint8Array> {
+  const result = await saveJpeg(uri, COMPRESSED_JPEG_QUALITY, width);
+  const file = new File(result.uri);
+  const bytes = await file.bytes().finally(() => deleteIfPresent(file));
+  if (bytes.length < limitBytes) return bytes;
+  if (result.width * result.height < MIN_PIXEL_COUNT) throw new Error(`no legible copy fits limitBytes ${limitBytes}`);
+  return compressPhoto(uri, limitBytes, result.width * COMPRESSION_STEP_SCALE);
 }
 
 async function storePhoto(asset: ImagePicker.ImagePickerAsset): Promise<PhotoResult> {
@@ -66,6 +82,7 @@ export const devicePhotos: Photos = {
     return file.exists ? file.bytes() : undefined;
   },
   getPhotoUri: (photoId) => getPhotoFile(photoId).uri,
+  compressPhoto,
   deletePhoto: (photoId) => deleteIfPresent(getPhotoFile(photoId)),
   deleteAllPhotos: () => deleteIfPresent(new Directory(Paths.document, PHOTO_DIRECTORY_NAME)),
 };

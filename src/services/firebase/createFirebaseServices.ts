@@ -14,6 +14,7 @@ import type { BackendServices } from '../backendServices';
 import { createFirebaseAuth } from './firebaseAuth';
 import { createFirebaseServerFunctions } from './firebaseServerFunctions';
 import type { FirebaseSettings } from './firebaseSettings';
+import { createFirestoreMediaStore } from './firestoreMediaStore';
 import { createFirestoreRemoteStore } from './firestoreRemoteStore';
 
 /** Initializes the Firebase app named `appName`, or the default app. `configureFirestore` receives each new client. */
@@ -47,6 +48,7 @@ export function createFirebaseServices(
   return {
     auth: { ...auth, signOut },
     remoteStore: createFirestoreRemoteStore(() => firestore),
+    remoteMediaStore: createFirestoreMediaStore(() => firestore),
     serverFunctions: createFirebaseServerFunctions(getFunctions(app), functionsUrl),
   };
 }

@@ -1,7 +1,13 @@
 export { buildDraftAccount, isMidPeriod, planOnboarding, PRIOR_SPENDING_ID, type TypedStart } from './planOnboarding';
 export { getPlanStatus, hasPro, type PlanStatus } from './pro/planStatus';
 export { listProBenefits, type ProBenefit, type ProFeature } from './pro/proFeatures';
-export { applyDeferredProFields, deferProFields, listAddedProFields } from './pro/proFields';
+export {
+  applyDeferredProFields,
+  deferProFields,
+  findReceiptPath,
+  listAddedProFields,
+  setReceiptPath,
+} from './pro/proFields';
 export { calculateYearlySaving } from './pro/yearlySaving';
 export {
   createInviteUrl,

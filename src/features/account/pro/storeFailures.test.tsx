@@ -14,8 +14,7 @@ async function advanceTime(durationMs: number) {
   await flushUpdates();
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+beforeAll(() => jest.useFakeTimers());
 
 test('a verification that fails once is retried with no action by the user', async () => {
   const { backend, services, getServerData } = await renderApp({ route: 'Pro' });

@@ -25,7 +25,6 @@ const SECTIONS = [
     name: 'device',
     tint: 'green',
     topics: [
-      { name: 'receipts', icon: Image },
       { name: 'statements', icon: FileText },
       { name: 'analytics', icon: ChartNoAxesColumn },
       { name: 'errors', icon: Stethoscope },
@@ -37,6 +36,7 @@ const SECTIONS = [
     topics: [
       { name: 'records', icon: Wallet },
       { name: 'texts', icon: MessageSquareText },
+      { name: 'receipts', icon: Image },
     ],
   },
   {

@@ -6,6 +6,7 @@ import { instantSchema } from '@safi/core/records';
 import { requestConfirmation, showToast } from '@/components';
 import { createProgressListener } from '@/components/createProgressListener';
 import { waitForRender } from '@/components/waitForRender';
+import { createAccountMediaStore } from '@/features/receipts';
 import { useTranslation } from '@/i18n';
 import { defineLocalValue, useLocalValue } from '@/preferences';
 import { useServices } from '@/services/services';
@@ -32,7 +33,10 @@ export function useCreateBackup(): { lastCreatedAt: Instant | undefined; createB
 
   async function createBackup(): Promise<void> {
     await waitForRender();
-    const { backup, omittedPhotoCount } = await collectBackup(services, store);
+    const { backup, omittedPhotoCount } = await collectBackup(
+      { ...services, mediaStore: createAccountMediaStore(services, store.userId) },
+      store,
+    );
     if (omittedPhotoCount > 0 && !(await confirmOmission(omittedPhotoCount))) return;
     try {
       const content = await runTask(writeBackup(backup), createProgressListener());

@@ -1,4 +1,5 @@
 import type { Transaction } from '@safi/core/records';
+import { CloudOff } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -48,11 +49,25 @@ export function ReceiptRow({ transaction, canChange }: { transaction: Transactio
     );
   }
 
+  if (photo.status === 'unreachable') {
+    return (
+      <ItemRow
+        icon={CloudOff}
+        tint="neutral"
+        title={t('receipts.title')}
+        subtitle={t('receipts.unreachableHint')}
+        control={
+          <Button size="small" variant="tonal" label={t('common.actions.retry')} onPress={photo.retryDownload} />
+        }
+      />
+    );
+  }
+
   if (photo.status === 'stored') {
     return (
       <ItemRow
         title={t('receipts.title')}
-        subtitle={t('receipts.storedHint')}
+        subtitle={t(photo.isBackedUp ? 'receipts.backedUpHint' : 'receipts.storedHint')}
         leading={<Image source={{ uri: photo.uri }} resizeMethod="resize" style={THUMBNAIL_STYLE} />}
         hasChevron
         onPress={openViewer}

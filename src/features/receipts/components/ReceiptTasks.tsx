@@ -6,6 +6,7 @@ import { useTranslation } from '@/i18n';
 import { subscribeToForeground } from '@/services/appLifecycle';
 import { useServices } from '@/services/services';
 import { useRecordStore } from '@/storage';
+import { useRemoteCopySync } from '../hooks/useRemoteCopySync';
 import { deleteExpiredReceipts, retryPendingReceipts } from '../services/receiptFiles';
 
 /** Retries failed photo writes and deletes expired photos, at start and on each return to the foreground. */
@@ -13,6 +14,7 @@ export function ReceiptTasks(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const store = useRecordStore();
+  useRemoteCopySync();
 
   useEffect(() => {
     async function retryWrites(): Promise<void> {

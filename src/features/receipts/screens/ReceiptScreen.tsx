@@ -1,5 +1,7 @@
+import { findReceiptPath } from '@safi/core/account';
 import { findInPartitions, type Transaction } from '@safi/core/records';
 import { canChangeTransaction } from '@safi/core/transactions';
+import { CloudOff } from 'lucide-react-native';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
@@ -15,15 +17,16 @@ import { ReceiptMenu } from '../components/ReceiptMenu';
 import { ZoomablePhoto } from '../components/ZoomablePhoto';
 import { useReceiptPhoto } from '../hooks/useReceiptPhoto';
 
-function MissingReceipt(): ReactNode {
+function MissingReceipt({ onRetry }: { onRetry?: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen title={t('receipts.title')}>
       <EmptyMessage
-        icon={ImageOff}
+        icon={onRetry ? CloudOff : ImageOff}
         tint="neutral"
         title={t('receipts.missingTitle')}
-        message={t('receipts.storageNote')}
+        message={t(onRetry ? 'receipts.unreachableHint' : 'receipts.missingMessage')}
+        action={onRetry && { label: t('common.actions.retry'), onPress: onRetry }}
       />
     </Screen>
   );
@@ -37,9 +40,11 @@ function ReceiptViewer({ transaction }: { transaction: Transaction }): ReactNode
   const photo = useReceiptPhoto(transaction);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   if (photo.status === 'none' || photo.status === 'absent') return <MissingReceipt />;
+  if (photo.status === 'unreachable') return <MissingReceipt onRetry={photo.retryDownload} />;
 
   async function sharePhoto(): Promise<void> {
-    const content = transaction.receiptPath && (await mediaStore.getFile(transaction.receiptPath));
+    const path = findReceiptPath(transaction);
+    const content = path && (await mediaStore.getFile(path));
     if (!content) throw new Error('no file exists at transaction.receiptPath');
     await files.shareFile({ name: `Receipt-${transaction.localDate}.jpg`, mimeType: 'image/jpeg', content });
   }
@@ -69,7 +74,8 @@ function ReceiptViewer({ transaction }: { transaction: Transaction }): ReactNode
         <Skeleton className="flex-1" />
       )}
       <Text variant="caption" align="center">
-        {t(photo.status === 'pending' ? 'receipts.outcomes.pending' : 'receipts.storageNote')}
+        {photo.status === 'pending' && t('receipts.outcomes.pending')}
+        {photo.status === 'stored' && t(photo.isBackedUp ? 'receipts.backedUpNote' : 'receipts.storageNote')}
       </Text>
       <ReceiptMenu
         transaction={transaction}

@@ -1,5 +1,6 @@
 import { TEST_LEDGER_ID, TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
 
+import { createFakeBackend } from '~/dev/fakes/fakeBackend';
 import { createFakeDeviceServices } from '~/dev/fakes/fakeDeviceServices';
 import {
   buildServerRecord,
@@ -17,7 +18,7 @@ async function openPhone() {
     buildServerRecord(buildTransactionChange(PURCHASE)),
     buildServerRecord({ collection: 'entitlements', record: TEST_PRO_ENTITLEMENT }),
   ]);
-  const services = { ...createFakeDeviceServices(), storage };
+  const services = { ...createFakeDeviceServices(), ...createFakeBackend().createClient(), storage };
   return {
     ...services,
     async savePhoto(byte: number) {

@@ -1,4 +1,4 @@
-import { hasPro } from '@safi/core/account';
+import { findReceiptPath, hasPro, setReceiptPath } from '@safi/core/account';
 import { findInPartitions, type RecordChange, type Transaction } from '@safi/core/records';
 import { getReceiptPath, listExpiredReceiptPaths } from '@safi/core/transactions';
 import { Mutex } from 'async-mutex';
@@ -8,8 +8,9 @@ import { createErrorReporter, reportError } from '@/diagnostics';
 import { defineLocalValue } from '@/preferences/localValue';
 import type { DeviceServices } from '@/services/deviceServices';
 import type { RecordStore } from '@/storage/recordStore';
+import { createAccountMediaStore, type MediaServices } from './accountMediaStore';
 
-type ReceiptServices = Pick<DeviceServices, 'photos' | 'mediaStore' | 'storage' | 'idGenerator' | 'clock'>;
+type ReceiptServices = MediaServices & Pick<DeviceServices, 'photos' | 'idGenerator' | 'clock'>;
 type TransactionAddress = Pick<Transaction, 'id' | 'ledgerId'>;
 
 /** `pending`: the write failed and will be retried. `lost`: the picked file no longer exists. */
@@ -39,8 +40,13 @@ async function setPendingPhoto(
 }
 
 /** A file that cannot be deleted only wastes space, so the failure is not reported. */
-async function discardFile({ mediaStore }: ReceiptServices, path: string | undefined): Promise<void> {
-  if (path !== undefined) await mediaStore.deleteFile(path).catch(createErrorReporter('deleteReceiptFile'));
+async function discardFile(
+  services: ReceiptServices,
+  { userId }: RecordStore,
+  path: string | undefined,
+): Promise<void> {
+  if (path === undefined) return;
+  await createAccountMediaStore(services, userId).deleteFile(path).catch(createErrorReporter('deleteReceiptFile'));
 }
 
 /** Returns the path that is unused after the commit: the replaced one, or `receiptPath` if the transaction is gone. */
@@ -54,8 +60,8 @@ async function commitReceiptPath(
     const transaction = findInPartitions(store.getLedgerData(ledgerId)?.transactions ?? [], id);
     if (!transaction) return { changes: [], unusedPath: receiptPath };
     if (receiptPath !== undefined && !hasPro(data, clock.getNow())) throw new Error('setting receiptPath requires Pro');
-    const changes: RecordChange[] = [{ collection: 'transactions', record: { ...transaction, receiptPath } }];
-    return { changes, unusedPath: transaction.receiptPath };
+    const changes: RecordChange[] = [{ collection: 'transactions', record: setReceiptPath(transaction, receiptPath) }];
+    return { changes, unusedPath: findReceiptPath(transaction) };
   });
   return unusedPath;
 }
@@ -71,11 +77,11 @@ async function writeReceipt(
     const bytes = await services.photos.readPhoto(receipt.photoId);
     if (!bytes) return 'lost';
     await services.mediaStore.putFile(path, bytes);
-    await discardFile(services, await commitReceiptPath(services, store, receipt, path));
+    await discardFile(services, store, await commitReceiptPath(services, store, receipt, path));
     return 'saved';
   } catch (error) {
     reportError('writeReceiptFile', error);
-    await discardFile(services, path);
+    await discardFile(services, store, path);
     return 'pending';
   }
 }
@@ -120,7 +126,7 @@ export function removeReceipt(
 ): Promise<void> {
   return mutex.runExclusive(async () => {
     await setPendingPhoto(services, store, address, undefined);
-    await discardFile(services, await commitReceiptPath(services, store, address, undefined));
+    await discardFile(services, store, await commitReceiptPath(services, store, address, undefined));
   });
 }
 
@@ -128,5 +134,5 @@ export async function deleteExpiredReceipts(services: ReceiptServices, store: Re
   const ledgers = store.state.getState().personalData?.ledgers ?? [];
   const transactions = ledgers.flatMap(({ id }) => store.getLedgerData(id)?.transactions ?? []);
   for (const path of listExpiredReceiptPaths({ transactions }, services.clock.getNow()))
-    await discardFile(services, path);
+    await discardFile(services, store, path);
 }

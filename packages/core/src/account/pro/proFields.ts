@@ -28,3 +28,14 @@ export function applyDeferredProFields({ deferredProFields, ...transaction }: Tr
     tripId: transaction.tripId ?? deferredProFields?.tripId,
   };
 }
+
+/** A deferred receipt stays readable. */
+export function findReceiptPath({ receiptPath, deferredProFields }: Transaction): string | undefined {
+  return receiptPath ?? deferredProFields?.receiptPath;
+}
+
+/** Replaces or removes the receipt, a deferred one too. */
+export function setReceiptPath(transaction: Transaction, receiptPath: string | undefined): Transaction {
+  const tripId = transaction.deferredProFields?.tripId;
+  return { ...transaction, receiptPath, deferredProFields: tripId === undefined ? undefined : { tripId } };
+}

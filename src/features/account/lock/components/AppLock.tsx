@@ -5,16 +5,18 @@ import { useStore } from 'zustand';
 import { createErrorReporter } from '@/diagnostics';
 import { useServices } from '@/services/services';
 import { LockContext } from '../hooks/useLock';
-import { useLockSetting, type LockSetting } from '../hooks/useLockSetting';
+import type { LockSetting } from '../hooks/useLockSetting';
 import { createLockController } from '../lockController';
 import { PrivacyCover } from './PrivacyCover';
 import { UnlockScreen } from './UnlockScreen';
 
 interface AppLockProps {
+  setting: LockSetting;
   children: (isLocked: boolean) => ReactNode;
 }
 
-function LockedContent({ setting, children }: AppLockProps & { setting: LockSetting }): ReactNode {
+/** Hides `children` until the user authenticates. They stay mounted, so screens and typed text survive. */
+export function AppLock({ setting, children }: AppLockProps): ReactNode {
   const services = useServices();
   const { screenPrivacy } = services;
   const { isEnabled } = setting;
@@ -49,10 +51,4 @@ function LockedContent({ setting, children }: AppLockProps & { setting: LockSett
       {isLocked ? <UnlockScreen /> : isHidden && <PrivacyCover />}
     </LockContext>
   );
-}
-
-/** Hides `children` until the user authenticates. They stay mounted, so screens and typed text survive. */
-export function AppLock({ children }: AppLockProps): ReactNode {
-  const setting = useLockSetting();
-  return setting && <LockedContent setting={setting}>{children}</LockedContent>;
 }
