@@ -29,7 +29,7 @@ export type EntryQuestion =
 /** By `entryId`. */
 export type EntryAnswers = Partial<Record<string, MatchAnswer['verdict']>>;
 
-export interface MatchedEntries {
+interface MatchedEntries {
   changes: RecordChange[];
   /** The near misses that have no answer. `changes` saves each as a payment of its own. */
   questions: EntryQuestion[];

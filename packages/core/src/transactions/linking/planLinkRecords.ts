@@ -7,10 +7,10 @@ import type { AccountData, RecordChange, Transaction } from '@safi/core/records'
 import { canChangeTransaction, getChangeableTransaction, getRefundSplits } from '../editing/planUpdateTransaction';
 import { getUnrefundedAmount } from '../refunds';
 
-export const RECORD_LINK_KINDS = ['samePayment', 'transfer', 'refund'] as const;
+const RECORD_LINK_KINDS = ['samePayment', 'transfer', 'refund'] as const;
 export type RecordLinkKind = (typeof RECORD_LINK_KINDS)[number];
 
-export interface RecordLink {
+interface RecordLink {
   kind: RecordLinkKind;
   transactionId: string;
   otherId: string;
