@@ -20,7 +20,9 @@ const PATTERN_CONFIDENCE = 0.95;
 export function parseAlert(alert: Alert, context: AlertContext, ruleIds: string[] = []): AlertResult {
   if (alert.text.length > MAX_ALERT_LENGTH) return { isTransaction: false, reason: 'unparseable' };
   const sender = identifySender(alert, context);
-  const evidence = Object.assign(analyzeAlert(alert.text), { sender, ruleIds });
+  // An object literal is several times faster to build and to read than a spread.
+  const { tokens, amounts, selection, accounts, names, remarkIndexes, allCues, cues } = analyzeAlert(alert.text);
+  const evidence = { tokens, amounts, selection, accounts, names, remarkIndexes, allCues, cues, sender, ruleIds };
   const reason = REJECTION_RULES.findResult(evidence) ?? 'accepted';
 
   // A bank pattern overrules the general parser, except that it can never keep a one-time code.
@@ -36,7 +38,7 @@ export function parseAlert(alert: Alert, context: AlertContext, ruleIds: string[
   if (!reading) return { isTransaction: false, reason: 'unparseable' };
   return {
     isTransaction: true,
-    parsed: buildParsedAlert(alert, evidence.tokens, sender, reading),
+    parsed: buildParsedAlert(alert, tokens, sender, reading),
     confidence: reading.confidence,
   };
 }

@@ -12,6 +12,7 @@ import { skipErasedIds } from '../trust/eraseCapture';
 import { isIgnoredCapture } from '../trust/isTrustedCapture';
 import { reconcileSenderTrust } from '../trust/reconcileSenderTrust';
 import { buildAlertContext, createCapture, type CaptureRejection, type CaptureResult } from './createCapture';
+import { reparseCaptures } from './reparseCaptures';
 
 export type IngestOptions = Pick<AlertContext, 'bankPatterns'> & Pick<Capture, 'deviceSource'>;
 
@@ -71,10 +72,19 @@ export function planIngestAlerts(
  * Processes the waiting texts, such as those that the intake function stored. Every device plans the same changes.
  * With `processedData`, the snapshot of the previous run, it skips the texts that no change since then affects.
  */
-export function planAutoPost(data: AccountData, now: Instant, processedData?: AccountData): RecordChange[] {
+export function planAutoPost(
+  data: AccountData,
+  now: Instant,
+  processedData?: AccountData,
+  bankPatterns?: AlertContext['bankPatterns'],
+): RecordChange[] {
   const batch = createBatch(data, now);
+  const hasOutdatedCaptures = reparseCaptures(batch, bankPatterns);
+  if (hasOutdatedCaptures) return listGeneratedChanges(batch);
+  const reparsed = [...batch.changedCaptures.values()].filter(({ deleted }) => !deleted);
   reconcileSenderTrust(batch);
-  const captures = [...listWaitingAlerts(data), ...listUnassignedNotices(data)];
-  processCaptures(batch, processedData ? captures.filter(createAffectedTest(processedData, data)) : captures);
+  const captures = [...listWaitingAlerts(data), ...listUnassignedNotices(data), ...reparsed];
+  const isIncremental = processedData && reparsed.length === 0;
+  processCaptures(batch, isIncremental ? captures.filter(createAffectedTest(processedData, data)) : captures);
   return listGeneratedChanges(batch);
 }

@@ -10,6 +10,7 @@ import { useServices } from '@/services/services';
 import { usePersonalAccountData, useRecordStore } from '@/storage';
 import { useSyncStatus } from '@/sync';
 import { findPostedCaptures } from '../../inbox/storedCaptures';
+import { useBankPatterns } from './useBankPatterns';
 
 /**
  * Continues the path of each pending capture, including those that the intake function stored and a pull delivered.
@@ -21,6 +22,7 @@ export function useAutoPost(onProcessed: (postedCaptures: Capture[]) => void): v
   const store = useRecordStore();
   const { captures, wallets, merchantRules, senderFormats, senderDecisions, recurringRules, entitlement, profile } =
     usePersonalAccountData();
+  const bankPatterns = useBankPatterns();
   const isSyncing = useSyncStatus().phase === 'syncing';
   const processedInputs = useRef<unknown[]>([]);
   const processedData = useRef<AccountData>(undefined);
@@ -28,7 +30,7 @@ export function useAutoPost(onProcessed: (postedCaptures: Capture[]) => void): v
   const processCaptures = useEffectEvent(async () => {
     try {
       const commit = await store.commitPersonalChanges((data) =>
-        planAutoPost(data, clock.getNow(), processedData.current),
+        planAutoPost(data, clock.getNow(), processedData.current, bankPatterns),
       );
       processedData.current = commit.previousData;
       onProcessed(findPostedCaptures(store, commit));
@@ -48,6 +50,7 @@ export function useAutoPost(onProcessed: (postedCaptures: Capture[]) => void): v
       recurringRules,
       entitlement,
       profile.autoPost,
+      bankPatterns,
     ];
     if (isSyncing || shallow(inputs, processedInputs.current)) return;
     processedInputs.current = inputs;
@@ -62,5 +65,6 @@ export function useAutoPost(onProcessed: (postedCaptures: Capture[]) => void): v
     recurringRules,
     entitlement,
     profile.autoPost,
+    bankPatterns,
   ]);
 }

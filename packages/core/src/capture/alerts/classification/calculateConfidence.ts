@@ -30,6 +30,7 @@ const UNCERTAIN_PERCENT = 85;
 const PERCENT_PER_UNCERTAINTY = 15;
 const MIN_PERCENT = 20;
 
+/** Counts the features that a bank's text has and a personal message lacks. */
 function countBankSignals(evidence: Evidence): number {
   return [
     evidence.sender.kind === 'institution' || evidence.sender.kind === 'app',
@@ -46,7 +47,8 @@ export function calculateConfidence(
   direction: DirectionReading,
 ): ConfidenceResult {
   const signalCount = countBankSignals(evidence);
-  const uncertainties = CONFIDENCE_RULES.listResults(Object.assign(evidence, { money, direction, signalCount }));
+  evidence.reading = { money, direction, signalCount };
+  const uncertainties = CONFIDENCE_RULES.listResults(evidence);
   const percent =
     uncertainties.length === 0
       ? CERTAIN_PERCENT + PERCENT_PER_BANK_SIGNAL * signalCount

@@ -2,18 +2,9 @@ import type { AlertAnalysis } from '../analysis/analyzeAlert';
 import { hasAccountDigits, hasBalance } from '../analysis/evidence';
 import { isFreeStandingNumber, USUAL_CODE_LENGTH } from '../classification/codeCandidates';
 import { hasMovementEvidence } from '../classification/movementEvidence';
-import type { MoneyFields } from '../fields/readMoneyFields';
 import { hasTag } from '../tokens/token';
-import type { DirectionReading } from './directionReading';
-import { allOf, createRuleTable, noneOf, type Condition, type Evidence } from './ruleTable';
+import { allOf, createRuleTable, noneOf, type Condition } from './ruleTable';
 import { hasDate, hasMinusSign, hasPlusSign, hasTime, isBeforeAmount, isQuestion } from './wordingConditions';
-
-interface ConfidenceEvidence extends Evidence {
-  money: MoneyFields;
-  direction: DirectionReading;
-  /** The number of features that a bank's text has and a personal message lacks. */
-  signalCount: number;
-}
 
 /** What a reading is uncertain about. */
 type Uncertainty = 'amount' | 'direction' | 'sender' | 'movement';
@@ -48,17 +39,22 @@ const hasDetail: Condition = [hasPlusSign, hasMinusSign, hasTime, hasDirectionTi
 const hasParty: Condition = ['name:at', 'name:from', 'name:to', 'name:with'];
 
 /** Each group that applies lowers the confidence by one step. */
-export const CONFIDENCE_RULES = createRuleTable<Uncertainty, ConfidenceEvidence>('confidence', [
-  { id: 'amount', rules: [['guessed', 'amount', ({ money }) => !money.amount.isCertain]] },
-  { id: 'otherAmount', rules: [['competing', 'amount', ({ money }) => money.hasCompetingAmount]] },
+export const CONFIDENCE_RULES = createRuleTable<Uncertainty>('confidence', [
+  { id: 'amount', rules: [['guessed', 'amount', ({ reading }) => !reading?.money.amount.isCertain]] },
+  { id: 'otherAmount', rules: [['competing', 'amount', ({ reading }) => reading?.money.hasCompetingAmount === true]] },
   {
     id: 'direction',
     rules: [
-      ['unsure', 'direction', ({ direction }) => !direction.isCertain],
-      ['refundWordInName', 'direction', 'text:possibleRefund', ({ direction }) => direction.direction === 'debit'],
+      ['unsure', 'direction', ({ reading }) => !reading?.direction.isCertain],
+      [
+        'refundWordInName',
+        'direction',
+        'text:possibleRefund',
+        ({ reading }) => reading?.direction.direction === 'debit',
+      ],
     ],
   },
-  { id: 'style', rules: [['noBankSignal', 'sender', ({ signalCount }) => signalCount === 0]] },
+  { id: 'style', rules: [['noBankSignal', 'sender', ({ reading }) => reading?.signalCount === 0]] },
   {
     id: 'sender',
     rules: [

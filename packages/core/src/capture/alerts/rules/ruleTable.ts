@@ -4,98 +4,102 @@ import type { AlertAnalysis } from '../analysis/analyzeAlert';
 import type { NamePosition } from '../analysis/nameMention';
 import type { Cue } from '../analysis/readSentences';
 import type { SenderIdentity, SenderKind } from '../classification/identifySender';
+import type { MoneyFields } from '../fields/readMoneyFields';
+import type { DirectionReading } from './directionReading';
 
 export interface Evidence extends AlertAnalysis {
   sender: Pick<SenderIdentity, 'kind' | 'institutionKind'>;
+  /** Set before the confidence rules run. */
+  reading?: { money: MoneyFields; direction: DirectionReading; signalCount: number };
   /** Each table appends the id of the rule that decided. */
   ruleIds: string[];
 }
 
 /** An unprefixed cue is one of the sentences about the amount, and a `text:` cue is one of the whole text. */
 type Fact = Cue | `text:${Cue}` | `name:${NamePosition}` | `sender:${SenderKind}` | `institution:${InstitutionKind}`;
-type Predicate<Input> = (input: Input) => boolean;
+type Predicate = (evidence: Evidence) => boolean;
 /** A list holds when any of its conditions does. */
-export type Condition<Input = Evidence> =
-  Fact | `!${Fact}` | Predicate<Input> | ConditionNode<Input> | readonly Condition<Input>[];
+export type Condition = Fact | `!${Fact}` | Predicate | ConditionNode | readonly Condition[];
 
 /** A rule applies when all of its conditions and those of its group hold. Its full id is `table.group.rule`. */
-type Rule<Result, Input> = readonly [id: string, result: Result, ...conditions: Condition<Input>[]];
+type Rule<Result> = readonly [id: string, result: Result, ...conditions: Condition[]];
 
-export interface RuleGroup<Result, Input = Evidence> {
+export interface RuleGroup<Result> {
   id: string;
-  when?: Condition<Input>;
-  rules: readonly Rule<Result, Input>[];
+  when?: Condition;
+  rules: readonly Rule<Result>[];
 }
 
-interface RuleTable<Result, Input> {
+interface RuleTable<Result> {
   ruleIds: string[];
   /** Returns the result of the first rule that applies. */
-  findResult: (input: Input) => Result | undefined;
+  findResult: (evidence: Evidence) => Result | undefined;
   /** Returns, for each group, the result of its first rule that applies. */
-  listResults: (input: Input) => Result[];
+  listResults: (evidence: Evidence) => Result[];
 }
 
-/** Every node has the same fields, because one interpreter over one shape is faster than nested closures. */
-interface ConditionNode<Input> {
-  operator: 'cue' | 'text' | 'predicate' | 'all' | 'any' | 'none';
-  cue: Cue | undefined;
-  predicate: Predicate<Input> | undefined;
-  operands: readonly ConditionNode<Input>[];
+/** Conditions sorted by kind, so that the cheapest are evaluated first and without a call for each. */
+interface ConditionNode {
+  operator: 'all' | 'any' | 'none';
+  cues: Cue[];
+  textCues: Cue[];
+  operands: ConditionNode[];
+  predicates: Predicate[];
 }
 
-function createNode<Input>({
-  operator,
-  cue,
-  predicate,
-  operands = [],
-}: Pick<ConditionNode<Input>, 'operator'> & Partial<ConditionNode<Input>>): ConditionNode<Input> {
-  return { operator, cue, predicate, operands };
-}
-
-function parseFact(fact: string): Condition {
-  if (fact.startsWith('!')) return noneOf(parseFact(fact.slice(1)));
+function addFact(node: ConditionNode, fact: string): void {
   const [scope, value] = fact.split(':');
-  if (scope === 'name') return ({ names }) => names.some(({ position }) => position === value);
-  if (scope === 'sender') return ({ sender }) => sender.kind === value;
-  if (scope === 'institution') return ({ sender }) => sender.institutionKind === value;
-  return createNode({ operator: scope === 'text' ? 'text' : 'cue', cue: (value ?? fact) as Cue });
+  if (fact.startsWith('!')) node.operands.push(noneOf(fact.slice(1) as Fact));
+  else if (scope === 'name') node.predicates.push(({ names }) => names.some(({ position }) => position === value));
+  else if (scope === 'sender') node.predicates.push(({ sender }) => sender.kind === value);
+  else if (scope === 'institution') node.predicates.push(({ sender }) => sender.institutionKind === value);
+  else if (scope === 'text') node.textCues.push(value as Cue);
+  else node.cues.push(fact as Cue);
 }
 
-function compileCondition<Input extends Evidence>(condition: Condition<Input>): ConditionNode<Input> {
-  if (typeof condition === 'string') return compileCondition<Input>(parseFact(condition));
-  if (typeof condition === 'function') return createNode({ operator: 'predicate', predicate: condition });
-  return 'operator' in condition
-    ? condition
-    : createNode({ operator: 'any', operands: condition.map(compileCondition) });
-}
-
-export function allOf<Input extends Evidence = Evidence>(...conditions: Condition<Input>[]): ConditionNode<Input> {
-  return createNode({ operator: 'all', operands: conditions.map(compileCondition) });
-}
-
-export function noneOf<Input extends Evidence = Evidence>(...conditions: Condition<Input>[]): ConditionNode<Input> {
-  return createNode({ operator: 'none', operands: conditions.map(compileCondition) });
-}
-
-function evaluateNode<Input extends Evidence>(
-  { operator, cue, predicate, operands }: ConditionNode<Input>,
-  input: Input,
-): boolean {
-  if (cue) return (operator === 'text' ? input.allCues : input.cues).has(cue);
-  if (predicate) return predicate(input);
-  const decidingValue = operator !== 'all';
-  for (let index = 0; index < operands.length; index++) {
-    if (evaluateNode(operands[index] as ConditionNode<Input>, input) === decidingValue) return operator === 'any';
+function createNode(operator: ConditionNode['operator'], conditions: readonly Condition[]): ConditionNode {
+  const node: ConditionNode = { operator, cues: [], textCues: [], operands: [], predicates: [] };
+  for (const condition of conditions) {
+    if (typeof condition === 'string') addFact(node, condition);
+    else if (typeof condition === 'function') node.predicates.push(condition);
+    else node.operands.push('operator' in condition ? condition : createNode('any', condition));
   }
-  return operator !== 'any';
+  return (conditions.length === 1 && operator !== 'none' && node.operands[0]) || node;
 }
 
-export function createRuleTable<Result, Input extends Evidence = Evidence>(
-  tableId: string,
-  ruleGroups: readonly RuleGroup<Result, Input>[],
-): RuleTable<Result, Input> {
+export function allOf(...conditions: Condition[]): ConditionNode {
+  return createNode('all', conditions);
+}
+
+export function noneOf(...conditions: Condition[]): ConditionNode {
+  return createNode('none', conditions);
+}
+
+/** True when a condition of `node` evaluates to `value`. */
+function hasOperandValue(
+  { cues, textCues, operands, predicates }: ConditionNode,
+  evidence: Evidence,
+  value: boolean,
+): boolean {
+  // Without the JIT, an indexed loop is several times faster than an iterator.
+  for (let index = 0; index < cues.length; index++) if (evidence.cues.has(cues[index] as Cue) === value) return true;
+  for (let index = 0; index < textCues.length; index++)
+    if (evidence.allCues.has(textCues[index] as Cue) === value) return true;
+  for (let index = 0; index < predicates.length; index++)
+    if ((predicates[index] as Predicate)(evidence) === value) return true;
+  for (let index = 0; index < operands.length; index++)
+    if (evaluateNode(operands[index] as ConditionNode, evidence) === value) return true;
+  return false;
+}
+
+function evaluateNode(node: ConditionNode, evidence: Evidence): boolean {
+  if (node.operator === 'any') return hasOperandValue(node, evidence, true);
+  return !hasOperandValue(node, evidence, node.operator === 'none');
+}
+
+export function createRuleTable<Result>(tableId: string, ruleGroups: readonly RuleGroup<Result>[]): RuleTable<Result> {
   const groups = ruleGroups.map(({ id: groupId, when = allOf(), rules }) => ({
-    condition: compileCondition(when),
+    condition: allOf(when),
     rules: rules.map(([id, result, ...conditions]) => ({
       id: `${tableId}.${groupId}.${id}`,
       result,
@@ -103,13 +107,14 @@ export function createRuleTable<Result, Input extends Evidence = Evidence>(
     })),
   }));
 
-  function listResults(input: Input, maxCount = Infinity): Result[] {
+  function listResults(evidence: Evidence, maxCount = Infinity): Result[] {
     const results: Result[] = [];
     for (const group of groups) {
       const rule =
-        evaluateNode(group.condition, input) && group.rules.find(({ condition }) => evaluateNode(condition, input));
+        evaluateNode(group.condition, evidence) &&
+        group.rules.find(({ condition }) => evaluateNode(condition, evidence));
       if (!rule) continue;
-      input.ruleIds.push(rule.id);
+      evidence.ruleIds.push(rule.id);
       if (results.push(rule.result) === maxCount) break;
     }
     return results;
@@ -117,7 +122,7 @@ export function createRuleTable<Result, Input extends Evidence = Evidence>(
 
   return {
     ruleIds: groups.flatMap(({ rules }) => rules.map(({ id }) => id)),
-    findResult: (input) => listResults(input, 1)[0],
+    findResult: (evidence) => listResults(evidence, 1)[0],
     listResults,
   };
 }
