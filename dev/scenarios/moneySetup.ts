@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@safi/core/calendar';
-import type { Alert } from '@safi/core/capture';
+import { listPastCaptures, type Alert } from '@safi/core/capture';
 
 import type { AppDriver } from '../automation/appDriver';
 import { openStartStep } from '../automation/onboardingSteps';
@@ -62,6 +62,25 @@ export const scenarios: Scenario[] = [
     runSteps: (driver) => searchInbox(driver),
   },
   { name: 'progress', route: 'SetupProgress' },
+  {
+    name: 'review-offer',
+    account: 'empty',
+    route: 'ReviewInbox',
+    records: ({ now }) => ({ captures: listPastCaptures(buildBankHistory(now, 6).alerts, { country: 'EG' }) }),
+  },
+  {
+    name: 'save-failed',
+    route: 'MoneySetup',
+    runSteps: async ({ page, pressText, t, waitForText }) => {
+      await waitForText(t('moneySetup.title'));
+      await page.evaluate(() => {
+        const rejectWrite = (): Promise<never> => Promise.reject(new Error('storage is full'));
+        Object.assign(window.safi.services.storage, { setItem: rejectWrite });
+      });
+      await pressText(t('moneySetup.confirm'));
+      await waitForText(t('moneySetup.job.failedTitle'));
+    },
+  },
   { name: 'sources', route: 'PastTexts', platform: 'android' },
   { name: 'stored', route: 'MoneySetup', runSteps: ({ t, waitForText }) => waitForText(t('moneySetup.title')) },
 ];

@@ -10,7 +10,11 @@ const RENT_DETAIL: Scenario['route'] = ['RuleDetail', { ruleId: 'rentRule' }];
 const EMPTY_ACCOUNT = { account: 'empty', records: { wallets: [buildTestWallet()] } } as const;
 const walletId = WALLET_IDS.bank;
 
-const installmentCharges = buildMonthlyCharges([740_00, 740_00, 740_00], { merchant: 'Souhoola', walletId });
+const installmentCharges = buildMonthlyCharges([740_00, 740_00, 740_00], {
+  merchant: 'Souhoola',
+  categoryId: 'other',
+  walletId,
+});
 
 const recurringRules = [
   buildTestRule(

@@ -2,6 +2,7 @@ export const moneySetup = {
   sources: {
     title: 'Find my accounts and bills',
     hint: 'From past texts or a statement',
+    offer: 'Many of these texts have no wallet yet. Safi can sort them out in one go.',
     find: 'Find it in my bank texts',
     paste: 'Paste bank texts',
     pasteHint: 'Copy as many as you like from Messages',

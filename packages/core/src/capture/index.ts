@@ -76,7 +76,7 @@ export { getWaitingSummary, listWaitingCaptures } from './review/waitingCaptures
 export { findArchivedWallet } from './routing/findArchivedWallet';
 export { isSameLast4 } from './routing/walletIdentity';
 export { ALERTS_PER_COMMIT, listIngestSteps, type CommitStep } from './setup/ingestSteps';
-export { isHistoryPaste, isHistoryStatement, listPastCaptures } from './setup/pastCaptures';
+export { hasUnassignedHistory, isHistoryPaste, isHistoryStatement, listPastCaptures } from './setup/pastCaptures';
 export { proposeAccounts, type AccountProposal } from './setup/proposeAccounts';
 export { selectBankTexts, type SelectedTexts } from './setup/selectBankTexts';
 export {

@@ -1,11 +1,11 @@
 import { DAY_MS, HOUR_MS } from '@safi/core/calendar';
-import { ALERTS_PER_COMMIT, getQuotaUsage, listWaitingCaptures } from '@safi/core/capture';
+import { ALERTS_PER_COMMIT, listWaitingCaptures } from '@safi/core/capture';
 import { TEST_NOW, TEST_USER_ID } from '@safi/core/testing';
 
 import type { RecordStore } from '@/storage/recordStore';
 import { createFakeBankCapture } from '~/dev/fakes/fakeBankCapture';
 import { createFakeClock } from '~/dev/fakes/fakeClock';
-import { getData, listTransactions, openTestStore, reopenStore } from '~/test/sync/testPhone';
+import { getData, openTestStore, reopenStore } from '~/test/sync/testPhone';
 import { buildMessageFilters } from './buildMessageFilters';
 import { captureChoices } from './captureChoices';
 import { drainQueue } from './drainQueue';

@@ -1,6 +1,4 @@
-import { DAY_MS } from '@safi/core/calendar';
 import { listWaitingCaptures } from '@safi/core/capture';
-import { TEST_NOW } from '@safi/core/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTranslator } from '@/i18n';

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@safi/core/calendar';
+import { listPastCaptures } from '@safi/core/capture';
 import { getWalletBalance } from '@safi/core/ledger';
 import { TEST_NOW } from '@safi/core/testing';
 import { screen } from '@testing-library/react-native';
@@ -159,6 +160,28 @@ describe('an existing user', () => {
     await pressControl('Find it in my bank texts');
 
     expect(await screen.findByText('2 texts are new. The rest are already in Safi.')).toBeOnTheScreen();
+  });
+
+  test('completes a set-up whose save failed by trying again', async () => {
+    const captures = listPastCaptures(HISTORY.alerts.slice(0, 2), { country: 'EG' });
+    const { services, getServerData } = await renderApp({ route: 'MoneySetup', records: { captures } });
+    await screen.findByText('Here’s your money');
+    services.storage.failAfterWrites(0);
+    await pressControl('Looks right');
+
+    await pressControl('Try again');
+    await screen.findByText(/You’re all set/, {}, JOB_TIMEOUT);
+
+    expect((await getServerData()).transactions[0]?.records).toHaveLength(2);
+  });
+
+  test('reaches the summary from Review when texts with no sender wait there', async () => {
+    const alerts = HISTORY.alerts.slice(0, 10).map((alert) => ({ ...alert, sender: '' }));
+    await renderApp({ route: 'ReviewInbox', records: { captures: listPastCaptures(alerts, { country: 'EG' }) } });
+
+    await pressText('Find my accounts and bills');
+
+    expect(await screen.findByText('Credit card ••9032')).toBeOnTheScreen();
   });
 
   test('reaches the summary from a long paste in Review', async () => {

@@ -166,3 +166,16 @@ test('opens a file that another app shares', async () => {
 
   expect(await screen.findByText('shared.csv')).toBeTruthy();
 });
+
+test('a statement of several months leads to the set-up summary, with its salary', async () => {
+  const { t, openFile } = await openImport();
+  const rows = ['2026-09', '2026-10', '2026-11', '2026-12'].flatMap((month) => [
+    `${month}-20,OAK LETTINGS,-5000.00`,
+    `${month}-25,ACME SALARY,21000.00`,
+  ]);
+  await openFile(['Date,Description,Amount', ...rows].join('\n'));
+
+  await pressText(t('statementImport.preview.send', { count: 8 }));
+
+  expect(await screen.findByText('Salary · 21,000')).toBeOnTheScreen();
+});

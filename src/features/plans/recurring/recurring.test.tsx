@@ -147,6 +147,17 @@ describe('subscriptions', () => {
     expect(screen.getByText(t('recurring.subscriptions.emptyTitle'))).toBeOnTheScreen();
   });
 
+  test("a lender's charges become an installment plan", async () => {
+    const transactions = buildMonthlyCharges([700_00, 700_00, 700_00], { merchant: 'Souhoola', categoryId: 'other' });
+    const { t, getServerData } = await renderRoute(['Recurring', { tab: 'subscriptions' }], { transactions });
+
+    await pressControl(/^Souhoola/);
+    await pressControl(/^Track it as installments/);
+    await pressControl(t('common.actions.save'));
+
+    expect((await getServerData()).installmentPlans).toMatchObject([{ paymentCount: 12, priorPaymentCount: 3 }]);
+  });
+
   test('a subscription becomes a rule at its latest price', async () => {
     const { t, getServerData } = await openSubscription();
 

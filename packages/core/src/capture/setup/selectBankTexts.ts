@@ -4,9 +4,8 @@ import type { AccountData, Capture, Draft } from '@safi/core/records';
 import { findCategoryId, getSenderKey } from '@safi/core/reference';
 
 import { isSameLast4 } from '../routing/walletIdentity';
-import { isIgnoredCapture } from '../trust/isTrustedCapture';
 import { hasBankWording } from '../trust/bankWording';
-import { isTrustedCapture } from '../trust/isTrustedCapture';
+import { isIgnoredCapture, isTrustedCapture } from '../trust/isTrustedCapture';
 import { readAccountText } from './accountTexts';
 import { listChainLinks } from './balanceChain';
 

@@ -1,7 +1,7 @@
 import type { Instant } from '@safi/core/calendar';
 import type { AccountProposal, AlertContext, SelectedTexts } from '@safi/core/capture';
 import type { PlanTerm, RepeatingPayment, RuleInput } from '@safi/core/plans';
-import type { AccountData, Capture, Draft, Wallet } from '@safi/core/records';
+import type { AccountData, Wallet } from '@safi/core/records';
 
 /** What set-up found. None of it is stored. */
 export interface SetupProposal extends SelectedTexts, Pick<AlertContext, 'bankPatterns'> {

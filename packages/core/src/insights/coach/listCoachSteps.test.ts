@@ -1,4 +1,10 @@
-import { buildTestBudget, buildTestData, buildTestTransaction, TEST_NOW } from '@safi/core/testing';
+import {
+  buildMonthlyCharges,
+  buildTestBudget,
+  buildTestData,
+  buildTestTransaction,
+  TEST_NOW,
+} from '@safi/core/testing';
 
 import { listCoachSteps } from './listCoachSteps';
 
@@ -23,4 +29,13 @@ test('an account within its budget has no step', () => {
 test('a member of a shared ledger is not asked to set its target', () => {
   const data = buildTestData();
   expect(listCoachSteps({ ...data, ledger: { ...data.ledger, ownerId: 'other' } }, TEST_NOW)).toEqual([]);
+});
+
+test.each([
+  ['Shahid', 'entertainment', 'priceRise'],
+  ['North Electricity', 'bills', 'untrackedSubscription'],
+])('a higher charge from %s, in %s, gives the step %s', (merchant, categoryId, kind) => {
+  const transactions = buildMonthlyCharges([50_00, 50_00, 60_00], { merchant, categoryId });
+
+  expect(listCoachSteps(buildTestData({ budgets: [target], transactions }), TEST_NOW)[0]?.kind).toBe(kind);
 });

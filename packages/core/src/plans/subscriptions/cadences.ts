@@ -22,6 +22,7 @@ export const CADENCES: readonly Cadence[] = [
 
 /** One payment in a row may be missing, as when its text was deleted. */
 const MAX_PERIOD_COUNT = 2;
+const MAX_ESTIMATE_ERROR_DAY_COUNT = 4;
 
 export function isMonthly({ frequency, interval }: Pick<Cadence, 'frequency' | 'interval'>): boolean {
   return frequency === 'monthly' && interval === 1;
@@ -39,6 +40,9 @@ export function estimatePeriodCount(earlier: Transaction, later: Transaction, { 
 export function countPeriodsBetween(earlier: Transaction, later: Transaction, cadence: Cadence): number {
   const periodCount = estimatePeriodCount(earlier, later, cadence);
   if (periodCount < 1 || periodCount > MAX_PERIOD_COUNT) return 0;
+  // Rules out most pairs without date arithmetic, which is slow.
+  const estimatedOffset = (later.occurredAt - earlier.occurredAt) / DAY_MS - periodCount * cadence.dayCount;
+  if (Math.abs(estimatedOffset) > cadence.toleranceDayCount + MAX_ESTIMATE_ERROR_DAY_COUNT) return 0;
   const offsetDayCount = countDaysBetween(addPeriods(earlier.localDate, cadence, periodCount), later.localDate);
   return Math.abs(offsetDayCount) <= cadence.toleranceDayCount ? periodCount : 0;
 }

@@ -2,7 +2,7 @@ import { groupBy } from '@safi/core/primitives';
 import type { Transaction } from '@safi/core/records';
 
 import { countPeriodsBetween } from './cadences';
-import { findLatestRun, getOldestPayment, type Series, type SeriesPayments } from './series';
+import { findLatestRun, getOldestPayment, hasVaryingAmount, type Series, type SeriesPayments } from './series';
 
 /** A payee with more other payments than this for each payment of a series is busy: a shop, or all unnamed transfers. */
 const MAX_OTHER_PAYMENT_RATIO = 2;
@@ -45,8 +45,11 @@ function findNextRun({ cadence, payments: [latest] }: Series, runs: Iterable<Ser
 /** Returns the first payment at a new price, unless the payee often charges such amounts. */
 function findNewPrice({ cadence, payments }: Series, singlePayments: readonly Transaction[]): Transaction | undefined {
   const [latest] = payments;
-  const candidates = singlePayments.filter((payment) => isNearAmount(payment, latest, MAX_PRICE_CHANGE_RATIO));
-  if (candidates.length > payments.length * MAX_SIMILAR_PAYMENT_RATIO) return undefined;
+  const candidates: Transaction[] = [];
+  for (const payment of singlePayments) {
+    if (isNearAmount(payment, latest, MAX_PRICE_CHANGE_RATIO)) candidates.push(payment);
+    if (candidates.length > payments.length * MAX_SIMILAR_PAYMENT_RATIO) return undefined;
+  }
   return candidates.find((payment) => countPeriodsBetween(latest, payment, cadence) === 1);
 }
 
@@ -91,7 +94,7 @@ function isCoincidence(
 /** Finds, for example, two plans from one app store, or the rent among other unnamed transfers. */
 function listFixedPriceSeries(payments: readonly Transaction[]): Series[] {
   const amountGroups = [...groupBy(payments, ({ amountMinor }) => amountMinor).values()];
-  const runs = amountGroups.flatMap((group) => findLatestRun(group, true) ?? []);
+  const runs = amountGroups.filter(({ length }) => length > 1).flatMap((group) => findLatestRun(group, true) ?? []);
   if (runs.length === 0) return [];
   const singlePayments = omitSeriesPayments(payments, runs);
   return joinRuns(runs, singlePayments).filter((series) => !isCoincidence(series, payments, singlePayments));
@@ -122,9 +125,9 @@ function listVaryingSeries(payments: readonly Transaction[]): Series[] {
     .filter((series) => series.payments.length >= series.cadence.minPaymentCount + 2);
 }
 
-/** Returns the series in one payee's `payments`, which are newest first. The largest amount comes first. */
-export function listSeries(payments: readonly Transaction[]): Series[] {
+function detectSeries(payments: readonly Transaction[]): Series[] {
   const uninterruptedSeries = findUninterruptedSeries(payments);
+  if (uninterruptedSeries && !hasVaryingAmount(uninterruptedSeries)) return [uninterruptedSeries];
   const fixedPriceSeries = listFixedPriceSeries(payments);
   // Two monthly plans half a month apart also look like one fortnightly series.
   const isInterleaved = fixedPriceSeries.filter(({ cadence }) => cadence !== uninterruptedSeries?.cadence).length > 1;
@@ -132,4 +135,24 @@ export function listSeries(payments: readonly Transaction[]): Series[] {
   return [...fixedPriceSeries, ...listVaryingSeries(omitSeriesPayments(payments, fixedPriceSeries))].sort(
     (first, second) => second.payments[0].amountMinor - first.payments[0].amountMinor,
   );
+}
+
+const resultByLatestPayment = new WeakMap<Transaction, { payments: readonly Transaction[]; series: Series[] }>();
+
+/**
+ * Returns the series in one payee's `payments`, which are newest first. The largest amount comes first.
+ * Memoized, so that an edit recomputes only its own payee.
+ */
+export function listSeries(payments: readonly Transaction[]): Series[] {
+  const [latest] = payments;
+  if (!latest || payments.length === 1) return [];
+  const cached = resultByLatestPayment.get(latest);
+  if (
+    cached?.payments.length === payments.length &&
+    payments.every((payment, index) => payment === cached.payments[index])
+  )
+    return cached.series;
+  const series = detectSeries(payments);
+  resultByLatestPayment.set(latest, { payments, series });
+  return series;
 }

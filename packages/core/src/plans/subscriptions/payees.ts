@@ -25,22 +25,33 @@ export function getNameKey(name = ''): string {
   return getMerchantKey(name) || name;
 }
 
-/** Unnamed payments share one key. So do salaries, because only some of a bank's texts name the employer. */
-export function getPayeeKey({ direction, currency, merchant, categoryId }: Transaction): string {
-  return `${direction} ${currency} ${categoryId === 'salary' ? categoryId : getNameKey(merchant)}`;
+/** Unnamed payments share one name. So do salaries, because only some of a bank's texts name the employer. */
+function getPayeeName({ merchant, categoryId }: Transaction): string {
+  return categoryId === 'salary' ? categoryId : getNameKey(merchant);
 }
 
-const groupByPayee = memoizeByPartition(({ records }: MonthPartition<Transaction>) =>
-  groupBy(records.filter(canRepeat), getPayeeKey),
+export function getPayeeKey(transaction: Transaction): string {
+  return `${transaction.direction} ${transaction.currency} ${getPayeeName(transaction)}`;
+}
+
+const groupByName = memoizeByPartition(({ records }: MonthPartition<Transaction>) => groupBy(records, getPayeeName));
+const groupByPayee = memoizeByPartition((sameName: readonly Transaction[]) =>
+  groupBy(sameName.filter(canRepeat), getPayeeKey),
 );
 
 export function listPaymentsByPayee(data: AccountData, today: LocalDate): PaymentsByPayee {
   const paymentsByPayee = new Map<string, Transaction[]>();
+  const countByName = new Map<string, number>();
   const range = { startDate: addMonths(today, -HISTORY_MONTH_COUNT), endDate: today };
   for (const partition of getPartitionsInRange(data, range)) {
-    groupByPayee(partition).forEach((monthPayments, payeeKey) => {
-      const payments = paymentsByPayee.get(payeeKey) ?? [];
-      if (payments.length < MAX_PAYEE_PAYMENT_COUNT) paymentsByPayee.set(payeeKey, payments.concat(monthPayments));
+    groupByName(partition).forEach((transactions, name) => {
+      const readCount = countByName.get(name) ?? 0;
+      if (readCount >= MAX_PAYEE_PAYMENT_COUNT) return;
+      groupByPayee(transactions).forEach((payments, payeeKey) => {
+        const allPayments = paymentsByPayee.get(payeeKey)?.concat(payments) ?? payments;
+        paymentsByPayee.set(payeeKey, allPayments);
+        countByName.set(name, Math.max(countByName.get(name) ?? 0, allPayments.length));
+      });
     });
   }
   return paymentsByPayee;

@@ -16,7 +16,7 @@ const IRREGULARITY_PAYMENT_COUNT = 2;
 const RECENT_PAYMENT_COUNT = 5;
 
 function isDoubleCharge(earlier: Transaction, later: Transaction): boolean {
-  return earlier.amountMinor === later.amountMinor && countDaysBetween(earlier.localDate, later.localDate) <= 1;
+  return earlier.amountMinor === later.amountMinor && later.occurredAt - earlier.occurredAt < 2 * DAY_MS;
 }
 
 /** Returns `payments[startIndex]` with the payments that precede it period by period. A double charge counts once. */
@@ -52,8 +52,11 @@ function listRun(
  */
 export function findLatestRun(payments: readonly Transaction[], allowsExtra: boolean): Series | undefined {
   let longest: Series | undefined;
-  for (const cadence of payments.length > 1 ? CADENCES : []) {
-    for (const startIndex of allowsExtra ? [0, 1] : [0]) {
+  const spanDayCount = ((payments[0]?.occurredAt ?? 0) - (payments.at(-1)?.occurredAt ?? 0)) / DAY_MS;
+  for (const cadence of CADENCES) {
+    if (spanDayCount < cadence.dayCount / 2) break;
+    const maxStartIndex = allowsExtra && payments.length > cadence.minPaymentCount + IRREGULARITY_PAYMENT_COUNT ? 1 : 0;
+    for (let startIndex = 0; startIndex <= maxStartIndex; startIndex += 1) {
       const run = listRun(payments, startIndex, cadence, allowsExtra);
       if (run.length > (longest?.payments.length ?? 1)) longest = { cadence, payments: run as SeriesPayments };
     }

@@ -7,6 +7,7 @@ import { useTranslation } from '@/i18n';
 import { useNow } from '@/session';
 import { usePersonalAccountData } from '@/storage';
 import { useSyncNow } from '@/sync';
+import { SetupOffer } from '../../setup/components/pastTexts/SetupOffer';
 import { AcceptAllButton } from '../components/AcceptAllButton';
 import { EmptyInbox } from '../components/EmptyInbox';
 import { InboxOptions } from '../components/InboxOptions';
@@ -66,6 +67,7 @@ export function ReviewInboxScreen(): ReactNode {
             onRefresh={syncNow}
             ListHeaderComponent={
               <>
+                <SetupOffer className="mb-2.5" />
                 <UploadedSendersLink className="mb-2.5" />
                 {isQuotaExhausted && <QuotaMeter usage={usage} className="mb-2.5" />}
               </>

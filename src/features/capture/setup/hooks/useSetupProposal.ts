@@ -56,25 +56,26 @@ export function useSetupProposal(data: AccountData, source: SetupSource): SetupP
     return findPastTexts(bankCapture.sms, { since, alertContext, signal, onProgress });
   }
 
-  const loadProposal = useEffectEvent(async (signal: AbortSignal) => {
-    try {
-      const captures = await readCaptures(signal);
-      const proposal = await runTask(
+  const loadProposal = useEffectEvent((signal: AbortSignal) =>
+    readCaptures(signal).then((captures) =>
+      runTask(
         proposeSetup(data, { captures, bankPatterns, ...corrections }, clock.getNow()),
         createProgressListener(signal, (ratio) => setState({ status: 'patterns', ratio, textCount: captures.length })),
-      );
-      setState({ status: 'ready', proposal });
-    } catch (error) {
-      if (signal.aborted) return;
-      reportError('proposeSetup', error);
-      setState({ status: 'failed' });
-    }
-  });
+      ),
+    ),
+  );
 
   useEffect(() => {
     if (!hasSettings) return undefined;
     const controller = new AbortController();
-    void loadProposal(controller.signal);
+    loadProposal(controller.signal).then(
+      (proposal) => setState({ status: 'ready', proposal }),
+      (error: unknown) => {
+        if (controller.signal.aborted) return;
+        reportError('proposeSetup', error);
+        setState({ status: 'failed' });
+      },
+    );
     return () => controller.abort();
   }, [hasSettings, corrections]);
 
