@@ -177,6 +177,8 @@ export const scenarios: Scenario[] = [
       await page.mouse.move(isRtl ? 60 : 290, 165);
       await page.mouse.down();
       await page.mouse.move(isRtl ? 260 : 90, 165, { steps: 10 });
+      // A browser would also click the row on which the mouse is released.
+      await page.mouse.move(isRtl ? 260 : 90, 110);
       await page.mouse.up();
     },
   },

@@ -1,5 +1,3 @@
-import { planDiscardCaptures } from '@safi/core/capture';
-
 import type { Presentation, QuestionContext, QuestionOf } from './questionContext';
 
 export function presentRepayment(
@@ -27,14 +25,12 @@ export function presentBilledAmount({ t, openRoute }: QuestionContext): Presenta
   };
 }
 
-export function presentRelease({ capture, t, commitAnswer }: QuestionContext): Presentation {
-  const discardCapture = (): Promise<void> =>
-    commitAnswer((data, now) => planDiscardCaptures(data, [capture.id], now), t('inbox.toast.discarded', { count: 1 }));
+export function presentRelease({ t }: QuestionContext): Presentation {
   return {
     prompt: t('questions.release.prompt'),
     detail: t('questions.release.detail'),
     answers: [
-      { label: t('questions.release.discard'), isPrimary: true, onPress: discardCapture },
+      { label: t('questions.release.discard'), isPrimary: true, isDiscard: true },
       { label: t('questions.release.add'), edits: {} },
     ],
   };

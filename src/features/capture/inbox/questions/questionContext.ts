@@ -11,8 +11,10 @@ import { useCaptureLabels } from '../../source/useCaptureLabels';
 import { useDescribeMatch } from '../hooks/useDescribeMatch';
 import { useSenderActions, type SenderActions } from '../hooks/useSenderActions';
 
-/** An answer either accepts the capture with `edits`, which like questions can share, or runs `onPress`. */
-export type Answer = { label: string; isPrimary?: boolean } & ({ edits: CaptureEdits } | { onPress: () => unknown });
+/** An answer accepts the capture with `edits`, discards it, or runs `onPress`. Like questions can share the first two. */
+export type Answer = { label: string; isPrimary?: boolean } & (
+  { edits: CaptureEdits } | { isDiscard: true } | { onPress: () => unknown }
+);
 
 export interface Presentation {
   prompt: string;

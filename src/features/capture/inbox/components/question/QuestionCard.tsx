@@ -39,6 +39,11 @@ export function QuestionCard({ question, likeGroup, onAccept, onDiscard, ...card
   const proAnswer: Answer = { label: context.t('common.actions.seePro'), onPress: openPro };
   const answers = isLimited ? [...allAnswers.filter((answer) => !needsQuota(answer, question)), proAnswer] : allAnswers;
 
+  function applyAnswer(answer: Answer): unknown {
+    if ('onPress' in answer) return answer.onPress();
+    return 'edits' in answer ? onAccept(answer.edits, isForAll) : onDiscard(isForAll);
+  }
+
   return (
     <View className="gap-2.5 px-3.5 py-3">
       <QuestionHeader {...cardProps} question={question} />
@@ -49,11 +54,7 @@ export function QuestionCard({ question, likeGroup, onAccept, onDiscard, ...card
         {detail !== undefined && <Text variant="caption">{detail}</Text>}
       </View>
       {isLimited && <CardStatusPill review={review} />}
-      <AnswerButtons
-        answers={answers.map((answer) =>
-          'edits' in answer ? { ...answer, onPress: () => onAccept(answer.edits, isForAll) } : answer,
-        )}
-      />
+      <AnswerButtons answers={answers.map((answer) => ({ ...answer, onPress: () => applyAnswer(answer) }))} />
       {likeGroup && (
         <LikeQuestions
           {...likeGroup}

@@ -58,10 +58,10 @@ export function CompactRow({ capture, review, transaction, onOpen }: CompactRowP
   const isConverted = countedMinor !== undefined;
   const details = formatDetails(
     isConverted && statedAmount,
-    !categoryAction && description,
+    !link && description,
     matchLabel,
     day,
-    walletName,
+    atmsAction ? review.wallet?.name : walletName,
   );
   const accessibilityLabel = formatDetails(
     title,
