@@ -205,8 +205,21 @@ service cloud.firestore {
         && (value.size() <= 1 || isValidLedgersMemberNamesItem(value[1]));
     }
 
+    function isValidLedgersPreviousCurrenciesItem(value) {
+      return value.keys().hasOnly("currency price date".split(" "))
+        && value.currency.matches("^[A-Z]{3}$")
+        && value.price.matches("^\\d{1,15}(\\.\\d{1,24})?$")
+        && value.date.matches("^\\d{4}-\\d{2}-\\d{2}$");
+    }
+
+    function isValidLedgersPreviousCurrencies(value) {
+      return value is list && value.size() <= 50
+        && (value.size() <= 0 || isValidLedgersPreviousCurrenciesItem(value[0]))
+        && (value.size() <= 1 || isValidLedgersPreviousCurrenciesItem(value[1]));
+    }
+
     function isValidLedgers(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ownerId memberIds memberNames isShared name currency timeZone monthStartDay syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ownerId memberIds memberNames isShared name currency previousCurrencies timeZone monthStartDay syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -219,6 +232,7 @@ service cloud.firestore {
         && value.isShared is bool
         && value.name.matches("(?s:.){0,120}")
         && value.currency.matches("^[A-Z]{3}$")
+        && ("previousCurrencies" in value ? isValidLedgersPreviousCurrencies(value.previousCurrencies) : true)
         && value.timeZone.matches("(?s:.){1,64}")
         && value.monthStartDay is int && value.monthStartDay >= 1 && value.monthStartDay <= 28;
     }
@@ -242,7 +256,7 @@ service cloud.firestore {
     }
 
     function isValidCapturesPreviousMovement(value) {
-      return value.keys().hasOnly("walletId type direction amountMinor currency occurredAt localDate billedCurrency billedMinor feeMinor fxRate fxCurrency counterpartWalletId counterpartAmountMinor inferredWalletId isOwnTransfer isRefund refundOfId merchant".split(" "))
+      return value.keys().hasOnly("walletId type direction amountMinor currency occurredAt localDate billedCurrency billedMinor feeMinor fxRate fxCurrency counterpartWalletId counterpartCurrency counterpartAmountMinor inferredWalletId isOwnTransfer isRefund refundOfId merchant".split(" "))
         && value.walletId.matches("^[^/]{1,200}$")
         && value.type.matches("expense|income|transfer|topup|atm|adjustment")
         && value.direction.matches("debit|credit")
@@ -256,6 +270,7 @@ service cloud.firestore {
         && ("fxRate" in value ? value.fxRate.matches("^\\d{1,15}(\\.\\d{1,24})?$") : true)
         && ("fxCurrency" in value ? value.fxCurrency.matches("^[A-Z]{3}$") : true)
         && ("counterpartWalletId" in value ? value.counterpartWalletId.matches("^[^/]{1,200}$") : true)
+        && ("counterpartCurrency" in value ? value.counterpartCurrency.matches("^[A-Z]{3}$") : true)
         && ("counterpartAmountMinor" in value ? value.counterpartAmountMinor is int && value.counterpartAmountMinor >= 0 && value.counterpartAmountMinor <= 99999999999999 : true)
         && ("inferredWalletId" in value ? value.inferredWalletId.matches("^[^/]{1,200}$") : true)
         && value.get("isOwnTransfer", false) is bool
@@ -467,7 +482,7 @@ service cloud.firestore {
     }
 
     function isValidWallets(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId name type currency openingBalanceMinor openingBalanceAt senderPatterns last4 archived country institutionId cardKind creditLimits statementDay dueDay units unitHistory karat syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId name type currency openingBalanceMinor openingBalanceAt senderPatterns last4 archived mergedIntoId country institutionId cardKind creditLimits statementDay dueDay units unitHistory karat syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -483,6 +498,7 @@ service cloud.firestore {
         && isValidWalletsSenderPatterns(value.senderPatterns)
         && isValidWalletsLast4(value.last4)
         && value.archived is bool
+        && ("mergedIntoId" in value ? value.mergedIntoId.matches("^[^/]{1,200}$") : true)
         && ("country" in value ? value.country.matches("^[A-Z]{2}$") : true)
         && ("institutionId" in value ? value.institutionId.matches("^[^/]{1,200}$") : true)
         && value.get("cardKind", "credit").matches("credit|prepaid")
@@ -533,13 +549,12 @@ service cloud.firestore {
     }
 
     function isValidTransactionsLink(value) {
-      return value.keys().hasOnly("kind id dueDate isWithdrawal entryId answerId".split(" "))
-        && value.kind.matches("rule|installment|circle|circlePayout|goal|debt")
-        && value.id.matches("^[^/]{1,200}$")
-        && ("dueDate" in value ? value.dueDate.matches("^\\d{4}-\\d{2}-\\d{2}$") : true)
-        && value.get("isWithdrawal", false) is bool
-        && ("entryId" in value ? value.entryId.matches("^[^/]{1,200}$") : true)
-        && ("answerId" in value ? value.answerId.matches("^[^/]{1,200}$") : true);
+      return value.keys().hasOnly("kind id dueDate isWithdrawal entryId answerId".split(" "));
+    }
+
+    function isValidTransactionsJoinedEntryIds(value) {
+      return value is list && value.size() <= 100
+        && value.concat([""]).join("/").matches("(([^/]{1,200})/)*") && value.hasOnly(value.join("/").split("/").concat([""]));
     }
 
     function isValidTransactionsDeferredProFields(value) {
@@ -549,7 +564,7 @@ service cloud.firestore {
     }
 
     function isValidTransactions(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor isBilledByUser feeMinor fxRate fxCurrency counterpartWalletId counterpartAmountMinor inferredWalletId isOwnTransfer merchant note reference isRefund refundOfId isExcludedFromBudget isDoubleChargeDismissed splits captureId matchedCaptureIds link joinedToId isMatchRejected ruleEditedAt installmentPlanId tripId receiptPath deferredProFields receiptSourceId warrantyUntil syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor isBilledByUser feeMinor fxRate fxCurrency counterpartWalletId counterpartCurrency counterpartAmountMinor inferredWalletId isOwnTransfer merchant note reference isRefund refundOfId isExcludedFromBudget isDoubleChargeDismissed splits captureId matchedCaptureIds link joinedToId joinedEntryIds isKnownRepeat isMatchRejected ruleEditedAt installmentPlanId tripId receiptPath deferredProFields receiptSourceId warrantyUntil syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -573,6 +588,7 @@ service cloud.firestore {
         && ("fxRate" in value ? value.fxRate.matches("^\\d{1,15}(\\.\\d{1,24})?$") : true)
         && ("fxCurrency" in value ? value.fxCurrency.matches("^[A-Z]{3}$") : true)
         && ("counterpartWalletId" in value ? value.counterpartWalletId.matches("^[^/]{1,200}$") : true)
+        && ("counterpartCurrency" in value ? value.counterpartCurrency.matches("^[A-Z]{3}$") : true)
         && ("counterpartAmountMinor" in value ? value.counterpartAmountMinor is int && value.counterpartAmountMinor >= 0 && value.counterpartAmountMinor <= 99999999999999 : true)
         && ("inferredWalletId" in value ? value.inferredWalletId.matches("^[^/]{1,200}$") : true)
         && value.get("isOwnTransfer", false) is bool
@@ -588,6 +604,8 @@ service cloud.firestore {
         && ("matchedCaptureIds" in value ? isValidTransactionsMatchedCaptureIds(value.matchedCaptureIds) : true)
         && ("link" in value ? isValidTransactionsLink(value.link) : true)
         && ("joinedToId" in value ? value.joinedToId.matches("^[^/]{1,200}$") : true)
+        && ("joinedEntryIds" in value ? isValidTransactionsJoinedEntryIds(value.joinedEntryIds) : true)
+        && value.get("isKnownRepeat", false) is bool
         && value.get("isMatchRejected", false) is bool
         && ("ruleEditedAt" in value ? value.ruleEditedAt is int && value.ruleEditedAt >= 0 && value.ruleEditedAt <= 253370764800000 : true)
         && ("installmentPlanId" in value ? value.installmentPlanId.matches("^[^/]{1,200}$") : true)

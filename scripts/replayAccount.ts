@@ -1,15 +1,9 @@
 import type { Instant } from '@safi/core/calendar';
 import { planIngestAlerts, type Alert } from '@safi/core/capture';
 import { parseAmount } from '@safi/core/language';
-import { calculateTotals, planNewAccount } from '@safi/core/ledger';
+import { calculateTotals, createMemoryAccount, planNewAccount, type MemoryAccount } from '@safi/core/ledger';
 import { formatDecimal } from '@safi/core/money';
-import {
-  countrySchema,
-  createMemoryAccount,
-  currencySchema,
-  type AccountData,
-  type MemoryAccount,
-} from '@safi/core/records';
+import { countrySchema, currencySchema, type AccountData } from '@safi/core/records';
 import { getCountry } from '@safi/core/reference';
 import { z } from 'zod';
 

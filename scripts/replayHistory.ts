@@ -7,11 +7,11 @@ import {
   listWaitingCaptures,
 } from '@safi/core/capture';
 import { resolveChoices, listSetupSteps, proposeSetup, type SetupChoices, type SetupProposal } from '@safi/core/home';
-import { getWalletBalance } from '@safi/core/ledger';
+import { getWalletBalance, type MemoryAccount } from '@safi/core/ledger';
 import { formatDecimal } from '@safi/core/money';
 import { listUnpaidCardBills } from '@safi/core/plans';
 import { runTaskSync } from '@safi/core/primitives';
-import { isLocalOnlyRecord, type AccountData, type MemoryAccount, type Wallet } from '@safi/core/records';
+import { isLocalOnlyRecord, type AccountData, type Wallet } from '@safi/core/records';
 import { z } from 'zod';
 
 import { transformJsonLines } from './jsonLines';

@@ -1,11 +1,6 @@
 import type { Instant } from '@safi/core/calendar';
-import {
-  createMemoryAccount,
-  getPersonalLedgerId,
-  type MemoryAccount,
-  type RecordChange,
-  type StoredRecord,
-} from '@safi/core/records';
+import { createMemoryAccount, type MemoryAccount } from '@safi/core/ledger';
+import { getPersonalLedgerId, type RecordChange, type StoredRecord } from '@safi/core/records';
 import { TEST_LEDGER_ID, TEST_USER_ID, type TestRecords } from '@safi/core/testing';
 
 /** Returns an account that holds `changes`, each committed at `now`. */

@@ -1,6 +1,7 @@
 import { planBudget } from '@safi/core/budgets';
 import { addDays, DAY_MS, getLocalDate, HOUR_MS, type Instant } from '@safi/core/calendar';
-import { applyChange, createMemoryAccount, type AccountData, type Ledger, type StoredRecord } from '@safi/core/records';
+import { createMemoryAccount } from '@safi/core/ledger';
+import { applyChange, type AccountData, type Ledger, type StoredRecord } from '@safi/core/records';
 
 import {
   HOUSEHOLD_LEDGER_ID,

@@ -1,6 +1,6 @@
 import { getInstant, getLocalDate, getPeriod, shiftPeriod, type Instant } from '@safi/core/calendar';
-import { planNewAccount } from '@safi/core/ledger';
-import { createMemoryAccount, type Language, type MemoryAccount, type StoredRecord } from '@safi/core/records';
+import { createMemoryAccount, planNewAccount, type MemoryAccount } from '@safi/core/ledger';
+import type { Language, StoredRecord } from '@safi/core/records';
 
 import { SEED_ACCOUNTS, type SeedAccountName } from './accounts';
 import { buildHouseholdRecords } from './buildHouseholdRecords';

@@ -2,7 +2,13 @@ import { DAY_MS } from '@safi/core/calendar';
 import { listWaitingCaptures, planIngestAlerts, type Alert } from '@safi/core/capture';
 import { calculateTotals, getWalletBalance } from '@safi/core/ledger';
 import { splitIntoChunks } from '@safi/core/primitives';
-import { buildTestWallet, createTestAccount, TEST_NOW, TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
+import {
+  buildTestWallet,
+  createTestAccount,
+  getPropertyParameters,
+  TEST_NOW,
+  TEST_PRO_ENTITLEMENT,
+} from '@safi/core/testing';
 import fc from 'fast-check';
 
 import { createRandom } from '../seed/random';
@@ -11,11 +17,7 @@ import { OPENING_BALANCE_MINOR, simulateHistory } from './simulateHistory';
 
 const DAY_COUNT = 20;
 const START_AT = (Math.floor(TEST_NOW / DAY_MS) - DAY_COUNT - 4) * DAY_MS;
-const PARAMETERS = {
-  seed: Number(process.env.PROPERTY_SEED ?? 1),
-  numRuns: Number(process.env.PROPERTY_RUNS ?? 3),
-  endOnFailure: true,
-};
+const PARAMETERS = { ...getPropertyParameters(3), endOnFailure: true };
 
 function shuffleAlerts(alerts: Alert[], seed: number) {
   const random = createRandom(`order ${seed}`);

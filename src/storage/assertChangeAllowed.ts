@@ -5,10 +5,8 @@ import {
   type Ledger,
   type RecordAddress,
   type RecordChange,
-  type SyncedRecord,
+  type RecordFinder,
 } from '@safi/core/records';
-
-export type RecordFinder = (address: RecordAddress) => SyncedRecord | undefined;
 
 function findLedgerViolation(change: RecordChange, findRecord: RecordFinder, userId: string): string | undefined {
   const { collection, record }: RecordAddress = change;

@@ -3,10 +3,11 @@ import {
   getRecordPath,
   type ChangeAuthor,
   type RecordChange,
+  type RecordFinder,
   type StoredRecord,
 } from '@safi/core/records';
 
-import { assertChangeAllowed, type RecordFinder } from './assertChangeAllowed';
+import { assertChangeAllowed } from './assertChangeAllowed';
 
 /** Returns the final version of each record that `changes` touch. Throws when a change is invalid or forbidden. */
 export function buildCommitRecords(

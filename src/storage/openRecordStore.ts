@@ -156,6 +156,7 @@ export async function openRecordStore(services: RecordStoreServices, userId: str
     setCommitGuard(guard) {
       commitGuard = guard;
     },
+    findRecord: database.cache.findRecord,
     hasRecord: (address) => database.cache.findRecord(address) !== undefined,
     listRecords: database.cache.listRecords,
     isRecordUnsynced: database.outbox.hasRecord,

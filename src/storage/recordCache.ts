@@ -1,3 +1,4 @@
+import { applyCurrencyChanges } from '@safi/core/ledger';
 import { groupBy } from '@safi/core/primitives';
 import {
   COLLECTION_NAMES,
@@ -66,7 +67,8 @@ export async function openRecordCache(storage: KeyValueStorage, userId: string):
       name,
       getCollection(getCollectionPath(name, userId, ledgerId)).getSnapshot(),
     ]);
-    const data = createAccountData(Object.fromEntries(entries) as CollectionData, ledgerId);
+    const storedData = createAccountData(Object.fromEntries(entries) as CollectionData, ledgerId);
+    const data = storedData && applyCurrencyChanges(storedData);
     if (!shallow(data, dataByLedgerId.get(ledgerId))) dataByLedgerId.set(ledgerId, data);
     return dataByLedgerId.get(ledgerId);
   }

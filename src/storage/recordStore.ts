@@ -1,4 +1,4 @@
-import type { AccountData, RecordAddress, StoredRecord } from '@safi/core/records';
+import type { AccountData, RecordAddress, RecordFinder, StoredRecord } from '@safi/core/records';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { PullCursor } from './accountMetadata';
@@ -56,6 +56,7 @@ export interface RecordStore {
   setCommitGuard: (guard: CommitGuard | undefined) => void;
   /** Includes deleted records. */
   hasRecord: (address: RecordAddress) => boolean;
+  findRecord: RecordFinder;
   /** Every record of every ledger on this device, deleted ones included. */
   listRecords: () => StoredRecord[];
   isRecordUnsynced: (address: RecordAddress) => boolean;

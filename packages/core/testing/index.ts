@@ -1,3 +1,4 @@
+export { getPropertyParameters } from './propertyParameters';
 export { buildPounds, buildTestTexts, type TestText } from './testBankTexts';
 export { buildTestAlert, createTestInbox, replayTestAlerts, TEST_WALLETS, type TestInbox } from './testInbox';
 export {

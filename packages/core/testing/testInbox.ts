@@ -8,8 +8,8 @@ import {
   type CaptureReview,
   type IngestOptions,
 } from '@safi/core/capture';
-import { calculateTotals, getWalletBalance } from '@safi/core/ledger';
-import type { AccountData, MemoryAccount, RecordChange, Transaction } from '@safi/core/records';
+import { calculateTotals, getWalletBalance, type MemoryAccount } from '@safi/core/ledger';
+import type { AccountData, RecordChange, Transaction } from '@safi/core/records';
 
 import { buildTestWallet, createTestAccount, TEST_NOW, TEST_PRO_ENTITLEMENT, type TestRecords } from './testRecords';
 

@@ -1,8 +1,7 @@
 import { addMonths, DAY_MS, getDayOfMonth, getLocalDate } from '@safi/core/calendar';
-import { planNewAccount, type NewAccount } from '@safi/core/ledger';
+import { createMemoryAccount, planNewAccount, type MemoryAccount, type NewAccount } from '@safi/core/ledger';
 import type { Bill } from '@safi/core/plans';
 import {
-  createMemoryAccount,
   getPersonalLedgerId,
   type AccountData,
   type Budget,
@@ -12,7 +11,6 @@ import {
   type Draft,
   type Goal,
   type InstallmentPlan,
-  type MemoryAccount,
   type PlanEntry,
   type Rate,
   type RecordChange,

@@ -1,6 +1,7 @@
 import { getInstant, type Instant, type LocalDate } from '@safi/core/calendar';
+import type { MemoryAccount } from '@safi/core/ledger';
 import { planCatchUp } from '@safi/core/plans';
-import type { MemoryAccount, RecurringRule, Transaction } from '@safi/core/records';
+import type { RecurringRule, Transaction } from '@safi/core/records';
 
 import { buildTestRule, buildTestWallet, createTestAccount, TEST_TIME_ZONE, type TestRecords } from './testRecords';
 

@@ -1,13 +1,6 @@
 import { getInstant, getLocalDate, getPeriod, type Instant, type LocalDate } from '@safi/core/calendar';
-import { buildTransaction, planNewAccount, type NewAccount } from '@safi/core/ledger';
-import {
-  createMemoryAccount,
-  deriveId,
-  type AccountData,
-  type Draft,
-  type RecordChange,
-  type Wallet,
-} from '@safi/core/records';
+import { buildTransaction, createMemoryAccount, planNewAccount, type NewAccount } from '@safi/core/ledger';
+import { deriveId, type AccountData, type Draft, type RecordChange, type Wallet } from '@safi/core/records';
 
 /** The transaction that represents what the user spent in their first month before joining. */
 export const PRIOR_SPENDING_ID = 'priorSpending';

@@ -33,8 +33,8 @@ export function mapToAccount(stored: StoredRecord, target: RestoreTarget): Store
   if (collection === 'ledgers') {
     const { updatedAt, timeZone, monthStartDay } = record;
     // The rates of existing transactions are fixed to the ledger's present currency.
-    const currency = target.isNewAccount ? record.currency : ledger.currency;
-    return { collection, record: { ...ledger, updatedAt, timeZone, monthStartDay, currency } };
+    const { currency, previousCurrencies } = target.isNewAccount ? record : ledger;
+    return { collection, record: { ...ledger, updatedAt, timeZone, monthStartDay, currency, previousCurrencies } };
   }
   if (!('ledgerId' in record)) return stored;
 

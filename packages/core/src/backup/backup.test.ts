@@ -1,5 +1,6 @@
+import type { MemoryAccount } from '@safi/core/ledger';
 import { runTaskSync } from '@safi/core/primitives';
-import { findInPartitions, type MemoryAccount, type StoredRecord } from '@safi/core/records';
+import { findInPartitions, type StoredRecord } from '@safi/core/records';
 import {
   buildTestTransaction,
   buildTestWallet,

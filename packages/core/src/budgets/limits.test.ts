@@ -1,6 +1,6 @@
 import { getPeriod } from '@safi/core/calendar';
-import { planRate } from '@safi/core/ledger';
-import type { Ledger, MemoryAccount } from '@safi/core/records';
+import { planRate, type MemoryAccount } from '@safi/core/ledger';
+import type { Ledger } from '@safi/core/records';
 import { buildTestBudget, createTestAccount, TEST_NOW } from '@safi/core/testing';
 
 import { findLimit, findUnconvertedLimitCurrency, planBudget } from './limits';

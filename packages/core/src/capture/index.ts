@@ -46,6 +46,7 @@ export {
 export { matchEntries, planTypedEntries, type EntryAnswers, type EntryQuestion } from './occurrences/planTypedEntries';
 export type { CaptureEdits } from './posting/captureEdits';
 export { CaptureError } from './posting/captureError';
+export { isStatedByBank } from './posting/joinTransactions';
 export { planBilledRate } from './posting/stageBilledAmount';
 export { FREE_CAPTURE_LIMIT, getQuotaUsage, type QuotaUsage } from './quota';
 export {

@@ -51,6 +51,7 @@ export function buildTransaction(data: PricingData, input: TransactionInput): Dr
     billedCurrency: isForeign ? wallet.currency : undefined,
     billedMinor: isForeign ? (input.billedMinor ?? convertOnDate(data, input, wallet.currency, localDate)) : undefined,
     counterpartWalletId: counterpartWallet?.id,
+    counterpartCurrency: counterpartWallet?.currency,
     counterpartAmountMinor:
       counterpartWallet &&
       (input.counterpartAmountMinor ?? convertOnDate(data, input, counterpartWallet.currency, localDate)),

@@ -1,6 +1,8 @@
 export { getBalanceChange, isPostedGap, listWalletTransactions, sumBalanceChanges } from './balanceChanges';
 export { getDebitedPrincipal, getWalletBalance, isCoveredByObservation } from './balances';
 export { buildTransaction, type TransactionInput } from './buildTransaction';
+export { applyCurrencyChanges } from './currencyChanges';
+export { createMemoryAccount, type MemoryAccount } from './memoryAccount';
 export { getAmountIn, getOccurredAt, type BankText, type TextWallet } from './observations/bankText';
 export { listCardStatements, type CardStatement } from './observations/cardStatements';
 export { findAvailableCreditText, getCreditLimit, getTextCreditLimit, isCreditWallet } from './observations/credit';

@@ -39,6 +39,7 @@ export { getInstallmentDate, type Installment } from './installments/installment
 export {
   canConvertToInstallments,
   getLastRecordedNumber,
+  isPayoff,
   planDeleteInstallmentPlan,
   planPayOffInstallments,
   planSaveInstallmentPlan,

@@ -10,7 +10,6 @@ export {
 } from './collections';
 export { deriveId } from './deriveId';
 export { countLocalOnlyCaptures, isLocalOnlyRecord } from './localOnlyRecord';
-export { createMemoryAccount, type MemoryAccount } from './memoryAccount';
 export {
   createMonthPartition,
   createMonthPartitions,
@@ -40,6 +39,7 @@ export {
   getPersonalLedgerId,
   getRecordPath,
   type RecordAddress,
+  type RecordFinder,
 } from './recordPath';
 export type { Budget } from './schemas/budget';
 export { captureSchema, MAX_ALERT_LENGTH, movementSchema, type Capture, type Movement } from './schemas/capture';
@@ -73,7 +73,13 @@ export { incomeSplitSchema, type IncomeSplit } from './schemas/incomeSplit';
 export { MAX_PAYMENT_COUNT, MIN_PAYMENT_COUNT, type InstallmentPlan } from './schemas/installmentPlan';
 export { intakeStatusSchema, type IntakeStatus } from './schemas/intakeStatus';
 export type { MatchAnswer, MerchantRule, SenderFormat } from './schemas/learning';
-export { ledgerSchema, MAX_MEMBER_COUNT, MAX_MEMBER_NAME_COUNT, type Ledger } from './schemas/ledger';
+export {
+  ledgerSchema,
+  MAX_MEMBER_COUNT,
+  MAX_MEMBER_NAME_COUNT,
+  MAX_PREVIOUS_CURRENCY_COUNT,
+  type Ledger,
+} from './schemas/ledger';
 export type { ObservationRecord } from './schemas/observation';
 export {
   alertNoticeSchema,

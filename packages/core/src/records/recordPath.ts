@@ -1,10 +1,14 @@
 import { COLLECTIONS, type CollectionName } from './collections';
 import { deriveId } from './deriveId';
+import type { SyncedRecord } from './schemas/fields';
 
 export interface RecordAddress {
   collection: CollectionName;
   record: { id: string; ledgerId?: string };
 }
+
+/** Also finds a deleted record. */
+export type RecordFinder = (address: RecordAddress) => SyncedRecord | undefined;
 
 export function getPersonalLedgerId(userId: string): string {
   return `personal_${userId}`;

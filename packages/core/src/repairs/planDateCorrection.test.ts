@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@safi/core/calendar';
-import { getWalletBalance, planObservation } from '@safi/core/ledger';
-import type { MemoryAccount, Transaction } from '@safi/core/records';
+import { getWalletBalance, planObservation, type MemoryAccount } from '@safi/core/ledger';
+import type { Transaction } from '@safi/core/records';
 import {
   buildTestTransaction,
   buildTestWallet,

@@ -15,7 +15,7 @@ export { isProWallet } from './netWorth/walletParts';
 export { isUsedByOtherMember, listMergeTargets, planMergeWallets } from './planMergeWallets';
 export { planCloseWallet, planDeleteWallet, planSaveWallet, planSetArchived } from './planWallet';
 export { listMissingRates, type MissingRate } from './rates/missingRates';
-export { canChangeLedgerCurrency, planChangeLedgerCurrency } from './rates/planChangeLedgerCurrency';
+export { planChangeLedgerCurrency } from './rates/planChangeLedgerCurrency';
 export { planCompleteTransactions, planSaveRate } from './rates/planSaveRate';
 export { getRateKind, invertPair, listRatePairs, orientPair } from './rates/ratePairs';
 export {

@@ -14,11 +14,7 @@ import { planPairAnswers } from '../answers/transferAnswers';
 import { addChanges, createBatch, listChanges } from '../batch/batch';
 import { hasKnownCategory } from '../matching/match';
 import { joinSides, rebuildTransaction } from '../posting/combineTransactions';
-import { joinTransactions } from '../posting/joinTransactions';
-
-function isStatedByBank({ captureId, matchedCaptureIds }: Transaction): boolean {
-  return captureId !== undefined || matchedCaptureIds !== undefined;
-}
+import { isStatedByBank, joinTransactions } from '../posting/joinTransactions';
 
 /** An own movement has both wallets, and a bank's record has the true amount. Otherwise `first` is kept. */
 function orderSamePayment(first: Transaction, second: Transaction): [kept: Transaction, removed: Transaction] {
@@ -72,7 +68,14 @@ export function planJoinTransactions(
   return listChanges(batch);
 }
 
-function removeJoinedEntry(data: AccountData, kept: Transaction, entry: Transaction): Draft<Transaction> {
+/** Returns `joined` without what `entry` added to it. */
+export function removeJoinedEntry(
+  data: AccountData,
+  joined: Draft<Transaction>,
+  entry: Draft<Transaction>,
+): Draft<Transaction> {
+  const otherIds = joined.joinedEntryIds?.filter((id) => id !== entry.id);
+  const kept = { ...joined, joinedEntryIds: otherIds?.length ? otherIds : undefined };
   if (kept.direction === entry.direction)
     return entry.link && entry.link.id === kept.link?.id ? { ...kept, link: undefined, isMatchRejected: true } : kept;
   return rebuildTransaction(data, {
@@ -86,10 +89,10 @@ function removeJoinedEntry(data: AccountData, kept: Transaction, entry: Transact
 /** Makes the joined entry `entryId` a transaction of its own again. */
 export function planSeparateEntry(data: AccountData, entryId: string): RecordChange[] {
   const entry = findDeletedInPartitions(data.transactions, entryId);
-  if (entry?.joinedToId === undefined) return [];
+  if (entry?.joinedToId === undefined || isStatedByBank(entry)) return [];
   const kept = findInPartitions(data.transactions, entry.joinedToId);
   const records = [
-    { ...entry, deleted: false, joinedToId: undefined },
+    { ...entry, deleted: false, joinedToId: undefined, isMatchRejected: true },
     ...(kept ? [removeJoinedEntry(data, kept, entry)] : []),
   ];
   return records.map((record) => ({ collection: 'transactions', record }));

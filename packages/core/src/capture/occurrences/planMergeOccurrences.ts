@@ -3,6 +3,7 @@ import { getTransactionsInRange, isLedgerOwner } from '@safi/core/ledger';
 import {
   getLinkKey,
   isBuiltFromOccurrence,
+  isPayoff,
   linkToOccurrence,
   listAllPayments,
   MAX_TOLERANCE_DAY_COUNT,
@@ -37,7 +38,9 @@ function mergePayments(batch: Batch, built: Transaction, stated: Transaction): v
 }
 
 function mergeDuplicatePayments(batch: Batch): void {
-  const ownPayments = listAllPayments(batch.data).filter(({ createdBy }) => createdBy === batch.data.profile.id);
+  const ownPayments = listAllPayments(batch.data).filter(
+    (payment) => payment.createdBy === batch.data.profile.id && !isPayoff(payment),
+  );
   for (const payments of groupBy(ownPayments, ({ link }) => link && getLinkKey(link)).values()) {
     if (payments.length < 2) continue;
     const builtPayments = payments.filter(isBuiltFromOccurrence);

@@ -92,6 +92,12 @@ function matchEntry(
   return loan ? matchLoan(batch, record.id, loan, answers) : matchOccurrence(batch, record, answers);
 }
 
+function markKnownRepeat(batch: Batch, { collection, record }: RecordChange): void {
+  const entry = collection === 'transactions' ? findLiveTransaction(batch, record.id) : undefined;
+  if (entry && isTypedEntry(entry) && findCapturedDuplicate(batch.data, entry))
+    stageTransaction(batch, { ...entry, isKnownRepeat: true });
+}
+
 /**
  * Completes the `changes` of a form: links each typed entry to the occurrence that it pays, and each typed loan or
  * repayment to its bank text, where the evidence or `answers` say that the two are the same.
@@ -112,6 +118,7 @@ export function matchEntries(
     else addChanges(batch, [change]);
   }
   const questions = changes.flatMap((change) => matchEntry(batch, change, debts, answers) ?? []);
+  for (const change of changes) markKnownRepeat(batch, change);
   return { changes: listChanges(batch), questions };
 }
 

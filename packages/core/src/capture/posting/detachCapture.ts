@@ -71,7 +71,8 @@ export function detachCapture(batch: Batch, capture: ParsedCapture): Detachment 
   if (!transaction || sourceIndex < 0) return { orphanedCaptures: [] };
   const laterSources = sources.slice(sourceIndex + 1).filter(({ duplicateOfId }) => duplicateOfId !== capture.id);
   if (transaction.captureId === capture.id) {
-    stageTransaction(batch, { ...transaction, deleted: true });
+    // A deleted transaction that still lists a capture says that the user does not want it counted.
+    stageTransaction(batch, { ...transaction, matchedCaptureIds: undefined, deleted: true });
     return { transaction, orphanedCaptures: laterSources.filter(({ state }) => state === 'posted') };
   }
   rollBackTransaction(batch, transaction, sources.slice(sourceIndex));

@@ -8,9 +8,9 @@ import {
   planIngestAlerts,
   type Alert,
 } from '@safi/core/capture';
-import { getWalletBalance } from '@safi/core/ledger';
+import { createMemoryAccount, getWalletBalance, type MemoryAccount } from '@safi/core/ledger';
 import { runTaskSync } from '@safi/core/primitives';
-import { createMemoryAccount, findInPartitions, type MemoryAccount } from '@safi/core/records';
+import { findInPartitions } from '@safi/core/records';
 import { buildTestWallet, TEST_NOW, TEST_TIME_ZONE, TEST_USER_ID } from '@safi/core/testing';
 
 import { buildBankHistory, HISTORY_CREDIT_LIMIT_MINOR } from '~/dev/fixtures/bankHistory';

@@ -1,12 +1,11 @@
 import { planAnswerOccurrence } from '@safi/core/capture';
 import { DAY_MS } from '@safi/core/calendar';
-import { calculateTotals } from '@safi/core/ledger';
+import { calculateTotals, type MemoryAccount } from '@safi/core/ledger';
 import {
   findInPartitions,
   MAX_PAYMENT_COUNT,
   MIN_PAYMENT_COUNT,
   type InstallmentPlan,
-  type MemoryAccount,
   type Transaction,
 } from '@safi/core/records';
 import {

@@ -21,6 +21,8 @@ import {
 } from './installmentProgress';
 import { getInstallmentDate } from './installmentSchedule';
 
+const PAYOFF_ID_SUFFIX = '_payoff';
+
 export function canConvertToInstallments(transaction: Transaction): boolean {
   return getMovementKind(transaction) === 'spending' && !transaction.link && Boolean(getWalletAmount(transaction));
 }
@@ -78,17 +80,20 @@ export function planSaveInstallmentPlan(data: AccountData, plan: Draft<Installme
 }
 
 /**
- * Deletes a plan. A converted purchase counts in full again, so the payments that were only marked as paid go with it.
- * Every other payment stays as an ordinary expense.
+ * Returns `payment` as it is once its plan is deleted. A converted purchase counts in full again, so a payment that was
+ * only marked as paid is deleted too. Every other payment stays as an ordinary expense.
  */
+export function releasePayment(payment: Transaction, hasPurchase: boolean): Draft<Transaction> {
+  return hasPurchase && isUnconfirmedPayment(payment) ? { ...payment, deleted: true } : { ...payment, link: undefined };
+}
+
 export function planDeleteInstallmentPlan(data: AccountData, planId: string): RecordChange[] {
   const progress = findInstallmentProgress(data, planId);
   if (!progress) return [];
   const { plan, purchase, installments } = progress;
-  const transactions: Draft<Transaction>[] = installments.flatMap(({ payment }) => {
-    if (!payment) return [];
-    return purchase && isUnconfirmedPayment(payment) ? { ...payment, deleted: true } : { ...payment, link: undefined };
-  });
+  const transactions: Draft<Transaction>[] = installments.flatMap(({ payment }) =>
+    payment ? releasePayment(payment, purchase !== undefined) : [],
+  );
   // A deleted purchase is released too, so that restoring it counts it.
   const converted =
     purchase ??
@@ -102,10 +107,20 @@ export function planDeleteInstallmentPlan(data: AccountData, planId: string): Re
   ];
 }
 
-/** Records one payment of everything that is left. */
+export function isPayoff({ id }: Draft<Transaction>): boolean {
+  return id.endsWith(PAYOFF_ID_SUFFIX);
+}
+
+/** Records one payment of everything that is left. Its own id keeps another phone's single payment from replacing it. */
 export function planPayOffInstallments(data: AccountData, planId: string, now: Instant): RecordChange[] {
   const progress = findInstallmentProgress(data, planId);
   if (!progress?.nextInstallment) return [];
   const payoff = { ...progress.nextInstallment, amountMinor: progress.remainingMinor };
-  return planPayOccurrence(data, getInstallmentOccurrence(progress, payoff), now);
+  return planPayOccurrence(data, getInstallmentOccurrence(progress, payoff), now).map((change) => {
+    if (change.collection !== 'transactions') return change;
+    const { id } = change.record;
+    // An earlier payoff can have moved to another due date and still hold the id.
+    const baseId = findInPartitions(data.transactions, id + PAYOFF_ID_SUFFIX) ? `${id}_${now}` : id;
+    return { ...change, record: { ...change.record, id: baseId + PAYOFF_ID_SUFFIX } };
+  });
 }

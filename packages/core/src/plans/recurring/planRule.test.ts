@@ -1,5 +1,6 @@
 import { planAnswerOccurrence, planMergeOccurrences } from '@safi/core/capture';
-import { planUndoChanges, type MemoryAccount, type RecurringRule } from '@safi/core/records';
+import type { MemoryAccount } from '@safi/core/ledger';
+import { planUndoChanges, type RecurringRule } from '@safi/core/records';
 import {
   buildTestRule,
   buildTestTransaction,

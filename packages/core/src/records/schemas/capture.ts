@@ -21,6 +21,7 @@ export const movementSchema = transactionSchema.pick({
   fxRate: true,
   fxCurrency: true,
   counterpartWalletId: true,
+  counterpartCurrency: true,
   counterpartAmountMinor: true,
   inferredWalletId: true,
   isOwnTransfer: true,

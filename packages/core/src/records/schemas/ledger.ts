@@ -1,10 +1,19 @@
 import { z } from 'zod';
 
-import { currencySchema, idSchema, MAX_NAME_LENGTH, nameSchema, syncedRecordSchema } from './fields';
+import {
+  currencySchema,
+  decimalSchema,
+  idSchema,
+  localDateSchema,
+  MAX_NAME_LENGTH,
+  nameSchema,
+  syncedRecordSchema,
+} from './fields';
 
 const MAX_MONTH_START_DAY = 28;
 export const MAX_MEMBER_COUNT = 10;
 export const MAX_MEMBER_NAME_COUNT = 50;
+export const MAX_PREVIOUS_CURRENCY_COUNT = 50;
 
 export const ledgerSchema = syncedRecordSchema.extend({
   ownerId: idSchema,
@@ -19,6 +28,11 @@ export const ledgerSchema = syncedRecordSchema.extend({
   /** Empty for the personal ledger, whose name is translated. */
   name: z.string().max(MAX_NAME_LENGTH),
   currency: currencySchema,
+  /** Oldest first. On `date`, one unit of `currency` cost `price` in the currency that replaced it. */
+  previousCurrencies: z
+    .array(z.object({ currency: currencySchema, price: decimalSchema, date: localDateSchema }))
+    .max(MAX_PREVIOUS_CURRENCY_COUNT)
+    .optional(),
   timeZone: z.string().min(1).max(64),
   monthStartDay: z.int().min(1).max(MAX_MONTH_START_DAY),
 });

@@ -14,6 +14,7 @@ import {
 } from './fields';
 
 export const MAX_SPLIT_COUNT = 10;
+const MAX_JOINED_ENTRY_COUNT = 100;
 
 export const directionSchema = z.enum(['debit', 'credit']);
 export type Direction = z.infer<typeof directionSchema>;
@@ -64,6 +65,8 @@ export const transactionSchema = ledgerRecordSchema.extend({
 
   /** The other own wallet of a movement. It changes in the opposite direction. */
   counterpartWalletId: idSchema.optional(),
+  /** The counterpart wallet's currency at posting. Absent in format version 1. */
+  counterpartCurrency: currencySchema.optional(),
   /** In the counterpart wallet's currency. Absent while no rate is known. */
   counterpartAmountMinor: nonNegativeMinorSchema.optional(),
   /** The counterpart that no text named. Later evidence may change `counterpartWalletId` while the two are equal. */
@@ -90,9 +93,13 @@ export const transactionSchema = ledgerRecordSchema.extend({
   captureId: idSchema.optional(),
   matchedCaptureIds: z.array(idSchema).max(10).optional(),
   link: transactionLinkSchema.optional(),
-  /** Set on a deleted entry that the user linked to this transaction, which counts for both. */
+  /** Set on a transaction that a join deleted: the one that counts for both. */
   joinedToId: idSchema.optional(),
-  /** The user unlinked it from an occurrence, so it is not matched with one again. */
+  /** The typed entries that were joined to this transaction. */
+  joinedEntryIds: z.array(idSchema).max(MAX_JOINED_ENTRY_COUNT).optional(),
+  /** It was typed although the ledger showed an equal bank text, so no repair joins the two. */
+  isKnownRepeat: z.boolean().optional(),
+  /** The user unlinked it from an occurrence or a transaction, so it is not matched again. */
   isMatchRejected: z.boolean().optional(),
   /** The `editedAt` of the rule version that posted it. */
   ruleEditedAt: instantSchema.optional(),

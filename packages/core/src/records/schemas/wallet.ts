@@ -28,6 +28,8 @@ export const walletSchema = ledgerRecordSchema.extend({
   senderPatterns: z.array(nameSchema).max(MAX_WALLET_IDENTIFIER_COUNT),
   last4: z.array(last4Schema).max(MAX_WALLET_IDENTIFIER_COUNT),
   archived: z.boolean(),
+  /** Set on a wallet that a merge deleted: the one that takes its records. */
+  mergedIntoId: idSchema.optional(),
   country: countrySchema.optional(),
   institutionId: idSchema.optional(),
   /** `prepaid` covers every card that spends the user's own money, a bank account's too. When absent, texts decide. */

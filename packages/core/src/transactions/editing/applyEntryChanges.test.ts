@@ -52,7 +52,16 @@ test.each<[string, Partial<Transaction>]>([
   ['a purchase from a foreign wallet', DOLLAR_PURCHASE],
   ['a split purchase', { splits: SPLITS }],
   ['a transfer to another person', { type: 'transfer' }],
-  ['a withdrawal', { type: 'atm', counterpartWalletId: 'cash', counterpartAmountMinor: 9_900, feeMinor: 500 }],
+  [
+    'a withdrawal',
+    {
+      type: 'atm',
+      counterpartWalletId: 'cash',
+      counterpartCurrency: 'EGP',
+      counterpartAmountMinor: 9_900,
+      feeMinor: 500,
+    },
+  ],
   ['an incoming top-up', { type: 'topup', direction: 'credit' }],
   ['an adjustment', { type: 'adjustment', direction: 'credit' }],
   ['a linked refund', { type: 'income', direction: 'credit', isRefund: true, refundOfId: 'purchase' }],

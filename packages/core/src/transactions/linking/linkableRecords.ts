@@ -1,4 +1,5 @@
 import { addDays, countDaysBetween } from '@safi/core/calendar';
+import { isStatedByBank } from '@safi/core/capture';
 import { isLedgerOwner, isOwnMovement } from '@safi/core/ledger';
 import {
   canSettleOccurrence,
@@ -19,7 +20,10 @@ const MAX_RECORD_COUNT = 50;
 const OCCURRENCE_RANGE_DAY_COUNT = 62;
 
 const groupByJoinedToId = memoizeByPartition(({ deletedRecords }: MonthPartition<Transaction>) =>
-  groupBy(deletedRecords, ({ joinedToId }) => joinedToId),
+  groupBy(
+    deletedRecords.filter((transaction) => !isStatedByBank(transaction)),
+    ({ joinedToId }) => joinedToId,
+  ),
 );
 
 /** Returns the entries that the user joined to `transactionId`, which no longer count by themselves. */

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@safi/core/calendar';
-import { calculateTotals, getWalletBalance, listGaps } from '@safi/core/ledger';
-import type { MemoryAccount, RecordChange, Wallet } from '@safi/core/records';
+import { calculateTotals, getWalletBalance, listGaps, type MemoryAccount } from '@safi/core/ledger';
+import type { RecordChange, Wallet } from '@safi/core/records';
 import {
   buildTestTexts,
   buildTestTransaction,

@@ -1,6 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@safi/core/calendar';
-import { getWalletBalance, listGaps } from '@safi/core/ledger';
-import type { MemoryAccount } from '@safi/core/records';
+import { getWalletBalance, listGaps, type MemoryAccount } from '@safi/core/ledger';
 import { buildTestTransaction, buildTestWallet, createTestAccount, TEST_NOW } from '@safi/core/testing';
 
 import { planCorrectBalance } from './planCorrectBalance';

@@ -1,5 +1,5 @@
 import { addDays, getInstant } from '@safi/core/calendar';
-import { getRangeTotals, getWalletBalance } from '@safi/core/ledger';
+import { getRangeTotals, getWalletBalance, type MemoryAccount } from '@safi/core/ledger';
 import {
   listCircleOccurrences,
   planAddMovement,
@@ -9,7 +9,7 @@ import {
   type MovementInput,
 } from '@safi/core/plans';
 import { sumBy } from '@safi/core/primitives';
-import type { AccountData, MemoryAccount } from '@safi/core/records';
+import type { AccountData } from '@safi/core/records';
 import {
   buildTestCircle,
   buildTestDebt,

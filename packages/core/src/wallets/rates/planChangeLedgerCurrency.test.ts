@@ -13,6 +13,7 @@ import {
 
 import { getNetWorth } from '../netWorth/netWorth';
 import { planChangeLedgerCurrency } from './planChangeLedgerCurrency';
+import { planSaveRate } from './planSaveRate';
 
 const TODAY = '2027-01-15';
 const ALL_DATES = { startDate: '2026-01-01', endDate: TODAY };
@@ -96,13 +97,42 @@ test('replaces a mistyped rate when the user changes back and tries again', () =
   expect(getRangeTotals(data, ALL_DATES).spentMinor).toBe(2_00);
 });
 
-test('refuses when a transaction belongs to another member', () => {
-  const data = buildTestData({ transactions: [buildTestTransaction()] });
-  const ownerData = {
-    ...data,
-    profile: { ...data.profile, id: 'user2' },
-    ledger: { ...data.ledger, ownerId: 'user2' },
-  };
+test('writes only the ledger and new rates', () => {
+  const data = buildTestData({ budgets: [target], transactions: [buildTestTransaction()] });
 
-  expect(() => planChangeLedgerCurrency(ownerData, toDollars, TODAY)).toThrow('another user');
+  const changes = planChangeLedgerCurrency(data, toDollars, TODAY);
+
+  expect(changes.map(({ collection }) => collection)).toEqual(['rates', 'ledgers']);
+});
+
+test('converts through each earlier currency', () => {
+  const data = changeCurrency({ transactions: [buildTestTransaction()] }, [
+    toDollars,
+    { currency: 'SAR', price: '3.75' },
+  ]);
+
+  expect(getRangeTotals(data, ALL_DATES).spentMinor).toBe(7_50);
+});
+
+test('changing back gives the original limit, whatever the rate', () => {
+  const data = changeCurrency({ budgets: [target] }, [toDollars, { currency: 'EGP', price: '60' }]);
+
+  expect(data.budgets).toMatchObject([target]);
+});
+
+test('a new rate leaves converted spending unchanged', () => {
+  const account = createTestAccount({ transactions: [buildTestTransaction({ localDate: '2026-06-10' })] });
+  account.commitChanges(planChangeLedgerCurrency(account.getData(), toDollars, TODAY), TEST_NOW);
+
+  const rate = { asset: 'EGP', currency: 'USD', price: '0.01', date: TODAY };
+  account.commitChanges(planSaveRate(account.getData(), rate), TEST_NOW + 1);
+
+  expect(getRangeTotals(account.getData(), ALL_DATES).spentMinor).toBe(2_00);
+});
+
+test('refuses a user who does not own the ledger', () => {
+  const data = buildTestData();
+  const memberData = { ...data, ledger: { ...data.ledger, ownerId: 'user2' } };
+
+  expect(() => planChangeLedgerCurrency(memberData, toDollars, TODAY)).toThrow('another user');
 });

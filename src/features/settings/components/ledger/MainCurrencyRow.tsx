@@ -1,6 +1,6 @@
-import { canChangeLedgerCurrency } from '@safi/core/wallets';
+import { isLedgerOwner } from '@safi/core/ledger';
 import Coins from 'lucide-react-native/icons/coins';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useCurrencyOptions } from '@/components';
 import { useTranslation } from '@/i18n';
@@ -13,7 +13,7 @@ export function MainCurrencyRow(): ReactNode {
   const data = useAccountData();
   const { currency } = data.ledger;
   const options = useCurrencyOptions(currency);
-  const canChange = useMemo(() => !data.ledger.isShared || canChangeLedgerCurrency(data), [data]);
+  const canChange = isLedgerOwner(data);
   const [nextCurrency, setNextCurrency] = useState<string>();
 
   return (

@@ -1,20 +1,35 @@
 import type { Instant } from '@safi/core/calendar';
 import { groupBy } from '@safi/core/primitives';
+import {
+  applyChange,
+  COLLECTION_NAMES,
+  createAccountData,
+  createMonthPartitions,
+  getPersonalLedgerId,
+  getRecordPath,
+  isNewerRecord,
+  isPartitionedCollection,
+  type AccountData,
+  type Capture,
+  type CollectionData,
+  type CollectionName,
+  type RecordChange,
+  type RecordFinder,
+  type StoredRecord,
+  type SyncedRecord,
+  type Transaction,
+} from '@safi/core/records';
 
-import { createAccountData, isPartitionedCollection, type AccountData, type CollectionData } from './accountData';
-import { COLLECTION_NAMES, type CollectionName, type StoredRecord } from './collections';
-import { createMonthPartitions } from './monthPartition';
-import { applyChange, type RecordChange } from './recordChange';
-import { getPersonalLedgerId, getRecordPath } from './recordPath';
-import type { Capture } from './schemas/capture';
-import type { SyncedRecord } from './schemas/fields';
-import type { Transaction } from './schemas/transaction';
+import { applyCurrencyChanges } from './currencyChanges';
 
 /** An account with no storage, for scripts, seed data and tests. `getData` rebuilds the whole snapshot. */
 export interface MemoryAccount {
   commitChanges: (changes: readonly RecordChange[], now: Instant) => void;
   getData: (ledgerId?: string) => AccountData;
   getRecords: () => StoredRecord[];
+  findRecord: RecordFinder;
+  /** Keeps the newer version of each record, as a pull does. */
+  mergeRecords: (records: readonly StoredRecord[]) => void;
 }
 
 function arrangeRecords(collection: CollectionName, records: readonly SyncedRecord[]): readonly unknown[] {
@@ -33,6 +48,15 @@ export function createMemoryAccount(userId: string, deviceId = 'memory'): Memory
     }
   }
 
+  const findRecord: RecordFinder = (address) => recordsByPath.get(getRecordPath(address, userId))?.record;
+
+  function mergeRecords(records: readonly StoredRecord[]): void {
+    for (const stored of records) {
+      const existing = findRecord(stored);
+      if (!existing || isNewerRecord(stored.record, existing)) recordsByPath.set(getRecordPath(stored, userId), stored);
+    }
+  }
+
   function getRecords(): StoredRecord[] {
     return [...recordsByPath.values()];
   }
@@ -46,8 +70,8 @@ export function createMemoryAccount(userId: string, deviceId = 'memory'): Memory
     });
     const data = createAccountData(Object.fromEntries(entries) as CollectionData, ledgerId);
     if (!data) throw new Error(`userId "${userId}" has no profile or no ledger "${ledgerId}"`);
-    return data;
+    return applyCurrencyChanges(data);
   }
 
-  return { commitChanges, getData, getRecords };
+  return { commitChanges, getData, getRecords, findRecord, mergeRecords };
 }
