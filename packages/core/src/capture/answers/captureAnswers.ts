@@ -4,6 +4,7 @@ import { addChanges, findLiveTransaction, type Batch } from '../batch/batch';
 import { isMatchedCapture, isParsedCapture, type ParsedCapture } from '../captureFields';
 import { compareAlerts, getDuplicateKey } from '../matching/compareAlerts';
 import { listJoinedCaptures, rematchCaptures } from '../matching/findTransferCounterpart';
+import { getNamePrefix } from '../names/compareNames';
 import { linkAnsweredPayments, unlinkAnsweredPayments } from '../occurrences/answeredPayments';
 import { planPaymentAnswer } from '../occurrences/planPaymentAnswers';
 import type { CaptureEdits } from '../posting/captureEdits';
@@ -50,12 +51,22 @@ function listAnswerKinds(changes: readonly RecordChange[]): MatchAnswer['kind'][
   return changes.flatMap(({ collection, record }) => (collection === 'matchAnswers' ? record.kind : []));
 }
 
+/** An answer is about a text's counterparty, or its sender where it names none. */
+function getSubject({ parsed, sender }: Draft<Capture>): string {
+  return parsed?.merchant === undefined || parsed.isCardRepayment ? sender : getNamePrefix(parsed.merchant);
+}
+
 /** Applies the answers in the batch to the earlier cases: posted sides and payments, and waiting texts. */
 export function applyAnswers(batch: Batch): void {
   const kinds = listAnswerKinds(batch.otherChanges);
   if (kinds.includes('ownName') || kinds.includes('transfer')) rematchPostedTransfers(batch);
   if (kinds.includes('scheduled')) linkAnsweredPayments(batch);
-  if (kinds.length > 0) processCaptures(batch, listWaitingAlerts(batch.data));
+  if (kinds.length === 0) return;
+  const subjects = new Set([...batch.changedCaptures.values()].map(getSubject));
+  processCaptures(
+    batch,
+    listWaitingAlerts(batch.data).filter((capture) => subjects.has(getSubject(capture))),
+  );
 }
 
 /** Returns the copies and the joined sides that the evidence alone would match again. */

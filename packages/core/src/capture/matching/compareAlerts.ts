@@ -123,6 +123,7 @@ const DUPLICATE_RULES: readonly MatchRule<AlertPair>[] = [
       pair.balanceChangeMinor === 0 &&
       !hasOtherReference(pair) &&
       !hasOtherTime(pair) &&
+      (pair.isSameText || !pair.isSameSource || pair.gapMs <= DAY_MS) &&
       (!pair.hasOtherName || (pair.isNewSource && pair.gapMs <= DELAYED_DELIVERY_WINDOW_MS)),
   },
   {

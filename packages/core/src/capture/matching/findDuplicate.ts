@@ -43,8 +43,10 @@ function compareGroups(batch: Batch, group: ParsedCapture[], otherGroup: ParsedC
   );
   const isSourceTaken = pairs.some(({ isSameSource }) => isSameSource);
   const verdicts = pairs.map(({ member, other }) => compareAlerts(batch, member, other, isSourceTaken));
+  const separatePairs = pairs.filter((_pair, index) => verdicts[index] === 'separate');
+  if (separatePairs.some(({ member, other }) => getStatedBalance(member) && getStatedBalance(other))) return 'separate';
   if (verdicts.includes('same')) return 'same';
-  const isSeparateInOneSource = pairs.some(({ isSameSource }, index) => isSameSource && verdicts[index] === 'separate');
+  const isSeparateInOneSource = separatePairs.some(({ isSameSource }) => isSameSource);
   return verdicts.includes('ask') && !isSeparateInOneSource ? 'ask' : 'separate';
 }
 

@@ -27,11 +27,38 @@ test('a typed entry takes only one text', () => {
 test.each([
   ['another category', { categoryId: 'fuel' }],
   ['another wallet', { walletId: 'mobile' }],
+  ['another payee', { merchant: 'Hani', note: undefined, categoryId: 'other' }],
+  ['a rounded amount', { note: 'starbucks', amountMinor: 98_00 }],
   ['the day before', { occurredAt: TEST_NOW - DAY_MS }],
 ])('a typed entry of %s is only suggested', (_name, overrides) => {
   expect(replayTestAlerts([PURCHASE], buildEntries(overrides)).listReviews()).toMatchObject([
     { question: { kind: 'possibleDuplicate' }, suggestion: { kind: 'recorded' } },
   ]);
+});
+
+test("confirming gives a rounded entry the bank's amount", () => {
+  const inbox = replayTestAlerts([PURCHASE], buildEntries({ note: 'starbucks', amountMinor: 98_00 }));
+
+  inbox.commitPlan((data, now) =>
+    planAcceptCapture(data, deriveCaptureId(PURCHASE), now, { matchDecision: 'confirm' }),
+  );
+
+  expect(inbox.getTotals().spent).toBe(100);
+});
+
+test('a typed card repayment takes the texts of both sides', () => {
+  const entries = buildEntries({
+    type: 'transfer',
+    categoryId: 'other',
+    counterpartWalletId: 'card',
+    counterpartAmountMinor: 100_00,
+  });
+  const alerts = [
+    buildTestAlert('We received your payment of EGP 100.00 to your credit card 5590'),
+    buildTestAlert('EGP 100.00 was debited from your account 2046 for your credit card payment', 1),
+  ];
+
+  expect(replayTestAlerts(alerts, entries).getTotals()).toEqual({ bank: -100, card: 100 });
 });
 
 test("confirming moves a typed entry to the text's wallet", () => {

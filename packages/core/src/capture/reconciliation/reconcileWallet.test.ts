@@ -1,7 +1,7 @@
 import { buildTestAlert, buildTestWallet, createTestInbox, replayTestAlerts, TEST_WALLETS } from '@safi/core/testing';
 
 import type { Alert } from '../alerts/alert';
-import { planAutoPost } from '../intake/planIngestAlerts';
+import { planAutoPost, planIngestAlerts } from '../intake/planIngestAlerts';
 
 const DAY_MINUTES = 24 * 60;
 const FIRST = buildPurchase(40, 5000, 0);
@@ -96,6 +96,16 @@ describe('a second text of the same amount', () => {
   });
 
   const credit = buildTestAlert('EGP 40.00 was credited to your account 2046', 30);
+
+  test('stays a second payment when its own copy has the balance of the first', () => {
+    const inbox = createTestInbox();
+    const alerts = [FIRST, credit, buildPurchase(40, 5000, 60), buildPurchase(40, 5000, 300)];
+
+    inbox.commitPlan((data, now) => planIngestAlerts(data, alerts, now).changes);
+
+    expect(inbox.getTotals().spent).toBe(80);
+  });
+
   test.each([
     ['before', [FIRST, credit, buildPurchase(40, 5000, 60)]],
     ['after', [FIRST, buildPurchase(40, 5000, 60), credit]],

@@ -88,11 +88,12 @@ function assignTimes(texts: readonly BankText[]): void {
   }
 }
 
-/** A merged `copy` gives `original` its time when that is earlier, and the figures that `original` lacks. */
+/** A merged `copy` gives `original` its time when it arrived earlier, and the figures that `original` lacks. */
 function completeFromCopy(original: BankText, copy: BankText): void {
   const addsFee = copy.capture.parsed?.fee !== undefined && original.capture.parsed?.fee === undefined;
   original.statedMinor ??= copy.statedMinor;
   original.changeMinor = (addsFee ? copy.changeMinor : undefined) ?? original.changeMinor ?? copy.changeMinor;
+  if (copy.capture.receivedAt >= original.capture.receivedAt) return;
   original.occurredAt = Math.min(original.occurredAt, copy.occurredAt);
   original.earliestAt = Math.min(original.earliestAt, original.occurredAt);
   original.latestAt = Math.min(original.latestAt, copy.latestAt);
