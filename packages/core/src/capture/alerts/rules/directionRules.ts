@@ -90,7 +90,11 @@ export const CREDIT_CONFLICT_RULES = createRuleTable<DirectionReading>('creditCo
     id: 'outgoingWord',
     rules: [
       ['spending', LIKELY_CREDIT, ['withdrawal', 'spend'], noneOf('earning', isRefund)],
-      ['byUser', LIKELY_DEBIT, 'byUser', 'refund'],
+      [
+        'byUser',
+        LIKELY_DEBIT,
+        [allOf('byUser', 'refund'), allOf('send', 'deposit', noneOf(hasOwnAccount, hasAccountDigits, 'toUser'))],
+      ],
       ['loanPayment', LIKELY_DEBIT, 'loan', 'account', ['payment', 'text:due'], noneOf(isRefund)],
     ],
   },
@@ -138,7 +142,16 @@ export const CREDIT_CONFLICT_RULES = createRuleTable<DirectionReading>('creditCo
         [noneOf('name:from'), hasTokenWithTags('from', 'by')],
         noneOf(hasOwnAccount, isToAccount),
       ],
-      ['iban', LIKELY_CREDIT, isToIban, '!name:from'],
+      // A remittance that the user sent "has been received" too.
+      ['receivedByPayee', LIKELY_DEBIT, 'receive', 'text:otherParty', noneOf(hasOwnAccount, hasBalance, isToAccount)],
+      [
+        'unknownReceiver',
+        LIKELY_CREDIT,
+        'transfer',
+        ['receive', 'send'],
+        noneOf(hasOwnAccount, hasBalance, hasAccountDigits, 'name:from'),
+      ],
+      ['iban', LIKELY_CREDIT, isToIban, noneOf('name:from', 'salary')],
       ['phoneNumber', LIKELY_CREDIT, isToWalletNumber, noneOf(hasOwnAccount)],
       [
         'ownPayment',
