@@ -558,9 +558,7 @@ service cloud.firestore {
     }
 
     function isValidTransactionsDeferredProFields(value) {
-      return value.keys().hasOnly("tripId receiptPath".split(" "))
-        && ("tripId" in value ? value.tripId.matches("^[^/]{1,200}$") : true)
-        && value.get("receiptPath", "x").matches("(?s:.){1,300}");
+      return value.keys().hasOnly("tripId receiptPath".split(" "));
     }
 
     function isValidTransactions(value) {

@@ -20,15 +20,16 @@ function omitNestedChecks({ items, properties, ...schema }: JsonSchema): JsonSch
 
 /**
  * Returns the part of `recordSchema` that the rules check: every top-level field, and as many maps and lists in full
- * as the limit allows. The largest ones lose their nested checks first.
+ * as the limit allows. Maps lose their nested checks before lists, which hold amounts, and larger ones first.
  */
 export function selectCheckedSchema(recordSchema: z.ZodObject): JsonSchema {
   const schema = z.toJSONSchema(recordSchema) as JsonSchema;
   const properties = schema.properties as Record<string, JsonSchema>;
-  const largestFirst = Object.entries(properties).sort(
-    ([, first], [, second]) => countCheckedValues(second) - countCheckedValues(first),
+  const omissionOrder = Object.entries(properties).sort(
+    ([, first], [, second]) =>
+      Number('items' in first) - Number('items' in second) || countCheckedValues(second) - countCheckedValues(first),
   );
-  for (const [field, fieldSchema] of largestFirst) {
+  for (const [field, fieldSchema] of omissionOrder) {
     if (countCheckedValues(schema) > MAX_CHECKED_VALUE_COUNT) properties[field] = omitNestedChecks(fieldSchema);
   }
   return schema;

@@ -66,7 +66,8 @@ export function createCachedCollection(queryClient: QueryClient, collectionPath:
     for (const month of monthsWithDuplicates) rebuildPartition(month);
   }
 
-  function putRecords(records: readonly SyncedRecord[]): void {
+  function putRecords(candidates: readonly SyncedRecord[]): void {
+    const records = candidates.filter((record) => recordsById.get(record.id) !== record);
     const previousMonths = findMonths(records.map(({ id }) => id));
     const recordsByMonth = groupBy(records, (record) => getRecordMonth(collection, record));
     for (const record of records) recordsById.set(record.id, record);

@@ -63,6 +63,10 @@ describe("an unconfirmed sender's text", () => {
     expect(records.map(({ collection }) => collection)).not.toContain('captures');
   });
 
+  test('is left out of a backup when it came through the intake URL', () => {
+    expect(selectBackupRecords([buildServerRecord(buildText())], TEST_USER_ID)).toEqual([]);
+  });
+
   test('is not pushed when it is deleted', async () => {
     const { phone, listServerTexts } = await receiveText();
 

@@ -3,7 +3,7 @@ import { buildTestWallet, createTestAccount } from '@safi/core/testing';
 
 import { DELETION_JOBS_PATH } from '../../functions/src/account/deletionJob';
 import { waitUntil } from '../browser/waitUntil';
-import { buildSharedLedger } from '../sync/testPhone';
+import { buildServerRecord, buildSharedLedger } from '../sync/testPhone';
 import { createEmulatorClient, createEmulatorDatabase, deleteApps, generateEmail, PASSWORD } from './emulatorClient';
 
 async function createOnboardedUser() {
@@ -11,7 +11,9 @@ async function createOnboardedUser() {
   const { id: userId, email } = await client.auth.signUp(generateEmail(), PASSWORD);
   const wallets = [buildTestWallet({ ledgerId: getPersonalLedgerId(userId) })];
   const account = createTestAccount({ wallets, activeDays: [{ id: '2027-01-15' }] }, { userId, email });
-  await client.remoteStore.writeRecords(account.getRecords(), userId);
+  // The rules refuse an `updatedAt` that is ahead of the emulator's clock.
+  const records = account.getRecords().map((stored) => buildServerRecord(stored, Date.now()));
+  await client.remoteStore.writeRecords(records, userId);
   return { ...client, userId, email, database: createEmulatorDatabase() };
 }
 

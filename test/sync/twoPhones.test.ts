@@ -1,5 +1,6 @@
 import { planRestore, selectBackupRecords } from '@safi/core/backup';
 import { getPersonalLedgerId } from '@safi/core/records';
+import { buildTestWallet } from '@safi/core/testing';
 import { disableNetwork } from 'firebase/firestore';
 
 import { writeEmulatorRecords } from '../../dev/emulators/emulatorAdmin';
@@ -95,13 +96,24 @@ test('an unreachable server does not look like an empty account', async () => {
 test('a Pro-only record is refused alone, and is sent once the entitlement arrives', async () => {
   const login = await createAccount();
   const phone = await startPhone(login);
-  await phone.store.commitChanges([buildEntry(login, { id: 'hotel', tripId: 'dubai' }), buildEntry(login, {})]);
-  await waitUntil(() => expect(phone.store.state.getState().unsyncedCount).toBe(1));
-  expect(phone.getStatus().refusedRecords).toMatchObject([{ record: { id: 'hotel' } }]);
+  const gold = buildTestWallet({ id: 'gold', type: 'gold', ledgerId: getPersonalLedgerId(login.userId) });
+  await phone.store.commitChanges([buildEntry(login, {}), { collection: 'wallets', record: gold }]);
+  await waitUntil(() => expect(phone.getStatus().refusedRecords).toMatchObject([{ record: { id: 'gold' } }]));
+  expect(phone.store.state.getState().unsyncedCount).toBe(1);
 
   await writeEmulatorRecords(login.userId, [buildProEntitlement(login)]);
 
   await waitUntil(() => expect(phone.store.state.getState().unsyncedCount).toBe(0));
+});
+
+test('an expense with a trip syncs without Pro, with its trip deferred', async () => {
+  const login = await createAccount();
+  const phone = await startPhone(login);
+
+  await phone.store.commitChanges([buildEntry(login, { id: 'hotel', tripId: 'dubai' })]);
+  await waitUntil(() => expect(phone.store.state.getState().unsyncedCount).toBe(0));
+
+  expect(listTransactions((await startPhone(login)).store)).toMatchObject([{ deferredProFields: { tripId: 'dubai' } }]);
 });
 
 test('a shared ledger arrives when the user joins and is erased on removal', async () => {

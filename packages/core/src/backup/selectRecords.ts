@@ -6,11 +6,15 @@ import {
   type StoredRecord,
 } from '@safi/core/records';
 
-/** Keeps what `userId` uploads: nothing local-only, server-written or of another user, and no shared ledger document. */
+/**
+ * Keeps what `userId` may write: no server-written record, no shared ledger's own document, nothing of another user.
+ * An unconfirmed sender's text may be private, so it is kept only when a transaction depends on it.
+ */
 export function selectBackupRecords(records: readonly StoredRecord[], userId: string): StoredRecord[] {
   return records.filter((storedRecord) => {
     const { collection, record } = storedRecord;
     if (isLocalOnlyRecord(storedRecord)) return false;
+    if (collection === 'captures' && record.isSenderUnconfirmed && record.state !== 'posted') return false;
     if (collection === 'users') return record.id === userId;
     if (collection === 'ledgers') return record.id === getPersonalLedgerId(userId);
     return COLLECTIONS[collection].scope !== 'server' && record.createdBy === userId;

@@ -1,7 +1,7 @@
 import type { Transaction } from '@safi/core/records';
-import { CloudOff } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactNode } from 'react';
 import { Image } from 'react-native';

@@ -1,7 +1,7 @@
 import { findReceiptPath } from '@safi/core/account';
 import { findInPartitions, type Transaction } from '@safi/core/records';
 import { canChangeTransaction } from '@safi/core/transactions';
-import { CloudOff } from 'lucide-react-native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
