@@ -21,16 +21,17 @@ export function AccountApp({ isNewAccount }: { isNewAccount: boolean }): ReactNo
   const timeZone = useRecordStoreState(({ data }) => data?.ledger.timeZone);
   const lockSetting = useLockSetting();
   if (!lockSetting) return null;
+  const firstRouteName = isNewAccount ? getFirstRouteName() : undefined;
   return (
     <TimeZoneContext value={timeZone}>
-      <NavigationRoot firstRouteName={isNewAccount ? getFirstRouteName() : undefined}>
+      <NavigationRoot firstRouteName={firstRouteName}>
         <AppLock setting={lockSetting}>
           {(isLocked) => (
             <OverlayProvider isHidden={isLocked}>
               <PurchaseProvider>
                 <StackNavigator />
               </PurchaseProvider>
-              {isNewAccount && <DoubleTapGuard />}
+              {firstRouteName === 'CaptureSetup' && <DoubleTapGuard />}
               <QuickAddHost />
               <AccountTasks />
               <InboxTasks />

@@ -10,7 +10,14 @@ import {
 import { listPaymentWallets } from '@safi/core/ledger';
 import { detectRepeatingPayments, type RepeatingPayment } from '@safi/core/plans';
 import { groupBy, type Task } from '@safi/core/primitives';
-import { findInPartitions, previewChanges, type AccountData, type Capture, type Draft } from '@safi/core/records';
+import {
+  findInPartitions,
+  previewChanges,
+  type AccountData,
+  type Capture,
+  type Draft,
+  type Transaction,
+} from '@safi/core/records';
 
 import { assignChainedTexts, getDefaultAccountChoices, listChosenAccounts, planAccounts } from './accountChoices';
 import type { SetupProposal } from './setup';
@@ -54,24 +61,33 @@ function listAllAccounts(data: AccountData, proposals: AccountProposal[]): Accou
   );
 }
 
-/** True when Review still asks whether most of its payments went to, or came from, another own wallet. */
-function isPossibleOwnTransfer({ charges }: RepeatingPayment, waitingCaptures: readonly Capture[]): boolean {
+type Movement = Pick<Transaction, 'amountMinor' | 'direction' | 'occurredAt'>;
+
+/** True when most of its payments have an equal and opposite one within a day, which may be their other side. */
+function isPossibleOwnTransfer({ kind, charges }: RepeatingPayment, movements: readonly Movement[]): boolean {
+  if (kind === 'salary' || kind === 'subscription') return false;
   const mirroredCharges = charges.filter(({ amountMinor, direction, occurredAt }) =>
-    waitingCaptures.some(
-      ({ parsed, receivedAt }) =>
-        parsed?.amountMinor === amountMinor &&
-        parsed.direction !== direction &&
-        Math.abs(receivedAt - occurredAt) < DAY_MS,
+    movements.some(
+      (other) =>
+        other.amountMinor === amountMinor &&
+        other.direction !== direction &&
+        Math.abs(other.occurredAt - occurredAt) < DAY_MS,
     ),
   );
   return mirroredCharges.length > charges.length / 2;
 }
 
 function listUntrackedPayments(preview: AccountData, now: Instant): RepeatingPayment[] {
-  const waitingCaptures = listWaitingCaptures(preview);
-  return detectRepeatingPayments(preview, getLocalDate(now, preview.ledger.timeZone))
+  const payments = detectRepeatingPayments(preview, getLocalDate(now, preview.ledger.timeZone));
+  const movements: Movement[] = [
+    ...listWaitingCaptures(preview).flatMap(({ parsed, receivedAt }) =>
+      parsed ? { ...parsed, occurredAt: receivedAt } : [],
+    ),
+    ...payments.flatMap(({ charges }) => charges),
+  ];
+  return payments
     .filter(({ status, isPredictable, ruleId }) => status === 'active' && isPredictable && ruleId === undefined)
-    .filter((payment) => !isPossibleOwnTransfer(payment, waitingCaptures) && !payment.isInPlan)
+    .filter((payment) => !isPossibleOwnTransfer(payment, movements) && !payment.isInPlan)
     .sort(
       (first, second) =>
         Number(first.direction === 'debit') - Number(second.direction === 'debit') ||

@@ -78,12 +78,11 @@ function isCoincidence(
 ): boolean {
   const { length } = series.payments;
   const { minPaymentCount, dayCount } = series.cadence;
-  if (length < minPaymentCount) return true;
+  // A long period leaves a payee more room to repeat an amount by chance, so it takes one payment more.
+  if (length < minPaymentCount + (dayCount > MONTH_DAY_COUNT ? 1 : 0)) return true;
   if (countMostRepeatedAmount(series) < minPaymentCount)
     return countSince(series.payments, singlePayments) > length * MAX_SIMILAR_PAYMENT_RATIO;
   if (countSince(series.payments, payments) <= length * MAX_OTHER_PAYMENT_RATIO) return false;
-  // A long period leaves a busy payee more room to repeat an amount by chance.
-  if (dayCount > MONTH_DAY_COUNT && length === minPaymentCount) return true;
   const similarPayments = payments.filter(
     (payment) => isNearAmount(payment, series.payments[1], SIMILAR_PRICE_RATIO) && !series.payments.includes(payment),
   );
