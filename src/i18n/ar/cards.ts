@@ -81,6 +81,7 @@ export const cards: ArabicMessages<typeof english> = {
     minimumBody: 'سدّد {{amount}}، أو {{minimum}} على الأقل، في موعد أقصاه {{date}}.',
     hiddenBody: 'سدّدها في موعد أقصاه {{date}} لتتجنب غرامة التأخير.',
   },
+  import: { title: 'فاتورة البطاقة تستحق في {{date}}', save: 'احفظ فاتورة البطاقة' },
   widget: { due: 'تستحق {{date}}: {{name}}', overdue: 'متأخرة: {{name}}' },
   notice: {
     offer: 'يستحق {{amount}} في {{date}}. هل تضيفه إلى فواتيرك؟',

@@ -65,6 +65,7 @@ export const cards = {
     minimumBody: 'Pay {{amount}}, or at least {{minimum}}, by {{date}}.',
     hiddenBody: 'Pay it by {{date}} to avoid a late fee.',
   },
+  import: { title: 'Card bill due {{date}}', save: 'Save the card’s bill' },
   widget: { due: 'Due {{date}}: {{name}}', overdue: 'Overdue: {{name}}' },
   notice: {
     offer: '{{amount}} is due on {{date}}. Add it to your bills?',

@@ -11,6 +11,7 @@ export { tokenizeAlert } from './alerts/tokens/tokenizeAlert';
 export { listFinancialKeywords, listNoticeRules, listOneTimeCodeKeywords } from './alerts/vocabulary/keywords';
 export { isAutomaticArrival, isMatchedCapture, isWaitingCapture } from './captureFields';
 export { AUTO_POST_CONFIDENCE } from './confidence';
+export { planCardKind } from './creditCards/correctCreditCards';
 export { createInboxIndex, type Inbox, type QuestionGroup } from './inbox/createInboxIndex';
 export { getInboxQuestion, type InboxQuestion } from './inbox/inboxQuestion';
 export { planCaptureCategory } from './inbox/planCaptureCategory';
@@ -34,7 +35,7 @@ export { planJoinTransactions, planSeparateEntry } from './linking/planJoinTrans
 export { planLinkDebt } from './linking/planLinkDebt';
 export { findCapturedDuplicate } from './matching/findCapturedDuplicate';
 export { createsTransaction, type CaptureMatch } from './matching/match';
-export { mergeIdentifiers } from './newWallets/buildWallet';
+export { mergeIdentifiers, needsCardKind } from './newWallets/buildWallet';
 export { planAddWalletForCapture, planLinkWalletToCapture } from './newWallets/planCaptureWallet';
 export { planMergeOccurrences } from './occurrences/planMergeOccurrences';
 export {
@@ -109,7 +110,14 @@ export {
   type ColumnRole,
   type StatementSettings,
 } from './statementFiles/settings';
-export { isUnreadableRow, type Sheet, type SkippedRow, type Statement, type Table } from './statementFiles/statement';
+export {
+  isUnreadableRow,
+  type PrintedBill,
+  type Sheet,
+  type SkippedRow,
+  type Statement,
+  type Table,
+} from './statementFiles/statement';
 export { findTable, getLayoutKey } from './statementFiles/table/findTable';
 export type { ImportRow } from './statementRows/parseStatementRow';
 export { planImportRows, planUndoImport } from './statementRows/planImportRows';

@@ -3,11 +3,12 @@ export { getDebitedPrincipal, getWalletBalance, isCoveredByObservation } from '.
 export { buildTransaction, type TransactionInput } from './buildTransaction';
 export { applyCurrencyChanges } from './currencyChanges';
 export { createMemoryAccount, type MemoryAccount } from './memoryAccount';
-export { getAmountIn, getOccurredAt, type BankText, type TextWallet } from './observations/bankText';
-export { listCardStatements, type CardStatement } from './observations/cardStatements';
+export { getAmountIn, getOccurredAt, readBankText, type BankText, type TextWallet } from './observations/bankText';
+export { listCardStatements, USUAL_GRACE_DAY_COUNT, type CardStatement } from './observations/cardStatements';
 export { findAvailableCreditText, getCreditLimit, getTextCreditLimit, isCreditWallet } from './observations/credit';
 export { GAP_CANCELLATION_MS, listDifferences, type Gap } from './observations/differences';
 export { listGaps } from './observations/gaps';
+export { fitsEitherCardKind, isCardKindUnknown } from './observations/isCardKindUnknown';
 export { findObservation, listRecordedObservations } from './observations/listObservations';
 export type { Observation } from './observations/observation';
 export { orderBankTexts } from './observations/orderBankTexts';

@@ -4,7 +4,7 @@ export { listUnpaidBills } from './bills/listUnpaidBills';
 export { summarizePeriodBills } from './bills/periodBills';
 export { sumBillPayments } from './bills/sumBillPayments';
 export { findCardBill, listUnpaidCardBills, type CardBill } from './cardBills/cardBill';
-export { getCardCycle } from './cardBills/cardCycle';
+export { getCardCycle, type CardCycle } from './cardBills/cardCycle';
 export { getNextCardBill } from './cardBills/nextCardBill';
 export { findRepaymentWalletId } from './cardBills/repayments';
 export { findNearestOccurrence, listCircleOccurrences, toCircleOccurrence } from './circles/circleOccurrences';

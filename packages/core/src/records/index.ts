@@ -8,7 +8,7 @@ export {
   type RecordOf,
   type StoredRecord,
 } from './collections';
-export { deriveId } from './deriveId';
+export { deriveId, isDerivedId } from './deriveId';
 export { countLocalOnlyCaptures, isLocalOnlyRecord } from './localOnlyRecord';
 export {
   createMonthPartition,

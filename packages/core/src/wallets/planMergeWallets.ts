@@ -114,6 +114,8 @@ export function planMergeWallets(
     ...(target.type === source.type && {
       cardKind: target.cardKind ?? source.cardKind,
       creditLimits: target.creditLimits ?? source.creditLimits,
+      statementDay: target.statementDay ?? source.statementDay,
+      dueDay: target.dueDay ?? source.dueDay,
     }),
   };
   return [

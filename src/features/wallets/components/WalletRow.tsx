@@ -1,4 +1,4 @@
-import { isAssetWallet } from '@safi/core/ledger';
+import { isAssetWallet, isCardKindUnknown } from '@safi/core/ledger';
 import type { Wallet } from '@safi/core/records';
 import { listRecentTransactions } from '@safi/core/wallets';
 import type { ReactNode } from 'react';
@@ -65,6 +65,11 @@ export function WalletRow({ wallet, isUnderOwedHeader }: WalletRowProps): ReactN
     return missingRate && t(amountMinor === undefined ? 'wallets.needsPrice' : 'wallets.needsRate');
   }
 
+  function getQuestion(): string {
+    if (isCardKindUnknown(data, wallet)) return t('cards.kind.label');
+    return t(needsLimit ? 'wallets.unknown.addLimit' : 'wallets.unknown.addBalance');
+  }
+
   const warning = getWarning();
   const hasLimitBar = isUnderOwedHeader && usedRatio !== undefined && !caption?.color;
   return (
@@ -76,9 +81,7 @@ export function WalletRow({ wallet, isUnderOwedHeader }: WalletRowProps): ReactN
       onPress={() => navigation.navigate('WalletDetail', { walletId: wallet.id })}
       trailing={
         <View className={isStacked ? 'items-start' : 'items-end'}>
-          {isBalanceUnknown && !wallet.archived && (
-            <StatusPill tint="blue" label={t(needsLimit ? 'wallets.unknown.addLimit' : 'wallets.unknown.addBalance')} />
-          )}
+          {isBalanceUnknown && !wallet.archived && <StatusPill tint="blue" label={getQuestion()} />}
           {isOwed && !isUnderOwedHeader && <Text variant="caption">{t('wallets.youOwe')}</Text>}
           {shownMinor !== undefined && (
             <AmountText

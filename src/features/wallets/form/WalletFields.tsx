@@ -1,5 +1,6 @@
 import type { Instant } from '@safi/core/calendar';
 import { isAssetWallet } from '@safi/core/ledger';
+import type { CardCycle } from '@safi/core/plans';
 import { MAX_NAME_LENGTH, type Wallet } from '@safi/core/records';
 import { getInstitution } from '@safi/core/reference';
 import { hasInstitution } from '@safi/core/wallets';
@@ -8,6 +9,7 @@ import { useWatch } from 'react-hook-form';
 
 import { SelectField, TextField, useBankOptions } from '@/components';
 import { useTranslation } from '@/i18n';
+import { CreditCardFields } from './CreditCardFields';
 import { OpeningBalanceFields } from './OpeningBalanceFields';
 import { TextListField } from './TextListField';
 import type { WalletForm } from './walletFormSchema';
@@ -18,6 +20,7 @@ interface WalletFieldsProps extends Partial<Pick<WalletTypeGridProps, 'types' | 
   form: WalletForm;
   /** Set when an existing wallet is edited. */
   openingBalanceAt?: Instant;
+  learnedCycle?: CardCycle;
   /** Fields between the name and the balance. */
   children?: ReactNode;
 }
@@ -28,6 +31,7 @@ export function WalletFields({
   types = PAYMENT_TYPES,
   lock,
   openingBalanceAt,
+  learnedCycle,
   children,
 }: WalletFieldsProps): ReactNode {
   const { t } = useTranslation();
@@ -76,6 +80,7 @@ export function WalletFields({
       <TextField control={control} name="name" label={t('wallets.form.name')} maxLength={MAX_NAME_LENGTH} />
       {children}
       {!isAssetWallet({ type }) && <OpeningBalanceFields control={control} openingBalanceAt={openingBalanceAt} />}
+      <CreditCardFields control={control} learnedCycle={learnedCycle} />
       {hasInstitution(type) && (
         <TextListField
           control={control}

@@ -23,14 +23,19 @@ export interface WalletFormValues {
   senderPatterns: string[];
   cardBalanceKind: z.infer<typeof cardBalanceKindSchema>;
   balance: string;
+  creditLimit: string;
+  /** Empty while the card's statements give the day. */
+  statementDay: number | '';
+  dueDay: number | '';
   units: string;
   karat: number;
   price: string;
 }
 
-export interface WalletFormOutput extends Omit<WalletFormValues, 'balance' | 'units' | 'price'> {
+export interface WalletFormOutput extends Omit<WalletFormValues, 'balance' | 'creditLimit' | 'units' | 'price'> {
   /** In minor units, as typed. */
   balance?: number;
+  creditLimit?: number;
   units?: string;
   price?: string;
 }
@@ -40,6 +45,7 @@ export type WalletForm = UseFormReturn<WalletFormValues, unknown, WalletFormOutp
 /** A field that the selected type hides must not block saving. */
 const hiddenFieldSchema = z.string().transform(() => undefined);
 const hiddenListSchema = z.array(z.string()).transform((): string[] => []);
+const optionalDaySchema = z.union([z.number(), z.literal('')]);
 
 function listDistinctEntries(entries: string[]): string[] {
   return [...new Set(entries.map((entry) => entry.trim()).filter(Boolean))];
@@ -60,7 +66,8 @@ export function isOwedBalance({ type, cardBalanceKind }: Pick<WalletFormValues, 
 export function createWalletFormSchema({
   type,
   currency,
-}: Pick<WalletFormValues, 'type' | 'currency'>): z.ZodType<WalletFormOutput, WalletFormValues> {
+  cardBalanceKind,
+}: Pick<WalletFormValues, 'type' | 'currency' | 'cardBalanceKind'>): z.ZodType<WalletFormOutput, WalletFormValues> {
   const isAsset = isAssetWallet({ type });
   return z.object({
     type: walletSchema.shape.type,
@@ -74,6 +81,9 @@ export function createWalletFormSchema({
     balance: isAsset
       ? hiddenFieldSchema
       : createOptionalAmountSchema(currency, { canBeZero: true, canBeNegative: type !== 'card' }),
+    creditLimit: isOwedBalance({ type, cardBalanceKind }) ? createOptionalAmountSchema(currency) : hiddenFieldSchema,
+    statementDay: optionalDaySchema,
+    dueDay: optionalDaySchema,
     units: isAsset ? createDecimalSchema({ canBeZero: true }) : hiddenFieldSchema,
     karat: z.number(),
     price: isAsset ? createOptionalSchema(createDecimalSchema()) : hiddenFieldSchema,

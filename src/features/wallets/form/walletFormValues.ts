@@ -1,4 +1,5 @@
 import { parseDecimal } from '@safi/core/language';
+import { getCreditLimit } from '@safi/core/ledger';
 import { formatDecimal } from '@safi/core/money';
 import type { Draft, Wallet } from '@safi/core/records';
 import { calculateAssetValue, hasInstitution } from '@safi/core/wallets';
@@ -7,6 +8,9 @@ import { parsePreviewAmount } from '@/shared';
 import { isOwedBalance, type WalletFormOutput, type WalletFormValues } from './walletFormSchema';
 
 const DEFAULT_KARAT = 21;
+
+type WalletBase = Pick<Wallet, 'id' | 'ledgerId' | 'openingBalanceAt'> &
+  Partial<Pick<Wallet, 'type' | 'cardKind' | 'creditLimits'>>;
 
 /** Returns the fields that represent the signed `balanceMinor` in a wallet of `type`. An unknown balance is blank. */
 export function getBalanceValues(
@@ -24,6 +28,7 @@ export function getWalletFormDefaults(
   wallet: Partial<Wallet> & { currency: string; country: string },
 ): WalletFormValues {
   const { type = 'bank', currency, country, cardKind, openingBalanceMinor } = wallet;
+  const limitMinor = type === 'card' ? getCreditLimit(wallet) : undefined;
   return {
     type,
     currency,
@@ -33,6 +38,9 @@ export function getWalletFormDefaults(
     last4: wallet.last4 ?? [],
     senderPatterns: wallet.senderPatterns ?? [],
     ...getBalanceValues({ type, currency, cardKind }, openingBalanceMinor),
+    creditLimit: limitMinor ? formatDecimal(limitMinor, currency) : '',
+    statementDay: wallet.statementDay ?? '',
+    dueDay: wallet.dueDay ?? '',
     units: wallet.units ?? '',
     karat: wallet.karat ?? DEFAULT_KARAT,
     price: '',
@@ -59,13 +67,24 @@ export function getPreviewAssetValue(values: WalletFormValues, knownPrice: strin
   return price === undefined ? undefined : calculateAssetValue(asset, price);
 }
 
+/** A typed limit corrects the card's latest one. A card's limit is no overdraft, and an overdraft no limit. */
+function getCreditLimits(output: WalletFormOutput, base: WalletBase): Wallet['creditLimits'] {
+  const limits = output.type === base.type ? base.creditLimits : undefined;
+  if (output.type !== 'card') return limits;
+  if (output.creditLimit === undefined) return undefined;
+  return [...(limits?.slice(0, -1) ?? []), { amountMinor: output.creditLimit, startAt: limits?.at(-1)?.startAt ?? 0 }];
+}
+
+/** Changing a card to a bank account says that it spends the user's own money. */
+function getCardKind(output: WalletFormOutput, base: WalletBase): Wallet['cardKind'] {
+  if (output.type === 'card') return isOwedBalance(output) ? 'credit' : 'prepaid';
+  return base.type === 'card' ? 'prepaid' : base.cardKind;
+}
+
 /** Applies the form's output to `base`: an existing wallet, or the identity of a new one. */
-export function buildWallet(
-  output: WalletFormOutput,
-  base: Pick<Wallet, 'id' | 'ledgerId' | 'openingBalanceAt'> & Partial<Pick<Wallet, 'type' | 'creditLimits'>>,
-): Draft<Wallet> {
+export function buildWallet(output: WalletFormOutput, base: WalletBase): Draft<Wallet> {
   const { type, name, currency, last4, senderPatterns, units } = output;
-  const cardKind = isOwedBalance(output) ? 'credit' : 'prepaid';
+  const isCreditCard = isOwedBalance(output);
   return {
     archived: false,
     ...base,
@@ -78,9 +97,10 @@ export function buildWallet(
     country: output.country || undefined,
     institutionId: (hasInstitution(type) && output.institutionId) || undefined,
     openingBalanceMinor: output.balance === undefined ? undefined : getSignedBalance(output),
-    cardKind: type === 'card' ? cardKind : undefined,
-    // A card's limit is no overdraft, and an overdraft no limit.
-    creditLimits: type === base.type ? base.creditLimits : undefined,
+    cardKind: getCardKind(output, base),
+    creditLimits: getCreditLimits(output, base),
+    statementDay: (isCreditCard && output.statementDay) || undefined,
+    dueDay: (isCreditCard && output.dueDay) || undefined,
     karat: type === 'gold' ? output.karat : undefined,
   };
 }

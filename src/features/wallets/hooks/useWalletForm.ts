@@ -1,4 +1,4 @@
-import { findWallet, isCreditWallet } from '@safi/core/ledger';
+import { findWallet, isCreditWallet, listRecordedObservations } from '@safi/core/ledger';
 import type { Wallet } from '@safi/core/records';
 import { getAssetPair, planSaveRate, planSaveWallet } from '@safi/core/wallets';
 
@@ -21,6 +21,8 @@ export function useWalletForm(wallet: Wallet | undefined): { form: WalletForm; s
   const accountData = useAccountData();
   const { ledger, profile } = accountData;
   const cardKind = wallet?.type === 'card' && !isCreditWallet(accountData, wallet) ? 'prepaid' : 'credit';
+  // A version 1 card's 0 stood for a blank field, and saving must not make it a typed 0.
+  const hasOpeningBalance = wallet && listRecordedObservations(accountData, wallet).some(({ id }) => id === wallet.id);
   const today = useToday();
   const id = useRecordId(wallet?.id);
   const form = useZodForm(
@@ -29,6 +31,7 @@ export function useWalletForm(wallet: Wallet | undefined): { form: WalletForm; s
       currency: ledger.currency,
       ...wallet,
       cardKind,
+      openingBalanceMinor: hasOpeningBalance ? wallet.openingBalanceMinor : undefined,
       country: wallet?.country ?? profile.country,
     }),
   );

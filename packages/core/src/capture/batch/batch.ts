@@ -49,8 +49,8 @@ export interface Batch {
   quotaUsageDelta: number;
   readonly changedCaptures: Map<string, Draft<Capture>>;
   readonly otherChanges: RecordChange[];
-  /** The versions that bring back a capture's transaction after a join or an undo deleted it. */
-  readonly restoredTransactions: Set<object>;
+  /** The versions that bring back a record with a derived id after a join, a merge or an undo deleted it. */
+  readonly restoredRecords: Set<object>;
 }
 
 const getEarliestStatedAt = memoizeByPartition(({ records }: MonthPartition<Draft<Capture>>, timeZone: string) =>
@@ -82,7 +82,7 @@ export function createBatch(data: AccountData, now: Instant): Batch {
     quotaUsageDelta: 0,
     changedCaptures: new Map(),
     otherChanges: [],
-    restoredTransactions: new Set(),
+    restoredRecords: new Set(),
   };
 }
 
@@ -102,7 +102,7 @@ export function stageCapture(batch: Batch, draft: Draft<Capture>): void {
  */
 export function stageTransaction(batch: Batch, transaction: Draft<Transaction>): void {
   if (transaction.captureId !== undefined && batch.transactions.findById(transaction.id)?.deleted)
-    batch.restoredTransactions.add(transaction);
+    batch.restoredRecords.add(transaction);
   batch.transactions.putRecord(transaction);
   batch.otherChanges.push({ collection: 'transactions', record: transaction });
 }
@@ -132,7 +132,7 @@ export function listChanges(batch: Batch): RecordChange[] {
 /** A generated change never restores a record, so a restoration gets the same `updatedAt` without that flag. */
 export function listGeneratedChanges(batch: Batch): RecordChange[] {
   return listChanges(batch).map((change) =>
-    batch.restoredTransactions.has(change.record)
+    batch.restoredRecords.has(change.record)
       ? { ...change, updatedAt: GENERATED_UPDATED_AT }
       : { ...change, isGenerated: true },
   );

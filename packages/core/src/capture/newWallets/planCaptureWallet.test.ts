@@ -8,7 +8,7 @@ const NEWER = buildTestAlert('Your card 4417 was charged EGP 50.00 at GOURMET. A
 
 function addWallet() {
   const inbox = replayTestAlerts([OLDER, NEWER]);
-  inbox.commitPlan((data, now) => planAddWalletForCapture(data, deriveCaptureId(NEWER), now));
+  inbox.commitPlan((data, now) => planAddWalletForCapture(data, deriveCaptureId(NEWER), now, 'prepaid'));
   return { inbox, wallet: inbox.getData().wallets.at(-1)! };
 }
 

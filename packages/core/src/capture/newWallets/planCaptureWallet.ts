@@ -26,10 +26,15 @@ function findCombinedCapture(data: AccountData, captureId: string, now: Instant)
 }
 
 /** Creates the wallet of a capture's unknown card or account. The other waiting captures follow. */
-export function planAddWalletForCapture(data: AccountData, captureId: string, now: Instant): RecordChange[] {
+export function planAddWalletForCapture(
+  data: AccountData,
+  captureId: string,
+  now: Instant,
+  cardKind?: Wallet['cardKind'],
+): RecordChange[] {
   const capture = findCombinedCapture(data, captureId, now);
   if (!capture || routeWallet(data, capture).wallet) return [];
-  return planWalletChange(data, buildWallet(data, capture), now);
+  return planWalletChange(data, buildWallet(data, capture, cardKind), now);
 }
 
 /** Adds a capture's digits and sender to an existing wallet. The other waiting captures follow. */

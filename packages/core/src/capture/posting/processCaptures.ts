@@ -15,6 +15,8 @@ import { PENDING_KEY } from '../batch/indexKeys';
 import { getRangeAround } from '../batch/recordIndex';
 import { compareArrival, getTransactionId, isParsedCapture, type ParsedCapture } from '../captureFields';
 import { AUTO_POST_CONFIDENCE } from '../confidence';
+import { correctCreditCards } from '../creditCards/correctCreditCards';
+import { learnCreditLimits } from '../creditCards/learnCreditLimits';
 import { applySenderFormats } from '../learning/senderFormats';
 import { findDuplicate, listMismatchedCopies } from '../matching/findDuplicate';
 import { countQuotaUsage, FREE_CAPTURE_LIMIT, getCalendarMonth } from '../quota';
@@ -23,7 +25,7 @@ import { findTaughtDirection, reverseDirection } from '../reconciliation/directi
 import { reconcileWallet } from '../reconciliation/reconcileWallet';
 import { reviseUnbilledNeighbours } from '../reconciliation/reviseBilledAmount';
 import { listWaitingAlerts } from '../review/waitingCaptures';
-import { assignWallet, assignWalletByBalance } from '../routing/assignWallet';
+import { assignWallet, assignWalletByBalance, listUnassignedNotices } from '../routing/assignWallet';
 import { isSenderInQuestion } from '../trust/isTrustedCapture';
 import { detachCapture } from './detachCapture';
 import { evaluateCapture, type Evaluation } from './evaluateCapture';
@@ -151,8 +153,15 @@ export function processCaptures(batch: Batch, captures: readonly Draft<Capture>[
   runStep(assignWallet);
   runStep(mergeCopy);
   runStep(assignWalletByBalance);
+  correctCreditCards(batch);
+  learnCreditLimits(batch);
   // New digits route the other texts that have them.
-  if (batch.data.wallets !== wallets) return processCaptures(batch, [...captures, ...listWaitingAlerts(batch.data)]);
+  if (batch.data.wallets !== wallets)
+    return processCaptures(batch, [
+      ...captures,
+      ...listWaitingAlerts(batch.data),
+      ...listUnassignedNotices(batch.data),
+    ]);
   runStep(checkBalances);
   runStep(applyTaughtDirection);
 

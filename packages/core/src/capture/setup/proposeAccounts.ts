@@ -76,7 +76,7 @@ function buildProposal(data: AccountData, group: TextGroup, now: Instant): Accou
     ledgerId: data.ledger.id,
     name: buildName(data, group),
     type: isCreditCard ? 'card' : accountType,
-    cardKind: isCreditCard ? 'credit' : undefined,
+    cardKind: isCreditCard ? 'credit' : role && 'prepaid',
     currency,
     openingBalanceAt: now,
     senderPatterns: [...new Set(senders)].filter(Boolean).slice(0, MAX_WALLET_IDENTIFIER_COUNT),

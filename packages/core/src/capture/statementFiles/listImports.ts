@@ -15,7 +15,7 @@ export interface PastImport {
 /** Lists the imports that can be undone, the latest statement first. */
 export function listImports(data: AccountData): PastImport[] {
   const { timeZone } = data.ledger;
-  const rows = data.captures.flatMap(({ records }) => records.filter(({ importId }) => importId));
+  const rows = data.captures.flatMap(({ records }) => records.filter(({ importId, notice }) => importId && !notice));
   return [...groupBy(rows, ({ importId = '' }) => importId)]
     .map(([importId, captures]) => {
       const instants = captures.map(({ receivedAt }) => receivedAt).sort((first, second) => first - second);

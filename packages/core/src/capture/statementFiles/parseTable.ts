@@ -1,6 +1,7 @@
 import type { LocalDate } from '@safi/core/calendar';
 import { mapWithProgress, scaleProgress, type ProgressListener } from '@safi/core/primitives';
 
+import { findPrintedBill } from './cardBill/findPrintedBill';
 import { isCardStatementText } from './cells/labels';
 import { decideDecimalSeparator } from './decisions/decideDecimalSeparator';
 import { decideDirections } from './decisions/decideDirections';
@@ -113,7 +114,8 @@ export async function parseTable(
     hasCardTitle,
   });
   const steps = listBalanceSteps(entries, directions);
-  const statedBalances = findStatedBalances(listOtherLines(table, tableRows, transactions), currency, separator);
+  const otherLines = listOtherLines(table, tableRows, transactions);
+  const statedBalances = findStatedBalances(otherLines, currency, separator);
   const { balanceCheck, skippedSteps } = reconcileSteps(steps, statedBalances, isCard);
   const skipReasons = new Map(skippedSteps);
   const results = steps.map((step, index) =>
@@ -127,13 +129,17 @@ export async function parseTable(
   const rows = results.filter((row) => 'date' in row);
   const postedSteps = steps.filter((step) => !skipReasons.has(step));
   if ((rows[0]?.date ?? '') > (rows.at(-1)?.date ?? '')) postedSteps.reverse();
+  const closingBalanceMinor =
+    balanceCheck.status === 'matches' ? findClosingBalance(postedSteps, statedBalances, isCard) : undefined;
+  const lastRowDate = rows.reduce((lastDate, { date }) => (date > lastDate ? date : lastDate), '');
+  const billContext = { currency, separator, lastRowDate, closingBalanceMinor };
 
   return {
     rows,
     skippedRows: results.filter((row) => 'reason' in row),
     balanceCheck,
-    closingBalanceMinor:
-      balanceCheck.status === 'matches' ? findClosingBalance(postedSteps, statedBalances, isCard) : undefined,
+    closingBalanceMinor,
+    bill: wallet.type === 'card' && lastRowDate ? findPrintedBill(otherLines, billContext) : undefined,
     columns,
     isPositiveDebit,
   };

@@ -1,4 +1,4 @@
-import { addDays, getInstant, getLocalDate, type DateRange, type Instant } from '@safi/core/calendar';
+import { addDays, getInstant, getLocalDate, type DateRange, type Instant, type LocalDate } from '@safi/core/calendar';
 import { isCreditWallet, planObservation } from '@safi/core/ledger';
 import { runTask, scaleProgress, sumBy, type ProgressListener } from '@safi/core/primitives';
 import type { AccountData, Direction, RecordChange, Wallet } from '@safi/core/records';
@@ -9,6 +9,7 @@ import {
   type ImportPlan,
   type ImportRowStatus,
 } from '../statementRows/planImportRows';
+import { planPrintedBill } from './cardBill/planPrintedBill';
 import { parseTable } from './parseTable';
 import type { StatementSettings } from './settings';
 import type { Statement, StatementRow, Table } from './statement';
@@ -69,21 +70,30 @@ export async function previewImport(
   };
 }
 
-/** The closing balance holds at the end of the last row's date. Today it holds now, though not before its rows at noon. */
+/** A statement closes at the end of `date`. Today it closes now, though not before its rows at noon. */
+function getClosingInstant({ ledger: { timeZone } }: AccountData, date: LocalDate, now: Instant): Instant {
+  const dayEndAt = getInstant(addDays(date, 1), '00:00', timeZone) - 1;
+  return Math.min(dayEndAt, Math.max(now, getInstant(date, '12:00', timeZone)));
+}
+
 function planClosingBalance(data: AccountData, preview: ImportPreview, now: Instant): RecordChange[] {
   const { target, plan, range, closingBalanceMinor: amountMinor } = preview;
   // A credit card's statement can print its available credit as the balance.
   if (amountMinor === undefined || !range || (amountMinor > 0 && isCreditWallet(data, target.wallet))) return [];
-  const { timeZone } = data.ledger;
-  const dayEndAt = getInstant(addDays(range.endDate, 1), '00:00', timeZone) - 1;
-  const observedAt = Math.min(dayEndAt, Math.max(now, getInstant(range.endDate, '12:00', timeZone)));
+  const observedAt = getClosingInstant(data, range.endDate, now);
   const { importId } = plan;
   return [planObservation(data, { walletId: target.wallet.id, kind: 'statement', amountMinor, observedAt, importId })];
+}
+
+function planBill(data: AccountData, { bill, target, plan }: ImportPreview, now: Instant): RecordChange[] {
+  if (!bill) return [];
+  const closedAt = getClosingInstant(data, bill.statementDate, now);
+  return [planPrintedBill(bill, { wallet: target.wallet, importId: plan.importId, closedAt })];
 }
 
 /** Matches the rows again when a text or an entry has arrived since the preview. */
 export function planPreviewedImport(data: AccountData, preview: ImportPreview, now: Instant): RecordChange[] {
   const { target, plan, rows } = preview;
   const { changes } = data === target.data ? plan : planImportRows(data, target.wallet.id, rows, now);
-  return [...changes, ...planClosingBalance(data, preview, now)];
+  return [...changes, ...planClosingBalance(data, preview, now), ...planBill(data, preview, now)];
 }

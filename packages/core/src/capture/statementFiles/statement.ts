@@ -68,12 +68,22 @@ export interface SkippedRow {
 
 export type BalanceCheck = { status: 'absent' | 'matches' } | { status: 'differs'; firstRowNumber: number };
 
+/** The bill in a card statement's summary. A total in the user's favour is negative. */
+export interface PrintedBill {
+  statementDate: LocalDate;
+  dueDate: LocalDate;
+  totalMinor?: number;
+  minimumMinor?: number;
+  creditLimitMinor?: number;
+}
+
 export interface Statement {
   rows: StatementRow[];
   skippedRows: SkippedRow[];
   balanceCheck: BalanceCheck;
   /** The balance after the last row, where the rows agree with the statement's balances. A debt is negative. */
   closingBalanceMinor?: number;
+  bill?: PrintedBill;
   columns: ColumnRole[];
   /** Absent when no row takes its direction from its sign. */
   isPositiveDebit?: boolean;

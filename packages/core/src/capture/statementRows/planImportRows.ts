@@ -122,13 +122,13 @@ export function planImportRows(...parameters: Parameters<typeof createImportTask
   return runTaskSync(createImportTask(...parameters));
 }
 
-/** Removes the rows and the balance of one import, and the rows' transactions. The file can then be imported again. */
+/** Removes the rows, balance and bill of one import, and the rows' transactions. The file can then be imported again. */
 export function planUndoImport(data: AccountData, importId: string, now: Instant): RecordChange[] {
   const batch = createBatch(data, now);
   for (const { id } of listImportedRows(data, (capture) => capture.importId === importId)) {
     const capture = batch.captures.findById(id);
-    if (!isParsedCapture(capture)) continue;
-    if (capture.state === 'posted') unpostCapture(batch, capture);
+    if (!capture) continue;
+    if (isParsedCapture(capture) && capture.state === 'posted') unpostCapture(batch, capture);
     stageCapture(batch, { ...capture, state: 'discarded', deleted: true });
   }
   const observationChanges = data.observations

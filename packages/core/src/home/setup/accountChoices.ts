@@ -38,7 +38,7 @@ export function listChosenAccounts(accounts: readonly AccountProposal[], choices
 function planWallet(data: AccountData, wallet: Draft<Wallet>, choice: AccountChoice, now: Instant): RecordChange[] {
   const { name, type, balanceMinor, creditLimitMinor } = choice;
   let record = { ...wallet, name };
-  if (type !== wallet.type) record = { ...record, type, cardKind: type === 'card' ? 'credit' : undefined };
+  if (type !== wallet.type) record = { ...record, type, cardKind: type === 'card' ? 'credit' : 'prepaid' };
   if (creditLimitMinor !== undefined) record = setCreditLimit(record, creditLimitMinor, now);
   const changes: RecordChange[] = [{ collection: 'wallets', record }];
   if (balanceMinor !== undefined)

@@ -10,6 +10,7 @@ import {
 
 import { POSTED_GAP_ID_PREFIX, sumBalanceChanges, type Interval } from '../balanceChanges';
 import { findAvailableCreditText } from './credit';
+import { isCardKindUnknown } from './isCardKindUnknown';
 import { compareObservations, isBankObservation, type Observation } from './observation';
 import { findMonthReader } from './textObservations';
 import { listTextPartitions, mayHoldLaterText, type BalanceData } from './walletTexts';
@@ -39,7 +40,8 @@ function findAdjustedBalance(data: BalanceData, wallet: Draft<Wallet>): Observat
 function findOpeningBalance(data: BalanceData, wallet: Draft<Wallet>): Observation | undefined {
   const { id, type, openingBalanceMinor: amountMinor, openingBalanceAt } = wallet;
   // Format version 1, which had no `cardKind`, stored a blank field as 0. That 0 yields to available credit too.
-  if (amountMinor === 0 && wallet.cardKind === undefined && findAvailableCreditText(data, wallet)) return undefined;
+  const isBlank = amountMinor === 0 && wallet.cardKind === undefined;
+  if (isBlank && (findAvailableCreditText(data, wallet) || isCardKindUnknown(data, wallet))) return undefined;
   if (amountMinor !== undefined)
     return { id, kind: amountMinor === 0 ? 'assumed' : 'opening', amountMinor, observedAt: openingBalanceAt - 1 };
   if (type !== 'cash') return undefined;

@@ -1,9 +1,18 @@
 import type { Instant } from '@safi/core/calendar';
-import { memoizeByPartition, type Capture, type Draft, type MonthPartition, type Wallet } from '@safi/core/records';
+import {
+  getPartitionMonth,
+  memoizeByPartition,
+  type Capture,
+  type Draft,
+  type MonthPartition,
+  type Wallet,
+} from '@safi/core/records';
 
 import { getAmountIn, type BankText } from './bankText';
+import { listCardStatements } from './cardStatements';
 import { getCreditLimit, getStatedKind, getTextCreditLimit, type StatedKind } from './credit';
 import { holdsSeveralAccounts } from './holdsSeveralAccounts';
+import { isCardKindUnknown } from './isCardKindUnknown';
 import type { Observation } from './observation';
 import { getMonthTexts, listTextPartitions, type BalanceData } from './walletTexts';
 
@@ -30,37 +39,37 @@ function readBalance(wallet: Draft<Wallet>, text: BankText, statedKind: StatedKi
   return statedMinor - (overdraftMinor ?? 0);
 }
 
-function readStatementTotal(wallet: Draft<Wallet>, { capture: { notice, channel } }: BankText): number | undefined {
-  if (notice?.kind !== 'cardStatement' || (channel === 'share' && notice.occurredAt === undefined)) return undefined;
-  const totalMinor = getAmountIn(wallet, notice.total);
-  return totalMinor === undefined ? undefined : 0 - totalMinor;
-}
-
-const createObservationReader = memoizeByPartition((wallet: Draft<Wallet>, source: StatedKind | 'cardStatement') =>
+const createObservationReader = memoizeByPartition((wallet: Draft<Wallet>, statedKind: StatedKind) =>
   memoizeByPartition((texts: readonly BankText[]): Observation[] =>
     texts.flatMap((text) => {
-      const isStatement = source === 'cardStatement';
-      const amountMinor = isStatement ? readStatementTotal(wallet, text) : readBalance(wallet, text, source);
+      const amountMinor = readBalance(wallet, text, statedKind);
       if (amountMinor === undefined) return [];
-      return { id: text.capture.id, kind: isStatement ? source : 'text', amountMinor, observedAt: text.occurredAt };
+      return { id: text.capture.id, kind: 'text', amountMinor, observedAt: text.occurredAt };
     }),
   ),
 );
+
+/** A reminder repeats its statement's total, so each statement gives one observation. */
+function createStatementReader(data: BalanceData, wallet: Draft<Wallet>): MonthReader {
+  return ({ month }) =>
+    listCardStatements(data, wallet).flatMap(({ capture, isDated, totalMinor, issuedAt }) =>
+      isDated && totalMinor !== undefined && getPartitionMonth(capture) === month
+        ? { id: capture.id, kind: 'cardStatement', amountMinor: 0 - totalMinor, observedAt: issuedAt }
+        : [],
+    );
+}
 
 /**
  * Returns undefined when no month since `startAt` gives the wallet's balance. A card's statement totals serve only when
  * no other text does, because a statement leaves out what was spent since it closed.
  */
 export function findMonthReader(data: BalanceData, wallet: Draft<Wallet>, startAt: Instant): MonthReader | undefined {
-  if (holdsSeveralAccounts(data, wallet)) return undefined;
+  if (holdsSeveralAccounts(data, wallet) || isCardKindUnknown(data, wallet)) return undefined;
   const statedKind = getStatedKind(data, wallet);
-  const sources = statedKind === 'funds' ? [statedKind] : [statedKind, 'cardStatement' as const];
-  return sources
-    .map((source): MonthReader => {
-      const readObservations = createObservationReader(wallet, source);
-      return (partition) => readObservations(getMonthTexts(data, wallet, partition));
-    })
-    .find((readMonth) =>
-      listTextPartitions(data, wallet, startAt).some((partition) => readMonth(partition).length > 0),
-    );
+  const readTexts: MonthReader = (partition) =>
+    createObservationReader(wallet, statedKind)(getMonthTexts(data, wallet, partition));
+  const readers = statedKind === 'funds' ? [readTexts] : [readTexts, createStatementReader(data, wallet)];
+  return readers.find((readMonth) =>
+    listTextPartitions(data, wallet, startAt).some((partition) => readMonth(partition).length > 0),
+  );
 }

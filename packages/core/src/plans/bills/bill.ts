@@ -14,6 +14,8 @@ export interface BillOccurrence extends Money {
   name: string;
   categoryId: string;
   dueDate: LocalDate;
+  /** Absent when any wallet can pay it. */
+  walletId?: string;
   /** The position in a finite series. `number` starts at 1. */
   sequence?: { number: number; count: number };
   /** The part of a card's minimum payment that is unpaid. */

@@ -14,8 +14,6 @@ export interface Occurrence
   kind: (typeof BILL_KINDS)[number] | 'circlePayout';
   /** A payment is divided among categories in the proportions of these. */
   splits?: Transaction['splits'];
-  /** Absent when any wallet can pay it. */
-  walletId?: string;
   /** Nothing posts for it, so a payment that is not matched still counts once. */
   waitsForBank?: boolean;
   /** `amountMinor` is an estimate. */

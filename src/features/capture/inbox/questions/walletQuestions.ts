@@ -1,16 +1,27 @@
-import { findArchivedWallet, planAddWalletForCapture, planLinkWalletToCapture } from '@safi/core/capture';
+import {
+  findArchivedWallet,
+  needsCardKind,
+  planAddWalletForCapture,
+  planLinkWalletToCapture,
+} from '@safi/core/capture';
 import type { Wallet } from '@safi/core/records';
 import { planSetArchived } from '@safi/core/wallets';
 
 import type { Answer, Presentation, QuestionContext, QuestionOf } from './questionContext';
 
-function buildNewWalletAnswer({ capture, t, commitAnswer }: QuestionContext, name: string): Answer {
-  return {
-    label: t('inbox.wallet.add', { name }),
-    isPrimary: true,
-    onPress: () =>
-      commitAnswer((data, now) => planAddWalletForCapture(data, capture.id, now), t('inbox.wallet.added', { name })),
-  };
+/** Where no text shows whether a new card is a debit or a credit card, the user says so by adding it. */
+function listNewWalletAnswers({ data, capture, t, commitAnswer }: QuestionContext, name: string): Answer[] {
+  const addWallet = (cardKind?: Wallet['cardKind']): Promise<void> =>
+    commitAnswer(
+      (latestData, now) => planAddWalletForCapture(latestData, capture.id, now, cardKind),
+      t('inbox.wallet.added', { name }),
+    );
+  if (!needsCardKind(data, capture))
+    return [{ label: t('inbox.wallet.add', { name }), isPrimary: true, onPress: () => addWallet() }];
+  return [
+    { label: t('cards.kind.addDebit'), onPress: () => addWallet('prepaid') },
+    { label: t('cards.kind.addCredit'), onPress: () => addWallet('credit') },
+  ];
 }
 
 /** Offers to restore the archived wallet that the text belongs to, if there is one. */
@@ -35,7 +46,7 @@ function presentArchivedWallet(context: QuestionContext, walletOptions: readonly
 export function presentWallet(context: QuestionContext, question: QuestionOf<'wallet'>): Presentation {
   const { capture, t, openWalletForm } = context;
   const answers = [
-    ...(question.newWalletName === undefined ? [] : [buildNewWalletAnswer(context, question.newWalletName)]),
+    ...(question.newWalletName === undefined ? [] : listNewWalletAnswers(context, question.newWalletName)),
     ...question.walletOptions.map(({ id, name }) => ({ label: name, edits: { walletId: id } })),
   ];
   return (
@@ -61,17 +72,17 @@ export function presentUnknownLast4(context: QuestionContext, question: Question
       ),
   });
   const { likelyWallet, walletOptions } = question;
-  const newWalletAnswer = buildNewWalletAnswer(context, question.newWalletName);
+  const newWalletAnswers = listNewWalletAnswers(context, question.newWalletName);
   const otherAnswers = walletOptions.filter(({ id }) => id !== likelyWallet?.id).map(buildLinkAnswer);
   const presentation = likelyWallet
     ? {
         prompt: t('questions.debitCard', { digits, name: likelyWallet.name }),
         answers: [
           { ...buildLinkAnswer(likelyWallet), isPrimary: true },
-          { ...newWalletAnswer, isPrimary: false },
+          ...newWalletAnswers.map((answer) => ({ ...answer, isPrimary: false })),
           ...otherAnswers,
         ],
       }
-    : { prompt: t('inbox.wallet.unknownLast4', { digits }), answers: [newWalletAnswer, ...otherAnswers] };
+    : { prompt: t('inbox.wallet.unknownLast4', { digits }), answers: [...newWalletAnswers, ...otherAnswers] };
   return presentArchivedWallet(context, walletOptions) ?? presentation;
 }

@@ -66,7 +66,10 @@ export function useImportActions(): ImportActions {
     navigation.navigate('ReviewInbox');
     if (isHistoryStatement(preview.newRows.length, preview.range)) return navigation.navigate('MoneySetup');
     showToast({
-      message: t('statementImport.preview.sent', { count: preview.newRows.length }),
+      message:
+        preview.newRows.length > 0
+          ? t('statementImport.preview.sent', { count: preview.newRows.length })
+          : t('common.states.saved'),
       onUndo: () => undoImport(preview.plan.importId),
     });
   }

@@ -1,4 +1,4 @@
-import { isLedgerOwner } from '@safi/core/ledger';
+import { isCardKindUnknown, isLedgerOwner } from '@safi/core/ledger';
 import type { Wallet } from '@safi/core/records';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Scale from 'lucide-react-native/icons/scale';
@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { Button, Card, ItemRow, LinkButton } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useAccountData } from '@/storage';
+import { CardKindQuestion } from '../../cards/CardKindQuestion';
 import { useBalanceStatus } from '../../hooks/useBalanceStatus';
 import { CorrectBalanceSheet } from './CorrectBalanceSheet';
 import { CreditLimitSheet } from './CreditLimitSheet';
@@ -19,12 +20,14 @@ const INITIAL_GAP_COUNT = 2;
 export function BalanceSection({ wallet }: { wallet: Wallet }): ReactNode {
   const { t } = useTranslation();
   const { formatInstant, formatMoney } = useFormatter();
-  const canEdit = isLedgerOwner(useAccountData());
+  const data = useAccountData();
+  const canEdit = isLedgerOwner(data);
   const { observation, matchesBank, gaps, credit } = useBalanceStatus(wallet);
   const [openSheet, setOpenSheet] = useState<'balance' | 'limit'>();
   const [gapCount, setGapCount] = useState(INITIAL_GAP_COUNT);
   const closeSheet = (): void => setOpenSheet(undefined);
   const asksForLimit = canEdit && credit?.needsLimit === true;
+  if (isCardKindUnknown(data, wallet)) return <CardKindQuestion wallet={wallet} />;
 
   return (
     <>

@@ -1,4 +1,5 @@
 import { isAssetWallet } from '@safi/core/ledger';
+import { getCardCycle } from '@safi/core/plans';
 import { MAX_NAME_LENGTH, type Wallet } from '@safi/core/records';
 import { getWalletRestriction, hasInstitution, type WalletRestriction } from '@safi/core/wallets';
 import type { ReactNode } from 'react';
@@ -43,6 +44,7 @@ export function WalletEditor({ wallet }: { wallet: Wallet | undefined }): ReactN
         types={listSelectableTypes(wallet, restriction)}
         lock={isUnlocked ? undefined : { types: ASSET_TYPES, onPress: openPro }}
         openingBalanceAt={wallet?.openingBalanceAt}
+        learnedCycle={wallet && getCardCycle(data, wallet)}
       >
         <CurrencyFields form={form} isNewWallet={!wallet} isCurrencyFixed={restriction !== undefined} />
       </WalletFields>

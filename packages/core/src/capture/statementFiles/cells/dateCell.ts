@@ -110,6 +110,12 @@ export function findFullDates(text: string): DateReadings[] {
   return (dateTexts ?? []).flatMap((dateText) => parseDateCell(dateText) ?? []);
 }
 
+/** Splits `normalizedText` into its dates with a year and the text around them. */
+export function splitAtFullDates(normalizedText: string): { text: string; isDate: boolean }[] {
+  const parts = normalizedText.replace(FULL_DATE, (date) => `\n${date}\n`).split('\n');
+  return parts.map((text, index) => ({ text, isDate: index % 2 === 1 }));
+}
+
 /** Returns undefined for 29 February outside a leap year. */
 export function formatDateParts(parts: Required<DateParts>): LocalDate | undefined {
   if (!isExistingDate(parts)) return undefined;

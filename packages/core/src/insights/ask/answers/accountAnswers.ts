@@ -8,6 +8,7 @@ import {
   listUnpaidBills,
   sumBills,
   sumSubscriptions,
+  type Bill,
 } from '@safi/core/plans';
 import { sumBy } from '@safi/core/primitives';
 import type { AccountData } from '@safi/core/records';
@@ -47,12 +48,18 @@ export function answerNetWorth(data: AccountData, now: Instant): Answer {
   return { outcome: 'netWorth', amountMinor: totalMinor, isRateMissing: unpricedHoldings.length > 0 };
 }
 
-/** Without a range, the bills that are overdue or due by the end of this month. */
-export function answerBills(data: AccountData, { range }: Query, today: LocalDate): Answer {
+/** For a wallet, its own bill as a card, else the bills that it pays. By default, those due by the end of this month. */
+function listQueriedBills(data: AccountData, { range, walletId }: Query, today: LocalDate): Bill[] {
+  if (range) return listUnpaidBills(data, range, today);
+  const bills = listOpenBills(data, today);
   const { endDate } = getPeriod(today, data.ledger.monthStartDay);
-  const bills = range
-    ? listUnpaidBills(data, range, today)
-    : listOpenBills(data, today).filter(({ dueDate }) => dueDate <= endDate);
+  const cardBill = bills.find(({ kind, sourceId }) => kind === 'card' && sourceId === walletId);
+  if (cardBill) return [cardBill];
+  return bills.filter((bill) => bill.dueDate <= endDate && (walletId === undefined || bill.walletId === walletId));
+}
+
+export function answerBills(data: AccountData, query: Query, today: LocalDate): Answer {
+  const bills = listQueriedBills(data, query, today);
   if (bills.length === 0) return { outcome: 'noBills' };
   const isRateMissing = bills.some(({ ledgerMinor }) => ledgerMinor === undefined);
   return { outcome: 'bills', amountMinor: sumBills(bills), count: bills.length, isRateMissing, bills };

@@ -1,4 +1,13 @@
-import { buildTestData, buildTestRule, buildTestTransaction, TEST_NOW, type TestRecords } from '@safi/core/testing';
+import {
+  buildPounds,
+  buildTestData,
+  buildTestRule,
+  buildTestTexts,
+  buildTestTransaction,
+  buildTestWallet,
+  TEST_NOW,
+  type TestRecords,
+} from '@safi/core/testing';
 
 import { readQuestion } from '../reading/readQuestion';
 import { answerQuery } from './answerQuery';
@@ -66,4 +75,21 @@ test.each([
   const transactions = [name, 'Uber'].map((merchant) => buildTestTransaction({ merchant, categoryId: 'transport' }));
 
   expect(answerQuestion(question, { transactions })?.count).toBe(2);
+});
+
+test.each([
+  'what bills are due',
+  'when is my credit card due',
+  'how much is my card bill',
+  'when is my Visa payment due',
+  'فاتورة الفيزا كام',
+  'متى تستحق فاتورة البطاقة',
+])('"%s" finds the bill of a card', (question) => {
+  const notice = { kind: 'cardStatement', total: buildPounds(5000), dueDate: '2027-01-28' } as const;
+  const texts = buildTestTexts([{ hour: -240, notice, capture: { walletId: 'card' } }]);
+  const wallets = [buildTestWallet({ id: 'card', name: 'Visa', type: 'card' })];
+
+  expect(answerQuestion(question, { wallets, ...texts })?.bills).toMatchObject([
+    { amountMinor: 5000_00, dueDate: '2027-01-28' },
+  ]);
 });

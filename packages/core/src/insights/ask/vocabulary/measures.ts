@@ -35,6 +35,14 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
     tense: 'future',
   },
   {
+    measure: 'bills',
+    cueSets: [['bills'], ['due'], ['dueDate']],
+    optionalCues: ['remaining', 'when', 'item'],
+    parameters: ['wallet'],
+    requiredParameter: 'wallet',
+    tense: 'none',
+  },
+  {
     measure: 'nextPayment',
     cueSets: [['due'], ['when', 'spend'], ['dueDate']],
     optionalCues: ['item', 'bills', 'subscriptions'],

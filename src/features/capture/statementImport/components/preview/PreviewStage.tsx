@@ -13,6 +13,7 @@ import { MappingSheet } from './MappingSheet';
 import { PreviewListRow } from './PreviewListRow';
 import { PreviewNotices } from './PreviewNotices';
 import { PreviewSummary } from './PreviewSummary';
+import { PrintedBillNotice } from './PrintedBillNotice';
 
 interface PreviewStageProps {
   result: ReadyResult;
@@ -25,7 +26,7 @@ export function PreviewStage({ result, onChangeSettings }: PreviewStageProps): R
   const { t } = useTranslation();
   const { commitImport, pickFile } = useImportActions();
   const { preview } = result;
-  const { newRows, knownRows, isPositiveDebit, target } = preview;
+  const { newRows, knownRows, isPositiveDebit, target, bill } = preview;
   const groups = ROW_GROUPS.filter((group) => preview[group].length > 0);
   const [selectedGroup, setSelectedGroup] = useState(groups[0] ?? 'newRows');
   const [isMappingOpen, setIsMappingOpen] = useState(false);
@@ -48,6 +49,7 @@ export function PreviewStage({ result, onChangeSettings }: PreviewStageProps): R
           message={t(knownRows.length > 0 ? 'statementImport.preview.nothingNew' : 'statementImport.preview.noRows')}
         />
       )}
+      {bill && <PrintedBillNotice bill={bill} currency={target.wallet.currency} />}
       <PreviewNotices preview={preview} onShowSkipped={() => setSelectedGroup('skippedRows')} />
       <ChipRow>
         {groups.map((group) => (
@@ -70,10 +72,12 @@ export function PreviewStage({ result, onChangeSettings }: PreviewStageProps): R
         <Chip icon={Columns3} label={t('statementImport.mapping.title')} onPress={() => setIsMappingOpen(true)} />
       }
       footer={
-        newRows.length > 0 ? (
+        newRows.length > 0 || bill ? (
           <Button
             icon={Inbox}
-            label={t('statementImport.preview.send', { count: newRows.length })}
+            label={
+              newRows.length > 0 ? t('statementImport.preview.send', { count: newRows.length }) : t('cards.import.save')
+            }
             onPress={() => commitImport(result)}
           />
         ) : (

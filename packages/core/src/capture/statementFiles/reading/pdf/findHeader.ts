@@ -8,7 +8,8 @@ const MAX_HEADER_LINE_COUNT = 4;
 
 function canBeHeaderLine({ phrases }: Line): boolean {
   const texts = listTexts(phrases);
-  if (hasNumericCell(texts) || texts.some(parseDateCell) || texts.some(isPrintedAmount)) return false;
+  const hasAmount = texts.some((text) => text.split(' ').some(isPrintedAmount));
+  if (hasNumericCell(texts) || texts.some(parseDateCell) || hasAmount) return false;
   // A lone phrase is part of the header only as the wrapped word of a column's name.
   return (
     texts.length > 1 || texts.every((text) => !text.includes(' ') && parseHeader(text) && !parseSectionHeading(text))
