@@ -1,8 +1,9 @@
-import { getLocalDate } from '@safi/core/calendar';
+import { getLocalDate, type Instant } from '@safi/core/calendar';
 import {
   buildAlertContext,
   isSameLast4,
   isSenderInQuestion,
+  listPairSuggestions,
   listPastCaptures,
   listWaitingCaptures,
 } from '@safi/core/capture';
@@ -69,10 +70,11 @@ function formatBalance(data: AccountData, wallet: Wallet): string | null {
   return balanceMinor === undefined ? null : formatDecimal(balanceMinor, wallet.currency);
 }
 
-function countQuestions(data: AccountData): number {
-  return new Set(
-    listWaitingCaptures(data).map((capture) => (isSenderInQuestion(data, capture) ? capture.sender : capture.id)),
-  ).size;
+function countQuestions(data: AccountData, now: Instant): number {
+  const questionKeys = listWaitingCaptures(data).map((capture) =>
+    isSenderInQuestion(data, capture) ? capture.sender : capture.id,
+  );
+  return new Set(questionKeys).size + listPairSuggestions(data, now).length;
 }
 
 function listSyncedSenders(account: MemoryAccount): string[] {
@@ -90,11 +92,12 @@ transformJsonLines(historySchema, (history) => {
     history.alerts.filter(({ receivedAt }) => receivedAt >= history.installedAt),
   );
   const data = account.getData();
-  const today = getLocalDate(history.alerts.at(-1)?.receivedAt ?? history.installedAt, data.ledger.timeZone);
+  const now = history.alerts.at(-1)?.receivedAt ?? history.installedAt;
+  const today = getLocalDate(now, data.ledger.timeZone);
   return {
     ...formatTotals(data),
     balances: data.wallets.filter(({ type }) => type !== 'cash').map((wallet) => formatBalance(data, wallet)),
-    questionCount: countQuestions(data),
+    questionCount: countQuestions(data, now),
     recurringAmounts: rules.map(({ template: { kind, amountMinor, currency } }) =>
       formatDecimal(kind === 'income' ? amountMinor : -amountMinor, currency),
     ),
