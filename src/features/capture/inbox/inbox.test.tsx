@@ -113,7 +113,7 @@ test('"Add all" leaves the unsure captures', async () => {
 });
 
 test('"Discard all" empties the inbox after a confirmation', async () => {
-  const { t, listWaiting } = await renderInbox(buildInboxRecords({ waiting: [PURCHASE, UNROUTED_TRANSFER] }));
+  const { t, listWaiting } = await renderInbox(buildInboxRecords({ waiting: [PURCHASE, LATER_PURCHASE] }));
   await pressControl(t('common.actions.more'));
 
   await pressControl(t('inbox.discardAll.label', { total: 2 }));

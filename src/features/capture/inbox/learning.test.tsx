@@ -19,6 +19,7 @@ describe('learning', () => {
 
     fireEvent.changeText(screen.getByLabelText(t('transactions.form.merchant')), 'Rides');
     await pressControl(t('inbox.accept'));
+    await pressControl(t('transactions.learning.always'));
     await pressControl(t('transactions.learning.confirm'));
 
     expect(await listTransactions()).toMatchObject([{ merchant: 'Rides' }, { merchant: 'Rides' }]);
