@@ -125,6 +125,16 @@ function buildAlerts(movement: Movement, balanceMinor: number, timeZone: string,
   });
 }
 
+/** A copy that arrives after the amount has returned is indistinguishable from a second payment, so none is sent. */
+function hasReversal(movement: Movement, movements: readonly Movement[]): boolean {
+  return movements.some(
+    (other) =>
+      other.account === movement.account &&
+      getChange(other) === -getChange(movement) &&
+      Math.abs(other.occurredAt - movement.occurredAt) < DAY_MS,
+  );
+}
+
 /** Simulates the movements of `dayCount` days from midnight UTC at `startAt`, and returns their alerts and true totals. */
 export function simulateHistory(
   profile: BankProfile,
@@ -145,7 +155,10 @@ export function simulateHistory(
   const alerts = movements.flatMap((movement) => {
     const balanceMinor = (balanceByAccountId[movement.account.id] ?? 0) + getChange(movement);
     balanceByAccountId[movement.account.id] = balanceMinor;
-    return buildAlerts(movement, balanceMinor, profile.timeZone, random);
+    const reports = buildAlerts(movement, balanceMinor, profile.timeZone, random);
+    return hasReversal(movement, movements)
+      ? reports.filter(({ text }, index) => text !== reports[index - 1]?.text)
+      : reports;
   });
 
   const external = movements.filter(({ isOwn }) => !isOwn);

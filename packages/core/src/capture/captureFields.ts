@@ -1,11 +1,8 @@
-import { getLocalDate, MINUTE_MS, type Instant } from '@safi/core/calendar';
+import type { Instant } from '@safi/core/calendar';
 import type { Money } from '@safi/core/money';
 import type { Capture, Direction, Draft, ParsedAlert } from '@safi/core/records';
 
 export type ParsedCapture = Draft<Capture> & { parsed: ParsedAlert };
-
-const MAX_DELIVERY_DELAY_MS = 5 * MINUTE_MS;
-const CLOCK_TIME = /\p{Nd}:\p{Nd}{2}/u;
 
 export function isParsedCapture(capture: Draft<Capture> | undefined): capture is ParsedCapture {
   return capture?.parsed !== undefined && !capture.deleted;
@@ -47,20 +44,4 @@ export function getTransactionId(capture: Pick<Capture, 'id'>): string {
 /** True for a posted capture that joined an existing transaction instead of creating one. */
 export function isMatchedCapture(capture: Draft<Capture>): boolean {
   return capture.state === 'posted' && capture.transactionId !== getTransactionId(capture);
-}
-
-export function hasClockTime(capture: ParsedCapture): boolean {
-  return capture.parsed.occurredAt !== undefined && CLOCK_TIME.test(capture.rawText);
-}
-
-/**
- * Returns `receivedAt` wherever it agrees with the stated minute or date. A truncated time could fall before a wallet's
- * `openingBalanceAt` although the payment came after it.
- */
-export function getOccurredAt(capture: ParsedCapture, timeZone: string): Instant {
-  const { receivedAt } = capture;
-  const statedAt = capture.parsed.occurredAt;
-  if (statedAt === undefined || receivedAt - statedAt < MAX_DELIVERY_DELAY_MS) return receivedAt;
-  if (hasClockTime(capture)) return statedAt;
-  return getLocalDate(statedAt, timeZone) === getLocalDate(receivedAt, timeZone) ? receivedAt : statedAt;
 }

@@ -3,7 +3,14 @@ export { getDebitedPrincipal, getWalletBalance, isCoveredByObservation } from '.
 export { buildTransaction, type TransactionInput } from './buildTransaction';
 export { applyCurrencyChanges } from './currencyChanges';
 export { createMemoryAccount, type MemoryAccount } from './memoryAccount';
-export { getAmountIn, getOccurredAt, readBankText, type BankText, type TextWallet } from './observations/bankText';
+export {
+  getAmountIn,
+  getOccurredAt,
+  hasClockTime,
+  readBankText,
+  type BankText,
+  type TextWallet,
+} from './observations/bankText';
 export { listCardStatements, USUAL_GRACE_DAY_COUNT, type CardStatement } from './observations/cardStatements';
 export { findAvailableCreditText, getCreditLimit, getTextCreditLimit, isCreditWallet } from './observations/credit';
 export { GAP_CANCELLATION_MS, listDifferences, type Gap } from './observations/differences';

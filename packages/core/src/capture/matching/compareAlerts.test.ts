@@ -8,6 +8,7 @@ const DAY_MINUTES = 24 * 60;
 const SALARY = 'Your salary of EGP 18,000.00 was credited to your account 2046';
 const REPAYMENT = 'EGP 900.00 was debited from your account 2046 for your credit card payment';
 const FARE = 'Your card 7713 was charged EGP 10.00 at CAIRO METRO';
+const TIMED_FARE = `${FARE} on 15/01/2027 at 12:00`;
 
 function buildNotification(text: string, minute: number) {
   return buildTestAlert(`CIB\n${text}`, minute, 'CIB', 'notification');
@@ -16,6 +17,7 @@ function buildNotification(text: string, minute: number) {
 test.each([
   ["a salary's notification and its late text", buildNotification(SALARY, 0), buildTestAlert(SALARY, 11)],
   ["a purchase's notification and its text hours later", buildNotification(FARE, 0), buildTestAlert(FARE, 400)],
+  ['a timed text and its copy four minutes later', buildTestAlert(TIMED_FARE), buildTestAlert(TIMED_FARE, 4)],
   ['one salary text twice', buildTestAlert(SALARY), buildTestAlert(SALARY, 200)],
   ['one repayment text twice', buildTestAlert(REPAYMENT), buildTestAlert(REPAYMENT, 20)],
 ])('%s are one payment', (_name, first, second) => {

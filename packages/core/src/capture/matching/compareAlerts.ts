@@ -1,11 +1,11 @@
 import { DAY_MS, getLocalDate, HOUR_MS, MINUTE_MS } from '@safi/core/calendar';
-import { findWallet } from '@safi/core/ledger';
+import { findWallet, hasClockTime } from '@safi/core/ledger';
 import type { Money } from '@safi/core/money';
 import { getSenderKey } from '@safi/core/reference';
 
 import { findAnswer, type AnswerKey } from '../answers/matchAnswers';
 import { getStatedAt, type Batch } from '../batch/batch';
-import { compareArrival, getStatedBalance, hasClockTime, type ParsedCapture } from '../captureFields';
+import { compareArrival, getStatedBalance, type ParsedCapture } from '../captureFields';
 import { getRuleKey } from '../learning/merchantRules';
 import { areNamesSimilar, hasNameConflict } from '../names/compareNames';
 import { findBalanceStep, isExplained } from '../reconciliation/balanceSteps';
@@ -49,9 +49,10 @@ function hasOtherReference({ earlier, later, isSameSource }: AlertPair): boolean
 }
 
 /** True when both state a time, and the times are too far apart for one payment. */
-function hasOtherTime({ earlier, later, gapMs }: AlertPair): boolean {
-  if (earlier.parsed.occurredAt === undefined || later.parsed.occurredAt === undefined) return false;
-  return gapMs > (hasClockTime(earlier) && hasClockTime(later) ? DOUBLE_WINDOW_MS : DAY_MS);
+function hasOtherTime({ earlier, later }: AlertPair): boolean {
+  const [firstAt, secondAt] = [earlier.parsed.occurredAt, later.parsed.occurredAt];
+  if (firstAt === undefined || secondAt === undefined) return false;
+  return Math.abs(secondAt - firstAt) > (hasClockTime(earlier) && hasClockTime(later) ? DOUBLE_WINDOW_MS : DAY_MS);
 }
 
 /** The balance came back in between, so the later text takes it down again. */

@@ -1,4 +1,4 @@
-import { fitsEitherCardKind, listPaymentWallets } from '@safi/core/ledger';
+import { fitsEitherCardKind, getOccurredAt, listPaymentWallets } from '@safi/core/ledger';
 import {
   deriveId,
   MAX_NAME_LENGTH,
@@ -10,7 +10,7 @@ import {
 } from '@safi/core/records';
 import { getInstitution, type Institution } from '@safi/core/reference';
 
-import { getOccurredAt, isParsedCapture, type ParsedCapture } from '../captureFields';
+import { isParsedCapture, type ParsedCapture } from '../captureFields';
 import { areCreditCardDigits, indexDigitEvidence, namesAccount } from '../creditCards/digitEvidence';
 import { getAccountLast4, listSenderWallets } from '../routing/routeWallet';
 import { getSenderInstitutionId } from '../routing/walletIdentity';
