@@ -1,11 +1,12 @@
-import { getPeriod, isDateInRange, type LocalDate } from '@safi/core/calendar';
+import { isDateInRange, type LocalDate } from '@safi/core/calendar';
+import { getPayPeriod } from '@safi/core/ledger';
 import { localDateSchema, type AccountData } from '@safi/core/records';
 import { z } from 'zod';
 
 import { listBudgetProgress, type BudgetProgress } from './budgetProgress';
 import { getBudgetKey } from './limits';
 
-/** The last alert of each budget. It holds a date, not a period, so a change of `monthStartDay` repeats no alert. */
+/** The last alert of each budget. It holds a date, not a period, so a change of pay schedule repeats no alert. */
 export const budgetAlertLogSchema = z.record(
   z.string(),
   z.object({ state: z.enum(['warning', 'over']), date: localDateSchema }),
@@ -18,7 +19,7 @@ export function evaluateBudgetAlerts(
   today: LocalDate,
   log: BudgetAlertLog,
 ): { alerts: BudgetProgress[]; nextLog: BudgetAlertLog } {
-  const period = getPeriod(today, data.ledger.monthStartDay);
+  const period = getPayPeriod(data, today);
   const alerts: BudgetProgress[] = [];
   const nextLog = { ...log };
   for (const budget of listBudgetProgress(data, period)) {

@@ -1,5 +1,5 @@
-import { getPeriod, isDateInRange, type DateRange, type LocalDate } from '@safi/core/calendar';
-import { getExcludedAmount, getRangeTotals, type CategoryAmount } from '@safi/core/ledger';
+import { isDateInRange, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { getExcludedAmount, getPayPeriod, getRangeTotals, type CategoryAmount } from '@safi/core/ledger';
 import { listUnpaidBills, sumBillPayments, type Bill } from '@safi/core/plans';
 import { sumBy } from '@safi/core/primitives';
 import type { AccountData } from '@safi/core/records';
@@ -51,7 +51,7 @@ function getCurrentFigures(data: AccountData, today: LocalDate, bills: readonly 
 export function getBudgetOverview(
   data: AccountData,
   today: LocalDate,
-  period: DateRange = getPeriod(today, data.ledger.monthStartDay),
+  period: DateRange = getPayPeriod(data, today),
 ): BudgetOverview {
   const { spentMinor, spentByCategory, missingRateCount } = getRangeTotals(data, period, 'budget');
   const budgets = listBudgetProgress(data, period);

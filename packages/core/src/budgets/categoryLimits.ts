@@ -1,4 +1,5 @@
-import { getPeriod, type LocalDate } from '@safi/core/calendar';
+import type { LocalDate } from '@safi/core/calendar';
+import { getPayPeriod } from '@safi/core/ledger';
 import type { AccountData, RecordChange } from '@safi/core/records';
 import { listCategories, type CategoryDefinition } from '@safi/core/reference';
 
@@ -13,7 +14,7 @@ interface CategoryLimit {
 
 /** Returns the expense categories, those with a limit first. An archived one is listed only while it has a limit. */
 export function listCategoryLimits(data: AccountData, today: LocalDate): CategoryLimit[] {
-  const limits = listLimits(data, getPeriod(today, data.ledger.monthStartDay));
+  const limits = listLimits(data, getPayPeriod(data, today));
   const rows = listCategories(data)
     .filter(({ kind }) => kind === 'expense')
     .map((category) => ({

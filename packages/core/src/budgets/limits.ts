@@ -1,5 +1,5 @@
-import { getPeriod, type DateRange, type LocalDate } from '@safi/core/calendar';
-import { convertOnDate } from '@safi/core/ledger';
+import type { DateRange, LocalDate } from '@safi/core/calendar';
+import { convertOnDate, getPayPeriod } from '@safi/core/ledger';
 import type { AccountData, Budget, RecordChange } from '@safi/core/records';
 
 export interface Limit {
@@ -49,11 +49,11 @@ export function findUnconvertedLimitCurrency(data: AccountData, period: DateRang
 
 /**
  * Sets a limit from the period of `today` onward; a `limitMinor` of 0 removes it. Earlier periods keep their limits.
- * The record is dated `today`, not at the start of the period, so it stays in order when `monthStartDay` changes.
+ * The record is dated `today`, not at the start of the period, so it stays in order when the pay schedule changes.
  */
 export function planBudget(data: AccountData, { categoryId, limitMinor }: Limit, today: LocalDate): RecordChange[] {
-  const { id: ledgerId, currency, monthStartDay } = data.ledger;
-  const budgets = listEffectiveBudgets(data, getPeriod(today, monthStartDay));
+  const { id: ledgerId, currency } = data.ledger;
+  const budgets = listEffectiveBudgets(data, getPayPeriod(data, today));
   const currentBudget = budgets.find((budget) => budget.categoryId === categoryId);
   if (limitMinor === (currentBudget ? convertLimit(data, currentBudget) : 0)) return [];
 

@@ -1,4 +1,5 @@
-import { countDaysBetween, getPeriod, shiftPeriod, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { countDaysBetween, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { getPayPeriod, listEarlierPeriods } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
 
 /** Both ends count. */
@@ -15,11 +16,6 @@ export function findFirstTransactionDate(data: AccountData): LocalDate | undefin
 export function listBudgetPeriods(data: AccountData, today: LocalDate): DateRange[] {
   const budgetDates = data.budgets.map(({ startDate }) => startDate);
   const [firstDate = today] = [today, findFirstTransactionDate(data) ?? today, ...budgetDates].sort();
-  const periods: DateRange[] = [];
-  let period = getPeriod(today, data.ledger.monthStartDay);
-  while (period.endDate >= firstDate) {
-    periods.push(period);
-    period = shiftPeriod(period, -1);
-  }
-  return periods;
+  const period = getPayPeriod(data, today);
+  return [period, ...listEarlierPeriods(data, period, firstDate)];
 }

@@ -1,5 +1,5 @@
-import { getPeriod, type DateRange, type LocalDate } from '@safi/core/calendar';
-import { getExcludedAmount, getRangeTotals } from '@safi/core/ledger';
+import type { DateRange, LocalDate } from '@safi/core/calendar';
+import { getExcludedAmount, getPayPeriod, getRangeTotals } from '@safi/core/ledger';
 import { listBudgetedBills, sumBillPayments, sumBills, type Bill } from '@safi/core/plans';
 import type { AccountData } from '@safi/core/records';
 
@@ -52,7 +52,7 @@ export function calculateSafeToSpend(input: SafeToSpendInput): number {
  * `bills` must include every unpaid bill of the period of `date`; others are ignored.
  */
 export function getSafeToSpend(data: AccountData, date: LocalDate, bills: readonly Bill[]): SafeToSpend {
-  const period = getPeriod(date, data.ledger.monthStartDay);
+  const period = getPayPeriod(data, date);
   const { spentMinor, missingRateCount } = getRangeTotals(data, period, 'budget');
   const periodBills = listBudgetedBills(bills, period);
   const input = {

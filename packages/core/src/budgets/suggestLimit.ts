@@ -1,5 +1,5 @@
-import { addDays, getPeriod, shiftPeriod, type DateRange, type LocalDate } from '@safi/core/calendar';
-import { getRangeTotals } from '@safi/core/ledger';
+import { addDays, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { getPayPeriod, getRangeTotals } from '@safi/core/ledger';
 import { getCurrencyExponent, MAX_AMOUNT_MINOR } from '@safi/core/money';
 import { sumBy } from '@safi/core/primitives';
 import type { AccountData } from '@safi/core/records';
@@ -27,9 +27,8 @@ function roundUpLimit(amountMinor: number, currency: string): number {
 /** Suggests a limit for `categoryId`, or a monthly target, from up to three complete periods with spending. */
 export function suggestLimit(data: AccountData, today: LocalDate, categoryId?: string): LimitSuggestion | undefined {
   const firstDate = findFirstTransactionDate(data) ?? today;
-  const currentPeriod = getPeriod(today, data.ledger.monthStartDay);
   const history = PERIOD_OFFSETS.flatMap((offset) => {
-    const period = shiftPeriod(currentPeriod, offset);
+    const period = getPayPeriod(data, today, offset);
     const totals = getRangeTotals(data, period, 'budget');
     const isComplete = totals.spentMinor > 0 && firstDate <= addDays(period.startDate, MAX_UNRECORDED_DAY_COUNT);
     return isComplete ? [{ period, spentMinor: getSpentAmount(totals, categoryId) }] : [];

@@ -48,6 +48,11 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
+export function clampDate(date: LocalDate, { startDate, endDate }: DateRange): LocalDate {
+  if (date < startDate) return startDate;
+  return date > endDate ? endDate : date;
+}
+
 export function isDateInRange(date: LocalDate, range: DateRange): boolean {
   return date >= range.startDate && date <= range.endDate;
 }

@@ -1,5 +1,6 @@
 import { getSafeToSpend, type SafeToSpend } from '@safi/core/budgets';
-import { addDays, getPeriod, shiftPeriod, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { addDays, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { getPayMonth, getPayPeriod } from '@safi/core/ledger';
 import { filterBillsByDueDate, listUnpaidBills, type Bill } from '@safi/core/plans';
 import type { AccountData } from '@safi/core/records';
 
@@ -11,9 +12,9 @@ export interface DayForecast {
   dueBills: Bill[];
 }
 
-/** Returns the due dates that Home and the brief list on `date`: overdue since the previous period, or due soon. */
-export function getDueRange(date: LocalDate, monthStartDay: number): DateRange {
-  const { startDate } = shiftPeriod(getPeriod(date, monthStartDay), -1);
+/** Returns the due dates that Home and the brief list on `date`: overdue since the previous month, or due soon. */
+export function getDueRange(data: AccountData, date: LocalDate): DateRange {
+  const { startDate } = getPayMonth(data, date, -1);
   return { startDate, endDate: addDays(date, DUE_SOON_DAY_COUNT) };
 }
 
@@ -24,17 +25,16 @@ function isUnpaidOn({ kind, dueDate }: Bill, date: LocalDate): boolean {
 
 /** Returns the figures of `dayCount` days from `startDate`, each computed for its own day and period. */
 export function listDayForecasts(data: AccountData, startDate: LocalDate, dayCount: number): DayForecast[] {
-  const { monthStartDay } = data.ledger;
   const range = {
-    startDate: getDueRange(startDate, monthStartDay).startDate,
-    endDate: getPeriod(addDays(startDate, dayCount + DUE_SOON_DAY_COUNT), monthStartDay).endDate,
+    startDate: getDueRange(data, startDate).startDate,
+    endDate: getPayPeriod(data, addDays(startDate, dayCount + DUE_SOON_DAY_COUNT)).endDate,
   };
   const bills = listUnpaidBills(data, range, startDate);
   return Array.from({ length: dayCount }, (_, dayIndex) => {
     const date = addDays(startDate, dayIndex);
     return {
       safeToSpend: getSafeToSpend(data, date, bills),
-      dueBills: filterBillsByDueDate(bills, getDueRange(date, monthStartDay)).filter((bill) => isUnpaidOn(bill, date)),
+      dueBills: filterBillsByDueDate(bills, getDueRange(data, date)).filter((bill) => isUnpaidOn(bill, date)),
     };
   });
 }

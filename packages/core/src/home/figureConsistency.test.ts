@@ -105,7 +105,7 @@ test("Home's parts of the day sum to Activity's total of the day", () => {
 
 test("Budgets has Activity's total of this month, less the excluded spending", () => {
   checkRandomLedgers((data, today) => {
-    const activity = selectActivity(data, getPresetRange('thisMonth', today, data.ledger.monthStartDay));
+    const activity = selectActivity(data, getPresetRange('thisMonth', today, data));
     const excludedMinor = activity.getExcludedAmount();
 
     expect(getBudgetOverview(data, today)).toMatchObject({

@@ -1,5 +1,6 @@
 import { getDayProgress, getSafeToSpend, type DayProgress } from '@safi/core/budgets';
-import { addDays, getPeriod, shiftPeriod, type LocalDate } from '@safi/core/calendar';
+import { addDays, type LocalDate } from '@safi/core/calendar';
+import { getPayMonth } from '@safi/core/ledger';
 import { filterBillsByDueDate, listUnpaidBills, type Bill } from '@safi/core/plans';
 import type { AccountData, Transaction } from '@safi/core/records';
 
@@ -17,10 +18,9 @@ export interface HomeFigures extends DayForecast {
   recentTransactions: Transaction[];
 }
 
-/** Returns the unpaid bills of the previous, current and next period, earliest first. */
+/** Returns the unpaid bills of the previous, current and next month, earliest first. */
 export function listOpenBills(data: AccountData, today: LocalDate): Bill[] {
-  const period = getPeriod(today, data.ledger.monthStartDay);
-  const range = { startDate: shiftPeriod(period, -1).startDate, endDate: shiftPeriod(period, 1).endDate };
+  const range = { startDate: getPayMonth(data, today, -1).startDate, endDate: getPayMonth(data, today, 1).endDate };
   return listUnpaidBills(data, range, today);
 }
 
@@ -43,7 +43,7 @@ export function getHomeFigures(data: AccountData, today: LocalDate): HomeFigures
     dayProgress: getDayProgress(data, safeToSpend),
     tomorrowMinor: getSafeToSpend(data, addDays(today, 1), bills).amountMinor,
     streakDayCount: countStreakDays(data.activeDays, today),
-    dueBills: filterBillsByDueDate(bills, getDueRange(today, data.ledger.monthStartDay)),
+    dueBills: filterBillsByDueDate(bills, getDueRange(data, today)),
     recentTransactions: listLatestTransactions(data, today),
   };
 }

@@ -1,6 +1,6 @@
 import { countDaysInRange, findFirstTransactionDate } from '@safi/core/budgets';
-import { addDays, getPeriod, shiftPeriod, type DateRange, type LocalDate } from '@safi/core/calendar';
-import { getRangeTotals, type Totals } from '@safi/core/ledger';
+import { addDays, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { getPayMonth, getRangeTotals, type Totals } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
 import { createTransactionSelector } from '@safi/core/transactions';
 
@@ -32,11 +32,10 @@ export function getCashFlow(data: AccountData, range: DateRange): CashFlow {
   return createCashFlow(range, getRangeTotals(data, range));
 }
 
-/** Returns up to `count` budget periods that end with that of `date`, without those before the first transaction. */
+/** Returns up to `count` months that end with that of `date`, without those before the first transaction. */
 export function listRecordedPeriods(data: AccountData, date: LocalDate, count: number): DateRange[] {
-  const lastPeriod = getPeriod(date, data.ledger.monthStartDay);
   const firstDate = findFirstTransactionDate(data) ?? date;
-  return Array.from({ length: count }, (_, index) => shiftPeriod(lastPeriod, index + 1 - count)).filter(
+  return Array.from({ length: count }, (_, index) => getPayMonth(data, date, index + 1 - count)).filter(
     ({ endDate }) => endDate >= firstDate,
   );
 }

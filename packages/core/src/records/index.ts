@@ -77,6 +77,8 @@ export {
   ledgerSchema,
   MAX_MEMBER_COUNT,
   MAX_MEMBER_NAME_COUNT,
+  MAX_MONTH_START_DAY,
+  MAX_PAY_SCHEDULE_COUNT,
   MAX_PREVIOUS_CURRENCY_COUNT,
   type Ledger,
 } from './schemas/ledger';
@@ -88,6 +90,7 @@ export {
   type AlertNotice,
   type ParsedAlert,
 } from './schemas/parsedAlert';
+export { payScheduleSchema, type DatedSchedule } from './schemas/paySchedule';
 export {
   debtSchema,
   MAX_CIRCLE_MEMBER_COUNT,

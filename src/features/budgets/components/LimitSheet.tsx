@@ -1,6 +1,5 @@
 import { findLimit, getSpentAmount, planBudget, suggestLimit } from '@safi/core/budgets';
-import { getPeriod } from '@safi/core/calendar';
-import { getRangeTotals } from '@safi/core/ledger';
+import { getPayPeriod, getRangeTotals } from '@safi/core/ledger';
 import { formatDecimal } from '@safi/core/money';
 import { getCategory } from '@safi/core/reference';
 import type { ReactNode } from 'react';
@@ -30,10 +29,10 @@ export function LimitSheet({ categoryId, onClose }: LimitSheetProps): ReactNode 
   const data = useAccountData();
   const today = useToday();
 
-  const { currency, monthStartDay } = data.ledger;
+  const { currency } = data.ledger;
   const kind = categoryId === undefined ? 'target' : 'limit';
   const name = categoryId === undefined ? t('budgets.target') : formatName(getCategory(data, categoryId));
-  const period = getPeriod(today, monthStartDay);
+  const period = getPayPeriod(data, today);
   const currentMinor = findLimit(data, period, categoryId);
   const spentMinor = getSpentAmount(getRangeTotals(data, period, 'budget'), categoryId);
   const suggestion = suggestLimit(data, today, categoryId);

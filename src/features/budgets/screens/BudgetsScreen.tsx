@@ -1,6 +1,5 @@
 import { getBudgetOverview } from '@safi/core/budgets';
-import { getPeriod, shiftPeriod } from '@safi/core/calendar';
-import { isLedgerOwner } from '@safi/core/ledger';
+import { getPayPeriod, isLedgerOwner } from '@safi/core/ledger';
 import { useState, type ReactNode } from 'react';
 
 import { Screen } from '@/components';
@@ -24,7 +23,7 @@ export function BudgetsScreen(): ReactNode {
   const [periodIndex, setPeriodIndex] = useState(0);
   const [isTargetOpen, setIsTargetOpen] = useState(false);
 
-  const period = shiftPeriod(getPeriod(today, data.ledger.monthStartDay), -periodIndex);
+  const period = getPayPeriod(data, today, -periodIndex);
   const overview = getBudgetOverview(data, today, period);
   const canEdit = isLedgerOwner(data) && periodIndex === 0;
 

@@ -1,6 +1,5 @@
-import { getPeriod } from '@safi/core/calendar';
 import { listOpenBills } from '@safi/core/home';
-import { isLedgerOwner } from '@safi/core/ledger';
+import { getPayPeriod, isLedgerOwner } from '@safi/core/ledger';
 import { sumBills, type Bill } from '@safi/core/plans';
 import { groupBy } from '@safi/core/primitives';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -20,8 +19,8 @@ export function BillsScreen({ navigation }: ScreenProps<'Bills'>): ReactNode {
   const { t } = useTranslation();
   const data = useAccountData();
   const today = useToday();
-  const { currency, monthStartDay } = data.ledger;
-  const period = getPeriod(today, monthStartDay);
+  const { currency } = data.ledger;
+  const period = getPayPeriod(data, today);
   const bills = listOpenBills(data, today);
   const addAction = { label: t('recurring.rules.add'), onPress: () => navigation.navigate('RuleForm') };
 

@@ -1,5 +1,6 @@
 import { getSpendingByMember, type LedgerSpending } from '@safi/core/account';
-import { getLocalDate, getPeriod, shiftPeriod, type DateRange } from '@safi/core/calendar';
+import { getLocalDate, type DateRange } from '@safi/core/calendar';
+import { getPayPeriod } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
 import { useMemo } from 'react';
 
@@ -9,7 +10,7 @@ import { useClockValue } from '@/session';
 export function useLedgerSpending(data: AccountData, periodOffset: number): LedgerSpending & { period: DateRange } {
   const today = useClockValue((now) => getLocalDate(now, data.ledger.timeZone));
   return useMemo(() => {
-    const period = shiftPeriod(getPeriod(today, data.ledger.monthStartDay), periodOffset);
+    const period = getPayPeriod(data, today, periodOffset);
     return { period, ...getSpendingByMember(data, period) };
   }, [data, today, periodOffset]);
 }

@@ -20,14 +20,16 @@ export interface FilterControl {
 /** Until the user chooses dates, a search covers all time and the list covers `defaultPreset`. */
 export function useTransactionFilter(initialFilter: TransactionFilter, defaultPreset: DatePreset): FilterControl {
   const today = useToday();
-  const { monthStartDay } = useAccountData().ledger;
+  const data = useAccountData();
   const [choices, setChoices] = useState<FilterChoices>({ ...initialFilter, dates: initialFilter.range });
   const dates = choices.dates ?? (choices.query ? 'allTime' : defaultPreset);
+  const { startDate, endDate } = (typeof dates === 'string' ? getPresetRange(dates, today, data) : dates) ?? {};
 
+  // The list's selector is cached by the identity of `filter`, which must survive a commit.
   const filter = useMemo(() => {
     const { dates: chosenDates, ...fields } = choices;
-    return { ...fields, range: typeof dates === 'string' ? getPresetRange(dates, today, monthStartDay) : dates };
-  }, [choices, dates, today, monthStartDay]);
+    return { ...fields, range: startDate && endDate ? { startDate, endDate } : undefined };
+  }, [choices, startDate, endDate]);
 
   return { filter, dates, updateFilter: (changes) => setChoices((current) => ({ ...current, ...changes })) };
 }

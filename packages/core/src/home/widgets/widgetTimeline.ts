@@ -44,7 +44,7 @@ function listRankedBudgets(data: AccountData, period: DateRange): BudgetProgress
 }
 
 export function getWidgetTimeline(data: AccountData, today: LocalDate): WidgetTimeline {
-  const { timeZone, monthStartDay } = data.ledger;
+  const { timeZone } = data.ledger;
   const getMidnight = (dayIndex: number): Instant => getInstant(addDays(today, dayIndex), '00:00', timeZone);
   const proExpiresAt = data.entitlement?.proExpiresAt ?? 0;
   const days = listDayForecasts(data, addDays(today, -PAST_DAY_COUNT), PAST_DAY_COUNT + TIMELINE_DAY_COUNT).map(
@@ -61,7 +61,7 @@ export function getWidgetTimeline(data: AccountData, today: LocalDate): WidgetTi
       isPro: hasPro(data, startsAt),
       dailySpentMinor: spentAmounts.slice(dayIndex, dayIndex + PAST_DAY_COUNT + 1),
       budgets: listRankedBudgets(data, day.safeToSpend.period),
-      cardBill: filterBillsByDueDate(cardBills, getDueRange(day.safeToSpend.date, monthStartDay))[0],
+      cardBill: filterBillsByDueDate(cardBills, getDueRange(data, day.safeToSpend.date))[0],
     };
     const isLastProDay = figures.isPro && proExpiresAt < getMidnight(dayIndex + 1);
     return isLastProDay ? [figures, { ...figures, startsAt: proExpiresAt, isPro: false }] : [figures];

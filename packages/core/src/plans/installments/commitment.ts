@@ -1,5 +1,5 @@
 import { getMonth, getPeriod, shiftPeriod, type LocalDate, type Month } from '@safi/core/calendar';
-import { convertOnDate, getRangeTotals } from '@safi/core/ledger';
+import { convertOnDate, getPayMonth, getRangeTotals } from '@safi/core/ledger';
 import { getCurrencyExponent, scaleAmount, type Money } from '@safi/core/money';
 import { sumBy } from '@safi/core/primitives';
 import type { AccountData } from '@safi/core/records';
@@ -28,8 +28,8 @@ export interface InstallmentCommitment {
 
 /** Returns the rounded mean of the last three periods that had income, else the income rules, else the current period. */
 export function estimateMonthlyIncome(data: AccountData, today: LocalDate): number {
-  const period = getPeriod(today, data.ledger.monthStartDay);
-  const incomes = INCOME_PERIOD_OFFSETS.map((offset) => getRangeTotals(data, shiftPeriod(period, offset))).filter(
+  const period = getPayMonth(data, today);
+  const incomes = INCOME_PERIOD_OFFSETS.map((offset) => getRangeTotals(data, getPayMonth(data, today, offset))).filter(
     ({ incomeMinor }) => incomeMinor > 0,
   );
   if (incomes.length === 0)

@@ -9,8 +9,10 @@ import {
   nameSchema,
   syncedRecordSchema,
 } from './fields';
+import { datedScheduleSchema } from './paySchedule';
 
-const MAX_MONTH_START_DAY = 28;
+export const MAX_MONTH_START_DAY = 28;
+export const MAX_PAY_SCHEDULE_COUNT = 50;
 export const MAX_MEMBER_COUNT = 10;
 export const MAX_MEMBER_NAME_COUNT = 50;
 export const MAX_PREVIOUS_CURRENCY_COUNT = 50;
@@ -34,6 +36,9 @@ export const ledgerSchema = syncedRecordSchema.extend({
     .max(MAX_PREVIOUS_CURRENCY_COUNT)
     .optional(),
   timeZone: z.string().min(1).max(64),
+  /** Applies before the first of `paySchedules`. Read periods through `getPayPeriod`. */
   monthStartDay: z.int().min(1).max(MAX_MONTH_START_DAY),
+  /** Oldest first. */
+  paySchedules: z.array(datedScheduleSchema).max(MAX_PAY_SCHEDULE_COUNT).optional(),
 });
 export type Ledger = z.infer<typeof ledgerSchema>;

@@ -33,7 +33,7 @@ export function useExportSelection(initialWalletId: string | undefined): ExportS
   const reportFilter = useDeferredValue(filter);
   const report = useMemo(() => {
     const { dates, walletIds } = reportFilter;
-    const range = typeof dates === 'string' ? getPresetRange(dates, today, data.ledger.monthStartDay) : dates;
+    const range = typeof dates === 'string' ? getPresetRange(dates, today, data) : dates;
     const wallets = listExportWallets(data).filter(({ id }) => walletIds.length === 0 || walletIds.includes(id));
     return buildExportReport(data, { range: range ?? getFullRange(data, today), wallets });
   }, [data, reportFilter, today]);

@@ -1,5 +1,5 @@
 import { compareShares, type ShareComparison } from '@safi/core/budgets';
-import { getPeriod, shiftPeriod } from '@safi/core/calendar';
+import { getPayMonth } from '@safi/core/ledger';
 import { useState, type ReactNode } from 'react';
 
 import { ItemRow, ProgressBar, RowGroup, SectionHeader, SegmentedControl, Text } from '@/components';
@@ -38,7 +38,7 @@ export function ComparisonSection({ incomeMinor }: { incomeMinor: number }): Rea
   const { formatDateRange } = useFormatter();
   const data = useAccountData();
   const [periodOffset, setPeriodOffset] = useState(0);
-  const period = shiftPeriod(getPeriod(useToday(), data.ledger.monthStartDay), periodOffset);
+  const period = getPayMonth(data, useToday(), periodOffset);
   const { shares, missingRateCount } = compareShares(data, incomeMinor, period);
   const title = t('incomeSplit.comparison.title');
   const periodOptions = [

@@ -1,4 +1,4 @@
-import { getPeriod } from '@safi/core/calendar';
+import { getPayPeriod } from '@safi/core/ledger';
 import type { CategoryDefinition } from '@safi/core/reference';
 import { createTransactionSelector } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
@@ -16,7 +16,7 @@ export function CategoryListRow({ category, canEdit }: { category: CategoryDefin
   const navigation = useAppNavigation();
   const setCategoryArchived = useSetCategoryArchived();
   const data = useAccountData();
-  const range = getPeriod(useToday(), data.ledger.monthStartDay);
+  const range = getPayPeriod(data, useToday());
   const count = createTransactionSelector(data, { range, categoryId: category.id })(data.transactions).transactionCount;
 
   const restoreButton = (

@@ -1,4 +1,4 @@
-import { getPeriod } from '@safi/core/calendar';
+import { getPayPeriod } from '@safi/core/ledger';
 import { DATE_PRESETS, getPresetRange, type DatePreset } from '@safi/core/transactions';
 import { useState, type ReactNode } from 'react';
 
@@ -13,13 +13,13 @@ export function DateFilterChip({ filter, dates, updateFilter }: FilterControl): 
   const { t } = useTranslation();
   const { formatDateRange } = useFormatter();
   const today = useToday();
-  const { monthStartDay } = useAccountData().ledger;
+  const data = useAccountData();
   const [openSheet, setOpenSheet] = useState<'presets' | 'custom'>();
   const label = typeof dates === 'string' ? t(`transactions.filters.presets.${dates}`) : formatDateRange(dates);
 
   const options: PickerOption<DatePreset | 'custom'>[] = [
     ...DATE_PRESETS.map((preset) => {
-      const range = getPresetRange(preset, today, monthStartDay);
+      const range = getPresetRange(preset, today, data);
       const description = range && formatDateRange(range);
       return { value: preset, label: t(`transactions.filters.presets.${preset}`), description };
     }),
@@ -44,7 +44,7 @@ export function DateFilterChip({ filter, dates, updateFilter }: FilterControl): 
       />
       {openSheet === 'custom' && (
         <DateRangeSheet
-          initialRange={filter.range ?? getPeriod(today, monthStartDay)}
+          initialRange={filter.range ?? getPayPeriod(data, today)}
           onApply={(range) => updateFilter({ dates: range })}
           onClose={() => setOpenSheet(undefined)}
         />

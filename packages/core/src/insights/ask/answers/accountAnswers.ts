@@ -1,6 +1,6 @@
-import { addMonths, getPeriod, type Instant, type LocalDate } from '@safi/core/calendar';
+import { addMonths, type Instant, type LocalDate } from '@safi/core/calendar';
 import { listOpenBills } from '@safi/core/home';
-import { findWallet, getWalletBalance, listPaymentWallets } from '@safi/core/ledger';
+import { findWallet, getPayPeriod, getWalletBalance, listPaymentWallets } from '@safi/core/ledger';
 import {
   detectRepeatingCharges,
   detectSubscriptions,
@@ -52,7 +52,7 @@ export function answerNetWorth(data: AccountData, now: Instant): Answer {
 function listQueriedBills(data: AccountData, { range, walletId }: Query, today: LocalDate): Bill[] {
   if (range) return listUnpaidBills(data, range, today);
   const bills = listOpenBills(data, today);
-  const { endDate } = getPeriod(today, data.ledger.monthStartDay);
+  const { endDate } = getPayPeriod(data, today);
   const cardBill = bills.find(({ kind, sourceId }) => kind === 'card' && sourceId === walletId);
   if (cardBill) return [cardBill];
   return bills.filter((bill) => bill.dueDate <= endDate && (walletId === undefined || bill.walletId === walletId));

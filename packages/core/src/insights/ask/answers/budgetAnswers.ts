@@ -1,7 +1,7 @@
 import { calculateSafeToSpend, listBudgetProgress, type BudgetProgress } from '@safi/core/budgets';
-import { getPeriod, type DateRange, type LocalDate } from '@safi/core/calendar';
+import type { DateRange, LocalDate } from '@safi/core/calendar';
 import { getHomeFigures } from '@safi/core/home';
-import { getRangeTotals } from '@safi/core/ledger';
+import { getPayPeriod, getRangeTotals } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
 
 import type { Query } from '../query';
@@ -27,7 +27,7 @@ function getBudgetSource(
 }
 
 export function answerBudget(data: AccountData, query: Query, today: LocalDate): Answer {
-  const { categoryId, range = getPeriod(today, data.ledger.monthStartDay) } = query;
+  const { categoryId, range = getPayPeriod(data, today) } = query;
   const progress = findProgress(data, range, categoryId);
   if (!progress) return { outcome: categoryId === undefined ? 'noTarget' : 'noLimit' };
   return {

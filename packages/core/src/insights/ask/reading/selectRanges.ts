@@ -1,4 +1,5 @@
-import { getPeriod, shiftPeriod, type DateRange } from '@safi/core/calendar';
+import type { DateRange, LocalDate } from '@safi/core/calendar';
+import { getPayMonth, getPayPeriod } from '@safi/core/ledger';
 
 import { hasHistoryFor } from '../../reportRange';
 import type { Query } from '../query';
@@ -15,14 +16,15 @@ function isSameRange(first: DateRange, second: DateRange): boolean {
 }
 
 export function fitsTense({ data, today }: QuestionContext, range: DateRange, tense: Tense): boolean {
-  const { monthStartDay } = data.ledger;
+  const isPeriodOf = (date: LocalDate): boolean =>
+    isSameRange(range, getPayPeriod(data, date)) || isSameRange(range, getPayMonth(data, date));
   const isToday = isSameRange(range, { startDate: today, endDate: today });
   const hasStarted = range.startDate <= today;
   return {
     none: false,
     today: isToday,
-    present: isToday || isSameRange(range, getPeriod(today, monthStartDay)),
-    month: hasStarted && isSameRange(range, getPeriod(range.startDate, monthStartDay)),
+    present: isToday || isPeriodOf(today),
+    month: hasStarted && (isPeriodOf(today) || isSameRange(range, getPayPeriod(data, range.endDate))),
     past: hasStarted,
     future: range.endDate >= today,
   }[tense];
@@ -30,11 +32,11 @@ export function fitsTense({ data, today }: QuestionContext, range: DateRange, te
 
 /** Returns the last three complete months that have records, else the current one. */
 export function getAverageRange({ data, today }: QuestionContext): DateRange {
-  const period = getPeriod(today, data.ledger.monthStartDay);
-  const first = AVERAGE_PERIOD_OFFSETS.map((offset) => shiftPeriod(period, offset)).find((range) =>
+  const period = getPayMonth(data, today);
+  const first = AVERAGE_PERIOD_OFFSETS.map((offset) => getPayMonth(data, today, offset)).find((range) =>
     hasHistoryFor(data, range),
   );
-  return first ? { startDate: first.startDate, endDate: shiftPeriod(period, -1).endDate } : period;
+  return first ? { startDate: first.startDate, endDate: getPayMonth(data, today, -1).endDate } : period;
 }
 
 /** In "more than last month", the period that is left unsaid is the current one. */
