@@ -218,8 +218,12 @@ service cloud.firestore {
         && (value.size() <= 1 || isValidLedgersPreviousCurrenciesItem(value[1]));
     }
 
+    function isValidLedgersPaySchedules(value) {
+      return value is list && value.size() <= 50;
+    }
+
     function isValidLedgers(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ownerId memberIds memberNames isShared name currency previousCurrencies timeZone monthStartDay syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ownerId memberIds memberNames isShared name currency previousCurrencies timeZone monthStartDay paySchedules syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -234,7 +238,8 @@ service cloud.firestore {
         && value.currency.matches("^[A-Z]{3}$")
         && ("previousCurrencies" in value ? isValidLedgersPreviousCurrencies(value.previousCurrencies) : true)
         && value.timeZone.matches("(?s:.){1,64}")
-        && value.monthStartDay is int && value.monthStartDay >= 1 && value.monthStartDay <= 28;
+        && value.monthStartDay is int && value.monthStartDay >= 1 && value.monthStartDay <= 28
+        && ("paySchedules" in value ? isValidLedgersPaySchedules(value.paySchedules) : true);
     }
 
     match /entitlements/{userId} {

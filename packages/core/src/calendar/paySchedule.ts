@@ -1,11 +1,4 @@
-import {
-  addDays,
-  addMonths,
-  countDaysBetween,
-  getWeekday,
-  type DateRange,
-  type LocalDate,
-} from './localDate';
+import { addDays, addMonths, countDaysBetween, getWeekday, type DateRange, type LocalDate } from './localDate';
 
 /** As a day of the month, it stands for the last day of a shorter month too. */
 export const LAST_DAY_OF_MONTH = 31;

@@ -21,6 +21,7 @@ export type { Observation } from './observations/observation';
 export { orderBankTexts } from './observations/orderBankTexts';
 export { planObservation, setCreditLimit } from './observations/planObservation';
 export { indexByTransaction, listBankTexts, listTextPartitions } from './observations/walletTexts';
+export { getPayMonth, getPayPeriod, listEarlierPeriods } from './payPeriods/payPeriods';
 export { planActiveDay } from './planActiveDay';
 export { planNewAccount, type NewAccount } from './planNewAccount';
 export { convertOnDate, findPrice, getPairKey, listPrices, planRate, type DatedPrice, type RatePair } from './rates';

@@ -4,14 +4,33 @@ import { z } from 'zod';
 import { localDateSchema } from './fields';
 
 const daySchema = z.int().min(1).max(LAST_DAY_OF_MONTH);
-const baseSchema = z.object({ followsSalary: z.boolean().optional() });
+const FIELDS_BY_KIND = {
+  monthly: ['day'],
+  lastWorkingDay: ['weekendDays'],
+  twiceMonthly: ['day', 'secondDay'],
+  weekly: ['weekCount', 'anchorDate'],
+} as const;
 
-export const payScheduleSchema = z.discriminatedUnion('kind', [
-  baseSchema.extend({ kind: z.literal('monthly'), day: daySchema }),
-  baseSchema.extend({ kind: z.literal('lastWorkingDay'), weekendDays: z.array(z.int().min(0).max(6)).max(3) }),
-  baseSchema.extend({ kind: z.literal('twiceMonthly'), day: daySchema.max(15), secondDay: daySchema.min(15) }),
-  baseSchema.extend({ kind: z.literal('weekly'), weekCount: z.literal(PAY_WEEK_COUNTS), anchorDate: localDateSchema }),
-]) satisfies z.ZodType<PaySchedule>;
+/** One object and not a union, because the Firestore rules are generated from it. */
+export const payScheduleSchema = z
+  .object({
+    kind: z.enum(['monthly', 'lastWorkingDay', 'twiceMonthly', 'weekly']),
+    day: daySchema.optional(),
+    secondDay: daySchema.optional(),
+    weekendDays: z.array(z.int().min(0).max(6)).max(3).optional(),
+    weekCount: z.literal(PAY_WEEK_COUNTS).optional(),
+    anchorDate: localDateSchema.optional(),
+    followsSalary: z.boolean().optional(),
+  })
+  .refine(
+    (schedule) => FIELDS_BY_KIND[schedule.kind].every((field) => schedule[field] !== undefined),
+    'schedule lacks a field of its kind',
+  )
+  // February would otherwise give both paydays the same date.
+  .refine(
+    ({ kind, day = 0, secondDay = 0 }) => kind !== 'twiceMonthly' || day < Math.min(secondDay, 28),
+    'day must be less than both secondDay and 28',
+  ) as z.ZodType<PaySchedule, PaySchedule>;
 
 export const datedScheduleSchema = z.object({
   schedule: payScheduleSchema,
