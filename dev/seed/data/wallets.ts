@@ -32,6 +32,8 @@ export const BASE_WALLETS: readonly SeedWallet[] = [
     institutionId: 'eg-cib',
     senderPatterns: ['CIB'],
     last4: ['9032'],
+    cardKind: 'credit',
+    creditLimits: [{ amountMinor: 60_000_00, startAt: 0 }],
   },
   {
     id: WALLET_IDS.mobile,

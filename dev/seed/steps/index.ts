@@ -1,6 +1,7 @@
 import type { SeedStep } from '../seedContext';
 import { seedAssets } from './assets';
 import { seedBudgets } from './budgets';
+import { seedCardBill } from './cardBill';
 import { seedEntitlement } from './entitlement';
 import { seedMonthlyTransactions } from './monthlyTransactions';
 import { seedOneOffTransactions } from './oneOffTransactions';
@@ -38,6 +39,7 @@ export const SEED_STEPS: readonly SeedStep[] = [
   seedReceivedTexts,
   acceptConfidentTexts,
   acceptFlaggedTexts,
+  seedCardBill,
   seedPendingTexts,
   seedBudgets,
   seedStreak,

@@ -31,7 +31,7 @@ export function useWalletForm(wallet: Wallet | undefined): { form: WalletForm; s
       currency: ledger.currency,
       ...wallet,
       cardKind,
-      openingBalanceMinor: hasOpeningBalance ? wallet.openingBalanceMinor : undefined,
+      openingBalanceMinor: hasOpeningBalance ? wallet.openingBalanceMinor : wallet?.openingBalanceMinor || undefined,
       country: wallet?.country ?? profile.country,
     }),
   );

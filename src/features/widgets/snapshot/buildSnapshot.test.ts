@@ -12,6 +12,7 @@ import { parseDeepLinkUrl } from '@/navigation/deepLinks';
 import type { Preferences } from '@/preferences/preferences';
 import { getCurrentEntry } from '@/services/widgetSnapshot';
 import { COLORS } from '@/theme/tokens';
+import { DUE_NOTICE_RECORDS } from '~/dev/fixtures/cardRecords';
 import { buildSnapshot } from './buildSnapshot';
 
 const RECORDS: TestRecords = {
@@ -129,4 +130,13 @@ test.each([
 
 test('links every widget to a valid destination', () => {
   expect(Object.values(getWidgets()).map(({ url }) => parseDeepLinkUrl(url))).not.toContain(undefined);
+});
+
+test.each([
+  [0, /Due .*17.Jan.*CIB Visa/],
+  [3, /Overdue: .*CIB Visa/],
+])("names a card's unpaid bill %i days later", (dayCount, expectedDetail) => {
+  const widgets = getWidgets({ records: DUE_NOTICE_RECORDS }, TEST_NOW + dayCount * DAY_MS);
+
+  expect(widgets.SafeToSpend).toMatchObject({ figure: { detail: expect.stringMatching(expectedDetail) } });
 });

@@ -25,7 +25,8 @@ function isOnCreditCard(
   if (own?.isCreditCard) return true;
   // The credit card of an outgoing transfer is its destination.
   if (direction === 'debit' && type === 'transfer') return false;
-  return cues.has('creditCard') && (own === undefined || own.isCard === true || isCardRepayment === true);
+  const canBeCard = own === undefined || own.isCard === true || (own.isInstrument === true && !cues.has('account'));
+  return cues.has('creditCard') && (canBeCard || isCardRepayment === true);
 }
 
 function hasDebitCard({ allCues, tokens, remarkIndexes }: AlertAnalysis): boolean {

@@ -17,7 +17,12 @@ const STATEMENT = buildTestAlert(
 );
 const SALARY = buildTestAlert('Your salary of EGP 9,000.00 was credited to account 2046. Balance EGP 11,000.00', -60);
 /** The bank wallet that format version 1 made from `PURCHASE`. */
-const TEXT_WALLET = buildTestWallet({ id: deriveId('wallet', 'text'), last4: ['9185'], senderPatterns: ['CIB'] });
+const TEXT_WALLET = buildTestWallet({
+  id: deriveId('wallet', 'text'),
+  openingBalanceMinor: 22_500_00,
+  last4: ['9185'],
+  senderPatterns: ['CIB'],
+});
 const ACCOUNT = buildTestWallet({ id: 'bank', last4: ['2046', '9185'], senderPatterns: ['CIB'] });
 
 const replayTexts = (alerts: Alert[], wallet = TEXT_WALLET) => replayTestAlerts(alerts, { wallets: [wallet] });
@@ -27,7 +32,7 @@ describe('a bank wallet with only a credit card', () => {
   test.each([
     ['a statement', STATEMENT.text],
     ['a purchase', 'Your credit card 9185 was charged EGP 80.00 at COSTA'],
-    ['a labelled purchase', 'Credit Card Purchase\nCard:9185 ;Visa\nAmount:EGP 80\nAt:COSTA'],
+    ['a labelled purchase', 'Credit Card Purchase\nBy:9185 ;Visa\nAmount:EGP 80\nAt:COSTA'],
     ['an Arabic purchase', 'شراء\nبطاقة ائتمانية: 9185\nمبلغ: 80 جنيه\nلدى: COSTA'],
     [
       "a repayment's arrival",
@@ -52,7 +57,7 @@ describe('a bank wallet with only a credit card', () => {
   });
 
   test('loses a typed starting balance that was its available credit', () => {
-    const wallet = { ...TEXT_WALLET, id: 'typed', openingBalanceMinor: 22_500_00 };
+    const wallet = { ...TEXT_WALLET, id: 'typed' };
 
     expect(
       findWallet(replayTexts([PURCHASE, STATEMENT], wallet).getData(), 'typed')?.openingBalanceMinor,

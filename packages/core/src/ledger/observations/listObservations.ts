@@ -40,8 +40,7 @@ function findAdjustedBalance(data: BalanceData, wallet: Draft<Wallet>): Observat
 function findOpeningBalance(data: BalanceData, wallet: Draft<Wallet>): Observation | undefined {
   const { id, type, openingBalanceMinor: amountMinor, openingBalanceAt } = wallet;
   // Format version 1, which had no `cardKind`, stored a blank field as 0. That 0 yields to available credit too.
-  const isBlank = amountMinor === 0 && wallet.cardKind === undefined;
-  if (isBlank && (findAvailableCreditText(data, wallet) || isCardKindUnknown(data, wallet))) return undefined;
+  if (amountMinor === 0 && wallet.cardKind === undefined && findAvailableCreditText(data, wallet)) return undefined;
   if (amountMinor !== undefined)
     return { id, kind: amountMinor === 0 ? 'assumed' : 'opening', amountMinor, observedAt: openingBalanceAt - 1 };
   if (type !== 'cash') return undefined;
@@ -51,6 +50,8 @@ function findOpeningBalance(data: BalanceData, wallet: Draft<Wallet>): Observati
 /** Returns the observations of `wallet` that no text gives, oldest first. */
 export function listRecordedObservations(data: BalanceData, wallet: Draft<Wallet>): Observation[] {
   const records = data.observations.filter(({ walletId }) => walletId === wallet.id);
+  // Format version 1 took the opening balance from a text, so it may be available credit too.
+  if (isCardKindUnknown(data, wallet)) return records.sort(compareObservations);
   return [findOpeningBalance(data, wallet), findAdjustedBalance(data, wallet), ...records]
     .filter((observation) => observation !== undefined)
     .sort(compareObservations);
