@@ -462,6 +462,11 @@ service cloud.firestore {
         && value.concat([""]).join("/").matches("((\\d{2,4})/)*") && value.hasOnly(value.join("/").split("/").concat([""]));
     }
 
+    function isValidWalletsMergedWalletIds(value) {
+      return value is list && value.size() <= 20
+        && value.concat([""]).join("/").matches("(([^/]{1,200})/)*") && value.hasOnly(value.join("/").split("/").concat([""]));
+    }
+
     function isValidWalletsCreditLimitsItem(value) {
       return value.keys().hasOnly("amountMinor startAt".split(" "))
         && value.amountMinor is int && value.amountMinor >= 0 && value.amountMinor <= 99999999999999
@@ -487,7 +492,7 @@ service cloud.firestore {
     }
 
     function isValidWallets(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId name type currency openingBalanceMinor openingBalanceAt senderPatterns last4 archived mergedIntoId country institutionId cardKind creditLimits statementDay dueDay units unitHistory karat syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId name type currency openingBalanceMinor openingBalanceAt senderPatterns last4 archived mergedIntoId mergedWalletIds country institutionId cardKind creditLimits statementDay dueDay units unitHistory karat syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -504,6 +509,7 @@ service cloud.firestore {
         && isValidWalletsLast4(value.last4)
         && value.archived is bool
         && ("mergedIntoId" in value ? value.mergedIntoId.matches("^[^/]{1,200}$") : true)
+        && ("mergedWalletIds" in value ? isValidWalletsMergedWalletIds(value.mergedWalletIds) : true)
         && ("country" in value ? value.country.matches("^[A-Z]{2}$") : true)
         && ("institutionId" in value ? value.institutionId.matches("^[^/]{1,200}$") : true)
         && value.get("cardKind", "credit").matches("credit|prepaid")

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { OverlayProvider } from '@/components';
-import { AccountTasks, AppLock, PurchaseProvider, useLockSetting } from '@/features/account';
+import { AccountTasks, AppLock, PurchaseProvider, RepairTasks, useLockSetting } from '@/features/account';
 import { getFirstRouteName, InboxTasks, IncomingShareTasks, NativeCaptureTasks } from '@/features/capture';
 import { DoubleTapGuard } from '@/features/onboarding';
 import { RecurringTasks } from '@/features/plans';
@@ -9,7 +9,6 @@ import { QuickAddHost, ShortcutTasks } from '@/features/quickAdd';
 import { ReceiptTasks } from '@/features/receipts';
 import { ReminderTasks } from '@/features/reminders';
 import { SharedLedgerTasks } from '@/features/sharedLedger';
-import { WalletTasks } from '@/features/wallets';
 import { WidgetTasks } from '@/features/widgets';
 import { TimeZoneContext } from '@/i18n';
 import { useRecordStoreState } from '@/storage';
@@ -34,6 +33,7 @@ export function AccountApp({ isNewAccount }: { isNewAccount: boolean }): ReactNo
               {firstRouteName === 'CaptureSetup' && <DoubleTapGuard />}
               <QuickAddHost />
               <AccountTasks />
+              <RepairTasks />
               <InboxTasks />
               <IncomingShareTasks isLocked={isLocked} />
               <NativeCaptureTasks />
@@ -41,7 +41,6 @@ export function AccountApp({ isNewAccount }: { isNewAccount: boolean }): ReactNo
               <ReceiptTasks />
               <ReminderTasks />
               <SharedLedgerTasks />
-              <WalletTasks />
               <WidgetTasks />
               <ShortcutTasks isLocked={isLocked} />
             </OverlayProvider>

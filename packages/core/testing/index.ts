@@ -12,6 +12,7 @@ export {
   saveText,
 } from './testOccurrence';
 export { buildTestPdf, layOutTestRows } from './testPdf';
+export { createTestNetwork, createTwoPhones, type TestPhone, type TestPlanner } from './testPhones';
 export {
   buildMonthlyCharges,
   buildTestBill,

@@ -27,7 +27,7 @@ export const TEST_WALLETS = [
   buildTestWallet({ id: 'mobile', name: 'Vodafone Cash', type: 'mobile', senderPatterns: ['VF-Cash'] }),
 ];
 
-interface TestInboxOptions extends TestRecords {
+export interface TestInboxOptions extends TestRecords {
   autoPost?: boolean;
   isPro?: boolean;
 }
@@ -47,6 +47,16 @@ export interface TestInbox extends Pick<MemoryAccount, 'getData' | 'getRecords'>
 /** A text from CIB, received `minute` minutes after `TEST_NOW`. */
 export function buildTestAlert(text: string, minute = 0, sender = 'CIB', channel: Alert['channel'] = 'sms'): Alert {
   return { text, sender, channel, receivedAt: TEST_NOW + Math.round(minute * MINUTE_MS) };
+}
+
+export function getTestTotals(data: AccountData): Record<string, number> {
+  const { spentMinor, incomeMinor } = calculateTotals(
+    data.transactions.flatMap(({ records }) => records),
+    data.ledger.currency,
+  );
+  const balances = data.wallets.map((wallet) => [wallet.id, getWalletBalance(data, wallet) ?? 0] as const);
+  const entries = [['spent', spentMinor] as const, ['income', incomeMinor] as const, ...balances];
+  return Object.fromEntries(entries.filter(([, minor]) => minor !== 0).map(([name, minor]) => [name, minor / 100]));
 }
 
 /** By default a Pro account with auto-post on and `TEST_WALLETS`. */
@@ -76,20 +86,20 @@ export function createTestInbox({ autoPost = true, isPro = true, ...records }: T
     return getData().transactions.flatMap((partition) => partition.records);
   }
 
-  function getTotals(): Record<string, number> {
-    const data = getData();
-    const { spentMinor, incomeMinor } = calculateTotals(listTransactions(), data.ledger.currency);
-    const balances = data.wallets.map((wallet) => [wallet.id, getWalletBalance(data, wallet) ?? 0] as const);
-    const entries = [['spent', spentMinor] as const, ['income', incomeMinor] as const, ...balances];
-    return Object.fromEntries(entries.filter(([, minor]) => minor !== 0).map(([name, minor]) => [name, minor / 100]));
-  }
-
   function listReviews(now = TEST_NOW): CaptureReview[] {
     const data = getData();
     return listWaitingCaptures(data).map((capture) => reviewCapture(data, capture, now));
   }
 
-  return { getData, getRecords, commitPlan, receiveAlerts, getTotals, listTransactions, listReviews };
+  return {
+    getData,
+    getRecords,
+    commitPlan,
+    receiveAlerts,
+    getTotals: () => getTestTotals(getData()),
+    listTransactions,
+    listReviews,
+  };
 }
 
 /** Returns an inbox that has received `alerts`. */

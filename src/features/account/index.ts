@@ -21,6 +21,7 @@ export { PlanRow } from './pro/components/PlanRow';
 export { PurchaseProvider } from './pro/components/PurchaseProvider';
 export { useProFeature } from './pro/hooks/useProFeature';
 export { proScreens, type ProParamList } from './pro/routes';
+export { RepairTasks } from './repairs/RepairTasks';
 export { accountScreens, type AccountParamList } from './routes';
 export { RestoreScreen } from './screens/RestoreScreen';
 export { StorageErrorScreen } from './screens/StorageErrorScreen';

@@ -3,7 +3,6 @@ export { DuePill } from './cards/DuePill';
 export { UnknownBalanceNotice } from './components/balance/UnknownBalanceNotice';
 export { WalletCardFace } from './components/WalletCardFace';
 export { WalletRow } from './components/WalletRow';
-export { WalletTasks } from './components/WalletTasks';
 export { WalletFields } from './form/WalletFields';
 export { createWalletFormSchema, type WalletForm, type WalletFormOutput } from './form/walletFormSchema';
 export { buildWallet, getPreviewBalance, getWalletFormDefaults } from './form/walletFormValues';

@@ -11,6 +11,9 @@ export { tokenizeAlert } from './alerts/tokens/tokenizeAlert';
 export { listFinancialKeywords, listNoticeRules, listOneTimeCodeKeywords } from './alerts/vocabulary/keywords';
 export { isAutomaticArrival, isMatchedCapture, isWaitingCapture } from './captureFields';
 export { AUTO_POST_CONFIDENCE } from './confidence';
+export { planCaptureLinks, type LinkScope } from './conflicts/planCaptureLinks';
+export { planConcurrentMatches } from './conflicts/planConcurrentMatches';
+export { planEntryJoins } from './conflicts/planEntryJoins';
 export { planCardKind } from './creditCards/correctCreditCards';
 export { createInboxIndex, type Inbox, type QuestionGroup } from './inbox/createInboxIndex';
 export { getInboxQuestion, type InboxQuestion } from './inbox/inboxQuestion';
@@ -76,7 +79,7 @@ export {
 } from './review/reviewCapture';
 export { getWaitingSummary, listWaitingCaptures } from './review/waitingCaptures';
 export { findArchivedWallet } from './routing/findArchivedWallet';
-export { isSameLast4 } from './routing/walletIdentity';
+export { hasSenderPattern, isSameLast4, listInstitutionIds } from './routing/walletIdentity';
 export { ALERTS_PER_COMMIT, listIngestSteps, type CommitStep } from './setup/ingestSteps';
 export { hasUnassignedHistory, isHistoryPaste, isHistoryStatement, listPastCaptures } from './setup/pastCaptures';
 export { proposeAccounts, type AccountProposal } from './setup/proposeAccounts';

@@ -44,6 +44,7 @@ export {
   planPayOffInstallments,
   planSaveInstallmentPlan,
   proposeInstallmentPlan,
+  releasePayment,
 } from './installments/planInstallments';
 export { getPaymentTerms } from './installments/splitIntoPayments';
 export {

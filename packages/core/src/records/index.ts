@@ -16,6 +16,7 @@ export {
   findDeletedInPartitions,
   findInPartitions,
   getPartitionMonth,
+  listMissingRecords,
   memoizeByPartition,
   type MonthPartition,
   type MonthPartitions,

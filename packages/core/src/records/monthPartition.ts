@@ -88,3 +88,13 @@ export function findDeletedInPartitions<Value extends PartitionedRecord>(
 ): Value | undefined {
   return partitions.flatMap(({ deletedRecords }) => deletedRecords.filter((record) => record.id === id))[0];
 }
+
+/** Returns the live records of `partitions` whose version `others` does not hold. */
+export function listMissingRecords<Value>(partitions: MonthPartitions<Value>, others: MonthPartitions<Value>): Value[] {
+  return partitions
+    .filter((partition) => !others.includes(partition))
+    .flatMap(({ month, records }) => {
+      const otherRecords = new Set(others.find((other) => other.month === month)?.records);
+      return records.filter((record) => !otherRecords.has(record));
+    });
+}

@@ -1,1 +1,2 @@
 export { needsDateCorrection, planDateCorrection } from './planDateCorrection';
+export { planBackupRepairs, planRepairs } from './planRepairs';

@@ -12,7 +12,7 @@ export {
   type NetWorthTrend,
 } from './netWorth/netWorth';
 export { isProWallet } from './netWorth/walletParts';
-export { isUsedByOtherMember, listMergeTargets, planMergeWallets } from './planMergeWallets';
+export { isUsedByOtherMember, listMergeTargets, planMergeWallets, planMoveReferences } from './planMergeWallets';
 export { planCloseWallet, planDeleteWallet, planSaveWallet, planSetArchived } from './planWallet';
 export { listMissingRates, type MissingRate } from './rates/missingRates';
 export { planChangeLedgerCurrency } from './rates/planChangeLedgerCurrency';

@@ -40,12 +40,13 @@ function listRecords(data: AccountData, collection: CollectionName): readonly Sy
   return data[collection as keyof AccountData] as readonly SyncedRecord[];
 }
 
-function planMoveReferences(data: AccountData, sourceId: string, targetId: string): RecordChange[] {
+/** The moves are generated changes, so an edit or a deletion on another phone wins over them. */
+export function planMoveReferences(data: AccountData, sourceId: string, targetId: string): RecordChange[] {
   return COLLECTION_NAMES.flatMap((collection) =>
     listRecords(data, collection).flatMap((record) => {
       if (collection === 'wallets' && (record.id === sourceId || record.id === targetId)) return [];
       const moved = replaceWalletId(record, sourceId, targetId);
-      return moved === record ? [] : ({ collection, record: moved } as RecordChange);
+      return moved === record ? [] : ({ collection, record: moved, isGenerated: true } as RecordChange);
     }),
   );
 }
@@ -109,6 +110,7 @@ export function planMergeWallets(
     openingBalanceMinor: observationChanges.length > 0 ? undefined : target.openingBalanceMinor,
     last4: mergeIdentifiers(target.last4, source.last4),
     senderPatterns: mergeIdentifiers(target.senderPatterns, source.senderPatterns),
+    mergedWalletIds: mergeIdentifiers([sourceId], target.mergedWalletIds ?? []),
     institutionId: target.institutionId ?? source.institutionId,
     archived: target.archived && source.archived,
     ...(target.type === source.type && {
@@ -122,6 +124,6 @@ export function planMergeWallets(
     { collection: 'wallets', record: merged },
     ...observationChanges,
     ...planMoveReferences(data, sourceId, targetId),
-    { collection: 'wallets', record: { ...source, deleted: true } },
+    { collection: 'wallets', record: { ...source, mergedIntoId: targetId, deleted: true } },
   ];
 }

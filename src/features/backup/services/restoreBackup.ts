@@ -1,5 +1,6 @@
 import { planRestore, type Backup, type RestorePlan } from '@safi/core/backup';
 import type { AccountData } from '@safi/core/records';
+import { planBackupRepairs } from '@safi/core/repairs';
 
 import { reportRejections } from '@/diagnostics';
 import { restoreWithoutArrivalBanner } from '@/features/capture';
@@ -51,7 +52,11 @@ export async function restoreBackup(
       for (const { path, bytes } of photos) await mediaStore.putFile(path, bytes);
       // Planned again inside the commit queue, because sync may have changed a record in the meantime.
       await restoreWithoutArrivalBanner(store, () =>
-        store.commitPersonalChanges(() => planStoreRestore(services, store, backup, restoresDeleted).changes),
+        store.commitPersonalChanges((data) => {
+          const { changes } = planStoreRestore(services, store, backup, restoresDeleted);
+          const context = { now: services.clock.getNow(), findRecord: store.findRecord };
+          return [...changes, ...planBackupRepairs(data, changes, context)];
+        }),
       );
     } catch (error) {
       await reportRejections(

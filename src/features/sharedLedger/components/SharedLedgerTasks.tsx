@@ -5,7 +5,6 @@ import { dismissToast } from '@/components/overlays/toastStore';
 import { navigationRef } from '@/navigation/navigationRef';
 import { useAccountData, useRecordStore } from '@/storage';
 import { useSaveJoinedLedgerNames } from '../hooks/useJoinedLedgerNames';
-import { RateCompletionTask } from './RateCompletionTask';
 
 /** Closes whatever belongs to the previous ledger when the active one changes. */
 function useLedgerChangeCleanup(): void {
@@ -30,5 +29,5 @@ export function SharedLedgerTasks(): ReactNode {
   const joinedLedgers = useMemo(() => ledgers.filter(({ ownerId }) => ownerId !== profile.id), [ledgers, profile.id]);
   useSaveJoinedLedgerNames(joinedLedgers);
   useLedgerChangeCleanup();
-  return joinedLedgers.map(({ id }) => <RateCompletionTask key={id} ledgerId={id} />);
+  return null;
 }

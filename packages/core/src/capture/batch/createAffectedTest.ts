@@ -1,5 +1,11 @@
 import { DAY_MS, type Instant } from '@safi/core/calendar';
-import type { AccountData, Capture, Draft, MonthPartitions } from '@safi/core/records';
+import {
+  listMissingRecords,
+  type AccountData,
+  type Capture,
+  type Draft,
+  type MonthPartitions,
+} from '@safi/core/records';
 
 import { findMerchantRule } from '../learning/merchantRules';
 import { listCaptureAmounts, listTransactionAmounts } from './indexKeys';
@@ -16,15 +22,6 @@ const TRACKED_KEYS: readonly string[] = [
 
 function getDayIndex(instant: Instant): number {
   return Math.floor(instant / DAY_MS);
-}
-
-function listMissingRecords<Value>(partitions: MonthPartitions<Value>, others: MonthPartitions<Value>): Value[] {
-  return partitions
-    .filter((partition) => !others.includes(partition))
-    .flatMap(({ month, records }) => {
-      const otherRecords = new Set(others.find((other) => other.month === month)?.records);
-      return records.filter((record) => !otherRecords.has(record));
-    });
 }
 
 /** Returns the old and the new version of each changed record. */

@@ -30,7 +30,7 @@ function orderTransferSides(first: Transaction, second: Transaction): [kept: Tra
 }
 
 /** Returns `kept` with what the user said about `removed`. */
-function mergeLabels(kept: Transaction, removed: Transaction): Draft<Transaction> {
+export function mergeLabels(kept: Draft<Transaction>, removed: Draft<Transaction>): Draft<Transaction> {
   const takesCategory =
     hasKnownCategory(removed) && !kept.splits && (!hasKnownCategory(kept) || !isStatedByBank(removed));
   return {

@@ -30,6 +30,8 @@ export const walletSchema = ledgerRecordSchema.extend({
   archived: z.boolean(),
   /** Set on a wallet that a merge deleted: the one that takes its records. */
   mergedIntoId: idSchema.optional(),
+  /** The wallets that were merged into this one, newest first. */
+  mergedWalletIds: z.array(idSchema).max(MAX_WALLET_IDENTIFIER_COUNT).optional(),
   country: countrySchema.optional(),
   institutionId: idSchema.optional(),
   /** `prepaid` covers every card that spends the user's own money, a bank account's too. When absent, texts decide. */

@@ -1,0 +1,72 @@
+import { rescaleSplits } from '@safi/core/ledger';
+import type { Draft, Transaction } from '@safi/core/records';
+
+import { findLiveTransaction, listSourceCaptures, stageTransaction, type Batch } from '../batch/batch';
+import type { ParsedCapture } from '../captureFields';
+import { pickMovement } from '../posting/combineTransactions';
+import { reattachCapture } from '../posting/detachCapture';
+import { rematchRefunds } from '../posting/rematchRefunds';
+import { claimsCapture, findDeletionTime, findOriginal, getSyncFields, isSeparatedCapture } from './captureLinks';
+import { findStatedTransaction, joinCopies } from './joinCopies';
+
+export function listClaimants(
+  batch: Batch,
+  captureId: string,
+  transactionIds: readonly string[],
+): Draft<Transaction>[] {
+  return transactionIds
+    .flatMap((id) => findLiveTransaction(batch, id) ?? [])
+    .filter((transaction) => claimsCapture(transaction, captureId));
+}
+
+/** Takes `capture` and its copies out of `transaction`. The other side of a transfer or a hold takes its effect along. */
+function removeClaim(batch: Batch, transaction: Draft<Transaction>, capture: ParsedCapture): void {
+  if (transaction.captureId === capture.id) {
+    stageTransaction(batch, { ...transaction, matchedCaptureIds: undefined, deleted: true });
+    return rematchRefunds(batch, transaction.id);
+  }
+  const remainingIds = transaction.matchedCaptureIds?.filter(
+    (id) => id !== capture.id && batch.captures.findById(id)?.duplicateOfId !== capture.id,
+  );
+  const remaining = { ...transaction, matchedCaptureIds: remainingIds?.length ? remainingIds : undefined };
+  const stated = findStatedTransaction(batch, transaction);
+  const { direction, amountMinor } = capture.parsed;
+  if (!stated || (stated.direction === direction && stated.amountMinor === amountMinor))
+    return stageTransaction(batch, remaining);
+
+  stageTransaction(batch, { ...remaining, ...rescaleSplits(remaining, stated.amountMinor), ...pickMovement(stated) });
+  for (const source of listSourceCaptures(batch, remaining).slice(1))
+    if (source.transactionId === transaction.id) reattachCapture(batch, source, transaction.id);
+}
+
+/** Returns the instant at which the user discarded or undid the capture. */
+function findWithdrawalTime(capture: ParsedCapture): number | undefined {
+  const isWithdrawn = capture.state === 'discarded' || (capture.state === 'pending' && capture.isAutoPostBlocked);
+  return isWithdrawn ? getSyncFields(capture).updatedAt : undefined;
+}
+
+/** A capture's own transaction survives a withdrawal or a deletion only when the user changed it afterwards. */
+function isRevokedClaim(batch: Batch, transaction: Draft<Transaction>, capture: ParsedCapture): boolean {
+  const original = findOriginal(batch, capture) ?? capture;
+  const withdrawnAt = findWithdrawalTime(original);
+  if (transaction.captureId === capture.id)
+    return (withdrawnAt ?? findDeletionTime(batch, original) ?? -Infinity) > getSyncFields(transaction).updatedAt;
+  // The transaction's own capture decides for its copies.
+  if (transaction.captureId === original.id) return false;
+  return withdrawnAt !== undefined || isSeparatedCapture(original);
+}
+
+/** Leaves at most one of `transactionIds` claiming `capture`. */
+export function resolveClaims(batch: Batch, capture: ParsedCapture, transactionIds: readonly string[]): void {
+  for (const claimant of listClaimants(batch, capture.id, transactionIds))
+    if (isRevokedClaim(batch, claimant, capture)) removeClaim(batch, claimant, capture);
+
+  const claimants = listClaimants(batch, capture.id, transactionIds);
+  const created = claimants.find(({ captureId }) => captureId === capture.id);
+  const matched = claimants.filter((claimant) => claimant !== created);
+  const { transactionId } = findOriginal(batch, capture) ?? capture;
+  const preferred = matched.find(({ id }) => id === transactionId) ?? matched[0];
+  // Two payments can both have been matched with one capture, so only its own transaction is a copy of another.
+  for (const claimant of matched) if (claimant !== preferred) removeClaim(batch, claimant, capture);
+  if (created && preferred) joinCopies(batch, created, preferred);
+}
