@@ -17,7 +17,7 @@ export function RowLink({
         className="-my-[13px] min-h-11 min-w-11 max-w-full flex-row items-center gap-0.5 py-[13px]"
         onPress={onPress}
       >
-        <Text variant="caption" weight="semibold" color="link" numberOfLines={1} className="shrink">
+        <Text variant="caption" weight="semibold" color="link" className="shrink">
           {label}
         </Text>
         <Icon icon={ChevronDown} size={14} color="link" strokeWidth={2.4} />
