@@ -112,10 +112,16 @@ service cloud.firestore {
       return isUser(userId) && isSyncWrite(recordId) && (!needsPro || hasPro(userId));
     }
 
-    // Members write transactions and observations, and the owner writes every collection.
+    // A member's budget has an id that ends in their own, so it never takes the id of another's.
+    function isMemberRecord(collection, recordId) {
+      return collection in ['transactions', 'observations']
+        || (collection == 'budgets' && recordId.matches('.+_' + request.auth.uid));
+    }
+
+    // The owner writes every collection.
     function canWriteLedgerRecord(ledgerId, collection, recordId, requiresPro) {
       let needsPro = (requiresPro && resource == null) || addsProFeature(collection);
-      return (collection in ['transactions', 'observations'] ? isLedgerMember(ledgerId) : isLedgerOwner(ledgerId))
+      return (isMemberRecord(collection, recordId) ? isLedgerMember(ledgerId) : isLedgerOwner(ledgerId))
         && request.resource.data.ledgerId == ledgerId
         && isSyncWrite(recordId)
         && (!needsPro || hasProInLedger(ledgerId) || onlyMovesReceipt(ledgerId, request.resource.data));
@@ -361,7 +367,7 @@ service cloud.firestore {
         && value.deviceId.matches("^[^/]{1,200}$")
         && value.deleted is bool
         && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
-        && value.kind.matches("ownName|duplicate|transfer|repaymentSource|direction|wallet|scheduled|loan|dueNotice")
+        && value.kind.matches("ownName|duplicate|transfer|repaymentSource|direction|wallet|scheduled|loan|dueNotice|member|sharedBill")
         && value.verdict.matches("same|ask|separate")
         && ("targetId" in value ? value.targetId.matches("^[^/]{1,200}$") : true)
         && value.get("label", "x").matches("(?s:.){1,120}")
@@ -434,6 +440,39 @@ service cloud.firestore {
       allow read: if isUser(userId);
       allow create, update: if canWriteUserRecord(userId, recordId, false)
         && isValidNormalMerchants(request.resource.data);
+    }
+
+    function isValidSharingChoicesStepsItem(value) {
+      return value.keys().hasOnly("startAt isShared".split(" "))
+        && value.startAt is int && value.startAt >= 0 && value.startAt <= 253370764800000
+        && value.get("isShared", false) is bool;
+    }
+
+    function isValidSharingChoicesSteps(value) {
+      return value is list && value.size() <= 200
+        && (value.size() <= 0 || isValidSharingChoicesStepsItem(value[0]))
+        && (value.size() <= 1 || isValidSharingChoicesStepsItem(value[1]));
+    }
+
+    function isValidSharingChoices(value) {
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion sharedLedgerId kind targetId steps isJoint syncedAt".split(" "))
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
+        && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
+        && value.sharedLedgerId.matches("^[^/]{1,200}$")
+        && value.kind.matches("spending|income|merchant|transaction")
+        && value.targetId.matches("(?s:.){1,200}")
+        && isValidSharingChoicesSteps(value.steps)
+        && value.get("isJoint", false) is bool;
+    }
+
+    match /users/{userId}/sharingChoices/{recordId} {
+      allow read: if isUser(userId);
+      allow create, update: if canWriteUserRecord(userId, recordId, false)
+        && isValidSharingChoices(request.resource.data);
     }
 
     function isValidActiveDays(value) {
@@ -573,7 +612,7 @@ service cloud.firestore {
     }
 
     function isValidTransactions(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor isBilledByUser feeMinor fxRate fxCurrency counterpartWalletId counterpartCurrency counterpartAmountMinor inferredWalletId isOwnTransfer merchant note reference isRefund refundOfId isExcludedFromBudget isDoubleChargeDismissed splits captureId matchedCaptureIds link joinedToId joinedEntryIds isKnownRepeat isMatchRejected ruleEditedAt installmentPlanId tripId receiptPath deferredProFields receiptSourceId warrantyUntil syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor isBilledByUser feeMinor fxRate fxCurrency counterpartWalletId counterpartCurrency counterpartAmountMinor inferredWalletId isOwnTransfer otherMemberId merchant note reference isRefund refundOfId isExcludedFromBudget isDoubleChargeDismissed splits captureId matchedCaptureIds link joinedToId joinedEntryIds isKnownRepeat isMatchRejected ruleEditedAt installmentPlanId tripId receiptPath deferredProFields receiptSourceId warrantyUntil syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -601,6 +640,7 @@ service cloud.firestore {
         && ("counterpartAmountMinor" in value ? value.counterpartAmountMinor is int && value.counterpartAmountMinor >= 0 && value.counterpartAmountMinor <= 99999999999999 : true)
         && ("inferredWalletId" in value ? value.inferredWalletId.matches("^[^/]{1,200}$") : true)
         && value.get("isOwnTransfer", false) is bool
+        && ("otherMemberId" in value ? value.otherMemberId.matches("^[^/]{1,200}$") : true)
         && value.get("merchant", "x").matches("(?s:.){1,120}")
         && value.get("note", "").matches("(?s:.){0,1000}")
         && value.get("reference", "x").matches("(?s:.){1,120}")
@@ -629,6 +669,23 @@ service cloud.firestore {
       allow read: if isLedgerMember(ledgerId);
       allow create, update: if canWriteLedgerRecord(ledgerId, 'transactions', recordId, false)
         && isValidTransactions(request.resource.data);
+    }
+
+    function isValidExclusions(value) {
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId syncedAt".split(" "))
+        && value.id.matches("^[^/]{1,200}$")
+        && value.createdBy.matches("^[^/]{1,200}$")
+        && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
+        && value.deviceId.matches("^[^/]{1,200}$")
+        && value.deleted is bool
+        && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
+        && value.ledgerId.matches("^[^/]{1,200}$");
+    }
+
+    match /ledgers/{ledgerId}/exclusions/{recordId} {
+      allow read: if isLedgerMember(ledgerId);
+      allow create, update: if canWriteLedgerRecord(ledgerId, 'exclusions', recordId, false)
+        && isValidExclusions(request.resource.data);
     }
 
     function isValidCategories(value) {

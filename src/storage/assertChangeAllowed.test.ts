@@ -16,7 +16,7 @@ const CORRECTION: RecordChange = {
 
 test.each<[string, RecordChange]>([
   ['a wallet', WALLET],
-  ['a budget', { collection: 'budgets', record: buildTestBudget({ ledgerId }) }],
+  ['an exclusion', { collection: 'exclusions', record: { id: 'dinner', ledgerId } }],
   ['a rate', { collection: 'rates', record: buildTestRate({ ledgerId }) }],
   ['the ledger', JOINED_LEDGER],
   ["another's transaction", OTHER_TRANSACTION],
@@ -39,6 +39,7 @@ test("refuses the owner's change to a member's transaction", async () => {
 test.each([
   ["a member's own transaction", JOINED_LEDGER, OWN_TRANSACTION],
   ["a member's correction of a balance", JOINED_LEDGER, CORRECTION],
+  ["a member's budget", JOINED_LEDGER, { collection: 'budgets', record: buildTestBudget({ ledgerId }) } as const],
   ["the owner's wallet", OWNED_LEDGER, WALLET],
 ])('queues %s', async (_description, ledger, change) => {
   const { store } = await openTestStore([ledger]);

@@ -75,7 +75,7 @@ export async function openRecordStore(services: RecordStoreServices, userId: str
 
   async function writeChanges(changes: readonly RecordChange[]): Promise<void> {
     const author = { userId, deviceId, now: clock.getNow() };
-    const records = buildCommitRecords(changes, database.cache.findRecord, author);
+    const records = buildCommitRecords(changes, database.cache, author);
     if (records.length === 0) return;
     await database.putLocalRecords(records).catch(throwWriteError);
     state.setState(({ commitCount }) => ({ ...deriveState(), commitCount: commitCount + 1 }));

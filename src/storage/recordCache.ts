@@ -1,4 +1,4 @@
-import { applyCurrencyChanges } from '@safi/core/ledger';
+import { resolveAccountData } from '@safi/core/ledger';
 import { groupBy } from '@safi/core/primitives';
 import {
   COLLECTION_NAMES,
@@ -68,7 +68,7 @@ export async function openRecordCache(storage: KeyValueStorage, userId: string):
       getCollection(getCollectionPath(name, userId, ledgerId)).getSnapshot(),
     ]);
     const storedData = createAccountData(Object.fromEntries(entries) as CollectionData, ledgerId);
-    const data = storedData && applyCurrencyChanges(storedData);
+    const data = storedData && resolveAccountData(storedData);
     if (!shallow(data, dataByLedgerId.get(ledgerId))) dataByLedgerId.set(ledgerId, data);
     return dataByLedgerId.get(ledgerId);
   }

@@ -105,3 +105,14 @@ describe('transactions of a shared ledger', () => {
     expect(await canWrite(actor, buildDocument('transactions', { createdBy: 'member', updatedAt: 2000 }))).toBe(false);
   });
 });
+
+describe('a budget of a shared ledger', () => {
+  test.each([
+    ['member', 'target_2027-01-15_member', true],
+    ['member', 'target_2027-01-15', false],
+    ['member', 'target_2027-01-15_owner', false],
+    ['removedMember', 'target_2027-01-15_removedMember', false],
+  ] as const)('by %s with the id %s is allowed: %s', async (actor, id, expected) => {
+    expect(await canWrite(actor, buildDocument('budgets', { id, createdBy: actor }))).toBe(expected);
+  });
+});

@@ -12,6 +12,8 @@ export const inviteSchema = z.object({
   createdAt: z.number(),
   expiresAt: z.number(),
   acceptedBy: z.string().optional(),
+  /** The members who were removed while the invite was open. */
+  refusedUserIds: z.array(z.string()).optional(),
 });
 export type Invite = z.infer<typeof inviteSchema>;
 

@@ -2,7 +2,7 @@ import { INVITE_LIFETIME_DAY_COUNT } from '@safi/core/account';
 import { hashSecret } from '@safi/core/api';
 import { DAY_MS } from '@safi/core/calendar';
 import { MAX_MEMBER_COUNT } from '@safi/core/records';
-import { TEST_NOW } from '@safi/core/testing';
+import { createTestAccount, TEST_NOW } from '@safi/core/testing';
 
 import { createFakeBackend } from '~/dev/fakes/fakeBackend';
 import { createFakeClock } from '~/dev/fakes/fakeClock';
@@ -67,6 +67,46 @@ test('does not readmit a removed member', async () => {
   await callAs('owner', 'removeMember', { ledgerId, memberId: 'first' });
 
   await expect(acceptAs('first')).rejects.toMatchObject({ code: 'inviteInvalid' });
+});
+
+describe('removing a member', () => {
+  async function setUpRemoval() {
+    const fixture = await setUpInvite();
+    const { callAs, ledgerId, backend } = fixture;
+    const sendInvite = (email: string) => callAs('owner', 'createInvite', { ledgerId, language: 'en', email });
+    backend.server.writeRecords(createTestAccount({}, { userId: 'first', email: 'omar@example.com' }).getRecords());
+    const { code } = await sendInvite('omar.work@example.com');
+    await callAs('first', 'acceptInvite', { code, displayName: 'Omar' });
+    for (const email of ['Omar@example.com', 'omar.work@example.com', 'nour@example.com']) await sendInvite(email);
+    await callAs('owner', 'removeMember', { ledgerId, memberId: 'first' });
+    return fixture;
+  }
+
+  test('withdraws the invites sent to their addresses', async () => {
+    const { callAs, ledgerId } = await setUpRemoval();
+
+    const { invites } = await callAs('owner', 'listInvites', { ledgerId });
+
+    expect(invites.flatMap(({ email }) => email ?? [])).toEqual(['nour@example.com']);
+  });
+
+  test('refuses them a second code', async () => {
+    const { acceptAs } = await setUpRemoval();
+
+    await expect(acceptAs('first')).rejects.toMatchObject({ code: 'inviteInvalid' });
+  });
+
+  test('leaves that code valid for others', async () => {
+    const { acceptAs, ledgerId } = await setUpRemoval();
+
+    expect(await acceptAs('second')).toEqual({ ledgerId });
+  });
+
+  test('lets the owner invite them again', async () => {
+    const { addMember, ledgerId } = await setUpRemoval();
+
+    expect(await addMember('first')).toEqual({ ledgerId });
+  });
 });
 
 test('expires', async () => {

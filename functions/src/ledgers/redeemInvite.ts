@@ -10,6 +10,7 @@ import { getRecord } from '../shared/serverRecords';
 import { buildInviteDocument, getInvitePath, inviteSchema, type Invite } from './inviteDocuments';
 import { writeLedger } from './ledgerAccess';
 import { addMember, getJoinedLedgersPath } from './membership';
+import { hashEmail } from './withdrawInvites';
 
 /** Previewing and accepting share one counter, because either reveals whether a code exists. */
 export const CODE_ATTEMPT_LIMIT: RateLimit = { name: 'inviteCode', maxRequestCount: 20, windowMs: HOUR_MS };
@@ -32,7 +33,7 @@ async function resolveInvite(
   if (!invite || !ledger) throw new ApiError('inviteInvalid');
   if (ledger.memberIds.includes(userId)) return { invite, ledger, isMember: true };
 
-  if (invite.acceptedBy !== undefined) throw new ApiError('inviteInvalid');
+  if (invite.acceptedBy !== undefined || invite.refusedUserIds?.includes(userId)) throw new ApiError('inviteInvalid');
   if (invite.expiresAt <= now) throw new ApiError('inviteExpired');
   if (ledger.memberIds.length >= MAX_MEMBER_COUNT) throw new ApiError('ledgerFull');
   const entitlement = await getRecord(reader, 'entitlements', { id: ledger.ownerId }, ledger.ownerId);
@@ -57,7 +58,10 @@ export const acceptInvite: CallableHandler<'acceptInvite'> = async ({ code, disp
       await writeLedger(transaction, addMember(ledger, userId, displayName), now);
       const usedInvite = { ...invite, email: undefined, acceptedBy: userId };
       transaction.setDocument(getInvitePath(invite.id), buildInviteDocument(usedInvite));
-      transaction.setDocument(`${getJoinedLedgersPath(userId)}/${ledger.id}`, { joinedAt: now });
+      transaction.setDocument(`${getJoinedLedgersPath(userId)}/${ledger.id}`, {
+        joinedAt: now,
+        invitedEmailHash: invite.email && hashEmail(invite.email),
+      });
     }
     return { ledgerId: ledger.id };
   });

@@ -4,7 +4,6 @@ import type { ArabicMessages } from '../messageTypes';
 export const budgets: ArabicMessages<typeof english> = {
   target: 'الميزانية الشهرية',
   setTarget: 'حدّد ميزانية شهرية',
-  ownerSetsTarget: 'لم يحدّد مالك هذا الدفتر ميزانية شهرية.',
   safeToSpend: 'المتاح للصرف اليوم',
   addLimit: 'إضافة حد',
   period: {
@@ -85,7 +84,6 @@ export const budgets: ArabicMessages<typeof english> = {
     history: 'ما صرفته من قبل',
     applySuggestion: 'استخدم {{amount}}',
     saved: 'تم الحفظ. {{name}}: {{amount}}',
-    readOnly: 'مالك هذا الدفتر وحده يمكنه تغيير الميزانية والحدود.',
     target: {
       field: 'أقصى ما تريد صرفه في الشهر',
       hint: 'يشمل الإيجار والفواتير. مصروف هذا الشهر حتى الآن: {{amount}}',

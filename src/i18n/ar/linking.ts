@@ -42,6 +42,8 @@ export const linking: ArabicMessages<typeof english> = {
       wallet: 'المحفظة',
       scheduled: 'دفعة مجدولة',
       loan: 'ضمن دين',
+      member: 'عضو في دفتر مشترك',
+      sharedBill: 'فاتورة مشتركة',
     },
   },
 };

@@ -1,7 +1,6 @@
 export const budgets = {
   target: 'Monthly target',
   setTarget: 'Set a monthly target',
-  ownerSetsTarget: 'The owner of this ledger hasn’t set a monthly target.',
   safeToSpend: 'Safe to spend today',
   addLimit: 'Add a limit',
   period: {
@@ -71,7 +70,6 @@ export const budgets = {
     history: 'What you spent before',
     applySuggestion: 'Use {{amount}}',
     saved: '{{name}} set to {{amount}}',
-    readOnly: 'Only the owner of this ledger can change its target and limits.',
     target: {
       field: 'Most you want to spend in a month',
       hint: 'Include rent and bills. Spent so far: {{amount}}.',

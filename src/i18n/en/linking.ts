@@ -39,6 +39,8 @@ export const linking = {
       wallet: 'Wallet',
       scheduled: 'A scheduled payment',
       loan: 'Part of a loan',
+      member: 'A member of a shared ledger',
+      sharedBill: 'A shared bill',
     },
   },
 } as const;

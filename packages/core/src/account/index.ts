@@ -1,3 +1,7 @@
+export { planExclusion } from './household/exclusions';
+export { listSharedSources, planTransactionSharing } from './household/sharedSources';
+export { getChoiceIndex, hasSharingChoice, planSharingStep, planStopSharing } from './household/sharingChoices';
+export { planWalletSharing, type WalletSharing } from './household/walletSharing';
 export { buildDraftAccount, isMidPeriod, planOnboarding, PRIOR_SPENDING_ID, type TypedStart } from './planOnboarding';
 export { getPlanStatus, hasPro, type PlanStatus } from './pro/planStatus';
 export { listProBenefits, type ProBenefit, type ProFeature } from './pro/proFeatures';

@@ -6,6 +6,7 @@ import {
   type AccountData,
   type CollectionDefinition,
   type StoredRecord,
+  isMemberCollection,
 } from '@safi/core/records';
 import { getReceiptFileName, getReceiptPath } from '@safi/core/transactions';
 
@@ -40,7 +41,7 @@ export function mapToAccount(stored: StoredRecord, target: RestoreTarget): Store
 
   const ledgerId = findTargetLedgerId(record.ledgerId, target);
   const targetLedger = ledgers.find(({ id }) => id === ledgerId);
-  if (!targetLedger || (collection !== 'transactions' && targetLedger.ownerId !== profile.id)) return undefined;
+  if (!targetLedger || (!isMemberCollection(collection) && targetLedger.ownerId !== profile.id)) return undefined;
   const mappedRecord = { ...record, ledgerId: targetLedger.id, createdBy: profile.id };
   if ('receiptPath' in mappedRecord && mappedRecord.receiptPath !== undefined)
     mappedRecord.receiptPath = getReceiptPath(profile.id, getReceiptFileName(mappedRecord.receiptPath));

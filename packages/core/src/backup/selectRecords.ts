@@ -1,3 +1,4 @@
+import { isProjection } from '@safi/core/ledger';
 import {
   COLLECTIONS,
   getPersonalLedgerId,
@@ -15,6 +16,8 @@ export function selectBackupRecords(records: readonly StoredRecord[], userId: st
     const { collection, record } = storedRecord;
     if (isLocalOnlyRecord(storedRecord)) return false;
     if (collection === 'captures' && record.isSenderUnconfirmed && record.state !== 'posted') return false;
+    // A restore derives the projections again from their sources.
+    if (collection === 'transactions' && isProjection(record)) return false;
     if (collection === 'users') return record.id === userId;
     if (collection === 'ledgers') return record.id === getPersonalLedgerId(userId);
     return COLLECTIONS[collection].scope !== 'server' && record.createdBy === userId;

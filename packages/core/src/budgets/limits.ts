@@ -1,5 +1,5 @@
 import type { DateRange, LocalDate } from '@safi/core/calendar';
-import { convertOnDate, getPayPeriod } from '@safi/core/ledger';
+import { convertOnDate, getPayPeriod, isLedgerOwner } from '@safi/core/ledger';
 import type { AccountData, Budget, RecordChange } from '@safi/core/records';
 
 export interface Limit {
@@ -59,7 +59,8 @@ export function planBudget(data: AccountData, { categoryId, limitMinor }: Limit,
 
   // A device whose clock is ahead can have written a later date, which would outrank `today`.
   const startDate = currentBudget && currentBudget.startDate > today ? currentBudget.startDate : today;
-  const id = `${getBudgetKey(categoryId)}_${startDate}`;
+  // Each member writes a record of their own, and the latest holds.
+  const id = `${getBudgetKey(categoryId)}_${startDate}${isLedgerOwner(data) ? '' : `_${data.profile.id}`}`;
   return [
     { collection: 'budgets', record: { id, ledgerId, categoryId, monthlyLimitMinor: limitMinor, currency, startDate } },
   ];

@@ -9,6 +9,8 @@ export { bankPatternSchema, type BankPattern } from './alerts/patterns/bankPatte
 export type { AlertToken } from './alerts/tokens/token';
 export { tokenizeAlert } from './alerts/tokens/tokenizeAlert';
 export { listFinancialKeywords, listNoticeRules, listOneTimeCodeKeywords } from './alerts/vocabulary/keywords';
+export { findAnswer, planAnswer, type AnswerKey } from './answers/matchAnswers';
+export { createBatch } from './batch/batch';
 export { isAutomaticArrival, isMatchedCapture, isWaitingCapture } from './captureFields';
 export { AUTO_POST_CONFIDENCE } from './confidence';
 export { planCaptureLinks, type LinkScope } from './conflicts/planCaptureLinks';
@@ -37,9 +39,19 @@ export { buildLinkedRefund } from './linking/buildLinkedRefund';
 export { planJoinTransactions, planSeparateEntry } from './linking/planJoinTransactions';
 export { planLinkDebt } from './linking/planLinkDebt';
 export { findCapturedDuplicate } from './matching/findCapturedDuplicate';
-export { createsTransaction, type CaptureMatch } from './matching/match';
+export {
+  compareVerdicts,
+  createsTransaction,
+  hasEqualAmount,
+  hasKnownCategory,
+  type CaptureMatch,
+} from './matching/match';
+export { comparePersons } from './names/comparePersons';
 export { mergeIdentifiers, needsCardKind } from './newWallets/buildWallet';
 export { planAddWalletForCapture, planLinkWalletToCapture } from './newWallets/planCaptureWallet';
+export { getPayeeKey } from './occurrences/comparePayees';
+export { listOccurrenceCandidates, type OccurrenceCandidate } from './occurrences/findScheduledOccurrence';
+export { findOccurrenceAnswerKey } from './occurrences/occurrenceEvidence';
 export { planMergeOccurrences } from './occurrences/planMergeOccurrences';
 export {
   planAnswerOccurrence,

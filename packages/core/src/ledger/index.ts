@@ -1,7 +1,18 @@
 export { getBalanceChange, isPostedGap, listWalletTransactions, sumBalanceChanges } from './balanceChanges';
 export { getDebitedPrincipal, getWalletBalance, isCoveredByObservation } from './balances';
 export { buildTransaction, type TransactionInput } from './buildTransaction';
+export { completeTransaction, isUnconverted } from './completeTransaction';
 export { applyCurrencyChanges } from './currencyChanges';
+export {
+  getSpenderId,
+  getStoredTransactions,
+  isEditableBy,
+  isProjection,
+  JOINT_SPENDER_ID,
+  JOINT_WALLET_ID,
+  PRIVATE_WALLET_ID,
+} from './household/projection';
+export { resolveAccountData } from './household/resolveHousehold';
 export { createMemoryAccount, type MemoryAccount } from './memoryAccount';
 export {
   getAmountIn,

@@ -20,7 +20,7 @@ import {
   type Transaction,
 } from '@safi/core/records';
 
-import { applyCurrencyChanges } from './currencyChanges';
+import { resolveAccountData } from './household/resolveHousehold';
 
 /** An account with no storage, for scripts, seed data and tests. `getData` rebuilds the whole snapshot. */
 export interface MemoryAccount {
@@ -70,7 +70,7 @@ export function createMemoryAccount(userId: string, deviceId = 'memory'): Memory
     });
     const data = createAccountData(Object.fromEntries(entries) as CollectionData, ledgerId);
     if (!data) throw new Error(`userId "${userId}" has no profile or no ledger "${ledgerId}"`);
-    return applyCurrencyChanges(data);
+    return resolveAccountData(data);
   }
 
   return { commitChanges, getData, getRecords, findRecord, mergeRecords };

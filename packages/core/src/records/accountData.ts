@@ -23,6 +23,8 @@ export interface AccountData extends Omit<CollectionData, 'users' | 'entitlement
   readonly ledger: Ledger;
   readonly entitlement: Entitlement | undefined;
   readonly intakeStatus: IntakeStatus | undefined;
+  /** Shared ledgers only: `transactions` before exclusions and merges. */
+  readonly storedTransactions?: MonthPartitions<Transaction>;
 }
 
 export function isPartitionedCollection(collection: CollectionName): collection is PartitionedCollectionName {

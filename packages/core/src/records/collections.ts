@@ -14,6 +14,7 @@ import { circleSchema, debtSchema, goalSchema, planEntrySchema } from './schemas
 import { activeDaySchema, profileSchema } from './schemas/profile';
 import { recurringRuleSchema, subscriptionDismissalSchema } from './schemas/recurring';
 import { senderDecisionSchema } from './schemas/senderDecision';
+import { exclusionSchema, sharingChoiceSchema } from './schemas/sharing';
 import { transactionSchema } from './schemas/transaction';
 import { tripSchema } from './schemas/trip';
 import { rateSchema, walletSchema } from './schemas/wallet';
@@ -46,11 +47,13 @@ export const COLLECTIONS = {
   senderFormats: { schema: senderFormatSchema, scope: 'user' },
   senderDecisions: { schema: senderDecisionSchema, scope: 'user' },
   normalMerchants: { schema: normalMerchantSchema, scope: 'user' },
+  sharingChoices: { schema: sharingChoiceSchema, scope: 'user' },
   activeDays: { schema: activeDaySchema, scope: 'user' },
 
   wallets: { schema: walletSchema, scope: 'ledger' },
   observations: { schema: observationSchema, scope: 'ledger' },
   transactions: { schema: transactionSchema, scope: 'ledger' },
+  exclusions: { schema: exclusionSchema, scope: 'ledger' },
   categories: { schema: categorySchema, scope: 'ledger' },
   budgets: { schema: budgetSchema, scope: 'ledger' },
   rates: { schema: rateSchema, scope: 'ledger' },
@@ -73,7 +76,7 @@ export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];
 
 /** True for a collection in which every member of a ledger creates records. Only its owner writes the others. */
 export function isMemberCollection(collection: CollectionName): boolean {
-  return collection === 'transactions' || collection === 'observations';
+  return collection === 'transactions' || collection === 'observations' || collection === 'budgets';
 }
 
 /** A record with the name of its collection. */

@@ -120,6 +120,7 @@ export {
   type RuleTemplate,
 } from './schemas/recurring';
 export type { SenderDecision } from './schemas/senderDecision';
+export type { Exclusion, SharingChoice } from './schemas/sharing';
 export {
   directionSchema,
   MAX_SPLIT_COUNT,

@@ -42,6 +42,11 @@ export {
 export { findMissingRate } from './missingRate';
 export { isNormalMerchant, planSetMerchantNormal } from './normalMerchants';
 export { listPossibleRefunds, planCountAsRefund } from './possibleRefunds';
+export { findHouseholdQuestion } from './projections/householdQuestions';
+export { planMemberAnswer } from './projections/memberTransfers';
+export { planCommitProjections, planMonthProjections } from './projections/planProjections';
+export { getProjectionChecksums } from './projections/projectionChecksums';
+export { planSharedBillAnswer } from './projections/sharedBills';
 export { getReceiptFileName, getReceiptPath, listExpiredReceiptPaths } from './receipts/receiptPaths';
 export { canHaveWarranty, findWarranty, getPurchaseName, listWarranties, type Warranty } from './receipts/warranties';
 export { getUnrefundedAmount, listRefunds } from './refunds';

@@ -1,5 +1,4 @@
 import type { BudgetOverview } from '@safi/core/budgets';
-import { isLedgerOwner } from '@safi/core/ledger';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 
@@ -22,15 +21,14 @@ export function PeriodOverview({ overview, onSetTarget }: PeriodOverviewProps): 
   const { target, current } = overview;
 
   if (current && !target) {
-    const canEdit = isLedgerOwner(data);
     return (
       <EmptyMessage
         icon={Target}
         tint="blue"
         scene="progress"
         title={t('budgets.empty.title')}
-        message={t(canEdit ? 'budgets.empty.message' : 'budgets.ownerSetsTarget')}
-        action={canEdit ? { label: t('budgets.setTarget'), onPress: onSetTarget, variant: 'primary' } : undefined}
+        message={t('budgets.empty.message')}
+        action={{ label: t('budgets.setTarget'), onPress: onSetTarget, variant: 'primary' }}
       />
     );
   }

@@ -1,18 +1,8 @@
 import { getBudgetOverview, listCategoryLimits, planSuggestedLimits } from '@safi/core/budgets';
-import { isLedgerOwner } from '@safi/core/ledger';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';
 
-import {
-  AmountText,
-  CategoryAvatar,
-  ItemRow,
-  Notice,
-  RowGroup,
-  Screen,
-  SectionHeader,
-  type Action,
-} from '@/components';
+import { AmountText, CategoryAvatar, ItemRow, RowGroup, Screen, SectionHeader, type Action } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useToday } from '@/session';
 import { useUndoableCommit } from '@/shared';
@@ -29,9 +19,8 @@ export function BudgetLimitsScreen(): ReactNode {
   const [editedLimit, setEditedLimit] = useState<{ categoryId?: string }>();
 
   const { currency } = data.ledger;
-  const canEdit = isLedgerOwner(data);
   const rows = listCategoryLimits(data, today);
-  const canSuggest = canEdit && rows.some(({ limitMinor, suggestedMinor }) => !limitMinor && suggestedMinor);
+  const canSuggest = rows.some(({ limitMinor, suggestedMinor }) => !limitMinor && suggestedMinor);
   const suggestAction: Action = {
     icon: Sparkles,
     label: t('budgets.editor.applySuggestions'),
@@ -44,12 +33,7 @@ export function BudgetLimitsScreen(): ReactNode {
 
   return (
     <Screen title={t('budgets.editor.title')}>
-      {!canEdit && <Notice message={t('budgets.editor.readOnly')} />}
-      <TargetCard
-        overview={getBudgetOverview(data, today)}
-        currency={currency}
-        onPress={canEdit ? () => setEditedLimit({}) : undefined}
-      />
+      <TargetCard overview={getBudgetOverview(data, today)} currency={currency} onPress={() => setEditedLimit({})} />
       <SectionHeader title={t('budgets.editor.categories')} action={canSuggest ? suggestAction : undefined} />
       <RowGroup>
         {rows.map(({ category, limitMinor, suggestedMinor }) => (
@@ -65,8 +49,8 @@ export function BudgetLimitsScreen(): ReactNode {
             trailing={
               limitMinor !== undefined && <AmountText amountMinor={limitMinor} currency={currency} fraction="auto" />
             }
-            hasChevron={canEdit}
-            onPress={canEdit ? () => setEditedLimit({ categoryId: category.id }) : undefined}
+            hasChevron
+            onPress={() => setEditedLimit({ categoryId: category.id })}
           />
         ))}
       </RowGroup>

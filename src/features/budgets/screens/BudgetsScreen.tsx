@@ -1,5 +1,5 @@
 import { getBudgetOverview } from '@safi/core/budgets';
-import { getPayPeriod, isLedgerOwner } from '@safi/core/ledger';
+import { getPayPeriod } from '@safi/core/ledger';
 import { useState, type ReactNode } from 'react';
 
 import { Screen } from '@/components';
@@ -25,7 +25,7 @@ export function BudgetsScreen(): ReactNode {
 
   const period = getPayPeriod(data, today, -periodIndex);
   const overview = getBudgetOverview(data, today, period);
-  const canEdit = isLedgerOwner(data) && periodIndex === 0;
+  const canEdit = periodIndex === 0;
 
   return (
     <Screen

@@ -1,5 +1,4 @@
 import type { HomeFigures } from '@safi/core/home';
-import { isLedgerOwner } from '@safi/core/ledger';
 import type { ReactNode } from 'react';
 
 import { AmountText, Button, Columns, Sheet, StatTile } from '@/components';
@@ -26,9 +25,7 @@ export function BreakdownSheet({ figures, onEditTarget, onClose }: BreakdownShee
       title={t('home.breakdown.title')}
       subtitle={t('home.breakdown.subtitle', { date: formatDate(safeToSpend.period.endDate) })}
       onClose={onClose}
-      footer={
-        isLedgerOwner(data) && <Button variant="tonal" label={t('home.breakdown.editTarget')} onPress={onEditTarget} />
-      }
+      footer={<Button variant="tonal" label={t('home.breakdown.editTarget')} onPress={onEditTarget} />}
     >
       <SafeToSpendBreakdown safeToSpend={safeToSpend} currency={currency} isExpanded />
       <Columns>

@@ -1,5 +1,4 @@
 import type { HomeFigures } from '@safi/core/home';
-import { isLedgerOwner } from '@safi/core/ledger';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -16,12 +15,11 @@ export function SafeToSpendCard({ figures }: { figures: HomeFigures }): ReactNod
   const data = useAccountData();
   const [openSheet, setOpenSheet] = useState<'breakdown' | 'target'>();
   const { hasTarget, amountMinor } = figures.safeToSpend;
-  const isPressable = hasTarget || isLedgerOwner(data);
   const closeSheet = (): void => setOpenSheet(undefined);
 
   return (
     <>
-      <GradientCard onPress={isPressable ? () => setOpenSheet(hasTarget ? 'breakdown' : 'target') : undefined}>
+      <GradientCard onPress={() => setOpenSheet(hasTarget ? 'breakdown' : 'target')}>
         <View className="flex-row items-center justify-between gap-2">
           <Text color="onPrimary" className="shrink">
             {t('budgets.safeToSpend')}

@@ -1,9 +1,10 @@
 import type { DateRange } from '@safi/core/calendar';
-import { calculateTotals, getTransactionsInRange } from '@safi/core/ledger';
+import { calculateTotals, getTransactionsInRange, getSpenderId } from '@safi/core/ledger';
 import { groupBy, sumBy } from '@safi/core/primitives';
 import type { AccountData, Ledger } from '@safi/core/records';
 
 export interface MemberSpending {
+  /** `JOINT_SPENDER_ID` for the charges that several members reported. */
   userId: string;
   /** In the ledger's currency. Negative when refunds exceed purchases. */
   spentMinor: number;
@@ -28,7 +29,7 @@ export function getSpendingByMember(
   data: Pick<AccountData, 'ledger' | 'transactions'>,
   range: DateRange,
 ): LedgerSpending {
-  const transactionsByUser = groupBy(getTransactionsInRange(data, range), ({ createdBy }) => createdBy);
+  const transactionsByUser = groupBy(getTransactionsInRange(data, range), getSpenderId);
   const rows = [...new Set([...data.ledger.memberIds, ...transactionsByUser.keys()])].map((userId) => {
     const transactions = transactionsByUser.get(userId) ?? [];
     return { userId, transactions, ...calculateTotals(transactions, data.ledger.currency) };

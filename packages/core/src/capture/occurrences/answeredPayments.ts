@@ -1,5 +1,5 @@
 import { addDays, getLocalDate } from '@safi/core/calendar';
-import { getTransactionsInRange } from '@safi/core/ledger';
+import { getTransactionsInRange, isEditableBy } from '@safi/core/ledger';
 import { getLinkKey, isUnconfirmedPayment, listAllPayments, listLinkedTransactions } from '@safi/core/plans';
 import type { RecordChange } from '@safi/core/records';
 
@@ -12,7 +12,7 @@ function linkPayeePayments(batch: Batch, merchant: string | undefined, answerId:
   const { data, now } = batch;
   const endDate = getLocalDate(now, data.ledger.timeZone);
   for (const stored of getTransactionsInRange(data, { startDate: addDays(endDate, -LOOKBACK_DAY_COUNT), endDate })) {
-    if (stored.merchant !== merchant || stored.createdBy !== data.profile.id) continue;
+    if (stored.merchant !== merchant || !isEditableBy(stored, data.profile.id)) continue;
     const stated = findLiveTransaction(batch, stored.id);
     const candidate = stated && findOpenCandidate(batch, stated);
     if (stated && candidate?.verdict === 'same') stagePayment(batch, stated, candidate.occurrence, answerId);

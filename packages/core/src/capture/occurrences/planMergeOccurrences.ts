@@ -1,5 +1,5 @@
 import { addDays, getLocalDate, type Instant } from '@safi/core/calendar';
-import { getTransactionsInRange, isLedgerOwner } from '@safi/core/ledger';
+import { getTransactionsInRange, isLedgerOwner, isEditableBy } from '@safi/core/ledger';
 import {
   getLinkKey,
   isBuiltFromOccurrence,
@@ -39,7 +39,7 @@ function mergePayments(batch: Batch, built: Transaction, stated: Transaction): v
 
 function mergeDuplicatePayments(batch: Batch): void {
   const ownPayments = listAllPayments(batch.data).filter(
-    (payment) => payment.createdBy === batch.data.profile.id && !isPayoff(payment),
+    (payment) => isEditableBy(payment, batch.data.profile.id) && !isPayoff(payment),
   );
   for (const payments of groupBy(ownPayments, ({ link }) => link && getLinkKey(link)).values()) {
     if (payments.length < 2) continue;
@@ -55,7 +55,7 @@ function mergeDuplicatePayments(batch: Batch): void {
  * created the rule meant that date as the next payment.
  */
 function findLateCandidate(batch: Batch, transaction: Transaction): OccurrenceCandidate | undefined {
-  if (transaction.createdBy !== batch.data.profile.id) return undefined;
+  if (!isEditableBy(transaction, batch.data.profile.id)) return undefined;
   const candidate = findOpenCandidate(batch, transaction);
   const maxDueDate = addDays(transaction.localDate, MAX_TOLERANCE_DAY_COUNT);
   return candidate?.verdict === 'same' && candidate.occurrence.dueDate <= maxDueDate ? candidate : undefined;

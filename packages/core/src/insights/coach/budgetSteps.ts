@@ -1,6 +1,5 @@
 import { getBudgetOverview, suggestLimit, type BudgetOverview, type BudgetProgress } from '@safi/core/budgets';
 import type { LocalDate } from '@safi/core/calendar';
-import { isLedgerOwner } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
 
 import type { CoachStep } from './coachStep';
@@ -47,6 +46,6 @@ export function listBudgetSteps(data: AccountData, today: LocalDate): CoachStep[
   const budgets = overview.target ? [overview.target, ...overview.categories] : overview.categories;
   return [
     ...budgets.flatMap((progress) => listProgressSteps(overview, progress)),
-    ...(isLedgerOwner(data) ? listSetupSteps(data, overview, today) : []),
+    ...listSetupSteps(data, overview, today),
   ];
 }

@@ -1,4 +1,4 @@
-import { isLedgerOwner, isOwnMovement } from '@safi/core/ledger';
+import { isLedgerOwner, isOwnMovement, isEditableBy } from '@safi/core/ledger';
 import {
   findInPartitions,
   type AccountData,
@@ -11,7 +11,7 @@ import { canSettleOccurrence } from '../schedule/linkCandidates';
 
 /** Only a goal accepts a movement between own wallets: for a debt or a circle it would create money. */
 export function canLinkToPlan(data: AccountData, transaction: Transaction, kind: TransactionLink['kind']): boolean {
-  const isChangeable = isLedgerOwner(data) && transaction.createdBy === data.profile.id;
+  const isChangeable = isLedgerOwner(data) && isEditableBy(transaction, data.profile.id);
   return isChangeable && canSettleOccurrence(transaction) && (kind === 'goal' || !isOwnMovement(transaction));
 }
 

@@ -1,3 +1,4 @@
+import { isEditableBy } from '@safi/core/ledger';
 import { getLocalDate, type Instant, type LocalDate } from '@safi/core/calendar';
 import {
   findInPartitions,
@@ -55,7 +56,7 @@ export function planSaveRule(data: AccountData, ruleId: string, input: RuleInput
 /** Makes the transaction that a new rule repeats the first entry of that rule's history. */
 export function planLinkRuleOrigin(data: AccountData, ruleId: string, transactionId: string): RecordChange[] {
   const origin = findInPartitions(data.transactions, transactionId);
-  if (origin?.createdBy !== data.profile.id || !canMakeRecurring(data, origin)) return [];
+  if (!origin || !isEditableBy(origin, data.profile.id) || !canMakeRecurring(data, origin)) return [];
   return [
     {
       collection: 'transactions',

@@ -1,5 +1,5 @@
 import { addDays } from '@safi/core/calendar';
-import { convertOnDate, getTransactionsInRange, isOwnMovement } from '@safi/core/ledger';
+import { convertOnDate, getTransactionsInRange, isOwnMovement, isEditableBy } from '@safi/core/ledger';
 import type { Money } from '@safi/core/money';
 import type { AccountData, Draft, Transaction } from '@safi/core/records';
 
@@ -40,7 +40,7 @@ export function listLinkCandidates(data: AccountData, occurrence: Occurrence): T
     endDate: addDays(dueDate, LINK_TOLERANCE_DAY_COUNT),
   };
   return getTransactionsInRange(data, range)
-    .filter((transaction) => transaction.createdBy === data.profile.id && transaction.direction === direction)
+    .filter((transaction) => isEditableBy(transaction, data.profile.id) && transaction.direction === direction)
     .filter((transaction) => canSettleOccurrence(transaction) && (isOwnTransfer || !isOwnMovement(transaction)))
     .map((transaction) => ({ transaction, deviation: getAmountDeviation(data, transaction, occurrence) }))
     .sort((first, second) => first.deviation - second.deviation)

@@ -1,4 +1,4 @@
-import { getMovementKind } from '@safi/core/ledger';
+import { getMovementKind, isEditableBy } from '@safi/core/ledger';
 import { groupBy } from '@safi/core/primitives';
 import {
   memoizeByPartition,
@@ -15,8 +15,8 @@ const HABIT_ENTRY_COUNT = 9;
 
 type HistoryData = Pick<AccountData, 'transactions' | 'profile'>;
 
-export function isTypedBy({ source, createdBy }: Transaction, userId: string): boolean {
-  return (source === 'manual' || source === 'voice') && createdBy === userId;
+export function isTypedBy(transaction: Transaction, userId: string): boolean {
+  return (transaction.source === 'manual' || transaction.source === 'voice') && isEditableBy(transaction, userId);
 }
 
 function isExpenseOrIncome(transaction: Transaction): boolean {

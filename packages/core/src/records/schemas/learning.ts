@@ -36,6 +36,8 @@ export const matchAnswerSchema = syncedRecordSchema.extend({
     'scheduled',
     'loan',
     'dueNotice',
+    'member',
+    'sharedBill',
   ]),
   /** `ask` is a `direction` that the balances have shown only once. */
   verdict: z.enum(['same', 'ask', 'separate']),

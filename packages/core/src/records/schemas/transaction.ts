@@ -73,6 +73,8 @@ export const transactionSchema = ledgerRecordSchema.extend({
   inferredWalletId: idSchema.optional(),
   /** Marks a transfer between own wallets whose other side is unknown or not tracked. */
   isOwnTransfer: z.boolean().optional(),
+  /** Projections only: the member on the other side of a transfer, or who also reported a joint charge. */
+  otherMemberId: idSchema.optional(),
 
   merchant: nameSchema.optional(),
   note: noteSchema.optional(),

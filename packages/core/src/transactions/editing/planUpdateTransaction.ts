@@ -1,3 +1,4 @@
+import { isEditableBy } from '@safi/core/ledger';
 import { planUnlinkRefund } from '@safi/core/capture';
 import {
   findInPartitions,
@@ -12,7 +13,7 @@ import { getEntryKind } from './entry';
 
 /** In a shared ledger only the author changes a transaction, whoever owns the ledger. */
 export function canChangeTransaction(data: Pick<AccountData, 'profile'>, transaction: Transaction): boolean {
-  return transaction.createdBy === data.profile.id;
+  return isEditableBy(transaction, data.profile.id);
 }
 
 /** Leaves out the ids that are unknown, deleted or another member's. */

@@ -1,5 +1,5 @@
 import { addDays, countDaysBetween, isDateInRange, type DateRange } from '@safi/core/calendar';
-import { getMovementKind, getTransactionsInRange } from '@safi/core/ledger';
+import { getMovementKind, getTransactionsInRange, isEditableBy } from '@safi/core/ledger';
 import {
   findInPartitions,
   memoizeByPartition,
@@ -82,7 +82,8 @@ export function suggestTripTransactions(data: AccountData, trip: Trip): TripSugg
   };
   const includedTransactions = new Set(listTripTransactions(data, trip.id));
   return getTransactionsInRange(data, searchRange)
-    .filter(({ createdBy, link, tripId }) => createdBy === data.profile.id && !link && !findTrip(data, tripId))
+    .filter((transaction) => isEditableBy(transaction, data.profile.id))
+    .filter(({ link, tripId }) => !link && !findTrip(data, tripId))
     .filter((transaction) => canJoinTrip(transaction) && !includedTransactions.has(transaction))
     .flatMap((transaction) => {
       const isDuringTrip = isDateInRange(transaction.localDate, trip);

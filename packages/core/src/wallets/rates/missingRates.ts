@@ -1,5 +1,5 @@
 import type { Instant } from '@safi/core/calendar';
-import { getPairKey, type RatePair } from '@safi/core/ledger';
+import { getPairKey, isUnconverted, type RatePair } from '@safi/core/ledger';
 import { memoizeByPartition, type AccountData, type MonthPartition, type Transaction } from '@safi/core/records';
 import { findMissingRate } from '@safi/core/transactions';
 
@@ -11,14 +11,8 @@ export interface MissingRate extends RatePair {
   affectsNetWorth: boolean;
 }
 
-/** A cheap superset of the transactions for which `findMissingRate` returns a pair. */
 const filterUnconverted = memoizeByPartition(({ records }: MonthPartition<Transaction>, ledgerCurrency: string) =>
-  records.filter(
-    (transaction) =>
-      (transaction.currency !== ledgerCurrency && transaction.fxCurrency !== ledgerCurrency) ||
-      (transaction.billedCurrency !== undefined && transaction.billedMinor === undefined) ||
-      (transaction.counterpartWalletId !== undefined && transaction.counterpartAmountMinor === undefined),
-  ),
+  records.filter((transaction) => isUnconverted(transaction, ledgerCurrency)),
 );
 
 export function listIncompleteTransactions(data: AccountData): { transaction: Transaction; pair: RatePair }[] {

@@ -1,12 +1,5 @@
-import {
-  buildTransaction,
-  findWallet,
-  getLedgerAmount,
-  planRate,
-  type DatedPrice,
-  type RatePair,
-} from '@safi/core/ledger';
-import type { AccountData, Draft, Rate, RecordChange, Transaction } from '@safi/core/records';
+import { completeTransaction, planRate, type DatedPrice, type RatePair } from '@safi/core/ledger';
+import type { AccountData, Rate, RecordChange } from '@safi/core/records';
 import { canChangeTransaction } from '@safi/core/transactions';
 
 import { listIncompleteTransactions } from './missingRates';
@@ -20,24 +13,6 @@ export function applyRateChanges(data: AccountData, changes: readonly RecordChan
     change.collection === 'rates' ? [{ ...change.record, ...syncFields }] : [],
   );
   return { ...data, rates: [...data.rates, ...addedRates] };
-}
-
-/** Fills the converted amounts that `transaction` lacks. Those that it has stay as they are. */
-function completeTransaction(data: AccountData, transaction: Transaction): Draft<Transaction> {
-  const wallet = { id: transaction.walletId, currency: transaction.billedCurrency ?? transaction.currency };
-  const counterpartWallet = findWallet(data, transaction.counterpartWalletId);
-  // An amount that follows from the transaction's own rate outranks one from the rate table.
-  const billedMinor = transaction.billedMinor ?? getLedgerAmount(transaction, wallet.currency);
-  const completed = buildTransaction(data, { ...transaction, wallet, counterpartWallet, billedMinor });
-  const isCounted = getLedgerAmount(transaction, data.ledger.currency) !== undefined;
-  const { fxRate, fxCurrency } = isCounted ? transaction : completed;
-  return {
-    ...transaction,
-    billedMinor: completed.billedMinor,
-    counterpartAmountMinor: transaction.counterpartAmountMinor ?? completed.counterpartAmountMinor,
-    fxRate,
-    fxCurrency,
-  };
 }
 
 /** Completes the user's transactions that lacked a rate which is now known. A counted amount never changes. */

@@ -1,0 +1,59 @@
+import { getInstant, getLocalDate, type Instant, type LocalDate } from '@safi/core/calendar';
+import type { AccountData, RecordChange } from '@safi/core/records';
+
+import { appendSharingStep, findSharingChoice, planSharingChoice } from './sharingChoices';
+
+const WALLET_SHARING_KINDS = ['spending', 'income'] as const;
+
+export interface WalletSharingKey {
+  sharedLedgerId: string;
+  walletId: string;
+}
+
+/** What one wallet shares from now on. */
+export interface WalletSharing {
+  sharesSpending: boolean;
+  sharesIncome: boolean;
+  isJoint: boolean;
+  /** Undefined while nothing is shared. */
+  startDate?: LocalDate;
+}
+
+export function getWalletSharing(data: AccountData, { sharedLedgerId, walletId }: WalletSharingKey): WalletSharing {
+  const choices = WALLET_SHARING_KINDS.map((kind) =>
+    findSharingChoice(data, { sharedLedgerId, kind, targetId: walletId }),
+  );
+  const [spendingStep, incomeStep] = choices.map((choice) => choice?.steps.at(-1));
+  const openStep = [spendingStep, incomeStep].find((step) => step?.isShared);
+  return {
+    sharesSpending: spendingStep?.isShared === true,
+    sharesIncome: incomeStep?.isShared === true,
+    isJoint: choices.some((choice) => choice?.isJoint),
+    startDate: openStep && getLocalDate(openStep.startAt, data.ledger.timeZone),
+  };
+}
+
+/** `stopAt` ends the kinds that were shared and no longer are. `EARLIEST_SHARING_INSTANT` withdraws their past. */
+export function planWalletSharing(
+  data: AccountData,
+  { sharedLedgerId, walletId }: WalletSharingKey,
+  { sharesSpending, sharesIncome, isJoint, startDate }: WalletSharing,
+  stopAt: Instant,
+): RecordChange[] {
+  return WALLET_SHARING_KINDS.flatMap((kind) => {
+    const key = { sharedLedgerId, kind, targetId: walletId };
+    const { steps = [] } = findSharingChoice(data, key) ?? {};
+    const wasShared = steps.at(-1)?.isShared === true;
+    const isShared = kind === 'spending' ? sharesSpending : sharesIncome;
+    if (isShared && startDate !== undefined) {
+      const step = { startAt: getInstant(startDate, '00:00', data.ledger.timeZone), isShared };
+      const closedSteps = wasShared ? steps.slice(0, -1) : steps;
+      return planSharingChoice(data, key, { steps: appendSharingStep(closedSteps, step), isJoint });
+    }
+    if (steps.length === 0) return [];
+    return planSharingChoice(data, key, {
+      steps: wasShared ? appendSharingStep(steps, { startAt: stopAt }) : steps,
+      isJoint,
+    });
+  });
+}

@@ -1,0 +1,95 @@
+import {
+  compareVerdicts,
+  createBatch,
+  findAnswer,
+  findOccurrenceAnswerKey,
+  hasEqualAmount,
+  hasKnownCategory,
+  listOccurrenceCandidates,
+  planAnswer,
+  type AnswerKey,
+  type OccurrenceCandidate,
+} from '@safi/core/capture';
+import { isProjection } from '@safi/core/ledger';
+import { getOccurrenceLink, isUnconfirmedPayment, type Occurrence } from '@safi/core/plans';
+import {
+  memoizeByPartition,
+  type AccountData,
+  type Draft,
+  type RecordChange,
+  type Transaction,
+} from '@safi/core/records';
+
+type Projection = Draft<Transaction>;
+
+/** Nothing is staged in it, so its time is unused. */
+const getReadOnlyBatch = memoizeByPartition((shared: AccountData) => createBatch(shared, shared.profile.createdAt));
+
+function getAnswerKey({ id }: Projection): AnswerKey {
+  return { kind: 'sharedBill', subject: [id] };
+}
+
+function isBillRejected(shared: AccountData, projection: Projection): boolean {
+  return findAnswer(shared, getAnswerKey(projection))?.verdict === 'separate';
+}
+
+function listBillWalletIds({ recurringRules, installmentPlans, circles }: AccountData): string[] {
+  const sources = [...recurringRules.map(({ template }) => template), ...installmentPlans, ...circles];
+  return [...new Set(sources.flatMap(({ walletId }) => walletId ?? []))];
+}
+
+function canReplacePayment(projection: Projection, payment: Projection | undefined): boolean {
+  if (!payment || payment.id === projection.id || isUnconfirmedPayment(payment)) return true;
+  return !isProjection(payment) && hasEqualAmount(projection, payment);
+}
+
+/** Returns the bill that `projection` settles or may settle. Pass it with no link, and with the `type` of its source. */
+export function matchSharedBill(shared: AccountData, projection: Projection): OccurrenceCandidate | undefined {
+  // A member pays from a private wallet, so each bill is compared as if its own wallet had paid.
+  const [candidate] = listBillWalletIds(shared)
+    .flatMap((walletId) => listOccurrenceCandidates(getReadOnlyBatch(shared), { ...projection, walletId }))
+    .filter(({ occurrence, payment }) => !occurrence.isOwnTransfer && canReplacePayment(projection, payment))
+    .sort(compareVerdicts);
+  if (!candidate) return undefined;
+  const verdict = findAnswer(shared, getAnswerKey(projection))?.verdict ?? candidate.verdict;
+  return verdict === 'separate' ? undefined : { ...candidate, verdict };
+}
+
+function isSamePayment(projection: Projection, stored: Projection): boolean {
+  return (
+    hasEqualAmount(projection, stored) &&
+    projection.direction === stored.direction &&
+    projection.localDate === stored.localDate &&
+    !projection.isOwnTransfer
+  );
+}
+
+/** The link of `stored` holds while the payment is unchanged, so that a later edit of the bill leaves past months paid. */
+export function findBillFields(
+  shared: AccountData,
+  projection: Projection,
+  stored: Projection | undefined,
+): Pick<Projection, 'link' | 'categoryId'> | undefined {
+  const selectCategoryId = (billCategoryId: string): string =>
+    hasKnownCategory(projection) ? projection.categoryId : billCategoryId;
+  if (stored?.link && isSamePayment(projection, stored) && !isBillRejected(shared, projection))
+    return { link: stored.link, categoryId: selectCategoryId(stored.categoryId) };
+
+  const match = matchSharedBill(shared, projection);
+  if (match?.verdict !== 'same') return undefined;
+  const { occurrence } = match;
+  return { link: getOccurrenceLink(occurrence), categoryId: selectCategoryId(occurrence.categoryId) };
+}
+
+/** Decides this payment, and later ones to the same payee. */
+export function planSharedBillAnswer(
+  shared: AccountData,
+  { projection, occurrence }: { projection: Projection; occurrence: Occurrence },
+  isSame: boolean,
+): RecordChange[] {
+  const verdict = isSame ? 'same' : 'separate';
+  const payeeKey = findOccurrenceAnswerKey(getReadOnlyBatch(shared), projection, occurrence);
+  return [getAnswerKey(projection), ...(payeeKey ? [payeeKey] : [])].map((key) =>
+    planAnswer(key, { verdict, label: projection.merchant }),
+  );
+}
