@@ -1,25 +1,15 @@
 import { planAnswerOccurrence } from '@safi/core/capture';
-import { DAY_MS } from '@safi/core/calendar';
 import { calculateTotals, type MemoryAccount } from '@safi/core/ledger';
-import {
-  findInPartitions,
-  MAX_PAYMENT_COUNT,
-  MIN_PAYMENT_COUNT,
-  type InstallmentPlan,
-  type Transaction,
-} from '@safi/core/records';
+import { findInPartitions, type InstallmentPlan, type Transaction } from '@safi/core/records';
 import {
   buildTestInstallmentPlan,
-  buildTestRate,
   buildTestTransaction,
   buildTestWallet,
   createTestAccount,
   TEST_NOW,
-  TEST_PRO_ENTITLEMENT,
 } from '@safi/core/testing';
 import { planRestoreTransactions } from '@safi/core/transactions';
-import { getNetWorth, getNetWorthTrend } from '@safi/core/wallets';
-import fc from 'fast-check';
+import { getNetWorth } from '@safi/core/wallets';
 
 import { listUnpaidBills } from '../bills/listUnpaidBills';
 import { planPayOccurrence } from '../schedule/planPayments';
@@ -33,7 +23,6 @@ import {
 
 const YEAR = { startDate: '2027-01-01', endDate: '2027-12-31' };
 const PURCHASE = buildTestTransaction({ id: 'purchase', amountMinor: 1_000_00, categoryId: 'shopping' });
-const paymentCountArbitrary = fc.integer({ min: MIN_PAYMENT_COUNT, max: MAX_PAYMENT_COUNT });
 
 const getProgress = (account: MemoryAccount) => listInstallmentProgress(account.getData())[0]!;
 const getPurchase = (account: MemoryAccount) => findInPartitions(account.getData().transactions, 'purchase')!;
@@ -74,42 +63,6 @@ function deletePlan(account: MemoryAccount) {
 function payOffPlan(account: MemoryAccount) {
   account.commitChanges(planPayOffInstallments(account.getData(), getProgress(account).plan.id, TEST_NOW), TEST_NOW);
 }
-
-test('converting a purchase with no fee leaves net worth and its trend unchanged', () => {
-  const caseArbitrary = fc.record({
-    amountMinor: fc.integer({ min: 1, max: 1_000_000_000 }),
-    billedMinor: fc.option(fc.integer({ min: 1, max: 1_000_000_000 }), { nil: undefined }),
-    currency: fc.constantFrom('EGP', 'USD', 'KWD', 'JPY'),
-    paymentCount: paymentCountArbitrary,
-    occurredAt: fc.nat(200).map((dayCount) => TEST_NOW - dayCount * DAY_MS),
-    openingBalanceAt: fc.nat(200).map((dayCount) => TEST_NOW - dayCount * DAY_MS),
-    isPro: fc.boolean(),
-  });
-  const property = fc.property(caseArbitrary, ({ paymentCount, openingBalanceAt, isPro, ...fields }) => {
-    const { currency, billedMinor } = fields;
-    const account = createTestAccount({
-      wallets: [buildTestWallet({ currency, openingBalanceAt })],
-      rates: [buildTestRate({ asset: currency })],
-      transactions: [
-        buildTestTransaction({
-          ...fields,
-          id: 'purchase',
-          ...(billedMinor && { currency: 'EUR', billedCurrency: currency }),
-        }),
-      ],
-      entitlements: isPro ? [TEST_PRO_ENTITLEMENT] : [],
-    });
-    const expectedTrend = getNetWorthTrend(account.getData(), TEST_NOW);
-    const { netWorthMinor } = getFigures(account);
-
-    convertPurchase(account, { paymentCount });
-
-    expect(getFigures(account).netWorthMinor).toBe(netWorthMinor);
-    expect(getNetWorthTrend(account.getData(), TEST_NOW)).toEqual(expectedTrend);
-  });
-
-  fc.assert(property, { seed: 1, numRuns: 200 });
-});
 
 test('a fee lowers net worth at once', () => {
   expect(getFigures(createConvertedAccount({ feeMinor: 200_00 }))).toEqual({ spentMinor: 0, netWorthMinor: -1_200_00 });

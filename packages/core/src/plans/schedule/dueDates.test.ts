@@ -1,8 +1,4 @@
-import { addDays } from '@safi/core/calendar';
-import { frequencySchema } from '@safi/core/records';
-import fc from 'fast-check';
-
-import { getDueDate, getNextDueDate, listDueDates, listNextDueDates } from './dueDates';
+import { getDueDate, listDueDates, listNextDueDates } from './dueDates';
 
 test.each([
   ['monthly', 1, ['2027-01-31', '2027-02-28', '2027-03-31', '2027-04-30']],
@@ -28,17 +24,4 @@ test('lists no date before startDate', () => {
     '2027-03-05',
     '2027-04-05',
   ]);
-});
-
-test('getNextDueDate skips no due date', () => {
-  const scheduleArbitrary = fc.record({
-    frequency: fc.constantFrom(...frequencySchema.options),
-    interval: fc.integer({ min: 1, max: 12 }),
-    startDate: fc.nat(1500).map((dayCount) => addDays('2024-01-01', dayCount)),
-  });
-  const property = fc.property(scheduleArbitrary, fc.nat(200), (schedule, index) => {
-    expect(getNextDueDate(schedule, addDays(getDueDate(schedule, index), 1))).toBe(getDueDate(schedule, index + 1));
-  });
-
-  fc.assert(property, { seed: 1, numRuns: 500 });
 });

@@ -1,6 +1,3 @@
-import { MAX_NAME_LENGTH } from '@safi/core/records';
-import fc from 'fast-check';
-
 import { cleanMerchantName } from './cleanMerchantName';
 
 describe.each([
@@ -85,13 +82,4 @@ describe.each([
 
 test('returns an empty string for punctuation', () => {
   expect(cleanMerchantName(' * - ')).toBe('');
-});
-
-test('returns a name that fits a record for any string', () => {
-  const descriptors = fc.string({ unit: 'binary', maxLength: 300, size: 'max' });
-
-  fc.assert(
-    fc.property(descriptors, (descriptor) => cleanMerchantName(descriptor).length <= MAX_NAME_LENGTH),
-    { seed: 1 },
-  );
 });

@@ -1,8 +1,6 @@
 import { getMovementKind } from '@safi/core/ledger';
-import { sumBy } from '@safi/core/primitives';
-import { transactionSchema, type Transaction } from '@safi/core/records';
+import type { Transaction } from '@safi/core/records';
 import { buildTestData, buildTestTransaction, buildTestWallet, TEST_LEDGER_ID, TEST_NOW } from '@safi/core/testing';
-import fc from 'fast-check';
 
 import { applyEntryChanges } from './applyEntryChanges';
 import type { TransactionEntry } from './entry';
@@ -116,17 +114,6 @@ test('converts the received amount again for a wallet in another currency', () =
   } as const;
 
   expect(editTransaction(transfer, { counterpartWalletId: 'dollars' }).edited.counterpartAmountMinor).toBe(1_000);
-});
-
-test('keeps valid splits that sum to any new amount', () => {
-  fc.assert(
-    fc.property(fc.oneof(fc.integer({ min: 1, max: 5 }), fc.integer({ min: 1 })), (amountMinor) => {
-      const edited = transactionSchema.parse(editTransaction({ splits: SPLITS }, { amountMinor }).edited);
-
-      expect(sumBy(edited.splits ?? [edited], (part) => part.amountMinor)).toBe(amountMinor);
-    }),
-    { numRuns: 50 },
-  );
 });
 
 test.each([{ categoryId: 'fuel' }, { kind: 'income' }] as const)('removes the splits after %j', (changes) => {

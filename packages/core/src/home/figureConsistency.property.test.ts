@@ -8,6 +8,7 @@ import {
   buildTestInstallmentPlan,
   buildTestTransaction,
   buildTestWallet,
+  getPropertyParameters,
 } from '@safi/core/testing';
 import { createTransactionSelector, getPresetRange, type TransactionFilter } from '@safi/core/transactions';
 import fc from 'fast-check';
@@ -72,7 +73,7 @@ function checkRandomLedgers(assertFigures: (data: AccountData, today: string) =>
       (transactions, monthStartDay, today) =>
         assertFigures(buildTestData({ ...records, transactions }, { monthStartDay }), today),
     ),
-    { numRuns: 40 },
+    getPropertyParameters(40),
   );
 }
 

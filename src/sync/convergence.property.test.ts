@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@safi/core/calendar';
 import { isNewerRecord, MAX_CLOCK_SKEW_MS, type Transaction } from '@safi/core/records';
-import { TEST_NOW } from '@safi/core/testing';
+import { getPropertyParameters, TEST_NOW } from '@safi/core/testing';
 import fc from 'fast-check';
 
 import {
@@ -109,7 +109,7 @@ test('three phones end with the newest version of every record that any of them 
     expectSyncedPhones(phones, serverVersions);
   });
 
-  await fc.assert(property, { seed: 2027, numRuns: 60 });
+  await fc.assert(property, getPropertyParameters(60));
 });
 
 test('three phones upload every record and agree when their clocks are days ahead', async () => {
@@ -120,5 +120,5 @@ test('three phones upload every record and agree when their clocks are days ahea
     expectSyncedPhones(phones, serverVersions);
   });
 
-  await fc.assert(property, { seed: 2027, numRuns: 60 });
+  await fc.assert(property, getPropertyParameters(60));
 });

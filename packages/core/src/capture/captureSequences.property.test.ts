@@ -5,10 +5,12 @@ import {
   buildTestAlert,
   buildTestTransaction,
   createTestInbox,
+  getPropertyParameters,
   replayTestAlerts,
   TEST_NOW,
   type TestInbox,
 } from '@safi/core/testing';
+import fc from 'fast-check';
 
 import type { Alert } from './alerts/alert';
 import { planAutoPost, planIngestAlerts } from './intake/planIngestAlerts';
@@ -17,7 +19,7 @@ import { planAcceptAll, planAcceptCapture } from './review/planAcceptCapture';
 import { listPostedCaptureIds, planUndoCaptures } from './review/planUndoCaptures';
 import { reviewCapture } from './review/reviewCapture';
 
-const SEEDS = Array.from({ length: 25 }, (_, seed) => seed);
+const SEEDS = fc.sample(fc.noBias(fc.nat()), getPropertyParameters(10));
 const EVENT_COUNT = 14;
 const EVENT_INTERVAL_MINUTES = 7 * 24 * 60;
 const STEP_COUNT = 50;

@@ -38,6 +38,7 @@ import {
   buildTestTransaction,
   buildTestWallet,
   createTestAccount,
+  getPropertyParameters,
   TEST_NOW,
   TEST_PRO_ENTITLEMENT,
 } from '@safi/core/testing';
@@ -51,7 +52,7 @@ import { getNetWorth } from './netWorth';
 const TODAY = '2027-01-15';
 const OPENING_MINOR = 50_000_00;
 const EGP_PER_USD = 50;
-const PARAMETERS = { seed: 2027, numRuns: 25 };
+const PARAMETERS = getPropertyParameters(25);
 
 /** The random arguments of one action. `index` selects among the records that the action applies to. */
 interface Step {

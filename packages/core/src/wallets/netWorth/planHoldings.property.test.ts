@@ -16,6 +16,7 @@ import {
   buildTestGoal,
   buildTestWallet,
   createTestAccount,
+  getPropertyParameters,
   TEST_NOW,
   TEST_TIME_ZONE,
   type TestRecords,
@@ -24,7 +25,7 @@ import fc from 'fast-check';
 
 import { getNetWorth } from './netWorth';
 
-const PARAMETERS = { seed: 2027, numRuns: 60 };
+const PARAMETERS = getPropertyParameters(60);
 const TODAY = '2027-01-15';
 const ALL_TIME = { startDate: '2020-01-01', endDate: '2035-01-01' };
 const OPENING_MINOR = 50_000_00;
