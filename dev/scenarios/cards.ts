@@ -1,3 +1,4 @@
+import { chooseStatement } from '../automation/importSteps';
 import type { Scenario } from '../automation/scenario';
 import {
   CARD_RECORDS,
@@ -6,6 +7,13 @@ import {
   UNKNOWN_KIND_RECORDS,
   UNKNOWN_KIND_WALLET_ID,
 } from '../fixtures/cardRecords';
+
+const STATEMENT = `Total amount due,"1,300.00"
+Minimum payment,65.00
+Payment due date,30/01/2027
+Date,Description,Debit,Credit
+24/12/2026,ZARA,"1,200.50",
+03/01/2027,COSTA,99.50,`;
 
 const CARDS = { account: 'empty', records: CARD_RECORDS } as const;
 const BILLS = { account: 'empty', records: DUE_NOTICE_RECORDS, route: 'Bills' } as const;
@@ -31,6 +39,16 @@ export const scenarios: Scenario[] = [
     route: getDetailRoute(UNKNOWN_KIND_WALLET_ID),
   },
   { name: 'newCard', account: 'empty', records: NEW_CARD_RECORDS, route: 'ReviewInbox' },
+  {
+    name: 'importedBill',
+    ...CARDS,
+    route: 'Import',
+    runSteps: async (driver) => {
+      await chooseStatement(driver, 'Card statement.csv', STATEMENT);
+      await driver.pressText('QNB Visa');
+      await driver.waitForText(driver.t('statementImport.preview.title'));
+    },
+  },
   { name: 'noticeOffer', ...BILLS },
   {
     name: 'noticeBill',
