@@ -23,10 +23,18 @@ export { planCaptureCategory } from './inbox/planCaptureCategory';
 export { buildAlertContext, createCapture, deriveCaptureId } from './intake/createCapture';
 export { planAutoPost, planIngestAlerts, type AlertOutcome, type IngestOptions } from './intake/planIngestAlerts';
 export { MAX_PASTE_LENGTH, splitPastedText } from './intake/splitPastedText';
+export {
+  findCategoryRule,
+  getPaymentRuleKey,
+  isShopPayment,
+  planCategoryRule,
+  type PaymentParty,
+} from './learning/categoryRules';
 export { findMerchantRule, type MerchantCorrection } from './learning/merchantRules';
 export { planApplyToEarlier } from './learning/planApplyToEarlier';
 export {
   findLearnedSubject,
+  findSourceCapture,
   getMerchantCorrection,
   listRuleOffers,
   planAcceptRuleOffers,
@@ -91,6 +99,7 @@ export {
 } from './review/reviewCapture';
 export { getWaitingSummary, listWaitingCaptures } from './review/waitingCaptures';
 export { findArchivedWallet } from './routing/findArchivedWallet';
+export { chooseCategoryId } from './routing/routeCapture';
 export { hasSenderPattern, isSameLast4, listInstitutionIds } from './routing/walletIdentity';
 export { ALERTS_PER_COMMIT, listIngestSteps, type CommitStep } from './setup/ingestSteps';
 export { hasUnassignedHistory, isHistoryPaste, isHistoryStatement, listPastCaptures } from './setup/pastCaptures';

@@ -17,7 +17,7 @@ const listKinds = (data: AccountData, hasPro = true) => listFlags(data, TODAY, h
 describe('a merchant that is marked as normal', () => {
   function createMarkedAccount() {
     const account = createTestAccount({ transactions: [buildCharge(), buildCharge()] });
-    account.commitChanges(planSetMerchantNormal('TALABAT', true), TEST_NOW);
+    account.commitChanges(planSetMerchantNormal(account.getData(), 'TALABAT', true), TEST_NOW);
     return account;
   }
 
@@ -31,7 +31,7 @@ describe('a merchant that is marked as normal', () => {
 
   test('is flagged again once unmarked', () => {
     const account = createMarkedAccount();
-    account.commitChanges(planSetMerchantNormal('Talabat', false), TEST_NOW);
+    account.commitChanges(planSetMerchantNormal(account.getData(), 'Talabat', false), TEST_NOW);
     expect(listKinds(account.getData())).toEqual(['doubleCharge']);
   });
 });

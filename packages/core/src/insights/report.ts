@@ -98,6 +98,6 @@ export function getReport(data: AccountData, summary: Summary, today: LocalDate)
       amountMinor: getSpentAmount(totals, 'fees'),
       yearMinor: getSpentAmount(getSummary(data, 'year', today).totals, 'fees'),
     },
-    story: buildStory({ cashFlow, topCategory: categories[0], merchants, largestExpense }),
+    story: buildStory({ cashFlow, categories, merchants, largestExpense }),
   };
 }

@@ -17,14 +17,17 @@ export type StoryFact = { amountMinor: number; filter: TransactionFilter } & (
 
 interface StoryInput {
   cashFlow: CashFlow;
-  topCategory: CategoryAmount | undefined;
+  /** Largest first. */
+  categories: readonly CategoryAmount[];
   merchants: readonly MerchantSpending[];
   largestExpense: Expense | undefined;
 }
 
-export function buildStory({ cashFlow, topCategory, merchants, largestExpense }: StoryInput): StoryFact[] {
+export function buildStory({ cashFlow, categories, merchants, largestExpense }: StoryInput): StoryFact[] {
   const { range, incomeMinor, spentMinor, netMinor } = cashFlow;
   const [merchant] = [...merchants].sort((first, second) => second.paymentCount - first.paymentCount);
+  // Other tells the user nothing, and while it leads, no category is known to be the largest.
+  const topCategory = categories[0]?.categoryId === 'other' ? undefined : categories[0];
   const facts: StoryFact[] = [];
 
   if (incomeMinor > 0 && netMinor !== 0) {

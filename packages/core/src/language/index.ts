@@ -9,7 +9,7 @@ export { containsPhrase, createPhraseSet } from './phrases/phraseSet';
 export { splitIntoTokens } from './splitIntoTokens';
 export { createKeySet, getTermKey, parseTermList, type TermList } from './termList';
 export type { TextSpan } from './textSpan';
-export { createTransliterationPredicate } from './transliteration';
+export { createTransliterationPredicate, getPhoneticKey } from './transliteration';
 export {
   createCodeEntry,
   getBuiltInMeanings,

@@ -16,7 +16,7 @@ const LATIN_WORD = /[a-z'’]+/g;
 const ARABIC_WORD = /[\u0620-\u06d3]+/g;
 
 /** Returns the consonants of `word`, after an "a" for a leading vowel: "abr" for both "uber" and "اوبر". */
-function getPhoneticKey(word: string): string {
+export function getPhoneticKey(word: string): string {
   const consonants = (word.match(CONSONANT_SPELLING) ?? []).map((spelling) => CONSONANT_BY_SPELLING.get(spelling));
   return (LEADING_VOWEL.test(word) ? 'a' : '') + consonants.join('').replace(REPEATED_LETTER, '$1');
 }

@@ -8,6 +8,7 @@ import { CaptureHint, PendingCapturesCard } from '@/features/capture';
 import { DueNoticeOffer } from '@/features/plans';
 import { InAppBrief } from '@/features/reminders';
 import { RemovalNotices } from '@/features/sharedLedger';
+import { SortOffer } from '@/features/transactions';
 import { useFormatter } from '@/i18n';
 import { useToday } from '@/session';
 import { useAccountData } from '@/storage';
@@ -44,6 +45,7 @@ export function HomeScreen(): ReactNode {
       <PinnedToolGrid />
       <InAppBrief figures={figures} />
       <DueNoticeOffer />
+      <SortOffer period={period} />
       <DueBillsSection bills={figures.dueBills} />
       <WalletsSection />
       <RecentActivitySection transactions={figures.recentTransactions} />

@@ -5,7 +5,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 
 import { ItemRow, ProPill, RowGroup, SectionHeader } from '@/components';
 import { useProFeature } from '@/features/account';
-import { MissingRatesNotice } from '@/features/transactions';
+import { MissingRatesNotice, SortOffer } from '@/features/transactions';
 import { useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useToday } from '@/session';
@@ -35,6 +35,7 @@ export function InsightSections(): ReactNode {
       <PeriodChips period={period} onSelect={setPeriod} />
       <Headline summary={summary} report={isUnlocked ? report : undefined} />
       <MissingRatesNotice count={totals.missingRateCount} filter={{ range }} />
+      <SortOffer period={range} />
       <FlagSection flags={flags} />
       <SectionHeader
         title={t('insights.ranking.title')}

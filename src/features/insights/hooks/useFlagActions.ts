@@ -16,7 +16,7 @@ export function useFlagActions(): FlagActions {
       commitWithUndo((data) => planCountAsRefund(data, transactionId), t('insights.flags.countedAsRefund')),
     setMerchantNormal: (merchant, isNormal) =>
       commitWithUndo(
-        () => planSetMerchantNormal(merchant, isNormal),
+        (data) => planSetMerchantNormal(data, merchant, isNormal),
         t(isNormal ? 'insights.normal.marked' : 'insights.normal.unmarked', { merchant }),
       ),
   };

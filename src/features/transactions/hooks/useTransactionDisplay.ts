@@ -11,6 +11,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import { resolveCategoryIcon } from '@/components';
 import { useFormatter, useTranslation, type PlainTranslationKey } from '@/i18n';
+import { useFormatTransactionTitle } from './useFormatTransactionTitle';
 
 export interface TransactionDisplay {
   title: string;
@@ -34,7 +35,8 @@ export function useTransactionDisplay(
 ): TransactionDisplay {
   const { t } = useTranslation();
   const { formatDetails, formatName, formatTransfer } = useFormatter();
-  const { type, direction, merchant, note, splits } = transaction;
+  const formatTitle = useFormatTransactionTitle(data);
+  const { type, direction, merchant, splits } = transaction;
   const walletName = findWallet(data, transaction.walletId)?.name ?? t('transactions.row.otherAccount');
   const neutralLabel = t(direction === 'debit' ? 'transactions.row.notSpending' : 'transactions.row.notIncome');
 
@@ -66,7 +68,7 @@ export function useTransactionDisplay(
 
   const category = getCategory(data, transaction.categoryId);
   const categoryLabel = splits ? t('transactions.row.split', { count: splits.length }) : formatName(category);
-  const title = merchant ?? (note?.split('\n')[0] || formatName(category));
+  const title = formatTitle(transaction);
   const kind = getMovementKind(transaction);
   if (kind === 'refund') {
     const description = formatDetails(t('transactions.kinds.refund'), categoryLabel !== title && categoryLabel);

@@ -7,6 +7,7 @@ import {
   type MonthPartitions,
 } from '@safi/core/records';
 
+import { findCategoryRule } from '../learning/categoryRules';
 import { findMerchantRule } from '../learning/merchantRules';
 import { listCaptureAmounts, listTransactionAmounts } from './indexKeys';
 
@@ -40,13 +41,15 @@ export function createAffectedTest(previousData: AccountData, data: AccountData)
   // Neighbouring texts confirm each other through their balances.
   const dayIndexes = new Set(captures.map(({ receivedAt }) => getDayIndex(receivedAt)));
   const hasNewRates = data.rates !== previousData.rates;
-  const hasNewRule = (merchant: string | undefined): boolean =>
+  const hasNewRule = ({ parsed }: Draft<Capture>): boolean =>
+    parsed !== undefined &&
     data.merchantRules !== previousData.merchantRules &&
-    findMerchantRule(data, merchant) !== findMerchantRule(previousData, merchant);
+    (findMerchantRule(data, parsed.merchant) !== findMerchantRule(previousData, parsed.merchant) ||
+      findCategoryRule(data, parsed) !== findCategoryRule(previousData, parsed));
 
   return (capture) =>
     dayIndexes.has(getDayIndex(capture.receivedAt)) ||
     listCaptureAmounts(capture).some((amountMinor) => amounts.has(amountMinor)) ||
-    hasNewRule(capture.parsed?.merchant) ||
+    hasNewRule(capture) ||
     (hasNewRates && capture.parsed?.currency !== data.ledger.currency);
 }

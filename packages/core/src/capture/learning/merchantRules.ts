@@ -1,3 +1,5 @@
+import { getTermKey } from '@safi/core/language';
+import { memoizeByText } from '@safi/core/primitives';
 import {
   deriveId,
   MAX_NAME_LENGTH,
@@ -13,16 +15,24 @@ export type MerchantCorrection = Pick<MerchantRule, 'displayName' | 'categoryId'
 
 type RuleData = Pick<AccountData, 'merchantRules'>;
 
-const indexRules = memoizeByPartition(
-  (rules: readonly MerchantRule[]) => new Map(rules.map((rule) => [rule.merchantKey, rule])),
-);
+/** A stored key may be that of one branch, from before its brand was known. The rule then also serves today's key. */
+export const indexRules = memoizeByPartition((rules: readonly MerchantRule[]) => {
+  const index = new Map(rules.map((rule) => [getRuleKey(rule.merchant), rule]));
+  for (const rule of rules) index.set(rule.merchantKey, rule);
+  index.delete('');
+  return index;
+});
+
+const getBranchKey = memoizeByText(getTermKey);
 
 export function getRuleKey(merchant: string | undefined): string {
   return merchant === undefined ? '' : getMerchantKey(merchant).slice(0, MAX_NAME_LENGTH);
 }
 
 export function findMerchantRule(data: RuleData, merchant: string | undefined): MerchantRule | undefined {
-  return data.merchantRules.length === 0 ? undefined : indexRules(data.merchantRules).get(getRuleKey(merchant));
+  if (merchant === undefined || data.merchantRules.length === 0) return undefined;
+  const index = indexRules(data.merchantRules);
+  return index.get(getBranchKey(merchant)) ?? index.get(getRuleKey(merchant));
 }
 
 function pickCorrection({ displayName, categoryId, walletId }: MerchantCorrection): MerchantCorrection {
@@ -40,8 +50,8 @@ export function planMerchantRule(
   if (merchantKey === '' || Object.values(correction).every((value) => value === undefined)) return [];
   const rule = findMerchantRule(data, merchant);
   const record = {
-    id: deriveId(merchantKey),
-    merchantKey,
+    id: rule?.id ?? deriveId(merchantKey),
+    merchantKey: rule?.merchantKey ?? merchantKey,
     merchant,
     captureId,
     previous: rule && (rule.captureId === captureId ? rule.previous : pickCorrection(rule)),

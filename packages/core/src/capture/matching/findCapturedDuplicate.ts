@@ -14,7 +14,7 @@ export function findCapturedDuplicate(data: AccountData, entry: Draft<Transactio
       captured.localDate === entry.localDate &&
       hasEqualAmount(captured, entry) &&
       (captured.direction === entry.direction
-        ? compareSameSide(captured, entry) !== 'separate'
+        ? compareSameSide(captured, entry, data.profile.country) !== 'separate'
         : captured.walletId === entry.counterpartWalletId),
   );
 }

@@ -18,7 +18,7 @@ import { identifyParty } from './identifyParty';
 import {
   getGapMs,
   hasEqualAmount,
-  hasKnownCategory,
+  hasCertainCategory,
   selectBestMatch,
   type TransactionMatch,
   type Verdict,
@@ -58,20 +58,23 @@ function hasSimilarName(stated: Draft<Transaction>, recorded: Draft<Transaction>
   return areNamesSimilar(stated.merchant, recorded.merchant ?? recorded.note);
 }
 
-function hasSamePurpose(stated: Draft<Transaction>, recorded: Draft<Transaction>): boolean {
-  return (hasKnownCategory(stated) && stated.categoryId === recorded.categoryId) || hasSimilarName(stated, recorded);
+function hasSamePurpose(stated: Draft<Transaction>, recorded: Draft<Transaction>, country: string): boolean {
+  return (
+    (hasCertainCategory(stated, country) && stated.categoryId === recorded.categoryId) ||
+    hasSimilarName(stated, recorded)
+  );
 }
 
-function hasPurposeConflict(stated: Draft<Transaction>, recorded: Draft<Transaction>): boolean {
+function hasPurposeConflict(stated: Draft<Transaction>, recorded: Draft<Transaction>, country: string): boolean {
   const isKnown = (transaction: Draft<Transaction>): boolean =>
-    hasKnownCategory(transaction) || transaction.type === 'atm';
+    hasCertainCategory(transaction, country) || transaction.type === 'atm';
   const areBothWithdrawals = stated.type === 'atm' && recorded.type === 'atm';
   const namesOtherParty =
     recorded.captureId === undefined &&
     stated.source !== 'import' &&
     hasNameConflict(stated.merchant, recorded.merchant);
   const hasConflict = namesOtherParty || (isKnown(stated) && isKnown(recorded));
-  return hasConflict && !areBothWithdrawals && !hasSamePurpose(stated, recorded);
+  return hasConflict && !areBothWithdrawals && !hasSamePurpose(stated, recorded, country);
 }
 
 /** A statement has the settled amount of a foreign purchase, for which the text gave an estimate or nothing. */
@@ -134,20 +137,22 @@ function compareCounterpartSide(batch: Batch, stated: Draft<Transaction>, record
   return party === 'namesake' || stated.source === 'import' || stated.merchant === undefined ? 'ask' : 'separate';
 }
 
-export function compareSameSide(stated: Draft<Transaction>, recorded: Draft<Transaction>): Verdict {
+export function compareSameSide(stated: Draft<Transaction>, recorded: Draft<Transaction>, country: string): Verdict {
   const isSameDay = stated.localDate === recorded.localDate || getGapMs(stated, recorded) <= MANUAL_ENTRY_WINDOW_MS;
   if (stated.walletId !== recorded.walletId) {
     // A typed entry often keeps the default wallet.
-    return recorded.captureId === undefined && isSameDay && hasSamePurpose(stated, recorded) ? 'ask' : 'separate';
+    return recorded.captureId === undefined && isSameDay && hasSamePurpose(stated, recorded, country)
+      ? 'ask'
+      : 'separate';
   }
   if (isSameDay || stated.source === 'import' || recorded.source === 'import') {
     const isAfterBooking =
       recorded.source === 'import' && stated.source !== 'share' && stated.localDate > recorded.localDate;
     if (isAfterBooking) return 'separate';
-    return hasPurposeConflict(stated, recorded) ? 'ask' : 'same';
+    return hasPurposeConflict(stated, recorded, country) ? 'ask' : 'same';
   }
   const areBothOwnMovements = isOwnMovement(stated) && isOwnMovement(recorded);
-  return areBothOwnMovements || hasSamePurpose(stated, recorded) ? 'ask' : 'separate';
+  return areBothOwnMovements || hasSamePurpose(stated, recorded, country) ? 'ask' : 'separate';
 }
 
 function compareRecorded(
@@ -172,7 +177,9 @@ function compareRecorded(
       conflictingCapture.importId !== capture.importId && conflictingCapture.rawText !== capture.rawText;
     return isFromOtherFile && isSameWallet && conflictingCapture.receivedAt === capture.receivedAt ? 'ask' : 'separate';
   }
-  return isSameSide ? compareSameSide(stated, recorded) : compareCounterpartSide(batch, stated, recorded);
+  return isSameSide
+    ? compareSameSide(stated, recorded, batch.data.profile.country)
+    : compareCounterpartSide(batch, stated, recorded);
 }
 
 /** Returns the transactions that may already record `stated`, the transaction that `capture` would create. */

@@ -7,7 +7,7 @@ import type { Batch } from '../batch/batch';
 import { findMerchantRule, getRuleKey } from '../learning/merchantRules';
 import { comparePersons, type PersonRelation } from '../names/comparePersons';
 import { contradictsLast4, hasLast4 } from '../routing/walletIdentity';
-import { getGapMs, hasEqualAmount, hasKnownCategory } from './match';
+import { getGapMs, hasEqualAmount, hasCertainCategory } from './match';
 import { namesOtherWallet } from './namesOtherWallet';
 import { getStatedCounterpartId, getStatedName, hasExactTime, isStatedRepayment } from './transferSides';
 
@@ -54,7 +54,7 @@ function isFundingCharge(data: AccountData, purchase: Draft<Transaction>, credit
   if (getStatedCounterpartId(credit) !== purchase.walletId) return false;
   const gapMs = [purchase, credit].every(hasExactTime) ? getGapMs(purchase, credit) : undefined;
   if (purchase.merchant === undefined) return (gapMs ?? 0) <= FUNDING_WINDOW_MS;
-  if (credit.type !== 'topup' || hasKnownCategory(purchase)) return false;
+  if (credit.type !== 'topup' || hasCertainCategory(purchase, data.profile.country)) return false;
   return gapMs !== undefined && gapMs <= OPERATOR_CHARGE_WINDOW_MS && hasEqualAmount(purchase, credit);
 }
 

@@ -1,7 +1,9 @@
 import type { Occurrence } from '@safi/core/plans';
 import type { Draft, Transaction } from '@safi/core/records';
+import { categorizeMerchant } from '@safi/core/reference';
 
 import type { ParsedCapture } from '../captureFields';
+import { isShopPayment } from '../learning/categoryRules';
 
 // A reference such as "RENT" is a label, not an identifier.
 const IDENTIFYING_REFERENCE = /(?:\d\D*){3}/;
@@ -62,6 +64,14 @@ export function createsTransaction(match: CaptureMatch | undefined): boolean {
 
 export function hasKnownCategory({ categoryId }: Draft<Transaction>): boolean {
   return !UNKNOWN_CATEGORY_IDS.includes(categoryId);
+}
+
+/** False also for a category that the model only guessed, which must neither join nor separate two payments. */
+export function hasCertainCategory(transaction: Draft<Transaction>, country: string): boolean {
+  if (!hasKnownCategory(transaction)) return false;
+  if (transaction.captureId === undefined || !isShopPayment(transaction)) return true;
+  const { categoryId, isGuess } = categorizeMerchant(transaction.merchant, country);
+  return !isGuess || categoryId !== transaction.categoryId;
 }
 
 export function getGapMs(first: Draft<Transaction>, second: Draft<Transaction>): number {

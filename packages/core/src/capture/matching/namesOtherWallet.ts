@@ -5,7 +5,7 @@ import type { AccountData, Draft, Transaction, Wallet } from '@safi/core/records
 import { CARD_PAYEE_WORDS, CARD_WORD } from '../names/cardPayeeWords';
 import { listNameWords } from '../names/compareNames';
 import { listWalletNames, namesWallet } from '../routing/walletIdentity';
-import { hasKnownCategory } from './match';
+import { hasCertainCategory } from './match';
 
 function hasCardWord({ merchant = '' }: Draft<Transaction>): boolean {
   return CARD_WORD.test(normalizeForSearch(merchant));
@@ -14,7 +14,7 @@ function hasCardWord({ merchant = '' }: Draft<Transaction>): boolean {
 /** A card's name also occurs in the shop that brands it, and in the loans and the customers of its bank. */
 function isCardPayee(debit: Draft<Transaction>, card: Wallet, country: string): boolean {
   const allowedWords = [...listWalletNames(card, country).flatMap(listNameWords), ...CARD_PAYEE_WORDS];
-  const isShop = hasKnownCategory(debit) && debit.categoryId !== 'bills';
+  const isShop = hasCertainCategory(debit, country) && debit.categoryId !== 'bills';
   return !isShop && listNameWords(debit.merchant).every((word) => allowedWords.includes(word) || CARD_WORD.test(word));
 }
 

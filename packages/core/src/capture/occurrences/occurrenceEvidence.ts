@@ -12,7 +12,7 @@ import { findAnswer, type AnswerKey } from '../answers/matchAnswers';
 import { findLiveTransaction, listSourceCaptures, type Batch } from '../batch/batch';
 import { getPlanKey } from '../batch/indexKeys';
 import { getRangeAround } from '../batch/recordIndex';
-import { hasKnownCategory } from '../matching/match';
+import { hasCertainCategory } from '../matching/match';
 import { comparePayees, findPayee, getPayeeKey, isTypedEntry, type PayeeComparison } from './comparePayees';
 
 /** The deviation of a rounding or a small charge. */
@@ -104,8 +104,8 @@ function gradePayee(
   return knownComparisons.includes('other') && !isTypedEntry(stated) ? 'other' : 'unknown';
 }
 
-function gradeCategory(stated: Payment, { categoryId }: Occurrence): OccurrenceEvidence['category'] {
-  if (!hasKnownCategory(stated)) return 'unknown';
+function gradeCategory(batch: Batch, stated: Payment, { categoryId }: Occurrence): OccurrenceEvidence['category'] {
+  if (!hasCertainCategory(stated, batch.data.profile.country)) return 'unknown';
   return stated.categoryId === categoryId ? 'same' : 'other';
 }
 
@@ -140,7 +140,7 @@ export function collectEvidence(batch: Batch, stated: Payment, occurrence: Occur
     isUsuallyUnnamed: paidNames.includes(undefined) || (occurrence.waitsForBank === true && knownPayees.length === 0),
     isRepeatedPayee: payee === 'other' && deviation <= CLOSE_DEVIATION && repeatsMonthly(batch, stated),
     namesRule,
-    category: gradeCategory(stated, occurrence),
+    category: gradeCategory(batch, stated, occurrence),
     deviation,
     gapDayCount: getGapDayCount(stated, occurrence),
     isSameWallet: (occurrence.walletId ?? stated.walletId) === stated.walletId,

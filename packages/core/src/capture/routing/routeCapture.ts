@@ -1,7 +1,8 @@
-import type { AccountData, MerchantRule, ParsedAlert } from '@safi/core/records';
-import { findCategoryId, getCategory } from '@safi/core/reference';
+import type { AccountData, ParsedAlert } from '@safi/core/records';
+import { categorizeMerchant, getCategory } from '@safi/core/reference';
 
 import type { ParsedCapture } from '../captureFields';
+import { findCategoryRule, isShopPayment } from '../learning/categoryRules';
 import { findMerchantRule } from '../learning/merchantRules';
 import { routeWallet, type WalletRoute } from './routeWallet';
 
@@ -11,12 +12,10 @@ export interface CaptureRoute extends WalletRoute {
   merchant?: string;
 }
 
-function chooseCategoryId(data: AccountData, parsed: ParsedAlert, rule: MerchantRule | undefined): string {
+export function chooseCategoryId(data: AccountData, parsed: ParsedAlert): string {
   const kind = parsed.direction === 'debit' || parsed.isRefund ? 'expense' : 'income';
-  // A person's name can contain a brand or a trade word.
-  const isPurchase = parsed.type === 'expense' || parsed.isRefund;
-  const merchantCategoryId = isPurchase && parsed.merchant ? findCategoryId(parsed.merchant) : undefined;
-  const categoryId = [rule?.categoryId, parsed.categoryId, merchantCategoryId].find(
+  const shop = isShopPayment(parsed) ? categorizeMerchant(parsed.merchant, data.profile.country) : undefined;
+  const categoryId = [findCategoryRule(data, parsed)?.categoryId, parsed.categoryId, shop?.categoryId].find(
     (candidateId) => candidateId !== undefined && getCategory(data, candidateId).kind === kind,
   );
   return categoryId ?? (kind === 'expense' ? 'other' : 'otherIncome');
@@ -27,7 +26,7 @@ export function routeCapture(data: AccountData, capture: ParsedCapture): Capture
   const rule = findMerchantRule(data, capture.parsed.merchant);
   return {
     ...routeWallet(data, capture, rule?.walletId),
-    categoryId: chooseCategoryId(data, capture.parsed, rule),
+    categoryId: chooseCategoryId(data, capture.parsed),
     merchant: rule?.displayName ?? capture.parsed.merchant,
   };
 }

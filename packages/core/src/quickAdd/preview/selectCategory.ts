@@ -30,6 +30,7 @@ function listCandidates(data: AccountData, description: string): CategoryDefinit
     ...namedIds.filter((id) => data.categories.some((category) => category.id === id)),
     findItemCategoryId(description),
     ...namedIds,
+    suggestCategoryId(data, 'expense', description),
   ]
     .flatMap((id) => (id === undefined ? [] : getCategory(data, id)))
     .filter(({ id, archived }) => !archived && id !== 'other');

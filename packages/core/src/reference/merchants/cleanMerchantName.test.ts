@@ -2,11 +2,28 @@ import { cleanMerchantName } from './cleanMerchantName';
 
 describe.each([
   [
+    "removes the bank's wording",
+    [
+      ['PURCHASE AUTHORIZED ON 03/09 SAFEWAY #0871 OAKLAND CA S104 CARD 2290', 'Safeway'],
+      ['PURCHASE AUTHORIZED ON 03/10 SHELL OIL 1092 OAKLAND CA S105 CARD 2290', 'Shell'],
+      ['PURCHASE AUTHORIZED ON 03/11 STARBUCKS STORE 0871 OAKLAND CA S106 CARD 2290', 'Starbucks'],
+      ['PURCHASE AUTHORIZED ON 03/12 CORNER DELI SAN DIEGO CA S107 CARD 2290', 'Corner Deli'],
+      ['DEBIT CARD PURCHASE NETFLIX.COM', 'Netflix'],
+      ['DEBIT CARD PURCHASE AMAZON.COM', 'Amazon'],
+      ['CHECKCARD 0309 SQ *BLUE DOOR CAFE', 'Blue Door Cafe'],
+      ['CARD PAYMENT TO TESCO STORES 2041', 'Tesco'],
+      ['PAIEMENT CB 090327 MONOPRIX', 'Monoprix'],
+      ['شراء عبر نقاط البيع - صيدلية الشفاء', 'صيدلية الشفاء'],
+      ['DEBIT CARD PURCHASE', 'Debit Card Purchase'],
+    ],
+  ],
+  [
     'removes a processor prefix',
     [
       ['SQ *BLUE DOOR CAFE', 'Blue Door Cafe'],
       ['PAYMOB-ZOOBA', 'Zooba'],
       ['Zettle_*Corner Deli', 'Corner Deli'],
+      ['FAWRYPF*AWLAD ABDO CAI', 'Awlad Abdo'],
       ['UBER *TRIP', 'Uber Trip'],
     ],
   ],

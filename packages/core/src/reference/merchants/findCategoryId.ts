@@ -2,18 +2,15 @@ import { findLongestPhrase, splitIntoTokens, type PhraseIndex } from '@safi/core
 
 import type { BuiltInCategoryId } from '../categories';
 import { stripDescriptor } from './stripDescriptor';
-import { getTermIndex, MAX_TERM_TOKEN_COUNT, type Term } from './termIndex';
-
-/** A Latin plural ending, or the Arabic conjunction و, on a stem of three letters or more. */
-const INFLECTED_KEY = /^(.{3,})s$|^و(.{3,})$/;
+import { getTermIndex, MAX_TERM_TOKEN_COUNT, removeInflection, type Term } from './termIndex';
 
 type TermLookup = (key: string) => Term | undefined;
 type TermPhraseIndex = PhraseIndex<string, string, Term>;
 
 /** Brands are not inflected. */
 function findInflectedKeyword(key: string, findTerm: TermLookup): Term | undefined {
-  if (!key.endsWith('s') && !key.startsWith('و')) return undefined;
-  const term = findTerm(key.replace(INFLECTED_KEY, '$1$2'));
+  const stem = removeInflection(key);
+  const term = stem === key ? undefined : findTerm(stem);
   return term?.scope === 'anywhere' && term.brandName === undefined ? term : undefined;
 }
 

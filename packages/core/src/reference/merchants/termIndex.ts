@@ -11,6 +11,13 @@ import { GENERIC_KEYWORDS, UNCATEGORIZED_TERMS } from './data/genericKeywords';
 
 export const MAX_TERM_TOKEN_COUNT = 4;
 
+const INFLECTED_KEY = /^(.{3,})s$|^و(.{3,})$/;
+
+/** Removes a Latin plural ending, or the Arabic conjunction و, from a stem of three letters or more. */
+export function removeInflection(key: string): string {
+  return key.endsWith('s') || key.startsWith('و') ? key.replace(INFLECTED_KEY, '$1$2') : key;
+}
+
 export interface Term {
   categoryId: BuiltInCategoryId | undefined;
   /** Where in a text the term counts. */

@@ -1,7 +1,14 @@
+import { findMerchantRule } from '@safi/core/capture';
 import { getMovementKind } from '@safi/core/ledger';
 import { groupBy } from '@safi/core/primitives';
 import type { AccountData, Category } from '@safi/core/records';
-import { findCategoryId, getCategory, listCategories, type CategoryDefinition } from '@safi/core/reference';
+import {
+  categorizeMerchant,
+  findCategoryId,
+  getCategory,
+  listCategories,
+  type CategoryDefinition,
+} from '@safi/core/reference';
 
 import type { EntryKind } from './entry';
 
@@ -11,11 +18,20 @@ export function getEntryCategoryKind(kind: EntryKind): Category['kind'] {
   return kind === 'income' ? 'income' : 'expense';
 }
 
-/** Returns the category that `merchant` implies if it fits `kind` and is in use, else the kind's fallback. */
-export function suggestCategoryId(data: Pick<AccountData, 'categories'>, kind: EntryKind, merchant: string): string {
+type SuggestionData = Pick<AccountData, 'categories' | 'merchantRules' | 'profile'>;
+
+/** A typed name may be a person's or a description, so the model's guess is not used. */
+function findNamedCategoryId({ profile }: SuggestionData, name: string): string | undefined {
+  const { categoryId, isGuess } = categorizeMerchant(name, profile.country);
+  return findCategoryId(name) ?? (isGuess ? undefined : categoryId);
+}
+
+/** Returns the user's category for `merchant` or the one that it implies, if that fits `kind` and is in use. */
+export function suggestCategoryId(data: SuggestionData, kind: EntryKind, merchant: string): string {
   const fallbackId = kind === 'income' ? 'otherIncome' : 'other';
   if (merchant === '') return fallbackId;
-  const category = getCategory(data, findCategoryId(merchant) ?? fallbackId);
+  const categoryId = findMerchantRule(data, merchant)?.categoryId ?? findNamedCategoryId(data, merchant);
+  const category = getCategory(data, categoryId ?? fallbackId);
   return category.kind === getEntryCategoryKind(kind) && !category.archived ? category.id : fallbackId;
 }
 

@@ -33,7 +33,7 @@ export function MerchantRuleRow({ rule }: { rule: MerchantRule }): ReactNode {
   const { t } = useTranslation();
   const { formatDetails, formatName } = useFormatter();
   const data = usePersonalAccountData();
-  const name = rule.merchant ?? rule.merchantKey;
+  const name = rule.merchant ?? t('categories.sort.unnamedTransfers', { amount: rule.merchantKey });
   const category = rule.categoryId === undefined ? undefined : getCategory(data, rule.categoryId);
   return (
     <ItemRow

@@ -9,6 +9,7 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import type { ReactNode } from 'react';
 
 import { EmphasizedText, IconCircle, RowGroup, SectionHeader, Touchable, useIsStacked } from '@/components';
+import { useFormatTransactionTitle } from '@/features/transactions';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAccountData } from '@/storage';
@@ -27,6 +28,7 @@ function FactRow({ fact }: { fact: StoryFact }): ReactNode {
   const { formatDate, formatMoney, formatName, formatPercent } = useFormatter();
   const navigation = useAppNavigation();
   const data = useAccountData();
+  const formatTitle = useFormatTransactionTitle(data);
   const isStacked = useIsStacked();
   const { currency } = data.ledger;
   const amount = formatMoney(fact.amountMinor, currency);
@@ -53,9 +55,8 @@ function FactRow({ fact }: { fact: StoryFact }): ReactNode {
           payments: t('insights.merchants.paymentCount', { count: fact.paymentCount }),
         });
       case 'largestExpense': {
-        const { merchant, categoryId, localDate } = fact.transaction;
-        const name = merchant ?? formatName(getCategory(data, categoryId));
-        return t('insights.story.largestExpense', { amount, name, date: formatDate(localDate) });
+        const name = formatTitle(fact.transaction);
+        return t('insights.story.largestExpense', { amount, name, date: formatDate(fact.transaction.localDate) });
       }
     }
   }

@@ -3,6 +3,7 @@ import FileOutput from 'lucide-react-native/icons/file-output';
 import FileUp from 'lucide-react-native/icons/file-up';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
+import Shapes from 'lucide-react-native/icons/shapes';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState, type ReactNode } from 'react';
 
@@ -43,6 +44,12 @@ export function ListMenu({ title, walletId, canSelect, onStartSelecting }: ListM
             tint: 'teal',
             isDisabled: !canSelect,
             onPress: onStartSelecting,
+          },
+          {
+            label: t('categories.sort.offer'),
+            icon: Shapes,
+            tint: 'amber',
+            onPress: () => navigation.navigate('Sort'),
           },
           {
             label: t('transactions.list.importStatement'),

@@ -32,9 +32,11 @@ export function listMerchants(data: AccountData): Merchant[] {
 
 /** Returns the user's merchant whose whole name is `phrase`. */
 export function findNamedMerchant(data: AccountData, phrase: string): Merchant | undefined {
-  const merchantKey = getTermKey(phrase);
+  const merchantKey = getMerchantKey(phrase);
   const name = indexNames(data.transactions).get(merchantKey);
-  return name === undefined ? undefined : { merchantKey, name };
+  // A merchant key drops the words after a brand, which may be the rest of the question.
+  const isWholeName = name !== undefined && [merchantKey, getTermKey(name)].includes(getTermKey(phrase));
+  return isWholeName ? { merchantKey, name } : undefined;
 }
 
 /** Returns the entries whose names have every word of `phrase`, in either script. Whole names take precedence. */

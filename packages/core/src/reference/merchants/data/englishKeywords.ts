@@ -21,7 +21,7 @@ export const ENGLISH_KEYWORDS: TermsByCategory = {
     7anout`,
   transport: `
     transport, transportation, transit, taxi, cab, ride, limo, limousine, bus, school bus, microbus, minibus, metro, tram
-    train, rail, railway, ferry, fare, commute, toll, parking, car park, valet, car wash, car service, car repair
+    train, rail, railway, ferry, commute, toll, parking, car park, valet, car wash, car service, car repair
     car rental, rent a car, auto repair, auto parts, mechanic, oil change, tyre, tire, scooter, tuktuk
     toktok, taksi, mowaslat, mwaslat, mosalat, otobis
     mikrobas, taks, mowasalat, rakna, sayes`,

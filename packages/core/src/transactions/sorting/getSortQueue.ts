@@ -1,0 +1,66 @@
+import type { DateRange } from '@safi/core/calendar';
+import { getPaymentRuleKey, isShopPayment } from '@safi/core/capture';
+import { groupBy } from '@safi/core/primitives';
+import type { AccountData, Transaction } from '@safi/core/records';
+import { getShopIndexKey, isSameShop } from '@safi/core/reference';
+
+import { getUnsortedShare, listUnsortedTransactions, sumNetSpending } from './unsortedTransactions';
+
+const ALL_DATES: DateRange = { startDate: '0001-01-01', endDate: '9999-12-31' };
+
+/** The unsorted payments and refunds of one payee. */
+export interface SortGroup {
+  key: string;
+  /** The latest transaction of the payee's main spelling, which names the group. */
+  latest: Transaction;
+  transactions: Transaction[];
+  totalMinor: number;
+}
+
+export interface SortQueue {
+  /** Largest total first. */
+  groups: SortGroup[];
+  /** The part of all spending that has a category, rounded down to a whole percent. */
+  sortedRatio: number;
+}
+
+function compareTotals(first: SortGroup, second: SortGroup): number {
+  return second.totalMinor - first.totalMinor;
+}
+
+/** Adds each group to the first earlier group of the same shop. */
+function mergeShopGroups(groups: readonly SortGroup[]): SortGroup[] {
+  const mergedGroups: SortGroup[] = [];
+  for (const group of groups) {
+    const target = mergedGroups.find(({ latest }) => isSameShop(latest.merchant ?? '', group.latest.merchant ?? ''));
+    if (target) {
+      target.transactions = target.transactions.concat(group.transactions);
+      target.totalMinor += group.totalMinor;
+    } else {
+      mergedGroups.push({ ...group });
+    }
+  }
+  return mergedGroups;
+}
+
+export function listSortGroups(data: AccountData): SortGroup[] {
+  const transactionsByKey = groupBy(
+    listUnsortedTransactions(data, ALL_DATES),
+    (transaction) => getPaymentRuleKey(transaction) || transaction.id,
+  );
+  const groups = [...transactionsByKey]
+    .flatMap(([key, transactions]): SortGroup[] => {
+      const latest = transactions.find(({ direction }) => direction === 'debit');
+      return latest ? [{ key, latest, transactions, totalMinor: sumNetSpending(data, transactions) }] : [];
+    })
+    .sort(compareTotals);
+  const candidates = groupBy(groups, ({ latest }) =>
+    isShopPayment(latest) ? getShopIndexKey(latest.merchant) : latest.id,
+  );
+  return [...candidates.values()].flatMap(mergeShopGroups).sort(compareTotals);
+}
+
+export function getSortQueue(data: AccountData): SortQueue {
+  const unsortedPercent = Math.ceil(getUnsortedShare(data, ALL_DATES).ratio * 100);
+  return { groups: listSortGroups(data), sortedRatio: (100 - unsortedPercent) / 100 };
+}
