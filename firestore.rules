@@ -593,6 +593,11 @@ service cloud.firestore {
         && value.size() >= 2;
     }
 
+    function isValidTransactionsShares(value) {
+      return value is list && value.size() <= 20
+        && value.size() >= 1;
+    }
+
     function isValidTransactionsMatchedCaptureIds(value) {
       return value is list && value.size() <= 10
         && value.concat([""]).join("/").matches("(([^/]{1,200})/)*") && value.hasOnly(value.join("/").split("/").concat([""]));
@@ -612,7 +617,7 @@ service cloud.firestore {
     }
 
     function isValidTransactions(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor isBilledByUser feeMinor fxRate fxCurrency counterpartWalletId counterpartCurrency counterpartAmountMinor inferredWalletId isOwnTransfer otherMemberId merchant note reference isRefund refundOfId isExcludedFromBudget isDoubleChargeDismissed splits captureId matchedCaptureIds link joinedToId joinedEntryIds isKnownRepeat isMatchRejected ruleEditedAt installmentPlanId tripId receiptPath deferredProFields receiptSourceId warrantyUntil syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor isBilledByUser feeMinor fxRate fxCurrency counterpartWalletId counterpartCurrency counterpartAmountMinor inferredWalletId isOwnTransfer otherMemberId merchant note reference isRefund refundOfId isExcludedFromBudget isDoubleChargeDismissed splits shares captureId matchedCaptureIds link joinedToId joinedEntryIds isKnownRepeat isMatchRejected ruleEditedAt installmentPlanId tripId receiptPath deferredProFields receiptSourceId warrantyUntil syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -649,6 +654,7 @@ service cloud.firestore {
         && value.get("isExcludedFromBudget", false) is bool
         && value.get("isDoubleChargeDismissed", false) is bool
         && ("splits" in value ? isValidTransactionsSplits(value.splits) : true)
+        && ("shares" in value ? isValidTransactionsShares(value.shares) : true)
         && ("captureId" in value ? value.captureId.matches("^[^/]{1,200}$") : true)
         && ("matchedCaptureIds" in value ? isValidTransactionsMatchedCaptureIds(value.matchedCaptureIds) : true)
         && ("link" in value ? isValidTransactionsLink(value.link) : true)

@@ -68,6 +68,7 @@ export {
   type OccurrenceAnswer,
 } from './occurrences/planPaymentAnswers';
 export { matchEntries, planTypedEntries, type EntryAnswers, type EntryQuestion } from './occurrences/planTypedEntries';
+export { findShareQuestion, planAnswerShare, planLinkShareRepayments } from './occurrences/postedShareRepayments';
 export type { CaptureEdits } from './posting/captureEdits';
 export { CaptureError } from './posting/captureError';
 export { isStatedByBank } from './posting/joinTransactions';

@@ -36,7 +36,9 @@ export { getPayMonth, getPayPeriod, listEarlierPeriods } from './payPeriods/payP
 export { planActiveDay } from './planActiveDay';
 export { planNewAccount, type NewAccount } from './planNewAccount';
 export { convertOnDate, findPrice, getPairKey, listPrices, planRate, type DatedPrice, type RatePair } from './rates';
+export { getShareAmount } from './shares';
 export {
+  findActiveShares,
   getLedgerAmount,
   getMovementKind,
   getTransactionEffect,

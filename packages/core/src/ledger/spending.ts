@@ -2,6 +2,8 @@ import { convertAmount, scaleAmount } from '@safi/core/money';
 import { sumBy } from '@safi/core/primitives';
 import type { Draft, Transaction } from '@safi/core/records';
 
+import { getShareAmount } from './shares';
+
 /** `neutral` moves money without spending or earning it. */
 export type MovementKind = 'spending' | 'refund' | 'income' | 'neutral';
 
@@ -63,6 +65,25 @@ export function getWalletAmount(transaction: Draft<Transaction>): number | undef
   return transaction.billedCurrency === undefined ? transaction.amountMinor : transaction.billedMinor;
 }
 
+/** `shares` apply only while the transaction is a purchase, or a refund that is linked to one. */
+export function findActiveShares(transaction: Draft<Transaction>): Transaction['shares'] {
+  const { shares, refundOfId } = transaction;
+  const kind = shares && getMovementKind(transaction);
+  return kind === 'spending' || (kind === 'refund' && refundOfId !== undefined) ? shares : undefined;
+}
+
+/** Returns the part of the amount that is the user's own spending, refund or income. */
+function getCountedAmount(
+  transaction: Draft<Transaction>,
+  kind: MovementKind,
+  ledgerCurrency: string,
+): number | undefined {
+  if (kind === 'neutral') return 0;
+  const amountMinor = getLedgerAmount(transaction, ledgerCurrency);
+  const shares = transaction.shares && findActiveShares(transaction);
+  return shares && amountMinor ? getShareAmount(shares, amountMinor) : amountMinor;
+}
+
 /** Divides `totalMinor` in the proportions of the splits. The last part takes the rounding remainder. */
 function allocateToCategories({ categoryId, splits }: Draft<Transaction>, totalMinor: number): CategoryAmount[] {
   if (!splits) return [{ categoryId, amountMinor: totalMinor }];
@@ -79,7 +100,7 @@ function allocateToCategories({ categoryId, splits }: Draft<Transaction>, totalM
 /** The one definition of spending and income, which every total in the app is built from. */
 export function getTransactionEffect(transaction: Draft<Transaction>, ledgerCurrency: string): TransactionEffect {
   const kind = getMovementKind(transaction);
-  const amountMinor = kind === 'neutral' ? 0 : getLedgerAmount(transaction, ledgerCurrency);
+  const amountMinor = getCountedAmount(transaction, kind, ledgerCurrency);
   const feeMinor = getLedgerFee(transaction, ledgerCurrency);
 
   let spending: CategoryAmount[] = [];
@@ -103,7 +124,7 @@ export function sumTransactionEffects(
   let missingRateCount = 0;
   for (const transaction of transactions) {
     const kind = getMovementKind(transaction);
-    const amountMinor = kind === 'neutral' ? 0 : getLedgerAmount(transaction, ledgerCurrency);
+    const amountMinor = getCountedAmount(transaction, kind, ledgerCurrency);
     const feeMinor = transaction.feeMinor ? getLedgerFee(transaction, ledgerCurrency) : 0;
     if (amountMinor) totalByKind[kind] += amountMinor;
     if (feeMinor) totalByKind.spending += feeMinor;

@@ -1,10 +1,11 @@
 export { filterBillsByDueDate, listBudgetedBills, sumBills, type Bill } from './bills/bill';
+export { listNoticeOccurrences } from './bills/billSources';
 export { listOccurrences } from './bills/listOccurrences';
 export { listUnpaidBills } from './bills/listUnpaidBills';
 export { summarizePeriodBills } from './bills/periodBills';
 export { sumBillPayments } from './bills/sumBillPayments';
 export { findCardBill, listUnpaidCardBills, type CardBill } from './cardBills/cardBill';
-export { getCardCycle, type CardCycle } from './cardBills/cardCycle';
+export { getCardCycle, getNextDateOnDay, type CardCycle } from './cardBills/cardCycle';
 export { getNextCardBill } from './cardBills/nextCardBill';
 export { findRepaymentWalletId } from './cardBills/repayments';
 export { findNearestOccurrence, listCircleOccurrences, toCircleOccurrence } from './circles/circleOccurrences';
@@ -21,6 +22,7 @@ export { getDebtProgress, listDebtProgress, type DebtProgress } from './debts/de
 export { planSaveDebt, planWriteOffDebt, suggestDebtWalletId, type DebtInput } from './debts/planDebts';
 export {
   findNoticeBill,
+  listNoticeBills,
   listOfferedBills,
   NOTICE_CATEGORY_ID,
   planAnswerNotice,
@@ -112,6 +114,8 @@ export {
   planPayOccurrence,
   type PostingData,
 } from './schedule/planPayments';
+export { isRoundedAmount, MAX_PREPAYMENT_MS, settleShares, type LoanBalance } from './shares/settleShares';
+export { listSharedTransactions } from './shares/sharedTransactions';
 export { isMonthly } from './subscriptions/cadences';
 export {
   detectRepeatingCharges,

@@ -123,9 +123,11 @@ export type { SenderDecision } from './schemas/senderDecision';
 export type { Exclusion, SharingChoice } from './schemas/sharing';
 export {
   directionSchema,
+  MAX_SHARE_COUNT,
   MAX_SPLIT_COUNT,
   transactionSchema,
   type Direction,
+  type Share,
   type Transaction,
   type TransactionLink,
 } from './schemas/transaction';

@@ -46,6 +46,7 @@ export function planCountAsRefund(data: AccountData, incomeId: string): RecordCh
     refundOfId: purchase.id,
     categoryId: purchase.categoryId,
     splits: getRefundSplits(income, purchase),
+    shares: purchase.shares,
     isExcludedFromBudget: purchase.isExcludedFromBudget,
     // The refund joins the purchase's trip through `refundOfId`. The rules accept a new `tripId` only with Pro.
     tripId: undefined,

@@ -37,6 +37,8 @@ export function createAffectedTest(previousData: AccountData, data: AccountData)
 
   const captures = listChangedRecords(previousData.captures, data.captures);
   const transactions = listChangedRecords(previousData.transactions, data.transactions);
+  // A credit of any amount can repay a share.
+  if (transactions.some(({ shares }) => shares)) return () => true;
   const amounts = new Set([...captures.flatMap(listCaptureAmounts), ...transactions.flatMap(listTransactionAmounts)]);
   // Neighbouring texts confirm each other through their balances.
   const dayIndexes = new Set(captures.map(({ receivedAt }) => getDayIndex(receivedAt)));

@@ -21,8 +21,8 @@ export function findStatedTransaction(batch: Batch, transaction: Draft<Transacti
 /** True when the user changed how much `transaction` counts, or as what. */
 export function hasAmountEdit(batch: Batch, transaction: Draft<Transaction>): boolean {
   if (isGeneratedRecord(getSyncFields(transaction))) return false;
-  const { installmentPlanId, link, splits, amountMinor } = transaction;
-  if ((installmentPlanId ?? link ?? splits) !== undefined) return true;
+  const { installmentPlanId, link, splits, shares, amountMinor } = transaction;
+  if ((installmentPlanId ?? link ?? splits ?? shares) !== undefined) return true;
   const stated = findStatedTransaction(batch, transaction);
   return stated !== undefined && stated.amountMinor !== amountMinor;
 }

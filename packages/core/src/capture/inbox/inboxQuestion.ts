@@ -51,6 +51,8 @@ function listSubjects({ id, sender, rawText, parsed }: Draft<Capture>, question:
       return [sender === '' && id];
     case 'match': {
       const { suggestion } = question;
+      // Equal credits for one bill come from different people.
+      if (suggestion.kind === 'scheduled' && suggestion.shareDebts) return [id];
       const sourceId = suggestion.kind === 'scheduled' && suggestion.transaction.link?.id;
       return [suggestion.kind, sourceId, parsed?.direction, getRuleKey(parsed?.merchant)];
     }

@@ -75,7 +75,8 @@ export function removeJoinedEntry(
   entry: Draft<Transaction>,
 ): Draft<Transaction> {
   const otherIds = joined.joinedEntryIds?.filter((id) => id !== entry.id);
-  const kept = { ...joined, joinedEntryIds: otherIds?.length ? otherIds : undefined };
+  const shares = entry.shares ? undefined : joined.shares;
+  const kept = { ...joined, shares, joinedEntryIds: otherIds?.length ? otherIds : undefined };
   if (kept.direction === entry.direction)
     return entry.link && entry.link.id === kept.link?.id ? { ...kept, link: undefined, isMatchRejected: true } : kept;
   return rebuildTransaction(data, {

@@ -1,5 +1,5 @@
 import type { Occurrence } from '@safi/core/plans';
-import type { Draft, Transaction } from '@safi/core/records';
+import type { Debt, Draft, Transaction } from '@safi/core/records';
 import { categorizeMerchant } from '@safi/core/reference';
 
 import type { ParsedCapture } from '../captureFields';
@@ -53,6 +53,8 @@ export interface ScheduledMatch {
   occurrence: Pick<Occurrence, 'name' | 'amountMinor' | 'currency' | 'dueDate'>;
   /** The capture's own transaction, linked to `occurrence`. */
   transaction: Draft<Transaction>;
+  /** For a share of a purchase: the debts of the people who may have sent it. */
+  shareDebts?: Debt[];
 }
 
 export type CaptureMatch = DuplicateMatch | TransactionMatch | ScheduledMatch;

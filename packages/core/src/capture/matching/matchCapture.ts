@@ -3,6 +3,7 @@ import type { Draft, Transaction } from '@safi/core/records';
 import { listEqualPendingCaptures, type Batch } from '../batch/batch';
 import { getOppositeDirection } from '../captureFields';
 import { findScheduledOccurrence } from '../occurrences/findScheduledOccurrence';
+import { findShareRepayment } from '../occurrences/shareRepayments';
 import { findTypedLoan } from '../occurrences/typedLoans';
 import { preparePosting, type Posting } from '../posting/preparePosting';
 import { findDuplicate } from './findDuplicate';
@@ -39,7 +40,7 @@ export function findPendingCounterpart(batch: Batch, posting: Posting): CaptureM
 }
 
 /** In order of precedence. */
-function listTransactionMatches(batch: Batch, posting: Posting): (CaptureMatch | undefined)[] {
+function listTransactionMatches(batch: Batch, posting: Posting, shareDebtId?: string): (CaptureMatch | undefined)[] {
   const { capture, transaction } = posting;
   if (!transaction) return [];
   if (capture.isMatchRejected) return transaction.isRefund ? [findRefundedPurchase(batch, transaction)] : [];
@@ -50,13 +51,14 @@ function listTransactionMatches(batch: Batch, posting: Posting): (CaptureMatch |
     findTransferCounterpart(batch, transaction),
     findRefundedPurchase(batch, transaction),
     findScheduledOccurrence(batch, capture, transaction),
+    findShareRepayment(batch, transaction, shareDebtId),
   ];
 }
 
-export function matchCapture(batch: Batch, posting: Posting): MatchResult {
+export function matchCapture(batch: Batch, posting: Posting, shareDebtId?: string): MatchResult {
   const duplicate = findDuplicate(batch, posting.capture);
   if (duplicate?.verdict === 'same') return { match: duplicate };
-  const matches = listTransactionMatches(batch, posting).filter((match) => match !== undefined);
+  const matches = listTransactionMatches(batch, posting, shareDebtId).filter((match) => match !== undefined);
   const match = matches.find(({ verdict }) => verdict === 'same');
   // A match that creates a transaction can still repeat one that the user typed.
   const questions = createsTransaction(match) ? matches.filter(({ verdict }) => verdict === 'ask') : [];

@@ -21,6 +21,8 @@ export interface CaptureEdits
   feeMinor?: number;
   /** `confirm` applies the review's suggestion. `reject` posts the capture with no match at all. */
   matchDecision?: 'confirm' | 'reject';
+  /** With `confirm`: the debt of the person who sent a share, where several may have. */
+  shareDebtId?: string;
 }
 
 /** Returns the edited fields without the stated details that no longer hold, or undefined while one is missing. */

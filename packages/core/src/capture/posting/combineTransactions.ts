@@ -147,6 +147,7 @@ export function linkRefund(
     isRefund: true,
     refundOfId,
     categoryId,
+    shares: purchase.shares,
     isExcludedFromBudget,
   };
   if (!isOwnMovement(purchase)) return linkedRefund;

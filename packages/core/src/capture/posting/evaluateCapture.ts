@@ -45,7 +45,7 @@ function isCountable({ transaction, parsed }: Posting): boolean {
 /** Routes and matches one capture. The review card, auto-post and accept all act on this one result. */
 export function evaluateCapture(batch: Batch, capture: ParsedCapture, edits: CaptureEdits = {}): Evaluation {
   const stated = preparePosting(batch, capture, edits);
-  const { match, suggestion } = matchCapture(batch, stated);
+  const { match, suggestion } = matchCapture(batch, stated, edits?.shareDebtId);
   const isOneSided = !match && edits.isOwnTransfer === undefined;
   const inference = isOneSided && stated.transaction ? inferCounterpart(batch, stated.transaction) : undefined;
   const walletOptions = inference?.walletOptions ?? [];

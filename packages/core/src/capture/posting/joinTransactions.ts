@@ -14,7 +14,7 @@ function joinNotes(first = '', second = ''): string | undefined {
 }
 
 /**
- * Deletes `removed` and gives its note, warranty and receipt to `kept`. A typed entry stays separable where the caller
+ * Deletes `removed` and gives its note, shares, warranty and receipt to `kept`. A typed entry stays separable where the caller
  * has set its `joinedToId`. Moves no capture.
  */
 export function stageJoin(batch: Batch, kept: Draft<Transaction>, removed: Draft<Transaction>): void {
@@ -24,6 +24,7 @@ export function stageJoin(batch: Batch, kept: Draft<Transaction>, removed: Draft
   stageTransaction(batch, {
     ...kept,
     note: joinNotes(kept.note, removed.note),
+    shares: kept.shares ?? removed.shares,
     warrantyUntil: kept.warrantyUntil ?? removed.warrantyUntil,
     ...(movesReceipt && { receiptPath: removed.receiptPath, receiptSourceId: removed.id }),
     ...(isJoinedEntry && { joinedEntryIds: [...new Set(kept.joinedEntryIds).add(removed.id)] }),

@@ -32,7 +32,7 @@ function listCardOccurrences(data: AccountData, range: DateRange, today: LocalDa
     }));
 }
 
-function listNoticeOccurrences(data: AccountData, range: DateRange): BillOccurrence[] {
+export function listNoticeOccurrences(data: AccountData, range: DateRange): BillOccurrence[] {
   return listNoticeBills(data, range)
     .filter(({ payment }) => !payment)
     .map(({ id, name, dueDate, amountMinor, currency }) => ({

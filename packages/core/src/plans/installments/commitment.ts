@@ -23,6 +23,8 @@ export interface InstallmentCommitment {
   monthlyIncomeMinor: number;
   /** Six calendar months, from the first that still has a payment to make. */
   months: MonthCommitment[];
+  /** The month of the last payment of any plan. */
+  endMonth?: Month;
   isRateMissing: boolean;
 }
 
@@ -58,7 +60,11 @@ export function getInstallmentCommitment(data: AccountData, today: LocalDate): I
     return { month: getMonth(range.startDate), amountMinor, incomeRatio };
   });
 
+  const unpaidMonths = listInstallmentProgress(data).flatMap(({ installments }) =>
+    installments.filter(({ isPaid }) => !isPaid).map(({ dueDate }) => getMonth(dueDate)),
+  );
   return {
+    endMonth: unpaidMonths.sort().at(-1),
     remainingMinor: sumBy(remainingAmounts, (amountMinor) => amountMinor ?? 0),
     monthlyIncomeMinor,
     months,

@@ -24,7 +24,12 @@ import { getInstallmentDate } from './installmentSchedule';
 const PAYOFF_ID_SUFFIX = '_payoff';
 
 export function canConvertToInstallments(transaction: Transaction): boolean {
-  return getMovementKind(transaction) === 'spending' && !transaction.link && Boolean(getWalletAmount(transaction));
+  return (
+    getMovementKind(transaction) === 'spending' &&
+    !transaction.link &&
+    !transaction.shares &&
+    Boolean(getWalletAmount(transaction))
+  );
 }
 
 /** Returns the plan with no fee that starts a month after `purchase`. Its id is derived, so a purchase has one plan. */

@@ -1,10 +1,11 @@
 import type { Instant } from '@safi/core/calendar';
-import type { RatePair } from '@safi/core/ledger';
+import { getShareAmount, type RatePair } from '@safi/core/ledger';
 import { sumBy } from '@safi/core/primitives';
 import type { AccountData, Debt, Direction, Draft, Goal, PlanEntry, Transaction } from '@safi/core/records';
 
 import { getPaidAmount } from '../schedule/linkCandidates';
 import { listLinkedTransactions } from '../schedule/payments';
+import { listSharedTransactions } from '../shares/sharedTransactions';
 
 /** A plan whose balance is the sum of its entries and linked transactions. */
 export type BalancePlan = Draft<Goal> | Draft<Debt>;
@@ -19,6 +20,8 @@ export interface PlanMovement {
   missingRate?: RatePair;
   transaction?: Transaction;
   entry?: PlanEntry;
+  /** The amount is one person's share of `transaction`, a purchase or its refund. */
+  isShare?: boolean;
 }
 
 export function isDebt(plan: BalancePlan): plan is Draft<Debt> {
@@ -46,6 +49,12 @@ export function toTransactionMovement(
   const missingRate = paidMinor === undefined ? { asset: transaction.currency, currency } : undefined;
   const amountMinor = paidMinor === undefined ? 0 : (isIncrease ? 1 : -1) * paidMinor;
   return { id, occurredAt, isIncrease, transaction, amountMinor, missingRate };
+}
+
+function toShareMovement(data: AccountData, plan: BalancePlan, transaction: Transaction): PlanMovement {
+  const { shares = [], direction } = transaction;
+  const movement = toTransactionMovement(data, transaction, plan.currency, direction === 'debit');
+  return { ...movement, amountMinor: getShareAmount(shares, movement.amountMinor, plan.id), isShare: true };
 }
 
 function toEntryMovement(entry: PlanEntry): PlanMovement {
@@ -76,7 +85,7 @@ function limitWriteOffs(oldestFirstMovements: readonly PlanMovement[]): PlanMove
   return movements;
 }
 
-/** Returns the live linked transactions of `plan` and the entries that none of them replaces, newest first. */
+/** Returns the shares and live linked transactions of `plan`, and the entries that none replaces, newest first. */
 export function listMovements(data: AccountData, plan: BalancePlan): PlanMovement[] {
   const transactions = listLinkedTransactions(data, plan.id).filter(({ deleted }) => !deleted);
   const replacedIds = new Set(transactions.map(({ link }) => link?.entryId));
@@ -86,7 +95,8 @@ export function listMovements(data: AccountData, plan: BalancePlan): PlanMovemen
   const transactionMovements = transactions.map((transaction) =>
     toTransactionMovement(data, transaction, plan.currency, increasesBalance(plan, transaction)),
   );
-  const oldestFirstMovements = [...entryMovements, ...transactionMovements].sort(
+  const shareMovements = listSharedTransactions(data, plan.id).map((shared) => toShareMovement(data, plan, shared));
+  const oldestFirstMovements = [...entryMovements, ...shareMovements, ...transactionMovements].sort(
     (first, second) => first.occurredAt - second.occurredAt || Number(isWriteOff(first)) - Number(isWriteOff(second)),
   );
   return limitWriteOffs(oldestFirstMovements).reverse();

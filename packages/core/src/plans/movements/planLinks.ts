@@ -1,4 +1,4 @@
-import { isLedgerOwner, isOwnMovement, isEditableBy } from '@safi/core/ledger';
+import { findActiveShares, isLedgerOwner, isOwnMovement, isEditableBy } from '@safi/core/ledger';
 import {
   findInPartitions,
   type AccountData,
@@ -11,6 +11,7 @@ import { canSettleOccurrence } from '../schedule/linkCandidates';
 
 /** Only a goal accepts a movement between own wallets: for a debt or a circle it would create money. */
 export function canLinkToPlan(data: AccountData, transaction: Transaction, kind: TransactionLink['kind']): boolean {
+  if (findActiveShares(transaction)) return false;
   const isChangeable = isLedgerOwner(data) && isEditableBy(transaction, data.profile.id);
   return isChangeable && canSettleOccurrence(transaction) && (kind === 'goal' || !isOwnMovement(transaction));
 }

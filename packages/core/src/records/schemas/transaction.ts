@@ -14,6 +14,7 @@ import {
 } from './fields';
 
 export const MAX_SPLIT_COUNT = 10;
+export const MAX_SHARE_COUNT = 20;
 const MAX_JOINED_ENTRY_COUNT = 100;
 
 export const directionSchema = z.enum(['debit', 'credit']);
@@ -34,6 +35,9 @@ const transactionLinkSchema = z.object({
   answerId: idSchema.optional(),
 });
 export type TransactionLink = z.infer<typeof transactionLinkSchema>;
+
+const shareSchema = z.object({ debtId: idSchema.optional(), weight: positiveMinorSchema });
+export type Share = z.infer<typeof shareSchema>;
 
 const receiptPathSchema = z.string().min(1).max(300);
 
@@ -90,6 +94,8 @@ export const transactionSchema = ledgerRecordSchema.extend({
     .min(2)
     .max(MAX_SPLIT_COUNT)
     .optional(),
+  /** The proportions in which people share a purchase or its refund. The share with no `debtId` is the user's. */
+  shares: z.array(shareSchema).min(1).max(MAX_SHARE_COUNT).optional(),
 
   /** The capture that created it, and the captures that were matched to it later. */
   captureId: idSchema.optional(),

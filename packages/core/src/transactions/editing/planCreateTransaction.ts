@@ -50,6 +50,7 @@ export function buildNewTransaction(
     ...transaction,
     ...getPurchaseRates(data, entry, purchase),
     refundOfId,
+    shares: purchase.shares,
     isExcludedFromBudget: purchase.isExcludedFromBudget,
     splits: entry.categoryId === purchase.categoryId ? getRefundSplits(transaction, purchase) : undefined,
   };

@@ -41,9 +41,10 @@ function planFollowPurchase(refund: Transaction, original: Transaction, edited: 
     refund.categoryId === original.categoryId &&
     (edited.categoryId !== original.categoryId || edited.splits !== original.splits);
   const followsExclusion = edited.isExcludedFromBudget !== original.isExcludedFromBudget;
-  if (!followsCategory && !followsExclusion) return [];
+  if (!followsCategory && !followsExclusion && edited.shares === original.shares) return [];
   const record = {
     ...refund,
+    shares: edited.shares,
     ...(followsCategory && { categoryId: edited.categoryId, splits: getRefundSplits(refund, edited) }),
     ...(followsExclusion && { isExcludedFromBudget: edited.isExcludedFromBudget }),
   };
