@@ -718,7 +718,7 @@ service cloud.firestore {
     }
 
     function isValidBudgets(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId categoryId monthlyLimitMinor currency startDate syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId categoryId monthlyLimitMinor currency startDate periodsPerYear hasCarryOver syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -729,7 +729,9 @@ service cloud.firestore {
         && ("categoryId" in value ? value.categoryId.matches("^[^/]{1,200}$") : true)
         && value.monthlyLimitMinor is int && value.monthlyLimitMinor >= 0 && value.monthlyLimitMinor <= 99999999999999
         && value.currency.matches("^[A-Z]{3}$")
-        && value.startDate.matches("^\\d{4}-\\d{2}-\\d{2}$");
+        && value.startDate.matches("^\\d{4}-\\d{2}-\\d{2}$")
+        && ("periodsPerYear" in value ? value.periodsPerYear is int && value.periodsPerYear >= 12 && value.periodsPerYear <= 52 : true)
+        && value.get("hasCarryOver", false) is bool;
     }
 
     match /ledgers/{ledgerId}/budgets/{recordId} {
@@ -852,8 +854,14 @@ service cloud.firestore {
         && isValidInstallmentPlans(request.resource.data);
     }
 
+    function isValidTripsBudget(value) {
+      return value.keys().hasOnly("amountMinor currency".split(" "))
+        && value.amountMinor is int && value.amountMinor >= 1 && value.amountMinor <= 99999999999999
+        && value.currency.matches("^[A-Z]{3}$");
+    }
+
     function isValidTrips(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId name startDate endDate currency syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId name startDate endDate currency budget isExcludedFromBudget syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -864,7 +872,9 @@ service cloud.firestore {
         && value.name.matches("(?s:.){1,120}")
         && value.startDate.matches("^\\d{4}-\\d{2}-\\d{2}$")
         && value.endDate.matches("^\\d{4}-\\d{2}-\\d{2}$")
-        && value.currency.matches("^[A-Z]{3}$");
+        && value.currency.matches("^[A-Z]{3}$")
+        && ("budget" in value ? isValidTripsBudget(value.budget) : true)
+        && value.get("isExcludedFromBudget", false) is bool;
     }
 
     match /ledgers/{ledgerId}/trips/{recordId} {

@@ -1,6 +1,7 @@
 import { buildTestBudget, buildTestRule, buildTestTransaction, buildTestWallet } from '@safi/core/testing';
 
 import type { Scenario } from '../automation/scenario';
+import { buildWeeklyRecords } from '../fixtures/budgetRecords';
 
 const route: Scenario['route'] = ['Tabs', { screen: 'Budgets' }];
 
@@ -14,6 +15,20 @@ export const scenarios: Scenario[] = [
       await pressText(/25 .+ – 24/);
       await page.getByRole('radio').nth(1).click();
     },
+  },
+  {
+    name: 'weekly',
+    account: 'empty',
+    route,
+    records: ({ data }) => buildWeeklyRecords(data.ledger),
+    runSteps: ({ page }) => page.getByRole('button', { name: /350/, expanded: false }).first().click(),
+  },
+  {
+    name: 'carryOver',
+    account: 'empty',
+    route: 'BudgetLimits',
+    records: ({ data }) => buildWeeklyRecords(data.ledger),
+    runSteps: ({ page }) => page.getByRole('button', { name: /480/ }).first().click(),
   },
   { name: 'firstUse', account: 'empty', route },
   {

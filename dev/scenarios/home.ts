@@ -1,6 +1,7 @@
 import { buildTestBudget, buildTestInstallmentPlan, buildTestTransaction, buildTestWallet } from '@safi/core/testing';
 
 import type { Scenario } from '../automation/scenario';
+import { buildOverQuotaRecords } from '../fixtures/budgetRecords';
 
 const grantNotifications = (): void => window.safi.services.push.setPermission('granted');
 const wallets = [buildTestWallet({ name: 'CIB', openingBalanceMinor: 12_000_00 })];
@@ -10,6 +11,12 @@ export const scenarios: Scenario[] = [
   { name: 'filled', prepareFakes: grantNotifications },
   { name: 'full', height: 1750 },
   { name: 'breakdown', runSteps: ({ pressText, t }) => pressText(t('budgets.safeToSpend')) },
+  {
+    name: 'overQuota',
+    account: 'empty',
+    prepareFakes: grantNotifications,
+    records: ({ data }) => ({ ...buildOverQuotaRecords(data.profile), budgets }),
+  },
   { name: 'firstUse', account: 'empty', records: { wallets }, height: 1100 },
   {
     name: 'exhausted',

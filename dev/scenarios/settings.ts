@@ -35,7 +35,7 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'name', route: 'Settings', runSteps: ({ pressText }) => pressText('pro@example.com') },
-  { name: 'month-start', route: 'Settings', runSteps: ({ pressText, t }) => pressText(t('settings.money.monthStart')) },
+  { name: 'month-start', route: 'Settings', runSteps: ({ pressText, t }) => pressText(t('budgets.payPeriod.title')) },
   {
     name: 'currency',
     route: 'Settings',

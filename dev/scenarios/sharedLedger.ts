@@ -125,7 +125,7 @@ export const scenarios: Scenario[] = [
     records: ({ data }) => ({ entitlements: [{ id: data.profile.id, plan: 'free' }] }),
     runSteps: ({ page }) => page.evaluate(() => window.safi.services.connectivity.setOnline(false)),
   },
-  { name: 'monthStart', route: DETAIL, runSteps: ({ pressText, t }) => pressText(t('settings.money.monthStart')) },
+  { name: 'monthStart', route: DETAIL, runSteps: ({ pressText, t }) => pressText(t('budgets.payPeriod.title')) },
   { name: 'rename', route: DETAIL, runSteps: ({ pressText, t }) => pressText(t('sharedLedger.fields.name')) },
   {
     name: 'renameSelf',

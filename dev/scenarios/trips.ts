@@ -12,6 +12,7 @@ const longTrip = {
 
 export const scenarios: Scenario[] = [
   { name: 'list', route: 'Trips', records: { trips: TRIP_RECORDS.trips } },
+  { name: 'budgetForm', route: ['TripForm', { tripId: 'dubai' }], height: 1000 },
   { name: 'detail', route: ['TripDetail', { tripId: 'dubai' }], height: 1700 },
   {
     name: 'suggestions',

@@ -14,6 +14,11 @@ export type ArabicMessages<English> = {
       : ArabicMessages<English[Key]>;
 };
 
+/** Other texts for some of the messages of `Tree`. */
+export type MessageOverrides<Tree> = {
+  [Key in keyof Tree]?: Tree[Key] extends string ? string : MessageOverrides<Tree[Key]>;
+};
+
 type PlaceholderName<Message> = Message extends `${string}{{${infer Name}}}${infer Rest}`
   ? Name | PlaceholderName<Rest>
   : never;

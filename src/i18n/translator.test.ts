@@ -49,3 +49,11 @@ test('resolveMessage translates a key', () => {
 test('resolveMessage returns other text unchanged', () => {
   expect(resolveMessage('That name is taken.', 'en')).toBe('That name is taken.');
 });
+
+test('rewords a message that names the pay period', () => {
+  expect(createTranslator('ar', 'week')('categories.usage', { count: 2 })).toBe('معاملتان في هذا الأسبوع');
+});
+
+test('keeps the language and plural rule of a message that is not reworded', () => {
+  expect(createTranslator('ar', 'period')('home.hero.daysToPayday', { count: 2 })).toBe('يومان حتى الراتب');
+});

@@ -1,3 +1,4 @@
+import type { PeriodUnit } from '@safi/core/calendar';
 import type { Language } from '@safi/core/records';
 import { I18n } from 'i18n-js';
 
@@ -6,6 +7,8 @@ import { isolateText } from './bidi';
 import * as englishMessages from './en';
 import { formatCount } from './formatCount';
 import type { ArabicPluralForm, MessageEntry } from './messageTypes';
+import { buildArabicMessages } from './periodMessages/buildArabicMessages';
+import { buildEnglishMessages } from './periodMessages/buildEnglishMessages';
 
 type ParameterNameByKey = { [Entry in MessageEntry<typeof englishMessages> as Entry['key']]: Entry['parameterName'] };
 
@@ -43,13 +46,27 @@ function interpolateMessage(message: string, parameters: Record<string, string |
   });
 }
 
-const i18n = new I18n({ en: { ...englishMessages }, ar: { ...arabicMessages } });
-i18n.pluralization.register('ar', (_i18n, count) => [getArabicPluralForm(count)]);
+// A locale such as `en-week` holds only the reworded messages, and falls back to `en` for the others.
+const i18n = new I18n(
+  {
+    en: { ...englishMessages },
+    'en-week': buildEnglishMessages('week'),
+    'en-period': buildEnglishMessages('period'),
+    ar: { ...arabicMessages },
+    'ar-week': buildArabicMessages('week'),
+    'ar-period': buildArabicMessages('period'),
+  },
+  { enableFallback: true },
+);
+for (const locale of ['ar', 'ar-week', 'ar-period'])
+  i18n.pluralization.register(locale, (_i18n, count) => [getArabicPluralForm(count)]);
 i18n.interpolate = (_i18n, message, parameters) => interpolateMessage(message, parameters);
 
-export function createTranslator(language: Language): Translator {
+/** `periodUnit` rewords the messages that name a pay period: "This month" becomes "This week". */
+export function createTranslator(language: Language, periodUnit: PeriodUnit = 'month'): Translator {
+  const locale = periodUnit === 'month' ? language : `${language}-${periodUnit}`;
   return (key: string, parameters: Record<string, string | number> = {}) => {
-    const options: Record<string, string | number> = { locale: language };
+    const options: Record<string, string | number> = { locale };
     for (const [name, value] of Object.entries(parameters)) {
       options[name] = typeof value === 'string' ? isolateText(value, language) : value;
     }

@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import { AmountText, KeyValueRow, ProgressBar } from '@/components';
 import { useFormatPeriod } from './useFormatPeriod';
 
-/** The periods that a suggested limit is the average of. */
+const MAX_BAR_COUNT = 4;
+
+/** The latest of the periods that a suggested limit is the average of. */
 export function PeriodSpendingBars({
   suggestion,
   currency,
@@ -17,7 +19,7 @@ export function PeriodSpendingBars({
   const { limitMinor, history } = suggestion;
   const scaleMinor = Math.max(limitMinor, ...history.map(({ spentMinor }) => spentMinor));
 
-  return history.map(({ period, spentMinor }) => (
+  return history.slice(-MAX_BAR_COUNT).map(({ period, spentMinor }) => (
     <View key={period.startDate} className="gap-0.5">
       <KeyValueRow
         label={formatPeriod(period)}

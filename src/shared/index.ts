@@ -1,5 +1,7 @@
-export { MonthStartPicker } from './MonthStartPicker';
+export { BUDGET_STATE_STYLES } from './budgetStateStyles';
 export { NoWalletScreen } from './NoWalletScreen';
+export { PaySchedulePicker } from './paySchedule/PaySchedulePicker';
+export { useScheduleSummary } from './paySchedule/useScheduleSummary';
 export { PeriodSpendingBars } from './PeriodSpendingBars';
 export { createIntegerSchema, createOptionalSchema, parseInteger, parsePreviewAmount } from './planForms/fieldSchemas';
 export { FormSheet } from './planForms/FormSheet';
@@ -17,4 +19,5 @@ export { PlanListScreen } from './planLayout/PlanListScreen';
 export { ProgressFooter } from './planLayout/ProgressFooter';
 export { useFormatDueMonth } from './planLayout/useFormatDueMonth';
 export { useUndoableCommit } from './undo/useUndoableCommit';
+export { useFormatDayOfMonth } from './useFormatDayOfMonth';
 export { useFormatPeriod } from './useFormatPeriod';

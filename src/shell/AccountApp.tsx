@@ -1,3 +1,5 @@
+import { getPeriodUnit } from '@safi/core/calendar';
+import { getPaySchedule } from '@safi/core/ledger';
 import type { ReactNode } from 'react';
 
 import { OverlayProvider } from '@/components';
@@ -10,7 +12,7 @@ import { ReceiptTasks } from '@/features/receipts';
 import { ReminderTasks } from '@/features/reminders';
 import { SharedLedgerTasks } from '@/features/sharedLedger';
 import { WidgetTasks } from '@/features/widgets';
-import { TimeZoneContext } from '@/i18n';
+import { PeriodUnitContext, TimeZoneContext } from '@/i18n';
 import { useRecordStoreState } from '@/storage';
 import { NavigationRoot } from './NavigationRoot';
 import { StackNavigator } from './StackNavigator';
@@ -18,35 +20,38 @@ import { StackNavigator } from './StackNavigator';
 /** The app of an onboarded account. Each `…Tasks` component runs a feature's work that belongs to no screen. */
 export function AccountApp({ isNewAccount }: { isNewAccount: boolean }): ReactNode {
   const timeZone = useRecordStoreState(({ data }) => data?.ledger.timeZone);
+  const periodUnit = useRecordStoreState(({ data }) => data && getPeriodUnit(getPaySchedule(data.ledger)));
   const lockSetting = useLockSetting();
   if (!lockSetting) return null;
   const firstRouteName = isNewAccount ? getFirstRouteName() : undefined;
   return (
     <TimeZoneContext value={timeZone}>
-      <NavigationRoot firstRouteName={firstRouteName}>
-        <AppLock setting={lockSetting}>
-          {(isLocked) => (
-            <OverlayProvider isHidden={isLocked}>
-              <PurchaseProvider>
-                <StackNavigator />
-              </PurchaseProvider>
-              {firstRouteName === 'CaptureSetup' && <DoubleTapGuard />}
-              <QuickAddHost />
-              <AccountTasks />
-              <RepairTasks />
-              <InboxTasks />
-              <IncomingShareTasks isLocked={isLocked} />
-              <NativeCaptureTasks />
-              <RecurringTasks />
-              <ReceiptTasks />
-              <ReminderTasks />
-              <SharedLedgerTasks />
-              <WidgetTasks />
-              <ShortcutTasks isLocked={isLocked} />
-            </OverlayProvider>
-          )}
-        </AppLock>
-      </NavigationRoot>
+      <PeriodUnitContext value={periodUnit}>
+        <NavigationRoot firstRouteName={firstRouteName}>
+          <AppLock setting={lockSetting}>
+            {(isLocked) => (
+              <OverlayProvider isHidden={isLocked}>
+                <PurchaseProvider>
+                  <StackNavigator />
+                </PurchaseProvider>
+                {firstRouteName === 'CaptureSetup' && <DoubleTapGuard />}
+                <QuickAddHost />
+                <AccountTasks />
+                <RepairTasks />
+                <InboxTasks />
+                <IncomingShareTasks isLocked={isLocked} />
+                <NativeCaptureTasks />
+                <RecurringTasks />
+                <ReceiptTasks />
+                <ReminderTasks />
+                <SharedLedgerTasks />
+                <WidgetTasks />
+                <ShortcutTasks isLocked={isLocked} />
+              </OverlayProvider>
+            )}
+          </AppLock>
+        </NavigationRoot>
+      </PeriodUnitContext>
     </TimeZoneContext>
   );
 }

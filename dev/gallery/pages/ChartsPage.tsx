@@ -45,7 +45,7 @@ export function ChartsPage(): ReactNode {
 
   return (
     <Screen title={selectText('Charts', 'الرسوم')}>
-      <ArcGauge ratio={0.41} paceRatio={0.48} accessibilityLabel={spent}>
+      <ArcGauge ratio={0.41} reservedRatio={0.59} accessibilityLabel={spent}>
         <Text variant="caption">{spent}</Text>
         <AmountText amountMinor={742_050} currency="EGP" size="large" />
         <Text variant="caption">{`${selectText('of', 'من')} ${formatMoney(1_800_000, 'EGP')}`}</Text>

@@ -36,7 +36,7 @@ export function seedTrips(context: SeedContext): RecordChange[] {
   const name = translateText({ en: 'Dubai weekend', ar: 'عطلة في دبي' }, data.profile.language);
   const trip = { id: 'dubai', name, startDate, endDate: addDays(startDate, NIGHT_COUNT), currency: 'AED' };
   return [
-    ...planSaveTrip(data, trip),
+    ...planSaveTrip(data, { ...trip, budget: { amountMinor: 40_000_00, currency: 'EGP' }, isExcludedFromBudget: true }),
     planRate(data.ledger.id, { asset: 'AED', currency: 'EGP', price: '13.5', date: startDate, source: 'user' }),
     ...PURCHASES.map(({ dayIndex, ...purchase }, index) =>
       planSeedTransaction(data, {
@@ -44,7 +44,6 @@ export function seedTrips(context: SeedContext): RecordChange[] {
         walletId: WALLET_IDS.card,
         currency: trip.currency,
         tripId: trip.id,
-        isExcludedFromBudget: true,
         occurredAt: getPastInstant(context, START_DAYS_AGO - dayIndex, `1${index}:20`),
         ...purchase,
       }),

@@ -11,10 +11,13 @@ const CREATION_LIMIT: RateLimit = { name: 'createLedger', maxRequestCount: 10, w
 
 /** Members cannot create a wallet, so the ledger starts with one. */
 function planLedger(ledgerId: string, userId: string, request: RequestOf<'createLedger'>): RecordChange[] {
-  const { name, currency, timeZone, monthStartDay, displayName, walletName } = request;
+  const { name, currency, timeZone, monthStartDay, paySchedules, displayName, walletName } = request;
   const membership = { ownerId: userId, memberIds: [userId], memberNames: [{ userId, displayName }], isShared: true };
   return [
-    { collection: 'ledgers', record: { id: ledgerId, name, currency, timeZone, monthStartDay, ...membership } },
+    {
+      collection: 'ledgers',
+      record: { id: ledgerId, name, currency, timeZone, monthStartDay, paySchedules, ...membership },
+    },
     {
       collection: 'wallets',
       record: {

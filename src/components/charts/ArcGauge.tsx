@@ -1,10 +1,11 @@
-import { arc, lineRadial } from 'd3-shape';
+import { arc } from 'd3-shape';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme, type Tint } from '@/theme';
 import { MIRRORED_STYLE } from '../icons/Icon';
+import { joinClasses } from '../joinClasses';
 import { useAnimatedNumber } from '../motion/useAnimatedNumber';
 import { FontScaleLimit } from '../text/fontScale';
 import { clampRatio } from './chartGeometry';
@@ -12,7 +13,8 @@ import { getProgressAccessibilityProps } from './ProgressBar';
 
 const OUTER_RADIUS = 114;
 const INNER_RADIUS = 98;
-const PACE_MARK_OVERHANG = 5;
+const COMPACT_SCALE = 0.55;
+const RESERVED_OPACITY = 0.3;
 const WIDTH = 244;
 const HEIGHT = 190;
 const MAX_FONT_SCALE = 1.15;
@@ -35,41 +37,45 @@ function buildArcPath(ratio: number): string {
   );
 }
 
-function buildPaceMarkPath(ratio: number): string {
-  const radii = [INNER_RADIUS - PACE_MARK_OVERHANG, OUTER_RADIUS + PACE_MARK_OVERHANG];
-  return lineRadial()(radii.map((radius) => [getAngle(ratio), radius])) ?? '';
-}
-
 interface ArcGaugeProps extends PropsWithChildren {
   /** From 0 to 1; other values are clamped. */
   ratio: number;
-  /** Where the arc would be at an even pace. */
-  paceRatio?: number;
+  /** The end of a lighter arc behind that of `ratio`. */
+  reservedRatio?: number;
+  isCompact?: boolean;
   tint?: Tint;
   accessibilityLabel: string;
 }
 
 /** `children` are centred inside the arc. */
-export function ArcGauge({ ratio, paceRatio, tint = 'green', accessibilityLabel, children }: ArcGaugeProps): ReactNode {
+export function ArcGauge({
+  ratio,
+  reservedRatio = 0,
+  isCompact,
+  tint = 'green',
+  accessibilityLabel,
+  children,
+}: ArcGaugeProps): ReactNode {
   const { colors, tints, isRtl } = useTheme();
   const sweptRatio = useAnimatedNumber(clampRatio(ratio));
+  const scale = isCompact ? COMPACT_SCALE : 1;
 
   return (
-    <View className="self-center" style={{ width: WIDTH, minHeight: HEIGHT }}>
+    <View className="self-center" style={{ width: WIDTH * scale, minHeight: HEIGHT * scale }}>
       <View
         className="absolute"
         style={isRtl && MIRRORED_STYLE}
         {...getProgressAccessibilityProps(ratio, accessibilityLabel)}
       >
-        <Svg width={WIDTH} height={HEIGHT} viewBox={`${-WIDTH / 2} ${-WIDTH / 2} ${WIDTH} ${HEIGHT}`}>
+        <Svg width={WIDTH * scale} height={HEIGHT * scale} viewBox={`${-WIDTH / 2} ${-WIDTH / 2} ${WIDTH} ${HEIGHT}`}>
           <Path d={buildArcPath(1)} fill={colors.track} />
-          {sweptRatio > 0 && <Path d={buildArcPath(sweptRatio)} fill={tints[tint].fill} />}
-          {paceRatio !== undefined && (
-            <Path d={buildPaceMarkPath(paceRatio)} stroke={colors.foreground} strokeWidth={3} strokeLinecap="round" />
+          {reservedRatio > 0 && (
+            <Path d={buildArcPath(reservedRatio)} fill={tints[tint].fill} opacity={RESERVED_OPACITY} />
           )}
+          {sweptRatio > 0 && <Path d={buildArcPath(sweptRatio)} fill={tints[tint].fill} />}
         </Svg>
       </View>
-      <View className="grow items-center justify-center px-8 pt-16">
+      <View className={joinClasses('grow items-center justify-center', isCompact ? 'px-4 pt-8' : 'px-8 pt-16')}>
         <FontScaleLimit maxScale={MAX_FONT_SCALE}>{children}</FontScaleLimit>
       </View>
     </View>

@@ -5,7 +5,7 @@ export { AccountNotices } from './components/AccountNotices';
 export { AccountTasks } from './components/AccountTasks';
 export { DeleteAccountRow } from './components/DeleteAccountRow';
 export { DiagnosticsRow } from './components/DiagnosticsRow';
-export { MonthStartRow } from './components/MonthStartRow';
+export { PayPeriodRow } from './components/PayPeriodRow';
 export { SessionTasks } from './components/SessionTasks';
 export { SignOutLink } from './components/SignOutLink';
 export { SyncStatusRow } from './components/SyncStatusRow';

@@ -1,4 +1,3 @@
-export { BUDGET_STATE_STYLES } from './budgetStateStyles';
 export { LimitSheet } from './components/LimitSheet';
 export { MissingRateNotices } from './components/MissingRateNotices';
 export { SafeToSpendBreakdown } from './components/SafeToSpendBreakdown';

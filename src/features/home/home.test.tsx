@@ -11,6 +11,8 @@ import {
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { PermissionStatus } from '@/services/permission';
+import { buildOverQuotaRecords } from '~/dev/fixtures/budgetRecords';
+import { TRIP_RECORDS } from '~/dev/fixtures/tripRecords';
 import { flushUpdates } from '~/test/components/flushUpdates';
 import { renderApp } from '~/test/components/renderApp';
 import { pressControl } from '~/test/components/userActions';
@@ -53,10 +55,11 @@ describe('safe to spend', () => {
     expect(screen.getByText('−1,700.00')).toBeOnTheScreen();
   });
 
-  test('says when the figure of the day is used up', async () => {
-    await renderHome({ transactions: [buildTestTransaction({ amountMinor: 360_00 })] });
+  test("states no second figure after spending more than the day's share", async () => {
+    await renderHome({ transactions: [buildTestTransaction({ amountMinor: 340_00 })] }, 'denied');
 
-    expect(screen.getByText('Today’s EGP 200 is used up. Stop here and tomorrow starts at EGP 190.')).toBeOnTheScreen();
+    expect(screen.getByTestId('safeToSpend')).toHaveAccessibleName('180.00 EGP');
+    expect(screen.queryByText(/EGP.200/)).toBeNull();
   });
 
   test('says how far spending is over the target', async () => {
@@ -71,6 +74,28 @@ describe('safe to spend', () => {
     });
 
     expect(screen.getByText(t('budgets.missingRate.transactions', { count: 1 }))).toBeOnTheScreen();
+  });
+});
+
+describe('texts over the free quota', () => {
+  test('are set aside', async () => {
+    await renderHome(buildOverQuotaRecords(buildTestData().profile));
+
+    expect(screen.getByText('EGP 228, already set aside')).toBeOnTheScreen();
+  });
+
+  test('have a line in the breakdown', async () => {
+    await renderHome(buildOverQuotaRecords(buildTestData().profile));
+
+    await pressControl(/Safe to spend today/);
+
+    expect(screen.getByText('−228.00')).toBeOnTheScreen();
+  });
+
+  test('come with a notice that auto-post has stopped', async () => {
+    await renderHome(buildOverQuotaRecords(buildTestData().profile));
+
+    expect(screen.getByText('Your 25 free texts renew on 1 Feb')).toBeOnTheScreen();
   });
 });
 
@@ -97,8 +122,20 @@ describe('tools', () => {
     await renderHome();
 
     expect(screen.getByTestId('pinnedTools')).toHaveTextContent(
-      /Insights.*Recurring.*Gam.eya.*Goals.*Installments.*Prices.*Import.*All tools/,
+      /Insights.*Recurring.*Gam.eya.*Goals.*Installments.*Import.*All tools/,
     );
+  });
+
+  test("London gets no gam'eya pin", async () => {
+    await renderHome({ users: [{ ...buildTestData().profile, country: 'GB' }] });
+
+    expect(screen.getByTestId('pinnedTools')).not.toHaveTextContent(/Gam.eya/);
+  });
+
+  test('a tool with records is pinned', async () => {
+    await renderHome({ trips: TRIP_RECORDS.trips });
+
+    expect(screen.getByTestId('pinnedTools')).toHaveTextContent(/Trips/);
   });
 
   test('a tool that is opened from All tools is pinned', async () => {

@@ -43,7 +43,7 @@ export interface Tool {
   isOwnerOnly?: boolean;
 }
 
-/** The first seven are pinned to Home until usage or the user selects others. */
+/** Among tools with equal usage and `getToolPriorities`, an earlier one is pinned to Home first. */
 export const TOOLS: readonly Tool[] = [
   { id: 'insights', icon: Sparkles, tint: 'blue', label: 'insights.title', route: ['Insights'], group: 'explore' },
   { id: 'recurring', icon: Repeat, tint: 'purple', label: 'recurring.title', route: ['Recurring'], group: 'plan' },
@@ -57,8 +57,9 @@ export const TOOLS: readonly Tool[] = [
     route: ['Installments'],
     group: 'plan',
   },
-  { id: 'prices', icon: ScanBarcode, tint: 'amber', label: 'prices.tool', route: ['PriceCompare'], group: 'explore' },
   { id: 'import', icon: FileUp, tint: 'rose', label: 'statementImport.title', route: ['Import'], group: 'track' },
+  { id: 'plans', icon: Milestone, tint: 'blue', label: 'plans.title', route: ['Plans'], group: 'plan' },
+  { id: 'prices', icon: ScanBarcode, tint: 'amber', label: 'prices.tool', route: ['PriceCompare'], group: 'explore' },
   {
     id: 'review',
     icon: Inbox,
@@ -141,7 +142,6 @@ export const TOOLS: readonly Tool[] = [
     route: ['SharedLedgers'],
     group: 'manage',
   },
-  { id: 'plans', icon: Milestone, tint: 'blue', label: 'plans.title', route: ['Plans'], group: 'plan' },
   { id: 'debts', ...PLAN_ICONS.debt, label: 'debts.tool', route: ['Debts'], group: 'plan' },
   { id: 'zakat', ...PLAN_ICONS.zakat, label: 'zakat.title', route: ['Zakat'], group: 'plan' },
   { id: 'incomeSplit', ...PLAN_ICONS.incomeSplit, label: 'incomeSplit.title', route: ['IncomeSplit'], group: 'plan' },

@@ -57,7 +57,7 @@ test.each([
 test('saves the month start on the ledger', async () => {
   const { getServerData } = await renderApp({ route });
 
-  await pressText(t('settings.money.monthStart'));
+  await pressText(t('budgets.payPeriod.title'));
   await pressText('5');
   await pressText(t('common.actions.save'));
 

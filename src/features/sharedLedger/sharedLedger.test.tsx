@@ -135,7 +135,7 @@ describe('the owner', () => {
 
   test('changes the month start of a ledger that is not active', async () => {
     const { getServerData, ledgerId } = await renderLedger('owner');
-    await pressText(t('settings.money.monthStart'));
+    await pressText(t('budgets.payPeriod.title'));
     await pressText('5');
 
     await pressText(t('common.actions.save'));

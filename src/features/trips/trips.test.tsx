@@ -30,6 +30,24 @@ test.each([
   expect((await getServerData()).trips.map(({ name }) => name).sort()).toEqual(expectedNames);
 });
 
+test('saves a budget', async () => {
+  const { getServerData } = await renderApp({ records, route: ['TripForm', { tripId: 'trip' }] });
+
+  fireEvent.changeText(screen.getByLabelText(/Trip budget/), '12000');
+  await pressText('Save');
+
+  expect((await getServerData()).trips[0]?.budget).toEqual({ amountMinor: 12_000_00, currency: 'EGP' });
+});
+
+test('keeps a trip out of the month', async () => {
+  const { getServerData } = await renderApp({ records, route: ['TripForm', { tripId: 'trip' }] });
+
+  await pressText('Keep out of my month');
+  await pressText('Save');
+
+  expect((await getServerData()).trips[0]?.isExcludedFromBudget).toBe(true);
+});
+
 test('deletes a trip', async () => {
   const { t, getServerData } = await openTrip();
 

@@ -1,11 +1,13 @@
 import type { budgets as english } from '../en/budgets';
 import type { ArabicMessages } from '../messageTypes';
+import { payPeriod } from './payPeriod';
 
 export const budgets: ArabicMessages<typeof english> = {
   target: 'الميزانية الشهرية',
   setTarget: 'حدّد ميزانية شهرية',
   safeToSpend: 'المتاح للصرف اليوم',
   addLimit: 'إضافة حد',
+  payPeriod,
   period: {
     choose: 'اختر الشهر',
     label: 'الشهر: {{range}}',
@@ -14,7 +16,8 @@ export const budgets: ArabicMessages<typeof english> = {
     spentOfTarget: 'صرفت {{spent}} من {{target}}',
   },
   gauge: {
-    spent: 'المصروف',
+    spent: 'صُرف',
+    shortened: 'تغيّر يوم راتبك، فصارت هذه الفترة أقصر ({{days}}) ونقصت حدودها بالنسبة نفسها.',
     ofTarget: 'من {{amount}}',
     noTarget: 'بلا ميزانية',
     onTrack: 'ضمن الخطة',
@@ -26,7 +29,11 @@ export const budgets: ArabicMessages<typeof english> = {
   },
   breakdown: {
     spent: 'مصروف هذا الشهر',
-    remaining: 'المتبقي هذا الشهر',
+    toggle: 'كيف حُسب مبلغ اليوم {{amount}}',
+    total: 'المصروف',
+    waiting: 'رسائل بنكية للمراجعة',
+    available: 'المتبقي بعد الفواتير',
+    shortfall: 'العجز بعد الفواتير',
     unpaidBills: 'فواتير لم تُدفع',
     remainingDays: 'الأيام المتبقية مع اليوم',
     unspent: 'ما لم يُصرف',
@@ -41,10 +48,12 @@ export const budgets: ArabicMessages<typeof english> = {
     exhausted: 'لم يبقَ شيء',
     over: 'زيادة {{amount}}',
     spentOfLimit: '{{spent}} من {{limit}}',
+    carriedOver: 'رُحّل {{amount}}',
+    overspentBefore: 'تجاوز سابق {{amount}}',
     emptyTitle: 'ضع حدودًا للفئات',
     emptyMessage: 'ينبّهك صافي عند بلوغ 80% وعند التجاوز.',
   },
-  excluded: { title: 'خارج الميزانية', hint: 'مصروفات استبعدتها' },
+  excluded: { title: 'خارج الميزانية', hint: 'مصروفات ورحلات استبعدتها' },
   empty: {
     title: 'اعرف المتاح لك كل يوم',
     message: 'حدّد ما تريد صرفه في الشهر، وسيحسب لك صافي نصيب كل يوم بعد خصم الفواتير.',
@@ -80,6 +89,8 @@ export const budgets: ArabicMessages<typeof english> = {
       other: 'أُضيف {{count}} حد بحسب مصروفك السابق',
     },
     effectivePeriod: 'يسري ابتداءً من هذا الشهر.',
+    carryOver: 'ترحيل الرصيد',
+    carryOverHint: 'ينتقل الفائض أو التجاوز إلى الشهر التالي.',
     dailyAmount: 'المتاح للصرف يوميًا',
     history: 'ما صرفته من قبل',
     applySuggestion: 'استخدم {{amount}}',

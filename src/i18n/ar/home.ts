@@ -14,7 +14,7 @@ export const home: ArabicMessages<typeof english> = {
   hero: {
     spentToday: 'مصروف اليوم {{amount}}',
     refundedToday: 'المسترد اليوم {{amount}}',
-    progress: 'مصروف اليوم: {{spent}} من {{morning}}',
+    progress: 'مصروف اليوم: {{spent}} من {{amount}}',
     daysToPayday: {
       zero: 'الراتب اليوم',
       one: 'الراتب غدًا',
@@ -31,18 +31,16 @@ export const home: ArabicMessages<typeof english> = {
       many: 'بقي {{count}} يومًا',
       other: 'بقي {{count}} يوم',
     },
+    salaryLate: 'في انتظار الراتب',
     paidBills: 'إضافةً إلى {{amount}} لفواتير حُسبت مسبقًا.',
     paidBillsWithoutTarget: 'إضافةً إلى {{amount}} للفواتير.',
     excluded: 'إضافةً إلى {{amount}} خارج الميزانية.',
-    exhausted: 'نفد مبلغ اليوم ({{amount}}). إن توقفت الآن فستبدأ غدًا بمبلغ {{tomorrow}}.',
     nothingLeft: 'استنفدت المصروفات والفواتير ميزانية هذا الشهر.',
     overTarget: 'تجاوزت ميزانية هذا الشهر بمقدار {{amount}}.',
   },
   breakdown: {
     title: 'كيف حُسب المبلغ',
     subtitle: 'ما يتبقى بعد الفواتير، موزعًا على الأيام حتى {{date}}.',
-    morning: 'المتاح صباح اليوم',
-    spentToday: 'مصروف اليوم',
     editTarget: 'تغيير الميزانية الشهرية',
   },
   bills: {
@@ -60,6 +58,7 @@ export const home: ArabicMessages<typeof english> = {
     emptyTitle: 'لا فواتير قادمة',
     emptyMessage: 'تظهر هنا المصروفات المتكررة والأقساط ودفعات الجمعية قبل موعدها.',
   },
+  autoPostPaused: { title: 'توقفت الإضافة التلقائية', hint: 'تتجدد رسائلك المجانية ({{limit}}) في {{date}}' },
   recentActivity: 'آخر المعاملات',
   firstUse: {
     title: 'لم تسجّل شيئًا بعد',

@@ -29,7 +29,7 @@ export const inbox: ArabicMessages<typeof english> = {
       other: '{{count}} معاملة للمراجعة',
     },
     uncounted: '{{amount}} لم تُحسب بعد',
-    uncountedAtLeast: '{{amount}} على الأقل لم تُحسب بعد',
+    setAside: '{{amount}} خُصمت من المتاح',
     notCounted: 'لم تُحسب بعد',
     pairs: {
       zero: 'لا تحويلات للمراجعة',

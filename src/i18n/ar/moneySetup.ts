@@ -146,7 +146,6 @@ export const moneySetup: ArabicMessages<typeof english> = {
     unknown: 'سجلّك أقصر من أن نقترح هدفًا',
     set: 'تحديد',
   },
-  monthStart: { title: 'يبدأ شهرك يوم {{day}}', hint: 'ليكفيك مالك حتى الراتب التالي' },
   autoPost: { title: 'أضف الرسائل الجديدة تلقائيًا', hint: 'حين يتأكد صافي فقط، ويمكنك التراجع' },
   otherSenders: {
     count: {

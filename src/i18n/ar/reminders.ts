@@ -11,7 +11,7 @@ export const reminders: ArabicMessages<typeof english> = {
   brief: {
     title: 'موجزك الصباحي',
     safeToSpend: 'المتاح للصرف اليوم {{amount}}',
-    morningAmount: 'بدأ يومك بمبلغ {{amount}} متاح للصرف.',
+    inAppAmount: 'المتاح للصرف اليوم {{amount}}.',
     hiddenAmount: 'افتح صافي لتعرف المتاح للصرف اليوم.',
     noTarget: 'حدّد ميزانية شهرية لتعرف المتاح للصرف.',
     noBills: 'لا فواتير مستحقة خلال 7 أيام.',

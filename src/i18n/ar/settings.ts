@@ -13,9 +13,6 @@ export const settings: ArabicMessages<typeof english> = {
   },
   money: {
     title: 'المال',
-    monthStart: 'بداية الشهر',
-    monthStartHint: 'اختر يوم راتبك. يُعاد تقسيم الأشهر السابقة وفقًا له.',
-    sharedMonthStartHint: 'تسري على الجميع في «{{name}}»، ويُعاد تقسيم الأشهر السابقة وفقًا لها.',
     sharedOwner: 'تسري هذه الإعدادات على الجميع في «{{name}}».',
     sharedMember: 'لا يغيّر هذه الإعدادات إلا مالك «{{name}}».',
   },

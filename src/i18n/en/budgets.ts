@@ -1,8 +1,11 @@
+import { payPeriod } from './payPeriod';
+
 export const budgets = {
   target: 'Monthly target',
   setTarget: 'Set a monthly target',
   safeToSpend: 'Safe to spend today',
   addLimit: 'Add a limit',
+  payPeriod,
   period: {
     choose: 'Choose a month',
     label: 'Month: {{range}}',
@@ -11,7 +14,8 @@ export const budgets = {
     spentOfTarget: 'Spent {{spent}} of {{target}}',
   },
   gauge: {
-    spent: 'Spent',
+    spent: 'spent',
+    shortened: 'Your payday changed, so this period has {{days}} and that share of each limit.',
     ofTarget: 'of {{amount}}',
     noTarget: 'No target',
     onTrack: 'On track',
@@ -23,7 +27,11 @@ export const budgets = {
   },
   breakdown: {
     spent: 'Spent this month',
-    remaining: 'Left this month',
+    toggle: 'How today’s {{amount}} is worked out',
+    total: 'Spent',
+    waiting: 'Bank texts to review',
+    available: 'Left after bills',
+    shortfall: 'Short after bills',
     unpaidBills: 'Bills still to pay',
     remainingDays: 'Days left, with today',
     unspent: 'Left unspent',
@@ -38,10 +46,12 @@ export const budgets = {
     exhausted: 'Nothing left',
     over: '{{amount}} over',
     spentOfLimit: '{{spent}} of {{limit}}',
+    carriedOver: '{{amount}} carried over',
+    overspentBefore: '{{amount}} overspent before',
     emptyTitle: 'Set category limits',
     emptyMessage: 'Get a warning at 80% and when over',
   },
-  excluded: { title: 'Not in budget', hint: 'Spending that you excluded' },
+  excluded: { title: 'Not in budget', hint: 'Spending and trips you kept out' },
   empty: {
     title: 'Know what’s safe to spend',
     message: 'Say what you want to spend in a month, and Safi works out each day’s share.',
@@ -66,6 +76,8 @@ export const budgets = {
     applySuggestions: 'Suggest limits',
     suggestionsApplied: { one: 'Added 1 limit from your history', other: 'Added {{count}} limits from your history' },
     effectivePeriod: 'Applies from this month on.',
+    carryOver: 'Carry over',
+    carryOverHint: 'What’s left, or overspent, moves to next month.',
     dailyAmount: 'Safe to spend a day',
     history: 'What you spent before',
     applySuggestion: 'Use {{amount}}',

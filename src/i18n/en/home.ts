@@ -11,21 +11,19 @@ export const home = {
   hero: {
     spentToday: 'Spent today {{amount}}',
     refundedToday: 'Refunded today {{amount}}',
-    progress: 'Spent today: {{spent}} of {{morning}}',
+    progress: 'Spent today: {{spent}} of {{amount}}',
     daysToPayday: { one: 'Payday is tomorrow', other: '{{count}} days to payday' },
     daysLeft: { one: 'Last day of the month', other: '{{count}} days left' },
+    salaryLate: 'Waiting for your salary',
     paidBills: 'Plus {{amount}} in bills, already set aside.',
     paidBillsWithoutTarget: 'Plus {{amount}} in bills.',
     excluded: 'Plus {{amount}} that’s not in your budget.',
-    exhausted: 'Today’s {{amount}} is used up. Stop here and tomorrow starts at {{tomorrow}}.',
     nothingLeft: 'Spending and bills have used up this month’s target.',
     overTarget: 'You’re {{amount}} over this month’s target.',
   },
   breakdown: {
     title: 'How it’s worked out',
     subtitle: 'What’s left has to last until {{date}}.',
-    morning: 'This morning',
-    spentToday: 'Spent today',
     editTarget: 'Change monthly target',
   },
   bills: {
@@ -43,6 +41,7 @@ export const home = {
     emptyTitle: 'No bills coming up',
     emptyMessage: 'Recurring expenses, installments and gam’eya payments will show here.',
   },
+  autoPostPaused: { title: 'Auto-post is paused', hint: 'Your {{limit}} free texts renew on {{date}}' },
   recentActivity: 'Recent activity',
   firstUse: {
     title: 'Nothing logged yet',

@@ -12,7 +12,7 @@ export const inbox = {
     waiting: { one: '1 bank text to review', other: '{{count}} bank texts to review' },
     waitingTransactions: { one: '1 transaction to review', other: '{{count}} transactions to review' },
     uncounted: '{{amount}} not counted yet',
-    uncountedAtLeast: 'At least {{amount}} not counted yet',
+    setAside: '{{amount}}, already set aside',
     notCounted: 'Not counted yet',
     pairs: { one: '1 transfer to check', other: '{{count}} transfers to check' },
     pairsHint: 'Money may have moved between your wallets',

@@ -97,7 +97,6 @@ export const moneySetup = {
     unknown: 'Too little history to suggest one',
     set: 'Set',
   },
-  monthStart: { title: 'Your month starts on the {{day}}', hint: 'So your money lasts until payday' },
   autoPost: { title: 'Add new texts for me', hint: 'Only when Safi is sure, and you can undo it' },
   otherSenders: {
     count: {

@@ -26,9 +26,8 @@ export const onboarding = {
   },
   monthStart: {
     title: 'When is your payday?',
-    message: 'Your month starts on this day, so budgets and safe-to-spend last until you’re paid again.',
-    currentPeriod: 'Your current month',
-    hint: 'No fixed payday? Keep 1. Paid at the end of the month? Choose 28.',
+    message: 'Budgets and safe-to-spend last until you’re paid again.',
+    hint: 'No fixed payday? Keep 1.',
     priorSpending: 'Spent so far this month?',
     priorSpendingHint: 'A rough total keeps this month’s safe-to-spend true.',
   },

@@ -8,7 +8,7 @@ export const reminders = {
   brief: {
     title: 'Your morning brief',
     safeToSpend: '{{amount}} is safe to spend today',
-    morningAmount: 'Today started with {{amount}} safe to spend.',
+    inAppAmount: '{{amount}} is safe to spend today.',
     hiddenAmount: 'Open Safi to see what’s safe to spend today.',
     noTarget: 'Set a monthly target to see what’s safe to spend.',
     noBills: 'No bills due in the next 7 days.',

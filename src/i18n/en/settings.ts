@@ -10,9 +10,6 @@ export const settings = {
   },
   money: {
     title: 'Money',
-    monthStart: 'Month starts',
-    monthStartHint: 'Pick your payday. Past months regroup to match.',
-    sharedMonthStartHint: 'Applies to everyone in “{{name}}”. Past months regroup to match.',
     sharedOwner: 'These apply to everyone in “{{name}}”.',
     sharedMember: 'Only the owner of “{{name}}” can change these.',
   },

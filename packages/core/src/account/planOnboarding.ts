@@ -1,5 +1,18 @@
-import { getInstant, getLocalDate, getPeriod, type Instant, type LocalDate } from '@safi/core/calendar';
-import { buildTransaction, createMemoryAccount, planNewAccount, type NewAccount } from '@safi/core/ledger';
+import {
+  getInstant,
+  getLocalDate,
+  getScheduledPeriod,
+  type Instant,
+  type LocalDate,
+  type PaySchedule,
+} from '@safi/core/calendar';
+import {
+  buildTransaction,
+  createMemoryAccount,
+  getPaySchedule,
+  planNewAccount,
+  type NewAccount,
+} from '@safi/core/ledger';
 import { deriveId, type AccountData, type Draft, type RecordChange, type Wallet } from '@safi/core/records';
 
 /** The transaction that represents what the user spent in their first month before joining. */
@@ -12,16 +25,17 @@ export interface TypedStart {
   priorSpendingMinor?: number;
 }
 
-export function isMidPeriod(today: LocalDate, monthStartDay: number): boolean {
-  return getPeriod(today, monthStartDay).startDate < today;
+export function isMidPeriod(today: LocalDate, schedule: PaySchedule): boolean {
+  return getScheduledPeriod(schedule, today).startDate < today;
 }
 
 function planTypedStart(account: NewAccount, { wallet, priorSpendingMinor }: TypedStart, now: Instant): RecordChange[] {
-  const { timeZone, monthStartDay, language, currency } = account;
+  const { timeZone, language, currency } = account;
+  const schedule = getPaySchedule(account);
   const walletId = deriveId('firstWallet', wallet.type, wallet.currency, wallet.name, ...wallet.last4);
   const changes: RecordChange[] = [{ collection: 'wallets', record: { ...wallet, id: walletId } }];
   const today = getLocalDate(now, timeZone);
-  if (!priorSpendingMinor || !isMidPeriod(today, monthStartDay)) return changes;
+  if (!priorSpendingMinor || !isMidPeriod(today, schedule)) return changes;
 
   // Its date is before the wallet's opening balance, which therefore stays as typed.
   const record = buildTransaction(buildDraftAccount(account, now), {
@@ -33,7 +47,7 @@ function planTypedStart(account: NewAccount, { wallet, priorSpendingMinor }: Typ
     currency,
     categoryId: 'other',
     merchant: PRIOR_SPENDING_NAMES[language],
-    occurredAt: getInstant(getPeriod(today, monthStartDay).startDate, '12:00', timeZone),
+    occurredAt: getInstant(getScheduledPeriod(schedule, today).startDate, '12:00', timeZone),
     source: 'manual',
   });
   return [...changes, { collection: 'transactions', record }];

@@ -20,7 +20,7 @@ const INVITE_ERROR_CODES = ['inviteInvalid', 'inviteExpired', 'ledgerFull', 'own
 export const LEDGER_CALLABLES = {
   /** Repeating a `requestId` returns the ledger that it first created. */
   createLedger: {
-    request: ledgerSchema.pick({ currency: true, timeZone: true, monthStartDay: true }).extend({
+    request: ledgerSchema.pick({ currency: true, timeZone: true, monthStartDay: true, paySchedules: true }).extend({
       requestId: idSchema,
       name: trimmedNameSchema,
       displayName: trimmedNameSchema,

@@ -32,10 +32,13 @@ export function mapToAccount(stored: StoredRecord, target: RestoreTarget): Store
     return { collection, record: { ...record, id, email, createdAt, language, biometricLock } };
   }
   if (collection === 'ledgers') {
-    const { updatedAt, timeZone, monthStartDay } = record;
+    const { updatedAt, timeZone, monthStartDay, paySchedules } = record;
     // The rates of existing transactions are fixed to the ledger's present currency.
     const { currency, previousCurrencies } = target.isNewAccount ? record : ledger;
-    return { collection, record: { ...ledger, updatedAt, timeZone, monthStartDay, currency, previousCurrencies } };
+    return {
+      collection,
+      record: { ...ledger, updatedAt, timeZone, monthStartDay, paySchedules, currency, previousCurrencies },
+    };
   }
   if (!('ledgerId' in record)) return stored;
 

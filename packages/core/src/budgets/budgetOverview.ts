@@ -1,11 +1,12 @@
 import { isDateInRange, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { previewWaitingTexts } from '@safi/core/capture';
 import { getExcludedAmount, getPayPeriod, getRangeTotals, type CategoryAmount } from '@safi/core/ledger';
-import { listUnpaidBills, sumBillPayments, type Bill } from '@safi/core/plans';
+import { listUnpaidBills } from '@safi/core/plans';
 import { sumBy } from '@safi/core/primitives';
 import type { AccountData } from '@safi/core/records';
 
 import { listBudgetProgress, type BudgetProgress } from './budgetProgress';
-import { countDaysInRange } from './periods';
+import { getPace, type Pace } from './pace';
 import { getSafeToSpend, type SafeToSpend } from './safeToSpend';
 
 export type CategoryProgress = BudgetProgress & { categoryId: string };
@@ -27,25 +28,19 @@ export interface BudgetOverview {
   current: CurrentPeriodFigures | undefined;
 }
 
-interface CurrentPeriodFigures {
+interface CurrentPeriodFigures extends Pace {
   safeToSpend: SafeToSpend;
-  /** The share of the period's days up to and including today. */
-  elapsedRatio: number;
-  /** The share of the target that even spending reaches by the end of today. */
-  targetPaceRatio: number;
+  /** The share of the target that spending, waiting texts and unpaid bills take together. */
+  committedRatio: number;
 }
 
-/** Bills count when they are paid and only the rest is spread evenly, so rent on day 1 is on pace. */
-function getCurrentFigures(data: AccountData, today: LocalDate, bills: readonly Bill[]): CurrentPeriodFigures {
-  const safeToSpend = getSafeToSpend(data, today, bills);
-  const { period, targetMinor, unpaidBillsMinor } = safeToSpend;
-  const elapsedRatio = countDaysInRange({ ...period, endDate: today }) / countDaysInRange(period);
-  if (targetMinor === 0) return { safeToSpend, elapsedRatio, targetPaceRatio: elapsedRatio };
-
-  const paidBillsMinor = sumBillPayments(data, period);
-  const discretionaryMinor = Math.max(0, targetMinor - paidBillsMinor - unpaidBillsMinor);
-  const targetPaceRatio = (paidBillsMinor + discretionaryMinor * elapsedRatio) / targetMinor;
-  return { safeToSpend, elapsedRatio, targetPaceRatio };
+function getCurrentFigures(data: AccountData, today: LocalDate, limits: CategoryProgress[]): CurrentPeriodFigures {
+  const preview = previewWaitingTexts(data, today);
+  const bills = listUnpaidBills(preview, getPayPeriod(data, today), today);
+  const safeToSpend = getSafeToSpend(data, today, bills, preview);
+  const { hasTarget, targetMinor, availableMinor } = safeToSpend;
+  const committedRatio = hasTarget ? 1 - availableMinor / targetMinor : 0;
+  return { safeToSpend, committedRatio, ...getPace(preview, safeToSpend, bills, limits) };
 }
 
 export function getBudgetOverview(
@@ -73,6 +68,6 @@ export function getBudgetOverview(
     categoryLimitTotalMinor: sumBy(categories, ({ limitMinor }) => limitMinor),
     unlimitedCategories,
     missingRateCount,
-    current: isDateInRange(today, period) ? getCurrentFigures(data, today, listUnpaidBills(data, period)) : undefined,
+    current: isDateInRange(today, period) ? getCurrentFigures(data, today, categories) : undefined,
   };
 }

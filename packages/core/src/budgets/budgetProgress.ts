@@ -2,11 +2,15 @@ import type { DateRange } from '@safi/core/calendar';
 import { getRangeTotals, type Totals } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
 
-import { listLimits, type Limit } from './limits';
+import { getCarriedAmounts } from './carryOver';
+import { listLimits, prorateLimit, type Limit } from './limits';
 
 export type BudgetState = 'ok' | 'warning' | 'over';
 
+/** `limitMinor` includes `carriedMinor`, and is 0 when earlier overspending took all of it. */
 export interface BudgetProgress extends Limit {
+  /** What earlier periods left; negative when they overspent. */
+  carriedMinor: number;
   spentMinor: number;
   /** Negative when over the limit. */
   remainingMinor: number;
@@ -28,15 +32,20 @@ export function getSpentAmount(totals: Totals, categoryId: string | undefined): 
 /** Returns the progress of the target and of each category limit in `period`. */
 export function listBudgetProgress(data: AccountData, period: DateRange): BudgetProgress[] {
   const totals = getRangeTotals(data, period, 'budget');
-  return listLimits(data, period).map(({ categoryId, limitMinor }) => {
+  const carriedAmounts = getCarriedAmounts(data, period);
+  return listLimits(data, period).map(({ categoryId, limitMinor, hasCarryOver }) => {
     const spentMinor = getSpentAmount(totals, categoryId);
+    const carriedMinor = hasCarryOver ? (carriedAmounts.get(categoryId) ?? 0) : 0;
+    const availableMinor = prorateLimit(data, period, limitMinor) + carriedMinor;
     return {
       categoryId,
-      limitMinor,
+      limitMinor: Math.max(0, availableMinor),
+      hasCarryOver,
+      carriedMinor,
       spentMinor,
-      remainingMinor: limitMinor - spentMinor,
-      spentRatio: spentMinor / limitMinor,
-      state: getBudgetState(spentMinor, limitMinor),
+      remainingMinor: availableMinor - spentMinor,
+      spentRatio: availableMinor > 0 ? spentMinor / availableMinor : 1,
+      state: getBudgetState(spentMinor, availableMinor),
     };
   });
 }

@@ -1,6 +1,12 @@
 export { budgetAlertLogSchema, evaluateBudgetAlerts } from './budgetAlerts';
 export { getBudgetOverview, type BudgetOverview, type CategoryProgress } from './budgetOverview';
-export { getSpentAmount, listBudgetProgress, type BudgetProgress, type BudgetState } from './budgetProgress';
+export {
+  getBudgetState,
+  getSpentAmount,
+  listBudgetProgress,
+  type BudgetProgress,
+  type BudgetState,
+} from './budgetProgress';
 export { listCategoryLimits, planSuggestedLimits } from './categoryLimits';
 export { projectSavings } from './incomeSplit/projectSavings';
 export { allocateIncome, compareShares, getSplitIncome, type ShareComparison } from './incomeSplit/shares';
@@ -14,8 +20,8 @@ export {
   type ShareName,
   type SplitSettings,
 } from './incomeSplit/splitSettings';
-export { findLimit, findUnconvertedLimitCurrency, getBudgetKey, planBudget } from './limits';
-export { countDaysInRange, findFirstTransactionDate, listBudgetPeriods } from './periods';
+export { findLimit, findUnconvertedLimitCurrency, getBudgetKey, listLimits, planBudget, prorateLimit } from './limits';
+export { countDaysInRange, findFirstTransactionDate, hasHistoryFor, listBudgetPeriods } from './periods';
 export {
   calculateSafeToSpend,
   getDayProgress,

@@ -81,32 +81,24 @@ describe('getDayProgress', () => {
     return getDayProgress(data, getSafeToSpend(data, TODAY, []));
   }
 
-  test('keeps the morning figure while money is spent', () => {
-    expect(getProgress({ amountMinor: 50_00 })).toMatchObject({ morningMinor: 200_00, spentRatio: 0.25 });
+  test("compares the day's spending with the figure", () => {
+    expect(getProgress({ amountMinor: 100_00 }).spentRatio).toBeCloseTo(100 / 190);
   });
 
-  test.each([
-    [199_99, false],
-    [200_00, true],
-  ])('after spending %i, isExhausted is %s', (amountMinor, expected) => {
-    expect(getProgress({ amountMinor }).isExhausted).toBe(expected);
-  });
-
-  test('does not count a bill that is paid today against the morning figure', () => {
+  test('does not count a bill that is paid today as the day’s spending', () => {
     const progress = getProgress({ amountMinor: 500_00, link: { kind: 'rule', id: 'internet' } });
 
-    expect(progress).toMatchObject({ morningMinor: 150_00, spentMinor: 0, paidBillsMinor: 500_00 });
+    expect(progress).toMatchObject({ spentMinor: 0, paidBillsMinor: 500_00 });
   });
 
   test.each(['2026-12-28', '2027-02-01'])('counts the payment of a bill due on %s as ordinary spending', (dueDate) => {
     const progress = getProgress({ amountMinor: 500_00, link: { kind: 'rule', id: 'internet', dueDate } });
 
-    expect(progress).toMatchObject({ morningMinor: 200_00, spentMinor: 500_00, paidBillsMinor: 0 });
+    expect(progress).toMatchObject({ spentMinor: 500_00, paidBillsMinor: 0 });
   });
 
-  test('is exhausted when the day starts over the target', () => {
+  test('is full when the day starts over the target', () => {
     expect(getProgress({ localDate: '2027-01-06', amountMinor: 2_500_00 })).toMatchObject({
-      isExhausted: true,
       spentRatio: 1,
     });
   });

@@ -1,15 +1,12 @@
-import { addDays, type DateRange, type LocalDate } from '@safi/core/calendar';
-import { getPayPeriod, getRangeTotals } from '@safi/core/ledger';
+import { countPeriodsPerYear, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { buildScheduleFields, getPayPeriod, getPaySchedule, getRangeTotals } from '@safi/core/ledger';
 import { getCurrencyExponent, MAX_AMOUNT_MINOR } from '@safi/core/money';
 import { sumBy } from '@safi/core/primitives';
 import type { AccountData } from '@safi/core/records';
 
 import { getSpentAmount } from './budgetProgress';
-import { findFirstTransactionDate } from './periods';
+import { hasHistoryFor } from './periods';
 
-const PERIOD_OFFSETS = [-3, -2, -1];
-/** A period whose records begin later than this is incomplete and would lower the average. */
-const MAX_UNRECORDED_DAY_COUNT = 7;
 const SIGNIFICANT_DIGIT_COUNT = 2;
 
 export interface LimitSuggestion {
@@ -24,13 +21,18 @@ function roundUpLimit(amountMinor: number, currency: string): number {
   return Math.min(Math.ceil(amountMinor / stepMinor) * stepMinor, MAX_AMOUNT_MINOR);
 }
 
-/** Suggests a limit for `categoryId`, or a monthly target, from up to three complete periods with spending. */
+/** Suggests a limit for `categoryId`, or a target, from the last three months' complete periods with spending. */
 export function suggestLimit(data: AccountData, today: LocalDate, categoryId?: string): LimitSuggestion | undefined {
-  const firstDate = findFirstTransactionDate(data) ?? today;
-  const history = PERIOD_OFFSETS.flatMap((offset) => {
-    const period = getPayPeriod(data, today, offset);
+  const schedule = getPaySchedule(data.ledger);
+  // Periods of an earlier schedule have another length, so the history is divided by the present one.
+  const regrouped = { ...data, ledger: { ...data.ledger, ...buildScheduleFields(schedule) } };
+  const periodCount = Math.floor(countPeriodsPerYear(schedule) / 4);
+  const periods = Array.from({ length: periodCount }, (_, index) =>
+    getPayPeriod(regrouped, today, index - periodCount),
+  );
+  const history = periods.flatMap((period) => {
     const totals = getRangeTotals(data, period, 'budget');
-    const isComplete = totals.spentMinor > 0 && firstDate <= addDays(period.startDate, MAX_UNRECORDED_DAY_COUNT);
+    const isComplete = totals.spentMinor > 0 && hasHistoryFor(data, period);
     return isComplete ? [{ period, spentMinor: getSpentAmount(totals, categoryId) }] : [];
   });
   const totalMinor = sumBy(history, ({ spentMinor }) => spentMinor);

@@ -18,6 +18,17 @@ test.each([
   expect(getTargetStatus(getBudgetOverview(data, TODAY))).toBe(expectedStatus);
 });
 
+test.each([
+  ['with no rule', { categoryId: 'housing' }],
+  ['that was due last month', { link: { kind: 'rule', id: 'rent', dueDate: '2026-12-31' } }],
+] as const)('rent %s is on track on the day that it is paid', (_case, fields) => {
+  const rent = buildTestTransaction({ localDate: '2027-01-02', amountMinor: 1_500_00, ...fields });
+
+  expect(getTargetStatus(getBudgetOverview(buildTestData({ budgets, transactions: [rent] }), '2027-01-02'))).toBe(
+    'onTrack',
+  );
+});
+
 test('is not on track when the unpaid bills exceed the rest of the target', () => {
   const rent = buildTestRule({ startDate: '2027-01-28' }, { amountMinor: 4_500_00 });
   const data = buildTestData({ budgets, recurringRules: [rent] });

@@ -1,4 +1,5 @@
 import type { BudgetOverview } from './budgetOverview';
+import { getBudgetState } from './budgetProgress';
 
 /** The share of the target by which spending can pass the pace mark and still be on track. */
 const PACE_TOLERANCE = 0.05;
@@ -8,9 +9,11 @@ export type TargetStatus = 'onTrack' | 'abovePace' | 'warning' | 'overWithBills'
 /** Returns undefined when the period has no target. */
 export function getTargetStatus({ target, current }: BudgetOverview): TargetStatus | undefined {
   if (!target) return undefined;
-  if (target.state === 'over') return 'over';
-  if (!current) return 'withinTarget';
-  if (current.safeToSpend.unpaidBillsMinor > target.remainingMinor) return 'overWithBills';
-  if (target.state === 'warning') return 'warning';
-  return target.spentRatio > current.targetPaceRatio + PACE_TOLERANCE ? 'abovePace' : 'onTrack';
+  if (!current) return target.state === 'over' ? 'over' : 'withinTarget';
+  const { targetMinor, spentMinor, waitingMinor, availableMinor } = current.safeToSpend;
+  const state = getBudgetState(spentMinor + waitingMinor, targetMinor);
+  if (state === 'over') return 'over';
+  if (availableMinor < 0) return 'overWithBills';
+  if (state === 'warning') return 'warning';
+  return (spentMinor + waitingMinor) / targetMinor > current.targetPaceRatio + PACE_TOLERANCE ? 'abovePace' : 'onTrack';
 }

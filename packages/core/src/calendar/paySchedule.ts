@@ -2,6 +2,10 @@ import { addDays, addMonths, countDaysBetween, getWeekday, type DateRange, type 
 
 /** As a day of the month, it stands for the last day of a shorter month too. */
 export const LAST_DAY_OF_MONTH = 31;
+/** The least number of days from the first to the second payday of a month. */
+export const MIN_PAYDAY_GAP = 10;
+/** Employers pay up to this early before Eid and Christmas. */
+export const MAX_EARLY_SALARY_DAY_COUNT = 10;
 export const PAY_WEEK_COUNTS = [1, 2, 4] as const;
 
 export type PaySchedule = (
@@ -17,6 +21,8 @@ export type PaySchedule = (
   followsSalary?: boolean;
 };
 
+export const CALENDAR_MONTHS: PaySchedule = { kind: 'monthly', day: 1 };
+
 /** The month of payday 0 in the schedules that follow the calendar. */
 const EPOCH_DATE = '2000-01-01';
 const YEAR_DAY_COUNT = 365.2425;
@@ -24,6 +30,20 @@ const YEAR_DAY_COUNT = 365.2425;
 export function countPeriodsPerYear(schedule: PaySchedule): number {
   if (schedule.kind === 'weekly') return 52 / schedule.weekCount;
   return schedule.kind === 'twiceMonthly' ? 24 : 12;
+}
+
+/** What the app calls one period. */
+export type PeriodUnit = 'month' | 'week' | 'period';
+
+export function getPeriodUnit(schedule: PaySchedule): PeriodUnit {
+  const periodCount = countPeriodsPerYear(schedule);
+  if (periodCount === 12) return 'month';
+  return periodCount === 52 ? 'week' : 'period';
+}
+
+/** False for plain calendar months, which are also the schedule of someone who named no payday. */
+export function hasPayday(schedule: PaySchedule): boolean {
+  return schedule.kind !== 'monthly' || schedule.day !== 1 || schedule.followsSalary === true;
 }
 
 /** Consecutive paydays have consecutive values of `index`, which can be negative. */

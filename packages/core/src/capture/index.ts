@@ -73,6 +73,7 @@ export type { CaptureEdits } from './posting/captureEdits';
 export { CaptureError } from './posting/captureError';
 export { isStatedByBank } from './posting/joinTransactions';
 export { planBilledRate } from './posting/stageBilledAmount';
+export { previewWaitingTexts } from './preview/previewWaitingTexts';
 export { FREE_CAPTURE_LIMIT, getQuotaUsage, type QuotaUsage } from './quota';
 export {
   createCaptureLookup,

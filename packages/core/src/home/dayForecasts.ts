@@ -1,5 +1,6 @@
 import { getSafeToSpend, type SafeToSpend } from '@safi/core/budgets';
 import { addDays, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { previewWaitingTexts } from '@safi/core/capture';
 import { getPayMonth, getPayPeriod } from '@safi/core/ledger';
 import { filterBillsByDueDate, listUnpaidBills, type Bill } from '@safi/core/plans';
 import type { AccountData } from '@safi/core/records';
@@ -24,16 +25,22 @@ function isUnpaidOn({ kind, dueDate }: Bill, date: LocalDate): boolean {
 }
 
 /** Returns the figures of `dayCount` days from `startDate`, each computed for its own day and period. */
-export function listDayForecasts(data: AccountData, startDate: LocalDate, dayCount: number): DayForecast[] {
+export function listDayForecasts(
+  data: AccountData,
+  startDate: LocalDate,
+  dayCount: number,
+  today: LocalDate = startDate,
+): DayForecast[] {
+  const preview = previewWaitingTexts(data, today);
   const range = {
     startDate: getDueRange(data, startDate).startDate,
     endDate: getPayPeriod(data, addDays(startDate, dayCount + DUE_SOON_DAY_COUNT)).endDate,
   };
-  const bills = listUnpaidBills(data, range, startDate);
+  const bills = listUnpaidBills(preview, range, today);
   return Array.from({ length: dayCount }, (_, dayIndex) => {
     const date = addDays(startDate, dayIndex);
     return {
-      safeToSpend: getSafeToSpend(data, date, bills),
+      safeToSpend: getSafeToSpend(data, date, bills, preview),
       dueBills: filterBillsByDueDate(bills, getDueRange(data, date)).filter((bill) => isUnpaidOn(bill, date)),
     };
   });

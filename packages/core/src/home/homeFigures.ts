@@ -1,5 +1,6 @@
 import { getDayProgress, getSafeToSpend, type DayProgress } from '@safi/core/budgets';
-import { addDays, type LocalDate } from '@safi/core/calendar';
+import type { LocalDate } from '@safi/core/calendar';
+import { previewWaitingTexts } from '@safi/core/capture';
 import { getPayMonth } from '@safi/core/ledger';
 import { filterBillsByDueDate, listUnpaidBills, type Bill } from '@safi/core/plans';
 import type { AccountData, Transaction } from '@safi/core/records';
@@ -11,17 +12,15 @@ const RECENT_TRANSACTION_COUNT = 5;
 
 export interface HomeFigures extends DayForecast {
   dayProgress: DayProgress;
-  /** Tomorrow's safe-to-spend if nothing more is spent today. */
-  tomorrowMinor: number;
   streakDayCount: number;
   /** Newest first. */
   recentTransactions: Transaction[];
 }
 
-/** Returns the unpaid bills of the previous, current and next month, earliest first. */
+/** Returns the unpaid bills of the previous, current and next month, earliest first. A waiting text can pay one. */
 export function listOpenBills(data: AccountData, today: LocalDate): Bill[] {
   const range = { startDate: getPayMonth(data, today, -1).startDate, endDate: getPayMonth(data, today, 1).endDate };
-  return listUnpaidBills(data, range, today);
+  return listUnpaidBills(previewWaitingTexts(data, today), range, today);
 }
 
 function listLatestTransactions(data: AccountData, today: LocalDate): Transaction[] {
@@ -37,11 +36,11 @@ function listLatestTransactions(data: AccountData, today: LocalDate): Transactio
 
 export function getHomeFigures(data: AccountData, today: LocalDate): HomeFigures {
   const bills = listOpenBills(data, today);
-  const safeToSpend = getSafeToSpend(data, today, bills);
+  const preview = previewWaitingTexts(data, today);
+  const safeToSpend = getSafeToSpend(data, today, bills, preview);
   return {
     safeToSpend,
-    dayProgress: getDayProgress(data, safeToSpend),
-    tomorrowMinor: getSafeToSpend(data, addDays(today, 1), bills).amountMinor,
+    dayProgress: getDayProgress(preview, safeToSpend),
     streakDayCount: countStreakDays(data.activeDays, today),
     dueBills: filterBillsByDueDate(bills, getDueRange(data, today)),
     recentTransactions: listLatestTransactions(data, today),

@@ -14,5 +14,6 @@ export {
   type PaymentLine,
   type SetupSummary,
 } from './setup/summarizeSetup';
+export { getToolPriorities } from './toolPriorities';
 export { listWidgetGoals, type WidgetGoal } from './widgets/widgetGoals';
 export { getWidgetTimeline, type WidgetFigures } from './widgets/widgetTimeline';

@@ -2,16 +2,21 @@ import { MAX_PINNED_TOOL_COUNT, type Profile } from '@safi/core/records';
 
 /**
  * Returns the user's pins that are in `toolIds`. Until the user edits them, returns the most used tools in the order of
- * `toolIds`, so that a tile does not move each time its count passes another's.
+ * `toolIds`, so that a tile does not move each time its count passes another's. `priorityById` breaks ties.
  */
 export function selectPinnedToolIds(
   { pinnedTools }: Pick<Profile, 'pinnedTools'>,
   toolIds: readonly string[],
   openCountById: Readonly<Record<string, number>>,
+  priorityById: Readonly<Record<string, number>> = {},
 ): string[] {
   if (pinnedTools) return pinnedTools.filter((id) => toolIds.includes(id));
   const mostUsedIds = [...toolIds]
-    .sort((first, second) => (openCountById[second] ?? 0) - (openCountById[first] ?? 0))
+    .sort(
+      (first, second) =>
+        (openCountById[second] ?? 0) - (openCountById[first] ?? 0) ||
+        (priorityById[second] ?? 0) - (priorityById[first] ?? 0),
+    )
     .slice(0, MAX_PINNED_TOOL_COUNT);
   return toolIds.filter((id) => mostUsedIds.includes(id));
 }

@@ -55,7 +55,7 @@ test('this month is compared with last month up to the same day', () => {
 });
 
 test('the same day of a shorter month is its last day', () => {
-  expect(getPreviousReportRange('thisMonth', '2027-03-30', 1)).toEqual({
+  expect(getPreviousReportRange('thisMonth', '2027-03-30', buildTestData())).toEqual({
     startDate: '2027-02-01',
     endDate: '2027-02-28',
   });

@@ -1,6 +1,13 @@
-import { getSpentAmount } from '@safi/core/budgets';
-import { shiftPeriod, type DateRange, type LocalDate } from '@safi/core/calendar';
-import { getRangeTotals, getTransactionsInRange, sumTotals, type CategoryAmount, type Totals } from '@safi/core/ledger';
+import { getSpentAmount, hasHistoryFor } from '@safi/core/budgets';
+import type { DateRange, LocalDate } from '@safi/core/calendar';
+import {
+  getPayPeriod,
+  getRangeTotals,
+  getTransactionsInRange,
+  sumTotals,
+  type CategoryAmount,
+  type Totals,
+} from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
 
 import { listLargestExpenses, rankCategories, rankMerchants, type MerchantSpending, type Ranked } from './rankings';
@@ -8,7 +15,6 @@ import {
   getElapsedRange,
   getPreviousReportRange,
   getReportRange,
-  hasHistoryFor,
   MONTH_COUNTS,
   type ReportPeriod,
 } from './reportRange';
@@ -57,13 +63,14 @@ function sumMonths(data: AccountData, { endDate }: DateRange, monthCount: number
 }
 
 export function getSummary(data: AccountData, period: ReportPeriod, today: LocalDate): Summary {
-  const range = getReportRange(period, today, data.ledger.monthStartDay);
-  const totals = sumMonths(data, range, MONTH_COUNTS[period]);
+  const range = getReportRange(period, today, data);
+  const totals =
+    MONTH_COUNTS[period] === 1 ? getRangeTotals(data, range) : sumMonths(data, range, MONTH_COUNTS[period]);
   return { period, range, totals, categories: rankCategories(totals.spentByCategory) };
 }
 
 function findComparison(data: AccountData, { period, totals }: Summary, today: LocalDate): Comparison | undefined {
-  const previousRange = getPreviousReportRange(period, today, data.ledger.monthStartDay);
+  const previousRange = getPreviousReportRange(period, today, data);
   if (!hasHistoryFor(data, previousRange)) return undefined;
   const previousTotals = getRangeTotals(data, previousRange);
   return {
@@ -86,7 +93,7 @@ export function getReport(data: AccountData, summary: Summary, today: LocalDate)
     curves: isOneMonth
       ? {
           current: listCumulativeSpending(data, getElapsedRange(range, today)),
-          previous: comparison ? listCumulativeSpending(data, shiftPeriod(range, -1)) : [],
+          previous: comparison ? listCumulativeSpending(data, getPayPeriod(data, range.endDate, -1)) : [],
         }
       : undefined,
     cashFlow,

@@ -1,5 +1,13 @@
-import { findFirstTransactionDate } from '@safi/core/budgets';
-import { addDays, addMonths, getPeriod, shiftPeriod, type DateRange, type LocalDate } from '@safi/core/calendar';
+import {
+  addDays,
+  addMonths,
+  clampDate,
+  countDaysBetween,
+  countPeriodsPerYear,
+  type DateRange,
+  type LocalDate,
+} from '@safi/core/calendar';
+import { getPayMonth, getPayPeriod, getPaySchedule } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
 
 export const REPORT_PERIODS = ['thisMonth', 'lastMonth', 'quarter', 'halfYear', 'year'] as const;
@@ -12,39 +20,39 @@ export const MONTH_COUNTS: Record<ReportPeriod, number> = {
   halfYear: 6,
   year: 12,
 };
-const MAX_UNRECORDED_DAY_COUNT = 7;
 
-/** Returns the latest `monthCount` budget periods, that of `date` included. */
-export function getRecentMonthsRange(date: LocalDate, monthStartDay: number, monthCount: number): DateRange {
-  const period = getPeriod(date, monthStartDay);
-  return { startDate: shiftPeriod(period, 1 - monthCount).startDate, endDate: period.endDate };
+/** Returns the latest `monthCount` months, that of `date` included. */
+export function getRecentMonthsRange(data: AccountData, date: LocalDate, monthCount: number): DateRange {
+  return { startDate: getPayMonth(data, date, 1 - monthCount).startDate, endDate: getPayMonth(data, date).endDate };
 }
 
-export function getReportRange(period: ReportPeriod, today: LocalDate, monthStartDay: number): DateRange {
-  const range = getRecentMonthsRange(today, monthStartDay, MONTH_COUNTS[period]);
-  return period === 'lastMonth' ? shiftPeriod(range, -1) : range;
+/** `thisMonth` and `lastMonth` are pay periods, whatever their length. */
+export function getReportRange(period: ReportPeriod, today: LocalDate, data: AccountData): DateRange {
+  if (MONTH_COUNTS[period] > 1) return getRecentMonthsRange(data, today, MONTH_COUNTS[period]);
+  return getPayPeriod(data, today, period === 'lastMonth' ? -1 : 0);
 }
 
 export function getElapsedRange(range: DateRange, today: LocalDate): DateRange {
   return range.endDate > today ? { ...range, endDate: today } : range;
 }
 
-/** Moves `range` back by `monthCount`. While `range` is in progress, the result ends on the same day of the month. */
-export function getComparableRange(range: DateRange, monthCount: number, today: LocalDate): DateRange {
-  const wholeEndDate = addDays(addMonths(addDays(range.endDate, 1), -monthCount), -1);
-  return {
-    startDate: addMonths(range.startDate, -monthCount),
-    endDate: range.endDate > today ? addMonths(today, -monthCount) : wholeEndDate,
-  };
+/** Returns the part of `range` up to `date`, and at least its first day. */
+export function cutRange(range: DateRange, date: LocalDate): DateRange {
+  return { ...range, endDate: clampDate(date, range) };
 }
 
-export function getPreviousReportRange(period: ReportPeriod, today: LocalDate, monthStartDay: number): DateRange {
-  return getComparableRange(getReportRange(period, today, monthStartDay), MONTH_COUNTS[period], today);
-}
+/** Returns the range before that of `period`, cut at the same point while `period` is in progress. */
+export function getPreviousReportRange(period: ReportPeriod, today: LocalDate, data: AccountData): DateRange {
+  const range = getReportRange(period, today, data);
+  const monthCount = MONTH_COUNTS[period];
+  const endDate = addDays(range.startDate, -1);
+  const { startDate } =
+    monthCount > 1 ? getRecentMonthsRange(data, endDate, monthCount) : getPayPeriod(data, range.endDate, -1);
+  if (range.endDate <= today) return { startDate, endDate };
 
-/** False when the records begin too late for the totals of `range` to be compared. */
-export function hasHistoryFor(data: AccountData, range: DateRange): boolean {
-  const firstDate = findFirstTransactionDate(data);
-  if (firstDate === undefined || firstDate > range.endDate) return false;
-  return firstDate <= addDays(range.startDate, MAX_UNRECORDED_DAY_COUNT);
+  const isInMonths = monthCount > 1 || countPeriodsPerYear(getPaySchedule(data.ledger)) === 12;
+  const cutDate = isInMonths
+    ? addMonths(today, -monthCount)
+    : addDays(startDate, countDaysBetween(range.startDate, today));
+  return cutRange({ startDate, endDate }, cutDate);
 }

@@ -1,5 +1,6 @@
 export { getBalanceChange, isPostedGap, listWalletTransactions, sumBalanceChanges } from './balanceChanges';
 export { getDebitedPrincipal, getWalletBalance, isCoveredByObservation } from './balances';
+export { createExclusionTest, getExclusionKey, listTripCandidates } from './budgetExclusion';
 export { buildTransaction, type TransactionInput } from './buildTransaction';
 export { completeTransaction, isUnconverted } from './completeTransaction';
 export { applyCurrencyChanges } from './currencyChanges';
@@ -32,7 +33,14 @@ export type { Observation } from './observations/observation';
 export { orderBankTexts } from './observations/orderBankTexts';
 export { planObservation, setCreditLimit } from './observations/planObservation';
 export { indexByTransaction, listBankTexts, listTextPartitions } from './observations/walletTexts';
-export { getPayMonth, getPayPeriod, listEarlierPeriods } from './payPeriods/payPeriods';
+export { buildScheduleFields, changeSchedule } from './payPeriods/changeSchedule';
+export {
+  getPayMonth,
+  getPayPeriod,
+  getPaySchedule,
+  getPeriodCoverage,
+  listEarlierPeriods,
+} from './payPeriods/payPeriods';
 export { planActiveDay } from './planActiveDay';
 export { planNewAccount, type NewAccount } from './planNewAccount';
 export { convertOnDate, findPrice, getPairKey, listPrices, planRate, type DatedPrice, type RatePair } from './rates';

@@ -6,13 +6,13 @@ const DEFAULT_BRIEF_TIME = '08:30';
 export interface NewAccount
   extends
     Pick<Profile, 'email' | 'displayName' | 'language' | 'country'>,
-    Pick<Ledger, 'currency' | 'timeZone' | 'monthStartDay'> {
+    Pick<Ledger, 'currency' | 'timeZone' | 'monthStartDay' | 'paySchedules'> {
   userId: string;
 }
 
 /** Returns the changes that create the profile and the personal ledger. */
 export function planNewAccount(account: NewAccount, now: Instant): RecordChange[] {
-  const { userId, currency, timeZone, monthStartDay, ...profileFields } = account;
+  const { userId, currency, timeZone, monthStartDay, paySchedules, ...profileFields } = account;
   return [
     {
       collection: 'users',
@@ -37,6 +37,7 @@ export function planNewAccount(account: NewAccount, now: Instant): RecordChange[
         currency,
         timeZone,
         monthStartDay,
+        paySchedules,
       },
     },
   ];

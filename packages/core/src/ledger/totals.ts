@@ -1,6 +1,7 @@
 import { getMonth, isDateInRange, type DateRange, type LocalDate } from '@safi/core/calendar';
 import { memoizeByPartition, type AccountData, type MonthPartition, type Transaction } from '@safi/core/records';
 
+import { createExclusionTest, getExclusionKey } from './budgetExclusion';
 import { getTransactionEffect } from './spending';
 
 /** In the ledger's currency. */
@@ -12,10 +13,10 @@ export interface Totals {
   missingRateCount: number;
 }
 
-/** `budget` leaves out the transactions that the user excluded from budgets. */
+/** `budget` leaves out the transactions and trips that the user excluded from budgets. */
 export type TotalsScope = 'all' | 'budget';
 
-type LedgerTransactions = Pick<AccountData, 'ledger' | 'transactions'>;
+type LedgerTransactions = Pick<AccountData, 'ledger' | 'transactions' | 'trips'>;
 
 function createTotals(): Totals {
   return { spentMinor: 0, incomeMinor: 0, spentByCategory: new Map(), missingRateCount: 0 };
@@ -42,13 +43,14 @@ const getPartitionTotals = memoizeByPartition(
     { records }: MonthPartition<Transaction>,
     currency: string,
     scope: TotalsScope,
+    exclusionKey: string,
     startDate: LocalDate,
     endDate: LocalDate,
   ) => {
     const range = { startDate, endDate };
+    const isExcluded = createExclusionTest(exclusionKey);
     const transactions = records.filter(
-      ({ localDate, isExcludedFromBudget }) =>
-        isDateInRange(localDate, range) && (scope === 'all' || !isExcludedFromBudget),
+      (transaction) => isDateInRange(transaction.localDate, range) && (scope === 'all' || !isExcluded(transaction)),
     );
     return calculateTotals(transactions, currency);
   },
@@ -83,12 +85,13 @@ export function sumTotals(parts: readonly Totals[]): Totals {
 }
 
 export function getRangeTotals(data: LedgerTransactions, range: DateRange, scope: TotalsScope = 'all'): Totals {
+  const exclusionKey = scope === 'budget' ? getExclusionKey(data) : '';
   return sumTotals(
     getPartitionsInRange(data, range).map((partition) => {
       // Clipping the range to the month gives every range that covers the month the same cache key.
       const startDate = getMonth(range.startDate) === partition.month ? range.startDate : `${partition.month}-01`;
       const endDate = getMonth(range.endDate) === partition.month ? range.endDate : `${partition.month}-31`;
-      return getPartitionTotals(partition, data.ledger.currency, scope, startDate, endDate);
+      return getPartitionTotals(partition, data.ledger.currency, scope, exclusionKey, startDate, endDate);
     }),
   );
 }

@@ -3,7 +3,7 @@ export { listNoticeOccurrences } from './bills/billSources';
 export { listOccurrences } from './bills/listOccurrences';
 export { listUnpaidBills } from './bills/listUnpaidBills';
 export { summarizePeriodBills } from './bills/periodBills';
-export { sumBillPayments } from './bills/sumBillPayments';
+export { getBillPaymentTotals, sumBillPayments } from './bills/sumBillPayments';
 export { findCardBill, listUnpaidCardBills, type CardBill } from './cardBills/cardBill';
 export { getCardCycle, getNextDateOnDay, type CardCycle } from './cardBills/cardCycle';
 export { getNextCardBill } from './cardBills/nextCardBill';

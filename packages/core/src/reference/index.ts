@@ -10,6 +10,7 @@ export { getCityKey } from './cities/getCityKey';
 export { citySchema, searchCities, type City } from './cities/searchCities';
 export { COUNTRIES, getCountry } from './countries/countries';
 export { getCurrencyLabel, getLocalizedCurrencyName } from './countries/currencyNames';
+export { getWeekendDays } from './countries/weekends';
 export { MOBILE_OPERATORS } from './institutions/data/mobileOperators';
 export { getInstitution, listInstitutions } from './institutions/directory';
 export { findInstitution, getSenderKey } from './institutions/findInstitution';

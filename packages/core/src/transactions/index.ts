@@ -57,6 +57,7 @@ export { planSortGroup } from './sorting/planSortGroup';
 export { findSortOffer } from './sorting/unsortedTransactions';
 export { countSourceCaptures, isCaptured } from './sources';
 export { planAssignTrip, planDeleteTrip, planSaveTrip } from './trips/planTrips';
+export { findTripBudget, type TripBudget } from './trips/tripBudget';
 export { getDailySpending, getTripSummary, type TripGroup, type TripSummary } from './trips/tripSummary';
 export {
   canJoinTrip,

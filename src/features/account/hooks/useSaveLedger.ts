@@ -2,7 +2,7 @@ import type { Ledger } from '@safi/core/records';
 
 import { useRecordStore } from '@/storage';
 
-type LedgerSettings = Pick<Ledger, 'name' | 'monthStartDay' | 'timeZone'>;
+type LedgerSettings = Pick<Ledger, 'name' | 'monthStartDay' | 'paySchedules' | 'timeZone'>;
 
 /** `ledgerId` need not be the active ledger. */
 export function useSaveLedger(ledgerId: string): (changes: Partial<LedgerSettings>) => Promise<void> {

@@ -5,33 +5,36 @@ import { View } from 'react-native';
 
 import { CategoryAvatar, Icon, ItemRow, ProgressBar, Text, useIsStacked } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
+import { BUDGET_STATE_STYLES } from '@/shared';
 import { useAccountData } from '@/storage';
-import { BUDGET_STATE_STYLES } from '../budgetStateStyles';
 
 interface CategoryBudgetRowProps {
   budget: CategoryProgress;
-  /** Undefined for a period that has ended. */
   paceRatio: number | undefined;
+  hasEnded: boolean;
   onPress: () => void;
 }
 
-export function CategoryBudgetRow({ budget, paceRatio, onPress }: CategoryBudgetRowProps): ReactNode {
+export function CategoryBudgetRow({ budget, paceRatio, hasEnded, onPress }: CategoryBudgetRowProps): ReactNode {
   const { t } = useTranslation();
-  const { formatAmount, formatName, formatPercent } = useFormatter();
+  const { formatAmount, formatDetails, formatName, formatPercent } = useFormatter();
   const isNarrow = useIsStacked(375);
   const data = useAccountData();
   const { currency } = data.ledger;
-  const { state, remainingMinor, spentRatio } = budget;
+  const { state, remainingMinor, carriedMinor, spentRatio } = budget;
   const category = getCategory(data, budget.categoryId);
   const { tint, color, icon } = BUDGET_STATE_STYLES[state];
 
   function formatStatus(): string {
     if (remainingMinor === 0) return t('budgets.categories.exhausted');
     const amount = formatAmount(remainingMinor, currency, { sign: 'never' });
-    if (paceRatio === undefined && state !== 'over') return t('budgets.categories.unspent', { amount });
+    if (hasEnded && state !== 'over') return t('budgets.categories.unspent', { amount });
     return t(`budgets.categories.${state}`, { amount });
   }
 
+  const carriedLabel = t(carriedMinor > 0 ? 'budgets.categories.carriedOver' : 'budgets.categories.overspentBefore', {
+    amount: formatAmount(carriedMinor, currency, { sign: 'never' }),
+  });
   const statusLabel = (
     <View className="flex-row items-center gap-1">
       {state !== 'ok' && <Icon icon={icon} size={14} color={color} />}
@@ -56,10 +59,13 @@ export function CategoryBudgetRow({ budget, paceRatio, onPress }: CategoryBudget
       />
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text variant="caption">
-          {t('budgets.categories.spentOfLimit', {
-            spent: formatAmount(budget.spentMinor, currency),
-            limit: formatAmount(budget.limitMinor, currency),
-          })}
+          {formatDetails(
+            t('budgets.categories.spentOfLimit', {
+              spent: formatAmount(budget.spentMinor, currency),
+              limit: formatAmount(budget.limitMinor, currency),
+            }),
+            carriedMinor !== 0 && carriedLabel,
+          )}
         </Text>
         {isNarrow && statusLabel}
       </View>

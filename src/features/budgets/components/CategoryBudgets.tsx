@@ -33,7 +33,8 @@ export function CategoryBudgets({ overview, canEdit }: { overview: BudgetOvervie
               <CategoryBudgetRow
                 key={budget.categoryId}
                 budget={budget}
-                paceRatio={current?.elapsedRatio}
+                paceRatio={current?.paceRatioByCategory.get(budget.categoryId)}
+                hasEnded={!current}
                 onPress={() => openTransactions(budget.categoryId)}
               />
             ))}

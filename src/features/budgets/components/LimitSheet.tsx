@@ -1,12 +1,13 @@
-import { findLimit, getSpentAmount, planBudget, suggestLimit } from '@safi/core/budgets';
+import { getSpentAmount, listLimits, planBudget, suggestLimit } from '@safi/core/budgets';
 import { getPayPeriod, getRangeTotals } from '@safi/core/ledger';
 import { formatDecimal } from '@safi/core/money';
 import { getCategory } from '@safi/core/reference';
+import Redo2 from 'lucide-react-native/icons/redo-2';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { AmountField, Button, createAmountSchema, Sheet, useZodForm } from '@/components';
+import { AmountField, Button, createAmountSchema, RowGroup, Sheet, SwitchRow, useZodForm } from '@/components';
 import { useNotificationPermission } from '@/features/reminders';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useToday } from '@/session';
@@ -33,16 +34,20 @@ export function LimitSheet({ categoryId, onClose }: LimitSheetProps): ReactNode 
   const kind = categoryId === undefined ? 'target' : 'limit';
   const name = categoryId === undefined ? t('budgets.target') : formatName(getCategory(data, categoryId));
   const period = getPayPeriod(data, today);
-  const currentMinor = findLimit(data, period, categoryId);
+  const currentLimit = listLimits(data, period).find((limit) => limit.categoryId === categoryId);
   const spentMinor = getSpentAmount(getRangeTotals(data, period, 'budget'), categoryId);
   const suggestion = suggestLimit(data, today, categoryId);
-  const form = useZodForm(z.object({ limit: createAmountSchema(currency) }), {
-    limit: currentMinor === undefined ? '' : formatDecimal(currentMinor, currency),
+  const form = useZodForm(z.object({ limit: createAmountSchema(currency), hasCarryOver: z.boolean() }), {
+    limit: currentLimit ? formatDecimal(currentLimit.limitMinor, currency) : '',
+    hasCarryOver: currentLimit?.hasCarryOver === true,
   });
-  const limitText = useWatch({ control: form.control, name: 'limit' });
+  const [limitText, hasCarryOver] = useWatch({ control: form.control, name: ['limit', 'hasCarryOver'] });
 
   async function commitLimit(limitMinor: number, message: string): Promise<void> {
-    await commitWithUndo((latestData) => planBudget(latestData, { categoryId, limitMinor }, today), message);
+    await commitWithUndo(
+      (latestData) => planBudget(latestData, { categoryId, limitMinor, hasCarryOver }, today),
+      message,
+    );
     onClose();
   }
 
@@ -71,6 +76,18 @@ export function LimitSheet({ categoryId, onClose }: LimitSheetProps): ReactNode 
         autoFocus={!suggestion}
       />
       {kind === 'target' && <TargetPreview targetText={limitText} />}
+      {kind === 'limit' && (
+        <RowGroup>
+          <SwitchRow
+            icon={Redo2}
+            tint="green"
+            title={t('budgets.editor.carryOver')}
+            subtitle={t('budgets.editor.carryOverHint')}
+            value={hasCarryOver}
+            onChange={(value) => form.setValue('hasCarryOver', value, { shouldDirty: true })}
+          />
+        </RowGroup>
+      )}
       {suggestion && (
         <SuggestionCard
           suggestion={suggestion}
@@ -83,7 +100,7 @@ export function LimitSheet({ categoryId, onClose }: LimitSheetProps): ReactNode 
           }
         />
       )}
-      {currentMinor !== undefined && (
+      {currentLimit && (
         <Button
           variant="plain"
           size="small"

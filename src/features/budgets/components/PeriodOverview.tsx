@@ -1,11 +1,12 @@
 import type { BudgetOverview } from '@safi/core/budgets';
+import { getPeriodCoverage } from '@safi/core/ledger';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 
-import { AmountText, Card, EmptyMessage, KeyValueRow, Text } from '@/components';
-import { useFormatter, useTranslation } from '@/i18n';
+import { Card, EmptyMessage, Text } from '@/components';
+import { useTranslation } from '@/i18n';
 import { useAccountData } from '@/storage';
-import { SafeToSpendBreakdown } from './SafeToSpendBreakdown';
+import { BreakdownDisclosure } from './BreakdownDisclosure';
 import { TargetGauge } from './TargetGauge';
 
 interface PeriodOverviewProps {
@@ -15,7 +16,6 @@ interface PeriodOverviewProps {
 
 export function PeriodOverview({ overview, onSetTarget }: PeriodOverviewProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDateRange } = useFormatter();
   const data = useAccountData();
   const { currency } = data.ledger;
   const { target, current } = overview;
@@ -33,22 +33,16 @@ export function PeriodOverview({ overview, onSetTarget }: PeriodOverviewProps): 
     );
   }
 
+  const { dayCount, wholeDayCount } = getPeriodCoverage(data.ledger, overview.period);
   return (
-    <>
+    <Card className="gap-3">
       <TargetGauge overview={overview} currency={currency} />
-      {current && <SafeToSpendBreakdown safeToSpend={current.safeToSpend} currency={currency} />}
-      {!current && (
-        <Card className="gap-1">
-          <Text variant="caption">{formatDateRange(overview.period)}</Text>
-          {target && (
-            <KeyValueRow
-              isTotal
-              label={t(target.state === 'over' ? 'budgets.breakdown.overspent' : 'budgets.breakdown.unspent')}
-              value={<AmountText amountMinor={target.remainingMinor} currency={currency} sign="never" />}
-            />
-          )}
-        </Card>
+      {target && dayCount < wholeDayCount && (
+        <Text variant="caption">
+          {t('budgets.gauge.shortened', { days: t('common.dates.dayCount', { count: dayCount }) })}
+        </Text>
       )}
-    </>
+      {current && <BreakdownDisclosure safeToSpend={current.safeToSpend} currency={currency} />}
+    </Card>
   );
 }

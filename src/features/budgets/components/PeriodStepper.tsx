@@ -1,4 +1,4 @@
-import { findLimit, listBudgetPeriods } from '@safi/core/budgets';
+import { findLimit, listBudgetPeriods, prorateLimit } from '@safi/core/budgets';
 import type { DateRange } from '@safi/core/calendar';
 import { getRangeTotals } from '@safi/core/ledger';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -33,7 +33,10 @@ export function PeriodStepper({ period, periodIndex, onSelect }: PeriodStepperPr
     const spent = formatAmount(getRangeTotals(data, range, 'budget').spentMinor, currency);
     const targetMinor = findLimit(data, range);
     if (targetMinor === undefined) return t('budgets.period.spent', { spent });
-    return t('budgets.period.spentOfTarget', { spent, target: formatAmount(targetMinor, currency) });
+    return t('budgets.period.spentOfTarget', {
+      spent,
+      target: formatAmount(prorateLimit(data, range, targetMinor), currency),
+    });
   }
 
   return (

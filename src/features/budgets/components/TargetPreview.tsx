@@ -1,4 +1,4 @@
-import { calculateSafeToSpend } from '@safi/core/budgets';
+import { calculateSafeToSpend, prorateLimit } from '@safi/core/budgets';
 import { getHomeFigures } from '@safi/core/home';
 import Sun from 'lucide-react-native/icons/sun';
 import { useMemo, type ReactNode } from 'react';
@@ -15,7 +15,8 @@ export function TargetPreview({ targetText }: { targetText: string }): ReactNode
   const today = useToday();
   const { safeToSpend } = useMemo(() => getHomeFigures(data, today), [data, today]);
   const { currency } = data.ledger;
-  const targetMinor = createAmountSchema(currency).safeParse(targetText).data ?? 0;
+  const typedMinor = createAmountSchema(currency).safeParse(targetText).data ?? 0;
+  const targetMinor = prorateLimit(data, safeToSpend.period, typedMinor);
   const amountMinor = calculateSafeToSpend({ ...safeToSpend, targetMinor });
 
   return (
@@ -24,7 +25,7 @@ export function TargetPreview({ targetText }: { targetText: string }): ReactNode
         icon={Sun}
         tint="blue"
         title={t('budgets.editor.dailyAmount')}
-        subtitle={t('home.hero.daysLeft', { count: safeToSpend.remainingDayCount })}
+        subtitle={t(`home.hero.${safeToSpend.countdown}`, { count: safeToSpend.remainingDayCount })}
         trailing={<AmountText testID="targetPreview" amountMinor={amountMinor} currency={currency} size="medium" />}
       />
     </RowGroup>

@@ -1,7 +1,7 @@
 import type { HomeFigures } from '@safi/core/home';
 import type { ReactNode } from 'react';
 
-import { AmountText, Button, Columns, Sheet, StatTile } from '@/components';
+import { Button, Card, Sheet } from '@/components';
 import { SafeToSpendBreakdown } from '@/features/budgets';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useAccountData } from '@/storage';
@@ -17,7 +17,7 @@ export function BreakdownSheet({ figures, onEditTarget, onClose }: BreakdownShee
   const { formatDate } = useFormatter();
   const data = useAccountData();
   const { currency } = data.ledger;
-  const { safeToSpend, dayProgress } = figures;
+  const { safeToSpend } = figures;
 
   return (
     <Sheet
@@ -27,17 +27,9 @@ export function BreakdownSheet({ figures, onEditTarget, onClose }: BreakdownShee
       onClose={onClose}
       footer={<Button variant="tonal" label={t('home.breakdown.editTarget')} onPress={onEditTarget} />}
     >
-      <SafeToSpendBreakdown safeToSpend={safeToSpend} currency={currency} isExpanded />
-      <Columns>
-        <StatTile
-          label={t('home.breakdown.morning')}
-          value={<AmountText amountMinor={dayProgress.morningMinor} currency={currency} size="medium" />}
-        />
-        <StatTile
-          label={t('home.breakdown.spentToday')}
-          value={<AmountText amountMinor={dayProgress.spentMinor} currency={currency} size="medium" />}
-        />
-      </Columns>
+      <Card>
+        <SafeToSpendBreakdown safeToSpend={safeToSpend} currency={currency} />
+      </Card>
     </Sheet>
   );
 }

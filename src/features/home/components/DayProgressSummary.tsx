@@ -6,23 +6,14 @@ import { ProgressBar, Text } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useAccountData } from '@/storage';
 
-/** Today's spending on the hero card. With a target, a bar compares it with this morning's figure. */
+/** Today's spending on the hero card. With a target, a bar compares it with the day's figure. */
 export function DayProgressSummary({ figures }: { figures: HomeFigures }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { currency, monthStartDay } = useAccountData().ledger;
-  const { hasTarget, remainingMinor, remainingDayCount, amountMinor } = figures.safeToSpend;
-  const { spentMinor, morningMinor, paidBillsMinor, excludedMinor, spentRatio, isExhausted } = figures.dayProgress;
+  const { currency } = useAccountData().ledger;
+  const { hasTarget, remainingMinor, remainingDayCount, countdown, amountMinor } = figures.safeToSpend;
+  const { spentMinor, paidBillsMinor, excludedMinor, spentRatio } = figures.dayProgress;
   const formatMoney = (minorUnits: number): string => formatter.formatMoney(minorUnits, currency);
-
-  function getExhaustedMessage(): string {
-    if (remainingMinor < 0) return t('home.hero.overTarget', { amount: formatMoney(-remainingMinor) });
-    if (amountMinor === 0) return t('home.hero.nothingLeft');
-    return t('home.hero.exhausted', {
-      amount: formatMoney(morningMinor),
-      tomorrow: formatMoney(figures.tomorrowMinor),
-    });
-  }
 
   return (
     <View className="gap-2 pt-2">
@@ -32,7 +23,7 @@ export function DayProgressSummary({ figures }: { figures: HomeFigures }): React
           tint="onPrimary"
           accessibilityLabel={t('home.hero.progress', {
             spent: formatMoney(spentMinor),
-            morning: formatMoney(morningMinor),
+            amount: formatMoney(amountMinor),
           })}
         />
       )}
@@ -43,7 +34,7 @@ export function DayProgressSummary({ figures }: { figures: HomeFigures }): React
           })}
         </Text>
         <Text variant="label" color="onPrimary">
-          {t(monthStartDay === 1 ? 'home.hero.daysLeft' : 'home.hero.daysToPayday', { count: remainingDayCount })}
+          {t(`home.hero.${countdown}`, { count: remainingDayCount })}
         </Text>
       </View>
       {paidBillsMinor > 0 && (
@@ -58,10 +49,12 @@ export function DayProgressSummary({ figures }: { figures: HomeFigures }): React
           {t('home.hero.excluded', { amount: formatMoney(excludedMinor) })}
         </Text>
       )}
-      {isExhausted && (
+      {hasTarget && amountMinor === 0 && (
         <View className="border-t border-onPrimaryTrack pt-2">
           <Text variant="label" weight="regular" color="onPrimary">
-            {getExhaustedMessage()}
+            {remainingMinor < 0
+              ? t('home.hero.overTarget', { amount: formatMoney(-remainingMinor) })
+              : t('home.hero.nothingLeft')}
           </Text>
         </View>
       )}

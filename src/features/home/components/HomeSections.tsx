@@ -9,6 +9,7 @@ import { TransactionRow } from '@/features/transactions';
 import { WalletRow } from '@/features/wallets';
 import { useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useToday } from '@/session';
 import { useAccountData } from '@/storage';
 import { openRoute, type StackRoute } from '../stackRoute';
 import { BillList } from './BillList';
@@ -55,26 +56,33 @@ export function WalletsSection(): ReactNode {
   );
 }
 
-export function RecentActivitySection({ transactions }: { transactions: readonly Transaction[] }): ReactNode {
+export function FirstExpensePrompt(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  if (transactions.length === 0) {
-    return (
-      <EmptyMessage
-        icon={ReceiptText}
-        tint="blue"
-        scene="list"
-        title={t('home.firstUse.title')}
-        message={t('home.firstUse.message')}
-        action={{ label: t('home.firstUse.action'), onPress: () => navigation.navigate('TransactionForm') }}
-      />
-    );
-  }
   return (
-    <Section title={t('home.recentActivity')} route={['Tabs', { screen: 'Activity' }]}>
+    <EmptyMessage
+      icon={ReceiptText}
+      tint="blue"
+      scene="list"
+      title={t('home.firstUse.title')}
+      message={t('home.firstUse.message')}
+      action={{ label: t('home.firstUse.action'), onPress: () => navigation.navigate('TransactionForm') }}
+    />
+  );
+}
+
+/** Today's transactions, or the latest ones on a day that has none. */
+export function RecentActivitySection({ transactions }: { transactions: readonly Transaction[] }): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  if (transactions.length === 0) return null;
+  const todaysTransactions = transactions.filter(({ localDate }) => localDate === today);
+  const isToday = todaysTransactions.length > 0;
+  return (
+    <Section title={t(isToday ? 'common.dates.today' : 'home.recentActivity')} route={['Tabs', { screen: 'Activity' }]}>
       <RowGroup>
-        {transactions.map((transaction) => (
-          <TransactionRow key={transaction.id} transaction={transaction} hasDate />
+        {(isToday ? todaysTransactions : transactions).map((transaction) => (
+          <TransactionRow key={transaction.id} transaction={transaction} hasDate={!isToday} />
         ))}
       </RowGroup>
     </Section>

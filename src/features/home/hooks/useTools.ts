@@ -1,4 +1,4 @@
-import { selectPinnedToolIds } from '@safi/core/home';
+import { getToolPriorities, selectPinnedToolIds } from '@safi/core/home';
 import { isLedgerOwner } from '@safi/core/ledger';
 import { z } from 'zod';
 
@@ -31,7 +31,8 @@ export function useTools(): Tools {
   const openCounts = useLocalValue(toolOpenCounts, data.profile.id);
 
   const tools = TOOLS.filter(({ isOwnerOnly }) => !isOwnerOnly || isLedgerOwner(data));
-  const pinnedIds = selectPinnedToolIds(data.profile, TOOL_IDS, openCounts.value);
+  const priorityById = getToolPriorities(data);
+  const pinnedIds = selectPinnedToolIds(data.profile, TOOL_IDS, openCounts.value, priorityById);
   const isAutomatic = data.profile.pinnedTools === undefined;
 
   return {
@@ -48,7 +49,7 @@ export function useTools(): Tools {
     },
     updatePins: (getNextIds) =>
       commitChanges(({ profile }) => {
-        const pinnedTools = getNextIds(selectPinnedToolIds(profile, TOOL_IDS, openCounts.value));
+        const pinnedTools = getNextIds(selectPinnedToolIds(profile, TOOL_IDS, openCounts.value, priorityById));
         return [{ collection: 'users', record: { ...profile, pinnedTools } }];
       }),
   };

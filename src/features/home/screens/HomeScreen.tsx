@@ -13,8 +13,9 @@ import { useFormatter } from '@/i18n';
 import { useToday } from '@/session';
 import { useAccountData } from '@/storage';
 import { useSyncNow } from '@/sync';
+import { AutoPostPausedRow } from '../components/AutoPostPausedRow';
 import { HeaderActions } from '../components/HeaderActions';
-import { DueBillsSection, RecentActivitySection, WalletsSection } from '../components/HomeSections';
+import { DueBillsSection, FirstExpensePrompt, RecentActivitySection, WalletsSection } from '../components/HomeSections';
 import { PinnedToolGrid } from '../components/PinnedToolGrid';
 import { SafeToSpendCard } from '../components/SafeToSpendCard';
 import { useGreeting } from '../hooks/useGreeting';
@@ -39,7 +40,8 @@ export function HomeScreen(): ReactNode {
       <AccountNotices />
       <RemovalNotices />
       <SafeToSpendCard figures={figures} />
-      <PendingCapturesCard />
+      <PendingCapturesCard safeToSpend={figures.safeToSpend} />
+      <AutoPostPausedRow />
       <MissingRateNotices period={period} transactionCount={missingRateCount} bills={missingRateBills} />
       <CaptureHint />
       <PinnedToolGrid />
@@ -47,8 +49,9 @@ export function HomeScreen(): ReactNode {
       <DueNoticeOffer />
       <SortOffer period={period} />
       <DueBillsSection bills={figures.dueBills} />
-      <WalletsSection />
       <RecentActivitySection transactions={figures.recentTransactions} />
+      <WalletsSection />
+      {figures.recentTransactions.length === 0 && <FirstExpensePrompt />}
     </Screen>
   );
 }

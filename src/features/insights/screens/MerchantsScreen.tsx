@@ -19,8 +19,7 @@ export function MerchantsScreen({ route }: ScreenProps<'Merchants'>): ReactNode 
   const today = useToday();
   const { isUnlocked } = useProFeature('advancedInsights');
   const [period, setPeriod] = useState(route.params.period);
-  const { monthStartDay } = data.ledger;
-  const range = useMemo(() => getReportRange(period, today, monthStartDay), [period, today, monthStartDay]);
+  const range = useMemo(() => getReportRange(period, today, data), [period, today, data]);
   const merchants = useMemo(() => rankMerchants(data, getTransactionsInRange(data, range)), [data, range]);
   const title = t('insights.merchants.title');
 

@@ -1,28 +1,30 @@
 import { isMidPeriod } from '@safi/core/account';
+import { getPeriodUnit, getScheduledPeriod, type PaySchedule } from '@safi/core/calendar';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { AmountField, Button, Text } from '@/components';
 import { useTranslation } from '@/i18n';
 import { useToday } from '@/session';
-import { MonthStartPicker } from '@/shared';
+import { PaySchedulePicker } from '@/shared';
 import type { MonthForm } from '../hooks/useOnboardingForms';
 import { StepScreen } from './StepScreen';
 
 interface MonthStartStepProps {
   form: MonthForm;
+  country: string;
   currency: string;
   onNext: () => void;
 }
 
-export function MonthStartStep({ form, currency, onNext }: MonthStartStepProps): ReactNode {
-  const { t } = useTranslation();
+export function MonthStartStep({ form, country, currency, onNext }: MonthStartStepProps): ReactNode {
   const today = useToday();
-  const monthStartDay = useWatch({ control: form.control, name: 'monthStartDay' });
+  const schedule = useWatch({ control: form.control, name: 'paySchedule' });
+  const { t } = useTranslation(getPeriodUnit(schedule));
 
-  function selectDay(day: number): void {
-    form.setValue('monthStartDay', day);
-    if (!isMidPeriod(today, day)) form.resetField('priorSpending');
+  function selectSchedule(nextSchedule: PaySchedule): void {
+    form.setValue('paySchedule', nextSchedule);
+    if (!isMidPeriod(today, nextSchedule)) form.resetField('priorSpending');
   }
 
   return (
@@ -30,9 +32,14 @@ export function MonthStartStep({ form, currency, onNext }: MonthStartStepProps):
       step="monthStart"
       footer={<Button label={t('common.actions.continue')} onPress={form.handleSubmit(onNext)} />}
     >
-      <MonthStartPicker selectedDay={monthStartDay} onSelect={selectDay} />
+      <PaySchedulePicker
+        schedule={schedule}
+        period={getScheduledPeriod(schedule, today)}
+        country={country}
+        onChange={selectSchedule}
+      />
       <Text variant="caption">{t('onboarding.monthStart.hint')}</Text>
-      {isMidPeriod(today, monthStartDay) && (
+      {isMidPeriod(today, schedule) && (
         <AmountField
           control={form.control}
           name="priorSpending"

@@ -1,7 +1,8 @@
 import { planOnboarding } from '@safi/core/account';
 import { trimmedNameSchema } from '@safi/core/api';
-import type { NewAccount } from '@safi/core/ledger';
-import { getPersonalLedgerId, ledgerSchema, profileSchema } from '@safi/core/records';
+import { CALENDAR_MONTHS, type PaySchedule } from '@safi/core/calendar';
+import { buildScheduleFields, type NewAccount } from '@safi/core/ledger';
+import { getPersonalLedgerId, ledgerSchema, payScheduleSchema, profileSchema } from '@safi/core/records';
 import { COUNTRIES, getCountry } from '@safi/core/reference';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
@@ -30,14 +31,14 @@ type ProfileValues = z.infer<typeof profileFormSchema>;
 export type ProfileForm = UseFormReturn<ProfileValues, unknown, ProfileValues>;
 
 interface MonthValues<Amount> {
-  monthStartDay: number;
+  paySchedule: PaySchedule;
   priorSpending: Amount;
 }
 export type MonthForm = UseFormReturn<MonthValues<string>, unknown, MonthValues<number | undefined>>;
 
 function createMonthSchema(currency: string): z.ZodType<MonthValues<number | undefined>, MonthValues<string>> {
   return z.object({
-    monthStartDay: ledgerSchema.shape.monthStartDay,
+    paySchedule: payScheduleSchema,
     priorSpending: createOptionalAmountSchema(currency, { canBeZero: true }),
   });
 }
@@ -70,7 +71,7 @@ export function useOnboardingForms(): OnboardingForms {
   const region = detectRegion(deviceInfo);
   const profileForm = useZodForm(profileFormSchema, { ...region, displayName: providerName });
   const monthForm = useZodForm(() => createMonthSchema(profileForm.getValues('currency')), {
-    monthStartDay: 1,
+    paySchedule: CALENDAR_MONTHS,
     priorSpending: '',
   });
   const walletForm = useZodForm(createWalletFormSchema, getWalletFormDefaults(region));
@@ -83,11 +84,11 @@ export function useOnboardingForms(): OnboardingForms {
     walletForm.setValue('currency', currency);
   }
 
-  function buildAccount(monthStartDay = 1): NewAccount {
+  function buildAccount(paySchedule = CALENDAR_MONTHS): NewAccount {
     const profile = profileFormSchema.parse(profileForm.getValues());
     return {
       ...profile,
-      monthStartDay,
+      ...buildScheduleFields(paySchedule),
       userId,
       language,
       email: user?.email ?? '',
@@ -97,14 +98,12 @@ export function useOnboardingForms(): OnboardingForms {
 
   async function saveAccount(walletOutput: WalletFormOutput): Promise<void> {
     const now = clock.getNow();
-    const { monthStartDay, priorSpending } = createMonthSchema(profileForm.getValues('currency')).parse(
+    const { paySchedule, priorSpending } = createMonthSchema(profileForm.getValues('currency')).parse(
       monthForm.getValues(),
     );
     // `planOnboarding` derives the id.
     const wallet = buildWallet(walletOutput, { id: '', ledgerId: getPersonalLedgerId(userId), openingBalanceAt: now });
-    await commitChanges(
-      planOnboarding(buildAccount(monthStartDay), { wallet, priorSpendingMinor: priorSpending }, now),
-    );
+    await commitChanges(planOnboarding(buildAccount(paySchedule), { wallet, priorSpendingMinor: priorSpending }, now));
     haptics.playFeedback('success');
   }
 

@@ -59,7 +59,12 @@ export function OnboardingScreen(): ReactNode {
         </Stack.Screen>
         <Stack.Screen name="monthStart">
           {({ navigation }: StepProps) => (
-            <MonthStartStep form={monthForm} currency={currency} onNext={() => openWalletStep(navigation)} />
+            <MonthStartStep
+              form={monthForm}
+              country={profileForm.getValues('country')}
+              currency={currency}
+              onNext={() => openWalletStep(navigation)}
+            />
           )}
         </Stack.Screen>
         <Stack.Screen name="wallet">{() => <WalletStep form={walletForm} onFinish={finishOnboarding} />}</Stack.Screen>

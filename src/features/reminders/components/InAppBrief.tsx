@@ -24,7 +24,7 @@ export function InAppBrief({ figures }: { figures: HomeFigures }): ReactNode {
   const isDue = useClockValue((now) => getLocalTime(now, ledger.timeZone) >= profile.briefTime);
 
   const { t, formatter } = messageContext;
-  const { safeToSpend, dayProgress, dueBills } = figures;
+  const { safeToSpend, dueBills } = figures;
   const isUndeliverable = permission === 'denied' || permission === 'undetermined';
   const isUnread = dismissal.isLoaded && dismissal.value !== safeToSpend.date;
   const hasContent = safeToSpend.hasTarget || dueBills.length > 0;
@@ -32,8 +32,8 @@ export function InAppBrief({ figures }: { figures: HomeFigures }): ReactNode {
 
   const sentences = describeDueBills(figures, ledger.currency, messageContext);
   if (safeToSpend.hasTarget) {
-    const amount = formatter.formatMoney(dayProgress.morningMinor, ledger.currency);
-    sentences.unshift(t('reminders.brief.morningAmount', { amount }));
+    const amount = formatter.formatMoney(safeToSpend.amountMinor, ledger.currency);
+    sentences.unshift(t('reminders.brief.inAppAmount', { amount }));
   }
   const enableAction = { label: t('reminders.brief.enable', { time: profile.briefTime }), onPress: requestPermission };
 

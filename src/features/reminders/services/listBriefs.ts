@@ -40,7 +40,7 @@ export function listBriefs(context: ReminderContext): ScheduledNotification[] {
   const today = getLocalDate(now, timeZone);
   const startDate = getInstant(today, briefTime, timeZone) > now ? today : addDays(today, 1);
   const asOfText = t('reminders.brief.asOf', { date: formatter.formatDate(today, 'short') });
-  return listDayForecasts(data, startDate, BRIEF_COUNT).map((forecast) => ({
+  return listDayForecasts(data, startDate, BRIEF_COUNT, today).map((forecast) => ({
     ...formatBrief(forecast, asOfText, context),
     id: `brief_${forecast.safeToSpend.date}`,
     channelId: 'brief',

@@ -12,6 +12,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useUndoableCommit } from '@/shared';
 import { useAccountData } from '@/storage';
 import { TripBreakdown } from '../components/TripBreakdown';
+import { TripBudgetRows } from '../components/TripBudgetRows';
 import { TripCard } from '../components/TripCard';
 import { TripNotices } from '../components/TripNotices';
 
@@ -56,6 +57,7 @@ export function TripDetailScreen({ route, navigation }: ScreenProps<'TripDetail'
   return (
     <Screen title={t('trips.detailTitle')} actions={actions}>
       <TripCard trip={trip} summary={summary} />
+      <TripBudgetRows trip={trip} summary={summary} />
       <TripNotices trip={trip} summary={summary} />
       {summary.categories.length > 0 && <TripBreakdown trip={trip} summary={summary} />}
       {transactionIds.length === 0 ? (

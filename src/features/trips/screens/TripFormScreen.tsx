@@ -1,17 +1,23 @@
 import { addDays, countDaysBetween, type LocalDate } from '@safi/core/calendar';
+import { formatDecimal } from '@safi/core/money';
 import { findInPartitions, MAX_NAME_LENGTH, tripSchema } from '@safi/core/records';
 import { countTripDays, findTrip, MAX_TRIP_DAY_COUNT, planAssignTrip, planSaveTrip } from '@safi/core/transactions';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import {
+  AmountField,
   Button,
+  createOptionalAmountSchema,
   DateTimeField,
   DateTimeInput,
+  RowGroup,
   Screen,
   SelectField,
   showToast,
+  SwitchRow,
   TextField,
   toErrorMessage,
   useCurrencyOptions,
@@ -29,7 +35,7 @@ import { TripsLockedState } from '../components/TripsLockedState';
 
 const DEFAULT_NIGHT_COUNT = 6;
 
-const formSchema = tripSchema
+const detailsSchema = tripSchema
   .pick({ startDate: true, endDate: true, currency: true })
   .extend({ name: z.string().trim().min(1, toErrorMessage('trips.form.nameMissing')).max(MAX_NAME_LENGTH) })
   .refine((trip) => trip.endDate >= trip.startDate, {
@@ -53,16 +59,23 @@ export function TripFormScreen({ route, navigation }: ScreenProps<'TripForm'>): 
   const transaction = transactionId === undefined ? undefined : findInPartitions(data.transactions, transactionId);
   const id = useRecordId(tripId);
   const initialStartDate = trip?.startDate ?? transaction?.localDate ?? today;
+  const budgetCurrency = trip?.budget?.currency ?? data.ledger.currency;
+  const formSchema = detailsSchema.safeExtend({
+    budget: createOptionalAmountSchema(budgetCurrency),
+    isExcludedFromBudget: z.boolean(),
+  });
   const { control, formState, handleSubmit, setValue } = useZodForm(formSchema, {
     name: trip?.name ?? '',
     startDate: initialStartDate,
     endDate: trip?.endDate ?? addDays(initialStartDate, DEFAULT_NIGHT_COUNT),
     currency: (trip ?? transaction ?? data.ledger).currency,
+    budget: trip?.budget ? formatDecimal(trip.budget.amountMinor, budgetCurrency) : '',
+    isExcludedFromBudget: trip?.isExcludedFromBudget === true,
   });
   const { disableGuard } = useDiscardGuard(formState.isDirty);
-  const [name, startDate, endDate, currency] = useWatch({
+  const [name, startDate, endDate, currency, isExcludedFromBudget] = useWatch({
     control,
-    name: ['name', 'startDate', 'endDate', 'currency'],
+    name: ['name', 'startDate', 'endDate', 'currency', 'isExcludedFromBudget'],
   });
 
   /** A start date after `endDate` moves the whole range. */
@@ -73,8 +86,9 @@ export function TripFormScreen({ route, navigation }: ScreenProps<'TripForm'>): 
   }
 
   async function saveTrip(values: z.output<typeof formSchema>): Promise<void> {
+    const budget = values.budget ? { amountMinor: values.budget, currency: budgetCurrency } : undefined;
     await commitChanges((latestData) => [
-      ...planSaveTrip(latestData, { ...values, id }),
+      ...planSaveTrip(latestData, { ...values, budget, id }),
       ...planAssignTrip(latestData, transaction ? [transaction.id] : [], id),
     ]);
     showToast({ message: t('common.states.saved') });
@@ -120,6 +134,23 @@ export function TripFormScreen({ route, navigation }: ScreenProps<'TripForm'>): 
         hint={t('trips.form.currencyHint')}
         options={currencyOptions}
       />
+      <AmountField
+        control={control}
+        name="budget"
+        currency={budgetCurrency}
+        label={t('trips.budget.title')}
+        hint={t('trips.form.budgetHint')}
+        isOptional
+      />
+      <RowGroup>
+        <SwitchRow
+          icon={CircleMinus}
+          title={t('trips.form.exclude')}
+          subtitle={t('trips.form.excludeHint')}
+          value={isExcludedFromBudget}
+          onChange={(value) => setValue('isExcludedFromBudget', value, { shouldDirty: true })}
+        />
+      </RowGroup>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
-import { getInstant, type Instant, type LocalDate } from '@safi/core/calendar';
+import { getInstant, getPeriodUnit, type Instant, type LocalDate } from '@safi/core/calendar';
 import { getWidgetTimeline, type WidgetGoal } from '@safi/core/home';
+import { getPaySchedule } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
 
 import { createFormatter } from '@/i18n/formatter';
@@ -20,7 +21,7 @@ interface SnapshotInput {
 /** The result holds no hidden amount, and no Pro content for a time without Pro. */
 export function buildSnapshot({ data, goals, preferences, today }: SnapshotInput): WidgetSnapshot {
   const { language, areAmountsHidden } = preferences;
-  const t = createTranslator(language);
+  const t = createTranslator(language, getPeriodUnit(getPaySchedule(data.ledger)));
   const { timeZone } = data.ledger;
   const getNow = (): Instant => getInstant(today, '00:00', timeZone);
   const formatter = createFormatter({ language, areAmountsHidden, timeZone, getNow });

@@ -28,7 +28,6 @@ export function describeCardBill({ t, formatter }: ContentContext, figures: Widg
   return t('cards.widget.due', { name, date: formatter.formatDate(dueDate, 'short') });
 }
 
-export function describeRemainingDays({ t, data }: ContentContext, { safeToSpend }: WidgetFigures): string {
-  const key = data.ledger.monthStartDay === 1 ? 'home.hero.daysLeft' : 'home.hero.daysToPayday';
-  return t(key, { count: safeToSpend.remainingDayCount });
+export function describeRemainingDays({ t }: ContentContext, { safeToSpend }: WidgetFigures): string {
+  return t(`home.hero.${safeToSpend.countdown}`, { count: safeToSpend.remainingDayCount });
 }

@@ -26,7 +26,7 @@ function getDayIndex(instant: Instant): number {
 }
 
 /** Returns the old and the new version of each changed record. */
-function listChangedRecords<Value>(previous: MonthPartitions<Value>, current: MonthPartitions<Value>): Value[] {
+export function listChangedRecords<Value>(previous: MonthPartitions<Value>, current: MonthPartitions<Value>): Value[] {
   return [...listMissingRecords(previous, current), ...listMissingRecords(current, previous)];
 }
 

@@ -2,7 +2,7 @@ import { isLocalOnlyRecord, planUndoChanges } from '@safi/core/records';
 import { buildTestAlert, buildTestWallet, replayTestAlerts, TEST_WALLETS, type TestInbox } from '@safi/core/testing';
 
 import { planAutoPost } from '../intake/planIngestAlerts';
-import { getWaitingSummary } from '../review/waitingCaptures';
+import { previewWaitingTexts } from '../preview/previewWaitingTexts';
 import { listUnlistedSenders } from './listUnlistedSenders';
 import { planConfirmSender, planMuteSender, planUnmuteSender } from './planSenderAnswers';
 import { planSenderDecision } from './senderDecisions';
@@ -26,7 +26,7 @@ describe('before an answer', () => {
   });
 
   test('its amount is not waiting spending', () => {
-    expect(getWaitingSummary(replayTestAlerts([ALERT]).getData(), ALERT.receivedAt).uncountedMinor).toBe(0);
+    expect(previewWaitingTexts(replayTestAlerts([ALERT]).getData(), '2027-01-15').transactions).toEqual([]);
   });
 
   test('a wallet that gains the sender lets the text sync', () => {

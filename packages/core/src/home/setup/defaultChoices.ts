@@ -1,6 +1,14 @@
-import { getDayOfMonth } from '@safi/core/calendar';
+import {
+  addMonths,
+  getLocalDate,
+  hasPayday,
+  inferPaySchedule,
+  type LocalDate,
+  type PaySchedule,
+} from '@safi/core/calendar';
+import { getMovementKind, getPaySchedule, getTransactionsInRange } from '@safi/core/ledger';
 import { isMonthly, proposeRepeatingRule, type RepeatingPayment, type RuleInput } from '@safi/core/plans';
-import { ledgerSchema } from '@safi/core/records';
+import { getWeekendDays } from '@safi/core/reference';
 
 import { getDefaultAccountChoices } from './accountChoices';
 import type { SetupChoices, SetupProposal } from './setup';
@@ -10,6 +18,7 @@ const RULE_NAMES = {
   ar: { salary: 'الراتب', rent: 'الإيجار', credit: 'دخل منتظم', debit: 'تحويل منتظم' },
 };
 const MIN_RENT_INCOME_RATIO = 0.1;
+const SALARY_MONTH_COUNT = 8;
 
 /** Returns the income that the bank calls a salary, or else the largest. */
 function findSalary(payments: readonly RepeatingPayment[]): RepeatingPayment | undefined {
@@ -34,12 +43,29 @@ function proposeNamedRule({ data, payments }: SetupProposal, payment: RepeatingP
   return { ...rule, name: payment.kind === 'salary' ? names.salary : rule.name || names[payment.direction] };
 }
 
-/** A month start that the user chose, or budgets by, stays. */
-function proposeMonthStartDay({ data, payments }: SetupProposal): number {
-  const salary = findSalary(payments);
-  const { monthStartDay } = data.ledger;
-  if (!salary || !isMonthly(salary) || monthStartDay !== 1 || data.budgets.length > 0) return monthStartDay;
-  return Math.min(getDayOfMonth(salary.nextChargeDate), ledgerSchema.shape.monthStartDay.maxValue ?? Infinity);
+/** Returns the recent credits that the bank calls a salary, without small ones such as an advance. */
+function listSalaryDates({ preview, now }: SetupProposal): LocalDate[] {
+  const today = getLocalDate(now, preview.ledger.timeZone);
+  const credits = getTransactionsInRange(preview, { startDate: addMonths(today, -SALARY_MONTH_COUNT), endDate: today })
+    .filter((transaction) => transaction.categoryId === 'salary' && getMovementKind(transaction) === 'income')
+    .sort((first, second) => first.amountMinor - second.amountMinor);
+  const medianMinor = credits[Math.floor(credits.length / 2)]?.amountMinor ?? 0;
+  return credits.filter(({ amountMinor }) => amountMinor * 2 >= medianMinor).map(({ localDate }) => localDate);
+}
+
+/** A schedule that the user chose, or budgets by, stays. */
+function proposePaySchedule(proposal: SetupProposal): PaySchedule {
+  const { data, payments } = proposal;
+  const current = getPaySchedule(data.ledger);
+  if (hasPayday(current) || data.budgets.length > 0) return current;
+  const weekendDays = getWeekendDays(data.profile.country);
+  const salarySchedule = inferPaySchedule(listSalaryDates(proposal), weekendDays);
+  if (salarySchedule) return salarySchedule;
+
+  // A period can follow only credits in the Salary category.
+  const incomeDates = findSalary(payments)?.charges.map(({ localDate }) => localDate) ?? [];
+  const incomeSchedule = inferPaySchedule(incomeDates, weekendDays);
+  return incomeSchedule ? { ...incomeSchedule, followsSalary: false } : current;
 }
 
 /** Returns the default choices with the user's `edits` laid over them. */
@@ -51,7 +77,7 @@ export function resolveChoices(proposal: SetupProposal, edits: Partial<SetupChoi
   // Someone who has been reviewing each text keeps doing so unless they say otherwise.
   const hasReviewedTexts = data.captures.some(({ records }) => records.some(({ state }) => state === 'posted'));
   return {
-    monthStartDay: proposeMonthStartDay(proposal),
+    paySchedule: proposePaySchedule(proposal),
     autoPost: data.profile.autoPost || !hasReviewedTexts,
     ...edits,
     accounts: { ...getDefaultAccountChoices(data, accounts), ...edits.accounts },

@@ -1,6 +1,7 @@
 import { planBudget } from '@safi/core/budgets';
-import { getLocalDate, type Instant } from '@safi/core/calendar';
+import { getLocalDate, type Instant, type LocalDate } from '@safi/core/calendar';
 import { listIngestSteps, listWaitingCaptures, type CommitStep } from '@safi/core/capture';
+import { changeSchedule } from '@safi/core/ledger';
 import { planTrackPayment } from '@safi/core/plans';
 import { findInPartitions, type AccountData, type RecordChange } from '@safi/core/records';
 
@@ -8,11 +9,13 @@ import { assignChainedTexts, planAccounts } from './accountChoices';
 import type { SetupChoices, SetupProposal } from './setup';
 import { summarizeSetup, type PaymentLine } from './summarizeSetup';
 
-function planSettings({ profile, ledger }: AccountData, { autoPost, monthStartDay }: SetupChoices): RecordChange[] {
-  const changes: RecordChange[] = [];
-  if (autoPost !== profile.autoPost) changes.push({ collection: 'users', record: { ...profile, autoPost } });
-  if (monthStartDay !== ledger.monthStartDay)
-    changes.push({ collection: 'ledgers', record: { ...ledger, monthStartDay } });
+/** The target is planned after the schedule, because it is an amount per period of that schedule. */
+function planSettings(data: AccountData, choices: SetupChoices, targetMinor: number, today: LocalDate): RecordChange[] {
+  const { autoPost, paySchedule } = choices;
+  const ledger = changeSchedule(data, paySchedule, today);
+  const changes = planBudget({ ...data, ledger }, { limitMinor: targetMinor }, today);
+  if (autoPost !== data.profile.autoPost) changes.push({ collection: 'users', record: { ...data.profile, autoPost } });
+  if (ledger !== data.ledger) changes.push({ collection: 'ledgers', record: ledger });
   return changes;
 }
 
@@ -33,10 +36,9 @@ export function listSetupSteps(proposal: SetupProposal, choices: SetupChoices): 
 
   function planRecords(data: AccountData, now: Instant): RecordChange[] {
     return [
-      ...planSettings(data, choices),
+      ...planSettings(data, choices, targetMinor, getLocalDate(now, data.ledger.timeZone)),
       ...planAccounts(data, proposal.accounts, choices.accounts, now),
       ...payments.flatMap(({ payment, choice }) => planTrackPayment(data, { payment, ...choice }, now)),
-      ...planBudget(data, { limitMinor: targetMinor }, getLocalDate(now, data.ledger.timeZone)),
     ];
   }
 

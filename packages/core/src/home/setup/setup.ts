@@ -1,4 +1,4 @@
-import type { Instant } from '@safi/core/calendar';
+import type { Instant, PaySchedule } from '@safi/core/calendar';
 import type { AccountProposal, AlertContext, SelectedTexts } from '@safi/core/capture';
 import type { PlanTerm, RepeatingPayment, RuleInput } from '@safi/core/plans';
 import type { AccountData, Wallet } from '@safi/core/records';
@@ -41,7 +41,7 @@ export interface SetupChoices {
   accounts: Record<string, AccountChoice>;
   /** By the id of the repeating payment. */
   payments: Record<string, PaymentChoice>;
-  monthStartDay: number;
+  paySchedule: PaySchedule;
   /** Absent keeps the user's target, or else takes the suggested one. 0 sets none. */
   targetMinor?: number;
   autoPost: boolean;

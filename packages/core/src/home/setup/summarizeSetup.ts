@@ -1,6 +1,6 @@
 import { findLimit, suggestLimit, type LimitSuggestion } from '@safi/core/budgets';
-import { getLocalDate, getPeriod, type LocalDate } from '@safi/core/calendar';
-import { findWallet, getMovementKind, getTransactionsInRange } from '@safi/core/ledger';
+import { getLocalDate, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { changeSchedule, findWallet, getMovementKind, getPayPeriod, getTransactionsInRange } from '@safi/core/ledger';
 import { getCurrencyExponent, scaleAmount } from '@safi/core/money';
 import type { RepeatingPayment } from '@safi/core/plans';
 import { sumBy } from '@safi/core/primitives';
@@ -35,6 +35,8 @@ export interface SetupSummary {
   accounts: AccountLine[];
   /** Without the payments of the accounts that are left out. */
   payments: PaymentLine[];
+  /** The current period under the chosen schedule. */
+  period: DateRange;
   /** The spending of the last complete months, when there is one. */
   spending: (LimitSuggestion & { averageMinor: number }) | undefined;
   /** 0 when there is none. */
@@ -156,10 +158,11 @@ function isNewText({ data, preview }: SetupProposal, captureId: string): boolean
 export function summarizeSetup(proposal: SetupProposal, choices: SetupChoices): SetupSummary {
   const { data, preview, now, bankTexts } = proposal;
   const { timeZone } = data.ledger;
-  const { monthStartDay } = choices;
   const today = getLocalDate(now, timeZone);
+  const ledger = changeSchedule(data, choices.paySchedule, today);
+  const currentTargetMinor = findLimit({ ...data, ledger }, getPayPeriod({ ...data, ledger }, today));
   const accounts = listAccountLines(proposal, choices);
-  const spending = summarizeSpending({ ...preview, ledger: { ...preview.ledger, monthStartDay } }, accounts, today);
+  const spending = summarizeSpending({ ...preview, ledger }, accounts, today);
   const excludedTexts = new Set(accounts.flatMap(({ account, choice }) => (choice.isIncluded ? [] : account.captures)));
   const newTexts = listUnstoredCaptures(data, bankTexts).filter((capture) => !excludedTexts.has(capture));
   const newTextCount = newTexts.filter(({ id }) => isNewText(proposal, id)).length;
@@ -170,8 +173,9 @@ export function summarizeSetup(proposal: SetupProposal, choices: SetupChoices): 
   return {
     accounts,
     payments: listPaymentLines(proposal, choices, accounts),
+    period: getPayPeriod({ ...preview, ledger }, today),
     spending,
-    targetMinor: choices.targetMinor ?? findLimit(data, getPeriod(today, monthStartDay)) ?? spending?.limitMinor ?? 0,
+    targetMinor: choices.targetMinor ?? currentTargetMinor ?? spending?.limitMinor ?? 0,
     textCount: bankTexts.filter(({ channel }) => channel !== 'import').length,
     hasStoredTexts:
       proposal.hasReadTexts && data.captures.length > 0 && newTextCount < bankTexts.length - excludedTexts.size,

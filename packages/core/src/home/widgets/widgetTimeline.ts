@@ -7,6 +7,7 @@ import {
   type SafeToSpend,
 } from '@safi/core/budgets';
 import { addDays, getInstant, type DateRange, type Instant, type LocalDate } from '@safi/core/calendar';
+import { previewWaitingTexts } from '@safi/core/capture';
 import { filterBillsByDueDate, type Bill } from '@safi/core/plans';
 import type { AccountData } from '@safi/core/records';
 
@@ -47,8 +48,9 @@ export function getWidgetTimeline(data: AccountData, today: LocalDate): WidgetTi
   const { timeZone } = data.ledger;
   const getMidnight = (dayIndex: number): Instant => getInstant(addDays(today, dayIndex), '00:00', timeZone);
   const proExpiresAt = data.entitlement?.proExpiresAt ?? 0;
-  const days = listDayForecasts(data, addDays(today, -PAST_DAY_COUNT), PAST_DAY_COUNT + TIMELINE_DAY_COUNT).map(
-    ({ safeToSpend }) => ({ safeToSpend, dayProgress: getDayProgress(data, safeToSpend) }),
+  const preview = previewWaitingTexts(data, today);
+  const days = listDayForecasts(data, addDays(today, -PAST_DAY_COUNT), PAST_DAY_COUNT + TIMELINE_DAY_COUNT, today).map(
+    ({ safeToSpend }) => ({ safeToSpend, dayProgress: getDayProgress(preview, safeToSpend) }),
   );
   const spentAmounts = days.map(({ dayProgress }) => dayProgress.spentMinor);
   const cardBills = listOpenBills(data, today).filter(({ kind }) => kind === 'card');

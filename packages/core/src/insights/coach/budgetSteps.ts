@@ -8,14 +8,16 @@ import type { CoachStep } from './coachStep';
 const UNLIMITABLE_CATEGORY_IDS = ['housing', 'bills', 'education', 'fees', 'other'];
 
 function listProgressSteps({ period, current }: BudgetOverview, progress: BudgetProgress): CoachStep[] {
-  const { categoryId, remainingMinor, state, spentRatio } = progress;
+  const { categoryId, state, spentRatio } = progress;
+  const { remainingMinor } = categoryId === undefined && current ? current.safeToSpend : progress;
   const action = { type: 'listTransactions', filter: { range: period, categoryId, scope: 'budget' } } as const;
-  if (state === 'over') {
+  if (remainingMinor < 0) {
     return [
       { kind: categoryId === undefined ? 'overTarget' : 'overLimit', amountMinor: -remainingMinor, categoryId, action },
     ];
   }
-  if (state === 'ok' || categoryId === undefined || !current || spentRatio <= current.elapsedRatio) return [];
+  if (state === 'ok' || categoryId === undefined || !current) return [];
+  if (spentRatio <= (current.paceRatioByCategory.get(categoryId) ?? 1)) return [];
   return [
     {
       kind: 'nearLimit',

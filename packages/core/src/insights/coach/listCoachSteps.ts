@@ -1,14 +1,14 @@
-import { getSpentAmount } from '@safi/core/budgets';
+import { getSpentAmount, hasHistoryFor } from '@safi/core/budgets';
 import { countDaysBetween, getLocalDate, type Instant, type LocalDate } from '@safi/core/calendar';
 import { getWaitingSummary } from '@safi/core/capture';
-import { listOpenBills } from '@safi/core/home';
+import { getHomeFigures, listOpenBills } from '@safi/core/home';
 import { getLedgerAmount, isLedgerOwner } from '@safi/core/ledger';
 import { detectRepeatingCharges, isMonthly, sumBills } from '@safi/core/plans';
 import { groupBy } from '@safi/core/primitives';
 import type { AccountData } from '@safi/core/records';
 
 import { getSummary } from '../report';
-import { getReportRange, hasHistoryFor } from '../reportRange';
+import { getReportRange } from '../reportRange';
 import { getCashFlow } from '../trends';
 import { listBudgetSteps } from './budgetSteps';
 import { PRIORITY_BY_KIND, type CoachStep } from './coachStep';
@@ -26,10 +26,11 @@ function listBillSteps(data: AccountData, today: LocalDate): CoachStep[] {
   return [{ kind: 'overdueBills', amountMinor: sumBills(bills), count: bills.length, action: { type: 'openBills' } }];
 }
 
-function listInboxSteps(data: AccountData, now: Instant): CoachStep[] {
-  const { waitingCount, uncountedMinor } = getWaitingSummary(data, now);
+function listInboxSteps(data: AccountData, today: LocalDate): CoachStep[] {
+  const { waitingCount } = getWaitingSummary(data);
   if (waitingCount === 0 || data.ledger.isShared) return [];
-  return [{ kind: 'waitingCaptures', amountMinor: uncountedMinor, count: waitingCount, action: { type: 'openInbox' } }];
+  const amountMinor = getHomeFigures(data, today).safeToSpend.waitingMinor;
+  return [{ kind: 'waitingCaptures', amountMinor, count: waitingCount, action: { type: 'openInbox' } }];
 }
 
 function listQuarterSteps(data: AccountData, today: LocalDate): CoachStep[] {
@@ -71,7 +72,7 @@ function listSubscriptionSteps(data: AccountData, today: LocalDate): CoachStep[]
 }
 
 function listSurplusSteps(data: AccountData, today: LocalDate): CoachStep[] {
-  const range = getReportRange('lastMonth', today, data.ledger.monthStartDay);
+  const range = getReportRange('lastMonth', today, data);
   const { netMinor } = getCashFlow(data, range);
   if (netMinor <= 0 || !hasHistoryFor(data, range) || countDaysBetween(range.endDate, today) > SURPLUS_DAY_COUNT)
     return [];
@@ -88,7 +89,7 @@ export function listCoachSteps(data: AccountData, now: Instant): CoachStep[] {
   const steps = [
     ...listBillSteps(data, today),
     ...listFlagSteps(data, today),
-    ...listInboxSteps(data, now),
+    ...listInboxSteps(data, today),
     ...listBudgetSteps(data, today),
     ...listQuarterSteps(data, today),
     ...listSubscriptionSteps(data, today),

@@ -1,5 +1,6 @@
 import {
   addDays,
+  CALENDAR_MONTHS,
   countDaysBetween,
   countPeriodsPerYear,
   getPaydayIndex,
@@ -13,8 +14,6 @@ import type { DatedSchedule, Ledger } from '@safi/core/records';
 import { getPeriodStart, type PeriodData } from './salaryDates';
 
 export type ScheduleFields = Pick<Ledger, 'monthStartDay' | 'paySchedules'>;
-
-const CALENDAR_MONTHS: PaySchedule = { kind: 'monthly', day: 1 };
 
 /** Without `date`, returns the latest schedule. `monthStartDay` applies before the first of `paySchedules`. */
 function findDatedSchedule({ monthStartDay, paySchedules = [] }: ScheduleFields, date?: LocalDate): DatedSchedule {

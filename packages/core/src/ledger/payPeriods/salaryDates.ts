@@ -5,6 +5,7 @@ import {
   getMonth,
   getPayday,
   isDateInRange,
+  MAX_EARLY_SALARY_DAY_COUNT,
   type DateRange,
   type LocalDate,
   type PaySchedule,
@@ -27,9 +28,9 @@ interface SalaryCredit {
   amountMinor: number;
 }
 
-/** Employers pay up to this early before Eid and Christmas. */
-const MAX_EARLY_DAY_COUNT = 10;
 const MAX_LATE_DAY_COUNT = 7;
+/** A credit under this share of the previous salary is an advance or an allowance. */
+const MIN_SALARY_RATIO = 0.3;
 
 const listPostedSalaries = memoizeByPartition(({ records }: MonthPartition<Transaction>): SalaryCredit[] =>
   records.filter((transaction) => transaction.categoryId === 'salary' && getMovementKind(transaction) === 'income'),
@@ -44,19 +45,13 @@ const listWaitingSalaries = memoizeByPartition(({ records }: MonthPartition<Capt
   ),
 );
 
-/** Returns the date of the first salary credit in `range`, ignoring one under half of the largest, such as an advance. */
-function findSalaryDate(data: PeriodData, range: DateRange): LocalDate | undefined {
+function listSalaries(data: PeriodData, range: DateRange): SalaryCredit[] {
   const months = [getMonth(range.startDate), getMonth(range.endDate)];
   const capturePartitions = data.ledger.isShared ? [] : data.captures.filter(({ month }) => months.includes(month));
-  const credits = [
+  return [
     ...getPartitionsInRange(data, range).flatMap((partition) => listPostedSalaries(partition)),
     ...capturePartitions.flatMap((partition) => listWaitingSalaries(partition, data.ledger.timeZone)),
   ].filter(({ localDate }) => isDateInRange(localDate, range));
-  const largestMinor = Math.max(...credits.map(({ amountMinor }) => amountMinor));
-  return credits
-    .filter(({ amountMinor }) => amountMinor * 2 >= largestMinor)
-    .map(({ localDate }) => localDate)
-    .sort()[0];
 }
 
 /** Returns the days on which a credit belongs to payday `index`. The windows of two paydays never overlap. */
@@ -65,7 +60,7 @@ function getSalaryWindow(schedule: PaySchedule, index: number): DateRange {
   const countHalfwayDays = (offset: number): number =>
     Math.floor((Math.abs(countDaysBetween(payday, getPayday(schedule, index + offset))) - 1) / 2);
   return {
-    startDate: addDays(payday, -Math.min(MAX_EARLY_DAY_COUNT, countHalfwayDays(-1))),
+    startDate: addDays(payday, -Math.min(MAX_EARLY_SALARY_DAY_COUNT, countHalfwayDays(-1))),
     endDate: addDays(payday, Math.min(MAX_LATE_DAY_COUNT, countHalfwayDays(1))),
   };
 }
@@ -78,8 +73,14 @@ export function getPeriodStart(data: PeriodData, schedule: PaySchedule, index: n
   const payday = getPayday(schedule, index);
   if (!schedule.followsSalary) return payday;
   const window = getSalaryWindow(schedule, index);
-  const salaryDate = findSalaryDate(data, window);
-  if (salaryDate !== undefined) return salaryDate;
-  const isLate = today >= payday && today < window.endDate;
-  return isLate && findSalaryDate(data, getSalaryWindow(schedule, index - 1)) ? addDays(today, 1) : payday;
+  const previousAmounts = listSalaries(data, getSalaryWindow(schedule, index - 1)).map(
+    ({ amountMinor }) => amountMinor,
+  );
+  const minAmountMinor = previousAmounts.length > 0 ? Math.min(...previousAmounts) * MIN_SALARY_RATIO : 0;
+  const [salaryDate] = listSalaries(data, window)
+    .filter(({ amountMinor }) => amountMinor >= minAmountMinor)
+    .map(({ localDate }) => localDate)
+    .sort();
+  const isLate = previousAmounts.length > 0 && today >= payday && today < window.endDate;
+  return salaryDate ?? (isLate ? addDays(today, 1) : payday);
 }

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { currencySchema, idSchema, ledgerRecordSchema, localDateSchema, nonNegativeMinorSchema } from './fields';
 
@@ -6,9 +6,13 @@ import { currencySchema, idSchema, ledgerRecordSchema, localDateSchema, nonNegat
 export const budgetSchema = ledgerRecordSchema.extend({
   /** Absent for the monthly target. */
   categoryId: idSchema.optional(),
-  /** 0 removes the limit. */
+  /** The limit of one pay period. 0 removes it. */
   monthlyLimitMinor: nonNegativeMinorSchema,
   currency: currencySchema,
   startDate: localDateSchema,
+  /** How many periods a year had when the limit was set. Absent means 12. */
+  periodsPerYear: z.int().min(12).max(52).optional(),
+  /** What a period leaves, or overspends, changes the limit of the next. */
+  hasCarryOver: z.boolean().optional(),
 });
 export type Budget = z.infer<typeof budgetSchema>;

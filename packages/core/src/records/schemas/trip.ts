@@ -1,6 +1,6 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
-import { currencySchema, ledgerRecordSchema, localDateSchema, nameSchema } from './fields';
+import { currencySchema, ledgerRecordSchema, localDateSchema, nameSchema, positiveMinorSchema } from './fields';
 
 /** A transaction belongs to a trip through its `tripId`, whatever its date. */
 export const tripSchema = ledgerRecordSchema.extend({
@@ -8,5 +8,8 @@ export const tripSchema = ledgerRecordSchema.extend({
   startDate: localDateSchema,
   endDate: localDateSchema,
   currency: currencySchema,
+  budget: z.object({ amountMinor: positiveMinorSchema, currency: currencySchema }).optional(),
+  /** Its transactions count toward no target or limit. They are not rewritten, so the choice can be reversed. */
+  isExcludedFromBudget: z.boolean().optional(),
 });
 export type Trip = z.infer<typeof tripSchema>;

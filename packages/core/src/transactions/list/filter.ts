@@ -22,9 +22,9 @@ export interface TransactionFilter {
   isRateMissing?: true;
 }
 
-/** Returns a predicate for each field of `filter` except `range`, cheapest first. */
+/** Returns a predicate for each field of `filter` except `range` and those about budgets, cheapest first. */
 export function createFilterPredicates(data: SearchData, filter: TransactionFilter): TransactionPredicate[] {
-  const { walletId, categoryId, merchantKeys, kind, query = '', transactionIds, scope, isRateMissing } = filter;
+  const { walletId, categoryId, merchantKeys, kind, query = '', transactionIds, isRateMissing } = filter;
   const predicates: TransactionPredicate[] = [];
   if (transactionIds) {
     const ids = new Set(transactionIds);
@@ -38,8 +38,6 @@ export function createFilterPredicates(data: SearchData, filter: TransactionFilt
     predicates.push((transaction) => hasCategory(transaction, categoryIds));
   }
   if (merchantKeys) predicates.push(({ merchant = '' }) => merchantKeys.includes(getMerchantKey(merchant)));
-  if (scope === 'budget') predicates.push(({ isExcludedFromBudget }) => !isExcludedFromBudget);
-  if (filter.isExcludedFromBudget) predicates.push(({ isExcludedFromBudget = false }) => isExcludedFromBudget);
   predicates.push(...createSearchPredicates(data, query));
   if (kind) predicates.push((transaction) => getMovementKind(transaction) === kind);
   if (isRateMissing) {

@@ -1,7 +1,20 @@
 import { isDateInRange, type LocalDate } from '@safi/core/calendar';
-import { getPartitionsInRange, getTransactionEffect, sumTransactionEffects, type Totals } from '@safi/core/ledger';
+import {
+  createExclusionTest,
+  getExclusionKey,
+  getPartitionsInRange,
+  getTransactionEffect,
+  sumTransactionEffects,
+  type Totals,
+} from '@safi/core/ledger';
 import { groupBy, sumBy } from '@safi/core/primitives';
-import { memoizeByPartition, type MonthPartition, type MonthPartitions, type Transaction } from '@safi/core/records';
+import {
+  memoizeByPartition,
+  type AccountData,
+  type MonthPartition,
+  type MonthPartitions,
+  type Transaction,
+} from '@safi/core/records';
 
 import { createFilterPredicates, type TransactionFilter } from './filter';
 import type { SearchData } from './search';
@@ -49,7 +62,7 @@ export function calculateFilteredTotals(
 
 /** Returns a function that applies `filter`. It caches per month, so after an edit it filters one month again. */
 export function createTransactionSelector(
-  data: SearchData,
+  data: SearchData & Pick<AccountData, 'trips'>,
   filter: TransactionFilter,
 ): (transactions: MonthPartitions<Transaction>) => FilterResult {
   const { range } = filter;
@@ -60,11 +73,16 @@ export function createTransactionSelector(
   const getMatches = memoizeByPartition(({ records }: MonthPartition<Transaction>) =>
     predicates.reduce((matches, predicate) => matches.filter(predicate), records),
   );
+  const filterByExclusion = memoizeByPartition((matches: readonly Transaction[], exclusionKey: string) => {
+    const isExcluded = createExclusionTest(exclusionKey);
+    if (filter.isExcludedFromBudget) return matches.filter(isExcluded);
+    return filter.scope === 'budget' ? matches.filter((transaction) => !isExcluded(transaction)) : matches;
+  });
   const getMonthTotals = memoizeByPartition((matches: readonly Transaction[]) =>
     calculateFilteredTotals(matches, filter, currency),
   );
-  const getMonthExcludedAmount = memoizeByPartition((matches: readonly Transaction[]) => {
-    const excludedMatches = matches.filter(({ isExcludedFromBudget }) => isExcludedFromBudget);
+  const getMonthExcludedAmount = memoizeByPartition((matches: readonly Transaction[], exclusionKey: string) => {
+    const excludedMatches = matches.filter(createExclusionTest(exclusionKey));
     return calculateFilteredTotals(excludedMatches, filter, currency).spentMinor;
   });
   const getMonthDays = memoizeByPartition((matches: readonly Transaction[]): TransactionDay[] =>
@@ -99,13 +117,14 @@ export function createTransactionSelector(
 
   return (transactions) => {
     const partitions = range ? getPartitionsInRange({ transactions }, range) : transactions;
-    const months = partitions.map((partition) => getMatches(partition));
+    const exclusionKey = getExclusionKey({ trips: data.trips, transactions });
+    const months = partitions.map((partition) => filterByExclusion(getMatches(partition), exclusionKey));
     return {
       transactionCount: sumBy(months, (matches) => matches.length),
       listDays: (rowCount) => listDays(months, rowCount),
       listTransactions: () => months.flat(),
       getTotals: () => getTotals(months),
-      getExcludedAmount: () => sumBy(months, (matches) => getMonthExcludedAmount(matches)),
+      getExcludedAmount: () => sumBy(months, (matches) => getMonthExcludedAmount(matches, exclusionKey)),
     };
   };
 }

@@ -1,13 +1,6 @@
 import { addDays, countDaysBetween, isDateInRange, type DateRange } from '@safi/core/calendar';
-import { getMovementKind, getTransactionsInRange, isEditableBy } from '@safi/core/ledger';
-import {
-  findInPartitions,
-  memoizeByPartition,
-  type AccountData,
-  type MonthPartition,
-  type Transaction,
-  type Trip,
-} from '@safi/core/records';
+import { getMovementKind, getTransactionsInRange, isEditableBy, listTripCandidates } from '@safi/core/ledger';
+import { findInPartitions, type AccountData, type Transaction, type Trip } from '@safi/core/records';
 
 export const MAX_TRIP_DAY_COUNT = 366;
 const BOOKING_DAY_COUNT = 60;
@@ -39,10 +32,6 @@ export function countTripDays({ startDate, endDate }: DateRange): number {
   return countDaysBetween(startDate, endDate) + 1;
 }
 
-const listAssignedOrRefunds = memoizeByPartition(({ records }: MonthPartition<Transaction>) =>
-  records.filter(({ tripId, refundOfId }) => tripId !== undefined || refundOfId !== undefined),
-);
-
 /** Removes the installment payments whose purchase is also in `transactions`, which would count it twice. */
 function omitCoveredPayments(transactions: Transaction[]): Transaction[] {
   const planIds = new Set(transactions.map(({ installmentPlanId }) => installmentPlanId));
@@ -51,7 +40,7 @@ function omitCoveredPayments(transactions: Transaction[]): Transaction[] {
 
 /** Newest first. Includes a refund that arrived after its purchase was assigned. */
 export function listTripTransactions(data: AccountData, tripId: string): Transaction[] {
-  const candidates = data.transactions.flatMap((partition) => listAssignedOrRefunds(partition));
+  const candidates = data.transactions.flatMap((partition) => listTripCandidates(partition));
   const assignedIds = new Set<string | undefined>(
     candidates.filter((candidate) => candidate.tripId === tripId).map(({ id }) => id),
   );

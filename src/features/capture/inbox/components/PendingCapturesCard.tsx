@@ -1,3 +1,4 @@
+import type { SafeToSpend } from '@safi/core/budgets';
 import { getWaitingSummary, listPairSuggestions } from '@safi/core/capture';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useMemo, type ReactNode } from 'react';
@@ -43,21 +44,22 @@ function PairSuggestionsLink(): ReactNode {
 }
 
 /** Links to the Review Inbox. Renders nothing when there is nothing to check. */
-export function PendingCapturesCard(): ReactNode {
+export function PendingCapturesCard({ safeToSpend }: { safeToSpend: SafeToSpend }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const data = usePersonalAccountData();
-  const { waitingCount, hasStatementRows, uncountedMinor, isRateMissing } = getWaitingSummary(data, useNow());
+  const { waitingCount, hasStatementRows } = getWaitingSummary(data);
   if (waitingCount === 0) return <PairSuggestionsLink />;
 
-  const amount = formatMoney(uncountedMinor, data.ledger.currency);
-  const uncountedLabel = t(isRateMissing ? 'inbox.summary.uncountedAtLeast' : 'inbox.summary.uncounted', { amount });
+  const { waitingMinor, hasTarget } = safeToSpend;
+  const amount = formatMoney(waitingMinor, data.ledger.currency);
+  const amountLabel = t(hasTarget ? 'inbox.summary.setAside' : 'inbox.summary.uncounted', { amount });
   return (
     <InboxLink
       title={t(hasStatementRows ? 'inbox.summary.waitingTransactions' : 'inbox.summary.waiting', {
         count: waitingCount,
       })}
-      subtitle={uncountedMinor > 0 ? uncountedLabel : t('inbox.summary.notCounted')}
+      subtitle={waitingMinor > 0 ? amountLabel : t('inbox.summary.notCounted')}
       count={waitingCount}
     />
   );

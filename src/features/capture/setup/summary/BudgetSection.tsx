@@ -1,3 +1,4 @@
+import { getPeriodUnit } from '@safi/core/calendar';
 import type { SetupChoices, SetupProposal, SetupSummary } from '@safi/core/home';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Target from 'lucide-react-native/icons/target';
@@ -6,9 +7,8 @@ import { useState, type ReactNode } from 'react';
 
 import { Button, ItemRow, RowGroup, Sheet, SwitchRow, Text } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
-import { MonthStartPicker } from '@/shared';
+import { PaySchedulePicker, useScheduleSummary } from '@/shared';
 import { TargetSheet } from './TargetSheet';
-import { useFormatDayOfMonth } from './useFormatDayOfMonth';
 
 interface BudgetSectionProps {
   proposal: SetupProposal;
@@ -27,10 +27,10 @@ function ActionLabel({ label }: { label: string }): ReactNode {
 
 /** The monthly target, the payday and the offer of auto-post. */
 export function BudgetSection({ proposal, summary, choices, onChange }: BudgetSectionProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation(getPeriodUnit(choices.paySchedule));
   const { formatDetails, formatAmount } = useFormatter();
-  const formatDayOfMonth = useFormatDayOfMonth();
-  const [openSheet, setOpenSheet] = useState<'target' | 'monthStart'>();
+  const scheduleSummary = useScheduleSummary(choices.paySchedule);
+  const [openSheet, setOpenSheet] = useState<'target' | 'payPeriod'>();
   const { currency } = proposal.data.ledger;
   const { spending, targetMinor } = summary;
   const targetHint = spending
@@ -57,10 +57,13 @@ export function BudgetSection({ proposal, summary, choices, onChange }: BudgetSe
         <ItemRow
           icon={CalendarRange}
           tint="teal"
-          title={t('moneySetup.monthStart.title', { day: formatDayOfMonth(choices.monthStartDay) })}
-          subtitle={t('moneySetup.monthStart.hint')}
+          title={t('budgets.payPeriod.title')}
+          subtitle={formatDetails(
+            scheduleSummary,
+            choices.paySchedule.followsSalary === true && t('budgets.payPeriod.summary.followsSalary'),
+          )}
           trailing={<ActionLabel label={t('moneySetup.change')} />}
-          onPress={() => setOpenSheet('monthStart')}
+          onPress={() => setOpenSheet('payPeriod')}
         />
         {!proposal.data.profile.autoPost && (
           <SwitchRow
@@ -83,15 +86,17 @@ export function BudgetSection({ proposal, summary, choices, onChange }: BudgetSe
         />
       )}
       <Sheet
-        isOpen={openSheet === 'monthStart'}
+        isOpen={openSheet === 'payPeriod'}
         onClose={closeSheet}
         title={t('onboarding.monthStart.title')}
         subtitle={t('onboarding.monthStart.message')}
         footer={<Button label={t('common.actions.done')} onPress={closeSheet} />}
       >
-        <MonthStartPicker
-          selectedDay={choices.monthStartDay}
-          onSelect={(monthStartDay) => onChange({ monthStartDay })}
+        <PaySchedulePicker
+          schedule={choices.paySchedule}
+          period={summary.period}
+          country={proposal.data.profile.country}
+          onChange={(paySchedule) => onChange({ paySchedule })}
         />
       </Sheet>
     </>

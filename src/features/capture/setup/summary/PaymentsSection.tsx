@@ -16,8 +16,8 @@ import {
   Touchable,
 } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
+import { useFormatDayOfMonth } from '@/shared';
 import { PaymentSheet } from './PaymentSheet';
-import { useFormatDayOfMonth } from './useFormatDayOfMonth';
 
 const COLLAPSED_ROW_COUNT = 3;
 

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AmountText, ItemRow, ProgressBar } from '@/components';
-import { BUDGET_STATE_STYLES } from '@/features/budgets';
 import { BillRow } from '@/features/home';
 import { CircleCard, DebtRow, GoalCard, InstallmentCard, SubscriptionRow } from '@/features/plans';
 import { TransactionRow } from '@/features/transactions';
 import { WalletRow } from '@/features/wallets';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { BUDGET_STATE_STYLES } from '@/shared';
 import { useAccountData } from '@/storage';
 import { MonthlyBars } from '../../components/MonthlyBars';
 import { CategoryRankRow, MerchantRankRow } from '../../components/RankRows';

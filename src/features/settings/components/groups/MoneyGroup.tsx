@@ -4,7 +4,7 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import type { ReactNode } from 'react';
 
 import { ItemRow } from '@/components';
-import { MonthStartRow } from '@/features/account';
+import { PayPeriodRow } from '@/features/account';
 import { useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAccountData } from '@/storage';
@@ -22,7 +22,7 @@ export function MoneyGroup(): ReactNode {
   return (
     <SettingsGroup title={t('settings.money.title')} footnote={isShared ? sharedNote : undefined}>
       <MainCurrencyRow />
-      <MonthStartRow ledger={data.ledger} />
+      <PayPeriodRow data={data} />
       <TimeZoneRow />
       <ItemRow
         icon={Shapes}

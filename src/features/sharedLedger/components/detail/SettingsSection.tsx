@@ -3,13 +3,15 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 
 import { ItemRow, RowGroup, SectionHeader } from '@/components';
-import { MonthStartRow, useSaveLedger } from '@/features/account';
+import { PayPeriodRow, useSaveLedger } from '@/features/account';
 import { useTranslation } from '@/i18n';
+import { useLedgerData } from '@/storage';
 import { LedgerPreview } from '../LedgerPreview';
 import { RenameSheet } from './RenameSheet';
 
 export function SettingsSection({ ledger }: { ledger: Ledger }): ReactNode {
   const { t } = useTranslation();
+  const data = useLedgerData(ledger.id);
   const writeLedger = useSaveLedger(ledger.id);
   const [isRenaming, setIsRenaming] = useState(false);
 
@@ -25,7 +27,7 @@ export function SettingsSection({ ledger }: { ledger: Ledger }): ReactNode {
           hasChevron
           onPress={() => setIsRenaming(true)}
         />
-        <MonthStartRow ledger={ledger} />
+        {data && <PayPeriodRow data={data} />}
       </RowGroup>
       {isRenaming && (
         <RenameSheet

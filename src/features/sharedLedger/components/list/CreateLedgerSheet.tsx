@@ -1,5 +1,6 @@
 import { trimmedNameSchema } from '@safi/core/api';
 import { getGivenName } from '@safi/core/home';
+import { buildScheduleFields, getPaySchedule } from '@safi/core/ledger';
 import { currencySchema, MAX_NAME_LENGTH } from '@safi/core/records';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
@@ -33,7 +34,8 @@ export function CreateLedgerSheet({ onClose }: { onClose: () => void }): ReactNo
   const { serverFunctions, idGenerator } = useServices();
   const syncNow = useSyncNow();
   const { profile, ledger } = usePersonalAccountData();
-  const { currency, timeZone, monthStartDay } = ledger;
+  const { currency, timeZone } = ledger;
+  const { monthStartDay, paySchedules = [] } = buildScheduleFields({ ...getPaySchedule(ledger), followsSalary: false });
   const currencyOptions = useCurrencyOptions(currency);
   const [requestId] = useState(() => idGenerator.createId());
   const form = useZodForm(formSchema, { name: '', displayName: getGivenName(profile.displayName), currency });
@@ -45,6 +47,7 @@ export function CreateLedgerSheet({ onClose }: { onClose: () => void }): ReactNo
         requestId,
         timeZone,
         monthStartDay,
+        paySchedules,
         walletName: t('sharedLedger.create.walletName'),
       };
       const { ledgerId } = await serverFunctions.callFunction('createLedger', request);

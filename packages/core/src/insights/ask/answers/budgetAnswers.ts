@@ -1,5 +1,5 @@
 import { calculateSafeToSpend, listBudgetProgress, type BudgetProgress } from '@safi/core/budgets';
-import type { DateRange, LocalDate } from '@safi/core/calendar';
+import { clampDate, type DateRange, type LocalDate } from '@safi/core/calendar';
 import { getHomeFigures } from '@safi/core/home';
 import { getPayPeriod, getRangeTotals } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
@@ -27,7 +27,9 @@ function getBudgetSource(
 }
 
 export function answerBudget(data: AccountData, query: Query, today: LocalDate): Answer {
-  const { categoryId, range = getPayPeriod(data, today) } = query;
+  const { categoryId } = query;
+  // Limits belong to pay periods, also where the question says "month" and the pay is weekly.
+  const range = getPayPeriod(data, query.range ? clampDate(today, query.range) : today);
   const progress = findProgress(data, range, categoryId);
   if (!progress) return { outcome: categoryId === undefined ? 'noTarget' : 'noLimit' };
   return {
@@ -57,11 +59,11 @@ export function answerAffordability(
   today: LocalDate,
 ): Answer {
   const { safeToSpend } = getHomeFigures(data, today);
-  const { hasTarget, period, remainingMinor, unpaidBillsMinor, spentMinor } = safeToSpend;
+  const { hasTarget, period, availableMinor, spentMinor } = safeToSpend;
   if (!hasTarget) return { outcome: 'noTarget' };
   const source = getBudgetSource(data, period, categoryId);
 
-  const shortfallMinor = amountMinor - (remainingMinor - unpaidBillsMinor);
+  const shortfallMinor = amountMinor - availableMinor;
   if (shortfallMinor > 0) return { ...source, outcome: 'unaffordable', detailMinor: shortfallMinor };
 
   const limit = categoryId === undefined ? undefined : findProgress(data, period, categoryId);

@@ -1,4 +1,4 @@
-import { findFirstTransactionDate } from '@safi/core/budgets';
+import { findFirstTransactionDate, hasHistoryFor } from '@safi/core/budgets';
 import { addDays, countDaysBetween, type DateRange, type LocalDate } from '@safi/core/calendar';
 import { getLedgerAmount } from '@safi/core/ledger';
 import { scaleAmount } from '@safi/core/money';
@@ -6,7 +6,7 @@ import { sumBy } from '@safi/core/primitives';
 import type { AccountData } from '@safi/core/records';
 import type { TransactionFilter } from '@safi/core/transactions';
 
-import { getElapsedRange, hasHistoryFor } from '../../reportRange';
+import { getElapsedRange } from '../../reportRange';
 import { listRecordedPeriods } from '../../trends';
 import type { Query, TimeUnit } from '../query';
 import { addUnits } from '../reading/periodRanges';

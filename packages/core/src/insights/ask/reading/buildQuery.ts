@@ -1,10 +1,11 @@
+import { getPayPeriod } from '@safi/core/ledger';
 import { getCategory } from '@safi/core/reference';
 
 import type { Measure, Query, TimeUnit } from '../query';
 import type { Cue } from '../vocabulary/cues';
 import type { MeasureRule } from '../vocabulary/measureRule';
 import { COMPARISON_CUES, MEASURE_RULES } from '../vocabulary/measures';
-import { getRecentPeriod, getUnitPeriod, type QuestionContext } from './periodRanges';
+import { getRecentPeriod, type QuestionContext } from './periodRanges';
 import { findComparedRanges, fitsTense, getAverageRange } from './selectRanges';
 import type { Period, Term, TermKind } from './term';
 
@@ -81,7 +82,7 @@ function findTimeFields(
     return { range: range ?? defaultRange, unit: unit ?? 'month' };
   }
   const needsRange = tense === 'past' || tense === 'month';
-  return { range: range ?? (needsRange ? getUnitPeriod(context, 'month').range : undefined), unit };
+  return { range: range ?? (needsRange ? getPayPeriod(context.data, context.today) : undefined), unit };
 }
 
 function findNumberFields(number: Term | undefined, measure: Measure): Partial<Query> | undefined {

@@ -1,7 +1,7 @@
+import { hasHistoryFor } from '@safi/core/budgets';
 import type { DateRange, LocalDate } from '@safi/core/calendar';
 import { getPayMonth, getPayPeriod } from '@safi/core/ledger';
 
-import { hasHistoryFor } from '../../reportRange';
 import type { Query } from '../query';
 import type { Tense } from '../vocabulary/measureRule';
 import { findPrecedingRange, getUnitPeriod, type QuestionContext } from './periodRanges';
@@ -55,7 +55,7 @@ export function findComparedRanges(context: QuestionContext, periods: readonly P
     second.range.startDate.localeCompare(first.range.startDate),
   );
   if (!later || extra) return undefined;
-  const precedingRange = findPrecedingRange(later, context.today);
+  const precedingRange = findPrecedingRange(later, context);
   const isConsecutive =
     !earlier || (earlier.range.startDate === precedingRange?.startDate && earlier.length?.unit === later.length?.unit);
   const comparisonRange = isConsecutive ? precedingRange : earlier.range;

@@ -91,6 +91,3 @@ export const FIRST_WEEKDAY_BY_COUNTRY: Partial<Record<string, number>> = {
   US: 0,
   YE: 0,
 };
-
-/** Elsewhere the weekend is Saturday and Sunday. */
-export const FRIDAY_WEEKEND_COUNTRIES = 'BH DZ EG IQ JO KW LY OM PS QA SA SD SY YE'.split(' ');

@@ -1,0 +1,45 @@
+import type { payPeriod as english } from '../en/payPeriod';
+import type { ArabicMessages } from '../messageTypes';
+
+export const payPeriod: ArabicMessages<typeof english> = {
+  title: 'فترة الراتب',
+  hint: 'اختر يوم راتبك. تحتفظ الفترات السابقة بتواريخها.',
+  sharedHint: 'تسري على الجميع في «{{name}}»، وتحتفظ الفترات السابقة بتواريخها.',
+  current: 'فترتك الحالية',
+  currentWithTarget: 'فترتك الحالية، وميزانيتها {{amount}}',
+  frequency: 'وتيرة راتبك',
+  frequencies: { monthly: 'شهريًا', twiceMonthly: 'مرتين شهريًا', weekly: 'بالأسبوع' },
+  payday: 'يوم الراتب',
+  nextPayday: 'اختر موعد راتبك القادم',
+  firstPayday: 'الراتب الأول',
+  secondPayday: 'الراتب الثاني',
+  lastDay: 'آخر يوم',
+  lastWorkingDay: 'آخر يوم عمل',
+  weeks: {
+    zero: 'كل أسبوع',
+    one: 'كل أسبوع',
+    two: 'كل أسبوعين',
+    few: 'كل {{count}} أسابيع',
+    many: 'كل {{count}} أسبوعًا',
+    other: 'كل {{count}} أسبوع',
+  },
+  weekCount: {
+    zero: 'أسبوع',
+    one: 'أسبوع',
+    two: 'أسبوعان',
+    few: '{{count}} أسابيع',
+    many: '{{count}} أسبوعًا',
+    other: '{{count}} أسبوع',
+  },
+  followSalary: 'عند وصول راتبي',
+  followSalaryHint: 'تبدأ الفترة يوم وصوله، تقدّم أو تأخّر.',
+  summary: {
+    monthly: 'يوم {{day}} من كل شهر',
+    twiceMonthly: 'يوم {{day}} و{{secondDay}} من كل شهر',
+    weekly: '{{interval}}، يوم {{weekday}}',
+    lastDay: 'آخر يوم',
+    lastDayOfMonth: 'آخر يوم في الشهر',
+    lastWorkingDay: 'آخر يوم عمل في الشهر',
+    followsSalary: 'تبدأ الفترة عند وصول راتبك',
+  },
+};
