@@ -11,7 +11,7 @@ import {
 import type { Example } from './trainModel';
 
 /** Most users live in Egypt and the Gulf, which have few of the mapped names. */
-const WEIGHT_BY_REGION: Partial<Record<string, number>> = { EG: 1.5, SA: 3, [DEFAULT_REGION]: 0.5 };
+const WEIGHT_BY_REGION: Partial<Record<string, number>> = { EG: 1.5, SA: 2, [DEFAULT_REGION]: 0.5 };
 const DEFAULT_WEIGHT = 0.75;
 
 interface Business {

@@ -39,7 +39,7 @@ export const categories: ArabicMessages<typeof english> = {
       many: 'بقيت {{count}} جهة',
       other: 'بقيت {{count}} جهة',
     },
-    skip: 'تخطٍّ',
+    skip: 'تخطّي',
     usually: {
       anyTime: 'تدفع عادةً نحو {{amount}}.',
       morning: 'تدفع عادةً نحو {{amount}} صباحًا.',
@@ -50,7 +50,15 @@ export const categories: ArabicMessages<typeof english> = {
     lastPaid: 'آخر دفعة يوم {{date}}.',
     descriptor: 'اسمه لدى البنك',
     anotherCategory: 'اختر فئة مختلفة',
-    moved: '{{name}}: نُقلت {{total}} إلى {{category}}',
+    futureHint: 'ستأخذ الدفعات القادمة الفئة التي تختارها.',
+    moved: {
+      zero: '{{name}}: لم تُنقل دفعات إلى {{category}}',
+      one: '{{name}}: نُقلت دفعة إلى {{category}}',
+      two: '{{name}}: نُقلت دفعتان إلى {{category}}',
+      few: '{{name}}: نُقلت {{count}} دفعات إلى {{category}}',
+      many: '{{name}}: نُقلت {{count}} دفعة إلى {{category}}',
+      other: '{{name}}: نُقلت {{count}} دفعة إلى {{category}}',
+    },
     kept: 'تبقى دفعات {{name}} في فئة {{category}}',
     unnamedTransfers: 'تحويلات بمبلغ {{amount}}',
     skipped: {
@@ -60,7 +68,7 @@ export const categories: ArabicMessages<typeof english> = {
     },
     finished: {
       title: 'كل شيء مصنَّف',
-      message: 'لا شيء ينتظر التصنيف. سيظهر هنا أي متجر أو شخص لا يعرفه صافي.',
+      message: 'سيظهر هنا أي متجر أو شخص لا يعرفه صافي.',
     },
   },
   errors: {

@@ -33,7 +33,8 @@ export const categories = {
     lastPaid: 'Last paid on {{date}}.',
     descriptor: 'Your bank calls it',
     anotherCategory: 'Another category',
-    moved: '{{name}}: {{total}} moved to {{category}}',
+    futureHint: 'Future payments will follow your choice.',
+    moved: { one: '{{name}}: 1 moved to {{category}}', other: '{{name}}: {{count}} moved to {{category}}' },
     kept: '{{name}} stays in {{category}}',
     unnamedTransfers: 'Transfers of {{amount}}',
     skipped: {
@@ -43,7 +44,7 @@ export const categories = {
     },
     finished: {
       title: 'All sorted',
-      message: 'Nothing is waiting for a category. A shop or a person that Safi doesn’t know will show up here.',
+      message: 'Shops and people that Safi doesn’t know yet will show up here.',
     },
   },
   errors: {

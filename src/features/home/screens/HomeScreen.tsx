@@ -45,9 +45,9 @@ export function HomeScreen(): ReactNode {
       <MissingRateNotices period={period} transactionCount={missingRateCount} bills={missingRateBills} />
       <CaptureHint />
       <PinnedToolGrid />
+      <SortOffer period={period} />
       <InAppBrief figures={figures} />
       <DueNoticeOffer />
-      <SortOffer period={period} />
       <DueBillsSection bills={figures.dueBills} />
       <RecentActivitySection transactions={figures.recentTransactions} />
       <WalletsSection />

@@ -21,6 +21,7 @@ test.each([
 
 test.each([
   ["a person's name", 'محمد عبد الغني', 'EG'],
+  ['an organization that is no shop', 'Falcon Systems Holding', 'SA'],
   ['a phone number', '01005550199', 'EG'],
   ['a payment method', 'Vodafone Cash', 'EG'],
   ['an unknown name in a country that the model has no names of', 'Thornbury Vale', 'NZ'],

@@ -6,7 +6,7 @@ import { isTrainedCountry, predictCategories, type Prediction } from './classifi
 import { listNameTerms, type NameTerm, type NameTermKind } from './listNameTerms';
 import { stripDescriptor } from './stripDescriptor';
 
-const MIN_PROBABILITY = 0.56;
+const MIN_PROBABILITY = 0.55;
 /** For a country that the model has no names of, unless a word of the name supports the category. */
 const MIN_UNTRAINED_PROBABILITY = 0.85;
 /** The model learned from shop signs, so it has no evidence against a word of these categories. */
@@ -62,7 +62,7 @@ function findProbableCategoryId(
   country: string,
 ): BuiltInCategoryId | undefined {
   const isPerson = terms[0]?.startIndex === 0 && terms.every(({ kind }) => kind === 'givenName');
-  if (!best || isPerson) return undefined;
+  if (!best || isPerson || terms.some(({ kind }) => kind === 'organization')) return undefined;
   const isCalibrated = isTrainedCountry(country) || terms.some(({ categoryId }) => categoryId === best.categoryId);
   return best.probability >= (isCalibrated ? MIN_PROBABILITY : MIN_UNTRAINED_PROBABILITY) ? best.categoryId : undefined;
 }

@@ -5,6 +5,7 @@ import { BUILT_IN_CATEGORIES, type BuiltInCategoryId } from '../categories';
 import { ARABIC_TRADE_WORDS } from './data/trades/arabicTradeWords';
 import { ARABIC_PRODUCT_WORDS } from './data/trades/arabicProductWords';
 import { GIVEN_NAMES } from './data/trades/givenNames';
+import { ORGANIZATION_WORDS } from './data/trades/organizationWords';
 import { PRODUCT_WORDS } from './data/trades/productWords';
 import { HINT_WORDS } from './data/trades/hintWords';
 import { REGIONAL_CHAINS } from './data/trades/regionalChains';
@@ -21,9 +22,19 @@ const MIN_TRUNCATED_LENGTH = 5;
  * - `ambiguousBrand`: a brand that may also be an ordinary word or a person's name.
  * - `truncatedTrade`: the start of a trade word, at the end of the name.
  * - `keyword`, `product`, `generic` and `hint`: other words of a category, from the strongest to the weakest.
+ * - `givenName` and `organization`: signs that the payee is no shop.
  */
 export type NameTermKind =
-  'brand' | 'trade' | 'ambiguousBrand' | 'truncatedTrade' | 'keyword' | 'product' | 'generic' | 'hint' | 'givenName';
+  | 'brand'
+  | 'trade'
+  | 'ambiguousBrand'
+  | 'truncatedTrade'
+  | 'keyword'
+  | 'product'
+  | 'generic'
+  | 'hint'
+  | 'givenName'
+  | 'organization';
 
 interface TermMeaning {
   kind: NameTermKind;
@@ -69,6 +80,7 @@ export const getTradeVocabulary = createLazyGetter(() => {
     chains: new Map(listEntries('ambiguousBrand', REGIONAL_CHAINS)),
     hints: new Map([
       ...listEntries('givenName', { other: GIVEN_NAMES }),
+      ...listEntries('organization', { other: ORGANIZATION_WORDS }),
       ...listEntries('hint', HINT_WORDS),
       ...listEntries('product', PRODUCT_WORDS, ARABIC_PRODUCT_WORDS),
     ]),

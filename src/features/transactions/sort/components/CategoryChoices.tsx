@@ -22,10 +22,9 @@ export function CategoryChoices({ payment, onSelect }: CategoryChoicesProps): Re
   const data = useAccountData();
   const isStacked = useIsStacked(MIN_WINDOW_WIDTH);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const hasPayee = getPaymentRuleKey(payment) !== '';
   // Choosing Other keeps a payee there through its rule, which a payment without a payee cannot have.
-  const options = useCategoryKindOptions(data, ['expense']).filter(
-    ({ value }) => value !== 'other' || getPaymentRuleKey(payment) !== '',
-  );
+  const options = useCategoryKindOptions(data, ['expense']).filter(({ value }) => value !== 'other' || hasPayee);
   const suggestions = useMemo(() => listSuggestedCategories(data, payment), [data, payment]);
 
   return (
@@ -54,6 +53,11 @@ export function CategoryChoices({ payment, onSelect }: CategoryChoicesProps): Re
         ))}
       </Columns>
       <Button variant="tonal" label={t('categories.sort.anotherCategory')} onPress={() => setIsPickerOpen(true)} />
+      {hasPayee && (
+        <Text variant="caption" align="center">
+          {t('categories.sort.futureHint')}
+        </Text>
+      )}
       <PickerSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}

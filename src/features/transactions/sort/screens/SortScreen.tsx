@@ -17,7 +17,7 @@ import { SortProgress } from '../components/SortProgress';
 
 export function SortScreen({ navigation }: ScreenProps<'Sort'>): ReactNode {
   const { t } = useTranslation();
-  const { formatCount, formatName } = useFormatter();
+  const { formatName } = useFormatter();
   const commitWithUndo = useUndoableCommit();
   const data = useAccountData();
   const formatTitle = useFormatTransactionTitle(data);
@@ -37,7 +37,7 @@ export function SortScreen({ navigation }: ScreenProps<'Sort'>): ReactNode {
       (latestData) => planSortGroup(latestData, key, categoryId),
       categoryId === 'other'
         ? t('categories.sort.kept', { name, category })
-        : t('categories.sort.moved', { name, category, total: formatCount(transactions.length) }),
+        : t('categories.sort.moved', { name, category, count: transactions.length }),
     );
   }
 

@@ -27,7 +27,8 @@ export const PRODUCT_WORDS: TermsByCategory = {
     lube, lubricant, towing, detailing, tuning, panel beater, body shop, windscreen, 4x4, coach, shuttle, voiture, pare brise, oto, lastik
     toyota, nissan, hyundai, kia, honda, ford, chevrolet, mazda, mitsubishi, suzuki, renault, peugeot, citroen, dacia, fiat, skoda
     volkswagen, audi, bmw, mercedes, volvo, lexus, jeep, isuzu, opel, subaru, porsche, land rover, jaguar, daewoo, geely, chery, iveco
-    bridgestone, michelin, goodyear, pirelli, dunlop, hankook, yokohama, castrol, motul, helix, acdelco`,
+    bridgestone, michelin, goodyear, pirelli, dunlop, hankook, yokohama, castrol, motul, helix, acdelco, valvoline, liqui moly
+    parts, meca, roue, parallelisme, echappement, corolla, camry, hilux, land cruiser, pajero, elantra, wrangler, range rover, vespa`,
   fuel: `oil, petro, benzina, cng, lpg, forecourt, truck stop`,
   shopping: `
     wear, men, women, ladies, couture, denim, leather, silk, cotton, linen, wool, suit, bridal, uniform, hijab, scarf, luggage, watches
@@ -44,15 +45,17 @@ export const PRODUCT_WORDS: TermsByCategory = {
     surgery, surgeon, surgical, chirurgien, maternity, fertility, ivf, gynecologist, gynaecologist, ophthalmology, ophtalmologue
     psychiatry, psychologist, chiropractic, osteopath, podiatry, rehab, rehabilitation, nutrition, blood bank, emergency, urgent care
     infirmary, pharmaceutical, pharmacist, drug, vet, kine, kinesitherapie, crossfit, bodybuilding, workout, boxing, karate, taekwondo
-    martial arts, health club, sporting club, youth center`,
+    martial arts, kung fu, judo, jiu jitsu, mma, zumba, health club, sporting club, youth center, urgence, maternite, infirmerie
+    vaccination, consultation, clinical, lunettes, optika, optica, pharmacia, neurologist, cardiologist, urologist, pediatrician`,
   education: `
     primary, secondary, elementary, intermediate, preparatory, prep, grammar, language, learning, training, educational, academic, campus
     lecture, deanship, science, studies, library, childcare, playgroup, kg, primaire, scolaire, formation, enseignement, etablissement
-    superieur, superieure, academie, gymnasium, lyceum, okulu, koleji`,
-  entertainment: `playground, arena, stadium, opera, cine, funfair, laser tag, snooker, karaoke`,
+    superieur, superieure, academie, gymnasium, lyceum, okulu, koleji, universitaire, langues, english, teacher, basic, math`,
+  entertainment: `playground, arena, stadium, opera, cine, funfair, laser tag, snooker, karaoke, amphitheatre, teatru, salle de fetes`,
   travel: `safari, excursion, suites, chalet, riad, umrah, holidays`,
   personal: `
     lash, brow, waxing, cuts, stylist, grooming, glam, aesthetic, beautician, coiffeurs, parfum, oud, musk, fragrance, scent, clean
-    cleaners, berber, guzellik`,
+    cleaners, wash, laverie, laundrette, styling, scissor, razor, comb, curl, mane, fade, blowdry, henna, coif, tailleur, terzi, berber
+    guzellik`,
   gifts: `bouquet, bloom, floral, fleur, handmade, handicraft, craft, papyrus, balloon, cicek`,
 };

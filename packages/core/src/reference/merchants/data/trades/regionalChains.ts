@@ -28,7 +28,8 @@ export const REGIONAL_CHAINS: TermsByCategory = {
     جو باص, سوبر جيت, غبور, عبد اللطيف جميل, بترومين`,
   fuel: `
     Wataneya, Watanya, OiLibya, Ola Energy, Petrom, Ziz, Winxo, Agil, Petrolina, Eko, Lukoil, Eni, Al Drees, Liter
-    Sahel Station, Al Maha, Alfa Fuel, Oula, Nile Petroleum, موبيل, اسو, كالتكس, شيل اوت, تشيل اوت, امارات مصر, اويل ليبيا, ارامكو`,
+    Sahel Station, Al Maha, Alfa Fuel, Oula, Nile Petroleum, موبيل, اسو, كالتكس, شيل اوت, تشيل اوت, امارات مصر, اويل ليبيا, ارامكو
+    Gastec, Cargas, El Taawon, Star Oil, Galp, Gapco, Bashaer, Nepta, التعاون للبترول, طوطال, نبتة`,
   shopping: `
     Town Team, Concrete, Mobaco, Dalydress, Tie House, Cottonil, Carina, Activ, El Araby, Elaraby, Omar Effendi, Raneen
     El Tawheed, Oriental Weavers, In & Out, Kabbani, Istikbal, Compu Me, Dream 2000, Diwan, Samir & Aly, Alef, Obeikan
