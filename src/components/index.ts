@@ -18,6 +18,7 @@ export { ChipRow } from './controls/ChipRow';
 export { IconButton } from './controls/IconButton';
 export { LinkButton } from './controls/LinkButton';
 export { SegmentedControl } from './controls/SegmentedControl';
+export { ThemedSwitch } from './controls/ThemedSwitch';
 export { Touchable } from './controls/Touchable';
 export { useAsyncHandler } from './controls/useAsyncHandler';
 export { AmountField } from './forms/AmountField';

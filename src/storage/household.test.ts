@@ -5,12 +5,7 @@ import { JOINT_SPENDER_ID } from '@safi/core/ledger';
 import { listUnpaidBills, planCatchUp } from '@safi/core/plans';
 import type { Transaction } from '@safi/core/records';
 import { buildTestRate, buildTestRule, buildTestWallet, TEST_NOW } from '@safi/core/testing';
-import {
-  findHouseholdQuestion,
-  planMemberAnswer,
-  planMonthProjections,
-  planSharedBillAnswer,
-} from '@safi/core/transactions';
+import { findHouseholdQuestion, planHouseholdAnswer, planMonthProjections } from '@safi/core/transactions';
 
 import { HOUSEHOLD_ID as ledgerId, openTestHousehold, type TestMember } from '~/test/sync/testHousehold';
 
@@ -32,11 +27,7 @@ async function openHousehold(byMona: Partial<Transaction>[], byOmar: Partial<Tra
 
 async function confirmQuestion({ store, getHousehold, getShared }: TestMember) {
   const question = findHouseholdQuestion(getHousehold())!;
-  await store.commitChanges(
-    question.kind === 'member'
-      ? planMemberAnswer(getShared(), question.source, question.memberId)
-      : planSharedBillAnswer(getShared(), question.payment, true),
-  );
+  await store.commitChanges(planHouseholdAnswer(getShared(), question, true));
   await store.commitChanges(planMonthProjections(getHousehold(), '2027-01'));
 }
 

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { Switch, View } from 'react-native';
 
 import { useServices } from '@/services/services';
-import { useTheme } from '@/theme';
+import { ThemedSwitch } from '../controls/ThemedSwitch';
 import { ItemRow, type ItemRowProps } from './ItemRow';
 
 interface SwitchRowProps extends Pick<
@@ -16,7 +15,6 @@ interface SwitchRowProps extends Pick<
 /** The whole row is the switch, for touch and for screen readers. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
   const { haptics } = useServices();
-  const { colors } = useTheme();
 
   function toggleValue(): unknown {
     haptics.playFeedback('selection');
@@ -28,16 +26,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       role="switch"
       aria-checked={value}
       onPress={toggleValue}
-      accessory={
-        <View aria-hidden pointerEvents="none">
-          <Switch
-            value={value}
-            thumbColor={colors.onPrimary}
-            trackColor={{ false: colors.outline, true: colors.primary }}
-            ios_backgroundColor={colors.outline}
-          />
-        </View>
-      }
+      accessory={<ThemedSwitch value={value} />}
       {...rowProps}
     />
   );

@@ -5,4 +5,8 @@ export { SharedLedgerTasks } from './components/SharedLedgerTasks';
 export { LedgerSwitcher } from './components/switcher/LedgerSwitcher';
 export { LedgerTabLayout } from './components/switcher/LedgerTabLayout';
 export { useAuthorLabel } from './hooks/useMemberName';
+export { HouseholdSection } from './household/HouseholdSection';
+export { SelectionSharingButton } from './household/SelectionSharingButton';
+export { useCaptureSharingAction } from './household/useCaptureSharingAction';
+export { useMemberTransferLabels } from './household/useMemberTransferLabels';
 export { sharedLedgerScreens, type SharedLedgerParamList } from './routes';

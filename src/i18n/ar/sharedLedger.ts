@@ -22,8 +22,8 @@ export const sharedLedger: ArabicMessages<typeof english> = {
     join: 'انضم برمز دعوة',
     joinHint: 'وصلتك دعوة؟ الانضمام مجاني.',
     emptyTitle: 'دفتر واحد للبيت كله',
-    emptyMessage: 'ادعُ عائلتك أو أصدقاءك، وسجّلوا المصروفات معًا، واعرف ما أضافه كل منكم. لا يحتاجون إلى برو.',
-    privacy: 'دفترك الشخصي ورسائلك البنكية لا يراها أي عضو.',
+    emptyMessage: 'ميزانية واحدة تملؤها رسائل البنك من هواتفكم، وتعرفون منها ما أنفقه كل منكم.',
+    privacy: 'أنت تختار ما تشاركه. أرصدتك ورسائلك البنكية لا يراها أي عضو.',
   },
   sample: { name: 'بيتنا', first: 'سلمى', second: 'كريم', third: 'نور' },
   switcher: {
@@ -31,7 +31,7 @@ export const sharedLedger: ArabicMessages<typeof english> = {
     label: 'الدفتر: {{name}}. تبديل الدفتر',
     shared: 'مشترك',
     manage: 'إدارة الدفاتر المشتركة',
-    hint: 'تُسجَّل رسائل البنك دائمًا في دفترك الشخصي.',
+    hint: 'تُسجَّل رسائل البنك في دفترك الشخصي، وأنت تختار ما تشاركه منه.',
     switched: 'أنت الآن في «{{name}}»',
   },
   fields: {
@@ -42,14 +42,14 @@ export const sharedLedger: ArabicMessages<typeof english> = {
     currency: 'العملة',
   },
   create: {
-    subtitle: 'يبدأ بمحفظة واحدة فارغة، ولا يُنسخ إليه شيء من دفترك الشخصي.',
+    subtitle: 'يبدأ بمحفظة واحدة فارغة، ولا يُشارَك شيء من معاملاتك حتى تختاره.',
     submit: 'إنشاء الدفتر',
     walletName: 'النقد المشترك',
   },
   detail: {
     title: 'دفتر مشترك',
     spent: 'ما أنفقتموه معًا',
-    members: 'ما أضافه كل عضو',
+    members: 'ما أنفقه كل عضو',
     thisMonth: 'هذا الشهر',
     lastMonth: 'الشهر الماضي',
     transactionCount: {
@@ -71,7 +71,7 @@ export const sharedLedger: ArabicMessages<typeof english> = {
     open: 'انتقل إلى هذا الدفتر',
     settings: 'الإعدادات',
     rename: 'تغيير اسم الدفتر',
-    memberHint: 'يمكنك إضافة المعاملات وتعديل ما أضفته. أما المحافظ والميزانيات والأعضاء فيديرها المالك.',
+    memberHint: 'يمكنك إضافة المعاملات وتحديد الميزانيات. أما المحافظ والفواتير والأعضاء فيديرها المالك.',
     lapsedTitle: 'انتهى اشتراكك في برو',
     lapsedMessage: 'ما زال بإمكان الجميع رؤية هذا الدفتر والإضافة إليه. دعوة عضو جديد تحتاج إلى برو.',
     missingTitle: 'هذا الدفتر ليس على هاتفك',
@@ -88,7 +88,7 @@ export const sharedLedger: ArabicMessages<typeof english> = {
     rename: 'تغيير اسمي هنا',
     remove: 'إزالة من الدفتر',
     removeTitle: 'إزالة {{name}}؟',
-    removeMessage: 'يُمحى الدفتر من هاتف هذا العضو، ويبقى ما أضافه هنا باسمه.',
+    removeMessage: 'يُمحى الدفتر من هاتف هذا العضو وتتوقف دعواته، ويبقى ما أضافه هنا باسمه.',
     removed: 'تمت إزالة {{name}}',
   },
   invite: {

@@ -196,7 +196,7 @@ export const account = {
       sharing: {
         title: 'Shared ledgers',
         message:
-          'Members see that ledger, never your personal one or your bank texts. An invited address is kept until the invite ends.',
+          'Members see that ledger and what you share with it, never your balances or bank texts. An invited address is kept until the invite ends.',
       },
       ai: { title: 'AI reading', message: 'The one text you choose goes to an AI service. Never your ledger.' },
       location: {

@@ -15,6 +15,7 @@ export { dateCorrection } from './dateCorrection';
 export { debts } from './debts';
 export { goals } from './goals';
 export { home } from './home';
+export { household } from './household';
 export { inbox } from './inbox';
 export { incomeSplit } from './incomeSplit';
 export { insights } from './insights';

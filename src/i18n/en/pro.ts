@@ -30,7 +30,7 @@ export const pro = {
     coach: 'The coach looks at your month and suggests what to do next.',
     incomeSplit: 'Split your income, and see where it leads in 5, 10 and 20 years.',
     proWidgets: 'Put budgets, goals and quick logging on your home screen.',
-    sharedLedger: 'Invite your family and see who added what. They don’t need Pro.',
+    sharedLedger: 'One budget from everyone’s bank texts, with who spent what.',
     multiDeviceSync: 'Add something on one phone and see it on the other.',
     receipts: 'Keep a photo of the receipt with its transaction.',
     warrantyReminders: 'Safi reminds you while there is still time.',

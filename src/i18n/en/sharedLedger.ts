@@ -12,8 +12,8 @@ export const sharedLedger = {
     join: 'Join with a code',
     joinHint: 'Invited by someone? Joining is free.',
     emptyTitle: 'One ledger for the whole home',
-    emptyMessage: 'Invite family or friends, add spending together and see who added what. They don’t need Pro.',
-    privacy: 'Your personal ledger and your bank texts are never shared.',
+    emptyMessage: 'One budget, filled by everyone’s bank texts, with who spent what.',
+    privacy: 'You choose what to share. Your balances and bank texts are never shared.',
   },
   sample: { name: 'Our home', first: 'Salma', second: 'Karim', third: 'Nour' },
   switcher: {
@@ -21,7 +21,7 @@ export const sharedLedger = {
     label: 'Ledger: {{name}}. Switch ledger',
     shared: 'Shared',
     manage: 'Manage shared ledgers',
-    hint: 'Bank texts always go to your personal ledger.',
+    hint: 'Bank texts go to your personal ledger. You choose what to share from it.',
     switched: 'You’re now in “{{name}}”',
   },
   fields: {
@@ -32,14 +32,14 @@ export const sharedLedger = {
     currency: 'Currency',
   },
   create: {
-    subtitle: 'It starts with one empty wallet. Nothing is copied from your personal ledger.',
+    subtitle: 'It starts with one empty wallet. Nothing of yours is shared until you choose.',
     submit: 'Create ledger',
     walletName: 'Shared cash',
   },
   detail: {
     title: 'Shared ledger',
     spent: 'Spent together',
-    members: 'Who added what',
+    members: 'Who spent what',
     thisMonth: 'This month',
     lastMonth: 'Last month',
     transactionCount: { one: '1\u00A0transaction', other: '{{count}}\u00A0transactions' },
@@ -50,7 +50,7 @@ export const sharedLedger = {
     open: 'Switch to this ledger',
     settings: 'Settings',
     rename: 'Rename ledger',
-    memberHint: 'You can add transactions and change your own. The owner looks after wallets, budgets and members.',
+    memberHint: 'You can add transactions and set budgets. The owner looks after wallets, bills and members.',
     lapsedTitle: 'Your Pro has ended',
     lapsedMessage: 'Everyone can still see this ledger and add to it. Inviting someone new needs Pro.',
     missingTitle: 'This ledger isn’t on your phone',
@@ -67,7 +67,8 @@ export const sharedLedger = {
     rename: 'Change my name here',
     remove: 'Remove from ledger',
     removeTitle: 'Remove {{name}}?',
-    removeMessage: 'The ledger is erased from their phone. What they added stays here, with their name.',
+    removeMessage:
+      'The ledger is erased from their phone, and their invites stop working. What they added stays here, with their name.',
     removed: '{{name}} was removed',
   },
   invite: {

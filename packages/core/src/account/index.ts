@@ -1,7 +1,27 @@
-export { planExclusion } from './household/exclusions';
-export { listSharedSources, planTransactionSharing } from './household/sharedSources';
-export { getChoiceIndex, hasSharingChoice, planSharingStep, planStopSharing } from './household/sharingChoices';
-export { planWalletSharing, type WalletSharing } from './household/walletSharing';
+export { listExcludedTransactions, planExclusion } from './household/exclusions';
+export {
+  canShareTransaction,
+  hasSharedMerchantHistory,
+  isTransactionShared,
+  listSharedSources,
+  planTransactionSharing,
+} from './household/sharedSources';
+export {
+  EARLIEST_SHARING_INSTANT,
+  findSharingChoice,
+  getChoiceIndex,
+  hasSharingChoice,
+  listMerchantChoices,
+  planSharingStep,
+  planStopSharing,
+} from './household/sharingChoices';
+export {
+  getWalletSharing,
+  listShareableWallets,
+  planWalletSharing,
+  planWithdrawWallet,
+  type WalletSharing,
+} from './household/walletSharing';
 export { buildDraftAccount, isMidPeriod, planOnboarding, PRIOR_SPENDING_ID, type TypedStart } from './planOnboarding';
 export { getPlanStatus, hasPro, type PlanStatus } from './pro/planStatus';
 export { listProBenefits, type ProBenefit, type ProFeature } from './pro/proFeatures';
@@ -21,4 +41,11 @@ export {
   INVITE_LIFETIME_DAY_COUNT,
   parseInviteCode,
 } from './sharedLedgers/inviteCode';
-export { findMemberName, getSpendingByMember, type LedgerSpending, type MemberSpending } from './sharedLedgers/members';
+export {
+  findMemberName,
+  getSpendingByMember,
+  listOtherMembers,
+  listRecentEntries,
+  type LedgerSpending,
+  type MemberSpending,
+} from './sharedLedgers/members';

@@ -8,6 +8,7 @@ export {
   getSpenderId,
   getStoredTransactions,
   isEditableBy,
+  isMemberTransfer,
   isProjection,
   JOINT_SPENDER_ID,
   JOINT_WALLET_ID,

@@ -42,9 +42,15 @@ export {
 export { findMissingRate } from './missingRate';
 export { isNormalMerchant, planSetMerchantNormal } from './normalMerchants';
 export { listPossibleRefunds, planCountAsRefund } from './possibleRefunds';
-export { findHouseholdQuestion } from './projections/householdQuestions';
-export { planMemberAnswer } from './projections/memberTransfers';
-export { planCommitProjections, planMonthProjections } from './projections/planProjections';
+export type { Household } from './projections/household';
+export {
+  findHouseholdQuestion,
+  findProjectionSource,
+  findSharedBillPayment,
+  planHouseholdAnswer,
+} from './projections/householdQuestions';
+export { canBeMemberTransfer, matchMember, planMemberAnswer } from './projections/memberTransfers';
+export { hasOwnProjections, planCommitProjections, planMonthProjections } from './projections/planProjections';
 export { getProjectionChecksums } from './projections/projectionChecksums';
 export { planSharedBillAnswer } from './projections/sharedBills';
 export { getReceiptFileName, getReceiptPath, listExpiredReceiptPaths } from './receipts/receiptPaths';

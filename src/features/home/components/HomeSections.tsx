@@ -58,6 +58,7 @@ export function WalletsSection(): ReactNode {
 
 export function FirstExpensePrompt(): ReactNode {
   const { t } = useTranslation();
+  const { isShared } = useAccountData().ledger;
   const navigation = useAppNavigation();
   return (
     <EmptyMessage
@@ -65,7 +66,7 @@ export function FirstExpensePrompt(): ReactNode {
       tint="blue"
       scene="list"
       title={t('home.firstUse.title')}
-      message={t('home.firstUse.message')}
+      message={t(isShared ? 'household.prompt.emptyActivity' : 'home.firstUse.message')}
       action={{ label: t('home.firstUse.action'), onPress: () => navigation.navigate('TransactionForm') }}
     />
   );

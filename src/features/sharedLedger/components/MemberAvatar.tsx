@@ -1,13 +1,15 @@
 import { findMemberName } from '@safi/core/account';
+import { JOINT_SPENDER_ID } from '@safi/core/ledger';
 import type { Ledger } from '@safi/core/records';
 import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconCircle, Text } from '@/components';
 import { useTheme, type Tint } from '@/theme';
 
-const MEMBER_TINTS: readonly Tint[] = ['blue', 'orange', 'teal', 'rose', 'green', 'amber', 'purple'];
+const MEMBER_TINTS: readonly Tint[] = ['blue', 'purple', 'orange', 'teal', 'rose', 'green', 'amber'];
 const MAX_STACKED_AVATAR_COUNT = 4;
 const SIZE_CLASSES = {
   small: 'h-7 w-7 items-center justify-center rounded-full',
@@ -32,7 +34,7 @@ interface MemberAvatarProps {
 export function MemberAvatar({ ledger, userId, size = 'medium' }: MemberAvatarProps): ReactNode {
   const { foreground, background } = useTheme().tints[getMemberTint(ledger, userId)];
   const [initial] = findMemberName(ledger, userId)?.toUpperCase() ?? '';
-  if (!initial) return <IconCircle icon={User} size={size} />;
+  if (!initial) return <IconCircle icon={userId === JOINT_SPENDER_ID ? Users : User} size={size} />;
   return (
     <View aria-hidden className={SIZE_CLASSES[size]} style={{ backgroundColor: background }}>
       <Text

@@ -5,6 +5,7 @@ import { dismissToast } from '@/components/overlays/toastStore';
 import { navigationRef } from '@/navigation/navigationRef';
 import { useAccountData, useRecordStore } from '@/storage';
 import { useSaveJoinedLedgerNames } from '../hooks/useJoinedLedgerNames';
+import { useHouseholdTasks } from '../household/useHouseholdTasks';
 
 /** Closes whatever belongs to the previous ledger when the active one changes. */
 function useLedgerChangeCleanup(): void {
@@ -29,5 +30,6 @@ export function SharedLedgerTasks(): ReactNode {
   const joinedLedgers = useMemo(() => ledgers.filter(({ ownerId }) => ownerId !== profile.id), [ledgers, profile.id]);
   useSaveJoinedLedgerNames(joinedLedgers);
   useLedgerChangeCleanup();
+  useHouseholdTasks();
   return null;
 }

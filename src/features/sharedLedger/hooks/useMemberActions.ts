@@ -5,8 +5,8 @@ import { requestConfirmation, showToast } from '@/components';
 import { useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useServices } from '@/services/services';
-import { useAccountData, useRecordStore } from '@/storage';
 import { useSyncNow } from '@/sync';
+import { useActivateLedger } from './useActivateLedger';
 import { useErrorToast } from './useErrorToast';
 
 interface MemberActions {
@@ -19,18 +19,13 @@ export function useMemberActions(ledger: Ledger, member: MemberSpending, name: s
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { serverFunctions } = useServices();
-  const { setActiveLedger } = useRecordStore();
+  const activateLedger = useActivateLedger(ledger);
   const ledgerId = ledger.id;
-  const isActive = useAccountData().ledger.id === ledgerId;
   const syncNow = useSyncNow();
   const showError = useErrorToast();
 
-  /** The list shows only the active ledger. */
   async function showTransactions(): Promise<void> {
-    if (!isActive) {
-      await setActiveLedger(ledgerId);
-      showToast({ message: t('sharedLedger.switcher.switched', { name: ledger.name }), kind: 'info' });
-    }
+    await activateLedger();
     navigation.navigate('TransactionList', { title: name, transactionIds: member.transactionIds });
   }
 

@@ -1,5 +1,6 @@
 import { findMemberName } from '@safi/core/account';
-import type { AccountData } from '@safi/core/records';
+import { getSpenderId, isMemberTransfer, JOINT_SPENDER_ID } from '@safi/core/ledger';
+import type { AccountData, Transaction } from '@safi/core/records';
 
 import { useTranslation } from '@/i18n';
 
@@ -8,13 +9,16 @@ type LedgerViewer = Pick<AccountData, 'ledger' | 'profile'>;
 export function useMemberName({ ledger, profile }: LedgerViewer, userId: string): string {
   const { t } = useTranslation();
   if (userId === profile.id) return t('sharedLedger.member.you');
+  if (userId === JOINT_SPENDER_ID) return t('household.joint');
   return findMemberName(ledger, userId) ?? t('sharedLedger.member.former');
 }
 
 /** Returns "By Omar" for a transaction of a shared ledger, and undefined in the personal one. */
-export function useAuthorLabel(data: LedgerViewer, createdBy: string): string | undefined {
+export function useAuthorLabel(data: LedgerViewer, transaction: Transaction): string | undefined {
   const { t } = useTranslation();
-  const name = useMemberName(data, createdBy);
-  if (!data.ledger.isShared) return undefined;
-  return createdBy === data.profile.id ? t('sharedLedger.member.byYou') : t('sharedLedger.member.byName', { name });
+  const spenderId = getSpenderId(transaction);
+  const name = useMemberName(data, spenderId);
+  if (!data.ledger.isShared || isMemberTransfer(transaction)) return undefined;
+  if (spenderId === JOINT_SPENDER_ID) return name;
+  return spenderId === data.profile.id ? t('sharedLedger.member.byYou') : t('sharedLedger.member.byName', { name });
 }

@@ -8,11 +8,17 @@ import { useTranslation } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAccountData, useLedgerData } from '@/storage';
 import { useSyncNow } from '@/sync';
+import { ExcludedSection } from '../components/detail/ExcludedSection';
 import { ExitButton } from '../components/detail/ExitButton';
 import { InvitesSection } from '../components/detail/InvitesSection';
+import { RecentSection } from '../components/detail/RecentSection';
 import { SettingsSection } from '../components/detail/SettingsSection';
+import { SpendingCard } from '../components/detail/SpendingCard';
 import { SpendingSection } from '../components/detail/SpendingSection';
+import { InviteButton } from '../components/invite/InviteButton';
 import { useOpenLedger } from '../hooks/useOpenLedger';
+import { HouseholdQuestionCard } from '../household/HouseholdQuestionCard';
+import { SharingSection } from '../household/SharingSection';
 
 export function SharedLedgerDetailScreen({ route }: ScreenProps<'SharedLedgerDetail'>): ReactNode {
   const { t } = useTranslation();
@@ -39,11 +45,17 @@ export function SharedLedgerDetailScreen({ route }: ScreenProps<'SharedLedgerDet
 
   return (
     <Screen
-      title={t('sharedLedger.detail.title')}
+      title={data.ledger.name}
+      actions={isLedgerOwner(data) && <InviteButton ledger={data.ledger} />}
       onRefresh={syncNow}
       footer={!isActive && <Button label={t('sharedLedger.detail.open')} onPress={() => openLedger(ledgerId)} />}
     >
-      <SpendingSection data={data} isActive={isActive} />
+      <SpendingCard data={data} />
+      <HouseholdQuestionCard data={data} />
+      <SharingSection data={data} />
+      <RecentSection data={data} />
+      <SpendingSection data={data} />
+      <ExcludedSection data={data} />
       {isLedgerOwner(data) ? (
         <>
           <InvitesSection ledger={data.ledger} />

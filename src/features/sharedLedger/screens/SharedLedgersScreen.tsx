@@ -1,3 +1,4 @@
+import { FREE_CAPTURE_LIMIT } from '@safi/core/capture';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -13,14 +14,15 @@ import { useSyncNow } from '@/sync';
 import { CreateLedgerSheet } from '../components/list/CreateLedgerSheet';
 import { LedgerListItem } from '../components/list/LedgerListItem';
 import { SampleLedgerCard } from '../components/list/SampleLedgerCard';
+import { useSharedLedgers } from '../hooks/useSharedLedgers';
 
 export function SharedLedgersScreen({ navigation }: ScreenProps<'SharedLedgers'>): ReactNode {
   const { t } = useTranslation();
   const syncNow = useSyncNow();
-  const { ledgers, ledger: personalLedger } = usePersonalAccountData();
+  const { ledger: personalLedger } = usePersonalAccountData();
   const { isUnlocked, openPro } = useProFeature('sharedLedger');
   const [isCreating, setIsCreating] = useState(false);
-  const sharedLedgers = ledgers.filter(({ isShared }) => isShared);
+  const sharedLedgers = useSharedLedgers();
   const isEmpty = sharedLedgers.length === 0;
   const introduction = { title: t('sharedLedger.list.emptyTitle'), message: t('sharedLedger.list.emptyMessage') };
 
@@ -62,6 +64,7 @@ export function SharedLedgersScreen({ navigation }: ScreenProps<'SharedLedgers'>
           />
         )}
       </RowGroup>
+      <Notice message={t('household.freeMembers', { limit: FREE_CAPTURE_LIMIT })} />
       <Notice icon={Lock} message={t('sharedLedger.list.privacy')} />
       {isCreating && <CreateLedgerSheet onClose={() => setIsCreating(false)} />}
     </Screen>

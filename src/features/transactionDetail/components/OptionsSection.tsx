@@ -27,7 +27,9 @@ export function OptionsSection({ transaction }: SectionProps): ReactNode {
   const isExpense = getCategoryKind(transaction) === 'expense';
 
   if (!canChangeTransaction(data, transaction))
-    return <Notice icon={Lock} message={t('transactions.detail.readOnly')} />;
+    return (
+      transaction.createdBy !== data.profile.id && <Notice icon={Lock} message={t('transactions.detail.readOnly')} />
+    );
   if (!isExpense && !feeMinor && !isExcludedFromBudget) return null;
 
   function getExclusionHint(): string | undefined {

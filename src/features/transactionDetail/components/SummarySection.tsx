@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconCircle, StatusPill, Text } from '@/components';
+import { useMemberTransferLabels } from '@/features/sharedLedger';
 import { TransactionAmount, useTransactionDisplay } from '@/features/transactions';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useAccountData, useIsRecordUnsynced } from '@/storage';
@@ -14,7 +15,9 @@ import type { SectionProps } from './sectionProps';
 export function SummarySection({ transaction }: SectionProps): ReactNode {
   const { t } = useTranslation();
   const { formatDay, formatDetails, formatTime } = useFormatter();
-  const { title, icon, tint } = useTransactionDisplay(useAccountData(), transaction);
+  const data = useAccountData();
+  const { icon, tint, ...labels } = useTransactionDisplay(data, transaction);
+  const { title } = useMemberTransferLabels(data, transaction) ?? labels;
   const isUnsynced = useIsRecordUnsynced({ collection: 'transactions', record: transaction });
   const kind = getMovementKind(transaction);
 

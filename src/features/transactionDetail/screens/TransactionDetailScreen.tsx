@@ -8,6 +8,7 @@ import { IconButton, Screen } from '@/components';
 import { CaptureSourceCard } from '@/features/capture';
 import { InstallmentsSection, MakeRecurringSection, PaymentLinkSection, PlanLinkSection } from '@/features/plans';
 import { ReceiptSection } from '@/features/receipts';
+import { HouseholdSection } from '@/features/sharedLedger';
 import { MissingTransaction, useTransactionActions } from '@/features/transactions';
 import { TripSection } from '@/features/trips';
 import { useTranslation } from '@/i18n';
@@ -58,6 +59,7 @@ export function TransactionDetailScreen({ route, navigation }: ScreenProps<'Tran
       <DoubleChargeSection transaction={transaction} />
       <PaymentLinkSection transaction={transaction} />
       <FactsSection transaction={transaction} />
+      <HouseholdSection transaction={transaction} />
       <AmountsSection transaction={transaction} />
       <SplitSection transaction={transaction} />
       <PurchaseSection transaction={transaction} />

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, IconCircle, ItemRow, SelectionMark, Span } from '@/components';
-import { useAuthorLabel } from '@/features/sharedLedger';
+import { useAuthorLabel, useMemberTransferLabels } from '@/features/sharedLedger';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAccountData, useIsRecordUnsynced } from '@/storage';
@@ -37,8 +37,9 @@ export function TransactionRow({
   const navigation = useAppNavigation();
   const data = useAccountData();
   const isUnsynced = useIsRecordUnsynced({ collection: 'transactions', record: transaction });
-  const { title, icon, tint, description, walletName } = useTransactionDisplay(data, transaction);
-  const authorLabel = useAuthorLabel(data, transaction.createdBy);
+  const { icon, tint, walletName, ...labels } = useTransactionDisplay(data, transaction);
+  const { title, description } = useMemberTransferLabels(data, transaction) ?? labels;
+  const authorLabel = useAuthorLabel(data, transaction);
 
   const isRateMissing = findMissingRate(data, transaction) !== undefined;
   const warning = isRateMissing

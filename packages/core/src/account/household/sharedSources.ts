@@ -1,4 +1,4 @@
-import type { Month } from '@safi/core/calendar';
+import type { Instant, Month } from '@safi/core/calendar';
 import { getMovementKind } from '@safi/core/ledger';
 import {
   findInPartitions,
@@ -17,6 +17,7 @@ import {
   getTargetKey,
   planSharingStep,
   type ChoiceIndex,
+  type SharingKey,
 } from './sharingChoices';
 
 type Source = Draft<Transaction>;
@@ -106,13 +107,16 @@ export function listSharedSources(data: AccountData, sharedLedgerId: string, mon
   );
 }
 
-/** True when a shared transaction of the merchant of `source` is older than `source`. */
-export function hasSharedMerchantHistory(data: AccountData, sharedLedgerId: string, source: Source): boolean {
-  const merchantKey = getTargetKey('merchant', source.merchant ?? '');
+/** True when a shared transaction of the merchant `targetId` is older than `endAt`. */
+export function hasSharedMerchantHistory(
+  data: AccountData,
+  { sharedLedgerId, targetId }: SharingKey,
+  endAt: Instant,
+): boolean {
+  const merchantKey = getTargetKey('merchant', targetId);
   return data.transactions.some(({ month }) =>
     listSharedSources(data, sharedLedgerId, month).some(
-      ({ merchant = '', occurredAt }) =>
-        occurredAt < source.occurredAt && getTargetKey('merchant', merchant) === merchantKey,
+      ({ merchant = '', occurredAt }) => occurredAt < endAt && getTargetKey('merchant', merchant) === merchantKey,
     ),
   );
 }

@@ -1,5 +1,6 @@
 import { getInstant, getLocalDate, type Instant, type LocalDate } from '@safi/core/calendar';
-import type { AccountData, RecordChange } from '@safi/core/records';
+import { isAssetWallet } from '@safi/core/ledger';
+import type { AccountData, RecordChange, Wallet } from '@safi/core/records';
 
 import { appendSharingStep, findSharingChoice, planSharingChoice } from './sharingChoices';
 
@@ -33,6 +34,17 @@ export function getWalletSharing(data: AccountData, { sharedLedgerId, walletId }
   };
 }
 
+/** Includes an archived wallet that was shared, so that its past can be withdrawn. Cash comes last. */
+export function listShareableWallets(data: AccountData, sharedLedgerId: string): Wallet[] {
+  return data.wallets
+    .filter((wallet) => !isAssetWallet(wallet))
+    .filter(({ id, archived }) => !archived || planWithdrawWallet(data, { sharedLedgerId, walletId: id }).length > 0)
+    .sort(
+      (first, second) =>
+        Number(first.type === 'cash') - Number(second.type === 'cash') || first.name.localeCompare(second.name),
+    );
+}
+
 /** `stopAt` ends the kinds that were shared and no longer are. `EARLIEST_SHARING_INSTANT` withdraws their past. */
 export function planWalletSharing(
   data: AccountData,
@@ -56,4 +68,11 @@ export function planWalletSharing(
       isJoint,
     });
   });
+}
+
+/** Withdraws everything that the wallet ever shared. Returns no change when that is nothing. */
+export function planWithdrawWallet(data: AccountData, { sharedLedgerId, walletId }: WalletSharingKey): RecordChange[] {
+  return WALLET_SHARING_KINDS.map((kind) => ({ sharedLedgerId, kind, targetId: walletId }))
+    .filter((key) => findSharingChoice(data, key)?.steps.some(({ isShared }) => isShared))
+    .map((key) => planSharingChoice(data, key, { steps: [] }));
 }

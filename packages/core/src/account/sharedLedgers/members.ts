@@ -1,7 +1,15 @@
 import type { DateRange } from '@safi/core/calendar';
-import { calculateTotals, getTransactionsInRange, getSpenderId } from '@safi/core/ledger';
+import {
+  calculateTotals,
+  getTransactionsInRange,
+  getSpenderId,
+  getMovementKind,
+  isMemberTransfer,
+} from '@safi/core/ledger';
 import { groupBy, sumBy } from '@safi/core/primitives';
-import type { AccountData, Ledger } from '@safi/core/records';
+import type { AccountData, Ledger, Transaction } from '@safi/core/records';
+
+const RECENT_ENTRY_COUNT = 3;
 
 export interface MemberSpending {
   /** `JOINT_SPENDER_ID` for the charges that several members reported. */
@@ -23,6 +31,20 @@ export interface LedgerSpending {
 /** Returns undefined for a user who deleted their account. */
 export function findMemberName(ledger: Pick<Ledger, 'memberNames'>, userId: string): string | undefined {
   return ledger.memberNames?.find((member) => member.userId === userId)?.displayName;
+}
+
+/** Leaves out the reader and former members. */
+export function listOtherMembers({ ledger, profile }: AccountData): NonNullable<Ledger['memberNames']> {
+  return (ledger.memberNames ?? []).filter(({ userId }) => userId !== profile.id && ledger.memberIds.includes(userId));
+}
+
+/** Returns the newest spending, income and transfers between members. */
+export function listRecentEntries({ transactions }: AccountData): Transaction[] {
+  return transactions
+    .slice(0, RECENT_ENTRY_COUNT)
+    .flatMap(({ records }) => records)
+    .filter((transaction) => isMemberTransfer(transaction) || getMovementKind(transaction) !== 'neutral')
+    .slice(0, RECENT_ENTRY_COUNT);
 }
 
 export function getSpendingByMember(

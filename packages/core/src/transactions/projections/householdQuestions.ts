@@ -1,13 +1,12 @@
 import { listSharedSources } from '@safi/core/account';
 import { getMonth } from '@safi/core/calendar';
-import { getMovementKind } from '@safi/core/ledger';
 import { listOccurrences, type Occurrence } from '@safi/core/plans';
-import type { Draft, Transaction } from '@safi/core/records';
+import type { AccountData, Draft, RecordChange, Transaction } from '@safi/core/records';
 
 import { getProjectionId, type Household } from './household';
-import { matchMember } from './memberTransfers';
+import { matchMember, planMemberAnswer } from './memberTransfers';
 import { getOwnProjections } from './planProjections';
-import { matchSharedBill } from './sharedBills';
+import { findBillCandidate, isBillRejected, planSharedBillAnswer } from './sharedBills';
 
 const QUESTION_MONTH_COUNT = 2;
 
@@ -22,7 +21,7 @@ export type HouseholdQuestion =
   | { kind: 'bill'; source: Transaction; payment: SharedBillPayment };
 
 /** Returns the shared bill that the shared transaction `source` settles, or may settle. */
-export function findSharedBillPayment(household: Household, source: Transaction): SharedBillPayment | undefined {
+export function findSharedBillPayment(household: Household, source: Draft<Transaction>): SharedBillPayment | undefined {
   const { personal, shared } = household;
   const projection = getOwnProjections(shared, getMonth(source.localDate)).get(getProjectionId(personal, source.id));
   if (!projection) return undefined;
@@ -31,12 +30,12 @@ export function findSharedBillPayment(household: Household, source: Transaction)
     ? listOccurrences(shared, { startDate: link.dueDate, endDate: link.dueDate }).find(
         ({ kind, sourceId }) => kind === link.kind && sourceId === link.id,
       )
-    : matchSharedBill(shared, { ...projection, type: source.type })?.occurrence;
+    : findBillCandidate(shared, { ...projection, type: source.type })?.occurrence;
   return occurrence && { projection, occurrence, isSettled: link !== undefined };
 }
 
 /** Returns the personal transaction behind one of the user's own projections. */
-export function findProjectionSource({ personal }: Household, projection: Transaction): Transaction | undefined {
+export function findProjectionSource(personal: AccountData, projection: Transaction): Transaction | undefined {
   return personal.transactions
     .find(({ month }) => month === getMonth(projection.localDate))
     ?.records.find(
@@ -45,11 +44,11 @@ export function findProjectionSource({ personal }: Household, projection: Transa
 }
 
 function findQuestion(household: Household, source: Transaction): HouseholdQuestion | undefined {
-  if (getMovementKind(source) === 'neutral') return undefined;
   const match = matchMember(household.shared, source);
   if (match.verdict === 'ask') return { kind: 'member', source, memberId: match.memberId };
   const payment = findSharedBillPayment(household, source);
-  return payment && !payment.isSettled ? { kind: 'bill', source, payment } : undefined;
+  if (!payment || payment.isSettled || isBillRejected(household.shared, payment.projection)) return undefined;
+  return { kind: 'bill', source, payment };
 }
 
 /** Returns the question about the newest shared transaction that may be a transfer to a member or a shared bill. */
@@ -62,4 +61,9 @@ export function findHouseholdQuestion(household: Household): HouseholdQuestion |
     }
   }
   return undefined;
+}
+
+export function planHouseholdAnswer(shared: AccountData, question: HouseholdQuestion, isSame: boolean): RecordChange[] {
+  if (question.kind === 'bill') return planSharedBillAnswer(shared, question.payment, isSame);
+  return planMemberAnswer(shared, question.source, isSame ? question.memberId : undefined);
 }

@@ -6,6 +6,7 @@ import {
   planAnswer,
   type AnswerKey,
 } from '@safi/core/capture';
+import { getMovementKind } from '@safi/core/ledger';
 import type { AccountData, Draft, RecordChange, Transaction } from '@safi/core/records';
 
 import { redactMerchant } from './redactMerchant';
@@ -18,7 +19,8 @@ function getAnswerKey({ ledger }: AccountData, { id, merchant }: Draft<Transacti
 }
 
 export function canBeMemberTransfer(source: Draft<Transaction>): boolean {
-  return !source.isRefund && (source.type === 'transfer' || !hasKnownCategory(source));
+  if (source.isRefund || getMovementKind(source) === 'neutral') return false;
+  return source.type === 'transfer' || !hasKnownCategory(source);
 }
 
 /** Compares the counterparty of a personal transaction with the other members. A first name alone only asks. */

@@ -42,6 +42,10 @@ export function getOwnProjections(shared: AccountData, month: Month): ReadonlyMa
   return partition ? indexProjections(partition, shared.profile.id) : new Map();
 }
 
+export function hasOwnProjections(shared: AccountData): boolean {
+  return shared.transactions.some(({ month }) => getOwnProjections(shared, month).size > 0);
+}
+
 function isUpToDate(stored: Transaction | undefined, projection: Draft<Transaction>): boolean {
   return JSON.stringify(stored, PROJECTION_FIELDS) === JSON.stringify(projection, PROJECTION_FIELDS);
 }

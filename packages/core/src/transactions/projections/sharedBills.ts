@@ -29,7 +29,7 @@ function getAnswerKey({ id }: Projection): AnswerKey {
   return { kind: 'sharedBill', subject: [id] };
 }
 
-function isBillRejected(shared: AccountData, projection: Projection): boolean {
+export function isBillRejected(shared: AccountData, projection: Projection): boolean {
   return findAnswer(shared, getAnswerKey(projection))?.verdict === 'separate';
 }
 
@@ -44,15 +44,12 @@ function canReplacePayment(projection: Projection, payment: Projection | undefin
 }
 
 /** Returns the bill that `projection` settles or may settle. Pass it with no link, and with the `type` of its source. */
-export function matchSharedBill(shared: AccountData, projection: Projection): OccurrenceCandidate | undefined {
+export function findBillCandidate(shared: AccountData, projection: Projection): OccurrenceCandidate | undefined {
   // A member pays from a private wallet, so each bill is compared as if its own wallet had paid.
-  const [candidate] = listBillWalletIds(shared)
+  return listBillWalletIds(shared)
     .flatMap((walletId) => listOccurrenceCandidates(getReadOnlyBatch(shared), { ...projection, walletId }))
     .filter(({ occurrence, payment }) => !occurrence.isOwnTransfer && canReplacePayment(projection, payment))
-    .sort(compareVerdicts);
-  if (!candidate) return undefined;
-  const verdict = findAnswer(shared, getAnswerKey(projection))?.verdict ?? candidate.verdict;
-  return verdict === 'separate' ? undefined : { ...candidate, verdict };
+    .sort(compareVerdicts)[0];
 }
 
 function isSamePayment(projection: Projection, stored: Projection): boolean {
@@ -70,14 +67,15 @@ export function findBillFields(
   projection: Projection,
   stored: Projection | undefined,
 ): Pick<Projection, 'link' | 'categoryId'> | undefined {
+  if (isBillRejected(shared, projection)) return undefined;
   const selectCategoryId = (billCategoryId: string): string =>
     hasKnownCategory(projection) ? projection.categoryId : billCategoryId;
-  if (stored?.link && isSamePayment(projection, stored) && !isBillRejected(shared, projection))
+  if (stored?.link && isSamePayment(projection, stored))
     return { link: stored.link, categoryId: selectCategoryId(stored.categoryId) };
 
-  const match = matchSharedBill(shared, projection);
-  if (match?.verdict !== 'same') return undefined;
-  const { occurrence } = match;
+  const candidate = findBillCandidate(shared, projection);
+  if (!candidate || (candidate.verdict === 'ask' && !findAnswer(shared, getAnswerKey(projection)))) return undefined;
+  const { occurrence } = candidate;
   return { link: getOccurrenceLink(occurrence), categoryId: selectCategoryId(occurrence.categoryId) };
 }
 

@@ -1,4 +1,5 @@
 import { listProBenefits, type ProBenefit, type ProFeature } from '@safi/core/account';
+import { FREE_CAPTURE_LIMIT } from '@safi/core/capture';
 import type { LucideIcon } from 'lucide-react-native';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Gem from 'lucide-react-native/icons/gem';
@@ -27,9 +28,12 @@ export function BenefitList({ leadingFeature }: { leadingFeature?: ProFeature })
       {listProBenefits(leadingFeature).map((benefit) => (
         <View key={benefit} className="flex-row items-center gap-3">
           <IconCircle {...BENEFIT_ICONS[benefit]} />
-          <Text variant="bodyStrong" className="flex-1">
-            {t(`pro.benefits.${benefit}`)}
-          </Text>
+          <View className="flex-1">
+            <Text variant="bodyStrong">{t(`pro.benefits.${benefit}`)}</Text>
+            {benefit === 'sharing' && (
+              <Text variant="caption">{t('household.freeMembers', { limit: FREE_CAPTURE_LIMIT })}</Text>
+            )}
+          </View>
         </View>
       ))}
     </View>

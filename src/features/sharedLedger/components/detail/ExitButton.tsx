@@ -1,5 +1,7 @@
+import { EARLIEST_SHARING_INSTANT, planStopSharing } from '@safi/core/account';
 import { isLedgerOwner } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
+import { hasOwnProjections } from '@safi/core/transactions';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
@@ -12,6 +14,7 @@ import { useRecordStore } from '@/storage';
 import { useSyncNow } from '@/sync';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useJoinedLedgerNames } from '../../hooks/useJoinedLedgerNames';
+import { requestWithdrawal } from '../../household/requestWithdrawal';
 
 /** The owner deletes the ledger, and a member leaves it. */
 export function ExitButton({ data }: { data: AccountData }): ReactNode {
@@ -24,6 +27,14 @@ export function ExitButton({ data }: { data: AccountData }): ReactNode {
   const showError = useErrorToast();
   const { id: ledgerId, name } = data.ledger;
   const kind = isLedgerOwner(data) ? 'delete' : 'leave';
+
+  /** Resolves to false when the user dismisses the question. */
+  async function offerWithdrawal(): Promise<boolean> {
+    const withdrawsPast = hasOwnProjections(data) && (await requestWithdrawal(t, t('household.stop.leaving')));
+    if (withdrawsPast)
+      await store.commitPersonalChanges((personal) => planStopSharing(personal, ledgerId, EARLIEST_SHARING_INSTANT));
+    return withdrawsPast !== undefined;
+  }
 
   /** Leaving erases the queued transactions, so it uploads them first, and asks about any that remain. */
   async function confirmUpload(): Promise<boolean> {
@@ -44,7 +55,7 @@ export function ExitButton({ data }: { data: AccountData }): ReactNode {
 
   async function exitLedger(): Promise<void> {
     if (!(await confirmExit(t(`sharedLedger.${kind}.message`)))) return;
-    if (kind === 'leave' && !(await confirmUpload())) return;
+    if (kind === 'leave' && !((await offerWithdrawal()) && (await confirmUpload()))) return;
     await serverFunctions.callFunction(kind === 'delete' ? 'deleteLedger' : 'leaveLedger', { ledgerId });
     await removeName(ledgerId);
     if (navigation.isFocused()) navigation.goBack();

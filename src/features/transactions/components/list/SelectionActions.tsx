@@ -4,6 +4,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 
 import { Button, Columns, PickerSheet } from '@/components';
+import { SelectionSharingButton } from '@/features/sharedLedger';
 import { useTranslation } from '@/i18n';
 import { useAccountData } from '@/storage';
 import { useCategoryKindOptions } from '../../hooks/useCategoryKindOptions';
@@ -30,6 +31,7 @@ export function SelectionActions({ selection }: { selection: Selection }): React
 
   return (
     <>
+      <SelectionSharingButton transactions={selection.transactions} onDone={selection.stopSelecting} />
       <Columns>
         <Button
           variant="tonal"

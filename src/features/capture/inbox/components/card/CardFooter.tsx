@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { LinkButton, type SheetAction } from '@/components';
 import { useAiParsingAction } from '@/features/capture/aiParsing/hooks/useAiParsingAction';
 import { useComparePricesAction, useNearbyAtmsAction } from '@/features/places';
+import { useCaptureSharingAction } from '@/features/sharedLedger';
 import { useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useCategoryAction } from '../../hooks/useCategoryAction';
@@ -26,6 +27,7 @@ export function CardFooter({ capture, review, onDiscard }: CardFooterProps): Rea
     onDiscard && capture.parsed && { label: t('common.actions.edit'), icon: Pencil, onPress: openEditor },
     onDiscard && { label: t('common.actions.discard'), icon: X, onPress: onDiscard },
     review.isConfident ? categoryAction : undefined,
+    useCaptureSharingAction(capture.id, review.transaction),
     useAiParsingAction(capture),
     useNearbyAtmsAction(capture.parsed),
     useComparePricesAction(review.categoryId),

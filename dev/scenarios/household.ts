@@ -1,0 +1,78 @@
+import { DAY_MS, MINUTE_MS } from '@safi/core/calendar';
+import type { Transaction } from '@safi/core/records';
+import { buildTestRule, buildTestTransaction, type TestRecords } from '@safi/core/testing';
+
+import type { Scenario, ScenarioContext } from '../automation/scenario';
+import type { AppRoute } from '../preview/appRoute';
+import { HOUSEHOLD_LEDGER_ID } from '../seed/data/household';
+import { WALLET_IDS } from '../seed/data/wallets';
+
+const DETAIL: AppRoute = ['SharedLedgerDetail', { ledgerId: HOUSEHOLD_LEDGER_ID }];
+
+/** The bank account is shared for two weeks, with a transfer to a member and a bill that both need an answer. */
+function buildRecords({ data, now, language }: ScenarioContext): TestRecords {
+  const buildPayment = (fields: Partial<Transaction>, minutesAgo: number) =>
+    buildTestTransaction({
+      ledgerId: data.ledger.id,
+      walletId: WALLET_IDS.bank,
+      source: 'sms',
+      occurredAt: now - minutesAgo * MINUTE_MS,
+      ...fields,
+    });
+  const transfer = { type: 'transfer', categoryId: 'other' } as const;
+  const rule = { id: 'nursery', ledgerId: HOUSEHOLD_LEDGER_ID, startDate: '2027-01-14', waitsForBank: true };
+  return {
+    sharingChoices: [
+      {
+        id: 'sharedBank',
+        sharedLedgerId: HOUSEHOLD_LEDGER_ID,
+        kind: 'spending',
+        targetId: WALLET_IDS.bank,
+        steps: [{ startAt: now - 14 * DAY_MS, isShared: true }],
+      },
+    ],
+    transactions: [
+      buildPayment({ id: 'shopping', merchant: 'Seoudi', categoryId: 'groceries', amountMinor: 212_40 }, 1),
+      buildPayment({ ...transfer, id: 'toOmar', merchant: 'Omar Said', amountMinor: 3000_00 }, 2),
+      buildPayment({ ...transfer, id: 'fees', merchant: 'Hoda Fathy', amountMinor: 1260_00 }, 900),
+    ],
+    recurringRules: [
+      buildTestRule(
+        { ...rule, name: { en: 'Nursery', ar: 'الحضانة' }[language] },
+        { walletId: 'sharedCash', categoryId: 'education', amountMinor: 1250_00 },
+      ),
+    ],
+    exclusions: [{ id: 'household_0_3', ledgerId: HOUSEHOLD_LEDGER_ID }],
+  };
+}
+
+const SCREENS: Scenario[] = [
+  { name: 'question', route: DETAIL },
+  {
+    name: 'ledger',
+    route: DETAIL,
+    height: 2000,
+    runSteps: ({ pressText, t }) => pressText(t('household.answers.yes')),
+  },
+  {
+    name: 'wallet',
+    route: DETAIL,
+    runSteps: ({ page }) => page.getByRole('switch', { checked: false }).first().click(),
+  },
+  { name: 'stop', route: DETAIL, runSteps: ({ page }) => page.getByRole('switch', { checked: true }).click() },
+  { name: 'home', route: DETAIL, runSteps: ({ pressText, t }) => pressText(t('sharedLedger.detail.open')) },
+  { name: 'details', route: ['TransactionDetail', { transactionId: 'fees' }] },
+  { name: 'projection', route: DETAIL, runSteps: ({ pressText }) => pressText('Seoudi') },
+  {
+    name: 'selection',
+    route: ['Tabs', { screen: 'Activity' }],
+    async runSteps({ pressText, t }) {
+      await pressText(t('common.actions.more'));
+      await pressText(t('transactions.selection.start'));
+      await pressText('Omar Said');
+    },
+  },
+  { name: 'review', route: 'ReviewInbox' },
+];
+
+export const scenarios: Scenario[] = SCREENS.map((scenario) => ({ records: buildRecords, ...scenario }));
