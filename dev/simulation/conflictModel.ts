@@ -23,6 +23,8 @@ export interface ConflictModel {
   typed: Set<Movement>;
   /** The user deleted or discarded a record of it. */
   removed: Set<Movement>;
+  /** The user said that one of its texts is a payment of its own, so only the invariants apply to it. */
+  separated: Set<Movement>;
   /** The user's last action on it, where that was a note or a deletion. */
   lastEdits: Map<Movement, { note?: string; isDeletion?: boolean }>;
   currency: string;
@@ -121,7 +123,15 @@ export function createConflictModel(kinds: readonly MovementKind[]): ConflictMod
     const date = getLocalDate(TEST_NOW + offsetMs, TEST_TIME_ZONE);
     return { ...MOVEMENT_BUILDERS[kind](700, offsetMs / MINUTE_MS), date };
   });
-  return { movements, typed: new Set(), removed: new Set(), lastEdits: new Map(), currency: 'EGP', cashMinor: 0 };
+  return {
+    movements,
+    typed: new Set(),
+    removed: new Set(),
+    separated: new Set(),
+    lastEdits: new Map(),
+    currency: 'EGP',
+    cashMinor: 0,
+  };
 }
 
 /** A movement counts exactly once. After the user removed a record of it, each of its sides counts at most once. */

@@ -54,6 +54,7 @@ const FREQUENT_ACTIONS = ['receiveAlert', 'receiveAlert', 'receiveAlert', 'accep
 /** A run on few records has more conflicts than one on all of them. */
 const THEMES: [string, MovementKind[], string[]][] = [
   ['bank texts', ALL_KINDS, [...Object.keys(transactions), ...FREQUENT_ACTIONS]],
+  ['bank texts that nobody removes', ALL_KINDS, ['undoCapture', 'typeEntry', 'acceptCapture', ...FREQUENT_ACTIONS]],
   [
     'wallets',
     ['spareWalletExpense', 'spareWalletTransfer'],
@@ -118,7 +119,7 @@ function measureEffect({ ledger, wallets: ledgerWallets }: AccountData, records:
 
 function expectModelTotals(phone: TestPhone, model: ConflictModel) {
   const data = phone.getData();
-  for (const movement of model.movements) {
+  for (const movement of model.movements.filter((other) => !model.separated.has(other))) {
     const records = phone.listTransactions().filter(({ localDate }) => localDate === movement.date);
     expect(listAllowedEffects(model, movement)).toContainEqual(measureEffect(data, records));
     expect(records.map(({ note }) => note).join()).toContain(model.lastEdits.get(movement)?.note ?? '');

@@ -3,6 +3,7 @@ import {
   planAcceptCapture,
   planAddWalletForCapture,
   planDiscardCaptures,
+  planSeparateCapture,
   planUndoCaptures,
   reviewCapture,
 } from '@safi/core/capture';
@@ -128,6 +129,13 @@ const TRANSACTION_ACTIONS = {
     phone.commitPlan((data) => planDeleteTransactions(data, [transaction.id]));
     model.removed.add(movement);
     model.lastEdits.set(movement, { isDeletion: true });
+  },
+  separateCapture(phone, model, choice) {
+    const capture = pickValue([...listCaptures(phone, 'merged'), ...listCaptures(phone, 'posted')], choice);
+    const movement = capture && findMovement(model, capture);
+    if (!movement) return;
+    commitAction(phone, model, (data, now) => planSeparateCapture(data, capture.id, now));
+    model.separated.add(movement);
   },
   restoreTransaction(phone, model, choice) {
     const deleted = phone.getData().transactions.flatMap(({ deletedRecords }) => deletedRecords);

@@ -1,5 +1,6 @@
 import {
   deriveCaptureId,
+  listWaitingCaptures,
   planAcceptCapture,
   planDiscardCaptures,
   planSeparateCapture,
@@ -204,4 +205,40 @@ test('a deleted transaction stays deleted when the other phone receives its text
   syncPhones();
 
   expect(first.getTotals()).toEqual({});
+});
+
+test('a purchase waits in Review when two phones merge its text and notification into each other', () => {
+  const { first, second, syncPhones } = createTwoPhones();
+  first.receiveAlerts([TEXT]);
+  first.pushRecords();
+  second.pullRecords();
+  second.receiveAlerts([NOTIFICATION]);
+
+  first.commitPlan(({ captures }) => {
+    const record = {
+      ...captures[0]!.records[0]!,
+      state: 'merged' as const,
+      duplicateOfId: deriveCaptureId(NOTIFICATION),
+      transactionId: undefined,
+    };
+    return [{ collection: 'captures', record }];
+  });
+  first.commitPlan((data) => planDeleteTransactions(data, [getTransactionId(TEXT)]));
+  syncPhones();
+
+  expect(listWaitingCaptures(first.getData())).toHaveLength(1);
+});
+
+test("a purchase is not lost when its text is undone while the other phone's upload is incomplete", () => {
+  const { first, second, syncPhones } = createTwoPhones();
+  first.receiveAlerts([TEXT, NOTIFICATION]);
+  first.commitPlan((data, now) => planUndoCaptures(data, [deriveCaptureId(TEXT)], now));
+  second.receiveAlerts([NOTIFICATION]);
+
+  second.pushRecords(['transactions']);
+  first.pullRecords();
+  syncPhones();
+  first.commitPlan(acceptAlert(TEXT));
+
+  expect(first.getTotals()).toEqual(ONE_PURCHASE);
 });

@@ -1,4 +1,5 @@
 import { hasSenderPattern, listInstitutionIds } from '@safi/core/capture';
+import { findObservation, listWalletTransactions } from '@safi/core/ledger';
 import { isNewerRecord, type AccountData, type RecordChange, type Wallet } from '@safi/core/records';
 import { isUsedByOtherMember, listMergeTargets, planMergeWallets } from '@safi/core/wallets';
 
@@ -28,10 +29,34 @@ function isSameAccount(data: AccountData, first: Wallet, second: Wallet): boolea
   return isSameNumber && hasSameBank(data, first, second);
 }
 
-/** Two wallets that one phone wrote are the user's own choice. The one that was changed last is kept. */
-function isConcurrentCopy(data: AccountData, source: Wallet, target: Wallet): boolean {
-  const areConcurrent = !source.archived && !target.archived && source.deviceId !== target.deviceId;
-  return areConcurrent && isNewerRecord(target, source) && isSameAccount(data, source, target);
+/** Two wallets that one phone wrote are the user's own choice. */
+function areConcurrentCopies(data: AccountData, first: Wallet, second: Wallet): boolean {
+  return (
+    !first.archived && !second.archived && first.deviceId !== second.deviceId && isSameAccount(data, first, second)
+  );
+}
+
+/** A text with no balance gives a new wallet the main currency, which can differ between phones. */
+function hasGuessedCurrency(data: AccountData, wallet: Wallet, statedCurrency: string): boolean {
+  if (wallet.currency === statedCurrency || !DERIVED_ID.test(wallet.id) || findObservation(data, wallet)) return false;
+  const transactions = listWalletTransactions(data, wallet.id, { startAt: -Infinity, endAt: Infinity });
+  return transactions.length > 0 && transactions.every(({ currency }) => currency === statedCurrency);
+}
+
+/** Gives one copy of a wallet the currency of the other, so that they can merge. */
+export function planGuessedCurrencies(data: AccountData): RecordChange[] {
+  return data.wallets.flatMap((wallet): RecordChange | [] => {
+    const copy = data.wallets.find(
+      (other) => areConcurrentCopies(data, wallet, other) && hasGuessedCurrency(data, wallet, other.currency),
+    );
+    return copy ? { collection: 'wallets', record: { ...wallet, currency: copy.currency }, isGenerated: true } : [];
+  });
+}
+
+/** Of two copies, the one that was changed last is kept. */
+function isMergeTarget(data: AccountData, source: Wallet, target: Wallet): boolean {
+  if (target.mergedWalletIds?.includes(source.id)) return true;
+  return isNewerRecord(target, source) && areConcurrentCopies(data, source, target);
 }
 
 /** Merges one wallet that two phones both added, or that an edit on another phone brought back after a merge. */
@@ -39,7 +64,7 @@ export function planDuplicateWallets(data: AccountData): RecordChange[] {
   const wallets = [...data.wallets].sort((first, second) => (first.id < second.id ? -1 : 1));
   for (const source of wallets) {
     const target = wallets
-      .filter((wallet) => wallet.mergedWalletIds?.includes(source.id) || isConcurrentCopy(data, source, wallet))
+      .filter((wallet) => isMergeTarget(data, source, wallet))
       .find((wallet) => listMergeTargets(data, source).includes(wallet));
     if (!target || isUsedByOtherMember(data, source.id)) continue;
     const changes = planMergeWallets(data, { sourceId: source.id, targetId: target.id });

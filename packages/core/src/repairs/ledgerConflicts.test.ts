@@ -253,3 +253,17 @@ describe.each(['before', 'after'])('one phone acts %s the other, both offline', 
     });
   });
 });
+
+test('a card that two phones add under different main currencies is one wallet in the currency of its texts', () => {
+  const { first, second, syncPhones } = createTwoPhones({ wallets: [] });
+  second.commitPlan((data) => planChangeLedgerCurrency(data, { currency: 'USD', price: '0.02' }, TODAY));
+
+  [first, second].forEach((phone, index) => {
+    const alert = buildTestAlert(`Your debit card 9184 was charged EGP ${300 + index} at ZARA`, index * 30);
+    phone.receiveAlerts([alert]);
+    phone.commitPlan((data, now) => planAddWalletForCapture(data, deriveCaptureId(alert), now));
+  });
+  syncPhones();
+
+  expect(first.getData().wallets).toMatchObject([{ currency: 'EGP' }]);
+});

@@ -13,7 +13,7 @@ import {
 } from '@safi/core/records';
 import { planCompleteTransactions, planReplacePostedGaps } from '@safi/core/wallets';
 
-import { planDuplicateWallets } from './duplicateWallets';
+import { planDuplicateWallets, planGuessedCurrencies } from './duplicateWallets';
 import { planConversions, planPayoffs } from './installments';
 import { canWriteChange, type RepairContext } from './repairContext';
 import { getLinkScope, listUnmatchedTransactions } from './repairScope';
@@ -43,6 +43,7 @@ function limitToPersonalLedger(step: RepairStep): RepairStep {
 /** Each step may assume that those before it have nothing left to repair. */
 const REPAIR_STEPS: readonly RepairStep[] = [
   planWalletReferences,
+  planGuessedCurrencies,
   planDuplicateWallets,
   planWalletCurrencies,
   planConversions,
@@ -81,7 +82,8 @@ function overlayChanges(findRecord: RecordFinder, changes: readonly RecordChange
  */
 export function planRepairs(data: AccountData, context: RepairContext): RecordChange[] {
   let changes: RecordChange[] = [];
-  let preview = data;
+  // A shared ledger's snapshot hides and merges transactions, which must not be written back.
+  let preview = data.storedTransactions ? { ...data, transactions: data.storedTransactions } : data;
   let { findRecord } = context;
   for (let stepCount = 0; stepCount < MAX_STEP_COUNT; stepCount += 1) {
     const stepChanges = planNextStep(preview, { ...context, findRecord });

@@ -1,5 +1,5 @@
 import type { Instant } from '@safi/core/calendar';
-import { isLedgerOwner } from '@safi/core/ledger';
+import { isLedgerOwner, isProjection } from '@safi/core/ledger';
 import {
   COLLECTIONS,
   isMemberCollection,
@@ -36,9 +36,10 @@ export function planTransactionRepair(record: Draft<Transaction>): RecordChange 
   return { collection: 'transactions', record, isGenerated: true };
 }
 
-/** Another member's record is left to that member's phone. */
+/** Another member's record is left to that member's phone, and a projection follows its source. */
 export function canWriteChange(data: AccountData, { findRecord }: RepairContext, change: RecordChange): boolean {
   const { collection } = change;
+  if (change.collection === 'transactions' && isProjection(change.record)) return false;
   const isOwnRecord = (findRecord(change)?.createdBy ?? data.profile.id) === data.profile.id;
   const needsOwner = COLLECTIONS[collection].scope === 'ledger' && !isMemberCollection(collection);
   return isOwnRecord && (!needsOwner || isLedgerOwner(data));

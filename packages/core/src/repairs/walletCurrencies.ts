@@ -12,6 +12,7 @@ import {
 import { canChangeTransaction } from '@safi/core/transactions';
 
 import { planTransactionRepair } from './repairContext';
+import { planWalletRestoration } from './walletReferences';
 
 interface Side {
   walletField: 'walletId' | 'counterpartWalletId';
@@ -95,9 +96,7 @@ export function planWalletCurrencies(data: AccountData): RecordChange[] {
     // A member cannot add a wallet, so the transaction asks for its rate.
     if (hasRates || !isLedgerOwner(data)) return [planTransactionRepair(side.convertSide(data, transaction, wallet))];
     const record = buildFormerCurrencyWallet(wallet, currency);
-    return [
-      { collection: 'wallets', record: findWallet(data, record.id) ?? record, isGenerated: true },
-      planTransactionRepair({ ...transaction, [side.walletField]: record.id }),
-    ];
+    const move = planTransactionRepair({ ...transaction, [side.walletField]: record.id });
+    return findWallet(data, record.id) ? [move] : [planWalletRestoration(record), move];
   });
 }

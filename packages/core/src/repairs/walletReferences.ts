@@ -5,6 +5,7 @@ import {
   memoizeByPartition,
   type AccountData,
   type Capture,
+  type Draft,
   type MonthPartition,
   type RecordChange,
   type Transaction,
@@ -47,16 +48,19 @@ function findSuccessor(
   return findSuccessor(data, context, wallet.mergedIntoId, [...visitedIds, walletId]);
 }
 
+/** A generated change never restores a record, so this gets the same `updatedAt` without that flag. */
+export function planWalletRestoration(wallet: Draft<Wallet>): RecordChange {
+  const record = { ...wallet, deleted: false, mergedIntoId: undefined };
+  return { collection: 'wallets', record, updatedAt: GENERATED_UPDATED_AT };
+}
+
 /** Moves the records of one merged wallet to its successor, or restores one deleted wallet that is in use. */
 export function planWalletReferences(data: AccountData, context: RepairContext): RecordChange[] {
   const usedIds = listUsedWalletIds(data);
   const capturedIds = data.ledger.isShared ? [] : data.captures.flatMap((partition) => listMonthWalletIds(partition));
   for (const walletId of [...new Set([...usedIds, ...capturedIds])].sort()) {
     const successor = findSuccessor(data, context, walletId);
-    if (successor?.deleted && usedIds.has(walletId) && isLedgerOwner(data)) {
-      const record = { ...successor, deleted: false, mergedIntoId: undefined };
-      return [{ collection: 'wallets', record, updatedAt: GENERATED_UPDATED_AT }];
-    }
+    if (successor?.deleted && usedIds.has(walletId) && isLedgerOwner(data)) return [planWalletRestoration(successor)];
     if (!successor || successor.deleted || successor.id === walletId) continue;
     const moves = planMoveReferences(data, walletId, successor.id);
     if (moves.some((move) => canWriteChange(data, context, move))) return moves;

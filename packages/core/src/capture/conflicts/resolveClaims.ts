@@ -19,10 +19,26 @@ export function listClaimants(
     .filter((transaction) => claimsCapture(transaction, captureId));
 }
 
-/** Takes `capture` and its copies out of `transaction`. The other side of a transfer or a hold takes its effect along. */
+/** Builds the movement again from `stated` and the captures that name `transaction`, and drops its other claims. */
+function rebuildMovement(batch: Batch, transaction: Draft<Transaction>, stated: Draft<Transaction>): void {
+  const sources = listSourceCaptures(batch, transaction)
+    .slice(1)
+    .filter((source) => findOriginal(batch, source)?.transactionId === transaction.id);
+  stageTransaction(batch, {
+    ...transaction,
+    ...rescaleSplits(transaction, stated.amountMinor),
+    ...pickMovement(stated),
+    matchedCaptureIds: undefined,
+  });
+  for (const source of sources) reattachCapture(batch, source, transaction.id);
+}
+
+/** Takes `capture` and its copies out of `transaction`, with its effect where it is another side or another amount. */
 function removeClaim(batch: Batch, transaction: Draft<Transaction>, capture: ParsedCapture): void {
   if (transaction.captureId === capture.id) {
-    stageTransaction(batch, { ...transaction, matchedCaptureIds: undefined, deleted: true });
+    // Without a `joinedToId` this would read as the user's deletion, which holds even if the capture is posted again.
+    const joinedToId = findOriginal(batch, capture)?.transactionId ?? transaction.id;
+    stageTransaction(batch, { ...transaction, matchedCaptureIds: undefined, joinedToId, deleted: true });
     return rematchRefunds(batch, transaction.id);
   }
   const remainingIds = transaction.matchedCaptureIds?.filter(
@@ -31,12 +47,9 @@ function removeClaim(batch: Batch, transaction: Draft<Transaction>, capture: Par
   const remaining = { ...transaction, matchedCaptureIds: remainingIds?.length ? remainingIds : undefined };
   const stated = findStatedTransaction(batch, transaction);
   const { direction, amountMinor } = capture.parsed;
-  if (!stated || (stated.direction === direction && stated.amountMinor === amountMinor))
-    return stageTransaction(batch, remaining);
-
-  stageTransaction(batch, { ...remaining, ...rescaleSplits(remaining, stated.amountMinor), ...pickMovement(stated) });
-  for (const source of listSourceCaptures(batch, remaining).slice(1))
-    if (source.transactionId === transaction.id) reattachCapture(batch, source, transaction.id);
+  if (stated && (stated.direction !== direction || stated.amountMinor !== amountMinor))
+    rebuildMovement(batch, remaining, stated);
+  else stageTransaction(batch, remaining);
 }
 
 /** Returns the instant at which the user discarded or undid the capture. */
