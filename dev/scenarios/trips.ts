@@ -1,7 +1,7 @@
 import { buildTestTransaction, TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
 
 import type { Scenario } from '../automation/scenario';
-import { TRIP_RECORDS } from '../fixtures/tripRecords';
+import { EXCLUDED_TRIP_RECORDS, TRIP_RECORDS } from '../fixtures/tripRecords';
 
 const entitlements = [TEST_PRO_ENTITLEMENT];
 const longTrip = {
@@ -13,6 +13,7 @@ const longTrip = {
 export const scenarios: Scenario[] = [
   { name: 'list', route: 'Trips', records: { trips: TRIP_RECORDS.trips } },
   { name: 'budgetForm', route: ['TripForm', { tripId: 'dubai' }], height: 1000 },
+  { name: 'homeOffer', account: 'empty', records: EXCLUDED_TRIP_RECORDS },
   { name: 'detail', route: ['TripDetail', { tripId: 'dubai' }], height: 1700 },
   {
     name: 'suggestions',

@@ -22,9 +22,21 @@ describe('creating a ledger', () => {
 });
 
 describe('updating a ledger', () => {
+  const WEEKLY_PAY = { schedule: { kind: 'weekly', weekCount: 2, anchorDate: '2027-01-08' }, startDate: '2027-01-01' };
+
+  test.each([
+    ['owner', true],
+    ['member', false],
+  ] as const)('a pay schedule from the %s is allowed: %s', async (actor, expected) => {
+    const document = buildDocument('ledgers', { updatedAt: 2000, paySchedules: [WEEKLY_PAY] });
+
+    expect(await canWrite(actor, document)).toBe(expected);
+  });
+
   test.each([
     ['a stale version', { updatedAt: 999 }],
     ['an invalid field', { updatedAt: 2000, monthStartDay: 29 }],
+    ['too many pay schedules', { updatedAt: 2000, paySchedules: Array(51).fill(WEEKLY_PAY) }],
   ])('denies %s', async (_, overrides) => {
     expect(await canWrite('owner', buildDocument('ledgers', overrides))).toBe(false);
   });

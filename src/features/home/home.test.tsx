@@ -195,7 +195,7 @@ describe('morning brief', () => {
   test('is shown only on Home when notifications are denied', async () => {
     const { services } = await renderHome({}, 'denied');
 
-    expect(screen.getByText(/Today started with EGP 200 safe to spend/)).toBeOnTheScreen();
+    expect(screen.getByText(/EGP 200 is safe to spend today/)).toBeOnTheScreen();
     expect(services.push.getScheduledNotifications()).toEqual([]);
   });
 

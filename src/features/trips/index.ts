@@ -1,2 +1,3 @@
 export { TripSection } from './components/TripSection';
+export { TripSpendingOffer } from './components/TripSpendingOffer';
 export { tripsScreens, type TripsParamList } from './routes';

@@ -3,7 +3,7 @@ import { buildTestTransaction, TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
 import { findTrip } from '@safi/core/transactions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { TRIP_RECORDS } from '~/dev/fixtures/tripRecords';
+import { EXCLUDED_TRIP_RECORDS, TRIP_RECORDS } from '~/dev/fixtures/tripRecords';
 import { flushUpdates } from '~/test/components/flushUpdates';
 import { renderApp } from '~/test/components/renderApp';
 import { pressText } from '~/test/components/userActions';
@@ -46,6 +46,14 @@ test('keeps a trip out of the month', async () => {
   await pressText('Save');
 
   expect((await getServerData()).trips[0]?.isExcludedFromBudget).toBe(true);
+});
+
+test('Home leads to the spending that an excluded trip still lacks', async () => {
+  const { t } = await renderApp({ records: EXCLUDED_TRIP_RECORDS });
+
+  await pressText('Add 1 payment to keep it out of your budget');
+
+  expect(screen.getByText(t('trips.suggestions.title'))).toBeOnTheScreen();
 });
 
 test('deletes a trip', async () => {

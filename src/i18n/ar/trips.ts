@@ -54,6 +54,14 @@ export const trips: ArabicMessages<typeof english> = {
   },
   excluded: 'خارج ميزانية شهرك',
   excludedHint: 'لا تُنقص المتاح للصرف',
+  unassigned: {
+    zero: 'لا معاملات لإضافتها',
+    one: 'أضف معاملة واحدة لتخرج من ميزانيتك',
+    two: 'أضف معاملتين لتخرجا من ميزانيتك',
+    few: 'أضف {{count}} معاملات لتخرج من ميزانيتك',
+    many: 'أضف {{count}} معاملة لتخرج من ميزانيتك',
+    other: 'أضف {{count}} معاملة لتخرج من ميزانيتك',
+  },
   excludedTransaction: 'رحلتها مستبعدة من ميزانيتك.',
   budget: { title: 'ميزانية الرحلة', daily: '{{amount}} يوميًا' },
   form: {

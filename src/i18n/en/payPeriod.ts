@@ -3,7 +3,7 @@ export const payPeriod = {
   hint: 'Pick your payday. Past periods keep their dates.',
   sharedHint: 'Applies to everyone in “{{name}}”. Past periods keep their dates.',
   current: 'Your current period',
-  currentWithTarget: 'Your current period, with a target of {{amount}}',
+  currentWithTarget: 'Current period · target {{amount}}',
   frequency: 'How often you’re paid',
   frequencies: { monthly: 'Monthly', twiceMonthly: 'Twice a month', weekly: 'By week' },
   payday: 'Payday',
@@ -15,7 +15,7 @@ export const payPeriod = {
   weeks: { one: 'Every week', other: 'Every {{count}} weeks' },
   weekCount: { one: '1 week', other: '{{count}} weeks' },
   followSalary: 'When my salary arrives',
-  followSalaryHint: 'Early or late, the period starts that day.',
+  followSalaryHint: 'Start that day, early or late',
   summary: {
     monthly: 'Monthly, on the {{day}}',
     twiceMonthly: 'On the {{day}} and the {{secondDay}}',

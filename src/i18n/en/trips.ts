@@ -40,6 +40,10 @@ export const trips = {
   },
   excluded: 'Kept out of your month',
   excludedHint: 'It doesn’t lower what’s safe to spend',
+  unassigned: {
+    one: 'Add 1 payment to keep it out of your budget',
+    other: 'Add {{count}} payments to keep them out of your budget',
+  },
   excludedTransaction: 'Its trip is kept out of your budget.',
   budget: { title: 'Trip budget', daily: '{{amount}} a day' },
   form: {

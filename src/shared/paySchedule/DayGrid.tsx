@@ -9,7 +9,7 @@ const MIN_SEVEN_COLUMN_WIDTH = 360;
 const MAX_DAY_FONT_SCALE = 1.5;
 
 interface DayGridProps<Value> {
-  /** `caption` is shown above the day's number. */
+  /** `caption` is the weekday, which seven columns need only in their first row. */
   options: readonly { value: Value; day: number; label: string; caption?: string }[];
   selectedValue: Value | undefined;
   accessibilityLabel: string;
@@ -26,7 +26,7 @@ export function DayGrid<Value extends string | number>({
   return (
     <View role="radiogroup" accessibilityLabel={accessibilityLabel} className="-mx-2.5 flex-row flex-wrap">
       <FontScaleLimit maxScale={MAX_DAY_FONT_SCALE}>
-        {options.map(({ value, day, label, caption }) => (
+        {options.map(({ value, day, label, caption }, index) => (
           <Touchable
             key={value}
             role="radio"
@@ -38,7 +38,7 @@ export function DayGrid<Value extends string | number>({
               hasSevenColumns ? 'w-[14.28%]' : 'w-[16.66%]',
             )}
           >
-            {caption !== undefined && (
+            {caption !== undefined && (index < 7 || !hasSevenColumns) && (
               <Text variant="caption" align="center" numberOfLines={1}>
                 {caption}
               </Text>

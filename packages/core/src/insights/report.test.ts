@@ -1,3 +1,4 @@
+import { changeSchedule } from '@safi/core/ledger';
 import { sumBy } from '@safi/core/primitives';
 import { buildTestData, buildTestTransaction } from '@safi/core/testing';
 import { createTransactionSelector, type TransactionFilter } from '@safi/core/transactions';
@@ -63,4 +64,14 @@ test('the same day of a shorter month is its last day', () => {
 
 test('a period before the records begin is not compared', () => {
   expect(getReport(data, getSummary(data, 'quarter', TODAY), TODAY).comparison).toBeUndefined();
+});
+
+test('compares a week in progress with the same days of the week before', () => {
+  const data = buildTestData();
+  const ledger = changeSchedule(data, { kind: 'weekly', weekCount: 1, anchorDate: '2027-01-13' }, '2027-01-15');
+
+  expect(getPreviousReportRange('thisMonth', '2027-01-15', { ...data, ledger })).toEqual({
+    startDate: '2027-01-06',
+    endDate: '2027-01-08',
+  });
 });

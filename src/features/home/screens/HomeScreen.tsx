@@ -9,6 +9,7 @@ import { DueNoticeOffer } from '@/features/plans';
 import { InAppBrief } from '@/features/reminders';
 import { RemovalNotices } from '@/features/sharedLedger';
 import { SortOffer } from '@/features/transactions';
+import { TripSpendingOffer } from '@/features/trips';
 import { useFormatter } from '@/i18n';
 import { useToday } from '@/session';
 import { useAccountData } from '@/storage';
@@ -16,7 +17,7 @@ import { useSyncNow } from '@/sync';
 import { AutoPostPausedRow } from '../components/AutoPostPausedRow';
 import { HeaderActions } from '../components/HeaderActions';
 import { DueBillsSection, FirstExpensePrompt, RecentActivitySection, WalletsSection } from '../components/HomeSections';
-import { PinnedToolGrid } from '../components/PinnedToolGrid';
+import { PinnedToolBar } from '../components/PinnedToolBar';
 import { SafeToSpendCard } from '../components/SafeToSpendCard';
 import { useGreeting } from '../hooks/useGreeting';
 
@@ -42,9 +43,10 @@ export function HomeScreen(): ReactNode {
       <SafeToSpendCard figures={figures} />
       <PendingCapturesCard safeToSpend={figures.safeToSpend} />
       <AutoPostPausedRow />
+      <TripSpendingOffer />
       <MissingRateNotices period={period} transactionCount={missingRateCount} bills={missingRateBills} />
       <CaptureHint />
-      <PinnedToolGrid />
+      <PinnedToolBar />
       <SortOffer period={period} />
       <InAppBrief figures={figures} />
       <DueNoticeOffer />

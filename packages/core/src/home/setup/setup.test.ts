@@ -8,10 +8,10 @@ import {
   planIngestAlerts,
   type Alert,
 } from '@safi/core/capture';
-import { createMemoryAccount, getWalletBalance, type MemoryAccount } from '@safi/core/ledger';
+import { createMemoryAccount, getPayPeriod, getWalletBalance, type MemoryAccount } from '@safi/core/ledger';
 import { runTaskSync } from '@safi/core/primitives';
 import { findInPartitions } from '@safi/core/records';
-import { buildTestWallet, TEST_NOW, TEST_TIME_ZONE, TEST_USER_ID } from '@safi/core/testing';
+import { buildTestAlert, buildTestWallet, TEST_NOW, TEST_TIME_ZONE, TEST_USER_ID } from '@safi/core/testing';
 
 import { buildBankHistory, HISTORY_CREDIT_LIMIT_MINOR } from '~/dev/fixtures/bankHistory';
 import { resolveChoices } from './defaultChoices';
@@ -179,4 +179,17 @@ describe('the total typed for "Spent so far this month?"', () => {
 
     expect(findInPartitions(transactions, PRIOR_SPENDING_ID)).toBeUndefined();
   });
+});
+
+test('a salary every second Friday sets two-week periods', () => {
+  const alerts = [1, 3, 5, 7, 9].map((weekCount) =>
+    buildTestAlert('Your salary of EGP 9,000.00 was credited to your account 2046', -weekCount * 7 * 24 * 60),
+  );
+  const account = createNewAccount();
+  const proposal = proposeFrom(account, alerts);
+
+  for (const step of listSetupSteps(proposal, resolveChoices(proposal)))
+    account.commitChanges(step(account.getData(), TEST_NOW), TEST_NOW);
+
+  expect(getPayPeriod(account.getData(), '2027-01-15')).toEqual({ startDate: '2027-01-08', endDate: '2027-01-21' });
 });
