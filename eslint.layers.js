@@ -21,7 +21,8 @@ const FEATURE_LAYERS = [
   ['reminders', 'sharedLedger'],
   ['transactions'],
   ['wallets'],
-  ['budgets', 'capture', 'plans', 'quickAdd', 'receipts', 'trips'],
+  ['budgets', 'capture', 'plans', 'receipts', 'trips'],
+  ['quickAdd'],
   ['backup', 'home', 'onboarding', 'settings', 'transactionDetail', 'widgets'],
   ['insights'],
 ];

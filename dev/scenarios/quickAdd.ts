@@ -12,6 +12,8 @@ const LINES = {
     en: 'lent Hany 500, borrowed 200 from Dina, paid Sami back 150',
     ar: 'سلفت هاني ٥٠٠، استلفت ٢٠٠ من دينا، رجعت لسامي ١٥٠',
   },
+  transfer: { en: 'paid my credit card 500', ar: 'سداد فيزا ٥٠٠' },
+  bankText: { en: 'Your card ending 2046 was charged EGP 412.50 at SPINNEYS', ar: 'تم خصم 230 جنيه من بطاقتك رقم 2046 عند SEOUDI' },
   split: { en: 'fish and rice 140', ar: 'فول و طعمية ٣٠' },
   spoken: { en: 'coffee forty five and taxi eighty', ar: 'قهوة بخمسة وأربعين وتاكسي بتمانين' },
 };
@@ -44,6 +46,8 @@ async function pressMicrophone({ pressText, t }: AppDriver): Promise<void> {
 }
 
 export const scenarios: Scenario[] = [
+  { name: 'transfer', runSteps: (driver, { language }) => typeLine(driver, LINES.transfer[language]) },
+  { name: 'bankText', runSteps: (driver, { language }) => typeLine(driver, LINES.bankText[language]) },
   { name: 'empty', runSteps: ({ pressText, t }) => pressText(t('common.tabs.add')) },
   { name: 'preview', runSteps: (driver, { language }) => typeLine(driver, LINES.preview[language]) },
   { name: 'mixed', runSteps: (driver, { language }) => typeLine(driver, LINES.mixed[language]) },

@@ -155,11 +155,11 @@ const WALLET_ACTIONS = {
     const wallet = findWallet(phone.getData(), 'spare');
     const currency = pickValue(['USD', UNPRICED_CURRENCY, 'EGP'], choice);
     if (wallet && currency && !getWalletRestriction(phone.getData(), wallet.id))
-      phone.commitPlan((data, now) => planSaveWallet(data, { ...wallet, currency }, now));
+      phone.commitPlan((data) => planSaveWallet(data, { ...wallet, currency }));
   },
   renameWallet(phone, _model, choice) {
     const wallet = pickValue(phone.getData().wallets, choice);
-    if (wallet) phone.commitPlan((data, now) => planSaveWallet(data, { ...wallet, name: `Wallet ${choice}` }, now));
+    if (wallet) phone.commitPlan((data) => planSaveWallet(data, { ...wallet, name: `Wallet ${choice}` }));
   },
   mergeWallets(phone, _model, choice) {
     const walletIds = choice % 2 === 0 ? ['spare', 'spareCopy'] : ['spareCopy', 'spare'];

@@ -29,6 +29,8 @@ const RELATIVE_DAY_BY_OFFSET = new Map<number, 'yesterday' | 'today' | 'tomorrow
 export interface DateFormatter {
   /** "6 Jan" (`short`), "6 January" (`long`, the default) or "Wednesday 6 January". Any other year is stated. */
   formatDate: (date: LocalDate, length?: keyof typeof DATE_PATTERNS) => string;
+  /** `formatDate` with the year, even the current one. */
+  formatDateWithYear: (date: LocalDate, length?: keyof typeof DATE_PATTERNS) => string;
   /** "Yesterday", "Today", "Tomorrow", or else `formatDate` with `length` (default: `full`). */
   formatDay: (date: LocalDate, length?: keyof typeof DATE_PATTERNS) => string;
   /** "Sunday", or "Sun" when `short`. */
@@ -49,11 +51,13 @@ export function createDateFormatter(language: Language, timeZone: string, getNow
   const isInCurrentYear = (date: LocalDate): boolean => date.slice(0, 4) === getToday().slice(0, 4);
   const applyPattern = (date: LocalDate, pattern: string): string =>
     format(parseISO(date), pattern, { locale: language === 'ar' ? ar : undefined });
+  const formatDateWithYear: DateFormatter['formatDate'] = (date, length = 'long') => applyPattern(date, `${DATE_PATTERNS[length]} yyyy`);
   const formatDate: DateFormatter['formatDate'] = (date, length = 'long') =>
-    applyPattern(date, isInCurrentYear(date) ? DATE_PATTERNS[length] : `${DATE_PATTERNS[length]} yyyy`);
+    isInCurrentYear(date) ? applyPattern(date, DATE_PATTERNS[length]) : formatDateWithYear(date, length);
 
   return {
     formatDate,
+    formatDateWithYear,
     formatDay: (date, length = 'full') => {
       const relativeDay = RELATIVE_DAY_BY_OFFSET.get(countDaysBetween(getToday(), date));
       return relativeDay ? t(`common.dates.${relativeDay}`) : formatDate(date, length);

@@ -14,7 +14,7 @@ interface RetryStateProps {
   onRetry: AsyncHandler;
 }
 
-export function NoResultsState({ message, action }: Partial<Pick<EmptyMessageProps, 'message' | 'action'>>): ReactNode {
+export function NoResultsState({ message, ...actions }: Partial<Pick<EmptyMessageProps, 'message' | 'action' | 'secondaryAction'>>): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyMessage
@@ -22,7 +22,7 @@ export function NoResultsState({ message, action }: Partial<Pick<EmptyMessagePro
       tint="neutral"
       title={t('common.states.noResultsTitle')}
       message={message ?? t('common.states.noResultsMessage')}
-      action={action}
+      {...actions}
     />
   );
 }

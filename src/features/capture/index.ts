@@ -6,6 +6,7 @@ export { PendingCapturesCard } from './inbox/components/PendingCapturesCard';
 export { inboxScreens, type InboxParamList } from './inbox/routes';
 export { IncomingShareReceiver } from './incomingShare/components/IncomingShareReceiver';
 export { IncomingShareTasks } from './incomingShare/components/IncomingShareTasks';
+export { enqueueSharedText } from './incomingShare/queuedShares';
 export { NativeCaptureTasks } from './ingestion/components/NativeCaptureTasks';
 export { useCountryBankPatterns } from './ingestion/hooks/useBankPatterns';
 export { CaptureHint } from './setup/components/CaptureHint';

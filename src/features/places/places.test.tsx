@@ -1,3 +1,4 @@
+import { ApiError } from '@safi/core/api';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SAMPLE_BARCODES } from '~/dev/catalogs/sampleCatalogs';
@@ -46,6 +47,15 @@ describe('nearby ATMs', () => {
     fireEvent.press(await screen.findByText('Suez'));
 
     expect(await screen.findByText(t('atms.empty.title'))).toBeOnTheScreen();
+  });
+
+  test('a server failure does not blame the connection', async () => {
+    const { services, openRoute, t } = await renderApp();
+    jest.spyOn(services.serverFunctions, 'callFunction').mockRejectedValue(new ApiError('network'));
+
+    await openRoute('NearbyAtms');
+
+    expect(await screen.findByText(t('places.failed'))).toBeOnTheScreen();
   });
 
   test('needs a connection, and loads when it returns', async () => {

@@ -40,6 +40,34 @@ describe('typing', () => {
     ]);
   });
 
+  test('Undo takes back the day of the streak', async () => {
+    const app = await typeLine('tea 15');
+    await pressControl(/^Save 1 entry/);
+
+    await pressControl(t('common.actions.undo'));
+
+    expect((await app.getServerData()).activeDays).toEqual([]);
+  });
+
+  test('a card repayment is saved from the source that the user picks', async () => {
+    const card = buildTestWallet({ id: 'card', name: 'Platinum', type: 'card' });
+    const savings = buildTestWallet({ id: 'savings', name: 'Savings' });
+    const app = await typeLine('paid my credit card 500', { records: { wallets: [...wallets, savings, card] } });
+
+    await pressControl('Savings');
+    await pressControl(/^Save 1 entry/);
+
+    expect(await listTransactions(app)).toMatchObject([{ walletId: 'savings', counterpartWalletId: 'card' }]);
+  });
+
+  test('a pasted bank text becomes a capture', async () => {
+    const app = await typeLine('Your card ending 2046 was charged EGP 412.50 at SPINNEYS');
+
+    await pressControl(t('quickAdd.bankText.submit'));
+
+    expect((await app.getServerData()).captures[0]?.records).toMatchObject([{ parsed: { amountMinor: 412_50, merchant: 'Spinneys' } }]);
+  });
+
   test('Save leaves a row without an amount in the sheet', async () => {
     await typeLine('tea 15, pharmacy');
 

@@ -1,11 +1,5 @@
 import { getWalletBalance } from '@safi/core/ledger';
-import {
-  buildTestRate,
-  buildTestTransaction,
-  buildTestWallet,
-  TEST_PRO_ENTITLEMENT,
-  type TestRecords,
-} from '@safi/core/testing';
+import { buildTestRate, buildTestRule, buildTestTransaction, buildTestWallet, TEST_PRO_ENTITLEMENT, type TestRecords } from '@safi/core/testing';
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '~/test/components/renderApp';
@@ -136,6 +130,41 @@ describe('Wallet detail', () => {
     const data = await getServerData();
     expect(data.wallets).toMatchObject([{ archived: true }]);
     expect(getWalletBalance(data, bank)).toBe(0);
+  });
+
+  test('moves the rules of a wallet that is archived', async () => {
+    const savings = buildTestWallet({ id: 'savings', name: 'Savings' });
+    const { t, getServerData } = await renderDetail({ wallets: [bank, savings], recurringRules: [buildTestRule()] });
+    await pressControl(t('common.actions.more'));
+    await pressControl(t('wallets.archive.action'));
+
+    await pressControl(t('wallets.archive.moveSchedules', { name: 'Savings' }));
+    await pressControl(t('wallets.archive.keep'));
+
+    expect((await getServerData()).recurringRules).toMatchObject([{ status: 'active', template: { walletId: 'savings' } }]);
+  });
+
+  test('asks why the weight of gold changed', async () => {
+    const records = { entitlements, wallets: [buildTestWallet({ id: 'ring', type: 'gold', units: '37' })] };
+    const { t } = await renderApp({ records, route: ['WalletForm', { walletId: 'ring' }] });
+    await fillField(t('wallets.form.units.gold'), '3.7');
+
+    await pressControl(t('common.actions.save'));
+
+    expect(screen.getByText(t('wallets.form.trade.reasonError'))).toBeOnTheScreen();
+  });
+
+  test('offers to fix the entries that used a corrected rate', async () => {
+    const rates = [buildTestRate({ price: '520', date: '2027-01-15', id: 'USD_EGP_2027-01-15_user' })];
+    const transactions = [buildTestTransaction({ walletId: 'dollars', currency: 'USD', fxRate: '520', fxCurrency: 'EGP' })];
+    const { t, getServerData } = await renderApp({ records: { wallets: [dollars], rates, transactions }, route: ['RateHistory', { asset: 'USD', currency: 'EGP' }] });
+    await pressControl(t('rates.update'));
+    await fillField(t('rates.priceLabels.currency', { currency: 'USD' }), '52');
+    await pressControl(t('common.actions.save'));
+
+    await pressControl(t('rates.reprice.accept'));
+
+    expect((await getServerData()).transactions[0]?.records).toMatchObject([{ fxRate: '52' }]);
   });
 
   test('restores an archived wallet', async () => {

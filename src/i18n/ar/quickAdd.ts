@@ -26,6 +26,9 @@ export const quickAdd: ArabicMessages<typeof english> = {
     other: 'أُضيفت {{count}} معاملة',
   },
   tooLong: 'النص أطول من أن يُقرأ دفعة واحدة. اختصره، ثم أضف الباقي بعد الحفظ.',
+source: 'من أي محفظة؟',
+bankText: {
+title: 'هذه رسالة بنكية', message: 'ستُقرأ منها المحفظة والمتجر والرصيد، ولن تُحسب مرتين.', submit: 'قراءة الرسالة' },
   untitled: 'معاملة جديدة',
   editTitle: 'تعديل المعاملة',
   amount: 'المبلغ',

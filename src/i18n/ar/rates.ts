@@ -27,7 +27,7 @@ export const rates: ArabicMessages<typeof english> = {
   neededForNetWorth: 'مطلوب لحساب صافي ثروتك',
   exchangeRates: 'أسعار الصرف',
   assetPrices: 'الذهب والفضة والاستثمارات',
-  pastUnchanged: 'السعر الجديد لا يغيّر إنفاقًا سبق حسابه.',
+  pastUnchanged: 'السعر الجديد لا يغيّر إنفاقك السابق. إن صحّحت سعر يومٍ عُرض عليك تصحيح ما حُسب به.',
   ownerOnly: 'إدخال الأسعار متاح لمالك هذا الدفتر فقط.',
   useOwnerRate: 'استخدام سعر المالك',
   latest: 'آخر سعر: {{price}} في {{date}}',
@@ -46,6 +46,13 @@ export const rates: ArabicMessages<typeof english> = {
     shares: 'سعر السهم',
     fund: 'سعر الوثيقة',
   },
+reprice: {
+title: { zero: 'هل تصحّح المعاملات أيضًا؟', one: 'هل تصحّح معاملة واحدة أيضًا؟', two: 'هل تصحّح معاملتين أيضًا؟', few: 'هل تصحّح {{count}} معاملات أيضًا؟', many: 'هل تصحّح {{count}} معاملة أيضًا؟', other: 'هل تصحّح {{count}} معاملة أيضًا؟' },
+message: 'يمكن إعادة حساب ما حُوِّل بالسعر القديم. المبالغ الواردة من البنك أو التي كتبتها بنفسك تبقى كما هي.',
+accept: 'إعادة الحساب',
+decline: 'السعر فقط',
+},
+applied: '{{unit}} = {{price}}',
   swap: 'عكس',
   date: 'التاريخ',
   completes: {

@@ -42,9 +42,11 @@ export const transactions: ArabicMessages<typeof english> = {
   list: {
     moneyIn: 'الدخل',
     spent: 'المصروف',
+moved: 'المحوَّل',
+fees: 'الرسوم',
     refunded: 'المسترد',
     excluded: 'منه {{amount}} خارج الميزانية',
-    searchPlaceholder: 'تاجر أو ملاحظة أو فئة أو مبلغ',
+    searchPlaceholder: 'تاجر أو فئة أو محفظة أو مبلغ',
     closeSearch: 'إغلاق البحث',
     count: {
       zero: 'لا معاملات',
@@ -200,6 +202,10 @@ export const transactions: ArabicMessages<typeof english> = {
     addWallet: 'إضافة محفظة',
     errors: {
       wallet: 'اختر محفظة.',
+abovePurchase: 'هذا أكثر مما تبقّى استرداده من عملية الشراء.',
+belowRefunds: 'هذا أقل مما استُرد بالفعل.',
+aboveSavings: 'هذا أكثر مما في الهدف.',
+aboveSent: 'لا يمكن أن يصل أكثر مما أُرسل.',
       sameWallet: 'اختر محفظتين مختلفتين.',
     },
   },

@@ -10,7 +10,7 @@ export const rates = {
   neededForNetWorth: 'Needed for your net worth',
   exchangeRates: 'Exchange rates',
   assetPrices: 'Gold, silver and investments',
-  pastUnchanged: 'A new rate never changes spending that is already counted.',
+  pastUnchanged: 'A new rate doesn’t change past spending. Correct a day’s rate and Safi offers to fix what used it.',
   ownerOnly: 'Only the owner of this ledger can enter rates.',
   useOwnerRate: 'Use the owner’s rate',
   latest: 'Latest: {{price}} on {{date}}',
@@ -29,6 +29,13 @@ export const rates = {
     shares: 'Price of 1 share',
     fund: 'Price of 1 unit',
   },
+reprice: {
+title: { one: 'Fix 1 transaction too?', other: 'Fix {{count}} transactions too?' },
+message: 'Safi can convert again whatever used the old rate. Amounts from your bank, or that you typed, stay as they are.',
+accept: 'Convert again',
+decline: 'Only the rate',
+},
+applied: '{{unit}} = {{price}}',
   swap: 'Swap',
   date: 'Date',
   completes: {

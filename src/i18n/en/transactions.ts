@@ -26,9 +26,11 @@ export const transactions = {
   list: {
     moneyIn: 'Money in',
     spent: 'Spent',
+moved: 'Moved',
+fees: 'Fees',
     refunded: 'Refunded',
     excluded: '{{amount}} not in budget',
-    searchPlaceholder: 'Merchant, note, category or amount',
+    searchPlaceholder: 'Merchant, category, wallet or amount',
     closeSearch: 'Close search',
     count: { one: '1 transaction', other: '{{count}} transactions' },
     showAllTime: 'Show all time',
@@ -142,6 +144,10 @@ export const transactions = {
     addWallet: 'Add a wallet',
     errors: {
       wallet: 'Choose a wallet.',
+abovePurchase: 'That’s more than is left to refund on this purchase.',
+belowRefunds: 'That’s less than has already been refunded.',
+aboveSavings: 'That’s more than the goal holds.',
+aboveSent: 'More can’t arrive than was sent.',
       sameWallet: 'Choose two different wallets.',
     },
   },

@@ -10,6 +10,7 @@ import { useAccountData } from '@/storage';
 interface WalletFieldProps<Values extends FieldValues, Output> extends FieldBinding<Values, Output> {
   label: string;
   hint?: string;
+  placeholder?: string;
   isOptional?: boolean;
   isRow?: boolean;
   onSelect?: (walletId: string) => void;

@@ -1,22 +1,22 @@
 import { getSafeToSpend, type SafeToSpend } from '@safi/core/budgets';
-import { addDays, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { addDays, type LocalDate } from '@safi/core/calendar';
 import { previewWaitingTexts } from '@safi/core/capture';
 import { getPayMonth, getPayPeriod } from '@safi/core/ledger';
-import { filterBillsByDueDate, listUnpaidBills, type Bill } from '@safi/core/plans';
+import { listOutstandingBills, type Bill } from '@safi/core/plans';
 import type { AccountData } from '@safi/core/records';
 
 const DUE_SOON_DAY_COUNT = 7;
 
 export interface DayForecast {
   safeToSpend: SafeToSpend;
-  /** The unpaid bills in `getDueRange` of the day, earliest first. */
+  /** The day's `listDueBills`, earliest first. */
   dueBills: Bill[];
 }
 
-/** Returns the due dates that Home and the brief list on `date`: overdue since the previous month, or due soon. */
-export function getDueRange(data: AccountData, date: LocalDate): DateRange {
-  const { startDate } = getPayMonth(data, date, -1);
-  return { startDate, endDate: addDays(date, DUE_SOON_DAY_COUNT) };
+/** Returns the bills that Home and the brief list on `date`: overdue, or due soon. */
+export function listDueBills(bills: readonly Bill[], date: LocalDate): Bill[] {
+  const endDate = addDays(date, DUE_SOON_DAY_COUNT);
+  return bills.filter(({ dueDate }) => dueDate <= endDate);
 }
 
 /** A rule posts its payment on the due date. Any other bill stays unpaid until the user records it. */
@@ -33,15 +33,15 @@ export function listDayForecasts(
 ): DayForecast[] {
   const preview = previewWaitingTexts(data, today);
   const range = {
-    startDate: getDueRange(data, startDate).startDate,
+    startDate: getPayMonth(data, startDate, -1).startDate,
     endDate: getPayPeriod(data, addDays(startDate, dayCount + DUE_SOON_DAY_COUNT)).endDate,
   };
-  const bills = listUnpaidBills(preview, range, today);
+  const bills = listOutstandingBills(preview, range, today);
   return Array.from({ length: dayCount }, (_, dayIndex) => {
     const date = addDays(startDate, dayIndex);
     return {
       safeToSpend: getSafeToSpend(data, date, bills, preview),
-      dueBills: filterBillsByDueDate(bills, getDueRange(data, date)).filter((bill) => isUnpaidOn(bill, date)),
+      dueBills: listDueBills(bills, date).filter((bill) => isUnpaidOn(bill, date)),
     };
   });
 }

@@ -2,10 +2,10 @@ import { getDayProgress, getSafeToSpend, type DayProgress } from '@safi/core/bud
 import type { LocalDate } from '@safi/core/calendar';
 import { previewWaitingTexts } from '@safi/core/capture';
 import { getPayMonth } from '@safi/core/ledger';
-import { filterBillsByDueDate, listUnpaidBills, type Bill } from '@safi/core/plans';
+import { listOutstandingBills, type Bill } from '@safi/core/plans';
 import type { AccountData, Transaction } from '@safi/core/records';
 
-import { getDueRange, type DayForecast } from './dayForecasts';
+import { listDueBills, type DayForecast } from './dayForecasts';
 import { countStreakDays } from './streak';
 
 const RECENT_TRANSACTION_COUNT = 5;
@@ -17,10 +17,10 @@ export interface HomeFigures extends DayForecast {
   recentTransactions: Transaction[];
 }
 
-/** Returns the unpaid bills of the previous, current and next month, earliest first. A waiting text can pay one. */
+/** Returns the outstanding bills up to the end of next month, earliest first. A waiting text can pay one. */
 export function listOpenBills(data: AccountData, today: LocalDate): Bill[] {
   const range = { startDate: getPayMonth(data, today, -1).startDate, endDate: getPayMonth(data, today, 1).endDate };
-  return listUnpaidBills(previewWaitingTexts(data, today), range, today);
+  return listOutstandingBills(previewWaitingTexts(data, today), range, today);
 }
 
 function listLatestTransactions(data: AccountData, today: LocalDate): Transaction[] {
@@ -42,7 +42,7 @@ export function getHomeFigures(data: AccountData, today: LocalDate): HomeFigures
     safeToSpend,
     dayProgress: getDayProgress(preview, safeToSpend),
     streakDayCount: countStreakDays(data.activeDays, today),
-    dueBills: filterBillsByDueDate(bills, getDueRange(data, today)),
+    dueBills: listDueBills(bills, today),
     recentTransactions: listLatestTransactions(data, today),
   };
 }

@@ -1,6 +1,7 @@
-export { filterBillsByDueDate, listBudgetedBills, sumBills, type Bill } from './bills/bill';
+export { listBudgetedBills, sumBills, type Bill } from './bills/bill';
 export { listNoticeOccurrences } from './bills/billSources';
 export { listOccurrences } from './bills/listOccurrences';
+export { listOutstandingBills } from './bills/listOutstandingBills';
 export { listUnpaidBills } from './bills/listUnpaidBills';
 export { summarizePeriodBills } from './bills/periodBills';
 export { getBillPaymentTotals, sumBillPayments } from './bills/sumBillPayments';
@@ -28,8 +29,14 @@ export {
   planAnswerNotice,
   type NoticeBill,
 } from './dueNotices/noticeBills';
-export { calculateGoalFigures, getGoalProgress, listGoalProgress, type GoalProgress } from './goals/goalProgress';
-export { planSaveGoal, type GoalInput } from './goals/planSaveGoal';
+export {
+  calculateGoalFigures,
+  getGoalProgress,
+  getMaxWithdrawal,
+  listGoalProgress,
+  type GoalProgress,
+} from './goals/goalProgress';
+export { planSaveGoal, planSetGoalDone, type GoalInput } from './goals/planSaveGoal';
 export { estimateMonthlyIncome, getInstallmentCommitment, type MonthCommitment } from './installments/commitment';
 export {
   findInstallmentProgress,
@@ -48,6 +55,8 @@ export {
   proposeInstallmentPlan,
   releasePayment,
 } from './installments/planInstallments';
+export { getRefundablePrincipal, getSettlementIdPrefix, isRefundSettlement } from './installments/refundSettlements';
+export { scaleTransaction } from './installments/scaleTransaction';
 export { getPaymentTerms } from './installments/splitIntoPayments';
 export {
   getEntryDirection,

@@ -65,8 +65,8 @@ describe.each(['before', 'after'])('one phone acts %s the other, both offline', 
   describe('wallets', () => {
     const wallets = [BANK, buildTestWallet({ id: 'spare', name: 'Spare' })];
     const transfer = addEntry({ kind: 'transfer', amountMinor: 2_000_00, counterpartWalletId: 'spare' });
-    const changeCurrency: TestPlanner = (data, now) =>
-      planSaveWallet(data, { ...findWallet(data, 'spare')!, currency: 'USD' }, now);
+    const changeCurrency: TestPlanner = (data) =>
+      planSaveWallet(data, { ...findWallet(data, 'spare')!, currency: 'USD' });
     const mergeSpare: TestPlanner = (data) => planMergeWallets(data, { sourceId: 'spare', targetId: 'bank' });
 
     test('a card that each adds from another text is one wallet', () => {
@@ -147,8 +147,8 @@ describe.each(['before', 'after'])('one phone acts %s the other, both offline', 
     });
 
     test('a merged wallet that is renamed stays merged', () => {
-      const rename: TestPlanner = (data, now) =>
-        planSaveWallet(data, { ...findWallet(data, 'spare')!, name: 'Old' }, now);
+      const rename: TestPlanner = (data) =>
+        planSaveWallet(data, { ...findWallet(data, 'spare')!, name: 'Old' });
 
       expect(runConflict(createTwoPhones({ wallets }), mergeSpare, rename).getData().wallets).toHaveLength(1);
     });

@@ -14,6 +14,7 @@ import {
 import { planCompleteTransactions, planReplacePostedGaps } from '@safi/core/wallets';
 
 import { planDuplicateWallets, planGuessedCurrencies } from './duplicateWallets';
+import { planRefundSettlements } from './installmentRefunds';
 import { planConversions, planPayoffs } from './installments';
 import { canWriteChange, type RepairContext } from './repairContext';
 import { getLinkScope, listUnmatchedTransactions } from './repairScope';
@@ -52,6 +53,7 @@ const REPAIR_STEPS: readonly RepairStep[] = [
   limitToPersonalLedger((data, context) =>
     planConcurrentMatches(data, listUnmatchedTransactions(data, context), context.now),
   ),
+  planRefundSettlements,
   planPayoffs,
   planMissingRates,
   (data, { now }) => planReplacePostedGaps(data, now),

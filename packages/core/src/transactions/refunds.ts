@@ -1,4 +1,4 @@
-import { scaleAmount } from '@safi/core/money';
+import { scaleAmount, type Money } from '@safi/core/money';
 import { groupBy, sumBy } from '@safi/core/primitives';
 import {
   memoizeByPartition,
@@ -23,7 +23,7 @@ export function listRefunds(data: TransactionData, purchaseId: string): Transact
 }
 
 /** A bank may refund a foreign purchase in the currency that it billed. */
-function getRefundedAmount(refund: Transaction, purchase: Draft<Transaction>): number {
+export function getRefundedAmount(refund: Money, purchase: Draft<Transaction>): number {
   if (refund.currency === purchase.currency) return refund.amountMinor;
   if (refund.currency !== purchase.billedCurrency || !purchase.billedMinor) return 0;
   return scaleAmount(refund.amountMinor, purchase.amountMinor, purchase.billedMinor);

@@ -12,10 +12,13 @@ export {
   type NetWorthTrend,
 } from './netWorth/netWorth';
 export { isProWallet } from './netWorth/walletParts';
+export { planAssetTrade, type AssetTrade } from './planAssetTrade';
 export { isUsedByOtherMember, listMergeTargets, planMergeWallets, planMoveReferences } from './planMergeWallets';
+export { getWalletSchedules, listScheduleTargets, planMoveSchedules } from './planMoveSchedules';
 export { planCloseWallet, planDeleteWallet, planSaveWallet, planSetArchived } from './planWallet';
 export { listMissingRates, type MissingRate } from './rates/missingRates';
 export { planChangeLedgerCurrency } from './rates/planChangeLedgerCurrency';
+export { planReprice } from './rates/planReprice';
 export { planCompleteTransactions, planSaveRate } from './rates/planSaveRate';
 export { getRateKind, invertPair, listRatePairs, orientPair } from './rates/ratePairs';
 export {

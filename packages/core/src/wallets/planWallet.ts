@@ -1,14 +1,9 @@
-import type { Instant } from '@safi/core/calendar';
+import { getLocalDate, type Instant } from '@safi/core/calendar';
 import { findWallet, isAssetWallet } from '@safi/core/ledger';
-import {
-  MAX_UNIT_HISTORY_LENGTH,
-  type AccountData,
-  type Draft,
-  type RecordChange,
-  type Wallet,
-} from '@safi/core/records';
+import type { AccountData, Draft, RecordChange, Wallet } from '@safi/core/records';
 
 import { planCorrectBalance } from './balances/planCorrectBalance';
+import { planAssetTrade } from './planAssetTrade';
 import { getWalletRestriction } from './walletRestriction';
 
 function assertUnrestricted(data: AccountData, walletId: string): void {
@@ -16,13 +11,11 @@ function assertUnrestricted(data: AccountData, walletId: string): void {
   if (restriction) throw new RangeError(`walletId "${walletId}" has the restriction "${restriction}"`);
 }
 
-/** Creates or replaces `wallet`. Changed `units` count from `now`. Throws when a restricted wallet changes currency. */
-export function planSaveWallet(data: AccountData, wallet: Draft<Wallet>, now: Instant): RecordChange[] {
-  const { currency, units, unitHistory = [] } = findWallet(data, wallet.id) ?? wallet;
+/** Creates or replaces `wallet`. Changed `units` are a correction, so they apply to the past too. Throws when a restricted wallet changes currency. */
+export function planSaveWallet(data: AccountData, wallet: Draft<Wallet>): RecordChange[] {
+  const { currency } = findWallet(data, wallet.id) ?? wallet;
   if (currency !== wallet.currency) assertUnrestricted(data, wallet.id);
-  if (units === undefined || units === wallet.units) return [{ collection: 'wallets', record: wallet }];
-  const nextHistory = [...unitHistory, { units, endedAt: now }].slice(-MAX_UNIT_HISTORY_LENGTH);
-  return [{ collection: 'wallets', record: { ...wallet, unitHistory: nextHistory } }];
+  return [{ collection: 'wallets', record: wallet }];
 }
 
 /** Archiving only hides a wallet. Its balance stays in net worth. */
@@ -34,7 +27,8 @@ export function planSetArchived(data: AccountData, walletId: string, archived: b
 /** Archives the wallet and sets its balance or units to zero from `now`, which leaves past net worth unchanged. */
 export function planCloseWallet(data: AccountData, walletId: string, now: Instant): RecordChange[] {
   const wallet = findWallet(data, walletId);
-  if (wallet && isAssetWallet(wallet)) return planSaveWallet(data, { ...wallet, units: '0', archived: true }, now);
+  const date = getLocalDate(now, data.ledger.timeZone);
+  if (wallet && isAssetWallet(wallet)) return planAssetTrade(data, { ...wallet, units: '0', archived: true }, { date }, now);
   return [...planCorrectBalance(data, { walletId, balanceMinor: 0 }, now), ...planSetArchived(data, walletId, true)];
 }
 

@@ -9,6 +9,7 @@ import {
 } from '@safi/core/testing';
 
 import { getNetWorth } from './netWorth/netWorth';
+import { planAssetTrade } from './planAssetTrade';
 import { planCloseWallet, planDeleteWallet, planSaveWallet } from './planWallet';
 import { getRecentFlows, getWalletTrend } from './walletHistory';
 import { getWalletRestriction } from './walletRestriction';
@@ -32,7 +33,7 @@ describe('past net worth', () => {
   test('is unchanged by buying more units', () => {
     const account = createTestAccount({ ...records, wallets: [silver] });
 
-    account.commitChanges(planSaveWallet(account.getData(), { ...silver, units: '150' }, TEST_NOW), TEST_NOW);
+    account.commitChanges(planAssetTrade(account.getData(), { ...silver, units: '150' }, { date: '2027-01-15' }, TEST_NOW), TEST_NOW);
 
     expect(getNetWorth(account.getData(), TEST_NOW, '2027-01-14').totalMinor).toBe(1_000_00);
     expect(getNetWorth(account.getData(), TEST_NOW).totalMinor).toBe(1_500_00);
@@ -58,7 +59,7 @@ describe('restrictions', () => {
   });
 
   test('refuses to change the currency of a wallet with transactions', () => {
-    expect(() => planSaveWallet(usedData, { ...bank, currency: 'USD' }, TEST_NOW)).toThrow('referenced');
+    expect(() => planSaveWallet(usedData, { ...bank, currency: 'USD' })).toThrow('referenced');
   });
 
   test('counts a merchant rule as a reference', () => {

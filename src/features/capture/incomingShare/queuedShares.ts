@@ -39,14 +39,22 @@ async function readItems({ incomingShares }: ShareServices): Promise<QueuedShare
   }
 }
 
+function enqueueItems({ storage, clock, idGenerator }: ShareServices, items: QueuedShare['item'][]): Promise<void> {
+  const shares = items.map((item) => ({ id: idGenerator.createId(), receivedAt: clock.getNow(), item }));
+  return queuedShares.updateValue(storage, NEXT_USER_ID, (earlierShares) => [...earlierShares, ...shares]);
+}
+
+/** Delivers `text` to the Review Inbox, as if another app had shared it. */
+export function enqueueSharedText(services: ShareServices, text: string): Promise<void> {
+  return enqueueItems(services, [{ kind: 'text', text }]);
+}
+
 /** Moves the system's share into storage. The system's copy is cleared only after the write. */
 export async function enqueueIncomingShares(services: ShareServices): Promise<void> {
-  const { incomingShares, storage, clock, idGenerator } = services;
   const items = await readItems(services);
   if (items.length === 0) return;
-  const shares = items.map((item) => ({ id: idGenerator.createId(), receivedAt: clock.getNow(), item }));
-  await queuedShares.updateValue(storage, NEXT_USER_ID, (earlierShares) => [...earlierShares, ...shares]);
-  incomingShares.clearItems();
+  await enqueueItems(services, items);
+  services.incomingShares.clearItems();
 }
 
 export function releaseShare(storage: KeyValueStorage, shareId: string): Promise<void> {

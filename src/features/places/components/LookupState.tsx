@@ -36,7 +36,8 @@ export function LookupState({ area, lookup }: { area: SearchArea; lookup: UseQue
   const retryLookup = (): unknown => area.position && lookup.refetch();
 
   if (!area.position && !area.isLocating) return <MissingAreaState area={area} />;
-  if (!isOnline || errorCode === 'network') return <NeedsConnectionState onRetry={retryLookup} />;
+  // The code `network` also covers a server that crashed, so only the phone's own status means offline.
+  if (!isOnline) return <NeedsConnectionState onRetry={retryLookup} />;
   if (!lookup.isError) return <LoadingState hasHero rowCount={4} />;
   return (
     <ErrorState

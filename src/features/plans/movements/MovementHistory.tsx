@@ -1,6 +1,6 @@
 import { getLocalDate } from '@safi/core/calendar';
 import { findWallet, isLedgerOwner } from '@safi/core/ledger';
-import type { BalancePlan, PlanMovement } from '@safi/core/plans';
+import { getMaxWithdrawal, isDebt, type BalancePlan, type PlanMovement } from '@safi/core/plans';
 import type { Transaction } from '@safi/core/records';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -43,8 +43,9 @@ export function MovementHistory({ plan, movements }: { plan: BalancePlan; moveme
     const money = missingRate && transaction ? transaction : { amountMinor, currency: plan.currency };
 
     function openMovement(): void {
+      const maxMinor = isIncrease || isDebt(plan) ? undefined : Math.max(-amountMinor, getMaxWithdrawal(movements, id));
       if (transaction) navigation.navigate('TransactionDetail', { transactionId: id });
-      else setRequest({ title, isIncrease, entry, initialMinor: Math.abs(amountMinor) });
+      else setRequest({ title, isIncrease, entry, maxMinor, initialMinor: Math.abs(amountMinor) });
     }
 
     return (

@@ -9,9 +9,9 @@ import { useUndoableCommit } from '@/shared';
 import { useAccountData } from '@/storage';
 import { resetQuickAdd, updateDraft } from '../quickAddStore';
 
-const UNDONE_COLLECTIONS = ['transactions', 'captures', 'debts', 'matchAnswers'];
+const UNDONE_COLLECTIONS = ['transactions', 'captures', 'debts', 'matchAnswers', 'activeDays'];
 
-/** The Cash wallet and the day in the streak stay. */
+/** The Cash wallet stays. */
 function planUndoSave(previousData: AccountData, changes: readonly RecordChange[]): RecordChange[] {
   return planUndoChanges(
     previousData,

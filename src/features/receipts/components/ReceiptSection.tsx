@@ -13,7 +13,7 @@ import { WarrantySheet } from './WarrantySheet';
 
 export function ReceiptSection({ transaction }: { transaction: Transaction }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const { formatDateWithYear } = useFormatter();
   const canChange = canChangeTransaction(useAccountData(), transaction);
   const warranty = findWarranty(transaction, useToday());
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -31,7 +31,7 @@ export function ReceiptSection({ transaction }: { transaction: Transaction }): R
             icon={ShieldCheck}
             tint={WARRANTY_TINTS[warranty?.status ?? 'active']}
             title={t(warranty ? 'receipts.warranty.title' : 'receipts.warranty.add')}
-            subtitle={warranty && t(dateKey, { date: formatDate(warranty.endDate) })}
+            subtitle={warranty && t(dateKey, { date: formatDateWithYear(warranty.endDate) })}
             hasChevron={canChange}
             onPress={canChange ? () => setIsSheetOpen(true) : undefined}
           />

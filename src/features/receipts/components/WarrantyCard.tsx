@@ -22,7 +22,7 @@ function formatRemainingTime({ remainingDayCount, remainingMonthCount }: Warrant
 
 export function WarrantyCard({ warranty }: { warranty: Warranty }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatDetails, formatName } = useFormatter();
+  const { formatDate, formatDateWithYear, formatDetails, formatName } = useFormatter();
   const navigation = useAppNavigation();
   const { transaction, endDate, status, remainingRatio } = warranty;
   const { id: transactionId, merchant, localDate, amountMinor, currency } = transaction;
@@ -45,7 +45,7 @@ export function WarrantyCard({ warranty }: { warranty: Warranty }): ReactNode {
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="caption">
           {t(isExpired ? 'receipts.warranty.endedOn' : 'receipts.warranty.until', {
-            date: formatDate(endDate, 'short'),
+            date: formatDateWithYear(endDate, 'short'),
           })}
         </Text>
         {!isExpired && <StatusPill label={remainingLabel} tint={tint} />}

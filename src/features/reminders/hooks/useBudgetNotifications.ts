@@ -6,6 +6,7 @@ import { useAccountData, usePersonalAccountData } from '@/storage';
 import { notifyBudgetChanges } from '../services/budgetNotifications';
 import { runNotificationTask } from '../services/runNotificationTask';
 import { useMessageContext } from './useMessageContext';
+import { useNotificationPermission } from './useNotificationPermission';
 
 /** Watches the personal ledger too while a shared one is active, because bank texts post there. */
 export function useBudgetNotifications(): void {
@@ -14,6 +15,7 @@ export function useBudgetNotifications(): void {
   const data = useAccountData();
   const personalData = usePersonalAccountData();
   const today = useToday();
+  const { permission } = useNotificationPermission();
 
   useEffect(
     () =>
@@ -22,6 +24,6 @@ export function useBudgetNotifications(): void {
         if (data.ledger.id !== personalData.ledger.id)
           await notifyBudgetChanges(services, data, messageContext, signal);
       }),
-    [services, messageContext, data, personalData, today],
+    [services, messageContext, data, personalData, today, permission],
   );
 }

@@ -38,12 +38,16 @@ function buildNotification(data: AccountData, budget: BudgetProgress, context: M
   };
 }
 
-/** Logs the states of `data` and returns the new ones. The first log of a ledger has none: its states were restored. */
-async function logBudgetStates({ storage, clock }: BudgetServices, data: AccountData): Promise<BudgetProgress[]> {
+/**
+ * Logs the states of `data` and returns the new ones. The first log of a ledger has none: its states were restored.
+ * Without `canNotify`, a new state stays out of the log, so it is returned by a later call.
+ */
+async function logBudgetStates({ storage, clock }: BudgetServices, data: AccountData, canNotify = true): Promise<BudgetProgress[]> {
   const { ledger, profile } = data;
   const log = (await alertLogByLedger.readValue(storage, profile.id))[ledger.id];
   const { alerts, nextLog } = evaluateBudgetAlerts(data, getLocalDate(clock.getNow(), ledger.timeZone), log ?? {});
-  if (!log || alerts.length > 0)
+  if (log && alerts.length > 0 && !canNotify) return [];
+  if (JSON.stringify(nextLog) !== JSON.stringify(log))
     await alertLogByLedger.updateValue(storage, profile.id, (logs) => ({ ...logs, [ledger.id]: nextLog }));
   return log ? alerts : [];
 }
@@ -57,7 +61,7 @@ export function notifyBudgetChanges(
 ): Promise<void> {
   return mutex.runExclusive(async () => {
     if (signal.aborted) return;
-    const alerts = await logBudgetStates(services, data);
+    const alerts = await logBudgetStates(services, data, (await services.push.getPermission()) === 'granted');
     await Promise.all(alerts.map((budget) => services.push.showNotification(buildNotification(data, budget, context))));
   });
 }

@@ -182,6 +182,17 @@ describe('budget notifications', () => {
     expect(services.push.shownNotifications).toMatchObject([{ body }]);
   });
 
+  test('a state that is reached during the permission prompt is notified once permission is granted', async () => {
+    const services = await createServices();
+    services.push.setPermission('undetermined');
+    await notifyBudgetChanges(services, overBudgetData, createContext(), signal);
+    services.push.setPermission('granted');
+
+    await notifyBudgetChanges(services, overBudgetData, createContext(), signal);
+
+    expect(services.push.shownNotifications).toHaveLength(1);
+  });
+
   test('concurrent calls notify once', async () => {
     const services = await createServices();
 

@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 
 import { SegmentedControl, TextField } from '@/components';
 import { useTranslation } from '@/i18n';
+import { useRateHint } from '../hooks/useRateHint';
 import type { TransactionForm } from '../hooks/useTransactionForm';
 import { CategoryField } from './form/CategoryField';
 import { DateTimeFields } from './form/DateTimeFields';
@@ -33,6 +34,7 @@ export function TransactionFields({
   const { t } = useTranslation();
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
+  const rateHint = useRateHint(form, data, edited);
 
   return (
     <>
@@ -44,7 +46,7 @@ export function TransactionFields({
           onChange={(value) => form.setValue('kind', value, { shouldDirty: true })}
         />
       )}
-      <MoneyField form={form} data={data} />
+      <MoneyField form={form} data={data} hint={rateHint} />
       {kind !== 'transfer' && !hiddenFields.includes('merchant') && (
         <TextField
           control={control}

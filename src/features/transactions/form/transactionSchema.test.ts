@@ -1,6 +1,6 @@
 import type { Transaction } from '@safi/core/records';
-import { buildTestData, buildTestTransaction, buildTestWallet, TEST_NOW, TEST_TIME_ZONE } from '@safi/core/testing';
-import { getEntryChanges, toTransactionEntry } from '@safi/core/transactions';
+import { buildTestData, buildTestGoal, buildTestPlanEntry, buildTestTransaction, buildTestWallet, TEST_NOW, TEST_TIME_ZONE } from '@safi/core/testing';
+import { getEntryChanges, toTransactionEntry, type EntrySubject } from '@safi/core/transactions';
 
 import { getBlankFormValues, toFormValues, UNTRACKED_WALLET_ID, type TransactionFormValues } from './formValues';
 import { createTransactionSchema } from './transactionSchema';
@@ -53,4 +53,43 @@ test.each<Partial<Transaction>>([
   const entry = parseValues(toFormValues(data, transaction)).data!;
 
   expect(getEntryChanges(toTransactionEntry(transaction, TEST_TIME_ZONE), entry)).toStrictEqual({});
+});
+
+describe('amounts that linked records limit', () => {
+  const purchase = buildTestTransaction({ id: 'purchase', amountMinor: 500_00 });
+  const refund = buildTestTransaction({ direction: 'credit', isRefund: true, refundOfId: 'purchase' });
+  const withdrawal = buildTestTransaction({ link: { kind: 'goal', id: 'goal', isWithdrawal: true } });
+  const linkedData = buildTestData({
+    wallets: [buildTestWallet(), buildTestWallet({ id: 'savings' })],
+    transactions: [purchase, refund, withdrawal],
+    goals: [buildTestGoal()],
+    planEntries: [buildTestPlanEntry({ planId: 'goal', amountMinor: 300_00 })],
+  });
+  const transfer = { kind: 'transfer', walletId: 'bank', counterpartWalletId: 'savings' } as const;
+
+  function listErrors(overrides: Partial<TransactionFormValues>, subject: EntrySubject) {
+    const values = { ...getBlankFormValues(linkedData, TEST_NOW), amount: '100', ...overrides };
+    return createTransactionSchema(linkedData, values, subject).safeParse(values).error?.issues ?? [];
+  }
+
+  test.each<[Partial<TransactionFormValues>, string, EntrySubject]>([
+    [{ kind: 'refund', amount: '5000' }, 'abovePurchase', { refundOfId: 'purchase' }],
+    [{ kind: 'refund', amount: '401' }, 'abovePurchase', { refundOfId: 'purchase' }],
+    [{ kind: 'refund', amount: '501' }, 'abovePurchase', refund],
+    [{ amount: '99' }, 'belowRefunds', purchase],
+    [{ ...transfer, amount: '301' }, 'aboveSavings', withdrawal],
+    [{ ...transfer, counterpartAmount: '1000' }, 'aboveSent', {}],
+    [{ ...transfer, transferDirection: 'credit', counterpartAmount: '10' }, 'aboveSent', {}],
+  ])('rejects %j as %s', (overrides, expectedError, subject) => {
+    expect(listErrors(overrides, subject)).toMatchObject([{ message: expect.stringContaining(expectedError) }]);
+  });
+
+  test.each<[Partial<TransactionFormValues>, EntrySubject]>([
+    [{ kind: 'refund', amount: '400' }, { refundOfId: 'purchase' }],
+    [{ kind: 'refund', amount: '500' }, refund],
+    [{ ...transfer, amount: '300' }, withdrawal],
+    [{ ...transfer, counterpartAmount: '95' }, {}],
+  ])('accepts %j', (overrides, subject) => {
+    expect(listErrors(overrides, subject)).toEqual([]);
+  });
 });

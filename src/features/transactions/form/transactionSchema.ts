@@ -1,6 +1,6 @@
 import { findWallet } from '@safi/core/ledger';
 import { directionSchema, MAX_NAME_LENGTH, MAX_NOTE_LENGTH, type AccountData } from '@safi/core/records';
-import { ENTRY_KINDS, type TransactionEntry } from '@safi/core/transactions';
+import { ENTRY_KINDS, findAmountConflict, receivesMoreThanSent, type AmountConflict, type EntrySubject, type TransactionEntry } from '@safi/core/transactions';
 import { z } from 'zod';
 
 import { createAmountSchema, createOptionalAmountSchema } from '@/components/forms/amountSchema';
@@ -51,8 +51,9 @@ function createCounterpartSchema({ kind, walletId }: TransactionFormValues): z.Z
 
 /** The rules depend on `values`, because each amount is read in the currency of its own field. */
 export function createTransactionSchema(
-  data: Pick<AccountData, 'wallets'>,
+  data: AccountData,
   values: TransactionFormValues,
+  subject: EntrySubject = {},
 ): z.ZodType<TransactionEntry, TransactionFormValues> {
   const { walletCurrency, billedCurrency, counterpartCurrency } = getFieldCurrencies(data, values);
   return z
@@ -78,5 +79,13 @@ export function createTransactionSchema(
       billedMinor: billedAmount,
       feeMinor: fee === 0 ? undefined : fee,
       counterpartAmountMinor: counterpartAmount,
-    }));
+    }))
+    .transform((entry, context) => {
+      const addError = (field: keyof TransactionFormValues, name: AmountConflict | 'aboveSent'): void =>
+        context.addIssue({ code: 'custom', path: [field], message: toErrorMessage(`transactions.form.errors.${name}`) });
+      const conflict = findAmountConflict(data, entry, subject);
+      if (conflict) addError('amount', conflict);
+      if (receivesMoreThanSent(data, entry)) addError('counterpartAmount', 'aboveSent');
+      return entry;
+    });
 }

@@ -5,10 +5,10 @@ import { useAccountData } from '@/storage';
 
 /** `filter` must keep its identity between renders, or every render filters the whole history again. */
 export function useFilteredTransactions(filter: TransactionFilter): FilterResult {
-  const { ledger, categories, trips, transactions } = useAccountData();
+  const { ledger, categories, wallets, trips, transactions } = useAccountData();
   const selectTransactions = useMemo(
-    () => createTransactionSelector({ ledger, categories, trips }, filter),
-    [ledger, categories, trips, filter],
+    () => createTransactionSelector({ ledger, categories, wallets, trips }, filter),
+    [ledger, categories, wallets, trips, filter],
   );
   return useMemo(() => selectTransactions(transactions), [selectTransactions, transactions]);
 }

@@ -1,5 +1,5 @@
 import type { AccountData } from '@safi/core/records';
-import type { TransactionEntry } from '@safi/core/transactions';
+import type { EntrySubject, TransactionEntry } from '@safi/core/transactions';
 import { useEffect, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
@@ -11,10 +11,10 @@ import { createTransactionSchema } from '../form/transactionSchema';
 export type TransactionForm = UseFormReturn<TransactionFormValues, unknown, TransactionEntry>;
 
 /** The form behind `TransactionFields`. `initialValues` is read once. */
-export function useTransactionForm(data: AccountData, initialValues: TransactionFormValues): TransactionForm {
+export function useTransactionForm(data: AccountData, initialValues: TransactionFormValues, subject?: EntrySubject): TransactionForm {
   const [initial] = useState(initialValues);
   const form = useZodForm<TransactionFormValues, TransactionEntry>(
-    (values) => createTransactionSchema(data, values),
+    (values) => createTransactionSchema(data, values, subject),
     initial,
   );
   const { getValues, setValue, subscribe, clearErrors } = form;

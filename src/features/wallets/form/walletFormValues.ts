@@ -2,10 +2,10 @@ import { parseDecimal } from '@safi/core/language';
 import { getCreditLimit } from '@safi/core/ledger';
 import { formatDecimal } from '@safi/core/money';
 import type { Draft, Wallet } from '@safi/core/records';
-import { calculateAssetValue, hasInstitution } from '@safi/core/wallets';
+import { calculateAssetValue, hasInstitution, type AssetTrade } from '@safi/core/wallets';
 
 import { parsePreviewAmount } from '@/shared';
-import { isOwedBalance, type WalletFormOutput, type WalletFormValues } from './walletFormSchema';
+import { isOwedBalance, isTrade, type WalletFormOutput, type WalletFormValues } from './walletFormSchema';
 
 const DEFAULT_KARAT = 21;
 
@@ -44,6 +44,11 @@ export function getWalletFormDefaults(
     units: wallet.units ?? '',
     karat: wallet.karat ?? DEFAULT_KARAT,
     price: '',
+    savedUnits: wallet.units ?? '',
+    unitChange: '',
+    tradeDate: '',
+    tradeWalletId: '',
+    tradeAmount: '',
   };
 }
 
@@ -103,4 +108,11 @@ export function buildWallet(output: WalletFormOutput, base: WalletBase): Draft<W
     dueDay: (isCreditCard && output.dueDay) || undefined,
     karat: type === 'gold' ? output.karat : undefined,
   };
+}
+
+/** Returns undefined for a correction, and for an asset that was owned before every record. */
+export function getAssetTrade(output: WalletFormOutput): AssetTrade | undefined {
+  const { units, tradeDate: date, tradeWalletId: walletId, tradeAmount: amountMinor } = output;
+  if (units === undefined || date === '' || !isTrade(output)) return undefined;
+  return { date, payment: amountMinor === undefined ? undefined : { walletId, amountMinor } };
 }

@@ -1,6 +1,6 @@
 import { findWallet, isCreditWallet, listRecordedObservations } from '@safi/core/ledger';
 import type { Wallet } from '@safi/core/records';
-import { getAssetPair, planSaveRate, planSaveWallet } from '@safi/core/wallets';
+import { getAssetPair, planAssetTrade, planSaveRate, planSaveWallet } from '@safi/core/wallets';
 
 import { showToast, useDiscardGuard, useZodForm } from '@/components';
 import { useTranslation } from '@/i18n';
@@ -10,7 +10,7 @@ import { useToday } from '@/session';
 import { useRecordId } from '@/shared';
 import { useAccountData, useRecordStore } from '@/storage';
 import { createWalletFormSchema, type WalletForm, type WalletFormOutput } from '../form/walletFormSchema';
-import { buildWallet, getWalletFormDefaults } from '../form/walletFormValues';
+import { buildWallet, getAssetTrade, getWalletFormDefaults } from '../form/walletFormValues';
 
 /** Edits `wallet`, or creates one without it. `submitForm` saves and leaves the screen. */
 export function useWalletForm(wallet: Wallet | undefined): { form: WalletForm; submitForm: () => Promise<void> } {
@@ -27,13 +27,13 @@ export function useWalletForm(wallet: Wallet | undefined): { form: WalletForm; s
   const id = useRecordId(wallet?.id);
   const form = useZodForm(
     createWalletFormSchema,
-    getWalletFormDefaults({
+    { ...getWalletFormDefaults({
       currency: ledger.currency,
       ...wallet,
       cardKind,
       openingBalanceMinor: hasOpeningBalance ? wallet.openingBalanceMinor : wallet?.openingBalanceMinor || undefined,
       country: wallet?.country ?? profile.country,
-    }),
+    }), tradeDate: today },
   );
   const { disableGuard } = useDiscardGuard(form.formState.isDirty);
 
@@ -47,7 +47,8 @@ export function useWalletForm(wallet: Wallet | undefined): { form: WalletForm; s
       );
       const priceChanges =
         price === undefined ? [] : planSaveRate(data, { ...getAssetPair(draft), price, date: today });
-      return [...planSaveWallet(data, draft, now), ...priceChanges];
+      const trade = getAssetTrade(output);
+      return [...(trade ? planAssetTrade(data, draft, trade, now) : planSaveWallet(data, draft)), ...priceChanges];
     });
     showToast({ message: wallet ? t('common.states.saved') : t('wallets.form.added', { name }) });
     disableGuard();

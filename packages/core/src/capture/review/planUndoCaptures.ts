@@ -1,5 +1,5 @@
 import type { Instant } from '@safi/core/calendar';
-import { planActiveDay } from '@safi/core/ledger';
+import { planActiveDay, planRevokeActiveDay } from '@safi/core/ledger';
 import type { AccountData, RecordChange } from '@safi/core/records';
 
 import { withdrawAnswers } from '../answers/captureAnswers';
@@ -37,5 +37,6 @@ export function planUndoCaptures(data: AccountData, captureIds: readonly string[
       unpostCapture(batch, { ...capture, isMatchRejected: undefined });
     }
   }
-  return listChanges(batch);
+  const changes = listChanges(batch);
+  return [...changes, ...planRevokeActiveDay(data, changes, now)];
 }

@@ -8,10 +8,10 @@ import {
 } from '@safi/core/budgets';
 import { addDays, getInstant, type DateRange, type Instant, type LocalDate } from '@safi/core/calendar';
 import { previewWaitingTexts } from '@safi/core/capture';
-import { filterBillsByDueDate, type Bill } from '@safi/core/plans';
+import { type Bill } from '@safi/core/plans';
 import type { AccountData } from '@safi/core/records';
 
-import { getDueRange, listDayForecasts } from '../dayForecasts';
+import { listDayForecasts, listDueBills } from '../dayForecasts';
 import { listOpenBills } from '../homeFigures';
 
 /** Today included. Later figures would ignore too much unrecorded spending to be useful. */
@@ -63,7 +63,7 @@ export function getWidgetTimeline(data: AccountData, today: LocalDate): WidgetTi
       isPro: hasPro(data, startsAt),
       dailySpentMinor: spentAmounts.slice(dayIndex, dayIndex + PAST_DAY_COUNT + 1),
       budgets: listRankedBudgets(data, day.safeToSpend.period),
-      cardBill: filterBillsByDueDate(cardBills, getDueRange(data, day.safeToSpend.date))[0],
+      cardBill: listDueBills(cardBills, day.safeToSpend.date)[0],
     };
     const isLastProDay = figures.isPro && proExpiresAt < getMidnight(dayIndex + 1);
     return isLastProDay ? [figures, { ...figures, startsAt: proExpiresAt, isPro: false }] : [figures];

@@ -1,9 +1,9 @@
-import type { Instant, LocalDate } from '@safi/core/calendar';
+import { getLocalDate, getMonth, type Instant, type LocalDate } from '@safi/core/calendar';
 import type { AccountData, Circle, RecordChange, Transaction } from '@safi/core/records';
 
 import { findPlan, getImmutableFields, type PlanInput } from '../movements/planRecords';
-import { listPayments } from '../schedule/payments';
-import { listCircleDueDates } from './circleSchedule';
+import { isUnconfirmedPayment, listPayments } from '../schedule/payments';
+import { countElapsedMonths, listCircleDueDates } from './circleSchedule';
 
 export type CircleInput = PlanInput<Circle>;
 
@@ -14,16 +14,21 @@ function planRelink(transaction: Transaction, dueDate: LocalDate | undefined): R
   return [{ collection: 'transactions', record: { ...transaction, link } }];
 }
 
-/** A contribution keeps its month number and the payout follows `payoutMonth`. One past the new end is unlinked. */
-function planRelinkTransactions(data: AccountData, original: Circle, edited: CircleInput): RecordChange[] {
+/**
+ * A contribution keeps its month number, and one past the new end is unlinked. The payout follows `payoutMonth`, except
+ * that one which was only marked as collected is deleted when the turn moves to a future month.
+ */
+function planRelinkTransactions(data: AccountData, original: Circle, edited: CircleInput, today: LocalDate): RecordChange[] {
   const dueDates = listCircleDueDates(edited);
   const originalDueDates = listCircleDueDates(original);
   const contributionChanges = listPayments(data, { kind: 'circle', sourceId: original.id }).flatMap((payment) => {
     const monthIndex = originalDueDates.findIndex((dueDate) => dueDate === payment.link?.dueDate);
     return monthIndex === -1 ? [] : planRelink(payment, dueDates[monthIndex]);
   });
-  const payoutChanges = listPayments(data, { kind: 'circlePayout', sourceId: original.id }).flatMap((payout) =>
-    planRelink(payout, dueDates[edited.payoutMonth - 1]),
+  const payoutDate = dueDates[edited.payoutMonth - 1] ?? today;
+  const isPostponed = edited.payoutMonth !== original.payoutMonth && getMonth(payoutDate) > getMonth(today);
+  const payoutChanges = listPayments(data, { kind: 'circlePayout', sourceId: original.id }).flatMap((payout): RecordChange[] =>
+    isPostponed && isUnconfirmedPayment(payout) ? [{ collection: 'transactions', record: { ...payout, deleted: true } }] : planRelink(payout, payoutDate),
   );
   return [...contributionChanges, ...payoutChanges];
 }
@@ -33,8 +38,10 @@ export function planSaveCircle(data: AccountData, input: CircleInput, now: Insta
   if (input.payoutMonth > input.memberCount)
     throw new RangeError(`payoutMonth ${input.payoutMonth} exceeds memberCount ${input.memberCount}`);
   const original = findPlan(data.circles, input.id);
+  const today = getLocalDate(now, data.ledger.timeZone);
+  const hasPriorPayout = input.hasPriorPayout && input.payoutMonth <= countElapsedMonths(input, today);
   return [
-    { collection: 'circles', record: { ...input, ...getImmutableFields(data, 'circles', input, now) } },
-    ...(original ? planRelinkTransactions(data, original, input) : []),
+    { collection: 'circles', record: { ...input, hasPriorPayout, ...getImmutableFields(data, 'circles', input, now) } },
+    ...(original ? planRelinkTransactions(data, original, input, today) : []),
   ];
 }

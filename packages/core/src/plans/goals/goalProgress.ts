@@ -21,8 +21,10 @@ export interface GoalProgress extends GoalFigures {
   /** Newest first. */
   movements: PlanMovement[];
   savedMinor: number;
-  /** The target was reached and everything was then withdrawn. The status stays `reached`. */
+  /** The target was reached and then withdrawn: wholly, or partly with `goal.isDone`. The status stays `reached`. */
   isSpent: boolean;
+  /** The target was reached, and a withdrawal has reopened the goal. */
+  canMarkDone: boolean;
 }
 
 function countWholeMonths(startDate: LocalDate, endDate: LocalDate): number {
@@ -72,9 +74,10 @@ export function getGoalProgress(data: AccountData, goal: Goal, today: LocalDate)
   const movements = listMovements(data, goal);
   // Deleting a contribution can leave more withdrawn than contributed.
   const savedMinor = Math.max(0, sumMovements(movements));
-  const isSpent = savedMinor === 0 && calculatePeakBalance(movements) >= goal.targetMinor;
+  const isWithdrawn = savedMinor < goal.targetMinor && calculatePeakBalance(movements) >= goal.targetMinor;
+  const isSpent = isWithdrawn && (savedMinor === 0 || goal.isDone === true);
   const figures = calculateGoalFigures(goal, isSpent ? goal.targetMinor : savedMinor, today);
-  return { ...figures, goal, movements, savedMinor, isSpent };
+  return { ...figures, goal, movements, savedMinor, isSpent, canMarkDone: isWithdrawn && !isSpent };
 }
 
 /** Oldest first, with reached goals last. */
@@ -82,4 +85,9 @@ export function listGoalProgress(data: AccountData, today: LocalDate): GoalProgr
   return sortOldestFirst(data.goals)
     .map((goal) => getGoalProgress(data, goal, today))
     .sort((first, second) => Number(first.status === 'reached') - Number(second.status === 'reached'));
+}
+
+/** Returns the most that the withdrawal `movementId` can take: the savings without it. */
+export function getMaxWithdrawal(movements: readonly PlanMovement[], movementId: string): number {
+  return sumMovements(movements.filter(({ id }) => id !== movementId));
 }

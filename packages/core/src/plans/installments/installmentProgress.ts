@@ -12,13 +12,14 @@ import {
 
 import type { Occurrence } from '../schedule/occurrence';
 import { listInstallments, type Installment } from './installmentSchedule';
+import { isClosedByRefund } from './refundSettlements';
 
 export interface InstallmentProgress {
   /** Has the current amount and category of `purchase`. */
   plan: InstallmentPlan;
   purchase?: Transaction;
-  /** A plan is `cancelled` while its purchase is deleted: it keeps its payments and nothing more is due. */
-  status: 'active' | 'completed' | 'cancelled';
+  /** A plan is `cancelled` while its purchase is deleted. Then, and once `refunded`, it keeps its payments and nothing more is due. */
+  status: 'active' | 'completed' | 'cancelled' | 'refunded';
   /** Shorter than `plan.paymentCount` after an early payoff or a cancellation, and longer after an underpayment. */
   installments: Installment[];
   nextInstallment?: Installment;
@@ -53,9 +54,12 @@ function getProgress(data: AccountData, storedPlan: InstallmentPlan): Installmen
 
   const plan = purchase ? applyPurchaseTerms(storedPlan, purchase) : storedPlan;
 
-  const installments = listInstallments(data, plan).filter(({ isPaid }) => isPaid || !isCancelled);
+  const schedule = listInstallments(data, plan);
+  const isRefunded = isClosedByRefund(plan, schedule);
+  const installments = schedule.filter(({ isPaid }) => isPaid || !(isCancelled || isRefunded));
   const unpaidInstallments = installments.filter(({ isPaid }) => !isPaid);
-  const endedStatus = isCancelled ? 'cancelled' : 'completed';
+  const paidStatus = isRefunded ? 'refunded' : 'completed';
+  const endedStatus = isCancelled ? 'cancelled' : paidStatus;
   return {
     plan,
     purchase,

@@ -1,5 +1,5 @@
 import { addMonths, getDayOfMonth, type Instant } from '@safi/core/calendar';
-import { getMovementKind, getWalletAmount } from '@safi/core/ledger';
+import { buildTransaction, findWallet, getMovementKind, getWalletAmount } from '@safi/core/ledger';
 import {
   deriveId,
   findInPartitions,
@@ -20,6 +20,7 @@ import {
   type InstallmentProgress,
 } from './installmentProgress';
 import { getInstallmentDate } from './installmentSchedule';
+import { scaleTransaction } from './scaleTransaction';
 
 const PAYOFF_ID_SUFFIX = '_payoff';
 
@@ -86,10 +87,28 @@ export function planSaveInstallmentPlan(data: AccountData, plan: Draft<Installme
 
 /**
  * Returns `payment` as it is once its plan is deleted. A converted purchase counts in full again, so a payment that was
- * only marked as paid is deleted too. Every other payment stays as an ordinary expense.
+ * only marked as paid is deleted too, and any other becomes a transfer to the purchase's wallet, with its share of the
+ * plan's fee. Without a purchase, a payment stays as an ordinary expense.
  */
-export function releasePayment(payment: Transaction, hasPurchase: boolean): Draft<Transaction> {
-  return hasPurchase && isUnconfirmedPayment(payment) ? { ...payment, deleted: true } : { ...payment, link: undefined };
+export function releasePayment(
+  data: AccountData,
+  { plan, purchase }: Pick<InstallmentProgress, 'plan' | 'purchase'>,
+  payment: Transaction,
+): Draft<Transaction> {
+  if (!purchase) return { ...payment, link: undefined };
+  if (isUnconfirmedPayment(payment)) return { ...payment, deleted: true };
+  const repayment = { ...payment, ...scaleTransaction(payment, plan.principalMinor, plan.principalMinor + plan.feeMinor) };
+  const interestMinor = (getWalletAmount(payment) ?? 0) - (getWalletAmount(repayment) ?? 0);
+  return buildTransaction(data, {
+    ...repayment,
+    link: undefined,
+    splits: undefined,
+    type: 'transfer',
+    isOwnTransfer: true,
+    feeMinor: (payment.feeMinor ?? 0) + interestMinor || undefined,
+    wallet: { id: payment.walletId, currency: payment.billedCurrency ?? payment.currency },
+    counterpartWallet: findWallet(data, purchase.walletId),
+  });
 }
 
 export function planDeleteInstallmentPlan(data: AccountData, planId: string): RecordChange[] {
@@ -97,7 +116,7 @@ export function planDeleteInstallmentPlan(data: AccountData, planId: string): Re
   if (!progress) return [];
   const { plan, purchase, installments } = progress;
   const transactions: Draft<Transaction>[] = installments.flatMap(({ payment }) =>
-    payment ? releasePayment(payment, purchase !== undefined) : [],
+    payment ? releasePayment(data, progress, payment) : [],
   );
   // A deleted purchase is released too, so that restoring it counts it.
   const converted =

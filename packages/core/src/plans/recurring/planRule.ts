@@ -65,6 +65,13 @@ export function planLinkRuleOrigin(data: AccountData, ruleId: string, transactio
   ];
 }
 
+/** An active rule never posts into an archived wallet. */
+function planRestoreWallets(data: AccountData, { template }: RecurringRule): RecordChange[] {
+  return data.wallets
+    .filter(({ id, archived }) => archived && [template.walletId, template.counterpartWalletId].includes(id))
+    .map((wallet) => ({ collection: 'wallets', record: { ...wallet, archived: false } }));
+}
+
 /** Pauses, resumes or removes a rule. Resuming restarts the schedule from today, so the paused time has no occurrence. */
 export function planSetRuleStatus(
   data: AccountData,
@@ -75,9 +82,10 @@ export function planSetRuleStatus(
   const rule = getRule(data, ruleId);
   if (rule.status === status) return [];
   const today = getLocalDate(now, data.ledger.timeZone);
-  if (status !== 'active' || rule.nextDate >= today) return planEdit(rule, { status }, now);
+  if (status !== 'active') return planEdit(rule, { status }, now);
   const nextDate = getNextDueDate(rule, today);
-  return planEdit(rule, { status, startDate: nextDate, nextDate }, now);
+  const schedule = rule.nextDate < today && { startDate: nextDate, nextDate };
+  return [...planEdit(rule, { status, ...schedule }, now), ...planRestoreWallets(data, rule)];
 }
 
 export function planSetRuleAmount(

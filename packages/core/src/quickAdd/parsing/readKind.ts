@@ -10,6 +10,7 @@ import {
 } from '@safi/core/language';
 import type { EntryKind } from '@safi/core/transactions';
 
+import { PAY_VERBS } from '../vocabulary/payVerbs';
 import type { LoanReading } from './readLoan';
 import type { ItemTokens } from './splitItems';
 
@@ -34,17 +35,27 @@ function selectWalletHint(tokens: readonly Token[]): WalletHint | undefined {
   return hints.filter(({ id }) => id !== undefined).at(-1) ?? hints[0];
 }
 
+/** "paid my credit card 500" and "paid 500 to my Visa", but not "paid 500 by card" or "paid Visa 500 for shoes". */
+function findRepaidCard(words: readonly Token[]): Token | undefined {
+  const verbIndex = words.findIndex(({ text }) => PAY_VERBS.includes(text));
+  if (verbIndex === -1 || words.some(isDescription)) return undefined;
+  return words.find(({ wallet }, index) => wallet?.type === 'card' && (index === verbIndex + 1 || hasRole(words[index - 1], 'destination')));
+}
+
 function readOwnMovement(tokens: readonly Token[]): KindReading | undefined {
   const [type] = tokens.flatMap(({ role }) => IMPLIED_DESTINATION_TYPES[role] ?? []);
   if (type) {
-    const wallet = selectWalletHint(tokens.filter((token) => token.wallet?.type !== type)) ?? { type: 'bank' };
+    const wallet = selectWalletHint(tokens.filter((token) => token.wallet?.type !== type));
     const destinationWallet = selectWalletHint(tokens.filter((token) => token.wallet?.type === type)) ?? { type };
     return { kind: 'transfer', wallet, destinationWallet };
   }
   const words = tokens.filter(({ role }) => role !== 'filler');
-  const destination = words.find((token, index) => token.wallet && hasRole(words[index - 1], 'destination'));
+  const repaidCard = findRepaidCard(words);
+  const destination = repaidCard ?? words.find((token, index) => token.wallet && hasRole(words[index - 1], 'destination'));
   const wallet = selectWalletHint(tokens.filter((token) => token !== destination));
-  return destination && wallet ? { kind: 'transfer', wallet, destinationWallet: destination.wallet } : undefined;
+  // With no source, "salary 9000 to my bank" and "dad sent 500 to my bank" are income.
+  const isBareTransfer = words.some(({ role }) => role === 'transferVerb') && !words.some(isDescription);
+  return destination && (wallet || repaidCard || isBareTransfer) ? { kind: 'transfer', wallet, destinationWallet: destination.wallet } : undefined;
 }
 
 function isSentToRecipient(tokens: readonly Token[], amount: Token | undefined): boolean {
@@ -80,7 +91,7 @@ function isAmountReceived({ tokens, amount }: ItemTokens): boolean {
 /** "500 from my dad", "dad sent 500" and "transfer from Sara". */
 function isFromPayer(tokens: readonly Token[]): boolean {
   const words = tokens.filter(({ role }) => role !== 'filler');
-  if (words.some(({ role }) => role === 'destination')) return false;
+  if (words.some(({ role }, index) => role === 'destination' && !words[index + 1]?.wallet)) return false;
   const isTransfer = words.some(({ role }) => role === 'transferVerb');
   return words.some((word, index) => {
     const nextWord = words[index + 1];

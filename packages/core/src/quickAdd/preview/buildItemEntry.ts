@@ -54,7 +54,11 @@ export function buildItemEntry(data: AccountData, item: QuickAddItem, now: Insta
 
   const { kind, categoryId } = selectCategory(data, item);
   const direction = kind === 'income' || kind === 'refund' ? 'credit' : 'debit';
-  const wallet = selectWallet(data, { hint: item.wallet, currency, direction, description: item.description });
+  const hint = item.wallet ?? (kind === 'transfer' ? { type: 'bank' as const } : undefined);
+  const [destination, otherDestination] = listHintedWallets(data, item.destinationWallet);
+  const isDestinationCertain = !otherDestination && destination?.type === item.destinationWallet?.type;
+  const destinationId = isDestinationCertain ? destination?.id : undefined;
+  const wallet = selectWallet(data, { hint, currency, direction, description: item.description, destinationId });
   if (!wallet) return 'missingWallet';
   return {
     ...money,

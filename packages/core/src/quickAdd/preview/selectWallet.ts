@@ -10,6 +10,8 @@ interface WalletQuery {
   currency: string;
   direction: Direction;
   description: string;
+  /** The wallet that a transfer credits, which cannot be its source. */
+  destinationId?: string;
 }
 
 /** Card payments arrive as bank texts, so a typed expense follows only typed ones, and is otherwise cash. */
@@ -31,9 +33,10 @@ function findNonEmpty(...lists: Wallet[][]): Wallet[] {
 
 /** Narrows by the hint, then by currency, then by habit. Undefined only for a member of a ledger with no wallet. */
 export function selectWallet(data: AccountData, query: WalletQuery): Wallet | undefined {
+  const isSource = ({ id }: Wallet): boolean => id !== query.destinationId;
   const wallets = findNonEmpty(
-    listHintedWallets(data, query.hint),
-    listPaymentWallets(data),
+    listHintedWallets(data, query.hint).filter(isSource),
+    listPaymentWallets(data).filter(isSource),
     listHintedWallets(data, { type: 'cash' }),
   );
   const candidates = findNonEmpty(

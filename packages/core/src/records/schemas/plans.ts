@@ -27,6 +27,8 @@ export const goalSchema = planSchema.extend({
   /** A lucide icon name. */
   icon: idSchema,
   tint: tintSchema,
+  /** The user closed the reached goal, so taking its money out does not reopen it. */
+  isDone: z.boolean().optional(),
 });
 export type Goal = z.infer<typeof goalSchema>;
 

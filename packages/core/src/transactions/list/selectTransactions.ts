@@ -1,12 +1,5 @@
 import { isDateInRange, type LocalDate } from '@safi/core/calendar';
-import {
-  createExclusionTest,
-  getExclusionKey,
-  getPartitionsInRange,
-  getTransactionEffect,
-  sumTransactionEffects,
-  type Totals,
-} from '@safi/core/ledger';
+import { createExclusionTest, getExclusionKey, getLedgerAmount, getMovementKind, getPartitionsInRange, getTransactionEffect, sumTransactionEffects, type Totals } from '@safi/core/ledger';
 import { groupBy, sumBy } from '@safi/core/primitives';
 import {
   memoizeByPartition,
@@ -17,7 +10,7 @@ import {
 } from '@safi/core/records';
 
 import { createFilterPredicates, type TransactionFilter } from './filter';
-import type { SearchData } from './search';
+import { createMatchedPartFinder, type SearchData } from './search';
 
 export type FilteredTotals = Omit<Totals, 'spentByCategory'>;
 
@@ -37,6 +30,10 @@ export interface FilterResult {
   getTotals: () => FilteredTotals;
   /** Returns the part of the totals' `spentMinor` that is excluded from the budget. */
   getExcludedAmount: () => number;
+  /** Returns the money that the matches moved without spending or earning it, in the ledger's currency. */
+  getMovedAmount: () => number;
+  /** Returns the category whose part of `transaction` the totals hold, or undefined when they hold all of it. */
+  findCountedCategoryId: (transaction: Transaction) => string | undefined;
 }
 
 /** Sums the parts of `transactions` that belong to the category and the wallet of `filter`. */
@@ -60,6 +57,22 @@ export function calculateFilteredTotals(
   return totals;
 }
 
+function sumFilteredTotals(parts: readonly FilteredTotals[]): FilteredTotals {
+  return {
+    spentMinor: sumBy(parts, ({ spentMinor }) => spentMinor),
+    incomeMinor: sumBy(parts, ({ incomeMinor }) => incomeMinor),
+    missingRateCount: sumBy(parts, ({ missingRateCount }) => missingRateCount),
+  };
+}
+
+/** An adjustment and a converted purchase are neutral too, but move no money. */
+function sumMovedAmounts(transactions: readonly Transaction[], ledgerCurrency: string): number {
+  const movements = transactions
+    .filter(({ type, installmentPlanId }) => type !== 'adjustment' && installmentPlanId === undefined)
+    .filter((transaction) => getMovementKind(transaction) === 'neutral');
+  return sumBy(movements, (movement) => getLedgerAmount(movement, ledgerCurrency) ?? 0);
+}
+
 /** Returns a function that applies `filter`. It caches per month, so after an edit it filters one month again. */
 export function createTransactionSelector(
   data: SearchData & Pick<AccountData, 'trips'>,
@@ -70,6 +83,16 @@ export function createTransactionSelector(
   const predicates = createFilterPredicates(data, filter);
   if (range) predicates.push(({ localDate }) => isDateInRange(localDate, range));
 
+  const findCountedCategoryId =
+    filter.query && filter.categoryId === undefined ? createMatchedPartFinder(data, filter.query) : (): string | undefined => filter.categoryId;
+
+  function sumMatches(matches: readonly Transaction[]): FilteredTotals {
+    if (!filter.query) return calculateFilteredTotals(matches, filter, currency);
+    return sumFilteredTotals(
+      [...groupBy(matches, findCountedCategoryId)].map(([categoryId, group]) => calculateFilteredTotals(group, { ...filter, categoryId }, currency)),
+    );
+  }
+
   const getMatches = memoizeByPartition(({ records }: MonthPartition<Transaction>) =>
     predicates.reduce((matches, predicate) => matches.filter(predicate), records),
   );
@@ -78,18 +101,16 @@ export function createTransactionSelector(
     if (filter.isExcludedFromBudget) return matches.filter(isExcluded);
     return filter.scope === 'budget' ? matches.filter((transaction) => !isExcluded(transaction)) : matches;
   });
-  const getMonthTotals = memoizeByPartition((matches: readonly Transaction[]) =>
-    calculateFilteredTotals(matches, filter, currency),
-  );
+  const getMonthTotals = memoizeByPartition(sumMatches);
   const getMonthExcludedAmount = memoizeByPartition((matches: readonly Transaction[], exclusionKey: string) => {
     const excludedMatches = matches.filter(createExclusionTest(exclusionKey));
-    return calculateFilteredTotals(excludedMatches, filter, currency).spentMinor;
+    return sumMatches(excludedMatches).spentMinor;
   });
   const getMonthDays = memoizeByPartition((matches: readonly Transaction[]): TransactionDay[] =>
     [...groupBy(matches, ({ localDate }) => localDate)].map(([date, transactions]) => ({
       date,
       transactions,
-      ...calculateFilteredTotals(transactions, filter, currency),
+      ...sumMatches(transactions),
     })),
   );
 
@@ -106,15 +127,6 @@ export function createTransactionSelector(
     return days;
   }
 
-  function getTotals(months: (readonly Transaction[])[]): FilteredTotals {
-    const monthTotals = months.map((matches) => getMonthTotals(matches));
-    return {
-      spentMinor: sumBy(monthTotals, ({ spentMinor }) => spentMinor),
-      incomeMinor: sumBy(monthTotals, ({ incomeMinor }) => incomeMinor),
-      missingRateCount: sumBy(monthTotals, ({ missingRateCount }) => missingRateCount),
-    };
-  }
-
   return (transactions) => {
     const partitions = range ? getPartitionsInRange({ transactions }, range) : transactions;
     const exclusionKey = getExclusionKey({ trips: data.trips, transactions });
@@ -123,7 +135,9 @@ export function createTransactionSelector(
       transactionCount: sumBy(months, (matches) => matches.length),
       listDays: (rowCount) => listDays(months, rowCount),
       listTransactions: () => months.flat(),
-      getTotals: () => getTotals(months),
+      getTotals: () => sumFilteredTotals(months.map((matches) => getMonthTotals(matches))),
+ getMovedAmount: () => sumBy(months, (matches) => sumMovedAmounts(matches, currency)),
+ findCountedCategoryId,
       getExcludedAmount: () => sumBy(months, (matches) => getMonthExcludedAmount(matches, exclusionKey)),
     };
   };

@@ -1,8 +1,8 @@
-import { compareShares, type ShareComparison } from '@safi/core/budgets';
+import { compareShares, hasHistoryFor, type ShareComparison } from '@safi/core/budgets';
 import { getPayMonth } from '@safi/core/ledger';
 import { useState, type ReactNode } from 'react';
 
-import { ItemRow, ProgressBar, RowGroup, SectionHeader, SegmentedControl, Text } from '@/components';
+import { Card, ItemRow, ProgressBar, RowGroup, SectionHeader, SegmentedControl, Text } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useToday } from '@/session';
 import { useAccountData } from '@/storage';
@@ -40,6 +40,7 @@ export function ComparisonSection({ incomeMinor }: { incomeMinor: number }): Rea
   const [periodOffset, setPeriodOffset] = useState(0);
   const period = getPayMonth(data, useToday(), periodOffset);
   const { shares, missingRateCount } = compareShares(data, incomeMinor, period);
+  const isRecorded = periodOffset === 0 || hasHistoryFor(data, period);
   const title = t('incomeSplit.comparison.title');
   const periodOptions = [
     { value: 0, label: t('incomeSplit.comparison.currentPeriod') },
@@ -54,11 +55,11 @@ export function ComparisonSection({ incomeMinor }: { incomeMinor: number }): Rea
         value={periodOffset}
         onChange={setPeriodOffset}
       />
-      <RowGroup>
+      {isRecorded ? (<RowGroup>
         {shares.map((share) => (
           <ShareRow key={share.name} share={share} currency={data.ledger.currency} />
         ))}
-      </RowGroup>
+      </RowGroup>) : (<Card><Text variant="callout" color="secondary">{t('incomeSplit.comparison.unrecorded')}</Text></Card>)}
       <MissingRateNotices period={period} transactionCount={missingRateCount} />
     </>
   );

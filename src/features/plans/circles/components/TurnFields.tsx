@@ -78,7 +78,7 @@ export function TurnFields({ form: { control, setValue }, memberCount, circle }:
           isRow
         />
       )}
-      {(isPayoutElapsed || hasPriorPayout) && (
+      {isPayoutElapsed && (
         <SwitchRow
           title={t('circles.form.priorPayout')}
           value={hasPriorPayout}

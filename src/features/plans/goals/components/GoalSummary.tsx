@@ -1,10 +1,10 @@
 import type { GoalProgress } from '@safi/core/plans';
-import PartyPopper from 'lucide-react-native/icons/party-popper';
 import type { ReactNode } from 'react';
 
 import { AmountText, ArcGauge, Columns, Notice, resolveCategoryIcon, StatTile, StatusPill, Text } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
 import { MoneyTile } from '@/shared';
+import { GoalNotice } from './GoalNotice';
 
 /** A longer amount does not fit inside the gauge at the large size. */
 const MAX_LARGE_AMOUNT_LENGTH = 10;
@@ -38,14 +38,8 @@ export function GoalSummary({ progress }: { progress: GoalProgress }): ReactNode
       {status === 'overdue' && (
         <Notice tint="amber" title={t('plans.wasDue', { date })} message={t('goals.detail.overdue')} />
       )}
-      {status === 'reached' ? (
-        <Notice
-          tint="green"
-          icon={PartyPopper}
-          title={t('goals.detail.reachedTitle')}
-          message={t(isSpent ? 'goals.detail.spent' : 'goals.detail.reached')}
-        />
-      ) : (
+      <GoalNotice progress={progress} />
+      {status !== 'reached' && (
         <Columns>
           <MoneyTile label={t('goals.detail.remaining')} amountMinor={remainingMinor} currency={currency} />
           {monthlyMinor === undefined ? (

@@ -20,7 +20,7 @@ export function InstallmentCard({ progress }: { progress: InstallmentProgress })
 
   function renderStatus(): ReactNode {
     if (!nextInstallment)
-      return t(status === 'cancelled' ? 'installments.card.cancelled' : 'installments.card.completed');
+      return t(`installments.card.${status === 'active' ? 'completed' : status}`);
     const date = formatDate(nextInstallment.dueDate, 'short');
     if (nextInstallment.dueDate >= today) return t('installments.card.next', { date });
     return (

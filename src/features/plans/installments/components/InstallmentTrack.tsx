@@ -8,7 +8,7 @@ import { useFormatDueMonth } from '@/shared';
 
 /** Above this count, the steps are too narrow to distinguish. */
 const MAX_STEP_COUNT = 24;
-const STATUS_TINTS = { active: 'orange', completed: 'green', cancelled: 'neutral' } as const;
+const STATUS_TINTS = { active: 'orange', completed: 'green', refunded: 'green', cancelled: 'neutral' } as const;
 
 export function InstallmentTrack({ progress }: { progress: InstallmentProgress }): ReactNode {
   const { t } = useTranslation();

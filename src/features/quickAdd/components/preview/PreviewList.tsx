@@ -1,5 +1,6 @@
 import { retainItems, type QuickAddDraft, type QuickAddRow } from '@safi/core/quickAdd';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { RowGroup } from '@/components';
 import { updateDraft } from '../../quickAddStore';
@@ -7,6 +8,7 @@ import { EditRowSheet } from './EditRowSheet';
 import { FixRowSheet } from './FixRowSheet';
 import { PreviewEntryRow } from './PreviewEntryRow';
 import { PreviewErrorRow } from './PreviewErrorRow';
+import { SourceChips } from './SourceChips';
 import type { RowSheetProps } from './rowSheetProps';
 
 export function PreviewList({ draft, rows }: { draft: QuickAddDraft; rows: readonly QuickAddRow[] }): ReactNode {
@@ -34,7 +36,7 @@ export function PreviewList({ draft, rows }: { draft: QuickAddDraft; rows: reado
           row.error ? (
             <PreviewErrorRow key={index} row={row} onPress={() => setOpenIndex(index)} />
           ) : (
-            <PreviewEntryRow key={index} row={row} onPress={() => setOpenIndex(index)} />
+            <View key={index}><PreviewEntryRow row={row} onPress={() => setOpenIndex(index)} /><SourceChips row={row} /></View>
           ),
         )}
       </RowGroup>

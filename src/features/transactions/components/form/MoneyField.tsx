@@ -11,7 +11,7 @@ import { useTheme } from '@/theme';
 import type { TransactionForm } from '../../hooks/useTransactionForm';
 
 /** The amount on a card in its category's tint, with a link that changes its currency. */
-export function MoneyField({ form, data }: { form: TransactionForm; data: AccountData }): ReactNode {
+export function MoneyField({ form, data, hint }: { form: TransactionForm; data: AccountData; hint?: string }): ReactNode {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { tints } = useTheme();
@@ -40,6 +40,7 @@ export function MoneyField({ form, data }: { form: TransactionForm; data: Accoun
         label={t('transactions.form.amount')}
         labelAction={{ label: t('transactions.form.changeCurrency'), onPress: () => setIsPickerOpen(true) }}
         currency={currency}
+        hint={hint}
         className="flex-1"
         autoFocus={form.formState.defaultValues?.amount === ''}
         isLarge

@@ -66,6 +66,7 @@ export function NewTransactionForm({ refundOfId, ...defaults }: NewTransactionFo
       title={t(purchase ? 'transactions.refunds.add' : 'transactions.form.newTitle')}
       initialValues={purchase ? getRefundFormValues(data, now, purchase) : getBlankFormValues(data, now, defaults)}
       hiddenFields={purchase ? ['kind'] : []}
+      refundOfId={refundOfId}
       onSave={saveEntry}
     />
   );

@@ -12,6 +12,8 @@ import { TransactionFields, type TransactionFieldsProps } from '../TransactionFi
 interface TransactionFormLayoutProps extends Pick<TransactionFieldsProps, 'hiddenFields' | 'categoryHint' | 'edited'> {
   title: string;
   initialValues: TransactionFormValues;
+  /** The purchase that a new refund returns. */
+  refundOfId?: string;
   /** Calls `closeForm` once `entry` is saved. */
   onSave: (entry: TransactionEntry, closeForm: () => void) => Promise<void>;
 }
@@ -19,13 +21,14 @@ interface TransactionFormLayoutProps extends Pick<TransactionFieldsProps, 'hidde
 export function TransactionFormLayout({
   title,
   initialValues,
+  refundOfId,
   onSave,
   ...fieldsProps
 }: TransactionFormLayoutProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const data = useAccountData();
-  const form = useTransactionForm(data, initialValues);
+  const form = useTransactionForm(data, initialValues, fieldsProps.edited ?? { refundOfId });
   const { disableGuard } = useDiscardGuard(form.formState.isDirty);
 
   function closeForm(): void {

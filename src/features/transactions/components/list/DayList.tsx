@@ -71,7 +71,7 @@ export function DayList({ result, filter, updateFilter, selection }: DayListProp
           <TransactionRow
             transaction={transaction}
             walletId={filter.walletId}
-            categoryId={filter.categoryId}
+            categoryId={result.findCountedCategoryId(transaction)}
             onLongPress={canChange ? toggleRow : undefined}
             {...selectionProps}
           />

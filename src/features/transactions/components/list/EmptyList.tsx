@@ -44,9 +44,9 @@ export function EmptyList({ filter, updateFilter }: Omit<FilterControl, 'dates'>
     label: t('transactions.list.showAllTime'),
     onPress: () => updateFilter({ dates: 'allTime' }),
   };
-  const action = hasChipFilter ? clearAction : filter.range && allTimeAction;
+  const [action, secondaryAction] = [...(filter.range ? [allTimeAction] : []), ...(hasChipFilter ? [clearAction] : [])];
 
-  if (filter.query) return <NoResultsState action={action} />;
+  if (filter.query) return <NoResultsState action={action} secondaryAction={secondaryAction} />;
   const message = t(hasChipFilter ? 'transactions.list.noMatchMessage' : 'transactions.list.emptyRangeMessage');
-  return <EmptyMessage {...noMatchProps} message={message} action={action} />;
+  return <EmptyMessage {...noMatchProps} message={message} action={action} secondaryAction={secondaryAction} />;
 }

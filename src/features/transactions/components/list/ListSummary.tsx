@@ -17,11 +17,20 @@ export function ListSummary({ result, filter }: { result: FilterResult; filter: 
   const { incomeMinor, spentMinor, missingRateCount } = result.getTotals();
   const excludedMinor = result.getExcludedAmount();
   const excludedCaption = t('transactions.list.excluded', { amount: formatAmount(excludedMinor, currency) });
+  const isTransferList = filter.kind === 'neutral' && !categoryKind;
+  const spentLabel = t(spentMinor < 0 ? 'transactions.list.refunded' : 'transactions.list.spent');
 
   return (
     <View className="gap-2.5">
       <Columns>
-        {categoryKind !== 'expense' && (
+        {isTransferList && (
+          <StatTile
+            testID="movedTile"
+            label={t('transactions.list.moved')}
+            value={<AmountText amountMinor={result.getMovedAmount()} currency={currency} size="medium" />}
+          />
+        )}
+        {categoryKind !== 'expense' && !isTransferList && (
           <StatTile
             testID="moneyInTile"
             label={t('transactions.list.moneyIn')}
@@ -38,7 +47,7 @@ export function ListSummary({ result, filter }: { result: FilterResult; filter: 
         {categoryKind !== 'income' && (
           <StatTile
             testID="spentTile"
-            label={t(spentMinor < 0 ? 'transactions.list.refunded' : 'transactions.list.spent')}
+            label={isTransferList ? t('transactions.list.fees') : spentLabel}
             value={<AmountText amountMinor={spentMinor} currency={currency} size="medium" sign="never" />}
             caption={excludedMinor === 0 || filter.isExcludedFromBudget ? undefined : excludedCaption}
           />

@@ -13,6 +13,7 @@ import { useNow, useToday } from '@/session';
 import { useAccountData } from '@/storage';
 import { createDecimalSchema } from '../decimalSchema';
 import { useCommitRates } from '../hooks/useCommitRates';
+import { useCorrectRates } from '../hooks/useCorrectRates';
 import { useRateFormatter } from '../hooks/useRateFormatter';
 import { DecimalField } from './DecimalField';
 
@@ -33,6 +34,7 @@ export function RateFormSheet({ initialPair, initialDate, onClose }: RateFormShe
   const today = useToday();
   const commitRates = useCommitRates();
   const [pair, setPair] = useState(initialPair);
+  const correctRates = useCorrectRates(pair);
   const kind = getRateKind(data, pair.asset) ?? 'fund';
   const form = useZodForm(kind === 'currency' ? exchangeRateSchema : assetPriceSchema, {
     price: '',
@@ -46,7 +48,9 @@ export function RateFormSheet({ initialPair, initialDate, onClose }: RateFormShe
   const swapAction = { label: t('rates.swap'), icon: ArrowUpDown, onPress: () => setPair(invertPair) };
 
   async function saveRate(datedPrice: DatedPrice): Promise<void> {
-    await commitRates((latestData) => planSaveRate(latestData, { ...pair, ...datedPrice }));
+    const planChanges = await correctRates((latestData) => planSaveRate(latestData, { ...pair, ...datedPrice }));
+    if (!planChanges) return;
+    await commitRates(planChanges);
     onClose();
   }
 

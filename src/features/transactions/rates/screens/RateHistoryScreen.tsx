@@ -11,6 +11,7 @@ import { useUndoableCommit } from '@/shared';
 import { useAccountData } from '@/storage';
 import { PriceSummary } from '../components/PriceSummary';
 import { RateSheet } from '../components/RateSheet';
+import { useCorrectRates } from '../hooks/useCorrectRates';
 import { useRateFormatter } from '../hooks/useRateFormatter';
 
 export function RateHistoryScreen({ route: { params: pair } }: ScreenProps<'RateHistory'>): ReactNode {
@@ -18,13 +19,15 @@ export function RateHistoryScreen({ route: { params: pair } }: ScreenProps<'Rate
   const { formatDate, formatDetails } = useFormatter();
   const { formatAssetName, formatPrice } = useRateFormatter();
   const commitWithUndo = useUndoableCommit();
+  const correctRates = useCorrectRates(pair);
   const data = useAccountData();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const prices = listPrices(data, pair);
   const canEdit = isLedgerOwner(data);
 
-  function deleteRate(rate: Rate): Promise<void> {
-    return commitWithUndo(() => [{ collection: 'rates', record: { ...rate, deleted: true } }], t('rates.removed'));
+  async function deleteRate(rate: Rate): Promise<void> {
+    const planChanges = await correctRates(() => [{ collection: 'rates', record: { ...rate, deleted: true } }]);
+    if (planChanges) await commitWithUndo(planChanges, t('rates.removed'));
   }
 
   return (

@@ -13,11 +13,12 @@ import { useWalletActions } from '../../hooks/useWalletActions';
 interface RemainingBalanceMenuProps {
   wallet: Wallet;
   balanceMinor: number;
+  scheduleTargetId?: string;
   onClose: () => void;
 }
 
 /** Asks what happens to the balance of a wallet that is being archived. */
-export function RemainingBalanceMenu({ wallet, balanceMinor, onClose }: RemainingBalanceMenuProps): ReactNode {
+export function RemainingBalanceMenu({ wallet, balanceMinor, scheduleTargetId, onClose }: RemainingBalanceMenuProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { archiveWallet, closeWallet } = useWalletActions(wallet);
@@ -42,13 +43,13 @@ export function RemainingBalanceMenu({ wallet, balanceMinor, onClose }: Remainin
           label: t('wallets.archive.clear'),
           subtitle: t('wallets.archive.clearHint'),
           icon: Eraser,
-          onPress: closeWallet,
+          onPress: () => closeWallet(scheduleTargetId),
         },
         {
           label: t('wallets.archive.keep'),
           subtitle: t('wallets.archive.keepHint'),
           icon: Archive,
-          onPress: archiveWallet,
+          onPress: () => archiveWallet(scheduleTargetId),
         },
       ]}
     />

@@ -1,6 +1,6 @@
 import { isCreditWallet } from '@safi/core/ledger';
 import type { Wallet } from '@safi/core/records';
-import { getWalletRestriction, listMergeTargets } from '@safi/core/wallets';
+import { getWalletRestriction, getWalletSchedules, listMergeTargets } from '@safi/core/wallets';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -17,8 +17,8 @@ import { useAccountData } from '@/storage';
 import { useWalletActions } from '../../hooks/useWalletActions';
 import { useWalletValuation } from '../../hooks/useWalletValuation';
 import { CreditLimitSheet } from '../balance/CreditLimitSheet';
+import { ArchiveMenus } from './ArchiveMenus';
 import { MergeWalletSheet } from './MergeWalletSheet';
-import { RemainingBalanceMenu } from './RemainingBalanceMenu';
 
 /** The header buttons that edit, merge, archive, restore and delete a wallet. */
 export function WalletMenu({ wallet }: { wallet: Wallet }): ReactNode {
@@ -27,8 +27,11 @@ export function WalletMenu({ wallet }: { wallet: Wallet }): ReactNode {
   const data = useAccountData();
   const restriction = getWalletRestriction(data, wallet.id);
   const { amountMinor = 0, isLocked } = useWalletValuation(wallet);
+  const balanceMinor = isLocked ? 0 : amountMinor;
+  const { rules, installmentPlans, circles } = getWalletSchedules(data, wallet.id);
+  const scheduleNames = [...rules, ...installmentPlans, ...circles].map(({ name }) => name);
   const { archiveWallet, restoreWallet, deleteWallet } = useWalletActions(wallet);
-  const [openMenu, setOpenMenu] = useState<'options' | 'remainingBalance' | 'limit' | 'merge'>();
+  const [openMenu, setOpenMenu] = useState<'options' | 'archive' | 'limit' | 'merge'>();
   const closeMenu = (): void => setOpenMenu(undefined);
 
   const limitAction = {
@@ -47,7 +50,7 @@ export function WalletMenu({ wallet }: { wallet: Wallet }): ReactNode {
     label: t('wallets.archive.action'),
     subtitle: t('wallets.archive.hint'),
     icon: Archive,
-    onPress: amountMinor === 0 || isLocked ? archiveWallet : () => setOpenMenu('remainingBalance'),
+    onPress: () => (balanceMinor === 0 && scheduleNames.length === 0 ? archiveWallet() : setOpenMenu('archive')),
   };
   const deleteAction = {
     label: t('wallets.remove.action'),
@@ -86,8 +89,8 @@ export function WalletMenu({ wallet }: { wallet: Wallet }): ReactNode {
       />
       {openMenu === 'limit' && <CreditLimitSheet wallet={wallet} onClose={closeMenu} />}
       {openMenu === 'merge' && <MergeWalletSheet wallet={wallet} onClose={closeMenu} />}
-      {openMenu === 'remainingBalance' && (
-        <RemainingBalanceMenu wallet={wallet} balanceMinor={amountMinor} onClose={closeMenu} />
+      {openMenu === 'archive' && (
+        <ArchiveMenus wallet={wallet} balanceMinor={balanceMinor} scheduleNames={scheduleNames} onClose={closeMenu} />
       )}
     </>
   );

@@ -6,6 +6,7 @@ import { DecimalField, useRateFormatter } from '@/features/transactions';
 import { useTranslation } from '@/i18n';
 import { ASSET_TYPES } from '../../form/WalletTypeGrid';
 import { useKnownPrice, type EditedWallet } from '../../hooks/useKnownPrice';
+import { TradeFields } from './TradeFields';
 
 const KARAT_OPTIONS = [9, 14, 18, 21, 22, 24].map((karat) => ({ value: karat, label: String(karat) }));
 
@@ -24,7 +25,6 @@ export function AssetFields({ control, walletId }: EditedWallet): ReactNode {
         control={control}
         name="units"
         label={t(`wallets.form.units.${type}`)}
-        hint={walletId && t('wallets.form.unitsHint')}
       />
       {type === 'gold' && (
         <SegmentedField control={control} name="karat" label={t('wallets.form.karat')} options={KARAT_OPTIONS} />
@@ -38,6 +38,7 @@ export function AssetFields({ control, walletId }: EditedWallet): ReactNode {
         hint={knownPrice ? formatLatestPrice(knownPrice, currency) : t('wallets.form.priceHint')}
         isOptional
       />
+      <TradeFields control={control} />
     </>
   );
 }

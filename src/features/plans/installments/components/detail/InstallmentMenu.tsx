@@ -62,6 +62,7 @@ export function InstallmentMenu({ progress }: { progress: InstallmentProgress })
     active: [editAction, payOffAction, deleteAction],
     completed: [editAction, deleteAction],
     cancelled: [deleteAction],
+    refunded: [deleteAction],
   };
 
   return (

@@ -1,4 +1,4 @@
-import { getInstallmentOccurrence, type Installment, type InstallmentProgress } from '@safi/core/plans';
+import { getInstallmentOccurrence, isRefundSettlement, type Installment, type InstallmentProgress } from '@safi/core/plans';
 import { countSourceCaptures } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 
@@ -22,11 +22,12 @@ export function InstallmentRow({ progress, installment, onPay }: InstallmentRowP
   const { payment, isPaid, dueDate } = installment;
 
   if (payment) {
+    const paidLabel = countSourceCaptures(payment) > 0 ? 'paidByBank' : 'paid';
     return (
       <OccurrenceRow
         occurrence={occurrence}
         state="paid"
-        subtitle={t(countSourceCaptures(payment) > 0 ? 'installments.detail.paidByBank' : 'installments.detail.paid')}
+        subtitle={t(`installments.detail.${isRefundSettlement(payment) ? 'paidByRefund' : paidLabel}`)}
         onPress={() => navigation.push('TransactionDetail', { transactionId: payment.id })}
       />
     );

@@ -1,6 +1,5 @@
 import { findWallet } from '@safi/core/ledger';
-import type { InstallmentProgress } from '@safi/core/plans';
-import { getUnrefundedAmount } from '@safi/core/transactions';
+import { isRefundSettlement, type InstallmentProgress } from '@safi/core/plans';
 import Check from 'lucide-react-native/icons/check';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -16,9 +15,9 @@ export function InstallmentSummary({ progress }: { progress: InstallmentProgress
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const data = useAccountData();
-  const { plan, purchase, status, remainingMinor, totalMinor } = progress;
+  const { plan, status, remainingMinor, totalMinor } = progress;
   const { currency, principalMinor, feeMinor } = plan;
-  const isRefunded = purchase !== undefined && getUnrefundedAmount(data, purchase) < purchase.amountMinor;
+  const isRefunded = progress.installments.some(({ payment }) => isRefundSettlement(payment));
 
   return (
     <>
@@ -29,9 +28,9 @@ export function InstallmentSummary({ progress }: { progress: InstallmentProgress
           message={t('installments.detail.cancelledMessage')}
         />
       )}
-      {status === 'active' && isRefunded && (
+      {isRefunded && (
         <Notice
-          tint="amber"
+          tint="green"
           icon={Undo2}
           title={t('installments.detail.refundedTitle')}
           message={t('installments.detail.refundedMessage')}
@@ -42,8 +41,8 @@ export function InstallmentSummary({ progress }: { progress: InstallmentProgress
           <Text variant="caption">{t('installments.remaining')}</Text>
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
             <AmountText amountMinor={remainingMinor} currency={currency} size="large" hasCurrencyLabel isAnimated />
-            {status === 'completed' && (
-              <StatusPill tint="green" icon={Check} label={t('installments.card.completed')} />
+            {(status === 'completed' || status === 'refunded') && (
+              <StatusPill tint="green" icon={Check} label={t(`installments.card.${status}`)} />
             )}
           </View>
         </View>
