@@ -884,7 +884,7 @@ service cloud.firestore {
     }
 
     function isValidGoals(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId name currency createdAt targetMinor dueDate icon tint syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId name currency createdAt targetMinor dueDate icon tint isDone syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -898,7 +898,8 @@ service cloud.firestore {
         && value.targetMinor is int && value.targetMinor >= 1 && value.targetMinor <= 99999999999999
         && ("dueDate" in value ? value.dueDate.matches("^\\d{4}-\\d{2}-\\d{2}$") : true)
         && value.icon.matches("^[^/]{1,200}$")
-        && value.tint.matches("blue|green|amber|orange|purple|teal|rose|neutral");
+        && value.tint.matches("blue|green|amber|orange|purple|teal|rose|neutral")
+        && value.get("isDone", false) is bool;
     }
 
     match /ledgers/{ledgerId}/goals/{recordId} {

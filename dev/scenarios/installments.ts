@@ -59,7 +59,24 @@ const longPlan = buildTestInstallmentPlan({
 });
 
 export const scenarios: Scenario[] = [
-{ name: 'closedByRefund', route: getDetailRoute('phonePlan'), records: { installmentPlans: [buildTestInstallmentPlan({ walletId, purchaseId: 'phone' })], transactions: [buildTestTransaction({ id: 'phone', walletId, amountMinor: 6_000_00, installmentPlanId: 'phonePlan' }), buildTestTransaction({ walletId, amountMinor: 6_000_00, type: 'income', direction: 'credit', isRefund: true, refundOfId: 'phone' })] } },
+  {
+    name: 'closedByRefund',
+    route: getDetailRoute('phonePlan'),
+    records: {
+      installmentPlans: [buildTestInstallmentPlan({ walletId, purchaseId: 'phone' })],
+      transactions: [
+        buildTestTransaction({ id: 'phone', walletId, amountMinor: 6_000_00, installmentPlanId: 'phonePlan' }),
+        buildTestTransaction({
+          walletId,
+          amountMinor: 6_000_00,
+          type: 'income',
+          direction: 'credit',
+          isRefund: true,
+          refundOfId: 'phone',
+        }),
+      ],
+    },
+  },
   { name: 'list', route: 'Installments', records, height: 1100 },
   { name: 'long', route: 'Installments', records: { installmentPlans: [longPlan] } },
   { name: 'empty', route: 'Installments', account: 'empty', records: { wallets: [buildTestWallet()] } },

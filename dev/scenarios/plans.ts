@@ -71,7 +71,17 @@ const VARIED_RECORDS = {
 };
 
 export const scenarios: Scenario[] = [
-{ name: 'goalWithdrawn', route: ['GoalDetail', { goalId: 'goal' }], records: { goals: [buildTestGoal()], planEntries: [buildTestPlanEntry({ planId: 'goal', amountMinor: 40_000_00, occurredAt: TEST_NOW - 1 }), buildTestPlanEntry({ planId: 'goal', amountMinor: -36_800_00 })] } },
+  {
+    name: 'goalWithdrawn',
+    route: ['GoalDetail', { goalId: 'goal' }],
+    records: {
+      goals: [buildTestGoal()],
+      planEntries: [
+        buildTestPlanEntry({ planId: 'goal', amountMinor: 40_000_00, occurredAt: TEST_NOW - 1 }),
+        buildTestPlanEntry({ planId: 'goal', amountMinor: -36_800_00 }),
+      ],
+    },
+  },
   { name: 'overview', route: 'Plans' },
   { name: 'overview-empty', route: 'Plans', account: 'empty' },
   { name: 'overview-varied', route: 'Plans', records: VARIED_RECORDS, height: 1400 },

@@ -13,7 +13,10 @@ const LINES = {
     ar: 'سلفت هاني ٥٠٠، استلفت ٢٠٠ من دينا، رجعت لسامي ١٥٠',
   },
   transfer: { en: 'paid my credit card 500', ar: 'سداد فيزا ٥٠٠' },
-  bankText: { en: 'Your card ending 2046 was charged EGP 412.50 at SPINNEYS', ar: 'تم خصم 230 جنيه من بطاقتك رقم 2046 عند SEOUDI' },
+  bankText: {
+    en: 'Your card ending 2046 was charged EGP 412.50 at SPINNEYS',
+    ar: 'تم خصم 230 جنيه من بطاقتك رقم 2046 عند SEOUDI',
+  },
   split: { en: 'fish and rice 140', ar: 'فول و طعمية ٣٠' },
   spoken: { en: 'coffee forty five and taxi eighty', ar: 'قهوة بخمسة وأربعين وتاكسي بتمانين' },
 };

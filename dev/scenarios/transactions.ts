@@ -79,8 +79,11 @@ function getDoubleChargeRoute(context: ScenarioContext): AppRoute {
 }
 
 export const scenarios: Scenario[] = [
-{ name: 'transfers', route: ['TransactionList', { kind: 'neutral' }] },
-{ name: 'emptyFilter', route: ['TransactionList', { kind: 'refund', range: { startDate: '2027-01-15', endDate: '2027-01-15' } }] },
+  { name: 'transfers', route: ['TransactionList', { kind: 'neutral' }] },
+  {
+    name: 'emptyFilter',
+    route: ['TransactionList', { kind: 'refund', range: { startDate: '2027-01-15', endDate: '2027-01-15' } }],
+  },
   { name: 'list', route: ACTIVITY },
   { name: 'listUnusual', route: ACTIVITY, records },
   {

@@ -36,16 +36,51 @@ const unpricedRecords = {
   ],
 };
 const pricedRecords = {
-wallets: [euroWallet], rates: [buildTestRate({ id: 'EUR_EGP_2027-01-15_user', asset: 'EUR', price: '542', date: '2027-01-15' })],
-transactions: [buildTestTransaction({ walletId: 'euros', currency: 'EUR', fxRate: '542', fxCurrency: 'EGP' })] };
+  wallets: [euroWallet],
+  rates: [buildTestRate({ id: 'EUR_EGP_2027-01-15_user', asset: 'EUR', price: '542', date: '2027-01-15' })],
+  transactions: [buildTestTransaction({ walletId: 'euros', currency: 'EUR', fxRate: '542', fxCurrency: 'EGP' })],
+};
 const LONG_NAME = 'Commercial International Bank joint savings account';
 
 export const scenarios: Scenario[] = [
-{ name: 'archiveSchedules', route: getDetailRoute(WALLET_IDS.bank), runSteps: async ({ pressText, t }) => { await pressText(t('common.actions.more')); await pressText(t('wallets.archive.action')); } },
-{ name: 'goldPurchase', route: 'WalletForm', height: 1400, runSteps: async ({ fillField, pressText, t }) => { await pressText(t('common.walletTypes.gold')); await fillField(t('wallets.form.units.gold'), '10'); } },
-{ name: 'goldSale', route: ['WalletForm', { walletId: WALLET_IDS.gold }], height: 1400, runSteps: async ({ fillField, pressText, t }) => { await fillField(t('wallets.form.units.gold'), '2'); await pressText(t('wallets.form.trade.reason')); await pressText(t('wallets.form.trade.sale.option')); } },
-{ name: 'rateCorrection', records: pricedRecords, route: ['RateHistory', { asset: 'EUR', currency: 'EGP' }], runSteps: async ({ page, pressText, t }) => { await pressText(t('rates.update')); await page.getByRole('textbox').fill('54.2'); await pressText(t('common.actions.save')); } },
-{ name: 'appliedRate', records: pricedRecords, route: ['TransactionForm', { walletId: 'euros' }] },
+  {
+    name: 'archiveSchedules',
+    route: getDetailRoute(WALLET_IDS.bank),
+    runSteps: async ({ pressText, t }) => {
+      await pressText(t('common.actions.more'));
+      await pressText(t('wallets.archive.action'));
+    },
+  },
+  {
+    name: 'goldPurchase',
+    route: 'WalletForm',
+    height: 1400,
+    runSteps: async ({ fillField, pressText, t }) => {
+      await pressText(t('common.walletTypes.gold'));
+      await fillField(t('wallets.form.units.gold'), '10');
+    },
+  },
+  {
+    name: 'goldSale',
+    route: ['WalletForm', { walletId: WALLET_IDS.gold }],
+    height: 1400,
+    runSteps: async ({ fillField, pressText, t }) => {
+      await fillField(t('wallets.form.units.gold'), '2');
+      await pressText(t('wallets.form.trade.reason'));
+      await pressText(t('wallets.form.trade.sale.option'));
+    },
+  },
+  {
+    name: 'rateCorrection',
+    records: pricedRecords,
+    route: ['RateHistory', { asset: 'EUR', currency: 'EGP' }],
+    runSteps: async ({ page, pressText, t }) => {
+      await pressText(t('rates.update'));
+      await page.getByRole('textbox').fill('54.2');
+      await pressText(t('common.actions.save'));
+    },
+  },
+  { name: 'appliedRate', records: pricedRecords, route: ['TransactionForm', { walletId: 'euros' }] },
   { name: 'overview', route: WALLETS_TAB },
   { name: 'breakdown', route: WALLETS_TAB, runSteps: ({ pressText, t }) => pressText(t('wallets.netWorth.title')) },
   { name: 'hidden', route: WALLETS_TAB, runSteps: ({ pressText, t }) => pressText(t('wallets.hideAmounts')) },

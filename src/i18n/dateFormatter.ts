@@ -51,7 +51,8 @@ export function createDateFormatter(language: Language, timeZone: string, getNow
   const isInCurrentYear = (date: LocalDate): boolean => date.slice(0, 4) === getToday().slice(0, 4);
   const applyPattern = (date: LocalDate, pattern: string): string =>
     format(parseISO(date), pattern, { locale: language === 'ar' ? ar : undefined });
-  const formatDateWithYear: DateFormatter['formatDate'] = (date, length = 'long') => applyPattern(date, `${DATE_PATTERNS[length]} yyyy`);
+  const formatDateWithYear: DateFormatter['formatDate'] = (date, length = 'long') =>
+    applyPattern(date, `${DATE_PATTERNS[length]} yyyy`);
   const formatDate: DateFormatter['formatDate'] = (date, length = 'long') =>
     isInCurrentYear(date) ? applyPattern(date, DATE_PATTERNS[length]) : formatDateWithYear(date, length);
 

@@ -14,7 +14,10 @@ interface RetryStateProps {
   onRetry: AsyncHandler;
 }
 
-export function NoResultsState({ message, ...actions }: Partial<Pick<EmptyMessageProps, 'message' | 'action' | 'secondaryAction'>>): ReactNode {
+export function NoResultsState({
+  message,
+  ...actions
+}: Partial<Pick<EmptyMessageProps, 'message' | 'action' | 'secondaryAction'>>): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyMessage

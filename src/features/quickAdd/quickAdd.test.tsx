@@ -65,7 +65,9 @@ describe('typing', () => {
 
     await pressControl(t('quickAdd.bankText.submit'));
 
-    expect((await app.getServerData()).captures[0]?.records).toMatchObject([{ parsed: { amountMinor: 412_50, merchant: 'Spinneys' } }]);
+    expect((await app.getServerData()).captures[0]?.records).toMatchObject([
+      { parsed: { amountMinor: 412_50, merchant: 'Spinneys' } },
+    ]);
   });
 
   test('Save leaves a row without an amount in the sheet', async () => {

@@ -1,5 +1,12 @@
 import { getWalletBalance } from '@safi/core/ledger';
-import { buildTestRate, buildTestRule, buildTestTransaction, buildTestWallet, TEST_PRO_ENTITLEMENT, type TestRecords } from '@safi/core/testing';
+import {
+  buildTestRate,
+  buildTestRule,
+  buildTestTransaction,
+  buildTestWallet,
+  TEST_PRO_ENTITLEMENT,
+  type TestRecords,
+} from '@safi/core/testing';
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '~/test/components/renderApp';
@@ -141,7 +148,9 @@ describe('Wallet detail', () => {
     await pressControl(t('wallets.archive.moveSchedules', { name: 'Savings' }));
     await pressControl(t('wallets.archive.keep'));
 
-    expect((await getServerData()).recurringRules).toMatchObject([{ status: 'active', template: { walletId: 'savings' } }]);
+    expect((await getServerData()).recurringRules).toMatchObject([
+      { status: 'active', template: { walletId: 'savings' } },
+    ]);
   });
 
   test('asks why the weight of gold changed', async () => {
@@ -156,8 +165,13 @@ describe('Wallet detail', () => {
 
   test('offers to fix the entries that used a corrected rate', async () => {
     const rates = [buildTestRate({ price: '520', date: '2027-01-15', id: 'USD_EGP_2027-01-15_user' })];
-    const transactions = [buildTestTransaction({ walletId: 'dollars', currency: 'USD', fxRate: '520', fxCurrency: 'EGP' })];
-    const { t, getServerData } = await renderApp({ records: { wallets: [dollars], rates, transactions }, route: ['RateHistory', { asset: 'USD', currency: 'EGP' }] });
+    const transactions = [
+      buildTestTransaction({ walletId: 'dollars', currency: 'USD', fxRate: '520', fxCurrency: 'EGP' }),
+    ];
+    const { t, getServerData } = await renderApp({
+      records: { wallets: [dollars], rates, transactions },
+      route: ['RateHistory', { asset: 'USD', currency: 'EGP' }],
+    });
     await pressControl(t('rates.update'));
     await fillField(t('rates.priceLabels.currency', { currency: 'USD' }), '52');
     await pressControl(t('common.actions.save'));

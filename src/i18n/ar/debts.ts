@@ -11,7 +11,7 @@ export const debts: ArabicMessages<typeof english> = {
   deleteMessage: 'يخرج المبلغ المتبقي من صافي ثروتك. تبقى معاملاته كما هي، ولا تُحتسب إنفاقًا ولا دخلًا.',
   sections: { owedToMe: 'ديون لك', iOwe: 'ديون عليك', settled: 'ديون سابقة' },
   owedToMe: {
- oldLoanHint: 'الدين القديم لا يغيّر أي رصيد، فيزيد صافي ثروتك. تُقرضه الآن؟ اختر المحفظة التي يخرج منها.',
+    oldLoanHint: 'الدين القديم لا يغيّر أي رصيد، فيزيد صافي ثروتك. تُقرضه الآن؟ اختر المحفظة التي يخرج منها.',
     total: 'مستحق لك',
     option: 'أقرضتُ',
     person: 'المقترض',
@@ -20,7 +20,7 @@ export const debts: ArabicMessages<typeof english> = {
     addMore: 'إقراض المزيد',
   },
   iOwe: {
- oldLoanHint: 'الدين القديم لا يغيّر أي رصيد، فيُنقص صافي ثروتك. تقترضه الآن؟ اختر المحفظة التي يدخل إليها.',
+    oldLoanHint: 'الدين القديم لا يغيّر أي رصيد، فيُنقص صافي ثروتك. تقترضه الآن؟ اختر المحفظة التي يدخل إليها.',
     total: 'مستحق عليك',
     option: 'اقترضتُ',
     person: 'المُقرض',
@@ -51,7 +51,7 @@ export const debts: ArabicMessages<typeof english> = {
     direction: 'ماذا حدث؟',
     namePlaceholder: 'الاسم',
     dueDate: 'موعد السداد',
-oldLoan: 'بدون: دين قديم',
+    oldLoan: 'بدون: دين قديم',
     transactionHint: 'لن تُحتسب هذه المعاملة إنفاقًا ولا دخلًا بعد الآن.',
     amountHint: 'لتغيير مبلغ، اضغط عليه في سجل الدَّين.',
   },

@@ -16,7 +16,7 @@ export const incomeSplit: ArabicMessages<typeof english> = {
     title: 'الخطة والواقع',
     currentPeriod: 'هذا الشهر',
     previousPeriod: 'الشهر الماضي',
-unrecorded: 'سجلاتك لا تغطي ذلك الشهر، فلا يوجد ما يُقارَن بعد.',
+    unrecorded: 'سجلاتك لا تغطي ذلك الشهر، فلا يوجد ما يُقارَن بعد.',
     onPlan: 'وفق الخطة',
     spending: { summary: 'أنفقت {{actual}} من {{planned}}', deviation: 'زيادة {{amount}}' },
     savings: { summary: 'تبقّى {{actual}} والمستهدف {{planned}}', deviation: 'ينقص {{amount}}' },

@@ -9,7 +9,8 @@ export const debts = {
     'What’s still owed leaves your net worth. Its transactions stay in Activity, and still aren’t spending or income.',
   sections: { owedToMe: 'People who owe you', iOwe: 'People you owe', settled: 'Past loans' },
   owedToMe: {
- oldLoanHint: 'An old loan changes no balance, so it adds to your net worth. Lending it now? Choose the wallet it leaves.',
+    oldLoanHint:
+      'An old loan changes no balance, so it adds to your net worth. Lending it now? Choose the wallet it leaves.',
     total: 'Owed to you',
     option: 'I lent',
     person: 'Lent to',
@@ -18,7 +19,8 @@ export const debts = {
     addMore: 'Lend more',
   },
   iOwe: {
- oldLoanHint: 'An old loan changes no balance, so it lowers your net worth. Borrowing it now? Choose the wallet it enters.',
+    oldLoanHint:
+      'An old loan changes no balance, so it lowers your net worth. Borrowing it now? Choose the wallet it enters.',
     total: 'You owe',
     option: 'I borrowed',
     person: 'Borrowed from',
@@ -42,14 +44,15 @@ export const debts = {
   settledToast: 'Loan settled',
   wallet: {
     label: 'Wallet',
-    emptyHint: 'No balance changes, so your net worth does. If the transfer is already in Activity, open it there and link it instead.',
+    emptyHint:
+      'No balance changes, so your net worth does. If the transfer is already in Activity, open it there and link it instead.',
     selectedHint: 'Changes this wallet’s balance. It isn’t spending or income.',
   },
   form: {
     direction: 'What happened?',
     namePlaceholder: 'Their name',
     dueDate: 'Due back by',
-oldLoan: 'None: an old loan',
+    oldLoan: 'None: an old loan',
     transactionHint: 'This transaction will stop counting as spending or income.',
     amountHint: 'To change an amount, tap it in the loan’s history.',
   },

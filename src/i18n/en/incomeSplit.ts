@@ -13,7 +13,7 @@ export const incomeSplit = {
     title: 'How you’re doing',
     currentPeriod: 'This month',
     previousPeriod: 'Last month',
-unrecorded: 'Your records don’t cover that month, so there is nothing to compare yet.',
+    unrecorded: 'Your records don’t cover that month, so there is nothing to compare yet.',
     onPlan: 'On plan',
     spending: { summary: '{{actual}} spent of {{planned}}', deviation: '{{amount}} over' },
     savings: { summary: '{{actual}} left over, aiming for {{planned}}', deviation: '{{amount}} short' },

@@ -9,9 +9,12 @@ export const quickAdd = {
   save: { one: 'Save 1 entry', other: 'Save {{count}} entries' },
   added: { one: 'Added 1 entry', other: 'Added {{count}} entries' },
   tooLong: 'That’s too much to read at once. Shorten it, then add the rest after you save.',
-source: 'From which wallet?',
-bankText: {
-title: 'This is a bank text', message: 'Safi will find its wallet, shop and balance, and won’t count it twice.', submit: 'Read the bank text' },
+  source: 'From which wallet?',
+  bankText: {
+    title: 'This is a bank text',
+    message: 'Safi will find its wallet, shop and balance, and won’t count it twice.',
+    submit: 'Read the bank text',
+  },
   untitled: 'New entry',
   editTitle: 'Edit entry',
   amount: 'Amount',

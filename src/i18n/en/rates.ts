@@ -29,13 +29,14 @@ export const rates = {
     shares: 'Price of 1 share',
     fund: 'Price of 1 unit',
   },
-reprice: {
-title: { one: 'Fix 1 transaction too?', other: 'Fix {{count}} transactions too?' },
-message: 'Safi can convert again whatever used the old rate. Amounts from your bank, or that you typed, stay as they are.',
-accept: 'Convert again',
-decline: 'Only the rate',
-},
-applied: '{{unit}} = {{price}}',
+  reprice: {
+    title: { one: 'Fix 1 transaction too?', other: 'Fix {{count}} transactions too?' },
+    message:
+      'Safi can convert again whatever used the old rate. Amounts from your bank, or that you typed, stay as they are.',
+    accept: 'Convert again',
+    decline: 'Only the rate',
+  },
+  applied: '{{unit}} = {{price}}',
   swap: 'Swap',
   date: 'Date',
   completes: {

@@ -41,7 +41,8 @@ test('does not alert again after a change of monthStartDay', () => {
 
 test('warns again at 80% of a raised limit', () => {
   const budgets = [buildTestBudget({ categoryId: 'food', monthlyLimitMinor: 2_000_00 })];
-  const buildRaisedData = (amountMinor: number) => buildTestData({ budgets, transactions: [buildTestTransaction({ amountMinor })] });
+  const buildRaisedData = (amountMinor: number) =>
+    buildTestData({ budgets, transactions: [buildTestTransaction({ amountMinor })] });
   const { nextLog } = evaluateBudgetAlerts(buildRaisedData(1_050_00), TODAY, { food: { state: 'over', date: TODAY } });
 
   expect(evaluateBudgetAlerts(buildRaisedData(1_600_00), TODAY, nextLog).alerts).toMatchObject([{ state: 'warning' }]);

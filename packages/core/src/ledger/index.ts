@@ -42,7 +42,7 @@ export {
   getPeriodCoverage,
   listEarlierPeriods,
 } from './payPeriods/payPeriods';
-export { planActiveDay } from './planActiveDay';
+export { planActiveDay, planRevokeActiveDay } from './planActiveDay';
 export { planNewAccount, type NewAccount } from './planNewAccount';
 export { convertOnDate, findPrice, getPairKey, listPrices, planRate, type DatedPrice, type RatePair } from './rates';
 export { getShareAmount } from './shares';

@@ -7,7 +7,8 @@ import type { MemoryAccount } from './memoryAccount';
 const REVIEWED_AT = TEST_NOW + MINUTE_MS;
 const UNDONE_AT = TEST_NOW + 3 * MINUTE_MS;
 
-const listCaptureIds = (account: MemoryAccount) => account.getData().captures.flatMap(({ records }) => records.map(({ id }) => id));
+const listCaptureIds = (account: MemoryAccount) =>
+  account.getData().captures.flatMap(({ records }) => records.map(({ id }) => id));
 
 function reviewText(planReview: typeof planDiscardCaptures) {
   const account = createTestAccount({ wallets: [buildTestWallet({ last4: ['2046'] })] });

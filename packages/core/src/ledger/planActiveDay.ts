@@ -8,7 +8,11 @@ export function planActiveDay(data: Pick<AccountData, 'ledger' | 'activeDays'>, 
 }
 
 /** Takes the day of `now` out of the streak when `undoChanges` revert the commit that earned it, and no entry followed. */
-export function planRevokeActiveDay(data: AccountData, undoChanges: readonly RecordChange[], now: Instant): RecordChange[] {
+export function planRevokeActiveDay(
+  data: AccountData,
+  undoChanges: readonly RecordChange[],
+  now: Instant,
+): RecordChange[] {
   const today = getLocalDate(now, data.ledger.timeZone);
   const day = data.activeDays.find(({ id }) => id === today);
   if (!day) return [];
@@ -19,6 +23,7 @@ export function planRevokeActiveDay(data: AccountData, undoChanges: readonly Rec
   ];
   const undoneIds = new Set(undoChanges.map(({ record }) => record.id));
   const isRevoked =
-    recentRecords.some(({ updatedAt }) => updatedAt === day.updatedAt) && recentRecords.every(({ id }) => undoneIds.has(id));
+    recentRecords.some(({ updatedAt }) => updatedAt === day.updatedAt) &&
+    recentRecords.every(({ id }) => undoneIds.has(id));
   return isRevoked ? [{ collection: 'activeDays', record: { ...day, deleted: true } }] : [];
 }

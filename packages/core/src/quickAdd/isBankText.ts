@@ -19,7 +19,8 @@ export function isBankText(data: AccountData, text: string, now: Instant): boole
 
   const result = parseAlert(alert, context);
   const hasBankWording = SECOND_PERSON.test(alert.text) || MASKED_DIGITS.test(alert.text);
-  if (!result.isTransaction) return hasBankWording && (result.notice !== undefined || ['otp', 'declined'].includes(result.reason));
+  if (!result.isTransaction)
+    return hasBankWording && (result.notice !== undefined || ['otp', 'declined'].includes(result.reason));
   const { balance, availableLimit, reference, last4 } = result.parsed;
   const hasBankField = (balance ?? availableLimit ?? reference) !== undefined;
   return hasBankWording || hasBankField || (last4 !== undefined && FORMAL_WORDING.test(alert.text));

@@ -1,7 +1,14 @@
 import { calculateTotals, type MemoryAccount } from '@safi/core/ledger';
 import { listInstallmentProgress, planDeleteInstallmentPlan } from '@safi/core/plans';
 import type { Draft, Transaction } from '@safi/core/records';
-import { buildTestInstallmentPlan, buildTestTransaction, buildTestWallet, createTestAccount, listTransactions, TEST_NOW } from '@safi/core/testing';
+import {
+  buildTestInstallmentPlan,
+  buildTestTransaction,
+  buildTestWallet,
+  createTestAccount,
+  listTransactions,
+  TEST_NOW,
+} from '@safi/core/testing';
 import { planDeleteTransactions, planRestoreTransactions } from '@safi/core/transactions';
 import { getNetWorth } from '@safi/core/wallets';
 
@@ -28,7 +35,14 @@ function createAccount(transactions: Draft<Transaction>[], feeMinor = 0) {
 }
 
 function buildRefund(amountMinor: number, id = 'refund') {
-  return buildTestTransaction({ id, amountMinor, type: 'income', direction: 'credit', isRefund: true, refundOfId: 'purchase' });
+  return buildTestTransaction({
+    id,
+    amountMinor,
+    type: 'income',
+    direction: 'credit',
+    isRefund: true,
+    refundOfId: 'purchase',
+  });
 }
 
 function buildBankPayment(amountMinor: number, walletId = 'bank') {

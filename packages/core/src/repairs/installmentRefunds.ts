@@ -9,13 +9,23 @@ import {
   scaleTransaction,
   type InstallmentProgress,
 } from '@safi/core/plans';
-import { isGeneratedRecord, type AccountData, type Draft, type RecordChange, type Transaction } from '@safi/core/records';
+import {
+  isGeneratedRecord,
+  type AccountData,
+  type Draft,
+  type RecordChange,
+  type Transaction,
+} from '@safi/core/records';
 import { listRefunds } from '@safi/core/transactions';
 
 import { planTransactionRepair } from './repairContext';
 
 /** A settlement offsets its refund in the same wallet, day and category, and at the same exchange rate. */
-function getOffsetFields(refund: Transaction, settledMinor: number, refundedMinor: number): Omit<Draft<Transaction>, 'id'> {
+function getOffsetFields(
+  refund: Transaction,
+  settledMinor: number,
+  refundedMinor: number,
+): Omit<Draft<Transaction>, 'id'> {
   const { ledgerId, walletId, currency, billedCurrency, fxRate, fxCurrency, occurredAt, localDate } = refund;
   return {
     ...scaleTransaction(refund, settledMinor, refundedMinor),

@@ -38,7 +38,11 @@ function releaseFromDeletedPlan(
   const plan = findDeletedRecord(data, context, 'installmentPlans', getPlanId(transaction) ?? '');
   if (!plan) return [];
   if (transaction.installmentPlanId === plan.id) return { ...transaction, installmentPlanId: undefined };
-  return releasePayment(data, { plan, purchase: findInPartitions(data.transactions, plan.purchaseId ?? '') }, transaction);
+  return releasePayment(
+    data,
+    { plan, purchase: findInPartitions(data.transactions, plan.purchaseId ?? '') },
+    transaction,
+  );
 }
 
 /** The plan record decides whether a purchase counts in full or through its payments. */

@@ -147,8 +147,7 @@ describe.each(['before', 'after'])('one phone acts %s the other, both offline', 
     });
 
     test('a merged wallet that is renamed stays merged', () => {
-      const rename: TestPlanner = (data) =>
-        planSaveWallet(data, { ...findWallet(data, 'spare')!, name: 'Old' });
+      const rename: TestPlanner = (data) => planSaveWallet(data, { ...findWallet(data, 'spare')!, name: 'Old' });
 
       expect(runConflict(createTwoPhones({ wallets }), mergeSpare, rename).getData().wallets).toHaveLength(1);
     });

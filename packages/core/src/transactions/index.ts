@@ -8,6 +8,12 @@ export {
 } from './categories/planCategory';
 export { findDoubleCharge, listDoubleCharges } from './doubleCharges';
 export {
+  findAmountConflict,
+  receivesMoreThanSent,
+  type AmountConflict,
+  type EntrySubject,
+} from './editing/amountConflicts';
+export {
   classifyEntry,
   ENTRY_KINDS,
   getEntryChanges,

@@ -1,5 +1,14 @@
 import { calculateTotals, type MemoryAccount } from '@safi/core/ledger';
-import { buildTestRate, buildTestTransaction, buildTestWallet, createTestAccount, listTransactions, TEST_NOW, TEST_PRO_ENTITLEMENT, type TestRecords } from '@safi/core/testing';
+import {
+  buildTestRate,
+  buildTestTransaction,
+  buildTestWallet,
+  createTestAccount,
+  listTransactions,
+  TEST_NOW,
+  TEST_PRO_ENTITLEMENT,
+  type TestRecords,
+} from '@safi/core/testing';
 
 import { getNetWorthTrend } from './netWorth/netWorth';
 import { planAssetTrade, type AssetTrade } from './planAssetTrade';
@@ -9,7 +18,8 @@ const BANK = buildTestWallet({ openingBalanceMinor: 80_000_00 });
 const GOLD = buildTestWallet({ id: 'gold', type: 'gold', units: '10', karat: 24 });
 const PAID_TODAY = { date: '2027-01-15', payment: { walletId: 'bank', amountMinor: 50_000_00 } };
 
-const listNetWorth = (account: MemoryAccount) => getNetWorthTrend(account.getData(), TEST_NOW).points.map(({ amountMinor }) => amountMinor);
+const listNetWorth = (account: MemoryAccount) =>
+  getNetWorthTrend(account.getData(), TEST_NOW).points.map(({ amountMinor }) => amountMinor);
 
 function createAccount(records: TestRecords) {
   const rates = [buildTestRate({ asset: 'gold', price: '5000' })];
@@ -39,9 +49,17 @@ test('the payment is not spending', () => {
 });
 
 test('the bank text of the purchase becomes the payment', () => {
-  const captured = buildTestTransaction({ id: 'text', amountMinor: 50_000_00, merchant: 'Lazurde', source: 'sms', captureId: 'capture' });
+  const captured = buildTestTransaction({
+    id: 'text',
+    amountMinor: 50_000_00,
+    merchant: 'Lazurde',
+    source: 'sms',
+    captureId: 'capture',
+  });
 
-  expect(listTransactions(tradeGold(PAID_TODAY, { transactions: [captured] }))).toMatchObject([{ id: 'text', isOwnTransfer: true }]);
+  expect(listTransactions(tradeGold(PAID_TODAY, { transactions: [captured] }))).toMatchObject([
+    { id: 'text', isOwnTransfer: true },
+  ]);
 });
 
 test('a corrected weight shows no loss', () => {

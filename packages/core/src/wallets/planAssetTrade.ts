@@ -2,7 +2,14 @@ import type { Instant, LocalDate } from '@safi/core/calendar';
 import { findCapturedDuplicate } from '@safi/core/capture';
 import { buildTransaction, findWallet } from '@safi/core/ledger';
 import { getInstantOnDate } from '@safi/core/plans';
-import { deriveId, MAX_UNIT_HISTORY_LENGTH, type AccountData, type Draft, type RecordChange, type Wallet } from '@safi/core/records';
+import {
+  deriveId,
+  MAX_UNIT_HISTORY_LENGTH,
+  type AccountData,
+  type Draft,
+  type RecordChange,
+  type Wallet,
+} from '@safi/core/records';
 
 /** A purchase or a sale of an asset's units. */
 export interface AssetTrade {
@@ -18,7 +25,12 @@ const OWN_TRANSFER_FIELDS = { type: 'transfer', isOwnTransfer: true, splits: und
  * Saves `asset` with its `units` counted from `trade.date`, so that earlier net worth is unchanged. A bank text of that
  * day for the same amount becomes the payment. Throws for an unknown `payment.walletId`.
  */
-export function planAssetTrade(data: AccountData, asset: Draft<Wallet>, { date, payment }: AssetTrade, now: Instant): RecordChange[] {
+export function planAssetTrade(
+  data: AccountData,
+  asset: Draft<Wallet>,
+  { date, payment }: AssetTrade,
+  now: Instant,
+): RecordChange[] {
   const { units = '0', unitHistory = [] } = findWallet(data, asset.id) ?? {};
   if (units === asset.units) return [{ collection: 'wallets', record: asset }];
   const occurredAt = getInstantOnDate(data, date, now);
@@ -43,6 +55,9 @@ export function planAssetTrade(data: AccountData, asset: Draft<Wallet>, { date, 
   });
   return [
     { collection: 'wallets', record },
-    { collection: 'transactions', record: { ...(findCapturedDuplicate(data, entry) ?? entry), ...OWN_TRANSFER_FIELDS } },
+    {
+      collection: 'transactions',
+      record: { ...(findCapturedDuplicate(data, entry) ?? entry), ...OWN_TRANSFER_FIELDS },
+    },
   ];
 }

@@ -1,12 +1,23 @@
 import { findWallet } from '@safi/core/ledger';
 import { planSetRuleStatus } from '@safi/core/plans';
-import { buildTestRule, buildTestWallet, createTestAccount, listTransactions, runCatchUp, SAVINGS_TRANSFER, TEST_NOW } from '@safi/core/testing';
+import {
+  buildTestRule,
+  buildTestWallet,
+  createTestAccount,
+  listTransactions,
+  runCatchUp,
+  SAVINGS_TRANSFER,
+  TEST_NOW,
+} from '@safi/core/testing';
 
 import { planMoveSchedules } from './planMoveSchedules';
 import { planSetArchived } from './planWallet';
 
 function archiveBank(targetId: string | undefined, rule = buildTestRule()) {
-  const account = createTestAccount({ wallets: [buildTestWallet(), buildTestWallet({ id: 'savings' })], recurringRules: [rule] });
+  const account = createTestAccount({
+    wallets: [buildTestWallet(), buildTestWallet({ id: 'savings' })],
+    recurringRules: [rule],
+  });
   account.commitChanges(planMoveSchedules(account.getData(), { sourceId: 'bank', targetId }, TEST_NOW), TEST_NOW);
   account.commitChanges(planSetArchived(account.getData(), 'bank', true), TEST_NOW);
   runCatchUp(account, '2027-02-02');

@@ -28,7 +28,8 @@ export function planSetArchived(data: AccountData, walletId: string, archived: b
 export function planCloseWallet(data: AccountData, walletId: string, now: Instant): RecordChange[] {
   const wallet = findWallet(data, walletId);
   const date = getLocalDate(now, data.ledger.timeZone);
-  if (wallet && isAssetWallet(wallet)) return planAssetTrade(data, { ...wallet, units: '0', archived: true }, { date }, now);
+  if (wallet && isAssetWallet(wallet))
+    return planAssetTrade(data, { ...wallet, units: '0', archived: true }, { date }, now);
   return [...planCorrectBalance(data, { walletId, balanceMinor: 0 }, now), ...planSetArchived(data, walletId, true)];
 }
 

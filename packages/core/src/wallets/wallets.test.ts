@@ -33,7 +33,10 @@ describe('past net worth', () => {
   test('is unchanged by buying more units', () => {
     const account = createTestAccount({ ...records, wallets: [silver] });
 
-    account.commitChanges(planAssetTrade(account.getData(), { ...silver, units: '150' }, { date: '2027-01-15' }, TEST_NOW), TEST_NOW);
+    account.commitChanges(
+      planAssetTrade(account.getData(), { ...silver, units: '150' }, { date: '2027-01-15' }, TEST_NOW),
+      TEST_NOW,
+    );
 
     expect(getNetWorth(account.getData(), TEST_NOW, '2027-01-14').totalMinor).toBe(1_000_00);
     expect(getNetWorth(account.getData(), TEST_NOW).totalMinor).toBe(1_500_00);

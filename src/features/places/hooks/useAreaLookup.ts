@@ -16,7 +16,9 @@ export function useAreaLookup<Name extends 'findAtms' | 'findPrices'>(
   const isOnline = useIsOnline();
   return useQuery({
     queryKey: [name, request],
-    queryFn: request ? () => rejectAfterTimeout(serverFunctions.callFunction(name, request), LOOKUP_TIMEOUT_MS) : skipToken,
+    queryFn: request
+      ? () => rejectAfterTimeout(serverFunctions.callFunction(name, request), LOOKUP_TIMEOUT_MS)
+      : skipToken,
     enabled: isOnline,
     gcTime: 0,
   });

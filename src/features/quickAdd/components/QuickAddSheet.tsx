@@ -27,13 +27,20 @@ export function QuickAddSheet(): ReactNode {
   const isFromBank = useMemo(() => isBankText(data, draft.text, now), [data, draft.text, now]);
   const isTooLong = !isFromBank && draft.text.length > MAX_QUICK_ADD_LENGTH;
   const isEmpty = draft.text.trim() === '';
-  const rows = useMemo(() => (isTooLong || isFromBank ? [] : previewQuickAdd(data, draft, now)), [data, draft, now, isTooLong, isFromBank]);
+  const rows = useMemo(
+    () => (isTooLong || isFromBank ? [] : previewQuickAdd(data, draft, now)),
+    [data, draft, now, isTooLong, isFromBank],
+  );
 
   async function submitBankText(): Promise<void> {
     await enqueueSharedText(services, draft.text);
     resetQuickAdd();
   }
-  const submitButton = isFromBank ? <Button label={t('quickAdd.bankText.submit')} onPress={submitBankText} /> : <SaveButton draft={draft} rows={rows} />;
+  const submitButton = isFromBank ? (
+    <Button label={t('quickAdd.bankText.submit')} onPress={submitBankText} />
+  ) : (
+    <SaveButton draft={draft} rows={rows} />
+  );
 
   return (
     <Sheet
@@ -50,7 +57,14 @@ export function QuickAddSheet(): ReactNode {
         <>
           <LedgerSwitcher />
           <DraftInput amountSpans={rows.flatMap(({ item }) => item.amount?.span ?? [])} hasError={isTooLong} />
-          {isFromBank && <Notice tint="blue" icon={MessageSquareText} title={t('quickAdd.bankText.title')} message={t('quickAdd.bankText.message')} />}
+          {isFromBank && (
+            <Notice
+              tint="blue"
+              icon={MessageSquareText}
+              title={t('quickAdd.bankText.title')}
+              message={t('quickAdd.bankText.message')}
+            />
+          )}
           {isTooLong && <Notice tint="red" message={t('quickAdd.tooLong')} />}
           {isEmpty && <Examples />}
           {rows.length > 0 && <PreviewList draft={draft} rows={rows} />}

@@ -42,7 +42,11 @@ function buildNotification(data: AccountData, budget: BudgetProgress, context: M
  * Logs the states of `data` and returns the new ones. The first log of a ledger has none: its states were restored.
  * Without `canNotify`, a new state stays out of the log, so it is returned by a later call.
  */
-async function logBudgetStates({ storage, clock }: BudgetServices, data: AccountData, canNotify = true): Promise<BudgetProgress[]> {
+async function logBudgetStates(
+  { storage, clock }: BudgetServices,
+  data: AccountData,
+  canNotify = true,
+): Promise<BudgetProgress[]> {
   const { ledger, profile } = data;
   const log = (await alertLogByLedger.readValue(storage, profile.id))[ledger.id];
   const { alerts, nextLog } = evaluateBudgetAlerts(data, getLocalDate(clock.getNow(), ledger.timeZone), log ?? {});

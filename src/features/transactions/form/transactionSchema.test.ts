@@ -1,5 +1,13 @@
 import type { Transaction } from '@safi/core/records';
-import { buildTestData, buildTestGoal, buildTestPlanEntry, buildTestTransaction, buildTestWallet, TEST_NOW, TEST_TIME_ZONE } from '@safi/core/testing';
+import {
+  buildTestData,
+  buildTestGoal,
+  buildTestPlanEntry,
+  buildTestTransaction,
+  buildTestWallet,
+  TEST_NOW,
+  TEST_TIME_ZONE,
+} from '@safi/core/testing';
 import { getEntryChanges, toTransactionEntry, type EntrySubject } from '@safi/core/transactions';
 
 import { getBlankFormValues, toFormValues, UNTRACKED_WALLET_ID, type TransactionFormValues } from './formValues';

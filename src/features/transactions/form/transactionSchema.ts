@@ -1,6 +1,13 @@
 import { findWallet } from '@safi/core/ledger';
 import { directionSchema, MAX_NAME_LENGTH, MAX_NOTE_LENGTH, type AccountData } from '@safi/core/records';
-import { ENTRY_KINDS, findAmountConflict, receivesMoreThanSent, type AmountConflict, type EntrySubject, type TransactionEntry } from '@safi/core/transactions';
+import {
+  ENTRY_KINDS,
+  findAmountConflict,
+  receivesMoreThanSent,
+  type AmountConflict,
+  type EntrySubject,
+  type TransactionEntry,
+} from '@safi/core/transactions';
 import { z } from 'zod';
 
 import { createAmountSchema, createOptionalAmountSchema } from '@/components/forms/amountSchema';
@@ -82,7 +89,11 @@ export function createTransactionSchema(
     }))
     .transform((entry, context) => {
       const addError = (field: keyof TransactionFormValues, name: AmountConflict | 'aboveSent'): void =>
-        context.addIssue({ code: 'custom', path: [field], message: toErrorMessage(`transactions.form.errors.${name}`) });
+        context.addIssue({
+          code: 'custom',
+          path: [field],
+          message: toErrorMessage(`transactions.form.errors.${name}`),
+        });
       const conflict = findAmountConflict(data, entry, subject);
       if (conflict) addError('amount', conflict);
       if (receivesMoreThanSent(data, entry)) addError('counterpartAmount', 'aboveSent');

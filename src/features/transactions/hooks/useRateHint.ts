@@ -10,7 +10,10 @@ import type { TransactionForm } from './useTransactionForm';
 export function useRateHint(form: TransactionForm, data: AccountData, edited?: Transaction): string | undefined {
   const { t } = useTranslation();
   const { formatPrice, formatUnit } = useRateFormatter();
-  const [currency, date, billedAmount] = useWatch({ control: form.control, name: ['currency', 'date', 'billedAmount'] });
+  const [currency, date, billedAmount] = useWatch({
+    control: form.control,
+    name: ['currency', 'date', 'billedAmount'],
+  });
   const ledgerCurrency = data.ledger.currency;
   const isBilledTyped = billedAmount !== '' && billedAmount !== form.formState.defaultValues?.billedAmount;
   if (currency === ledgerCurrency || isBilledTyped) return undefined;

@@ -11,7 +11,11 @@ import { createTransactionSchema } from '../form/transactionSchema';
 export type TransactionForm = UseFormReturn<TransactionFormValues, unknown, TransactionEntry>;
 
 /** The form behind `TransactionFields`. `initialValues` is read once. */
-export function useTransactionForm(data: AccountData, initialValues: TransactionFormValues, subject?: EntrySubject): TransactionForm {
+export function useTransactionForm(
+  data: AccountData,
+  initialValues: TransactionFormValues,
+  subject?: EntrySubject,
+): TransactionForm {
   const [initial] = useState(initialValues);
   const form = useZodForm<TransactionFormValues, TransactionEntry>(
     (values) => createTransactionSchema(data, values, subject),

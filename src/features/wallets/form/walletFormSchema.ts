@@ -42,7 +42,10 @@ export interface WalletFormValues {
   tradeAmount: string;
 }
 
-export interface WalletFormOutput extends Omit<WalletFormValues, 'balance' | 'creditLimit' | 'units' | 'price' | 'tradeAmount'> {
+export interface WalletFormOutput extends Omit<
+  WalletFormValues,
+  'balance' | 'creditLimit' | 'units' | 'price' | 'tradeAmount'
+> {
   /** In minor units, as typed. */
   balance?: number;
   creditLimit?: number;
@@ -108,7 +111,12 @@ export function createWalletFormSchema(values: WalletFormValues): z.ZodType<Wall
     karat: z.number(),
     price: isAsset ? createOptionalSchema(createDecimalSchema()) : hiddenFieldSchema,
     savedUnits: z.string(),
-    unitChange: z.enum([...UNIT_CHANGES, '']).refine((change) => change !== '' || !hasUnitChange || isTrade(values), toErrorMessage('wallets.form.trade.reasonError')),
+    unitChange: z
+      .enum([...UNIT_CHANGES, ''])
+      .refine(
+        (change) => change !== '' || !hasUnitChange || isTrade(values),
+        toErrorMessage('wallets.form.trade.reasonError'),
+      ),
     tradeDate: z.string(),
     tradeWalletId: z.string(),
     tradeAmount: hasPayment ? createAmountSchema(currency) : hiddenFieldSchema,

@@ -1,5 +1,12 @@
 import type { AccountData, RecordChange, Wallet } from '@safi/core/records';
-import { planCloseWallet, planCorrectBalance, planDeleteWallet, planMergeWallets, planMoveSchedules, planSetArchived } from '@safi/core/wallets';
+import {
+  planCloseWallet,
+  planCorrectBalance,
+  planDeleteWallet,
+  planMergeWallets,
+  planMoveSchedules,
+  planSetArchived,
+} from '@safi/core/wallets';
 
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services/services';
@@ -22,7 +29,10 @@ export function useWalletActions({ id: walletId, name }: Wallet): WalletActions 
   const { clock } = useServices();
   const commitWithUndo = useUndoableCommit();
 
-  function commitArchive(targetId: string | undefined, planWallet: (data: AccountData) => RecordChange[]): Promise<void> {
+  function commitArchive(
+    targetId: string | undefined,
+    planWallet: (data: AccountData) => RecordChange[],
+  ): Promise<void> {
     return commitWithUndo(
       (data) => [...planMoveSchedules(data, { sourceId: walletId, targetId }, clock.getNow()), ...planWallet(data)],
       t('wallets.archive.done', { name }),

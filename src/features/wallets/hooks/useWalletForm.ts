@@ -25,16 +25,16 @@ export function useWalletForm(wallet: Wallet | undefined): { form: WalletForm; s
   const hasOpeningBalance = wallet && listRecordedObservations(accountData, wallet).some(({ id }) => id === wallet.id);
   const today = useToday();
   const id = useRecordId(wallet?.id);
-  const form = useZodForm(
-    createWalletFormSchema,
-    { ...getWalletFormDefaults({
+  const form = useZodForm(createWalletFormSchema, {
+    ...getWalletFormDefaults({
       currency: ledger.currency,
       ...wallet,
       cardKind,
       openingBalanceMinor: hasOpeningBalance ? wallet.openingBalanceMinor : wallet?.openingBalanceMinor || undefined,
       country: wallet?.country ?? profile.country,
-    }), tradeDate: today },
-  );
+    }),
+    tradeDate: today,
+  });
   const { disableGuard } = useDiscardGuard(form.formState.isDirty);
 
   async function saveWallet(output: WalletFormOutput): Promise<void> {

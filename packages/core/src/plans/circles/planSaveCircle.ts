@@ -18,7 +18,12 @@ function planRelink(transaction: Transaction, dueDate: LocalDate | undefined): R
  * A contribution keeps its month number, and one past the new end is unlinked. The payout follows `payoutMonth`, except
  * that one which was only marked as collected is deleted when the turn moves to a future month.
  */
-function planRelinkTransactions(data: AccountData, original: Circle, edited: CircleInput, today: LocalDate): RecordChange[] {
+function planRelinkTransactions(
+  data: AccountData,
+  original: Circle,
+  edited: CircleInput,
+  today: LocalDate,
+): RecordChange[] {
   const dueDates = listCircleDueDates(edited);
   const originalDueDates = listCircleDueDates(original);
   const contributionChanges = listPayments(data, { kind: 'circle', sourceId: original.id }).flatMap((payment) => {
@@ -27,8 +32,11 @@ function planRelinkTransactions(data: AccountData, original: Circle, edited: Cir
   });
   const payoutDate = dueDates[edited.payoutMonth - 1] ?? today;
   const isPostponed = edited.payoutMonth !== original.payoutMonth && getMonth(payoutDate) > getMonth(today);
-  const payoutChanges = listPayments(data, { kind: 'circlePayout', sourceId: original.id }).flatMap((payout): RecordChange[] =>
-    isPostponed && isUnconfirmedPayment(payout) ? [{ collection: 'transactions', record: { ...payout, deleted: true } }] : planRelink(payout, payoutDate),
+  const payoutChanges = listPayments(data, { kind: 'circlePayout', sourceId: original.id }).flatMap(
+    (payout): RecordChange[] =>
+      isPostponed && isUnconfirmedPayment(payout)
+        ? [{ collection: 'transactions', record: { ...payout, deleted: true } }]
+        : planRelink(payout, payoutDate),
   );
   return [...contributionChanges, ...payoutChanges];
 }

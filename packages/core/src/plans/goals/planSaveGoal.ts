@@ -10,7 +10,11 @@ export interface GoalInput extends Omit<PlanInput<Goal>, 'isDone'> {
 }
 
 export function planSaveGoal(data: AccountData, { openingMinor, ...input }: GoalInput, now: Instant): RecordChange[] {
-  const goal = { isDone: findPlan(data.goals, input.id)?.isDone, ...input, ...getImmutableFields(data, 'goals', input, now) };
+  const goal = {
+    isDone: findPlan(data.goals, input.id)?.isDone,
+    ...input,
+    ...getImmutableFields(data, 'goals', input, now),
+  };
   const change: RecordChange = { collection: 'goals', record: goal };
   if (!openingMinor) return [change];
   const date = getLocalDate(now, data.ledger.timeZone);

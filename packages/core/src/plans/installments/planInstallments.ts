@@ -97,7 +97,10 @@ export function releasePayment(
 ): Draft<Transaction> {
   if (!purchase) return { ...payment, link: undefined };
   if (isUnconfirmedPayment(payment)) return { ...payment, deleted: true };
-  const repayment = { ...payment, ...scaleTransaction(payment, plan.principalMinor, plan.principalMinor + plan.feeMinor) };
+  const repayment = {
+    ...payment,
+    ...scaleTransaction(payment, plan.principalMinor, plan.principalMinor + plan.feeMinor),
+  };
   const interestMinor = (getWalletAmount(payment) ?? 0) - (getWalletAmount(repayment) ?? 0);
   return buildTransaction(data, {
     ...repayment,

@@ -25,6 +25,8 @@ export function getRefundablePrincipal(plan: InstallmentPlan, installments: read
 }
 
 export function isClosedByRefund(plan: InstallmentPlan, installments: readonly Installment[]): boolean {
-  const settledMinor = sumBy(installments, ({ payment, amountMinor }) => (isRefundSettlement(payment) ? amountMinor : 0));
+  const settledMinor = sumBy(installments, ({ payment, amountMinor }) =>
+    isRefundSettlement(payment) ? amountMinor : 0,
+  );
   return settledMinor > 0 && settledMinor >= getRefundablePrincipal(plan, installments);
 }

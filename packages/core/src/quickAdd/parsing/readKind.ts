@@ -39,7 +39,10 @@ function selectWalletHint(tokens: readonly Token[]): WalletHint | undefined {
 function findRepaidCard(words: readonly Token[]): Token | undefined {
   const verbIndex = words.findIndex(({ text }) => PAY_VERBS.includes(text));
   if (verbIndex === -1 || words.some(isDescription)) return undefined;
-  return words.find(({ wallet }, index) => wallet?.type === 'card' && (index === verbIndex + 1 || hasRole(words[index - 1], 'destination')));
+  return words.find(
+    ({ wallet }, index) =>
+      wallet?.type === 'card' && (index === verbIndex + 1 || hasRole(words[index - 1], 'destination')),
+  );
 }
 
 function readOwnMovement(tokens: readonly Token[]): KindReading | undefined {
@@ -51,11 +54,14 @@ function readOwnMovement(tokens: readonly Token[]): KindReading | undefined {
   }
   const words = tokens.filter(({ role }) => role !== 'filler');
   const repaidCard = findRepaidCard(words);
-  const destination = repaidCard ?? words.find((token, index) => token.wallet && hasRole(words[index - 1], 'destination'));
+  const destination =
+    repaidCard ?? words.find((token, index) => token.wallet && hasRole(words[index - 1], 'destination'));
   const wallet = selectWalletHint(tokens.filter((token) => token !== destination));
   // With no source, "salary 9000 to my bank" and "dad sent 500 to my bank" are income.
   const isBareTransfer = words.some(({ role }) => role === 'transferVerb') && !words.some(isDescription);
-  return destination && (wallet || repaidCard || isBareTransfer) ? { kind: 'transfer', wallet, destinationWallet: destination.wallet } : undefined;
+  return destination && (wallet || repaidCard || isBareTransfer)
+    ? { kind: 'transfer', wallet, destinationWallet: destination.wallet }
+    : undefined;
 }
 
 function isSentToRecipient(tokens: readonly Token[], amount: Token | undefined): boolean {

@@ -8,6 +8,7 @@ import type { EntryRow } from './previewQuickAdd';
 export function listSourceWallets(data: AccountData, { item, transaction }: EntryRow): Wallet[] {
   if (item.kind !== 'transfer' || item.wallet || !transaction.isOwnTransfer) return [];
   return listPaymentWallets(includeCashWallet(data)).filter(
-    ({ id, currency }) => id === transaction.walletId || (id !== transaction.counterpartWalletId && currency === transaction.currency),
+    ({ id, currency }) =>
+      id === transaction.walletId || (id !== transaction.counterpartWalletId && currency === transaction.currency),
   );
 }

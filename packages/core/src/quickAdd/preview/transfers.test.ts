@@ -23,7 +23,12 @@ test.each([
   ['transfer 500 to Savings', 'main', 'savings'],
   ['moved 500 to Main', 'savings', 'main'],
 ])('"%s" moves money from %s to %s', (text, walletId, counterpartWalletId) => {
-  expect(previewRow(text).transaction).toMatchObject({ type: 'transfer', amountMinor: 500_00, walletId, counterpartWalletId });
+  expect(previewRow(text).transaction).toMatchObject({
+    type: 'transfer',
+    amountMinor: 500_00,
+    walletId,
+    counterpartWalletId,
+  });
 });
 
 test.each([
@@ -38,7 +43,11 @@ test.each([
 });
 
 test('a transfer with no source offers every other wallet', () => {
-  expect(listSourceWallets(data, previewRow('paid my credit card 500')).map(({ name }) => name)).toEqual(['Main', 'Savings', 'Cash']);
+  expect(listSourceWallets(data, previewRow('paid my credit card 500')).map(({ name }) => name)).toEqual([
+    'Main',
+    'Savings',
+    'Cash',
+  ]);
 });
 
 test('a transfer that names its source asks nothing', () => {

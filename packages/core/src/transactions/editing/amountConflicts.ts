@@ -36,11 +36,17 @@ function isBelowRefunds(data: AccountData, entry: TransactionEntry, { id }: Entr
 
 function exceedsSavings(data: AccountData, entry: TransactionEntry, { id = '', link }: EntrySubject): boolean {
   const goal = link?.isWithdrawal ? findPlan(data.goals, link.id) : undefined;
-  return goal !== undefined && convertEntry(data, entry, goal.currency) > getMaxWithdrawal(listMovements(data, goal), id);
+  return (
+    goal !== undefined && convertEntry(data, entry, goal.currency) > getMaxWithdrawal(listMovements(data, goal), id)
+  );
 }
 
 /** Returns how the amount of `entry` contradicts the records linked to `subject`. An unchanged amount is accepted. */
-export function findAmountConflict(data: AccountData, entry: TransactionEntry, subject: EntrySubject): AmountConflict | undefined {
+export function findAmountConflict(
+  data: AccountData,
+  entry: TransactionEntry,
+  subject: EntrySubject,
+): AmountConflict | undefined {
   if (entry.amountMinor === subject.amountMinor && entry.currency === subject.currency) return undefined;
   if (exceedsPurchase(data, entry, subject)) return 'abovePurchase';
   if (isBelowRefunds(data, entry, subject)) return 'belowRefunds';
@@ -54,5 +60,7 @@ export function receivesMoreThanSent(data: Pick<AccountData, 'wallets'>, entry: 
   const walletMinor = entry.currency === currency ? entry.amountMinor : entry.billedMinor;
   if (counterpartAmountMinor === undefined || walletMinor === undefined) return false;
   if (findWallet(data, entry.counterpartWalletId)?.currency !== currency) return false;
-  return entry.transferDirection === 'debit' ? counterpartAmountMinor > walletMinor : walletMinor > counterpartAmountMinor;
+  return entry.transferDirection === 'debit'
+    ? counterpartAmountMinor > walletMinor
+    : walletMinor > counterpartAmountMinor;
 }

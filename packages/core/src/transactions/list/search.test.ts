@@ -11,7 +11,13 @@ const data = buildTestData({
   wallets: [buildTestWallet(), buildTestWallet({ id: 'card', name: 'Platinum Card' })],
   transactions: [
     buildTestTransaction({ id: 'split', merchant: 'Spinneys', amountMinor: 1_000_00, categoryId: 'groceries', splits }),
-    buildTestTransaction({ id: 'transfer', type: 'transfer', amountMinor: 500_00, feeMinor: 5_00, counterpartWalletId: 'card' }),
+    buildTestTransaction({
+      id: 'transfer',
+      type: 'transfer',
+      amountMinor: 500_00,
+      feeMinor: 5_00,
+      counterpartWalletId: 'card',
+    }),
     buildTestTransaction({ id: 'adjustment', type: 'adjustment' }),
   ],
 });

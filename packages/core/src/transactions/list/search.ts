@@ -44,11 +44,17 @@ function createAmountPredicate(term: string): TransactionPredicate {
 
 /** A wallet and a kind need a whole word, so that "car" does not list everything on a card. */
 function listWordPredicates({ wallets }: SearchData, term: string): TransactionPredicate[] {
-  const kinds = KIND_WORDS.filter(({ words }) => parseTermList(words).some((word) => normalizeForSearch(word) === term));
+  const kinds = KIND_WORDS.filter(({ words }) =>
+    parseTermList(words).some((word) => normalizeForSearch(word) === term),
+  );
   const namedWallets = wallets.filter(({ name }) => splitQuery(name).includes(term));
   return [
     ...kinds.map(({ hasKind }) => hasKind),
-    ...namedWallets.map(({ id }): TransactionPredicate => ({ walletId, counterpartWalletId }) => walletId === id || counterpartWalletId === id),
+    ...namedWallets.map(
+      ({ id }): TransactionPredicate =>
+        ({ walletId, counterpartWalletId }) =>
+          walletId === id || counterpartWalletId === id,
+    ),
   ];
 }
 
@@ -85,12 +91,17 @@ function createSearchTerm(data: SearchData, term: string): SearchTerm {
 export function createSearchPredicates(data: SearchData, query: string): TransactionPredicate[] {
   return splitQuery(query).map((term) => {
     const { categoryIds, matchesWhole } = createSearchTerm(data, term);
-    return categoryIds ? (transaction) => matchesWhole(transaction) || hasCategory(transaction, categoryIds) : matchesWhole;
+    return categoryIds
+      ? (transaction) => matchesWhole(transaction) || hasCategory(transaction, categoryIds)
+      : matchesWhole;
   });
 }
 
 /** Returns a function that gives the category of the one split or fee through which `query` matches a transaction. */
-export function createMatchedPartFinder(data: SearchData, query: string): (transaction: Transaction) => string | undefined {
+export function createMatchedPartFinder(
+  data: SearchData,
+  query: string,
+): (transaction: Transaction) => string | undefined {
   const terms = splitQuery(query).map((term) => createSearchTerm(data, term));
   return (transaction) => {
     const { splits, feeMinor } = transaction;

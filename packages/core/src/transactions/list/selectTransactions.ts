@@ -1,5 +1,14 @@
 import { isDateInRange, type LocalDate } from '@safi/core/calendar';
-import { createExclusionTest, getExclusionKey, getLedgerAmount, getMovementKind, getPartitionsInRange, getTransactionEffect, sumTransactionEffects, type Totals } from '@safi/core/ledger';
+import {
+  createExclusionTest,
+  getExclusionKey,
+  getLedgerAmount,
+  getMovementKind,
+  getPartitionsInRange,
+  getTransactionEffect,
+  sumTransactionEffects,
+  type Totals,
+} from '@safi/core/ledger';
 import { groupBy, sumBy } from '@safi/core/primitives';
 import {
   memoizeByPartition,
@@ -84,12 +93,16 @@ export function createTransactionSelector(
   if (range) predicates.push(({ localDate }) => isDateInRange(localDate, range));
 
   const findCountedCategoryId =
-    filter.query && filter.categoryId === undefined ? createMatchedPartFinder(data, filter.query) : (): string | undefined => filter.categoryId;
+    filter.query && filter.categoryId === undefined
+      ? createMatchedPartFinder(data, filter.query)
+      : (): string | undefined => filter.categoryId;
 
   function sumMatches(matches: readonly Transaction[]): FilteredTotals {
     if (!filter.query) return calculateFilteredTotals(matches, filter, currency);
     return sumFilteredTotals(
-      [...groupBy(matches, findCountedCategoryId)].map(([categoryId, group]) => calculateFilteredTotals(group, { ...filter, categoryId }, currency)),
+      [...groupBy(matches, findCountedCategoryId)].map(([categoryId, group]) =>
+        calculateFilteredTotals(group, { ...filter, categoryId }, currency),
+      ),
     );
   }
 
@@ -136,8 +149,8 @@ export function createTransactionSelector(
       listDays: (rowCount) => listDays(months, rowCount),
       listTransactions: () => months.flat(),
       getTotals: () => sumFilteredTotals(months.map((matches) => getMonthTotals(matches))),
- getMovedAmount: () => sumBy(months, (matches) => sumMovedAmounts(matches, currency)),
- findCountedCategoryId,
+      getMovedAmount: () => sumBy(months, (matches) => sumMovedAmounts(matches, currency)),
+      findCountedCategoryId,
       getExcludedAmount: () => sumBy(months, (matches) => getMonthExcludedAmount(matches, exclusionKey)),
     };
   };

@@ -1,5 +1,11 @@
 import { buildTransaction, calculateTotals, type TransactionInput } from '@safi/core/ledger';
-import { buildTestTransaction, buildTestWallet, createTestAccount, listTransactions, TEST_NOW } from '@safi/core/testing';
+import {
+  buildTestTransaction,
+  buildTestWallet,
+  createTestAccount,
+  listTransactions,
+  TEST_NOW,
+} from '@safi/core/testing';
 
 import { planReprice } from './planReprice';
 import { planSaveRate } from './planSaveRate';

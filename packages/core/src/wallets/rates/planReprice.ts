@@ -12,7 +12,11 @@ function listTypedRates(rates: readonly Rate[], pair: RatePair): Rate[] {
   return rates.filter(({ asset, currency, source }) => source === 'user' && getPairKey(asset, currency) === pairKey);
 }
 
-function deriveFields(data: AccountData, transaction: Transaction, fields: readonly ConvertedField[]): Draft<Transaction> {
+function deriveFields(
+  data: AccountData,
+  transaction: Transaction,
+  fields: readonly ConvertedField[],
+): Draft<Transaction> {
   return buildTransaction(data, {
     ...transaction,
     ...Object.fromEntries(fields.map((field) => [field, undefined])),
@@ -31,17 +35,24 @@ function hasConversion({ currency, billedCurrency, fxRate, counterpartCurrency =
  */
 export function planReprice(data: AccountData, pair: RatePair, previousRates: readonly Rate[]): RecordChange[] {
   const typedRates = listTypedRates(previousRates, pair);
-  const correctedRates = listTypedRates(data.rates, pair).filter((rate) => typedRates.some(({ date }) => date === rate.date));
-  const getPrice = (rates: Rate[], date: string): string | undefined => findPrice({ rates }, pair.asset, pair.currency, date)?.price;
-  const isCorrectedOn = memoizeByText((date) => getPrice(typedRates, date) !== getPrice(correctedRates, date), Infinity);
+  const correctedRates = listTypedRates(data.rates, pair).filter((rate) =>
+    typedRates.some(({ date }) => date === rate.date),
+  );
+  const getPrice = (rates: Rate[], date: string): string | undefined =>
+    findPrice({ rates }, pair.asset, pair.currency, date)?.price;
+  const isCorrectedOn = memoizeByText(
+    (date) => getPrice(typedRates, date) !== getPrice(correctedRates, date),
+    Infinity,
+  );
   const previousData = { ...data, rates: previousRates };
 
   return data.transactions
     .flatMap(({ records }) => records.filter(hasConversion))
     .filter((transaction) => isCorrectedOn(transaction.localDate) && canChangeTransaction(data, transaction))
     .flatMap((transaction): RecordChange[] => {
-      const derivedFields = CONVERTED_FIELDS.filter((field) => !(field === 'billedMinor' && transaction.isBilledByUser))
-        .filter((field) => deriveFields(previousData, transaction, [field])[field] === transaction[field]);
+      const derivedFields = CONVERTED_FIELDS.filter(
+        (field) => !(field === 'billedMinor' && transaction.isBilledByUser),
+      ).filter((field) => deriveFields(previousData, transaction, [field])[field] === transaction[field]);
       const record = deriveFields(data, transaction, derivedFields);
       const hasChanged = derivedFields.some((field) => record[field] !== transaction[field]);
       return hasChanged ? [{ collection: 'transactions', record }] : [];

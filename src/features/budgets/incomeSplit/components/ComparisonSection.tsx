@@ -55,11 +55,19 @@ export function ComparisonSection({ incomeMinor }: { incomeMinor: number }): Rea
         value={periodOffset}
         onChange={setPeriodOffset}
       />
-      {isRecorded ? (<RowGroup>
-        {shares.map((share) => (
-          <ShareRow key={share.name} share={share} currency={data.ledger.currency} />
-        ))}
-      </RowGroup>) : (<Card><Text variant="callout" color="secondary">{t('incomeSplit.comparison.unrecorded')}</Text></Card>)}
+      {isRecorded ? (
+        <RowGroup>
+          {shares.map((share) => (
+            <ShareRow key={share.name} share={share} currency={data.ledger.currency} />
+          ))}
+        </RowGroup>
+      ) : (
+        <Card>
+          <Text variant="callout" color="secondary">
+            {t('incomeSplit.comparison.unrecorded')}
+          </Text>
+        </Card>
+      )}
       <MissingRateNotices period={period} transactionCount={missingRateCount} />
     </>
   );

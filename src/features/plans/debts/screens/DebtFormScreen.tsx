@@ -75,8 +75,10 @@ export function DebtFormScreen({ route }: ScreenProps<'DebtForm'>): ReactNode {
             control={control}
             name="loan.walletId"
             label={t('debts.wallet.label')}
-            hint={balanceHint ?? t(loanValues.walletId ? 'debts.wallet.selectedHint' : `debts.${direction}.oldLoanHint`)}
- placeholder={t('debts.form.oldLoan')}
+            hint={
+              balanceHint ?? t(loanValues.walletId ? 'debts.wallet.selectedHint' : `debts.${direction}.oldLoanHint`)
+            }
+            placeholder={t('debts.form.oldLoan')}
             isOptional
             isRow
           />

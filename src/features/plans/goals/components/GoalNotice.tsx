@@ -18,7 +18,8 @@ export function GoalNotice({ progress }: { progress: GoalProgress }): ReactNode 
 
   const noticeProps = { tint: 'green', icon: PartyPopper, title: t('goals.detail.reachedTitle') } as const;
   const isPartlyWithdrawn = canMarkDone || (isSpent && savedMinor > 0);
-  if (!isPartlyWithdrawn) return <Notice {...noticeProps} message={t(isSpent ? 'goals.detail.spent' : 'goals.detail.reached')} />;
+  if (!isPartlyWithdrawn)
+    return <Notice {...noticeProps} message={t(isSpent ? 'goals.detail.spent' : 'goals.detail.reached')} />;
 
   const action: Action = {
     label: t(canMarkDone ? 'goals.detail.markDone' : 'goals.detail.reopen'),

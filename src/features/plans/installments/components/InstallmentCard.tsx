@@ -19,8 +19,7 @@ export function InstallmentCard({ progress }: { progress: InstallmentProgress })
   const { plan, status, nextInstallment, totalMinor } = progress;
 
   function renderStatus(): ReactNode {
-    if (!nextInstallment)
-      return t(`installments.card.${status === 'active' ? 'completed' : status}`);
+    if (!nextInstallment) return t(`installments.card.${status === 'active' ? 'completed' : status}`);
     const date = formatDate(nextInstallment.dueDate, 'short');
     if (nextInstallment.dueDate >= today) return t('installments.card.next', { date });
     return (

@@ -36,7 +36,10 @@ export function PreviewList({ draft, rows }: { draft: QuickAddDraft; rows: reado
           row.error ? (
             <PreviewErrorRow key={index} row={row} onPress={() => setOpenIndex(index)} />
           ) : (
-            <View key={index}><PreviewEntryRow row={row} onPress={() => setOpenIndex(index)} /><SourceChips row={row} /></View>
+            <View key={index}>
+              <PreviewEntryRow row={row} onPress={() => setOpenIndex(index)} />
+              <SourceChips row={row} />
+            </View>
           ),
         )}
       </RowGroup>

@@ -11,7 +11,15 @@ import { useTheme } from '@/theme';
 import type { TransactionForm } from '../../hooks/useTransactionForm';
 
 /** The amount on a card in its category's tint, with a link that changes its currency. */
-export function MoneyField({ form, data, hint }: { form: TransactionForm; data: AccountData; hint?: string }): ReactNode {
+export function MoneyField({
+  form,
+  data,
+  hint,
+}: {
+  form: TransactionForm;
+  data: AccountData;
+  hint?: string;
+}): ReactNode {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { tints } = useTheme();

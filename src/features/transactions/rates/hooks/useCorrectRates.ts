@@ -19,7 +19,8 @@ export function useCorrectRates(pair: RatePair): (planRates: Planner) => Promise
   const shownData = useAccountData();
 
   return async (planRates) => {
-    const planEntries: Planner = (data) => planReprice(previewChanges(data, planRates(data), clock.getNow()), pair, data.rates);
+    const planEntries: Planner = (data) =>
+      planReprice(previewChanges(data, planRates(data), clock.getNow()), pair, data.rates);
     const count = planEntries(shownData).length;
     if (count === 0) return planRates;
     const isAccepted = await requestAnswer({

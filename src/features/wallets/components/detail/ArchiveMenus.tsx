@@ -32,7 +32,14 @@ export function ArchiveMenus({ wallet, balanceMinor, scheduleNames, onClose }: A
   }
 
   if (answer || scheduleNames.length === 0) {
-    return <RemainingBalanceMenu wallet={wallet} balanceMinor={balanceMinor} scheduleTargetId={answer?.targetId} onClose={onClose} />;
+    return (
+      <RemainingBalanceMenu
+        wallet={wallet}
+        balanceMinor={balanceMinor}
+        scheduleTargetId={answer?.targetId}
+        onClose={onClose}
+      />
+    );
   }
   return (
     <Sheet
@@ -43,7 +50,12 @@ export function ArchiveMenus({ wallet, balanceMinor, scheduleNames, onClose }: A
     >
       <RowGroup>
         {listScheduleTargets(data, wallet).map(({ id, type, name }) => (
-          <ItemRow key={id} {...WALLET_ICONS[type]} title={t('wallets.archive.moveSchedules', { name })} onPress={() => selectTarget(id)} />
+          <ItemRow
+            key={id}
+            {...WALLET_ICONS[type]}
+            title={t('wallets.archive.moveSchedules', { name })}
+            onPress={() => selectTarget(id)}
+          />
         ))}
         <ItemRow
           icon={Pause}

@@ -18,7 +18,12 @@ interface RemainingBalanceMenuProps {
 }
 
 /** Asks what happens to the balance of a wallet that is being archived. */
-export function RemainingBalanceMenu({ wallet, balanceMinor, scheduleTargetId, onClose }: RemainingBalanceMenuProps): ReactNode {
+export function RemainingBalanceMenu({
+  wallet,
+  balanceMinor,
+  scheduleTargetId,
+  onClose,
+}: RemainingBalanceMenuProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { archiveWallet, closeWallet } = useWalletActions(wallet);

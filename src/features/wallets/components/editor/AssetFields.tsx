@@ -21,11 +21,7 @@ export function AssetFields({ control, walletId }: EditedWallet): ReactNode {
 
   return (
     <>
-      <DecimalField
-        control={control}
-        name="units"
-        label={t(`wallets.form.units.${type}`)}
-      />
+      <DecimalField control={control} name="units" label={t(`wallets.form.units.${type}`)} />
       {type === 'gold' && (
         <SegmentedField control={control} name="karat" label={t('wallets.form.karat')} options={KARAT_OPTIONS} />
       )}

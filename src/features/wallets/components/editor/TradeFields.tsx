@@ -64,7 +64,12 @@ export function TradeFields({ control }: Pick<WalletForm, 'control'>): ReactNode
         )}
       </RowGroup>
       {hasWallet && walletId !== '' && (
-        <AmountField control={control} name="tradeAmount" label={t(`wallets.form.trade.${side}.amount`)} currency={currency} />
+        <AmountField
+          control={control}
+          name="tradeAmount"
+          label={t(`wallets.form.trade.${side}.amount`)}
+          currency={currency}
+        />
       )}
     </>
   );

@@ -1,4 +1,9 @@
-import { getInstallmentOccurrence, isRefundSettlement, type Installment, type InstallmentProgress } from '@safi/core/plans';
+import {
+  getInstallmentOccurrence,
+  isRefundSettlement,
+  type Installment,
+  type InstallmentProgress,
+} from '@safi/core/plans';
 import { countSourceCaptures } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 
