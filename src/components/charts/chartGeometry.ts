@@ -13,6 +13,20 @@ export function createValueScale(values: readonly number[], top: number, bottom:
   return (value) => bottom - ((value - minimum) / range) * (bottom - top);
 }
 
+const MAX_STEPS_IN_RANGE = 3;
+
+/** Returns 2 to 5 ascending round values that enclose `values`. `minStep` is a power of 10. */
+export function listAxisTicks(values: readonly number[], minStep: number): number[] {
+  const minimum = Math.min(...values);
+  const maximum = Math.max(...values);
+  const exactStep = Math.max(minStep, (maximum - minimum) / MAX_STEPS_IN_RANGE);
+  const magnitude = 10 ** Math.floor(Math.log10(exactStep));
+  const step = magnitude * ([1, 2, 5].find((multiple) => multiple * magnitude >= exactStep) ?? 10);
+  const firstIndex = Math.floor(minimum / step);
+  const stepCount = Math.max(1, Math.ceil(maximum / step) - firstIndex);
+  return Array.from({ length: stepCount + 1 }, (_, index) => (firstIndex + index) * step);
+}
+
 /** Returns the index of the entry of `positions` nearest to `position`, or -1 when there is none. */
 export function findNearestIndex(positions: readonly number[], position: number): number {
   const distances = positions.map((candidate) => Math.abs(candidate - position));

@@ -9,7 +9,7 @@ import type { Tool } from './tools';
 /** A kind with no `icon` shows the icon of the bill's category. */
 interface BillKindDisplay extends Partial<Pick<Tool, 'icon' | 'tint'>> {
   /** Returns the screen that a tap on the bill opens. */
-  getRoute: (bill: Bill) => StackRoute;
+  getRoute: (bill: Pick<Bill, 'sourceId'>) => StackRoute;
 }
 
 export const BILL_KIND_DISPLAYS: Record<Bill['kind'], BillKindDisplay> = {

@@ -3,6 +3,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import BookUser from 'lucide-react-native/icons/book-user';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import Coins from 'lucide-react-native/icons/coins';
 import Compass from 'lucide-react-native/icons/compass';
 import FileArchive from 'lucide-react-native/icons/file-archive';
@@ -46,6 +47,7 @@ export interface Tool {
 /** Among tools with equal usage and `getToolPriorities`, an earlier one is pinned to Home first. */
 export const TOOLS: readonly Tool[] = [
   { id: 'insights', icon: Sparkles, tint: 'blue', label: 'insights.title', route: ['Insights'], group: 'explore' },
+  { id: 'ahead', icon: ChartLine, tint: 'green', label: 'ahead.tool', route: ['Ahead'], group: 'plan' },
   { id: 'recurring', icon: Repeat, tint: 'purple', label: 'recurring.title', route: ['Recurring'], group: 'plan' },
   { id: 'circles', ...PLAN_ICONS.circle, tint: 'teal', label: 'circles.title', route: ['Circles'], group: 'plan' },
   { id: 'goals', ...PLAN_ICONS.goal, tint: 'green', label: 'goals.title', route: ['Goals'], group: 'plan' },

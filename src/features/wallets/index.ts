@@ -1,5 +1,6 @@
 export { BillPaymentSheet } from './cards/BillPaymentSheet';
 export { DuePill } from './cards/DuePill';
+export { CashCountPrompt } from './cashCount/CashCountPrompt';
 export { UnknownBalanceNotice } from './components/balance/UnknownBalanceNotice';
 export { WalletCardFace } from './components/WalletCardFace';
 export { WalletRow } from './components/WalletRow';

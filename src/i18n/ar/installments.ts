@@ -18,7 +18,12 @@ export const installments: ArabicMessages<typeof english> = {
     many: '{{count}} قسطًا',
     other: '{{count}} قسط',
   },
+  yearlyRate: {
+    title: 'تعادل الرسوم {{percent}} سنويًا',
+    message: 'محسوبة على الرصيد المتناقص، لتقارنها بفائدة أي قرض.',
+  },
   commitment: {
+    until: 'يستمر التزامك حتى {{month}}.',
     share: 'تأخذ الأقساط {{percent}} من دخلك في {{month}}.',
     amount: 'تبلغ الأقساط {{amount}} في {{month}}.',
     incomeBasis: 'على أساس دخل شهري قدره {{amount}}.',

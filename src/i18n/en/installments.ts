@@ -8,7 +8,12 @@ export const installments = {
   ended: 'Finished',
   remaining: 'Left to pay',
   paymentCount: { one: '1 payment', other: '{{count}} payments' },
+  yearlyRate: {
+    title: 'The fees come to {{percent}} a year',
+    message: 'Worked out on what you still owe, so you can compare it with a loan.',
+  },
   commitment: {
+    until: 'You’re committed until {{month}}.',
     share: '{{percent}} of your income goes to installments in {{month}}.',
     amount: '{{amount}} goes to installments in {{month}}.',
     incomeBasis: 'Based on an income of {{amount}} a month.',

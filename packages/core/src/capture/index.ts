@@ -53,6 +53,7 @@ export {
   hasEqualAmount,
   hasKnownCategory,
   type CaptureMatch,
+  type ScheduledMatch,
 } from './matching/match';
 export { comparePersons } from './names/comparePersons';
 export { mergeIdentifiers, needsCardKind } from './newWallets/buildWallet';

@@ -1,4 +1,13 @@
 export { listDayForecasts, type DayForecast } from './dayForecasts';
+export {
+  findShortfall,
+  findShortfallWarning,
+  getForecast,
+  MAX_FORECAST_DAY_COUNT,
+  type Forecast,
+  type ForecastEvent,
+  type Shortfall,
+} from './forecast/forecast';
 export { getGivenName } from './givenName';
 export { getHomeFigures, listOpenBills, type HomeFigures } from './homeFigures';
 export { movePinnedTool, selectPinnedToolIds, togglePinnedTool } from './pinnedTools';

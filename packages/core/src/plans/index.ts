@@ -58,6 +58,7 @@ export {
 export { getRefundablePrincipal, getSettlementIdPrefix, isRefundSettlement } from './installments/refundSettlements';
 export { scaleTransaction } from './installments/scaleTransaction';
 export { getPaymentTerms } from './installments/splitIntoPayments';
+export { calculateYearlyRate } from './installments/yearlyRate';
 export {
   getEntryDirection,
   getLoanDirection,

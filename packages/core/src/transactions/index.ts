@@ -62,6 +62,16 @@ export { planSharedBillAnswer } from './projections/sharedBills';
 export { getReceiptFileName, getReceiptPath, listExpiredReceiptPaths } from './receipts/receiptPaths';
 export { canHaveWarranty, findWarranty, getPurchaseName, listWarranties, type Warranty } from './receipts/warranties';
 export { getUnrefundedAmount, listRefunds } from './refunds';
+export {
+  canSplitWithPeople,
+  getEqualShare,
+  getOwnShare,
+  isSameName,
+  MAX_PERSON_COUNT,
+  planSplitWithPeople,
+  type PersonAmount,
+} from './shares/planSplitWithPeople';
+export { findShareSummary, type PersonShare } from './shares/shareSummary';
 export { describeSortGroup, type SortGroupDetails } from './sorting/describeSortGroup';
 export { getSortQueue, type SortGroup } from './sorting/getSortQueue';
 export { listSuggestedCategories } from './sorting/listSuggestedCategories';

@@ -1,4 +1,11 @@
 export { getBalanceStatus, type BalanceStatus, type CreditStatus } from './balances/balanceStatus';
+export {
+  getExpectedCash,
+  getMissingCash,
+  listDueCashCounts,
+  planCashCount,
+  type CashCount,
+} from './balances/cashCount';
 export { getDateEffect, previewChangedBalance } from './balances/dateEffect';
 export { planCorrectBalance, planCreditLimit } from './balances/planCorrectBalance';
 export { planPostGap, planReplacePostedGaps, type GapPosting } from './balances/planPostGap';

@@ -10,11 +10,13 @@ import { InAppBrief } from '@/features/reminders';
 import { RemovalNotices } from '@/features/sharedLedger';
 import { SortOffer } from '@/features/transactions';
 import { TripSpendingOffer } from '@/features/trips';
+import { CashCountPrompt } from '@/features/wallets';
 import { useFormatter } from '@/i18n';
 import { useToday } from '@/session';
 import { useAccountData } from '@/storage';
 import { useSyncNow } from '@/sync';
 import { AutoPostPausedRow } from '../components/AutoPostPausedRow';
+import { ShortfallNotice } from '../ahead/ShortfallNotice';
 import { HeaderActions } from '../components/HeaderActions';
 import { DueBillsSection, FirstExpensePrompt, RecentActivitySection, WalletsSection } from '../components/HomeSections';
 import { PinnedToolBar } from '../components/PinnedToolBar';
@@ -50,6 +52,7 @@ export function HomeScreen(): ReactNode {
       <SortOffer period={period} />
       <InAppBrief figures={figures} />
       <DueNoticeOffer />
+      <CashCountPrompt />
       <DueBillsSection bills={figures.dueBills} />
       <RecentActivitySection transactions={figures.recentTransactions} />
       <WalletsSection />

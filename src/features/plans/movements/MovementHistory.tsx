@@ -38,6 +38,7 @@ export function MovementHistory({ plan, movements }: { plan: BalancePlan; moveme
     missingRate,
     transaction,
     entry,
+    isShare,
   }: PlanMovement): ReactNode {
     const title = t(entry?.isWriteOff ? 'debts.writtenOff' : getMovementLabel(plan, isIncrease));
     const money = missingRate && transaction ? transaction : { amountMinor, currency: plan.currency };
@@ -53,10 +54,10 @@ export function MovementHistory({ plan, movements }: { plan: BalancePlan; moveme
         key={id}
         icon={isIncrease ? Plus : Minus}
         tint={isIncrease ? 'blue' : 'neutral'}
-        title={title}
+        title={isShare ? t(isIncrease ? 'shares.movement.purchase' : 'shares.movement.refund') : title}
         subtitle={formatDetails(
           formatDay(getLocalDate(occurredAt, data.ledger.timeZone), 'short'),
-          transaction && describeWallets(transaction),
+          isShare ? transaction?.merchant : transaction && describeWallets(transaction),
           (transaction ?? entry)?.note,
         )}
         trailing={

@@ -26,6 +26,7 @@ import { SourceSection } from '../components/SourceSection';
 import { SplitSection } from '../components/SplitSection';
 import { SummarySection } from '../components/SummarySection';
 import { LinkSection } from '../linking/LinkSection';
+import { SharesSection } from '../shares/SharesSection';
 
 /** Each section takes the transaction and returns null when it has nothing to show for it. */
 export function TransactionDetailScreen({ route, navigation }: ScreenProps<'TransactionDetail'>): ReactNode {
@@ -61,6 +62,7 @@ export function TransactionDetailScreen({ route, navigation }: ScreenProps<'Tran
       <FactsSection transaction={transaction} />
       <HouseholdSection transaction={transaction} />
       <AmountsSection transaction={transaction} />
+      <SharesSection transaction={transaction} />
       <SplitSection transaction={transaction} />
       <PurchaseSection transaction={transaction} />
       <RefundsSection transaction={transaction} />

@@ -1,4 +1,4 @@
-import { findWallet, getBalanceChange, getLedgerAmount, getMovementKind } from '@safi/core/ledger';
+import { findActiveShares, findWallet, getBalanceChange, getLedgerAmount, getMovementKind } from '@safi/core/ledger';
 import type { Transaction } from '@safi/core/records';
 import { calculateFilteredTotals, findMissingRate, type TransactionFilter } from '@safi/core/transactions';
 import type { ComponentProps, ReactNode } from 'react';
@@ -32,7 +32,7 @@ function useRowFigure({ transaction, walletId, categoryId }: TransactionRowAmoun
   if (findMissingRate(data, transaction)) return { color: 'secondary' };
 
   const isFeeOnly = categoryId === 'fees' && !splits && (transaction.categoryId !== 'fees' || kind === 'neutral');
-  if (isFeeOnly || (categoryId !== undefined && splits)) {
+  if (isFeeOnly || (categoryId !== undefined && splits) || findActiveShares(transaction)) {
     const { spentMinor } = calculateFilteredTotals([transaction], { categoryId }, ledgerCurrency);
     const amount = formatFigure(amountMinor, currency);
     return {

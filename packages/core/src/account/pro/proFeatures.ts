@@ -2,7 +2,7 @@
 const FEATURES_BY_BENEFIT = {
   capture: ['unlimitedCapture', 'aiParsing'],
   assets: ['assetWallets'],
-  insights: ['advancedInsights', 'askChat', 'coach', 'incomeSplit', 'proWidgets'],
+  insights: ['advancedInsights', 'askChat', 'coach', 'forecast', 'incomeSplit', 'proWidgets'],
   sharing: ['sharedLedger', 'multiDeviceSync'],
   records: ['receipts', 'warrantyReminders', 'trips', 'driveBackup', 'csvExport', 'pdfStatements'],
 } as const;

@@ -1,4 +1,5 @@
 import { addDays, countDaysBetween, type LocalDate } from '@safi/core/calendar';
+import { previewWaitingTexts } from '@safi/core/capture';
 import { getPayPeriod } from '@safi/core/ledger';
 import { groupBy, sumBy } from '@safi/core/primitives';
 import { memoizeByPartition, type AccountData, type Wallet } from '@safi/core/records';
@@ -125,7 +126,7 @@ const projectBalances = memoizeByPartition((data: AccountData, today: LocalDate)
 
 /** Returns the forecast for today and `dayCount` more days, at most 90. By default it ends on payday. */
 export function getForecast(data: AccountData, today: LocalDate, dayCount?: number): Forecast {
-  const projection = projectBalances(data, today);
+  const projection = projectBalances(previewWaitingTexts(data, today), today);
   const paydayIndex = countDaysBetween(today, projection.payday);
   const endDate = addDays(today, dayCount ?? paydayIndex);
   const days = projection.days.filter(({ date }) => date <= endDate);

@@ -20,11 +20,7 @@ function createCashAccount(withdrawalAgesMs = [20 * DAY_MS, 10 * DAY_MS, HOUR_MS
 
 function countCash(account: TestInbox, countedMinor: number, overrides = {}) {
   return account.commitPlan((data, now) =>
-    planCashCount(
-      data,
-      { ...listDueCashCounts(data, now)[0]!, countedMinor, note: 'Cash spending', ...overrides },
-      now,
-    ),
+    planCashCount(data, { ...listDueCashCounts(data, now)[0]!, countedMinor, kind: 'entry', ...overrides }, now),
   );
 }
 

@@ -16,7 +16,7 @@ import {
 } from '@safi/core/records';
 
 import { planCorrectBalance, requireWallet } from './planCorrectBalance';
-import { planPostGap } from './planPostGap';
+import { planPostGap, type GapPosting } from './planPostGap';
 
 /** Nobody remembers what was left before an older withdrawal. */
 const MAX_WITHDRAWAL_AGE_MS = 7 * DAY_MS;
@@ -75,10 +75,10 @@ function planCountObservation(data: AccountData, count: CashCount, amountMinor: 
   return [{ collection: 'observations', record }];
 }
 
-/** Records `countedMinor` as an observation, and posts the cash that is missing as spending. A surplus stays a gap. */
+/** Records `countedMinor` as an observation, and posts the cash that is missing as `kind`. A surplus stays a gap. */
 export function planCashCount(
   data: AccountData,
-  { countedMinor, note, ...count }: CashCount & { countedMinor: number; note: string },
+  { countedMinor, kind, note, ...count }: CashCount & Pick<GapPosting, 'kind' | 'note'> & { countedMinor: number },
   now: Instant,
 ): RecordChange[] {
   const wallet = requireWallet(data, count.wallet.id);
@@ -86,5 +86,5 @@ export function planCashCount(
   const countedData = previewChanges(data, changes, now);
   const gap = listGaps(countedData, wallet, now).find(({ id }) => changes.some(({ record }) => id.endsWith(record.id)));
   if (!gap || gap.amountMinor > 0) return changes;
-  return [...changes, ...planPostGap(countedData, { walletId: wallet.id, gapId: gap.id, kind: 'entry', note }, now)];
+  return [...changes, ...planPostGap(countedData, { walletId: wallet.id, gapId: gap.id, kind, note }, now)];
 }

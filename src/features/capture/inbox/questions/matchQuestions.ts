@@ -1,4 +1,5 @@
 import type { Answer, Presentation, QuestionContext, QuestionOf } from './questionContext';
+import { presentShare } from './shareQuestions';
 
 export function presentMatch(context: QuestionContext, { suggestion }: QuestionOf<'match'>): Presentation {
   const { t, describeMatch, formatDay, formatMoney } = context;
@@ -9,6 +10,7 @@ export function presentMatch(context: QuestionContext, { suggestion }: QuestionO
   ];
   if (kind !== 'scheduled')
     return { prompt: t(`questions.${kind}.prompt`), detail: describeMatch(suggestion), answers };
+  if (suggestion.shareDebts) return presentShare(context, suggestion);
 
   const { name, amountMinor, currency, dueDate } = suggestion.occurrence;
   const planKind = suggestion.transaction.link?.kind ?? 'rule';

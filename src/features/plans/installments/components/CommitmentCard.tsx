@@ -55,7 +55,10 @@ export function CommitmentCard(): ReactNode {
   const { formatDetails, formatMoney, formatMonth } = useFormatter();
   const data = useAccountData();
   const { currency } = data.ledger;
-  const { remainingMinor, monthlyIncomeMinor, months, isRateMissing } = getInstallmentCommitment(data, useToday());
+  const { remainingMinor, monthlyIncomeMinor, months, endMonth, isRateMissing } = getInstallmentCommitment(
+    data,
+    useToday(),
+  );
   const firstCommitment = months.find(({ amountMinor }) => amountMinor > 0);
   const groups = months.map(({ month, amountMinor }) => ({
     label: formatMonth(month, 'short'),
@@ -69,6 +72,13 @@ export function CommitmentCard(): ReactNode {
         <Text variant="caption">{t('installments.remaining')}</Text>
         <AmountText amountMinor={remainingMinor} currency={currency} size="large" hasCurrencyLabel isAnimated />
         {firstCommitment && <CommitmentSentence commitment={firstCommitment} currency={currency} />}
+        {endMonth !== undefined && (
+          <EmphasizedText
+            variant="callout"
+            text={t('installments.commitment.until', { month: formatMonth(endMonth) })}
+            emphasis={formatMonth(endMonth)}
+          />
+        )}
       </View>
       {firstCommitment && (
         <>

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 
 import { useFormatter, useTranslation } from '@/i18n';
 import { PLAN_ICONS, PlanPreviewCard } from '@/shared';
+import { YearlyRateNote } from '../components/YearlyRateNote';
 import { createInstallmentFormSchema, type InstallmentForm } from './installmentForm';
 
 /** Shows the payments that the typed terms give, also while the name is still blank. */
@@ -27,15 +28,18 @@ export function InstallmentPreview({ control }: Pick<InstallmentForm, 'control'>
 
   const { totalMinor, regularMinor, lastMinor } = getPaymentTerms(plan);
   return (
-    <PlanPreviewCard
-      {...cardProps}
-      label={formatDetails(monthlyLabel, t('installments.paymentCount', { count: plan.paymentCount }))}
-      amountMinor={regularMinor}
-      caption={t('installments.form.summary', {
-        total: formatMoney(totalMinor, currency),
-        last: formatMoney(lastMinor, currency),
-        date: formatDate(getInstallmentDate(plan, plan.paymentCount - 1)),
-      })}
-    />
+    <>
+      <PlanPreviewCard
+        {...cardProps}
+        label={formatDetails(monthlyLabel, t('installments.paymentCount', { count: plan.paymentCount }))}
+        amountMinor={regularMinor}
+        caption={t('installments.form.summary', {
+          total: formatMoney(totalMinor, currency),
+          last: formatMoney(lastMinor, currency),
+          date: formatDate(getInstallmentDate(plan, plan.paymentCount - 1)),
+        })}
+      />
+      <YearlyRateNote plan={plan} />
+    </>
   );
 }

@@ -9,6 +9,7 @@ import { Button, Card, ItemRow, LinkButton } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useAccountData } from '@/storage';
 import { CardKindQuestion } from '../../cards/CardKindQuestion';
+import { CashCountPrompt } from '../../cashCount/CashCountPrompt';
 import { useBalanceStatus } from '../../hooks/useBalanceStatus';
 import { CorrectBalanceSheet } from './CorrectBalanceSheet';
 import { CreditLimitSheet } from './CreditLimitSheet';
@@ -57,6 +58,7 @@ export function BalanceSection({ wallet }: { wallet: Wallet }): ReactNode {
           <Button label={t('wallets.unknown.addBalance')} size="small" onPress={() => setOpenSheet('balance')} />
         </Card>
       )}
+      {wallet.type === 'cash' && <CashCountPrompt walletId={wallet.id} />}
       {gaps.slice(0, gapCount).map((gap, index) => (
         <GapCard
           key={gap.id}

@@ -46,11 +46,7 @@ export function CorrectBalanceSheet({ wallet, onClose }: { wallet: Wallet; onClo
     <Sheet
       isOpen
       onClose={onClose}
-      title={
-        currentMinor === undefined
-          ? wallet.name
-          : t(type === 'cash' ? 'wallets.correct.countCash' : 'wallets.correct.title')
-      }
+      title={currentMinor === undefined ? wallet.name : t('wallets.correct.title')}
       subtitle={getSubtitle()}
       hasUnsavedChanges={form.formState.isDirty}
       footer={<Button label={t('common.actions.save')} onPress={saveBalance} />}

@@ -12,6 +12,7 @@ import { RateSheet } from '@/features/transactions';
 import { useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAccountData } from '@/storage';
+import { CashCountSheet } from '../../cashCount/CashCountSheet';
 import { useTransferAction } from '../../hooks/useTransferAction';
 import { CorrectBalanceSheet } from '../balance/CorrectBalanceSheet';
 
@@ -65,7 +66,8 @@ export function WalletActions({ wallet }: { wallet: Wallet }): ReactNode {
             onPress={openSheet}
           />
         </Columns>
-        {isSheetOpen && <CorrectBalanceSheet wallet={wallet} onClose={closeSheet} />}
+        {isSheetOpen && wallet.type === 'cash' && <CashCountSheet count={{ wallet }} onClose={closeSheet} />}
+        {isSheetOpen && wallet.type !== 'cash' && <CorrectBalanceSheet wallet={wallet} onClose={closeSheet} />}
       </>
     );
   }

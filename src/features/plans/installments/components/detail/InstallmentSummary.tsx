@@ -10,6 +10,7 @@ import { AmountText, Card, Divider, KeyValueRow, Notice, StatusPill, Text } from
 import { useFormatter, useTranslation } from '@/i18n';
 import { useAccountData } from '@/storage';
 import { InstallmentTrack } from '../InstallmentTrack';
+import { YearlyRateNote } from '../YearlyRateNote';
 
 export function InstallmentSummary({ progress }: { progress: InstallmentProgress }): ReactNode {
   const { t } = useTranslation();
@@ -59,6 +60,7 @@ export function InstallmentSummary({ progress }: { progress: InstallmentProgress
           )}
         </View>
       </Card>
+      <YearlyRateNote plan={plan} />
     </>
   );
 }

@@ -1,0 +1,41 @@
+import type { shares as english } from '../en/shares';
+import type { ArabicMessages } from '../messageTypes';
+
+export const shares: ArabicMessages<typeof english> = {
+  title: 'تقاسم مع آخرين',
+  hint: 'تُحسب حصتك وحدها ضمن الإنفاق',
+  modes: { equal: 'بالتساوي', amounts: 'بالمبلغ' },
+  you: 'أنت',
+  countsIn: 'تُحسب ضمن {{category}}',
+  countsAsSpending: 'تُحسب ضمن الإنفاق',
+  willOwe: 'مستحق لك',
+  addPerson: 'إضافة شخص',
+  add: 'إضافة',
+  name: 'الاسم',
+  nameHint: 'اكتب الاسم كما في حسابه البنكي ليتعرّف صافي على تحويله.',
+  removePerson: 'إزالة {{name}}',
+  explanation: 'حين تصل تحويلاتهم يسجّلها صافي سدادًا لحصصهم.',
+  save: 'تقاسم · حصتك {{amount}}',
+  saved: 'حُفظت الحصص',
+  remove: 'إلغاء التقاسم',
+  removed: 'أُلغي التقاسم',
+  errors: { repeatedName: 'هذا الشخص مضاف بالفعل', overTotal: 'مجموع الحصص أكبر من الفاتورة' },
+  removedPerson: 'شخص محذوف',
+  statuses: {
+    unpaid: 'لم تُسدَّد بعد',
+    partlyPaid: 'بقي منها {{amount}}',
+    settled: 'سُدّدت',
+    refunded: 'استُردّت',
+    untracked: 'لم تعد تُتابَع',
+  },
+  movement: { purchase: 'حصة من فاتورة', refund: 'حصة من مبلغ مسترد' },
+  question: {
+    onePerson: 'هل هذا سداد من {{name}}؟',
+    severalPeople: 'هل هذه حصة أحدهم؟',
+    owed: 'لك {{amount}} من فاتورة تقاسمتماها: {{day}}',
+    fits: 'المبلغ يطابق فاتورة تقاسمتها: {{day}}',
+    credit: 'وصلك {{amount}}',
+    confirm: 'من {{name}}',
+    reject: 'لا، هذا دخل',
+  },
+};
