@@ -26,6 +26,7 @@ export const categories: ArabicMessages<typeof english> = {
   archivedTitle: 'المؤرشفة',
   archiveHint: 'تحتفظ الفئة المؤرشفة بمعاملاتها، ولا تُعرض للمعاملات الجديدة.',
   ownerOnly: 'لا يغيّر فئات هذا الدفتر إلا مالكه.',
+  credit: 'تعلّم صافي تصنيف المتاجر من بيانات © مساهمي OpenStreetMap.',
   sort: {
     title: 'التصنيف',
     offer: 'صنّف مصروفاتك',

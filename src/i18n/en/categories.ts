@@ -16,6 +16,7 @@ export const categories = {
   archivedTitle: 'Archived',
   archiveHint: 'An archived category keeps its transactions, and isn’t offered for new ones.',
   ownerOnly: 'Only the owner of this ledger can change its categories.',
+  credit: 'Safi learned what shops sell from names © OpenStreetMap contributors.',
   sort: {
     title: 'Sort',
     offer: 'Sort your spending',

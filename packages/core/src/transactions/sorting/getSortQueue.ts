@@ -17,7 +17,7 @@ export interface SortGroup {
   totalMinor: number;
 }
 
-export interface SortQueue {
+interface SortQueue {
   /** Largest total first. */
   groups: SortGroup[];
   /** The part of all spending that has a category, rounded down to a whole percent. */

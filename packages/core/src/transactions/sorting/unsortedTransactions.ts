@@ -9,7 +9,7 @@ import { canChangeTransaction } from '../editing/planUpdateTransaction';
 const MAX_UNSORTED_RATIO = 0.15;
 const RECENT_DAY_COUNT = 90;
 
-export interface UnsortedShare {
+interface UnsortedShare {
   amountMinor: number;
   /** The part of all spending in the range, from 0 to 1. */
   ratio: number;

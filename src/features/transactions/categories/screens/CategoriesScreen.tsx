@@ -51,6 +51,7 @@ export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>): Rea
           <Text variant="caption">{t('categories.archiveHint')}</Text>
         </>
       )}
+      <Text variant="caption">{t('categories.credit')}</Text>
     </Screen>
   );
 }
