@@ -72,7 +72,17 @@ const SCREENS: Scenario[] = [
       await pressText('Omar Said');
     },
   },
-  { name: 'review', route: 'ReviewInbox' },
+  {
+    name: 'review',
+    route: 'ReviewInbox',
+    runSteps: ({ page }) => page.getByRole('button', { name: /Seoudi/ }).click({ position: { x: 180, y: 10 } }),
+  },
+  {
+    name: 'prompt',
+    records: {},
+    route: DETAIL,
+    runSteps: ({ pressText, t }) => pressText(t('sharedLedger.detail.open')),
+  },
 ];
 
 export const scenarios: Scenario[] = SCREENS.map((scenario) => ({ records: buildRecords, ...scenario }));

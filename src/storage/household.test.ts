@@ -1,8 +1,9 @@
 import { getSpendingByMember, planExclusion } from '@safi/core/account';
+import { buildExportReport, listExportWallets } from '@safi/core/backup';
 import { findLimit, planBudget } from '@safi/core/budgets';
 import { HOUR_MS, MINUTE_MS } from '@safi/core/calendar';
 import { JOINT_SPENDER_ID } from '@safi/core/ledger';
-import { listUnpaidBills, planCatchUp } from '@safi/core/plans';
+import { listUnpaidBills, planCatchUp, proposeRuleFromHistory } from '@safi/core/plans';
 import type { Transaction } from '@safi/core/records';
 import { buildTestRate, buildTestRule, buildTestWallet, TEST_NOW } from '@safi/core/testing';
 import { findHouseholdQuestion, planHouseholdAnswer, planMonthProjections } from '@safi/core/transactions';
@@ -38,6 +39,15 @@ test('says who spent what', async () => {
     { userId: 'user1', spentMinor: 300_00 },
     { userId: 'user2', spentMinor: 200_00 },
   ]);
+});
+
+test('exports what each member shares under their name, with no balance', async () => {
+  const { mona } = await openHousehold([], [{ amountMinor: 200_00 }]);
+  const data = mona.getShared();
+
+  const { statements } = buildExportReport(data, { range: JANUARY, wallets: listExportWallets(data) });
+
+  expect(statements).toMatchObject([{ wallet: { name: 'Omar' }, moneyOutMinor: 200_00, closingMinor: undefined }]);
 });
 
 test('counts once a payment that its member also typed into the shared ledger', async () => {
@@ -155,6 +165,14 @@ describe('a shared bill', () => {
     await confirmQuestion(omar);
 
     expect(omar.getTotals().spentMinor).toBe(4700_00);
+  });
+
+  test("that is made from a member's payment has a wallet of the shared ledger", async () => {
+    const { mona } = await openWithRent(true, { merchant: 'Gym' });
+
+    const rule = proposeRuleFromHistory(mona.getShared(), mona.listShared()[0]!, '2027-01-15');
+
+    expect(rule).toMatchObject({ template: { walletId: 'bank' }, waitsForBank: true });
   });
 
   test('stays settled after its amount is raised', async () => {

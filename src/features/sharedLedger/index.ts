@@ -5,6 +5,7 @@ export { SharedLedgerTasks } from './components/SharedLedgerTasks';
 export { LedgerSwitcher } from './components/switcher/LedgerSwitcher';
 export { LedgerTabLayout } from './components/switcher/LedgerTabLayout';
 export { useAuthorLabel } from './hooks/useMemberName';
+export { HouseholdPrompt } from './household/HouseholdPrompt';
 export { HouseholdSection } from './household/HouseholdSection';
 export { SelectionSharingButton } from './household/SelectionSharingButton';
 export { useCaptureSharingAction } from './household/useCaptureSharingAction';

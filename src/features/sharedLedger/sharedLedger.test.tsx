@@ -149,7 +149,7 @@ describe('the owner', () => {
     await runAndFlush(expirePro);
 
     expect(screen.getByText(t('sharedLedger.detail.lapsedTitle'))).toBeOnTheScreen();
-    expect(screen.getByText('Omar')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Omar/ })).toBeOnTheScreen();
   });
 });
 

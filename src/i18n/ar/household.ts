@@ -38,7 +38,7 @@ export const household: ArabicMessages<typeof english> = {
     spendingHint: 'المشتريات والفواتير والرسوم والمبالغ المستردة',
     income: 'الدخل',
     incomeHint: 'الراتب وكل ما يصلك من أموال',
-    jointHint: 'العملية التي تصل رسالتها إليكما تُحسب مرة واحدة، إذا فعّل كلاكما هذا الخيار.',
+    jointHint: 'إذا فعّله كلاكما تُحسب العملية مرة واحدة',
     startDate: 'بدءًا من',
     saved: 'تم تحديث مشاركة {{name}}',
   },

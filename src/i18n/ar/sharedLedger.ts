@@ -6,7 +6,7 @@ export const sharedLedger: ArabicMessages<typeof english> = {
   tool: 'المشاركة',
   settingsHint: 'تابع المصروفات مع العائلة أو الأصدقاء',
   personal: 'الدفتر الشخصي',
-  personalOnly: 'لدفترك الشخصي فقط',
+  personalOnly: 'تُسجَّل في دفترك الشخصي أولًا',
   personalHint: 'لك وحدك',
   memberCount: {
     zero: 'لا أعضاء',

@@ -35,7 +35,7 @@ export const household = {
     spendingHint: 'Purchases, bills, fees and refunds',
     income: 'Income',
     incomeHint: 'Salary and other money coming in',
-    jointHint: 'A charge texted to both of you counts once. Each of you turns this on.',
+    jointHint: 'If you both turn this on, a charge counts once',
     startDate: 'Starting from',
     saved: 'Sharing updated for {{name}}',
   },

@@ -3,7 +3,7 @@ export const sharedLedger = {
   tool: 'Sharing',
   settingsHint: 'Track spending with family or friends',
   personal: 'Personal',
-  personalOnly: 'For your personal ledger only',
+  personalOnly: 'They go to your personal ledger first',
   personalHint: 'Only you',
   memberCount: { one: 'Only you so far', other: '{{count}} members' },
   list: {

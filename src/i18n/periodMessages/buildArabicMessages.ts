@@ -115,6 +115,7 @@ export function buildArabicMessages(unit: keyof typeof WORDS): MessageOverrides<
         hiddenBody: `افتح صافي لتطّلع على ميزانية ${current}.`,
       },
     },
+    household: { spent: `ما أنفقتموه معًا في ${current}` },
     sharedLedger: { detail: titles },
     transactions: { filters: { presets: titles } },
     trips: { excluded: 'خارج ميزانيتك', form: { exclude: 'استبعدها من ميزانيتي' } },

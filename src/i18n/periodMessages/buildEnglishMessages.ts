@@ -91,6 +91,7 @@ export function buildEnglishMessages(unit: keyof typeof WORDS): MessageOverrides
         hiddenBody: `Open Safi to see where this ${noun} stands.`,
       },
     },
+    household: { spent: `Spent together this ${noun}` },
     sharedLedger: { detail: titles },
     transactions: { filters: { presets: titles } },
     trips: { excluded: 'Kept out of your budget', form: { exclude: 'Keep out of my budget' } },

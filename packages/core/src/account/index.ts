@@ -2,8 +2,10 @@ export { listExcludedTransactions, planExclusion } from './household/exclusions'
 export {
   canShareTransaction,
   hasSharedMerchantHistory,
+  isCapturePrivate,
   isTransactionShared,
   listSharedSources,
+  planCapturePrivacy,
   planTransactionSharing,
 } from './household/sharedSources';
 export {

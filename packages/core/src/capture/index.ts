@@ -50,6 +50,7 @@ export { findCapturedDuplicate } from './matching/findCapturedDuplicate';
 export {
   compareVerdicts,
   createsTransaction,
+  hasCertainCategory,
   hasEqualAmount,
   hasKnownCategory,
   type CaptureMatch,

@@ -1,6 +1,6 @@
 export { getBalanceChange, isPostedGap, listWalletTransactions, sumBalanceChanges } from './balanceChanges';
 export { getDebitedPrincipal, getWalletBalance, isCoveredByObservation } from './balances';
-export { createExclusionTest, getExclusionKey, listTripCandidates } from './budgetExclusion';
+export { createExclusionTest, getExclusionKey, isExcludedByTrip, listTripCandidates } from './budgetExclusion';
 export { buildTransaction, type TransactionInput } from './buildTransaction';
 export { completeTransaction, isUnconverted } from './completeTransaction';
 export { applyCurrencyChanges } from './currencyChanges';

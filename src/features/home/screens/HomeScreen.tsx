@@ -7,7 +7,7 @@ import { MissingRateNotices } from '@/features/budgets';
 import { CaptureHint, PendingCapturesCard } from '@/features/capture';
 import { DueNoticeOffer } from '@/features/plans';
 import { InAppBrief } from '@/features/reminders';
-import { RemovalNotices } from '@/features/sharedLedger';
+import { HouseholdPrompt, RemovalNotices } from '@/features/sharedLedger';
 import { SortOffer } from '@/features/transactions';
 import { TripSpendingOffer } from '@/features/trips';
 import { CashCountPrompt } from '@/features/wallets';
@@ -43,6 +43,7 @@ export function HomeScreen(): ReactNode {
       <AccountNotices />
       <RemovalNotices />
       <SafeToSpendCard figures={figures} />
+      <HouseholdPrompt />
       <PendingCapturesCard safeToSpend={figures.safeToSpend} />
       <AutoPostPausedRow />
       <TripSpendingOffer />

@@ -1,9 +1,11 @@
+import { createMemoryAccount } from '@safi/core/ledger';
 import type { Transaction } from '@safi/core/records';
 import { buildTestTransaction, TEST_NOW, TEST_USER_ID, type TestRecords } from '@safi/core/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTranslator } from '@/i18n';
 import { buildInboxRecords, buildTestAlert, INBOX_WALLETS } from '~/dev/fixtures/inboxRecords';
+import { flushUpdates } from '~/test/components/flushUpdates';
 import { renderApp } from '~/test/components/renderApp';
 import { pressControl, pressText } from '~/test/components/userActions';
 import { buildServerRecord, buildSharedLedger, buildTransactionChange } from '~/test/sync/testPhone';
@@ -43,10 +45,15 @@ async function renderHousehold(records: TestRecords = {}, memberIds: [string, st
     records: { wallets: INBOX_WALLETS, transactions: [buildPayment()], ...records },
     prepareFakes: ({ backend }) => backend.server.writeRecords([ledger, buildServerRecord(dinner, TEST_NOW)]),
   });
-  const listShared = async (userId = TEST_USER_ID) =>
-    (await app.getServerData(ledgerId)).transactions
-      .flatMap((partition) => partition.records)
-      .filter(({ createdBy }) => createdBy === userId);
+
+  async function listShared(userId = TEST_USER_ID) {
+    await flushUpdates();
+    const account = createMemoryAccount(TEST_USER_ID);
+    account.mergeRecords(app.backend.server.getRecords());
+    const transactions = account.getData(ledgerId).transactions.flatMap((partition) => partition.records);
+    return transactions.filter(({ createdBy }) => createdBy === userId);
+  }
+
   const openLedger = () => app.openRoute(['SharedLedgerDetail', { ledgerId }]);
   return { ...app, listShared, openLedger };
 }
@@ -124,6 +131,24 @@ describe('Review', () => {
     await pressText(t('inbox.accept'));
 
     expect(await listShared()).toMatchObject([{ amountMinor: 349_00 }]);
+  });
+
+  test('keeps a text private before its wallet is known', async () => {
+    const waiting = buildInboxRecords({ waiting: [buildTestAlert('Your card was charged EGP 349.00 at ZARA', -5)] });
+    const wallets = [WALLET, { ...WALLET, id: 'second', name: 'Second', last4: [] }];
+    const { openRoute, listShared } = await renderHousehold({
+      ...SHARING,
+      ...waiting,
+      wallets,
+      transactions: [],
+      captures: waiting.captures?.map((capture) => ({ ...capture, walletId: undefined })),
+    });
+    await openRoute('ReviewInbox');
+    await pressText(t('household.transaction.keepPrivate'));
+
+    await pressText(WALLET.name);
+
+    expect(await listShared()).toEqual([]);
   });
 
   test('keeps a text private before it posts', async () => {

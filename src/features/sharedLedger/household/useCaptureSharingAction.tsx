@@ -1,4 +1,10 @@
-import { canShareTransaction, isTransactionShared } from '@safi/core/account';
+import {
+  canShareTransaction,
+  hasSharingChoice,
+  isCapturePrivate,
+  isTransactionShared,
+  planCapturePrivacy,
+} from '@safi/core/account';
 import type { Draft, Transaction } from '@safi/core/records';
 import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
@@ -6,9 +12,24 @@ import { useState } from 'react';
 
 import { Button, Sheet, type SheetAction } from '@/components';
 import { useTranslation } from '@/i18n';
-import { usePersonalAccountData } from '@/storage';
+import { usePersonalAccountData, useRecordStore } from '@/storage';
 import { useSharedLedgers } from '../hooks/useSharedLedgers';
 import { TransactionSharing } from './TransactionSharing';
+
+/** Answering a capture's question posts it at once, so it can be kept private before it has a preview. */
+function usePrivacyAction(captureId: string): SheetAction | undefined {
+  const { t } = useTranslation();
+  const data = usePersonalAccountData();
+  const { commitChanges } = useRecordStore();
+  const ledgers = useSharedLedgers().filter(({ id }) => hasSharingChoice(data, id));
+  if (ledgers.length === 0) return undefined;
+  const isPrivate = ledgers.every(({ id }) => isCapturePrivate(data, id, captureId));
+  return {
+    label: t(isPrivate ? 'household.transaction.privateDone' : 'household.transaction.keepPrivate'),
+    icon: Lock,
+    onPress: () => commitChanges(ledgers.map(({ id }) => planCapturePrivacy(data, id, captureId, !isPrivate))),
+  };
+}
 
 /** Says whether the transaction that a waiting capture would post will be shared, and changes that. */
 export function useCaptureSharingAction(
@@ -19,7 +40,9 @@ export function useCaptureSharingAction(
   const data = usePersonalAccountData();
   const ledgers = useSharedLedgers();
   const [isOpen, setIsOpen] = useState(false);
-  if (!preview || !canShareTransaction(preview) || ledgers.length === 0) return undefined;
+  const privacyAction = usePrivacyAction(captureId);
+  if (!preview) return privacyAction;
+  if (!canShareTransaction(preview) || ledgers.length === 0) return undefined;
 
   const source = { ...preview, captureId };
   const isShared = ledgers.some(({ id }) => isTransactionShared(data, id, source));

@@ -135,3 +135,18 @@ export function planTransactionSharing(
     return planSharingStep(data, { sharedLedgerId, kind: 'transaction', targetId }, step);
   });
 }
+
+export function isCapturePrivate(data: AccountData, sharedLedgerId: string, captureId: string): boolean {
+  return getChoiceIndex(data, sharedLedgerId).transaction.get(captureId)?.steps.at(-1)?.isShared === false;
+}
+
+/** For a capture whose wallet is still unknown. With `isPrivate` false, its merchant and wallet decide again. */
+export function planCapturePrivacy(
+  data: AccountData,
+  sharedLedgerId: string,
+  captureId: string,
+  isPrivate: boolean,
+): RecordChange {
+  const step = { startAt: EARLIEST_SHARING_INSTANT, isShared: isPrivate ? false : undefined };
+  return planSharingStep(data, { sharedLedgerId, kind: 'transaction', targetId: captureId }, step);
+}

@@ -11,6 +11,8 @@ import {
 import { groupBy, sumBy } from '@safi/core/primitives';
 import type { AccountData, Transaction, Wallet } from '@safi/core/records';
 
+import { assignMemberWallet, listMemberWallets } from './memberWallets';
+
 export interface ExportSelection {
   range: DateRange;
   wallets: readonly Wallet[];
@@ -50,8 +52,8 @@ export interface ExportReport {
 }
 
 /** Includes archived wallets, whose history still counts. */
-export function listExportWallets(data: Pick<AccountData, 'wallets'>): Wallet[] {
-  return data.wallets.filter((wallet) => !isAssetWallet(wallet));
+export function listExportWallets(data: AccountData): Wallet[] {
+  return data.wallets.filter((wallet) => !isAssetWallet(wallet)).concat(listMemberWallets(data));
 }
 
 /** Returns the shortest range that contains `today` and every transaction. */
@@ -105,7 +107,7 @@ function buildStatement(data: AccountData, wallet: Wallet, entries: ExportEntry[
 }
 
 export function buildExportReport(data: AccountData, { range, wallets }: ExportSelection): ExportReport {
-  const entries = listEntries(getTransactionsInRange(data, range).reverse(), wallets);
+  const entries = listEntries(getTransactionsInRange(data, range).map(assignMemberWallet).reverse(), wallets);
   const entriesByWallet = groupBy(entries, ({ wallet }) => wallet);
   const totals = calculateTotals(
     entries.filter(({ transaction, wallet }) => transaction.walletId === wallet.id).map((entry) => entry.transaction),

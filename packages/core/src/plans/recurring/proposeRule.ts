@@ -1,5 +1,5 @@
 import { addDays, getDayOfMonth, type LocalDate } from '@safi/core/calendar';
-import { getMovementKind, isOwnMovement } from '@safi/core/ledger';
+import { getMovementKind, isOwnMovement, isMemberTransfer, isProjection, listPaymentWallets } from '@safi/core/ledger';
 import type { AccountData, Draft, RecurringRule, RuleTemplate, Transaction } from '@safi/core/records';
 
 import { getNextDueDate } from '../schedule/dueDates';
@@ -17,7 +17,7 @@ export interface RuleInput extends Pick<
 export function canMakeRecurring(data: AccountData, transaction: Draft<Transaction>): boolean {
   const { link, isRefund } = transaction;
   const isLinked = link !== undefined && (link.kind !== 'rule' || findRule(data, link.id) !== undefined);
-  if (isLinked || isRefund) return false;
+  if (isLinked || isRefund || isMemberTransfer(transaction)) return false;
   if (isOwnMovement(transaction))
     return transaction.direction === 'debit' || transaction.counterpartWalletId !== undefined;
   return getMovementKind(transaction) !== 'neutral';
@@ -53,4 +53,11 @@ export function proposeRule(transaction: Draft<Transaction>, today: LocalDate): 
   );
   const waitsForBank = source === 'sms' || source === 'notification';
   return { ...recurrence, name: merchant, template: buildTemplate(transaction), nextDate, waitsForBank };
+}
+
+/** A rule that repeats a member's shared payment takes a wallet of the shared ledger, and waits for the next payment. */
+export function replacePrivateWallet(data: AccountData, rule: RuleInput): RuleInput {
+  const [wallet] = listPaymentWallets(data);
+  if (!wallet || !isProjection(rule.template)) return rule;
+  return { ...rule, template: { ...rule.template, walletId: wallet.id }, waitsForBank: true };
 }

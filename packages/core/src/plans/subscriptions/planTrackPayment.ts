@@ -1,4 +1,5 @@
 import { addDays, addMonths, getDayOfMonth, type Instant, type LocalDate } from '@safi/core/calendar';
+import { isProjection } from '@safi/core/ledger';
 import {
   deriveId,
   MAX_CIRCLE_MEMBER_COUNT,
@@ -11,7 +12,7 @@ import {
 import { planSaveCircle } from '../circles/planSaveCircle';
 import { planSaveInstallmentPlan } from '../installments/planInstallments';
 import { planSaveRule } from '../recurring/planRule';
-import { proposeRule, type RuleInput } from '../recurring/proposeRule';
+import { proposeRule, replacePrivateWallet, type RuleInput } from '../recurring/proposeRule';
 import { getNextDueDate } from '../schedule/dueDates';
 import { isMonthly } from './cadences';
 import { detectRepeatingPayments, type RepeatingPayment } from './detectRepeatingPayments';
@@ -70,9 +71,9 @@ export function proposeRuleFromHistory(data: AccountData, transaction: Transacti
   const payment = detectRepeatingPayments(data, today).find(
     ({ status, charges }) => status === 'active' && charges.includes(transaction),
   );
-  if (!payment) return proposeRule(transaction, today);
-  const rule = proposeRepeatingRule(payment);
-  if (transaction.captureId !== undefined) return rule;
+  if (!payment) return replacePrivateWallet(data, proposeRule(transaction, today));
+  const rule = replacePrivateWallet(data, proposeRepeatingRule(payment));
+  if (transaction.captureId !== undefined || isProjection(transaction)) return rule;
   // No bank reports it, so the rule posts it, and saving must post nothing at once.
   const nextDate = getNextDueDate({ ...payment, startDate: rule.nextDate }, addDays(today, 1));
   return { ...rule, nextDate, waitsForBank: false, hasVaryingAmount: false };
@@ -81,10 +82,11 @@ export function proposeRuleFromHistory(data: AccountData, transaction: Transacti
 /** Saves `rule` for `payment`, or with a `term` the gam'eya or installment plan that its payee suggests. */
 export function planTrackPayment(
   data: AccountData,
-  { payment, rule, term }: { payment: RepeatingPayment; rule: RuleInput; term?: PlanTerm },
+  { payment, rule: proposedRule, term }: { payment: RepeatingPayment; rule: RuleInput; term?: PlanTerm },
   now: Instant,
 ): RecordChange[] {
   const id = deriveId('repeating', getOldestPayment(payment.charges).id);
+  const rule = replacePrivateWallet(data, proposedRule);
   const planKind = getSuggestedPlanKind(payment);
   if (!term || !planKind) return planSaveRule(data, id, rule, now);
 

@@ -8,6 +8,7 @@ import {
   PRIVATE_WALLET_ID,
   toCategoryFields,
   type CategoryAmount,
+  isExcludedByTrip,
 } from '@safi/core/ledger';
 import { groupBy, sumBy } from '@safi/core/primitives';
 import type { Draft, Transaction } from '@safi/core/records';
@@ -85,7 +86,7 @@ export function buildProjection(household: Household, source: Transaction): Proj
     occurredAt: getSharedInstant(household, source),
     localDate: source.localDate,
     source: isCaptured(source) ? 'sms' : source.source,
-    isExcludedFromBudget: source.isExcludedFromBudget,
+    isExcludedFromBudget: source.isExcludedFromBudget || isExcludedByTrip(household.personal, source) || undefined,
     // Only its author can judge a repeat, and the personal ledger asks them.
     isDoubleChargeDismissed: true,
   } satisfies Partial<Projection>;

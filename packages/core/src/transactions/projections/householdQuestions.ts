@@ -6,7 +6,7 @@ import type { AccountData, Draft, RecordChange, Transaction } from '@safi/core/r
 import { getProjectionId, type Household } from './household';
 import { matchMember, planMemberAnswer } from './memberTransfers';
 import { getOwnProjections } from './planProjections';
-import { findBillCandidate, isBillRejected, planSharedBillAnswer } from './sharedBills';
+import { buildStatedPayment, findBillCandidate, isBillRejected, planSharedBillAnswer } from './sharedBills';
 
 const QUESTION_MONTH_COUNT = 2;
 
@@ -30,7 +30,7 @@ export function findSharedBillPayment(household: Household, source: Draft<Transa
     ? listOccurrences(shared, { startDate: link.dueDate, endDate: link.dueDate }).find(
         ({ kind, sourceId }) => kind === link.kind && sourceId === link.id,
       )
-    : findBillCandidate(shared, { ...projection, type: source.type })?.occurrence;
+    : findBillCandidate(shared, buildStatedPayment(shared, projection, source))?.occurrence;
   return occurrence && { projection, occurrence, isSettled: link !== undefined };
 }
 

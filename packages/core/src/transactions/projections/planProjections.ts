@@ -16,7 +16,7 @@ import {
 
 import { buildProjection } from './buildProjection';
 import { getProjectionId, type Household } from './household';
-import { findBillFields } from './sharedBills';
+import { buildStatedPayment, findBillFields } from './sharedBills';
 
 /** Every field of a projection, nested ones included. */
 const PROJECTION_FIELDS =
@@ -80,7 +80,7 @@ function planDifferences(
   const projections = sources.flatMap((source) => {
     const projection = buildProjection(household, source);
     if (!projection) return [];
-    const stated = { ...projection, type: source.type };
+    const stated = buildStatedPayment(household.shared, projection, source);
     return { ...projection, ...findBillFields(household.shared, stated, storedById.get(projection.id)) };
   });
   const currentIds = new Set(projections.map(({ id }) => id));

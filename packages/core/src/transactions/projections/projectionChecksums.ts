@@ -23,6 +23,7 @@ function getContextChecksum({ personal, shared }: Household): string {
     personal.ledger,
     ...shared.categories,
     ...personal.categories,
+    ...personal.trips.filter(({ isExcludedFromBudget }) => isExcludedFromBudget),
     ...shared.installmentPlans,
     ...shared.circles,
     ...shared.recurringRules.map((rule) => ({ ...rule, deviceId: '', updatedAt: rule.editedAt })),

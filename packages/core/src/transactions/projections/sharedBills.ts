@@ -9,6 +9,7 @@ import {
   planAnswer,
   type AnswerKey,
   type OccurrenceCandidate,
+  hasCertainCategory,
 } from '@safi/core/capture';
 import { isProjection } from '@safi/core/ledger';
 import { getOccurrenceLink, isUnconfirmedPayment, type Occurrence } from '@safi/core/plans';
@@ -43,7 +44,13 @@ function canReplacePayment(projection: Projection, payment: Projection | undefin
   return !isProjection(payment) && hasEqualAmount(projection, payment);
 }
 
-/** Returns the bill that `projection` settles or may settle. Pass it with no link, and with the `type` of its source. */
+/** Returns `projection` as the bill matcher reads it: with the type of `source`, and without a guessed category. */
+export function buildStatedPayment({ profile }: AccountData, projection: Projection, source: Projection): Projection {
+  const categoryId = hasCertainCategory(source, profile.country) ? projection.categoryId : 'other';
+  return { ...projection, type: source.type, categoryId };
+}
+
+/** Returns the bill that a result of `buildStatedPayment` settles or may settle. */
 export function findBillCandidate(shared: AccountData, projection: Projection): OccurrenceCandidate | undefined {
   // A member pays from a private wallet, so each bill is compared as if its own wallet had paid.
   return listBillWalletIds(shared)
