@@ -109,6 +109,7 @@ describe('deep links', () => {
 
     fireEvent.changeText(screen.getByLabelText(t('onboarding.profile.name')), 'Omar');
     await pressText(t('common.actions.continue'));
+    await pressText(t('onboarding.start.type'));
     await pressText(t('common.actions.continue'));
     fireEvent.changeText(screen.getByLabelText(t('wallets.form.name')), 'Bank');
     jest.useFakeTimers();

@@ -115,6 +115,7 @@ describe('onboarding', () => {
   async function fillSteps() {
     fireEvent.changeText(screen.getByLabelText(t('onboarding.profile.name')), 'Omar');
     await pressText(t('common.actions.continue'));
+    await pressText(t('onboarding.start.type'));
     await pressText('27');
     await pressText(t('common.actions.continue'));
     fireEvent.changeText(screen.getByLabelText(t('wallets.form.name')), 'Salary');
