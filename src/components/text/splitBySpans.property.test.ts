@@ -12,5 +12,6 @@ test('neither drops nor repeats text for arbitrary spans', () => {
 
       expect(segments.map((segment) => segment.text).join('')).toBe(text);
     }),
+    getPropertyParameters(),
   );
 });

@@ -87,7 +87,7 @@ const createChangeSerializer = memoizeByPartition((ledger: Ledger) =>
 );
 
 const convertPartition = memoizeByPartition((partition: MonthPartition<Transaction>, changesJson: string) => {
-  const changes: CurrencyChange[] = JSON.parse(changesJson);
+  const changes = JSON.parse(changesJson) as CurrencyChange[];
   return { ...partition, records: partition.records.map((transaction) => convertTransaction(transaction, changes)) };
 });
 
@@ -96,7 +96,7 @@ const convertPartitions = memoizeByPartition((partitions: MonthPartitions<Transa
 );
 
 const convertBudgets = memoizeByPartition((budgets: readonly Budget[], changesJson: string) => {
-  const changes: CurrencyChange[] = JSON.parse(changesJson);
+  const changes = JSON.parse(changesJson) as CurrencyChange[];
   return budgets.map((budget) => convertBudget(budget, budgets, changes));
 });
 

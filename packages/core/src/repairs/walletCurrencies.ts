@@ -53,7 +53,7 @@ const SIDES: readonly Side[] = [
 
 /** Returns the sides that were written in another currency than their wallet has now. At most one per transaction. */
 const listMismatches = memoizeByPartition(({ records }: MonthPartition<Transaction>, currenciesJson: string) => {
-  const currencyByWalletId = new Map<string | undefined, string>(JSON.parse(currenciesJson));
+  const currencyByWalletId = new Map<string | undefined, string>(JSON.parse(currenciesJson) as [string, string][]);
   const mismatches = new Map<Transaction, { transaction: Transaction; side: Side; currency: string }>();
   for (const side of SIDES) {
     for (const transaction of records) {

@@ -8,6 +8,7 @@ import { reattachCapture } from '../posting/detachCapture';
 import { rematchRefunds } from '../posting/rematchRefunds';
 import { claimsCapture, findDeletionTime, findOriginal, getSyncFields, isSeparatedCapture } from './captureLinks';
 import { findStatedTransaction, joinCopies } from './joinCopies';
+import { followClaim } from './relinkCapture';
 
 export function listClaimants(
   batch: Batch,
@@ -19,11 +20,29 @@ export function listClaimants(
     .filter((transaction) => claimsCapture(transaction, captureId));
 }
 
+/** Returns the instant at which the user discarded or undid the capture. */
+function findWithdrawalTime(capture: ParsedCapture): number | undefined {
+  const isWithdrawn = capture.state === 'discarded' || (capture.state === 'pending' && capture.isAutoPostBlocked);
+  return isWithdrawn ? getSyncFields(capture).updatedAt : undefined;
+}
+
+/** A capture's own transaction survives a withdrawal or a deletion only when the user changed it afterwards. */
+function isRevokedClaim(batch: Batch, transaction: Draft<Transaction>, capture: ParsedCapture): boolean {
+  const original = findOriginal(batch, capture) ?? capture;
+  const withdrawnAt = findWithdrawalTime(original);
+  if (transaction.captureId === capture.id)
+    return (withdrawnAt ?? findDeletionTime(batch, original) ?? -Infinity) > getSyncFields(transaction).updatedAt;
+  // The transaction's own capture decides for its copies.
+  if (transaction.captureId === original.id) return false;
+  return withdrawnAt !== undefined || isSeparatedCapture(original);
+}
+
 /** Builds the movement again from `stated` and the captures that name `transaction`, and drops its other claims. */
 function rebuildMovement(batch: Batch, transaction: Draft<Transaction>, stated: Draft<Transaction>): void {
-  const sources = listSourceCaptures(batch, transaction)
-    .slice(1)
-    .filter((source) => findOriginal(batch, source)?.transactionId === transaction.id);
+  const [creator, ...matched] = listSourceCaptures(batch, transaction);
+  // A hold is recognized only by its posted capture.
+  if (creator && !isRevokedClaim(batch, transaction, creator)) followClaim(batch, creator, transaction);
+  const sources = matched.filter((source) => findOriginal(batch, source)?.transactionId === transaction.id);
   stageTransaction(batch, {
     ...transaction,
     ...rescaleSplits(transaction, stated.amountMinor),
@@ -50,23 +69,6 @@ function removeClaim(batch: Batch, transaction: Draft<Transaction>, capture: Par
   if (stated && (stated.direction !== direction || stated.amountMinor !== amountMinor))
     rebuildMovement(batch, remaining, stated);
   else stageTransaction(batch, remaining);
-}
-
-/** Returns the instant at which the user discarded or undid the capture. */
-function findWithdrawalTime(capture: ParsedCapture): number | undefined {
-  const isWithdrawn = capture.state === 'discarded' || (capture.state === 'pending' && capture.isAutoPostBlocked);
-  return isWithdrawn ? getSyncFields(capture).updatedAt : undefined;
-}
-
-/** A capture's own transaction survives a withdrawal or a deletion only when the user changed it afterwards. */
-function isRevokedClaim(batch: Batch, transaction: Draft<Transaction>, capture: ParsedCapture): boolean {
-  const original = findOriginal(batch, capture) ?? capture;
-  const withdrawnAt = findWithdrawalTime(original);
-  if (transaction.captureId === capture.id)
-    return (withdrawnAt ?? findDeletionTime(batch, original) ?? -Infinity) > getSyncFields(transaction).updatedAt;
-  // The transaction's own capture decides for its copies.
-  if (transaction.captureId === original.id) return false;
-  return withdrawnAt !== undefined || isSeparatedCapture(original);
 }
 
 /** Leaves at most one of `transactionIds` claiming `capture`. */
