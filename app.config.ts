@@ -21,6 +21,7 @@ const SHARED_MIME_TYPES = [
 ];
 /** Libraries declare these for unused features. WRITE_EXTERNAL_STORAGE stays: the camera needs it before Android 10. */
 const UNUSED_PERMISSIONS = [
+  'android.permission.ACCESS_FINE_LOCATION',
   'android.permission.ACCESS_WIFI_STATE',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.READ_MEDIA_IMAGES',
@@ -37,6 +38,7 @@ const COLLECTED_DATA_TYPES = [
   'Name',
   'OtherFinancialInfo',
   'OtherUserContent',
+  'PhotosorVideos',
   'PurchaseHistory',
   'UserID',
 ];
@@ -79,10 +81,8 @@ const plugins: Plugins = [
   'expo-local-authentication',
   // The layout direction follows the language chosen in the app, not the phone's.
   ['expo-localization', { supportsRTL: false, supportedLocales: { ios: ['en', 'ar'] } }],
-  [
-    'expo-location',
-    { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false, motionUsagePermission: false },
-  ],
+  // expo-location links Core Motion, so App Store Connect refuses a build without NSMotionUsageDescription.
+  ['expo-location', { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false }],
   ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
   'expo-secure-store',
   [

@@ -1,3 +1,4 @@
+import type { RequestOf } from '@safi/core/api';
 import { TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
 
 import type { Scenario } from '../automation/scenario';
@@ -22,10 +23,29 @@ const INBOX = {
 const denyLocation = (): void => window.safi.services.location.setPermission('denied');
 const setOffline = (): void => window.safi.services.connectivity.setOnline(false);
 
+function addShopperPrice(): void {
+  const { serverFunctions } = window.safi.services;
+  const { callFunction } = serverFunctions;
+  const quote = {
+    store: 'Kiosk El Nour',
+    amountMinor: 47_50,
+    currency: 'EGP',
+    observedOn: '2027-01-14',
+    distanceKm: 2,
+  };
+  Object.assign(serverFunctions, {
+    callFunction: async (_name: string, request: RequestOf<'findPrices'>) => {
+      const response = await callFunction('findPrices', request);
+      return { ...response, quotes: [...response.quotes, { ...quote, source: 'shopper', reportKey: 'key' }] };
+    },
+  });
+}
+
 export const scenarios: Scenario[] = [
   { name: 'inboxLinks', ...INBOX, height: 1000 },
   { name: 'atmSheet', ...INBOX, runSteps: ({ pressText, t }) => pressText(t('atms.title')) },
   { name: 'atms', route: 'NearbyAtms', runSteps: ({ pressText, t }) => pressText(t('atms.ownBankOnly')) },
+  { name: 'atmsAndroid', route: 'NearbyAtms', platform: 'android' },
   {
     name: 'atmsOffline',
     route: 'NearbyAtms',
@@ -68,7 +88,7 @@ export const scenarios: Scenario[] = [
       return ['TransactionDetail', { transactionId: withdrawal?.id ?? '' }];
     },
   },
-  { name: 'privacy', route: 'Privacy', height: 1400 },
+  { name: 'privacy', route: 'Privacy', height: 1750 },
   { name: 'scanner', route: 'PriceCompare' },
   {
     name: 'cameraDenied',
@@ -90,6 +110,13 @@ export const scenarios: Scenario[] = [
       await pressText(t('prices.report.submit'));
       await waitForText(t('prices.report.added'));
     },
+  },
+  { name: 'shopperPrice', route: MILK_ROUTE, height: 1000, prepareFakes: addShopperPrice },
+  {
+    name: 'flagPrice',
+    route: MILK_ROUTE,
+    prepareFakes: addShopperPrice,
+    runSteps: ({ page, t }) => page.getByLabel(t('prices.flag.open', { name: 'Kiosk El Nour' })).click(),
   },
   { name: 'pricesEmpty', route: ['ProductPrices', { barcode: SAMPLE_BARCODES.unlisted }] },
   { name: 'pricesError', route: ['ProductPrices', { barcode: '2000000000016' }] },

@@ -27,6 +27,8 @@ interface PlaySubscription {
   state: string;
   expiresAt?: Instant;
   accountToken?: string;
+  /** The `accountToken` of the expired subscription, for a resubscription in the Play Store. */
+  expiredAccountToken?: string;
   linkedPurchaseToken?: string;
 }
 
@@ -46,13 +48,16 @@ export interface MockPlayStore extends MockServer {
 }
 
 function serializeSubscription(subscription: PlaySubscription, isAcknowledged: boolean): unknown {
-  const { productId, state, expiresAt, accountToken, linkedPurchaseToken } = subscription;
+  const { productId, state, expiresAt, accountToken, expiredAccountToken, linkedPurchaseToken } = subscription;
   return {
     kind: 'androidpublisher#subscriptionPurchaseV2',
     subscriptionState: `SUBSCRIPTION_STATE_${state}`,
     acknowledgementState: `ACKNOWLEDGEMENT_STATE_${isAcknowledged ? 'ACKNOWLEDGED' : 'PENDING'}`,
     linkedPurchaseToken,
     externalAccountIdentifiers: accountToken && { obfuscatedExternalAccountId: accountToken },
+    outOfAppPurchaseContext: expiredAccountToken && {
+      expiredExternalAccountIdentifiers: { obfuscatedExternalAccountId: expiredAccountToken },
+    },
     lineItems: [{ productId, expiryTime: expiresAt && new Date(expiresAt).toISOString() }],
   };
 }

@@ -14,6 +14,7 @@ import { leaveLedger, removeMember, renameMember } from './ledgers/manageMembers
 import { acceptInvite, previewInvite } from './ledgers/redeemInvite';
 import { findAtms } from './places/findAtms';
 import { findPrices } from './places/findPrices';
+import { flagPrice } from './places/flagPrice';
 import { reportPrice } from './places/reportPrice';
 import type { CallableHandler } from './shared/callableHandler';
 
@@ -29,6 +30,7 @@ export const CALLABLE_HANDLERS: { [Name in CallableName]: CallableHandler<Name> 
   deleteLedger,
   findAtms,
   findPrices,
+  flagPrice,
   getAccountToken,
   getAiStatus,
   leaveLedger,

@@ -9,12 +9,15 @@ import { defineRecurringFunctions } from './platform/defineRecurringFunctions';
 import { redactBodyParserErrors } from './platform/logging';
 import type { ServerServices } from './serverServices';
 
+/** Per function. The default of 100 can exceed a new project's CPU quota, and bounds no bill. */
+const MAX_INSTANCE_COUNT = 10;
+
 /** A function can read only the secrets that are listed under its name. */
 type SecretsByFunction = Record<string, GlobalOptions['secrets']>;
 
 /** Returns every Cloud Function by its deployed name. */
 export function createFunctions(services: ServerServices, secrets: SecretsByFunction = {}): Record<string, unknown> {
-  setGlobalOptions({ region: FUNCTIONS_REGION });
+  setGlobalOptions({ region: FUNCTIONS_REGION, maxInstances: MAX_INSTANCE_COUNT });
   redactBodyParserErrors();
 
   return {

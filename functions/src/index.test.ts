@@ -12,3 +12,7 @@ test('the production entry defines the callables and the intake while no secret 
 test.each(declaredParams.map(({ name }) => name))('the deployment guide lists the secret %s', (name) => {
   expect(readFileSync(join(__dirname, '../../docs/deployment.md'), 'utf8')).toContain(`| \`${name}\``);
 });
+
+test.each(Object.keys(productionFunctions))('%s has an instance limit', (name) => {
+  expect(productionFunctions[name]).toHaveProperty('__endpoint.maxInstances', 10);
+});

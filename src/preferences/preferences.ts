@@ -12,6 +12,8 @@ const preferencesSchema = z.object({
   language: languageSchema,
   theme: z.enum(['system', 'light', 'dark']),
   areAmountsHidden: z.boolean(),
+  /** Widgets and notifications show amounts although the app lock is on. */
+  areAmountsShownWithLock: z.boolean().optional(),
 });
 
 /** Settings of the device. They apply before sign-in and never sync. */

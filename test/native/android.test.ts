@@ -18,6 +18,12 @@ test('requests no SMS permission beyond reading and receiving', async () => {
   expect(listSmsPermissions(await readManifest())).toEqual(SMS_PERMISSIONS);
 });
 
+test('removes the precise location permission that expo-location declares', async () => {
+  expect((await readManifest()).manifest['uses-permission']).toContainEqual({
+    $: { 'android:name': 'android.permission.ACCESS_FINE_LOCATION', 'tools:node': 'remove' },
+  });
+});
+
 test('ANDROID_SMS_PERMISSIONS=false removes the permissions and tells the app', async () => {
   const config = JSON.parse(
     runExpo('cli', ['config', '--type', 'introspect', '--json'], { ANDROID_SMS_PERMISSIONS: 'false' }),

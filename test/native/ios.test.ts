@@ -84,6 +84,10 @@ test("gives the share extension the app's name", () => {
   );
 });
 
+test('has the motion purpose string that App Store Connect requires of expo-location', () => {
+  expect(readProjectFile('ios/Safi/Info.plist')).toMatch(/<key>NSMotionUsageDescription<\/key>\s*<string>Safi /);
+});
+
 describe.each(['en', 'ar'] as const)('in %s', (language) => {
   test('every permission text of a release build is localized', () => {
     const permissionKeys = readProjectFile('ios/Safi/Info.plist').match(/NS(?!LocalNetwork)\w+UsageDescription/g)!;

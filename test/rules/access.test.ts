@@ -75,6 +75,7 @@ describe.each([
   'invites/owner',
   'purchases/owner',
   'billingAccounts/owner',
+  'priceFlags/owner',
   'priceReports/owner',
   'accountDeletions/owner',
   'users/owner/joinedLedgers/household',

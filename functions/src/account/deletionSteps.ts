@@ -3,6 +3,7 @@ import { COLLECTION_NAMES, COLLECTIONS, getAccountTombstonePath, getPersonalLedg
 import { deleteBillingData } from '../billing/deleteBillingData';
 import { eraseLedger } from '../ledgers/deleteLedger';
 import { removeMemberships } from '../ledgers/removeMemberships';
+import { deletePriceFlags } from '../places/priceFlags';
 import { deletePriceReports } from '../places/priceReports';
 import type { ServerServices } from '../serverServices';
 
@@ -38,6 +39,7 @@ export const DELETION_STEPS: readonly DeletionStep[] = [
   removeMemberships,
   deleteOwnedLedgers,
   deletePriceReports,
+  deletePriceFlags,
   // Before `deleteUserRecords`, so that no store notification writes the entitlement again.
   deleteBillingData,
   deleteUserRecords,

@@ -5,7 +5,8 @@ import type { Coordinates } from '@safi/core/reference';
 import type { CallableHandler } from '../shared/callableHandler';
 import { enforceRateLimit, type RateLimit } from '../shared/rateLimit';
 import { MAX_QUOTE_COUNT } from './catalogs';
-import { getStoreKey, listPriceReports, REPORT_RETENTION_DAY_COUNT, type PriceReport } from './priceReports';
+import { listVisibleReports } from './priceFlags';
+import { getReportKey, getStoreKey, REPORT_RETENTION_DAY_COUNT, type PriceReport } from './priceReports';
 import { calculateDistanceKm } from './spatialIndex';
 
 const LOOKUP_RATE_LIMIT: RateLimit = { name: 'findPrices', maxRequestCount: 300, windowMs: HOUR_MS };
@@ -36,11 +37,18 @@ export const findPrices: CallableHandler<'findPrices'> = async ({ barcode, posit
 
   const today = getLocalDate(services.getNow(), 'UTC');
   const catalogResult = services.catalogs.findPrices(barcode, position, addDays(today, -MAX_CATALOG_AGE_DAY_COUNT));
-  const storedReports = await listPriceReports(services.database, barcode, position);
+  const storedReports = await listVisibleReports(services.database, { barcode, position }, userId);
   const reports = selectNearbyReports(storedReports, position, addDays(today, -REPORT_RETENTION_DAY_COUNT));
+  const namingReport = catalogResult.productName ? undefined : reports.find(({ productName }) => productName);
+  const getFlaggableKey = (report: PriceReport): string | undefined =>
+    report.userId === userId ? undefined : getReportKey(report);
   return {
     catalogSource: catalogResult.catalogSource,
-    productName: catalogResult.productName ?? reports.find(({ productName }) => productName)?.productName,
-    quotes: [...catalogResult.quotes, ...reports.map(toQuote)],
+    productName: catalogResult.productName ?? namingReport?.productName,
+    productReportKey: namingReport && getFlaggableKey(namingReport),
+    quotes: [
+      ...catalogResult.quotes,
+      ...reports.map((report) => ({ ...toQuote(report), reportKey: getFlaggableKey(report) })),
+    ],
   };
 };

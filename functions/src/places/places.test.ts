@@ -8,6 +8,7 @@ import { createDeletionJob, runDeletionPass } from '../account/deletionJob';
 import { createFileCatalogLoaders } from '../platform/fileCatalogLoaders';
 import { runCallable } from '../runCallable';
 import { createCatalogs } from './catalogs';
+import { PRICE_FLAGS_PATH } from './priceFlags';
 import { PRICE_REPORTS_PATH, REPORT_RETENTION_DAY_COUNT } from './priceReports';
 import { REPORT_RATE_LIMIT } from './reportPrice';
 
@@ -16,6 +17,7 @@ const SUEZ = { latitude: 29.974, longitude: 32.526 };
 const TODAY = getLocalDate(TEST_NOW, 'UTC');
 const PRICE = { store: 'Kiosk', amountMinor: 20_00, currency: 'EGP', observedOn: TODAY };
 const REPORT = { ...PRICE, barcode: SAMPLE_BARCODES.unlisted, position: CAIRO, isCityCenter: false };
+const LOOKUP = { barcode: REPORT.barcode, position: CAIRO };
 
 function createServer() {
   const clock = { now: TEST_NOW, getNow: () => clock.now };
@@ -26,6 +28,11 @@ function createServer() {
     services,
     reportPrice: (fields = {}, userId = 'reporter') =>
       runCallable('reportPrice', { ...REPORT, ...fields }, buildCaller(userId), services),
+    findPrices: (userId: string) => runCallable('findPrices', LOOKUP, buildCaller(userId), services),
+    async flagFirstPrice(userId: string, isAbusive: boolean) {
+      const reportKey = (await this.findPrices(userId)).quotes[0]!.reportKey;
+      await runCallable('flagPrice', { ...LOOKUP, reportKey, isAbusive }, buildCaller(userId), services);
+    },
     findQuotes: async (position = CAIRO, barcode = REPORT.barcode) =>
       (await runCallable('findPrices', { barcode, position }, buildCaller('shopper'), services)).quotes,
   };
@@ -78,20 +85,22 @@ describe('price reports', () => {
   test('another shopper sees the price with no reporter and no position', async () => {
     await server.reportPrice();
 
-    expect(await server.findQuotes()).toEqual([{ ...PRICE, source: 'shopper', distanceKm: expect.any(Number) }]);
+    expect(await server.findQuotes()).toEqual([
+      { ...PRICE, source: 'shopper', distanceKm: expect.any(Number), reportKey: expect.any(String) },
+    ]);
   });
 
-  test('the stored position is rounded to two decimals', async () => {
+  test('the stored position is the centre of a 3 km cell', async () => {
     await server.reportPrice();
 
     const [report] = await server.services.database.listDocuments(PRICE_REPORTS_PATH);
-    expect(report?.data.position).toEqual({ latitude: 30.04, longitude: 31.24 });
+    expect(report?.data.position).toEqual({ latitude: 30.03, longitude: 31.23 });
   });
 
   test('a report for a whole city has no distance', async () => {
     await server.reportPrice({ isCityCenter: true });
 
-    expect(await server.findQuotes()).toEqual([{ ...PRICE, source: 'shopper' }]);
+    expect(await server.findQuotes()).toEqual([{ ...PRICE, source: 'shopper', reportKey: expect.any(String) }]);
   });
 
   test('a report is found across a cell boundary', async () => {
@@ -153,5 +162,53 @@ describe('price reports', () => {
     await runDeletionPass(server.services, 'reporter');
 
     expect(await server.findQuotes()).toMatchObject([{ store: 'Bakery' }]);
+  });
+});
+
+describe('flagged prices', () => {
+  async function createFlaggedPrice(userIds: string[], isAbusive: boolean) {
+    const server = createServer();
+    await server.reportPrice({ productName: 'Rude name' });
+    for (const userId of userIds) await server.flagFirstPrice(userId, isAbusive);
+    return server;
+  }
+
+  test("hiding covers the author's later prices", async () => {
+    const server = await createFlaggedPrice(['shopper'], false);
+
+    await server.reportPrice({ store: 'Bakery' });
+
+    expect(await server.findQuotes()).toEqual([]);
+  });
+
+  test("hiding covers the author's product name", async () => {
+    const server = await createFlaggedPrice(['shopper'], false);
+
+    expect((await server.findPrices('shopper')).productName).toBeUndefined();
+  });
+
+  test.each([
+    [['first', 'second'], true, 1],
+    [['first', 'second', 'third'], true, 0],
+    [['first', 'second', 'third'], false, 1],
+  ])('after flags by %j with isAbusive %s, others see %i prices', async (userIds, isAbusive, expectedCount) => {
+    const server = await createFlaggedPrice(userIds, isAbusive);
+
+    expect(await server.findQuotes()).toHaveLength(expectedCount);
+  });
+
+  test('the author gets no key with which to flag their own price', async () => {
+    const server = await createFlaggedPrice([], false);
+
+    expect((await server.findPrices('reporter')).quotes[0]!.reportKey).toBeUndefined();
+  });
+
+  test.each(['shopper', 'reporter'])('deleting the account of the %s deletes the flag', async (userId) => {
+    const { services } = await createFlaggedPrice(['shopper'], true);
+
+    await createDeletionJob(services, userId);
+    await runDeletionPass(services, userId);
+
+    expect(await services.database.listDocuments(PRICE_FLAGS_PATH)).toEqual([]);
   });
 });

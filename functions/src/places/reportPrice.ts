@@ -1,5 +1,4 @@
 import { addDays, DAY_MS, getLocalDate, type Instant, type LocalDate } from '@safi/core/calendar';
-import { roundCoordinates } from '@safi/core/places';
 import { deriveId } from '@safi/core/records';
 
 import type { CallableHandler } from '../shared/callableHandler';
@@ -8,8 +7,12 @@ import { getStoreKey, listCellKeys, PRICE_REPORTS_PATH, REPORT_RETENTION_DAY_COU
 
 export const REPORT_RATE_LIMIT: RateLimit = { name: 'reportPrice', maxRequestCount: 40, windowMs: DAY_MS };
 
-/** About 1.1 km, because a shopper may report from home. */
-const STORED_DECIMAL_COUNT = 2;
+/** A shopper may report from home. Up to latitude 74°, a cell exceeds the 3 km² that Google Play calls precise. */
+const GRID_STEP_DEGREES = 0.03;
+
+function snapToGrid(degrees: number): number {
+  return Number((Math.round(degrees / GRID_STEP_DEGREES) * GRID_STEP_DEGREES).toFixed(2));
+}
 
 /** A time zone moves the phone's date by at most a day. Any other `statedDate` is replaced by the UTC date. */
 function resolveReportDate(statedDate: LocalDate, now: Instant): LocalDate {
@@ -23,14 +26,14 @@ export const reportPrice: CallableHandler<'reportPrice'> = async (request, { use
   const now = services.getNow();
   const report = {
     ...request,
-    position: roundCoordinates(request.position, STORED_DECIMAL_COUNT),
+    position: { latitude: snapToGrid(request.position.latitude), longitude: snapToGrid(request.position.longitude) },
     observedOn: resolveReportDate(request.observedOn, now),
     reportedAt: now,
+    userId,
   };
   const reportId = deriveId(userId, report.barcode, getStoreKey(report));
   await services.database.setDocument(`${PRICE_REPORTS_PATH}/${reportId}`, {
     ...report,
-    userId,
     cellKeys: listCellKeys(report),
     // A TTL policy in firestore.indexes.json deletes the report after `deleteAt`.
     deleteAt: new Date(now + REPORT_RETENTION_DAY_COUNT * DAY_MS),

@@ -7,6 +7,7 @@ export const atms: ArabicMessages<typeof english> = {
   hint: 'اعثر على أقرب جهاز وعلى أجهزة بنكك',
   nearest: 'الأقرب إليك',
   nearestToCenter: 'الأقرب إلى وسط المدينة',
+  approximate: 'تُحسب المسافات من موقعك التقريبي، وقد تختلف بنحو كيلومترين.',
   unnamed: 'صراف آلي',
   ownBank: 'بنكك',
   ownBankOnly: 'أجهزة بنكي فقط',

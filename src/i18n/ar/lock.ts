@@ -6,6 +6,7 @@ export const lock: ArabicMessages<typeof english> = {
   message: 'تبقى بياناتك المالية مخفية حتى تفتح القفل.',
   unlock: 'فتح القفل',
   setting: 'قفل التطبيق',
+  externalAmounts: { title: 'المبالغ خارج صافي', hint: 'تظهر في الودجت والإشعارات حتى مع تفعيل القفل' },
   methods: {
     face: 'يُفتح ببصمة الوجه أو رمز الهاتف',
     fingerprint: 'يُفتح ببصمة الإصبع أو رمز الهاتف',

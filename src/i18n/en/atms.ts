@@ -4,6 +4,7 @@ export const atms = {
   hint: 'Find the closest one, and your own bank’s',
   nearest: 'Nearest to you',
   nearestToCenter: 'Nearest to the centre',
+  approximate: 'Distances are from your approximate location, and can be about 2 km off.',
   unnamed: 'ATM',
   ownBank: 'Your bank',
   ownBankOnly: 'My bank only',

@@ -3,6 +3,10 @@ export const lock = {
   message: 'Your money stays private until you unlock it.',
   unlock: 'Unlock',
   setting: 'App lock',
+  externalAmounts: {
+    title: 'Amounts outside Safi',
+    hint: 'Show them on widgets and notifications, even with the lock on',
+  },
   methods: {
     face: 'Open with your face or passcode',
     fingerprint: 'Open with your fingerprint or passcode',

@@ -33,6 +33,15 @@ export const prices = {
     title: 'No prices here yet',
     message: 'Be the first: add the price on the shelf and help the next shopper.',
   },
+  flag: {
+    open: 'Report or hide {{name}}',
+    message:
+      'Another shopper wrote this. Hide everything they add, or also report it if it’s offensive or made up. They won’t know it was you.',
+    hide: 'Hide this shopper’s prices',
+    report: 'Report and hide',
+    hidden: 'You won’t see this shopper’s prices again',
+    reported: 'Reported and hidden. Thank you.',
+  },
   report: {
     title: 'Add the price you see',
     price: 'Price',
@@ -41,7 +50,7 @@ export const prices = {
     currency: 'Currency',
     submit: 'Share this price',
     added: 'Price added. Thank you!',
-    privacy: 'Shoppers nearby see this for 90 days, without your name. Safi keeps where you added it, to about 1 km.',
+    privacy: 'Shoppers nearby see this for 90 days, without your name. Safi keeps where you added it, to about 3 km.',
     errors: {
       store: 'Enter the shop’s name.',
       contactDetail: 'Use just the name, with no link, email or phone number.',

@@ -1,11 +1,14 @@
 import { MINUTE_MS } from '@safi/core/calendar';
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import type { LocationService } from '../location';
 import { createPermissionControl } from './permissionControl';
 import { waitForPosition } from './waitForPosition';
 
-const CACHED_POSITION_LIMITS: Location.LocationLastKnownOptions = { maxAge: 2 * MINUTE_MS, requiredAccuracy: 200 };
+/** The Android app has only the approximate location, which the system renews about every ten minutes. */
+const CACHED_POSITION_LIMITS: Location.LocationLastKnownOptions =
+  Platform.OS === 'android' ? { maxAge: 10 * MINUTE_MS } : { maxAge: 2 * MINUTE_MS, requiredAccuracy: 200 };
 
 const permission = createPermissionControl(
   Location.getForegroundPermissionsAsync,

@@ -138,3 +138,24 @@ describe('notifications', () => {
     expect(await sendNotification({ subscriptionNotification: { purchaseToken: TOKEN } })).toBe('failed');
   });
 });
+
+describe('a resubscription in the Play Store', () => {
+  async function resubscribeInStore() {
+    const backend = await buySubscription({ accountToken: undefined });
+    backend.playStore.setSubscription(TOKEN, { expiredAccountToken: await backend.buyer.getAccountToken() });
+    await backend.sendNotification({ subscriptionNotification: { purchaseToken: TOKEN } });
+    return backend;
+  }
+
+  test('grants Pro to the previous buyer', async () => {
+    const { buyer } = await resubscribeInStore();
+
+    expect(await buyer.hasPro()).toBe(true);
+  });
+
+  test('is acknowledged with the app closed', async () => {
+    const { playStore } = await resubscribeInStore();
+
+    expect(playStore.acknowledgedTokens).toEqual([TOKEN]);
+  });
+});

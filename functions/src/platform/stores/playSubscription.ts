@@ -20,12 +20,16 @@ const lineItemSchema = z.object({
   expiryTime: z.iso.datetime({ offset: true }).transform(Date.parse).default(0),
 });
 
+const accountIdentifiersSchema = z.object({ obfuscatedExternalAccountId: z.string().optional() }).optional();
+
 /** The used part of the Play Developer API's `SubscriptionPurchaseV2`. */
 const responseSchema = z.object({
   subscriptionState: z.string(),
   acknowledgementState: z.string().optional(),
   linkedPurchaseToken: z.string().optional(),
-  externalAccountIdentifiers: z.object({ obfuscatedExternalAccountId: z.string().optional() }).optional(),
+  externalAccountIdentifiers: accountIdentifiersSchema,
+  /** Names the previous buyer after a resubscription in the Play Store, until the purchase is acknowledged. */
+  outOfAppPurchaseContext: z.object({ expiredExternalAccountIdentifiers: accountIdentifiersSchema }).optional(),
   lineItems: z.array(lineItemSchema).min(1),
 });
 
@@ -42,7 +46,9 @@ export function parsePlaySubscription(body: unknown): PlaySubscription {
     productId: lineItem.productId,
     status,
     endsAt: lineItem.expiryTime,
-    accountToken: response.externalAccountIdentifiers?.obfuscatedExternalAccountId,
+    accountToken:
+      response.externalAccountIdentifiers?.obfuscatedExternalAccountId ??
+      response.outOfAppPurchaseContext?.expiredExternalAccountIdentifiers?.obfuscatedExternalAccountId,
     // The old subscription stays in force until its replacement is paid.
     replacedId: status === 'unpaid' ? undefined : response.linkedPurchaseToken,
     isAcknowledged: response.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED',

@@ -6,6 +6,7 @@ import {
   nearbyAtmSchema,
   priceQuoteSchema,
 } from '@safi/core/places';
+import { idSchema } from '@safi/core/records';
 import { coordinatesSchema } from '@safi/core/reference';
 import { z } from 'zod';
 
@@ -26,6 +27,8 @@ export const PLACE_CALLABLES = {
     request: z.object({ barcode: barcodeSchema, position: coordinatesSchema }),
     response: z.object({
       productName: z.string().optional(),
+      /** Set when another shopper wrote `productName`. */
+      productReportKey: z.string().optional(),
       quotes: z.array(priceQuoteSchema),
       catalogSource: catalogSourceSchema.optional(),
     }),
@@ -39,6 +42,17 @@ export const PLACE_CALLABLES = {
       productName: publicNameSchema.optional(),
       position: coordinatesSchema,
       isCityCenter: z.boolean(),
+    }),
+    response: z.object({}),
+    errorCodes: [],
+  },
+  /** Hides every report of that report's author from the caller. `isAbusive` also reports it to the operator. */
+  flagPrice: {
+    request: z.object({
+      barcode: barcodeSchema,
+      position: coordinatesSchema,
+      reportKey: idSchema,
+      isAbusive: z.boolean(),
     }),
     response: z.object({}),
     errorCodes: [],

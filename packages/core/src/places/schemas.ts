@@ -40,5 +40,7 @@ export const priceQuoteSchema = z.object({
   source: z.enum(['catalog', 'shopper']),
   /** Absent for a price that a shopper reported for a whole city. */
   distanceKm: z.number().optional(),
+  /** Identifies another shopper's report to `flagPrice`. */
+  reportKey: z.string().optional(),
 });
 export type PriceQuote = z.infer<typeof priceQuoteSchema>;

@@ -6,14 +6,14 @@ import { useAccountData, usePersonalAccountData } from '@/storage';
 import { REMINDER_SOURCES } from '../services/reminderSources';
 import { runNotificationTask } from '../services/runNotificationTask';
 import { applySchedule, listReminders } from '../services/scheduler';
-import { useMessageContext } from './useMessageContext';
+import { useNotificationContext } from './useNotificationContext';
 import { useNotificationPermission } from './useNotificationPermission';
 
 /** Updates the dated notifications after each change of the records, the preferences, the permission or the date. */
 export function useReminderSchedule(): void {
   const { push, clock } = useServices();
   const { permission } = useNotificationPermission();
-  const messageContext = useMessageContext();
+  const messageContext = useNotificationContext();
   const data = useAccountData();
   const personalData = usePersonalAccountData();
   const today = useToday();

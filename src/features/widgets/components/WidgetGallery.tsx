@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, Columns, ProPill, RowGroup, SectionHeader, showToast, SwitchRow, Text } from '@/components';
-import { useProFeature } from '@/features/account';
+import { ExternalAmountsRow, useLock, useProFeature } from '@/features/account';
 import { useTranslation } from '@/i18n';
 import { usePreferences, useSavePreferences } from '@/preferences';
 import { useServices } from '@/services/services';
@@ -17,6 +17,7 @@ export function WidgetGallery({ contents }: { contents: WidgetEntry['widgets'] }
   const { deviceInfo, widgets } = useServices();
   const { isUnlocked, openPro } = useProFeature('proWidgets');
   const areAmountsHidden = usePreferences((preferences) => preferences.areAmountsHidden);
+  const lock = useLock();
   const savePreferences = useSavePreferences();
   const isAndroid = deviceInfo.platform === 'android';
 
@@ -66,6 +67,7 @@ export function WidgetGallery({ contents }: { contents: WidgetEntry['widgets'] }
           value={areAmountsHidden}
           onChange={(value) => savePreferences({ areAmountsHidden: value })}
         />
+        {lock.isEnabled && !areAmountsHidden && <ExternalAmountsRow />}
       </RowGroup>
     </>
   );

@@ -3,8 +3,9 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 
-import { Chip, ChipRow, EmptyMessage } from '@/components';
+import { Chip, ChipRow, EmptyMessage, Text } from '@/components';
 import { useTranslation } from '@/i18n';
+import { useServices } from '@/services/services';
 import { usePersonalAccountData } from '@/storage';
 import { AreaChip } from '../../components/AreaChip';
 import { CatalogCredit } from '../../components/CatalogCredit';
@@ -22,6 +23,7 @@ export function NearbyAtms(): ReactNode {
   const formatDistance = useFormatDistance();
   const { wallets, profile } = usePersonalAccountData();
   const area = useSearchArea();
+  const isApproximate = useServices().deviceInfo.platform === 'android' && !area.city;
   const lookup = useAreaLookup('findAtms', area.position && { position: area.position });
   const [isOwnBankOnly, setIsOwnBankOnly] = useState(false);
 
@@ -57,6 +59,7 @@ export function NearbyAtms(): ReactNode {
           />
         )}
       </ChipRow>
+      {isApproximate && atms.length > 0 && <Text variant="caption">{t('atms.approximate')}</Text>}
       {renderResult()}
       <CatalogCredit source={lookup.data?.catalogSource} />
     </>

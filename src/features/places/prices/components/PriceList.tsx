@@ -7,6 +7,14 @@ import { AmountText, GradientCard, ItemRow, ProgressBar, RowGroup, SectionHeader
 import { useFormatter, useTranslation } from '@/i18n';
 import { NO_BREAK_SPACE } from '@/i18n/numberFormatter';
 import { useFormatDistance } from '../../hooks/useFormatDistance';
+import { FlagButton } from './FlagButton';
+import type { ShopperName } from './FlagPriceSheet';
+
+interface PriceListProps {
+  comparison: PriceComparison;
+  catalogName?: string;
+  onFlag: (name: ShopperName) => void;
+}
 
 function LowestPriceCard({ comparison }: { comparison: PriceComparison }): ReactNode {
   const { t } = useTranslation();
@@ -38,19 +46,19 @@ function LowestPriceCard({ comparison }: { comparison: PriceComparison }): React
   );
 }
 
-type QuoteRowProps = PriceComparison['rows'][number] & { isLowest: boolean; catalogName: string | undefined };
+type QuoteRowProps = PriceComparison['rows'][number] & Omit<PriceListProps, 'comparison'> & { isLowest: boolean };
 
-function QuoteRow({ quote, ratio, isLowest, catalogName }: QuoteRowProps): ReactNode {
+function QuoteRow({ quote, ratio, isLowest, catalogName, onFlag }: QuoteRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatDetails, formatPercent } = useFormatter();
   const formatDistance = useFormatDistance();
-  const { store, amountMinor, currency, observedOn, distanceKm } = quote;
+  const { store, amountMinor, currency, observedOn, distanceKm, reportKey } = quote;
   const isReported = quote.source === 'shopper';
 
   function describeDistance(): string | undefined {
     if (distanceKm === undefined) return undefined;
     if (!isReported) return formatDistance(distanceKm);
-    // A report's position is stored to about a kilometre.
+    // A report's position is stored to about 3 km.
     return t('prices.approximateDistance', { distance: formatDistance(Math.max(1, Math.round(distanceKm))) });
   }
 
@@ -65,6 +73,7 @@ function QuoteRow({ quote, ratio, isLowest, catalogName }: QuoteRowProps): React
         isReported ? t('prices.shopperSource') : catalogName,
         formatDate(observedOn, 'short').replaceAll(' ', NO_BREAK_SPACE),
       )}
+      control={reportKey !== undefined && <FlagButton name={store} reportKey={reportKey} onFlag={onFlag} />}
       trailing={
         <AmountText
           amountMinor={amountMinor}
@@ -85,13 +94,7 @@ function QuoteRow({ quote, ratio, isLowest, catalogName }: QuoteRowProps): React
   );
 }
 
-export function PriceList({
-  comparison,
-  catalogName,
-}: {
-  comparison: PriceComparison;
-  catalogName?: string;
-}): ReactNode {
+export function PriceList({ comparison, ...rowProps }: PriceListProps): ReactNode {
   const { t } = useTranslation();
   const { rows } = comparison;
   return (
@@ -100,7 +103,7 @@ export function PriceList({
       <SectionHeader title={t('prices.priceCount', { count: rows.length })} />
       <RowGroup>
         {rows.map((row, index) => (
-          <QuoteRow key={index} {...row} isLowest={index === 0} catalogName={catalogName} />
+          <QuoteRow key={index} {...row} isLowest={index === 0} {...rowProps} />
         ))}
       </RowGroup>
     </>

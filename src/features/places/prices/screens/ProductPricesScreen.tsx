@@ -12,6 +12,8 @@ import { CatalogCredit } from '../../components/CatalogCredit';
 import { LookupState } from '../../components/LookupState';
 import { useAreaLookup } from '../../hooks/useAreaLookup';
 import { useSearchArea } from '../../hooks/useSearchArea';
+import { FlagButton } from '../components/FlagButton';
+import { FlagPriceSheet, type ShopperName } from '../components/FlagPriceSheet';
 import { PriceList } from '../components/PriceList';
 import { ReportPriceSheet } from '../components/ReportPriceSheet';
 
@@ -22,7 +24,8 @@ export function ProductPricesScreen({ route }: ScreenProps<'ProductPrices'>): Re
   const { position } = area;
   const lookup = useAreaLookup('findPrices', position && { barcode, position });
   const [isReportOpen, setIsReportOpen] = useState(false);
-  const { productName, quotes = [], catalogSource } = lookup.data ?? {};
+  const [flaggedName, setFlaggedName] = useState<ShopperName>();
+  const { productName, productReportKey, quotes = [], catalogSource } = lookup.data ?? {};
   const comparison = comparePrices(quotes);
   const refreshPrices = (): Promise<unknown> => lookup.refetch();
 
@@ -39,7 +42,18 @@ export function ProductPricesScreen({ route }: ScreenProps<'ProductPrices'>): Re
         <AreaChip area={area} />
       </ChipRow>
       <RowGroup>
-        <ItemRow icon={Barcode} tint="purple" title={productName ?? t('prices.unnamedProduct')} subtitle={barcode} />
+        <ItemRow
+          icon={Barcode}
+          tint="purple"
+          title={productName ?? t('prices.unnamedProduct')}
+          subtitle={barcode}
+          control={
+            productName !== undefined &&
+            productReportKey !== undefined && (
+              <FlagButton name={productName} reportKey={productReportKey} onFlag={setFlaggedName} />
+            )
+          }
+        />
       </RowGroup>
       {!lookup.data && <LookupState area={area} lookup={lookup} />}
       {lookup.data && !comparison && (
@@ -51,8 +65,17 @@ export function ProductPricesScreen({ route }: ScreenProps<'ProductPrices'>): Re
           action={{ label: t('places.chooseAnotherCity'), onPress: () => area.setPickerOpen(true) }}
         />
       )}
-      {comparison && <PriceList comparison={comparison} catalogName={catalogSource?.name} />}
+      {comparison && <PriceList comparison={comparison} catalogName={catalogSource?.name} onFlag={setFlaggedName} />}
       <CatalogCredit source={catalogSource} />
+      {flaggedName && position && (
+        <FlagPriceSheet
+          {...flaggedName}
+          barcode={barcode}
+          position={position}
+          onFlagged={refreshPrices}
+          onClose={() => setFlaggedName(undefined)}
+        />
+      )}
       {isReportOpen && position && (
         <ReportPriceSheet
           barcode={barcode}

@@ -3,7 +3,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
 import { ItemRow, SwitchRow } from '@/components';
-import { DiagnosticsRow, LockRow } from '@/features/account';
+import { DiagnosticsRow, ExternalAmountsRow, LockRow, useLock } from '@/features/account';
 import { useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { usePreferences, useSavePreferences } from '@/preferences';
@@ -13,11 +13,13 @@ export function PrivacyGroup(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const areAmountsHidden = usePreferences((preferences) => preferences.areAmountsHidden);
+  const lock = useLock();
   const savePreferences = useSavePreferences();
 
   return (
     <SettingsGroup title={t('settings.privacy.title')}>
       <LockRow />
+      {lock.isEnabled && !areAmountsHidden && <ExternalAmountsRow />}
       <SwitchRow
         icon={EyeOff}
         tint="purple"
