@@ -259,7 +259,7 @@ service cloud.firestore {
     }
 
     function isValidCapturesParsed(value) {
-      return value.keys().hasOnly("direction type amountMinor currency billed fee last4 counterpartLast4 merchant balance availableLimit creditLimit reference occurredAt institutionId categoryId isReversed isRefund isCardRepayment isCashDeposit isBareDebit isCreditCard isDebitCard isHold isDirectionUnsure patternId spans".split(" "));
+      return value.keys().hasOnly("direction type amountMinor currency billed fee last4 counterpartLast4 merchant balance availableLimit creditLimit reference note occurredAt institutionId categoryId isReversed isRefund isCardRepayment isCashDeposit isBareDebit isCreditCard isDebitCard isHold isDirectionUnsure patternId spans".split(" "));
     }
 
     function isValidCapturesNotice(value) {

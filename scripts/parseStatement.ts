@@ -2,12 +2,16 @@ import { getLocalDate } from '@safi/core/calendar';
 import {
   AmbiguityError,
   assertStatementSize,
-  findTable,
+  findExportTable,
+  getEntryChange,
+  getEntryLabel,
   isUnreadableRow,
   parseTable,
+  readAppExport,
   readStatementFile,
   StatementError,
   statementSettingsSchema,
+  type AppExport,
   type Question,
   type Statement,
   type StatementSettings,
@@ -48,8 +52,37 @@ function describeAmbiguity({ message, question: { setting, example, options } }:
   return `${message}${example && ` for "${example}"`}: pass ${choices}`;
 }
 
+type PrintedStatement = Pick<Statement, 'rows' | 'skippedRows' | 'balanceCheck'>;
+
+/** Returns the rows of an app's export as the statement of `sourceWallet`, or of every account if that is empty. */
+function selectAccountRows(
+  { entries, skippedRows }: AppExport,
+  currency: string,
+  sourceWallet: string,
+): PrintedStatement {
+  const statement: PrintedStatement = { rows: [], skippedRows: [...skippedRows], balanceCheck: { status: 'absent' } };
+  for (const entry of entries.filter(({ account }) => !sourceWallet || account === sourceWallet)) {
+    const { rowNumber, date } = entry;
+    const text = getEntryLabel(entry);
+    const changeMinor = getEntryChange(entry);
+    if (entry.kind === 'opening') statement.skippedRows.push({ rowNumber, text, reason: 'summary' });
+    else if (entry.currency !== currency) statement.skippedRows.push({ rowNumber, text, reason: 'otherCurrency' });
+    else
+      statement.rows.push({
+        rowNumber,
+        date,
+        direction: changeMinor < 0 ? 'debit' : 'credit',
+        amountMinor: Math.abs(changeMinor),
+        description: text,
+        categoryName: entry.category || undefined,
+        note: entry.note || undefined,
+      });
+  }
+  return statement;
+}
+
 /** The preview warns about these rows. A script has no preview, so it refuses the file. */
-function findRefusal({ rows, skippedRows }: Statement, canSkipUnreadable: boolean): string | undefined {
+function findRefusal({ rows, skippedRows }: PrintedStatement, canSkipUnreadable: boolean): string | undefined {
   const unreadableRow = canSkipUnreadable ? undefined : skippedRows.find(isUnreadableRow);
   if (unreadableRow) {
     const { rowNumber, reason, text } = unreadableRow;
@@ -86,15 +119,23 @@ async function printStatement(): Promise<void> {
   const sheets = await readStatementFile(readFileSync(path), { encoding: settings.encoding, password });
   const wallet = { name: '', type: values.card ? 'card' : 'bank', currency } as const;
   const today = getLocalDate(Date.now(), 'UTC');
-  const statement = await parseTable(findTable(sheets, settings.sheetName), { wallet, today }, settings);
+  const exportContext = { currency, ledgerCurrency: currency, timeZone: 'UTC', today };
+  const table = findExportTable(sheets, settings.sheetName);
+  const statement =
+    'appId' in table
+      ? selectAccountRows(await readAppExport(table, exportContext, settings), currency, values['source-wallet'])
+      : await parseTable(table, { wallet, today }, settings);
   const refusal = findRefusal(statement, values['skip-unreadable']);
   if (refusal) return reportFailure(refusal, REFUSAL_EXIT_CODE);
 
-  const rows = statement.rows.map(({ date, direction, amountMinor, description }) => ({
+  const rows = statement.rows.map(({ date, direction, amountMinor, description, categoryName, note, isDoubtful }) => ({
     date,
     direction,
     amount: formatDecimal(amountMinor, currency),
     description,
+    category: categoryName,
+    note,
+    isDoubtful,
   }));
   console.log(JSON.stringify({ rows, balanceCheck: statement.balanceCheck.status }, null, 2));
   for (const { rowNumber, reason, text } of statement.skippedRows)

@@ -50,7 +50,9 @@ export const scenarios: Scenario[] = [
     runSteps: (driver) => chooseStatement(driver, 'CIB statement January.csv', STATEMENT),
   },
   {
-    ...buildScenario('progress', STATEMENT),
+    name: 'progress',
+    route: 'Import',
+    runSteps: (driver) => chooseStatement(driver, 'CIB statement January.csv', STATEMENT),
     prepareFakes: () => {
       window.safi.services.files.readBytes = () => new Promise(() => {});
     },
@@ -71,6 +73,8 @@ export const scenarios: Scenario[] = [
     await pressText(t('statementImport.password.submit'));
     await waitForText(t('statementImport.password.incorrect'));
   }),
+  buildScenario('doubtful', STATEMENT.replace('318.25', '381.25'), waitForPreview),
+  buildScenario('unsupported', ':20:JANUARY\n:25:10004417'),
   buildScenario('refusal', 'Dear customer'),
   buildScenario('history', STATEMENT_WITH_INVALID_ROWS, async ({ pressText, waitForText, t }) => {
     await pressText(t('statementImport.preview.send', { count: 2 }));

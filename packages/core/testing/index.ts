@@ -1,4 +1,5 @@
 export { getPropertyParameters } from './propertyParameters';
+export { importTestExport } from './testAppExport';
 export { buildPounds, buildTestTexts, type TestText } from './testBankTexts';
 export { buildTestAlert, createTestInbox, replayTestAlerts, TEST_WALLETS, type TestInbox } from './testInbox';
 export {

@@ -1,10 +1,12 @@
 import type { statementImport as english } from '../en/statementImport';
 import type { ArabicMessages } from '../messageTypes';
+import { appImport } from './appImport';
 
 export const statementImport: ArabicMessages<typeof english> = {
+  apps: appImport,
   title: 'استيراد',
   settingsTitle: 'استيراد كشف حساب',
-  settingsHint: 'ملف CSV أو Excel أو PDF من بنكك',
+  settingsHint: 'من بنكك أو من تطبيق آخر',
   chooseFile: 'اختيار ملف',
   chooseAnotherFile: 'اختيار ملف آخر',
   rowCount: {
@@ -41,7 +43,7 @@ export const statementImport: ArabicMessages<typeof english> = {
     none: 'أضف أولًا محفظة لهذا الحساب في دفترك الشخصي.',
     add: 'محفظة جديدة',
   },
-  progress: { title: 'جارٍ قراءة الكشف', message: 'لن يُضاف شيء قبل أن تراه.' },
+  progress: { title: 'جارٍ قراءة الملف', message: 'لن يُضاف شيء قبل أن تراه.' },
   password: {
     title: 'هذا الملف محمي بكلمة مرور',
     message: 'تجدها عادةً في بريد البنك، وقد تكون تاريخ ميلادك أو جزءًا من رقم بطاقتك.',
@@ -86,7 +88,9 @@ export const statementImport: ArabicMessages<typeof english> = {
     fee: 'الرسوم',
     currency: 'العملة',
     status: 'الحالة',
-    wallet: 'المحفظة',
+    wallet: 'الحساب',
+    category: 'الفئة',
+    note: 'ملاحظة',
     fallbackDescription: 'تفاصيل إضافية',
     ignored: 'غير مستخدم',
   },
@@ -149,7 +153,10 @@ export const statementImport: ArabicMessages<typeof english> = {
     },
   },
   statuses: { possibleDuplicate: 'قد تكون مكررة', imported: 'استُوردت من قبل', matched: 'مسجّلة من قبل' },
+  doubtfulRow: 'تحقّق من هذا الصف',
   skipReasons: {
+    outsideBalance: 'لا يدخل في رصيد الكشف',
+    unknownCurrency: 'بعملة لا يعرفها صافي',
     summary: 'رصيد أو إجمالي',
     pending: 'ما زالت معلّقة',
     cancelled: 'مرفوضة أو ملغاة',
@@ -168,6 +175,18 @@ export const statementImport: ArabicMessages<typeof english> = {
       message: 'نزّل فترة أقصر، أو اختر صيغة CSV فهي أصغر بكثير.',
     },
     tooManyRows: { title: 'في الملف أكثر من {{rows}} صف', message: 'نزّل فترات أقصر واستوردها واحدة تلو الأخرى.' },
+    tooManyCells: {
+      title: 'محتوى الملف أكبر من أن يكون كشف حساب',
+      message: 'فيه أعمدة كثيرة جدًا أو خلايا طويلة جدًا. أبقِ المعاملات وحدها واحفظها بصيغة CSV.',
+    },
+    tooManyAccounts: {
+      title: 'في الملف أكثر من {{accounts}} حساب',
+      message: 'ربما يذكر عمود الحساب أسماء أشخاص آخرين. استورده إلى محفظة واحدة.',
+    },
+    unsupported: {
+      title: 'صافي لا يقرأ ملفات {{formatName}}',
+      message: 'نزّله أو صدّره بصيغة CSV أو Excel أو PDF أو OFX أو QIF. ولاستعادة نسخة احتياطية من صافي، افتح الإعدادات.',
+    },
     corrupt: { title: 'الملف تالف أو ليس كشف حساب', message: 'نزّله بصيغة CSV أو Excel أو PDF من بنكك مرة أخرى.' },
     scanned: {
       title: 'هذه صورة أو نسخة ممسوحة',

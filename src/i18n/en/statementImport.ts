@@ -1,7 +1,10 @@
+import { appImport } from './appImport';
+
 export const statementImport = {
+  apps: appImport,
   title: 'Import',
   settingsTitle: 'Import a statement',
-  settingsHint: 'CSV, Excel or PDF from your bank',
+  settingsHint: 'From your bank, or from another app',
   chooseFile: 'Choose a file',
   chooseAnotherFile: 'Choose another file',
   rowCount: { one: '1 row', other: '{{count}} rows' },
@@ -32,7 +35,7 @@ export const statementImport = {
     none: 'Add a wallet for this account to your personal ledger first.',
     add: 'New wallet',
   },
-  progress: { title: 'Reading your statement', message: 'Nothing is added until you have seen it.' },
+  progress: { title: 'Reading your file', message: 'Nothing is added until you have seen it.' },
   password: {
     title: 'This PDF is locked',
     message:
@@ -84,7 +87,9 @@ export const statementImport = {
     fee: 'Fee',
     currency: 'Currency',
     status: 'Status',
-    wallet: 'Wallet',
+    wallet: 'Account',
+    category: 'Category',
+    note: 'Note',
     fallbackDescription: 'Extra detail',
     ignored: 'Not used',
   },
@@ -123,7 +128,10 @@ export const statementImport = {
     sent: { one: '1 row is ready to review', other: '{{count}} rows are ready to review' },
   },
   statuses: { possibleDuplicate: 'Possible duplicate', imported: 'Imported before', matched: 'Already recorded' },
+  doubtfulRow: 'Check this row',
   skipReasons: {
+    outsideBalance: 'Not part of the statement’s balance',
+    unknownCurrency: 'The currency isn’t one Safi knows',
     summary: 'A balance or a total',
     pending: 'Still pending',
     cancelled: 'Declined or cancelled',
@@ -144,6 +152,18 @@ export const statementImport = {
     tooManyRows: {
       title: 'This file has over {{rows}} rows',
       message: 'Download shorter periods and import them one at a time.',
+    },
+    tooManyCells: {
+      title: 'This file holds too much to be a statement',
+      message: 'It has too many columns or very long cells. Keep only the transactions, and save them as CSV.',
+    },
+    tooManyAccounts: {
+      title: 'This file has over {{accounts}} accounts',
+      message: 'Its account column may name other people. Import it into one wallet instead.',
+    },
+    unsupported: {
+      title: 'Safi can’t read {{formatName}} files',
+      message: 'Download or export it as CSV, Excel, PDF, OFX or QIF. To restore a Safi backup, go to Settings.',
     },
     corrupt: {
       title: 'This file is damaged or isn’t a statement',

@@ -10,6 +10,16 @@ export type { AlertToken } from './alerts/tokens/token';
 export { tokenizeAlert } from './alerts/tokens/tokenizeAlert';
 export { listFinancialKeywords, listNoticeRules, listOneTimeCodeKeywords } from './alerts/vocabulary/keywords';
 export { findAnswer, planAnswer, type AnswerKey } from './answers/matchAnswers';
+export { getEntryChange, getEntryLabel, type AppExport } from './appExports/appExport';
+export { APP_LAYOUTS } from './appExports/layouts';
+export { listAppImports } from './appExports/listAppImports';
+export { DEFAULT_EXPORT_CHOICES, NEW_RECORD, type ExportChoices } from './appExports/planning/choices';
+export type { AccountMapping } from './appExports/planning/mapAccounts';
+export { getCategoryKind, type CategoryMapping } from './appExports/planning/mapCategories';
+export { planAppExport } from './appExports/planning/planAppExport';
+export { previewAppExport, type AppExportPreview, type ExportMovement } from './appExports/planning/previewAppExport';
+export { planUndoAppExport } from './appExports/planUndoAppExport';
+export { findExportTable, isAppExportFile, readAppExport } from './appExports/readAppExport';
 export { createBatch } from './batch/batch';
 export { isAutomaticArrival, isMatchedCapture, isWaitingCapture } from './captureFields';
 export { AUTO_POST_CONFIDENCE } from './confidence';
@@ -112,6 +122,7 @@ export { selectBankTexts, type SelectedTexts } from './setup/selectBankTexts';
 export {
   AmbiguityError,
   assertStatementSize,
+  MAX_IMPORTED_ACCOUNT_COUNT,
   MAX_STATEMENT_MEGABYTES,
   MAX_STATEMENT_ROW_COUNT,
   StatementError,

@@ -5,6 +5,7 @@ export {
   type BuiltInCategoryId,
   type CategoryDefinition,
 } from './categories';
+export { findCategoryIdByName, getCategoryNameKey } from './categoryNames/findCategoryIdByName';
 export { coordinatesSchema, type Coordinates } from './cities/coordinates';
 export { getCityKey } from './cities/getCityKey';
 export { citySchema, searchCities, type City } from './cities/searchCities';

@@ -4,8 +4,8 @@ import { ImportScreen } from './screens/ImportScreen';
 
 /** An import pushes one route per choice (file, wallet), so that each back gesture reverts one choice. */
 export type StatementImportParamList = {
-  /** With a `file`, which the user picked or another app shared, the screen asks for its wallet. */
-  Import: { file: LocalFile } | undefined;
+  /** The user picked `file` or another app shared it. With `isWholeHistory`, it is read like an app's export. */
+  Import: { file: LocalFile; isWholeHistory?: boolean } | undefined;
   ImportPreview: { file: LocalFile; walletId: string };
 };
 

@@ -138,9 +138,10 @@ test('sending the rows removes the stages of the file from the stack', async () 
 });
 
 test('cancelling a slow read returns to the start', async () => {
-  const { t, services, openFile } = await openImport();
+  const { t, services } = await openImport();
   jest.spyOn(services.files, 'readBytes').mockReturnValue(new Promise(() => {}));
-  await openFile(STATEMENT);
+  services.files.queueDocument('statement.csv', STATEMENT);
+  await pressText(t('statementImport.chooseFile'));
 
   await pressText(t('common.actions.cancel'));
 

@@ -87,7 +87,7 @@ export function buildCaptureTransaction(
     occurredAt,
     categoryId: edits.categoryId ?? route.categoryId,
     merchant: edits.merchant ?? route.merchant,
-    note: edits.note,
+    note: edits.note ?? parsed.note,
     reference: parsed.reference,
     isRefund: parsed.isRefund,
     isOwnTransfer: edits.isOwnTransfer ?? (isWithinWallet(parsed, wallet) || parsed.isCardRepayment),

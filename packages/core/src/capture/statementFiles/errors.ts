@@ -2,12 +2,16 @@ import type { StatementSettings } from './settings';
 
 export const MAX_STATEMENT_MEGABYTES = 20;
 export const MAX_STATEMENT_ROW_COUNT = 50_000;
+export const MAX_IMPORTED_ACCOUNT_COUNT = 200;
 
 const REFUSAL_MESSAGES = {
   empty: 'the file is empty',
   tooLarge: `the file is larger than ${MAX_STATEMENT_MEGABYTES} MB`,
   tooManyRows: `the file has more than ${MAX_STATEMENT_ROW_COUNT} rows`,
-  corrupt: 'the file is corrupt, or is not CSV, XLSX, XLS or PDF',
+  tooManyAccounts: `the file has more than ${MAX_IMPORTED_ACCOUNT_COUNT} accounts`,
+  tooManyCells: 'the file has more cells, or longer ones, than a statement has',
+  corrupt: 'the file is corrupt, or is not CSV, XLSX, XLS, PDF, OFX or QIF',
+  unsupported: 'the format of the file is not supported',
   scanned: 'the file is an image or a scan without a text layer',
   noTable: 'the file has no rows with a date and an amount',
   encryptedWorkbook: 'the workbook is encrypted',
@@ -20,7 +24,8 @@ export type RefusalReason = keyof typeof REFUSAL_MESSAGES;
 export class StatementError extends Error {
   constructor(
     readonly reason: RefusalReason,
-    detail?: string,
+    /** For `unsupported`, the name of the format. */
+    readonly detail?: string,
     options?: ErrorOptions,
   ) {
     super(detail ? `${REFUSAL_MESSAGES[reason]}: ${detail}` : REFUSAL_MESSAGES[reason], options);

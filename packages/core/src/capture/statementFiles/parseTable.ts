@@ -4,19 +4,17 @@ import { mapWithProgress, scaleProgress, type ProgressListener } from '@safi/cor
 import { findPrintedBill } from './cardBill/findPrintedBill';
 import { isCardStatementText } from './cells/labels';
 import { decideDecimalSeparator } from './decisions/decideDecimalSeparator';
-import { decideDirections } from './decisions/decideDirections';
 import { decideSourceWallet } from './decisions/decideSourceWallet';
 import { resolveDates } from './decisions/resolveDates';
-import type { DirectionByEntry } from './decisions/statedDirections';
+import { selectReading } from './decisions/selectReading';
 import { MAX_STATEMENT_ROW_COUNT, StatementError } from './errors';
 import { createRowReader, type RowFields } from './rows/createRowReader';
-import { buildBalanceStep, buildEntry, type Entry, type EntryStep } from './rows/entry';
+import { buildEntry, type Entry, type EntryStep } from './rows/entry';
 import { fillRepeatedDates } from './rows/fillRepeatedDates';
 import { findClosingBalance } from './rows/findClosingBalance';
 import { joinWrappedRows } from './rows/joinWrappedRows';
-import { reconcileSteps } from './rows/reconcileSteps';
-import { compareBalances } from './rows/runningBalance';
-import { findStatedBalances } from './rows/statedBalances';
+import { findStatedBalances, listStatedTotals } from './rows/statedBalances';
+import { verifyRows } from './rows/verifyRows';
 import type { StatementSettings } from './settings';
 import {
   joinCells,
@@ -37,19 +35,6 @@ function listChronologies(entries: Entry[], dates: readonly (LocalDate | undefin
   return [firstDate < lastDate ? entries : entries.toReversed()];
 }
 
-/** A fee is charged on top of the amount, unless the running balance shows that it is included or refunded. */
-function listBalanceSteps(entries: readonly Entry[], directions: DirectionByEntry): EntryStep[] {
-  const buildSteps = (getDeductedMinor: (feeMinor: number) => number): EntryStep[] =>
-    entries.map((entry) => buildBalanceStep(entry, directions.get(entry), getDeductedMinor(entry.feeMinor)));
-  const stepsWithFees = buildSteps(Math.abs);
-  if (entries.every(({ feeMinor }) => feeMinor === 0)) return stepsWithFees;
-  const stepsWithoutFees = buildSteps(() => 0);
-  const stepsWithSignedFees = buildSteps((feeMinor) => feeMinor);
-  return [stepsWithFees, stepsWithoutFees, stepsWithSignedFees].reduce((bestSteps, steps) =>
-    compareBalances(steps).matchCount > compareBalances(bestSteps).matchCount ? steps : bestSteps,
-  );
-}
-
 /** Lists the titles and the rows that are not transactions, in the order of the file. */
 function listOtherLines(table: Table, rows: readonly TableRow[], transactions: readonly RowFields[]): string[] {
   const transactionRows = new Set(transactions.map(({ row }) => row));
@@ -65,12 +50,15 @@ function buildRow(
   if (!date) return skipRow(row, 'unreadableDate');
   if (writtenMinor !== 0 && !hasDirection) return skipRow(row, 'unknownDirection');
   if (!changeMinor) return skipRow(row, 'noAmount');
+  const { description = '', categoryName, note = '' } = fields ?? {};
   return {
     rowNumber: row.rowNumber,
     date,
     direction: changeMinor < 0 ? 'debit' : 'credit',
     amountMinor: Math.abs(changeMinor),
-    description: fields?.description ?? '',
+    description,
+    categoryName: categoryName || undefined,
+    note: description.includes(note) ? undefined : note,
   };
 }
 
@@ -106,17 +94,17 @@ export async function parseTable(
 
   const dates = entries.map(({ fields }) => fields && getDate(fields));
   const hasCardTitle = isCardStatementText(table.surroundingText);
-  const isCard = hasCardTitle || wallet.type === 'card';
-  const { directions, isPositiveDebit } = decideDirections(entries, {
-    answer: settings.isPositiveDebit,
-    chronologies: listChronologies(entries, dates),
-    isCard,
-    hasCardTitle,
-  });
-  const steps = listBalanceSteps(entries, directions);
   const otherLines = listOtherLines(table, tableRows, transactions);
   const statedBalances = findStatedBalances(otherLines, currency, separator);
-  const { balanceCheck, skippedSteps } = reconcileSteps(steps, statedBalances, isCard);
+  const { doubtfulRowNumbers } = table;
+  const { directions, isPositiveDebit, steps, balanceCheck, skippedSteps, isDebt } = selectReading(entries, {
+    answer: settings.isPositiveDebit,
+    chronologies: listChronologies(entries, dates),
+    isCard: hasCardTitle || wallet.type === 'card',
+    hasCardTitle,
+    statedBalances,
+    isInferred: doubtfulRowNumbers !== undefined,
+  });
   const skipReasons = new Map(skippedSteps);
   const results = steps.map((step, index) =>
     buildRow(step, {
@@ -130,13 +118,16 @@ export async function parseTable(
   const postedSteps = steps.filter((step) => !skipReasons.has(step));
   if ((rows[0]?.date ?? '') > (rows.at(-1)?.date ?? '')) postedSteps.reverse();
   const closingBalanceMinor =
-    balanceCheck.status === 'matches' ? findClosingBalance(postedSteps, statedBalances, isCard) : undefined;
+    balanceCheck.status === 'matches' ? findClosingBalance(postedSteps, statedBalances, isDebt) : undefined;
   const lastRowDate = rows.reduce((lastDate, { date }) => (date > lastDate ? date : lastDate), '');
   const billContext = { currency, separator, lastRowDate, closingBalanceMinor };
 
+  const skippedRows = results.filter((row) => 'reason' in row);
+  const statedTotalMinors = doubtfulRowNumbers ? listStatedTotals(otherLines, currency, separator) : [];
+  const evidence = { balanceCheck, postedSteps, statedBalances, statedTotalMinors, isDebt, doubtfulRowNumbers };
+
   return {
-    rows,
-    skippedRows: results.filter((row) => 'reason' in row),
+    ...verifyRows({ rows, skippedRows }, evidence),
     balanceCheck,
     closingBalanceMinor,
     bill: wallet.type === 'card' && lastRowDate ? findPrintedBill(otherLines, billContext) : undefined,

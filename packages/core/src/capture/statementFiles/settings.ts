@@ -12,6 +12,8 @@ export const COLUMN_ROLES = [
   'currency',
   'status',
   'wallet',
+  'category',
+  'note',
   'fallbackDescription',
   'ignored',
 ] as const;

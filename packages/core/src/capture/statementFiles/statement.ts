@@ -10,6 +10,8 @@ export type Cell = string | number;
 export interface Sheet {
   name: string;
   rows: Cell[][];
+  /** Present for a PDF, whose rows are inferred: those that took a date or an amount from outside their columns. */
+  doubtfulRowNumbers?: ReadonlySet<number>;
 }
 
 /** What a heading such as "Deposits" says about the rows under it. */
@@ -29,7 +31,7 @@ export interface TableRow {
   isMisaligned?: boolean;
 }
 
-export interface Table {
+export interface Table extends Pick<Sheet, 'doubtfulRowNumbers'> {
   /** One per column. Empty where the file names none. */
   headers: string[];
   rows: TableRow[];
@@ -49,11 +51,18 @@ export interface StatementRow extends ImportRow {
 }
 
 /** A row with one of these reasons may be a transaction, so the user is warned. */
-const UNREADABLE_REASONS = ['unreadableDate', 'unreadableAmount', 'unknownDirection', 'misaligned'] as const;
+const UNREADABLE_REASONS = [
+  'unreadableDate',
+  'unreadableAmount',
+  'unknownDirection',
+  'unknownCurrency',
+  'misaligned',
+] as const;
 
 export type SkipReason =
   | (typeof UNREADABLE_REASONS)[number]
   | 'summary'
+  | 'outsideBalance'
   | 'pending'
   | 'cancelled'
   | 'noAmount'

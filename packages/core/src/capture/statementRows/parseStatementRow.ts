@@ -1,7 +1,7 @@
 import type { LocalDate } from '@safi/core/calendar';
 import { containsPhrase, createPhraseSet, normalizeForSearch, parseTermList } from '@safi/core/language';
 import { memoizeByText } from '@safi/core/primitives';
-import { MAX_NAME_LENGTH, type Direction, type ParsedAlert, type Wallet } from '@safi/core/records';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, type Direction, type ParsedAlert, type Wallet } from '@safi/core/records';
 import { cleanMerchantName } from '@safi/core/reference';
 
 import { ROW_PHRASES } from './rowPhrases';
@@ -14,6 +14,11 @@ export interface ImportRow {
   description: string;
   /** Defaults to the wallet's currency. */
   currency?: string;
+  /** The file's own name for the row's category. */
+  categoryName?: string;
+  note?: string;
+  /** The file's balances contradict the row, or it may be no transaction. */
+  isDoubtful?: boolean;
 }
 
 type RowKind = Pick<ParsedAlert, 'type' | 'categoryId' | 'isRefund' | 'isCardRepayment' | 'isCashDeposit'>;
@@ -51,5 +56,5 @@ export function parseStatementRow(row: ImportRow, wallet: Wallet): ParsedAlert {
   const words = normalizeForSearch(description).split(NON_LETTERS);
   const merchant = cleanMerchantName(description).slice(0, MAX_NAME_LENGTH) || undefined;
   const kind = direction === 'debit' ? classifyDebit(words) : classifyCredit(words, wallet);
-  return { ...kind, direction, amountMinor, currency, merchant, spans: [] };
+  return { ...kind, direction, amountMinor, currency, merchant, note: row.note?.slice(0, MAX_NOTE_LENGTH), spans: [] };
 }

@@ -13,7 +13,9 @@ import {
 
 import { createBatch, listChanges, stageCapture } from '../batch/batch';
 import { isParsedCapture, type ParsedCapture } from '../captureFields';
+import { UNSURE_CONFIDENCE } from '../confidence';
 import { unpostCapture } from '../posting/unpostCapture';
+import { applyRowCategory } from './applyRowCategory';
 import { listEdges, matchRows } from './matchRows';
 import { parseStatementRow, type ImportRow } from './parseStatementRow';
 
@@ -32,6 +34,7 @@ export interface ImportPlan {
 }
 
 const ROW_CONFIDENCE = 0.95;
+const DOUBTFUL_ROW_CONFIDENCE = 0.5;
 
 /** Hashes a digest of the file, because hashing every row would take longer than the rest of the import. */
 function deriveImportId(wallet: Wallet, rows: readonly ImportRow[]): string {
@@ -63,8 +66,8 @@ function createRowCaptures(
       receivedAt,
       importId,
       walletId: wallet.id,
-      parsed: parseStatementRow(row, wallet),
-      confidence: ROW_CONFIDENCE,
+      parsed: applyRowCategory(data, parseStatementRow(row, wallet), row),
+      confidence: row.isDoubtful ? DOUBTFUL_ROW_CONFIDENCE : ROW_CONFIDENCE,
       state: 'pending',
       countsTowardQuota: false,
     };
@@ -92,7 +95,7 @@ function* removeImportedRows(data: AccountData, wallet: Wallet, captures: Parsed
 function getRowStatus(savedCapture: Draft<Capture> | undefined): ImportRowStatus {
   if (!savedCapture) return 'imported';
   if (savedCapture.state === 'posted') return 'matched';
-  return savedCapture.confidence === ROW_CONFIDENCE ? 'new' : 'possibleDuplicate';
+  return savedCapture.confidence === UNSURE_CONFIDENCE ? 'possibleDuplicate' : 'new';
 }
 
 /** `planImportRows` as a task that can pause, for a long statement. */

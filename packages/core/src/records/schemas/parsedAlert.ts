@@ -7,6 +7,7 @@ import {
   last4Schema,
   localDateSchema,
   nameSchema,
+  noteSchema,
   positiveMinorSchema,
   signedMinorSchema,
 } from './fields';
@@ -47,6 +48,8 @@ export const parsedAlertSchema = z.object({
   /** The card's whole limit. `availableLimit` is its unused part. */
   creditLimit: moneySchema.optional(),
   reference: nameSchema.optional(),
+  /** The note column of a statement row. */
+  note: noteSchema.optional(),
   /** Absent when the text states no date. */
   occurredAt: instantSchema.optional(),
   institutionId: idSchema.optional(),

@@ -6,6 +6,7 @@ import {
   buildTestTexts,
   buildTestTransaction,
   buildTestWallet,
+  importTestExport,
   listTestRows,
   parseTestStatement,
   TEST_NOW,
@@ -112,6 +113,24 @@ describe('CSV', () => {
       '2027-01-03 +12500.50 =1+1',
       '2027-01-04 -742.75 Udemy',
     ]);
+  });
+
+  test.each(['en', 'ar'] as const)('imports back as a whole history in %s', async (language) => {
+    const purchase = {
+      localDate: '2027-01-04',
+      merchant: 'Udemy',
+      currency: 'USD',
+      billedCurrency: 'EGP',
+      billedMinor: 74_275,
+      feeMinor: 300,
+      categoryId: 'education',
+      note: 'Course',
+    };
+    const refund = { localDate: '2027-01-03', direction: 'credit', isRefund: true, categoryId: 'shopping' } as const;
+
+    const { transactions } = await importTestExport(exportJanuary([withdrawal, purchase, refund], language).csv);
+
+    expect(transactions[0]?.records).toMatchObject([{ type: 'atm', counterpartAmountMinor: 10_000 }, purchase, refund]);
   });
 
   test('imports back a currency with three decimals', async () => {

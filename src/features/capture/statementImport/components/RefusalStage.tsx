@@ -1,4 +1,9 @@
-import { MAX_STATEMENT_MEGABYTES, MAX_STATEMENT_ROW_COUNT, type RefusalReason } from '@safi/core/capture';
+import {
+  MAX_IMPORTED_ACCOUNT_COUNT,
+  MAX_STATEMENT_MEGABYTES,
+  MAX_STATEMENT_ROW_COUNT,
+  type RefusalReason,
+} from '@safi/core/capture';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 
@@ -9,20 +14,26 @@ import { StageScreen, type StageProps } from './StageScreen';
 
 interface RefusalStageProps extends StageProps {
   reason: Exclude<RefusalReason, 'passwordRequired' | 'passwordIncorrect'> | 'unavailable';
+  formatName?: string;
 }
 
-export function RefusalStage({ reason, ...stage }: RefusalStageProps): ReactNode {
+export function RefusalStage({ reason, formatName = '', ...stage }: RefusalStageProps): ReactNode {
   const { t } = useTranslation();
   const { formatCount } = useFormatter();
   const { pickFile } = useImportActions();
-  const limits = { megabytes: MAX_STATEMENT_MEGABYTES, rows: formatCount(MAX_STATEMENT_ROW_COUNT) };
+  const values = {
+    formatName,
+    accounts: MAX_IMPORTED_ACCOUNT_COUNT,
+    megabytes: MAX_STATEMENT_MEGABYTES,
+    rows: formatCount(MAX_STATEMENT_ROW_COUNT),
+  };
   return (
     <StageScreen {...stage} footer={<Button label={t('statementImport.chooseAnotherFile')} onPress={pickFile} />}>
       <EmptyMessage
         icon={FileX}
         tint="red"
         scene="list"
-        title={t(`statementImport.refusals.${reason}.title`, limits)}
+        title={t(`statementImport.refusals.${reason}.title`, values)}
         message={t(`statementImport.refusals.${reason}.message`)}
       />
     </StageScreen>

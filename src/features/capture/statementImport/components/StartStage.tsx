@@ -10,12 +10,15 @@ import { Button, Illustration, ItemRow, RowGroup, Screen, SectionHeader, StatusP
 import { useTranslation } from '@/i18n';
 import { usePersonalAccountData } from '@/storage';
 import { useImportActions } from '../hooks/useImportActions';
+import { AppImportSection } from './appExport/AppImportSection';
 import { PastImportRow } from './PastImportRow';
 
 const FORMATS = [
   { label: 'CSV', tint: 'blue' },
   { label: 'Excel', tint: 'green' },
   { label: 'PDF', tint: 'rose' },
+  { label: 'OFX', tint: 'purple' },
+  { label: 'QIF', tint: 'teal' },
 ] as const;
 
 const HINTS = [
@@ -49,6 +52,7 @@ export function StartStage(): ReactNode {
           ))}
         </View>
       </View>
+      <AppImportSection />
       {imports.length > 0 && <SectionHeader title={t('statementImport.history.title')} />}
       <RowGroup>
         {imports.length > 0

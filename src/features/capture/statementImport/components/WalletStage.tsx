@@ -1,4 +1,5 @@
 import { listPaymentWallets } from '@safi/core/ledger';
+import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
@@ -9,6 +10,8 @@ import type { LocalFile } from '@/services/files';
 import { useAccountData, usePersonalAccountData } from '@/storage';
 import { Prompt } from './Prompt';
 import { StageScreen } from './StageScreen';
+
+const PDF_FILE_NAME = /\.pdf$/i;
 
 export function WalletStage({ file }: { file: LocalFile }): ReactNode {
   const { t } = useTranslation();
@@ -50,6 +53,18 @@ export function WalletStage({ file }: { file: LocalFile }): ReactNode {
           label={t('statementImport.wallet.add')}
           onPress={() => navigation.navigate('WalletForm', {})}
         />
+      )}
+      {!PDF_FILE_NAME.test(file.name) && (
+        <RowGroup>
+          <ItemRow
+            icon={Layers}
+            tint="teal"
+            title={t('statementImport.apps.wholeHistory.title')}
+            subtitle={t('statementImport.apps.wholeHistory.hint')}
+            hasChevron
+            onPress={() => navigation.push('Import', { file, isWholeHistory: true })}
+          />
+        </RowGroup>
       )}
     </StageScreen>
   );

@@ -5,24 +5,16 @@ import {
   getLayoutKey,
   previewImport,
   readStatementFile,
-  StatementError,
   type ImportPreview,
-  type Question,
-  type RefusalReason,
   type Sheet,
   type StatementSettings,
   type Table,
 } from '@safi/core/capture';
 import { scaleProgress, type ProgressListener } from '@safi/core/primitives';
 
-import { reportError } from '@/diagnostics';
 import type { Files, LocalFile } from '@/services/files';
+import { convertReadingError, DECODING_PROGRESS_RATIO, type Answers, type Interruption } from './readingResult';
 import type { RememberedLayout } from './rememberedLayouts';
-
-export interface Answers {
-  settings: StatementSettings;
-  password?: string;
-}
 
 interface PreviewRequest extends Answers {
   target: ImportPreview['target'];
@@ -38,17 +30,9 @@ export interface ReadyResult {
   settings: StatementSettings;
 }
 
-export type PreviewResult =
-  | ReadyResult
-  | { status: 'question'; question: Question; table?: Table }
-  | { status: 'refused'; reason: RefusalReason };
-
 interface DecodedFile extends Pick<StatementSettings, 'encoding'> {
   sheets: Sheet[];
 }
-
-/** The part of the progress range that decoding the file takes. */
-const DECODING_PROGRESS_RATIO = 0.4;
 
 /** A remembered encoding applies only to a file that is not valid UTF-8. */
 async function decodeFile(
@@ -72,7 +56,7 @@ async function decodeFile(
 export function createPreviewLoader(
   files: Pick<Files, 'readBytes'>,
   file: LocalFile,
-): (request: PreviewRequest) => Promise<PreviewResult> {
+): (request: PreviewRequest) => Promise<ReadyResult | Interruption> {
   let decodedFile: DecodedFile | undefined;
 
   return async (request) => {
@@ -95,10 +79,7 @@ export function createPreviewLoader(
       );
       return { status: 'ready', table, preview, settings };
     } catch (error) {
-      if (error instanceof AmbiguityError) return { status: 'question', question: error.question, table };
-      if (!(error instanceof StatementError)) throw error;
-      reportError('readStatement', error);
-      return { status: 'refused', reason: error.reason };
+      return convertReadingError(error, table);
     }
   };
 }

@@ -33,6 +33,8 @@ const hasCardStatementPhrase = createContainsMatcher(vocabulary.CARD_STATEMENT_P
 const hasExchangeRatePhrase = createContainsMatcher(vocabulary.EXCHANGE_RATE_PHRASES);
 const hasChargeWord = createContainsMatcher(vocabulary.CHARGE_WORDS);
 const hasSummaryWord = createContainsMatcher(vocabulary.SUMMARY_WORDS);
+const hasNoticeWord = createContainsMatcher(vocabulary.NOTICE_WORDS);
+const hasCardRepaymentPhrase = createContainsMatcher(vocabulary.CARD_REPAYMENT_PHRASES);
 const isSummaryQualifier = createEqualsMatcher(
   [
     vocabulary.SUMMARY_WORDS,
@@ -91,6 +93,14 @@ export function isBalanceLabel(text: string): boolean {
 
 export function isCardStatementText(text: string): boolean {
   return hasCardStatementPhrase(normalizeWords(text));
+}
+
+export function isCardRepaymentText(text: string): boolean {
+  return hasCardRepaymentPhrase(normalizeWords(text));
+}
+
+export function isNoticeText(text: string): boolean {
+  return hasNoticeWord(normalizeWords(text));
 }
 
 /** Applies only to a row without a date. */

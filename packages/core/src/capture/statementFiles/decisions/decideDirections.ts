@@ -1,20 +1,19 @@
 import type { Direction } from '@safi/core/records';
 
-import { parseDirectionPhrase } from '../cells/labels';
-import { createContainsMatcher, normalizeWords } from '../cells/phrases';
+import { isCardRepaymentText, parseDirectionPhrase } from '../cells/labels';
 import { AmbiguityError } from '../errors';
 import { buildBalanceStep, type Entry } from '../rows/entry';
 import { compareInOrder } from '../rows/runningBalance';
 import { isDirectionSection, joinCells } from '../statement';
-import { CARD_REPAYMENT_PHRASES } from '../vocabulary/rowWords';
 import {
+  hasExplicitSigns,
   isNegativeEntry,
   readBalanceDirections,
   readStatedDirections,
   type DirectionByEntry,
 } from './statedDirections';
 
-interface SignEvidence {
+export interface SignEvidence {
   answer?: boolean;
   /** The entries oldest first: one list, or both orders of the file when its dates fit both. */
   chronologies: readonly (readonly Entry[])[];
@@ -26,8 +25,6 @@ interface SignEvidence {
 
 /** In a quiet month, a card's repayment and refunds can outnumber its purchases by less than this. */
 const MIN_CARD_MAJORITY_COUNT = 3;
-
-const hasCardRepaymentPhrase = createContainsMatcher(CARD_REPAYMENT_PHRASES);
 
 function getSignDirection(entry: Entry, isPositiveDebit: boolean): Direction {
   return isNegativeEntry(entry) === isPositiveDebit ? 'credit' : 'debit';
@@ -63,26 +60,29 @@ function inferFromSigns(unlabelled: readonly Entry[], evidence: SignEvidence): b
   const negativeEntries = unlabelled.filter(isNegativeEntry);
   const positiveCount = unlabelled.length - negativeEntries.length;
   const hasPositiveMajority = positiveCount > negativeEntries.length;
-  const isRepayment = ({ fields }: Entry): boolean => hasCardRepaymentPhrase(normalizeWords(fields?.description ?? ''));
+  const isRepayment = ({ fields }: Entry): boolean => isCardRepaymentText(fields?.description ?? '');
   if (evidence.hasCardTitle && (hasPositiveMajority || negativeEntries.some(isRepayment))) return true;
   const balanceAnswer = evidence.isCard ? undefined : inferFromBalance(evidence);
   if (balanceAnswer !== undefined && positiveCount < negativeEntries.length) return balanceAnswer;
   if (negativeEntries.some(isRepayment)) return balanceAnswer || undefined;
   const hasClearMajority = negativeEntries.length - positiveCount >= MIN_CARD_MAJORITY_COUNT;
   const isAmbiguousCard = evidence.isCard && !hasClearMajority && !unlabelled.some(isRepayment);
-  const isAmbiguous = hasPositiveMajority || isAmbiguousCard;
+  const isAmbiguous = (hasPositiveMajority && (evidence.isCard || !hasExplicitSigns(unlabelled))) || isAmbiguousCard;
   return balanceAnswer ?? (isAmbiguous ? undefined : false);
+}
+
+export function describeEntry(entry: Entry | undefined): string {
+  const { dateText, description, amount } = entry?.fields ?? {};
+  return joinCells([dateText, description, joinCells([amount?.sign, amount?.digits], '')], ' · ');
 }
 
 function throwSignAmbiguity(entries: readonly Entry[]): never {
   const entry = entries.find((candidate) => !isNegativeEntry(candidate)) ?? entries[0];
-  const { dateText, description, amount } = entry?.fields ?? {};
   const options = [true, false].map((isPositiveDebit) => ({
     answer: { isPositiveDebit },
     reading: entry ? getSignDirection(entry, isPositiveDebit) : '',
   }));
-  const example = joinCells([dateText, description, joinCells([amount?.sign, amount?.digits], '')], ' · ');
-  throw new AmbiguityError({ setting: 'isPositiveDebit', example, options });
+  throw new AmbiguityError({ setting: 'isPositiveDebit', example: describeEntry(entry), options });
 }
 
 /** `isPositiveDebit` is absent when no row takes its direction from its sign. */

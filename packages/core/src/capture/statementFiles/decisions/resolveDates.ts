@@ -1,15 +1,16 @@
 import type { LocalDate } from '@safi/core/calendar';
 
 import { findFullDates, formatDateParts, parseDateCell, type DateReadings } from '../cells/dateCell';
-import type { RowFields } from '../rows/createRowReader';
 import type { StatementSettings } from '../settings';
 import type { Table } from '../statement';
 import { parseHeader } from '../table/rowKinds';
 import { assignYears } from './assignYears';
-import { decideDateOrder } from './decideDateOrder';
+import { decideDateOrder, type DateSample } from './decideDateOrder';
+
+type DatedTable = Pick<Table, 'headers' | 'sampleRows' | 'surroundingText'>;
 
 /** Lists the dates of the titles and of every date column, such as the value date. */
-function listOtherDates({ headers, sampleRows, surroundingText }: Table): DateReadings[] {
+function listOtherDates({ headers, sampleRows, surroundingText }: DatedTable): DateReadings[] {
   const columnDates = headers.flatMap((header, index) =>
     parseHeader(header)?.role === 'date' ? sampleRows.flatMap((cells) => parseDateCell(cells[index]) ?? []) : [],
   );
@@ -17,12 +18,12 @@ function listOtherDates({ headers, sampleRows, surroundingText }: Table): DateRe
 }
 
 /** Decides the date order and the missing years, and returns the function that gives the date of one of `rows`. */
-export function resolveDates(
-  rows: readonly RowFields[],
-  table: Table,
+export function resolveDates<Row extends DateSample>(
+  rows: readonly Row[],
+  table: DatedTable,
   settings: StatementSettings,
   today: LocalDate,
-): (fields: RowFields) => LocalDate | undefined {
+): (fields: Row) => LocalDate | undefined {
   const distinctRows = [...new Map(rows.map((fields) => [fields.dateText, fields])).values()];
   const otherDates = listOtherDates(table);
   const order = decideDateOrder(distinctRows, otherDates, {

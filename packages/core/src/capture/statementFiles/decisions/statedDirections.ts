@@ -1,7 +1,7 @@
 import { groupBy } from '@safi/core/primitives';
 import type { Direction } from '@safi/core/records';
 
-import { parseDirectionType } from '../cells/labels';
+import { parseDirectionMark, parseDirectionType } from '../cells/labels';
 import type { Entry } from '../rows/entry';
 import { isDirectionSection } from '../statement';
 
@@ -16,10 +16,17 @@ function getNegativeShare(entries: readonly Entry[] = []): number {
   return entries.filter(isNegativeEntry).length / entries.length;
 }
 
+/** Returns true when every amount is written with a sign, and some with a plus. */
+export function hasExplicitSigns(entries: readonly Entry[]): boolean {
+  return entries.every(({ fields }) => fields?.amount.sign) && !entries.every(isNegativeEntry);
+}
+
 /** Negative "Credit" rows without positive "Debit" rows show that the column names the kind of card. */
 function labelByDirectionCells(entries: readonly Entry[]): Map<Direction | undefined, Entry[]> {
+  // Explicit signs outrank a type such as "Charge", which a payment app also uses for money that the user requested.
+  const parseLabel = hasExplicitSigns(entries) ? parseDirectionMark : parseDirectionType;
   const groups = groupBy(entries, ({ fields }) =>
-    fields?.directionText ? parseDirectionType(fields.directionText) : undefined,
+    fields?.directionText ? parseLabel(fields.directionText) : undefined,
   );
   if (getNegativeShare(groups.get('credit')) > 0.5 && !(getNegativeShare(groups.get('debit')) < 0.5)) groups.clear();
   return groups;
@@ -61,7 +68,8 @@ function readBalanceChanges(entries: readonly Entry[]): DirectionByEntry {
     const previousMinor = entries[index - 1]?.balanceMinor;
     if (previousMinor === undefined || entry.balanceMinor === undefined || entry.writtenMinor === 0) return;
     const changeMinor = entry.balanceMinor - previousMinor;
-    if (Math.abs(changeMinor) === entry.writtenMinor) directions.set(entry, changeMinor < 0 ? 'debit' : 'credit');
+    if (Math.abs(changeMinor) === Math.abs(entry.writtenMinor))
+      directions.set(entry, changeMinor < 0 ? 'debit' : 'credit');
   });
   return directions;
 }

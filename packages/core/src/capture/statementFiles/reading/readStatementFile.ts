@@ -1,33 +1,45 @@
 import { assertStatementSize, StatementError } from '../errors';
 import type { Sheet } from '../statement';
+import { detectBinaryFormat, detectTextFormat } from './detectFormat';
 import { readCsv } from './readCsv';
 import type { ReadOptions } from './readOptions';
+import { readQif } from './readQif';
 
-const SIGNATURE_LENGTH = 1024;
-const PDF_SIGNATURE = /%PDF-\d/;
-const WORKBOOK_SIGNATURE = /^(?:PK\x03\x04|\xd0\xcf\x11\xe0)/;
-const IMAGE_SIGNATURE = /^(?:\x89PNG|\xff\xd8\xff|GIF8|RIFF|[^]{4}ftyp)/;
-const MARKUP = /^\s*<|^MIME-Version/;
+async function loadWorkbook(content: Uint8Array | string, options: ReadOptions): Promise<Sheet[]> {
+  const { readWorkbook } = await import('./readWorkbook');
+  return readWorkbook(content, options);
+}
 
-/**
- * Reads a file into sheets of cells. The format comes from the content, because banks misname their files.
- * The PDF, workbook and encoding libraries are evaluated on first use, and not at app start.
- */
+async function readText(bytes: Uint8Array, options: ReadOptions): Promise<Sheet[]> {
+  const { decodeText } = await import('./decodeText');
+  const text = decodeText(bytes, options.encoding);
+  const format = detectTextFormat(text);
+  if (format === 'csv') return [await readCsv(text, options)];
+  if (format === 'qif') return [readQif(text)];
+  if (format === 'markup') return loadWorkbook(text, options);
+  const { readOfx } = await import('./readOfx');
+  return [await readOfx(text, options)];
+}
+
+/** Each CSV file of an archive is a sheet. */
+async function readZip(bytes: Uint8Array, options: ReadOptions): Promise<Sheet[]> {
+  const { readArchive } = await import('./readArchive');
+  const { isWorkbook, textFiles } = readArchive(bytes);
+  if (isWorkbook) return loadWorkbook(bytes, options);
+  const sheets: Sheet[] = [];
+  for (const [name, textBytes] of Object.entries(textFiles))
+    sheets.push(...(await readText(textBytes, options)).map((sheet) => ({ ...sheet, name })));
+  return sheets;
+}
+
+/** Reads a file into sheets of cells. Each format's library is evaluated on first use, and not at app start. */
 export async function readStatementFile(bytes: Uint8Array, options: ReadOptions = {}): Promise<Sheet[]> {
   assertStatementSize(bytes.length);
-  const signature = String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH));
-  if (IMAGE_SIGNATURE.test(signature)) throw new StatementError('scanned');
-  if (PDF_SIGNATURE.test(signature)) {
-    const { readPdf } = await import('./pdf/readPdf');
-    return [await readPdf(bytes, options)];
-  }
-
-  const { decodeText } = await import('./decodeText');
-  const content = WORKBOOK_SIGNATURE.test(signature) ? bytes : decodeText(bytes, options.encoding);
-  if (typeof content !== 'string' || MARKUP.test(content)) {
-    const { readWorkbook } = await import('./readWorkbook');
-    return readWorkbook(content, options.onProgress);
-  }
-  if (content.trim() === '') throw new StatementError('empty');
-  return [await readCsv(content, options.onProgress)];
+  const format = detectBinaryFormat(bytes);
+  if (!format) return readText(bytes, options);
+  if (format === 'image') throw new StatementError('scanned');
+  if (format === 'zip') return readZip(bytes, options);
+  if (format === 'xls') return loadWorkbook(bytes, options);
+  const { readPdf } = await import('./pdf/readPdf');
+  return [await readPdf(bytes, options)];
 }

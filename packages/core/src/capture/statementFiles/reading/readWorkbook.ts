@@ -5,13 +5,13 @@ import { decodeHTMLStrict } from 'entities/decode';
 import { cleanCellText } from '../cells/cleanCellText';
 import { StatementError } from '../errors';
 import type { Cell, Sheet } from '../statement';
-import { MAX_SHEET_ROW_COUNT } from './readOptions';
+import { createRowCollector } from './createRowCollector';
+import { MAX_COLUMN_COUNT, SAMPLE_ROW_COUNT, type ReadOptions } from './readOptions';
 
-const MAX_COLUMN_COUNT = 200;
 /** A date cell is a binary fraction of a day, so midnight can be stored as an instant just before it. */
 const DATE_ROUNDING_MS = 500;
 
-function parseWorkbook(content: Uint8Array | string): WorkBook {
+function parseWorkbook(content: Uint8Array | string, isSample = false): WorkBook {
   try {
     return read(content, {
       type: typeof content === 'string' ? 'string' : 'array',
@@ -23,7 +23,7 @@ function parseWorkbook(content: Uint8Array | string): WorkBook {
       cellText: false,
       cellHTML: false,
       cellFormula: false,
-      sheetRows: MAX_SHEET_ROW_COUNT + 1,
+      sheetRows: isSample ? SAMPLE_ROW_COUNT : 0,
     });
   } catch (error) {
     const reason = /password|encrypt/i.test(String(error)) ? 'encryptedWorkbook' : 'corrupt';
@@ -46,15 +46,21 @@ function decodeEntities(cell: Cell): Cell {
   return typeof cell === 'string' ? cleanCellText(decodeHTMLStrict(cell)) : cell;
 }
 
-function readRows(worksheet: WorkSheet | undefined, onProgress?: ProgressListener): Promise<Cell[][]> {
-  const rows: (CellObject[] | undefined)[] = worksheet?.['!data'] ?? [];
-  if (rows.length > MAX_SHEET_ROW_COUNT) throw new StatementError('tooManyRows');
-  return mapWithProgress(rows, (cells = []) => Array.from(cells.slice(0, MAX_COLUMN_COUNT), convertCell), onProgress);
+async function readRows(worksheet: WorkSheet | undefined, onProgress?: ProgressListener): Promise<Cell[][]> {
+  const cellRows: (CellObject[] | undefined)[] = worksheet?.['!data'] ?? [];
+  const { rows, addRow } = createRowCollector();
+  const convertRow = (cells: CellObject[] = []): void =>
+    addRow(Array.from(cells.slice(0, MAX_COLUMN_COUNT), convertCell));
+  await mapWithProgress(cellRows, convertRow, onProgress);
+  return rows;
 }
 
 /** Reads the visible sheets of XLSX or XLS bytes, or of the HTML or XML text that some banks save as ".xls". */
-export async function readWorkbook(content: Uint8Array | string, onProgress?: ProgressListener): Promise<Sheet[]> {
-  const workbook = parseWorkbook(content);
+export async function readWorkbook(
+  content: Uint8Array | string,
+  { isSample, onProgress }: ReadOptions,
+): Promise<Sheet[]> {
+  const workbook = parseWorkbook(content, isSample);
   const sheets: Sheet[] = [];
   for (const [index, name] of workbook.SheetNames.entries()) {
     const isHidden = Boolean(workbook.Workbook?.Sheets?.[index]?.Hidden);

@@ -30,6 +30,8 @@ export interface RowFields {
   /** The same object for rows with the same `dateText`. */
   dateReadings: DateReadings;
   description: string;
+  categoryName: string;
+  note: string;
   amount: AmountCell;
   /** Set when the amount is in a debit or credit column. */
   columnDirection?: Direction;
@@ -92,7 +94,9 @@ export function createRowReader(
   const indexByRole = new Map(columns.map((role, index) => [role, index]));
   const amountIndexes = listIndexes(isAmountRole);
   const descriptionIndexes = listIndexes((role) => role === 'description');
-  const fallbackIndexes = listIndexes((role) => role === 'fallbackDescription');
+  const fallbackIndexes = listIndexes(
+    (role) => role === 'fallbackDescription' || role === 'note' || role === 'category',
+  );
   const statusIndexes = listIndexes((role) => role === 'status');
   const dateIndexes = table.headers.flatMap((header, index) => (parseHeader(header)?.role === 'date' ? [index] : []));
   const headerCurrencies = table.headers.map(findHeaderCurrencies);
@@ -105,10 +109,15 @@ export function createRowReader(
     return index === undefined ? '' : (cells[index] ?? '');
   }
 
+  function getText(row: TableRow, role: ColumnRole): string {
+    const cell = getCell(row, role);
+    return isBlankAmount(cell) ? '' : String(cell);
+  }
+
   function getDescription({ cells }: TableRow): string {
     return (
       joinCells(descriptionIndexes.map((index) => cells[index])) ||
-      joinCells(fallbackIndexes.map((index) => cells[index]))
+      joinCells(fallbackIndexes.map((index) => cells[index]).filter((cell) => !isBlankAmount(cell)))
     );
   }
 
@@ -190,6 +199,8 @@ export function createRowReader(
       dateText,
       dateReadings,
       description,
+      categoryName: getText(row, 'category'),
+      note: getText(row, 'note'),
       amount,
       columnDirection,
       directionText,

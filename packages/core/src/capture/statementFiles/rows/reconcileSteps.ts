@@ -9,7 +9,7 @@ import { explainsChange, type StatedBalances } from './statedBalances';
 
 type SkippedStep = [step: EntryStep, reason: SkipReason];
 
-interface Reconciliation {
+export interface Reconciliation {
   balanceCheck: BalanceCheck;
   /** The rows that the balances show not to be transactions of this statement. */
   skippedSteps: SkippedStep[];
@@ -27,7 +27,7 @@ function getChangeMinor({ changeMinor }: EntryStep): number {
   return changeMinor;
 }
 
-function skipSteps(steps: readonly EntryStep[], reason: SkipReason): SkippedStep[] {
+export function skipSteps(steps: readonly EntryStep[], reason: SkipReason): SkippedStep[] {
   return steps.map((step) => [step, reason]);
 }
 

@@ -65,13 +65,30 @@ function findStepAfterLastBalance(steps: readonly BalanceStep[]): BalanceStep | 
 }
 
 /** A card's statement may print the debt as a positive balance. */
-export function checkRunningBalance(steps: readonly BalanceStep[], isCard: boolean): BalanceCheck {
+function compareWithEitherSign(steps: readonly BalanceStep[], isCard: boolean): BalanceComparison {
   const comparison = compareBalances(steps);
-  const {
-    matchCount,
-    mismatchedRowNumbers,
-    steps: orderedSteps,
-  } = isCard ? selectByMatchCount(comparison, compareBalances(steps, -1)) : comparison;
+  return isCard ? selectByMatchCount(comparison, compareBalances(steps, -1)) : comparison;
+}
+
+/** Returns the numbers of the rows that lead from one balance to the next without a difference. */
+export function listConfirmedRowNumbers(steps: readonly BalanceStep[], isCard: boolean): Set<number> {
+  const comparison = compareWithEitherSign(steps, isCard);
+  const mismatchedRowNumbers = new Set(comparison.mismatchedRowNumbers);
+  const confirmedRowNumbers = new Set<number>();
+  let intervalSteps: BalanceStep[] | undefined;
+  for (const step of comparison.steps) {
+    intervalSteps?.push(step);
+    if (step.balanceMinor === undefined) continue;
+    const isConfirmed =
+      !mismatchedRowNumbers.has(step.rowNumber) && intervalSteps?.some(({ changeMinor }) => changeMinor);
+    if (isConfirmed) intervalSteps?.forEach(({ rowNumber }) => confirmedRowNumbers.add(rowNumber));
+    intervalSteps = [];
+  }
+  return confirmedRowNumbers;
+}
+
+export function checkRunningBalance(steps: readonly BalanceStep[], isCard: boolean): BalanceCheck {
+  const { matchCount, mismatchedRowNumbers, steps: orderedSteps } = compareWithEitherSign(steps, isCard);
   if (matchCount === 0 && mismatchedRowNumbers.length === 0) return { status: 'absent' };
   const firstRowNumber =
     mismatchedRowNumbers[0] ?? (findStepAfterJump(orderedSteps) ?? findStepAfterLastBalance(orderedSteps))?.rowNumber;

@@ -2,6 +2,7 @@ import type { DecimalSeparator } from '@safi/core/language';
 
 import { getBalanceMinor, isPrintedAmount, parseAmountCell } from '../cells/amountCell';
 import { parseDateCell } from '../cells/dateCell';
+import { isSummaryLabel } from '../cells/labels';
 import { createContainsMatcher, normalizeWords } from '../cells/phrases';
 import { CLOSING_BALANCE_TITLES, OPENING_BALANCE_LABELS } from '../vocabulary/rowWords';
 
@@ -61,6 +62,15 @@ export function findStatedBalances(
       return (amount && getBalanceMinor(amount, currency, separator)) ?? [];
     });
   return { openingMinors: listMinors(hasOpeningLabel), closingMinors: listMinors(hasClosingLabel) };
+}
+
+/** Returns the unsigned figures of the lines that have a label such as "Total". */
+export function listStatedTotals(lines: readonly string[], currency: string, separator?: DecimalSeparator): number[] {
+  return lines
+    .filter((line) => line.length <= MAX_LINE_LENGTH && isSummaryLabel(line))
+    .flatMap((line) => line.split(' ').filter(isFigure))
+    .flatMap((figure) => parseAmountCell(figure) ?? [])
+    .map((amount) => Math.abs(getBalanceMinor(amount, currency, separator) ?? 0));
 }
 
 /** Returns true when `changeMinor` leads from an opening to a closing balance. A card's debt may have either sign. */

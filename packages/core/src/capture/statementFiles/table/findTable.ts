@@ -65,7 +65,11 @@ function selectSampleRows({ headers, rows }: Segment): Cell[][] {
   return sampleRows;
 }
 
-function buildCandidate({ name, rows }: Sheet): { name: string; table: Table; hasKnownHeader: boolean } {
+function buildCandidate({ name, rows, doubtfulRowNumbers }: Sheet): {
+  name: string;
+  table: Table;
+  hasKnownHeader: boolean;
+} {
   const { segments: writtenSegments, surroundingLines, hasKnownHeader } = splitSegments(rows);
   const segments = writtenSegments.map(nameDescriptionColumn);
   const describedSegments = segments.filter(hasDescription);
@@ -73,7 +77,13 @@ function buildCandidate({ name, rows }: Sheet): { name: string; table: Table; ha
   const sampleRows = selectSampleRows(segment);
   const length = Math.max(segment.headers.length, ...sampleRows.map((cells) => cells.length));
   const headers = Array.from({ length }, (_, index) => segment.headers[index] ?? '');
-  const table = { headers, rows: segment.rows, sampleRows, surroundingText: surroundingLines.join('\n') };
+  const table = {
+    headers,
+    rows: segment.rows,
+    sampleRows,
+    surroundingText: surroundingLines.join('\n'),
+    doubtfulRowNumbers,
+  };
   return { name, table, hasKnownHeader };
 }
 

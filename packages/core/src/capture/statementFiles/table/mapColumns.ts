@@ -1,11 +1,18 @@
 import { parseAmountCell } from '../cells/amountCell';
 import { findHeaderCurrencies, parseCurrencyName } from '../cells/currencyNames';
 import { parseDateCell, parseDateColumnCell } from '../cells/dateCell';
-import { normalizeWords } from '../cells/phrases';
+import { createEqualsMatcher, normalizeWords } from '../cells/phrases';
 import { AmbiguityError } from '../errors';
 import { COLUMN_ROLES, hasRequiredRoles, type ColumnRole } from '../settings';
 import { joinCells, type Table } from '../statement';
-import { ACCOUNT_RANK, BILLING_AMOUNT_RANK, FOREIGN_AMOUNT_RANK, NET_AMOUNT_RANK } from '../vocabulary/headers';
+import {
+  ACCOUNT_RANK,
+  BILLING_AMOUNT_RANK,
+  CATEGORY_HEADERS,
+  FOREIGN_AMOUNT_RANK,
+  NET_AMOUNT_RANK,
+  NOTE_HEADERS,
+} from '../vocabulary/headers';
 import {
   describeColumns,
   findDirectionColumn,
@@ -18,6 +25,13 @@ import { inferAmountColumns, type AmountColumns } from './inferAmountColumns';
 
 const TYPE_HEADER = /type|direction|نوع/i;
 const MAX_ACCOUNT_COUNT = 8;
+
+const equalsCategoryHeader = createEqualsMatcher(CATEGORY_HEADERS);
+const equalsNoteHeader = createEqualsMatcher(NOTE_HEADERS);
+
+export function isCategoryHeader(header: string): boolean {
+  return equalsCategoryHeader(normalizeWords(header));
+}
 
 /** Returns the columns of `role` that share the lowest rank. */
 function listBestColumns(columns: readonly Column[], role: ColumnRole): Column[] {
@@ -65,17 +79,21 @@ function findCurrencyColumn(columns: readonly Column[], { amount, debit }: Amoun
   const [column] = candidates.sort(
     (first, second) => (first.rank ?? 1) - (second.rank ?? 1) || getDistance(first) - getDistance(second),
   );
-  const hasForeignAmount = columns.some(
+  const foreignAmounts = columns.filter(
     (other) =>
       other.role === 'amount' &&
       other !== amount &&
       other.values.some(parseAmountCell) &&
       (amount?.rank !== NET_AMOUNT_RANK || other.rank === FOREIGN_AMOUNT_RANK),
   );
-  if (!column || candidates.length > 1 || column.rank === 1 || !hasForeignAmount) return column;
+  if (!column || candidates.length > 1 || column.rank === 1 || foreignAmounts.length === 0) return column;
   if (findHeaderCurrencies(mappedAmount?.header ?? '')) return undefined;
-  const followsMappedAmount = amount?.rank !== BILLING_AMOUNT_RANK && amount?.index === column.index - 1;
-  return followsMappedAmount || new Set(column.values).size <= 1 ? column : undefined;
+  const isBesideForeignAmount = foreignAmounts.some(({ index }) => Math.abs(index - column.index) === 1);
+  const isBesideAmount =
+    amount?.index === column.index - 1 || (amount?.index === column.index + 1 && !isBesideForeignAmount);
+  return (isBesideAmount && amount.rank !== BILLING_AMOUNT_RANK) || new Set(column.values).size <= 1
+    ? column
+    : undefined;
 }
 
 /** Beside a second amount and without a fee column, "Net" may be the price before tax. */
@@ -132,6 +150,9 @@ export function mapColumns(table: Table, currency: string): ColumnRole[] {
     COLUMN_ROLES.find((role) => columnByRole[role]?.index === column.index) ??
     (column.role === 'status' ? 'status' : undefined);
   const descriptionColumns = listDescriptionColumns(columns.filter((column) => !findRole(column)));
+  const remainingColumns = columns.filter((column) => !findRole(column) && !descriptionColumns.includes(column));
+  columnByRole.category = remainingColumns.find(({ header }) => isCategoryHeader(header));
+  columnByRole.note = remainingColumns.find(({ header }) => equalsNoteHeader(normalizeWords(header)));
   const roles = columns.map((column): ColumnRole => {
     if (descriptionColumns.includes(column)) return 'description';
     return findRole(column) ?? (column.role === 'description' ? 'fallbackDescription' : 'ignored');

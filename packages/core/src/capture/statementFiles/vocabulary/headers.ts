@@ -11,6 +11,10 @@ export const VALUE_DATE_RANK = 4;
 /** The rank of a bank's account column, which may also hold the account of the other party. */
 export const ACCOUNT_RANK = 2;
 
+/** Whole headers of columns that have these roles unless they are the description. */
+export const CATEGORY_HEADERS = 'category, category name, spending category, categorie, الفئة, التصنيف';
+export const NOTE_HEADERS = 'note, notes, notes and tags, memo, comment, comments, commentaire, ملاحظة, ملاحظات';
+
 /** Comma-separated phrases in the header of a column of cheque numbers. */
 export const CHEQUE_NUMBER_HEADERS = 'check, cheque, chq, serial';
 
@@ -49,6 +53,7 @@ export const HEADER_RULES: readonly HeaderRule[] = [
     role: 'date',
     rank: 3,
     contains: 'post date, posted date, posting date, processed date, clearing date, completed date, settlement date',
+    equals: 'received by us',
   },
   { role: 'date', rank: 2, contains: 'date, التاريخ, datum, buchungstag, fecha', equals: 'trans, data' },
   {
@@ -112,7 +117,8 @@ export const HEADER_RULES: readonly HeaderRule[] = [
   },
   {
     role: 'description',
-    equals: 'merchant, merchant name, payee, payee name, counter party, counterparty, other party, التاجر, اسم التاجر',
+    equals:
+      'merchant, merchant name, payee, payee name, counter party, counterparty, other party, title, التاجر, اسم التاجر',
   },
   { role: 'description', rank: 4, contains: 'extended details, original description' },
   {

@@ -47,6 +47,10 @@ export const SUMMARY_QUALIFIERS = `for, of, this, to, by, per, page, day, daily,
   amounts, value, money, payment, spend, spent, spending, expenses, outgoings, received, receipts, items, entries, movements,
   transaction, due, outstanding, available, brought, carried, b, de, des, du, المبلغ, المبالغ, الحركات, المعاملات, المستحق, المتاح`;
 
+/** With one of these, a dated line of a PDF may be a notice to the customer. */
+export const NOTICE_WORDS = `please, will, we, our, must, due, minimum, limit, effective, until, expires, rate, rates, notice,
+  valid, veuillez, sera, يرجى, برجاء, سيتم, اعتبارا, الحد, المستحق`;
+
 /** The whole text, beside a date and a number, of a page header or footer. */
 export const MARGIN_LABELS = `page, printed, generated, print date, call us, contact us, call center, call centre, hotline, helpline,
   customer service, customer care, tel, service client, صفحة, تاريخ الطباعة, اتصل بنا, الخط الساخن, خدمة العملاء`;
@@ -78,5 +82,6 @@ export const CARD_STATEMENT_PHRASES = `minimum payment, minimum repayment, minim
 /** How a card's statement describes a repayment, which is money in. */
 export const CARD_REPAYMENT_PHRASES = 'thank you, thankyou, payment thank, payment received';
 
-export const ACCOUNT_LABELS = 'balance, account number, account no, solde, الرصيد, رقم الحساب';
+export const ACCOUNT_LABELS =
+  'balance, account number, account no, current account, savings account, solde, الرصيد, رقم الحساب';
 export const CURRENCY_LABELS = 'currency, account currency, devise, devise du compte, العملة, عملة الحساب';

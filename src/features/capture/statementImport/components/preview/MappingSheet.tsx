@@ -1,13 +1,20 @@
-import { DATE_ORDERS, ENCODINGS, hasRequiredRoles, type StatementSettings } from '@safi/core/capture';
+import {
+  DATE_ORDERS,
+  ENCODINGS,
+  hasRequiredRoles,
+  type ColumnRole,
+  type StatementSettings,
+  type Table,
+} from '@safi/core/capture';
 import { useState, type ReactNode } from 'react';
 
 import { Button, SelectInput, Sheet } from '@/components';
 import { useTranslation } from '@/i18n';
-import type { ReadyResult } from '../../services/createPreviewLoader';
 import { ColumnEditor } from '../ColumnEditor';
 
 interface MappingSheetProps {
-  result: ReadyResult;
+  result: { table: Table; preview: { columns: ColumnRole[] }; settings: StatementSettings };
+  isRemembered?: boolean;
   onApply: (changes: StatementSettings) => void;
   onClose: () => void;
 }
@@ -18,7 +25,12 @@ const DECIMAL_SEPARATOR_OPTIONS = [
 ] as const;
 
 /** Edits the columns, and each setting that came from an answer and not from the file. */
-export function MappingSheet({ result: { table, preview, settings }, onApply, onClose }: MappingSheetProps): ReactNode {
+export function MappingSheet({
+  result: { table, preview, settings },
+  isRemembered = true,
+  onApply,
+  onClose,
+}: MappingSheetProps): ReactNode {
   const { t } = useTranslation();
   const [changes, setChanges] = useState<StatementSettings>({});
   const { columns = preview.columns } = changes;
@@ -29,7 +41,7 @@ export function MappingSheet({ result: { table, preview, settings }, onApply, on
       isOpen
       onClose={onClose}
       title={t('statementImport.mapping.title')}
-      subtitle={t('statementImport.mapping.subtitle')}
+      subtitle={isRemembered ? t('statementImport.mapping.subtitle') : undefined}
       hasUnsavedChanges={Object.keys(changes).length > 0}
       footer={
         <Button

@@ -39,12 +39,15 @@ export function PreviewListRow({ item, currency }: { item: PreviewRow | SkippedR
 
   const { row, status } = item;
   const isCredit = row.direction === 'credit';
+  const isDoubtful = status === 'new' && row.isDoubtful;
   return (
     <ItemRow
       {...ROW_ICONS[status === 'new' ? row.direction : status]}
+      {...(isDoubtful && ROW_ICONS.unreadable)}
       title={row.description.slice(0, MAX_TEXT_LENGTH) || t(`statementImport.roles.${row.direction}`)}
       subtitle={formatDetails(
         formatDate(row.date, 'short'),
+        isDoubtful && t('statementImport.doubtfulRow'),
         status === 'new' ? undefined : t(`statementImport.statuses.${status}`),
       )}
       trailing={

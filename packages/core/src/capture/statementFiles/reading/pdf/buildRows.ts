@@ -1,8 +1,10 @@
 import { parseDateColumnCell } from '../../cells/dateCell';
+import type { Sheet } from '../../statement';
 import { hasDateAndAmount, isHeaderRow } from '../../table/rowKinds';
 import { listTexts, splitBefore, type Line, type Phrase } from './buildLines';
 import { buildTableRows } from './buildTableRows';
 import { findHeader } from './findHeader';
+import { splitTouchingAmounts, splitTouchingHeaders } from './splitPhrases';
 import { joinProse, splitTextLine, TEXT_LINE_HEADERS } from './splitTextLine';
 
 interface Block {
@@ -44,14 +46,15 @@ function stackRepeatedColumns(headers: string[], rows: string[][]): string[][] {
   return [headers.slice(0, columnCount), ...stackedRows];
 }
 
-function buildColumnRows(allLines: readonly Line[]): string[][] {
+function buildColumnRows(allLines: readonly Line[], doubtfulRows: Set<string[]>): string[][] {
   const rows: string[][] = [];
-  for (const { headers, lines } of splitBlocks(allLines)) {
+  for (const { headers: headerPhrases, lines } of splitBlocks(allLines)) {
+    const headers = splitTouchingHeaders(headerPhrases, lines);
     const previousRow = rows.findLast((cells) => cells.length === headers.length && isDatedRow(cells));
     const blockRows =
       headers.length === 0
         ? lines.map(buildProseRow)
-        : stackRepeatedColumns(listTexts(headers), buildTableRows(lines, headers, previousRow));
+        : stackRepeatedColumns(listTexts(headers), buildTableRows(lines, headers, { previousRow, doubtfulRows }));
     for (const row of blockRows) rows.push(row);
   }
   return rows;
@@ -74,9 +77,15 @@ function buildTextRows(lines: readonly Line[]): string[][] {
 }
 
 /** Turns the lines of a PDF into rows: by the positions of the column headers, or by word order where there are none. */
-export function buildRows(lines: readonly Line[]): string[][] {
-  const rows = buildColumnRows(lines);
+export function buildRows(printedLines: readonly Line[]): Omit<Sheet, 'name'> {
+  const lines = printedLines.map(splitTouchingAmounts);
+  const doubtfulRows = new Set<string[]>();
+  const rows = buildColumnRows(lines, doubtfulRows);
   const titleRows = rows.slice(0, Math.max(0, rows.findIndex(isHeaderRow)));
   const coversTransactions = rows.some(isDatedRow) && titleRows.filter(splitTextLine).length <= MAX_DATED_TITLE_COUNT;
-  return coversTransactions ? rows : buildTextRows(lines);
+  if (!coversTransactions) return { rows: buildTextRows(lines), doubtfulRowNumbers: new Set() };
+  return {
+    rows,
+    doubtfulRowNumbers: new Set(rows.flatMap((row, index) => (doubtfulRows.has(row) ? [index + 1] : []))),
+  };
 }

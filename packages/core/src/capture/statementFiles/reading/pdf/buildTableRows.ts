@@ -9,6 +9,7 @@ import { listTexts, type Line, type Phrase } from './buildLines';
 import { describeLine, describeLines, type TableLine } from './describeLines';
 import { findMarginGroups } from './findMarginGroups';
 import { groupLines, type LineGroup } from './groupLines';
+import { realignCells } from './realignCells';
 import { removeSidebar } from './removeSidebar';
 import { joinProse, splitTextLine } from './splitTextLine';
 
@@ -60,8 +61,13 @@ function isUndatedTransaction(text: string, nextGroup: LineGroup | undefined): b
 /**
  * Builds the rows under one header. Text outside the table becomes rows of one cell.
  * `previousRow` is the last dated row of the previous page, for statements that print each date once.
+ * A row that takes its date or its amount from outside its columns is added to `doubtfulRows`.
  */
-export function buildTableRows(lines: readonly Line[], headers: readonly Phrase[], previousRow?: string[]): string[][] {
+export function buildTableRows(
+  lines: readonly Line[],
+  headers: readonly Phrase[],
+  { previousRow, doubtfulRows }: { previousRow?: string[]; doubtfulRows: Set<string[]> },
+): string[][] {
   const columns = headers.map((header) => ({ ...header, role: parseHeader(header.text)?.role }));
   const groups = groupLines(describeLines(removeSidebar(lines, columns), columns));
   const marginGroups = findMarginGroups(groups, headers);
@@ -79,7 +85,9 @@ export function buildTableRows(lines: readonly Line[], headers: readonly Phrase[
     const { isProse } = group[0];
     const { hasDate, hasAmount, hasBalance } = describeLine(group[0], cells, columns);
     if (hasDate && (hasAmount || hasBalance || (isInsideTable && splitTextLine([text])))) {
-      datedRow = fillBlankDates(cells, columns, datedRow);
+      const alignedCells = realignCells(cells, columns);
+      datedRow = fillBlankDates(alignedCells, columns, datedRow);
+      if (alignedCells !== cells) doubtfulRows.add(datedRow);
       isInsideTable = true;
       return datedRow;
     }
@@ -96,6 +104,10 @@ export function buildTableRows(lines: readonly Line[], headers: readonly Phrase[
 
     const isTransaction = hasAmount && (hasBalance || isUndatedTransaction(text, groups[groupIndex + 1]));
     if (!isTransaction || !canInheritDate || !/\p{L}/u.test(text)) return cells;
-    return cells.map((cell, index) => (columns[index]?.role === 'date' ? cell || (datedRow?.[index] ?? '') : cell));
+    const datedCells = cells.map((cell, index) =>
+      columns[index]?.role === 'date' ? cell || (datedRow?.[index] ?? '') : cell,
+    );
+    if (dateHeadings.size === 0) doubtfulRows.add(datedCells);
+    return datedCells;
   });
 }

@@ -58,7 +58,7 @@ export async function readPdf(bytes: Uint8Array, { password, onProgress }: ReadO
       await onProgress?.(pageNumber / pdf.numPages);
     }
     if (lines.length === 0) throw new StatementError('scanned');
-    return { name: '', rows: buildRows(lines) };
+    return { name: '', ...buildRows(lines) };
   } finally {
     await loadingTask.destroy();
   }

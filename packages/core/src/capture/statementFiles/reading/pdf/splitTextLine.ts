@@ -27,7 +27,7 @@ export function splitLeadingDate(text: string): { date: string; rest: string } |
 }
 
 /** Removes the amount that ends `words`, and returns it. */
-function popAmount(words: string[]): string | undefined {
+export function popAmount(words: string[]): string | undefined {
   const wordCount = AMOUNT_WORD_COUNTS.find((count) => isPrintedAmount(words.slice(-count).join(' ')));
   return wordCount ? words.splice(-wordCount).join(' ') : undefined;
 }

@@ -1,0 +1,93 @@
+import { buildTestWallet } from '@safi/core/testing';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderApp } from '~/test/components/renderApp';
+import { pressText } from '~/test/components/userActions';
+
+// The React Native presets cannot run `import()`, so these tests read every file as UTF-8 CSV.
+jest.mock('~/packages/core/src/capture/statementFiles/reading/readStatementFile', () => {
+  const { detectTextFormat } = jest.requireActual('~/packages/core/src/capture/statementFiles/reading/detectFormat');
+  const { readCsv } = jest.requireActual('~/packages/core/src/capture/statementFiles/reading/readCsv');
+  return {
+    readStatementFile: async (bytes: Uint8Array) => {
+      const text = Buffer.from(bytes).toString();
+      detectTextFormat(text);
+      return [await readCsv(text)];
+    },
+  };
+});
+
+const EXPORT = `date,account,category,amount,currency,converted amount,currency,description
+13/01/2027,Everyday,Pets,-45,EGP,-45,EGP,Cat litter
+14/01/2027,Abroad,Salary,100,USD,5000,EGP,`;
+
+async function openFile(content: string) {
+  const app = await renderApp({ route: 'Import', records: { wallets: [buildTestWallet({ name: 'Current' })] } });
+  app.services.files.queueDocument('export.csv', content);
+  await pressText(app.t('statementImport.apps.title'));
+
+  async function addTransactions(count: number) {
+    await pressText(app.t('statementImport.apps.add', { count }));
+    await screen.findByText(app.t('statementImport.apps.added', { count }));
+    return app.getServerData();
+  }
+
+  return { ...app, addTransactions };
+}
+
+test('adds each account of an export as a wallet in its currency', async () => {
+  const { addTransactions } = await openFile(EXPORT);
+
+  const { wallets } = await addTransactions(2);
+
+  expect(wallets.map(({ name, currency }) => `${name} ${currency}`).sort()).toEqual([
+    'Abroad USD',
+    'Current EGP',
+    'Everyday EGP',
+  ]);
+});
+
+test('puts an account into the wallet that the user chose', async () => {
+  const { addTransactions } = await openFile(EXPORT);
+  await pressText('Everyday');
+  await pressText('Current');
+
+  const { transactions } = await addTransactions(2);
+
+  expect(transactions[0]?.records[1]).toMatchObject({ merchant: 'Cat litter', walletId: 'bank' });
+});
+
+test('gives a category the one that the user chose', async () => {
+  const { addTransactions } = await openFile(EXPORT);
+  await pressText('Pets');
+  await pressText('Groceries');
+
+  const { transactions } = await addTransactions(2);
+
+  expect(transactions[0]?.records[1]).toMatchObject({ merchant: 'Cat litter', categoryId: 'groceries' });
+});
+
+test('removes the new wallets and categories with one Undo', async () => {
+  const { t, addTransactions, getServerData } = await openFile(EXPORT);
+  await addTransactions(2);
+
+  fireEvent.press(await screen.findByLabelText(t('statementImport.history.undo')));
+  await pressText(t('statementImport.history.undo'));
+  await screen.findByText(t('statementImport.history.undone'));
+
+  expect(await getServerData()).toMatchObject({ wallets: [{ name: 'Current' }], categories: [] });
+});
+
+test('imports any other file as a whole history', async () => {
+  const { t, addTransactions } = await openFile('Date,Account,Category,Amount\n2027-01-13,Jar,Pets,-45');
+  await pressText(t('statementImport.apps.wholeHistory.title'));
+
+  expect((await addTransactions(1)).categories).toMatchObject([{ name: 'Pets' }]);
+});
+
+test('names an unsupported format', async () => {
+  const { t } = await openFile('{"transactions":[]}');
+  await pressText('Current');
+
+  expect(await screen.findByText(t('statementImport.refusals.unsupported.title', { formatName: 'JSON' }))).toBeTruthy();
+});

@@ -1,0 +1,41 @@
+import { getCategoryKind, getEntryLabel, type ExportMovement } from '@safi/core/capture';
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import type { ReactNode } from 'react';
+
+import { AmountText, ItemRow } from '@/components';
+import { useFormatter, useTranslation } from '@/i18n';
+
+const ICONS = {
+  debit: { icon: ArrowUpRight, tint: 'orange' },
+  credit: { icon: ArrowDownLeft, tint: 'green' },
+  neutral: { icon: ArrowLeftRight, tint: 'blue' },
+} as const;
+
+export function MovementRow({ movement: { entry, counterpart } }: { movement: ExportMovement }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatDetails } = useFormatter();
+  const direction = entry.amountMinor < 0 ? 'debit' : 'credit';
+  const kind = getCategoryKind(entry) ? direction : 'neutral';
+  return (
+    <ItemRow
+      {...ICONS[kind]}
+      title={
+        counterpart ? t('transactions.kinds.transfer') : getEntryLabel(entry) || t(`statementImport.roles.${direction}`)
+      }
+      subtitle={formatDetails(
+        formatDate(entry.date, 'short'),
+        counterpart ? t('statementImport.apps.route', { from: entry.account, to: counterpart.account }) : entry.account,
+      )}
+      trailing={
+        <AmountText
+          amountMinor={Math.abs(entry.amountMinor)}
+          currency={entry.currency}
+          color={kind === 'credit' ? 'income' : undefined}
+          sign={direction === 'credit' ? 'always' : 'never'}
+        />
+      }
+    />
+  );
+}
