@@ -171,6 +171,7 @@ describe('onboarding', () => {
     await selectOption(t('common.fields.choose'), 'Banque Misr');
     await pressBack();
     await pressBack();
+    await pressBack();
 
     await selectOption('Egypt', 'Saudi Arabia');
     await fillSteps();
