@@ -22,7 +22,7 @@ export {
   type MonthPartitions,
 } from './monthPartition';
 export { planUndoChanges } from './planUndoChanges';
-export { previewChanges } from './previewChanges';
+export { completeChange, previewChanges } from './previewChanges';
 export {
   applyChange,
   GENERATED_UPDATED_AT,

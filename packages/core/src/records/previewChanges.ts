@@ -37,11 +37,18 @@ function updateCollection(data: AccountData, collection: RecordChange['collectio
   return { [collection]: updateList(data[collection], changed), ledger: ledger ?? data.ledger };
 }
 
+/** Gives the record of `change` the fields that a commit adds. A record that has them is not copied. */
+export function completeChange(change: RecordChange, userId: string, now: Instant): RecordChange {
+  if ('createdBy' in change.record && 'updatedAt' in change.record) return change;
+  const syncFields = { createdBy: userId, updatedAt: now, deviceId: 'preview', deleted: false };
+  return { ...change, record: { ...syncFields, ...change.record } } as RecordChange;
+}
+
 /** Returns the snapshot that committing `changes` would give. Nothing is validated or stored. */
 export function previewChanges(data: AccountData, changes: readonly RecordChange[], now: Instant): AccountData {
-  const syncFields = { createdBy: data.profile.id, updatedAt: now, deviceId: 'preview', deleted: false };
   return [...groupBy(changes, ({ collection }) => collection)].reduce((preview, [collection, group]) => {
-    const changed = new Map(group.map(({ record }) => [record.id, { ...syncFields, ...record }]));
+    const records = group.map((change) => completeChange(change, data.profile.id, now).record as SyncedRecord);
+    const changed = new Map(records.map((record) => [record.id, record]));
     return { ...preview, ...updateCollection(preview, collection, changed) };
   }, data);
 }

@@ -1,3 +1,4 @@
+import { isExcludedByTrip } from '@safi/core/ledger';
 import {
   canChangeTransaction,
   getCategoryKind,
@@ -32,7 +33,10 @@ export function OptionsSection({ transaction }: SectionProps): ReactNode {
     );
   if (!isExpense && !feeMinor && !isExcludedFromBudget) return null;
 
+  const isTripExcluded = isExcludedByTrip(data, transaction);
+
   function getExclusionHint(): string | undefined {
+    if (isTripExcluded) return t('trips.excludedTransaction');
     if (isExpense) return t(isRefund ? 'transactions.detail.excludeRefundHint' : 'transactions.detail.excludeHint');
     return feeMinor ? t('transactions.detail.excludeFeeHint') : undefined;
   }
@@ -68,7 +72,8 @@ export function OptionsSection({ transaction }: SectionProps): ReactNode {
           icon={CircleMinus}
           title={t('transactions.detail.exclude')}
           subtitle={getExclusionHint()}
-          value={isExcludedFromBudget}
+          value={isExcludedFromBudget || isTripExcluded}
+          isDisabled={isTripExcluded}
           onChange={setExcluded}
         />
       </RowGroup>

@@ -1,4 +1,4 @@
-import { getMovementKind } from '@safi/core/ledger';
+import { getMovementKind, isExcludedByTrip } from '@safi/core/ledger';
 import { isCaptured } from '@safi/core/transactions';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -38,7 +38,7 @@ export function SummarySection({ transaction }: SectionProps): ReactNode {
             label={t(`transactions.detail.${transaction.direction === 'debit' ? 'notSpending' : 'notIncome'}`)}
           />
         )}
-        {transaction.isExcludedFromBudget && (
+        {(transaction.isExcludedFromBudget || isExcludedByTrip(data, transaction)) && (
           <StatusPill icon={CircleMinus} label={t('transactions.detail.excluded')} />
         )}
         {isUnsynced && <StatusPill icon={CloudOff} tint="amber" label={t('common.states.unsynced')} />}

@@ -1,3 +1,4 @@
+import { isExcludedByTrip } from '@safi/core/ledger';
 import { findDoubleCharge, findMissingRate, isCaptured } from '@safi/core/transactions';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
@@ -45,13 +46,14 @@ export function TransactionRow({
   const warning = isRateMissing
     ? t('transactions.row.rateMissing')
     : findDoubleCharge(data, transaction) && t('transactions.row.chargedTwice');
+  const isExcluded = transaction.isExcludedFromBudget || isExcludedByTrip(data, transaction);
   // A more specific detail replaces the wallet, so that the subtitle stays on one line.
-  const hasWalletName = walletId === undefined && !hasDate && !isRateMissing && !transaction.isExcludedFromBudget;
+  const hasWalletName = walletId === undefined && !hasDate && !isRateMissing && !isExcluded;
   const details = formatDetails(
     warning === undefined && !(authorLabel && hasDate) && description,
     authorLabel ?? (hasWalletName && walletName),
     hasDate && formatDay(transaction.localDate, 'short'),
-    transaction.isExcludedFromBudget && t('transactions.row.excluded'),
+    isExcluded && t('transactions.row.excluded'),
   );
   const warningSubtitle = warning && (
     <>

@@ -1,6 +1,13 @@
 import { getCurrencyExponent } from '@safi/core/money';
 import { getLinkKey } from '@safi/core/plans';
-import type { AccountData, Capture, Draft, RecordChange, Transaction } from '@safi/core/records';
+import {
+  completeChange,
+  type AccountData,
+  type Capture,
+  type Draft,
+  type RecordChange,
+  type Transaction,
+} from '@safi/core/records';
 
 import { findPendingCapture, listChanges, type Batch } from '../batch/batch';
 import { createAffectedTest, listChangedRecords } from '../batch/createAffectedTest';
@@ -32,7 +39,7 @@ export function simulatePosting(batch: Batch, capture: Capture): PostingStep {
   const pending = findPendingCapture(batch, capture.id);
   const evaluation = pending && evaluateCapture(batch, pending);
   if (evaluation?.isConfident) postAndReconcile(batch, evaluation);
-  const changes = listChanges(batch);
+  const changes = listChanges(batch).map((change) => completeChange(change, batch.data.profile.id, batch.now));
   batch.otherChanges.length = 0;
   batch.changedCaptures.clear();
 

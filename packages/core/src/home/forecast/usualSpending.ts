@@ -1,5 +1,5 @@
 import { addDays, countDaysBetween, type LocalDate } from '@safi/core/calendar';
-import { getTransactionsInRange, sumTransactionEffects } from '@safi/core/ledger';
+import { createExclusionTest, getExclusionKey, getTransactionsInRange, sumTransactionEffects } from '@safi/core/ledger';
 import { listNoticeBills } from '@safi/core/plans';
 import { groupBy, sumBy } from '@safi/core/primitives';
 import type { AccountData, Transaction } from '@safi/core/records';
@@ -33,8 +33,9 @@ function listEverydayExpenses(data: AccountData, today: LocalDate, payments: rea
   const debits = payments.filter(({ direction, isOwnTransfer }) => direction === 'debit' && !isOwnTransfer);
   const bills = [...new Map(debits.map((bill) => [bill.sourceId, bill])).values()];
   const noticePaymentIds = new Set(listNoticeBills(data, range).map(({ payment }) => payment?.id));
+  const isExcluded = createExclusionTest(getExclusionKey(data));
   return getTransactionsInRange(data, range)
-    .filter(({ id, link, isExcludedFromBudget }) => !link && !isExcludedFromBudget && !noticePaymentIds.has(id))
+    .filter((transaction) => !transaction.link && !isExcluded(transaction) && !noticePaymentIds.has(transaction.id))
     .filter((transaction) => !bills.some((bill) => resemblesBill(transaction, bill)))
     .map((transaction) => ({
       walletId: transaction.walletId,

@@ -80,6 +80,7 @@ export function BudgetSection({ proposal, summary, choices, onChange }: BudgetSe
         <TargetSheet
           proposal={proposal}
           summary={summary}
+          title={t('moneySetup.target.title')}
           subtitle={targetHint}
           onSave={saveTarget}
           onClose={closeSheet}

@@ -11,17 +11,17 @@ import { TextsLink } from './TextsSheet';
 interface TargetSheetProps {
   proposal: SetupProposal;
   summary: SetupSummary;
+  title: string;
   subtitle: string;
   /** 0 sets no target. */
   onSave: (targetMinor: number) => void;
   onClose: () => void;
 }
 
-export function TargetSheet({ proposal, summary, subtitle, onSave, onClose }: TargetSheetProps): ReactNode {
+export function TargetSheet({ proposal, summary, title, subtitle, onSave, onClose }: TargetSheetProps): ReactNode {
   const { t } = useTranslation();
   const { currency } = proposal.data.ledger;
   const { spending, targetMinor } = summary;
-  const title = t('moneySetup.target.title');
   const captures = useMemo(() => listSpendingCaptures(proposal, summary), [proposal, summary]);
   const { control, formState, handleSubmit } = useZodForm(z.object({ target: createAmountSchema(currency) }), {
     target: targetMinor > 0 ? formatDecimal(targetMinor, currency) : '',

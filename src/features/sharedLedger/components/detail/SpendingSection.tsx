@@ -1,3 +1,5 @@
+import { getPeriodUnit } from '@safi/core/calendar';
+import { getPaySchedule } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
 import { useState, type ReactNode } from 'react';
 
@@ -9,7 +11,7 @@ import { MemberRow } from './MemberRow';
 const MONTHS = ['thisMonth', 'lastMonth'] as const;
 
 export function SpendingSection({ data }: { data: AccountData }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation(getPeriodUnit(getPaySchedule(data.ledger)));
   const { formatDateRange } = useFormatter();
   const [month, setMonth] = useState<(typeof MONTHS)[number]>('thisMonth');
   const { period, missingRateCount, members } = useLedgerSpending(data, month === 'thisMonth' ? 0 : -1);
