@@ -37,6 +37,20 @@ export const scenarios: Scenario[] = [
     }),
   },
   {
+    name: 'names',
+    route: 'Ask',
+    height: 1700,
+    runSteps: typeQuestions({
+      en: [
+        'How much is in my CIB account?',
+        'How much gold do I have?',
+        'What did my last trip cost?',
+        'Minimum payment on my card',
+      ],
+      ar: ['كم في حساب CIB؟', 'عندي دهب قد إيه؟', 'آخر رحلة كلفت كام؟', 'الحد الأدنى للبطاقة'],
+    }),
+  },
+  {
     name: 'followUp',
     route: 'Ask',
     height: 1500,

@@ -22,9 +22,9 @@ export function getPhoneticKey(word: string): string {
 }
 
 /** Returns a predicate for a text that has `term` as a word in the other script. Both must be normalized for search. */
-export function createTransliterationPredicate(term: string): (text: string) => boolean {
+export function createTransliterationPredicate(term: string, minKeyLength = MIN_KEY_LENGTH): (text: string) => boolean {
   const termKey = getPhoneticKey(term);
-  if (termKey.length < MIN_KEY_LENGTH) return () => false;
+  if (termKey.length < minKeyLength) return () => false;
   const otherScriptWord = term.match(ARABIC_WORD) ? LATIN_WORD : ARABIC_WORD;
   return (text) => text.match(otherScriptWord)?.some((word) => getPhoneticKey(word) === termKey) ?? false;
 }

@@ -32,6 +32,7 @@ export {
   calculateAssetValue,
   getAssetPair,
   getCurrentCutoff,
+  getEndOfDayCutoff,
   getPricedUnits,
   getWalletValuation,
   PURE_GOLD_KARAT,

@@ -18,6 +18,10 @@ export type Measure =
   | 'averageSpending'
   | 'averageIncome'
   | 'balance'
+  | 'available'
+  | 'cardMinimum'
+  | 'trips'
+  | 'lastTrip'
   | 'netWorth'
   | 'budget'
   | 'safeToSpend'
@@ -51,9 +55,11 @@ export interface Query {
   merchants?: Merchant[];
   /** Limits `categories` to several of them. */
   categoryIds?: string[];
-  /** The name of a goal, or of the other party of a debt. */
+  /** The name of a goal or an installment plan, or of the other party of a debt. */
   planName?: string;
   walletId?: string;
+  /** Every wallet or trip that one name fits. */
+  recordIds?: string[];
   /** What an average is per. */
   unit?: TimeUnit;
   /** The price in an `affordability` question, in the ledger's currency. */

@@ -1,4 +1,5 @@
 import type { Answer } from '@safi/core/insights';
+import Plane from 'lucide-react-native/icons/plane';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -69,6 +70,17 @@ export function AnswerRows({ answer }: { answer: Answer }): ReactNode {
       ))}
       {answer.wallets?.map((wallet) => (
         <WalletRow key={wallet.id} wallet={wallet} />
+      ))}
+      {answer.trips?.map(({ trip, amountMinor }) => (
+        <ItemRow
+          key={trip.id}
+          icon={Plane}
+          tint="teal"
+          title={trip.name}
+          subtitle={formatDateRange(trip)}
+          trailing={<AmountText amountMinor={amountMinor} currency={currency} />}
+          onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+        />
       ))}
       {answer.bills?.map((bill) => (
         <BillRow key={`${bill.sourceId} ${bill.dueDate}`} bill={bill} />

@@ -13,15 +13,29 @@ import {
 import { sumBy } from '@safi/core/primitives';
 import type { AccountData } from '@safi/core/records';
 import { getMerchantKey } from '@safi/core/reference';
-import { getCountedValuation, getCurrentCutoff, getNetWorth } from '@safi/core/wallets';
+import { getCountedValuation, getCurrentCutoff, getNetWorth, getWalletValuation } from '@safi/core/wallets';
 
 import type { Query } from '../query';
 import type { Answer } from './answer';
+import { sumAmounts } from './planAnswers';
 
 /** A yearly rule has a due date within this many months. */
 const LOOKAHEAD_MONTH_COUNT = 12;
 
-export function answerBalance(data: AccountData, { walletId }: Query, today: LocalDate): Answer {
+/** Shows each wallet. An account and a card have no total, which would hide the card's debt in the account's money. */
+function answerEachBalance(data: AccountData, walletIds: readonly string[], today: LocalDate): Answer {
+  const wallets = data.wallets.filter(({ id }) => walletIds.includes(id));
+  const amounts = wallets.flatMap((wallet) => {
+    const { amountMinor } = getWalletValuation(data, wallet, getCurrentCutoff(today));
+    return amountMinor === undefined ? [] : { amountMinor, currency: wallet.currency };
+  });
+  const isMixed = new Set(wallets.map(({ type }) => type === 'card')).size > 1;
+  if (isMixed || amounts.length < wallets.length) return { outcome: 'eachBalance', wallets };
+  return { ...sumAmounts(data, amounts, today), outcome: 'holdings', wallets };
+}
+
+export function answerBalance(data: AccountData, { walletId, recordIds }: Query, today: LocalDate): Answer {
+  if (recordIds) return answerEachBalance(data, recordIds, today);
   const wallet = findWallet(data, walletId);
   if (wallet) {
     const amountMinor = getWalletBalance(data, wallet);
@@ -48,14 +62,20 @@ export function answerNetWorth(data: AccountData, now: Instant): Answer {
   return { outcome: 'netWorth', amountMinor: totalMinor, isRateMissing: unpricedHoldings.length > 0 };
 }
 
+export function listCardBills(data: AccountData, walletIds: readonly string[], today: LocalDate): Bill[] {
+  return listOpenBills(data, today).filter(({ kind, sourceId }) => kind === 'card' && walletIds.includes(sourceId));
+}
+
 /** For a wallet, its own bill as a card, else the bills that it pays. By default, those due by the end of this month. */
-function listQueriedBills(data: AccountData, { range, walletId }: Query, today: LocalDate): Bill[] {
+function listQueriedBills(data: AccountData, { range, walletId, recordIds }: Query, today: LocalDate): Bill[] {
   if (range) return listUnpaidBills(data, range, today);
-  const bills = listOpenBills(data, today);
+  const walletIds = walletId === undefined ? recordIds : [walletId];
   const { endDate } = getPayPeriod(data, today);
-  const cardBill = bills.find(({ kind, sourceId }) => kind === 'card' && sourceId === walletId);
-  if (cardBill) return [cardBill];
-  return bills.filter((bill) => bill.dueDate <= endDate && (walletId === undefined || bill.walletId === walletId));
+  const cardBills = walletIds ? listCardBills(data, walletIds, today) : [];
+  if (cardBills.length > 0) return cardBills;
+  return listOpenBills(data, today).filter(
+    (bill) => bill.dueDate <= endDate && (!walletIds || walletIds.includes(bill.walletId ?? '')),
+  );
 }
 
 export function answerBills(data: AccountData, query: Query, today: LocalDate): Answer {

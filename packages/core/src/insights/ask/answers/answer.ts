@@ -9,7 +9,7 @@ import type {
   InstallmentProgress,
   RepeatingPayment,
 } from '@safi/core/plans';
-import type { Transaction, Wallet } from '@safi/core/records';
+import type { Transaction, Trip, Wallet } from '@safi/core/records';
 import type { TransactionFilter } from '@safi/core/transactions';
 
 import type { MerchantSpending, Ranked } from '../../rankings';
@@ -39,6 +39,13 @@ export type Outcome =
   | 'walletBalance'
   | 'unknownBalance'
   | 'totalBalance'
+  | 'eachBalance'
+  | 'holdings'
+  | 'availableCredit'
+  | 'cardMinimum'
+  | 'noCardMinimum'
+  | 'trips'
+  | 'noTrips'
   | 'netWorth'
   | 'noLimit'
   | 'noTarget'
@@ -94,6 +101,7 @@ export interface Answer {
   categories?: Ranked<CategoryAmount>[];
   merchants?: Ranked<MerchantSpending>[];
   wallets?: Wallet[];
+  trips?: { trip: Trip; amountMinor: number }[];
   bills?: Bill[];
   subscriptions?: RepeatingPayment[];
   debts?: DebtProgress[];

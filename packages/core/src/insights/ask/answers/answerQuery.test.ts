@@ -18,10 +18,13 @@ function answerQuestion(question: string, records: TestRecords) {
   return reading.isRead ? answerQuery(data, reading.query, TEST_NOW) : undefined;
 }
 
-test.each(['how much at uber', 'صرفت كام في أوبر'])('"%s" counts the brand in both scripts', (question) => {
-  const transactions = ['Uber', 'أوبر', 'عبير', 'Uber Eats'].map((merchant) => buildTestTransaction({ merchant }));
-  expect(answerQuestion(question, { transactions })?.count).toBe(2);
-});
+test.each(['how much at uber', 'صرفت كام في أوبر'])(
+  '"%s" counts the brand in both scripts, with its longer names',
+  (question) => {
+    const transactions = ['Uber', 'أوبر', 'عبير', 'Uber Eats'].map((merchant) => buildTestTransaction({ merchant }));
+    expect(answerQuestion(question, { transactions })?.count).toBe(3);
+  },
+);
 
 test.each(['how much did I withdraw from the ATM', 'سحبت كام من الصراف'])(
   '"%s" subtracts a reversal and skips a deposit',

@@ -12,6 +12,7 @@ import {
 } from './accountAnswers';
 import type { Answer } from './answer';
 import { answerAffordability, answerBudget, answerSafeToSpend } from './budgetAnswers';
+import { answerAvailable, answerCardMinimum } from './cardAnswers';
 import {
   answerCirclePayout,
   answerCircles,
@@ -30,6 +31,7 @@ import {
 } from './rankingAnswers';
 import type { Answerer } from './selection';
 import { answerAverage, answerNet, answerTotal, answerTotalWithout, answerWithdrawals } from './totalAnswers';
+import { answerTrips } from './tripAnswers';
 
 const ANSWERERS: Record<Exclude<Measure, 'netWorth'>, Answerer> = {
   spending: answerTotal,
@@ -52,6 +54,10 @@ const ANSWERERS: Record<Exclude<Measure, 'netWorth'>, Answerer> = {
   safeToSpend: answerSafeToSpend,
   affordability: answerAffordability,
   balance: answerBalance,
+  available: answerAvailable,
+  cardMinimum: answerCardMinimum,
+  trips: answerTrips,
+  lastTrip: answerTrips,
   bills: answerBills,
   subscriptions: answerSubscriptions,
   debts: answerDebts,

@@ -7,6 +7,7 @@ import {
   listGoalProgress,
   listInstallmentProgress,
   type DebtProgress,
+  type InstallmentProgress,
 } from '@safi/core/plans';
 import { sumBy } from '@safi/core/primitives';
 import type { AccountData } from '@safi/core/records';
@@ -17,7 +18,7 @@ import type { Answer } from './answer';
 type Total = Required<Pick<Answer, 'amountMinor' | 'currency' | 'isRateMissing'>>;
 
 /** Amounts of one currency keep it. Mixed ones are converted to the ledger's at the rate of `today`. */
-function sumAmounts(data: AccountData, amounts: readonly Money[], today: LocalDate): Total {
+export function sumAmounts(data: AccountData, amounts: readonly Money[], today: LocalDate): Total {
   const [firstCurrency, otherCurrency] = new Set(amounts.map(({ currency }) => currency));
   const currency = firstCurrency && !otherCurrency ? firstCurrency : data.ledger.currency;
   const converted = amounts.map((money) => convertOnDate(data, money, currency, today));
@@ -57,8 +58,12 @@ export function answerGoals(data: AccountData, { planName }: Query, today: Local
   return { ...sumAmounts(data, saved, today), outcome: 'goals', detailMinor, goals };
 }
 
-export function answerInstallments(data: AccountData, _query: Query, today: LocalDate): Answer {
-  const installments = listInstallmentProgress(data).filter(({ status }) => status === 'active');
+function listQueriedInstallments(data: AccountData, { planName }: Query): InstallmentProgress[] {
+  return listInstallmentProgress(data).filter(({ plan }) => planName === undefined || plan.name === planName);
+}
+
+export function answerInstallments(data: AccountData, query: Query, today: LocalDate): Answer {
+  const installments = listQueriedInstallments(data, query).filter(({ status }) => status === 'active');
   if (installments.length === 0) return { outcome: 'noInstallments' };
   const amounts = installments.map(({ plan, remainingMinor }) => ({
     amountMinor: remainingMinor,
@@ -68,8 +73,8 @@ export function answerInstallments(data: AccountData, _query: Query, today: Loca
   return { ...sumAmounts(data, amounts, today), outcome: 'installments', count, installments };
 }
 
-export function answerNextInstallment(data: AccountData): Answer {
-  const [next] = listInstallmentProgress(data)
+export function answerNextInstallment(data: AccountData, query: Query): Answer {
+  const [next] = listQueriedInstallments(data, query)
     .flatMap((progress) => (progress.nextInstallment ? { ...progress.nextInstallment, progress } : []))
     .sort((first, second) => first.dueDate.localeCompare(second.dueDate));
   if (!next) return { outcome: 'noInstallments' };

@@ -6,6 +6,7 @@ import { sumBy } from '@safi/core/primitives';
 import type { AccountData } from '@safi/core/records';
 import type { TransactionFilter } from '@safi/core/transactions';
 
+import { rankMerchants } from '../../rankings';
 import { getElapsedRange } from '../../reportRange';
 import { listRecordedPeriods } from '../../trends';
 import type { Query, TimeUnit } from '../query';
@@ -57,6 +58,14 @@ function compareTotals(data: AccountData, total: Total, range: DateRange, compar
   };
 }
 
+/** Returns each merchant's part when the name fits several that have spending. */
+function rankNamedMerchants(data: AccountData, query: Query): Answer['merchants'] {
+  if (query.measure !== 'spending' || (query.merchants?.length ?? 0) < 2) return undefined;
+  const filter = createFilter(query);
+  const ranking = rankMerchants(data, selectTransactions(data, filter).listTransactions(), filter);
+  return ranking.length > 1 ? ranking : undefined;
+}
+
 export function answerTotal(data: AccountData, query: Query, today: LocalDate): Answer {
   const total = getTotal(data, createFilter(query));
   if (query.range && query.comparisonRange) return compareTotals(data, total, query.range, query.comparisonRange);
@@ -65,6 +74,7 @@ export function answerTotal(data: AccountData, query: Query, today: LocalDate): 
   return {
     ...total,
     outcome: total.count === 0 ? 'noTransactions' : outcome,
+    merchants: rankNamedMerchants(data, query),
     trend: hasSubject ? findTrend(data, total.filter, today) : undefined,
   };
 }

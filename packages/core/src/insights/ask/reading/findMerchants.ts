@@ -39,17 +39,19 @@ export function findNamedMerchant(data: AccountData, phrase: string): Merchant |
   return isWholeName ? { merchantKey, name } : undefined;
 }
 
-/** Returns the entries whose names have every word of `phrase`, in either script. Whole names take precedence. */
-export function searchByName<Entry extends { name: string }>(entries: readonly Entry[], phrase: string): Entry[] {
+/** Returns the entries whose names have every word of `phrase`, in either script. */
+export function searchByName<Entry extends { name: string }>(
+  entries: readonly Entry[],
+  phrase: string,
+  minKeyLength?: number,
+): Entry[] {
   const words = splitIntoTokens(phrase);
   if (!words.some((word) => word.length >= MIN_WORD_LENGTH)) return [];
   const predicates = words.map((word) => {
-    const isTransliteration = createTransliterationPredicate(word);
+    const isTransliteration = createTransliterationPredicate(word, minKeyLength);
     return (nameWord: string): boolean => [nameWord, `${nameWord}s`].includes(word) || isTransliteration(nameWord);
   });
-  const matches = entries.filter(({ name }) => predicates.every((predicate) => splitIntoTokens(name).some(predicate)));
-  const wholeMatches = matches.filter(({ name }) => splitIntoTokens(name).length === words.length);
-  return wholeMatches.length > 0 ? wholeMatches : matches;
+  return entries.filter(({ name }) => predicates.every((predicate) => splitIntoTokens(name).some(predicate)));
 }
 
 /** Adds the spellings of a known brand in the other script, such as a typed "أوبر" to the bank's "Uber". */

@@ -1,6 +1,7 @@
 import type { AccountData } from '@safi/core/records';
 import { getCategory } from '@safi/core/reference';
 
+import { toWalletMeaning } from './readWallets';
 import type { Term, TermMeaning } from './term';
 
 function listExpenseCategoryIds(data: AccountData, { kind, id = '', categoryIds = [] }: Term): string[] {
@@ -26,11 +27,22 @@ function readExclusion(data: AccountData, previous: Term, term: Term): TermMeani
     : undefined;
 }
 
+/** In "CIB card" and "grams of gold", each word narrows the other. */
+function readNarrowedWallets(previous: Term, term: Term): TermMeaning | undefined {
+  const recordIds = previous.recordIds?.filter((id) => term.recordIds?.includes(id)) ?? [];
+  if (recordIds.length === 0 || term.followsConjunction) return undefined;
+  return previous.kind === term.kind && term.kind !== 'walletList'
+    ? { ...term, recordIds }
+    : toWalletMeaning(recordIds);
+}
+
 /** Makes one term of a list, such as "food and transport", and of an exclusion, such as "except rent". */
 export function joinSubjects(data: AccountData, terms: readonly Term[]): Term[] {
   return terms.reduce<Term[]>((joined, term) => {
     const previous = joined.at(-1);
-    const meaning = previous && (readExclusion(data, previous, term) ?? readList(data, previous, term));
+    const meaning =
+      previous &&
+      (readExclusion(data, previous, term) ?? readList(data, previous, term) ?? readNarrowedWallets(previous, term));
     if (!meaning) return [...joined, term];
     return [...joined.slice(0, -1), { ...meaning, text: `${previous.text} ${term.text}` }];
   }, []);

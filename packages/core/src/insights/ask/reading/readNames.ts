@@ -1,11 +1,23 @@
-import { normalizeForSearch } from '@safi/core/language';
+import { normalizeForSearch, splitIntoTokens } from '@safi/core/language';
+import { isAssetWallet } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
 import { findCategoryId, getMerchantKey } from '@safi/core/reference';
 
 import type { Merchant } from '../query';
+import type { Cue } from '../vocabulary/cues';
 import { listStems } from '../vocabulary/lexicon';
 import { findNamedMerchant, includeOtherScript, listMerchants, listRulePayees, searchByName } from './findMerchants';
-import type { Term } from './term';
+import { toWalletMeaning } from './readWallets';
+import type { Term, TermKind } from './term';
+
+/** When the question says what kind of record it names, two consonants identify one in the other script: "دبي". */
+const MIN_CUED_KEY_LENGTH = 2;
+const PLACE_PREPOSITION = /^(?:in|during|في|ف)$/i;
+const CUED_PLANS: readonly { kind: TermKind; collection: 'debts' | 'goals' | 'installmentPlans'; cues: Cue[] }[] = [
+  { kind: 'person', collection: 'debts', cues: ['owe', 'iOwe', 'owedToMe', 'debt'] },
+  { kind: 'goal', collection: 'goals', cues: ['goal', 'goalOrTarget', 'net', 'progress'] },
+  { kind: 'installmentPlan', collection: 'installmentPlans', cues: ['installment', 'installments', 'owe', 'iOwe'] },
+];
 
 function isNamePart(term: Term | undefined): term is Term {
   return term?.kind === 'unknown' || term?.kind === 'merchant';
@@ -24,25 +36,63 @@ function joinNameParts(terms: readonly Term[]): Term[] {
 }
 
 /** Tries `text` as typed, then without an attached Arabic preposition. */
-function searchAnySpelling<Entry extends { name: string }>(entries: readonly Entry[], text: string): Entry[] {
+function searchAnySpelling<Entry extends { name: string }>(
+  entries: readonly Entry[],
+  text: string,
+  minKeyLength?: number,
+): Entry[] {
   for (const phrase of [text, ...listStems(normalizeForSearch(text))]) {
-    const matches = searchByName(entries, phrase);
+    const matches = searchByName(entries, phrase, minKeyLength);
     if (matches.length > 0) return matches;
   }
   return [];
 }
 
+/** A whole name also counts the longer names that contain it, such as a branch. */
 function listNamedMerchants(data: AccountData, { text, merchants }: Term): Merchant[] {
-  const matches =
-    merchants?.flatMap((merchant) => includeOtherScript(data, merchant)) ??
-    searchAnySpelling(listMerchants(data), text);
-  const allMatches = [...matches, ...listRulePayees(data, text)];
+  const spellings = merchants?.flatMap((merchant) => includeOtherScript(data, merchant));
+  const containsSpelling = ({ name }: Merchant): boolean =>
+    !spellings || spellings.some((spelling) => normalizeForSearch(name).includes(normalizeForSearch(spelling.name)));
+  const matches = searchAnySpelling(listMerchants(data), text).filter(containsSpelling);
+  const allMatches = [...(spellings ?? []), ...matches, ...listRulePayees(data, text)];
   return [...new Map(allMatches.map((merchant) => [merchant.merchantKey, merchant])).values()];
 }
 
-function findUniqueName(plans: readonly { name: string }[], text: string): string | undefined {
-  const [name, otherName] = new Set(searchAnySpelling(plans, text).map((plan) => plan.name));
+function findUniqueName(plans: readonly { name: string }[], text: string, minKeyLength?: number): string | undefined {
+  const names = searchAnySpelling(plans, text, minKeyLength).map((plan) => plan.name);
+  const wholeNames = names.filter((name) => splitIntoTokens(name).length === splitIntoTokens(text).length);
+  const [name, otherName] = new Set(wholeNames.length > 0 ? wholeNames : names);
   return otherName === undefined ? name : undefined;
+}
+
+/** The question's other words say what a name is: "the iPhone installments" is a plan, whatever shops there are. */
+function readCuedPlan(data: AccountData, { text }: Term, terms: readonly Term[]): Term | undefined {
+  return CUED_PLANS.filter(({ cues }) => terms.some(({ cue }) => cue && cues.includes(cue)))
+    .map(({ kind, collection }): Term => ({
+      kind,
+      planName: findUniqueName(data[collection], text, MIN_CUED_KEY_LENGTH),
+      text,
+    }))
+    .find(({ planName }) => planName !== undefined);
+}
+
+/** A trip comes before the shops that have its name in theirs. A shop's whole name needs "in" or "trip" to be one. */
+function readTrip(data: AccountData, terms: readonly Term[], term: Term): Term | undefined {
+  const previous = terms[terms.indexOf(term) - 1];
+  const isPlace = terms.some(({ cue }) => cue === 'trip') || PLACE_PREPOSITION.test(previous?.text ?? '');
+  if (!isPlace && (term.kind === 'merchant' || previous?.kind === 'merchantMarker')) return undefined;
+  const recordIds = searchAnySpelling(data.trips, term.text, isPlace ? MIN_CUED_KEY_LENGTH : undefined).map(
+    ({ id }) => id,
+  );
+  return recordIds.length > 0 ? { kind: 'trip', recordIds, text: term.text } : undefined;
+}
+
+/** Reads a part of a wallet's name, such as "savings". */
+function readWalletName(data: AccountData, term: Term): Term {
+  const wallets = searchAnySpelling(data.wallets, term.text).filter(({ archived }) => !archived);
+  if (wallets.length === 0) return term;
+  const recordIds = wallets.map(({ id }) => id);
+  return { ...term, ...(wallets.some(isAssetWallet) ? { kind: 'holding', recordIds } : toWalletMeaning(recordIds)) };
 }
 
 /** A debt's party replaces the merchant of that name, because a loan is neither spending nor income. */
@@ -57,16 +107,19 @@ function readPlanName(data: AccountData, term: Term): Term {
   const person = findUniqueName(data.debts, text);
   if (person) return { kind: 'person', planName: person, text };
   const goal = findUniqueName(data.goals, text);
-  return goal ? { kind: 'goal', planName: goal, text } : term;
+  return goal ? { kind: 'goal', planName: goal, text } : readWalletName(data, term);
 }
 
-/** Reads the words outside the vocabulary as merchants, people and goals or, after "can I afford", as the item to buy. */
+/** Reads the words outside the vocabulary as the names of records or, after "can I afford", as the item to buy. */
 export function readNames(data: AccountData, terms: readonly Term[]): Term[] {
   const isAboutPurchase = terms.some(({ cue }) => cue === 'can' || cue === 'enough');
   const namedTerms = joinNameParts(terms).map((term, index, joined): Term => {
     const { text } = term;
+    const plan = isNamePart(term) && (readCuedPlan(data, term, joined) ?? readTrip(data, joined, term));
+    if (plan) return plan;
     const markedMerchant = joined[index - 1]?.kind === 'merchantMarker' && findNamedMerchant(data, text);
-    if (markedMerchant) return { kind: 'merchant', merchants: includeOtherScript(data, markedMerchant), text };
+    if (markedMerchant)
+      return { kind: 'merchant', merchants: listNamedMerchants(data, { ...term, merchants: [markedMerchant] }), text };
     if (isAboutPurchase && isNamePart(term) && findCategoryId(text)) return { kind: 'product', text };
     const merchants = isNamePart(term) ? listNamedMerchants(data, term) : [];
     return merchants.length > 0 ? { ...term, kind: 'merchant', merchants } : term;

@@ -27,7 +27,8 @@ function hasDanglingLink(terms: readonly Term[]): boolean {
   const isComparison = terms.some(({ cue }) => cue === 'compare');
   return terms.some(({ kind }, index) => {
     const nextTerm = terms[index + 1];
-    if (!nextTerm) return LINKING_KINDS.includes(kind);
+    // "Which shop do I spend the most at" ends with its preposition.
+    if (!nextTerm) return LINKING_KINDS.includes(kind) && !terms.some(({ cue }) => cue === 'merchant');
     return kind === 'until' && (nextTerm.kind === 'wallet' || (nextTerm.kind === 'period' && !isComparison));
   });
 }

@@ -12,12 +12,13 @@ import {
   type Role,
   type Token,
 } from '@safi/core/language';
-import { convertOnDate, findWallet } from '@safi/core/ledger';
+import { convertOnDate } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
-import { createLexicon, listHintedWallets } from '@safi/core/wallets';
+import { createLexicon } from '@safi/core/wallets';
 
 import { findCategoryMeaning, findMeaning, listStems } from '../vocabulary/lexicon';
 import { findNamedMerchant } from './findMerchants';
+import { readHolding, readWallet } from './readWallets';
 import type { Term, TermMeaning } from './term';
 
 const WEEK_DAY_COUNT = 7;
@@ -77,15 +78,6 @@ function readLedgerAmount(data: AccountData, { text, currencies = [] }: Token, t
     .find(Boolean);
 }
 
-/** A wallet type must identify one wallet, if only among those in the ledger's currency. */
-function getWalletMeaning(data: AccountData, token: Token): TermMeaning {
-  const wallets = listHintedWallets(data, token.wallet).filter(({ id }) => findWallet(data, id));
-  const [wallet, otherWallet] = wallets.filter(
-    ({ currency }) => wallets.length === 1 || currency === data.ledger.currency,
-  );
-  return wallet && !otherWallet ? { kind: 'wallet', id: wallet.id } : { kind: 'unsupported' };
-}
-
 function getTokenMeaning(data: AccountData, token: Token, today: LocalDate): TermMeaning {
   if (hasRole(token, 'separator', 'conjunction')) return { kind: 'conjunction' };
   if (token.role === 'date') return { kind: 'date', date: token.text };
@@ -93,10 +85,10 @@ function getTokenMeaning(data: AccountData, token: Token, today: LocalDate): Ter
   if (token.role === 'number') {
     return { kind: 'number', value: readCount(token, Infinity), amountMinor: readLedgerAmount(data, token, today) };
   }
-  if (token.role === 'wallet') return getWalletMeaning(data, token);
+  if (token.role === 'wallet') return readWallet(data, token);
   // "كام جنيه" asks how much, whereas the English "how many" would be read as a count.
   if (token.currencies?.includes(data.ledger.currency) && !/[a-z]/.test(token.text)) return { kind: 'filler' };
-  return findPhraseMeaning(data, token.text) ?? { kind: 'unknown' };
+  return findPhraseMeaning(data, token.text) ?? readHolding(data, token) ?? { kind: 'unknown' };
 }
 
 /** Gives every word of `question` a term. Numbers, dates and wallets are read by Quick Add's stages. */

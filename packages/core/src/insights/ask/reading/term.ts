@@ -31,6 +31,8 @@ export interface TermMeaning {
   /** Of a category or wallet. */
   id?: string;
   categoryIds?: string[];
+  /** Of wallets or trips. */
+  recordIds?: string[];
   merchants?: Merchant[];
   planName?: string;
   unit?: TimeUnit;

@@ -8,7 +8,7 @@ export const CUE_PHRASES = {
   /** Money that is already gone, so a "can I" beside it is only a polite request. */
   spent: `spent, spending, spendings, expenses, paid, charged, bought, ordered, blew, went out, outgoings, money out, visited
     went to, went on, used, spnt, sepnt, spended, payed, expences
-    أنفقت, أنفقته, أنفقنا, إنفاقي, نفقات, نفقاتي, دفعت, دفعته, دفعنا, اشتريت, كلفني, كلفتني, مصروفات, مصروفاتي, طلبت
+    أنفقت, أنفقته, أنفقنا, إنفاقي, نفقات, نفقاتي, دفعت, دفعته, دفعنا, اشتريت, كلفني, كلفتني, كلف, كلفت, كلفتنا, اتكلفت, رحت, روحت, زرت, مصروفات, مصروفاتي, طلبت
     صرفت, صرفته, صرفتها, صرفنا, صرفي, صارف, مصاريف, مصاريفي, مصروفي, اشتريته, اشتريتها, شريت, دفعتها, دفعتله, صرفيتي, صرفياتي, مصاريفنا`,
   item: `expense, purchase, purchases, payment, payments, orders, transaction, transactions, charges, thing, things, rides
     مصروف, عملية, عمليات, معاملة, معاملات, دفعة, مدفوعات, مدفوعاتي, مشترياتي
@@ -47,7 +47,7 @@ export const CUE_PHRASES = {
     أكتر من, ولا, ولا أقل, قارنلي`,
   /** Also means coins, so it compares only beside a measure or a category. */
   change: `change`,
-  balance: `balance, balances, owe on, رصيد, رصيدي, رصيدي الحالي, الرصيد الحالي, أرصدة, أرصدتي`,
+  balance: `balance, balances, owe on, worth, يساوي, يسوى, رصيد, رصيدي, رصيدي الحالي, الرصيد الحالي, أرصدة, أرصدتي`,
   have: `do i have, i have, have i got, do we have, is in, what's in, is on, لدي, أملك, عندي, معي, معايا, فيها`,
   netWorth: `net worth, networth, am i worth, صافي الثروة, صافي ثروتي, ثروتي`,
   budget: `budget, budgets, limit, target, over budget, within budget, on budget, on track, overspending, how am i doing
@@ -63,15 +63,18 @@ export const CUE_PHRASES = {
   enough: `enough, يكفي`,
   bills: `bill, bills, فواتير, فواتيري, فاتورة`,
   due: `due, upcoming, coming up, unpaid, have to pay, do i have to pay, need to pay, left to pay
-    مستحق, مستحقة, مستحقات, تستحق, التزامات, التزاماتي, غير المدفوعة, لازم أدفع, لازم أدفعها`,
-  dueDate: `due date, renew, renews, موعد, ميعاد, معاد, يتجدد`,
+    مستحق, مستحقة, مستحقات, تستحق, يستحق, التزامات, التزاماتي, غير المدفوعة, لازم أدفع, لازم أدفعها`,
+  dueDate: `due date, renew, renews, renewal, موعد, ميعاد, معاد, يتجدد, بيتجدد, هيتجدد, تجديد, موعد سداد, ميعاد سداد, تاريخ استحقاق`,
+  statement: `statement, كشف, أسدد`,
+  minimum: `minimum, الحد الأدنى, الحد الأدنى للسداد`,
+  available: `available, available credit, credit limit, الحد المتاح, الحد الائتماني`,
   owe: `عليا`,
   /** In either direction. */
   debt: `debt, debts, ديون, مديون, مديونة`,
   iOwe: `i owe, i still owe, debt do i have, ديوني, علي ديون, أنا مديون, أنا مديونة, مديونيتي`,
   owedToMe: `owes me, owe me, owed to me, am i owed, i am owed, i'm owed, مدين لي, يدين لي, مديون لي, مديون ليا
     عليه فلوس, عليه كام, عليها كام, ليا عند, ليا كام عند, ليا فلوس عند, لي عند, لي فلوس عند`,
-  anyone: `anyone, anybody, anything, people, أحد, ناس`,
+  anyone: `anyone, anybody, people, أحد, ناس`,
   /** Income that is still to come. Its past tense asks about the last one instead. */
   payday: `payday, pay day, when do i get paid, when will i get paid, when am i paid, when is my salary
     سأقبض, سأستلم, ينزل, هينزل, حينزل, بينزل, هقبض, حقبض, أقبض, أستلم, هستلم`,
@@ -82,6 +85,8 @@ export const CUE_PHRASES = {
   installment: `installment, instalment, قسط`,
   installments: `installments, instalments, أقساط, أقساطي, تقسيط`,
   circle: `gam'eya, gameya, gamiya, savings circle, circle, جمعية, جمعيتي, جمعيات`,
+  trip: `trip, trips, vacation, holiday, trip to, رحلة, رحلتي, رحلاتي, رحلتي إلى, سفرية, سفريتي, سفرة, سفرتي, إجازة, إجازتي`,
+  lastTrip: `last trip, the last trip, latest trip, last vacation, last holiday, آخر رحلة, آخر سفرية, آخر سفرة, رحلتي الأخيرة`,
   turn: `my turn, payout, collect, دوري`,
   subscriptions: `subscription, subscriptions, subscribed to, subs, اشتراك, اشتراكات, اشتراكاتي, مشترك`,
 } satisfies Record<string, TermList>;

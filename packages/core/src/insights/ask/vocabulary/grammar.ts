@@ -5,13 +5,13 @@ import type { TimeUnit } from '../query';
 export const GRAMMAR_PHRASES = {
   /** Leaving one out never changes what a question asks. */
   filler: `how much, how, how's, what, what's, whats, which, i, i've, i'm, we, we've, my, our, me, us, the, a, an, of, for, in, on, by, with
-    did, do, does, doing, have, has, had, is, are, was, were, am, been, get, got, there, any, all, all of, total, in total, to date, until now, overall, altogether
+    did, do, does, doing, have, has, had, is, are, was, were, am, been, get, got, there, any, anything, all, all of, total, in total, to date, until now, overall, altogether
     so far, still, now, right now, currently, money, amount, show, tell, give, list, please, can you, could you, hi, hey, safi
     during, using, via, account, accounts, wallet, wallets, out of, yet, or not, can i see, can i get my
     about, toward, towards, roughly, exactly, hw, wat, pls, plz
     كم, ما, ماذا, هو, هي, هل, أي, في, على, عن, مع, ب, لي, أن, أنا, التي, الذي, كان, كانت, يبلغ, بلغ, بلغت, إجمالي, مجموع, مبلغ, مبالغ
     قيمة, مال, مالي, أموالي, نقودي, الآن, حاليا, حتى الآن, حتى اليوم, خلال, اعرض, أظهر, أخبرني, أريد, أعرف, من فضلك, لو سمحت, حسب, حساب, حساباتي, جميع, عليها, عليه
-    كام, بكام, قد إيه, أد إيه, إيه, اللي, فلوس, فلوسي, لسه, دلوقتي, لحد دلوقتي, وريني, قولي, عايز, عايزة, بتاعي, بتاعتي, ليا, ف, ع
+    كام, بكام, قد إيه, أد إيه, إيه, اللي, فلوس, فلوسي, لسه, دلوقتي, لحد دلوقتي, وريني, قولي, عايز, عايزة, بتاعي, بتاعتي, ليا, ف, ع, ال
     بكم, وش, إيش, شنو, شكثر, جم, الحين, للحين, أبي, أبغى, أبغا, حقي, عطني, طيب, طب, تقريبا, بالضبط, بالظبط
     قديش, أديش, شقد, شو, هلأ, هلق, لهلق, مصاري, مصرياتي, بدي, فرجيني, عم
     شكد, شحال, قداش, ولا لسه, ولا لا, ممكن أعرف, أقدر أعرف, ممكن تقولي`,

@@ -1,6 +1,7 @@
 import type { Cue } from './cues';
 import type { MeasureRule, Parameter } from './measureRule';
 import { PLAN_RULES } from './planMeasures';
+import { WALLET_RULES } from './walletMeasures';
 
 const FILTER_PARAMETERS: Parameter[] = ['category', 'merchant', 'wallet'];
 const SPENDING_CUES: Cue[] = ['spend', 'spent', 'item', 'have'];
@@ -11,6 +12,7 @@ export const COMPARISON_CUES: Cue[] = ['compare', 'change', 'moreOrMost'];
 /** The first rule that matches decides the measure. */
 export const MEASURE_RULES: readonly MeasureRule[] = [
   ...PLAN_RULES,
+  ...WALLET_RULES,
   {
     measure: 'affordability',
     cueSets: [['can'], ['enough', 'have'], ['enough', 'budget'], ['enough', 'remaining']],
@@ -35,17 +37,9 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
     tense: 'future',
   },
   {
-    measure: 'bills',
-    cueSets: [['bills'], ['due'], ['dueDate']],
-    optionalCues: ['remaining', 'when', 'item'],
-    parameters: ['wallet'],
-    requiredParameter: 'wallet',
-    tense: 'none',
-  },
-  {
     measure: 'nextPayment',
-    cueSets: [['due'], ['when', 'spend'], ['dueDate']],
-    optionalCues: ['item', 'bills', 'subscriptions'],
+    cueSets: [['due'], ['when'], ['dueDate']],
+    optionalCues: ['spend', 'item', 'bills', 'subscriptions'],
     parameters: ['merchant'],
     requiredParameter: 'merchant',
     tense: 'none',
@@ -97,15 +91,7 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
     measure: 'balance',
     cueSets: [['balance'], ['have'], ['remaining']],
     optionalCues: [],
-    parameters: ['wallet'],
-    tense: 'none',
-  },
-  {
-    measure: 'balance',
-    cueSets: [[]],
-    optionalCues: ['owe', 'iOwe'],
-    parameters: ['wallet'],
-    requiredParameter: 'wallet',
+    parameters: [],
     tense: 'none',
   },
   {

@@ -3,7 +3,7 @@ import type { MeasureRule } from './measureRule';
 
 const DEBT_CUES: Cue[] = ['debt', 'who', 'anyone', 'have', 'remaining'];
 
-/** The rules for debts, goals, installments and circles. */
+/** The rules for debts, goals, installments, circles and trips. */
 export const PLAN_RULES: readonly MeasureRule[] = [
   { measure: 'owedToMe', cueSets: [['owedToMe']], optionalCues: DEBT_CUES, parameters: ['person'], tense: 'none' },
   {
@@ -32,7 +32,7 @@ export const PLAN_RULES: readonly MeasureRule[] = [
   {
     measure: 'goals',
     cueSets: [[]],
-    optionalCues: ['goal', 'goalOrTarget', 'net', 'progress', 'remaining', 'have'],
+    optionalCues: ['goal', 'goalOrTarget', 'net', 'progress', 'remaining', 'have', 'trip'],
     parameters: ['goal'],
     requiredParameter: 'goal',
     tense: 'none',
@@ -41,14 +41,38 @@ export const PLAN_RULES: readonly MeasureRule[] = [
     measure: 'installments',
     cueSets: [['installments'], ['installment', 'remaining']],
     optionalCues: ['remaining', 'have', 'count', 'owe', 'iOwe', 'balance'],
-    parameters: [],
+    parameters: ['installmentPlan'],
+    tense: 'none',
+  },
+  {
+    measure: 'installments',
+    cueSets: [['iOwe'], ['owe']],
+    optionalCues: ['remaining'],
+    parameters: ['installmentPlan'],
+    requiredParameter: 'installmentPlan',
     tense: 'none',
   },
   {
     measure: 'nextInstallment',
     cueSets: [['installment'], ['installments', 'due'], ['installments', 'dueDate'], ['installments', 'when']],
     optionalCues: [],
-    parameters: [],
+    parameters: ['installmentPlan'],
+    tense: 'none',
+  },
+  {
+    measure: 'trips',
+    cueSets: [[]],
+    optionalCues: ['trip', 'spend', 'spent'],
+    parameters: ['trip', 'category'],
+    requiredParameter: 'trip',
+    tense: 'none',
+  },
+  { measure: 'trips', cueSets: [['trip']], optionalCues: ['spend', 'spent'], parameters: ['category'], tense: 'none' },
+  {
+    measure: 'lastTrip',
+    cueSets: [['lastTrip']],
+    optionalCues: ['spend', 'spent'],
+    parameters: ['trip', 'category'],
     tense: 'none',
   },
   { measure: 'circles', cueSets: [['circle']], optionalCues: ['remaining', 'owe'], parameters: [], tense: 'none' },
