@@ -25,6 +25,15 @@ interface BalanceChartProps {
   accessibilityLabel: string;
 }
 
+/** Returns `[index, value]` pairs. A rise starts at the previous point, so the line never falls below the lowest one. */
+function listVertices(points: BalanceChartProps['points']): Point[] {
+  return points.flatMap(({ value, step }, index): Point[] => {
+    const previous = points[index - 1];
+    const corner: Point = previous && step > 0 ? [index - 1, previous.value + step] : [index, value - step];
+    return [corner, [index, value]];
+  });
+}
+
 /** A balance over time with a scale and one marked point. The area below 0 is tinted. */
 export function BalanceChart({
   points,
@@ -34,8 +43,9 @@ export function BalanceChart({
   accessibilityLabel,
 }: BalanceChartProps): ReactNode {
   const { colors } = useTheme();
+  const vertices = listVertices(points);
   const ticks = listAxisTicks(
-    points.flatMap(({ value, step }) => [value, value - step]),
+    vertices.map(([, value]) => value),
     minTickStep,
   );
   const getY = createValueScale(ticks, LABEL_HEIGHT / 2, PLOT_BOTTOM);
@@ -44,10 +54,7 @@ export function BalanceChart({
 
   function renderShapes(width: number, selectedIndex: number): ReactNode {
     const getX = (index: number): number => INSET + getPosition(index) * (width - 2 * INSET);
-    const coordinates = points.flatMap(({ value, step }, index): Point[] => [
-      [getX(index), getY(value - step)],
-      [getX(index), getY(value)],
-    ]);
+    const coordinates = vertices.map(([index, value]): Point => [getX(index), getY(value)]);
     return (
       <>
         {markerValue < 0 && (

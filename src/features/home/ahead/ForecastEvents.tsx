@@ -59,9 +59,7 @@ function EventRow({ event }: { event: ForecastEvent }): ReactNode {
   const isLate = dueDate < date;
   const lateKey = changeMinor > 0 ? 'ahead.event.late' : 'home.bills.overdueSince';
   const details = formatDetails(
-    isLate
-      ? t(lateKey, { date: formatDate(dueDate, 'short') })
-      : `${formatWeekday(date, 'short')} ${formatDate(date, 'short')}`,
+    isLate ? t(lateKey, { date: formatDate(dueDate, 'short') }) : `${formatWeekday(date)} ${formatDate(date, 'short')}`,
     isEstimate && t(kind === 'card' ? 'ahead.event.estimate' : 'ahead.event.varies'),
   );
   return (

@@ -46,6 +46,7 @@ export function HomeScreen(): ReactNode {
       <HouseholdPrompt />
       <PendingCapturesCard safeToSpend={figures.safeToSpend} />
       <AutoPostPausedRow />
+      <ShortfallNotice />
       <TripSpendingOffer />
       <MissingRateNotices period={period} transactionCount={missingRateCount} bills={missingRateBills} />
       <CaptureHint />
