@@ -291,7 +291,7 @@ service cloud.firestore {
     }
 
     function isValidCaptures(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion channel rawText sender receivedAt deviceSource importId parsed notice confidence parserVersion patternsVersion state duplicateOfId walletId transactionId previousMovement isAutoPostBlocked isMatchRejected isSenderUnconfirmed hasServerCopy countsTowardQuota quotaMonth syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion channel rawText sender receivedAt deliveredAt deviceSource importId parsed notice confidence parserVersion patternsVersion state duplicateOfId walletId transactionId previousMovement isAutoPostBlocked isMatchRejected isSenderUnconfirmed hasServerCopy countsTowardQuota quotaMonth syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -302,6 +302,7 @@ service cloud.firestore {
         && value.rawText is string && value.rawText.size() >= 1 && value.rawText.size() <= 8000
         && value.sender.matches("(?s:.){0,120}")
         && value.receivedAt is int && value.receivedAt >= 0 && value.receivedAt <= 253370764800000
+        && ("deliveredAt" in value ? value.deliveredAt is int && value.deliveredAt >= 0 && value.deliveredAt <= 253370764800000 : true)
         && value.get("deviceSource", "queue").matches("queue|history")
         && ("importId" in value ? value.importId.matches("^[^/]{1,200}$") : true)
         && ("parsed" in value ? isValidCapturesParsed(value.parsed) : true)

@@ -78,5 +78,7 @@ module.exports = {
       ...createNodeProject('native', ['<rootDir>/test/native/*.test.ts']),
       globalSetup: '<rootDir>/test/native/createProject.ts',
     },
+    // Needs `kotlinc` and `java` on the PATH.
+    createNodeProject('kotlin', ['<rootDir>/test/native/kotlin/*.test.ts']),
   ],
 };

@@ -24,3 +24,7 @@ export function readAlertSamples(name: 'institutions' | 'wordings' | 'cards'): A
   const samples = readJsonLines(join(SAMPLES_DIRECTORY, `${name}.jsonl`), sampleSchema);
   return samples.map((sample) => ({ ...sample, receivedAt: RECEIVED_AT }));
 }
+
+export function readAllAlertSamples(): AlertSample[] {
+  return (['institutions', 'wordings', 'cards'] as const).flatMap(readAlertSamples);
+}

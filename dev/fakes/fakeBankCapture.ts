@@ -1,12 +1,13 @@
 import type { Instant } from '@safi/core/calendar';
 
-import type {
-  BankCapture,
-  CaptureQueue,
-  CaptureSettings,
-  InboxPage,
-  InstalledApp,
-  NativeMessage,
+import {
+  getPastTextQueueId,
+  type BankCapture,
+  type CaptureQueue,
+  type CaptureSettings,
+  type InboxPage,
+  type InstalledApp,
+  type NativeMessage,
 } from '@/services/bankCapture';
 import type { Clock } from '@/services/clock';
 import type { DevicePlatform } from '@/services/deviceInfo';
@@ -24,11 +25,16 @@ export interface FakeBankCapture extends BankCapture {
   installedApps: InstalledApp[];
   /** Opening the notification access settings sets it. */
   hasNotificationAccess: boolean;
+  /** False when the system refuses to bind the listener. */
+  canConnectListener: boolean;
   shownBannerTitles: string[];
   /** Acts as the SMS receiver, the notification listener and the App Intent do. */
   receiveMessage: (message: TestMessage) => void;
   /** Adds to the phone's SMS inbox with no broadcast, as for a past text or a force-stopped app. */
   addInboxMessages: (messages: TestMessage[]) => void;
+  addRcsMessage: (message: TestMessage) => void;
+  /** Acts as the "Save past text" intent does. */
+  savePastText: (text: string, sentAt: Instant) => void;
 }
 
 export function createFakeBankCapture(platform: DevicePlatform, clock: Clock): FakeBankCapture {
@@ -36,25 +42,34 @@ export function createFakeBankCapture(platform: DevicePlatform, clock: Clock): F
   const arrivals = createEmitter<void>();
   const smsPermission = createFakePermission();
   let inbox: NativeMessage[] = [];
+  const rcsInbox: NativeMessage[] = [];
   let settings: CaptureSettings | undefined;
 
   function completeMessage(message: TestMessage): NativeMessage {
-    return { channel: 'sms', receivedAt: clock.getNow(), ...message };
+    return { channel: 'sms', sentAt: platform === 'android' ? 0 : undefined, receivedAt: clock.getNow(), ...message };
   }
 
   function applyFilter({ channel, sender, text }: NativeMessage): FilterResult {
     if (!settings) return 'reject';
+    if (channel === 'applePay' || channel === 'emptyRun') return 'enqueue';
     return classifyMessage(channel === 'sms' ? settings.smsFilter : settings.notificationFilter, sender, text);
   }
 
   function receiveMessage(testMessage: TestMessage): void {
-    const message = completeMessage(testMessage);
+    const isEmptyRun = platform === 'ios' && testMessage.text === '' && testMessage.channel !== 'applePay';
+    const message = completeMessage(isEmptyRun ? { ...testMessage, channel: 'emptyRun' } : testMessage);
     if (message.channel === 'sms') inbox.push(message);
     const result = applyFilter(message);
     if (!settings || result === 'reject') return;
     queue.addEntry(settings.accountId, JSON.stringify(message));
     if (result === 'enqueueWithBanner') fake.shownBannerTitles.push(settings.banner.title);
     arrivals.emitEvent();
+  }
+
+  function savePastText(text: string, sentAt: Instant): void {
+    const message = completeMessage({ sender: '', text, sentAt });
+    if (!settings || applyFilter(message) === 'reject') return;
+    queue.addEntry(getPastTextQueueId(settings.accountId), JSON.stringify(message));
   }
 
   function enqueueTest(bannerTitle: string): Promise<string> {
@@ -65,23 +80,28 @@ export function createFakeBankCapture(platform: DevicePlatform, clock: Clock): F
   }
 
   /** A message's id is its index plus 1. */
-  function readPage(since: Instant, afterId: number, limit: number): Promise<InboxPage> {
+  function readPage(rows: NativeMessage[], since: Instant, afterId: number, limit: number): Promise<InboxPage> {
     if (!smsPermission.isGranted()) return Promise.reject(new Error('readPage requires the SMS permission'));
-    const messages = inbox.slice(afterId).filter(({ receivedAt }) => receivedAt >= since);
+    const messages = rows.slice(afterId).filter(({ receivedAt }) => receivedAt >= since);
     const scanned = messages.slice(0, limit);
     const lastMessage = scanned.at(-1);
     return Promise.resolve({
       entries: scanned.filter((message) => applyFilter(message) !== 'reject').map((message) => JSON.stringify(message)),
-      lastId: lastMessage ? inbox.indexOf(lastMessage, afterId) + 1 : afterId,
+      lastId: lastMessage ? rows.indexOf(lastMessage, afterId) + 1 : afterId,
       scannedCount: scanned.length,
       remainingCount: messages.length - scanned.length,
     });
   }
 
   const androidServices: Pick<BankCapture, 'sms' | 'notificationAccess'> = {
-    sms: { ...smsPermission, readPage },
+    sms: {
+      ...smsPermission,
+      readPage: (...range) => readPage(inbox, ...range),
+      readRcsPage: (...range) => readPage(rcsInbox, ...range),
+    },
     notificationAccess: {
       isGranted: () => Promise.resolve(fake.hasNotificationAccess),
+      connectListener: () => Promise.resolve(fake.canConnectListener),
       openSettings: () => {
         fake.hasNotificationAccess = true;
         return Promise.resolve();
@@ -105,7 +125,10 @@ export function createFakeBankCapture(platform: DevicePlatform, clock: Clock): F
     smsPermission,
     installedApps: [],
     hasNotificationAccess: false,
+    canConnectListener: true,
     shownBannerTitles: [],
+    savePastText,
+    addRcsMessage: (message) => void rcsInbox.push(completeMessage(message)),
     receiveMessage,
     addInboxMessages: (messages) => {
       inbox = inbox.concat(messages.map(completeMessage));

@@ -1,4 +1,4 @@
-import type { CaptureQueue } from '@/services/bankCapture';
+import { getPastTextQueueId, type CaptureQueue } from '@/services/bankCapture';
 
 export interface FakeCaptureQueue extends Omit<CaptureQueue, 'enqueueTest'> {
   /** Writes `content` as it is, valid or not. Returns the entry id. */
@@ -30,6 +30,7 @@ export function createFakeCaptureQueue(): FakeCaptureQueue {
     },
     deleteQueue: (accountId) => {
       entriesByAccountId.delete(accountId);
+      entriesByAccountId.delete(getPastTextQueueId(accountId));
       return Promise.resolve();
     },
   };

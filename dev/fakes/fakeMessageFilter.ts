@@ -5,6 +5,12 @@ import type { MessageFilter } from '@/services/bankCapture';
 
 export type FilterResult = 'reject' | 'enqueue' | 'enqueueWithBanner';
 
+function matchesBannerRule(rule: MessageFilter['bannerRule'], normalizedText: string): boolean {
+  const text = normalizedText.replace(new RegExp(rule.ignoredPattern, 'gu'), ' ');
+  const hasMatch = (pattern: string): boolean => new RegExp(pattern, 'u').test(text);
+  return rule.requiredPatterns.every(hasMatch) && !hasMatch(rule.silentPattern);
+}
+
 /** Mirrors MessageFilter.kt and MessageFilter.swift. */
 export function classifyMessage(filter: MessageFilter, sender: string, text: string): FilterResult {
   const normalizedSender = getSenderKey(sender);
@@ -13,10 +19,6 @@ export function classifyMessage(filter: MessageFilter, sender: string, text: str
   if (!isListedSender && !matchesPattern) return 'reject';
 
   const normalizedText = normalizeForSearch(text);
-  const containsAny = (keywords: string[]): boolean => keywords.some((keyword) => normalizedText.includes(keyword));
-  if (!containsAny(filter.keywords)) return 'reject';
-  const isNotice = filter.noticeRules.some(
-    ({ keywords, exceptions }) => containsAny(keywords) && !containsAny(exceptions),
-  );
-  return isListedSender && !isNotice && !containsAny(filter.silentKeywords) ? 'enqueueWithBanner' : 'enqueue';
+  if (!filter.keywords.some((keyword) => normalizedText.includes(keyword))) return 'reject';
+  return isListedSender && matchesBannerRule(filter.bannerRule, normalizedText) ? 'enqueueWithBanner' : 'enqueue';
 }

@@ -25,6 +25,15 @@ function installApps(): void {
   );
 }
 
+/** NBE texts for five days, and then only CIB does. */
+function stopOneBank(): void {
+  const { bankCapture, clock } = window.safi.services;
+  for (const [index, sender] of [...Array<string>(5).fill('NBE'), ...Array<string>(6).fill('CIB')].entries()) {
+    clock.setNow(clock.getNow() + 24 * 60 * 60 * 1000);
+    bankCapture.receiveMessage({ sender, text: `Purchase of EGP ${40 + index}.00 at UBER` });
+  }
+}
+
 export const scenarios: Scenario[] = [
   { ...IPHONE, name: 'ios', runSteps: ({ pressText, t }) => pressText(t('common.actions.next')) },
   {
@@ -47,7 +56,55 @@ export const scenarios: Scenario[] = [
     },
   },
   { ...IPHONE, name: 'ios-notifications', route: 'NotificationCapture', osVersion: '27.1' },
-  { ...ANDROID, name: 'android' },
+  {
+    ...IPHONE,
+    name: 'apple-pay',
+    height: 1050,
+    runSteps: async ({ pressText, t }) => {
+      await pressText(t('captureSetup.methods.applePay'));
+      await pressText(t('captureSetup.steps.passPayment.title'));
+    },
+  },
+  {
+    ...IPHONE,
+    name: 'apple-pay-review',
+    route: 'ReviewInbox',
+    records: { wallets: [buildTestWallet()] },
+    runSteps: ({ page }) =>
+      page.evaluate(() =>
+        window.safi.services.bankCapture.receiveMessage({
+          channel: 'applePay',
+          sender: 'Platinum Visa',
+          text: 'Gourmet',
+          amount: 'EGP 120.00',
+        }),
+      ),
+  },
+  {
+    ...IPHONE,
+    name: 'empty-run',
+    height: 1250,
+    runSteps: async ({ page, pressText, t }) => {
+      await page.evaluate(() => window.safi.services.bankCapture.receiveMessage({ sender: '', text: '' }));
+      await pressText(t('common.actions.next'));
+      await pressText(t('captureSetup.test.send'));
+    },
+  },
+  { ...IPHONE, name: 'past-text-shortcut', route: 'PastTextShortcut' },
+  {
+    name: 'silent-source',
+    account: 'empty',
+    records: { wallets: [buildTestWallet()] },
+    runSteps: ({ page }) => page.evaluate(stopOneBank),
+  },
+  {
+    ...ANDROID,
+    name: 'listener-unbound',
+    route: 'NotificationCapture',
+    prepareFakes: () =>
+      void Object.assign(window.safi.services.bankCapture, { hasNotificationAccess: true, canConnectListener: false }),
+  },
+  { ...ANDROID, name: 'android', height: 950 },
   { ...ANDROID, name: 'android-disclosure', runSteps: ({ pressText, t }) => pressText(t('captureSetup.sms.allow')) },
   { ...ANDROID, name: 'android-banner', runSteps: agreeToSmsCapture },
   {

@@ -37,6 +37,7 @@ const DEEP_LINKS = {
     ledgerId,
   })),
   inbox: defineStaticLink({ route: ['ReviewInbox'] }),
+  pastTexts: defineStaticLink({ route: ['MoneySetup', { source: { kind: 'shortcut' } }] }),
   join: defineLink({ code: z.string().max(MAX_ID_LENGTH) }, (parameters) => ({ route: ['JoinLedger', parameters] })),
   wallet: defineLink(
     { walletId: z.string().max(MAX_ID_LENGTH), ledgerId: z.string().max(MAX_ID_LENGTH).optional() },

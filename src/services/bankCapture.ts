@@ -1,4 +1,5 @@
 import type { Instant } from '@safi/core/calendar';
+import type { BannerRule } from '@safi/core/capture';
 import { z } from 'zod';
 
 import type { PermissionControl } from './permission';
@@ -10,10 +11,7 @@ export interface MessageFilter {
   /** Anchored regular expressions for other admitted senders. Their messages show no banner. */
   senderPatterns: string[];
   keywords: string[];
-  /** A message that contains one of these shows no banner. */
-  silentKeywords: string[];
-  /** Nor does a message that contains one of a rule's `keywords` and none of its `exceptions`. */
-  noticeRules: { keywords: string[]; exceptions: string[] }[];
+  bannerRule: BannerRule;
 }
 
 export interface CaptureSettings {
@@ -27,10 +25,14 @@ export interface CaptureSettings {
 
 /** The JSON content of an entry. */
 export const nativeMessageSchema = z.object({
-  channel: z.enum(['sms', 'notification', 'test']),
+  /** An `emptyRun` says that an automation passed no text. */
+  channel: z.enum(['sms', 'notification', 'applePay', 'emptyRun', 'test']),
+  /** For `applePay`, the card. */
   sender: z.string(),
+  /** For `applePay`, the merchant. */
   text: z.string(),
-  /** By the clock of the SMS centre or the sending app. Absent or 0 when unknown. */
+  amount: z.string().optional(),
+  /** By the clock of the SMS centre or the sending app. 0 when unknown, and absent when an automation passed it. */
   sentAt: z.int().optional(),
   receivedAt: z.int().positive(),
 });
@@ -48,6 +50,8 @@ export interface InboxPage {
 export interface SmsInbox extends PermissionControl {
   /** Scans at most `limit` messages that arrived at or after `since`, in the order of their ids. */
   readPage: (since: Instant, afterId: number, limit: number) => Promise<InboxPage>;
+  /** `readPage` for businesses' RCS messages, which have their own ids. */
+  readRcsPage: SmsInbox['readPage'];
 }
 
 export interface InstalledApp {
@@ -57,6 +61,8 @@ export interface InstalledApp {
 
 export interface NotificationAccess {
   isGranted: () => Promise<boolean>;
+  /** Binds the listener if the system has left it unbound. Resolves to false when that fails. */
+  connectListener: () => Promise<boolean>;
   /** There is no prompt: the user grants the access in the system settings. */
   openSettings: () => Promise<void>;
   listInstalledApps: () => Promise<InstalledApp[]>;
@@ -72,6 +78,11 @@ export interface CaptureQueue {
   deleteQueue: (accountId: string) => Promise<void>;
   /** Adds an entry of the `test` channel and shows a banner. Resolves to the entry id. */
   enqueueTest: (bannerTitle: string) => Promise<string>;
+}
+
+/** Names the queue of the texts that the iPhone shortcut found. `deleteQueue(accountId)` deletes it too. */
+export function getPastTextQueueId(accountId: string): string {
+  return `${accountId}/past`;
 }
 
 /** Catches bank texts while the app is closed. */

@@ -96,11 +96,18 @@ describe.each(['en', 'ar'] as const)('in %s', (language) => {
     expect(Object.keys(strings)).toEqual(expect.arrayContaining(permissionKeys));
   });
 
-  test('the intent has the labels that Capture Setup shows', () => {
+  test('the intents have the labels that Capture Setup shows', () => {
     const t = createTranslator(language);
 
     expect(readStrings(`app-intents/${language}.lproj/Localizable.strings`)).toMatchObject({
       'Save bank text': t('captureSetup.labels.saveBankText'),
+      'Save Apple Pay payment': t('captureSetup.labels.saveApplePay'),
+      'Save past text': t('captureSetup.labels.savePastText'),
+      'Review past texts': t('captureSetup.labels.reviewPastTexts'),
+      Card: t('captureSetup.labels.card'),
+      Merchant: t('captureSetup.labels.merchant'),
+      Amount: t('captureSetup.labels.amount'),
+      Date: t('captureSetup.labels.date'),
       Text: t('captureSetup.labels.text'),
       Sender: t('captureSetup.labels.sender'),
       'From an app': t('captureSetup.labels.fromApp'),

@@ -1,6 +1,7 @@
 import {
   createCapture,
   deriveCaptureId,
+  derivePreviousRunId,
   deriveSenderDecisionId,
   isIgnoredCapture,
   type Alert,
@@ -27,6 +28,9 @@ export async function captureAlert(
   const profile = { id: userId, country: context.country };
   if (isIgnoredCapture({ profile, wallets: [], senderDecisions: decision ? [decision] : [] }, result.capture))
     return 'senderIgnored';
+
+  const previousRunId = derivePreviousRunId(alert);
+  if (previousRunId && (await getRecord(database, 'captures', { id: previousRunId }, userId))) return 'redelivered';
 
   // The id uses the unclamped `receivedAt`, so that a retry from a phone with a fast clock is a redelivery.
   const record = {

@@ -59,7 +59,13 @@ export function createAlertReceiver(services: ServerServices): AlertReceiver {
     if (!(await consumeRateLimit(services, INTAKE_RATE_LIMIT, userId))) return 'rateLimited';
 
     const { text, sender, channel, receivedAt } = data;
-    const alert = { text, sender: sender ?? '', channel: channel ?? 'sms', receivedAt: receivedAt ?? getNow() };
+    const alert = {
+      text,
+      sender: sender ?? '',
+      channel: channel ?? 'sms',
+      receivedAt: receivedAt ?? getNow(),
+      isFromAutomation: !receivedAt,
+    };
     return handleAlert(alert, userId, locale);
   }
 

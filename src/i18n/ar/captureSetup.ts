@@ -6,7 +6,9 @@ export const captureSetup: ArabicMessages<typeof english> = {
   intro: 'إعداد لمرة واحدة. لا يطلب صافي كلمة مرورك البنكية أبدًا، ولا يحتفظ برموز التحقق.',
   later: 'لاحقًا',
   copy: 'نسخ {{name}}',
-  methods: { label: 'طريقة وصول الرسائل إلى صافي', phone: 'على هذا الهاتف', url: 'عنوان ويب' },
+  methods: { label: 'طريقة وصول الرسائل إلى صافي', phone: 'على هذا الهاتف', applePay: 'Apple Pay', url: 'عنوان ويب' },
+  applePay:
+    'يلتقط ما تدفعه بتقريب هذا الهاتف. يبلّغ Apple Pay عن المدفوعات المرفوضة أيضًا، لذا تنتظر كل دفعة في المراجعة حتى تؤكدها أنت أو بنكك، وتُحتسب مرة واحدة.',
   status: {
     none: 'لا رسائل بعد',
     waiting: 'في انتظار أول رسالة',
@@ -16,7 +18,8 @@ export const captureSetup: ArabicMessages<typeof english> = {
     send: 'أرسل تجربة',
     bannerTitle: 'هذه تجربة من صافي',
     passed: 'وصلت التجربة {{time}}',
-    passedMessage: 'صافي جاهز. ستؤكد رسالة البنك القادمة اكتمال الإعداد.',
+    passedMessage: 'يستطيع صافي حفظ الرسائل على هذا الهاتف. ستؤكد رسالة البنك القادمة بقية الإعداد.',
+    automationUntested: 'الجزء الخاص بصافي يعمل. لا تفحص التجربة الأتمتة، بل تؤكدها دفعتك القادمة.',
     failed: 'لم تصل التجربة',
     failures: {
       noToken: 'أنشئ مفتاحك أولًا، ثم أعد إرسال التجربة.',
@@ -55,6 +58,36 @@ export const captureSetup: ArabicMessages<typeof english> = {
     openAutomation: { title: 'افتح الاختصارات، ثم الأتمتة', description: 'اضغط + لبدء أتمتة جديدة.' },
     newShortcut: { title: 'ابدأ اختصارًا جديدًا', description: 'في الاختصارات، اضغط + ثم افتح الأتمتة.' },
     chooseMessage: { title: 'اختر «رسالة»', description: 'أدخل كلمة ترد في كل رسائل البنك.' },
+    chooseEveryMessage: {
+      title: 'اختر «رسالة»',
+      description: 'اكتب مسافة واحدة لتعمل مع كل البنوك. يفرز صافي رسائل البنك على هذا الهاتف.',
+    },
+    createShortcut: {
+      title: 'اضغط «التالي» ثم «إنشاء اختصار جديد»',
+      description: 'اسمه في الإصدارات الأقدم «أتمتة فارغة جديدة».',
+    },
+    chooseWallet: {
+      title: 'اختر «المحفظة»',
+      description: 'حدّد البطاقات التي تدفع بها. اسمها في الإصدارات الأقدم «معاملة».',
+    },
+    addApplePayIntent: { title: 'أضف «حفظ دفعة Apple Pay»', description: 'في الاختصار الجديد، ابحث عن صافي.' },
+    passPayment: {
+      title: 'مرّر إليه الدفعة',
+      description: 'اختر «إدخال الاختصار» لكل حقل، ثم اضغط عليه مجددًا واختر الجزء الموضّح هنا.',
+    },
+    findMessages: {
+      title: 'أضف «البحث عن رسائل»',
+      description: 'في الاختصارات، اضغط + وابحث عنه، ثم أضف تصفية بالتاريخ.',
+    },
+    repeatMessages: { title: 'أضف «تكرار مع كل عنصر»', description: 'ثم اسحب إلى داخله إجراء صافي «حفظ رسالة سابقة».' },
+    passPastText: {
+      title: 'مرّر إليه كل رسالة',
+      description: 'اختر «عنصر التكرار» للحقلين، ثم اضغط عليه مجددًا واختر الجزء الموضّح هنا.',
+    },
+    runShortcut: {
+      title: 'أضف «مراجعة الرسائل السابقة» وشغّله',
+      description: 'ضعه بعد نهاية التكرار، واختر «السماح دائمًا». تستغرق ألف رسالة نحو 8 دقائق. إن توقف فشغّله مجددًا.',
+    },
     addIntent: { title: 'أضف الإجراء «حفظ رسالة البنك»', description: 'في الاختصار الجديد، ابحث عن صافي.' },
     passMessage: {
       title: 'مرّر إليه الرسالة',
@@ -84,6 +117,22 @@ export const captureSetup: ArabicMessages<typeof english> = {
     newShortcut: 'اختصار جديد',
     messageContains: 'الرسالة تحتوي على',
     runImmediately: 'تشغيل فورًا',
+    oneSpace: 'مسافة واحدة',
+    createShortcut: 'إنشاء اختصار جديد',
+    wallet: 'المحفظة',
+    yourCards: 'بطاقاتك',
+    saveApplePay: 'حفظ دفعة Apple Pay',
+    card: 'البطاقة',
+    cardOrPass: 'البطاقة أو التذكرة',
+    merchant: 'التاجر',
+    amount: 'المبلغ',
+    findMessages: 'البحث عن رسائل',
+    date: 'التاريخ',
+    lastMonths: 'خلال آخر 4 أشهر',
+    repeatWithEach: 'تكرار مع كل عنصر',
+    savePastText: 'حفظ رسالة سابقة',
+    body: 'نص الرسالة',
+    reviewPastTexts: 'مراجعة الرسائل السابقة',
     searchActions: 'بحث في الإجراءات',
     saveBankText: 'حفظ رسالة البنك',
     text: 'النص',
@@ -123,6 +172,7 @@ export const captureSetup: ArabicMessages<typeof english> = {
     deniedTitle: 'الوصول إلى الرسائل متوقف',
     denied:
       'فعّل الرسائل القصيرة من الأذونات. إن كان الخيار معطّلًا، فاختر أولًا «السماح بالإعدادات المحظورة» من قائمة صفحة صافي.',
+    rcs: 'تُقرأ رسائل الدردشة (RCS) من بنكك عند فتح صافي، دون تنبيه. بعض الهواتف تخفيها، فإن نقصت رسالة فشاركها مع صافي.',
     bankTexts: 'رسائل البنك',
     personalTexts: 'الرسائل الشخصية',
     codes: 'رموز التحقق',
@@ -132,7 +182,8 @@ export const captureSetup: ArabicMessages<typeof english> = {
     agree: 'أوافق وأتابع',
     sms: {
       title: 'قبل أن يقرأ صافي رسائلك',
-      reads: 'يفحص صافي رسائلك النصية القصيرة، حتى وهو مغلق، ليجد المدفوعات ويضيفها إلى مصروفاتك.',
+      reads:
+        'يفحص صافي رسائلك النصية القصيرة ورسائل دردشة الشركات (RCS)، حتى وهو مغلق، ليجد المدفوعات ويضيفها إلى مصروفاتك.',
     },
     notifications: {
       title: 'قبل أن يقرأ صافي الإشعارات',
@@ -163,6 +214,10 @@ export const captureSetup: ArabicMessages<typeof english> = {
     heading: 'ابدأ بسجلّك',
     message: 'يعثر صافي على حساباتك وراتبك وفواتيرك. لا يُحفظ شيء قبل أن ترى ما وجده.',
     free: 'الرسائل الأقدم من حسابك لا تُحتسب من حصتك المجانية.',
+    shortcutHint: 'باختصار تشغّله مرة واحدة',
+    shortcutIntro:
+      'يمرّر الاختصار رسائلك السابقة إلى صافي، فلا يحتفظ إلا برسائل البنك. ولا يغادر شيء هذا الهاتف قبل أن ترى ما وجده.',
+    review: 'اعرض ما وجده صافي',
     range: 'المدة',
     all: 'الكل',
   },
@@ -176,6 +231,20 @@ export const captureSetup: ArabicMessages<typeof english> = {
       title: 'لا يستطيع صافي التقاط رسائل البنك',
       message: 'يحتاج إلى إذن غير مفعّل على هذا الهاتف.',
       action: 'فعّل الإذن',
+    },
+    listenerUnbound: {
+      title: 'توقفت إشعارات البنوك',
+      message: 'لا يمرّرها أندرويد إلى صافي. أوقف وصول صافي إلى الإشعارات، ثم فعّله مجددًا.',
+      action: 'أعد الاتصال',
+    },
+    emptyRun: {
+      title: 'لم ترسل الأتمتة أي نص',
+      message: 'افتحها في الاختصارات واختر «إدخال الاختصار» لحقل النص. يختفي هذا التنبيه مع رسالة البنك القادمة.',
+      action: 'تحقق من الإعداد',
+    },
+    silentSource: {
+      title: 'لم يصل شيء من {{name}} مؤخرًا',
+      message: 'آخر ما وصل: {{time}}. إن دفعت منه بعد ذلك، فربما توقف الالتقاط.',
     },
     silent: {
       title: 'لا رسائل بنكية منذ أكثر من أسبوع',

@@ -26,6 +26,12 @@ export const questions: ArabicMessages<typeof english> = {
     detail: 'سيتذكر صافي إجابتك في المرات القادمة.',
   },
   billedAmount: { prompt: 'كم كان المبلغ بعملتك؟', enter: 'أدخل المبلغ', skip: 'أضفها بدونه' },
+  applePay: {
+    prompt: 'هل تمّت هذه الدفعة؟',
+    detail: 'يبلّغ Apple Pay عن المدفوعات المرفوضة أيضًا.',
+    add: 'نعم، أضفها',
+    discard: 'لا، رُفضت',
+  },
   release: {
     prompt: 'هل حسبت هذا الحجز ضمن مصروفاتك؟',
     detail: 'فكّ البنك حجز مبلغ لا يجده صافي.',

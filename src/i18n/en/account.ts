@@ -176,7 +176,8 @@ export const account = {
     topics: {
       receipts: {
         title: 'Receipt photos',
-        message: 'Backed up with Pro. Only you can see them, also in a shared ledger.',
+        message:
+          'Backed up with Pro. No other user sees them, even in a shared ledger. On iPhone they’re also in your iCloud Backup.',
       },
       statements: { title: 'Statement files', message: 'Read on the phone. Only the rows you import are saved.' },
       analytics: { title: 'Usage counts', message: 'Screen names only. Never an amount, a shop or a text.' },
@@ -206,7 +207,12 @@ export const account = {
       priceReports: {
         title: 'Prices you add',
         message:
-          'Shoppers nearby see them for 90 days, without your name. Safi keeps who added each and where, to about 1 km.',
+          'Shoppers nearby see them for 90 days, without your name. Safi keeps who added each and where, to about 3 km, and which shoppers you hid or reported.',
+      },
+      scanner: {
+        title: 'Barcode scanner',
+        message:
+          'The picture stays on your phone. On Android, Google’s scanner sends Google usage figures, your phone’s model and a random code.',
       },
       purchase: { title: 'Buying Pro', message: 'Apple or Google takes the payment. Safi never sees your card.' },
       voice: {

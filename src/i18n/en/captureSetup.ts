@@ -3,7 +3,9 @@ export const captureSetup = {
   intro: 'Set this up once. Safi never asks for your banking password, and never keeps one-time codes.',
   later: 'Do this later',
   copy: 'Copy {{name}}',
-  methods: { label: 'How texts reach Safi', phone: 'On this phone', url: 'Web address' },
+  methods: { label: 'How texts reach Safi', phone: 'On this phone', applePay: 'Apple Pay', url: 'Web address' },
+  applePay:
+    'Catches what you pay by tapping this iPhone. Apple Pay reports declined payments too, so each waits in Review until you or your bank confirm it. It’s counted once.',
   status: {
     none: 'No texts yet',
     waiting: 'Waiting for the first',
@@ -13,7 +15,8 @@ export const captureSetup = {
     send: 'Send a test',
     bannerTitle: 'This is a test from Safi',
     passed: 'Test arrived {{time}}',
-    passedMessage: 'Safi is ready. Your next real bank text will confirm the whole setup.',
+    passedMessage: 'Safi can save texts on this phone. Your next real bank text will confirm the rest.',
+    automationUntested: 'Safi’s part works. A test can’t check your automation: only your next real payment can.',
     failed: 'The test didn’t arrive',
     failures: {
       noToken: 'Create your token first, then send the test again.',
@@ -52,6 +55,40 @@ export const captureSetup = {
     openAutomation: { title: 'Open Shortcuts, then Automation', description: 'Tap + to start a new automation.' },
     newShortcut: { title: 'Start a new shortcut', description: 'In Shortcuts, tap +, then open Automation.' },
     chooseMessage: { title: 'Choose Message', description: 'Enter a word that is in every bank text.' },
+    chooseEveryMessage: {
+      title: 'Choose Message',
+      description: 'Type one space, so that it runs for every bank. Safi picks out the bank texts on this phone.',
+    },
+    createShortcut: {
+      title: 'Tap Next, then Create New Shortcut',
+      description: 'Older iPhones call it New Blank Automation.',
+    },
+    chooseWallet: {
+      title: 'Choose Wallet',
+      description: 'Select the cards you pay with. Older iPhones call it Transaction.',
+    },
+    addApplePayIntent: { title: 'Add “Save Apple Pay payment”', description: 'In the new shortcut, search for Safi.' },
+    passPayment: {
+      title: 'Pass it the payment',
+      description: 'Choose Shortcut Input for each field, then tap it again and pick the part shown here.',
+    },
+    findMessages: {
+      title: 'Add “Find Messages”',
+      description: 'In Shortcuts, tap + and search for it. Add a filter for the date.',
+    },
+    repeatMessages: {
+      title: 'Add “Repeat with Each”',
+      description: 'Then drag Safi’s action “Save past text” inside it.',
+    },
+    passPastText: {
+      title: 'Pass it each message',
+      description: 'Choose Repeat Item for both fields, then tap it again and pick the part shown here.',
+    },
+    runShortcut: {
+      title: 'Add “Review past texts” and run it',
+      description:
+        'Put it after End Repeat, and choose Always Allow. A thousand messages take about 8 minutes. If it stops, run it again.',
+    },
     addIntent: { title: 'Add the action “Save bank text”', description: 'In the new shortcut, search for Safi.' },
     passMessage: {
       title: 'Pass it the message',
@@ -81,6 +118,22 @@ export const captureSetup = {
     newShortcut: 'New Shortcut',
     messageContains: 'Message Contains',
     runImmediately: 'Run Immediately',
+    oneSpace: 'One space',
+    createShortcut: 'Create New Shortcut',
+    wallet: 'Wallet',
+    yourCards: 'Your cards',
+    saveApplePay: 'Save Apple Pay payment',
+    card: 'Card',
+    cardOrPass: 'Card or Pass',
+    merchant: 'Merchant',
+    amount: 'Amount',
+    findMessages: 'Find Messages',
+    date: 'Date',
+    lastMonths: 'In the last 4 months',
+    repeatWithEach: 'Repeat with Each',
+    savePastText: 'Save past text',
+    body: 'Body',
+    reviewPastTexts: 'Review past texts',
     searchActions: 'Search Actions',
     saveBankText: 'Save bank text',
     text: 'Text',
@@ -120,6 +173,7 @@ export const captureSetup = {
     deniedTitle: 'Access to texts is off',
     denied:
       'Turn on SMS under Permissions. If it’s greyed out, first choose “Allow restricted settings” from the menu on Safi’s page.',
+    rcs: 'Your bank’s chat (RCS) messages are read when you open Safi, with no banner. Some phones hide them: if one is missing, share it to Safi.',
     bankTexts: 'Bank texts',
     personalTexts: 'Personal messages',
     codes: 'One-time codes',
@@ -129,7 +183,8 @@ export const captureSetup = {
     agree: 'Agree and continue',
     sms: {
       title: 'Before Safi reads your texts',
-      reads: 'Safi checks your SMS messages, even while it’s closed, to find payments and add them to your spending.',
+      reads:
+        'Safi checks your SMS and business chat (RCS) messages, even while it’s closed, to find payments and add them to your spending.',
     },
     notifications: {
       title: 'Before Safi reads notifications',
@@ -162,6 +217,10 @@ export const captureSetup = {
     heading: 'Start with your history',
     message: 'Safi finds your accounts, salary and bills. Nothing is saved until you’ve seen what it found.',
     free: 'Texts from before you joined don’t use your free captures.',
+    shortcutHint: 'With a shortcut that you run once',
+    shortcutIntro:
+      'A shortcut hands your earlier messages to Safi, which keeps only the bank texts. Nothing leaves this phone until you’ve seen what it found.',
+    review: 'See what Safi found',
     range: 'How far back',
     all: 'All',
   },
@@ -175,6 +234,20 @@ export const captureSetup = {
       title: 'Safi can’t catch bank texts',
       message: 'It needs a permission that is off on this phone.',
       action: 'Turn it on',
+    },
+    listenerUnbound: {
+      title: 'Bank notifications have stopped',
+      message: 'Android isn’t passing them on. Turn Safi’s notification access off, then on again.',
+      action: 'Reconnect',
+    },
+    emptyRun: {
+      title: 'Your automation sent no text',
+      message: 'In Shortcuts, open it and set Text to Shortcut Input. This goes away with your next bank text.',
+      action: 'Check the setup',
+    },
+    silentSource: {
+      title: 'Nothing from {{name}} lately',
+      message: 'Last received: {{time}}. If you’ve paid with it since, Safi may be missing it.',
     },
     silent: {
       title: 'No bank texts for over a week',

@@ -27,6 +27,12 @@ export const questions = {
     detail: 'Safi will remember it for next time.',
   },
   billedAmount: { prompt: 'How much was this in your currency?', enter: 'Enter the amount', skip: 'Add it without' },
+  applePay: {
+    prompt: 'Did this payment go through?',
+    detail: 'Apple Pay reports declined payments too.',
+    add: 'Yes, add it',
+    discard: 'No, it was declined',
+  },
   release: {
     prompt: 'Did you count this hold as spending?',
     detail: 'Your bank released a hold that Safi can’t find.',

@@ -11,6 +11,8 @@ interface AndroidFunctions {
   getSmsPermission: () => Promise<PermissionResponse>;
   requestSmsPermission: () => Promise<PermissionResponse>;
   readInboxPage: SmsInbox['readPage'];
+  readRcsPage: SmsInbox['readRcsPage'];
+  connectNotificationListener: NotificationAccess['connectListener'];
   hasNotificationAccess: NotificationAccess['isGranted'];
   openNotificationAccessSettings: NotificationAccess['openSettings'];
   listInstalledApps: NotificationAccess['listInstalledApps'];
@@ -45,9 +47,11 @@ export function createDeviceBankCapture(): BankCapture {
   const sms = {
     ...createPermissionControl(nativeModule.getSmsPermission, nativeModule.requestSmsPermission),
     readPage: nativeModule.readInboxPage,
+    readRcsPage: nativeModule.readRcsPage,
   };
   const notificationAccess = {
     isGranted: nativeModule.hasNotificationAccess,
+    connectListener: nativeModule.connectNotificationListener,
     openSettings: nativeModule.openNotificationAccessSettings,
     listInstalledApps: nativeModule.listInstalledApps,
   };

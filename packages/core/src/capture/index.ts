@@ -1,6 +1,7 @@
 export { aiReadingSchema, type AiReading } from './aiParsing/aiReading';
 export { planAiReading } from './aiParsing/planAiReading';
 export type { Alert, AlertContext, AlertResult } from './alerts/alert';
+export { buildApplePayAlert } from './alerts/applePay';
 export { explainAlert, listAlertRuleIds } from './alerts/explainAlert';
 export { resolveMoney } from './alerts/fields/resolveMoney';
 export { findCandidateAmounts } from './alerts/findCandidateAmounts';
@@ -8,7 +9,8 @@ export { parseAlert, PARSER_VERSION } from './alerts/parseAlert';
 export { bankPatternSchema, type BankPattern } from './alerts/patterns/bankPattern';
 export type { AlertToken } from './alerts/tokens/token';
 export { tokenizeAlert } from './alerts/tokens/tokenizeAlert';
-export { listFinancialKeywords, listNoticeRules, listOneTimeCodeKeywords } from './alerts/vocabulary/keywords';
+export { buildBannerRule, type BannerRule } from './alerts/vocabulary/bannerRule';
+export { listFinancialKeywords } from './alerts/vocabulary/keywords';
 export { findAnswer, planAnswer, type AnswerKey } from './answers/matchAnswers';
 export { getEntryChange, getEntryLabel, type AppExport } from './appExports/appExport';
 export { APP_LAYOUTS } from './appExports/layouts';
@@ -30,7 +32,7 @@ export { planCardKind } from './creditCards/correctCreditCards';
 export { createInboxIndex, type Inbox, type QuestionGroup } from './inbox/createInboxIndex';
 export { getInboxQuestion, type InboxQuestion } from './inbox/inboxQuestion';
 export { planCaptureCategory } from './inbox/planCaptureCategory';
-export { buildAlertContext, createCapture, deriveCaptureId } from './intake/createCapture';
+export { buildAlertContext, createCapture, deriveCaptureId, derivePreviousRunId } from './intake/createCapture';
 export { planAutoPost, planIngestAlerts, type AlertOutcome, type IngestOptions } from './intake/planIngestAlerts';
 export { MAX_PASTE_LENGTH, splitPastedText } from './intake/splitPastedText';
 export {

@@ -5,6 +5,7 @@ import Image from 'lucide-react-native/icons/image';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Mic from 'lucide-react-native/icons/mic';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
@@ -47,6 +48,7 @@ const SECTIONS = [
       { name: 'ai', icon: Sparkles },
       { name: 'location', icon: MapPin },
       { name: 'priceReports', icon: Tag },
+      { name: 'scanner', icon: ScanBarcode },
       { name: 'voice', icon: Mic },
       { name: 'purchase', icon: Crown },
     ],

@@ -1,9 +1,4 @@
-import {
-  listConfirmedSenders,
-  listFinancialKeywords,
-  listNoticeRules,
-  listOneTimeCodeKeywords,
-} from '@safi/core/capture';
+import { buildBannerRule, listConfirmedSenders, listFinancialKeywords } from '@safi/core/capture';
 import { createLazyGetter } from '@safi/core/primitives';
 import type { SenderDecision, Wallet } from '@safi/core/records';
 import { getSenderKey, listInstitutions } from '@safi/core/reference';
@@ -24,14 +19,13 @@ interface FilterInput {
 const SHORT_CODE_PATTERN = '^[0-9]{3,6}$';
 const ALPHANUMERIC_SENDER_PATTERN = '^[0-9]*\\p{L}[^@]*$';
 
-const getKeywordLists = createLazyGetter(() => ({
+const getTextRules = createLazyGetter(() => ({
   keywords: listFinancialKeywords(),
-  silentKeywords: listOneTimeCodeKeywords(),
-  noticeRules: listNoticeRules(),
+  bannerRule: buildBannerRule(),
 }));
 
 function buildFilter(senders: string[], senderPatterns: string[] = []): MessageFilter {
-  return { senders, senderPatterns, ...getKeywordLists() };
+  return { senders, senderPatterns, ...getTextRules() };
 }
 
 function listBankSenders({ country, wallets, senderDecisions = [] }: FilterInput): string[] {
@@ -46,7 +40,7 @@ function listBankSenders({ country, wallets, senderDecisions = [] }: FilterInput
 export function buildMessageFilters(input: FilterInput): Pick<CaptureSettings, 'smsFilter' | 'notificationFilter'> {
   const senderPatterns = [SHORT_CODE_PATTERN, ALPHANUMERIC_SENDER_PATTERN];
   if (input.platform === 'ios') {
-    // The user's automation has already selected the message, and may pass no sender.
+    // An automation may pass no sender.
     const filter = buildFilter(['', ...listBankSenders(input)], senderPatterns);
     return { smsFilter: filter, notificationFilter: filter };
   }

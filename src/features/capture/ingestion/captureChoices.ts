@@ -8,6 +8,8 @@ const captureChoicesSchema = z.object({
   /** The Android apps whose notifications are read. */
   packageNames: z.array(z.string()),
   hasReadPastTexts: z.boolean().optional(),
+  /** When an iPhone automation last ran without a text. */
+  emptyRunAt: z.int().optional(),
   dismissedHint: z.object({ health: z.string(), expiresAt: z.int() }).optional(),
 });
 export type CaptureChoices = z.infer<typeof captureChoicesSchema>;

@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS, type Instant } from '@safi/core/calendar';
-import type { Alert } from '@safi/core/capture';
+import { buildApplePayAlert, type Alert } from '@safi/core/capture';
 
 import { reportError } from '@/diagnostics';
 import { nativeMessageSchema, type NativeMessage } from '@/services/bankCapture';
@@ -14,14 +14,26 @@ function selectInstant({ sentAt = 0, receivedAt }: NativeMessage): Instant {
   return delayMs >= -MAX_CLOCK_SKEW_MS && delayMs <= MAX_DELIVERY_DELAY_MS ? sentAt : receivedAt;
 }
 
-/** Returns the alert of an entry, an empty list for a test, and undefined when `content` is unreadable. */
-export function decodeEntry(content: string): Alert[] | undefined {
+/** Returns undefined when `content` is unreadable. */
+export function decodeEntry(content: string): NativeMessage | undefined {
   try {
-    const message = nativeMessageSchema.parse(JSON.parse(content));
-    const { channel, sender, text } = message;
-    return channel === 'test' ? [] : [{ channel, sender, text, receivedAt: selectInstant(message) }];
+    return nativeMessageSchema.parse(JSON.parse(content));
   } catch (error) {
     reportError('decodeQueueEntry', error);
     return undefined;
   }
+}
+
+/** Returns the alert of `message`, or an empty list for a test or an empty run. */
+export function listAlerts(message: NativeMessage): Alert[] {
+  const { channel, sender, text, amount = '', sentAt } = message;
+  if (channel === 'test' || channel === 'emptyRun') return [];
+
+  const receivedAt = selectInstant(message);
+  const alert =
+    channel === 'applePay'
+      ? buildApplePayAlert({ card: sender, merchant: text, amount, receivedAt })
+      : { channel, sender, text, receivedAt };
+  const deliveredAt = message.receivedAt - receivedAt > MAX_CLOCK_SKEW_MS ? message.receivedAt : undefined;
+  return [{ ...alert, deliveredAt, isFromAutomation: sentAt === undefined }];
 }

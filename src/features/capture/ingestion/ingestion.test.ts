@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@safi/core/calendar';
 import { ALERTS_PER_COMMIT, listWaitingCaptures } from '@safi/core/capture';
-import { TEST_NOW, TEST_USER_ID } from '@safi/core/testing';
+import { buildTestWallet, TEST_NOW, TEST_USER_ID } from '@safi/core/testing';
 
 import type { RecordStore } from '@/storage/recordStore';
 import { createFakeBankCapture } from '~/dev/fakes/fakeBankCapture';
@@ -119,6 +119,37 @@ describe('drainQueue', () => {
     expect(await phone.listEntryIds()).toEqual([entryId]);
   });
 
+  test.each([
+    [300, 1],
+    [3000, 1],
+    [20_000, 2],
+  ])('two automation runs with one text, %i ms apart, give %i captures', async (gapMs, expectedCount) => {
+    const phone = await openPhone();
+    for (const offsetMs of [0, gapMs]) {
+      phone.bankCapture.receiveMessage({
+        ...buildMessage(),
+        sentAt: undefined,
+        receivedAt: TEST_NOW + 4000 + offsetMs,
+      });
+      await phone.drainQueue();
+    }
+
+    expect(listCaptures(phone.store)).toHaveLength(expectedCount);
+  });
+
+  test('routes a text from +201001234567 to the wallet that lists 01001234567', async () => {
+    const phone = await openPhone();
+    const wallet = buildTestWallet({ id: 'listed', senderPatterns: ['01001234567'] });
+    await phone.store.commitChanges([{ collection: 'wallets', record: wallet }]);
+    const filters = buildMessageFilters({ platform: 'android', country: 'EG', wallets: [wallet], choices: CHOICES });
+    await phone.bankCapture.saveSettings({ ...SETTINGS, ...filters });
+    phone.bankCapture.receiveMessage({ ...buildMessage(), sender: '+201001234567' });
+
+    await phone.drainQueue();
+
+    expect(listCaptures(phone.store)).toMatchObject([{ walletId: 'listed' }]);
+  });
+
   test('deletes a one-time code without storing it', async () => {
     const phone = await openPhone();
     phone.bankCapture.receiveMessage(ONE_TIME_CODE);
@@ -163,6 +194,40 @@ describe('scanRecentTexts', () => {
 
     expect(listCaptures(phone.store)).toHaveLength(1);
   });
+
+  test("ingests a bank's RCS message", async () => {
+    const phone = await openPhone();
+    phone.bankCapture.addRcsMessage(buildMessage(2));
+
+    await phone.scanInbox();
+
+    expect(listCaptures(phone.store)).toHaveLength(1);
+  });
+
+  test('reads the texts of a phone that refuses the RCS query', async () => {
+    const phone = await openPhone();
+    jest.spyOn(phone.bankCapture.sms!, 'readRcsPage').mockRejectedValue(new Error('no such column'));
+    phone.bankCapture.addInboxMessages([buildMessage(2)]);
+
+    await phone.scanInbox();
+
+    expect(listCaptures(phone.store)).toHaveLength(1);
+  });
+
+  test.each([3, 20, 72])(
+    'counts once a text that was %i hours late, and has no sending time in the inbox',
+    async (hourCount) => {
+      const phone = await openPhone();
+      const message = { ...buildMessage(), channel: 'sms', sentAt: TEST_NOW - hourCount * HOUR_MS };
+      phone.bankCapture.queue.addEntry(TEST_USER_ID, JSON.stringify(message));
+      phone.bankCapture.addInboxMessages([{ ...buildMessage(), sentAt: 0, receivedAt: TEST_NOW + 800 }]);
+      await phone.drainQueue();
+
+      await phone.scanInbox();
+
+      expect(listWaitingCaptures(getData(phone.store))).toHaveLength(1);
+    },
+  );
 
   test('reads no text from before the consent', async () => {
     const phone = await openPhone();

@@ -11,7 +11,7 @@ export interface PastTextsProgress {
   textCount: number;
 }
 
-interface FindOptions {
+export interface FindOptions {
   since: Instant;
   alertContext: AlertContext;
   onProgress?: (progress: PastTextsProgress) => void;

@@ -14,6 +14,20 @@ test.each<[string, string, Partial<CaptureHealthInput>]>([
   ['working', 'SMS capture with no text yet', { choices: SMS_CHOICES, access: { smsPermission: 'granted' } }],
   ['accessLost', 'a revoked SMS permission', { choices: SMS_CHOICES, access: { smsPermission: 'denied' } }],
   ['accessLost', 'chosen apps without notification access', { choices: { packageNames: ['com.example.bank'] } }],
+  [
+    'listenerUnbound',
+    'granted access with no connection',
+    {
+      choices: { packageNames: ['com.example.bank'] },
+      access: { hasNotificationAccess: true, isListenerUnbound: true },
+    },
+  ],
+  ['emptyRun', 'an automation that passed no text', { choices: { packageNames: [], emptyRunAt: TEST_NOW } }],
+  [
+    'working',
+    'a text after an empty run',
+    { choices: { packageNames: [], emptyRunAt: 1 }, canHaveAutomation: true, lastArrivalAt: TEST_NOW },
+  ],
 ])('returns %s for %s', (expectedHealth, _name, overrides) => {
   expect(getCaptureHealth({ ...NEW_PHONE, ...overrides }, TEST_NOW)).toBe(expectedHealth);
 });

@@ -3,7 +3,7 @@ import { DAY_MS, type Instant } from '@safi/core/calendar';
 import type { CaptureChoices } from '../ingestion/captureChoices';
 import type { CaptureAccess } from '../ingestion/hooks/useCaptureAccess';
 
-export type CaptureHealth = 'working' | 'notSetUp' | 'accessLost' | 'silent';
+export type CaptureHealth = 'working' | 'notSetUp' | 'accessLost' | 'listenerUnbound' | 'emptyRun' | 'silent';
 
 export interface CaptureHealthInput {
   choices: CaptureChoices;
@@ -21,6 +21,8 @@ export function getCaptureHealth(input: CaptureHealthInput, now: Instant): Captu
   const readsNotifications = choices.packageNames.length > 0;
   if (readsTexts && access.smsPermission !== 'granted') return 'accessLost';
   if (readsNotifications && !access.hasNotificationAccess) return 'accessLost';
+  if (readsNotifications && access.isListenerUnbound) return 'listenerUnbound';
+  if ((choices.emptyRunAt ?? 0) > (lastArrivalAt ?? 0)) return 'emptyRun';
 
   const hasAutomation = canHaveAutomation && lastArrivalAt !== undefined;
   if (!readsTexts && !readsNotifications && !hasAutomation) return 'notSetUp';

@@ -1,15 +1,22 @@
 import type { captureSetup } from '@/i18n/en/captureSetup';
 import type { DeviceInfo } from '@/services/deviceInfo';
 
-/** `phone` hands a text to the native queue; `url` posts it to the intake URL. */
-export type CaptureMethod = 'phone' | 'url';
+/** `phone` hands a text to the native queue, and `applePay` a tap; `url` posts a text to the intake URL. */
+export type CaptureMethod = 'phone' | 'applePay' | 'url';
 export type AutomationStepId = keyof typeof captureSetup.steps;
 
 type OperatingSystem = Pick<DeviceInfo, 'platform' | 'osVersion'>;
 
 const FIRST_IOS_WITH_UNATTENDED_TRIGGERS = 17;
+const FIRST_IOS_WITH_FIND_MESSAGES = 26;
 /** This version moves triggers into the shortcut editor, and adds the Notification trigger. */
 const FIRST_IOS_WITH_EDITOR_TRIGGERS = 27;
+
+const IOS_STEPS: Record<CaptureMethod, [trigger: AutomationStepId, ...actions: AutomationStepId[]]> = {
+  phone: ['chooseEveryMessage', 'addIntent', 'passMessage'],
+  applePay: ['chooseWallet', 'addApplePayIntent', 'passPayment'],
+  url: ['chooseMessage', 'addUrlAction', 'fillBody', 'showResponse'],
+};
 
 export const IOS_NOTIFICATION_STEPS: AutomationStepId[] = [
   'newShortcut',
@@ -17,6 +24,11 @@ export const IOS_NOTIFICATION_STEPS: AutomationStepId[] = [
   'addIntent',
   'passNotification',
 ];
+
+export const PAST_TEXT_STEPS: AutomationStepId[] = ['findMessages', 'repeatMessages', 'passPastText', 'runShortcut'];
+
+/** Banks there notify in their apps, and rarely text about a payment. */
+const APPLE_PAY_FIRST_COUNTRIES = new Set('AT AU BE CA CH DE DK ES FI FR GB IE IT LU NL NO NZ PT SE US'.split(' '));
 
 function isIosAtLeast({ platform, osVersion }: OperatingSystem, majorVersion: number): boolean {
   return platform === 'ios' && Number.parseInt(osVersion, 10) >= majorVersion;
@@ -26,6 +38,24 @@ export function hasEditorTriggers(system: OperatingSystem): boolean {
   return isIosAtLeast(system, FIRST_IOS_WITH_EDITOR_TRIGGERS);
 }
 
+export function hasWalletTrigger(system: OperatingSystem): boolean {
+  return isIosAtLeast(system, FIRST_IOS_WITH_UNATTENDED_TRIGGERS);
+}
+
+export function hasFindMessages(system: OperatingSystem): boolean {
+  return isIosAtLeast(system, FIRST_IOS_WITH_FIND_MESSAGES);
+}
+
+/** Returns the methods that the phone has, the recommended one first. */
+export function listCaptureMethods(
+  system: OperatingSystem,
+  country: string,
+  canReadTexts: boolean,
+): [CaptureMethod, ...CaptureMethod[]] {
+  if (!hasWalletTrigger(system)) return system.platform === 'ios' || canReadTexts ? ['phone', 'url'] : ['url'];
+  return APPLE_PAY_FIRST_COUNTRIES.has(country) ? ['applePay', 'phone', 'url'] : ['phone', 'applePay', 'url'];
+}
+
 export function needsConfirmationPerText(system: OperatingSystem): boolean {
   return system.platform === 'ios' && !isIosAtLeast(system, FIRST_IOS_WITH_UNATTENDED_TRIGGERS);
 }
@@ -33,8 +63,8 @@ export function needsConfirmationPerText(system: OperatingSystem): boolean {
 /** Returns the steps that the user takes in another app. Android needs them only for the `url` method. */
 export function listAutomationSteps(system: OperatingSystem, method: CaptureMethod): AutomationStepId[] {
   if (system.platform === 'android') return ['openAutomationApp', 'chooseSmsTrigger', 'addHttpAction', 'fillBody'];
-  const firstStep = hasEditorTriggers(system) ? 'newShortcut' : 'openAutomation';
-  return method === 'phone'
-    ? [firstStep, 'chooseMessage', 'addIntent', 'passMessage']
-    : [firstStep, 'chooseMessage', 'addUrlAction', 'fillBody', 'showResponse'];
+  const [triggerStep, ...actionSteps] = IOS_STEPS[method];
+  return hasEditorTriggers(system)
+    ? ['newShortcut', triggerStep, ...actionSteps]
+    : ['openAutomation', triggerStep, 'createShortcut', ...actionSteps];
 }

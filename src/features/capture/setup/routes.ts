@@ -2,6 +2,7 @@ import type { SetupSource } from './hooks/useSetupProposal';
 import { CaptureSetupScreen } from './screens/CaptureSetupScreen';
 import { MoneySetupScreen } from './screens/MoneySetupScreen';
 import { NotificationCaptureScreen } from './screens/NotificationCaptureScreen';
+import { PastTextShortcutScreen } from './screens/PastTextShortcutScreen';
 import { PastTextsScreen } from './screens/PastTextsScreen';
 import { SetupProgressScreen } from './screens/SetupProgressScreen';
 
@@ -9,6 +10,7 @@ export type CaptureSetupParamList = {
   CaptureSetup: undefined;
   NotificationCapture: undefined;
   PastTexts: undefined;
+  PastTextShortcut: undefined;
   MoneySetup: { source: SetupSource } | undefined;
   SetupProgress: undefined;
 };
@@ -17,6 +19,7 @@ export const captureSetupScreens = {
   CaptureSetup: CaptureSetupScreen,
   NotificationCapture: NotificationCaptureScreen,
   PastTexts: PastTextsScreen,
+  PastTextShortcut: PastTextShortcutScreen,
   MoneySetup: MoneySetupScreen,
   SetupProgress: SetupProgressScreen,
 };

@@ -1,9 +1,12 @@
+import { listInstitutionIds } from '@safi/core/capture';
+import type { Wallet } from '@safi/core/records';
+
 /** How banks write each currency. An automation matches one exact word, so these are not normalized. */
 const TRIGGER_WORDS_BY_CURRENCY: Record<string, readonly string[]> = {
   AED: ['AED', 'درهم'],
   BHD: ['BHD', 'د.ب'],
   DZD: ['DZD', 'DA', 'دج'],
-  EGP: ['EGP', 'جم', 'جنيه'],
+  EGP: ['EGP', 'جم', 'ج.م', 'جنيه'],
   EUR: ['€', 'EUR'],
   GBP: ['£', 'GBP'],
   ILS: ['ILS', 'NIS', 'شيكل'],
@@ -16,7 +19,7 @@ const TRIGGER_WORDS_BY_CURRENCY: Record<string, readonly string[]> = {
   NZD: ['$', 'NZD'],
   OMR: ['OMR', 'ر.ع'],
   QAR: ['QAR', 'ر.ق'],
-  SAR: ['SAR', 'ريال', 'ر.س'],
+  SAR: ['SAR', 'SR', 'ريال', 'ر.س'],
   SDG: ['SDG', 'جنيه'],
   SYP: ['SYP', 'ل.س'],
   TND: ['TND', 'DT', 'دينار'],
@@ -24,6 +27,22 @@ const TRIGGER_WORDS_BY_CURRENCY: Record<string, readonly string[]> = {
   YER: ['YER', 'ريال', 'ر.ي'],
 };
 
-export function listTriggerWords(currency: string): readonly string[] {
-  return TRIGGER_WORDS_BY_CURRENCY[currency] ?? [currency];
+/** Replaces the currency's words for a bank that writes some texts with no currency, or with a foreign one alone. */
+const TRIGGER_WORDS_BY_INSTITUTION: Record<string, readonly string[]> = {
+  'eg-e-and-money': ['محفظتك', 'ج.م'],
+  'eg-vodafone-cash': ['رصيد', 'جنيه'],
+  'ly-ncb': ['حسابكم'],
+  'sa-al-rajhi': ['SR', 'SAR', 'مبلغ', 'Amount'],
+};
+
+/** Returns the words for the intake URL's automations: those of each wallet's bank, else those of `currency`. */
+export function listTriggerWords(wallets: readonly Wallet[], country: string, currency: string): string[] {
+  const listCurrencyWords = (code: string): readonly string[] => TRIGGER_WORDS_BY_CURRENCY[code] ?? [code];
+  const words = wallets
+    .filter(({ type }) => type !== 'cash')
+    .flatMap((wallet) => {
+      const [institutionId = ''] = listInstitutionIds(wallet, country);
+      return TRIGGER_WORDS_BY_INSTITUTION[institutionId] ?? listCurrencyWords(wallet.currency);
+    });
+  return [...new Set(words.length > 0 ? words : listCurrencyWords(currency))];
 }

@@ -5,13 +5,13 @@ import { useToday } from '@/session';
 import { useAccountData, usePersonalAccountData } from '@/storage';
 import { notifyBudgetChanges } from '../services/budgetNotifications';
 import { runNotificationTask } from '../services/runNotificationTask';
-import { useMessageContext } from './useMessageContext';
+import { useNotificationContext } from './useNotificationContext';
 import { useNotificationPermission } from './useNotificationPermission';
 
 /** Watches the personal ledger too while a shared one is active, because bank texts post there. */
 export function useBudgetNotifications(): void {
   const services = useServices();
-  const messageContext = useMessageContext();
+  const messageContext = useNotificationContext();
   const data = useAccountData();
   const personalData = usePersonalAccountData();
   const today = useToday();

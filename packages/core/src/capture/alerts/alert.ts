@@ -13,6 +13,10 @@ export interface Alert {
   channel: Capture['channel'];
   /** For a pasted text, the time of the paste. */
   receivedAt: Instant;
+  /** When a delayed text reached the phone. `receivedAt` is then the time at which it was sent. */
+  deliveredAt?: Instant;
+  /** `receivedAt` is the time at which an automation ran, so two automations state two times for one text. */
+  isFromAutomation?: boolean;
   /** The order that the other dates of the same paste show. */
   dateOrder?: DayMonthOrder;
 }

@@ -2,6 +2,7 @@ import { MAX_ALERT_LENGTH } from '@safi/core/records';
 
 import type { Alert, AlertContext, AlertResult } from './alert';
 import { analyzeAlert } from './analysis/analyzeAlert';
+import { isApplePayTap, parseApplePayTap } from './applePay';
 import { identifySender } from './classification/identifySender';
 import { buildParsedAlert } from './fields/buildParsedAlert';
 import { readNotice } from './notices/readNotice';
@@ -19,6 +20,8 @@ const PATTERN_CONFIDENCE = 0.95;
  */
 export function parseAlert(alert: Alert, context: AlertContext, ruleIds: string[] = []): AlertResult {
   if (alert.text.length > MAX_ALERT_LENGTH) return { isTransaction: false, reason: 'unparseable' };
+  if (isApplePayTap({ channel: alert.channel, sender: alert.sender, rawText: alert.text }))
+    return parseApplePayTap(alert, context);
   const sender = identifySender(alert, context);
   // An object literal is several times faster to build and to read than a spread.
   const { tokens, amounts, selection, accounts, names, remarkIndexes, allCues, cues } = analyzeAlert(alert.text);

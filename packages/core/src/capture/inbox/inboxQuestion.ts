@@ -1,6 +1,7 @@
 import type { AccountData, Capture, Draft } from '@safi/core/records';
 import { getSenderKey } from '@safi/core/reference';
 
+import { isApplePayTap } from '../alerts/applePay';
 import { getRuleKey } from '../learning/merchantRules';
 import type { CaptureMatch } from '../matching/match';
 import type { CaptureQuestion, CaptureReview } from '../review/reviewCapture';
@@ -9,6 +10,7 @@ import { getOperatorTextKind, isSenderInQuestion } from '../trust/isTrustedCaptu
 /**
  * The one question that Review shows for a capture.
  * - `airtime`: an operator's text that an earlier version stored.
+ * - `applePay`: whether a tap that nothing confirms was declined.
  * - `match`: whether `suggestion` holds.
  * - `reading`: the parser is unsure of more than the direction.
  */
@@ -17,6 +19,7 @@ export type InboxQuestion =
   | { kind: 'sender' }
   | { kind: 'airtime' }
   | { kind: 'match'; suggestion: CaptureMatch }
+  | { kind: 'applePay' }
   | { kind: 'direction' }
   | { kind: 'reading' };
 
@@ -41,6 +44,7 @@ export function getInboxQuestion(
   if (question && question.kind !== 'possibleDuplicate') return question;
   if (suggestion) return { kind: 'match', suggestion };
   if (isConfident) return undefined;
+  if (isApplePayTap(capture)) return { kind: 'applePay' };
   return { kind: capture.parsed?.isDirectionUnsure ? 'direction' : 'reading' };
 }
 

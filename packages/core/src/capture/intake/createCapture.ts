@@ -24,8 +24,18 @@ export function buildAlertContext(data: AccountData, bankPatterns: AlertContext[
   };
 }
 
-export function deriveCaptureId({ channel, sender, text, receivedAt }: Alert): string {
-  return deriveId(channel, sender.trim(), text.trim(), receivedAt);
+/** The automations that one text triggers run within this time of each other. */
+const AUTOMATION_WINDOW_MS = 5000;
+
+export function deriveCaptureId({ channel, sender, text, receivedAt, isFromAutomation }: Alert): string {
+  const instant = isFromAutomation ? receivedAt - (receivedAt % AUTOMATION_WINDOW_MS) : receivedAt;
+  return deriveId(channel, sender.trim(), text.trim(), instant);
+}
+
+/** Returns the id that `alert` has if another automation delivered it in the previous window. */
+export function derivePreviousRunId(alert: Alert): string | undefined {
+  if (!alert.isFromAutomation) return undefined;
+  return deriveCaptureId({ ...alert, receivedAt: alert.receivedAt - AUTOMATION_WINDOW_MS });
 }
 
 /** A pattern's version only rises, so their sum orders the published sets. */
@@ -45,7 +55,7 @@ export function getParserFields(result: AlertResult): Pick<Capture, 'state' | 'p
 
 /** Returns a pending, informational or failed capture, or the reason to keep nothing. */
 export function createCapture(alert: Alert, context: AlertContext): CaptureResult {
-  const { channel, receivedAt } = alert;
+  const { channel, receivedAt, deliveredAt } = alert;
   const text = alert.text.trim();
   if (text === '') return { isKept: false, reason: 'empty' };
   if (text.length > MAX_ALERT_LENGTH) return { isKept: false, reason: 'tooLong' };
@@ -56,5 +66,13 @@ export function createCapture(alert: Alert, context: AlertContext): CaptureResul
     return { isKept: false, reason: result.reason };
 
   const fields = { id: deriveCaptureId(alert), channel, rawText: text, sender, receivedAt, countsTowardQuota: false };
-  return { isKept: true, capture: { ...fields, ...getParserFields(result), ...getParserVersions(context) } };
+  return {
+    isKept: true,
+    capture: {
+      ...fields,
+      ...(deliveredAt !== undefined && { deliveredAt }),
+      ...getParserFields(result),
+      ...getParserVersions(context),
+    },
+  };
 }

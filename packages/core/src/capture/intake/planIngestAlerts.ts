@@ -11,7 +11,13 @@ import { listUnassignedNotices } from '../routing/assignWallet';
 import { skipErasedIds } from '../trust/eraseCapture';
 import { isIgnoredCapture } from '../trust/isTrustedCapture';
 import { reconcileSenderTrust } from '../trust/reconcileSenderTrust';
-import { buildAlertContext, createCapture, type CaptureRejection, type CaptureResult } from './createCapture';
+import {
+  buildAlertContext,
+  createCapture,
+  derivePreviousRunId,
+  type CaptureRejection,
+  type CaptureResult,
+} from './createCapture';
 import { reparseCaptures } from './reparseCaptures';
 
 export type IngestOptions = Pick<AlertContext, 'bankPatterns'> & Pick<Capture, 'deviceSource'>;
@@ -54,7 +60,8 @@ export function planIngestAlerts(
     const result = createCapture(alert, context);
     if (!result.isKept) return result;
     if (isIgnoredCapture(data, result.capture)) return { isKept: false, reason: 'notice' };
-    const id = skipErasedIds(batch, result.capture.id);
+    const previousRun = batch.captures.findById(derivePreviousRunId(alert));
+    const id = skipErasedIds(batch, (previousRun ?? result.capture).id);
     const capture = { ...result.capture, id, deviceSource: options.deviceSource };
     if (batch.captures.findById(id)) return { isKept: true, capture };
     stageCapture(batch, capture);

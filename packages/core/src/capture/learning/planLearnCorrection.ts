@@ -7,6 +7,7 @@ import {
   type Transaction,
 } from '@safi/core/records';
 
+import { isApplePayTap } from '../alerts/applePay';
 import { addChanges, type Batch } from '../batch/batch';
 import { isParsedCapture, type ParsedCapture } from '../captureFields';
 import type { CaptureEdits } from '../posting/captureEdits';
@@ -44,7 +45,7 @@ export function getMerchantCorrection(
   return Object.values(correction).some((value) => value !== undefined) ? correction : undefined;
 }
 
-/** Remembers a wallet only where the next such text will follow it: for unknown digits, or where nothing outranks it. */
+/** Remembers a wallet only where the next such text will follow it: for an unknown card, or where nothing outranks it. */
 function planRules(
   data: AccountData,
   capture: ParsedCapture,
@@ -54,7 +55,9 @@ function planRules(
   const correction = { categoryId, walletId: wallet?.id === walletId ? walletId : undefined };
   return [
     ...planMerchantRule(data, capture.parsed.merchant, correction, capture.id),
-    ...(walletId !== undefined && unknownLast4 !== undefined ? [planWalletAnswer(capture, walletId)] : []),
+    ...(walletId !== undefined && (unknownLast4 !== undefined || isApplePayTap(capture))
+      ? [planWalletAnswer(capture, walletId)]
+      : []),
   ];
 }
 

@@ -2,6 +2,7 @@ import { normalizeForSearch } from '@safi/core/language';
 import { memoizeByText } from '@safi/core/primitives';
 import { getSenderKey } from '@safi/core/reference';
 
+import { isApplePayTap } from '../alerts/applePay';
 import type { ParsedCapture } from '../captureFields';
 
 const normalizeText = memoizeByText((text) => normalizeForSearch(text).replace(/\s+/g, ''));
@@ -33,6 +34,7 @@ export function canHaveSameSender({ sender }: ParsedCapture, { sender: otherSend
 /** One source sends one alert per payment. The intake URL and the phone are two sources only for the same text. */
 export function hasSameSource(first: ParsedCapture, second: ParsedCapture): boolean {
   if (first.channel !== second.channel || !canHaveSameSender(first, second)) return false;
+  if (isApplePayTap(first) !== isApplePayTap(second)) return false;
   const isSameRoute = first.deviceSource === second.deviceSource && (first.sender === '') === (second.sender === '');
   return isSameRoute || !hasSameText(first, second);
 }

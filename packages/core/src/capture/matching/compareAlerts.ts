@@ -3,6 +3,7 @@ import { findWallet, hasClockTime } from '@safi/core/ledger';
 import type { Money } from '@safi/core/money';
 import { getSenderKey } from '@safi/core/reference';
 
+import { isApplePayTap } from '../alerts/applePay';
 import { findAnswer, type AnswerKey } from '../answers/matchAnswers';
 import { getStatedAt, type Batch } from '../batch/batch';
 import { compareArrival, getStatedBalance, type ParsedCapture } from '../captureFields';
@@ -102,8 +103,15 @@ function getArrivalGapMs({ earlier, later }: AlertPair): number {
   return later.receivedAt - earlier.receivedAt;
 }
 
+/** The queue dates a text by its sending, and some SMS apps store only its delivery. */
+function hasSameDelivery({ earlier, later, isSameText, isNewSource }: AlertPair): boolean {
+  const gapMs = Math.abs((earlier.deliveredAt ?? Infinity) - later.receivedAt);
+  return isSameText && isNewSource && gapMs <= DOUBLE_WINDOW_MS;
+}
+
 /** The first rule that applies decides. Balances and references come before names and times. */
 const DUPLICATE_RULES: readonly MatchRule<AlertPair>[] = [
+  { id: 'sameDelivery', verdict: 'same', applies: hasSameDelivery },
   { id: 'repeatByBalance', verdict: 'separate', applies: isRepeatByBalance },
   {
     id: 'amountAgain',
@@ -182,6 +190,15 @@ const DUPLICATE_RULES: readonly MatchRule<AlertPair>[] = [
     verdict: 'same',
     applies: (pair) =>
       pair.isNewSource && !pair.hasOtherName && pair.gapMs <= (pair.isSameWallet ? HOUR_MS : DOUBLE_WINDOW_MS),
+  },
+  {
+    // Wallet states no digits, and has its own names for merchants.
+    id: 'applePayTap',
+    verdict: 'same',
+    applies: ({ earlier, later, isNewSource, gapMs }) =>
+      isNewSource &&
+      isApplePayTap(earlier) !== isApplePayTap(later) &&
+      gapMs <= (areNamesSimilar(earlier.parsed.merchant, later.parsed.merchant) ? DAY_MS : DELIVERY_WINDOW_MS),
   },
   {
     id: 'lateOtherSource',

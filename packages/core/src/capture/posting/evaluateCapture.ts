@@ -1,6 +1,7 @@
 import { getWalletAmount } from '@safi/core/ledger';
 import type { Wallet } from '@safi/core/records';
 
+import { isApplePayTap } from '../alerts/applePay';
 import { hasRemainingQuota, type Batch } from '../batch/batch';
 import type { ParsedCapture } from '../captureFields';
 import { AUTO_POST_CONFIDENCE, CONFIRMED_CONFIDENCE } from '../confidence';
@@ -27,10 +28,15 @@ export interface Evaluation extends MatchResult {
   isConfident: boolean;
 }
 
-/** The balances settle what the wording left unsure. */
-function getConfidence(batch: Batch, { capture, confidence, route: { wallet } }: Posting): number {
+/** The balances settle what the wording left unsure, and a recorded payment shows that a tap was not declined. */
+function getConfidence(
+  batch: Batch,
+  { capture, confidence, route: { wallet } }: Posting,
+  match: MatchResult['match'],
+): number {
   if (confidence >= AUTO_POST_CONFIDENCE || !wallet || capture.channel === 'import') return confidence;
   if (isConfirmedByBalance(batch, wallet, capture)) return CONFIRMED_CONFIDENCE;
+  if (isApplePayTap(capture) && match?.kind === 'recorded') return AUTO_POST_CONFIDENCE;
   const { isDirectionUnsure, direction } = capture.parsed;
   return isDirectionUnsure && findTaughtDirection(batch.data, capture) === direction
     ? AUTO_POST_CONFIDENCE
@@ -52,7 +58,7 @@ export function evaluateCapture(batch: Batch, capture: ParsedCapture, edits: Cap
   const repaymentWallets = walletOptions.length > 0 && findPendingCounterpart(batch, stated) ? [] : walletOptions;
 
   const isFromUnknownSender = isSenderInQuestion(batch.data, capture);
-  const confidence = isFromUnknownSender ? stated.confidence : getConfidence(batch, stated);
+  const confidence = isFromUnknownSender ? stated.confidence : getConfidence(batch, stated, match);
   const hasQuestion =
     isFromUnknownSender ||
     repaymentWallets.length > 0 ||

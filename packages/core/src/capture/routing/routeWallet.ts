@@ -1,6 +1,7 @@
 import { findWallet, listPaymentWallets } from '@safi/core/ledger';
 import type { AccountData, ParsedAlert, Wallet } from '@safi/core/records';
 
+import { isApplePayTap } from '../alerts/applePay';
 import type { ParsedCapture } from '../captureFields';
 import { findAnsweredWallet } from './walletAnswers';
 import {
@@ -88,7 +89,8 @@ function listCandidates(data: RoutingData, capture: ParsedCapture, ruleWalletId:
   }
 
   const ruleWallet = wallets.find((wallet) => wallet.id === ruleWalletId && !contradictsLast4(wallet, last4));
-  if (ruleWallet) return [ruleWallet];
+  // A tap names its card, and the same shop may have been paid with another.
+  if (ruleWallet && !isApplePayTap(capture)) return [ruleWallet];
 
   const currencyWallets = wallets.filter(
     ({ type, currency }) => type !== 'cash' && currency === getAccountCurrency(parsed),

@@ -38,6 +38,8 @@ export const captureSchema = syncedRecordSchema.extend({
   sender: z.string().max(MAX_NAME_LENGTH),
   /** For a statement row, an instant on the row's date. */
   receivedAt: instantSchema,
+  /** When a delayed text reached the phone, which can be the only time that the SMS inbox has. */
+  deliveredAt: instantSchema.optional(),
   /** Where the phone read the text. Absent for the intake URL, a paste and a statement. */
   deviceSource: z.enum(['queue', 'history']).optional(),
   importId: idSchema.optional(),

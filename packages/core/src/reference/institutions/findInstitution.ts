@@ -4,11 +4,13 @@ import { createLazyGetter, memoizeByText } from '@safi/core/primitives';
 import { listInstitutions } from './directory';
 import type { Institution } from './institution';
 
-const IGNORED_SENDER_CHARACTERS = /[\s_+-]/g;
+const IGNORED_SENDER_CHARACTERS = /[\s_+()-]/g;
+/** A country code or a leading zero: whatever precedes the last nine digits of a number. */
+const DIALING_PREFIX = /^[0-9]+(?=[0-9]{9}$)/;
 
-/** Returns the form in which sender ids are compared: "BanK-AlAhly" and "Bank AlAhly" are equal. */
+/** Returns the compared form: "BanK-AlAhly" and "Bank AlAhly" are equal, as are 01001234567 and +201001234567. */
 export const getSenderKey = memoizeByText((sender): string =>
-  normalizeForSearch(sender).replace(IGNORED_SENDER_CHARACTERS, ''),
+  normalizeForSearch(sender).replace(IGNORED_SENDER_CHARACTERS, '').replace(DIALING_PREFIX, ''),
 );
 
 function indexInstitutions(listSenders: (institution: Institution) => readonly string[]): Map<string, Institution[]> {

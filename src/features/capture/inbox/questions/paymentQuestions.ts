@@ -35,3 +35,14 @@ export function presentRelease({ t }: QuestionContext): Presentation {
     ],
   };
 }
+
+export function presentApplePay({ t }: QuestionContext): Presentation {
+  return {
+    prompt: t('questions.applePay.prompt'),
+    detail: t('questions.applePay.detail'),
+    answers: [
+      { label: t('questions.applePay.add'), isPrimary: true, edits: {} },
+      { label: t('questions.applePay.discard'), isDiscard: true },
+    ],
+  };
+}

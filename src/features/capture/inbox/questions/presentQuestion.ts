@@ -1,7 +1,7 @@
 import type { InboxQuestion } from '@safi/core/capture';
 
 import { presentMatch } from './matchQuestions';
-import { presentBilledAmount, presentRelease, presentRepayment } from './paymentQuestions';
+import { presentApplePay, presentBilledAmount, presentRelease, presentRepayment } from './paymentQuestions';
 import type { Presentation, QuestionContext, QuestionOf } from './questionContext';
 import { presentDirection, presentReading, presentUnreadable } from './readingQuestions';
 import { presentAirtime, presentSender } from './senderQuestions';
@@ -19,6 +19,7 @@ const PRESENTERS: { [Kind in QuestionKind]: (context: QuestionContext, question:
   repayment: presentRepayment,
   billedAmount: presentBilledAmount,
   release: presentRelease,
+  applePay: presentApplePay,
   direction: presentDirection,
   reading: presentReading,
 };

@@ -3,14 +3,15 @@ import { Mutex } from 'async-mutex';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 
 import { showToast } from '@/components';
-import { reportError } from '@/diagnostics';
+import { createErrorReporter, reportError } from '@/diagnostics';
 import { useTranslation } from '@/i18n';
 import { subscribeToForeground } from '@/services/appLifecycle';
 import type { CaptureSettings } from '@/services/bankCapture';
 import { useServices } from '@/services/services';
 import { usePersonalAccountData } from '@/storage';
+import { captureChoices } from '../captureChoices';
 import { drainQueue } from '../drainQueue';
-import { refreshCaptureAccess } from '../hooks/useCaptureAccess';
+import { connectNotificationListener, refreshCaptureAccess } from '../hooks/useCaptureAccess';
 import { useCaptureSettings } from '../hooks/useCaptureSettings';
 import { useIngestContext } from '../hooks/useIngestContext';
 import { scanRecentTexts } from '../scanRecentTexts';
@@ -32,8 +33,11 @@ export function NativeCaptureTasks(): ReactNode {
     savedSettings.current = settings;
 
     await refreshCaptureAccess(bankCapture);
-    const { failedCount } = await drainQueue(context, bankCapture.queue);
+    connectNotificationListener(bankCapture).catch(createErrorReporter('connectNotificationListener'));
+    const { failedCount, emptyRunAt } = await drainQueue(context, bankCapture.queue);
     if (failedCount > 0) showFailure();
+    if (emptyRunAt !== undefined && !context.store.isClosed())
+      await captureChoices.updateValue(storage, context.store.userId, (choices) => ({ ...choices, emptyRunAt }));
     if (bankCapture.sms) await scanRecentTexts(context, bankCapture.sms, storage);
   }
 

@@ -7,6 +7,8 @@ export interface CaptureAccess {
   /** Undefined where the phone cannot read texts. */
   smsPermission?: PermissionStatus;
   hasNotificationAccess?: boolean;
+  /** The access is granted, but the system does not deliver notifications. */
+  isListenerUnbound?: boolean;
 }
 
 export const useCaptureAccess = createAccountStore<CaptureAccess>(() => ({ isLoaded: false }));
@@ -18,4 +20,11 @@ export async function refreshCaptureAccess({ sms, notificationAccess }: BankCapt
     notificationAccess?.isGranted(),
   ]);
   useCaptureAccess.setState({ isLoaded: true, smsPermission, hasNotificationAccess });
+}
+
+/** Can take seconds when the listener is unbound. */
+export async function connectNotificationListener({ notificationAccess }: BankCapture): Promise<void> {
+  if (!notificationAccess) return;
+  const isListenerUnbound = (await notificationAccess.isGranted()) && !(await notificationAccess.connectListener());
+  useCaptureAccess.setState({ isListenerUnbound });
 }

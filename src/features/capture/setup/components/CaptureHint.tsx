@@ -10,6 +10,7 @@ import { useServices } from '@/services/services';
 import { useClockValue } from '@/session';
 import { useCaptureChoices } from '../../ingestion/hooks/useCaptureChoices';
 import { useCaptureHealth } from '../hooks/useCaptureHealth';
+import { SilentSourceHint } from './SilentSourceHint';
 
 const DISMISSAL_DURATION_MS = 30 * DAY_MS;
 
@@ -24,7 +25,9 @@ export function CaptureHint(): ReactNode {
   const isDismissed = useClockValue(
     (now) => dismissedHint !== undefined && dismissedHint.health === health && now < dismissedHint.expiresAt,
   );
-  if (health === undefined || health === 'working' || isDismissed) return null;
+  if (health === 'working') return <SilentSourceHint />;
+  if (health === undefined || isDismissed) return null;
+  const routeName = health === 'listenerUnbound' ? 'NotificationCapture' : 'CaptureSetup';
 
   return (
     <Notice
@@ -32,7 +35,7 @@ export function CaptureHint(): ReactNode {
       icon={health === 'notSetUp' ? Zap : Radio}
       title={t(`captureSetup.hints.${health}.title`)}
       message={t(`captureSetup.hints.${health}.message`)}
-      action={{ label: t(`captureSetup.hints.${health}.action`), onPress: () => navigation.navigate('CaptureSetup') }}
+      action={{ label: t(`captureSetup.hints.${health}.action`), onPress: () => navigation.navigate(routeName) }}
       onDismiss={() => saveChoices({ dismissedHint: { health, expiresAt: clock.getNow() + DISMISSAL_DURATION_MS } })}
     />
   );

@@ -12,7 +12,13 @@ import { usePersonalAccountData } from '@/storage';
 import { findLastArrival } from '../lastArrival';
 import type { TestOutcome, TestResult } from '../testResult';
 
-function TestResultRow({ outcome, testedAt }: TestResult): ReactNode {
+interface StatusCardProps {
+  sendTest: () => Promise<TestOutcome>;
+  /** No app can inspect an automation, so a test proves only Safi's own part. */
+  needsAutomation: boolean;
+}
+
+function TestResultRow({ outcome, testedAt, needsAutomation }: TestResult & { needsAutomation: boolean }): ReactNode {
   const { t } = useTranslation();
   const { formatInstant } = useFormatter();
   return (
@@ -22,7 +28,7 @@ function TestResultRow({ outcome, testedAt }: TestResult): ReactNode {
           icon={FlaskConical}
           tint="blue"
           title={t('captureSetup.test.passed', { time: formatInstant(testedAt) })}
-          subtitle={t('captureSetup.test.passedMessage')}
+          subtitle={t(needsAutomation ? 'captureSetup.test.automationUntested' : 'captureSetup.test.passedMessage')}
         />
       ) : (
         <ItemRow
@@ -37,7 +43,7 @@ function TestResultRow({ outcome, testedAt }: TestResult): ReactNode {
 }
 
 /** A test never changes the first row, which shows real arrivals only. */
-export function StatusCard({ sendTest }: { sendTest: () => Promise<TestOutcome> }): ReactNode {
+export function StatusCard({ sendTest, needsAutomation }: StatusCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatInstant } = useFormatter();
   const { clock } = useServices();
@@ -58,7 +64,7 @@ export function StatusCard({ sendTest }: { sendTest: () => Promise<TestOutcome> 
         subtitle={hasArrival ? formatInstant(lastArrival) : t('captureSetup.status.waiting')}
         control={<Button label={t('captureSetup.test.send')} variant="tonal" size="small" onPress={runTest} />}
       />
-      {testResult && <TestResultRow {...testResult} />}
+      {testResult && <TestResultRow {...testResult} needsAutomation={needsAutomation} />}
     </RowGroup>
   );
 }

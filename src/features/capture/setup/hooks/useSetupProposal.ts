@@ -12,13 +12,15 @@ import { useServices } from '@/services/services';
 import { useCountryBankPatterns } from '../../ingestion/hooks/useBankPatterns';
 import { useCaptureSettings } from '../../ingestion/hooks/useCaptureSettings';
 import { findPastTexts, type PastTextsProgress } from '../../ingestion/pastTexts';
+import { findShortcutTexts } from '../../ingestion/shortcutTexts';
 
 export const DEFAULT_MONTH_COUNT = 12;
 /** Lets the oldest month be whole, and a yearly payment show twice. */
 const EXTRA_READING_MS = 31 * DAY_MS;
 
 /** An `inbox` with no `monthCount` is read whole. `stored` adds nothing to what the account holds. */
-export type SetupSource = { kind: 'inbox'; monthCount?: number } | { kind: 'paste'; text: string } | { kind: 'stored' };
+export type SetupSource =
+  { kind: 'inbox'; monthCount?: number } | { kind: 'paste'; text: string } | { kind: 'shortcut' } | { kind: 'stored' };
 
 type ProposalState =
   | ({ status: 'texts' | 'patterns' } & PastTextsProgress)
@@ -47,12 +49,14 @@ export function useSetupProposal(data: AccountData, source: SetupSource): SetupP
     const alertContext = buildAlertContext(data, bankPatterns);
     if (source.kind === 'paste')
       return listPastCaptures(splitPastedText(source.text, clock.getNow(), alertContext), alertContext);
+    const onProgress = (progress: PastTextsProgress): void => setState({ status: 'texts', ...progress });
+    if (source.kind === 'shortcut')
+      return findShortcutTexts(bankCapture.queue, data.profile.id, { alertContext, signal, onProgress });
     if (source.kind === 'stored' || !bankCapture.sms || !settings) return [];
     // Native code filters the inbox by the saved settings, which a new account does not have yet.
     await bankCapture.saveSettings(settings);
     const since =
       source.monthCount === undefined ? 0 : subMonths(clock.getNow(), source.monthCount).getTime() - EXTRA_READING_MS;
-    const onProgress = (progress: PastTextsProgress): void => setState({ status: 'texts', ...progress });
     return findPastTexts(bankCapture.sms, { since, alertContext, signal, onProgress });
   }
 

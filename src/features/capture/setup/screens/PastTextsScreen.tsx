@@ -10,6 +10,8 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useServices } from '@/services/services';
 import { PasteForm } from '../../inbox/components/paste/PasteForm';
 import { FindTextsButton } from '../components/pastTexts/FindTextsButton';
+import { PastTextShortcutRow } from '../components/pastTexts/PastTextShortcutRow';
+import { hasFindMessages } from '../guides';
 import { DEFAULT_MONTH_COUNT, type SetupSource } from '../hooks/useSetupProposal';
 
 const MONTH_COUNTS = [3, 6, DEFAULT_MONTH_COUNT, Infinity];
@@ -42,7 +44,7 @@ function InboxSearch({ onSelect }: { onSelect: (source: SetupSource) => void }):
 export function PastTextsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { sms } = useServices().bankCapture;
+  const { bankCapture, deviceInfo } = useServices();
   const [isPasting, setIsPasting] = useState(false);
 
   function openSummary(source: SetupSource): void {
@@ -51,7 +53,7 @@ export function PastTextsScreen(): ReactNode {
   }
 
   return (
-    <Screen title={t('moneySetup.sources.title')} footer={sms && <InboxSearch onSelect={openSummary} />}>
+    <Screen title={t('moneySetup.sources.title')} footer={bankCapture.sms && <InboxSearch onSelect={openSummary} />}>
       <EmptyMessage
         icon={ScanSearch}
         scene="message"
@@ -60,6 +62,7 @@ export function PastTextsScreen(): ReactNode {
         message={t('captureSetup.pastTexts.message')}
       />
       <RowGroup>
+        {hasFindMessages(deviceInfo) && <PastTextShortcutRow />}
         <ItemRow
           icon={ClipboardPaste}
           tint="blue"

@@ -1,3 +1,4 @@
+import { listPaymentWallets } from '@safi/core/ledger';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -34,7 +35,8 @@ function TriggerWordChips({ words }: { words: readonly string[] }): ReactNode {
 export function AutomationGuide({ stepIds, token }: { stepIds: AutomationStepId[]; token?: string }): ReactNode {
   const { t } = useTranslation();
   const { deviceInfo, serverFunctions } = useServices();
-  const triggerWords = listTriggerWords(usePersonalAccountData().ledger.currency);
+  const data = usePersonalAccountData();
+  const triggerWords = listTriggerWords(listPaymentWallets(data), data.profile.country, data.ledger.currency);
   const [currentIndex, setCurrentIndex] = useState(0);
 
   const rowsByStepId = buildPreviewRows(t, {

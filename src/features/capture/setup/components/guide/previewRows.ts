@@ -2,7 +2,10 @@ import Bell from 'lucide-react-native/icons/bell';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Clock from 'lucide-react-native/icons/clock';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Repeat from 'lucide-react-native/icons/repeat';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
 import Search from 'lucide-react-native/icons/search';
+import WalletCards from 'lucide-react-native/icons/wallet-cards';
 
 import type { Translator } from '@/i18n';
 import type { AutomationStepId } from '../../guides';
@@ -23,6 +26,8 @@ export function buildPreviewRows(t: Translator, values: PreviewValues): Record<A
   const newAutomationRow = { label: t('captureSetup.labels.newAutomation'), icon: CirclePlus };
   const triggerRow = { label: t('captureSetup.labels.messageContains'), value: triggerWord };
   const textRow = { label: t('captureSetup.labels.text'), value: messageVariable };
+  const runImmediatelyRow = { label: t('captureSetup.labels.runImmediately'), isChecked: true };
+  const searchRow = { label: t('captureSetup.labels.searchActions'), icon: Search, value: t('common.appName') };
   const requestRows = [
     { label: 'URL', value: t('captureSetup.intake.address'), copyText: intakeUrl },
     { label: t('captureSetup.labels.method'), value: 'POST' },
@@ -36,11 +41,36 @@ export function buildPreviewRows(t: Translator, values: PreviewValues): Record<A
   return {
     openAutomation: [automationRow, newAutomationRow],
     newShortcut: [{ label: t('captureSetup.labels.newShortcut'), icon: CirclePlus }, automationRow],
-    chooseMessage: [triggerRow, { label: t('captureSetup.labels.runImmediately'), isChecked: true }],
-    addIntent: [
-      { label: t('captureSetup.labels.searchActions'), icon: Search, value: t('common.appName') },
-      { label: t('captureSetup.labels.saveBankText'), icon: MessageSquareText, isChecked: true },
+    chooseMessage: [triggerRow, runImmediatelyRow],
+    chooseEveryMessage: [{ ...triggerRow, value: t('captureSetup.labels.oneSpace') }, runImmediatelyRow],
+    createShortcut: [{ label: t('captureSetup.labels.createShortcut'), icon: CirclePlus, isChecked: true }],
+    chooseWallet: [
+      { label: t('captureSetup.labels.wallet'), icon: WalletCards, value: t('captureSetup.labels.yourCards') },
+      runImmediatelyRow,
     ],
+    addApplePayIntent: [
+      searchRow,
+      { label: t('captureSetup.labels.saveApplePay'), icon: WalletCards, isChecked: true },
+    ],
+    passPayment: [
+      { label: t('captureSetup.labels.card'), value: t('captureSetup.labels.cardOrPass') },
+      { label: t('captureSetup.labels.merchant'), value: t('captureSetup.labels.merchant') },
+      { label: t('captureSetup.labels.amount'), value: t('captureSetup.labels.amount') },
+    ],
+    findMessages: [
+      { label: t('captureSetup.labels.findMessages'), icon: Search, isChecked: true },
+      { label: t('captureSetup.labels.date'), value: t('captureSetup.labels.lastMonths') },
+    ],
+    repeatMessages: [
+      { label: t('captureSetup.labels.repeatWithEach'), icon: Repeat, isChecked: true },
+      { label: t('captureSetup.labels.savePastText'), icon: MessageSquareText, isChecked: true },
+    ],
+    passPastText: [
+      { label: t('captureSetup.labels.text'), value: t('captureSetup.labels.body') },
+      { label: t('captureSetup.labels.date'), value: t('captureSetup.labels.date') },
+    ],
+    runShortcut: [{ label: t('captureSetup.labels.reviewPastTexts'), icon: ScanSearch, isChecked: true }],
+    addIntent: [searchRow, { label: t('captureSetup.labels.saveBankText'), icon: MessageSquareText, isChecked: true }],
     passMessage: [textRow, { label: senderVariable, value: senderVariable }],
     addUrlAction: requestRows,
     fillBody: [

@@ -10,7 +10,7 @@ import { DisclosureSheet } from '../DisclosureSheet';
 
 export function NotificationAccessCard({ notificationAccess }: { notificationAccess: NotificationAccess }): ReactNode {
   const { t } = useTranslation();
-  const { hasNotificationAccess } = useCaptureAccess();
+  const { hasNotificationAccess, isListenerUnbound } = useCaptureAccess();
   const [isDisclosureOpen, setIsDisclosureOpen] = useState(false);
   const title = t('captureSetup.notifications.access');
   return (
@@ -18,10 +18,12 @@ export function NotificationAccessCard({ notificationAccess }: { notificationAcc
       <RowGroup>
         {hasNotificationAccess ? (
           <ItemRow
-            icon={Bell}
-            tint="green"
+            icon={isListenerUnbound ? BellOff : Bell}
+            tint={isListenerUnbound ? 'amber' : 'green'}
             title={title}
-            subtitle={t('captureSetup.notifications.accessOn')}
+            subtitle={t(
+              isListenerUnbound ? 'captureSetup.hints.listenerUnbound.message' : 'captureSetup.notifications.accessOn',
+            )}
             hasChevron
             onPress={notificationAccess.openSettings}
           />

@@ -10,8 +10,9 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 export function NotificationCaptureLink(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { hasNotificationAccess } = useCaptureAccess();
-  const isAccessMissing = useCaptureChoices().choices.packageNames.length > 0 && !hasNotificationAccess;
+  const { hasNotificationAccess, isListenerUnbound } = useCaptureAccess();
+  const isAccessMissing =
+    useCaptureChoices().choices.packageNames.length > 0 && (!hasNotificationAccess || isListenerUnbound);
   return (
     <RowGroup>
       <ItemRow

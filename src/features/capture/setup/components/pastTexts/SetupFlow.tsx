@@ -9,6 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { Button, EmptyMessage, ErrorState, Screen, type Action } from '@/components';
 import { useCaptureChoices } from '@/features/capture/ingestion/hooks/useCaptureChoices';
 import { useTranslation } from '@/i18n';
+import { getPastTextQueueId } from '@/services/bankCapture';
 import { useServices } from '@/services/services';
 import { useRecordStore } from '@/storage';
 import { useSetupProposal, type SetupSource } from '../../hooks/useSetupProposal';
@@ -31,7 +32,7 @@ interface SetupFlowProps {
 /** Reads `source`, shows "Here's your money", and starts the job on "Looks right". */
 export function SetupFlow({ data, source, newAccount, emptyAction, onCancel, onJobStart }: SetupFlowProps): ReactNode {
   const { t } = useTranslation();
-  const { clock, haptics } = useServices();
+  const { bankCapture, clock, haptics } = useServices();
   const store = useRecordStore();
   const { saveChoices } = useCaptureChoices();
   const { state, confirmSender, separateCard, retryReading } = useSetupProposal(data, source);
@@ -51,8 +52,9 @@ export function SetupFlow({ data, source, newAccount, emptyAction, onCancel, onJ
     haptics.playFeedback('success');
     onJobStart?.();
     await runSetupJob({ store, clock });
-    if (source.kind === 'inbox' && useSetupJob.getState().status === 'done')
-      await saveChoices({ hasReadPastTexts: true });
+    if (useSetupJob.getState().status !== 'done') return;
+    if (source.kind === 'inbox') await saveChoices({ hasReadPastTexts: true });
+    if (source.kind === 'shortcut') await bankCapture.queue.deleteQueue(getPastTextQueueId(store.userId));
   }
 
   if (state.status === 'failed') {

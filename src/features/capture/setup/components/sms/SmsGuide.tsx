@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '@/components';
+import { Button, Text } from '@/components';
 import { useCaptureChoices } from '@/features/capture/ingestion/hooks/useCaptureChoices';
 import { useNotificationPermission } from '@/features/reminders';
 import { useTranslation } from '@/i18n';
@@ -47,15 +47,21 @@ function useSmsSteps(): Step[] {
 
 /** Expands the first unfinished step. A step that the user selects stays expanded until any step changes state. */
 export function SmsGuide(): ReactNode {
+  const { t } = useTranslation();
   const steps = useSmsSteps();
   const doneCount = steps.filter(({ isDone }) => isDone).length;
   const [selection, setSelection] = useState<{ index: number; doneCount: number }>();
   const defaultIndex = doneCount === steps.length ? steps.length - 1 : steps.findIndex(({ isDone }) => !isDone);
   return (
-    <StepList
-      steps={steps}
-      currentIndex={selection?.doneCount === doneCount ? selection.index : defaultIndex}
-      onSelect={(index) => setSelection({ index, doneCount })}
-    />
+    <>
+      <StepList
+        steps={steps}
+        currentIndex={selection?.doneCount === doneCount ? selection.index : defaultIndex}
+        onSelect={(index) => setSelection({ index, doneCount })}
+      />
+      <Text variant="caption" className="px-0.5">
+        {t('captureSetup.sms.rcs')}
+      </Text>
+    </>
   );
 }
