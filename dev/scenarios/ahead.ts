@@ -44,7 +44,11 @@ const states: Scenario[] = [
   { name: 'commitment', route: 'Installments', records: planRecords },
   { name: 'yearlyRate', route: ['InstallmentDetail', { planId: 'phonePlan' }], records: planRecords },
   { name: 'shares', route: dinnerRoute, records: SPLIT_DINNER_RECORDS, height: 1100 },
-  { name: 'shareQuestion', route: 'ReviewInbox', records: { ...SPLIT_DINNER_RECORDS, captures } },
+  {
+    name: 'shareQuestion',
+    route: 'ReviewInbox',
+    records: { ...SPLIT_DINNER_RECORDS, transactions: SPLIT_DINNER_RECORDS.transactions?.slice(0, 1), captures },
+  },
   {
     name: 'splitEqually',
     route: dinnerRoute,

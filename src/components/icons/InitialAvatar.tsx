@@ -6,7 +6,7 @@ import { useTheme, type Tint } from '@/theme';
 import { Text } from '../text/Text';
 import { IconCircle } from './IconCircle';
 
-const PERSON_TINTS: readonly Tint[] = ['blue', 'orange', 'teal', 'rose', 'green', 'amber', 'purple'];
+const PERSON_TINTS: readonly Tint[] = ['blue', 'purple', 'orange', 'teal', 'rose', 'green', 'amber'];
 const SIZE_CLASSES = {
   small: 'h-7 w-7 items-center justify-center rounded-full',
   medium: 'h-[38px] w-[38px] items-center justify-center rounded-full',

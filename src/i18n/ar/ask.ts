@@ -55,6 +55,7 @@ export const ask: ArabicMessages<typeof english> = {
       netWorth: 'صافي الثروة',
       budget: 'المتبقي من الميزانية',
       safeToSpend: 'المتاح للإنفاق اليوم',
+      paydayBalance: 'الحسابات والنقد حتى موعد الراتب',
       affordability: 'هل تسمح ميزانية الشهر',
       bills: 'الفواتير غير المدفوعة',
       subscriptions: 'الاشتراكات',
@@ -71,12 +72,19 @@ export const ask: ArabicMessages<typeof english> = {
     untilMonthEnd: 'حتى نهاية هذا الشهر',
   },
   verdicts: {
+    paydaySurplus: 'نعم، بإنفاقك المعتاد',
+    paydayShortfall: 'ليس بهذه الوتيرة',
     affordableToday: 'نعم',
     affordableThisMonth: 'نعم، بحذر',
     exceedsLimit: 'يتجاوز حد الفئة',
     unaffordable: 'ليس هذا الشهر',
   },
   outcomes: {
+    paydaySurplus: 'بعد فواتيرك، يُتوقّع أن يبقى معك نحو {{amount}} قبل موعد الراتب في {{date}}.',
+    paydayShortfall: 'قد ينفد رصيدك في {{date}}، وتحتاج إلى نحو {{amount}} إضافية حتى موعد الراتب.',
+    paydayShortHistory:
+      'ما زال الوقت مبكرًا: يحتاج صافي إلى أسبوعين من إنفاقك. يبقى بعد فواتيرك نحو {{amount}} حتى {{date}}.',
+    paydayUnknownBalance: 'لا يستطيع صافي الإجابة قبل أن يعرف أرصدة حساباتك.',
     noTransactions: 'لا معاملات تطابق ذلك.',
     total: {
       zero: 'بلا معاملات.',
@@ -173,6 +181,7 @@ export const ask: ArabicMessages<typeof english> = {
   trend: 'شهرًا بشهر',
   rateMissing: 'بعض المبالغ غير محتسبة لعدم وجود سعر صرف لها.',
   links: {
+    ahead: 'عرض التوقعات',
     transactions: 'عرض المعاملات',
     limits: 'حدّد ميزانيتك',
     wallets: 'عرض المحافظ',

@@ -55,6 +55,7 @@ export const ask = {
       netWorth: 'Net worth',
       budget: 'Budget left',
       safeToSpend: 'Safe to spend today',
+      paydayBalance: 'Accounts and cash until payday',
       affordability: 'Room in this month’s budget',
       bills: 'Unpaid bills',
       subscriptions: 'Subscriptions',
@@ -71,12 +72,19 @@ export const ask = {
     untilMonthEnd: 'to the end of this month',
   },
   verdicts: {
+    paydaySurplus: 'Yes, at your usual pace',
+    paydayShortfall: 'Not at this pace',
     affordableToday: 'Yes',
     affordableThisMonth: 'Yes, with care',
     exceedsLimit: 'Over its limit',
     unaffordable: 'Not this month',
   },
   outcomes: {
+    paydaySurplus: 'After your bills, you should have about {{amount}} left before payday on {{date}}.',
+    paydayShortfall: 'You may run short on {{date}}, and need about {{amount}} more to reach payday.',
+    paydayShortHistory:
+      'Too early to say: Safi needs two weeks of your spending. Your bills leave about {{amount}} until {{date}}.',
+    paydayUnknownBalance: 'Safi can’t tell until it knows what’s in your accounts.',
     noTransactions: 'No transactions match that.',
     total: { one: 'From 1 transaction.', other: 'From {{count}} transactions.' },
     merchantTotal: { one: 'From 1 transaction with that name.', other: 'From {{count}} transactions with that name.' },
@@ -139,6 +147,7 @@ export const ask = {
   trend: 'Month by month',
   rateMissing: 'Some amounts are left out because they have no exchange rate.',
   links: {
+    ahead: 'See what’s ahead',
     transactions: 'See transactions',
     limits: 'Set your budget',
     wallets: 'See wallets',

@@ -41,6 +41,7 @@ export { estimateMonthlyIncome, getInstallmentCommitment, type MonthCommitment }
 export {
   findInstallmentProgress,
   getInstallmentOccurrence,
+  listInstallmentOccurrences,
   listInstallmentProgress,
   type InstallmentProgress,
 } from './installments/installmentProgress';

@@ -3,7 +3,7 @@ import type { Answer, Measure, Query } from '@safi/core/insights';
 import type { StackRoute } from '@/features/home';
 
 interface AnswerLink {
-  name: 'transactions' | 'limits' | 'wallets' | 'bills' | 'subscriptions' | 'recurring' | 'plans';
+  name: 'transactions' | 'ahead' | 'limits' | 'wallets' | 'bills' | 'subscriptions' | 'recurring' | 'plans';
   route: StackRoute;
 }
 
@@ -13,6 +13,7 @@ const PLANS_LINK: AnswerLink = { name: 'plans', route: ['Plans'] };
 const LINK_BY_MEASURE: Partial<Record<Measure, AnswerLink>> = {
   balance: WALLETS_LINK,
   netWorth: WALLETS_LINK,
+  paydayBalance: { name: 'ahead', route: ['Ahead'] },
   bills: BILLS_LINK,
   nextPayment: BILLS_LINK,
   nextIncome: { name: 'recurring', route: ['Recurring'] },

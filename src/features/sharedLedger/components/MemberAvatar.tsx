@@ -1,20 +1,14 @@
 import { findMemberName } from '@safi/core/account';
 import { JOINT_SPENDER_ID } from '@safi/core/ledger';
 import type { Ledger } from '@safi/core/records';
-import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { IconCircle, Text } from '@/components';
-import { useTheme, type Tint } from '@/theme';
+import { getPersonTint, IconCircle, InitialAvatar } from '@/components';
+import type { Tint } from '@/theme';
 
-const MEMBER_TINTS: readonly Tint[] = ['blue', 'purple', 'orange', 'teal', 'rose', 'green', 'amber'];
 const MAX_STACKED_AVATAR_COUNT = 4;
-const SIZE_CLASSES = {
-  small: 'h-7 w-7 items-center justify-center rounded-full',
-  medium: 'h-[38px] w-[38px] items-center justify-center rounded-full',
-};
 
 export type LedgerMembers = Pick<Ledger, 'memberIds' | 'memberNames'>;
 
@@ -22,31 +16,18 @@ export type LedgerMembers = Pick<Ledger, 'memberIds' | 'memberNames'>;
 export function getMemberTint({ memberIds, memberNames = [] }: LedgerMembers, userId: string): Tint {
   if (!memberIds.includes(userId)) return 'neutral';
   const index = memberNames.findIndex((member) => member.userId === userId);
-  return MEMBER_TINTS[index % MEMBER_TINTS.length] ?? 'neutral';
+  return getPersonTint(index);
 }
 
 interface MemberAvatarProps {
   ledger: LedgerMembers;
   userId: string;
-  size?: keyof typeof SIZE_CLASSES;
+  size?: 'small' | 'medium';
 }
 
 export function MemberAvatar({ ledger, userId, size = 'medium' }: MemberAvatarProps): ReactNode {
-  const { foreground, background } = useTheme().tints[getMemberTint(ledger, userId)];
-  const [initial] = findMemberName(ledger, userId)?.toUpperCase() ?? '';
-  if (!initial) return <IconCircle icon={userId === JOINT_SPENDER_ID ? Users : User} size={size} />;
-  return (
-    <View aria-hidden className={SIZE_CLASSES[size]} style={{ backgroundColor: background }}>
-      <Text
-        variant={size === 'small' ? 'caption' : 'bodyStrong'}
-        weight="bold"
-        maxFontSizeMultiplier={1.2}
-        style={{ color: foreground }}
-      >
-        {initial}
-      </Text>
-    </View>
-  );
+  if (userId === JOINT_SPENDER_ID) return <IconCircle icon={Users} size={size} />;
+  return <InitialAvatar name={findMemberName(ledger, userId)} tint={getMemberTint(ledger, userId)} size={size} />;
 }
 
 export function MemberAvatarStack({ ledger }: { ledger: LedgerMembers }): ReactNode {

@@ -98,6 +98,12 @@ describe('The forecast', () => {
     expect(listEvents({ wallets: [BANK, CARD, buildTestWallet({ id: 'savings' })], recurringRules })).toEqual(expected);
   });
 
+  test('counts every overdue installment today', () => {
+    const installmentPlans = [buildTestInstallmentPlan({ principalMinor: 1_200_00, startDate: '2026-11-01' })];
+
+    expect(buildForecast({ installmentPlans }).days[0]?.flowMinor).toBe(-300_00);
+  });
+
   test('converts a foreign account', () => {
     const dollars = { ...BANK, id: 'dollars', currency: 'USD', openingBalanceMinor: 100_00 };
 

@@ -1,6 +1,12 @@
 import { addDays, type DateRange, type LocalDate } from '@safi/core/calendar';
 import { convertOnDate } from '@safi/core/ledger';
-import { listNoticeOccurrences, listOccurrences, MAX_TOLERANCE_DAY_COUNT, type Occurrence } from '@safi/core/plans';
+import {
+  listInstallmentOccurrences,
+  listNoticeOccurrences,
+  listOccurrences,
+  MAX_TOLERANCE_DAY_COUNT,
+  type Occurrence,
+} from '@safi/core/plans';
 import type { AccountData } from '@safi/core/records';
 
 import { MAX_OVERDUE_DAY_COUNT, type CashFlow } from './cashFlow';
@@ -26,7 +32,13 @@ function findExpectedDate(
 export function listScheduledPayments(data: AccountData, { startDate: today, endDate }: DateRange): ScheduledPayment[] {
   const dueRange = { startDate: addDays(today, -MAX_OVERDUE_DAY_COUNT), endDate };
   const notices = listNoticeOccurrences(data, dueRange).map((bill) => ({ ...bill, direction: 'debit' as const }));
-  return [...listOccurrences(data, dueRange).filter(({ isOpen }) => isOpen), ...notices].flatMap((payment) => {
+  // An installment stays owed at any age.
+  const olderInstallments = listInstallmentOccurrences(data, {
+    startDate: '',
+    endDate: addDays(dueRange.startDate, -1),
+  });
+  const occurrences = [...olderInstallments, ...listOccurrences(data, dueRange)];
+  return [...occurrences.filter(({ isOpen }) => isOpen), ...notices].flatMap((payment) => {
     const date = findExpectedDate(payment, today);
     return date ? { ...payment, date, ledgerMinor: convertOnDate(data, payment, data.ledger.currency, today) } : [];
   });

@@ -26,6 +26,7 @@ export type Measure =
   | 'budget'
   | 'safeToSpend'
   | 'affordability'
+  | 'paydayBalance'
   | 'bills'
   | 'subscriptions'
   | 'debts'

@@ -142,6 +142,15 @@ describe("A friend's transfer", () => {
     expect(inbox.getTotals()).toEqual({ spent: 310, bank: -930 });
   });
 
+  test('settles its own share among equal transfers in the same minutes', () => {
+    const inbox = createSplitInbox();
+    inbox.receiveAlerts(
+      ['KARIM SAMY', 'SALMA FATHY', 'HODA ZAKI'].map((name, index) => buildTransfer(name, '310.00', index)),
+    );
+
+    expect(inbox.getTotals()).toEqual({ spent: 310, bank: -310 });
+  });
+
   test('settles two shares together', () => {
     const taxi = buildTestTransaction({ id: 'taxi', amountMinor: 180_00 });
     const inbox = createSplitInbox(FRIENDS, { transactions: [DINNER, taxi] });

@@ -21,6 +21,8 @@ const VERDICT_ICONS = {
   affordableThisMonth: { icon: CircleCheck, tint: 'amber' },
   exceedsLimit: { icon: TriangleAlert, tint: 'amber' },
   unaffordable: { icon: CircleX, tint: 'red' },
+  paydaySurplus: { icon: CircleCheck, tint: 'green' },
+  paydayShortfall: { icon: TriangleAlert, tint: 'amber' },
 } as const;
 
 function isVerdict(outcome: Outcome): outcome is keyof typeof VERDICT_ICONS {

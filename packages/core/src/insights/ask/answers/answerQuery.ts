@@ -12,6 +12,7 @@ import {
 } from './accountAnswers';
 import type { Answer } from './answer';
 import { answerAffordability, answerBudget, answerSafeToSpend } from './budgetAnswers';
+import { answerPaydayBalance } from './forecastAnswers';
 import { answerAvailable, answerCardMinimum } from './cardAnswers';
 import {
   answerCirclePayout,
@@ -53,6 +54,7 @@ const ANSWERERS: Record<Exclude<Measure, 'netWorth'>, Answerer> = {
   budget: answerBudget,
   safeToSpend: answerSafeToSpend,
   affordability: answerAffordability,
+  paydayBalance: answerPaydayBalance,
   balance: answerBalance,
   available: answerAvailable,
   cardMinimum: answerCardMinimum,

@@ -51,9 +51,17 @@ export const CUE_PHRASES = {
   have: `do i have, i have, have i got, do we have, is in, what's in, is on, لدي, أملك, عندي, معي, معايا, فيها`,
   netWorth: `net worth, networth, am i worth, صافي الثروة, صافي ثروتي, ثروتي`,
   budget: `budget, budgets, limit, target, over budget, within budget, on budget, on track, overspending, how am i doing
-    spending too much, until payday, till payday, before payday
+    spending too much
     ميزانية, ميزانيتي, حد, تجاوزت, عديت, تعديت, بادجت
-    حتى الراتب, لين الراتب, لين المعاش, لحد المرتب, لحد القبض, كيف ميزانيتي, كيف وضعي, شلون ميزانيتي, شلون وضعي`,
+    كيف ميزانيتي, كيف وضعي, شلون ميزانيتي, شلون وضعي`,
+  untilPayday: `until payday, till payday, before payday, to payday, to pay day, until pay day, until i get paid, until my salary
+    حتى الراتب, إلى الراتب, قبل الراتب, حتى موعد الراتب, حتى يوم الراتب, إلى يوم الراتب
+    لين الراتب, لين المعاش, لحد الراتب, لحد المرتب, لحد القبض, لحد ما أقبض, قبل المرتب, قبل القبض`,
+  /** Asks whether the money will last. */
+  sufficiency: `will i make it, can i make it, will we make it, going to make it, will my money last, will it last
+    will i have enough, will i have left, will i run out, will i run short, going to run out
+    يكفيني, سيكفي, سيكفيني, تكفي, تكفيني, ستكفي, ستكفيني, سينفد, ستنفد, هتكفي, هتكفيني, هيكفي, هيكفيني, بتكفي, بتكفيني, هتخلص
+    هتكفي لآخر الشهر, هتكفيني لآخر الشهر, يكفيني لآخر الشهر`,
   remaining: `left, remaining, remains, remain, متبقي, تبقى, بقي, باقي, فاضل, فاضلي, باقيلي, ضايل, ضل, ظل`,
   can: `can i, can we, could i, may i, afford, afford to, afford a new, buy a new, safe, safe to, safely, ok to, okay to
     is it ok to, is it okay to, is it safe to, do i have to spend

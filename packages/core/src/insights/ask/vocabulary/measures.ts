@@ -6,7 +6,7 @@ import { WALLET_RULES } from './walletMeasures';
 const FILTER_PARAMETERS: Parameter[] = ['category', 'merchant', 'wallet'];
 const SPENDING_CUES: Cue[] = ['spend', 'spent', 'item', 'have'];
 const RANKING_CUES: Cue[] = [...SPENDING_CUES, 'largest', 'most', 'moreOrMost', 'where'];
-const BUDGET_CUES: Cue[] = ['spend', 'have', 'remaining', 'budget'];
+const BUDGET_CUES: Cue[] = ['spend', 'have', 'remaining', 'budget', 'untilPayday'];
 export const COMPARISON_CUES: Cue[] = ['compare', 'change', 'moreOrMost'];
 
 /** The first rule that matches decides the measure. */
@@ -15,11 +15,18 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
   ...WALLET_RULES,
   {
     measure: 'affordability',
-    cueSets: [['can'], ['enough', 'have'], ['enough', 'budget'], ['enough', 'remaining']],
+    cueSets: [['can'], ['enough', 'have'], ['enough', 'budget'], ['enough', 'untilPayday'], ['enough', 'remaining']],
     optionalCues: [...BUDGET_CUES, 'item'],
     parameters: ['number', 'category', 'product'],
     requiredParameter: 'number',
     tense: 'present',
+  },
+  {
+    measure: 'paydayBalance',
+    cueSets: [['sufficiency'], ['enough', 'untilPayday']],
+    optionalCues: ['have', 'balance', 'remaining', 'payday'],
+    parameters: [],
+    tense: 'none',
   },
   { measure: 'safeToSpend', cueSets: [['can']], optionalCues: BUDGET_CUES, parameters: ['rate'], tense: 'today' },
   {
@@ -68,7 +75,7 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
   { measure: 'netWorth', cueSets: [['netWorth']], optionalCues: [], parameters: [], tense: 'none' },
   {
     measure: 'budget',
-    cueSets: [['budget'], ['remaining']],
+    cueSets: [['budget'], ['untilPayday'], ['remaining']],
     optionalCues: [...BUDGET_CUES, 'spent', 'can'],
     parameters: ['category', 'rate'],
     tense: 'month',

@@ -1,0 +1,19 @@
+import type { LocalDate } from '@safi/core/calendar';
+import { findShortfall, getForecast } from '@safi/core/home';
+import { roundEstimate } from '@safi/core/money';
+import type { AccountData } from '@safi/core/records';
+
+import type { Query } from '../query';
+import type { Answer } from './answer';
+
+export function answerPaydayBalance(data: AccountData, _query: Query, today: LocalDate): Answer {
+  const forecast = getForecast(data, today);
+  const { hasBalance, unknownWallets, dailyMinor, beforePaydayMinor, payday, isRateMissing } = forecast;
+  if (!hasBalance || unknownWallets.length > 0) return { outcome: 'paydayUnknownBalance', wallets: unknownWallets };
+
+  const shortfall = findShortfall(forecast);
+  const detailMinor = roundEstimate(shortfall?.amountMinor ?? beforePaydayMinor, data.ledger.currency);
+  if (shortfall) return { outcome: 'paydayShortfall', detailMinor, date: shortfall.date, isRateMissing };
+  const outcome = dailyMinor === undefined ? 'paydayShortHistory' : 'paydaySurplus';
+  return { outcome, detailMinor, date: payday, isRateMissing };
+}
