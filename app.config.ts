@@ -9,13 +9,21 @@ const BRAND_COLOR = '#0066FF';
 const LIGHT_BACKGROUND_COLOR = '#F7F4EF';
 const DARK_BACKGROUND_COLOR = '#15130F';
 const SMS_PERMISSIONS = ['android.permission.READ_SMS', 'android.permission.RECEIVE_SMS'];
-/** A bank text, or a statement. Apps label CSV files inconsistently. */
+/** A bank text, a statement or an export. Apps label CSV inconsistently, and OFX and QIF often as plain bytes. */
 const SHARED_MIME_TYPES = [
   'text/plain',
   'text/csv',
   'text/comma-separated-values',
   'application/csv',
   'application/pdf',
+  'application/x-ofx',
+  'application/ofx',
+  'application/vnd.intu.qfx',
+  'application/qif',
+  'application/x-qif',
+  'application/zip',
+  'application/octet-stream',
+  'text/tab-separated-values',
   'application/vnd.ms-excel',
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 ];

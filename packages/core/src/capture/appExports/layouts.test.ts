@@ -2,6 +2,9 @@ import { calculateTotals, getWalletBalance } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
 import { importTestExport } from '@safi/core/testing';
 
+import { readCsv } from '../statementFiles/reading/readCsv';
+import { findExportTable, readAppExport } from './readAppExport';
+
 const listRecords = (data: AccountData) => data.transactions.flatMap(({ records }) => records);
 const getBalances = (data: AccountData) =>
   Object.fromEntries(
@@ -129,6 +132,11 @@ test.each([
     expected: { currency: 'USD', isRefund: true, categoryId: 'groceries' },
   },
   {
+    name: 'money in under a spending category of a spreadsheet as a refund',
+    content: 'Date,Payee,Category,Amount\n2026-03-14,Lidl,Groceries,-30\n2026-03-15,Lidl,Groceries,4',
+    expected: { isRefund: true, categoryId: 'groceries' },
+  },
+  {
     name: 'a transfer to another person as spending',
     content: 'Date,Payee,Category,Amount\n2026-03-14,Omar,Transfer,-300',
     expected: { type: 'expense', merchant: 'Omar' },
@@ -159,4 +167,19 @@ test('leaves the balance unknown where the export omits starting balances', asyn
   const { wallets } = await importTestExport(EXPORTS.Wallet);
 
   expect(wallets[0]?.openingBalanceMinor).toBeUndefined();
+});
+
+test.each([
+  { reason: 'unreadableAmount', line: '2026-03-16T08:00,,,Bank,0,EGP,TRANSFER,,EGP,Pocket,300.00,EGP,,,5' },
+  { reason: 'unknownCurrency', line: '2026-03-16T08:00,,,Coins,0.01,BTC,INCOME,,,,,,,,5' },
+])('reports a row with $reason', async ({ reason, line }) => {
+  const table = findExportTable([await readCsv(`${EXPORTS.Ivy}\n${line}`)]);
+
+  const { skippedRows } = await readAppExport(
+    table,
+    { ledgerCurrency: 'EGP', timeZone: 'UTC', today: '2027-01-15' },
+    {},
+  );
+
+  expect(skippedRows.at(-1)?.reason).toBe(reason);
 });

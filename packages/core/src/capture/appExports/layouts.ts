@@ -14,6 +14,7 @@ export type ExportField =
   | 'currency'
   | 'amount'
   | 'outflow'
+  | 'unpaidAmount'
   | 'fee'
   | 'type'
   | 'title'
@@ -93,6 +94,7 @@ export const APP_LAYOUTS: Record<AppId, AppLayout> = {
       account: 'account',
       currency: 'currency',
       amount: 'amount',
+      unpaidAmount: 'amount unpaid',
       type: 'income',
       title: 'title, name',
       note: 'note',

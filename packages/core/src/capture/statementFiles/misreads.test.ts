@@ -26,7 +26,7 @@ describe('columns', () => {
 
   test('applies a currency column that precedes the amount and its conversion', async () => {
     const csv =
-      'Date,Note,Currency,Amount,Base currency amount\n2026-03-14,Taxi,EGP,-70,-70\n2026-03-15,Domain,USD,-12,-600';
+      'Date,Note,Currency,Amount,Amount in main currency\n2026-03-14,Taxi,EGP,-70,-70\n2026-03-15,Domain,USD,-12,-600';
 
     expect(await listTestRows(csv, { currency: 'USD' })).toEqual(['2026-03-15 -12.00 Domain']);
   });
@@ -154,6 +154,12 @@ describe('a PDF', () => {
     expect(await listDoubtfulRows(buildBalancePdf('14/03/2026|Hotel|120.00', '|Conversion fee|3.00'))).toEqual([
       'Conversion fee',
     ]);
+  });
+
+  test('has a date alone on a line, which is no unreadable row', async () => {
+    const { skippedRows } = await parseTestStatement(buildAmountPdf('14/03/2026|Bakery|-12.50', '', '', '31/03/2026'));
+
+    expect(skippedRows).toEqual([]);
   });
 
   test('marks nothing when its total agrees', async () => {

@@ -4,8 +4,8 @@ import { mapWithProgress, scaleProgress, type ProgressListener } from '@safi/cor
 import { resolveDates } from '../../statementFiles/decisions/resolveDates';
 import { MAX_STATEMENT_ROW_COUNT, StatementError } from '../../statementFiles/errors';
 import type { StatementSettings } from '../../statementFiles/settings';
-import { skipRow, type SkippedRow } from '../../statementFiles/statement';
-import type { AppEntry, AppExport, ExportContext } from '../appExport';
+import { skipRow, type SkippedRow, type SkipReason } from '../../statementFiles/statement';
+import type { AppEntry, AppExport, EntryKind, ExportContext } from '../appExport';
 import type { AppTable } from '../findAppTable';
 import { APP_LAYOUTS, type AppLayout } from '../layouts';
 import { createAppRowReader, type AppRow } from './createAppRowReader';
@@ -19,6 +19,12 @@ interface EntryContext {
   timeZone: string;
   /** The amounts have no signs, so a row without a known type has no direction. */
   isUnsigned: boolean;
+}
+
+/** A blank amount, or a transfer of nothing, has lost its figure, so the user is warned. */
+function explainZeroAmount({ amount, outflow, unpaidAmount }: AppRow['cells'], kind: EntryKind): SkipReason {
+  if (unpaidAmount !== undefined) return 'pending';
+  return outflow === undefined && (amount === undefined || kind === 'transfer') ? 'unreadableAmount' : 'noAmount';
 }
 
 function buildEntry(
@@ -37,7 +43,7 @@ function buildEntry(
     return skipRow(row, 'unreadableAmount');
   const isNegated = direction === 'debit' && (writtenMinor > 0 || layout.hasNegativeReversals);
   const amountMinor = (isNegated ? -writtenMinor : writtenMinor) - outflowMinor;
-  if (amountMinor === 0 && kind !== 'opening') return skipRow(row, 'noAmount');
+  if (amountMinor === 0 && kind !== 'opening') return skipRow(row, explainZeroAmount(cells, kind));
 
   const occurredAt = getEntryInstant(date, timeText, timeZone);
   const entry: AppEntry = {

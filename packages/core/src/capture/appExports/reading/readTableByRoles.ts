@@ -1,5 +1,6 @@
 import { getInstant } from '@safi/core/calendar';
 import { groupBy, memoizeByText, scaleProgress, type ProgressListener } from '@safi/core/primitives';
+import { findCategoryIdByName } from '@safi/core/reference';
 
 import { parseAmountCell } from '../../statementFiles/cells/amountCell';
 import { findHeaderCurrencies, parseCurrencyName } from '../../statementFiles/cells/currencyNames';
@@ -9,10 +10,13 @@ import { isAmountRole, type ColumnRole, type StatementSettings } from '../../sta
 import { getRowWallet, type SkippedRow, type StatementRow, type Table } from '../../statementFiles/statement';
 import { isCategoryHeader, mapColumns } from '../../statementFiles/table/mapColumns';
 import { parseHeader } from '../../statementFiles/table/rowKinds';
-import { selectCurrency, type AppEntry, type AppExport, type ExportContext } from '../appExport';
+import { selectCurrency, type AppEntry, type AppExport, type EntryKind, type ExportContext } from '../appExport';
 import { pairTransfers } from './pairTransfers';
 
 const TRANSFER_WORD = /transfer|virement|تحويل/i;
+const BUILT_IN_ONLY = { categories: [] };
+/** Money in under "Gifts", "Rent" or "Fees" may be income. Under any other spending category it is a refund. */
+const TWO_WAY_CATEGORY_IDS = ['gifts', 'housing', 'fees', 'other'];
 
 /** Unlike in a statement, an account column never names the other party, and a category is never the description. */
 function mapHistoryColumns(table: Table, currency: string): ColumnRole[] {
@@ -37,6 +41,12 @@ function findAmountCurrencies(
   );
 }
 
+function classifyRow({ direction, description, categoryName = '' }: StatementRow): EntryKind {
+  if (TRANSFER_WORD.test(categoryName || description)) return 'possibleTransfer';
+  const categoryId = direction === 'credit' && findCategoryIdByName(BUILT_IN_ONLY, categoryName, 'expense');
+  return categoryId && !TWO_WAY_CATEGORY_IDS.includes(categoryId) ? 'purchase' : 'payment';
+}
+
 function buildEntry(row: StatementRow, account: string, currency: string, timeZone: string): AppEntry {
   const { rowNumber, date, direction, amountMinor, description, note = '', categoryName = '' } = row;
   return {
@@ -45,7 +55,7 @@ function buildEntry(row: StatementRow, account: string, currency: string, timeZo
     currency,
     date,
     occurredAt: getInstant(date, '12:00', timeZone),
-    kind: TRANSFER_WORD.test(categoryName || description) ? 'possibleTransfer' : 'payment',
+    kind: classifyRow(row),
     amountMinor: direction === 'debit' ? -amountMinor : amountMinor,
     title: description,
     note,

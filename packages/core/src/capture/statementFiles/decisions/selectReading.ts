@@ -91,6 +91,7 @@ export function selectReading(entries: readonly Entry[], evidence: ReadingEviden
   if (isBalanced(inverted)) {
     const isDebt = decideIsDebt(stated, isPositiveDebit ?? evidence.answer);
     const reading = isDebt ? buildReading(entries, directions, { ...evidence, isCard: true }) : inverted;
+    // With signed amounts, both a debt and an inversion leave the positive ones as debits.
     return { ...reading, isPositiveDebit: isPositiveDebit === undefined ? isDebt : true };
   }
   const balanceDirections = readBalanceDirections(evidence.chronologies) ?? [];

@@ -15,6 +15,7 @@ describe('OFX', () => {
   test.each([
     ['SGML with an empty element', '<TRNAMT>-12.50\n<MEMO>\n<NAME>B&amp;Q', '-12.50 B&Q'],
     ['XML', '<TRNAMT>12.50</TRNAMT><NAME><![CDATA[B&Q]]></NAME><MEMO/>', '+12.50 B&Q'],
+    ['four decimals', '<TRNAMT>+0000041.2671\n<NAME>Interest', '+41.27 Interest'],
     ['a decimal comma', '<TRNAMT>-1,250\n<NAME>Bakery', '-1.25 Bakery'],
     ['a name that the memo completes', '<TRNAMT>-5\n<NAME>Corner Bak\n<MEMO>Corner Bakery', '-5.00 Corner Bakery'],
     ['a debit without a sign', '<TRNTYPE>DEBIT\n<TRNAMT>5\n<NAME>Bakery', '-5.00 Bakery'],

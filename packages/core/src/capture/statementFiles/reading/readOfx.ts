@@ -1,3 +1,4 @@
+import { getCurrencyExponent, isCurrencyCode } from '@safi/core/money';
 import { Parser } from 'htmlparser2';
 
 import { cleanCellText } from '../cells/cleanCellText';
@@ -55,19 +56,27 @@ function createTransactionParser(onTransaction: (fields: Fields) => void): Parse
   return new Parser(handlers, { xmlMode: true, lowerCaseTags: true });
 }
 
+/** Brokers write more decimals than the currency has. */
+function convertAmount(digits: string, currency: string): Cell {
+  if (!DECIMAL.test(digits)) return digits;
+  const amount = Number(digits.replace(',', '.'));
+  return isCurrencyCode(currency) ? Number(amount.toFixed(getCurrencyExponent(currency))) : amount;
+}
+
 /** Some banks leave out every sign. Only then does the type give the direction. */
 function buildRow(fields: Fields, hasSigns: boolean): Cell[] {
   const getText = (tag: string): string => cleanCellText(fields[tag] ?? '');
   const [name, memo] = [getText('name'), getText('memo')];
   const digits = getText('trnamt').replace(/^[-+]/, '');
-  const amount = DECIMAL.test(digits) ? Number(digits.replace(',', '.')) : digits;
+  const currency = getText('cursym') || getText('curdef');
+  const amount = convertAmount(digits, currency);
   const isDebit = hasSigns ? getText('trnamt').startsWith('-') : DEBIT_TYPES.has(getText('trntype').toUpperCase());
   return [
     getText('dtposted').replace(DATE_AND_TIME, '$1-$2-$3') || '?',
     // NAME is limited to 32 characters, and MEMO often has all of it.
     ...(memo.startsWith(name) ? [memo, ''] : [name, memo]),
     ...(isDebit ? [amount, ''] : ['', amount]),
-    getText('cursym') || getText('curdef'),
+    currency,
     getText('acctid'),
   ];
 }

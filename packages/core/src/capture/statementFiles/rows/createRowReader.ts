@@ -159,6 +159,8 @@ export function createRowReader(
     const dateText = String(getCell(row, 'date'));
     if (!readingsByText.has(dateText)) readingsByText.set(dateText, parseDateColumnCell(dateText));
     const dateReadings = readingsByText.get(dateText);
+    const isPageDate = dateReadings && row.cells.length === 1 && table.doubtfulRowNumbers;
+    if (isPageDate) return undefined;
     const description = getDescription(row);
     const balance = getBalance(row);
     const amounts = amountIndexes

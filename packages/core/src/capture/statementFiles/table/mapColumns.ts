@@ -79,21 +79,17 @@ function findCurrencyColumn(columns: readonly Column[], { amount, debit }: Amoun
   const [column] = candidates.sort(
     (first, second) => (first.rank ?? 1) - (second.rank ?? 1) || getDistance(first) - getDistance(second),
   );
-  const foreignAmounts = columns.filter(
+  const hasForeignAmount = columns.some(
     (other) =>
       other.role === 'amount' &&
       other !== amount &&
       other.values.some(parseAmountCell) &&
       (amount?.rank !== NET_AMOUNT_RANK || other.rank === FOREIGN_AMOUNT_RANK),
   );
-  if (!column || candidates.length > 1 || column.rank === 1 || foreignAmounts.length === 0) return column;
+  if (!column || candidates.length > 1 || column.rank === 1 || !hasForeignAmount) return column;
   if (findHeaderCurrencies(mappedAmount?.header ?? '')) return undefined;
-  const isBesideForeignAmount = foreignAmounts.some(({ index }) => Math.abs(index - column.index) === 1);
-  const isBesideAmount =
-    amount?.index === column.index - 1 || (amount?.index === column.index + 1 && !isBesideForeignAmount);
-  return (isBesideAmount && amount.rank !== BILLING_AMOUNT_RANK) || new Set(column.values).size <= 1
-    ? column
-    : undefined;
+  const followsMappedAmount = amount?.rank !== BILLING_AMOUNT_RANK && amount?.index === column.index - 1;
+  return followsMappedAmount || new Set(column.values).size <= 1 ? column : undefined;
 }
 
 /** Beside a second amount and without a fee column, "Net" may be the price before tax. */

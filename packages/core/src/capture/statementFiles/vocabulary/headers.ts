@@ -35,7 +35,8 @@ export const HEADER_RULES: readonly HeaderRule[] = [
   {
     role: 'ignored',
     contains: `hijri, due date, statement date, rate, limit, credit card, debit card, id, code, city, address, country,
-      vat, tax, taux, cashback, cash back, reward, rewards, points, tip, commission amount, net position, هجري, سعر`,
+      vat, tax, taux, cashback, cash back, reward, rewards, points, tip, commission amount, net position, ref currency,
+      reference currency, main currency, هجري, سعر`,
   },
   {
     role: 'date',

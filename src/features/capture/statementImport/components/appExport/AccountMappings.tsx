@@ -46,7 +46,11 @@ export function AccountMappings({ accounts, onChoose }: AccountMappingsProps): R
                 isNew ? t('statementImport.wallet.add') : t('statementImport.apps.goesTo', { name: wallet.name }),
                 t('statementImport.rowCount', { count: rowCount }),
               )}
-              trailing={hasBalance ? <AmountText amountMinor={balanceMinor} currency={wallet.currency} /> : undefined}
+              trailing={
+                hasBalance ? (
+                  <AmountText amountMinor={balanceMinor} currency={wallet.currency} hasCurrencyLabel />
+                ) : undefined
+              }
               value={hasBalance ? undefined : getCurrencyLabel(wallet.currency, language)}
               hasChevron
               onPress={() => setEdited(account)}

@@ -157,7 +157,7 @@ export function ExportPreviewStage({
         renderItem={({ item, index }) => (
           <RowGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
             {'entry' in item ? (
-              <MovementRow movement={item} />
+              <MovementRow movement={item} ledgerCurrency={data.ledger.currency} />
             ) : (
               <PreviewListRow item={item} currency={data.ledger.currency} />
             )}

@@ -7,13 +7,18 @@ import type { ReactNode } from 'react';
 import { AmountText, ItemRow } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
 
+interface MovementRowProps {
+  movement: ExportMovement;
+  ledgerCurrency: string;
+}
+
 const ICONS = {
   debit: { icon: ArrowUpRight, tint: 'orange' },
   credit: { icon: ArrowDownLeft, tint: 'green' },
   neutral: { icon: ArrowLeftRight, tint: 'blue' },
 } as const;
 
-export function MovementRow({ movement: { entry, counterpart } }: { movement: ExportMovement }): ReactNode {
+export function MovementRow({ movement: { entry, counterpart }, ledgerCurrency }: MovementRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatDetails } = useFormatter();
   const direction = entry.amountMinor < 0 ? 'debit' : 'credit';
@@ -32,6 +37,7 @@ export function MovementRow({ movement: { entry, counterpart } }: { movement: Ex
         <AmountText
           amountMinor={Math.abs(entry.amountMinor)}
           currency={entry.currency}
+          hasCurrencyLabel={entry.currency !== ledgerCurrency}
           color={kind === 'credit' ? 'income' : undefined}
           sign={direction === 'credit' ? 'always' : 'never'}
         />

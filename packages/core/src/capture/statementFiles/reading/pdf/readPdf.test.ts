@@ -122,6 +122,12 @@ test('opens an encrypted file with its password', async () => {
   ]);
 });
 
+test.each(['128', ' 40'])('opens a file with an empty user password and the key length %s', async (keyLength) => {
+  const text = readFixture('emptyPassword.pdf').toString('latin1').replace('/Length 128', `/Length ${keyLength}`);
+
+  expect(await listTestRows(Buffer.from(text, 'latin1'))).toEqual(['2026-03-14 -12.50 Bakery']);
+});
+
 test('refuses a file without text as a scan', async () => {
   await expect(parseTestStatement(buildPdf([]))).rejects.toMatchObject({ reason: 'scanned' });
 });

@@ -7,6 +7,7 @@ import type { Sheet } from '../../statement';
 import { MAX_SHEET_ROW_COUNT, type ReadOptions } from '../readOptions';
 import { buildLines, type Line, type TextItem } from './buildLines';
 import { buildRows } from './buildRows';
+import { removeKeyLength } from './removeKeyLength';
 
 type PdfDocument = Awaited<ReturnType<typeof getDocument>['promise']>;
 
@@ -32,7 +33,7 @@ async function readTextItems(pdf: PdfDocument, pageNumber: number): Promise<Text
   });
 }
 
-export async function readPdf(bytes: Uint8Array, { password, onProgress }: ReadOptions): Promise<Sheet> {
+async function readDocument(bytes: Uint8Array, { password, onProgress }: ReadOptions): Promise<Sheet> {
   function refuseFile(error: Error): never {
     if (error.name !== 'PasswordException') throw new StatementError('corrupt', undefined, { cause: error });
     throw new StatementError(password ? 'passwordIncorrect' : 'passwordRequired');
@@ -61,5 +62,16 @@ export async function readPdf(bytes: Uint8Array, { password, onProgress }: ReadO
     return { name: '', ...buildRows(lines) };
   } finally {
     await loadingTask.destroy();
+  }
+}
+
+export async function readPdf(bytes: Uint8Array, options: ReadOptions): Promise<Sheet> {
+  try {
+    return await readDocument(bytes, options);
+  } catch (error) {
+    const isLocked = error instanceof StatementError && error.reason.startsWith('password');
+    const correctedBytes = isLocked ? removeKeyLength(bytes) : undefined;
+    if (!correctedBytes) throw error;
+    return readDocument(correctedBytes, options);
   }
 }
