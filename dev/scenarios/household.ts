@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@safi/core/calendar';
-import type { Transaction } from '@safi/core/records';
+import type { Draft, Transaction } from '@safi/core/records';
 import { buildTestRule, buildTestTransaction, type TestRecords } from '@safi/core/testing';
 
 import type { Scenario, ScenarioContext } from '../automation/scenario';
@@ -11,7 +11,7 @@ const DETAIL: AppRoute = ['SharedLedgerDetail', { ledgerId: HOUSEHOLD_LEDGER_ID 
 
 /** The bank account is shared for two weeks, with a transfer to a member and a bill that both need an answer. */
 function buildRecords({ data, now, language }: ScenarioContext): TestRecords {
-  const buildPayment = (fields: Partial<Transaction>, minutesAgo: number) =>
+  const buildPayment = (fields: Partial<Transaction>, minutesAgo: number): Draft<Transaction> =>
     buildTestTransaction({
       ledgerId: data.ledger.id,
       walletId: WALLET_IDS.bank,

@@ -2,6 +2,7 @@ import { getSpendingByMember, planExclusion } from '@safi/core/account';
 import { buildExportReport, listExportWallets } from '@safi/core/backup';
 import { findLimit, planBudget } from '@safi/core/budgets';
 import { HOUR_MS, MINUTE_MS } from '@safi/core/calendar';
+import { getHomeFigures } from '@safi/core/home';
 import { JOINT_SPENDER_ID } from '@safi/core/ledger';
 import { listUnpaidBills, planCatchUp, proposeRuleFromHistory } from '@safi/core/plans';
 import type { Transaction } from '@safi/core/records';
@@ -39,6 +40,15 @@ test('says who spent what', async () => {
     { userId: 'user1', spentMinor: 300_00 },
     { userId: 'user2', spentMinor: 200_00 },
   ]);
+});
+
+test('safe-to-spend counts both members', async () => {
+  const payment = { amountMinor: 650_00, localDate: '2027-01-10' };
+  const { mona } = await openHousehold([payment], [payment]);
+
+  await mona.store.commitChanges(planBudget(mona.getShared(), { limitMinor: 3000_00 }, '2027-01-15'));
+
+  expect(getHomeFigures(mona.getShared(), '2027-01-15').safeToSpend.amountMinor).toBe(100_00);
 });
 
 test('exports what each member shares under their name, with no balance', async () => {

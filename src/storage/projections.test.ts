@@ -133,6 +133,14 @@ describe('a projection', () => {
     expect(mona.getTotals().spentMinor).toBe(5150_00);
   });
 
+  test("holds only the member's part of a purchase that is split with people", async () => {
+    const mona = await openSharingMember();
+
+    await mona.saveTransaction({ shares: [{ weight: 1 }, { debtId: 'karim', weight: 3 }] });
+
+    expect(mona.listShared()).toMatchObject([{ amountMinor: 25_00 }]);
+  });
+
   test('keeps a split, with a private category as Other', async () => {
     const mona = await openSharingMember();
     const splits = [

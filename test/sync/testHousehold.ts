@@ -13,7 +13,7 @@ import { createFakeStorage } from '../../dev/fakes/fakeStorage';
 import { buildServerRecord, buildSharedLedger, buildTransactionChange, reopenStore } from './testPhone';
 
 export const HOUSEHOLD_ID = 'household';
-export const SPENDING_ONLY = { sharesSpending: true, sharesIncome: false, isJoint: false, startDate: '2027-01-01' };
+const SPENDING_ONLY = { sharesSpending: true, sharesIncome: false, isJoint: false, startDate: '2027-01-01' };
 
 export type TestMember = Awaited<ReturnType<typeof openMember>>;
 

@@ -4,7 +4,7 @@ import type { ArabicMessages } from '../messageTypes';
 export const household: ArabicMessages<typeof english> = {
   spent: 'ما أنفقتموه معًا هذا الشهر',
   addMember: 'إضافة عضو',
-  freeMembers: 'الانضمام مجاني. ولكل عضو غير مشترك في برو {{limit}} رسالة بنكية في الشهر.',
+  freeMembers: 'لكل عضو بلا اشتراك {{limit}} رسالة بنكية شهريًا.',
   recent: 'الأحدث',
   joint: 'حساب مشترك',
   transfer: {

@@ -1,7 +1,7 @@
 export const household = {
   spent: 'Spent together this month',
   addMember: 'Add a member',
-  freeMembers: 'Members join free. Without their own Pro, each captures {{limit}} bank texts a month.',
+  freeMembers: 'Free members each get {{limit}} captures a month.',
   recent: 'Latest',
   joint: 'Joint account',
   transfer: {

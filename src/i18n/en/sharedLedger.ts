@@ -3,7 +3,7 @@ export const sharedLedger = {
   tool: 'Sharing',
   settingsHint: 'Track spending with family or friends',
   personal: 'Personal',
-  personalOnly: 'They go to your personal ledger first',
+  personalOnly: 'They post to Personal first',
   personalHint: 'Only you',
   memberCount: { one: 'Only you so far', other: '{{count}} members' },
   list: {

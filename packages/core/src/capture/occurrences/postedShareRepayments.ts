@@ -1,5 +1,5 @@
 import { getLocalDate, type Instant } from '@safi/core/calendar';
-import { getTransactionsInRange } from '@safi/core/ledger';
+import { getTransactionsInRange, isEditableBy } from '@safi/core/ledger';
 import { MAX_PREPAYMENT_MS } from '@safi/core/plans';
 import type { AccountData, Debt, Draft, RecordChange, Transaction } from '@safi/core/records';
 
@@ -26,7 +26,7 @@ function listLaterCredits(data: AccountData, { occurredAt }: Draft<Transaction>)
   const startDate = getLocalDate(occurredAt - MAX_PREPAYMENT_MS, data.ledger.timeZone);
   const endDate = getLocalDate(occurredAt + MAX_REPAYMENT_DELAY_MS, data.ledger.timeZone);
   return getTransactionsInRange(data, { startDate, endDate })
-    .filter(({ direction, createdBy }) => direction === 'credit' && createdBy === data.profile.id)
+    .filter((transaction) => transaction.direction === 'credit' && isEditableBy(transaction, data.profile.id))
     .reverse();
 }
 

@@ -34,7 +34,7 @@ function patchPartition(partition: Partition, { hiddenIds, replacements }: Trans
 
 /** The patch is a memoization key as JSON, so a month keeps its identity while other months change. */
 const applySerializedPatch = memoizeByPartition((partition: Partition, patchJson: string) =>
-  patchPartition(partition, JSON.parse(patchJson)),
+  patchPartition(partition, JSON.parse(patchJson) as TransactionPatch),
 );
 
 function hideTransactions(partition: Partition, hidden: readonly { id: string }[]): Partition {

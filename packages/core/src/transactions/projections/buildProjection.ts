@@ -3,7 +3,6 @@ import { getInstant, getLocalDate, MINUTE_MS, type Instant } from '@safi/core/ca
 import {
   calculateTotals,
   getLedgerAmount,
-  getMovementKind,
   JOINT_WALLET_ID,
   PRIVATE_WALLET_ID,
   toCategoryFields,
