@@ -1,5 +1,4 @@
 export { listBudgetedBills, sumBills, type Bill } from './bills/bill';
-export { listNoticeOccurrences } from './bills/billSources';
 export { listOccurrences } from './bills/listOccurrences';
 export { listOutstandingBills } from './bills/listOutstandingBills';
 export { listUnpaidBills } from './bills/listUnpaidBills';
@@ -29,6 +28,7 @@ export {
   planAnswerNotice,
   type NoticeBill,
 } from './dueNotices/noticeBills';
+export { listNoticeOccurrences } from './dueNotices/noticeOccurrences';
 export {
   calculateGoalFigures,
   getGoalProgress,

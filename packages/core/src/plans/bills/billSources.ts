@@ -2,7 +2,7 @@ import { isDateInRange, type DateRange, type LocalDate } from '@safi/core/calend
 import type { AccountData } from '@safi/core/records';
 
 import { listUnpaidCardBills } from '../cardBills/cardBill';
-import { listNoticeBills, NOTICE_CATEGORY_ID } from '../dueNotices/noticeBills';
+import { listNoticeOccurrences } from '../dueNotices/noticeOccurrences';
 import type { BillOccurrence, BillSource } from './bill';
 import { listOccurrences } from './listOccurrences';
 
@@ -29,20 +29,6 @@ function listCardOccurrences(data: AccountData, range: DateRange, today: LocalDa
       minimumMinor: remainingMinimumMinor || undefined,
       isEstimate,
       isExcludedFromBudget: true,
-    }));
-}
-
-export function listNoticeOccurrences(data: AccountData, range: DateRange): BillOccurrence[] {
-  return listNoticeBills(data, range)
-    .filter(({ payment }) => !payment)
-    .map(({ id, name, dueDate, amountMinor, currency }) => ({
-      kind: 'dueNotice',
-      sourceId: id,
-      name,
-      categoryId: NOTICE_CATEGORY_ID,
-      dueDate,
-      amountMinor,
-      currency,
     }));
 }
 
