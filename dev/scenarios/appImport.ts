@@ -27,18 +27,18 @@ function buildScenario(name: string, steps: (driver: AppDriver) => Promise<void>
 }
 
 export const scenarios: Scenario[] = [
-  buildScenario('overview', ({ waitForText, t }) => waitForText(t('statementImport.apps.overview'))),
+  buildScenario('overview', ({ waitForText, t }) => waitForText(t('appImport.overview'))),
   buildScenario('transactions', ({ pressText, t }) => pressText(t('statementImport.preview.newRows', { count: 6 }))),
   buildScenario('walletChoice', ({ pressText }) => pressText('Banque du Caire')),
   buildScenario('added', async ({ pressText, waitForText, t }) => {
-    await pressText(t('statementImport.apps.add', { count: 6 }));
-    await waitForText(t('statementImport.apps.added', { count: 6 }));
+    await pressText(t('appImport.add', { count: 6 }));
+    await waitForText(t('appImport.added', { count: 6 }));
   }),
   buildScenario(
     'spreadsheet',
     async ({ pressText, waitForText, t }) => {
-      await pressText(t('statementImport.apps.wholeHistory.title'));
-      await waitForText(t('statementImport.apps.overview'));
+      await pressText(t('appImport.wholeHistory.title'));
+      await waitForText(t('appImport.overview'));
     },
     SPREADSHEET,
   ),

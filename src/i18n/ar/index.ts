@@ -1,6 +1,7 @@
 export { account } from './account';
 export { ahead } from './ahead';
 export { aiParsing } from './aiParsing';
+export { appImport } from './appImport';
 export { ask } from './ask';
 export { atms } from './atms';
 export { auth } from './auth';

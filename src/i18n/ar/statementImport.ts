@@ -1,9 +1,7 @@
 import type { statementImport as english } from '../en/statementImport';
 import type { ArabicMessages } from '../messageTypes';
-import { appImport } from './appImport';
 
 export const statementImport: ArabicMessages<typeof english> = {
-  apps: appImport,
   title: 'استيراد',
   settingsTitle: 'استيراد كشف حساب',
   settingsHint: 'من بنكك أو من تطبيق آخر',

@@ -1,7 +1,4 @@
-import { appImport } from './appImport';
-
 export const statementImport = {
-  apps: appImport,
   title: 'Import',
   settingsTitle: 'Import a statement',
   settingsHint: 'From your bank, or from another app',

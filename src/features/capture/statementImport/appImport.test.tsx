@@ -24,11 +24,11 @@ const EXPORT = `date,account,category,amount,currency,converted amount,currency,
 async function openFile(content: string) {
   const app = await renderApp({ route: 'Import', records: { wallets: [buildTestWallet({ name: 'Current' })] } });
   app.services.files.queueDocument('export.csv', content);
-  await pressText(app.t('statementImport.apps.title'));
+  await pressText(app.t('appImport.title'));
 
   async function addTransactions(count: number) {
-    await pressText(app.t('statementImport.apps.add', { count }));
-    await screen.findByText(app.t('statementImport.apps.added', { count }));
+    await pressText(app.t('appImport.add', { count }));
+    await screen.findByText(app.t('appImport.added', { count }));
     return app.getServerData();
   }
 
@@ -80,7 +80,7 @@ test('removes the new wallets and categories with one Undo', async () => {
 
 test('imports any other file as a whole history', async () => {
   const { t, addTransactions } = await openFile('Date,Account,Category,Amount\n2027-01-13,Jar,Pets,-45');
-  await pressText(t('statementImport.apps.wholeHistory.title'));
+  await pressText(t('appImport.wholeHistory.title'));
 
   expect((await addTransactions(1)).categories).toMatchObject([{ name: 'Pets' }]);
 });

@@ -59,8 +59,8 @@ export function WalletStage({ file }: { file: LocalFile }): ReactNode {
           <ItemRow
             icon={Layers}
             tint="teal"
-            title={t('statementImport.apps.wholeHistory.title')}
-            subtitle={t('statementImport.apps.wholeHistory.hint')}
+            title={t('appImport.wholeHistory.title')}
+            subtitle={t('appImport.wholeHistory.hint')}
             hasChevron
             onPress={() => navigation.push('Import', { file, isWholeHistory: true })}
           />

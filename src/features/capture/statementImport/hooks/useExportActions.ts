@@ -35,14 +35,14 @@ export function useExportActions(): ExportActions {
       await store.commitPersonalChanges((data) => planAppExport(data, appExport, choices));
       closeFile();
       showToast({
-        message: t('statementImport.apps.added', { count: newMovements.length }),
+        message: t('appImport.added', { count: newMovements.length }),
         onUndo: () => undoExport(importId),
       });
     },
     confirmUndoExport: async (importId) => {
       const isConfirmed = await requestConfirmation({
         title: t('statementImport.history.undoTitle'),
-        message: t('statementImport.apps.undoMessage'),
+        message: t('appImport.undoMessage'),
         confirmLabel: t('statementImport.history.undo'),
         isDestructive: true,
       });

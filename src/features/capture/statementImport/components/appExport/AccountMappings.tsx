@@ -32,7 +32,7 @@ export function AccountMappings({ accounts, onChoose }: AccountMappingsProps): R
 
   return (
     <>
-      <SectionHeader title={t('statementImport.apps.wallets')} />
+      <SectionHeader title={t('appImport.wallets')} />
       <RowGroup>
         {accounts.map((account) => {
           const { key, name, wallet, isNew, rowCount, balanceMinor } = account;
@@ -43,7 +43,7 @@ export function AccountMappings({ accounts, onChoose }: AccountMappingsProps): R
               {...WALLET_ICONS[wallet.type]}
               title={name}
               subtitle={formatDetails(
-                isNew ? t('statementImport.wallet.add') : t('statementImport.apps.goesTo', { name: wallet.name }),
+                isNew ? t('statementImport.wallet.add') : t('appImport.goesTo', { name: wallet.name }),
                 t('statementImport.rowCount', { count: rowCount }),
               )}
               trailing={
@@ -61,8 +61,8 @@ export function AccountMappings({ accounts, onChoose }: AccountMappingsProps): R
       <Text variant="caption" className="px-0.5">
         {t(
           accounts.some(({ isNew, balanceMinor }) => isNew && balanceMinor === undefined)
-            ? 'statementImport.apps.noBalances'
-            : 'statementImport.apps.walletsHint',
+            ? 'appImport.noBalances'
+            : 'appImport.walletsHint',
         )}
       </Text>
       {edited && (
@@ -70,7 +70,7 @@ export function AccountMappings({ accounts, onChoose }: AccountMappingsProps): R
           isOpen
           onClose={() => setEdited(undefined)}
           title={edited.name}
-          subtitle={t('statementImport.apps.chooseWallet')}
+          subtitle={t('appImport.chooseWallet')}
           options={[
             { value: NEW_RECORD, label: t('statementImport.wallet.add'), icon: Plus, tint: 'blue' },
             ...options,

@@ -24,8 +24,8 @@ export function AppImportSection(): ReactNode {
       <ItemRow
         icon={Layers}
         tint="teal"
-        title={t('statementImport.apps.title')}
-        subtitle={t('statementImport.apps.hint')}
+        title={t('appImport.title')}
+        subtitle={t('appImport.hint')}
         hasChevron
         onPress={pickFile}
       />
@@ -35,9 +35,7 @@ export function AppImportSection(): ReactNode {
           icon={PackageCheck}
           tint="green"
           title={
-            appId
-              ? t('statementImport.apps.fromApp', { appName: APP_LAYOUTS[appId].appName })
-              : t('statementImport.fromFile')
+            appId ? t('appImport.fromApp', { appName: APP_LAYOUTS[appId].appName }) : t('statementImport.fromFile')
           }
           subtitle={formatDetails(
             t('statementImport.preview.transactionCount', { count: transactionCount }),

@@ -20,7 +20,7 @@ export function CategoryMappings({ categories, onChoose }: CategoryMappingsProps
   const options = useCategoryOptions(ownCategories.filter(({ kind }) => kind === edited?.category.kind));
   const newOption = {
     value: NEW_RECORD,
-    label: t('statementImport.apps.newCategory'),
+    label: t('appImport.newCategory'),
     icon: Plus,
     tint: 'blue',
   } as const;
@@ -28,7 +28,7 @@ export function CategoryMappings({ categories, onChoose }: CategoryMappingsProps
 
   return (
     <>
-      <SectionHeader title={t('statementImport.apps.categories')} />
+      <SectionHeader title={t('appImport.categories')} />
       <RowGroup>
         {categories.map((mapping) => (
           <ItemRow
@@ -38,8 +38,8 @@ export function CategoryMappings({ categories, onChoose }: CategoryMappingsProps
             title={mapping.name}
             subtitle={formatDetails(
               mapping.isNew
-                ? t('statementImport.apps.newCategory')
-                : t('statementImport.apps.goesTo', { name: formatName(mapping.category) }),
+                ? t('appImport.newCategory')
+                : t('appImport.goesTo', { name: formatName(mapping.category) }),
               t('statementImport.rowCount', { count: mapping.entries.length }),
             )}
             hasChevron
@@ -52,7 +52,7 @@ export function CategoryMappings({ categories, onChoose }: CategoryMappingsProps
           isOpen
           onClose={() => setEdited(undefined)}
           title={edited.name}
-          subtitle={t('statementImport.apps.chooseCategory')}
+          subtitle={t('appImport.chooseCategory')}
           options={options.some(({ label }) => label === edited.name) ? options : [newOption, ...options]}
           value={edited.isNew ? NEW_RECORD : edited.category.id}
           onSelect={(categoryId) => onChoose(edited.key, categoryId)}

@@ -69,11 +69,7 @@ export function ExportPreviewStage({
     <View className="gap-3 pb-3">
       <ExportSummary appId={appId} preview={preview} />
       {groups.newRows.length === 0 && (
-        <Notice
-          message={t(
-            groups.knownRows.length > 0 ? 'statementImport.preview.nothingNew' : 'statementImport.apps.noRows',
-          )}
-        />
+        <Notice message={t(groups.knownRows.length > 0 ? 'statementImport.preview.nothingNew' : 'appImport.noRows')} />
       )}
       {unreadableCount > 0 && (
         <Notice
@@ -84,18 +80,14 @@ export function ExportPreviewStage({
       )}
       {assumedCurrency && (
         <SelectInput
-          label={t('statementImport.apps.currency')}
+          label={t('appImport.currency')}
           options={currencyOptions}
           value={assumedCurrency}
           onChange={(currency) => onAnswer({ currency })}
         />
       )}
       <ChipRow>
-        <Chip
-          label={t('statementImport.apps.overview')}
-          isSelected={!selectedGroup}
-          onPress={() => setSelectedGroup(undefined)}
-        />
+        <Chip label={t('appImport.overview')} isSelected={!selectedGroup} onPress={() => setSelectedGroup(undefined)} />
         {ROW_GROUPS.filter((group) => groups[group].length > 0).map((group) => (
           <Chip
             key={group}
@@ -135,7 +127,7 @@ export function ExportPreviewStage({
       footer={
         groups.newRows.length > 0 ? (
           <Button
-            label={t('statementImport.apps.add', { count: groups.newRows.length })}
+            label={t('appImport.add', { count: groups.newRows.length })}
             onPress={() => commitExport(appExport, choices, preview)}
           />
         ) : (

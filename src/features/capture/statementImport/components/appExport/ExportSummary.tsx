@@ -15,9 +15,7 @@ export function ExportSummary({ appId, preview }: Pick<AppExport, 'appId'> & { p
   return (
     <GradientCard>
       <Text variant="callout" color="onPrimary">
-        {appId
-          ? t('statementImport.apps.fromApp', { appName: APP_LAYOUTS[appId].appName })
-          : t('statementImport.fromFile')}
+        {appId ? t('appImport.fromApp', { appName: APP_LAYOUTS[appId].appName }) : t('statementImport.fromFile')}
       </Text>
       <Text variant="title" color="onPrimary">
         {t('statementImport.preview.transactionCount', { count: newMovements.length + knownMovements.length })}
@@ -28,7 +26,7 @@ export function ExportSummary({ appId, preview }: Pick<AppExport, 'appId'> & { p
       <View className="mt-3 flex-row items-center gap-1.5">
         <Icon icon={Undo2} size={16} color="onPrimary" />
         <Text variant="caption" color="onPrimary" className="flex-1">
-          {t('statementImport.apps.skipsReview')}
+          {t('appImport.skipsReview')}
         </Text>
       </View>
     </GradientCard>

@@ -31,7 +31,7 @@ export function MovementRow({ movement: { entry, counterpart }, ledgerCurrency }
       }
       subtitle={formatDetails(
         formatDate(entry.date, 'short'),
-        counterpart ? t('statementImport.apps.route', { from: entry.account, to: counterpart.account }) : entry.account,
+        counterpart ? t('appImport.route', { from: entry.account, to: counterpart.account }) : entry.account,
       )}
       trailing={
         <AmountText
