@@ -31,14 +31,19 @@ function listRecords<Value>(partitions: MonthPartitions<Value>, months?: Readonl
 
 /** Covers whole months, since a record that arrives late can contradict one that has not changed. */
 export function getLinkScope(data: AccountData, { repairedData }: RepairContext): LinkScope {
-  if (!repairedData) return { captures: listRecords(data.captures), transactions: listRecords(data.transactions) };
+  if (!repairedData)
+    return {
+      captures: listRecords(data.captures),
+      transactions: listRecords(data.transactions),
+      replacedTransactions: [],
+    };
   const unchanged = new Set(listPartitions(repairedData));
   const changed = listPartitions(data).filter((partition) => !unchanged.has(partition));
   const months = new Set(changed.flatMap(({ month }) => listMonthsAround(month)));
-  const replaced = listMissingRecords(repairedData.transactions, data.transactions);
   return {
     captures: listRecords(data.captures, months),
-    transactions: [...listRecords(data.transactions, months), ...replaced],
+    transactions: listRecords(data.transactions, months),
+    replacedTransactions: listMissingRecords(repairedData.transactions, data.transactions),
   };
 }
 

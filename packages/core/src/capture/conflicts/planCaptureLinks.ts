@@ -7,10 +7,16 @@ import { claimsCapture, findOriginal } from './captureLinks';
 import { followClaim, relinkUnclaimedCapture } from './relinkCapture';
 import { listClaimants, resolveClaims } from './resolveClaims';
 
-/** The records to check. An outdated version of a transaction adds the captures that it claimed. */
+/** The records to check. */
 export interface LinkScope {
   captures: readonly Capture[];
   transactions: readonly Transaction[];
+  /** Outdated versions, whose captures may have lost their transaction. */
+  replacedTransactions: readonly Transaction[];
+}
+
+function listClaimedIds({ captureId, matchedCaptureIds = [] }: Transaction): string[] {
+  return captureId === undefined ? matchedCaptureIds : [captureId, ...matchedCaptureIds];
 }
 
 function isLinkConfirmed(batch: Batch, capture: Draft<Capture>): boolean {
@@ -33,11 +39,19 @@ function findConflicts(batch: Batch, scope: LinkScope): Map<ParsedCapture, strin
     conflicts.set(capture, [...new Set(ids.filter((id) => id !== undefined))].sort());
   }
 
-  for (const { id } of scope.captures) checkCapture(batch.captures.findById(id));
+  // Most claims are confirmed within the scope, which spares the batch an index of the whole history.
+  const capturesById = new Map(scope.captures.map((capture) => [capture.id, capture]));
+  const confirmedIds = new Set<string>();
   for (const transaction of scope.transactions) {
-    if (transaction.captureId !== undefined) checkCapture(batch.captures.findById(transaction.captureId), transaction);
-    transaction.matchedCaptureIds?.forEach((id) => checkCapture(batch.captures.findById(id), transaction));
+    for (const id of listClaimedIds(transaction)) {
+      const originalId = id === transaction.captureId ? id : (capturesById.get(id)?.duplicateOfId ?? id);
+      if (capturesById.get(originalId)?.transactionId === transaction.id) confirmedIds.add(id);
+      else checkCapture(batch.captures.findById(id), transaction);
+    }
   }
+  for (const transaction of scope.replacedTransactions)
+    for (const id of listClaimedIds(transaction)) checkCapture(batch.captures.findById(id), transaction);
+  for (const capture of scope.captures) if (!confirmedIds.has(capture.id)) checkCapture(capture);
   return conflicts;
 }
 
