@@ -9,7 +9,7 @@ export function isConfirmedByBank({ captureId, matchedCaptureIds = [] }: Transac
 /** Returns the ids that `transactions` and captures refer to, and every field value of budgets, rules and plans. */
 function collectReferences(data: AccountData, transactions: readonly Transaction[]): Set<unknown> {
   const { wallets, categories, observations, transactions: _partitions, captures, ...otherData } = data;
-  const otherRecords: object[] = Object.values(otherData).filter(Array.isArray).flat();
+  const otherRecords = Object.values(otherData).flatMap((value) => (Array.isArray(value) ? (value as object[]) : []));
   return new Set([
     ...transactions.flatMap(({ walletId, counterpartWalletId }) => [walletId, counterpartWalletId]),
     ...transactions.flatMap((transaction) => transaction.splits ?? transaction).map(({ categoryId }) => categoryId),
