@@ -61,11 +61,11 @@ const longPlan = buildTestInstallmentPlan({
 export const scenarios: Scenario[] = [
   {
     name: 'closedByRefund',
-    route: getDetailRoute('phonePlan'),
+    route: getDetailRoute('returnedPlan'),
     records: {
-      installmentPlans: [buildTestInstallmentPlan({ walletId, purchaseId: 'phone' })],
+      installmentPlans: [buildTestInstallmentPlan({ id: 'returnedPlan', walletId, purchaseId: 'phone' })],
       transactions: [
-        buildTestTransaction({ id: 'phone', walletId, amountMinor: 6_000_00, installmentPlanId: 'phonePlan' }),
+        buildTestTransaction({ id: 'phone', walletId, amountMinor: 6_000_00, installmentPlanId: 'returnedPlan' }),
         buildTestTransaction({
           walletId,
           amountMinor: 6_000_00,

@@ -9,6 +9,8 @@ import {
   listCircleProgress,
   listGoalProgress,
   listInstallmentProgress,
+  listUnpaidBills,
+  sumBills,
   sumSubscriptions,
 } from '@safi/core/plans';
 import type { AccountData } from '@safi/core/records';
@@ -102,7 +104,7 @@ const FIGURES: [number, string, string][] = [
   [getSpent(THIS_MONTH), 'can i get my spending this month', 'ممكن اعرف صرفت كام الشهر ده'],
   [getActivityTotals(THIS_MONTH).incomeMinor, 'how much was I paid', 'المرتب نزل ولا لسه'],
   [safeToSpend.amountMinor, 'how much can I spend today', 'كم يمكنني أن أنفق اليوم'],
-  [safeToSpend.unpaidBillsMinor, 'what bills are due this month', 'عليا فواتير ايه الشهر ده'],
+  [sumBills(listUnpaidBills(data, THIS_MONTH, TODAY)), 'what bills are due this month', 'عليا فواتير ايه الشهر ده'],
   [getBalance(WALLET_IDS.cash)!, 'how much cash do i have', 'معايا كام كاش'],
   [getBalance(WALLET_IDS.mobile)!, "what's in vodafone cash", 'رصيدي كام في فودافون كاش'],
   [getNetWorth(data, TEST_NOW).totalMinor, 'What’s my net worth?', 'كم صافي ثروتي'],

@@ -8,7 +8,7 @@ export const WALLET_TYPE_NAMES: readonly (readonly [type: Wallet['type'], phrase
     'card',
     `card, credit card, credit, visa, mastercard, amex, apple pay, google pay, carte, belvisa, bel visa
     بطاقة, بطاقتي, بطاقة ائتمان, بطاقة الائتمان, البطاقة الائتمانية, فيزا, فيزة, كارت, كرت, كريدت, كريدت كارد
-    ماستر كارد, أبل باي`,
+    بطاقتي الائتمانية, ماستر كارد, أبل باي`,
   ],
   [
     'bank',

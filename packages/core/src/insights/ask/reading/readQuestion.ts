@@ -22,14 +22,18 @@ const LINKING_KINDS: TermKind[] = ['since', 'from', 'until', 'this', 'merchantMa
 /** `unknownPhrases` is empty when every word is known and no measure fits them together. */
 export type Reading = { isRead: true; query: Query; terms: Term[] } | { isRead: false; unknownPhrases: string[] };
 
-/** True for a linking word with nothing after it, for "until 10 January", which has no start, and for "to my card". */
+/** True for a linking word with nothing after it, for "until 10 January", which has no start, and for "paid to my card". */
 function hasDanglingLink(terms: readonly Term[]): boolean {
   const isComparison = terms.some(({ cue }) => cue === 'compare');
+  const isAboutDebt = terms.some(({ cue }) => cue === 'owe' || cue === 'iOwe' || cue === 'minimum');
   return terms.some(({ kind }, index) => {
     const nextTerm = terms[index + 1];
     // "Which shop do I spend the most at" ends with its preposition.
     if (!nextTerm) return LINKING_KINDS.includes(kind) && !terms.some(({ cue }) => cue === 'merchant');
-    return kind === 'until' && (nextTerm.kind === 'wallet' || (nextTerm.kind === 'period' && !isComparison));
+    return (
+      kind === 'until' &&
+      ((nextTerm.kind === 'wallet' && !isAboutDebt) || (nextTerm.kind === 'period' && !isComparison))
+    );
   });
 }
 

@@ -16,5 +16,5 @@ export const CATEGORY_SYNONYMS: TermsByCategory = {
   personal: `personal care, العناية الشخصية`,
   gifts: `gift, presents, donations, هدايا, تبرعات, الهدايا والتبرعات`,
   fees: `fee, bank fees, bank charges, رسوم البنك, رسوم بنكية, الرسوم البنكية, عمولات, مصاريف بنكية, مصاريف البنك`,
-  salary: `wages, paycheck, راتبي, مرتب, مرتبي, معاش, معاشي, الراتب نزل, نزل الراتب, المرتب نزل, نزل المرتب`,
+  salary: `wages, paycheck, راتبي, مرتب, مرتبي, القبض, معاش, معاشي, الراتب نزل, نزل الراتب, المرتب نزل, نزل المرتب`,
 };

@@ -13,7 +13,7 @@ export const CUE_PHRASES = {
   item: `expense, purchase, purchases, payment, payments, orders, transaction, transactions, charges, thing, things, rides
     مصروف, عملية, عمليات, معاملة, معاملات, دفعة, مدفوعات, مدفوعاتي, مشترياتي
     حاجة, حاجات, شي, شيء, إشي`,
-  income: `income, earn, earned, earning, earnings, receive, received, came in, come in, money in, get paid, got paid
+  income: `income, earn, earned, earning, earnings, receive, received, came in, come in, arrive, arrived, money in, get paid, got paid
     pay me, paid me, was i paid, am i paid, i was paid, i been paid, my pay
     دخل, دخلي, كسبت, أكسب, استلمت, إيرادات, إيراداتي
     قبضت, بقبض, بكسب, دخلي فلوس, دخللي, دخلني, جالي, جاني, إجاني, وصلني, نزل لي`,
