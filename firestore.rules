@@ -258,6 +258,11 @@ service cloud.firestore {
       allow list: if isUser(resource.data.id);
     }
 
+    function isValidCapturesOtherImportIds(value) {
+      return value is list && value.size() <= 10
+        && value.concat([""]).join("/").matches("(([^/]{1,200})/)*") && value.hasOnly(value.join("/").split("/").concat([""]));
+    }
+
     function isValidCapturesParsed(value) {
       return value.keys().hasOnly("direction type amountMinor currency billed fee last4 counterpartLast4 merchant balance availableLimit creditLimit reference note occurredAt institutionId categoryId isReversed isRefund isCardRepayment isCashDeposit isBareDebit isCreditCard isDebitCard isHold isDirectionUnsure patternId spans".split(" "));
     }
@@ -291,7 +296,7 @@ service cloud.firestore {
     }
 
     function isValidCaptures(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion channel rawText sender receivedAt deliveredAt deviceSource importId parsed notice confidence parserVersion patternsVersion state duplicateOfId walletId transactionId previousMovement isAutoPostBlocked isMatchRejected isSenderUnconfirmed hasServerCopy countsTowardQuota quotaMonth syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion channel rawText sender receivedAt deliveredAt deviceSource importId otherImportIds possibleOriginalId parsed notice confidence parserVersion patternsVersion state duplicateOfId walletId transactionId previousMovement isAutoPostBlocked isMatchRejected isSenderUnconfirmed hasServerCopy countsTowardQuota quotaMonth syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -305,6 +310,8 @@ service cloud.firestore {
         && ("deliveredAt" in value ? value.deliveredAt is int && value.deliveredAt >= 0 && value.deliveredAt <= 253370764800000 : true)
         && value.get("deviceSource", "queue").matches("queue|history")
         && ("importId" in value ? value.importId.matches("^[^/]{1,200}$") : true)
+        && ("otherImportIds" in value ? isValidCapturesOtherImportIds(value.otherImportIds) : true)
+        && ("possibleOriginalId" in value ? value.possibleOriginalId.matches("^[^/]{1,200}$") : true)
         && ("parsed" in value ? isValidCapturesParsed(value.parsed) : true)
         && ("notice" in value ? isValidCapturesNotice(value.notice) : true)
         && value.confidence is number && value.confidence >= 0 && value.confidence <= 1

@@ -36,6 +36,7 @@ export {
   TEST_USER_ID,
   type TestRecords,
 } from './testRecords';
+export { buildTestRows, importTestRows } from './testRows';
 export {
   createRuleAccount,
   getNoon,

@@ -37,6 +37,7 @@ export const insights: ArabicMessages<typeof english> = {
     noneTitle: 'لا شيء يحتاج إلى مراجعة',
     noneMessage: 'لا خصم مكرر ولا استرداد في آخر 60 يومًا.',
     showFewer: 'عرض أقل',
+    sameDay: 'في اليوم نفسه',
     minutesApart: {
       zero: 'في الدقيقة نفسها',
       one: 'بفارق دقيقة',

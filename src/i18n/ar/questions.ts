@@ -2,7 +2,7 @@ import type { questions as english } from '../en/questions';
 import type { ArabicMessages } from '../messageTypes';
 
 export const questions: ArabicMessages<typeof english> = {
-  duplicate: { prompt: 'هل هي تكرار لرسالة أخرى؟', confirm: 'العملية نفسها', reject: 'أضفها أيضًا' },
+  duplicate: { prompt: 'هل هذه العملية نفسها؟', confirm: 'العملية نفسها', reject: 'أضفها أيضًا' },
   recorded: { prompt: 'هل أضفتها من قبل؟', confirm: 'نعم، احسبها مرة', reject: 'لا، أضفها أيضًا' },
   counterpart: { prompt: 'هل نقلت هذا المبلغ بين محافظك؟', confirm: 'نعم، بين محافظي', reject: 'لا، شخص آخر' },
   refund: { prompt: 'هل هي استرداد لهذا الشراء؟', confirm: 'نعم، استرداد', reject: 'شيء آخر' },

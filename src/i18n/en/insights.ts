@@ -40,6 +40,7 @@ export const insights = {
     noneTitle: 'Nothing to check',
     noneMessage: 'No double charges or refunds in the last 60 days.',
     showFewer: 'Show fewer',
+    sameDay: 'Same day',
     minutesApart: { one: '1 minute apart', other: '{{count}} minutes apart' },
     hoursApart: { one: '1 hour apart', other: '{{count}} hours apart' },
     titles: {

@@ -1,5 +1,5 @@
 export const questions = {
-  duplicate: { prompt: 'Does this repeat another text?', confirm: 'Same payment', reject: 'Add it too' },
+  duplicate: { prompt: 'Is this the same payment?', confirm: 'Same payment', reject: 'Add it too' },
   recorded: { prompt: 'Did you already add this?', confirm: 'Yes, count it once', reject: 'No, add it too' },
   counterpart: {
     prompt: 'Did you move this between your own wallets?',

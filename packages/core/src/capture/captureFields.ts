@@ -37,6 +37,14 @@ export function getStatedBalance({ parsed, notice }: Draft<Capture>): Money | un
   return fields?.availableLimit ?? fields?.balance;
 }
 
+/** Returns the imports whose files list the row. Empty for a text. */
+export function listImportIds({
+  importId,
+  otherImportIds = [],
+}: Pick<Capture, 'importId' | 'otherImportIds'>): string[] {
+  return importId === undefined ? [] : [importId, ...otherImportIds];
+}
+
 export function getTransactionId(capture: Pick<Capture, 'id'>): string {
   return `capture_${capture.id}`;
 }

@@ -161,7 +161,8 @@ export {
 } from './statementFiles/statement';
 export { findTable, getLayoutKey } from './statementFiles/table/findTable';
 export type { ImportRow } from './statementRows/parseStatementRow';
-export { planImportRows, planUndoImport } from './statementRows/planImportRows';
+export { planImportRows, type ImportPlan } from './statementRows/planImportRows';
+export { planUndoImport } from './statementRows/planUndoImport';
 export { isIgnoredCapture, isSenderInQuestion } from './trust/isTrustedCapture';
 export { countUploadedSenders, listUnlistedSenders, type UnlistedSender } from './trust/listUnlistedSenders';
 export { planConfirmSender, planEraseCapture, planMuteSender, planUnmuteSender } from './trust/planSenderAnswers';

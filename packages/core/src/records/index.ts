@@ -43,7 +43,14 @@ export {
   type RecordFinder,
 } from './recordPath';
 export type { Budget } from './schemas/budget';
-export { captureSchema, MAX_ALERT_LENGTH, movementSchema, type Capture, type Movement } from './schemas/capture';
+export {
+  captureSchema,
+  MAX_ALERT_LENGTH,
+  MAX_OTHER_IMPORT_COUNT,
+  movementSchema,
+  type Capture,
+  type Movement,
+} from './schemas/capture';
 export { categorySchema, tintSchema, type Category, type Tint } from './schemas/category';
 export {
   billingPeriodSchema,

@@ -22,8 +22,14 @@ export const groupByAmount = memoizeByPartition(({ records }: MonthPartition<Tra
   groupBy(records, ({ amountMinor }) => amountMinor),
 );
 
+/** False when either charge is a statement row, which has a date and no time. */
+export function hasChargeTimes({ original, duplicate }: DoubleCharge): boolean {
+  return original.source !== 'import' && duplicate.source !== 'import';
+}
+
 /** Of two transactions at one instant, the one with the greater id is the earlier, as in a partition. */
 function occursWithinWindow({ original, duplicate }: DoubleCharge): boolean {
+  if (!hasChargeTimes({ original, duplicate }) && original.localDate !== duplicate.localDate) return false;
   const gapMs = duplicate.occurredAt - original.occurredAt;
   return gapMs === 0 ? original.id > duplicate.id : gapMs > 0 && gapMs <= DOUBLE_CHARGE_WINDOW_MS;
 }
@@ -37,6 +43,7 @@ export function getChargeKey(transaction: Transaction): string | undefined {
 
 /**
  * Returns the pair in which `duplicate` repeats the merchant and amount of a charge from the 24 hours before it.
+ * Charges with no time must have the same date.
  * A pair is left out once it is dismissed, its merchant is marked as normal or either charge is refunded,
  * and when both settle a plan or rule.
  */

@@ -6,7 +6,7 @@ export {
   planSaveCategory,
   type CategoryInput,
 } from './categories/planCategory';
-export { findDoubleCharge, listDoubleCharges } from './doubleCharges';
+export { findDoubleCharge, hasChargeTimes, listDoubleCharges, type DoubleCharge } from './doubleCharges';
 export {
   findAmountConflict,
   receivesMoreThanSent,

@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@safi/core/calendar';
 import type { Flag } from '@safi/core/insights';
 import { getCategory } from '@safi/core/reference';
+import { hasChargeTimes, type DoubleCharge } from '@safi/core/transactions';
 
 import { useFormatter, useTranslation } from '@/i18n';
 import { useAccountData } from '@/storage';
@@ -9,13 +10,15 @@ export function useFlagText(flag: Flag): { title: string; subtitle: string } {
   const { t } = useTranslation();
   const { formatAmount, formatMoney, formatDate, formatDay, formatDetails, formatName } = useFormatter();
   const data = useAccountData();
-  const { merchant, amountMinor, currency, categoryId, localDate, occurredAt } = flag.transaction;
+  const { merchant, amountMinor, currency, categoryId, localDate } = flag.transaction;
   const formatValue = currency === data.ledger.currency ? formatAmount : formatMoney;
   const amount = formatValue(amountMinor, currency);
   const category = formatName(getCategory(data, categoryId));
   const day = formatDay(localDate, 'short');
 
-  function formatGap(gapMs: number): string {
+  function formatGap(pair: DoubleCharge): string {
+    if (!hasChargeTimes(pair)) return t('insights.flags.sameDay');
+    const gapMs = pair.duplicate.occurredAt - pair.original.occurredAt;
     return gapMs < HOUR_MS
       ? t('insights.flags.minutesApart', { count: Math.max(1, Math.round(gapMs / MINUTE_MS)) })
       : t('insights.flags.hoursApart', { count: Math.round(gapMs / HOUR_MS) });
@@ -24,7 +27,7 @@ export function useFlagText(flag: Flag): { title: string; subtitle: string } {
   function describeReason(): string {
     switch (flag.kind) {
       case 'doubleCharge':
-        return formatDetails(day, formatGap(occurredAt - flag.earlier.occurredAt));
+        return formatDetails(day, formatGap({ original: flag.earlier, duplicate: flag.transaction }));
       case 'possibleRefund':
         return t('insights.flags.matchesPurchase', { date: formatDate(flag.earlier.localDate, 'short') });
       case 'refund':

@@ -1,4 +1,4 @@
-import { canChangeTransaction, findDoubleCharge, planUpdateTransaction } from '@safi/core/transactions';
+import { canChangeTransaction, findDoubleCharge, hasChargeTimes, planUpdateTransaction } from '@safi/core/transactions';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,7 +12,7 @@ import type { SectionProps } from './sectionProps';
 
 export function DoubleChargeSection({ transaction }: SectionProps): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant } = useFormatter();
+  const { formatDay, formatInstant } = useFormatter();
   const commitWithUndo = useUndoableCommit();
   const data = useAccountData();
   const original = findDoubleCharge(data, transaction)?.original;
@@ -26,6 +26,10 @@ export function DoubleChargeSection({ transaction }: SectionProps): ReactNode {
     );
   }
 
+  const time = hasChargeTimes({ original, duplicate: transaction })
+    ? formatInstant(original.occurredAt)
+    : formatDay(original.localDate);
+
   return (
     <RowGroup>
       <ItemRow
@@ -33,7 +37,7 @@ export function DoubleChargeSection({ transaction }: SectionProps): ReactNode {
         tint="amber"
         title={t('transactions.row.chargedTwice')}
         titleColor="warning"
-        subtitle={t('transactions.detail.doubleChargeMessage', { time: formatInstant(original.occurredAt) })}
+        subtitle={t('transactions.detail.doubleChargeMessage', { time })}
       >
         {canChangeTransaction(data, transaction) && (
           <View className="flex-row pt-1">

@@ -21,7 +21,8 @@ function planSuggestionAnswers(batch: Batch, capture: ParsedCapture, edits: Capt
   if (!edits.matchDecision) return [];
   const { posting, suggestion } = evaluateCapture(batch, { ...capture, isMatchRejected: undefined }, edits);
   const answer = { verdict: edits.matchDecision === 'confirm' ? 'same' : 'separate', captureId: capture.id } as const;
-  if (suggestion?.kind === 'duplicate' && capture.channel !== 'share' && suggestion.capture.channel !== 'share')
+  const hasSender = capture.channel === 'sms' || capture.channel === 'notification';
+  if (suggestion?.kind === 'duplicate' && hasSender && suggestion.capture.channel !== 'share')
     return [planAnswer(getDuplicateKey(capture, suggestion.capture), { ...answer, label: capture.parsed.merchant })];
   if (suggestion?.kind !== 'counterpart' || !posting.transaction) return [];
   return planPairAnswers(batch, posting.transaction, suggestion.transaction, answer);

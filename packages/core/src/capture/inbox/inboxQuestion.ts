@@ -48,13 +48,17 @@ export function getInboxQuestion(
   return { kind: capture.parsed?.isDirectionUnsure ? 'direction' : 'reading' };
 }
 
-function listSubjects({ id, sender, rawText, parsed }: Draft<Capture>, question: InboxQuestion): unknown[] {
+function listSubjects(
+  { id, sender, rawText, parsed, importId, confidence }: Draft<Capture>,
+  question: InboxQuestion,
+): unknown[] {
   switch (question.kind) {
     case 'sender':
     case 'airtime':
       return [sender === '' && id];
     case 'match': {
       const { suggestion } = question;
+      if (suggestion.kind === 'duplicate' && importId !== undefined) return [importId, confidence];
       // Equal credits for one bill come from different people.
       if (suggestion.kind === 'scheduled' && suggestion.shareDebts) return [id];
       const sourceId = suggestion.kind === 'scheduled' && suggestion.transaction.link?.id;

@@ -55,9 +55,16 @@ function isPairedBySource(batch: Batch, first: ParsedCapture, second: ParsedCapt
   return compareAlerts(batch, first, second) === 'same' && compareAlerts(batch, first, second, true) !== 'same';
 }
 
-/** Returns the text or notification that `capture` repeats. */
+/** Two files are compared as a whole on import, which leaves only its question on the row. */
+function findRepeatedRow(batch: Batch, { possibleOriginalId }: ParsedCapture): DuplicateMatch | undefined {
+  const original = batch.captures.findById(possibleOriginalId);
+  return isParsedCapture(original) ? { kind: 'duplicate', verdict: 'ask', capture: original } : undefined;
+}
+
+/** Returns the text, notification or statement row that `capture` repeats. */
 export function findDuplicate(batch: Batch, capture: ParsedCapture): DuplicateMatch | undefined {
-  if (capture.channel === 'import' || capture.isMatchRejected) return undefined;
+  if (capture.isMatchRejected) return undefined;
+  if (capture.channel === 'import') return findRepeatedRow(batch, capture);
   const group = [capture, ...listMergedCaptures(batch, capture)];
   let question: DuplicateMatch | undefined;
   for (const original of listOriginals(batch, capture)) {

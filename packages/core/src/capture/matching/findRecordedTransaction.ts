@@ -1,4 +1,4 @@
-import { countDaysBetween, DAY_MS, HOUR_MS } from '@safi/core/calendar';
+import { countDaysBetween, DAY_MS, HOUR_MS, type LocalDate } from '@safi/core/calendar';
 import { getBalanceChange, isOwnMovement } from '@safi/core/ledger';
 import type { Draft, Transaction } from '@safi/core/records';
 
@@ -10,8 +10,8 @@ import {
   getUnstatedSideKey,
   listTransactionAmounts,
 } from '../batch/indexKeys';
-import { getRangeAround } from '../batch/recordIndex';
-import type { ParsedCapture } from '../captureFields';
+import type { TimeRange } from '../batch/recordIndex';
+import { listImportIds, type ParsedCapture } from '../captureFields';
 import { areNamesSimilar, hasNameConflict } from '../names/compareNames';
 import { isTypedLoan } from '../occurrences/typedLoans';
 import { identifyParty } from './identifyParty';
@@ -23,15 +23,24 @@ import {
   type TransactionMatch,
   type Verdict,
 } from './match';
-import { isConfirmedMovement } from './transferSides';
+import { hasExactTime, isConfirmedMovement } from './transferSides';
 
 /** A bank books a payment up to this many days after it was made. */
 export const BOOKING_DAY_COUNT = 4;
+/** A shop can claim its payment later. After a full week, an equal amount may be a weekly payment. */
+export const NAMED_BOOKING_DAY_COUNT = 6;
+const POSSIBLE_BOOKING_DAY_COUNT = 10;
 
 const MANUAL_ENTRY_WINDOW_MS = 3 * HOUR_MS;
 const MAX_RATE_DEVIATION = 0.1;
 /** People round what they type. */
 const MAX_ROUNDING_DEVIATION = 0.05;
+
+/** A row follows its payment, so the range reaches further back from a row and further ahead from a text. */
+function getBookingRange(occurredAt: number, isRow: boolean): TimeRange {
+  const [nearMs, farMs] = [(BOOKING_DAY_COUNT + 1) * DAY_MS, (POSSIBLE_BOOKING_DAY_COUNT + 1) * DAY_MS];
+  return { startAt: occurredAt - (isRow ? farMs : nearMs), endAt: occurredAt + (isRow ? nearMs : farMs) };
+}
 
 /** Returns the transactions near `occurredAt` that have one of `amounts` or are foreign payments to `merchant`. */
 export function listRecordedCandidates(
@@ -39,7 +48,7 @@ export function listRecordedCandidates(
   amounts: number[],
   { occurredAt, merchant }: Pick<Transaction, 'occurredAt' | 'merchant'>,
 ): Draft<Transaction>[] {
-  const range = getRangeAround(occurredAt, (BOOKING_DAY_COUNT + 1) * DAY_MS);
+  const range = getBookingRange(occurredAt, true);
   return batch.transactions.listByKeys([...amounts, getForeignPaymentKey(merchant)], range);
 }
 
@@ -50,7 +59,7 @@ function listCandidates(batch: Batch, stated: Draft<Transaction>): Draft<Transac
   const { occurredAt, walletId } = stated;
   const keys = [...amounts.map(getEnteredKey), getUnstatedSideKey(walletId)];
   if (stated.billedCurrency !== undefined) keys.push(getPurchaseKey(stated.merchant));
-  const range = getRangeAround(occurredAt, (BOOKING_DAY_COUNT + 1) * DAY_MS);
+  const range = getBookingRange(occurredAt, false);
   return batch.transactions.listNearest([...amounts, ...keys], occurredAt, range);
 }
 
@@ -155,11 +164,22 @@ export function compareSameSide(stated: Draft<Transaction>, recorded: Draft<Tran
   return areBothOwnMovements || hasSamePurpose(stated, recorded, country) ? 'ask' : 'separate';
 }
 
+/** Beyond `BOOKING_DAY_COUNT`, only the shop's name links a row to an earlier payment. */
+function compareLateBooking(stated: Draft<Transaction>, recorded: Draft<Transaction>): Verdict {
+  const [row, payment] = stated.source === 'import' ? [stated, recorded] : [recorded, stated];
+  const dayCount = countDaysBetween(payment.localDate, row.localDate);
+  const isSameSide = row.walletId === payment.walletId && row.direction === payment.direction;
+  if (row.source !== 'import' || row.captureId === undefined || !isSameSide) return 'separate';
+  if (dayCount < 0 || dayCount > POSSIBLE_BOOKING_DAY_COUNT || !hasSimilarName(stated, recorded)) return 'separate';
+  return dayCount <= NAMED_BOOKING_DAY_COUNT ? 'same' : 'ask';
+}
+
 function compareRecorded(
   batch: Batch,
   capture: ParsedCapture,
   stated: Draft<Transaction>,
   recorded: Draft<Transaction>,
+  endDate: LocalDate,
 ): Verdict {
   const isSameSide = recorded.direction === stated.direction;
   const isSameWallet = stated.walletId === (isSameSide ? recorded.walletId : recorded.counterpartWalletId);
@@ -168,28 +188,38 @@ function compareRecorded(
   const areBothTexts = stated.source !== 'import' && recorded.captureId !== undefined && recorded.source !== 'import';
   if (!isSameSide && areBothTexts && !recorded.link && !isConfirmedMovement(batch, recorded)) return 'separate';
   if (!hasMatchingAmount(capture, stated, recorded)) return isRoundedEntry(stated, recorded) ? 'ask' : 'separate';
-  if (Math.abs(countDaysBetween(stated.localDate, recorded.localDate)) > BOOKING_DAY_COUNT) return 'separate';
 
   const conflictingCapture = findConflictingCapture(batch, capture, stated, recorded);
   if (conflictingCapture) {
-    // The same statement in another file format words its rows differently.
+    // Two phones can each import one format of a statement, which `matchFiles` then never compared.
     const isFromOtherFile =
-      conflictingCapture.importId !== capture.importId && conflictingCapture.rawText !== capture.rawText;
+      capture.channel === 'import' &&
+      !listImportIds(conflictingCapture).some((importId) => listImportIds(capture).includes(importId));
     return isFromOtherFile && isSameWallet && conflictingCapture.receivedAt === capture.receivedAt ? 'ask' : 'separate';
   }
-  return isSameSide
-    ? compareSameSide(stated, recorded, batch.data.profile.country)
-    : compareCounterpartSide(batch, stated, recorded);
+  if (Math.abs(countDaysBetween(stated.localDate, recorded.localDate)) > BOOKING_DAY_COUNT)
+    return compareLateBooking(stated, recorded);
+  if (!isSameSide) return compareCounterpartSide(batch, stated, recorded);
+
+  const verdict = compareSameSide(stated, recorded, batch.data.profile.country);
+  // A statement cannot list a payment that was made after its end. Only a typed or scheduled date can be late.
+  const isAfterStatement = capture.channel === 'import' && recorded.localDate > endDate;
+  if (!isAfterStatement || verdict === 'separate' || recorded.source === 'recurring') return verdict;
+  return hasExactTime(recorded) ? 'separate' : 'ask';
 }
 
-/** Returns the transactions that may already record `stated`, the transaction that `capture` would create. */
+/**
+ * Returns the transactions that may already record `stated`, the transaction that `capture` would create. For a row,
+ * `endDate` is the last date of its file.
+ */
 export function listRecordedMatches(
   batch: Batch,
   capture: ParsedCapture,
   stated: Draft<Transaction>,
+  endDate = stated.localDate,
 ): TransactionMatch[] {
   return listCandidates(batch, stated).flatMap((transaction) => {
-    const verdict = compareRecorded(batch, capture, stated, transaction);
+    const verdict = compareRecorded(batch, capture, stated, transaction, endDate);
     return verdict === 'separate' ? [] : { kind: 'recorded', verdict, transaction };
   });
 }

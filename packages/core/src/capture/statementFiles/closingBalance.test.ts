@@ -2,7 +2,7 @@ import { getWalletBalance } from '@safi/core/ledger';
 import type { Wallet } from '@safi/core/records';
 import { buildTestWallet, createTestAccount, TEST_NOW } from '@safi/core/testing';
 
-import { planUndoImport } from '../statementRows/planImportRows';
+import { planUndoImport } from '../statementRows/planUndoImport';
 import { planPreviewedImport, previewImport } from './previewImport';
 import { readStatementFile } from './reading/readStatementFile';
 import { findTable } from './table/findTable';

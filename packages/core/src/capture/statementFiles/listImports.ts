@@ -2,7 +2,7 @@ import { getLocalDate, type DateRange } from '@safi/core/calendar';
 import { groupBy } from '@safi/core/primitives';
 import type { AccountData } from '@safi/core/records';
 
-import { isWaitingCapture } from '../captureFields';
+import { isWaitingCapture, listImportIds } from '../captureFields';
 
 export interface PastImport {
   importId: string;
@@ -16,8 +16,10 @@ export interface PastImport {
 export function listImports(data: AccountData): PastImport[] {
   const { timeZone } = data.ledger;
   const rows = data.captures.flatMap(({ records }) => records.filter(({ importId, notice }) => importId && !notice));
-  return [...groupBy(rows, ({ importId = '' }) => importId)]
-    .map(([importId, captures]) => {
+  const entries = rows.flatMap((capture) => listImportIds(capture).map((importId) => ({ importId, capture })));
+  return [...groupBy(entries, ({ importId }) => importId)]
+    .map(([importId, group]) => {
+      const captures = group.map(({ capture }) => capture);
       const instants = captures.map(({ receivedAt }) => receivedAt).sort((first, second) => first - second);
       return {
         importId,

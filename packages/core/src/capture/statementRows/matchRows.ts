@@ -1,3 +1,5 @@
+import type { LocalDate } from '@safi/core/calendar';
+
 import { findLiveTransaction, findPendingCapture, stageCapture, type Batch } from '../batch/batch';
 import type { ParsedCapture } from '../captureFields';
 import { UNSURE_CONFIDENCE } from '../confidence';
@@ -19,15 +21,15 @@ interface RowEdge extends Edge {
   verdict: MatchVerdict;
 }
 
-/** Lists the transactions that may record the row. */
-export function listEdges(batch: Batch, capture: ParsedCapture): RowEdge[] {
+/** Lists the transactions that may record the row. `endDate` is the last date of its file. */
+export function listEdges(batch: Batch, capture: ParsedCapture, endDate: LocalDate): RowEdge[] {
   const { amountMinor, merchant } = capture.parsed;
   if (listRecordedCandidates(batch, [amountMinor], { occurredAt: capture.receivedAt, merchant }).length === 0)
     return [];
   const posting = preparePosting(batch, capture);
   const stated = posting.transaction;
   if (!stated) return [];
-  return listRecordedMatches(batch, capture, stated).map(({ transaction, verdict }) => ({
+  return listRecordedMatches(batch, capture, stated, endDate).map(({ transaction, verdict }) => ({
     rowId: capture.id,
     targetId: isFeeRow(capture, transaction) ? `${transaction.id} fee` : transaction.id,
     cost: getMatchCost(stated, transaction),

@@ -39,22 +39,24 @@ function classifyDebit(words: readonly string[]): RowKind {
   return { type: hasPhrase(words, 'transfer') ? 'transfer' : 'expense' };
 }
 
-function classifyCredit(words: readonly string[], wallet: Wallet): RowKind {
+function classifyCredit(words: readonly string[], wallet: Wallet, isCreditCard: boolean): RowKind {
   const isCard = wallet.type === 'card';
   if (hasPhrase(words, 'refund')) return { type: 'income', isRefund: true };
   if (hasPhrase(words, 'cardRepayment') || (isCard && hasPhrase(words, 'payment')))
     return { type: 'transfer', isCardRepayment: true };
   if (hasPhrase(words, 'cashDeposit')) return { type: 'income', isCashDeposit: true };
   if (hasPhrase(words, 'salary')) return { type: 'income', categoryId: 'salary' };
-  return { type: hasPhrase(words, 'transfer') ? 'transfer' : 'income' };
+  if (hasPhrase(words, 'transfer')) return { type: 'transfer' };
+  // A credit card's statement lists a refund under the shop's name alone.
+  return isCreditCard && !hasPhrase(words, 'reward') ? { type: 'income', isRefund: true } : { type: 'income' };
 }
 
 /** Returns the row in the form of a parsed alert, so that it takes the same path as a text. */
-export function parseStatementRow(row: ImportRow, wallet: Wallet): ParsedAlert {
+export function parseStatementRow(row: ImportRow, wallet: Wallet, isCreditCard: boolean): ParsedAlert {
   const { direction, amountMinor, currency = wallet.currency } = row;
   const description = row.description.trim().slice(0, MAX_NAME_LENGTH);
   const words = normalizeForSearch(description).split(NON_LETTERS);
   const merchant = cleanMerchantName(description).slice(0, MAX_NAME_LENGTH) || undefined;
-  const kind = direction === 'debit' ? classifyDebit(words) : classifyCredit(words, wallet);
+  const kind = direction === 'debit' ? classifyDebit(words) : classifyCredit(words, wallet, isCreditCard);
   return { ...kind, direction, amountMinor, currency, merchant, note: row.note?.slice(0, MAX_NOTE_LENGTH), spans: [] };
 }

@@ -1,6 +1,6 @@
 import { getInstant, getLocalDate, type Instant, type LocalDate } from '@safi/core/calendar';
-import { findWallet } from '@safi/core/ledger';
-import { groupBy, mapInChunks, runTaskSync, sumBy, type Task } from '@safi/core/primitives';
+import { findWallet, isCreditWallet } from '@safi/core/ledger';
+import { mapInChunks, runTaskSync, sumBy, type Task } from '@safi/core/primitives';
 import {
   deriveId,
   MAX_ALERT_LENGTH,
@@ -11,13 +11,14 @@ import {
   type Wallet,
 } from '@safi/core/records';
 
-import { createBatch, listChanges, stageCapture } from '../batch/batch';
-import { isParsedCapture, type ParsedCapture } from '../captureFields';
+import { createBatch, listChanges, stageCapture, type Batch } from '../batch/batch';
+import { isParsedCapture, listImportIds, type ParsedCapture } from '../captureFields';
 import { UNSURE_CONFIDENCE } from '../confidence';
-import { unpostCapture } from '../posting/unpostCapture';
 import { applyRowCategory } from './applyRowCategory';
+import { matchFiles } from './matchFiles';
 import { listEdges, matchRows } from './matchRows';
 import { parseStatementRow, type ImportRow } from './parseStatementRow';
+import { listStoredRows, stageImportIds } from './storedRows';
 
 /**
  * - `new` and `possibleDuplicate` rows go to the inbox.
@@ -55,6 +56,7 @@ function createRowCaptures(
   importId: string,
 ): Task<ParsedCapture[]> {
   const instantByDate = new Map<LocalDate, Instant>();
+  const isCreditCard = isCreditWallet(data, wallet);
   function createRowCapture(row: ImportRow, rowIndex: number): ParsedCapture {
     const receivedAt = instantByDate.get(row.date) ?? getRowInstant(row.date, wallet, data.ledger.timeZone);
     instantByDate.set(row.date, receivedAt);
@@ -66,7 +68,7 @@ function createRowCaptures(
       receivedAt,
       importId,
       walletId: wallet.id,
-      parsed: applyRowCategory(data, parseStatementRow(row, wallet), row),
+      parsed: applyRowCategory(data, parseStatementRow(row, wallet, isCreditCard), row),
       confidence: row.isDoubtful ? DOUBTFUL_ROW_CONFIDENCE : ROW_CONFIDENCE,
       state: 'pending',
       countsTowardQuota: false,
@@ -75,27 +77,26 @@ function createRowCaptures(
   return mapInChunks(rows, createRowCapture, [0, 0.5]);
 }
 
-function listImportedRows(data: AccountData, predicate: (capture: Capture) => boolean): Capture[] {
-  return data.captures.flatMap(({ records }) =>
-    records.filter((capture) => capture.channel === 'import' && predicate(capture)),
-  );
-}
-
-/** Each stored row accounts for one equal row of the file, so equal rows within one file all stay. */
-function* removeImportedRows(data: AccountData, wallet: Wallet, captures: ParsedCapture[]): Task<ParsedCapture[]> {
-  const storedRows = listImportedRows(data, ({ walletId }) => walletId === wallet.id);
-  if (storedRows.length === 0) return captures;
-  const getRowKey = ({ receivedAt, parsed, rawText }: Draft<Capture>): string =>
-    [getLocalDate(receivedAt, data.ledger.timeZone), parsed?.direction, parsed?.amountMinor, rawText].join('\n');
-  const storedKeys = groupBy(yield* mapInChunks(storedRows, getRowKey, [0.5, 0.55]), (key) => key);
-  const keys = yield* mapInChunks(captures, getRowKey, [0.55, 0.6]);
-  return captures.filter((_, index) => storedKeys.get(keys[index] ?? '')?.pop() === undefined);
+/** Returns the rows that no earlier file lists. The earlier rows record that this import has them too. */
+function* removeImportedRows(batch: Batch, wallet: Wallet, captures: ParsedCapture[]): Task<ParsedCapture[]> {
+  const storedRows = listStoredRows(batch.data).filter(({ walletId }) => walletId === wallet.id);
+  const newRowsById = new Map(captures.map((capture) => [capture.id, capture]));
+  for (const { row, original, verdict } of yield* matchFiles(captures, storedRows, batch.data.ledger.timeZone)) {
+    if (verdict === 'same') {
+      stageImportIds(batch, original.id, [original, row].flatMap(listImportIds));
+      newRowsById.delete(row.id);
+    } else {
+      newRowsById.set(row.id, { ...row, possibleOriginalId: original.id });
+    }
+  }
+  return [...newRowsById.values()].filter(({ id }) => !isParsedCapture(batch.captures.findById(id)));
 }
 
 function getRowStatus(savedCapture: Draft<Capture> | undefined): ImportRowStatus {
   if (!savedCapture) return 'imported';
   if (savedCapture.state === 'posted') return 'matched';
-  return savedCapture.confidence === UNSURE_CONFIDENCE ? 'possibleDuplicate' : 'new';
+  const { possibleOriginalId, confidence } = savedCapture;
+  return possibleOriginalId !== undefined || confidence === UNSURE_CONFIDENCE ? 'possibleDuplicate' : 'new';
 }
 
 /** `planImportRows` as a task that can pause, for a long statement. */
@@ -110,32 +111,17 @@ export function* createImportTask(
   const batch = createBatch(data, now);
   const importId = deriveImportId(wallet, rows);
   const captures = yield* createRowCaptures(data, wallet, rows, importId);
-  const newCaptures = (yield* removeImportedRows(data, wallet, captures)).filter(
-    ({ id }) => !isParsedCapture(batch.captures.findById(id)),
-  );
+  const newCaptures = yield* removeImportedRows(batch, wallet, captures);
   yield* mapInChunks(newCaptures, (capture) => stageCapture(batch, capture), [0.6, 0.7]);
-  const edges = yield* mapInChunks(newCaptures, (capture) => listEdges(batch, capture), [0.7, 1]);
+  const endDate = rows.reduce((latest, { date }) => (date > latest ? date : latest), '');
+  const edges = yield* mapInChunks(newCaptures, (capture) => listEdges(batch, capture, endDate), [0.7, 1]);
   matchRows(batch, edges.flat());
-  const rowStatuses = captures.map(({ id }) => getRowStatus(batch.changedCaptures.get(id)));
+  const savedById = new Map(newCaptures.map(({ id }) => [id, batch.changedCaptures.get(id)]));
+  const rowStatuses = captures.map(({ id }) => getRowStatus(savedById.get(id)));
   return { importId, changes: listChanges(batch), rowStatuses };
 }
 
 /** Ingests the rows of one statement. They use no quota, and no row creates a transaction until the user accepts it. */
 export function planImportRows(...parameters: Parameters<typeof createImportTask>): ImportPlan {
   return runTaskSync(createImportTask(...parameters));
-}
-
-/** Removes the rows, balance and bill of one import, and the rows' transactions. The file can then be imported again. */
-export function planUndoImport(data: AccountData, importId: string, now: Instant): RecordChange[] {
-  const batch = createBatch(data, now);
-  for (const { id } of listImportedRows(data, (capture) => capture.importId === importId)) {
-    const capture = batch.captures.findById(id);
-    if (!capture) continue;
-    if (isParsedCapture(capture) && capture.state === 'posted') unpostCapture(batch, capture);
-    stageCapture(batch, { ...capture, state: 'discarded', deleted: true });
-  }
-  const observationChanges = data.observations
-    .filter((observation) => observation.importId === importId)
-    .map((observation): RecordChange => ({ collection: 'observations', record: { ...observation, deleted: true } }));
-  return [...listChanges(batch), ...observationChanges];
 }

@@ -5,6 +5,7 @@ import { alertNoticeSchema, parsedAlertSchema } from './parsedAlert';
 import { transactionSchema } from './transaction';
 
 export const MAX_ALERT_LENGTH = 4000;
+export const MAX_OTHER_IMPORT_COUNT = 10;
 
 /** The fields of a transaction that a matched capture can change. */
 export const movementSchema = transactionSchema.pick({
@@ -43,6 +44,10 @@ export const captureSchema = syncedRecordSchema.extend({
   /** Where the phone read the text. Absent for the intake URL, a paste and a statement. */
   deviceSource: z.enum(['queue', 'history']).optional(),
   importId: idSchema.optional(),
+  /** The latest other imports whose files list this row too. */
+  otherImportIds: z.array(idSchema).max(MAX_OTHER_IMPORT_COUNT).optional(),
+  /** The row of another file that this row may repeat. */
+  possibleOriginalId: idSchema.optional(),
   /** Absent when the text could not be read. */
   parsed: parsedAlertSchema.optional(),
   /** Set in place of `parsed` for an `informational` capture, which has no banner, inbox row or quota. */

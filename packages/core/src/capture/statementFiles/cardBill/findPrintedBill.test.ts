@@ -2,7 +2,7 @@ import { findWallet } from '@safi/core/ledger';
 import { findCardBill } from '@safi/core/plans';
 import { buildTestPdf, createTestInbox, layOutTestRows, parseTestStatement, TEST_NOW } from '@safi/core/testing';
 
-import { planUndoImport } from '../../statementRows/planImportRows';
+import { planUndoImport } from '../../statementRows/planUndoImport';
 import { listImports } from '../listImports';
 import { planPreviewedImport, previewImport } from '../previewImport';
 import { findTable } from '../table/findTable';
