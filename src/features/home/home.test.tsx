@@ -18,7 +18,10 @@ import { renderApp } from '~/test/components/renderApp';
 import { pressControl } from '~/test/components/userActions';
 
 let mockBills: Bill[] = [];
-jest.mock('~/packages/core/src/plans/bills/billSources', () => ({ BILL_SOURCES: [() => mockBills] }));
+jest.mock('~/packages/core/src/plans/bills/billSources', () => ({
+  ...jest.requireActual('~/packages/core/src/plans/bills/billSources'),
+  BILL_SOURCES: [() => mockBills],
+}));
 
 /** The target allows 200 on each of the 17 remaining days. */
 function renderHome(records: TestRecords = {}, permission: PermissionStatus = 'granted') {

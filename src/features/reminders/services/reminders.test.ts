@@ -13,7 +13,10 @@ import { listBriefs } from './listBriefs';
 import { applySchedule, listReminders } from './scheduler';
 
 let mockBills: Bill[] = [];
-jest.mock('~/packages/core/src/plans/bills/billSources', () => ({ BILL_SOURCES: [() => mockBills] }));
+jest.mock('~/packages/core/src/plans/bills/billSources', () => ({
+  ...jest.requireActual('~/packages/core/src/plans/bills/billSources'),
+  BILL_SOURCES: [() => mockBills],
+}));
 
 const { signal } = new AbortController();
 const budgets = [buildTestBudget()];
