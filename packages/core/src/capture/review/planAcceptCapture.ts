@@ -19,6 +19,8 @@ import { learnFromEdits } from '../learning/planLearnCorrection';
 import type { CaptureMatch } from '../matching/match';
 import type { MatchResult } from '../matching/matchCapture';
 import { CLEARING_WINDOW_MS } from '../matching/transferSides';
+import { findShareRepayment } from '../occurrences/shareRepayments';
+import type { Posting } from '../posting/preparePosting';
 import { applyEdits, type CaptureEdits } from '../posting/captureEdits';
 import { CaptureError } from '../posting/captureError';
 import { evaluateCapture } from '../posting/evaluateCapture';
@@ -50,9 +52,15 @@ function selectMatch({ match, suggestion }: MatchResult, { matchDecision }: Capt
   return matchDecision === 'confirm' ? (suggestion ?? match) : match;
 }
 
+/** Friends send equal shares at the same time, so a text that is rejected as a double can still be a certain share. */
+function findCertainShare(batch: Batch, { transaction }: Posting): CaptureMatch | undefined {
+  const match = transaction && findShareRepayment(batch, transaction);
+  return match?.verdict === 'same' ? match : undefined;
+}
+
 function acceptCapture(batch: Batch, capture: ParsedCapture, edits: CaptureEdits): void {
   const evaluation = evaluateCapture(batch, capture, edits);
-  const match = selectMatch(evaluation, edits);
+  const match = selectMatch(evaluation, edits) ?? findCertainShare(batch, evaluation.posting);
   if (consumesQuota(batch, capture, match) && !hasRemainingQuota(batch))
     throw new CaptureError('overLimit', capture.id);
   addChanges(batch, planCaptureAnswers(batch, evaluation, edits));

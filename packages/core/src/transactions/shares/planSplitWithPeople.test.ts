@@ -142,13 +142,40 @@ describe("A friend's transfer", () => {
     expect(inbox.getTotals()).toEqual({ spent: 310, bank: -930 });
   });
 
-  test('settles its own share among equal transfers in the same minutes', () => {
+  test('settles its own share among equal transfers from the others', () => {
     const inbox = createSplitInbox();
     inbox.receiveAlerts(
-      ['KARIM SAMY', 'SALMA FATHY', 'HODA ZAKI'].map((name, index) => buildTransfer(name, '310.00', index)),
+      ['KARIM SAMY', 'SALMA FATHY', 'HODA ZAKI'].map((name, index) => buildTransfer(name, '310.00', index * 3)),
     );
 
     expect(inbox.getTotals()).toEqual({ spent: 310, bank: -310 });
+  });
+
+  test('waits as a possible double within two minutes of an equal one', () => {
+    const inbox = createSplitInbox();
+    inbox.receiveAlerts([buildTransfer('KARIM SAMY', '310.00', 0), buildTransfer('SALMA FATHY', '310.00', 1)]);
+
+    expect(inbox.listReviews()).toMatchObject([{ suggestion: { kind: 'duplicate' } }]);
+  });
+
+  test('settles its share once the user says that it is no double', () => {
+    const inbox = createSplitInbox();
+    inbox.receiveAlerts([buildTransfer('KARIM SAMY', '310.00', 0), buildTransfer('SALMA FATHY', '310.00', 1)]);
+    inbox.commitPlan((data, now) =>
+      planAcceptCapture(data, getLatestCaptureId(inbox), now, { matchDecision: 'reject' }),
+    );
+
+    expect(listStatuses(inbox)).toEqual(['settled', 'settled', 'unpaid']);
+  });
+
+  test('stays income once the user says that it is no share', () => {
+    const inbox = createSplitInbox();
+    inbox.receiveAlerts([buildTransfer('KARIM SAMY', '200.00')]);
+    inbox.commitPlan((data, now) =>
+      planAcceptCapture(data, getLatestCaptureId(inbox), now, { matchDecision: 'reject' }),
+    );
+
+    expect(inbox.getTotals().income).toBe(200);
   });
 
   test('settles two shares together', () => {
