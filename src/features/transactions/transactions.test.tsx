@@ -42,7 +42,7 @@ describe('Activity', () => {
     await renderTransactions(ACTIVITY, [LUNCH, { ...RIDE, localDate: '2025-03-01' }]);
 
     await pressControl('Search');
-    await fillField(/Merchant, note/, 'uber');
+    await fillField(/Merchant, category/, 'uber');
 
     expect(screen.getByText('Uber')).toBeOnTheScreen();
     expect(screen.queryByText('Zooba')).toBeNull();
