@@ -1,7 +1,14 @@
 export { getPropertyParameters } from './propertyParameters';
 export { importTestExport } from './testAppExport';
 export { buildPounds, buildTestTexts, type TestText } from './testBankTexts';
-export { buildTestAlert, createTestInbox, replayTestAlerts, TEST_WALLETS, type TestInbox } from './testInbox';
+export {
+  buildTestAlert,
+  createTestInbox,
+  getTestTotals,
+  replayTestAlerts,
+  TEST_WALLETS,
+  type TestInbox,
+} from './testInbox';
 export {
   buildCharge,
   DUE_AT,

@@ -40,8 +40,9 @@ function buildBackupFile(testRecords: TestRecords) {
   );
 }
 
-async function chooseFile(bytes: Uint8Array) {
+async function chooseFile(bytes: Uint8Array, accountRecords?: TestRecords) {
   const app = await renderApp({
+    records: accountRecords,
     route: 'Backup',
     prepareFakes: ({ services }) => services.push.setPermission('granted'),
   });
@@ -114,6 +115,47 @@ test.each(['posted', 'waiting'])('a restore shows no arrival banner for a %s ban
 
   expect(screen.queryByText(/^(Added|New bank text:) .*Uber/)).toBeNull();
   expect(screen.getByText(t('backup.restore.done'))).toBeOnTheScreen();
+});
+
+describe('going back to a backup', () => {
+  const editedRecords = {
+    ...records,
+    transactions: [{ ...records.transactions[0]!, amountMinor: 700 }, records.transactions[1]!],
+  };
+
+  async function chooseGoBack(accountRecords: TestRecords) {
+    const app = await chooseFile(file, accountRecords);
+    await pressText(app.t('backup.restore.modes.replace.title'));
+    return app;
+  }
+
+  test('lists the edited amount', async () => {
+    await chooseGoBack(editedRecords);
+
+    expect(await screen.findByText(/Instead of .*7/)).toBeOnTheScreen();
+  });
+
+  test('Undo brings the edit back', async () => {
+    const { t, getServerData } = await chooseGoBack(editedRecords);
+    await screen.findByText(t('backup.restore.sections.changed'));
+    await pressText(t('backup.restore.confirm'));
+
+    await pressText(t('common.actions.undo'));
+    await flushUpdates();
+
+    expect((await getServerData()).transactions[0]?.records).toContainEqual(
+      expect.objectContaining({ merchant: 'Zooba', amountMinor: 700 }),
+    );
+  });
+
+  test('asks before it removes a transaction', async () => {
+    const { t } = await chooseGoBack({ ...records, transactions: [...records.transactions, buildTestTransaction()] });
+    await screen.findByText(t('backup.restore.sections.removed'));
+
+    await pressText(t('backup.restore.confirm'));
+
+    expect(await screen.findByText(t('backup.restore.removal.title'))).toBeOnTheScreen();
+  });
 });
 
 test('names the fault of a damaged file', async () => {

@@ -1,4 +1,5 @@
-import { listAddedProFields } from '@safi/core/account';
+import { listAddedProFields, PRIOR_SPENDING_ID } from '@safi/core/account';
+import { deriveSenderDecisionId } from '@safi/core/capture';
 import { isAssetWallet } from '@safi/core/ledger';
 import {
   COLLECTIONS,
@@ -6,6 +7,7 @@ import {
   type AccountData,
   type CollectionDefinition,
   type StoredRecord,
+  type Transaction,
   isMemberCollection,
 } from '@safi/core/records';
 import { getReceiptFileName, getReceiptPath } from '@safi/core/transactions';
@@ -14,8 +16,8 @@ export interface RestoreTarget {
   /** The personal ledger of the account that receives the records. */
   data: AccountData;
   backupUserId: string;
-  /** Another account than the backup's, with no transaction yet. */
-  isNewAccount: boolean;
+  /** False when the account keeps transactions of its own, whose rates are fixed to its present currency. */
+  takesCurrency: boolean;
 }
 
 function findTargetLedgerId(ledgerId: string, { data, backupUserId }: RestoreTarget): string | undefined {
@@ -23,7 +25,32 @@ function findTargetLedgerId(ledgerId: string, { data, backupUserId }: RestoreTar
   return backupUserId === data.profile.id ? ledgerId : undefined;
 }
 
-/** Returns the record as the target account would hold it, or undefined when that account cannot write its ledger. */
+function mapTransactionFields(
+  { id, receiptPath, deferredProFields }: Transaction,
+  { data, backupUserId }: RestoreTarget,
+): Partial<Transaction> {
+  const mapPath = (path: string): string => getReceiptPath(data.profile.id, getReceiptFileName(path));
+  const deferredPath = deferredProFields?.receiptPath;
+  return {
+    // Every account's "Spent so far" entry has the same id.
+    ...(id === PRIOR_SPENDING_ID && backupUserId !== data.profile.id && { id: `${id}_${backupUserId}` }),
+    ...(receiptPath !== undefined && { receiptPath: mapPath(receiptPath) }),
+    ...(deferredPath !== undefined && {
+      deferredProFields: { ...deferredProFields, receiptPath: mapPath(deferredPath) },
+    }),
+  };
+}
+
+/** A decision's id is a hash of its user's id, and a muted sender has no name to hash again. Nobody inherits consent to share. */
+function mapToOtherUser(stored: StoredRecord, userId: string): StoredRecord | undefined {
+  const { collection, record } = stored;
+  if (collection === 'sharingChoices') return undefined;
+  if (collection !== 'senderDecisions') return stored;
+  if (record.sender === undefined) return undefined;
+  return { collection, record: { ...record, id: deriveSenderDecisionId(userId, record.sender) } };
+}
+
+/** Returns the record as the target account would hold it, or undefined when that account cannot hold it. */
 export function mapToAccount(stored: StoredRecord, target: RestoreTarget): StoredRecord | undefined {
   const { profile, ledger, ledgers } = target.data;
   const { collection, record } = stored;
@@ -32,23 +59,23 @@ export function mapToAccount(stored: StoredRecord, target: RestoreTarget): Store
     return { collection, record: { ...record, id, email, createdAt, language, biometricLock } };
   }
   if (collection === 'ledgers') {
-    const { updatedAt, timeZone, monthStartDay, paySchedules } = record;
-    // The rates of existing transactions are fixed to the ledger's present currency.
-    const { currency, previousCurrencies } = target.isNewAccount ? record : ledger;
+    const { id, ownerId, memberIds, memberNames, isShared } = ledger;
+    const { currency, previousCurrencies } = target.takesCurrency ? record : ledger;
     return {
       collection,
-      record: { ...ledger, updatedAt, timeZone, monthStartDay, paySchedules, currency, previousCurrencies },
+      record: { ...record, id, ownerId, memberIds, memberNames, isShared, currency, previousCurrencies },
     };
   }
-  if (!('ledgerId' in record)) return stored;
+  if (!('ledgerId' in record)) return target.backupUserId === profile.id ? stored : mapToOtherUser(stored, profile.id);
 
   const ledgerId = findTargetLedgerId(record.ledgerId, target);
   const targetLedger = ledgers.find(({ id }) => id === ledgerId);
   if (!targetLedger || (!isMemberCollection(collection) && targetLedger.ownerId !== profile.id)) return undefined;
-  const mappedRecord = { ...record, ledgerId: targetLedger.id, createdBy: profile.id };
-  if ('receiptPath' in mappedRecord && mappedRecord.receiptPath !== undefined)
-    mappedRecord.receiptPath = getReceiptPath(profile.id, getReceiptFileName(mappedRecord.receiptPath));
-  return { collection, record: mappedRecord } as StoredRecord;
+  const fields = collection === 'transactions' && mapTransactionFields(record, target);
+  return {
+    collection,
+    record: { ...record, ...fields, ledgerId: targetLedger.id, createdBy: profile.id },
+  } as StoredRecord;
 }
 
 /**

@@ -10,6 +10,7 @@ import {
   TEST_PRO_ENTITLEMENT,
   TEST_USER_ID,
 } from '@safi/core/testing';
+import { buf as calculateCrc32 } from 'crc-32';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -124,6 +125,23 @@ describe('readBackup', () => {
     expect(() => runTaskSync(readBackup(writeFile([...account.getRecords(), stored])))).toThrow(
       new BackupError(reason),
     );
+  });
+
+  test.each([
+    ['compressed empty objects', `[${'{},'.repeat(1_000_000)}{}]`, 1],
+    ['uncompressed empty objects', `[${'{},'.repeat(1_000_000)}{}]`, 0],
+    ['compressed spaces', `[${' '.repeat(3_000_000)}]`, 1],
+    ['one oversized record', `[{"splits":[${'{},'.repeat(1_000_000)}{}]}]`, 0],
+  ] as const)('refuses %s without parsing the whole entry', (_name, json, level) => {
+    const entries = { ...unzipSync(fixture), 'records/trips.json': strToU8(json) } as Record<string, Uint8Array>;
+    const manifest = JSON.parse(strFromU8(entries['manifest.json']!));
+    manifest.checksums['records/trips.json'] = calculateCrc32(entries['records/trips.json']!);
+    const bytes = zipSync({ ...entries, 'manifest.json': strToU8(JSON.stringify(manifest)) }, { level });
+    const parse = jest.spyOn(JSON, 'parse');
+
+    expect(() => runTaskSync(readBackup(bytes))).toThrow('reason "damaged"');
+    expect(Math.max(0, ...parse.mock.calls.map(([text]) => text.length))).toBeLessThan(100_000);
+    parse.mockRestore();
   });
 
   test('refuses a size above the limit', () => {
@@ -245,7 +263,9 @@ describe('planRestore', () => {
 });
 
 test('reads back a collection that was written in several chunks', () => {
-  const transactions = Array.from({ length: 1200 }, (_, index) => buildTestTransaction({ id: `row${index}` }));
+  const transactions = Array.from({ length: 1200 }, (_, index) =>
+    buildTestTransaction({ id: `row${index}`, note: 'قهوة "},{\\' }),
+  );
   const records = createTestAccount({ transactions }).getRecords();
 
   expect(runTaskSync(readBackup(writeFile(records))).records).toEqual(records);

@@ -10,6 +10,7 @@ export const BYTES_PER_MEGABYTE = 1_000_000;
 export const MAX_PHOTO_MEGABYTES = 150;
 /** Limits both the file and its uncompressed content, which are held in memory. */
 export const MAX_BACKUP_MEGABYTES = 250;
+const MAX_RECORD_COUNT = 500_000;
 
 /** The fields that every version of the manifest has. */
 export const manifestHeaderSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int().min(1) });
@@ -39,6 +40,10 @@ export class BackupError extends Error {
     this.name = 'BackupError';
     this.reason = reason;
   }
+}
+
+export function assertRecordCount(recordCount: number): void {
+  if (recordCount > MAX_RECORD_COUNT) throw new BackupError('tooLarge');
 }
 
 export function assertBackupSize(sizeBytes: number): void {

@@ -15,7 +15,9 @@ export {
   MAX_PHOTO_MEGABYTES,
   type Backup,
 } from './format';
-export { planRestore, type RestorePlan } from './planRestore';
+export { planRestore, type RestoreOptions, type RestorePlan } from './planRestore';
 export { readBackup } from './readBackup';
+export { planUndoRestore } from './restoreEffects';
 export { countBackupContents, listReceiptPaths, selectBackupRecords } from './selectRecords';
+export { summarizeRestore, type RestoreEntry, type RestoreSummarySection, type RestoreTopic } from './summarizeRestore';
 export { writeBackup } from './writeBackup';

@@ -1,39 +1,45 @@
 import { hasPro } from '@safi/core/account';
 import type { Instant } from '@safi/core/calendar';
+import { planRemovePriorSpending } from '@safi/core/capture';
 import {
   getRecordPath,
-  getSchemaVersion,
-  overlayRecord,
   type AccountData,
+  type RecordAddress,
   type RecordChange,
   type StoredRecord,
-  type SyncedRecord,
 } from '@safi/core/records';
+import { planBackupRepairs } from '@safi/core/repairs';
 import { getReceiptFileName } from '@safi/core/transactions';
 
 import { limitToFreePlan, mapToAccount } from './adaptRecord';
 import type { Backup } from './format';
+import { isDeletedByUser, planMergeRecord } from './mergeRecord';
+import { isReplaceable, planRemoveLaterRecords, planReplaceRecord } from './replaceRecords';
+import { listDuplicateSteps } from './restoredDuplicates';
+import { listRestoreEffects, type RestoreEffect } from './restoreEffects';
 import { listReceiptPaths, selectBackupRecords } from './selectRecords';
 
-export interface RestoreContext {
+export interface RestoreOptions {
+  /** `merge`, the default, is "Add what's missing". `replace` is "Go back to this backup". */
+  mode?: 'merge' | 'replace';
+  /** A merge also restores the records that the user deleted after the backup was made. */
+  restoresDeleted?: boolean;
+}
+
+export interface RestoreContext extends RestoreOptions {
   /** The personal ledger. */
   data: AccountData;
   /** Every record of the account, deleted ones included. */
   records: readonly StoredRecord[];
   now: Instant;
-  /** Also restores the records that were deleted after the backup was made. */
-  restoresDeleted: boolean;
 }
 
-/** A `tombstone` is a deletion that the user does not see. It keeps a generated record from being generated again. */
-type MergeOutcome = 'added' | 'updated' | 'removed' | 'kept' | 'deletedSince' | 'tombstone' | 'ignored';
-
-const WRITTEN_OUTCOMES: readonly MergeOutcome[] = ['added', 'updated', 'removed', 'tombstone'];
-
 export interface RestorePlan {
+  /** Includes the repairs that the restored records call for. */
   changes: RecordChange[];
+  effects: RestoreEffect[];
   /** `needsPro` also counts the transactions that are restored without their receipt or trip. */
-  counts: Partial<Record<MergeOutcome | 'needsPro' | 'noLedger', number>>;
+  counts: Record<'deletedSince' | 'needsPro' | 'noLedger', number>;
   /** The backup's photos that a transaction uses after the restore. */
   photos: { path: string; bytes: Uint8Array }[];
   isOtherAccount: boolean;
@@ -41,68 +47,72 @@ export interface RestorePlan {
   otherCurrency: string | undefined;
 }
 
-function getOutcome(record: SyncedRecord, existing: SyncedRecord | undefined, isNewAccount: boolean): MergeOutcome {
-  if (!existing) return record.deleted ? 'tombstone' : 'added';
-  // The records of a new account are its onboarding defaults, which are newer than any backup.
-  const replacesExisting = record.updatedAt > existing.updatedAt || (isNewAccount && !record.deleted);
-  if (record.deleted) return replacesExisting && !existing.deleted ? 'removed' : 'ignored';
-  if (existing.deleted) return replacesExisting ? 'added' : 'deletedSince';
-  return replacesExisting ? 'updated' : 'kept';
-}
-
-function listUsedPhotos(backup: Backup, records: StoredRecord[], userId: string): RestorePlan['photos'] {
-  return listReceiptPaths(selectBackupRecords(records, userId)).flatMap((path) => {
+function listUsedPhotos(backup: Backup, records: RecordChange[], userId: string): RestorePlan['photos'] {
+  const transactions = records.filter(({ collection }) => collection === 'transactions');
+  const latestByPath = new Map(transactions.map((change) => [getRecordPath(change, userId), change as StoredRecord]));
+  return listReceiptPaths(selectBackupRecords([...latestByPath.values()], userId)).flatMap((path) => {
     const bytes = backup.photosByFileName.get(getReceiptFileName(path));
     return bytes ? { path, bytes } : [];
   });
 }
 
-/** Merges `backup` into the account. The newer version of each record wins and keeps its `updatedAt`. */
-export function planRestore(backup: Backup, { data, records, now, restoresDeleted }: RestoreContext): RestorePlan {
+/** Returns one commit that restores `backup` and leaves no wallet or payment in the account twice. */
+export function planRestore(backup: Backup, context: RestoreContext): RestorePlan {
+  const { data, records, now, mode = 'merge', restoresDeleted = false } = context;
   const userId = data.profile.id;
   const isPro = hasPro(data, now);
   const isOtherAccount = backup.userId !== userId;
-  const isNewAccount = isOtherAccount && data.transactions.length === 0;
-  const target = { data, backupUserId: backup.userId, isNewAccount };
+  const isNewAccount = isOtherAccount && data.transactions.every((partition) => partition.records.length === 0);
+  const target = { data, backupUserId: backup.userId, takesCurrency: isNewAccount || mode === 'replace' };
   const recordsByPath = new Map(records.map((stored) => [getRecordPath(stored, userId), stored]));
-  const changes: RecordChange[] = [];
-  const counts: RestorePlan['counts'] = {};
+  const findStored = (address: RecordAddress): StoredRecord | undefined =>
+    recordsByPath.get(getRecordPath(address, userId));
+  const isReplaced = (stored: StoredRecord): boolean => mode === 'replace' && isReplaceable(stored, data.ledger.id);
+  const counts = { deletedSince: 0, needsPro: 0, noLedger: 0 };
 
-  function incrementCount(name: keyof typeof counts): void {
-    counts[name] = (counts[name] ?? 0) + 1;
+  function planRecord(restored: StoredRecord): RecordChange | undefined {
+    const existing = findStored(restored);
+    const planVersion = (version: StoredRecord): RecordChange | undefined =>
+      isReplaced(version)
+        ? planReplaceRecord(version, existing)
+        : planMergeRecord(version, existing, { isNewAccount, restoresDeleted });
+    if (existing && !restored.record.deleted && !isNewAccount && isDeletedByUser(existing)) counts.deletedSince += 1;
+    const change = planVersion(restored);
+    const allowed = isPro || !change ? restored : limitToFreePlan(restored, existing);
+    if (allowed === restored) return change;
+    if (!restored.record.deleted) counts.needsPro += 1;
+    return allowed && planVersion(allowed);
   }
 
-  function mergeRecord(mapped: StoredRecord): void {
-    const path = getRecordPath(mapped, userId);
-    const existing = recordsByPath.get(path);
-    const allowed = isPro ? mapped : limitToFreePlan(mapped, existing);
-    const fullOutcome = getOutcome(mapped.record, existing?.record, isNewAccount);
-    if (allowed !== mapped && (fullOutcome === 'added' || fullOutcome === 'updated')) incrementCount('needsPro');
-    if (!allowed) return;
-
-    const outcome = getOutcome(allowed.record, existing?.record, isNewAccount);
-    // Transactions that the backup does not contain may still use the wallet.
-    if (outcome === 'removed' && allowed.collection === 'wallets') return;
-    const isUndeleted = outcome === 'deletedSince' && restoresDeleted;
-    incrementCount(outcome);
-    if (!isUndeleted && !WRITTEN_OUTCOMES.includes(outcome)) return;
-    const restored = existing ? overlayRecord(allowed, existing.record, getSchemaVersion(allowed.record)) : allowed;
-    changes.push({ ...restored, updatedAt: isUndeleted ? now : allowed.record.updatedAt });
-    recordsByPath.set(path, allowed);
-  }
-
-  for (const stored of backup.records) {
+  const backupRecords = backup.records.flatMap((stored) => {
     const mapped = mapToAccount(stored, target);
-    if (mapped) mergeRecord(mapped);
-    else if (!stored.record.deleted) incrementCount('noLedger');
-  }
+    if (!mapped && !stored.record.deleted && 'ledgerId' in stored.record) counts.noLedger += 1;
+    return mapped ?? [];
+  });
+  const restoredChanges = backupRecords.flatMap((restored) => planRecord(restored) ?? []);
+  const additions = restoredChanges.filter(
+    (change) => !change.record.deleted && findStored(change)?.record.deleted !== false,
+  );
+  const backedUpRecords = new Set(backupRecords.map(findStored));
+  const ownRecords = selectBackupRecords(records, userId).filter(
+    (stored) => !stored.record.deleted && !backedUpRecords.has(stored),
+  );
 
+  const recordChanges = restoredChanges.concat(planRemoveLaterRecords(ownRecords.filter(isReplaced), backupRecords));
+  const initialSteps = [
+    ...listDuplicateSteps(additions, ownRecords),
+    ...(isOtherAccount ? [planRemovePriorSpending] : []),
+  ];
+  const changes = recordChanges.concat(
+    planBackupRepairs(data, recordChanges, { now, findRecord: (address) => findStored(address)?.record }, initialSteps),
+  );
   const backupCurrency = backup.records.find((stored) => stored.collection === 'ledgers')?.record.currency;
   return {
     changes,
+    effects: listRestoreEffects(changes, recordsByPath, userId),
     counts,
-    photos: listUsedPhotos(backup, [...recordsByPath.values()], userId),
+    photos: listUsedPhotos(backup, [...records, ...changes], userId),
     isOtherAccount,
-    otherCurrency: isNewAccount || backupCurrency === data.ledger.currency ? undefined : backupCurrency,
+    otherCurrency: target.takesCurrency || backupCurrency === data.ledger.currency ? undefined : backupCurrency,
   };
 }

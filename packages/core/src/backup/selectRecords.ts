@@ -1,3 +1,4 @@
+import { findReceiptPath } from '@safi/core/account';
 import { isProjection } from '@safi/core/ledger';
 import {
   COLLECTIONS,
@@ -27,11 +28,11 @@ export function selectBackupRecords(records: readonly StoredRecord[], userId: st
 /** Returns the photos of the transactions that are not deleted, newest first. */
 export function listReceiptPaths(records: readonly StoredRecord[]): string[] {
   const paths = records
-    .flatMap(({ collection, record }) =>
-      collection === 'transactions' && !record.deleted && record.receiptPath !== undefined
-        ? { path: record.receiptPath, occurredAt: record.occurredAt }
-        : [],
-    )
+    .flatMap(({ collection, record }) => {
+      if (collection !== 'transactions' || record.deleted) return [];
+      const path = findReceiptPath(record);
+      return path === undefined ? [] : { path, occurredAt: record.occurredAt };
+    })
     .sort((first, second) => second.occurredAt - first.occurredAt)
     .map(({ path }) => path);
   return [...new Set(paths)];

@@ -2,7 +2,15 @@ import { groupBy, splitIntoChunks, sumBy, type Task } from '@safi/core/primitive
 import type { StoredRecord } from '@safi/core/records';
 import { strToU8, Zip, ZipPassThrough } from 'fflate';
 
-import { assertBackupSize, FORMAT_NAME, FORMAT_VERSION, MANIFEST_ENTRY, type Backup, type Manifest } from './format';
+import {
+  assertBackupSize,
+  assertRecordCount,
+  FORMAT_NAME,
+  FORMAT_VERSION,
+  MANIFEST_ENTRY,
+  type Backup,
+  type Manifest,
+} from './format';
 
 const RECORDS_PER_CHUNK = 250;
 
@@ -30,6 +38,7 @@ function joinArchiveChunks(chunks: readonly Uint8Array[]): Uint8Array {
 
 /** Builds a ZIP archive. Throws `BackupError` rather than write a file that `readBackup` would refuse for its size. */
 export function* writeBackup({ createdAt, userId, records, photosByFileName }: Backup): Task<Uint8Array> {
+  assertRecordCount(records.length);
   const contentEntries = [
     ...[...groupBy(records, ({ collection }) => collection)].map(([collection, group]) => ({
       name: `records/${collection}.json`,

@@ -85,6 +85,7 @@ export { matchEntries, planTypedEntries, type EntryAnswers, type EntryQuestion }
 export { findShareQuestion, planAnswerShare, planLinkShareRepayments } from './occurrences/postedShareRepayments';
 export type { CaptureEdits } from './posting/captureEdits';
 export { CaptureError } from './posting/captureError';
+export { PENDING_FIELDS } from './posting/detachCapture';
 export { isStatedByBank } from './posting/joinTransactions';
 export { planBilledRate } from './posting/stageBilledAmount';
 export { previewWaitingTexts } from './preview/previewWaitingTexts';
@@ -117,7 +118,7 @@ export { getWaitingSummary, listWaitingCaptures } from './review/waitingCaptures
 export { findArchivedWallet } from './routing/findArchivedWallet';
 export { chooseCategoryId } from './routing/routeCapture';
 export { hasSenderPattern, isSameLast4, listInstitutionIds } from './routing/walletIdentity';
-export { ALERTS_PER_COMMIT, listIngestSteps, type CommitStep } from './setup/ingestSteps';
+export { ALERTS_PER_COMMIT, listIngestSteps, planRemovePriorSpending, type CommitStep } from './setup/ingestSteps';
 export { hasUnassignedHistory, isHistoryPaste, isHistoryStatement, listPastCaptures } from './setup/pastCaptures';
 export { proposeAccounts, type AccountProposal } from './setup/proposeAccounts';
 export { selectBankTexts, type SelectedTexts } from './setup/selectBankTexts';
@@ -162,8 +163,14 @@ export {
 export { findTable, getLayoutKey } from './statementFiles/table/findTable';
 export type { ImportRow } from './statementRows/parseStatementRow';
 export { planImportRows, type ImportPlan } from './statementRows/planImportRows';
+export { planRepeatedRows } from './statementRows/planRepeatedRows';
 export { planUndoImport } from './statementRows/planUndoImport';
 export { isIgnoredCapture, isSenderInQuestion } from './trust/isTrustedCapture';
 export { countUploadedSenders, listUnlistedSenders, type UnlistedSender } from './trust/listUnlistedSenders';
 export { planConfirmSender, planEraseCapture, planMuteSender, planUnmuteSender } from './trust/planSenderAnswers';
-export { deriveSenderDecisionId, listConfirmedSenders, planSenderDecision } from './trust/senderDecisions';
+export {
+  deriveSenderDecisionId,
+  findSenderDecision,
+  listConfirmedSenders,
+  planSenderDecision,
+} from './trust/senderDecisions';

@@ -150,5 +150,5 @@ export {
 } from './schemas/wallet';
 export type { MetalWeight, ZakatLineName, ZakatWorksheet } from './schemas/zakatWorksheet';
 export { isSyncedRecord, migrateRecord, parseRecord } from './versioning/migrateRecord';
-export { overlayRecord } from './versioning/overlayRecord';
+export { hasSameContent, overlayRecord } from './versioning/overlayRecord';
 export { FIRST_SCHEMA_VERSION, getSchemaVersion, SCHEMA_VERSION } from './versioning/schemaVersion';

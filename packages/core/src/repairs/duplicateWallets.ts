@@ -17,7 +17,7 @@ function hasSameBank({ profile }: AccountData, first: Wallet, second: Wallet): b
 }
 
 /** The type of a wallet that was made from a text is only a guess from its wording. */
-function isSameAccount(data: AccountData, first: Wallet, second: Wallet): boolean {
+export function isSameAccount(data: AccountData, first: Wallet, second: Wallet): boolean {
   const areBothFromTexts = DERIVED_ID.test(first.id) && DERIVED_ID.test(second.id);
   const hasSameType = first.type === second.type;
   const sharesDigits = first.last4.some(

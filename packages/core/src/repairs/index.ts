@@ -1,2 +1,3 @@
+export { isSameAccount } from './duplicateWallets';
 export { needsDateCorrection, planDateCorrection } from './planDateCorrection';
-export { planBackupRepairs, planRepairs } from './planRepairs';
+export { planBackupRepairs, planRepairs, type RepairStep } from './planRepairs';

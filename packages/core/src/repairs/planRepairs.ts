@@ -21,7 +21,7 @@ import { getLinkScope, listUnmatchedTransactions } from './repairScope';
 import { planWalletCurrencies } from './walletCurrencies';
 import { planWalletReferences } from './walletReferences';
 
-type RepairStep = (data: AccountData, context: RepairContext) => RecordChange[];
+export type RepairStep = (data: AccountData, context: RepairContext) => RecordChange[];
 
 /** Each pair of duplicate wallets takes a step of its own. More steps than this mean that two of them undo each other. */
 const MAX_STEP_COUNT = 200;
@@ -80,15 +80,21 @@ function overlayChanges(findRecord: RecordFinder, changes: readonly RecordChange
 
 /**
  * Restores the facts that span records and that last-write-wins can break. Deterministic and idempotent. Each change
- * raises `updatedAt` by only 1, so it loses to any later edit by the user.
+ * raises `updatedAt` by only 1, so it loses to any later edit by the user. Each of `initialSteps` runs once, first.
  */
-export function planRepairs(data: AccountData, context: RepairContext): RecordChange[] {
+export function planRepairs(
+  data: AccountData,
+  context: RepairContext,
+  initialSteps: readonly RepairStep[] = [],
+): RecordChange[] {
   let changes: RecordChange[] = [];
   // A shared ledger's snapshot hides and merges transactions, which must not be written back.
   let preview = data.storedTransactions ? { ...data, transactions: data.storedTransactions } : data;
   let { findRecord } = context;
-  for (let stepCount = 0; stepCount < MAX_STEP_COUNT; stepCount += 1) {
-    const stepChanges = planNextStep(preview, { ...context, findRecord });
+  for (let stepCount = 0; stepCount < initialSteps.length + MAX_STEP_COUNT; stepCount += 1) {
+    const initialStep = initialSteps[stepCount];
+    const stepChanges = (initialStep ?? planNextStep)(preview, { ...context, findRecord });
+    if (stepChanges.length === 0 && initialStep) continue;
     if (stepChanges.length === 0) return changes;
     changes = changes.concat(stepChanges);
     preview = previewChanges(preview, stepChanges, GENERATED_UPDATED_AT);
@@ -102,6 +108,7 @@ export function planBackupRepairs(
   data: AccountData,
   restoredChanges: readonly RecordChange[],
   { now, findRecord }: RepairContext,
+  initialSteps: readonly RepairStep[] = [],
 ): RecordChange[] {
   const ledgerChanges = restoredChanges
     .filter(({ record }: RecordAddress) => (record.ledgerId ?? data.ledger.id) === data.ledger.id)
@@ -109,9 +116,6 @@ export function planBackupRepairs(
       const restored = { ...record, deviceId: BACKUP_DEVICE_ID, updatedAt };
       return { collection, record: restored } as RecordChange;
     });
-  return planRepairs(applyCurrencyChanges(previewChanges(data, ledgerChanges, now)), {
-    now,
-    findRecord: overlayChanges(findRecord, ledgerChanges, data.profile.id),
-    repairedData: data,
-  });
+  const context = { now, findRecord: overlayChanges(findRecord, ledgerChanges, data.profile.id), repairedData: data };
+  return planRepairs(applyCurrencyChanges(previewChanges(data, ledgerChanges, now)), context, initialSteps);
 }

@@ -1,13 +1,15 @@
 import type { Backup, RestorePlan } from '@safi/core/backup';
 import { getLocalizedCurrencyName } from '@safi/core/reference';
-import { useState, type ReactNode } from 'react';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Images from 'lucide-react-native/icons/images';
+import { Fragment, type ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 
-import { Button, Card, KeyValueRow, Notice, RowGroup, Sheet, showToast, SwitchRow, Text } from '@/components';
-import { waitForRender } from '@/components/waitForRender';
+import { Button, ItemRow, Notice, RowGroup, SectionHeader, SelectionMark, Sheet, SwitchRow, Text } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
-import { useServices } from '@/services/services';
-import { useRecordStore } from '@/storage';
-import { restoreBackup } from '../services/restoreBackup';
+import { PagedRowGroup } from '@/shared';
+import { useRestore } from '../hooks/useRestore';
+import { RestoreEntryRow } from './RestoreEntryRow';
 
 interface RestoreSheetProps {
   backup: Backup;
@@ -15,65 +17,95 @@ interface RestoreSheetProps {
   onClose: () => void;
 }
 
-export function RestoreSheet({ backup, plan, onClose }: RestoreSheetProps): ReactNode {
+const MODES = ['merge', 'replace'] as const;
+
+function RestoreNotices({ plan: { counts, isOtherAccount, otherCurrency } }: { plan: RestorePlan }): ReactNode {
   const { t, language } = useTranslation();
+  return (
+    <>
+      {isOtherAccount && <Notice message={t('backup.restore.otherAccount')} />}
+      {counts.needsPro > 0 && <Notice tint="amber" message={t('backup.restore.needsPro')} />}
+      {counts.noLedger > 0 && (
+        <Notice tint="amber" message={t('backup.restore.noLedger', { count: counts.noLedger })} />
+      )}
+      {otherCurrency !== undefined && (
+        <Notice
+          tint="amber"
+          message={t('backup.restore.otherCurrency', { currency: getLocalizedCurrencyName(otherCurrency, language) })}
+        />
+      )}
+    </>
+  );
+}
+
+export function RestoreSheet({ backup, plan: defaultPlan, onClose }: RestoreSheetProps): ReactNode {
+  const { t } = useTranslation();
   const { formatCount, formatInstant } = useFormatter();
-  const services = useServices();
-  const store = useRecordStore();
-  const [restoresDeleted, setRestoresDeleted] = useState(false);
-  const { added = 0, updated = 0, kept = 0, removed = 0, deletedSince = 0, needsPro = 0, noLedger = 0 } = plan.counts;
-  const hasChanges = plan.changes.length > 0 || plan.photos.length > 0 || restoresDeleted;
+  const { options, plan, sections, changeOptions, confirmRestore } = useRestore(backup, defaultPlan, onClose);
+  const photoCount = plan?.photos.length ?? 0;
+  const isUnchanged = plan !== undefined && sections.length === 0 && photoCount === 0;
 
-  async function confirmRestore(): Promise<void> {
-    await waitForRender();
-    await restoreBackup(services, store, backup, restoresDeleted);
-    onClose();
-    showToast({ message: t('backup.restore.done') });
-  }
-
-  const footer = hasChanges ? (
-    <Button label={t('backup.restore.confirm')} onPress={confirmRestore} />
-  ) : (
+  const footer = isUnchanged ? (
     <Button variant="tonal" label={t('common.actions.done')} onPress={onClose} />
+  ) : (
+    <Button label={t('backup.restore.confirm')} isDisabled={!plan} onPress={confirmRestore} />
   );
 
   return (
     <Sheet
       isOpen
       onClose={onClose}
-      title={t(hasChanges ? 'backup.restore.previewTitle' : 'backup.restore.nothingNew')}
+      title={t('backup.restore.previewTitle')}
       subtitle={t('backup.restore.createdAt', { time: formatInstant(backup.createdAt) })}
       footer={footer}
     >
-      {plan.isOtherAccount && <Notice message={t('backup.restore.otherAccount')} />}
-      <Card>
-        <KeyValueRow isTotal label={t('backup.restore.added')} value={formatCount(added)} />
-        <KeyValueRow label={t('backup.restore.updated')} value={formatCount(updated)} />
-        {removed > 0 && <KeyValueRow label={t('backup.restore.removed')} value={formatCount(removed)} />}
-        <KeyValueRow label={t('backup.restore.photos')} value={formatCount(plan.photos.length)} />
-        <KeyValueRow label={t('backup.restore.kept')} value={formatCount(kept)} />
-      </Card>
-      {deletedSince > 0 && (
+      <RowGroup>
+        {MODES.map((mode) => (
+          <ItemRow
+            key={mode}
+            role="radio"
+            aria-checked={mode === options.mode}
+            leading={<SelectionMark isSelected={mode === options.mode} />}
+            title={t(`backup.restore.modes.${mode}.title`)}
+            subtitle={t(`backup.restore.modes.${mode}.hint`)}
+            onPress={() => changeOptions({ mode })}
+          />
+        ))}
+      </RowGroup>
+      {options.mode === 'merge' && defaultPlan.counts.deletedSince > 0 && (
         <RowGroup>
           <SwitchRow
-            title={t('backup.restore.deletedTitle', { count: deletedSince })}
+            title={t('backup.restore.deletedTitle')}
             subtitle={t('backup.restore.deletedHint')}
-            value={restoresDeleted}
-            onChange={setRestoresDeleted}
+            value={options.restoresDeleted}
+            onChange={(restoresDeleted) => changeOptions({ restoresDeleted })}
           />
         </RowGroup>
       )}
-      {needsPro > 0 && <Notice tint="amber" message={t('backup.restore.needsPro')} />}
-      {noLedger > 0 && <Notice tint="amber" message={t('backup.restore.noLedger', { count: noLedger })} />}
-      {plan.otherCurrency !== undefined && (
-        <Notice
-          tint="amber"
-          message={t('backup.restore.otherCurrency', {
-            currency: getLocalizedCurrencyName(plan.otherCurrency, language),
-          })}
-        />
+      {plan ? (
+        <RestoreNotices plan={plan} />
+      ) : (
+        <ActivityIndicator className="py-10" accessibilityLabel={t('backup.restore.comparing')} />
       )}
-      <Text variant="caption">{t('backup.restore.mergeRule')}</Text>
+      {isUnchanged && <Notice icon={CircleCheck} message={t(`backup.restore.modes.${options.mode}.unchanged`)} />}
+      {sections.map(({ kind, transactionCount, entries }) => (
+        <Fragment key={kind}>
+          <SectionHeader
+            title={t(`backup.restore.sections.${kind}`)}
+            trailing={
+              transactionCount > 0 && (
+                <Text variant="caption">{t('backup.restore.transactionCount', { count: transactionCount })}</Text>
+              )
+            }
+          />
+          <PagedRowGroup items={entries} renderItem={(entry) => <RestoreEntryRow key={entry.id} entry={entry} />} />
+        </Fragment>
+      ))}
+      {photoCount > 0 && (
+        <RowGroup>
+          <ItemRow icon={Images} tint="purple" title={t('backup.restore.photos')} value={formatCount(photoCount)} />
+        </RowGroup>
+      )}
     </Sheet>
   );
 }

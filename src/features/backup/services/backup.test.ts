@@ -14,7 +14,7 @@ import { createFakeDeviceServices } from '~/dev/fakes/fakeDeviceServices';
 import { buildSeedRecords, SEED_ACCOUNTS } from '~/dev/seed';
 import { listTransactions } from '~/test/sync/testPhone';
 import { collectBackup } from './collectBackup';
-import { restoreBackup } from './restoreBackup';
+import { restoreBackup, undoRestore } from './restoreBackup';
 
 const PHOTO = Uint8Array.of(1, 2, 3);
 const PATHS = ['user1/receipts/old.jpg', 'user1/receipts/new.jpg'];
@@ -65,6 +65,15 @@ test('restores the photos of records that are already on the device', async () =
   await restoreBackup(services, store, await createBackup(await openDeviceWithPhotos()));
 
   expect(await Promise.all(PATHS.map(services.mediaStore.getFile))).toEqual([PHOTO, PHOTO]);
+});
+
+test('undoing a restore deletes its photos', async () => {
+  const { services, store } = await openDevice(createTestAccount({ entitlements }).getRecords());
+  const result = await restoreBackup(services, store, await createBackup(await openDeviceWithPhotos()));
+
+  await undoRestore(services, store, result);
+
+  expect(services.mediaStore.getStoredPaths()).toEqual([]);
 });
 
 test('keeps the newest photos within the limit', async () => {

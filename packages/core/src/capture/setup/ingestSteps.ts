@@ -48,7 +48,7 @@ function planPostRows(data: AccountData, rows: readonly Draft<Capture>[], now: I
 }
 
 /** Removes the total that the user typed for their first month once the bank's own records cover that month. */
-function planRemovePriorSpending(data: AccountData): RecordChange[] {
+export function planRemovePriorSpending(data: AccountData): RecordChange[] {
   const estimate = findInPartitions(data.transactions, PRIOR_SPENDING_ID);
   if (!estimate) return [];
   const dates = data.transactions.flatMap(({ records }) =>

@@ -37,6 +37,13 @@ function containsValue(candidate: unknown, value: unknown): boolean {
   return Object.keys(value).every((field) => containsValue(candidate[field], value[field]));
 }
 
+/** Compares two versions of a record without the fields that say who wrote them and when. */
+export function hasSameContent(first: object, second: object): boolean {
+  const writerFields = { createdBy: undefined, updatedAt: undefined, deviceId: undefined, schemaVersion: undefined };
+  const [firstContent, secondContent] = [first, second].map((record) => ({ ...record, ...writerFields }));
+  return containsValue(firstContent, secondContent) && containsValue(secondContent, firstContent);
+}
+
 /** An unchanged item is found by its values, and an edited one by its index if the list kept its length. */
 function findBaseItem(items: readonly unknown[], baseItems: readonly unknown[], index: number): unknown {
   const sameIndexItem = items.length === baseItems.length ? baseItems[index] : undefined;
