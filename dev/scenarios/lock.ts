@@ -4,7 +4,6 @@ const records: Scenario['records'] = ({ data }) => ({ users: [{ ...data.profile,
 
 export const scenarios: Scenario[] = [
   { name: 'locked', records, prepareFakes: () => window.safi.services.biometrics.setOutcome('cancelled') },
-  { name: 'settings', records, route: 'Settings', height: 1500 },
-  { name: 'widgets', records, route: 'Widgets', height: 1500 },
+  { name: 'settings', route: 'Settings', runSteps: ({ pressText, t }) => pressText(t('lock.setting')) },
   { name: 'locked-out', records, prepareFakes: () => window.safi.services.biometrics.setOutcome('lockedOut') },
 ];

@@ -31,7 +31,7 @@ export async function loadPreferences(storage: KeyValueStorage, deviceLanguageCo
     language: languageSchema.catch(DEFAULT_PREFERENCES.language).parse(deviceLanguageCode),
     ...preferencesSchema.partial().safeParse(storedValue).data,
   };
-  usePreferences.setState(preferences);
+  usePreferences.setState(preferences, true);
   return preferences;
 }
 

@@ -246,3 +246,16 @@ describe('a sender that is no bank', () => {
     expect(await intake.listCaptures()).toEqual([]);
   });
 });
+
+test.each([
+  [300, 1],
+  [3000, 1],
+  [20_000, 2],
+])('two automations that send one undated text %i ms apart give %i captures', async (gapMs, expectedCount) => {
+  for (const offsetMs of [0, gapMs]) {
+    intake.clock.now = TEST_NOW + 4000 + offsetMs;
+    await intake.postBody({ text: PURCHASE.text, sender: PURCHASE.sender });
+  }
+
+  expect(await intake.listCaptures()).toHaveLength(expectedCount);
+});

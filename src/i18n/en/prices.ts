@@ -34,6 +34,7 @@ export const prices = {
     message: 'Be the first: add the price on the shelf and help the next shopper.',
   },
   flag: {
+    link: 'Report or hide',
     open: 'Report or hide {{name}}',
     message:
       'Another shopper wrote this. Hide everything they add, or also report it if it’s offensive or made up. They won’t know it was you.',

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@safi/core/calendar';
 import { getQuotaUsage } from '@safi/core/capture';
 import { buildTestWallet, TEST_NOW } from '@safi/core/testing';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { getPastTextQueueId } from '@/services/bankCapture';
 import { renderApp } from '~/test/components/renderApp';
@@ -40,28 +40,39 @@ test('Review asks whether an Apple Pay tap went through', async () => {
 describe("the shortcut's past texts", () => {
   /** Saves three purchases twice, as a repeated run does, and confirms the summary. */
   async function importPastTexts() {
-    const { services, userId, getServerData, t } = await renderApp({ route: 'PastTextShortcut', platform: 'ios' });
-    const { createdAt } = (await getServerData()).profile;
+    const { services, userId, getServerData, t } = await renderApp({
+      route: 'PastTextShortcut',
+      platform: 'ios',
+      profile: { createdAt: TEST_NOW },
+    });
     for (const index of [1, 2, 3, 1, 2, 3]) {
       services.bankCapture.savePastText(
         `Your debit card 4417 was charged EGP ${index}0.00 at UBER`,
-        createdAt - index * DAY_MS,
+        TEST_NOW - index * DAY_MS,
       );
     }
     await pressControl(t('captureSetup.pastTexts.review'));
     await pressControl('Looks right');
-    await waitFor(
-      async () => expect(await services.bankCapture.queue.listEntryIds(getPastTextQueueId(userId))).toEqual([]),
-      { timeout: 20_000 },
-    );
-    return getServerData();
+    await screen.findByText(/You’re all set/, {}, { timeout: 8000 });
+    return {
+      data: await getServerData(),
+      entryIds: await services.bankCapture.queue.listEntryIds(getPastTextQueueId(userId)),
+    };
   }
 
   test('become one transaction each', async () => {
-    expect((await importPastTexts()).transactions.flatMap(({ records }) => records)).toHaveLength(3);
+    const { data } = await importPastTexts();
+
+    expect(data.transactions.flatMap(({ records }) => records)).toHaveLength(3);
   });
 
   test('use no quota', async () => {
-    expect(getQuotaUsage(await importPastTexts(), TEST_NOW).usedCount).toBe(0);
+    const { data } = await importPastTexts();
+
+    expect(getQuotaUsage(data, TEST_NOW).usedCount).toBe(0);
+  });
+
+  test('leave their queue', async () => {
+    expect((await importPastTexts()).entryIds).toEqual([]);
   });
 });

@@ -1,7 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 
-import { IconButton } from '@/components';
+import { LinkButton } from '@/components';
 import { useTranslation } from '@/i18n';
 import type { ShopperName } from './FlagPriceSheet';
 
@@ -11,11 +11,11 @@ export function FlagButton({
 }: ShopperName & { onFlag: (name: ShopperName) => void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <IconButton
+    <LinkButton
       icon={Flag}
-      variant="plain"
       color="secondary"
-      className="-mx-2"
+      className="-my-1.5 self-start"
+      label={t('prices.flag.link')}
       accessibilityLabel={t('prices.flag.open', { name: shopperName.name })}
       onPress={() => onFlag(shopperName)}
     />

@@ -73,7 +73,6 @@ function QuoteRow({ quote, ratio, isLowest, catalogName, onFlag }: QuoteRowProps
         isReported ? t('prices.shopperSource') : catalogName,
         formatDate(observedOn, 'short').replaceAll(' ', NO_BREAK_SPACE),
       )}
-      control={reportKey !== undefined && <FlagButton name={store} reportKey={reportKey} onFlag={onFlag} />}
       trailing={
         <AmountText
           amountMinor={amountMinor}
@@ -90,6 +89,7 @@ function QuoteRow({ quote, ratio, isLowest, catalogName, onFlag }: QuoteRowProps
           accessibilityLabel={t('prices.shareOfHighest', { percent: formatPercent(ratio) })}
         />
       )}
+      {reportKey !== undefined && <FlagButton name={store} reportKey={reportKey} onFlag={onFlag} />}
     </ItemRow>
   );
 }

@@ -42,18 +42,11 @@ export function ProductPricesScreen({ route }: ScreenProps<'ProductPrices'>): Re
         <AreaChip area={area} />
       </ChipRow>
       <RowGroup>
-        <ItemRow
-          icon={Barcode}
-          tint="purple"
-          title={productName ?? t('prices.unnamedProduct')}
-          subtitle={barcode}
-          control={
-            productName !== undefined &&
-            productReportKey !== undefined && (
-              <FlagButton name={productName} reportKey={productReportKey} onFlag={setFlaggedName} />
-            )
-          }
-        />
+        <ItemRow icon={Barcode} tint="purple" title={productName ?? t('prices.unnamedProduct')} subtitle={barcode}>
+          {productName !== undefined && productReportKey !== undefined && (
+            <FlagButton name={productName} reportKey={productReportKey} onFlag={setFlaggedName} />
+          )}
+        </ItemRow>
       </RowGroup>
       {!lookup.data && <LookupState area={area} lookup={lookup} />}
       {lookup.data && !comparison && (
