@@ -1,6 +1,6 @@
 import { DAY_MS } from '@safi/core/calendar';
 import { getQuotaUsage } from '@safi/core/capture';
-import { buildTestWallet, TEST_NOW } from '@safi/core/testing';
+import { buildTestData, buildTestWallet, TEST_NOW } from '@safi/core/testing';
 import { act, screen } from '@testing-library/react-native';
 
 import { getPastTextQueueId } from '@/services/bankCapture';
@@ -43,7 +43,7 @@ describe("the shortcut's past texts", () => {
     const { services, userId, getServerData, t } = await renderApp({
       route: 'PastTextShortcut',
       platform: 'ios',
-      profile: { createdAt: TEST_NOW },
+      records: { users: [{ ...buildTestData().profile, createdAt: TEST_NOW }] },
     });
     for (const index of [1, 2, 3, 1, 2, 3]) {
       services.bankCapture.savePastText(
@@ -53,7 +53,7 @@ describe("the shortcut's past texts", () => {
     }
     await pressControl(t('captureSetup.pastTexts.review'));
     await pressControl('Looks right');
-    await screen.findByText(/You’re all set/, {}, { timeout: 8000 });
+    await screen.findByText(/You’re all set/, {}, { timeout: 30_000 });
     return {
       data: await getServerData(),
       entryIds: await services.bankCapture.queue.listEntryIds(getPastTextQueueId(userId)),

@@ -4,7 +4,7 @@ import type { Wallet } from '@safi/core/records';
 /** How banks write each currency. An automation matches one exact word, so these are not normalized. */
 const TRIGGER_WORDS_BY_CURRENCY: Record<string, readonly string[]> = {
   AED: ['AED', 'درهم'],
-  BHD: ['BHD', 'د.ب'],
+  BHD: ['BHD', 'BD', 'د.ب'],
   DZD: ['DZD', 'DA', 'دج'],
   EGP: ['EGP', 'جم', 'ج.م', 'جنيه'],
   EUR: ['€', 'EUR'],
@@ -29,10 +29,11 @@ const TRIGGER_WORDS_BY_CURRENCY: Record<string, readonly string[]> = {
 
 /** Replaces the currency's words for a bank that writes some texts with no currency, or with a foreign one alone. */
 const TRIGGER_WORDS_BY_INSTITUTION: Record<string, readonly string[]> = {
-  'eg-e-and-money': ['محفظتك', 'ج.م'],
-  'eg-vodafone-cash': ['رصيد', 'جنيه'],
-  'ly-ncb': ['حسابكم'],
+  'eg-e-and-money': ['محفظتك', 'ج.م', 'جنيه', 'EGP'],
+  'eg-vodafone-cash': ['رصيد', 'جنيه', 'EGP', 'L.E'],
+  'ly-ncb': ['حسابكم', 'د.ل'],
   'sa-al-rajhi': ['SR', 'SAR', 'مبلغ', 'Amount'],
+  'sa-snb': ['SAR', 'ريال', 'مبلغ'],
 };
 
 /** Returns the words for the intake URL's automations: those of each wallet's bank, else those of `currency`. */
