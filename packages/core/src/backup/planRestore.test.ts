@@ -1,4 +1,5 @@
 import { findSenderDecision, planAcceptAll, planUndoImport } from '@safi/core/capture';
+import { listRules } from '@safi/core/plans';
 import { runTaskSync } from '@safi/core/primitives';
 import { findInPartitions, getRecordPath, hasSameContent, type Transaction } from '@safi/core/records';
 import {
@@ -11,6 +12,7 @@ import {
   getTestTotals,
   importTestRows,
   replayTestAlerts,
+  TEST_LEDGER_ID,
   TEST_NOW,
   TEST_PRO_ENTITLEMENT,
   TEST_USER_ID,
@@ -236,6 +238,51 @@ describe('a new account with a wallet from set-up', () => {
 
   test('a confirmed sender stays confirmed', () => {
     expect(findSenderDecision(restoreIntoNewAccount({}), 'NileBank')?.status).toBe('confirmed');
+  });
+});
+
+describe('an account that was set up again from the same bank', () => {
+  const wallets = [buildTestWallet({ id: 'again', last4: ['7713'], senderPatterns: ['CIB'] })];
+
+  function buildRentRule(walletId: string) {
+    const template = { kind: 'expense' as const, amountMinor: 400_000, currency: 'EGP', categoryId: 'bills', walletId };
+    const schedule = {
+      frequency: 'monthly' as const,
+      interval: 1,
+      anchorDay: 2,
+      startDate: '2027-02-02',
+      nextDate: '2027-02-02',
+      skippedDates: [],
+    };
+    return {
+      id: `rent_${walletId}`,
+      ledgerId: TEST_LEDGER_ID,
+      name: 'Rent',
+      template,
+      ...schedule,
+      status: 'active' as const,
+      editedAt: TEST_NOW,
+    };
+  }
+
+  test.each([0, 4000])('counts a text once that the inbox scan dates %d ms later', (delayMs) => {
+    const [source, inbox] = [createTestInbox(), createTestInbox({ wallets })];
+    source.receiveAlerts([FARE_TEXT], { deviceSource: 'queue' });
+    inbox.receiveAlerts([{ ...FARE_TEXT, receivedAt: TEST_NOW + delayMs }], { deviceSource: 'history' });
+    const backup = createBackup(source);
+
+    restoreBackup(inbox, backup);
+
+    expect(inbox.getTotals()).toEqual({ spent: 60, bank: -60 });
+  });
+
+  test('has each bill once', () => {
+    const backup = createBackup(createTestInbox({ recurringRules: [buildRentRule('bank')] }));
+    const inbox = createTestInbox({ wallets, recurringRules: [buildRentRule('again')] });
+
+    restoreBackup(inbox, backup);
+
+    expect(listRules(inbox.getData())).toMatchObject([{ id: 'rent_again', template: { walletId: 'bank' } }]);
   });
 });
 

@@ -1,7 +1,16 @@
+import type { Instant } from '@safi/core/calendar';
 import { listInstitutionIds, planRepeatedRows } from '@safi/core/capture';
 import { normalizeForSearch } from '@safi/core/language';
 import { findWallet } from '@safi/core/ledger';
-import type { AccountData, CollectionName, RecordChange, StoredRecord, Wallet } from '@safi/core/records';
+import { getNameKey, listRules, planSetRuleStatus } from '@safi/core/plans';
+import type {
+  AccountData,
+  CollectionName,
+  RecordChange,
+  RecurringRule,
+  StoredRecord,
+  Wallet,
+} from '@safi/core/records';
 import { isSameAccount, type RepairStep } from '@safi/core/repairs';
 import { listMergeTargets, planMergeWallets } from '@safi/core/wallets';
 
@@ -36,11 +45,31 @@ function planWalletMerge(
   return planMergeWallets(data, { sourceId: source.id, targetId: target.id });
 }
 
+function isRuleCopy(first: RecurringRule, second: RecurringRule): boolean {
+  const getKey = ({ name, frequency, interval, template }: RecurringRule): string =>
+    [getNameKey(template.merchant ?? name), frequency, interval, template.kind, template.walletId].join();
+  const hasSameAmount = first.template.amountMinor === second.template.amountMinor;
+  return getKey(first) === getKey(second) && (hasSameAmount || first.anchorDay === second.anchorDay);
+}
+
+/** Removes a restored bill that the account has set up again. The account's own rule knows the latest payments. */
+function planRepeatedRules(
+  data: AccountData,
+  ownIds: Set<string>,
+  restoredIds: Set<string>,
+  now: Instant,
+): RecordChange[] {
+  const ownRules = listRules(data).filter(({ id }) => ownIds.has(id));
+  return listRules(data)
+    .filter((rule) => restoredIds.has(rule.id) && ownRules.some((ownRule) => isRuleCopy(rule, ownRule)))
+    .flatMap(({ id }) => planSetRuleStatus(data, id, 'removed', now));
+}
+
 function collectIds(changes: readonly RecordChange[], name: CollectionName): Set<string> {
   return new Set(changes.filter(({ collection }) => collection === name).map(({ record }) => record.id));
 }
 
-/** Returns the steps that join the wallets and statement rows which `additions` and `ownRecords` hold under two ids. */
+/** Returns the steps that join the wallets, rules and statement rows which `additions` and `ownRecords` hold under two ids. */
 export function listDuplicateSteps(
   additions: readonly RecordChange[],
   ownRecords: readonly StoredRecord[],
@@ -49,6 +78,8 @@ export function listDuplicateSteps(
   const captureIds = { ownIds: collectIds(ownRecords, 'captures'), restoredIds: collectIds(additions, 'captures') };
   return [
     ...[...ownWalletIds].map((id) => (data: AccountData) => planWalletMerge(data, id, ownWalletIds, restoredWalletIds)),
+    (data, { now }) =>
+      planRepeatedRules(data, collectIds(ownRecords, 'recurringRules'), collectIds(additions, 'recurringRules'), now),
     (data, { now }) => planRepeatedRows(data, captureIds, now),
   ];
 }

@@ -41,7 +41,8 @@ export interface RestoreSummarySection {
 function getChangeKind({ previous, firstChange, lastChange }: RestoreEffect): ChangeKind | undefined {
   const { collection, record } = lastChange;
   if (collection === 'activeDays') return undefined;
-  if (!previous || previous.record.deleted) return record.deleted ? undefined : 'added';
+  const isHidden = record.deleted || (collection === 'recurringRules' && record.status === 'removed');
+  if (!previous || previous.record.deleted) return isHidden ? undefined : 'added';
   if (record.deleted) return collection === 'wallets' && record.mergedIntoId !== undefined ? 'changed' : 'removed';
   return firstChange.isGenerated || hasSameContent(record, previous.record) ? undefined : 'changed';
 }

@@ -134,6 +134,7 @@ export {
   detectSubscriptions,
   type RepeatingPayment,
 } from './subscriptions/detectRepeatingPayments';
+export { getNameKey } from './subscriptions/payees';
 export {
   getSuggestedPlanKind,
   listPaymentCounts,
