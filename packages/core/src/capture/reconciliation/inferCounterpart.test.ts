@@ -115,3 +115,24 @@ test("a transfer in the user's name that fills another wallet's gap is not spend
 
   expect(inbox.getTotals()).toEqual({ bank: -900, savings: 5900 });
 });
+
+describe('the only account', () => {
+  const wallets = TEST_WALLETS.filter(({ id }) => id !== 'bank');
+
+  test.each([
+    ['before', [buildSavingsNotice(5000, -60), buildSavingsNotice(5000, 3000), CARD_TEXT]],
+    ['after', [buildSavingsNotice(5000, -60), CARD_TEXT, buildSavingsNotice(5000, 3000)]],
+  ])('is not the source of a repayment when its unchanged balance is shown %s it', (_order, alerts) => {
+    const inbox = replayTestAlerts(alerts, { wallets });
+
+    expect(inbox.listTransactions().map(({ counterpartWalletId }) => counterpartWalletId)).toEqual([undefined]);
+  });
+
+  test('stays the source while its bank can still book the repayment', () => {
+    const inbox = replayTestAlerts([buildSavingsNotice(5000, -60), CARD_TEXT, buildSavingsNotice(5000, 60)], {
+      wallets,
+    });
+
+    expect(inbox.listTransactions()).toMatchObject([{ counterpartWalletId: 'savings' }]);
+  });
+});

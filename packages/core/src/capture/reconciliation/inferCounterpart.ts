@@ -9,7 +9,7 @@ import { paysCardIssuer } from '../matching/namesOtherWallet';
 import { CLEARING_WINDOW_MS } from '../matching/transferSides';
 import { rebuildTransaction } from '../posting/combineTransactions';
 import { contradictsLast4 } from '../routing/walletIdentity';
-import { getRemainingGap, listBalanceSteps, listUnbilledTexts } from './balanceSteps';
+import { getRemainingGap, isBalanced, listBalanceSteps, listUnbilledTexts, type BalanceStep } from './balanceSteps';
 
 export interface CounterpartInference {
   /** `side` with the other wallet, where the evidence selects one. */
@@ -22,16 +22,36 @@ export function getRepaymentKey({ walletId }: Draft<Transaction>): AnswerKey {
   return { kind: 'repaymentSource', subject: [walletId] };
 }
 
-function hasFittingGap(batch: Batch, wallet: Wallet, side: Draft<Transaction>): boolean {
-  const { id, direction, amountMinor, occurredAt } = side;
+/** Returns the period in which the other wallet's balance can show `side`. A credit can lag its debit by days. */
+function getBookingRange({ direction, occurredAt }: Draft<Transaction>): Pick<BalanceStep, 'startAt' | 'endAt'> {
   const [earlierMs, laterMs] = direction === 'credit' ? [CLEARING_WINDOW_MS, DAY_MS] : [DAY_MS, CLEARING_WINDOW_MS];
-  return listBalanceSteps(batch, wallet, occurredAt).some(
+  return { startAt: occurredAt - earlierMs, endAt: occurredAt + laterMs };
+}
+
+function listBookingSteps(batch: Batch, wallet: Wallet, side: Draft<Transaction>): BalanceStep[] {
+  const { startAt, endAt } = getBookingRange(side);
+  const steps = listBalanceSteps(batch, wallet, side.occurredAt);
+  const laterSteps = steps.some((step) => step.endAt >= endAt) ? [] : listBalanceSteps(batch, wallet, endAt);
+  return [...steps, ...laterSteps].filter((step) => step.endAt >= startAt && step.startAt <= endAt);
+}
+
+function hasFittingGap(batch: Batch, wallet: Wallet, side: Draft<Transaction>): boolean {
+  const { id, direction, amountMinor } = side;
+  return listBookingSteps(batch, wallet, side).some(
     (step) =>
       step.gapMinor !== 0 &&
-      step.endAt >= occurredAt - earlierMs &&
-      step.startAt <= occurredAt + laterMs &&
       listUnbilledTexts(step).length === 0 &&
       getRemainingGap(batch, step, id) === (direction === 'credit' ? -amountMinor : amountMinor),
+  );
+}
+
+/** True when the texts of `wallet` explain every change of its balance from before `side` until it would be booked. */
+function isExcludedByBalances(batch: Batch, wallet: Wallet, side: Draft<Transaction>): boolean {
+  const steps = listBookingSteps(batch, wallet, side);
+  return (
+    steps.some(({ startAt }) => startAt < side.occurredAt) &&
+    steps.some(({ endAt }) => endAt >= getBookingRange(side).endAt) &&
+    steps.every(isBalanced)
   );
 }
 
@@ -57,7 +77,8 @@ function listRepaymentWallets({ data }: Batch, side: Draft<Transaction>, wallets
 
 /**
  * Finds the other wallet of a movement that only one text states: a payment to a card's issuer, a transfer in the user's
- * name that fills a gap, or a card repayment. A repayment's is the one whose gap fits, the remembered one or the only one.
+ * name that fills a gap, or a card repayment. A repayment's is the one whose gap fits, else the remembered or only one
+ * that its balances do not exclude.
  */
 export function inferCounterpart(batch: Batch, side: Draft<Transaction>): CounterpartInference {
   const { data } = batch;
@@ -83,7 +104,7 @@ export function inferCounterpart(batch: Batch, side: Draft<Transaction>): Counte
     batch,
     side,
     wallets.filter((wallet) => !contradictsLast4(wallet, counterpartLast4)),
-  );
+  ).filter((wallet) => !isExcludedByBalances(batch, wallet, side));
   if (walletOptions.length <= 1) return selectCounterpart(batch, side, walletOptions[0]);
   return { ...selectCounterpart(batch, side, undefined), walletOptions };
 }

@@ -42,10 +42,12 @@ function listOwners(group: TextGroup, others: readonly TextGroup[]): TextGroup[]
   if (group.role === 'creditCard') return group.last4.length === 0 ? creditCards : [];
   // A mobile wallet has one balance, whatever digits its texts name.
   if (getInstitution(group.issuer)?.kind === 'wallet') return debitGroups;
-  if (group.last4.length === 0) return group.role === 'account' ? debitGroups : [...debitGroups, ...creditCards];
+  const accounts = debitGroups.filter(({ role }) => role === 'account');
+  // Accounts come first: a debit card that took an account's texts would count as a second account.
+  if (group.last4.length === 0)
+    return group.role === 'account' ? [...accounts, ...debitGroups] : [...debitGroups, ...creditCards];
   if (group.role === 'account') return [];
   if (group.role === undefined && group.texts.some(({ statedBalance }) => statedBalance)) return [];
-  const accounts = debitGroups.filter(({ role }) => role === 'account');
   // Cards in texts with no sender can be from several banks.
   if (accounts.length === 0 && group.issuer !== '') return debitGroups.filter(({ role }) => role === 'debitCard');
   return accounts.length === 1 ? accounts : [];

@@ -147,3 +147,14 @@ test('a wallet with no identifier is suggested for one account only', () => {
 
   expect(accounts.map(({ existingWalletId }) => existingWalletId)).toEqual(['bank', undefined]);
 });
+
+test("transfers with no digits do not make a busy debit card its bank's second account", () => {
+  const messages: Message[] = [
+    ['CIB', 'Your debit card 4417 was charged EGP 140.00 at UBER'],
+    ['CIB', 'Your debit card 4417 was charged EGP 75.00 at CILANTRO'],
+    ['CIB', 'Your salary of EGP 9,000.00 was credited to your account 2210'],
+    ['CIB', 'Transfer of EGP 300.00 was sent to KARIM SAMY'],
+  ];
+
+  expect(listDigits(messages)).toEqual([['2210', '4417']]);
+});
