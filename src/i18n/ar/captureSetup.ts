@@ -52,12 +52,12 @@ export const captureSetup: ArabicMessages<typeof english> = {
     missingShortcuts: 'ثبّت تطبيق الاختصارات من متجر التطبيقات، ثم حاول مجددًا.',
     addShortcut: 'أضف الاختصار الجاهز',
     oldIos: 'قبل iOS 17 يطلب هاتفك تأكيد كل رسالة. حدّث النظام لتُلتقط الرسائل دون تدخّل منك.',
-    severalWords: 'إن اختلفت الكلمة بين بنوكك، فأنشئ أتمتة لكل كلمة.',
+    severalWords: 'أنشئ أتمتة لكل كلمة تستخدمها بنوكك. تُحتسب الرسالة مرة واحدة وإن حوت كلمتين.',
   },
   steps: {
     openAutomation: { title: 'افتح الاختصارات، ثم الأتمتة', description: 'اضغط + لبدء أتمتة جديدة.' },
     newShortcut: { title: 'ابدأ اختصارًا جديدًا', description: 'في الاختصارات، اضغط + ثم افتح الأتمتة.' },
-    chooseMessage: { title: 'اختر «رسالة»', description: 'أدخل كلمة ترد في كل رسائل البنك.' },
+    chooseMessage: { title: 'اختر «رسالة»', description: 'أدخل كلمة ترد في رسائل بنكك.' },
     chooseEveryMessage: {
       title: 'اختر «رسالة»',
       description: 'اكتب مسافة واحدة لتعمل مع كل البنوك. يفرز صافي رسائل البنك على هذا الهاتف.',
@@ -103,7 +103,7 @@ export const captureSetup: ArabicMessages<typeof english> = {
       title: 'افتح تطبيق أتمتة',
       description: 'اختر تطبيقًا يرسل طلبات الويب، مثل MacroDroid أو Tasker.',
     },
-    chooseSmsTrigger: { title: 'شغّلها عند وصول رسالة', description: 'أدخل كلمة ترد في كل رسائل البنك.' },
+    chooseSmsTrigger: { title: 'شغّلها عند وصول رسالة', description: 'أدخل كلمة ترد في رسائل بنكك.' },
     addHttpAction: { title: 'أضف طلب HTTP', description: 'الصق العنوان وأضف ترويسة واحدة.' },
     chooseNotification: { title: 'اختر «إشعار»', description: 'حدّد تطبيق بنكك.' },
     passNotification: {

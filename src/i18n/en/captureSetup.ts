@@ -49,12 +49,12 @@ export const captureSetup = {
     missingShortcuts: 'Install Shortcuts from the App Store, then try again.',
     addShortcut: 'Add the ready-made shortcut',
     oldIos: 'Before iOS 17, your iPhone asks you to confirm each text. Update iOS to catch them without a tap.',
-    severalWords: 'If your banks use different words, make one automation for each.',
+    severalWords: 'Make one automation for each word your banks use. A text with two of them counts once.',
   },
   steps: {
     openAutomation: { title: 'Open Shortcuts, then Automation', description: 'Tap + to start a new automation.' },
     newShortcut: { title: 'Start a new shortcut', description: 'In Shortcuts, tap +, then open Automation.' },
-    chooseMessage: { title: 'Choose Message', description: 'Enter a word that is in every bank text.' },
+    chooseMessage: { title: 'Choose Message', description: 'Enter a word that your bank’s texts contain.' },
     chooseEveryMessage: {
       title: 'Choose Message',
       description: 'Type one space, so that it runs for every bank. Safi picks out the bank texts on this phone.',
@@ -104,7 +104,10 @@ export const captureSetup = {
       title: 'Open an automation app',
       description: 'Use one that can send web requests, such as MacroDroid or Tasker.',
     },
-    chooseSmsTrigger: { title: 'Run it when a text arrives', description: 'Enter a word that is in every bank text.' },
+    chooseSmsTrigger: {
+      title: 'Run it when a text arrives',
+      description: 'Enter a word that your bank’s texts contain.',
+    },
     addHttpAction: { title: 'Add an HTTP request', description: 'Paste the address and add one header.' },
     chooseNotification: { title: 'Choose Notification', description: 'Pick your bank’s app.' },
     passNotification: {
