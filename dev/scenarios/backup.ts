@@ -1,6 +1,6 @@
 import { selectBackupRecords, writeBackup } from '@safi/core/backup';
 import { runTaskSync } from '@safi/core/primitives';
-import type { StoredRecord } from '@safi/core/records';
+import { getPersonalLedgerId, type StoredRecord } from '@safi/core/records';
 import { readFileSync } from 'node:fs';
 
 import type { Scenario, ScenarioContext } from '../automation/scenario';
@@ -28,6 +28,8 @@ function buildEarlierBackup({ now, language }: ScenarioContext): number[] {
     .filter(
       ({ collection, record }) =>
         collection === 'transactions' &&
+        record.ledgerId === getPersonalLedgerId(userId) &&
+        record.currency === 'EGP' &&
         record.type === 'expense' &&
         !record.captureId &&
         !record.link &&
@@ -51,6 +53,7 @@ export const scenarios: Scenario[] = [
   { name: 'sameWallet', account: 'free', route: 'Backup', runSteps: chooseFile(VERSION_2_BYTES) },
   {
     name: 'goBack',
+    height: 1000,
     route: 'Backup',
     runSteps: (driver, context) => chooseFile(buildEarlierBackup(context), 'replace')(driver, context),
   },

@@ -34,9 +34,10 @@ export const backup: ArabicMessages<typeof english> = {
       replace: {
         title: 'ارجع إلى هذه النسخة',
         hint: 'تُلغى التغييرات اللاحقة، وتعود رسائل البنك الأحدث إلى المراجعة.',
-        unchanged: 'كل شيء مطابق لهذه النسخة بالفعل.',
+        unchanged: 'دفترك مطابق لهذه النسخة بالفعل.',
       },
     },
+    sharedLedgers: 'يرجع دفترك الشخصي وحده، وتحتفظ الدفاتر المشتركة بتغييراتها اللاحقة.',
     comparing: 'جارٍ مقارنتها بسجلاتك',
     sections: { removed: 'ما سيُحذف', changed: 'ما سيتغيّر', added: 'ما سيُضاف' },
     transactionCount: {

@@ -32,9 +32,10 @@ export const backup = {
       replace: {
         title: 'Go back to this backup',
         hint: 'Undoes later changes. Newer bank texts return to Review.',
-        unchanged: 'Everything is already as it was in this backup.',
+        unchanged: 'Your ledger is already as it was in this backup.',
       },
     },
+    sharedLedgers: 'Only your personal ledger goes back. Shared ledgers keep their later changes.',
     comparing: 'Comparing with your records',
     sections: { removed: 'Will be removed', changed: 'Will change', added: 'Will be added' },
     transactionCount: { one: '1 transaction', other: '{{count}} transactions' },

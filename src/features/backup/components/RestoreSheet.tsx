@@ -8,6 +8,7 @@ import { ActivityIndicator } from 'react-native';
 import { Button, ItemRow, Notice, RowGroup, SectionHeader, SelectionMark, Sheet, SwitchRow, Text } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
 import { PagedRowGroup } from '@/shared';
+import { useAccountData } from '@/storage';
 import { useRestore } from '../hooks/useRestore';
 import { RestoreEntryRow } from './RestoreEntryRow';
 
@@ -42,6 +43,7 @@ export function RestoreSheet({ backup, plan: defaultPlan, onClose }: RestoreShee
   const { t } = useTranslation();
   const { formatCount, formatInstant } = useFormatter();
   const { options, plan, sections, changeOptions, confirmRestore } = useRestore(backup, defaultPlan, onClose);
+  const hasSharedLedger = useAccountData().ledgers.some(({ isShared }) => isShared);
   const photoCount = plan?.photos.length ?? 0;
   const isUnchanged = plan !== undefined && sections.length === 0 && photoCount === 0;
 
@@ -105,6 +107,9 @@ export function RestoreSheet({ backup, plan: defaultPlan, onClose }: RestoreShee
         <RowGroup>
           <ItemRow icon={Images} tint="purple" title={t('backup.restore.photos')} value={formatCount(photoCount)} />
         </RowGroup>
+      )}
+      {options.mode === 'replace' && hasSharedLedger && (
+        <Text variant="caption">{t('backup.restore.sharedLedgers')}</Text>
       )}
     </Sheet>
   );

@@ -48,6 +48,8 @@ export function matchRows(batch: Batch, edges: readonly RowEdge[]): void {
 
   const suspectedPostings = new Set(edges.filter(({ verdict }) => verdict === 'ask').map(({ posting }) => posting));
   for (const { capture, transaction: stated } of suspectedPostings) {
+    // Its question lasts only as long as the other file's row.
+    if (capture.possibleOriginalId !== undefined) continue;
     const isStillSuspected =
       stated && findPendingCapture(batch, capture.id) && findRecordedTransaction(batch, capture, stated);
     if (isStillSuspected) stageCapture(batch, { ...capture, confidence: UNSURE_CONFIDENCE });
