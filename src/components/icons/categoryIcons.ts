@@ -4,6 +4,7 @@ import Bike from 'lucide-react-native/icons/bike';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Bus from 'lucide-react-native/icons/bus';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Cake from 'lucide-react-native/icons/cake';
 import Car from 'lucide-react-native/icons/car';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
@@ -80,6 +81,7 @@ const ICON_BY_NAME = new Map<string, LucideIcon>([
   ['scissors', Scissors],
   ['baby', Baby],
   ['users', Users],
+  ['calendar-clock', CalendarClock],
   ['paw-print', PawPrint],
   ['graduation-cap', GraduationCap],
   ['book-open', BookOpen],

@@ -50,7 +50,7 @@ export const inbox: ArabicMessages<typeof english> = {
   status: {
     looksRight: 'تبدو صحيحة',
     balanceConfirmed: 'الرصيد يؤكدها',
-    overLimit: 'تجاوزت الحد',
+    overLimit: 'فوق الحصة',
     rateMissing: 'بلا سعر صرف',
     confidence: 'الثقة {{percent}}',
   },

@@ -8,7 +8,7 @@ import { countDaysInRange } from './periods';
 import type { SafeToSpend } from './safeToSpend';
 
 /** Spending in these is a bill, whether or not a rule expected it. */
-const BILL_CATEGORY_IDS = ['housing', 'bills', 'education'];
+const BILL_CATEGORY_IDS = ['housing', 'bills', 'education', 'paymentPlans'];
 
 /** The share of each limit that even spending reaches by the end of today. */
 export interface Pace {

@@ -25,7 +25,13 @@ export {
   type TextWallet,
 } from './observations/bankText';
 export { listCardStatements, USUAL_GRACE_DAY_COUNT, type CardStatement } from './observations/cardStatements';
-export { findAvailableCreditText, getCreditLimit, getTextCreditLimit, isCreditWallet } from './observations/credit';
+export {
+  findAvailableCreditText,
+  getCreditLimit,
+  getStatedKind,
+  getTextCreditLimit,
+  isCreditWallet,
+} from './observations/credit';
 export { GAP_CANCELLATION_MS, listDifferences, type Gap } from './observations/differences';
 export { listGaps } from './observations/gaps';
 export { fitsEitherCardKind, isCardKindUnknown } from './observations/isCardKindUnknown';

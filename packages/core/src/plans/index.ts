@@ -79,6 +79,7 @@ export {
 } from './movements/planMovements';
 export { findPlan, planDeletePlan, type PlanCollection } from './movements/planRecords';
 export { findRuleOverlap } from './recurring/findRuleOverlap';
+export { getPaymentDate } from './recurring/getPaymentDate';
 export { buildPassedPosting, planCatchUp, planRulePostings } from './recurring/planPostings';
 export { planRetractions } from './recurring/planRetractions';
 export {

@@ -7,6 +7,7 @@ export {
   type CashCount,
 } from './balances/cashCount';
 export { getDateEffect, previewChangedBalance } from './balances/dateEffect';
+export { inferCreditLimit } from './balances/inferCreditLimit';
 export { planCorrectBalance, planCreditLimit } from './balances/planCorrectBalance';
 export { planPostGap, planReplacePostedGaps, type GapPosting } from './balances/planPostGap';
 export { getCountedValuation } from './netWorth/countedValuation';

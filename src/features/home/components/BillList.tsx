@@ -22,9 +22,11 @@ export function BillRow({ bill }: { bill: Bill }): ReactNode {
   const { kind, dueDate, sequence, currency, minimumMinor, isEstimate } = bill;
   const { icon, tint, getRoute } = BILL_KIND_DISPLAYS[kind];
   const dayOffset = countDaysBetween(useToday(), dueDate);
+  const isOverdue = dayOffset < 0 && !bill.isMinimumPaid;
 
   function formatDueDate(): string {
-    if (dayOffset < 0) return t('home.bills.overdueSince', { date: formatDate(dueDate, 'short') });
+    if (isOverdue) return t('home.bills.overdueSince', { date: formatDate(dueDate, 'short') });
+    if (dayOffset < 0) return t('cards.bill.minimumPaid');
     return dayOffset > 1 && dayOffset < WEEK_DAY_COUNT ? formatWeekday(dueDate) : formatDay(dueDate, 'long');
   }
 
@@ -42,7 +44,7 @@ export function BillRow({ bill }: { bill: Bill }): ReactNode {
       tint={tint}
       leading={<CategoryAvatar category={getCategory(data, bill.categoryId)} />}
       title={bill.name}
-      subtitle={dayOffset < 0 ? <Span color="warning">{details}</Span> : details}
+      subtitle={isOverdue ? <Span color="warning">{details}</Span> : details}
       onPress={() => openRoute(navigation, getRoute(bill))}
       trailing={
         <View className="items-end">

@@ -23,8 +23,7 @@ function BillSummary({ bill }: { bill: CardBill }): ReactNode {
 
   function findSettledLabel(): string | undefined {
     if (remainingMinor === 0) return t(totalMinor === 0 ? 'cards.bill.nothingDue' : 'cards.bill.paid');
-    const isMinimumPaid = bill.minimumMinor !== undefined && remainingMinimumMinor === 0;
-    return isMinimumPaid && dueDate !== undefined && dueDate < today ? t('cards.bill.minimumPaid') : undefined;
+    return bill.isMinimumPaid && dueDate !== undefined && dueDate < today ? t('cards.bill.minimumPaid') : undefined;
   }
 
   const details = formatDetails(

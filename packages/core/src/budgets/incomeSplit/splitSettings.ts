@@ -10,7 +10,17 @@ export type SplitSettings = Omit<IncomeSplit, keyof SyncedRecord | 'ledgerId'>;
 
 export const DEFAULT_SPLIT_SETTINGS: SplitSettings = {
   percents: { needs: 50, wants: 30, savings: 20 },
-  needsCategoryIds: ['groceries', 'transport', 'fuel', 'bills', 'housing', 'health', 'education', 'fees'],
+  needsCategoryIds: [
+    'groceries',
+    'transport',
+    'fuel',
+    'bills',
+    'housing',
+    'health',
+    'education',
+    'paymentPlans',
+    'fees',
+  ],
   returnPercent: '8',
   inflationPercent: '5',
 };

@@ -90,3 +90,30 @@ test('a receipt keeps its balance line', () => {
 
   expect(splitPastedText(text, Date.parse('2027-01-08T12:00Z'), { country: 'EG' })).toHaveLength(1);
 });
+
+describe('an undated text', () => {
+  const buildDatedText = (date: string) => `Your card 7713 was charged EGP 64.00 at GOURMET on ${date} at 14:05`;
+  const OLDER = buildDatedText('17/11/2026');
+  const NEWER = buildDatedText('19/11/2026');
+
+  function getArrivalDate(messages: string[]) {
+    const alert = splitText(messages.join('\n\n'))[messages.indexOf(FIRST)]!;
+    return getLocalDate(alert.receivedAt, 'Africa/Cairo');
+  }
+
+  test.each([
+    ['between two dated ones', [OLDER, FIRST, NEWER]],
+    ['in a paste that starts with the newest', [NEWER, FIRST, OLDER]],
+    ['at the older end of the paste', [FIRST, OLDER, NEWER]],
+  ])('%s takes the older date', (_name, messages) => {
+    expect(getArrivalDate(messages)).toBe('2026-11-17');
+  });
+
+  test.each([
+    ['at the newer end of the paste', [OLDER, NEWER, FIRST]],
+    ['beside one dated text', [FIRST, OLDER]],
+    ['between texts that are months apart', [buildDatedText('20/07/2026'), FIRST, NEWER]],
+  ])('%s takes the date of the paste', (_name, messages) => {
+    expect(getArrivalDate(messages)).toBe(getLocalDate(TEST_NOW, 'Africa/Cairo'));
+  });
+});

@@ -5,6 +5,7 @@ import type { Alert, AlertContext } from '../alerts/alert';
 import { inferDateOrders } from '../alerts/fields/inferDateOrders';
 import { parseAlert } from '../alerts/parseAlert';
 import { AUTO_POST_CONFIDENCE } from '../confidence';
+import { inferPastedTimes } from './inferPastedTimes';
 
 export const MAX_PASTE_LENGTH = 100_000;
 
@@ -45,8 +46,15 @@ function isSentence(line: string): boolean {
   return line.split(/\s+/).length >= MIN_MESSAGE_WORD_COUNT && !FIELD_LINE.test(line);
 }
 
+function findStatedTime(alert: Alert, context: AlertContext): Instant | undefined {
+  if (alert.text.length > MAX_ALERT_LENGTH) return undefined;
+  const result = parseAlert(alert, context);
+  return (result.isTransaction ? result.parsed : result.notice)?.occurredAt;
+}
+
 /**
  * Returns the one or many messages of a paste, separated by blank lines or one on each line.
+ * `receivedAt` is `now`, except for an undated message that its neighbours date.
  * Throws a `RangeError` for a text longer than `MAX_PASTE_LENGTH`.
  */
 export function splitPastedText(text: string, now: Instant, context: AlertContext): Alert[] {
@@ -61,11 +69,16 @@ export function splitPastedText(text: string, now: Instant, context: AlertContex
   );
   const dateOrders = inferDateOrders(messages);
   // Distinct times keep the order, and give two equal messages distinct capture ids.
-  return messages.map((message, index) => ({
+  const alerts = messages.map((message, index): Alert => ({
     text: message,
     sender: '',
     channel: 'share',
     receivedAt: now - (messages.length - 1 - index),
     dateOrder: dateOrders[index],
+  }));
+  const inferredTimes = inferPastedTimes(alerts.map((alert) => findStatedTime(alert, context)));
+  return alerts.map((alert, index) => ({
+    ...alert,
+    receivedAt: Math.min(alert.receivedAt, inferredTimes[index] ?? now),
   }));
 }

@@ -2,6 +2,7 @@ import type { Money } from '@safi/core/money';
 import type { AccountData, AlertNotice, Capture, Draft, ParsedAlert } from '@safi/core/records';
 import { findInstitution, getSenderKey } from '@safi/core/reference';
 
+import { analyzeAlert } from '../alerts/analysis/analyzeAlert';
 import { getAccountLast4 } from '../routing/routeWallet';
 
 /** What a text shows its digits to be. */
@@ -40,6 +41,12 @@ function getNoticeRole({ kind, isCreditCard, creditLimit, availableLimit }: Aler
 
 export function getIssuer(data: AccountData, { sender, parsed, notice }: Draft<Capture>): string {
   return (parsed ?? notice)?.institutionId ?? findInstitution(sender, data.profile.country)?.id ?? getSenderKey(sender);
+}
+
+/** True for a text with no sender and no digits that states the balance of a "wallet". */
+export function isUnnamedWalletText({ capture, issuer, last4, role, statedBalance }: AccountText): boolean {
+  if (issuer !== '' || last4 !== undefined || role === 'creditCard' || !statedBalance) return false;
+  return analyzeAlert(capture.rawText).tokens.some(({ tags }) => tags.includes('wallet'));
 }
 
 /** Returns undefined for an unreadable text, a statement row and a lender's due notice. */

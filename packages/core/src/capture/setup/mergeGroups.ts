@@ -2,7 +2,7 @@ import { groupBy } from '@safi/core/primitives';
 import { getInstitution } from '@safi/core/reference';
 
 import { getChainGain } from './balanceChain';
-import type { TextGroup } from './textGroups';
+import { isUnnamedWallet, type TextGroup } from './textGroups';
 
 /** Bounds the comparison of pairs. The groups with the fewest texts stay as they are. */
 const MAX_COMPARED_GROUP_COUNT = 12;
@@ -37,6 +37,7 @@ function findChainedPair(groups: readonly TextGroup[], timeZone: string): GroupP
 
 /** Returns the groups that `group` can be a part of, where no balance tells. */
 function listOwners(group: TextGroup, others: readonly TextGroup[]): TextGroup[] {
+  if (isUnnamedWallet(group)) return [];
   const creditCards = others.filter(({ role }) => role === 'creditCard');
   const debitGroups = others.filter(({ role }) => role !== 'creditCard');
   if (group.role === 'creditCard') return group.last4.length === 0 ? creditCards : [];

@@ -158,3 +158,15 @@ test("transfers with no digits do not make a busy debit card its bank's second a
 
   expect(listDigits(messages)).toEqual([['2210', '4417']]);
 });
+
+test('keeps a mobile wallet apart from an account when neither has a sender', () => {
+  const accounts = listAccounts([
+    ['', 'EGP 500.00 was credited to your account 2210'],
+    ['', MOBILE_WALLET[1]],
+  ]);
+
+  expect(accounts.map(({ wallet }) => wallet)).toMatchObject([
+    { name: 'Account ••2210', type: 'bank' },
+    { name: 'Mobile wallet', type: 'mobile' },
+  ]);
+});

@@ -16,11 +16,21 @@ import { listInstitutionIds } from '../routing/walletIdentity';
 import { getIssuer, readAccountText } from './accountTexts';
 import { listChainLinks, orderAsOneAccount } from './balanceChain';
 import { mergeGroups } from './mergeGroups';
-import { groupTexts, hasIssuer, type TextGroup } from './textGroups';
+import { groupTexts, hasIssuer, isUnnamedWallet, type TextGroup } from './textGroups';
 
 const NAME_WORDS = {
-  en: { account: 'Account', creditCard: 'Credit card', getCardName: (bankName: string) => `${bankName} credit card` },
-  ar: { account: 'حساب', creditCard: 'بطاقة ائتمان', getCardName: (bankName: string) => `بطاقة ائتمان ${bankName}` },
+  en: {
+    account: 'Account',
+    mobileWallet: 'Mobile wallet',
+    creditCard: 'Credit card',
+    getCardName: (bankName: string) => `${bankName} credit card`,
+  },
+  ar: {
+    account: 'حساب',
+    mobileWallet: 'محفظة إلكترونية',
+    creditCard: 'بطاقة ائتمان',
+    getCardName: (bankName: string) => `بطاقة ائتمان ${bankName}`,
+  },
 };
 
 export interface AccountProposal {
@@ -30,7 +40,7 @@ export interface AccountProposal {
   existingWalletId: string | undefined;
   debitCardLast4: string[];
   captures: Draft<Capture>[];
-  /** The texts with no digits whose balances chain with the account's. */
+  /** The texts with no digits that their balances or the word "wallet" tie to the account. */
   chainedCaptureIds: string[];
   /** The last balance or available credit that the bank stated. */
   statedMinor: number | undefined;
@@ -48,6 +58,7 @@ function isAccount({ issuer, last4, texts, wallet }: TextGroup, hasOtherAccounts
 
 function buildName(data: AccountData, { issuer, last4: [digits], role, texts }: TextGroup): string {
   const words = NAME_WORDS[data.profile.language];
+  if (isUnnamedWallet({ texts })) return words.mobileWallet;
   const sender = texts.find(({ capture }) => capture.channel === 'sms' && capture.sender)?.capture.sender;
   const bankName = getInstitution(issuer)?.shortName ?? sender;
   const cardName = bankName ? words.getCardName(bankName) : words.creditCard;
@@ -63,7 +74,9 @@ function buildProposal(data: AccountData, group: TextGroup, now: Instant): Accou
   const statedMinor = orderAsOneAccount(texts, currency, data.ledger.timeZone)
     .flatMap((text) => text.statedMinor ?? [])
     .at(-1);
-  const accountType = (institution?.kind ?? 'bank') === 'bank' ? 'bank' : 'mobile';
+  const isMobileWallet = isUnnamedWallet(group);
+  const chainedTexts = isMobileWallet ? texts : listChainLinks(texts, data.ledger.timeZone).flat();
+  const accountType = (institution?.kind ?? 'bank') === 'bank' && !isMobileWallet ? 'bank' : 'mobile';
   const isCardKindUnknown =
     !group.wallet &&
     !role &&
@@ -72,7 +85,7 @@ function buildProposal(data: AccountData, group: TextGroup, now: Instant): Accou
     texts.some(({ statedBalance }) => statedBalance);
   const isCreditCard = role === 'creditCard' || isCardKindUnknown;
   const wallet: Draft<Wallet> = {
-    id: deriveId('account', issuer, currency, last4[0] ?? role ?? ''),
+    id: deriveId('account', issuer, currency, isMobileWallet ? 'mobile' : (last4[0] ?? role ?? '')),
     ledgerId: data.ledger.id,
     name: buildName(data, group),
     type: isCreditCard ? 'card' : accountType,
@@ -88,9 +101,9 @@ function buildProposal(data: AccountData, group: TextGroup, now: Instant): Accou
     wallet,
     existingWalletId: group.wallet?.id,
     captures,
-    chainedCaptureIds: listChainLinks(texts, data.ledger.timeZone)
-      .flat()
-      .flatMap(({ capture }) => (capture.parsed && !capture.parsed.last4 ? capture.id : [])),
+    chainedCaptureIds: chainedTexts.flatMap(({ capture }) =>
+      capture.parsed && !capture.parsed.last4 ? capture.id : [],
+    ),
     statedMinor,
     debitCardLast4: role === 'creditCard' ? [] : last4.slice(1),
     isCardKindUnknown,

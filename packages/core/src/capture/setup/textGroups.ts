@@ -5,7 +5,7 @@ import { getCountry, getInstitution } from '@safi/core/reference';
 
 import { analyzeAlert } from '../alerts/analysis/analyzeAlert';
 import { hasLast4, hasSenderPattern, isSameLast4, listInstitutionIds } from '../routing/walletIdentity';
-import { isRepaymentDebit, type AccountRole, type AccountText } from './accountTexts';
+import { isRepaymentDebit, isUnnamedWalletText, type AccountRole, type AccountText } from './accountTexts';
 
 const WORDING_SAMPLE_COUNT = 5;
 
@@ -100,7 +100,17 @@ function normalizeIdentifiers(texts: readonly AccountText[]): AccountText[] {
   });
 }
 
-/** Returns one group for each issuer and digits. Without digits, a credit card's texts are kept apart from the rest. */
+/** Without digits, the texts of a credit card and those of a mobile wallet are kept apart from the rest. */
+function getGroupKey(text: AccountText): string {
+  if (isUnnamedWalletText(text)) return 'mobileWallet';
+  return text.last4 ?? (text.role === 'creditCard' ? 'creditCard' : 'other');
+}
+
+export function isUnnamedWallet({ texts }: Pick<TextGroup, 'texts'>): boolean {
+  return texts.every(isUnnamedWalletText);
+}
+
+/** Returns one group for each issuer and digits. */
 export function groupTexts(data: AccountData, allTexts: readonly AccountText[]): TextGroup[] {
   const repaidDigits = new Set(
     allTexts.flatMap(
@@ -108,8 +118,8 @@ export function groupTexts(data: AccountData, allTexts: readonly AccountText[]):
     ),
   );
   return [...groupBy(normalizeIdentifiers(allTexts), ({ issuer }) => issuer)].flatMap(([issuer, issuerTexts]) =>
-    [...groupBy(issuerTexts, ({ last4, role }) => last4 ?? role === 'creditCard')].map(([key, texts]) => {
-      const last4 = typeof key === 'string' ? [key] : [];
+    [...groupBy(issuerTexts, getGroupKey).values()].map((texts) => {
+      const last4 = texts[0]?.last4 === undefined ? [] : [texts[0].last4];
       const role = findRole(
         texts,
         last4.some((digits) => repaidDigits.has(digits)),

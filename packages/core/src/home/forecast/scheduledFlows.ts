@@ -1,6 +1,7 @@
 import { addDays, type DateRange, type LocalDate } from '@safi/core/calendar';
 import { convertOnDate } from '@safi/core/ledger';
 import {
+  getPaymentDate,
   listInstallmentOccurrences,
   listNoticeOccurrences,
   listOccurrences,
@@ -39,7 +40,7 @@ export function listScheduledPayments(data: AccountData, { startDate: today, end
   });
   const occurrences = [...olderInstallments, ...listOccurrences(data, dueRange)];
   return [...occurrences.filter(({ isOpen }) => isOpen), ...notices].flatMap((payment) => {
-    const date = findExpectedDate(payment, today);
+    const date = findExpectedDate({ ...payment, dueDate: getPaymentDate(data, payment) }, today);
     return date ? { ...payment, date, ledgerMinor: convertOnDate(data, payment, data.ledger.currency, today) } : [];
   });
 }

@@ -6,9 +6,10 @@ import {
   type LocalDate,
   type PaySchedule,
 } from '@safi/core/calendar';
-import { getMovementKind, getPaySchedule, getTransactionsInRange } from '@safi/core/ledger';
+import { findWallet, getMovementKind, getPaySchedule, getTransactionsInRange } from '@safi/core/ledger';
 import { isMonthly, proposeRepeatingRule, type RepeatingPayment, type RuleInput } from '@safi/core/plans';
 import { getWeekendDays } from '@safi/core/reference';
+import { inferCreditLimit } from '@safi/core/wallets';
 
 import { getDefaultAccountChoices } from './accountChoices';
 import type { SetupChoices, SetupProposal } from './setup';
@@ -68,9 +69,18 @@ function proposePaySchedule(proposal: SetupProposal): PaySchedule {
   return incomeSchedule ? { ...incomeSchedule, followsSalary: false } : current;
 }
 
+function proposeAccountChoices({ data, preview, accounts }: SetupProposal): SetupChoices['accounts'] {
+  return Object.fromEntries(
+    Object.entries(getDefaultAccountChoices(data, accounts)).map(([accountId, choice]) => {
+      const wallet = findWallet(preview, choice.targetWalletId);
+      return [accountId, { ...choice, creditLimitMinor: wallet && inferCreditLimit(preview, wallet) }];
+    }),
+  );
+}
+
 /** Returns the default choices with the user's `edits` laid over them. */
 export function resolveChoices(proposal: SetupProposal, edits: Partial<SetupChoices> = {}): SetupChoices {
-  const { data, accounts, payments } = proposal;
+  const { data, payments } = proposal;
   const paymentChoices = payments.map(
     (payment) => [payment.id, { isIncluded: true, rule: proposeNamedRule(proposal, payment) }] as const,
   );
@@ -80,7 +90,7 @@ export function resolveChoices(proposal: SetupProposal, edits: Partial<SetupChoi
     paySchedule: proposePaySchedule(proposal),
     autoPost: data.profile.autoPost || !hasReviewedTexts,
     ...edits,
-    accounts: { ...getDefaultAccountChoices(data, accounts), ...edits.accounts },
+    accounts: { ...proposeAccountChoices(proposal), ...edits.accounts },
     payments: { ...Object.fromEntries(paymentChoices), ...edits.payments },
   };
 }

@@ -5,7 +5,7 @@ import type { AccountData } from '@safi/core/records';
 import type { CoachStep } from './coachStep';
 
 /** A limit does not help with these: their amounts are fixed, or they have no common subject. */
-const UNLIMITABLE_CATEGORY_IDS = ['housing', 'bills', 'education', 'fees', 'other'];
+const UNLIMITABLE_CATEGORY_IDS = ['housing', 'bills', 'education', 'paymentPlans', 'fees', 'other'];
 
 function listProgressSteps({ period, current }: BudgetOverview, progress: BudgetProgress): CoachStep[] {
   const { categoryId, state, spentRatio } = progress;

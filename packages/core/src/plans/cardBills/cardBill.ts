@@ -26,6 +26,8 @@ export interface CardBill extends BillTerms {
   remainingMinor: number;
   /** 0 once the minimum is paid, and when the statement gives none. */
   remainingMinimumMinor: number;
+  /** The rest then moves to the next bill, and is not late. */
+  isMinimumPaid: boolean;
 }
 
 /** How far a statement's text can be from the card's statement day. */
@@ -98,6 +100,7 @@ export function findCardBill(data: AccountData, wallet: Wallet, today: LocalDate
     paidMinor,
     remainingMinor,
     remainingMinimumMinor: Math.max(0, Math.min(minimumMinor - paidMinor, remainingMinor)),
+    isMinimumPaid: terms.minimumMinor !== undefined && paidMinor >= minimumMinor,
   };
 }
 

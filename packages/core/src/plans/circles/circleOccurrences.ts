@@ -13,7 +13,7 @@ export function toCircleOccurrence(circle: Circle, transfer: CircleTransfer): Oc
     name: circle.name,
     merchant: circle.organizerName,
     direction: kind === 'circle' ? 'debit' : 'credit',
-    categoryId: kind === 'circle' ? 'other' : 'otherIncome',
+    categoryId: kind === 'circle' ? 'paymentPlans' : 'otherIncome',
     amountMinor,
     currency: circle.currency,
     dueDate,

@@ -14,7 +14,7 @@ const MAX_UNNAMED_GAP_DAY_COUNT = 3;
 /** Under two weeks, so that the next payment of a fortnightly plan is not taken for a late one. */
 const MAX_LATE_DAY_COUNT = 13;
 /** The categories that do not show a payment to be for something else. */
-const LOAN_CATEGORY_IDS = new Set(['other', 'bills', 'fees']);
+const LOAN_CATEGORY_IDS = new Set(['other', 'bills', 'paymentPlans', 'fees']);
 
 function getDeviation(notice: DueNotice, { amountMinor, currency }: Money): number {
   return currency === notice.currency ? Math.abs(amountMinor - notice.amountMinor) / notice.amountMinor : Infinity;

@@ -12,7 +12,7 @@ import {
 import { listDueNotices, type DueNotice } from './dueNotice';
 import { isPlannedNotice, listPossiblePayments } from './matchDueNotice';
 
-export const NOTICE_CATEGORY_ID = 'bills';
+export const NOTICE_CATEGORY_ID = 'paymentPlans';
 const UNNAMED_LOAN_NAMES = { en: 'Loan payment', ar: 'قسط قرض' };
 /** An earlier notice that is this close can compete for the same payment. */
 const COMPETING_DAY_COUNT = 31;

@@ -1,4 +1,4 @@
-import { getDayOfMonth } from '@safi/core/calendar';
+import { getDayOfMonth, type PaySchedule } from '@safi/core/calendar';
 import { sumMonthlyCosts, type PaymentChoice, type PaymentLine } from '@safi/core/home';
 import { getSuggestedPlanKind, isMonthly } from '@safi/core/plans';
 import type { AccountData } from '@safi/core/records';
@@ -24,6 +24,7 @@ const COLLAPSED_ROW_COUNT = 3;
 interface PaymentsSectionProps {
   data: AccountData;
   lines: readonly PaymentLine[];
+  paySchedule: PaySchedule;
   onChange: (paymentId: string, choice: PaymentChoice) => void;
 }
 
@@ -32,23 +33,25 @@ interface PaymentRowProps extends Omit<PaymentsSectionProps, 'lines'> {
   onOpen: () => void;
 }
 
-function usePaymentSubtitle({ payment, choice }: PaymentLine): string {
+function usePaymentSubtitle({ payment, choice }: PaymentLine, paySchedule: PaySchedule): string {
   const { t } = useTranslation();
   const { formatDetails } = useFormatter();
   const day = useFormatDayOfMonth()(getDayOfMonth(choice.rule.nextDate));
   if (!choice.isIncluded) return t('moneySetup.leftOut');
   const isUnnamedDebit = payment.merchant === '' && payment.direction === 'debit';
   const planKind = getSuggestedPlanKind(payment);
+  const monthlyDay =
+    payment.kind === 'salary' && paySchedule.kind === 'lastWorkingDay'
+      ? t('budgets.payPeriod.summary.lastWorkingDay')
+      : t(`moneySetup.payments.${isUnnamedDebit ? 'transferAround' : 'around'}`, { day });
   return formatDetails(
-    isMonthly(payment)
-      ? t(`moneySetup.payments.${isUnnamedDebit ? 'transferAround' : 'around'}`, { day })
-      : t(`recurring.every.${payment.frequency}`, { count: payment.interval }),
+    isMonthly(payment) ? monthlyDay : t(`recurring.every.${payment.frequency}`, { count: payment.interval }),
     payment.hasVaryingAmount && t('recurring.detail.varies'),
     planKind && t(`moneySetup.plans.${planKind}.${choice.term ? 'name' : 'guess'}`),
   );
 }
 
-function PaymentRow({ data, line, onChange, onOpen }: PaymentRowProps): ReactNode {
+function PaymentRow({ data, line, paySchedule, onChange, onOpen }: PaymentRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDetails, formatMoney } = useFormatter();
   const { payment, choice, isLikelyRent } = line;
@@ -62,7 +65,7 @@ function PaymentRow({ data, line, onChange, onOpen }: PaymentRowProps): ReactNod
         formatValue(template.amountMinor, template.currency),
       )}
       titleColor={choice.isIncluded ? undefined : 'secondary'}
-      subtitle={usePaymentSubtitle(line)}
+      subtitle={usePaymentSubtitle(line, paySchedule)}
       control={
         <Touchable
           role="checkbox"
@@ -79,7 +82,7 @@ function PaymentRow({ data, line, onChange, onOpen }: PaymentRowProps): ReactNod
   );
 }
 
-export function PaymentsSection({ data, lines, onChange }: PaymentsSectionProps): ReactNode {
+export function PaymentsSection({ data, lines, paySchedule, onChange }: PaymentsSectionProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useFormatter();
   const [isExpanded, setIsExpanded] = useState(lines.length <= COLLAPSED_ROW_COUNT + 1);
@@ -103,6 +106,7 @@ export function PaymentsSection({ data, lines, onChange }: PaymentsSectionProps)
                 key={line.payment.id}
                 data={data}
                 line={line}
+                paySchedule={paySchedule}
                 onChange={onChange}
                 onOpen={() => setOpenLine(line)}
               />

@@ -86,6 +86,7 @@ export function SetupSummaryScreen({
       <PaymentsSection
         data={proposal.data}
         lines={summary.payments}
+        paySchedule={choices.paySchedule}
         onChange={(paymentId, choice) => onEdit({ ...edits, payments: { ...edits.payments, [paymentId]: choice } })}
       />
       <BudgetSection

@@ -86,6 +86,7 @@ test.each([
   'how much is my card bill',
   'when is my Visa payment due',
   'فاتورة الفيزا كام',
+  'دفعت فاتورة الكارت؟',
   'متى تستحق فاتورة البطاقة',
 ])('"%s" finds the bill of a card', (question) => {
   const notice = { kind: 'cardStatement', total: buildPounds(5000), dueDate: '2027-01-28' } as const;

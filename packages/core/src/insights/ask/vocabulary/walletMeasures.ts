@@ -9,7 +9,7 @@ function listWalletRules(parameter: Parameter): MeasureRule[] {
       ...shared,
       measure: 'bills',
       cueSets: [['bills'], ['due'], ['dueDate'], ['statement']],
-      optionalCues: ['remaining', 'when', 'item', 'spend', 'balance'],
+      optionalCues: ['remaining', 'when', 'item', 'spend', 'spent', 'balance'],
     },
     { ...shared, measure: 'bills', cueSets: [['when']], optionalCues: ['spend', 'item'] },
     {
@@ -27,11 +27,8 @@ export const WALLET_RULES: readonly MeasureRule[] = [
   ...listWalletRules('walletList'),
   {
     measure: 'cardMinimum',
-    cueSets: [
-      ['minimum', 'item'],
-      ['minimum', 'due'],
-    ],
-    optionalCues: [],
+    cueSets: [['minimum']],
+    optionalCues: ['item', 'due'],
     parameters: [],
     tense: 'none',
   },
