@@ -173,8 +173,20 @@ service cloud.firestore {
         && value.concat([""]).join("/").matches("(([^/]{1,200})/)*") && value.hasOnly(value.join("/").split("/").concat([""]));
     }
 
+    function isValidUsersFieldEditsItem(value) {
+      return value.keys().hasOnly("field editedAt".split(" "))
+        && value.field.matches("^[^/]{1,200}$")
+        && value.editedAt is int && value.editedAt >= 0 && value.editedAt <= 253370764800000;
+    }
+
+    function isValidUsersFieldEdits(value) {
+      return value is list && value.size() <= 60
+        && (value.size() <= 0 || isValidUsersFieldEditsItem(value[0]))
+        && (value.size() <= 1 || isValidUsersFieldEditsItem(value[1]));
+    }
+
     function isValidUsers(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion email displayName language country createdAt autoPost biometricLock isBriefEnabled briefTime pinnedTools syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion email displayName language country createdAt autoPost biometricLock isBriefEnabled briefTime pinnedTools fieldEdits syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -190,7 +202,8 @@ service cloud.firestore {
         && value.biometricLock is bool
         && value.isBriefEnabled is bool
         && value.briefTime.matches("^([01]\\d|2[0-3]):[0-5]\\d$")
-        && ("pinnedTools" in value ? isValidUsersPinnedTools(value.pinnedTools) : true);
+        && ("pinnedTools" in value ? isValidUsersPinnedTools(value.pinnedTools) : true)
+        && ("fieldEdits" in value ? isValidUsersFieldEdits(value.fieldEdits) : true);
     }
 
     function isValidLedgersMemberIds(value) {
@@ -228,8 +241,20 @@ service cloud.firestore {
       return value is list && value.size() <= 50;
     }
 
+    function isValidLedgersFieldEditsItem(value) {
+      return value.keys().hasOnly("field editedAt".split(" "))
+        && value.field.matches("^[^/]{1,200}$")
+        && value.editedAt is int && value.editedAt >= 0 && value.editedAt <= 253370764800000;
+    }
+
+    function isValidLedgersFieldEdits(value) {
+      return value is list && value.size() <= 60
+        && (value.size() <= 0 || isValidLedgersFieldEditsItem(value[0]))
+        && (value.size() <= 1 || isValidLedgersFieldEditsItem(value[1]));
+    }
+
     function isValidLedgers(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ownerId memberIds memberNames isShared name currency previousCurrencies timeZone monthStartDay paySchedules syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ownerId memberIds memberNames isShared name currency previousCurrencies timeZone monthStartDay paySchedules fieldEdits syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -245,7 +270,8 @@ service cloud.firestore {
         && ("previousCurrencies" in value ? isValidLedgersPreviousCurrencies(value.previousCurrencies) : true)
         && value.timeZone.matches("(?s:.){1,64}")
         && value.monthStartDay is int && value.monthStartDay >= 1 && value.monthStartDay <= 28
-        && ("paySchedules" in value ? isValidLedgersPaySchedules(value.paySchedules) : true);
+        && ("paySchedules" in value ? isValidLedgersPaySchedules(value.paySchedules) : true)
+        && ("fieldEdits" in value ? isValidLedgersFieldEdits(value.fieldEdits) : true);
     }
 
     match /entitlements/{userId} {
@@ -538,8 +564,20 @@ service cloud.firestore {
         && (value.size() <= 1 || isValidWalletsUnitHistoryItem(value[1]));
     }
 
+    function isValidWalletsFieldEditsItem(value) {
+      return value.keys().hasOnly("field editedAt".split(" "))
+        && value.field.matches("^[^/]{1,200}$")
+        && value.editedAt is int && value.editedAt >= 0 && value.editedAt <= 253370764800000;
+    }
+
+    function isValidWalletsFieldEdits(value) {
+      return value is list && value.size() <= 60
+        && (value.size() <= 0 || isValidWalletsFieldEditsItem(value[0]))
+        && (value.size() <= 1 || isValidWalletsFieldEditsItem(value[1]));
+    }
+
     function isValidWallets(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId name type currency openingBalanceMinor openingBalanceAt senderPatterns last4 archived mergedIntoId mergedWalletIds country institutionId cardKind creditLimits statementDay dueDay units unitHistory karat syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId name type currency openingBalanceMinor openingBalanceAt senderPatterns last4 archived mergedIntoId mergedWalletIds country institutionId cardKind creditLimits statementDay dueDay units unitHistory karat originDeviceId fieldEdits syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -565,7 +603,9 @@ service cloud.firestore {
         && ("dueDay" in value ? value.dueDay is int && value.dueDay >= 1 && value.dueDay <= 31 : true)
         && ("units" in value ? value.units.matches("^\\d{1,15}(\\.\\d{1,24})?$") : true)
         && ("unitHistory" in value ? isValidWalletsUnitHistory(value.unitHistory) : true)
-        && ("karat" in value ? value.karat is int && value.karat >= 1 && value.karat <= 24 : true);
+        && ("karat" in value ? value.karat is int && value.karat >= 1 && value.karat <= 24 : true)
+        && ("originDeviceId" in value ? value.originDeviceId.matches("^[^/]{1,200}$") : true)
+        && ("fieldEdits" in value ? isValidWalletsFieldEdits(value.fieldEdits) : true);
     }
 
     match /ledgers/{ledgerId}/wallets/{recordId} {

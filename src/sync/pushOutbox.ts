@@ -1,5 +1,5 @@
 import { groupBy, splitIntoChunks } from '@safi/core/primitives';
-import { COLLECTIONS, isNewerRecord, type RecordAddress, type StoredRecord } from '@safi/core/records';
+import { COLLECTIONS, hasFieldEdits, isNewerRecord, type RecordAddress, type StoredRecord } from '@safi/core/records';
 
 import { hasRemoteErrorCode } from '@/services/remoteStore';
 import type { Revision } from '@/storage/localDatabase';
@@ -43,6 +43,7 @@ async function readServerTime({ store, remoteStore, clock }: SyncContext): Promi
 
 /** Adopts each server copy that won, and corrects the other queued records. Returns the writes that remain. */
 async function reconcileWrites(context: SyncContext, records: StoredRecord[]): Promise<QueuedWrite[]> {
+  await assertSignedIn(context);
   const serverTime = await readServerTime(context);
   const remainingWrites: QueuedWrite[] = [];
   const revisions: Revision[] = [];
@@ -65,10 +66,18 @@ async function tryPushForFreePlan(context: SyncContext, write: QueuedWrite): Pro
   return limited !== write.queued && tryPushRecords(context, [limited]);
 }
 
-async function pushBatch(context: SyncContext, records: StoredRecord[]): Promise<void> {
-  if (await tryPushRecords(context, records)) return;
+/** The rules accept a later write whole, so a record that merges by field takes the server's edits before it is sent. */
+async function mergeServerEdits(context: SyncContext, records: StoredRecord[]): Promise<StoredRecord[]> {
+  const editedRecords = records.filter(hasFieldEdits);
+  if (editedRecords.length === 0) return records;
+  const writes = await reconcileWrites(context, editedRecords);
+  return [...writes.map(({ queued }) => queued), ...records.filter((queued) => !hasFieldEdits(queued))];
+}
 
-  await assertSignedIn(context);
+async function pushBatch(context: SyncContext, batch: StoredRecord[]): Promise<void> {
+  const records = await mergeServerEdits(context, batch);
+  if (records.length === 0 || (await tryPushRecords(context, records))) return;
+
   const writes = await reconcileWrites(context, records);
   const remainingRecords = writes.map(({ queued }) => queued);
   if (remainingRecords.length > 1 && (await tryPushRecords(context, remainingRecords))) return;

@@ -3,6 +3,7 @@ import type { Instant } from '@safi/core/calendar';
 import {
   getSchemaVersion,
   isFutureRecord,
+  mergeFieldEdits,
   overlayRecord,
   type Ledger,
   type StoredRecord,
@@ -42,11 +43,16 @@ function adoptMembership(queued: StoredRecord, stored: StoredRecord): StoredReco
   return { ...queued, record: { ...queued.record, ...membership } };
 }
 
-/** Corrects the time, version and membership of the queued record. Returns the same object when they are right. */
+/**
+ * Corrects the time, version and membership of the queued record, and adds the fields that other phones edited.
+ * Returns the same object when nothing applies.
+ */
 export function reviseWrite(write: QueuedWrite, serverTime: ServerTime): StoredRecord {
   const dated = correctUpdatedAt(write, serverTime);
   const stored = write.serverCopy?.stored;
-  return stored ? adoptMembership(overlayRecord(dated, stored.record, getSchemaVersion(dated.record)), stored) : dated;
+  if (!stored) return dated;
+  const merged = mergeFieldEdits(dated, stored.record);
+  return adoptMembership(overlayRecord(merged, stored.record, getSchemaVersion(merged.record)), stored);
 }
 
 /** Returns the queued record as the rules accept it without Pro, which is the same object when it needs none. */

@@ -9,6 +9,7 @@ export {
   type StoredRecord,
 } from './collections';
 export { deriveId, isDerivedId } from './deriveId';
+export { hasFieldEdits, mergeFieldEdits } from './fieldEdits';
 export { countLocalOnlyCaptures, isLocalOnlyRecord } from './localOnlyRecord';
 export {
   createMonthPartition,
@@ -152,3 +153,4 @@ export type { MetalWeight, ZakatLineName, ZakatWorksheet } from './schemas/zakat
 export { isSyncedRecord, migrateRecord, parseRecord } from './versioning/migrateRecord';
 export { hasSameContent, overlayRecord } from './versioning/overlayRecord';
 export { FIRST_SCHEMA_VERSION, getSchemaVersion, SCHEMA_VERSION } from './versioning/schemaVersion';
+export { getOriginDeviceId } from './walletOrigin';

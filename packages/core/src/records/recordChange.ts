@@ -1,10 +1,12 @@
 import { DAY_MS, MINUTE_MS, type Instant } from '@safi/core/calendar';
 
 import { COLLECTIONS, type CollectionName, type RecordOf, type StoredRecord } from './collections';
+import { buildFieldEdits } from './fieldEdits';
 import { getLocalOnlyFields } from './localOnlyRecord';
 import type { SyncedRecord } from './schemas/fields';
 import { overlayRecord } from './versioning/overlayRecord';
 import { SCHEMA_VERSION } from './versioning/schemaVersion';
+import { getOriginDeviceId } from './walletOrigin';
 
 /** The `updatedAt` of a record generated without a user action, which therefore loses to every edit. */
 export const GENERATED_UPDATED_AT = 0;
@@ -48,6 +50,7 @@ export function applyChange(
   const record = COLLECTIONS[change.collection].schema.parse({
     ...change.record,
     ...(change.collection === 'captures' && getLocalOnlyFields(change.record, existingRecord)),
+    ...(change.collection === 'wallets' && existingRecord && { originDeviceId: getOriginDeviceId(existingRecord) }),
     createdBy: existingRecord?.createdBy ?? author.userId,
     updatedAt: change.isGenerated ? minimumUpdatedAt : Math.max(change.updatedAt ?? author.now, minimumUpdatedAt),
     deviceId: author.deviceId,
@@ -55,7 +58,10 @@ export function applyChange(
     schemaVersion: SCHEMA_VERSION,
   });
   const storedRecord = { collection: change.collection, record } as StoredRecord;
-  return existingRecord ? overlayRecord(storedRecord, existingRecord, SCHEMA_VERSION) : storedRecord;
+  if (!existingRecord) return storedRecord;
+  const edited = overlayRecord(storedRecord, existingRecord, SCHEMA_VERSION);
+  const fieldEdits = buildFieldEdits(edited.collection, edited.record, existingRecord);
+  return fieldEdits ? ({ ...edited, record: { ...edited.record, fieldEdits } } as StoredRecord) : edited;
 }
 
 /** True while no user action has changed the record. Each generated change raises `updatedAt` by only 1. */

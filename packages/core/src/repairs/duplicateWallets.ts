@@ -1,6 +1,6 @@
 import { hasSenderPattern, listInstitutionIds } from '@safi/core/capture';
 import { findObservation, listWalletTransactions } from '@safi/core/ledger';
-import { isNewerRecord, type AccountData, type RecordChange, type Wallet } from '@safi/core/records';
+import { getOriginDeviceId, isNewerRecord, type AccountData, type RecordChange, type Wallet } from '@safi/core/records';
 import { isUsedByOtherMember, listMergeTargets, planMergeWallets } from '@safi/core/wallets';
 
 /** Two or three digits are too few to tell two accounts of one bank apart. */
@@ -29,11 +29,10 @@ export function isSameAccount(data: AccountData, first: Wallet, second: Wallet):
   return isSameNumber && hasSameBank(data, first, second);
 }
 
-/** Two wallets that one phone wrote are the user's own choice. */
+/** Two wallets that one phone created, or wrote last, are the user's own choice. */
 function areConcurrentCopies(data: AccountData, first: Wallet, second: Wallet): boolean {
-  return (
-    !first.archived && !second.archived && first.deviceId !== second.deviceId && isSameAccount(data, first, second)
-  );
+  const areFromTwoPhones = first.deviceId !== second.deviceId && getOriginDeviceId(first) !== getOriginDeviceId(second);
+  return !first.archived && !second.archived && areFromTwoPhones && isSameAccount(data, first, second);
 }
 
 /** A text with no balance gives a new wallet the main currency, which can differ between phones. */

@@ -21,6 +21,9 @@ import { planBackupRepairs, planRepairs } from './planRepairs';
 
 const TEXT = buildTestAlert('Your card 7713 was charged EGP 500 at GOURMET');
 const NOTIFICATION = buildTestAlert('Card 7713\nYou spent EGP 500 at Gourmet', 0.1, 'CIB', 'notification');
+const EQUAL_DIGIT_WALLETS = ['first', 'second'].map((id) =>
+  buildTestWallet({ id, last4: ['9184'], senderPatterns: ['CIB'] }),
+);
 
 function planAccountRepairs({ getData, findRecord }: MemoryAccount) {
   return planRepairs(getData(TEST_LEDGER_ID), { now: TEST_NOW, findRecord });
@@ -81,12 +84,29 @@ test.each(['captures', 'transactions', 'wallets'])('waits for %s that have not a
 });
 
 test('keeps two wallets with equal digits that one phone added', () => {
-  const wallets = ['first', 'second'].map((id) => buildTestWallet({ id, last4: ['9184'], senderPatterns: ['CIB'] }));
+  expect(planAccountRepairs(createTestAccount({ wallets: EQUAL_DIGIT_WALLETS }))).toEqual([]);
+});
 
-  expect(planAccountRepairs(createTestAccount({ wallets }))).toEqual([]);
+test('keeps two wallets with equal digits when another phone renames one', () => {
+  const { first, second, syncPhones } = createTwoPhones({ wallets: [] });
+  first.commitPlan(() => EQUAL_DIGIT_WALLETS.map((record) => ({ collection: 'wallets', record })));
+  syncPhones();
+
+  second.commitPlan(({ wallets }) => [{ collection: 'wallets', record: { ...wallets[0]!, name: 'Savings' } }]);
+  syncPhones();
+
+  expect(first.getData().wallets).toHaveLength(2);
 });
 
 describe('format version 1', () => {
+  test('its wallets with equal digits stay apart, whichever phones wrote them last', () => {
+    const records = createTestAccount({ wallets: EQUAL_DIGIT_WALLETS })
+      .getRecords()
+      .map((stored) => overrideFields(stored, { schemaVersion: undefined, deviceId: stored.record.id }));
+
+    expect(planAccountRepairs(loadAccount(records))).toEqual([]);
+  });
+
   test('its backup needs no repair', () => {
     const bytes = new Uint8Array(readFileSync(join(__dirname, '../backup/fixtures/formatVersion1.zip')));
     const { getData, getRecords, findRecord } = createTestAccount({ entitlements: [TEST_PRO_ENTITLEMENT] });

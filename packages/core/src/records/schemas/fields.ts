@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 export const MAX_NAME_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 1000;
+const MAX_FIELD_COUNT = 60;
 /** The `deviceId` of a record that a Cloud Function wrote last. */
 export const SERVER_DEVICE_ID = 'server';
 
@@ -35,5 +36,10 @@ export const syncedRecordSchema = z.object({
   schemaVersion: z.int().min(1).optional(),
 });
 export type SyncedRecord = z.infer<typeof syncedRecordSchema>;
+
+const fieldEditSchema = z.object({ field: idSchema, editedAt: instantSchema });
+export type FieldEdit = z.infer<typeof fieldEditSchema>;
+/** When each field last changed. `applyChange` sets it; it is absent until the first edit. */
+export const fieldEditsSchema = z.array(fieldEditSchema).max(MAX_FIELD_COUNT).optional();
 
 export const ledgerRecordSchema = syncedRecordSchema.extend({ ledgerId: idSchema });

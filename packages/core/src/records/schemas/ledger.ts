@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   currencySchema,
   decimalSchema,
+  fieldEditsSchema,
   idSchema,
   localDateSchema,
   MAX_NAME_LENGTH,
@@ -40,5 +41,6 @@ export const ledgerSchema = syncedRecordSchema.extend({
   monthStartDay: z.int().min(1).max(MAX_MONTH_START_DAY),
   /** Oldest first. */
   paySchedules: z.array(datedScheduleSchema).max(MAX_PAY_SCHEDULE_COUNT).optional(),
+  fieldEdits: fieldEditsSchema,
 });
 export type Ledger = z.infer<typeof ledgerSchema>;

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { countrySchema, idSchema, instantSchema, MAX_NAME_LENGTH, syncedRecordSchema } from './fields';
+import {
+  countrySchema,
+  fieldEditsSchema,
+  idSchema,
+  instantSchema,
+  MAX_NAME_LENGTH,
+  syncedRecordSchema,
+} from './fields';
 
 export const MAX_PINNED_TOOL_COUNT = 7;
 
@@ -20,6 +27,7 @@ export const profileSchema = syncedRecordSchema.extend({
   briefTime: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
   /** Absent until the user edits the pins. */
   pinnedTools: z.array(idSchema).max(MAX_PINNED_TOOL_COUNT).optional(),
+  fieldEdits: fieldEditsSchema,
 });
 export type Profile = z.infer<typeof profileSchema>;
 

@@ -4,6 +4,7 @@ import {
   countrySchema,
   currencySchema,
   decimalSchema,
+  fieldEditsSchema,
   idSchema,
   instantSchema,
   last4Schema,
@@ -52,6 +53,9 @@ export const walletSchema = ledgerRecordSchema.extend({
     .max(MAX_UNIT_HISTORY_LENGTH)
     .optional(),
   karat: z.int().min(1).max(24).optional(),
+  /** `applyChange` sets it at the first edit. Read it through `getOriginDeviceId`. */
+  originDeviceId: idSchema.optional(),
+  fieldEdits: fieldEditsSchema,
 });
 export type Wallet = z.infer<typeof walletSchema>;
 

@@ -37,11 +37,21 @@ function containsValue(candidate: unknown, value: unknown): boolean {
   return Object.keys(value).every((field) => containsValue(candidate[field], value[field]));
 }
 
+export function hasSameValue(first: unknown, second: unknown): boolean {
+  return containsValue(first, second) && containsValue(second, first);
+}
+
 /** Compares two versions of a record without the fields that say who wrote them and when. */
 export function hasSameContent(first: object, second: object): boolean {
-  const writerFields = { createdBy: undefined, updatedAt: undefined, deviceId: undefined, schemaVersion: undefined };
-  const [firstContent, secondContent] = [first, second].map((record) => ({ ...record, ...writerFields }));
-  return containsValue(firstContent, secondContent) && containsValue(secondContent, firstContent);
+  const writerFields = {
+    createdBy: undefined,
+    updatedAt: undefined,
+    deviceId: undefined,
+    schemaVersion: undefined,
+    fieldEdits: undefined,
+    originDeviceId: undefined,
+  };
+  return hasSameValue({ ...first, ...writerFields }, { ...second, ...writerFields });
 }
 
 /** An unchanged item is found by its values, and an edited one by its index if the list kept its length. */
