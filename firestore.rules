@@ -322,7 +322,7 @@ service cloud.firestore {
     }
 
     function isValidCaptures(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion channel rawText sender receivedAt deliveredAt deviceSource importId otherImportIds possibleOriginalId parsed notice confidence parserVersion patternsVersion state duplicateOfId walletId transactionId previousMovement isAutoPostBlocked isMatchRejected isSenderUnconfirmed hasServerCopy countsTowardQuota quotaMonth syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion channel rawText sender receivedAt deliveredAt deviceSource hasRepeatedRun importId otherImportIds possibleOriginalId parsed notice confidence parserVersion patternsVersion state duplicateOfId walletId transactionId previousMovement isAutoPostBlocked isMatchRejected isSenderUnconfirmed hasServerCopy countsTowardQuota quotaMonth syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -335,6 +335,7 @@ service cloud.firestore {
         && value.receivedAt is int && value.receivedAt >= 0 && value.receivedAt <= 253370764800000
         && ("deliveredAt" in value ? value.deliveredAt is int && value.deliveredAt >= 0 && value.deliveredAt <= 253370764800000 : true)
         && value.get("deviceSource", "queue").matches("queue|history")
+        && value.get("hasRepeatedRun", false) is bool
         && ("importId" in value ? value.importId.matches("^[^/]{1,200}$") : true)
         && ("otherImportIds" in value ? isValidCapturesOtherImportIds(value.otherImportIds) : true)
         && ("possibleOriginalId" in value ? value.possibleOriginalId.matches("^[^/]{1,200}$") : true)

@@ -12,9 +12,13 @@ export function isWaitingCapture({ state }: Pick<Capture, 'state'>): boolean {
   return state === 'pending' || state === 'failed';
 }
 
-/** True for a text from the phone's SMS inbox that is older than the account. */
-export function isPastText({ deviceSource, receivedAt }: Draft<Capture>, accountCreatedAt: Instant): boolean {
-  return deviceSource === 'history' && receivedAt < accountCreatedAt;
+/** True for an inbox text that is older than the account, and for any text from the iPhone shortcut, which has no sender. */
+export function isPastText(
+  { deviceSource, channel, sender, receivedAt }: Draft<Capture>,
+  accountCreatedAt: Instant,
+): boolean {
+  const isFromShortcut = channel === 'sms' && sender === '';
+  return deviceSource === 'history' && (isFromShortcut || receivedAt < accountCreatedAt);
 }
 
 /** False for what the user pasted or imported, and for a past text. */

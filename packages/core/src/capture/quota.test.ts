@@ -104,3 +104,11 @@ test("the month starts at midnight in the ledger's time zone", () => {
 
   expect(getQuotaUsage(replayTestAlerts([alert]).getData(), NEXT_MONTH).usedCount).toBe(1);
 });
+
+test('a text from the iPhone shortcut uses no quota, even if it is newer than the account', () => {
+  const inbox = createTestInbox({ isPro: false });
+
+  inbox.receiveAlerts([{ ...buildPurchase(1), sender: '' }], { deviceSource: 'history' });
+
+  expect(inbox.getData().captures[0]?.records).toMatchObject([{ state: 'posted', countsTowardQuota: false }]);
+});

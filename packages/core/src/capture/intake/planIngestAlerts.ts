@@ -11,13 +11,8 @@ import { listUnassignedNotices } from '../routing/assignWallet';
 import { skipErasedIds } from '../trust/eraseCapture';
 import { isIgnoredCapture } from '../trust/isTrustedCapture';
 import { reconcileSenderTrust } from '../trust/reconcileSenderTrust';
-import {
-  buildAlertContext,
-  createCapture,
-  derivePreviousRunId,
-  type CaptureRejection,
-  type CaptureResult,
-} from './createCapture';
+import { findRepeatedRunId, markRepeatedRuns } from './automationRuns';
+import { buildAlertContext, createCapture, type CaptureRejection, type CaptureResult } from './createCapture';
 import { reparseCaptures } from './reparseCaptures';
 
 export type IngestOptions = Pick<AlertContext, 'bankPatterns'> & Pick<Capture, 'deviceSource'>;
@@ -60,8 +55,7 @@ export function planIngestAlerts(
     const result = createCapture(alert, context);
     if (!result.isKept) return result;
     if (isIgnoredCapture(data, result.capture)) return { isKept: false, reason: 'notice' };
-    const previousRun = batch.captures.findById(derivePreviousRunId(alert));
-    const id = skipErasedIds(batch, (previousRun ?? result.capture).id);
+    const id = skipErasedIds(batch, findRepeatedRunId(batch, alert) ?? result.capture.id);
     const capture = { ...result.capture, id, deviceSource: options.deviceSource };
     if (batch.captures.findById(id)) return { isKept: true, capture };
     stageCapture(batch, capture);
@@ -69,6 +63,7 @@ export function planIngestAlerts(
     return { isKept: true, capture };
   });
   processCaptures(batch, [...newCaptures]);
+  markRepeatedRuns(batch, alerts);
   return {
     changes: listGeneratedChanges(batch),
     outcomes: results.map((result) => getOutcome(batch, result, newCaptures)),

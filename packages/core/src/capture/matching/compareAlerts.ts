@@ -109,6 +109,10 @@ function hasSameDelivery({ earlier, later, isSameText, isNewSource }: AlertPair)
   return isSameText && isNewSource && gapMs <= DOUBLE_WINDOW_MS;
 }
 
+function isTapAndBankAlert({ earlier, later, isNewSource }: AlertPair): boolean {
+  return isNewSource && isApplePayTap(earlier) !== isApplePayTap(later);
+}
+
 /** The first rule that applies decides. Balances and references come before names and times. */
 const DUPLICATE_RULES: readonly MatchRule<AlertPair>[] = [
   { id: 'sameDelivery', verdict: 'same', applies: hasSameDelivery },
@@ -181,6 +185,13 @@ const DUPLICATE_RULES: readonly MatchRule<AlertPair>[] = [
           pair.gapMs <= (hasSameContent(pair) ? DELAYED_DELIVERY_WINDOW_MS : DELIVERY_WINDOW_MS)),
   },
   {
+    // A bank's alert can be late, but a tap is reported as it happens.
+    id: 'tapAfterBankAlert',
+    verdict: 'separate',
+    applies: (pair) =>
+      isTapAndBankAlert(pair) && isApplePayTap(pair.later) && getArrivalGapMs(pair) > DELIVERY_WINDOW_MS,
+  },
+  {
     id: 'sameContentByOtherSource',
     verdict: 'same',
     applies: (pair) => pair.isNewSource && pair.gapMs <= DELAYED_DELIVERY_WINDOW_MS && hasSameContent(pair),
@@ -195,10 +206,15 @@ const DUPLICATE_RULES: readonly MatchRule<AlertPair>[] = [
     // Wallet states no digits, and has its own names for merchants.
     id: 'applePayTap',
     verdict: 'same',
-    applies: ({ earlier, later, isNewSource, gapMs }) =>
-      isNewSource &&
-      isApplePayTap(earlier) !== isApplePayTap(later) &&
-      gapMs <= (areNamesSimilar(earlier.parsed.merchant, later.parsed.merchant) ? DAY_MS : DELIVERY_WINDOW_MS),
+    applies: (pair) =>
+      isTapAndBankAlert(pair) &&
+      pair.gapMs <=
+        (areNamesSimilar(pair.earlier.parsed.merchant, pair.later.parsed.merchant) ? DAY_MS : DELIVERY_WINDOW_MS),
+  },
+  {
+    id: 'lateAlertAfterTap',
+    verdict: 'ask',
+    applies: (pair) => isTapAndBankAlert(pair) && pair.gapMs <= DELAYED_DELIVERY_WINDOW_MS,
   },
   {
     id: 'lateOtherSource',

@@ -43,6 +43,8 @@ export const captureSchema = syncedRecordSchema.extend({
   deliveredAt: instantSchema.optional(),
   /** Where the phone read the text. Absent for the intake URL, a paste and a statement. */
   deviceSource: z.enum(['queue', 'history']).optional(),
+  /** An iPhone automation delivered the same text again within seconds. */
+  hasRepeatedRun: z.boolean().optional(),
   importId: idSchema.optional(),
   /** The latest other imports whose files list this row too. */
   otherImportIds: z.array(idSchema).max(MAX_OTHER_IMPORT_COUNT).optional(),
