@@ -13,7 +13,7 @@ import {
   type TestInbox,
 } from '@safi/core/testing';
 import { planCardPayment } from '@safi/core/transactions';
-import { getBalanceStatus, planCorrectBalance } from '@safi/core/wallets';
+import { getBalanceStatus, inferCreditLimit, planCorrectBalance } from '@safi/core/wallets';
 
 import { findCardBill } from './cardBill';
 import { getCardCycle } from './cardCycle';
@@ -242,5 +242,36 @@ describe('an unpaid bill', () => {
 
   test('is not set aside from safe-to-spend', () => {
     expect(getSafeToSpend(data, TODAY, listOpenBills(data, TODAY)).unpaidBillsMinor).toBe(0);
+  });
+});
+
+test.each([
+  [200, false],
+  [250, true],
+])('after a repayment of %i, isMinimumPaid is %s', (amount, expected) => {
+  expect(findBill(replayTexts([STATEMENT, buildAccountSide(3, amount)]))?.isMinimumPaid).toBe(expected);
+});
+
+describe('inferCreditLimit', () => {
+  const buildCharge = (day: number, available: number) =>
+    buildText(day, `Your credit card 5590 was charged EGP 120.00 at ZARA. Available limit EGP ${available}.00`);
+  const FIRST_CYCLE = [STATEMENT, buildCharge(3, 24_880)];
+  const SECOND_STATEMENT = buildStatement(31, 5120, '09/03/2027');
+
+  function inferFromTexts(alerts: Alert[]) {
+    const inbox = replayTexts(alerts);
+    return inferCreditLimit(inbox.getData(), getCard(inbox));
+  }
+
+  test('returns the debt plus the available credit when two statements agree', () => {
+    expect(inferFromTexts([...FIRST_CYCLE, SECOND_STATEMENT, buildCharge(34, 24_760)])).toBe(30_000_00);
+  });
+
+  test('returns undefined when the statements disagree', () => {
+    expect(inferFromTexts([...FIRST_CYCLE, SECOND_STATEMENT, buildCharge(34, 23_760)])).toBeUndefined();
+  });
+
+  test('returns undefined after one statement', () => {
+    expect(inferFromTexts(FIRST_CYCLE)).toBeUndefined();
   });
 });

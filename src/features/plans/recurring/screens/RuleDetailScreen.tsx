@@ -1,5 +1,12 @@
 import { findWallet, isLedgerOwner } from '@safi/core/ledger';
-import { findNextOpenDate, findRule, getYearlyAmount, listPayments, planSetRuleStatus } from '@safi/core/plans';
+import {
+  findNextOpenDate,
+  findRule,
+  getPaymentDate,
+  getYearlyAmount,
+  listPayments,
+  planSetRuleStatus,
+} from '@safi/core/plans';
 import type { RecurringRule } from '@safi/core/records';
 import Info from 'lucide-react-native/icons/info';
 import Pause from 'lucide-react-native/icons/pause';
@@ -43,7 +50,11 @@ function RuleOverview({ rule }: { rule: RecurringRule }): ReactNode {
       <Columns>
         <StatTile
           label={t('recurring.detail.next')}
-          value={nextDate ? formatDay(nextDate, 'short') : t('recurring.rules.sections.paused')}
+          value={
+            nextDate
+              ? formatDay(getPaymentDate(data, { ...template, dueDate: nextDate }), 'short')
+              : t('recurring.rules.sections.paused')
+          }
         />
         <StatTile
           label={t('recurring.perYear')}

@@ -1,5 +1,5 @@
 import { addDays, getDayOfMonth, type LocalDate } from '@safi/core/calendar';
-import { findRule, listRuleOccurrences } from '@safi/core/plans';
+import { findRule, getPaymentDate, listRuleOccurrences } from '@safi/core/plans';
 import { groupBy, splitIntoChunks } from '@safi/core/primitives';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -25,7 +25,7 @@ export function DueCalendar(): ReactNode {
   const occurrences = listRuleOccurrences(data, { startDate: today, endDate: addDays(today, DAY_COUNT - 1) }).filter(
     ({ isOpen }) => isOpen,
   );
-  const occurrencesByDate = groupBy(occurrences, ({ dueDate }) => dueDate);
+  const occurrencesByDate = groupBy(occurrences, (occurrence) => getPaymentDate(data, occurrence));
 
   function renderDay(date: LocalDate): ReactNode {
     const dayOccurrences = occurrencesByDate.get(date) ?? [];

@@ -1,4 +1,4 @@
-import { findNextOpenDate } from '@safi/core/plans';
+import { findNextOpenDate, getPaymentDate } from '@safi/core/plans';
 import type { RecurringRule } from '@safi/core/records';
 import type { ReactNode } from 'react';
 
@@ -23,7 +23,7 @@ export function RuleRow({ rule }: { rule: RecurringRule }): ReactNode {
       leading={<RuleIcon template={rule.template} />}
       title={rule.name}
       subtitle={formatDetails(
-        nextDate && formatDay(nextDate, 'short'),
+        nextDate && formatDay(getPaymentDate(data, { ...rule.template, dueDate: nextDate }), 'short'),
         t(`recurring.every.${rule.frequency}`, { count: rule.interval }),
         isUnsynced && t('common.states.unsynced'),
       )}

@@ -4,6 +4,7 @@ import {
   findNextOpenDate,
   findPayment,
   getCurrentDueDate,
+  getPaymentDate,
   getRuleOccurrence,
   listNextDueDates,
   planSetSkipped,
@@ -76,14 +77,15 @@ export function UpcomingOccurrences({ rule }: { rule: RecurringRule }): ReactNod
         />
       );
     }
-    const isAwaitingBank = rule.waitsForBank && dueDate < today;
+    const paymentDate = getPaymentDate(data, occurrence);
+    const isAwaitingBank = rule.waitsForBank && paymentDate < today;
     const upcomingState = dueDate === findNextOpenDate(data, rule) ? 'next' : 'upcoming';
     return (
       <OccurrenceRow
         key={dueDate}
-        occurrence={occurrence}
+        occurrence={{ ...occurrence, dueDate: paymentDate }}
         state={isAwaitingBank ? 'overdue' : upcomingState}
-        subtitle={isAwaitingBank ? t('recurring.detail.awaitingBank') : formatWeekday(dueDate)}
+        subtitle={isAwaitingBank ? t('recurring.detail.awaitingBank') : formatWeekday(paymentDate)}
         hasChevron={isOwner}
         onPress={isOwner ? () => setSelectedDate(dueDate) : undefined}
       />
