@@ -25,6 +25,12 @@ export const questions: ArabicMessages<typeof english> = {
     debit: { prompt: 'أي بطاقة سدّدت بهذا المبلغ؟', untracked: 'بطاقة ليست في صافي' },
     detail: 'سيتذكر صافي إجابتك في المرات القادمة.',
   },
+  ownName: {
+    prompt: 'هل أنت {{name}}؟',
+    detail: 'التحويل بين حساباتك لا يُحسب مصروفًا ولا دخلًا.',
+    confirm: 'نعم، أنا',
+    reject: 'شخص آخر',
+  },
   billedAmount: { prompt: 'كم كان المبلغ بعملتك؟', enter: 'أدخل المبلغ', skip: 'أضفها بدونه' },
   applePay: {
     prompt: 'هل تمّت هذه الدفعة؟',

@@ -26,6 +26,12 @@ export const questions = {
     debit: { prompt: 'Which card did this pay?', untracked: 'One that isn’t in Safi' },
     detail: 'Safi will remember it for next time.',
   },
+  ownName: {
+    prompt: 'Is {{name}} you?',
+    detail: 'Money moved between your own accounts isn’t spending or income.',
+    confirm: 'Yes, that’s me',
+    reject: 'Someone else',
+  },
   billedAmount: { prompt: 'How much was this in your currency?', enter: 'Enter the amount', skip: 'Add it without' },
   applePay: {
     prompt: 'Did this payment go through?',

@@ -23,7 +23,7 @@ export {
   type TransactionEntry,
 } from './editing/entry';
 export { planCardPayment, planNoticePayment, type BillPayment } from './editing/planBillPayments';
-export { buildNewTransaction, planCreateTransaction, type NewTransaction } from './editing/planCreateTransaction';
+export { buildNewTransaction, planCreateTransaction } from './editing/planCreateTransaction';
 export { planDeleteTransactions, planRestoreTransactions } from './editing/planDeleteTransactions';
 export { planCorrectEarlier, planEditTransaction } from './editing/planEditTransaction';
 export {

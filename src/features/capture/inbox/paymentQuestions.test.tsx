@@ -31,3 +31,11 @@ test("an unknown debit card is proposed under its bank's only account", async ()
 
   expect(await screen.findByText(/6204.* the debit card of .*Main/)).toBeOnTheScreen();
 });
+
+test("confirming a name as the user's adds an own transfer", async () => {
+  const { t, listTransactions } = await renderInbox(buildQuestionRecords('ownName'));
+
+  await pressControl(t('questions.ownName.confirm'));
+
+  expect(await listTransactions()).toMatchObject([{ isOwnTransfer: true }]);
+});

@@ -49,7 +49,7 @@ export function useEntryQuestions(): AskEntryQuestions {
         cancelLabel: t('transactions.linking.questions.separate'),
       });
       if (isSame === undefined) return undefined;
-      answers[question.entryId] = isSame ? 'same' : 'separate';
+      answers[question.id] = isSame ? 'same' : 'separate';
     }
     return (data) => matchOn(data).changes;
   };

@@ -25,5 +25,6 @@ test('Pro lapses at proExpiresAt without a server write', () => {
   const data = createTestAccount({ entitlements: [TEST_PRO_ENTITLEMENT] }).getData();
   const endsAt = TEST_PRO_ENTITLEMENT.proExpiresAt;
 
-  expect([endsAt - 1, endsAt].map((now) => getPlanStatus(data, now).kind)).toEqual(['active', 'lapsed']);
+  expect(getPlanStatus(data, endsAt - 1).kind).toBe('active');
+  expect(getPlanStatus(data, endsAt).kind).toBe('lapsed');
 });

@@ -4,6 +4,7 @@ import { addChanges, findLiveTransaction, type Batch } from '../batch/batch';
 import { isMatchedCapture, isParsedCapture, type ParsedCapture } from '../captureFields';
 import { compareAlerts, getDuplicateKey } from '../matching/compareAlerts';
 import { listJoinedCaptures, rematchCaptures } from '../matching/findTransferCounterpart';
+import { getOwnNameKey } from '../matching/identifyParty';
 import { getNamePrefix } from '../names/compareNames';
 import { linkAnsweredPayments, unlinkAnsweredPayments } from '../occurrences/answeredPayments';
 import { planPaymentAnswer } from '../occurrences/planPaymentAnswers';
@@ -39,11 +40,18 @@ function planRepaymentAnswer(
   return [planAnswer(getRepaymentKey(transaction), { verdict, targetId, captureId: capture.id })];
 }
 
+function planNameAnswer({ id: captureId, parsed }: ParsedCapture, { isOwnName }: CaptureEdits): RecordChange[] {
+  const label = parsed.merchant;
+  if (isOwnName === undefined || label === undefined) return [];
+  return [planAnswer(getOwnNameKey(label), { verdict: isOwnName ? 'same' : 'separate', captureId, label })];
+}
+
 /** Returns the answers that accepting a capture with `edits` gives. Call it before the capture is posted. */
 export function planCaptureAnswers(batch: Batch, evaluation: Evaluation, edits: CaptureEdits): RecordChange[] {
   return [
     ...planSuggestionAnswers(batch, evaluation.posting.capture, edits),
     ...planRepaymentAnswer(evaluation, edits),
+    ...planNameAnswer(evaluation.posting.capture, edits),
     ...planPaymentAnswer(batch, evaluation, edits.matchDecision),
   ];
 }

@@ -68,6 +68,8 @@ function listSubjects(
     case 'direction':
     case 'reading':
       return [parsed?.direction, rawText.replace(NON_LETTERS, '').slice(0, FORMAT_KEY_LENGTH)];
+    case 'ownName':
+      return [question.name];
     case 'unknownLast4':
       return [question.last4];
     default:

@@ -11,20 +11,22 @@ import {
 
 import { applyAnswers } from '../answers/captureAnswers';
 import { planPairAnswers } from '../answers/transferAnswers';
-import { addChanges, createBatch, listChanges } from '../batch/batch';
+import { addChanges, createBatch, listChanges, type Batch } from '../batch/batch';
 import { hasKnownCategory } from '../matching/match';
 import { joinSides, rebuildTransaction } from '../posting/combineTransactions';
 import { isStatedByBank, joinTransactions } from '../posting/joinTransactions';
 
+type JoinOrder = [kept: Draft<Transaction>, removed: Draft<Transaction>];
+
 /** An own movement has both wallets, and a bank's record has the true amount. Otherwise `first` is kept. */
-function orderSamePayment(first: Transaction, second: Transaction): [kept: Transaction, removed: Transaction] {
-  const getRank = (transaction: Transaction): number =>
+function orderSamePayment(first: Draft<Transaction>, second: Draft<Transaction>): JoinOrder {
+  const getRank = (transaction: Draft<Transaction>): number =>
     2 * Number(isOwnMovement(transaction)) + Number(isStatedByBank(transaction));
   return getRank(second) > getRank(first) ? [second, first] : [first, second];
 }
 
 /** A bank's side joins a typed one, because its capture stores what separating them must restore. */
-function orderTransferSides(first: Transaction, second: Transaction): [kept: Transaction, removed: Transaction] {
+function orderTransferSides(first: Draft<Transaction>, second: Draft<Transaction>): JoinOrder {
   const [debit, credit] = first.direction === 'debit' ? [first, second] : [second, first];
   return isStatedByBank(debit) && !isStatedByBank(credit) ? [credit, debit] : [debit, credit];
 }
@@ -43,6 +45,19 @@ export function mergeLabels(kept: Draft<Transaction>, removed: Draft<Transaction
   };
 }
 
+export function stageUserJoin(batch: Batch, first: Draft<Transaction>, second: Draft<Transaction>): void {
+  const isSamePayment = first.direction === second.direction;
+  const [kept, removed] = isSamePayment ? orderSamePayment(first, second) : orderTransferSides(first, second);
+  if (!isSamePayment && kept.captureId && removed.captureId)
+    addChanges(batch, planPairAnswers(batch, kept, removed, { verdict: 'same', captureId: removed.captureId }));
+  if (isStatedByBank(removed)) {
+    joinTransactions(batch, isSamePayment ? mergeLabels(kept, removed) : kept, removed);
+  } else {
+    const joined = isSamePayment ? mergeLabels(kept, removed) : joinSides(batch.data, kept, removed);
+    joinTransactions(batch, joined, { ...removed, joinedToId: kept.id });
+  }
+}
+
 /**
  * Makes two transactions one: the same payment when their directions are equal, else a transfer between their wallets.
  * `planSeparateCapture` reverses it for a bank's record, and `planSeparateEntry` for any other.
@@ -54,16 +69,7 @@ export function planJoinTransactions(
   now: Instant,
 ): RecordChange[] {
   const batch = createBatch(data, now);
-  const isSamePayment = first.direction === second.direction;
-  const [kept, removed] = isSamePayment ? orderSamePayment(first, second) : orderTransferSides(first, second);
-  if (!isSamePayment && kept.captureId && removed.captureId)
-    addChanges(batch, planPairAnswers(batch, kept, removed, { verdict: 'same', captureId: removed.captureId }));
-  if (isStatedByBank(removed)) {
-    joinTransactions(batch, isSamePayment ? mergeLabels(kept, removed) : kept, removed);
-  } else {
-    const joined = isSamePayment ? mergeLabels(kept, removed) : joinSides(data, kept, removed);
-    joinTransactions(batch, joined, { ...removed, joinedToId: kept.id });
-  }
+  stageUserJoin(batch, first, second);
   applyAnswers(batch);
   return listChanges(batch);
 }

@@ -1,20 +1,27 @@
+import { DAY_MS } from '@safi/core/calendar';
 import type { AccountData, Draft, Transaction } from '@safi/core/records';
 
 import { createBatch } from '../batch/batch';
-import { listTransactionAmounts } from '../batch/indexKeys';
-import { compareSameSide, listRecordedCandidates } from './findRecordedTransaction';
+import { getPurchaseKey, listTransactionAmounts } from '../batch/indexKeys';
+import { getRangeAround } from '../batch/recordIndex';
+import { compareSameSide, isRoundedEntry } from './findRecordedTransaction';
 import { hasEqualAmount } from './match';
 
-/** Returns the captured transaction of the same day that a typed entry may repeat, so that its form can warn. */
+function canRepeat(entry: Draft<Transaction>, captured: Draft<Transaction>, country: string): boolean {
+  if (captured.captureId === undefined || captured.id === entry.id || captured.localDate !== entry.localDate)
+    return false;
+  // A typed entry often keeps the default wallet.
+  if (!hasEqualAmount(captured, entry)) return isRoundedEntry(captured, { ...entry, walletId: captured.walletId });
+  return captured.direction === entry.direction
+    ? compareSameSide(captured, entry, country) !== 'separate'
+    : captured.walletId === entry.counterpartWalletId;
+}
+
+/** Returns the captured transaction of the same day that a typed entry may repeat. An equal amount comes first. */
 export function findCapturedDuplicate(data: AccountData, entry: Draft<Transaction>): Draft<Transaction> | undefined {
-  return listRecordedCandidates(createBatch(data, entry.occurredAt), listTransactionAmounts(entry), entry).find(
-    (captured) =>
-      captured.captureId !== undefined &&
-      captured.id !== entry.id &&
-      captured.localDate === entry.localDate &&
-      hasEqualAmount(captured, entry) &&
-      (captured.direction === entry.direction
-        ? compareSameSide(captured, entry, data.profile.country) !== 'separate'
-        : captured.walletId === entry.counterpartWalletId),
-  );
+  const keys = [...listTransactionAmounts(entry), getPurchaseKey(entry.merchant ?? entry.note)];
+  const duplicates = createBatch(data, entry.occurredAt)
+    .transactions.listByKeys(keys, getRangeAround(entry.occurredAt, DAY_MS))
+    .filter((captured) => canRepeat(entry, captured, data.profile.country));
+  return duplicates.find((captured) => hasEqualAmount(captured, entry)) ?? duplicates[0];
 }

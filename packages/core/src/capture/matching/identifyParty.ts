@@ -5,7 +5,9 @@ import type { AccountData, Draft, Transaction } from '@safi/core/records';
 import { findAnswer, type AnswerKey } from '../answers/matchAnswers';
 import type { Batch } from '../batch/batch';
 import { findMerchantRule, getRuleKey } from '../learning/merchantRules';
-import { comparePersons, type PersonRelation } from '../names/comparePersons';
+import { listNameWords } from '../names/compareNames';
+import { comparePersons, isUnambiguousPerson, type PersonRelation } from '../names/comparePersons';
+import { TRANSFER_WORDS } from '../names/transferWords';
 import { contradictsLast4, hasLast4 } from '../routing/walletIdentity';
 import { getGapMs, hasEqualAmount, hasCertainCategory } from './match';
 import { namesOtherWallet } from './namesOtherWallet';
@@ -14,7 +16,7 @@ import { getStatedCounterpartId, getStatedName, hasExactTime, isStatedRepayment 
 /**
  * Whom one side of a possible own transfer names as its other party.
  * - `own`: the user, or the wallet of the other side.
- * - `unnamed`: nobody. A phone number or an IBAN is no name.
+ * - `unnamed`: nobody. A phone number, an IBAN or a description such as "funds transfer" is no name.
  * - `compatible`: initials or digits that can be the user's.
  * - `namesake`: somebody with the user's first name, or anybody while the profile has no name.
  * - `other`: another person.
@@ -37,12 +39,28 @@ export function getOwnNameKey(name: string): AnswerKey {
   return { kind: 'ownName', subject: [getRuleKey(name) || name] };
 }
 
-/** Compares a name that a bank states with the user's answers, then with the profile's name. */
-export function identifyName(data: AccountData, name: string | undefined): Party {
-  if (name === undefined || ACCOUNT_NUMBER.test(name)) return 'unnamed';
+function isTransferDescription(name: string): boolean {
+  const words = listNameWords(name);
+  return words.length > 0 && words.every((word) => TRANSFER_WORDS.has(word));
+}
+
+function findAnsweredParty(data: AccountData, name: string): Party | undefined {
   const answer = findAnswer(data, getOwnNameKey(name));
   if (answer) return answer.verdict === 'same' ? 'own' : 'excluded';
-  if (findMerchantRule(data, name)?.isOwnName) return 'own';
+  return findMerchantRule(data, name)?.isOwnName ? 'own' : undefined;
+}
+
+/** True when `name` shows a transfer to be the user's own without a text or a gap on the other side. */
+export function isCertainOwnName(data: AccountData, name: string): boolean {
+  const answeredParty = findAnsweredParty(data, name);
+  return answeredParty ? answeredParty === 'own' : isUnambiguousPerson(name, data.profile.displayName);
+}
+
+/** Compares a name that a bank states with the user's answers, then with the profile's name. */
+export function identifyName(data: AccountData, name: string | undefined): Party {
+  if (name === undefined || ACCOUNT_NUMBER.test(name) || isTransferDescription(name)) return 'unnamed';
+  const answeredParty = findAnsweredParty(data, name);
+  if (answeredParty) return answeredParty;
   const { displayName } = data.profile;
   return displayName === '' ? 'namesake' : PARTY_BY_RELATION[comparePersons(name, displayName)];
 }

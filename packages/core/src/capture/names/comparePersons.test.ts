@@ -36,7 +36,7 @@ test.each([
   ['Mona Adel', 'MONA FOUAD'],
   ['Dina Omar Khalil', 'دينا س*** ف***'],
   ['Dina Omar Khalil', 'dinafouad@instapay'],
-])('%s and %s are namesakes', (first, second) => {
+])('%s and %s share only a first name', (first, second) => {
   expect(comparePersons(first, second)).toBe('namesake');
 });
 

@@ -98,3 +98,13 @@ const compareNamePair = memoizeByText((namePair): PersonRelation => {
 export function comparePersons(first = '', second = ''): PersonRelation {
   return compareNamePair(`${first}\0${second}`);
 }
+
+/** True for the `same` person with so much of the name that a stranger is unlikely: three parts, or two whole names. */
+export function isUnambiguousPerson(first: string, second: string): boolean {
+  if (comparePersons(first, second) !== 'same') return false;
+  const partLists = [listComparedParts(first, second), listComparedParts(second, first)];
+  return (
+    partLists.every(({ length }) => length > 2) ||
+    partLists.every((parts) => parts.length === 2 && parts.every(({ isPrefix }) => !isPrefix))
+  );
+}

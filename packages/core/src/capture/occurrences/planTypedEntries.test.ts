@@ -161,3 +161,23 @@ describe('rent that is typed two days after its text', () => {
     expect(inbox.getTotals().spent).toBe(6_500);
   });
 });
+
+describe.each(['carrefour 452', 'carrefour 450'])('"%s" typed after its text', (text) => {
+  function saveWithAnswer(verdict: 'same' | 'separate') {
+    const inbox = createRentInbox();
+    inbox.receiveAlerts([buildTestAlert('Your card 7713 was charged EGP 452.00 at CARREFOUR')]);
+    const data = inbox.getData();
+    const entries = planQuickAdd(data, previewQuickAdd(data, { ...EMPTY_DRAFT, text }, TEST_NOW), 'typed', TEST_NOW);
+    const answers = Object.fromEntries(matchEntries(data, entries, TEST_NOW).questions.map(({ id }) => [id, verdict]));
+    inbox.commitPlan(() => matchEntries(data, entries, TEST_NOW, answers).changes);
+    return inbox;
+  }
+
+  test('counts once, at the bank\'s amount, after the answer "same"', () => {
+    expect(saveWithAnswer('same').getTotals().spent).toBe(452);
+  });
+
+  test('is a second payment after the answer "separate"', () => {
+    expect(saveWithAnswer('separate').listTransactions()).toHaveLength(2);
+  });
+});

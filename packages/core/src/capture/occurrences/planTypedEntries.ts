@@ -13,6 +13,7 @@ import {
   stageTransaction,
   type Batch,
 } from '../batch/batch';
+import { stageUserJoin } from '../linking/planJoinTransactions';
 import { findCapturedDuplicate } from '../matching/findCapturedDuplicate';
 import { joinTransactions } from '../posting/joinTransactions';
 import { isTypedEntry } from './comparePayees';
@@ -21,12 +22,12 @@ import { planLinkAnswer, stageOccurrenceAnswer } from './planPaymentAnswers';
 import { findOpenCandidate, stagePayment } from './stagePayment';
 import { findStatedLoan, toEntryLoan, toTransactionLoan, type TypedLoan } from './typedLoans';
 
-/** Asks whether the new record `entryId` pays `occurrence`, or repeats what the bank `stated` already. */
+/** Asks whether a new record pays `occurrence`, or repeats what the bank `stated` already. */
 export type EntryQuestion =
-  | { kind: 'occurrence'; entryId: string; entry: Draft<Transaction>; occurrence: Occurrence }
-  | { kind: 'repeat'; entryId: string; stated: Draft<Transaction> };
+  | { kind: 'occurrence'; id: string; entry: Draft<Transaction>; occurrence: Occurrence }
+  | { kind: 'repeat'; id: string; stated: Draft<Transaction> };
 
-/** By `entryId`. */
+/** By the `id` of the question. */
 export type EntryAnswers = Partial<Record<string, MatchAnswer['verdict']>>;
 
 interface MatchedEntries {
@@ -35,7 +36,7 @@ interface MatchedEntries {
   questions: EntryQuestion[];
 }
 
-/** Asks about an entry for a bill that a bank text has settled. The forms warn of a same-day duplicate themselves. */
+/** Asks about an entry for a bill that a bank text has settled. `matchPayment` has asked about one of the same day. */
 function matchSettledPayment(
   batch: Batch,
   entry: Draft<Transaction>,
@@ -46,7 +47,7 @@ function matchSettledPayment(
     return undefined;
   const answer = answers[entry.id];
   if (answer === 'same') joinTransactions(batch, stated, { ...entry, joinedToId: stated.id });
-  return answer ? undefined : { kind: 'repeat', entryId: entry.id, stated };
+  return answer ? undefined : { kind: 'repeat', id: entry.id, stated };
 }
 
 function matchOccurrence(batch: Batch, entry: Draft<Transaction>, answers: EntryAnswers): EntryQuestion | undefined {
@@ -55,9 +56,20 @@ function matchOccurrence(batch: Batch, entry: Draft<Transaction>, answers: Entry
   const { occurrence } = candidate;
   const answer = answers[entry.id];
   const verdict = answer ?? candidate.verdict;
-  if (verdict === 'ask') return { kind: 'occurrence', entryId: entry.id, entry, occurrence };
+  if (verdict === 'ask') return { kind: 'occurrence', id: entry.id, entry, occurrence };
   if (answer) stageOccurrenceAnswer(batch, entry, occurrence, answer);
   else stagePayment(batch, entry, occurrence);
+  return undefined;
+}
+
+/** The bank's record is already in the totals, so an entry joins it only when the user says that they are the same. */
+function matchPayment(batch: Batch, entry: Draft<Transaction>, answers: EntryAnswers): EntryQuestion | undefined {
+  const stated = findLiveTransaction(batch, findCapturedDuplicate(batch.data, entry)?.id);
+  if (!stated) return matchOccurrence(batch, entry, answers);
+  const id = `${entry.id}/${stated.id}`;
+  if (answers[id] === undefined) return { kind: 'repeat', id, stated };
+  if (answers[id] === 'separate') return matchOccurrence(batch, entry, answers);
+  stageUserJoin(batch, stated, entry);
   return undefined;
 }
 
@@ -67,7 +79,7 @@ function matchLoan(batch: Batch, entryId: string, loan: TypedLoan, answers: Entr
   const { stated } = match;
   const answer = answers[entryId];
   const verdict = answer ?? match.verdict;
-  if (verdict === 'ask') return { kind: 'repeat', entryId, stated };
+  if (verdict === 'ask') return { kind: 'repeat', id: entryId, stated };
   if (answer) addChanges(batch, planLinkAnswer(batch, stated, loan.link, answer));
   if (verdict === 'separate') return undefined;
   if (loan.transaction) joinTransactions(batch, loan.transaction, stated);
@@ -89,7 +101,7 @@ function matchEntry(
   if (collection !== 'transactions' || !isTypedEntry(record) || findLiveTransaction(batch, record.id) !== record)
     return undefined;
   const loan = toTransactionLoan(debts, record);
-  return loan ? matchLoan(batch, record.id, loan, answers) : matchOccurrence(batch, record, answers);
+  return loan ? matchLoan(batch, record.id, loan, answers) : matchPayment(batch, record, answers);
 }
 
 function markKnownRepeat(batch: Batch, { collection, record }: RecordChange): void {

@@ -21,6 +21,8 @@ export interface CaptureEdits
   feeMinor?: number;
   /** `confirm` applies the review's suggestion. `reject` posts the capture with no match at all. */
   matchDecision?: 'confirm' | 'reject';
+  /** Whether the stated name is the user's. It is remembered for the other texts with that name. */
+  isOwnName?: boolean;
   /** With `confirm`: the debt of the person who sent a share, where several may have. */
   shareDebtId?: string;
 }

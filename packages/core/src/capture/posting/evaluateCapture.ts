@@ -21,6 +21,8 @@ export interface Evaluation extends MatchResult {
   isFromUnknownSender: boolean;
   /** The wallets that can be the other side of a card repayment, where only the user can tell. */
   repaymentWallets: Wallet[];
+  /** Only the user can tell whether the name in a one-sided transfer is their own. */
+  isNameInQuestion: boolean;
   isOverLimit: boolean;
   /** Nothing is left to ask, except about a possible transfer, which can be asked after posting. */
   isPostable: boolean;
@@ -56,12 +58,14 @@ export function evaluateCapture(batch: Batch, capture: ParsedCapture, edits: Cap
   const inference = isOneSided && stated.transaction ? inferCounterpart(batch, stated.transaction) : undefined;
   const walletOptions = inference?.walletOptions ?? [];
   const repaymentWallets = walletOptions.length > 0 && findPendingCounterpart(batch, stated) ? [] : walletOptions;
+  const isNameInQuestion = inference?.isNameAmbiguous === true && !suggestion && !findPendingCounterpart(batch, stated);
 
   const isFromUnknownSender = isSenderInQuestion(batch.data, capture);
   const confidence = isFromUnknownSender ? stated.confidence : getConfidence(batch, stated, match);
   const hasQuestion =
     isFromUnknownSender ||
     repaymentWallets.length > 0 ||
+    isNameInQuestion ||
     (suggestion !== undefined && suggestion.kind !== 'counterpart') ||
     (!match && !isCountable(stated));
   const isPostable = confidence >= AUTO_POST_CONFIDENCE && !hasQuestion;
@@ -72,6 +76,7 @@ export function evaluateCapture(batch: Batch, capture: ParsedCapture, edits: Cap
     isPossibleDuplicate: suggestion?.kind === 'duplicate' || suggestion?.kind === 'recorded',
     isFromUnknownSender,
     repaymentWallets,
+    isNameInQuestion,
     isOverLimit: consumesQuota(batch, capture, match) && !hasRemainingQuota(batch),
     isPostable,
     isConfident: isPostable && suggestion === undefined,

@@ -4,7 +4,7 @@ import type { Draft, Transaction, Wallet } from '@safi/core/records';
 
 import { findAnswer, type AnswerKey } from '../answers/matchAnswers';
 import type { Batch } from '../batch/batch';
-import { identifyName } from '../matching/identifyParty';
+import { identifyName, isCertainOwnName } from '../matching/identifyParty';
 import { paysCardIssuer } from '../matching/namesOtherWallet';
 import { CLEARING_WINDOW_MS } from '../matching/transferSides';
 import { rebuildTransaction } from '../posting/combineTransactions';
@@ -16,6 +16,8 @@ export interface CounterpartInference {
   transaction: Draft<Transaction>;
   /** The wallets among which only the user can choose. */
   walletOptions: Wallet[];
+  /** `side` states a name that can be the user's or a namesake's. */
+  isNameAmbiguous?: boolean;
 }
 
 export function getRepaymentKey({ walletId }: Draft<Transaction>): AnswerKey {
@@ -65,6 +67,13 @@ function selectCounterpart(
   return { transaction: rebuildTransaction(data, { ...side, ...fields, type: 'transfer' }), walletOptions: [] };
 }
 
+/** With no tracked wallet on the other side, the name alone decides whether the money stayed the user's. */
+function inferUntrackedAccount(batch: Batch, side: Draft<Transaction>, name: string): CounterpartInference {
+  return isCertainOwnName(batch.data, name)
+    ? selectCounterpart(batch, rebuildTransaction(batch.data, { ...side, isOwnTransfer: true }), undefined)
+    : { ...selectCounterpart(batch, side, undefined), isNameAmbiguous: true };
+}
+
 /** Returns the remembered wallet, none where the user said that it is untracked, and otherwise every possible one. */
 function listRepaymentWallets({ data }: Batch, side: Draft<Transaction>, wallets: Wallet[]): Wallet[] {
   const answer = findAnswer(data, getRepaymentKey(side));
@@ -90,15 +99,17 @@ export function inferCounterpart(batch: Batch, side: Draft<Transaction>): Counte
 
   const { isCardRepayment, merchant, counterpartLast4 } = capture.parsed;
   const isRepayment = isCardRepayment === true && side.isOwnTransfer === true;
-  const isOwnMoney = isRepayment || (side.type === 'transfer' && identifyName(data, merchant) === 'own');
+  const party = side.type === 'transfer' ? identifyName(data, merchant) : undefined;
+  const canBeOwnMoney = isRepayment || party === 'own' || party === 'compatible';
   const wallets = listPaymentWallets(data).filter(
     ({ id, currency }) => id !== side.walletId && currency === side.currency,
   );
   const provenWallets = wallets.filter(
-    (wallet) => paysCardIssuer(data, side, wallet) || (isOwnMoney && hasFittingGap(batch, wallet, side)),
+    (wallet) => paysCardIssuer(data, side, wallet) || (canBeOwnMoney && hasFittingGap(batch, wallet, side)),
   );
   if (provenWallets.length === 1) return selectCounterpart(batch, side, provenWallets[0]);
-  if (!isRepayment) return selectCounterpart(batch, side, undefined);
+  if (!canBeOwnMoney) return selectCounterpart(batch, side, undefined);
+  if (!isRepayment) return inferUntrackedAccount(batch, side, merchant ?? '');
 
   const walletOptions = listRepaymentWallets(
     batch,

@@ -171,3 +171,19 @@ describe('the wallet of a text that does not post', () => {
     expect(inbox.getTotals()).toEqual({ bank: 5000 });
   });
 });
+
+test("a payment with no digits goes to the account when the card's balances exclude it", () => {
+  const wallets = [
+    buildTestWallet({ id: 'bank', type: 'bank', last4: ['2046'], senderPatterns: ['CIB'] }),
+    buildTestWallet({ id: 'card', type: 'card', last4: ['5590'], senderPatterns: ['CIB'] }),
+  ];
+  const alerts = [
+    buildTestAlert('Your credit card 5590 was charged EGP 100.00 at UBER. Available limit EGP 9,900.00', -60, 'CIB'),
+    buildTestAlert('You paid EGP 340.00 to CITY WATER', 0, 'CIB'),
+    buildTestAlert('Your credit card 5590 was charged EGP 200.00 at ZARA. Available limit EGP 9,700.00', 60, 'CIB'),
+  ];
+
+  expect(replayTestAlerts(alerts, { wallets }).listTransactions()).toContainEqual(
+    expect.objectContaining({ amountMinor: 340_00, walletId: 'bank' }),
+  );
+});

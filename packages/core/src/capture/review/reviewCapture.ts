@@ -29,6 +29,8 @@ export type CaptureQuestion =
   | { kind: 'possibleDuplicate' }
   /** The other wallet of a card repayment. */
   | { kind: 'repayment'; walletOptions: Wallet[] }
+  /** Whether the other party of a transfer is the user. */
+  | { kind: 'ownName'; name: string }
   /** What a foreign payment cost in its wallet's currency. */
   | { kind: 'billedAmount' }
   /** Whether the release of a hold that the ledger lacks is a refund. */
@@ -59,6 +61,7 @@ const UNREADABLE_REVIEW: CaptureReview = {
   question: { kind: 'unreadable' },
   mergedCaptures: [],
   repaymentWallets: [],
+  isNameInQuestion: false,
   isPostable: false,
   isConfident: false,
   isBalanceConfirmed: false,
@@ -77,11 +80,13 @@ function getPaymentQuestion({
   suggestion,
   isPossibleDuplicate,
   repaymentWallets,
+  isNameInQuestion,
 }: Evaluation): CaptureQuestion | undefined {
   const { parsed, transaction } = posting;
   if (isPossibleDuplicate) return { kind: 'possibleDuplicate' };
   if (match ?? suggestion) return undefined;
   if (repaymentWallets.length > 0) return { kind: 'repayment', walletOptions: repaymentWallets };
+  if (isNameInQuestion && parsed.merchant) return { kind: 'ownName', name: parsed.merchant };
   if (parsed.isHold && parsed.isRefund) return { kind: 'release' };
   return transaction && getWalletAmount(transaction) === undefined ? { kind: 'billedAmount' } : undefined;
 }

@@ -38,7 +38,7 @@ const getTotals = ({ getData }: MemoryAccount) =>
     getData().transactions.flatMap(({ records }) => records),
     'EGP',
   );
-const planPosting = (account: MemoryAccount, kind: 'entry' | 'adjustment' = 'entry') =>
+const planGapPosting = (account: MemoryAccount, kind: 'entry' | 'adjustment' = 'entry') =>
   planPostGap(account.getData(), { walletId: 'bank', gapId: 'gap_last', kind }, NOW);
 
 describe('between balances of 1,000 and 955', () => {
@@ -106,7 +106,7 @@ describe.each([
   ['adjustment', 0],
 ] as const)('a gap posted as an %s', (kind, spentMinor) => {
   const account = createAccount([first, last]);
-  account.commitChanges(planPosting(account, kind), NOW);
+  account.commitChanges(planGapPosting(account, kind), NOW);
 
   test(`leaves ${spentMinor} spent`, () => {
     expect(getTotals(account).spentMinor).toBe(spentMinor);
@@ -119,9 +119,9 @@ describe.each([
 
 test('a gap that two phones post counts once', () => {
   const account = createAccount([first, last]);
-  const otherPhoneChanges = planPosting(createAccount([first, last]));
+  const otherPhoneChanges = planGapPosting(createAccount([first, last]));
 
-  account.commitChanges(planPosting(account), NOW);
+  account.commitChanges(planGapPosting(account), NOW);
   account.commitChanges(otherPhoneChanges, NOW + 1);
 
   expect(getTotals(account).spentMinor).toBe(45_00);
@@ -134,7 +134,7 @@ test.each<[string, TestText]>([
   ['a statement row dated after it', { hour: 100, change: -45, capture: { channel: 'import' } }],
 ])('a posted gap and %s count once', (_description, text) => {
   const account = createAccount([first, last, { hour: 150, balance: 955 }]);
-  account.commitChanges(planPosting(account), NOW);
+  account.commitChanges(planGapPosting(account), NOW);
   addTexts(account, [text]);
 
   account.commitChanges(planReplacePostedGaps(account.getData(), NOW), NOW);
@@ -144,7 +144,7 @@ test.each<[string, TestText]>([
 
 test('a posted gap stays when the text that revealed it is discarded', () => {
   const account = createAccount([first, last]);
-  account.commitChanges(planPosting(account), NOW);
+  account.commitChanges(planGapPosting(account), NOW);
 
   addTexts(account, [{ ...last, capture: { id: 'last', state: 'discarded' } }]);
 
@@ -174,7 +174,7 @@ describe('a credit card whose available credit rises from 1,000 to 6,000', () =>
   test('posts the rise as a repayment, not as income', () => {
     const account = createCard();
 
-    account.commitChanges(planPosting(account), NOW);
+    account.commitChanges(planGapPosting(account), NOW);
 
     expect(getTotals(account).incomeMinor).toBe(0);
     expect(getWalletBalance(account.getData(), account.getData().wallets[0]!)).toBe(-4_000_00);

@@ -15,6 +15,17 @@ export function presentRepayment(
   };
 }
 
+export function presentOwnName({ t }: QuestionContext, { name }: QuestionOf<'ownName'>): Presentation {
+  return {
+    prompt: t('questions.ownName.prompt', { name }),
+    detail: t('questions.ownName.detail'),
+    answers: [
+      { label: t('questions.ownName.confirm'), isPrimary: true, edits: { isOwnName: true, isOwnTransfer: true } },
+      { label: t('questions.ownName.reject'), edits: { isOwnName: false } },
+    ],
+  };
+}
+
 export function presentBilledAmount({ t, openRoute }: QuestionContext): Presentation {
   return {
     prompt: t('questions.billedAmount.prompt'),

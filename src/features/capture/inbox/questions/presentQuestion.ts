@@ -1,7 +1,13 @@
 import type { InboxQuestion } from '@safi/core/capture';
 
 import { presentMatch } from './matchQuestions';
-import { presentApplePay, presentBilledAmount, presentRelease, presentRepayment } from './paymentQuestions';
+import {
+  presentApplePay,
+  presentBilledAmount,
+  presentOwnName,
+  presentRelease,
+  presentRepayment,
+} from './paymentQuestions';
 import type { Presentation, QuestionContext, QuestionOf } from './questionContext';
 import { presentDirection, presentReading, presentUnreadable } from './readingQuestions';
 import { presentAirtime, presentSender } from './senderQuestions';
@@ -17,6 +23,7 @@ const PRESENTERS: { [Kind in QuestionKind]: (context: QuestionContext, question:
   unknownLast4: presentUnknownLast4,
   match: presentMatch,
   repayment: presentRepayment,
+  ownName: presentOwnName,
   billedAmount: presentBilledAmount,
   release: presentRelease,
   applePay: presentApplePay,

@@ -1,14 +1,8 @@
-import { findCapturedDuplicate } from '@safi/core/capture';
 import { findInPartitions } from '@safi/core/records';
-import {
-  buildNewTransaction,
-  planCreateTransaction,
-  type NewTransaction,
-  type TransactionEntry,
-} from '@safi/core/transactions';
+import { planCreateTransaction, type TransactionEntry } from '@safi/core/transactions';
 import { useState, type ReactNode } from 'react';
 
-import { requestConfirmation, showToast } from '@/components';
+import { showToast } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useServices } from '@/services/services';
 import { useNow } from '@/session';
@@ -24,7 +18,7 @@ interface NewTransactionFormProps extends FormDefaults {
 
 export function NewTransactionForm({ refundOfId, ...defaults }: NewTransactionFormProps): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant, formatMoney } = useFormatter();
+  const { formatMoney } = useFormatter();
   const { clock, idGenerator } = useServices();
   const { commitChanges } = useRecordStore();
   const askEntryQuestions = useEntryQuestions();
@@ -35,22 +29,8 @@ export function NewTransactionForm({ refundOfId, ...defaults }: NewTransactionFo
   const [id] = useState(() => idGenerator.createId());
   const purchase = refundOfId === undefined ? undefined : findInPartitions(data.transactions, refundOfId);
 
-  async function confirmNotDuplicate(newTransaction: NewTransaction): Promise<boolean> {
-    const duplicate = findCapturedDuplicate(data, buildNewTransaction(data, newTransaction, clock.getNow()));
-    if (!duplicate) return true;
-    return requestConfirmation({
-      title: t('transactions.form.duplicateTitle'),
-      message: t('transactions.form.duplicateMessage', {
-        amount: formatMoney(duplicate.amountMinor, duplicate.currency),
-        time: formatInstant(duplicate.occurredAt),
-      }),
-      confirmLabel: t('transactions.form.addAnyway'),
-    });
-  }
-
   async function saveEntry(entry: TransactionEntry, closeForm: () => void): Promise<void> {
     const newTransaction = { id, entry, refundOfId };
-    if (!(await confirmNotDuplicate(newTransaction))) return;
     const planChanges = await askEntryQuestions((latestData, savedAt) =>
       planCreateTransaction(latestData, newTransaction, savedAt),
     );
