@@ -7,6 +7,7 @@ import {
   SHORTFALL_RECORDS,
   SPLIT_DINNER_RECORDS,
   UNKNOWN_BALANCE_RECORDS,
+  UNSCHEDULED_SALARY_RECORDS,
   WITHDRAWAL_RECORDS,
 } from '../fixtures/aheadRecords';
 
@@ -30,6 +31,7 @@ const states: Scenario[] = [
   { name: 'pro', route: 'Ahead', records: proRecords, height: 980 },
   { name: 'shortfall', route: 'Ahead', records: SHORTFALL_RECORDS, height: 980 },
   { name: 'incomplete', route: 'Ahead', records: { ...UNKNOWN_BALANCE_RECORDS, transactions: [] }, height: 980 },
+  { name: 'noIncome', route: 'Ahead', records: UNSCHEDULED_SALARY_RECORDS },
   { name: 'noBalance', route: 'Ahead' },
   { name: 'home', records: { ...SHORTFALL_RECORDS, budgets: [buildTestBudget({ monthlyLimitMinor: 25_000_00 })] } },
   {

@@ -28,6 +28,11 @@ export const ahead = {
     title: 'Nothing scheduled in this time',
     message: 'Add your salary and bills to see what each leaves you.',
   },
+  noIncome: {
+    title: 'Your pay isn’t counted yet',
+    message: 'Until you schedule it, the days after payday look lower than they will be.',
+    action: 'Schedule your pay',
+  },
   shortHistory: {
     title: 'Too early to know your usual spending',
     message: 'Safi needs two weeks of it. Until then this shows only your pay and bills.',
@@ -40,6 +45,8 @@ export const ahead = {
     title: 'See your money ahead',
     message: 'Tell Safi what’s in your account, and it shows each day until payday.',
     unknownMessage: 'Safi needs a balance to start from: {{names}}',
+    sharedMessage:
+      'Members’ balances stay private, so there’s none to start from here. Switch to Personal to see yours.',
     addWallet: 'Add a wallet',
   },
   rateMissing: 'Money in another currency isn’t counted until you add its exchange rate.',

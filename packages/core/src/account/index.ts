@@ -25,6 +25,7 @@ export {
   type WalletSharing,
 } from './household/walletSharing';
 export { buildDraftAccount, isMidPeriod, planOnboarding, PRIOR_SPENDING_ID, type TypedStart } from './planOnboarding';
+export { assignTrip } from './pro/assignTrip';
 export { getPlanStatus, hasPro, type PlanStatus } from './pro/planStatus';
 export { listProBenefits, type ProBenefit, type ProFeature } from './pro/proFeatures';
 export {

@@ -1,5 +1,6 @@
 export { listDayForecasts, type DayForecast } from './dayForecasts';
 export {
+  findRecentSalary,
   findShortfall,
   findShortfallWarning,
   getForecast,

@@ -1,5 +1,6 @@
-import type { Forecast } from '@safi/core/home';
+import { findRecentSalary, type Forecast } from '@safi/core/home';
 import { isLedgerOwner } from '@safi/core/ledger';
+import Banknote from 'lucide-react-native/icons/banknote';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
@@ -8,6 +9,7 @@ import type { ReactNode } from 'react';
 import { EmptyMessage, Notice, type Action } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useToday } from '@/session';
 import { useAccountData } from '@/storage';
 
 /** Undefined when every balance is known. */
@@ -26,7 +28,8 @@ function useUnknownBalances({ unknownWallets }: Forecast): { names: string; acti
 export function NoBalanceMessage({ forecast }: { forecast: Forecast }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const canAddWallet = isLedgerOwner(useAccountData());
+  const { isShared } = useAccountData().ledger;
+  const messageKey = isShared ? 'ahead.noBalance.sharedMessage' : 'ahead.noBalance.message';
   const unknown = useUnknownBalances(forecast);
   const addAction = { label: t('ahead.noBalance.addWallet'), onPress: () => navigation.navigate('WalletForm') };
   return (
@@ -35,8 +38,28 @@ export function NoBalanceMessage({ forecast }: { forecast: Forecast }): ReactNod
       tint="blue"
       scene="chart"
       title={t('ahead.noBalance.title')}
-      message={unknown ? t('ahead.noBalance.unknownMessage', { names: unknown.names }) : t('ahead.noBalance.message')}
-      action={unknown?.action ?? (canAddWallet ? addAction : undefined)}
+      message={unknown ? t('ahead.noBalance.unknownMessage', { names: unknown.names }) : t(messageKey)}
+      action={unknown?.action ?? (isShared ? undefined : addAction)}
+    />
+  );
+}
+
+function NoIncomeNotice(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const data = useAccountData();
+  const today = useToday();
+  const action = {
+    label: t('ahead.noIncome.action'),
+    onPress: () => navigation.navigate('RuleForm', { transactionId: findRecentSalary(data, today)?.id }),
+  };
+  return (
+    <Notice
+      tint="blue"
+      icon={Banknote}
+      title={t('ahead.noIncome.title')}
+      message={t('ahead.noIncome.message')}
+      action={isLedgerOwner(data) ? action : undefined}
     />
   );
 }
@@ -47,7 +70,7 @@ export function ForecastNotices({ forecast }: { forecast: Forecast }): ReactNode
   const { formatDate } = useFormatter();
   const navigation = useAppNavigation();
   const unknown = useUnknownBalances(forecast);
-  const { shortfallDate, dailyMinor, isRateMissing } = forecast;
+  const { shortfallDate, dailyMinor, isRateMissing, hasScheduledIncome, events } = forecast;
   return (
     <>
       {shortfallDate !== undefined && (
@@ -58,6 +81,7 @@ export function ForecastNotices({ forecast }: { forecast: Forecast }): ReactNode
           message={t('ahead.shortfall.advice')}
         />
       )}
+      {!hasScheduledIncome && events.length > 0 && <NoIncomeNotice />}
       {dailyMinor === undefined && (
         <Notice
           tint="blue"

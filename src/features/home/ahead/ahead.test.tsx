@@ -1,7 +1,12 @@
 import { TEST_PRO_ENTITLEMENT } from '@safi/core/testing';
 import { screen } from '@testing-library/react-native';
 
-import { AHEAD_RECORDS, SHORTFALL_RECORDS, UNKNOWN_BALANCE_RECORDS } from '~/dev/fixtures/aheadRecords';
+import {
+  AHEAD_RECORDS,
+  SHORTFALL_RECORDS,
+  UNKNOWN_BALANCE_RECORDS,
+  UNSCHEDULED_SALARY_RECORDS,
+} from '~/dev/fixtures/aheadRecords';
 import { renderApp } from '~/test/components/renderApp';
 import { pressControl, pressText } from '~/test/components/userActions';
 
@@ -32,6 +37,24 @@ describe('Ahead', () => {
     await pressText(t('ahead.horizon.quarter'));
 
     expect(screen.getAllByText('Rent')).toHaveLength(3);
+  });
+
+  test('warns of no shortfall after payday while the salary has no rule', async () => {
+    const { t } = await renderApp({ records: UNSCHEDULED_SALARY_RECORDS, route: 'Ahead' });
+
+    await pressText(t('ahead.horizon.month'));
+    await pressText(t('ahead.horizon.quarter'));
+
+    expect(screen.getAllByText(/\d.? short$/).length).toBeGreaterThan(0);
+    expect(screen.queryByText(t('ahead.shortfall.advice'))).toBeNull();
+  });
+
+  test('prefills a rule from the latest salary', async () => {
+    const { t } = await renderApp({ records: UNSCHEDULED_SALARY_RECORDS, route: 'Ahead' });
+
+    await pressControl(t('ahead.noIncome.action'));
+
+    expect(screen.getByDisplayValue('Acme')).toBeOnTheScreen();
   });
 
   test("opens from Home's warning", async () => {

@@ -1,3 +1,4 @@
+import { assignTrip } from '@safi/core/account';
 import { listPaymentWallets, planCashWallet, planRate } from '@safi/core/ledger';
 import { calculateRate } from '@safi/core/money';
 import type { Draft, Movement, Transaction } from '@safi/core/records';
@@ -141,7 +142,7 @@ export function stagePosting(batch: Batch, posting: Posting, match: CaptureMatch
   const transaction =
     match?.kind === 'refund'
       ? linkRefund(batch.data, billRefund(batch, stated, match.transaction), match.transaction)
-      : (match?.transaction ?? stated);
+      : assignTrip(batch.data, match?.transaction ?? stated, batch.now);
   stageTransaction(batch, addMatchedIds(transaction, posting.mergedCaptures));
   markPosted(batch, { ...capture, walletId, transactionId: transaction.id });
   rematchLivePayment(batch, transaction.direction === 'debit' ? transaction.id : transaction.refundOfId);

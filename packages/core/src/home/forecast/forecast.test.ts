@@ -190,3 +190,9 @@ describe('The shortfall warning', () => {
     expect(findShortfallWarning(buildData({ wallets: [BANK, UNKNOWN], recurringRules }), TODAY)).toBeUndefined();
   });
 });
+
+test('a shared ledger that holds no money has no balance to project', () => {
+  const data = buildTestData({ wallets: [{ ...BANK, openingBalanceMinor: 0 }], recurringRules: [RENT] });
+
+  expect(getForecast({ ...data, ledger: { ...data.ledger, isShared: true } }, TODAY).hasBalance).toBe(false);
+});

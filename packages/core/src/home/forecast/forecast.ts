@@ -1,8 +1,8 @@
 import { addDays, countDaysBetween, type LocalDate } from '@safi/core/calendar';
 import { previewWaitingTexts } from '@safi/core/capture';
-import { getPayPeriod } from '@safi/core/ledger';
+import { getPayPeriod, getTransactionsInRange, isEditableBy } from '@safi/core/ledger';
 import { groupBy, sumBy } from '@safi/core/primitives';
-import { memoizeByPartition, type AccountData, type Wallet } from '@safi/core/records';
+import { memoizeByPartition, type AccountData, type Transaction, type Wallet } from '@safi/core/records';
 
 import { listCardFlows, type CardCharge } from './cardFlows';
 import type { CashFlow } from './cashFlow';
@@ -35,7 +35,7 @@ export interface Forecast {
   days: DayBalance[];
   events: ForecastEvent[];
   lowestDay: DayBalance;
-  /** The first of `days` that ends below 0. */
+  /** The first of `days` that ends below 0. Without scheduled income, only a day before payday. */
   shortfallDate?: LocalDate;
   payday: LocalDate;
   beforePaydayMinor: number;
@@ -43,8 +43,9 @@ export interface Forecast {
   dailyMinor?: number;
   /** The usual daily spending on credit cards, which leaves with their bills. */
   cardDailyMinor: number;
-  /** False when no account or cash wallet has a known balance. */
+  /** False when no account or cash wallet has a known balance, or when a shared ledger holds no money itself. */
   hasBalance: boolean;
+  hasScheduledIncome: boolean;
   unknownWallets: Wallet[];
   isRateMissing: boolean;
 }
@@ -118,7 +119,10 @@ const projectBalances = memoizeByPartition((data: AccountData, today: LocalDate)
     payday: findPayday(data, today, payments),
     dailyMinor: dailyByWalletId && dailyMinor,
     cardDailyMinor: sumBy(creditCards, ({ id }) => getDailyAmount(id)),
-    hasBalance: balanceById.size > 0 && (openingMinor !== 0 || unknownWallets.length === 0),
+    hasBalance: data.ledger.isShared
+      ? openingMinor > 0
+      : balanceById.size > 0 && (openingMinor !== 0 || unknownWallets.length === 0),
+    hasScheduledIncome: payments.some(({ kind, direction }) => kind === 'rule' && direction === 'credit'),
     unknownWallets,
     isRateMissing: wallets.isRateMissing || payments.some(({ ledgerMinor }) => ledgerMinor === undefined),
   };
@@ -135,7 +139,9 @@ export function getForecast(data: AccountData, today: LocalDate, dayCount?: numb
     days,
     events: projection.events.filter(({ date }) => date <= endDate),
     lowestDay: days.reduce((lowest, day) => (day.balanceMinor < lowest.balanceMinor ? day : lowest)),
-    shortfallDate: days.find(({ balanceMinor }) => balanceMinor < 0)?.date,
+    shortfallDate: days.find(
+      ({ date, balanceMinor }) => balanceMinor < 0 && (projection.hasScheduledIncome || date < projection.payday),
+    )?.date,
     beforePaydayMinor: projection.days[paydayIndex - 1]?.balanceMinor ?? projection.openingMinor,
   };
 }
@@ -150,4 +156,12 @@ export function findShortfall({ days, shortfallDate, payday }: Forecast): Shortf
 export function findShortfallWarning(data: AccountData, today: LocalDate): Shortfall | undefined {
   const forecast = getForecast(data, today);
   return forecast.unknownWallets.length === 0 && forecast.openingMinor > 0 ? findShortfall(forecast) : undefined;
+}
+
+/** Returns the latest recent salary, from which a rule can be prefilled. */
+export function findRecentSalary(data: AccountData, today: LocalDate): Transaction | undefined {
+  const range = { startDate: addDays(today, -MAX_PAYDAY_DISTANCE_DAY_COUNT), endDate: today };
+  return getTransactionsInRange(data, range).find(
+    (transaction) => transaction.categoryId === 'salary' && isEditableBy(transaction, data.profile.id),
+  );
 }

@@ -1,3 +1,4 @@
+import { assignTrip } from '@safi/core/account';
 import type { Instant } from '@safi/core/calendar';
 import { planTypedEntries } from '@safi/core/capture';
 import { findWallet, planActiveDay } from '@safi/core/ledger';
@@ -45,7 +46,7 @@ export function buildNewTransaction(
   const occurredAt = getEntryInstant(entry, data.ledger.timeZone, now);
   const transaction = buildEntryTransaction(data, entry, { id, source: 'manual', occurredAt });
   const purchase = refundOfId === undefined ? undefined : findInPartitions(data.transactions, refundOfId);
-  if (!purchase || entry.kind !== 'refund') return transaction;
+  if (!purchase || entry.kind !== 'refund') return assignTrip(data, transaction, now);
   return {
     ...transaction,
     ...getPurchaseRates(data, entry, purchase),

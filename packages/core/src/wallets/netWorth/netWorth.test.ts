@@ -152,6 +152,16 @@ describe('getNetWorthTrend', () => {
     expect(getNetWorthTrend(buildTestData({ wallets: [bank], transactions }), TEST_NOW).changeMinor).toBe(-30_00);
   });
 
+  test('measures the change from the start of the pay month', () => {
+    const transactions = [
+      buildTestTransaction({ localDate: '2026-12-24', amountMinor: 70_00 }),
+      buildTestTransaction({ localDate: '2026-12-25', amountMinor: 30_00 }),
+    ];
+    const data = buildTestData({ wallets: [bank], transactions }, { monthStartDay: 25 });
+
+    expect(getNetWorthTrend(data, TEST_NOW).changeMinor).toBe(-30_00);
+  });
+
   test('does not show a newly added wallet as growth', () => {
     expect(
       getNetWorthTrend(buildTestData({ wallets: [{ ...bank, openingBalanceAt: TEST_NOW }] }), TEST_NOW).changeMinor,

@@ -1,5 +1,6 @@
 import { hasPro } from '@safi/core/account';
-import { getLocalDate, type Instant, type LocalDate } from '@safi/core/calendar';
+import { addDays, getLocalDate, type Instant, type LocalDate } from '@safi/core/calendar';
+import { getPayMonth } from '@safi/core/ledger';
 import { sumBy } from '@safi/core/primitives';
 import type { AccountData } from '@safi/core/records';
 
@@ -24,7 +25,7 @@ export interface NetWorth {
 export interface NetWorthTrend {
   /** The end of each of the last five months, then today. */
   points: TrendPoint[];
-  /** Since the end of last month. */
+  /** Since the start of the current pay month. */
   changeMinor: number;
 }
 
@@ -62,10 +63,12 @@ export function getNetWorth(data: AccountData, now: Instant, date?: LocalDate): 
 
 export function getNetWorthTrend(data: AccountData, now: Instant): NetWorthTrend {
   const { timeZone } = data.ledger;
-  const points = listMonthlyCutoffs(getLocalDate(now, timeZone), timeZone).map(({ date }) => ({
+  const today = getLocalDate(now, timeZone);
+  const points = listMonthlyCutoffs(today, timeZone).map(({ date }) => ({
     date,
     amountMinor: getNetWorth(data, now, date).totalMinor,
   }));
-  const [previousMinor = 0, currentMinor = 0] = points.slice(-2).map(({ amountMinor }) => amountMinor);
-  return { points, changeMinor: currentMinor - previousMinor };
+  const getAmount = (date: LocalDate): number =>
+    points.find((point) => point.date === date)?.amountMinor ?? getNetWorth(data, now, date).totalMinor;
+  return { points, changeMinor: getAmount(today) - getAmount(addDays(getPayMonth(data, today).startDate, -1)) };
 }

@@ -1,0 +1,42 @@
+import type { Transaction } from '@safi/core/records';
+import {
+  buildTestData,
+  buildTestTransaction,
+  TEST_LEDGER_ID,
+  TEST_NOW,
+  TEST_PRO_ENTITLEMENT,
+  type TestRecords,
+} from '@safi/core/testing';
+
+import { assignTrip } from './assignTrip';
+
+const TRIP = {
+  id: 'dubai',
+  ledgerId: TEST_LEDGER_ID,
+  name: 'Dubai',
+  startDate: '2027-01-14',
+  endDate: '2027-01-17',
+  currency: 'AED',
+};
+
+function findAssignedTripId(fields: Partial<Transaction> = {}, records: TestRecords = {}) {
+  const data = buildTestData({ trips: [TRIP], entitlements: [TEST_PRO_ENTITLEMENT], ...records });
+  const transaction = buildTestTransaction({ localDate: '2027-01-15', currency: 'AED', ...fields });
+  return assignTrip(data, transaction, TEST_NOW).tripId;
+}
+
+test("assigns spending in the trip's currency on its dates", () => {
+  expect(findAssignedTripId()).toBe('dubai');
+});
+
+test.each<[string, Partial<Transaction>, TestRecords]>([
+  ['spending after the trip', { localDate: '2027-01-18' }, {}],
+  ['spending in another currency', { currency: 'USD' }, {}],
+  ['spending during a domestic trip', { currency: 'EGP' }, { trips: [{ ...TRIP, currency: 'EGP' }] }],
+  ['a scheduled payment', { link: { kind: 'rule', id: 'rent', dueDate: '2027-01-15' } }, {}],
+  ['income', { type: 'income', direction: 'credit' }, {}],
+  ['spending that matches two trips', {}, { trips: [TRIP, { ...TRIP, id: 'sharjah' }] }],
+  ['spending on a free account', {}, { entitlements: [] }],
+])('does not assign %s', (_name, fields, records) => {
+  expect(findAssignedTripId(fields, records)).toBeUndefined();
+});
