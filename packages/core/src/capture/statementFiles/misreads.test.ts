@@ -11,6 +11,60 @@ async function listDoubtfulRows(...parameters: Parameters<typeof parseTestStatem
 }
 
 describe('columns', () => {
+  test.each([
+    ['alone', 'Date,Payee,Inflow\n2026-03-14,Taxi,-7.50\n2026-03-15,Lidl,-9.00\n2026-03-16,Salary,800.00'],
+    [
+      'beside an empty outflow',
+      'Date,Payee,Outflow,Inflow\n2026-03-14,Taxi,,-7.50\n2026-03-15,Lidl,,-9.00\n2026-03-16,Salary,,800.00',
+    ],
+  ])('keeps the signs of an inflow column %s', async (_name, csv) => {
+    expect(await listTestRows(csv)).toEqual([
+      '2026-03-14 -7.50 Taxi',
+      '2026-03-15 -9.00 Lidl',
+      '2026-03-16 +800.00 Salary',
+    ]);
+  });
+
+  test('reads both unnamed amount columns beside cheque numbers and unsorted balances', async () => {
+    const csv = [
+      '2026-03-19,Cheque,207,-30.00,,1170.00',
+      '2026-03-18,Salary,,,+400.00,1200.00',
+      '2026-03-17,Cheque,206,-90.00,,800.00',
+      '2026-03-16,Cheque,205,-15.50,,600.00',
+      '2026-03-16,Returned,205,,+15.50,600.00',
+    ].join('\n');
+
+    expect(await listTestRows(csv)).toEqual([
+      '2026-03-19 -30.00 Cheque',
+      '2026-03-18 +400.00 Salary',
+      '2026-03-17 -90.00 Cheque',
+      '2026-03-16 -15.50 Cheque',
+      '2026-03-16 +15.50 Returned',
+    ]);
+  });
+
+  test('takes no account number for the amount', async () => {
+    const csv = 'Date,Description,Debit,Credit,Account\n2026-03-14,Taxi,n.a,,4417';
+
+    await expect(parseTestStatement(csv)).rejects.toMatchObject({ question: { setting: 'columns' } });
+  });
+
+  test('applies a currency column with an unknown header', async () => {
+    const { skippedRows } = await parseTestStatement('Date,Description,Amount,Waluta\n2026-03-14,Taxi,-7.50,PLN');
+
+    expect(skippedRows).toMatchObject([{ reason: 'otherCurrency' }]);
+  });
+
+  test('reads an OFX timestamp in a CSV file', async () => {
+    expect(await listTestRows('DEBIT,20260314120000[0:GMT],Taxi ride,-7.50')).toEqual(['2026-03-14 -7.50 Taxi ride']);
+  });
+
+  test('skips a Spanish or Portuguese opening balance', async () => {
+    const csv = 'Fecha,Concepto,Importe\n2026-03-13,Saldo anterior,90.00\n2026-03-14,Taxi,-7.50';
+
+    expect(await listTestRows(csv)).toEqual(['2026-03-14 -7.50 Taxi']);
+  });
+
   test('prefers explicit signs to a type', async () => {
     const csv = 'Date,Type,Note,Amount\n2026-03-14,Charge,Lunch,+ $27.25\n2026-03-15,Payment,Cinema,- $9.00';
 
@@ -166,5 +220,28 @@ describe('a PDF', () => {
     const pdf = buildAmountPdf('14/03/2026|Bakery|-12.50', '15/03/2026|Water rates|-9.00', '|Total|21.50');
 
     expect(await listDoubtfulRows(pdf)).toEqual([]);
+  });
+});
+
+describe("a card's unsigned amounts", () => {
+  const buildCardCsv = (creditName: string, sign = '') =>
+    [
+      'Credit card statement',
+      'Date,Description,Amount,Balance',
+      `2026-03-14,Lidl,40.00,${sign}540.00`,
+      `2026-03-15,${creditName},500.00,${sign}40.00`,
+      `2026-03-16,Taxi,7.50,${sign}47.50`,
+    ].join('\n');
+
+  test.each(['', '-'])('take their directions from a debt with the sign "%s"', async (sign) => {
+    expect(await listTestRows(buildCardCsv('Payment received', sign))).toEqual([
+      '2026-03-14 -40.00 Lidl',
+      '2026-03-15 +500.00 Payment received',
+      '2026-03-16 -7.50 Taxi',
+    ]);
+  });
+
+  test('stay doubtful without a repayment or a clear majority', async () => {
+    expect(await listDoubtfulRows(buildCardCsv('Zara'))).not.toEqual([]);
   });
 });

@@ -32,7 +32,8 @@ const FOOTNOTE_MARK = / ?[*†‡]+$/;
 const NUMERIC_DATE = /^(\d{1,4})(?:[-/.] ?| )(\d{1,2})(?:[-/.'] ?| )(\d{1,4})\.?$/;
 const NUMERIC_DAY_AND_MONTH = /^(\d{1,2})[-/](\d{1,2})$/;
 const DOTTED_DAY_AND_MONTH = /^(\d{2})\.(\d{2})\.?$/;
-const COMPACT_YEAR_FIRST = /^(\d{4})(\d{2})(\d{2})$/;
+/** The optional time and zone are OFX's, which some banks also write in a CSV file. */
+const COMPACT_YEAR_FIRST = /^(\d{4})(\d{2})(\d{2})(?:\d{6}(?:\.\d{3})?\[.+\])?$/;
 const COMPACT_YEAR_LAST = /^(\d{2})(\d{2})(\d{4}|\d{2})$/;
 const DAY_THEN_MONTH = new RegExp(`^${DAY}${GAP}${MONTH}${GAP}(?:${YEAR})?$`);
 const MONTH_THEN_DAY = new RegExp(`^${MONTH}${GAP}${DAY}(?:[-/., ]+${YEAR})?$`);

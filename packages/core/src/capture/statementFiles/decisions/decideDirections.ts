@@ -24,7 +24,7 @@ export interface SignEvidence {
 }
 
 /** In a quiet month, a card's repayment and refunds can outnumber its purchases by less than this. */
-const MIN_CARD_MAJORITY_COUNT = 3;
+export const MIN_CARD_MAJORITY_COUNT = 3;
 
 function getSignDirection(entry: Entry, isPositiveDebit: boolean): Direction {
   return isNegativeEntry(entry) === isPositiveDebit ? 'credit' : 'debit';

@@ -7,7 +7,7 @@ import { findNoticeSteps } from '../rows/findNoticeSteps';
 import { reconcileSteps, skipSteps, type Reconciliation } from '../rows/reconcileSteps';
 import { compareBalances } from '../rows/runningBalance';
 import type { StatedBalances } from '../rows/statedBalances';
-import { decideDirections, describeEntry, type SignEvidence } from './decideDirections';
+import { decideDirections, describeEntry, MIN_CARD_MAJORITY_COUNT, type SignEvidence } from './decideDirections';
 import { readBalanceDirections, type DirectionByEntry } from './statedDirections';
 
 interface ReadingEvidence extends SignEvidence {
@@ -80,12 +80,35 @@ function decideIsDebt({ steps }: Reading, answer: boolean | undefined): boolean 
   throw new AmbiguityError({ setting: 'isPositiveDebit', example: describeEntry(debits[0]?.entry), options });
 }
 
+/**
+ * A card's debt can have either sign, so its balances only divide the rows in two. Money in is the part that has the
+ * repayments or, without any, clearly fewer rows.
+ */
+function findCardReading(entries: readonly Entry[], stated: Reading, evidence: ReadingEvidence): Reading | undefined {
+  const balanceDirections: DirectionByEntry =
+    readBalanceDirections(evidence.chronologies) ?? new Map<Entry, Direction>();
+  const repayments = entries.filter(({ fields }) => isCardRepaymentText(fields?.description ?? ''));
+
+  function isPlausible(directions: DirectionByEntry): boolean {
+    if (repayments.length > 0) return repayments.every((entry) => directions.get(entry) === 'credit');
+    const countRows = (direction: Direction): number =>
+      [...directions.values()].filter((value) => value === direction).length;
+    return countRows('debit') - countRows('credit') >= MIN_CARD_MAJORITY_COUNT;
+  }
+
+  const directions = [balanceDirections, invertDirections(balanceDirections)].find(isPlausible);
+  const reading = directions && buildReading(entries, new Map([...stated.directions, ...directions]), evidence);
+  return reading && isBalanced(reading) ? { ...reading, isPositiveDebit: stated.isPositiveDebit } : undefined;
+}
+
 /** Returns the reading that the file's labels and signs give, unless only another one agrees with its balances. */
 export function selectReading(entries: readonly Entry[], evidence: ReadingEvidence): Reading {
   const { directions, isPositiveDebit } = decideDirections(entries, evidence);
   const stated = { ...buildReading(entries, directions, evidence), isPositiveDebit };
   const isSignAnswered = isPositiveDebit !== undefined && evidence.answer !== undefined;
-  if (stated.balanceCheck.status !== 'differs' || evidence.isCard || isSignAnswered) return stated;
+  if (stated.balanceCheck.status !== 'differs') return stated;
+  if (evidence.isCard) return findCardReading(entries, stated, evidence) ?? stated;
+  if (isSignAnswered) return stated;
 
   const inverted = buildReading(entries, invertDirections(directions), evidence);
   if (isBalanced(inverted)) {

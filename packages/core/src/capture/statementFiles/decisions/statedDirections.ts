@@ -51,8 +51,11 @@ function groupByLabel(entries: readonly Entry[]): Map<Direction | undefined, Ent
 export function readStatedDirections(entries: readonly Entry[]): DirectionByEntry {
   const directions: DirectionByEntry = new Map();
   for (const [label, group] of groupByLabel(entries)) {
-    if (!label) continue;
     const negativeShare = getNegativeShare(group);
+    // A credit column that holds every row, most of them negative, is a signed amount column.
+    const isSignedColumn =
+      label === 'credit' && group.length === entries.length && negativeShare > 0.5 && negativeShare < 1;
+    if (!label || isSignedColumn) continue;
     const oppositeLabel = label === 'debit' ? 'credit' : 'debit';
     for (const entry of group) {
       const direction = isNegativeEntry(entry) === negativeShare > 0.5 ? label : oppositeLabel;

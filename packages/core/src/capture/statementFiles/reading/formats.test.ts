@@ -96,6 +96,13 @@ describe('limits', () => {
     await expect(parseTestStatement(`"${'text\n'.repeat(20_000)}"`)).rejects.toMatchObject({ reason: 'tooManyCells' });
   });
 
+  test('refuse a workbook by its row count before parsing it', async () => {
+    const row = '<row><c t="n" s="1"><v>46095</v></c><c t="inlineStr"><is><t>Taxi to the airport</t></is></c></row>';
+    const workbook = zipSync({ 'xl/worksheets/sheet1.xml': strToU8(row.repeat(60_000)) }, { level: 1 });
+
+    await expect(parseTestStatement(workbook)).rejects.toMatchObject({ reason: 'tooManyRows' });
+  });
+
   test('refuse a workbook by its unpacked size', async () => {
     const workbook = zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(46 * MEGABYTE) }, { level: 1 });
 

@@ -20,6 +20,7 @@ function listNumericColumns(table: Table, columns: readonly Column[], currency: 
     .filter(
       (column) =>
         column.role !== 'ignored' &&
+        column.role !== 'wallet' &&
         isMajorityMatch(column, parseAmountCell) &&
         !isMajorityMatch(column, parseDateCell),
     )
@@ -28,6 +29,15 @@ function listNumericColumns(table: Table, columns: readonly Column[], currency: 
       const amounts = rows.map(({ cells }) => parseAmountCell(cells[column.index]));
       return { ...column, minorValues: amounts.map((amount) => amount && getSignedMinor(amount, currency)) };
     });
+}
+
+/** A column of unsigned integers may hold cheque, account or reference numbers. */
+function hasMoneyFormat({ values }: Column): boolean {
+  return values.some((cell) => /\D/.test(String(cell)));
+}
+
+function countAmounts({ minorValues }: NumericColumn): number {
+  return minorValues.filter(Boolean).length;
 }
 
 /** Lists the ordered pairs of columns that never both hold an amount in one row. */
@@ -55,7 +65,10 @@ function scoreLayout({ amount, debit, credit, balance }: AmountColumns<NumericCo
 function findBalancedLayout(columns: readonly NumericColumn[]): AmountColumns | undefined {
   const layouts = columns.flatMap((balance) => {
     const others = columns.filter((column) => column !== balance);
-    return [...listExclusivePairs(others), ...others.map((amount) => ({ amount }))].map((layout) => ({
+    // Half of a debit and credit pair can fit the balances by skipping the rows of the other half.
+    const moneyPairs = listExclusivePairs(others.filter(hasMoneyFormat).filter(countAmounts));
+    const unpairedColumns = others.filter((column) => !moneyPairs.some(({ debit }) => debit === column));
+    return [...listExclusivePairs(others), ...unpairedColumns.map((amount) => ({ amount }))].map((layout) => ({
       ...layout,
       balance,
     }));
@@ -65,13 +78,10 @@ function findBalancedLayout(columns: readonly NumericColumn[]): AmountColumns | 
     .sort((first, second) => scoreLayout(second) - scoreLayout(first))[0];
 }
 
-/** A column of unsigned integers may hold cheque, account or reference numbers. */
-function hasMoneyFormat({ values }: Column): boolean {
-  return values.some((cell) => /\D/.test(String(cell)));
-}
-
-function countAmounts({ minorValues }: NumericColumn): number {
-  return minorValues.filter(Boolean).length;
+/** A lone "Inflow" column with negative amounts holds both directions. */
+function selectLoneRole({ role, minorValues }: NumericColumn): keyof AmountColumns {
+  const hasNegative = minorValues.some((value = 0) => value < 0);
+  return role === 'debit' || (role === 'credit' && !hasNegative) ? role : 'amount';
 }
 
 /** Finds the amount columns from their values, for a table whose header does not name them. */
@@ -86,7 +96,8 @@ export function inferAmountColumns(
 
   const balance = numericColumns.find(({ role }) => role === 'balance');
   const otherColumns = numericColumns.filter((column) => column !== balance);
-  const [pair] = listExclusivePairs(otherColumns.filter(countAmounts));
+  const pairs = listExclusivePairs(otherColumns.filter(countAmounts));
+  const pair = pairs.find(({ debit, credit }) => hasMoneyFormat(debit) && hasMoneyFormat(credit)) ?? pairs[0];
   if (pair) {
     // Banks put money out first, and most rows are money out.
     const isCertain = pair.debit.role !== 'credit' && countAmounts(pair.debit) > countAmounts(pair.credit);
@@ -94,6 +105,6 @@ export function inferAmountColumns(
   }
   const candidates = otherColumns.some(hasMoneyFormat) ? otherColumns.filter(hasMoneyFormat) : otherColumns;
   const [column] = candidates;
-  const role = column?.role === 'debit' || column?.role === 'credit' ? column.role : 'amount';
+  const role = column ? selectLoneRole(column) : 'amount';
   return { layout: { [role]: column, balance }, isCertain: candidates.length === 1 };
 }

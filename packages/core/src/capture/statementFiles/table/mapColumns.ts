@@ -1,3 +1,5 @@
+import { isCurrencyCode } from '@safi/core/money';
+
 import { parseAmountCell } from '../cells/amountCell';
 import { findHeaderCurrencies, parseCurrencyName } from '../cells/currencyNames';
 import { parseDateCell, parseDateColumnCell } from '../cells/dateCell';
@@ -92,6 +94,13 @@ function findCurrencyColumn(columns: readonly Column[], { amount, debit }: Amoun
   return followsMappedAmount || new Set(column.values).size <= 1 ? column : undefined;
 }
 
+/** Under an unknown header, one currency code in every row is the currency of the account. */
+function findConstantCurrencyColumn(columns: readonly Column[], { sampleRows }: Table): Column | undefined {
+  const candidates = columns.filter(({ role, values }) => !role && isCurrencyCode(String(values[0])));
+  const codes = new Set(candidates.flatMap(({ values }) => values));
+  return codes.size === 1 ? candidates.find(({ values }) => values.length === sampleRows.length) : undefined;
+}
+
 /** Beside a second amount and without a fee column, "Net" may be the price before tax. */
 function isAmbiguousNetAmount(columns: readonly Column[], { amount }: AmountColumns): boolean {
   if (amount?.rank !== NET_AMOUNT_RANK || columns.some(({ role }) => role === 'fee' || role === 'balance'))
@@ -139,7 +148,7 @@ export function mapColumns(table: Table, currency: string): ColumnRole[] {
     ...layout,
     direction: layout.amount && direction,
     fee: layout.amount?.rank === NET_AMOUNT_RANK ? undefined : listBestColumns(columns, 'fee')[0],
-    currency: findCurrencyColumn(otherColumns, layout),
+    currency: findCurrencyColumn(otherColumns, layout) ?? findConstantCurrencyColumn(otherColumns, table),
     wallet: findWalletColumn(columns, table),
   };
   const findRole = (column: Column): ColumnRole | undefined =>

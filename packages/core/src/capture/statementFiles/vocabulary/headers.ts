@@ -64,7 +64,7 @@ export const HEADER_RULES: readonly HeaderRule[] = [
     equals: 'time, day, post, posted, posted on, created, created on, jour, اليوم',
   },
   { role: 'balance', rank: 2, contains: 'available balance, opening balance, balance before' },
-  { role: 'balance', contains: 'balance, bal, running total, solde, الرصيد, saldo' },
+  { role: 'balance', contains: 'balance, bal, running total, solde, الرصيد, saldo, kontostand' },
   {
     role: 'amount',
     rank: FOREIGN_AMOUNT_RANK,
@@ -73,7 +73,8 @@ export const HEADER_RULES: readonly HeaderRule[] = [
   },
   {
     role: 'ignored',
-    contains: 'foreign, original currency, local currency, devise d origine, العملة الأصلية, العملة الأجنبية',
+    contains:
+      'foreign, fremdwahrung, originalwahrung, original currency, local currency, devise d origine, العملة الأصلية, العملة الأجنبية',
   },
   {
     role: 'fee',
@@ -89,7 +90,7 @@ export const HEADER_RULES: readonly HeaderRule[] = [
     role: 'debit',
     contains: `debit, debits, debited, withdrawal, withdrawals, withdrawn, money out, paid out, amount out, outflow, spent,
       payments out, subtractions, retrait, retraits, sortie, sorties, depenses, مدين, مدينة, سحب, سحوبات, مسحوبات, خصم`,
-    equals: 'dr, dr amount, amount dr, out, charges, expense, expenses, منه, صادر, مصروف, مصروفات, soll',
+    equals: 'dr, dr amount, amount dr, out, charges, expense, expenses, منه, صادر, مصروف, مصروفات, soll, debet',
   },
   {
     role: 'credit',
@@ -114,14 +115,14 @@ export const HEADER_RULES: readonly HeaderRule[] = [
     role: 'wallet',
     rank: ACCOUNT_RANK,
     equals:
-      'account, account name, account number, account no, posted account, product, الحساب, رقم الحساب, اسم الحساب',
+      'account, account name, account number, account no, posted account, product, kontoname, الحساب, رقم الحساب, اسم الحساب',
   },
   {
     role: 'description',
-    equals:
-      'merchant, merchant name, payee, payee name, counter party, counterparty, other party, title, التاجر, اسم التاجر',
+    equals: `merchant, merchant name, payee, payee name, counter party, counterparty, other party, title, التاجر, اسم التاجر,
+      empfanger, zahlungsempfanger, auftraggeber empfanger, beguenstigter zahlungspflichtiger, naam tegenpartij`,
   },
-  { role: 'description', rank: 4, contains: 'extended details, original description' },
+  { role: 'description', rank: 4, contains: 'extended details, original description, additional description' },
   {
     role: 'description',
     rank: 2,
@@ -130,7 +131,7 @@ export const HEADER_RULES: readonly HeaderRule[] = [
   {
     role: 'description',
     rank: 3,
-    contains: 'beneficiary, beneficiaire, partner name, المستفيد, verwendungszweck, concepto',
+    contains: 'beneficiary, beneficiaire, partner name, المستفيد, verwendungszweck, omschrijving, concepto',
     equals: 'name, label, transaction, transactions, operation, العملية, الاسم',
   },
   { role: 'description', rank: 4, contains: 'particulars, memo, remarks, note, notes, nature, motif, ملاحظات, ملاحظة' },

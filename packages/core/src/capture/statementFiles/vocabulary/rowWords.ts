@@ -26,15 +26,15 @@ export const CANCELLED_STATUSES = `declined, denied, failed, rejected, reverted,
 
 export const OPENING_BALANCE_LABELS = `opening balance, beginning balance, starting balance, start balance, previous balance,
   previous statement balance, ancien solde, solde initial, solde precedent, الرصيد الافتتاحي, الرصيد السابق, رصيد أول المدة,
-  رصيد بداية الفترة`;
+  رصيد بداية الفترة, saldo anterior, saldo inicial, anfangssaldo, alter kontostand, beginsaldo`;
 const CLOSING_BALANCE_LABELS = `closing balance, ending balance, end balance, nouveau solde, solde final, الرصيد الختامي,
-  رصيد آخر المدة, رصيد الإغلاق, رصيد نهاية الفترة`;
+  رصيد آخر المدة, رصيد الإغلاق, رصيد نهاية الفترة, saldo final, endsaldo, neuer kontostand, eindsaldo`;
 /** Outside the transactions, "New balance" is no shop. */
 export const CLOSING_BALANCE_TITLES = `${CLOSING_BALANCE_LABELS}, new balance`;
 /** A dated row is a balance line only when its description is one of these: Total and New Balance are also shops. */
 export const BALANCE_LABELS = `${OPENING_BALANCE_LABELS}, ${CLOSING_BALANCE_LABELS}, statement balance, balance forward,
   balance brought forward, balance carried forward, brought forward, carried forward, balance b f, balance c f, b f, c f,
-  solde, الرصيد المرحل, رصيد منقول`;
+  solde, saldo, saldo dia, saldo do dia, الرصيد المرحل, رصيد منقول`;
 export const TOTAL_LABELS = `totals, subtotal, grand total, total debit, total debits, total credit, total credits, total deposits,
   total withdrawals, total amount, total des operations, الإجمالي, المجموع, إجمالي المدين, إجمالي الدائن`;
 export const BALANCE_LABEL_SUFFIXES = 'as, on, at, from, au, crediteur, debiteur, في, بتاريخ';
