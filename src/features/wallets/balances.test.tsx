@@ -18,6 +18,23 @@ describe('An unknown balance', () => {
     expect(screen.getByText(LEFT_OUT)).toBeOnTheScreen();
   });
 
+  test('shows the money that was moved into it', async () => {
+    const wallets = [
+      buildTestWallet(),
+      buildTestWallet({ id: 'added', name: 'Savings', openingBalanceMinor: undefined }),
+    ];
+    const transfer = buildTestTransaction({
+      type: 'transfer',
+      amountMinor: 1_500_00,
+      counterpartWalletId: 'added',
+      counterpartAmountMinor: 1_500_00,
+    });
+
+    await renderApp({ records: { wallets, transactions: [transfer] }, route: ['Tabs', { screen: 'Wallets' }] });
+
+    expect(screen.getByText(/1,500.* moved here/)).toBeOnTheScreen();
+  });
+
   test('is named in zakat', async () => {
     await renderApp({ records: BALANCE_RECORDS, route: 'Zakat' });
 
@@ -84,14 +101,25 @@ describe('A gap', () => {
 });
 
 describe('Merge wallets', () => {
-  async function mergeSavings() {
+  async function selectMergeTarget() {
     const app = await renderDetail('unknown');
     await pressControl(app.t('common.actions.more'));
     await pressControl(app.t('wallets.merge.title'));
     await pressControl('CIB Current', 'radio');
+    return app;
+  }
+
+  async function mergeSavings() {
+    const app = await selectMergeTarget();
     await pressControl(app.t('wallets.merge.action'));
     return app;
   }
+
+  test('shows the resulting balance first', async () => {
+    await selectMergeTarget();
+
+    expect(screen.getByText(/CIB Current.* will show .*48,210\.75/)).toBeOnTheScreen();
+  });
 
   test('shows the kept wallet with the moved transactions', async () => {
     await mergeSavings();

@@ -32,6 +32,7 @@ export const linking: ArabicMessages<typeof english> = {
     unnamed: 'الرسائل المشابهة',
     same: 'نعم',
     separate: 'لا',
+    plan: { same: 'تُحسب ضمن «{{name}}»', separate: 'لا تُحسب ضمن «{{name}}»' },
     kinds: {
       ownName: 'اسمك في التحويلات',
       duplicate: 'دفعة واحدة برسالتين',

@@ -55,5 +55,5 @@ export const senders: ArabicMessages<typeof english> = {
   mutedAt: 'كُتم {{time}}',
   unnamed: 'الاسم غير محفوظ على هذا الهاتف',
   unmute: 'إلغاء الكتم',
-  unmuted: 'أُلغي الكتم. سيسألك صافي عند رسالته التالية.',
+  unmuted: 'أُلغي الكتم. سيسألك صافي عن رسائله من جديد.',
 };

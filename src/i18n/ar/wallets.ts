@@ -133,6 +133,7 @@ export const wallets: ArabicMessages<typeof english> = {
     message: 'لم تذكره أي رسالة بنكية بعد. أدخله مرة واحدة، ويتابع صافي الحساب من بعدها.',
     limitTitle: 'ما حدّ هذه البطاقة؟',
     limitMessage: 'يقول البنك إن المتاح {{amount}}. بمعرفة الحد يحسب صافي ما عليك بعد كل رسالة.',
+    moved: 'حُوِّل إليها {{amount}}',
     leftOut: 'خارج المجموع إلى أن يُعرف الرصيد: {{names}}',
   },
   correct: {
@@ -195,6 +196,7 @@ export const wallets: ArabicMessages<typeof english> = {
     hint: 'لحساب واحد أُضيف مرتين',
     question: 'أي محفظة هي حساب {{name}} نفسه؟',
     result: 'ينتقل كل ما في {{name}} إلى {{target}}. لا يُجمع الرصيدان، بل يُعتمد أحدثهما تأكيدًا.',
+    balance: 'سيصبح رصيد {{target}}: {{amount}}',
     action: 'دمج',
     usedByMember: 'لعضو آخر معاملات في هذه المحفظة، ولا يستطيع نقلها غيره.',
     done: 'تم دمج {{name}} في {{target}}',

@@ -29,6 +29,7 @@ export const linking = {
     unnamed: 'Similar texts',
     same: 'Yes',
     separate: 'No',
+    plan: { same: 'Counts towards {{name}}', separate: 'Doesn’t count towards {{name}}' },
     kinds: {
       ownName: 'Your name in transfers',
       duplicate: 'One payment reported twice',

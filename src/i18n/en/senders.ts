@@ -34,5 +34,5 @@ export const senders = {
   mutedAt: 'Muted {{time}}',
   unnamed: 'Name not kept on this phone',
   unmute: 'Unmute',
-  unmuted: 'Unmuted. Safi will ask about its next text.',
+  unmuted: 'Unmuted. Safi will ask about its texts again.',
 } as const;

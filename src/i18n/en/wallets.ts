@@ -116,6 +116,7 @@ export const wallets = {
     message: 'No bank text has said so yet. Tell Safi once, and it keeps count from there.',
     limitTitle: 'What’s this card’s limit?',
     limitMessage: 'Your bank says {{amount}} is available. With the limit, Safi knows what you owe after every text.',
+    moved: '{{amount}} moved here',
     leftOut: 'Left out until Safi knows the balance: {{names}}',
   },
   correct: {
@@ -174,6 +175,7 @@ export const wallets = {
     question: 'Which wallet is the same account as {{name}}?',
     result:
       'Everything in {{name}} moves to {{target}}. The balances aren’t added up: the more recently confirmed one is kept.',
+    balance: '{{target}} will show {{amount}}',
     action: 'Merge',
     usedByMember: 'Another member has entries in this wallet, and only they can move them.',
     done: '{{name}} merged into {{target}}',

@@ -35,6 +35,7 @@ export {
 export { GAP_CANCELLATION_MS, listDifferences, type Gap } from './observations/differences';
 export { listGaps } from './observations/gaps';
 export { fitsEitherCardKind, isCardKindUnknown } from './observations/isCardKindUnknown';
+export { isMadeFromTexts } from './observations/isMadeFromTexts';
 export { findObservation, listRecordedObservations } from './observations/listObservations';
 export type { Observation } from './observations/observation';
 export { orderBankTexts } from './observations/orderBankTexts';

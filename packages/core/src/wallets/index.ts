@@ -21,7 +21,13 @@ export {
 } from './netWorth/netWorth';
 export { isProWallet } from './netWorth/walletParts';
 export { planAssetTrade, type AssetTrade } from './planAssetTrade';
-export { isUsedByOtherMember, listMergeTargets, planMergeWallets, planMoveReferences } from './planMergeWallets';
+export {
+  getMergedBalance,
+  isUsedByOtherMember,
+  listMergeTargets,
+  planMergeWallets,
+  planMoveReferences,
+} from './planMergeWallets';
 export { getWalletSchedules, listScheduleTargets, planMoveSchedules } from './planMoveSchedules';
 export { planCloseWallet, planDeleteWallet, planSaveWallet, planSetArchived } from './planWallet';
 export { listMissingRates, type MissingRate } from './rates/missingRates';

@@ -1,10 +1,12 @@
-import { AUTOMATIC_CASH_WALLET_ID, isAssetWallet, listRecordedObservations } from '@safi/core/ledger';
+import type { Instant } from '@safi/core/calendar';
+import { AUTOMATIC_CASH_WALLET_ID, getWalletBalance, isAssetWallet, listRecordedObservations } from '@safi/core/ledger';
 import {
   COLLECTION_NAMES,
   COLLECTIONS,
   deriveId,
   isPartitionedCollection,
   MAX_WALLET_IDENTIFIER_COUNT,
+  previewChanges,
   type AccountData,
   type CollectionName,
   type RecordChange,
@@ -14,6 +16,11 @@ import {
 
 import { requireWallet } from './balances/planCorrectBalance';
 import { groupWallets } from './walletGroups';
+
+interface WalletMerge {
+  sourceId: string;
+  targetId: string;
+}
 
 /** The names of the fields that can hold a wallet's id, at any depth of any record. */
 const WALLET_ID_FIELD = /^(walletId|\w+WalletId|targetId)$/;
@@ -95,10 +102,7 @@ export function isUsedByOtherMember(data: AccountData, walletId: string): boolea
  * Makes one wallet of two that represent the same account. Every record that names the source moves to the target, which
  * also takes its digits, senders and observations, so the later balance holds. The source is deleted.
  */
-export function planMergeWallets(
-  data: AccountData,
-  { sourceId, targetId }: { sourceId: string; targetId: string },
-): RecordChange[] {
+export function planMergeWallets(data: AccountData, { sourceId, targetId }: WalletMerge): RecordChange[] {
   const source = requireWallet(data, sourceId);
   const target = requireWallet(data, targetId);
   if (!listMergeTargets(data, source).includes(target) || isUsedByOtherMember(data, sourceId))
@@ -126,4 +130,10 @@ export function planMergeWallets(
     ...planMoveReferences(data, sourceId, targetId),
     { collection: 'wallets', record: { ...source, mergedIntoId: targetId, deleted: true } },
   ];
+}
+
+/** Returns the target's balance after `merge`, or undefined when it would be unknown. */
+export function getMergedBalance(data: AccountData, merge: WalletMerge, now: Instant): number | undefined {
+  const mergedData = previewChanges(data, planMergeWallets(data, merge), now);
+  return getWalletBalance(mergedData, requireWallet(mergedData, merge.targetId));
 }

@@ -1,3 +1,4 @@
+import { buildTestRule } from '@safi/core/testing';
 import { screen } from '@testing-library/react-native';
 
 import { buildInboxRecords, buildTestAlert } from '~/dev/fixtures/inboxRecords';
@@ -27,6 +28,31 @@ test.each([
   await renderInbox(PLAN_QUESTION_RECORDS);
 
   expect(await screen.findByText(expectedPrompt)).toBeOnTheScreen();
+});
+
+test('the question about a bill that its rule has posted names it', async () => {
+  await renderInbox({ ...PLAN_QUESTION_RECORDS, recurringRules: [buildTestRule({ startDate: '2027-01-14' })] });
+
+  expect(await screen.findByText(/Is this your .*Rent.* of .*4,500/)).toBeOnTheScreen();
+});
+
+test('a remembered answer about a bill names the bill', async () => {
+  const { t } = await renderInbox({ ...PLAN_QUESTION_RECORDS, debts: [], planEntries: [] });
+  await pressControl(t('questions.scheduled.confirm'));
+
+  await pressControl(t('common.actions.more'));
+  await pressControl(t('inbox.rules.title'));
+
+  expect(await screen.findByText(/Counts towards .*Rent/)).toBeOnTheScreen();
+});
+
+test('the banner for a salary with no payer calls it a salary', async () => {
+  const waiting = [buildTestAlert('Salary of EGP 28,000.00 was credited to your account 2046')];
+  await renderInbox(buildInboxRecords({ waiting }));
+
+  await pressControl('Add');
+
+  expect(await screen.findByText(/Added .*Salary.*28,000/)).toBeOnTheScreen();
 });
 
 test('a wallet beyond the buttons is among the further choices', async () => {

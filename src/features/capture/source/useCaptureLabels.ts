@@ -1,7 +1,7 @@
 import { findMerchantRule } from '@safi/core/capture';
 import { isPhoneNumber } from '@safi/core/language';
 import type { Capture, Draft } from '@safi/core/records';
-import { findInstitution } from '@safi/core/reference';
+import { findInstitution, getCategory } from '@safi/core/reference';
 
 import { useFormatter, useTranslation } from '@/i18n';
 import { isolateNumber } from '@/i18n/bidi';
@@ -17,7 +17,7 @@ interface CaptureLabels {
 
 export function useCaptureLabels(): CaptureLabels {
   const { t, language } = useTranslation();
-  const { formatDetails, formatInstant } = useFormatter();
+  const { formatDetails, formatInstant, formatName } = useFormatter();
   const data = usePersonalAccountData();
 
   function formatSender(sender: string): string {
@@ -35,6 +35,7 @@ export function useCaptureLabels(): CaptureLabels {
   function formatTitle({ parsed, sender }: Draft<Capture>): string {
     if (!parsed) return formatSender(sender) || t('inbox.bankText');
     const name = findMerchantRule(data, parsed.merchant)?.displayName ?? parsed.merchant;
+    if (name === undefined && parsed.categoryId === 'salary') return formatName(getCategory(data, 'salary'));
     if (name === undefined || parsed.type === 'atm') return t(`inbox.types.${parsed.type}`);
     if (parsed.type !== 'transfer') return name;
     return t(parsed.direction === 'debit' ? 'inbox.card.transferTo' : 'inbox.card.transferFrom', { name });

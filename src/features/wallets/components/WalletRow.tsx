@@ -23,13 +23,13 @@ interface WalletRowProps {
 /** A wallet of the active ledger with its balance, for a `RowGroup`. Opens the wallet. */
 export function WalletRow({ wallet, isUnderOwedHeader }: WalletRowProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatDetails, formatLast4, formatMoney } = useFormatter();
+  const { formatAmount, formatDate, formatDetails, formatLast4, formatMoney } = useFormatter();
   const { formatRate } = useRateFormatter();
   const formatQuantity = useFormatQuantity();
   const navigation = useAppNavigation();
   const data = useAccountData();
   const isStacked = useIsStacked();
-  const { amountMinor, ledgerMinor, exchangeRate, unitPrice, missingRate, isBalanceUnknown, isLocked } =
+  const { amountMinor, ledgerMinor, exchangeRate, unitPrice, missingRate, isBalanceUnknown, isLocked, movedMinor } =
     useWalletValuation(wallet);
   const status = useBalanceStatus(wallet);
   const caption = useBalanceCaption(wallet, status);
@@ -52,6 +52,7 @@ export function WalletRow({ wallet, isUnderOwedHeader }: WalletRowProps): ReactN
         rate: formatRate(exchangeRate.price),
       });
     if (caption) return caption.label;
+    if (movedMinor) return t('wallets.unknown.moved', { amount: formatAmount(movedMinor, wallet.currency) });
     if (wallet.type !== 'cash')
       return formatDetails(t(`common.walletTypes.${wallet.type}`), wallet.last4[0] && formatLast4(wallet.last4[0]));
     const [latest] = listRecentTransactions(data, wallet.id, 1);

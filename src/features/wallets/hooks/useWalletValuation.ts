@@ -1,6 +1,7 @@
 import type { Wallet } from '@safi/core/records';
 import {
   countsProHoldings,
+  getCountedValuation,
   getCurrentCutoff,
   getWalletValuation,
   isProWallet,
@@ -10,10 +11,19 @@ import {
 import { useClockValue, useToday } from '@/session';
 import { useAccountData } from '@/storage';
 
-/** `isLocked`: the free plan leaves the wallet out of net worth. */
-export function useWalletValuation(wallet: Wallet): Valuation & { isLocked: boolean } {
+interface WalletValuation extends Valuation {
+  /** The free plan leaves the wallet out of net worth. */
+  isLocked: boolean;
+  /** What totals count for a wallet whose balance is unknown. */
+  movedMinor?: number;
+}
+
+export function useWalletValuation(wallet: Wallet): WalletValuation {
   const data = useAccountData();
   const today = useToday();
   const isLocked = useClockValue((now) => isProWallet(data, wallet) && !countsProHoldings(data, now));
-  return { ...getWalletValuation(data, wallet, getCurrentCutoff(today)), isLocked };
+  const cutoff = getCurrentCutoff(today);
+  const valuation = getWalletValuation(data, wallet, cutoff);
+  const movedMinor = valuation.isBalanceUnknown ? getCountedValuation(data, wallet, cutoff).amountMinor : undefined;
+  return { ...valuation, isLocked, movedMinor };
 }

@@ -20,6 +20,7 @@ const SALARY = buildTestAlert('Your salary of EGP 9,000.00 was credited to accou
 const TEXT_WALLET = buildTestWallet({
   id: deriveId('wallet', 'text'),
   openingBalanceMinor: 22_500_00,
+  openingBalanceAt: PURCHASE.receivedAt,
   last4: ['9185'],
   senderPatterns: ['CIB'],
 });

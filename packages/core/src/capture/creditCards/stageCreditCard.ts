@@ -1,5 +1,5 @@
-import { listRecordedObservations, readBankText } from '@safi/core/ledger';
-import { deriveId, isDerivedId, type Capture, type Draft, type RecordChange, type Wallet } from '@safi/core/records';
+import { isMadeFromTexts, listRecordedObservations, readBankText } from '@safi/core/ledger';
+import { deriveId, type Capture, type Draft, type RecordChange, type Wallet } from '@safi/core/records';
 
 import { addChanges, findLiveTransaction, stageCapture, stageTransaction, type Batch } from '../batch/batch';
 import { formatWalletName } from '../newWallets/buildWallet';
@@ -24,7 +24,7 @@ export function hasOwnFunds(batch: Batch, wallet: Wallet, digits: string): boole
     }),
   );
   const amounts = listRecordedObservations(data, wallet).map(({ amountMinor }) => amountMinor);
-  const isMadeFromCard = isDerivedId(wallet.id) && wallet.last4[0] === digits;
+  const isMadeFromCard = isMadeFromTexts(data, wallet) && wallet.last4[0] === digits;
   return (
     !isMadeFromCard && amounts.some((amount) => amount > 0) && !amounts.some((amount) => creditAmounts.has(amount))
   );

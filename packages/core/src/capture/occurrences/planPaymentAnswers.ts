@@ -42,7 +42,8 @@ export function planLinkAnswer(
   verdict: MatchAnswer['verdict'],
 ): RecordChange[] {
   const answerKey = link && findLinkAnswerKey(batch, stated, link);
-  return answerKey ? [planAnswer(answerKey, { verdict, label: stated.merchant, captureId: stated.captureId })] : [];
+  if (!answerKey) return [];
+  return [planAnswer(answerKey, { verdict, targetId: link.id, label: stated.merchant, captureId: stated.captureId })];
 }
 
 /** Remembers the user's `decision` on a capture's match with a scheduled payment or a loan. */

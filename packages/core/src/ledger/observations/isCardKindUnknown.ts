@@ -1,6 +1,7 @@
-import { isDerivedId, memoizeByPartition, type Draft, type ParsedAlert, type Wallet } from '@safi/core/records';
+import { memoizeByPartition, type Draft, type ParsedAlert, type Wallet } from '@safi/core/records';
 
 import type { BankText } from './bankText';
+import { isMadeFromTexts } from './isMadeFromTexts';
 import { getMonthTexts, listTextPartitions, type BalanceData } from './walletTexts';
 
 /** True for a movement that a debit card and a credit card report in the same words. */
@@ -18,8 +19,8 @@ const readMonth = memoizeByPartition((texts: readonly BankText[]) => ({
  * available credit, so it does not count until a text or the user says which it is.
  */
 export function isCardKindUnknown(data: BalanceData, wallet: Draft<Wallet>): boolean {
-  const { id, type, cardKind, last4 } = wallet;
-  if (type !== 'bank' || cardKind !== undefined || last4.length === 0 || !isDerivedId(id)) return false;
+  const { type, cardKind, last4 } = wallet;
+  if (type !== 'bank' || cardKind !== undefined || last4.length === 0 || !isMadeFromTexts(data, wallet)) return false;
   let hasCardBalance = false;
   for (const partition of listTextPartitions(data, wallet)) {
     const month = readMonth(getMonthTexts(data, wallet, partition));

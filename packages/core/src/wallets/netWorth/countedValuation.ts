@@ -1,6 +1,6 @@
 import type { Instant } from '@safi/core/calendar';
-import { getBalanceChange, isCreditWallet, sumBalanceChanges } from '@safi/core/ledger';
-import { sumBy } from '@safi/core/primitives';
+import { findObservation, findWallet, getBalanceChange, isCreditWallet, sumBalanceChanges } from '@safi/core/ledger';
+import { groupBy, sumBy } from '@safi/core/primitives';
 import {
   memoizeByPartition,
   type AccountData,
@@ -15,13 +15,29 @@ const listOwnTransfers = memoizeByPartition(({ records }: MonthPartition<Transac
   records.filter(({ counterpartWalletId }) => counterpartWalletId !== undefined),
 );
 
+/** Keeps the `transfers`, newest first, from the first observation of `otherWallet` on. No total included an earlier one. */
+function selectObservedTransfers(
+  data: AccountData,
+  otherWallet: Wallet | undefined,
+  transfers: readonly Transaction[],
+): Transaction[] {
+  const observation = otherWallet && findObservation(data, otherWallet, transfers.at(-1)?.occurredAt);
+  return observation ? transfers.filter(({ occurredAt }) => occurredAt >= observation.observedAt) : [];
+}
+
 /** Returns what is left of the money that was moved into the wallet from the user's other wallets. */
 function sumMovedMoney(data: AccountData, wallet: Wallet, endAt: Instant): number {
   if (isCreditWallet(data, wallet)) return 0;
-  const transfers = data.transactions.flatMap((partition) => listOwnTransfers(partition));
-  const movedMinor = sumBy(transfers, (transfer) =>
-    transfer.occurredAt <= endAt ? getBalanceChange(transfer, wallet.id) : 0,
+  const transfers = data.transactions
+    .flatMap((partition) => listOwnTransfers(partition))
+    .filter((transfer) => transfer.occurredAt <= endAt && getBalanceChange(transfer, wallet.id) !== 0);
+  const transfersByOtherWalletId = groupBy(transfers, ({ walletId, counterpartWalletId }) =>
+    walletId === wallet.id ? counterpartWalletId : walletId,
   );
+  const observedTransfers = [...transfersByOtherWalletId].flatMap(([otherWalletId, group]) =>
+    selectObservedTransfers(data, findWallet(data, otherWalletId), group),
+  );
+  const movedMinor = sumBy(observedTransfers, (transfer) => getBalanceChange(transfer, wallet.id));
   return Math.max(0, Math.min(movedMinor, sumBalanceChanges(data, wallet.id, { startAt: -Infinity, endAt })));
 }
 

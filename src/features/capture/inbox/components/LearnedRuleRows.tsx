@@ -58,16 +58,24 @@ export function MatchAnswerRow({ answer }: { answer: MatchAnswer }): ReactNode {
   const { t } = useTranslation();
   const { formatDetails } = useFormatter();
   const { kind, verdict, targetId, label: name = t('transactions.linking.answers.unnamed') } = answer;
-  const wallet = findWallet(usePersonalAccountData(), targetId);
+  const data = usePersonalAccountData();
+  const { recurringRules, installmentPlans, circles, goals, debts } = data;
+  const plan = [...recurringRules, ...installmentPlans, ...circles, ...goals, ...debts].find(
+    ({ id }) => id === targetId,
+  );
+  const verdictKey = verdict === 'same' ? 'same' : 'separate';
+  const subtitle = plan
+    ? t(`transactions.linking.answers.plan.${verdictKey}`, { name: plan.name })
+    : formatDetails(
+        t(`transactions.linking.answers.kinds.${kind}`),
+        findWallet(data, targetId)?.name ?? t(`transactions.linking.answers.${verdictKey}`),
+      );
   return (
     <ItemRow
       icon={CircleCheck}
       tint="teal"
       title={name}
-      subtitle={formatDetails(
-        t(`transactions.linking.answers.kinds.${kind}`),
-        wallet?.name ?? t(`transactions.linking.answers.${verdict === 'same' ? 'same' : 'separate'}`),
-      )}
+      subtitle={subtitle}
       control={
         <RemoveButton name={name} deletion={{ collection: 'matchAnswers', record: { ...answer, deleted: true } }} />
       }

@@ -1,19 +1,32 @@
+import type { Occurrence } from '@safi/core/plans';
+import type { Draft, Transaction, TransactionLink } from '@safi/core/records';
+
 import type { Answer, Presentation, QuestionContext, QuestionOf } from './questionContext';
 import { presentShare } from './shareQuestions';
 
-export function presentMatch(context: QuestionContext, { suggestion }: QuestionOf<'match'>): Presentation {
-  const { t, describeMatch, formatDay, formatMoney } = context;
-  const { kind } = suggestion;
-  const answers: Answer[] = [
+type Suggestion = QuestionOf<'match'>['suggestion'];
+type ScheduledPayment = Pick<Occurrence, 'name' | 'amountMinor' | 'currency' | 'dueDate'>;
+
+/** Returns undefined unless a plan posted `transaction`, which the user then never added. */
+function findPostedPayment(transaction: Draft<Transaction>): ScheduledPayment | undefined {
+  const { source, merchant: name, amountMinor, currency, link } = transaction;
+  if (source !== 'recurring' || name === undefined || link?.dueDate === undefined) return undefined;
+  return { name, amountMinor, currency, dueDate: link.dueDate };
+}
+
+function listAnswers({ t }: QuestionContext, kind: Suggestion['kind']): Answer[] {
+  return [
     { label: t(`questions.${kind}.confirm`), isPrimary: true, edits: { matchDecision: 'confirm' } },
     { label: t(`questions.${kind}.reject`), edits: { matchDecision: 'reject' } },
   ];
-  if (kind !== 'scheduled')
-    return { prompt: t(`questions.${kind}.prompt`), detail: describeMatch(suggestion), answers };
-  if (suggestion.shareDebts) return presentShare(context, suggestion);
+}
 
-  const { name, amountMinor, currency, dueDate } = suggestion.occurrence;
-  const planKind = suggestion.transaction.link?.kind ?? 'rule';
+function presentScheduledPayment(
+  context: QuestionContext,
+  { name, amountMinor, currency, dueDate }: ScheduledPayment,
+  planKind: TransactionLink['kind'] = 'rule',
+): Presentation {
+  const { t, formatDay, formatMoney } = context;
   return {
     prompt: t(`questions.scheduled.prompts.${planKind}`, {
       name,
@@ -22,6 +35,24 @@ export function presentMatch(context: QuestionContext, { suggestion }: QuestionO
     detail: t(planKind === 'debt' ? 'questions.scheduled.entered' : 'questions.scheduled.due', {
       day: formatDay(dueDate),
     }),
-    answers,
+    answers: listAnswers(context, 'scheduled'),
+  };
+}
+
+export function presentMatch(context: QuestionContext, { suggestion }: QuestionOf<'match'>): Presentation {
+  const { t, describeMatch } = context;
+  const { kind } = suggestion;
+  if (kind === 'scheduled') {
+    if (suggestion.shareDebts) return presentShare(context, suggestion);
+    return presentScheduledPayment(context, suggestion.occurrence, suggestion.transaction.link?.kind);
+  }
+  if (kind === 'recorded') {
+    const payment = findPostedPayment(suggestion.transaction);
+    if (payment) return presentScheduledPayment(context, payment, suggestion.transaction.link?.kind);
+  }
+  return {
+    prompt: t(`questions.${kind}.prompt`),
+    detail: describeMatch(suggestion),
+    answers: listAnswers(context, kind),
   };
 }

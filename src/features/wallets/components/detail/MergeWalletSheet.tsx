@@ -1,12 +1,32 @@
 import type { Wallet } from '@safi/core/records';
-import { isUsedByOtherMember, listMergeTargets } from '@safi/core/wallets';
+import { getMergedBalance, isUsedByOtherMember, listMergeTargets } from '@safi/core/wallets';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { Button, ItemRow, Notice, RowGroup, SelectionMark, Sheet, WALLET_ICONS } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useServices } from '@/services/services';
 import { useAccountData } from '@/storage';
 import { useWalletActions } from '../../hooks/useWalletActions';
+
+function MergeResult({ source, target }: { source: Wallet; target: Wallet }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const { clock } = useServices();
+  const data = useAccountData();
+  // Computed once for each mount: the sheet renders again after the merge has deleted `source`.
+  const [balanceMinor] = useState(() =>
+    getMergedBalance(data, { sourceId: source.id, targetId: target.id }, clock.getNow()),
+  );
+  const amount = balanceMinor === undefined ? undefined : formatMoney(balanceMinor, target.currency);
+  return (
+    <Notice
+      tint="blue"
+      title={amount && t('wallets.merge.balance', { target: target.name, amount })}
+      message={t('wallets.merge.result', { name: source.name, target: target.name })}
+    />
+  );
+}
 
 /** Merges `wallet` into the wallet that the user picks, and shows that one. */
 export function MergeWalletSheet({ wallet, onClose }: { wallet: Wallet; onClose: () => void }): ReactNode {
@@ -42,7 +62,7 @@ export function MergeWalletSheet({ wallet, onClose }: { wallet: Wallet; onClose:
       subtitle={t('wallets.merge.question', { name })}
       footer={
         <>
-          {target && <Notice tint="blue" message={t('wallets.merge.result', { name, target: target.name })} />}
+          {target && <MergeResult key={target.id} source={wallet} target={target} />}
           <Button label={t('wallets.merge.action')} isDisabled={!target} onPress={mergeIntoTarget} />
         </>
       }
