@@ -44,6 +44,7 @@ export const dataExport: ArabicMessages<typeof english> = {
     originalAmount: 'المبلغ الأصلي',
     originalCurrency: 'العملة الأصلية',
     note: 'ملاحظة',
+    split: 'التقسيم',
   },
   statement: {
     title: 'كشف حساب',

@@ -41,6 +41,7 @@ export const dataExport = {
     originalAmount: 'Original amount',
     originalCurrency: 'Original currency',
     note: 'Note',
+    split: 'Split',
   },
   statement: {
     title: 'Statement',

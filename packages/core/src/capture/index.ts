@@ -12,7 +12,7 @@ export { tokenizeAlert } from './alerts/tokens/tokenizeAlert';
 export { buildBannerRule, type BannerRule } from './alerts/vocabulary/bannerRule';
 export { listFinancialKeywords } from './alerts/vocabulary/keywords';
 export { findAnswer, planAnswer, type AnswerKey } from './answers/matchAnswers';
-export { getEntryChange, getEntryLabel, type AppExport } from './appExports/appExport';
+export { getEntryChange, getEntryLabel, SPLIT_SEPARATOR, type AppExport } from './appExports/appExport';
 export { APP_LAYOUTS } from './appExports/layouts';
 export { listAppImports } from './appExports/listAppImports';
 export { DEFAULT_EXPORT_CHOICES, NEW_RECORD, type ExportChoices } from './appExports/planning/choices';

@@ -14,6 +14,9 @@ import type { AppId } from './layouts';
 export type EntryKind =
   'payment' | 'purchase' | 'possibleTransfer' | 'transfer' | 'atm' | 'topup' | 'correction' | 'opening';
 
+/** Joins the categories of a split in Safi's CSV, and their amounts. */
+export const SPLIT_SEPARATOR = ' + ';
+
 /** One change to one account. A transfer has an entry for each side. */
 export interface AppEntry {
   rowNumber: number;
@@ -30,6 +33,8 @@ export interface AppEntry {
   note: string;
   category: string;
   subcategory?: string;
+  /** One per category of a split. Their amounts add up to `original`, or else to `amountMinor`. */
+  parts?: AppEntry[];
   /** The account that the row names as the other side of a transfer. */
   otherAccount?: string;
   /** Equal for the two sides of one transfer. */

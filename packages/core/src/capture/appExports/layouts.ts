@@ -22,6 +22,7 @@ export type ExportField =
   | 'categoryGroup'
   | 'category'
   | 'subcategory'
+  | 'splitAmounts'
   | 'transferFlag'
   | 'otherAccount'
   | 'receivedAmount'
@@ -236,6 +237,7 @@ export const APP_LAYOUTS: Record<AppId, AppLayout> = {
       title: 'description, البيان',
       note: 'note, ملاحظة',
       category: 'category, الفئة',
+      splitAmounts: 'split, التقسيم',
       originalAmount: 'original amount, المبلغ الأصلي',
       originalCurrency: 'original currency, العملة الأصلية',
     },

@@ -1,6 +1,5 @@
 import { DAY_MS, getLocalDate, HOUR_MS, MINUTE_MS } from '@safi/core/calendar';
 import { findWallet, hasClockTime } from '@safi/core/ledger';
-import type { Money } from '@safi/core/money';
 import { getSenderKey } from '@safi/core/reference';
 
 import { isApplePayTap } from '../alerts/applePay';
@@ -10,7 +9,7 @@ import { compareArrival, getStatedBalance, type ParsedCapture } from '../capture
 import { getRuleKey } from '../learning/merchantRules';
 import { areNamesSimilar, hasNameConflict } from '../names/compareNames';
 import { findBalanceStep, isExplained } from '../reconciliation/balanceSteps';
-import { isSameLast4 } from '../routing/walletIdentity';
+import { canBeOnePayment, hasOtherDigits } from './alertDetails';
 import { canHaveSameSender, hasSameSource, hasSameText } from './alertSources';
 import { hasSameReference, selectVerdict, type MatchRule, type Verdict } from './match';
 
@@ -238,20 +237,6 @@ const DUPLICATE_RULES: readonly MatchRule<AlertPair>[] = [
   },
   { id: 'lateForStatedDate', verdict: 'ask', applies: (pair) => pair.isSameText && isLateForStatedDate(pair) },
 ];
-
-function hasOtherDigits(first: string | undefined, second: string | undefined): boolean {
-  return first !== undefined && second !== undefined && !isSameLast4(first, second);
-}
-
-function isEqualMoney(first: Money | undefined, second: Money | undefined): boolean {
-  return first !== undefined && first.amountMinor === second?.amountMinor && first.currency === second.currency;
-}
-
-function canBeOnePayment({ parsed: first }: ParsedCapture, { parsed: second }: ParsedCapture): boolean {
-  if (first.direction !== second.direction && !first.isDirectionUnsure && !second.isDirectionUnsure) return false;
-  if (first.isHold !== second.isHold || hasOtherDigits(first.counterpartLast4, second.counterpartLast4)) return false;
-  return isEqualMoney(first, second) || isEqualMoney(first.billed, second) || isEqualMoney(first, second.billed);
-}
 
 /** An answer holds for the two sources and the names that they use. */
 export function getDuplicateKey(first: ParsedCapture, second: ParsedCapture): AnswerKey {

@@ -117,8 +117,9 @@ export async function parseTable(
   const rows = results.filter((row) => 'date' in row);
   const postedSteps = steps.filter((step) => !skipReasons.has(step));
   if ((rows[0]?.date ?? '') > (rows.at(-1)?.date ?? '')) postedSteps.reverse();
+  const fileBalanceMinor = table.closingBalance?.currency === currency ? table.closingBalance.amountMinor : undefined;
   const closingBalanceMinor =
-    balanceCheck.status === 'matches' ? findClosingBalance(postedSteps, statedBalances, isDebt) : undefined;
+    balanceCheck.status === 'matches' ? findClosingBalance(postedSteps, statedBalances, isDebt) : fileBalanceMinor;
   const lastRowDate = rows.reduce((lastDate, { date }) => (date > lastDate ? date : lastDate), '');
   const billContext = { currency, separator, lastRowDate, closingBalanceMinor };
 

@@ -1,4 +1,5 @@
 import type { LocalDate } from '@safi/core/calendar';
+import type { Money } from '@safi/core/money';
 import type { Direction, Wallet } from '@safi/core/records';
 
 import type { ImportRow } from '../statementRows/parseStatementRow';
@@ -12,6 +13,8 @@ export interface Sheet {
   rows: Cell[][];
   /** Present for a PDF, whose rows are inferred: those that took a date or an amount from outside their columns. */
   doubtfulRowNumbers?: ReadonlySet<number>;
+  /** The balance after the last row, in a format that has a field for it. */
+  closingBalance?: Money;
 }
 
 /** What a heading such as "Deposits" says about the rows under it. */
@@ -31,7 +34,7 @@ export interface TableRow {
   isMisaligned?: boolean;
 }
 
-export interface Table extends Pick<Sheet, 'doubtfulRowNumbers'> {
+export interface Table extends Pick<Sheet, 'doubtfulRowNumbers' | 'closingBalance'> {
   /** One per column. Empty where the file names none. */
   headers: string[];
   rows: TableRow[];

@@ -1,5 +1,6 @@
 import { escapeCsvText, serializeCsv, type ExportEntry, type ExportReport } from '@safi/core/backup';
 import { getLocalTime } from '@safi/core/calendar';
+import { SPLIT_SEPARATOR } from '@safi/core/capture';
 import { formatMoney } from '@safi/core/money';
 import type { Task } from '@safi/core/primitives';
 import type { AccountData, Language } from '@safi/core/records';
@@ -20,6 +21,7 @@ const COLUMNS = [
   'originalAmount',
   'originalCurrency',
   'note',
+  'split',
 ] as const;
 
 function formatNumberCell(amountMinor: number | undefined, currency: string): string {
@@ -46,6 +48,9 @@ export function buildCsv(data: AccountData, report: ExportReport, language: Lang
       originalAmount: hasOriginal ? formatNumberCell(transaction.amountMinor, transaction.currency) : '',
       originalCurrency: hasOriginal ? transaction.currency : '',
       note: escapeCsvText(transaction.note ?? ''),
+      split: (transaction.splits ?? [])
+        .map((part) => formatNumberCell(part.amountMinor, transaction.currency))
+        .join(SPLIT_SEPARATOR),
     };
     return COLUMNS.map((column) => cells[column]);
   }

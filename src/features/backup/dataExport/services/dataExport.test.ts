@@ -88,7 +88,7 @@ describe('CSV', () => {
       const { csv } = exportJanuary([{ merchant: text, note: text }], 'en', { name: text });
       const cell = `'${text.trim()}`;
 
-      expect(csv.split('\r\n')[1]).toBe(`2027-01-15,12:00,${cell},-100.00,,EGP,${cell},Expense,Food,,,${cell}`);
+      expect(csv.split('\r\n')[1]).toBe(`2027-01-15,12:00,${cell},-100.00,,EGP,${cell},Expense,Food,,,${cell},`);
     },
   );
 
@@ -113,6 +113,17 @@ describe('CSV', () => {
       '2027-01-03 +12500.50 =1+1',
       '2027-01-04 -742.75 Udemy',
     ]);
+  });
+
+  test.each(['en', 'ar'] as const)('imports a split back in %s', async (language) => {
+    const splits = [
+      { categoryId: 'food', amountMinor: 62_50 },
+      { categoryId: 'transport', amountMinor: 37_50 },
+    ];
+
+    const data = await importTestExport(exportJanuary([{ splits }], language).csv);
+
+    expect(data.transactions[0]?.records).toMatchObject([{ amountMinor: 100_00, splits }]);
   });
 
   test.each(['en', 'ar'] as const)('imports back as a whole history in %s', async (language) => {

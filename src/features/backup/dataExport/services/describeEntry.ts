@@ -1,4 +1,5 @@
 import type { ExportEntry } from '@safi/core/backup';
+import { SPLIT_SEPARATOR } from '@safi/core/capture';
 import { findWallet, getMovementKind, isOwnMovement } from '@safi/core/ledger';
 import type { AccountData, Language, Transaction } from '@safi/core/records';
 import { getCategory } from '@safi/core/reference';
@@ -46,7 +47,7 @@ export function createEntryDescriber(data: AccountData, language: Language): (en
       return { description: otherWallet ? `${kind}: ${otherWallet.name}` : (merchant ?? kind), category: '', kind };
     }
     const parts = transaction.splits ?? [transaction];
-    const category = parts.map(({ categoryId }) => formatName(getCategory(data, categoryId))).join(' + ');
+    const category = parts.map(({ categoryId }) => formatName(getCategory(data, categoryId))).join(SPLIT_SEPARATOR);
     return { description: merchant ?? (note?.split('\n')[0] || category), category, kind };
   };
 }

@@ -74,7 +74,11 @@ function planTransactions(data: AccountData, preview: AppExportPreview): RecordC
       counterpartWallet,
       counterpartAmountMinor: counterpart && getEntryChange(counterpart),
       feeMinor: entry.feeMinor,
-      categoryId: chooseCategoryId(entry),
+      categoryId: chooseCategoryId(entry.parts?.[0] ?? entry),
+      splits: entry.parts?.map((part) => ({
+        categoryId: chooseCategoryId(part),
+        amountMinor: Math.abs(part.amountMinor),
+      })),
       isRefund: (kind === 'purchase' && amountMinor > 0) || undefined,
       isOwnTransfer: (!categoryKind && !counterpart) || undefined,
       ...getAmounts(entry, data.ledger.currency),

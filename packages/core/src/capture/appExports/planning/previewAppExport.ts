@@ -47,7 +47,12 @@ export function previewAppExport(data: AccountData, appExport: AppExport, choice
   return {
     importId,
     accounts,
-    categories: mapCategories(data, newEntries, importId, choices.categoryIds),
+    categories: mapCategories(
+      data,
+      newEntries.flatMap((entry) => entry.parts ?? entry),
+      importId,
+      choices.categoryIds,
+    ),
     newMovements: listMovements(newEntries),
     knownMovements: listMovements([...recordedEntries]),
     range: startDate ? { startDate, endDate: laterDates.at(-1) ?? startDate } : undefined,

@@ -1,11 +1,12 @@
 import { getLocalDate, type LocalDate } from '@safi/core/calendar';
-import { mapWithProgress, scaleProgress, type ProgressListener } from '@safi/core/primitives';
+import { mapWithProgress, scaleProgress, sumBy, type ProgressListener } from '@safi/core/primitives';
+import { MAX_SPLIT_COUNT } from '@safi/core/records';
 
 import { resolveDates } from '../../statementFiles/decisions/resolveDates';
 import { MAX_STATEMENT_ROW_COUNT, StatementError } from '../../statementFiles/errors';
 import type { StatementSettings } from '../../statementFiles/settings';
 import { skipRow, type SkippedRow, type SkipReason } from '../../statementFiles/statement';
-import type { AppEntry, AppExport, EntryKind, ExportContext } from '../appExport';
+import { SPLIT_SEPARATOR, type AppEntry, type AppExport, type EntryKind, type ExportContext } from '../appExport';
 import type { AppTable } from '../findAppTable';
 import { APP_LAYOUTS, type AppLayout } from '../layouts';
 import { createAppRowReader, type AppRow } from './createAppRowReader';
@@ -63,7 +64,24 @@ function buildEntry(
     original: money.readMoney(cells.originalAmount, cells.originalCurrency),
     converted: money.readMoney(cells.convertedAmount, cells.convertedCurrency ?? money.mainCurrency),
   };
+  if (cells.splitAmounts) entry.parts = readParts(entry, String(cells.splitAmounts), money);
   return convertForeignEntry(entry, money);
+}
+
+/** Returns undefined unless `splitAmounts` has one amount per category, and they add up to the price. */
+function readParts(entry: AppEntry, splitAmounts: string, money: MoneyReader): AppEntry[] | undefined {
+  const price = entry.original ?? entry;
+  const categories = entry.category.split(SPLIT_SEPARATOR);
+  const amounts = splitAmounts.split(SPLIT_SEPARATOR).map((text) => money.readMinor(text, price.currency) ?? 0);
+  const hasValidCount = amounts.length === categories.length && amounts.length > 1 && amounts.length <= MAX_SPLIT_COUNT;
+  const isComplete =
+    amounts.every((minor) => minor > 0) && sumBy(amounts, (minor) => minor) === Math.abs(price.amountMinor);
+  if (!hasValidCount || !isComplete) return undefined;
+  return amounts.map((minor, index) => ({
+    ...entry,
+    category: categories[index] ?? '',
+    amountMinor: Math.sign(entry.amountMinor) * minor,
+  }));
 }
 
 /** A row in a foreign currency changes an account in the app's main currency by its converted amount. */

@@ -24,6 +24,20 @@ describe('OFX', () => {
     expect(await listTestRows(buildOfx(fields))).toEqual([`2026-03-04 ${expected}`]);
   });
 
+  test.each([
+    ['at the end of the period', '-310.25', '20260331', -310_25],
+    ['after the period', '-310.25', '20260420', undefined],
+    ['before a row', '-310.25', '20260301', undefined],
+    ['of 0', '0.00', '20260331', undefined],
+  ])('a ledger balance %s of %s on %s gives the closing balance %s', async (_name, amount, date, expectedMinor) => {
+    const balances = `<LEDGERBAL><BALAMT>${amount}\n<DTASOF>${date}\n</LEDGERBAL><AVAILBAL><BALAMT>9\n</AVAILBAL>`;
+    const ofx = buildOfx('<TRNAMT>-5\n<NAME>Bakery')
+      .replace('<BANKTRANLIST>', '$&<DTEND>20260331\n')
+      .replace('</BANKTRANLIST>', `$&${balances}`);
+
+    expect((await parseTestStatement(ofx)).closingBalanceMinor).toBe(expectedMinor);
+  });
+
   test('skips a statement in another currency', async () => {
     const { skippedRows } = await parseTestStatement(buildOfx('<TRNAMT>-5\n<NAME>Bakery'), { currency: 'USD' });
 

@@ -1,6 +1,7 @@
-import { getCurrencyExponent, isCurrencyCode } from '@safi/core/money';
+import { getCurrencyExponent, isCurrencyCode, type Money } from '@safi/core/money';
 import { Parser } from 'htmlparser2';
 
+import { getSignedMinor, parseAmountCell } from '../cells/amountCell';
 import { cleanCellText } from '../cells/cleanCellText';
 import { MAX_STATEMENT_ROW_COUNT, StatementError } from '../errors';
 import type { Cell, Sheet } from '../statement';
@@ -10,7 +11,8 @@ import type { ReadOptions } from './readOptions';
 type Fields = Partial<Record<string, string>>;
 
 const HEADERS = ['Date', 'Description', 'Note', 'Debit', 'Credit', 'Currency', 'Wallet'];
-const ACCOUNT_TAGS = new Set(['acctid', 'curdef']);
+const ACCOUNT_TAGS = new Set(['acctid', 'curdef', 'dtend']);
+const BALANCE_TAGS = new Set(['balamt', 'dtasof']);
 const TRANSACTION_TAGS = new Set(['trntype', 'dtposted', 'trnamt', 'name', 'memo', 'cursym']);
 const DEBIT_TYPES = new Set(['DEBIT', 'FEE', 'SRVCHG', 'CHECK', 'DIRECTDEBIT']);
 const DATE_AND_TIME = /^(\d{4})(\d{2})(\d{2}).*/;
@@ -20,12 +22,13 @@ const CHUNK_LENGTH = 50_000;
 /** Elements without an end tag nest until their aggregate ends. */
 const MAX_OPEN_TAG_COUNT = 200;
 
-function createTransactionParser(onTransaction: (fields: Fields) => void): Parser {
-  const account: Fields = {};
+/** Writes the fields of the latest account into `account`. */
+function createTransactionParser(account: Fields, onTransaction: (fields: Fields) => void): Parser {
   const openTags: string[] = [];
   let transaction: Fields | undefined;
 
   function findOwner(tag: string): Fields | undefined {
+    if (BALANCE_TAGS.has(tag)) return openTags.includes('ledgerbal') ? account : undefined;
     if (!transaction) return ACCOUNT_TAGS.has(tag) ? account : undefined;
     // Under ORIGCURRENCY, the amount is already converted to the account's currency.
     return TRANSACTION_TAGS.has(tag) && !openTags.includes('origcurrency') ? transaction : undefined;
@@ -81,11 +84,27 @@ function buildRow(fields: Fields, hasSigns: boolean): Cell[] {
   ];
 }
 
+/** `LEDGERBAL` is often the balance at the download, so it counts only if the rows cover every day up to its date. */
+function findLedgerBalance(account: Fields, transactions: readonly Fields[]): Money | undefined {
+  const getDay = (text = ''): string => cleanCellText(text).replace(DATE_AND_TIME, '$1$2$3');
+  const balanceDay = getDay(account.dtasof);
+  const isCovered =
+    balanceDay <= getDay(account.dtend) &&
+    transactions.every(({ acctid, dtposted }) => acctid === account.acctid && getDay(dtposted) <= balanceDay);
+  const currency = cleanCellText(account.curdef ?? '');
+  const amount = parseAmountCell(cleanCellText(account.balamt ?? '').replace(',', '.'));
+  const amountMinor =
+    isCovered && amount && isCurrencyCode(currency) ? getSignedMinor(amount, currency, '.') : undefined;
+  // The element is required, so an exporter that has no balance writes 0.
+  return amountMinor ? { amountMinor, currency } : undefined;
+}
+
 /** Reads the bank and card transactions of OFX or QFX text, in the SGML of version 1 or the XML of version 2. */
 export async function readOfx(text: string, { isSample, onProgress }: ReadOptions): Promise<Sheet> {
   if (isSample) return { name: '', rows: [HEADERS] };
   const transactions: Fields[] = [];
-  const parser = createTransactionParser((fields) => {
+  const account: Fields = {};
+  const parser = createTransactionParser(account, (fields) => {
     if (transactions.push(fields) > MAX_STATEMENT_ROW_COUNT) throw new StatementError('tooManyRows');
   });
   for (let offset = 0; offset < text.length; offset += CHUNK_LENGTH) {
@@ -94,5 +113,9 @@ export async function readOfx(text: string, { isSample, onProgress }: ReadOption
   }
   parser.end();
   const hasSigns = transactions.some(({ trnamt }) => trnamt?.includes('-'));
-  return { name: '', rows: [HEADERS, ...transactions.map((fields) => buildRow(fields, hasSigns))] };
+  return {
+    name: '',
+    rows: [HEADERS, ...transactions.map((fields) => buildRow(fields, hasSigns))],
+    closingBalance: findLedgerBalance(account, transactions),
+  };
 }

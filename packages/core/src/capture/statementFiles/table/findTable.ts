@@ -65,7 +65,7 @@ function selectSampleRows({ headers, rows }: Segment): Cell[][] {
   return sampleRows;
 }
 
-function buildCandidate({ name, rows, doubtfulRowNumbers }: Sheet): {
+function buildCandidate({ name, rows, doubtfulRowNumbers, closingBalance }: Sheet): {
   name: string;
   table: Table;
   hasKnownHeader: boolean;
@@ -83,6 +83,7 @@ function buildCandidate({ name, rows, doubtfulRowNumbers }: Sheet): {
     sampleRows,
     surroundingText: surroundingLines.join('\n'),
     doubtfulRowNumbers,
+    closingBalance,
   };
   return { name, table, hasKnownHeader };
 }
