@@ -666,7 +666,7 @@ service cloud.firestore {
     }
 
     function isValidTransactions(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor isBilledByUser feeMinor fxRate fxCurrency counterpartWalletId counterpartCurrency counterpartAmountMinor inferredWalletId isOwnTransfer otherMemberId merchant note reference isRefund refundOfId isExcludedFromBudget isDoubleChargeDismissed splits shares captureId matchedCaptureIds link joinedToId joinedEntryIds isKnownRepeat isMatchRejected ruleEditedAt installmentPlanId tripId receiptPath deferredProFields receiptSourceId warrantyUntil syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor isBilledByUser feeMinor fxRate fxCurrency counterpartWalletId counterpartCurrency counterpartAmountMinor inferredWalletId isOwnTransfer otherMemberId merchant note reference isRefund refundOfId isExcludedFromBudget isDoubleChargeDismissed splits shares captureId matchedCaptureIds link joinedToId joinedEntryIds isKnownRepeat isMatchRejected itemizedMinor isFullyItemized ruleEditedAt installmentPlanId tripId receiptPath deferredProFields receiptSourceId warrantyUntil syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -711,6 +711,8 @@ service cloud.firestore {
         && ("joinedEntryIds" in value ? isValidTransactionsJoinedEntryIds(value.joinedEntryIds) : true)
         && value.get("isKnownRepeat", false) is bool
         && value.get("isMatchRejected", false) is bool
+        && ("itemizedMinor" in value ? value.itemizedMinor is int && value.itemizedMinor >= 0 && value.itemizedMinor <= 99999999999999 : true)
+        && value.get("isFullyItemized", false) is bool
         && ("ruleEditedAt" in value ? value.ruleEditedAt is int && value.ruleEditedAt >= 0 && value.ruleEditedAt <= 253370764800000 : true)
         && ("installmentPlanId" in value ? value.installmentPlanId.matches("^[^/]{1,200}$") : true)
         && ("tripId" in value ? value.tripId.matches("^[^/]{1,200}$") : true)

@@ -63,6 +63,25 @@ export const scenarios: Scenario[] = [
   },
   { name: 'progress', route: 'SetupProgress' },
   {
+    name: 'interrupted',
+    account: 'empty',
+    route: 'MoneySetup',
+    records: ({ now }) => ({ captures: listPastCaptures(buildBankHistory(now, 6).alerts, { country: 'EG' }) }),
+    runSteps: async ({ page, pressText, waitForText, t }) => {
+      await waitForText(t('moneySetup.title'));
+      await page.evaluate(() => {
+        const { storage } = window.safi.services;
+        const { setItem } = storage;
+        storage.setItem = (key, value) =>
+          key.startsWith('localValues/') ? setItem(key, value) : Promise.reject(new Error('storage is full'));
+      });
+      await pressText(t('moneySetup.confirm'));
+      await waitForText(t('moneySetup.job.failedMessage'));
+      await page.getByRole('button', { name: t('common.actions.back') }).click();
+      await waitForText(t('moneySetup.job.resume'));
+    },
+  },
+  {
     name: 'review-offer',
     account: 'empty',
     route: 'ReviewInbox',

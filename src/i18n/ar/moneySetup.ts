@@ -168,6 +168,8 @@ export const moneySetup: ArabicMessages<typeof english> = {
     progress: 'جارٍ تسجيل معاملاتك',
     failedTitle: 'لم يكتمل سجلّك بعد',
     failedMessage: 'ما سُجّل حتى الآن محفوظ. حاول مجددًا لإضافة الباقي.',
+    interruptedMessage: 'أُغلق صافي أثناء الإعداد، فقد تكون هذه الأرقام ناقصة.',
+    resume: 'أكمل الإعداد',
     done: 'كل شيء جاهز',
     doneCount: {
       zero: 'كل شيء جاهز',

@@ -25,6 +25,7 @@ export const onboarding: ArabicMessages<typeof english> = {
     billsHint: 'تُحجز قبل أن تنفق',
     target: 'هدف شهري',
     targetHint: 'مما تنفقه فعلًا',
+    statement: 'استخدم كشف حساب',
     type: 'سأُدخلها بنفسي',
   },
   monthStart: {

@@ -115,6 +115,8 @@ export const moneySetup = {
     progress: 'Filing your history',
     failedTitle: 'Your history isn’t all in yet',
     failedMessage: 'What’s filed so far is safe. Try again to add the rest.',
+    interruptedMessage: 'Safi closed while setting up, so these totals may be off.',
+    resume: 'Finish setting up',
     done: 'You’re all set',
     doneCount: { one: 'You’re all set. 1 bank text filed', other: 'You’re all set. {{count}} bank texts filed' },
   },

@@ -22,6 +22,7 @@ export const onboarding = {
     billsHint: 'Set aside before you spend',
     target: 'A monthly target',
     targetHint: 'From what you really spend',
+    statement: 'Use a bank statement',
     type: 'I’ll type it in',
   },
   monthStart: {

@@ -24,7 +24,8 @@ export {
   planWithdrawWallet,
   type WalletSharing,
 } from './household/walletSharing';
-export { buildDraftAccount, isMidPeriod, planOnboarding, PRIOR_SPENDING_ID, type TypedStart } from './planOnboarding';
+export { buildDraftAccount, isMidPeriod, planOnboarding, type TypedStart } from './planOnboarding';
+export { planPriorSpending, PRIOR_SPENDING_ID } from './priorSpending';
 export { assignTrip } from './pro/assignTrip';
 export { getPlanStatus, hasPro, type PlanStatus } from './pro/planStatus';
 export { listProBenefits, type ProBenefit, type ProFeature } from './pro/proFeatures';

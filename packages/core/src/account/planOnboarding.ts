@@ -15,8 +15,7 @@ import {
 } from '@safi/core/ledger';
 import { deriveId, type AccountData, type Draft, type RecordChange, type Wallet } from '@safi/core/records';
 
-/** The transaction that represents what the user spent in their first month before joining. */
-export const PRIOR_SPENDING_ID = 'priorSpending';
+import { PRIOR_SPENDING_ID } from './priorSpending';
 
 const PRIOR_SPENDING_NAMES = { en: 'Spent before Safi', ar: 'مصروفات قبل صافي' };
 

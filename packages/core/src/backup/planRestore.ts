@@ -1,6 +1,5 @@
 import { hasPro } from '@safi/core/account';
 import type { Instant } from '@safi/core/calendar';
-import { planRemovePriorSpending } from '@safi/core/capture';
 import {
   getRecordPath,
   type AccountData,
@@ -99,10 +98,7 @@ export function planRestore(backup: Backup, context: RestoreContext): RestorePla
   );
 
   const recordChanges = restoredChanges.concat(planRemoveLaterRecords(ownRecords.filter(isReplaced), backupRecords));
-  const initialSteps = [
-    ...listDuplicateSteps(additions, ownRecords),
-    ...(isOtherAccount ? [planRemovePriorSpending] : []),
-  ];
+  const initialSteps = listDuplicateSteps(additions, ownRecords);
   const changes = recordChanges.concat(
     planBackupRepairs(data, recordChanges, { now, findRecord: (address) => findStored(address)?.record }, initialSteps),
   );

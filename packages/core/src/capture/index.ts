@@ -118,7 +118,7 @@ export { getWaitingSummary, listWaitingCaptures } from './review/waitingCaptures
 export { findArchivedWallet } from './routing/findArchivedWallet';
 export { chooseCategoryId } from './routing/routeCapture';
 export { hasSenderPattern, isSameLast4, listInstitutionIds } from './routing/walletIdentity';
-export { ALERTS_PER_COMMIT, listIngestSteps, planRemovePriorSpending, type CommitStep } from './setup/ingestSteps';
+export { ALERTS_PER_COMMIT, listIngestSteps, type CommitStep } from './setup/ingestSteps';
 export { hasUnassignedHistory, isHistoryPaste, isHistoryStatement, listPastCaptures } from './setup/pastCaptures';
 export { proposeAccounts, type AccountProposal } from './setup/proposeAccounts';
 export { selectBankTexts, type SelectedTexts } from './setup/selectBankTexts';

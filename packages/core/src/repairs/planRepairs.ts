@@ -1,3 +1,4 @@
+import { planPriorSpending, PRIOR_SPENDING_ID } from '@safi/core/account';
 import { planCaptureLinks, planConcurrentMatches, planEntryJoins } from '@safi/core/capture';
 import { applyCurrencyChanges } from '@safi/core/ledger';
 import {
@@ -16,7 +17,7 @@ import { planCompleteTransactions, planReplacePostedGaps } from '@safi/core/wall
 import { planDuplicateWallets, planGuessedCurrencies } from './duplicateWallets';
 import { planRefundSettlements } from './installmentRefunds';
 import { planConversions, planPayoffs } from './installments';
-import { canWriteChange, type RepairContext } from './repairContext';
+import { canWriteChange, findDeletedRecord, type RepairContext } from './repairContext';
 import { getLinkScope, listUnmatchedTransactions } from './repairScope';
 import { planWalletCurrencies } from './walletCurrencies';
 import { planWalletReferences } from './walletReferences';
@@ -56,6 +57,9 @@ const REPAIR_STEPS: readonly RepairStep[] = [
   planRefundSettlements,
   planPayoffs,
   planMissingRates,
+  limitToPersonalLedger((data, context) =>
+    planPriorSpending(data, findDeletedRecord(data, context, 'transactions', PRIOR_SPENDING_ID)),
+  ),
   (data, { now }) => planReplacePostedGaps(data, now),
 ];
 

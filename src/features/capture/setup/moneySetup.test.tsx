@@ -166,13 +166,31 @@ describe('an existing user', () => {
     const captures = listPastCaptures(HISTORY.alerts.slice(0, 2), { country: 'EG' });
     const { services, getServerData } = await renderApp({ route: 'MoneySetup', records: { captures } });
     await screen.findByText('Here’s your money');
-    services.storage.failAfterWrites(0);
+    services.storage.failAfterWrites(1);
     await pressControl('Looks right');
 
     await pressControl('Try again');
     await screen.findByText(/You’re all set/, {}, JOB_TIMEOUT);
 
     expect((await getServerData()).transactions[0]?.records).toHaveLength(2);
+  });
+
+  test('finishes from Home a set-up that a restart interrupted', async () => {
+    const source = {
+      kind: 'paste',
+      text: 'Your debit card 4417 was charged EGP 140.00 at UBER on 12/01/2027',
+    } as const;
+    const { services, restartApp, getServerData } = await renderApp({ route: ['MoneySetup', { source }] });
+    await screen.findByText('Here’s your money');
+    services.storage.failAfterWrites(1);
+    await pressControl('Looks right');
+    await restartApp();
+
+    await pressText('Finish setting up');
+    await confirmSummary();
+
+    expect((await getServerData()).transactions[0]?.records).toMatchObject([{ amountMinor: 140_00 }]);
+    expect(screen.queryByText('Finish setting up')).toBeNull();
   });
 
   test('reaches the summary from Review when texts with no sender wait there', async () => {

@@ -1,4 +1,4 @@
-import type { SetupSource } from './hooks/useSetupProposal';
+import type { SetupSource } from './setupSource';
 import { CaptureSetupScreen } from './screens/CaptureSetupScreen';
 import { MoneySetupScreen } from './screens/MoneySetupScreen';
 import { NotificationCaptureScreen } from './screens/NotificationCaptureScreen';

@@ -5,7 +5,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { navigationRef } from '@/navigation/navigationRef';
 import { flushUpdates } from '~/test/components/flushUpdates';
 import { renderApp } from '~/test/components/renderApp';
-import { pressText } from '~/test/components/userActions';
+import { fillField, pressControl, pressText } from '~/test/components/userActions';
 
 // The React Native presets cannot run `import()`, so these tests read every file as UTF-8 CSV.
 jest.mock('~/packages/core/src/capture/statementFiles/reading/readStatementFile', () => {
@@ -15,6 +15,7 @@ jest.mock('~/packages/core/src/capture/statementFiles/reading/readStatementFile'
 
 const STATEMENT = 'Date,Description,Amount\n2027-01-13,BAKERY,-12.50\n2027-01-13,BAKERY,-12.50\n2027-01-15,UBER,-85.00';
 const AMBIGUOUS_STATEMENT = 'Date,Description,Amount\n03/04/2026,BAKERY,-12.50';
+const SETUP_TIMEOUT = { timeout: 20_000 };
 
 async function openImport(records: TestRecords = {}) {
   const app = await renderApp({
@@ -179,4 +180,24 @@ test('a statement of several months leads to the set-up summary, with its salary
   await pressText(t('statementImport.preview.send', { count: 8 }));
 
   expect(await screen.findByText('Salary · 21,000')).toBeOnTheScreen();
+});
+
+test('leads a new user from a statement through the summary to Capture Setup', async () => {
+  const { t, services, getServerData } = await renderApp({ account: 'new' });
+  await fillField('Your name', 'Mona');
+  await pressControl('Continue');
+  services.files.queueDocument('statement.csv', STATEMENT);
+
+  await pressControl('Use a bank statement');
+  await pressText(t('statementImport.chooseFile'));
+  await pressText(t('statementImport.wallet.add'));
+  await fillField(t('wallets.form.name'), 'Current');
+  await pressControl(t('common.actions.save'));
+  await pressText('Current');
+  await pressText(t('statementImport.preview.send', { count: 3 }));
+  await screen.findByText('Here’s your money', {}, SETUP_TIMEOUT);
+  await pressControl('Looks right');
+  await screen.findByText(t('captureSetup.title'), {}, SETUP_TIMEOUT);
+
+  expect((await getServerData()).transactions[0]?.records).toHaveLength(3);
 });

@@ -4,7 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { Screen } from '@/components';
 import { AccountNotices } from '@/features/account';
 import { MissingRateNotices } from '@/features/budgets';
-import { CaptureHint, PendingCapturesCard } from '@/features/capture';
+import { CaptureHint, PendingCapturesCard, UnfinishedSetupNotice } from '@/features/capture';
 import { DueNoticeOffer } from '@/features/plans';
 import { InAppBrief } from '@/features/reminders';
 import { HouseholdPrompt, RemovalNotices } from '@/features/sharedLedger';
@@ -42,6 +42,7 @@ export function HomeScreen(): ReactNode {
     >
       <AccountNotices />
       <RemovalNotices />
+      <UnfinishedSetupNotice />
       <SafeToSpendCard figures={figures} />
       <HouseholdPrompt />
       <PendingCapturesCard safeToSpend={figures.safeToSpend} />

@@ -27,10 +27,11 @@ const FINDINGS = [
 interface StartStepProps {
   country: string;
   onSelect: (source: SetupSource) => void;
+  onImport: () => Promise<void>;
   onType: () => void;
 }
 
-export function StartStep({ country, onSelect, onType }: StartStepProps): ReactNode {
+export function StartStep({ country, onSelect, onImport, onType }: StartStepProps): ReactNode {
   const { t } = useTranslation();
   const { sms } = useServices().bankCapture;
   const [isPasting, setIsPasting] = useState(false);
@@ -49,6 +50,7 @@ export function StartStep({ country, onSelect, onType }: StartStepProps): ReactN
       ) : (
         <Button label={t('moneySetup.sources.find')} onPress={() => setIsPasting(true)} />
       )}
+      <Button label={t('onboarding.start.statement')} variant="tonal" onPress={onImport} />
       <Button label={t('onboarding.start.type')} variant="plain" size="small" onPress={onType} />
     </>
   );

@@ -9,6 +9,7 @@ import { z } from 'zod';
 
 import { createOptionalAmountSchema, useZodForm } from '@/components';
 import { useProviderNameStore } from '@/features/account';
+import { setAwaitingStatement } from '@/features/capture';
 import {
   buildWallet,
   createWalletFormSchema,
@@ -52,6 +53,8 @@ interface OnboardingForms {
   prepareWalletForm: () => void;
   /** Validates `walletForm`, then saves every form in one commit. */
   finishOnboarding: () => Promise<void>;
+  /** Saves only the profile. The statement's import and summary supply the rest. */
+  startWithStatement: () => Promise<void>;
 }
 
 /** Returns empty values when neither the region nor the time zone of the phone names a country. */
@@ -107,7 +110,19 @@ export function useOnboardingForms(): OnboardingForms {
     haptics.playFeedback('success');
   }
 
+  async function startWithStatement(): Promise<void> {
+    // The commit replaces onboarding with the app, which reads this on its first render.
+    setAwaitingStatement(true);
+    try {
+      await commitChanges(planOnboarding(buildAccount(), undefined, clock.getNow()));
+    } catch (error) {
+      setAwaitingStatement(false);
+      throw error;
+    }
+  }
+
   return {
+    startWithStatement,
     profileForm,
     monthForm,
     walletForm,

@@ -22,7 +22,7 @@ const Stack = createNativeStackNavigator<StepParamList>();
 export function OnboardingScreen(): ReactNode {
   const { direction } = useTheme();
   const theme = useNavigationTheme();
-  const { profileForm, monthForm, walletForm, buildAccount, prepareWalletForm, finishOnboarding } =
+  const { profileForm, monthForm, walletForm, buildAccount, prepareWalletForm, finishOnboarding, startWithStatement } =
     useOnboardingForms();
   const [country, currency] = useWatch({ control: profileForm.control, name: ['country', 'currency'] });
 
@@ -44,6 +44,7 @@ export function OnboardingScreen(): ReactNode {
             <StartStep
               country={country}
               onSelect={(source) => navigation.navigate('summary', { account: buildAccount(), source })}
+              onImport={startWithStatement}
               onType={() => navigation.navigate('monthStart')}
             />
           )}

@@ -9,6 +9,7 @@ import { readNotice } from './notices/readNotice';
 import { matchBankPatterns } from './patterns/matchBankPatterns';
 import { readTransaction } from './readTransaction';
 import { REJECTION_RULES } from './rules/rejectionRules';
+import { createEvidence } from './rules/ruleTable';
 
 /** Raise it in a release that reads any text differently, so that waiting captures are parsed again. */
 export const PARSER_VERSION = 1;
@@ -23,9 +24,7 @@ export function parseAlert(alert: Alert, context: AlertContext, ruleIds: string[
   if (isApplePayTap({ channel: alert.channel, sender: alert.sender, rawText: alert.text }))
     return parseApplePayTap(alert, context);
   const sender = identifySender(alert, context);
-  // An object literal is several times faster to build and to read than a spread.
-  const { tokens, amounts, selection, accounts, names, remarkIndexes, allCues, cues } = analyzeAlert(alert.text);
-  const evidence = { tokens, amounts, selection, accounts, names, remarkIndexes, allCues, cues, sender, ruleIds };
+  const evidence = createEvidence(analyzeAlert(alert.text), sender, ruleIds);
   const reason = REJECTION_RULES.findResult(evidence) ?? 'accepted';
 
   // A bank pattern overrules the general parser, except that it can never keep a one-time code.
@@ -41,7 +40,7 @@ export function parseAlert(alert: Alert, context: AlertContext, ruleIds: string[
   if (!reading) return { isTransaction: false, reason: 'unparseable' };
   return {
     isTransaction: true,
-    parsed: buildParsedAlert(alert, tokens, sender, reading),
+    parsed: buildParsedAlert(alert, evidence.tokens, sender, reading),
     confidence: reading.confidence,
   };
 }

@@ -1,3 +1,4 @@
+import { planPriorSpending } from '@safi/core/account';
 import { addDays, addMonths, getInstant, getMonth, type Instant, type LocalDate } from '@safi/core/calendar';
 import { getPayPeriod } from '@safi/core/ledger';
 import {
@@ -76,7 +77,8 @@ function simulateAll(data: AccountData, today: LocalDate, captures: Capture[], p
     .filter(({ id }) => !simulatedIds.has(id))
     .sort(compareArrival)
     .map((capture) => simulatePosting(batch, capture));
-  const preview = applyChanges(base, listStepChanges(newSteps), now);
+  const postedData = applyChanges(base, listStepChanges(newSteps), now);
+  const preview = applyChanges(postedData, planPriorSpending(postedData), now);
   return { data, today, steps: [...validSteps, ...newSteps], preview };
 }
 

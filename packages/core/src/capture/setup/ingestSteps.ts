@@ -1,7 +1,7 @@
-import { PRIOR_SPENDING_ID } from '@safi/core/account';
+import { planPriorSpending } from '@safi/core/account';
 import type { Instant } from '@safi/core/calendar';
 import { splitIntoChunks } from '@safi/core/primitives';
-import { findInPartitions, type AccountData, type Capture, type Draft, type RecordChange } from '@safi/core/records';
+import type { AccountData, Capture, Draft, RecordChange } from '@safi/core/records';
 
 import type { Alert, AlertContext } from '../alerts/alert';
 import { createBatch, listChanges } from '../batch/batch';
@@ -47,20 +47,6 @@ function planPostRows(data: AccountData, rows: readonly Draft<Capture>[], now: I
   return listChanges(batch);
 }
 
-/** Removes the total that the user typed for their first month once the bank's own records cover that month. */
-export function planRemovePriorSpending(data: AccountData): RecordChange[] {
-  const estimate = findInPartitions(data.transactions, PRIOR_SPENDING_ID);
-  if (!estimate) return [];
-  const dates = data.transactions.flatMap(({ records }) =>
-    records.flatMap(({ captureId, occurredAt, localDate }) =>
-      captureId && occurredAt < data.profile.createdAt ? localDate : [],
-    ),
-  );
-  const isCovered =
-    dates.some((date) => date <= estimate.localDate) && dates.some((date) => date >= estimate.localDate);
-  return isCovered ? [{ collection: 'transactions', record: { ...estimate, deleted: true } }] : [];
-}
-
 function splitByArrival(captures: readonly Draft<Capture>[]): Draft<Capture>[][] {
   return splitIntoChunks([...captures].sort(compareArrival), ALERTS_PER_COMMIT);
 }
@@ -87,6 +73,6 @@ export function listIngestSteps({
         (data, now) =>
           planPostRows(data, chunk, now),
     ),
-    planRemovePriorSpending,
+    (data) => planPriorSpending(data),
   ];
 }

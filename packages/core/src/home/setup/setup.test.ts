@@ -193,3 +193,21 @@ test('a salary every second Friday sets two-week periods', () => {
 
   expect(getPayPeriod(account.getData(), '2027-01-15')).toEqual({ startDate: '2027-01-08', endDate: '2027-01-21' });
 });
+
+test.each([1, 2])('a set-up that stopped after %d commits ends with the same records when run again', (commitCount) => {
+  const { alerts } = buildBankHistory(TEST_NOW, 240);
+  const account = createNewAccount();
+  const proposal = proposeFrom(account, alerts);
+  for (const planStep of listSetupSteps(proposal, resolveChoices(proposal)).slice(0, commitCount))
+    account.commitChanges(planStep(account.getData(), TEST_NOW), TEST_NOW);
+  const summarizeAccount = (result: MemoryAccount) => ({
+    balances: listBalances(result),
+    ruleNames: result
+      .getData()
+      .recurringRules.map(({ name }) => name)
+      .sort(),
+    transactionCount: result.getData().transactions.flatMap(({ records }) => records).length,
+  });
+
+  expect(summarizeAccount(setUpAccount({ account, alerts }))).toEqual(summarizeAccount(setUpAccount({ alerts })));
+});

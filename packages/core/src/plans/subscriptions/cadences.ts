@@ -38,11 +38,15 @@ export function estimatePeriodCount(earlier: Transaction, later: Transaction, { 
 
 /** Returns the whole periods from `earlier` to `later`, or 0 when `later` is off the schedule. */
 export function countPeriodsBetween(earlier: Transaction, later: Transaction, cadence: Cadence): number {
-  const periodCount = estimatePeriodCount(earlier, later, cadence);
+  const elapsedDayCount = (later.occurredAt - earlier.occurredAt) / DAY_MS;
+  const periodCount = Math.round(elapsedDayCount / cadence.dayCount);
   if (periodCount < 1 || periodCount > MAX_PERIOD_COUNT) return 0;
   // Rules out most pairs without date arithmetic, which is slow.
-  const estimatedOffset = (later.occurredAt - earlier.occurredAt) / DAY_MS - periodCount * cadence.dayCount;
+  const estimatedOffset = elapsedDayCount - periodCount * cadence.dayCount;
   if (Math.abs(estimatedOffset) > cadence.toleranceDayCount + MAX_ESTIMATE_ERROR_DAY_COUNT) return 0;
-  const offsetDayCount = countDaysBetween(addPeriods(earlier.localDate, cadence, periodCount), later.localDate);
+  const offsetDayCount =
+    cadence.frequency === 'weekly'
+      ? countDaysBetween(earlier.localDate, later.localDate) - periodCount * cadence.dayCount
+      : countDaysBetween(addPeriods(earlier.localDate, cadence, periodCount), later.localDate);
   return Math.abs(offsetDayCount) <= cadence.toleranceDayCount ? periodCount : 0;
 }

@@ -1,7 +1,7 @@
 import { groupBy } from '@safi/core/primitives';
 import type { Transaction } from '@safi/core/records';
 
-import { countPeriodsBetween } from './cadences';
+import { CADENCES, countPeriodsBetween } from './cadences';
 import { findLatestRun, getOldestPayment, hasVaryingAmount, type Series, type SeriesPayments } from './series';
 
 /** A payee with more other payments than this for each payment of a series is busy: a shop, or all unnamed transfers. */
@@ -14,6 +14,9 @@ const SIMILAR_PRICE_RATIO = 0.01;
 /** Among other payments, one that differs from the last price by more than this share is not a new price. */
 export const MAX_PRICE_CHANGE_RATIO = 0.5;
 const MONTH_DAY_COUNT = 31;
+const EXTRA_VARYING_PAYMENT_COUNT = 2;
+const MIN_VARYING_PAYMENT_COUNT =
+  Math.min(...CADENCES.map(({ minPaymentCount }) => minPaymentCount)) + EXTRA_VARYING_PAYMENT_COUNT;
 
 export function isNearAmount(payment: Transaction, { amountMinor }: Transaction, maxRatio: number): boolean {
   return Math.abs(payment.amountMinor - amountMinor) <= amountMinor * maxRatio;
@@ -92,6 +95,7 @@ function isCoincidence(
 
 /** Finds, for example, two plans from one app store, or the rent among other unnamed transfers. */
 function listFixedPriceSeries(payments: readonly Transaction[]): Series[] {
+  if (new Set(payments.map(({ amountMinor }) => amountMinor)).size === payments.length) return [];
   const amountGroups = [...groupBy(payments, ({ amountMinor }) => amountMinor).values()];
   const runs = amountGroups.filter(({ length }) => length > 1).flatMap((group) => findLatestRun(group, true) ?? []);
   if (runs.length === 0) return [];
@@ -99,7 +103,8 @@ function listFixedPriceSeries(payments: readonly Transaction[]): Series[] {
   return joinRuns(runs, singlePayments).filter((series) => !isCoincidence(series, payments, singlePayments));
 }
 
-function omitSeriesPayments(payments: readonly Transaction[], allSeries: readonly Series[]): Transaction[] {
+function omitSeriesPayments(payments: readonly Transaction[], allSeries: readonly Series[]): readonly Transaction[] {
+  if (allSeries.length === 0) return payments;
   const seriesPayments = new Set(allSeries.flatMap((series) => series.payments));
   return payments.filter((payment) => !seriesPayments.has(payment));
 }
@@ -109,7 +114,7 @@ function splitIntoAmountBands(payments: readonly Transaction[]): Transaction[][]
   const bandByAmount = new Map<number, number>();
   let bandIndex = 0;
   let previousMinor = 0;
-  for (const amountMinor of Float64Array.from(payments, (payment) => payment.amountMinor).sort()) {
+  for (const amountMinor of new Float64Array(payments.map((payment) => payment.amountMinor)).sort()) {
     if (amountMinor > previousMinor * (1 + MAX_PRICE_CHANGE_RATIO)) bandIndex += 1;
     bandByAmount.set(amountMinor, bandIndex);
     previousMinor = amountMinor;
@@ -119,9 +124,11 @@ function splitIntoAmountBands(payments: readonly Transaction[]): Transaction[][]
 
 /** Finds, for example, a varying wage among small unnamed credits. With no repeated price it takes two payments more. */
 function listVaryingSeries(payments: readonly Transaction[]): Series[] {
+  if (payments.length < MIN_VARYING_PAYMENT_COUNT) return [];
   return splitIntoAmountBands(payments)
+    .filter((band) => band.length >= MIN_VARYING_PAYMENT_COUNT)
     .flatMap((band) => findLatestRun(band, true) ?? [])
-    .filter((series) => series.payments.length >= series.cadence.minPaymentCount + 2);
+    .filter((series) => series.payments.length >= series.cadence.minPaymentCount + EXTRA_VARYING_PAYMENT_COUNT);
 }
 
 function detectSeries(payments: readonly Transaction[]): Series[] {

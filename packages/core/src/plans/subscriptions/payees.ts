@@ -1,12 +1,13 @@
 import { addMonths, type LocalDate } from '@safi/core/calendar';
 import { getMovementKind, getPartitionsInRange } from '@safi/core/ledger';
-import { groupBy } from '@safi/core/primitives';
 import { memoizeByPartition, type AccountData, type MonthPartition, type Transaction } from '@safi/core/records';
 import { getMerchantKey } from '@safi/core/reference';
 
 const HISTORY_MONTH_COUNT = 36;
 /** Bounds the work for a shop that the user visits daily: its older months are not read. */
 const MAX_PAYEE_PAYMENT_COUNT = 200;
+
+type PayeePayments = [Transaction, ...Transaction[]];
 
 /** The payments of each payee, newest first. */
 export type PaymentsByPayee = ReadonlyMap<string, Transaction[]>;
@@ -34,25 +35,51 @@ export function getPayeeKey(transaction: Transaction): string {
   return `${transaction.direction} ${transaction.currency} ${getPayeeName(transaction)}`;
 }
 
-const groupByName = memoizeByPartition(({ records }: MonthPartition<Transaction>) => groupBy(records, getPayeeName));
-const groupByPayee = memoizeByPartition((sameName: readonly Transaction[]) =>
-  groupBy(sameName.filter(canRepeat), getPayeeKey),
-);
+/** Equals `groupBy(records, getPayeeName)`. This visits every transaction, so it derives the name once per spelling. */
+const groupByName = memoizeByPartition(({ records }: MonthPartition<Transaction>) => {
+  const groupsByName = new Map<string, Transaction[]>();
+  const groupsBySpelling = new Map<string | undefined, Transaction[]>();
+  for (let index = 0; index < records.length; index += 1) {
+    const transaction = records[index] as Transaction;
+    const spelling = transaction.categoryId === 'salary' ? 'salary' : transaction.merchant;
+    let group = groupsBySpelling.get(spelling);
+    if (!group) {
+      const name = getPayeeName(transaction);
+      group = groupsByName.get(name) ?? [];
+      groupsByName.set(name, group);
+      groupsBySpelling.set(spelling, group);
+    }
+    group.push(transaction);
+  }
+  return groupsByName;
+});
+
+/** Appends `payment` to the one of `groups` that has its direction and currency. */
+function addPayment(groups: PayeePayments[], payment: Transaction): void {
+  for (let index = 0; index < groups.length; index += 1) {
+    const group = groups[index] as PayeePayments;
+    if (group[0].direction === payment.direction && group[0].currency === payment.currency) {
+      group.push(payment);
+      return;
+    }
+  }
+  groups.push([payment]);
+}
+
+function isFull(payments: PayeePayments): boolean {
+  return payments.length >= MAX_PAYEE_PAYMENT_COUNT;
+}
 
 export function listPaymentsByPayee(data: AccountData, today: LocalDate): PaymentsByPayee {
-  const paymentsByPayee = new Map<string, Transaction[]>();
-  const countByName = new Map<string, number>();
+  const groupsByName = new Map<string, PayeePayments[]>();
   const range = { startDate: addMonths(today, -HISTORY_MONTH_COUNT), endDate: today };
   for (const partition of getPartitionsInRange(data, range)) {
     groupByName(partition).forEach((transactions, name) => {
-      const readCount = countByName.get(name) ?? 0;
-      if (readCount >= MAX_PAYEE_PAYMENT_COUNT) return;
-      groupByPayee(transactions).forEach((payments, payeeKey) => {
-        const allPayments = paymentsByPayee.get(payeeKey)?.concat(payments) ?? payments;
-        paymentsByPayee.set(payeeKey, allPayments);
-        countByName.set(name, Math.max(countByName.get(name) ?? 0, allPayments.length));
-      });
+      const groups = groupsByName.get(name) ?? [];
+      if (groups.some(isFull)) return;
+      groupsByName.set(name, groups);
+      for (const transaction of transactions) if (canRepeat(transaction)) addPayment(groups, transaction);
     });
   }
-  return paymentsByPayee;
+  return new Map([...groupsByName.values()].flat().map((payments) => [getPayeeKey(payments[0]), payments]));
 }

@@ -26,24 +26,29 @@ function listRun(
   cadence: Cadence,
   allowsExtra: boolean,
 ): Transaction[] {
-  const run: Transaction[] = [];
+  let later = payments[startIndex];
+  if (!later) return [];
+  const run = [later];
   let irregularityCount = startIndex;
-  let acceptedLength = 0;
-  for (const payment of startIndex === 0 ? payments : payments.slice(startIndex)) {
-    const later = run.at(-1);
-    if (later && isDoubleCharge(payment, later)) continue;
-    const periodCount = later ? countPeriodsBetween(payment, later, cadence) : 1;
+  let acceptedLength = 1;
+  for (let index = startIndex + 1; index < payments.length; index += 1) {
+    const payment = payments[index] as Transaction;
+    if (isDoubleCharge(payment, later)) continue;
+    const periodCount = countPeriodsBetween(payment, later, cadence);
     if (periodCount !== 1) irregularityCount += 1;
-    if (later && periodCount === 0) {
+    const requiredLength =
+      irregularityCount === 0 ? 0 : cadence.minPaymentCount + irregularityCount * IRREGULARITY_PAYMENT_COUNT;
+    if (run.length + payments.length - index < requiredLength) break;
+    if (periodCount === 0) {
       const isExtra = later.occurredAt - payment.occurredAt < cadence.dayCount * DAY_MS;
       if (allowsExtra && isExtra && irregularityCount <= run.length) continue;
       break;
     }
     run.push(payment);
-    const requiredLength = cadence.minPaymentCount + irregularityCount * IRREGULARITY_PAYMENT_COUNT;
-    if (irregularityCount === 0 || run.length >= requiredLength) acceptedLength = run.length;
+    later = payment;
+    if (run.length >= requiredLength) acceptedLength = run.length;
   }
-  return run.slice(0, acceptedLength);
+  return acceptedLength === run.length ? run : run.slice(0, acceptedLength);
 }
 
 /**

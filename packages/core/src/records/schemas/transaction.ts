@@ -109,6 +109,10 @@ export const transactionSchema = ledgerRecordSchema.extend({
   isKnownRepeat: z.boolean().optional(),
   /** The user unlinked it from an occurrence or a transaction, so it is not matched again. */
   isMatchRejected: z.boolean().optional(),
+  /** "Spent so far" only: the part of the typed total that other transactions hold. `amountMinor` is the rest. */
+  itemizedMinor: nonNegativeMinorSchema.optional(),
+  /** "Spent so far" only: it was deleted because other transactions replace it, and not by the user. */
+  isFullyItemized: z.boolean().optional(),
   /** The `editedAt` of the rule version that posted it. */
   ruleEditedAt: instantSchema.optional(),
   /** Set on a purchase that was converted to installments. Its payments carry `link` instead. */

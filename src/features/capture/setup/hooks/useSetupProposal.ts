@@ -13,14 +13,11 @@ import { useCountryBankPatterns } from '../../ingestion/hooks/useBankPatterns';
 import { useCaptureSettings } from '../../ingestion/hooks/useCaptureSettings';
 import { findPastTexts, type PastTextsProgress } from '../../ingestion/pastTexts';
 import { findShortcutTexts } from '../../ingestion/shortcutTexts';
+import type { SetupSource } from '../setupSource';
 
 export const DEFAULT_MONTH_COUNT = 12;
 /** Lets the oldest month be whole, and a yearly payment show twice. */
 const EXTRA_READING_MS = 31 * DAY_MS;
-
-/** An `inbox` with no `monthCount` is read whole. `stored` adds nothing to what the account holds. */
-export type SetupSource =
-  { kind: 'inbox'; monthCount?: number } | { kind: 'paste'; text: string } | { kind: 'shortcut' } | { kind: 'stored' };
 
 type ProposalState =
   | ({ status: 'texts' | 'patterns' } & PastTextsProgress)

@@ -12,7 +12,8 @@ import { PasteForm } from '../../inbox/components/paste/PasteForm';
 import { FindTextsButton } from '../components/pastTexts/FindTextsButton';
 import { PastTextShortcutRow } from '../components/pastTexts/PastTextShortcutRow';
 import { hasFindMessages } from '../guides';
-import { DEFAULT_MONTH_COUNT, type SetupSource } from '../hooks/useSetupProposal';
+import { DEFAULT_MONTH_COUNT } from '../hooks/useSetupProposal';
+import type { SetupSource } from '../setupSource';
 
 const MONTH_COUNTS = [3, 6, DEFAULT_MONTH_COUNT, Infinity];
 

@@ -6,12 +6,14 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { EmptyMessage, Screen, showToast } from '@/components';
 import { useTranslation } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
+import { useServices } from '@/services/services';
 import { useIngestContext } from '../../ingestion/hooks/useIngestContext';
 import { ProgressCard } from '../components/pastTexts/ProgressCard';
 import { runSetupJob, useSetupJob } from '../setupJob';
 
 export function SetupProgressScreen({ navigation }: ScreenProps<'SetupProgress'>): ReactNode {
   const { t } = useTranslation();
+  const { storage } = useServices();
   const context = useIngestContext();
   const { status, steps, completedCount, textCount, leadsToCaptureSetup } = useSetupJob();
 
@@ -19,7 +21,7 @@ export function SetupProgressScreen({ navigation }: ScreenProps<'SetupProgress'>
   usePreventRemove(status === 'running', () => showToast({ kind: 'info', message: t('moneySetup.job.progress') }));
 
   const leaveScreen = useEffectEvent(() => {
-    if (leadsToCaptureSetup) navigation.replace('CaptureSetup');
+    if (leadsToCaptureSetup) navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'CaptureSetup' }] });
     else navigation.popTo('Tabs', { screen: 'Home' });
     showToast({
       message: textCount > 0 ? t('moneySetup.job.doneCount', { count: textCount }) : t('moneySetup.job.done'),
@@ -39,7 +41,7 @@ export function SetupProgressScreen({ navigation }: ScreenProps<'SetupProgress'>
           tint="amber"
           title={t('moneySetup.job.failedTitle')}
           message={t('moneySetup.job.failedMessage')}
-          action={{ label: t('common.actions.retry'), onPress: () => runSetupJob(context) }}
+          action={{ label: t('common.actions.retry'), onPress: () => runSetupJob(context, storage) }}
         />
       </Screen>
     );

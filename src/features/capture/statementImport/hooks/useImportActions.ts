@@ -14,6 +14,7 @@ import { useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useServices } from '@/services/services';
 import { useRecordStore } from '@/storage';
+import { useSetupJob } from '../../setup/setupJob';
 import type { ReadyResult } from '../services/createPreviewLoader';
 import { addLayout, rememberedLayouts } from '../services/rememberedLayouts';
 
@@ -64,7 +65,8 @@ export function useImportActions(): ImportActions {
       .catch(createErrorReporter('saveStatementLayout'));
     closeFile();
     navigation.navigate('ReviewInbox');
-    if (isHistoryStatement(preview.newRows.length, preview.range)) return navigation.navigate('MoneySetup');
+    if (useSetupJob.getState().isAwaitingStatement || isHistoryStatement(preview.newRows.length, preview.range))
+      return navigation.navigate('MoneySetup');
     showToast({
       message:
         preview.newRows.length > 0

@@ -42,6 +42,7 @@ const PHRASE_END_TAGS: readonly Tag[] = [
 export const MERCHANT_NUMBER = /^\*\d/;
 const IBAN_START = /^(?!xx)[a-z]{2}\d/;
 const DIGIT_GROUP = /^\d{4}$/;
+const PARTLY_HIDDEN_GROUP = /^\d\d[x*•]{2}$/;
 const HIDDEN_GROUP = /^[x*•]{4} /;
 const MIN_GROUP_COUNT = 3;
 /** A card's issuer prefix before a hidden rest, or a placeholder of zeros. */
@@ -78,6 +79,7 @@ export function readLastDigits(accountNumber: string): string | undefined {
 function findLastGroupIndex(tokens: readonly AlertToken[], index: number): number {
   let lastIndex = index - 1;
   while (DIGIT_GROUP.test(tokens[lastIndex + 1]?.text ?? '')) lastIndex++;
+  if (lastIndex >= index && PARTLY_HIDDEN_GROUP.test(tokens[lastIndex + 1]?.text ?? '')) lastIndex++;
   if (lastIndex >= index && HIDDEN_GROUP.test(tokens[lastIndex + 1]?.text ?? '')) return lastIndex + 1;
   return lastIndex - index + 1 >= MIN_GROUP_COUNT ? lastIndex : index;
 }

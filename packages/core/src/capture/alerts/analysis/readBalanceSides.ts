@@ -1,4 +1,4 @@
-import { hasTag, type AlertToken } from '../tokens/token';
+import { copyToken, hasTag, type AlertToken } from '../tokens/token';
 import { SIGN_BY_BALANCE_SIDE } from '../vocabulary/balanceSides';
 import type { ClassifiedAmount } from './assignRoles';
 import type { Sign } from './findSign';
@@ -38,11 +38,12 @@ export function readBalanceSides(
     const side = amount.role === 'balance' ? findSide(tokens, amount) : undefined;
     if (!side) return amount;
     sideIndexes.add(side.index);
-    return { ...amount, sign: side.sign };
+    const { firstIndex, lastIndex, digits, currencies, role } = amount;
+    return { firstIndex, lastIndex, digits, currencies, sign: side.sign, role };
   });
   if (sideIndexes.size === 0) return { tokens, amounts };
   return {
-    tokens: tokens.map((token, index) => (sideIndexes.has(index) ? { ...token, tags: [] } : token)),
+    tokens: tokens.map((token, index) => (sideIndexes.has(index) ? copyToken(token, { tags: [] }) : token)),
     amounts: signedAmounts,
   };
 }

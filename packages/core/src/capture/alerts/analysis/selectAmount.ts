@@ -28,6 +28,11 @@ function canBeTransaction({ amount: { role, firstIndex }, sentence }: Candidate)
   return role === 'fee' || role === 'billed' || (role === 'due' && sentence.cues.has('completed'));
 }
 
+/** Matches "You've spent £20 today", but not "Your first payment of £20 was charged today". */
+function isRunningTotal({ cues }: Sentence): boolean {
+  return cues.has('period') || (cues.has('today') && !(cues.has('payment') && cues.has('posted')));
+}
+
 function listCandidates(amounts: readonly ClassifiedAmount[], sentences: readonly Sentence[]): Candidate[] {
   let sentenceIndex = 0;
   const candidates: Candidate[] = [];
@@ -53,10 +58,9 @@ export function selectAmount(
     candidates,
     ({ amount }) => amount.currencies.length > 0 || hasTag(findLabel(tokens, amount.firstIndex), 'amount'),
   );
-  // "You've spent £20 today" after a purchase is a running total.
   candidates = preferCandidates(
     candidates,
-    (candidate) => candidate === firstCandidate || !hasAnyCue(candidate.sentence.cues, ['period', 'today']),
+    (candidate) => candidate === firstCandidate || !isRunningTotal(candidate.sentence),
   );
   // Cashback that follows a purchase is a remark on it.
   candidates = preferCandidates(

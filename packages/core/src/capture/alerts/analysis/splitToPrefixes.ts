@@ -1,4 +1,4 @@
-import { hasAnyTag, hasTag, isUnknownWord, type AlertToken } from '../tokens/token';
+import { copyToken, hasAnyTag, hasTag, isUnknownWord, type AlertToken } from '../tokens/token';
 import { ARABIC_PURPOSE_WORD, FUNCTION_WORDS } from '../vocabulary/functionWords';
 
 const { toPrefix } = FUNCTION_WORDS;
@@ -33,8 +33,8 @@ export function splitToPrefixes(source: string, tokens: readonly AlertToken[]): 
     if (start === token.start) splitTokens.push(token);
     else
       splitTokens.push(
-        { ...token, text: toPrefix, end: start, tags: ['to'] },
-        { ...token, text: token.text.slice(1), start, isAttached: true },
+        copyToken(token, { text: toPrefix, end: start, tags: ['to'] }),
+        copyToken(token, { text: token.text.slice(1), start, isAttached: true }),
       );
   });
   return splitTokens;

@@ -1,5 +1,6 @@
 import {
   collectIndexes,
+  copyToken,
   hasAnyTag,
   hasTag,
   isAllCapitals,
@@ -96,7 +97,7 @@ export function untagDescriptors(
   const amountIndexes = collectIndexes(amounts);
   const untaggedTokens = [...tokens];
   tokens.forEach((firstToken, firstIndex) => {
-    if (firstToken.kind !== 'word' || firstToken.letterCase === 'lower') return;
+    if (firstIndex === 0 || firstToken.kind !== 'word' || firstToken.letterCase === 'lower') return;
     if (firstToken.letterCase === 'none' && !hasTag(firstToken, 'business')) return;
     const introducer = tokens[tokens[firstIndex - 1]?.text === ':' ? firstIndex - 2 : firstIndex - 1];
     const nameKind = introducer && getNameKind(introducer);
@@ -105,7 +106,7 @@ export function untagDescriptors(
     for (let index = firstIndex; index < endIndex; index++) {
       const token = tokens[index];
       if (!token?.tags.length || hasAnyTag(token, RETAINED_TAGS[nameKind])) continue;
-      untaggedTokens[index] = { ...token, tags: hasAnyTag(token, REFUND_TAGS) ? ['possibleRefund'] : [] };
+      untaggedTokens[index] = copyToken(token, { tags: hasAnyTag(token, REFUND_TAGS) ? ['possibleRefund'] : [] });
     }
   });
   return untaggedTokens;

@@ -1,4 +1,4 @@
-import { hasAnyTag, hasTag, type AlertToken } from '../tokens/token';
+import { copyToken, hasAnyTag, hasTag, type AlertToken } from '../tokens/token';
 import { MEMO_LABELS } from '../vocabulary/fieldLabels';
 import { FAILURE_TAGS, type Tag } from '../vocabulary/tags';
 import type { AmountMention } from './findAmounts';
@@ -63,7 +63,9 @@ export function untagMemo(tokens: readonly AlertToken[], amounts: readonly Amoun
     // In "the $5 you sent for rent was declined", the bank's own words resume at "was".
     if (!token || token.kind === 'break' || hasTag(token, 'auxiliary')) break;
     if (hasAnyTag(token, IGNORED_MEMO_TAGS))
-      untaggedTokens[index] = { ...token, tags: hasAnyTag(token, FAILURE_TAGS) ? ['memoFailure'] : ['boundary'] };
+      untaggedTokens[index] = copyToken(token, {
+        tags: hasAnyTag(token, FAILURE_TAGS) ? ['memoFailure'] : ['boundary'],
+      });
   }
   return untaggedTokens;
 }

@@ -1,4 +1,4 @@
-import { hasAnyTag, hasTag, joinTokens, type AlertToken } from '../tokens/token';
+import { copyToken, hasAnyTag, hasTag, joinTokens, type AlertToken } from '../tokens/token';
 import type { Tag } from '../vocabulary/tags';
 import type { NameMention, NamePosition } from './nameMention';
 
@@ -45,7 +45,8 @@ export function untagNames(tokens: readonly AlertToken[], names: readonly NameMe
   for (const name of [...names, ...findRepeatingTitle(tokens, names)]) {
     for (let index = name.firstIndex; index <= name.lastIndex; index++) {
       const token = tokens[index];
-      if (token?.tags.length && isOnlyPartOfName(token, index, name)) untaggedTokens[index] = { ...token, tags: [] };
+      if (token?.tags.length && isOnlyPartOfName(token, index, name))
+        untaggedTokens[index] = copyToken(token, { tags: [] });
     }
   }
   return untaggedTokens;

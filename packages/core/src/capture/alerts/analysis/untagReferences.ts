@@ -1,4 +1,4 @@
-import { findLabel, hasTag, type AlertToken } from '../tokens/token';
+import { copyToken, findLabel, hasTag, type AlertToken } from '../tokens/token';
 
 const MAX_LETTER_COUNT = 3;
 
@@ -15,5 +15,5 @@ function isInReference(tokens: readonly AlertToken[], token: AlertToken, index: 
 
 /** Returns `tokens` without the tags of letters in a reference, so that "Ref ac482913" names no account. */
 export function untagReferences(tokens: readonly AlertToken[]): AlertToken[] {
-  return tokens.map((token, index) => (isInReference(tokens, token, index) ? { ...token, tags: [] } : token));
+  return tokens.map((token, index) => (isInReference(tokens, token, index) ? copyToken(token, { tags: [] }) : token));
 }

@@ -1,8 +1,8 @@
 import { analyzeAlert } from '../analysis/analyzeAlert';
 import { findDirection } from './findDirection';
+import { createEvidence } from '../rules/ruleTable';
 
-const readDirection = (text: string) =>
-  findDirection({ ...analyzeAlert(text), sender: { kind: 'unknown' }, ruleIds: [] });
+const readDirection = (text: string) => findDirection(createEvidence(analyzeAlert(text), { kind: 'unknown' }));
 
 test.each([
   ['تم تحويل 50 جم من حسابك', 'debit'],

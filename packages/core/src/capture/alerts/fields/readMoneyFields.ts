@@ -107,11 +107,14 @@ export function createMoneyReader(
 export function readMoneyFields(analysis: AlertAnalysis, localCurrencies: readonly string[]): MoneyFields | undefined {
   const { amounts, selection } = analysis;
   const readField = createMoneyReader(analysis, localCurrencies);
-  const readRole = (role: AmountRole): MoneyField[] =>
-    amounts
-      .filter((mention) => mention.role === role && mention !== selection?.amount)
-      .map(readField)
-      .filter((field) => field !== undefined);
+  function readRole(role: AmountRole): MoneyField[] {
+    const fields: MoneyField[] = [];
+    for (const mention of amounts) {
+      const field = mention.role === role && mention !== selection?.amount && readField(mention);
+      if (field) fields.push(field);
+    }
+    return fields;
+  }
 
   const selected = readField(selection?.amount);
   if (!selection || !selected?.money.amountMinor) return undefined;

@@ -26,11 +26,18 @@ export const isToDigits = hasAccount(({ side, last4 }) => side === 'to' && last4
 export const isFromIban = hasAccount(({ side, isIban, isOwn }) => side === 'from' && isIban && !isOwn);
 export const isToIban = hasAccount(({ side, isIban, isOwn }) => side === 'to' && isIban && !isOwn);
 
-/** Matches في محفظة رقم 01001234567. */
-export function isToWalletNumber({ cues, tokens }: AlertAnalysis): boolean {
-  return (
-    !cues.has('from') &&
-    tokens.some((token, index) => isPhoneNumber(token) && hasTag(findLabel(tokens, index), 'wallet'))
+/** Matches محفظة رقم 01001234567. A wallet names the other party by a whole phone number. */
+export function hasWalletNumber({ tokens }: AlertAnalysis): boolean {
+  return tokens.some((token, index) => isPhoneNumber(token) && hasTag(findLabel(tokens, index), 'wallet'));
+}
+
+/** Matches "0551234567 paid" and "5512XXXX sent", but not "card *4410 paid". */
+export function isNumberSubject({ tokens }: AlertAnalysis): boolean {
+  return tokens.some(
+    (token, index) =>
+      hasTag(tokens[index + 1], 'send') &&
+      (token.kind === 'mask' || isPhoneNumber(token)) &&
+      !findLabel(tokens, index)?.tags.length,
   );
 }
 

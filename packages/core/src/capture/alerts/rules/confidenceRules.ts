@@ -24,6 +24,12 @@ function hasPossibleCode(analysis: AlertAnalysis): boolean {
   );
 }
 
+/** Matches "Your account is using £20 of its overdraft": the amount's sentence has a verb that moves no money. */
+function hasOtherPredicate({ selection }: AlertAnalysis): boolean {
+  const cues = selection?.sentence.cues;
+  return cues !== undefined && cues.has('auxiliary') && !cues.has('movement') && !cues.has('success');
+}
+
 const hasOtherPurpose: Condition = [
   'promotion',
   'notice',
@@ -46,6 +52,15 @@ export const CONFIDENCE_RULES = createRuleTable<Uncertainty>('confidence', [
     id: 'direction',
     rules: [
       ['unsure', 'direction', ({ reading }) => !reading?.direction.isCertain],
+      // A card issuer reports a refund in its purchase's sentence: "You made a -$5.00 transaction".
+      [
+        'negativePurchase',
+        'direction',
+        hasMinusSign,
+        'success',
+        ['transaction', 'purchase'],
+        noneOf('debit', hasBalance),
+      ],
       [
         'refundWordInName',
         'direction',
@@ -85,7 +100,7 @@ export const CONFIDENCE_RULES = createRuleTable<Uncertainty>('confidence', [
       // In a payment app, a charge by another person is a request.
       ['chargeByPerson', 'movement', 'institution:paymentApp', 'debit', 'toUser'],
       ['question', 'movement', isQuestion],
-      ['summary', 'movement', 'spend', 'period'],
+      ['summary', 'movement', ['spend', allOf('earning', '!posted')], 'period'],
       ['savingsPot', 'movement', 'savingsPot', ['transfer', 'withdrawal', 'topup']],
       // A decline can use a receipt's template, so without a verb that posts the money, any word for a fault counts.
       [
@@ -101,7 +116,13 @@ export const CONFIDENCE_RULES = createRuleTable<Uncertainty>('confidence', [
       ],
     ],
   },
-  { id: 'verb', rules: [['unknown', 'movement', noneOf(hasMovementEvidence)]] },
+  {
+    id: 'verb',
+    rules: [
+      ['unknown', 'movement', noneOf(hasMovementEvidence)],
+      ['inLaterSentence', 'movement', 'completed', hasOtherPredicate, noneOf(isBeforeAmount('movement'))],
+    ],
+  },
   {
     // The weaker the verb, or the more the wording fits an offer or a reminder, the more fields a receipt needs.
     id: 'otherPurpose',

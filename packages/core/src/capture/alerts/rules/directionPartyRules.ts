@@ -1,11 +1,13 @@
 import { hasAccountDigits, hasBalance, hasFee, isAmountField } from '../analysis/evidence';
 
 import {
+  hasWalletNumber,
   isFromAccount,
   isFromCard,
   isFromDigits,
   isFromIban,
   isFromOwnAccount,
+  isNumberSubject,
   isToAccount,
   isToDigits,
   isToIban,
@@ -29,7 +31,7 @@ const hasUnlabelledName: Condition = ['name:line', 'name:afterAmount', 'name:aft
 const isInAccount = hasAdjacentTags('in', 'account');
 const hasPayee: Condition = ['name:to', 'name:object'];
 const isSentByOtherPerson = allOf(
-  ['name:subject', 'name:by', 'thirdPerson'],
+  ['name:subject', 'name:by', 'thirdPerson', isNumberSubject],
   noneOf('name:at', 'name:to', isFromOwnAccount),
 );
 /** An alert is about the one account that it names, but that account can also be the payee's. */
@@ -96,7 +98,7 @@ export const PARTY_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
       ['toName', DEBIT, hasPayee],
       ['fromName', CREDIT, 'name:from', [isToAccount, noneOf(isFromAccount, 'posted', 'own')]],
       ['fromNamedAccount', LIKELY_CREDIT, 'name:from'],
-
+      ['fromWalletNumber', LIKELY_CREDIT, isFromAccount, hasWalletNumber, noneOf(isToAccount, hasFee)],
       [
         'betweenAccounts',
         LIKELY_DEBIT,

@@ -1,9 +1,10 @@
-import { hasAccountDigits, hasBalance } from '../analysis/evidence';
+import { hasAccountDigits, hasBalance, hasFee } from '../analysis/evidence';
 import { hasAnyCue } from '../analysis/readSentences';
 import { CREDIT_WORD_TAGS, isCreditWordInName } from '../classification/isCreditWordInName';
 import {
   hasAccount,
   hasOwnAccount,
+  hasWalletNumber,
   isFromAccount,
   isFromCard,
   isFromIban,
@@ -11,14 +12,20 @@ import {
   isToIban,
   isToOwnAccount,
   isToOwnBank,
-  isToWalletNumber,
 } from './accountConditions';
 import { PARTY_RULE_GROUPS } from './directionPartyRules';
 import { DEBIT, LIKELY_CREDIT, LIKELY_DEBIT, type DirectionReading } from './directionReading';
 import { VERB_RULE_GROUPS } from './directionVerbRules';
 import { isCardRepayment } from './repaymentRules';
-import { allOf, createRuleTable, noneOf, type Evidence, type RuleGroup } from './ruleTable';
-import { hasTokenWithTags, isOwnPayment, isRefund, isStatedBefore } from './wordingConditions';
+import { allOf, createEvidence, createRuleTable, noneOf, type Evidence, type RuleGroup } from './ruleTable';
+import {
+  hasAdjacentTags,
+  hasTokenWithTags,
+  isFeeAmount,
+  isOwnPayment,
+  isRefund,
+  isStatedBefore,
+} from './wordingConditions';
 
 /** Rules for wordings whose direction depends on the kind of sender. */
 const SENDER_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
@@ -35,7 +42,12 @@ const SENDER_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
       ['fromBank', LIKELY_CREDIT, 'institution:bank', noneOf('credit', hasAccountDigits)],
       // Some payment apps hold no money, and report on the bank account itself.
       ['sentByUser', DEBIT, 'sender:institution', '!institution:bank', ['byUser', 'withdrawal']],
-      ['payout', LIKELY_DEBIT, '!institution:bank', ['institution:wallet', 'transfer', 'withdrawal', 'text:wallet']],
+      [
+        'payout',
+        LIKELY_DEBIT,
+        '!institution:bank',
+        ['institution:wallet', 'institution:paymentApp', 'transfer', 'withdrawal', 'text:wallet'],
+      ],
     ],
   },
   {
@@ -65,7 +77,7 @@ export const DIRECTION_RULES = createRuleTable('direction', [
 function isSpendingWithoutCreditWords(evidence: Evidence): boolean {
   const cues = new Set(evidence.cues);
   CREDIT_WORD_TAGS.forEach((tag) => cues.delete(tag));
-  const reading = DIRECTION_RULES.findResult({ ...evidence, cues, ruleIds: [] });
+  const reading = DIRECTION_RULES.findResult(createEvidence({ ...evidence, cues }, evidence.sender));
   return (
     reading?.direction === 'debit' &&
     (reading.isCertain || hasAnyCue(evidence.allCues, ['card', 'transaction', 'payment']))
@@ -95,6 +107,16 @@ export const CREDIT_CONFLICT_RULES = createRuleTable<DirectionReading>('creditCo
         LIKELY_DEBIT,
         [allOf('byUser', 'refund'), allOf('send', 'deposit', noneOf(hasOwnAccount, hasAccountDigits, 'toUser'))],
       ],
+      // A fee with no amount of its own is what the text reports: "Inward remittance fee".
+      ['fee', LIKELY_DEBIT, 'fee', noneOf('posted', isRefund), [isFeeAmount, noneOf(hasFee)]],
+      // In "ACME CREDIT PAYMENT", the word can belong to a lender's name.
+      [
+        'creditPayment',
+        LIKELY_CREDIT,
+        'payment',
+        hasAdjacentTags('credit', 'payment'),
+        noneOf('posted', 'incoming', 'name:from', isFromAccount, isCardRepayment),
+      ],
       ['loanPayment', LIKELY_DEBIT, 'loan', 'account', ['payment', 'text:due'], noneOf(isRefund)],
     ],
   },
@@ -123,6 +145,7 @@ export const CREDIT_CONFLICT_RULES = createRuleTable<DirectionReading>('creditCo
           'name:from',
           'name:at',
           isFromIban,
+          allOf(hasWalletNumber, noneOf(hasOwnAccount)),
           allOf(hasOwnSubject, ['wallet', isFromCard]),
         ),
       ],
@@ -152,7 +175,7 @@ export const CREDIT_CONFLICT_RULES = createRuleTable<DirectionReading>('creditCo
         noneOf(hasOwnAccount, hasBalance, hasAccountDigits, 'name:from'),
       ],
       ['iban', LIKELY_CREDIT, isToIban, noneOf('name:from', 'salary')],
-      ['phoneNumber', LIKELY_CREDIT, isToWalletNumber, noneOf(hasOwnAccount)],
+      ['phoneNumber', LIKELY_CREDIT, hasWalletNumber, noneOf('from', hasOwnAccount)],
       [
         'ownPayment',
         LIKELY_DEBIT,

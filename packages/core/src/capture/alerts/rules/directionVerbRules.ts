@@ -1,6 +1,6 @@
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
 import { hasAccountDigits, hasBalance } from '../analysis/evidence';
-import { hasAnyTag, isCapitalized, isPhoneNumber, isProperNoun } from '../tokens/token';
+import { hasAnyTag, hasTag, isCapitalized, isPhoneNumber, isProperNoun } from '../tokens/token';
 import type { Tag } from '../vocabulary/tags';
 import {
   hasAccount,
@@ -29,6 +29,10 @@ const isAccountSubject = allOf(
   isStatedBefore(['account'], ['movement']),
   'past',
   hasAccount(({ side, last4 }, index) => index === 0 && !side && last4),
+);
+/** Matches a bank's "Your Acme top-up", which loads an account at Acme. */
+const isNamedTopup = allOf('institution:bank', ({ tokens }) =>
+  tokens.some((token, index) => hasTag(token, 'topup') && isProperNoun(tokens[index - 1])),
 );
 const isPaidOut: Condition = [allOf('debit', ['posted', isFromOwnAccount]), allOf('send', 'name:to')];
 
@@ -91,6 +95,10 @@ export const VERB_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
     rules: [['plain', CREDIT, ['sentToUser', allOf('toUser', ['send', 'transfer'])]]],
   },
   {
+    id: 'fromUser',
+    rules: [['received', LIKELY_DEBIT, 'fromUser', INCOMING, noneOf(isToOwnAccount, 'debit', 'receivedFromUser')]],
+  },
+  {
     id: 'receivedFromUser',
     when: 'receivedFromUser',
     rules: [
@@ -113,7 +121,8 @@ export const VERB_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
         'ownTransfer',
         LIKELY_DEBIT,
         [isOwnPayment, allOf('send', 'name:to', '!name:subject')],
-        noneOf(hasOwnAccount, hasBalance),
+        // The sender's bank states a balance too, so it does not show whose the digits are.
+        noneOf(hasOwnAccount, allOf(hasBalance, noneOf(isToDigits))),
       ],
       ['beneficiary', LIKELY_DEBIT, 'otherParty', noneOf(hasOwnAccount)],
       ['namedPayee', LIKELY_DEBIT, 'own', ['name:to', 'name:by'], noneOf(hasOwnAccount)],
@@ -175,7 +184,10 @@ export const VERB_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
       ['depositAtMerchant', LIKELY_DEBIT, 'deposit', 'name:at', noneOf('atm', 'branch', 'account')],
       // A card's alert can name a merchant such as "Pension Roma".
       ['salaryOnCard', LIKELY_CREDIT, 'salary', 'card', noneOf(isToAccount)],
-      ['owed', LIKELY_DEBIT, ['bill', isStatedBefore(['fee'], INCOME)]],
+      ['owed', LIKELY_DEBIT, ['bill', 'settlement', allOf('salary', 'investment'), isStatedBefore(['fee'], INCOME)]],
+      ['depositPaid', LIKELY_DEBIT, 'deposit', 'name:to', noneOf(isToAccount, 'atm', 'account')],
+      // Interest is also posted to a card or a loan that the text calls an account.
+      ['interest', LIKELY_CREDIT, 'interest', noneOf('send', 'deposit', 'investment', hasBalance)],
       // With no verb, one word can reverse the noun: "salary advance recovery".
       ['unknownWord', LIKELY_CREDIT, '!completed', hasUnknownWordBeforeAmount, noneOf(isToAccount)],
       ['paidToOtherPerson', LIKELY_CREDIT, ['name:to', 'name:object'], ['send', 'payment', 'transfer']],
@@ -206,7 +218,7 @@ export const VERB_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
     rules: [
       ['toOwnAccount', CREDIT, isToOwnAccount],
       ['phoneFromAccount', DEBIT, hasPhoneNumber, opensWithSource],
-      ['paid', LIKELY_DEBIT, [hasPhoneNumber, opensWithSource, 'bill', 'name:at', 'name:to']],
+      ['paid', LIKELY_DEBIT, [hasPhoneNumber, opensWithSource, 'bill', 'name:at', 'name:to', isNamedTopup]],
       // The bank that pays for a top-up and the wallet that receives it use the same words.
       [
         'fromBank',

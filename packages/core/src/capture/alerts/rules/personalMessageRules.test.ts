@@ -1,5 +1,6 @@
 import { analyzeAlert } from '../analysis/analyzeAlert';
 import { isPersonalMessage } from './personalMessageRules';
+import { createEvidence } from './ruleTable';
 
 test.each([
   ['Paid the plumber £120 this morning', 'person'],
@@ -7,7 +8,7 @@ test.each([
   ['just spent $200 at costco', 'missing'],
   ['Mom sent you $50, did you get it?', 'missing'],
 ] as const)('treats %j with a sender of kind %s as personal', (text, senderKind) => {
-  expect(isPersonalMessage({ ...analyzeAlert(text), sender: { kind: senderKind }, ruleIds: [] })).toBe(true);
+  expect(isPersonalMessage(createEvidence(analyzeAlert(text), { kind: senderKind }))).toBe(true);
 });
 
 test.each([
@@ -15,5 +16,5 @@ test.each([
   ['Dalia sent you $20.00 for my half of lunch', 'missing'],
   ['دفعت 350 جنيه يا بطل', 'unknown'],
 ] as const)("treats %j with a sender of kind %s as a bank's", (text, senderKind) => {
-  expect(isPersonalMessage({ ...analyzeAlert(text), sender: { kind: senderKind }, ruleIds: [] })).toBe(false);
+  expect(isPersonalMessage(createEvidence(analyzeAlert(text), { kind: senderKind }))).toBe(false);
 });

@@ -1,9 +1,10 @@
 import { analyzeAlert } from '../analysis/analyzeAlert';
 import type { SenderKind } from '../classification/identifySender';
 import { REJECTION_RULES } from './rejectionRules';
+import { createEvidence } from './ruleTable';
 
 const findRejection = (text: string, kind: SenderKind) =>
-  REJECTION_RULES.findResult({ ...analyzeAlert(text), sender: { kind }, ruleIds: [] }) ?? 'accepted';
+  REJECTION_RULES.findResult(createEvidence(analyzeAlert(text), { kind })) ?? 'accepted';
 
 test.each([
   ['لم يتم خصم 50 جم من حسابك', 'declined'],

@@ -111,5 +111,7 @@ export const REPAYMENT_RULES = createRuleTable<boolean>('repayment', [
 
 export function isCardRepayment(evidence: Evidence): boolean {
   const { cues, allCues } = evidence;
-  return (allCues.has('card') || cues.has('payment')) && REPAYMENT_RULES.findResult(evidence) === true;
+  evidence.isCardRepayment ??=
+    (allCues.has('card') || cues.has('payment')) && REPAYMENT_RULES.findResult(evidence) === true;
+  return evidence.isCardRepayment;
 }

@@ -1,11 +1,8 @@
 import { analyzeAlert } from '../analysis/analyzeAlert';
-import { allOf, createRuleTable, noneOf, type Condition, type Evidence } from './ruleTable';
+import { allOf, createEvidence, createRuleTable, noneOf, type Condition, type Evidence } from './ruleTable';
 
-const readEvidence = (): Evidence => ({
-  ...analyzeAlert('$5 was debited at Willow. Balance $90'),
-  sender: { kind: 'app' },
-  ruleIds: [],
-});
+const readEvidence = (): Evidence =>
+  createEvidence(analyzeAlert('$5 was debited at Willow. Balance $90'), { kind: 'app' });
 const TABLE = createRuleTable<number>('table', [
   { id: 'skipped', when: 'refund', rules: [['plain', 1]] },
   {

@@ -1,22 +1,20 @@
-import type { InstitutionKind } from '@safi/core/reference';
-
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
-import type { NamePosition } from '../analysis/nameMention';
-import type { Cue } from '../analysis/readSentences';
-import type { SenderIdentity, SenderKind } from '../classification/identifySender';
+import type { SenderIdentity } from '../classification/identifySender';
 import type { MoneyFields } from '../fields/readMoneyFields';
 import type { DirectionReading } from './directionReading';
+import { evaluateFacts, getFactIndex, type Fact, type FactValues } from './facts';
 
 export interface Evidence extends AlertAnalysis {
   sender: Pick<SenderIdentity, 'kind' | 'institutionKind'>;
+  facts: FactValues;
+  /** Set by the first call of `isCardRepayment`, which several tables make. */
+  isCardRepayment?: boolean;
   /** Set before the confidence rules run. */
   reading?: { money: MoneyFields; direction: DirectionReading; signalCount: number };
   /** Each table appends the id of the rule that decided. */
   ruleIds: string[];
 }
 
-/** An unprefixed cue is one of the sentences about the amount, and a `text:` cue is one of the whole text. */
-type Fact = Cue | `text:${Cue}` | `name:${NamePosition}` | `sender:${SenderKind}` | `institution:${InstitutionKind}`;
 type Predicate = (evidence: Evidence) => boolean;
 /** A list holds when any of its conditions does. */
 export type Condition = Fact | `!${Fact}` | Predicate | ConditionNode | readonly Condition[];
@@ -41,24 +39,40 @@ interface RuleTable<Result> {
 /** Conditions sorted by kind, so that the cheapest are evaluated first and without a call for each. */
 interface ConditionNode {
   operator: 'all' | 'any' | 'none';
-  cues: Cue[];
-  textCues: Cue[];
+  factIndexes: number[];
+  negatedFactIndexes: number[];
   operands: ConditionNode[];
   predicates: Predicate[];
 }
 
+export function createEvidence(analysis: AlertAnalysis, sender: Evidence['sender'], ruleIds: string[] = []): Evidence {
+  const { tokens, amounts, selection, accounts, names, remarkIndexes, allCues, cues } = analysis;
+  const facts = evaluateFacts(analysis, sender);
+  // An object literal with every field is several times faster to build and to read than a spread.
+  return {
+    tokens,
+    amounts,
+    selection,
+    accounts,
+    names,
+    remarkIndexes,
+    allCues,
+    cues,
+    sender,
+    facts,
+    isCardRepayment: undefined,
+    reading: undefined,
+    ruleIds,
+  };
+}
+
 function addFact(node: ConditionNode, fact: string): void {
-  const [scope, value] = fact.split(':');
-  if (fact.startsWith('!')) node.operands.push(noneOf(fact.slice(1) as Fact));
-  else if (scope === 'name') node.predicates.push(({ names }) => names.some(({ position }) => position === value));
-  else if (scope === 'sender') node.predicates.push(({ sender }) => sender.kind === value);
-  else if (scope === 'institution') node.predicates.push(({ sender }) => sender.institutionKind === value);
-  else if (scope === 'text') node.textCues.push(value as Cue);
-  else node.cues.push(fact as Cue);
+  if (fact.startsWith('!')) node.negatedFactIndexes.push(getFactIndex(fact.slice(1) as Fact));
+  else node.factIndexes.push(getFactIndex(fact as Fact));
 }
 
 function createNode(operator: ConditionNode['operator'], conditions: readonly Condition[]): ConditionNode {
-  const node: ConditionNode = { operator, cues: [], textCues: [], operands: [], predicates: [] };
+  const node: ConditionNode = { operator, factIndexes: [], negatedFactIndexes: [], operands: [], predicates: [] };
   for (const condition of conditions) {
     if (typeof condition === 'string') addFact(node, condition);
     else if (typeof condition === 'function') node.predicates.push(condition);
@@ -75,26 +89,22 @@ export function noneOf(...conditions: Condition[]): ConditionNode {
   return createNode('none', conditions);
 }
 
-/** True when a condition of `node` evaluates to `value`. */
-function hasOperandValue(
-  { cues, textCues, operands, predicates }: ConditionNode,
-  evidence: Evidence,
-  value: boolean,
-): boolean {
-  // Without the JIT, an indexed loop is several times faster than an iterator.
-  for (let index = 0; index < cues.length; index++) if (evidence.cues.has(cues[index] as Cue) === value) return true;
-  for (let index = 0; index < textCues.length; index++)
-    if (evidence.allCues.has(textCues[index] as Cue) === value) return true;
-  for (let index = 0; index < predicates.length; index++)
-    if ((predicates[index] as Predicate)(evidence) === value) return true;
-  for (let index = 0; index < operands.length; index++)
-    if (evaluateNode(operands[index] as ConditionNode, evidence) === value) return true;
-  return false;
-}
-
 function evaluateNode(node: ConditionNode, evidence: Evidence): boolean {
-  if (node.operator === 'any') return hasOperandValue(node, evidence, true);
-  return !hasOperandValue(node, evidence, node.operator === 'none');
+  const { operator, factIndexes, negatedFactIndexes, operands, predicates } = node;
+  const { facts } = evidence;
+  // The first condition that has `decisiveValue` gives `result`.
+  const decisiveValue = operator !== 'all';
+  const result = operator === 'any';
+  // Without the JIT, an indexed loop is several times faster than an iterator.
+  for (let index = 0; index < factIndexes.length; index++)
+    if ((facts[factIndexes[index] as number] === true) === decisiveValue) return result;
+  for (let index = 0; index < negatedFactIndexes.length; index++)
+    if ((facts[negatedFactIndexes[index] as number] !== true) === decisiveValue) return result;
+  for (let index = 0; index < operands.length; index++)
+    if (evaluateNode(operands[index] as ConditionNode, evidence) === decisiveValue) return result;
+  for (let index = 0; index < predicates.length; index++)
+    if ((predicates[index] as Predicate)(evidence) === decisiveValue) return result;
+  return !result;
 }
 
 export function createRuleTable<Result>(tableId: string, ruleGroups: readonly RuleGroup<Result>[]): RuleTable<Result> {

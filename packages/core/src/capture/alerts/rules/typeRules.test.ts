@@ -1,8 +1,8 @@
 import { analyzeAlert } from '../analysis/analyzeAlert';
-import type { Evidence } from './ruleTable';
+import { createEvidence, type Evidence } from './ruleTable';
 import { CREDIT_TYPE_RULES, DEBIT_TYPE_RULES } from './typeRules';
 
-const readEvidence = (text: string): Evidence => ({ ...analyzeAlert(text), sender: { kind: 'unknown' }, ruleIds: [] });
+const readEvidence = (text: string): Evidence => createEvidence(analyzeAlert(text), { kind: 'unknown' });
 
 test.each([
   ['تم خصم 50 جم عند CITY ATM12', { type: 'atm' }],

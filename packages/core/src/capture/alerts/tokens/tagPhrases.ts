@@ -79,21 +79,17 @@ function findUppercaseCurrency(token: AlertToken): string[] | undefined {
 export function tagPhrases(tokens: readonly AlertToken[]): AlertToken[] {
   const taggedTokens: AlertToken[] = [];
   const phraseIndex = getPhraseIndex();
-  let nextIndex = 0;
-  tokens.forEach((token, index) => {
-    if (index < nextIndex) return;
-    if (token.kind !== 'word' && token.kind !== 'symbol') {
-      taggedTokens.push(token);
-      return;
-    }
-    const match = findLongestPhrase(phraseIndex, tokens, index);
-    nextIndex = match?.endIndex ?? index + 1;
+  for (let index = 0; index < tokens.length;) {
+    const token = tokens[index] as AlertToken;
+    const { kind, text, start, isAttached, letterCase } = token;
+    const match = kind === 'word' || kind === 'symbol' ? findLongestPhrase(phraseIndex, tokens, index) : undefined;
+    index = match?.endIndex ?? index + 1;
     const currencies = match?.phrase.currencies ?? findUppercaseCurrency(token);
     const tags = match ? addCliticTags(token, match.value) : tagUnlistedWord(token);
-    const { kind, text, start, isAttached, letterCase } = token;
-    const { end } = tokens[nextIndex - 1] ?? token;
+    const { end } = tokens[index - 1] ?? token;
+    const isUnchanged = tags === token.tags && !currencies;
     // An object literal is several times faster than a spread, and this runs for every token.
-    taggedTokens.push({ kind, text, start, end, isAttached, letterCase, tags, currencies });
-  });
+    taggedTokens.push(isUnchanged ? token : { kind, text, start, end, isAttached, letterCase, tags, currencies });
+  }
   return taggedTokens;
 }

@@ -26,7 +26,13 @@ export interface TokenRange {
   lastIndex: number;
 }
 
-// This runs hundreds of times per alert, and V8 inlines a loop but not `includes`.
+/** Use it instead of a spread, which gives the copy another hidden class and so slows every read of a token. */
+export function copyToken(token: AlertToken, changes: Partial<AlertToken>): AlertToken {
+  const { kind, text, start, end, isAttached, letterCase, tags, currencies } = token;
+  return Object.assign({ kind, text, start, end, isAttached, letterCase, tags, currencies }, changes);
+}
+
+// The tag tests run hundreds of times per alert, and V8 inlines a loop but not `includes`.
 export function hasTag(token: AlertToken | undefined, tag: Tag): boolean {
   if (!token) return false;
   const { tags } = token;
@@ -40,7 +46,8 @@ export function hasAnyTag(token: AlertToken | undefined, candidates: readonly Ta
   if (!token) return false;
   const { tags } = token;
   for (let index = 0; index < tags.length; index++) {
-    if (candidates.includes(tags[index] as Tag)) return true;
+    for (let candidateIndex = 0; candidateIndex < candidates.length; candidateIndex++)
+      if (candidates[candidateIndex] === tags[index]) return true;
   }
   return false;
 }
@@ -50,14 +57,11 @@ export function findTag<Candidate extends Tag>(
   token: AlertToken | undefined,
   candidates: readonly Candidate[],
 ): Candidate | undefined {
-  if (!token) return undefined;
-  const { tags } = token;
-  let minIndex = candidates.length;
-  for (let index = 0; index < tags.length; index++) {
-    const candidateIndex = candidates.indexOf(tags[index] as Candidate);
-    if (candidateIndex >= 0 && candidateIndex < minIndex) minIndex = candidateIndex;
+  if (!token?.tags.length) return undefined;
+  for (let index = 0; index < candidates.length; index++) {
+    if (hasTag(token, candidates[index] as Tag)) return candidates[index];
   }
-  return candidates[minIndex];
+  return undefined;
 }
 
 const FILLER_TAGS: readonly Tag[] = ['link', 'digitsLink'];
@@ -69,6 +73,7 @@ function isFiller(token: AlertToken | undefined): boolean {
 
 /** Returns the token that labels the value at `index`: the one before it, past fillers such as ":", "is" and "no.". */
 export function findLabel(tokens: readonly AlertToken[], index: number): AlertToken | undefined {
+  if (index < 1) return undefined;
   const isAloneOnLine = tokens[index - 1]?.text === '\n' && (tokens[index + 1]?.text ?? '\n') === '\n';
   let labelIndex = isAloneOnLine ? index - 2 : index - 1;
   while (index - labelIndex <= MAX_FILLER_COUNT && isFiller(tokens[labelIndex])) labelIndex--;

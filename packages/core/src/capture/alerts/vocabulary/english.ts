@@ -20,7 +20,7 @@ export const ENGLISH: Vocabulary = [
   [['receive', 'past'], `received, recieved, rcvd, you got`],
   [
     ['sentToUser', 'transfer', 'past'],
-    `sent|paid|transferred|tipped you, sent|paid|transferred to you, you were sent, you ve|have been sent`,
+    `sent|paid|transferred|tipped you, sent|paid|transferred to you, you were sent, completed|paid your charge request, paid your request, you ve|have been sent`,
   ],
   [['credit', 'past'], `you got|were paid, you ve|have been paid`],
   [
@@ -114,7 +114,7 @@ export const ENGLISH: Vocabulary = [
   ],
   [
     ['period'],
-    `this|last week|month|year|cycle|period, this|last billing|statement cycle|period, so far, since payday|last`,
+    `this|last week|month|year|cycle|period, this|last billing|statement cycle|period, so far, since payday|last, in january|february|march|april|may|june|july|august|september|october|november|december`,
   ],
   [
     ['unit'],
@@ -196,17 +196,17 @@ export const ENGLISH: Vocabulary = [
   [['refund', 'past', 'to'], `was|been returned to`],
   [
     ['possibleFailure'],
-    `reason, invalid, incorrect, wrong, error, expired, blocked, locked, frozen, restricted, suspended, disabled, stopped, removed, lifted, unavailable, unauthorized, unauthorised, incomplete, mismatch, problem, try again, tried, trying, exceeds|exceeded your|the daily|monthly|available|withdrawal|maximum, exceeds|exceeded limit|daily|monthly|card|credit|withdrawal|maximum`,
+    `reason, fraud alert|check, stop payment, court order, invalid, incorrect, wrong, error, expired, blocked, locked, frozen, restricted, suspended, disabled, stopped, removed, lifted, unavailable, unauthorized, unauthorised, incomplete, mismatch, problem, try again, tried, trying, exceeds|exceeded your|the daily|monthly|available|withdrawal|maximum, exceeds|exceeded limit|daily|monthly|card|credit|withdrawal|maximum`,
   ],
   [['adjusted'], `tip added, tip was added, added a tip, new|updated total`],
   [['cancelled'], `cancelled, canceled`],
   [
     ['acknowledged'],
-    `request received|submitted|registered, received your request, request has been received|submitted|registered, under process|review, pending review|verification, being processed, in progress, pre approved, stop payment placed|request|order, converted to|into, been set up, been created, on hold, successfully set up, ready for pickup`,
+    `request received|submitted|registered, received your request, request has been received|submitted|registered, under process|review, pending review|verification, being processed, in progress, pre approved, stop payment placed|request|order, converted to|into, been set up, been created, on hold, successfully set up, successfully scheduled, scheduled successfully, post dated, postdated, ready for pickup`,
   ],
   [
     ['request'],
-    `requested, requesting, requests, is asking, wants to split, asked you, payment|money request, request to pay, to verify|approve|authorize|authorise|authenticate, verify|approve|confirm|authorize|authorise a|your|this|the, awaiting|needs|requires|pending your, waiting for your, pending approval, did you, was this you, do you recognize|recognise, reply yes|y, sent you an|a invoice|bill|request|reminder, you charged, you sent a|an request|invoice|reminder`,
+    `requested, requesting, requests, is asking, wants to split, asked you, payment|money request, request to pay, to verify|approve|authorize|authorise|authenticate, verify|approve|confirm|authorize|authorise a|your|this|the, awaiting|needs|requires|pending your, waiting for your, pending approval, did you, was this you, do you recognize|recognise, reply yes|y|1, sent you an|a invoice|bill|request|reminder, you charged, you sent a|an request|invoice|reminder`,
   ],
   [
     ['reminder'],
@@ -243,6 +243,9 @@ export const ENGLISH: Vocabulary = [
   [['spend'], `spent, spend, spending`],
   [['inTransit'], `on the|its|their way`],
   [['toUser'], `to you`],
+  [['fromUser', 'boundary'], `from you`],
+  [['fromUser', 'send', 'transfer', 'past'], `you sent, sent|transferred|remitted by you`],
+  [['account', 'from'], `funding|source|remitting account`],
   [
     ['secrecy'],
     `not|never share|disclose|give|tell|reveal|provide|ask, never call, don t share|disclose|give|tell, keep|protect your, will never|not ask, dont share, confidential, keep it|this secret|private|safe`,

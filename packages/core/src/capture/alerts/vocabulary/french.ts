@@ -9,6 +9,7 @@ export const FRENCH: Vocabulary = [
   // Without its accent, "payée" is the English noun.
   [['send', 'past'], `payé, été|est|facture payée, payée le|par|avec|à, réglé, réglée, venez de payer|régler`],
   [['send', 'transfer', 'past'], `envoyé, transféré, viré`],
+  [['fromUser', 'send', 'transfer', 'past'], `vous avez envoyé|transféré`],
   [['receive', 'past'], `reçu, reçue, réception`],
   [['sentToUser', 'transfer', 'past'], `vous a envoyé|transféré|viré|payé`],
   [['transaction'], `opération, mouvement`],

@@ -9,6 +9,7 @@ type VerbTag =
   | 'incoming' // Unlike "credited", it is never said of the payee.
   | 'byUser'
   | 'toUser'
+  | 'fromUser'
   | 'thirdPerson'
   | 'sentToUser'
   | 'receivedFromUser'

@@ -60,6 +60,21 @@ test('reads Arabic labels', async () => {
   expect(await readBill(toCsv([...summary, ...TABLE]))).toMatchObject(EXPECTED_BILL);
 });
 
+test.each(['10/01', '01/10', '10 Jan', 'January 10', '10-Jan', '١٠ يناير'])(
+  'takes the year of the due date "%s" from the rows',
+  async (dueDate) => {
+    const summary = [...SUMMARY.slice(1, 3), `Payment due date|${dueDate}`];
+
+    expect(await readBill(toCsv([...summary, ...TABLE]))).toMatchObject(EXPECTED_BILL);
+  },
+);
+
+test('reads a due date beside a period with no year', async () => {
+  const summary = [...SUMMARY.slice(1, 3), '21 Nov to 20 Dec|Due date: 10/01/2027'];
+
+  expect(await readBill(toCsv([...summary, ...TABLE]))).toMatchObject(EXPECTED_BILL);
+});
+
 test('reads the credit limit', async () => {
   expect((await readBill(toCsv(['Credit limit|20,000.00', ...SUMMARY, ...TABLE])))?.creditLimitMinor).toBe(20_000_00);
 });

@@ -20,11 +20,15 @@ interface BillContext {
   closingBalanceMinor: number | undefined;
 }
 
-/** Of the readings of "03/04/2027" from `minDate` on, returns the one nearest to `expectedDate`. */
+/** Of the readings of "03/04/2027" or "03/04" from `minDate` on, returns the one nearest to `expectedDate`. */
 function readDate(text: string | undefined, minDate: LocalDate, expectedDate: LocalDate): LocalDate | undefined {
   const getDistance = (date: LocalDate): number => Math.abs(countDaysBetween(expectedDate, date));
+  const minYear = Number(minDate.slice(0, 4));
   return Object.values(parseDateCell(text) ?? {})
-    .flatMap((parts?: DateParts) => (parts?.year ? formatDateParts({ ...parts, year: parts.year }) : undefined) ?? [])
+    .flatMap((parts?: DateParts) => parts ?? [])
+    .flatMap((parts) =>
+      [minYear, minYear + 1].flatMap((year) => formatDateParts({ ...parts, year: parts.year ?? year }) ?? []),
+    )
     .filter((date) => date >= minDate && getDistance(date) <= MAX_DATE_DISTANCE_DAY_COUNT)
     .sort((first, second) => getDistance(first) - getDistance(second))[0];
 }

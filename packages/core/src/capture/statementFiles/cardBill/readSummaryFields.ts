@@ -2,7 +2,7 @@ import { normalizeForSearch, parseTermList } from '@safi/core/language';
 import { createLazyGetter } from '@safi/core/primitives';
 
 import { parseAmountCell } from '../cells/amountCell';
-import { splitAtFullDates } from '../cells/dateCell';
+import { parseDateCell, splitAtFullDates } from '../cells/dateCell';
 import { normalizeWords } from '../cells/phrases';
 import { CARD_SUMMARY_LABELS } from '../vocabulary/cardSummary';
 
@@ -12,6 +12,7 @@ export type SummaryField = keyof typeof CARD_SUMMARY_LABELS;
 interface Token {
   field?: SummaryField;
   isDate: boolean;
+  isYearless?: boolean;
   text: string;
 }
 
@@ -37,15 +38,24 @@ function findLabel(words: readonly string[]): { field: SummaryField; wordCount: 
   return undefined;
 }
 
+/** Returns the words of a date such as "10/01" or "Jan 10" that starts at `index`. */
+function findYearlessDate(words: readonly string[], index: number): string[] | undefined {
+  return [1, 2]
+    .map((wordCount) => words.slice(index, index + wordCount))
+    .find((dateWords) => !dateWords.every(parseAmountCell) && parseDateCell(dateWords.join(' ')));
+}
+
 function tokenizeWords(text: string): Token[] {
   const words = text.replace(SPACE_IN_AMOUNT, '').split(/[ :]+/);
   const tokens: Token[] = [];
   for (let index = 0; index < words.length;) {
     const word = words[index] ?? '';
     const label = findLabel(words.slice(index, index + MAX_LABEL_WORD_COUNT));
+    const dateWords = findYearlessDate(words, index);
     if (label) tokens.push({ field: label.field, isDate: label.field.endsWith('Date'), text: word });
+    else if (dateWords) tokens.push({ isDate: true, isYearless: true, text: dateWords.join(' ') });
     else if (parseAmountCell(word)) tokens.push({ isDate: false, text: word });
-    index += label?.wordCount ?? 1;
+    index += label?.wordCount ?? dateWords?.length ?? 1;
   }
   return tokens;
 }
@@ -71,7 +81,10 @@ export function readSummaryFields(lines: readonly string[]): Map<SummaryField, s
     const nextTokens = tokensByLine[index + 1] ?? [];
     const isHeading = lineTokens.every(({ field }) => field) && nextTokens.every(({ field }) => !field);
     const tokens = isHeading ? [...lineTokens, ...nextTokens] : lineTokens;
-    return [true, false].flatMap((isDate) => pairTokens(tokens.filter((token) => token.isDate === isDate)));
+    const dateTokens = tokens.filter(({ isDate }) => isDate);
+    // A line with full dates can also hold a period such as "21 Nov - 20 Dec", which no label stands for.
+    const fullDateTokens = dateTokens.filter(({ isYearless }) => !isYearless);
+    return [fullDateTokens, dateTokens, tokens.filter(({ isDate }) => !isDate)].flatMap(pairTokens);
   });
   return new Map(pairs.reverse());
 }

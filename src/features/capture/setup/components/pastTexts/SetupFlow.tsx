@@ -12,8 +12,9 @@ import { useTranslation } from '@/i18n';
 import { getPastTextQueueId } from '@/services/bankCapture';
 import { useServices } from '@/services/services';
 import { useRecordStore } from '@/storage';
-import { useSetupProposal, type SetupSource } from '../../hooks/useSetupProposal';
+import { useSetupProposal } from '../../hooks/useSetupProposal';
 import { runSetupJob, useSetupJob } from '../../setupJob';
+import { unfinishedSetupSource, type SetupSource } from '../../setupSource';
 import { OtherSenders } from '../../summary/OtherSenders';
 import { SetupSummaryScreen } from '../../summary/SetupSummaryScreen';
 import { ProgressCard } from './ProgressCard';
@@ -32,7 +33,7 @@ interface SetupFlowProps {
 /** Reads `source`, shows "Here's your money", and starts the job on "Looks right". */
 export function SetupFlow({ data, source, newAccount, emptyAction, onCancel, onJobStart }: SetupFlowProps): ReactNode {
   const { t } = useTranslation();
-  const { bankCapture, clock, haptics } = useServices();
+  const { bankCapture, clock, haptics, storage } = useServices();
   const store = useRecordStore();
   const { saveChoices } = useCaptureChoices();
   const { state, confirmSender, separateCard, retryReading } = useSetupProposal(data, source);
@@ -40,10 +41,12 @@ export function SetupFlow({ data, source, newAccount, emptyAction, onCancel, onJ
   const [edits, setEdits] = useState<Partial<SetupChoices>>({});
 
   async function startJob(proposal: SetupProposal, choices: SetupChoices, textCount: number): Promise<void> {
-    const leadsToCaptureSetup = newAccount !== undefined && source.kind !== 'inbox';
+    const isOnboarding = newAccount !== undefined || useSetupJob.getState().isAwaitingStatement;
+    const leadsToCaptureSetup = isOnboarding && source.kind !== 'inbox';
     const steps = listSetupSteps(proposal, choices);
     useSetupJob.setState({ status: 'running', steps, completedCount: 0, textCount, leadsToCaptureSetup });
     try {
+      await unfinishedSetupSource.updateValue(storage, store.userId, () => source);
       if (newAccount) await store.commitChanges(planOnboarding(newAccount, undefined, clock.getNow()));
     } catch (error) {
       useSetupJob.setState({ status: 'idle', steps: [] });
@@ -51,7 +54,7 @@ export function SetupFlow({ data, source, newAccount, emptyAction, onCancel, onJ
     }
     haptics.playFeedback('success');
     onJobStart?.();
-    await runSetupJob({ store, clock });
+    await runSetupJob({ store, clock }, storage);
     if (useSetupJob.getState().status !== 'done') return;
     if (source.kind === 'inbox') await saveChoices({ hasReadPastTexts: true });
     if (source.kind === 'shortcut') await bankCapture.queue.deleteQueue(getPastTextQueueId(store.userId));
