@@ -14,7 +14,7 @@ import { createTestAccount, TEST_NOW, TEST_TIME_ZONE } from './testRecords';
 /** Imports every account of the file `content` into an EGP ledger. */
 export async function importTestExport(
   content: string,
-  account: MemoryAccount = createTestAccount(),
+  account: Pick<MemoryAccount, 'commitChanges' | 'getData'> = createTestAccount(),
   choices: Partial<ExportChoices> = {},
 ): Promise<AccountData> {
   const sheets = await readStatementFile(new TextEncoder().encode(content));

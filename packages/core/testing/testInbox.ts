@@ -32,7 +32,7 @@ export interface TestInboxOptions extends TestRecords {
   isPro?: boolean;
 }
 
-export interface TestInbox extends Pick<MemoryAccount, 'getData' | 'getRecords'> {
+export interface TestInbox extends Pick<MemoryAccount, 'commitChanges' | 'getData' | 'getRecords'> {
   commitPlan: (plan: (data: AccountData, now: Instant) => RecordChange[], now?: Instant) => RecordChange[];
   /** Ingests the alerts one at a time, and returns their statuses. */
   receiveAlerts: (alerts: readonly Alert[], options?: IngestOptions) => AlertOutcome['status'][];
@@ -92,6 +92,7 @@ export function createTestInbox({ autoPost = true, isPro = true, ...records }: T
   }
 
   return {
+    commitChanges,
     getData,
     getRecords,
     commitPlan,

@@ -140,6 +140,7 @@ export const statementImport: ArabicMessages<typeof english> = {
     newRows: 'جديدة ({{count}})',
     knownRows: 'موجودة في صافي ({{count}})',
     skippedRows: 'مستبعدة ({{count}})',
+    save: 'حفظ هذا الكشف',
     send: 'إرسال إلى المراجعة ({{count}})',
     sent: {
       zero: 'لا صفوف للمراجعة',

@@ -121,6 +121,7 @@ export const statementImport = {
     newRows: 'New ({{count}})',
     knownRows: 'Already in Safi ({{count}})',
     skippedRows: 'Skipped ({{count}})',
+    save: 'Save this statement',
     send: 'Send {{count}} to Review',
     sent: { one: '1 row is ready to review', other: '{{count}} rows are ready to review' },
   },

@@ -1,5 +1,5 @@
 import type { Instant } from '@safi/core/calendar';
-import { listInstitutionIds, planRepeatedRows } from '@safi/core/capture';
+import { listInstitutionIds, planRepeatedEntries, planRepeatedRows, type RestoreSides } from '@safi/core/capture';
 import { normalizeForSearch } from '@safi/core/language';
 import { findWallet } from '@safi/core/ledger';
 import { getNameKey, listRules, planSetRuleStatus } from '@safi/core/plans';
@@ -69,17 +69,21 @@ function collectIds(changes: readonly RecordChange[], name: CollectionName): Set
   return new Set(changes.filter(({ collection }) => collection === name).map(({ record }) => record.id));
 }
 
-/** Returns the steps that join the wallets, rules and statement rows which `additions` and `ownRecords` hold under two ids. */
+/** Returns the steps that join the wallets, rules and payments which `additions` and `ownRecords` hold under two ids. */
 export function listDuplicateSteps(
   additions: readonly RecordChange[],
   ownRecords: readonly StoredRecord[],
 ): RepairStep[] {
   const [ownWalletIds, restoredWalletIds] = [collectIds(ownRecords, 'wallets'), collectIds(additions, 'wallets')];
-  const captureIds = { ownIds: collectIds(ownRecords, 'captures'), restoredIds: collectIds(additions, 'captures') };
+  const collectSides = (name: CollectionName): RestoreSides => ({
+    ownIds: collectIds(ownRecords, name),
+    restoredIds: collectIds(additions, name),
+  });
   return [
     ...[...ownWalletIds].map((id) => (data: AccountData) => planWalletMerge(data, id, ownWalletIds, restoredWalletIds)),
     (data, { now }) =>
       planRepeatedRules(data, collectIds(ownRecords, 'recurringRules'), collectIds(additions, 'recurringRules'), now),
-    (data, { now }) => planRepeatedRows(data, captureIds, now),
+    (data, { now }) => planRepeatedRows(data, collectSides('captures'), now),
+    (data, { now }) => planRepeatedEntries(data, collectSides('transactions'), now),
   ];
 }

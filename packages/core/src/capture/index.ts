@@ -163,7 +163,8 @@ export {
 export { findTable, getLayoutKey } from './statementFiles/table/findTable';
 export type { ImportRow } from './statementRows/parseStatementRow';
 export { planImportRows, type ImportPlan } from './statementRows/planImportRows';
-export { planRepeatedRows } from './statementRows/planRepeatedRows';
+export { planRepeatedEntries } from './statementRows/planRepeatedEntries';
+export { planRepeatedRows, type RestoreSides } from './statementRows/planRepeatedRows';
 export { planUndoImport } from './statementRows/planUndoImport';
 export { isIgnoredCapture, isSenderInQuestion } from './trust/isTrustedCapture';
 export { countUploadedSenders, listUnlistedSenders, type UnlistedSender } from './trust/listUnlistedSenders';

@@ -27,6 +27,13 @@ export function hasAmountEdit(batch: Batch, transaction: Draft<Transaction>): bo
   return stated !== undefined && stated.amountMinor !== amountMinor;
 }
 
+/** True when posting its capture again would not bring back all that `transaction` holds. */
+export function hasUserDetails(batch: Batch, transaction: Draft<Transaction>): boolean {
+  const { receiptPath, tripId, warrantyUntil, joinedEntryIds, note } = transaction;
+  if ((receiptPath ?? tripId ?? warrantyUntil ?? joinedEntryIds) !== undefined) return true;
+  return hasAmountEdit(batch, transaction) || note !== findStatedTransaction(batch, transaction)?.note;
+}
+
 /** Prefers a purchase with a plan, a typed entry, an edited amount, the user's last change, then the lower id. */
 function orderByEdits(batch: Batch, first: Draft<Transaction>, second: Draft<Transaction>): TransactionPair {
   const getEditTime = (transaction: Draft<Transaction>): number => {

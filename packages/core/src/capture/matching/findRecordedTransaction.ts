@@ -19,6 +19,8 @@ import {
   getGapMs,
   hasEqualAmount,
   hasCertainCategory,
+  hasFractionalAmount,
+  isFromStatement,
   selectBestMatch,
   type TransactionMatch,
   type Verdict,
@@ -146,6 +148,12 @@ function compareCounterpartSide(batch: Batch, stated: Draft<Transaction>, record
   return party === 'namesake' || stated.source === 'import' || stated.merchant === undefined ? 'ask' : 'separate';
 }
 
+/** An export has the user's own titles and categories, so only dates and amounts can link it to a statement. */
+function isBookedExportEntry(row: Draft<Transaction>, entry: Draft<Transaction>): boolean {
+  if (!isFromStatement(row) || entry.source !== 'import' || isFromStatement(entry)) return false;
+  return row.localDate === entry.localDate || (row.localDate > entry.localDate && hasFractionalAmount(row));
+}
+
 export function compareSameSide(stated: Draft<Transaction>, recorded: Draft<Transaction>, country: string): Verdict {
   const isSameDay = stated.localDate === recorded.localDate || getGapMs(stated, recorded) <= MANUAL_ENTRY_WINDOW_MS;
   if (stated.walletId !== recorded.walletId) {
@@ -154,9 +162,10 @@ export function compareSameSide(stated: Draft<Transaction>, recorded: Draft<Tran
       ? 'ask'
       : 'separate';
   }
-  if (isSameDay || stated.source === 'import' || recorded.source === 'import') {
+  if (isBookedExportEntry(stated, recorded)) return 'same';
+  if (isSameDay || isFromStatement(stated) || isFromStatement(recorded)) {
     const isAfterBooking =
-      recorded.source === 'import' && stated.source !== 'share' && stated.localDate > recorded.localDate;
+      isFromStatement(recorded) && stated.source !== 'share' && stated.localDate > recorded.localDate;
     if (isAfterBooking) return 'separate';
     return hasPurposeConflict(stated, recorded, country) ? 'ask' : 'same';
   }
@@ -169,12 +178,12 @@ function compareLateBooking(stated: Draft<Transaction>, recorded: Draft<Transact
   const [row, payment] = stated.source === 'import' ? [stated, recorded] : [recorded, stated];
   const dayCount = countDaysBetween(payment.localDate, row.localDate);
   const isSameSide = row.walletId === payment.walletId && row.direction === payment.direction;
-  if (row.source !== 'import' || row.captureId === undefined || !isSameSide) return 'separate';
+  if (!isFromStatement(row) || !isSameSide) return 'separate';
   if (dayCount < 0 || dayCount > POSSIBLE_BOOKING_DAY_COUNT || !hasSimilarName(stated, recorded)) return 'separate';
   return dayCount <= NAMED_BOOKING_DAY_COUNT ? 'same' : 'ask';
 }
 
-function compareRecorded(
+export function compareRecorded(
   batch: Batch,
   capture: ParsedCapture,
   stated: Draft<Transaction>,

@@ -1,3 +1,4 @@
+import { getCurrencyExponent } from '@safi/core/money';
 import type { Occurrence } from '@safi/core/plans';
 import type { Debt, Draft, Transaction } from '@safi/core/records';
 import { categorizeMerchant } from '@safi/core/reference';
@@ -62,6 +63,16 @@ export type CaptureMatch = DuplicateMatch | TransactionMatch | ScheduledMatch;
 /** True when posting with `match` adds a transaction instead of joining one. */
 export function createsTransaction(match: CaptureMatch | undefined): boolean {
   return match === undefined || match.kind === 'refund' || match.kind === 'scheduled';
+}
+
+/** An amount such as 52.35 rarely recurs by chance, unlike a whole one. */
+export function hasFractionalAmount({ amountMinor, currency }: Draft<Transaction>): boolean {
+  return amountMinor % 10 ** getCurrencyExponent(currency) !== 0;
+}
+
+/** Another app's export also has the source `import`, but its entries were typed and have no capture. */
+export function isFromStatement({ source, captureId }: Draft<Transaction>): boolean {
+  return source === 'import' && captureId !== undefined;
 }
 
 export function hasKnownCategory({ categoryId }: Draft<Transaction>): boolean {

@@ -99,7 +99,21 @@ function pairEqualRows(rows: DatedRow[], storedRows: DatedRow[]): RowPair[] {
   return pairs.concat(pairByKey(listUnpairedRows(rows, pairs), listUnpairedRows(storedRows, pairs), getContentKey));
 }
 
-/** Lists the pairs with an equal amount that are on one date, or on near dates of which one is covered. */
+function getDayKey({ epochDay, amountKey }: DatedRow, dayOffset = 0): string {
+  return `${epochDay + dayOffset} ${amountKey}`;
+}
+
+/** Returns a test of whether `rows` have a row's amount on a second date near its own. */
+function createFrequencyTest(rows: readonly DatedRow[]): (captureId: string) => boolean {
+  const rowsById = new Map(rows.map((row) => [row.capture.id, row]));
+  const dayKeys = new Set(rows.map((row) => getDayKey(row)));
+  return (captureId) => {
+    const row = rowsById.get(captureId);
+    return row !== undefined && DAY_OFFSETS.some((offset) => offset !== 0 && dayKeys.has(getDayKey(row, offset)));
+  };
+}
+
+/** Lists the pairs with an equal amount on near dates. */
 function listNearPairs(
   rows: DatedRow[],
   storedRows: DatedRow[],
@@ -107,7 +121,6 @@ function listNearPairs(
 ): RowPair[] {
   const originals = storedRows.filter(({ capture }) => capture.state !== 'merged');
   const storedAmountKeys = new Set(originals.map(({ amountKey }) => amountKey));
-  const getDayKey = ({ epochDay, amountKey }: DatedRow, offset = 0): string => `${epochDay + offset} ${amountKey}`;
   const storedByDay = groupBy(originals, getDayKey);
   const candidateRows = rows.filter(({ amountKey }) => storedAmountKeys.has(amountKey));
   const listRowPairs = (row: DatedRow, rank: number): RowPair[] =>
@@ -115,9 +128,7 @@ function listNearPairs(
       const group = storedByDay.get(getDayKey(row, offset)) ?? [];
       return group.slice(Math.max(0, Math.min(rank, group.length) - MAX_RANK_DISTANCE), rank + MAX_RANK_DISTANCE);
     }).map((stored) => createPair(row, stored, isCovered(row, stored)));
-  return [...groupBy(candidateRows, getDayKey).values()]
-    .flatMap((group) => group.flatMap(listRowPairs))
-    .filter((pair) => pair.dayOffset === 0 || pair.isCovered);
+  return [...groupBy(candidateRows, getDayKey).values()].flatMap((group) => group.flatMap(listRowPairs));
 }
 
 /** Returns `matching` with a largest subset of the `pairs` whose rows it leaves free. */
@@ -153,13 +164,19 @@ export function* matchFiles(
   const equalPairs = pairEqualRows(rows, storedRows);
   const openRows = listUnpairedRows(rows, equalPairs);
   const nearPairs = listNearPairs(openRows, listUnpairedRows(storedRows, equalPairs), isCovered);
-  const agreeingPairs = extendMatching(equalPairs, nearPairs);
+  const agreeingPairs = extendMatching(
+    equalPairs,
+    nearPairs.filter((pair) => pair.dayOffset === 0 || pair.isCovered),
+  );
   const unlistedRows = listUnpairedRows(openRows, agreeingPairs).filter((row) => storedCoveredDays.has(row.epochDay));
   const doFilesAgree = agreeingPairs.length >= MIN_AGREEING_ROW_COUNT && agreeingPairs.length > unlistedRows.length;
+  const [isFrequentRow, isFrequentStoredRow] = [createFrequencyTest(rows), createFrequencyTest(storedRows)];
+  const comparePair = (pair: RowPair): Verdict => {
+    const isFrequent = isFrequentRow(pair.rowId) || isFrequentStoredRow(pair.targetId);
+    return compareRows({ ...pair, isSameDate: pair.dayOffset === 0, isFrequent, doFilesAgree });
+  };
   const selectPairs = (pairs: RowPair[], verdict: Verdict): RowPair[] =>
-    pairs
-      .filter((pair) => compareRows({ ...pair, isSameDate: pair.dayOffset === 0, doFilesAgree }) === verdict)
-      .map((pair) => ({ ...pair, verdict }));
+    pairs.filter((pair) => comparePair(pair) === verdict).map((pair) => ({ ...pair, verdict }));
 
   const samePairs = selectPairs(nearPairs, 'same');
   const sameDatePairs = samePairs.filter(({ dayOffset }) => dayOffset === 0);

@@ -5,7 +5,7 @@ export const CATEGORY_SYNONYMS: Partial<Record<BuiltInCategoryId, string>> = {
   food: `food & drink, food & dining, dining, dining out, eating out, restaurant, restaurant fast-food, fast food, bar cafe,
     meal, takeaway, مطاعم, أكل, طعام وشراب`,
   groceries: 'grocery, supermarket, alimentation, سوبر ماركت',
-  transport: 'transportation, public transport, taxi, auto & transport, parking, نقل, تاكسي',
+  transport: 'transportation, transit, commute, public transport, taxi, auto & transport, parking, نقل, تاكسي',
   fuel: 'petrol, gasoline, gas & fuel, carburant, بنزين',
   shopping: 'clothes, clothing, clothes & shoes, apparel, electronics accessories, merchandise, ملابس',
   bills: `utilities, bills & utilities, bills & fees, energy utilities, communication, phone cell phone, internet,

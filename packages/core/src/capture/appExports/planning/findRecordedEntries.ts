@@ -1,9 +1,11 @@
 import { DAY_MS } from '@safi/core/calendar';
 import { getBalanceChange, isOwnMovement } from '@safi/core/ledger';
 import type { AccountData, Draft, Transaction } from '@safi/core/records';
+import { findCategoryIdByName } from '@safi/core/reference';
 
 import { createRecordIndex, getRangeAround } from '../../batch/recordIndex';
 import { BOOKING_DAY_COUNT } from '../../matching/findRecordedTransaction';
+import { hasFractionalAmount, hasKnownCategory, isFromStatement } from '../../matching/match';
 import { areNamesSimilar } from '../../names/compareNames';
 import { findMaximumMatching } from '../../statementRows/findMaximumMatching';
 import { getAccountKey, getEntryChange, getEntryLabel, type AppEntry } from '../appExport';
@@ -27,6 +29,14 @@ function listChangeKeys(transaction: Draft<Transaction>): string[] {
 function hasSamePurpose(entry: AppEntry, transaction: Draft<Transaction>): boolean {
   if (!getCategoryKind(entry)) return isOwnMovement(transaction) || transaction.type === 'transfer';
   return areNamesSimilar(getEntryLabel(entry), transaction.merchant ?? transaction.note);
+}
+
+/** A statement books a payment days later, under a name that the user's own title need not resemble. */
+function isLaterBooking(data: AccountData, entry: AppEntry, row: Draft<Transaction>): boolean {
+  if (!isFromStatement(row) || row.localDate < entry.date) return false;
+  const kind = getCategoryKind(entry);
+  const categoryId = kind && findCategoryIdByName(data, entry.category, kind);
+  return hasFractionalAmount(row) || !hasKnownCategory(row) || row.categoryId === categoryId;
 }
 
 /**
@@ -58,7 +68,10 @@ export function findRecordedEntries(
       .listNearest(keys, entry.occurredAt, getRangeAround(entry.occurredAt, WINDOW_MS))
       .flatMap((transaction) => {
         const isSamePurpose = hasSamePurpose(entry, transaction);
-        const isSame = transaction.localDate === entry.date || (isSamePurpose && transaction.captureId !== undefined);
+        const isSame =
+          transaction.localDate === entry.date ||
+          (isSamePurpose && transaction.captureId !== undefined) ||
+          isLaterBooking(data, entry, transaction);
         const cost = Math.abs(transaction.occurredAt - entry.occurredAt) + (isSamePurpose ? 0 : WINDOW_MS);
         return isSame && !importedIds.has(transaction.id)
           ? { rowId: String(entryIndex), targetId: `${transaction.id} ${walletId}`, cost, entry }

@@ -31,6 +31,8 @@ export function PreviewStage({ result, onChangeSettings }: PreviewStageProps): R
   const [selectedGroup, setSelectedGroup] = useState(groups[0] ?? 'newRows');
   const [isMappingOpen, setIsMappingOpen] = useState(false);
   const items: readonly (PreviewRow | SkippedRow)[] = preview[selectedGroup];
+  // Known rows still confirm their payments, and outlive the undo of another import only once this file is saved.
+  const addsEvidence = preview.plan.changes.length > 0;
 
   const header = (
     <View className="gap-3 pb-3">
@@ -72,11 +74,13 @@ export function PreviewStage({ result, onChangeSettings }: PreviewStageProps): R
         <Chip icon={Columns3} label={t('statementImport.mapping.title')} onPress={() => setIsMappingOpen(true)} />
       }
       footer={
-        newRows.length > 0 || bill ? (
+        newRows.length > 0 || bill || addsEvidence ? (
           <Button
-            icon={Inbox}
+            icon={newRows.length > 0 ? Inbox : undefined}
             label={
-              newRows.length > 0 ? t('statementImport.preview.send', { count: newRows.length }) : t('cards.import.save')
+              newRows.length > 0
+                ? t('statementImport.preview.send', { count: newRows.length })
+                : t(bill ? 'cards.import.save' : 'statementImport.preview.save')
             }
             onPress={() => commitImport(result)}
           />
