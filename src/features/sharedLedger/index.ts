@@ -1,10 +1,11 @@
 export { AuthorRow } from './components/AuthorRow';
+export { MemberAvatar } from './components/MemberAvatar';
 export { RemovalNotices } from './components/RemovalNotices';
 export { SharedLedgersRow } from './components/SharedLedgersRow';
 export { SharedLedgerTasks } from './components/SharedLedgerTasks';
 export { LedgerSwitcher } from './components/switcher/LedgerSwitcher';
 export { LedgerTabLayout } from './components/switcher/LedgerTabLayout';
-export { useAuthorLabel } from './hooks/useMemberName';
+export { useAuthorLabel, useMemberName } from './hooks/useMemberName';
 export { HouseholdPrompt } from './household/HouseholdPrompt';
 export { HouseholdSection } from './household/HouseholdSection';
 export { SelectionSharingButton } from './household/SelectionSharingButton';

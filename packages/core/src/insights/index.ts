@@ -1,4 +1,4 @@
-export type { Answer, Outcome } from './ask/answers/answer';
+export type { Answer, MemberAmount, Outcome } from './ask/answers/answer';
 export { answerQuery } from './ask/answers/answerQuery';
 export type { Measure, Query } from './ask/query';
 export { MAX_QUESTION_LENGTH, readQuestion, type Reading } from './ask/reading/readQuestion';

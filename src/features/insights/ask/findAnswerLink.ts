@@ -28,12 +28,12 @@ const LINK_BY_MEASURE: Partial<Record<Measure, AnswerLink>> = {
 };
 
 export function findAnswerLink(
-  { measure, merchants, categoryIds }: Query,
+  { measure, merchants, member, categoryIds }: Query,
   { outcome, filter }: Answer,
 ): AnswerLink | undefined {
   if (outcome === 'noTarget' || outcome === 'noLimit') return { name: 'limits', route: ['BudgetLimits'] };
   // A list of transactions has one category at most, so each of `categoryIds` links from its own row.
   if (!filter || categoryIds || outcome === 'noTransactions') return LINK_BY_MEASURE[measure];
-  const title = merchants?.length === 1 ? merchants[0]?.name : undefined;
+  const title = merchants?.length === 1 ? merchants[0]?.name : member?.name;
   return { name: 'transactions', route: ['TransactionList', { ...filter, title }] };
 }

@@ -15,6 +15,7 @@ export type Measure =
   | 'lastIncome'
   | 'nextIncome'
   | 'withdrawals'
+  | 'sent'
   | 'averageSpending'
   | 'averageIncome'
   | 'balance'
@@ -22,6 +23,7 @@ export type Measure =
   | 'cardMinimum'
   | 'trips'
   | 'lastTrip'
+  | 'tripBudget'
   | 'netWorth'
   | 'budget'
   | 'safeToSpend'
@@ -45,6 +47,11 @@ export interface Merchant {
   name: string;
 }
 
+export interface Member {
+  userId: string;
+  name: string;
+}
+
 /** Everything that a question states. */
 export interface Query {
   measure: Measure;
@@ -59,6 +66,8 @@ export interface Query {
   /** The name of a goal or an installment plan, or of the other party of a debt. */
   planName?: string;
   walletId?: string;
+  /** The spender, in a shared ledger. */
+  member?: Member;
   /** Every wallet or trip that one name fits. */
   recordIds?: string[];
   /** What an average is per. */

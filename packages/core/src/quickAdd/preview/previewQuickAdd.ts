@@ -66,7 +66,7 @@ export function previewQuickAdd(data: AccountData, draft: QuickAddDraft, now: In
     return {
       item,
       newDebt,
-      transaction: { ...transaction, link: { kind: 'debt', id: debt?.id ?? UNTRACKED_DEBT_ID } },
+      transaction: { ...transaction, tripId: undefined, link: { kind: 'debt', id: debt?.id ?? UNTRACKED_DEBT_ID } },
     };
   });
 }

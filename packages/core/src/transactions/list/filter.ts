@@ -1,5 +1,11 @@
 import type { DateRange } from '@safi/core/calendar';
-import { getMovementKind, getTransactionEffect, type MovementKind, type TotalsScope } from '@safi/core/ledger';
+import {
+  getMovementKind,
+  getSpenderId,
+  getTransactionEffect,
+  type MovementKind,
+  type TotalsScope,
+} from '@safi/core/ledger';
 import { getMerchantKey } from '@safi/core/reference';
 
 import { hasCategory } from './hasCategory';
@@ -14,6 +20,8 @@ export interface TransactionFilter {
   categoryId?: string;
   /** Results of `getMerchantKey`, of which one must match. */
   merchantKeys?: readonly string[];
+  /** A result of `getSpenderId`. */
+  spenderId?: string;
   kind?: MovementKind;
   query?: string;
   transactionIds?: readonly string[];
@@ -24,7 +32,7 @@ export interface TransactionFilter {
 
 /** Returns a predicate for each field of `filter` except `range` and those about budgets, cheapest first. */
 export function createFilterPredicates(data: SearchData, filter: TransactionFilter): TransactionPredicate[] {
-  const { walletId, categoryId, merchantKeys, kind, query = '', transactionIds, isRateMissing } = filter;
+  const { walletId, categoryId, merchantKeys, spenderId, kind, query = '', transactionIds, isRateMissing } = filter;
   const predicates: TransactionPredicate[] = [];
   if (transactionIds) {
     const ids = new Set(transactionIds);
@@ -33,6 +41,7 @@ export function createFilterPredicates(data: SearchData, filter: TransactionFilt
   if (walletId !== undefined) {
     predicates.push((transaction) => transaction.walletId === walletId || transaction.counterpartWalletId === walletId);
   }
+  if (spenderId !== undefined) predicates.push((transaction) => getSpenderId(transaction) === spenderId);
   if (categoryId !== undefined) {
     const categoryIds = new Set([categoryId]);
     predicates.push((transaction) => hasCategory(transaction, categoryIds));

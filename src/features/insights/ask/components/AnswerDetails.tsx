@@ -14,6 +14,7 @@ import { BUDGET_STATE_STYLES } from '@/shared';
 import { useAccountData } from '@/storage';
 import { MonthlyBars } from '../../components/MonthlyBars';
 import { CategoryRankRow, MerchantRankRow } from '../../components/RankRows';
+import { MemberAmountRow } from './MemberAmountRow';
 
 const CHART_HEIGHT = 84;
 
@@ -58,6 +59,9 @@ export function AnswerRows({ answer }: { answer: Answer }): ReactNode {
             accessibilityLabel={formatDateRange(range)}
           />
         </ItemRow>
+      ))}
+      {answer.members?.map((member) => (
+        <MemberAmountRow key={member.spenderId} {...member} filter={filter} />
       ))}
       {answer.transactions?.map((transaction) => (
         <TransactionRow key={transaction.id} transaction={transaction} categoryId={filter.categoryId} hasDate />

@@ -46,6 +46,7 @@ export function useQueryDescription(query: Query): string {
     t(`ask.reading.measures.${measure}`),
     unit && t(`ask.reading.units.${unit}`),
     amountMinor === undefined ? undefined : formatMoney(amountMinor, data.ledger.currency),
+    query.member && t('sharedLedger.member.byName', { name: query.member.name }),
     categoryName,
     ...categoryIds.map((id) => formatName(getCategory(data, id))),
     planName,

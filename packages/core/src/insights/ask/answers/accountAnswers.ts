@@ -1,4 +1,4 @@
-import { addMonths, type Instant, type LocalDate } from '@safi/core/calendar';
+import { addDays, addMonths, type Instant, type LocalDate } from '@safi/core/calendar';
 import { listOpenBills } from '@safi/core/home';
 import { findWallet, getPayPeriod, getWalletBalance, listPaymentWallets } from '@safi/core/ledger';
 import {
@@ -110,6 +110,8 @@ export function answerNextIncome(data: AccountData, { categoryId = 'salary' }: Q
       (occurrence) => occurrence.isOpen && occurrence.direction === 'credit' && occurrence.categoryId === categoryId,
     )
     .sort((first, second) => first.dueDate.localeCompare(second.dueDate));
+  if (!next && categoryId === 'salary')
+    return { outcome: 'nextPeriod', date: addDays(getPayPeriod(data, today).endDate, 1) };
   if (!next) return { outcome: 'noNextIncome' };
   return { outcome: 'nextIncome', amountMinor: next.amountMinor, currency: next.currency, date: next.dueDate };
 }

@@ -34,6 +34,7 @@ export type Outcome =
   | 'nextPayment'
   | 'noNextPayment'
   | 'nextIncome'
+  | 'nextPeriod'
   | 'noNextIncome'
   | 'average'
   | 'walletBalance'
@@ -46,6 +47,7 @@ export type Outcome =
   | 'noCardMinimum'
   | 'trips'
   | 'noTrips'
+  | 'noTripBudget'
   | 'netWorth'
   | 'noLimit'
   | 'noTarget'
@@ -69,6 +71,7 @@ export type Outcome =
   | 'owedToMe'
   | 'iOwe'
   | 'noDebts'
+  | 'settledDebts'
   | 'goals'
   | 'noGoals'
   | 'installments'
@@ -80,6 +83,11 @@ export type Outcome =
 
 export interface RangeAmount {
   range: DateRange;
+  amountMinor: number;
+}
+
+export interface MemberAmount {
+  spenderId: string;
   amountMinor: number;
 }
 
@@ -104,6 +112,7 @@ export interface Answer {
   transactions?: Transaction[];
   categories?: Ranked<CategoryAmount>[];
   merchants?: Ranked<MerchantSpending>[];
+  members?: MemberAmount[];
   wallets?: Wallet[];
   trips?: { trip: Trip; amountMinor: number }[];
   bills?: Bill[];

@@ -31,8 +31,15 @@ import {
   answerPaymentCount,
 } from './rankingAnswers';
 import type { Answerer } from './selection';
-import { answerAverage, answerNet, answerTotal, answerTotalWithout, answerWithdrawals } from './totalAnswers';
-import { answerTrips } from './tripAnswers';
+import {
+  answerAverage,
+  answerNet,
+  answerSent,
+  answerTotal,
+  answerTotalWithout,
+  answerWithdrawals,
+} from './totalAnswers';
+import { answerTripBudget, answerTrips } from './tripAnswers';
 
 const ANSWERERS: Record<Exclude<Measure, 'netWorth'>, Answerer> = {
   spending: answerTotal,
@@ -51,6 +58,7 @@ const ANSWERERS: Record<Exclude<Measure, 'netWorth'>, Answerer> = {
   lastIncome: answerLastPayment,
   nextIncome: answerNextIncome,
   withdrawals: answerWithdrawals,
+  sent: answerSent,
   budget: answerBudget,
   safeToSpend: answerSafeToSpend,
   affordability: answerAffordability,
@@ -60,6 +68,7 @@ const ANSWERERS: Record<Exclude<Measure, 'netWorth'>, Answerer> = {
   cardMinimum: answerCardMinimum,
   trips: answerTrips,
   lastTrip: answerTrips,
+  tripBudget: answerTripBudget,
   bills: answerBills,
   subscriptions: answerSubscriptions,
   debts: answerDebts,

@@ -44,7 +44,12 @@ export function answerDebts(data: AccountData, query: Query, today: LocalDate): 
 export function answerDebtTotal(data: AccountData, query: Query, today: LocalDate): Answer {
   const direction = query.measure === 'owedToMe' ? 'owedToMe' : 'iOwe';
   const debts = listOpenDebts(data, query, today).filter((progress) => progress.direction === direction);
-  if (debts.length === 0) return { outcome: 'noDebts' };
+  if (debts.length === 0) {
+    const settledDebts = listDebtProgress(data, today).filter(
+      ({ status, debt }) => status === 'settled' && debt.name === query.planName,
+    );
+    return { outcome: settledDebts.length === 0 ? 'noDebts' : 'settledDebts', debts: settledDebts };
+  }
   const amounts = debts.map(({ debt, remainingMinor }) => ({ amountMinor: remainingMinor, currency: debt.currency }));
   return { ...sumAmounts(data, amounts, today), outcome: direction, debts };
 }

@@ -7,8 +7,14 @@ import type { Answer } from './answer';
 
 export type Answerer = (data: AccountData, query: Query, today: LocalDate) => Answer;
 
-export function createFilter({ measure, range, categoryId, merchants, walletId }: Query): TransactionFilter {
-  const filter = { range, categoryId, walletId, merchantKeys: merchants?.map(({ merchantKey }) => merchantKey) };
+export function createFilter({ measure, range, categoryId, merchants, walletId, member }: Query): TransactionFilter {
+  const filter = {
+    range,
+    categoryId,
+    walletId,
+    spenderId: member?.userId,
+    merchantKeys: merchants?.map(({ merchantKey }) => merchantKey),
+  };
   if (measure === 'income' || measure === 'averageIncome' || measure === 'lastIncome')
     return { ...filter, kind: 'income' };
   if (measure === 'refunds') return { ...filter, kind: 'refund' };

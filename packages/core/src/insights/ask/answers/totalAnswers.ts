@@ -1,6 +1,6 @@
 import { findFirstTransactionDate, hasHistoryFor } from '@safi/core/budgets';
 import { addDays, countDaysBetween, type DateRange, type LocalDate } from '@safi/core/calendar';
-import { getLedgerAmount } from '@safi/core/ledger';
+import { getLedgerAmount, getSpenderId } from '@safi/core/ledger';
 import { scaleAmount } from '@safi/core/money';
 import { sumBy } from '@safi/core/primitives';
 import type { AccountData } from '@safi/core/records';
@@ -11,7 +11,7 @@ import { getElapsedRange } from '../../reportRange';
 import { listRecordedPeriods } from '../../trends';
 import type { Query, TimeUnit } from '../query';
 import { addUnits } from '../reading/periodRanges';
-import type { Answer, RangeAmount } from './answer';
+import type { Answer, MemberAmount, RangeAmount } from './answer';
 import { createFilter, selectTransactions } from './selection';
 
 const TREND_MONTH_COUNT = 6;
@@ -66,6 +66,15 @@ function rankNamedMerchants(data: AccountData, query: Query): Answer['merchants'
   return ranking.length > 1 ? ranking : undefined;
 }
 
+/** In a shared ledger "I" may mean the reader or everyone, so a total lists each member's part. */
+function listMemberAmounts(data: AccountData, filter: TransactionFilter): MemberAmount[] | undefined {
+  if (!data.ledger.isShared || filter.spenderId !== undefined) return undefined;
+  return [...new Set(selectTransactions(data, filter).listTransactions().map(getSpenderId))]
+    .map((spenderId) => ({ spenderId, amountMinor: getTotal(data, { ...filter, spenderId }).amountMinor }))
+    .filter(({ amountMinor }) => amountMinor !== 0)
+    .sort((first, second) => second.amountMinor - first.amountMinor);
+}
+
 export function answerTotal(data: AccountData, query: Query, today: LocalDate): Answer {
   const total = getTotal(data, createFilter(query));
   if (query.range && query.comparisonRange) return compareTotals(data, total, query.range, query.comparisonRange);
@@ -75,6 +84,7 @@ export function answerTotal(data: AccountData, query: Query, today: LocalDate): 
     ...total,
     outcome: total.count === 0 ? 'noTransactions' : outcome,
     merchants: rankNamedMerchants(data, query),
+    members: listMemberAmounts(data, total.filter),
     trend: hasSubject ? findTrend(data, total.filter, today) : undefined,
   };
 }
@@ -100,6 +110,21 @@ export function answerNet(data: AccountData, query: Query): Answer {
     detailMinor: incomeMinor,
     isRateMissing: missingRateCount > 0,
     filter,
+  };
+}
+
+/** Sums every debit to the payee, including transfers that are not spending. */
+export function answerSent(data: AccountData, query: Query): Answer {
+  const debits = selectTransactions(data, createFilter(query))
+    .listTransactions()
+    .filter(({ direction }) => direction === 'debit');
+  const amounts = debits.map((debit) => getLedgerAmount(debit, data.ledger.currency));
+  return {
+    outcome: debits.length === 0 ? 'noTransactions' : 'merchantTotal',
+    amountMinor: sumBy(amounts, (amountMinor) => amountMinor ?? 0),
+    count: debits.length,
+    isRateMissing: amounts.includes(undefined),
+    filter: { transactionIds: debits.map(({ id }) => id) },
   };
 }
 

@@ -108,6 +108,7 @@ export function buildQuery(context: QuestionContext, terms: readonly Term[]): Qu
     planName: findParameter(parts, 'person', 'goal', 'installmentPlan')?.planName,
     recordIds: findParameter(parts, 'walletList', 'holding', 'trip')?.recordIds,
     walletId: findParameter(parts, 'wallet')?.id,
+    member: findParameter(parts, 'member')?.member,
     ...timeFields,
     ...numberFields,
   };

@@ -11,6 +11,8 @@ import { findCategoryId, getMerchantKey } from '@safi/core/reference';
 
 import type { Merchant } from '../query';
 
+/** When the question says what kind of record it names, two consonants identify one in the other script: "دبي". */
+export const MIN_CUED_KEY_LENGTH = 2;
 const MIN_WORD_LENGTH = 3;
 const LATIN_LETTER = /[a-z]/;
 

@@ -6,12 +6,19 @@ import { findCategoryId, getMerchantKey } from '@safi/core/reference';
 import type { Merchant } from '../query';
 import type { Cue } from '../vocabulary/cues';
 import { listStems } from '../vocabulary/lexicon';
-import { findNamedMerchant, includeOtherScript, listMerchants, listRulePayees, searchByName } from './findMerchants';
+import {
+  findNamedMerchant,
+  includeOtherScript,
+  listMerchants,
+  listRulePayees,
+  MIN_CUED_KEY_LENGTH,
+  searchByName,
+} from './findMerchants';
+import { readSpender } from './readSpender';
 import { toWalletMeaning } from './readWallets';
 import type { Term, TermKind } from './term';
 
-/** When the question says what kind of record it names, two consonants identify one in the other script: "دبي". */
-const MIN_CUED_KEY_LENGTH = 2;
+const WALLET_NOUN = /^(?:account|wallet|balance|حساب|رصيد)$/i;
 const PLACE_PREPOSITION = /^(?:in|during|في|ف)$/i;
 const CUED_PLANS: readonly { kind: TermKind; collection: 'debts' | 'goals' | 'installmentPlans'; cues: Cue[] }[] = [
   { kind: 'person', collection: 'debts', cues: ['owe', 'iOwe', 'owedToMe', 'debt'] },
@@ -58,6 +65,16 @@ function listNamedMerchants(data: AccountData, { text, merchants }: Term): Merch
   return [...new Map(allMatches.map((merchant) => [merchant.merchantKey, merchant])).values()];
 }
 
+/** Matches a name of two consonants in the other script: a transfer's payee, or a brand of the same category. */
+function searchShortNames(data: AccountData, text: string, terms: readonly Term[]): Merchant[] {
+  const isPayee = terms.some(({ cue }) => cue === 'sent');
+  const categoryId = findCategoryId(text);
+  if (!isPayee && categoryId === undefined) return [];
+  return searchAnySpelling(listMerchants(data), text, MIN_CUED_KEY_LENGTH).filter(
+    ({ name }) => findCategoryId(name) === categoryId,
+  );
+}
+
 function findUniqueName(plans: readonly { name: string }[], text: string, minKeyLength?: number): string | undefined {
   const names = searchAnySpelling(plans, text, minKeyLength).map((plan) => plan.name);
   const wholeNames = names.filter((name) => splitIntoTokens(name).length === splitIntoTokens(text).length);
@@ -88,15 +105,16 @@ function readTrip(data: AccountData, terms: readonly Term[], term: Term): Term |
 }
 
 /** Reads a part of a wallet's name, such as "savings". */
-function readWalletName(data: AccountData, term: Term): Term {
-  const wallets = searchAnySpelling(data.wallets, term.text).filter(({ archived }) => !archived);
+function readWalletName(data: AccountData, term: Term, terms: readonly Term[]): Term {
+  const minKeyLength = terms.some(({ text }) => WALLET_NOUN.test(text)) ? MIN_CUED_KEY_LENGTH : undefined;
+  const wallets = searchAnySpelling(data.wallets, term.text, minKeyLength).filter(({ archived }) => !archived);
   if (wallets.length === 0) return term;
   const recordIds = wallets.map(({ id }) => id);
   return { ...term, ...(wallets.some(isAssetWallet) ? { kind: 'holding', recordIds } : toWalletMeaning(recordIds)) };
 }
 
 /** A debt's party replaces the merchant of that name, because a loan is neither spending nor income. */
-function readPlanName(data: AccountData, term: Term): Term {
+function readPlanName(data: AccountData, term: Term, terms: readonly Term[]): Term {
   if (!isNamePart(term)) return term;
   const { kind, text, merchants = [] } = term;
   const debt = data.debts.find(({ name }) => merchants.some(({ merchantKey }) => merchantKey === getMerchantKey(name)));
@@ -107,7 +125,7 @@ function readPlanName(data: AccountData, term: Term): Term {
   const person = findUniqueName(data.debts, text);
   if (person) return { kind: 'person', planName: person, text };
   const goal = findUniqueName(data.goals, text);
-  return goal ? { kind: 'goal', planName: goal, text } : readWalletName(data, term);
+  return goal ? { kind: 'goal', planName: goal, text } : readWalletName(data, term, terms);
 }
 
 /** Reads the words outside the vocabulary as the names of records or, after "can I afford", as the item to buy. */
@@ -115,14 +133,18 @@ export function readNames(data: AccountData, terms: readonly Term[]): Term[] {
   const isAboutPurchase = terms.some(({ cue }) => cue === 'can' || cue === 'enough');
   const namedTerms = joinNameParts(terms).map((term, index, joined): Term => {
     const { text } = term;
-    const plan = isNamePart(term) && (readCuedPlan(data, term, joined) ?? readTrip(data, joined, term));
-    if (plan) return plan;
+    const record =
+      isNamePart(term) &&
+      (readSpender(data, joined, term) ?? readCuedPlan(data, term, joined) ?? readTrip(data, joined, term));
+    if (record) return record;
     const markedMerchant = joined[index - 1]?.kind === 'merchantMarker' && findNamedMerchant(data, text);
     if (markedMerchant)
       return { kind: 'merchant', merchants: listNamedMerchants(data, { ...term, merchants: [markedMerchant] }), text };
     if (isAboutPurchase && isNamePart(term) && findCategoryId(text)) return { kind: 'product', text };
-    const merchants = isNamePart(term) ? listNamedMerchants(data, term) : [];
+    if (!isNamePart(term)) return term;
+    const namedMerchants = listNamedMerchants(data, term);
+    const merchants = namedMerchants.length > 0 ? namedMerchants : searchShortNames(data, text, joined);
     return merchants.length > 0 ? { ...term, kind: 'merchant', merchants } : term;
   });
-  return namedTerms.map((term) => readPlanName(data, term));
+  return namedTerms.map((term) => readPlanName(data, term, terms));
 }

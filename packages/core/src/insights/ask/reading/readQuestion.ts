@@ -25,7 +25,9 @@ export type Reading = { isRead: true; query: Query; terms: Term[] } | { isRead: 
 /** True for a linking word with nothing after it, for "until 10 January", which has no start, and for "paid to my card". */
 function hasDanglingLink(terms: readonly Term[]): boolean {
   const isComparison = terms.some(({ cue }) => cue === 'compare');
-  const isAboutDebt = terms.some(({ cue }) => cue === 'owe' || cue === 'iOwe' || cue === 'minimum');
+  // "علي" (I owe) normalizes to the filler "على", so "كم علي للبطاقة" has no cue.
+  const isAboutDebt =
+    terms.every(({ cue }) => !cue) || terms.some(({ cue }) => cue === 'owe' || cue === 'iOwe' || cue === 'minimum');
   return terms.some(({ kind }, index) => {
     const nextTerm = terms[index + 1];
     // "Which shop do I spend the most at" ends with its preposition.

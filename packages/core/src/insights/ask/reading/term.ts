@@ -1,6 +1,6 @@
 import type { DateRange, LocalDate } from '@safi/core/calendar';
 
-import type { Merchant, TimeUnit } from '../query';
+import type { Member, Merchant, TimeUnit } from '../query';
 import type { Cue } from '../vocabulary/cues';
 import type { GrammarKind } from '../vocabulary/grammar';
 import type { Parameter } from '../vocabulary/measureRule';
@@ -34,6 +34,7 @@ export interface TermMeaning {
   /** Of wallets or trips. */
   recordIds?: string[];
   merchants?: Merchant[];
+  member?: Member;
   planName?: string;
   unit?: TimeUnit;
   /** A whole number with no currency, or a month from 1 to 12. */

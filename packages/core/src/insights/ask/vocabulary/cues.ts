@@ -7,7 +7,7 @@ export const CUE_PHRASES = {
     صرف, أصرف, أصرفه, بصرف, باصرف, بنصرف, بدفع, بدفعله, بتكلفني, بيكلفني, أجيب`,
   /** Money that is already gone, so a "can I" beside it is only a polite request. */
   spent: `spent, spending, spendings, expenses, paid, charged, bought, ordered, blew, went out, outgoings, money out, visited
-    went to, went on, used, spnt, sepnt, spended, payed, expences
+    went to, went on, put on, used, spnt, sepnt, spended, payed, expences
     أنفقت, أنفقته, أنفقنا, إنفاقي, نفقات, نفقاتي, دفعت, دفعته, دفعنا, اشتريت, كلفني, كلفتني, كلف, كلفت, كلفتنا, اتكلفت, رحت, روحت, زرت, مصروفات, مصروفاتي, طلبت
     صرفت, صرفته, صرفتها, صرفنا, صرفي, صارف, مصاريف, مصاريفي, مصروفي, اشتريته, اشتريتها, شريت, دفعتها, دفعتله, صرفيتي, صرفياتي, مصاريفنا`,
   item: `expense, purchase, purchases, payment, payments, orders, transaction, transactions, charges, thing, things, rides
@@ -22,6 +22,7 @@ export const CUE_PHRASES = {
   withdrawal: `withdraw, withdrew, withdrawn, withdrawal, withdrawals, atm, atms, cash withdrawal, cash withdrawals
     cash did i withdraw, cash have i withdrawn, cash did i get, cash did i take out
     سحبت, سحوبات, سحوباتي, صراف, الصراف الآلي, سحبت كاش, سحبت كام كاش`,
+  sent: `send, sent, transfer, transferred, حولت, حولته, أرسلت`,
   net: `save, saved, saving, keep, kept, cash flow, cashflow
     وفرت, أوفر, ادخرت, أدخر, توفير, ادخار, التدفق النقدي
     حوشت, بحوش, بوفر, صمدت, جمعت`,
@@ -39,6 +40,7 @@ export const CUE_PHRASES = {
   who: `who, مين, لمين, منو`,
   average: `average, avg, on average, usually, typically, normally, typical, متوسط, في المتوسط, معدل, عادة, بالعادة`,
   count: `how many, how often, times, number of, عدد, مرة, مرات`,
+  duration: `how long, how many days, كم يوما بقي, كم يوم باقي, باقي كم يوم, كام يوم فاضل, فاضل كام يوم`,
   when: `when, متى, إمتى, إيمتى, وقتيش`,
   latest: `last time, latest, did i last, when did i, when did i last, when did my, last payment, آخر مرة, آخر دفعة`,
   compare: `compare, compared, compared to, comparison, vs, versus, against, than, more, less, higher, lower, or, difference
@@ -55,8 +57,9 @@ export const CUE_PHRASES = {
     ميزانية, ميزانيتي, حد, تجاوزت, عديت, تعديت, بادجت
     كيف ميزانيتي, كيف وضعي, شلون ميزانيتي, شلون وضعي`,
   untilPayday: `until payday, till payday, before payday, to payday, to pay day, until pay day, until i get paid, until my salary
+    till i get paid, till my salary, until the salary, till the salary, before my salary, before i get paid
     حتى الراتب, إلى الراتب, قبل الراتب, حتى موعد الراتب, حتى يوم الراتب, إلى يوم الراتب
-    لين الراتب, لين المعاش, لحد الراتب, لحد المرتب, لحد القبض, لحد ما أقبض, قبل المرتب, قبل القبض`,
+    لين الراتب, لين المعاش, لين ينزل الراتب, لحد الراتب, لحد المرتب, لحد القبض, لحد ما أقبض, قبل المرتب, قبل القبض`,
   /** Asks whether the money will last. */
   sufficiency: `will i make it, can i make it, will we make it, going to make it, will my money last, will it last
     will i have enough, will i have left, will i run out, will i run short, going to run out
@@ -79,13 +82,14 @@ export const CUE_PHRASES = {
   owe: `عليا`,
   /** In either direction. */
   debt: `debt, debts, ديون, مديون, مديونة`,
-  iOwe: `i owe, i still owe, debt do i have, ديوني, علي ديون, أنا مديون, أنا مديونة, مديونيتي`,
+  iOwe: `i owe, i still owe, debt do i have, ديوني, علي ديون, أنا مديون, أنا مديونة, مديونيتي, له فلوس عندي, له عندي, لها عندي, يطلبني`,
   owedToMe: `owes me, owe me, owed to me, am i owed, i am owed, i'm owed, مدين لي, يدين لي, مديون لي, مديون ليا
+    pay me back, paid me back, repay me, repaid me, سدد لي, سددني
     عليه فلوس, عليه كام, عليها كام, ليا عند, ليا كام عند, ليا فلوس عند, لي عند, لي فلوس عند`,
   anyone: `anyone, anybody, people, أحد, ناس`,
   /** Income that is still to come. Its past tense asks about the last one instead. */
   payday: `payday, pay day, when do i get paid, when will i get paid, when am i paid, when is my salary
-    سأقبض, سأستلم, ينزل, هينزل, حينزل, بينزل, هقبض, حقبض, أقبض, أستلم, هستلم`,
+    سأقبض, سأستلم, ينزل, هينزل, حينزل, بينزل, هقبض, حقبض, أقبض, أستلم, هستلم, باقي على الراتب, فاضل على القبض`,
   goal: `goal, goals, savings goal, savings goals, أهداف, أهدافي, هدف الادخار, أهداف الادخار`,
   /** In Arabic one word names both a savings goal and the monthly target. */
   goalOrTarget: `هدف, هدفي`,

@@ -13,6 +13,7 @@ export type Parameter =
   | 'trip'
   | 'installmentPlan'
   | 'person'
+  | 'member'
   | 'goal'
   | 'number'
   | 'rate'

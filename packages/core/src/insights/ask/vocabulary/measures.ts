@@ -3,7 +3,7 @@ import type { MeasureRule, Parameter } from './measureRule';
 import { PLAN_RULES } from './planMeasures';
 import { WALLET_RULES } from './walletMeasures';
 
-const FILTER_PARAMETERS: Parameter[] = ['category', 'merchant', 'wallet'];
+const FILTER_PARAMETERS: Parameter[] = ['category', 'merchant', 'wallet', 'member'];
 const SPENDING_CUES: Cue[] = ['spend', 'spent', 'item', 'have'];
 const RANKING_CUES: Cue[] = [...SPENDING_CUES, 'largest', 'most', 'moreOrMost', 'where'];
 const BUDGET_CUES: Cue[] = ['spend', 'have', 'remaining', 'budget', 'untilPayday'];
@@ -59,6 +59,17 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
     tense: 'none',
   },
   {
+    measure: 'nextIncome',
+    cueSets: [
+      ['duration', 'untilPayday'],
+      ['duration', 'payday'],
+      ['duration', 'income'],
+    ],
+    optionalCues: ['remaining', 'have'],
+    parameters: ['category'],
+    tense: 'none',
+  },
+  {
     measure: 'lastIncome',
     cueSets: [['latest', 'income']],
     optionalCues: ['when'],
@@ -108,6 +119,14 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
     parameters: FILTER_PARAMETERS,
     tense: 'none',
   },
+  {
+    measure: 'sent',
+    cueSets: [['sent']],
+    optionalCues: [],
+    parameters: ['merchant'],
+    requiredParameter: 'merchant',
+    tense: 'past',
+  },
   { measure: 'withdrawals', cueSets: [['withdrawal']], optionalCues: ['count'], parameters: [], tense: 'past' },
   {
     measure: 'paymentCount',
@@ -148,7 +167,7 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
     measure: 'merchants',
     cueSets: [['merchant'], ['who', 'spend'], ['who', 'spent']],
     optionalCues: RANKING_CUES,
-    parameters: ['category', 'wallet', 'number'],
+    parameters: ['category', 'wallet', 'member', 'number'],
     tense: 'past',
   },
   {
@@ -169,7 +188,7 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
     measure: 'categories',
     cueSets: [['category'], ['where'], ['most'], ['moreOrMost', 'item']],
     optionalCues: RANKING_CUES,
-    parameters: ['wallet', 'number'],
+    parameters: ['wallet', 'member', 'number'],
     tense: 'past',
   },
   {

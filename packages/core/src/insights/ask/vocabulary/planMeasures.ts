@@ -75,6 +75,21 @@ export const PLAN_RULES: readonly MeasureRule[] = [
     parameters: ['trip', 'category'],
     tense: 'none',
   },
+  {
+    measure: 'tripBudget',
+    cueSets: [['trip', 'budget']],
+    optionalCues: ['remaining', 'have'],
+    parameters: ['trip'],
+    tense: 'none',
+  },
+  {
+    measure: 'tripBudget',
+    cueSets: [['budget']],
+    optionalCues: ['remaining', 'have'],
+    parameters: ['trip'],
+    requiredParameter: 'trip',
+    tense: 'none',
+  },
   { measure: 'circles', cueSets: [['circle']], optionalCues: ['remaining', 'owe'], parameters: [], tense: 'none' },
   {
     measure: 'circlePayout',
