@@ -46,6 +46,18 @@ function buildRecords({ data, now, language }: ScenarioContext): TestRecords {
   };
 }
 
+function buildSharedScreen(name: string, route: AppRoute): Scenario {
+  return {
+    name,
+    route: DETAIL,
+    height: 1200,
+    async runSteps({ openRoute, pressText, t }) {
+      await pressText(t('sharedLedger.detail.open'));
+      await openRoute(route);
+    },
+  };
+}
+
 const SCREENS: Scenario[] = [
   { name: 'question', route: DETAIL },
   {
@@ -60,7 +72,14 @@ const SCREENS: Scenario[] = [
     runSteps: ({ page }) => page.getByRole('switch', { checked: false }).first().click(),
   },
   { name: 'stop', route: DETAIL, runSteps: ({ page }) => page.getByRole('switch', { checked: true }).click() },
-  { name: 'home', route: DETAIL, runSteps: ({ pressText, t }) => pressText(t('sharedLedger.detail.open')) },
+  {
+    name: 'home',
+    route: DETAIL,
+    height: 1200,
+    runSteps: ({ pressText, t }) => pressText(t('sharedLedger.detail.open')),
+  },
+  buildSharedScreen('budgets', ['Tabs', { screen: 'Budgets' }]),
+  buildSharedScreen('insights', 'Insights'),
   { name: 'details', route: ['TransactionDetail', { transactionId: 'fees' }] },
   { name: 'projection', route: DETAIL, runSteps: ({ pressText }) => pressText('Seoudi') },
   {

@@ -66,6 +66,19 @@ test('counts once a payment that its member also typed into the shared ledger', 
   expect(mona.listShared()).toMatchObject([{ merchant: 'lunch' }]);
 });
 
+test.each([
+  ['all', 300_00],
+  ['budget', 100_00],
+] as const)("a member's spending in the scope %s is %i", async (scope, expectedMinor) => {
+  const { mona } = await openTestHousehold();
+  await mona.shareWallet();
+
+  await mona.saveTransaction({ amountMinor: 100_00 });
+  await mona.saveTransaction({ amountMinor: 200_00, isExcludedFromBudget: true });
+
+  expect(getSpendingByMember(mona.getShared(), JANUARY, scope).members[0]?.spentMinor).toBe(expectedMinor);
+});
+
 describe('a transfer', () => {
   test('is neutral when both members report it', async () => {
     const { mona } = await openHousehold([SENT], [{ ...RECEIVED, occurredAt: TEST_NOW + MINUTE_MS }]);

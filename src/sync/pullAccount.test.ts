@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@safi/core/calendar';
+import { getRangeTotals } from '@safi/core/ledger';
 import { buildTestData, TEST_NOW } from '@safi/core/testing';
 
 import { createFakeRemoteServer } from '~/dev/fakes/fakeRemoteServer';
@@ -19,6 +20,7 @@ import {
 } from '~/test/sync/testPhone';
 import { OVERLAP_MS } from './advanceCursor';
 
+const SPLIT = { categoryId: 'food', amountMinor: 1 };
 const coffee = buildServerRecord(buildTransactionChange({ id: 'coffee' }));
 const taxi = buildServerRecord(buildTransactionChange({ id: 'taxi' }));
 
@@ -150,6 +152,24 @@ describe('an invalid document', () => {
 
     expect(phone.getStatus().hasInvalidRecords).toBe(true);
   });
+});
+
+// The rules cannot check the items of these lists within Firestore's expression limit.
+test.each([
+  ['a negative second split is skipped', { splits: [SPLIT, { ...SPLIT, amountMinor: -1 }] }, 100_00],
+  ['a text as a split amount is skipped', { splits: [SPLIT, { ...SPLIT, amountMinor: '1' }] }, 100_00],
+  ['a null split is skipped', { splits: [SPLIT, null] }, 100_00],
+  ['a share of weight 0 is skipped', { shares: [{ weight: 0 }] }, 100_00],
+  ['splits above its amount counts only its amount', { splits: [SPLIT, { ...SPLIT, amountMinor: 9000_00 }] }, 200_00],
+])("a member's transaction with %s", async (_name, fields, expectedMinor) => {
+  const records = [{ id: 'valid' }, { id: 'malformed', ...(fields as object) }].map((overrides) =>
+    buildServerRecord(buildTransactionChange({ ledgerId: 'household', createdBy: 'user2', ...overrides })),
+  );
+
+  const phone = await startTestPhone(createTestServer([buildSharedLedger(['user1', 'user2']), ...records]));
+
+  const january = { startDate: '2027-01-01', endDate: '2027-01-31' };
+  expect(getRangeTotals(phone.store.getLedgerData('household')!, january).spentMinor).toBe(expectedMinor);
 });
 
 describe('live changes', () => {

@@ -1,5 +1,6 @@
 export { AuthorRow } from './components/AuthorRow';
 export { MemberAvatar } from './components/MemberAvatar';
+export { MemberSpendingSection } from './components/MemberSpendingSection';
 export { RemovalNotices } from './components/RemovalNotices';
 export { SharedLedgersRow } from './components/SharedLedgersRow';
 export { SharedLedgerTasks } from './components/SharedLedgerTasks';

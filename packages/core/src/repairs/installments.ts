@@ -11,6 +11,8 @@ import {
 import { sumBy } from '@safi/core/primitives';
 import {
   findInPartitions,
+  FIRST_SCHEMA_VERSION,
+  getSchemaVersion,
   memoizeByPartition,
   type AccountData,
   type Draft,
@@ -50,7 +52,9 @@ export function planConversions(data: AccountData, context: RepairContext): Reco
   const released = data.transactions
     .flatMap((partition) => listPlanTransactions(partition))
     .flatMap((transaction) => releaseFromDeletedPlan(data, context, transaction));
-  const converted = data.installmentPlans.flatMap(({ id, purchaseId }) => {
+  // Version 1 cancelled a plan for good when its purchase was posted again, and counted that purchase in full.
+  const plans = data.installmentPlans.filter((plan) => getSchemaVersion(plan) > FIRST_SCHEMA_VERSION);
+  const converted = plans.flatMap(({ id, purchaseId }) => {
     const purchase = purchaseId === undefined ? undefined : findInPartitions(data.transactions, purchaseId);
     return purchase && canConvertToInstallments(purchase) ? { ...purchase, installmentPlanId: id } : [];
   });

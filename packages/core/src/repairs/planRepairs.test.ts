@@ -4,6 +4,7 @@ import { runTaskSync } from '@safi/core/primitives';
 import type { StoredRecord } from '@safi/core/records';
 import {
   buildTestAlert,
+  buildTestInstallmentPlan,
   buildTestTransaction,
   buildTestWallet,
   createTestAccount,
@@ -114,6 +115,17 @@ describe('format version 1', () => {
     const { changes } = planRestore(runTaskSync(readBackup(bytes)), context);
 
     expect(planBackupRepairs(getData(), changes, { now: TEST_NOW, findRecord })).toEqual([]);
+  });
+
+  test('a purchase that it counted in full beside a cancelled plan still counts in full', () => {
+    const account = createTestAccount({
+      wallets: [buildTestWallet()],
+      transactions: [buildTestTransaction({ id: 'purchase' })],
+      installmentPlans: [buildTestInstallmentPlan({ purchaseId: 'purchase' })],
+    });
+    const records = account.getRecords().map((stored) => overrideFields(stored, { schemaVersion: undefined }));
+
+    expect(planAccountRepairs(loadAccount(records))).toEqual([]);
   });
 
   test('the payments that it left apart stay apart', () => {

@@ -117,7 +117,7 @@ export function planBackupRepairs(
   const ledgerChanges = restoredChanges
     .filter(({ record }: RecordAddress) => (record.ledgerId ?? data.ledger.id) === data.ledger.id)
     .map(({ collection, record, updatedAt = now }) => {
-      const restored = { ...record, deviceId: BACKUP_DEVICE_ID, updatedAt };
+      const restored = { ...record, deviceId: BACKUP_DEVICE_ID, originDeviceId: BACKUP_DEVICE_ID, updatedAt };
       return { collection, record: restored } as RecordChange;
     });
   const context = { now, findRecord: overlayChanges(findRecord, ledgerChanges, data.profile.id), repairedData: data };

@@ -3,6 +3,7 @@ import { getPayPeriod } from '@safi/core/ledger';
 import { useState, type ReactNode } from 'react';
 
 import { Screen } from '@/components';
+import { MemberSpendingSection } from '@/features/sharedLedger';
 import { useTranslation } from '@/i18n';
 import { useToday } from '@/session';
 import { useAccountData } from '@/storage';
@@ -44,6 +45,7 @@ export function BudgetsScreen(): ReactNode {
         transactionCount={overview.missingRateCount}
         bills={overview.current?.safeToSpend.missingRateBills}
       />
+      <MemberSpendingSection range={period} scope="budget" />
       <CategoryBudgets overview={overview} canEdit={canEdit} />
       <ExcludedSpending overview={overview} />
       {isTargetOpen && <LimitSheet onClose={() => setIsTargetOpen(false)} />}

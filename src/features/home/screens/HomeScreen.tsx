@@ -7,7 +7,7 @@ import { MissingRateNotices } from '@/features/budgets';
 import { CaptureHint, PendingCapturesCard, UnfinishedSetupNotice } from '@/features/capture';
 import { DueNoticeOffer } from '@/features/plans';
 import { InAppBrief } from '@/features/reminders';
-import { HouseholdPrompt, RemovalNotices } from '@/features/sharedLedger';
+import { HouseholdPrompt, MemberSpendingSection, RemovalNotices } from '@/features/sharedLedger';
 import { SortOffer } from '@/features/transactions';
 import { TripSpendingOffer } from '@/features/trips';
 import { CashCountPrompt } from '@/features/wallets';
@@ -56,6 +56,7 @@ export function HomeScreen(): ReactNode {
       <InAppBrief figures={figures} />
       <DueNoticeOffer />
       <CashCountPrompt />
+      <MemberSpendingSection range={period} scope="budget" />
       <DueBillsSection bills={figures.dueBills} />
       <RecentActivitySection transactions={figures.recentTransactions} />
       <WalletsSection />

@@ -5,6 +5,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 
 import { ItemRow, ProPill, RowGroup, SectionHeader } from '@/components';
 import { useProFeature } from '@/features/account';
+import { MemberSpendingSection } from '@/features/sharedLedger';
 import { MissingRatesNotice, SortOffer } from '@/features/transactions';
 import { useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -36,6 +37,7 @@ export function InsightSections(): ReactNode {
       <Headline summary={summary} report={isUnlocked ? report : undefined} />
       <MissingRatesNotice count={totals.missingRateCount} filter={{ range }} />
       <SortOffer period={range} />
+      <MemberSpendingSection range={range} scope="all" />
       <FlagSection flags={flags} />
       <SectionHeader
         title={t('insights.ranking.title')}

@@ -5,6 +5,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTranslator } from '@/i18n';
 import { buildInboxRecords, buildTestAlert, INBOX_WALLETS } from '~/dev/fixtures/inboxRecords';
+import type { AppRoute } from '~/dev/preview/appRoute';
 import { flushUpdates } from '~/test/components/flushUpdates';
 import { renderApp } from '~/test/components/renderApp';
 import { pressControl, pressText } from '~/test/components/userActions';
@@ -207,6 +208,21 @@ describe('the owner', () => {
 
     expect(await listShared('omar')).toHaveLength(1);
   });
+});
+
+test.each<[string, AppRoute]>([
+  ['Home', ['Tabs', { screen: 'Home' }]],
+  ['Budgets', ['Tabs', { screen: 'Budgets' }]],
+  ['Insights', 'Insights'],
+])('the shared %s shows who spent what', async (_name, route) => {
+  const { openLedger, openRoute } = await renderHousehold();
+  await openLedger();
+  await pressText(t('sharedLedger.detail.open'));
+
+  await openRoute(route);
+
+  expect(screen.getByText(t('sharedLedger.detail.members'))).toBeOnTheScreen();
+  expect(screen.getByText('Omar')).toBeOnTheScreen();
 });
 
 describe('a member who leaves', () => {

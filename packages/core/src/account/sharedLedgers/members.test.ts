@@ -6,7 +6,7 @@ import { getSpendingByMember } from './members';
 function getJanuarySpending(transactions: Partial<Transaction>[]) {
   const ledger = { ...buildTestData().ledger, memberIds: ['mona', 'omar'] };
   const records = transactions.map((fields) => buildTestTransaction(fields) as Transaction);
-  const data = { ledger, transactions: [createMonthPartition('2027-01', records)] };
+  const data = { ledger, trips: [], transactions: [createMonthPartition('2027-01', records)] };
   return getSpendingByMember(data, { startDate: '2027-01-01', endDate: '2027-01-31' });
 }
 

@@ -1,10 +1,13 @@
 import type { DateRange } from '@safi/core/calendar';
 import {
   calculateTotals,
+  createExclusionTest,
+  getExclusionKey,
   getTransactionsInRange,
   getSpenderId,
   getMovementKind,
   isMemberTransfer,
+  type TotalsScope,
 } from '@safi/core/ledger';
 import { groupBy, sumBy } from '@safi/core/primitives';
 import type { AccountData, Ledger, Transaction } from '@safi/core/records';
@@ -48,10 +51,15 @@ export function listRecentEntries({ transactions }: AccountData): Transaction[] 
 }
 
 export function getSpendingByMember(
-  data: Pick<AccountData, 'ledger' | 'transactions'>,
+  data: Pick<AccountData, 'ledger' | 'transactions' | 'trips'>,
   range: DateRange,
+  scope: TotalsScope = 'all',
 ): LedgerSpending {
-  const transactionsByUser = groupBy(getTransactionsInRange(data, range), getSpenderId);
+  const isExcluded = createExclusionTest(getExclusionKey(data));
+  const counted = getTransactionsInRange(data, range).filter(
+    (transaction) => scope === 'all' || !isExcluded(transaction),
+  );
+  const transactionsByUser = groupBy(counted, getSpenderId);
   const rows = [...new Set([...data.ledger.memberIds, ...transactionsByUser.keys()])].map((userId) => {
     const transactions = transactionsByUser.get(userId) ?? [];
     return { userId, transactions, ...calculateTotals(transactions, data.ledger.currency) };
