@@ -129,6 +129,7 @@ export {
 export { isRoundedAmount, MAX_PREPAYMENT_MS, settleShares, type LoanBalance } from './shares/settleShares';
 export { listSharedTransactions } from './shares/sharedTransactions';
 export { isMonthly } from './subscriptions/cadences';
+export { findPayeeKind } from './subscriptions/classifySeries';
 export {
   detectRepeatingCharges,
   detectRepeatingPayments,

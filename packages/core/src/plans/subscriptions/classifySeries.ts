@@ -7,7 +7,7 @@ import { hasVaryingAmount, type Series } from './series';
 /** A `subscription` can be cancelled; a `bill` cannot. `circle` and `installment` are bills that may end. */
 export type RepeatingKind = 'salary' | 'income' | 'subscription' | 'bill' | 'circle' | 'installment';
 
-const BILL_CATEGORY_IDS = ['bills', 'housing', 'education', 'fees'];
+const BILL_CATEGORY_IDS = ['bills', 'housing', 'education', 'paymentPlans', 'fees'];
 /** Regular visits to such shops are a habit, and nothing is due. */
 const HABIT_CATEGORY_IDS = ['food', 'groceries', 'fuel', 'transport'];
 const MAX_SIMILAR_AMOUNT_RATIO = 1.25;
@@ -18,14 +18,18 @@ const getWordsByKind = createLazyGetter(() =>
   (['circle', 'installment', 'bill'] as const).map((kind) => ({ kind, words: createKeySet(PAYEE_WORDS[kind]) })),
 );
 
+/** Returns the kind that a word in one of a payee's `names` gives. */
+export function findPayeeKind(names: Iterable<string>): keyof typeof PAYEE_WORDS | undefined {
+  const nameWords = [...names].flatMap((name) => splitIntoTokens(name.replace(/['’]/g, '')));
+  return getWordsByKind().find(({ words }) => nameWords.some((word) => words.has(word)))?.kind;
+}
+
 export function classifySeries({ payments }: Series): RepeatingKind {
   const hasCategory = (categoryIds: string[]): boolean =>
     payments.some(({ categoryId }) => categoryIds.includes(categoryId));
   if (payments[0].direction === 'credit') return hasCategory(['salary']) ? 'salary' : 'income';
 
-  const names = new Set(payments.flatMap(({ merchant = '', note = '' }) => [merchant, note]));
-  const nameWords = [...names].flatMap((name) => splitIntoTokens(name.replace(/['’]/g, '')));
-  const namedKind = getWordsByKind().find(({ words }) => nameWords.some((word) => words.has(word)))?.kind;
+  const namedKind = findPayeeKind(new Set(payments.flatMap(({ merchant = '', note = '' }) => [merchant, note])));
   if (namedKind && !hasCategory(HABIT_CATEGORY_IDS)) return namedKind;
   const isTransfer = payments.some(({ type, merchant }) => type === 'transfer' || merchant === undefined);
   return isTransfer || hasCategory(BILL_CATEGORY_IDS) ? 'bill' : 'subscription';

@@ -187,3 +187,29 @@ test.each([
 
   expect(account.getData()[collection]).toMatchObject([{ ...expected, priorPaymentCount: 3, startDate: '2026-11-10' }]);
 });
+
+test("an unnamed rent stays active once its payments take its rule's name", () => {
+  const rent = { ...UNNAMED_TRANSFER, amountMinor: 6_500_00 };
+  const rule = buildTestRule();
+  const unnamedPayments = buildPayments(['2026-07-02', '2026-08-02', '2026-09-02', '2026-10-02'], rent);
+  const linkedPayments = ['2026-11-02', '2026-12-02', '2027-01-02'].flatMap((dueDate) =>
+    buildPayments([dueDate], {
+      ...rent,
+      merchant: 'Rent',
+      captureId: dueDate,
+      link: { kind: 'rule', id: rule.id, dueDate },
+    }),
+  );
+  const data = buildTestData({
+    transactions: [...unnamedPayments, ...linkedPayments],
+    recurringRules: [{ ...rule, template: { ...rule.template, amountMinor: rent.amountMinor } }],
+  });
+
+  expect(detectRepeatingPayments(data, TODAY)).toMatchObject([{ merchant: 'Rent', status: 'active' }]);
+});
+
+test.each(['Office Gameya', 'Valu Financing'])('the rule for %s is in Payment plans', (merchant) => {
+  const [payment] = detectIn(buildPayments(listDates(4, 30), { merchant, categoryId: 'other' }));
+
+  expect(proposeRepeatingRule(payment!).template.categoryId).toBe('paymentPlans');
+});

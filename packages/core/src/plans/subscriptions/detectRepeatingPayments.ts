@@ -4,6 +4,7 @@ import { scaleAmount, type Money } from '@safi/core/money';
 import { deriveId, memoizeByPartition, type AccountData, type Direction, type RecurringRule } from '@safi/core/records';
 
 import { listRules } from '../recurring/ruleOccurrences';
+import { listPayments } from '../schedule/payments';
 import { isMonthly } from './cadences';
 import { classifySeries, isPredictable, type RepeatingKind } from './classifySeries';
 import { joinRenamedSeries } from './joinRenamedSeries';
@@ -69,6 +70,17 @@ function coversSeries({ id, name, template, frequency, anchorDay }: RecurringRul
     return false;
   if (merchant === undefined) return true;
   return template.merchant === undefined && isNearDay(anchorDay, localDate, series);
+}
+
+/** An unnamed payment that settles a rule takes the rule's name, so only the rule ties it to its series. */
+function addRulePayments<Value extends Series>(data: AccountData, series: Value): Value {
+  const [latest] = series.payments;
+  const rule = latest.merchant === undefined && listRules(data).find((candidate) => coversSeries(candidate, series));
+  if (!rule) return series;
+  const laterPayments = listPayments(data, { kind: 'rule', sourceId: rule.id }).filter(
+    ({ captureId, occurredAt }) => captureId !== undefined && occurredAt > latest.occurredAt,
+  );
+  return { ...series, payments: [...laterPayments, ...series.payments] as SeriesPayments };
 }
 
 function isInPlan(data: AccountData, series: Series): boolean {
@@ -147,7 +159,7 @@ export const detectRepeatingPayments = memoizeByPartition((data: AccountData, to
       }),
   );
   return joinRenamedSeries(data, allSeries, paymentsByPayee)
-    .map((series) => describeSeries(data, series, today))
+    .map((series) => describeSeries(data, addRulePayments(data, series), today))
     .filter(isEstablished)
     .sort((first, second) => countDaysBetween(second.nextChargeDate, first.nextChargeDate));
 });

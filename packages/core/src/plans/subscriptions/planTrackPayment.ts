@@ -45,11 +45,12 @@ export function proposePlanTerm({ charges }: RepeatingPayment): PlanTerm {
 export function proposeRepeatingRule(payment: RepeatingPayment): RuleInput {
   const { merchant, direction, expectedAmountMinor, currency, categoryId, frequency, interval, charges } = payment;
   const [latest] = charges;
+  const isUnsortedPlan = categoryId === 'other' && (payment.kind === 'circle' || payment.kind === 'installment');
   const template: RuleTemplate = {
     kind: direction === 'debit' ? 'expense' : 'income',
     amountMinor: expectedAmountMinor,
     currency,
-    categoryId,
+    categoryId: isUnsortedPlan ? 'paymentPlans' : categoryId,
     walletId: latest.walletId,
     merchant: latest.merchant,
     isExcludedFromBudget: latest.isExcludedFromBudget,

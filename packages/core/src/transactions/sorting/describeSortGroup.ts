@@ -26,7 +26,7 @@ export interface SortGroupDetails {
   latestDate: LocalDate;
   /** Oldest first, ending with the month of the latest payment. */
   months: { month: Month; amountMinor: number }[];
-  /** The median payment, rounded. Undefined for fewer than three payments. */
+  /** The median payment, rounded unless all are equal. Undefined for fewer than three payments. */
   typicalMinor?: number;
   /** When most of the latest payments were made, by the times that their texts state. */
   dayPart?: DayPart;
@@ -69,6 +69,7 @@ export function describeSortGroup(data: AccountData, { latest, transactions }: S
     .flatMap((payment) => getLedgerAmount(payment, data.ledger.currency) ?? [])
     .sort((first, second) => first - second);
   const medianMinor = amounts[Math.floor(amounts.length / 2)];
-  const typicalMinor = medianMinor && Number(medianMinor.toPrecision(TYPICAL_DIGIT_COUNT));
+  const isFixed = amounts[0] === amounts.at(-1);
+  const typicalMinor = isFixed ? medianMinor : medianMinor && Number(medianMinor.toPrecision(TYPICAL_DIGIT_COUNT));
   return { ...details, typicalMinor, dayPart: findDayPart(data, payments) };
 }

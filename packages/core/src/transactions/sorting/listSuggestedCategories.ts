@@ -1,4 +1,5 @@
 import { isShopPayment, type PaymentParty } from '@safi/core/capture';
+import { findPayeeKind } from '@safi/core/plans';
 import type { AccountData } from '@safi/core/records';
 import { categorizeMerchant, getCategory, type BuiltInCategoryId, type CategoryDefinition } from '@safi/core/reference';
 
@@ -15,7 +16,9 @@ function listLikelyCategoryIds(data: AccountData, payment: PaymentParty): readon
 /** Returns the three categories to offer for `payment`. The user's frequent ones fill what its payee leaves open. */
 export function listSuggestedCategories(data: AccountData, payment: PaymentParty): CategoryDefinition[] {
   const frequentIds = listFrequentCategories(data, 'expense').map(({ id }) => id);
-  return [...new Set([...listLikelyCategoryIds(data, payment), ...frequentIds])]
+  const payeeKind = findPayeeKind([payment.merchant ?? '']);
+  const planIds = payeeKind === 'circle' || payeeKind === 'installment' ? ['paymentPlans'] : [];
+  return [...new Set([...planIds, ...listLikelyCategoryIds(data, payment), ...frequentIds])]
     .map((id) => getCategory(data, id))
     .filter(({ id, kind, archived }) => id !== 'other' && kind === 'expense' && !archived)
     .slice(0, SUGGESTION_COUNT);

@@ -132,6 +132,20 @@ test('rounds the typical amount to two digits', () => {
   expect(details?.typicalMinor).toBe(14_000);
 });
 
+test('does not round a fixed amount', () => {
+  const data = createAccount([1, 2, 3].map(() => ({ ...SHOP, amountMinor: 145_000 }))).getData();
+
+  const [details] = getSortQueue(data).groups.map((group) => describeSortGroup(data, group));
+
+  expect(details?.typicalMinor).toBe(145_000);
+});
+
+test('suggests Payment plans first for a lender', () => {
+  const [category] = listSuggestedCategories(buildTestData(), buildTestTransaction({ merchant: 'Souhoola' }));
+
+  expect(category?.id).toBe('paymentPlans');
+});
+
 test('replaces an archived suggestion', () => {
   const housing = { ...getCategory(buildTestData(), 'housing'), ledgerId: TEST_LEDGER_ID, archived: true };
 
