@@ -7,6 +7,7 @@ import type { AppRoute } from '../preview/appRoute';
 import { HOUSEHOLD_LEDGER_ID } from '../seed/data/household';
 import { WALLET_IDS } from '../seed/data/wallets';
 
+const SPENDING_QUESTIONS = { en: 'How much did we spend?', ar: 'كم صرفنا هذا الشهر؟' };
 const DETAIL: AppRoute = ['SharedLedgerDetail', { ledgerId: HOUSEHOLD_LEDGER_ID }];
 
 /** The bank account is shared for two weeks, with a transfer to a member and a bill that both need an answer. */
@@ -101,6 +102,16 @@ const SCREENS: Scenario[] = [
     records: {},
     route: DETAIL,
     runSteps: ({ pressText, t }) => pressText(t('sharedLedger.detail.open')),
+  },
+  {
+    name: 'ask',
+    route: DETAIL,
+    runSteps: async ({ fillField, openRoute, pressText, t }, { language }) => {
+      await pressText(t('sharedLedger.detail.open'));
+      await openRoute('Ask');
+      await fillField(t('ask.field'), SPENDING_QUESTIONS[language]);
+      await pressText(t('ask.send'));
+    },
   },
 ];
 

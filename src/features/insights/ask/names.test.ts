@@ -29,10 +29,19 @@ test.each<[string, Answer['outcome'], number]>([
   ['كم المتاح في بطاقتي الائتمانية؟', 'availableCredit', 18_400_00],
   ['Did my salary arrive?', 'total', 30_000_00],
   ['When is my card bill due?', 'bills', 1_000_00],
+  ['كم فاتورة البطاقة هالشهر', 'bills', 1_000_00],
+  ['How much have I spent since I got paid?', 'total', 5_865_00],
+  ['كم صرفت من يوم نزل الراتب', 'total', 5_865_00],
+  ["What's the most I've spent in one go?", 'largest', 4_500_00],
+  ['What was my last purchase?', 'lastPayment', 90_00],
   ['Available credit on my card', 'availableCredit', 18_400_00],
   ['كم باقي من أقساط الآيفون؟', 'installments', 36_000_00],
 ])('"%s" is %s of %d', (question, outcome, amountMinor) => {
   expect(answerQuestion(question)).toMatchObject({ outcome, amountMinor });
+});
+
+test.each(['Show me my last 3 transactions', 'عطني آخر ثلاث عمليات'])('"%s" lists that many', (question) => {
+  expect(answerQuestion(question)?.transactions).toHaveLength(3);
 });
 
 test('a name that fits an account and a card shows each, with no total', () => {
@@ -42,9 +51,13 @@ test('a name that fits an account and a card shows each, with no total', () => {
   });
 });
 
-test.each(['How much did I spend on gold?', 'الدولار بكام؟', 'How much did I spend with CIB?', 'Uber trips'])(
-  '"%s" is not answered',
-  (question) => {
-    expect(answerQuestion(question)).toBeUndefined();
-  },
-);
+test.each([
+  'How much did I spend on gold?',
+  'الدولار بكام؟',
+  'How much did I spend with CIB?',
+  'Uber trips',
+  'My card bill last month',
+  'What have I spent since I received my bonus?',
+])('"%s" is not answered', (question) => {
+  expect(answerQuestion(question)).toBeUndefined();
+});

@@ -38,7 +38,7 @@ export function MonthStartStep({ form, country, currency, onNext }: MonthStartSt
         country={country}
         onChange={selectSchedule}
       />
-      <Text variant="caption">{t('onboarding.monthStart.hint')}</Text>
+      {schedule.kind === 'monthly' && <Text variant="caption">{t('onboarding.monthStart.hint')}</Text>}
       {isMidPeriod(today, schedule) && (
         <AmountField
           control={form.control}

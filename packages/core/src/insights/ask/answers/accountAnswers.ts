@@ -68,8 +68,8 @@ export function listCardBills(data: AccountData, walletIds: readonly string[], t
 
 /** For a wallet, its own bill as a card, else the bills that it pays. By default, those due by the end of this month. */
 function listQueriedBills(data: AccountData, { range, walletId, recordIds }: Query, today: LocalDate): Bill[] {
-  if (range) return listUnpaidBills(data, range, today);
   const walletIds = walletId === undefined ? recordIds : [walletId];
+  if (range && !walletIds) return listUnpaidBills(data, range, today);
   const { endDate } = getPayPeriod(data, today);
   const cardBills = walletIds ? listCardBills(data, walletIds, today) : [];
   if (cardBills.length > 0) return cardBills;

@@ -60,8 +60,12 @@ export function answerPaymentCount(data: AccountData, query: Query): Answer {
 
 export function answerLastPayment(data: AccountData, query: Query): Answer {
   const filter = createFilter(query);
-  const transaction = selectTransactions(data, filter).listDays(1)[0]?.transactions[0];
-  if (!transaction) return { outcome: 'noTransactions' };
-  const { amountMinor, currency } = transaction;
-  return { outcome: 'lastPayment', amountMinor, currency, transactions: [transaction], filter };
+  const { rowCount = 1 } = query;
+  const transactions = selectTransactions(data, filter)
+    .listDays(rowCount)
+    .flatMap((day) => day.transactions)
+    .slice(0, rowCount);
+  if (!transactions[0]) return { outcome: 'noTransactions' };
+  const { amountMinor, currency } = transactions[0];
+  return { outcome: 'lastPayment', amountMinor, currency, transactions, filter };
 }

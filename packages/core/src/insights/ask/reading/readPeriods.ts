@@ -1,5 +1,6 @@
 import { findFirstTransactionDate } from '@safi/core/budgets';
 import { addDays, addMonths, getDayOfMonth } from '@safi/core/calendar';
+import { getPayPeriod } from '@safi/core/ledger';
 
 import type { TimeUnit } from '../query';
 import {
@@ -110,6 +111,7 @@ const SIMPLE_PATTERNS: readonly Pattern[] = [
   ],
   [['this weekend', 'weekend this', 'weekend'], ({ data, today }) => getWeekendPeriod(data, today)],
   [['tomorrow'], (values) => getUnitPeriod(values, 'day', 1)],
+  [['sincePayday'], ({ data, today }) => ({ range: getPayPeriod(data, today) })],
   [['allTime'], ({ data, today }) => createSpan(findFirstTransactionDate(data) ?? today, today)],
   [['unit number'], resolveMonthNumber],
   [['unit date', 'date'], ({ date, unit }) => (unit === 'day' ? createPeriod(date, 'day') : undefined)],

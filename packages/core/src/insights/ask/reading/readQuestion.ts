@@ -22,16 +22,20 @@ const LINKING_KINDS: TermKind[] = ['since', 'from', 'until', 'this', 'merchantMa
 /** `unknownPhrases` is empty when every word is known and no measure fits them together. */
 export type Reading = { isRead: true; query: Query; terms: Term[] } | { isRead: false; unknownPhrases: string[] };
 
-/** True for a linking word with nothing after it, for "until 10 January", which has no start, and for "paid to my card". */
+/**
+ * True for a linking word with nothing after it, for "until 10 January", which has no start, for "since" without a
+ * date, and for "paid to my card".
+ */
 function hasDanglingLink(terms: readonly Term[]): boolean {
   const isComparison = terms.some(({ cue }) => cue === 'compare');
   // "علي" (I owe) normalizes to the filler "على", so "كم علي للبطاقة" has no cue.
   const isAboutDebt =
     terms.every(({ cue }) => !cue) || terms.some(({ cue }) => cue === 'owe' || cue === 'iOwe' || cue === 'minimum');
-  return terms.some(({ kind }, index) => {
+  return terms.some(({ kind, text }, index) => {
     const nextTerm = terms[index + 1];
     // "Which shop do I spend the most at" ends with its preposition.
     if (!nextTerm) return LINKING_KINDS.includes(kind) && !terms.some(({ cue }) => cue === 'merchant');
+    if (kind === 'since' && /^(?:since|منذ)$/i.test(text)) return true;
     return (
       kind === 'until' &&
       ((nextTerm.kind === 'wallet' && !isAboutDebt) || (nextTerm.kind === 'period' && !isComparison))
@@ -56,6 +60,14 @@ function isAboutCoveringBills(terms: readonly Term[]): boolean {
 /** Outside a period, "next" asks what is due: "my next bills". */
 function readNextAsDue(term: Term): Term {
   return term.kind === 'next' ? { ...term, kind: 'cue', cue: 'due' } : term;
+}
+
+/** Outside a period, "last" before a word for payments asks for the newest: "my last 5 purchases". */
+function readLastAsNewest(term: Term, index: number, terms: readonly Term[]): Term {
+  const isBeforeItem = terms.slice(index + 1).some(({ cue }) => cue === 'item');
+  return (term.kind === 'past' || term.kind === 'recent') && isBeforeItem
+    ? { ...term, kind: 'cue', cue: 'newest' }
+    : term;
 }
 
 function readCueAsCategory(data: AccountData, term: Term): Term {
@@ -86,7 +98,10 @@ function omitFillers(words: readonly Term[]): Term[] {
 function findQuery(context: QuestionContext, terms: readonly Term[]): Query | undefined {
   const { data } = context;
   const categoryTerms = terms.map((term) => readCueAsCategory(data, term));
-  return buildQuery(context, joinSubjects(data, terms)) ?? buildQuery(context, joinSubjects(data, categoryTerms));
+  // With no other cue, "my card bill last month" is a statement, not spending in the Bills category.
+  const isAboutStatement = terms.some(({ kind }) => kind === 'wallet') && categoryTerms.every(({ cue }) => !cue);
+  const query = buildQuery(context, joinSubjects(data, terms));
+  return query ?? (isAboutStatement ? undefined : buildQuery(context, joinSubjects(data, categoryTerms)));
 }
 
 /** Reads `question` only when every part of it is understood. `previous` completes a follow-up: "and last month?". */
@@ -101,7 +116,10 @@ export function readQuestion(data: AccountData, question: string, today: LocalDa
   const context = { data, today };
   const phrases = readPeriods(context, omitFillers(words));
   if (hasDanglingLink(phrases)) return { isRead: false, unknownPhrases };
-  const statedTerms = phrases.filter(({ kind }) => !LINKING_KINDS.includes(kind)).map(readNextAsDue);
+  const statedTerms = phrases
+    .filter(({ kind }) => !LINKING_KINDS.includes(kind))
+    .map(readNextAsDue)
+    .map(readLastAsNewest);
   const terms =
     previous?.isRead && isFollowUp(question, statedTerms)
       ? completeFollowUp(data, previous.terms, statedTerms)

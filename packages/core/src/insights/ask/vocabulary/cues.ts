@@ -27,7 +27,7 @@ export const CUE_PHRASES = {
     وفرت, أوفر, ادخرت, أدخر, توفير, ادخار, التدفق النقدي
     حوشت, بحوش, بوفر, صمدت, جمعت`,
   refund: `refund, refunds, refunded, get back, got back, استرداد, مستردات, مستردة, استرددت, استرجعت, مرتجعات, رجعلي, رجع لي`,
-  largest: `largest, biggest, highest, top, most expensive, priciest, أكبر, أغلى, أعلى`,
+  largest: `largest, biggest, highest, top, most expensive, priciest, in one go, at once, أكبر, أغلى, أعلى`,
   most: `most, mostly, معظم, أغلب, الأكثر`,
   /** In Arabic one word means both "more" and "most". */
   moreOrMost: `أكثر, أكتر`,
@@ -43,6 +43,7 @@ export const CUE_PHRASES = {
   duration: `how long, how many days, كم يوما بقي, كم يوم باقي, باقي كم يوم, كام يوم فاضل, فاضل كام يوم`,
   when: `when, متى, إمتى, إيمتى, وقتيش`,
   latest: `last time, latest, did i last, when did i, when did i last, when did my, last payment, آخر مرة, آخر دفعة`,
+  newest: `most recent, newest, أحدث`,
   compare: `compare, compared, compared to, comparison, vs, versus, against, than, more, less, higher, lower, or, difference
     go up, gone up, going up, go down, gone down, increase, increased, decrease, decreased, changed
     قارن, مقارنة, مقابل, أقل من, أم أقل, أو أقل, أكثر من, أم, أو, فرق, زاد, زادت, قل, قلت
@@ -52,7 +53,7 @@ export const CUE_PHRASES = {
   balance: `balance, balances, owe on, worth, يساوي, يسوى, رصيد, رصيدي, رصيدي الحالي, الرصيد الحالي, أرصدة, أرصدتي`,
   have: `do i have, i have, have i got, do we have, is in, what's in, is on, لدي, أملك, عندي, معي, معايا, فيها`,
   netWorth: `net worth, networth, am i worth, صافي الثروة, صافي ثروتي, ثروتي`,
-  budget: `budget, budgets, limit, target, over budget, within budget, on budget, on track, overspending, how am i doing
+  budget: `budget, budgets, limit, target, over budget, go over budget, went over budget, within budget, on budget, on track, overspending, how am i doing
     spending too much
     ميزانية, ميزانيتي, حد, تجاوزت, عديت, تعديت, بادجت
     كيف ميزانيتي, كيف وضعي, شلون ميزانيتي, شلون وضعي`,
@@ -74,17 +75,17 @@ export const CUE_PHRASES = {
   enough: `enough, يكفي`,
   bills: `bill, bills, فواتير, فواتيري, فاتورة`,
   due: `due, upcoming, coming up, unpaid, have to pay, do i have to pay, need to pay, left to pay
-    مستحق, مستحقة, مستحقات, تستحق, يستحق, التزامات, التزاماتي, غير المدفوعة, لازم أدفع, لازم أدفعها`,
+    مستحق, مستحقة, مستحقات, تستحق, يستحق, التزامات, التزاماتي, غير المدفوعة, لازم أدفع, لازم أدفعها, لازم أسدد`,
   dueDate: `due date, renew, renews, renewal, موعد, ميعاد, معاد, يتجدد, بيتجدد, هيتجدد, تجديد, موعد سداد, ميعاد سداد, تاريخ استحقاق`,
   statement: `statement, كشف, أسدد`,
   minimum: `minimum, الحد الأدنى, الحد الأدنى للسداد`,
-  available: `available, available credit, credit limit, الحد المتاح, الحد الائتماني`,
+  available: `available, available credit, room is left, credit limit, الحد المتاح, الحد الائتماني`,
   owe: `عليا`,
   /** In either direction. */
   debt: `debt, debts, ديون, مديون, مديونة`,
   iOwe: `i owe, i still owe, debt do i have, ديوني, علي ديون, أنا مديون, أنا مديونة, مديونيتي, له فلوس عندي, له عندي, لها عندي, يطلبني`,
   owedToMe: `owes me, owe me, owed to me, am i owed, i am owed, i'm owed, مدين لي, يدين لي, مديون لي, مديون ليا
-    pay me back, paid me back, repay me, repaid me, سدد لي, سددني
+    pay me back, paid me back, hasn't paid me back, repay me, repaid me, سدد لي, سددني, كم أطلب
     عليه فلوس, عليه كام, عليها كام, ليا عند, ليا كام عند, ليا فلوس عند, لي عند, لي فلوس عند`,
   anyone: `anyone, anybody, people, أحد, ناس`,
   /** Income that is still to come. Its past tense asks about the last one instead. */
@@ -94,7 +95,7 @@ export const CUE_PHRASES = {
   /** In Arabic one word names both a savings goal and the monthly target. */
   goalOrTarget: `هدف, هدفي`,
   progress: `how close, how far, progress, وصلت, وصلت لفين, وين وصلت`,
-  installment: `installment, instalment, قسط`,
+  installment: `installment, instalment, قسط, قسطي`,
   installments: `installments, instalments, أقساط, أقساطي, تقسيط`,
   circle: `gam'eya, gameya, gamiya, savings circle, circle, جمعية, جمعيتي, جمعيات`,
   trip: `trip, trips, vacation, holiday, trip to, رحلة, رحلتي, رحلاتي, رحلتي إلى, سفرية, سفريتي, سفرة, سفرتي, إجازة, إجازتي`,

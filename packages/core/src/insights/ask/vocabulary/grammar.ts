@@ -8,7 +8,7 @@ export const GRAMMAR_PHRASES = {
     did, do, does, doing, have, has, had, is, are, was, were, am, been, get, got, there, any, anything, all, all of, total, in total, to date, until now, overall, altogether
     so far, still, now, right now, currently, money, amount, show, tell, give, list, please, can you, could you, hi, hey, safi
     during, using, via, account, accounts, wallet, wallets, out of, yet, or not, can i see, can i get my
-    about, toward, towards, roughly, exactly, hw, wat, pls, plz
+    add up to, about, toward, towards, roughly, exactly, hw, wat, pls, plz
     كم, ما, ماذا, هو, هي, هل, أي, في, على, عن, مع, ب, لي, أن, أنا, التي, الذي, كان, كانت, يبلغ, بلغ, بلغت, إجمالي, مجموع, مبلغ, مبالغ
     قيمة, مال, مالي, أموالي, نقودي, الآن, حاليا, حتى الآن, حتى اليوم, خلال, اعرض, أظهر, أخبرني, أريد, أعرف, من فضلك, لو سمحت, حسب, حساب, حساباتي, جميع, عليها, عليه
     كام, بكام, قد إيه, أد إيه, إيه, اللي, فلوس, فلوسي, لسه, دلوقتي, لحد دلوقتي, وريني, قولي, عايز, عايزة, بتاعي, بتاعتي, ليا, ف, ع, ال
@@ -37,8 +37,10 @@ export const GRAMMAR_PHRASES = {
   /** Starts a span only when an end follows: "expenses from May" are those of May. */
   from: `from`,
   until: `to, until, till, through, إلى, حتى, لحد, لغاية, لين, ل`,
-  weekend: `weekend, عطلة نهاية الأسبوع, ويك إند, ويكند`,
+  weekend: `weekend, over the weekend, عطلة نهاية الأسبوع, ويك إند, ويكند`,
   tomorrow: `tomorrow, غدا, بكرة, بكرا, باكر, باجر`,
+  sincePayday: `since payday, since pay day, since i got paid, since i was paid, since my salary, this pay period, this period
+    منذ الراتب, منذ نزول الراتب, من يوم الراتب, من يوم نزل الراتب, من يوم ما قبضت, من ساعة ما قبضت`,
   allTime: `ever, all time, على الإطلاق, منذ البداية, من البداية, من الأول`,
 } satisfies Record<string, TermList>;
 
@@ -60,7 +62,7 @@ export const UNIT_PHRASES: Record<TimeUnit, Record<'unit' | 'rate' | 'dual' | 'c
   },
   month: {
     unit: `month, months, month's, mnth, mth, شهر, شهرا, أشهر, شهور`,
-    rate: `a month, per month, each month, every month, monthly, شهريا, شهري, شهرية, في الشهر, بالشهر, كل شهر`,
+    rate: `a month, a typical month, a normal month, per month, each month, every month, monthly, شهريا, شهري, شهرية, في الشهر, بالشهر, كل شهر`,
     dual: `شهرين`,
     current: `month to date, هالشهر, من أول الشهر, من بداية الشهر, منذ بداية الشهر, لآخر الشهر
       لحد آخر الشهر, لنهاية الشهر, حتى نهاية الشهر, لين نهاية الشهر`,

@@ -120,6 +120,13 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
     tense: 'none',
   },
   {
+    measure: 'lastPayment',
+    cueSets: [['newest', 'item']],
+    optionalCues: ['spend'],
+    parameters: [...FILTER_PARAMETERS, 'number'],
+    tense: 'none',
+  },
+  {
     measure: 'sent',
     cueSets: [['sent']],
     optionalCues: [],
@@ -173,7 +180,7 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
   {
     measure: 'largest',
     cueSets: [['largest']],
-    optionalCues: SPENDING_CUES,
+    optionalCues: [...SPENDING_CUES, 'most'],
     parameters: [...FILTER_PARAMETERS, 'number'],
     tense: 'past',
   },

@@ -11,6 +11,7 @@ function listWalletRules(parameter: Parameter): MeasureRule[] {
       cueSets: [['bills'], ['due'], ['dueDate'], ['statement']],
       optionalCues: ['remaining', 'when', 'item', 'spend', 'spent', 'balance'],
     },
+    { ...shared, measure: 'bills', cueSets: [['bills'], ['due'], ['statement']], optionalCues: [], tense: 'present' },
     { ...shared, measure: 'bills', cueSets: [['when']], optionalCues: ['spend', 'item'] },
     {
       ...shared,
