@@ -117,6 +117,13 @@ describe('limits', () => {
     await expect(parseTestStatement(workbook)).rejects.toMatchObject({ reason: 'tooManyRows' });
   });
 
+  test('refuse a workbook by its cell count before parsing it', async () => {
+    const row = `<row>${'<v>1</v><v>2</v>'.repeat(100)}</row>`;
+    const workbook = zipSync({ 'xl/worksheets/sheet1.xml': strToU8(row.repeat(13_000)) }, { level: 1 });
+
+    await expect(parseTestStatement(workbook)).rejects.toMatchObject({ reason: 'tooManyCells' });
+  });
+
   test('refuse a workbook by its unpacked size', async () => {
     const workbook = zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(46 * MEGABYTE) }, { level: 1 });
 

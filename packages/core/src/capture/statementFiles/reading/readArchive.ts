@@ -1,7 +1,7 @@
 import { strFromU8, unzipSync, type Unzipped } from 'fflate';
 
 import { assertStatementSize, StatementError } from '../errors';
-import { MAX_SHEET_ROW_COUNT } from './readOptions';
+import { MAX_CELL_COUNT, MAX_SHEET_ROW_COUNT } from './readOptions';
 
 interface Archive {
   isWorkbook: boolean;
@@ -21,11 +21,16 @@ const ROW_END = /<\/(?:\w+:)?row>/;
 const CELL_VALUE = />[^<>]+<\/(?:\w+:)?[vt]>/g;
 
 /** Counts only rows with two different values, because a blank row can repeat the index of an empty string. */
-function assertWorksheetRowCount(worksheet: Uint8Array): void {
+function assertWorksheetSize(worksheet: Uint8Array): void {
   let rowCount = 0;
+  let cellCount = 0;
   for (const row of strFromU8(worksheet).split(ROW_END)) {
-    if (new Set(row.match(CELL_VALUE)).size > 1) rowCount += 1;
+    const values = row.match(CELL_VALUE) ?? [];
+    if (values.every((value) => value === values[0])) continue;
+    rowCount += 1;
+    cellCount += values.length;
     if (rowCount > MAX_SHEET_ROW_COUNT) throw new StatementError('tooManyRows');
+    if (cellCount > MAX_CELL_COUNT) throw new StatementError('tooManyCells');
   }
 }
 
@@ -56,7 +61,7 @@ export function readArchive(bytes: Uint8Array): Archive {
   const textFiles: Unzipped = {};
   for (const [name, content] of Object.entries(extractFiles(bytes, entryNames))) {
     if (TEXT_ENTRY.test(name)) textFiles[name] = content;
-    else assertWorksheetRowCount(content);
+    else assertWorksheetSize(content);
   }
   const isWorkbook = entryNames.some((name) => WORKBOOK_ENTRY.test(name));
   if (isWorkbook || Object.keys(textFiles).length > 0) return { isWorkbook, textFiles };
