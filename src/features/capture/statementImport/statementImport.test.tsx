@@ -61,6 +61,18 @@ test('finds nothing new in a file that was imported', async () => {
   expect(await screen.findByText(t('statementImport.preview.nothingNew'))).toBeTruthy();
 });
 
+test('saves a statement whose rows another file has brought', async () => {
+  const { t, openFile, sendRows, listCaptures } = await openImport();
+  await openFile(STATEMENT);
+  await sendRows(3);
+  await openFile('Date,Description,Amount\n2027-01-15,UBER,-85.00');
+
+  await pressText(t('statementImport.preview.save'));
+  await screen.findByText(t('common.states.saved'));
+
+  expect((await listCaptures()).filter(({ otherImportIds }) => otherImportIds)).toMatchObject([{ rawText: 'UBER' }]);
+});
+
 test('counts a recorded payment as already in Safi', async () => {
   const { t, openFile } = await openImport({
     transactions: [buildTestTransaction({ amountMinor: 85_00, merchant: 'Uber' })],

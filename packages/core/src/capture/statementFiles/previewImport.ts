@@ -77,11 +77,14 @@ function getClosingInstant({ ledger: { timeZone } }: AccountData, date: LocalDat
 }
 
 function planClosingBalance(data: AccountData, preview: ImportPreview, now: Instant): RecordChange[] {
-  const { target, plan, range, closingBalanceMinor: amountMinor } = preview;
+  const { target, plan, range, closingBalanceMinor } = preview;
   // A credit card's statement can print its available credit as the balance.
-  if (amountMinor === undefined || !range || (amountMinor > 0 && isCreditWallet(data, target.wallet))) return [];
+  if (closingBalanceMinor === undefined || !range || (closingBalanceMinor > 0 && isCreditWallet(data, target.wallet)))
+    return [];
   const observedAt = getClosingInstant(data, range.endDate, now);
-  const { importId } = plan;
+  const { importId, deferredChangeMinor } = plan;
+  // The ledger applies the deferred rows after `observedAt`.
+  const amountMinor = closingBalanceMinor - deferredChangeMinor;
   return [planObservation(data, { walletId: target.wallet.id, kind: 'statement', amountMinor, observedAt, importId })];
 }
 

@@ -8,7 +8,7 @@ import { hasNameConflict } from '../names/compareNames';
 import { compareRows } from './compareRows';
 import { findMaximumMatching, type Edge } from './findMaximumMatching';
 
-interface RowMatch {
+export interface RowMatch {
   row: ParsedCapture;
   /** The stored row that `row` repeats. */
   original: ParsedCapture;

@@ -25,6 +25,8 @@ type RowKind = Pick<ParsedAlert, 'type' | 'categoryId' | 'isRefund' | 'isCardRep
 
 const NON_LETTERS = /[^a-z\u0621-\u064a]+/g;
 
+const PAYER_REFERENCE = /\sref(?:erence)?[\s.:]+(.+)/i;
+
 const getPhraseSet = memoizeByText((phrases) => createPhraseSet(parseTermList(normalizeForSearch(phrases))));
 
 function hasPhrase(words: readonly string[], kind: keyof typeof ROW_PHRASES): boolean {
@@ -56,7 +58,17 @@ export function parseStatementRow(row: ImportRow, wallet: Wallet, isCreditCard: 
   const { direction, amountMinor, currency = wallet.currency } = row;
   const description = row.description.trim().slice(0, MAX_NAME_LENGTH);
   const words = normalizeForSearch(description).split(NON_LETTERS);
-  const merchant = cleanMerchantName(description).slice(0, MAX_NAME_LENGTH) || undefined;
+  // A debit keeps its reference in the name, because a reference such as RENT gives the category.
+  const [name = '', reference] = direction === 'credit' ? description.split(PAYER_REFERENCE) : [description];
+  const merchant = cleanMerchantName(name).slice(0, MAX_NAME_LENGTH) || undefined;
   const kind = direction === 'debit' ? classifyDebit(words) : classifyCredit(words, wallet, isCreditCard);
-  return { ...kind, direction, amountMinor, currency, merchant, note: row.note?.slice(0, MAX_NOTE_LENGTH), spans: [] };
+  return {
+    ...kind,
+    direction,
+    amountMinor,
+    currency,
+    merchant,
+    note: (row.note ?? reference)?.slice(0, MAX_NOTE_LENGTH),
+    spans: [],
+  };
 }

@@ -15,7 +15,7 @@ import { createBatch, listChanges, stageCapture, type Batch } from '../batch/bat
 import { isParsedCapture, listImportIds, type ParsedCapture } from '../captureFields';
 import { UNSURE_CONFIDENCE } from '../confidence';
 import { applyRowCategory } from './applyRowCategory';
-import { matchFiles } from './matchFiles';
+import { matchFiles, type RowMatch } from './matchFiles';
 import { listEdges, matchRows } from './matchRows';
 import { parseStatementRow, type ImportRow } from './parseStatementRow';
 import { listStoredRows, stageImportIds } from './storedRows';
@@ -32,6 +32,8 @@ export interface ImportPlan {
   changes: RecordChange[];
   /** One per row, in the order of the rows. */
   rowStatuses: ImportRowStatus[];
+  /** The signed total of the rows that an earlier import dated after this file's end. */
+  deferredChangeMinor: number;
 }
 
 const ROW_CONFIDENCE = 0.95;
@@ -78,10 +80,9 @@ function createRowCaptures(
 }
 
 /** Returns the rows that no earlier file lists. The earlier rows record that this import has them too. */
-function* removeImportedRows(batch: Batch, wallet: Wallet, captures: ParsedCapture[]): Task<ParsedCapture[]> {
-  const storedRows = listStoredRows(batch.data).filter(({ walletId }) => walletId === wallet.id);
+function removeImportedRows(batch: Batch, captures: ParsedCapture[], matches: RowMatch[]): ParsedCapture[] {
   const newRowsById = new Map(captures.map((capture) => [capture.id, capture]));
-  for (const { row, original, verdict } of yield* matchFiles(captures, storedRows, batch.data.ledger.timeZone)) {
+  for (const { row, original, verdict } of matches) {
     if (verdict === 'same') {
       stageImportIds(batch, original.id, [original, row].flatMap(listImportIds));
       newRowsById.delete(row.id);
@@ -90,6 +91,14 @@ function* removeImportedRows(batch: Batch, wallet: Wallet, captures: ParsedCaptu
     }
   }
   return [...newRowsById.values()].filter(({ id }) => !isParsedCapture(batch.captures.findById(id)));
+}
+
+function sumDeferredChanges(matches: RowMatch[], endDate: LocalDate, timeZone: string): number {
+  const endAt = getInstant(endDate, '23:59', timeZone);
+  return sumBy(
+    matches.filter(({ original, verdict }) => verdict === 'same' && original.receivedAt > endAt),
+    ({ row: { parsed } }) => (parsed.direction === 'debit' ? -parsed.amountMinor : parsed.amountMinor),
+  );
 }
 
 function getRowStatus(savedCapture: Draft<Capture> | undefined): ImportRowStatus {
@@ -111,14 +120,17 @@ export function* createImportTask(
   const batch = createBatch(data, now);
   const importId = deriveImportId(wallet, rows);
   const captures = yield* createRowCaptures(data, wallet, rows, importId);
-  const newCaptures = yield* removeImportedRows(batch, wallet, captures);
+  const storedRows = listStoredRows(data).filter((row) => row.walletId === walletId);
+  const matches = yield* matchFiles(captures, storedRows, data.ledger.timeZone);
+  const newCaptures = removeImportedRows(batch, captures, matches);
   yield* mapInChunks(newCaptures, (capture) => stageCapture(batch, capture), [0.6, 0.7]);
   const endDate = rows.reduce((latest, { date }) => (date > latest ? date : latest), '');
   const edges = yield* mapInChunks(newCaptures, (capture) => listEdges(batch, capture, endDate), [0.7, 1]);
   matchRows(batch, edges.flat());
   const savedById = new Map(newCaptures.map(({ id }) => [id, batch.changedCaptures.get(id)]));
   const rowStatuses = captures.map(({ id }) => getRowStatus(savedById.get(id)));
-  return { importId, changes: listChanges(batch), rowStatuses };
+  const deferredChangeMinor = matches.length > 0 ? sumDeferredChanges(matches, endDate, data.ledger.timeZone) : 0;
+  return { importId, changes: listChanges(batch), rowStatuses, deferredChangeMinor };
 }
 
 /** Ingests the rows of one statement. They use no quota, and no row creates a transaction until the user accepts it. */

@@ -25,6 +25,14 @@ test('takes the category and the note from the file', () => {
   });
 });
 
+test.each([
+  ['debit', 'SEVERN WATER DD', { merchant: 'Severn Water' }],
+  ['debit', 'STANDING ORDER TO J HART REF RENT', { categoryId: 'housing' }],
+  ['credit', 'FASTER PAYMENT FROM TOM REID REF PIZZA', { merchant: 'Tom Reid', note: 'PIZZA' }],
+] as const)('reads the British %s "%s"', (direction, description, expected) => {
+  expect(reviewRow({ direction, description })?.transaction).toMatchObject(expected);
+});
+
 test('never lets a doubtful row look right', () => {
   expect(reviewRow({ isDoubtful: true })?.isConfident).toBe(false);
 });

@@ -9,6 +9,7 @@ import {
   LEGAL_SUFFIXES,
   LOCATION_CONNECTORS,
   LOCATION_SUFFIXES,
+  PAYMENT_CODES,
   PROCESSORS,
   REGION_CODES,
 } from './data/descriptorWords';
@@ -43,7 +44,7 @@ const getVocabulary = createLazyGetter(() => ({
   processors: createKeySet(PROCESSORS),
   suffixes: createKeySet(`${LOCATION_SUFFIXES},${LEGAL_SUFFIXES}`),
   connectors: createKeySet(LOCATION_CONNECTORS),
-  regionCodes: new Set(parseTermList(REGION_CODES)),
+  suffixCodes: new Set([REGION_CODES, PAYMENT_CODES].flatMap(parseTermList)),
 }));
 
 /** A descriptor that holds only the bank's wording is returned whole. */
@@ -66,10 +67,10 @@ function isNameEnd(word: string): boolean {
   );
 }
 
-/** Returns the count of final words that form a location or a legal form. */
+/** Returns the count of final words that form a location, a legal form or a payment code. */
 function countSuffixWords(words: readonly string[]): number {
-  const { suffixes, connectors, regionCodes } = getVocabulary();
-  let suffixWordCount = regionCodes.has(words.at(-1) ?? '') ? 1 : 0;
+  const { suffixes, connectors, suffixCodes } = getVocabulary();
+  let suffixWordCount = suffixCodes.has(words.at(-1) ?? '') ? 1 : 0;
   let key = '';
   for (let wordCount = 1; wordCount <= Math.min(words.length, MAX_SUFFIX_WORD_COUNT); wordCount += 1) {
     key = getTermKey(words.at(-wordCount) ?? '') + key;

@@ -64,7 +64,7 @@ export function useImportActions(): ImportActions {
       .updateValue(storage, store.userId, (layouts) => addLayout(layouts, layout))
       .catch(createErrorReporter('saveStatementLayout'));
     closeFile();
-    navigation.navigate('ReviewInbox');
+    if (preview.newRows.length > 0) navigation.navigate('ReviewInbox');
     if (useSetupJob.getState().isAwaitingStatement || isHistoryStatement(preview.newRows.length, preview.range))
       return navigation.navigate('MoneySetup');
     showToast({

@@ -26,6 +26,9 @@ export const REGION_CODES: TermList = `
   IE, IRL, NZ, NZL, US, USA, NL, NLD, FR, FRA, SE, SWE, LUX, SG, SGP, TR, CA, NY, TX, FL, WA, IL, NJ, GA, NC, VA, AZ, NV, DC
   CAI, ALX, RUH, JED, DMM, DOH, MCT, AMM`;
 
+/** British banks end a description with the kind of payment, such as DD for a direct debit. They count only in capitals. */
+export const PAYMENT_CODES: TermList = `DD, DDR, SO, STO, BGC, FPI, FPO, BCC, CLP`;
+
 export const LEGAL_SUFFIXES: TermList = `LLC, Ltd, Limited, Inc, PLC, WLL, SPC, FZE, FZCO, FZ LLC, DMCC, PJSC, SAE, SARL, BV, GmbH, Pty, Br`;
 
 /** A location after one of these words is part of the name: "Taste of Beirut". */
@@ -46,6 +49,7 @@ export const BANK_PREFIXES: TermList = `
   Check card purchase, Dbt crd, POS purchase, POS debit, POS pur, POS transaction, Point of sale, PIN purchase, Visa purchase
   Visa debit purchase, Visa debit, Mobile purchase, Online purchase, Internet purchase, Ecom purchase, Local purchase
   International purchase, Contactless payment, Contactless purchase, Contactless, Card payment to, Direct debit payment to
+  Faster payment from, Faster payment to, Faster payments receipt from, Standing order to, Bill payment from, Bank giro credit
   Direct debit to, Direct debit, ACH debit, EFTPOS, Apple Pay purchase, Paiement CB, Paiement par carte, Achat CB, Achat par carte
   شراء عبر نقاط البيع, شراء نقاط البيع, مشتريات نقاط البيع, شراء عبر الإنترنت, عملية شراء من, عملية شراء, شراء من`;
 
