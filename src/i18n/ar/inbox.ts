@@ -91,7 +91,7 @@ export const inbox: ArabicMessages<typeof english> = {
     counterpart: 'تحويل واحد مع طرفه الآخر',
     refund: 'استرداد لعملية شراء سابقة',
     scheduled: 'دفعة مجدولة، وتُحسب مرة واحدة',
-    merged: 'وصلت بطريقة أخرى أيضًا، وتُحسب مرة واحدة',
+    merged: 'وصلت مرة أخرى، وتُحسب مرة واحدة',
     reject: 'إضافتها منفصلة',
   },
   pair: {
@@ -104,7 +104,7 @@ export const inbox: ArabicMessages<typeof english> = {
   },
   toast: {
     addedOne: 'تمت إضافة {{name}}، {{amount}}',
-    matchedOne: 'تمت مطابقة {{name}}، {{amount}}. تُحسب مرة واحدة.',
+    matchedOne: 'تمت مطابقة {{name}}، {{amount}}، لتُحسب مرة واحدة',
     added: {
       zero: 'لم تُضف أي رسالة',
       one: 'أُضيفت رسالة بنكية',

@@ -31,7 +31,7 @@ export const questions: ArabicMessages<typeof english> = {
     confirm: 'نعم، أنا',
     reject: 'شخص آخر',
   },
-  billedAmount: { prompt: 'كم كان المبلغ بعملتك؟', enter: 'أدخل المبلغ', skip: 'أضفها بدونه' },
+  billedAmount: { prompt: 'كم كان المبلغ بعملتك؟', enter: 'أدخل المبلغ', skip: 'أضفها بلا سعر صرف' },
   applePay: {
     prompt: 'هل تمّت هذه الدفعة؟',
     detail: 'يبلّغ Apple Pay عن المدفوعات المرفوضة أيضًا.',

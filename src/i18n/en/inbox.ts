@@ -67,7 +67,7 @@ export const inbox = {
     counterpart: 'One transfer with its other side',
     refund: 'Refund of an earlier purchase',
     scheduled: 'A scheduled payment, so it counts once',
-    merged: 'Also reported another way, counted once',
+    merged: 'Reported again, counted once',
     reject: 'Add it separately',
   },
   pair: {
@@ -80,7 +80,7 @@ export const inbox = {
   },
   toast: {
     addedOne: 'Added {{name}}, {{amount}}',
-    matchedOne: 'Matched {{name}}, {{amount}}. It counts once.',
+    matchedOne: 'Matched {{name}}, {{amount}}, so it counts once',
     added: { one: 'Added 1 bank text', other: 'Added {{count}} bank texts' },
     merged: 'Counted once',
     nothingAdded: 'These need a closer look, so nothing was added.',

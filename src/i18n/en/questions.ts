@@ -32,7 +32,7 @@ export const questions = {
     confirm: 'Yes, that’s me',
     reject: 'Someone else',
   },
-  billedAmount: { prompt: 'How much was this in your currency?', enter: 'Enter the amount', skip: 'Add it without' },
+  billedAmount: { prompt: 'How much was this in your currency?', enter: 'Enter the amount', skip: 'Add with no rate' },
   applePay: {
     prompt: 'Did this payment go through?',
     detail: 'Apple Pay reports declined payments too.',

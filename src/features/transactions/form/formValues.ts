@@ -1,6 +1,7 @@
 import { getLocalDate, getLocalTime, type Instant } from '@safi/core/calendar';
 import { findWallet, listPaymentWallets } from '@safi/core/ledger';
 import { formatDecimal, scaleAmount } from '@safi/core/money';
+import { groupBy } from '@safi/core/primitives';
 import type { AccountData, Draft, Transaction, Wallet } from '@safi/core/records';
 import {
   getUnrefundedAmount,
@@ -36,13 +37,21 @@ export interface FormDefaults {
   destinationWalletId?: string;
 }
 
-/** A transfer starts from a bank account, and anything else from the wallet of the latest typed expense. */
+/**
+ * A transfer starts from a bank account, and anything else from the wallet of the latest typed expense. Where that leaves
+ * a choice, the wallet with the most transactions in recent months wins, then the oldest.
+ */
 function findDefaultWallet(data: AccountData, { kind, destinationWalletId }: FormDefaults): Wallet | undefined {
-  const wallets = listPaymentWallets(data).filter(({ id }) => id !== destinationWalletId);
-  const lastTyped = data.transactions
-    .slice(0, RECENT_MONTH_COUNT)
-    .flatMap(({ records }) => records)
-    .find(({ source, type }) => source === 'manual' && type === 'expense');
+  const recentTransactions = data.transactions.slice(0, RECENT_MONTH_COUNT).flatMap(({ records }) => records);
+  const transactionsByWalletId = groupBy(recentTransactions, ({ walletId }) => walletId);
+  const countTransactions = ({ id }: Wallet): number => transactionsByWalletId.get(id)?.length ?? 0;
+  const wallets = listPaymentWallets(data)
+    .filter(({ id }) => id !== destinationWalletId)
+    .sort(
+      (first, second) =>
+        countTransactions(second) - countTransactions(first) || first.openingBalanceAt - second.openingBalanceAt,
+    );
+  const lastTyped = recentTransactions.find(({ source, type }) => source === 'manual' && type === 'expense');
   const preferredWallet = wallets.find(({ id, type }) =>
     kind === 'transfer' ? type === 'bank' : id === lastTyped?.walletId,
   );

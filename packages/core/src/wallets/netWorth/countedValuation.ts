@@ -15,30 +15,46 @@ const listOwnTransfers = memoizeByPartition(({ records }: MonthPartition<Transac
   records.filter(({ counterpartWalletId }) => counterpartWalletId !== undefined),
 );
 
-/** Keeps the `transfers`, newest first, from the first observation of `otherWallet` on. No total included an earlier one. */
-function selectObservedTransfers(
-  data: AccountData,
-  otherWallet: Wallet | undefined,
-  transfers: readonly Transaction[],
-): Transaction[] {
-  const observation = otherWallet && findObservation(data, otherWallet, transfers.at(-1)?.occurredAt);
-  return observation ? transfers.filter(({ occurredAt }) => occurredAt >= observation.observedAt) : [];
+interface OwnTransfer {
+  occurredAt: Instant;
+  changeMinor: number;
+  /** It precedes the other wallet's first observation, so it changed only that wallet's earlier balances. */
+  isBeforeObservation: boolean;
 }
 
-/** Returns what is left of the money that was moved into the wallet from the user's other wallets. */
-function sumMovedMoney(data: AccountData, wallet: Wallet, endAt: Instant): number {
-  if (isCreditWallet(data, wallet)) return 0;
+/** Lists the transfers between `wallet` and the wallets whose balance is known. */
+function listKnownTransfers(data: AccountData, wallet: Wallet): OwnTransfer[] {
   const transfers = data.transactions
     .flatMap((partition) => listOwnTransfers(partition))
-    .filter((transfer) => transfer.occurredAt <= endAt && getBalanceChange(transfer, wallet.id) !== 0);
+    .filter((transfer) => getBalanceChange(transfer, wallet.id) !== 0);
   const transfersByOtherWalletId = groupBy(transfers, ({ walletId, counterpartWalletId }) =>
     walletId === wallet.id ? counterpartWalletId : walletId,
   );
-  const observedTransfers = [...transfersByOtherWalletId].flatMap(([otherWalletId, group]) =>
-    selectObservedTransfers(data, findWallet(data, otherWalletId), group),
+  return [...transfersByOtherWalletId].flatMap(([otherWalletId, group]) => {
+    const otherWallet = findWallet(data, otherWalletId);
+    const oldestTransfer = group.at(-1);
+    const observation = otherWallet && findObservation(data, otherWallet, oldestTransfer?.occurredAt);
+    if (!observation) return [];
+    return group.map((transfer) => ({
+      occurredAt: transfer.occurredAt,
+      changeMinor: getBalanceChange(transfer, wallet.id),
+      isBeforeObservation: transfer.occurredAt < observation.observedAt,
+    }));
+  });
+}
+
+/** Returns what is left of the money that was moved into the wallet: the opposite of its effect on the other balances. */
+function sumMovedMoney(data: AccountData, wallet: Wallet, endAt: Instant): number {
+  if (isCreditWallet(data, wallet)) return 0;
+  const transfers = listKnownTransfers(data, wallet);
+  const movedMinor = sumBy(transfers, ({ occurredAt, changeMinor, isBeforeObservation }) =>
+    !isBeforeObservation && occurredAt <= endAt ? changeMinor : 0,
   );
-  const movedMinor = sumBy(observedTransfers, (transfer) => getBalanceChange(transfer, wallet.id));
-  return Math.max(0, Math.min(movedMinor, sumBalanceChanges(data, wallet.id, { startAt: -Infinity, endAt })));
+  const earlierBalanceOffsetMinor = sumBy(transfers, ({ occurredAt, changeMinor, isBeforeObservation }) =>
+    isBeforeObservation && occurredAt > endAt ? changeMinor : 0,
+  );
+  const netChangeMinor = sumBalanceChanges(data, wallet.id, { startAt: -Infinity, endAt });
+  return Math.max(0, Math.min(movedMinor, netChangeMinor)) - earlierBalanceOffsetMinor;
 }
 
 /**

@@ -30,15 +30,18 @@ describe.each(['bank', 'cash'] as const)('a new %s wallet with no balance', (typ
     expect(getNetWorth(data, TEST_NOW).totalMinor).toBe(10_000_00);
   });
 
-  test('leaves net worth unchanged when the transfer precedes the starting balance of its source', () => {
-    const wallets = [{ ...bank, openingBalanceAt: TEST_NOW }, added];
-    const firstDayData = {
-      ...buildTestData({ wallets, transactions: [transfer] }),
-      profile: { ...data.profile, createdAt: TEST_NOW },
-    };
+  test.each(['2027-01-15', '2027-01-13'])(
+    "leaves net worth on %s unchanged by a transfer before its source's starting balance",
+    (date) => {
+      const wallets = [{ ...bank, openingBalanceAt: TEST_NOW }, added];
+      const firstDayData = {
+        ...buildTestData({ wallets, transactions: [transfer] }),
+        profile: { ...data.profile, createdAt: TEST_NOW },
+      };
 
-    expect(getNetWorth(firstDayData, TEST_NOW).totalMinor).toBe(10_000_00);
-  });
+      expect(getNetWorth(firstDayData, TEST_NOW, date).totalMinor).toBe(10_000_00);
+    },
+  );
 
   test('is unknown unless it is cash', () => {
     expect(listUnknownWallets(data)).toHaveLength(type === 'cash' ? 0 : 1);
