@@ -80,6 +80,11 @@ function isCardCredit(batch: Batch, credit: Draft<Transaction>): boolean {
   return isStatedRepayment(batch, credit) || findWallet(batch.data, credit.walletId)?.type === 'card';
 }
 
+/** A bank that cuts a payee's name short leaves too little of it to tell a person from a shop. */
+function isTruncatedOwnName(data: AccountData, name: string | undefined): boolean {
+  return name !== undefined && ['own', 'compatible'].includes(identifyName(data, `${name}*`));
+}
+
 export function identifyParty(batch: Batch, side: Draft<Transaction>, otherSide: Draft<Transaction>): Party {
   const { data } = batch;
   const otherWallet = findWallet(data, otherSide.walletId);
@@ -88,6 +93,8 @@ export function identifyParty(batch: Batch, side: Draft<Transaction>, otherSide:
   const name = getStatedName(batch, side);
   if (side.type === 'expense') {
     if (isFundingCharge(data, side, otherSide) || identifyName(data, name) === 'own') return 'own';
+    if (isTruncatedOwnName(data, name) && identifyName(data, getStatedName(batch, otherSide)) === 'own')
+      return 'compatible';
     return parsed?.isBareDebit && name === undefined ? 'unnamed' : 'excluded';
   }
 

@@ -59,3 +59,12 @@ test.each(['FUNDS TRANSFER', 'OUTWARD REMITTANCE'])('the description "%s" names 
 
   expect(inbox.getTotals()).toEqual({ bank: -900, savings: 900 });
 });
+
+test("a debit to the start of the user's name joins a credit from the user", () => {
+  const inbox = replayTestAlerts([
+    buildTestAlert('تم سحب 900 جنيه من حساب رقم 2046 الى MON##########EL'),
+    buildTestAlert('Transfer of EGP 900.00 was received to your account 3308 from MONA ADEL', 1, 'NBE'),
+  ]);
+
+  expect(inbox.getTotals()).toEqual({ bank: -900, savings: 900 });
+});

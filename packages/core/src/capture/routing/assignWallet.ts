@@ -15,7 +15,9 @@ import { routeMergedCapture } from '../posting/preparePosting';
 import { findWalletByBalance } from '../reconciliation/findWalletByBalance';
 import { isSenderInQuestion } from '../trust/isTrustedCapture';
 import { findArchivedWallet } from './findArchivedWallet';
+import { findPurchaseWallet } from './findPurchaseWallet';
 import { getAccountLast4, listSenderWallets, routeWallet } from './routeWallet';
+import { findAnsweredWallet } from './walletAnswers';
 import { contradictsLast4, hasLast4 } from './walletIdentity';
 
 /** A notice routes like a purchase with its digits. A lender's due notice belongs to no wallet. */
@@ -34,6 +36,8 @@ function findCertainWalletId(batch: Batch, capture: Draft<Capture>): string | un
   const unassigned = { ...capture, walletId: undefined };
   if (isSenderInQuestion(batch.data, unassigned)) return undefined;
   if (!isParsedCapture(unassigned)) return routeNotice(batch.data, unassigned);
+  const purchaseWallet = findPurchaseWallet(batch, unassigned);
+  if (purchaseWallet && !findAnsweredWallet(batch.data, unassigned)) return purchaseWallet.id;
   const { wallet, walletOptions } = routeMergedCapture(batch, unassigned).route;
   // Where the wording leaves a choice, the wallet that a balance selected stays.
   const isOpenChoice = (option: Wallet): boolean =>

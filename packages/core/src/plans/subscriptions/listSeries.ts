@@ -1,3 +1,4 @@
+import { countDaysBetween } from '@safi/core/calendar';
 import { groupBy } from '@safi/core/primitives';
 import type { Transaction } from '@safi/core/records';
 
@@ -74,6 +75,12 @@ function countSince(series: SeriesPayments, payments: readonly Transaction[]): n
   return payments.filter((payment) => payment.occurredAt >= startAt && !series.includes(payment)).length;
 }
 
+/** True when intervals that each fit the cadence add up to a span that does not. */
+function hasDrift({ payments, cadence: { dayCount, toleranceDayCount } }: Series): boolean {
+  const spanDayCount = countDaysBetween(getOldestPayment(payments).localDate, payments[0].localDate);
+  return Math.abs(spanDayCount - Math.round(spanDayCount / dayCount) * dayCount) > toleranceDayCount;
+}
+
 function isCoincidence(
   series: Series,
   payments: readonly Transaction[],
@@ -83,6 +90,7 @@ function isCoincidence(
   const { minPaymentCount, dayCount } = series.cadence;
   // A long period leaves a payee more room to repeat an amount by chance, so it takes one payment more.
   if (length < minPaymentCount + (dayCount > MONTH_DAY_COUNT ? 1 : 0)) return true;
+  if (length === minPaymentCount && hasDrift(series)) return true;
   if (countMostRepeatedAmount(series) < minPaymentCount)
     return countSince(series.payments, singlePayments) > length * MAX_SIMILAR_PAYMENT_RATIO;
   if (countSince(series.payments, payments) <= length * MAX_OTHER_PAYMENT_RATIO) return false;
@@ -122,12 +130,20 @@ function splitIntoAmountBands(payments: readonly Transaction[]): Transaction[][]
   return [...groupBy(payments, ({ amountMinor }) => bandByAmount.get(amountMinor)).values()];
 }
 
+/** Among frequent payments of similar amounts, some fall a period apart by chance. */
+function findDominantRun(band: readonly Transaction[]): Series | undefined {
+  const run = findLatestRun(band, true);
+  return run && countSince(run.payments, band) <= run.payments.length * MAX_BUSY_SIMILAR_PAYMENT_RATIO
+    ? run
+    : undefined;
+}
+
 /** Finds, for example, a varying wage among small unnamed credits. With no repeated price it takes two payments more. */
 function listVaryingSeries(payments: readonly Transaction[]): Series[] {
   if (payments.length < MIN_VARYING_PAYMENT_COUNT) return [];
   return splitIntoAmountBands(payments)
     .filter((band) => band.length >= MIN_VARYING_PAYMENT_COUNT)
-    .flatMap((band) => findLatestRun(band, true) ?? [])
+    .flatMap((band) => findDominantRun(band) ?? [])
     .filter((series) => series.payments.length >= series.cadence.minPaymentCount + EXTRA_VARYING_PAYMENT_COUNT);
 }
 

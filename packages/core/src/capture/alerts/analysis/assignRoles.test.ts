@@ -7,6 +7,8 @@ test.each([
   ['تم تحويل 50 جنيه رسوم التحويل 1 جنيه', 'fee'],
   ['£50 deposited, we charged a £1 fee', 'fee'],
   ['Paid USD 50, equivalent to SAR 190', 'billed'],
+  ['Paid USD 50. Your monthly limit is equivalent to SAR 900', 'incidental'],
+  ['تم خصم USD 50 والمتبقي من حد الاستخدام الدولي بما يعادل 900 جم', 'incidental'],
   ['Paid AED 50. Outstanding balance AED 90', 'due'],
   ['Your $50 purchase was more than the $10 in your settings', 'threshold'],
   ['Paid SAR 50 including VAT SAR 6.52', 'incidental'],

@@ -43,6 +43,17 @@ function isAlertHeading(tokens: readonly AlertToken[], index: number, amount: Am
   return tokens.slice(Math.max(0, index - MAX_HEADING_LENGTH), index).some((token) => hasTag(token, 'threshold'));
 }
 
+/** In "remaining limit, equivalent to $90", the equivalent is that of the limit and not of the payment. */
+function isEquivalentOfBalance(tokens: readonly AlertToken[], index: number, minIndex: number): boolean {
+  if (getRole(tokens[index]) !== 'billed') return false;
+  for (let labelIndex = index - 1; labelIndex >= minIndex; labelIndex--) {
+    const token = tokens[labelIndex];
+    if (token?.kind !== 'word' || hasTag(token, 'past')) break;
+    if (hasAnyTag(token, ['limit', 'balance', 'incidental']) && !isSourceOfFunds(tokens, labelIndex)) return true;
+  }
+  return false;
+}
+
 function findRoleBefore(
   tokens: readonly AlertToken[],
   amount: AmountMention,
@@ -57,6 +68,7 @@ function findRoleBefore(
     // The word before "balance" can change its meaning: "outstanding balance", "limit available".
     if (role) return tokenRole === 'due' || tokenRole === 'limit' || tokenRole === 'incidental' ? tokenRole : role;
     if (isAlertHeading(tokens, index, amount)) continue;
+    if (isEquivalentOfBalance(tokens, index, minIndex)) return 'incidental';
     if (tokenRole && tokenRole !== 'balance') return tokenRole;
     role = tokenRole;
     if (!role && hasTag(token, 'movement')) return findRoleOfMovement(tokens, index, minIndex);

@@ -1,0 +1,25 @@
+import { buildTestData, buildTestTransaction } from '@safi/core/testing';
+
+import { listSeries } from './listSeries';
+
+function buildPayments(amountByDate: Record<string, number>) {
+  const transactions = Object.entries(amountByDate).map(([localDate, amountMinor]) =>
+    buildTestTransaction({ id: localDate, localDate, occurredAt: Date.parse(`${localDate}T10:00Z`), amountMinor }),
+  );
+  return buildTestData({ transactions })
+    .transactions.flatMap(({ records }) => records)
+    .sort((first, second) => second.occurredAt - first.occurredAt);
+}
+
+test('three equal amounts that drift through the month, among other payments, are no series', () => {
+  const payments = buildPayments({ '2026-10-20': 400, '2026-11-15': 400, '2026-11-25': 90, '2026-12-11': 400 });
+
+  expect(listSeries(payments)).toEqual([]);
+});
+
+test('five monthly purchases among similar ones are no series', () => {
+  const monthly = { '2026-08-10': 410, '2026-09-10': 380, '2026-10-10': 450, '2026-11-10': 360, '2026-12-10': 430 };
+  const payments = buildPayments({ ...monthly, '2026-09-20': 395, '2026-10-29': 440, '2026-11-19': 370 });
+
+  expect(listSeries(payments)).toEqual([]);
+});
