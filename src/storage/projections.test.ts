@@ -1,4 +1,4 @@
-import { planSharingStep, planStopSharing, planTransactionSharing } from '@safi/core/account';
+import { planKeepPrivate, planSharingStep, planStopSharing, planTransactionSharing } from '@safi/core/account';
 import { planUndoChanges, type Transaction } from '@safi/core/records';
 import { buildTestInstallmentPlan, buildTestTransaction, TEST_LEDGER_ID, TEST_NOW } from '@safi/core/testing';
 import { getProjectionChecksums, planMonthProjections } from '@safi/core/transactions';
@@ -84,6 +84,21 @@ describe('a wallet', () => {
     await mona.saveTransaction({ localDate: '2027-01-16' });
 
     expect(mona.listShared()).toHaveLength(expectedCount);
+  });
+
+  test.each([
+    ['bank', 'savings'],
+    ['savings', 'bank'],
+  ])('shares no private transaction when %s is merged into %s', async (sourceId, targetId) => {
+    const mona = await openSharingMember();
+    await mona.saveTransaction({ merchant: 'Zooba' });
+    await mona.saveTransaction({ merchant: 'Jeweller', walletId: 'savings' });
+
+    await mona.store.commitChanges((data) =>
+      planKeepPrivate(data, planMergeWallets(data, { sourceId, targetId }), TEST_NOW),
+    );
+
+    expect(mona.listShared()).toMatchObject([{ merchant: 'Zooba' }]);
   });
 
   test('stays shared after it is merged into another', async () => {

@@ -175,6 +175,7 @@ export const wallets = {
     question: 'Which wallet is the same account as {{name}}?',
     result:
       'Everything in {{name}} moves to {{target}}. The balances aren’t added up: the more recently confirmed one is kept.',
+    sharing: 'Sharing carries over to new transactions. Earlier private ones stay private.',
     balance: '{{target}} will show {{amount}}',
     action: 'Merge',
     usedByMember: 'Another member has entries in this wallet, and only they can move them.',

@@ -1,4 +1,5 @@
 export { listExcludedTransactions, planExclusion } from './household/exclusions';
+export { planKeepPrivate } from './household/planKeepPrivate';
 export {
   canShareTransaction,
   hasSharedMerchantHistory,
@@ -19,6 +20,7 @@ export {
 } from './household/sharingChoices';
 export {
   getWalletSharing,
+  isWalletShared,
   listShareableWallets,
   planWalletSharing,
   planWithdrawWallet,

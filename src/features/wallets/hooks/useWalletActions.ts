@@ -1,3 +1,4 @@
+import { planKeepPrivate } from '@safi/core/account';
 import type { AccountData, RecordChange, Wallet } from '@safi/core/records';
 import {
   planCloseWallet,
@@ -47,7 +48,8 @@ export function useWalletActions({ id: walletId, name }: Wallet): WalletActions 
       ),
     mergeWallet: (target) =>
       commitWithUndo(
-        (data) => planMergeWallets(data, { sourceId: walletId, targetId: target.id }),
+        (data) =>
+          planKeepPrivate(data, planMergeWallets(data, { sourceId: walletId, targetId: target.id }), clock.getNow()),
         t('wallets.merge.done', { name, target: target.name }),
       ),
     archiveWallet: (targetId) => commitArchive(targetId, (data) => planSetArchived(data, walletId, true)),

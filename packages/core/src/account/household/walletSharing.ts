@@ -34,6 +34,13 @@ export function getWalletSharing(data: AccountData, { sharedLedgerId, walletId }
   };
 }
 
+/** True when the new transactions of the personal wallet `walletId` go to any shared ledger. */
+export function isWalletShared(data: AccountData, walletId: string): boolean {
+  const isSharedWith = (sharedLedgerId: string): boolean =>
+    getWalletSharing(data, { sharedLedgerId, walletId }).startDate !== undefined;
+  return !data.ledger.isShared && data.ledgers.some(({ id }) => isSharedWith(id));
+}
+
 /** Includes an archived wallet that was shared, so that its past can be withdrawn. Cash comes last. */
 export function listShareableWallets(data: AccountData, sharedLedgerId: string): Wallet[] {
   return data.wallets

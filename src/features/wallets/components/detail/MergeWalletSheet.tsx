@@ -1,3 +1,4 @@
+import { isWalletShared } from '@safi/core/account';
 import type { Wallet } from '@safi/core/records';
 import { getMergedBalance, isUsedByOtherMember, listMergeTargets } from '@safi/core/wallets';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -19,11 +20,13 @@ function MergeResult({ source, target }: { source: Wallet; target: Wallet }): Re
     getMergedBalance(data, { sourceId: source.id, targetId: target.id }, clock.getNow()),
   );
   const amount = balanceMinor === undefined ? undefined : formatMoney(balanceMinor, target.currency);
+  const result = t('wallets.merge.result', { name: source.name, target: target.name });
+  const isShared = [source, target].some(({ id }) => isWalletShared(data, id));
   return (
     <Notice
       tint="blue"
       title={amount && t('wallets.merge.balance', { target: target.name, amount })}
-      message={t('wallets.merge.result', { name: source.name, target: target.name })}
+      message={isShared ? `${result} ${t('wallets.merge.sharing')}` : result}
     />
   );
 }
