@@ -322,7 +322,7 @@ service cloud.firestore {
     }
 
     function isValidCaptures(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion channel rawText sender receivedAt deliveredAt deviceSource hasRepeatedRun importId otherImportIds possibleOriginalId parsed notice confidence parserVersion patternsVersion state duplicateOfId walletId transactionId previousMovement isAutoPostBlocked isMatchRejected isSenderUnconfirmed hasServerCopy countsTowardQuota quotaMonth syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion channel dateOrder rawText sender receivedAt deliveredAt deviceSource hasRepeatedRun importId otherImportIds possibleOriginalId parsed notice confidence parserVersion patternsVersion state duplicateOfId walletId transactionId previousMovement isAutoPostBlocked isMatchRejected isSenderUnconfirmed hasServerCopy countsTowardQuota quotaMonth syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -330,6 +330,7 @@ service cloud.firestore {
         && value.deleted is bool
         && ("schemaVersion" in value ? value.schemaVersion is int && value.schemaVersion >= 1 : true)
         && value.channel.matches("sms|notification|share|import")
+        && value.get("dateOrder", "dayFirst").matches("dayFirst|monthFirst")
         && value.rawText is string && value.rawText.size() >= 1 && value.rawText.size() <= 8000
         && value.sender.matches("(?s:.){0,120}")
         && value.receivedAt is int && value.receivedAt >= 0 && value.receivedAt <= 253370764800000

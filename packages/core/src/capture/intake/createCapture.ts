@@ -53,9 +53,14 @@ export function getParserFields(result: AlertResult): Pick<Capture, 'state' | 'p
     : { state: 'failed', confidence: 0 };
 }
 
+/** Returns the alert that `capture` was created from. */
+export function getCaptureAlert({ rawText, sender, channel, receivedAt, dateOrder }: Draft<Capture>): Alert {
+  return { text: rawText, sender, channel, receivedAt, dateOrder };
+}
+
 /** Returns a pending, informational or failed capture, or the reason to keep nothing. */
 export function createCapture(alert: Alert, context: AlertContext): CaptureResult {
-  const { channel, receivedAt, deliveredAt } = alert;
+  const { channel, receivedAt, deliveredAt, dateOrder } = alert;
   const text = alert.text.trim();
   if (text === '') return { isKept: false, reason: 'empty' };
   if (text.length > MAX_ALERT_LENGTH) return { isKept: false, reason: 'tooLong' };
@@ -71,6 +76,7 @@ export function createCapture(alert: Alert, context: AlertContext): CaptureResul
     capture: {
       ...fields,
       ...(deliveredAt !== undefined && { deliveredAt }),
+      ...(dateOrder && { dateOrder }),
       ...getParserFields(result),
       ...getParserVersions(context),
     },

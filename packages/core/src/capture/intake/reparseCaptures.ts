@@ -10,7 +10,7 @@ import { applySenderFormats } from '../learning/senderFormats';
 import { PENDING_FIELDS } from '../posting/detachCapture';
 import { listWaitingAlerts } from '../review/waitingCaptures';
 import { eraseCapture } from '../trust/eraseCapture';
-import { buildAlertContext, getParserFields, getParserVersions } from './createCapture';
+import { buildAlertContext, getCaptureAlert, getParserFields, getParserVersions } from './createCapture';
 
 /** Bounds the time for which one commit blocks the JavaScript thread. */
 export const MAX_REPARSE_COUNT = 200;
@@ -45,8 +45,7 @@ function mergeReadings({ parsed: previous, channel, parserVersion }: Draft<Captu
 }
 
 function reparseCapture(batch: Batch, capture: Draft<Capture>, context: AlertContext): void {
-  const { rawText: text, sender, channel, receivedAt } = capture;
-  const result = parseAlert({ text, sender, channel, receivedAt }, context);
+  const result = parseAlert(getCaptureAlert(capture), context);
   const stamped = { ...capture, ...getParserVersions(context) };
   if (result.isTransaction) {
     stageCapture(batch, { ...stamped, ...getParserFields(result), parsed: mergeReadings(capture, result.parsed) });

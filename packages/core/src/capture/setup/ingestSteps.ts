@@ -3,9 +3,10 @@ import type { Instant } from '@safi/core/calendar';
 import { splitIntoChunks } from '@safi/core/primitives';
 import type { AccountData, Capture, Draft, RecordChange } from '@safi/core/records';
 
-import type { Alert, AlertContext } from '../alerts/alert';
+import type { AlertContext } from '../alerts/alert';
 import { createBatch, listChanges } from '../batch/batch';
 import { compareArrival } from '../captureFields';
+import { getCaptureAlert } from '../intake/createCapture';
 import { planAutoPost, planIngestAlerts } from '../intake/planIngestAlerts';
 import { postConfidentCaptures } from '../review/planAcceptCapture';
 import { listWaitingAlerts } from '../review/waitingCaptures';
@@ -22,10 +23,6 @@ interface History extends Pick<AlertContext, 'bankPatterns'> {
   newTexts: readonly Draft<Capture>[];
   /** The stored texts and statement rows that wait for review. */
   waitingCaptures: readonly Draft<Capture>[];
-}
-
-function toAlert({ rawText, sender, channel, receivedAt }: Draft<Capture>): Alert {
-  return { text: rawText, sender, channel, receivedAt };
 }
 
 function enableAutoPost(data: AccountData): AccountData {
@@ -64,7 +61,7 @@ export function listIngestSteps({
     ...splitByArrival(newTexts).map(
       (texts): CommitStep =>
         (data, now) =>
-          planIngestAlerts(enableAutoPost(data), texts.map(toAlert), now, options).changes,
+          planIngestAlerts(enableAutoPost(data), texts.map(getCaptureAlert), now, options).changes,
     ),
     (data) => planAssignWallets(data, walletIdByCaptureId),
     (data, now) => planAutoPost(enableAutoPost(data), now),

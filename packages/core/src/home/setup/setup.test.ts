@@ -6,6 +6,7 @@ import {
   listPastCaptures,
   listWaitingCaptures,
   planIngestAlerts,
+  splitPastedText,
   type Alert,
 } from '@safi/core/capture';
 import { createMemoryAccount, getPayPeriod, getWalletBalance, type MemoryAccount } from '@safi/core/ledger';
@@ -210,4 +211,28 @@ test.each([1, 2])('a set-up that stopped after %d commits ends with the same rec
   });
 
   expect(summarizeAccount(setUpAccount({ account, alerts }))).toEqual(summarizeAccount(setUpAccount({ alerts })));
+});
+
+describe('a paste', () => {
+  const text = ['11/25/2026', '11/12/2026']
+    .map((date) => `Your debit card 4417 was charged EGP 140.00 at UBER on ${date}`)
+    .join('\n\n');
+
+  function setUpFromPaste(account: MemoryAccount, pastedAt: number) {
+    const proposal = proposeFrom(account, splitPastedText(text, pastedAt, { country: 'EG' }));
+    for (const planStep of listSetupSteps(proposal, resolveChoices(proposal)))
+      account.commitChanges(planStep(account.getData(), TEST_NOW), TEST_NOW);
+    return account.getData().transactions.flatMap(({ records }) => records.map(({ localDate }) => localDate));
+  }
+
+  test('keeps the date order that its texts show', () => {
+    expect(setUpFromPaste(createNewAccount(), TEST_NOW)).toEqual(['2026-11-25', '2026-11-12']);
+  });
+
+  test('posts nothing twice when it is read again later', () => {
+    const account = createNewAccount();
+    setUpFromPaste(account, TEST_NOW - 90 * MINUTE_MS);
+
+    expect(setUpFromPaste(account, TEST_NOW)).toHaveLength(2);
+  });
 });

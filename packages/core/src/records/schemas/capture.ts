@@ -34,6 +34,8 @@ export type Movement = z.infer<typeof movementSchema>;
 
 export const captureSchema = syncedRecordSchema.extend({
   channel: z.enum(['sms', 'notification', 'share', 'import']),
+  /** What the other texts of its paste showed, so that parsing it again gives the same date. */
+  dateOrder: z.enum(['dayFirst', 'monthFirst']).optional(),
   rawText: z.string().min(1).max(MAX_ALERT_LENGTH),
   /** A sender id or an Android package. May be empty. */
   sender: z.string().max(MAX_NAME_LENGTH),

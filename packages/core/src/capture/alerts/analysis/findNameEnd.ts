@@ -80,6 +80,10 @@ function canStartName({ tokens, firstIndex, isMerchantField, isAllCapitals }: Na
   const next = tokens[firstIndex + 1];
   const isInitial = token.end - token.start === 1 && next?.text === '.' && isProperNoun(tokens[firstIndex + 2]);
   if (isInitial) return true;
+  // After an Arabic preposition, an English function word is a name: لـWE.
+  const previous = tokens[firstIndex - 1];
+  if (previous?.letterCase === 'none' && hasAnyTag(previous, ['from', 'to']) && hasAnyTag(token, ['boundary', 'link']))
+    return true;
   // Capitals between lowercase words mark a name: "paid to DU through".
   const isBetweenLowercase = tokens[firstIndex - 1]?.text === FUNCTION_WORDS.to && next?.letterCase === 'lower';
   if (token.letterCase === 'upper' && isBetweenLowercase && hasTag(token, 'link')) return true;

@@ -21,6 +21,7 @@ import { allOf, createEvidence, createRuleTable, noneOf, type Evidence, type Rul
 import {
   hasAdjacentTags,
   hasTokenWithTags,
+  isBeforeAmount,
   isFeeAmount,
   isOwnPayment,
   isRefund,
@@ -108,7 +109,13 @@ export const CREDIT_CONFLICT_RULES = createRuleTable<DirectionReading>('creditCo
         [allOf('byUser', 'refund'), allOf('send', 'deposit', noneOf(hasOwnAccount, hasAccountDigits, 'toUser'))],
       ],
       // A fee with no amount of its own is what the text reports: "Inward remittance fee".
-      ['fee', LIKELY_DEBIT, 'fee', noneOf('posted', isRefund), [isFeeAmount, noneOf(hasFee)]],
+      [
+        'fee',
+        LIKELY_DEBIT,
+        'fee',
+        noneOf('posted', isRefund),
+        [isFeeAmount, allOf(isBeforeAmount('fee'), noneOf(hasFee))],
+      ],
       // In "ACME CREDIT PAYMENT", the word can belong to a lender's name.
       [
         'creditPayment',

@@ -31,8 +31,6 @@ export const SIGN_BY_LEDGER_MARK: ReadonlyMap<string, '+' | '-'> = new Map([
 export const PARTY_LABELS: ReadonlySet<string> = new Set(['customer', 'name']);
 /** After one of these, "from" names the sender of the text and not of the money. */
 export const MESSAGE_NOUNS: ReadonlySet<string> = new Set(['alert', 'message', 'notification']);
-/** Words for a movement that also name a kind of card. */
-export const CARD_KIND_WORDS: ReadonlySet<string> = new Set(['credit', 'debit']);
 export const NAME_PARTICLES: ReadonlySet<string> = new Set('and of the for de du la el al bin n'.split(' '));
 
 export const ADVERB = /(ly|ment)$/;
