@@ -4,7 +4,7 @@ export { listOutstandingBills } from './bills/listOutstandingBills';
 export { listUnpaidBills } from './bills/listUnpaidBills';
 export { summarizePeriodBills } from './bills/periodBills';
 export { getBillPaymentTotals, sumBillPayments } from './bills/sumBillPayments';
-export { findCardBill, listUnpaidCardBills, type CardBill } from './cardBills/cardBill';
+export { findCardBill, isCarriedOver, listUnpaidCardBills, type CardBill } from './cardBills/cardBill';
 export { getCardCycle, getNextDateOnDay, type CardCycle } from './cardBills/cardCycle';
 export { getNextCardBill } from './cardBills/nextCardBill';
 export { findRepaymentWalletId } from './cardBills/repayments';

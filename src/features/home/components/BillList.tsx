@@ -22,11 +22,10 @@ export function BillRow({ bill }: { bill: Bill }): ReactNode {
   const { kind, dueDate, sequence, currency, minimumMinor, isEstimate } = bill;
   const { icon, tint, getRoute } = BILL_KIND_DISPLAYS[kind];
   const dayOffset = countDaysBetween(useToday(), dueDate);
-  const isOverdue = dayOffset < 0 && !bill.isMinimumPaid;
+  const isOverdue = dayOffset < 0;
 
   function formatDueDate(): string {
     if (isOverdue) return t('home.bills.overdueSince', { date: formatDate(dueDate, 'short') });
-    if (dayOffset < 0) return t('cards.bill.minimumPaid');
     return dayOffset > 1 && dayOffset < WEEK_DAY_COUNT ? formatWeekday(dueDate) : formatDay(dueDate, 'long');
   }
 

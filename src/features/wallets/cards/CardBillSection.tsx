@@ -1,6 +1,6 @@
 import { getMonth } from '@safi/core/calendar';
 import { isLedgerOwner } from '@safi/core/ledger';
-import { findRepaymentWalletId, type CardBill } from '@safi/core/plans';
+import { findRepaymentWalletId, isCarriedOver, type CardBill } from '@safi/core/plans';
 import { planCardPayment } from '@safi/core/transactions';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -23,7 +23,7 @@ function BillSummary({ bill }: { bill: CardBill }): ReactNode {
 
   function findSettledLabel(): string | undefined {
     if (remainingMinor === 0) return t(totalMinor === 0 ? 'cards.bill.nothingDue' : 'cards.bill.paid');
-    return bill.isMinimumPaid && dueDate !== undefined && dueDate < today ? t('cards.bill.minimumPaid') : undefined;
+    return isCarriedOver(bill, today) ? t('cards.bill.minimumPaid') : undefined;
   }
 
   const details = formatDetails(

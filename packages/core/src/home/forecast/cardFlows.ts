@@ -5,6 +5,7 @@ import {
   getCardCycle,
   getNextCardBill,
   getNextDateOnDay,
+  isCarriedOver,
   listInstallmentProgress,
   type CardBill,
   type CardCycle,
@@ -39,6 +40,7 @@ function findCurrentBill(
   today: LocalDate,
 ): (CardBill & { dueDate: LocalDate }) | undefined {
   const bill = findCardBill(data, card, today);
+  if (bill && isCarriedOver(bill, today)) return undefined;
   return bill?.dueDate && addDays(bill.dueDate, MAX_OVERDUE_DAY_COUNT) >= today
     ? { ...bill, dueDate: bill.dueDate }
     : undefined;

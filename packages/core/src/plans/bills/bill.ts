@@ -20,7 +20,6 @@ export interface BillOccurrence extends Money {
   sequence?: { number: number; count: number };
   /** The part of a card's minimum payment that is unpaid. */
   minimumMinor?: number;
-  isMinimumPaid?: boolean;
   /** The amount is a card's debt on its statement day, and not the bank's figure. */
   isEstimate?: boolean;
   /** The bill is listed as due and does not reduce safe-to-spend. */

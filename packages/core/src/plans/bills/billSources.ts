@@ -18,7 +18,7 @@ function listOpenExpenses(data: AccountData, range: DateRange): BillOccurrence[]
 function listCardOccurrences(data: AccountData, range: DateRange, today: LocalDate): BillOccurrence[] {
   return listUnpaidCardBills(data, today)
     .filter(({ dueDate }) => isDateInRange(dueDate, range))
-    .map(({ wallet, dueDate, remainingMinor, remainingMinimumMinor, isMinimumPaid, isEstimate }) => ({
+    .map(({ wallet, dueDate, remainingMinor, remainingMinimumMinor, isEstimate }) => ({
       kind: 'card',
       sourceId: wallet.id,
       name: wallet.name,
@@ -27,7 +27,6 @@ function listCardOccurrences(data: AccountData, range: DateRange, today: LocalDa
       amountMinor: remainingMinor,
       currency: wallet.currency,
       minimumMinor: remainingMinimumMinor || undefined,
-      isMinimumPaid,
       isEstimate,
       isExcludedFromBudget: true,
     }));

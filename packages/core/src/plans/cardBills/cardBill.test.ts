@@ -15,7 +15,7 @@ import {
 import { planCardPayment } from '@safi/core/transactions';
 import { getBalanceStatus, inferCreditLimit, planCorrectBalance } from '@safi/core/wallets';
 
-import { findCardBill } from './cardBill';
+import { findCardBill, listUnpaidCardBills } from './cardBill';
 import { getCardCycle } from './cardCycle';
 import { getNextCardBill } from './nextCardBill';
 
@@ -246,10 +246,12 @@ describe('an unpaid bill', () => {
 });
 
 test.each([
-  [200, false],
-  [250, true],
-])('after a repayment of %i, isMinimumPaid is %s', (amount, expected) => {
-  expect(findBill(replayTexts([STATEMENT, buildAccountSide(3, amount)]))?.isMinimumPaid).toBe(expected);
+  [200, 1],
+  [250, 0],
+])('a repayment of %i against a minimum of 250 leaves %i overdue bills', (amount, expectedCount) => {
+  const data = replayTexts([STATEMENT, buildAccountSide(3, amount)]).getData();
+
+  expect(listUnpaidCardBills(data, '2027-02-10')).toHaveLength(expectedCount);
 });
 
 describe('inferCreditLimit', () => {

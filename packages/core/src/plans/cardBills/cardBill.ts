@@ -26,7 +26,6 @@ export interface CardBill extends BillTerms {
   remainingMinor: number;
   /** 0 once the minimum is paid, and when the statement gives none. */
   remainingMinimumMinor: number;
-  /** The rest then moves to the next bill, and is not late. */
   isMinimumPaid: boolean;
 }
 
@@ -104,10 +103,17 @@ export function findCardBill(data: AccountData, wallet: Wallet, today: LocalDate
   };
 }
 
-/** Returns the bills of the active cards that have a due date and something left to pay. */
+/** Once the due date passes with the minimum paid, the rest goes on the next bill and is not late. */
+export function isCarriedOver({ isMinimumPaid, remainingMinor, dueDate }: CardBill, today: LocalDate): boolean {
+  return isMinimumPaid && remainingMinor > 0 && dueDate !== undefined && dueDate < today;
+}
+
+/** Returns the bills of the active cards that have a due date and something left to pay by it. */
 export function listUnpaidCardBills(data: AccountData, today: LocalDate): (CardBill & { dueDate: LocalDate })[] {
   return data.wallets.flatMap((wallet) => {
     const bill = wallet.archived ? undefined : findCardBill(data, wallet, today);
-    return bill?.dueDate && bill.remainingMinor > 0 ? { ...bill, dueDate: bill.dueDate } : [];
+    return bill?.dueDate && bill.remainingMinor > 0 && !isCarriedOver(bill, today)
+      ? { ...bill, dueDate: bill.dueDate }
+      : [];
   });
 }

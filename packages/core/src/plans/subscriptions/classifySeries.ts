@@ -43,7 +43,7 @@ export function isPredictable(series: Series, kind: RepeatingKind): boolean {
   const hasFixedPrice =
     !hasVaryingAmount(series) && (kind === 'subscription' || payments.length > series.cadence.minPaymentCount);
   if (hasFixedPrice || kind === 'salary' || BILL_CATEGORY_IDS.includes(categoryId)) return true;
-  if (HABIT_CATEGORY_IDS.includes(categoryId) && kind === 'subscription') return false;
+  if ([...HABIT_CATEGORY_IDS, 'shopping'].includes(categoryId) && kind === 'subscription') return false;
   const amounts = payments.map(({ amountMinor }) => amountMinor);
   return (
     payments.length >= CERTAIN_PAYMENT_COUNT || Math.max(...amounts) <= Math.min(...amounts) * MAX_SIMILAR_AMOUNT_RATIO

@@ -213,3 +213,11 @@ test.each(['Office Gameya', 'Valu Financing'])('the rule for %s is in Payment pl
 
   expect(proposeRepeatingRule(payment!).template.categoryId).toBe('paymentPlans');
 });
+
+test('monthly shopping of unlike amounts is not predictable', () => {
+  const purchases = listDates(5, 30).flatMap((date, index) =>
+    buildPayments([date], { merchant: 'Zara', categoryId: 'shopping', amountMinor: 400_00 + index * 170_00 }),
+  );
+
+  expect(detectIn(purchases)).toMatchObject([{ isPredictable: false }]);
+});
