@@ -1,7 +1,9 @@
 import type { Transaction } from '@safi/core/records';
 import {
+  buildTestAlert,
   buildTestData,
   buildTestTransaction,
+  replayTestAlerts,
   TEST_LEDGER_ID,
   TEST_NOW,
   TEST_PRO_ENTITLEMENT,
@@ -27,6 +29,14 @@ function findAssignedTripId(fields: Partial<Transaction> = {}, records: TestReco
 
 test("assigns spending in the trip's currency on its dates", () => {
   expect(findAssignedTripId()).toBe('dubai');
+});
+
+test('assigns a bank text when it posts', () => {
+  const alert = buildTestAlert('Your card 7713 was charged AED 100.00 (EGP 1,400.00) at ZARA');
+
+  const { transactions } = replayTestAlerts([alert], { trips: [TRIP] }).getData();
+
+  expect(transactions[0]?.records[0]?.tripId).toBe('dubai');
 });
 
 test.each<[string, Partial<Transaction>, TestRecords]>([
