@@ -105,6 +105,11 @@ export const scenarios: Scenario[] = [
       void Object.assign(window.safi.services.bankCapture, { hasNotificationAccess: true, canConnectListener: false }),
   },
   { ...ANDROID, name: 'android', height: 950 },
+  {
+    ...ANDROID,
+    name: 'android-push-country',
+    records: ({ data }) => ({ users: [{ ...data.profile, country: 'GB' }] }),
+  },
   { ...ANDROID, name: 'android-disclosure', runSteps: ({ pressText, t }) => pressText(t('captureSetup.sms.allow')) },
   { ...ANDROID, name: 'android-banner', runSteps: agreeToSmsCapture },
   {

@@ -39,7 +39,7 @@ export const backup: ArabicMessages<typeof english> = {
     },
     sharedLedgers: 'يرجع دفترك الشخصي وحده، وتحتفظ الدفاتر المشتركة بتغييراتها اللاحقة.',
     comparing: 'جارٍ مقارنتها بسجلاتك',
-    sections: { removed: 'ما سيُحذف', changed: 'ما سيتغيّر', added: 'ما سيُضاف' },
+    sections: { superseded: 'ما ستحلّ النسخة محلّه', removed: 'ما سيُحذف', changed: 'ما سيتغيّر', added: 'ما سيُضاف' },
     transactionCount: {
       zero: 'لا معاملات',
       one: 'معاملة واحدة',

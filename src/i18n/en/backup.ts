@@ -37,7 +37,12 @@ export const backup = {
     },
     sharedLedgers: 'Only your personal ledger goes back. Shared ledgers keep their later changes.',
     comparing: 'Comparing with your records',
-    sections: { removed: 'Will be removed', changed: 'Will change', added: 'Will be added' },
+    sections: {
+      superseded: 'Replaced by the backup',
+      removed: 'Will be removed',
+      changed: 'Will change',
+      added: 'Will be added',
+    },
     transactionCount: { one: '1 transaction', other: '{{count}} transactions' },
     topics: {
       balances: 'Saved balances',

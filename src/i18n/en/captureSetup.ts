@@ -202,6 +202,7 @@ export const captureSetup = {
     skips: 'Personal messages and one-time codes.',
   },
   notifications: {
+    recommended: 'Start here: most banks in your country send these instead of texts',
     title: 'Bank app notifications',
     intro: 'Some banks send a notification instead of a text. If both arrive, Safi counts the payment once.',
     access: 'Notification access',

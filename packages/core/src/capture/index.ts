@@ -65,6 +65,7 @@ export {
   hasCertainCategory,
   hasEqualAmount,
   hasKnownCategory,
+  isFromStatement,
   type CaptureMatch,
   type ScheduledMatch,
 } from './matching/match';

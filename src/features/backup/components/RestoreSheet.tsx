@@ -93,7 +93,7 @@ export function RestoreSheet({ backup, plan: defaultPlan, onClose }: RestoreShee
       {sections.map(({ kind, transactionCount, entries }) => (
         <Fragment key={kind}>
           <SectionHeader
-            title={t(`backup.restore.sections.${kind}`)}
+            title={t(`backup.restore.sections.${kind === 'removed' && options.mode === 'merge' ? 'superseded' : kind}`)}
             trailing={
               transactionCount > 0 && (
                 <Text variant="caption">{t('backup.restore.transactionCount', { count: transactionCount })}</Text>

@@ -1,4 +1,5 @@
 import { listWaitingCaptures } from '@safi/core/capture';
+import { buildTestData } from '@safi/core/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTranslator } from '@/i18n';
@@ -24,6 +25,14 @@ async function agreeToSmsCapture() {
   await pressControl(t('captureSetup.sms.allow'));
   await pressControl(t('captureSetup.disclosure.agree'));
 }
+
+test("Android recommends bank apps' notifications where banks rarely text", async () => {
+  const users = [{ ...buildTestData().profile, country: 'GB' }];
+
+  await renderApp({ route: 'CaptureSetup', platform: 'android', records: { users } });
+
+  expect(screen.getByText(t('captureSetup.notifications.recommended'))).toBeOnTheScreen();
+});
 
 describe('intake URL', () => {
   test('copies the token that it keeps in secure storage', async () => {

@@ -28,7 +28,11 @@ export const IOS_NOTIFICATION_STEPS: AutomationStepId[] = [
 export const PAST_TEXT_STEPS: AutomationStepId[] = ['findMessages', 'repeatMessages', 'passPastText', 'runShortcut'];
 
 /** Banks there notify in their apps, and rarely text about a payment. */
-const APPLE_PAY_FIRST_COUNTRIES = new Set('AT AU BE CA CH DE DK ES FI FR GB IE IT LU NL NO NZ PT SE US'.split(' '));
+const BANK_PUSH_COUNTRIES = new Set('AT AU BE CA CH DE DK ES FI FR GB IE IT LU NL NO NZ PT SE US'.split(' '));
+
+export function isBankPushCountry(country: string): boolean {
+  return BANK_PUSH_COUNTRIES.has(country);
+}
 
 function isIosAtLeast({ platform, osVersion }: OperatingSystem, majorVersion: number): boolean {
   return platform === 'ios' && Number.parseInt(osVersion, 10) >= majorVersion;
@@ -53,7 +57,7 @@ export function listCaptureMethods(
   canReadTexts: boolean,
 ): [CaptureMethod, ...CaptureMethod[]] {
   if (!hasWalletTrigger(system)) return system.platform === 'ios' || canReadTexts ? ['phone', 'url'] : ['url'];
-  return APPLE_PAY_FIRST_COUNTRIES.has(country) ? ['applePay', 'phone', 'url'] : ['phone', 'applePay', 'url'];
+  return isBankPushCountry(country) ? ['applePay', 'phone', 'url'] : ['phone', 'applePay', 'url'];
 }
 
 export function needsConfirmationPerText(system: OperatingSystem): boolean {

@@ -16,6 +16,8 @@ import { isIncomingTopUp } from '../routing/routeWallet';
 import { hasLast4 } from '../routing/walletIdentity';
 import type { CaptureEdits } from './captureEdits';
 
+const SAVINGS_DESCRIPTION = /\b(?:to|from) (?:my )?savings?(?: account| pot)?$/i;
+
 /** Two digits match a stranger's account once in a hundred transfers. */
 const MIN_COUNTERPART_DIGIT_COUNT = 3;
 
@@ -40,6 +42,11 @@ function getDirection(parsed: ParsedAlert, wallet: Wallet): Direction {
 function isWithinWallet({ type, merchant, last4, counterpartLast4 }: ParsedAlert, wallet: Wallet): boolean {
   if (type !== 'transfer' || merchant !== undefined || last4 === counterpartLast4) return false;
   return hasLast4(wallet, last4) && hasLast4(wallet, counterpartLast4);
+}
+
+/** Money that moves to or from savings stays the user's, even when no wallet tracks that account. */
+function isSavingsTransfer({ type, merchant = '' }: ParsedAlert): boolean {
+  return type === 'transfer' && SAVINGS_DESCRIPTION.test(merchant);
 }
 
 function getBilledMinor({ billed }: ParsedAlert, wallet: Wallet): number | undefined {
@@ -90,6 +97,7 @@ export function buildCaptureTransaction(
     note: edits.note ?? parsed.note,
     reference: parsed.reference,
     isRefund: parsed.isRefund,
-    isOwnTransfer: edits.isOwnTransfer ?? (isWithinWallet(parsed, wallet) || parsed.isCardRepayment),
+    isOwnTransfer:
+      edits.isOwnTransfer ?? (isWithinWallet(parsed, wallet) || isSavingsTransfer(parsed) || parsed.isCardRepayment),
   });
 }

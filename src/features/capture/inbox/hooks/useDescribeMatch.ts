@@ -1,4 +1,5 @@
-import type { CaptureMatch } from '@safi/core/capture';
+import { getLocalDate } from '@safi/core/calendar';
+import { isFromStatement, type CaptureMatch } from '@safi/core/capture';
 import { findWallet } from '@safi/core/ledger';
 
 import { useFormatter } from '@/i18n';
@@ -12,17 +13,22 @@ export function useDescribeMatch(): (match: CaptureMatch) => string {
   const data = usePersonalAccountData();
 
   return (match) => {
-    if (match.kind === 'duplicate') return formatDetails(formatTitle(match.capture), formatOrigin(match.capture));
+    if (match.kind === 'duplicate') {
+      const { capture } = match;
+      // A statement row's origin has no date.
+      const rowDate = capture.channel === 'import' ? getLocalDate(capture.receivedAt, data.ledger.timeZone) : undefined;
+      return formatDetails(formatTitle(capture), formatOrigin(capture), rowDate && formatDay(rowDate));
+    }
     if (match.kind === 'scheduled') {
       const { name, amountMinor, currency, dueDate } = match.occurrence;
       return formatDetails(name, formatMoney(amountMinor, currency), formatDay(dueDate));
     }
-    const { merchant, walletId, amountMinor, currency, occurredAt } = match.transaction;
+    const { merchant, walletId, amountMinor, currency, occurredAt, localDate } = match.transaction;
     return formatDetails(
       merchant,
       findWallet(data, walletId)?.name,
       formatMoney(amountMinor, currency),
-      formatInstant(occurredAt),
+      isFromStatement(match.transaction) ? formatDay(localDate) : formatInstant(occurredAt),
     );
   };
 }

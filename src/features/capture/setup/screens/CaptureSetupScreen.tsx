@@ -15,6 +15,7 @@ import { StatusCard } from '../components/StatusCard';
 import {
   hasEditorTriggers,
   hasFindMessages,
+  isBankPushCountry,
   listAutomationSteps,
   listCaptureMethods,
   needsConfirmationPerText,
@@ -37,6 +38,7 @@ export function CaptureSetupScreen({ navigation }: ScreenProps<'CaptureSetup'>):
   const isIos = deviceInfo.platform === 'ios';
   const methods = listCaptureMethods(deviceInfo, country, bankCapture.sms !== undefined);
   const canCaptureNotifications = bankCapture.notificationAccess !== undefined || hasEditorTriggers(deviceInfo);
+  const areNotificationsFirst = canCaptureNotifications && !isIos && isBankPushCountry(country);
   const [method, setMethod] = useState(methods[0]);
 
   return (
@@ -65,6 +67,7 @@ export function CaptureSetupScreen({ navigation }: ScreenProps<'CaptureSetup'>):
           message={t('captureSetup.hints.emptyRun.message')}
         />
       )}
+      {areNotificationsFirst && <NotificationCaptureLink isRecommended />}
       {methods.length > 1 && (
         <SegmentedControl
           accessibilityLabel={t('captureSetup.methods.label')}
@@ -94,7 +97,7 @@ export function CaptureSetupScreen({ navigation }: ScreenProps<'CaptureSetup'>):
           <PastTextShortcutRow />
         </RowGroup>
       )}
-      {canCaptureNotifications && <NotificationCaptureLink />}
+      {canCaptureNotifications && !areNotificationsFirst && <NotificationCaptureLink />}
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { useCaptureChoices } from '@/features/capture/ingestion/hooks/useCapture
 import { useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-export function NotificationCaptureLink(): ReactNode {
+export function NotificationCaptureLink({ isRecommended = false }: { isRecommended?: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { hasNotificationAccess, isListenerUnbound } = useCaptureAccess();
@@ -19,7 +19,7 @@ export function NotificationCaptureLink(): ReactNode {
         icon={Bell}
         tint="purple"
         title={t('captureSetup.notifications.title')}
-        subtitle={t('common.fields.optional')}
+        subtitle={t(isRecommended ? 'captureSetup.notifications.recommended' : 'common.fields.optional')}
         trailing={isAccessMissing && <StatusPill tint="amber" label={t('captureSetup.notifications.accessOff')} />}
         hasChevron
         onPress={() => navigation.navigate('NotificationCapture')}
