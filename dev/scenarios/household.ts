@@ -81,6 +81,15 @@ const SCREENS: Scenario[] = [
   },
   buildSharedScreen('budgets', ['Tabs', { screen: 'Budgets' }]),
   buildSharedScreen('insights', 'Insights'),
+  {
+    name: 'merge',
+    route: ['WalletDetail', { walletId: WALLET_IDS.bank }],
+    async runSteps({ page, pressText, t }) {
+      await pressText(t('common.actions.more'));
+      await pressText(t('wallets.merge.title'));
+      await page.getByRole('radio').last().click();
+    },
+  },
   { name: 'details', route: ['TransactionDetail', { transactionId: 'fees' }] },
   { name: 'projection', route: DETAIL, runSteps: ({ pressText }) => pressText('Seoudi') },
   {

@@ -194,7 +194,7 @@ export const wallets: ArabicMessages<typeof english> = {
   merge: {
     title: 'دمج المحافظ',
     hint: 'لحساب واحد أُضيف مرتين',
-    question: 'أي محفظة هي حساب {{name}} نفسه؟',
+    question: 'أي محفظة تمثّل {{name}} أيضًا؟',
     result: 'ينتقل كل ما في {{name}} إلى {{target}}. لا يُجمع الرصيدان، بل يُعتمد أحدثهما تأكيدًا.',
     sharing: 'تسري المشاركة على المعاملات الجديدة، وتبقى معاملاتك الخاصة السابقة خاصة.',
     balance: 'سيصبح رصيد {{target}}: {{amount}}',
