@@ -23,3 +23,11 @@ test('five monthly purchases among similar ones are no series', () => {
 
   expect(listSeries(payments)).toEqual([]);
 });
+
+test('a weekly tail of a longer irregular history is no series', () => {
+  const irregularDays = ['08-01', '08-03', '08-21', '09-02', '09-04', '09-29', '10-02'];
+  const weeklyDays = ['11-02', '11-09', '11-16', '11-23', '11-30', '12-07'];
+  const entries = [...irregularDays, ...weeklyDays].map((day, index) => [`2026-${day}`, 2 ** index]);
+
+  expect(listSeries(buildPayments(Object.fromEntries(entries)))).toEqual([]);
+});

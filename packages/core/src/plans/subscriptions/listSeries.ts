@@ -34,7 +34,10 @@ function findUninterruptedSeries(payments: readonly Transaction[]): Series | und
   // Irregular purchases can end in a few regular intervals by chance. Their amounts then all differ.
   const isShortTail =
     series.payments.length === series.cadence.minPaymentCount && payments.length > series.payments.length;
-  return isShortTail && countMostRepeatedAmount(series) === 1 ? undefined : series;
+  if (isShortTail && countMostRepeatedAmount(series) === 1) return undefined;
+  // At a payee that is paid every week or two anyway, such a tail can be longer.
+  const isWeeklyTail = series.cadence.frequency === 'weekly' && payments.length > 2 * series.payments.length;
+  return isWeeklyTail && countMostRepeatedAmount(series) < series.cadence.minPaymentCount ? undefined : series;
 }
 
 /** Returns the run that starts one period after `series`, at the nearest price. */

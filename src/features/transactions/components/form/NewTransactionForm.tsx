@@ -19,7 +19,7 @@ interface NewTransactionFormProps extends FormDefaults {
 export function NewTransactionForm({ refundOfId, ...defaults }: NewTransactionFormProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
-  const { clock, idGenerator } = useServices();
+  const { idGenerator } = useServices();
   const { commitChanges } = useRecordStore();
   const askEntryQuestions = useEntryQuestions();
   const formatSavedMessage = useFormatSavedMessage();
