@@ -2,6 +2,7 @@ import { planAcceptAll, planImportRows } from '@safi/core/capture';
 import { previewChanges } from '@safi/core/records';
 import { buildTestRows, buildTestWallet, type TestRecords } from '@safi/core/testing';
 
+import { chooseStatement } from '../automation/importSteps';
 import type { Scenario, ScenarioContext } from '../automation/scenario';
 
 /** Two equal rows on one date, and a second file whose rows may repeat the first. */
@@ -25,4 +26,15 @@ function importTwoFiles({ data: emptyData, now }: ScenarioContext): TestRecords 
 export const scenarios: Scenario[] = [
   { name: 'question', account: 'empty', records: importTwoFiles, route: 'ReviewInbox' },
   { name: 'flag', account: 'empty', records: importTwoFiles, route: 'Insights' },
+  {
+    name: 'nothingNew',
+    account: 'empty',
+    records: importTwoFiles,
+    route: 'Import',
+    runSteps: async (driver) => {
+      await chooseStatement(driver, 'January.csv', 'Date,Description,Debit,Credit\n2027-01-04,HYPER NASR,780.00,');
+      await driver.pressText('CIB');
+      await driver.waitForText(driver.t('statementImport.preview.save'));
+    },
+  },
 ];

@@ -18,6 +18,7 @@ import { reviewCapture } from '../review/reviewCapture';
 import { listWaitingCaptures } from '../review/waitingCaptures';
 import { listImports } from '../statementFiles/listImports';
 import { planUndoImport } from './planUndoImport';
+import { listStoredRows } from './storedRows';
 
 const CARD = { walletId: 'card' };
 const BY_PURCHASE_DATE = buildTestRows(
@@ -210,6 +211,17 @@ describe('undoing overlapping imports', () => {
     undoImport(inbox, plans[name]);
 
     expect(inbox.getTotals().spent).toBe(expectedSpent);
+  });
+
+  test('the later file stays whole when version 1 imported both', () => {
+    const { inbox, earlier } = importBothFiles();
+    inbox.commitPlan((data) =>
+      listStoredRows(data).map((row) => ({ collection: 'captures', record: { ...row, otherImportIds: undefined } })),
+    );
+
+    undoImport(inbox, earlier);
+
+    expect(inbox.getTotals().spent).toBe(200);
   });
 
   test('nothing stays without both', () => {

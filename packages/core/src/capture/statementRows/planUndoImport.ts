@@ -5,6 +5,7 @@ import { createBatch, listChanges, listMergedCaptures, type Batch } from '../bat
 import { isParsedCapture, listImportIds } from '../captureFields';
 import { unpostCapture } from '../posting/unpostCapture';
 import { listImports } from '../statementFiles/listImports';
+import { inferSharedRows } from './inferSharedRows';
 import { listImportedCaptures, stageImportIds, stageRowDeletion } from './storedRows';
 
 function removeRow(batch: Batch, row: Draft<Capture>): void {
@@ -42,6 +43,7 @@ function planReleaseBalance(data: AccountData, importId: string): RecordChange[]
 /** Removes what only this import brought: rows, their transactions, its balance and its bill. */
 export function planUndoImport(data: AccountData, importId: string, now: Instant): RecordChange[] {
   const batch = createBatch(data, now);
+  inferSharedRows(batch, importId);
   for (const capture of listImportedCaptures(data))
     if (listImportIds(capture).includes(importId)) releaseRow(batch, capture.id, importId);
   return [...listChanges(batch), ...planReleaseBalance(data, importId)];
