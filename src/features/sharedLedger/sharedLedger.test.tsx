@@ -149,7 +149,8 @@ describe('the owner', () => {
     await runAndFlush(expirePro);
 
     expect(screen.getByText(t('sharedLedger.detail.lapsedTitle'))).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /Omar/ })).toBeOnTheScreen();
+    // One is in the spending card, and one in the member list.
+    expect(screen.getAllByRole('button', { name: /Omar/ })).toHaveLength(2);
   });
 });
 

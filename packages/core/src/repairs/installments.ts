@@ -40,6 +40,8 @@ function releaseFromDeletedPlan(
   const plan = findDeletedRecord(data, context, 'installmentPlans', getPlanId(transaction) ?? '');
   if (!plan) return [];
   if (transaction.installmentPlanId === plan.id) return { ...transaction, installmentPlanId: undefined };
+  // In version 1 a payment that the user restored after deleting its plan counted as spending.
+  if (getSchemaVersion(plan) === FIRST_SCHEMA_VERSION) return [];
   return releasePayment(
     data,
     { plan, purchase: findInPartitions(data.transactions, plan.purchaseId ?? '') },

@@ -128,6 +128,18 @@ describe('format version 1', () => {
     expect(planAccountRepairs(loadAccount(records))).toEqual([]);
   });
 
+  test('a payment that was restored after the deletion of its plan stays', () => {
+    const link = { kind: 'installment', id: 'plan', dueDate: '2027-01-15' } as const;
+    const account = createTestAccount({
+      wallets: [buildTestWallet()],
+      transactions: [buildTestTransaction({ id: 'purchase' }), buildTestTransaction({ source: 'recurring', link })],
+      installmentPlans: [buildTestInstallmentPlan({ id: 'plan', purchaseId: 'purchase', deleted: true })],
+    });
+    const records = account.getRecords().map((stored) => overrideFields(stored, { schemaVersion: undefined }));
+
+    expect(planAccountRepairs(loadAccount(records))).toEqual([]);
+  });
+
   test('the payments that it left apart stay apart', () => {
     const records = postOnTwoPhones().records.map((stored) => overrideFields(stored, { schemaVersion: undefined }));
 
