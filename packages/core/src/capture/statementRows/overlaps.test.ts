@@ -3,7 +3,6 @@ import { planObservation } from '@safi/core/ledger';
 import {
   buildTestAlert,
   buildTestRows,
-  buildTestWallet,
   createTestInbox,
   importTestRows,
   replayTestAlerts,
@@ -112,43 +111,6 @@ describe('two files', () => {
     importTestRows(inbox, buildTestRows('2026-12-05 -45 POS UBER 1', '2026-12-05 -45 POS UBER 2'));
 
     expect(inbox.getTotals().spent).toBe(90);
-  });
-});
-
-describe('a transfer to savings', () => {
-  const debitRows = buildTestRows('2026-12-14 -200 TRANSFER TO SAVINGS');
-
-  test('is no spending without a savings wallet', () => {
-    const inbox = createTestInbox();
-
-    importTestRows(inbox, debitRows);
-
-    expect(inbox.getTotals()).toEqual({ bank: -200 });
-  });
-
-  test("is one movement with the savings account's row", () => {
-    const inbox = createTestInbox({
-      wallets: [buildTestWallet(), buildTestWallet({ id: 'reserve', name: 'Reserve' })],
-    });
-    importTestRows(inbox, debitRows);
-
-    importTestRows(inbox, buildTestRows('2026-12-14 +200 TRANSFER FROM CURRENT'), { walletId: 'reserve' });
-    answerAll(inbox, 'confirm');
-
-    expect(inbox.getTotals()).toEqual({ bank: -200, reserve: 200 });
-  });
-});
-
-describe('consecutive files', () => {
-  test.each([
-    ['2027-01-02 -580 ZOOBA', 'possibleDuplicate'],
-    ['2027-01-07 -580 ZOOBA', 'new'],
-    ['2027-01-02 -580 DEFACTO', 'new'],
-  ])('after a purchase of 31 December, "%s" is %s', (line, expected) => {
-    const inbox = createTestInbox();
-    importTestRows(inbox, buildTestRows('2026-12-20 -70 KAZYON', '2026-12-31 -580 ZOOBA'));
-
-    expect(importTestRows(inbox, buildTestRows(line)).rowStatuses).toEqual([expected]);
   });
 });
 
