@@ -42,7 +42,7 @@ export function hasEditorTriggers(system: OperatingSystem): boolean {
   return isIosAtLeast(system, FIRST_IOS_WITH_EDITOR_TRIGGERS);
 }
 
-export function hasWalletTrigger(system: OperatingSystem): boolean {
+function hasWalletTrigger(system: OperatingSystem): boolean {
   return isIosAtLeast(system, FIRST_IOS_WITH_UNATTENDED_TRIGGERS);
 }
 

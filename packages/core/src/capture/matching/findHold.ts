@@ -14,7 +14,7 @@ const HOLD_WINDOW_MS = 31 * DAY_MS;
 /** Beyond this factor the charge may be another purchase from the same business. */
 const MAX_AMOUNT_FACTOR = 2;
 
-export function isHoldCapture({ parsed }: ParsedCapture): boolean {
+function isHoldCapture({ parsed }: ParsedCapture): boolean {
   return parsed.isHold === true && parsed.direction === 'debit';
 }
 

@@ -16,7 +16,7 @@ export function listNameWords(name: string | undefined): readonly string[] {
 }
 
 /** A first name alone is shared by too many people to identify one. */
-export function isFullName(name: string | undefined): boolean {
+function isFullName(name: string | undefined): boolean {
   return listNameWords(name).length > 1;
 }
 

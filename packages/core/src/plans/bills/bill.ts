@@ -34,7 +34,7 @@ export interface Bill extends BillOccurrence {
 /** Returns the unpaid occurrences with a `dueDate` in `range`, past dates included. */
 export type BillSource = (data: AccountData, range: DateRange, today: LocalDate) => BillOccurrence[];
 
-export function filterBillsByDueDate(bills: readonly Bill[], range: DateRange): Bill[] {
+function filterBillsByDueDate(bills: readonly Bill[], range: DateRange): Bill[] {
   return bills.filter(({ dueDate }) => isDateInRange(dueDate, range));
 }
 
