@@ -15,11 +15,6 @@ export function listNameWords(name: string | undefined): readonly string[] {
   return splitName(name ?? '');
 }
 
-/** A first name alone is shared by too many people to identify one. */
-function isFullName(name: string | undefined): boolean {
-  return listNameWords(name).length > 1;
-}
-
 /** Similar names have the same prefix, so it serves as an index key. */
 export function getNamePrefix(name: string | undefined): string {
   return listNameWords(name)[0]?.slice(0, MIN_PREFIX_LENGTH) ?? '';
