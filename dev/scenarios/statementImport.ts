@@ -20,6 +20,14 @@ const STATEMENT_WITH_INVALID_ROWS = `Date,Description,Amount,Currency,Balance
 2026-11-07,BAKERY,12..5,EGP,4703.15
 2026-11-09,SALE OF APARTMENT,12500000.00,EGP,12504000.00`;
 
+const MULTI_MONTH_STATEMENT = [
+  'Date,Description,Amount',
+  ...['2026-09', '2026-10', '2026-11', '2026-12'].flatMap((month) => [
+    `${month}-20,ZAMALEK ROWING CLUB,-950.00`,
+    `${month}-22,CERTIFICATE INTEREST,2125.00`,
+  ]),
+].join('\n');
+
 const ENCRYPTED_PDF = readFileSync('packages/core/src/capture/statementFiles/fixtures/encrypted.pdf');
 
 function buildScenario(
@@ -58,6 +66,11 @@ export const scenarios: Scenario[] = [
     },
   },
   buildScenario('preview', STATEMENT, waitForPreview),
+  buildScenario('multiMonthPreview', MULTI_MONTH_STATEMENT, waitForPreview),
+  buildScenario('summary', MULTI_MONTH_STATEMENT, async ({ pressText, waitForText, t }) => {
+    await pressText(t('common.actions.continue'));
+    await waitForText(t('moneySetup.title'));
+  }),
   buildScenario('mapping', STATEMENT, ({ pressText, t }) => pressText(t('statementImport.mapping.title'))),
   {
     ...buildScenario('warnings', STATEMENT_WITH_INVALID_ROWS, ({ pressText, t }) =>

@@ -11,7 +11,8 @@ export type CaptureSetupParamList = {
   NotificationCapture: undefined;
   PastTexts: undefined;
   PastTextShortcut: undefined;
-  MoneySetup: { source: SetupSource } | undefined;
+  /** With `hasStatement`, the summary includes the `statement` of `useSetupJob`. */
+  MoneySetup: { source?: SetupSource; hasStatement?: boolean } | undefined;
   SetupProgress: undefined;
 };
 

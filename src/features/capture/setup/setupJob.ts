@@ -1,4 +1,4 @@
-import type { CommitStep } from '@safi/core/capture';
+import type { CommitStep, ImportPreview } from '@safi/core/capture';
 
 import { waitForRender } from '@/components/waitForRender';
 import { reportError } from '@/diagnostics';
@@ -16,6 +16,8 @@ interface SetupJob {
   leadsToCaptureSetup: boolean;
   /** The user left onboarding to import a statement, and has not confirmed its summary yet. */
   isAwaitingStatement: boolean;
+  /** The unstored statement that an import passes to the summary. It is too large for a route parameter. */
+  statement: ImportPreview | undefined;
 }
 
 /** The job outlives its screen: the first commit of a new account replaces onboarding with the app. */
@@ -26,6 +28,7 @@ export const useSetupJob = createAccountStore<SetupJob>(() => ({
   textCount: 0,
   leadsToCaptureSetup: false,
   isAwaitingStatement: false,
+  statement: undefined,
 }));
 
 /** Makes the app open on the import after onboarding, and each import lead to the summary. */
@@ -52,7 +55,7 @@ export async function runSetupJob({ store, clock }: IngestContext, storage: KeyV
       useSetupJob.setState({ completedCount: completedCount + index + 1 });
     }
     await unfinishedSetupSource.updateValue(storage, store.userId, () => null);
-    useSetupJob.setState({ isAwaitingStatement: false, status: 'done', steps: [] });
+    useSetupJob.setState({ isAwaitingStatement: false, statement: undefined, status: 'done', steps: [] });
   } catch (error) {
     reportError('runSetupJob', error);
     if (!store.isClosed()) useSetupJob.setState({ status: 'failed' });

@@ -181,17 +181,64 @@ test('opens a file that another app shares', async () => {
   expect(await screen.findByText('shared.csv')).toBeTruthy();
 });
 
-test('a statement of several months leads to the set-up summary, with its salary', async () => {
-  const { t, openFile } = await openImport();
+describe('a statement of several months', () => {
   const rows = ['2026-09', '2026-10', '2026-11', '2026-12'].flatMap((month) => [
     `${month}-20,OAK LETTINGS,-5000.00`,
     `${month}-25,ACME SALARY,21000.00`,
   ]);
-  await openFile(['Date,Description,Amount', ...rows].join('\n'));
+  const statement = ['Date,Description,Amount', ...rows].join('\n');
 
-  await pressText(t('statementImport.preview.send', { count: 8 }));
+  async function openSummary() {
+    const app = await openImport();
+    await app.openFile(statement);
+    await pressText('Continue');
+    await screen.findByText('Here’s your money', {}, SETUP_TIMEOUT);
+    return app;
+  }
 
-  expect(await screen.findByText('Salary · 21,000')).toBeOnTheScreen();
+  async function confirmSummary() {
+    await pressControl('Looks right');
+    await screen.findByText(/You’re all set/, {}, SETUP_TIMEOUT);
+  }
+
+  test('leads to the set-up summary, with its salary', async () => {
+    await openSummary();
+
+    expect(screen.getByText('Salary · 21,000')).toBeOnTheScreen();
+  });
+
+  test('stores no row before "Looks right"', async () => {
+    const { listCaptures } = await openSummary();
+
+    expect(await listCaptures()).toEqual([]);
+  });
+
+  test('posts every row on "Looks right"', async () => {
+    const { listCaptures } = await openSummary();
+
+    await confirmSummary();
+
+    expect((await listCaptures()).map(({ state }) => state)).toEqual(Array(8).fill('posted'));
+  });
+
+  test('stores no row of an account that is left out', async () => {
+    const { t, listCaptures } = await openSummary();
+    await pressText('Current');
+    await pressControl(t('moneySetup.leaveOut'));
+
+    await confirmSummary();
+
+    expect(await listCaptures()).toEqual([]);
+  });
+
+  test('can go to Review without the summary', async () => {
+    const { openFile, sendRows, listCaptures } = await openImport();
+    await openFile(statement);
+
+    await sendRows(8);
+
+    expect(await listCaptures()).toHaveLength(8);
+  });
 });
 
 test('leads a new user from a statement through the summary to Capture Setup', async () => {
@@ -206,7 +253,7 @@ test('leads a new user from a statement through the summary to Capture Setup', a
   await fillField(t('wallets.form.name'), 'Current');
   await pressControl(t('common.actions.save'));
   await pressText('Current');
-  await pressText(t('statementImport.preview.send', { count: 3 }));
+  await pressText('Continue');
   await screen.findByText('Here’s your money', {}, SETUP_TIMEOUT);
   await pressControl('Looks right');
   await screen.findByText(t('captureSetup.title'), {}, SETUP_TIMEOUT);

@@ -1,13 +1,13 @@
 import { planBudget } from '@safi/core/budgets';
 import { getLocalDate, type Instant, type LocalDate } from '@safi/core/calendar';
-import { listIngestSteps, listWaitingCaptures, type CommitStep } from '@safi/core/capture';
+import { listIngestSteps, listWaitingCaptures, planPreviewedImport, type CommitStep } from '@safi/core/capture';
 import { changeSchedule } from '@safi/core/ledger';
 import { planTrackPayment } from '@safi/core/plans';
 import { findInPartitions, type AccountData, type RecordChange } from '@safi/core/records';
 
 import { assignChainedTexts, planAccounts } from './accountChoices';
 import type { SetupChoices, SetupProposal } from './setup';
-import { summarizeSetup, type PaymentLine } from './summarizeSetup';
+import { isWalletIncluded, summarizeSetup, type AccountLine, type PaymentLine } from './summarizeSetup';
 
 /** The target is planned after the schedule, because it is an amount per period of that schedule. */
 function planSettings(data: AccountData, choices: SetupChoices, targetMinor: number, today: LocalDate): RecordChange[] {
@@ -29,7 +29,15 @@ function planPastCategories(data: AccountData, { payment, choice }: PaymentLine)
   });
 }
 
-/** Returns the commits of "Looks right": first the wallets, rules and target, then the history. */
+function listStatementSteps({ statement }: SetupProposal, accounts: readonly AccountLine[]): CommitStep[] {
+  if (!statement || !isWalletIncluded(accounts, statement.target.wallet.id)) return [];
+  return [(data, now) => planPreviewedImport(data, statement, now)];
+}
+
+/**
+ * Returns the commits of "Looks right": the wallets, rules and target, then the history.
+ * A statement's rows come first, because an interrupted set-up cannot read their file again.
+ */
 export function listSetupSteps(proposal: SetupProposal, choices: SetupChoices): CommitStep[] {
   const { newTexts, targetMinor, ...summary } = summarizeSetup(proposal, choices);
   const payments = summary.payments.filter(({ choice }) => choice.isIncluded);
@@ -43,6 +51,7 @@ export function listSetupSteps(proposal: SetupProposal, choices: SetupChoices): 
   }
 
   return [
+    ...listStatementSteps(proposal, summary.accounts),
     planRecords,
     ...listIngestSteps({
       walletIdByCaptureId: assignChainedTexts(summary.accounts),

@@ -2,10 +2,10 @@ import { DAY_MS, getLocalDate, type Instant } from '@safi/core/calendar';
 import {
   listIngestSteps,
   listWaitingCaptures,
+  planPreviewedImport,
   proposeAccounts,
   selectBankTexts,
   type AccountProposal,
-  type AlertContext,
 } from '@safi/core/capture';
 import { listPaymentWallets } from '@safi/core/ledger';
 import { detectRepeatingPayments, type RepeatingPayment } from '@safi/core/plans';
@@ -30,7 +30,7 @@ export interface SetupCorrections {
   separateLast4: readonly string[];
 }
 
-interface SetupInput extends Partial<SetupCorrections>, Pick<AlertContext, 'bankPatterns'> {
+interface SetupInput extends Partial<SetupCorrections>, Pick<SetupProposal, 'bankPatterns' | 'statement'> {
   /** Texts from the phone's inbox or a paste. What the account already holds is always read too. */
   captures: readonly Draft<Capture>[];
 }
@@ -96,8 +96,9 @@ function listUntrackedPayments(preview: AccountData, now: Instant): RepeatingPay
 }
 
 /** Finds the accounts, then ingests the history into a copy of the account and reads the repeating money from that. */
-export function* proposeSetup(data: AccountData, input: SetupInput, now: Instant): Task<SetupProposal> {
-  const { bankPatterns } = input;
+export function* proposeSetup(storedData: AccountData, input: SetupInput, now: Instant): Task<SetupProposal> {
+  const { bankPatterns, statement } = input;
+  const data = previewChanges(storedData, statement ? planPreviewedImport(storedData, statement, now) : [], now);
   const waitingCaptures = listWaitingCaptures(data);
   // The stored copy of a text holds the wallet that the user chose for it.
   const readCaptures = input.captures.map((capture) => findInPartitions(data.captures, capture.id) ?? capture);
@@ -127,6 +128,7 @@ export function* proposeSetup(data: AccountData, input: SetupInput, now: Instant
   }
   return {
     data,
+    statement,
     preview,
     now,
     hasReadTexts: input.captures.length > 0,

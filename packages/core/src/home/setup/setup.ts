@@ -1,12 +1,14 @@
 import type { Instant, PaySchedule } from '@safi/core/calendar';
-import type { AccountProposal, AlertContext, SelectedTexts } from '@safi/core/capture';
+import type { AccountProposal, AlertContext, ImportPreview, SelectedTexts } from '@safi/core/capture';
 import type { PlanTerm, RepeatingPayment, RuleInput } from '@safi/core/plans';
 import type { AccountData, Wallet } from '@safi/core/records';
 
 /** What set-up found. None of it is stored. */
 export interface SetupProposal extends SelectedTexts, Pick<AlertContext, 'bankPatterns'> {
-  /** The account as it is. */
+  /** The account as it is, plus the rows of `statement`. */
   data: AccountData;
+  /** A statement whose rows are not stored yet. */
+  statement?: ImportPreview;
   /** The account as it would be with the proposed wallets and the history ingested. */
   preview: AccountData;
   now: Instant;

@@ -86,7 +86,7 @@ function findAccountLine(accounts: readonly AccountLine[], walletId: string): Ac
   return accounts.find(({ account }) => (account.existingWalletId ?? account.wallet.id) === walletId);
 }
 
-function isIncluded(accounts: readonly AccountLine[], walletId: string): boolean {
+export function isWalletIncluded(accounts: readonly AccountLine[], walletId: string): boolean {
   return findAccountLine(accounts, walletId)?.choice.isIncluded !== false;
 }
 
@@ -122,7 +122,7 @@ function summarizeSpending(
     ? preview.transactions
     : preview.transactions.map((partition) => ({
         ...partition,
-        records: partition.records.filter(({ walletId }) => isIncluded(accounts, walletId)),
+        records: partition.records.filter(({ walletId }) => isWalletIncluded(accounts, walletId)),
       }));
   const suggestion = suggestLimit({ ...preview, transactions }, today);
   if (!suggestion) return undefined;
@@ -144,7 +144,9 @@ export function sumMonthlyCosts(lines: readonly PaymentLine[], ledgerCurrency: s
 export function listSpendingCaptures({ preview }: SetupProposal, { spending, accounts }: SetupSummary): Capture[] {
   return (spending?.history ?? [])
     .flatMap(({ period }) => getTransactionsInRange(preview, period))
-    .filter((transaction) => getMovementKind(transaction) === 'spending' && isIncluded(accounts, transaction.walletId))
+    .filter(
+      (transaction) => getMovementKind(transaction) === 'spending' && isWalletIncluded(accounts, transaction.walletId),
+    )
     .flatMap(({ captureId }) => (captureId && findInPartitions(preview.captures, captureId)) || []);
 }
 

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@safi/core/calendar';
-import { buildAlertContext, listPastCaptures, splitPastedText } from '@safi/core/capture';
+import { buildAlertContext, listPastCaptures, splitPastedText, type ImportPreview } from '@safi/core/capture';
 import { proposeSetup, type SetupCorrections, type SetupProposal } from '@safi/core/home';
 import { runTask } from '@safi/core/primitives';
 import type { AccountData, Capture, Draft } from '@safi/core/records';
@@ -33,8 +33,12 @@ interface SetupProposalResult {
   retryReading: () => void;
 }
 
-/** Reads `source` on mount and proposes a set-up for `data`. Stores no record. */
-export function useSetupProposal(data: AccountData, source: SetupSource): SetupProposalResult {
+/** Reads `source` on mount and proposes a set-up for `data` and `statement`. Stores no record. */
+export function useSetupProposal(
+  data: AccountData,
+  source: SetupSource,
+  statement?: ImportPreview,
+): SetupProposalResult {
   const { bankCapture, clock } = useServices();
   const bankPatterns = useCountryBankPatterns(data.profile.country);
   const settings = useCaptureSettings(data);
@@ -60,7 +64,7 @@ export function useSetupProposal(data: AccountData, source: SetupSource): SetupP
   const loadProposal = useEffectEvent((signal: AbortSignal) =>
     readCaptures(signal).then((captures) =>
       runTask(
-        proposeSetup(data, { captures, bankPatterns, ...corrections }, clock.getNow()),
+        proposeSetup(data, { captures, statement, bankPatterns, ...corrections }, clock.getNow()),
         createProgressListener(signal, (ratio) => setState({ status: 'patterns', ratio, textCount: captures.length })),
       ),
     ),

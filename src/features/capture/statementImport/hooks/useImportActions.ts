@@ -1,11 +1,5 @@
 import { CommonActions, type NavigationAction, type NavigationState } from '@react-navigation/native';
-import {
-  getLayoutKey,
-  isHistoryStatement,
-  planPreviewedImport,
-  planUndoImport,
-  type PastImport,
-} from '@safi/core/capture';
+import { getLayoutKey, planPreviewedImport, planUndoImport, type PastImport } from '@safi/core/capture';
 
 import { requestConfirmation, showToast } from '@/components';
 import { waitForRender } from '@/components/waitForRender';
@@ -23,6 +17,8 @@ interface ImportActions {
   /** Returns to the screen from which the file was opened, and changes no record. */
   closeFile: () => void;
   commitImport: (result: ReadyResult) => Promise<void>;
+  /** Opens "Here's your money" over the preview, and changes no record. */
+  openSummary: (result: ReadyResult) => Promise<void>;
   confirmUndoImport: (pastImport: PastImport) => Promise<void>;
 }
 
@@ -55,18 +51,27 @@ export function useImportActions(): ImportActions {
     showToast({ message: t('statementImport.history.undone') });
   }
 
-  async function commitImport({ table, preview, settings }: ReadyResult): Promise<void> {
-    await waitForRender();
-    await store.commitPersonalChanges((data) => planPreviewedImport(data, preview, clock.getNow()));
+  async function saveLayout({ table, preview, settings }: ReadyResult): Promise<void> {
     const layout = { walletId: preview.target.wallet.id, layoutKey: getLayoutKey(table), settings };
-    // The rows are saved. If this write fails, the next import only repeats its questions.
+    // If this write fails, the next import only repeats its questions.
     await rememberedLayouts
       .updateValue(storage, store.userId, (layouts) => addLayout(layouts, layout))
       .catch(createErrorReporter('saveStatementLayout'));
+  }
+
+  async function openSummary(result: ReadyResult): Promise<void> {
+    await saveLayout(result);
+    useSetupJob.setState({ statement: result.preview });
+    navigation.navigate('MoneySetup', { hasStatement: true });
+  }
+
+  async function commitImport(result: ReadyResult): Promise<void> {
+    const { preview } = result;
+    await waitForRender();
+    await store.commitPersonalChanges((data) => planPreviewedImport(data, preview, clock.getNow()));
+    await saveLayout(result);
     closeFile();
     if (preview.newRows.length > 0) navigation.navigate('ReviewInbox');
-    if (useSetupJob.getState().isAwaitingStatement || isHistoryStatement(preview.newRows.length, preview.range))
-      return navigation.navigate('MoneySetup');
     showToast({
       message:
         preview.newRows.length > 0
@@ -86,5 +91,5 @@ export function useImportActions(): ImportActions {
     if (isConfirmed) await undoImport(importId);
   }
 
-  return { pickFile, closeFile, commitImport, confirmUndoImport };
+  return { pickFile, closeFile, commitImport, openSummary, confirmUndoImport };
 }

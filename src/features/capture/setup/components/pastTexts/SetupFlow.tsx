@@ -1,4 +1,5 @@
 import { planOnboarding } from '@safi/core/account';
+import type { ImportPreview } from '@safi/core/capture';
 import { listSetupSteps, type SetupChoices, type SetupProposal } from '@safi/core/home';
 import type { NewAccount } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
@@ -22,6 +23,7 @@ import { ProgressCard } from './ProgressCard';
 interface SetupFlowProps {
   data: AccountData;
   source: SetupSource;
+  statement?: ImportPreview;
   /** Set during onboarding, where `data` is a draft and "Looks right" creates the account. */
   newAccount?: NewAccount;
   /** Offered when the source holds nothing. */
@@ -31,12 +33,20 @@ interface SetupFlowProps {
 }
 
 /** Reads `source`, shows "Here's your money", and starts the job on "Looks right". */
-export function SetupFlow({ data, source, newAccount, emptyAction, onCancel, onJobStart }: SetupFlowProps): ReactNode {
+export function SetupFlow({
+  data,
+  source,
+  statement,
+  newAccount,
+  emptyAction,
+  onCancel,
+  onJobStart,
+}: SetupFlowProps): ReactNode {
   const { t } = useTranslation();
   const { bankCapture, clock, haptics, storage } = useServices();
   const store = useRecordStore();
   const { saveChoices } = useCaptureChoices();
-  const { state, confirmSender, separateCard, retryReading } = useSetupProposal(data, source);
+  const { state, confirmSender, separateCard, retryReading } = useSetupProposal(data, source, statement);
   // Kept here, so that the edits outlast a second reading.
   const [edits, setEdits] = useState<Partial<SetupChoices>>({});
 

@@ -1,15 +1,14 @@
 import type { PreviewRow, SkippedRow, StatementSettings } from '@safi/core/capture';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Columns3 from 'lucide-react-native/icons/columns-3';
-import Inbox from 'lucide-react-native/icons/inbox';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, Chip, ChipRow, Notice, RowGroupItem, Screen, ScreenList } from '@/components';
 import { useTranslation } from '@/i18n';
-import { useImportActions } from '../../hooks/useImportActions';
 import type { ReadyResult } from '../../services/createPreviewLoader';
 import { MappingSheet } from './MappingSheet';
+import { PreviewActions } from './PreviewActions';
 import { PreviewListRow } from './PreviewListRow';
 import { PreviewNotices } from './PreviewNotices';
 import { PreviewSummary } from './PreviewSummary';
@@ -24,15 +23,12 @@ const ROW_GROUPS = ['newRows', 'knownRows', 'skippedRows'] as const;
 
 export function PreviewStage({ result, onChangeSettings }: PreviewStageProps): ReactNode {
   const { t } = useTranslation();
-  const { commitImport, pickFile } = useImportActions();
   const { preview } = result;
   const { newRows, knownRows, isPositiveDebit, target, bill } = preview;
   const groups = ROW_GROUPS.filter((group) => preview[group].length > 0);
   const [selectedGroup, setSelectedGroup] = useState(groups[0] ?? 'newRows');
   const [isMappingOpen, setIsMappingOpen] = useState(false);
   const items: readonly (PreviewRow | SkippedRow)[] = preview[selectedGroup];
-  // Known rows still confirm their payments, and outlive the undo of another import only once this file is saved.
-  const addsEvidence = preview.plan.changes.length > 0;
 
   const header = (
     <View className="gap-3 pb-3">
@@ -73,21 +69,7 @@ export function PreviewStage({ result, onChangeSettings }: PreviewStageProps): R
       actions={
         <Chip icon={Columns3} label={t('statementImport.mapping.title')} onPress={() => setIsMappingOpen(true)} />
       }
-      footer={
-        newRows.length > 0 || bill || addsEvidence ? (
-          <Button
-            icon={newRows.length > 0 ? Inbox : undefined}
-            label={
-              newRows.length > 0
-                ? t('statementImport.preview.send', { count: newRows.length })
-                : t(bill ? 'cards.import.save' : 'statementImport.preview.save')
-            }
-            onPress={() => commitImport(result)}
-          />
-        ) : (
-          <Button variant="tonal" label={t('statementImport.chooseAnotherFile')} onPress={pickFile} />
-        )
-      }
+      footer={<PreviewActions result={result} />}
     >
       {isMappingOpen && (
         <MappingSheet result={result} onApply={onChangeSettings} onClose={() => setIsMappingOpen(false)} />
