@@ -81,6 +81,7 @@ const SCREENS: Scenario[] = [
   },
   buildSharedScreen('budgets', ['Tabs', { screen: 'Budgets' }]),
   buildSharedScreen('insights', 'Insights'),
+  buildSharedScreen('widgets', 'Widgets'),
   {
     name: 'merge',
     route: ['WalletDetail', { walletId: WALLET_IDS.bank }],

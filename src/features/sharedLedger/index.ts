@@ -6,6 +6,7 @@ export { SharedLedgersRow } from './components/SharedLedgersRow';
 export { SharedLedgerTasks } from './components/SharedLedgerTasks';
 export { LedgerSwitcher } from './components/switcher/LedgerSwitcher';
 export { LedgerTabLayout } from './components/switcher/LedgerTabLayout';
+export { getMemberName } from './getMemberName';
 export { useAuthorLabel, useMemberName } from './hooks/useMemberName';
 export { HouseholdPrompt } from './household/HouseholdPrompt';
 export { HouseholdSection } from './household/HouseholdSection';

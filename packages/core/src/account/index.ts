@@ -14,6 +14,7 @@ export {
   findSharingChoice,
   getChoiceIndex,
   hasSharingChoice,
+  includeMovedChoices,
   listMerchantChoices,
   planSharingStep,
   planStopSharing,

@@ -1,8 +1,10 @@
+import { listSharedSources, planSharingStep } from '@safi/core/account';
 import { planAcceptCaptures, planUndoImport } from '@safi/core/capture';
 import {
   buildTestAlert,
   buildTestRows,
   buildTestTransaction,
+  buildTestWallet,
   createTestInbox,
   importTestExport,
   importTestRows,
@@ -58,6 +60,23 @@ describe.each([
 
     expect(inbox.getTotals()).toEqual({ spent: 60, bank: -60 });
   });
+});
+
+test("a restored wallet's history stays private when it merges with a shared copy", () => {
+  const createInboxWithWallet = (walletId: string, amountMinor: number) =>
+    createTestInbox({
+      wallets: [buildTestWallet({ id: walletId, last4: ['9184'], senderPatterns: ['CIB'] })],
+      transactions: [buildTestTransaction({ walletId, amountMinor })],
+    });
+  const inbox = createInboxWithWallet('own', 60_00);
+  const key = { sharedLedgerId: 'household', kind: 'spending', targetId: 'own' } as const;
+  inbox.commitPlan((data) => [planSharingStep(data, key, { startAt: 0, isShared: true })]);
+
+  restoreFrom(createInboxWithWallet('restored', 900_00), inbox);
+
+  expect(listSharedSources(inbox.getData(), 'household', '2027-01')).toMatchObject([
+    { amountMinor: 60_00, walletId: 'restored' },
+  ]);
 });
 
 test('one own entry accounts for only one of two equal restored entries', () => {

@@ -1,3 +1,4 @@
+import { planKeepPrivate } from '@safi/core/account';
 import type { Instant } from '@safi/core/calendar';
 import { listInstitutionIds, planRepeatedEntries, planRepeatedRows, type RestoreSides } from '@safi/core/capture';
 import { normalizeForSearch } from '@safi/core/language';
@@ -34,6 +35,7 @@ function planWalletMerge(
   ownId: string,
   ownIds: Set<string>,
   restoredIds: Set<string>,
+  now: Instant,
 ): RecordChange[] {
   const listCopies = (wallet: Wallet, ids: Set<string>): Wallet[] =>
     data.wallets.filter((other) => ids.has(other.id) && isWalletCopy(data, wallet, other));
@@ -42,7 +44,7 @@ function planWalletMerge(
   if (!own || !restored || otherCopies.length > 0 || listCopies(restored, ownIds).length > 1) return [];
   const [source, target] = listMergeTargets(data, own).includes(restored) ? [own, restored] : [restored, own];
   if (!listMergeTargets(data, source).includes(target)) return [];
-  return planMergeWallets(data, { sourceId: source.id, targetId: target.id });
+  return planKeepPrivate(data, planMergeWallets(data, { sourceId: source.id, targetId: target.id }), now);
 }
 
 function isRuleCopy(first: RecurringRule, second: RecurringRule): boolean {
@@ -80,7 +82,11 @@ export function listDuplicateSteps(
     restoredIds: collectIds(additions, name),
   });
   return [
-    ...[...ownWalletIds].map((id) => (data: AccountData) => planWalletMerge(data, id, ownWalletIds, restoredWalletIds)),
+    ...[...ownWalletIds].map(
+      (id): RepairStep =>
+        (data, { now }) =>
+          planWalletMerge(data, id, ownWalletIds, restoredWalletIds, now),
+    ),
     (data, { now }) =>
       planRepeatedRules(data, collectIds(ownRecords, 'recurringRules'), collectIds(additions, 'recurringRules'), now),
     (data, { now }) => planRepeatedRows(data, collectSides('captures'), now),

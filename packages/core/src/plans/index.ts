@@ -3,7 +3,7 @@ export { listOccurrences } from './bills/listOccurrences';
 export { listOutstandingBills } from './bills/listOutstandingBills';
 export { listUnpaidBills } from './bills/listUnpaidBills';
 export { summarizePeriodBills } from './bills/periodBills';
-export { getBillPaymentTotals, sumBillPayments } from './bills/sumBillPayments';
+export { getBillPaymentTotals, listBudgetedBillPayments, sumBillPayments } from './bills/sumBillPayments';
 export { findCardBill, isCarriedOver, listUnpaidCardBills, type CardBill } from './cardBills/cardBill';
 export { getCardCycle, getNextDateOnDay, type CardCycle } from './cardBills/cardCycle';
 export { getNextCardBill } from './cardBills/nextCardBill';

@@ -1,6 +1,14 @@
+import { planKeepPrivate } from '@safi/core/account';
 import { hasSenderPattern, listInstitutionIds } from '@safi/core/capture';
 import { findObservation, listWalletTransactions } from '@safi/core/ledger';
-import { getOriginDeviceId, isNewerRecord, type AccountData, type RecordChange, type Wallet } from '@safi/core/records';
+import {
+  GENERATED_UPDATED_AT,
+  getOriginDeviceId,
+  isNewerRecord,
+  type AccountData,
+  type RecordChange,
+  type Wallet,
+} from '@safi/core/records';
 import { isUsedByOtherMember, listMergeTargets, planMergeWallets } from '@safi/core/wallets';
 
 /** Two or three digits are too few to tell two accounts of one bank apart. */
@@ -52,10 +60,18 @@ export function planGuessedCurrencies(data: AccountData): RecordChange[] {
   });
 }
 
-/** Of two copies, the one that was changed last is kept. */
+/**
+ * Of two copies, the only one with a sharing choice is kept, or else the one that was changed last. A private copy's
+ * late transactions then still name the deleted wallet, so `planWalletReferences` can keep them private.
+ */
+function isPreferredCopy({ sharingChoices }: AccountData, wallet: Wallet, other: Wallet): boolean {
+  const hasChoice = ({ id }: Wallet): boolean => sharingChoices.some(({ targetId }) => targetId === id);
+  return hasChoice(wallet) === hasChoice(other) ? isNewerRecord(wallet, other) : hasChoice(wallet);
+}
+
 function isMergeTarget(data: AccountData, source: Wallet, target: Wallet): boolean {
   if (target.mergedWalletIds?.includes(source.id)) return true;
-  return isNewerRecord(target, source) && areConcurrentCopies(data, source, target);
+  return areConcurrentCopies(data, source, target) && isPreferredCopy(data, target, source);
 }
 
 /** Merges one wallet that two phones both added, or that an edit on another phone brought back after a merge. */
@@ -67,7 +83,8 @@ export function planDuplicateWallets(data: AccountData): RecordChange[] {
       .find((wallet) => listMergeTargets(data, source).includes(wallet));
     if (!target || isUsedByOtherMember(data, source.id)) continue;
     const changes = planMergeWallets(data, { sourceId: source.id, targetId: target.id });
-    return changes.map((change) => ({ ...change, isGenerated: true }));
+    const generatedChanges = changes.map((change) => ({ ...change, isGenerated: true }));
+    return planKeepPrivate(data, generatedChanges, GENERATED_UPDATED_AT);
   }
   return [];
 }

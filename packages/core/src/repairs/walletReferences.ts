@@ -1,3 +1,4 @@
+import { includeMovedChoices, planKeepPrivate } from '@safi/core/account';
 import { findWallet, isLedgerOwner } from '@safi/core/ledger';
 import { listRules } from '@safi/core/plans';
 import {
@@ -63,7 +64,8 @@ export function planWalletReferences(data: AccountData, context: RepairContext):
     if (successor?.deleted && usedIds.has(walletId) && isLedgerOwner(data)) return [planWalletRestoration(successor)];
     if (!successor || successor.deleted || successor.id === walletId) continue;
     const moves = planMoveReferences(data, walletId, successor.id);
-    if (moves.some((move) => canWriteChange(data, context, move))) return moves;
+    if (moves.some((move) => canWriteChange(data, context, move)))
+      return planKeepPrivate(includeMovedChoices(data, walletId), moves, GENERATED_UPDATED_AT);
   }
   return [];
 }

@@ -1,16 +1,13 @@
-import { findMemberName } from '@safi/core/account';
 import { getSpenderId, isMemberTransfer, JOINT_SPENDER_ID } from '@safi/core/ledger';
 import type { AccountData, Transaction } from '@safi/core/records';
 
 import { useTranslation } from '@/i18n';
+import { getMemberName } from '../getMemberName';
 
 type LedgerViewer = Pick<AccountData, 'ledger' | 'profile'>;
 
-export function useMemberName({ ledger, profile }: LedgerViewer, userId: string): string {
-  const { t } = useTranslation();
-  if (userId === profile.id) return t('sharedLedger.member.you');
-  if (userId === JOINT_SPENDER_ID) return t('household.joint');
-  return findMemberName(ledger, userId) ?? t('sharedLedger.member.former');
+export function useMemberName(data: LedgerViewer, userId: string): string {
+  return getMemberName(useTranslation().t, data, userId);
 }
 
 /** Returns "By Omar" for a transaction of a shared ledger, and undefined in the personal one. */

@@ -5,6 +5,7 @@ import {
   buildTestTransaction,
   TEST_NOW,
   TEST_PRO_ENTITLEMENT,
+  TEST_USER_ID,
   type TestRecords,
 } from '@safi/core/testing';
 
@@ -27,10 +28,11 @@ function buildTestSnapshot({
   preferences = {} as Partial<Preferences>,
   goals = [GOAL],
   ledger = {},
+  profile = {},
 } = {}) {
   const data = buildTestData({ ...RECORDS, ...records });
   return buildSnapshot({
-    data: { ...data, ledger: { ...data.ledger, ...ledger } },
+    data: { ...data, ledger: { ...data.ledger, ...ledger }, profile: { ...data.profile, ...profile } },
     preferences: { language: 'en', theme: 'system', areAmountsHidden: false, ...preferences },
     goals,
     today: '2027-01-15',
@@ -112,6 +114,42 @@ test('gives Siri the figures of the day', () => {
 
 test('names a shared ledger', () => {
   expect(getWidgets({ ledger: { isShared: true, name: 'Family' } }).Budgets.title).toBe('Family · Budgets');
+});
+
+describe('in a shared ledger', () => {
+  const memberNames = [{ userId: TEST_USER_ID, displayName: 'Omar' }];
+  const jointCharge = buildTestTransaction({ amountMinor: 20_000, otherMemberId: 'mona' });
+
+  function getSharedWidgets(fields = {}, preferences = {}) {
+    const transactions = [jointCharge, buildTestTransaction({ amountMinor: 45_000, ...fields })];
+    const ledger = { isShared: true, memberNames };
+    return getWidgets({ ledger, profile: { id: 'mona' }, records: { transactions }, preferences });
+  }
+
+  test.each([
+    ['SafeToSpend', 'Spent: Omar 450 · Joint account 200'],
+    ['SpentToday', 'Omar 450 · Joint account 200'],
+  ] as const)('%s shows who spent what today', (name, expectedCaption) => {
+    expect(getSharedWidgets()[name]).toHaveProperty('figure.caption', expectedCaption);
+  });
+
+  test("omits a bill payment, as today's total does", () => {
+    const link = { kind: 'rule', id: 'rent', dueDate: '2027-01-15' };
+
+    expect(getSharedWidgets({ link }).SpentToday).toMatchObject({
+      figure: { amount: '200', caption: 'Joint account 200' },
+    });
+  });
+
+  test("Budgets lists each member's spending of the period after the limits", () => {
+    expect(getSharedWidgets({ localDate: '2027-01-10' }).Budgets).toMatchObject({
+      rows: [{}, {}, { name: 'Omar', value: 'EGP\u00a0450 spent' }, { name: 'Joint account' }],
+    });
+  });
+
+  test("stores no member's amount while amounts are hidden", () => {
+    expect(JSON.stringify(getSharedWidgets({}, { areAmountsHidden: true }))).not.toMatch(/\b(450|200)\b/);
+  });
 });
 
 test('uses Arabic text and direction', () => {

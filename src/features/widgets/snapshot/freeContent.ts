@@ -2,6 +2,7 @@ import type { WidgetFigures } from '@safi/core/home';
 import { getCurrencyLabel } from '@safi/core/reference';
 
 import { clampRatio } from '@/components/charts/chartGeometry';
+import { getMemberName } from '@/features/sharedLedger';
 import { createDeepLinkUrl } from '@/navigation/deepLinks';
 import { buildMessageContent } from '@/services/widgetMessages';
 import type { WidgetContent } from '@/services/widgetSnapshot';
@@ -27,11 +28,27 @@ function buildFigureHeader(
   };
 }
 
+/** Returns "Omar 420 · You 180", or undefined when `daySpenders` is empty. */
+function describeDaySpenders(
+  { t, formatter, data }: ContentContext,
+  { daySpenders }: WidgetFigures,
+): string | undefined {
+  if (daySpenders.length === 0) return undefined;
+  const parts = daySpenders.map(({ userId, spentMinor }) =>
+    t('widgets.memberSpent', {
+      name: getMemberName(t, data, userId),
+      amount: formatter.formatAmount(spentMinor, data.ledger.currency),
+    }),
+  );
+  return formatter.formatDetails(...parts);
+}
+
 export function buildSafeToSpendContent(context: ContentContext, figures: WidgetFigures): WidgetContent {
   const { t, formatter, data } = context;
   const { safeToSpend, dayProgress } = figures;
   const { currency } = data.ledger;
   if (!safeToSpend.hasTarget) return buildMessageContent(t, 'SafeToSpend', 'noTarget');
+  const spenders = describeDaySpenders(context, figures);
   return {
     ...buildFigureHeader(context, t('widgets.titles.SafeToSpend'), safeToSpend.amountMinor),
     url: createDeepLinkUrl({ target: 'home' }),
@@ -40,6 +57,7 @@ export function buildSafeToSpendContent(context: ContentContext, figures: Widget
       amount: formatter.formatAmount(safeToSpend.amountMinor, currency),
       caption:
         findRateWarning(context, figures) ??
+        (spenders && t('widgets.spentByMembers', { spenders })) ??
         t('home.hero.spentToday', { amount: formatter.formatAmount(dayProgress.spentMinor, currency) }),
       detail: describeCardBill(context, figures) ?? describeRemainingDays(context, figures),
       ratio: clampRatio(dayProgress.spentRatio),
@@ -59,6 +77,7 @@ export function buildSpentTodayContent(context: ContentContext, figures: WidgetF
       amount: formatter.formatAmount(dayProgress.spentMinor, currency),
       caption:
         findRateWarning(context, figures) ??
+        describeDaySpenders(context, figures) ??
         t('widgets.spentInPeriod', { amount: formatter.formatAmount(safeToSpend.spentMinor, currency) }),
       detail: describeCardBill(context, figures) ?? describeRemainingDays(context, figures),
       ratio: clampRatio(dayProgress.spentRatio),

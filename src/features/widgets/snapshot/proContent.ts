@@ -1,9 +1,11 @@
+import type { MemberSpending } from '@safi/core/account';
 import type { BudgetProgress } from '@safi/core/budgets';
 import type { WidgetFigures, WidgetGoal } from '@safi/core/home';
 import { getCategory } from '@safi/core/reference';
 
 import { clampRatio } from '@/components/charts/chartGeometry';
 import { listQuickActions } from '@/features/quickAdd';
+import { getMemberName } from '@/features/sharedLedger';
 import { createDeepLinkUrl } from '@/navigation/deepLinks';
 import { buildMessageContent } from '@/services/widgetMessages';
 import type { WidgetContent, WidgetRow } from '@/services/widgetSnapshot';
@@ -33,9 +35,21 @@ function buildBudgetRow({ t, formatter, data }: ContentContext, budget: BudgetPr
   };
 }
 
+function buildSpenderRow({ t, formatter, data }: ContentContext, spender: MemberSpending): WidgetRow {
+  return {
+    name: getMemberName(t, data, spender.userId),
+    value: t('widgets.spentAmount', { amount: formatter.formatMoney(spender.spentMinor, data.ledger.currency) }),
+    ratio: spender.ratio,
+    tone: 'accent',
+  };
+}
+
 export function buildBudgetsContent(context: ContentContext, figures: WidgetFigures): WidgetContent {
   if (figures.budgets.length === 0) return buildMessageContent(context.t, 'Budgets', 'noBudget');
-  const rows = figures.budgets.slice(0, MAX_ROW_COUNT).map((budget) => buildBudgetRow(context, budget));
+  const rows = [
+    ...figures.budgets.map((budget) => buildBudgetRow(context, budget)),
+    ...figures.periodSpenders.map((spender) => buildSpenderRow(context, spender)),
+  ].slice(0, MAX_ROW_COUNT);
   return {
     title: addLedgerName(context, context.t('widgets.titles.Budgets')),
     subtitle:

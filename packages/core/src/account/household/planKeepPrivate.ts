@@ -15,5 +15,5 @@ export function planKeepPrivate(data: AccountData, changes: RecordChange[], now:
       return planTransactionSharing(data, sharedLedgerId, newSources, false);
     }),
   );
-  return [...choices, ...changes];
+  return [...choices.map((choice) => ({ ...choice, updatedAt: now })), ...changes];
 }

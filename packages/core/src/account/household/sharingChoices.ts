@@ -76,16 +76,25 @@ export function appendSharingStep(steps: readonly SharingStep[], step: SharingSt
   return earlierSteps.at(-1)?.isShared === step.isShared ? earlierSteps : [...earlierSteps, step];
 }
 
+function deriveChoiceId({ sharedLedgerId, kind, targetId }: SharingKey): string {
+  return deriveId('sharing', sharedLedgerId, kind, getTargetKey(kind, targetId));
+}
+
+/** Returns `data` with a copy, on `walletId`, of each choice that a merge moved from that wallet to another. */
+export function includeMovedChoices(data: AccountData, walletId: string): AccountData {
+  const copies = data.sharingChoices
+    .filter(({ kind, targetId }) => (kind === 'spending' || kind === 'income') && targetId !== walletId)
+    .filter((choice) => choice.id === deriveChoiceId({ ...choice, targetId: walletId }))
+    .map((choice) => ({ ...choice, id: deriveId(choice.id, walletId), targetId: walletId }));
+  return { ...data, sharingChoices: [...data.sharingChoices, ...copies] };
+}
+
 export function planSharingChoice(
   data: AccountData,
   key: SharingKey,
   fields: Pick<SharingChoice, 'steps' | 'isJoint'>,
 ): RecordChange {
-  const { sharedLedgerId, kind, targetId } = key;
-  const choice = findSharingChoice(data, key) ?? {
-    ...key,
-    id: deriveId('sharing', sharedLedgerId, kind, getTargetKey(kind, targetId)),
-  };
+  const choice = findSharingChoice(data, key) ?? { ...key, id: deriveChoiceId(key) };
   return { collection: 'sharingChoices', record: { ...choice, ...fields } };
 }
 

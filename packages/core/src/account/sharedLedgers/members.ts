@@ -54,10 +54,11 @@ export function getSpendingByMember(
   data: Pick<AccountData, 'ledger' | 'transactions' | 'trips'>,
   range: DateRange,
   scope: TotalsScope = 'all',
+  omittedIds?: ReadonlySet<string>,
 ): LedgerSpending {
   const isExcluded = createExclusionTest(getExclusionKey(data));
   const counted = getTransactionsInRange(data, range).filter(
-    (transaction) => scope === 'all' || !isExcluded(transaction),
+    (transaction) => !omittedIds?.has(transaction.id) && (scope === 'all' || !isExcluded(transaction)),
   );
   const transactionsByUser = groupBy(counted, getSpenderId);
   const rows = [...new Set([...data.ledger.memberIds, ...transactionsByUser.keys()])].map((userId) => {

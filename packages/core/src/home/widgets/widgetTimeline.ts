@@ -1,4 +1,4 @@
-import { hasPro } from '@safi/core/account';
+import { getSpendingByMember, hasPro, type MemberSpending } from '@safi/core/account';
 import {
   getDayProgress,
   listBudgetProgress,
@@ -8,7 +8,7 @@ import {
 } from '@safi/core/budgets';
 import { addDays, getInstant, type DateRange, type Instant, type LocalDate } from '@safi/core/calendar';
 import { previewWaitingTexts } from '@safi/core/capture';
-import { type Bill } from '@safi/core/plans';
+import { listBudgetedBillPayments, type Bill } from '@safi/core/plans';
 import type { AccountData } from '@safi/core/records';
 
 import { listDayForecasts, listDueBills } from '../dayForecasts';
@@ -30,6 +30,10 @@ export interface WidgetFigures {
   budgets: BudgetProgress[];
   /** The earliest card bill that is overdue or due soon. Unlike other bills, it is in none of the figures. */
   cardBill?: Bill;
+  /** Who spent `dayProgress.spentMinor`, highest first. Empty in a personal ledger. */
+  daySpenders: MemberSpending[];
+  /** The same for the budgeted spending of the period. */
+  periodSpenders: MemberSpending[];
 }
 
 export interface WidgetTimeline {
@@ -42,6 +46,20 @@ function listRankedBudgets(data: AccountData, period: DateRange): BudgetProgress
   const getRank = ({ categoryId, spentRatio }: BudgetProgress): number =>
     categoryId === undefined ? Number.MAX_VALUE : spentRatio;
   return listBudgetProgress(data, period).sort((first, second) => getRank(second) - getRank(first));
+}
+
+function listSpenders(data: AccountData, range: DateRange, omittedIds?: ReadonlySet<string>): MemberSpending[] {
+  return getSpendingByMember(data, range, 'budget', omittedIds).members.filter(({ spentMinor }) => spentMinor !== 0);
+}
+
+function getSpenders(
+  data: AccountData,
+  { date, period }: SafeToSpend,
+): Pick<WidgetFigures, 'daySpenders' | 'periodSpenders'> {
+  if (!data.ledger.isShared) return { daySpenders: [], periodSpenders: [] };
+  const day = { startDate: date, endDate: date };
+  const billPaymentIds = new Set(listBudgetedBillPayments(data, period, day).map(({ id }) => id));
+  return { daySpenders: listSpenders(data, day, billPaymentIds), periodSpenders: listSpenders(data, period) };
 }
 
 export function getWidgetTimeline(data: AccountData, today: LocalDate): WidgetTimeline {
@@ -59,6 +77,7 @@ export function getWidgetTimeline(data: AccountData, today: LocalDate): WidgetTi
     const startsAt = getMidnight(dayIndex);
     const figures: WidgetFigures = {
       ...day,
+      ...getSpenders(data, day.safeToSpend),
       startsAt,
       isPro: hasPro(data, startsAt),
       dailySpentMinor: spentAmounts.slice(dayIndex, dayIndex + PAST_DAY_COUNT + 1),

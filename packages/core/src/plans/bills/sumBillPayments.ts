@@ -19,15 +19,18 @@ const listBillPayments = memoizeByPartition(({ records }: MonthPartition<Transac
   records.filter(isBillPayment),
 );
 
-/** Returns the totals of the budgeted spending in `range` that paid bills due in `dueRange`. */
-export function getBillPaymentTotals(data: AccountData, dueRange: DateRange, range: DateRange): Totals {
+/** Returns the budgeted spending in `range` that paid bills due in `dueRange`. */
+export function listBudgetedBillPayments(data: AccountData, dueRange: DateRange, range: DateRange): Transaction[] {
   const isExcluded = createExclusionTest(getExclusionKey(data));
-  const payments = getPartitionsInRange(data, range)
+  return getPartitionsInRange(data, range)
     .flatMap((partition) => listBillPayments(partition))
     .filter(({ link, localDate }) => isDateInRange(link?.dueDate ?? localDate, dueRange))
     .concat(listNoticeBills(data, dueRange).flatMap(({ payment }) => payment ?? []))
     .filter((payment) => isDateInRange(payment.localDate, range) && !isExcluded(payment));
-  return calculateTotals(payments, data.ledger.currency);
+}
+
+export function getBillPaymentTotals(data: AccountData, dueRange: DateRange, range: DateRange): Totals {
+  return calculateTotals(listBudgetedBillPayments(data, dueRange, range), data.ledger.currency);
 }
 
 /** `period` set nothing aside for the bill of another period, so its payment is ordinary spending. */
