@@ -1,5 +1,11 @@
 import type { Trip } from '@safi/core/records';
-import { buildTestBudget, buildTestData, buildTestTransaction, TEST_LEDGER_ID } from '@safi/core/testing';
+import {
+  buildTestBudget,
+  buildTestData,
+  buildTestInstallmentPlan,
+  buildTestTransaction,
+  TEST_LEDGER_ID,
+} from '@safi/core/testing';
 import { createTransactionSelector, findTripBudget, getTripSummary } from '@safi/core/transactions';
 
 import { getHomeFigures } from './homeFigures';
@@ -29,6 +35,23 @@ test('a later refund of an excluded trip adds nothing to safe-to-spend', () => {
   const data = buildData({ isExcludedFromBudget: true }, [hotel, refund]);
 
   expect(getHomeFigures(data, TODAY).safeToSpend.amountMinor).toBe(315_00);
+});
+
+describe('a purchase of an excluded trip in installments', () => {
+  const purchase = { ...hotel, installmentPlanId: 'phonePlan' };
+  const { installmentPlans } = buildTestData({
+    installmentPlans: [buildTestInstallmentPlan({ purchaseId: 'hotel', startDate: '2027-01-20' })],
+  });
+  const payment = buildTestTransaction({ link: { kind: 'installment', id: 'phonePlan', dueDate: '2027-01-20' } });
+
+  test.each([
+    ['its bill', [purchase]],
+    ['its payment', [purchase, payment]],
+  ])('keeps %s out of safe-to-spend', (_name, transactions) => {
+    const data = { ...buildData({ isExcludedFromBudget: true }, transactions), installmentPlans };
+
+    expect(getHomeFigures(data, TODAY).safeToSpend.amountMinor).toBe(315_00);
+  });
 });
 
 test('the list of excluded spending has the trip', () => {

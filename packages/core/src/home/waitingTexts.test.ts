@@ -4,9 +4,12 @@ import { changeSchedule } from '@safi/core/ledger';
 import {
   buildTestAlert,
   buildTestBudget,
+  buildTestData,
+  buildTestInstallmentPlan,
   buildTestRule,
   buildTestTransaction,
   replayTestAlerts,
+  TEST_LEDGER_ID,
   type TestInbox,
 } from '@safi/core/testing';
 
@@ -67,6 +70,29 @@ test.each([
   ['a purchase with no exchange rate', [buildTestAlert('Your card 7713 was charged USD 20.00 at GOURMET')]],
 ])('%s sets nothing aside', (_case, alerts) => {
   expect(getFigure(replayTestAlerts(alerts, options)).waitingMinor).toBe(0);
+});
+
+test('a waiting refund of a purchase in installments adds nothing', () => {
+  const purchase = { id: 'purchase', merchant: 'Jumia', amountMinor: 6_000_00, installmentPlanId: 'phonePlan' };
+  const alert = buildTestAlert('A refund of EGP 6,000.00 from JUMIA was credited to your card 7713', 60);
+
+  const inbox = replayTestAlerts([alert], {
+    ...options,
+    transactions: [buildTestTransaction(purchase)],
+    installmentPlans: [buildTestInstallmentPlan({ purchaseId: 'purchase' })],
+  });
+
+  expect(getFigure(inbox).amountMinor).toBe(1_000_00);
+});
+
+test('a new excluded trip takes a counted text out of the figure', () => {
+  const alert = buildTestAlert('Your card 7713 was charged AED 100.00 (EGP 1,400.00) at ZARA');
+  const data = replayTestAlerts([alert], options).getData();
+  const trip = { id: 'dubai', ledgerId: TEST_LEDGER_ID, name: 'Dubai', currency: 'AED', isExcludedFromBudget: true };
+  const { trips } = buildTestData({ trips: [{ ...trip, startDate: TODAY, endDate: TODAY }] });
+  getHomeFigures(data, TODAY);
+
+  expect(getHomeFigures({ ...data, trips }, TODAY).safeToSpend.waitingMinor).toBe(0);
 });
 
 test('a waiting salary starts the period that follows it', () => {

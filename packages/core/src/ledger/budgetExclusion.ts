@@ -7,7 +7,7 @@ import {
 } from '@safi/core/records';
 
 type TripData = Pick<AccountData, 'trips' | 'transactions'>;
-type ExclusionTest = (transaction: Pick<Transaction, 'id' | 'isExcludedFromBudget' | 'tripId'>) => boolean;
+type ExclusionTest = (transaction: Pick<Transaction, 'id' | 'isExcludedFromBudget' | 'tripId' | 'link'>) => boolean;
 
 /** No id contains it. */
 const ID_SEPARATOR = '/';
@@ -17,26 +17,29 @@ export const listTripCandidates = memoizeByPartition(({ records }: MonthPartitio
   records.filter(({ tripId, refundOfId }) => tripId !== undefined || refundOfId !== undefined),
 );
 
-const appendRefundIds = memoizeByPartition((transactions: MonthPartitions<Transaction>, ...tripIds: string[]) => {
+const appendDependentIds = memoizeByPartition((transactions: MonthPartitions<Transaction>, ...tripIds: string[]) => {
   const candidates = transactions.flatMap((partition) => listTripCandidates(partition));
-  const purchaseIds = new Set(candidates.filter(({ tripId = '' }) => tripIds.includes(tripId)).map(({ id }) => id));
+  const purchases = candidates.filter(({ tripId = '' }) => tripIds.includes(tripId));
+  const purchaseIds = new Set(purchases.map(({ id }) => id));
+  const planIds = purchases.flatMap(({ installmentPlanId }) => installmentPlanId ?? []);
   const refunds = candidates.filter(({ tripId, refundOfId = '' }) => !tripId && purchaseIds.has(refundOfId));
-  return [...tripIds, ...refunds.map(({ id }) => id)].join(ID_SEPARATOR);
+  return [...tripIds, ...planIds, ...refunds.map(({ id }) => id)].join(ID_SEPARATOR);
 });
 
-/** Joins the ids of the excluded trips and of their later refunds into a string, which can be a memoization key. */
+/** Joins the ids of the excluded trips, their installment plans and their later refunds into a memoization key. */
 export function getExclusionKey({ trips, transactions }: TripData): string {
   const tripIds = trips.filter(({ isExcludedFromBudget }) => isExcludedFromBudget).map(({ id }) => id);
-  return tripIds.length === 0 ? '' : appendRefundIds(transactions, ...tripIds);
+  return tripIds.length === 0 ? '' : appendDependentIds(transactions, ...tripIds);
 }
 
 /** Returns a test for the transactions that budgets leave out, by their own setting or by their trip's. */
 export function createExclusionTest(exclusionKey: string): ExclusionTest {
   const ids = new Set<string | undefined>(exclusionKey.split(ID_SEPARATOR));
-  return ({ id, isExcludedFromBudget, tripId }) => isExcludedFromBudget === true || ids.has(tripId ?? id);
+  return ({ id, isExcludedFromBudget, tripId, link }) =>
+    isExcludedFromBudget === true || ids.has(tripId ?? id) || ids.has(link?.id);
 }
 
 /** True when the trip of `transaction` keeps it out of budgets, whatever its own setting. */
-export function isExcludedByTrip(data: TripData, { id, tripId }: Transaction): boolean {
-  return createExclusionTest(getExclusionKey(data))({ id, tripId });
+export function isExcludedByTrip(data: TripData, { id, tripId, link }: Transaction): boolean {
+  return createExclusionTest(getExclusionKey(data))({ id, tripId, link });
 }

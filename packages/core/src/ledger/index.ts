@@ -54,6 +54,7 @@ export { planNewAccount, type NewAccount } from './planNewAccount';
 export { convertOnDate, findPrice, getPairKey, listPrices, planRate, type DatedPrice, type RatePair } from './rates';
 export { getShareAmount } from './shares';
 export {
+  affectsSpending,
   findActiveShares,
   getLedgerAmount,
   getMovementKind,

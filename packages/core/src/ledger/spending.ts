@@ -43,6 +43,12 @@ export function getMovementKind(transaction: Draft<Transaction>): MovementKind {
   return transaction.isRefund ? 'refund' : 'income';
 }
 
+/** True for a purchase, a refund, and any movement with a fee. */
+export function affectsSpending(transaction: Draft<Transaction>): boolean {
+  const kind = getMovementKind(transaction);
+  return kind === 'spending' || kind === 'refund' || transaction.feeMinor !== undefined;
+}
+
 /** Returns the amount without its fee in `ledgerCurrency`, or undefined when the exchange rate is missing. */
 export function getLedgerAmount(transaction: Draft<Transaction>, ledgerCurrency: string): number | undefined {
   const { currency, billedCurrency, billedMinor, fxCurrency, fxRate } = transaction;

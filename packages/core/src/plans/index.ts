@@ -31,6 +31,7 @@ export {
 export { listNoticeOccurrences } from './dueNotices/noticeOccurrences';
 export {
   calculateGoalFigures,
+  canWithdrawFromGoal,
   getGoalProgress,
   getMaxWithdrawal,
   listGoalProgress,

@@ -1,5 +1,5 @@
 import { calculateTotals, type MemoryAccount } from '@safi/core/ledger';
-import { listInstallmentProgress, planDeleteInstallmentPlan } from '@safi/core/plans';
+import { listInstallmentProgress, planDeleteInstallmentPlan, planSaveInstallmentPlan } from '@safi/core/plans';
 import type { Draft, Transaction } from '@safi/core/records';
 import {
   buildTestInstallmentPlan,
@@ -101,6 +101,16 @@ test('a partial refund shortens the plan and keeps the next payment', () => {
     remainingMinor: 5_000_00,
     nextInstallment: { dueDate: '2027-02-01', amountMinor: 500_00 },
   });
+});
+
+test('a refund reduces a plan that was undone and saved again', () => {
+  const account = createAccount([buildRefund(1_000_00)]);
+  const { plan } = getProgress(account);
+  commitAndRepair(account, planDeleteInstallmentPlan(account.getData(), plan.id));
+
+  commitAndRepair(account, planSaveInstallmentPlan(account.getData(), plan));
+
+  expect(getProgress(account).remainingMinor).toBe(5_000_00);
 });
 
 describe.each(['bank', 'savings'])('undoing a plan that a bank text paid off from %s', (walletId) => {

@@ -2,6 +2,7 @@ import { planLinkDebt } from '@safi/core/capture';
 import { isOwnMovement } from '@safi/core/ledger';
 import {
   canLinkToPlan,
+  canWithdrawFromGoal,
   findNearestOccurrence,
   getLoanDirection,
   getOccurrenceLink,
@@ -56,10 +57,14 @@ export function useLinkActions(transaction: Transaction): MenuAction[] {
     return [{ ...PLAN_ICONS.circle, label: circle.name, subtitle, onPress }];
   }
 
-  function listGoalActions({ id, name, icon, tint }: Goal): MenuAction[] {
+  function listGoalActions(goal: Goal): MenuAction[] {
+    const { id, name, icon, tint } = goal;
     // The direction of a movement between own wallets does not say which of them holds the savings.
     const withdrawalFlags = isOwnMovement(transaction) ? [false, true] : [direction === 'credit'];
-    return withdrawalFlags.map((isWithdrawal) => ({
+    const allowedFlags = withdrawalFlags.filter(
+      (isWithdrawal) => !isWithdrawal || canWithdrawFromGoal(data, goal, transaction),
+    );
+    return allowedFlags.map((isWithdrawal) => ({
       icon: resolveCategoryIcon(icon),
       tint,
       label: t(isWithdrawal ? 'plans.link.withdrawal' : 'plans.link.contribution', { name }),

@@ -31,6 +31,13 @@ test("assigns spending in the trip's currency on its dates", () => {
   expect(findAssignedTripId()).toBe('dubai');
 });
 
+test.each<[string, Partial<Transaction>]>([
+  ['a refund with no purchase', { type: 'income', direction: 'credit', isRefund: true }],
+  ['a withdrawal with a fee', { type: 'atm', feeMinor: 70_00 }],
+])('assigns %s', (_name, fields) => {
+  expect(findAssignedTripId(fields)).toBe('dubai');
+});
+
 test('assigns a bank text when it posts', () => {
   const alert = buildTestAlert('Your card 7713 was charged AED 100.00 (EGP 1,400.00) at ZARA');
 

@@ -1,13 +1,13 @@
 import { isDateInRange, type Instant } from '@safi/core/calendar';
-import { getMovementKind } from '@safi/core/ledger';
+import { affectsSpending } from '@safi/core/ledger';
 import type { AccountData, Draft, Transaction } from '@safi/core/records';
 
 import { hasPro } from './planStatus';
 
-/** Adds new, unscheduled spending to the only trip abroad that has its date and currency. Requires Pro. */
+/** Adds a new, unscheduled purchase, refund or fee to the only trip abroad that has its date and currency. Requires Pro. */
 export function assignTrip(data: AccountData, transaction: Draft<Transaction>, now: Instant): Draft<Transaction> {
   const { currency, localDate, link } = transaction;
-  if (currency === data.ledger.currency || link || getMovementKind(transaction) !== 'spending') return transaction;
+  if (currency === data.ledger.currency || link || !affectsSpending(transaction)) return transaction;
   const [trip, otherTrip] = data.trips.filter(
     (candidate) => candidate.currency === currency && isDateInRange(localDate, candidate),
   );

@@ -11,7 +11,9 @@ import {
 
 import { applyAnswers } from '../answers/captureAnswers';
 import { planPairAnswers } from '../answers/transferAnswers';
-import { addChanges, createBatch, listChanges, type Batch } from '../batch/batch';
+import { addChanges, createBatch, listChanges, stageTransaction, type Batch } from '../batch/batch';
+import { getLinkedRefundKey } from '../batch/indexKeys';
+import { fitsUnrefundedAmount, listLaterRefunds } from '../matching/findRefundedPurchase';
 import { hasKnownCategory } from '../matching/match';
 import { joinSides, rebuildTransaction } from '../posting/combineTransactions';
 import { isStatedByBank, joinTransactions } from '../posting/joinTransactions';
@@ -45,6 +47,12 @@ export function mergeLabels(kept: Draft<Transaction>, removed: Draft<Transaction
   };
 }
 
+/** Links the refunds of `removed` to `kept`, as far as its amount allows, so that they follow its trip and category. */
+function moveRefunds(batch: Batch, kept: Draft<Transaction>, removed: Draft<Transaction>): void {
+  for (const refund of listLaterRefunds(batch, removed, [getLinkedRefundKey(removed.id)]))
+    if (fitsUnrefundedAmount(batch, refund, kept)) stageTransaction(batch, { ...refund, refundOfId: kept.id });
+}
+
 export function stageUserJoin(batch: Batch, first: Draft<Transaction>, second: Draft<Transaction>): void {
   const isSamePayment = first.direction === second.direction;
   const [kept, removed] = isSamePayment ? orderSamePayment(first, second) : orderTransferSides(first, second);
@@ -56,6 +64,7 @@ export function stageUserJoin(batch: Batch, first: Draft<Transaction>, second: D
     const joined = isSamePayment ? mergeLabels(kept, removed) : joinSides(batch.data, kept, removed);
     joinTransactions(batch, joined, { ...removed, joinedToId: kept.id });
   }
+  if (isSamePayment) moveRefunds(batch, kept, removed);
 }
 
 /**

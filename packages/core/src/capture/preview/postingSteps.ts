@@ -11,6 +11,7 @@ import {
 
 import { findPendingCapture, listChanges, type Batch } from '../batch/batch';
 import { createAffectedTest, listChangedRecords } from '../batch/createAffectedTest';
+import type { CaptureMatch } from '../matching/match';
 import { evaluateCapture } from '../posting/evaluateCapture';
 import { postAndReconcile } from '../posting/processCaptures';
 
@@ -34,11 +35,16 @@ function listDependencyKeys({ id, refundOfId, link, localDate, amountMinor, curr
   ].filter((key) => key !== undefined);
 }
 
+/** A repair offsets such a refund against the unpaid installments, and the preview runs no such repair. */
+function isInstallmentRefund(match: CaptureMatch | undefined): boolean {
+  return match?.kind === 'refund' && match.transaction.installmentPlanId !== undefined;
+}
+
 /** Posts `capture` in `batch` if it looks right, and moves the changes from the batch to the result. */
 export function simulatePosting(batch: Batch, capture: Capture): PostingStep {
   const pending = findPendingCapture(batch, capture.id);
   const evaluation = pending && evaluateCapture(batch, pending);
-  if (evaluation?.isConfident) postAndReconcile(batch, evaluation);
+  if (evaluation?.isConfident && !isInstallmentRefund(evaluation.match)) postAndReconcile(batch, evaluation);
   const changes = listChanges(batch).map((change) => completeChange(change, batch.data.profile.id, batch.now));
   batch.otherChanges.length = 0;
   batch.changedCaptures.clear();
@@ -59,8 +65,8 @@ export function simulatePosting(batch: Batch, capture: Capture): PostingStep {
 
 /** Returns the `steps` of `previousData` that still hold for `data`. */
 export function listValidSteps(steps: PostingStep[], previousData: AccountData, data: AccountData): PostingStep[] {
-  // Posting reads neither limits nor trips.
-  const isAffected = createAffectedTest({ ...previousData, budgets: data.budgets, trips: data.trips }, data);
+  // Posting reads no limits.
+  const isAffected = createAffectedTest({ ...previousData, budgets: data.budgets }, data);
   const staleKeys = new Set([
     ...listChangedRecords(previousData.captures, data.captures).map(({ id }) => id),
     ...listChangedRecords(previousData.transactions, data.transactions).flatMap(listDependencyKeys),

@@ -1,4 +1,5 @@
 import { isDateInRange, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { createExclusionTest, getExclusionKey } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
 
 import { listUnpaidCardBills } from '../cardBills/cardBill';
@@ -8,9 +9,11 @@ import { listOccurrences } from './listOccurrences';
 
 /** Income and transfers between own wallets are not bills. */
 function listOpenExpenses(data: AccountData, range: DateRange): BillOccurrence[] {
+  const isExcluded = createExclusionTest(getExclusionKey(data));
   return listOccurrences(data, range).flatMap((occurrence) => {
-    const { kind, isOpen, direction, isOwnTransfer } = occurrence;
-    return isOpen && direction === 'debit' && !isOwnTransfer && kind !== 'circlePayout' ? { ...occurrence, kind } : [];
+    const { kind, sourceId, isOpen, direction, isOwnTransfer } = occurrence;
+    if (!isOpen || direction !== 'debit' || isOwnTransfer || kind === 'circlePayout') return [];
+    return { ...occurrence, kind, ...(isExcluded({ id: sourceId }) && { isExcludedFromBudget: true }) };
   });
 }
 

@@ -10,7 +10,7 @@ import {
 } from '@safi/core/testing';
 
 import { planAddMovement } from '../movements/planMovements';
-import { calculateMonthlyAmount, listGoalProgress } from './goalProgress';
+import { calculateMonthlyAmount, canWithdrawFromGoal, listGoalProgress } from './goalProgress';
 import { planSaveGoal } from './planSaveGoal';
 
 const TODAY = '2027-01-15';
@@ -104,4 +104,17 @@ test('the widget lists reached goals last', () => {
     { name: 'Car', savedMinor: 0 },
     { name: 'Reached', savedMinor: 40_000_00 },
   ]);
+});
+
+test.each([
+  [500_00, true],
+  [500_01, false],
+])('with 500 saved, canWithdrawFromGoal of amountMinor %i is %s', (amountMinor, expected) => {
+  const data = buildTestData({
+    goals: [buildTestGoal()],
+    planEntries: [buildTestPlanEntry({ planId: 'goal', amountMinor: 500_00 })],
+    transactions: [buildTestTransaction({ amountMinor })],
+  });
+
+  expect(canWithdrawFromGoal(data, data.goals[0]!, data.transactions[0]!.records[0]!)).toBe(expected);
 });

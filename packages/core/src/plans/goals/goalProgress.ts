@@ -1,9 +1,10 @@
 import { addMonths, countDaysBetween, type LocalDate } from '@safi/core/calendar';
 import { getCurrencyExponent } from '@safi/core/money';
-import type { AccountData, Goal } from '@safi/core/records';
+import type { AccountData, Goal, Transaction } from '@safi/core/records';
 
 import { listMovements, sumMovements, type PlanMovement } from '../movements/movements';
 import { sortOldestFirst } from '../movements/planRecords';
+import { getPaidAmount } from '../schedule/linkCandidates';
 
 const MAX_MONTH_DAY_COUNT = 31;
 
@@ -90,4 +91,10 @@ export function listGoalProgress(data: AccountData, today: LocalDate): GoalProgr
 /** Returns the most that the withdrawal `movementId` can take: the savings without it. */
 export function getMaxWithdrawal(movements: readonly PlanMovement[], movementId: string): number {
   return sumMovements(movements.filter(({ id }) => id !== movementId));
+}
+
+/** True when the savings of `goal` cover `transaction`. An amount with no exchange rate counts as 0. */
+export function canWithdrawFromGoal(data: AccountData, goal: Goal, transaction: Transaction): boolean {
+  const amountMinor = getPaidAmount(data, transaction, goal.currency) ?? 0;
+  return amountMinor <= getMaxWithdrawal(listMovements(data, goal), transaction.id);
 }

@@ -20,6 +20,7 @@ import {
   type InstallmentProgress,
 } from './installmentProgress';
 import { getInstallmentDate } from './installmentSchedule';
+import { isRefundSettlement } from './refundSettlements';
 import { scaleTransaction } from './scaleTransaction';
 
 const PAYOFF_ID_SUFFIX = '_payoff';
@@ -130,7 +131,12 @@ export function planDeleteInstallmentPlan(data: AccountData, planId: string): Re
   if (converted) transactions.push({ ...converted, installmentPlanId: undefined });
   return [
     { collection: 'installmentPlans', record: { ...plan, deleted: true } },
-    ...transactions.map((record): RecordChange => ({ collection: 'transactions', record })),
+    // Without `isGenerated`, a settlement counts as deleted by the user, and a later plan of the purchase gets none.
+    ...transactions.map((record): RecordChange => ({
+      collection: 'transactions',
+      record,
+      isGenerated: isRefundSettlement(record),
+    })),
   ];
 }
 

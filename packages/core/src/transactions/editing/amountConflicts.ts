@@ -3,16 +3,13 @@ import { findPlan, getMaxWithdrawal, listMovements } from '@safi/core/plans';
 import { sumBy } from '@safi/core/primitives';
 import { findInPartitions, type AccountData, type Transaction } from '@safi/core/records';
 
-import { getRefundedAmount, listRefunds } from '../refunds';
+import { exceedsUnrefundedAmount, listRefunds } from '../refunds';
 import type { TransactionEntry } from './entry';
 
 export type AmountConflict = 'abovePurchase' | 'belowRefunds' | 'aboveSavings';
 
 /** The transaction that an entry edits, or only the `refundOfId` of a new refund. */
 export type EntrySubject = Partial<Pick<Transaction, 'id' | 'refundOfId' | 'link' | 'amountMinor' | 'currency'>>;
-
-/** How far an exchange rate may move between a purchase and its refund in another currency. */
-const MAX_RATE_RATIO = 1.25;
 
 /** Returns 0 when the exchange rate is missing. */
 function convertEntry(data: AccountData, entry: TransactionEntry, currency: string): number {
@@ -22,10 +19,7 @@ function convertEntry(data: AccountData, entry: TransactionEntry, currency: stri
 function exceedsPurchase(data: AccountData, entry: TransactionEntry, { id, refundOfId }: EntrySubject): boolean {
   const purchase = refundOfId === undefined ? undefined : findInPartitions(data.transactions, refundOfId);
   if (!purchase || entry.kind !== 'refund') return false;
-  const otherRefunds = listRefunds(data, purchase.id).filter((refund) => refund.id !== id);
-  const entryMinor = getRefundedAmount(entry, purchase) || convertEntry(data, entry, purchase.currency);
-  const maxMinor = purchase.amountMinor * (entry.currency === purchase.currency ? 1 : MAX_RATE_RATIO);
-  return entryMinor + sumBy(otherRefunds, (refund) => getRefundedAmount(refund, purchase)) > maxMinor;
+  return exceedsUnrefundedAmount(data, { ...entry, id, localDate: entry.date }, purchase);
 }
 
 function isBelowRefunds(data: AccountData, entry: TransactionEntry, { id }: EntrySubject): boolean {

@@ -8,6 +8,7 @@ import {
   type Transaction,
 } from '@safi/core/records';
 
+import { exceedsUnrefundedAmount, listRefunds } from '../refunds';
 import { canChangeTransaction, listChangeableTransactions } from './planUpdateTransaction';
 
 /** False once the capture is back in the inbox or joined to another transaction: restoring would count it twice. */
@@ -24,6 +25,15 @@ function hasValidWallets(data: AccountData, transaction: Transaction): boolean {
   return hasCounterpart && findWallet(data, walletId)?.currency === billedCurrency;
 }
 
+/** True when a refund that was saved after the deletion of `refund` leaves too little of the purchase for it. */
+function isSupersededRefund(data: AccountData, refund: Transaction): boolean {
+  const purchase = refund.refundOfId === undefined ? undefined : findInPartitions(data.transactions, refund.refundOfId);
+  if (!purchase || !exceedsUnrefundedAmount(data, refund, purchase)) return false;
+  return listRefunds(data, purchase.id).some(
+    ({ id, updatedAt }) => id !== refund.joinedToId && updatedAt > refund.updatedAt,
+  );
+}
+
 /** Its captures stay posted, so a redelivered text does not add it again, and its refunds stay linked for a restore. */
 export function planDeleteTransactions(data: AccountData, transactionIds: readonly string[]): RecordChange[] {
   return listChangeableTransactions(data, transactionIds).map((transaction) => ({
@@ -37,7 +47,7 @@ export function planRestoreTransactions(data: AccountData, transactionIds: reado
   return transactionIds
     .flatMap((id) => findDeletedInPartitions(data.transactions, id) ?? [])
     .filter((transaction) => canChangeTransaction(data, transaction) && ownsCapture(data, transaction))
-    .filter((transaction) => hasValidWallets(data, transaction))
+    .filter((transaction) => hasValidWallets(data, transaction) && !isSupersededRefund(data, transaction))
     .flatMap((transaction): RecordChange[] =>
       transaction.joinedToId === undefined
         ? [{ collection: 'transactions', record: { ...transaction, deleted: false } }]

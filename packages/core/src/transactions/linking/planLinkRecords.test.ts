@@ -157,3 +157,32 @@ describe('the picker', () => {
     expect(listLinkableOccurrences(inbox.getData(), inbox.listTransactions()[0]!)[0]?.dueDate).toBe('2027-01-17');
   });
 });
+
+describe.each(['refund', 'transfer'] as const)('a %s of a debit that was billed as EGP 500', (kind) => {
+  const debit = { ...OLD_DEBIT, amountMinor: 10_00, currency: 'USD', billedCurrency: 'EGP', billedMinor: 500_00 };
+
+  test('accepts a credit of 500', () => {
+    const inbox = createInbox([debit, { ...CREDIT, amountMinor: 500_00 }]);
+
+    linkLatest(inbox, kind);
+
+    expect(inbox.getTotals()).toEqual({ bank: -500, savings: 500 });
+  });
+
+  test('rejects a credit of 5,000', () => {
+    const inbox = createInbox([debit, { ...CREDIT, amountMinor: 5_000_00 }]);
+
+    expect(() => linkLatest(inbox, kind)).toThrow(RangeError);
+  });
+});
+
+test("a typed refund moves to the bank's record of its purchase", () => {
+  const refund = { ...CREDIT, isRefund: true, refundOfId: 'old', occurredAt: OLD_DEBIT.occurredAt + DAY_MS };
+  const inbox = createInbox([OLD_DEBIT, refund]);
+  inbox.receiveAlerts([buildCharge('940.00', 0, 'CARREFOUR')]);
+
+  linkLatest(inbox, 'samePayment');
+
+  const [purchase, movedRefund] = inbox.listTransactions();
+  expect(movedRefund?.refundOfId).toBe(purchase?.id);
+});

@@ -1,11 +1,11 @@
 import type { Instant } from '@safi/core/calendar';
 import { buildLinkedRefund, planJoinTransactions } from '@safi/core/capture';
-import { getMovementKind } from '@safi/core/ledger';
+import { getMovementKind, getWalletAmount } from '@safi/core/ledger';
 import { canSettleOccurrence, getLinkKey } from '@safi/core/plans';
 import type { AccountData, RecordChange, Transaction } from '@safi/core/records';
 
 import { canChangeTransaction, getChangeableTransaction, getRefundSplits } from '../editing/planUpdateTransaction';
-import { getUnrefundedAmount } from '../refunds';
+import { exceedsUnrefundedAmount } from '../refunds';
 
 const RECORD_LINK_KINDS = ['samePayment', 'transfer', 'refund'] as const;
 export type RecordLinkKind = (typeof RECORD_LINK_KINDS)[number];
@@ -22,9 +22,11 @@ interface LinkCondition {
   acceptsPair: (data: AccountData, first: Transaction, second: Transaction) => boolean;
 }
 
-/** Amounts in different currencies are not compared. */
-function isWithinAmount(credit: Transaction, { currency }: Transaction, getMaxMinor: () => number): boolean {
-  return credit.currency !== currency || credit.amountMinor <= getMaxMinor();
+/** Compares the stated amounts if they share a currency, else those of the wallets if these do. */
+function exceedsDebit(credit: Transaction, debit: Transaction): boolean {
+  if (credit.currency === debit.currency) return credit.amountMinor > debit.amountMinor;
+  const isSameWalletCurrency = (credit.billedCurrency ?? credit.currency) === (debit.billedCurrency ?? debit.currency);
+  return isSameWalletCurrency && (getWalletAmount(credit) ?? 0) > (getWalletAmount(debit) ?? Infinity);
 }
 
 const LINK_CONDITIONS: Record<RecordLinkKind, LinkCondition> = {
@@ -35,15 +37,13 @@ const LINK_CONDITIONS: Record<RecordLinkKind, LinkCondition> = {
   },
   transfer: {
     acceptsSide: (transaction) => canSettleOccurrence(transaction) && transaction.counterpartWalletId === undefined,
-    acceptsPair: (_data, debit, credit) =>
-      debit.walletId !== credit.walletId && isWithinAmount(credit, debit, () => debit.amountMinor),
+    acceptsPair: (_data, debit, credit) => debit.walletId !== credit.walletId && !exceedsDebit(credit, debit),
   },
   refund: {
     acceptsSide: (transaction) =>
       getMovementKind(transaction) !== 'neutral' &&
       (transaction.direction === 'debit' || (!transaction.link && transaction.refundOfId === undefined)),
-    acceptsPair: (data, purchase, credit) =>
-      isWithinAmount(credit, purchase, () => getUnrefundedAmount(data, purchase)),
+    acceptsPair: (data, purchase, credit) => !exceedsUnrefundedAmount(data, credit, purchase),
   },
 };
 

@@ -1,5 +1,5 @@
 import { addDays, countDaysBetween, isDateInRange, type DateRange } from '@safi/core/calendar';
-import { getMovementKind, getTransactionsInRange, isEditableBy, listTripCandidates } from '@safi/core/ledger';
+import { affectsSpending, getTransactionsInRange, isEditableBy, listTripCandidates } from '@safi/core/ledger';
 import { findInPartitions, type AccountData, type Transaction, type Trip } from '@safi/core/records';
 
 export const MAX_TRIP_DAY_COUNT = 366;
@@ -58,8 +58,7 @@ export function omitInstallmentPlan(transaction: Transaction): Transaction {
 
 /** True when the transaction would change a trip's total. */
 export function canJoinTrip(transaction: Transaction): boolean {
-  const kind = getMovementKind(omitInstallmentPlan(transaction));
-  return kind === 'spending' || kind === 'refund' || transaction.feeMinor !== undefined;
+  return affectsSpending(omitInstallmentPlan(transaction));
 }
 
 /** Returns the unscheduled spending of the trip's dates, and travel or trip-currency spending around them. */
