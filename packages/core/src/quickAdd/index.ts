@@ -8,6 +8,7 @@ export {
   setItemAmount,
   type QuickAddDraft,
 } from './draft';
+export { findItemCategoryId } from './findItemCategoryId';
 export { isBankText } from './isBankText';
 export { MAX_QUICK_ADD_LENGTH } from './parsing/parseQuickAdd';
 export { planQuickAdd } from './planQuickAdd';

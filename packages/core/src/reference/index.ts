@@ -23,6 +23,7 @@ export { extractFeatures, FEATURE_COUNT, type Features } from './merchants/class
 export { applySoftmax, DEFAULT_REGION, encodeWeights } from './merchants/classifier/modelFormat';
 export { cleanMerchantName } from './merchants/cleanMerchantName';
 export { findCategoryId, findCategoryIdByLookup } from './merchants/findCategoryId';
+export { findLeadingBrand } from './merchants/findLeadingBrand';
 export { getMerchantKey } from './merchants/getMerchantKey';
 export { getShopIndexKey, isSameShop } from './merchants/isSameShop';
 export { getTradeVocabulary, listNameTerms } from './merchants/listNameTerms';

@@ -9,20 +9,27 @@ interface AnswerLink {
 
 const WALLETS_LINK: AnswerLink = { name: 'wallets', route: ['Tabs', { screen: 'Wallets' }] };
 const BILLS_LINK: AnswerLink = { name: 'bills', route: ['Bills'] };
+const AHEAD_LINK: AnswerLink = { name: 'ahead', route: ['Ahead'] };
+const SUBSCRIPTIONS_LINK: AnswerLink = { name: 'subscriptions', route: ['Recurring', { tab: 'subscriptions' }] };
 const PLANS_LINK: AnswerLink = { name: 'plans', route: ['Plans'] };
 const LINK_BY_MEASURE: Partial<Record<Measure, AnswerLink>> = {
   balance: WALLETS_LINK,
   netWorth: WALLETS_LINK,
-  paydayBalance: { name: 'ahead', route: ['Ahead'] },
+  paydayBalance: AHEAD_LINK,
+  monthEndBalance: AHEAD_LINK,
+  largestBill: BILLS_LINK,
   bills: BILLS_LINK,
   nextPayment: BILLS_LINK,
   nextIncome: { name: 'recurring', route: ['Recurring'] },
-  subscriptions: { name: 'subscriptions', route: ['Recurring', { tab: 'subscriptions' }] },
+  subscriptions: SUBSCRIPTIONS_LINK,
+  largestSubscription: SUBSCRIPTIONS_LINK,
   owedToMe: PLANS_LINK,
   iOwe: PLANS_LINK,
   goals: PLANS_LINK,
   installments: PLANS_LINK,
   nextInstallment: PLANS_LINK,
+  lastInstallment: PLANS_LINK,
+  monthlyInstallments: PLANS_LINK,
   circles: PLANS_LINK,
   circlePayout: PLANS_LINK,
 };

@@ -37,6 +37,12 @@ export type Measure =
   | 'goals'
   | 'installments'
   | 'nextInstallment'
+  | 'weekAllowance'
+  | 'monthEndBalance'
+  | 'largestBill'
+  | 'largestSubscription'
+  | 'lastInstallment'
+  | 'monthlyInstallments'
   | 'circles'
   | 'circlePayout';
 
@@ -61,6 +67,8 @@ export interface Query {
   /** `spendingWithout` leaves out `categoryId` or `merchants`; every other measure is limited to them. */
   categoryId?: string;
   merchants?: Merchant[];
+  /** A brand or item, as typed, that no merchant's name has. `categoryId` is its category. */
+  unusedName?: string;
   /** Limits `categories` to several of them. */
   categoryIds?: string[];
   /** The name of a goal or an installment plan, or of the other party of a debt. */

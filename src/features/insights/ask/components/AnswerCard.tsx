@@ -65,7 +65,12 @@ export function AnswerCard({ query }: { query: Query }): ReactNode {
             />
           )}
           <EmphasizedText
-            text={t(`ask.outcomes.${outcome}`, { amount: detail, count, date: date ?? '' })}
+            text={t(`ask.outcomes.${outcome}`, {
+              amount: detail,
+              count,
+              date: date ?? '',
+              name: query.unusedName ?? '',
+            })}
             emphasis={date ?? detail}
           />
           {answer.isRateMissing && <Notice tint="amber" icon={TriangleAlert} message={t('ask.rateMissing')} />}

@@ -136,3 +136,24 @@ export function answerSubscriptions(data: AccountData, { unit }: Query, today: L
         subscriptions,
       };
 }
+
+/** Ranks the earliest unpaid bill of each source. */
+export function answerLargestBill(data: AccountData, _query: Query, today: LocalDate): Answer {
+  const bills = listOpenBills(data, today)
+    .filter((bill, _index, openBills) => openBills.find(({ sourceId }) => sourceId === bill.sourceId) === bill)
+    .sort((first, second) => (second.ledgerMinor ?? 0) - (first.ledgerMinor ?? 0));
+  if (!bills[0]) return { outcome: 'noBills' };
+  const { amountMinor, currency } = bills[0];
+  const isRateMissing = bills.some(({ ledgerMinor }) => ledgerMinor === undefined);
+  return { outcome: 'largest', amountMinor, currency, isRateMissing, bills };
+}
+
+export function answerLargestSubscription(data: AccountData, query: Query, today: LocalDate): Answer {
+  const answer = answerSubscriptions(data, query, today);
+  if (!answer.subscriptions) return answer;
+  const subscriptions = [...answer.subscriptions].sort(
+    (first, second) => (second.yearlyLedgerMinor ?? 0) - (first.yearlyLedgerMinor ?? 0),
+  );
+  const amountMinor = sumSubscriptions(subscriptions.slice(0, 1)).monthlyMinor;
+  return { outcome: 'largest', amountMinor, isRateMissing: answer.isRateMissing, subscriptions };
+}

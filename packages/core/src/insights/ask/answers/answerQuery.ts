@@ -5,14 +5,16 @@ import type { Measure, Query } from '../query';
 import {
   answerBalance,
   answerBills,
+  answerLargestBill,
+  answerLargestSubscription,
   answerNetWorth,
   answerNextIncome,
   answerNextPayment,
   answerSubscriptions,
 } from './accountAnswers';
 import type { Answer } from './answer';
-import { answerAffordability, answerBudget, answerSafeToSpend } from './budgetAnswers';
-import { answerPaydayBalance } from './forecastAnswers';
+import { answerAffordability, answerBudget, answerSafeToSpend, answerWeekAllowance } from './budgetAnswers';
+import { answerMonthEndBalance, answerPaydayBalance } from './forecastAnswers';
 import { answerAvailable, answerCardMinimum } from './cardAnswers';
 import {
   answerCirclePayout,
@@ -21,6 +23,8 @@ import {
   answerDebtTotal,
   answerGoals,
   answerInstallments,
+  answerLastInstallment,
+  answerMonthlyInstallments,
   answerNextInstallment,
 } from './planAnswers';
 import {
@@ -77,6 +81,12 @@ const ANSWERERS: Record<Exclude<Measure, 'netWorth'>, Answerer> = {
   goals: answerGoals,
   installments: answerInstallments,
   nextInstallment: answerNextInstallment,
+  weekAllowance: answerWeekAllowance,
+  monthEndBalance: answerMonthEndBalance,
+  largestBill: answerLargestBill,
+  largestSubscription: answerLargestSubscription,
+  lastInstallment: answerLastInstallment,
+  monthlyInstallments: answerMonthlyInstallments,
   circles: answerCircles,
   circlePayout: answerCirclePayout,
 };

@@ -1,10 +1,11 @@
 import { calculateSafeToSpend, listBudgetProgress, type BudgetProgress } from '@safi/core/budgets';
-import { clampDate, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { clampDate, countDaysBetween, type DateRange, type LocalDate } from '@safi/core/calendar';
 import { getHomeFigures } from '@safi/core/home';
 import { getPayPeriod, getRangeTotals } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
 
 import type { Query } from '../query';
+import { createPeriod } from '../reading/periodRanges';
 import type { Answer } from './answer';
 
 function findProgress(
@@ -50,6 +51,15 @@ export function answerSafeToSpend(data: AccountData, _query: Query, today: Local
     amountMinor,
     detailMinor: Math.max(0, remainingMinor),
   };
+}
+
+/** Sums the daily figure from `today` to the end of the week or of the pay period, whichever is earlier. */
+export function answerWeekAllowance(data: AccountData, query: Query, today: LocalDate): Answer {
+  const { hasTarget, amountMinor: dailyMinor, period } = getHomeFigures(data, today).safeToSpend;
+  if (!hasTarget) return { outcome: 'noTarget' };
+  const date = clampDate((query.range ?? createPeriod(today, 'week').range).endDate, period);
+  const amountMinor = dailyMinor * (countDaysBetween(today, date) + 1);
+  return { ...getBudgetSource(data, period), outcome: 'weekAllowance', amountMinor, detailMinor: dailyMinor, date };
 }
 
 /** Weighs the price against what the target leaves after unpaid bills, then against the category's limit. */

@@ -93,6 +93,23 @@ export function answerNextInstallment(data: AccountData, query: Query): Answer {
   };
 }
 
+export function answerLastInstallment(data: AccountData, query: Query, today: LocalDate): Answer {
+  const { amountMinor, ...answer } = answerInstallments(data, query, today);
+  if (!answer.installments) return answer;
+  const dueDates = answer.installments.flatMap(({ installments }) => installments.map(({ dueDate }) => dueDate));
+  return { ...answer, outcome: 'lastInstallment', detailMinor: amountMinor, date: dueDates.sort().at(-1) };
+}
+
+export function answerMonthlyInstallments(data: AccountData, query: Query, today: LocalDate): Answer {
+  const installments = listQueriedInstallments(data, query).filter(({ status }) => status === 'active');
+  if (installments.length === 0) return { outcome: 'noInstallments' };
+  const amounts = installments.map(({ plan, nextInstallment }) => ({
+    amountMinor: nextInstallment?.amountMinor ?? 0,
+    currency: plan.currency,
+  }));
+  return { ...sumAmounts(data, amounts, today), outcome: 'monthlyInstallments', installments };
+}
+
 export function answerCircles(data: AccountData, _query: Query, today: LocalDate): Answer {
   const circles = listCircleProgress(data).filter(({ isCompleted }) => !isCompleted);
   if (circles.length === 0) return { outcome: 'noCircles' };

@@ -78,6 +78,10 @@ function listMemberAmounts(data: AccountData, filter: TransactionFilter): Member
 export function answerTotal(data: AccountData, query: Query, today: LocalDate): Answer {
   const total = getTotal(data, createFilter(query));
   if (query.range && query.comparisonRange) return compareTotals(data, total, query.range, query.comparisonRange);
+  if (query.unusedName !== undefined) {
+    // The category's total is not the queried figure, so it appears only in the sentence.
+    return { ...total, outcome: 'unusedName', amountMinor: undefined, detailMinor: total.amountMinor };
+  }
   const hasSubject = query.categoryId !== undefined || query.merchants !== undefined;
   const outcome = query.merchants ? 'merchantTotal' : 'total';
   return {

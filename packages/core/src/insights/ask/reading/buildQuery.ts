@@ -10,11 +10,14 @@ import { findComparedRanges, fitsTense, getAverageRange } from './selectRanges';
 import type { Period, Term, TermKind } from './term';
 
 const MAX_ROW_COUNT = 20;
+const FREQUENCY_MONTH_COUNT = 3;
 const AVERAGE_MEASURES: readonly Measure[] = ['averageSpending', 'averageIncome'];
 /** The only rates at which these measures are known. */
 const UNITS_BY_MEASURE: Partial<Record<Measure, TimeUnit[]>> = {
   safeToSpend: ['day'],
+  weekAllowance: ['week'],
   budget: ['month'],
+  monthlyInstallments: ['month'],
   subscriptions: ['month', 'year'],
 };
 
@@ -81,6 +84,8 @@ function findTimeFields(
     const defaultRange = unit === 'year' ? getRecentPeriod(context, unit, 1).range : getAverageRange(context);
     return { range: range ?? defaultRange, unit: unit ?? 'month' };
   }
+  if (cues.includes('frequency'))
+    return { range: range ?? getRecentPeriod(context, 'month', FREQUENCY_MONTH_COUNT).range };
   const needsRange = tense === 'past' || tense === 'month';
   return { range: range ?? (needsRange ? getPayPeriod(context.data, context.today) : undefined), unit };
 }
@@ -102,7 +107,8 @@ export function buildQuery(context: QuestionContext, terms: readonly Term[]): Qu
   if (!timeFields || !numberFields) return undefined;
   return {
     measure: rule.measure,
-    categoryId: findParameter(parts, 'category', 'exclusion')?.id,
+    categoryId: findParameter(parts, 'category', 'exclusion', 'unusedName')?.id,
+    unusedName: findParameter(parts, 'unusedName')?.text,
     categoryIds: findParameter(parts, 'categoryList')?.categoryIds,
     merchants: findParameter(parts, 'merchant', 'merchantList', 'exclusion')?.merchants,
     planName: findParameter(parts, 'person', 'goal', 'installmentPlan')?.planName,

@@ -6,6 +6,7 @@ import { findCategoryId, getMerchantKey } from '@safi/core/reference';
 import type { Merchant } from '../query';
 import type { Cue } from '../vocabulary/cues';
 import { listStems } from '../vocabulary/lexicon';
+import { correctSpelling } from './correctSpelling';
 import {
   findNamedMerchant,
   includeOtherScript,
@@ -14,6 +15,7 @@ import {
   MIN_CUED_KEY_LENGTH,
   searchByName,
 } from './findMerchants';
+import { listGroupMerchants, listPlanNameSynonyms, readUnusedName } from './findNameGroups';
 import { readSpender } from './readSpender';
 import { toWalletMeaning } from './readWallets';
 import type { Term, TermKind } from './term';
@@ -23,7 +25,11 @@ const PLACE_PREPOSITION = /^(?:in|during|في|ف)$/i;
 const CUED_PLANS: readonly { kind: TermKind; collection: 'debts' | 'goals' | 'installmentPlans'; cues: Cue[] }[] = [
   { kind: 'person', collection: 'debts', cues: ['owe', 'iOwe', 'owedToMe', 'debt'] },
   { kind: 'goal', collection: 'goals', cues: ['goal', 'goalOrTarget', 'net', 'progress'] },
-  { kind: 'installmentPlan', collection: 'installmentPlans', cues: ['installment', 'installments', 'owe', 'iOwe'] },
+  {
+    kind: 'installmentPlan',
+    collection: 'installmentPlans',
+    cues: ['installment', 'installments', 'owe', 'iOwe', 'end', 'leftToPay'],
+  },
 ];
 
 function isNamePart(term: Term | undefined): term is Term {
@@ -61,7 +67,12 @@ function listNamedMerchants(data: AccountData, { text, merchants }: Term): Merch
   const containsSpelling = ({ name }: Merchant): boolean =>
     !spellings || spellings.some((spelling) => normalizeForSearch(name).includes(normalizeForSearch(spelling.name)));
   const matches = searchAnySpelling(listMerchants(data), text).filter(containsSpelling);
-  const allMatches = [...(spellings ?? []), ...matches, ...listRulePayees(data, text)];
+  const allMatches = [
+    ...(spellings ?? []),
+    ...matches,
+    ...listRulePayees(data, text),
+    ...listGroupMerchants(data, text),
+  ];
   return [...new Map(allMatches.map((merchant) => [merchant.merchantKey, merchant])).values()];
 }
 
@@ -76,7 +87,10 @@ function searchShortNames(data: AccountData, text: string, terms: readonly Term[
 }
 
 function findUniqueName(plans: readonly { name: string }[], text: string, minKeyLength?: number): string | undefined {
-  const names = searchAnySpelling(plans, text, minKeyLength).map((plan) => plan.name);
+  const matches = [text, ...listPlanNameSynonyms(text)]
+    .map((phrase) => searchAnySpelling(plans, phrase, phrase === text ? minKeyLength : undefined))
+    .find((candidates) => candidates.length > 0);
+  const names = matches?.map((plan) => plan.name) ?? [];
   const wholeNames = names.filter((name) => splitIntoTokens(name).length === splitIntoTokens(text).length);
   const [name, otherName] = new Set(wholeNames.length > 0 ? wholeNames : names);
   return otherName === undefined ? name : undefined;
@@ -146,5 +160,7 @@ export function readNames(data: AccountData, terms: readonly Term[]): Term[] {
     const merchants = namedMerchants.length > 0 ? namedMerchants : searchShortNames(data, text, joined);
     return merchants.length > 0 ? { ...term, kind: 'merchant', merchants } : term;
   });
-  return namedTerms.map((term) => readPlanName(data, term, terms));
+  return namedTerms
+    .map((term) => readUnusedName(data, readPlanName(data, term, terms)))
+    .map((term, index) => correctSpelling(data, term, namedTerms[index - 1]));
 }

@@ -112,6 +112,7 @@ const SIMPLE_PATTERNS: readonly Pattern[] = [
   [['this weekend', 'weekend this', 'weekend'], ({ data, today }) => getWeekendPeriod(data, today)],
   [['tomorrow'], (values) => getUnitPeriod(values, 'day', 1)],
   [['sincePayday'], ({ data, today }) => ({ range: getPayPeriod(data, today) })],
+  [['lately'], (values) => getRecentPeriod(values, 'month', 1)],
   [['allTime'], ({ data, today }) => createSpan(findFirstTransactionDate(data) ?? today, today)],
   [['unit number'], resolveMonthNumber],
   [['unit date', 'date'], ({ date, unit }) => (unit === 'day' ? createPeriod(date, 'day') : undefined)],

@@ -10,11 +10,13 @@ import type { QuestionContext } from './periodRanges';
 import { readNames } from './readNames';
 import { readPeriods } from './readPeriods';
 import { readTerms } from './readTerms';
+import { toWalletMeaning } from './readWallets';
 import type { Term, TermKind } from './term';
 
 export const MAX_QUESTION_LENGTH = 200;
 /** Emoji, which the tokenizer would skip like punctuation. */
 const PICTOGRAPH = /\p{So}/u;
+const CREDIT_WORD = /credit|ائتمان/i;
 const RECENT_MONTH_COUNT = 4;
 const MAX_QUANTITY = 99;
 const LINKING_KINDS: TermKind[] = ['since', 'from', 'until', 'this', 'merchantMarker'];
@@ -45,7 +47,8 @@ function hasDanglingLink(terms: readonly Term[]): boolean {
 
 /** True for "2 pizzas" and "iPhone 15", whose number is not a price. */
 function hasQuantity(terms: readonly Term[]): boolean {
-  const isGoods = (term: Term | undefined): boolean => term?.kind === 'product' || term?.kind === 'category';
+  const isGoods = (term: Term | undefined): boolean =>
+    term?.kind === 'product' || term?.kind === 'unusedName' || term?.kind === 'category';
   return terms.some(
     ({ kind, value = Infinity }, index) =>
       kind === 'number' && value <= MAX_QUANTITY && (isGoods(terms[index - 1]) || isGoods(terms[index + 1])),
@@ -55,6 +58,11 @@ function hasQuantity(terms: readonly Term[]): boolean {
 /** True for "can I pay my bills", which the budget of the Bills category does not answer. */
 function isAboutCoveringBills(terms: readonly Term[]): boolean {
   return terms.some(({ cue }) => cue === 'can') && terms.some(({ cue }) => cue === 'bills');
+}
+
+/** True for "my biggest bill last month": the Bills category omits rent and installments. */
+function isAboutLargestBill(terms: readonly Term[]): boolean {
+  return terms.some(({ cue }) => cue === 'largest') && terms.some(({ cue }) => cue === 'bills');
 }
 
 /** Outside a period, "next" asks what is due: "my next bills". */
@@ -95,13 +103,24 @@ function omitFillers(words: readonly Term[]): Term[] {
   return terms;
 }
 
+/** "My available credit" names no wallet, so it is about the only credit card. */
+function addImpliedCard(data: AccountData, terms: readonly Term[]): readonly Term[] {
+  const isAboutCredit = terms.some(({ cue, text }) => cue === 'available' && CREDIT_WORD.test(text));
+  if (!isAboutCredit || terms.some(({ recordIds }) => recordIds)) return terms;
+  const cardIds = data.wallets
+    .filter(({ cardKind, archived }) => cardKind === 'credit' && !archived)
+    .map(({ id }) => id);
+  return [...terms, { ...toWalletMeaning(cardIds), text: '' }];
+}
+
 function findQuery(context: QuestionContext, terms: readonly Term[]): Query | undefined {
   const { data } = context;
   const categoryTerms = terms.map((term) => readCueAsCategory(data, term));
   // With no other cue, "my card bill last month" is a statement, not spending in the Bills category.
   const isAboutStatement = terms.some(({ kind }) => kind === 'wallet') && categoryTerms.every(({ cue }) => !cue);
   const query = buildQuery(context, joinSubjects(data, terms));
-  return query ?? (isAboutStatement ? undefined : buildQuery(context, joinSubjects(data, categoryTerms)));
+  if (query || isAboutStatement || isAboutLargestBill(terms)) return query;
+  return buildQuery(context, joinSubjects(data, categoryTerms));
 }
 
 /** Reads `question` only when every part of it is understood. `previous` completes a follow-up: "and last month?". */
@@ -124,7 +143,7 @@ export function readQuestion(data: AccountData, question: string, today: LocalDa
     previous?.isRead && isFollowUp(question, statedTerms)
       ? completeFollowUp(data, previous.terms, statedTerms)
       : statedTerms;
-  const query = findQuery(context, terms);
+  const query = findQuery(context, addImpliedCard(data, terms));
   if (!query || (query.measure === 'affordability' && hasQuantity(words))) return { isRead: false, unknownPhrases };
   if (query.measure === 'budget' && isAboutCoveringBills(terms)) return { isRead: false, unknownPhrases };
   return { isRead: true, query, terms };

@@ -23,6 +23,8 @@ export function fitsTense({ data, today }: QuestionContext, range: DateRange, te
   return {
     none: false,
     today: isToday,
+    thisWeek: isSameRange(range, getUnitPeriod({ data, today }, 'week').range),
+    thisMonth: isSameRange(range, getPayMonth(data, today)),
     present: isToday || isPeriodOf(today),
     month: hasStarted && (isPeriodOf(today) || isSameRange(range, getPayPeriod(data, range.endDate))),
     past: hasStarted,

@@ -9,23 +9,30 @@ export const GRAMMAR_PHRASES = {
     so far, still, now, right now, currently, money, amount, show, tell, give, list, please, can you, could you, hi, hey, safi
     during, using, via, account, accounts, wallet, wallets, out of, yet, or not, can i see, can i get my
     add up to, about, toward, towards, roughly, exactly, hw, wat, pls, plz
+    be, looking, look like, looks like, i'd, know, see, check, let me, any idea
+    do you know, would you, kindly, thanks, thank you, hello, just, actually, really, approximately, already
+    everything, end up, ended up, come to, came to, sitting, status, at the moment, sum, i need to know
+    i was wondering
+    looking like, want to know, want to see, like to know, like to see, i would, wanna know
     كم, ما, ماذا, هو, هي, هل, أي, في, على, عن, مع, ب, لي, أن, أنا, التي, الذي, كان, كانت, يبلغ, بلغ, بلغت, إجمالي, مجموع, مبلغ, مبالغ
     قيمة, مال, مالي, أموالي, نقودي, الآن, حاليا, حتى الآن, حتى اليوم, خلال, اعرض, أظهر, أخبرني, أريد, أعرف, من فضلك, لو سمحت, حسب, حساب, حساباتي, جميع, عليها, عليه
     كام, بكام, قد إيه, أد إيه, إيه, اللي, فلوس, فلوسي, لسه, دلوقتي, لحد دلوقتي, وريني, قولي, عايز, عايزة, بتاعي, بتاعتي, ليا, ف, ع, ال
     بكم, وش, إيش, شنو, شكثر, جم, الحين, للحين, أبي, أبغى, أبغا, حقي, عطني, طيب, طب, تقريبا, بالضبط, بالظبط
     قديش, أديش, شقد, شو, هلأ, هلق, لهلق, مصاري, مصرياتي, بدي, فرجيني, عم
-    شكد, شحال, قداش, ولا لسه, ولا لا, ممكن أعرف, أقدر أعرف, ممكن تقولي`,
+    شكد, شحال, قداش, ولا لسه, ولا لا, ممكن أعرف, أقدر أعرف, ممكن تقولي, به, تبلغ, مقدار, قمت, بها, فيه, عنده, يا
+    يا ترى, بالله, رجاء, شكرا, مرحبا, أود, أشوف, ورني, علمني, قلي, قل لي, أعطني, اديني, عاوز, عاوزة, محتاج أعرف, ودي
+    حق, بتاع, بتاعت, وضع, كده, يعني, هناك, كلها, كله`,
   /** The word after it is a name, even one that is also in the vocabulary: "at Total". */
   merchantMarker: `at, عند`,
   /** The category or merchant after it is left out. */
   except: `except, excluding, without, besides, not counting, not including, apart from, other than
     غير, من غير, بدون, دون, عدا, باستثناء`,
   /** These change the question in a way that a query cannot express, or use a filler as a name (the carrier WE). */
-  unsupported: `not, no, never, but, why, will, if, before, after, over, under, above, below, it, that, them
+  unsupported: `not, no, never, but, why, if, before, after, over, under, above, below, it, that, them
     st, nd, rd, th, get from, got from, which account, which wallet, how many accounts, how many wallets
     what do i spend more, what did i spend more, what do i spend less, what did i spend less, was in, كان رصيدي
     لا, لم, لن, ليس, إلا, لماذا, لو, إذا, بعد, مش, مو, ليه, ليش
-    أقل, آخر الأسبوع, آخر الشهر, آخر السنة, أي حساب, عدد حساباتي
+    أقل, آخر الأسبوع, آخر السنة, أي حساب, عدد حساباتي
     how do i, how can i, how to, on we, to we, for we, pay we, paid we, على we, في we, الطب, الطيب`,
   this: `this, current, هذا, هذه, حالي, حالية, جاري, ده, دا, دي, هذي, هاد, هاي, هيدا, هال`,
   past: `last, previous, ماضي, ماضية, سابق, سابقة, فائت, اللي فات, اللي فاتت, اللي فاتوا, فايت, فايتة, اللي طاف, اللي راح, اللي قبله, ماضيين
@@ -41,6 +48,7 @@ export const GRAMMAR_PHRASES = {
   tomorrow: `tomorrow, غدا, بكرة, بكرا, باكر, باجر`,
   sincePayday: `since payday, since pay day, since i got paid, since i was paid, since my salary, this pay period, this period
     منذ الراتب, منذ نزول الراتب, من يوم الراتب, من يوم نزل الراتب, من يوم ما قبضت, من ساعة ما قبضت`,
+  lately: `lately, recently, these days, مؤخرا, الفترة الأخيرة, الفترة اللي فاتت`,
   allTime: `ever, all time, على الإطلاق, منذ البداية, من البداية, من الأول`,
 } satisfies Record<string, TermList>;
 

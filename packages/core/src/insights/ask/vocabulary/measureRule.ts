@@ -6,6 +6,7 @@ export type Parameter =
   | 'categoryList'
   | 'merchant'
   | 'merchantList'
+  | 'unusedName'
   | 'exclusion'
   | 'wallet'
   | 'walletList'
@@ -20,7 +21,7 @@ export type Parameter =
   | 'product';
 
 /** The periods that a measure accepts. `month` is one budget period, and `present` is today or this month. */
-export type Tense = 'none' | 'today' | 'present' | 'month' | 'past' | 'future';
+export type Tense = 'none' | 'today' | 'thisWeek' | 'thisMonth' | 'present' | 'month' | 'past' | 'future';
 
 /** A rule matches when a question has one of `cueSets` whole, and nothing that the rule does not list. */
 export interface MeasureRule {

@@ -1,6 +1,7 @@
 import type { Cue } from './cues';
 import type { MeasureRule, Parameter } from './measureRule';
 import { PLAN_RULES } from './planMeasures';
+import { UPCOMING_RULES } from './upcomingMeasures';
 import { WALLET_RULES } from './walletMeasures';
 
 const FILTER_PARAMETERS: Parameter[] = ['category', 'merchant', 'wallet', 'member'];
@@ -13,48 +14,49 @@ export const COMPARISON_CUES: Cue[] = ['compare', 'change', 'moreOrMost'];
 export const MEASURE_RULES: readonly MeasureRule[] = [
   ...PLAN_RULES,
   ...WALLET_RULES,
+  ...UPCOMING_RULES,
   {
     measure: 'affordability',
     cueSets: [['can'], ['enough', 'have'], ['enough', 'budget'], ['enough', 'untilPayday'], ['enough', 'remaining']],
     optionalCues: [...BUDGET_CUES, 'item'],
-    parameters: ['number', 'category', 'product'],
+    parameters: ['number', 'category', 'product', 'unusedName'],
     requiredParameter: 'number',
     tense: 'present',
   },
   {
     measure: 'paydayBalance',
-    cueSets: [['sufficiency'], ['enough', 'untilPayday']],
-    optionalCues: ['have', 'balance', 'remaining', 'payday'],
+    cueSets: [['sufficiency'], ['futureBalance'], ['enough', 'untilPayday']],
+    optionalCues: ['have', 'balance', 'remaining', 'payday', 'monthEnd'],
     parameters: [],
     tense: 'none',
   },
   { measure: 'safeToSpend', cueSets: [['can']], optionalCues: BUDGET_CUES, parameters: ['rate'], tense: 'today' },
   {
     measure: 'bills',
-    cueSets: [['bills'], ['due'], ['owe']],
-    optionalCues: ['remaining', 'have', 'count', 'when', 'dueDate'],
+    cueSets: [['bills'], ['due'], ['owe'], ['leftToPay']],
+    optionalCues: ['remaining', 'have', 'count', 'when', 'dueDate', 'untilPayday', 'monthEnd'],
     parameters: [],
     tense: 'future',
   },
   {
     measure: 'bills',
-    cueSets: [['due'], ['owe']],
-    optionalCues: ['spend', 'item', 'bills', 'have', 'when'],
+    cueSets: [['due'], ['owe'], ['leftToPay']],
+    optionalCues: ['spend', 'item', 'bills', 'have', 'when', 'untilPayday', 'monthEnd'],
     parameters: [],
     tense: 'future',
   },
   {
     measure: 'nextPayment',
     cueSets: [['due'], ['when'], ['dueDate']],
-    optionalCues: ['spend', 'item', 'bills', 'subscriptions'],
+    optionalCues: ['spend', 'item', 'bills', 'subscriptions', 'future'],
     parameters: ['merchant'],
     requiredParameter: 'merchant',
     tense: 'none',
   },
   {
     measure: 'nextIncome',
-    cueSets: [['payday'], ['income', 'due'], ['income', 'dueDate']],
-    optionalCues: ['when'],
+    cueSets: [['payday'], ['income', 'due'], ['income', 'dueDate'], ['income', 'future', 'when']],
+    optionalCues: [],
     parameters: ['category'],
     tense: 'none',
   },
@@ -87,7 +89,7 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
   {
     measure: 'budget',
     cueSets: [['budget'], ['untilPayday'], ['remaining']],
-    optionalCues: [...BUDGET_CUES, 'spent', 'can'],
+    optionalCues: [...BUDGET_CUES, 'spent', 'can', 'progress'],
     parameters: ['category', 'rate'],
     tense: 'month',
   },
@@ -104,6 +106,20 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
     optionalCues: BUDGET_CUES,
     parameters: ['rate'],
     tense: 'today',
+  },
+  {
+    measure: 'weekAllowance',
+    cueSets: [['can'], ['budget'], ['remaining']],
+    optionalCues: ['spend', 'have'],
+    parameters: ['rate'],
+    tense: 'thisWeek',
+  },
+  {
+    measure: 'budget',
+    cueSets: [['can', 'monthEnd']],
+    optionalCues: BUDGET_CUES,
+    parameters: ['category'],
+    tense: 'none',
   },
   {
     measure: 'balance',
@@ -137,7 +153,7 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
   { measure: 'withdrawals', cueSets: [['withdrawal']], optionalCues: ['count'], parameters: [], tense: 'past' },
   {
     measure: 'paymentCount',
-    cueSets: [['count']],
+    cueSets: [['count'], ['frequency']],
     optionalCues: SPENDING_CUES,
     parameters: FILTER_PARAMETERS,
     tense: 'past',
@@ -219,6 +235,14 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
     optionalCues: [],
     parameters: FILTER_PARAMETERS,
     requiredParameter: 'merchant',
+    tense: 'past',
+  },
+  {
+    measure: 'spending',
+    cueSets: [[]],
+    optionalCues: ['spend', 'spent', 'item'],
+    parameters: ['unusedName', 'wallet', 'member'],
+    requiredParameter: 'unusedName',
     tense: 'past',
   },
   {

@@ -2,6 +2,7 @@ import type { Cue } from './cues';
 import type { MeasureRule } from './measureRule';
 
 const DEBT_CUES: Cue[] = ['debt', 'who', 'anyone', 'have', 'remaining'];
+const END_CUES: Cue[] = ['when', 'future', 'spend', 'item', 'statement'];
 
 /** The rules for debts, goals, installments, circles and trips. */
 export const PLAN_RULES: readonly MeasureRule[] = [
@@ -38,15 +39,41 @@ export const PLAN_RULES: readonly MeasureRule[] = [
     tense: 'none',
   },
   {
+    measure: 'lastInstallment',
+    cueSets: [
+      ['end', 'installment'],
+      ['end', 'installments'],
+    ],
+    optionalCues: END_CUES,
+    parameters: ['installmentPlan'],
+    tense: 'none',
+  },
+  {
+    measure: 'lastInstallment',
+    cueSets: [['end']],
+    optionalCues: END_CUES,
+    parameters: ['installmentPlan'],
+    requiredParameter: 'installmentPlan',
+    tense: 'none',
+  },
+  {
+    measure: 'monthlyInstallments',
+    cueSets: [['installments'], ['installment']],
+    optionalCues: ['spend', 'item', 'owe', 'have'],
+    parameters: ['installmentPlan', 'rate'],
+    requiredParameter: 'rate',
+    tense: 'none',
+  },
+  {
     measure: 'installments',
     cueSets: [['installments'], ['installment', 'remaining']],
-    optionalCues: ['remaining', 'have', 'count', 'owe', 'iOwe', 'balance'],
+    optionalCues: ['remaining', 'leftToPay', 'have', 'count', 'owe', 'iOwe', 'balance'],
     parameters: ['installmentPlan'],
     tense: 'none',
   },
   {
     measure: 'installments',
-    cueSets: [['iOwe'], ['owe']],
+    cueSets: [['iOwe'], ['owe'], ['leftToPay']],
     optionalCues: ['remaining'],
     parameters: ['installmentPlan'],
     requiredParameter: 'installmentPlan',

@@ -8,7 +8,7 @@ function listWalletRules(parameter: Parameter): MeasureRule[] {
     {
       ...shared,
       measure: 'bills',
-      cueSets: [['bills'], ['due'], ['dueDate'], ['statement']],
+      cueSets: [['bills'], ['due'], ['dueDate'], ['statement'], ['leftToPay']],
       optionalCues: ['remaining', 'when', 'item', 'spend', 'spent', 'balance'],
     },
     { ...shared, measure: 'bills', cueSets: [['bills'], ['due'], ['statement']], optionalCues: [], tense: 'present' },

@@ -1,0 +1,38 @@
+import { answerQuery, readQuestion, type Answer } from '@safi/core/insights';
+import { buildTestData, buildTestTransaction, TEST_NOW } from '@safi/core/testing';
+
+import { buildAskData } from '~/dev/fixtures/askAccount';
+
+function answerQuestion(question: string, data = buildAskData()) {
+  const reading = readQuestion(data, question, '2027-01-15');
+  return reading.isRead ? answerQuery(data, reading.query, TEST_NOW) : undefined;
+}
+
+test.each<[string, Partial<Answer>]>([
+  ['How much did I spend on coffee?', { outcome: 'merchantTotal', amountMinor: 90_00 }],
+  ['صرفت كام على القهوة؟', { outcome: 'merchantTotal', amountMinor: 90_00 }],
+  ['How much did I spend at IKEA?', { outcome: 'unusedName', amountMinor: undefined, detailMinor: 350_00 }],
+  ['how much at uber eats', { outcome: 'unusedName', amountMinor: undefined }],
+  ["What's my biggest bill?", { outcome: 'largest', amountMinor: 4_500_00 }],
+  ['My most expensive subscription', { outcome: 'largest', amountMinor: 200_00 }],
+  ['How much can I spend this week?', { outcome: 'weekAllowance', amountMinor: 743_23, date: '2027-01-15' }],
+  ['How much can I spend per week?', { outcome: 'weekAllowance', amountMinor: 5_202_61, date: '2027-01-21' }],
+  ['هيفضل معايا كام آخر الشهر؟', { outcome: 'monthEndBalance', amountMinor: 171_000_00, date: '2027-01-31' }],
+  ['When does my iPhone installment end?', { outcome: 'lastInstallment', date: '2028-01-05' }],
+  ['متى يخلص قسط الكنبة', { outcome: 'lastInstallment', date: '2027-07-01' }],
+  ['Installments per month', { outcome: 'monthlyInstallments', amountMinor: 4_000_00 }],
+  ['حوشت كام للعربية؟', { outcome: 'goals', amountMinor: 10_000_00 }],
+  ['What do I have to pay before my salary?', { outcome: 'bills', amountMinor: 2_500_00 }],
+  ['Whats my balence', { outcome: 'totalBalance', amountMinor: 172_535_00 }],
+  ['How often do I order from Talabat?', { outcome: 'paymentCount', count: 1 }],
+  ['Who do I owe money to?', { outcome: 'iOwe', amountMinor: 750_00 }],
+  ['كم تبقى من الحد الائتماني؟', { outcome: 'availableCredit', amountMinor: 18_400_00 }],
+])('answers "%s"', (question, expected) => {
+  expect(answerQuestion(question)).toMatchObject(expected);
+});
+
+test('a merchant group skips a brand of another category', () => {
+  const transactions = ['Uber', 'Careem', 'Uber Eats'].map((merchant) => buildTestTransaction({ merchant }));
+
+  expect(answerQuestion('spent on taxis', buildTestData({ transactions }))?.count).toBe(2);
+});
