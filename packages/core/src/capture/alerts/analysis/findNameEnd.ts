@@ -1,5 +1,5 @@
 import { findLabel, hasAnyTag, hasTag, isPhoneNumber, isProperNoun, type AlertToken } from '../tokens/token';
-import { FIELD_LABELS } from '../vocabulary/fieldLabels';
+import { DOCUMENT_LABELS, FIELD_LABELS } from '../vocabulary/fieldLabels';
 import { FUNCTION_WORDS, NAME_PARTICLES } from '../vocabulary/functionWords';
 import type { Tag } from '../vocabulary/tags';
 
@@ -60,6 +60,12 @@ export function isFieldLabel(token: AlertToken | undefined, next: AlertToken | u
   if (!token || !next) return false;
   const isBeforeValue = next.text === ':' || (token.letterCase === 'none' && next.letterCase === 'upper');
   return isBeforeValue && FIELD_LABELS.has(token.text);
+}
+
+/** Matches "Receipt 5512" and "Invoice #88". */
+function isDocumentLabel(token: AlertToken, next: AlertToken | undefined): boolean {
+  const isBeforeNumber = next?.kind === 'number' || next?.kind === 'code' || next?.text === '#';
+  return isBeforeNumber && DOCUMENT_LABELS.has(token.text);
 }
 
 function isArabicNameWord(token: AlertToken, next: AlertToken | undefined): boolean {
@@ -124,8 +130,9 @@ function isLowercaseNameWord({ tokens, firstIndex }: NameSearch, token: AlertTok
 }
 
 function isLatinNameWord(search: NameSearch, token: AlertToken, index: number): boolean {
-  if (token.letterCase === 'lower') return isLowercaseNameWord(search, token, index);
   const next = search.tokens[index + 1];
+  if (isDocumentLabel(token, next)) return false;
+  if (token.letterCase === 'lower') return isLowercaseNameWord(search, token, index);
   const isFirst = index === search.firstIndex;
   if (hasTag(token, 'possibleRefund')) return true;
   if (token.currencies) return isFirst ? canStartName(search, token) : !hasTag(next, 'balance');

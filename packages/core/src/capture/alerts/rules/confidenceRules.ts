@@ -3,8 +3,9 @@ import { hasAccountDigits, hasBalance } from '../analysis/evidence';
 import { isFreeStandingNumber, USUAL_CODE_LENGTH } from '../classification/codeCandidates';
 import { hasMovementEvidence } from '../classification/movementEvidence';
 import { hasTag } from '../tokens/token';
+import { SIGN_BY_LEDGER_MARK } from '../vocabulary/functionWords';
 import { allOf, createRuleTable, noneOf, type Condition } from './ruleTable';
-import { hasDate, hasMinusSign, hasPlusSign, hasTime, isBeforeAmount, isQuestion } from './wordingConditions';
+import { hasDate, hasMinusSign, hasPlusSign, hasTime, isBeforeAmount, isQuestion, isRefund } from './wordingConditions';
 
 /** What a reading is uncertain about. */
 type Uncertainty = 'amount' | 'direction' | 'sender' | 'movement';
@@ -28,6 +29,11 @@ function hasPossibleCode(analysis: AlertAnalysis): boolean {
 function hasOtherPredicate({ selection }: AlertAnalysis): boolean {
   const cues = selection?.sentence.cues;
   return cues !== undefined && cues.has('auxiliary') && !cues.has('movement') && !cues.has('success');
+}
+
+/** "Dr" gives an amount the same sign as a minus, but always means a debit. */
+function hasLedgerMark({ tokens }: AlertAnalysis): boolean {
+  return tokens.some(({ text }) => SIGN_BY_LEDGER_MARK.has(text));
 }
 
 const hasOtherPurpose: Condition = [
@@ -60,6 +66,13 @@ export const CONFIDENCE_RULES = createRuleTable<Uncertainty>('confidence', [
         'success',
         ['transaction', 'purchase'],
         noneOf('debit', hasBalance),
+      ],
+      [
+        'negativeCardAmount',
+        'direction',
+        hasMinusSign,
+        ['creditCard', allOf('card', ['completed', 'transaction'], noneOf(hasBalance))],
+        noneOf(isRefund, hasLedgerMark),
       ],
       [
         'refundWordInName',

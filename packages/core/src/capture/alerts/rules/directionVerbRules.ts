@@ -17,7 +17,14 @@ import {
 import { CREDIT, DEBIT, LIKELY_CREDIT, LIKELY_DEBIT, type DirectionReading } from './directionReading';
 import { hasPayingAccount, isCardRepayment } from './repaymentRules';
 import { allOf, noneOf, type Condition, type RuleGroup } from './ruleTable';
-import { hasUnknownWordBeforeAmount, isBankCharge, isOwnPayment, isRefund, isStatedBefore } from './wordingConditions';
+import {
+  hasUnknownWordBeforeAmount,
+  isAmountOnHold,
+  isBankCharge,
+  isOwnPayment,
+  isRefund,
+  isStatedBefore,
+} from './wordingConditions';
 
 const INCOME: readonly Tag[] = ['salary', 'earning', 'deposit'];
 const INCOMING: readonly Tag[] = ['credit', 'receive'];
@@ -196,7 +203,7 @@ export const VERB_RULE_GROUPS: readonly RuleGroup<DirectionReading>[] = [
   },
   {
     id: 'spending',
-    when: ['purchase', 'withdrawal'],
+    when: ['purchase', 'withdrawal', isAmountOnHold],
     rules: [
       ['toAccount', LIKELY_DEBIT, isToAccount, noneOf('text:card', 'name:at', isFromAccount)],
       ['plain', DEBIT],

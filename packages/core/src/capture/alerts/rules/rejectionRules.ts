@@ -14,6 +14,7 @@ import {
   hasSelectedAmount,
   hasSeveralAmounts,
   hasTime,
+  isAmountOnHold,
   isBeforeAmount,
   isFeeAmount,
   isStatedBefore,
@@ -80,7 +81,7 @@ const isOrderStatus = allOf(
   noneOf('sender:institution', 'text:posted', 'text:past', hasAccountDigits, hasBalance),
 );
 const isAwaited = allOf('!posted', '!past', [
-  'acknowledged',
+  allOf('acknowledged', noneOf(isAmountOnHold)),
   allOf('inTransit', noneOf('send', 'transfer', 'payment')),
   allOf(['refund', 'earning'], '!inTransit', 'completed', 'text:future'),
 ]);
@@ -209,6 +210,7 @@ export const REJECTION_RULES = createRuleTable<RejectionReason | 'accepted'>('re
     rules: [
       ['receiptWithRequest', 'unparseable', 'text:request', noneOf(hasBalance), isListReceipt],
       ['request', 'request', 'text:request', noneOf(hasBalance)],
+      ['amountOnHold', 'accepted', isAmountOnHold],
       ['plannedOffer', 'promotion', 'planned', 'text:promotion', '!text:due'],
       ['planned', 'reminder', 'planned'],
       ['listReceipt', 'accepted', isListReceipt],

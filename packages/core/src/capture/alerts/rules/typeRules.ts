@@ -1,10 +1,13 @@
 import type { ParsedAlert } from '@safi/core/records';
+import { findCategoryId } from '@safi/core/reference';
 
 import type { AlertAnalysis } from '../analysis/analyzeAlert';
 import { hasAccountDigits } from '../analysis/evidence';
 import type { NamePosition } from '../analysis/nameMention';
-import { hasAnyTag, hasTag } from '../tokens/token';
+import { findLabel, hasAnyTag, hasTag } from '../tokens/token';
+import { FUNCTION_WORDS } from '../vocabulary/functionWords';
 import {
+  hasAccount,
   isFromAccount,
   isFromCard,
   isFromDigits,
@@ -89,6 +92,17 @@ const isPaymentToPerson = allOf('institution:paymentApp', '!card', '!order', [
   allOf('receivedFromUser', 'name:subject'),
   allOf('!receivedFromUser', 'name:object'),
 ]);
+
+/** Matches باسم NAME. A bank words a bill's payment in the same way, so a known business is excluded. */
+function isInNameOfPerson({ names, tokens }: AlertAnalysis): boolean {
+  return names.some(({ position, firstIndex, lastIndex }) => {
+    if (position !== 'nameLabel' || findLabel(tokens, firstIndex)?.text !== FUNCTION_WORDS.inNameOf) return false;
+    const words = tokens.slice(firstIndex, lastIndex + 1).map(({ text }) => text);
+    return findCategoryId(words.join(' ')) === undefined;
+  });
+}
+
+const isToOtherAccount = hasAccount(({ side, isOwn, isCard }) => side === 'to' && !isOwn && !isCard);
 const isPlainWithdrawal = allOf('withdrawal', '!purchase', '!transfer');
 const hasCashPoint: Condition = ['text:atm', 'text:branch', allOf('wallet', 'via')];
 const hasParty: Condition = [hasMerchant, 'name:to', 'name:from', 'name:in'];
@@ -122,6 +136,7 @@ export const DEBIT_TYPE_RULES = createRuleTable<Classification>('type', [
         [isToIban, allOf(isToDigits, [isFromDigits, allOf('credit', 'debit')])],
         noneOf('purchase', 'bill', 'airtime', 'topup', hasMerchant, isFromCard, isToCard),
       ],
+      ['toPersonAccount', TRANSFER, isToOtherAccount, isInNameOfPerson, noneOf('purchase', 'bill', 'airtime', 'topup')],
       // Some banks call a card purchase a withdrawal.
       [
         'withdrawalAtMerchant',

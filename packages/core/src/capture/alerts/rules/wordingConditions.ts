@@ -69,6 +69,14 @@ export function isOwnPayment({ tokens }: AlertAnalysis): boolean {
   });
 }
 
+/** Matches "$50 was put on hold", but neither "your transfer of $50 is on hold" nor "your card is on hold". */
+export const isAmountOnHold = allOf(
+  'hold',
+  hasTokenWithTags('hold', 'acknowledged'),
+  isStatedBefore(['hold'], ['movement', 'order', 'application', 'loan', 'future', 'negation']),
+  [noneOf(isBeforeAmount('hold')), isStatedBefore(['hold'], ['card', 'account'])],
+);
+
 /** A refund, a reversal, a cancelled purchase, or a failed payment whose money came back. */
 export const isRefund: Condition = [
   'refund',

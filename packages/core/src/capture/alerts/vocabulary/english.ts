@@ -270,7 +270,7 @@ export const ENGLISH: Vocabulary = [
   [['cash'], `cash deposit|dep|lodgement`],
   [
     ['hold'],
-    `hold, authorization, authorisation, pre auth|authorization|authorisation, was blocked on|from, hold released, reserved for`,
+    `hold, on hold, authorization, authorisation, pre auth|authorization|authorisation, was blocked on|from, hold released, reserved for`,
   ],
   [['loan'], `loan, mortgage, installment, instalment, emi, next installment|instalment`],
   [['creditLimit'], `credit|cr limit|line, total limit`],

@@ -11,3 +11,8 @@ export const MEMO_LABELS: ReadonlySet<string> = new Set(
   libelle motif objet
   البيان الغرض الملاحظه الملاحظات الوصف رساله ملاحظه ملاحظات`.split(/\s+/),
 );
+
+/** Before a number these words are its label, and elsewhere they can be part of a name. */
+export const DOCUMENT_LABELS: ReadonlySet<string> = new Set(
+  'booking confirmation invoice order rcpt receipt recu serial slip terminal ticket voucher'.split(' '),
+);

@@ -10,6 +10,7 @@ export const FUNCTION_WORDS = {
   to: 'to',
   toPrefix: 'ل',
   toThePrefix: 'لل',
+  inNameOf: 'باسم',
   /** The auxiliary that is often written without a space after it. */
   wasDone: 'تم',
 } as const;
