@@ -298,7 +298,7 @@ service cloud.firestore {
     }
 
     function isValidCapturesPreviousMovement(value) {
-      return value.keys().hasOnly("walletId type direction amountMinor currency occurredAt localDate billedCurrency billedMinor feeMinor fxRate fxCurrency counterpartWalletId counterpartCurrency counterpartAmountMinor inferredWalletId isOwnTransfer isRefund refundOfId merchant".split(" "))
+      return value.keys().hasOnly("walletId type direction amountMinor currency occurredAt localDate billedCurrency billedMinor feeMinor fxRate fxCurrency counterpartWalletId counterpartCurrency counterpartAmountMinor inferredWalletId isOwnTransfer isOwnByName isRefund refundOfId merchant".split(" "))
         && value.walletId.matches("^[^/]{1,200}$")
         && value.type.matches("expense|income|transfer|topup|atm|adjustment")
         && value.direction.matches("debit|credit")
@@ -316,6 +316,7 @@ service cloud.firestore {
         && ("counterpartAmountMinor" in value ? value.counterpartAmountMinor is int && value.counterpartAmountMinor >= 0 && value.counterpartAmountMinor <= 99999999999999 : true)
         && ("inferredWalletId" in value ? value.inferredWalletId.matches("^[^/]{1,200}$") : true)
         && value.get("isOwnTransfer", false) is bool
+        && value.get("isOwnByName", false) is bool
         && value.get("isRefund", false) is bool
         && ("refundOfId" in value ? value.refundOfId.matches("^[^/]{1,200}$") : true)
         && value.get("merchant", "x").matches("(?s:.){1,120}");
@@ -649,8 +650,7 @@ service cloud.firestore {
     }
 
     function isValidTransactionsMatchedCaptureIds(value) {
-      return value is list && value.size() <= 10
-        && value.concat([""]).join("/").matches("(([^/]{1,200})/)*") && value.hasOnly(value.join("/").split("/").concat([""]));
+      return value is list && value.size() <= 10;
     }
 
     function isValidTransactionsLink(value) {
@@ -667,7 +667,7 @@ service cloud.firestore {
     }
 
     function isValidTransactions(value) {
-      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor isBilledByUser feeMinor fxRate fxCurrency counterpartWalletId counterpartCurrency counterpartAmountMinor inferredWalletId isOwnTransfer otherMemberId merchant note reference isRefund refundOfId isExcludedFromBudget isDoubleChargeDismissed splits shares captureId matchedCaptureIds link joinedToId joinedEntryIds isKnownRepeat isMatchRejected itemizedMinor isFullyItemized ruleEditedAt installmentPlanId tripId receiptPath deferredProFields receiptSourceId warrantyUntil syncedAt".split(" "))
+      return value.keys().hasOnly("id createdBy updatedAt deviceId deleted schemaVersion ledgerId walletId type direction amountMinor currency categoryId occurredAt localDate source billedCurrency billedMinor isBilledByUser feeMinor fxRate fxCurrency counterpartWalletId counterpartCurrency counterpartAmountMinor inferredWalletId isOwnByName isOwnTransfer otherMemberId merchant note reference isRefund refundOfId isExcludedFromBudget isDoubleChargeDismissed splits shares captureId matchedCaptureIds link joinedToId joinedEntryIds isKnownRepeat isMatchRejected itemizedMinor isFullyItemized ruleEditedAt installmentPlanId tripId receiptPath deferredProFields receiptSourceId warrantyUntil syncedAt".split(" "))
         && value.id.matches("^[^/]{1,200}$")
         && value.createdBy.matches("^[^/]{1,200}$")
         && value.updatedAt is int && value.updatedAt >= 0 && value.updatedAt <= 253370764800000
@@ -694,6 +694,7 @@ service cloud.firestore {
         && ("counterpartCurrency" in value ? value.counterpartCurrency.matches("^[A-Z]{3}$") : true)
         && ("counterpartAmountMinor" in value ? value.counterpartAmountMinor is int && value.counterpartAmountMinor >= 0 && value.counterpartAmountMinor <= 99999999999999 : true)
         && ("inferredWalletId" in value ? value.inferredWalletId.matches("^[^/]{1,200}$") : true)
+        && value.get("isOwnByName", false) is bool
         && value.get("isOwnTransfer", false) is bool
         && ("otherMemberId" in value ? value.otherMemberId.matches("^[^/]{1,200}$") : true)
         && value.get("merchant", "x").matches("(?s:.){1,120}")

@@ -20,6 +20,12 @@ export const questions: ArabicMessages<typeof english> = {
     confirm: 'نعم، هي',
     reject: 'شيء آخر',
   },
+  loanRepayment: {
+    prompts: { credit: 'هل هذا سداد دَين من {{name}}؟', debit: 'هل هذا سداد دَينك إلى {{name}}؟' },
+    owed: 'المتبقي من الدَّين: {{amount}}',
+    confirm: 'نعم، سداد',
+    reject: 'شيء آخر',
+  },
   repayment: {
     credit: { prompt: 'من أي حساب سدّدت هذه البطاقة؟', untracked: 'حساب ليس في صافي' },
     debit: { prompt: 'أي بطاقة سدّدت بهذا المبلغ؟', untracked: 'بطاقة ليست في صافي' },

@@ -21,6 +21,12 @@ export const questions = {
     confirm: 'Yes, that’s it',
     reject: 'Something else',
   },
+  loanRepayment: {
+    prompts: { credit: 'Is {{name}} paying you back?', debit: 'Are you paying {{name}} back?' },
+    owed: 'Still owed: {{amount}}',
+    confirm: 'Yes, a repayment',
+    reject: 'Something else',
+  },
   repayment: {
     credit: { prompt: 'Which account paid this card?', untracked: 'One that isn’t in Safi' },
     debit: { prompt: 'Which card did this pay?', untracked: 'One that isn’t in Safi' },

@@ -53,11 +53,12 @@ export function planAssetTrade(
     occurredAt,
     wallet,
   });
+  const captured = findCapturedDuplicate(data, entry);
   return [
     { collection: 'wallets', record },
     {
       collection: 'transactions',
-      record: { ...(findCapturedDuplicate(data, entry) ?? entry), ...OWN_TRANSFER_FIELDS },
+      record: { ...(captured?.localDate === date ? captured : entry), ...OWN_TRANSFER_FIELDS },
     },
   ];
 }

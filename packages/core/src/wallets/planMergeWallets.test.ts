@@ -1,5 +1,5 @@
 import { DAY_MS } from '@safi/core/calendar';
-import { planUndoChanges } from '@safi/core/records';
+import { findInPartitions, planUndoChanges } from '@safi/core/records';
 import {
   buildTestCircle,
   buildTestData,
@@ -70,4 +70,33 @@ test('refuses wallets in different currencies', () => {
   const data = buildTestData({ wallets: [bank, { ...debitCard, currency: 'USD' }] });
 
   expect(() => planMergeWallets(data, IDS)).toThrow('cannot be merged');
+});
+
+describe('a transfer between the two wallets', () => {
+  const transfer = buildTestTransaction({
+    type: 'transfer',
+    counterpartWalletId: 'debitCard',
+    counterpartCurrency: 'EGP',
+    counterpartAmountMinor: 100_00,
+  });
+
+  test('is deleted', () => {
+    const { getData } = mergeWallets({ transactions: [transfer] });
+
+    expect(findInPartitions(getData().transactions, transfer.id)).toBeUndefined();
+  });
+
+  test('is restored by Undo', () => {
+    const { commitChanges, getData, undoChanges } = mergeWallets({ transactions: [transfer] });
+
+    commitChanges(undoChanges, TEST_NOW);
+
+    expect(findInPartitions(getData().transactions, transfer.id)?.counterpartWalletId).toBe('debitCard');
+  });
+
+  test('keeps its fee', () => {
+    const { getData } = mergeWallets({ transactions: [{ ...transfer, feeMinor: 2_00 }] });
+
+    expect(findInPartitions(getData().transactions, transfer.id)?.feeMinor).toBe(2_00);
+  });
 });

@@ -58,6 +58,14 @@ export function planMoveReferences(data: AccountData, sourceId: string, targetId
   );
 }
 
+/** A transfer within one wallet moves nothing. One with a fee or a link stays, because a total or a plan counts it. */
+function deleteSelfTransfer(change: RecordChange): RecordChange {
+  if (change.collection !== 'transactions') return change;
+  const { walletId, counterpartWalletId, feeMinor, link } = change.record;
+  if (walletId !== counterpartWalletId || feeMinor || link) return change;
+  return { collection: 'transactions', record: { ...change.record, deleted: true } };
+}
+
 /** Turns the observations that are read from `wallet` itself into records, which outlive it. */
 function planKeepObservations(data: AccountData, wallet: Wallet, walletId: string): RecordChange[] {
   return listRecordedObservations(data, wallet)
@@ -127,7 +135,7 @@ export function planMergeWallets(data: AccountData, { sourceId, targetId }: Wall
   return [
     { collection: 'wallets', record: merged },
     ...observationChanges,
-    ...planMoveReferences(data, sourceId, targetId),
+    ...planMoveReferences(data, sourceId, targetId).map(deleteSelfTransfer),
     { collection: 'wallets', record: { ...source, mergedIntoId: targetId, deleted: true } },
   ];
 }

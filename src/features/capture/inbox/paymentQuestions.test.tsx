@@ -39,3 +39,11 @@ test("confirming a name as the user's adds an own transfer", async () => {
 
   expect(await listTransactions()).toMatchObject([{ isOwnTransfer: true }]);
 });
+
+test("confirming a debtor's transfer links it to the debt", async () => {
+  const { t, listTransactions } = await renderInbox(buildQuestionRecords('loanRepayment'));
+
+  await pressControl(t('questions.loanRepayment.confirm'));
+
+  expect(await listTransactions()).toMatchObject([{ link: { kind: 'debt' } }]);
+});

@@ -12,13 +12,14 @@ export function useBalanceHint(
   walletId: string | undefined,
   occurredAt: Instant,
   edited?: Transaction,
+  otherWalletId?: string,
 ): string | undefined {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const wallet = findWallet(data, walletId);
   const effect = useMemo(
-    () => wallet && getDateEffect(data, wallet, occurredAt, edited),
-    [data, wallet, occurredAt, edited],
+    () => wallet && getDateEffect(data, wallet, occurredAt, edited, findWallet(data, otherWalletId)),
+    [data, wallet, occurredAt, edited, otherWalletId],
   );
   if (!wallet || !effect) return undefined;
   const amount = effect.kind === 'becomesCovered' ? formatMoney(effect.balanceMinor, wallet.currency) : '';

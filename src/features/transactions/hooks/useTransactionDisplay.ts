@@ -44,8 +44,9 @@ export function useTransactionDisplay(
     const fallbackName = t(type === 'atm' ? 'common.walletTypes.cash' : 'transactions.row.otherAccount');
     const otherName = findWallet(data, transaction.counterpartWalletId)?.name ?? fallbackName;
     const sourceCount = countSourceCaptures(transaction);
+    const route = direction === 'debit' ? formatTransfer(walletName, otherName) : formatTransfer(otherName, walletName);
     return {
-      title: direction === 'debit' ? formatTransfer(walletName, otherName) : formatTransfer(otherName, walletName),
+      title: transaction.walletId === transaction.counterpartWalletId ? walletName : route,
       icon: type === 'atm' ? Banknote : ArrowLeftRight,
       tint: 'neutral',
       description: formatDetails(

@@ -16,7 +16,7 @@ import { processCaptures } from '../posting/processCaptures';
 import { getRepaymentKey } from '../reconciliation/inferCounterpart';
 import { listWaitingAlerts } from '../review/waitingCaptures';
 import { planAnswer, planForgetAnswers } from './matchAnswers';
-import { planPairAnswers, rematchPostedTransfers } from './transferAnswers';
+import { planPairAnswers, rematchPostedTransfers, reviseNamedTransfers } from './transferAnswers';
 
 function planSuggestionAnswers(batch: Batch, capture: ParsedCapture, edits: CaptureEdits): RecordChange[] {
   if (!edits.matchDecision) return [];
@@ -69,6 +69,7 @@ function getSubject({ parsed, sender }: Draft<Capture>): string {
 export function applyAnswers(batch: Batch): void {
   const kinds = listAnswerKinds(batch.otherChanges);
   if (kinds.includes('ownName') || kinds.includes('transfer')) rematchPostedTransfers(batch);
+  reviseNamedTransfers(batch, batch.otherChanges);
   if (kinds.includes('scheduled')) linkAnsweredPayments(batch);
   if (kinds.length === 0) return;
   const subjects = new Set([...batch.changedCaptures.values()].map(getSubject));
@@ -102,11 +103,11 @@ export function withdrawAnswers(batch: Batch, captureIds: readonly string[]): vo
   const matchedBefore = canMatchCaptures ? listAutomaticMatches(batch) : [];
   addChanges(batch, deletions);
   unlinkAnsweredPayments(batch, deletions);
-  if (matchedBefore.length === 0) return;
-  const stillMatched = new Set(listAutomaticMatches(batch));
+  const stillMatched = new Set(matchedBefore.length > 0 ? listAutomaticMatches(batch) : []);
   for (const capture of matchedBefore) {
     if (stillMatched.has(capture) || captureIds.includes(capture.id)) continue;
     detachCapture(batch, capture);
     if (capture.state === 'posted') repostCapture(batch, capture);
   }
+  reviseNamedTransfers(batch, deletions);
 }

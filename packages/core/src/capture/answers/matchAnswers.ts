@@ -19,7 +19,7 @@ const indexAnswers = memoizeByPartition(
     new Map(answers.filter((answer) => answer.kind === kind).map((answer) => [answer.id, answer])),
 );
 
-function getAnswerId({ kind, subject }: AnswerKey): string {
+export function getAnswerId({ kind, subject }: AnswerKey): string {
   return deriveId(kind, ...subject);
 }
 

@@ -13,6 +13,7 @@ import {
 import type { TimeRange } from '../batch/recordIndex';
 import { listImportIds, type ParsedCapture } from '../captureFields';
 import { areNamesSimilar, hasNameConflict } from '../names/compareNames';
+import { isTypedEntry } from '../occurrences/comparePayees';
 import { isTypedLoan } from '../occurrences/typedLoans';
 import { identifyParty } from './identifyParty';
 import {
@@ -154,6 +155,17 @@ function isBookedExportEntry(row: Draft<Transaction>, entry: Draft<Transaction>)
   return row.localDate === entry.localDate || (row.localDate > entry.localDate && hasFractionalAmount(row));
 }
 
+/** People date an entry up to a day before or after the payment. */
+export function isWithinOneDay(first: Draft<Transaction>, second: Draft<Transaction>): boolean {
+  return Math.abs(countDaysBetween(first.localDate, second.localDate)) <= 1;
+}
+
+/** A typed name is the user's own word, so only two certain categories rule out an entry of the adjacent day. */
+function canBeMisdatedEntry(stated: Draft<Transaction>, entry: Draft<Transaction>, country: string): boolean {
+  if (!isTypedEntry(entry) || !isWithinOneDay(stated, entry)) return false;
+  return !hasCertainCategory(stated, country) || !hasCertainCategory(entry, country);
+}
+
 export function compareSameSide(stated: Draft<Transaction>, recorded: Draft<Transaction>, country: string): Verdict {
   const isSameDay = stated.localDate === recorded.localDate || getGapMs(stated, recorded) <= MANUAL_ENTRY_WINDOW_MS;
   if (stated.walletId !== recorded.walletId) {
@@ -169,6 +181,7 @@ export function compareSameSide(stated: Draft<Transaction>, recorded: Draft<Tran
     if (isAfterBooking) return 'separate';
     return hasPurposeConflict(stated, recorded, country) ? 'ask' : 'same';
   }
+  if (canBeMisdatedEntry(stated, recorded, country)) return 'ask';
   const areBothOwnMovements = isOwnMovement(stated) && isOwnMovement(recorded);
   return areBothOwnMovements || hasSamePurpose(stated, recorded, country) ? 'ask' : 'separate';
 }

@@ -59,7 +59,10 @@ function hasCompatibleAmount(data: AccountData, debit: Draft<Transaction>, credi
 }
 
 /** Returns the nearest transactions with an opposite side, joined transfers included. */
-export function listSideCandidates({ transactions }: Batch, stated: Draft<Transaction>): Draft<Transaction>[] {
+export function listSideCandidates(
+  { transactions }: Pick<Batch, 'transactions'>,
+  stated: Draft<Transaction>,
+): Draft<Transaction>[] {
   const { occurredAt } = stated;
   const direction = getOppositeDirection(stated.direction);
   const keys = listTransactionAmounts(stated).map((amountMinor) => getSideKey(direction, amountMinor));

@@ -56,6 +56,8 @@ export interface ScheduledMatch {
   transaction: Draft<Transaction>;
   /** For a share of a purchase: the debts of the people who may have sent it. */
   shareDebts?: Debt[];
+  /** No entry records this repayment, and `occurrence.amountMinor` is what remains of the loan. */
+  isLoanRepayment?: boolean;
 }
 
 export type CaptureMatch = DuplicateMatch | TransactionMatch | ScheduledMatch;

@@ -2,6 +2,7 @@ import type { Draft, Transaction } from '@safi/core/records';
 
 import { listEqualPendingCaptures, type Batch } from '../batch/batch';
 import { getOppositeDirection } from '../captureFields';
+import { findLoanRepayment } from '../occurrences/findLoanRepayment';
 import { findScheduledOccurrence } from '../occurrences/findScheduledOccurrence';
 import { findShareRepayment } from '../occurrences/shareRepayments';
 import { findTypedLoan } from '../occurrences/typedLoans';
@@ -44,7 +45,7 @@ function listTransactionMatches(batch: Batch, posting: Posting, shareDebtId?: st
   const { capture, transaction } = posting;
   if (!transaction) return [];
   if (capture.isMatchRejected) return transaction.isRefund ? [findRefundedPurchase(batch, transaction)] : [];
-  return [
+  const matches = [
     findHold(batch, capture, transaction),
     findRecordedTransaction(batch, capture, transaction),
     findTypedLoan(batch, transaction),
@@ -53,6 +54,8 @@ function listTransactionMatches(batch: Batch, posting: Posting, shareDebtId?: st
     findScheduledOccurrence(batch, capture, transaction),
     findShareRepayment(batch, transaction, shareDebtId),
   ];
+  // An open loan fits almost any amount, so it yields to every other match.
+  return matches.some((match) => match !== undefined) ? matches : [findLoanRepayment(batch, transaction)];
 }
 
 export function matchCapture(batch: Batch, posting: Posting, shareDebtId?: string): MatchResult {

@@ -36,7 +36,7 @@ interface MatchedEntries {
   questions: EntryQuestion[];
 }
 
-/** Asks about an entry for a bill that a bank text has settled. `matchPayment` has asked about one of the same day. */
+/** Asks about an entry for a bill that a bank text has settled. `matchPayment` has asked about one within a day. */
 function matchSettledPayment(
   batch: Batch,
   entry: Draft<Transaction>,

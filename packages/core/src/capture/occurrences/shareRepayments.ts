@@ -25,7 +25,7 @@ import { findLoanAnswerKey } from './typedLoans';
 export const MAX_REPAYMENT_DELAY_MS = 90 * DAY_MS;
 /** With no name in its favour, a credit is asked about only this soon after the purchase. */
 const MAX_UNNAMED_DELAY_MS = 14 * DAY_MS;
-const MAX_OVERPAYMENT_RATIO = 1.25;
+export const MAX_OVERPAYMENT_RATIO = 1.25;
 
 interface ShareEvidence {
   answer: MatchAnswer['verdict'] | undefined;
@@ -71,18 +71,22 @@ function isInRepaymentWindow(purchase: Pick<Transaction, 'occurredAt'>, credit: 
   return delayMs >= -MAX_PREPAYMENT_MS && delayMs <= MAX_REPAYMENT_DELAY_MS;
 }
 
-/** Counts the repayments that `batch` has staged too, so that two credits never settle one share. */
-function listOpenShares(batch: Batch, debt: Debt, credit: Draft<Transaction>): LoanBalance[] {
+/** Returns the movements of `debt` other than `stated`, with the repayments that `batch` has staged. */
+export function listOtherMovements(batch: Batch, debt: Debt, stated: Draft<Transaction>): PlanMovement[] {
   const storedMovements = listMovements(batch.data, debt);
   const storedIds = new Set(storedMovements.map(({ id }) => id));
   const stagedMovements = batch.transactions
-    .listByKeys([getPlanKey(debt.id)], getRangeAround(credit.occurredAt, MAX_REPAYMENT_DELAY_MS))
-    .filter(({ id, direction }) => direction === 'credit' && !storedIds.has(id))
+    .listByKeys([getPlanKey(debt.id)], getRangeAround(stated.occurredAt, MAX_REPAYMENT_DELAY_MS))
+    .filter(({ id, direction }) => direction === stated.direction && !storedIds.has(id))
     .map((repayment): PlanMovement => {
       const paidMinor = getPaidAmount(batch.data, repayment, debt.currency) ?? 0;
       return { id: repayment.id, occurredAt: repayment.occurredAt, isIncrease: false, amountMinor: -paidMinor };
     });
-  return settleShares([...storedMovements, ...stagedMovements].filter(({ id }) => id !== credit.id)).filter(
+  return [...storedMovements, ...stagedMovements].filter(({ id }) => id !== stated.id);
+}
+
+function listOpenShares(batch: Batch, debt: Debt, credit: Draft<Transaction>): LoanBalance[] {
+  return settleShares(listOtherMovements(batch, debt, credit)).filter(
     (share) => share.remainingMinor > 0 && isInRepaymentWindow(share, credit),
   );
 }

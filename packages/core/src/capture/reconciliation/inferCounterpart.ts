@@ -69,9 +69,10 @@ function selectCounterpart(
 
 /** With no tracked wallet on the other side, the name alone decides whether the money stayed the user's. */
 function inferUntrackedAccount(batch: Batch, side: Draft<Transaction>, name: string): CounterpartInference {
-  return isCertainOwnName(batch.data, name)
-    ? selectCounterpart(batch, rebuildTransaction(batch.data, { ...side, isOwnTransfer: true }), undefined)
-    : { ...selectCounterpart(batch, side, undefined), isNameAmbiguous: true };
+  if (!isCertainOwnName(batch.data, name))
+    return { ...selectCounterpart(batch, side, undefined), isNameAmbiguous: true };
+  const ownSide = side.isOwnTransfer ? side : { ...side, isOwnTransfer: true, isOwnByName: true };
+  return selectCounterpart(batch, rebuildTransaction(batch.data, ownSide), undefined);
 }
 
 /** Returns the remembered wallet, none where the user said that it is untracked, and otherwise every possible one. */

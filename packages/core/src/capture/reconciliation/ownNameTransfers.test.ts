@@ -3,6 +3,7 @@ import { buildTestAlert, replayTestAlerts } from '@safi/core/testing';
 import { deriveCaptureId } from '../intake/createCapture';
 import type { CaptureEdits } from '../posting/captureEdits';
 import { planAcceptCapture } from '../review/planAcceptCapture';
+import { planUndoCaptures } from '../review/planUndoCaptures';
 
 const LONGER_NAME = 'MONA ADEL FAHMY';
 const WEEK_MINUTES = 7 * 24 * 60;
@@ -67,4 +68,37 @@ test("a debit to the start of the user's name joins a credit from the user", () 
   ]);
 
   expect(inbox.getTotals()).toEqual({ bank: -900, savings: 900 });
+});
+
+describe('a transfer that was posted before the answer "me"', () => {
+  const earlierText = buildSentText(LONGER_NAME, -WEEK_MINUTES);
+  const text = buildSentText(LONGER_NAME);
+
+  function confirmName(earlierEdits: CaptureEdits = {}) {
+    const inbox = replayTestAlerts([earlierText, text]);
+    const edits = { isOwnName: true, isOwnTransfer: true };
+    inbox.commitPlan((data, now) => planAcceptCapture(data, deriveCaptureId(earlierText), now, earlierEdits));
+    inbox.commitPlan((data, now) => planAcceptCapture(data, deriveCaptureId(text), now, edits));
+    return inbox;
+  }
+
+  test('is no longer spending', () => {
+    expect(confirmName().getTotals()).toEqual({ bank: -1800 });
+  });
+
+  test('is spending again after Undo', () => {
+    const inbox = confirmName();
+
+    inbox.commitPlan((data, now) => planUndoCaptures(data, [deriveCaptureId(text)], now));
+
+    expect(inbox.getTotals()).toEqual({ spent: 900, bank: -900 });
+  });
+
+  test('stays neutral after Undo if the user had marked it as own', () => {
+    const inbox = confirmName({ isOwnTransfer: true });
+
+    inbox.commitPlan((data, now) => planUndoCaptures(data, [deriveCaptureId(text)], now));
+
+    expect(inbox.getTotals()).toEqual({ bank: -900 });
+  });
 });

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@safi/core/calendar';
 import { buildTestAlert, buildTestTransaction, replayTestAlerts, TEST_NOW, type TestInbox } from '@safi/core/testing';
 
 import type { Alert } from '../alerts/alert';
@@ -95,4 +96,19 @@ test("a transfer marked as own takes the other wallet's posted credit", () => {
   inbox.commitPlan((data, now) => planMarkOwnTransfer(data, inbox.listTransactions()[1]!.id, now, 'mobile'));
 
   expect(inbox.getTotals()).toEqual(PAIRED);
+});
+
+test('a pair is still suggested a year later', () => {
+  const data = replayTestAlerts([SENT, RECEIVED_LATE]).getData();
+
+  expect(listPairSuggestions(data, TEST_NOW + 365 * DAY_MS)).toHaveLength(1);
+});
+
+test('a pair whose sides are in two months is suggested', () => {
+  const inbox = replayTestAlerts([
+    { ...SENT, receivedAt: Date.parse('2026-09-30T12:00Z') },
+    { ...RECEIVED, receivedAt: Date.parse('2026-10-01T12:00Z') },
+  ]);
+
+  expect(listPairSuggestions(inbox.getData(), TEST_NOW)).toHaveLength(1);
 });

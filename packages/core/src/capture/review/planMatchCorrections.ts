@@ -1,5 +1,4 @@
-import { addDays, getLocalDate, type Instant } from '@safi/core/calendar';
-import { getTransactionsInRange } from '@safi/core/ledger';
+import type { Instant } from '@safi/core/calendar';
 import {
   findInPartitions,
   type AccountData,
@@ -21,14 +20,13 @@ import { joinTransactions } from '../posting/joinTransactions';
 import { repostCapture } from '../posting/postCapture';
 import { isGenericType } from '../posting/preparePosting';
 import { unpostCapture } from '../posting/unpostCapture';
+import { listPairCandidates } from './listPairCandidates';
 
 /** Two posted transactions that may be the sides of one own transfer. */
 export interface PairSuggestion {
   debit: Draft<Transaction>;
   credit: Draft<Transaction>;
 }
-
-const SUGGESTION_DAY_COUNT = 30;
 
 /** Takes a matched capture out of its transaction and posts it as a payment of its own. */
 export function planSeparateCapture(data: AccountData, captureId: string, now: Instant): RecordChange[] {
@@ -42,20 +40,17 @@ export function planSeparateCapture(data: AccountData, captureId: string, now: I
   return listChanges(batch);
 }
 
-/** Returns the late or ambiguous pairs of the last 30 days, newest first. A transaction is in at most one. */
+/** Returns the late or ambiguous pairs of any age, newest first. A transaction is in at most one. */
 export function listPairSuggestions(data: AccountData, now: Instant): PairSuggestion[] {
   const batch = createBatch(data, now);
-  const endDate = getLocalDate(now, data.ledger.timeZone);
-  const suggestions: PairSuggestion[] = [];
-  for (const credit of getTransactionsInRange(data, { startDate: addDays(endDate, -SUGGESTION_DAY_COUNT), endDate })) {
-    if (credit.direction !== 'credit' || credit.captureId === undefined) continue;
-    const match = findTransferCounterpart(batch, credit);
-    if (!match || match.displacedCapture) continue;
-    const debit = match.transaction;
-    suggestions.push({ debit, credit });
-    batch.transactions.putRecord({ ...debit, deleted: true });
+  const suggestionsByDebitId = new Map<string, PairSuggestion>();
+  for (const { credit, debits } of listPairCandidates(data.transactions)) {
+    const openDebits = debits.filter(({ id }) => !suggestionsByDebitId.has(id));
+    const match = findTransferCounterpart(batch, credit, openDebits);
+    if (match && !match.displacedCapture)
+      suggestionsByDebitId.set(match.transaction.id, { debit: match.transaction, credit });
   }
-  return suggestions;
+  return [...suggestionsByDebitId.values()];
 }
 
 /** Joins the two sides in the debit's transaction. `planSeparateCapture` with the credit's `captureId` reverses it. */
@@ -113,6 +108,7 @@ export function planMarkOwnTransfer(
     ...transaction,
     type: isGenericType(transaction.type) ? 'transfer' : transaction.type,
     isOwnTransfer: true,
+    isOwnByName: undefined,
     counterpartWalletId,
     counterpartAmountMinor: undefined,
     inferredWalletId: undefined,

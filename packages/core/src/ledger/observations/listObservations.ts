@@ -1,4 +1,5 @@
 import { DAY_MS, type Instant } from '@safi/core/calendar';
+import { sumBy } from '@safi/core/primitives';
 import {
   memoizeByPartition,
   type Draft,
@@ -8,7 +9,7 @@ import {
   type Wallet,
 } from '@safi/core/records';
 
-import { POSTED_GAP_ID_PREFIX, sumBalanceChanges, type Interval } from '../balanceChanges';
+import { getBalanceChange, POSTED_GAP_ID_PREFIX, sumBalanceChanges, type Interval } from '../balanceChanges';
 import { findAvailableCreditText } from './credit';
 import { isCardKindUnknown } from './isCardKindUnknown';
 import { compareObservations, isBankObservation, type Observation } from './observation';
@@ -36,7 +37,29 @@ function findAdjustedBalance(data: BalanceData, wallet: Draft<Wallet>): Observat
   return { id, kind: 'user', amountMinor: openingBalanceMinor + changeMinor, observedAt };
 }
 
-/** Cash with no starting balance starts at 0 at set-up, so earlier withdrawals add none. */
+const listTypedTransfers = memoizeByPartition(({ records }: MonthPartition<Transaction>) =>
+  records.filter(({ type, source }) => type === 'transfer' && (source === 'manual' || source === 'voice')),
+);
+
+/** Sums the typed transfers of `cash` up to `setupAt` that changed another wallet's balance at `setupAt`. */
+function sumEarlierTransfers(data: BalanceData, cash: Draft<Wallet>, setupAt: Instant): number {
+  const transfers = data.transactions
+    .flatMap((partition) => listTypedTransfers(partition))
+    .filter((transfer) => transfer.occurredAt <= setupAt && getBalanceChange(transfer, cash.id) !== 0);
+  const otherWallets = data.wallets.filter(
+    ({ id, type, openingBalanceMinor }) => id !== cash.id && (type !== 'cash' || openingBalanceMinor !== undefined),
+  );
+  return sumBy(otherWallets, (wallet) => {
+    const walletTransfers = transfers.filter((transfer) => getBalanceChange(transfer, wallet.id) !== 0);
+    if (walletTransfers.length === 0) return 0;
+    const observedAt = findObservation(data, wallet, setupAt)?.observedAt ?? Infinity;
+    return sumBy(walletTransfers, (transfer) =>
+      transfer.occurredAt > observedAt ? getBalanceChange(transfer, cash.id) : 0,
+    );
+  });
+}
+
+/** Cash with no starting balance starts at set-up with only what typed transfers moved there. Withdrawals add none. */
 function findOpeningBalance(data: BalanceData, wallet: Draft<Wallet>): Observation | undefined {
   const { id, type, openingBalanceMinor: amountMinor, openingBalanceAt } = wallet;
   // Format version 1, which had no `cardKind`, stored a blank field as 0. That 0 yields to available credit too.
@@ -44,7 +67,8 @@ function findOpeningBalance(data: BalanceData, wallet: Draft<Wallet>): Observati
   if (amountMinor !== undefined)
     return { id, kind: amountMinor === 0 ? 'assumed' : 'opening', amountMinor, observedAt: openingBalanceAt - 1 };
   if (type !== 'cash') return undefined;
-  return { id, kind: 'assumed', amountMinor: 0, observedAt: Math.min(openingBalanceAt, data.profile.createdAt) - 1 };
+  const observedAt = Math.min(openingBalanceAt, data.profile.createdAt) - 1;
+  return { id, kind: 'assumed', amountMinor: Math.max(0, sumEarlierTransfers(data, wallet, observedAt)), observedAt };
 }
 
 /** Returns the observations of `wallet` that no text gives, oldest first. */

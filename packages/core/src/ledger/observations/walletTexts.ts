@@ -14,7 +14,10 @@ import { isAssetWallet } from '../wallets';
 import type { BankText } from './bankText';
 import { orderBankTexts } from './orderBankTexts';
 
-export type BalanceData = Pick<AccountData, 'transactions' | 'captures' | 'observations' | 'ledger' | 'profile'>;
+export type BalanceData = Pick<
+  AccountData,
+  'transactions' | 'captures' | 'observations' | 'ledger' | 'profile' | 'wallets'
+>;
 
 /** How far a transaction's date can be from its text's for the text's time to be found. */
 export const MAX_TEXT_DISTANCE_MS = 31 * DAY_MS;

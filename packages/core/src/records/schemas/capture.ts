@@ -26,6 +26,7 @@ export const movementSchema = transactionSchema.pick({
   counterpartAmountMinor: true,
   inferredWalletId: true,
   isOwnTransfer: true,
+  isOwnByName: true,
   isRefund: true,
   refundOfId: true,
   merchant: true,

@@ -75,6 +75,8 @@ export const transactionSchema = ledgerRecordSchema.extend({
   counterpartAmountMinor: nonNegativeMinorSchema.optional(),
   /** The counterpart that no text named. Later evidence may change `counterpartWalletId` while the two are equal. */
   inferredWalletId: idSchema.optional(),
+  /** `isOwnTransfer` follows from the stated name alone, so a changed answer about that name revises it. */
+  isOwnByName: z.boolean().optional(),
   /** Marks a transfer between own wallets whose other side is unknown or not tracked. */
   isOwnTransfer: z.boolean().optional(),
   /** Projections only: the member on the other side of a transfer, or who also reported a joint charge. */

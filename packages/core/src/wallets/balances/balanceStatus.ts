@@ -1,4 +1,4 @@
-import { DAY_MS, type Instant } from '@safi/core/calendar';
+import type { Instant } from '@safi/core/calendar';
 import {
   findAvailableCreditText,
   findObservation,
@@ -29,7 +29,7 @@ export interface BalanceStatus {
   balanceMinor?: number;
   /** The observation that the balance follows. */
   observation?: Observation;
-  /** The balance is the bank's own figure, or follows one from the last week, and no gap is open. */
+  /** The balance is the bank's own figure, and no gap is open. */
   matchesBank: boolean;
   /** Newest first. */
   gaps: Gap[];
@@ -37,7 +37,6 @@ export interface BalanceStatus {
   credit?: CreditStatus;
 }
 
-const MAX_MATCH_AGE_MS = 7 * DAY_MS;
 const MIN_LIMIT_RISE_RATIO = 0.1;
 
 function getCreditStatus(
@@ -72,7 +71,7 @@ export function getBalanceStatus(data: AccountData, wallet: Wallet, now: Instant
   const gaps = wallet.archived ? [] : listGaps(data, wallet, now);
   const matchesBank =
     (observation?.kind === 'text' || observation?.kind === 'statement') &&
-    (observation.amountMinor === balanceMinor || now - observation.observedAt <= MAX_MATCH_AGE_MS) &&
+    observation.amountMinor === balanceMinor &&
     gaps.length === 0;
   const credit = isCreditWallet(data, wallet) ? getCreditStatus(data, wallet, balanceMinor, gaps) : undefined;
   return { balanceMinor, observation, matchesBank, gaps, credit };

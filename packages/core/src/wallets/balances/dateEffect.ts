@@ -1,5 +1,5 @@
 import { getLocalDate, type Instant } from '@safi/core/calendar';
-import { getWalletBalance, isCoveredByObservation } from '@safi/core/ledger';
+import { findObservation, getWalletBalance, isCoveredByObservation } from '@safi/core/ledger';
 import { previewChanges, type AccountData, type Transaction, type Wallet } from '@safi/core/records';
 
 /**
@@ -16,16 +16,29 @@ export function previewChangedBalance(data: AccountData, wallet: Wallet, record:
   return balanceMinor === getWalletBalance(data, wallet) ? undefined : balanceMinor;
 }
 
-/** Says what dating a new entry, or the `edited` one, at `occurredAt` does to today's balance, where that is unusual. */
+/** True when `wallet` is cash with no stated balance, and its assumed one takes a transfer with `otherWallet`. */
+function changesAssumedCash(data: AccountData, wallet: Wallet, otherWallet: Wallet, occurredAt: Instant): boolean {
+  const observation = findObservation(data, wallet);
+  if (observation?.kind !== 'assumed' || wallet.openingBalanceMinor !== undefined) return false;
+  return occurredAt > (findObservation(data, otherWallet, observation.observedAt)?.observedAt ?? Infinity);
+}
+
+/**
+ * Says what dating a new entry, or the `edited` one, at `occurredAt` does to today's balance, where that is unusual.
+ * `otherWallet` is the other side of a transfer.
+ */
 export function getDateEffect(
   data: AccountData,
   wallet: Wallet,
   occurredAt: Instant,
   edited?: Transaction,
+  otherWallet?: Wallet,
 ): DateEffect | undefined {
   const localDate = getLocalDate(occurredAt, data.ledger.timeZone);
   const balanceMinor = edited && previewChangedBalance(data, wallet, { ...edited, occurredAt, localDate });
-  const isCovered = isCoveredByObservation(data, wallet, occurredAt);
+  const isCovered =
+    isCoveredByObservation(data, wallet, occurredAt) &&
+    !(otherWallet && changesAssumedCash(data, wallet, otherWallet, occurredAt));
   if (balanceMinor === undefined) return isCovered ? { kind: 'covered' } : undefined;
   return isCovered ? { kind: 'becomesCovered', balanceMinor } : { kind: 'becomesUncovered' };
 }

@@ -184,3 +184,12 @@ describe('a credit card whose available credit rises from 1,000 to 6,000', () =>
 test('a credit card without a limit has gaps in its available credit', () => {
   expect(listGapAmounts(createAccount([first, last], { type: 'card' }))).toEqual([-45]);
 });
+
+test('a balance that a later entry moved does not match the bank', () => {
+  const { commitChanges, getData } = createAccount([first]);
+  const occurredAt = TEST_NOW + HOUR_MS;
+
+  commitChanges([{ collection: 'transactions', record: buildTestTransaction({ occurredAt }) }], occurredAt);
+
+  expect(getBalanceStatus(getData(), getData().wallets[0]!, occurredAt).matchesBank).toBe(false);
+});

@@ -43,6 +43,20 @@ describe.each(['bank', 'cash'] as const)('a new %s wallet with no balance', (typ
     },
   );
 
+  test.each(['2027-01-15', '2027-01-13'])(
+    "leaves net worth on %s unchanged by a transfer between the bank's last text and set-up",
+    (date) => {
+      const { captures } = buildTestTexts([{ hour: -96, balance: 10_000 }]);
+      const wallets = [{ ...bank, openingBalanceMinor: undefined }, added];
+      const firstDayData = {
+        ...buildTestData({ wallets, captures, transactions: [transfer] }),
+        profile: { ...data.profile, createdAt: TEST_NOW },
+      };
+
+      expect(getNetWorth(firstDayData, TEST_NOW, date).totalMinor).toBe(10_000_00);
+    },
+  );
+
   test('is unknown unless it is cash', () => {
     expect(listUnknownWallets(data)).toHaveLength(type === 'cash' ? 0 : 1);
   });

@@ -1,3 +1,4 @@
+import type { ScheduledMatch } from '@safi/core/capture';
 import type { Occurrence } from '@safi/core/plans';
 import type { Draft, Transaction, TransactionLink } from '@safi/core/records';
 
@@ -14,7 +15,7 @@ function findPostedPayment(transaction: Draft<Transaction>): ScheduledPayment | 
   return { name, amountMinor, currency, dueDate: link.dueDate };
 }
 
-function listAnswers({ t }: QuestionContext, kind: Suggestion['kind']): Answer[] {
+function listAnswers({ t }: QuestionContext, kind: Suggestion['kind'] | 'loanRepayment'): Answer[] {
   return [
     { label: t(`questions.${kind}.confirm`), isPrimary: true, edits: { matchDecision: 'confirm' } },
     { label: t(`questions.${kind}.reject`), edits: { matchDecision: 'reject' } },
@@ -39,10 +40,21 @@ function presentScheduledPayment(
   };
 }
 
+function presentLoanRepayment(context: QuestionContext, { occurrence, transaction }: ScheduledMatch): Presentation {
+  const { t, formatMoney } = context;
+  const amount = formatMoney(occurrence.amountMinor, occurrence.currency, { fraction: 'auto' });
+  return {
+    prompt: t(`questions.loanRepayment.prompts.${transaction.direction}`, { name: occurrence.name }),
+    detail: t('questions.loanRepayment.owed', { amount }),
+    answers: listAnswers(context, 'loanRepayment'),
+  };
+}
+
 export function presentMatch(context: QuestionContext, { suggestion }: QuestionOf<'match'>): Presentation {
   const { t, describeMatch } = context;
   const { kind } = suggestion;
   if (kind === 'scheduled') {
+    if (suggestion.isLoanRepayment) return presentLoanRepayment(context, suggestion);
     if (suggestion.shareDebts) return presentShare(context, suggestion);
     return presentScheduledPayment(context, suggestion.occurrence, suggestion.transaction.link?.kind);
   }

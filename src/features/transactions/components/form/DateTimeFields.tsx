@@ -29,7 +29,7 @@ export function DateTimeFields({ form: { control }, data, edited }: DateTimeFiel
   const occurredAt = getEntryInstant({ date, time }, data.ledger.timeZone, edited?.occurredAt ?? Infinity);
   const hints = [
     useBalanceHint(data, walletId, occurredAt, edited),
-    useBalanceHint(data, kind === 'transfer' ? counterpartWalletId : undefined, occurredAt, edited),
+    useBalanceHint(data, kind === 'transfer' ? counterpartWalletId : undefined, occurredAt, edited, walletId),
   ];
   return (
     <>
