@@ -15,6 +15,12 @@ const SPREADSHEET = `Date,Account,Payee,Category,Amount
 2026-06-14,Household,Nursery,Kids,-3000
 2026-06-15,Household,Bakery,Groceries,12..5`;
 
+const MISMATCHED_HISTORY = `Date,Account,Payee,Amount,Balance
+2026-06-12,Household,Opening balance,,5000.00
+2026-06-13,Household,Seoudi,-820.50,4179.50
+2026-06-14,Household,Nursery,-300.00,1179.50
+2026-06-15,Household,Bakery,-12.50,1167.00`;
+
 function buildScenario(name: string, steps: (driver: AppDriver) => Promise<void>, content = IVY_EXPORT): Scenario {
   return {
     name,
@@ -41,5 +47,13 @@ export const scenarios: Scenario[] = [
       await waitForText(t('appImport.overview'));
     },
     SPREADSHEET,
+  ),
+  buildScenario(
+    'doubtful',
+    async ({ pressText, t }) => {
+      await pressText(t('appImport.wholeHistory.title'));
+      await pressText(t('statementImport.preview.show'));
+    },
+    MISMATCHED_HISTORY,
   ),
 ];

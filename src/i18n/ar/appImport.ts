@@ -7,6 +7,12 @@ export const appImport: ArabicMessages<typeof english> = {
   wholeHistory: { title: 'هذا سجلّي كاملًا', hint: 'من جدول بيانات أو تطبيق آخر، بحساباته وفئاته' },
   fromApp: 'من {{appName}}',
   skipsReview: 'تُضاف بلا مراجعة، ويمكنك التراجع عنها كلها بخطوة',
+  undoHint: 'يمكنك التراجع عنها كلها بخطوة',
+  doubtful: {
+    title: 'بعض الصفوف لا يطابق الرصيد',
+    message: 'أرصدة الملف لا تؤكّد الصفوف المعلَّمة. قارنها بملفك قبل إضافتها.',
+    confirm: 'أضفها على أي حال',
+  },
   overview: 'نظرة عامة',
   currency: 'عملة المبالغ في هذا الملف',
   wallets: 'المحافظ',

@@ -138,6 +138,7 @@ export const statementImport: ArabicMessages<typeof english> = {
     nothingNew: 'لا جديد: هذه المعاملات موجودة في صافي.',
     noRows: 'لا يمكن إضافة أي صف من هذا الملف إلى هذه المحفظة.',
     newRows: 'جديدة ({{count}})',
+    doubtfulRows: 'للتحقّق ({{count}})',
     knownRows: 'موجودة في صافي ({{count}})',
     skippedRows: 'مستبعدة ({{count}})',
     save: 'حفظ هذا الكشف',

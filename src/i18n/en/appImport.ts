@@ -7,6 +7,12 @@ export const appImport = {
   },
   fromApp: 'From {{appName}}',
   skipsReview: 'Nothing to review, and one Undo takes it all back',
+  undoHint: 'One Undo takes it all back',
+  doubtful: {
+    title: 'Some rows don’t add up',
+    message: 'The file’s balances don’t confirm the marked rows. Compare them with your file before adding.',
+    confirm: 'Add anyway',
+  },
   overview: 'Overview',
   currency: 'The amounts in this file are in',
   wallets: 'Wallets',

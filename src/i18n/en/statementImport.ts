@@ -119,6 +119,7 @@ export const statementImport = {
     nothingNew: 'Nothing new: these transactions are already in Safi.',
     noRows: 'No row of this file can go into this wallet.',
     newRows: 'New ({{count}})',
+    doubtfulRows: 'To check ({{count}})',
     knownRows: 'Already in Safi ({{count}})',
     skippedRows: 'Skipped ({{count}})',
     save: 'Save this statement',

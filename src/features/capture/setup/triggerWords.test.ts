@@ -16,5 +16,19 @@ test.each(samples)('suggests a word that the text of $sender has', ({ sender, co
 });
 
 test("suggests the main currency's words before the first wallet", () => {
-  expect(listTriggerWords([], 'SA', 'SAR')).toEqual(['SAR', 'SR', 'ريال', 'ر.س']);
+  expect(listTriggerWords([], 'SA', 'SAR')).toEqual(['SAR', 'SR', 'ريال', 'ر.س', 'card', 'Card', 'بطاق']);
+});
+
+test.each([
+  'Your card 7713 was charged TRY 840.00 at GALATA BOOKS',
+  'Credit Card 7713: USD 9.99 at TUNEBOX',
+  'تم خصم 25.00 EUR من بطاقتك 7713 لدى MUSEO',
+])('suggests a word for the foreign purchase "%s"', (text) => {
+  const { wallets } = buildTestData({ wallets: [buildTestWallet({ senderPatterns: ['CIB'] })] });
+
+  expect(listTriggerWords(wallets, 'EG', 'EGP').filter((word) => text.includes(word))).not.toEqual([]);
+});
+
+test('suggests no Arabic word for a currency that has none', () => {
+  expect(listTriggerWords([], 'GB', 'GBP')).toEqual(['£', 'GBP', 'card', 'Card']);
 });

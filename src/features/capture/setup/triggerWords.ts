@@ -27,7 +27,7 @@ const TRIGGER_WORDS_BY_CURRENCY: Record<string, readonly string[]> = {
   YER: ['YER', 'ريال', 'ر.ي'],
 };
 
-/** Replaces the currency's words for a bank that writes some texts with no currency, or with a foreign one alone. */
+/** Replaces the default words for a bank that writes some texts with no currency, or with a foreign one alone. */
 const TRIGGER_WORDS_BY_INSTITUTION: Record<string, readonly string[]> = {
   'eg-e-and-money': ['محفظتك', 'ج.م', 'جنيه', 'EGP'],
   'eg-vodafone-cash': ['رصيد', 'جنيه', 'EGP', 'L.E'],
@@ -36,14 +36,25 @@ const TRIGGER_WORDS_BY_INSTITUTION: Record<string, readonly string[]> = {
   'sa-snb': ['SAR', 'ريال', 'مبلغ'],
 };
 
+/** A purchase abroad can be in any currency, but its text names the card. */
+const ENGLISH_CARD_WORDS = ['card', 'Card'];
+/** The stem of both بطاقة and بطاقتك. */
+const ARABIC_CARD_WORD = 'بطاق';
+const ARABIC_LETTER = /[\u0621-\u064a]/;
+
+function listDefaultWords(currency: string): string[] {
+  const currencyWords = TRIGGER_WORDS_BY_CURRENCY[currency] ?? [currency];
+  const hasArabicTexts = currencyWords.some((word) => ARABIC_LETTER.test(word));
+  return [...currencyWords, ...ENGLISH_CARD_WORDS, ...(hasArabicTexts ? [ARABIC_CARD_WORD] : [])];
+}
+
 /** Returns the words for the intake URL's automations: those of each wallet's bank, else those of `currency`. */
 export function listTriggerWords(wallets: readonly Wallet[], country: string, currency: string): string[] {
-  const listCurrencyWords = (code: string): readonly string[] => TRIGGER_WORDS_BY_CURRENCY[code] ?? [code];
   const words = wallets
     .filter(({ type }) => type !== 'cash')
     .flatMap((wallet) => {
       const [institutionId = ''] = listInstitutionIds(wallet, country);
-      return TRIGGER_WORDS_BY_INSTITUTION[institutionId] ?? listCurrencyWords(wallet.currency);
+      return TRIGGER_WORDS_BY_INSTITUTION[institutionId] ?? listDefaultWords(wallet.currency);
     });
-  return [...new Set(words.length > 0 ? words : listCurrencyWords(currency))];
+  return [...new Set(words.length > 0 ? words : listDefaultWords(currency))];
 }

@@ -21,6 +21,12 @@ const EXPORT = `date,account,category,amount,currency,converted amount,currency,
 13/01/2027,Everyday,Pets,-45,EGP,-45,EGP,Cat litter
 14/01/2027,Abroad,Salary,100,USD,5000,EGP,`;
 
+const MISMATCHED_HISTORY = `Date,Account,Payee,Amount,Balance
+2026-06-12,Household,Opening balance,,5000.00
+2026-06-13,Household,Seoudi,-820.50,4179.50
+2026-06-14,Household,Nursery,-300.00,1179.50
+2026-06-15,Household,Bakery,-12.50,1167.00`;
+
 async function openFile(content: string) {
   const app = await renderApp({ route: 'Import', records: { wallets: [buildTestWallet({ name: 'Current' })] } });
   app.services.files.queueDocument('export.csv', content);
@@ -83,6 +89,31 @@ test('imports any other file as a whole history', async () => {
   await pressText(t('appImport.wholeHistory.title'));
 
   expect((await addTransactions(1)).categories).toMatchObject([{ name: 'Pets' }]);
+});
+
+describe('a whole history with a row that contradicts its balances', () => {
+  async function openHistory() {
+    const app = await openFile(MISMATCHED_HISTORY);
+    await pressText(app.t('appImport.wholeHistory.title'));
+    return app;
+  }
+
+  test('marks that row', async () => {
+    const { t } = await openHistory();
+
+    await pressText(t('statementImport.preview.doubtfulRows', { count: 1 }));
+
+    expect(await screen.findByText(/14.Jun.*Check this row/)).toBeTruthy();
+  });
+
+  test('is added after a confirmation', async () => {
+    const { t } = await openHistory();
+    await pressText(t('appImport.add', { count: 3 }));
+
+    await pressText(t('appImport.doubtful.confirm'));
+
+    expect(await screen.findByText(t('appImport.added', { count: 3 }))).toBeTruthy();
+  });
 });
 
 test('names an unsupported format', async () => {

@@ -43,6 +43,8 @@ export interface AppEntry {
   original?: Money;
   /** The unsigned amount in the main currency of the app. */
   converted?: Money;
+  /** The file's balances contradict the row, or it may be no transaction. */
+  isDoubtful?: boolean;
 }
 
 export interface AppExport extends Partial<Pick<Statement, 'columns' | 'isPositiveDebit'>> {

@@ -17,6 +17,7 @@ import { findStatedBalances, listStatedTotals } from './rows/statedBalances';
 import { verifyRows } from './rows/verifyRows';
 import type { StatementSettings } from './settings';
 import {
+  indexRowWallets,
   joinCells,
   skipRow,
   type SkippedRow,
@@ -126,9 +127,10 @@ export async function parseTable(
   const skippedRows = results.filter((row) => 'reason' in row);
   const statedTotalMinors = doubtfulRowNumbers ? listStatedTotals(otherLines, currency, separator) : [];
   const evidence = { balanceCheck, postedSteps, statedBalances, statedTotalMinors, isDebt, doubtfulRowNumbers };
+  const accountByRowNumber = settings.sourceWallet === '' ? indexRowWallets(table, columns) : undefined;
 
   return {
-    ...verifyRows({ rows, skippedRows }, evidence),
+    ...verifyRows({ rows, skippedRows }, { ...evidence, accountByRowNumber }),
     balanceCheck,
     closingBalanceMinor,
     bill: wallet.type === 'card' && lastRowDate ? findPrintedBill(otherLines, billContext) : undefined,

@@ -129,3 +129,8 @@ export function getRowWallet({ cells, account = '' }: TableRow, columns: readonl
 export function skipRow({ rowNumber, cells }: TableRow, reason: SkipReason): SkippedRow {
   return { rowNumber, reason, text: joinCells(cells, ' · ') };
 }
+
+/** Returns `getRowWallet` of each row, by row number. */
+export function indexRowWallets({ rows }: Table, columns: readonly ColumnRole[]): Map<number, string> {
+  return new Map(rows.map((row) => [row.rowNumber, getRowWallet(row, columns)]));
+}

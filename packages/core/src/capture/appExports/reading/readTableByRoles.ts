@@ -7,7 +7,7 @@ import { findHeaderCurrencies, parseCurrencyName } from '../../statementFiles/ce
 import { MAX_STATEMENT_ROW_COUNT, StatementError } from '../../statementFiles/errors';
 import { parseTable } from '../../statementFiles/parseTable';
 import { isAmountRole, type ColumnRole, type StatementSettings } from '../../statementFiles/settings';
-import { getRowWallet, type SkippedRow, type StatementRow, type Table } from '../../statementFiles/statement';
+import { indexRowWallets, type SkippedRow, type StatementRow, type Table } from '../../statementFiles/statement';
 import { isCategoryHeader, mapColumns } from '../../statementFiles/table/mapColumns';
 import { parseHeader } from '../../statementFiles/table/rowKinds';
 import { selectCurrency, type AppEntry, type AppExport, type EntryKind, type ExportContext } from '../appExport';
@@ -60,6 +60,7 @@ function buildEntry(row: StatementRow, account: string, currency: string, timeZo
     title: description,
     note,
     category: categoryName,
+    isDoubtful: row.isDoubtful,
   };
 }
 
@@ -81,7 +82,7 @@ export async function readTableByRoles(
   const currencyGroups = [...groupBy(table.rows, ({ cells }) => readCurrency(String(cells[currencyIndex] ?? '')))];
   // The largest group has the most evidence, so its sign convention applies to the others.
   currencyGroups.sort((first, second) => second[1].length - first[1].length);
-  const accountByRowNumber = new Map(table.rows.map((row) => [row.rowNumber, getRowWallet(row, columns)]));
+  const accountByRowNumber = indexRowWallets(table, columns);
 
   let { isPositiveDebit } = settings;
   let entries: AppEntry[] = [];

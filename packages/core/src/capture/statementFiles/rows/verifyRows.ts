@@ -1,8 +1,8 @@
-import { sumBy } from '@safi/core/primitives';
+import { groupBy, sumBy } from '@safi/core/primitives';
 
 import { isNoticeText, isSummaryLabel } from '../cells/labels';
 import { isUnreadableRow, type BalanceCheck, type SkippedRow, type StatementRow, type Table } from '../statement';
-import { listConfirmedRowNumbers, type BalanceStep } from './runningBalance';
+import { checkRunningBalance, listConfirmedRowNumbers, type BalanceStep } from './runningBalance';
 import { explainsChange, type StatedBalances } from './statedBalances';
 
 interface Rows {
@@ -16,6 +16,8 @@ interface RowEvidence extends Pick<Table, 'doubtfulRowNumbers'> {
   statedBalances: StatedBalances;
   statedTotalMinors: readonly number[];
   isDebt: boolean;
+  /** Present when every account of the file is read at once. */
+  accountByRowNumber?: ReadonlyMap<number, string>;
 }
 
 function agreesWithTotals({ postedSteps, statedTotalMinors }: RowEvidence): boolean {
@@ -25,11 +27,28 @@ function agreesWithTotals({ postedSteps, statedTotalMinors }: RowEvidence): bool
   return isStated(Math.abs(debitMinor - creditMinor)) || (isStated(debitMinor) && isStated(creditMinor));
 }
 
+/** The balances of several accounts are one total or each account's own, whichever confirms more rows. */
+function listTrustedRowNumbers({ postedSteps, isDebt, accountByRowNumber }: RowEvidence): Set<number> {
+  const confirmedRowNumbers = listConfirmedRowNumbers(postedSteps, isDebt);
+  const accounts = [...groupBy(postedSteps, ({ rowNumber }) => accountByRowNumber?.get(rowNumber) ?? '')]
+    .filter(([name]) => name !== '')
+    .map(([, steps]) => ({ steps, confirmed: listConfirmedRowNumbers(steps, isDebt) }));
+  if (accounts.length < 2 || sumBy(accounts, ({ confirmed }) => confirmed.size) < confirmedRowNumbers.size)
+    return confirmedRowNumbers;
+  return new Set(
+    accounts.flatMap(({ steps, confirmed }) =>
+      checkRunningBalance(steps, isDebt).status === 'differs'
+        ? [...confirmed]
+        : steps.map(({ rowNumber }) => rowNumber),
+    ),
+  );
+}
+
 function createDoubtTest(evidence: RowEvidence): (row: StatementRow) => boolean {
-  const { balanceCheck, postedSteps, isDebt, doubtfulRowNumbers } = evidence;
+  const { balanceCheck, doubtfulRowNumbers } = evidence;
   if (balanceCheck.status === 'differs') {
-    const confirmedRowNumbers = listConfirmedRowNumbers(postedSteps, isDebt);
-    return ({ rowNumber }) => !confirmedRowNumbers.has(rowNumber);
+    const trustedRowNumbers = listTrustedRowNumbers(evidence);
+    return ({ rowNumber }) => !trustedRowNumbers.has(rowNumber);
   }
   if (balanceCheck.status === 'matches' || !doubtfulRowNumbers || agreesWithTotals(evidence)) return () => false;
   return ({ rowNumber, description }) =>

@@ -8,6 +8,7 @@ import {
 } from '@safi/core/capture';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Columns3 from 'lucide-react-native/icons/columns-3';
+import Scale from 'lucide-react-native/icons/scale';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -16,6 +17,7 @@ import {
   Chip,
   ChipRow,
   Notice,
+  requestConfirmation,
   RowGroupItem,
   Screen,
   ScreenList,
@@ -33,14 +35,14 @@ import { PreviewListRow } from '../preview/PreviewListRow';
 import { AccountMappings } from './AccountMappings';
 import { CategoryMappings } from './CategoryMappings';
 import { ExportSummary } from './ExportSummary';
-import { MovementRow } from './MovementRow';
+import { isDoubtfulMovement, MovementRow } from './MovementRow';
 
 interface ExportPreviewStageProps {
   result: ExportResult;
   onAnswer: (changes: Partial<Answers>) => void;
 }
 
-const ROW_GROUPS = ['newRows', 'knownRows', 'skippedRows'] as const;
+const ROW_GROUPS = ['newRows', 'doubtfulRows', 'knownRows', 'skippedRows'] as const;
 
 export function ExportPreviewStage({
   result: { appExport, table, settings },
@@ -57,7 +59,8 @@ export function ExportPreviewStage({
   const [isMappingOpen, setIsMappingOpen] = useState(false);
   const preview = useMemo(() => previewAppExport(data, appExport, choices), [data, appExport, choices]);
   const { appId, columns, isPositiveDebit, assumedCurrency, skippedRows } = appExport;
-  const groups = { newRows: preview.newMovements, knownRows: preview.knownMovements, skippedRows };
+  const doubtfulRows = useMemo(() => preview.newMovements.filter(isDoubtfulMovement), [preview]);
+  const groups = { newRows: preview.newMovements, doubtfulRows, knownRows: preview.knownMovements, skippedRows };
   const items: readonly (ExportMovement | SkippedRow)[] = selectedGroup ? groups[selectedGroup] : [];
   const unreadableCount = skippedRows.filter(isUnreadableRow).length;
 
@@ -65,11 +68,32 @@ export function ExportPreviewStage({
     setChoices({ ...choices, [kind]: { ...choices[kind], [key]: recordId } });
   }
 
+  async function confirmImport(): Promise<void> {
+    const isConfirmed =
+      doubtfulRows.length === 0 ||
+      (await requestConfirmation({
+        title: t('appImport.doubtful.title'),
+        message: t('appImport.doubtful.message'),
+        confirmLabel: t('appImport.doubtful.confirm'),
+      }));
+    if (isConfirmed) await commitExport(appExport, choices, preview);
+    else setSelectedGroup('doubtfulRows');
+  }
+
   const header = (
     <View className="gap-3 pb-3">
       <ExportSummary appId={appId} preview={preview} />
       {groups.newRows.length === 0 && (
         <Notice message={t(groups.knownRows.length > 0 ? 'statementImport.preview.nothingNew' : 'appImport.noRows')} />
+      )}
+      {doubtfulRows.length > 0 && (
+        <Notice
+          tint="amber"
+          icon={Scale}
+          title={t('appImport.doubtful.title')}
+          message={t('appImport.doubtful.message')}
+          action={{ label: t('statementImport.preview.show'), onPress: () => setSelectedGroup('doubtfulRows') }}
+        />
       )}
       {unreadableCount > 0 && (
         <Notice
@@ -126,10 +150,7 @@ export function ExportPreviewStage({
       }
       footer={
         groups.newRows.length > 0 ? (
-          <Button
-            label={t('appImport.add', { count: groups.newRows.length })}
-            onPress={() => commitExport(appExport, choices, preview)}
-          />
+          <Button label={t('appImport.add', { count: groups.newRows.length })} onPress={confirmImport} />
         ) : (
           <Button variant="tonal" label={t('statementImport.chooseAnotherFile')} onPress={pickFile} />
         )

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { GradientCard, Icon, Text } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
+import { isDoubtfulMovement } from './MovementRow';
 
 export function ExportSummary({ appId, preview }: Pick<AppExport, 'appId'> & { preview: AppExportPreview }): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +27,7 @@ export function ExportSummary({ appId, preview }: Pick<AppExport, 'appId'> & { p
       <View className="mt-3 flex-row items-center gap-1.5">
         <Icon icon={Undo2} size={16} color="onPrimary" />
         <Text variant="caption" color="onPrimary" className="flex-1">
-          {t('appImport.skipsReview')}
+          {t(newMovements.some(isDoubtfulMovement) ? 'appImport.undoHint' : 'appImport.skipsReview')}
         </Text>
       </View>
     </GradientCard>
