@@ -5,20 +5,29 @@ import {
   getTransactionEffect,
   type CategoryAmount,
 } from '@safi/core/ledger';
+import { sumBy } from '@safi/core/primitives';
 import type { AccountData, Transaction } from '@safi/core/records';
 import { getMerchantKey } from '@safi/core/reference';
-import type { TransactionFilter } from '@safi/core/transactions';
+import { groupShopSpellings, type TransactionFilter } from '@safi/core/transactions';
 
 /** `ratio` compares the amount with the largest one, from 0 to 1. */
 export type Ranked<Entry> = Entry & { ratio: number };
 
 export interface MerchantSpending {
+  /** The key of the main spelling, which has the largest total. */
   merchantKey: string;
-  /** `name` and `categoryId` are those of the latest transaction. */
+  /** The keys of all spellings. */
+  merchantKeys: string[];
+  /** `name` and `categoryId` are those of the main spelling's latest transaction. */
   name: string;
   categoryId: string;
   amountMinor: number;
   paymentCount: number;
+}
+
+interface SpellingTotal extends Pick<MerchantSpending, 'amountMinor' | 'paymentCount'> {
+  merchantKey: string;
+  latest: Transaction;
 }
 
 export interface Expense {
@@ -40,15 +49,31 @@ export function rankCategories(spentByCategory: ReadonlyMap<string, number>): Ra
   return rankByAmount([...spentByCategory].map(([categoryId, amountMinor]) => ({ categoryId, amountMinor })));
 }
 
+function mergeSpellings(totals: readonly SpellingTotal[]): MerchantSpending[] {
+  const sortedTotals = [...totals].sort((first, second) => second.amountMinor - first.amountMinor);
+  return groupShopSpellings(sortedTotals).map((spellings) => {
+    const [main] = spellings;
+    const { merchant: name = '', categoryId } = main.latest;
+    return {
+      merchantKey: main.merchantKey,
+      merchantKeys: spellings.map(({ merchantKey }) => merchantKey),
+      name,
+      categoryId,
+      amountMinor: sumBy(spellings, ({ amountMinor }) => amountMinor),
+      paymentCount: sumBy(spellings, ({ paymentCount }) => paymentCount),
+    };
+  });
+}
+
 /** `transactions` are the matches of `filter`, newest first. */
 export function rankMerchants(
   data: AccountData,
   transactions: readonly Transaction[],
   filter: TransactionFilter = {},
 ): Ranked<MerchantSpending>[] {
-  const merchants = new Map<string, MerchantSpending>();
+  const totals = new Map<string, SpellingTotal>();
   for (const transaction of transactions) {
-    const { merchant: name = '', categoryId, walletId } = transaction;
+    const { merchant: name = '', walletId } = transaction;
     const merchantKey = getMerchantKey(name);
     if (merchantKey === '' || (filter.walletId !== undefined && walletId !== filter.walletId)) continue;
 
@@ -56,12 +81,12 @@ export function rankMerchants(
     for (const part of getTransactionEffect(transaction, data.ledger.currency).spending) {
       if (filter.categoryId === undefined || part.categoryId === filter.categoryId) amountMinor += part.amountMinor;
     }
-    const merchant = merchants.get(merchantKey) ?? { merchantKey, name, categoryId, amountMinor: 0, paymentCount: 0 };
-    merchant.amountMinor += amountMinor;
-    if (amountMinor > 0) merchant.paymentCount += 1;
-    merchants.set(merchantKey, merchant);
+    const total = totals.get(merchantKey) ?? { merchantKey, latest: transaction, amountMinor: 0, paymentCount: 0 };
+    total.amountMinor += amountMinor;
+    if (amountMinor > 0) total.paymentCount += 1;
+    totals.set(merchantKey, total);
   }
-  return rankByAmount([...merchants.values()]);
+  return rankByAmount(mergeSpellings([...totals.values()]));
 }
 
 /** Returns up to `count` payments, largest first. With `categoryId`, each counts with its part in that category. */

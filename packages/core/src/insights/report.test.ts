@@ -39,8 +39,8 @@ test.each(summary.categories)(
   },
 );
 
-test.each(report.merchants)('the list of the merchant $name sums to its figure', ({ merchantKey, amountMinor }) => {
-  expect(getListTotal({ merchantKeys: [merchantKey] })).toBe(amountMinor);
+test.each(report.merchants)('the list of the merchant $name sums to its figure', ({ merchantKeys, amountMinor }) => {
+  expect(getListTotal({ merchantKeys })).toBe(amountMinor);
 });
 
 test('the curve ends today at the total', () => {

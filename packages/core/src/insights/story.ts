@@ -47,13 +47,13 @@ export function buildStory({ cashFlow, categories, merchants, largestExpense }: 
     });
   }
   if (merchant && merchant.paymentCount >= MIN_HABIT_PAYMENT_COUNT) {
-    const { merchantKey, name, paymentCount, amountMinor } = merchant;
+    const { merchantKeys, name, paymentCount, amountMinor } = merchant;
     facts.push({
       kind: 'frequentMerchant',
       name,
       paymentCount,
       amountMinor,
-      filter: { range, merchantKeys: [merchantKey] },
+      filter: { range, merchantKeys },
     });
   }
   if (largestExpense) {

@@ -25,7 +25,7 @@ export { cleanMerchantName } from './merchants/cleanMerchantName';
 export { findCategoryId, findCategoryIdByLookup } from './merchants/findCategoryId';
 export { findLeadingBrand } from './merchants/findLeadingBrand';
 export { getMerchantKey } from './merchants/getMerchantKey';
-export { getShopIndexKey, isSameShop } from './merchants/isSameShop';
+export { getShopIndexKey, hasDifferentTradeWords, isSameShop } from './merchants/isSameShop';
 export { getTradeVocabulary, listNameTerms } from './merchants/listNameTerms';
 export { stripDescriptor } from './merchants/stripDescriptor';
 export { getTermIndex, type Term } from './merchants/termIndex';

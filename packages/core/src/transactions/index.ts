@@ -35,6 +35,7 @@ export {
 export { canChangeTransaction, planUpdateTransaction } from './editing/planUpdateTransaction';
 export { getUnassignedAmount, planSplitTransaction } from './editing/splits';
 export { getEntryCategoryKind, listFrequentCategories, suggestCategoryId } from './editing/suggestCategory';
+export { groupShopSpellings } from './groupShopSpellings';
 export { listJoinedEntries, listLinkableOccurrences, listLinkableTransactions } from './linking/linkableRecords';
 export { listRecordLinkKinds, planLinkRecords, type RecordLinkKind } from './linking/planLinkRecords';
 export { DATE_PRESETS, getPresetRange, type DatePreset } from './list/datePresets';

@@ -52,7 +52,7 @@ export function MerchantRankRow({ entry, filter }: RankRowProps<MerchantSpending
   return (
     <RankRow
       entry={entry}
-      filter={{ ...filter, merchantKeys: [entry.merchantKey] }}
+      filter={{ ...filter, merchantKeys: entry.merchantKeys }}
       title={entry.name}
       subtitle={t('insights.merchants.paymentCount', { count: entry.paymentCount })}
     />

@@ -13,6 +13,8 @@ interface ShopName {
   /** The folded words that tell the shop from others of its trade. */
   ownWords: string[];
   tradeId: BuiltInCategoryId | undefined;
+  /** The folded word that states `tradeId`, or ''. */
+  tradeWord: string;
   /** `ownWords` identify the shop even without its trade. */
   isDistinctive: boolean;
 }
@@ -29,7 +31,14 @@ const parseShopName = memoizeByText((name): ShopName => {
     if (!isTrade && !IGNORED_WORDS.has(token)) ownWords.push(foldSpelling(token));
   }
   const givenNameCount = terms.filter(({ kind }) => kind === 'givenName').length;
-  return { ownWords, tradeId: trades[0]?.categoryId, isDistinctive: ownWords.length > Math.max(1, givenNameCount) };
+  const [trade] = trades;
+  const tradeWord = trade ? foldSpelling(tokens.slice(trade.startIndex, trade.endIndex).join('')) : '';
+  return {
+    ownWords,
+    tradeId: trade?.categoryId,
+    tradeWord,
+    isDistinctive: ownWords.length > Math.max(1, givenNameCount),
+  };
 });
 
 /** Names that pass `isSameShop` have the same key, so it narrows a search. */
@@ -47,4 +56,11 @@ export function isSameShop(name: string, otherName: string): boolean {
   const hasTradeConflict = first.tradeId && second.tradeId && first.tradeId !== second.tradeId;
   if (hasTradeConflict || !first.isDistinctive || !second.isDistinctive) return false;
   return firstText.startsWith(secondText) || secondText.startsWith(firstText);
+}
+
+/** True for "Salam Pharmacy" and "Salam Hospital", which share a category but not a total. */
+export function hasDifferentTradeWords(name: string, otherName: string): boolean {
+  const firstWord = parseShopName(name).tradeWord;
+  const secondWord = parseShopName(otherName).tradeWord;
+  return !firstWord.includes(secondWord) && !secondWord.includes(firstWord);
 }

@@ -1,9 +1,9 @@
 import type { DateRange } from '@safi/core/calendar';
-import { getPaymentRuleKey, isShopPayment } from '@safi/core/capture';
-import { groupBy } from '@safi/core/primitives';
+import { getPaymentRuleKey } from '@safi/core/capture';
+import { groupBy, sumBy } from '@safi/core/primitives';
 import type { AccountData, Transaction } from '@safi/core/records';
-import { getShopIndexKey, isSameShop } from '@safi/core/reference';
 
+import { groupShopSpellings } from '../groupShopSpellings';
 import { getUnsortedShare, listUnsortedTransactions, sumNetSpending } from './unsortedTransactions';
 
 const ALL_DATES: DateRange = { startDate: '0001-01-01', endDate: '9999-12-31' };
@@ -28,21 +28,6 @@ function compareTotals(first: SortGroup, second: SortGroup): number {
   return second.totalMinor - first.totalMinor;
 }
 
-/** Adds each group to the first earlier group of the same shop. */
-function mergeShopGroups(groups: readonly SortGroup[]): SortGroup[] {
-  const mergedGroups: SortGroup[] = [];
-  for (const group of groups) {
-    const target = mergedGroups.find(({ latest }) => isSameShop(latest.merchant ?? '', group.latest.merchant ?? ''));
-    if (target) {
-      target.transactions = target.transactions.concat(group.transactions);
-      target.totalMinor += group.totalMinor;
-    } else {
-      mergedGroups.push({ ...group });
-    }
-  }
-  return mergedGroups;
-}
-
 export function listSortGroups(data: AccountData): SortGroup[] {
   const transactionsByKey = groupBy(
     listUnsortedTransactions(data, ALL_DATES),
@@ -54,10 +39,13 @@ export function listSortGroups(data: AccountData): SortGroup[] {
       return latest ? [{ key, latest, transactions, totalMinor: sumNetSpending(data, transactions) }] : [];
     })
     .sort(compareTotals);
-  const candidates = groupBy(groups, ({ latest }) =>
-    isShopPayment(latest) ? getShopIndexKey(latest.merchant) : latest.id,
-  );
-  return [...candidates.values()].flatMap(mergeShopGroups).sort(compareTotals);
+  return groupShopSpellings(groups)
+    .map((spellings) => ({
+      ...spellings[0],
+      transactions: spellings.flatMap(({ transactions }) => transactions),
+      totalMinor: sumBy(spellings, ({ totalMinor }) => totalMinor),
+    }))
+    .sort(compareTotals);
 }
 
 export function getSortQueue(data: AccountData): SortQueue {
