@@ -1,8 +1,11 @@
+import { planTypedEntries } from '@safi/core/capture';
 import type { Transaction } from '@safi/core/records';
 import {
   buildTestAlert,
   buildTestData,
+  buildTestRule,
   buildTestTransaction,
+  createTestInbox,
   replayTestAlerts,
   TEST_LEDGER_ID,
   TEST_NOW,
@@ -52,8 +55,20 @@ test.each<[string, Partial<Transaction>, TestRecords]>([
   ['spending during a domestic trip', { currency: 'EGP' }, { trips: [{ ...TRIP, currency: 'EGP' }] }],
   ['a scheduled payment', { link: { kind: 'rule', id: 'rent', dueDate: '2027-01-15' } }, {}],
   ['income', { type: 'income', direction: 'credit' }, {}],
+  ['income with a fee', { type: 'income', direction: 'credit', feeMinor: 70_00 }, {}],
   ['spending that matches two trips', {}, { trips: [TRIP, { ...TRIP, id: 'sharjah' }] }],
   ['spending on a free account', {}, { entitlements: [] }],
 ])('does not assign %s', (_name, fields, records) => {
   expect(findAssignedTripId(fields, records)).toBeUndefined();
+});
+
+test('removes the assignment from a typed entry that pays a bill', () => {
+  const fields = { amountMinor: 50_00, currency: 'AED', merchant: 'Netflix' };
+  const rule = buildTestRule({ name: 'Netflix', startDate: '2027-01-15', waitsForBank: true }, fields);
+  const inbox = createTestInbox({ trips: [TRIP], recurringRules: [rule] });
+  const entry = assignTrip(inbox.getData(), buildTestTransaction(fields), TEST_NOW);
+
+  inbox.commitPlan((data, now) => planTypedEntries(data, [entry], now));
+
+  expect(inbox.listTransactions().map(({ tripId }) => tripId)).toEqual([undefined]);
 });

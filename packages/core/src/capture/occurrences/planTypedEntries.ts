@@ -1,7 +1,15 @@
 import type { Instant } from '@safi/core/calendar';
 import { isLedgerOwner } from '@safi/core/ledger';
 import type { Occurrence } from '@safi/core/plans';
-import type { AccountData, Debt, Draft, MatchAnswer, RecordChange, Transaction } from '@safi/core/records';
+import {
+  findInPartitions,
+  type AccountData,
+  type Debt,
+  type Draft,
+  type MatchAnswer,
+  type RecordChange,
+  type Transaction,
+} from '@safi/core/records';
 
 import {
   addChanges,
@@ -57,8 +65,11 @@ function matchOccurrence(batch: Batch, entry: Draft<Transaction>, answers: Entry
   const answer = answers[entry.id];
   const verdict = answer ?? candidate.verdict;
   if (verdict === 'ask') return { kind: 'occurrence', id: entry.id, entry, occurrence };
-  if (answer) stageOccurrenceAnswer(batch, entry, occurrence, answer);
-  else stagePayment(batch, entry, occurrence);
+  // The `tripId` of a new entry comes from `assignTrip`, which does not apply to a bill.
+  const isNewPayment = verdict === 'same' && !findInPartitions(batch.data.transactions, entry.id);
+  const payment = isNewPayment ? { ...entry, tripId: undefined } : entry;
+  if (answer) stageOccurrenceAnswer(batch, payment, occurrence, answer);
+  else stagePayment(batch, payment, occurrence);
   return undefined;
 }
 

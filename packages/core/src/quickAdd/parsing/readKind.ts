@@ -10,7 +10,7 @@ import {
 } from '@safi/core/language';
 import type { EntryKind } from '@safi/core/transactions';
 
-import { PAY_VERBS } from '../vocabulary/payVerbs';
+import { DEPOSIT_PREPOSITIONS, DEPOSIT_VERBS, PAY_OFF_PARTICLE, PAY_VERBS } from '../vocabulary/payVerbs';
 import type { LoanReading } from './readLoan';
 import type { ItemTokens } from './splitItems';
 
@@ -27,6 +27,8 @@ export interface KindReading {
   wallet?: WalletHint;
   /** The wallet that a `transfer` credits. */
   destinationWallet?: WalletHint;
+  /** Replaces the item's description when its words only state the kind. */
+  description?: string;
 }
 
 /** A wallet's name or last digits say more than its type. */
@@ -45,6 +47,15 @@ function findRepaidCard(words: readonly Token[]): Token | undefined {
   );
 }
 
+/** "put 500 in Savings", but not "deposit 500 by card" or "deposit 500 for the flat". */
+function findDepositWallet([verb, ...words]: readonly Token[]): Token | undefined {
+  if (!DEPOSIT_VERBS.includes(verb?.text ?? '') || words.some(isDescription)) return undefined;
+  return words.find(({ wallet }, index) => {
+    const preposition = words[index - 1];
+    return wallet && (hasRole(preposition, 'destination') || DEPOSIT_PREPOSITIONS.includes(preposition?.text ?? ''));
+  });
+}
+
 function readOwnMovement(tokens: readonly Token[]): KindReading | undefined {
   const [type] = tokens.flatMap(({ role }) => IMPLIED_DESTINATION_TYPES[role] ?? []);
   if (type) {
@@ -52,15 +63,15 @@ function readOwnMovement(tokens: readonly Token[]): KindReading | undefined {
     const destinationWallet = selectWalletHint(tokens.filter((token) => token.wallet?.type === type)) ?? { type };
     return { kind: 'transfer', wallet, destinationWallet };
   }
-  const words = tokens.filter(({ role }) => role !== 'filler');
-  const repaidCard = findRepaidCard(words);
+  const words = tokens.filter(({ role, text }) => role !== 'filler' && text !== PAY_OFF_PARTICLE);
+  const verbObject = findRepaidCard(words) ?? findDepositWallet(words);
   const destination =
-    repaidCard ?? words.find((token, index) => token.wallet && hasRole(words[index - 1], 'destination'));
+    verbObject ?? words.find((token, index) => token.wallet && hasRole(words[index - 1], 'destination'));
   const wallet = selectWalletHint(tokens.filter((token) => token !== destination));
   // With no source, "salary 9000 to my bank" and "dad sent 500 to my bank" are income.
   const isBareTransfer = words.some(({ role }) => role === 'transferVerb') && !words.some(isDescription);
-  return destination && (wallet || repaidCard || isBareTransfer)
-    ? { kind: 'transfer', wallet, destinationWallet: destination.wallet }
+  return destination && (wallet || verbObject || isBareTransfer)
+    ? { kind: 'transfer', wallet, destinationWallet: destination.wallet, ...(verbObject && { description: '' }) }
     : undefined;
 }
 

@@ -21,6 +21,11 @@ test.each([
   ['سداد فيزا ٥٠٠', 'main', 'card'],
   ['دفعت للفيزا ٥٠٠', 'main', 'card'],
   ['transfer 500 to Savings', 'main', 'savings'],
+  ['pay off visa 500', 'main', 'card'],
+  ['repaid visa 500', 'main', 'card'],
+  ['put 500 in Savings', 'main', 'savings'],
+  ['deposit 500 to Savings', 'main', 'savings'],
+  ['حطيت ٥٠٠ في Savings', 'main', 'savings'],
   ['moved 500 to Main', 'savings', 'main'],
 ])('"%s" moves money from %s to %s', (text, walletId, counterpartWalletId) => {
   expect(previewRow(text).transaction).toMatchObject({
@@ -36,6 +41,8 @@ test.each([
   ['paid visa 500 for shoes', 'expense'],
   ['دفعت ٥٠٠ بالفيزا', 'expense'],
   ['transfer 500 to Karim', 'expense'],
+  ['deposit 500 by card', 'expense'],
+  ['put 500 on my card', 'expense'],
   ['salary 9000 to Savings', 'income'],
   ['dad sent 500 to Savings', 'income'],
 ])('"%s" is an %s', (text, type) => {
@@ -52,4 +59,8 @@ test('a transfer with no source offers every other wallet', () => {
 
 test('a transfer that names its source asks nothing', () => {
   expect(listSourceWallets(data, previewRow('transfer 500 from Main to Savings'))).toEqual([]);
+});
+
+test.each(['pay off visa 500', 'put 500 in Savings'])('"%s" has no merchant', (text) => {
+  expect(previewRow(text).transaction.merchant).toBeUndefined();
 });
