@@ -1,16 +1,16 @@
 import { isMadeFromTexts, listRecordedObservations, readBankText } from '@safi/core/ledger';
 import { deriveId, type Capture, type Draft, type RecordChange, type Wallet } from '@safi/core/records';
 
-import { addChanges, findLiveTransaction, stageCapture, stageTransaction, type Batch } from '../batch/batch';
+import { addChanges, type Batch } from '../batch/batch';
 import { formatWalletName } from '../newWallets/buildWallet';
 import { getAccountLast4 } from '../routing/routeWallet';
 import { hasLast4, isSameLast4, listInstitutionIds } from '../routing/walletIdentity';
+import { listWalletCaptures, moveCardRecords } from './moveCardRecords';
 
-export function listCardTexts({ data, changedCaptures }: Batch, wallet: Wallet, digits: string): Draft<Capture>[] {
-  const storedCaptures = data.captures.flatMap(({ records }) => records.filter(({ id }) => !changedCaptures.has(id)));
-  return [...storedCaptures, ...changedCaptures.values()].filter(({ walletId, channel, parsed, notice }) => {
+export function listCardTexts(batch: Batch, wallet: Wallet, digits: string): Draft<Capture>[] {
+  return listWalletCaptures(batch, wallet.id).filter(({ channel, parsed, notice }) => {
     const last4 = parsed ? getAccountLast4(parsed) : notice?.last4;
-    return walletId === wallet.id && channel !== 'import' && last4 !== undefined && isSameLast4(last4, digits);
+    return channel !== 'import' && last4 !== undefined && isSameLast4(last4, digits);
   });
 }
 
@@ -65,16 +65,7 @@ function buildCard({ data }: Batch, source: Wallet, digits: string): Draft<Walle
   };
 }
 
-function moveText(batch: Batch, capture: Draft<Capture>, cardId: string): void {
-  stageCapture(batch, { ...capture, walletId: cardId });
-  const transaction = findLiveTransaction(batch, capture.transactionId);
-  if (!transaction || [transaction.walletId, transaction.counterpartWalletId].includes(cardId)) return;
-  if (transaction.walletId === capture.walletId) stageTransaction(batch, { ...transaction, walletId: cardId });
-  else if (transaction.counterpartWalletId === capture.walletId)
-    stageTransaction(batch, { ...transaction, counterpartWalletId: cardId });
-}
-
-/** Moves the credit card `digits` out of `source` into a wallet of its own, with its texts and their transactions. */
+/** Moves the credit card `digits` out of `source` into a wallet of its own, with its records. */
 export function separateCreditCard(batch: Batch, source: Wallet, digits: string): void {
   const existingCard = batch.data.wallets.find(
     (wallet) =>
@@ -93,5 +84,5 @@ export function separateCreditCard(batch: Batch, source: Wallet, digits: string)
   const isOpeningKept = (source.openingBalanceMinor ?? 0) <= 0 || hasOwnFunds(batch, source, digits);
   const openingBalanceMinor = isOpeningKept ? source.openingBalanceMinor : undefined;
   addChanges(batch, [{ collection: 'wallets', record: { ...source, last4, openingBalanceMinor } }]);
-  for (const capture of listCardTexts(batch, source, digits)) moveText(batch, capture, card.id);
+  moveCardRecords(batch, listCardTexts(batch, source, digits), { sourceId: source.id, cardId: card.id });
 }

@@ -20,9 +20,12 @@ function getDeviation(notice: DueNotice, { amountMinor, currency }: Money): numb
   return currency === notice.currency ? Math.abs(amountMinor - notice.amountMinor) / notice.amountMinor : Infinity;
 }
 
-function namesLenderOrShop({ lender, merchant }: DueNotice, ...texts: (string | undefined)[]): boolean {
-  const text = normalizeForSearch(texts.join(' '));
-  return [lender, merchant].some((name) => name && text.includes(normalizeForSearch(name)));
+function includesName(name: string, ...texts: (string | undefined)[]): boolean {
+  return name !== '' && normalizeForSearch(texts.join(' ')).includes(normalizeForSearch(name));
+}
+
+function namesLenderOrShop({ lender, merchant = '' }: DueNotice, ...texts: (string | undefined)[]): boolean {
+  return includesName(lender, ...texts) || includesName(merchant, ...texts);
 }
 
 function isAnnouncedOccurrence(notice: DueNotice, occurrence: Occurrence): boolean {
@@ -37,11 +40,23 @@ function isAnnouncedOccurrence(notice: DueNotice, occurrence: Occurrence): boole
   return deviation === 0 && !isOtherPayee && gapDayCount <= MAX_UNNAMED_GAP_DAY_COUNT;
 }
 
+/** Each occurrence covers one of `shops`: the one that it names, or else the first that is not covered yet. */
+function listCoveredShops(shops: readonly string[], occurrences: readonly Occurrence[]): string[] {
+  const namedShops = shops.filter((shop) =>
+    occurrences.some(({ name, merchant }) => includesName(shop, name, merchant)),
+  );
+  return [...new Set([...namedShops, ...shops])].slice(0, occurrences.length);
+}
+
 /** True when an installment plan or a rule already has the payment that `notice` announces. */
 export function isPlannedNotice(data: AccountData, notice: DueNotice): boolean {
   const startDate = addDays(notice.dueDate, -MAX_TOLERANCE_DAY_COUNT);
   const endDate = addDays(notice.dueDate, MAX_TOLERANCE_DAY_COUNT);
-  return listOccurrences(data, { startDate, endDate }).some((occurrence) => isAnnouncedOccurrence(notice, occurrence));
+  const occurrences = listOccurrences(data, { startDate, endDate }).filter((occurrence) =>
+    isAnnouncedOccurrence(notice, occurrence),
+  );
+  const { merchant = '', shops = [merchant] } = notice;
+  return listCoveredShops(shops, occurrences).includes(merchant);
 }
 
 function isNoticePayment(notice: DueNotice, transaction: Transaction): boolean {

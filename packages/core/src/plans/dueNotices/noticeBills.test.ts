@@ -101,3 +101,40 @@ test('a recorded payment of another amount pays the bill', () => {
 
   expect(listOpenBills(inbox.getData(), TODAY)).toEqual([]);
 });
+
+describe('notices with one lender, amount and date', () => {
+  const buildOrderNotice = (shop: string, minute: number) =>
+    buildTestAlert(`Your installment of EGP 840.00 for your order from ${shop} is due on 18/01/2027`, minute, 'valU');
+  const ORDER_NOTICES = [buildOrderNotice('NAMSHI', 0), buildOrderNotice('DECATHLON', 60)];
+  const listShops = (inbox: TestInbox) => listOffers(inbox).map(({ merchant }) => merchant);
+
+  test('are one offer for each shop', () => {
+    expect(listShops(replayTestAlerts(ORDER_NOTICES))).toEqual(['Namshi', 'Decathlon']);
+  });
+
+  test.each([
+    ['repeats a shop', buildOrderNotice('Namshi', 24 * 60)],
+    ['names no shop', buildNotice('18/01/2027', 1)],
+  ])('gain no offer from a reminder that %s', (_name, reminder) => {
+    expect(listOffers(replayTestAlerts([...ORDER_NOTICES, reminder]))).toHaveLength(2);
+  });
+
+  test('keep an answer that was given before the second arrived', () => {
+    const inbox = replayTestAlerts(ORDER_NOTICES.slice(0, 1));
+    inbox.commitPlan(() => planAnswerNotice(listOffers(inbox)[0]!, 'dismissed'));
+
+    inbox.receiveAlerts(ORDER_NOTICES.slice(1));
+
+    expect(listShops(inbox)).toEqual(['Decathlon']);
+  });
+
+  test.each([
+    ['Decathlon bike', 'Namshi'],
+    ['Shoes', 'Decathlon'],
+  ])('leave one offer beside the plan "%s"', (name, expectedShop) => {
+    const schedule = { principalMinor: 2520_00, paymentCount: 3, startDate: '2027-01-20', anchorDay: 20 };
+    const installmentPlans = [buildTestInstallmentPlan({ ...schedule, name })];
+
+    expect(listShops(replayTestAlerts(ORDER_NOTICES, { installmentPlans }))).toEqual([expectedShop]);
+  });
+});

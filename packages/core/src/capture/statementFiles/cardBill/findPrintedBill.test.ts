@@ -49,6 +49,18 @@ describe.each([
         ...TABLE,
       ],
     ],
+    [
+      'a box with an unknown label',
+      ['Reward points|Total amount due|Minimum payment|Due date', '410|1,300.00|65.00|10/01/2027', '', ...TABLE],
+    ],
+    [
+      'a box with an unknown label for a date',
+      ['Total due (EGP)|Minimum due EGP|Due date|Member since', '1,300.00|65.00|10/01/2027|05/03/2019', '', ...TABLE],
+    ],
+    [
+      'a line with an unknown label',
+      ['Total due: 1,300.00|Miles: 410', 'Minimum due: 65.00|Due date: 10 Jan 2027', ...TABLE],
+    ],
   ])('reads %s', async (_name, lines) => {
     expect(await readBill(buildFile(lines))).toMatchObject(EXPECTED_BILL);
   });
@@ -85,7 +97,8 @@ test("reads a total in the user's favour as negative", async () => {
 
 test.each([
   ['no due date', SUMMARY.slice(0, 3)],
-  ['a box with an unknown label', ['Reward points|Total amount due|Due date', '410|1,300.00|10/01/2027']],
+  ['unknown words on both sides of a label', ['Your total due|Points|Miles|Due date', '1,300.00|410|90|10/01/2027']],
+  ['a number between a label and its figure', ['Total due for card 4417: 1,300.00', 'Due date|10/01/2027']],
 ])('finds no bill with %s', async (_name, summary) => {
   expect(await readBill(toCsv([...summary, ...TABLE]))).toBeUndefined();
 });
