@@ -60,6 +60,36 @@ export const scenarios: Scenario[] = [
     }),
   },
   {
+    name: 'upcoming',
+    route: 'Ask',
+    height: 1700,
+    runSteps: typeQuestions({
+      en: [
+        'Spent at IKEA?',
+        'What can I spend this week?',
+        'Month end balance',
+        'What day did I spend the most?',
+        'My biggest bill',
+      ],
+      ar: [
+        'صرفت كام في ايكيا؟',
+        'أقدر أصرف كام الأسبوع ده؟',
+        'هيفضل معايا كام آخر الشهر؟',
+        'أكتر يوم صرفت فيه',
+        'أكبر فاتورة',
+      ],
+    }),
+  },
+  {
+    name: 'owed',
+    route: 'Ask',
+    height: 1700,
+    runSteps: typeQuestions({
+      en: ['When do my installments end?', 'What do I owe in total?'],
+      ar: ['متى تنتهي أقساطي؟', 'ما هي ديوني؟'],
+    }),
+  },
+  {
     name: 'unread',
     route: 'Ask',
     runSteps: typeQuestions({ en: ['How much did I spend on Bitcoin?'], ar: ['كم صرفت على البيتكوين؟'] }),

@@ -25,6 +25,7 @@ const LINK_BY_MEASURE: Partial<Record<Measure, AnswerLink>> = {
   largestSubscription: SUBSCRIPTIONS_LINK,
   owedToMe: PLANS_LINK,
   iOwe: PLANS_LINK,
+  totalOwed: PLANS_LINK,
   goals: PLANS_LINK,
   installments: PLANS_LINK,
   nextInstallment: PLANS_LINK,

@@ -138,7 +138,7 @@ const FIGURES: [number, string, string][] = [
   ],
   [debts.owedToMe, 'who owes me money', 'مين عليه فلوس ليا'],
   [debts.owedToMe, 'how much does karim owe me', 'كريم عليه كام'],
-  [debts.iOwe, 'how much do i owe sara', 'كم علي ديون'],
+  [debts.iOwe, 'how much do i owe sara', 'كم علي ديون للناس'],
   [goal!.savedMinor, 'how close am I to my summer trip goal', 'كم جمعت للهدف'],
   [getInstallmentCommitment(data, TODAY).remainingMinor, 'how many installments do I have left', 'عليا كام اقساط'],
   [listInstallmentProgress(data)[0]!.nextInstallment!.amountMinor, 'when is my next installment', 'القسط الجاي امتى'],

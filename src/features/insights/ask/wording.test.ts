@@ -27,6 +27,18 @@ test.each<[string, Partial<Answer>]>([
   ['How often do I order from Talabat?', { outcome: 'paymentCount', count: 1 }],
   ['Who do I owe money to?', { outcome: 'iOwe', amountMinor: 750_00 }],
   ['كم تبقى من الحد الائتماني؟', { outcome: 'availableCredit', amountMinor: 18_400_00 }],
+  ['What day did I spend the most?', { outcome: 'topDay', amountMinor: 4_500_00, date: '2027-01-01' }],
+  ['How much was my last Uber ride?', { outcome: 'lastPayment', amountMinor: 120_00 }],
+  ['How much will I have left after bills?', { outcome: 'paydaySurplus', detailMinor: 171_000_00 }],
+  ['أريد ملخصاً لمصروفات الشهر', { outcome: 'ranking', amountMinor: 5_865_00 }],
+  ['What do I owe in total?', { outcome: 'totalOwed', amountMinor: 44_350_00 }],
+  ['When was the last time I paid Netflix?', { outcome: 'lastPayment', amountMinor: 200_00 }],
+  ['كم لدي من الدولارات؟', { outcome: 'holdings', amountMinor: 300_00 }],
+  ['Do I spend more on food or transport?', { outcome: 'listTotal', amountMinor: 410_00 }],
+  ['When is my next iPhone payment?', { outcome: 'nextPayment', date: '2027-02-05' }],
+  ['السلام عليكم، هل يمكنك إخباري برصيدي؟', { outcome: 'totalBalance', amountMinor: 172_535_00 }],
+  ['كم تكلفة اشتراك نتفليكس؟', { outcome: 'nextPayment', amountMinor: 200_00 }],
+  ['كم أحتاج لتحقيق هدفي؟', { outcome: 'goals', detailMinor: 30_000_00 }],
 ])('answers "%s"', (question, expected) => {
   expect(answerQuestion(question)).toMatchObject(expected);
 });
@@ -35,4 +47,8 @@ test('a merchant group skips a brand of another category', () => {
   const transactions = ['Uber', 'Careem', 'Uber Eats'].map((merchant) => buildTestTransaction({ merchant }));
 
   expect(answerQuestion('spent on taxis', buildTestData({ transactions }))?.count).toBe(2);
+});
+
+test('the name of an installment plan is not read as an unused item', () => {
+  expect(answerQuestion('How much have I paid toward the sofa?')).toBeUndefined();
 });

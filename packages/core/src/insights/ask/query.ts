@@ -43,6 +43,8 @@ export type Measure =
   | 'largestSubscription'
   | 'lastInstallment'
   | 'monthlyInstallments'
+  | 'topDay'
+  | 'totalOwed'
   | 'circles'
   | 'circlePayout';
 

@@ -25,6 +25,8 @@ const VERDICT_ICONS = {
   paydayShortfall: { icon: TriangleAlert, tint: 'amber' },
 } as const;
 
+const WALLET_SUM_OUTCOMES: readonly Outcome[] = ['totalBalance', 'netWorth', 'totalOwed'];
+
 function isVerdict(outcome: Outcome): outcome is keyof typeof VERDICT_ICONS {
   return outcome in VERDICT_ICONS;
 }
@@ -74,7 +76,7 @@ export function AnswerCard({ query }: { query: Query }): ReactNode {
             emphasis={date ?? detail}
           />
           {answer.isRateMissing && <Notice tint="amber" icon={TriangleAlert} message={t('ask.rateMissing')} />}
-          {(outcome === 'totalBalance' || outcome === 'netWorth') && <UnknownBalanceNotice />}
+          {WALLET_SUM_OUTCOMES.includes(outcome) && <UnknownBalanceNotice />}
           <AnswerChart answer={answer} />
         </View>
         <AnswerRows answer={answer} />

@@ -26,6 +26,7 @@ import {
   answerLastInstallment,
   answerMonthlyInstallments,
   answerNextInstallment,
+  answerTotalOwed,
 } from './planAnswers';
 import {
   answerCategories,
@@ -33,6 +34,7 @@ import {
   answerLastPayment,
   answerMerchants,
   answerPaymentCount,
+  answerTopDay,
 } from './rankingAnswers';
 import type { Answerer } from './selection';
 import {
@@ -87,6 +89,8 @@ const ANSWERERS: Record<Exclude<Measure, 'netWorth'>, Answerer> = {
   largestSubscription: answerLargestSubscription,
   lastInstallment: answerLastInstallment,
   monthlyInstallments: answerMonthlyInstallments,
+  topDay: answerTopDay,
+  totalOwed: answerTotalOwed,
   circles: answerCircles,
   circlePayout: answerCirclePayout,
 };

@@ -1,5 +1,5 @@
 import type { LocalDate } from '@safi/core/calendar';
-import { convertOnDate } from '@safi/core/ledger';
+import { convertOnDate, getWalletBalance, listPaymentWallets } from '@safi/core/ledger';
 import type { Money } from '@safi/core/money';
 import {
   listCircleProgress,
@@ -76,6 +76,22 @@ export function answerInstallments(data: AccountData, query: Query, today: Local
   }));
   const count = sumBy(installments, (progress) => progress.installments.length - progress.paidCount);
   return { ...sumAmounts(data, amounts, today), outcome: 'installments', count, installments };
+}
+
+export function answerTotalOwed(data: AccountData, query: Query, today: LocalDate): Answer {
+  const debts = listOpenDebts(data, query, today).filter(({ direction }) => direction === 'iOwe');
+  const { installments = [] } = answerInstallments(data, query, today);
+  const cards = listPaymentWallets(data)
+    .filter(({ cardKind }) => cardKind === 'credit')
+    .map((wallet) => ({ wallet, currency: wallet.currency, amountMinor: -(getWalletBalance(data, wallet) ?? 0) }))
+    .filter(({ amountMinor }) => amountMinor > 0);
+  const amounts = [
+    ...cards,
+    ...debts.map(({ debt, remainingMinor }) => ({ amountMinor: remainingMinor, currency: debt.currency })),
+    ...installments.map(({ plan, remainingMinor }) => ({ amountMinor: remainingMinor, currency: plan.currency })),
+  ];
+  const wallets = cards.map(({ wallet }) => wallet);
+  return { ...sumAmounts(data, amounts, today), outcome: 'totalOwed', wallets, debts, installments };
 }
 
 export function answerNextInstallment(data: AccountData, query: Query): Answer {

@@ -23,6 +23,19 @@ export function answerLargest(data: AccountData, query: Query): Answer {
   };
 }
 
+export function answerTopDay(data: AccountData, query: Query): Answer {
+  const [topDay] = selectTransactions(data, createFilter(query))
+    .listDays(Infinity)
+    .map(({ transactions }) => ({
+      date: transactions[0]?.localDate,
+      ...calculateTotals(transactions, data.ledger.currency),
+    }))
+    .sort((first, second) => second.spentMinor - first.spentMinor);
+  if (!topDay?.date || topDay.spentMinor <= 0) return { outcome: 'noTransactions' };
+  const { date } = topDay;
+  return { ...getTotal(data, { range: { startDate: date, endDate: date } }), outcome: 'topDay', date };
+}
+
 export function answerCategories(data: AccountData, query: Query): Answer {
   const filter = createFilter(query);
   // The counterpart wallet of a movement does not pay its fee.

@@ -18,6 +18,7 @@ const UNITS_BY_MEASURE: Partial<Record<Measure, TimeUnit[]>> = {
   weekAllowance: ['week'],
   budget: ['month'],
   monthlyInstallments: ['month'],
+  topDay: ['day'],
   subscriptions: ['month', 'year'],
 };
 
@@ -57,7 +58,7 @@ function hasMixedList({ parameters }: QuestionParts): boolean {
 function matchesRule(context: QuestionContext, parts: QuestionParts, rule: MeasureRule): boolean {
   const { cues, periods, parameters } = parts;
   const allowedCues = [...rule.cueSets.flat(), ...rule.optionalCues];
-  const unit = findParameter(parts, 'rate')?.unit;
+  const unit = findParameter(parts, 'rate', 'unit')?.unit;
   return (
     rule.cueSets.some((cueSet) => cueSet.every((cue) => cues.includes(cue))) &&
     cues.every((cue) => allowedCues.includes(cue)) &&

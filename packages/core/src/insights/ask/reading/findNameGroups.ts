@@ -6,7 +6,7 @@ import { findCategoryId, findLeadingBrand, getCategory } from '@safi/core/refere
 import type { Merchant } from '../query';
 import { listStems } from '../vocabulary/lexicon';
 import { MERCHANT_GROUPS, PLAN_NAME_GROUPS } from '../vocabulary/nameGroups';
-import { listMerchants } from './findMerchants';
+import { findNamedMerchant, listMerchants } from './findMerchants';
 import type { Term } from './term';
 
 function includesPhrase(phrases: TermList, text: string): boolean {
@@ -43,6 +43,7 @@ export function readUnusedName(data: AccountData, term: Term): Term {
   if (id === undefined || getCategory(data, id).kind !== 'expense') return term;
   const words = term.text.split(' ');
   const isWholeName =
-    findLeadingBrand(words)?.wordCount === words.length || words.every((word) => findItemCategoryId(word) === id);
+    findLeadingBrand(words)?.wordCount === words.length ||
+    words.every((word) => findItemCategoryId(word) === id && !findNamedMerchant(data, word));
   return isWholeName ? { ...term, kind: 'unusedName', id } : term;
 }

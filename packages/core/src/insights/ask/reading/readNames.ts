@@ -36,6 +36,10 @@ function isNamePart(term: Term | undefined): term is Term {
   return term?.kind === 'unknown' || term?.kind === 'merchant';
 }
 
+function isPurchaseCue({ cue }: Term): boolean {
+  return cue === 'can' || cue === 'enough';
+}
+
 /** Adjacent words are one name, so "Uber Eats" is never answered as "Uber". */
 function joinNameParts(terms: readonly Term[]): Term[] {
   return terms.reduce<Term[]>((joined, term) => {
@@ -138,13 +142,17 @@ function readPlanName(data: AccountData, term: Term, terms: readonly Term[]): Te
 
   const person = findUniqueName(data.debts, text);
   if (person) return { kind: 'person', planName: person, text };
+  const installmentPlan = findUniqueName(data.installmentPlans, text);
+  const isAboutPurchase = terms.some(isPurchaseCue);
   const goal = findUniqueName(data.goals, text);
-  return goal ? { kind: 'goal', planName: goal, text } : readWalletName(data, term, terms);
+  if (goal) return { kind: 'goal', planName: goal, text };
+  if (installmentPlan && !isAboutPurchase) return { kind: 'installmentPlan', planName: installmentPlan, text };
+  return readWalletName(data, term, terms);
 }
 
 /** Reads the words outside the vocabulary as the names of records or, after "can I afford", as the item to buy. */
 export function readNames(data: AccountData, terms: readonly Term[]): Term[] {
-  const isAboutPurchase = terms.some(({ cue }) => cue === 'can' || cue === 'enough');
+  const isAboutPurchase = terms.some(isPurchaseCue);
   const namedTerms = joinNameParts(terms).map((term, index, joined): Term => {
     const { text } = term;
     const record =

@@ -170,6 +170,17 @@ function applyPatterns(context: QuestionContext, terms: readonly Term[], pattern
   return [firstTerm, ...applyPatterns(context, otherTerms, patterns)];
 }
 
+/** A definite unit that ends an Arabic question is the current one: "مصروفات الشهر". */
+function readTrailingUnit(context: QuestionContext, terms: readonly Term[]): Term[] {
+  return terms.map((term, index) => {
+    const { kind, unit, text } = term;
+    const isTrailing = index === terms.length - 1 && terms[index - 1]?.cue !== undefined;
+    return isTrailing && kind === 'unit' && unit && text.startsWith('ال')
+      ? { kind: 'period', period: getUnitPeriod(context, unit), text }
+      : term;
+  });
+}
+
 /** Replaces each run of terms that names a stretch of time with one `period` term. `terms` must have no filler. */
 export function readPeriods(context: QuestionContext, terms: readonly Term[]): Term[] {
   // The number in "can I afford 2000" is a price, and "compare May to June" has two periods.
@@ -181,5 +192,7 @@ export function readPeriods(context: QuestionContext, terms: readonly Term[]): T
     isAboutPurchase ? SIMPLE_PATTERNS : [...SIMPLE_PATTERNS, ...YEAR_PATTERNS],
   );
   const periodCount = simpleTerms.filter(({ period }) => period).length;
-  return isComparison && periodCount > 1 ? simpleTerms : applyPatterns(context, simpleTerms, SPAN_PATTERNS);
+  return isComparison && periodCount > 1
+    ? simpleTerms
+    : readTrailingUnit(context, applyPatterns(context, simpleTerms, SPAN_PATTERNS));
 }

@@ -19,6 +19,7 @@ const PICTOGRAPH = /\p{So}/u;
 const CREDIT_WORD = /credit|ائتمان/i;
 const RECENT_MONTH_COUNT = 4;
 const MAX_QUANTITY = 99;
+const SUBJECT_KINDS: TermKind[] = ['category', 'merchant'];
 const LINKING_KINDS: TermKind[] = ['since', 'from', 'until', 'this', 'merchantMarker'];
 
 /** `unknownPhrases` is empty when every word is known and no measure fits them together. */
@@ -32,7 +33,8 @@ function hasDanglingLink(terms: readonly Term[]): boolean {
   const isComparison = terms.some(({ cue }) => cue === 'compare');
   // "علي" (I owe) normalizes to the filler "على", so "كم علي للبطاقة" has no cue.
   const isAboutDebt =
-    terms.every(({ cue }) => !cue) || terms.some(({ cue }) => cue === 'owe' || cue === 'iOwe' || cue === 'minimum');
+    terms.every(({ cue }) => !cue) ||
+    terms.some(({ cue }) => cue === 'owe' || cue === 'iOwe' || cue === 'minimum' || cue === 'due');
   return terms.some(({ kind, text }, index) => {
     const nextTerm = terms[index + 1];
     // "Which shop do I spend the most at" ends with its preposition.
@@ -76,6 +78,19 @@ function readLastAsNewest(term: Term, index: number, terms: readonly Term[]): Te
   return (term.kind === 'past' || term.kind === 'recent') && isBeforeItem
     ? { ...term, kind: 'cue', cue: 'newest' }
     : term;
+}
+
+/** "More on food or transport?" is answered by listing both. */
+function readAlternativesAsList(terms: readonly Term[]): readonly Term[] {
+  const separatorIndex = terms.findIndex(
+    ({ cue }, index) =>
+      cue === 'compare' &&
+      SUBJECT_KINDS.some((kind) => terms[index - 1]?.kind === kind && terms[index + 1]?.kind === kind),
+  );
+  if (separatorIndex < 0 || terms.slice(separatorIndex + 1).some(({ cue }) => cue === 'compare')) return terms;
+  return terms
+    .map((term, index) => (index === separatorIndex + 1 ? { ...term, followsConjunction: true } : term))
+    .filter(({ cue }) => cue !== 'compare' && cue !== 'moreOrMost');
 }
 
 function readCueAsCategory(data: AccountData, term: Term): Term {
@@ -143,7 +158,7 @@ export function readQuestion(data: AccountData, question: string, today: LocalDa
     previous?.isRead && isFollowUp(question, statedTerms)
       ? completeFollowUp(data, previous.terms, statedTerms)
       : statedTerms;
-  const query = findQuery(context, addImpliedCard(data, terms));
+  const query = findQuery(context, addImpliedCard(data, readAlternativesAsList(terms)));
   if (!query || (query.measure === 'affordability' && hasQuantity(words))) return { isRead: false, unknownPhrases };
   if (query.measure === 'budget' && isAboutCoveringBills(terms)) return { isRead: false, unknownPhrases };
   return { isRead: true, query, terms };

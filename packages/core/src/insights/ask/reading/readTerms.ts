@@ -26,6 +26,8 @@ const WEEK_DAY_COUNT = 7;
 const EDGE_PUNCTUATION = /^\p{P}|\p{P}$/u;
 /** Quick Add's date and number readers need these roles, whatever the phrase means in a question. */
 const STRUCTURAL_ROLES: readonly Role[] = ['past', 'ago', 'origin', 'period', 'conjunction'];
+/** These are also read after an attached Arabic article or preposition. */
+const PREFIXED_ROLES: readonly Role[] = ['month', 'numberWord', 'currency'];
 const VALUE_ROLES: readonly Role[] = [
   'numberWord',
   'scale',
@@ -55,7 +57,7 @@ function createQuestionLexicon(data: AccountData): Lexicon {
   return (phraseKey) => {
     const stemMeanings = listStems(phraseKey).map(quickAddLexicon);
     const meaning =
-      quickAddLexicon(phraseKey) ?? stemMeanings.find((stem) => stem?.role === 'month' || stem?.role === 'numberWord');
+      quickAddLexicon(phraseKey) ?? stemMeanings.find((stem) => stem && PREFIXED_ROLES.includes(stem.role));
     // Quick Add reads "two weeks ago" as one day, which a question seldom means.
     const countsWeeks =
       (meaning?.role === 'period' || meaning?.role === 'relativeDay') && (meaning.value ?? 0) >= WEEK_DAY_COUNT;

@@ -6,17 +6,7 @@ import type { GrammarKind } from '../vocabulary/grammar';
 import type { Parameter } from '../vocabulary/measureRule';
 
 export type TermKind =
-  | GrammarKind
-  | Parameter
-  | 'conjunction'
-  | 'cue'
-  | 'unit'
-  | 'dual'
-  | 'current'
-  | 'date'
-  | 'month'
-  | 'period'
-  | 'unknown';
+  GrammarKind | Parameter | 'conjunction' | 'cue' | 'dual' | 'current' | 'date' | 'month' | 'period' | 'unknown';
 
 export interface Period {
   range: DateRange;

@@ -14,14 +14,22 @@ export const GRAMMAR_PHRASES = {
     everything, end up, ended up, come to, came to, sitting, status, at the moment, sum, i need to know
     i was wondering
     looking like, want to know, want to see, like to know, like to see, i would, wanna know
+    something, some, figure, mine, quick question, ok, okay, so, um, can i know, may i know, could i see, remind me
+    find out, tell me about, combined, across
+    good morning, good evening, please show, pull up, look up, calculate, i wonder, curious, as of today, as of now
+    up to now, till now, thus far, exact, entire, whole, full, current total, im, ive, hows, much, approx
+    in all, lol, ugh, btw
     كم, ما, ماذا, هو, هي, هل, أي, في, على, عن, مع, ب, لي, أن, أنا, التي, الذي, كان, كانت, يبلغ, بلغ, بلغت, إجمالي, مجموع, مبلغ, مبالغ
     قيمة, مال, مالي, أموالي, نقودي, الآن, حاليا, حتى الآن, حتى اليوم, خلال, اعرض, أظهر, أخبرني, أريد, أعرف, من فضلك, لو سمحت, حسب, حساب, حساباتي, جميع, عليها, عليه
     كام, بكام, قد إيه, أد إيه, إيه, اللي, فلوس, فلوسي, لسه, دلوقتي, لحد دلوقتي, وريني, قولي, عايز, عايزة, بتاعي, بتاعتي, ليا, ف, ع, ال
     بكم, وش, إيش, شنو, شكثر, جم, الحين, للحين, أبي, أبغى, أبغا, حقي, عطني, طيب, طب, تقريبا, بالضبط, بالظبط
     قديش, أديش, شقد, شو, هلأ, هلق, لهلق, مصاري, مصرياتي, بدي, فرجيني, عم
-    شكد, شحال, قداش, ولا لسه, ولا لا, ممكن أعرف, أقدر أعرف, ممكن تقولي, به, تبلغ, مقدار, قمت, بها, فيه, عنده, يا
+    شكد, شحال, قداش, ولا لسه, ولا لا, ممكن أعرف, أقدر أعرف, ممكن تقولي, به, تبلغ, مقدار, قمت, بها, عنده, يا
     يا ترى, بالله, رجاء, شكرا, مرحبا, أود, أشوف, ورني, علمني, قلي, قل لي, أعطني, اديني, عاوز, عاوزة, محتاج أعرف, ودي
-    حق, بتاع, بتاعت, وضع, كده, يعني, هناك, كلها, كله`,
+    حق, بتاع, بتاعت, وضع, كده, يعني, هناك, كلها, كله, ياريت, تكفى, سؤال, أريد معرفة, أود معرفة, معرفة, أرني, اعرضلي
+    الخاص بي, الخاصة بي, حقتي, الإجمالي, كلي, السلام عليكم, سلام, أهلا, هلا, صباح الخير, مساء الخير, يمكنك, إخباري
+    تخبرني, تقولي, تقدر, تعطيني, توريني, ممكن توريني, ممكن أشوف, بعد إذنك, احسب, احسبلي, هات, هاتلي, صار, إلى الآن
+    لحد الآن, لحد الحين, لين الحين, لحد النهارده, لغاية دلوقتي, عشان, علشان, لو تكرمت, نفسي أعرف`,
   /** The word after it is a name, even one that is also in the vocabulary: "at Total". */
   merchantMarker: `at, عند`,
   /** The category or merchant after it is left out. */
@@ -47,7 +55,9 @@ export const GRAMMAR_PHRASES = {
   weekend: `weekend, over the weekend, عطلة نهاية الأسبوع, ويك إند, ويكند`,
   tomorrow: `tomorrow, غدا, بكرة, بكرا, باكر, باجر`,
   sincePayday: `since payday, since pay day, since i got paid, since i was paid, since my salary, this pay period, this period
-    منذ الراتب, منذ نزول الراتب, من يوم الراتب, من يوم نزل الراتب, من يوم ما قبضت, من ساعة ما قبضت`,
+    since my last paycheck, since my last salary
+    منذ الراتب, منذ نزول الراتب, من يوم الراتب, من يوم نزل الراتب, من يوم ما قبضت, من ساعة ما قبضت, من ساعة المرتب
+    من ساعة القبض, من يوم القبض, من يوم المرتب, من بعد الراتب, منذ استلام الراتب`,
   lately: `lately, recently, these days, مؤخرا, الفترة الأخيرة, الفترة اللي فاتت`,
   allTime: `ever, all time, على الإطلاق, منذ البداية, من البداية, من الأول`,
 } satisfies Record<string, TermList>;
@@ -66,13 +76,14 @@ export const UNIT_PHRASES: Record<TimeUnit, Record<'unit' | 'rate' | 'dual' | 'c
     unit: `week, weeks, أسبوع, أسابيع`,
     rate: `a week, per week, each week, every week, weekly, أسبوعيا, أسبوعي, أسبوعية, في الأسبوع, بالأسبوع, كل أسبوع`,
     dual: `fortnight, أسبوعين`,
-    current: `هالأسبوع, من أول الأسبوع, من بداية الأسبوع, منذ بداية الأسبوع`,
+    current: `for the week, هالأسبوع, من أول الأسبوع, من بداية الأسبوع, منذ بداية الأسبوع`,
   },
   month: {
-    unit: `month, months, month's, mnth, mth, شهر, شهرا, أشهر, شهور`,
+    unit: `month, months, for the month of, month's, mnth, mth, شهر, شهرا, أشهر, شهور`,
     rate: `a month, a typical month, a normal month, per month, each month, every month, monthly, شهريا, شهري, شهرية, في الشهر, بالشهر, كل شهر`,
     dual: `شهرين`,
-    current: `month to date, هالشهر, من أول الشهر, من بداية الشهر, منذ بداية الشهر, لآخر الشهر
+    current: `for the month
+      month to date, هالشهر, من أول الشهر, من بداية الشهر, منذ بداية الشهر, لآخر الشهر
       لحد آخر الشهر, لنهاية الشهر, حتى نهاية الشهر, لين نهاية الشهر`,
   },
   year: {

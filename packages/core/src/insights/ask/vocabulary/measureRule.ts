@@ -18,6 +18,7 @@ export type Parameter =
   | 'goal'
   | 'number'
   | 'rate'
+  | 'unit'
   | 'product';
 
 /** The periods that a measure accepts. `month` is one budget period, and `present` is today or this month. */

@@ -47,7 +47,7 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
   },
   {
     measure: 'nextPayment',
-    cueSets: [['due'], ['when'], ['dueDate']],
+    cueSets: [['due'], ['when'], ['dueDate'], ['subscriptions']],
     optionalCues: ['spend', 'item', 'bills', 'subscriptions', 'future'],
     parameters: ['merchant'],
     requiredParameter: 'merchant',
@@ -191,6 +191,14 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
     cueSets: [['merchant'], ['who', 'spend'], ['who', 'spent']],
     optionalCues: RANKING_CUES,
     parameters: ['category', 'wallet', 'member', 'number'],
+    tense: 'past',
+  },
+  {
+    measure: 'topDay',
+    cueSets: [['largest'], ['most', 'spend'], ['most', 'spent'], ['moreOrMost', 'spent']],
+    optionalCues: [],
+    parameters: ['unit'],
+    requiredParameter: 'unit',
     tense: 'past',
   },
   {

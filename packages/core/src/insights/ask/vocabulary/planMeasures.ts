@@ -2,11 +2,18 @@ import type { Cue } from './cues';
 import type { MeasureRule } from './measureRule';
 
 const DEBT_CUES: Cue[] = ['debt', 'who', 'anyone', 'have', 'remaining'];
-const END_CUES: Cue[] = ['when', 'future', 'spend', 'item', 'statement'];
+const END_CUES: Cue[] = ['when', 'duration', 'future', 'spend', 'item', 'statement'];
 
 /** The rules for debts, goals, installments, circles and trips. */
 export const PLAN_RULES: readonly MeasureRule[] = [
   { measure: 'owedToMe', cueSets: [['owedToMe']], optionalCues: DEBT_CUES, parameters: ['person'], tense: 'none' },
+  {
+    measure: 'totalOwed',
+    cueSets: [['iOwe'], ['owe', 'debt']],
+    optionalCues: ['remaining'],
+    parameters: [],
+    tense: 'none',
+  },
   {
     measure: 'iOwe',
     cueSets: [['iOwe'], ['owe', 'who'], ['owe', 'anyone'], ['owe', 'debt']],
@@ -25,7 +32,7 @@ export const PLAN_RULES: readonly MeasureRule[] = [
   { measure: 'debts', cueSets: [['debt']], optionalCues: DEBT_CUES, parameters: ['person'], tense: 'none' },
   {
     measure: 'goals',
-    cueSets: [['goal'], ['goalOrTarget', 'net']],
+    cueSets: [['goal'], ['goalOrTarget', 'net'], ['goalOrTarget', 'progress']],
     optionalCues: ['progress', 'remaining', 'have'],
     parameters: [],
     tense: 'none',
@@ -73,8 +80,8 @@ export const PLAN_RULES: readonly MeasureRule[] = [
   },
   {
     measure: 'installments',
-    cueSets: [['iOwe'], ['owe'], ['leftToPay']],
-    optionalCues: ['remaining'],
+    cueSets: [['iOwe'], ['owe'], ['leftToPay'], ['remaining']],
+    optionalCues: ['have', 'count', 'item', 'balance'],
     parameters: ['installmentPlan'],
     requiredParameter: 'installmentPlan',
     tense: 'none',
@@ -84,6 +91,14 @@ export const PLAN_RULES: readonly MeasureRule[] = [
     cueSets: [['installment'], ['installments', 'due'], ['installments', 'dueDate'], ['installments', 'when']],
     optionalCues: [],
     parameters: ['installmentPlan'],
+    tense: 'none',
+  },
+  {
+    measure: 'nextInstallment',
+    cueSets: [['due'], ['dueDate']],
+    optionalCues: ['when', 'item', 'spend'],
+    parameters: ['installmentPlan'],
+    requiredParameter: 'installmentPlan',
     tense: 'none',
   },
   {
@@ -117,7 +132,13 @@ export const PLAN_RULES: readonly MeasureRule[] = [
     requiredParameter: 'trip',
     tense: 'none',
   },
-  { measure: 'circles', cueSets: [['circle']], optionalCues: ['remaining', 'owe'], parameters: [], tense: 'none' },
+  {
+    measure: 'circles',
+    cueSets: [['circle']],
+    optionalCues: ['remaining', 'owe', 'iOwe', 'have', 'leftToPay'],
+    parameters: [],
+    tense: 'none',
+  },
   {
     measure: 'circlePayout',
     cueSets: [
