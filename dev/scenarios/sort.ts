@@ -39,6 +39,11 @@ export const scenarios: Scenario[] = [
     runSteps: ({ pressText }, { language }) => pressText(language === 'ar' ? 'سكن' : 'Housing'),
   },
   {
+    name: 'unnamedPurchases',
+    route: 'Sort',
+    records: buildPayments({ amountMinor: 4_200_00 }, { amountMinor: 2_750_00, localDate: '2026-12-09' }),
+  },
+  {
     name: 'longName',
     route: 'Sort',
     records: buildPayments({ merchant: 'Madinet Nasr Arcade and Development Company', amountMinor: 1_250_000_50 }),

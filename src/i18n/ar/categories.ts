@@ -61,6 +61,7 @@ export const categories: ArabicMessages<typeof english> = {
       other: '{{name}}: نُقلت {{count}} دفعة إلى {{category}}',
     },
     kept: 'تبقى دفعات {{name}} في فئة {{category}}',
+    unnamedPurchases: 'مشتريات بلا اسم متجر',
     unnamedTransfers: 'تحويلات بمبلغ {{amount}}',
     skipped: {
       title: 'وصلت إلى النهاية',

@@ -37,6 +37,7 @@ export const categories = {
     futureHint: 'Future payments will follow your choice.',
     moved: { one: '{{name}}: 1 moved to {{category}}', other: '{{name}}: {{count}} moved to {{category}}' },
     kept: '{{name}} stays in {{category}}',
+    unnamedPurchases: 'Unnamed purchases',
     unnamedTransfers: 'Transfers of {{amount}}',
     skipped: {
       title: 'That was the last one',

@@ -26,6 +26,12 @@ test('saves a suggested category with one tap', async () => {
   expect((await findSaved('shop'))?.categoryId).toBe('groceries');
 });
 
+test('titles the card of purchases without a merchant', async () => {
+  await renderTransactions('Sort', [{ categoryId: 'other' }, { categoryId: 'other' }]);
+
+  expect(screen.getByText('Unnamed purchases')).toBeOnTheScreen();
+});
+
 test('saves a category from the full list', async () => {
   const { findSaved } = await renderTransactions('Sort', [SHOP]);
 

@@ -1,4 +1,5 @@
 import { findLongestPhrase, splitIntoTokens, type PhraseIndex } from '@safi/core/language';
+import { createLazyGetter, groupBy } from '@safi/core/primitives';
 
 import type { BuiltInCategoryId } from '../categories';
 import { stripDescriptor } from './stripDescriptor';
@@ -27,6 +28,21 @@ function createPhraseIndex(findTerm: TermLookup): TermPhraseIndex {
   };
 }
 
+const getBrandsByFirstWord = createLazyGetter(() =>
+  groupBy(
+    [...getTermIndex().values()].filter(({ brandName, categoryId }) => brandName && categoryId),
+    ({ brandName = '' }) => splitIntoTokens(brandName)[0],
+  ),
+);
+
+/** A leading keyword names a shop when it starts a brand of the next term's category, as in "metro supermarket". */
+function findBrandVariant(tokens: readonly string[], phraseIndex: TermPhraseIndex): Term | undefined {
+  const nextTerm = findLongestPhrase(phraseIndex, tokens, 1)?.value;
+  if (!nextTerm || nextTerm.isGeneric || nextTerm.brandName !== undefined) return undefined;
+  const brands = getBrandsByFirstWord().get(tokens[0]);
+  return brands?.find(({ categoryId }) => categoryId === nextTerm.categoryId);
+}
+
 /** Returns the first specific term, else the first generic one. */
 function findBestTerm(tokens: readonly string[], phraseIndex: TermPhraseIndex): Term | undefined {
   let genericTerm: Term | undefined;
@@ -34,7 +50,10 @@ function findBestTerm(tokens: readonly string[], phraseIndex: TermPhraseIndex): 
   while (index < tokens.length) {
     const match = findLongestPhrase(phraseIndex, tokens, index);
     if (match?.value.isGeneric) genericTerm ??= match.value;
-    else if (match?.value.categoryId) return match.value;
+    else if (match?.value.categoryId) {
+      const isLeadingKeyword = match.endIndex === 1 && match.value.brandName === undefined;
+      return (isLeadingKeyword && findBrandVariant(tokens, phraseIndex)) || match.value;
+    }
     index = match?.endIndex ?? index + 1;
   }
   return genericTerm;

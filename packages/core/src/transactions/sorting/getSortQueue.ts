@@ -28,11 +28,13 @@ function compareTotals(first: SortGroup, second: SortGroup): number {
   return second.totalMinor - first.totalMinor;
 }
 
+/** Purchases without a payee are grouped by their note, so those without one form a single group. */
+function getGroupKey(transaction: Transaction): string {
+  return getPaymentRuleKey(transaction) || JSON.stringify([transaction.merchant, transaction.note ?? '']);
+}
+
 export function listSortGroups(data: AccountData): SortGroup[] {
-  const transactionsByKey = groupBy(
-    listUnsortedTransactions(data, ALL_DATES),
-    (transaction) => getPaymentRuleKey(transaction) || transaction.id,
-  );
+  const transactionsByKey = groupBy(listUnsortedTransactions(data, ALL_DATES), getGroupKey);
   const groups = [...transactionsByKey]
     .flatMap(([key, transactions]): SortGroup[] => {
       const latest = transactions.find(({ direction }) => direction === 'debit');

@@ -56,6 +56,12 @@ describe('getSortQueue', () => {
     expect(groups.map(({ totalMinor }) => totalMinor)).toEqual([1_300_000, 20_000]);
   });
 
+  test('groups purchases without a merchant by their note', () => {
+    const groups = listGroups([{}, {}, {}, { note: 'Doorman' }, { note: 'Doorman' }]);
+
+    expect(groups.map(({ transactions }) => transactions.length)).toEqual([3, 2]);
+  });
+
   test('subtracts a refund from the total', () => {
     const [group] = listGroups([
       SHOP,

@@ -144,6 +144,12 @@ describe('CSV', () => {
     expect(transactions[0]?.records).toMatchObject([{ type: 'atm', counterpartAmountMinor: 10_000 }, purchase, refund]);
   });
 
+  test('describes an unnamed transfer as a transfer', async () => {
+    const { csv } = exportJanuary([{ type: 'transfer', categoryId: 'other' }]);
+
+    expect(await listTestRows(csv)).toEqual(['2027-01-15 -100.00 Transfer']);
+  });
+
   test('imports back a currency with three decimals', async () => {
     const { csv } = exportJanuary([{ currency: 'KWD', amountMinor: 1250 }], 'en', { currency: 'KWD' });
 

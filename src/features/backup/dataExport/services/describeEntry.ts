@@ -48,6 +48,7 @@ export function createEntryDescriber(data: AccountData, language: Language): (en
     }
     const parts = transaction.splits ?? [transaction];
     const category = parts.map(({ categoryId }) => formatName(getCategory(data, categoryId))).join(SPLIT_SEPARATOR);
-    return { description: merchant ?? (note?.split('\n')[0] || category), category, kind };
+    const fallback = transaction.type === 'transfer' ? t('transactions.kinds.transfer') : category;
+    return { description: merchant ?? (note?.split('\n')[0] || fallback), category, kind };
   };
 }

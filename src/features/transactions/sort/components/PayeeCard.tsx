@@ -11,7 +11,7 @@ import { Card, EmphasizedText, IconCircle, Text } from '@/components';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAccountData } from '@/storage';
-import { useFormatTransactionTitle } from '../../hooks/useFormatTransactionTitle';
+import { useFormatGroupTitle } from '../hooks/useFormatGroupTitle';
 import { PayeeClues } from './PayeeClues';
 import { PayeeMonthBars } from './PayeeMonthBars';
 
@@ -28,7 +28,7 @@ export function PayeeCard({ group, hasNext }: { group: SortGroup; hasNext: boole
   const data = useAccountData();
   const { currency } = data.ledger;
   const details = useMemo(() => describeSortGroup(data, group), [data, group]);
-  const title = useFormatTransactionTitle(data)(group.latest);
+  const title = useFormatGroupTitle(data)(group.latest);
   const total = formatMoney(group.totalMinor, currency);
 
   function openTransactions(): void {

@@ -10,7 +10,7 @@ import { useFormatter, useTranslation } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { useUndoableCommit } from '@/shared';
 import { useAccountData } from '@/storage';
-import { useFormatTransactionTitle } from '../../hooks/useFormatTransactionTitle';
+import { useFormatGroupTitle } from '../hooks/useFormatGroupTitle';
 import { CategoryChoices } from '../components/CategoryChoices';
 import { PayeeCard } from '../components/PayeeCard';
 import { SortProgress } from '../components/SortProgress';
@@ -20,7 +20,7 @@ export function SortScreen({ navigation }: ScreenProps<'Sort'>): ReactNode {
   const { formatName } = useFormatter();
   const commitWithUndo = useUndoableCommit();
   const data = useAccountData();
-  const formatTitle = useFormatTransactionTitle(data);
+  const formatTitle = useFormatGroupTitle(data);
   const [skippedKeys, setSkippedKeys] = useState<readonly string[]>([]);
   const { groups, sortedRatio } = useMemo(() => getSortQueue(data), [data]);
   const remainingGroups = groups.filter(({ key }) => !skippedKeys.includes(key));
