@@ -75,6 +75,7 @@ export const ask: ArabicMessages<typeof english> = {
       monthlyInstallments: 'الأقساط',
       topDay: 'أكثر الأيام إنفاقًا',
       totalOwed: 'كل ما عليك',
+      dueInstallments: 'الأقساط غير المدفوعة',
       circles: 'المتبقي من دفعات الجمعية',
       circlePayout: 'موعد قبض الجمعية',
     },

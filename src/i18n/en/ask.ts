@@ -75,6 +75,7 @@ export const ask = {
       monthlyInstallments: 'Installments',
       topDay: 'Day with the most spending',
       totalOwed: 'All that you owe',
+      dueInstallments: 'Unpaid installments',
       circles: 'Gam’eya payments left',
       circlePayout: 'Your gam’eya payout',
     },

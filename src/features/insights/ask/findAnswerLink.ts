@@ -19,6 +19,7 @@ const LINK_BY_MEASURE: Partial<Record<Measure, AnswerLink>> = {
   monthEndBalance: AHEAD_LINK,
   largestBill: BILLS_LINK,
   bills: BILLS_LINK,
+  dueInstallments: BILLS_LINK,
   nextPayment: BILLS_LINK,
   nextIncome: { name: 'recurring', route: ['Recurring'] },
   subscriptions: SUBSCRIPTIONS_LINK,

@@ -39,6 +39,9 @@ test.each<[string, Partial<Answer>]>([
   ['السلام عليكم، هل يمكنك إخباري برصيدي؟', { outcome: 'totalBalance', amountMinor: 172_535_00 }],
   ['كم تكلفة اشتراك نتفليكس؟', { outcome: 'nextPayment', amountMinor: 200_00 }],
   ['كم أحتاج لتحقيق هدفي؟', { outcome: 'goals', detailMinor: 30_000_00 }],
+  ['How much do I pay for Netflix every month?', { outcome: 'average', amountMinor: 200_00 }],
+  ['What was the last thing I bought?', { outcome: 'lastPayment', amountMinor: 90_00 }],
+  ['عندي أقساط الشهر الجاي؟', { outcome: 'bills', amountMinor: 4_000_00 }],
 ])('answers "%s"', (question, expected) => {
   expect(answerQuestion(question)).toMatchObject(expected);
 });

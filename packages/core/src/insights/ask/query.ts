@@ -45,6 +45,7 @@ export type Measure =
   | 'monthlyInstallments'
   | 'topDay'
   | 'totalOwed'
+  | 'dueInstallments'
   | 'circles'
   | 'circlePayout';
 

@@ -32,7 +32,8 @@ export function useQueryDescription(query: Query): string {
   }
 
   function describeDates(): string | undefined {
-    if (!range) return measure === 'bills' ? t('ask.reading.untilMonthEnd') : undefined;
+    if (!range)
+      return measure === 'bills' || measure === 'dueInstallments' ? t('ask.reading.untilMonthEnd') : undefined;
     if (!comparisonRange) return formatDateRange(range);
     return t('ask.reading.comparison', { range: formatDateRange(range), other: formatDateRange(comparisonRange) });
   }

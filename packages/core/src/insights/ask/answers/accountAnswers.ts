@@ -79,7 +79,9 @@ function listQueriedBills(data: AccountData, { range, walletId, recordIds }: Que
 }
 
 export function answerBills(data: AccountData, query: Query, today: LocalDate): Answer {
-  const bills = listQueriedBills(data, query, today);
+  const bills = listQueriedBills(data, query, today).filter(
+    ({ kind }) => query.measure !== 'dueInstallments' || kind === 'installment',
+  );
   if (bills.length === 0) return { outcome: 'noBills' };
   const isRateMissing = bills.some(({ ledgerMinor }) => ledgerMinor === undefined);
   return { outcome: 'bills', amountMinor: sumBills(bills), count: bills.length, isRateMissing, bills };

@@ -91,6 +91,7 @@ const ANSWERERS: Record<Exclude<Measure, 'netWorth'>, Answerer> = {
   monthlyInstallments: answerMonthlyInstallments,
   topDay: answerTopDay,
   totalOwed: answerTotalOwed,
+  dueInstallments: answerBills,
   circles: answerCircles,
   circlePayout: answerCirclePayout,
 };

@@ -82,7 +82,10 @@ function findTimeFields(
   const range = periods[0]?.range;
   const unit = findParameter(parts, 'rate')?.unit;
   if (AVERAGE_MEASURES.includes(measure)) {
-    const defaultRange = unit === 'year' ? getRecentPeriod(context, unit, 1).range : getAverageRange(context);
+    const defaultRange =
+      unit === 'year'
+        ? getRecentPeriod(context, unit, 1).range
+        : getAverageRange(context, findParameter(parts, 'merchant')?.merchants);
     return { range: range ?? defaultRange, unit: unit ?? 'month' };
   }
   if (cues.includes('frequency'))

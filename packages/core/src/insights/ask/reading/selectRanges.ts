@@ -1,6 +1,7 @@
-import { hasHistoryFor } from '@safi/core/budgets';
+import { findFirstTransactionDate, hasHistoryFor } from '@safi/core/budgets';
 import type { DateRange, LocalDate } from '@safi/core/calendar';
 import { getPayMonth, getPayPeriod } from '@safi/core/ledger';
+import { createTransactionSelector } from '@safi/core/transactions';
 
 import type { Query } from '../query';
 import type { Tense } from '../vocabulary/measureRule';
@@ -32,11 +33,16 @@ export function fitsTense({ data, today }: QuestionContext, range: DateRange, te
   }[tense];
 }
 
-/** Returns the last three complete months that have records, else the current one. */
-export function getAverageRange({ data, today }: QuestionContext): DateRange {
+/** Returns the last three complete months since the first record, or payment to `merchants`, else the current one. */
+export function getAverageRange({ data, today }: QuestionContext, merchants: Query['merchants']): DateRange {
   const period = getPayMonth(data, today);
-  const first = AVERAGE_PERIOD_OFFSETS.map((offset) => getPayMonth(data, today, offset)).find((range) =>
-    hasHistoryFor(data, range),
+  const merchantKeys = merchants?.map(({ merchantKey }) => merchantKey);
+  const hasPaymentBy = (endDate: LocalDate): boolean => {
+    const range = { startDate: findFirstTransactionDate(data) ?? endDate, endDate };
+    return createTransactionSelector(data, { range, merchantKeys })(data.transactions).transactionCount > 0;
+  };
+  const first = AVERAGE_PERIOD_OFFSETS.map((offset) => getPayMonth(data, today, offset)).find(
+    (range) => hasHistoryFor(data, range) && (!merchants || hasPaymentBy(range.endDate)),
   );
   return first ? { startDate: first.startDate, endDate: getPayMonth(data, today, -1).endDate } : period;
 }

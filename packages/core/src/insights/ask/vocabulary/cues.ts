@@ -15,10 +15,11 @@ export const CUE_PHRASES = {
     did i drop, i dropped
     i given, did i give, splurge, splurged, shell out, shelled out, burned, burnt, gone on, blown, purchased
     fork out, forked out, spending like, spending look like
+    gone out, left my account
     أنفقت, أنفقته, أنفقنا, إنفاقي, نفقات, نفقاتي, دفعت, دفعته, دفعنا, اشتريت, كلفني, كلفتني, كلف, كلفت, كلفتنا, اتكلفت, رحت, روحت, زرت, مصروفات, مصروفاتي, طلبت
     صرفت, صرفته, صرفتها, صرفنا, صرفي, صارف, مصاريف, مصاريفي, مصروفي, اشتريته, اشتريتها, شريت, دفعتها, دفعتله, صرفيتي
     صرفياتي, مصاريفنا, ركبت, المصروفات, إنفاقا, صرفا, راح على, راحت على, راح في, اتصرف, انصرف, اتخصم, انخصم, ضيعت
-    صرفتهم, أنفقتها, صرفت فيه, أنفقت فيه, تسوقت, استهلكت, خلصت فلوس`,
+    صرفتهم, أنفقتها, صرفت فيه, أنفقت فيه, تسوقت, استهلكت, خلصت فلوس, طلع مني, خرج مني, استهلاكا`,
   item: `expense, purchase, purchases, payment, payments, orders, transaction, transactions, charges, thing, things, rides
     ride, activity, history
     مصروف, عملية, عمليات, معاملة, معاملات, دفعة, مدفوعات, مدفوعاتي, مشترياتي
@@ -26,6 +27,7 @@ export const CUE_PHRASES = {
   income: `income, earn, earned, earning, earnings, receive, received, came in, come in, arrive, arrived, money in, get paid, got paid
     pay me, paid me, was i paid, am i paid, i was paid, i been paid, my pay
     bring in, brought in, take home, deposited
+    came into, come into
     دخل, دخلي, كسبت, أكسب, استلمت, إيرادات, إيراداتي
     قبضت, بقبض, بكسب, دخلي فلوس, دخللي, دخلني, جالي, جاني, إجاني, وصلني, نزل لي, دخلنا, نزلي, نزللي, تقاضيت`,
   /** Spending beside an `item` ("payments I made"), else income. */
@@ -71,7 +73,7 @@ export const CUE_PHRASES = {
     more expensive, cheaper, compared with
     قارن, مقارنة, مقابل, أقل من, أم أقل, أو أقل, أكثر من, أم, أو, فرق, زاد, زادت, قل, قلت
     أكتر من, ولا, ولا أقل, قارنلي, زادت عن, زاد عن, بالمقارنة, أزيد, ولا اللي فات, ولا اللي قبله, أكثر من اللي قبله
-    أكتر من اللي فات, أكتر من اللي قبله`,
+    أكتر من اللي فات, أكتر من اللي قبله, مما, أكثر مما, أكتر مما`,
   /** Also means coins, so it compares only beside a measure or a category. */
   change: `change`,
   balance: `balance, balances, owe on, worth, يساوي, يسوى, رصيد, رصيدي, رصيدي الحالي, الرصيد الحالي, أرصدة, أرصدتي
@@ -85,9 +87,10 @@ export const CUE_PHRASES = {
     exceed, exceeded, overspend, overspent, under budget, within my budget, over my budget, sticking to my budget
     gone over budget, going over budget, gone over my budget
     my finances, doing financially, how are we doing, doing ok, doing okay
+    until i hit my budget, before i hit my budget
     ميزانية, ميزانيتي, حد, تجاوزت, عديت, تعديت, بادجت
     كيف ميزانيتي, كيف وضعي, شلون ميزانيتي, شلون وضعي, شلون صرفي, كيف صرفي, صرفت كتير, بصرف كتير, تخطيت, ضمن الميزانية
-    ماشي على الميزانية, وضعي المالي, وضعي, حالتي المالية`,
+    ماشي على الميزانية, وضعي المالي, وضعي, حالتي المالية, ميزانيتي بخير, الميزانية تمام`,
   untilPayday: `until payday, till payday, before payday, to payday, to pay day, until pay day, until i get paid, until my salary
     till i get paid, till my salary, until the salary, till the salary, before my salary, before i get paid
     حتى الراتب, إلى الراتب, قبل الراتب, حتى موعد الراتب, حتى يوم الراتب, إلى يوم الراتب
@@ -116,8 +119,10 @@ export const CUE_PHRASES = {
   due: `due, upcoming, coming up, unpaid, have to pay, do i have to pay, need to pay
     soon
     outstanding
+    haven't i paid, havent i paid, i haven't paid, not paid, still to pay
     مستحق, مستحقة, مستحقات, تستحق, يستحق, التزامات, التزاماتي, غير المدفوعة, لازم أدفع, لازم أدفعها, لازم أسدد
-    لازم أدفعه, قريبا, علي دفعه, علي دفعها, يجب أن أدفع, المفروض أدفع, علي أسدده, علي أدفعه, المطلوب مني`,
+    لازم أدفعه, قريبا, علي دفعه, علي دفعها, يجب أن أدفع, المفروض أدفع, علي أسدده, علي أدفعه, المطلوب مني, لم أدفعها
+    ما دفعتها, مدفعتهاش`,
   leftToPay: `left to pay`,
   future: `will, i'll, expected, projected, سيكون, متوقع, هيكون, بيكون, راح يكون`,
   end: `end, ends, finish, finished, done, paid off, pay off, until i finish, until i pay off

@@ -19,6 +19,7 @@ export const GRAMMAR_PHRASES = {
     good morning, good evening, please show, pull up, look up, calculate, i wonder, curious, as of today, as of now
     up to now, till now, thus far, exact, entire, whole, full, current total, im, ive, hows, much, approx
     in all, lol, ugh, btw
+    from my account, into my account
     كم, ما, ماذا, هو, هي, هل, أي, في, على, عن, مع, ب, لي, أن, أنا, التي, الذي, كان, كانت, يبلغ, بلغ, بلغت, إجمالي, مجموع, مبلغ, مبالغ
     قيمة, مال, مالي, أموالي, نقودي, الآن, حاليا, حتى الآن, حتى اليوم, خلال, اعرض, أظهر, أخبرني, أريد, أعرف, من فضلك, لو سمحت, حسب, حساب, حساباتي, جميع, عليها, عليه
     كام, بكام, قد إيه, أد إيه, إيه, اللي, فلوس, فلوسي, لسه, دلوقتي, لحد دلوقتي, وريني, قولي, عايز, عايزة, بتاعي, بتاعتي, ليا, ف, ع, ال
@@ -29,7 +30,8 @@ export const GRAMMAR_PHRASES = {
     حق, بتاع, بتاعت, وضع, كده, يعني, هناك, كلها, كله, ياريت, تكفى, سؤال, أريد معرفة, أود معرفة, معرفة, أرني, اعرضلي
     الخاص بي, الخاصة بي, حقتي, الإجمالي, كلي, السلام عليكم, سلام, أهلا, هلا, صباح الخير, مساء الخير, يمكنك, إخباري
     تخبرني, تقولي, تقدر, تعطيني, توريني, ممكن توريني, ممكن أشوف, بعد إذنك, احسب, احسبلي, هات, هاتلي, صار, إلى الآن
-    لحد الآن, لحد الحين, لين الحين, لحد النهارده, لغاية دلوقتي, عشان, علشان, لو تكرمت, نفسي أعرف`,
+    لحد الآن, لحد الحين, لين الحين, لحد النهارده, لغاية دلوقتي, عشان, علشان, لو تكرمت, نفسي أعرف, نقود, نقودا, أموال
+    سويتها, سويته, عملتها, عملته, أجريتها`,
   /** The word after it is a name, even one that is also in the vocabulary: "at Total". */
   merchantMarker: `at, عند`,
   /** The category or merchant after it is left out. */
@@ -46,7 +48,8 @@ export const GRAMMAR_PHRASES = {
   past: `last, previous, ماضي, ماضية, سابق, سابقة, فائت, اللي فات, اللي فاتت, اللي فاتوا, فايت, فايتة, اللي طاف, اللي راح, اللي قبله, ماضيين
     اللي طافت, اللي راحت, اللي قبلها, الي فات, الي فاتت, الي راح, الي طاف, lst`,
   recent: `past, the last, over the last, over the past, آخر, أخير, أخيرة`,
-  next: `next, coming, قادم, قادمة, مقبل, مقبلة, جاي, جاية, اللي جاي`,
+  next: `next, coming, following
+    قادم, قادمة, مقبل, مقبلة, جاي, جاية, اللي جاي, تالي, تالية, اللي جاية, الياي`,
   ago: `ago, قبل`,
   since: `since, between, منذ, من, بين`,
   /** Starts a span only when an end follows: "expenses from May" are those of May. */
@@ -67,13 +70,13 @@ export type GrammarKind = keyof typeof GRAMMAR_PHRASES;
 /** `rate` is "per unit", `dual` is two units and `current` is "this unit" in one phrase. */
 export const UNIT_PHRASES: Record<TimeUnit, Record<'unit' | 'rate' | 'dual' | 'current', TermList>> = {
   day: {
-    unit: `day, days, يوم, يوما, أيام, تيام`,
+    unit: `day, days, in one day, in a single day, يوم, يوما, أيام, تيام`,
     rate: `a day, per day, each day, every day, daily, يوميا, يومي, يومية, في اليوم, باليوم, كل يوم`,
     dual: `يومين`,
     current: `this day`,
   },
   week: {
-    unit: `week, weeks, أسبوع, أسابيع`,
+    unit: `week, weeks, week's, wk, أسبوع, أسابيع`,
     rate: `a week, per week, each week, every week, weekly, أسبوعيا, أسبوعي, أسبوعية, في الأسبوع, بالأسبوع, كل أسبوع`,
     dual: `fortnight, أسبوعين`,
     current: `for the week, هالأسبوع, من أول الأسبوع, من بداية الأسبوع, منذ بداية الأسبوع`,
@@ -87,7 +90,7 @@ export const UNIT_PHRASES: Record<TimeUnit, Record<'unit' | 'rate' | 'dual' | 'c
       لحد آخر الشهر, لنهاية الشهر, حتى نهاية الشهر, لين نهاية الشهر`,
   },
   year: {
-    unit: `year, years, سنة, سنوات, سنين, عام, أعوام`,
+    unit: `year, years, year's, yr, سنة, سنوات, سنين, عام, أعوام`,
     rate: `a year, per year, each year, every year, yearly, annually, annual, سنويا, سنوي, سنوية, في السنة, بالسنة, كل سنة`,
     dual: `سنتين, عامين`,
     current: `year to date, ytd, هالسنة, السنادي, من أول السنة, من بداية السنة, منذ بداية السنة, منذ بداية العام`,

@@ -18,7 +18,7 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
   {
     measure: 'affordability',
     cueSets: [['can'], ['enough', 'have'], ['enough', 'budget'], ['enough', 'untilPayday'], ['enough', 'remaining']],
-    optionalCues: [...BUDGET_CUES, 'item'],
+    optionalCues: [...BUDGET_CUES, 'item', 'trip'],
     parameters: ['number', 'category', 'product', 'unusedName'],
     requiredParameter: 'number',
     tense: 'present',
@@ -81,7 +81,7 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
   {
     measure: 'subscriptions',
     cueSets: [['subscriptions']],
-    optionalCues: [...SPENDING_CUES, 'count', 'where'],
+    optionalCues: [...SPENDING_CUES, 'count', 'where', 'due', 'owe'],
     parameters: ['rate'],
     tense: 'none',
   },
@@ -138,7 +138,7 @@ export const MEASURE_RULES: readonly MeasureRule[] = [
   {
     measure: 'lastPayment',
     cueSets: [['newest', 'item']],
-    optionalCues: ['spend'],
+    optionalCues: SPENDING_CUES,
     parameters: [...FILTER_PARAMETERS, 'number'],
     tense: 'none',
   },

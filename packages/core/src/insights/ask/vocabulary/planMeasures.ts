@@ -102,6 +102,13 @@ export const PLAN_RULES: readonly MeasureRule[] = [
     tense: 'none',
   },
   {
+    measure: 'dueInstallments',
+    cueSets: [['installments'], ['installment']],
+    optionalCues: ['have', 'due', 'owe', 'remaining'],
+    parameters: [],
+    tense: 'future',
+  },
+  {
     measure: 'trips',
     cueSets: [[]],
     optionalCues: ['trip', 'spend', 'spent'],
