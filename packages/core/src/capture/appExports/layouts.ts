@@ -39,6 +39,8 @@ interface RowRule {
   kind?: EntryKind;
   /** The direction of a positive amount. */
   direction?: Direction;
+  /** The matching cell stands for an empty one. */
+  isPlaceholder?: boolean;
 }
 
 export interface AppLayout {
@@ -248,6 +250,7 @@ export const APP_LAYOUTS: Record<AppId, AppLayout> = {
       { field: 'type', pattern: /^(?:refund|استرداد)$/i, kind: 'purchase' },
       { field: 'type', pattern: /^(?:balance adjustment|تسوية رصيد)$/i, kind: 'correction' },
       { field: 'title', pattern: /^(?:transfer|cash withdrawal|top-up|تحويل|سحب نقدي|شحن محفظة): (.+)$/i },
+      { field: 'title', pattern: /^(?:Transfer|تحويل)$/, isPlaceholder: true },
     ],
     decimalSeparator: '.',
   },

@@ -150,6 +150,12 @@ describe('CSV', () => {
     expect(await listTestRows(csv)).toEqual(['2027-01-15 -100.00 Transfer']);
   });
 
+  test.each(['en', 'ar'] as const)('imports an unnamed transfer back without a merchant in %s', async (language) => {
+    const data = await importTestExport(exportJanuary([{ type: 'transfer' }], language).csv);
+
+    expect(data.transactions[0]?.records.map(({ merchant }) => merchant)).toEqual([undefined]);
+  });
+
   test('imports back a currency with three decimals', async () => {
     const { csv } = exportJanuary([{ currency: 'KWD', amountMinor: 1250 }], 'en', { currency: 'KWD' });
 

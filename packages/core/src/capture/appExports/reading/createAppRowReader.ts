@@ -57,11 +57,12 @@ export function createAppRowReader({
   }
 
   function applyRules(appRow: AppRow): AppRow {
-    for (const { field, pattern, kind, direction } of rules) {
+    for (const { field, pattern, kind, direction, isPlaceholder } of rules) {
       const match = pattern.exec(String(appRow.cells[field] ?? ''));
       if (!match) continue;
       appRow.kind ??= kind;
       appRow.direction ??= direction;
+      if (isPlaceholder) appRow.cells = { ...appRow.cells, [field]: undefined };
       if (match[1] && appRow.kind) appRow.cells = { ...appRow.cells, [field]: undefined, otherAccount: match[1] };
     }
     return appRow;
