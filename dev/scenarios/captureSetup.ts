@@ -127,6 +127,15 @@ export const scenarios: Scenario[] = [
       await pressText(t('captureSetup.test.send'));
     },
   },
+  {
+    ...ANDROID,
+    name: 'android-url-words',
+    height: 1260,
+    runSteps: async ({ pressText, t }) => {
+      await pressText(t('captureSetup.methods.url'));
+      await pressText(t('captureSetup.steps.chooseSmsTrigger.title'));
+    },
+  },
   { ...ANDROID, name: 'bank-apps', route: 'NotificationCapture', prepareFakes: installApps },
   { ...ANDROID, name: 'bank-apps-empty', route: 'NotificationCapture' },
   { name: 'home-hint', account: 'empty', records: { wallets: [buildTestWallet()] } },

@@ -187,7 +187,9 @@ describe('a member', () => {
 
     await writeOnServer({ collection: 'rates', record: buildTestRate({ ledgerId, createdBy: 'salma' }) });
 
-    expect((await getServerData(ledgerId)).transactions).toMatchObject([{ records: [{ fxRate: '50' }] }]);
+    await waitFor(async () =>
+      expect((await getServerData(ledgerId)).transactions).toMatchObject([{ records: [{ fxRate: '50' }] }]),
+    );
   });
 
   test('is taken from an open form to a notice on removal', async () => {

@@ -157,7 +157,7 @@ describe('publishing', () => {
     });
     const { publishCount } = services.widgets;
 
-    await sendAlert({ sender: 'CIB', text: 'Your card 4417 was charged EGP 80.00 at UBER' });
+    await sendAlert({ sender: 'CIB', text: 'Your account 4417 available balance is EGP 9,100.00' });
 
     expect(services.widgets.publishCount).toBe(publishCount);
   });

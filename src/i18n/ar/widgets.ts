@@ -21,7 +21,7 @@ export const widgets: ArabicMessages<typeof english> = {
     noGoal: 'أضف هدف ادخار',
   },
   spentInPeriod: 'هذا الشهر {{amount}}',
-  memberSpent: '{{name}} {{amount}}',
+  memberSpent: '{{name}}\u00a0{{amount}}',
   spentByMembers: 'المصروف: {{spenders}}',
   spentAmount: 'المصروف {{amount}}',
   monthlyTarget: 'الميزانية الشهرية',

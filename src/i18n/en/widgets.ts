@@ -18,7 +18,7 @@ export const widgets = {
     noGoal: 'Add a savings goal',
   },
   spentInPeriod: 'This month {{amount}}',
-  memberSpent: '{{name}} {{amount}}',
+  memberSpent: '{{name}}\u00a0{{amount}}',
   spentByMembers: 'Spent: {{spenders}}',
   spentAmount: '{{amount}} spent',
   monthlyTarget: 'Monthly target',

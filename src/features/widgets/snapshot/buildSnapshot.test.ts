@@ -127,8 +127,8 @@ describe('in a shared ledger', () => {
   }
 
   test.each([
-    ['SafeToSpend', 'Spent: Omar 450 · Joint account 200'],
-    ['SpentToday', 'Omar 450 · Joint account 200'],
+    ['SafeToSpend', 'Spent: Omar\u00a0450 · Joint account\u00a0200'],
+    ['SpentToday', 'Omar\u00a0450 · Joint account\u00a0200'],
   ] as const)('%s shows who spent what today', (name, expectedCaption) => {
     expect(getSharedWidgets()[name]).toHaveProperty('figure.caption', expectedCaption);
   });
@@ -137,7 +137,7 @@ describe('in a shared ledger', () => {
     const link = { kind: 'rule', id: 'rent', dueDate: '2027-01-15' };
 
     expect(getSharedWidgets({ link }).SpentToday).toMatchObject({
-      figure: { amount: '200', caption: 'Joint account 200' },
+      figure: { amount: '200', caption: 'Joint account\u00a0200' },
     });
   });
 
