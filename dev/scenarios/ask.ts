@@ -64,20 +64,8 @@ export const scenarios: Scenario[] = [
     route: 'Ask',
     height: 1700,
     runSteps: typeQuestions({
-      en: [
-        'Spent at IKEA?',
-        'What can I spend this week?',
-        'Month end balance',
-        'What day did I spend the most?',
-        'My biggest bill',
-      ],
-      ar: [
-        'صرفت كام في ايكيا؟',
-        'أقدر أصرف كام الأسبوع ده؟',
-        'هيفضل معايا كام آخر الشهر؟',
-        'أكتر يوم صرفت فيه',
-        'أكبر فاتورة',
-      ],
+      en: ['What can I spend this week?', 'Month end balance', 'What day did I spend the most?', 'My biggest bill'],
+      ar: ['أقدر أصرف كام الأسبوع ده؟', 'هيفضل معايا كام آخر الشهر؟', 'أكتر يوم صرفت فيه', 'أكبر فاتورة'],
     }),
   },
   {
@@ -85,8 +73,8 @@ export const scenarios: Scenario[] = [
     route: 'Ask',
     height: 1700,
     runSteps: typeQuestions({
-      en: ['When do my installments end?', 'What do I owe in total?'],
-      ar: ['متى تنتهي أقساطي؟', 'ما هي ديوني؟'],
+      en: ['When do my installments end?', 'What do I owe in total?', 'Spent on pizza?'],
+      ar: ['متى تنتهي أقساطي؟', 'ما هي ديوني؟', 'صرفت كام على البيتزا؟'],
     }),
   },
   {

@@ -42,6 +42,8 @@ test.each<[string, Partial<Answer>]>([
   ['How much do I pay for Netflix every month?', { outcome: 'average', amountMinor: 200_00 }],
   ['What was the last thing I bought?', { outcome: 'lastPayment', amountMinor: 90_00 }],
   ['عندي أقساط الشهر الجاي؟', { outcome: 'bills', amountMinor: 4_000_00 }],
+  ["How's this month compared with last?", { outcome: 'more', detailMinor: 4_215_00 }],
+  ['إمتى القبض؟', { outcome: 'nextIncome', date: '2027-02-01' }],
 ])('answers "%s"', (question, expected) => {
   expect(answerQuestion(question)).toMatchObject(expected);
 });

@@ -170,6 +170,13 @@ function applyPatterns(context: QuestionContext, terms: readonly Term[], pattern
   return [firstTerm, ...applyPatterns(context, otherTerms, patterns)];
 }
 
+/** A "last" that ends a comparison takes the earlier unit: "this month against last". */
+function addElidedUnit(terms: readonly Term[]): readonly Term[] {
+  const unitTerm = terms.find(({ kind }) => kind === 'unit');
+  const isElided = terms.at(-1)?.kind === 'past' && terms.at(-2)?.cue === 'compare';
+  return isElided && unitTerm ? [...terms, unitTerm] : terms;
+}
+
 /** A definite unit that ends an Arabic question is the current one: "مصروفات الشهر". */
 function readTrailingUnit(context: QuestionContext, terms: readonly Term[]): Term[] {
   return terms.map((term, index) => {
@@ -188,7 +195,7 @@ export function readPeriods(context: QuestionContext, terms: readonly Term[]): T
   const isComparison = terms.some(({ cue }) => cue === 'compare' || cue === 'moreOrMost');
   const simpleTerms = applyPatterns(
     context,
-    terms,
+    addElidedUnit(terms),
     isAboutPurchase ? SIMPLE_PATTERNS : [...SIMPLE_PATTERNS, ...YEAR_PATTERNS],
   );
   const periodCount = simpleTerms.filter(({ period }) => period).length;

@@ -7,7 +7,8 @@ export const CUE_PHRASES = {
     paying off
     أنفق, إنفاق, إنفاقه, أدفع, أشتري, شراء, تكلفة, تكلفني, يكلفني
     صرف, أصرف, أصرفه, بصرف, باصرف, بنصرف, بدفع, بدفعله, بتكلفني, بيكلفني, أجيب, سداد, بتتخصم, بيتخصم, بصرفه, أنفقه
-    أدفعه, أدفعها, بدفعها, بطلب, بصرف فيه, أصرف فيه, أنفق فيه, أتسوق, أتسوق منه, أشتري منه, بشتري, بشتري منه`,
+    أدفعه, أدفعها, بدفعها, بطلب, بصرف فيه, أصرف فيه, أنفق فيه, أتسوق, أتسوق منه, أشتري منه, بشتري, بشتري منه, أصرفهم
+    أصرفها, نصرف`,
   /** Money that is already gone, so a "can I" beside it is only a polite request. */
   spent: `spent, spending, spendings, expenses, paid, charged, bought, ordered, blew, went out, outgoings, money out, visited
     went to, went on, put on, used, spnt, sepnt, spended, payed, expences
@@ -16,10 +17,12 @@ export const CUE_PHRASES = {
     i given, did i give, splurge, splurged, shell out, shelled out, burned, burnt, gone on, blown, purchased
     fork out, forked out, spending like, spending look like
     gone out, left my account
+    charged me
     أنفقت, أنفقته, أنفقنا, إنفاقي, نفقات, نفقاتي, دفعت, دفعته, دفعنا, اشتريت, كلفني, كلفتني, كلف, كلفت, كلفتنا, اتكلفت, رحت, روحت, زرت, مصروفات, مصروفاتي, طلبت
     صرفت, صرفته, صرفتها, صرفنا, صرفي, صارف, مصاريف, مصاريفي, مصروفي, اشتريته, اشتريتها, شريت, دفعتها, دفعتله, صرفيتي
     صرفياتي, مصاريفنا, ركبت, المصروفات, إنفاقا, صرفا, راح على, راحت على, راح في, اتصرف, انصرف, اتخصم, انخصم, ضيعت
-    صرفتهم, أنفقتها, صرفت فيه, أنفقت فيه, تسوقت, استهلكت, خلصت فلوس, طلع مني, خرج مني, استهلاكا`,
+    صرفتهم, أنفقتها, صرفت فيه, أنفقت فيه, تسوقت, استهلكت, خلصت فلوس, طلع مني, خرج مني, استهلاكا, أخذت مني, أخذ مني
+    خدت مني, خد مني`,
   item: `expense, purchase, purchases, payment, payments, orders, transaction, transactions, charges, thing, things, rides
     ride, activity, history
     مصروف, عملية, عمليات, معاملة, معاملات, دفعة, مدفوعات, مدفوعاتي, مشترياتي
@@ -60,7 +63,8 @@ export const CUE_PHRASES = {
   count: `how many, times, number of, عدد, مرة, مرات`,
   /** A count over several months unless the question has a period. */
   frequency: `how often, كل قد إيه`,
-  duration: `how long, how many days, كم يوما بقي, كم يوم باقي, باقي كم يوم, كام يوم فاضل, فاضل كام يوم`,
+  duration: `how long, how many days, كم يوما بقي, كم يوم باقي, باقي كم يوم, كام يوم فاضل, فاضل كام يوم, كم يوما تبقى
+    كم يوم تبقى, كم يوما يتبقى`,
   when: `when, when's, whens, what date
     متى, إمتى, إيمتى, وقتيش`,
   latest: `last time, latest, did i last, when did i, when did i last, when did my, last payment, the last time
@@ -73,7 +77,7 @@ export const CUE_PHRASES = {
     more expensive, cheaper, compared with
     قارن, مقارنة, مقابل, أقل من, أم أقل, أو أقل, أكثر من, أم, أو, فرق, زاد, زادت, قل, قلت
     أكتر من, ولا, ولا أقل, قارنلي, زادت عن, زاد عن, بالمقارنة, أزيد, ولا اللي فات, ولا اللي قبله, أكثر من اللي قبله
-    أكتر من اللي فات, أكتر من اللي قبله, مما, أكثر مما, أكتر مما`,
+    أكتر من اللي فات, أكتر من اللي قبله, مما, أكثر مما, أكتر مما, نقص, نقصت, ارتفع, ارتفعت, انخفض, انخفضت`,
   /** Also means coins, so it compares only beside a measure or a category. */
   change: `change`,
   balance: `balance, balances, owe on, worth, يساوي, يسوى, رصيد, رصيدي, رصيدي الحالي, الرصيد الحالي, أرصدة, أرصدتي
@@ -103,6 +107,7 @@ export const CUE_PHRASES = {
     هتكفي لآخر الشهر, هتكفيني لآخر الشهر, يكفيني لآخر الشهر, هكمل الشهر, تكفينا`,
   futureBalance: `will i have left, after bills, after my bills, after paying my bills
     after paying bills
+    going to have left
     سيتبقى, سيبقى, هيفضل, هيفضلي, هيتبقى, هيبقى, بيبقى, راح يبقى, بعد الفواتير, بعد دفع الفواتير, بعد سداد الفواتير`,
   remaining: `left, remaining, remains, remain, left over, leftover
     متبقي, تبقى, بقي, باقي, فاضل, فاضلي, باقيلي, ضايل, ضل, ظل, متبقية, باقية, فاضلة, يتبقى, اتبقى`,
@@ -124,7 +129,8 @@ export const CUE_PHRASES = {
     لازم أدفعه, قريبا, علي دفعه, علي دفعها, يجب أن أدفع, المفروض أدفع, علي أسدده, علي أدفعه, المطلوب مني, لم أدفعها
     ما دفعتها, مدفعتهاش`,
   leftToPay: `left to pay`,
-  future: `will, i'll, expected, projected, سيكون, متوقع, هيكون, بيكون, راح يكون`,
+  future: `will, i'll, expected, projected, going to be, gonna be
+    سيكون, متوقع, هيكون, بيكون, راح يكون`,
   end: `end, ends, finish, finished, done, paid off, pay off, until i finish, until i pay off
     ينتهي, تنتهي, أنتهي, سأنتهي, نهاية
     يخلص, تخلص, هيخلص, بيخلص, أخلص, هخلص`,
@@ -150,9 +156,10 @@ export const CUE_PHRASES = {
   anyone: `anyone, anybody, people, أحد, ناس`,
   /** Income that is still to come. Its past tense asks about the last one instead. */
   payday: `payday, pay day, when do i get paid, when will i get paid, when am i paid, when is my salary
-    سأقبض, سأستلم, ينزل, هينزل, حينزل, بينزل, هقبض, حقبض, أقبض, أستلم, هستلم, باقي على الراتب, فاضل على القبض`,
+    سأقبض, سأستلم, ينزل, هينزل, حينزل, بينزل, هقبض, حقبض, أقبض, أستلم, هستلم, باقي على الراتب, فاضل على القبض
+    إمتى القبض, القبض إمتى, متى الراتب, المرتب إمتى, إمتى المرتب, الراتب متى`,
   goal: `goal, goals, savings goal, savings goals, fund
-    أهداف, أهدافي, هدف الادخار, أهداف الادخار`,
+    أهداف, أهدافي, هدف الادخار, أهداف الادخار, باقي على هدفي, فاضل على هدفي`,
   /** In Arabic one word names both a savings goal and the monthly target. */
   goalOrTarget: `هدف, هدفي`,
   progress: `how close, how far, progress, do i still need
