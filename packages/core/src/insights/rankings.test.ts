@@ -38,6 +38,7 @@ test('the keys of a merchant select the payments of every spelling', () => {
 
 test.each([
   ['Nozha Pharmacy', 'Nozha Hospital'],
+  ['Faculty of Computer Science', 'Faculty of Dentistry'],
   ['Uber', 'Uber Eats'],
 ])('keeps %s and %s separate', (name, otherName) => {
   expect(rankPayments([{ merchant: name }, { merchant: otherName }]).merchants).toHaveLength(2);

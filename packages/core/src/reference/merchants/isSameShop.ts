@@ -7,7 +7,7 @@ import { listNameTerms, type NameTermKind } from './listNameTerms';
 import { stripDescriptor } from './stripDescriptor';
 
 const TRADE_KINDS: readonly NameTermKind[] = ['trade', 'truncatedTrade', 'generic'];
-const IGNORED_WORDS = new Set(['al', 'el', 'the', 'and', 'for', 'co', 'company', 'est', 'شركه', 'موسسه']);
+const IGNORED_WORDS = new Set(['al', 'el', 'the', 'and', 'for', 'of', 'co', 'company', 'est', 'شركه', 'موسسه']);
 
 interface ShopName {
   /** The folded words that tell the shop from others of its trade. */
