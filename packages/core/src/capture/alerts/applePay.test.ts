@@ -62,7 +62,13 @@ describe.each([
 
 test("a statement's transaction settles a tap", () => {
   const transactions = [
-    buildTestTransaction({ amountMinor: 120_00, merchant: 'Gourmet', source: 'import', localDate: '2027-01-17' }),
+    buildTestTransaction({
+      amountMinor: 120_00,
+      merchant: 'Gourmet',
+      source: 'import',
+      captureId: 'row',
+      localDate: '2027-01-17',
+    }),
   ];
 
   expect(replayTestAlerts([], { ...ONE_WALLET, transactions }).receiveAlerts([buildTap()])).toEqual(['matched']);
