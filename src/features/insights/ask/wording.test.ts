@@ -44,6 +44,8 @@ test.each<[string, Partial<Answer>]>([
   ['عندي أقساط الشهر الجاي؟', { outcome: 'bills', amountMinor: 4_000_00 }],
   ["How's this month compared with last?", { outcome: 'more', detailMinor: 4_215_00 }],
   ['إمتى القبض؟', { outcome: 'nextIncome', date: '2027-02-01' }],
+  ['How much have I spent at Talabat in total?', { outcome: 'merchantTotal', amountMinor: 250_00 }],
+  ['How much is left for the rest of the month?', { outcome: 'withinLimit', amountMinor: 14_135_00 }],
 ])('answers "%s"', (question, expected) => {
   expect(answerQuestion(question)).toMatchObject(expected);
 });

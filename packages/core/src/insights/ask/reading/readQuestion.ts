@@ -1,3 +1,4 @@
+import { findFirstTransactionDate } from '@safi/core/budgets';
 import type { LocalDate } from '@safi/core/calendar';
 import type { AccountData } from '@safi/core/records';
 
@@ -16,6 +17,7 @@ import type { Term, TermKind } from './term';
 export const MAX_QUESTION_LENGTH = 200;
 /** Emoji, which the tokenizer would skip like punctuation. */
 const PICTOGRAPH = /\p{So}/u;
+const LIFETIME_PHRASE = /in total|altogether|overall|to date|[إا]جمالا|بالمجمل/i;
 const CREDIT_WORD = /credit|ائتمان/i;
 const RECENT_MONTH_COUNT = 4;
 const MAX_QUANTITY = 99;
@@ -128,6 +130,12 @@ function addImpliedCard(data: AccountData, terms: readonly Term[]): readonly Ter
   return [...terms, { ...toWalletMeaning(cardIds), text: '' }];
 }
 
+/** "At Talabat in total" covers the whole history unless the question has a period. */
+function isLifetimeTotal(question: string, query: Query, terms: readonly Term[]): boolean {
+  const isMerchantTotal = query.measure === 'spending' && query.merchants !== undefined && !query.comparisonRange;
+  return isMerchantTotal && LIFETIME_PHRASE.test(question) && terms.every(({ period }) => !period);
+}
+
 function findQuery(context: QuestionContext, terms: readonly Term[]): Query | undefined {
   const { data } = context;
   const categoryTerms = terms.map((term) => readCueAsCategory(data, term));
@@ -161,5 +169,7 @@ export function readQuestion(data: AccountData, question: string, today: LocalDa
   const query = findQuery(context, addImpliedCard(data, readAlternativesAsList(terms)));
   if (!query || (query.measure === 'affordability' && hasQuantity(words))) return { isRead: false, unknownPhrases };
   if (query.measure === 'budget' && isAboutCoveringBills(terms)) return { isRead: false, unknownPhrases };
-  return { isRead: true, query, terms };
+  if (!isLifetimeTotal(question, query, terms)) return { isRead: true, query, terms };
+  const range = { startDate: findFirstTransactionDate(data) ?? today, endDate: today };
+  return { isRead: true, query: { ...query, range }, terms };
 }

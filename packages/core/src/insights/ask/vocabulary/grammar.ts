@@ -79,13 +79,13 @@ export const UNIT_PHRASES: Record<TimeUnit, Record<'unit' | 'rate' | 'dual' | 'c
     unit: `week, weeks, week's, wk, أسبوع, أسابيع`,
     rate: `a week, per week, each week, every week, weekly, أسبوعيا, أسبوعي, أسبوعية, في الأسبوع, بالأسبوع, كل أسبوع`,
     dual: `fortnight, أسبوعين`,
-    current: `for the week, هالأسبوع, من أول الأسبوع, من بداية الأسبوع, منذ بداية الأسبوع`,
+    current: `for the week, rest of the week, هالأسبوع, من أول الأسبوع, من بداية الأسبوع, منذ بداية الأسبوع`,
   },
   month: {
     unit: `month, months, for the month of, month's, mnth, mth, شهر, شهرا, أشهر, شهور`,
     rate: `a month, a typical month, a normal month, per month, each month, every month, monthly, شهريا, شهري, شهرية, في الشهر, بالشهر, كل شهر`,
     dual: `شهرين`,
-    current: `for the month
+    current: `for the month, rest of the month, rest of this month
       month to date, هالشهر, من أول الشهر, من بداية الشهر, منذ بداية الشهر, لآخر الشهر
       لحد آخر الشهر, لنهاية الشهر, حتى نهاية الشهر, لين نهاية الشهر`,
   },
