@@ -7,8 +7,10 @@ import {
 } from '@safi/core/records';
 
 import { getCapturedSideKey, getSideKey, listTransactionAmounts } from '../batch/indexKeys';
-import { createRecordIndex, type IndexKey } from '../batch/recordIndex';
+import { createRecordIndex, type IndexKey, type RecordIndex } from '../batch/recordIndex';
 import { listSideCandidates } from '../matching/listOppositeSides';
+import { hasEqualAmount, hasSameReference } from '../matching/match';
+import { namesOtherAccount } from '../matching/transferSides';
 
 interface PairCandidate {
   credit: Transaction;
@@ -23,9 +25,21 @@ function listDebitKeys(transaction: Draft<Transaction>): IndexKey[] {
   return transaction.captureId === undefined ? keys : [...keys, getCapturedSideKey('debit')];
 }
 
-const indexDebits = memoizeByPartition((partition: Partition) =>
-  createRecordIndex<Draft<Transaction>>([partition], ({ occurredAt }) => occurredAt, listDebitKeys),
-);
+/** Omits the purchases whose amount no credit has, which are most of a month's records. */
+function indexDebits(
+  partition: Partition,
+  creditAmounts: ReadonlySet<number | undefined>,
+): RecordIndex<Draft<Transaction>> {
+  const records = partition.records.filter(
+    ({ type, amountMinor, billedMinor }) =>
+      type !== 'expense' || creditAmounts.has(amountMinor) || creditAmounts.has(billedMinor),
+  );
+  return createRecordIndex<Draft<Transaction>>(
+    [{ ...partition, records }],
+    ({ occurredAt }) => occurredAt,
+    listDebitKeys,
+  );
+}
 
 const listCapturedCredits = memoizeByPartition(({ records }: Partition) =>
   records.filter(
@@ -34,16 +48,23 @@ const listCapturedCredits = memoizeByPartition(({ records }: Partition) =>
   ),
 );
 
+/** Tests what depends on the two records alone, so that the result can be cached with their partitions. */
+function canBePair(debit: Draft<Transaction>, credit: Transaction): boolean {
+  if (debit.walletId === credit.walletId) return false;
+  return hasEqualAmount(debit, credit) || namesOtherAccount(debit, credit) || hasSameReference(debit, credit);
+}
+
 /** The reader returns the debits of one partition for each credit of `creditPartition`, by the credit's index. */
-const createDebitReader = memoizeByPartition((creditPartition: Partition) =>
-  memoizeByPartition((debitPartition: Partition) =>
-    listCapturedCredits(creditPartition).map((credit) =>
-      listSideCandidates({ transactions: indexDebits(debitPartition) }, credit).filter(
-        ({ walletId }) => walletId !== credit.walletId,
-      ),
-    ),
-  ),
-);
+const createDebitReader = memoizeByPartition((creditPartition: Partition) => {
+  const credits = listCapturedCredits(creditPartition);
+  const creditAmounts = new Set(credits.flatMap(listTransactionAmounts));
+  return memoizeByPartition((debitPartition: Partition) => {
+    const transactions = indexDebits(debitPartition, creditAmounts);
+    return credits.map((credit) =>
+      listSideCandidates({ transactions }, credit).filter((debit) => canBePair(debit, credit)),
+    );
+  });
+});
 
 /** Returns each captured credit with the other wallets' debits near it. An edit searches only its adjacent months again. */
 export function listPairCandidates(partitions: MonthPartitions<Transaction>): PairCandidate[] {
