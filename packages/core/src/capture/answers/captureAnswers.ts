@@ -20,13 +20,16 @@ import { planPairAnswers, rematchPostedTransfers, reviseNamedTransfers } from '.
 
 function planSuggestionAnswers(batch: Batch, capture: ParsedCapture, edits: CaptureEdits): RecordChange[] {
   if (!edits.matchDecision) return [];
-  const { posting, suggestion } = evaluateCapture(batch, { ...capture, isMatchRejected: undefined }, edits);
+  // A rejected capture has no match, so the question is evaluated as the user saw it.
+  const evaluation = evaluateCapture(batch, { ...capture, isMatchRejected: undefined }, edits);
+  const { posting, suggestion } = evaluation;
   const answer = { verdict: edits.matchDecision === 'confirm' ? 'same' : 'separate', captureId: capture.id } as const;
   const hasSender = capture.channel === 'sms' || capture.channel === 'notification';
   if (suggestion?.kind === 'duplicate' && hasSender && suggestion.capture.channel !== 'share')
     return [planAnswer(getDuplicateKey(capture, suggestion.capture), { ...answer, label: capture.parsed.merchant })];
-  if (suggestion?.kind !== 'counterpart' || !posting.transaction) return [];
-  return planPairAnswers(batch, posting.transaction, suggestion.transaction, answer);
+  if (suggestion?.kind === 'counterpart' && posting.transaction)
+    return planPairAnswers(batch, posting.transaction, suggestion.transaction, answer);
+  return planPaymentAnswer(batch, evaluation, edits.matchDecision);
 }
 
 /** `isOwnTransfer` with no wallet answers that the other side is an account that the user does not track. */
@@ -52,7 +55,6 @@ export function planCaptureAnswers(batch: Batch, evaluation: Evaluation, edits: 
     ...planSuggestionAnswers(batch, evaluation.posting.capture, edits),
     ...planRepaymentAnswer(evaluation, edits),
     ...planNameAnswer(evaluation.posting.capture, edits),
-    ...planPaymentAnswer(batch, evaluation, edits.matchDecision),
   ];
 }
 

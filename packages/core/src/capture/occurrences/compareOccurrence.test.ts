@@ -190,6 +190,14 @@ describe('an answer', () => {
     expect(listDueDates(inbox)).toEqual(expectedDates);
   });
 
+  test('"reject" is stored for the payee', () => {
+    const inbox = createInbox(ELECTRICITY, [january]);
+
+    answerQuestion(inbox, january, 'reject');
+
+    expect(inbox.getData().matchAnswers).toMatchObject([{ verdict: 'separate', targetId: 'electricity' }]);
+  });
+
   test('is undone with its text', () => {
     const inbox = createInbox(ELECTRICITY, [january]);
     answerQuestion(inbox, january, 'reject');
