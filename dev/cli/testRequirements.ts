@@ -10,7 +10,7 @@ const FULL_REQUIREMENTS: TestRequirements = { emulatorNames: EMULATOR_NAMES, nee
 /** The subdirectories of test/ that need less than `FULL_REQUIREMENTS`. */
 const REQUIREMENTS_BY_DIRECTORY: Record<string, TestRequirements> = {
   rules: { emulatorNames: ['firestore'], needsWebBuild: false },
-  sync: { emulatorNames: ['auth', 'firestore'], needsWebBuild: false },
+  sync: { emulatorNames: EMULATOR_NAMES, needsWebBuild: false },
   functions: { emulatorNames: EMULATOR_NAMES, needsWebBuild: false },
   preview: { emulatorNames: [], needsWebBuild: true },
 };

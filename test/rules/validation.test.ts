@@ -62,8 +62,6 @@ test.each([
   ['a string as a flag', { isRefund: 'true' }],
   ['one split', { splits: [split] }],
   ['eleven splits', { splits: Array(11).fill(split) }],
-  ['an empty id in a list', { matchedCaptureIds: ['a', 'b', ''] }],
-  ['an oversized id in a list', { matchedCaptureIds: ['a', 'b', 'c'.repeat(201)] }],
   ['an unknown nested field', { link: { kind: 'goal', id: 'goal1', unknownField: 1 } }],
 ])('denies a transaction with %s', async (_, overrides) => {
   expect(await canWrite('owner', buildDocument('transactions', overrides))).toBe(false);
@@ -78,6 +76,13 @@ test.each([
   const document = buildDocument(name, { [field]: text });
 
   expect(await canWrite('owner', document)).toBe(COLLECTIONS[name].schema.safeParse(document.record).success);
+});
+
+test.each([
+  ['empty', ''],
+  ['oversized', 'c'.repeat(201)],
+])('denies a wallet with an %s string in a list', async (_, sender) => {
+  expect(await canWrite('owner', buildDocument('wallets', { senderPatterns: ['a', 'b', sender] }))).toBe(false);
 });
 
 test('allows a list with empty strings where the schema does', async () => {
