@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@safi/core/calendar';
-import type { Entitlement } from '@safi/core/records';
+import { getAccountTombstonePath, type Entitlement } from '@safi/core/records';
 import { TEST_NOW, TEST_PRO_ENTITLEMENT, TEST_USER_ID } from '@safi/core/testing';
 
 import { errorLog } from '@/diagnostics';
@@ -31,6 +31,17 @@ test('the phase follows the connection', async () => {
   await phone.setOnline(true);
 
   expect([...phases]).toEqual(['offline', 'syncing', 'idle']);
+});
+
+test('a connected phone uploads nothing after another phone deleted the account', async () => {
+  const server = createTestServer();
+  const phone = await startTestPhone(server);
+  server.otherDocuments.set(getAccountTombstonePath(TEST_USER_ID), {});
+
+  await phone.commitChanges([coffee]);
+
+  expect(listServerTransactions(server)).toEqual([]);
+  expect(phone.engine.status.getState().isAccountDeleted).toBe(true);
 });
 
 test('a write that never answers times out and is sent again', async () => {

@@ -113,7 +113,8 @@ export function createSyncEngine({ remoteStore, connectivity, clock }: SyncServi
     // A failure stays in `phase` during the automatic retries.
     if (status.getState().phase === 'idle') status.setState({ phase: 'syncing' });
     try {
-      if (isPullRequested && (await context.remoteStore.isAccountDeleted(store.userId))) return stopForDeletion();
+      // The ID token of a deleted account stays valid for up to an hour, so the rules would accept a push.
+      if (await context.remoteStore.isAccountDeleted(store.userId)) return stopForDeletion();
       await adoptOnboardedAccount(context);
       await restoreStrippedFields(context);
       await pushOutbox(context);
