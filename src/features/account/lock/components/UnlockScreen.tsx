@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { BackHandler, ScrollView, View } from 'react-native';
+import { BackHandler, Platform, ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button, Notice, Text } from '@/components';
@@ -33,6 +33,7 @@ export function UnlockScreen(): ReactNode {
   }, [isActive, isPromptDue, isPromptOpen]);
 
   useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', exitApp);
     return () => subscription.remove();
   }, []);
