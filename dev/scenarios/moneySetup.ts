@@ -93,8 +93,10 @@ export const scenarios: Scenario[] = [
     runSteps: async ({ page, pressText, t, waitForText }) => {
       await waitForText(t('moneySetup.title'));
       await page.evaluate(() => {
-        const rejectWrite = (): Promise<never> => Promise.reject(new Error('storage is full'));
-        Object.assign(window.safi.services.storage, { setItem: rejectWrite });
+        const { storage } = window.safi.services;
+        const { setItem } = storage;
+        storage.setItem = (key, value) =>
+          key.includes('/outbox/') ? Promise.reject(new Error('storage is full')) : setItem(key, value);
       });
       await pressText(t('moneySetup.confirm'));
       await waitForText(t('moneySetup.job.failedTitle'));
