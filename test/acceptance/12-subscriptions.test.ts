@@ -8,6 +8,8 @@ test('monthly charges of 50, 50 and 60 are listed with a price rise and a yearly
   const phone = await openPhone(account, { now: TEST_NOW });
   const { t, page } = phone;
 
+  // The hint loads after Home's first render and moves the tools down.
+  await phone.waitForText(t('captureSetup.hints.notSetUp.title'));
   await phone.pressText(t('recurring.title'));
   await phone.pressText(t('recurring.subscriptions.title'));
 
