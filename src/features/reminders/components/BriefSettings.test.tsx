@@ -1,21 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { RecordStoreProvider } from '@/storage';
 import { flushUpdates } from '~/test/components/flushUpdates';
-import { renderComponent } from '~/test/components/renderComponent';
+import { renderApp } from '~/test/components/renderApp';
 import { pressText } from '~/test/components/userActions';
-import { openTestStore } from '~/test/sync/testPhone';
-import { BriefSettings } from './BriefSettings';
-import { ReminderTasks } from './ReminderTasks';
 
 async function renderAndAnswerPrompt(answer: 'granted' | 'denied') {
-  const { store } = await openTestStore();
-  const { services } = await renderComponent(
-    <RecordStoreProvider store={store}>
-      <BriefSettings />
-      <ReminderTasks />
-    </RecordStoreProvider>,
-  );
+  const { services } = await renderApp({ route: 'Settings' });
   services.push.setPromptAnswer(answer);
   await pressText('Allow notifications');
   return services;
