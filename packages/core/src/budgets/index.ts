@@ -21,7 +21,7 @@ export {
   type SplitSettings,
 } from './incomeSplit/splitSettings';
 export { findLimit, findUnconvertedLimitCurrency, getBudgetKey, listLimits, planBudget, prorateLimit } from './limits';
-export { countDaysInRange, findFirstTransactionDate, hasHistoryFor, listBudgetPeriods } from './periods';
+export { findFirstTransactionDate, hasHistoryFor, listBudgetPeriods } from './periods';
 export {
   calculateSafeToSpend,
   getDayProgress,

@@ -1,10 +1,9 @@
-import { addMonths } from '@safi/core/calendar';
+import { addMonths, countDaysInRange } from '@safi/core/calendar';
 import { getRangeTotals } from '@safi/core/ledger';
 import { getBillPaymentTotals, listBudgetedBills, sumBills, type Bill } from '@safi/core/plans';
 import { sumBy } from '@safi/core/primitives';
 import type { AccountData } from '@safi/core/records';
 
-import { countDaysInRange } from './periods';
 import type { SafeToSpend } from './safeToSpend';
 
 /** Spending in these is a bill, whether or not a rule expected it. */

@@ -1,13 +1,8 @@
-import { addDays, countDaysBetween, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { addDays, countDaysInRange, type DateRange, type LocalDate } from '@safi/core/calendar';
 import { getPayPeriod, listEarlierPeriods } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
 
 const MAX_UNRECORDED_DAY_COUNT = 7;
-
-/** Both ends count. */
-export function countDaysInRange({ startDate, endDate }: DateRange): number {
-  return countDaysBetween(startDate, endDate) + 1;
-}
 
 export function findFirstTransactionDate(data: AccountData): LocalDate | undefined {
   const oldestPartition = data.transactions.filter(({ records }) => records.length > 0).at(-1);

@@ -1,10 +1,9 @@
-import { getScheduledPeriod, hasPayday, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { countDaysInRange, getScheduledPeriod, hasPayday, type DateRange, type LocalDate } from '@safi/core/calendar';
 import { getExcludedAmount, getPayPeriod, getPaySchedule, getRangeTotals } from '@safi/core/ledger';
 import { listBudgetedBills, sumBillPayments, sumBills, type Bill } from '@safi/core/plans';
 import type { AccountData } from '@safi/core/records';
 
 import { findLimit, prorateLimit } from './limits';
-import { countDaysInRange } from './periods';
 
 interface SafeToSpendInput {
   /** 0 when no target is set. */

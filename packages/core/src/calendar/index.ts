@@ -30,5 +30,5 @@ export {
   type PaySchedule,
   type PeriodUnit,
 } from './paySchedule';
-export { getPeriod, shiftPeriod } from './period';
+export { countDaysInRange, getPeriod, shiftPeriod } from './period';
 export { getInstant, getLocalDate, getLocalTime, type Instant } from './timeZone';

@@ -1,5 +1,5 @@
-import { countDaysInRange, findFirstTransactionDate } from '@safi/core/budgets';
-import { addDays, type DateRange, type LocalDate } from '@safi/core/calendar';
+import { findFirstTransactionDate } from '@safi/core/budgets';
+import { addDays, countDaysInRange, type DateRange, type LocalDate } from '@safi/core/calendar';
 import { getPayMonth, getRangeTotals, type Totals } from '@safi/core/ledger';
 import type { AccountData } from '@safi/core/records';
 import { createTransactionSelector } from '@safi/core/transactions';

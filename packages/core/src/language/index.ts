@@ -6,7 +6,7 @@ export { normalizeText, type NormalizedText } from './normalizeText';
 export { parseAmount, parseDecimal, type AmountError, type DecimalSeparator } from './parseAmount';
 export { findLongestPhrase, type PhraseIndex } from './phrases/findLongestPhrase';
 export { containsPhrase, createPhraseSet } from './phrases/phraseSet';
-export { splitIntoTokens } from './splitIntoTokens';
+export { padTokens, splitIntoTokens } from './splitIntoTokens';
 export { createKeySet, getTermKey, parseTermList, type TermList } from './termList';
 export type { TextSpan } from './textSpan';
 export { createTransliterationPredicate, getPhoneticKey } from './transliteration';

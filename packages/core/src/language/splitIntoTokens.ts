@@ -13,3 +13,8 @@ export function splitIntoTokens(text: string): string[] {
   if (!NON_ASCII_CHARACTER.test(normalizedText)) return normalizedText.match(ASCII_TOKEN) ?? [];
   return (normalizedText.match(UNICODE_TOKEN) ?? []).map((token) => token.replace(ARABIC_ARTICLE, ''));
 }
+
+/** The surrounding spaces make `includes` match whole words only. */
+export function padTokens(text: string): string {
+  return ` ${splitIntoTokens(text).join(' ')} `;
+}

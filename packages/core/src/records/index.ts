@@ -144,6 +144,7 @@ export {
   MAX_CREDIT_LIMIT_COUNT,
   MAX_UNIT_HISTORY_LENGTH,
   MAX_WALLET_IDENTIFIER_COUNT,
+  mergeIdentifierLists,
   rateSchema,
   walletSchema,
   type Rate,

@@ -84,7 +84,6 @@ export { findTripBudget, type TripBudget } from './trips/tripBudget';
 export { getDailySpending, getTripSummary, type TripGroup, type TripSummary } from './trips/tripSummary';
 export {
   canJoinTrip,
-  countTripDays,
   findPurchaseTrip,
   findTrip,
   listTrips,

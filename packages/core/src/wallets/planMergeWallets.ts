@@ -5,7 +5,7 @@ import {
   COLLECTIONS,
   deriveId,
   isPartitionedCollection,
-  MAX_WALLET_IDENTIFIER_COUNT,
+  mergeIdentifierLists,
   previewChanges,
   type AccountData,
   type CollectionName,
@@ -83,10 +83,6 @@ function planKeepObservations(data: AccountData, wallet: Wallet, walletId: strin
     }));
 }
 
-function mergeIdentifiers(first: string[], second: string[]): string[] {
-  return [...new Set([...first, ...second])].slice(0, MAX_WALLET_IDENTIFIER_COUNT);
-}
-
 /** Returns the wallets that `source` can be merged into: none when it is the automatic Cash wallet or an asset. */
 export function listMergeTargets(data: AccountData, source: Wallet): Wallet[] {
   if (isAssetWallet(source) || source.id.startsWith(`${AUTOMATIC_CASH_WALLET_ID}_`)) return [];
@@ -120,9 +116,9 @@ export function planMergeWallets(data: AccountData, { sourceId, targetId }: Wall
   const merged: Wallet = {
     ...target,
     openingBalanceMinor: observationChanges.length > 0 ? undefined : target.openingBalanceMinor,
-    last4: mergeIdentifiers(target.last4, source.last4),
-    senderPatterns: mergeIdentifiers(target.senderPatterns, source.senderPatterns),
-    mergedWalletIds: mergeIdentifiers([sourceId], target.mergedWalletIds ?? []),
+    last4: mergeIdentifierLists(target.last4, source.last4),
+    senderPatterns: mergeIdentifierLists(target.senderPatterns, source.senderPatterns),
+    mergedWalletIds: mergeIdentifierLists([sourceId], target.mergedWalletIds ?? []),
     institutionId: target.institutionId ?? source.institutionId,
     archived: target.archived && source.archived,
     ...(target.type === source.type && {

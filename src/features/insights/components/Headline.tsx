@@ -1,4 +1,4 @@
-import { countDaysInRange } from '@safi/core/budgets';
+import { countDaysInRange } from '@safi/core/calendar';
 import type { Report, Summary } from '@safi/core/insights';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

@@ -1,6 +1,6 @@
-import { countDaysBetween } from '@safi/core/calendar';
+import { countDaysBetween, countDaysInRange } from '@safi/core/calendar';
 import type { Trip } from '@safi/core/records';
-import { countTripDays, type TripSummary } from '@safi/core/transactions';
+import type { TripSummary } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -22,7 +22,7 @@ export function TripCard({ trip, summary, onPress }: TripCardProps): ReactNode {
   const { formatDateRange, formatDetails, formatMoney } = useFormatter();
   const ledgerCurrency = useAccountData().ledger.currency;
   const dayNumber = countDaysBetween(trip.startDate, useToday()) + 1;
-  const dayCount = countTripDays(trip);
+  const dayCount = countDaysInRange(trip);
 
   function getStatus(): { label: string; tint: Tint; ratio?: number } {
     if (dayNumber < 1) return { label: t('trips.startsIn', { count: 1 - dayNumber }), tint: 'purple' };

@@ -1,6 +1,6 @@
+import { countDaysInRange } from '@safi/core/calendar';
 import type { Trip } from '@safi/core/records';
 import { getLocalizedCurrencyName } from '@safi/core/reference';
-import { countTripDays } from '@safi/core/transactions';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -21,7 +21,7 @@ export function TripFormPreview({
       <TripCardHeader name={trip.name.trim() || t('trips.form.unnamed')} details={formatDateRange(trip)} />
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="title" color="onPrimary">
-          {t('common.dates.dayCount', { count: Math.max(countTripDays(trip), 0) })}
+          {t('common.dates.dayCount', { count: Math.max(countDaysInRange(trip), 0) })}
         </Text>
         <Text variant="callout" color="onPrimary">
           {getLocalizedCurrencyName(trip.currency, language)}

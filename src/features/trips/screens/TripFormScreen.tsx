@@ -1,7 +1,7 @@
-import { addDays, countDaysBetween, type LocalDate } from '@safi/core/calendar';
+import { addDays, countDaysBetween, countDaysInRange, type LocalDate } from '@safi/core/calendar';
 import { formatDecimal } from '@safi/core/money';
 import { findInPartitions, MAX_NAME_LENGTH, tripSchema } from '@safi/core/records';
-import { countTripDays, findTrip, MAX_TRIP_DAY_COUNT, planAssignTrip, planSaveTrip } from '@safi/core/transactions';
+import { findTrip, MAX_TRIP_DAY_COUNT, planAssignTrip, planSaveTrip } from '@safi/core/transactions';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -42,7 +42,7 @@ const detailsSchema = tripSchema
     path: ['endDate'],
     error: toErrorMessage('trips.form.endsBeforeStart'),
   })
-  .refine((trip) => countTripDays(trip) <= MAX_TRIP_DAY_COUNT, {
+  .refine((trip) => countDaysInRange(trip) <= MAX_TRIP_DAY_COUNT, {
     path: ['endDate'],
     error: toErrorMessage('trips.form.tooLong'),
   });

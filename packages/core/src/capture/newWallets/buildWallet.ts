@@ -2,7 +2,7 @@ import { fitsEitherCardKind, getOccurredAt, listPaymentWallets } from '@safi/cor
 import {
   deriveId,
   MAX_NAME_LENGTH,
-  MAX_WALLET_IDENTIFIER_COUNT,
+  mergeIdentifierLists,
   type AccountData,
   type Capture,
   type Draft,
@@ -85,15 +85,11 @@ export function buildWallet(
   };
 }
 
-function mergeLists(first: string[], second: string[]): string[] {
-  return [...new Set([...first, ...second])].slice(0, MAX_WALLET_IDENTIFIER_COUNT);
-}
-
 export function mergeIdentifiers(target: Draft<Wallet>, source: Draft<Wallet>): Draft<Wallet> {
   return {
     ...target,
-    last4: mergeLists(target.last4, source.last4),
-    senderPatterns: mergeLists(target.senderPatterns, source.senderPatterns),
+    last4: mergeIdentifierLists(target.last4, source.last4),
+    senderPatterns: mergeIdentifierLists(target.senderPatterns, source.senderPatterns),
     institutionId: target.institutionId ?? source.institutionId,
   };
 }

@@ -5,9 +5,9 @@ import { getPayPeriod, getPaySchedule, type ScheduleFields } from './payPeriods'
 import type { PeriodData } from './salaryDates';
 
 function isSameSchedule(first: PaySchedule, second: PaySchedule): boolean {
-  const serialize = (schedule: PaySchedule): string =>
+  const serializeSchedule = (schedule: PaySchedule): string =>
     JSON.stringify(payScheduleSchema.parse({ ...schedule, followsSalary: schedule.followsSalary === true }));
-  return serialize(first) === serialize(second);
+  return serializeSchedule(first) === serializeSchedule(second);
 }
 
 /** Returns the fields of a ledger to which `schedule` has always applied. */

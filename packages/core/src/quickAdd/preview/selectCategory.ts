@@ -1,5 +1,5 @@
 import { findMerchantRule } from '@safi/core/capture';
-import { splitIntoTokens } from '@safi/core/language';
+import { padTokens } from '@safi/core/language';
 import { memoizeByPartition, type AccountData, type Category } from '@safi/core/records';
 import { getCategory, listCategories, type CategoryDefinition } from '@safi/core/reference';
 import { getEntryCategoryKind, suggestCategoryId, type TransactionEntry } from '@safi/core/transactions';
@@ -8,21 +8,16 @@ import { findItemCategoryId } from '../findItemCategoryId';
 import type { QuickAddItem } from '../parsing/parseQuickAdd';
 import { listPastEntries } from './pastChoices';
 
-/** The spaces at both ends make a substring search match whole words. */
-function joinWords(text: string): string {
-  return ` ${splitIntoTokens(text).join(' ')} `;
-}
-
 const listCategoryNames = memoizeByPartition((categories: readonly Category[]) =>
   listCategories({ categories })
-    .flatMap(({ id, name, nameAr }) => [name, nameAr].map((text) => ({ id, words: joinWords(text) })))
+    .flatMap(({ id, name, nameAr }) => [name, nameAr].map((text) => ({ id, words: padTokens(text) })))
     .filter(({ words }) => words.trim() !== '')
     .sort((first, second) => second.words.length - first.words.length),
 );
 
 /** Returns the categories that fit `description`, from the user's own choices down to the built-in words. */
 function listCandidates(data: AccountData, description: string): CategoryDefinition[] {
-  const words = joinWords(description);
+  const words = padTokens(description);
   const namedIds = listCategoryNames(data.categories).flatMap((name) => (words.includes(name.words) ? name.id : []));
   return [
     listPastEntries(data, description).find(({ categoryId }) => categoryId !== 'other')?.categoryId,

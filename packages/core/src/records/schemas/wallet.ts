@@ -69,3 +69,7 @@ export const rateSchema = ledgerRecordSchema.extend({
   source: z.enum(['user', 'alert']),
 });
 export type Rate = z.infer<typeof rateSchema>;
+
+export function mergeIdentifierLists(first: string[], second: string[]): string[] {
+  return [...new Set([...first, ...second])].slice(0, MAX_WALLET_IDENTIFIER_COUNT);
+}

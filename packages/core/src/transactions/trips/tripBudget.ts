@@ -1,9 +1,8 @@
-import { clampDate, type LocalDate } from '@safi/core/calendar';
+import { clampDate, countDaysInRange, type LocalDate } from '@safi/core/calendar';
 import { convertOnDate } from '@safi/core/ledger';
 import type { AccountData, Trip } from '@safi/core/records';
 
 import type { TripSummary } from './tripSummary';
-import { countTripDays } from './tripTransactions';
 
 /** In the ledger's currency. */
 export interface TripBudget {
@@ -29,7 +28,7 @@ export function findTripBudget(
   if (!limitMinor) return undefined;
   const spentMinor = total.ledgerMinor;
   const remainingMinor = limitMinor - spentMinor;
-  const remainingDayCount = today > trip.endDate ? 0 : countTripDays({ ...trip, startDate: clampDate(today, trip) });
+  const remainingDayCount = today > trip.endDate ? 0 : countDaysInRange({ ...trip, startDate: clampDate(today, trip) });
   const dailyMinor = remainingDayCount > 0 ? Math.max(0, Math.floor(remainingMinor / remainingDayCount)) : 0;
   return { limitMinor, spentMinor, remainingMinor, spentRatio: spentMinor / limitMinor, remainingDayCount, dailyMinor };
 }

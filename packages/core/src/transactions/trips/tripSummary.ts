@@ -1,11 +1,11 @@
-import { addDays, isDateInRange, type LocalDate } from '@safi/core/calendar';
+import { addDays, countDaysInRange, isDateInRange, type LocalDate } from '@safi/core/calendar';
 import { findPrice, getTransactionEffect, type CategoryAmount, type RatePair } from '@safi/core/ledger';
 import { convertAmount, scaleAmount } from '@safi/core/money';
 import { groupBy, sumBy } from '@safi/core/primitives';
 import type { AccountData, Transaction, Trip } from '@safi/core/records';
 
 import { findMissingRate } from '../missingRate';
-import { countTripDays, listTripTransactions, MAX_TRIP_DAY_COUNT, omitInstallmentPlan } from './tripTransactions';
+import { listTripTransactions, MAX_TRIP_DAY_COUNT, omitInstallmentPlan } from './tripTransactions';
 
 /** Spending in the trip's currency and in the ledger's. Each leaves out the amounts that have no rate to it. */
 export interface TripAmounts {
@@ -110,7 +110,7 @@ export function getDailySpending(
   { days }: TripSummary,
   today: LocalDate,
 ): { points: { date: LocalDate; amountMinor: number }[]; averageMinor: number } {
-  const dayCount = Math.min(countTripDays(trip), MAX_TRIP_DAY_COUNT);
+  const dayCount = Math.min(countDaysInRange(trip), MAX_TRIP_DAY_COUNT);
   const points = Array.from({ length: dayCount }, (_, index) => addDays(trip.startDate, index))
     .filter((date) => isDateInRange(date, { startDate: trip.startDate, endDate: today }))
     .map((date) => ({ date, amountMinor: days.find(({ key }) => key === date)?.tripMinor ?? 0 }));

@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, isDateInRange, type DateRange } from '@safi/core/calendar';
+import { addDays, countDaysBetween, isDateInRange } from '@safi/core/calendar';
 import { affectsSpending, getTransactionsInRange, isEditableBy, listTripCandidates } from '@safi/core/ledger';
 import { findInPartitions, type AccountData, type Transaction, type Trip } from '@safi/core/records';
 
@@ -26,10 +26,6 @@ export function findPurchaseTrip(data: AccountData, refund: Pick<Transaction, 'r
 /** Latest start first. */
 export function listTrips(data: Pick<AccountData, 'trips'>): Trip[] {
   return [...data.trips].sort((first, second) => countDaysBetween(first.startDate, second.startDate));
-}
-
-export function countTripDays({ startDate, endDate }: DateRange): number {
-  return countDaysBetween(startDate, endDate) + 1;
 }
 
 /** Removes the installment payments whose purchase is also in `transactions`, which would count it twice. */

@@ -1,5 +1,4 @@
-import { countDaysInRange } from '@safi/core/budgets';
-import type { DateRange, LocalDate } from '@safi/core/calendar';
+import { countDaysInRange, type DateRange, type LocalDate } from '@safi/core/calendar';
 import { useState, type ReactNode } from 'react';
 
 import { Button, DateTimeInput, Sheet } from '@/components';

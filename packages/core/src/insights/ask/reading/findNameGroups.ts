@@ -1,4 +1,4 @@
-import { getPhraseKey, parseTermList, splitIntoTokens, type TermList } from '@safi/core/language';
+import { getPhraseKey, padTokens, parseTermList, type TermList } from '@safi/core/language';
 import { findItemCategoryId } from '@safi/core/quickAdd';
 import type { AccountData } from '@safi/core/records';
 import { findCategoryId, findLeadingBrand, getCategory } from '@safi/core/reference';
@@ -13,11 +13,6 @@ function includesPhrase(phrases: TermList, text: string): boolean {
   const phraseKey = getPhraseKey(text);
   const keys = [phraseKey, ...listStems(phraseKey)];
   return parseTermList(phrases).some((phrase) => keys.includes(getPhraseKey(phrase)));
-}
-
-/** The surrounding spaces make `includes` match whole words only. */
-function padTokens(text: string): string {
-  return ` ${splitIntoTokens(text).join(' ')} `;
 }
 
 /** Returns the user's merchants of the group that `text` names, such as Starbucks for "coffee". */
